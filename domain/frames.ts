@@ -1,0 +1,54 @@
+import { clamp } from 'es-toolkit';
+import { sortedLastIndex } from 'es-toolkit/compat';
+import type { FrameTiming } from './schemas/media';
+
+/** `frameTimesMs` is the table that `frameTimesKey` names, or null at a constant rate. */
+export interface FrameTimeline extends FrameTiming {
+  frameTimesMs: readonly number[] | null;
+}
+
+// Players round positions to a millisecond, which can fall just before a frame's start.
+const POSITION_TOLERANCE_MS = 1;
+
+export function getFrameDurationMs(timing: FrameTiming): number {
+  return (1000 * timing.rateDenominator) / timing.rateNumerator;
+}
+
+export function clampFrame(timing: FrameTiming, frame: number): number {
+  return clamp(frame, 0, Math.max(0, timing.frameCount - 1));
+}
+
+export function getFrameStartMs(
+  timeline: FrameTimeline,
+  frame: number,
+): number {
+  return (
+    timeline.frameTimesMs?.[frame] ??
+    timeline.firstFrameMs + frame * getFrameDurationMs(timeline)
+  );
+}
+
+export function getFrameMiddleMs(
+  timeline: FrameTimeline,
+  frame: number,
+): number {
+  const startMs = getFrameStartMs(timeline, frame);
+  const endMs =
+    timeline.frameTimesMs?.[frame + 1] ??
+    startMs + getFrameDurationMs(timeline);
+  return (startMs + endMs) / 2;
+}
+
+/** The index of the frame that is on screen at `positionMs`. */
+export function getFrameAt(
+  timeline: FrameTimeline,
+  positionMs: number,
+): number {
+  const timeMs = positionMs + POSITION_TOLERANCE_MS;
+  const frame = timeline.frameTimesMs
+    ? sortedLastIndex(timeline.frameTimesMs, timeMs) - 1
+    : Math.floor(
+        (timeMs - timeline.firstFrameMs) / getFrameDurationMs(timeline),
+      );
+  return clampFrame(timeline, frame);
+}

@@ -1,0 +1,23 @@
+const MEBIBYTE = 1024 * 1024;
+
+export const CHUNK_BYTES = 8 * MEBIBYTE;
+export const MAX_JSON_BODY_BYTES = MEBIBYTE;
+export const MAX_IMAGE_PIXELS = 250_000_000;
+
+export const MAX_ITEM_NAME_LENGTH = 120;
+export const MAX_PROJECT_NAME_LENGTH = 80;
+export const MAX_FOLDER_DEPTH = 64;
+export const MAX_BULK_ITEMS = 5000;
+
+export const MAX_RATING = 5;
+export const MAX_TAGS_PER_ASSET = 50;
+export const MAX_TAG_LENGTH = 40;
+export const MAX_CUSTOM_FIELDS = 100;
+export const MAX_TEXT_VALUE_LENGTH = 1000;
+
+export const MAX_COMMENT_LENGTH = 10_000;
+export const MAX_ATTACHMENTS = 5;
+export const MAX_ATTACHMENT_BYTES = 25 * MEBIBYTE;
+export const MAX_DRAWING_POINTS = 20_000;
+
+export const MAX_SHARE_ASSETS = 1000;

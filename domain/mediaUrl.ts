@@ -1,0 +1,8 @@
+/** The one mapping from a media key to its URL. `grant` belongs to a session or a share visit. */
+export function buildMediaUrl(
+  serverUrl: string,
+  grant: string,
+  mediaKey: string,
+): string {
+  return `${serverUrl}/media/${grant}/${mediaKey}`;
+}

@@ -1,0 +1,125 @@
+import type { Status } from './schemas/assets';
+import type { ProjectSettings, WorkspaceRole } from './schemas/projects';
+
+export const PROJECT_PERMISSIONS = [
+  'view',
+  'viewFields',
+  'viewTeamThreads',
+  'downloadOriginal',
+  'manageProject',
+  'manageShares',
+  'comment',
+  'decide',
+  'editFields',
+  'organize',
+  'deleteAny',
+] as const;
+
+/**
+ * - `viewFields`: Rating, tags, custom fields, paths and uploaders. Everyone but a share visitor.
+ * - `decide`: set Status to approved or rejected.
+ * - `editFields`: any Status, Rating, tags and custom fields.
+ * - `organize`: upload, new folder, rename, move, copy, and delete own items.
+ */
+export type ProjectPermission = (typeof PROJECT_PERMISSIONS)[number];
+
+export interface ShareSwitches {
+  allowComments: boolean;
+  allowApprove: boolean;
+  allowDownload: boolean;
+}
+
+export type ProjectRole =
+  { role: WorkspaceRole } | { role: 'visitor'; share: ShareSwitches };
+
+type PermissionTable = Partial<Record<ProjectPermission, boolean>>;
+
+const WRITE_PERMISSIONS: readonly ProjectPermission[] = [
+  'comment',
+  'decide',
+  'editFields',
+  'organize',
+  'deleteAny',
+];
+
+const TEAM_PERMISSIONS: PermissionTable = {
+  view: true,
+  viewFields: true,
+  viewTeamThreads: true,
+  downloadOriginal: true,
+  comment: true,
+  decide: true,
+  editFields: true,
+  organize: true,
+};
+
+function buildPermissionTable(
+  actor: ProjectRole,
+  settings: ProjectSettings,
+): PermissionTable {
+  switch (actor.role) {
+    case 'admin':
+      return {
+        ...TEAM_PERMISSIONS,
+        manageProject: true,
+        manageShares: true,
+        deleteAny: true,
+      };
+    case 'member':
+      return { ...TEAM_PERMISSIONS, manageShares: settings.membersCanShare };
+    case 'reviewer':
+      return {
+        view: true,
+        viewFields: true,
+        comment: settings.reviewersCanComment,
+        decide: settings.reviewersCanApprove,
+        downloadOriginal: settings.reviewersCanDownload,
+      };
+    case 'visitor':
+      return {
+        view: true,
+        comment: actor.share.allowComments,
+        decide: actor.share.allowApprove,
+        downloadOriginal: actor.share.allowDownload,
+      };
+  }
+}
+
+/** The one access rule. The server enforces it and sends its result for the app to hide controls. */
+export function listPermissions(
+  actor: ProjectRole,
+  settings: ProjectSettings,
+): ProjectPermission[] {
+  const table = buildPermissionTable(actor, settings);
+  return PROJECT_PERMISSIONS.filter(
+    permission =>
+      table[permission] &&
+      !(settings.archived && WRITE_PERMISSIONS.includes(permission)),
+  );
+}
+
+export function isDecisionStatus(
+  status: Status | undefined,
+): status is 'approved' | 'rejected' {
+  return status === 'approved' || status === 'rejected';
+}
+
+export function canSetStatus(
+  permissions: readonly ProjectPermission[],
+  status: Status,
+): boolean {
+  return permissions.includes(
+    isDecisionStatus(status) ? 'decide' : 'editFields',
+  );
+}
+
+/** `isOwner`: the viewer uploaded the asset, or created the folder and uploaded all it holds. */
+export function canDeleteItem(
+  permissions: readonly ProjectPermission[],
+  isOwner: boolean,
+): boolean {
+  return (
+    permissions.includes('deleteAny') ||
+    (isOwner && permissions.includes('organize'))
+  );
+}

@@ -1,0 +1,150 @@
+import { z } from 'zod';
+import {
+  MAX_BULK_ITEMS,
+  MAX_RATING,
+  MAX_TAG_LENGTH,
+  MAX_TAGS_PER_ASSET,
+  MAX_TEXT_VALUE_LENGTH,
+} from '../limits';
+import {
+  countCharacters,
+  createLabelSchema,
+  normalizeText,
+  storableTextSchema,
+} from '../text';
+import { idSchema, timestampSchema } from './common';
+import { mediaSchema, renditionSchema } from './media';
+
+export const STATUSES = [
+  'none',
+  'in_progress',
+  'needs_review',
+  'approved',
+  'rejected',
+] as const;
+export const statusSchema = z.enum(STATUSES);
+export type Status = z.infer<typeof statusSchema>;
+
+/** Text, a number, a select option's id, a `YYYY-MM-DD` date or a user's id. */
+export type FieldValue = string | number;
+
+export const versionSchema = mediaSchema.extend({
+  versionId: idSchema,
+  versionNumber: z.int(),
+  versionCreatedAt: timestampSchema,
+  versionUploaderId: idSchema.nullable(),
+});
+export type Version = z.infer<typeof versionSchema>;
+
+/** An asset is also its newest version. */
+export const assetSchema = versionSchema
+  .extend({
+    id: idSchema,
+    projectId: idSchema,
+    folderId: idSchema,
+    name: z.string(),
+    status: statusSchema,
+    rating: z.int(),
+    tags: z.array(z.string()),
+    custom: z.record(z.string(), z.union([z.string(), z.number()])),
+    uploaderId: idSchema.nullable(),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+    deleted: z.boolean(),
+    /** Newest first. */
+    olderVersions: z.array(versionSchema),
+  })
+  .meta({ id: 'Asset' });
+export type Asset = z.infer<typeof assetSchema>;
+
+export const assetWithUrlsSchema = z.object({
+  ...assetSchema.shape,
+  thumbUrl: z.string().nullable(),
+  renditions: z.array(renditionSchema.extend({ url: z.string() })),
+});
+export type AssetWithUrls = z.infer<typeof assetWithUrlsSchema>;
+
+export const authorSchema = z.object({
+  /** A user's id, a guest's visit id, or null once the account is deleted. */
+  authorId: idSchema.nullable(),
+  authorName: z.string().nullable(),
+  authorIsGuest: z.boolean(),
+});
+export type Author = z.infer<typeof authorSchema>;
+
+export const decisionSchema = authorSchema
+  .extend({
+    id: idSchema,
+    assetId: idSchema,
+    versionId: idSchema,
+    shareId: idSchema.nullable(),
+    status: z.enum(['approved', 'rejected']),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'Decision' });
+export type Decision = z.infer<typeof decisionSchema>;
+
+export const tagSchema = createLabelSchema(MAX_TAG_LENGTH, 'Enter a tag.');
+
+export const TOO_MANY_TAGS_MESSAGE = `An asset can have up to ${MAX_TAGS_PER_ASSET} tags.`;
+const RATING_MESSAGE = `Rating is a whole number from 0 to ${MAX_RATING}.`;
+
+export const textValueSchema = storableTextSchema
+  .overwrite(normalizeText)
+  .refine(
+    text => countCharacters(text) <= MAX_TEXT_VALUE_LENGTH,
+    `Use ${MAX_TEXT_VALUE_LENGTH} characters or fewer.`,
+  );
+
+const tagListSchema = z
+  .array(tagSchema)
+  .max(MAX_TAGS_PER_ASSET, TOO_MANY_TAGS_MESSAGE);
+
+export const fieldPatchSchema = z
+  .object({
+    status: statusSchema,
+    rating: z
+      .int(RATING_MESSAGE)
+      .min(0, RATING_MESSAGE)
+      .max(MAX_RATING, RATING_MESSAGE),
+    addTags: tagListSchema,
+    removeTags: tagListSchema,
+    /** Values by field id; null clears one. */
+    custom: z.record(
+      idSchema,
+      z.union([textValueSchema, z.number()]).nullable(),
+    ),
+  })
+  .partial();
+export type FieldPatch = z.infer<typeof fieldPatchSchema>;
+
+const editStampShape = {
+  /** The time of the edit. The latest edit of each field wins. */
+  updatedAt: timestampSchema,
+  /** Idempotency key: a repeated request changes nothing. */
+  editId: idSchema.optional(),
+};
+
+export const editTargetSchema = z.object({
+  assetId: idSchema,
+  /** The version on screen; defaults to the newest. */
+  versionId: idSchema.optional(),
+});
+export type EditTarget = z.infer<typeof editTargetSchema>;
+
+export const patchAssetRequestSchema = z.strictObject({
+  ...fieldPatchSchema.shape,
+  ...editStampShape,
+  versionId: idSchema.optional(),
+});
+export type PatchAssetRequest = z.infer<typeof patchAssetRequestSchema>;
+
+export const editFieldsRequestSchema = z.object({
+  ...editStampShape,
+  targets: z
+    .array(editTargetSchema)
+    .min(1, 'Choose at least one asset.')
+    .max(MAX_BULK_ITEMS, 'A request can change up to 5,000 items.'),
+  patch: fieldPatchSchema,
+});
+export type EditFieldsRequest = z.infer<typeof editFieldsRequestSchema>;

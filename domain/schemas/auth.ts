@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { storableTextSchema } from '../text';
+import { emailSchema, idSchema, timestampSchema } from './common';
+
+export const MAX_PASSWORD_LENGTH = 256;
+
+export const userSchema = z
+  .object({
+    id: idSchema,
+    email: z.string(),
+    /** Empty until the last step of sign-up. */
+    displayName: z.string(),
+    avatarUrl: z.string().nullable(),
+    hasPassword: z.boolean(),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'User' });
+export type User = z.infer<typeof userSchema>;
+
+export const sessionSchema = z
+  .object({
+    accessToken: z.string(),
+    refreshToken: z.string(),
+    /** Authorizes media URLs for as long as the session lasts. */
+    mediaGrant: z.string(),
+    user: userSchema,
+  })
+  .meta({ id: 'Session' });
+export type Session = z.infer<typeof sessionSchema>;
+
+export const loginRequestSchema = z.object({
+  email: emailSchema,
+  password: storableTextSchema
+    .normalize('NFC')
+    .min(1, 'Enter your password.')
+    .max(MAX_PASSWORD_LENGTH, 'That password is too long.'),
+});
+export type LoginRequest = z.infer<typeof loginRequestSchema>;
+
+export const emailLinkRequestSchema = z.object({ email: emailSchema });
+
+export const signInCodeSchema = z
+  .string()
+  .overwrite(code => code.normalize('NFKC').replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, 'Enter the 6-digit code from the email.');
+
+export const verifyRequestSchema = z.union(
+  [
+    z.object({ token: z.string().max(200) }),
+    z.object({ email: emailSchema, code: signInCodeSchema }),
+  ],
+  'Send the token from the link, or an email address and its 6-digit code.',
+);
+export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
+
+export const refreshRequestSchema = z.object({
+  refreshToken: z.string().max(200),
+});

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+export const idSchema = z.guid().toLowerCase();
+
+/** An ISO 8601 instant. Replies are always UTC, so they sort as strings. */
+export const timestampSchema = z.iso.datetime({ offset: true });
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, 'That email address is too long.')
+  .regex(z.regexes.html5Email, 'Enter a valid email address.');
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+export const emptySchema = z.object({});
+
+export const errorSchema = z
+  .object({ code: z.string(), message: z.string() })
+  .meta({ id: 'Error' });
+export type ErrorBody = z.infer<typeof errorSchema>;
+
+export function createListSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{ items: z.ZodArray<Item> }> {
+  return z.object({ items: z.array(itemSchema) });
+}
+
+/** The outcome for one item of a bulk request; `error` is null on success. */
+export const itemResultSchema = z.object({
+  id: idSchema,
+  error: errorSchema.nullable(),
+});
+export type ItemResult = z.infer<typeof itemResultSchema>;
+
+export const bulkResultSchema = z.object({
+  results: z.array(itemResultSchema),
+});
+export type BulkResult = z.infer<typeof bulkResultSchema>;

@@ -1,0 +1,105 @@
+import { z } from 'zod';
+
+export const MEDIA_KINDS = ['video', 'image', 'audio', 'file'] as const;
+export type MediaKind = (typeof MEDIA_KINDS)[number];
+
+/** Video uses the rungs and `original`; audio uses `audio`; images use `screen` and `zoom`. */
+export const RENDITION_LABELS = [
+  '360p',
+  '720p',
+  '1080p',
+  'original',
+  'audio',
+  'screen',
+  'zoom',
+] as const;
+export type RenditionLabel = (typeof RENDITION_LABELS)[number];
+
+export const renditionSchema = z.object({
+  label: z.enum(RENDITION_LABELS),
+  key: z.string(),
+  /** Upright, in square pixels. Null for audio. */
+  width: z.int().nullable(),
+  height: z.int().nullable(),
+  sizeBytes: z.int(),
+  /** Whether a seek by `frameTiming` always shows the requested frame. */
+  frameExact: z.boolean(),
+});
+export type Rendition = z.infer<typeof renditionSchema>;
+
+export const thumbnailSchema = z.object({
+  key: z.string(),
+  width: z.int(),
+  height: z.int(),
+});
+export type Thumbnail = z.infer<typeof thumbnailSchema>;
+
+/** Frame times on the timeline that all of a video's renditions share. */
+export const frameTimingSchema = z.object({
+  rateNumerator: z.int(),
+  rateDenominator: z.int(),
+  frameCount: z.int(),
+  firstFrameMs: z.number(),
+  /** Variable rate only: media key of a JSON array of each frame's start in milliseconds. */
+  frameTimesKey: z.string().nullable(),
+  /** SMPTE timecode of frame 0, as the file states it. */
+  startTimecode: z.string().nullable(),
+  dropFrame: z.boolean(),
+});
+export type FrameTiming = z.infer<typeof frameTimingSchema>;
+
+/** One image of `tileCount` tiles in row-major order; tile n shows the time n × `intervalMs`. */
+export const scrubSheetSchema = z.object({
+  key: z.string(),
+  columnCount: z.int(),
+  rowCount: z.int(),
+  tileCount: z.int(),
+  tileWidth: z.int(),
+  tileHeight: z.int(),
+  intervalMs: z.number(),
+});
+export type ScrubSheet = z.infer<typeof scrubSheetSchema>;
+
+/** What the pipeline derives from an original. */
+export const mediaPreviewsSchema = z.object({
+  /** Ascending by size; the last one is the poster. */
+  thumbnails: z.array(thumbnailSchema),
+  renditions: z.array(renditionSchema),
+  frameTiming: frameTimingSchema.nullable(),
+  scrubSheet: scrubSheetSchema.nullable(),
+  /** Media key of a JSON array of evenly spaced peaks, each from 0 to 1. */
+  waveformKey: z.string().nullable(),
+  codec: z.string().nullable(),
+  hasAudio: z.boolean(),
+  hdr: z.boolean(),
+});
+export type MediaPreviews = z.infer<typeof mediaPreviewsSchema>;
+
+export const EMPTY_PREVIEWS: MediaPreviews = {
+  thumbnails: [],
+  renditions: [],
+  frameTiming: null,
+  scrubSheet: null,
+  waveformKey: null,
+  codec: null,
+  hasAudio: false,
+  hdr: false,
+};
+
+export const mediaSchema = mediaPreviewsSchema.extend({
+  kind: z.enum(MEDIA_KINDS),
+  mime: z.string(),
+  sizeBytes: z.int(),
+  durationMs: z.int().nullable(),
+  /** Upright, in square pixels. */
+  width: z.int().nullable(),
+  height: z.int().nullable(),
+  /** Null for a viewer who may not have the original. */
+  storageKey: z.string().nullable(),
+  thumbKey: z.string().nullable(),
+  /** True while jobs remain; a rendition may be playable before that. */
+  processing: z.boolean(),
+  /** Why there is no preview, in words for the user. */
+  previewError: z.string().nullable(),
+});
+export type Media = z.infer<typeof mediaSchema>;

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { projectNameSchema } from '../names';
+import { PROJECT_PERMISSIONS } from '../permissions';
+import { idSchema, timestampSchema } from './common';
+
+export const WORKSPACE_ROLES = ['admin', 'member', 'reviewer'] as const;
+export const workspaceRoleSchema = z.enum(WORKSPACE_ROLES);
+export type WorkspaceRole = z.infer<typeof workspaceRoleSchema>;
+
+export const workspaceSchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    ownerId: idSchema.nullable(),
+    /** The role of the user who asked. */
+    role: workspaceRoleSchema,
+  })
+  .meta({ id: 'Workspace' });
+export type Workspace = z.infer<typeof workspaceSchema>;
+
+export const projectSettingsSchema = z.object({
+  archived: z.boolean(),
+  membersCanShare: z.boolean(),
+  reviewersCanApprove: z.boolean(),
+  reviewersCanComment: z.boolean(),
+  reviewersCanDownload: z.boolean(),
+});
+export type ProjectSettings = z.infer<typeof projectSettingsSchema>;
+
+export const projectSchema = projectSettingsSchema
+  .extend({
+    id: idSchema,
+    workspaceId: idSchema,
+    name: z.string(),
+    rootFolderId: idSchema,
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+    assetCount: z.int(),
+    needsReviewCount: z.int(),
+    thumbKey: z.string().nullable(),
+    /** What the viewer who asked may do. */
+    permissions: z.array(z.enum(PROJECT_PERMISSIONS)),
+  })
+  .meta({ id: 'Project' });
+export type Project = z.infer<typeof projectSchema>;
+
+/** Another user, as far as the viewer may know them. */
+export const personSchema = z
+  .object({
+    id: idSchema,
+    workspaceId: idSchema,
+    displayName: z.string(),
+    avatarUrl: z.string().nullable(),
+    role: workspaceRoleSchema,
+    /** A reviewer's projects among those the viewer sees. Empty for the team, who see all. */
+    projectIds: z.array(idSchema),
+  })
+  .meta({ id: 'Person' });
+export type Person = z.infer<typeof personSchema>;
+
+export const createWorkspaceRequestSchema = z.object({
+  name: projectNameSchema,
+});
+
+export const createProjectRequestSchema = z.object({
+  workspaceId: idSchema,
+  name: projectNameSchema,
+});
+export type CreateProjectRequest = z.infer<typeof createProjectRequestSchema>;

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+
+/** Counts code points, so a surrogate pair is one character. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+export function truncateCharacters(text: string, maxLength: number): string {
+  return Array.from(text).slice(0, maxLength).join('');
+}
+
+export function normalizeText(text: string): string {
+  return text.normalize('NFC').trim();
+}
+
+/** Case-folded key for uniqueness. PostgreSQL only stores it, since its case rules differ. */
+export function toNameKey(name: string): string {
+  return normalizeText(name).toUpperCase().toLowerCase().normalize('NFC');
+}
+
+/** Key for search matching: ignores case, accents and compatibility forms. */
+export function toSearchKey(text: string): string {
+  return toNameKey(text.normalize('NFKD'))
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g, '')
+    .replace(/[øłđæœς]/g, letter => UNDECOMPOSABLE_LETTERS[letter] ?? letter)
+    .normalize('NFC');
+}
+
+const UNDECOMPOSABLE_LETTERS: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  æ: 'ae',
+  œ: 'oe',
+  ς: 'σ',
+};
+
+/** PostgreSQL rejects NUL and unpaired surrogates, so they are refused at the boundary. */
+export const storableTextSchema = z
+  .string()
+  .refine(
+    text => !/[\0\p{Cs}]/u.test(text),
+    "This text has a character that can't be saved.",
+  );
+
+/** A trimmed, NFC, single-line string of 1 to `maxLength` characters. */
+export function createLabelSchema(
+  maxLength: number,
+  emptyMessage = 'Enter a name.',
+): z.ZodString {
+  return storableTextSchema
+    .overwrite(text => normalizeText(text.replace(/[\t\r\n]+/g, ' ')))
+    .min(1, emptyMessage)
+    .refine(
+      text => countCharacters(text) <= maxLength,
+      `Use ${maxLength} characters or fewer.`,
+    )
+    .refine(
+      text => !/\p{Cc}/u.test(text),
+      "Control characters can't be used here.",
+    );
+}

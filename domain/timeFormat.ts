@@ -1,0 +1,43 @@
+import Timecode from 'smpte-timecode';
+import type { FrameTiming } from './schemas/media';
+
+export const TIME_FORMATS = ['clock', 'smpte', 'frames'] as const;
+export type TimeFormat = (typeof TIME_FORMATS)[number];
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** `00:12`, or `1:02:03` past an hour. */
+export function formatClock(timeMs: number): string {
+  const totalSeconds = Math.floor(Math.max(0, timeMs) / 1000);
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = padTwoDigits(Math.floor(totalSeconds / 60) % 60);
+  const seconds = padTwoDigits(totalSeconds % 60);
+  return hours > 0 ? `${hours}:${minutes}:${seconds}` : `${minutes}:${seconds}`;
+}
+
+/** The short form on thumbnails: `0:42`. A clip under one second reads `0:01`. */
+export function formatDuration(durationMs: number): string {
+  return formatClock(Math.max(1000, durationMs)).replace(/^0/, '');
+}
+
+/** Parses a frame count or SMPTE string at the whole-number rate that timecode counts in. */
+export function createTimecode(
+  timing: FrameTiming,
+  value: number | string,
+): Timecode.TimecodeInstance {
+  const nominalRate = Math.max(
+    1,
+    Math.round(timing.rateNumerator / timing.rateDenominator),
+  );
+  const rate = timing.dropFrame ? nominalRate / 1.001 : nominalRate;
+  return Timecode(value, rate as Timecode.FRAMERATE, timing.dropFrame);
+}
+
+/** SMPTE timecode of `frame`, counted from the file's start timecode. */
+export function formatSmpte(timing: FrameTiming, frame: number): string {
+  return createTimecode(timing, timing.startTimecode ?? 0)
+    .add(frame)
+    .toString();
+}

@@ -1,0 +1,56 @@
+import type { Hono } from 'hono';
+import { compress } from 'hono/compress';
+import { secureHeaders } from 'hono/secure-headers';
+import { ROUTERS } from './features/registry';
+import { createErrorResponse, HttpError } from './platform/http/errors';
+import { limitJsonBody, logRequest } from './platform/http/middleware';
+import {
+  createRouter,
+  type HttpEnvironment,
+  type Router,
+} from './platform/http/router';
+import type { Services } from './platform/services';
+
+/** `pages` serves everything that is not the API: the built app, or a development server. */
+export function createApi(
+  services: Services,
+  pages?: Hono<HttpEnvironment>,
+): Router {
+  const api = createRouter();
+  api.use(async (context, next) => {
+    context.set('services', services);
+    context.header('Cache-Control', 'no-store');
+    context.header('X-Robots-Tag', 'noindex, nofollow');
+    await next();
+  });
+  api.use(logRequest, secureHeaders(), limitJsonBody);
+  for (const path of ['/overview', '/projects/:id/changes', '/openapi.json']) {
+    api.use(path, compress());
+  }
+
+  for (const router of ROUTERS) {
+    api.route('/', router);
+  }
+  api.openAPIRegistry.registerComponent('securitySchemes', 'bearer', {
+    type: 'http',
+    scheme: 'bearer',
+  });
+  api.doc31('/openapi.json', {
+    openapi: '3.1.0',
+    info: { title: 'Circletake', version: '1' },
+  });
+  if (pages) {
+    api.route('/', pages);
+  }
+
+  api.notFound(context =>
+    context.json(
+      new HttpError(404, 'not_found', 'There is no such route.').toBody(),
+      404,
+    ),
+  );
+  api.onError((error, context) =>
+    createErrorResponse(context, error, services.logger),
+  );
+  return api;
+}

@@ -1,0 +1,184 @@
+import { and, eq, exists, ne, or, type SQL } from 'drizzle-orm';
+import {
+  listPermissions,
+  type ProjectPermission,
+  type ProjectRole,
+} from '../../../../domain/permissions';
+import type { WorkspaceRole } from '../../../../domain/schemas/projects';
+import { matchAnyId, type Executor } from '../../platform/database';
+import { createNotFoundError, HttpError } from '../../platform/http/errors';
+import {
+  projectReviewers,
+  projects,
+  type ProjectRow,
+} from '../projects/tables';
+import { members } from '../workspaces/tables';
+import type { UserViewer, Viewer } from './viewer';
+
+export interface ProjectAccess {
+  viewer: Viewer;
+  project: ProjectRow;
+  permissions: ProjectPermission[];
+}
+
+export interface Membership {
+  project: ProjectRow;
+  userId: string;
+  role: WorkspaceRole;
+  permissions: ProjectPermission[];
+}
+
+/** Every pair of a user and a project they can see, narrowed by a `projects`/`members` condition. */
+export async function listMemberships(
+  executor: Executor,
+  condition: SQL | undefined,
+): Promise<Membership[]> {
+  const isAddedReviewer = exists(
+    executor
+      .select()
+      .from(projectReviewers)
+      .where(
+        and(
+          eq(projectReviewers.projectId, projects.id),
+          eq(projectReviewers.memberId, members.id),
+        ),
+      ),
+  );
+  const rows = await executor
+    .select({ project: projects, userId: members.userId, role: members.role })
+    .from(projects)
+    .innerJoin(members, eq(members.workspaceId, projects.workspaceId))
+    .where(and(condition, or(ne(members.role, 'reviewer'), isAddedReviewer)));
+  return rows.flatMap(({ project, userId, role }) =>
+    userId
+      ? {
+          project,
+          userId,
+          role,
+          permissions: listPermissions({ role }, project),
+        }
+      : [],
+  );
+}
+
+export function listUserMemberships(
+  executor: Executor,
+  userId: string,
+): Promise<Membership[]> {
+  return listMemberships(executor, eq(members.userId, userId));
+}
+
+/** The access of each of `viewers` to one project, omitting those who have none. */
+export async function listProjectAccess(
+  executor: Executor,
+  viewers: Viewer[],
+  projectId: string,
+): Promise<ProjectAccess[]> {
+  const userIds = viewers.flatMap(viewer =>
+    viewer.kind === 'user' ? viewer.userId : [],
+  );
+  const memberships = await listMemberships(
+    executor,
+    and(eq(projects.id, projectId), matchAnyId(members.userId, userIds)),
+  );
+  const rolesByUserId = new Map(
+    memberships.map(entry => [entry.userId, entry]),
+  );
+  const findRole = (viewer: Viewer): ProjectRole | undefined => {
+    if (viewer.kind === 'user') {
+      return rolesByUserId.get(viewer.userId);
+    }
+    return viewer.share.projectId === projectId
+      ? { role: 'visitor', share: viewer.share }
+      : undefined;
+  };
+
+  const project =
+    memberships[0]?.project ??
+    (
+      await executor.select().from(projects).where(eq(projects.id, projectId))
+    )[0];
+  return viewers.flatMap(viewer => {
+    const role = findRole(viewer);
+    return project && role
+      ? { viewer, project, permissions: listPermissions(role, project) }
+      : [];
+  });
+}
+
+const REFUSAL_MESSAGES: Record<ProjectPermission, string> = {
+  view: "You don't have access to this project.",
+  viewFields: "A share link doesn't allow this.",
+  viewTeamThreads: 'Only the team can use team-only comments.',
+  downloadOriginal: 'Downloads are turned off for you here.',
+  manageProject: 'Only admins can change this project.',
+  manageShares: "You can't manage shares in this project.",
+  comment: 'Comments are turned off for you here.',
+  decide: 'Approving is turned off for you here.',
+  editFields: 'Only the team can change this field.',
+  organize: 'Only the team can add or change files.',
+  deleteAny: 'Only admins and the uploader can delete this.',
+};
+
+export function createRefusalError(
+  access: ProjectAccess,
+  permission: ProjectPermission,
+): HttpError {
+  return access.project.archived && permission !== 'downloadOriginal'
+    ? new HttpError(403, 'archived', 'This project is archived and read-only.')
+    : new HttpError(403, 'forbidden', REFUSAL_MESSAGES[permission]);
+}
+
+export function assertPermission(
+  access: ProjectAccess,
+  permission: ProjectPermission,
+): void {
+  if (!access.permissions.includes(permission)) {
+    throw createRefusalError(access, permission);
+  }
+}
+
+/** Throws 404 for a project that `viewer` cannot see, and 403 without `permission`. */
+export async function requireProjectAccess(
+  executor: Executor,
+  viewer: Viewer,
+  projectId: string,
+  permission: ProjectPermission = 'view',
+): Promise<ProjectAccess> {
+  const [access] = await listProjectAccess(executor, [viewer], projectId);
+  if (!access) {
+    throw createNotFoundError('item');
+  }
+  assertPermission(access, permission);
+  return access;
+}
+
+export async function requireWorkspaceRole(
+  executor: Executor,
+  viewer: UserViewer,
+  workspaceId: string,
+): Promise<WorkspaceRole> {
+  const [member] = await executor
+    .select({ role: members.role })
+    .from(members)
+    .where(
+      and(
+        eq(members.workspaceId, workspaceId),
+        eq(members.userId, viewer.userId),
+      ),
+    );
+  if (!member) {
+    throw createNotFoundError('workspace');
+  }
+  return member.role;
+}
+
+export async function requireWorkspaceAdmin(
+  executor: Executor,
+  viewer: UserViewer,
+  workspaceId: string,
+): Promise<void> {
+  if ((await requireWorkspaceRole(executor, viewer, workspaceId)) !== 'admin') {
+    throw new HttpError(403, 'forbidden', 'Only admins can do this.');
+  }
+}

@@ -1,0 +1,93 @@
+import { errors, jwtVerify, SignJWT } from 'jose';
+import type { Services } from '../../platform/services';
+import {
+  computeSignature,
+  readSignedValue,
+  signValue,
+} from '../../platform/signing';
+import { findViewers, type Credential, type Viewer } from './viewer';
+
+const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
+
+function deriveJwtKey({ settings }: Services): Uint8Array {
+  return computeSignature(settings.SECRET, 'access-token', '');
+}
+
+export function createAccessToken(
+  services: Services,
+  sessionId: string,
+): Promise<string> {
+  const now = services.clock.now();
+  return new SignJWT()
+    .setProtectedHeader({ alg: 'HS256' })
+    .setSubject(sessionId)
+    .setExpirationTime(new Date(now.getTime() + ACCESS_TOKEN_LIFETIME_MS))
+    .sign(deriveJwtKey(services));
+}
+
+/** A share visitor's bearer token. It has no expiry, because each request checks the visit. */
+export function createVisitToken(services: Services, visitId: string): string {
+  return signValue(services.settings.SECRET, 'visit-token', visitId);
+}
+
+/** Constant for a session or visit, so that media URLs are cacheable. */
+export function createMediaGrant(
+  services: Services,
+  credential: Credential,
+): string {
+  const value = `${credential.kind}_${credential.id}`;
+  return signValue(services.settings.SECRET, 'media-grant', value);
+}
+
+async function readBearerToken(
+  services: Services,
+  token: string,
+): Promise<Credential | null> {
+  const visitId = readSignedValue(
+    services.settings.SECRET,
+    'visit-token',
+    token,
+  );
+  if (visitId) {
+    return { kind: 'visitor', id: visitId };
+  }
+  try {
+    const { payload } = await jwtVerify(token, deriveJwtKey(services), {
+      algorithms: ['HS256'],
+      currentDate: services.clock.now(),
+    });
+    return payload.sub ? { kind: 'user', id: payload.sub } : null;
+  } catch (error) {
+    if (error instanceof errors.JOSEError) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+export async function findViewer(
+  { db, clock }: Services,
+  credential: Credential,
+): Promise<Viewer | null> {
+  const [viewer] = await findViewers(db, [credential], clock.now());
+  return viewer ?? null;
+}
+
+export async function findViewerByToken(
+  services: Services,
+  token: string,
+): Promise<Viewer | null> {
+  const credential = await readBearerToken(services, token);
+  return credential && findViewer(services, credential);
+}
+
+export async function findViewerByMediaGrant(
+  services: Services,
+  grant: string,
+): Promise<Viewer | null> {
+  const value = readSignedValue(services.settings.SECRET, 'media-grant', grant);
+  const [kind, id] = value?.split('_') ?? [];
+  return id && (kind === 'user' || kind === 'visitor')
+    ? findViewer(services, { kind, id })
+    : null;
+}

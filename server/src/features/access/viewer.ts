@@ -1,0 +1,95 @@
+import { and, eq, gt, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { matchAnyId, type Executor } from '../../platform/database';
+import { sessions, users } from '../auth/tables';
+import { shares, shareVisits, type ShareRow } from '../shares/tables';
+
+export interface UserViewer {
+  kind: 'user';
+  userId: string;
+  sessionId: string;
+}
+
+export interface VisitorViewer {
+  kind: 'visitor';
+  visitId: string;
+  /** Null for a guest. */
+  userId: string | null;
+  guestName: string | null;
+  share: ShareRow;
+}
+
+/** Who is asking: a signed-in user, or the recipient of one share. */
+export type Viewer = UserViewer | VisitorViewer;
+
+/** What a token or media grant names: a session or a share visit. */
+export interface Credential {
+  kind: Viewer['kind'];
+  id: string;
+}
+
+export function getCredential(viewer: Viewer): Credential {
+  const id = viewer.kind === 'user' ? viewer.sessionId : viewer.visitId;
+  return { kind: viewer.kind, id };
+}
+
+async function findUserViewers(
+  executor: Executor,
+  sessionIds: string[],
+): Promise<UserViewer[]> {
+  if (sessionIds.length === 0) {
+    return [];
+  }
+  const rows = await executor
+    .select({ sessionId: sessions.id, userId: sessions.userId })
+    .from(sessions)
+    .where(matchAnyId(sessions.id, sessionIds));
+  return rows.map(row => ({ kind: 'user', ...row }));
+}
+
+async function findVisitorViewers(
+  executor: Executor,
+  visitIds: string[],
+  now: Date,
+): Promise<VisitorViewer[]> {
+  if (visitIds.length === 0) {
+    return [];
+  }
+  const rows = await executor
+    .select({
+      visitId: shareVisits.id,
+      userId: shareVisits.userId,
+      guestName: shareVisits.guestName,
+      share: shares,
+    })
+    .from(shareVisits)
+    .innerJoin(shares, eq(shares.id, shareVisits.shareId))
+    .leftJoin(users, eq(users.id, shareVisits.userId))
+    .where(
+      and(
+        matchAnyId(shareVisits.id, visitIds),
+        eq(shareVisits.gateVersion, shares.gateVersion),
+        isNull(shares.revokedAt),
+        or(isNull(shares.expiresAt), gt(shares.expiresAt, now)),
+        or(isNull(shareVisits.userId), isNotNull(shareVisits.sessionId)),
+        or(
+          eq(shares.visibility, 'public'),
+          sql`${users.email} = any(${shares.invitees})`,
+        ),
+      ),
+    );
+  return rows.map(row => ({ kind: 'visitor', ...row }));
+}
+
+/** Resolves credentials to viewers, omitting ended sessions and visits. */
+export async function findViewers(
+  executor: Executor,
+  credentials: Credential[],
+  now: Date,
+): Promise<Viewer[]> {
+  const listIds = (kind: Credential['kind']): string[] =>
+    credentials.filter(entry => entry.kind === kind).map(entry => entry.id);
+  return [
+    ...(await findUserViewers(executor, listIds('user'))),
+    ...(await findVisitorViewers(executor, listIds('visitor'), now)),
+  ];
+}

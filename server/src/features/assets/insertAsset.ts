@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { findAvailableName } from '../../../../domain/names';
+import { buildNameColumns, listTakenNameKeys } from '../folders/siblingNames';
+import type { ProjectWrite } from '../sync/writeProject';
+import { assets, versions } from './tables';
+
+interface NewAsset {
+  folderId: string;
+  name: string;
+  mediaId: string;
+  uploaderId: string;
+}
+
+/** Creates an asset with its first version, suffixing `name` if it is taken. Returns its id. */
+export async function insertAsset(
+  { tx, projectId, revision, now }: ProjectWrite,
+  { folderId, name, mediaId, uploaderId }: NewAsset,
+): Promise<string> {
+  const assetId = randomUUID();
+  const versionId = randomUUID();
+  const takenKeys = await listTakenNameKeys(tx, folderId);
+  await tx.insert(assets).values({
+    id: assetId,
+    projectId,
+    folderId,
+    versionId,
+    ...buildNameColumns(findAvailableName(name, 'asset', takenKeys)),
+    uploaderId,
+    revision,
+    createdAt: now,
+    updatedAt: now,
+  });
+  await tx
+    .insert(versions)
+    .values({
+      id: versionId,
+      assetId,
+      mediaId,
+      number: 1,
+      uploaderId,
+      createdAt: now,
+    });
+  return assetId;
+}

@@ -1,0 +1,177 @@
+import {
+  and,
+  desc,
+  eq,
+  isNull,
+  not,
+  sql,
+  type Column,
+  type SQL,
+} from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
+import type { Asset, Version } from '../../../../domain/schemas/assets';
+import type { Executor } from '../../platform/database';
+import { createNotFoundError } from '../../platform/http/errors';
+import type { ProjectAccess } from '../access/projectAccess';
+import { matchVisibleAssets, matchVisibleVersions } from '../access/rowFilters';
+import { media, type MediaRow } from '../media/tables';
+import type { ShareRow } from '../shares/tables';
+import { assets, versions, type AssetRow, type VersionRow } from './tables';
+
+function toVersionRecord(
+  access: ProjectAccess,
+  version: VersionRow,
+  mediaRow: MediaRow,
+): Version {
+  const hasOriginal = access.permissions.includes('downloadOriginal');
+  return {
+    ...mediaRow.previews,
+    renditions: mediaRow.previews.renditions.filter(
+      rendition => hasOriginal || rendition.label !== 'original',
+    ),
+    storageKey: hasOriginal ? mediaRow.storageKey : null,
+    kind: mediaRow.kind,
+    mime: mediaRow.mime,
+    sizeBytes: mediaRow.sizeBytes,
+    durationMs: mediaRow.durationMs,
+    width: mediaRow.width,
+    height: mediaRow.height,
+    thumbKey: mediaRow.thumbKey,
+    processing: mediaRow.processing,
+    previewError: mediaRow.previewError,
+    versionId: version.id,
+    versionNumber: version.number,
+    versionCreatedAt: version.createdAt.toISOString(),
+    versionUploaderId:
+      access.viewer.kind === 'user' ? version.uploaderId : null,
+  };
+}
+
+function toTeamAsset(
+  row: AssetRow,
+  newest: Version,
+  olderVersions: Version[],
+): Asset {
+  return {
+    ...newest,
+    olderVersions,
+    id: row.id,
+    projectId: row.projectId,
+    folderId: row.folderId,
+    name: row.name,
+    status: row.status,
+    rating: row.rating,
+    tags: row.tags,
+    custom: row.custom,
+    uploaderId: row.uploaderId,
+    createdAt: row.createdAt.toISOString(),
+    updatedAt: row.updatedAt.toISOString(),
+    deleted: row.deleted,
+  };
+}
+
+/** The allow-list for share visitors: the id, the name and the shared version. The rest is constant. */
+function toVisitorAsset(
+  row: AssetRow,
+  sharedVersion: Version,
+  share: ShareRow,
+): Asset {
+  return {
+    ...sharedVersion,
+    id: row.id,
+    name: row.name,
+    projectId: share.projectId,
+    folderId: share.id,
+    createdAt: sharedVersion.versionCreatedAt,
+    updatedAt: sharedVersion.versionCreatedAt,
+    olderVersions: [],
+    status: 'none',
+    rating: 0,
+    tags: [],
+    custom: {},
+    uploaderId: null,
+    deleted: false,
+  };
+}
+
+/** The live assets that match `condition`, as `access` may see them. */
+export async function listAssetRecords(
+  executor: Executor,
+  access: ProjectAccess,
+  condition: SQL,
+): Promise<Asset[]> {
+  const rows = await executor
+    .select()
+    .from(assets)
+    .innerJoin(versions, eq(versions.assetId, assets.id))
+    .innerJoin(media, eq(media.id, versions.mediaId))
+    .where(and(condition, matchLiveVisibleVersions(access)))
+    .orderBy(desc(versions.number));
+
+  const { viewer } = access;
+  return Object.values(groupBy(rows, row => row.assets.id)).flatMap(
+    assetRows => {
+      const [newest, ...olderVersions] = assetRows.map(row =>
+        toVersionRecord(access, row.versions, row.media),
+      );
+      const asset = assetRows[0]?.assets;
+      if (!asset || !newest) {
+        return [];
+      }
+      return viewer.kind === 'visitor'
+        ? toVisitorAsset(asset, newest, viewer.share)
+        : toTeamAsset(asset, newest, olderVersions);
+    },
+  );
+}
+
+/** For a join of `assets` and `versions`. */
+export function matchLiveVisibleVersions(
+  access: ProjectAccess,
+): SQL | undefined {
+  return and(
+    matchVisibleAssets(access),
+    matchVisibleVersions(access),
+    not(assets.deleted),
+    isNull(versions.deletedAt),
+  );
+}
+
+/** Whether neither the version in `versionIdColumn` nor its asset is deleted. */
+export function matchLiveVersionId(versionIdColumn: Column): SQL {
+  return sql`exists (
+    select from versions join assets on assets.id = versions.asset_id
+    where versions.id = ${versionIdColumn} and versions.deleted_at is null and not assets.deleted
+  )`;
+}
+
+export async function getAssetRecord(
+  executor: Executor,
+  access: ProjectAccess,
+  assetId: string,
+): Promise<Asset> {
+  const [asset] = await listAssetRecords(
+    executor,
+    access,
+    eq(assets.id, assetId),
+  );
+  if (!asset) {
+    throw createNotFoundError('item');
+  }
+  return asset;
+}
+
+/** Finds the project to lock or check. It does not check access. */
+export async function getAssetProjectId(
+  executor: Executor,
+  assetId: string,
+): Promise<string> {
+  const [row] = await executor
+    .select({ projectId: assets.projectId })
+    .from(assets)
+    .where(eq(assets.id, assetId));
+  if (!row) {
+    throw createNotFoundError('item');
+  }
+  return row.projectId;
+}

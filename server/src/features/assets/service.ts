@@ -1,0 +1,55 @@
+import { buildMediaUrl } from '../../../../domain/mediaUrl';
+import type {
+  AssetWithUrls,
+  PatchAssetRequest,
+} from '../../../../domain/schemas/assets';
+import { HttpError } from '../../platform/http/errors';
+import type { Services } from '../../platform/services';
+import { requireProjectAccess } from '../access/projectAccess';
+import { createMediaGrant } from '../access/tokens';
+import { getCredential, type Viewer } from '../access/viewer';
+import { editFields } from './editFields';
+import { getAssetProjectId, getAssetRecord } from './records';
+
+export async function getAsset(
+  services: Services,
+  viewer: Viewer,
+  assetId: string,
+): Promise<AssetWithUrls> {
+  const { db, settings } = services;
+  const projectId = await getAssetProjectId(db, assetId);
+  const access = await requireProjectAccess(db, viewer, projectId);
+  const asset = await getAssetRecord(db, access, assetId);
+
+  const grant = createMediaGrant(services, getCredential(viewer));
+  const toUrl = (key: string): string =>
+    buildMediaUrl(settings.PUBLIC_URL, grant, key);
+  return {
+    ...asset,
+    thumbUrl: asset.thumbKey && toUrl(asset.thumbKey),
+    renditions: asset.renditions.map(rendition => ({
+      ...rendition,
+      url: toUrl(rendition.key),
+    })),
+  };
+}
+
+export async function patchAsset(
+  services: Services,
+  viewer: Viewer,
+  assetId: string,
+  { updatedAt, editId, versionId, ...patch }: PatchAssetRequest,
+): Promise<AssetWithUrls> {
+  const projectId = await getAssetProjectId(services.db, assetId);
+  const [result] = await editFields(services, viewer, projectId, {
+    targets: [{ assetId, versionId }],
+    patch,
+    updatedAt,
+    editId,
+  });
+  if (result?.error) {
+    const { code, message } = result.error;
+    throw new HttpError(code === 'not_found' ? 404 : 400, code, message);
+  }
+  return getAsset(services, viewer, assetId);
+}

@@ -1,0 +1,101 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { FieldTimes } from '../../../../domain/fieldPatch';
+import { STATUSES, type Asset } from '../../../../domain/schemas/assets';
+import {
+  createIdColumn,
+  createRevisionColumn,
+  createTimestampColumn,
+} from '../../platform/columns';
+import { users } from '../auth/tables';
+import { folders } from '../folders/tables';
+import { media } from '../media/tables';
+import { createProjectIdColumn } from '../projects/tables';
+
+export const assets = pgTable(
+  'assets',
+  {
+    id: createIdColumn(),
+    projectId: createProjectIdColumn(),
+    folderId: uuid()
+      .notNull()
+      .references(() => folders.id),
+    /** The newest version that is not deleted. */
+    versionId: uuid().notNull(),
+    name: text().notNull(),
+    nameKey: text().notNull(),
+    searchKey: text().notNull(),
+    /** The search key of the tags and text fields. */
+    fieldSearchKey: text().notNull().default(''),
+    status: text({ enum: STATUSES }).notNull().default('none'),
+    rating: integer().notNull().default(0),
+    tags: jsonb().$type<string[]>().notNull().default([]),
+    custom: jsonb().$type<Asset['custom']>().notNull().default({}),
+    fieldTimes: jsonb().$type<FieldTimes>().notNull().default({}),
+    uploaderId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    deleted: boolean().notNull().default(false),
+    deletionId: uuid(),
+    revision: createRevisionColumn(),
+    createdAt: createTimestampColumn().notNull(),
+    updatedAt: createTimestampColumn().notNull(),
+  },
+  table => [
+    index().on(table.projectId, table.revision, table.id),
+    index()
+      .on(table.projectId, table.createdAt)
+      .where(sql`not deleted`),
+    index().on(table.folderId),
+    index()
+      .on(table.deletionId)
+      .where(sql`deleted`),
+    uniqueIndex()
+      .on(table.folderId, table.nameKey)
+      .where(sql`not deleted`),
+    index('assets_search_index').using(
+      'gin',
+      sql`(search_key || ' ' || field_search_key) gin_trgm_ops`,
+    ),
+  ],
+);
+export type AssetRow = typeof assets.$inferSelect;
+
+export const versions = pgTable(
+  'versions',
+  {
+    id: createIdColumn(),
+    assetId: uuid()
+      .notNull()
+      .references(() => assets.id, { onDelete: 'cascade' }),
+    mediaId: uuid()
+      .notNull()
+      .references(() => media.id),
+    number: integer().notNull(),
+    uploaderId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    deletedAt: createTimestampColumn(),
+    createdAt: createTimestampColumn().notNull(),
+  },
+  table => [
+    uniqueIndex().on(table.assetId, table.number),
+    index().on(table.mediaId),
+  ],
+);
+export type VersionRow = typeof versions.$inferSelect;
+
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Drizzle infers row types from the builders.
+export const createVersionReferenceColumns = () => ({
+  assetId: uuid()
+    .notNull()
+    .references(() => assets.id, { onDelete: 'cascade' }),
+  versionId: uuid()
+    .notNull()
+    .references(() => versions.id, { onDelete: 'cascade' }),
+});

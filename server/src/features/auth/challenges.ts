@@ -1,0 +1,80 @@
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import type { VerifyRequest } from '../../../../domain/schemas/auth';
+import type { Executor } from '../../platform/database';
+import type { Services } from '../../platform/services';
+import {
+  areSecretsEqual,
+  computeSignature,
+  readSignedValue,
+  signValue,
+} from '../../platform/signing';
+import { signInChallenges } from './tables';
+
+export const CHALLENGE_LIFETIME_MINUTES = 15;
+const MAX_FAILED_ATTEMPTS = 5;
+
+export function deriveLinkToken(secret: string, challengeId: string): string {
+  return signValue(secret, 'sign-in-link', challengeId);
+}
+
+export function deriveCode(secret: string, challengeId: string): string {
+  const signature = computeSignature(secret, 'sign-in-code', challengeId);
+  return String(signature.readUIntBE(0, 6) % 1_000_000).padStart(6, '0');
+}
+
+/** Counts the attempt before comparing, so concurrent guesses cannot exceed the limit. */
+async function findChallengeIdByCode(
+  { db, settings }: Services,
+  email: string,
+  code: string,
+): Promise<string | undefined> {
+  const candidates = await db
+    .update(signInChallenges)
+    .set({
+      failedAttemptCount: sql`${signInChallenges.failedAttemptCount} + 1`,
+    })
+    .where(
+      and(
+        eq(signInChallenges.email, email),
+        lt(signInChallenges.failedAttemptCount, MAX_FAILED_ATTEMPTS),
+      ),
+    )
+    .returning({ id: signInChallenges.id });
+  return candidates.find(({ id }) =>
+    areSecretsEqual(deriveCode(settings.SECRET, id), code),
+  )?.id;
+}
+
+export async function findChallengeId(
+  services: Services,
+  request: VerifyRequest,
+): Promise<string | null> {
+  if ('token' in request) {
+    return readSignedValue(
+      services.settings.SECRET,
+      'sign-in-link',
+      request.token,
+    );
+  }
+  return (
+    (await findChallengeIdByCode(services, request.email, request.code)) ?? null
+  );
+}
+
+/** Deletes an unexpired challenge and returns the address that it proves. */
+export async function consumeChallenge(
+  executor: Executor,
+  challengeId: string,
+  now: Date,
+): Promise<string | undefined> {
+  const [challenge] = await executor
+    .delete(signInChallenges)
+    .where(
+      and(
+        eq(signInChallenges.id, challengeId),
+        gt(signInChallenges.expiresAt, now),
+      ),
+    )
+    .returning();
+  return challenge?.email;
+}

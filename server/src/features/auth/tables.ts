@@ -1,0 +1,44 @@
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { createIdColumn, createTimestampColumn } from '../../platform/columns';
+
+export const users = pgTable('users', {
+  id: createIdColumn(),
+  email: text().notNull().unique(),
+  displayName: text().notNull().default(''),
+  avatarUrl: text(),
+  passwordHash: text(),
+  createdAt: createTimestampColumn().notNull(),
+});
+export type UserRow = typeof users.$inferSelect;
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: createIdColumn(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    method: text({ enum: ['password', 'email'] }).notNull(),
+    refreshTokenHash: text().notNull(),
+    previousRefreshTokenHash: text(),
+    createdAt: createTimestampColumn().notNull(),
+  },
+  table => [
+    index().on(table.userId),
+    index().on(table.refreshTokenHash),
+    index().on(table.previousRefreshTokenHash),
+  ],
+);
+export type SessionRow = typeof sessions.$inferSelect;
+
+/** A mailed link and code. Both derive from the random id and SECRET, so neither is stored. */
+export const signInChallenges = pgTable(
+  'sign_in_challenges',
+  {
+    id: createIdColumn(),
+    email: text().notNull(),
+    failedAttemptCount: integer().notNull().default(0),
+    expiresAt: createTimestampColumn().notNull(),
+  },
+  table => [index().on(table.email)],
+);

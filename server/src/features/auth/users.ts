@@ -1,0 +1,35 @@
+import { eq } from 'drizzle-orm';
+import type { User } from '../../../../domain/schemas/auth';
+import { getOnlyRow, type Executor } from '../../platform/database';
+import { users, type UserRow } from './tables';
+
+export function toUserRecord(row: UserRow): User {
+  return {
+    id: row.id,
+    email: row.email,
+    displayName: row.displayName,
+    avatarUrl: row.avatarUrl,
+    hasPassword: row.passwordHash !== null,
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+export async function getUserRow(
+  executor: Executor,
+  userId: string,
+): Promise<UserRow> {
+  return getOnlyRow(
+    await executor.select().from(users).where(eq(users.id, userId)),
+  );
+}
+
+export async function findUserByEmail(
+  executor: Executor,
+  email: string,
+): Promise<UserRow | undefined> {
+  const [row] = await executor
+    .select()
+    .from(users)
+    .where(eq(users.email, email));
+  return row;
+}

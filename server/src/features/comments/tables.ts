@@ -1,0 +1,60 @@
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
+import {
+  AUDIENCES,
+  type Anchor,
+  type Attachment,
+} from '../../../../domain/schemas/comments';
+import {
+  createRevisionColumn,
+  createTimestampColumn,
+} from '../../platform/columns';
+import { createVersionReferenceColumns } from '../assets/tables';
+import { createProjectIdColumn } from '../projects/tables';
+import { createAuthorColumns, shares } from '../shares/tables';
+
+export const comments = pgTable(
+  'comments',
+  {
+    id: uuid().primaryKey(),
+    projectId: createProjectIdColumn(),
+    ...createVersionReferenceColumns(),
+    ...createAuthorColumns(),
+    parentId: uuid().references((): AnyPgColumn => comments.id, {
+      onDelete: 'cascade',
+    }),
+    /** A reply stores its thread's audience and share. */
+    audience: text({ enum: AUDIENCES }).notNull(),
+    shareId: uuid().references(() => shares.id),
+    text: text().notNull(),
+    timecodeMs: integer(),
+    frame: integer(),
+    endTimecodeMs: integer(),
+    endFrame: integer(),
+    anchor: jsonb().$type<Anchor>(),
+    attachments: jsonb().$type<Attachment[]>().notNull().default([]),
+    annotationKey: text(),
+    mentionedUserIds: uuid().array().notNull().default([]),
+    resolved: boolean().notNull().default(false),
+    deleted: boolean().notNull().default(false),
+    revision: createRevisionColumn(),
+    createdAt: createTimestampColumn().notNull(),
+    editedAt: createTimestampColumn(),
+  },
+  table => [
+    index().on(table.projectId, table.revision, table.id),
+    index().on(table.assetId),
+    index().on(table.versionId),
+    index().on(table.parentId),
+    index().on(table.shareId),
+  ],
+);
+export type CommentRow = typeof comments.$inferSelect;

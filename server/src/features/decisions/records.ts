@@ -1,0 +1,34 @@
+import { and, type SQL } from 'drizzle-orm';
+import type { Decision } from '../../../../domain/schemas/assets';
+import type { Executor } from '../../platform/database';
+import { selectAuthor } from '../access/authors';
+import type { ProjectAccess } from '../access/projectAccess';
+import { matchVisibleDecisions } from '../access/rowFilters';
+import { matchLiveVersionId } from '../assets/records';
+import { decisions } from './tables';
+
+export async function listDecisionRecords(
+  executor: Executor,
+  access: ProjectAccess,
+  condition: SQL,
+): Promise<Decision[]> {
+  const rows = await executor
+    .select({
+      id: decisions.id,
+      assetId: decisions.assetId,
+      versionId: decisions.versionId,
+      shareId: decisions.shareId,
+      status: decisions.status,
+      createdAt: decisions.createdAt,
+      ...selectAuthor(decisions),
+    })
+    .from(decisions)
+    .where(
+      and(
+        condition,
+        matchVisibleDecisions(access),
+        matchLiveVersionId(decisions.versionId),
+      ),
+    );
+  return rows.map(row => ({ ...row, createdAt: row.createdAt.toISOString() }));
+}

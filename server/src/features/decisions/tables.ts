@@ -1,0 +1,30 @@
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  createIdColumn,
+  createRevisionColumn,
+  createTimestampColumn,
+} from '../../platform/columns';
+import { createVersionReferenceColumns } from '../assets/tables';
+import { createProjectIdColumn } from '../projects/tables';
+import { createAuthorColumns, shares } from '../shares/tables';
+
+/** The append-only log of approvals and rejections. */
+export const decisions = pgTable(
+  'decisions',
+  {
+    id: createIdColumn(),
+    projectId: createProjectIdColumn(),
+    ...createVersionReferenceColumns(),
+    ...createAuthorColumns(),
+    shareId: uuid().references(() => shares.id),
+    status: text({ enum: ['approved', 'rejected'] }).notNull(),
+    revision: createRevisionColumn(),
+    createdAt: createTimestampColumn().notNull(),
+  },
+  table => [
+    index().on(table.projectId, table.revision, table.id),
+    index().on(table.assetId),
+    index().on(table.versionId),
+    index().on(table.shareId),
+  ],
+);

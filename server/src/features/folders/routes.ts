@@ -1,0 +1,30 @@
+import { createRoute } from '@hono/zod-openapi';
+import {
+  createFolderRequestSchema,
+  folderSchema,
+} from '../../../../domain/schemas/folders';
+import {
+  createRouter,
+  describeBody,
+  describeReply,
+} from '../../platform/http/router';
+import { USERS_ONLY } from '../access/routeRules';
+import { createFolder } from './createFolder';
+
+export const folderRoutes = createRouter();
+
+folderRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'post',
+    path: '/folders',
+    summary: 'Create a folder',
+    request: { body: describeBody(createFolderRequestSchema) },
+    responses: describeReply(folderSchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const request = context.req.valid('json');
+    return context.json(await createFolder(services, viewer, request), 200);
+  },
+);

@@ -1,0 +1,151 @@
+import type { WebSocket } from 'ws';
+import { coalesceByKey } from '../../../../domain/coalesce';
+import {
+  clientMessageSchema,
+  UNAUTHORIZED_CLOSE_CODE,
+  type ClientMessage,
+} from '../../../../domain/schemas/sync';
+import type { Services } from '../../platform/services';
+import { findViewerByToken } from '../access/tokens';
+import type { Announcement } from '../sync/announcements';
+import {
+  revalidateConnections,
+  sendMessage,
+  type LiveConnection,
+} from './connection';
+import { deliverChanges } from './deliverChanges';
+import { listAnnouncedUserIds } from './overviewAudience';
+
+const AUTHENTICATION_TIMEOUT_MS = 15_000;
+const HEARTBEAT_TIMEOUT_MS = 150_000;
+const GOING_AWAY_CLOSE_CODE = 1001;
+const INVALID_MESSAGE_CLOSE_CODE = 1008;
+const TRY_AGAIN_CLOSE_CODE = 1013;
+
+function parseClientMessage(data: unknown): ClientMessage | null {
+  try {
+    return clientMessageSchema.parse(JSON.parse(String(data)));
+  } catch {
+    return null;
+  }
+}
+
+/** The sockets of one server process, and the routing of announcements to them. */
+export class LiveHub {
+  private readonly connections = new Map<WebSocket, LiveConnection>();
+
+  constructor(private readonly services: Services) {}
+
+  acceptSocket(socket: WebSocket): void {
+    const terminate = (): void => socket.terminate();
+    let deadline = setTimeout(terminate, AUTHENTICATION_TIMEOUT_MS);
+    // Messages are handled in order, so a subscription can directly follow authentication.
+    let previousMessage = Promise.resolve();
+
+    socket.on('message', data => {
+      previousMessage = previousMessage
+        .then(async () => {
+          await this.handleMessage(socket, parseClientMessage(data));
+          if (this.connections.has(socket)) {
+            clearTimeout(deadline);
+            deadline = setTimeout(terminate, HEARTBEAT_TIMEOUT_MS);
+          }
+        })
+        .catch(err => this.dropSockets([socket], err));
+    });
+    socket.on('error', terminate);
+    socket.on('close', () => {
+      clearTimeout(deadline);
+      this.connections.delete(socket);
+    });
+  }
+
+  handleAnnouncement(announcement: Announcement): void {
+    if (this.connections.size === 0) {
+      return;
+    }
+    if ('projectId' in announcement) {
+      this.flushProject(announcement.projectId);
+    }
+    this.sendUserEvent(announcement).catch(err =>
+      this.dropSockets([...this.connections.keys()], err),
+    );
+  }
+
+  /** Closes the sockets of sessions and visits that have ended, including by a share's expiry. */
+  async closeEndedConnections(): Promise<void> {
+    await revalidateConnections(this.services, [...this.connections.values()]);
+  }
+
+  /** Clients reconnect and catch up from their cursors. */
+  closeAllConnections(): void {
+    for (const socket of this.connections.keys()) {
+      socket.close(GOING_AWAY_CLOSE_CODE);
+    }
+  }
+
+  private async handleMessage(
+    socket: WebSocket,
+    message: ClientMessage | null,
+  ): Promise<void> {
+    const connection = this.connections.get(socket);
+    if (!message) {
+      socket.close(INVALID_MESSAGE_CLOSE_CODE);
+    } else if (message.type === 'authenticate') {
+      await this.authenticateSocket(socket, message.token);
+    } else if (!connection) {
+      socket.close(UNAUTHORIZED_CLOSE_CODE);
+    } else if (message.type === 'subscribe') {
+      connection.cursors.set(message.projectId, message.cursor);
+      this.flushProject(message.projectId);
+    } else {
+      sendMessage(socket, { type: 'pong' });
+    }
+  }
+
+  private async authenticateSocket(
+    socket: WebSocket,
+    token: string,
+  ): Promise<void> {
+    const viewer = await findViewerByToken(this.services, token);
+    if (!viewer) {
+      socket.close(UNAUTHORIZED_CLOSE_CODE);
+    } else if (socket.readyState === socket.OPEN) {
+      this.connections.set(socket, { socket, viewer, cursors: new Map() });
+      sendMessage(socket, { type: 'ready' });
+    }
+  }
+
+  private readonly flushProject = coalesceByKey(async (projectId: string) => {
+    const subscribers = [...this.connections.values()].filter(connection =>
+      connection.cursors.has(projectId),
+    );
+    if (subscribers.length > 0) {
+      await deliverChanges(this.services, projectId, subscribers).catch(err =>
+        this.dropSockets(
+          subscribers.map(({ socket }) => socket),
+          err,
+        ),
+      );
+    }
+  });
+
+  private async sendUserEvent(announcement: Announcement): Promise<void> {
+    const type =
+      'event' in announcement ? announcement.event : 'overview.changed';
+    const userIds = new Set(
+      await listAnnouncedUserIds(this.services.db, announcement),
+    );
+    for (const { socket, viewer } of this.connections.values()) {
+      if (viewer.kind === 'user' && userIds.has(viewer.userId)) {
+        sendMessage(socket, { type });
+      }
+    }
+  }
+
+  /** After a failed delivery, a reconnect is what makes the clients catch up. */
+  private dropSockets(sockets: WebSocket[], err: unknown): void {
+    this.services.logger.warn({ err }, 'live delivery failed');
+    sockets.forEach(socket => socket.close(TRY_AGAIN_CLOSE_CODE));
+  }
+}

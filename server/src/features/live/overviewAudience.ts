@@ -1,0 +1,36 @@
+import { and, eq } from 'drizzle-orm';
+import type { Database } from '../../platform/database';
+import { listMemberships } from '../access/projectAccess';
+import { projects } from '../projects/tables';
+import { changesOverview, type Announcement } from '../sync/announcements';
+import { revisions } from '../sync/tables';
+import { members } from '../workspaces/tables';
+
+/** The ids of the users whose sockets get a user event for `announcement`. */
+export async function listAnnouncedUserIds(
+  db: Database,
+  announcement: Announcement,
+): Promise<string[]> {
+  if ('userIds' in announcement) {
+    return announcement.userIds;
+  }
+  if ('workspaceId' in announcement) {
+    const rows = await db
+      .select({ userId: members.userId })
+      .from(members)
+      .where(eq(members.workspaceId, announcement.workspaceId));
+    return rows.flatMap(row => row.userId ?? []);
+  }
+  const { projectId, revision } = announcement;
+  const [row] = await db
+    .select({ event: revisions.event })
+    .from(revisions)
+    .where(
+      and(eq(revisions.projectId, projectId), eq(revisions.revision, revision)),
+    );
+  if (!row || !changesOverview(row.event)) {
+    return [];
+  }
+  const memberships = await listMemberships(db, eq(projects.id, projectId));
+  return memberships.map(membership => membership.userId);
+}

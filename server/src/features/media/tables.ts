@@ -1,0 +1,31 @@
+import {
+  bigint,
+  boolean,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+} from 'drizzle-orm/pg-core';
+import {
+  MEDIA_KINDS,
+  type MediaPreviews,
+} from '../../../../domain/schemas/media';
+import { createIdColumn, createTimestampColumn } from '../../platform/columns';
+
+/** One stored original and its previews. Every storage key of a row starts with `${id}/`. */
+export const media = pgTable('media', {
+  id: createIdColumn(),
+  storageKey: text().notNull(),
+  sizeBytes: bigint({ mode: 'number' }).notNull(),
+  kind: text({ enum: MEDIA_KINDS }).notNull(),
+  mime: text().notNull(),
+  durationMs: integer(),
+  width: integer(),
+  height: integer(),
+  thumbKey: text(),
+  previews: jsonb().$type<MediaPreviews>().notNull(),
+  processing: boolean().notNull(),
+  previewError: text(),
+  createdAt: createTimestampColumn().notNull(),
+});
+export type MediaRow = typeof media.$inferSelect;

@@ -1,0 +1,63 @@
+import { sql } from 'drizzle-orm';
+import type { Project } from '../../../../domain/schemas/projects';
+import type { Executor } from '../../platform/database';
+import type { ProjectAccess } from '../access/projectAccess';
+
+type ProjectSummary = Pick<
+  Project,
+  'id' | 'assetCount' | 'needsReviewCount' | 'thumbKey'
+>;
+
+async function readSummaries(
+  executor: Executor,
+  projectIds: string[],
+): Promise<Map<string, ProjectSummary>> {
+  const { rows } = await executor.execute<ProjectSummary>(sql`
+    select project.id, counts.*, (
+      select media.thumb_key
+      from assets
+      join versions on versions.id = assets.version_id
+      join media on media.id = versions.media_id
+      where assets.project_id = project.id and not assets.deleted
+        and media.thumb_key is not null and media.kind in ('video', 'image')
+      order by assets.created_at desc
+      limit 1
+    ) as "thumbKey"
+    from unnest(${sql.param(projectIds)}::uuid[]) as project(id), lateral (
+      select count(*)::int as "assetCount",
+        (count(*) filter (where status = 'needs_review'))::int as "needsReviewCount"
+      from assets
+      where project_id = project.id and not deleted
+    ) as counts`);
+  return new Map(rows.map(row => [row.id, row]));
+}
+
+/** Most recently changed first. */
+export async function listProjectRecords(
+  executor: Executor,
+  accessList: Pick<ProjectAccess, 'project' | 'permissions'>[],
+): Promise<Project[]> {
+  const summaries = await readSummaries(
+    executor,
+    accessList.map(({ project }) => project.id),
+  );
+  return accessList
+    .map(({ project, permissions }) => ({
+      id: project.id,
+      workspaceId: project.workspaceId,
+      name: project.name,
+      rootFolderId: project.rootFolderId,
+      archived: project.archived,
+      membersCanShare: project.membersCanShare,
+      reviewersCanApprove: project.reviewersCanApprove,
+      reviewersCanComment: project.reviewersCanComment,
+      reviewersCanDownload: project.reviewersCanDownload,
+      createdAt: project.createdAt.toISOString(),
+      updatedAt: project.updatedAt.toISOString(),
+      assetCount: summaries.get(project.id)?.assetCount ?? 0,
+      needsReviewCount: summaries.get(project.id)?.needsReviewCount ?? 0,
+      thumbKey: summaries.get(project.id)?.thumbKey ?? null,
+      permissions,
+    }))
+    .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt));
+}

@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import type {
+  CreateProjectRequest,
+  Project,
+} from '../../../../domain/schemas/projects';
+import { toSearchKey } from '../../../../domain/text';
+import { getOnlyRow } from '../../platform/database';
+import type { Services } from '../../platform/services';
+import {
+  listUserMemberships,
+  requireProjectAccess,
+  requireWorkspaceAdmin,
+} from '../access/projectAccess';
+import type { UserViewer } from '../access/viewer';
+import { buildNameColumns } from '../folders/siblingNames';
+import { folders } from '../folders/tables';
+import { beginRevision } from '../sync/writeProject';
+import { listProjectRecords } from './records';
+import { projects } from './tables';
+
+export async function listProjects(
+  { db }: Services,
+  viewer: UserViewer,
+): Promise<Project[]> {
+  return listProjectRecords(db, await listUserMemberships(db, viewer.userId));
+}
+
+export async function getProject(
+  { db }: Services,
+  viewer: UserViewer,
+  projectId: string,
+): Promise<Project> {
+  const access = await requireProjectAccess(db, viewer, projectId);
+  return getOnlyRow(await listProjectRecords(db, [access]));
+}
+
+export async function createProject(
+  services: Services,
+  viewer: UserViewer,
+  { workspaceId, name }: CreateProjectRequest,
+): Promise<Project> {
+  await requireWorkspaceAdmin(services.db, viewer, workspaceId);
+  const projectId = randomUUID();
+  const rootFolderId = randomUUID();
+  const now = services.clock.now();
+
+  await services.db.transaction(async tx => {
+    await tx.insert(projects).values({
+      id: projectId,
+      workspaceId,
+      name,
+      searchKey: toSearchKey(name),
+      rootFolderId,
+      revision: 0,
+      createdAt: now,
+      updatedAt: now,
+    });
+    const { revision } = await beginRevision(
+      tx,
+      { projectId, event: 'project.updated' },
+      now,
+    );
+    await tx.insert(folders).values({
+      id: rootFolderId,
+      projectId,
+      ...buildNameColumns(name),
+      path: [],
+      creatorId: viewer.userId,
+      revision,
+      createdAt: now,
+    });
+  });
+  return getProject(services, viewer, projectId);
+}

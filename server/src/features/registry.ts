@@ -1,0 +1,72 @@
+import type { Router } from '../platform/http/router';
+import type { JobDefinition } from '../platform/jobs';
+import { accountRoutes } from './account/routes';
+import { appLinkRoutes } from './appLinks/routes';
+import { assetRoutes } from './assets/routes';
+import { attachmentJobs } from './attachments/jobs';
+import { attachmentRoutes } from './attachments/routes';
+import { authJobs } from './auth/jobs';
+import { authRoutes } from './auth/routes';
+import { commentRoutes } from './comments/routes';
+import { downloadRoutes } from './downloads/routes';
+import { exportRoutes } from './exports/routes';
+import { fieldRoutes } from './fields/routes';
+import { folderRoutes } from './folders/routes';
+import { healthRoutes } from './health/routes';
+import { itemRoutes } from './items/routes';
+import { mediaJobs } from './media/jobs';
+import { mediaRoutes } from './media/routes';
+import { memberJobs } from './members/jobs';
+import { memberRoutes } from './members/routes';
+import { noteRoutes } from './notes/routes';
+import { notificationJobs } from './notifications/jobs';
+import { notificationRoutes } from './notifications/routes';
+import { projectRoutes } from './projects/routes';
+import { searchRoutes } from './search/routes';
+import { shareJobs } from './shares/jobs';
+import { shareRoutes } from './shares/routes';
+import { syncRoutes } from './sync/routes';
+import { trashJobs } from './trash/jobs';
+import { trashRoutes } from './trash/routes';
+import { uploadJobs } from './uploads/jobs';
+import { uploadRoutes } from './uploads/routes';
+import { versionRoutes } from './versions/routes';
+import { workspaceRoutes } from './workspaces/routes';
+
+export const ROUTERS: Router[] = [
+  accountRoutes,
+  appLinkRoutes,
+  assetRoutes,
+  attachmentRoutes,
+  authRoutes,
+  commentRoutes,
+  downloadRoutes,
+  exportRoutes,
+  fieldRoutes,
+  folderRoutes,
+  healthRoutes,
+  itemRoutes,
+  mediaRoutes,
+  memberRoutes,
+  noteRoutes,
+  notificationRoutes,
+  projectRoutes,
+  searchRoutes,
+  shareRoutes,
+  syncRoutes,
+  trashRoutes,
+  uploadRoutes,
+  versionRoutes,
+  workspaceRoutes,
+];
+
+export const JOBS: JobDefinition[] = [
+  ...attachmentJobs,
+  ...authJobs,
+  ...mediaJobs,
+  ...memberJobs,
+  ...notificationJobs,
+  ...shareJobs,
+  ...trashJobs,
+  ...uploadJobs,
+];

@@ -1,0 +1,81 @@
+import type { Project } from '../../../../domain/schemas/projects';
+import type { Overview } from '../../../../domain/schemas/sync';
+import type { Services } from '../../platform/services';
+import {
+  listUserMemberships,
+  requireProjectAccess,
+} from '../access/projectAccess';
+import type { UserViewer, Viewer, VisitorViewer } from '../access/viewer';
+import { isSignUpAllowed } from '../auth/signUpRules';
+import { getUserRow } from '../auth/users';
+import { listVisibleFields } from '../fields/records';
+import { listProjectRecords } from '../projects/records';
+import { listVisiblePeople } from '../workspaces/people';
+import { acceptInvitations, listWorkspaces } from '../workspaces/service';
+
+type OverviewContent = Omit<Overview, 'serverTime'>;
+
+async function readUserOverview(
+  { db, settings }: Services,
+  viewer: UserViewer,
+): Promise<OverviewContent> {
+  const user = await getUserRow(db, viewer.userId);
+  await acceptInvitations(db, user);
+  const workspaces = await listWorkspaces(db, user.id);
+  const memberships = await listUserMemberships(db, user.id);
+  const projectIds = memberships.map(({ project }) => project.id);
+  return {
+    canCreateWorkspace: isSignUpAllowed(settings, user.email),
+    workspaces,
+    projects: await listProjectRecords(db, memberships),
+    fields: await listVisibleFields(db, workspaces, projectIds),
+    people: await listVisiblePeople(db, workspaces, projectIds),
+  };
+}
+
+/** A visitor's only project is the share itself; nothing of the real project shows but its id. */
+async function readVisitorOverview(
+  { db }: Services,
+  viewer: VisitorViewer,
+): Promise<OverviewContent> {
+  const { share } = viewer;
+  const { permissions } = await requireProjectAccess(
+    db,
+    viewer,
+    share.projectId,
+  );
+  const project: Project = {
+    id: share.projectId,
+    workspaceId: share.id,
+    rootFolderId: share.id,
+    name: share.title,
+    permissions,
+    createdAt: share.createdAt.toISOString(),
+    updatedAt: share.createdAt.toISOString(),
+    assetCount: 0,
+    needsReviewCount: 0,
+    thumbKey: null,
+    archived: false,
+    membersCanShare: false,
+    reviewersCanApprove: false,
+    reviewersCanComment: false,
+    reviewersCanDownload: false,
+  };
+  return {
+    canCreateWorkspace: false,
+    workspaces: [],
+    projects: [project],
+    fields: [],
+    people: [],
+  };
+}
+
+export async function readOverview(
+  services: Services,
+  viewer: Viewer,
+): Promise<Overview> {
+  const content = await (viewer.kind === 'user'
+    ? readUserOverview(services, viewer)
+    : readVisitorOverview(services, viewer));
+  return { ...content, serverTime: services.clock.now().toISOString() };
+}

@@ -1,0 +1,46 @@
+import { createRoute } from '@hono/zod-openapi';
+import { createListSchema } from '../../../../domain/schemas/common';
+import {
+  createWorkspaceRequestSchema,
+  workspaceSchema,
+} from '../../../../domain/schemas/projects';
+import {
+  createRouter,
+  describeBody,
+  describeReply,
+} from '../../platform/http/router';
+import { USERS_ONLY } from '../access/routeRules';
+import { createWorkspace, listWorkspaces } from './service';
+
+export const workspaceRoutes = createRouter();
+
+workspaceRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'get',
+    path: '/workspaces',
+    summary: "List the user's workspaces",
+    responses: describeReply(createListSchema(workspaceSchema)),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const items = await listWorkspaces(services.db, viewer.userId);
+    return context.json({ items }, 200);
+  },
+);
+
+workspaceRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'post',
+    path: '/workspaces',
+    summary: 'Create a workspace',
+    request: { body: describeBody(createWorkspaceRequestSchema) },
+    responses: describeReply(workspaceSchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { name } = context.req.valid('json');
+    return context.json(await createWorkspace(services, viewer, name), 200);
+  },
+);

@@ -1,0 +1,82 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Workspace } from '../../../../domain/schemas/projects';
+import { getOnlyRow, type Executor } from '../../platform/database';
+import { HttpError } from '../../platform/http/errors';
+import type { Services } from '../../platform/services';
+import type { UserViewer } from '../access/viewer';
+import { isSignUpAllowed } from '../auth/signUpRules';
+import type { UserRow } from '../auth/tables';
+import { getUserRow } from '../auth/users';
+import { announceToWorkspace } from '../sync/announcements';
+import { members, workspaces } from './tables';
+
+export function listWorkspaces(
+  executor: Executor,
+  userId: string,
+): Promise<Workspace[]> {
+  return executor
+    .select({
+      id: workspaces.id,
+      name: workspaces.name,
+      ownerId: workspaces.ownerId,
+      role: members.role,
+    })
+    .from(members)
+    .innerJoin(workspaces, eq(workspaces.id, members.workspaceId))
+    .where(eq(members.userId, userId))
+    .orderBy(members.invitedAt, workspaces.id);
+}
+
+export async function insertWorkspace(
+  tx: Executor,
+  owner: UserRow,
+  name: string,
+  now: Date,
+): Promise<Workspace> {
+  const { id } = getOnlyRow(
+    await tx
+      .insert(workspaces)
+      .values({ name, ownerId: owner.id, createdAt: now })
+      .returning(),
+  );
+  await tx.insert(members).values({
+    workspaceId: id,
+    userId: owner.id,
+    email: owner.email,
+    role: 'admin',
+    invitedAt: now,
+  });
+  await announceToWorkspace(tx, id);
+  return { id, name, ownerId: owner.id, role: 'admin' };
+}
+
+export async function createWorkspace(
+  { db, clock, settings }: Services,
+  viewer: UserViewer,
+  name: string,
+): Promise<Workspace> {
+  const user = await getUserRow(db, viewer.userId);
+  if (!isSignUpAllowed(settings, user.email)) {
+    throw new HttpError(
+      403,
+      'forbidden',
+      "Your account can't create workspaces on this server.",
+    );
+  }
+  return db.transaction(tx => insertWorkspace(tx, user, name, clock.now()));
+}
+
+/** Activates the memberships invited under the user's address. Only the user's own request may cause this. */
+export async function acceptInvitations(
+  executor: Executor,
+  user: UserRow,
+): Promise<void> {
+  const accepted = await executor
+    .update(members)
+    .set({ userId: user.id })
+    .where(and(eq(members.email, user.email), isNull(members.userId)))
+    .returning({ workspaceId: members.workspaceId });
+  for (const { workspaceId } of accepted) {
+    await announceToWorkspace(executor, workspaceId);
+  }
+}

@@ -1,0 +1,60 @@
+import { sql, type Column, type SQL } from 'drizzle-orm';
+import {
+  drizzle,
+  type NodePgDatabase,
+  type NodePgQueryResultHKT,
+} from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from './logging';
+import { ConfigurationError } from './settings';
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+
+/** The database or a transaction. */
+export type Executor = PgDatabase<NodePgQueryResultHKT>;
+
+const POOL_SIZE = 16;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function describeUnreachableDatabase(error: unknown): string {
+  const { code, message } = error as NodeJS.ErrnoException;
+  return `Cannot connect to PostgreSQL (${message || code}). Set DATABASE_URL to a running server, such as postgres://user:password@localhost:5432/circletake.`;
+}
+
+export async function connectDatabase(
+  databaseUrl: string,
+  logger: Logger,
+): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without these listeners a dropped connection would terminate the process.
+  const logConnectionError = (err: Error): void =>
+    logger.warn({ err }, 'database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => client.on('error', logConnectionError));
+  try {
+    await pool.query('select 1');
+  } catch (error) {
+    await pool.end();
+    throw new ConfigurationError(describeUnreachableDatabase(error));
+  }
+  return drizzle(pool, { casing: 'snake_case' });
+}
+
+/** `column IN ids` with one bind parameter, however many ids there are. */
+export function matchAnyId(column: Column, ids: readonly string[]): SQL {
+  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
+}
+
+/** Returns the row of a statement that always yields one, such as INSERT … RETURNING. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) {
+    throw new Error(`Expected exactly 1 row, received ${rows.length}`);
+  }
+  return row;
+}

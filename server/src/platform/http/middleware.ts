@@ -1,0 +1,40 @@
+import { bodyLimit } from 'hono/body-limit';
+import { createMiddleware } from 'hono/factory';
+import { routePath } from 'hono/route';
+import { MAX_JSON_BODY_BYTES } from '../../../../domain/limits';
+import { HttpError } from './errors';
+import type { HttpEnvironment } from './router';
+
+/** Logs the route pattern, never the URL, since paths hold media grants and share tokens. */
+export const logRequest = createMiddleware<HttpEnvironment>(
+  async (context, next) => {
+    const startMs = performance.now();
+    await next();
+    context.var.services.logger.info(
+      {
+        method: context.req.method,
+        route: routePath(context),
+        status: context.res.status,
+        durationMs: Math.round(performance.now() - startMs),
+      },
+      'request',
+    );
+  },
+);
+
+const enforceJsonLimit = bodyLimit({
+  maxSize: MAX_JSON_BODY_BYTES,
+  onError: () => {
+    throw new HttpError(413, 'too_large', 'A request can be up to 1 MB.', {
+      Connection: 'close',
+    });
+  },
+});
+
+/** Routes that stream bytes enforce their own limits. */
+export const limitJsonBody = createMiddleware<HttpEnvironment>(
+  (context, next) =>
+    /json/i.test(context.req.header('Content-Type') ?? '')
+      ? enforceJsonLimit(context, next)
+      : next(),
+);

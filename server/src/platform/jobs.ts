@@ -1,0 +1,59 @@
+import { sql } from 'drizzle-orm';
+import { Logger as QueueLogger } from 'graphile-worker';
+import type { z } from 'zod';
+import type { Executor } from './database';
+import type { Services } from './services';
+
+/** graphile-worker's own messages quote job errors verbatim; failures are logged by our wrapper. */
+export const SILENT_QUEUE_LOGGER = new QueueLogger(() => () => {});
+
+/** Each pool has its own concurrency, so long transcodes never delay mail or posters. */
+export type JobPool = 'general' | 'preview' | 'transcode';
+
+export interface JobDefinition<Payload = unknown> {
+  name: string;
+  pool: JobPool;
+  payloadSchema: z.ZodType<Payload>;
+  /** Defaults to 25 attempts with exponential backoff, which span days. */
+  maxAttempts?: number;
+  /** A crontab time pattern, for a periodic job with an empty payload. */
+  schedule?: string;
+  run(
+    services: Services,
+    payload: Payload,
+    context: { isLastAttempt: boolean; signal: AbortSignal },
+  ): Promise<void>;
+}
+
+export function defineJob<Payload>(
+  definition: JobDefinition<Payload>,
+): JobDefinition<Payload> {
+  return definition;
+}
+
+export interface EnqueueOptions {
+  /** Lower values run first. */
+  priority?: number;
+  runAt?: Date;
+  /** A waiting job with the same key is replaced, and keeps its `runAt`. */
+  key?: string;
+}
+
+/** Pass the surrounding transaction, so the job exists exactly when its data does. */
+export async function enqueueJob<Payload>(
+  executor: Executor,
+  job: JobDefinition<Payload>,
+  payload: Payload,
+  options: EnqueueOptions = {},
+): Promise<void> {
+  await executor.execute(sql`
+    select 1 from graphile_worker.add_job(
+      identifier => ${job.name},
+      payload => ${JSON.stringify(payload)}::json,
+      run_at => ${options.runAt?.toISOString() ?? null}::timestamptz,
+      max_attempts => ${job.maxAttempts ?? null}::int,
+      job_key => ${options.key ?? null}::text,
+      priority => ${options.priority ?? 0}::int,
+      job_key_mode => 'preserve_run_at'
+    )`);
+}

@@ -1,0 +1,21 @@
+import { createTransport } from 'nodemailer';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface Mailer {
+  sendMail(mail: Mail): Promise<void>;
+}
+
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  const transport = createTransport(smtpUrl);
+  return {
+    sendMail: async mail => {
+      await transport.sendMail({ ...mail, from });
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { html } from 'hono/html';
+import type { Mail } from './mail';
+
+export interface MailLink {
+  label: string;
+  url: string;
+}
+
+export type MailBlock =
+  | { type: 'paragraph' | 'quote' | 'code' | 'footnote'; text: string }
+  | ({ type: 'button' | 'link' } & MailLink);
+
+const BLOCK_STYLES: Record<MailBlock['type'], string> = {
+  paragraph: 'margin:0 0 16px',
+  quote:
+    'margin:0 0 12px;padding:2px 12px;border-left:3px solid #d9dde3;white-space:pre-wrap',
+  code: 'margin:0 0 20px;font-size:28px;font-weight:700;letter-spacing:6px',
+  footnote: 'margin:16px 0 4px;font-size:12px;color:#5a636e',
+  button:
+    'display:inline-block;padding:12px 20px;border-radius:8px;background:#0b63ce;color:#ffffff;font-weight:600;text-decoration:none',
+  link: 'color:#0b63ce;font-size:13px',
+};
+
+function renderBlock(block: MailBlock): ReturnType<typeof html> {
+  const style = BLOCK_STYLES[block.type];
+  return 'url' in block
+    ? html`<p><a href="${block.url}" style="${style}">${block.label}</a></p>`
+    : html`<p style="${style}">${block.text}</p>`;
+}
+
+/** Builds the text and HTML parts from the same blocks. The `html` tag escapes every value. */
+export function composeMail(
+  to: string,
+  subject: string,
+  blocks: MailBlock[],
+): Mail {
+  const text = blocks
+    .map(block =>
+      'url' in block ? `${block.label}: ${block.url}` : block.text,
+    )
+    .join('\n\n');
+  const page = html`<!doctype html>
+    <html lang="en">
+      <body
+        style="margin:0;padding:24px;background:#f6f7f9;color:#12151a;font:15px/1.5 -apple-system,Segoe UI,Roboto,sans-serif"
+      >
+        <div
+          style="max-width:480px;margin:auto;padding:24px;background:#ffffff;border:1px solid #d9dde3;border-radius:12px;overflow-wrap:anywhere"
+        >
+          <p style="margin:0 0 8px;color:#0b63ce;font-weight:700">Circletake</p>
+          <h1 style="margin:0 0 16px;font-size:20px">${subject}</h1>
+          ${blocks.map(renderBlock)}
+        </div>
+      </body>
+    </html>`;
+  return { to, subject, text, html: String(page) };
+}

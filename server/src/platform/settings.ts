@@ -1,0 +1,100 @@
+import proxyAddress from 'proxy-addr';
+import { z } from 'zod';
+
+function splitList(value: string): string[] {
+  return value
+    .toLowerCase()
+    .split(/[\s,;]+/)
+    .filter(Boolean);
+}
+
+function isProxyList(addresses: string[]): boolean {
+  try {
+    proxyAddress.compile(addresses);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const SIGNUP_ALLOW_MESSAGE = 'must list addresses and @domains, or be *';
+
+const settingsSchema = z.object({
+  DATABASE_URL: z
+    .string('must be a postgres:// address')
+    .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce
+    .number('must be a port number')
+    .int()
+    .min(0)
+    .max(65535)
+    .default(3000),
+  PUBLIC_URL: z
+    .url({
+      protocol: /^https?$/,
+      error: 'must be an http(s):// address',
+      abort: true,
+    })
+    .refine(url => new URL(url).pathname === '/', 'must have no path')
+    .transform(url => new URL(url).origin),
+  SECRET: z.string('is required').min(32, 'must have at least 32 characters'),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'must be an smtp(s):// address',
+  }),
+  MAIL_FROM: z
+    .string('is required')
+    .includes('@', 'must hold an email address'),
+  SIGNUP_ALLOW: z
+    .string(SIGNUP_ALLOW_MESSAGE)
+    .transform(splitList)
+    .refine(
+      entries =>
+        entries.length > 0 &&
+        entries.every(entry => entry === '*' || entry.includes('@')),
+      SIGNUP_ALLOW_MESSAGE,
+    ),
+  STORAGE_URL: z.url({
+    protocol: /^(file|s3)$/,
+    error: 'must be a file:/// or s3:// address',
+  }),
+  TRUST_PROXY: z
+    .string()
+    .transform(splitList)
+    .refine(
+      isProxyList,
+      'must list proxy addresses, subnets, "loopback" or "uniquelocal"',
+    )
+    .default([]),
+  WORKER: z.enum(['on', 'off'], 'must be on or off').default('on'),
+  MAX_FILE_GB: z.coerce.number('must be a number').positive().default(64),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info'),
+  /** `TEAMID.com.circletake.app`; enables iOS universal links. */
+  IOS_APP_ID: z.string().optional(),
+  /** SHA-256 fingerprints of the signing certificates; enables Android app links. */
+  ANDROID_CERT_SHA256: z.string().transform(splitList).default([]),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** A startup failure that the operator can fix; it is printed without a stack trace. */
+export class ConfigurationError extends Error {}
+
+export function parseSettings(
+  environment: Record<string, string | undefined>,
+): Settings {
+  const nonEmptyEntries = Object.entries(environment).filter(
+    ([, value]) => value,
+  );
+  const result = settingsSchema.safeParse(Object.fromEntries(nonEmptyEntries));
+  if (!result.success) {
+    const problems = result.error.issues.map(
+      issue => `${issue.path.join('.')} ${issue.message}`,
+    );
+    throw new ConfigurationError(`Invalid settings: ${problems.join('; ')}.`);
+  }
+  return result.data;
+}
