@@ -125,7 +125,9 @@ CREATE TABLE "media" (
 	"size_bytes" bigint NOT NULL,
 	"kind" text NOT NULL,
 	"mime" text NOT NULL,
+	"file_extension" text DEFAULT '' NOT NULL,
 	"duration_ms" integer,
+	"packet_span_ms" integer DEFAULT 0 NOT NULL,
 	"width" integer,
 	"height" integer,
 	"thumb_key" text,
@@ -209,6 +211,29 @@ CREATE TABLE "revisions" (
 	CONSTRAINT "revisions_project_id_revision_pk" PRIMARY KEY("project_id","revision")
 );
 --> statement-breakpoint
+CREATE TABLE "upload_chunks" (
+	"upload_id" uuid NOT NULL,
+	"chunk_index" integer NOT NULL,
+	"digest" text NOT NULL,
+	"part_tag" text,
+	"writer_count" integer NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "upload_chunks_upload_id_chunk_index_pk" PRIMARY KEY("upload_id","chunk_index")
+);
+--> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"folder_id" uuid NOT NULL,
+	"asset_id" uuid,
+	"name" text NOT NULL,
+	"size_bytes" bigint NOT NULL,
+	"media_id" uuid NOT NULL,
+	"multipart_id" text NOT NULL,
+	"state" text DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "members" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"workspace_id" uuid NOT NULL,
@@ -267,6 +292,7 @@ ALTER TABLE "share_visits" ADD CONSTRAINT "share_visits_session_id_sessions_id_f
 ALTER TABLE "shares" ADD CONSTRAINT "shares_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shares" ADD CONSTRAINT "shares_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "revisions" ADD CONSTRAINT "revisions_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "upload_chunks" ADD CONSTRAINT "upload_chunks_upload_id_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."uploads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workspaces" ADD CONSTRAINT "workspaces_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -306,6 +332,7 @@ CREATE INDEX "share_visits_session_id_index" ON "share_visits" USING btree ("ses
 CREATE INDEX "shares_project_id_index" ON "shares" USING btree ("project_id");--> statement-breakpoint
 CREATE INDEX "shares_invitees_index" ON "shares" USING gin ("invitees");--> statement-breakpoint
 CREATE INDEX "revisions_edit_id_index" ON "revisions" USING btree ("edit_id");--> statement-breakpoint
+CREATE INDEX "uploads_created_at_index" ON "uploads" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_workspace_id_email_index" ON "members" USING btree ("workspace_id","email");--> statement-breakpoint
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "members_email_index" ON "members" USING btree ("email");

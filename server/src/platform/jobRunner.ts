@@ -5,6 +5,8 @@ import type { Services } from './services';
 const POOL_CONCURRENCY: Record<JobPool, number> = {
   general: 2,
   preview: 2,
+  playable: 1,
+  longPlayable: 1,
   transcode: 1,
 };
 
@@ -39,6 +41,7 @@ export async function startJobRunner(
         pgPool: services.db.$client,
         concurrency: POOL_CONCURRENCY[pool],
         noHandleSignals: true,
+        gracefulShutdownAbortTimeout: 0,
         logger: SILENT_QUEUE_LOGGER,
         taskList: Object.fromEntries(
           poolJobs.map(job => [job.name, createTask(services, job)]),

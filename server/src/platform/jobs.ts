@@ -8,7 +8,8 @@ import type { Services } from './services';
 export const SILENT_QUEUE_LOGGER = new QueueLogger(() => () => {});
 
 /** Each pool has its own concurrency, so long transcodes never delay mail or posters. */
-export type JobPool = 'general' | 'preview' | 'transcode';
+export type JobPool =
+  'general' | 'preview' | 'playable' | 'longPlayable' | 'transcode';
 
 export interface JobDefinition<Payload = unknown> {
   name: string;
@@ -24,6 +25,12 @@ export interface JobDefinition<Payload = unknown> {
     context: { isLastAttempt: boolean; signal: AbortSignal },
   ): Promise<void>;
 }
+
+/** The part of a definition that is needed to enqueue the job. */
+export type JobSignature<Payload> = Pick<
+  JobDefinition<Payload>,
+  'name' | 'payloadSchema' | 'maxAttempts'
+>;
 
 export function defineJob<Payload>(
   definition: JobDefinition<Payload>,
@@ -42,7 +49,7 @@ export interface EnqueueOptions {
 /** Pass the surrounding transaction, so the job exists exactly when its data does. */
 export async function enqueueJob<Payload>(
   executor: Executor,
-  job: JobDefinition<Payload>,
+  job: JobSignature<Payload>,
   payload: Payload,
   options: EnqueueOptions = {},
 ): Promise<void> {

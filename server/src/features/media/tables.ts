@@ -19,7 +19,11 @@ export const media = pgTable('media', {
   sizeBytes: bigint({ mode: 'number' }).notNull(),
   kind: text({ enum: MEDIA_KINDS }).notNull(),
   mime: text().notNull(),
+  /** The extension of the uploaded name, with its dot. Only download names use it. */
+  fileExtension: text().notNull().default(''),
   durationMs: integer(),
+  /** From the first packet of the main track to its last. No rendition may be shorter. */
+  packetSpanMs: integer().notNull().default(0),
   width: integer(),
   height: integer(),
   thumbKey: text(),

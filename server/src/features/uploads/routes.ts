@@ -1,3 +1,123 @@
-import { createRouter } from '../../platform/http/router';
+import { createRoute } from '@hono/zod-openapi';
+import { emptySchema, idParamsSchema } from '../../../../domain/schemas/common';
+import {
+  chunkParamsSchema,
+  completeUploadRequestSchema,
+  createdUploadSchema,
+  createUploadRequestSchema,
+  uploadOutcomeSchema,
+  uploadProgressSchema,
+} from '../../../../domain/schemas/uploads';
+import {
+  createRouter,
+  describeBody,
+  describeReply,
+} from '../../platform/http/router';
+import { USERS_ONLY } from '../access/routeRules';
+import { completeUpload } from './completeUpload';
+import { receiveChunk } from './receiveChunk';
+import { cancelUpload, createUpload, getUploadProgress } from './service';
 
 export const uploadRoutes = createRouter();
+
+uploadRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'post',
+    path: '/uploads',
+    summary: 'Open an upload of a new asset or a new version',
+    request: { body: describeBody(createUploadRequestSchema) },
+    responses: describeReply(createdUploadSchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const id = await createUpload(services, viewer, context.req.valid('json'));
+    return context.json({ id }, 200);
+  },
+);
+
+uploadRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'get',
+    path: '/uploads/{id}',
+    summary: 'List the chunks that the server holds',
+    request: { params: idParamsSchema },
+    responses: describeReply(uploadProgressSchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { id } = context.req.valid('param');
+    return context.json(await getUploadProgress(services, viewer, id), 200);
+  },
+);
+
+uploadRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'put',
+    path: '/uploads/{id}/chunks/{n}',
+    summary: 'Send chunk n, counted from 0: 8 MiB, or the rest of the file',
+    request: {
+      params: chunkParamsSchema,
+      body: {
+        content: {
+          'application/octet-stream': {
+            schema: { type: 'string', format: 'binary' },
+          },
+        },
+      },
+    },
+    responses: describeReply(emptySchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { id: uploadId, n: chunkIndex } = context.req.valid('param');
+    await receiveChunk(
+      services,
+      viewer,
+      { uploadId, chunkIndex },
+      context.env.incoming,
+    );
+    return context.json({}, 200);
+  },
+);
+
+uploadRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'post',
+    path: '/uploads/{id}/complete',
+    summary: 'Verify size and checksum, and create the asset',
+    request: {
+      params: idParamsSchema,
+      body: describeBody(completeUploadRequestSchema),
+    },
+    responses: describeReply(uploadOutcomeSchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { id } = context.req.valid('param');
+    const { checksum } = context.req.valid('json');
+    return context.json(
+      await completeUpload(services, viewer, id, checksum),
+      200,
+    );
+  },
+);
+
+uploadRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'delete',
+    path: '/uploads/{id}',
+    summary: 'Cancel an unfinished upload and delete its chunks',
+    request: { params: idParamsSchema },
+    responses: describeReply(emptySchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    await cancelUpload(services, viewer, context.req.valid('param').id);
+    return context.json({}, 200);
+  },
+);

@@ -1,22 +1,21 @@
-import { createWriteStream } from 'node:fs';
-import { mkdir, open, rm } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { fileURLToPath } from 'node:url';
+import { ConfigurationError } from '../settings';
+import { DirectoryStorage } from './directoryStorage';
 import type { Storage } from './storage';
 
 export async function openStorage(storageUrl: string): Promise<Storage> {
-  const rootDirectory = fileURLToPath(storageUrl);
-  await mkdir(rootDirectory, { recursive: true });
-  return {
-    writeObject: async (key, body) => {
-      const path = join(rootDirectory, key);
-      await mkdir(dirname(path), { recursive: true });
-      await pipeline(body, createWriteStream(path, { flush: true }));
-    },
-    readObject: async (key, range) =>
-      (await open(join(rootDirectory, key))).createReadStream(range),
-    deletePrefix: prefix =>
-      rm(join(rootDirectory, prefix), { recursive: true, force: true }),
-  };
+  const url = new URL(storageUrl);
+  try {
+    if (url.protocol === 'file:') {
+      return await DirectoryStorage.open(fileURLToPath(url));
+    }
+    // The AWS SDK is slow to load, so only servers that use it do.
+    const { S3Storage } = await import('./s3Storage');
+    return await S3Storage.open(url);
+  } catch (error) {
+    const { code, name } = error as NodeJS.ErrnoException;
+    throw new ConfigurationError(
+      `Cannot open the storage (${code ?? name}). Set STORAGE_URL to a writable directory or an existing bucket.`,
+    );
+  }
 }

@@ -6,9 +6,43 @@ export interface ByteRange {
   end: number;
 }
 
+/** An object that is written in parts of CHUNK_BYTES, in any order. */
+export interface Multipart {
+  key: string;
+  multipartId: string;
+}
+
+/** Every write is durable once its promise resolves. */
 export interface Storage {
+  /** Atomic: readers see the previous object or the whole new one. */
   writeObject(key: string, body: Readable): Promise<void>;
+  /** Rejects when the object does not exist. */
   readObject(key: string, range?: ByteRange): Promise<Readable>;
+  findObjectSize(key: string): Promise<number | null>;
+  /** The object's path, when the store is this machine's file system. */
+  findLocalPath(key: string): string | null;
   /** Deletes every object whose key starts with `prefix` and a slash. */
   deletePrefix(prefix: string): Promise<void>;
+
+  /** Resolves to the `multipartId`. */
+  beginMultipart(key: string, sizeBytes: number): Promise<string>;
+  /** Resolves to the tag that `finishMultipart` needs for this part. */
+  writePart(
+    multipart: Multipart,
+    partIndex: number,
+    buffers: Buffer[],
+  ): Promise<string>;
+  /** Idempotent. */
+  finishMultipart(multipart: Multipart, partTags: string[]): Promise<void>;
+  /** Discards the parts. Idempotent. */
+  abortMultipart(multipart: Multipart): Promise<void>;
+}
+
+export class StorageFullError extends Error {
+  readonly code = 'ENOSPC';
+}
+
+export function isStorageFullError(error: unknown): boolean {
+  const { code } = error as NodeJS.ErrnoException;
+  return code === 'ENOSPC' || code === 'EDQUOT';
 }

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { idSchema } from './common';
+
+export const FILE_CORRUPTED_MESSAGE = 'File corrupted';
+
+export const createUploadRequestSchema = z.object({
+  folderId: idSchema,
+  name: z.string(),
+  sizeBytes: z.int().min(0),
+  /** Makes the file a new version of this asset, wherever the asset is by then. */
+  assetId: idSchema.optional(),
+});
+export type CreateUploadRequest = z.infer<typeof createUploadRequestSchema>;
+
+export const createdUploadSchema = z.object({ id: idSchema });
+
+export const uploadProgressSchema = z.object({
+  id: idSchema,
+  /** Indexes of the chunks that the server holds, ascending. */
+  receivedChunks: z.array(z.int()),
+});
+export type UploadProgress = z.infer<typeof uploadProgressSchema>;
+
+export const chunkParamsSchema = z.object({
+  id: idSchema,
+  n: z.coerce.number().int().min(0),
+});
+
+export const completeUploadRequestSchema = z.object({
+  /** Hex SHA-256 of the chunks' lower-case hex SHA-256 digests, joined in order. */
+  checksum: z.string().trim().toLowerCase().max(128),
+});
+
+export const uploadOutcomeSchema = z.discriminatedUnion('state', [
+  z.object({ state: z.literal('done'), assetId: idSchema }),
+  z.object({ state: z.literal('failed'), error: z.string() }),
+]);
+export type UploadOutcome = z.infer<typeof uploadOutcomeSchema>;

@@ -1,0 +1,152 @@
+import { createHash } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { countChunks } from '../../../../domain/chunks';
+import {
+  FILE_CORRUPTED_MESSAGE,
+  type UploadOutcome,
+} from '../../../../domain/schemas/uploads';
+import { getOnlyRow, type Executor } from '../../platform/database';
+import type { Services } from '../../platform/services';
+import type { UserViewer } from '../access/viewer';
+import { insertAsset } from '../assets/insertAsset';
+import {
+  describeOriginal,
+  insertMedia,
+  type NewMedia,
+} from '../media/insertMedia';
+import { recordActivity } from '../notifications/activity';
+import { writeProjectAs, type AuthorizedWrite } from '../sync/writeProject';
+import { getDestinationProjectId } from './destination';
+import { insertVersion } from './insertVersion';
+import {
+  createUploadGoneError,
+  discardUpload,
+  findOwnUpload,
+  getMultipart,
+  listStoredChunks,
+} from './records';
+import { uploads, type UploadRow } from './tables';
+
+async function lockUpload(tx: Executor, uploadId: string): Promise<UploadRow> {
+  return getOnlyRow(
+    await tx
+      .select()
+      .from(uploads)
+      .where(eq(uploads.id, uploadId))
+      .for('update'),
+  );
+}
+
+/** Closes the upload to further chunks if they match `checksum`. Returns their part tags, or null. */
+async function verifyChunks(
+  tx: Executor,
+  uploadId: string,
+  checksum: string,
+): Promise<string[] | null> {
+  const upload = await lockUpload(tx, uploadId);
+  const chunks = await listStoredChunks(tx, uploadId);
+  const actualChecksum = createHash('sha256')
+    .update(chunks.map(chunk => chunk.digest).join(''))
+    .digest('hex');
+  if (
+    upload.state === 'discarded' ||
+    chunks.length !== countChunks(upload.sizeBytes) ||
+    actualChecksum !== checksum
+  ) {
+    return null;
+  }
+  if (upload.state === 'open') {
+    await tx
+      .update(uploads)
+      .set({ state: 'verified' })
+      .where(eq(uploads.id, uploadId));
+  }
+  return chunks.map(chunk => chunk.partTag);
+}
+
+/** Resolves to whether storage now holds the whole file that `checksum` describes. */
+async function assembleOriginal(
+  { db, storage }: Services,
+  upload: UploadRow,
+  checksum: string,
+): Promise<boolean> {
+  const partTags = await db.transaction(tx =>
+    verifyChunks(tx, upload.id, checksum),
+  );
+  if (!partTags) {
+    return false;
+  }
+  const multipart = getMultipart(upload);
+  await storage.finishMultipart(multipart, partTags);
+  return (await storage.findObjectSize(multipart.key)) === upload.sizeBytes;
+}
+
+/** Turns a verified upload into an asset or a version, once. Returns the asset's id. */
+async function attachOriginal(
+  write: AuthorizedWrite,
+  uploadId: string,
+  newMedia: NewMedia,
+): Promise<string> {
+  const { tx, access } = write;
+  const upload = await lockUpload(tx, uploadId);
+  if (upload.state === 'done' && upload.assetId) {
+    return upload.assetId;
+  }
+  if (upload.state === 'discarded') {
+    throw createUploadGoneError();
+  }
+  // Check again under the lock: the destination may have been deleted meanwhile.
+  await getDestinationProjectId(tx, upload);
+
+  await insertMedia(write, newMedia);
+  const { folderId, name, mediaId, userId: uploaderId } = upload;
+  const assetId =
+    upload.assetId ??
+    (await insertAsset(write, { folderId, name, mediaId, uploaderId }));
+  const versionNumber = upload.assetId
+    ? await insertVersion(write, { assetId, mediaId, uploaderId })
+    : 1;
+  await tx
+    .update(uploads)
+    .set({ state: 'done', assetId })
+    .where(eq(uploads.id, uploadId));
+  await recordActivity(write, access.viewer, {
+    type: 'upload',
+    assetId,
+    versionNumber,
+  });
+  return assetId;
+}
+
+/** Each step is idempotent, so the request can be repeated after a crash or a lost reply. */
+export async function completeUpload(
+  services: Services,
+  viewer: UserViewer,
+  uploadId: string,
+  checksum: string,
+): Promise<UploadOutcome> {
+  const upload = await findOwnUpload(services.db, viewer, uploadId);
+  if (!upload) {
+    throw createUploadGoneError();
+  }
+  if (upload.state === 'done' && upload.assetId) {
+    return { state: 'done', assetId: upload.assetId };
+  }
+  if (!(await assembleOriginal(services, upload, checksum))) {
+    await discardUpload(services, uploadId);
+    return { state: 'failed', error: FILE_CORRUPTED_MESSAGE };
+  }
+
+  const newMedia = await describeOriginal(services.storage, upload);
+  const assetId = await writeProjectAs(
+    services,
+    viewer,
+    {
+      projectId: await getDestinationProjectId(services.db, upload),
+      permission: 'organize',
+      event: upload.assetId ? 'version.created' : 'asset.created',
+    },
+    write => attachOriginal(write, uploadId, newMedia),
+  );
+  return { state: 'done', assetId };
+}

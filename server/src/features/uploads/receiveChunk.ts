@@ -1,0 +1,111 @@
+import { createHash } from 'node:crypto';
+import type { IncomingMessage } from 'node:http';
+import { and, eq, sql } from 'drizzle-orm';
+import { countChunks, getChunkLength } from '../../../../domain/chunks';
+import { createBusyError, HttpError } from '../../platform/http/errors';
+import type { Services } from '../../platform/services';
+import type { UserViewer } from '../access/viewer';
+import { getLiveUpload, getMultipart, translateStorageError } from './records';
+import { uploadChunks } from './tables';
+
+function createInvalidChunkError(message: string): HttpError {
+  return new HttpError(400, 'invalid_chunk', message);
+}
+
+/** Holds the chunk in memory until it is whole, so an interrupted request never reaches storage. */
+async function readChunk(
+  request: IncomingMessage,
+  expectedBytes: number,
+): Promise<{ buffers: Buffer[]; digest: string }> {
+  const hash = createHash('sha256');
+  const buffers: Buffer[] = [];
+  let receivedBytes = 0;
+  for await (const buffer of request.iterator({ destroyOnReturn: false })) {
+    receivedBytes += buffer.length;
+    if (receivedBytes > expectedBytes) {
+      break;
+    }
+    hash.update(buffer);
+    buffers.push(buffer);
+  }
+  if (receivedBytes !== expectedBytes) {
+    throw createInvalidChunkError(
+      `This chunk must have exactly ${expectedBytes} bytes.`,
+    );
+  }
+  return { buffers, digest: hash.digest('hex') };
+}
+
+/**
+ * Registers a writer of the chunk. It fails once the upload is not open, and while another request
+ * writes different bytes. Concurrent writers therefore agree, and need no lock around storage.
+ */
+async function claimChunk(
+  { db, clock }: Services,
+  uploadId: string,
+  chunkIndex: number,
+  digest: string,
+): Promise<boolean> {
+  const { rowCount } = await db.execute(sql`
+    insert into upload_chunks as chunk (upload_id, chunk_index, digest, writer_count, received_at)
+    select id, ${chunkIndex}, ${digest}, 1, ${clock.now().toISOString()}
+    from uploads where id = ${uploadId} and state = 'open' for share
+    on conflict (upload_id, chunk_index) do update
+    set digest = excluded.digest,
+        part_tag = case when chunk.digest = excluded.digest then chunk.part_tag end,
+        writer_count = chunk.writer_count + 1,
+        received_at = excluded.received_at
+    where chunk.digest = excluded.digest or chunk.writer_count = 0`);
+  return rowCount === 1;
+}
+
+export async function receiveChunk(
+  services: Services,
+  viewer: UserViewer,
+  { uploadId, chunkIndex }: { uploadId: string; chunkIndex: number },
+  request: IncomingMessage,
+): Promise<void> {
+  const { db, storage } = services;
+  const upload = await getLiveUpload(db, viewer, uploadId);
+  const chunkCount = countChunks(upload.sizeBytes);
+  if (chunkIndex >= chunkCount) {
+    throw createInvalidChunkError(
+      `This upload has chunks 0 to ${chunkCount - 1}.`,
+    );
+  }
+  const { buffers, digest } = await readChunk(
+    request,
+    getChunkLength(upload.sizeBytes, chunkIndex),
+  );
+
+  if (!(await claimChunk(services, uploadId, chunkIndex, digest))) {
+    if ((await getLiveUpload(db, viewer, uploadId)).state === 'open') {
+      throw createBusyError();
+    }
+    // A late repeat: the file is verified, and never changes again.
+    return;
+  }
+
+  let partTag: string | undefined;
+  try {
+    partTag = await storage.writePart(
+      getMultipart(upload),
+      chunkIndex,
+      buffers,
+    );
+  } catch (error) {
+    // Answers 404 if the write failed because the upload was cancelled meanwhile.
+    await getLiveUpload(db, viewer, uploadId);
+    translateStorageError(error);
+  } finally {
+    await db
+      .update(uploadChunks)
+      .set({ partTag, writerCount: sql`${uploadChunks.writerCount} - 1` })
+      .where(
+        and(
+          eq(uploadChunks.uploadId, uploadId),
+          eq(uploadChunks.chunkIndex, chunkIndex),
+        ),
+      );
+  }
+}

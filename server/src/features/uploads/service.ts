@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { sanitizeUploadName } from '../../../../domain/names';
+import type {
+  CreateUploadRequest,
+  UploadProgress,
+} from '../../../../domain/schemas/uploads';
+import { HttpError } from '../../platform/http/errors';
+import type { Services } from '../../platform/services';
+import { assertPermission, listProjectAccess } from '../access/projectAccess';
+import type { UserViewer } from '../access/viewer';
+import { getOriginalKey } from '../media/keys';
+import {
+  createDestinationGoneError,
+  getDestinationProjectId,
+} from './destination';
+import {
+  discardUpload,
+  findOwnUpload,
+  getLiveUpload,
+  listStoredChunks,
+  translateStorageError,
+} from './records';
+import { uploads } from './tables';
+
+const BYTES_PER_GB = 1024 ** 3;
+
+function assertAcceptableSize(sizeBytes: number, maxFileGb: number): void {
+  if (sizeBytes === 0) {
+    throw new HttpError(400, 'empty_file', 'This file is empty.');
+  }
+  if (sizeBytes > maxFileGb * BYTES_PER_GB) {
+    throw new HttpError(
+      413,
+      'too_large',
+      `A file can be up to ${maxFileGb} GB.`,
+    );
+  }
+}
+
+/** Returns the upload's id. */
+export async function createUpload(
+  { db, storage, settings, clock }: Services,
+  viewer: UserViewer,
+  request: CreateUploadRequest,
+): Promise<string> {
+  const projectId = await getDestinationProjectId(db, request);
+  const [access] = await listProjectAccess(db, [viewer], projectId);
+  if (!access) {
+    throw createDestinationGoneError(request);
+  }
+  assertPermission(access, 'organize');
+  assertAcceptableSize(request.sizeBytes, settings.MAX_FILE_GB);
+
+  const [id, mediaId] = [randomUUID(), randomUUID()];
+  const multipartId = await storage
+    .beginMultipart(getOriginalKey(mediaId), request.sizeBytes)
+    .catch(translateStorageError);
+  await db.insert(uploads).values({
+    ...request,
+    id,
+    mediaId,
+    multipartId,
+    name: sanitizeUploadName(request.name),
+    userId: viewer.userId,
+    createdAt: clock.now(),
+  });
+  return id;
+}
+
+export async function getUploadProgress(
+  { db }: Services,
+  viewer: UserViewer,
+  uploadId: string,
+): Promise<UploadProgress> {
+  const { id } = await getLiveUpload(db, viewer, uploadId);
+  const chunks = await listStoredChunks(db, id);
+  return { id, receivedChunks: chunks.map(chunk => chunk.chunkIndex) };
+}
+
+export async function cancelUpload(
+  services: Services,
+  viewer: UserViewer,
+  uploadId: string,
+): Promise<void> {
+  if (await findOwnUpload(services.db, viewer, uploadId)) {
+    await discardUpload(services, uploadId);
+  }
+}

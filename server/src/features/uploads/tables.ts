@@ -1,0 +1,51 @@
+import {
+  bigint,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { createIdColumn, createTimestampColumn } from '../../platform/columns';
+
+/** No foreign keys: a row outlives its user and folder, so that clean-up still finds its bytes. */
+export const uploads = pgTable(
+  'uploads',
+  {
+    id: createIdColumn(),
+    userId: uuid().notNull(),
+    folderId: uuid().notNull(),
+    /** The asset that receives a new version; once `done`, the asset that holds the file. */
+    assetId: uuid(),
+    name: text().notNull(),
+    sizeBytes: bigint({ mode: 'number' }).notNull(),
+    /** The id of the media row that completion creates. */
+    mediaId: uuid().notNull(),
+    multipartId: text().notNull(),
+    /** Only an `open` upload accepts chunks. A `discarded` one has failed or was cancelled. */
+    state: text({ enum: ['open', 'verified', 'done', 'discarded'] })
+      .notNull()
+      .default('open'),
+    createdAt: createTimestampColumn().notNull(),
+  },
+  table => [index().on(table.createdAt)],
+);
+export type UploadRow = typeof uploads.$inferSelect;
+
+export const uploadChunks = pgTable(
+  'upload_chunks',
+  {
+    uploadId: uuid()
+      .notNull()
+      .references(() => uploads.id, { onDelete: 'cascade' }),
+    chunkIndex: integer().notNull(),
+    digest: text().notNull(),
+    /** Null until the bytes of `digest` are durable. */
+    partTag: text(),
+    /** How many requests are writing this chunk to storage. */
+    writerCount: integer().notNull(),
+    receivedAt: createTimestampColumn().notNull(),
+  },
+  table => [primaryKey({ columns: [table.uploadId, table.chunkIndex] })],
+);

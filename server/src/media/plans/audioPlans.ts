@@ -1,0 +1,65 @@
+import { buildInputArguments, toArguments } from '../ffmpeg';
+import type { AudioTrack, Source } from '../source';
+import { formatChain } from './filters';
+
+export const AUDIO_FILE_NAME = 'audio.m4a';
+/** Signed 16-bit little-endian samples, for the waveform. */
+export const SAMPLES_FILE_NAME = 'samples.pcm';
+
+/** Drops all of the source's metadata, which may hold a location. */
+export const MP4_OUTPUT_ARGUMENTS = toArguments({
+  map_metadata: -1,
+  map_chapters: -1,
+  movflags: '+faststart',
+});
+
+/** Cameras and broadcast masters store left and right as two mono tracks. */
+function selectTracks(tracks: AudioTrack[]): AudioTrack[] {
+  const pair = tracks.slice(0, 2);
+  return pair.every(track => track.channelCount === 1)
+    ? pair
+    : tracks.slice(0, 1);
+}
+
+/** The chain that feeds each of `outputs` with stereo sound that starts at time 0. */
+export function buildAudioChain(
+  audioTracks: AudioTrack[],
+  outputs: string[],
+): string {
+  const tracks = selectTracks(audioTracks);
+  const isMono = tracks.length === 1 && tracks[0]?.channelCount === 1;
+  return formatChain(
+    tracks.map(track => `0:${track.streamIndex}`),
+    [
+      ...(tracks.length === 2 ? ['join=inputs=2:channel_layout=stereo'] : []),
+      // The default upmix would lower mono by 3 dB.
+      ...(isMono ? ['pan=stereo|c0=c0|c1=c0'] : []),
+      'aresample=48000:async=1:first_pts=0:rematrix_maxval=1',
+      'aformat=sample_fmts=fltp:channel_layouts=stereo',
+      `asplit=${outputs.length}`,
+    ],
+    outputs,
+  );
+}
+
+export function buildAacArguments(pad: string, kilobitRate: number): string[] {
+  return toArguments({
+    map: `[${pad}]`,
+    'c:a': 'aac',
+    aac_coder: 'fast',
+    'b:a': `${kilobitRate}k`,
+  });
+}
+
+/** The `audio` rendition and the waveform's samples, from one decode. */
+export function planAudio({ path, audioTracks }: Source): string[] {
+  return [
+    ...buildInputArguments(path),
+    ...['-filter_complex', buildAudioChain(audioTracks, ['sound', 'samples'])],
+    ...buildAacArguments('sound', 256),
+    ...MP4_OUTPUT_ARGUMENTS,
+    AUDIO_FILE_NAME,
+    ...toArguments({ map: '[samples]', ar: 16_000, f: 's16le' }),
+    SAMPLES_FILE_NAME,
+  ];
+}

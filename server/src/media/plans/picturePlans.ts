@@ -1,0 +1,88 @@
+import { toArguments } from '../ffmpeg';
+import type { PictureFile } from '../sizes';
+import type { VideoSource } from '../source';
+import {
+  buildJpegFilters,
+  buildPictureFilters,
+  buildVideoInputArguments,
+  formatChain,
+  JPEG_OUTPUT_ARGUMENTS,
+  type FilterFeatures,
+} from './filters';
+
+export const STILL_FILE_NAME = 'still.png';
+/** The poster as 16 × 16 grey bytes, to tell a blank frame. */
+export const LUMA_FILE_NAME = 'luma.gray';
+
+export interface PosterPosition {
+  timeMs: number;
+  /** Takes the keyframe before `timeMs`, which needs no other frame decoded. */
+  snapsToKeyframe: boolean;
+}
+
+/** One frame as each of `files`, which ascend in size. */
+export function planPoster(
+  source: VideoSource,
+  files: PictureFile[],
+  { timeMs, snapsToKeyframe }: PosterPosition,
+  features: FilterFeatures,
+): string[] {
+  const { video } = source;
+  const pads = ['sample', ...files.map((_file, index) => `picture${index}`)];
+  const chains = [
+    formatChain(
+      [`0:${video.streamIndex}`],
+      [
+        ...buildPictureFilters(video, files.at(-1) ?? video, 'area', features),
+        `split=${pads.length}`,
+      ],
+      pads,
+    ),
+    formatChain(
+      ['sample'],
+      ['scale=16:16:flags=area', 'format=gray'],
+      ['luma'],
+    ),
+    ...files.map((file, index) =>
+      formatChain([`picture${index}`], buildJpegFilters(file), [
+        `jpeg${index}`,
+      ]),
+    ),
+  ];
+  return [
+    // Frame threads would decode several frames before returning the first.
+    ...(snapsToKeyframe ? ['-noaccurate_seek', '-thread_type', 'slice'] : []),
+    ...(timeMs > 0 ? ['-ss', (timeMs / 1000).toFixed(3)] : []),
+    ...buildVideoInputArguments(source),
+    ...['-filter_complex', chains.join(';')],
+    ...toArguments({
+      map: '[luma]',
+      'frames:v': 1,
+      fps_mode: 'passthrough',
+      f: 'rawvideo',
+    }),
+    LUMA_FILE_NAME,
+    ...files.flatMap((file, index) => [
+      '-map',
+      `[jpeg${index}]`,
+      ...JPEG_OUTPUT_ARGUMENTS,
+      file.fileName,
+    ]),
+  ];
+}
+
+/** Converts a still that only FFmpeg reads, such as PSD, BMP, DPX or EXR, to a PNG. */
+export function planStill(source: VideoSource): string[] {
+  return [
+    // EXR holds linear light.
+    ...(source.video.codec === 'exr' ? ['-apply_trc', 'iec61966_2_1'] : []),
+    ...buildVideoInputArguments(source),
+    ...toArguments({
+      'frames:v': 1,
+      pix_fmt: 'rgba',
+      compression_level: 1,
+      update: 1,
+    }),
+    STILL_FILE_NAME,
+  ];
+}

@@ -1,0 +1,207 @@
+import { clamp } from 'es-toolkit';
+import type {
+  RenditionLabel,
+  ScrubSheet,
+} from '../../../../domain/schemas/media';
+import { toArguments } from '../ffmpeg';
+import { fitLongSide, shrinkSize, type PictureFile, type Size } from '../sizes';
+import type { VideoSource } from '../source';
+import {
+  buildAacArguments,
+  buildAudioChain,
+  MP4_OUTPUT_ARGUMENTS,
+} from './audioPlans';
+import {
+  buildJpegFilters,
+  buildPictureFilters,
+  buildVideoInputArguments,
+  formatChain,
+  JPEG_OUTPUT_ARGUMENTS,
+  type FilterFeatures,
+} from './filters';
+
+export const SCRUB_SHEET_FILE_NAME = 'scrub.jpg';
+
+// The longest side that phones' hardware decoders accept.
+const MAX_LONG_SIDE = 4096;
+const TILE_LONG_SIDE = 192;
+const MIN_TILE_COUNT = 100;
+const MAX_TILE_COUNT = 400;
+
+// MP4 cannot hold two frames with one timestamp, which browsers' recorders produce.
+const DROP_REPEATED_TIMES =
+  "select='isnan(prev_selected_pts)+gt(pts,prev_selected_pts)'";
+
+interface RungSettings {
+  label: RenditionLabel;
+  shortSide: number;
+  crf: number;
+  audioKilobitRate: number;
+}
+
+export type Rung = RungSettings & PictureFile;
+export type SheetLayout = Omit<ScrubSheet, 'key'>;
+
+const LADDER: [RungSettings, ...RungSettings[]] = [
+  { label: '360p', shortSide: 360, crf: 26, audioKilobitRate: 128 },
+  { label: '720p', shortSide: 720, crf: 23, audioKilobitRate: 192 },
+  { label: '1080p', shortSide: 1080, crf: 23, audioKilobitRate: 192 },
+];
+
+/** Ascending, and never enlarged: a source between two rungs fills the higher one at its own size. */
+export function listRungs(size: Size): [Rung, ...Rung[]] {
+  const shortSide = Math.min(size.width, size.height);
+  const maxScale = Math.min(
+    1,
+    MAX_LONG_SIDE / Math.max(size.width, size.height),
+  );
+  const toRung = (settings: RungSettings): Rung => ({
+    ...settings,
+    ...shrinkSize(size, Math.min(maxScale, settings.shortSide / shortSide), 2),
+    fileName: `${settings.label}.mp4`,
+  });
+  const [lowest, ...higher] = LADDER;
+  const addsDetail = (_settings: RungSettings, lowerIndex: number): boolean =>
+    shortSide * maxScale > (LADDER[lowerIndex]?.shortSide ?? 0) + 1;
+  return [toRung(lowest), ...higher.filter(addsDetail).map(toRung)];
+}
+
+/** About a tile a second, and at most one a frame. */
+export function planScrubSheet(
+  size: Size,
+  durationMs: number,
+  frameCount: number,
+): SheetLayout {
+  const tileCount = Math.min(
+    frameCount,
+    clamp(Math.round(durationMs / 1000), MIN_TILE_COUNT, MAX_TILE_COUNT),
+  );
+  const columnCount = Math.ceil(Math.sqrt(tileCount));
+  const tile = fitLongSide(size, TILE_LONG_SIDE, 2);
+  return {
+    tileCount,
+    columnCount,
+    rowCount: Math.ceil(tileCount / columnCount),
+    tileWidth: tile.width,
+    tileHeight: tile.height,
+    intervalMs: durationMs / tileCount,
+  };
+}
+
+function buildSheetFilters(sheet: SheetLayout): string[] {
+  return [
+    // Rounding up selects the frame that is on screen at each tile's time.
+    `fps=1000/${sheet.intervalMs}:start_time=0:round=up:eof_action=pass`,
+    ...buildJpegFilters({ width: sheet.tileWidth, height: sheet.tileHeight }),
+    // The sound may outlast the picture.
+    `tpad=stop_mode=clone:stop=${sheet.tileCount}`,
+    `trim=end_frame=${sheet.tileCount}`,
+    `tile=${sheet.columnCount}x${sheet.rowCount}`,
+  ];
+}
+
+/** Encodes the pads `video<label>` and `audio<label>`. */
+function buildRungArguments(
+  { video, audioTracks }: VideoSource,
+  rung: Rung,
+): string[] {
+  return [
+    ...toArguments({
+      map: `[video${rung.label}]`,
+      'c:v': 'libx264',
+      preset: 'veryfast',
+      crf: rung.crf,
+      // A keyframe each half second and no B-frames make seeks fast and exact.
+      force_key_frames: 'expr:isnan(prev_forced_t)+gte(t,prev_forced_t+0.499)',
+      bf: 0,
+      // Every frame keeps its timestamp, so all renditions share one timeline.
+      fps_mode: 'passthrough',
+      'enc_time_base:v': video.timeBase,
+    }),
+    ...(audioTracks.length > 0
+      ? buildAacArguments(`audio${rung.label}`, rung.audioKilobitRate)
+      : []),
+    ...MP4_OUTPUT_ARGUMENTS,
+    rung.fileName,
+  ];
+}
+
+function buildTranscodeArguments(
+  source: VideoSource,
+  rungs: Rung[],
+  videoChains: string[],
+): string[] {
+  const audioPads = rungs.map(rung => `audio${rung.label}`);
+  const audioChains =
+    source.audioTracks.length > 0
+      ? [buildAudioChain(source.audioTracks, audioPads)]
+      : [];
+  return [
+    ...buildVideoInputArguments(source),
+    ...['-filter_complex', [...videoChains, ...audioChains].join(';')],
+    ...rungs.flatMap(rung => buildRungArguments(source, rung)),
+  ];
+}
+
+function buildDecodeChain(
+  { video }: VideoSource,
+  pictureFilters: string[],
+  outputs: string[],
+): string {
+  return formatChain(
+    [`0:${video.streamIndex}`],
+    [DROP_REPEATED_TIMES, ...pictureFilters, `split=${outputs.length}`],
+    outputs,
+  );
+}
+
+/** The lowest rung and the scrub sheet, from one decode. */
+export function planFirstRung(
+  source: VideoSource,
+  rung: Rung,
+  sheet: SheetLayout,
+  features: FilterFeatures,
+): string[] {
+  const { video } = source;
+  const pictureFilters = buildPictureFilters(video, rung, 'area', features);
+  // Deblocking is a fifth of the decoding time, and a strong reduction hides its absence.
+  const canSkipDeblocking = video.width >= 2 * rung.width;
+  return [
+    ...(canSkipDeblocking ? ['-skip_loop_filter', 'all'] : []),
+    ...buildTranscodeArguments(
+      source,
+      [rung],
+      [
+        buildDecodeChain(source, pictureFilters, [
+          `video${rung.label}`,
+          'tiles',
+        ]),
+        formatChain(['tiles'], buildSheetFilters(sheet), ['sheet']),
+      ],
+    ),
+    ...['-map', '[sheet]', ...JPEG_OUTPUT_ARGUMENTS, SCRUB_SHEET_FILE_NAME],
+  ];
+}
+
+/** `rungs`, in ascending order, from one decode and one colour conversion. */
+export function planHigherRungs(
+  source: VideoSource,
+  rungs: Rung[],
+  features: FilterFeatures,
+): string[] {
+  const largestSize = rungs.at(-1) ?? source.video;
+  return buildTranscodeArguments(source, rungs, [
+    buildDecodeChain(
+      source,
+      buildPictureFilters(source.video, largestSize, 'bicubic', features),
+      rungs.map(rung => `picture${rung.label}`),
+    ),
+    ...rungs.map(({ label, width, height }) =>
+      formatChain(
+        [`picture${label}`],
+        [`scale=${width}:${height}:flags=bicubic`, 'setsar=1'],
+        [`video${label}`],
+      ),
+    ),
+  ]);
+}

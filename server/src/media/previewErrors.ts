@@ -1,0 +1,32 @@
+import { MAX_IMAGE_PIXELS } from '../../../domain/limits';
+
+/** Why a file has no preview, in words for the user. */
+export const PREVIEW_ERRORS = {
+  unreadable: "This file is damaged, or its format can't be previewed.",
+  incomplete:
+    'This file ends early. It may not have finished exporting or copying.',
+  unsupported: "This format can't be previewed.",
+  tooManyPixels: `Images can be previewed up to ${MAX_IMAGE_PIXELS / 1e6} megapixels.`,
+  timeout: 'Making a preview of this file took too long.',
+  noFfmpeg: 'The preview will be made once FFmpeg is installed on the server.',
+  serverFailure: "The server couldn't make a preview of this file.",
+};
+export type PreviewErrorReason = keyof typeof PREVIEW_ERRORS;
+
+/** A failure that the file causes, so a retry would fail too. `message` is for the log. */
+export class PreviewError extends Error {
+  constructor(
+    readonly reason: PreviewErrorReason,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** A `catch` handler for an output that is optional. */
+export function ignorePreviewError(error: unknown): null {
+  if (error instanceof PreviewError) {
+    return null;
+  }
+  throw error;
+}

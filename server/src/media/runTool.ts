@@ -1,0 +1,77 @@
+import { execa } from 'execa';
+import { PreviewError } from './previewErrors';
+
+const MEMORY_LIMIT_KIB = 8 * 1024 * 1024;
+const MAX_OUTPUT_BYTES = 256 * 1024 * 1024;
+const LOGGED_STDERR_LENGTH = 1000;
+
+// Exit codes that say nothing about the input: not runnable, or ended by SIGINT, SIGKILL or SIGTERM.
+const EXTERNAL_EXIT_CODES = [126, 127, 130, 137, 143, 255];
+
+// Runs `nice -n "$@"` under the memory limit, and kills it when stdin closes. The kernel closes
+// stdin when the worker dies, so not even a SIGKILL of the worker leaves a transcode running.
+const SUPERVISOR_SCRIPT = `
+ulimit -d ${MEMORY_LIMIT_KIB} 2>/dev/null
+exec 3<&0
+nice -n "$@" & tool=$!
+exec 2>/dev/null
+{ read -r line <&3; kill -KILL $tool; } & watcher=$!
+wait $tool; status=$?
+kill -KILL $watcher; wait
+exit $status`;
+
+export interface ToolContext {
+  /** The tool's working directory, which receives its outputs. */
+  scratchDirectory: string;
+  timeoutMs: number;
+  /** From 0 to 19; a higher value yields more CPU to other work. */
+  niceness: number;
+  signal: AbortSignal;
+}
+
+export interface ToolOutput {
+  stdout: string;
+  stderr: string;
+}
+
+/** Runs a decoder as a child process. Throws PreviewError when the input is the likely cause. */
+export async function runTool(
+  { scratchDirectory, timeoutMs, niceness, signal }: ToolContext,
+  command: string,
+  args: string[],
+): Promise<ToolOutput> {
+  signal.throwIfAborted();
+  const subprocess = execa(
+    'sh',
+    ['-c', SUPERVISOR_SCRIPT, 'sh', String(niceness), command, ...args],
+    { cwd: scratchDirectory, maxBuffer: MAX_OUTPUT_BYTES, reject: false },
+  );
+  const killTool = (): void => {
+    subprocess.stdin.end();
+  };
+  let hasTimedOut = false;
+  const timer = setTimeout(() => {
+    hasTimedOut = true;
+    killTool();
+  }, timeoutMs);
+  signal.addEventListener('abort', killTool);
+  const { exitCode, stdout, stderr = '' } = await subprocess;
+  signal.removeEventListener('abort', killTool);
+  clearTimeout(timer);
+
+  signal.throwIfAborted();
+  if (hasTimedOut) {
+    throw new PreviewError('timeout', `${command} exceeded ${timeoutMs} ms`);
+  }
+  if (exitCode === 0) {
+    return { stdout, stderr };
+  }
+  const message = `${command} exited with code ${exitCode}: ${stderr.slice(-LOGGED_STDERR_LENGTH)}`;
+  const isExternalFailure =
+    exitCode === undefined ||
+    EXTERNAL_EXIT_CODES.includes(exitCode) ||
+    stderr.includes('No space left on device');
+  throw isExternalFailure
+    ? new Error(message)
+    : new PreviewError('unreadable', message);
+}

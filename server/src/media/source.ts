@@ -1,0 +1,62 @@
+import type { Size } from './sizes';
+
+export interface FrameRate {
+  rateNumerator: number;
+  rateDenominator: number;
+}
+
+/** Colour tags under FFmpeg's names; undefined where the file states none. */
+export interface ColorTags {
+  matrix?: string;
+  primaries?: string;
+  transfer?: string;
+}
+
+/** `width` and `height` are upright, in square pixels. */
+export interface VideoTrack extends Size {
+  streamIndex: number;
+  codec: string;
+  profile: string;
+  pixelFormat: string;
+  timeBase: string;
+  /** The rates that the header claims. Either may be wrong. */
+  declaredRates: FrameRate[];
+  color: ColorTags;
+  isHdr: boolean;
+  isInterlaced: boolean;
+  hasAlpha: boolean;
+  hasSquarePixels: boolean;
+}
+
+export interface AudioTrack {
+  streamIndex: number;
+  codec: string;
+  channelCount: number;
+}
+
+/** What the probe found in a file. Plans are pure functions of it. */
+export interface Source {
+  path: string;
+  /** FFmpeg's first name for the container; `mov` includes MP4. */
+  format: string;
+  /** False when FFmpeg only guessed, as it does for arbitrary bytes. */
+  isFormatCertain: boolean;
+  isStill: boolean;
+  startMs: number;
+  /** Null when the header has none, or only an estimate. */
+  durationMs: number | null;
+  timecode: string | null;
+  video: VideoTrack | null;
+  hasUndecodableVideo: boolean;
+  coverArt: VideoTrack | null;
+  /** Default tracks come first. */
+  audioTracks: AudioTrack[];
+}
+
+export interface VideoSource extends Source {
+  video: VideoTrack;
+}
+
+export function hasVideo(source: Source): source is VideoSource {
+  return source.video !== null;
+}

@@ -1,0 +1,136 @@
+import { randomUUID } from 'node:crypto';
+import { constants, createWriteStream } from 'node:fs';
+import {
+  access,
+  mkdir,
+  open,
+  rename,
+  rm,
+  stat,
+  statfs,
+} from 'node:fs/promises';
+import { dirname, resolve, sep } from 'node:path';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { sumBy } from 'es-toolkit';
+import { CHUNK_BYTES } from '../../../../domain/limits';
+import {
+  StorageFullError,
+  type ByteRange,
+  type Multipart,
+  type Storage,
+} from './storage';
+
+const READ_BUFFER_BYTES = 256 * 1024;
+
+/** One file per object. Parts are written at their offsets, so finishing copies nothing. */
+export class DirectoryStorage implements Storage {
+  private constructor(private readonly rootDirectory: string) {}
+
+  static async open(rootDirectory: string): Promise<DirectoryStorage> {
+    await mkdir(rootDirectory, { recursive: true });
+    await access(rootDirectory, constants.W_OK);
+    return new DirectoryStorage(resolve(rootDirectory));
+  }
+
+  async writeObject(key: string, body: Readable): Promise<void> {
+    const path = this.findLocalPath(key);
+    const temporaryPath = `${path}.${randomUUID()}.tmp`;
+    // An error before `pipeline` subscribes would be uncaught; `pipeline` still reports it.
+    body.on('error', () => {});
+    await mkdir(dirname(path), { recursive: true });
+    try {
+      const fd = await open(temporaryPath, 'w');
+      await pipeline(body, createWriteStream('', { fd, flush: true }));
+      await rename(temporaryPath, path);
+    } finally {
+      await rm(temporaryPath, { force: true });
+    }
+    await this.syncParentDirectories(path);
+  }
+
+  async readObject(key: string, range?: ByteRange): Promise<Readable> {
+    const file = await open(this.findLocalPath(key));
+    return file.createReadStream({
+      ...range,
+      highWaterMark: READ_BUFFER_BYTES,
+    });
+  }
+
+  async findObjectSize(key: string): Promise<number | null> {
+    try {
+      return (await stat(this.findLocalPath(key))).size;
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code === 'ENOENT') {
+        return null;
+      }
+      throw error;
+    }
+  }
+
+  findLocalPath(key: string): string {
+    const path = resolve(this.rootDirectory, key);
+    if (!path.startsWith(this.rootDirectory + sep)) {
+      throw new Error(`Key "${key}" resolves outside the storage directory`);
+    }
+    return path;
+  }
+
+  async deletePrefix(prefix: string): Promise<void> {
+    await rm(this.findLocalPath(prefix), { recursive: true, force: true });
+  }
+
+  async beginMultipart(key: string, sizeBytes: number): Promise<string> {
+    const { bavail, bsize } = await statfs(this.rootDirectory);
+    if (sizeBytes > bavail * bsize) {
+      throw new StorageFullError(
+        `Need ${sizeBytes} bytes, ${bavail * bsize} are free`,
+      );
+    }
+    await this.writeObject(key, Readable.from([]));
+    return key;
+  }
+
+  async writePart(
+    { key }: Multipart,
+    partIndex: number,
+    buffers: Buffer[],
+  ): Promise<string> {
+    const partBytes = sumBy(buffers, buffer => buffer.length);
+    const file = await open(this.findLocalPath(key), 'r+');
+    try {
+      const { bytesWritten } = await file.writev(
+        buffers,
+        partIndex * CHUNK_BYTES,
+      );
+      // A disk that fills during the call yields a short write, not an error.
+      if (bytesWritten < partBytes) {
+        throw new StorageFullError(
+          `Wrote ${bytesWritten} of ${partBytes} bytes`,
+        );
+      }
+      await file.datasync();
+    } finally {
+      await file.close();
+    }
+    return String(partIndex);
+  }
+
+  async finishMultipart(): Promise<void> {}
+
+  async abortMultipart({ key }: Multipart): Promise<void> {
+    await rm(this.findLocalPath(key), { force: true });
+  }
+
+  /** A new file survives a power loss only once the directory entries above it are flushed. */
+  private async syncParentDirectories(path: string): Promise<void> {
+    for (
+      let child = path;
+      child !== this.rootDirectory;
+      child = dirname(child)
+    ) {
+      const directory = await open(dirname(child));
+      await directory.sync().finally(() => directory.close());
+    }
+  }
+}

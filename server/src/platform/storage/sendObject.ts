@@ -1,0 +1,115 @@
+import { finished } from 'node:stream';
+import { ReadableStream } from 'node:stream/web';
+import contentDisposition from 'content-disposition';
+import type { Context } from 'hono';
+import parseRange from 'range-parser';
+import { createNotFoundError, HttpError } from '../http/errors';
+import type { HttpEnvironment } from '../http/router';
+import type { ByteRange } from './storage';
+
+// Types that a browser only displays. Every other type is sent as an attachment.
+const INLINE_MIME_PATTERN =
+  /^(image\/(jpeg|png|gif|webp|avif)|(video|audio)\/[\w.-]+|application\/json)$/;
+
+/** The OpenAPI `responses` of a route that ends in `sendObject`. */
+export const OBJECT_REPLIES = {
+  200: { description: 'The bytes' },
+  206: { description: 'The requested range' },
+};
+
+export interface SendObjectOptions {
+  key: string;
+  mime: string;
+  /** The name that the file is saved under. */
+  fileName?: string;
+  /** Sends even plain media as an attachment. */
+  forceDownload?: boolean;
+  /** How long the viewer's own cache may keep the reply. By default it may not. */
+  maxAgeSeconds?: number;
+}
+
+/** A malformed, multiple or conditional range is ignored, as HTTP allows. */
+function selectRange(
+  headers: Headers,
+  sizeBytes: number,
+  entityTag: string,
+): ByteRange | undefined {
+  const rangeHeader = headers.get('Range');
+  if (!rangeHeader || (headers.get('If-Range') ?? entityTag) !== entityTag) {
+    return undefined;
+  }
+  // range-parser refuses a suffix longer than the object, which means all of it.
+  const ranges = parseRange(
+    sizeBytes,
+    rangeHeader.replace(/(?<==-)\d+$/, length =>
+      String(Math.min(Number(length), sizeBytes)),
+    ),
+  );
+  if (ranges === -1) {
+    throw new HttpError(
+      416,
+      'invalid_range',
+      'That range is outside the file.',
+      {
+        'Content-Range': `bytes */${sizeBytes}`,
+      },
+    );
+  }
+  return ranges !== -2 && ranges.type === 'bytes' && ranges.length === 1
+    ? ranges[0]
+    : undefined;
+}
+
+function formatDisposition({
+  mime,
+  fileName,
+  forceDownload,
+}: SendObjectOptions): string {
+  const isInline = !forceDownload && INLINE_MIME_PATTERN.test(mime);
+  return contentDisposition(fileName, {
+    type: isInline ? 'inline' : 'attachment',
+    // The default fallback is Latin-1, which clients decode inconsistently.
+    fallback: fileName?.replace(/[^ -~]/g, '_'),
+  });
+}
+
+/** Answers a GET or HEAD with a stored object, honouring Range. The caller checks access. */
+export async function sendObject<Environment extends HttpEnvironment>(
+  context: Context<Environment>,
+  options: SendObjectOptions,
+): Promise<Response> {
+  const { key, mime, maxAgeSeconds } = options;
+  const { storage } = context.get('services');
+  const sizeBytes = await storage.findObjectSize(key);
+  if (sizeBytes === null) {
+    throw createNotFoundError('file');
+  }
+  const entityTag = `"${sizeBytes}"`;
+  const range = selectRange(context.req.raw.headers, sizeBytes, entityTag);
+  const status = range ? 206 : 200;
+  const headers = {
+    'Accept-Ranges': 'bytes',
+    'Cache-Control': maxAgeSeconds
+      ? `private, max-age=${maxAgeSeconds}, immutable`
+      : 'private, no-store',
+    'Content-Disposition': formatDisposition(options),
+    'Content-Length': String(range ? range.end - range.start + 1 : sizeBytes),
+    ...(range && {
+      'Content-Range': `bytes ${range.start}-${range.end}/${sizeBytes}`,
+    }),
+    'Content-Security-Policy': "sandbox; default-src 'none'",
+    'Content-Type': mime,
+    ETag: entityTag,
+    'X-Content-Type-Options': 'nosniff',
+  };
+  if (context.req.method === 'HEAD') {
+    return context.body(null, status, headers);
+  }
+
+  const body = await storage.readObject(key, range);
+  // Players abandon requests constantly, sometimes before the first byte is read.
+  finished(context.env.outgoing, () => body.destroy());
+  // Unlike Readable.toWeb, this reads no further ahead than the client does.
+  const webStream = ReadableStream.from(body) as globalThis.ReadableStream;
+  return context.body(webStream, status, headers);
+}

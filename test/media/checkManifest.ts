@@ -1,0 +1,86 @@
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import { chromium } from '@playwright/test';
+import which from 'which';
+import { uploadFile, waitForProcessing } from '../../dev/uploadFile';
+import { createStudio } from '../support/studio';
+import { startTestServer } from '../support/testServer';
+import { listBrowserProblems } from './browserChecks';
+import { listMismatches, type ManifestEntry } from './manifest';
+
+const {
+  positionals: [mediaDirectory],
+  values: { thumbnails: thumbnailDirectory, match = '' },
+} = parseArgs({
+  allowPositionals: true,
+  options: { thumbnails: { type: 'string' }, match: { type: 'string' } },
+});
+if (!mediaDirectory) {
+  console.error(
+    'Usage: npm run test:media -- DIRECTORY [--match PATTERN] [--thumbnails DIRECTORY]',
+  );
+  process.exit(2);
+}
+
+const manifest: ManifestEntry[] = JSON.parse(
+  await readFile(join(mediaDirectory, 'manifest.json'), 'utf8'),
+);
+const entries = manifest.filter(entry => new RegExp(match).test(entry.file));
+const browser = await chromium.launch({
+  executablePath: which.sync('chromium', { nothrow: true }) ?? undefined,
+});
+const server = await startTestServer();
+let failureCount = 0;
+try {
+  const { member, project } = await createStudio(server);
+  const page = await browser.newPage();
+  await page.goto(`${server.url}/health`);
+
+  const assetIds: string[] = [];
+  for (const entry of entries) {
+    // No extension, so that only the bytes can tell the kind.
+    const options = { name: `File ${assetIds.length}` };
+    assetIds.push(
+      await uploadFile(
+        member,
+        project.rootFolderId,
+        join(mediaDirectory, entry.file),
+        options,
+      ),
+    );
+  }
+
+  for (const [index, entry] of entries.entries()) {
+    const asset = await waitForProcessing(member, assetIds[index]);
+    const problems = [
+      ...listMismatches(entry, asset),
+      ...(await listBrowserProblems(page, asset)),
+    ];
+    const link = await member.post(`/assets/${asset.id}/download-link`, {});
+    const original = await readFile(join(mediaDirectory, entry.file));
+    if (!original.equals(await server.anonymous.get(link.url))) {
+      problems.push('the download differs from the file');
+    }
+    if (thumbnailDirectory && asset.thumbUrl) {
+      await mkdir(thumbnailDirectory, { recursive: true });
+      const thumbnail = await server.anonymous.get(
+        new URL(asset.thumbUrl).pathname,
+      );
+      await writeFile(join(thumbnailDirectory, `${entry.file}.jpg`), thumbnail);
+    }
+    failureCount += problems.length > 0 ? 1 : 0;
+    console.log(
+      problems.length > 0
+        ? `FAIL ${entry.file}: ${problems.join('; ')}`
+        : `ok   ${entry.file}`,
+    );
+  }
+} finally {
+  await browser.close();
+  await server.stop();
+}
+console.log(
+  `${entries.length - failureCount} of ${entries.length} files passed`,
+);
+process.exit(failureCount > 0 ? 1 : 0);
