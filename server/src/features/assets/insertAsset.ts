@@ -30,15 +30,13 @@ export async function insertAsset(
     createdAt: now,
     updatedAt: now,
   });
-  await tx
-    .insert(versions)
-    .values({
-      id: versionId,
-      assetId,
-      mediaId,
-      number: 1,
-      uploaderId,
-      createdAt: now,
-    });
+  await tx.insert(versions).values({
+    id: versionId,
+    assetId,
+    mediaId,
+    number: 1,
+    uploaderId,
+    createdAt: now,
+  });
   return assetId;
 }

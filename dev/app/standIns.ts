@@ -1,0 +1,4 @@
+import type { Device } from '../../src/shared/device/device';
+
+/** What the dev entries, for phone and browser, hand to the app. */
+export const DEV_STAND_INS: Partial<Device> = {};

@@ -1,0 +1,6 @@
+import './src/device/phone/polyfills';
+import { AppRegistry } from 'react-native';
+import App from './App';
+import { name as appName } from './app.json';
+
+AppRegistry.registerComponent(appName, () => App);

@@ -1,0 +1,26 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify',
+  '@notifee',
+  '@d11',
+  'standard-navigation',
+  'uuid',
+  'pretty-bytes',
+  'p-(queue|retry|timeout)',
+  'is-network-error',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/test/app'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  testTimeout: 120_000,
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/app/support/setUpNativeModules.ts'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+  ],
+};

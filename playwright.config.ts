@@ -1,0 +1,13 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './test/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  globalSetup: './test/e2e/support/buildPages.ts',
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: { launchOptions: getLaunchOptions(), actionTimeout: 20_000 },
+});

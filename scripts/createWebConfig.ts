@@ -1,0 +1,53 @@
+import { resolve } from 'node:path';
+import react from '@vitejs/plugin-react';
+import type { InlineConfig } from 'vite';
+import { createBabelPlugin } from './viteBabelPlugin.ts';
+
+// Libraries ship their browser code in `.web.js` files. Our own source has none.
+const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+
+/** The browser build of the `index.html` and `share.html` in `entryDirectory`. */
+export function createWebConfig(
+  entryDirectory: string,
+  mode: 'development' | 'production',
+): InlineConfig {
+  const define = {
+    global: 'globalThis',
+    __DEV__: String(mode === 'development'),
+  };
+  const moduleTypes = { '.js': 'jsx' } as const;
+  return {
+    mode,
+    root: resolve(entryDirectory),
+    base: '/app/',
+    publicDir: resolve('web/public'),
+    plugins: [createBabelPlugin(), react()],
+    define,
+    resolve: {
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+      extensions: EXTENSIONS,
+    },
+    optimizeDeps: {
+      rolldownOptions: {
+        plugins: [createBabelPlugin()],
+        resolve: { extensions: EXTENSIONS },
+        transform: { define },
+        moduleTypes,
+      },
+    },
+    build: {
+      assetsDir: 'static',
+      assetsInlineLimit: 0,
+      emptyOutDir: true,
+      reportCompressedSize: false,
+      chunkSizeWarningLimit: 3000,
+      rolldownOptions: {
+        input: ['index.html', 'share.html'].map(page =>
+          resolve(entryDirectory, page),
+        ),
+        moduleTypes,
+        checks: { pluginTimings: false },
+      },
+    },
+  };
+}

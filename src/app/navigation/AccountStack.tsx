@@ -1,0 +1,43 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { NotSentScreen } from '../../features/connection/screens/NotSentScreen';
+import { FieldsScreen } from '../../features/fields/screens/FieldsScreen';
+import { TrashScreen } from '../../features/folders/screens/TrashScreen';
+import { MembersScreen } from '../../features/members/screens/MembersScreen';
+import { NotificationSettingsScreen } from '../../features/notifications/screens/NotificationSettingsScreen';
+import { ProjectSettingsScreen } from '../../features/projects/screens/ProjectSettingsScreen';
+import { ShareDetailsScreen } from '../../features/shares/screens/ShareDetailsScreen';
+import { ShareEditorScreen } from '../../features/shares/screens/ShareEditorScreen';
+import { OfflineStorageScreen } from '../../features/transfers/screens/OfflineStorageScreen';
+import { UploadsScreen } from '../../features/transfers/screens/UploadsScreen';
+import type { AccountStackParams } from '../../shared/navigation/routes';
+import { HomeTabs } from './HomeTabs';
+import { PLAYER_ROUTE_OPTIONS, PlayerRoute } from './PlayerRoute';
+
+const Stack = createNativeStackNavigator<AccountStackParams>();
+
+export function AccountStack(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={HomeTabs} />
+      <Stack.Screen
+        name="Player"
+        component={PlayerRoute}
+        options={PLAYER_ROUTE_OPTIONS}
+      />
+      <Stack.Screen name="Uploads" component={UploadsScreen} />
+      <Stack.Screen name="OfflineStorage" component={OfflineStorageScreen} />
+      <Stack.Screen name="NotSent" component={NotSentScreen} />
+      <Stack.Screen name="Trash" component={TrashScreen} />
+      <Stack.Screen name="ProjectSettings" component={ProjectSettingsScreen} />
+      <Stack.Screen name="Fields" component={FieldsScreen} />
+      <Stack.Screen name="Members" component={MembersScreen} />
+      <Stack.Screen
+        name="NotificationSettings"
+        component={NotificationSettingsScreen}
+      />
+      <Stack.Screen name="ShareEditor" component={ShareEditorScreen} />
+      <Stack.Screen name="ShareDetails" component={ShareDetailsScreen} />
+    </Stack.Navigator>
+  );
+}

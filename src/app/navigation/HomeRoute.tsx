@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SignInFlow } from '../../features/auth/screens/SignInFlow';
+import { useSessionState } from '../../shared/api/sessionContext';
+import { getAccountScope } from '../../shared/api/sessionManager';
+import { AccountProvider } from '../AccountProvider';
+import { AccountStack } from './AccountStack';
+
+/** After an expired session, sign-in covers the account's screens, which stay mounted as they were. */
+export function HomeRoute(): ReactNode {
+  const { account, isExpired } = useSessionState();
+  const hasProfile = account !== null && account.user.displayName !== '';
+  return (
+    <>
+      {hasProfile && (
+        <View aria-hidden={isExpired} style={StyleSheet.absoluteFill}>
+          <AccountProvider key={getAccountScope(account)} account={account}>
+            <AccountStack />
+          </AccountProvider>
+        </View>
+      )}
+      {(!hasProfile || isExpired) && <SignInFlow />}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { AccountScreen } from '../../features/account/screens/AccountScreen';
+import { BrowserScreen } from '../../features/browser/screens/BrowserScreen';
+import { InboxScreen } from '../../features/notifications/screens/InboxScreen';
+import { ProjectsScreen } from '../../features/projects/screens/ProjectsScreen';
+import { SearchScreen } from '../../features/search/screens/SearchScreen';
+import { SharesScreen } from '../../features/shares/screens/SharesScreen';
+import type {
+  ProjectsStackParams,
+  TabParams,
+} from '../../shared/navigation/routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+const Stack = createNativeStackNavigator<ProjectsStackParams>();
+
+function ProjectsStack(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Projects" component={ProjectsScreen} />
+      <Stack.Screen name="Browser" component={BrowserScreen} />
+    </Stack.Navigator>
+  );
+}
+
+/** The tab bar already covers the bottom safe area. */
+function AboveTabBar({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
+      {children}
+    </SafeAreaInsetsContext>
+  );
+}
+
+const renderTabBar = (props: BottomTabBarProps): ReactNode => (
+  <TabBar {...props} />
+);
+
+const renderScreenLayout = ({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement => <AboveTabBar>{children}</AboveTabBar>;
+
+export function HomeTabs(): ReactNode {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={renderTabBar}
+      screenLayout={renderScreenLayout}
+    >
+      <Tabs.Screen name="ProjectsTab" component={ProjectsStack} />
+      <Tabs.Screen name="Search" component={SearchScreen} />
+      <Tabs.Screen name="Shares" component={SharesScreen} />
+      <Tabs.Screen name="Inbox" component={InboxScreen} />
+      <Tabs.Screen name="Account" component={AccountScreen} />
+    </Tabs.Navigator>
+  );
+}

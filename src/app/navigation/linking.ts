@@ -1,0 +1,50 @@
+import type { LinkingOptions, PathConfig } from '@react-navigation/native';
+import type {
+  AccountStackParams,
+  EntryStackParams,
+  ProjectsStackParams,
+} from '../../shared/navigation/routes';
+
+const projectsPaths: PathConfig<ProjectsStackParams> = {
+  initialRouteName: 'Projects',
+  screens: { Projects: '', Browser: 'projects/:projectId' },
+};
+
+const accountPaths: PathConfig<AccountStackParams> = {
+  path: 'app',
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: {
+      screens: {
+        ProjectsTab: projectsPaths,
+        Search: 'search',
+        Shares: 'shares',
+        Inbox: 'inbox',
+        Account: 'account',
+      },
+    },
+    Player: 'projects/:projectId/assets/:assetId',
+    Trash: 'projects/:projectId/trash',
+    ProjectSettings: 'projects/:projectId/settings',
+    ShareEditor: 'projects/:projectId/share',
+    ShareDetails: 'shares/:shareId',
+    Fields: 'workspaces/:workspaceId/fields',
+    Members: 'workspaces/:workspaceId/members',
+    Uploads: 'uploads',
+    NotSent: 'not-sent',
+    OfflineStorage: 'account/offline',
+    NotificationSettings: 'account/notifications',
+  },
+};
+
+export const linking: LinkingOptions<EntryStackParams> = {
+  // The operating system passes on https links only for the hosts that the build claims.
+  prefixes: ['circletake://', 'https://*'],
+  config: {
+    screens: {
+      Home: accountPaths,
+      VerifyLink: 'app/verify',
+      SharedLink: 's/:token',
+    },
+  },
+};

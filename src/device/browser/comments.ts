@@ -1,0 +1,3 @@
+import type { CommentServices } from '../../shared/device/comments';
+
+export const commentServices: CommentServices = {};

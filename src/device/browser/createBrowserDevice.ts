@@ -1,0 +1,41 @@
+import { Clipboard } from 'react-native';
+import { version } from '../../../package.json';
+import type { Device } from '../../shared/device/device';
+import { commentServices } from './comments';
+import { dateServices } from './dates';
+import { fileServices } from './files';
+import { imageServices } from './images';
+import { createIndexedDbRecordStore } from './indexedDbRecordStore';
+import { notificationServices } from './notifications';
+import { playbackServices } from './playback';
+import { sharingServices } from './sharing';
+import { sitePreferenceStorage, siteTokenStore } from './siteStorage';
+
+function watchNetwork(listener: (isConnected: boolean) => void): () => void {
+  const subscription = new AbortController();
+  const { signal } = subscription;
+  addEventListener('online', () => listener(true), { signal });
+  addEventListener('offline', () => listener(false), { signal });
+  return () => subscription.abort();
+}
+
+export function createBrowserDevice(): Device {
+  return {
+    ...commentServices,
+    ...dateServices,
+    ...fileServices,
+    ...imageServices,
+    ...notificationServices,
+    ...playbackServices,
+    ...sharingServices,
+    appVersion: version,
+    defaultServerUrl: location.origin,
+    canChangeServer: false,
+    tokens: siteTokenStore,
+    preferences: sitePreferenceStorage,
+    records: createIndexedDbRecordStore(),
+    // Unlike navigator.clipboard, react-native-web's Clipboard also works over plain HTTP.
+    copyText: async text => Clipboard.setString(text),
+    watchNetwork,
+  };
+}

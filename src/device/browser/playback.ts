@@ -1,0 +1,3 @@
+import type { PlaybackServices } from '../../shared/device/playback';
+
+export const playbackServices: PlaybackServices = {};

@@ -1,0 +1,3 @@
+import type { SharingServices } from '../../shared/device/sharing';
+
+export const sharingServices: SharingServices = {};

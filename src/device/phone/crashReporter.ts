@@ -1,0 +1,5 @@
+import type { CrashReporter } from '../../shared/device/device';
+
+export function createCrashReporter(): CrashReporter | undefined {
+  return undefined;
+}

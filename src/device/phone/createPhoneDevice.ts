@@ -1,0 +1,38 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { getBuildNumber, getVersion } from 'react-native-device-info';
+import type Realm from 'realm';
+import { defaultServerUrl } from '../../../app.json';
+import type { Device } from '../../shared/device/device';
+import { commentServices } from './comments';
+import { createCrashReporter } from './crashReporter';
+import { dateServices } from './dates';
+import { fileServices } from './files';
+import { imageServices } from './images';
+import { createKeychainTokenStore } from './keychainTokenStore';
+import { watchNetwork } from './network';
+import { notificationServices } from './notifications';
+import { playbackServices } from './playback';
+import { createPreferenceStorage } from './preferenceStorage';
+import { createRealmRecordStore } from './realmRecordStore';
+import { sharingServices } from './sharing';
+
+export function createPhoneDevice(realm: Realm): Device {
+  return {
+    ...commentServices,
+    ...dateServices,
+    ...fileServices,
+    ...imageServices,
+    ...notificationServices,
+    ...playbackServices,
+    ...sharingServices,
+    appVersion: `${getVersion()} (${getBuildNumber()})`,
+    defaultServerUrl,
+    canChangeServer: true,
+    tokens: createKeychainTokenStore(),
+    preferences: createPreferenceStorage(),
+    records: createRealmRecordStore(realm),
+    crashReporter: createCrashReporter(),
+    copyText: async text => Clipboard.setString(text),
+    watchNetwork,
+  };
+}

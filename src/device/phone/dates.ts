@@ -1,0 +1,3 @@
+import type { DateServices } from '../../shared/device/dates';
+
+export const dateServices: DateServices = {};

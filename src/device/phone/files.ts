@@ -1,0 +1,3 @@
+import type { FileServices } from '../../shared/device/files';
+
+export const fileServices: FileServices = {};

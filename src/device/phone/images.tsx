@@ -1,0 +1,21 @@
+import FastImage from '@d11/react-native-fast-image';
+import type { ReactNode } from 'react';
+import type {
+  CachedImageProps,
+  ImageServices,
+} from '../../shared/device/device';
+
+function CachedImage({ uri, ...imageProps }: CachedImageProps): ReactNode {
+  return <FastImage key={uri} source={{ uri }} {...imageProps} />;
+}
+
+export const imageServices: ImageServices = {
+  CachedImage,
+  preloadImages: uris => FastImage.preload(uris.map(uri => ({ uri }))),
+  clearImageCache: async () => {
+    await Promise.all([
+      FastImage.clearMemoryCache(),
+      FastImage.clearDiskCache(),
+    ]);
+  },
+};

@@ -1,0 +1,3 @@
+import type { NotificationServices } from '../../shared/device/notifications';
+
+export const notificationServices: NotificationServices = {};

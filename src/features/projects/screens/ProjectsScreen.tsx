@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ProjectsScreen(): ReactNode {
+  return null;
+}

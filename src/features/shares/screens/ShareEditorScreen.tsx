@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ShareEditorScreen(): ReactNode {
+  return null;
+}

@@ -1,0 +1,61 @@
+import { createInstance } from 'i18next';
+import { account } from './en/account';
+import { annotations } from './en/annotations';
+import { auth } from './en/auth';
+import { browser } from './en/browser';
+import { comments } from './en/comments';
+import { common } from './en/common';
+import { connection } from './en/connection';
+import { fields } from './en/fields';
+import { folders } from './en/folders';
+import { members } from './en/members';
+import { notifications } from './en/notifications';
+import { playback } from './en/playback';
+import { player } from './en/player';
+import { projects } from './en/projects';
+import { search } from './en/search';
+import { shareViewer } from './en/shareViewer';
+import { shares } from './en/shares';
+import { transfers } from './en/transfers';
+import { versions } from './en/versions';
+
+const en = {
+  account,
+  annotations,
+  auth,
+  browser,
+  comments,
+  common,
+  connection,
+  fields,
+  folders,
+  members,
+  notifications,
+  playback,
+  player,
+  projects,
+  search,
+  shareViewer,
+  shares,
+  transfers,
+  versions,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+/** One namespace per feature: `useTranslation('browser')`. */
+export const i18n = createInstance();
+
+i18n.init({
+  lng: 'en',
+  resources: { en },
+  defaultNS: 'common',
+  initAsync: false,
+  // Values are rendered as text, never as markup.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,13 @@
+/** The root of each React Query key. A query appends its parameters: `[...cacheKeys.trash, id]`. */
+export const cacheKeys = {
+  account: ['account'],
+  annotations: ['annotations'],
+  inbox: ['inbox'],
+  mediaJson: ['mediaJson'],
+  members: ['members'],
+  notificationPreferences: ['notificationPreferences'],
+  search: ['search'],
+  sharedLink: ['sharedLink'],
+  shares: ['shares'],
+  trash: ['trash'],
+} as const;

@@ -1,0 +1,126 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import {
+  sessionSchema,
+  type Session,
+  type User,
+} from '../../../domain/schemas/auth';
+import { i18n } from '../../i18n';
+import type { TokenStore } from '../device/device';
+import { ApiClient, type Credentials } from './apiClient';
+import { RequestError, toRequestError } from './requestError';
+
+const accountSchema = sessionSchema.extend({ serverUrl: z.string() });
+
+/** A session together with the server that issued it. */
+export type Account = z.infer<typeof accountSchema>;
+
+export interface SessionState {
+  account: Account | null;
+  /** The server refused the refresh token. The account's data stays, for the next sign-in. */
+  isExpired: boolean;
+}
+
+/** Identifies one user on one server. It is the prefix of all their scopes in the record store. */
+export function getAccountScope({ serverUrl, user }: Account): string {
+  return `${encodeURIComponent(serverUrl)}/${user.id}`;
+}
+
+function createSignedOutError(): RequestError {
+  return new RequestError(401, 'unauthorized', i18n.t('errors.signedOut'));
+}
+
+/** Owns the stored tokens and their renewal. */
+export class SessionManager {
+  readonly store = createStore<SessionState>(() => ({
+    account: null,
+    isExpired: false,
+  }));
+  private activeRefresh: Promise<void> | null = null;
+
+  constructor(private readonly tokens: TokenStore) {}
+
+  async restoreSession(): Promise<void> {
+    this.store.setState({ account: await this.readStoredAccount() });
+  }
+
+  async startSession(serverUrl: string, session: Session): Promise<void> {
+    const account = { ...session, serverUrl };
+    await this.tokens.writeTokens(JSON.stringify(account));
+    this.store.setState({ account, isExpired: false });
+  }
+
+  async updateUser(user: User): Promise<void> {
+    // The stored tokens may be newer than ours, if another browser tab has rotated them.
+    const account = await this.readStoredAccount();
+    if (account?.user.id === user.id) {
+      await this.startSession(account.serverUrl, { ...account, user });
+    }
+  }
+
+  async clearSession(): Promise<void> {
+    await this.tokens.clearTokens();
+    this.store.setState({ account: null, isExpired: false });
+  }
+
+  /** Credentials that only ever yield the tokens of the account `accountScope`. */
+  createCredentials(accountScope: string): Credentials {
+    return {
+      getToken: () => this.requireAccount(accountScope).accessToken,
+      renewToken: async rejectedToken => {
+        if (this.requireAccount(accountScope).accessToken !== rejectedToken) {
+          return;
+        }
+        this.activeRefresh ??= this.refreshSession(accountScope).finally(() => {
+          this.activeRefresh = null;
+        });
+        await this.activeRefresh;
+      },
+    };
+  }
+
+  private requireAccount(accountScope: string): Account {
+    const { account, isExpired } = this.store.getState();
+    if (!account || isExpired || getAccountScope(account) !== accountScope) {
+      throw createSignedOutError();
+    }
+    return account;
+  }
+
+  private async readStoredAccount(): Promise<Account | null> {
+    const stored = await this.tokens.readTokens();
+    return accountSchema
+      .nullable()
+      .catch(null)
+      .parse(JSON.parse(stored ?? 'null'));
+  }
+
+  private async refreshSession(accountScope: string): Promise<void> {
+    const stored = await this.readStoredAccount();
+    const { serverUrl, refreshToken } = this.requireAccount(accountScope);
+    try {
+      // Another browser tab has signed out, or signed in as someone else.
+      if (stored && getAccountScope(stored) !== accountScope) {
+        throw createSignedOutError();
+      }
+      const session = await new ApiClient(serverUrl).request(
+        'POST',
+        '/auth/refresh',
+        sessionSchema,
+        {
+          body: { refreshToken: stored?.refreshToken ?? refreshToken },
+        },
+      );
+      // Throws if the user signed out while the request was in flight.
+      this.requireAccount(accountScope);
+      await this.startSession(serverUrl, session);
+    } catch (error) {
+      const isSameSession =
+        this.store.getState().account?.refreshToken === refreshToken;
+      if (isSameSession && toRequestError(error).status === 401) {
+        this.store.setState({ isExpired: true });
+      }
+      throw error;
+    }
+  }
+}

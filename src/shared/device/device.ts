@@ -1,0 +1,80 @@
+import type { ComponentType } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { createRequiredContext } from '../createRequiredContext';
+import type { CommentServices } from './comments';
+import type { DateServices } from './dates';
+import type { FileServices } from './files';
+import type { NotificationServices } from './notifications';
+import type { PlaybackServices } from './playback';
+import type { RecordStore } from './recordStore';
+import type { SharingServices } from './sharing';
+
+/** Holds one secret string: the serialized session. */
+export interface TokenStore {
+  readTokens(): Promise<string | null>;
+  writeTokens(value: string): Promise<void>;
+  clearTokens(): Promise<void>;
+}
+
+export interface PreferenceStorage {
+  readAll(): Promise<Record<string, string | null>>;
+  /** Null removes the key. */
+  writeValue(key: string, value: string | null): Promise<void>;
+}
+
+export interface CachedImageProps {
+  uri: string;
+  resizeMode: 'cover' | 'contain' | 'stretch';
+  style?: StyleProp<
+    Pick<
+      ViewStyle,
+      | 'position'
+      | 'top'
+      | 'right'
+      | 'bottom'
+      | 'left'
+      | 'width'
+      | 'height'
+      | 'flex'
+    >
+  >;
+  onLoad?: () => void;
+  onError?: () => void;
+}
+
+export interface ImageServices {
+  /** Never shows the previous `uri` while the next one loads. */
+  CachedImage: ComponentType<CachedImageProps>;
+  preloadImages(uris: string[]): void;
+  clearImageCache(): Promise<void>;
+}
+
+export interface CrashReporter {
+  reportError(error: unknown): void;
+}
+
+/** Everything that differs between a phone and a browser. Each entry point builds one. */
+export interface Device
+  extends
+    ImageServices,
+    CommentServices,
+    DateServices,
+    FileServices,
+    NotificationServices,
+    PlaybackServices,
+    SharingServices {
+  appVersion: string;
+  /** Empty when the build names no server. */
+  defaultServerUrl: string;
+  canChangeServer: boolean;
+  tokens: TokenStore;
+  preferences: PreferenceStorage;
+  records: RecordStore;
+  crashReporter?: CrashReporter;
+  copyText(text: string): Promise<void>;
+  /** Reports changes of the network link, not of the server. Returns the unsubscribe function. */
+  watchNetwork(listener: (isConnected: boolean) => void): () => void;
+}
+
+export const [DeviceContext, useDevice] =
+  createRequiredContext<Device>('DeviceContext');

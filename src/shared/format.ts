@@ -1,0 +1,57 @@
+import {
+  differenceInMinutes,
+  format,
+  isSameDay,
+  isSameYear,
+  parseISO,
+  subDays,
+} from 'date-fns';
+import prettyBytes from 'pretty-bytes';
+import type { Author } from '../../domain/schemas/assets';
+import { i18n } from '../i18n';
+
+/** `Jan 12`, with the year when it is not this one. Takes an instant or a `YYYY-MM-DD` date. */
+export function formatDate(isoValue: string, now = new Date()): string {
+  const date = parseISO(isoValue);
+  return format(date, isSameYear(date, now) ? 'MMM d' : 'MMM d, yyyy');
+}
+
+function formatRecentDuration(minutes: number): string {
+  return minutes < 60
+    ? i18n.t('time.minutes', { count: minutes })
+    : i18n.t('time.hours', { count: Math.floor(minutes / 60) });
+}
+
+/** `now`, `20 min`, `2 h`, `Yesterday`, `Jan 3`. The long form reads `20 min ago`. */
+export function formatAge(
+  isoValue: string,
+  form: 'short' | 'long' = 'short',
+  now = new Date(),
+): string {
+  const date = parseISO(isoValue);
+  const minutes = differenceInMinutes(now, date);
+  if (minutes < 1) {
+    return i18n.t(form === 'short' ? 'time.now' : 'time.justNow');
+  }
+  if (minutes < 24 * 60) {
+    const duration = formatRecentDuration(minutes);
+    return form === 'short' ? duration : i18n.t('time.ago', { duration });
+  }
+  return isSameDay(date, subDays(now, 1))
+    ? i18n.t('time.yesterday')
+    : formatDate(isoValue, now);
+}
+
+export function formatBytes(sizeBytes: number): string {
+  return prettyBytes(sizeBytes);
+}
+
+export function formatAuthorName({
+  authorName,
+  authorIsGuest,
+}: Author): string {
+  if (!authorName) {
+    return i18n.t('deletedUser');
+  }
+  return authorIsGuest ? i18n.t('guestName', { name: authorName }) : authorName;
+}

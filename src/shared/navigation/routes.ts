@@ -1,0 +1,69 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type ProjectsStackParams = {
+  Projects: undefined;
+  /** `folderId` defaults to the project's root. */
+  Browser: { projectId: string; folderId?: string };
+};
+
+export type TabParams = {
+  ProjectsTab: NavigatorScreenParams<ProjectsStackParams> | undefined;
+  /** `projectId` limits the search to one project. */
+  Search: { projectId?: string } | undefined;
+  Shares: undefined;
+  Inbox: undefined;
+  Account: undefined;
+};
+
+export type AccountStackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  /** Without `assetListId`, swiping follows the saved sort of the asset's folder. */
+  Player: {
+    projectId: string;
+    assetId: string;
+    assetListId?: string;
+    commentId?: string;
+  };
+  Uploads: undefined;
+  OfflineStorage: undefined;
+  NotSent: undefined;
+  Trash: { projectId: string };
+  ProjectSettings: { projectId: string };
+  Fields: { workspaceId: string };
+  Members: { workspaceId: string };
+  NotificationSettings: undefined;
+  /** Edits `shareId`, or starts a new share with the assets of `assetListId`. */
+  ShareEditor: { projectId: string; shareId?: string; assetListId?: string };
+  ShareDetails: { shareId: string };
+};
+
+export type EntryStackParams = {
+  Home: NavigatorScreenParams<AccountStackParams> | undefined;
+  VerifyLink: { token: string; server?: string };
+  SharedLink: { token: string; server?: string };
+};
+
+type AllParams = EntryStackParams &
+  AccountStackParams &
+  TabParams &
+  ProjectsStackParams;
+
+export interface ScreenProps<Name extends keyof AllParams> {
+  route: { params: AllParams[Name] };
+}
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends EntryStackParams, AccountStackParams {}
+  }
+}
+
+/** For `navigate('Tabs', …, { pop: true })`: opens a folder from any screen. */
+export function buildBrowserTarget(
+  params: ProjectsStackParams['Browser'],
+): NavigatorScreenParams<TabParams> {
+  return {
+    screen: 'ProjectsTab',
+    params: { screen: 'Browser', params, initial: false },
+  };
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { useDevice } from '../device/device';
+import { AVATAR_COLORS, MEDIA_COLORS } from '../theme/palette';
+import { Icon } from './Icon';
+
+interface Props {
+  /** Null for a deleted account. */
+  name: string | null;
+  imageUrl?: string | null;
+  size?: number;
+}
+
+function getInitials(name: string): string {
+  const [firstWord = [], ...otherWords] = name
+    .trim()
+    .split(/\s+/)
+    .map(word => Array.from(word));
+  const lastWord = otherWords.at(-1);
+  const letters = lastWord
+    ? [firstWord[0], lastWord[0]]
+    : firstWord.slice(0, 2);
+  return letters.join('').toUpperCase();
+}
+
+export function getAvatarColor(name: string | null): string | undefined {
+  const checksum = Array.from(name ?? '').reduce(
+    (sum, letter) => sum + letter.charCodeAt(0),
+    0,
+  );
+  return AVATAR_COLORS[checksum % AVATAR_COLORS.length];
+}
+
+export function Avatar({ name, imageUrl, size = 28 }: Props): ReactNode {
+  const { CachedImage } = useDevice();
+  const shape = {
+    width: size,
+    height: size,
+    borderRadius: size / 2,
+    backgroundColor: getAvatarColor(name),
+  };
+  return (
+    <View aria-hidden style={[styles.avatar, shape]}>
+      {name ? (
+        <Text
+          allowFontScaling={false}
+          style={[styles.initials, { fontSize: size * 0.4 }]}
+        >
+          {getInitials(name)}
+        </Text>
+      ) : (
+        <Icon name="person" size={size * 0.6} fill={MEDIA_COLORS.onOverlay} />
+      )}
+      {imageUrl ? (
+        <CachedImage
+          uri={imageUrl}
+          resizeMode="cover"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+  initials: { color: MEDIA_COLORS.onOverlay, fontWeight: '700' },
+});

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { SPACE } from '../theme/metrics';
+import { defineStyles } from '../theme/theme';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  message?: string;
+  /** The next step. */
+  action?: { label: string; icon?: IconName; onPress: () => void };
+}
+
+export function EmptyState({ icon, title, message, action }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
+      <View style={styles.iconDisc}>
+        <Icon name={icon} size={28} color="tint" />
+      </View>
+      <Text role="heading" size={16} weight="bold" centered>
+        {title}
+      </Text>
+      {Boolean(message) && (
+        <Text color="inkSoft" centered style={styles.message}>
+          {message}
+        </Text>
+      )}
+      {action && (
+        <Button
+          label={action.label}
+          icon={action.icon}
+          onPress={() => action.onPress()}
+          style={styles.action}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACE.lg,
+    gap: SPACE.xs,
+  },
+  iconDisc: {
+    width: 56,
+    height: 56,
+    borderRadius: 28,
+    marginBottom: SPACE.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.tintWash,
+  },
+  message: { maxWidth: 320 },
+  action: { marginTop: SPACE.sm },
+}));

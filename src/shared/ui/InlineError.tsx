@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { Text } from './Text';
+
+export function InlineError({
+  message,
+}: {
+  message: string | null | undefined;
+}): ReactNode {
+  if (!message) {
+    return null;
+  }
+  return (
+    <Text role="alert" aria-live="polite" size={13} color="rejected">
+      {message}
+    </Text>
+  );
+}

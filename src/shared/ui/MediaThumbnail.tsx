@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { MediaKind } from '../../../domain/schemas/media';
+import { useMediaUrlResolver } from '../api/viewerContext';
+import { useDevice } from '../device/device';
+import { RADIUS } from '../theme/metrics';
+import { defineStyles } from '../theme/theme';
+import { Icon, type IconName } from './Icon';
+
+export const KIND_ICONS = {
+  video: 'movie-outline',
+  image: 'image-outline',
+  audio: 'graphic-eq',
+  file: 'draft-outline',
+  folder: 'folder',
+} satisfies Record<MediaKind | 'folder', IconName>;
+
+interface Props {
+  thumbKey: string | null;
+  /** Chooses the icon shown when there is no picture. */
+  kind: keyof typeof KIND_ICONS;
+  resizeMode?: 'cover' | 'contain';
+  style: StyleProp<ViewStyle>;
+  /** Badges, drawn over the picture. */
+  children?: ReactNode;
+}
+
+export function MediaThumbnail({
+  thumbKey,
+  kind,
+  resizeMode = 'cover',
+  style,
+  children,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { CachedImage } = useDevice();
+  const resolveMediaUrl = useMediaUrlResolver();
+  return (
+    <View style={[styles.frame, style]}>
+      {thumbKey ? (
+        <CachedImage
+          uri={resolveMediaUrl(thumbKey)}
+          resizeMode={resizeMode}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon
+          name={KIND_ICONS[kind]}
+          size={28}
+          color={kind === 'folder' ? 'tint' : 'inkSoft'}
+        />
+      )}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.sm,
+    backgroundColor: colors.well,
+  },
+}));

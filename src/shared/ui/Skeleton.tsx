@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActivityIndicator,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { RADIUS, SPACE } from '../theme/metrics';
+import { defineStyles, useTheme } from '../theme/theme';
+
+export function SkeletonBlock({
+  style,
+}: {
+  style: StyleProp<ViewStyle>;
+}): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.block, style]} />;
+}
+
+export function Spinner(): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <ActivityIndicator
+      aria-label={t('loading')}
+      color={colors.inkSoft}
+      style={styles.spinner}
+    />
+  );
+}
+
+interface ListProps {
+  rowCount?: number;
+  thumbnailSize?: { width: number; height: number };
+}
+
+const DEFAULT_THUMBNAIL_SIZE = { width: 56, height: 56 };
+
+/** The loading state of a list of rows. */
+export function SkeletonList({
+  rowCount = 5,
+  thumbnailSize = DEFAULT_THUMBNAIL_SIZE,
+}: ListProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.list}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} style={styles.row}>
+          <SkeletonBlock style={thumbnailSize} />
+          <View style={styles.lines}>
+            <SkeletonBlock style={styles.firstLine} />
+            <SkeletonBlock style={styles.secondLine} />
+          </View>
+        </View>
+      ))}
+      <Spinner />
+    </View>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  block: { borderRadius: RADIUS.sm, backgroundColor: colors.well },
+  spinner: { margin: SPACE.md },
+  list: { flex: 1, overflow: 'hidden' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 12,
+  },
+  lines: { flex: 1, gap: 8 },
+  firstLine: { width: '60%', height: 14 },
+  secondLine: { width: '35%', height: 10 },
+}));

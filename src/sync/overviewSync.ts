@@ -1,0 +1,85 @@
+import { isEqual } from 'es-toolkit';
+import { coalesceByKey } from '../../domain/coalesce';
+import { overviewSchema, type Overview } from '../../domain/schemas/sync';
+import { toRequestError } from '../shared/api/requestError';
+import { OVERVIEW_SCOPE, type SyncDependencies } from './dependencies';
+
+interface StoredOverview {
+  overview: Overview;
+  clockOffsetMs: number;
+}
+
+/** Keeps the identity of unchanged items and lists, so that a refresh re-renders only what changed. */
+function reuseEqualItems<Item extends { id: string }>(
+  previous: Item[] = [],
+  next: Item[],
+): Item[] {
+  const previousById = new Map(previous.map(item => [item.id, item]));
+  const merged = next.map(item => {
+    const previousItem = previousById.get(item.id);
+    return previousItem && isEqual(previousItem, item) ? previousItem : item;
+  });
+  return isEqual(merged, previous) ? previous : merged;
+}
+
+/** Keeps the overview current, and with it the device's offset from the server's clock. */
+export class OverviewSync {
+  clockOffsetMs = 0;
+
+  constructor(
+    private readonly dependencies: SyncDependencies,
+    private readonly onProjectLost: (projectId: string) => Promise<void>,
+  ) {}
+
+  async loadStoredOverview(): Promise<void> {
+    const [record] = await this.dependencies.records.readScope(OVERVIEW_SCOPE);
+    if (record) {
+      const { overview, clockOffsetMs }: StoredOverview = JSON.parse(
+        record.value,
+      );
+      this.clockOffsetMs = clockOffsetMs;
+      this.dependencies.store.setState({ overview });
+    }
+  }
+
+  /** Never rejects; a failure becomes `overviewError`. */
+  readonly refreshOverview = coalesceByKey<void>(async () => {
+    try {
+      await this.fetchOverview();
+    } catch (error) {
+      this.dependencies.store.setState({
+        overviewError: toRequestError(error),
+      });
+    }
+  });
+
+  private async fetchOverview(): Promise<void> {
+    const { api, records, store } = this.dependencies;
+    const fetched = await api.request('GET', '/overview', overviewSchema);
+    // Ignoring the reply's travel time errs early, so an edit never claims to be later than it was.
+    this.clockOffsetMs = Date.parse(fetched.serverTime) - Date.now();
+
+    const previous = store.getState().overview;
+    const overview: Overview = {
+      ...fetched,
+      workspaces: reuseEqualItems(previous?.workspaces, fetched.workspaces),
+      projects: reuseEqualItems(previous?.projects, fetched.projects),
+      fields: reuseEqualItems(previous?.fields, fetched.fields),
+      people: reuseEqualItems(previous?.people, fetched.people),
+    };
+    store.setState({ overview, overviewError: null });
+
+    for (const { id } of previous?.projects ?? []) {
+      if (!overview.projects.some(project => project.id === id)) {
+        await this.onProjectLost(id);
+      }
+    }
+    const stored: StoredOverview = {
+      overview,
+      clockOffsetMs: this.clockOffsetMs,
+    };
+    await records.writeBatch(OVERVIEW_SCOPE, {
+      put: [{ key: 'overview', value: JSON.stringify(stored) }],
+    });
+  }
+}

@@ -1,0 +1,134 @@
+import { omit } from 'es-toolkit';
+import { coalesceByKey } from '../../domain/coalesce';
+import {
+  changePageSchema,
+  MAX_CHANGE_PAGE_SIZE,
+  type ChangePage,
+  type ProjectMessage,
+} from '../../domain/schemas/sync';
+import { toRequestError } from '../shared/api/requestError';
+import { getProjectScope, type SyncDependencies } from './dependencies';
+import { applyPage, buildPageBatch, deserializeProject } from './projectPages';
+import { EMPTY_PROJECT, type ProjectState } from './state';
+
+// Small, so that something is drawn before the rest is fetched and parsed.
+const FIRST_PAGE_SIZE = 300;
+
+/** Loads projects and keeps them current. Records change only by pages applied in cursor order. */
+export class ProjectSync {
+  private readonly storeLoads = new Map<string, Promise<void>>();
+
+  constructor(
+    private readonly dependencies: SyncDependencies,
+    private readonly onCaughtUp: (projectId: string, cursor: string) => void,
+  ) {}
+
+  listOpenProjectIds(): string[] {
+    return [...this.storeLoads.keys()];
+  }
+
+  /** Reads the project from the device's store into memory, once. */
+  loadStoredProject(projectId: string): Promise<void> {
+    const load =
+      this.storeLoads.get(projectId) ??
+      this.dependencies.records
+        .readScope(getProjectScope(projectId))
+        .then(deserializeProject)
+        // An unreadable cache is replaced by the next pull.
+        .catch(() => EMPTY_PROJECT)
+        .then(project => this.setProject(projectId, project));
+    this.storeLoads.set(projectId, load);
+    return load;
+  }
+
+  /** Fetches everything since the cursor. Never rejects; a failure becomes the project's `error`. */
+  readonly pullProject = coalesceByKey(async (projectId: string) => {
+    await this.loadStoredProject(projectId);
+    try {
+      await this.fetchRemainingPages(projectId);
+    } catch (cause) {
+      const error = toRequestError(cause);
+      if (error.status === 404) {
+        await this.forgetProject(projectId);
+      }
+      this.setProject(projectId, { ...this.getProject(projectId), error });
+    }
+  });
+
+  handleMessage({ projectId, revision, changes }: ProjectMessage): void {
+    if (!this.storeLoads.has(projectId)) {
+      return;
+    }
+    const project = this.getProject(projectId);
+    if (changes?.fromCursor === project.cursor) {
+      this.commitPage(projectId, changes.page);
+    } else if (changes || revision !== project.revision) {
+      // Also corrects the server's idea of our cursor, by subscribing again.
+      this.pullProject(projectId);
+    }
+  }
+
+  async forgetProject(projectId: string): Promise<void> {
+    const { store, records } = this.dependencies;
+    this.storeLoads.delete(projectId);
+    store.setState(({ projects }) => ({
+      projects: omit(projects, [projectId]),
+    }));
+    await records.clearScopes(getProjectScope(projectId));
+  }
+
+  getProject(projectId: string): ProjectState {
+    return (
+      this.dependencies.store.getState().projects[projectId] ?? EMPTY_PROJECT
+    );
+  }
+
+  private setProject(projectId: string, project: ProjectState): void {
+    this.dependencies.store.setState(({ projects }) => ({
+      projects: { ...projects, [projectId]: project },
+    }));
+  }
+
+  private async fetchRemainingPages(projectId: string): Promise<void> {
+    while (this.storeLoads.has(projectId)) {
+      const { cursor } = this.getProject(projectId);
+      const page = await this.dependencies.api.request(
+        'GET',
+        `/projects/${projectId}/changes`,
+        changePageSchema,
+        {
+          params: {
+            cursor: cursor ?? undefined,
+            limit: cursor ? MAX_CHANGE_PAGE_SIZE : FIRST_PAGE_SIZE,
+          },
+        },
+      );
+      // The page is stale if the socket moved the cursor, or access was lost, meanwhile.
+      if (
+        this.storeLoads.has(projectId) &&
+        this.getProject(projectId).cursor === cursor
+      ) {
+        this.commitPage(projectId, page);
+        if (!page.hasMore) {
+          this.onCaughtUp(projectId, page.cursor);
+          return;
+        }
+      }
+    }
+  }
+
+  private commitPage(projectId: string, page: ChangePage): void {
+    const before = this.getProject(projectId);
+    const after = applyPage(before, page);
+    this.setProject(projectId, after);
+    if (after.cursor !== before.cursor) {
+      this.dependencies.records
+        .writeBatch(
+          getProjectScope(projectId),
+          buildPageBatch(before, after, page),
+        )
+        // A full disk leaves the stored copy behind but consistent; it catches up on the next start.
+        .catch(() => {});
+    }
+  }
+}

@@ -1,0 +1,85 @@
+import { useEffect } from 'react';
+import { useShallow } from 'zustand/shallow';
+import type { Asset } from '../../domain/schemas/assets';
+import type { Folder } from '../../domain/schemas/folders';
+import type { RequestError } from '../shared/api/requestError';
+import type { CommentView } from './commentEdits';
+import type { DecisionView } from './fieldEdits';
+import {
+  selectAssetComments,
+  selectAssetDecisions,
+  selectAssets,
+  selectChildFolders,
+  selectFolderAssets,
+  selectFolders,
+  selectProjectState,
+} from './selectors';
+import type { RecordMap } from './state';
+import { useSync, useSyncState } from './syncContext';
+
+export interface ProjectLoad {
+  /** Some records are in memory, from the device's store or the server. */
+  hasRecords: boolean;
+  /** Every record is in memory, so a missing id means deleted. */
+  isComplete: boolean;
+  /** The failure of the latest pull. Cached records stay usable. */
+  error: RequestError | null;
+}
+
+/** Opens a project and keeps it live. The other hooks in this file only read. */
+export function useProjectLoad(projectId: string): ProjectLoad {
+  const sync = useSync();
+  useEffect(() => {
+    sync.pullProject(projectId);
+  }, [sync, projectId]);
+  return useSyncState(
+    useShallow(state => {
+      const { cursor, isComplete, error } = selectProjectState(
+        state,
+        projectId,
+      );
+      return { hasRecords: cursor !== null, isComplete, error };
+    }),
+  );
+}
+
+export function useFolders(projectId: string): RecordMap<Folder> {
+  return useSyncState(state => selectFolders(state, projectId));
+}
+
+export function useChildFolders(projectId: string, folderId: string): Folder[] {
+  return useSyncState(state => selectChildFolders(state, projectId, folderId));
+}
+
+export function useFolderAssets(projectId: string, folderId: string): Asset[] {
+  return useSyncState(state => selectFolderAssets(state, projectId, folderId));
+}
+
+export function useAsset(
+  projectId: string,
+  assetId: string | undefined,
+): Asset | undefined {
+  return useSyncState(state =>
+    assetId ? selectAssets(state, projectId).get(assetId) : undefined,
+  );
+}
+
+/** The comments of all versions, in no particular order. */
+export function useAssetComments(
+  projectId: string,
+  assetId: string,
+): CommentView[] {
+  return useSyncState(
+    useShallow(state => selectAssetComments(state, projectId, assetId)),
+  );
+}
+
+/** The decisions on all versions, in no particular order. */
+export function useAssetDecisions(
+  projectId: string,
+  assetId: string,
+): DecisionView[] {
+  return useSyncState(
+    useShallow(state => selectAssetDecisions(state, projectId, assetId)),
+  );
+}

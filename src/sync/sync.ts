@@ -1,0 +1,211 @@
+import { throttle } from 'es-toolkit';
+import { v4 as createUuid } from 'uuid';
+import type { Author } from '../../domain/schemas/assets';
+import type { ServerMessage } from '../../domain/schemas/sync';
+import type { ApiClient } from '../shared/api/apiClient';
+import type { RecordStore } from '../shared/device/recordStore';
+import { scopeRecordStore, type SyncDependencies } from './dependencies';
+import { EditQueue, type EditOutcome } from './editQueue';
+import { LiveSocket } from './liveSocket';
+import { OverviewSync } from './overviewSync';
+import { ProjectSync } from './projectSync';
+import { createSyncStore, type Edit } from './state';
+import { dropOutdatedCache } from './storeFormat';
+
+const RETRY_INTERVAL_MS = 5000;
+const OVERVIEW_THROTTLE_MS = 1000;
+
+export interface SyncOptions {
+  api: ApiClient;
+  records: RecordStore;
+  /** The prefix of this viewer's scopes in `records`. */
+  storageScope: string;
+  socketClass: unknown;
+  author: Author;
+}
+
+/** One viewer's copy of the server's records: cached, edited through a queue, and kept live. */
+export class Sync {
+  readonly store = createSyncStore();
+  private readonly lifetime = new AbortController();
+  private readonly dependencies: SyncDependencies;
+  private readonly overview: OverviewSync;
+  private readonly projects: ProjectSync;
+  private readonly queue: EditQueue;
+  private readonly messageListeners = new Set<
+    (message: ServerMessage) => void
+  >();
+  private storeLoad: Promise<void> | undefined;
+  private socket: LiveSocket | undefined;
+  private retryTimer: ReturnType<typeof setInterval> | undefined;
+  private lastEditTimeMs = 0;
+  private author: Author;
+
+  constructor(private readonly options: SyncOptions) {
+    this.author = options.author;
+    this.dependencies = {
+      api: options.api,
+      store: this.store,
+      records: scopeRecordStore(
+        options.records,
+        options.storageScope,
+        this.lifetime.signal,
+      ),
+    };
+    this.projects = new ProjectSync(this.dependencies, (projectId, cursor) =>
+      this.socket?.sendMessage({ type: 'subscribe', projectId, cursor }),
+    );
+    this.overview = new OverviewSync(this.dependencies, projectId =>
+      this.projects.forgetProject(projectId),
+    );
+    this.queue = new EditQueue(this.dependencies, this.projects);
+  }
+
+  /** Shows the stored data, then connects. Rejects only if the device's store cannot be read. */
+  async start(): Promise<void> {
+    const { api, socketClass } = this.options;
+    this.socket = new LiveSocket(
+      api,
+      {
+        onMessage: message => this.handleMessage(message),
+        // An HTTP request tells an outage from an expired token, and renews the token.
+        onClose: () => this.refreshSoon(),
+      },
+      socketClass,
+    );
+    this.retryTimer = setInterval(
+      () => this.retryFailedWork(),
+      RETRY_INTERVAL_MS,
+    );
+    await this.refreshAll();
+  }
+
+  stop(): void {
+    clearInterval(this.retryTimer);
+    this.refreshSoon.cancel();
+    this.socket?.close();
+    this.socket = undefined;
+  }
+
+  /** Stops for good, and deletes everything that this viewer has in the record store. */
+  async wipeStoredData(): Promise<void> {
+    this.stop();
+    this.lifetime.abort();
+    await this.dependencies.records.clearScopes('');
+  }
+
+  /** Names the author of edits queued from now on. */
+  setAuthor(author: Author): void {
+    this.author = author;
+  }
+
+  /** For a return to the foreground or a change of network. */
+  reconnect(): void {
+    this.socket?.reconnect();
+    this.refreshSoon();
+  }
+
+  async refreshAll(): Promise<void> {
+    await this.loadStore();
+    await Promise.all([
+      this.overview.refreshOverview(),
+      this.queue.flushQueue(),
+      ...this.projects.listOpenProjectIds().map(this.projects.pullProject),
+    ]);
+  }
+
+  async refreshOverview(): Promise<void> {
+    await this.loadStore();
+    await this.overview.refreshOverview();
+  }
+
+  /** Loads a project and keeps it live. Await it after an online mutation to see the result. */
+  async pullProject(projectId: string): Promise<void> {
+    await this.loadStore();
+    await this.projects.pullProject(projectId);
+  }
+
+  /** Resolves once the edit is stored on the device. `onOutcome` runs when the server has answered. */
+  async enqueueEdit(
+    projectId: string,
+    edit: Edit,
+    onOutcome?: (outcome: EditOutcome) => void,
+  ): Promise<void> {
+    await this.loadStore();
+    const previous = this.store.getState().queue.at(-1);
+    // Never earlier than this device's previous edit, even if its clock was set back.
+    this.lastEditTimeMs = Math.max(
+      Date.now() + this.overview.clockOffsetMs,
+      this.lastEditTimeMs,
+      previous ? Date.parse(previous.createdAt) : 0,
+    );
+    await this.queue.addEdit(
+      {
+        ...edit,
+        id: createUuid(),
+        projectId,
+        author: this.author,
+        createdAt: new Date(this.lastEditTimeMs).toISOString(),
+        sequence: (previous?.sequence ?? 0) + 1,
+        refusal: undefined,
+      },
+      onOutcome,
+    );
+    this.queue.flushQueue();
+  }
+
+  discardRefusedEdit(editId: string): Promise<void> {
+    return this.queue.discardRefusedEdit(editId);
+  }
+
+  /** `listener` gets every socket message. Returns the unsubscribe function. */
+  addMessageListener(listener: (message: ServerMessage) => void): () => void {
+    this.messageListeners.add(listener);
+    return () => this.messageListeners.delete(listener);
+  }
+
+  private loadStore(): Promise<void> {
+    this.storeLoad ??= dropOutdatedCache(this.dependencies.records).then(
+      async () => {
+        await Promise.all([
+          this.overview.loadStoredOverview(),
+          this.queue.loadStoredEdits(),
+        ]);
+      },
+    );
+    return this.storeLoad;
+  }
+
+  private readonly refreshSoon = throttle(
+    () => this.refreshAll(),
+    OVERVIEW_THROTTLE_MS,
+  );
+
+  private handleMessage(message: ServerMessage): void {
+    if ('projectId' in message) {
+      this.projects.handleMessage(message);
+    } else if (message.type === 'ready') {
+      this.refreshAll();
+    } else if (message.type === 'overview.changed') {
+      // Projects are pulled too, since a change of role alters which records are visible.
+      this.refreshSoon();
+    }
+    this.messageListeners.forEach(listener => listener(message));
+  }
+
+  private retryFailedWork(): void {
+    const { overviewError, projects, queue } = this.store.getState();
+    const hasFailedPull = Object.values(projects).some(
+      ({ error }) => error && !error.isRefusal,
+    );
+    if (
+      overviewError ||
+      hasFailedPull ||
+      !this.options.api.connectivity.getState().isOnline
+    ) {
+      this.refreshSoon();
+    } else if (queue.length > 0) {
+      this.queue.flushQueue();
+    }
+  }
+}

@@ -1,0 +1,4 @@
+import { createBrowserDevice } from '../src/device/browser/createBrowserDevice';
+import { renderApp } from './renderApp';
+
+renderApp(createBrowserDevice());

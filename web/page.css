@@ -1,0 +1,38 @@
+@import '@fontsource-variable/inter/wght.css';
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  overscroll-behavior: none;
+}
+
+html {
+  color-scheme: light dark;
+  background: light-dark(#f6f7f9, #101113);
+  -webkit-font-smoothing: antialiased;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* react-native-web sets a system font stack on every text element. */
+body * {
+  font-family: 'Inter Variable', system-ui, sans-serif !important;
+}
+
+/* Text fields show focus with their own border. */
+input,
+textarea {
+  outline: none;
+}
+
+/* A FlashList under `display: none` measures every cell as 0 high, and mounts them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
