@@ -1,1 +1,28 @@
-export const fields = {} as const;
+export const fields = {
+  status: 'Status',
+  rating: 'Rating',
+  tags: 'Tags',
+  statuses: {
+    none: 'No status',
+    in_progress: 'In progress',
+    needs_review: 'Needs review',
+    approved: 'Approved',
+    rejected: 'Rejected',
+  },
+  stars_zero: 'No rating',
+  stars_one: '{{count}} star',
+  stars_other: '{{count}} stars',
+  mixedTitle: '{{name}} · Mixed',
+  valueLabel: '{{name}}: {{value}}',
+  noValue: 'None',
+  clearValue: 'Clear {{name}}',
+  clearHint: 'Leave it empty to clear it.',
+  incompleteDate: 'Enter a day, a month and a four-digit year.',
+  tagSheet: {
+    edit: 'Edit tags',
+    input: 'Find or add a tag',
+    add: 'Add "{{tag}}"',
+    partial: 'On {{count}} of {{total}}',
+    empty: 'This project has no tags yet. Type one to add it.',
+  },
+} as const;

@@ -1,3 +1,0 @@
-import type { DateServices } from '../../shared/device/dates';
-
-export const dateServices: DateServices = {};

@@ -1,0 +1,148 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import type { Asset, FieldPatch } from '../../../../domain/schemas/assets';
+import { RADIUS, SPACE } from '../../../shared/theme/metrics';
+import { defineStyles } from '../../../shared/theme/theme';
+import { RowGroup } from '../../../shared/ui/RowGroup';
+import { Text } from '../../../shared/ui/Text';
+import { useEditFields } from '../../../sync/editHooks';
+import {
+  usePermissions,
+  useProjectFields,
+  useProjectPeople,
+} from '../../../sync/overviewHooks';
+import { CustomFieldRow } from './CustomFieldRow';
+import { FieldRow } from './FieldRow';
+import { RatingStars } from './RatingStars';
+import { StatusLabel } from './StatusLabel';
+import { StatusSheet } from './StatusSheet';
+import { TagSheet } from './TagSheet';
+
+interface Props {
+  asset: Asset;
+  /** The version on screen, which an approval or rejection is recorded against. */
+  versionId: string;
+}
+
+/** All of an asset's fields in a scrolling list, editable as far as the viewer's permissions go. */
+export function FieldList({ asset, versionId }: Props): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('fields');
+  const { projectId } = asset;
+  const permissions = usePermissions(projectId);
+  const fields = useProjectFields(projectId);
+  const people = useProjectPeople(projectId);
+  const editFields = useEditFields(projectId);
+  const [openSheet, setOpenSheet] = useState<'status' | 'tags' | null>(null);
+
+  const canEdit = permissions.includes('editFields');
+  const applyPatch = (patch: FieldPatch): void => {
+    editFields([{ id: asset.id, versionId }], patch);
+  };
+  const closeSheet = (): void => setOpenSheet(null);
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      <RowGroup flat>
+        <FieldRow
+          name={t('status')}
+          editor={
+            permissions.includes('decide') && {
+              valueText: t(`statuses.${asset.status}`),
+              onOpen: () => setOpenSheet('status'),
+            }
+          }
+        >
+          <StatusLabel status={asset.status} size={13} />
+        </FieldRow>
+        <FieldRow name={t('rating')}>
+          {canEdit ? (
+            <View style={styles.stars}>
+              <RatingStars
+                rating={asset.rating}
+                size={28}
+                onChange={rating => applyPatch({ rating })}
+              />
+            </View>
+          ) : (
+            <RatingStars rating={asset.rating} size={20} />
+          )}
+        </FieldRow>
+        <FieldRow
+          name={t('tags')}
+          editor={
+            canEdit && {
+              valueText: asset.tags.join(', ') || t('noValue'),
+              onOpen: () => setOpenSheet('tags'),
+            }
+          }
+        >
+          <View style={styles.tags}>
+            {asset.tags.map(tag => (
+              <View key={tag} style={styles.tag}>
+                <Text size={12} weight="semibold" numberOfLines={1}>
+                  {tag}
+                </Text>
+              </View>
+            ))}
+            {asset.tags.length === 0 && (
+              <Text color="inkSoft">{t('noValue')}</Text>
+            )}
+          </View>
+        </FieldRow>
+        {fields.map(field => (
+          <CustomFieldRow
+            key={`${asset.id}/${field.id}`}
+            field={field}
+            value={asset.custom[field.id]}
+            people={people}
+            canEdit={canEdit}
+            onChange={value => applyPatch({ custom: { [field.id]: value } })}
+          />
+        ))}
+      </RowGroup>
+      <StatusSheet
+        visible={openSheet === 'status'}
+        value={asset.status}
+        permissions={permissions}
+        onSelect={status => applyPatch({ status })}
+        onClose={closeSheet}
+      />
+      <TagSheet
+        key={asset.id}
+        visible={openSheet === 'tags'}
+        projectId={projectId}
+        assets={[asset]}
+        onChange={applyPatch}
+        onClose={closeSheet}
+      />
+    </ScrollView>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  content: { paddingHorizontal: SPACE.md },
+  stars: { flexShrink: 1, marginRight: -8 },
+  tags: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: SPACE.xs,
+    paddingVertical: 7,
+  },
+  tag: {
+    minHeight: 30,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.sm,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.panel,
+  },
+}));

@@ -1,0 +1,10 @@
+import type { FieldDefinition } from '../../../domain/schemas/fields';
+
+export function listFieldOptions(
+  field: FieldDefinition,
+): { id: string; label: string }[] {
+  return (field.optionIds ?? []).map((id, index) => ({
+    id,
+    label: field.options?.[index] ?? '',
+  }));
+}

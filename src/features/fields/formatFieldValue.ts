@@ -1,0 +1,32 @@
+import type { FieldValue } from '../../../domain/schemas/assets';
+import type { FieldDefinition } from '../../../domain/schemas/fields';
+import type { Person } from '../../../domain/schemas/projects';
+import { i18n } from '../../i18n';
+import { formatDate } from '../../shared/format';
+
+/** The text to show for a custom field's value; empty when it has none. */
+export function formatFieldValue(
+  field: FieldDefinition,
+  value: FieldValue | null | undefined,
+  people: readonly Person[],
+): string {
+  if (value === undefined || value === null) {
+    return '';
+  }
+  switch (field.type) {
+    case 'text':
+    case 'number':
+      return String(value);
+    case 'select':
+      return (
+        field.options?.[field.optionIds?.indexOf(String(value)) ?? -1] ?? ''
+      );
+    case 'date':
+      return formatDate(String(value));
+    case 'user':
+      return (
+        people.find(person => person.id === value)?.displayName ??
+        i18n.t('deletedUser')
+      );
+  }
+}

@@ -1,0 +1,25 @@
+import type { Status } from '../../../domain/schemas/assets';
+import { i18n } from '../../i18n';
+import type { ColorName } from '../../shared/theme/palette';
+import type { IconName } from '../../shared/ui/Icon';
+
+export interface StatusAppearance {
+  icon: IconName;
+  color: ColorName;
+  label: string;
+}
+
+const STATUS_STYLES: Record<Status, Omit<StatusAppearance, 'label'>> = {
+  none: { icon: 'radio-button-unchecked', color: 'inkSoft' },
+  in_progress: { icon: 'timelapse', color: 'inProgress' },
+  needs_review: { icon: 'visibility', color: 'needsReview' },
+  approved: { icon: 'check-circle', color: 'approved' },
+  rejected: { icon: 'cancel', color: 'rejected' },
+};
+
+export function getStatusAppearance(status: Status): StatusAppearance {
+  return {
+    ...STATUS_STYLES[status],
+    label: i18n.t(`statuses.${status}`, { ns: 'fields' }),
+  };
+}

@@ -1,0 +1,95 @@
+import { orderBy } from 'es-toolkit';
+import type { Asset, FieldPatch } from '../../../domain/schemas/assets';
+import { toNameKey, toSearchKey } from '../../../domain/text';
+
+type Tagged = Pick<Asset, 'tags'>;
+
+export interface TagUsage {
+  tag: string;
+  assetCount: number;
+}
+
+/** Unsaved changes by tag key: add the tag to every selected asset, or remove it from all. */
+export type TagDraft = ReadonlyMap<string, { tag: string; isAdded: boolean }>;
+
+/** Usage by tag key, most used first. */
+export function countTags(assets: Iterable<Tagged>): Map<string, TagUsage> {
+  const usageByKey = new Map<string, TagUsage>();
+  for (const asset of assets) {
+    for (const tag of asset.tags) {
+      const key = toNameKey(tag);
+      const usage = usageByKey.get(key) ?? { tag, assetCount: 0 };
+      usage.assetCount += 1;
+      usageByKey.set(key, usage);
+    }
+  }
+  return new Map(
+    orderBy(
+      [...usageByKey],
+      [([, usage]) => usage.assetCount, ([key]) => key],
+      ['desc', 'asc'],
+    ),
+  );
+}
+
+/**
+ * The tags to offer for `assets`, each with the number of them that have it once `draft` applies:
+ * new tags first, then their own, then the rest of the project's. Toggling one never reorders them.
+ */
+export function listTagChoices(
+  assets: readonly Tagged[],
+  projectTags: ReadonlyMap<string, TagUsage>,
+  draft: TagDraft,
+  query: string,
+): TagUsage[] {
+  const ownTags = countTags(assets);
+  const newKeys = [...draft.keys()].filter(
+    key => !ownTags.has(key) && !projectTags.has(key),
+  );
+  const keys = new Set([
+    ...newKeys.reverse(),
+    ...ownTags.keys(),
+    ...projectTags.keys(),
+  ]);
+  const searchKey = toSearchKey(query);
+  return [...keys]
+    .filter(key => toSearchKey(key).includes(searchKey))
+    .map(key => {
+      const change = draft.get(key);
+      const tag =
+        (ownTags.get(key) ?? projectTags.get(key) ?? change)?.tag ?? key;
+      if (change) {
+        return { tag, assetCount: change.isAdded ? assets.length : 0 };
+      }
+      return { tag, assetCount: ownTags.get(key)?.assetCount ?? 0 };
+    });
+}
+
+export function setDraftTag(
+  draft: TagDraft,
+  tag: string,
+  isAdded: boolean,
+): TagDraft {
+  return new Map(draft).set(toNameKey(tag), { tag, isAdded });
+}
+
+/** Null when `draft` changes none of `assets`. */
+export function buildTagPatch(
+  assets: readonly Tagged[],
+  draft: TagDraft,
+): FieldPatch | null {
+  const ownTags = countTags(assets);
+  const addTags: string[] = [];
+  const removeTags: string[] = [];
+  for (const [key, { tag, isAdded }] of draft) {
+    const assetCount = ownTags.get(key)?.assetCount ?? 0;
+    if (isAdded && assetCount < assets.length) {
+      addTags.push(tag);
+    } else if (!isAdded && assetCount > 0) {
+      removeTags.push(tag);
+    }
+  }
+  return addTags.length + removeTags.length > 0
+    ? { addTags, removeTags }
+    : null;
+}
