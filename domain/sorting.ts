@@ -1,0 +1,161 @@
+import { splitExtension } from './names';
+import { STATUSES, type Asset } from './schemas/assets';
+import type { FieldDefinition } from './schemas/fields';
+import type { Folder } from './schemas/folders';
+import type { Person } from './schemas/projects';
+import { toSearchKey } from './text';
+
+export const BUILT_IN_SORT_FIELDS = [
+  'name',
+  'date',
+  'status',
+  'rating',
+  'size',
+  'duration',
+] as const;
+
+export const SORT_DIRECTIONS = ['asc', 'desc'] as const;
+export type SortDirection = (typeof SORT_DIRECTIONS)[number];
+
+export interface SortOrder {
+  /** One of `BUILT_IN_SORT_FIELDS`, or a custom field's id. */
+  sortField: string;
+  sortDir: SortDirection;
+}
+
+/** Null is a blank, which sorts last in both directions. */
+type SortValue = string | number | null;
+
+interface NamedItem {
+  id: string;
+  name: string;
+}
+
+/**
+ * A key whose code unit order is natural order: each digit run is prefixed with its length.
+ * `Intl.Collator` would cost a native call per comparison on Hermes, and differs between systems.
+ */
+export function toNaturalKey(text: string): string {
+  return toSearchKey(text).replace(
+    /0*(\d+)/g,
+    (_match, digits: string) =>
+      `0${String.fromCharCode(digits.length)}${digits}`,
+  );
+}
+
+// Records are immutable, so each one's key is computed once.
+const nameKeys = new WeakMap<NamedItem, string>();
+
+function getNameKey(item: NamedItem): string {
+  let key = nameKeys.get(item);
+  if (key === undefined) {
+    // The NUL separator puts "Cut.mov" before "Cut (2).mov".
+    const { stem, extension } = splitExtension(item.name);
+    key = toNaturalKey(`${stem}\0${extension}`);
+    nameKeys.set(item, key);
+  }
+  return key;
+}
+
+function compareValues(
+  first: string | number,
+  second: string | number,
+): number {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
+}
+
+/** Ties fall back to name, then id, so the result never depends on the input order. */
+function sortByValue<Item extends NamedItem>(
+  items: readonly Item[],
+  getValue: (item: Item) => SortValue,
+  direction: SortDirection,
+): Item[] {
+  const sign = direction === 'asc' ? 1 : -1;
+  const compareBlanksLast = (first: SortValue, second: SortValue): number =>
+    first === null || second === null
+      ? Number(first === null) - Number(second === null)
+      : sign * compareValues(first, second);
+  return items
+    .map(item => ({ item, value: getValue(item), nameKey: getNameKey(item) }))
+    .sort(
+      (first, second) =>
+        compareBlanksLast(first.value, second.value) ||
+        compareValues(first.nameKey, second.nameKey) ||
+        compareValues(first.item.id, second.item.id),
+    )
+    .map(({ item }) => item);
+}
+
+function createCustomValueGetter(
+  field: FieldDefinition,
+  people: readonly Person[],
+): (asset: Asset) => SortValue {
+  const createLookup = (entries: [string, SortValue][]) => {
+    const values = new Map<unknown, SortValue>(entries);
+    return (asset: Asset): SortValue =>
+      values.get(asset.custom[field.id]) ?? null;
+  };
+  switch (field.type) {
+    case 'select':
+      return createLookup(
+        field.optionIds?.map((optionId, index) => [optionId, index]) ?? [],
+      );
+    case 'user':
+      return createLookup(
+        people.map(person => [person.id, toNaturalKey(person.displayName)]),
+      );
+    case 'text':
+      return asset =>
+        toNaturalKey(String(asset.custom[field.id] ?? '')) || null;
+    case 'number':
+    case 'date':
+      return asset => asset.custom[field.id] ?? null;
+  }
+}
+
+const BUILT_IN_VALUE_GETTERS: Record<string, (asset: Asset) => SortValue> = {
+  date: asset => asset.createdAt,
+  status: asset =>
+    asset.status === 'none' ? null : STATUSES.indexOf(asset.status),
+  rating: asset => asset.rating || null,
+  size: asset => asset.sizeBytes,
+  duration: asset => asset.durationMs,
+};
+
+/** An unknown `sortField` sorts by name. */
+export function sortAssets(
+  assets: readonly Asset[],
+  { sortField, sortDir }: SortOrder,
+  fields: readonly FieldDefinition[],
+  people: readonly Person[],
+): Asset[] {
+  const field = fields.find(({ id }) => id === sortField);
+  const getValue = field
+    ? createCustomValueGetter(field, people)
+    : (BUILT_IN_VALUE_GETTERS[sortField] ?? getNameKey);
+  return sortByValue(assets, getValue, sortDir);
+}
+
+export function sortByName<Item extends NamedItem>(
+  items: readonly Item[],
+): Item[] {
+  return sortByValue(items, getNameKey, 'asc');
+}
+
+/** Folders have only a name and a date; under any other `sortField` they stay in name order. */
+export function sortFolders(
+  folders: readonly Folder[],
+  { sortField, sortDir }: SortOrder,
+): Folder[] {
+  switch (sortField) {
+    case 'name':
+      return sortByValue(folders, getNameKey, sortDir);
+    case 'date':
+      return sortByValue(folders, folder => folder.createdAt, sortDir);
+    default:
+      return sortByName(folders);
+  }
+}
