@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { execa } from 'execa';
+import { runCommand } from './runCommand';
 
 const CACHE_DIRECTORY = fileURLToPath(
   new URL('../../node_modules/.cache/media-fixtures', import.meta.url),
@@ -28,7 +28,7 @@ export async function generateMedia(
     await mkdir(directory, { recursive: true });
     // Test files run in parallel, and must never read a partial fixture.
     const temporaryPath = join(directory, `${randomUUID()}-${fileName}`);
-    await execa('ffmpeg', [
+    await runCommand('ffmpeg', [
       '-nostdin',
       '-v',
       'error',

@@ -16,6 +16,7 @@ const ESTIMATED_FORMATS = [
 const HDR_TRANSFERS = ['smpte2084', 'arib-std-b67'];
 const ALPHA_FORMAT_PATTERN = /^(yuva|gbrap|ya\d|rgba|bgra|argb|abgr)/;
 const MAX_GUESS_SCORE = 25;
+const MAX_RATE_DENOMINATOR = 1001;
 
 type Tags = Record<string, string>;
 
@@ -66,7 +67,10 @@ function parseRatio(text = ''): [number, number] | null {
 function listDeclaredRates(stream: ProbedStream): FrameRate[] {
   return [stream.r_frame_rate, stream.avg_frame_rate].flatMap(text => {
     const ratio = parseRatio(text);
-    return ratio ? { rateNumerator: ratio[0], rateDenominator: ratio[1] } : [];
+    // A larger denominator is the measured average of a jittery clip, not a rate that was chosen.
+    return ratio && ratio[1] <= MAX_RATE_DENOMINATOR
+      ? { rateNumerator: ratio[0], rateDenominator: ratio[1] }
+      : [];
   });
 }
 

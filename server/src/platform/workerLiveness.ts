@@ -1,0 +1,92 @@
+import { setTimeout } from 'node:timers/promises';
+import pg from 'pg';
+import type { Services } from './services';
+
+// graphile-worker keeps a killed worker's jobs locked for four hours. Each worker therefore holds
+// an advisory lock per pool id, which ends with its connection, and frees the jobs of ids with none.
+
+const CHECK_INTERVAL_MS = 500;
+// Lets a live worker take its locks after it starts or after the database restarts.
+const GRACE_PERIOD_MS = 1500;
+
+// Makes PostgreSQL notice within seconds a machine that vanished without closing its connection.
+const KEEPALIVE_SETTINGS = `
+  set tcp_keepalives_idle = 5; set tcp_keepalives_interval = 2;
+  set tcp_keepalives_count = 3; set tcp_user_timeout = 10000`;
+
+async function listUnlockedPoolIds(
+  client: pg.Client,
+  ownPoolIds: string[],
+): Promise<string[]> {
+  const { rows } = await client.query<{ id: string }>(
+    `select distinct locked_by as id from graphile_worker.jobs
+     where locked_by <> all($1)
+       and pg_try_advisory_xact_lock_shared(hashtextextended(locked_by, 0))`,
+    [ownPoolIds],
+  );
+  return rows.map(row => row.id);
+}
+
+/** Runs until `signal` aborts or the connection fails. */
+async function monitorWorkers(
+  client: pg.Client,
+  ownPoolIds: string[],
+  signal: AbortSignal,
+): Promise<never> {
+  await client.connect();
+  await client.query(KEEPALIVE_SETTINGS);
+  await client.query(
+    'select pg_advisory_lock(hashtextextended(id, 0)) from unnest($1::text[]) as id',
+    [ownPoolIds],
+  );
+  let missingSinceMs = new Map<string, number>();
+  for (;;) {
+    const poolIds = await listUnlockedPoolIds(client, ownPoolIds);
+    const nowMs = performance.now();
+    missingSinceMs = new Map(
+      poolIds.map(id => [id, missingSinceMs.get(id) ?? nowMs]),
+    );
+    for (const [poolId, sinceMs] of missingSinceMs) {
+      if (nowMs - sinceMs >= GRACE_PERIOD_MS) {
+        await client.query('select graphile_worker.force_unlock_workers($1)', [
+          [poolId],
+        ]);
+      }
+    }
+    await setTimeout(CHECK_INTERVAL_MS, null, { signal });
+  }
+}
+
+/** Marks `ownPoolIds` as alive and releases the jobs of dead workers. Returns its stop function. */
+export function startLivenessMonitor(
+  { settings, logger }: Services,
+  ownPoolIds: string[],
+): () => Promise<void> {
+  const controller = new AbortController();
+  const { signal } = controller;
+  const monitorUntilStopped = async (): Promise<void> => {
+    while (!signal.aborted) {
+      const client = new pg.Client({
+        connectionString: settings.DATABASE_URL,
+        connectionTimeoutMillis: 10_000,
+        query_timeout: 10_000,
+      });
+      // The next query reports a lost connection.
+      client.on('error', () => {});
+      try {
+        await monitorWorkers(client, ownPoolIds, signal);
+      } catch (err) {
+        if (!signal.aborted) {
+          logger.warn({ err }, 'worker liveness connection lost');
+          await setTimeout(CHECK_INTERVAL_MS);
+        }
+      }
+      await client.end();
+    }
+  };
+  const stopped = monitorUntilStopped();
+  return () => {
+    controller.abort();
+    return stopped;
+  };
+}

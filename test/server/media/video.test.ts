@@ -1,0 +1,246 @@
+import { readFile } from 'node:fs/promises';
+import { range } from 'es-toolkit';
+import { beforeAll, expect, test } from 'vitest';
+import { createClip, generateMedia } from '../../support/mediaFixtures';
+import { setUpTestServer } from '../../support/setUpTestServer';
+import { createStudio, type Studio } from '../../support/studio';
+import { ingestFile } from '../../support/uploadSteps';
+import {
+  decodeFirstFrame,
+  decodeMedia,
+  expectColor,
+  getStoredPath,
+  readColor,
+  type Color,
+} from './inspection';
+
+const H264 = '-c:v libx264 -preset veryfast -pix_fmt yuv420p';
+const GREEN: Color = [48, 192, 80];
+const GREEN_INPUT = '-f lavfi -i color=0x30c050:s=160x90:d=0.12,format=rgb24';
+
+const server = setUpTestServer();
+let studio: Studio;
+beforeAll(async () => {
+  studio = await createStudio(server);
+});
+
+async function ingestGenerated(fileName: string, args: string) {
+  const asset = await ingestFile(studio, await generateMedia(fileName, args));
+  return {
+    ...asset,
+    renditionPath: getStoredPath(server, asset.renditions[0]?.key),
+  };
+}
+
+async function readChannelPeaks(path: string) {
+  const bytes = await decodeMedia(path, '-vn -f f32le');
+  const readPeak = (channel: number) =>
+    Math.max(
+      ...range(channel * 4, bytes.length, 8).map(offset =>
+        Math.abs(bytes.readFloatLE(offset)),
+      ),
+    );
+  return [readPeak(0), readPeak(1)];
+}
+
+test('a 1080p clip gets every rung, three thumbnails and its original', async () => {
+  const asset = await ingestFile(
+    studio,
+    await createClip({ width: 1920, height: 1080, seconds: 0.12 }),
+  );
+  expect(asset).toMatchObject({
+    kind: 'video',
+    mime: 'video/mp4',
+    codec: 'h264',
+    hasAudio: true,
+    previewError: null,
+    thumbKey: asset.thumbnails[1].key,
+    thumbnails: [{ width: 320 }, { width: 640 }, { width: 1280, height: 720 }],
+    renditions: [
+      { label: '360p', width: 640, height: 360, frameExact: true },
+      { label: '720p', width: 1280, height: 720, frameExact: true },
+      { label: '1080p', width: 1920, height: 1080, frameExact: true },
+      { label: 'original', frameExact: true },
+    ],
+  });
+});
+
+test.each([
+  ['23.976 fps', 'film.mp4', '24000/1001', H264, false],
+  ['a start after zero', 'camera.ts', '30000/1001', H264, false],
+  ['no presentation times', 'old.avi', '25', '-c:v mpeg4 -bf 2 -q:v 2', false],
+  [
+    'a variable rate',
+    'screen.mp4',
+    '30',
+    `-vf setpts=N*N -fps_mode passthrough ${H264}`,
+    true,
+  ],
+])(
+  'a clip with %s keeps each frame once, in order',
+  async (_description, fileName, rate, options, isVariable) => {
+    const input = `-f lavfi -i color=s=64x36:r=${rate},geq=lum=20+10*N:cb=128:cr=128 -frames:v 20`;
+    const asset = await ingestGenerated(fileName, `${input} ${options}`);
+    const frames = await decodeMedia(
+      asset.renditionPath,
+      '-fps_mode passthrough -s 2x2 -f rawvideo',
+    );
+    const frameNumbers = range(0, frames.length, 6).map(offset =>
+      Math.abs(Math.round((frames[offset] - 20) / 10)),
+    );
+    expect(frameNumbers).toEqual(range(20));
+    expect(asset.frameTiming).toMatchObject({
+      frameCount: 20,
+      firstFrameMs: 0,
+    });
+    expect(asset.frameTiming?.frameTimesKey !== null).toBe(isVariable);
+  },
+);
+
+test('each tile of the scrub sheet shows the frame at its time, also after the picture ends', async () => {
+  const { scrubSheet } = await ingestGenerated(
+    'steps.mov',
+    `-f lavfi -i color=s=64x36:r=2:d=4,geq=lum=16+21.9*N:cb=128:cr=128 -f lavfi -i sine=d=8 -c:a pcm_s16le ${H264}`,
+  );
+  expect(scrubSheet).toMatchObject({
+    tileCount: 8,
+    columnCount: 3,
+    rowCount: 3,
+    intervalMs: 1000,
+  });
+  const colors = await Promise.all(
+    range(8).map(tile =>
+      readColor(
+        getStoredPath(server, scrubSheet?.key),
+        ((tile % 3) + 0.5) / 3,
+        (Math.floor(tile / 3) + 0.5) / 3,
+      ),
+    ),
+  );
+  expect(colors.map(([red]) => Math.round(red / 25.5))).toEqual([
+    0, 2, 4, 6, 7, 7, 7, 7,
+  ]);
+});
+
+test.each([
+  [
+    'untagged HD',
+    'hd.mp4',
+    `-vf scale=1280:544:out_color_matrix=bt709,setparams=colorspace=unknown ${H264}`,
+  ],
+  ['untagged SD', 'sd.mp4', H264],
+  ['full-range', 'full.avi', '-c:v mjpeg -pix_fmt yuvj422p -q:v 2'],
+  ['RGB', 'rgb.mov', '-c:v qtrle'],
+  [
+    'BT.2020',
+    'wide.mkv',
+    '-vf scale=out_color_matrix=bt709,format=yuv444p10,colorspace=iall=bt709:all=bt2020 -c:v ffv1 -colorspace bt2020nc -color_primaries bt2020',
+  ],
+  [
+    'HLG',
+    'hlg.mkv',
+    `-vf zscale=tin=bt709:pin=bt709:t=arib-std-b67:p=bt2020:m=bt2020nc:r=tv:npl=203,format=yuv420p10 -c:v ffv1
+     -colorspace bt2020nc -color_primaries bt2020 -color_trc arib-std-b67`,
+  ],
+])(
+  '%s video keeps its colour in the rendition and the thumbnail',
+  async (_description, fileName, options) => {
+    const asset = await ingestGenerated(fileName, `${GREEN_INPUT} ${options}`);
+    expectColor(
+      await readColor(await decodeFirstFrame(asset.renditionPath)),
+      GREEN,
+    );
+    expectColor(await readColor(getStoredPath(server, asset.thumbKey)), GREEN);
+  },
+);
+
+test('the colour under transparent pixels stays hidden', async () => {
+  const asset = await ingestGenerated(
+    'alpha.mov',
+    '-f lavfi -i color=red@0:s=160x90:d=0.12,format=rgba -c:v prores_ks -profile:v 4444',
+  );
+  expectColor(
+    await readColor(await decodeFirstFrame(asset.renditionPath)),
+    [0, 0, 0],
+  );
+});
+
+test('a clip that opens on black gets a later frame as its poster', async () => {
+  const asset = await ingestGenerated(
+    'fade.mp4',
+    `-f lavfi -i color=white:s=64x36:d=1,fade=in:0:10 ${H264} -sc_threshold 0`,
+  );
+  expectColor(
+    await readColor(getStoredPath(server, asset.thumbKey)),
+    [255, 255, 255],
+  );
+});
+
+test('two mono tracks become left and right', async () => {
+  const asset = await ingestGenerated(
+    'dual.mov',
+    `${GREEN_INPUT} -f lavfi -i aevalsrc=0:d=0.5 -f lavfi -i aevalsrc=0.5*sin(2000*t):d=0.5 -map 0 -map 1 -map 2 -c:a pcm_s16le ${H264}`,
+  );
+  expect(await readChannelPeaks(asset.renditionPath)).toEqual([
+    expect.closeTo(0, 1),
+    expect.closeTo(0.5, 0.7),
+  ]);
+});
+
+test('loud 5.1 sound is mixed down without clipping', async () => {
+  const asset = await ingestGenerated(
+    'surround.mov',
+    `${GREEN_INPUT} -f lavfi -i aevalsrc=0.8*sin(2000*t):c=5.1:d=0.5 -c:a pcm_f32le ${H264}`,
+  );
+  expect(await readChannelPeaks(asset.renditionPath)).toEqual([
+    expect.closeTo(0.8, 0.5),
+    expect.closeTo(0.8, 0.5),
+  ]);
+});
+
+test('a recording whose picture size and channels change midway keeps its length', async () => {
+  const createSegment = async (color: string, size: string, layout: string) =>
+    readFile(
+      await generateMedia(
+        'segment.ts',
+        `-f lavfi -i color=${color}:s=${size}:d=2 -f lavfi -i aevalsrc=0.5*sin(2000*t):c=${layout}:s=48000:d=2 -c:a ac3 ${H264}`,
+      ),
+    );
+  const segments = [
+    await createSegment('white', '160x90', '5.1'),
+    await createSegment('blue', '320x180', 'stereo'),
+  ];
+  const asset = await ingestFile(studio, Buffer.concat(segments));
+  const samples = await decodeMedia(
+    getStoredPath(server, asset.renditions[0].key),
+    '-vn -ac 1 -ar 1000 -f u8',
+  );
+  expect(asset.frameTiming?.frameCount).toBe(100);
+  expect(asset.durationMs).toBeCloseTo(4000, -2.6);
+  expect(samples.length).toBeCloseTo(4000, -2.6);
+});
+
+test('renditions carry no location', async () => {
+  const asset = await ingestGenerated(
+    'located.mov',
+    `${GREEN_INPUT} ${H264} -metadata location=+46.5586+007.8353/`,
+  );
+  expect(
+    (await readFile(getStoredPath(server, asset.storageKey))).includes(
+      '+46.5586',
+    ),
+  ).toBe(true);
+  expect(
+    String(await decodeMedia(asset.renditionPath, '-f ffmetadata')),
+  ).not.toContain('location');
+});
+
+test('a clip that is cut short is kept, with no rendition and the reason', async () => {
+  const bytes = await readFile(await createClip({ seconds: 6 }));
+  expect(
+    await ingestFile(studio, bytes.subarray(0, bytes.length / 2)),
+  ).toMatchObject({
+    renditions: [],
+    previewError: expect.stringContaining('ends early'),
+  });
+});
