@@ -7,6 +7,8 @@ export interface SyncDependencies {
   api: ApiClient;
   records: RecordStore;
   store: SyncStore;
+  /** The device's own time, which may be wrong. */
+  clock: { now(): number };
 }
 
 export const META_SCOPE = 'meta';

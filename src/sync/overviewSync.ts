@@ -1,8 +1,10 @@
 import { isEqual } from 'es-toolkit';
 import { coalesceByKey } from '../../domain/coalesce';
 import { overviewSchema, type Overview } from '../../domain/schemas/sync';
+import type { Project } from '../../domain/schemas/projects';
 import { toRequestError } from '../shared/api/requestError';
 import { OVERVIEW_SCOPE, type SyncDependencies } from './dependencies';
+import type { ProjectSync } from './projectSync';
 
 interface StoredOverview {
   overview: Overview;
@@ -28,7 +30,7 @@ export class OverviewSync {
 
   constructor(
     private readonly dependencies: SyncDependencies,
-    private readonly onProjectLost: (projectId: string) => Promise<void>,
+    private readonly projects: ProjectSync,
   ) {}
 
   async loadStoredOverview(): Promise<void> {
@@ -53,11 +55,35 @@ export class OverviewSync {
     }
   });
 
+  private async applyAccessChanges(
+    previous: Project[],
+    current: Project[],
+  ): Promise<void> {
+    const openIds = this.projects.listOpenProjectIds();
+    for (const { id, permissions } of previous) {
+      const project = current.find(candidate => candidate.id === id);
+      if (!project) {
+        await this.projects.forgetProject(id);
+      } else if (
+        openIds.includes(id) &&
+        !isEqual(permissions, project.permissions)
+      ) {
+        this.projects.pullProject(id);
+      } else if (
+        permissions.includes('viewTeamThreads') &&
+        !project.permissions.includes('viewTeamThreads')
+      ) {
+        // Nothing pulls a closed project, and its cache holds threads that are now off limits.
+        await this.projects.forgetProject(id);
+      }
+    }
+  }
+
   private async fetchOverview(): Promise<void> {
-    const { api, records, store } = this.dependencies;
+    const { api, records, store, clock } = this.dependencies;
     const fetched = await api.request('GET', '/overview', overviewSchema);
     // Ignoring the reply's travel time errs early, so an edit never claims to be later than it was.
-    this.clockOffsetMs = Date.parse(fetched.serverTime) - Date.now();
+    this.clockOffsetMs = Date.parse(fetched.serverTime) - clock.now();
 
     const previous = store.getState().overview;
     const overview: Overview = {
@@ -69,11 +95,7 @@ export class OverviewSync {
     };
     store.setState({ overview, overviewError: null });
 
-    for (const { id } of previous?.projects ?? []) {
-      if (!overview.projects.some(project => project.id === id)) {
-        await this.onProjectLost(id);
-      }
-    }
+    await this.applyAccessChanges(previous?.projects ?? [], overview.projects);
     const stored: StoredOverview = {
       overview,
       clockOffsetMs: this.clockOffsetMs,

@@ -17,6 +17,7 @@ const FIRST_PAGE_SIZE = 300;
 /** Loads projects and keeps them current. Records change only by pages applied in cursor order. */
 export class ProjectSync {
   private readonly storeLoads = new Map<string, Promise<void>>();
+  private readonly openProjectIds = new Set<string>();
 
   constructor(
     private readonly dependencies: SyncDependencies,
@@ -24,7 +25,7 @@ export class ProjectSync {
   ) {}
 
   listOpenProjectIds(): string[] {
-    return [...this.storeLoads.keys()];
+    return [...this.openProjectIds];
   }
 
   /** Reads the project from the device's store into memory, once. */
@@ -43,6 +44,7 @@ export class ProjectSync {
 
   /** Fetches everything since the cursor. Never rejects; a failure becomes the project's `error`. */
   readonly pullProject = coalesceByKey(async (projectId: string) => {
+    this.openProjectIds.add(projectId);
     await this.loadStoredProject(projectId);
     try {
       await this.fetchRemainingPages(projectId);
@@ -56,7 +58,7 @@ export class ProjectSync {
   });
 
   handleMessage({ projectId, revision, changes }: ProjectMessage): void {
-    if (!this.storeLoads.has(projectId)) {
+    if (!this.openProjectIds.has(projectId)) {
       return;
     }
     const project = this.getProject(projectId);
@@ -71,6 +73,7 @@ export class ProjectSync {
   async forgetProject(projectId: string): Promise<void> {
     const { store, records } = this.dependencies;
     this.storeLoads.delete(projectId);
+    this.openProjectIds.delete(projectId);
     store.setState(({ projects }) => ({
       projects: omit(projects, [projectId]),
     }));
@@ -90,7 +93,7 @@ export class ProjectSync {
   }
 
   private async fetchRemainingPages(projectId: string): Promise<void> {
-    while (this.storeLoads.has(projectId)) {
+    while (this.openProjectIds.has(projectId)) {
       const { cursor } = this.getProject(projectId);
       const page = await this.dependencies.api.request(
         'GET',
@@ -105,7 +108,7 @@ export class ProjectSync {
       );
       // The page is stale if the socket moved the cursor, or access was lost, meanwhile.
       if (
-        this.storeLoads.has(projectId) &&
+        this.openProjectIds.has(projectId) &&
         this.getProject(projectId).cursor === cursor
       ) {
         this.commitPage(projectId, page);

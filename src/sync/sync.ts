@@ -13,7 +13,7 @@ import { createSyncStore, type Edit } from './state';
 import { dropOutdatedCache } from './storeFormat';
 
 const RETRY_INTERVAL_MS = 5000;
-const OVERVIEW_THROTTLE_MS = 1000;
+const REFRESH_THROTTLE_MS = 1000;
 
 export interface SyncOptions {
   api: ApiClient;
@@ -22,6 +22,7 @@ export interface SyncOptions {
   storageScope: string;
   socketClass: unknown;
   author: Author;
+  clock?: SyncDependencies['clock'];
 }
 
 /** One viewer's copy of the server's records: cached, edited through a queue, and kept live. */
@@ -46,6 +47,7 @@ export class Sync {
     this.dependencies = {
       api: options.api,
       store: this.store,
+      clock: options.clock ?? Date,
       records: scopeRecordStore(
         options.records,
         options.storageScope,
@@ -55,9 +57,7 @@ export class Sync {
     this.projects = new ProjectSync(this.dependencies, (projectId, cursor) =>
       this.socket?.sendMessage({ type: 'subscribe', projectId, cursor }),
     );
-    this.overview = new OverviewSync(this.dependencies, projectId =>
-      this.projects.forgetProject(projectId),
-    );
+    this.overview = new OverviewSync(this.dependencies, this.projects);
     this.queue = new EditQueue(this.dependencies, this.projects);
   }
 
@@ -69,7 +69,7 @@ export class Sync {
       {
         onMessage: message => this.handleMessage(message),
         // An HTTP request tells an outage from an expired token, and renews the token.
-        onClose: () => this.refreshSoon(),
+        onClose: () => this.refreshAllSoon(),
       },
       socketClass,
     );
@@ -82,7 +82,8 @@ export class Sync {
 
   stop(): void {
     clearInterval(this.retryTimer);
-    this.refreshSoon.cancel();
+    this.refreshAllSoon.cancel();
+    this.refreshOverviewSoon.cancel();
     this.socket?.close();
     this.socket = undefined;
   }
@@ -102,7 +103,7 @@ export class Sync {
   /** For a return to the foreground or a change of network. */
   reconnect(): void {
     this.socket?.reconnect();
-    this.refreshSoon();
+    this.refreshAllSoon();
   }
 
   async refreshAll(): Promise<void> {
@@ -125,6 +126,14 @@ export class Sync {
     await this.projects.pullProject(projectId);
   }
 
+  /** Reads every cached project into memory without fetching, for offline search. */
+  async loadCachedProjects(): Promise<void> {
+    await this.loadStore();
+    for (const { id } of this.store.getState().overview?.projects ?? []) {
+      await this.projects.loadStoredProject(id);
+    }
+  }
+
   /** Resolves once the edit is stored on the device. `onOutcome` runs when the server has answered. */
   async enqueueEdit(
     projectId: string,
@@ -135,7 +144,7 @@ export class Sync {
     const previous = this.store.getState().queue.at(-1);
     // Never earlier than this device's previous edit, even if its clock was set back.
     this.lastEditTimeMs = Math.max(
-      Date.now() + this.overview.clockOffsetMs,
+      this.dependencies.clock.now() + this.overview.clockOffsetMs,
       this.lastEditTimeMs,
       previous ? Date.parse(previous.createdAt) : 0,
     );
@@ -176,9 +185,14 @@ export class Sync {
     return this.storeLoad;
   }
 
-  private readonly refreshSoon = throttle(
+  private readonly refreshAllSoon = throttle(
     () => this.refreshAll(),
-    OVERVIEW_THROTTLE_MS,
+    REFRESH_THROTTLE_MS,
+  );
+
+  private readonly refreshOverviewSoon = throttle(
+    () => this.refreshOverview(),
+    REFRESH_THROTTLE_MS,
   );
 
   private handleMessage(message: ServerMessage): void {
@@ -187,8 +201,7 @@ export class Sync {
     } else if (message.type === 'ready') {
       this.refreshAll();
     } else if (message.type === 'overview.changed') {
-      // Projects are pulled too, since a change of role alters which records are visible.
-      this.refreshSoon();
+      this.refreshOverviewSoon();
     }
     this.messageListeners.forEach(listener => listener(message));
   }
@@ -203,7 +216,7 @@ export class Sync {
       hasFailedPull ||
       !this.options.api.connectivity.getState().isOnline
     ) {
-      this.refreshSoon();
+      this.refreshAllSoon();
     } else if (queue.length > 0) {
       this.queue.flushQueue();
     }

@@ -10,6 +10,7 @@ import { notificationServices } from './notifications';
 import { playbackServices } from './playback';
 import { sharingServices } from './sharing';
 import { sitePreferenceStorage, siteTokenStore } from './siteStorage';
+import { blockTouchScroll } from './touchScroll';
 
 function watchNetwork(listener: (isConnected: boolean) => void): () => void {
   const subscription = new AbortController();
@@ -37,5 +38,6 @@ export function createBrowserDevice(): Device {
     // Unlike navigator.clipboard, react-native-web's Clipboard also works over plain HTTP.
     copyText: async text => Clipboard.setString(text),
     watchNetwork,
+    blockTouchScroll,
   };
 }

@@ -5,4 +5,22 @@ export const connection = {
     "You're offline. {{count, number}} changes will sync.",
   refusedCount_one: '1 change was not sent',
   refusedCount_other: '{{count, number}} changes were not sent',
+  notSent: {
+    title: 'Not sent',
+    emptyTitle: 'Everything is sent',
+    emptyMessage:
+      'A comment or edit that the server turns down is kept here, so nothing you wrote is lost.',
+    assetCount: '{{count, number}} assets',
+    missingAsset: 'An asset that is no longer here',
+    commentChange: 'A change to a comment',
+    status: 'Status: {{value}}',
+    rating: 'Rating: {{value}} of 5',
+    addTags: 'Add tags: {{value}}',
+    removeTags: 'Remove tags: {{value}}',
+    field: '{{name}}: {{value}}',
+    deletedField: 'Deleted field',
+    cleared: 'cleared',
+    copyText: 'Copy text',
+    copied: 'Text copied',
+  },
 } as const;

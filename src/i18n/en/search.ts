@@ -1,1 +1,23 @@
-export const search = {} as const;
+export const search = {
+  title: 'Search',
+  placeholder: 'Names, tags and text fields',
+  clearText: 'Clear search',
+  inProject: 'In {{name}}',
+  types: {
+    all: 'All',
+    asset: 'Assets',
+    folder: 'Folders',
+    project: 'Projects',
+  },
+  project: 'Project',
+  introTitle: 'Find anything',
+  introMessage:
+    'Search the assets, folders and projects you can see. Words can be in any order.',
+  recent: 'Recent searches',
+  clearRecent: 'Clear recent searches',
+  noMatches: 'No matches',
+  noMatchesHint: 'Check the spelling, or try fewer words.',
+  searchEverywhere: 'Search everywhere',
+  truncated: 'There are more matches. Add a word to narrow them down.',
+  offline: "You're offline. Searching only items saved on this device.",
+} as const;

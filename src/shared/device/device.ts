@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { StyleProp, View, ViewStyle } from 'react-native';
 import { createRequiredContext } from '../createRequiredContext';
 import type { CommentServices } from './comments';
 import type { DateServices } from './dates';
@@ -71,6 +71,8 @@ export interface Device
   preferences: PreferenceStorage;
   records: RecordStore;
   crashReporter?: CrashReporter;
+  /** Stops touch scrolling inside `view` while `isBlocked`. On a phone an active gesture does this itself. */
+  blockTouchScroll?(view: View, isBlocked: () => boolean): () => void;
   copyText(text: string): Promise<void>;
   /** Reports changes of the network link, not of the server. Returns the unsubscribe function. */
   watchNetwork(listener: (isConnected: boolean) => void): () => void;

@@ -1,5 +1,137 @@
-import type { ReactNode } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import {
+  MAX_QUERY_LENGTH,
+  type SearchResult,
+} from '../../../../domain/schemas/search';
+import { useIsOnline } from '../../../shared/api/viewerContext';
+import {
+  buildBrowserTarget,
+  type TabParams,
+} from '../../../shared/navigation/routes';
+import { SPACE } from '../../../shared/theme/metrics';
+import { Banner } from '../../../shared/ui/Banner';
+import { Chip } from '../../../shared/ui/Chip';
+import { Header, HeaderNoticeContext } from '../../../shared/ui/Header';
+import { Icon } from '../../../shared/ui/Icon';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { Screen } from '../../../shared/ui/Screen';
+import { TabStrip } from '../../../shared/ui/TabStrip';
+import { TextField } from '../../../shared/ui/TextField';
+import { useProject } from '../../../sync/overviewHooks';
+import { RecentSearchList } from '../components/RecentSearchList';
+import { SearchResults } from '../components/SearchResults';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
+import { useRecentSearches } from '../hooks/useRecentSearches';
 
-export function SearchScreen(): ReactNode {
-  return null;
+const TYPING_DEBOUNCE_MS = 120;
+const TYPE_TABS = ['all', 'asset', 'folder', 'project'] as const;
+
+export function SearchScreen({
+  route,
+  navigation: tabNavigation,
+}: BottomTabScreenProps<TabParams, 'Search'>): ReactNode {
+  const { t } = useTranslation('search');
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { rememberQuery } = useRecentSearches();
+  const project = useProject(route.params?.projectId ?? '');
+  const [text, setText] = useState('');
+  const [typeTab, setTypeTab] = useState<(typeof TYPE_TABS)[number]>('all');
+  const query = useDebouncedValue(text.trim(), TYPING_DEBOUNCE_MS);
+
+  const clearProject = (): void =>
+    tabNavigation.setParams({ projectId: undefined });
+
+  const openResult = ({ type, id, projectId }: SearchResult): void => {
+    Keyboard.dismiss();
+    rememberQuery(query);
+    if (type === 'asset') {
+      navigation.navigate('Player', { projectId, assetId: id });
+    } else {
+      const folderId = type === 'folder' ? id : undefined;
+      navigation.navigate('Tabs', buildBrowserTarget({ projectId, folderId }), {
+        pop: true,
+      });
+    }
+  };
+
+  return (
+    <Screen>
+      <HeaderNoticeContext
+        value={
+          !isOnline && (
+            <Banner icon="cloud-off-outline" message={t('offline')} />
+          )
+        }
+      >
+        <Header title={t('title')} />
+      </HeaderNoticeContext>
+      <View style={styles.form}>
+        <TextField
+          label={t('title')}
+          hideLabel
+          role="searchbox"
+          placeholder={t('placeholder')}
+          value={text}
+          maxLength={MAX_QUERY_LENGTH}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="search"
+          onChangeText={setText}
+          onSubmitEditing={() => rememberQuery(text)}
+          leading={<Icon name="search" size={20} color="inkSoft" />}
+          trailing={
+            text !== '' && (
+              <IconButton
+                icon="cancel"
+                iconSize={18}
+                color="inkSoft"
+                label={t('clearText')}
+                onPress={() => setText('')}
+              />
+            )
+          }
+        />
+        {project && (
+          <Chip
+            active
+            label={t('inProject', { name: project.name })}
+            trailingIcon="close"
+            onPress={clearProject}
+            style={styles.scope}
+          />
+        )}
+      </View>
+      <TabStrip
+        tabs={TYPE_TABS.map(value => ({ value, label: t(`types.${value}`) }))}
+        value={typeTab}
+        onChange={setTypeTab}
+      />
+      {query === '' ? (
+        <RecentSearchList onSelect={setText} />
+      ) : (
+        <SearchResults
+          filter={{
+            q: query,
+            type: typeTab === 'all' ? undefined : typeTab,
+            projectId: project?.id,
+          }}
+          onOpen={openResult}
+          onClearFilters={() => {
+            setTypeTab('all');
+            clearProject();
+          }}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  form: { paddingHorizontal: SPACE.md, paddingTop: 12, gap: SPACE.sm },
+  scope: { alignSelf: 'flex-start' },
+});

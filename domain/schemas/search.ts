@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { storableTextSchema } from '../text';
+import { idSchema } from './common';
+import { MEDIA_KINDS } from './media';
+
+export const SEARCH_TYPES = ['project', 'folder', 'asset'] as const;
+export type SearchType = (typeof SEARCH_TYPES)[number];
+
+export const MAX_QUERY_LENGTH = 200;
+
+export const searchQuerySchema = z.object({
+  q: storableTextSchema.max(
+    MAX_QUERY_LENGTH,
+    `A search can have up to ${MAX_QUERY_LENGTH} characters.`,
+  ),
+  type: z.enum(SEARCH_TYPES).optional(),
+  projectId: idSchema.optional(),
+  offset: z.coerce.number().int().min(0).default(0),
+});
+export type SearchQuery = z.infer<typeof searchQuerySchema>;
+export type SearchFilter = Omit<SearchQuery, 'offset'>;
+
+export const searchResultSchema = z.object({
+  type: z.enum(SEARCH_TYPES),
+  id: idSchema,
+  projectId: idSchema,
+  name: z.string(),
+  /** The names of the project and the folders above the item. */
+  path: z.array(z.string()),
+  kind: z.enum(MEDIA_KINDS).nullable(),
+  thumbKey: z.string().nullable(),
+  /** The tags and text values that hold a word which the name lacks. */
+  matchedValues: z.array(z.string()),
+});
+export type SearchResult = z.infer<typeof searchResultSchema>;
+
+export const searchPageSchema = z.object({
+  items: z.array(searchResultSchema),
+  nextOffset: z.int().nullable(),
+  /** More items match than one search ranks. */
+  isTruncated: z.boolean(),
+});
+export type SearchPage = z.infer<typeof searchPageSchema>;

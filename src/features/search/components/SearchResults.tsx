@@ -1,0 +1,78 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type {
+  SearchFilter,
+  SearchResult,
+} from '../../../../domain/schemas/search';
+import { splitSearchWords } from '../../../../domain/search';
+import { Banner } from '../../../shared/ui/Banner';
+import { EmptyState } from '../../../shared/ui/EmptyState';
+import { LoadFailure } from '../../../shared/ui/LoadFailure';
+import { SkeletonList, Spinner } from '../../../shared/ui/Skeleton';
+import { useSearch } from '../hooks/useSearch';
+import { RESULT_THUMBNAIL_SIZE, SearchResultRow } from './SearchResultRow';
+
+interface Props {
+  filter: SearchFilter;
+  onOpen: (result: SearchResult) => void;
+  onClearFilters: () => void;
+}
+
+export function SearchResults({
+  filter,
+  onOpen,
+  onClearFilters,
+}: Props): ReactNode {
+  const { t } = useTranslation('search');
+  const { results, error, isTruncated, isLoadingMore, loadMore, retry } =
+    useSearch(filter, useIsFocused());
+  const words = splitSearchWords(filter.q);
+
+  if (!results) {
+    return error ? (
+      <LoadFailure error={error} onRetry={retry} />
+    ) : (
+      <SkeletonList thumbnailSize={RESULT_THUMBNAIL_SIZE} />
+    );
+  }
+  if (results.length === 0) {
+    const isFiltered =
+      filter.type !== undefined || filter.projectId !== undefined;
+    return (
+      <EmptyState
+        icon="search"
+        title={t('noMatches')}
+        message={t('noMatchesHint')}
+        action={
+          isFiltered
+            ? { label: t('searchEverywhere'), onPress: onClearFilters }
+            : undefined
+        }
+      />
+    );
+  }
+  return (
+    <FlashList
+      key={`${filter.type} ${filter.q}`}
+      data={results}
+      keyExtractor={result => result.id}
+      renderItem={({ item }) => (
+        <SearchResultRow result={item} words={words} onOpen={onOpen} />
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      onEndReached={loadMore}
+      ListFooterComponent={
+        <>
+          {isLoadingMore && <Spinner />}
+          {isTruncated && (
+            <Banner tone="info" icon="info-outline" message={t('truncated')} />
+          )}
+        </>
+      }
+    />
+  );
+}

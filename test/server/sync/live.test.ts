@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { beforeEach, expect, test, vi } from 'vitest';
+import { UNAUTHORIZED_CLOSE_CODE } from '../../../domain/schemas/sync';
+import { sendMessage } from '../../../server/src/features/live/connection';
+import { members } from '../../../server/src/features/workspaces/tables';
+import { subscribeToProject } from '../../support/liveClient';
+import { setUpTestServer } from '../../support/setUpTestServer';
+import { createStudio, seedAsset, seedVisitor } from '../../support/studio';
+
+const server = setUpTestServer({ environment: { WORKER: 'off' } });
+let studio;
+let asset;
+
+beforeEach(async () => {
+  studio = await createStudio(server);
+  asset = await seedAsset(studio);
+});
+
+const subscribe = actor => subscribeToProject(actor, studio.project.id);
+const postComment = fields =>
+  studio.admin.post(`/assets/${asset.id}/comments`, {
+    id: randomUUID(),
+    ...fields,
+  });
+
+test('comment.created carries the comment', async () => {
+  const client = await subscribe(studio.reviewer);
+  await postComment({ text: 'Too dark' });
+  expect(
+    (await client.waitForMessage('comment.created')).changes.page.comments,
+  ).toMatchObject([{ text: 'Too dark' }]);
+});
+
+test('asset.created carries the asset', async () => {
+  const client = await subscribe(studio.member);
+  await seedAsset(studio, { name: 'New.mov' });
+  expect(
+    (await client.waitForMessage('asset.created')).changes.page.assets,
+  ).toMatchObject([{ name: 'New.mov' }]);
+});
+
+test('a team-only comment causes no event for a reviewer', async () => {
+  const client = await subscribe(studio.reviewer);
+  await postComment({ text: 'Internal', audience: 'team' });
+  await studio.admin.patch(`/assets/${asset.id}`, {
+    rating: 1,
+    updatedAt: new Date(),
+  });
+  await client.waitForMessage('field.updated');
+  expect(JSON.stringify(client.messages)).not.toMatch(
+    /Internal|comment\.created/,
+  );
+});
+
+test('a removed member gets no further records', async () => {
+  const client = await subscribe(studio.member);
+  await server.db.delete(members).where(eq(members.userId, studio.member.id));
+  client.messages.length = 0;
+  await postComment({ text: 'After removal' });
+  await client.waitForMessage('overview.changed');
+  expect(JSON.stringify(client.messages)).not.toContain('After removal');
+});
+
+test('signing out closes an idle socket', async () => {
+  const client = await subscribe(studio.member);
+  await studio.member.post('/auth/logout');
+  expect(await client.closed).toBe(UNAUTHORIZED_CLOSE_CODE);
+});
+
+test("a share's expiry closes its visitor's socket", async () => {
+  const visitor = await seedVisitor(studio, [asset], {
+    expiresAt: new Date(Date.now() + 3_600_000),
+  });
+  const client = await subscribe(visitor);
+  server.clock.offsetMs = 3_600_000;
+  expect(await client.closed).toBe(UNAUTHORIZED_CLOSE_CODE);
+});
+
+test('a malformed message closes the socket', async () => {
+  const client = await subscribe(studio.member);
+  client.socket.send('{not json');
+  expect(await client.closed).toBe(1008);
+});
+
+test('a client with megabytes of unread messages is dropped', () => {
+  const socket = {
+    bufferedAmount: 5 * 1024 * 1024,
+    send: vi.fn(),
+    terminate: vi.fn(),
+  };
+  sendMessage(socket, { type: 'pong' });
+  expect(socket.terminate).toHaveBeenCalled();
+  expect(socket.send).not.toHaveBeenCalled();
+});

@@ -1,0 +1,114 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sortBy } from 'es-toolkit';
+import { expect, test } from 'vitest';
+import { STATUSES } from '../../domain/schemas/assets';
+import { RECORD_TYPES } from '../../domain/schemas/sync';
+import { createSeededRandom, pickRandomItem } from '../support/seededRandom';
+import { setUpTestServer } from '../support/setUpTestServer';
+import { addMember, createStudio, seedAsset } from '../support/studio';
+import {
+  queueComment,
+  queueFieldEdit,
+  startTestDevice,
+} from './support/testDevice';
+
+const server = setUpTestServer({ environment: { WORKER: 'off' } });
+const STEP_COUNT = 120;
+const DAY_MS = 86_400_000;
+
+test.each([1, 2, 3])(
+  'three devices converge with nothing lost or doubled (seed %i)',
+  async seed => {
+    const random = createSeededRandom(seed);
+    const pickItem = items => pickRandomItem(random, items);
+    const studio = await createStudio(server);
+    const projectId = studio.project.id;
+    const assets = [
+      await seedAsset(studio),
+      await seedAsset(studio),
+      await seedAsset(studio),
+    ];
+    const users = [
+      studio.admin,
+      studio.member,
+      await addMember(server, studio.project, 'member'),
+    ];
+    const devices = await Promise.all(
+      users.map((user, index) =>
+        startTestDevice(user, {
+          clockSkewMs: (index - 1) * 3 * DAY_MS,
+          random: createSeededRandom(`${seed}/${index}`),
+        }),
+      ),
+    );
+    for (const device of devices) {
+      await device.sync.pullProject(projectId);
+      device.network.faultRate = 0.15;
+    }
+
+    const expectedTexts = [];
+    let expectedDecisionCount = 0;
+    const actions = [
+      (device, step) => {
+        expectedTexts.push(`note ${step}`);
+        return queueComment(device, pickItem(assets), `note ${step}`);
+      },
+      device => {
+        const status = pickItem(STATUSES);
+        expectedDecisionCount += Number(
+          status === 'approved' || status === 'rejected',
+        );
+        return queueFieldEdit(device, pickItem(assets), { status });
+      },
+      device =>
+        queueFieldEdit(device, pickItem(assets), {
+          rating: pickItem([0, 1, 2, 3, 4, 5]),
+        }),
+      device =>
+        queueFieldEdit(device, pickItem(assets), {
+          [pickItem(['addTags', 'removeTags'])]: [pickItem(['hero', 'wide'])],
+        }),
+      (device, step) =>
+        studio.admin.post('/folders', {
+          parentId: studio.project.rootFolderId,
+          name: `Folder ${step}`,
+        }),
+      device => {
+        device.network.isOffline = random() < 0.4;
+      },
+      async device => {
+        await device.restart();
+        await device.sync.pullProject(projectId);
+      },
+    ];
+    for (let step = 0; step < STEP_COUNT; step += 1) {
+      await pickItem(actions)(pickItem(devices), step);
+      await sleep(random() * 5);
+    }
+
+    for (const device of devices) {
+      Object.assign(device.network, { isOffline: false, faultRate: 0 });
+      await device.sync.refreshAll();
+    }
+    const expected = await studio.admin.get(`/projects/${projectId}/changes`);
+    expect(expected.comments.map(comment => comment.text).sort()).toEqual(
+      expectedTexts.sort(),
+    );
+    expect(expected.decisions).toHaveLength(expectedDecisionCount);
+
+    for (const device of devices) {
+      await device.sync.refreshAll();
+      // What the device stored must be as complete as what it held in memory.
+      device.network.isOffline = true;
+      await device.restart();
+      await device.sync.pullProject(projectId);
+      const { queue, refusedEdits, projects } = device.getState();
+      expect([...queue, ...refusedEdits]).toEqual([]);
+      for (const type of RECORD_TYPES) {
+        expect(sortBy([...projects[projectId][type].values()], ['id'])).toEqual(
+          sortBy(expected[type], ['id']),
+        );
+      }
+    }
+  },
+);

@@ -1,0 +1,93 @@
+import { onTestFinished } from 'vitest';
+import { WebSocket } from 'ws';
+import { ApiClient } from '../../../src/shared/api/apiClient';
+import {
+  getAccountScope,
+  SessionManager,
+} from '../../../src/shared/api/sessionManager';
+import { Sync } from '../../../src/sync/sync';
+import {
+  createMemoryRecordStore,
+  createMemoryTokenStore,
+} from '../../support/memoryStores';
+import { FaultyNetwork } from './faultyNetwork';
+
+/** The app's real session and sync code for `user`, on memory storage and a controllable network. */
+export async function startTestDevice(
+  user,
+  { clockSkewMs = 0, random = Math.random } = {},
+) {
+  const sessionManager = new SessionManager(createMemoryTokenStore());
+  await sessionManager.startSession(user.serverUrl, user.session);
+  const storageScope = getAccountScope(sessionManager.store.getState().account);
+  const network = new FaultyNetwork(random);
+  const records = createMemoryRecordStore();
+
+  // After a restart the old instance can neither write nor send, like a killed process.
+  function launchProcess() {
+    const lifetime = new AbortController();
+    const api = new ApiClient(
+      user.serverUrl,
+      sessionManager.createCredentials(storageScope),
+    );
+    api.http.defaults.adapter = network.createAdapter(lifetime.signal);
+    const sync = new Sync({
+      api,
+      storageScope,
+      records: {
+        ...records,
+        writeBatch: async (scope, batch) =>
+          lifetime.signal.aborted
+            ? undefined
+            : records.writeBatch(scope, batch),
+      },
+      socketClass: network.wrapSocketClass(WebSocket),
+      author: {
+        authorId: user.id,
+        authorName: user.session.user.displayName,
+        authorIsGuest: false,
+      },
+      clock: { now: () => Date.now() + clockSkewMs },
+    });
+    const killProcess = () => {
+      lifetime.abort();
+      sync.stop();
+    };
+    return { api, sync, killProcess };
+  }
+
+  const device = {
+    ...launchProcess(),
+    sessionManager,
+    network,
+    records,
+    storageScope,
+    getState: () => device.sync.store.getState(),
+    async restart() {
+      device.killProcess();
+      Object.assign(device, launchProcess());
+      await device.sync.start();
+    },
+  };
+  onTestFinished(() => device.killProcess());
+  await device.sync.start();
+  return device;
+}
+
+export function queueFieldEdit(device, asset, patch) {
+  const targets = [{ assetId: asset.id, versionId: asset.versionId }];
+  return device.sync.enqueueEdit(asset.projectId, {
+    type: 'fields',
+    targets,
+    patch,
+  });
+}
+
+export function queueComment(device, asset, text) {
+  const request = { id: crypto.randomUUID(), versionId: asset.versionId, text };
+  return device.sync.enqueueEdit(asset.projectId, {
+    type: 'createComment',
+    assetId: asset.id,
+    request,
+  });
+}

@@ -1,0 +1,211 @@
+import { eq } from 'drizzle-orm';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { members } from '../../server/src/features/workspaces/tables';
+import { searchCachedItems } from '../../src/features/search/searchCachedItems';
+import { getProjectScope } from '../../src/sync/dependencies';
+import { selectAssetComments, selectAssets } from '../../src/sync/selectors';
+import { setUpTestServer } from '../support/setUpTestServer';
+import { createStudio, seedAsset, TEST_PASSWORD } from '../support/studio';
+import {
+  queueComment,
+  queueFieldEdit,
+  startTestDevice,
+} from './support/testDevice';
+
+const server = setUpTestServer({ environment: { WORKER: 'off' } });
+let studio;
+let asset;
+
+beforeEach(async () => {
+  studio = await createStudio(server);
+  asset = await seedAsset(studio);
+});
+
+async function openDevice(user, options?) {
+  const device = await startTestDevice(user, options);
+  await device.sync.pullProject(asset.projectId);
+  return device;
+}
+
+async function openOfflineDevice(user, options?) {
+  const device = await openDevice(user, options);
+  device.network.isOffline = true;
+  return device;
+}
+
+async function reconnectDevice(device) {
+  device.network.isOffline = false;
+  await device.sync.refreshAll();
+}
+
+async function signInAgain(device, user) {
+  const session = await server.anonymous.post('/auth/login', {
+    email: user.email,
+    password: TEST_PASSWORD,
+  });
+  await device.sessionManager.startSession(server.url, session);
+  await device.sync.refreshAll();
+}
+
+const getDeviceAsset = device =>
+  selectAssets(device.getState(), asset.projectId).get(asset.id);
+const getDeviceComments = device =>
+  selectAssetComments(device.getState(), asset.projectId, asset.id);
+const listServerTexts = async () =>
+  (await studio.admin.get(`/assets/${asset.id}/comments`)).items.map(
+    comment => comment.text,
+  );
+
+describe('offline', () => {
+  test('edits show as pending after a restart with no connection', async () => {
+    const device = await openOfflineDevice(studio.member);
+    await queueFieldEdit(device, asset, { rating: 4 });
+    await queueComment(device, asset, 'On the plane');
+    await device.restart();
+    await device.sync.pullProject(asset.projectId);
+    expect(getDeviceAsset(device).rating).toBe(4);
+    expect(getDeviceComments(device)).toMatchObject([
+      { text: 'On the plane', isPending: true },
+    ]);
+  });
+
+  test('edits replay in order', async () => {
+    const device = await openOfflineDevice(studio.member);
+    for (const text of ['first', 'second', 'third']) {
+      await queueComment(device, asset, text);
+    }
+    await reconnectDevice(device);
+    expect(await listServerTexts()).toEqual(['first', 'second', 'third']);
+  });
+
+  test('an earlier offline edit loses to a later one, even from a device whose clock is ahead', async () => {
+    const device = await openOfflineDevice(studio.member, {
+      clockSkewMs: 86_400_000,
+    });
+    await queueFieldEdit(device, asset, { status: 'in_progress', rating: 2 });
+    server.clock.offsetMs = 60_000;
+    await studio.admin.patch(`/assets/${asset.id}`, {
+      status: 'approved',
+      updatedAt: server.clock.now(),
+    });
+    await reconnectDevice(device);
+    expect(getDeviceAsset(device)).toMatchObject({
+      status: 'approved',
+      rating: 2,
+    });
+  });
+
+  test('a refused edit is kept with its reason and does not block the queue', async () => {
+    const device = await openOfflineDevice(studio.reviewer);
+    await queueFieldEdit(device, asset, { rating: 5 });
+    await queueComment(device, asset, 'Still sent');
+    await reconnectDevice(device);
+    await device.restart();
+    expect(device.getState().refusedEdits).toMatchObject([
+      { patch: { rating: 5 }, refusal: 'Only the team can change this field.' },
+    ]);
+    expect(await listServerTexts()).toEqual(['Still sent']);
+  });
+
+  test('cached search gives the same results as the server', async () => {
+    const folder = await studio.admin.post('/folders', {
+      parentId: asset.folderId,
+      name: 'Alpine café',
+    });
+    await seedAsset(studio, { name: 'Alpine.mov', folderId: folder.id });
+    await studio.admin.patch(`/assets/${asset.id}`, {
+      addTags: ['subalpine'],
+      updatedAt: new Date(),
+    });
+    const device = await openOfflineDevice(studio.member);
+    await device.restart();
+    await device.sync.loadCachedProjects();
+    const { items } = await studio.member.get('/search?q=ALPINE');
+    expect(items).toHaveLength(4);
+    expect(searchCachedItems(device.getState(), { q: 'ALPINE' })).toMatchObject(
+      items,
+    );
+  });
+});
+
+describe('live', () => {
+  test("another user's edit arrives without a pull", async () => {
+    const device = await openDevice(studio.reviewer);
+    await studio.admin.patch(`/assets/${asset.id}`, {
+      rating: 3,
+      updatedAt: new Date(),
+    });
+    await expect.poll(() => getDeviceAsset(device).rating).toBe(3);
+  });
+
+  test('changes made while the server was down arrive after it returns', async () => {
+    const device = await openDevice(studio.member);
+    await server.restartApi(() => seedAsset(studio));
+    await expect
+      .poll(() => selectAssets(device.getState(), asset.projectId).size)
+      .toBe(2);
+  });
+
+  test('losing access clears the project from memory and from the store', async () => {
+    const device = await openDevice(studio.reviewer);
+    await server.db
+      .delete(members)
+      .where(eq(members.userId, studio.reviewer.id));
+    await device.sync.refreshOverview();
+    expect(getDeviceAsset(device)).toBeUndefined();
+    expect(
+      await device.records.readScope(
+        `${device.storageScope}/${getProjectScope(asset.projectId)}`,
+      ),
+    ).toEqual([]);
+  });
+});
+
+describe('session', () => {
+  test('concurrent 401s share one refresh', async () => {
+    const device = await openDevice(studio.member);
+    const refreshTokens = [];
+    device.sessionManager.store.subscribe(({ account }) =>
+      refreshTokens.push(account.refreshToken),
+    );
+    server.clock.offsetMs = 20 * 60_000;
+    await queueComment(device, asset, 'After expiry');
+    await device.sync.refreshAll();
+    expect(refreshTokens).toHaveLength(1);
+    expect(device.getState().queue).toEqual([]);
+  });
+
+  test('a network failure does not expire the session', async () => {
+    const device = await openDevice(studio.member);
+    await server.restartApi(async () => {
+      const { credentials } = device.api;
+      await expect(
+        credentials.renewToken(credentials.getToken()),
+      ).rejects.toMatchObject({ code: 'unreachable' });
+    });
+    expect(device.sessionManager.store.getState().isExpired).toBe(false);
+  });
+
+  describe('after a refused refresh', () => {
+    let device;
+
+    beforeEach(async () => {
+      device = await openOfflineDevice(studio.member);
+      await queueComment(device, asset, 'Queued');
+      await studio.member.post('/auth/logout');
+      await reconnectDevice(device);
+    });
+
+    test('signing in again sends the queued edits', async () => {
+      expect(device.sessionManager.store.getState().isExpired).toBe(true);
+      await signInAgain(device, studio.member);
+      expect(await listServerTexts()).toEqual(['Queued']);
+    });
+
+    test('another account never sends them', async () => {
+      await signInAgain(device, studio.admin);
+      expect(await listServerTexts()).toEqual([]);
+      expect(device.getState().queue).toHaveLength(1);
+    });
+  });
+});
