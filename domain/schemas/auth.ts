@@ -37,7 +37,21 @@ export const loginRequestSchema = z.object({
 });
 export type LoginRequest = z.infer<typeof loginRequestSchema>;
 
-export const emailLinkRequestSchema = z.object({ email: emailSchema });
+/** What follows sign-in. It travels in the mailed link, which may open on another device. */
+export const signInFollowUpSchema = z.object({
+  /** The token of the share to return to. */
+  share: z
+    .string()
+    .regex(/^[\w-]{1,200}$/)
+    .optional(),
+  next: z.literal('password').optional(),
+});
+export type SignInFollowUp = z.infer<typeof signInFollowUpSchema>;
+
+export const emailLinkRequestSchema = signInFollowUpSchema.extend({
+  email: emailSchema,
+});
+export type EmailLinkRequest = z.infer<typeof emailLinkRequestSchema>;
 
 export const signInCodeSchema = z
   .string()

@@ -58,7 +58,7 @@ export const personSchema = z
   .meta({ id: 'Person' });
 export type Person = z.infer<typeof personSchema>;
 
-export const createWorkspaceRequestSchema = z.object({
+export const workspaceRequestSchema = z.object({
   name: projectNameSchema,
 });
 
@@ -67,3 +67,8 @@ export const createProjectRequestSchema = z.object({
   name: projectNameSchema,
 });
 export type CreateProjectRequest = z.infer<typeof createProjectRequestSchema>;
+
+export const updateProjectRequestSchema = projectSettingsSchema
+  .extend({ name: projectNameSchema })
+  .partial();
+export type UpdateProjectRequest = z.infer<typeof updateProjectRequestSchema>;

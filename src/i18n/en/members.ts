@@ -1,1 +1,4 @@
-export const members = {} as const;
+export const members = {
+  title: 'Members',
+  roles: { admin: 'Admin', member: 'Member', reviewer: 'Reviewer' },
+} as const;

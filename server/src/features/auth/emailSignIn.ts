@@ -1,4 +1,8 @@
-import type { Session, VerifyRequest } from '../../../../domain/schemas/auth';
+import type {
+  EmailLinkRequest,
+  Session,
+  VerifyRequest,
+} from '../../../../domain/schemas/auth';
 import { getOnlyRow, type Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
 import { enqueueJob } from '../../platform/jobs';
@@ -35,7 +39,7 @@ const VERIFICATIONS_PER_CLIENT: RateLimit = {
 /** Does the same work for every address; the job decides whether a mail goes out. */
 export async function requestSignInMail(
   { db, clock }: Services,
-  email: string,
+  { email, ...followUp }: EmailLinkRequest,
   clientAddress: string,
 ): Promise<void> {
   await consumeAttempt(db, MAILS_PER_CLIENT, clientAddress);
@@ -50,6 +54,7 @@ export async function requestSignInMail(
       .returning();
     await enqueueJob(tx, sendSignInMailJob, {
       challengeId: getOnlyRow(rows).id,
+      followUp,
     });
   });
 }

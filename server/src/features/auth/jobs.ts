@@ -1,8 +1,10 @@
 import { and, eq, gt, lt } from 'drizzle-orm';
 import { z } from 'zod';
+import { signInFollowUpSchema } from '../../../../domain/schemas/auth';
 import { defineJob } from '../../platform/jobs';
 import { composeMail } from '../../platform/mailLayout';
 import { rateLimits } from '../../platform/tables';
+import { restampAuthoredRecordsJob } from '../account/authoredRecords';
 import {
   CHALLENGE_LIFETIME_MINUTES,
   deriveCode,
@@ -14,8 +16,11 @@ import { signInChallenges } from './tables';
 export const sendSignInMailJob = defineJob({
   name: 'send_sign_in_mail',
   pool: 'general',
-  payloadSchema: z.object({ challengeId: z.string() }),
-  run: async ({ db, clock, mailer, settings }, { challengeId }) => {
+  payloadSchema: z.object({
+    challengeId: z.string(),
+    followUp: signInFollowUpSchema,
+  }),
+  run: async ({ db, clock, mailer, settings }, { challengeId, followUp }) => {
     const [challenge] = await db
       .select()
       .from(signInChallenges)
@@ -28,7 +33,10 @@ export const sendSignInMailJob = defineJob({
     if (!challenge || !(await canSignIn(db, settings, challenge.email))) {
       return;
     }
-    const token = deriveLinkToken(settings.SECRET, challengeId);
+    const query = new URLSearchParams({
+      ...followUp,
+      token: deriveLinkToken(settings.SECRET, challengeId),
+    });
     await mailer.sendMail(
       composeMail(challenge.email, 'Your Circletake sign-in code', [
         { type: 'paragraph', text: 'Enter this code in Circletake:' },
@@ -36,7 +44,7 @@ export const sendSignInMailJob = defineJob({
         {
           type: 'button',
           label: 'Or sign in with this link',
-          url: `${settings.PUBLIC_URL}/app/verify?token=${token}`,
+          url: `${settings.PUBLIC_URL}/app/verify?${query}`,
         },
         {
           type: 'footnote',
@@ -60,4 +68,8 @@ const deleteExpiredAuthRowsJob = defineJob({
   },
 });
 
-export const authJobs = [sendSignInMailJob, deleteExpiredAuthRowsJob];
+export const authJobs = [
+  sendSignInMailJob,
+  deleteExpiredAuthRowsJob,
+  restampAuthoredRecordsJob,
+];

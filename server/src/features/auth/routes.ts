@@ -16,7 +16,7 @@ import {
 import { NO_TOKEN, USERS_ONLY } from '../access/routeRules';
 import { requestSignInMail, signInWithEmail } from './emailSignIn';
 import { signInWithPassword } from './passwordSignIn';
-import { endSession, refreshSession } from './sessions';
+import { endAllSessions, endSession, refreshSession } from './sessions';
 
 export const authRoutes = createRouter();
 
@@ -49,10 +49,9 @@ authRoutes.openapi(
     responses: describeReply(emptySchema),
   }),
   async context => {
-    const { email } = context.req.valid('json');
     await requestSignInMail(
       context.var.services,
-      email,
+      context.req.valid('json'),
       getClientAddress(context),
     );
     return context.json({}, 200);
@@ -106,6 +105,20 @@ authRoutes.openapi(
   }),
   async context => {
     await endSession(context.var.services, context.var.viewer);
+    return context.json({}, 200);
+  },
+);
+
+authRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'post',
+    path: '/auth/logout-all',
+    summary: 'End every session of the user',
+    responses: describeReply(emptySchema),
+  }),
+  async context => {
+    await endAllSessions(context.var.services, context.var.viewer);
     return context.json({}, 200);
   },
 );

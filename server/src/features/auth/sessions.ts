@@ -84,3 +84,10 @@ export async function endSession(
 ): Promise<void> {
   await db.delete(sessions).where(eq(sessions.id, viewer.sessionId));
 }
+
+export async function endAllSessions(
+  { db }: Services,
+  viewer: UserViewer,
+): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.userId, viewer.userId));
+}

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { User } from '../../../../domain/schemas/auth';
 import { getOnlyRow, type Executor } from '../../platform/database';
+import type { Services } from '../../platform/services';
 import { users, type UserRow } from './tables';
 
 export function toUserRecord(row: UserRow): User {
@@ -21,6 +22,13 @@ export async function getUserRow(
   return getOnlyRow(
     await executor.select().from(users).where(eq(users.id, userId)),
   );
+}
+
+export async function getUserRecord(
+  { db }: Services,
+  userId: string,
+): Promise<User> {
+  return toUserRecord(await getUserRow(db, userId));
 }
 
 export async function findUserByEmail(

@@ -1,3 +1,71 @@
-import type { JobDefinition } from '../../platform/jobs';
+import { eq } from 'drizzle-orm';
+import { z } from 'zod';
+import type { WorkspaceRole } from '../../../../domain/schemas/projects';
+import { defineJob } from '../../platform/jobs';
+import { composeMail } from '../../platform/mailLayout';
+import { users } from '../auth/tables';
+import { findUserByEmail } from '../auth/users';
+import { announceToUsers } from '../sync/announcements';
+import { members, workspaces } from '../workspaces/tables';
 
-export const memberJobs: JobDefinition[] = [];
+const ROLE_DESCRIPTIONS: Record<WorkspaceRole, string> = {
+  admin: 'As an admin, you can manage its projects, members and shares.',
+  member: 'As a member, you can upload, organise and review in every project.',
+  reviewer:
+    "As a reviewer, you can view and review the projects you're added to.",
+};
+
+/** The mail carries no credential, since it may be forwarded. */
+export const sendInvitationMailJob = defineJob({
+  name: 'send_invitation_mail',
+  pool: 'general',
+  payloadSchema: z.object({ memberId: z.string(), inviterId: z.string() }),
+  run: async ({ db, mailer, settings }, { memberId, inviterId }) => {
+    const [invitation] = await db
+      .select({
+        email: members.email,
+        role: members.role,
+        workspaceName: workspaces.name,
+        inviterName: users.displayName,
+      })
+      .from(members)
+      .innerJoin(workspaces, eq(workspaces.id, members.workspaceId))
+      .leftJoin(users, eq(users.id, inviterId))
+      .where(eq(members.id, memberId));
+    if (!invitation) {
+      return;
+    }
+    const { email, role, workspaceName, inviterName } = invitation;
+    const invitee = await findUserByEmail(db, email);
+    if (invitee) {
+      await announceToUsers(db, [invitee.id], 'overview.changed');
+    }
+    await mailer.sendMail(
+      composeMail(
+        email,
+        `${inviterName || 'An admin'} invited you to ${workspaceName}`,
+        [
+          {
+            type: 'paragraph',
+            text: `${workspaceName} reviews video, images and sound in Circletake. ${ROLE_DESCRIPTIONS[role]}`,
+          },
+          {
+            type: 'paragraph',
+            text: `To join, open Circletake, enter ${email} and choose "Email me a sign-in link".`,
+          },
+          {
+            type: 'button',
+            label: 'Open Circletake',
+            url: `${settings.PUBLIC_URL}/app`,
+          },
+          {
+            type: 'footnote',
+            text: `In the phone app, set Server to ${settings.PUBLIC_URL} first. If you weren't expecting this, you can ignore this email.`,
+          },
+        ],
+      ),
+    );
+  },
+});
+
+export const memberJobs = [sendInvitationMailJob];

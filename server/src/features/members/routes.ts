@@ -1,3 +1,180 @@
-import { createRouter } from '../../platform/http/router';
+import { createRoute } from '@hono/zod-openapi';
+import {
+  createListSchema,
+  emptySchema,
+  idParamsSchema,
+  idSchema,
+} from '../../../../domain/schemas/common';
+import {
+  inviteReplySchema,
+  inviteRequestSchema,
+  memberSchema,
+  updateMemberRequestSchema,
+} from '../../../../domain/schemas/members';
+import {
+  createRouter,
+  describeBody,
+  describeReply,
+} from '../../platform/http/router';
+import { USERS_ONLY } from '../access/routeRules';
+import { inviteMembers, resendInvitation } from './invitations';
+import {
+  addProjectReviewer,
+  changeMemberRole,
+  leaveWorkspace,
+  listMembers,
+  removeMember,
+  removeProjectReviewer,
+} from './service';
+
+const reviewerParamsSchema = idParamsSchema.extend({ memberId: idSchema });
 
 export const memberRoutes = createRouter();
+
+memberRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'get',
+    path: '/workspaces/{id}/members',
+    summary: "List a workspace's invited and active members",
+    request: { params: idParamsSchema },
+    responses: describeReply(createListSchema(memberSchema)),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { id } = context.req.valid('param');
+    return context.json(
+      { items: await listMembers(services, viewer, id) },
+      200,
+    );
+  },
+);
+
+memberRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'post',
+    path: '/workspaces/{id}/members',
+    summary: 'Invite addresses to a workspace',
+    request: {
+      params: idParamsSchema,
+      body: describeBody(inviteRequestSchema),
+    },
+    responses: describeReply(inviteReplySchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { id } = context.req.valid('param');
+    const request = context.req.valid('json');
+    return context.json(
+      await inviteMembers(services, viewer, id, request),
+      200,
+    );
+  },
+);
+
+memberRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'post',
+    path: '/workspaces/{id}/leave',
+    summary: 'Leave a workspace',
+    request: { params: idParamsSchema },
+    responses: describeReply(emptySchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { id } = context.req.valid('param');
+    await leaveWorkspace(services.db, viewer.userId, id);
+    return context.json({}, 200);
+  },
+);
+
+memberRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'patch',
+    path: '/members/{id}',
+    summary: "Change a member's role",
+    request: {
+      params: idParamsSchema,
+      body: describeBody(updateMemberRequestSchema),
+    },
+    responses: describeReply(memberSchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { id } = context.req.valid('param');
+    const { role } = context.req.valid('json');
+    return context.json(
+      await changeMemberRole(services, viewer, id, role),
+      200,
+    );
+  },
+);
+
+memberRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'delete',
+    path: '/members/{id}',
+    summary: 'Remove a member, or withdraw an invitation',
+    request: { params: idParamsSchema },
+    responses: describeReply(emptySchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    await removeMember(services, viewer, context.req.valid('param').id);
+    return context.json({}, 200);
+  },
+);
+
+memberRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'post',
+    path: '/members/{id}/resend',
+    summary: 'Mail an invitation again',
+    request: { params: idParamsSchema },
+    responses: describeReply(emptySchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    await resendInvitation(services, viewer, context.req.valid('param').id);
+    return context.json({}, 200);
+  },
+);
+
+memberRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'put',
+    path: '/projects/{id}/reviewers/{memberId}',
+    summary: 'Add a reviewer to a project',
+    request: { params: reviewerParamsSchema },
+    responses: describeReply(emptySchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { id, memberId } = context.req.valid('param');
+    await addProjectReviewer(services, viewer, id, memberId);
+    return context.json({}, 200);
+  },
+);
+
+memberRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'delete',
+    path: '/projects/{id}/reviewers/{memberId}',
+    summary: 'Remove a reviewer from a project',
+    request: { params: reviewerParamsSchema },
+    responses: describeReply(emptySchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { id, memberId } = context.req.valid('param');
+    await removeProjectReviewer(services, viewer, id, memberId);
+    return context.json({}, 200);
+  },
+);

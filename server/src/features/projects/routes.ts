@@ -6,6 +6,7 @@ import {
 import {
   createProjectRequestSchema,
   projectSchema,
+  updateProjectRequestSchema,
 } from '../../../../domain/schemas/projects';
 import {
   createRouter,
@@ -13,7 +14,12 @@ import {
   describeReply,
 } from '../../platform/http/router';
 import { USERS_ONLY } from '../access/routeRules';
-import { createProject, getProject, listProjects } from './service';
+import {
+  createProject,
+  getProject,
+  listProjects,
+  updateProject,
+} from './service';
 
 export const projectRoutes = createRouter();
 
@@ -60,5 +66,28 @@ projectRoutes.openapi(
     const { services, viewer } = context.var;
     const { id } = context.req.valid('param');
     return context.json(await getProject(services, viewer, id), 200);
+  },
+);
+
+projectRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'patch',
+    path: '/projects/{id}',
+    summary: 'Rename, archive or restore a project, or change its switches',
+    request: {
+      params: idParamsSchema,
+      body: describeBody(updateProjectRequestSchema),
+    },
+    responses: describeReply(projectSchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { id } = context.req.valid('param');
+    const request = context.req.valid('json');
+    return context.json(
+      await updateProject(services, viewer, id, request),
+      200,
+    );
   },
 );

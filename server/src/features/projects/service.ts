@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
 import type {
   CreateProjectRequest,
   Project,
+  UpdateProjectRequest,
 } from '../../../../domain/schemas/projects';
 import { toSearchKey } from '../../../../domain/text';
 import { getOnlyRow } from '../../platform/database';
@@ -14,7 +16,7 @@ import {
 import type { UserViewer } from '../access/viewer';
 import { buildNameColumns } from '../folders/siblingNames';
 import { folders } from '../folders/tables';
-import { beginRevision } from '../sync/writeProject';
+import { beginRevision, writeProjectAs } from '../sync/writeProject';
 import { listProjectRecords } from './records';
 import { projects } from './tables';
 
@@ -70,5 +72,32 @@ export async function createProject(
       createdAt: now,
     });
   });
+  return getProject(services, viewer, projectId);
+}
+
+export async function updateProject(
+  services: Services,
+  viewer: UserViewer,
+  projectId: string,
+  request: UpdateProjectRequest,
+): Promise<Project> {
+  await writeProjectAs(
+    services,
+    viewer,
+    { projectId, permission: 'manageProject', event: 'project.updated' },
+    async ({ tx, revision, access: { project } }) => {
+      const name = request.name ?? project.name;
+      await tx
+        .update(projects)
+        .set({ ...request, searchKey: toSearchKey(name) })
+        .where(eq(projects.id, projectId));
+      if (name !== project.name) {
+        await tx
+          .update(folders)
+          .set({ ...buildNameColumns(name), revision })
+          .where(eq(folders.id, project.rootFolderId));
+      }
+    },
+  );
   return getProject(services, viewer, projectId);
 }

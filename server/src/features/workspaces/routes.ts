@@ -1,7 +1,10 @@
 import { createRoute } from '@hono/zod-openapi';
-import { createListSchema } from '../../../../domain/schemas/common';
 import {
-  createWorkspaceRequestSchema,
+  createListSchema,
+  idParamsSchema,
+} from '../../../../domain/schemas/common';
+import {
+  workspaceRequestSchema,
   workspaceSchema,
 } from '../../../../domain/schemas/projects';
 import {
@@ -10,7 +13,7 @@ import {
   describeReply,
 } from '../../platform/http/router';
 import { USERS_ONLY } from '../access/routeRules';
-import { createWorkspace, listWorkspaces } from './service';
+import { createWorkspace, listWorkspaces, renameWorkspace } from './service';
 
 export const workspaceRoutes = createRouter();
 
@@ -35,12 +38,32 @@ workspaceRoutes.openapi(
     method: 'post',
     path: '/workspaces',
     summary: 'Create a workspace',
-    request: { body: describeBody(createWorkspaceRequestSchema) },
+    request: { body: describeBody(workspaceRequestSchema) },
     responses: describeReply(workspaceSchema),
   }),
   async context => {
     const { services, viewer } = context.var;
     const { name } = context.req.valid('json');
     return context.json(await createWorkspace(services, viewer, name), 200);
+  },
+);
+
+workspaceRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'patch',
+    path: '/workspaces/{id}',
+    summary: 'Rename a workspace',
+    request: {
+      params: idParamsSchema,
+      body: describeBody(workspaceRequestSchema),
+    },
+    responses: describeReply(workspaceSchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { id } = context.req.valid('param');
+    const { name } = context.req.valid('json');
+    return context.json(await renameWorkspace(services, viewer, id, name), 200);
   },
 );

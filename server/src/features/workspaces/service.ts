@@ -3,6 +3,7 @@ import type { Workspace } from '../../../../domain/schemas/projects';
 import { getOnlyRow, type Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
+import { requireWorkspaceAdmin } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
 import { isSignUpAllowed } from '../auth/signUpRules';
 import type { UserRow } from '../auth/tables';
@@ -64,6 +65,24 @@ export async function createWorkspace(
     );
   }
   return db.transaction(tx => insertWorkspace(tx, user, name, clock.now()));
+}
+
+export async function renameWorkspace(
+  { db }: Services,
+  viewer: UserViewer,
+  workspaceId: string,
+  name: string,
+): Promise<Workspace> {
+  await requireWorkspaceAdmin(db, viewer, workspaceId);
+  const { ownerId } = getOnlyRow(
+    await db
+      .update(workspaces)
+      .set({ name })
+      .where(eq(workspaces.id, workspaceId))
+      .returning(),
+  );
+  await announceToWorkspace(db, workspaceId);
+  return { id: workspaceId, name, ownerId, role: 'admin' };
 }
 
 /** Activates the memberships invited under the user's address. Only the user's own request may cause this. */

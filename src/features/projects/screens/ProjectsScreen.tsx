@@ -1,5 +1,139 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { projectNameSchema } from '../../../../domain/names';
+import { useApi } from '../../../shared/api/viewerContext';
+import { SPACE } from '../../../shared/theme/metrics';
+import { EmptyState } from '../../../shared/ui/EmptyState';
+import { Header } from '../../../shared/ui/Header';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { LoadFailure } from '../../../shared/ui/LoadFailure';
+import { Logo } from '../../../shared/ui/Logo';
+import { PromptSheet } from '../../../shared/ui/PromptSheet';
+import { Screen } from '../../../shared/ui/Screen';
+import { SkeletonList } from '../../../shared/ui/Skeleton';
+import { useCurrentWorkspace } from '../../../sync/overviewHooks';
+import { useSync, useSyncState } from '../../../sync/syncContext';
+import { createProject } from '../api/projectsApi';
+import { NewWorkspaceSheet } from '../components/NewWorkspaceSheet';
+import { ROW_THUMBNAIL_SIZE } from '../components/ProjectItem';
+import {
+  WorkspaceProjects,
+  type ProjectFilter,
+} from '../components/WorkspaceProjects';
+import { WorkspaceSwitcher } from '../components/WorkspaceSwitcher';
+import { useSharesLanding } from '../hooks/useSharesLanding';
 
 export function ProjectsScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation(['projects', 'common']);
+  const api = useApi();
+  const sync = useSync();
+  const overview = useSyncState(state => state.overview);
+  const overviewError = useSyncState(state => state.overviewError);
+  const workspace = useCurrentWorkspace();
+  const [filter, setFilter] = useState<ProjectFilter>('active');
+  const [openSheet, setOpenSheet] = useState<'project' | 'workspace' | null>(
+    null,
+  );
+  useSharesLanding(overview);
+
+  const isAdmin = workspace?.role === 'admin';
+  const openNewProject = (): void => setOpenSheet('project');
+  const openNewWorkspace = (): void => setOpenSheet('workspace');
+  const closeSheet = (): void => setOpenSheet(null);
+
+  const renderBody = (): ReactNode => {
+    if (!overview) {
+      return overviewError ? (
+        <LoadFailure
+          error={overviewError}
+          onRetry={() => sync.refreshOverview()}
+        />
+      ) : (
+        <SkeletonList thumbnailSize={ROW_THUMBNAIL_SIZE} />
+      );
+    }
+    if (!workspace && overview.canCreateWorkspace) {
+      return (
+        <EmptyState
+          icon="group-outline"
+          title={t('empty.noWorkspaceTitle')}
+          message={t('empty.noWorkspaceMessage')}
+          action={{
+            label: t('workspace.create'),
+            icon: 'add',
+            onPress: openNewWorkspace,
+          }}
+        />
+      );
+    }
+    return (
+      <WorkspaceProjects
+        key={workspace?.id}
+        projects={overview.projects.filter(
+          project => project.workspaceId === workspace?.id,
+        )}
+        filter={filter}
+        onFilterChange={setFilter}
+        onCreateProject={isAdmin ? openNewProject : undefined}
+      />
+    );
+  };
+
+  return (
+    <Screen>
+      <Header
+        title={
+          overview && workspace ? (
+            <WorkspaceSwitcher
+              workspace={workspace}
+              overview={overview}
+              onCreateWorkspace={openNewWorkspace}
+            />
+          ) : (
+            t('title')
+          )
+        }
+        leading={
+          <View style={styles.logo}>
+            <Logo size={26} />
+          </View>
+        }
+        trailing={
+          isAdmin && (
+            <IconButton
+              icon="add"
+              color="tint"
+              label={t('newProject')}
+              onPress={openNewProject}
+            />
+          )
+        }
+      />
+      {renderBody()}
+      {workspace && (
+        <PromptSheet
+          visible={openSheet === 'project'}
+          title={t('newProject')}
+          label={t('projectName')}
+          submitLabel={t('common:create')}
+          schema={projectNameSchema}
+          onSubmit={async name => {
+            await createProject(api, { workspaceId: workspace.id, name });
+            await sync.refreshOverview();
+            setFilter('active');
+          }}
+          onClose={closeSheet}
+        />
+      )}
+      <NewWorkspaceSheet
+        visible={openSheet === 'workspace'}
+        onClose={closeSheet}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  logo: { paddingHorizontal: SPACE.sm },
+});

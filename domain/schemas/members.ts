@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { emailSchema, idSchema, timestampSchema } from './common';
+import { workspaceRoleSchema } from './projects';
+
+const MAX_INVITATIONS_PER_REQUEST = 50;
+
+export const memberSchema = z
+  .object({
+    id: idSchema,
+    workspaceId: idSchema,
+    email: z.string(),
+    role: workspaceRoleSchema,
+    status: z.enum(['invited', 'active']),
+    invitedAt: timestampSchema,
+    /** This and the next two are null while the member is only invited. */
+    userId: idSchema.nullable(),
+    displayName: z.string().nullable(),
+    avatarUrl: z.string().nullable(),
+    /** A reviewer's projects. Empty for the team, who see all. */
+    projectIds: z.array(idSchema),
+  })
+  .meta({ id: 'Member' });
+export type Member = z.infer<typeof memberSchema>;
+
+export const inviteRequestSchema = z.object({
+  emails: z
+    .array(emailSchema)
+    .min(1, 'Enter at least one email address.')
+    .max(
+      MAX_INVITATIONS_PER_REQUEST,
+      `You can invite up to ${MAX_INVITATIONS_PER_REQUEST} people at a time.`,
+    ),
+  role: workspaceRoleSchema,
+  /** Applies to reviewers only. */
+  projectIds: z.array(idSchema).default([]),
+});
+export type InviteRequest = z.infer<typeof inviteRequestSchema>;
+
+export const inviteReplySchema = z.object({
+  /** The new members. */
+  items: z.array(memberSchema),
+  /** Addresses that were in the workspace already. They keep their role. */
+  existingEmails: z.array(z.string()),
+});
+export type InviteReply = z.infer<typeof inviteReplySchema>;
+
+export const updateMemberRequestSchema = z.object({
+  role: workspaceRoleSchema,
+});

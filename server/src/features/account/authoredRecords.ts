@@ -1,0 +1,73 @@
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Executor } from '../../platform/database';
+import { defineJob, enqueueJob } from '../../platform/jobs';
+import { comments } from '../comments/tables';
+import { decisions } from '../decisions/tables';
+import { projects } from '../projects/tables';
+import { writeProject } from '../sync/writeProject';
+
+function matchAuthor(
+  table: typeof comments | typeof decisions,
+  userId: string | null,
+): SQL | undefined {
+  return userId
+    ? eq(table.authorUserId, userId)
+    : and(isNull(table.authorUserId), isNull(table.authorVisitId));
+}
+
+/** Devices cache the author's name in each comment and decision; a new revision resends them. */
+export const restampAuthoredRecordsJob = defineJob({
+  name: 'restamp_authored_records',
+  pool: 'general',
+  // A null `userId` selects the records of deleted accounts.
+  payloadSchema: z.object({
+    projectId: z.string(),
+    userId: z.string().nullable(),
+  }),
+  run: async (services, { projectId, userId }) => {
+    if (
+      (await services.db.$count(projects, eq(projects.id, projectId))) === 0
+    ) {
+      return;
+    }
+    await writeProject(
+      services,
+      { projectId, event: 'comment.updated' },
+      async ({ tx, revision }) => {
+        for (const table of [comments, decisions]) {
+          await tx
+            .update(table)
+            .set({ revision })
+            .where(
+              and(eq(table.projectId, projectId), matchAuthor(table, userId)),
+            );
+        }
+      },
+    );
+  },
+});
+
+/** Call in the transaction that renames the user, or before the statement that deletes them. */
+export async function enqueueAuthorRestamps(
+  tx: Executor,
+  userId: string,
+  change: 'renamed' | 'deleted',
+): Promise<void> {
+  const rows = await tx
+    .select({ projectId: comments.projectId })
+    .from(comments)
+    .where(matchAuthor(comments, userId))
+    .union(
+      tx
+        .select({ projectId: decisions.projectId })
+        .from(decisions)
+        .where(matchAuthor(decisions, userId)),
+    );
+  for (const { projectId } of rows) {
+    await enqueueJob(tx, restampAuthoredRecordsJob, {
+      projectId,
+      userId: change === 'deleted' ? null : userId,
+    });
+  }
+}

@@ -1,0 +1,82 @@
+import { hash, verify } from '@node-rs/argon2';
+import { and, eq, gt, ne } from 'drizzle-orm';
+import type { SetPasswordRequest } from '../../../../domain/schemas/account';
+import { HttpError } from '../../platform/http/errors';
+import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
+import type { Services } from '../../platform/services';
+import type { UserViewer } from '../access/viewer';
+import { sessions, users } from '../auth/tables';
+import { getUserRow } from '../auth/users';
+
+const RESET_WINDOW_MS = 15 * 60_000;
+const CHANGES_PER_USER: RateLimit = {
+  name: 'password-change',
+  maxAttempts: 10,
+  windowSeconds: 15 * 60,
+};
+
+async function hasJustSignedInByMail(
+  { db, clock }: Services,
+  viewer: UserViewer,
+): Promise<boolean> {
+  const sessionCount = await db.$count(
+    sessions,
+    and(
+      eq(sessions.id, viewer.sessionId),
+      eq(sessions.method, 'email'),
+      gt(sessions.createdAt, new Date(clock.now().getTime() - RESET_WINDOW_MS)),
+    ),
+  );
+  return sessionCount > 0;
+}
+
+async function assertMayReplacePassword(
+  services: Services,
+  viewer: UserViewer,
+  passwordHash: string,
+  currentPassword: string | undefined,
+): Promise<void> {
+  if (currentPassword === undefined) {
+    if (!(await hasJustSignedInByMail(services, viewer))) {
+      throw new HttpError(
+        403,
+        'proof_required',
+        'Enter your current password, or ask for a new code by email.',
+      );
+    }
+  } else if (!(await verify(passwordHash, currentPassword))) {
+    throw new HttpError(
+      400,
+      'invalid_credentials',
+      "That isn't your current password.",
+    );
+  }
+}
+
+/** Also ends the user's other sessions. */
+export async function setPassword(
+  services: Services,
+  viewer: UserViewer,
+  { password, currentPassword }: SetPasswordRequest,
+): Promise<void> {
+  const { db } = services;
+  await consumeAttempt(db, CHANGES_PER_USER, viewer.userId);
+  const user = await getUserRow(db, viewer.userId);
+  if (user.passwordHash) {
+    await assertMayReplacePassword(
+      services,
+      viewer,
+      user.passwordHash,
+      currentPassword,
+    );
+  }
+  const passwordHash = await hash(password);
+  await db.transaction(async tx => {
+    await tx.update(users).set({ passwordHash }).where(eq(users.id, user.id));
+    await tx
+      .delete(sessions)
+      .where(
+        and(eq(sessions.userId, user.id), ne(sessions.id, viewer.sessionId)),
+      );
+  });
+}

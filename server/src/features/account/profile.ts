@@ -1,0 +1,30 @@
+import { eq } from 'drizzle-orm';
+import type { Executor } from '../../platform/database';
+import type { Services } from '../../platform/services';
+import type { UserViewer } from '../access/viewer';
+import { users } from '../auth/tables';
+import { announceToWorkspace } from '../sync/announcements';
+import { listWorkspaces } from '../workspaces/service';
+import { enqueueAuthorRestamps } from './authoredRecords';
+
+/** Makes the user's colleagues reload their lists of people. */
+export async function announceProfileChange(
+  tx: Executor,
+  userId: string,
+): Promise<void> {
+  for (const workspace of await listWorkspaces(tx, userId)) {
+    await announceToWorkspace(tx, workspace.id);
+  }
+}
+
+export function renameUser(
+  { db }: Services,
+  { userId }: UserViewer,
+  displayName: string,
+): Promise<void> {
+  return db.transaction(async tx => {
+    await tx.update(users).set({ displayName }).where(eq(users.id, userId));
+    await enqueueAuthorRestamps(tx, userId, 'renamed');
+    await announceProfileChange(tx, userId);
+  });
+}

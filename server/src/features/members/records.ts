@@ -1,0 +1,46 @@
+import { eq, sql, type SQL } from 'drizzle-orm';
+import type { Member } from '../../../../domain/schemas/members';
+import type { Executor } from '../../platform/database';
+import { createNotFoundError } from '../../platform/http/errors';
+import type { Services } from '../../platform/services';
+import { users } from '../auth/tables';
+import { projectReviewers } from '../projects/tables';
+import { members } from '../workspaces/tables';
+
+export type MemberRow = typeof members.$inferSelect;
+
+export async function getMemberRow(
+  executor: Executor,
+  condition: SQL | undefined,
+): Promise<MemberRow> {
+  const [member] = await executor.select().from(members).where(condition);
+  if (!member) {
+    throw createNotFoundError('member');
+  }
+  return member;
+}
+
+export async function listMemberRecords(
+  { db }: Services,
+  condition: SQL,
+): Promise<Member[]> {
+  const rows = await db
+    .select({
+      member: members,
+      displayName: users.displayName,
+      avatarUrl: users.avatarUrl,
+      projectIds: sql<string[]>`array(
+        select ${projectReviewers.projectId}::text from ${projectReviewers}
+        where ${projectReviewers.memberId} = ${members.id})`,
+    })
+    .from(members)
+    .leftJoin(users, eq(users.id, members.userId))
+    .where(condition)
+    .orderBy(sql`lower(${users.displayName})`, members.email);
+  return rows.map(({ member, ...details }) => ({
+    ...member,
+    ...details,
+    status: member.userId ? 'active' : 'invited',
+    invitedAt: member.invitedAt.toISOString(),
+  }));
+}

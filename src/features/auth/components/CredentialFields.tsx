@@ -1,0 +1,81 @@
+import { useState, type ReactNode } from 'react';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { MIN_PASSWORD_LENGTH } from '../../../../domain/schemas/account';
+import { FormField } from '../../../shared/ui/FormField';
+import { IconButton } from '../../../shared/ui/IconButton';
+import type { TextFieldProps } from '../../../shared/ui/TextField';
+
+// React Native maps `autoComplete` to iOS content types and Android autofill hints.
+
+interface Props<Values extends FieldValues, Output> extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+const CREDENTIAL_INPUT_PROPS = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  returnKeyType: 'go',
+  submitBehavior: 'submit',
+} satisfies Partial<TextFieldProps>;
+
+export function EmailField<Values extends FieldValues, Output>(
+  props: Omit<Props<Values, Output>, 'label'>,
+): ReactNode {
+  const { t } = useTranslation('auth');
+  return (
+    <FormField
+      {...CREDENTIAL_INPUT_PROPS}
+      label={t('email')}
+      inputMode="email"
+      autoComplete="username"
+      {...props}
+    />
+  );
+}
+
+export function CodeField<Values extends FieldValues, Output>(
+  props: Omit<Props<Values, Output>, 'label'>,
+): ReactNode {
+  const { t } = useTranslation('auth');
+  return (
+    <FormField
+      {...CREDENTIAL_INPUT_PROPS}
+      label={t('code.label')}
+      inputMode="numeric"
+      autoComplete="one-time-code"
+      {...props}
+    />
+  );
+}
+
+export function PasswordField<Values extends FieldValues, Output>(
+  props: Props<Values, Output> & {
+    autoComplete: 'current-password' | 'new-password';
+  },
+): ReactNode {
+  const { t } = useTranslation('auth');
+  const [isRevealed, setIsRevealed] = useState(false);
+  return (
+    <FormField
+      {...CREDENTIAL_INPUT_PROPS}
+      secureTextEntry={!isRevealed}
+      hint={
+        props.autoComplete === 'new-password'
+          ? t('passwordHint', { count: MIN_PASSWORD_LENGTH })
+          : undefined
+      }
+      trailing={
+        <IconButton
+          icon={isRevealed ? 'visibility-off-outline' : 'visibility-outline'}
+          iconSize={20}
+          color="inkSoft"
+          label={t(isRevealed ? 'hidePassword' : 'showPassword')}
+          onPress={() => setIsRevealed(!isRevealed)}
+        />
+      }
+      {...props}
+    />
+  );
+}

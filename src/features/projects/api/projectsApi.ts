@@ -1,0 +1,53 @@
+import { emptySchema } from '../../../../domain/schemas/common';
+import {
+  projectSchema,
+  workspaceSchema,
+  type CreateProjectRequest,
+  type Project,
+  type UpdateProjectRequest,
+  type Workspace,
+} from '../../../../domain/schemas/projects';
+import type { ApiClient } from '../../../shared/api/apiClient';
+
+export function createProject(
+  api: ApiClient,
+  body: CreateProjectRequest,
+): Promise<Project> {
+  return api.request('POST', '/projects', projectSchema, { body });
+}
+
+export function updateProject(
+  api: ApiClient,
+  projectId: string,
+  body: UpdateProjectRequest,
+): Promise<Project> {
+  return api.request('PATCH', `/projects/${projectId}`, projectSchema, {
+    body,
+  });
+}
+
+export function createWorkspace(
+  api: ApiClient,
+  name: string,
+): Promise<Workspace> {
+  return api.request('POST', '/workspaces', workspaceSchema, {
+    body: { name },
+  });
+}
+
+export function renameWorkspace(
+  api: ApiClient,
+  workspaceId: string,
+  name: string,
+): Promise<Workspace> {
+  return api.request('PATCH', `/workspaces/${workspaceId}`, workspaceSchema, {
+    body: { name },
+  });
+}
+
+export async function leaveWorkspace(
+  api: ApiClient,
+  workspaceId: string,
+): Promise<void> {
+  await api.request('POST', `/workspaces/${workspaceId}/leave`, emptySchema);
+}
