@@ -3,8 +3,8 @@ import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 
 // A feature imports only from lower tiers.
 const FEATURE_TIERS = [
-  ['auth', 'playback', 'annotations', 'fields', 'transfers', 'connection'],
-  ['comments', 'folders', 'versions'],
+  ['auth', 'playback', 'annotations', 'fields', 'transfers'],
+  ['comments', 'folders', 'versions', 'connection'],
   ['player', 'browser'],
   [
     'shares',

@@ -8,6 +8,7 @@ import type {
   Decision,
   EditTarget,
   FieldPatch,
+  Status,
 } from '../../domain/schemas/assets';
 import { bulkResultSchema, type ItemResult } from '../../domain/schemas/common';
 import type { ApiClient } from '../shared/api/apiClient';
@@ -17,6 +18,8 @@ export interface FieldEdit {
   type: 'fields';
   targets: Required<EditTarget>[];
   patch: FieldPatch;
+  /** Set on an Undo: the Status that the undone edit had set. */
+  undoneStatus?: Status;
 }
 
 export type DecisionView = Decision & { isPending?: boolean };
@@ -38,6 +41,7 @@ export async function sendFieldEdit(
         body: {
           targets,
           patch: edit.patch,
+          undoneStatus: edit.undoneStatus,
           updatedAt: edit.createdAt,
           editId: deriveUuid(String(index), edit.id),
         },
@@ -77,8 +81,15 @@ export function overlayDecisions(
   edits: QueuedEdit<FieldEdit>[],
 ): RecordMap<DecisionView> {
   const result = new Map<string, DecisionView>(decisions);
-  for (const { id: editId, author, createdAt, targets, patch } of edits) {
-    if (isDecisionStatus(patch.status)) {
+  for (const {
+    id: editId,
+    author,
+    createdAt,
+    targets,
+    patch,
+    undoneStatus,
+  } of edits) {
+    if (isDecisionStatus(patch.status) && !undoneStatus) {
       for (const target of targets) {
         const id = `${editId}/${target.assetId}`;
         result.set(id, {

@@ -1,5 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { assets } from '../../server/src/features/assets/tables';
+import { writeProject } from '../../server/src/features/sync/writeProject';
 import { members } from '../../server/src/features/workspaces/tables';
 import { searchCachedItems } from '../../src/features/search/searchCachedItems';
 import { getProjectScope } from '../../src/sync/dependencies';
@@ -140,10 +142,18 @@ describe('live', () => {
 
   test('changes made while the server was down arrive after it returns', async () => {
     const device = await openDevice(studio.member);
-    await server.restartApi(() => seedAsset(studio));
-    await expect
-      .poll(() => selectAssets(device.getState(), asset.projectId).size)
-      .toBe(2);
+    await server.restartApi(() =>
+      writeProject(
+        server.services,
+        { projectId: asset.projectId, event: 'field.updated' },
+        ({ tx, revision }) =>
+          tx
+            .update(assets)
+            .set({ rating: 2, revision })
+            .where(eq(assets.id, asset.id)),
+      ),
+    );
+    await expect.poll(() => getDeviceAsset(device).rating).toBe(2);
   });
 
   test('losing access clears the project from memory and from the store', async () => {

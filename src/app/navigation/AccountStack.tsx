@@ -1,6 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { NotSentScreen } from '../../features/connection/screens/NotSentScreen';
 import { FieldsScreen } from '../../features/fields/screens/FieldsScreen';
 import { TrashScreen } from '../../features/folders/screens/TrashScreen';
 import { MembersScreen } from '../../features/members/screens/MembersScreen';
@@ -27,7 +26,6 @@ export function AccountStack(): ReactNode {
       />
       <Stack.Screen name="Uploads" component={UploadsScreen} />
       <Stack.Screen name="OfflineStorage" component={OfflineStorageScreen} />
-      <Stack.Screen name="NotSent" component={NotSentScreen} />
       <Stack.Screen name="Trash" component={TrashScreen} />
       <Stack.Screen name="ProjectSettings" component={ProjectSettingsScreen} />
       <Stack.Screen name="Fields" component={FieldsScreen} />

@@ -31,7 +31,6 @@ const accountPaths: PathConfig<AccountStackParams> = {
     Fields: 'workspaces/:workspaceId/fields',
     Members: 'workspaces/:workspaceId/members',
     Uploads: 'uploads',
-    NotSent: 'not-sent',
     OfflineStorage: 'account/offline',
     NotificationSettings: 'account/notifications',
   },

@@ -7,9 +7,6 @@ export const connection = {
   refusedCount_other: '{{count, number}} changes were not sent',
   notSent: {
     title: 'Not sent',
-    emptyTitle: 'Everything is sent',
-    emptyMessage:
-      'A comment or edit that the server turns down is kept here, so nothing you wrote is lost.',
     assetCount: '{{count, number}} assets',
     missingAsset: 'An asset that is no longer here',
     commentChange: 'A change to a comment',

@@ -26,7 +26,6 @@ export type AccountStackParams = {
   };
   Uploads: undefined;
   OfflineStorage: undefined;
-  NotSent: undefined;
   Trash: { projectId: string };
   ProjectSettings: { projectId: string };
   Fields: { workspaceId: string };

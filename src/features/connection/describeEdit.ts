@@ -1,0 +1,45 @@
+import type { FieldDefinition } from '../../../domain/schemas/fields';
+import type { Person } from '../../../domain/schemas/projects';
+import { i18n } from '../../i18n';
+import { getCommentEditText } from '../../sync/commentEdits';
+import type { Edit } from '../../sync/state';
+import { formatFieldValue } from '../fields/formatFieldValue';
+import { getStatusAppearance } from '../fields/statusAppearance';
+
+/** What the user wrote or chose in `edit`, one line per field. */
+export function describeEdit(
+  edit: Edit,
+  fields: FieldDefinition[],
+  people: Person[],
+): string {
+  const t = i18n.getFixedT(null, 'connection', 'notSent');
+  if (edit.type !== 'fields') {
+    return getCommentEditText(edit) || t('commentChange');
+  }
+  const {
+    status,
+    rating,
+    addTags = [],
+    removeTags = [],
+    custom = {},
+  } = edit.patch;
+  const customLines = Object.entries(custom).map(([fieldId, value]) => {
+    const field = fields.find(({ id }) => id === fieldId);
+    const text = field
+      ? formatFieldValue(field, value, people)
+      : String(value ?? '');
+    return t('field', {
+      name: field?.name ?? t('deletedField'),
+      value: text || t('cleared'),
+    });
+  });
+  return [
+    status && t('status', { value: getStatusAppearance(status).label }),
+    rating !== undefined && t('rating', { value: rating }),
+    addTags.length > 0 && t('addTags', { value: addTags.join(', ') }),
+    removeTags.length > 0 && t('removeTags', { value: removeTags.join(', ') }),
+    ...customLines,
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
