@@ -6,17 +6,11 @@ import { sendCommentEdit } from './commentEdits';
 import { QUEUE_SCOPE, type SyncDependencies } from './dependencies';
 import { sendFieldEdit } from './fieldEdits';
 import type { ProjectSync } from './projectSync';
-import type { QueuedEdit } from './state';
+import { listEditAssetIds, type QueuedEdit } from './state';
 import { deserializeEdit, serializeEdit } from './storeFormat';
 
 /** One result per asset of a field edit, or a single result for a comment edit. */
 export type EditOutcome = ItemResult[];
-
-function listAssetIds(edit: QueuedEdit): string[] {
-  return edit.type === 'fields'
-    ? edit.targets.map(target => target.assetId)
-    : [edit.assetId];
-}
 
 /** The part of `edit` that the server refused, or null if it accepted all of it. */
 function extractRefusedPart(
@@ -120,7 +114,10 @@ export class EditQueue {
       if (!isRefusal) {
         throw cause;
       }
-      return listAssetIds(edit).map(id => ({ id, error: { code, message } }));
+      return listEditAssetIds(edit).map(id => ({
+        id,
+        error: { code, message },
+      }));
     }
   }
 

@@ -60,6 +60,12 @@ export type QueuedEdit<Content extends Edit = Edit> = Content & {
   refusal?: string;
 };
 
+export function listEditAssetIds(edit: Edit): string[] {
+  return edit.type === 'fields'
+    ? edit.targets.map(target => target.assetId)
+    : [edit.assetId];
+}
+
 export interface SyncState {
   overview: Overview | null;
   overviewError: RequestError | null;
