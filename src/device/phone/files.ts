@@ -1,3 +1,40 @@
+import { Linking, Platform } from 'react-native';
 import type { FileServices } from '../../shared/device/files';
+import { saveFile, shareFile } from './files/fileExports';
+import { pickFiles } from './files/filePicker';
+import { downloadFile, sendFile } from './files/fileTransfers';
+import {
+  getPreviewUri,
+  hasFile,
+  hashFile,
+  hashText,
+  releaseFile,
+  retainFile,
+  sliceFile,
+} from './files/localFiles';
+import { mediaStore } from './files/mediaStore';
+import { setUploadActivity, watchSuspension } from './files/uploadActivity';
 
-export const fileServices: FileServices = {};
+// Before this level, writing to Downloads needs a storage permission; the share sheet needs none.
+const SCOPED_STORAGE_API_LEVEL = 29;
+const hasDownloadsCollection =
+  Platform.OS === 'android' && Platform.Version >= SCOPED_STORAGE_API_LEVEL;
+
+export const fileServices: FileServices = {
+  pickFiles,
+  openPermissionSettings: () => Linking.openSettings(),
+  hasFile,
+  retainFile,
+  releaseFile,
+  sliceFile,
+  hashFile,
+  hashText,
+  sendFile,
+  getPreviewUri,
+  downloadFile,
+  saveFile: hasDownloadsCollection ? saveFile : undefined,
+  shareFile,
+  mediaStore,
+  setUploadActivity,
+  watchSuspension,
+};

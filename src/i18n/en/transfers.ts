@@ -1,1 +1,151 @@
-export const transfers = {} as const;
+export const transfers = {
+  generatedName: {
+    photo: 'Photo {{time}}',
+    video: 'Video {{time}}',
+    file: 'Untitled',
+  },
+  pick: {
+    cameraUnavailable: 'This device has no camera available.',
+    unreadable:
+      "Some files couldn't be read. Check that they aren't empty or only in the cloud, and that this device has free space.",
+    overLimit_one: 'Only the first file was added.',
+    overLimit_other: 'Only the first {{count}} files were added.',
+    dropHere: 'Drop to upload',
+  },
+  permission: {
+    cameraDenied: {
+      title: 'Allow camera access',
+      message:
+        'Circletake needs the camera to shoot photos and video for your projects. Turn on Camera in Settings, then try again.',
+    },
+    libraryDenied: {
+      title: 'Allow photo access',
+      message:
+        'Circletake needs your photo library to upload the photos and videos you choose. Turn on Photos in Settings, then try again.',
+    },
+    openSettings: 'Open Settings',
+    notNow: 'Not now',
+  },
+  progress: {
+    bytesOfTotal: '{{transferred}} of {{total}}',
+    secondsLeft: '{{count}} s left',
+    minutesLeft: '{{count}} min left',
+    hoursLeft: '{{hours}} h {{minutes}} min left',
+  },
+  errors: {
+    fileMissing: 'Choose this file again to resume.',
+    fileUnreadable:
+      "This file couldn't be read. It may have changed, or this device may be full.",
+    proxyLimit:
+      "The server's proxy refuses uploads this large. Ask an admin to raise its request size limit.",
+    interrupted: 'The connection kept dropping.',
+    refused:
+      "The server couldn't send this file. It may no longer be available.",
+    incomplete:
+      "The download didn't finish. Check this device's free space and try again.",
+    deviceFull: "There isn't enough space on this device.",
+  },
+  uploads: {
+    title: 'Uploads',
+    emptyTitle: 'No uploads',
+    emptyMessage:
+      'Open a project and tap + to add video, photos or sound. Uploads go on while you use the app.',
+    openProjects: 'Go to projects',
+    retryAll: 'Retry all',
+    clearFinished: 'Clear finished',
+    cancelAll: 'Cancel all',
+    cancelAllTitle_one: 'Cancel {{count}} upload?',
+    cancelAllTitle_other: 'Cancel {{count, number}} uploads?',
+    cancelAllMessage:
+      'What has been sent so far is discarded. Finished uploads stay in their folders.',
+    onlyCopyTitle: 'Discard {{name}}?',
+    onlyCopyMessage:
+      "Photos and video shot in Circletake aren't saved anywhere else. Cancelling deletes them.",
+    keepUploading: 'Keep uploading',
+    cancelFile: 'Cancel {{name}}',
+    retryFile: 'Retry {{name}}',
+    openFile: 'Open {{name}}',
+    choose: 'Choose',
+    chooseFile: 'Choose {{name}} again',
+    chooseAgain_one: 'Choose {{count}} file again to resume where it stopped.',
+    chooseAgain_other:
+      'Choose {{count, number}} files again to resume where they stopped.',
+    noMatch_one:
+      "That file doesn't have the name and size of a waiting upload.",
+    noMatch_other:
+      "{{count, number}} files don't have the name and size of a waiting upload.",
+    newVersion: 'New version',
+    state: {
+      queued: 'Queued',
+      uploading: 'Uploading',
+      verifying: 'Verifying',
+      retrying: 'Retrying',
+      paused: 'Paused',
+      processing: 'Processing',
+      done: 'Done',
+      failed: 'Failed',
+      cancelled: 'Cancelled',
+    },
+    count: {
+      uploading: '{{count, number}} uploading',
+      paused: '{{count, number}} paused',
+      queued: '{{count, number}} queued',
+      processing: '{{count, number}} processing',
+      failed: '{{count, number}} failed',
+      done: '{{count, number}} done',
+    },
+  },
+  bar: {
+    label: 'Uploads: {{status}}',
+    uploading: 'Uploading {{position, number}} of {{total, number}}',
+    paused_one: '{{count}} upload paused',
+    paused_other: '{{count, number}} uploads paused',
+    waitingForConnection: 'Waiting for a connection',
+    failed_one: '{{count}} upload failed',
+    failed_other: '{{count, number}} uploads failed',
+    interrupted_one: '{{count}} upload needs its file again',
+    interrupted_other: '{{count, number}} uploads need their files again',
+    done_one: '{{count}} file uploaded',
+    done_other: '{{count, number}} files uploaded',
+  },
+  export: {
+    title: 'Export',
+    preparing: 'Preparing',
+    progress: 'Export progress',
+    save: 'Save to Downloads',
+    share: 'Share',
+    saved: 'Saved {{name}} to Downloads',
+    delegated:
+      "Downloading {{name}}. Follow or cancel it in your browser's downloads.",
+    deliveryFailed:
+      "{{name}} couldn't be saved. Check this device's free space and try again.",
+  },
+  offline: {
+    title: 'Offline storage',
+    keeping_one: 'Keeping {{count}} asset offline',
+    keeping_other: 'Keeping {{count, number}} assets offline',
+    released_one: 'Removed {{count}} download',
+    released_other: 'Removed {{count, number}} downloads',
+    nothingToKeep: 'Only video, images and sound can be kept offline.',
+    keepFailed: "Something couldn't be kept offline. {{reason}}",
+    emptyTitle: 'Nothing kept offline',
+    emptyMessage:
+      'Choose "Keep offline" on an asset, a selection or a folder to review it without a connection.',
+    used_one: 'used by {{count}} asset on this device',
+    used_other: 'used by {{count, number}} assets on this device',
+    remaining: '{{count, number}} still to download',
+    removeAll: 'Remove all',
+    removeAllTitle: 'Free {{size}}?',
+    removeAllMessage:
+      'The assets stay in their projects, and need a connection to play again.',
+    removeAsset: 'Remove download of {{name}}',
+    unknownAsset: 'Asset',
+    state: {
+      ready: 'Ready',
+      downloading: 'Downloading',
+      queued: 'Queued',
+      paused: 'Waiting for a connection',
+      processing: 'Waiting for the preview',
+    },
+  },
+} as const;

@@ -1,0 +1,49 @@
+import { MAX_ATTACHMENT_BYTES } from '../../../../domain/limits';
+import { collectPickResult } from '../../../shared/device/collectPickResult';
+import type {
+  PickOptions,
+  PickResult,
+  PickSource,
+} from '../../../shared/device/files';
+import { registerBlob, registerDurableFile } from './fileRegistry';
+
+const ACCEPTED_TYPES: Record<PickSource, string> = {
+  library: 'image/*,video/*',
+  photoCamera: 'image/*',
+  videoCamera: 'video/*',
+  documents: '',
+};
+
+function openFileDialog(input: HTMLInputElement): Promise<File[]> {
+  return new Promise<File[]>(resolve => {
+    input.addEventListener('change', () => resolve([...(input.files ?? [])]));
+    input.addEventListener('cancel', () => resolve([]));
+    // Safari sends no events to a detached input.
+    document.body.append(input);
+    input.click();
+  }).finally(() => input.remove());
+}
+
+export async function pickFiles(
+  source: PickSource,
+  { imagesOnly, limit, durable }: PickOptions,
+): Promise<PickResult> {
+  const isCamera = source === 'photoCamera' || source === 'videoCamera';
+  const input = document.createElement('input');
+  input.type = 'file';
+  input.hidden = true;
+  input.accept = imagesOnly ? 'image/*' : ACCEPTED_TYPES[source];
+  input.multiple = !isCamera && limit !== 1;
+  if (isCamera) {
+    input.setAttribute('capture', 'environment');
+  }
+  const files = await openFileDialog(input);
+  return collectPickResult(
+    files.map(async file => ({
+      ...(durable && file.size <= MAX_ATTACHMENT_BYTES
+        ? await registerDurableFile(file)
+        : registerBlob(file, file.name)),
+      isOnlyCopy: isCamera,
+    })),
+  );
+}

@@ -1,0 +1,86 @@
+import notifee, {
+  AndroidForegroundServiceType,
+  AndroidImportance,
+} from '@notifee/react-native';
+import { throttle } from 'es-toolkit';
+import { AppState, Platform } from 'react-native';
+import { coalesceByKey } from '../../../../domain/coalesce';
+import { i18n } from '../../../i18n';
+import type { UploadActivity } from '../../../shared/device/files';
+
+const NOTIFICATION_ID = 'uploads';
+// Android drops notification updates that come faster.
+const UPDATE_INTERVAL_MS = 1000;
+
+let currentActivity: UploadActivity | null = null;
+let isServiceRunning = false;
+
+/** Call it from the entry file. The task keeps JavaScript timers running until the service stops. */
+export function registerUploadService(): void {
+  notifee.registerForegroundService(() => new Promise(() => {}));
+}
+
+async function displayServiceNotification({
+  title,
+  percent,
+}: UploadActivity): Promise<void> {
+  const channelId = await notifee.createChannel({
+    id: NOTIFICATION_ID,
+    name: i18n.t('transfers:uploads.title'),
+    importance: AndroidImportance.LOW,
+  });
+  await notifee.displayNotification({
+    id: NOTIFICATION_ID,
+    title,
+    android: {
+      channelId,
+      asForegroundService: true,
+      foregroundServiceTypes: [
+        AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_DATA_SYNC,
+      ],
+      smallIcon: 'ic_notification',
+      ongoing: true,
+      onlyAlertOnce: true,
+      progress: { max: 100, current: percent },
+      pressAction: { id: 'default' },
+    },
+  });
+}
+
+const updateService = coalesceByKey<void>(async () => {
+  // Android refuses to start a foreground service from the background.
+  if (
+    currentActivity &&
+    (isServiceRunning || AppState.currentState === 'active')
+  ) {
+    await displayServiceNotification(currentActivity);
+    isServiceRunning = true;
+  } else if (!currentActivity && isServiceRunning) {
+    isServiceRunning = false;
+    await notifee.stopForegroundService();
+  }
+});
+
+const scheduleServiceUpdate = throttle(() => {
+  // Without the service, uploads still run while the app is open; the next update tries again.
+  updateService().catch(() => {});
+}, UPDATE_INTERVAL_MS);
+
+export function setUploadActivity(activity: UploadActivity | null): void {
+  currentActivity = activity;
+  if (Platform.OS === 'android') {
+    scheduleServiceUpdate();
+  }
+}
+
+export function watchSuspension(
+  listener: (isSuspended: boolean) => void,
+): () => void {
+  const subscription = AppState.addEventListener('change', appState => {
+    listener(appState === 'background' && !isServiceRunning);
+    if (appState === 'active') {
+      setUploadActivity(currentActivity);
+    }
+  });
+  return () => subscription.remove();
+}

@@ -1,0 +1,56 @@
+import { i18n } from '../../../i18n';
+import { RequestError } from '../../../shared/api/requestError';
+import {
+  DownloadError,
+  type TransferOptions,
+} from '../../../shared/device/files';
+
+export const STALL_TIMEOUT_MS = 15_000;
+
+/**
+ * Runs a device's transfer, and aborts it after `STALL_TIMEOUT_MS` without progress.
+ * Every failure becomes a `RequestError`.
+ */
+export async function runWithStallTimeout<Result>(
+  transfer: (options: TransferOptions) => Promise<Result>,
+  { onProgress, signal }: Partial<TransferOptions>,
+): Promise<Result> {
+  const controller = new AbortController();
+  const abortTransfer = (): void => controller.abort();
+  let timer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
+  let isSettled = false;
+  signal?.addEventListener('abort', abortTransfer);
+  if (signal?.aborted) {
+    abortTransfer();
+  }
+  try {
+    return await transfer({
+      signal: controller.signal,
+      onProgress: transferredBytes => {
+        // Progress events are throttled, so the last one can follow the reply.
+        if (!isSettled) {
+          clearTimeout(timer);
+          timer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
+          onProgress?.(transferredBytes);
+        }
+      },
+    });
+  } catch (error) {
+    if (signal?.aborted) {
+      throw new RequestError(null, 'aborted', i18n.t('errors.unexpected'));
+    }
+    if (error instanceof DownloadError) {
+      throw new RequestError(
+        null,
+        error.reason,
+        i18n.t(`transfers:errors.${error.reason}`),
+      );
+    }
+    const code = controller.signal.aborted ? 'timeout' : 'unreachable';
+    throw new RequestError(null, code, i18n.t(`errors.${code}`));
+  } finally {
+    isSettled = true;
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', abortTransfer);
+  }
+}

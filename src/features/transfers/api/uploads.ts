@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { emptySchema } from '../../../../domain/schemas/common';
+import {
+  createdUploadSchema,
+  uploadOutcomeSchema,
+  uploadProgressSchema,
+  type CreateUploadRequest,
+  type UploadOutcome,
+} from '../../../../domain/schemas/uploads';
+import type { ApiClient } from '../../../shared/api/apiClient';
+
+export async function createUpload(
+  api: ApiClient,
+  body: CreateUploadRequest,
+): Promise<string> {
+  return (await api.request('POST', '/uploads', createdUploadSchema, { body }))
+    .id;
+}
+
+export async function listReceivedChunks(
+  api: ApiClient,
+  uploadId: string,
+): Promise<number[]> {
+  return (
+    await api.request('GET', `/uploads/${uploadId}`, uploadProgressSchema)
+  ).receivedChunks;
+}
+
+export function completeUpload(
+  api: ApiClient,
+  uploadId: string,
+  checksum: string,
+): Promise<UploadOutcome> {
+  return api.request(
+    'POST',
+    `/uploads/${uploadId}/complete`,
+    uploadOutcomeSchema,
+    { body: { checksum } },
+  );
+}
+
+export async function deleteUpload(
+  api: ApiClient,
+  uploadId: string,
+): Promise<void> {
+  await api.request('DELETE', `/uploads/${uploadId}`, emptySchema);
+}
+
+/** Updates `api.connectivity`, which tells an outage from one failed transfer. Never rejects. */
+export async function probeServer(api: ApiClient): Promise<void> {
+  await api.request('GET', '/health', z.unknown()).catch(() => {});
+}

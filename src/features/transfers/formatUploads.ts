@@ -1,0 +1,88 @@
+import { i18n } from '../../i18n';
+import { formatBytes } from '../../shared/format';
+import {
+  formatByteProgress,
+  formatTimeLeft,
+  joinDetails,
+} from './formatProgress';
+import type { QueueSummary } from './queue/queueSummary';
+import type { Upload } from './queue/upload';
+
+const t = i18n.getFixedT(null, 'transfers');
+
+/** The one line of the upload bar and of Android's notification. */
+export function formatQueueHeadline(summary: QueueSummary): string {
+  const { activeCount, batchSentCount, failedCount, missingFileCount } =
+    summary;
+  if (activeCount > 0) {
+    return summary.isPaused
+      ? t('bar.paused', { count: activeCount })
+      : t('bar.uploading', {
+          position: batchSentCount + Math.max(1, summary.uploadingCount),
+          total: batchSentCount + activeCount,
+        });
+  }
+  if (failedCount > 0) {
+    return t(
+      failedCount === missingFileCount ? 'bar.interrupted' : 'bar.failed',
+      { count: failedCount },
+    );
+  }
+  return t('bar.done', { count: batchSentCount });
+}
+
+/** `3 uploading · 2 queued`. Finished uploads are counted once nothing is active. */
+export function formatQueueCounts(summary: QueueSummary): string {
+  const { isPaused, activeCount, missingFileCount } = summary;
+  const counts = [
+    ['uploading', isPaused ? 0 : summary.uploadingCount],
+    ['queued', isPaused ? 0 : summary.queuedCount],
+    ['paused', missingFileCount + (isPaused ? activeCount : 0)],
+    ['processing', activeCount > 0 ? 0 : summary.processingCount],
+    ['done', activeCount > 0 ? 0 : summary.doneCount],
+    ['failed', summary.failedCount - missingFileCount],
+  ] as const;
+  return joinDetails(
+    counts.map(
+      ([state, count]) => count > 0 && t(`uploads.count.${state}`, { count }),
+    ),
+  );
+}
+
+interface StatusDetails {
+  isPaused: boolean;
+  secondsLeft: number | null;
+  destination: string;
+}
+
+export function formatUploadStatus(
+  upload: Upload,
+  { isPaused, secondsLeft, destination }: StatusDetails,
+): string {
+  const { state, bytesSent, file } = upload;
+  const label = t(`uploads.state.${state}`);
+  switch (state) {
+    case 'queued':
+      return joinDetails([label, formatBytes(file.sizeBytes)]);
+    case 'uploading': {
+      const progress = formatByteProgress(bytesSent, file.sizeBytes);
+      if (isPaused || upload.isRetrying) {
+        return joinDetails([
+          t(isPaused ? 'uploads.state.paused' : 'uploads.state.retrying'),
+          progress,
+        ]);
+      }
+      return bytesSent < file.sizeBytes
+        ? joinDetails([label, progress, formatTimeLeft(secondsLeft)])
+        : t('uploads.state.verifying');
+    }
+    case 'done':
+      return joinDetails([
+        label,
+        upload.assetId && t('uploads.newVersion'),
+        destination,
+      ]);
+    default:
+      return upload.error?.message ?? label;
+  }
+}

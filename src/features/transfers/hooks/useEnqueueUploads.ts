@@ -1,0 +1,10 @@
+import type { UploadRequest } from '../queue/upload';
+import { useTransfers } from '../transfersContext';
+
+/** The queue takes over the files, and releases each when its upload ends. */
+export function useEnqueueUploads(): (
+  requests: UploadRequest[],
+) => Promise<void> {
+  const { uploadQueue } = useTransfers();
+  return requests => uploadQueue.enqueueUploads(requests);
+}

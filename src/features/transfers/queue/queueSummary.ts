@@ -1,0 +1,68 @@
+import { isActive, isMissingFile, type UploadState } from './upload';
+import type { UploadQueueState } from './uploadStore';
+
+/** The number of uploads in each state, and the progress of the current batch. */
+export interface QueueSummary extends Record<`${UploadState}Count`, number> {
+  activeCount: number;
+  missingFileCount: number;
+  batchSentCount: number;
+  percent: number;
+  secondsLeft: number | null;
+  isPaused: boolean;
+}
+
+export function estimateSecondsLeft(
+  remainingBytes: number,
+  bytesPerSecond: number | null,
+): number | null {
+  return bytesPerSecond && remainingBytes > 0
+    ? Math.ceil(remainingBytes / bytesPerSecond)
+    : null;
+}
+
+function summarizeQueue({
+  uploads,
+  batchIds,
+  isPaused,
+  bytesPerSecond,
+}: UploadQueueState): QueueSummary {
+  const counts = {
+    queuedCount: 0,
+    uploadingCount: 0,
+    processingCount: 0,
+    doneCount: 0,
+    failedCount: 0,
+    cancelledCount: 0,
+    missingFileCount: 0,
+    batchSentCount: 0,
+  };
+  let totalBytes = 0;
+  let sentBytes = 0;
+  for (const upload of uploads.values()) {
+    const isSentInBatch =
+      upload.resultAssetId !== undefined && batchIds.has(upload.localId);
+    counts[`${upload.state}Count`] += 1;
+    counts.missingFileCount += Number(isMissingFile(upload));
+    counts.batchSentCount += Number(isSentInBatch);
+    if (isActive(upload) || isSentInBatch) {
+      totalBytes += upload.file.sizeBytes;
+      sentBytes += upload.bytesSent;
+    }
+  }
+  return {
+    ...counts,
+    activeCount: counts.queuedCount + counts.uploadingCount,
+    percent: totalBytes > 0 ? Math.floor((sentBytes / totalBytes) * 100) : 0,
+    secondsLeft: estimateSecondsLeft(totalBytes - sentBytes, bytesPerSecond),
+    isPaused,
+  };
+}
+
+// Several components select from each state, and a summary reads the whole queue.
+const summaryCache = new WeakMap<UploadQueueState, QueueSummary>();
+
+export function selectQueueSummary(state: UploadQueueState): QueueSummary {
+  const summary = summaryCache.get(state) ?? summarizeQueue(state);
+  summaryCache.set(state, summary);
+  return summary;
+}

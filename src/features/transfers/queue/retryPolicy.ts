@@ -1,0 +1,109 @@
+import { delay } from 'es-toolkit';
+import type { StoreApi } from 'zustand/vanilla';
+import { i18n } from '../../../i18n';
+import type { ApiClient } from '../../../shared/api/apiClient';
+import { RequestError, toRequestError } from '../../../shared/api/requestError';
+import { probeServer } from '../api/uploads';
+import type { Upload } from './upload';
+
+const RETRY_DELAYS_MS = [2000, 4000, 8000];
+
+/** These mean "not now", and cost no attempt. */
+const WAIT_STATUSES: (number | null)[] = [401, 429, 502, 503, 504];
+const WAIT_DELAY_MS = 5000;
+const STORAGE_FULL_STATUS = 507;
+
+type PauseStore = Pick<
+  StoreApi<{ isPaused: boolean }>,
+  'getState' | 'subscribe'
+>;
+
+export interface RetryContext {
+  api: ApiClient;
+  pauseStore: PauseStore;
+  signal: AbortSignal;
+  onRetryChange(change: Pick<Upload, 'attempts' | 'isRetrying'>): void;
+}
+
+/** Rejects once `signal` has aborted. */
+async function waitWhilePaused({
+  pauseStore,
+  signal,
+}: RetryContext): Promise<void> {
+  if (pauseStore.getState().isPaused && !signal.aborted) {
+    await new Promise<void>(resolve => {
+      const stopWaiting = (): void => {
+        unsubscribe();
+        signal.removeEventListener('abort', stopWaiting);
+        resolve();
+      };
+      const unsubscribe = pauseStore.subscribe(({ isPaused }) => {
+        if (!isPaused) {
+          stopWaiting();
+        }
+      });
+      signal.addEventListener('abort', stopWaiting);
+    });
+  }
+  if (signal.aborted) {
+    throw new Error('The upload was aborted');
+  }
+}
+
+/** Sends `request` once, then again after each of `RETRY_DELAYS_MS`. A failure during a pause is not counted. */
+export async function runWithRetries<Result>(
+  context: RetryContext,
+  request: () => Promise<Result>,
+): Promise<Result> {
+  const { api, pauseStore, signal, onRetryChange } = context;
+  let attempts = 0;
+  let wasPaused = false;
+  const unsubscribe = pauseStore.subscribe(({ isPaused }) => {
+    wasPaused ||= isPaused;
+  });
+
+  const waitBeforeRetry = async (error: RequestError): Promise<void> => {
+    if (
+      signal.aborted ||
+      error.isRefusal ||
+      error.status === STORAGE_FULL_STATUS
+    ) {
+      throw error;
+    }
+    if (error.isUnreachable && !wasPaused) {
+      await probeServer(api);
+    }
+    if (wasPaused) {
+      return;
+    }
+    const delayMs = WAIT_STATUSES.includes(error.status)
+      ? WAIT_DELAY_MS
+      : RETRY_DELAYS_MS[attempts++];
+    if (delayMs === undefined) {
+      throw error.isUnreachable
+        ? new RequestError(
+            null,
+            error.code,
+            i18n.t('transfers:errors.interrupted'),
+          )
+        : error;
+    }
+    onRetryChange({ attempts, isRetrying: true });
+    await delay(delayMs, { signal });
+  };
+
+  try {
+    for (;;) {
+      await waitWhilePaused(context);
+      wasPaused = false;
+      onRetryChange({ attempts, isRetrying: false });
+      try {
+        return await request();
+      } catch (error) {
+        await waitBeforeRetry(toRequestError(error));
+      }
+    }
+  } finally {
+    unsubscribe();
+  }
+}

@@ -1,0 +1,157 @@
+import { difference, range, sumBy } from 'es-toolkit';
+import { countChunks, getChunkLength } from '../../../../domain/chunks';
+import { CHUNK_BYTES } from '../../../../domain/limits';
+import { emptySchema } from '../../../../domain/schemas/common';
+import { i18n } from '../../../i18n';
+import { RequestError, toRequestError } from '../../../shared/api/requestError';
+import type {
+  LocalFile,
+  LocalFileServices,
+} from '../../../shared/device/files';
+import { putFile } from '../api/putFile';
+import {
+  completeUpload,
+  createUpload,
+  listReceivedChunks,
+} from '../api/uploads';
+import { runWithRetries, type RetryContext } from './retryPolicy';
+import { FILE_CORRUPTED_CODE, type Upload } from './upload';
+
+export interface SendContext extends RetryContext {
+  files: LocalFileServices;
+  /** Awaited before the first chunk, so that a restart can resume. */
+  onOpened(uploadId: string): Promise<void>;
+  /** `addedBytes` is what the network has carried since the previous call. */
+  onProgress(bytesSent: number, addedBytes: number): void;
+}
+
+function throwUnreadableError(): never {
+  throw new RequestError(
+    null,
+    'file_unreadable',
+    i18n.t('transfers:errors.fileUnreadable'),
+  );
+}
+
+/** Returns the chunk's digest, after passing its bytes to `send` if that is given. */
+async function processChunk(
+  files: LocalFileServices,
+  file: LocalFile,
+  chunkIndex: number,
+  send?: (chunk: LocalFile) => Promise<void>,
+): Promise<string> {
+  const chunk = await files
+    .sliceFile(
+      file,
+      chunkIndex * CHUNK_BYTES,
+      getChunkLength(file.sizeBytes, chunkIndex),
+    )
+    .catch(throwUnreadableError);
+  try {
+    const digest = await files.hashFile(chunk).catch(throwUnreadableError);
+    await send?.(chunk);
+    return digest;
+  } finally {
+    await files.releaseFile(chunk);
+  }
+}
+
+async function sendChunk(
+  context: SendContext,
+  chunk: LocalFile,
+  path: string,
+  confirmedBytes: number,
+): Promise<void> {
+  let previousBytes = 0;
+  const onProgress = (chunkBytes: number): void => {
+    context.onProgress(
+      confirmedBytes + chunkBytes,
+      Math.max(0, chunkBytes - previousBytes),
+    );
+    previousBytes = chunkBytes;
+  };
+  await runWithRetries(context, () =>
+    putFile(context, chunk, path, emptySchema, {
+      signal: context.signal,
+      onProgress,
+    }),
+  );
+  onProgress(chunk.sizeBytes);
+}
+
+async function finishUpload(
+  context: SendContext,
+  file: LocalFile,
+  uploadId: string,
+  receivedChunks: number[],
+): Promise<string> {
+  const { api, files, signal } = context;
+  const digests: string[] = [];
+  let confirmedBytes = sumBy(receivedChunks, index =>
+    getChunkLength(file.sizeBytes, index),
+  );
+  context.onProgress(confirmedBytes, 0);
+
+  for (const index of difference(
+    range(countChunks(file.sizeBytes)),
+    receivedChunks,
+  )) {
+    digests[index] = await processChunk(files, file, index, chunk =>
+      sendChunk(
+        context,
+        chunk,
+        `/uploads/${uploadId}/chunks/${index}`,
+        confirmedBytes,
+      ),
+    );
+    confirmedBytes += getChunkLength(file.sizeBytes, index);
+  }
+  // Digests are not stored: if the file changed between two runs, the checksum must disagree.
+  for (const index of receivedChunks) {
+    if (!signal.aborted) {
+      digests[index] = await processChunk(files, file, index);
+    }
+  }
+
+  const checksum = await files
+    .hashText(digests.join(''))
+    .catch(throwUnreadableError);
+  const outcome = await runWithRetries(context, () =>
+    completeUpload(api, uploadId, checksum),
+  );
+  if (outcome.state === 'failed') {
+    throw new RequestError(null, FILE_CORRUPTED_CODE, outcome.error);
+  }
+  return outcome.assetId;
+}
+
+/**
+ * Sends the chunks that the server lacks, and returns the asset's id. An abort never interrupts
+ * the requests that open and complete the upload, so the caller always learns their result.
+ */
+export async function sendUpload(
+  context: SendContext,
+  upload: Upload,
+): Promise<string> {
+  const { api } = context;
+  const { file, folderId, assetId, uploadId: storedId } = upload;
+  if (storedId) {
+    try {
+      const receivedChunks = await runWithRetries(context, () =>
+        listReceivedChunks(api, storedId),
+      );
+      return await finishUpload(context, file, storedId, receivedChunks);
+    } catch (error) {
+      // The server deletes abandoned uploads; such a one starts afresh.
+      if (toRequestError(error).code !== 'upload_not_found') {
+        throw error;
+      }
+    }
+  }
+  const { name, sizeBytes } = file;
+  const uploadId = await runWithRetries(context, () =>
+    createUpload(api, { folderId, assetId, name, sizeBytes }),
+  );
+  await context.onOpened(uploadId);
+  return finishUpload(context, file, uploadId, []);
+}

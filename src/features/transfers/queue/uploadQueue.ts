@@ -1,0 +1,317 @@
+import { v4 as createUuid } from 'uuid';
+import { i18n } from '../../../i18n';
+import { toRequestError } from '../../../shared/api/requestError';
+import type { LocalFile } from '../../../shared/device/files';
+import { scopeRecordStore } from '../../../sync/dependencies';
+import { deleteUpload } from '../api/uploads';
+import type { TransferDependencies } from '../transferDependencies';
+import { ProcessingWatcher } from './processingWatcher';
+import { RateMeter } from './rateMeter';
+import { sendUpload } from './sendUpload';
+import {
+  FILE_CORRUPTED_CODE,
+  FILE_MISSING_CODE,
+  isMissingFile,
+  isRetryable,
+  isUnfinished,
+  type Upload,
+  type UploadRequest,
+} from './upload';
+import { UploadStore } from './uploadStore';
+
+const MAX_CONCURRENT_UPLOADS = 3;
+
+function requeueUpload(upload: Upload): Upload {
+  return {
+    ...upload,
+    state: 'queued',
+    attempts: 0,
+    isRetrying: false,
+    error: undefined,
+  };
+}
+
+/** One account's stored queue of uploads. It runs between `start` and `stop`. */
+export class UploadQueue {
+  readonly state: UploadStore['state'];
+  private readonly store: UploadStore;
+  private readonly processing: ProcessingWatcher;
+  private readonly rateMeter = new RateMeter();
+  private readonly lifetime = new AbortController();
+  private readonly runs = new Map<string, AbortController>();
+  private unsubscribers: (() => void)[] = [];
+  private storeLoad: Promise<void> | undefined;
+  private isRunning = false;
+  private isSuspended = false;
+
+  constructor(private readonly dependencies: TransferDependencies) {
+    const { records, storageScope, sync } = dependencies;
+    this.store = new UploadStore(
+      scopeRecordStore(records, storageScope, this.lifetime.signal),
+    );
+    this.state = this.store.state;
+    this.processing = new ProcessingWatcher(this.store, sync);
+  }
+
+  /** Rejects only if the device's store cannot be read. */
+  async start(): Promise<void> {
+    const { api, sync } = this.dependencies;
+    this.isRunning = true;
+    this.unsubscribers = [
+      api.connectivity.subscribe(() => this.updatePause()),
+      sync.store.subscribe(() => this.processing.finishProcessedUploads()),
+      // The heartbeat also repeats a pull that has failed.
+      sync.addMessageListener(() => this.processing.pullResults()),
+    ];
+    await this.loadStore();
+    this.updatePause();
+  }
+
+  stop(): void {
+    this.isRunning = false;
+    this.unsubscribers.forEach(unsubscribe => unsubscribe());
+    this.runs.forEach(run => run.abort());
+  }
+
+  /** Stops for good, and deletes the queue with its files. */
+  async wipeUploads(): Promise<void> {
+    await this.loadStore();
+    this.stop();
+    const uploads = this.store.listUploads();
+    await this.store.removeUploads(uploads.map(({ localId }) => localId));
+    this.lifetime.abort();
+    await Promise.all(uploads.map(upload => this.discardUpload(upload)));
+  }
+
+  setSuspended(isSuspended: boolean): void {
+    this.isSuspended = isSuspended;
+    this.updatePause();
+  }
+
+  /** Takes over the files, and resolves once the uploads are stored. */
+  async enqueueUploads(requests: UploadRequest[]): Promise<void> {
+    await this.loadStore();
+    const retained = await Promise.all(
+      requests.map(async request => ({
+        ...request,
+        file: await this.retainFile(request.file),
+      })),
+    );
+    const lastSequence = this.store.listUploads().at(-1)?.sequence ?? 0;
+    await this.store.saveUploads(
+      retained.map((request, index) => ({
+        ...request,
+        localId: createUuid(),
+        sequence: lastSequence + index + 1,
+        state: 'queued',
+        bytesSent: 0,
+        attempts: 0,
+      })),
+    );
+    this.startQueuedUploads();
+  }
+
+  retryUploads(localIds: string[]): void {
+    this.store.saveUploads(
+      this.findUploads(localIds).filter(isRetryable).map(requeueUpload),
+    );
+    this.startQueuedUploads();
+  }
+
+  /** Resumes each upload that has lost a file of the same name and size. Returns the other files. */
+  async reattachFiles(pickedFiles: LocalFile[]): Promise<LocalFile[]> {
+    const unmatchedFiles: LocalFile[] = [];
+    for (const pickedFile of pickedFiles) {
+      const file = await this.retainFile(pickedFile);
+      const match = this.store
+        .listUploads()
+        .find(
+          upload =>
+            isMissingFile(upload) &&
+            upload.file.name === file.name &&
+            upload.file.sizeBytes === file.sizeBytes,
+        );
+      if (match) {
+        this.store.saveUploads([requeueUpload({ ...match, file })]);
+      } else {
+        unmatchedFiles.push(file);
+      }
+    }
+    this.startQueuedUploads();
+    return unmatchedFiles;
+  }
+
+  cancelUploads(localIds: string[]): void {
+    const cancelled = this.findUploads(localIds)
+      .filter(isUnfinished)
+      .map((upload): Upload => ({
+        ...upload,
+        state: 'cancelled',
+        error: undefined,
+      }));
+    this.store.saveUploads(cancelled);
+    for (const upload of cancelled) {
+      const run = this.runs.get(upload.localId);
+      if (run) {
+        run.abort();
+      } else {
+        this.discardUpload(upload);
+      }
+    }
+  }
+
+  clearFinishedUploads(): Promise<void> {
+    const finished = this.store
+      .listUploads()
+      .filter(upload => !isUnfinished(upload));
+    return this.store.removeUploads(finished.map(({ localId }) => localId));
+  }
+
+  private findUploads(localIds: string[]): Upload[] {
+    return localIds.flatMap(localId => this.store.findUpload(localId) ?? []);
+  }
+
+  /** A file that cannot be retained is still sent, if the app stays open. */
+  private retainFile(file: LocalFile): Promise<LocalFile> {
+    return this.dependencies.files.retainFile(file).catch(() => file);
+  }
+
+  private loadStore(): Promise<void> {
+    this.storeLoad ??= this.store.readStoredUploads().then(async stored => {
+      // Not saved: another browser tab may still hold these files and be sending them.
+      this.store.setUploads(
+        await Promise.all(stored.map(upload => this.restoreUpload(upload))),
+      );
+      this.state.setState({ isLoaded: true });
+    });
+    return this.storeLoad;
+  }
+
+  private async restoreUpload(upload: Upload): Promise<Upload> {
+    const { files } = this.dependencies;
+    if (!isUnfinished(upload)) {
+      return upload;
+    }
+    if (!(await files.hasFile(upload.file))) {
+      const error = {
+        code: FILE_MISSING_CODE,
+        message: i18n.t('transfers:errors.fileMissing'),
+      };
+      return { ...upload, state: 'failed', error };
+    }
+    return upload.state === 'failed' ? upload : requeueUpload(upload);
+  }
+
+  private updatePause(): void {
+    const isPaused =
+      this.isSuspended ||
+      !this.dependencies.api.connectivity.getState().isOnline;
+    this.state.setState({ isPaused, bytesPerSecond: null });
+    if (this.isRunning && !isPaused) {
+      this.startQueuedUploads();
+      this.processing.pullResults();
+      this.store
+        .listUploads()
+        .filter(({ state, uploadId }) => state === 'cancelled' && uploadId)
+        .forEach(upload => this.discardUpload(upload));
+    }
+  }
+
+  private startQueuedUploads(): void {
+    if (!this.isRunning || this.state.getState().isPaused) {
+      return;
+    }
+    const queued = this.store
+      .listUploads()
+      .filter(({ state }) => state === 'queued');
+    for (const upload of queued.slice(
+      0,
+      MAX_CONCURRENT_UPLOADS - this.runs.size,
+    )) {
+      this.runUpload(upload);
+    }
+  }
+
+  private async runUpload(upload: Upload): Promise<void> {
+    const { localId, file } = upload;
+    const run = new AbortController();
+    this.runs.set(localId, run);
+    this.setChange(localId, { state: 'uploading' });
+    try {
+      const resultAssetId = await sendUpload(
+        {
+          ...this.dependencies,
+          signal: run.signal,
+          pauseStore: this.state,
+          onOpened: uploadId => this.saveChange(localId, { uploadId }),
+          onRetryChange: change => this.setChange(localId, change),
+          onProgress: (bytesSent, addedBytes) => {
+            this.setChange(localId, { bytesSent });
+            this.state.setState({
+              bytesPerSecond: this.rateMeter.addBytes(addedBytes),
+            });
+          },
+        },
+        upload,
+      );
+      await this.saveChange(localId, {
+        state: 'processing',
+        resultAssetId,
+        uploadId: undefined,
+      });
+      this.dependencies.files.releaseFile(file);
+      this.processing.pullResults();
+    } catch (error) {
+      this.handleFailure(localId, error, run.signal.aborted);
+    }
+    this.runs.delete(localId);
+    this.startQueuedUploads();
+  }
+
+  private handleFailure(
+    localId: string,
+    cause: unknown,
+    isAborted: boolean,
+  ): void {
+    const upload = this.store.findUpload(localId);
+    if (upload?.state === 'cancelled') {
+      this.discardUpload(upload);
+    } else if (isAborted) {
+      this.setChange(localId, { state: 'queued' });
+    } else {
+      const { code, message } = toRequestError(cause);
+      this.saveChange(localId, {
+        state: 'failed',
+        error: { code, message },
+        ...(code === FILE_CORRUPTED_CODE && {
+          uploadId: undefined,
+          bytesSent: 0,
+        }),
+      });
+    }
+  }
+
+  /** Resolves once the file is deleted. A failed request is repeated after the next pause. */
+  private discardUpload({ localId, uploadId, file }: Upload): Promise<void> {
+    const { api, files } = this.dependencies;
+    if (uploadId) {
+      deleteUpload(api, uploadId).then(
+        () => this.saveChange(localId, { uploadId: undefined }),
+        () => {},
+      );
+    }
+    return files.releaseFile(file);
+  }
+
+  private setChange(localId: string, change: Partial<Upload>): void {
+    this.store.setUploads(
+      this.findUploads([localId]).map(upload => ({ ...upload, ...change })),
+    );
+  }
+
+  private saveChange(localId: string, change: Partial<Upload>): Promise<void> {
+    return this.store.saveUploads(
+      this.findUploads([localId]).map(upload => ({ ...upload, ...change })),
+    );
+  }
+}
