@@ -30,19 +30,70 @@ function joinWithinLimit(stem: string, suffix: string): string {
   return truncateCharacters(stem, maxStemLength).trimEnd() + suffix;
 }
 
+/** Yields `name`, then its " (2)", " (3)" and later variants. */
+function* generateNameVariants(
+  name: string,
+  itemType: ItemType,
+): Generator<string, never> {
+  const { stem, extension } =
+    itemType === 'asset' ? splitExtension(name) : { stem: name, extension: '' };
+  yield name;
+  for (let count = 2; ; count += 1) {
+    yield joinWithinLimit(stem, ` (${count})${extension}`);
+  }
+}
+
+function takeAvailableVariant(
+  variants: Generator<string, never>,
+  takenKeys: ReadonlySet<string>,
+): string {
+  let candidate = variants.next().value;
+  while (takenKeys.has(toNameKey(candidate))) {
+    candidate = variants.next().value;
+  }
+  return candidate;
+}
+
 /** Returns `name`, or its first " (n)" variant whose key is not in `takenKeys`. */
 export function findAvailableName(
   name: string,
   itemType: ItemType,
   takenKeys: ReadonlySet<string>,
 ): string {
-  const { stem, extension } =
-    itemType === 'asset' ? splitExtension(name) : { stem: name, extension: '' };
-  let candidate = name;
-  for (let count = 2; takenKeys.has(toNameKey(candidate)); count += 1) {
-    candidate = joinWithinLimit(stem, ` (${count})${extension}`);
+  return takeAvailableVariant(generateNameVariants(name, itemType), takenKeys);
+}
+
+/**
+ * "Keep both" for many items: returns them in order, with names that differ from each other and
+ * from `takenKeys`. A name that is free is never given up to another item's variant.
+ */
+export function assignAvailableNames<
+  Item extends { type: ItemType; name: string },
+>(items: readonly Item[], takenKeys: Iterable<string>): Item[] {
+  const usedKeys = new Set(takenKeys);
+  const conflictingItems = new Set<Item>();
+  for (const item of items) {
+    const key = toNameKey(item.name);
+    if (usedKeys.has(key)) {
+      conflictingItems.add(item);
+    }
+    usedKeys.add(key);
   }
-  return candidate;
+  // Items of one name resume one generator, which keeps the whole pass linear.
+  const variantsByName = new Map<string, Generator<string, never>>();
+  return items.map(item => {
+    if (!conflictingItems.has(item)) {
+      return item;
+    }
+    const cacheKey = `${item.type}/${item.name}`;
+    const variants =
+      variantsByName.get(cacheKey) ??
+      generateNameVariants(item.name, item.type);
+    variantsByName.set(cacheKey, variants);
+    const name = takeAvailableVariant(variants, usedKeys);
+    usedKeys.add(toNameKey(name));
+    return { ...item, name };
+  });
 }
 
 /** Converts any file name to a valid item name, since an upload never fails for its name. */

@@ -87,6 +87,7 @@ export type Decision = z.infer<typeof decisionSchema>;
 export const tagSchema = createLabelSchema(MAX_TAG_LENGTH, 'Enter a tag.');
 
 export const TOO_MANY_TAGS_MESSAGE = `An asset can have up to ${MAX_TAGS_PER_ASSET} tags.`;
+export const TOO_MANY_ITEMS_MESSAGE = 'A request can change up to 5,000 items.';
 const RATING_MESSAGE = `Rating is a whole number from 0 to ${MAX_RATING}.`;
 
 export const textValueSchema = storableTextSchema
@@ -144,7 +145,9 @@ export const editFieldsRequestSchema = z.object({
   targets: z
     .array(editTargetSchema)
     .min(1, 'Choose at least one asset.')
-    .max(MAX_BULK_ITEMS, 'A request can change up to 5,000 items.'),
+    .max(MAX_BULK_ITEMS, TOO_MANY_ITEMS_MESSAGE),
   patch: fieldPatchSchema,
+  /** Marks the Undo of an edit that set this Status: it withdraws that decision and records none. */
+  undoneStatus: statusSchema.optional(),
 });
 export type EditFieldsRequest = z.infer<typeof editFieldsRequestSchema>;

@@ -91,7 +91,15 @@ CREATE TABLE "decisions" (
 	"author_visit_id" uuid,
 	"share_id" uuid,
 	"status" text NOT NULL,
+	"withdrawn" boolean DEFAULT false NOT NULL,
 	"revision" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "export_selections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"project_id" uuid NOT NULL,
+	"items" jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -211,6 +219,20 @@ CREATE TABLE "revisions" (
 	CONSTRAINT "revisions_project_id_revision_pk" PRIMARY KEY("project_id","revision")
 );
 --> statement-breakpoint
+CREATE TABLE "deletions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "deletions_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"project_id" uuid NOT NULL,
+	"item_type" text NOT NULL,
+	"item_id" uuid NOT NULL,
+	"descendant_count" integer NOT NULL,
+	"folder_level_count" integer NOT NULL,
+	"owner_id" uuid,
+	"deleted_by" uuid,
+	"revision" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "upload_chunks" (
 	"upload_id" uuid NOT NULL,
 	"chunk_index" integer NOT NULL,
@@ -276,6 +298,7 @@ ALTER TABLE "decisions" ADD CONSTRAINT "decisions_version_id_versions_id_fk" FOR
 ALTER TABLE "decisions" ADD CONSTRAINT "decisions_author_user_id_users_id_fk" FOREIGN KEY ("author_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "decisions" ADD CONSTRAINT "decisions_author_visit_id_share_visits_id_fk" FOREIGN KEY ("author_visit_id") REFERENCES "public"."share_visits"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "decisions" ADD CONSTRAINT "decisions_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "export_selections" ADD CONSTRAINT "export_selections_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "field_definitions" ADD CONSTRAINT "field_definitions_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_parent_id_folders_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."folders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -292,6 +315,9 @@ ALTER TABLE "share_visits" ADD CONSTRAINT "share_visits_session_id_sessions_id_f
 ALTER TABLE "shares" ADD CONSTRAINT "shares_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shares" ADD CONSTRAINT "shares_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "revisions" ADD CONSTRAINT "revisions_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletions" ADD CONSTRAINT "deletions_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletions" ADD CONSTRAINT "deletions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletions" ADD CONSTRAINT "deletions_deleted_by_users_id_fk" FOREIGN KEY ("deleted_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "upload_chunks" ADD CONSTRAINT "upload_chunks_upload_id_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."uploads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -301,6 +327,7 @@ CREATE INDEX "assets_project_id_created_at_index" ON "assets" USING btree ("proj
 CREATE INDEX "assets_folder_id_index" ON "assets" USING btree ("folder_id");--> statement-breakpoint
 CREATE INDEX "assets_deletion_id_index" ON "assets" USING btree ("deletion_id") WHERE deleted;--> statement-breakpoint
 CREATE UNIQUE INDEX "assets_folder_id_name_key_index" ON "assets" USING btree ("folder_id","name_key") WHERE not deleted;--> statement-breakpoint
+CREATE INDEX "assets_search_prefix_index" ON "assets" USING btree (search_key collate "C") WHERE not deleted;--> statement-breakpoint
 CREATE INDEX "assets_search_index" ON "assets" USING gin ((search_key || ' ' || field_search_key) gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "versions_asset_id_number_index" ON "versions" USING btree ("asset_id","number");--> statement-breakpoint
 CREATE INDEX "versions_media_id_index" ON "versions" USING btree ("media_id");--> statement-breakpoint
@@ -317,6 +344,7 @@ CREATE INDEX "decisions_project_id_revision_id_index" ON "decisions" USING btree
 CREATE INDEX "decisions_asset_id_index" ON "decisions" USING btree ("asset_id");--> statement-breakpoint
 CREATE INDEX "decisions_version_id_index" ON "decisions" USING btree ("version_id");--> statement-breakpoint
 CREATE INDEX "decisions_share_id_index" ON "decisions" USING btree ("share_id");--> statement-breakpoint
+CREATE INDEX "export_selections_created_at_index" ON "export_selections" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "field_definitions_workspace_id_index" ON "field_definitions" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "folders_project_id_revision_id_index" ON "folders" USING btree ("project_id","revision","id");--> statement-breakpoint
 CREATE INDEX "folders_parent_id_index" ON "folders" USING btree ("parent_id");--> statement-breakpoint
@@ -332,6 +360,8 @@ CREATE INDEX "share_visits_session_id_index" ON "share_visits" USING btree ("ses
 CREATE INDEX "shares_project_id_index" ON "shares" USING btree ("project_id");--> statement-breakpoint
 CREATE INDEX "shares_invitees_index" ON "shares" USING gin ("invitees");--> statement-breakpoint
 CREATE INDEX "revisions_edit_id_index" ON "revisions" USING btree ("edit_id");--> statement-breakpoint
+CREATE INDEX "deletions_project_id_sequence_index" ON "deletions" USING btree ("project_id","sequence");--> statement-breakpoint
+CREATE INDEX "deletions_created_at_index" ON "deletions" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "uploads_created_at_index" ON "uploads" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_workspace_id_email_index" ON "members" USING btree ("workspace_id","email");--> statement-breakpoint
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint

@@ -26,6 +26,7 @@ import {
 import type { Services } from '../../platform/services';
 import type { Viewer } from '../access/viewer';
 import { insertDecisions } from '../decisions/insertDecisions';
+import { withdrawDecisions } from '../decisions/withdrawDecisions';
 import {
   assertValidCustomValues,
   buildFieldSearchKey,
@@ -133,7 +134,7 @@ async function saveAssets(
 
 async function applyEdit(
   write: AuthorizedWrite,
-  { targets, patch, updatedAt, editId }: EditFieldsRequest,
+  { targets, patch, updatedAt, editId, undoneStatus }: EditFieldsRequest,
 ): Promise<ItemResult[]> {
   const fields = await listFieldRows(write.tx, [
     write.access.project.workspaceId,
@@ -165,10 +166,13 @@ async function applyEdit(
 
   if (editedAssets.length > 0 && !(await isRepeatedEdit(write, editId))) {
     await saveAssets(write, editedAssets, fields);
-    if (isDecisionStatus(patch.status)) {
+    if (isDecisionStatus(undoneStatus)) {
+      await withdrawDecisions(write, editedAssets, undoneStatus);
+    }
+    if (isDecisionStatus(patch.status) && !undoneStatus) {
       await insertDecisions(write, editedAssets, patch.status, editTime);
     }
-    if (patch.status && announcedIds.length > 0) {
+    if (patch.status && announcedIds.length > 0 && !undoneStatus) {
       await recordActivity(write, write.access.viewer, {
         type: 'status',
         assetIds: announcedIds,
@@ -197,7 +201,9 @@ export function editFields(
     viewer,
     {
       projectId,
-      permission: getRequiredPermission(request.patch),
+      permission: request.undoneStatus
+        ? 'editFields'
+        : getRequiredPermission(request.patch),
       event: 'field.updated',
       editId: request.editId,
     },

@@ -60,6 +60,9 @@ export const assets = pgTable(
     uniqueIndex()
       .on(table.folderId, table.nameKey)
       .where(sql`not deleted`),
+    index('assets_search_prefix_index')
+      .on(sql`search_key collate "C"`)
+      .where(sql`not deleted`),
     index('assets_search_index').using(
       'gin',
       sql`(search_key || ' ' || field_search_key) gin_trgm_ops`,

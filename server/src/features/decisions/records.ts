@@ -1,4 +1,4 @@
-import { and, type SQL } from 'drizzle-orm';
+import { and, not, type SQL } from 'drizzle-orm';
 import type { Decision } from '../../../../domain/schemas/assets';
 import type { Executor } from '../../platform/database';
 import { selectAuthor } from '../access/authors';
@@ -27,6 +27,7 @@ export async function listDecisionRecords(
       and(
         condition,
         matchVisibleDecisions(access),
+        not(decisions.withdrawn),
         matchLiveVersionId(decisions.versionId),
       ),
     );

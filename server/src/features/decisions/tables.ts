@@ -1,4 +1,4 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import {
   createIdColumn,
   createRevisionColumn,
@@ -8,7 +8,7 @@ import { createVersionReferenceColumns } from '../assets/tables';
 import { createProjectIdColumn } from '../projects/tables';
 import { createAuthorColumns, shares } from '../shares/tables';
 
-/** The append-only log of approvals and rejections. */
+/** The log of approvals and rejections. */
 export const decisions = pgTable(
   'decisions',
   {
@@ -18,6 +18,8 @@ export const decisions = pgTable(
     ...createAuthorColumns(),
     shareId: uuid().references(() => shares.id),
     status: text({ enum: ['approved', 'rejected'] }).notNull(),
+    /** Set when its author undoes the edit that made it. */
+    withdrawn: boolean().notNull().default(false),
     revision: createRevisionColumn(),
     createdAt: createTimestampColumn().notNull(),
   },

@@ -16,6 +16,14 @@ import {
 } from './siblingNames';
 import { folders } from './tables';
 
+export function createTooDeepError(): HttpError {
+  return new HttpError(
+    400,
+    'too_deep',
+    `Folders can be nested up to ${MAX_FOLDER_DEPTH} deep.`,
+  );
+}
+
 export async function createFolder(
   services: Services,
   viewer: UserViewer,
@@ -31,11 +39,7 @@ export async function createFolder(
       const parent = await getLiveFolderRow(tx, parentId);
       const path = [...parent.path, parent.id];
       if (path.length > MAX_FOLDER_DEPTH) {
-        throw new HttpError(
-          400,
-          'too_deep',
-          `Folders can be nested up to ${MAX_FOLDER_DEPTH} deep.`,
-        );
+        throw createTooDeepError();
       }
       const nameColumns = buildNameColumns(name);
       if ((await listTakenNameKeys(tx, parentId)).has(nameColumns.nameKey)) {

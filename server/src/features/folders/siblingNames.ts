@@ -1,6 +1,7 @@
-import { and, eq, not } from 'drizzle-orm';
+import { and, not } from 'drizzle-orm';
+import { NAME_CONFLICT_CODE } from '../../../../domain/schemas/items';
 import { toNameKey, toSearchKey } from '../../../../domain/text';
-import type { Executor } from '../../platform/database';
+import { matchAnyId, type Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
 import { assets } from '../assets/tables';
 import { folders } from './tables';
@@ -14,28 +15,37 @@ export function buildNameColumns(name: string): {
   return { name, nameKey: toNameKey(name), searchKey: toSearchKey(name) };
 }
 
-/** The name keys of a folder's live children. Valid only under the project's lock. */
+/** The name keys of the live children of `folderIds`. Valid only under the project's lock. */
+export function listChildNameKeys(
+  tx: Executor,
+  folderIds: string[],
+): Promise<{ parentId: string | null; nameKey: string }[]> {
+  return tx
+    .select({ parentId: folders.parentId, nameKey: folders.nameKey })
+    .from(folders)
+    .where(and(matchAnyId(folders.parentId, folderIds), not(folders.deleted)))
+    .unionAll(
+      tx
+        .select({ parentId: assets.folderId, nameKey: assets.nameKey })
+        .from(assets)
+        .where(
+          and(matchAnyId(assets.folderId, folderIds), not(assets.deleted)),
+        ),
+    );
+}
+
 export async function listTakenNameKeys(
   tx: Executor,
   folderId: string,
 ): Promise<Set<string>> {
-  const rows = await tx
-    .select({ nameKey: folders.nameKey })
-    .from(folders)
-    .where(and(eq(folders.parentId, folderId), not(folders.deleted)))
-    .unionAll(
-      tx
-        .select({ nameKey: assets.nameKey })
-        .from(assets)
-        .where(and(eq(assets.folderId, folderId), not(assets.deleted))),
-    );
+  const rows = await listChildNameKeys(tx, [folderId]);
   return new Set(rows.map(row => row.nameKey));
 }
 
 export function createNameConflictError(name: string): HttpError {
   return new HttpError(
     409,
-    'name_conflict',
+    NAME_CONFLICT_CODE,
     `There is already an item named "${name}" in this folder.`,
   );
 }

@@ -1,0 +1,46 @@
+import { groupBy, sortBy } from 'es-toolkit';
+import { assignAvailableNames } from '../../../../domain/names';
+import type { NamedItem } from '../../../../domain/schemas/items';
+
+export interface ArchiveItem extends NamedItem {
+  parentId: string | null;
+  modifiedAt: Date;
+  /** Null for a folder. */
+  object: { key: string; sizeBytes: number } | null;
+}
+
+export interface ArchiveEntry extends Pick<
+  ArchiveItem,
+  'modifiedAt' | 'object'
+> {
+  path: string;
+}
+
+/** A name that stays one path segment when unpacked on Windows, macOS or Linux. */
+export function toPortableName(name: string): string {
+  return name
+    .replace(/[/\\:*?"<>|]/g, '_')
+    .replace(/[. ]$/, '_')
+    .replace(/^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i, '$1_');
+}
+
+/** Gives each item a unique path. Items whose parent is not among `items` are at the top level. */
+export function layOutArchive(items: ArchiveItem[]): ArchiveEntry[] {
+  const topLevelKey = '';
+  const ids = new Set(items.map(item => item.id));
+  const childrenByParentId = groupBy(
+    sortBy(items, ['name', 'id']).map(item => ({
+      ...item,
+      name: toPortableName(item.name),
+    })),
+    ({ parentId }) => (parentId && ids.has(parentId) ? parentId : topLevelKey),
+  );
+  const listEntries = (parentId: string, prefix: string): ArchiveEntry[] =>
+    assignAvailableNames(childrenByParentId[parentId] ?? [], []).flatMap(
+      ({ id, name, modifiedAt, object }) => [
+        { path: prefix + name, modifiedAt, object },
+        ...listEntries(id, `${prefix}${name}/`),
+      ],
+    );
+  return listEntries(topLevelKey, '');
+}

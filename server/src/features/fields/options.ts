@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { unionBy } from 'es-toolkit';
+import {
+  optionListSchema,
+  type UpdateFieldRequest,
+} from '../../../../domain/schemas/fields';
+import {
+  createInvalidInputError,
+  createValidationError,
+} from '../../platform/http/errors';
+import type { FieldDefinitionRow } from './tables';
+
+type Options = FieldDefinitionRow['options'];
+
+/** `currentOptions` is null for a field that is not a select field. Throws 400 for an invalid result. */
+export function applyOptionChanges(
+  currentOptions: Options,
+  { options = [], removedOptionIds = [] }: UpdateFieldRequest,
+): Options {
+  if (!currentOptions) {
+    if (options.length > 0 || removedOptionIds.length > 0) {
+      throw createInvalidInputError('Only a select field has options.');
+    }
+    return null;
+  }
+  // An id that is not current gets a new one, since its old values are being cleared.
+  const listedOptions = options.map(({ id, label }) => ({
+    id: currentOptions.find(option => option.id === id)?.id ?? randomUUID(),
+    label,
+  }));
+  const result = unionBy(
+    listedOptions,
+    currentOptions,
+    option => option.id,
+  ).filter(option => !removedOptionIds.includes(option.id));
+  const { error } = optionListSchema.safeParse(
+    result.map(option => option.label),
+  );
+  if (error) {
+    throw createValidationError(error);
+  }
+  return result;
+}

@@ -1,0 +1,96 @@
+import { assignAvailableNames } from '../../../../domain/names';
+import type { BulkResult } from '../../../../domain/schemas/common';
+import type {
+  ItemRef,
+  PlaceItemsRequest,
+} from '../../../../domain/schemas/items';
+import type { Executor } from '../../platform/database';
+import { createInvalidInputError } from '../../platform/http/errors';
+import type { Services } from '../../platform/services';
+import { requireProjectAccess } from '../access/projectAccess';
+import type { UserViewer } from '../access/viewer';
+import { getLiveFolderRow } from '../folders/records';
+import { listTakenNameKeys } from '../folders/siblingNames';
+import { writeProjectAs, type AuthorizedWrite } from '../sync/writeProject';
+import {
+  insertCopies,
+  listSourceAssets,
+  type SourceAsset,
+} from './insertCopies';
+import { loadItems, READ_SNAPSHOT, type Item } from './loadItems';
+import {
+  assertExpandedLimit,
+  createNestingRule,
+  createUniqueNameRule,
+  refuseRoot,
+  reviewItems,
+} from './reviewItems';
+
+interface CopySource {
+  workspaceId: string;
+  items: Item[];
+  assets: SourceAsset[];
+}
+
+async function readSource(
+  tx: Executor,
+  viewer: UserViewer,
+  projectId: string,
+  refs: ItemRef[],
+): Promise<CopySource> {
+  const access = await requireProjectAccess(tx, viewer, projectId, 'organize');
+  const items = await loadItems(tx, access, refs);
+  assertExpandedLimit(items, 'A copy');
+  return {
+    workspaceId: access.project.workspaceId,
+    items,
+    assets: await listSourceAssets(tx, items),
+  };
+}
+
+async function applyCopy(
+  write: AuthorizedWrite,
+  source: CopySource,
+  { items: refs, folderId, keepBoth }: PlaceItemsRequest,
+): Promise<BulkResult> {
+  if (write.access.project.workspaceId !== source.workspaceId) {
+    throw createInvalidInputError(
+      'Items can only be copied within their workspace.',
+    );
+  }
+  const destination = await getLiveFolderRow(write.tx, folderId);
+  const takenKeys = await listTakenNameKeys(write.tx, folderId);
+  const { acceptedItems, results } = reviewItems(refs, source.items, [
+    refuseRoot,
+    createNestingRule(destination),
+    ...(keepBoth ? [] : [createUniqueNameRule(takenKeys)]),
+  ]);
+  await insertCopies(
+    write,
+    destination,
+    assignAvailableNames(acceptedItems, takenKeys),
+    source.assets,
+  );
+  return { results };
+}
+
+/** Reads the source from a snapshot and locks only the destination, so opposite copies cannot deadlock. */
+export async function copyItems(
+  services: Services,
+  viewer: UserViewer,
+  sourceProjectId: string,
+  request: PlaceItemsRequest,
+): Promise<BulkResult> {
+  const { db } = services;
+  const source = await db.transaction(
+    tx => readSource(tx, viewer, sourceProjectId, request.items),
+    READ_SNAPSHOT,
+  );
+  const { projectId } = await getLiveFolderRow(db, request.folderId);
+  return writeProjectAs(
+    services,
+    viewer,
+    { projectId, permission: 'organize', event: 'asset.created' },
+    write => applyCopy(write, source, request),
+  );
+}

@@ -1,0 +1,58 @@
+import { and, eq, lt } from 'drizzle-orm';
+import { matchAnyId } from '../../platform/database';
+import type { Services } from '../../platform/services';
+import { assets } from '../assets/tables';
+import { folders } from '../folders/tables';
+import {
+  invalidateCursorsBefore,
+  writeProject,
+  type ProjectWrite,
+} from '../sync/writeProject';
+import { TRASH_RETENTION_MS } from './records';
+import { deletions } from './tables';
+
+/** Deletions per transaction, so that other writers get the project's lock in between. */
+const BATCH_SIZE = 1000;
+
+/** Oldest first: a deleted folder can still hold the rows of earlier deletions. */
+async function purgeBatch(write: ProjectWrite, cutoff: Date): Promise<number> {
+  const { tx, projectId } = write;
+  const expired = await tx
+    .select({ id: deletions.id, revision: deletions.revision })
+    .from(deletions)
+    .where(
+      and(eq(deletions.projectId, projectId), lt(deletions.createdAt, cutoff)),
+    )
+    .orderBy(deletions.sequence)
+    .limit(BATCH_SIZE);
+  const deletionIds = expired.map(deletion => deletion.id);
+  for (const table of [assets, folders]) {
+    await tx
+      .delete(table)
+      .where(
+        and(eq(table.deleted, true), matchAnyId(table.deletionId, deletionIds)),
+      );
+  }
+  await tx.delete(deletions).where(matchAnyId(deletions.id, deletionIds));
+  await invalidateCursorsBefore(write, expired.at(-1)?.revision ?? 0);
+  return expired.length;
+}
+
+/** Removes the rows of expired deletions. `deleteUnusedMedia` then removes bytes that nothing uses. */
+export async function purgeTrash(services: Services): Promise<void> {
+  const cutoff = new Date(services.clock.now().getTime() - TRASH_RETENTION_MS);
+  const projectRows = await services.db
+    .selectDistinct({ projectId: deletions.projectId })
+    .from(deletions)
+    .where(lt(deletions.createdAt, cutoff));
+  for (const { projectId } of projectRows) {
+    let purgedCount: number;
+    do {
+      purgedCount = await writeProject(
+        services,
+        { projectId, event: 'item.deleted' },
+        write => purgeBatch(write, cutoff),
+      );
+    } while (purgedCount === BATCH_SIZE);
+  }
+}

@@ -1,0 +1,40 @@
+import {
+  bigint,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {
+  createIdColumn,
+  createRevisionColumn,
+  createTimestampColumn,
+} from '../../platform/columns';
+import { users } from '../auth/tables';
+import { createProjectIdColumn } from '../projects/tables';
+
+/** One deleted item. Its row and those that were live inside it carry this id as `deletionId`. */
+export const deletions = pgTable(
+  'deletions',
+  {
+    id: createIdColumn(),
+    /** Orders the Trash. */
+    sequence: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
+    projectId: createProjectIdColumn(),
+    itemType: text({ enum: ['asset', 'folder'] }).notNull(),
+    itemId: uuid().notNull(),
+    descendantCount: integer().notNull(),
+    folderLevelCount: integer().notNull(),
+    /** The one user who created the item and all it held, if there is one. */
+    ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    deletedBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+    revision: createRevisionColumn(),
+    createdAt: createTimestampColumn().notNull(),
+  },
+  table => [
+    index().on(table.projectId, table.sequence),
+    index().on(table.createdAt),
+  ],
+);
+export type DeletionRow = typeof deletions.$inferSelect;
