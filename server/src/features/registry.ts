@@ -14,7 +14,7 @@ import { fieldRoutes } from './fields/routes';
 import { folderRoutes } from './folders/routes';
 import { healthRoutes } from './health/routes';
 import { itemRoutes } from './items/routes';
-import { mediaJobs } from './media/jobs';
+import { ffmpegJobs } from './media/jobs';
 import { mediaRoutes } from './media/routes';
 import { memberJobs } from './members/jobs';
 import { memberRoutes } from './members/routes';
@@ -63,7 +63,7 @@ export const ROUTERS: Router[] = [
 export const JOBS: JobDefinition[] = [
   ...attachmentJobs,
   ...authJobs,
-  ...mediaJobs,
+  ...ffmpegJobs,
   ...memberJobs,
   ...notificationJobs,
   ...shareJobs,
