@@ -1,5 +1,124 @@
-import type { ReactNode } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { without } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Deletion } from '../../../../domain/schemas/items';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { useGoBack } from '../../../shared/navigation/useGoBack';
+import { READABLE_WIDTH, SPACE } from '../../../shared/theme/metrics';
+import { Button } from '../../../shared/ui/Button';
+import { EmptyState } from '../../../shared/ui/EmptyState';
+import { Header } from '../../../shared/ui/Header';
+import { LoadFailure } from '../../../shared/ui/LoadFailure';
+import { Screen } from '../../../shared/ui/Screen';
+import { SkeletonList, Spinner } from '../../../shared/ui/Skeleton';
+import { Text } from '../../../shared/ui/Text';
+import { useProject } from '../../../sync/overviewHooks';
+import { formatSubject } from '../bulkReport';
+import { TrashRow } from '../components/TrashRow';
+import { useRestoreItems } from '../hooks/useRestoreItems';
+import { useTrash } from '../hooks/useTrash';
 
-export function TrashScreen(): ReactNode {
-  return null;
+function TrashList({ projectId }: { projectId: string }): ReactNode {
+  const { t } = useTranslation(['folders', 'common']);
+  const goBack = useGoBack();
+  const {
+    data,
+    error,
+    hasNextPage,
+    isFetching,
+    isFetchNextPageError,
+    fetchNextPage,
+    refetch,
+  } = useTrash(projectId);
+  const restoreItems = useRestoreItems(projectId);
+  const [restoringIds, setRestoringIds] = useState<string[]>([]);
+
+  const restoreDeletion = async (deletion: Deletion): Promise<void> => {
+    setRestoringIds(ids => [...ids, deletion.id]);
+    await restoreItems([deletion.id], formatSubject([deletion]));
+    setRestoringIds(ids => without(ids, deletion.id));
+  };
+
+  if (!data) {
+    return error ? (
+      <LoadFailure error={error} onRetry={refetch} />
+    ) : (
+      <SkeletonList />
+    );
+  }
+  if (data.length === 0) {
+    return (
+      <EmptyState
+        icon="delete-outline"
+        title={t('trash.emptyTitle')}
+        message={t('trash.emptyMessage')}
+        action={{ label: t('trash.backToProject'), onPress: goBack }}
+      />
+    );
+  }
+
+  const nextPageControl = isFetching ? (
+    <Spinner />
+  ) : (
+    <Button
+      variant="plain"
+      label={t(isFetchNextPageError ? 'common:retry' : 'common:more')}
+      onPress={() => fetchNextPage()}
+    />
+  );
+  return (
+    <FlashList
+      data={data}
+      keyExtractor={deletion => deletion.id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item }) => (
+        <TrashRow
+          deletion={item}
+          isRestoring={restoringIds.includes(item.id)}
+          onRestore={restoreDeletion}
+        />
+      )}
+      onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
+      ListFooterComponent={
+        hasNextPage ? (
+          nextPageControl
+        ) : (
+          <Text size={12} color="inkSoft" centered style={styles.notice}>
+            {t('trash.notice')}
+          </Text>
+        )
+      }
+    />
+  );
 }
+
+export function TrashScreen({ route }: ScreenProps<'Trash'>): ReactNode {
+  const { t } = useTranslation('folders');
+  const goBack = useGoBack();
+  const { projectId } = route.params;
+  const project = useProject(projectId);
+  return (
+    <Screen>
+      <Header
+        title={t('trash.title')}
+        subtitle={project?.name}
+        onBack={goBack}
+      />
+      <View style={styles.column}>
+        <TrashList projectId={projectId} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: READABLE_WIDTH,
+    alignSelf: 'center',
+  },
+  notice: { padding: SPACE.md },
+});

@@ -1,0 +1,69 @@
+import { groupBy } from 'es-toolkit';
+import type { ItemResult } from '../../../domain/schemas/common';
+import { i18n } from '../../i18n';
+
+const MAX_LISTED_NAMES = 3;
+
+export interface ReportedItem {
+  id: string;
+  name: string;
+}
+
+export interface BulkReport {
+  doneCount: number;
+  totalCount: number;
+  failures: { reason: string; items: ReportedItem[] }[];
+}
+
+export function buildBulkReport(
+  items: readonly ReportedItem[],
+  results: ItemResult[],
+): BulkReport {
+  const reasonsById = new Map(
+    results.map(({ id, error }) => [id, error?.message]),
+  );
+  const failedItems = items.filter(item => reasonsById.get(item.id));
+  const itemsByReason = groupBy(
+    failedItems,
+    item => reasonsById.get(item.id) ?? '',
+  );
+  return {
+    doneCount: items.length - failedItems.length,
+    totalCount: items.length,
+    failures: Object.entries(itemsByReason).map(([reason, group]) => ({
+      reason,
+      items: group,
+    })),
+  };
+}
+
+export function omitFailedItems<Item extends ReportedItem>(
+  items: readonly Item[],
+  results: ItemResult[],
+): Item[] {
+  const failedIds = new Set(
+    results.filter(result => result.error).map(result => result.id),
+  );
+  return items.filter(item => !failedIds.has(item.id));
+}
+
+function quoteName({ name }: ReportedItem): string {
+  return i18n.t('quotedName', { ns: 'folders', name });
+}
+
+/** `"Cut.mov"` for one item, `3 items` for several. */
+export function formatSubject(items: readonly ReportedItem[]): string {
+  const [firstItem] = items;
+  return firstItem && items.length === 1
+    ? quoteName(firstItem)
+    : i18n.t('items', { ns: 'folders', count: items.length });
+}
+
+/** `"A", "B", "C" and 4 more`. */
+export function formatNameList(items: readonly ReportedItem[]): string {
+  const names = items.slice(0, MAX_LISTED_NAMES).map(quoteName).join(', ');
+  const count = items.length - MAX_LISTED_NAMES;
+  return count > 0
+    ? i18n.t('report.moreNames', { ns: 'folders', names, count })
+    : names;
+}

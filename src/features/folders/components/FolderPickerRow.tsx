@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../../shared/theme/metrics';
+import { defineStyles } from '../../../shared/theme/theme';
+import { Icon } from '../../../shared/ui/Icon';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { Text } from '../../../shared/ui/Text';
+import { Touchable } from '../../../shared/ui/Touchable';
+import type { PickerNode } from '../pickerTree';
+
+const INDENT = 18;
+/** Deeper levels are indented by a pixel each, so that names keep their room. */
+const MAX_INDENTED_DEPTH = 7;
+
+interface Props {
+  node: PickerNode;
+  isSelected: boolean;
+  /** A remark at the right. */
+  note: string | null;
+  onSelect: (node: PickerNode) => void;
+  onToggle: (node: PickerNode) => void;
+}
+
+export function FolderPickerRow({
+  node,
+  isSelected,
+  note,
+  onSelect,
+  onToggle,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('folders');
+  const { name, depth, hasChildren, isExpanded, isDisabled } = node;
+  const paddingLeft = Math.min(depth, MAX_INDENTED_DEPTH) * INDENT + depth;
+  return (
+    <View style={[styles.row, isSelected && styles.selected, { paddingLeft }]}>
+      <View style={styles.toggle}>
+        {hasChildren && (
+          <IconButton
+            icon={isExpanded ? 'keyboard-arrow-down' : 'chevron-right'}
+            iconSize={20}
+            color="inkSoft"
+            label={t(isExpanded ? 'picker.collapse' : 'picker.expand', {
+              name,
+            })}
+            onPress={() => onToggle(node)}
+          />
+        )}
+      </View>
+      <Touchable
+        role="radio"
+        aria-label={name}
+        aria-checked={isSelected}
+        disabled={isDisabled}
+        onPress={() => onSelect(node)}
+        style={styles.choice}
+      >
+        <Icon
+          name={depth === 0 ? 'movie-outline' : 'folder'}
+          color={isDisabled ? 'inkSoft' : 'tint'}
+        />
+        <Text
+          weight={depth === 0 || isSelected ? 'semibold' : 'medium'}
+          numberOfLines={2}
+          style={styles.name}
+        >
+          {name}
+        </Text>
+        {note !== null && (
+          <Text size={12} color="inkSoft">
+            {note}
+          </Text>
+        )}
+        {isSelected && <Icon name="check" color="tint" />}
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: SPACE.xs,
+    borderRadius: RADIUS.md,
+  },
+  selected: { backgroundColor: colors.tintWash },
+  toggle: { width: MIN_TOUCH_SIZE },
+  choice: {
+    flex: 1,
+    minHeight: 46,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingRight: SPACE.sm,
+  },
+  name: { flex: 1 },
+}));

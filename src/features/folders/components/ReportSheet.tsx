@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { DialogProps } from '../../../shared/hooks/useDialog';
+import { Button } from '../../../shared/ui/Button';
+import { Icon } from '../../../shared/ui/Icon';
+import { Row } from '../../../shared/ui/Row';
+import { RowGroup } from '../../../shared/ui/RowGroup';
+import { Sheet } from '../../../shared/ui/Sheet';
+import { formatNameList, type BulkReport } from '../bulkReport';
+
+const MAX_LISTED_REASONS = 20;
+
+/** The outcome of a bulk action that failed for some items. */
+export function ReportSheet({
+  visible,
+  input,
+  onAnswer,
+}: DialogProps<BulkReport & { canUndo: boolean }, 'undo'>): ReactNode {
+  const { t } = useTranslation(['folders', 'common']);
+  const { doneCount, totalCount, failures, canUndo } = input;
+  return (
+    <Sheet
+      visible={visible}
+      title={t('report.title', { doneCount, totalCount })}
+      action={
+        canUndo && (
+          <Button
+            variant="plain"
+            label={t('common:undo')}
+            onPress={() => onAnswer('undo')}
+          />
+        )
+      }
+      footer={
+        <Button
+          variant="outlined"
+          label={t('common:done')}
+          onPress={() => onAnswer(null)}
+        />
+      }
+      onClose={() => onAnswer(null)}
+    >
+      <RowGroup flat>
+        {failures.slice(0, MAX_LISTED_REASONS).map(({ reason, items }) => (
+          <Row
+            key={reason}
+            leading={<Icon name="error-outline" color="rejected" />}
+            label={formatNameList(items)}
+            description={reason}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,91 @@
+import { compact, uniq, without } from 'es-toolkit';
+import { useState } from 'react';
+import { selectFolders } from '../../../sync/selectors';
+import { useSync, useSyncState } from '../../../sync/syncContext';
+import type { PlaceAction } from '../api/itemApi';
+import type { LocatedItem } from '../itemRecords';
+import {
+  listDestinationProjects,
+  listPickerNodes,
+  type Destination,
+  type PickerNode,
+} from '../pickerTree';
+
+export interface PickerInput {
+  projectId: string;
+  action: PlaceAction;
+  items: LocatedItem[];
+}
+
+interface FolderTree {
+  nodes: PickerNode[];
+  /** The folder that holds all the items, if one does. */
+  currentFolderId: string | null;
+  /** Undefined once the chosen folder is hidden, deleted or disabled. */
+  selectedNode: PickerNode | undefined;
+  selectFolder(folder: Destination): void;
+  toggleNode(node: PickerNode): void;
+  getLoadState(node: PickerNode): 'loaded' | 'loading' | 'failed';
+}
+
+/** The folder picker's state. It starts at the items' folder, and loads another project when opened. */
+export function useFolderTree({
+  projectId,
+  action,
+  items,
+}: PickerInput): FolderTree {
+  const sync = useSync();
+  const state = useSyncState(current => current);
+  const parentIds = compact(uniq(items.map(item => item.parentId)));
+  const currentFolderId =
+    parentIds.length === 1 ? (parentIds[0] ?? null) : null;
+  const sourceIds = items
+    .filter(item => item.type === 'folder')
+    .map(item => item.id);
+
+  const [selectedId, setSelectedId] = useState(currentFolderId);
+  const [expandedIds, setExpandedIds] = useState(() => {
+    const folders = selectFolders(state, projectId);
+    return [
+      ...parentIds.flatMap(id => folders.get(id)?.path ?? []),
+      ...parentIds,
+      ...sourceIds.slice(0, 1),
+    ];
+  });
+  const nodes = listPickerNodes(
+    state,
+    listDestinationProjects(state, projectId, action),
+    new Set(expandedIds),
+    new Set(sourceIds),
+  );
+
+  const expandFolder = (folder: Destination): void => {
+    setExpandedIds(ids => [...ids, folder.id]);
+    if (!state.projects[folder.projectId]?.isComplete) {
+      sync.pullProject(folder.projectId);
+    }
+  };
+
+  return {
+    nodes,
+    currentFolderId,
+    selectedNode: nodes.find(
+      node => node.id === selectedId && !node.isDisabled,
+    ),
+    selectFolder: folder => {
+      setSelectedId(folder.id);
+      expandFolder(folder);
+    },
+    toggleNode: node =>
+      node.isExpanded
+        ? setExpandedIds(ids => without(ids, node.id))
+        : expandFolder(node),
+    getLoadState: node => {
+      const project = state.projects[node.projectId];
+      if (node.depth > 0 || !node.isExpanded || project?.isComplete) {
+        return 'loaded';
+      }
+      return project?.error ? 'failed' : 'loading';
+    },
+  };
+}
