@@ -1,10 +1,15 @@
+import { uniq } from 'es-toolkit';
 import { buildInputArguments, toArguments } from './ffmpeg';
 import { PreviewError } from './previewErrors';
 import { runTool, type ToolContext } from './runTool';
-import type { Source } from './source';
+import { isSpliceableFormat, type Source } from './source';
 
 // Covers encoder padding and the undecodable frames that open a cut transport stream.
 const LENGTH_TOLERANCE_MS = 1000;
+
+// FFmpeg's own thresholds for a discontinuity.
+const MAX_GAP_MS = 10_000;
+const MAX_OVERLAP_MS = 100;
 
 // "V" excludes cover art.
 const STREAM_SELECTORS = { video: 'V:0', audio: 'a:0' };
@@ -21,25 +26,61 @@ export interface PacketScan {
   hasReadErrors: boolean;
 }
 
-/** `csv` has a `pts_time,dts_time,duration_time,flags` line per packet. */
-export function parsePackets(csv: string): Omit<PacketScan, 'hasReadErrors'> {
-  const distinctTimesMs = new Set<number>();
-  let endMs = 0;
-  let hasHiddenPackets = false;
-  for (const line of csv.split('\n')) {
-    const [pts, dts, duration, flags] = line.split(',');
+interface Packet {
+  timeMs: number;
+  decodeTimeMs: number;
+  durationMs: number;
+  isHidden: boolean;
+}
+
+function parsePacket(line: string): Packet {
+  const [pts, dts, duration, flags = ''] = line.split(',');
+  return {
     // AVI and MPEG program streams omit presentation times.
-    const timeMs = Number(pts === 'N/A' ? dts : pts) * 1000;
-    if (flags?.includes('D')) {
-      hasHiddenPackets = true;
-    } else if (flags && Number.isFinite(timeMs)) {
-      distinctTimesMs.add(timeMs);
-      endMs = Math.max(endMs, timeMs + (Number(duration) * 1000 || 0));
+    timeMs: parseFloat((pts === 'N/A' ? dts : pts) ?? '') * 1000,
+    decodeTimeMs: Number(dts) * 1000,
+    durationMs: Number(duration) * 1000 || 0,
+    isHidden: flags.includes('D'),
+  };
+}
+
+/** Closes the timestamp jumps at splices, as FFmpeg does when it transcodes. */
+function removeDiscontinuities(packets: Packet[]): Packet[] {
+  let offsetMs = 0;
+  return packets.map((packet, index) => {
+    const previous = packets[index - 1];
+    const gapMs = previous
+      ? packet.decodeTimeMs - previous.decodeTimeMs - previous.durationMs
+      : 0;
+    if (gapMs < -MAX_OVERLAP_MS || gapMs > MAX_GAP_MS) {
+      offsetMs -= gapMs;
     }
-  }
-  const timesMs = [...distinctTimesMs].sort((first, second) => first - second);
-  const spanMs = Math.round((timesMs.at(-1) ?? 0) - (timesMs[0] ?? 0));
-  return { timesMs, spanMs, endMs, hasHiddenPackets };
+    return { ...packet, timeMs: packet.timeMs + offsetMs };
+  });
+}
+
+/** `csv` has a `pts_time,dts_time,duration_time,flags` line per packet, then the format's name. */
+export function parsePackets(csv: string): Omit<PacketScan, 'hasReadErrors'> {
+  const lines = csv.split('\n');
+  const storedPackets = lines
+    .map(parsePacket)
+    .filter(packet => Number.isFinite(packet.timeMs));
+  const packets = isSpliceableFormat(lines.at(-1))
+    ? removeDiscontinuities(storedPackets)
+    : storedPackets;
+  const presented = packets.filter(packet => !packet.isHidden);
+  const timesMs = uniq(presented.map(packet => packet.timeMs)).sort(
+    (first, second) => first - second,
+  );
+  return {
+    timesMs,
+    spanMs: Math.round((timesMs.at(-1) ?? 0) - (timesMs[0] ?? 0)),
+    endMs: presented.reduce(
+      (endMs, packet) => Math.max(endMs, packet.timeMs + packet.durationMs),
+      0,
+    ),
+    hasHiddenPackets: presented.length < packets.length,
+  };
 }
 
 /** Reads the timestamps of a whole track without decoding it. */
@@ -52,7 +93,8 @@ export async function scanPackets(
     ...toArguments({
       v: 'error',
       select_streams: STREAM_SELECTORS[trackType],
-      show_entries: 'packet=pts_time,dts_time,duration_time,flags',
+      show_entries:
+        'packet=pts_time,dts_time,duration_time,flags:format=format_name',
       of: 'csv=p=0',
     }),
     ...buildInputArguments(path),
@@ -83,7 +125,9 @@ export async function scanOutput(
 /** The header's duration, or else the scanned one. Throws for a file that is cut short. */
 export function measureDurationMs(source: Source, scan: PacketScan): number {
   const scannedMs = scan.endMs - source.startMs;
-  const durationMs = source.durationMs ?? scannedMs;
+  const durationMs = source.isDurationEstimated
+    ? scannedMs
+    : (source.durationMs ?? scannedMs);
   // A shortfall alone proves nothing: another track may be the longer one.
   const isTruncated =
     scan.hasReadErrors && scannedMs < durationMs - LENGTH_TOLERANCE_MS;

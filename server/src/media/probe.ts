@@ -1,7 +1,13 @@
 import { partition, sortBy } from 'es-toolkit';
 import { buildInputArguments } from './ffmpeg';
 import { runTool, type ToolContext } from './runTool';
-import type { AudioTrack, FrameRate, Source, VideoTrack } from './source';
+import {
+  isSpliceableFormat,
+  type AudioTrack,
+  type FrameRate,
+  type Source,
+  type VideoTrack,
+} from './source';
 
 // ffprobe estimates the duration of these formats from the bit rate of their first frames.
 const ESTIMATED_FORMATS = [
@@ -144,10 +150,9 @@ export function toSource(
     isFormatCertain: format.probe_score > MAX_GUESS_SCORE,
     isStill: formatName.endsWith('_pipe'),
     startMs: Number(format.start_time ?? 0) * 1000,
-    durationMs:
-      durationMs > 0 && !ESTIMATED_FORMATS.includes(formatName)
-        ? durationMs
-        : null,
+    durationMs: durationMs > 0 ? durationMs : null,
+    isDurationEstimated:
+      ESTIMATED_FORMATS.includes(formatName) || isSpliceableFormat(formatName),
     timecode:
       [videoStream, format, ...streams]
         .map(owner => findTag(owner?.tags, 'timecode'))

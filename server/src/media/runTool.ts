@@ -44,7 +44,13 @@ export async function runTool(
   const subprocess = execa(
     'sh',
     ['-c', SUPERVISOR_SCRIPT, 'sh', String(niceness), command, ...args],
-    { cwd: scratchDirectory, maxBuffer: MAX_OUTPUT_BYTES, reject: false },
+    // execa's `cleanup` re-raises SIGTERM, which would cut a graceful shutdown short.
+    {
+      cleanup: false,
+      cwd: scratchDirectory,
+      maxBuffer: MAX_OUTPUT_BYTES,
+      reject: false,
+    },
   );
   const killTool = (): void => {
     subprocess.stdin.end();

@@ -43,8 +43,8 @@ export interface Source {
   isFormatCertain: boolean;
   isStill: boolean;
   startMs: number;
-  /** Null when the header has none, or only an estimate. */
   durationMs: number | null;
+  isDurationEstimated: boolean;
   timecode: string | null;
   video: VideoTrack | null;
   hasUndecodableVideo: boolean;
@@ -59,4 +59,9 @@ export interface VideoSource extends Source {
 
 export function hasVideo(source: Source): source is VideoSource {
   return source.video !== null;
+}
+
+/** Broadcast and camcorder streams are joined end to end, so timestamps and layouts change midway. */
+export function isSpliceableFormat(format: string | undefined): boolean {
+  return format === 'mpegts' || format === 'mpeg';
 }

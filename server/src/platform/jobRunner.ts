@@ -20,6 +20,7 @@ const TRANSCODE_CONCURRENCY = clamp(
 
 const POOL_CONCURRENCY: Record<JobPool, number> = {
   general: 2,
+  mail: 2,
   preview: 2 * TRANSCODE_CONCURRENCY,
   playable: TRANSCODE_CONCURRENCY,
   longPlayable: 1,

@@ -9,7 +9,7 @@ export const SILENT_QUEUE_LOGGER = new QueueLogger(() => () => {});
 
 /** Each pool has its own concurrency, so long transcodes never delay mail or posters. */
 export type JobPool =
-  'general' | 'preview' | 'playable' | 'longPlayable' | 'transcode';
+  'general' | 'mail' | 'preview' | 'playable' | 'longPlayable' | 'transcode';
 
 export interface JobDefinition<Payload = unknown> {
   name: string;

@@ -100,16 +100,16 @@ test.each([
 test('each tile of the scrub sheet shows the frame at its time, also after the picture ends', async () => {
   const { scrubSheet } = await ingestGenerated(
     'steps.mov',
-    `-f lavfi -i color=s=64x36:r=2:d=4,geq=lum=16+21.9*N:cb=128:cr=128 -f lavfi -i sine=d=8 -c:a pcm_s16le ${H264}`,
+    `-f lavfi -i color=s=64x36:r=2:d=4.5,geq=lum=16+21.9*N:cb=128:cr=128 -f lavfi -i sine=d=9 -c:a pcm_s16le ${H264}`,
   );
   expect(scrubSheet).toMatchObject({
-    tileCount: 8,
+    tileCount: 9,
     columnCount: 3,
     rowCount: 3,
     intervalMs: 1000,
   });
   const colors = await Promise.all(
-    range(8).map(tile =>
+    range(9).map(tile =>
       readColor(
         getStoredPath(server, scrubSheet?.key),
         ((tile % 3) + 0.5) / 3,
@@ -118,7 +118,7 @@ test('each tile of the scrub sheet shows the frame at its time, also after the p
     ),
   );
   expect(colors.map(([red]) => Math.round(red / 25.5))).toEqual([
-    0, 2, 4, 6, 7, 7, 7, 7,
+    0, 2, 4, 6, 8, 8, 8, 8, 8,
   ]);
 });
 
@@ -126,7 +126,7 @@ test.each([
   [
     'untagged HD',
     'hd.mp4',
-    `-vf scale=1280:544:out_color_matrix=bt709,setparams=colorspace=unknown ${H264}`,
+    `-vf scale=1280:544:out_color_matrix=bt709,setsar=1,setparams=colorspace=unknown ${H264}`,
   ],
   ['untagged SD', 'sd.mp4', H264],
   ['full-range', 'full.avi', '-c:v mjpeg -pix_fmt yuvj422p -q:v 2'],

@@ -1,5 +1,5 @@
 import { buildInputArguments, toArguments } from '../ffmpeg';
-import type { AudioTrack, Source } from '../source';
+import { isSpliceableFormat, type AudioTrack, type Source } from '../source';
 import { formatChain } from './filters';
 
 export const AUDIO_FILE_NAME = 'audio.m4a';
@@ -23,18 +23,20 @@ function selectTracks(tracks: AudioTrack[]): AudioTrack[] {
 
 /** The chain that feeds each of `outputs` with stereo sound that starts at time 0. */
 export function buildAudioChain(
-  audioTracks: AudioTrack[],
+  { audioTracks, format }: Source,
   outputs: string[],
 ): string {
   const tracks = selectTracks(audioTracks);
   const isMono = tracks.length === 1 && tracks[0]?.channelCount === 1;
+  // A change of layout restarts the filters, which would pad from time 0 again.
+  const padding = isSpliceableFormat(format) ? '' : ':first_pts=0';
   return formatChain(
     tracks.map(track => `0:${track.streamIndex}`),
     [
       ...(tracks.length === 2 ? ['join=inputs=2:channel_layout=stereo'] : []),
       // The default upmix would lower mono by 3 dB.
       ...(isMono ? ['pan=stereo|c0=c0|c1=c0'] : []),
-      'aresample=48000:async=1:first_pts=0:rematrix_maxval=1',
+      `aresample=48000:async=1:rematrix_maxval=1${padding}`,
       'aformat=sample_fmts=fltp:channel_layouts=stereo',
       `asplit=${outputs.length}`,
     ],
@@ -52,10 +54,10 @@ export function buildAacArguments(pad: string, kilobitRate: number): string[] {
 }
 
 /** The `audio` rendition and the waveform's samples, from one decode. */
-export function planAudio({ path, audioTracks }: Source): string[] {
+export function planAudio(source: Source): string[] {
   return [
-    ...buildInputArguments(path),
-    ...['-filter_complex', buildAudioChain(audioTracks, ['sound', 'samples'])],
+    ...buildInputArguments(source.path),
+    ...['-filter_complex', buildAudioChain(source, ['sound', 'samples'])],
     ...buildAacArguments('sound', 256),
     ...MP4_OUTPUT_ARGUMENTS,
     AUDIO_FILE_NAME,

@@ -133,10 +133,10 @@ function buildTranscodeArguments(
 ): string[] {
   const audioPads = rungs.map(rung => `audio${rung.label}`);
   const audioChains =
-    source.audioTracks.length > 0
-      ? [buildAudioChain(source.audioTracks, audioPads)]
-      : [];
+    source.audioTracks.length > 0 ? [buildAudioChain(source, audioPads)] : [];
   return [
+    // A change of picture size would restart the filters. Only the deinterlacer needs that.
+    ...(source.video.isInterlaced ? [] : ['-reinit_filter:v', '0']),
     ...buildVideoInputArguments(source),
     ...['-filter_complex', [...videoChains, ...audioChains].join(';')],
     ...rungs.flatMap(rung => buildRungArguments(source, rung)),
@@ -144,13 +144,19 @@ function buildTranscodeArguments(
 }
 
 function buildDecodeChain(
-  { video }: VideoSource,
+  { video, audioTracks }: VideoSource,
   pictureFilters: string[],
   outputs: string[],
 ): string {
   return formatChain(
     [`0:${video.streamIndex}`],
-    [DROP_REPEATED_TIMES, ...pictureFilters, `split=${outputs.length}`],
+    [
+      DROP_REPEATED_TIMES,
+      // With no sound to start at time 0, the picture must.
+      ...(audioTracks.length === 0 ? ['setpts=PTS-STARTPTS'] : []),
+      ...pictureFilters,
+      `split=${outputs.length}`,
+    ],
     outputs,
   );
 }
