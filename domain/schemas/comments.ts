@@ -1,29 +1,55 @@
 import { z } from 'zod';
-import { MAX_COMMENT_LENGTH } from '../limits';
+import { MAX_ATTACHMENTS, MAX_COMMENT_LENGTH } from '../limits';
+import { sanitizeUploadName } from '../names';
 import { countCharacters, normalizeText, storableTextSchema } from '../text';
+import { annotationSchema, coordinateSchema } from './annotations';
 import { authorSchema } from './assets';
 import { idSchema, timestampSchema } from './common';
 
 export const AUDIENCES = ['project', 'team', 'share'] as const;
 export type Audience = (typeof AUDIENCES)[number];
 
-const unitIntervalSchema = z.number().min(0).max(1);
+// Absorbs the rounding error of x + w for a region that ends at the picture's edge.
+const MAX_REGION_EDGE = 1.0001;
 
 /** A point, or a region with `w` and `h`, in 0–1 coordinates of the upright picture. */
-export const anchorSchema = z.object({
-  x: unitIntervalSchema,
-  y: unitIntervalSchema,
-  w: unitIntervalSchema.optional(),
-  h: unitIntervalSchema.optional(),
-});
+export const anchorSchema = z
+  .object({
+    x: coordinateSchema,
+    y: coordinateSchema,
+    w: coordinateSchema.optional(),
+    h: coordinateSchema.optional(),
+  })
+  .refine(
+    ({ w, h }) => (w === undefined) === (h === undefined),
+    'A region needs both a width and a height.',
+  )
+  .refine(
+    ({ x, y, w = 0, h = 0 }) => Math.max(x + w, y + h) <= MAX_REGION_EDGE,
+    'A region must be inside the picture.',
+  );
 export type Anchor = z.infer<typeof anchorSchema>;
 
-export const attachmentSchema = z.object({
-  name: z.string(),
+export const uploadedAttachmentSchema = z.object({
   key: z.string(),
   size: z.int(),
+  /** Detected from the bytes, not from the name. */
+  mime: z.string(),
+});
+export type UploadedAttachment = z.infer<typeof uploadedAttachmentSchema>;
+
+export const attachmentSchema = uploadedAttachmentSchema.extend({
+  name: z.string(),
 });
 export type Attachment = z.infer<typeof attachmentSchema>;
+
+export const attachmentPreviewSchema = z.object({
+  /** True until the previews of an image have been made, or have failed. */
+  processing: z.boolean(),
+  /** Relative to the server's address, and valid for 6 hours. */
+  urls: z.object({ thumbnail: z.string(), screen: z.string() }).nullable(),
+});
+export type AttachmentPreview = z.infer<typeof attachmentPreviewSchema>;
 
 export const commentSchema = authorSchema
   .extend({
@@ -41,6 +67,8 @@ export const commentSchema = authorSchema
     anchor: anchorSchema.nullable(),
     attachments: z.array(attachmentSchema),
     annotationKey: z.string().nullable(),
+    /** The drawing that `annotationKey` names. The record carries it, so that it shows offline. */
+    annotation: annotationSchema.nullable(),
     mentionedUserIds: z.array(idSchema),
     resolved: z.boolean(),
     createdAt: timestampSchema,
@@ -50,11 +78,13 @@ export const commentSchema = authorSchema
 export type Comment = z.infer<typeof commentSchema>;
 
 export const commentTextSchema = storableTextSchema
-  .overwrite(normalizeText)
+  .overwrite(text => normalizeText(text.replace(/\r\n?/g, '\n')))
   .refine(
     text => countCharacters(text) <= MAX_COMMENT_LENGTH,
     'A comment can have up to 10,000 characters.',
   );
+
+const timeValueSchema = z.int32().min(0).nullish();
 
 export const createCommentRequestSchema = z.object({
   /** Made on the device, so a repeated request creates one comment. */
@@ -62,8 +92,53 @@ export const createCommentRequestSchema = z.object({
   text: commentTextSchema,
   /** The version on screen; defaults to the newest. */
   versionId: idSchema.optional(),
-  audience: z.enum(['project', 'team']).optional(),
-  timecodeMs: z.int32().min(0).nullish(),
-  frame: z.int32().min(0).nullish(),
+  /** A reply inherits the version, audience and share of its thread. */
+  parentId: idSchema.nullish(),
+  audience: z.enum(AUDIENCES).optional(),
+  shareId: idSchema.nullish(),
+  timecodeMs: timeValueSchema,
+  /** Defaults to the frame that is on screen at `timecodeMs`. */
+  frame: timeValueSchema,
+  endTimecodeMs: timeValueSchema,
+  endFrame: timeValueSchema,
+  anchor: anchorSchema.nullish(),
+  annotation: annotationSchema.nullish(),
+  attachments: z
+    .array(
+      z.object({
+        key: idSchema,
+        name: z.string().overwrite(sanitizeUploadName),
+      }),
+    )
+    .max(
+      MAX_ATTACHMENTS,
+      `A comment can have up to ${MAX_ATTACHMENTS} attachments.`,
+    )
+    .optional(),
+  /** Users who cannot read the thread are dropped. */
+  mentionedUserIds: z.array(idSchema).optional(),
 });
 export type CreateCommentRequest = z.infer<typeof createCommentRequestSchema>;
+
+export const updateCommentRequestSchema = z.strictObject({
+  text: commentTextSchema.optional(),
+  /** Applies only together with `text`. */
+  mentionedUserIds: z.array(idSchema).optional(),
+  resolved: z.boolean().optional(),
+  /** The time of the edit; defaults to now. The latest edit of `text`, and of `resolved`, wins. */
+  updatedAt: timestampSchema.optional(),
+  /** Idempotency key: a repeated request changes nothing. */
+  editId: idSchema.optional(),
+});
+export type UpdateCommentRequest = z.infer<typeof updateCommentRequestSchema>;
+
+/** A share of one asset, as an audience for the team's comments. */
+export const shareAudienceSchema = z.object({
+  shareId: idSchema,
+  title: z.string(),
+  /** The version that the share's visitors see. */
+  versionId: idSchema,
+  /** False once the share has expired or was revoked. */
+  isLive: z.boolean(),
+});
+export type ShareAudience = z.infer<typeof shareAudienceSchema>;

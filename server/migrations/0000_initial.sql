@@ -30,6 +30,18 @@ CREATE TABLE "versions" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "attachments" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"asset_id" uuid,
+	"comment_id" uuid,
+	"uploader_id" uuid NOT NULL,
+	"size_bytes" integer,
+	"mime" text,
+	"processing" boolean DEFAULT false NOT NULL,
+	"preview_files" jsonb,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -74,8 +86,10 @@ CREATE TABLE "comments" (
 	"anchor" jsonb,
 	"attachments" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"annotation_key" text,
+	"annotation" jsonb,
 	"mentioned_user_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"resolved" boolean DEFAULT false NOT NULL,
+	"resolved_updated_at" timestamp (3) with time zone,
 	"deleted" boolean DEFAULT false NOT NULL,
 	"revision" bigint NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -284,6 +298,8 @@ ALTER TABLE "assets" ADD CONSTRAINT "assets_uploader_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "versions" ADD CONSTRAINT "versions_asset_id_assets_id_fk" FOREIGN KEY ("asset_id") REFERENCES "public"."assets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "versions" ADD CONSTRAINT "versions_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "versions" ADD CONSTRAINT "versions_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_asset_id_assets_id_fk" FOREIGN KEY ("asset_id") REFERENCES "public"."assets"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_asset_id_assets_id_fk" FOREIGN KEY ("asset_id") REFERENCES "public"."assets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -331,6 +347,8 @@ CREATE INDEX "assets_search_prefix_index" ON "assets" USING btree (search_key co
 CREATE INDEX "assets_search_index" ON "assets" USING gin ((search_key || ' ' || field_search_key) gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "versions_asset_id_number_index" ON "versions" USING btree ("asset_id","number");--> statement-breakpoint
 CREATE INDEX "versions_media_id_index" ON "versions" USING btree ("media_id");--> statement-breakpoint
+CREATE INDEX "attachments_asset_id_index" ON "attachments" USING btree ("asset_id");--> statement-breakpoint
+CREATE INDEX "attachments_comment_id_index" ON "attachments" USING btree ("comment_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_refresh_token_hash_index" ON "sessions" USING btree ("refresh_token_hash");--> statement-breakpoint
 CREATE INDEX "sessions_previous_refresh_token_hash_index" ON "sessions" USING btree ("previous_refresh_token_hash");--> statement-breakpoint

@@ -8,6 +8,7 @@ import {
   uuid,
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
+import type { Annotation } from '../../../../domain/schemas/annotations';
 import {
   AUDIENCES,
   type Anchor,
@@ -42,8 +43,11 @@ export const comments = pgTable(
     anchor: jsonb().$type<Anchor>(),
     attachments: jsonb().$type<Attachment[]>().notNull().default([]),
     annotationKey: text(),
+    annotation: jsonb().$type<Annotation>(),
     mentionedUserIds: uuid().array().notNull().default([]),
     resolved: boolean().notNull().default(false),
+    /** The time of the latest edit of `resolved`, for last write wins. */
+    resolvedUpdatedAt: createTimestampColumn(),
     deleted: boolean().notNull().default(false),
     revision: createRevisionColumn(),
     createdAt: createTimestampColumn().notNull(),

@@ -1,0 +1,147 @@
+import type { IncomingMessage } from 'node:http';
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { finished } from 'node:stream/promises';
+import { and, eq } from 'drizzle-orm';
+import { MAX_ATTACHMENT_BYTES } from '../../../../domain/limits';
+import type { UploadedAttachment } from '../../../../domain/schemas/comments';
+import {
+  detectFileType,
+  selectDecoder,
+  SIGNATURE_BYTES,
+} from '../../media/fileType';
+import { HttpError } from '../../platform/http/errors';
+import { enqueueJob } from '../../platform/jobs';
+import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
+import type { Services } from '../../platform/services';
+import type { Storage } from '../../platform/storage/storage';
+import { requireProjectAccess } from '../access/projectAccess';
+import type { Viewer } from '../access/viewer';
+import { getAssetProjectId, getAssetRecord } from '../assets/records';
+import { getAuthorId } from '../comments/actor';
+import { translateStorageError } from '../uploads/records';
+import { previewAttachmentJob } from './previewJob';
+import { getAttachmentStorageKey, toUploadedAttachment } from './records';
+import { attachments, type AttachmentRow } from './tables';
+
+// Anyone can open a public share, so its visitors together get a bounded amount of storage.
+const SHARE_UPLOAD_LIMIT: RateLimit = {
+  name: 'share-attachments',
+  maxAttempts: 100,
+  windowSeconds: 3600,
+};
+
+interface AttachmentTarget {
+  assetId: string;
+  key: string;
+}
+
+function assertWithinLimit(sizeBytes: number): void {
+  if (sizeBytes > MAX_ATTACHMENT_BYTES) {
+    throw new HttpError(413, 'too_large', 'An attachment can be up to 25 MB.');
+  }
+}
+
+/** Counts the bytes itself, since a chunked request has no Content-Length. */
+async function* readLimitedBody(
+  request: IncomingMessage,
+): AsyncGenerator<Buffer> {
+  let receivedBytes = 0;
+  for await (const chunk of request.iterator({ destroyOnReturn: false })) {
+    receivedBytes += chunk.length;
+    assertWithinLimit(receivedBytes);
+    yield chunk;
+  }
+  if (receivedBytes === 0) {
+    throw new HttpError(400, 'empty_file', 'This file is empty.');
+  }
+}
+
+/** The row precedes the bytes, so that the cleanup also finds an interrupted upload. */
+async function reserveKey(
+  { db, clock }: Services,
+  uploaderId: string,
+  { assetId, key }: AttachmentTarget,
+): Promise<AttachmentRow> {
+  const createdAt = clock.now();
+  const [row] = await db
+    .insert(attachments)
+    .values({ key, assetId, uploaderId, createdAt })
+    .onConflictDoUpdate({
+      target: attachments.key,
+      set: { createdAt },
+      setWhere: and(
+        eq(attachments.assetId, assetId),
+        eq(attachments.uploaderId, uploaderId),
+      ),
+    })
+    .returning();
+  if (!row) {
+    throw new HttpError(409, 'id_taken', 'Another attachment has this key.');
+  }
+  return row;
+}
+
+async function storeBody(
+  storage: Storage,
+  key: string,
+  body: Readable,
+): Promise<UploadedAttachment> {
+  const storageKey = getAttachmentStorageKey(key);
+  await storage.writeObject(storageKey, body).catch(translateStorageError);
+  const size = await storage.findObjectSize(storageKey);
+  if (size === null) {
+    throw new Error(`Object ${storageKey} is missing after its write`);
+  }
+  const header = await storage.readObject(storageKey, {
+    start: 0,
+    end: Math.min(size, SIGNATURE_BYTES) - 1,
+  });
+  const { mime } = await detectFileType(await buffer(header));
+  return { key, size, mime };
+}
+
+async function markComplete(
+  { db }: Services,
+  { key, size, mime }: UploadedAttachment,
+): Promise<void> {
+  const isImage = selectDecoder(mime) === 'sharp';
+  await db.transaction(async tx => {
+    await tx
+      .update(attachments)
+      .set({ sizeBytes: size, mime, processing: isImage })
+      .where(eq(attachments.key, key));
+    if (isImage) {
+      await enqueueJob(tx, previewAttachmentJob, { key });
+    }
+  });
+}
+
+/** Idempotent: once an attachment is complete, its bytes never change. */
+export async function receiveAttachment(
+  services: Services,
+  viewer: Viewer,
+  target: AttachmentTarget,
+  request: IncomingMessage,
+): Promise<UploadedAttachment> {
+  const { db, storage } = services;
+  const projectId = await getAssetProjectId(db, target.assetId);
+  const access = await requireProjectAccess(db, viewer, projectId, 'comment');
+  await getAssetRecord(db, access, target.assetId);
+  assertWithinLimit(Number(request.headers['content-length'] ?? 0));
+  if (viewer.kind === 'visitor') {
+    await consumeAttempt(db, SHARE_UPLOAD_LIMIT, viewer.share.id);
+  }
+
+  const row = await reserveKey(services, getAuthorId(viewer), target);
+  const body = Readable.from(readLimitedBody(request));
+  const existing = toUploadedAttachment(row);
+  if (existing) {
+    // A reply before the end of the body would reach some clients as a connection error.
+    await finished(body.resume());
+    return existing;
+  }
+  const uploaded = await storeBody(storage, row.key, body);
+  await markComplete(services, uploaded);
+  return uploaded;
+}

@@ -1,0 +1,96 @@
+import { and, desc, eq } from 'drizzle-orm';
+import { canReadAudience } from '../../../../domain/commentRules';
+import type {
+  Audience,
+  Comment,
+  CreateCommentRequest,
+  ShareAudience,
+} from '../../../../domain/schemas/comments';
+import { matchAnyId, type Executor } from '../../platform/database';
+import { createInvalidInputError } from '../../platform/http/errors';
+import type { Services } from '../../platform/services';
+import {
+  assertPermission,
+  listMemberships,
+  requireProjectAccess,
+} from '../access/projectAccess';
+import type { UserViewer } from '../access/viewer';
+import { getAssetProjectId } from '../assets/records';
+import { projects } from '../projects/tables';
+import { shareAssets, shares } from '../shares/tables';
+import type { AuthorizedWrite } from '../sync/writeProject';
+import { members } from '../workspaces/tables';
+
+async function selectShareAudiences(
+  executor: Executor,
+  assetId: string,
+  now: Date,
+): Promise<ShareAudience[]> {
+  const rows = await executor
+    .select({ share: shares, versionId: shareAssets.versionId })
+    .from(shareAssets)
+    .innerJoin(shares, eq(shares.id, shareAssets.shareId))
+    .where(eq(shareAssets.assetId, assetId))
+    .orderBy(desc(shares.createdAt));
+  return rows.map(({ share, versionId }) => ({
+    shareId: share.id,
+    title: share.title,
+    versionId,
+    isLive: !share.revokedAt && (!share.expiresAt || share.expiresAt > now),
+  }));
+}
+
+export async function listShareAudiences(
+  { db, clock }: Services,
+  viewer: UserViewer,
+  assetId: string,
+): Promise<ShareAudience[]> {
+  const projectId = await getAssetProjectId(db, assetId);
+  await requireProjectAccess(db, viewer, projectId, 'viewTeamThreads');
+  return selectShareAudiences(db, assetId, clock.now());
+}
+
+/** The audience of a new thread. A visitor's thread always belongs to their share. */
+export async function resolveThreadAudience(
+  { tx, access, now }: AuthorizedWrite,
+  target: Pick<Comment, 'assetId' | 'versionId'>,
+  request: CreateCommentRequest,
+): Promise<Pick<Comment, 'audience' | 'shareId'>> {
+  const shareId = request.shareId ?? null;
+  const audience = request.audience ?? (shareId ? 'share' : 'project');
+  if (access.viewer.kind === 'visitor' && audience !== 'team') {
+    return { audience: 'share', shareId: access.viewer.share.id };
+  }
+  if (audience !== 'project') {
+    assertPermission(access, 'viewTeamThreads');
+  }
+  if (audience !== 'share') {
+    return { audience, shareId: null };
+  }
+  const candidates = await selectShareAudiences(tx, target.assetId, now);
+  const share = candidates.find(candidate => candidate.shareId === shareId);
+  if (!share?.isLive || share.versionId !== target.versionId) {
+    throw createInvalidInputError(
+      "That share has ended, or doesn't show this version.",
+    );
+  }
+  return { audience, shareId };
+}
+
+/** The `userIds` who can read a thread of `audience`, so that a mention never widens it. */
+export async function filterMentions(
+  { tx, projectId }: AuthorizedWrite,
+  audience: Audience,
+  userIds: string[],
+): Promise<string[]> {
+  if (userIds.length === 0) {
+    return [];
+  }
+  const memberships = await listMemberships(
+    tx,
+    and(eq(projects.id, projectId), matchAnyId(members.userId, userIds)),
+  );
+  return memberships
+    .filter(({ role }) => canReadAudience(role, audience))
+    .map(({ userId }) => userId);
+}

@@ -1,0 +1,161 @@
+import { eq } from 'drizzle-orm';
+import { uniqBy } from 'es-toolkit';
+import type {
+  Comment,
+  CreateCommentRequest,
+} from '../../../../domain/schemas/comments';
+import { findVersion } from '../../../../domain/versions';
+import {
+  createInvalidInputError,
+  createNotFoundError,
+  HttpError,
+} from '../../platform/http/errors';
+import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
+import type { Services } from '../../platform/services';
+import { getAuthorColumns } from '../access/authors';
+import type { Viewer } from '../access/viewer';
+import { getAssetProjectId, getAssetRecord } from '../assets/records';
+import { claimAttachments } from '../attachments/records';
+import { recordActivity } from '../notifications/activity';
+import { writeProjectAs, type AuthorizedWrite } from '../sync/writeProject';
+import { getAuthorId } from './actor';
+import { filterMentions, resolveThreadAudience } from './audiences';
+import { resolvePosition } from './position';
+import { findLiveComment, findStoredComment, requireFound } from './records';
+import { comments } from './tables';
+
+const SHARE_COMMENT_LIMIT: RateLimit = {
+  name: 'share-comments',
+  maxAttempts: 1000,
+  windowSeconds: 3600,
+};
+
+export function createEmptyCommentError(): HttpError {
+  return createInvalidInputError(
+    'Write a comment, or add a drawing or an attachment.',
+  );
+}
+
+async function findParent(
+  { tx, access }: AuthorizedWrite,
+  assetId: string,
+  request: CreateCommentRequest,
+): Promise<Comment | null> {
+  if (!request.parentId) {
+    return null;
+  }
+  const parent = await findLiveComment(tx, access, request.parentId);
+  if (parent?.assetId !== assetId) {
+    throw createNotFoundError('thread');
+  }
+  // Inheriting silently would publish a reply that was meant for the team.
+  if (request.audience === 'team' && parent.audience !== 'team') {
+    throw createInvalidInputError(
+      "A reply can't be team only unless its thread is.",
+    );
+  }
+  return parent;
+}
+
+async function insertComment(
+  write: AuthorizedWrite,
+  assetId: string,
+  request: CreateCommentRequest,
+): Promise<void> {
+  const { tx, access, projectId, revision, now } = write;
+  const asset = await getAssetRecord(tx, access, assetId);
+  const parent = await findParent(write, assetId, request);
+  const version = findVersion(asset, parent?.versionId ?? request.versionId);
+  if (!version) {
+    throw createNotFoundError('version');
+  }
+  const target = { assetId, versionId: version.versionId };
+  const { audience, shareId } =
+    parent ?? (await resolveThreadAudience(write, target, request));
+  const mentionedUserIds = request.mentionedUserIds ?? [];
+
+  const { rowCount } = await tx
+    .insert(comments)
+    .values({
+      ...target,
+      ...getAuthorColumns(access.viewer),
+      ...resolvePosition(version, request),
+      id: request.id,
+      projectId,
+      // Threads are one level deep: a reply to a reply joins the same thread.
+      parentId: parent && (parent.parentId ?? parent.id),
+      audience,
+      shareId,
+      text: request.text,
+      annotationKey: request.annotation ? request.id : null,
+      annotation: request.annotation,
+      mentionedUserIds: await filterMentions(write, audience, mentionedUserIds),
+      revision,
+      createdAt: now,
+    })
+    .onConflictDoNothing();
+  if (rowCount === 0) {
+    throw new HttpError(409, 'id_taken', 'Another comment has this id.');
+  }
+}
+
+async function attachUploads(
+  { tx, access }: AuthorizedWrite,
+  assetId: string,
+  { id, attachments = [] }: CreateCommentRequest,
+): Promise<void> {
+  if (attachments.length === 0) {
+    return;
+  }
+  const claimed = await claimAttachments(
+    tx,
+    { id, assetId, authorId: getAuthorId(access.viewer) },
+    uniqBy(attachments, ({ key }) => key),
+  );
+  await tx
+    .update(comments)
+    .set({ attachments: claimed })
+    .where(eq(comments.id, id));
+}
+
+/** Idempotent: a repeat returns the stored comment, even if it was edited or deleted since. */
+export async function createComment(
+  services: Services,
+  viewer: Viewer,
+  assetId: string,
+  request: CreateCommentRequest,
+): Promise<Comment> {
+  const projectId = await getAssetProjectId(services.db, assetId);
+  if (viewer.kind === 'visitor') {
+    await consumeAttempt(services.db, SHARE_COMMENT_LIMIT, viewer.share.id);
+  }
+  return writeProjectAs(
+    services,
+    viewer,
+    { projectId, permission: 'comment', event: 'comment.created' },
+    async write => {
+      const { tx, access } = write;
+      const stored = await findStoredComment(tx, access, request.id);
+      if (
+        stored?.assetId === assetId &&
+        stored.authorId === getAuthorId(viewer)
+      ) {
+        return stored;
+      }
+      if (!(
+        request.text ||
+        request.annotation ||
+        request.attachments?.length
+      )) {
+        throw createEmptyCommentError();
+      }
+      await insertComment(write, assetId, request);
+      await attachUploads(write, assetId, request);
+      await recordActivity(write, viewer, {
+        type: 'comment',
+        commentId: request.id,
+      });
+      return requireFound(await findStoredComment(tx, access, request.id));
+    },
+  );
+}

@@ -1,0 +1,75 @@
+import { getFrameAt } from '../../../../domain/frames';
+import type { Version } from '../../../../domain/schemas/assets';
+import type {
+  Comment,
+  CreateCommentRequest,
+} from '../../../../domain/schemas/comments';
+import { createInvalidInputError } from '../../platform/http/errors';
+
+type CommentPosition = Pick<
+  Comment,
+  'timecodeMs' | 'frame' | 'endTimecodeMs' | 'endFrame' | 'anchor'
+>;
+
+/** Validates a time and returns its frame. A variable-rate clip's default is left to the player. */
+function resolveFrame(
+  { durationMs, frameTiming }: Version,
+  timecodeMs: number | null,
+  frame: number | null,
+): number | null {
+  if (timecodeMs === null) {
+    if (frame !== null) {
+      throw createInvalidInputError('A frame number needs its time too.');
+    }
+    return null;
+  }
+  if (durationMs === null && timecodeMs > 0) {
+    throw createInvalidInputError(
+      "This file has no duration, so a comment on it can't have a time.",
+    );
+  }
+  const isPastLastFrame = frameTiming && (frame ?? 0) >= frameTiming.frameCount;
+  if (timecodeMs > (durationMs ?? 0) || isPastLastFrame) {
+    throw createInvalidInputError(
+      "A comment's time can't be past the end of the clip.",
+    );
+  }
+  if (frame !== null || !frameTiming || frameTiming.frameTimesKey) {
+    return frame;
+  }
+  return getFrameAt({ ...frameTiming, frameTimesMs: null }, timecodeMs);
+}
+
+/** Validates where `request` places a comment in the time and picture of `version`. */
+export function resolvePosition(
+  version: Version,
+  request: CreateCommentRequest,
+): CommentPosition {
+  const timecodeMs = request.timecodeMs ?? null;
+  const endTimecodeMs = request.endTimecodeMs ?? null;
+  if (
+    endTimecodeMs !== null &&
+    (timecodeMs === null || endTimecodeMs <= timecodeMs)
+  ) {
+    throw createInvalidInputError('A range must end after it starts.');
+  }
+  if ((request.anchor || request.annotation) && version.kind !== 'image') {
+    if (version.kind !== 'video') {
+      throw createInvalidInputError(
+        'Only a video or an image can have a pin or a drawing.',
+      );
+    }
+    if (timecodeMs === null) {
+      throw createInvalidInputError(
+        'A pin or a drawing on a video needs a time.',
+      );
+    }
+  }
+  return {
+    timecodeMs: version.kind === 'image' ? null : timecodeMs,
+    frame: resolveFrame(version, timecodeMs, request.frame ?? null),
+    endTimecodeMs,
+    endFrame: resolveFrame(version, endTimecodeMs, request.endFrame ?? null),
+    anchor: request.anchor ?? null,
+  };
+}

@@ -1,3 +1,0 @@
-import type { CommentServices } from '../../shared/device/comments';
-
-export const commentServices: CommentServices = {};

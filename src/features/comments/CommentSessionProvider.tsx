@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from 'react';
+import type { Asset, Version } from '../../../domain/schemas/assets';
+import { DrawingEditor } from '../annotations/drawingEditor';
+import { SessionEffects } from './components/SessionEffects';
+import { useVersionThreads } from './hooks/useVersionThreads';
+import type { Playhead } from './playhead';
+import {
+  CommentSessionContext,
+  CommentTargetContext,
+  createSessionStore,
+  ThreadsContext,
+} from './sessionContext';
+
+interface Props {
+  /** Without an asset and a version, the hooks still work but the components must not mount. */
+  asset: Asset | undefined;
+  version: Version | undefined;
+  /** Null for stills and files. */
+  playhead: Playhead | null;
+  /** Selected once, as soon as it is among the comments of `version`. */
+  initialCommentId?: string;
+  children: ReactNode;
+}
+
+/** A new version starts a new session, without remounting `children`. */
+export function CommentSessionProvider({
+  asset,
+  version,
+  playhead,
+  initialCommentId,
+  children,
+}: Props): ReactNode {
+  const versionId = version?.versionId;
+  const [drawingEditor] = useState(() => new DrawingEditor());
+  const [session, setSession] = useState(() => ({
+    versionId,
+    store: createSessionStore(),
+  }));
+  if (session.versionId !== versionId) {
+    setSession({ versionId, store: createSessionStore() });
+  }
+  const threads = useVersionThreads(asset, versionId);
+
+  return (
+    <CommentSessionContext value={{ ...session, playhead, drawingEditor }}>
+      <CommentTargetContext
+        value={asset && version ? { asset, version } : null}
+      >
+        <ThreadsContext value={threads}>
+          {children}
+          <SessionEffects initialCommentId={initialCommentId} />
+        </ThreadsContext>
+      </CommentTargetContext>
+    </CommentSessionContext>
+  );
+}

@@ -1,0 +1,155 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SPACE } from '../../../shared/theme/metrics';
+import { defineStyles } from '../../../shared/theme/theme';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { InlineError } from '../../../shared/ui/InlineError';
+import { Text } from '../../../shared/ui/Text';
+import { useProject } from '../../../sync/overviewHooks';
+import { isDraftEmpty, startsThread } from '../drafts';
+import { useComposerText } from '../hooks/useComposerText';
+import { useDraftState } from '../hooks/useDraft';
+import { useSendDraft } from '../hooks/useSendDraft';
+import { useStageMode } from '../hooks/useStageMode';
+import {
+  useCommentSession,
+  useCommentTarget,
+  useSessionState,
+} from '../sessionContext';
+import { AnchorHint } from './composer/AnchorHint';
+import { AttachButton } from './composer/AttachButton';
+import { AudienceControl } from './composer/AudienceControl';
+import { ComposerInput } from './composer/ComposerInput';
+import { ComposerTargetBar } from './composer/ComposerTargetBar';
+import { DraftParts } from './composer/DraftParts';
+import { EmojiSheet } from './composer/EmojiSheet';
+import { MarkingButtons } from './composer/MarkingButtons';
+import { MentionSuggestions } from './composer/MentionSuggestions';
+import { RefusalNotice } from './composer/RefusalNotice';
+import { SendButton } from './composer/SendButton';
+
+/** One line at rest. It gains a toolbar and Send once the user starts a comment. */
+function DraftEditor(): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('comments');
+  const { store } = useCommentSession();
+  const composerText = useComposerText();
+  const { canSend, textError, sendDraft } = useSendDraft();
+  const [isEmojiSheetOpen, setIsEmojiSheetOpen] = useState(false);
+  const isComposing = useSessionState(state => state.isComposing);
+  const hasDraft = useDraftState(
+    draft => !isDraftEmpty(draft) || !startsThread(draft),
+  );
+  const isExpanded = isComposing || hasDraft;
+  const requestFocus = (): void => store.setState({ isFocusRequested: true });
+
+  return (
+    <>
+      <RefusalNotice />
+      <ComposerTargetBar />
+      <DraftParts />
+      <MentionSuggestions
+        people={composerText.suggestedPeople}
+        onSelect={person => {
+          composerText.completeMention(person);
+          requestFocus();
+        }}
+      />
+      <View style={styles.inputRow}>
+        <ComposerInput
+          text={composerText.text}
+          isInvalid={textError !== undefined}
+          onChangeText={composerText.changeText}
+          onChangeSelection={composerText.changeSelection}
+          onSubmit={sendDraft}
+        />
+        {isExpanded ? (
+          <SendButton disabled={!canSend} onPress={sendDraft} />
+        ) : (
+          <>
+            <MarkingButtons drawOnly />
+            <AttachButton />
+          </>
+        )}
+      </View>
+      {textError !== undefined && (
+        <View style={styles.error}>
+          <InlineError message={textError} />
+        </View>
+      )}
+      <View style={styles.toolbar}>
+        <AudienceControl isExpanded={isExpanded} />
+        {isExpanded && (
+          <>
+            <IconButton
+              icon="mood-outline"
+              label={t('emoji.title')}
+              onPress={() => setIsEmojiSheetOpen(true)}
+            />
+            <MarkingButtons />
+            <AttachButton />
+          </>
+        )}
+      </View>
+      <EmojiSheet
+        visible={isEmojiSheetOpen}
+        onSelect={composerText.insertText}
+        onClose={() => setIsEmojiSheetOpen(false)}
+        onClosed={requestFocus}
+      />
+    </>
+  );
+}
+
+export function CommentComposer(): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('comments');
+  const { asset, version } = useCommentTarget();
+  const project = useProject(asset.projectId);
+  const stageMode = useStageMode();
+  if (!project) {
+    return null;
+  }
+  if (!project.permissions.includes('comment')) {
+    return (
+      <View style={styles.composer}>
+        <Text size={13} color="inkSoft" centered style={styles.readOnlyNotice}>
+          {t(project.archived ? 'composer.archived' : 'composer.turnedOff')}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.composer}>
+      {stageMode === 'anchor' ? (
+        <AnchorHint />
+      ) : (
+        <DraftEditor key={version.versionId} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  composer: {
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.panel,
+  },
+  readOnlyNotice: { padding: SPACE.md },
+  inputRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingTop: 8,
+    paddingLeft: SPACE.md,
+    paddingRight: 4,
+  },
+  error: { paddingHorizontal: SPACE.md, paddingTop: 4 },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.md,
+    paddingRight: 4,
+  },
+}));

@@ -1,0 +1,130 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/shallow';
+import { formatAuthorName } from '../../../shared/format';
+import { AnnotationCanvas } from '../../annotations/components/AnnotationCanvas';
+import { SvgStrokes } from '../../annotations/components/SvgStrokes';
+import type { PictureGeometry } from '../../annotations/components/TouchSurface';
+import { isAtTime, listEntriesOnScreen } from '../commentTiming';
+import { startsThread } from '../drafts';
+import { useCommentSelection } from '../hooks/useCommentSelection';
+import { useDraftState } from '../hooks/useDraft';
+import { useFilteredThreads } from '../hooks/useFilteredThreads';
+import { usePlayheadState } from '../hooks/usePlayheadState';
+import { useStageMode } from '../hooks/useStageMode';
+import { useCommentSession, useSessionState } from '../sessionContext';
+import { flattenThreads } from '../threads';
+import { AnchorMark } from './overlay/AnchorMark';
+import { AnchorPicker } from './overlay/AnchorPicker';
+
+function PostedMarks(geometry: PictureGeometry): ReactNode {
+  const { t } = useTranslation('comments');
+  const { selectComment } = useCommentSelection();
+  const selectedId = useSessionState(state => state.selectedCommentId);
+  const markedEntries = flattenThreads(useFilteredThreads()).filter(
+    ({ comment }) => comment.anchor || comment.annotation,
+  );
+  const entries = usePlayheadState(
+    useShallow(state => listEntriesOnScreen(markedEntries, state, selectedId)),
+  );
+  const selectedEntry = entries.find(
+    ({ comment }) => comment.id === selectedId,
+  );
+  // All of a still's drawings share one picture, so only the selected one shows.
+  const drawnEntries = selectedEntry
+    ? [selectedEntry]
+    : entries.filter(({ comment }) => comment.timecodeMs !== null);
+  const strokes = drawnEntries.flatMap(
+    ({ comment }) => comment.annotation?.strokes ?? [],
+  );
+
+  return (
+    <>
+      {strokes.length > 0 && (
+        <SvgStrokes
+          width={geometry.width}
+          height={geometry.height}
+          strokes={strokes}
+        />
+      )}
+      {entries.map(
+        ({ comment, thread: { pinNumber } }) =>
+          comment.anchor && (
+            <AnchorMark
+              key={comment.id}
+              {...geometry}
+              anchor={comment.anchor}
+              number={pinNumber}
+              label={t('pinLabel', {
+                number: pinNumber ?? '',
+                name: formatAuthorName(comment),
+              })}
+              isSelected={comment.id === selectedId}
+              onPress={() => selectComment(comment.id)}
+            />
+          ),
+      )}
+    </>
+  );
+}
+
+function DraftMarks(geometry: PictureGeometry): ReactNode {
+  const { t } = useTranslation('comments');
+  const { anchor, strokes, time, isNewThread } = useDraftState(
+    useShallow(draft => ({
+      anchor: draft.anchor,
+      strokes: draft.strokes,
+      time: draft.time,
+      isNewThread: startsThread(draft),
+    })),
+  );
+  const isOnScreen = usePlayheadState(state => !time || isAtTime(state, time));
+  if (!isNewThread || !isOnScreen) {
+    return null;
+  }
+  return (
+    <>
+      {strokes.length > 0 && (
+        <SvgStrokes
+          width={geometry.width}
+          height={geometry.height}
+          strokes={strokes}
+        />
+      )}
+      {anchor && (
+        <AnchorMark
+          {...geometry}
+          anchor={anchor}
+          number={null}
+          label={t('composer.newPin')}
+          isSelected
+        />
+      )}
+    </>
+  );
+}
+
+/** Lies exactly over the picture, inside its zoom transform. */
+export function CommentOverlay(geometry: PictureGeometry): ReactNode {
+  const { drawingEditor } = useCommentSession();
+  const stageMode = useStageMode();
+  const { width, height } = geometry;
+  return (
+    <View testID="comment-overlay" style={[styles.overlay, { width, height }]}>
+      {stageMode === 'draw' ? (
+        <AnnotationCanvas {...geometry} editor={drawingEditor} />
+      ) : (
+        <>
+          <PostedMarks {...geometry} />
+          <DraftMarks {...geometry} />
+        </>
+      )}
+      {stageMode === 'anchor' && <AnchorPicker {...geometry} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', top: 0, left: 0, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,100 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../../../../shared/theme/metrics';
+import { Icon } from '../../../../shared/ui/Icon';
+import { MenuSheet } from '../../../../shared/ui/MenuSheet';
+import { Text } from '../../../../shared/ui/Text';
+import { Touchable } from '../../../../shared/ui/Touchable';
+import { getAudienceAppearance } from '../../audienceAppearance';
+import { startsThread, type ThreadAudience } from '../../drafts';
+import { useDraftAudience, useShareAudiences } from '../../hooks/useAudience';
+import { useCommentActor } from '../../hooks/useCommentActor';
+import { useDraftAccess, useDraftState } from '../../hooks/useDraft';
+import { useCommentTarget } from '../../sessionContext';
+
+const CAPTION_HEIGHT = 26;
+
+/** Says who will read the draft. The team can change that for a new thread. */
+export function AudienceControl({
+  isExpanded,
+}: {
+  isExpanded: boolean;
+}): ReactNode {
+  const { t } = useTranslation('comments');
+  const { versionId } = useCommentTarget().version;
+  const { updateDraft } = useDraftAccess();
+  const isTeam = useCommentActor().permissions.includes('viewTeamThreads');
+  const isNewThread = useDraftState(startsThread);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const current = useDraftAudience();
+  const shares = useShareAudiences(
+    isExpanded || isMenuOpen || current.audience === 'share',
+  );
+  const { icon, label, description } = getAudienceAppearance(current, shares);
+  const canChoose = isTeam && isNewThread;
+  const color =
+    isTeam && current.audience !== 'project' ? 'needsReview' : 'inkSoft';
+  const style = [styles.control, isExpanded && styles.expanded];
+  const content = (
+    <>
+      <Icon name={icon} size={isExpanded ? 16 : 13} color={color} />
+      <Text
+        size={isExpanded ? 12 : 11}
+        weight={isExpanded ? 'semibold' : 'medium'}
+        color={color}
+        numberOfLines={isExpanded ? 2 : 1}
+        style={styles.label}
+      >
+        {isExpanded && isNewThread ? label : description}
+      </Text>
+    </>
+  );
+  if (!canChoose) {
+    return <View style={style}>{content}</View>;
+  }
+
+  const options: ThreadAudience[] = [
+    { audience: 'project', shareId: null },
+    { audience: 'team', shareId: null },
+    ...shares
+      .filter(share => share.isLive && share.versionId === versionId)
+      .map(({ shareId }) => ({ audience: 'share' as const, shareId })),
+  ];
+  return (
+    <>
+      <Touchable
+        aria-label={t('audience.change', { audience: label })}
+        onPress={() => setIsMenuOpen(true)}
+        style={style}
+      >
+        {content}
+        <Icon name="keyboard-arrow-down" size={16} color={color} />
+      </Touchable>
+      <MenuSheet
+        visible={isMenuOpen}
+        title={t('audience.title')}
+        items={options.map(option => ({
+          ...getAudienceAppearance(option, shares),
+          selected:
+            option.audience === current.audience &&
+            option.shareId === current.shareId,
+          onSelect: () => updateDraft(option),
+        }))}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: {
+    flex: 1,
+    minHeight: CAPTION_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+  },
+  expanded: { minHeight: MIN_TOUCH_SIZE },
+  label: { flexShrink: 1 },
+});
