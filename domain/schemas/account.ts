@@ -1,9 +1,19 @@
 import { z } from 'zod';
 import { countCharacters, createLabelSchema } from '../text';
-import { loginRequestSchema } from './auth';
+import { loginRequestSchema, userSchema } from './auth';
 
 const MAX_DISPLAY_NAME_LENGTH = 80;
 export const MIN_PASSWORD_LENGTH = 8;
+
+export const MAX_AVATAR_BYTES = 25 * 1024 * 1024;
+export const AVATAR_TOO_LARGE_MESSAGE = 'A photo can be up to 25 MB.';
+
+export const profileSchema = userSchema.extend({
+  avatarProcessing: z.boolean(),
+  /** Why the last uploaded photo was not used. */
+  avatarError: z.string().nullable(),
+});
+export type Profile = z.infer<typeof profileSchema>;
 
 export const displayNameSchema = createLabelSchema(
   MAX_DISPLAY_NAME_LENGTH,

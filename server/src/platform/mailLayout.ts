@@ -7,10 +7,15 @@ export interface MailLink {
 }
 
 export type MailBlock =
-  | { type: 'paragraph' | 'quote' | 'code' | 'footnote'; text: string }
+  | {
+      type: 'heading' | 'paragraph' | 'quote' | 'code' | 'footnote';
+      text: string;
+    }
   | ({ type: 'button' | 'link' } & MailLink);
 
 const BLOCK_STYLES: Record<MailBlock['type'], string> = {
+  heading:
+    'margin:16px 0 8px;padding-top:16px;border-top:1px solid #d9dde3;font-weight:600',
   paragraph: 'margin:0 0 16px',
   quote:
     'margin:0 0 12px;padding:2px 12px;border-left:3px solid #d9dde3;white-space:pre-wrap',
@@ -41,6 +46,10 @@ export function composeMail(
     .join('\n\n');
   const page = html`<!doctype html>
     <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width" />
+      </head>
       <body
         style="margin:0;padding:24px;background:#f6f7f9;color:#12151a;font:15px/1.5 -apple-system,Segoe UI,Roboto,sans-serif"
       >

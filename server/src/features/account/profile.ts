@@ -1,11 +1,25 @@
 import { eq } from 'drizzle-orm';
+import type { Profile } from '../../../../domain/schemas/account';
 import type { Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
 import { users } from '../auth/tables';
+import { getUserRow, toUserRecord } from '../auth/users';
 import { announceToWorkspace } from '../sync/announcements';
 import { listWorkspaces } from '../workspaces/service';
 import { enqueueAuthorRestamps } from './authoredRecords';
+
+export async function getProfile(
+  services: Services,
+  { userId }: UserViewer,
+): Promise<Profile> {
+  const user = await getUserRow(services.db, userId);
+  return {
+    ...toUserRecord(services, user),
+    avatarProcessing: user.pendingAvatarId !== null,
+    avatarError: user.avatarError,
+  };
+}
 
 /** Makes the user's colleagues reload their lists of people. */
 export async function announceProfileChange(

@@ -4,7 +4,6 @@ import { signInFollowUpSchema } from '../../../../domain/schemas/auth';
 import { defineJob } from '../../platform/jobs';
 import { composeMail } from '../../platform/mailLayout';
 import { rateLimits } from '../../platform/tables';
-import { restampAuthoredRecordsJob } from '../account/authoredRecords';
 import {
   CHALLENGE_LIFETIME_MINUTES,
   deriveCode,
@@ -68,8 +67,4 @@ const deleteExpiredAuthRowsJob = defineJob({
   },
 });
 
-export const authJobs = [
-  sendSignInMailJob,
-  deleteExpiredAuthRowsJob,
-  restampAuthoredRecordsJob,
-];
+export const authJobs = [sendSignInMailJob, deleteExpiredAuthRowsJob];

@@ -20,7 +20,7 @@ async function buildSessionReply(
     accessToken: await createAccessToken(services, sessionId),
     refreshToken,
     mediaGrant: createMediaGrant(services, { kind: 'user', id: sessionId }),
-    user: toUserRecord(user),
+    user: toUserRecord(services, user),
   };
 }
 

@@ -5,7 +5,10 @@ export const users = pgTable('users', {
   id: createIdColumn(),
   email: text().notNull().unique(),
   displayName: text().notNull().default(''),
-  avatarUrl: text(),
+  avatarId: uuid(),
+  /** An uploaded photo that a worker has yet to process. */
+  pendingAvatarId: uuid(),
+  avatarError: text(),
   passwordHash: text(),
   createdAt: createTimestampColumn().notNull(),
 });

@@ -2,14 +2,15 @@ import { eq } from 'drizzle-orm';
 import type { User } from '../../../../domain/schemas/auth';
 import { getOnlyRow, type Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
+import { buildAvatarUrl } from '../account/avatarKeys';
 import { users, type UserRow } from './tables';
 
-export function toUserRecord(row: UserRow): User {
+export function toUserRecord({ settings }: Services, row: UserRow): User {
   return {
     id: row.id,
     email: row.email,
     displayName: row.displayName,
-    avatarUrl: row.avatarUrl,
+    avatarUrl: buildAvatarUrl(settings, row.avatarId),
     hasPassword: row.passwordHash !== null,
     createdAt: row.createdAt.toISOString(),
   };
@@ -24,11 +25,16 @@ export async function getUserRow(
   );
 }
 
-export async function getUserRecord(
-  { db }: Services,
+export async function lockUserRow(
+  tx: Executor,
   userId: string,
-): Promise<User> {
-  return toUserRecord(await getUserRow(db, userId));
+): Promise<UserRow | undefined> {
+  const [row] = await tx
+    .select()
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('update');
+  return row;
 }
 
 export async function findUserByEmail(

@@ -3,6 +3,7 @@ import type { Member } from '../../../../domain/schemas/members';
 import type { Executor } from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
+import { buildAvatarUrl } from '../account/avatarKeys';
 import { users } from '../auth/tables';
 import { projectReviewers } from '../projects/tables';
 import { members } from '../workspaces/tables';
@@ -21,14 +22,14 @@ export async function getMemberRow(
 }
 
 export async function listMemberRecords(
-  { db }: Services,
+  { db, settings }: Services,
   condition: SQL,
 ): Promise<Member[]> {
   const rows = await db
     .select({
       member: members,
       displayName: users.displayName,
-      avatarUrl: users.avatarUrl,
+      avatarId: users.avatarId,
       projectIds: sql<string[]>`array(
         select ${projectReviewers.projectId}::text from ${projectReviewers}
         where ${projectReviewers.memberId} = ${members.id})`,
@@ -37,9 +38,10 @@ export async function listMemberRecords(
     .leftJoin(users, eq(users.id, members.userId))
     .where(condition)
     .orderBy(sql`lower(${users.displayName})`, members.email);
-  return rows.map(({ member, ...details }) => ({
+  return rows.map(({ member, avatarId, ...details }) => ({
     ...member,
     ...details,
+    avatarUrl: buildAvatarUrl(settings, avatarId),
     status: member.userId ? 'active' : 'invited',
     invitedAt: member.invitedAt.toISOString(),
   }));

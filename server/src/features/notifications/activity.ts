@@ -1,6 +1,9 @@
+import { z } from 'zod';
 import type { Status } from '../../../../domain/schemas/assets';
+import { enqueueJob } from '../../platform/jobs';
 import type { Viewer } from '../access/viewer';
 import type { ProjectWrite } from '../sync/writeProject';
+import { activities } from './tables';
 
 /** Something a viewer did that others may be notified of. */
 export type Activity =
@@ -9,9 +12,24 @@ export type Activity =
   | { type: 'status'; assetIds: string[]; status: Status }
   | { type: 'share_view'; shareId: string };
 
-/** Call inside the transaction that made the change. */
+export const DELIVER_ACTIVITIES_JOB = {
+  name: 'deliver_activities',
+  payloadSchema: z.object({ projectId: z.string() }),
+};
+
+/** Call inside the transaction that made the change. A job finds the recipients afterwards. */
 export async function recordActivity(
-  _write: Pick<ProjectWrite, 'tx' | 'projectId' | 'now'>,
-  _actor: Viewer,
-  _activity: Activity,
-): Promise<void> {}
+  { tx, projectId, now }: Pick<ProjectWrite, 'tx' | 'projectId' | 'now'>,
+  actor: Viewer,
+  activity: Activity,
+): Promise<void> {
+  await tx.insert(activities).values({
+    projectId,
+    authorUserId: actor.userId,
+    authorVisitId:
+      actor.kind === 'visitor' && !actor.userId ? actor.visitId : null,
+    activity,
+    createdAt: now,
+  });
+  await enqueueJob(tx, DELIVER_ACTIVITIES_JOB, { projectId });
+}

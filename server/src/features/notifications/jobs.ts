@@ -1,3 +1,45 @@
-import type { JobDefinition } from '../../platform/jobs';
+import { lt } from 'drizzle-orm';
+import { z } from 'zod';
+import { defineJob } from '../../platform/jobs';
+import { DELIVER_ACTIVITIES_JOB } from './activity';
+import { deliverActivities } from './deliverActivities';
+import { SEND_NOTIFICATION_MAIL_JOB, sendPendingMail } from './mailQueue';
+import { notifications } from './tables';
 
-export const notificationJobs: JobDefinition[] = [];
+const RETENTION_MS = 180 * 24 * 3_600_000;
+
+const deliverActivitiesJob = defineJob({
+  ...DELIVER_ACTIVITIES_JOB,
+  pool: 'general',
+  run: (services, { projectId }) => deliverActivities(services, projectId),
+});
+
+const sendNotificationMailJob = defineJob({
+  ...SEND_NOTIFICATION_MAIL_JOB,
+  pool: 'general',
+  run: (services, { notificationId }) =>
+    sendPendingMail(services, notificationId),
+});
+
+const deleteOldNotificationsJob = defineJob({
+  name: 'delete_old_notifications',
+  pool: 'general',
+  payloadSchema: z.object({}),
+  schedule: '41 3 * * *',
+  run: async ({ db, clock }) => {
+    await db
+      .delete(notifications)
+      .where(
+        lt(
+          notifications.updatedAt,
+          new Date(clock.now().getTime() - RETENTION_MS),
+        ),
+      );
+  },
+});
+
+export const notificationJobs = [
+  deliverActivitiesJob,
+  sendNotificationMailJob,
+  deleteOldNotificationsJob,
+];

@@ -16,9 +16,10 @@ import { acceptInvitations, listWorkspaces } from '../workspaces/service';
 type OverviewContent = Omit<Overview, 'serverTime'>;
 
 async function readUserOverview(
-  { db, settings }: Services,
+  services: Services,
   viewer: UserViewer,
 ): Promise<OverviewContent> {
+  const { db, settings } = services;
   const user = await getUserRow(db, viewer.userId);
   await acceptInvitations(db, user);
   const workspaces = await listWorkspaces(db, user.id);
@@ -29,7 +30,7 @@ async function readUserOverview(
     workspaces,
     projects: await listProjectRecords(db, memberships),
     fields: await listVisibleFields(db, workspaces, projectIds),
-    people: await listVisiblePeople(db, workspaces, projectIds),
+    people: await listVisiblePeople(services, workspaces, projectIds),
   };
 }
 

@@ -1,21 +1,23 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Person, Workspace } from '../../../../domain/schemas/projects';
-import { matchAnyId, type Executor } from '../../platform/database';
+import { matchAnyId } from '../../platform/database';
+import type { Services } from '../../platform/services';
+import { buildAvatarUrl } from '../account/avatarKeys';
 import { users } from '../auth/tables';
 import { projectReviewers } from '../projects/tables';
 import { members } from './tables';
 
 /** The team sees everyone; a reviewer sees the team and the reviewers of shared projects. */
 export async function listVisiblePeople(
-  executor: Executor,
+  { db, settings }: Services,
   workspaces: Workspace[],
   visibleProjectIds: string[],
 ): Promise<Person[]> {
-  const people = await executor
+  const people = await db
     .select({
       id: users.id,
       displayName: users.displayName,
-      avatarUrl: users.avatarUrl,
+      avatarId: users.avatarId,
       workspaceId: members.workspaceId,
       role: members.role,
       projectIds: sql<
@@ -41,10 +43,15 @@ export async function listVisiblePeople(
     .orderBy(users.displayName, members.id);
 
   const ownRoles = new Map(workspaces.map(({ id, role }) => [id, role]));
-  return people.filter(
-    person =>
-      ownRoles.get(person.workspaceId) !== 'reviewer' ||
-      person.role !== 'reviewer' ||
-      person.projectIds.length > 0,
-  );
+  return people
+    .filter(
+      person =>
+        ownRoles.get(person.workspaceId) !== 'reviewer' ||
+        person.role !== 'reviewer' ||
+        person.projectIds.length > 0,
+    )
+    .map(({ avatarId, ...person }) => ({
+      ...person,
+      avatarUrl: buildAvatarUrl(settings, avatarId),
+    }));
 }

@@ -1,0 +1,36 @@
+import emailAddresses from 'email-addresses';
+import { uniq } from 'es-toolkit';
+import { z } from 'zod';
+import { emailSchema } from './schemas/common';
+
+/** A line is a mail header's list, as in `"Kim, Mika" <mika@example.com>; jo@example.com`, or bare addresses. */
+function splitLine(line: string): string[] {
+  const entries = emailAddresses.parseAddressList({
+    input: line,
+    rfc6532: true,
+    commaInDisplayName: true,
+  });
+  if (!entries) {
+    return line.split(/[\s,]+/).filter(Boolean);
+  }
+  return entries
+    .flatMap(entry => (entry.type === 'group' ? entry.addresses : entry))
+    .map(({ address }) => address);
+}
+
+/** Parses addresses as typed, or as pasted from a mail client or a spreadsheet. */
+export const emailListSchema = z.string().transform((text, context) => {
+  const candidates = text
+    .normalize('NFKC')
+    .replace(/\p{Cf}|mailto:/giu, '')
+    .split(/[;\t\r\n]+/)
+    .flatMap(line => splitLine(line.trim().replace(/,$/, '')));
+  const invalidEntry = candidates.find(
+    candidate => !emailSchema.safeParse(candidate).success,
+  );
+  if (invalidEntry !== undefined) {
+    context.addIssue(`"${invalidEntry}" isn't an email address.`);
+    return z.NEVER;
+  }
+  return uniq(candidates.map(candidate => emailSchema.parse(candidate)));
+});

@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import { authorSchema, STATUSES } from './assets';
+import { idSchema, timestampSchema } from './common';
+import { MEDIA_KINDS } from './media';
+
+export const NOTIFICATION_TYPES = [
+  'comment',
+  'mention',
+  'upload',
+  'status',
+  'share_view',
+] as const;
+export const notificationTypeSchema = z.enum(NOTIFICATION_TYPES);
+export type NotificationType = z.infer<typeof notificationTypeSchema>;
+
+/** What exactly happened. For the type `status` it is the new Status. */
+export const NOTIFICATION_ACTIONS = [
+  'comment',
+  'reply',
+  'mention',
+  'upload',
+  'version',
+  'share_view',
+  ...STATUSES,
+] as const;
+export type NotificationAction = (typeof NOTIFICATION_ACTIONS)[number];
+
+export const NOTIFICATION_CHANNELS = ['push', 'inApp', 'email'] as const;
+export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
+
+/** The author is whoever caused the notification. */
+export const notificationSchema = authorSchema
+  .extend({
+    id: idSchema,
+    /** Ascending. A batch takes a new value each time it grows. */
+    sequence: z.int(),
+    userId: idSchema,
+    type: notificationTypeSchema,
+    action: z.enum(NOTIFICATION_ACTIONS),
+    read: z.boolean(),
+    projectId: idSchema,
+    /** The share's title for a user who knows the project only through that share. */
+    projectName: z.string(),
+    /** The files of a batch, or the views of a share. */
+    count: z.int(),
+    /** The first asset that is not deleted, if there is one. */
+    assetId: idSchema.nullable(),
+    /** The first assets of a batch that are not deleted. */
+    assetIds: z.array(idSchema),
+    /** The asset's name or the viewed share's title; null once it is purged. */
+    targetName: z.string().nullable(),
+    kind: z.enum(MEDIA_KINDS).nullable(),
+    thumbKey: z.string().nullable(),
+    deletedTarget: z.enum(['asset', 'comment']).nullable(),
+    commentId: idSchema.nullable(),
+    excerpt: z.string().nullable(),
+    timecodeMs: z.int().nullable(),
+    shareId: idSchema.nullable(),
+    /** Set when the user reads the thread as a share's visitor. */
+    shareToken: z.string().nullable(),
+    createdAt: timestampSchema,
+    /** When the batch last grew. */
+    updatedAt: timestampSchema,
+  })
+  .meta({ id: 'Notification' });
+export type Notification = z.infer<typeof notificationSchema>;
+
+export const notificationsQuerySchema = z.object({
+  channel: z.enum(['inApp', 'push']).default('inApp'),
+  cursor: z.coerce.number().int().min(0).optional(),
+});
+export type NotificationsQuery = z.infer<typeof notificationsQuerySchema>;
+
+export const notificationPageSchema = z.object({
+  items: z.array(notificationSchema),
+  nextCursor: z.int().nullable(),
+});
+export type NotificationPage = z.infer<typeof notificationPageSchema>;
+
+export const unreadCountSchema = z.object({ count: z.int() });
+
+export const channelSwitchesSchema = z.object({
+  push: z.boolean(),
+  inApp: z.boolean(),
+  email: z.boolean(),
+});
+export type ChannelSwitches = z.infer<typeof channelSwitchesSchema>;
+
+export const notificationPrefsSchema = z
+  .object({
+    types: z.record(notificationTypeSchema, channelSwitchesSchema),
+    mutedProjectIds: z.array(idSchema),
+  })
+  .meta({ id: 'NotificationPrefs' });
+export type NotificationPrefs = z.infer<typeof notificationPrefsSchema>;

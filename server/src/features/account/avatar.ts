@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import type { IncomingMessage } from 'node:http';
+import { Readable } from 'node:stream';
+import { eq } from 'drizzle-orm';
+import {
+  AVATAR_TOO_LARGE_MESSAGE,
+  MAX_AVATAR_BYTES,
+} from '../../../../domain/schemas/account';
+import {
+  detectFileType,
+  selectDecoder,
+  SIGNATURE_BYTES,
+} from '../../media/fileType';
+import { createInvalidInputError, HttpError } from '../../platform/http/errors';
+import { enqueueJob } from '../../platform/jobs';
+import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
+import type { Services } from '../../platform/services';
+import type { UserViewer } from '../access/viewer';
+import { users } from '../auth/tables';
+import { lockUserRow } from '../auth/users';
+import { translateStorageError } from '../uploads/records';
+import { enqueueAvatarDeletion, processAvatarJob } from './avatarJobs';
+import { getAvatarKeys } from './avatarKeys';
+import { announceProfileChange } from './profile';
+
+const UPLOADS_PER_USER: RateLimit = {
+  name: 'avatar-user',
+  maxAttempts: 30,
+  windowSeconds: 3600,
+};
+
+async function readAvatarBytes(request: IncomingMessage): Promise<Buffer> {
+  const buffers: Buffer[] = [];
+  let receivedBytes = 0;
+  for await (const buffer of request.iterator({ destroyOnReturn: false })) {
+    receivedBytes += buffer.length;
+    if (receivedBytes > MAX_AVATAR_BYTES) {
+      throw new HttpError(413, 'too_large', AVATAR_TOO_LARGE_MESSAGE);
+    }
+    buffers.push(buffer);
+  }
+  return Buffer.concat(buffers);
+}
+
+/** Reads only the file's signature; a worker decodes it. The current photo stays until then. */
+export async function receiveAvatar(
+  { db, storage }: Services,
+  { userId }: UserViewer,
+  request: IncomingMessage,
+): Promise<void> {
+  await consumeAttempt(db, UPLOADS_PER_USER, userId);
+  const bytes = await readAvatarBytes(request);
+  const { mime } = await detectFileType(bytes.subarray(0, SIGNATURE_BYTES));
+  if (selectDecoder(mime) !== 'sharp') {
+    throw createInvalidInputError(
+      'Choose a picture, such as a JPEG, PNG or HEIC file.',
+    );
+  }
+  const avatarId = randomUUID();
+  await storage
+    .writeObject(getAvatarKeys(avatarId).sourceKey, Readable.from(bytes))
+    .catch(translateStorageError);
+  await db.transaction(async tx => {
+    await tx
+      .update(users)
+      .set({ pendingAvatarId: avatarId, avatarError: null })
+      .where(eq(users.id, userId));
+    await enqueueJob(tx, processAvatarJob, { userId, avatarId });
+  });
+}
+
+export function removeAvatar(
+  { db }: Services,
+  { userId }: UserViewer,
+): Promise<void> {
+  return db.transaction(async tx => {
+    const user = await lockUserRow(tx, userId);
+    await tx
+      .update(users)
+      .set({ avatarId: null, pendingAvatarId: null, avatarError: null })
+      .where(eq(users.id, userId));
+    await enqueueAvatarDeletion(tx, user?.avatarId);
+    await announceProfileChange(tx, userId);
+  });
+}

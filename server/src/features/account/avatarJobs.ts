@@ -1,0 +1,108 @@
+import { createReadStream } from 'node:fs';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { eq } from 'drizzle-orm';
+import { z } from 'zod';
+import { runImageProcess } from '../../media/image/runImageProcess';
+import { PreviewError } from '../../media/previewErrors';
+import type { Executor } from '../../platform/database';
+import { defineJob, enqueueJob } from '../../platform/jobs';
+import type { Services } from '../../platform/services';
+import { users } from '../auth/tables';
+import { lockUserRow } from '../auth/users';
+import { getAvatarKeys } from './avatarKeys';
+import { announceProfileChange } from './profile';
+
+const RENDER_TIMEOUT_MS = 120_000;
+const RENDER_FAILURE_MESSAGE =
+  "That picture couldn't be read. Choose another one.";
+
+export const deleteAvatarFilesJob = defineJob({
+  name: 'delete_avatar_files',
+  pool: 'general',
+  payloadSchema: z.object({ prefix: z.string() }),
+  run: ({ storage }, { prefix }) => storage.deletePrefix(prefix),
+});
+
+export async function enqueueAvatarDeletion(
+  tx: Executor,
+  avatarId: string | null | undefined,
+): Promise<void> {
+  if (avatarId) {
+    await enqueueJob(tx, deleteAvatarFilesJob, {
+      prefix: getAvatarKeys(avatarId).prefix,
+    });
+  }
+}
+
+async function renderAvatar(
+  { storage }: Services,
+  avatarId: string,
+  signal: AbortSignal,
+): Promise<void> {
+  const { sourceKey, imageKey } = getAvatarKeys(avatarId);
+  const scratchDirectory = await mkdtemp(join(tmpdir(), 'circletake-avatar-'));
+  try {
+    const sourcePath = join(scratchDirectory, 'original');
+    await writeFile(sourcePath, await storage.readObject(sourceKey));
+    const image = await runImageProcess(
+      { scratchDirectory, timeoutMs: RENDER_TIMEOUT_MS, niceness: 0, signal },
+      sourcePath,
+    );
+    const { fileName } = image.thumbnails[0] ?? image.screen;
+    await storage.writeObject(
+      imageKey,
+      createReadStream(join(scratchDirectory, fileName)),
+    );
+  } finally {
+    await rm(scratchDirectory, { recursive: true, force: true });
+  }
+}
+
+/** Publishes the avatar, or `avatarError`, unless the user has replaced or removed it meanwhile. */
+function settleAvatar(
+  { db }: Services,
+  userId: string,
+  avatarId: string,
+  avatarError: string | null,
+): Promise<void> {
+  return db.transaction(async tx => {
+    const user = await lockUserRow(tx, userId);
+    const isPending = user?.pendingAvatarId === avatarId;
+    const keptAvatarId = isPending && !avatarError ? avatarId : user?.avatarId;
+    if (isPending) {
+      await tx
+        .update(users)
+        .set({ avatarId: keptAvatarId, pendingAvatarId: null, avatarError })
+        .where(eq(users.id, userId));
+      await announceProfileChange(tx, userId);
+    }
+    for (const unusedId of [avatarId, user?.avatarId].filter(
+      id => id !== keptAvatarId,
+    )) {
+      await enqueueAvatarDeletion(tx, unusedId);
+    }
+    await enqueueJob(tx, deleteAvatarFilesJob, {
+      prefix: getAvatarKeys(avatarId).sourcePrefix,
+    });
+  });
+}
+
+export const processAvatarJob = defineJob({
+  name: 'process_avatar',
+  pool: 'preview',
+  maxAttempts: 3,
+  payloadSchema: z.object({ userId: z.string(), avatarId: z.string() }),
+  run: async (services, { userId, avatarId }, { isLastAttempt, signal }) => {
+    try {
+      await renderAvatar(services, avatarId, signal);
+    } catch (error) {
+      if (!(error instanceof PreviewError) && !isLastAttempt) {
+        throw error;
+      }
+      return settleAvatar(services, userId, avatarId, RENDER_FAILURE_MESSAGE);
+    }
+    await settleAvatar(services, userId, avatarId, null);
+  },
+});

@@ -1,0 +1,8 @@
+import { restampAuthoredRecordsJob } from './authoredRecords';
+import { deleteAvatarFilesJob, processAvatarJob } from './avatarJobs';
+
+export const accountJobs = [
+  restampAuthoredRecordsJob,
+  processAvatarJob,
+  deleteAvatarFilesJob,
+];

@@ -1,0 +1,118 @@
+import { buildAssetLink } from '../../../../domain/links';
+import type {
+  Notification,
+  NotificationAction,
+  NotificationType,
+} from '../../../../domain/schemas/notifications';
+import { formatClock } from '../../../../domain/timeFormat';
+import type { Mail } from '../../platform/mail';
+import {
+  composeMail,
+  type MailBlock,
+  type MailLink,
+} from '../../platform/mailLayout';
+
+const PREDICATES: Record<NotificationAction, (target: string) => string> = {
+  comment: target => `commented on ${target}`,
+  reply: target => `replied on ${target}`,
+  mention: target => `mentioned you on ${target}`,
+  upload: target => `uploaded ${target}`,
+  version: target => `added a new version of ${target}`,
+  share_view: target => `opened ${target}`,
+  none: target => `cleared the Status of ${target}`,
+  in_progress: target => `set ${target} to In progress`,
+  needs_review: target => `set ${target} to Needs review`,
+  approved: target => `approved ${target}`,
+  rejected: target => `rejected ${target}`,
+};
+
+const DIGEST_NOUNS: Record<NotificationType, string> = {
+  comment: 'new comments',
+  mention: 'mentions',
+  upload: 'uploads',
+  status: 'Status changes',
+  share_view: 'share views',
+};
+
+function describeNotification({
+  authorName,
+  authorIsGuest,
+  action,
+  count,
+  targetName,
+}: Notification): string {
+  const author =
+    authorName && authorIsGuest ? `${authorName} (guest)` : authorName;
+  const target =
+    count > 1 && action !== 'share_view'
+      ? `${count.toLocaleString('en')} files`
+      : targetName;
+  return `${author || 'Someone'} ${PREDICATES[action](target ?? 'a file')}`;
+}
+
+function buildTargetLink(
+  publicUrl: string,
+  notification: Notification,
+): MailLink {
+  const { assetId, shareId, shareToken, timecodeMs } = notification;
+  if (shareToken) {
+    return { label: 'Open the share', url: `${publicUrl}/s/${shareToken}` };
+  }
+  if (!assetId) {
+    return {
+      label: "See the share's activity",
+      url: `${publicUrl}/app/shares/${shareId}`,
+    };
+  }
+  return {
+    label:
+      timecodeMs === null
+        ? 'Open in Circletake'
+        : `Open at ${formatClock(timecodeMs)}`,
+    url: buildAssetLink(publicUrl, { ...notification, assetId }),
+  };
+}
+
+function listQuoteBlocks({ excerpt }: Notification): MailBlock[] {
+  return excerpt ? [{ type: 'quote', text: excerpt }] : [];
+}
+
+/** One mail for notifications of the same project and type, oldest first. */
+export function composeNotificationMail(
+  publicUrl: string,
+  to: string,
+  notifications: [Notification, ...Notification[]],
+): Mail {
+  const [first] = notifications;
+  const footer: MailBlock[] = [
+    {
+      type: 'footnote',
+      text: 'You can choose which emails you get, or mute a project.',
+    },
+    {
+      type: 'link',
+      label: 'Notification settings',
+      url: `${publicUrl}/app/account/notifications`,
+    },
+  ];
+  if (notifications.length === 1) {
+    return composeMail(to, describeNotification(first), [
+      { type: 'paragraph', text: `In ${first.projectName}` },
+      ...listQuoteBlocks(first),
+      { type: 'button', ...buildTargetLink(publicUrl, first) },
+      ...footer,
+    ]);
+  }
+  return composeMail(
+    to,
+    `${notifications.length} ${DIGEST_NOUNS[first.type]} in ${first.projectName}`,
+    [
+      ...notifications.flatMap((notification): MailBlock[] => [
+        { type: 'heading', text: describeNotification(notification) },
+        ...listQuoteBlocks(notification),
+        { type: 'link', ...buildTargetLink(publicUrl, notification) },
+      ]),
+      ...footer,
+    ],
+  );
+}

@@ -1,0 +1,180 @@
+import { and, eq, max, not, or } from 'drizzle-orm';
+import { uniqBy } from 'es-toolkit';
+import type { NotificationType } from '../../../../domain/schemas/notifications';
+import type { Executor } from '../../platform/database';
+import type { Membership } from '../access/projectAccess';
+import { comments, type CommentRow } from '../comments/tables';
+import { shares } from '../shares/tables';
+import { uploads } from '../uploads/tables';
+import type { Activity } from './activity';
+import type { ActivityRow, NotificationRow } from './tables';
+import { matchShareReader } from './visibility';
+
+const MINUTE_MS = 60_000;
+const UPLOAD_BATCH_GAP_MS = 5 * MINUTE_MS;
+const BULK_EDIT_GAP_MS = MINUTE_MS;
+const SHARE_VIEW_GAP_MS = 60 * MINUTE_MS;
+
+export type Recipient = Pick<
+  NotificationRow,
+  'userId' | 'type' | 'requiredPermission'
+>;
+
+/** Who may be told of one activity, before their preferences apply. */
+export interface DeliveryPlan {
+  recipients: Recipient[];
+  content: Pick<NotificationRow, 'action' | 'assetIds' | 'count'> &
+    Partial<Pick<NotificationRow, 'commentId' | 'shareId'>>;
+  /** The activity merges into a notification with this key that grew after `sinceMs`. */
+  batch?: { key: string; sinceMs: number };
+}
+
+interface PlanContext extends ActivityRow {
+  tx: Executor;
+  memberships: Membership[];
+}
+
+type ActivityOf<Type> = Extract<Activity, { type: Type }>;
+
+function listMemberRecipients(
+  { memberships }: PlanContext,
+  type: NotificationType,
+  requiredPermission: NonNullable<Recipient['requiredPermission']>,
+): Recipient[] {
+  return memberships
+    .filter(({ permissions }) => permissions.includes(requiredPermission))
+    .map(({ userId }) => ({ userId, type, requiredPermission }));
+}
+
+/** The signed-in visitors who wrote in a share's thread. */
+async function listVisitorRecipients(
+  { tx, createdAt }: PlanContext,
+  { parentId, shareId }: CommentRow,
+): Promise<Recipient[]> {
+  if (!parentId || !shareId) {
+    return [];
+  }
+  const authors = await tx
+    .selectDistinct({ userId: comments.authorUserId })
+    .from(comments)
+    .where(
+      and(
+        or(eq(comments.id, parentId), eq(comments.parentId, parentId)),
+        matchShareReader(comments.authorUserId, createdAt),
+      ),
+    );
+  return authors.flatMap(({ userId }) =>
+    userId ? { userId, type: 'comment', requiredPermission: null } : [],
+  );
+}
+
+async function planComment(
+  context: PlanContext,
+  { commentId }: ActivityOf<'comment'>,
+): Promise<DeliveryPlan | null> {
+  const [comment] = await context.tx
+    .select()
+    .from(comments)
+    .where(and(eq(comments.id, commentId), not(comments.deleted)));
+  if (!comment) {
+    return null;
+  }
+  const members = listMemberRecipients(
+    context,
+    'comment',
+    comment.audience === 'project' ? 'view' : 'viewTeamThreads',
+  );
+  const visitors = await listVisitorRecipients(context, comment);
+  return {
+    recipients: uniqBy([...members, ...visitors], ({ userId }) => userId).map(
+      recipient =>
+        comment.mentionedUserIds.includes(recipient.userId)
+          ? { ...recipient, type: 'mention' }
+          : recipient,
+    ),
+    content: {
+      action: comment.parentId ? 'reply' : 'comment',
+      assetIds: [comment.assetId],
+      count: 1,
+      commentId,
+      shareId: comment.shareId,
+    },
+  };
+}
+
+/** The gap is measured to the upload's start, so slow transfers of one queue stay one batch. */
+async function planUpload(
+  context: PlanContext,
+  { assetId, versionNumber }: ActivityOf<'upload'>,
+): Promise<DeliveryPlan> {
+  const [upload] = await context.tx
+    .select({ startedAt: max(uploads.createdAt) })
+    .from(uploads)
+    .where(eq(uploads.assetId, assetId));
+  const startedAt = upload?.startedAt ?? context.createdAt;
+  const action = versionNumber > 1 ? 'version' : 'upload';
+  return {
+    recipients: listMemberRecipients(context, 'upload', 'view'),
+    content: { action, assetIds: [assetId], count: 1 },
+    batch: {
+      key: `${action} ${context.authorUserId}`,
+      sinceMs: startedAt.getTime() - UPLOAD_BATCH_GAP_MS,
+    },
+  };
+}
+
+/** The app splits a large selection into several requests, which merge again here. */
+function planStatusChange(
+  context: PlanContext,
+  { assetIds, status }: ActivityOf<'status'>,
+): DeliveryPlan {
+  const { authorUserId, authorVisitId, createdAt } = context;
+  const batch = {
+    key: `${status} ${authorUserId ?? authorVisitId}`,
+    sinceMs: createdAt.getTime() - BULK_EDIT_GAP_MS,
+  };
+  return {
+    recipients: listMemberRecipients(context, 'status', 'view'),
+    content: { action: status, assetIds, count: assetIds.length },
+    batch: assetIds.length > 1 ? batch : undefined,
+  };
+}
+
+async function planShareView(
+  context: PlanContext,
+  { shareId }: ActivityOf<'share_view'>,
+): Promise<DeliveryPlan> {
+  const [share] = await context.tx
+    .select()
+    .from(shares)
+    .where(eq(shares.id, shareId));
+  return {
+    recipients: listMemberRecipients(
+      context,
+      'share_view',
+      'manageShares',
+    ).filter(({ userId }) => userId === share?.createdBy),
+    content: { action: 'share_view', assetIds: [], count: 1, shareId },
+    batch: {
+      key: `${shareId} ${context.authorUserId ?? 'guest'}`,
+      sinceMs: context.createdAt.getTime() - SHARE_VIEW_GAP_MS,
+    },
+  };
+}
+
+/** Resolves to null when the activity's subject has been deleted meanwhile. */
+export async function planDelivery(
+  context: PlanContext,
+): Promise<DeliveryPlan | null> {
+  const { activity } = context;
+  switch (activity.type) {
+    case 'comment':
+      return planComment(context, activity);
+    case 'upload':
+      return planUpload(context, activity);
+    case 'status':
+      return planStatusChange(context, activity);
+    case 'share_view':
+      return planShareView(context, activity);
+  }
+}

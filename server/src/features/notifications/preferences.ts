@@ -1,0 +1,109 @@
+import { and, eq } from 'drizzle-orm';
+import type {
+  ChannelSwitches,
+  NotificationPrefs,
+  NotificationType,
+} from '../../../../domain/schemas/notifications';
+import { matchAnyId, type Executor } from '../../platform/database';
+import type { Services } from '../../platform/services';
+import { requireProjectAccess } from '../access/projectAccess';
+import type { UserViewer } from '../access/viewer';
+import { mutedProjects, notificationPrefs } from './tables';
+
+const DEFAULT_SWITCHES: NotificationPrefs['types'] = {
+  comment: { push: true, inApp: true, email: false },
+  mention: { push: true, inApp: true, email: true },
+  upload: { push: true, inApp: true, email: false },
+  status: { push: true, inApp: true, email: true },
+  share_view: { push: false, inApp: true, email: false },
+};
+
+export type PreferenceLookup = (userId: string) => NotificationPrefs;
+
+export async function loadPreferences(
+  executor: Executor,
+  userIds: string[],
+): Promise<PreferenceLookup> {
+  const switchRows = await executor
+    .select()
+    .from(notificationPrefs)
+    .where(matchAnyId(notificationPrefs.userId, userIds));
+  const muteRows = await executor
+    .select()
+    .from(mutedProjects)
+    .where(matchAnyId(mutedProjects.userId, userIds));
+  return userId => {
+    const overrides = switchRows
+      .filter(row => row.userId === userId)
+      .map(
+        ({ type, push, inApp, email }) =>
+          [type, { push, inApp, email }] as const,
+      );
+    return {
+      types: { ...DEFAULT_SWITCHES, ...Object.fromEntries(overrides) },
+      mutedProjectIds: muteRows
+        .filter(row => row.userId === userId)
+        .map(row => row.projectId),
+    };
+  };
+}
+
+export async function getPreferences(
+  executor: Executor,
+  userId: string,
+): Promise<NotificationPrefs> {
+  const lookUpPreferences = await loadPreferences(executor, [userId]);
+  return lookUpPreferences(userId);
+}
+
+export function selectChannels(
+  preferences: NotificationPrefs,
+  type: NotificationType,
+  projectId: string,
+): ChannelSwitches {
+  return preferences.mutedProjectIds.includes(projectId)
+    ? { push: false, inApp: false, email: false }
+    : preferences.types[type];
+}
+
+export async function updateSwitches(
+  { db }: Services,
+  { userId }: UserViewer,
+  type: NotificationType,
+  changes: Partial<ChannelSwitches>,
+): Promise<NotificationPrefs> {
+  await db
+    .insert(notificationPrefs)
+    .values({ userId, type, ...DEFAULT_SWITCHES[type], ...changes })
+    .onConflictDoUpdate({
+      target: [notificationPrefs.userId, notificationPrefs.type],
+      set: { type, ...changes },
+    });
+  return getPreferences(db, userId);
+}
+
+export async function setProjectMuted(
+  { db }: Services,
+  viewer: UserViewer,
+  projectId: string,
+  isMuted: boolean,
+): Promise<NotificationPrefs> {
+  const { userId } = viewer;
+  await requireProjectAccess(db, viewer, projectId);
+  if (isMuted) {
+    await db
+      .insert(mutedProjects)
+      .values({ userId, projectId })
+      .onConflictDoNothing();
+  } else {
+    await db
+      .delete(mutedProjects)
+      .where(
+        and(
+          eq(mutedProjects.userId, userId),
+          eq(mutedProjects.projectId, projectId),
+        ),
+      );
+  }
+  return getPreferences(db, userId);
+}

@@ -1,0 +1,137 @@
+import { desc, eq, sql, type SQL } from 'drizzle-orm';
+import type { Notification } from '../../../../domain/schemas/notifications';
+import { truncateCharacters } from '../../../../domain/text';
+import type { Executor } from '../../platform/database';
+import { selectAuthor } from '../access/authors';
+import { assets, versions } from '../assets/tables';
+import { comments } from '../comments/tables';
+import { media } from '../media/tables';
+import { projects } from '../projects/tables';
+import { shares } from '../shares/tables';
+import { notifications } from './tables';
+
+const MAX_EXCERPT_LENGTH = 500;
+
+// Names and text are joined on each read, so a rename, an edit or a deletion shows at once.
+function selectRows(
+  executor: Executor,
+  condition: SQL | undefined,
+  limit: number,
+) {
+  const selectAssetIds = (filter: SQL): SQL => sql`
+    select listed.id from assets as listed
+    where listed.id = any(${notifications.assetIds}) and ${filter}
+    order by listed.deleted, array_position(${notifications.assetIds}, listed.id)`;
+  return executor
+    .select({
+      row: notifications,
+      author: selectAuthor(notifications),
+      projectName: projects.name,
+      liveAssetIds: sql<
+        string[]
+      >`array(${selectAssetIds(sql`not listed.deleted`)})::text[]`,
+      assetName: assets.name,
+      versionDeletedAt: versions.deletedAt,
+      kind: media.kind,
+      thumbKey: media.thumbKey,
+      comment: {
+        text: comments.text,
+        timecodeMs: comments.timecodeMs,
+        deleted: comments.deleted,
+      },
+      share: { title: shares.title, token: shares.token },
+    })
+    .from(notifications)
+    .innerJoin(projects, eq(projects.id, notifications.projectId))
+    .leftJoin(comments, eq(comments.id, notifications.commentId))
+    .leftJoin(shares, eq(shares.id, notifications.shareId))
+    .leftJoin(
+      assets,
+      eq(assets.id, sql`(${selectAssetIds(sql`true`)} limit 1)`),
+    )
+    .leftJoin(
+      versions,
+      eq(
+        versions.id,
+        sql`coalesce(${comments.versionId}, ${assets.versionId})`,
+      ),
+    )
+    .leftJoin(media, eq(media.id, versions.mediaId))
+    .where(condition)
+    .orderBy(desc(notifications.sequence))
+    .limit(limit);
+}
+
+type JoinedRow = Awaited<ReturnType<typeof selectRows>>[number];
+
+function findDeletedTarget({
+  row,
+  liveAssetIds,
+  versionDeletedAt,
+  comment,
+}: JoinedRow): Notification['deletedTarget'] {
+  if (row.assetIds.length > 0 && liveAssetIds.length === 0) {
+    return 'asset';
+  }
+  return row.commentId && (!comment || comment.deleted || versionDeletedAt)
+    ? 'comment'
+    : null;
+}
+
+function toExcerpt(text: string): string {
+  const excerpt = truncateCharacters(text, MAX_EXCERPT_LENGTH);
+  return excerpt === text ? text : `${excerpt}…`;
+}
+
+function toNotificationRecord(joinedRow: JoinedRow): Notification {
+  const {
+    row,
+    author,
+    projectName,
+    liveAssetIds,
+    assetName,
+    kind,
+    thumbKey,
+    share,
+  } = joinedRow;
+  const deletedTarget = findDeletedTarget(joinedRow);
+  const comment = deletedTarget ? null : joinedRow.comment;
+  const visitedShare = row.requiredPermission === null ? share : null;
+  return {
+    ...author,
+    id: row.id,
+    sequence: row.sequence,
+    userId: row.userId,
+    type: row.type,
+    action: row.action,
+    read: row.read,
+    projectId: row.projectId,
+    projectName: visitedShare?.title ?? projectName,
+    count: row.count,
+    assetId: liveAssetIds[0] ?? null,
+    assetIds: liveAssetIds,
+    targetName: row.type === 'share_view' ? (share?.title ?? null) : assetName,
+    kind,
+    // A session's media grant does not cover a share's media.
+    thumbKey: deletedTarget || visitedShare ? null : thumbKey,
+    deletedTarget,
+    commentId: row.commentId,
+    excerpt: comment?.text ? toExcerpt(comment.text) : null,
+    timecodeMs: comment?.timecodeMs ?? null,
+    shareId: row.shareId,
+    shareToken: visitedShare?.token ?? null,
+    createdAt: row.createdAt.toISOString(),
+    updatedAt: row.updatedAt.toISOString(),
+  };
+}
+
+/** Newest first. `condition` must include `matchVisibleNotifications`. */
+export async function listNotificationRecords(
+  executor: Executor,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<Notification[]> {
+  return (await selectRows(executor, condition, limit)).map(
+    toNotificationRecord,
+  );
+}
