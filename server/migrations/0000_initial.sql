@@ -62,7 +62,9 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
 	"display_name" text DEFAULT '' NOT NULL,
-	"avatar_url" text,
+	"avatar_id" uuid,
+	"pending_avatar_id" uuid,
+	"avatar_error" text,
 	"password_hash" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
@@ -157,6 +159,56 @@ CREATE TABLE "media" (
 	"processing" boolean NOT NULL,
 	"preview_error" text,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "activities" (
+	"sequence" bigserial PRIMARY KEY NOT NULL,
+	"project_id" uuid NOT NULL,
+	"author_user_id" uuid,
+	"author_visit_id" uuid,
+	"activity" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "muted_projects" (
+	"user_id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	CONSTRAINT "muted_projects_user_id_project_id_pk" PRIMARY KEY("user_id","project_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notification_prefs" (
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"push" boolean NOT NULL,
+	"in_app" boolean NOT NULL,
+	"email" boolean NOT NULL,
+	CONSTRAINT "notification_prefs_user_id_type_pk" PRIMARY KEY("user_id","type")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"user_id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"required_permission" text,
+	"type" text NOT NULL,
+	"action" text NOT NULL,
+	"author_user_id" uuid,
+	"author_visit_id" uuid,
+	"asset_ids" uuid[] NOT NULL,
+	"comment_id" uuid,
+	"share_id" uuid,
+	"batch_key" text,
+	"count" integer NOT NULL,
+	"in_app" boolean NOT NULL,
+	"push" boolean NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pending_mails" (
+	"notification_id" uuid PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "project_reviewers" (
@@ -319,6 +371,13 @@ ALTER TABLE "field_definitions" ADD CONSTRAINT "field_definitions_workspace_id_w
 ALTER TABLE "folders" ADD CONSTRAINT "folders_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_parent_id_folders_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."folders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activities" ADD CONSTRAINT "activities_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "muted_projects" ADD CONSTRAINT "muted_projects_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "muted_projects" ADD CONSTRAINT "muted_projects_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_prefs" ADD CONSTRAINT "notification_prefs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_mails" ADD CONSTRAINT "pending_mails_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "project_reviewers" ADD CONSTRAINT "project_reviewers_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "project_reviewers" ADD CONSTRAINT "project_reviewers_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "projects" ADD CONSTRAINT "projects_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -369,6 +428,11 @@ CREATE INDEX "folders_parent_id_index" ON "folders" USING btree ("parent_id");--
 CREATE INDEX "folders_deletion_id_index" ON "folders" USING btree ("deletion_id") WHERE deleted;--> statement-breakpoint
 CREATE UNIQUE INDEX "folders_parent_id_name_key_index" ON "folders" USING btree ("parent_id","name_key") WHERE not deleted;--> statement-breakpoint
 CREATE INDEX "folders_search_index" ON "folders" USING gin (search_key gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "activities_project_id_index" ON "activities" USING btree ("project_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_sequence_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE in_app and not read;--> statement-breakpoint
+CREATE INDEX "notifications_project_id_updated_at_index" ON "notifications" USING btree ("project_id","updated_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_comment_id_user_id_type_index" ON "notifications" USING btree ("comment_id","user_id","type");--> statement-breakpoint
 CREATE INDEX "project_reviewers_member_id_index" ON "project_reviewers" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "projects_workspace_id_index" ON "projects" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "share_assets_asset_id_index" ON "share_assets" USING btree ("asset_id");--> statement-breakpoint
