@@ -12,6 +12,8 @@ export const BUILT_IN_SORT_FIELDS = [
   'rating',
   'size',
   'duration',
+  'tags',
+  'uploader',
 ] as const;
 
 export const SORT_DIRECTIONS = ['asc', 'desc'] as const;
@@ -89,24 +91,31 @@ function sortByValue<Item extends NamedItem>(
     .map(({ item }) => item);
 }
 
-function createCustomValueGetter(
+type ValueGetter = (asset: Asset) => SortValue;
+
+function createPersonGetter(
+  people: readonly Person[],
+  getUserId: (asset: Asset) => unknown,
+): ValueGetter {
+  const keys = new Map<unknown, string>(
+    people.map(person => [person.id, toNaturalKey(person.displayName)]),
+  );
+  return asset => keys.get(getUserId(asset)) ?? null;
+}
+
+function createCustomGetter(
   field: FieldDefinition,
   people: readonly Person[],
-): (asset: Asset) => SortValue {
-  const createLookup = (entries: [string, SortValue][]) => {
-    const values = new Map<unknown, SortValue>(entries);
-    return (asset: Asset): SortValue =>
-      values.get(asset.custom[field.id]) ?? null;
-  };
+): ValueGetter {
   switch (field.type) {
-    case 'select':
-      return createLookup(
-        field.optionIds?.map((optionId, index) => [optionId, index]) ?? [],
+    case 'select': {
+      const indices = new Map<unknown, number>(
+        field.optionIds?.map((optionId, index) => [optionId, index]),
       );
+      return asset => indices.get(asset.custom[field.id]) ?? null;
+    }
     case 'user':
-      return createLookup(
-        people.map(person => [person.id, toNaturalKey(person.displayName)]),
-      );
+      return createPersonGetter(people, asset => asset.custom[field.id]);
     case 'text':
       return asset =>
         toNaturalKey(String(asset.custom[field.id] ?? '')) || null;
@@ -116,14 +125,30 @@ function createCustomValueGetter(
   }
 }
 
-const BUILT_IN_VALUE_GETTERS: Record<string, (asset: Asset) => SortValue> = {
-  date: asset => asset.createdAt,
-  status: asset =>
-    asset.status === 'none' ? null : STATUSES.indexOf(asset.status),
-  rating: asset => asset.rating || null,
-  size: asset => asset.sizeBytes,
-  duration: asset => asset.durationMs,
-};
+function createBuiltInGetter(
+  sortField: string,
+  people: readonly Person[],
+): ValueGetter {
+  switch (sortField) {
+    case 'date':
+      return asset => asset.createdAt;
+    case 'status':
+      return ({ status }) =>
+        status === 'none' ? null : STATUSES.indexOf(status);
+    case 'rating':
+      return asset => asset.rating || null;
+    case 'size':
+      return asset => asset.sizeBytes;
+    case 'duration':
+      return asset => asset.durationMs;
+    case 'tags':
+      return asset => toNaturalKey(asset.tags.join(' ')) || null;
+    case 'uploader':
+      return createPersonGetter(people, asset => asset.uploaderId);
+    default:
+      return getNameKey;
+  }
+}
 
 /** An unknown `sortField` sorts by name. */
 export function sortAssets(
@@ -134,8 +159,8 @@ export function sortAssets(
 ): Asset[] {
   const field = fields.find(({ id }) => id === sortField);
   const getValue = field
-    ? createCustomValueGetter(field, people)
-    : (BUILT_IN_VALUE_GETTERS[sortField] ?? getNameKey);
+    ? createCustomGetter(field, people)
+    : createBuiltInGetter(sortField, people);
   return sortByValue(assets, getValue, sortDir);
 }
 

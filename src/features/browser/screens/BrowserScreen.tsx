@@ -1,5 +1,32 @@
 import type { ReactNode } from 'react';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { Screen } from '../../../shared/ui/Screen';
+import { useProject } from '../../../sync/overviewHooks';
+import { useFolders, useProjectLoad } from '../../../sync/recordHooks';
+import { FolderStoreProvider } from '../components/FolderStoreProvider';
+import { FolderView } from '../components/FolderView';
+import { UnavailableFolder } from '../components/states/UnavailableFolder';
 
-export function BrowserScreen(): ReactNode {
-  return null;
+export function BrowserScreen({ route }: ScreenProps<'Browser'>): ReactNode {
+  const { projectId } = route.params;
+  const load = useProjectLoad(projectId);
+  const project = useProject(projectId);
+  const folderId = route.params.folderId ?? project?.rootFolderId ?? '';
+  const folder = useFolders(projectId).get(folderId);
+
+  return (
+    <Screen>
+      {project && folder ? (
+        <FolderStoreProvider folderId={folderId}>
+          <FolderView project={project} folder={folder} load={load} />
+        </FolderStoreProvider>
+      ) : (
+        <UnavailableFolder
+          projectId={projectId}
+          folderId={folderId}
+          load={load}
+        />
+      )}
+    </Screen>
+  );
 }

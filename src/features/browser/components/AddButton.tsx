@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PickSource } from '../../../shared/device/files';
+import { SPACE } from '../../../shared/theme/metrics';
+import { defineStyles } from '../../../shared/theme/theme';
+import type { IconName } from '../../../shared/ui/Icon';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { MenuSheet } from '../../../shared/ui/MenuSheet';
+import { useBrowserState, useSheetProps } from '../browserStore';
+
+const BUTTON_SIZE = 56;
+/** The padding that keeps the end of a list clear of the button. */
+export const ADD_BUTTON_CLEARANCE = BUTTON_SIZE + 2 * SPACE.md;
+
+const SOURCES: { source: PickSource; icon: IconName }[] = [
+  { source: 'library', icon: 'photo-library-outline' },
+  { source: 'documents', icon: 'draft-outline' },
+  { source: 'photoCamera', icon: 'photo-camera-outline' },
+  { source: 'videoCamera', icon: 'videocam-outline' },
+];
+
+interface Props {
+  folderName: string;
+  onUpload: (source: PickSource) => void;
+  onCreateFolder: () => void;
+}
+
+export function AddButton({
+  folderName,
+  onUpload,
+  onCreateFolder,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('browser');
+  const openSheet = useBrowserState(state => state.openSheet);
+  const sheetProps = useSheetProps('add');
+  return (
+    <>
+      <IconButton
+        icon="add"
+        iconSize={28}
+        color="onTint"
+        label={t('add.button')}
+        onPress={() => openSheet('add')}
+        style={styles.button}
+      />
+      <MenuSheet
+        {...sheetProps}
+        title={t('add.title', { name: folderName })}
+        items={[
+          ...SOURCES.map(({ source, icon }) => ({
+            icon,
+            label: t(`add.${source}`),
+            onSelect: () => onUpload(source),
+          })),
+          {
+            icon: 'create-new-folder-outline',
+            label: t('add.folder'),
+            onSelect: onCreateFolder,
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  button: {
+    position: 'absolute',
+    right: SPACE.md,
+    bottom: SPACE.md,
+    width: BUTTON_SIZE,
+    height: BUTTON_SIZE,
+    borderRadius: BUTTON_SIZE / 2,
+    backgroundColor: colors.tint,
+    boxShadow: '0 3px 10px rgba(0, 0, 0, 0.3)',
+  },
+}));

@@ -1,0 +1,164 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EMPTY_FILTER } from '../../../../domain/filtering';
+import type { Folder } from '../../../../domain/schemas/folders';
+import type { Project } from '../../../../domain/schemas/projects';
+import { useHardwareBack } from '../../../shared/hooks/useHardwareBack';
+import { useIsTablet } from '../../../shared/hooks/useIsTablet';
+import { useHideTabBar } from '../../../shared/navigation/tabBarVisibility';
+import { Banner } from '../../../shared/ui/Banner';
+import type { ProjectLoad } from '../../../sync/recordHooks';
+import { useItemActions } from '../../folders/hooks/useItemActions';
+import { FileDropZone } from '../../transfers/components/FileDropZone';
+import { useBrowserState, useIsSelecting } from '../browserStore';
+import { useArrangement } from '../hooks/useArrangement';
+import { useFolderFilter } from '../hooks/useFolderFilter';
+import { useFolderNavigation } from '../hooks/useFolderNavigation';
+import { useFolderRefresh } from '../hooks/useFolderRefresh';
+import { useUploadToFolder } from '../hooks/useUploadToFolder';
+import { useViewPrefs } from '../hooks/useViewPrefs';
+import { AddButton } from './AddButton';
+import { Breadcrumbs } from './bars/Breadcrumbs';
+import { FolderHeader } from './bars/FolderHeader';
+import {
+  BulkBar,
+  SelectionHeader,
+  SelectionToolbar,
+} from './bars/SelectionBars';
+import { ViewToolbar } from './bars/ViewToolbar';
+import { FolderSidebar } from './FolderSidebar';
+import { ItemList } from './list/ItemList';
+import { FilterSheet } from './sheets/FilterSheet';
+import { FolderMenu } from './sheets/FolderMenu';
+import { GroupSheet } from './sheets/GroupSheet';
+import { ItemSheets } from './sheets/ItemSheets';
+import { SortSheet } from './sheets/SortSheet';
+import { ViewSheet } from './sheets/ViewSheet';
+import { EmptyFolder } from './states/EmptyFolder';
+
+interface Props {
+  project: Project;
+  folder: Folder;
+  load: ProjectLoad;
+}
+
+export function FolderView({ project, folder, load }: Props): ReactNode {
+  const { t } = useTranslation('browser');
+  const { id: folderId, projectId } = folder;
+  const isTablet = useIsTablet();
+  const isFocused = useIsFocused();
+  const isSelecting = useIsSelecting();
+  const endSelection = useBrowserState(state => state.endSelection);
+  const viewControls = useViewPrefs(projectId, folderId);
+  const { view } = viewControls;
+  const [filter, setFilter] = useFolderFilter(folderId);
+  const arrangement = useArrangement(folder, view, filter);
+  const { openFolder, goUp } = useFolderNavigation(projectId, folder);
+  const refresh = useFolderRefresh(projectId);
+  const actions = useItemActions(projectId);
+  const uploader = useUploadToFolder(folder);
+
+  useHideTabBar(isFocused && isSelecting);
+  // An open sheet is a modal, which takes Back before this does.
+  useHardwareBack(isFocused, isSelecting ? endSelection : goUp);
+
+  const canOrganize = project.permissions.includes('organize');
+  const shownCount = arrangement.folderIds.length + arrangement.assetIds.length;
+  const selectionProps = { folder, arrangement, actions };
+
+  return (
+    <>
+      {isSelecting ? (
+        <SelectionHeader {...selectionProps} />
+      ) : (
+        <FolderHeader
+          folder={folder}
+          shownCount={shownCount}
+          isLoading={!load.isComplete && !load.error}
+          onBack={goUp}
+        />
+      )}
+      <View style={styles.body}>
+        {isTablet && (
+          <FolderSidebar
+            project={project}
+            folder={folder}
+            onOpen={openFolder}
+          />
+        )}
+        <View style={styles.main}>
+          <Breadcrumbs folder={folder} onOpen={openFolder} />
+          {isSelecting ? (
+            <SelectionToolbar {...selectionProps} />
+          ) : (
+            <ViewToolbar projectId={projectId} view={view} filter={filter} />
+          )}
+          {shownCount > 0 && !load.isComplete && load.error && (
+            <Banner
+              icon="error-outline"
+              message={t('states.partialLoad')}
+              onPress={refresh.refreshFolder}
+            />
+          )}
+          <FileDropZone
+            disabled={!canOrganize || !isFocused}
+            onFiles={uploader.uploadFiles}
+          >
+            {shownCount > 0 ? (
+              <ItemList
+                // Another folder, order or filter starts from the top.
+                key={`${folderId} ${view.sortField} ${view.sortDir} ${JSON.stringify(filter)}`}
+                folder={folder}
+                arrangement={arrangement}
+                viewControls={viewControls}
+                refresh={refresh}
+                onOpenFolder={openFolder}
+              />
+            ) : (
+              <EmptyFolder
+                folder={folder}
+                load={load}
+                onUpload={() => uploader.pickAndUpload('library')}
+                onClearFilter={() => setFilter(EMPTY_FILTER)}
+                onRefresh={refresh.refreshFolder}
+              />
+            )}
+          </FileDropZone>
+          {canOrganize && !isSelecting && (
+            <AddButton
+              folderName={folder.name}
+              onUpload={uploader.pickAndUpload}
+              onCreateFolder={() => actions.createFolder(folderId)}
+            />
+          )}
+        </View>
+      </View>
+      {isSelecting && <BulkBar {...selectionProps} />}
+
+      <ViewSheet projectId={projectId} {...viewControls} />
+      <SortSheet projectId={projectId} {...viewControls} />
+      <GroupSheet projectId={projectId} {...viewControls} />
+      <FilterSheet
+        folder={folder}
+        filter={filter}
+        matchCount={arrangement.assetIds.length}
+        onChange={setFilter}
+      />
+      <FolderMenu
+        project={project}
+        folder={folder}
+        canSelect={shownCount > 0}
+        onRefresh={refresh.refreshFolder}
+      />
+      <ItemSheets folder={folder} actions={actions} />
+      {actions.sheets}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, flexDirection: 'row' },
+  main: { flex: 1 },
+});

@@ -1,0 +1,71 @@
+import { Fragment, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { Folder } from '../../../../../domain/schemas/folders';
+import { MIN_TOUCH_SIZE, SPACE } from '../../../../shared/theme/metrics';
+import { Icon } from '../../../../shared/ui/Icon';
+import { Text } from '../../../../shared/ui/Text';
+import { Touchable } from '../../../../shared/ui/Touchable';
+import { useFolders } from '../../../../sync/recordHooks';
+
+const MAX_SEGMENT_WIDTH = 200;
+
+interface Props {
+  folder: Folder;
+  onOpen: (folderId: string) => void;
+}
+
+/** The full path. A deep one scrolls sideways, and starts at its end. */
+export function Breadcrumbs({ folder, onOpen }: Props): ReactNode {
+  const { t } = useTranslation('browser');
+  const folders = useFolders(folder.projectId);
+  const scrollRef = useRef<ScrollView>(null);
+  return (
+    <View role="navigation" aria-label={t('path')}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.path}
+        onContentSizeChange={() =>
+          scrollRef.current?.scrollToEnd({ animated: false })
+        }
+      >
+        {folder.path.map(ancestorId => (
+          <Fragment key={ancestorId}>
+            <Touchable
+              hitSlop={SPACE.sm}
+              onPress={() => onOpen(ancestorId)}
+              style={styles.segment}
+            >
+              <Text
+                size={13}
+                weight="medium"
+                color="inkSoft"
+                numberOfLines={1}
+                style={styles.name}
+              >
+                {folders.get(ancestorId)?.name}
+              </Text>
+            </Touchable>
+            <Icon name="chevron-right" size={16} color="inkSoft" />
+          </Fragment>
+        ))}
+        <Text size={13} weight="semibold" numberOfLines={1} style={styles.name}>
+          {folder.name}
+        </Text>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  path: {
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: SPACE.md,
+  },
+  segment: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  name: { maxWidth: MAX_SEGMENT_WIDTH },
+});

@@ -1,0 +1,125 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MIN_TOUCH_SIZE, SPACE } from '../../../../shared/theme/metrics';
+import { defineStyles } from '../../../../shared/theme/theme';
+import { Icon } from '../../../../shared/ui/Icon';
+import { Text } from '../../../../shared/ui/Text';
+import { Touchable } from '../../../../shared/ui/Touchable';
+import {
+  getStatusAppearance,
+  type StatusAppearance,
+} from '../../../fields/statusAppearance';
+import type { ArrangedGroup } from '../../arrangement';
+import { useBrowserState } from '../../browserStore';
+import { getFieldLabel } from '../../fieldText';
+import { useTileSettings } from '../../tileContext';
+import { SelectionMark } from '../tiles/SelectionMark';
+
+export const GROUP_HEADER_HEIGHT = MIN_TOUCH_SIZE;
+
+interface Props {
+  group: ArrangedGroup;
+  isCollapsed: boolean;
+  onToggle: () => void;
+}
+
+function useGroupAppearance({
+  value,
+}: ArrangedGroup): Partial<StatusAppearance> & { label: string } {
+  const { t } = useTranslation('browser');
+  const { view, fields } = useTileSettings();
+  switch (value.type) {
+    case 'status':
+      return getStatusAppearance(value.status);
+    case 'tag':
+      return { label: value.name, icon: 'sell-outline' };
+    case 'option':
+      return { label: value.name };
+    case 'blank':
+      return {
+        color: 'inkSoft',
+        label: t(view.groupBy === 'tags' ? 'group.noTags' : 'group.noValue', {
+          field: getFieldLabel(view.groupBy ?? '', fields),
+        }),
+      };
+  }
+}
+
+export function GroupHeader({
+  group,
+  isCollapsed,
+  onToggle,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('browser');
+  const { label: name, icon, color } = useGroupAppearance(group);
+  const toggleItems = useBrowserState(state => state.toggleItems);
+  const isSelected = useBrowserState(
+    ({ selectedIds }) =>
+      selectedIds && group.assetIds.every(id => selectedIds.has(id)),
+  );
+  const count = group.assetIds.length;
+
+  return (
+    <View style={styles.header}>
+      <Touchable
+        aria-label={t('group.header', {
+          name,
+          items: t('itemCount', { count }),
+        })}
+        aria-expanded={!isCollapsed}
+        onPress={onToggle}
+        style={styles.toggle}
+      >
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <Text
+          size={13}
+          weight="semibold"
+          color={color}
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {name}
+        </Text>
+        <Text size={13} color="inkSoft" tabular style={styles.count}>
+          {count}
+        </Text>
+        <Icon
+          name={isCollapsed ? 'chevron-right' : 'keyboard-arrow-down'}
+          size={20}
+          color="inkSoft"
+        />
+      </Touchable>
+      {isSelected !== null && (
+        <Touchable
+          role="checkbox"
+          aria-label={t('group.select', { name })}
+          aria-checked={isSelected}
+          onPress={() => toggleItems(group.assetIds)}
+          style={styles.checkbox}
+        >
+          <SelectionMark isSelected={isSelected} />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  header: {
+    height: GROUP_HEADER_HEIGHT,
+    flexDirection: 'row',
+    backgroundColor: colors.backdrop,
+  },
+  toggle: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: SPACE.md,
+  },
+  name: { flexShrink: 1 },
+  count: { flexGrow: 1, marginLeft: 4 },
+  checkbox: { width: MIN_TOUCH_SIZE, justifyContent: 'center', paddingLeft: 6 },
+}));

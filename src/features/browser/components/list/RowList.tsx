@@ -1,0 +1,146 @@
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import { useEffect, useState, type ReactNode, type RefObject } from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
+import { useTheme } from '../../../../shared/theme/theme';
+import { useBrowserState, useBrowserStore } from '../../browserStore';
+import type { FolderRefresh } from '../../hooks/useFolderRefresh';
+import {
+  findRowIndex,
+  listRowIds,
+  type BrowserRow,
+  type RowModel,
+} from '../../rows';
+import { ADD_BUTTON_CLEARANCE } from '../AddButton';
+import { GROUP_HEADER_HEIGHT, GroupHeader } from './GroupHeader';
+import { TileRow } from './TileRow';
+
+interface Props {
+  listRef: RefObject<FlashListRef<BrowserRow> | null>;
+  model: RowModel;
+  refresh: FolderRefresh;
+  /** Returns the item to start at. It is read once, on mount. */
+  getAnchorId: () => string | undefined;
+  onTopRowChange: (ids: string[]) => void;
+}
+
+const getRowType = (row: BrowserRow): string => row.type;
+
+// With positional keys, FlashList corrects the offset as it measures the rows above the viewport,
+// but doesn't follow an asset that an edit moves.
+const getRowKey = (_row: BrowserRow, index: number): string => String(index);
+
+function isRowInView(
+  list: FlashListRef<BrowserRow>,
+  index: number,
+  topInset: number,
+): boolean {
+  const layout = list.getLayout(index);
+  const top = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
+  return (
+    layout !== undefined &&
+    layout.y >= top + topInset &&
+    layout.y + layout.height <= top + list.getWindowSize().height
+  );
+}
+
+export function RowList({
+  listRef,
+  model: { rows, headerIndices },
+  refresh,
+  getAnchorId,
+  onTopRowChange,
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  const store = useBrowserStore();
+  const revealId = useBrowserState(state => state.revealId);
+  const stickyHeight = headerIndices.length > 0 ? GROUP_HEADER_HEIGHT : 0;
+  const [initialIndex] = useState(() => {
+    const anchorId = getAnchorId();
+    return anchorId ? findRowIndex(rows, anchorId) : -1;
+  });
+
+  useEffect(() => {
+    const list = listRef.current;
+    if (list && revealId) {
+      store.setState({ revealId: null });
+      const index = findRowIndex(rows, revealId);
+      if (index >= 0 && !isRowInView(list, index, stickyHeight)) {
+        list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+      }
+    }
+  }, [listRef, revealId, rows, stickyHeight, store]);
+
+  const reportTopRow = (): void => {
+    const list = listRef.current;
+    if (!list || list.getAbsoluteLastScrollOffset() <= 0) {
+      onTopRowChange([]);
+      return;
+    }
+    const { startIndex, endIndex } = list.computeVisibleIndices();
+    const visibleRows = rows.slice(startIndex, endIndex + 1);
+    // Offsets are rounded, so a row aligned with the top may overhang it by a point.
+    const topRow =
+      visibleRows.find(
+        (row, offset) =>
+          row.type !== 'group' &&
+          isRowInView(list, startIndex + offset, stickyHeight - 1),
+      ) ?? visibleRows[0];
+    onTopRowChange(topRow ? listRowIds(topRow) : []);
+  };
+
+  const toggleGroup = (groupKey: string, isSticky: boolean): void => {
+    const list = listRef.current;
+    store.getState().toggleGroup(groupKey);
+    if (list && isSticky) {
+      // The rows in view are about to go, so the list returns to their header.
+      const index = list.props.data?.findIndex(
+        row => row.type === 'group' && row.group.key === groupKey,
+      );
+      list.scrollToIndex({ index: index ?? 0, animated: false });
+    }
+  };
+
+  const renderRow: ListRenderItem<BrowserRow> = ({ item: row, target }) =>
+    row.type === 'group' ? (
+      <GroupHeader
+        group={row.group}
+        isCollapsed={row.isCollapsed}
+        onToggle={() => toggleGroup(row.group.key, target === 'StickyHeader')}
+      />
+    ) : (
+      <TileRow type={row.type} ids={row.ids} />
+    );
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="browser-list"
+      data={rows}
+      renderItem={renderRow}
+      getItemType={getRowType}
+      keyExtractor={getRowKey}
+      stickyHeaderIndices={headerIndices}
+      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+      initialScrollIndexParams={{ viewOffset: -stickyHeight }}
+      onScroll={reportTopRow}
+      refreshControl={
+        <RefreshControl
+          refreshing={refresh.isRefreshing}
+          onRefresh={refresh.refreshFolder}
+          tintColor={colors.inkSoft}
+          colors={[colors.tint]}
+          progressBackgroundColor={colors.panel}
+        />
+      }
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 4, paddingBottom: ADD_BUTTON_CLEARANCE },
+});

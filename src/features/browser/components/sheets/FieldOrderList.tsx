@@ -1,0 +1,106 @@
+import { xor } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type Animated from 'react-native-reanimated';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import type { FieldDefinition } from '../../../../../domain/schemas/fields';
+import { MIN_TOUCH_SIZE } from '../../../../shared/theme/metrics';
+import { defineStyles } from '../../../../shared/theme/theme';
+import { Icon } from '../../../../shared/ui/Icon';
+import { IconButton } from '../../../../shared/ui/IconButton';
+import { Text } from '../../../../shared/ui/Text';
+import { Toggle } from '../../../../shared/ui/Toggle';
+import { getFieldLabel } from '../../fieldText';
+import type { ViewPrefs } from '../../viewPrefs';
+
+interface Props {
+  view: ViewPrefs;
+  fields: FieldDefinition[];
+  /** The enclosing scroll view, which scrolls when a row is dragged to its edge. */
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+  onChange: (changes: Partial<ViewPrefs>) => void;
+}
+
+/** Every field that a tile can show, with a handle to reorder it and a switch to show it. */
+export function FieldOrderList({
+  view: { fieldOrder, visibleFields },
+  fields,
+  scrollRef,
+  onChange,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('browser');
+
+  const moveFieldUp = (key: string): void => {
+    const index = fieldOrder.indexOf(key);
+    const nextOrder = fieldOrder.filter(otherKey => otherKey !== key);
+    nextOrder.splice(index - 1, 0, key);
+    onChange({ fieldOrder: nextOrder });
+  };
+
+  const renderField = ({ item: key }: { item: string }): ReactNode => {
+    const name = getFieldLabel(key, fields);
+    const isVisible = visibleFields.includes(key);
+    return (
+      <View style={styles.row}>
+        <Sortable.Handle>
+          <View
+            accessible
+            role="img"
+            aria-label={t('view.dragField', { name })}
+            style={styles.handle}
+          >
+            <Icon name="drag-indicator" size={20} color="inkSoft" />
+          </View>
+        </Sortable.Handle>
+        <Text weight="medium" numberOfLines={1} style={styles.name}>
+          {name}
+        </Text>
+        {isVisible && key !== fieldOrder[0] && (
+          <IconButton
+            icon="keyboard-arrow-up"
+            color="inkSoft"
+            label={t('view.moveFieldUp', { name })}
+            onPress={() => moveFieldUp(key)}
+          />
+        )}
+        <Toggle
+          label={name}
+          checked={isVisible}
+          onChange={() =>
+            onChange({ visibleFields: xor(visibleFields, [key]) })
+          }
+        />
+      </View>
+    );
+  };
+
+  return (
+    <Sortable.Grid
+      columns={1}
+      customHandle
+      data={fieldOrder}
+      renderItem={renderField}
+      scrollableRef={scrollRef}
+      dragActivationDelay={0}
+      activeItemScale={1.02}
+      enableActiveItemSnap={false}
+      overDrag="vertical"
+      onDragEnd={({ data }) => onChange({ fieldOrder: data })}
+    />
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.panel,
+  },
+  handle: { width: MIN_TOUCH_SIZE, height: 46, justifyContent: 'center' },
+  name: { flex: 1, marginLeft: -12, pointerEvents: 'none' },
+}));

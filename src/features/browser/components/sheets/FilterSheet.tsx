@@ -1,0 +1,164 @@
+import { uniqBy, xor, xorBy } from 'es-toolkit';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  countActiveCriteria,
+  EMPTY_FILTER,
+  type AssetFilter,
+} from '../../../../../domain/filtering';
+import { listTagUsages } from '../../../../../domain/grouping';
+import { STATUSES } from '../../../../../domain/schemas/assets';
+import type { Folder } from '../../../../../domain/schemas/folders';
+import { MEDIA_KINDS } from '../../../../../domain/schemas/media';
+import { toNameKey } from '../../../../../domain/text';
+import { SPACE } from '../../../../shared/theme/metrics';
+import { Button } from '../../../../shared/ui/Button';
+import { Chip } from '../../../../shared/ui/Chip';
+import { KIND_ICONS } from '../../../../shared/ui/MediaThumbnail';
+import { Row } from '../../../../shared/ui/Row';
+import { RowGroup, SectionTitle } from '../../../../shared/ui/RowGroup';
+import { Sheet } from '../../../../shared/ui/Sheet';
+import { ToggleRow } from '../../../../shared/ui/Toggle';
+import { useFolderAssets } from '../../../../sync/recordHooks';
+import { RatingStars } from '../../../fields/components/RatingStars';
+import { getStatusAppearance } from '../../../fields/statusAppearance';
+import { useSheetProps } from '../../browserStore';
+
+interface Props {
+  folder: Folder;
+  filter: AssetFilter;
+  onChange: (filter: AssetFilter) => void;
+}
+
+function ChipSection({
+  title,
+  chips,
+}: {
+  title: string;
+  chips: ComponentProps<typeof Chip>[];
+}): ReactNode {
+  return (
+    <View role="group" aria-label={title}>
+      <SectionTitle>{title}</SectionTitle>
+      <View style={styles.chips}>
+        {chips.map(chip => (
+          <Chip
+            key={chip.label}
+            role="checkbox"
+            aria-checked={chip.active}
+            {...chip}
+            icon={chip.active ? 'check' : chip.icon}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function FilterCriteria({ folder, filter, onChange }: Props): ReactNode {
+  const { t } = useTranslation('browser');
+  const assets = useFolderAssets(folder.projectId, folder.id);
+  const updateFilter = (changes: Partial<AssetFilter>): void =>
+    onChange({ ...filter, ...changes });
+  // A chosen tag stays listed after its last use, so that it can be switched off.
+  const tags = uniqBy(
+    [...listTagUsages(assets).map(usage => usage.name), ...filter.tags],
+    toNameKey,
+  );
+  const chosenTagKeys = filter.tags.map(toNameKey);
+
+  return (
+    <>
+      <ChipSection
+        title={t('filter.kind')}
+        chips={MEDIA_KINDS.map(kind => ({
+          label: t(`filter.kinds.${kind}`),
+          icon: KIND_ICONS[kind],
+          active: filter.kinds.includes(kind),
+          onPress: () => updateFilter({ kinds: xor(filter.kinds, [kind]) }),
+        }))}
+      />
+      <ChipSection
+        title={t('fields.status')}
+        chips={STATUSES.map(status => ({
+          label: getStatusAppearance(status).label,
+          icon: getStatusAppearance(status).icon,
+          active: filter.statuses.includes(status),
+          onPress: () =>
+            updateFilter({ statuses: xor(filter.statuses, [status]) }),
+        }))}
+      />
+      <RowGroup flat>
+        <Row
+          label={t('filter.minRating')}
+          trailing={
+            <RatingStars
+              size={26}
+              rating={filter.minRating}
+              onChange={minRating => updateFilter({ minRating })}
+            />
+          }
+        />
+        <ToggleRow
+          label={t('filter.openComments')}
+          checked={filter.hasOpenComments}
+          onChange={hasOpenComments => updateFilter({ hasOpenComments })}
+        />
+      </RowGroup>
+      {tags.length > 0 && (
+        <ChipSection
+          title={t('fields.tags')}
+          chips={tags.map(tag => ({
+            label: tag,
+            icon: 'sell-outline',
+            active: chosenTagKeys.includes(toNameKey(tag)),
+            onPress: () =>
+              updateFilter({ tags: xorBy(filter.tags, [tag], toNameKey) }),
+          }))}
+        />
+      )}
+    </>
+  );
+}
+
+export function FilterSheet({
+  matchCount,
+  ...criteriaProps
+}: Props & { matchCount: number }): ReactNode {
+  const { t } = useTranslation('browser');
+  const sheetProps = useSheetProps('filter');
+  const { filter, onChange } = criteriaProps;
+  return (
+    <Sheet
+      {...sheetProps}
+      title={t('filter.title')}
+      action={
+        countActiveCriteria(filter) > 0 && (
+          <Button
+            variant="plain"
+            label={t('filter.clear')}
+            onPress={() => onChange(EMPTY_FILTER)}
+          />
+        )
+      }
+      footer={
+        <Button
+          label={t('filter.show', { count: matchCount })}
+          onPress={sheetProps.onClose}
+        />
+      }
+    >
+      <FilterCriteria {...criteriaProps} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 8,
+    paddingVertical: SPACE.sm,
+  },
+});

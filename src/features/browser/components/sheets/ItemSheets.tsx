@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import type { FieldPatch } from '../../../../../domain/schemas/assets';
+import type { Folder } from '../../../../../domain/schemas/folders';
+import { usePermissions } from '../../../../sync/overviewHooks';
+import { MenuSheet } from '../../../../shared/ui/MenuSheet';
+import { RatingSheet } from '../../../fields/components/RatingSheet';
+import { StatusSheet } from '../../../fields/components/StatusSheet';
+import { TagSheet } from '../../../fields/components/TagSheet';
+import type { ItemActions } from '../../../folders/hooks/useItemActions';
+import { useEditFields } from '../../../../sync/editHooks';
+import {
+  useBrowserState,
+  useIsSelecting,
+  useSheetProps,
+} from '../../browserStore';
+import { useItemCommands, type CommandName } from '../../hooks/useItemCommands';
+import { useItemSet } from '../../itemSets';
+
+const MENU_COMMANDS: CommandName[] = [
+  'status',
+  'rating',
+  'tags',
+  'rename',
+  'move',
+  'copy',
+  'share',
+  'keep',
+  'release',
+  'export',
+  'delete',
+];
+
+function getCommonValue<Value>([first, ...others]: Value[]): Value | 'mixed' {
+  return first !== undefined && others.every(value => value === first)
+    ? first
+    : 'mixed';
+}
+
+interface Props {
+  folder: Folder;
+  actions: ItemActions;
+}
+
+/** The row menu, and the field editors of one tile or of the selection. */
+export function ItemSheets({ folder, actions }: Props): ReactNode {
+  const { projectId } = folder;
+  const permissions = usePermissions(projectId);
+  const editFields = useEditFields(projectId);
+  const isSelecting = useIsSelecting();
+  const finishBulkAction = useBrowserState(state => state.finishBulkAction);
+  const itemIds = useBrowserState(state => state.sheetItemIds);
+  const items = useItemSet(folder, itemIds);
+  const commands = useItemCommands(projectId, MENU_COMMANDS, items, actions);
+  const menuProps = useSheetProps('itemMenu');
+  const statusProps = useSheetProps('status');
+  const ratingProps = useSheetProps('rating');
+  const tagProps = useSheetProps('tags');
+
+  const { assets, folders } = items;
+  const menuItem = folders[0] ?? assets[0];
+
+  const applyPatch = async (patch: FieldPatch): Promise<void> => {
+    // Someone else may have deleted the assets while the sheet was open.
+    if (assets.length === 0) {
+      return;
+    }
+    if (!isSelecting) {
+      await editFields(assets, patch);
+      return;
+    }
+    const result = await actions.editItemFields(assets, patch);
+    if (result) {
+      finishBulkAction(itemIds, result.failedIds);
+    }
+  };
+
+  return (
+    <>
+      <MenuSheet
+        visible={menuProps.visible && menuItem !== undefined}
+        title={menuItem?.name ?? ''}
+        items={commands.filter(command => !command.disabled)}
+        onClose={menuProps.onClose}
+      />
+      <StatusSheet
+        {...statusProps}
+        permissions={permissions}
+        value={getCommonValue(assets.map(asset => asset.status))}
+        onSelect={status => applyPatch({ status })}
+      />
+      <RatingSheet
+        {...ratingProps}
+        value={getCommonValue(assets.map(asset => asset.rating))}
+        onSelect={rating => applyPatch({ rating })}
+      />
+      <TagSheet
+        {...tagProps}
+        projectId={projectId}
+        assets={assets}
+        onChange={applyPatch}
+      />
+    </>
+  );
+}

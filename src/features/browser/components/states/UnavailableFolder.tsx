@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGoBack } from '../../../../shared/navigation/useGoBack';
+import { EmptyState } from '../../../../shared/ui/EmptyState';
+import { Header } from '../../../../shared/ui/Header';
+import { useProject } from '../../../../sync/overviewHooks';
+import type { ProjectLoad } from '../../../../sync/recordHooks';
+import { useSyncState } from '../../../../sync/syncContext';
+import { useFolderNavigation } from '../../hooks/useFolderNavigation';
+import { LoadingFolder } from './LoadingFolder';
+
+interface Props {
+  projectId: string;
+  folderId: string;
+  load: ProjectLoad;
+}
+
+function Explanation({ projectId, folderId, load }: Props): ReactNode {
+  const { t } = useTranslation('browser');
+  const project = useProject(projectId);
+  const overviewError = useSyncState(state => state.overviewError);
+  const { openFolder, goUp } = useFolderNavigation(projectId, undefined);
+
+  if (load.error?.isRefusal) {
+    return (
+      <EmptyState
+        icon="lock-outline"
+        title={t('states.missingProject')}
+        message={t('states.missingProjectMessage')}
+        action={{ label: t('states.openProjects'), onPress: goUp }}
+      />
+    );
+  }
+  if (project && load.isComplete && !load.error) {
+    return (
+      <EmptyState
+        icon="folder-off-outline"
+        title={t('states.missingFolder')}
+        message={t('states.missingFolderMessage')}
+        action={{
+          label: t('states.openRoot'),
+          onPress: () => openFolder(project.rootFolderId),
+        }}
+      />
+    );
+  }
+  return (
+    <LoadingFolder
+      projectId={projectId}
+      folderId={folderId}
+      error={load.error ?? (project ? null : overviewError)}
+    />
+  );
+}
+
+/** The whole screen while the folder's own record is missing: not loaded yet, or deleted. */
+export function UnavailableFolder(props: Props): ReactNode {
+  const { t } = useTranslation('browser');
+  const project = useProject(props.projectId);
+  const goBack = useGoBack();
+  return (
+    <>
+      <Header title={project?.name ?? t('project')} onBack={goBack} />
+      <Explanation {...props} />
+    </>
+  );
+}

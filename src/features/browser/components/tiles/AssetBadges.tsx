@@ -1,0 +1,112 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import type { Asset } from '../../../../../domain/schemas/assets';
+import { formatDuration } from '../../../../../domain/timeFormat';
+import { MEDIA_COLORS } from '../../../../shared/theme/palette';
+import { Icon, type IconName } from '../../../../shared/ui/Icon';
+import { Text } from '../../../../shared/ui/Text';
+import { selectOpenThreadCount } from '../../../../sync/selectors';
+import { useSyncState } from '../../../../sync/syncContext';
+import { useKeepOffline } from '../../../transfers/hooks/useKeepOffline';
+
+interface BadgeProps {
+  /** The badge's corner of the picture. Without one, it is plain inline text. */
+  corner: ViewStyle | undefined;
+  icon?: IconName;
+  /** For screen readers, where the icon carries the meaning. */
+  label?: string;
+  text?: string;
+}
+
+function Badge({ corner, icon, label, text }: BadgeProps): ReactNode {
+  return (
+    <View
+      accessible={label !== undefined}
+      role={label === undefined ? undefined : 'img'}
+      aria-label={label}
+      style={[styles.badge, corner && styles.onMedia, corner]}
+    >
+      {icon && (
+        <Icon
+          name={icon}
+          size={12}
+          color="inkSoft"
+          fill={corner && MEDIA_COLORS.onOverlay}
+        />
+      )}
+      {text !== undefined && (
+        <Text
+          size={11}
+          weight="semibold"
+          color="inkSoft"
+          tabular
+          maxFontSizeMultiplier={1.2}
+          style={corner && styles.textOnMedia}
+        >
+          {text}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Processing state or version, open comments and duration. */
+export function AssetBadges({
+  asset,
+  isOnMedia,
+}: {
+  asset: Asset;
+  isOnMedia?: boolean;
+}): ReactNode {
+  const { t } = useTranslation('browser');
+  const count = useSyncState(state => selectOpenThreadCount(state, asset));
+  const isKept = useKeepOffline().isKept(asset);
+  const corners = isOnMedia ? styles : undefined;
+  const versionText =
+    asset.versionNumber > 1
+      ? t('tile.version', { number: asset.versionNumber })
+      : undefined;
+  const stateText = asset.processing ? t('tile.processing') : versionText;
+  return (
+    <>
+      {(isKept || stateText !== undefined) && (
+        <Badge
+          corner={corners?.topLeft}
+          icon={isKept ? 'offline-pin' : undefined}
+          label={isKept ? t('tile.keptOffline') : undefined}
+          text={stateText}
+        />
+      )}
+      {count > 0 && (
+        <Badge
+          corner={corners?.bottomLeft}
+          icon="chat-bubble"
+          label={t('tile.openComments', { count })}
+          text={String(count)}
+        />
+      )}
+      {asset.durationMs !== null && (
+        <Badge
+          corner={corners?.bottomRight}
+          text={formatDuration(asset.durationMs)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  onMedia: {
+    position: 'absolute',
+    minHeight: 18,
+    paddingHorizontal: 4,
+    borderRadius: 4,
+    backgroundColor: MEDIA_COLORS.overlay,
+  },
+  textOnMedia: { color: MEDIA_COLORS.onOverlay },
+  topLeft: { top: 4, left: 4 },
+  bottomLeft: { bottom: 4, left: 4 },
+  bottomRight: { bottom: 4, right: 4 },
+});

@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Asset } from '../../../../../domain/schemas/assets';
+import { SPACE } from '../../../../shared/theme/metrics';
+import { Text } from '../../../../shared/ui/Text';
+import {
+  breakFieldLines,
+  isCompactWidth,
+  isControlField,
+} from '../../fieldLines';
+import { formatFieldText, formatInlineFieldText } from '../../fieldText';
+import { useTileSettings } from '../../tileContext';
+import { getTableColumnWidth } from '../../tileMetrics';
+import { FieldControl } from './FieldControl';
+
+const LINE_HEIGHT = 19;
+
+/** The visible fields under a name. Blank ones are skipped, but their lines stay reserved. */
+export function FieldLines({ asset }: { asset: Asset | undefined }): ReactNode {
+  const { view, metrics, fontScale, fields, people } = useTileSettings();
+  const width = metrics.textWidth / fontScale;
+  const height = Math.ceil(LINE_HEIGHT * fontScale);
+  const reservedStyle = {
+    height: height * breakFieldLines(view.visibleFields, width).length,
+  };
+  if (!asset) {
+    return <View style={reservedStyle} />;
+  }
+
+  const texts = new Map(
+    view.visibleFields.map(key => [
+      key,
+      formatInlineFieldText(key, asset, fields, people),
+    ]),
+  );
+  const lines = breakFieldLines(
+    view.visibleFields.filter(key => isControlField(key) || texts.get(key)),
+    width,
+  );
+  const isCompact = isCompactWidth(width);
+  const controlLineStyle = [
+    styles.controlLine,
+    !isCompact && (metrics.variant === 'grid' ? styles.spread : styles.spaced),
+    { height },
+  ];
+
+  return (
+    <View style={[styles.lines, reservedStyle]}>
+      {lines.map((keys, index) =>
+        keys.every(isControlField) ? (
+          <View key={index} style={controlLineStyle}>
+            {keys.map(key => (
+              <FieldControl
+                key={key}
+                field={key}
+                asset={asset}
+                isCompact={isCompact}
+              />
+            ))}
+          </View>
+        ) : (
+          <View key={index} style={[styles.textLine, { height }]}>
+            <Text size={isCompact ? 11 : 12} color="inkSoft" numberOfLines={1}>
+              {keys.map(key => texts.get(key)).join(' · ')}
+            </Text>
+          </View>
+        ),
+      )}
+    </View>
+  );
+}
+
+/** The visible fields as the cells of a table row. */
+export function FieldCells({ asset }: { asset: Asset }): ReactNode {
+  const { view, fields, people } = useTileSettings();
+  return view.visibleFields.map(key => {
+    const width = getTableColumnWidth(key);
+    return isControlField(key) ? (
+      <View key={key} style={[styles.controlCell, { width }]}>
+        <FieldControl field={key} asset={asset} />
+      </View>
+    ) : (
+      <View key={key} style={[styles.textCell, { width }]}>
+        <Text size={13} color="inkSoft" numberOfLines={1}>
+          {formatFieldText(key, asset, fields, people)}
+        </Text>
+      </View>
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  lines: { pointerEvents: 'box-none' },
+  controlLine: { flexDirection: 'row', gap: 4, pointerEvents: 'box-none' },
+  spread: { justifyContent: 'space-between' },
+  spaced: { gap: SPACE.sm },
+  textLine: { justifyContent: 'center', pointerEvents: 'none' },
+  controlCell: {
+    flexDirection: 'row',
+    alignSelf: 'stretch',
+    paddingRight: SPACE.sm,
+    pointerEvents: 'box-none',
+  },
+  textCell: { paddingRight: SPACE.sm, pointerEvents: 'none' },
+});

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { PixelRatio, StyleSheet } from 'react-native';
+import type { Asset } from '../../../../../domain/schemas/assets';
+import { SPACE } from '../../../../shared/theme/metrics';
+import { MediaThumbnail } from '../../../../shared/ui/MediaThumbnail';
+import { Text } from '../../../../shared/ui/Text';
+import { useTileSettings } from '../../tileContext';
+import { chooseThumbnail, type TileMetrics } from '../../tileMetrics';
+import { AssetBadges } from './AssetBadges';
+
+const MIN_WIDTH_FOR_BADGES = 80;
+const KIND_ICON_HEIGHT = 32;
+const REASON_LINE_HEIGHT = 14;
+
+/** When false, a list row shows the badges beside the name. */
+export function hasRoomForBadges({ variant, thumbSize }: TileMetrics): boolean {
+  return variant === 'grid' || thumbSize.width >= MIN_WIDTH_FOR_BADGES;
+}
+
+export function AssetPicture({
+  asset,
+}: {
+  asset: Asset | undefined;
+}): ReactNode {
+  const { metrics, view } = useTileSettings();
+  const { thumbSize, variant } = metrics;
+  const thumbnail = chooseThumbnail(
+    asset?.thumbnails ?? [],
+    thumbSize,
+    view.thumbScaling,
+    PixelRatio.get(),
+  );
+  return (
+    <MediaThumbnail
+      thumbKey={thumbnail?.key ?? null}
+      kind={asset?.kind ?? 'file'}
+      resizeMode={view.thumbScaling === 'fill' ? 'cover' : 'contain'}
+      style={[styles.picture, thumbSize]}
+    >
+      {variant === 'grid' && !thumbnail && asset?.previewError && (
+        <Text
+          size={11}
+          color="inkSoft"
+          centered
+          numberOfLines={Math.floor(
+            (thumbSize.height - KIND_ICON_HEIGHT) / REASON_LINE_HEIGHT,
+          )}
+          style={styles.reason}
+        >
+          {asset.previewError}
+        </Text>
+      )}
+      {asset && hasRoomForBadges(metrics) && (
+        <AssetBadges asset={asset} isOnMedia />
+      )}
+    </MediaThumbnail>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { pointerEvents: 'none' },
+  reason: { paddingHorizontal: SPACE.xs },
+});

@@ -1,0 +1,98 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { splitExtension } from '../../../../../domain/names';
+import type { Asset } from '../../../../../domain/schemas/assets';
+import { SPACE } from '../../../../shared/theme/metrics';
+import { Text } from '../../../../shared/ui/Text';
+import { useAsset } from '../../../../sync/recordHooks';
+import { isCompactWidth } from '../../fieldLines';
+import { useTileSettings } from '../../tileContext';
+import { LIST_GAP } from '../../tileMetrics';
+import { AssetBadges } from './AssetBadges';
+import { FieldCells, FieldLines } from './AssetFields';
+import { AssetPicture, hasRoomForBadges } from './AssetPicture';
+import { ItemName } from './ItemName';
+import { GRID_MENU_ICON_SIZE, TileFrame } from './TileFrame';
+
+interface ContentProps {
+  /** Undefined once the asset has left the folder; the tile keeps its size. */
+  asset: Asset | undefined;
+  name: string;
+}
+
+function GridContent({ asset, name }: ContentProps): ReactNode {
+  const isCompact = isCompactWidth(useTileSettings().metrics.textWidth);
+  return (
+    <>
+      <AssetPicture asset={asset} />
+      <View style={styles.gridName}>
+        <ItemName
+          name={isCompact ? splitExtension(name).stem : name}
+          size={isCompact ? 11 : 13}
+        />
+      </View>
+      <FieldLines asset={asset} />
+    </>
+  );
+}
+
+function RowContent({ asset, name }: ContentProps): ReactNode {
+  const { metrics } = useTileSettings();
+  const isTable = metrics.variant === 'table';
+  return (
+    <>
+      <AssetPicture asset={asset} />
+      <View style={[styles.details, isTable && styles.nameCell]}>
+        <View style={styles.inert}>
+          <View style={styles.rowName}>
+            <ItemName name={name} size={14} />
+            {asset && !hasRoomForBadges(metrics) && (
+              <AssetBadges asset={asset} />
+            )}
+          </View>
+          {asset?.previewError && (
+            <Text size={12} color="inkSoft" numberOfLines={2}>
+              {asset.previewError}
+            </Text>
+          )}
+        </View>
+        {!isTable && <FieldLines asset={asset} />}
+      </View>
+      {isTable && asset && <FieldCells asset={asset} />}
+    </>
+  );
+}
+
+/** Reads its own record, so an edit renders only this tile. */
+export const AssetTile = memo(function AssetTileContent({
+  id,
+}: {
+  id: string;
+}): ReactNode {
+  const { t } = useTranslation('browser');
+  const { projectId, folderId, metrics } = useTileSettings();
+  const record = useAsset(projectId, id);
+  const asset = record?.folderId === folderId ? record : undefined;
+  const name = asset?.name ?? t('tile.removed');
+  const Content = metrics.variant === 'grid' ? GridContent : RowContent;
+  return (
+    <TileFrame type="asset" id={id} name={name} isRemoved={!asset}>
+      <Content asset={asset} name={name} />
+    </TileFrame>
+  );
+});
+
+const styles = StyleSheet.create({
+  gridName: {
+    minHeight: GRID_MENU_ICON_SIZE,
+    justifyContent: 'center',
+    marginTop: SPACE.xs,
+    marginRight: GRID_MENU_ICON_SIZE + 2,
+    pointerEvents: 'none',
+  },
+  details: { flex: 1, marginLeft: LIST_GAP, pointerEvents: 'box-none' },
+  nameCell: { marginRight: SPACE.md },
+  inert: { pointerEvents: 'none' },
+  rowName: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+});

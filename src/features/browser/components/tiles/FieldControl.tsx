@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Asset } from '../../../../../domain/schemas/assets';
+import { Touchable } from '../../../../shared/ui/Touchable';
+import { RatingStars } from '../../../fields/components/RatingStars';
+import { StatusLabel } from '../../../fields/components/StatusLabel';
+import { getStatusAppearance } from '../../../fields/statusAppearance';
+import { useBrowserStore } from '../../browserStore';
+import { useTileSettings } from '../../tileContext';
+
+const HIT_SLOP = { top: 8, bottom: 16, left: 4, right: 4 };
+const NAMESPACES = ['browser', 'fields'] as const;
+
+interface Props {
+  field: 'status' | 'rating';
+  asset: Asset;
+  isCompact?: boolean;
+}
+
+/** An asset's Status or Rating. Pressing it opens the editor, for those who may change it. */
+export function FieldControl({ field, asset, isCompact }: Props): ReactNode {
+  const { t } = useTranslation(NAMESPACES);
+  const store = useBrowserStore();
+  const { permissions, metrics } = useTileSettings();
+  const isStatus = field === 'status';
+  const starSize = metrics.variant === 'grid' ? 12 : 14;
+  const value = isStatus ? (
+    <StatusLabel status={asset.status} iconOnly={isCompact} />
+  ) : (
+    <RatingStars rating={asset.rating} size={isCompact ? 10 : starSize} />
+  );
+
+  if (!permissions.includes(isStatus ? 'decide' : 'editFields')) {
+    return <View style={[styles.control, styles.readOnly]}>{value}</View>;
+  }
+  return (
+    <Touchable
+      aria-label={t('tile.editField', {
+        field: t(`fields.${field}`),
+        name: asset.name,
+        value: isStatus
+          ? getStatusAppearance(asset.status).label
+          : t('fields:stars', { count: asset.rating }),
+      })}
+      hitSlop={HIT_SLOP}
+      onPress={() => store.getState().openSheet(field, [asset.id])}
+      style={[styles.control, isStatus && styles.shrinking]}
+    >
+      {value}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { flexDirection: 'row', alignItems: 'center' },
+  shrinking: { flexShrink: 1 },
+  readOnly: { flexShrink: 1, pointerEvents: 'none' },
+});

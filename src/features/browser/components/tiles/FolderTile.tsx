@@ -1,0 +1,61 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RADIUS } from '../../../../shared/theme/metrics';
+import { defineStyles } from '../../../../shared/theme/theme';
+import { Icon } from '../../../../shared/ui/Icon';
+import { Text } from '../../../../shared/ui/Text';
+import { selectFolders } from '../../../../sync/selectors';
+import { useSyncState } from '../../../../sync/syncContext';
+import { selectChildCount } from '../../itemSets';
+import { useTileSettings } from '../../tileContext';
+import { LIST_GAP } from '../../tileMetrics';
+import { ItemName } from './ItemName';
+import { TileFrame } from './TileFrame';
+
+const MAX_ICON_FRAME_HEIGHT = 44;
+
+export const FolderTile = memo(function FolderTileContent({
+  id,
+}: {
+  id: string;
+}): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('browser');
+  const { projectId, folderId, metrics } = useTileSettings();
+  const folder = useSyncState(state => selectFolders(state, projectId).get(id));
+  const count = useSyncState(state => selectChildCount(state, projectId, id));
+
+  const isRemoved = folder?.parentId !== folderId;
+  const name = isRemoved ? t('tile.removed') : folder.name;
+  const isGrid = metrics.variant === 'grid';
+  const icon = <Icon name="folder" size={24} color="tint" />;
+  return (
+    <TileFrame type="folder" id={id} name={name} isRemoved={isRemoved}>
+      {isGrid ? (
+        icon
+      ) : (
+        <View style={[styles.iconFrame, metrics.thumbSize]}>{icon}</View>
+      )}
+      <View style={styles.labels}>
+        <ItemName name={name} size={isGrid ? 13 : 14} />
+        <Text size={12} color="inkSoft" numberOfLines={1}>
+          {t('itemCount', { count })}
+        </Text>
+      </View>
+    </TileFrame>
+  );
+});
+
+const useStyles = defineStyles(colors => ({
+  iconFrame: {
+    maxHeight: MAX_ICON_FRAME_HEIGHT,
+    marginRight: LIST_GAP,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.sm,
+    backgroundColor: colors.well,
+    pointerEvents: 'none',
+  },
+  labels: { flex: 1, pointerEvents: 'none' },
+}));

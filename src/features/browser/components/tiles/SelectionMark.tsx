@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { MEDIA_COLORS } from '../../../../shared/theme/palette';
+import { defineStyles } from '../../../../shared/theme/theme';
+import { Icon } from '../../../../shared/ui/Icon';
+
+interface Props {
+  isSelected: boolean;
+  isOnMedia?: boolean;
+}
+
+export function SelectionMark({ isSelected, isOnMedia }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        styles.mark,
+        isOnMedia && styles.onMedia,
+        isSelected && styles.selected,
+      ]}
+    >
+      {isSelected && <Icon name="check" size={16} color="onTint" />}
+    </View>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  mark: {
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    borderWidth: 1.5,
+    borderColor: colors.inkFaint,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  onMedia: {
+    borderColor: MEDIA_COLORS.onOverlay,
+    backgroundColor: 'rgba(0, 0, 0, 0.25)',
+  },
+  selected: { borderColor: colors.tint, backgroundColor: colors.tint },
+}));

@@ -1,0 +1,56 @@
+/** Typical widths in points, with the gap that follows, at the default text size. */
+const STATUS_WIDTH = 102;
+const STATUS_ICON_WIDTH = 18;
+const RATING_WIDTH = 60;
+const SMALL_RATING_WIDTH = 50;
+const TEXT_WIDTH = 82;
+
+/** Status and Rating are drawn as controls; every other field is plain text. */
+export function isControlField(
+  fieldKey: string,
+): fieldKey is 'status' | 'rating' {
+  return fieldKey === 'status' || fieldKey === 'rating';
+}
+
+/** Whether a line of `width` is too narrow for the word of a Status. */
+export function isCompactWidth(width: number): boolean {
+  return width < STATUS_WIDTH + RATING_WIDTH;
+}
+
+function estimateFieldWidth(fieldKey: string, isCompact: boolean): number {
+  switch (fieldKey) {
+    case 'status':
+      return isCompact ? STATUS_ICON_WIDTH : STATUS_WIDTH;
+    case 'rating':
+      return isCompact ? SMALL_RATING_WIDTH : RATING_WIDTH;
+    default:
+      return TEXT_WIDTH;
+  }
+}
+
+/**
+ * Breaks `fieldKeys` into lines, each of controls or of text. The breaks ignore the values, so an
+ * edit never changes the height of a tile.
+ */
+export function breakFieldLines(
+  fieldKeys: readonly string[],
+  width: number,
+): string[][] {
+  const lines: string[][] = [];
+  let remainingWidth = 0;
+  for (const fieldKey of fieldKeys) {
+    const fieldWidth = estimateFieldWidth(fieldKey, isCompactWidth(width));
+    const line = lines.at(-1);
+    if (
+      line?.some(isControlField) === isControlField(fieldKey) &&
+      fieldWidth <= remainingWidth
+    ) {
+      line.push(fieldKey);
+      remainingWidth -= fieldWidth;
+    } else {
+      lines.push([fieldKey]);
+      remainingWidth = width - fieldWidth;
+    }
+  }
+  return lines;
+}

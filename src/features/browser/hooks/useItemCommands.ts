@@ -1,0 +1,150 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { MAX_SHARE_ASSETS } from '../../../../domain/limits';
+import type { Asset } from '../../../../domain/schemas/assets';
+import { storeAssetList } from '../../../shared/navigation/assetLists';
+import type { IconName } from '../../../shared/ui/Icon';
+import { useShowToast } from '../../../shared/ui/Toast';
+import { usePermissions } from '../../../sync/overviewHooks';
+import { useSync } from '../../../sync/syncContext';
+import type { ItemActions } from '../../folders/hooks/useItemActions';
+import { useKeepOffline } from '../../transfers/hooks/useKeepOffline';
+import { listIds } from '../arrangement';
+import { useBrowserState } from '../browserStore';
+import { listAssetsWithin, type ItemSet } from '../itemSets';
+
+const COMMAND_ICONS = {
+  rename: 'edit-outline',
+  move: 'drive-file-move-outline',
+  copy: 'content-copy-outline',
+  status: 'check-circle-outline',
+  rating: 'star-outline',
+  tags: 'sell-outline',
+  share: 'ios-share',
+  keep: 'download-for-offline-outline',
+  release: 'offline-pin',
+  export: 'download',
+  delete: 'delete-outline',
+} satisfies Record<string, IconName>;
+
+export type CommandName = keyof typeof COMMAND_ICONS;
+
+interface CommandRule {
+  /** False hides the command, for a role that never has it. */
+  isOffered: boolean;
+  disabled?: boolean;
+  onSelect: () => unknown;
+}
+
+export interface Command extends Omit<CommandRule, 'isOffered'> {
+  label: string;
+  icon: IconName;
+  color?: 'rejected';
+}
+
+/** Those of the commands `names` that the viewer may run on `items`, for menus and the bulk bar. */
+export function useItemCommands(
+  projectId: string,
+  names: readonly CommandName[],
+  items: ItemSet,
+  actions: ItemActions,
+): Command[] {
+  const { t } = useTranslation('browser');
+  const navigation = useNavigation();
+  const sync = useSync();
+  const showToast = useShowToast();
+  const permissions = usePermissions(projectId);
+  const offline = useKeepOffline();
+  const openSheet = useBrowserState(state => state.openSheet);
+  const finishBulkAction = useBrowserState(state => state.finishBulkAction);
+
+  const { folders, assets } = items;
+  const itemRefs = [
+    ...folders.map(({ id }) => ({ type: 'folder' as const, id })),
+    ...assets.map(({ id }) => ({ type: 'asset' as const, id })),
+  ];
+  const canOrganize = permissions.includes('organize');
+  const isKept =
+    folders.length === 0 &&
+    assets.length > 0 &&
+    assets.every(asset => offline.isKept(asset));
+
+  const defineBulkCommand = (run: ItemActions['moveItems']): CommandRule => ({
+    isOffered: canOrganize,
+    onSelect: async () => {
+      const result = await run(itemRefs);
+      if (result) {
+        finishBulkAction(listIds(itemRefs), result.failedIds);
+      }
+    },
+  });
+  const defineFieldCommand = (
+    sheet: 'status' | 'rating' | 'tags',
+  ): CommandRule => ({
+    isOffered: permissions.includes(
+      sheet === 'status' ? 'decide' : 'editFields',
+    ),
+    disabled: assets.length === 0,
+    onSelect: () => openSheet(sheet, listIds(assets)),
+  });
+  const runOnNestedAssets = (run: (assets: Asset[]) => unknown): void => {
+    const nestedAssets = listAssetsWithin(sync.store.getState(), items);
+    if (nestedAssets.length === 0) {
+      showToast({ message: t('commands.noAssets') });
+    } else {
+      run(nestedAssets);
+    }
+  };
+  const shareAssets = (sharedAssets: Asset[]): void => {
+    if (sharedAssets.length > MAX_SHARE_ASSETS) {
+      const message = t('commands.tooManyToShare', { limit: MAX_SHARE_ASSETS });
+      showToast({ message });
+    } else {
+      const assetListId = storeAssetList(listIds(sharedAssets));
+      navigation.navigate('ShareEditor', { projectId, assetListId });
+      finishBulkAction(listIds(itemRefs), []);
+    }
+  };
+
+  const rules: Record<CommandName, CommandRule> = {
+    rename: {
+      isOffered: canOrganize,
+      onSelect: () => itemRefs[0] && actions.renameItem(itemRefs[0]),
+    },
+    move: defineBulkCommand(actions.moveItems),
+    copy: defineBulkCommand(actions.copyItems),
+    status: defineFieldCommand('status'),
+    rating: defineFieldCommand('rating'),
+    tags: defineFieldCommand('tags'),
+    share: {
+      isOffered: permissions.includes('manageShares'),
+      onSelect: () => runOnNestedAssets(shareAssets),
+    },
+    keep: {
+      isOffered: offline.isAvailable && !isKept,
+      onSelect: () => runOnNestedAssets(offline.keepAssets),
+    },
+    release: {
+      isOffered: offline.isAvailable && isKept,
+      onSelect: () => offline.releaseAssets(assets),
+    },
+    export: {
+      isOffered: permissions.includes('downloadOriginal'),
+      onSelect: () => actions.exportItems(itemRefs),
+    },
+    delete: {
+      ...defineBulkCommand(actions.deleteItems),
+      disabled: !itemRefs.some(item => actions.canDelete(item)),
+    },
+  };
+
+  return names
+    .filter(name => rules[name].isOffered)
+    .map(name => ({
+      label: t(`commands.${name}`),
+      icon: COMMAND_ICONS[name],
+      color: name === 'delete' ? 'rejected' : undefined,
+      disabled: itemRefs.length === 0 || rules[name].disabled,
+      onSelect: rules[name].onSelect,
+    }));
+}

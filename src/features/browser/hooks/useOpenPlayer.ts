@@ -1,0 +1,46 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import {
+  findAssetList,
+  markAssetViewed,
+  storeAssetList,
+} from '../../../shared/navigation/assetLists';
+import type { Arrangement } from '../arrangement';
+import { useBrowserStore } from '../browserStore';
+
+/** Opens the Player on the assets as arranged, and reveals the last one viewed on return. */
+export function useOpenPlayer(
+  projectId: string,
+  { assetIds, groups }: Arrangement,
+): (assetId: string) => void {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const store = useBrowserStore();
+  const assetListIdRef = useRef<string>(undefined);
+
+  const revealLastViewedAsset = useEffectEvent(() => {
+    const revealId = findAssetList(assetListIdRef.current)?.lastViewedAssetId;
+    assetListIdRef.current = undefined;
+    if (revealId) {
+      const groupKey = groups?.find(group =>
+        group.assetIds.includes(revealId),
+      )?.key;
+      store.setState(({ collapsedKeys }) => ({
+        revealId,
+        collapsedKeys: collapsedKeys.filter(key => key !== groupKey),
+      }));
+    }
+  });
+  useEffect(() => {
+    if (isFocused) {
+      revealLastViewedAsset();
+    }
+  }, [isFocused]);
+
+  return assetId => {
+    const assetListId = storeAssetList(assetIds);
+    markAssetViewed(assetListId, assetId);
+    assetListIdRef.current = assetListId;
+    navigation.navigate('Player', { projectId, assetId, assetListId });
+  };
+}

@@ -1,0 +1,16 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsTablet } from '../../../shared/hooks/useIsTablet';
+import { measureTiles, type TileMetrics } from '../tileMetrics';
+import type { ViewPrefs } from '../viewPrefs';
+
+export const FOLDER_TREE_WIDTH = 272;
+
+/** Derived from the window rather than measured, so that tiles are drawn in the first frame. */
+export function useTileMetrics(view: ViewPrefs): TileMetrics {
+  const { width } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  const isTablet = useIsTablet();
+  const treeWidth = isTablet ? FOLDER_TREE_WIDTH : 0;
+  return measureTiles(view, width - left - right - treeWidth, isTablet);
+}

@@ -1,0 +1,55 @@
+import type { Asset } from '../../../domain/schemas/assets';
+import type { Folder } from '../../../domain/schemas/folders';
+import { sortByName } from '../../../domain/sorting';
+import { useFolders } from '../../sync/recordHooks';
+import {
+  selectAssets,
+  selectChildFolders,
+  selectFolderAssets,
+} from '../../sync/selectors';
+import type { SyncState } from '../../sync/state';
+import { useSyncState } from '../../sync/syncContext';
+
+export interface ItemSet {
+  folders: Folder[];
+  assets: Asset[];
+}
+
+/** The records of those `ids` that are still in `parent`, in the order of `ids`. */
+export function useItemSet(parent: Folder, ids: readonly string[]): ItemSet {
+  const folders = useFolders(parent.projectId);
+  const assets = useSyncState(state => selectAssets(state, parent.projectId));
+  return {
+    folders: ids
+      .map(id => folders.get(id))
+      .filter((folder): folder is Folder => folder?.parentId === parent.id),
+    assets: ids
+      .map(id => assets.get(id))
+      .filter((asset): asset is Asset => asset?.folderId === parent.id),
+  };
+}
+
+/** The assets of the set, after those at any depth of its folders. */
+export function listAssetsWithin(
+  state: SyncState,
+  { folders, assets }: ItemSet,
+): Asset[] {
+  const nestedAssets = folders.flatMap(({ id, projectId }) =>
+    listAssetsWithin(state, {
+      folders: sortByName(selectChildFolders(state, projectId, id)),
+      assets: sortByName(selectFolderAssets(state, projectId, id)),
+    }),
+  );
+  return [...nestedAssets, ...assets];
+}
+
+export function selectChildCount(
+  state: SyncState,
+  projectId: string,
+  folderId: string,
+): number {
+  return (
+    selectChildFolders(state, projectId, folderId).length +
+    selectFolderAssets(state, projectId, folderId).length
+  );
+}

@@ -1,0 +1,132 @@
+import { sumBy } from 'es-toolkit';
+import type { Thumbnail } from '../../../domain/schemas/media';
+import { MIN_TOUCH_SIZE, SPACE } from '../../shared/theme/metrics';
+import type { ColumnCounts } from './rows';
+import type { ViewPrefs } from './viewPrefs';
+
+type SizeTable = Record<
+  ViewPrefs['aspect'],
+  Record<ViewPrefs['thumbSize'], number>
+>;
+
+const ASPECT_RATIOS = { '16:9': 16 / 9, '1:1': 1, '9:16': 9 / 16 };
+
+/** The columns of a grid at `PHONE_WIDTH`. */
+const PHONE_COLUMN_COUNTS: SizeTable = {
+  '16:9': { S: 3, M: 2, L: 1 },
+  '1:1': { S: 4, M: 2, L: 1 },
+  '9:16': { S: 4, M: 3, L: 2 },
+};
+const PHONE_WIDTH = 390;
+const PHONE_FOLDER_COLUMN_COUNT = 2;
+
+const LIST_THUMB_HEIGHTS: SizeTable = {
+  '16:9': { S: 36, M: 58, L: 82 },
+  '1:1': { S: 40, M: 64, L: 104 },
+  '9:16': { S: 52, M: 84, L: 144 },
+};
+
+export const LIST_GAP = 12;
+const MIN_NAME_COLUMN_WIDTH = 240;
+const TABLE_COLUMN_WIDTHS: Record<string, number> = {
+  rating: 96,
+  size: 96,
+  duration: 96,
+  date: 112,
+  tags: 160,
+};
+const DEFAULT_TABLE_COLUMN_WIDTH = 128;
+
+export interface TileMetrics {
+  variant: 'grid' | 'list' | 'table';
+  columnCounts: ColumnCounts;
+  columnGap: number;
+  thumbSize: { width: number; height: number };
+  folderWidth: number;
+  /** The width available to a tile's name and fields. */
+  textWidth: number;
+  /** Exceeds the available width when a table has too many columns to fit. */
+  contentWidth: number;
+}
+
+export function getTableColumnWidth(fieldKey: string): number {
+  return TABLE_COLUMN_WIDTHS[fieldKey] ?? DEFAULT_TABLE_COLUMN_WIDTH;
+}
+
+function measureGrid(view: ViewPrefs, width: number): TileMetrics {
+  const columnGap = view.thumbSize === 'S' ? SPACE.xs : SPACE.sm;
+  // Never fewer than a phone's columns, so that S, M and L differ on the smallest screens too.
+  const scaleColumnCount = (phoneCount: number): number =>
+    Math.max(phoneCount, Math.round((phoneCount * width) / PHONE_WIDTH));
+  const getColumnWidth = (columnCount: number): number =>
+    (width - 2 * SPACE.md - (columnCount - 1) * columnGap) / columnCount;
+
+  const columnCounts = {
+    asset: scaleColumnCount(PHONE_COLUMN_COUNTS[view.aspect][view.thumbSize]),
+    folder: scaleColumnCount(PHONE_FOLDER_COLUMN_COUNT),
+  };
+  const tileWidth = getColumnWidth(columnCounts.asset);
+  return {
+    variant: 'grid',
+    columnCounts,
+    columnGap,
+    thumbSize: {
+      width: tileWidth,
+      height: Math.round(tileWidth / ASPECT_RATIOS[view.aspect]),
+    },
+    folderWidth: getColumnWidth(columnCounts.folder),
+    textWidth: tileWidth,
+    contentWidth: width,
+  };
+}
+
+function measureList(
+  view: ViewPrefs,
+  width: number,
+  isTable: boolean,
+): TileMetrics {
+  const thumbHeight = LIST_THUMB_HEIGHTS[view.aspect][view.thumbSize];
+  const thumbWidth = Math.round(thumbHeight * ASPECT_RATIOS[view.aspect]);
+  const fixedWidth = SPACE.md + thumbWidth + LIST_GAP + MIN_TOUCH_SIZE;
+  const tableWidth =
+    fixedWidth +
+    MIN_NAME_COLUMN_WIDTH +
+    sumBy(view.visibleFields, getTableColumnWidth);
+  const contentWidth = isTable ? Math.max(width, tableWidth) : width;
+  return {
+    variant: isTable ? 'table' : 'list',
+    columnCounts: { asset: 1, folder: 1 },
+    columnGap: 0,
+    thumbSize: { width: thumbWidth, height: thumbHeight },
+    folderWidth: contentWidth,
+    textWidth: contentWidth - fixedWidth,
+    contentWidth,
+  };
+}
+
+export function measureTiles(
+  view: ViewPrefs,
+  width: number,
+  isTablet: boolean,
+): TileMetrics {
+  return view.layout === 'grid'
+    ? measureGrid(view, width)
+    : measureList(view, width, isTablet);
+}
+
+// A slight enlargement is invisible, and the next size has four times the pixels.
+const MAX_THUMBNAIL_ENLARGEMENT = 1.2;
+
+/** The smallest of the ascending `thumbnails` that is sharp in a frame of `size` points. */
+export function chooseThumbnail(
+  thumbnails: readonly Thumbnail[],
+  size: TileMetrics['thumbSize'],
+  scaling: ViewPrefs['thumbScaling'],
+  pixelRatio: number,
+): Thumbnail | undefined {
+  const pickScale = scaling === 'fill' ? Math.max : Math.min;
+  const isSharp = ({ width, height }: Thumbnail): boolean =>
+    pixelRatio * pickScale(size.width / width, size.height / height) <=
+    MAX_THUMBNAIL_ENLARGEMENT;
+  return thumbnails.find(isSharp) ?? thumbnails.at(-1);
+}

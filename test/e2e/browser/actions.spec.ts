@@ -1,0 +1,116 @@
+import { buildTakes, createFolder, seedFolder } from '../../support/seedFolder';
+import {
+  expectTiles,
+  getButton,
+  getCheckbox,
+  getHeading,
+  getList,
+  getRadio,
+  openBrowser,
+  selectTiles,
+  waitForSheetToClose,
+} from '../support/browserSteps';
+import { expect, test } from '../support/fixtures';
+
+test('acceptance 8: a folder cannot be moved into its own subfolder', async ({
+  studio,
+  openApp,
+}) => {
+  const folderA = await createFolder(studio, 'A');
+  await createFolder(studio, 'B', folderA.id);
+  const page = await openBrowser(openApp, studio);
+  await getButton(page, 'Actions for A').tap();
+  await getButton(page, 'Move').tap();
+  await expect(getRadio(page, 'B')).toBeDisabled();
+  await expect(getRadio(page, 'A')).toBeDisabled();
+  await expect(getRadio(page, 'Alpine spot')).toBeEnabled();
+});
+
+test('acceptance 9: Undo restores a bulk delete', async ({
+  studio,
+  openApp,
+}) => {
+  const assetIds = await seedFolder(studio, buildTakes(3));
+  const page = await openBrowser(openApp, studio);
+  await selectTiles(page, 'Take 1');
+  await getButton(page, 'Select all').tap();
+  await getButton(page, 'Delete').tap();
+  await expect(getHeading(page, 'No media yet')).toBeVisible();
+
+  await getButton(page, 'Undo').tap();
+  await expectTiles(page, ['Take 1', 'Take 2', 'Take 3']);
+  for (const assetId of assetIds) {
+    expect((await studio.admin.get(`/assets/${assetId}`)).deleted).toBe(false);
+  }
+});
+
+test('a partly refused bulk delete leaves the refused item selected', async ({
+  studio,
+  openApp,
+}) => {
+  const { member } = studio;
+  await seedFolder(studio, [
+    { name: 'Mine 1', uploaderId: member.id },
+    { name: 'Mine 2', uploaderId: member.id },
+    { name: 'Theirs' },
+    { name: 'Unselected' },
+  ]);
+  const page = await openBrowser(openApp, studio, { user: member });
+  await selectTiles(page, 'Mine 1', 'Mine 2', 'Theirs');
+  await getButton(page, 'Delete').tap();
+  await expect(getHeading(page, '2 of 3 done')).toBeVisible();
+  await getButton(page, 'Done').tap();
+
+  await expectTiles(page, ['Theirs', 'Unselected']);
+  await expect(getCheckbox(page, 'Theirs')).toBeChecked();
+  await expect(getHeading(page, '1 selected')).toBeVisible();
+});
+
+test('the bulk bar shows a mixed Status, and sets it on the selection only', async ({
+  studio,
+  openApp,
+}) => {
+  await seedFolder(studio, [
+    { name: 'A', status: 'rejected' },
+    { name: 'B' },
+    { name: 'C' },
+  ]);
+  const page = await openBrowser(openApp, studio);
+  await selectTiles(page, 'A', 'B');
+  await getButton(page, 'Status').tap();
+  await expect(getHeading(page, 'Status · Mixed')).toBeVisible();
+  await getRadio(page, 'Approved').tap();
+
+  await expect(getList(page).getByText('Approved')).toHaveCount(2);
+  await expect(getButton(page, 'Status of C: No status')).toBeVisible();
+  await expect(page.getByRole('tablist')).toBeVisible();
+});
+
+test("tapping a tile's Status or Rating edits it", async ({
+  studio,
+  openApp,
+}) => {
+  const [assetId] = await seedFolder(studio, buildTakes(1));
+  const page = await openBrowser(openApp, studio);
+  await getButton(page, /^Status of Take 1/).tap();
+  await getRadio(page, 'Needs review').tap();
+  await waitForSheetToClose(page);
+  await getButton(page, /^Rating of Take 1/).tap();
+  await getRadio(page, '4 stars').tap();
+  await expect
+    .poll(() => studio.admin.get(`/assets/${assetId}`))
+    .toMatchObject({ status: 'needs_review', rating: 4 });
+});
+
+test('a reviewer is offered nothing that changes files', async ({
+  studio,
+  openApp,
+}) => {
+  await seedFolder(studio, buildTakes(1));
+  const page = await openBrowser(openApp, studio, { user: studio.reviewer });
+  await expect(getButton(page, 'Add')).toBeHidden();
+  await selectTiles(page, 'Take 1');
+  await expect(page.getByRole('toolbar').getByRole('button')).toHaveText([
+    'Status',
+  ]);
+});

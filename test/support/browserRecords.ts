@@ -1,0 +1,35 @@
+import type { Asset } from '../../domain/schemas/assets';
+import type { FieldDefinition } from '../../domain/schemas/fields';
+
+/** The part of an asset that sorting, grouping and filtering read. */
+export function buildAsset(name: string, values: Partial<Asset> = {}) {
+  return {
+    id: name,
+    name,
+    kind: 'video',
+    status: 'none',
+    rating: 0,
+    tags: [],
+    custom: {},
+    durationMs: null,
+    uploaderId: null,
+    ...values,
+  } as Asset;
+}
+
+/** A custom field with the id `field`. A select field has the options Wide (`w`) and Close (`c`). */
+export function buildField(type: FieldDefinition['type']): FieldDefinition {
+  return {
+    id: 'field',
+    workspaceId: 'workspace',
+    name: 'Shot',
+    type,
+    options: type === 'select' ? ['Wide', 'Close'] : null,
+    optionIds: type === 'select' ? ['w', 'c'] : null,
+    order: 0,
+  };
+}
+
+export function listNames(items: { name: string }[]) {
+  return items.map(item => item.name);
+}

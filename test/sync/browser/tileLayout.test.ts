@@ -1,0 +1,66 @@
+import { expect, test } from 'vitest';
+import { breakFieldLines } from '../../../src/features/browser/fieldLines';
+import {
+  chooseThumbnail,
+  measureTiles,
+} from '../../../src/features/browser/tileMetrics';
+import {
+  ASPECTS,
+  DEFAULT_VIEW,
+  LAYOUTS,
+  THUMB_SIZES,
+} from '../../../src/features/browser/viewPrefs';
+
+test.each([320, 390, 528, 940, 2300])(
+  'S, M and L grow in every layout and aspect at a width of %i',
+  width => {
+    for (const layout of LAYOUTS) {
+      for (const aspect of ASPECTS) {
+        const [small, medium, large] = THUMB_SIZES.map(
+          thumbSize =>
+            measureTiles(
+              { ...DEFAULT_VIEW, layout, aspect, thumbSize },
+              width,
+              false,
+            ).thumbSize.width,
+        );
+        expect(small).toBeLessThan(medium);
+        expect(medium).toBeLessThan(large);
+      }
+    }
+  },
+);
+
+test('a table grows past the screen only when its columns need it', () => {
+  const measureTable = (visibleFields: string[]) =>
+    measureTiles({ ...DEFAULT_VIEW, layout: 'list', visibleFields }, 940, true);
+  expect(measureTable(['status']).contentWidth).toBe(940);
+  expect(measureTable([...'abcdefgh']).contentWidth).toBeGreaterThan(940);
+});
+
+test.each([
+  [{ width: 104, height: 58 }, 'fill', 320],
+  [{ width: 174, height: 98 }, 'fill', 640],
+  [{ width: 114, height: 203 }, 'fit', 320],
+  [{ width: 114, height: 203 }, 'fill', 1280],
+  [{ width: 900, height: 900 }, 'fill', 1280],
+] as const)(
+  'a %j frame set to %s takes the %i thumbnail at 3x',
+  (size, scaling, expected) => {
+    const thumbnails = [320, 640, 1280].map(width => ({
+      key: '',
+      width,
+      height: (width * 9) / 16,
+    }));
+    expect(chooseThumbnail(thumbnails, size, scaling, 3)?.width).toBe(expected);
+  },
+);
+
+test('fields break into lines in their chosen order', () => {
+  expect(
+    breakFieldLines(
+      ['tags', 'rating', 'status', 'size', 'date', 'uploader'],
+      174,
+    ),
+  ).toEqual([['tags'], ['rating', 'status'], ['size', 'date'], ['uploader']]);
+});
