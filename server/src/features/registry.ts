@@ -1,5 +1,6 @@
 import type { Router } from '../platform/http/router';
 import type { JobDefinition } from '../platform/jobs';
+import { accountJobs } from './account/jobs';
 import { accountRoutes } from './account/routes';
 import { appLinkRoutes } from './appLinks/routes';
 import { assetRoutes } from './assets/routes';
@@ -10,6 +11,7 @@ import { authRoutes } from './auth/routes';
 import { commentRoutes } from './comments/routes';
 import { downloadRoutes } from './downloads/routes';
 import { exportRoutes } from './exports/routes';
+import { fieldJobs } from './fields/jobs';
 import { fieldRoutes } from './fields/routes';
 import { folderRoutes } from './folders/routes';
 import { healthRoutes } from './health/routes';
@@ -61,8 +63,10 @@ export const ROUTERS: Router[] = [
 ];
 
 export const JOBS: JobDefinition[] = [
+  ...accountJobs,
   ...attachmentJobs,
   ...authJobs,
+  ...fieldJobs,
   ...ffmpegJobs,
   ...memberJobs,
   ...notificationJobs,

@@ -29,7 +29,8 @@ export type AccountStackParams = {
   Trash: { projectId: string };
   ProjectSettings: { projectId: string };
   Fields: { workspaceId: string };
-  Members: { workspaceId: string };
+  /** `inviteToProjectId` opens the invitation form for reviewers of that project. */
+  Members: { workspaceId: string; inviteToProjectId?: string };
   NotificationSettings: undefined;
   /** Edits `shareId`, or starts a new share with the assets of `assetListId`. */
   ShareEditor: { projectId: string; shareId?: string; assetListId?: string };
