@@ -4,8 +4,8 @@ import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 // A feature imports only from lower tiers.
 const FEATURE_TIERS = [
   ['auth', 'playback', 'annotations', 'fields', 'transfers'],
-  ['comments', 'folders', 'versions', 'connection'],
-  ['player', 'browser'],
+  ['comments', 'folders', 'versions'],
+  ['player', 'browser', 'connection'],
   [
     'shares',
     'share-viewer',

@@ -1,7 +1,7 @@
 import type {
   PreferenceStorage,
   TokenStore,
-} from '../../src/shared/device/device';
+} from '../../src/shared/device/keyValueStores';
 import type { RecordStore } from '../../src/shared/device/recordStore';
 
 export function createMemoryRecordStore(): RecordStore {

@@ -1,4 +1,7 @@
-import type { PreferenceStorage, TokenStore } from '../../shared/device/device';
+import type {
+  PreferenceStorage,
+  TokenStore,
+} from '../../shared/device/keyValueStores';
 
 const SESSION_KEY = 'circletake.session';
 const PREFERENCE_PREFIX = 'circletake.preference.';

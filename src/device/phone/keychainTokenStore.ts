@@ -6,7 +6,7 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
-import type { TokenStore } from '../../shared/device/device';
+import type { TokenStore } from '../../shared/device/keyValueStores';
 
 const SERVICE = 'com.circletake.app.session';
 const INSTALL_MARKER_KEY = 'hasWrittenTokens';

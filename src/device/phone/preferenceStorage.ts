@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import type { PreferenceStorage } from '../../shared/device/device';
+import type { PreferenceStorage } from '../../shared/device/keyValueStores';
 
 export function createPreferenceStorage(): PreferenceStorage {
   const storage = createAsyncStorage('preferences');

@@ -2,6 +2,7 @@
 export const cacheKeys = {
   account: ['account'],
   annotations: ['annotations'],
+  comments: ['comments'],
   inbox: ['inbox'],
   mediaJson: ['mediaJson'],
   members: ['members'],

@@ -6,7 +6,7 @@ import {
   type User,
 } from '../../../domain/schemas/auth';
 import { i18n } from '../../i18n';
-import type { TokenStore } from '../device/device';
+import type { TokenStore } from '../device/keyValueStores';
 import { ApiClient, type Credentials } from './apiClient';
 import { RequestError, toRequestError } from './requestError';
 

@@ -4,23 +4,11 @@ import { createRequiredContext } from '../createRequiredContext';
 import type { CommentServices } from './comments';
 import type { DateServices } from './dates';
 import type { FileServices } from './files';
+import type { PreferenceStorage, TokenStore } from './keyValueStores';
 import type { NotificationServices } from './notifications';
 import type { PlaybackServices } from './playback';
 import type { RecordStore } from './recordStore';
 import type { SharingServices } from './sharing';
-
-/** Holds one secret string: the serialized session. */
-export interface TokenStore {
-  readTokens(): Promise<string | null>;
-  writeTokens(value: string): Promise<void>;
-  clearTokens(): Promise<void>;
-}
-
-export interface PreferenceStorage {
-  readAll(): Promise<Record<string, string | null>>;
-  /** Null removes the key. */
-  writeValue(key: string, value: string | null): Promise<void>;
-}
 
 export interface CachedImageProps {
   uri: string;

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 import { createRequiredContext } from '../createRequiredContext';
-import type { PreferenceStorage } from '../device/device';
+import type { PreferenceStorage } from '../device/keyValueStores';
 
 /** `schema` must accept any input, as `.catch(defaultValue)` does; an unset key parses as null. */
 export interface Preference<Value> {
