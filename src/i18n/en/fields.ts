@@ -25,4 +25,53 @@ export const fields = {
     partial: 'On {{count}} of {{total}}',
     empty: 'This project has no tags yet. Type one to add it.',
   },
+  types: {
+    text: 'Text',
+    number: 'Number',
+    select: 'Select',
+    date: 'Date',
+    user: 'Person',
+  },
+  settings: {
+    title: 'Fields',
+    newField: 'New field',
+    emptyTitle: 'No custom fields yet',
+    emptyMessage:
+      'Add a field such as Scene, Due or Assignee to sort and group the assets of every project.',
+    adminsOnlyTitle: 'Only admins can change fields',
+    adminsOnlyMessage:
+      'Ask an admin of this workspace to add or change a field.',
+    footnote:
+      'Every asset also has Status, Rating and Tags. Drag a field to change its place in the Player.',
+    optionCount_one: 'Select · {{count}} option',
+    optionCount_other: 'Select · {{count}} options',
+    actions: 'Actions for {{name}}',
+    moveUp: 'Move up',
+    moveDown: 'Move down',
+    deleteTitle: 'Delete "{{name}}"?',
+    deleteMessage_zero: 'No asset has a value in this field.',
+    deleteMessage_one:
+      "{{count}} asset has a value in this field and will lose it. This can't be undone.",
+    deleteMessage_other:
+      "{{count, number}} assets have a value in this field and will lose it. This can't be undone.",
+    deleteField: 'Delete field',
+  },
+  editor: {
+    editField: 'Edit field',
+    type: 'Type',
+    options: 'Options',
+    option: 'Option {{number}}',
+    addOption: 'Add option',
+    moveOptionUp: 'Move option {{number}} up',
+    removeOption: 'Remove option {{number}}',
+    renameHint: 'Renaming an option keeps it on its assets.',
+    removeTitle: 'Remove "{{label}}"?',
+    removeMessage_one:
+      '{{count}} asset has this option and will lose it when you save.',
+    removeMessage_other:
+      '{{count, number}} assets have this option and will lose it when you save.',
+    discardTitle: 'Discard your changes?',
+    discardMessage: "This field hasn't been saved.",
+    keepEditing: 'Keep editing',
+  },
 } as const;

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import {
+  FIELD_TYPES,
+  fieldNameSchema,
+  optionListSchema,
+  type FieldDefinition,
+  type UpdateFieldRequest,
+} from '../../../domain/schemas/fields';
+import { listFieldOptions } from './fieldOptions';
+
+// The key is not `id`, which react-hook-form's field arrays reserve.
+const optionRowSchema = z.object({
+  optionId: z.string().optional(),
+  label: z.string(),
+});
+
+export const fieldFormSchema = z
+  .object({
+    name: fieldNameSchema,
+    type: z.enum(FIELD_TYPES),
+    options: z.array(optionRowSchema),
+  })
+  .transform((values, context) => {
+    // A row that was added and left blank is no option.
+    const options = values.options.filter(
+      row => values.type === 'select' && (row.optionId || row.label.trim()),
+    );
+    const { error } = optionListSchema.safeParse(options.map(row => row.label));
+    for (const { path, message } of error?.issues ?? []) {
+      const row = options[Number(path[0])];
+      const rowIndex = row
+        ? values.options.indexOf(row)
+        : values.options.length - 1;
+      context.addIssue({
+        code: 'custom',
+        path: ['options', rowIndex, 'label'],
+        message,
+      });
+    }
+    return { ...values, options };
+  });
+export type FieldFormValues = z.infer<typeof fieldFormSchema>;
+
+export function toFormValues(
+  field: FieldDefinition | undefined,
+): FieldFormValues {
+  if (!field) {
+    return { name: '', type: 'text', options: [{ label: '' }] };
+  }
+  return {
+    name: field.name,
+    type: field.type,
+    options: listFieldOptions(field).map(({ id, label }) => ({
+      optionId: id,
+      label,
+    })),
+  };
+}
+
+/** `field` is the definition that the form started from, so options added by others meanwhile stay. */
+export function toUpdateRequest(
+  field: FieldDefinition,
+  { name, options }: FieldFormValues,
+): UpdateFieldRequest {
+  return {
+    name,
+    options: options.map(({ optionId, label }) => ({ id: optionId, label })),
+    removedOptionIds: field.optionIds?.filter(
+      id => !options.some(row => row.optionId === id),
+    ),
+  };
+}

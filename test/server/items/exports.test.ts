@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import {
+  createFolder,
+  createItemClient,
+  listErrorCodes,
+  seedManyAssets,
+} from '../../support/itemSteps';
+import { readZip } from '../../support/readZip';
+import { setUpTestServer } from '../../support/setUpTestServer';
+import {
+  createStudio,
+  seedAsset,
+  seedVisitor,
+  updateProjectRow,
+} from '../../support/studio';
+
+const server = setUpTestServer({ environment: { WORKER: 'off' } });
+let studio;
+let client;
+
+beforeEach(async () => {
+  studio = await createStudio(server);
+  client = createItemClient(studio);
+});
+
+afterEach(() => vi.restoreAllMocks());
+
+/** An asset whose original holds its own name. */
+async function storeAsset(name, folder, media = {}) {
+  const storageKey = `${randomUUID()}/original`;
+  const bytes = Buffer.from(name);
+  await server.services.storage.writeObject(storageKey, Readable.from([bytes]));
+  return seedAsset(studio, {
+    name,
+    folderId: folder?.id,
+    media: { storageKey, sizeBytes: bytes.length, ...media },
+  });
+}
+
+const downloadZip = async link => readZip(await server.anonymous.get(link.url));
+
+test('a ZIP keeps the folders, empty ones included', async () => {
+  const folder = await createFolder(studio, 'Día 1');
+  await createFolder(studio, 'Empty', folder);
+  await storeAsset('山.mov', await createFolder(studio, 'Drone', folder));
+  await client.delete([await storeAsset('Deleted.mov', folder)]);
+  const link = await client.export([folder]);
+  expect(link.fileName).toBe('Día 1.zip');
+  expect(await downloadZip(link)).toEqual({
+    'Día 1/': '',
+    'Día 1/Empty/': '',
+    'Día 1/Drone/': '',
+    'Día 1/Drone/山.mov': '山.mov',
+  });
+});
+
+test('entry names cannot leave the archive or clash when unpacked', async () => {
+  const folder = await createFolder(studio, '..');
+  for (const name of ['..\\up.txt', 'a:b.mov', 'a?b.mov', 'CON.txt']) {
+    await storeAsset(name, folder);
+  }
+  const paths = Object.keys(await downloadZip(await client.export([folder])));
+  expect(paths.sort()).toEqual([
+    '._/',
+    '._/.._up.txt',
+    '._/CON_.txt',
+    '._/a_b (2).mov',
+    '._/a_b.mov',
+  ]);
+});
+
+test('a renamed asset gets its extension back', async () => {
+  const link = await client.export([
+    await storeAsset('Hero', undefined, { fileExtension: '.mov' }),
+  ]);
+  expect(await downloadZip(link)).toEqual({ 'Hero.mov': 'Hero' });
+});
+
+test('Content-Length is exact when the central directory passes 64 KiB', async () => {
+  const folder = await createFolder(studio, '山'.repeat(120));
+  await seedManyAssets(studio, 160, folder.id);
+  const { headers, body } = await server.anonymous.send(
+    'GET',
+    (await client.export([folder])).url,
+  );
+  expect(Number(headers.get('Content-Length'))).toBe(body.length);
+  expect(Object.keys(await readZip(body))).toHaveLength(161);
+});
+
+test('a visitor gets only shared assets, without their folders', async () => {
+  const folder = await createFolder(studio, 'Secret');
+  const shared = await storeAsset('Shared.mov', folder);
+  const visitor = await seedVisitor(studio, [shared], { allowDownload: true });
+  const link = await createItemClient(studio, visitor).export([
+    shared,
+    folder,
+    await storeAsset('Other.mov', folder),
+  ]);
+  expect(listErrorCodes(link)).toEqual([null, 'not_found', 'not_found']);
+  expect(link.fileName).toBe('Round 1.zip');
+  expect(await downloadZip(link)).toEqual({ 'Shared.mov': 'Shared.mov' });
+});
+
+test('a link stops working when downloads are turned off', async () => {
+  await updateProjectRow(studio, { reviewersCanDownload: true });
+  const link = await createItemClient(studio, studio.reviewer).export([
+    await storeAsset('Cut.mov'),
+  ]);
+  await updateProjectRow(studio, { reviewersCanDownload: false });
+  expect((await server.anonymous.send('GET', link.url)).status).toBe(403);
+});
+
+test('a ZIP streams, and cancelling it closes the open original', async () => {
+  const endlessSource = new Readable({
+    read() {
+      this.push(Buffer.alloc(65_536));
+    },
+  });
+  const readObject = vi
+    .spyOn(server.services.storage, 'readObject')
+    .mockResolvedValue(endlessSource);
+  const media = { sizeBytes: 50_000_000_000 };
+  const link = await client.export([
+    await seedAsset(studio, { media }),
+    await seedAsset(studio, { media }),
+  ]);
+  const reader = (await fetch(server.url + link.url)).body.getReader();
+  await reader.read();
+  await reader.cancel();
+  await vi.waitFor(() => expect(endlessSource.destroyed).toBe(true), 20_000);
+  expect(readObject).toHaveBeenCalledTimes(1);
+});
+
+test('a missing original fails the download instead of shortening the ZIP', async () => {
+  vi.spyOn(console, 'error').mockImplementation(() => {});
+  const link = await client.export([
+    await storeAsset('A.mov'),
+    await seedAsset(studio),
+  ]);
+  await expect(server.anonymous.get(link.url)).rejects.toThrow(
+    /terminated|fetch failed/,
+  );
+});
