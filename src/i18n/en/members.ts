@@ -1,4 +1,60 @@
 export const members = {
   title: 'Members',
+  role: 'Role',
   roles: { admin: 'Admin', member: 'Member', reviewer: 'Reviewer' },
+  roleDescriptions: {
+    admin:
+      'Manages projects, members, fields and shares, and can delete anything.',
+    member:
+      'Sees every project. Uploads, organises, comments and edits fields.',
+    reviewer: 'Sees only the projects you choose. Comments and approves.',
+  },
+  groups: { team: 'Team', reviewers: 'Reviewers', invited: 'Invited' },
+  invitedFootnote: 'An invited person joins by signing in with that address.',
+  you: '{{name}} (you)',
+  invitedOn: 'Invited {{date}}',
+  projectCount_zero: 'No projects',
+  projectCount_one: '1 project',
+  projectCount_other: '{{count, number}} projects',
+  projects: 'Projects',
+  noProjects:
+    'There are no projects yet. You can add reviewers to a project in its settings.',
+  adminsOnlyTitle: 'Only admins can manage members',
+  adminsOnlyMessage: 'Ask an admin of this workspace.',
+  invite: {
+    title: 'Invite people',
+    emails: 'Email addresses',
+    emailsHint: 'Separate addresses with commas, spaces or new lines.',
+    submit: 'Send invitations',
+    sent_one: 'Invitation sent.',
+    sent_other: '{{count, number}} invitations sent.',
+    existing_one: '{{email}} was already in this workspace.',
+    existing_other: '{{count, number}} people were already in this workspace.',
+    resend: 'Resend invitation',
+    copy: 'Copy invitation',
+    copied: 'Invitation copied.',
+    text: 'Join {{workspace}} on Circletake: open {{server}}/app, enter {{email}} and choose "Email me a sign-in link". In the phone app, set Server to {{server}} first.',
+  },
+  remove: {
+    action: 'Remove from workspace',
+    title: 'Remove {{name}}?',
+    message:
+      'They lose access to every project at once. Their uploads and comments stay.',
+  },
+  withdraw: {
+    action: 'Withdraw invitation',
+    title: 'Withdraw the invitation?',
+    message: '{{name}} will no longer be able to join.',
+  },
+  leave: {
+    action: 'Leave workspace',
+    title: 'Leave {{workspace}}?',
+    message:
+      "You'll lose access to its projects until an admin invites you again. Your uploads and comments stay.",
+  },
+  stepDown: {
+    action: 'Change my role',
+    title: 'Stop being an admin?',
+    message: 'Only another admin can make you an admin again.',
+  },
 } as const;

@@ -1,1 +1,56 @@
-export const notifications = {} as const;
+export const notifications = {
+  title: 'Inbox',
+  androidChannel: 'Comments, approvals and uploads',
+  markAllRead: 'Mark all read',
+  unread: 'Unread',
+  unreadCount: '{{count, number}} unread',
+  loadOlder: 'Show older',
+  someone: 'Someone',
+  fileCount: '{{count, number}} files',
+  purgedFile: 'a file',
+  viewCount: '{{count, number}} views',
+  actions: {
+    comment: 'commented on {{target}}',
+    reply: 'replied on {{target}}',
+    mention: 'mentioned you on {{target}}',
+    upload: 'uploaded {{target}}',
+    version: 'added a new version of {{target}}',
+    share_view: 'opened {{target}}',
+    none: 'cleared the Status of {{target}}',
+    in_progress: 'set {{target}} to In progress',
+    needs_review: 'set {{target}} to Needs review',
+    approved: 'approved {{target}}',
+    rejected: 'rejected {{target}}',
+  },
+  deleted: {
+    asset_one: 'This file was deleted.',
+    asset_other: 'These files were deleted.',
+    comment: 'This comment was deleted.',
+  },
+  emptyTitle: "You're all caught up",
+  emptyMessage:
+    'Comments, mentions, uploads and approvals from your projects appear here.',
+  banner: { label: 'New notification', dismiss: 'Dismiss' },
+  settings: {
+    title: 'Notification settings',
+    events: 'Notify me about',
+    channels: { push: 'Push', inApp: 'In-app', email: 'Email' },
+    types: {
+      comment: 'Comments',
+      mention: 'Mentions',
+      upload: 'Uploads',
+      status: 'Status changes',
+      share_view: 'Share views',
+    },
+    cell: '{{type}}: {{channel}}',
+    eventsFootnote:
+      'Mentions are emailed at once. Comments and uploads are gathered for a few minutes, and sent as one email.',
+    mute: 'Mute projects',
+    muteProject: 'Mute {{name}}',
+    muteFootnote: 'A muted project sends you nothing, not even mentions.',
+    noPush:
+      "This version of the app has no push service, so it can't alert you. The Inbox and email still work.",
+    permissionOff:
+      'Notifications are off for Circletake on this device. Tap to allow them.',
+  },
+} as const;

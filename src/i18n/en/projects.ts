@@ -31,10 +31,6 @@ export const projects = {
     rename: 'Rename workspace',
     members: 'Members',
     fields: 'Custom fields',
-    leave: 'Leave workspace',
-    leaveTitle: 'Leave {{name}}?',
-    leaveMessage:
-      "You'll lose access to its projects until an admin invites you again. Your uploads and comments stay.",
   },
   settings: {
     title: 'Project settings',

@@ -14,7 +14,7 @@ import { signInChallenges } from './tables';
 
 export const sendSignInMailJob = defineJob({
   name: 'send_sign_in_mail',
-  pool: 'general',
+  pool: 'mail',
   payloadSchema: z.object({
     challengeId: z.string(),
     followUp: signInFollowUpSchema,

@@ -18,7 +18,7 @@ const ROLE_DESCRIPTIONS: Record<WorkspaceRole, string> = {
 /** The mail carries no credential, since it may be forwarded. */
 export const sendInvitationMailJob = defineJob({
   name: 'send_invitation_mail',
-  pool: 'general',
+  pool: 'mail',
   payloadSchema: z.object({ memberId: z.string(), inviterId: z.string() }),
   run: async ({ db, mailer, settings }, { memberId, inviterId }) => {
     const [invitation] = await db

@@ -16,7 +16,7 @@ const deliverActivitiesJob = defineJob({
 
 const sendNotificationMailJob = defineJob({
   ...SEND_NOTIFICATION_MAIL_JOB,
-  pool: 'general',
+  pool: 'mail',
   run: (services, { notificationId }) =>
     sendPendingMail(services, notificationId),
 });

@@ -85,13 +85,16 @@ async function planComment(
     comment.audience === 'project' ? 'view' : 'viewTeamThreads',
   );
   const visitors = await listVisitorRecipients(context, comment);
+  const readers = uniqBy([...members, ...visitors], ({ userId }) => userId).map(
+    (reader): Recipient =>
+      comment.mentionedUserIds.includes(reader.userId)
+        ? { ...reader, type: 'mention' }
+        : reader,
+  );
+  const isEdit =
+    comment.editedAt !== null && context.createdAt > comment.createdAt;
   return {
-    recipients: uniqBy([...members, ...visitors], ({ userId }) => userId).map(
-      recipient =>
-        comment.mentionedUserIds.includes(recipient.userId)
-          ? { ...recipient, type: 'mention' }
-          : recipient,
-    ),
+    recipients: readers.filter(({ type }) => type === 'mention' || !isEdit),
     content: {
       action: comment.parentId ? 'reply' : 'comment',
       assetIds: [comment.assetId],

@@ -1,4 +1,5 @@
 import { desc, eq, sql, type SQL } from 'drizzle-orm';
+import { hasContent } from '../../../../domain/commentRules';
 import type { Notification } from '../../../../domain/schemas/notifications';
 import { truncateCharacters } from '../../../../domain/text';
 import type { Executor } from '../../platform/database';
@@ -36,6 +37,8 @@ function selectRows(
       thumbKey: media.thumbKey,
       comment: {
         text: comments.text,
+        attachments: comments.attachments,
+        annotationKey: comments.annotationKey,
         timecodeMs: comments.timecodeMs,
         deleted: comments.deleted,
       },
@@ -73,9 +76,9 @@ function findDeletedTarget({
   if (row.assetIds.length > 0 && liveAssetIds.length === 0) {
     return 'asset';
   }
-  return row.commentId && (!comment || comment.deleted || versionDeletedAt)
-    ? 'comment'
-    : null;
+  const isCommentLive =
+    comment && hasContent(comment) && !comment.deleted && !versionDeletedAt;
+  return row.commentId && !isCommentLive ? 'comment' : null;
 }
 
 function toExcerpt(text: string): string {

@@ -1,11 +1,13 @@
-import type { SetPasswordRequest } from '../../../../domain/schemas/account';
+import {
+  profileSchema,
+  type Profile,
+  type SetPasswordRequest,
+} from '../../../../domain/schemas/account';
 import {
   sessionSchema,
-  userSchema,
   type EmailLinkRequest,
   type LoginRequest,
   type Session,
-  type User,
   type VerifyRequest,
 } from '../../../../domain/schemas/auth';
 import { emptySchema } from '../../../../domain/schemas/common';
@@ -94,13 +96,13 @@ export function revokeSession(serverUrl: string, session: Session): void {
 export function saveDisplayName(
   api: ApiClient,
   displayName: string,
-): Promise<User> {
-  return api.request('PATCH', '/me', userSchema, { body: { displayName } });
+): Promise<Profile> {
+  return api.request('PATCH', '/me', profileSchema, { body: { displayName } });
 }
 
 export function savePassword(
   api: ApiClient,
   body: SetPasswordRequest,
-): Promise<User> {
-  return api.request('PUT', '/me/password', userSchema, { body });
+): Promise<Profile> {
+  return api.request('PUT', '/me/password', profileSchema, { body });
 }

@@ -89,7 +89,7 @@ export function WorkspaceSwitcher({
             onSelect: () => setOpenSheet('rename'),
           },
           {
-            label: t('workspace.leave'),
+            label: t('members:leave.action'),
             icon: 'logout',
             color: 'rejected',
             onSelect: () => setOpenSheet('leave'),
@@ -112,9 +112,9 @@ export function WorkspaceSwitcher({
       <ConfirmSheet
         destructive
         visible={openSheet === 'leave'}
-        title={t('workspace.leaveTitle', { name })}
-        message={t('workspace.leaveMessage')}
-        confirmLabel={t('workspace.leave')}
+        title={t('members:leave.title', { workspace: name })}
+        message={t('members:leave.message')}
+        confirmLabel={t('members:leave.action')}
         onConfirm={async () => {
           await leaveWorkspace(api, workspaceId);
           // Not awaited: the sheet closes before its title could name the next workspace.

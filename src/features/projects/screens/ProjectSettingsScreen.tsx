@@ -1,5 +1,47 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { useGoBack } from '../../../shared/navigation/useGoBack';
+import { EmptyState } from '../../../shared/ui/EmptyState';
+import { Header } from '../../../shared/ui/Header';
+import { Screen } from '../../../shared/ui/Screen';
+import { useProject } from '../../../sync/overviewHooks';
+import { useSyncState } from '../../../sync/syncContext';
+import { OverviewPlaceholder } from '../components/OverviewPlaceholder';
+import { ProjectSettingsForm } from '../components/ProjectSettingsForm';
 
-export function ProjectSettingsScreen(): ReactNode {
-  return null;
+export function ProjectSettingsScreen({
+  route,
+}: ScreenProps<'ProjectSettings'>): ReactNode {
+  const { t } = useTranslation('projects');
+  const goBack = useGoBack();
+  const project = useProject(route.params.projectId);
+  const hasOverview = useSyncState(state => state.overview !== null);
+
+  const renderBody = (): ReactNode => {
+    if (!hasOverview) {
+      return <OverviewPlaceholder />;
+    }
+    if (!project?.permissions.includes('manageProject')) {
+      return (
+        <EmptyState
+          icon="lock-outline"
+          title={t('settings.unavailableTitle')}
+          message={t('settings.unavailableMessage')}
+        />
+      );
+    }
+    return <ProjectSettingsForm savedProject={project} />;
+  };
+
+  return (
+    <Screen>
+      <Header
+        title={t('settings.title')}
+        subtitle={project?.name}
+        onBack={goBack}
+      />
+      {renderBody()}
+    </Screen>
+  );
 }

@@ -7,16 +7,14 @@ import { SPACE } from '../../../shared/theme/metrics';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Header } from '../../../shared/ui/Header';
 import { IconButton } from '../../../shared/ui/IconButton';
-import { LoadFailure } from '../../../shared/ui/LoadFailure';
 import { Logo } from '../../../shared/ui/Logo';
 import { PromptSheet } from '../../../shared/ui/PromptSheet';
 import { Screen } from '../../../shared/ui/Screen';
-import { SkeletonList } from '../../../shared/ui/Skeleton';
 import { useCurrentWorkspace } from '../../../sync/overviewHooks';
 import { useSync, useSyncState } from '../../../sync/syncContext';
 import { createProject } from '../api/projectsApi';
 import { NewWorkspaceSheet } from '../components/NewWorkspaceSheet';
-import { ROW_THUMBNAIL_SIZE } from '../components/ProjectItem';
+import { OverviewPlaceholder } from '../components/OverviewPlaceholder';
 import {
   WorkspaceProjects,
   type ProjectFilter,
@@ -29,7 +27,6 @@ export function ProjectsScreen(): ReactNode {
   const api = useApi();
   const sync = useSync();
   const overview = useSyncState(state => state.overview);
-  const overviewError = useSyncState(state => state.overviewError);
   const workspace = useCurrentWorkspace();
   const [filter, setFilter] = useState<ProjectFilter>('active');
   const [openSheet, setOpenSheet] = useState<'project' | 'workspace' | null>(
@@ -44,14 +41,7 @@ export function ProjectsScreen(): ReactNode {
 
   const renderBody = (): ReactNode => {
     if (!overview) {
-      return overviewError ? (
-        <LoadFailure
-          error={overviewError}
-          onRetry={() => sync.refreshOverview()}
-        />
-      ) : (
-        <SkeletonList thumbnailSize={ROW_THUMBNAIL_SIZE} />
-      );
+      return <OverviewPlaceholder />;
     }
     if (!workspace && overview.canCreateWorkspace) {
       return (

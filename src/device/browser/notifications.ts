@@ -1,3 +1,0 @@
-import type { NotificationServices } from '../../shared/device/notifications';
-
-export const notificationServices: NotificationServices = {};

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Account } from '../../../shared/api/sessionManager';
+import { useApi } from '../../../shared/api/viewerContext';
+import { ConfirmSheet } from '../../../shared/ui/ConfirmSheet';
+import { selectUnsentEditCount } from '../../../sync/selectors';
+import { useSyncState } from '../../../sync/syncContext';
+import { revokeSession } from '../../auth/api/authApi';
+import { useUnsentComments } from '../../comments/hooks/useUnsentComments';
+import { useAccountTransfers } from '../../transfers/hooks/useAccountTransfers';
+import { endAllSessions } from '../api/accountApi';
+import { useWipeAccount } from '../hooks/useWipeAccount';
+
+interface Props {
+  visible: boolean;
+  account: Account;
+  scope: 'here' | 'everywhere';
+  onClose: () => void;
+}
+
+export function SignOutSheet({
+  visible,
+  account,
+  scope,
+  onClose,
+}: Props): ReactNode {
+  const { t } = useTranslation('account', { keyPrefix: 'signOut' });
+  const api = useApi();
+  const wipeAccount = useWipeAccount();
+  const { unfinishedUploadCount } = useAccountTransfers();
+  const editCount = useSyncState(
+    state => selectUnsentEditCount(state) + state.refusedEdits.length,
+  );
+  const unsentCount = editCount + useUnsentComments().count;
+  const warnings = [
+    unsentCount > 0 && t('unsentChanges', { count: unsentCount }),
+    unfinishedUploadCount > 0 &&
+      t('unfinishedUploads', { count: unfinishedUploadCount }),
+  ].filter(Boolean);
+
+  // Signing out here also works offline; everywhere needs the server's confirmation.
+  const signOut = async (): Promise<void> => {
+    if (scope === 'everywhere') {
+      await endAllSessions(api);
+      await wipeAccount();
+    } else {
+      await wipeAccount();
+      revokeSession(account.serverUrl, account);
+    }
+  };
+
+  return (
+    <ConfirmSheet
+      visible={visible}
+      title={t(`${scope}Title`)}
+      message={[...warnings, t(`${scope}Message`)].join('\n\n')}
+      confirmLabel={t(warnings.length > 0 ? 'discard' : scope)}
+      destructive={warnings.length > 0}
+      onConfirm={signOut}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,127 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Member } from '../../../../domain/schemas/members';
+import type { WorkspaceRole } from '../../../../domain/schemas/projects';
+import { toRequestError } from '../../../shared/api/requestError';
+import { useApi } from '../../../shared/api/viewerContext';
+import { useDevice } from '../../../shared/device/device';
+import { usePendingChanges } from '../../../shared/hooks/usePendingChanges';
+import { SPACE } from '../../../shared/theme/metrics';
+import { InlineError } from '../../../shared/ui/InlineError';
+import { Row } from '../../../shared/ui/Row';
+import { RowGroup } from '../../../shared/ui/RowGroup';
+import { useShowToast } from '../../../shared/ui/Toast';
+import {
+  useRefreshMembers,
+  useReviewerAccess,
+} from '../../../sync/workspaceMembers';
+import { changeMemberRole, resendInvitation } from '../api/membersApi';
+import { ProjectSwitches } from './ProjectSwitches';
+import { RolePicker } from './RolePicker';
+
+interface Props {
+  member: Member;
+  workspaceName: string;
+  removeLabel: string;
+  onRemove: () => void;
+  /** Takes over a change of role that needs confirmation. */
+  onRequestRole?: (role: WorkspaceRole) => void;
+  onClose: () => void;
+}
+
+/** Failures show inline, because a sheet covers toasts. */
+export function MemberDetails({
+  member,
+  workspaceName,
+  removeLabel,
+  onRemove,
+  onRequestRole,
+  onClose,
+}: Props): ReactNode {
+  const { t } = useTranslation('members');
+  const api = useApi();
+  const { copyText } = useDevice();
+  const showToast = useShowToast();
+  const refreshMembers = useRefreshMembers();
+  const [failure, setFailure] = useState<{ message: string } | null>(null);
+  const { hasProjectAccess, setProjectAccess } = useReviewerAccess(setFailure);
+  const roleChanges = usePendingChanges(async (newRole: WorkspaceRole) => {
+    await changeMemberRole(api, member.id, newRole);
+    await refreshMembers();
+  }, setFailure);
+  const role = roleChanges.pendingChanges.at(-1) ?? member.role;
+  const isInvited = member.status === 'invited';
+
+  const selectRole = (newRole: WorkspaceRole): void => {
+    if (newRole !== role) {
+      setFailure(null);
+      (onRequestRole ?? roleChanges.submitChange)(newRole);
+    }
+  };
+  const selectProject = (projectId: string, hasAccess: boolean): void => {
+    setFailure(null);
+    setProjectAccess({ memberId: member.id, projectId, hasAccess });
+  };
+  const closeWithToast = (message: string): void => {
+    onClose();
+    showToast({ message });
+  };
+  const resend = useMutation({
+    mutationFn: () => resendInvitation(api, member.id),
+    onSuccess: () => closeWithToast(t('invite.sent', { count: 1 })),
+    onError: error => setFailure(toRequestError(error)),
+  });
+  const copyInvitation = async (): Promise<void> => {
+    await copyText(
+      t('invite.text', {
+        workspace: workspaceName,
+        server: api.serverUrl,
+        email: member.email,
+      }),
+    );
+    closeWithToast(t('invite.copied'));
+  };
+
+  return (
+    <View style={styles.details}>
+      <InlineError message={failure?.message} />
+      <RolePicker value={role} onChange={selectRole} />
+      {role === 'reviewer' && (
+        <ProjectSwitches
+          workspaceId={member.workspaceId}
+          isSelected={projectId => hasProjectAccess(member, projectId)}
+          onChange={selectProject}
+        />
+      )}
+      <RowGroup>
+        {isInvited && (
+          <Row
+            icon="mail-outline"
+            label={t('invite.resend')}
+            disabled={resend.isPending}
+            onPress={() => resend.mutate()}
+          />
+        )}
+        {isInvited && (
+          <Row
+            icon="content-copy-outline"
+            label={t('invite.copy')}
+            onPress={copyInvitation}
+          />
+        )}
+        <Row
+          icon="person-remove-outline"
+          color="rejected"
+          label={removeLabel}
+          onPress={onRemove}
+        />
+      </RowGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: SPACE.md },
+});

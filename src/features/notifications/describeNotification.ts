@@ -1,0 +1,40 @@
+import type { Notification } from '../../../domain/schemas/notifications';
+import { i18n } from '../../i18n';
+import type { NotificationContent } from '../../shared/device/notifications';
+import { formatAuthorName } from '../../shared/format';
+
+const t = i18n.getFixedT(null, 'notifications');
+
+/** The two parts of a sentence such as "Mika Kim approved Hero.mp4". */
+export function describeNotification(notification: Notification): {
+  author: string;
+  predicate: string;
+} {
+  const { authorName, action, count, targetName } = notification;
+  const target =
+    count > 1 && action !== 'share_view'
+      ? t('fileCount', { count })
+      : (targetName ?? t('purgedFile'));
+  return {
+    author: authorName ? formatAuthorName(notification) : t('someone'),
+    predicate: t(`actions.${action}`, { target }),
+  };
+}
+
+export function describeDeletedTarget({
+  deletedTarget,
+  count,
+}: Notification): string | null {
+  return deletedTarget && t(`deleted.${deletedTarget}`, { count });
+}
+
+export function toNotificationContent(
+  notification: Notification,
+): NotificationContent {
+  const { author, predicate } = describeNotification(notification);
+  return {
+    id: notification.id,
+    title: `${author} ${predicate}`,
+    body: notification.excerpt ?? notification.projectName,
+  };
+}
