@@ -16,7 +16,7 @@ import { fieldRoutes } from './fields/routes';
 import { folderRoutes } from './folders/routes';
 import { healthRoutes } from './health/routes';
 import { itemRoutes } from './items/routes';
-import { ffmpegJobs } from './media/jobs';
+import { mediaJobs } from './media/jobs';
 import { mediaRoutes } from './media/routes';
 import { memberJobs } from './members/jobs';
 import { memberRoutes } from './members/routes';
@@ -67,7 +67,7 @@ export const JOBS: JobDefinition[] = [
   ...attachmentJobs,
   ...authJobs,
   ...fieldJobs,
-  ...ffmpegJobs,
+  ...mediaJobs,
   ...memberJobs,
   ...notificationJobs,
   ...shareJobs,
