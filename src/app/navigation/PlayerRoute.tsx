@@ -1,12 +1,120 @@
-import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
-import type { ScreenProps } from '../../shared/navigation/routes';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationOptions,
+  NativeStackNavigationProp,
+} from '@react-navigation/native-stack';
+import { debounce } from 'es-toolkit';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { StatusBar } from 'react-native';
+import { useSortedAssetIds } from '../../features/browser/hooks/useSortedAssetIds';
+import { PlayerPlaceholder } from '../../features/player/components/PlayerPlaceholder';
+import { Player } from '../../features/player/Player';
+import {
+  findAssetList,
+  markAssetViewed,
+  storeAssetList,
+} from '../../shared/navigation/assetLists';
+import type {
+  AccountStackParams,
+  ScreenProps,
+} from '../../shared/navigation/routes';
+import { useGoBack } from '../../shared/navigation/useGoBack';
+import { BASE_COLORS } from '../../shared/theme/palette';
+import { ThemeScope } from '../../shared/theme/theme';
+import { usePermissions } from '../../sync/overviewHooks';
+import { useAsset, useProjectLoad } from '../../sync/recordHooks';
+
+// Browsers limit how often a page may change its address.
+const PARAMS_DEBOUNCE_MS = 400;
 
 // A swipe anywhere but the edge pages between assets.
 export const PLAYER_ROUTE_OPTIONS: NativeStackNavigationOptions = {
   fullScreenGestureEnabled: false,
+  contentStyle: { backgroundColor: BASE_COLORS.dark.backdrop },
 };
 
-export function PlayerRoute(_props: ScreenProps<'Player'>): ReactNode {
-  return null;
+type PlayerParams = AccountStackParams['Player'];
+type PlayerNavigation = NativeStackNavigationProp<AccountStackParams, 'Player'>;
+
+/** For an asset opened without a list: stores its folder's saved order as the route's list. */
+function FolderListLoader({ projectId, assetId }: PlayerParams): ReactNode {
+  const navigation = useNavigation<PlayerNavigation>();
+  const goBack = useGoBack();
+  const { isComplete, error } = useProjectLoad(projectId);
+  const folderId = useAsset(projectId, assetId)?.folderId;
+  const assetIds = useSortedAssetIds(projectId, folderId);
+  const isListFinal = folderId !== undefined && (isComplete || error !== null);
+
+  useEffect(() => {
+    if (isListFinal) {
+      navigation.setParams({ assetListId: storeAssetList(assetIds) });
+    }
+  }, [isListFinal, assetIds, navigation]);
+
+  return (
+    <PlayerPlaceholder
+      projectId={projectId}
+      isAssetKnown={folderId !== undefined}
+      onClose={goBack}
+    />
+  );
+}
+
+function ListPlayer(params: PlayerParams): ReactNode {
+  const { projectId, assetId, assetListId, commentId } = params;
+  const navigation = useNavigation<PlayerNavigation>();
+  const isFocused = useIsFocused();
+  const goBack = useGoBack();
+  const canShare = usePermissions(projectId).includes('manageShares');
+  const [assetList] = useState(() => findAssetList(assetListId));
+
+  // The route names the asset on screen, so that a reload or a copied address returns to it.
+  const updateParams = useMemo(
+    () =>
+      debounce((shownAssetId: string) => {
+        navigation.setParams({ assetId: shownAssetId, commentId: undefined });
+      }, PARAMS_DEBOUNCE_MS),
+    [navigation],
+  );
+  useEffect(() => updateParams.cancel, [updateParams]);
+
+  if (!assetList) {
+    return <FolderListLoader {...params} />;
+  }
+  return (
+    <Player
+      projectId={projectId}
+      assetIds={assetList.assetIds}
+      initialAssetId={assetId}
+      initialCommentId={commentId}
+      isActive={isFocused}
+      onAssetChange={shownAssetId => {
+        markAssetViewed(assetListId, shownAssetId);
+        updateParams(shownAssetId);
+      }}
+      onDrawingChange={isDrawing =>
+        navigation.setOptions({ gestureEnabled: !isDrawing })
+      }
+      onClose={goBack}
+      onShare={
+        canShare
+          ? asset =>
+              navigation.navigate('ShareEditor', {
+                projectId,
+                assetListId: storeAssetList([asset.id]),
+              })
+          : undefined
+      }
+    />
+  );
+}
+
+export function PlayerRoute({ route }: ScreenProps<'Player'>): ReactNode {
+  const isFocused = useIsFocused();
+  return (
+    <ThemeScope scheme="dark">
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <ListPlayer key={route.params.assetListId} {...route.params} />
+    </ThemeScope>
+  );
 }

@@ -1,3 +1,13 @@
+import { Platform, StatusBar } from 'react-native';
 import type { PlaybackServices } from '../../shared/device/playback';
+import { MediaPlayer } from './MediaPlayer';
 
-export const playbackServices: PlaybackServices = {};
+export const playbackServices: PlaybackServices = {
+  MediaPlayer,
+  // ExoPlayer shows the first frame stamped at or after the target; AVPlayer, the one that contains it.
+  frameSeekPoint: Platform.OS === 'android' ? 'start' : 'middle',
+  enterFullScreen: () => {
+    const entry = StatusBar.pushStackEntry({ hidden: true, animated: true });
+    return () => StatusBar.popStackEntry(entry);
+  },
+};

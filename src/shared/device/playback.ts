@@ -1,1 +1,63 @@
-export interface PlaybackServices {}
+import type { ComponentType, ReactNode, Ref } from 'react';
+import type { View } from 'react-native';
+
+/** Commands reach the native player in the order of the calls. */
+export interface MediaHandle {
+  play(speed: number): void;
+  pause(): void;
+  seek(targetMs: number): void;
+  /** May reject, or never settle. */
+  readPositionMs(): Promise<number>;
+}
+
+export type MediaEvent =
+  /** The source accepts seeks. */
+  | { type: 'loaded' }
+  | { type: 'pictureReady' }
+  /** `targetMs` is the time that was asked for. Some seeks are never reported. */
+  | { type: 'seeked'; targetMs: number }
+  | { type: 'progress'; positionMs: number; bufferedMs: number }
+  | { type: 'buffering'; isBuffering: boolean }
+  | { type: 'ended' }
+  /** A media key, lost audio focus or unplugged headphones. */
+  | { type: 'systemRequest'; shouldPlay: boolean }
+  /** The system's media controls have moved the playhead. */
+  | { type: 'systemSeek'; positionMs: number }
+  | { type: 'failed' };
+
+export interface MediaPlayerProps {
+  ref: Ref<MediaHandle>;
+  /** Each source starts paused at time 0. */
+  uri: string;
+  muted: boolean;
+  /** Hides the player while a source loads; null once it shows the right frame. */
+  cover: ReactNode;
+  onEvent: (event: MediaEvent) => void;
+}
+
+/** Where in a frame a seek must aim for the player to show that frame. */
+export type FrameSeekPoint = 'start' | 'middle';
+
+export interface KeyPress {
+  /** As `KeyboardEvent.key`, in lower case. */
+  key: string;
+  hasShift: boolean;
+}
+
+export interface WheelZoom {
+  scaleChange: number;
+  /** The pointer's position in the watched view. */
+  x: number;
+  y: number;
+}
+
+/** Each `watch…` and `enter…` function returns the function that undoes it. */
+export interface PlaybackServices {
+  MediaPlayer: ComponentType<MediaPlayerProps>;
+  frameSeekPoint: FrameSeekPoint;
+  /** Hides the system's bars. `onExit` is called if the user leaves through the system. */
+  enterFullScreen(onExit: () => void): () => void;
+  /** Keys pressed outside text fields and sheets. `listener` returns whether it used the key. */
+  watchKeys?(listener: (keyPress: KeyPress) => boolean): () => void;
+  watchWheel?(view: View, listener: (zoom: WheelZoom) => void): () => void;
+}

@@ -1,0 +1,95 @@
+import {
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  type CSSProperties,
+  type ReactNode,
+} from 'react';
+import type { MediaPlayerProps } from '../../shared/device/playback';
+import { VideoElementSource } from './videoElementSource';
+
+const FILL_STYLE: CSSProperties = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  objectFit: 'fill',
+};
+
+function copyCurrentFrame(
+  video: HTMLVideoElement,
+  canvas: HTMLCanvasElement,
+): void {
+  if (video.readyState >= video.HAVE_CURRENT_DATA) {
+    canvas.width = video.videoWidth;
+    canvas.height = video.videoHeight;
+    canvas.getContext('2d')?.drawImage(video, 0, 0);
+  }
+}
+
+/**
+ * A plain <video>. react-native-video's web component leaves full screen whenever it mounts,
+ * reports a seek before it has finished, and leaves an interrupted `play()` unhandled.
+ */
+export function MediaPlayer({
+  ref,
+  uri,
+  muted,
+  cover,
+  onEvent,
+}: MediaPlayerProps): ReactNode {
+  const videoRef = useRef<HTMLVideoElement>(null);
+  const lastFrameRef = useRef<HTMLCanvasElement>(null);
+  const sourceRef = useRef<VideoElementSource>(null);
+  const emitEvent = useEffectEvent(onEvent);
+  const isCovered = Boolean(cover);
+
+  useLayoutEffect(() => {
+    const video = videoRef.current;
+    const lastFrame = lastFrameRef.current;
+    if (!video || !lastFrame) {
+      return;
+    }
+    const source = new VideoElementSource(video, uri, event =>
+      emitEvent(event),
+    );
+    sourceRef.current = source;
+    return () => {
+      copyCurrentFrame(video, lastFrame);
+      source.close();
+    };
+  }, [uri]);
+
+  useLayoutEffect(() => {
+    if (!isCovered && lastFrameRef.current) {
+      lastFrameRef.current.width = 0;
+    }
+  }, [isCovered]);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      play: speed => sourceRef.current?.play(speed),
+      pause: () => sourceRef.current?.pause(),
+      seek: targetMs => sourceRef.current?.seek(targetMs),
+      readPositionMs: async () => (videoRef.current?.currentTime ?? 0) * 1000,
+    }),
+    [],
+  );
+
+  return (
+    <>
+      <video
+        ref={videoRef}
+        muted={muted}
+        playsInline
+        disablePictureInPicture
+        preload="auto"
+        style={FILL_STYLE}
+      />
+      {cover}
+      {/* The previous source's frame stays on screen during a change of resolution. */}
+      <canvas ref={lastFrameRef} hidden={!isCovered} style={FILL_STYLE} />
+    </>
+  );
+}

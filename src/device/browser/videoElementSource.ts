@@ -1,0 +1,119 @@
+import type { MediaEvent } from '../../shared/device/playback';
+
+// `timeupdate` fires only about four times a second.
+const PROGRESS_INTERVAL_MS = 50;
+
+/** The end of the buffered range that holds the playhead. */
+function getBufferedSeconds({
+  buffered,
+  currentTime,
+}: HTMLVideoElement): number {
+  for (let index = buffered.length - 1; index >= 0; index -= 1) {
+    if (buffered.start(index) <= currentTime) {
+      return buffered.end(index);
+    }
+  }
+  return 0;
+}
+
+/** One URI loaded in a video element, with the element's events translated to `MediaEvent`s. */
+export class VideoElementSource {
+  private readonly subscription = new AbortController();
+  private progressTimer: ReturnType<typeof setInterval> | undefined;
+  private requestedSeekMs: number | null = null;
+  private shouldPlay = false;
+
+  constructor(
+    private readonly video: HTMLVideoElement,
+    uri: string,
+    private readonly emitEvent: (event: MediaEvent) => void,
+  ) {
+    const listeners = {
+      loadedmetadata: () => emitEvent({ type: 'loaded' }),
+      loadeddata: () => emitEvent({ type: 'pictureReady' }),
+      progress: () => this.emitProgress(),
+      seeking: () => emitEvent({ type: 'buffering', isBuffering: true }),
+      waiting: () => emitEvent({ type: 'buffering', isBuffering: true }),
+      canplay: () =>
+        emitEvent({ type: 'buffering', isBuffering: video.seeking }),
+      seeked: () => this.handleSeeked(),
+      play: () => this.handlePausedChange(),
+      pause: () => this.handlePausedChange(),
+      ended: () => emitEvent({ type: 'ended' }),
+      error: () => emitEvent({ type: 'failed' }),
+    };
+    const { signal } = this.subscription;
+    for (const [eventName, listener] of Object.entries(listeners)) {
+      video.addEventListener(eventName, listener, { signal });
+    }
+    video.src = uri;
+  }
+
+  play(speed: number): void {
+    this.shouldPlay = true;
+    this.video.playbackRate = speed;
+    // The other rejections follow a `pause()` call or an `error` event.
+    this.video.play().catch((error: DOMException) => {
+      if (error.name === 'NotAllowedError') {
+        this.emitEvent({ type: 'systemRequest', shouldPlay: false });
+      }
+    });
+  }
+
+  pause(): void {
+    this.shouldPlay = false;
+    this.video.pause();
+  }
+
+  seek(targetMs: number): void {
+    this.requestedSeekMs = targetMs;
+    this.video.currentTime = targetMs / 1000;
+  }
+
+  /** A paused element keeps its connection open, and a browser allows six to a host. */
+  close(): void {
+    this.subscription.abort();
+    clearInterval(this.progressTimer);
+    this.video.removeAttribute('src');
+    this.video.load();
+  }
+
+  private emitProgress(): void {
+    this.emitEvent({
+      type: 'progress',
+      positionMs: this.video.currentTime * 1000,
+      bufferedMs: getBufferedSeconds(this.video) * 1000,
+    });
+  }
+
+  private handleSeeked(): void {
+    if (this.video.seeking) {
+      return;
+    }
+    const targetMs = this.requestedSeekMs;
+    this.requestedSeekMs = null;
+    // Safari on iOS sends no `loadeddata` before playback starts.
+    this.emitEvent({ type: 'pictureReady' });
+    this.emitEvent({ type: 'buffering', isBuffering: false });
+    this.emitEvent(
+      targetMs === null
+        ? { type: 'systemSeek', positionMs: this.video.currentTime * 1000 }
+        : { type: 'seeked', targetMs },
+    );
+    this.emitProgress();
+  }
+
+  private handlePausedChange(): void {
+    const isPlaying = !this.video.paused;
+    clearInterval(this.progressTimer);
+    if (isPlaying) {
+      this.progressTimer = setInterval(
+        () => this.emitProgress(),
+        PROGRESS_INTERVAL_MS,
+      );
+    }
+    if (isPlaying !== this.shouldPlay && !this.video.ended) {
+      this.emitEvent({ type: 'systemRequest', shouldPlay: isPlaying });
+    }
+  }
+}

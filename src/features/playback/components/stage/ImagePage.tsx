@@ -1,0 +1,95 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PixelRatio, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useIsOnline } from '../../../../shared/api/viewerContext';
+import { SPACE } from '../../../../shared/theme/metrics';
+import { MIN_SCALE } from '../../zoomGeometry';
+import { ScaledImage } from '../ScaledImage';
+import type { MediaPageProps } from './pageProps';
+import { PictureFrame } from './PictureFrame';
+import { PictureLayer } from './PictureLayer';
+import { StageLabel } from './StageLabel';
+import { StageNotice } from './StageNotice';
+
+/** Three layers, each sharper than the one beneath: thumbnail, screen size and zoom size. */
+export function ImagePage({
+  version,
+  geometry,
+  playback: { zoom },
+  isCurrent,
+  overlay,
+  exportAction,
+}: MediaPageProps): ReactNode {
+  const { t } = useTranslation(['playback', 'common']);
+  const isOnline = useIsOnline();
+  const isZoomed = useStore(
+    zoom.store,
+    state => isCurrent && (state.isPinching || state.targetScale > MIN_SCALE),
+  );
+  const [retryCount, setRetryCount] = useState(0);
+  const [failure, setFailure] = useState<'offline' | 'error' | null>(null);
+
+  const retryLoad = (): void => {
+    setFailure(null);
+    setRetryCount(retryCount + 1);
+  };
+  if (failure === 'offline' && isOnline) {
+    retryLoad();
+  } else if (failure === 'error' && !isOnline) {
+    setFailure('offline');
+  }
+
+  const screenImage = version.renditions.find(
+    ({ label }) => label === 'screen',
+  );
+  const zoomImage = version.renditions.find(({ label }) => label === 'zoom');
+  const isScreenImageTooSmall =
+    geometry.picture.width * PixelRatio.get() > (screenImage?.width ?? 0) &&
+    zoomImage?.key !== screenImage?.key;
+
+  return (
+    <>
+      <PictureFrame
+        geometry={geometry}
+        zoom={zoom}
+        isCurrent={isCurrent}
+        overlay={overlay}
+      >
+        <PictureLayer mediaKey={version.thumbKey} />
+        <PictureLayer
+          key={retryCount}
+          mediaKey={screenImage?.key}
+          onError={() => setFailure('error')}
+        />
+        {zoomImage && isCurrent && (isZoomed || isScreenImageTooSmall) && (
+          <ScaledImage
+            mediaKey={zoomImage.key}
+            pixelSize={{
+              width: zoomImage.width ?? 1,
+              height: zoomImage.height ?? 1,
+            }}
+            displaySize={geometry.picture}
+          />
+        )}
+      </PictureFrame>
+      {failure === 'offline' && (
+        <StageLabel text={t('states.offlineImage')} style={styles.offline} />
+      )}
+      {failure === 'error' && isCurrent && (
+        <StageNotice
+          icon="error-outline"
+          title={t('states.imageFailedTitle')}
+          actions={[
+            { label: t('common:retry'), icon: 'refresh', onPress: retryLoad },
+            exportAction,
+          ]}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  offline: { bottom: SPACE.sm },
+});

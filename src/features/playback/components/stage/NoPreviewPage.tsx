@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatBytes } from '../../../../shared/format';
+import { KIND_ICONS } from '../../../../shared/ui/MediaThumbnail';
+import type { MediaPageProps } from './pageProps';
+import { PictureLayer } from './PictureLayer';
+import { StageNotice } from './StageNotice';
+
+/** A version with no rendition: still processing, failed, or a file of another kind. */
+export function NoPreviewPage({
+  name,
+  version,
+  geometry,
+  exportAction,
+}: MediaPageProps & { name: string }): ReactNode {
+  const { t } = useTranslation('playback');
+  const { processing, previewError, kind, sizeBytes } = version;
+  const details = `${formatBytes(sizeBytes)} · ${t('states.noPreviewTitle')}`;
+  return (
+    <>
+      <View style={geometry.picture}>
+        <PictureLayer mediaKey={version.thumbnails.at(-1)?.key} />
+      </View>
+      {processing && !previewError ? (
+        <StageNotice
+          title={t('states.processingTitle')}
+          message={t('states.processingMessage')}
+        />
+      ) : (
+        <StageNotice
+          icon={previewError ? 'error-outline' : KIND_ICONS[kind]}
+          title={name}
+          message={previewError ? `${details}\n${previewError}` : details}
+          actions={[exportAction]}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useMediaUrlResolver } from '../../../../shared/api/viewerContext';
+import { useDevice } from '../../../../shared/device/device';
+
+/** An image that fills the picture's rectangle. Nothing is drawn without a key. */
+export function PictureLayer({
+  mediaKey,
+  onError,
+}: {
+  mediaKey: string | null | undefined;
+  onError?: () => void;
+}): ReactNode {
+  const { CachedImage } = useDevice();
+  const resolveMediaUrl = useMediaUrlResolver();
+  return mediaKey ? (
+    <CachedImage
+      uri={resolveMediaUrl(mediaKey)}
+      resizeMode="stretch"
+      style={StyleSheet.absoluteFill}
+      onError={onError}
+    />
+  ) : null;
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { SPACE } from '../../../../shared/theme/metrics';
+import { MEDIA_COLORS } from '../../../../shared/theme/palette';
+import { Button } from '../../../../shared/ui/Button';
+import { Icon, type IconName } from '../../../../shared/ui/Icon';
+import { Text } from '../../../../shared/ui/Text';
+
+export interface NoticeAction {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+}
+
+interface Props {
+  /** A spinner is shown when there is no icon. */
+  icon?: IconName;
+  title: string;
+  message?: string;
+  actions?: (NoticeAction | undefined)[];
+}
+
+/** Explains why the stage shows no media. It dims a poster beneath it, and lets swipes through. */
+export function StageNotice({
+  icon,
+  title,
+  message,
+  actions = [],
+}: Props): ReactNode {
+  return (
+    <View style={styles.notice}>
+      {icon ? (
+        <Icon name={icon} size={32} />
+      ) : (
+        <ActivityIndicator aria-hidden color={MEDIA_COLORS.onOverlay} />
+      )}
+      <Text size={15} weight="bold" centered numberOfLines={2}>
+        {title}
+      </Text>
+      {Boolean(message) && (
+        <Text size={13} centered style={styles.message}>
+          {message}
+        </Text>
+      )}
+      <View style={styles.actions}>
+        {actions.map(
+          action =>
+            action && (
+              <Button
+                key={action.label}
+                variant="outlined"
+                compact
+                label={action.label}
+                icon={action.icon}
+                onPress={() => action.onPress()}
+              />
+            ),
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.lg,
+    backgroundColor: MEDIA_COLORS.overlay,
+  },
+  message: { maxWidth: 340, opacity: 0.8 },
+  actions: { flexDirection: 'row', gap: SPACE.sm, marginTop: 4 },
+});

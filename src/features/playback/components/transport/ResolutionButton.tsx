@@ -1,0 +1,98 @@
+import { maxBy } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Version } from '../../../../../domain/schemas/assets';
+import type { Rendition } from '../../../../../domain/schemas/media';
+import { i18n } from '../../../../i18n';
+import { formatBytes } from '../../../../shared/format';
+import type { Playback } from '../../hooks/usePlayback';
+import { useRendition } from '../../hooks/useRendition';
+import { findUnavailableReason, RESOLUTIONS } from '../../renditionChoice';
+import { ChoiceButton } from './ChoiceButton';
+
+function getRenditionName({ label }: Rendition): string {
+  return label === 'original'
+    ? i18n.t('resolution.names.original', { ns: 'playback' })
+    : label;
+}
+
+function describeRendition(version: Version, label: string): string {
+  const rendition = version.renditions.find(item => item.label === label);
+  if (!rendition?.width || !rendition.height) {
+    return '';
+  }
+  const details = i18n.t('resolution.details', {
+    ns: 'playback',
+    width: rendition.width,
+    height: rendition.height,
+    size: formatBytes(rendition.sizeBytes),
+  });
+  const substitute = maxBy(
+    version.renditions.filter(({ frameExact }) => frameExact),
+    ({ width }) => width ?? 0,
+  );
+  return rendition.frameExact || !substitute
+    ? details
+    : i18n.t('resolution.inexact', {
+        ns: 'playback',
+        details,
+        name: getRenditionName(substitute),
+      });
+}
+
+export function ResolutionButton({
+  playback,
+  version,
+}: {
+  playback: Playback;
+  version: Version;
+}): ReactNode {
+  const { t } = useTranslation('playback');
+  const { rendition, conditions } = useRendition(playback);
+  const { resolution: requested, setResolution } = playback;
+  // A choice made on another asset may not exist for this one.
+  const resolution =
+    requested === 'auto' ||
+    findUnavailableReason(version, requested, conditions)
+      ? 'auto'
+      : requested;
+  const name = t(`resolution.names.${resolution}`);
+  const choice =
+    rendition && rendition.label !== resolution
+      ? getRenditionName(rendition)
+      : undefined;
+  const autoDescription =
+    resolution === 'auto' && choice
+      ? t('resolution.autoChoice', { name: choice })
+      : t('resolution.autoHint');
+
+  const items = RESOLUTIONS.map(option => {
+    const reason =
+      option === 'auto'
+        ? null
+        : findUnavailableReason(version, option, conditions);
+    const description =
+      option === 'auto' ? autoDescription : describeRendition(version, option);
+    return {
+      label: t(`resolution.names.${option}`),
+      description: reason ? t(`resolution.unavailable.${reason}`) : description,
+      disabled: reason !== null,
+      selected: option === resolution,
+      onSelect: () => setResolution(option),
+    };
+  });
+
+  return (
+    <ChoiceButton
+      title={t('resolution.title')}
+      label={
+        choice
+          ? t('resolution.labelWithChoice', { name, choice })
+          : t('resolution.label', { name })
+      }
+      text={name}
+      caption={choice}
+      items={items}
+    />
+  );
+}

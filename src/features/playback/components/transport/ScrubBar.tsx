@@ -1,0 +1,71 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { getFrameDurationMs } from '../../../../../domain/frames';
+import { SPACE } from '../../../../shared/theme/metrics';
+import type { Playback } from '../../hooks/usePlayback';
+import type { ScrubTrack } from '../../hooks/useScrubGesture';
+import type { MarkerTrack } from '../../markers';
+import { MarkerRow } from './MarkerRow';
+import { PositionSlider } from './PositionSlider';
+import { RangeHandles } from './RangeHandles';
+import { ScrubPreview } from './ScrubPreview';
+import { SCRUB_BAR_HEIGHT } from './transportMetrics';
+
+/** The finest step in a sound, which has no frames. */
+const AUDIO_STEP_MS = 40;
+
+export function ScrubBar({
+  playback: { controller, version },
+  markerTrack: { markers, onSelect, draftRange },
+}: {
+  playback: Playback;
+  markerTrack: MarkerTrack;
+}): ReactNode {
+  const [barWidth, setBarWidth] = useState(0);
+  const scrubTimeMs = useSharedValue<number | null>(null);
+  const timing = version?.frameTiming;
+  const track: ScrubTrack = {
+    width: barWidth - 2 * SPACE.md,
+    durationMs: version?.durationMs || 1,
+    frameDurationMs: timing ? getFrameDurationMs(timing) : AUDIO_STEP_MS,
+    scrubTimeMs,
+  };
+
+  return (
+    <View
+      style={styles.bar}
+      onLayout={event => setBarWidth(event.nativeEvent.layout.width)}
+    >
+      {track.width > 0 && (
+        <>
+          <PositionSlider controller={controller} track={track} />
+          <View style={styles.railColumn}>
+            <MarkerRow markers={markers} onSelect={onSelect} track={track} />
+            {draftRange && (
+              <RangeHandles
+                controller={controller}
+                track={track}
+                range={draftRange}
+              />
+            )}
+            <ScrubPreview
+              controller={controller}
+              track={track}
+              sheet={version?.scrubSheet ?? null}
+            />
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: SCRUB_BAR_HEIGHT },
+  railColumn: {
+    flex: 1,
+    marginHorizontal: SPACE.md,
+    pointerEvents: 'box-none',
+  },
+});

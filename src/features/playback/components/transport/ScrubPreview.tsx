@@ -1,0 +1,121 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import type { ScrubSheet } from '../../../../../domain/schemas/media';
+import { formatSmpte } from '../../../../../domain/timeFormat';
+import { TIME_FORMAT_PREFERENCE } from '../../../../shared/preferences/preferences';
+import { usePreference } from '../../../../shared/preferences/preferenceStore';
+import { RADIUS } from '../../../../shared/theme/metrics';
+import { MEDIA_COLORS } from '../../../../shared/theme/palette';
+import { Text } from '../../../../shared/ui/Text';
+import type { PlaybackController } from '../../engine/playbackController';
+import type { ScrubTrack } from '../../hooks/useScrubGesture';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
+import { locateTile } from '../../scrubGeometry';
+import { fitPicture } from '../../zoomGeometry';
+import { SheetImage } from '../SheetImage';
+
+const TILE_BOUNDS = { width: 120, height: 96 };
+const CARD_WIDTH = TILE_BOUNDS.width + 8;
+
+function SheetTile({
+  sheet,
+  scrubTimeMs,
+}: Pick<ScrubTrack, 'scrubTimeMs'> & { sheet: ScrubSheet }): ReactNode {
+  const tileSize = fitPicture(
+    { width: sheet.tileWidth, height: sheet.tileHeight },
+    TILE_BOUNDS,
+  );
+  const offsetStyle = useAnimatedStyle(() => {
+    const { column, row } = locateTile(sheet, scrubTimeMs.get() ?? 0);
+    return {
+      transform: [
+        { translateX: -column * tileSize.width },
+        { translateY: -row * tileSize.height },
+      ],
+    };
+  });
+  return (
+    <View testID="scrub-tile" style={[styles.tile, tileSize]}>
+      <Animated.View style={[StyleSheet.absoluteFill, offsetStyle]}>
+        <SheetImage sheet={sheet} tileSize={tileSize} />
+      </Animated.View>
+    </View>
+  );
+}
+
+function ScrubTime({
+  controller,
+}: {
+  controller: PlaybackController;
+}): ReactNode {
+  const formatTime = useTimeFormatter();
+  const [timeFormat] = usePreference(TIME_FORMAT_PREFERENCE);
+  const text = useStore(controller.store, state => {
+    const { clip, frame, scrubLevel } = state;
+    if (scrubLevel === null) {
+      return '';
+    }
+    // A clock of whole seconds would not show what finer scrubbing changes.
+    const needsFrames = scrubLevel > 0 && timeFormat === 'clock';
+    return needsFrames && clip.timeline && frame !== null
+      ? formatSmpte(clip.timeline, frame)
+      : formatTime(clip, state);
+  });
+  return (
+    <Text size={12} weight="bold" tabular numberOfLines={1} style={styles.time}>
+      {text}
+    </Text>
+  );
+}
+
+interface Props {
+  controller: PlaybackController;
+  track: ScrubTrack;
+  sheet: ScrubSheet | null;
+}
+
+/** The card above the finger. It stays mounted, so that its sheet has loaded before a scrub starts. */
+export function ScrubPreview({
+  controller,
+  track: { width, durationMs, scrubTimeMs },
+  sheet,
+}: Props): ReactNode {
+  const cardStyle = useAnimatedStyle(() => {
+    const timeMs = scrubTimeMs.get();
+    const left = ((timeMs ?? 0) / durationMs) * width - CARD_WIDTH / 2;
+    return {
+      opacity: timeMs === null ? 0 : 1,
+      transform: [{ translateX: clamp(left, 0, width - CARD_WIDTH) }],
+    };
+  });
+  return (
+    <Animated.View
+      aria-hidden
+      testID="scrub-preview"
+      style={[styles.card, cardStyle]}
+    >
+      {sheet && <SheetTile sheet={sheet} scrubTimeMs={scrubTimeMs} />}
+      <ScrubTime controller={controller} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    position: 'absolute',
+    bottom: '100%',
+    width: CARD_WIDTH,
+    marginBottom: 6,
+    padding: 3,
+    alignItems: 'center',
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+    borderColor: 'rgba(255, 255, 255, 0.3)',
+    backgroundColor: MEDIA_COLORS.stage,
+    pointerEvents: 'none',
+  },
+  tile: { overflow: 'hidden', borderRadius: 4 },
+  time: { minHeight: 20, paddingTop: 2, color: MEDIA_COLORS.onOverlay },
+});

@@ -1,0 +1,138 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { usePreference } from '../../../../shared/preferences/preferenceStore';
+import { IconButton } from '../../../../shared/ui/IconButton';
+import { isAtEnd } from '../../engine/clip';
+import type { PlaybackController } from '../../engine/playbackController';
+import { SPEEDS } from '../../engine/playbackState';
+import type { FullScreen } from '../../hooks/useFullScreen';
+import type { Playback } from '../../hooks/usePlayback';
+import type { MarkerTrack } from '../../markers';
+import { LOOP_PREFERENCE, MUTE_PREFERENCE } from '../../preferences';
+import { ChoiceButton } from './ChoiceButton';
+import { Clock } from './Clock';
+import { FrameStepButton } from './FrameStepButton';
+import { FullScreenButton } from './FullScreenButton';
+import { ResolutionButton } from './ResolutionButton';
+import { ScrubBar } from './ScrubBar';
+import { SkipButtons } from './SkipButtons';
+import { CONTROL_ROW_HEIGHT } from './transportMetrics';
+
+/** A narrower transport leaves Loop and Mute to the Player's menu. */
+const MIN_WIDTH_FOR_TOGGLES = 520;
+const PLAY_ICONS = {
+  play: 'play-arrow',
+  pause: 'pause',
+  replay: 'replay',
+} as const;
+
+function PlayButton({
+  controller,
+}: {
+  controller: PlaybackController;
+}): ReactNode {
+  const { t } = useTranslation('playback');
+  const action = useStore(controller.store, state => {
+    if (state.isPlaying) {
+      return 'pause';
+    }
+    return isAtEnd(state.clip, state) ? 'replay' : 'play';
+  });
+  return (
+    <IconButton
+      icon={PLAY_ICONS[action]}
+      iconSize={action === 'replay' ? 22 : 26}
+      label={t(action)}
+      onPress={() => controller.togglePlayback()}
+    />
+  );
+}
+
+function PlaybackToggles(): ReactNode {
+  const { t } = useTranslation('playback');
+  const [isLooping, setIsLooping] = usePreference(LOOP_PREFERENCE);
+  const [isMuted, setIsMuted] = usePreference(MUTE_PREFERENCE);
+  return (
+    <>
+      <IconButton
+        role="switch"
+        aria-checked={isLooping}
+        icon="repeat"
+        color={isLooping ? 'tint' : 'ink'}
+        label={t('loop')}
+        onPress={() => setIsLooping(!isLooping)}
+      />
+      <IconButton
+        role="switch"
+        aria-checked={isMuted}
+        icon={isMuted ? 'volume-off-outline' : 'volume-up-outline'}
+        color={isMuted ? 'tint' : 'ink'}
+        label={t('mute')}
+        onPress={() => setIsMuted(!isMuted)}
+      />
+    </>
+  );
+}
+
+interface Props {
+  playback: Playback;
+  markerTrack: MarkerTrack;
+  fullScreen: FullScreen;
+}
+
+/** The scrub bar and the controls of a video or a sound. */
+export function Transport({
+  playback,
+  markerTrack,
+  fullScreen,
+}: Props): ReactNode {
+  const { t } = useTranslation('playback');
+  const { controller, version, speed, setSpeed } = playback;
+  const [isWide, setIsWide] = useState(false);
+  const isVideo = version?.kind === 'video';
+
+  return (
+    <View
+      onLayout={event =>
+        setIsWide(event.nativeEvent.layout.width >= MIN_WIDTH_FOR_TOGGLES)
+      }
+    >
+      <ScrubBar playback={playback} markerTrack={markerTrack} />
+      <View style={styles.controls}>
+        <PlayButton controller={controller} />
+        {isVideo ? (
+          <>
+            <FrameStepButton controller={controller} direction={-1} />
+            <FrameStepButton controller={controller} direction={1} />
+          </>
+        ) : (
+          <SkipButtons controller={controller} />
+        )}
+        <Clock controller={controller} />
+        {isWide && <PlaybackToggles />}
+        <ChoiceButton
+          title={t('speed.title')}
+          label={t('speed.label', { speed })}
+          text={t('speed.value', { speed })}
+          items={SPEEDS.map(option => ({
+            label: t('speed.value', { speed: option }),
+            selected: option === speed,
+            onSelect: () => setSpeed(option),
+          }))}
+        />
+        {isVideo && <ResolutionButton playback={playback} version={version} />}
+        <FullScreenButton {...fullScreen} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    height: CONTROL_ROW_HEIGHT,
+    flexDirection: 'row',
+    paddingHorizontal: 2,
+  },
+});

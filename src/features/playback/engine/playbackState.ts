@@ -1,0 +1,49 @@
+import type { Clip, Position, TimeRange } from './clip';
+
+export const SPEEDS = [0.5, 1, 1.5, 2] as const;
+
+export interface PlaybackState extends Position {
+  clip: Clip;
+  /** The user's intent. It stays true through a load, a stall or a scrub. */
+  isPlaying: boolean;
+  bufferedMs: number;
+  /** While a finger is on the scrub bar: 0 at full speed, higher for finer control. */
+  scrubLevel: number | null;
+  /** The part of the clip that repeats until playback pauses or leaves it. */
+  loopRange: TimeRange | null;
+  /** The media key of the rendition in the native player. */
+  sourceKey: string | null;
+  /** The source has shown the right frame, so its cover can go. */
+  isSourceReady: boolean;
+  isBuffering: boolean;
+  /** True from a step, scrub or comment until playback resumes. */
+  needsExactFrame: boolean;
+  failedKeys: string[];
+  /** Renditions that the connection could not keep up with. */
+  stalledKeys: string[];
+  /** The greatest width, in device pixels, at which the picture has been shown. */
+  displayWidthPx: number;
+  hasZoomed: boolean;
+}
+
+export function createPlaybackState(
+  clip: Clip,
+  position: Position,
+): PlaybackState {
+  return {
+    ...position,
+    clip,
+    isPlaying: false,
+    bufferedMs: 0,
+    scrubLevel: null,
+    loopRange: null,
+    sourceKey: null,
+    isSourceReady: false,
+    isBuffering: false,
+    needsExactFrame: false,
+    failedKeys: [],
+    stalledKeys: [],
+    displayWidthPx: 0,
+    hasZoomed: false,
+  };
+}

@@ -1,0 +1,84 @@
+import { useLayoutEffect, useRef } from 'react';
+import {
+  Easing,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+const PAGE_TRANSITION = { duration: 220, easing: Easing.out(Easing.cubic) };
+/** A swipe pages once its distance, plus this much of its velocity, passes the threshold. */
+const PROJECTION_SECONDS = 0.15;
+const MAX_PAGING_THRESHOLD = 110;
+const OVERSCROLL_RESISTANCE = 0.25;
+
+export interface PagerOptions {
+  index: number;
+  pageCount: number;
+  pageWidth: number;
+  onIndexChange: (index: number) => void;
+}
+
+/** The functions are worklets. */
+export interface Pager {
+  /** The index at the stage's centre; fractional during a swipe. */
+  position: SharedValue<number>;
+  dragPages: (translationX: number) => void;
+  releasePages: (translationX: number, velocityX: number) => void;
+}
+
+export function usePager({
+  index,
+  pageCount,
+  pageWidth,
+  onIndexChange,
+}: PagerOptions): Pager {
+  const position = useSharedValue(index);
+  // Ahead of `index` between a swipe's release and React's render.
+  const targetIndex = useSharedValue(index);
+  const swipedIndexRef = useRef<number | null>(null);
+
+  useLayoutEffect(() => {
+    if (swipedIndexRef.current !== index) {
+      targetIndex.set(index);
+      position.set(index);
+    }
+    swipedIndexRef.current = null;
+  }, [index, position, targetIndex]);
+
+  const reportSwipe = (nextIndex: number): void => {
+    swipedIndexRef.current = nextIndex;
+    onIndexChange(nextIndex);
+  };
+
+  const hasPage = (pageIndex: number): boolean => {
+    'worklet';
+    return pageIndex >= 0 && pageIndex < pageCount;
+  };
+
+  const dragPages = (translationX: number): void => {
+    'worklet';
+    const neighborIndex = targetIndex.get() - Math.sign(translationX);
+    const resistance = hasPage(neighborIndex) ? 1 : OVERSCROLL_RESISTANCE;
+    position.set(targetIndex.get() - (translationX / pageWidth) * resistance);
+  };
+
+  const releasePages = (translationX: number, velocityX: number): void => {
+    'worklet';
+    const direction = Math.sign(translationX);
+    const projectedDistance =
+      direction * (translationX + velocityX * PROJECTION_SECONDS);
+    const neighborIndex = targetIndex.get() - direction;
+    if (
+      projectedDistance > Math.min(pageWidth / 4, MAX_PAGING_THRESHOLD) &&
+      hasPage(neighborIndex)
+    ) {
+      targetIndex.set(neighborIndex);
+      scheduleOnRN(reportSwipe, neighborIndex);
+    }
+    position.set(withTiming(targetIndex.get(), PAGE_TRANSITION));
+  };
+
+  return { position, dragPages, releasePages };
+}

@@ -1,0 +1,104 @@
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import type { Version } from '../../../../domain/schemas/assets';
+import { useIsOnline } from '../../../shared/api/viewerContext';
+import { useDevice } from '../../../shared/device/device';
+import { usePreference } from '../../../shared/preferences/preferenceStore';
+import { PlaybackController } from '../engine/playbackController';
+import { LOOP_PREFERENCE } from '../preferences';
+import type { Resolution } from '../renditionChoice';
+import { useClip, type ClipStatus } from './useClip';
+import { useFindResumePoint, useSaveResumePoint } from './useResumePoints';
+import { useZoom, type Zoom } from './useZoom';
+
+/** The state that the stage, the transport and the keyboard share. */
+export interface Playback {
+  /** Undefined when the asset is deleted or has not loaded. */
+  version: Version | undefined;
+  controller: PlaybackController;
+  zoom: Zoom;
+  clipStatus: ClipStatus;
+  speed: number;
+  setSpeed: (speed: number) => void;
+  resolution: Resolution;
+  setResolution: (resolution: Resolution) => void;
+  retryLoad: () => void;
+}
+
+/**
+ * A new `assetId` starts afresh, apart from speed and resolution. A new `version` of the same
+ * asset keeps frame, zoom and pan. Playback stops when `isActive` turns false.
+ */
+export function usePlayback(
+  assetId: string,
+  version: Version | undefined,
+  isActive: boolean,
+): Playback {
+  const { frameSeekPoint } = useDevice();
+  const isOnline = useIsOnline();
+  const [isLooping] = usePreference(LOOP_PREFERENCE);
+  const [speed, setSpeed] = useState(1);
+  const [resolution, setResolution] = useState<Resolution>('auto');
+  const { clip, clipStatus, reloadClip } = useClip(version);
+  const findResumePoint = useFindResumePoint();
+  const zoom = useZoom(assetId);
+
+  const createEntry = () => ({
+    assetId,
+    controller: new PlaybackController(
+      frameSeekPoint,
+      clip,
+      findResumePoint(version?.versionId),
+    ),
+  });
+  const [entry, setEntry] = useState(createEntry);
+  if (entry.assetId !== assetId) {
+    setEntry(createEntry());
+  }
+  const { controller } = entry;
+
+  useSaveResumePoint(controller, version?.versionId);
+
+  useLayoutEffect(() => controller.setClip(clip), [controller, clip]);
+
+  useLayoutEffect(
+    () => controller.applySettings({ speed, isLooping }),
+    [controller, speed, isLooping],
+  );
+
+  useEffect(() => {
+    if (!isActive) {
+      controller.pause();
+    }
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState !== 'active') {
+        controller.pause();
+      }
+    });
+    return () => subscription.remove();
+  }, [controller, isActive]);
+
+  useEffect(() => {
+    if (isOnline) {
+      controller.store.setState({ failedKeys: [], stalledKeys: [] });
+    }
+  }, [controller, isOnline]);
+
+  return {
+    version,
+    controller,
+    zoom,
+    clipStatus,
+    speed,
+    setSpeed,
+    resolution,
+    setResolution: nextResolution => {
+      controller.store.setState({ needsExactFrame: false, stalledKeys: [] });
+      setResolution(nextResolution);
+    },
+    retryLoad: () => {
+      controller.store.setState({ failedKeys: [] });
+      reloadClip();
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import { useContext } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
+import type { Rendition } from '../../../../domain/schemas/media';
+import {
+  LocalMediaContext,
+  useIsOnline,
+} from '../../../shared/api/viewerContext';
+import { chooseRendition, type PlaybackConditions } from '../renditionChoice';
+import type { Playback } from './usePlayback';
+
+/** The rendition to play now, and what it was chosen from. */
+export function useRendition({ controller, version, resolution }: Playback): {
+  rendition: Rendition | undefined;
+  conditions: PlaybackConditions;
+} {
+  const isOnline = useIsOnline();
+  const localUris = useContext(LocalMediaContext);
+  const playerConditions = useStore(
+    controller.store,
+    useShallow(state => ({
+      displayWidthPx: state.displayWidthPx,
+      hasZoomed: state.hasZoomed,
+      needsExactFrame: state.needsExactFrame,
+      loadedKey: state.isSourceReady ? state.sourceKey : null,
+      failedKeys: state.failedKeys,
+      stalledKeys: state.stalledKeys,
+    })),
+  );
+  const renditions = version?.renditions ?? [];
+  const conditions = {
+    ...playerConditions,
+    resolution,
+    isOnline,
+    localKeys: renditions
+      .map(({ key }) => key)
+      .filter(key => localUris.has(key)),
+  };
+  return { rendition: chooseRendition(renditions, conditions), conditions };
+}

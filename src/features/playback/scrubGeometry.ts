@@ -1,0 +1,45 @@
+import type { ScrubSheet } from '../../../domain/schemas/media';
+
+export const FINEST_SCRUB_LEVEL = 3;
+const LEVEL_DISTANCE = 48;
+const FINEST_POINTS_PER_FRAME = 6;
+// Even a short clip slows to this fraction of its full speed.
+const MAX_FINEST_SPEED = 1 / 8;
+
+/** 0 on the bar, rising as the finger moves `distanceY` points above or below it. */
+export function getScrubLevel(distanceY: number): number {
+  'worklet';
+  return Math.min(
+    Math.floor(Math.abs(distanceY) / LEVEL_DISTANCE),
+    FINEST_SCRUB_LEVEL,
+  );
+}
+
+/** The levels are evenly spaced in ratio, from the whole clip across the bar down to single frames. */
+export function getScrubMsPerPoint(
+  level: number,
+  fullSpeedMsPerPoint: number,
+  frameDurationMs: number,
+): number {
+  'worklet';
+  const finestSpeed = Math.min(
+    MAX_FINEST_SPEED,
+    frameDurationMs / FINEST_POINTS_PER_FRAME / fullSpeedMsPerPoint,
+  );
+  return fullSpeedMsPerPoint * finestSpeed ** (level / FINEST_SCRUB_LEVEL);
+}
+
+export function locateTile(
+  sheet: ScrubSheet,
+  timeMs: number,
+): { column: number; row: number } {
+  'worklet';
+  const tileIndex = Math.min(
+    Math.floor(timeMs / sheet.intervalMs),
+    sheet.tileCount - 1,
+  );
+  return {
+    column: tileIndex % sheet.columnCount,
+    row: Math.floor(tileIndex / sheet.columnCount),
+  };
+}

@@ -1,0 +1,67 @@
+import { useMemo, type ReactNode } from 'react';
+import type { Asset } from '../../../domain/schemas/assets';
+import { CommentSessionProvider } from '../comments/CommentSessionProvider';
+import { useFullScreen } from '../playback/hooks/useFullScreen';
+import { usePlayback } from '../playback/hooks/usePlayback';
+import { isPlayable } from '../playback/mediaKinds';
+import { useExportAsset } from '../transfers/hooks/useExportAsset';
+import { PlayerLayout } from './components/PlayerLayout';
+import { createPlayhead } from './createPlayhead';
+import {
+  useAssetSelection,
+  type SelectionOptions,
+} from './hooks/useAssetSelection';
+import { PlayerContext, type PlayerState } from './playerContext';
+
+interface Props extends SelectionOptions {
+  /** False while another screen covers the Player, which then pauses and ignores the keyboard. */
+  isActive?: boolean;
+  onClose: () => void;
+  onShare?: (asset: Asset) => void;
+  /** Lets a navigator turn off its back swipe, which a stroke from the edge would trigger. */
+  onDrawingChange?: (isDrawing: boolean) => void;
+}
+
+/** The whole review screen. It needs no navigator and no account, so a share can mount it too. */
+export function Player({
+  isActive = true,
+  onClose,
+  onShare,
+  onDrawingChange,
+  ...selectionOptions
+}: Props): ReactNode {
+  const selection = useAssetSelection(selectionOptions);
+  const { assetId, asset, version, linkedCommentId } = selection;
+  const playback = usePlayback(assetId, version, isActive);
+  const fullScreen = useFullScreen(isActive);
+  const exportAsset = useExportAsset();
+  const { controller } = playback;
+  const playhead = useMemo(() => createPlayhead(controller), [controller]);
+
+  const state: PlayerState = {
+    ...selection,
+    projectId: selectionOptions.projectId,
+    playback,
+    fullScreen,
+    isActive,
+    closePlayer: onClose,
+    shareAsset: asset && onShare && (() => onShare(asset)),
+    exportVersion:
+      asset && version?.storageKey
+        ? () => exportAsset(asset, version.versionId)
+        : undefined,
+  };
+
+  return (
+    <PlayerContext value={state}>
+      <CommentSessionProvider
+        asset={asset}
+        version={version}
+        playhead={isPlayable(version) ? playhead : null}
+        initialCommentId={linkedCommentId}
+      >
+        <PlayerLayout onDrawingChange={onDrawingChange} />
+      </CommentSessionProvider>
+    </PlayerContext>
+  );
+}

@@ -1,0 +1,114 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RADIUS } from '../../../shared/theme/metrics';
+import { defineStyles } from '../../../shared/theme/theme';
+import { MediaThumbnail } from '../../../shared/ui/MediaThumbnail';
+import { Touchable } from '../../../shared/ui/Touchable';
+import { useAsset } from '../../../sync/recordHooks';
+import { StatusLabel } from '../../fields/components/StatusLabel';
+import { usePlayer } from '../playerContext';
+
+const THUMBNAIL_SIZE = { width: 108, height: 61 };
+const STRIP_HEIGHT = 86;
+
+interface ItemProps {
+  projectId: string;
+  assetId: string;
+  isCurrent: boolean;
+  onPress: () => void;
+}
+
+function FilmstripItem({
+  projectId,
+  assetId,
+  isCurrent,
+  onPress,
+}: ItemProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('player');
+  const asset = useAsset(projectId, assetId);
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isCurrent}
+      aria-label={asset?.name ?? t('missing.header')}
+      onPress={onPress}
+      style={[styles.item, isCurrent && styles.currentItem]}
+    >
+      <MediaThumbnail
+        thumbKey={asset?.thumbnails[0]?.key ?? null}
+        kind={asset?.kind ?? 'file'}
+        style={THUMBNAIL_SIZE}
+      >
+        {asset && asset.status !== 'none' && (
+          <View style={styles.status}>
+            <StatusLabel status={asset.status} iconOnly />
+          </View>
+        )}
+      </MediaThumbnail>
+    </Touchable>
+  );
+}
+
+export function Filmstrip(): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('player');
+  const { projectId, assetIds, index: currentIndex, selectIndex } = usePlayer();
+  const listRef = useRef<FlashListRef<string>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  useEffect(() => {
+    if (isLoaded) {
+      listRef.current?.scrollToIndex({
+        index: currentIndex,
+        viewPosition: 0.5,
+      });
+    }
+  }, [currentIndex, isLoaded]);
+
+  return (
+    <View role="radiogroup" aria-label={t('filmstrip')} style={styles.strip}>
+      <FlashList
+        ref={listRef}
+        horizontal
+        data={assetIds}
+        keyExtractor={assetId => assetId}
+        showsHorizontalScrollIndicator={false}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        onLoad={() => setIsLoaded(true)}
+        renderItem={({ item: assetId, index }) => (
+          <FilmstripItem
+            projectId={projectId}
+            assetId={assetId}
+            isCurrent={index === currentIndex}
+            onPress={() => selectIndex(index)}
+          />
+        )}
+      />
+    </View>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  strip: { height: STRIP_HEIGHT, borderTopWidth: 1, borderColor: colors.line },
+  content: { paddingHorizontal: 12 },
+  item: {
+    marginTop: 10,
+    marginHorizontal: 2,
+    borderRadius: RADIUS.md,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  currentItem: { borderColor: colors.tint },
+  status: {
+    position: 'absolute',
+    top: 4,
+    right: 4,
+    padding: 2,
+    borderRadius: 10,
+    backgroundColor: colors.panel,
+  },
+}));

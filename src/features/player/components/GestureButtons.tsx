@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RADIUS, SPACE } from '../../../shared/theme/metrics';
+import { defineStyles } from '../../../shared/theme/theme';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { SkipButtons } from '../../playback/components/transport/SkipButtons';
+import { ZoomButtons } from '../../playback/components/transport/ZoomButtons';
+import { hasPicture, isPlayable } from '../../playback/mediaKinds';
+import { usePlayer } from '../playerContext';
+
+export function PagingButtons(): ReactNode {
+  const { t } = useTranslation('player');
+  const { selectPrevious, selectNext } = usePlayer();
+  return (
+    <>
+      <IconButton
+        icon="skip-previous-outline"
+        label={t('previousAsset')}
+        disabled={!selectPrevious}
+        onPress={selectPrevious}
+      />
+      <IconButton
+        icon="skip-next-outline"
+        label={t('nextAsset')}
+        disabled={!selectNext}
+        onPress={selectNext}
+      />
+    </>
+  );
+}
+
+/** A button for each stage gesture that the transport has no room for. */
+export function GestureButtons(): ReactNode {
+  const styles = useStyles();
+  const { playback, version } = usePlayer();
+  if (!isPlayable(version)) {
+    return null;
+  }
+  return (
+    <View style={styles.row}>
+      <View style={styles.pair}>
+        <PagingButtons />
+      </View>
+      {hasPicture(version) && (
+        <>
+          <View style={styles.pair}>
+            <SkipButtons controller={playback.controller} />
+          </View>
+          <View style={styles.pair}>
+            <ZoomButtons zoom={playback.zoom} />
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  row: { flexDirection: 'row', gap: SPACE.sm, marginBottom: SPACE.sm },
+  pair: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'space-evenly',
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.well,
+  },
+}));

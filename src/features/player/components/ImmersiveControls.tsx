@@ -1,0 +1,107 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { HEADER_HEIGHT, SPACE } from '../../../shared/theme/metrics';
+import { MEDIA_COLORS } from '../../../shared/theme/palette';
+import { ThemeScope } from '../../../shared/theme/theme';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { Text } from '../../../shared/ui/Text';
+import { usePlayerTitles } from '../hooks/usePlayerTitles';
+import { usePlayer } from '../playerContext';
+import { MediaControls } from './MediaControls';
+import { PlayerMenu } from './PlayerMenu';
+import { ReviewControls } from './ReviewControls';
+
+export interface SidePanelToggle {
+  isOpen: boolean;
+  setIsOpen: (isOpen: boolean) => void;
+}
+
+interface Props {
+  /** Null on an upright screen, which has no room for a side panel. */
+  sidePanel: SidePanelToggle | null;
+  onInteraction: () => void;
+}
+
+/** The header, transport and review controls, laid over a stage that fills the screen. */
+export function ImmersiveControls({
+  sidePanel,
+  onInteraction,
+}: Props): ReactNode {
+  const { t } = useTranslation(['player', 'common']);
+  const { asset, version, fullScreen, closePlayer } = usePlayer();
+  const { title, subtitle } = usePlayerTitles();
+  const reviewControls = asset && version && (
+    <ReviewControls asset={asset} version={version} />
+  );
+  const observeTouch = (): boolean => {
+    onInteraction();
+    return false;
+  };
+
+  return (
+    <ThemeScope scheme="dark">
+      <View style={styles.top} onStartShouldSetResponderCapture={observeTouch}>
+        <IconButton
+          icon="arrow-back-ios-new"
+          iconSize={20}
+          label={t('common:back')}
+          onPress={
+            fullScreen.isFullScreen ? fullScreen.toggleFullScreen : closePlayer
+          }
+        />
+        <View style={styles.titles}>
+          <Text role="heading" size={15} weight="bold" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text size={11} weight="medium" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        </View>
+        {sidePanel && (
+          <>
+            {!sidePanel.isOpen && (
+              <View style={styles.upperReview}>{reviewControls}</View>
+            )}
+            <IconButton
+              icon={sidePanel.isOpen ? 'chat-bubble' : 'chat-bubble-outline'}
+              color={sidePanel.isOpen ? 'tint' : 'ink'}
+              label={t(sidePanel.isOpen ? 'panel.collapse' : 'panel.expand')}
+              onPress={() => sidePanel.setIsOpen(!sidePanel.isOpen)}
+            />
+          </>
+        )}
+        <PlayerMenu />
+      </View>
+      <View
+        style={styles.bottom}
+        onStartShouldSetResponderCapture={observeTouch}
+      >
+        <MediaControls />
+        {!sidePanel && <View style={styles.lowerReview}>{reviewControls}</View>}
+      </View>
+    </ThemeScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    minHeight: HEADER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 4,
+    backgroundColor: MEDIA_COLORS.overlay,
+  },
+  titles: { flex: 1 },
+  upperReview: { width: 356, marginHorizontal: SPACE.xs },
+  bottom: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    backgroundColor: MEDIA_COLORS.overlay,
+  },
+  lowerReview: { paddingHorizontal: SPACE.md },
+});

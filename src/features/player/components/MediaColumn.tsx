@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { HEADER_HEIGHT } from '../../../shared/theme/metrics';
+import { DrawingTools } from '../../comments/components/DrawingTools';
+import { useStageMode } from '../../comments/hooks/useStageMode';
+import { isPlayable } from '../../playback/mediaKinds';
+import { useControlsVisibility } from '../hooks/useControlsVisibility';
+import type { LayoutKind } from '../layoutRules';
+import { usePlayer } from '../playerContext';
+import { Filmstrip } from './Filmstrip';
+import { ImmersiveControls, type SidePanelToggle } from './ImmersiveControls';
+import { MediaControls } from './MediaControls';
+import { PlayerStage } from './PlayerStage';
+
+interface Props {
+  layout: LayoutKind;
+  hidesControls: boolean;
+  hidesFilmstrip: boolean;
+  sidePanel: SidePanelToggle | null;
+}
+
+/** The stage, and the controls under it or over it. */
+export function MediaColumn({
+  layout,
+  hidesControls,
+  hidesFilmstrip,
+  sidePanel,
+}: Props): ReactNode {
+  const { playback, version, assetIds } = usePlayer();
+  const stageMode = useStageMode();
+  const isImmersive = layout === 'immersive';
+  const controls = useControlsVisibility(playback.controller, isImmersive);
+  const showsOverlaidControls =
+    isImmersive && stageMode === 'view' && controls.isVisible;
+
+  const handleStageTap = (): void => {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    } else if (isImmersive) {
+      controls.toggleVisibility();
+    } else if (isPlayable(version)) {
+      playback.controller.togglePlayback();
+    }
+  };
+
+  return (
+    <>
+      <PlayerStage
+        isOverlayEditing={stageMode !== 'view'}
+        topInset={showsOverlaidControls ? HEADER_HEIGHT : 0}
+        onTap={handleStageTap}
+      />
+      {stageMode === 'draw' && <DrawingTools />}
+      {showsOverlaidControls && (
+        <ImmersiveControls
+          sidePanel={sidePanel}
+          onInteraction={controls.cancelTimeout}
+        />
+      )}
+      {!isImmersive && stageMode !== 'draw' && (
+        <>
+          {!hidesControls && <MediaControls />}
+          {layout === 'split' && !hidesFilmstrip && assetIds.length > 1 && (
+            <Filmstrip />
+          )}
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCommentMarkers } from '../../comments/hooks/useCommentMarkers';
+import { FullScreenButton } from '../../playback/components/transport/FullScreenButton';
+import { Transport } from '../../playback/components/transport/Transport';
+import { ZoomButtons } from '../../playback/components/transport/ZoomButtons';
+import { hasPicture, isPlayable } from '../../playback/mediaKinds';
+import { usePlayer } from '../playerContext';
+import { PagingButtons } from './GestureButtons';
+
+/** The transport for a video or sound; for anything else, buttons for paging and zoom. */
+export function MediaControls(): ReactNode {
+  const { playback, version, fullScreen } = usePlayer();
+  const markerTrack = useCommentMarkers();
+  if (isPlayable(version)) {
+    return (
+      <Transport
+        playback={playback}
+        markerTrack={markerTrack}
+        fullScreen={fullScreen}
+      />
+    );
+  }
+  return (
+    <View style={styles.row}>
+      <PagingButtons />
+      <View style={styles.spacer} />
+      {hasPicture(version) && <ZoomButtons zoom={playback.zoom} />}
+      <FullScreenButton {...fullScreen} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', paddingHorizontal: 2 },
+  spacer: { flex: 1 },
+});

@@ -1,0 +1,140 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { usePreference } from '../../../shared/preferences/preferenceStore';
+import { defineStyles } from '../../../shared/theme/theme';
+import { Screen } from '../../../shared/ui/Screen';
+import { DrawingHeader } from '../../comments/components/DrawingHeader';
+import { useStageMode } from '../../comments/hooks/useStageMode';
+import { usePanelCollapse } from '../hooks/usePanelCollapse';
+import { usePlayerKeys } from '../hooks/usePlayerKeys';
+import { useTypingArea } from '../hooks/useTypingArea';
+import { useUncoveredHeight } from '../hooks/useUncoveredHeight';
+import {
+  chooseLayout,
+  getSidePanelWidth,
+  getStackedMediaHeight,
+} from '../layoutRules';
+import { usePlayer } from '../playerContext';
+import { AUTO_ADVANCE_PREFERENCE } from '../preferences';
+import { MediaColumn } from './MediaColumn';
+import { Panel, type PanelTab } from './Panel';
+import { PlayerHeader } from './PlayerHeader';
+
+/** One tree for every layout, so that rotating or entering full screen never remounts the stage. */
+export function PlayerLayout({
+  onDrawingChange,
+}: {
+  onDrawingChange: ((isDrawing: boolean) => void) | undefined;
+}): ReactNode {
+  const styles = useStyles();
+  const { version, fullScreen, linkedCommentId } = usePlayer();
+  const [advancesAutomatically] = usePreference(AUTO_ADVANCE_PREFERENCE);
+  const isDrawing = useStageMode() === 'draw';
+  usePlayerKeys(!isDrawing);
+  const reportDrawing = useEffectEvent(() => onDrawingChange?.(isDrawing));
+  useEffect(() => {
+    reportDrawing();
+  }, [isDrawing]);
+
+  const { width, height } = useWindowDimensions();
+  const windowSize = { width, height: useUncoveredHeight(width, height) };
+  const layout = chooseLayout(windowSize, fullScreen.isFullScreen);
+  const isStacked = layout === 'stacked';
+
+  const [tab, setTab] = useState<PanelTab>('comments');
+  const [isSidePanelOpen, setIsSidePanelOpen] = useState(
+    linkedCommentId !== undefined,
+  );
+  const hasRoomForSidePanel = width > windowSize.height;
+  const showsPanel =
+    !isDrawing &&
+    (layout !== 'immersive' || (isSidePanelOpen && hasRoomForSidePanel));
+
+  const [bodySize, setBodySize] = useState({ width: 0, height: 0 });
+  const [panelMinHeight, setPanelMinHeight] = useState(0);
+  const { typingArea, setFocusedArea } = useTypingArea(bodySize);
+  const mediaHeight = getStackedMediaHeight(
+    windowSize,
+    version,
+    advancesAutomatically,
+  );
+  const collapse = usePanelCollapse(
+    bodySize.height - mediaHeight - panelMinHeight,
+    isStacked,
+  );
+
+  // Stacked, the free space goes to the panel or to the stage, as the panel is dragged.
+  const { progress } = collapse;
+  const sharesSpace = isStacked && showsPanel;
+  const mediaGrowth = useAnimatedStyle(() => ({
+    flexGrow: sharesSpace ? progress.get() : 1,
+  }));
+  const panelGrowth = useAnimatedStyle(() => ({
+    flexGrow: sharesSpace ? 1 - progress.get() : 0,
+  }));
+
+  return (
+    <Screen>
+      {isDrawing ? (
+        <DrawingHeader />
+      ) : (
+        layout !== 'immersive' && <PlayerHeader />
+      )}
+      <View
+        style={[styles.body, !isStacked && styles.sideBySide]}
+        onLayout={event => setBodySize(event.nativeEvent.layout)}
+      >
+        <Animated.View
+          style={[
+            styles.media,
+            isStacked && { flexBasis: mediaHeight },
+            mediaGrowth,
+          ]}
+        >
+          <MediaColumn
+            layout={layout}
+            hidesControls={typingArea === 'content'}
+            hidesFilmstrip={typingArea !== null}
+            sidePanel={
+              hasRoomForSidePanel
+                ? { isOpen: isSidePanelOpen, setIsOpen: setIsSidePanelOpen }
+                : null
+            }
+          />
+        </Animated.View>
+        <Animated.View
+          style={[
+            sharesSpace && [styles.lowerPanel, { flexBasis: panelMinHeight }],
+            showsPanel &&
+              !isStacked && [
+                styles.sidePanel,
+                { width: getSidePanelWidth(width) },
+              ],
+            panelGrowth,
+          ]}
+        >
+          {showsPanel && (
+            <Panel
+              tab={tab}
+              collapse={collapse}
+              isCollapsible={isStacked}
+              typingArea={typingArea}
+              onTabChange={setTab}
+              onFocusChange={setFocusedArea}
+              onMinHeightChange={setPanelMinHeight}
+            />
+          )}
+        </Animated.View>
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  body: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  media: { flexBasis: 0, flexShrink: 1 },
+  lowerPanel: { borderTopWidth: 1, borderColor: colors.line },
+  sidePanel: { borderLeftWidth: 1, borderColor: colors.line },
+}));

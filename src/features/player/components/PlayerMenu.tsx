@@ -1,0 +1,104 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePreference } from '../../../shared/preferences/preferenceStore';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { Row } from '../../../shared/ui/Row';
+import { Sheet } from '../../../shared/ui/Sheet';
+import { ToggleRow } from '../../../shared/ui/Toggle';
+import { isPlayable } from '../../playback/mediaKinds';
+import { LOOP_PREFERENCE, MUTE_PREFERENCE } from '../../playback/preferences';
+import { useKeepOffline } from '../../transfers/hooks/useKeepOffline';
+import { usePlayer } from '../playerContext';
+import { AUTO_ADVANCE_PREFERENCE } from '../preferences';
+import { GestureButtons } from './GestureButtons';
+
+function MenuToggles(): ReactNode {
+  const { t } = useTranslation(['player', 'playback']);
+  const { asset, version } = usePlayer();
+  const offline = useKeepOffline();
+  const [isLooping, setIsLooping] = usePreference(LOOP_PREFERENCE);
+  const [isMuted, setIsMuted] = usePreference(MUTE_PREFERENCE);
+  const [advances, setAdvances] = usePreference(AUTO_ADVANCE_PREFERENCE);
+  return (
+    <>
+      {offline.isAvailable && asset && asset.renditions.length > 0 && (
+        <ToggleRow
+          icon="download-for-offline-outline"
+          label={t('keepOffline')}
+          checked={offline.isKept(asset)}
+          onChange={shouldKeep =>
+            shouldKeep
+              ? offline.keepAssets([asset])
+              : offline.releaseAssets([asset])
+          }
+        />
+      )}
+      {isPlayable(version) && (
+        <>
+          <ToggleRow
+            icon="repeat"
+            label={t('playback:loop')}
+            checked={isLooping}
+            onChange={setIsLooping}
+          />
+          <ToggleRow
+            icon="volume-off-outline"
+            label={t('playback:mute')}
+            checked={isMuted}
+            onChange={setIsMuted}
+          />
+        </>
+      )}
+      <ToggleRow
+        icon="skip-next-outline"
+        label={t('autoAdvance')}
+        description={t('autoAdvanceHint')}
+        checked={advances}
+        onChange={setAdvances}
+      />
+    </>
+  );
+}
+
+/** The "…" button and its sheet. */
+export function PlayerMenu(): ReactNode {
+  const { t } = useTranslation(['player', 'common']);
+  const { asset, exportVersion } = usePlayer();
+  const [isOpen, setIsOpen] = useState(false);
+  // The export has a sheet of its own, which can open only once this one is gone.
+  const isExportRequested = useRef(false);
+
+  return (
+    <>
+      <IconButton
+        icon="more-horiz"
+        label={t('common:more')}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        visible={isOpen}
+        title={asset?.name ?? t('missing.header')}
+        onClose={() => setIsOpen(false)}
+        onClosed={() => {
+          if (isExportRequested.current) {
+            isExportRequested.current = false;
+            exportVersion?.();
+          }
+        }}
+      >
+        <GestureButtons />
+        {exportVersion && (
+          <Row
+            icon="download"
+            label={t('export')}
+            onPress={() => {
+              isExportRequested.current = true;
+              setIsOpen(false);
+            }}
+          />
+        )}
+        <MenuToggles />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTheme } from '../../../shared/theme/theme';
+import { EmptyState } from '../../../shared/ui/EmptyState';
+import { Header } from '../../../shared/ui/Header';
+import { LoadFailure } from '../../../shared/ui/LoadFailure';
+import { Screen } from '../../../shared/ui/Screen';
+import { selectProjectState } from '../../../sync/selectors';
+import { useSync, useSyncState } from '../../../sync/syncContext';
+
+const NOT_FOUND_STATUS = 404;
+
+interface Props {
+  projectId: string;
+  isAssetKnown: boolean;
+  onClose: () => void;
+}
+
+/** Stands in for the Player while a linked asset loads, or when it can't be found. */
+export function PlayerPlaceholder({
+  projectId,
+  isAssetKnown,
+  onClose,
+}: Props): ReactNode {
+  const { t } = useTranslation(['player', 'common']);
+  const { colors } = useTheme();
+  const sync = useSync();
+  const error = useSyncState(
+    state => selectProjectState(state, projectId).error,
+  );
+  // The cache may predate the asset, so only a pull can show that it is gone.
+  const [hasPulled, setHasPulled] = useState(false);
+  useEffect(() => {
+    sync.pullProject(projectId).then(() => setHasPulled(true));
+  }, [sync, projectId]);
+
+  const renderContent = (): ReactNode => {
+    if (isAssetKnown || !hasPulled) {
+      return (
+        <ActivityIndicator
+          aria-label={t('common:loading')}
+          color={colors.inkSoft}
+          style={styles.spinner}
+        />
+      );
+    }
+    if (error && error.status !== NOT_FOUND_STATUS) {
+      return (
+        <LoadFailure
+          error={error}
+          onRetry={() => sync.pullProject(projectId)}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        icon="hide-image-outline"
+        title={t('missing.title')}
+        message={t('missing.message')}
+        action={{ label: t('common:close'), onPress: onClose }}
+      />
+    );
+  };
+
+  return (
+    <Screen>
+      <Header title={null} onBack={onClose} />
+      {renderContent()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { flex: 1 },
+});

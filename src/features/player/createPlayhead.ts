@@ -1,0 +1,16 @@
+import type { Playhead } from '../comments/playhead';
+import type { PlaybackController } from '../playback/engine/playbackController';
+
+/** The part of a controller that comments may use. */
+export function createPlayhead(controller: PlaybackController): Playhead {
+  return {
+    store: controller.store,
+    pauseAtFrame: async () => {
+      const { positionMs, frame } = await controller.pauseAtExactFrame();
+      return { timecodeMs: positionMs, frame };
+    },
+    seekTo: ({ timecodeMs, frame }) =>
+      controller.showPosition({ positionMs: timecodeMs, frame }),
+    playRange: range => controller.playRange(range),
+  };
+}

@@ -1,0 +1,21 @@
+import { orderBy, uniqBy } from 'es-toolkit';
+import type { Decision } from '../../../domain/schemas/assets';
+
+export function sortNewestFirst<Item extends Decision>(
+  decisions: Item[],
+): Item[] {
+  return orderBy(decisions, ['createdAt'], ['desc']);
+}
+
+/** Each person's latest decision on a version, newest first. Deleted accounts count one by one. */
+export function listCurrentDecisions<Item extends Decision>(
+  decisions: Item[],
+  versionId: string,
+): Item[] {
+  return uniqBy(
+    sortNewestFirst(
+      decisions.filter(decision => decision.versionId === versionId),
+    ),
+    ({ authorId, id }) => authorId ?? id,
+  );
+}

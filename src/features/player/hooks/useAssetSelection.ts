@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import type { Asset, Version } from '../../../../domain/schemas/assets';
+import { findVersion } from '../../../../domain/versions';
+import { useAsset } from '../../../sync/recordHooks';
+import { selectComments } from '../../../sync/selectors';
+import { useSyncState } from '../../../sync/syncContext';
+
+export interface SelectionOptions {
+  projectId: string;
+  /** The assets to page through, in order. */
+  assetIds: string[];
+  initialAssetId: string;
+  /** A comment on the initial asset. The Player opens on its version. */
+  initialCommentId?: string;
+  onAssetChange?: (assetId: string) => void;
+}
+
+export interface AssetSelection {
+  assetIds: string[];
+  assetId: string;
+  index: number;
+  /** Both are undefined once the asset is deleted. */
+  asset: Asset | undefined;
+  version: Version | undefined;
+  /** `initialCommentId`, until the user moves to another asset or version. */
+  linkedCommentId: string | undefined;
+  selectIndex: (index: number) => void;
+  selectVersion: (versionId: string) => void;
+  /** Each is undefined at its end of the list. */
+  selectPrevious: (() => void) | undefined;
+  selectNext: (() => void) | undefined;
+}
+
+interface Selection {
+  assetId: string;
+  versionId?: string;
+  commentId?: string;
+}
+
+export function useAssetSelection({
+  projectId,
+  assetIds: listedAssetIds,
+  initialAssetId,
+  initialCommentId,
+  onAssetChange,
+}: SelectionOptions): AssetSelection {
+  const [selection, setSelection] = useState<Selection>({
+    assetId: initialAssetId,
+    commentId: initialCommentId,
+  });
+  const { assetId, commentId } = selection;
+  const asset = useAsset(projectId, assetId);
+  const linkedVersionId = useSyncState(state =>
+    commentId
+      ? selectComments(state, projectId).get(commentId)?.versionId
+      : undefined,
+  );
+
+  // A version that arrives during a review must not take a comment or approval meant for this one.
+  if (asset && selection.versionId === undefined) {
+    setSelection({ ...selection, versionId: asset.versionId });
+  }
+
+  const assetIds = listedAssetIds.includes(assetId)
+    ? listedAssetIds
+    : [assetId, ...listedAssetIds];
+  const index = assetIds.indexOf(assetId);
+
+  const selectIndex = (nextIndex: number): void => {
+    const nextAssetId = assetIds[nextIndex];
+    if (nextAssetId !== undefined) {
+      setSelection(current =>
+        current.assetId === nextAssetId ? current : { assetId: nextAssetId },
+      );
+      onAssetChange?.(nextAssetId);
+    }
+  };
+
+  return {
+    assetIds,
+    assetId,
+    index,
+    asset,
+    version:
+      asset &&
+      (findVersion(asset, linkedVersionId ?? selection.versionId) ?? asset),
+    linkedCommentId: commentId,
+    selectIndex,
+    selectVersion: versionId => setSelection({ assetId, versionId }),
+    selectPrevious: index > 0 ? () => selectIndex(index - 1) : undefined,
+    selectNext:
+      index < assetIds.length - 1 ? () => selectIndex(index + 1) : undefined,
+  };
+}

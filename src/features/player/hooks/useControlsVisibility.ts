@@ -1,0 +1,42 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import type { PlaybackController } from '../../playback/engine/playbackController';
+
+const HIDE_TIMEOUT_MS = 2500;
+
+interface ControlsVisibility {
+  isVisible: boolean;
+  toggleVisibility: () => void;
+  /** Keeps the controls, and any sheet opened from them, until playback restarts or the stage is tapped. */
+  cancelTimeout: () => void;
+}
+
+/** Controls that lie over the picture hide shortly after playback starts, and return when it stops. */
+export function useControlsVisibility(
+  controller: PlaybackController,
+  isOverlaid: boolean,
+): ControlsVisibility {
+  const shouldHide = useStore(
+    controller.store,
+    state => isOverlaid && state.isPlaying,
+  );
+  const [phase, setPhase] = useState<'timed' | 'held' | 'hidden'>('timed');
+  const [wasHiding, setWasHiding] = useState(shouldHide);
+  if (shouldHide !== wasHiding) {
+    setWasHiding(shouldHide);
+    setPhase('timed');
+  }
+
+  useEffect(() => {
+    if (shouldHide && phase === 'timed') {
+      const timer = setTimeout(() => setPhase('hidden'), HIDE_TIMEOUT_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [shouldHide, phase]);
+
+  return {
+    isVisible: phase !== 'hidden',
+    toggleVisibility: () => setPhase(phase === 'hidden' ? 'timed' : 'hidden'),
+    cancelTimeout: () => setPhase('held'),
+  };
+}

@@ -1,0 +1,166 @@
+import { PREVIEW_ERRORS } from '../../../server/src/media/previewErrors';
+import { PHONE, TABLET } from '../../support/chromium';
+import { createClip, createStill } from '../../support/mediaFixtures';
+import { seedAsset } from '../../support/studio';
+import { getPointIn } from '../../support/touch';
+import { expect, test } from '../support/fixtures';
+import {
+  controlPlayer,
+  createCommentLink,
+  getPlayerPath,
+  uploadAsset,
+} from './playerPage';
+
+test('deciding and rating', async ({ studio, openApp }) => {
+  const { admin, member, reviewer } = studio;
+  const assets = [];
+  for (const name of ['A.mp4', 'B.mp4', 'C.mp4']) {
+    assets.push(await seedAsset(studio, { name }));
+  }
+  const [first, second] = assets;
+  await reviewer.patch(`/assets/${first.id}`, {
+    status: 'rejected',
+    updatedAt: new Date().toISOString(),
+  });
+  const player = await controlPlayer(
+    await openApp(member, getPlayerPath(first)),
+  );
+  const { page, getButton } = player;
+
+  await test.step("one tap approves, and someone else's rejection stays in view", async () => {
+    await getButton('Approve').tap();
+    await expect(getButton('Status: Approved')).toBeVisible();
+    await expect(
+      getButton('Decisions: Alex Lund requested changes, You approved'),
+    ).toBeVisible();
+    await expect(page.getByText('1 of 3')).toBeVisible();
+  });
+
+  await test.step('with the option on, each asset takes one tap', async () => {
+    await player.toggleMenuSwitch('Next after rating or deciding');
+    await page.getByRole('radio', { name: '4 stars' }).tap();
+    await expect(page.getByText('2 of 3')).toBeVisible();
+    await getButton('Approve').tap();
+    await expect(page.getByText('3 of 3')).toBeVisible();
+    await expect
+      .poll(() =>
+        Promise.all(
+          [first, second].map(({ id }) => admin.get(`/assets/${id}`)),
+        ),
+      )
+      .toMatchObject([
+        { status: 'approved', rating: 4 },
+        { status: 'approved', rating: 0 },
+      ]);
+  });
+});
+
+test('layouts', async ({ studio, openApp }) => {
+  const clip = await uploadAsset(
+    studio,
+    await createClip({ width: 90, height: 160 }),
+  );
+  const player = await controlPlayer(
+    await openApp(studio.member, getPlayerPath(clip)),
+  );
+  const { page, touch, getButton, video } = player;
+  const getPictureHeight = async () =>
+    (await player.picture.boundingBox()).height;
+  await player.waitForSource(/360p/);
+  const firstVideo = await video.elementHandle();
+  const startHeight = await getPictureHeight();
+
+  await test.step('dragging the panel down gives the picture room', async () => {
+    const { x, y } = await getPointIn(page.getByRole('tab', { name: 'Info' }));
+    await touch.drag({ x, y }, { x, y: y + 150 });
+    await expect.poll(getPictureHeight).toBeGreaterThan(startHeight + 180);
+  });
+
+  await test.step('a tab brings the panel back, and Info has the details', async () => {
+    await page.getByRole('tab', { name: 'Info' }).tap();
+    await expect.poll(getPictureHeight).toBeCloseTo(startHeight, 0);
+    await expect(page.getByRole('tabpanel')).toHaveText(
+      /90 × 160.*25 frames.*25 fps.*H\.264.*Jo Ortiz.*Alpine spot/,
+    );
+  });
+
+  await test.step('the picture stays visible above a keyboard', async () => {
+    await page.getByRole('textbox').tap();
+    await page.setViewportSize({ width: 390, height: 460 });
+    await expect(page.getByRole('tablist')).toBeHidden();
+    await expect(page.getByRole('textbox')).toBeInViewport({ ratio: 1 });
+    await expect.poll(getPictureHeight).toBeGreaterThan(150);
+    await expect(player.picture).toBeInViewport({ ratio: 0.99 });
+  });
+
+  await test.step('on its side, a phone gives the picture the whole screen', async () => {
+    await page.setViewportSize({ width: 844, height: 390 });
+    await expect.poll(getPictureHeight).toBeCloseTo(390, 0);
+    await expect(getButton('Approve')).toBeVisible();
+    await player.stage.tap();
+    await expect(getButton('Play')).toBeHidden();
+  });
+
+  await test.step('so does Full screen', async () => {
+    await page.setViewportSize(TABLET.viewport);
+    await getButton('Full screen').tap();
+    await expect.poll(getPictureHeight).toBeCloseTo(TABLET.viewport.height, 0);
+    await getButton('Exit full screen').tap();
+    await expect(page.getByRole('tablist')).toBeVisible();
+  });
+
+  expect(
+    await firstVideo.evaluate(element => element.isConnected),
+    'the first video element is still mounted',
+  ).toBe(true);
+});
+
+test('assets with no preview', async ({ studio, openApp }) => {
+  const processing = await seedAsset(studio, {
+    name: 'A.mov',
+    media: { processing: true },
+  });
+  await seedAsset(studio, {
+    name: 'B.mov',
+    media: { previewError: PREVIEW_ERRORS.incomplete },
+  });
+  const notes = await uploadAsset(
+    studio,
+    Buffer.from('Call at nine.'),
+    'C.txt',
+  );
+  const player = await controlPlayer(
+    await openApp(studio.member, getPlayerPath(processing), PHONE),
+  );
+  const { page, stage } = player;
+
+  await expect(stage.getByText('Preparing a preview')).toBeInViewport();
+  await player.swipeStage('next');
+  await expect(stage.getByText(PREVIEW_ERRORS.incomplete)).toBeInViewport();
+
+  await test.step('another kind of file can be exported', async () => {
+    await player.swipeStage('next');
+    await expect(page.getByText('3 of 3')).toBeVisible();
+    const download = page.waitForEvent('download');
+    await player.getButton('Export').tap();
+    expect((await download).suggestedFilename()).toBe('C.txt');
+  });
+
+  await test.step('an asset deleted meanwhile says so', async () => {
+    await studio.admin.post(`/projects/${notes.projectId}/items/delete`, {
+      items: [{ type: 'asset', id: notes.id }],
+    });
+    await expect(stage.getByText('This asset is no longer here')).toBeVisible();
+  });
+});
+
+test('a linked comment opens its own version', async ({ studio, openApp }) => {
+  const stillPath = await createStill();
+  const asset = await uploadAsset(studio, stillPath);
+  const path = await createCommentLink(studio, asset, { text: 'Too warm' });
+  await uploadAsset(studio, stillPath, undefined, asset.id);
+
+  const page = await openApp(studio.member, path);
+  await expect(page.getByText(/\bv1\b/).first()).toBeVisible();
+  await expect(page.getByText('Too warm')).toBeVisible();
+});

@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto';
+import { expect, type Page } from '@playwright/test';
+import { uploadFile, waitForProcessing } from '../../../dev/uploadFile';
+import { readFrameNumber } from '../../support/numberedClips';
+import type { Studio } from '../../support/studio';
+import { createTouchscreen, getPointIn } from '../../support/touch';
+
+export async function uploadAsset(
+  { admin, project }: Studio,
+  source: string | Uint8Array,
+  name?: string,
+  assetId?: string,
+) {
+  return waitForProcessing(
+    admin,
+    await uploadFile(admin, project.rootFolderId, source, { name, assetId }),
+  );
+}
+
+export function getPlayerPath(asset: { projectId: string; id: string }) {
+  return `/app/projects/${asset.projectId}/assets/${asset.id}`;
+}
+
+/** Posts a comment as the admin, and returns the path that opens it. */
+export async function createCommentLink(
+  { admin }: Studio,
+  asset: { projectId: string; id: string },
+  fields: object,
+) {
+  const { id } = await admin.post(`/assets/${asset.id}/comments`, {
+    id: randomUUID(),
+    text: 'Look here',
+    ...fields,
+  });
+  return `${getPlayerPath(asset)}?commentId=${id}`;
+}
+
+/** Locators and gestures for the Player that `page` shows. */
+export async function controlPlayer(page: Page) {
+  const touch = await createTouchscreen(page);
+  const stage = page.getByTestId('stage');
+  const picture = page.getByTestId('picture');
+  const slider = page.getByRole('slider', { name: 'Position' });
+  const clock = page.getByTestId('clock');
+  const video = page.locator('video');
+  const getButton = (name: string | RegExp) =>
+    page.getByRole('button', { name, exact: true });
+  await stage.waitFor();
+
+  const chooseOption = async (buttonName: RegExp, optionName: string) => {
+    await getButton(buttonName).tap();
+    await page
+      .getByRole('dialog')
+      .getByRole('radio', { name: new RegExp(`^${optionName}`) })
+      .tap();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  };
+
+  const readClockFrame = async () =>
+    Number(/^F (\d+)/.exec(await clock.textContent())[1]);
+
+  return {
+    page,
+    touch,
+    stage,
+    picture,
+    slider,
+    clock,
+    video,
+    zoomReadout: getButton(/Reset zoom/),
+    getButton,
+    chooseOption,
+    chooseResolution: (name: string) => chooseOption(/^Resolution/, name),
+    async expectFrame(expectedFrame: number) {
+      await expect
+        .poll(() => readFrameNumber(picture), { intervals: [20, 50, 100] })
+        .toBe(expectedFrame);
+    },
+    readClockFrame,
+    async expectClockFrameOnScreen() {
+      await expect
+        .poll(
+          async () =>
+            (await readFrameNumber(picture)) - (await readClockFrame()),
+        )
+        .toBe(0);
+    },
+    async showFrameNumbers() {
+      await clock.tap();
+      await clock.tap();
+      await expect(clock).toHaveText(/^F /);
+    },
+    /** Waits until the source has loaded and nothing covers it. */
+    async waitForSource(expectedUri: RegExp) {
+      await expect(video).toHaveAttribute('src', expectedUri);
+      await expect(page.locator('video + canvas[hidden]')).toBeAttached();
+    },
+    async toggleMenuSwitch(name: string) {
+      await getButton('More').tap();
+      await page.getByRole('dialog').getByRole('switch', { name }).tap();
+      await page.keyboard.press('Escape');
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+    },
+    /** A short, fast drag. Its events carry their own timestamps, so machine load cannot slow it. */
+    async flickStage(distanceX: number) {
+      const { x, y } = await getPointIn(stage);
+      const session = await page.context().newCDPSession(page);
+      const startSeconds = Date.now() / 1000;
+      const types = ['touchStart', ...Array(10).fill('touchMove'), 'touchEnd'];
+      for (const [step, type] of types.entries()) {
+        await session.send('Input.dispatchTouchEvent', {
+          type,
+          timestamp: startSeconds + step * 0.008,
+          touchPoints:
+            type === 'touchEnd' ? [] : [{ x: x + (distanceX * step) / 10, y }],
+        });
+      }
+    },
+    async tapSlider(fraction: number) {
+      await touch.touchDown(await getPointIn(slider, fraction));
+      await touch.touchUp();
+    },
+    async doubleTapStage(xFraction: number, yFraction = 0.5) {
+      await touch.doubleTap(await getPointIn(stage, xFraction, yFraction));
+    },
+    async pinchStage(startGap: number, endGap: number) {
+      await touch.pinch(await getPointIn(stage), startGap, endGap);
+    },
+    async swipeStage(direction: 'next' | 'previous') {
+      const [from, to] = direction === 'next' ? [0.85, 0.15] : [0.15, 0.85];
+      await touch.drag(
+        await getPointIn(stage, from),
+        await getPointIn(stage, to),
+      );
+    },
+    /** The picture's rectangle, once no animation moves it. */
+    async getSettledPictureBox() {
+      await (await picture.elementHandle()).waitForElementState('stable');
+      return picture.boundingBox();
+    },
+  };
+}

@@ -1,0 +1,208 @@
+import { createClip, createStill } from '../../support/mediaFixtures';
+import { getPointIn } from '../../support/touch';
+import { expect, test } from '../support/fixtures';
+import {
+  controlPlayer,
+  createCommentLink,
+  getPlayerPath,
+  uploadAsset,
+} from './playerPage';
+
+async function uploadStills(studio, names: string[], width = 480) {
+  const path = await createStill({ width, height: (width * 9) / 16 });
+  const assets = [];
+  for (const name of names) {
+    assets.push(await uploadAsset(studio, path, name));
+  }
+  return assets;
+}
+
+test('acceptance 4: zoom stops at 400%, and swiping does not change the asset', async ({
+  studio,
+  openApp,
+}) => {
+  const [, middle] = await uploadStills(studio, ['A.jpg', 'B.jpg', 'C.jpg']);
+  const player = await controlPlayer(
+    await openApp(studio.member, getPlayerPath(middle)),
+  );
+  const stageBox = await player.stage.boundingBox();
+
+  await player.pinchStage(20, 340);
+  await expect(player.zoomReadout).toHaveText('400%');
+  expect((await player.getSettledPictureBox()).width).toBeCloseTo(
+    4 * stageBox.width,
+    0,
+  );
+
+  for (let swipeCount = 0; swipeCount < 4; swipeCount += 1) {
+    await player.swipeStage('next');
+  }
+  const pictureBox = await player.getSettledPictureBox();
+  expect(
+    pictureBox.x + pictureBox.width,
+    "the picture's right edge",
+  ).toBeCloseTo(stageBox.width, 0);
+  await expect(player.page.getByText('2 of 3')).toBeVisible();
+});
+
+test('zoom and pan', async ({ studio, openApp }) => {
+  const [, middle] = await uploadStills(
+    studio,
+    ['A.jpg', 'B.jpg', 'C.jpg'],
+    2400,
+  );
+  const player = await controlPlayer(
+    await openApp(studio.member, getPlayerPath(middle)),
+  );
+  const { page, touch, stage, zoomReadout } = player;
+  const zoomKey = middle.renditions.find(({ label }) => label === 'zoom').key;
+  const sharperImage = page.locator(`img[src$="${zoomKey}"]`);
+  await expect(sharperImage).toHaveCount(0);
+
+  await test.step('a pinch zooms around the fingers, and loads sharper pixels', async () => {
+    const focalPoint = await getPointIn(stage, 0.3);
+    await touch.pinch(focalPoint, 40, 170);
+    const { x, width } = await player.getSettledPictureBox();
+    expect(width).toBeGreaterThan(2 * 390);
+    expect(Math.abs((focalPoint.x - x) / width - 0.3)).toBeLessThan(0.02);
+    await expect(sharperImage).toHaveJSProperty('naturalWidth', 2400);
+    await expect(page.getByLabel('Visible part of the picture')).toBeVisible();
+  });
+
+  await test.step('a flick carries on after the finger lifts', async () => {
+    const startBox = await player.getSettledPictureBox();
+    await player.flickStage(-60);
+    await expect
+      .poll(async () => startBox.x - (await player.picture.boundingBox()).x)
+      .toBeGreaterThan(90);
+  });
+
+  await test.step('a tap on the readout resets', async () => {
+    await zoomReadout.tap();
+    await expect(zoomReadout).toBeHidden();
+    await expect
+      .poll(async () => (await player.picture.boundingBox()).width)
+      .toBeCloseTo(390, 0);
+  });
+
+  await test.step('a double-tap anywhere on a still toggles zoom', async () => {
+    await player.doubleTapStage(0.85, 0.7);
+    await expect(zoomReadout).toHaveText('250%');
+    await player.getSettledPictureBox();
+    await player.doubleTapStage(0.85, 0.7);
+    await expect(zoomReadout).toBeHidden();
+  });
+
+  await test.step('pinching in stops at 100%', async () => {
+    await player.pinchStage(300, 40);
+    await expect
+      .poll(async () => (await player.picture.boundingBox()).width)
+      .toBeCloseTo(390, 0);
+  });
+
+  await test.step('zoom resets on the next asset', async () => {
+    await player.getButton('Zoom in').tap();
+    await expect(zoomReadout).toHaveText('200%');
+    await player.getButton('Next asset').tap();
+    await expect(page.getByText('3 of 3')).toBeVisible();
+    await expect(zoomReadout).toBeHidden();
+    expect((await player.getSettledPictureBox()).width).toBeCloseTo(390, 0);
+  });
+});
+
+test('swiping', async ({ studio, openApp }) => {
+  const clipPath = await createClip();
+  const clips = [];
+  for (const name of ['Shot 2.mp4', 'Shot 10.mp4', 'Shot 1.mp4']) {
+    clips.push(await uploadAsset(studio, clipPath, name));
+  }
+  const [secondClip, lastClip, firstClip] = clips;
+  const player = await controlPlayer(
+    await openApp(studio.member, getPlayerPath(firstClip)),
+  );
+  const { page, touch, stage } = player;
+  const title = page.getByRole('heading', { name: /^Shot/ });
+
+  await test.step("the neighbour's poster is loaded beforehand", async () => {
+    await expect(page.getByText('1 of 3')).toBeVisible();
+    await expect(
+      stage.locator(`img[src$="${secondClip.thumbnails.at(-1).key}"]`).last(),
+    ).toHaveJSProperty('naturalWidth', 160);
+  });
+
+  await test.step("it follows the folder's sort, with one video player", async () => {
+    await player.swipeStage('next');
+    await expect(title).toHaveText('Shot 2.mp4');
+    await expect(player.video).toHaveCount(1);
+  });
+
+  await test.step("a drag from the left edge is left to the system's back swipe", async () => {
+    await player.getSettledPictureBox();
+    await touch.drag(
+      await getPointIn(stage, 0.02),
+      await getPointIn(stage, 0.9),
+    );
+    await player.swipeStage('next');
+    await expect(title).toHaveText('Shot 10.mp4');
+  });
+
+  await test.step('it stops at the last asset, which the address names', async () => {
+    await player.swipeStage('next');
+    await expect(page).toHaveURL(new RegExp(lastClip.id));
+    await player.swipeStage('previous');
+    await expect(page.getByText('2 of 3')).toBeVisible();
+  });
+
+  await test.step('the order stays as it was on entry', async () => {
+    await uploadAsset(studio, clipPath, 'Shot 1b.mp4');
+    await player.swipeStage('previous');
+    await expect(title).toHaveText('Shot 1.mp4');
+  });
+});
+
+test('acceptance 5: a double-tap on the right third moves a paused video from 0:30 to 0:40', async ({
+  studio,
+  openApp,
+}) => {
+  const clip = await uploadAsset(
+    studio,
+    await createClip({ seconds: 58, rate: '24000/1001', hasAudio: false }),
+  );
+  const player = await controlPlayer(
+    await openApp(
+      studio.member,
+      await createCommentLink(studio, clip, { timecodeMs: 30_000 }),
+    ),
+  );
+  const { page, clock, video } = player;
+  await expect(clock).toHaveText(/^00:30/);
+
+  await player.doubleTapStage(0.85);
+  await expect(clock).toHaveText(/^00:40/);
+  await expect
+    .poll(() => video.evaluate(element => element.currentTime))
+    .toBeCloseTo(40, 1);
+  await expect(video).toHaveJSProperty('paused', true);
+
+  await test.step('repeated skips add up in the feedback', async () => {
+    const point = await getPointIn(player.stage, 0.15);
+    await Promise.all([
+      page.getByText('−20 s').waitFor(),
+      player.touch.doubleTap(point),
+      player.touch.doubleTap(point),
+    ]);
+    await expect(clock).toHaveText(/^00:20/);
+  });
+
+  await test.step('a skip stops at the end', async () => {
+    await player.tapSlider(0.95);
+    await player.doubleTapStage(0.85);
+    await expect(clock).toHaveText(/^00:58/);
+  });
+
+  await test.step('the middle third toggles zoom instead', async () => {
+    await player.doubleTapStage(0.5);
+    await expect(player.zoomReadout).toHaveText('250%');
+    await expect(clock).toHaveText(/^00:58/);
+  });
+});

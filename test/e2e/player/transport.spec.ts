@@ -1,0 +1,232 @@
+import { TABLET } from '../../support/chromium';
+import { createClip, createSound } from '../../support/mediaFixtures';
+import { createNumberedClip } from '../../support/numberedClips';
+import { getPointIn } from '../../support/touch';
+import { expect, test } from '../support/fixtures';
+import {
+  controlPlayer,
+  createCommentLink,
+  getPlayerPath,
+  uploadAsset,
+} from './playerPage';
+
+const DESKTOP = { ...TABLET, hasTouch: false, isMobile: false };
+
+function createLongClip() {
+  return createNumberedClip({ rate: '5', frameCount: 1500 });
+}
+
+test('speed and resolution', async ({ studio, openApp }) => {
+  const clip = await uploadAsset(
+    studio,
+    await createNumberedClip({ size: '720x404' }),
+  );
+  const path = await createCommentLink(studio, clip, {
+    timecodeMs: 1240,
+    frame: 31,
+  });
+  const player = await controlPlayer(await openApp(studio.reviewer, path));
+  const { page, getButton, video } = player;
+
+  await test.step('Auto shows its choice, and steps up under zoom', async () => {
+    await expect(getButton('Resolution, Auto, playing 360p')).toBeVisible();
+    await player.doubleTapStage(0.5);
+    await player.waitForSource(/720p/);
+    await expect(getButton('Resolution, Auto, playing 720p')).toBeVisible();
+  });
+
+  await test.step('an unavailable option is disabled, with the reason', async () => {
+    await getButton(/^Resolution/).tap();
+    await expect(
+      page.getByRole('radio', { name: '1080p Larger than the source' }),
+    ).toBeDisabled();
+    await expect(
+      page.getByRole('radio', {
+        name: 'Original Needs permission to download',
+      }),
+    ).toBeDisabled();
+    await page.getByRole('radio', { name: /^Auto/ }).tap();
+  });
+
+  await test.step('switching keeps frame, speed, zoom and pause', async () => {
+    await player.chooseOption(/^Speed/, '1.5×');
+    await player.chooseResolution('360p');
+    await player.waitForSource(/360p/);
+    await expect(video).toHaveJSProperty('paused', true);
+    await expect(player.zoomReadout).toHaveText('250%');
+    await player.zoomReadout.tap();
+    await player.getSettledPictureBox();
+    await player.expectFrame(31);
+    await getButton('Play').tap();
+    await expect(video).toHaveJSProperty('playbackRate', 1.5);
+  });
+
+  await test.step('the end offers Replay, and Loop passes it', async () => {
+    await expect(getButton('Replay')).toBeVisible();
+    await player.toggleMenuSwitch('Loop');
+    const loopPoint = video.evaluate(
+      element =>
+        new Promise(resolve => element.addEventListener('ended', resolve)),
+    );
+    await getButton('Replay').tap();
+    await loopPoint;
+    await expect(video).toHaveJSProperty('paused', false);
+  });
+});
+
+test('markers, frame repeat and resuming', async ({ studio, openApp }) => {
+  const clip = await uploadAsset(studio, await createLongClip());
+  for (const timecodeMs of [60_000, 200_000, 204_000]) {
+    await createCommentLink(studio, clip, { timecodeMs });
+  }
+  const player = await controlPlayer(
+    await openApp(studio.admin, getPlayerPath(clip)),
+  );
+  const { page, touch, clock, getButton, video } = player;
+
+  await test.step('close markers cluster, and taps visit each', async () => {
+    await getButton('2 comments from 03:20').tap();
+    await player.expectFrame(1000);
+    await getButton('2 comments from 03:20').tap();
+    await player.expectFrame(1020);
+    await getButton('Comment by Jo Ortiz at 01:00').tap();
+    await expect(clock).toHaveText(/^01:00/);
+  });
+
+  await test.step('the clock switches to timecode, then to frame numbers', async () => {
+    await clock.tap();
+    await expect(clock).toHaveText(/^00:01:00:00/);
+    await clock.tap();
+    await expect(clock).toHaveText(/^F 300/);
+  });
+
+  await test.step('holding a step button repeats it', async () => {
+    await touch.touchDown(await getPointIn(getButton('Next frame')));
+    await expect.poll(player.readClockFrame).toBeGreaterThan(303);
+    await touch.touchUp();
+    await player.expectClockFrameOnScreen();
+  });
+
+  await test.step('a tap on the picture plays, and leaving the app pauses', async () => {
+    await player.stage.tap();
+    await expect(video).toHaveJSProperty('paused', false);
+    await page.evaluate(() => {
+      Object.defineProperty(document, 'visibilityState', {
+        value: 'hidden',
+        configurable: true,
+      });
+      document.dispatchEvent(new Event('visibilitychange'));
+      delete document.visibilityState;
+    });
+    await expect(video).toHaveJSProperty('paused', true);
+  });
+
+  await test.step('opening another screen pauses', async () => {
+    await getButton('Play').tap();
+    await expect(video).toHaveJSProperty('paused', false);
+    await getButton('Share').tap();
+    await expect(video).toHaveJSProperty('paused', true);
+    await page.goBack();
+  });
+
+  await test.step('a long clip resumes where it was left', async () => {
+    const leftFrame = await player.readClockFrame();
+    await getButton('Back').tap();
+    await expect(video).toHaveCount(0);
+    await page.goto(getPlayerPath(clip));
+    await player.expectFrame(leftFrame);
+  });
+});
+
+test('keyboard and mouse', async ({ studio, openApp }) => {
+  const clip = await uploadAsset(studio, await createLongClip(), 'A.mp4');
+  await uploadAsset(studio, await createSound({ seconds: 4 }), 'B.wav');
+  const player = await controlPlayer(
+    await openApp(studio.member, getPlayerPath(clip), DESKTOP),
+  );
+  const { page, video, clock } = player;
+  const { keyboard, mouse } = page;
+  await clock.click();
+  await clock.click();
+
+  await test.step('arrows step one frame, or ten with Shift', async () => {
+    await keyboard.press('Shift+ArrowRight');
+    await keyboard.press('ArrowLeft');
+    await player.expectFrame(9);
+  });
+
+  await test.step('space plays, L speeds up, K stops and J rewinds', async () => {
+    await keyboard.press('Space');
+    await expect(video).toHaveJSProperty('paused', false);
+    await keyboard.press('l');
+    await expect(video).toHaveJSProperty('playbackRate', 1.5);
+    await keyboard.press('k');
+    await expect(video).toHaveJSProperty('paused', true);
+    await keyboard.type('jjj');
+    await expect(clock).toHaveText(/^F 0\//);
+  });
+
+  await test.step('M mutes and digits rate, but not while typing', async () => {
+    await keyboard.type('m3');
+    await page.getByRole('textbox').pressSequentially('m 5');
+    await expect(page.getByRole('textbox')).toHaveValue('m 5');
+    await expect(video).toHaveJSProperty('muted', true);
+    await expect(page.getByRole('radio', { name: '3 stars' })).toBeChecked();
+  });
+
+  await test.step('the wheel zooms up to 400%', async () => {
+    await player.stage.hover();
+    await mouse.wheel(0, -2000);
+    await expect(player.zoomReadout).toHaveText('400%');
+  });
+
+  await test.step('the filmstrip opens a sound, which plays under its waveform', async () => {
+    await page.getByRole('radio', { name: 'B.wav' }).click();
+    await expect(page.getByRole('img', { name: 'Waveform' })).toBeVisible();
+    await player.getButton('Play').click();
+    await expect(clock).toHaveText(/^00:0[1-4]/);
+  });
+});
+
+test('a clip that fails to load says so, and Retry plays it', async ({
+  studio,
+  openApp,
+}) => {
+  const clip = await uploadAsset(studio, await createClip());
+  const page = await openApp(studio.member);
+  await page.route('**/*.mp4', route => route.abort());
+  await page.goto(getPlayerPath(clip));
+  const player = await controlPlayer(page);
+  await expect(page.getByText("This can't be played")).toBeVisible();
+
+  await page.unroute('**/*.mp4');
+  await player.getButton('Retry').tap();
+  await player.waitForSource(/360p/);
+});
+
+test('offline, a kept clip plays and another shows its poster', async ({
+  studio,
+  openApp,
+}) => {
+  const clip = await uploadAsset(studio, await createNumberedClip(), 'A.mp4');
+  await uploadAsset(studio, await createClip(), 'B.mp4');
+  const player = await controlPlayer(
+    await openApp(studio.member, getPlayerPath(clip)),
+  );
+  const { page } = player;
+  await player.toggleMenuSwitch('Keep offline');
+  await player.waitForSource(/^blob:/);
+  await page.context().setOffline(true);
+
+  await player.swipeStage('next');
+  await expect(page.getByText('Not available offline')).toBeVisible();
+  await expect(player.picture.locator('img').first()).toHaveJSProperty(
+    'naturalWidth',
+    160,
+  );
+
+  await player.swipeStage('previous');
+  await player.waitForSource(/^blob:/);
+  await player.tapSlider(0.51);
+  await player.expectFrame(25);
+});

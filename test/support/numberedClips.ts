@@ -1,0 +1,46 @@
+import type { Locator } from '@playwright/test';
+import { range, sum } from 'es-toolkit';
+import sharp from 'sharp';
+import { generateMedia } from './mediaFixtures';
+
+const BIT_COUNT = 20;
+
+/** A clip whose every frame shows its own index as a bar code, least significant bit first. */
+export function createNumberedClip({
+  name = 'Numbered.mp4',
+  rate = '25',
+  frameCount = 50,
+  size = '160x90',
+  /** Applied after numbering, to change the frames' timestamps. */
+  timingFilter = 'null',
+  outputArguments = '-movflags +faststart',
+  audioSeconds = 0,
+} = {}) {
+  return generateMedia(
+    name,
+    `-f lavfi -i color=s=${BIT_COUNT}x2:r=${rate}
+     ${audioSeconds ? `-f lavfi -i sine=r=48000:d=${audioSeconds} -c:a aac -b:a 32k` : ''}
+     -filter_threads 1
+     -vf trim=end_frame=${frameCount},format=gray,geq=lum='255*mod(floor(N/pow(2,X)),2)',scale=s=${size}:flags=neighbor,setsar=1,format=yuv420p,${timingFilter}
+     -c:v libx264 -preset veryfast -threads 1 -fps_mode passthrough ${outputArguments}`,
+  );
+}
+
+/** Reads the bar code from a screenshot, so that a poster or cover counts as what the user sees. */
+export async function readFrameNumber(picture: Locator): Promise<number> {
+  const box = await picture.boundingBox();
+  const screenshot = await picture.page().screenshot({
+    clip: { ...box, y: box.y + box.height * 0.35, height: 1 },
+  });
+  const { data, info } = await sharp(screenshot)
+    .greyscale()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return sum(
+    range(BIT_COUNT).map(bit =>
+      data[Math.floor(((bit + 0.5) * info.width) / BIT_COUNT)] > 127
+        ? 2 ** bit
+        : 0,
+    ),
+  );
+}
