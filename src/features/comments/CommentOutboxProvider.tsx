@@ -9,7 +9,7 @@ import { AttachmentOutbox } from './attachmentOutbox';
 import { DraftStore } from './drafts';
 import { AttachmentOutboxContext, DraftStoreContext } from './outboxContext';
 
-const RETRY_INTERVAL_MS = 30_000;
+const RETRY_INTERVAL_MS = 15_000;
 
 /** Holds a viewer's drafts and uploads their attachments, also while no Player is open. */
 export function CommentOutboxProvider({

@@ -2,10 +2,18 @@ import { omit, sortBy, sumBy } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import { coalesceByKey } from '../../../domain/coalesce';
-import { toRequestError } from '../../shared/api/requestError';
+import {
+  toRequestError,
+  type RequestError,
+} from '../../shared/api/requestError';
 import type { LocalFile } from '../../shared/device/files';
 import type { RecordStore } from '../../shared/device/recordStore';
 import type { CreateCommentEdit } from '../../sync/commentEdits';
+
+const BASE_RETRY_DELAY_MS = 15_000;
+const MAX_RETRY_DELAY_MS = 30 * 60_000;
+// The asset is gone, or the viewer may no longer comment on it.
+const NO_ACCESS_STATUSES: (number | null)[] = [403, 404];
 
 /** A comment that waits for its attachments, as the device stores it. */
 export interface OutboxEntry {
@@ -51,6 +59,10 @@ export class AttachmentOutbox {
   private readonly scope: string;
   private readonly activeUploads = new Map<string, AbortController>();
   private readonly uploadedKeys = new Set<string>();
+  private readonly backoffs = new Map<
+    string,
+    { delayMs: number; retryAtMs: number }
+  >();
   private isRunning = false;
 
   constructor(private readonly dependencies: OutboxDependencies) {
@@ -82,12 +94,16 @@ export class AttachmentOutbox {
     files: LocalFile[],
   ): Promise<void> {
     const uploads = files.map(file => ({ key: createUuid(), file }));
-    const attachments = uploads.map(({ key, file }) => ({
+    const newAttachments = uploads.map(({ key, file }) => ({
       key,
       name: file.name,
       size: file.sizeBytes,
       mime: file.mime,
     }));
+    const attachments = [
+      ...(edit.request.attachments ?? []),
+      ...newAttachments,
+    ];
     const entry: OutboxEntry = {
       projectId,
       edit: { ...edit, request: { ...edit.request, attachments } },
@@ -121,10 +137,18 @@ export class AttachmentOutbox {
     return entries.find(({ edit }) => edit.request.id === commentId);
   }
 
-  /** Tries each entry once. Never rejects: an entry that fails stays for the next call. */
+  retryNow(commentId: string): Promise<void> {
+    this.backoffs.delete(commentId);
+    return this.flushEntries();
+  }
+
+  /** Tries each due entry once. Never rejects: an entry that fails stays for the next call. */
   readonly flushEntries = coalesceByKey<void>(async () => {
     for (const entry of this.store.getState().entries) {
-      if (this.isRunning && this.findEntry(entry.edit.request.id)) {
+      const commentId = entry.edit.request.id;
+      const isDue =
+        Date.now() >= (this.backoffs.get(commentId)?.retryAtMs ?? 0);
+      if (this.isRunning && isDue && this.findEntry(commentId)) {
         await this.sendEntry(entry);
       }
     }
@@ -137,7 +161,7 @@ export class AttachmentOutbox {
     try {
       await this.uploadFiles(entry, controller.signal).catch(error => {
         // The server then refuses the comment too, which keeps its text under "Not sent".
-        if (!toRequestError(error).isRefusal) {
+        if (!NO_ACCESS_STATUSES.includes(toRequestError(error).status)) {
           throw error;
         }
       });
@@ -146,8 +170,7 @@ export class AttachmentOutbox {
         await this.removeComment(commentId);
       }
     } catch (error) {
-      const errorMessage = toRequestError(error).message;
-      this.setProgress(commentId, { fraction: 0, errorMessage });
+      this.recordFailure(commentId, toRequestError(error));
     } finally {
       this.activeUploads.delete(commentId);
     }
@@ -175,6 +198,21 @@ export class AttachmentOutbox {
         this.uploadedKeys.add(key);
       }
       finishedBytes += file.sizeBytes;
+    }
+  }
+
+  /** Backs off when the server answered, since each attempt may send 25 MB. */
+  private recordFailure(commentId: string, error: RequestError): void {
+    this.setProgress(commentId, { fraction: 0, errorMessage: error.message });
+    if (error.status !== null) {
+      const previous = this.backoffs.get(commentId);
+      const delayMs = previous
+        ? Math.min(2 * previous.delayMs, MAX_RETRY_DELAY_MS)
+        : BASE_RETRY_DELAY_MS;
+      this.backoffs.set(commentId, {
+        delayMs,
+        retryAtMs: Date.now() + delayMs,
+      });
     }
   }
 

@@ -39,7 +39,7 @@ function buildTimeFields(
     : start;
 }
 
-/** The request that posts `draft`, without its attachments. */
+/** The request that posts `draft`, without the files that are still on the device. */
 export function buildCommentRequest(
   draft: Draft,
   version: Version,
@@ -51,6 +51,7 @@ export function buildCommentRequest(
     versionId: version.versionId,
     text: normalizeText(draft.text),
     mentionedUserIds: listMentionedUserIds(draft, people),
+    attachments: draft.uploadedAttachments,
     audience,
     shareId,
   };
@@ -68,7 +69,14 @@ export function buildCommentRequest(
 /** What remains of `draft` once it is sent. The audience stays, so the next note never widens it. */
 export function getDraftAfterSending(draft: Draft): Draft {
   return draft.replyTo
-    ? { ...draft, text: '', pickedUserIds: [], files: [], replyTo: null }
+    ? {
+        ...draft,
+        text: '',
+        pickedUserIds: [],
+        files: [],
+        uploadedAttachments: [],
+        replyTo: null,
+      }
     : { ...EMPTY_DRAFT, audience: draft.audience, shareId: draft.shareId };
 }
 
@@ -86,6 +94,7 @@ export function restoreDraft(request: CommentRequest): Draft {
     ...EMPTY_DRAFT,
     text: request.text,
     pickedUserIds: request.mentionedUserIds ?? [],
+    uploadedAttachments: request.attachments ?? [],
     audience: request.audience ?? 'project',
     shareId: request.shareId ?? null,
     isTimed: time !== null,

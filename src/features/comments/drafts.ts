@@ -2,7 +2,11 @@ import { isEqual } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { coalesceByKey } from '../../../domain/coalesce';
 import type { Stroke } from '../../../domain/schemas/annotations';
-import type { Anchor, Comment } from '../../../domain/schemas/comments';
+import type {
+  Anchor,
+  Attachment,
+  Comment,
+} from '../../../domain/schemas/comments';
 import type { LocalFile } from '../../shared/device/files';
 import type { RecordStore } from '../../shared/device/recordStore';
 import type { ClipTime } from './playhead';
@@ -15,6 +19,8 @@ export interface Draft extends ThreadAudience {
   /** Chosen from the suggestions; it decides between people who have the same name. */
   pickedUserIds: string[];
   files: LocalFile[];
+  /** Already on the server, from a send that it refused. */
+  uploadedAttachments: Attachment[];
   /** The anchor toggle of video and audio. */
   isTimed: boolean;
   /** The held frame. Null while the draft is empty, when the composer follows the playhead. */
@@ -22,7 +28,7 @@ export interface Draft extends ThreadAudience {
   endTime: ClipTime | null;
   anchor: Anchor | null;
   strokes: Stroke[];
-  /** A reply sends only `text` and `files`; the other fields wait for the next new thread. */
+  /** A reply sends only text and attachments; the other fields wait for the next new thread. */
   replyTo: (ThreadAudience & { threadId: string; authorName: string }) | null;
   /** An edit of a posted comment hides the rest of the draft until it ends. */
   edit: (ThreadAudience & { commentId: string; text: string }) | null;
@@ -34,6 +40,7 @@ export const EMPTY_DRAFT: Draft = {
   text: '',
   pickedUserIds: [],
   files: [],
+  uploadedAttachments: [],
   isTimed: true,
   time: null,
   endTime: null,
@@ -48,10 +55,14 @@ export function marksPicture(draft: Draft): boolean {
   return draft.anchor !== null || draft.strokes.length > 0;
 }
 
+export function countAttachments(draft: Draft): number {
+  return draft.files.length + draft.uploadedAttachments.length;
+}
+
 export function isDraftEmpty(draft: Draft): boolean {
   return (
     draft.text === '' &&
-    draft.files.length === 0 &&
+    countAttachments(draft) === 0 &&
     draft.endTime === null &&
     !marksPicture(draft)
   );
@@ -62,8 +73,9 @@ export function startsThread(draft: Draft): boolean {
 }
 
 /** Content written for a restricted thread keeps that audience when it becomes a new thread. */
-export function cancelReply({ replyTo, text, files }: Draft): Partial<Draft> {
-  const hasContent = text !== '' || files.length > 0;
+export function cancelReply(draft: Draft): Partial<Draft> {
+  const { replyTo, text } = draft;
+  const hasContent = text !== '' || countAttachments(draft) > 0;
   return replyTo && replyTo.audience !== 'project' && hasContent
     ? { replyTo: null, audience: replyTo.audience, shareId: replyTo.shareId }
     : { replyTo: null };

@@ -16,9 +16,15 @@ interface Span {
   segment: TextSegment;
 }
 
+/** As for the host in "other-scheme://example.com", or a directory in a file path. */
+function isInsidePath(text: string, index: number): boolean {
+  return text.charAt(index - 1) === '/';
+}
+
 function listLinkSpans(text: string): Span[] {
   return findLinks(text, 'url', { defaultProtocol: 'https' })
     .filter(({ href, value }) => isWebUrl(href) && !BARE_FILE_NAME.test(value))
+    .filter(({ start }) => !isInsidePath(text, start))
     .map(({ start, end, href, value }) => ({
       start,
       end,

@@ -22,10 +22,11 @@ import { AttachButton } from './composer/AttachButton';
 import { AudienceControl } from './composer/AudienceControl';
 import { ComposerInput } from './composer/ComposerInput';
 import { ComposerTargetBar } from './composer/ComposerTargetBar';
-import { DraftParts } from './composer/DraftParts';
+import { DraftAttachments } from './composer/DraftAttachments';
 import { EmojiSheet } from './composer/EmojiSheet';
 import { MarkingButtons } from './composer/MarkingButtons';
 import { MentionSuggestions } from './composer/MentionSuggestions';
+import { PositionChips } from './composer/PositionChips';
 import { RefusalNotice } from './composer/RefusalNotice';
 import { SendButton } from './composer/SendButton';
 
@@ -48,7 +49,8 @@ function DraftEditor(): ReactNode {
     <>
       <RefusalNotice />
       <ComposerTargetBar />
-      <DraftParts />
+      <PositionChips />
+      <DraftAttachments />
       <MentionSuggestions
         people={composerText.suggestedPeople}
         onSelect={person => {

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Attachment } from '../../../../domain/schemas/comments';
+import { cacheKeys } from '../../../shared/api/cacheKeys';
 import { useApi } from '../../../shared/api/viewerContext';
 import { fetchAttachmentPreview } from '../api/commentRequests';
 
@@ -16,7 +17,7 @@ export function useAttachmentPreview(
 ): string | null {
   const api = useApi();
   const { data } = useQuery({
-    queryKey: ['attachmentPreviews', key],
+    queryKey: [...cacheKeys.comments, 'attachmentPreview', key],
     queryFn: () => fetchAttachmentPreview(api, key),
     enabled: isPosted && mime.startsWith('image/'),
     staleTime: ({ state }) => (state.data?.processing ? 0 : LINK_STALE_MS),

@@ -4,6 +4,7 @@ import type { LocalFile } from '../../../shared/device/files';
 import { useShowToast } from '../../../shared/ui/Toast';
 import { usePickFiles } from '../../transfers/hooks/usePickFiles';
 import { findAttachmentError } from '../attachmentLimits';
+import { countAttachments } from '../drafts';
 import { useDraftAccess } from './useDraft';
 import { useDraftTime } from './useDraftTime';
 
@@ -26,18 +27,17 @@ export function useDraftFiles(): DraftFileActions {
         // Only the photo picker can enforce a count; other files are refused below, with a reason.
         limit:
           source === 'library'
-            ? MAX_ATTACHMENTS - getDraft().files.length
+            ? MAX_ATTACHMENTS - countAttachments(getDraft())
             : undefined,
       });
       const errors = new Set<string>();
       for (const file of pickedFiles) {
-        const { files } = getDraft();
-        const error = findAttachmentError(file, files.length);
+        const error = findAttachmentError(file, countAttachments(getDraft()));
         if (error) {
           errors.add(error);
           releaseFile(file);
         } else {
-          updateDraft({ files: [...files, file] });
+          updateDraft({ files: [...getDraft().files, file] });
         }
       }
       if (errors.size > 0) {

@@ -12,7 +12,7 @@ import {
   getDraftAfterSending,
   listMentionedUserIds,
 } from '../draftRequest';
-import { startsThread, type Draft } from '../drafts';
+import { countAttachments, startsThread, type Draft } from '../drafts';
 import { useAttachmentOutbox } from '../outboxContext';
 import {
   useCommentSession,
@@ -30,7 +30,7 @@ function findTextError(draft: Draft): string | undefined {
 }
 
 function hasSendableContent(draft: Draft, threads: Thread[]): boolean {
-  const { edit, files, strokes } = draft;
+  const { edit, strokes } = draft;
   if (normalizeText((edit ?? draft).text) !== '') {
     return true;
   }
@@ -40,7 +40,9 @@ function hasSendableContent(draft: Draft, threads: Thread[]): boolean {
         comment.id === edit.commentId && hasContent({ ...comment, text: '' }),
     );
   }
-  return files.length > 0 || (startsThread(draft) && strokes.length > 0);
+  return (
+    countAttachments(draft) > 0 || (startsThread(draft) && strokes.length > 0)
+  );
 }
 
 interface DraftSending {

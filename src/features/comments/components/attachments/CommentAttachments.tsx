@@ -41,7 +41,7 @@ function UploadStatus({ commentId }: { commentId: string }): ReactNode {
           icon="refresh"
           color="tint"
           label={t('common:retry')}
-          onPress={() => outbox.flushEntries()}
+          onPress={() => outbox.retryNow(commentId)}
         />
       </View>
     );
@@ -101,18 +101,21 @@ export function CommentAttachments({ comment, onPreview }: Props): ReactNode {
   return (
     <View style={styles.section}>
       <View style={styles.tiles}>
-        {outboxEntry
-          ? outboxEntry.uploads.map(({ key, file }) => (
-              <LocalFileTile key={key} file={file} />
-            ))
-          : comment.attachments.map(attachment => (
-              <UploadedTile
-                key={attachment.key}
-                comment={comment}
-                attachment={attachment}
-                onPreview={onPreview}
-              />
-            ))}
+        {comment.attachments.map(attachment => {
+          const upload = outboxEntry?.uploads.find(
+            ({ key }) => key === attachment.key,
+          );
+          return upload ? (
+            <LocalFileTile key={attachment.key} file={upload.file} />
+          ) : (
+            <UploadedTile
+              key={attachment.key}
+              comment={comment}
+              attachment={attachment}
+              onPreview={onPreview}
+            />
+          );
+        })}
       </View>
       {outboxEntry && <UploadStatus commentId={comment.id} />}
     </View>

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { cacheKeys } from '../../../../shared/api/cacheKeys';
 import { useDevice } from '../../../../shared/device/device';
 import type { LocalFile } from '../../../../shared/device/files';
 import { AttachmentTile } from './AttachmentTile';
@@ -13,7 +14,7 @@ interface Props {
 export function LocalFileTile({ file, trailing }: Props): ReactNode {
   const { getPreviewUri } = useDevice();
   const { data: previewUri = null } = useQuery({
-    queryKey: ['localFilePreviews', file.id],
+    queryKey: [...cacheKeys.comments, 'localPreview', file.id],
     queryFn: () => getPreviewUri(file),
     staleTime: Infinity,
   });

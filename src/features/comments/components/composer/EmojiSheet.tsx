@@ -4,6 +4,7 @@ import { uniqBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { cacheKeys } from '../../../../shared/api/cacheKeys';
 import { usePreference } from '../../../../shared/preferences/preferenceStore';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { EmptyState } from '../../../../shared/ui/EmptyState';
@@ -76,7 +77,7 @@ function EmojiPicker({
     RECENT_EMOJI_PREFERENCE,
   );
   const { data: groups = [] } = useQuery({
-    queryKey: ['emojiCatalog'],
+    queryKey: [...cacheKeys.comments, 'emojiCatalog'],
     queryFn: loadEmojiGroups,
     staleTime: Infinity,
   });

@@ -2,16 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../../shared/ui/Chip';
 import type { IconName } from '../../../../shared/ui/Icon';
-import { IconButton } from '../../../../shared/ui/IconButton';
 import { useShowToast } from '../../../../shared/ui/Toast';
 import { isAtTime } from '../../commentTiming';
 import { marksPicture, startsThread } from '../../drafts';
 import { useDraftAccess, useDraftState } from '../../hooks/useDraft';
-import { useDraftFiles } from '../../hooks/useDraftFiles';
 import { useDraftTime } from '../../hooks/useDraftTime';
 import { useFormatTime } from '../../hooks/useFormatTime';
 import { usePlayheadState } from '../../hooks/usePlayheadState';
-import { LocalFileTile } from '../attachments/LocalFileTile';
 import { ComposerStrip } from './ComposerStrip';
 
 interface RemovableChipProps {
@@ -38,7 +35,8 @@ function RemovableChip({
   );
 }
 
-function PositionChips(): ReactNode {
+/** The draft's end time, pin and drawing, and offers to use the frame that is on screen now. */
+export function PositionChips(): ReactNode {
   const { t } = useTranslation(['comments', 'common']);
   const showToast = useShowToast();
   const formatTime = useFormatTime();
@@ -59,7 +57,8 @@ function PositionChips(): ReactNode {
   const isAfterStart = usePlayheadState(
     ({ positionMs }) => time !== null && positionMs > time.timecodeMs,
   );
-  if (pausedTime === null && !endTime && !marksPicture(draft)) {
+  const hasChips = pausedTime !== null || endTime || marksPicture(draft);
+  if (!hasChips || !startsThread(draft)) {
     return null;
   }
 
@@ -114,45 +113,5 @@ function PositionChips(): ReactNode {
         />
       )}
     </ComposerStrip>
-  );
-}
-
-function AttachedFiles(): ReactNode {
-  const { t } = useTranslation('comments');
-  const { removeFile } = useDraftFiles();
-  const files = useDraftState(draft => draft.files);
-  if (files.length === 0) {
-    return null;
-  }
-  return (
-    <ComposerStrip>
-      {files.map(file => (
-        <LocalFileTile
-          key={file.id}
-          file={file}
-          trailing={
-            <IconButton
-              icon="close"
-              iconSize={18}
-              color="inkSoft"
-              label={t('composer.remove', { name: file.name })}
-              onPress={() => removeFile(file)}
-            />
-          }
-        />
-      ))}
-    </ComposerStrip>
-  );
-}
-
-/** What the draft will send besides its text. */
-export function DraftParts(): ReactNode {
-  const isNewThread = useDraftState(startsThread);
-  const isEditing = useDraftState(draft => draft.edit !== null);
-  return (
-    <>
-      {isNewThread && <PositionChips />}
-      {!isEditing && <AttachedFiles />}
-    </>
   );
 }

@@ -1,0 +1,122 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, expect, test } from 'vitest';
+import { sendCommentEdit } from '../../../src/sync/commentEdits';
+import { selectAssetComments } from '../../../src/sync/selectors';
+import {
+  ARROW_DRAWING,
+  listComments,
+  postComment,
+} from '../../support/comments';
+import { setUpTestServer } from '../../support/setUpTestServer';
+import { createStudio, seedAsset } from '../../support/studio';
+import { startTestDevice } from '../support/testDevice';
+
+const EXPECTED_COMMENT = {
+  text: 'Second wording',
+  editedAt: expect.any(String),
+  resolved: true,
+  annotation: ARROW_DRAWING,
+};
+
+const server = setUpTestServer({ environment: { WORKER: 'off' } });
+let studio;
+let asset;
+let device;
+
+beforeEach(async () => {
+  studio = await createStudio(server);
+  asset = await seedAsset(studio);
+  device = await startTestDevice(studio.member);
+  await device.sync.pullProject(asset.projectId);
+});
+
+function listShownComments() {
+  return selectAssetComments(device.getState(), asset.projectId, asset.id);
+}
+
+async function restartDevice() {
+  await device.restart();
+  await device.sync.pullProject(asset.projectId);
+}
+
+/** Uses every kind of edit, and leaves one comment: EXPECTED_COMMENT. */
+async function queueReviewOffline() {
+  const [rootId, replyId] = [randomUUID(), randomUUID()];
+  const { versionId } = asset;
+  device.network.isOffline = true;
+  for (const edit of [
+    {
+      type: 'createComment',
+      request: {
+        id: rootId,
+        versionId,
+        text: 'First',
+        timecodeMs: 40,
+        annotation: ARROW_DRAWING,
+      },
+    },
+    {
+      type: 'createComment',
+      request: { id: replyId, versionId, text: 'Reply', parentId: rootId },
+    },
+    {
+      type: 'editComment',
+      commentId: rootId,
+      text: 'Second wording',
+      mentionedUserIds: [],
+    },
+    {
+      type: 'editComment',
+      commentId: replyId,
+      text: 'Typo',
+      mentionedUserIds: [],
+    },
+    { type: 'resolveComment', commentId: rootId, resolved: true },
+    { type: 'deleteComment', commentId: replyId },
+  ]) {
+    await device.sync.enqueueEdit(asset.projectId, {
+      ...edit,
+      assetId: asset.id,
+    });
+  }
+}
+
+test('offline edits show as pending after a restart', async () => {
+  await queueReviewOffline();
+  await restartDevice();
+  expect(listShownComments()).toMatchObject([
+    { ...EXPECTED_COMMENT, isPending: true },
+  ]);
+});
+
+test('offline edits replay to the result that the device showed', async () => {
+  await queueReviewOffline();
+  device.network.isOffline = false;
+  await device.sync.refreshAll();
+  const stored = await listComments(studio.admin, asset);
+  expect(stored).toMatchObject([EXPECTED_COMMENT]);
+  expect(listShownComments()).toEqual(stored);
+});
+
+test('sending the whole queue twice is harmless', async () => {
+  await queueReviewOffline();
+  const { queue } = device.getState();
+  const { api } = await startTestDevice(studio.member);
+  for (const edit of [...queue, ...queue]) {
+    await sendCommentEdit(api, edit);
+  }
+  expect(await listComments(studio.admin, asset)).toMatchObject([
+    EXPECTED_COMMENT,
+  ]);
+});
+
+test("someone else's drawing shows after an offline restart", async () => {
+  await postComment(studio.admin, asset, {
+    timecodeMs: 0,
+    annotation: ARROW_DRAWING,
+  });
+  await device.sync.pullProject(asset.projectId);
+  device.network.isOffline = true;
+  await restartDevice();
+  expect(listShownComments()).toMatchObject([{ annotation: ARROW_DRAWING }]);
+});
