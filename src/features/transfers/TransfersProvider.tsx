@@ -46,10 +46,13 @@ export function TransfersProvider({
 
   useEffect(
     () =>
-      device.watchSuspension?.(isSuspended =>
-        uploadQueue.setSuspended(isSuspended),
-      ),
-    [device, uploadQueue],
+      device.watchSuspension?.(isSuspended => {
+        uploadQueue.setSuspended(isSuspended);
+        if (!isSuspended) {
+          offlineLibrary.retryDownloads();
+        }
+      }),
+    [device, uploadQueue, offlineLibrary],
   );
 
   useEffect(() => {

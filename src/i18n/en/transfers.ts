@@ -1,4 +1,5 @@
 export const transfers = {
+  openProjects: 'Go to projects',
   generatedName: {
     photo: 'Photo {{time}}',
     video: 'Video {{time}}',
@@ -33,7 +34,7 @@ export const transfers = {
     hoursLeft: '{{hours}} h {{minutes}} min left',
   },
   errors: {
-    fileMissing: 'Choose this file again to resume.',
+    fileMissing: 'Needs the file again',
     fileUnreadable:
       "This file couldn't be read. It may have changed, or this device may be full.",
     proxyLimit:
@@ -50,21 +51,20 @@ export const transfers = {
     emptyTitle: 'No uploads',
     emptyMessage:
       'Open a project and tap + to add video, photos or sound. Uploads go on while you use the app.',
-    openProjects: 'Go to projects',
     retryAll: 'Retry all',
     clearFinished: 'Clear finished',
     cancelAll: 'Cancel all',
-    cancelAllTitle_one: 'Cancel {{count}} upload?',
-    cancelAllTitle_other: 'Cancel {{count, number}} uploads?',
-    cancelAllMessage:
+    cancelTitle_one: 'Cancel this upload?',
+    cancelTitle_other: 'Cancel {{count, number}} uploads?',
+    cancelMessage:
       'What has been sent so far is discarded. Finished uploads stay in their folders.',
-    onlyCopyTitle: 'Discard {{name}}?',
+    cancelConfirm_one: 'Cancel upload',
+    cancelConfirm_other: 'Cancel uploads',
     onlyCopyMessage:
       "Photos and video shot in Circletake aren't saved anywhere else. Cancelling deletes them.",
-    keepUploading: 'Keep uploading',
+    keep: 'Keep in queue',
     cancelFile: 'Cancel {{name}}',
     retryFile: 'Retry {{name}}',
-    openFile: 'Open {{name}}',
     choose: 'Choose',
     chooseFile: 'Choose {{name}} again',
     chooseAgain_one: 'Choose {{count}} file again to resume where it stopped.',
@@ -139,9 +139,9 @@ export const transfers = {
     removeAllMessage:
       'The assets stay in their projects, and need a connection to play again.',
     removeAsset: 'Remove download of {{name}}',
-    unknownAsset: 'Asset',
+    removeAllConfirm: 'Remove downloads',
+    allReady: 'Ready to review offline',
     state: {
-      ready: 'Ready',
       downloading: 'Downloading',
       queued: 'Queued',
       paused: 'Waiting for a connection',

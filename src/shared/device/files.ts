@@ -50,8 +50,8 @@ export interface PickerServices {
 }
 
 export interface TransferOptions {
-  /** `transferredBytes` decreases when the platform repeats a request. */
-  onProgress(transferredBytes: number): void;
+  /** `transferredBytes` decreases when the platform repeats a request. `totalBytes` is a download's Content-Length. */
+  onProgress(transferredBytes: number, totalBytes?: number): void;
   signal: AbortSignal;
 }
 

@@ -35,7 +35,7 @@ export async function downloadFile(
     signal,
     responseType: 'blob',
     validateStatus: null,
-    onDownloadProgress: ({ loaded }) => onProgress(loaded),
+    onDownloadProgress: ({ loaded, total }) => onProgress(loaded, total),
   });
   if (status !== 200) {
     throw new DownloadError('refused');

@@ -80,15 +80,16 @@ export async function downloadFile(
   }
   const id = await createFileId(remote.fileName);
   const path = resolvePath(id);
+  // An unknown total is reported as -1.
+  const reportProgress = (receivedBytes: number, totalBytes: number): void =>
+    onProgress(receivedBytes, totalBytes < 0 ? undefined : totalBytes);
   try {
     const response = await runRequest(
       () =>
         BlobUtil.config({ path })
           // Content-Length must describe the bytes on disk, not a compressed body.
           .fetch('GET', remote.url, { 'Accept-Encoding': 'identity' })
-          .progress(PROGRESS_OPTIONS, receivedBytes =>
-            onProgress(receivedBytes),
-          ),
+          .progress(PROGRESS_OPTIONS, reportProgress),
       signal,
     );
     // blob-util writes an error body to `path` too.

@@ -2,6 +2,10 @@ import notifee, {
   AndroidForegroundServiceType,
   AndroidImportance,
 } from '@notifee/react-native';
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import { throttle } from 'es-toolkit';
 import { AppState, Platform } from 'react-native';
 import { coalesceByKey } from '../../../../domain/coalesce';
@@ -14,10 +18,16 @@ const UPDATE_INTERVAL_MS = 1000;
 
 let currentActivity: UploadActivity | null = null;
 let isServiceRunning = false;
+let finishServiceTask: (() => void) | undefined;
 
 /** Call it from the entry file. The task keeps JavaScript timers running until the service stops. */
 export function registerUploadService(): void {
-  notifee.registerForegroundService(() => new Promise(() => {}));
+  notifee.registerForegroundService(
+    () =>
+      new Promise<void>(resolve => {
+        finishServiceTask = resolve;
+      }),
+  );
 }
 
 async function displayServiceNotification({
@@ -58,6 +68,7 @@ const updateService = coalesceByKey<void>(async () => {
   } else if (!currentActivity && isServiceRunning) {
     isServiceRunning = false;
     await notifee.stopForegroundService();
+    finishServiceTask?.();
   }
 });
 
@@ -70,6 +81,11 @@ export function setUploadActivity(activity: UploadActivity | null): void {
   currentActivity = activity;
   if (Platform.OS === 'android') {
     scheduleServiceUpdate();
+  } else if (activity && !activity.isPaused) {
+    // iOS suspends the app when the screen locks.
+    activateKeepAwake();
+  } else {
+    deactivateKeepAwake();
   }
 }
 

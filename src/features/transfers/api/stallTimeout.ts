@@ -26,12 +26,12 @@ export async function runWithStallTimeout<Result>(
   try {
     return await transfer({
       signal: controller.signal,
-      onProgress: transferredBytes => {
+      onProgress: (transferredBytes, totalBytes) => {
         // Progress events are throttled, so the last one can follow the reply.
         if (!isSettled) {
           clearTimeout(timer);
           timer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
-          onProgress?.(transferredBytes);
+          onProgress?.(transferredBytes, totalBytes);
         }
       },
     });

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { emptySchema } from '../../../../domain/schemas/common';
 import {
   createdUploadSchema,
@@ -44,9 +43,4 @@ export async function deleteUpload(
   uploadId: string,
 ): Promise<void> {
   await api.request('DELETE', `/uploads/${uploadId}`, emptySchema);
-}
-
-/** Updates `api.connectivity`, which tells an outage from one failed transfer. Never rejects. */
-export async function probeServer(api: ApiClient): Promise<void> {
-  await api.request('GET', '/health', z.unknown()).catch(() => {});
 }

@@ -18,12 +18,11 @@ import { formatByteProgress } from '../formatProgress';
 export function ExportSheet({ exporter }: { exporter: Exporter }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation(['transfers', 'common']);
-  const { phase, remote, receivedBytes, errorMessage } = useStore(
-    exporter.state,
-  );
+  const state = useStore(exporter.state);
+  const { phase, remote, receivedBytes, errorMessage } = state;
   const { hasChoice, deliverTo, handleSheetShown, handleSheetClosed } =
     useExportDelivery(exporter);
-  const totalBytes = remote?.sizeBytes ?? null;
+  const totalBytes = state.totalBytes ?? remote?.sizeBytes ?? null;
 
   return (
     <Sheet

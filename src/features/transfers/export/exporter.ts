@@ -13,6 +13,8 @@ export interface ExportState {
   phase: 'idle' | 'running' | 'delegated' | 'downloaded' | 'failed';
   remote?: RemoteFile;
   receivedBytes: number;
+  /** A ZIP's size is known only once its download has started. */
+  totalBytes?: number;
   errorMessage?: string;
 }
 
@@ -95,7 +97,8 @@ export class Exporter {
       options => this.files.downloadFile(remote, options),
       {
         signal,
-        onProgress: receivedBytes => this.state.setState({ receivedBytes }),
+        onProgress: (receivedBytes, totalBytes) =>
+          this.state.setState({ receivedBytes, totalBytes }),
       },
     );
     if (signal.aborted) {

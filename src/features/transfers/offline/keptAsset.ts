@@ -2,7 +2,11 @@ import { difference, isEqual, sumBy, union } from 'es-toolkit';
 import type { StoredMedia } from '../../../shared/device/files';
 import { selectProjectState } from '../../../sync/selectors';
 import type { SyncState } from '../../../sync/state';
-import { listRequiredMedia, type RequiredMedia } from './requiredMedia';
+import {
+  isAwaitingRendition,
+  listRequiredMedia,
+  type RequiredMedia,
+} from './requiredMedia';
 
 /** The device stores this shape, so a new field must be optional. */
 export interface KeptAsset {
@@ -29,6 +33,10 @@ export interface OfflineState {
   errors: Readonly<Record<string, string>>;
 }
 
+export function indexMedia(media: StoredMedia[]): MediaByKey {
+  return new Map(media.map(entry => [entry.key, entry]));
+}
+
 export function listMissingMedia(
   { required }: KeptAsset,
   media: MediaByKey,
@@ -52,6 +60,21 @@ export function sumStoredBytes(keys: string[], media: MediaByKey): number {
 
 export function selectUsedBytes({ media }: OfflineState): number {
   return sumStoredBytes([...media.keys()], media);
+}
+
+export function countUnreadyAssets(
+  { keptAssets, media }: Pick<OfflineState, 'keptAssets' | 'media'>,
+  syncState: SyncState,
+): number {
+  return [...keptAssets.values()].filter(kept => {
+    const asset = selectProjectState(syncState, kept.projectId).assets.get(
+      kept.assetId,
+    );
+    return (
+      listMissingMedia(kept, media).length > 0 ||
+      (asset && isAwaitingRendition(asset))
+    );
+  }).length;
 }
 
 /** Returns `kept` as the records now require it, the same object if unchanged, or null if it is gone. */

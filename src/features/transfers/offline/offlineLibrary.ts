@@ -1,30 +1,21 @@
-import { omit, sumBy, uniq } from 'es-toolkit';
+import { omit, once, uniq } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { coalesceByKey } from '../../../../domain/coalesce';
 import type { Asset } from '../../../../domain/schemas/assets';
-import { toRequestError } from '../../../shared/api/requestError';
-import type { StoredMedia } from '../../../shared/device/files';
 import type { RecordStore } from '../../../shared/device/recordStore';
 import { scopeRecordStore } from '../../../sync/dependencies';
-import { probeServer } from '../api/uploads';
 import type { TransferDependencies } from '../transferDependencies';
-import { downloadMedia } from './downloadMedia';
 import {
-  listMissingMedia,
-  listUsedKeys,
+  indexMedia,
   reconcileKeptAsset,
   type KeptAsset,
   type OfflineState,
 } from './keptAsset';
+import { MediaDownloader } from './mediaDownloader';
 import { listRequiredMedia } from './requiredMedia';
 
 const KEPT_ASSETS_SCOPE = 'keptAssets';
 
-function indexMedia(media: StoredMedia[]): Map<string, StoredMedia> {
-  return new Map(media.map(entry => [entry.key, entry]));
-}
-
-/** Keeps the device's media store equal to what one account's kept assets require. */
+/** One account's assets kept offline. It follows their records between `start` and `stop`. */
 export class OfflineLibrary {
   readonly state = createStore<OfflineState>(() => ({
     isLoaded: false,
@@ -36,10 +27,7 @@ export class OfflineLibrary {
   private readonly lifetime = new AbortController();
   private readonly records: RecordStore;
   private unsubscribers: (() => void)[] = [];
-  private storeLoad: Promise<void> | undefined;
-  private download: AbortController | undefined;
-  /** Null while stopped. */
-  private mediaGrant: string | null = null;
+  private readonly downloader: MediaDownloader;
 
   constructor(private readonly dependencies: TransferDependencies) {
     this.records = scopeRecordStore(
@@ -47,12 +35,15 @@ export class OfflineLibrary {
       dependencies.storageScope,
       this.lifetime.signal,
     );
+    this.downloader = new MediaDownloader(dependencies, this.state, () =>
+      this.reconcileWithRecords(),
+    );
   }
 
   /** Rejects only if the device's stores cannot be read. */
   async start(mediaGrant: string): Promise<void> {
     const { api, sync } = this.dependencies;
-    this.mediaGrant = mediaGrant;
+    this.downloader.mediaGrant = mediaGrant;
     this.unsubscribers = [
       api.connectivity.subscribe(
         ({ isOnline }) => isOnline && this.retryDownloads(),
@@ -76,9 +67,9 @@ export class OfflineLibrary {
   }
 
   stop(): void {
-    this.mediaGrant = null;
+    this.downloader.mediaGrant = null;
     this.unsubscribers.forEach(unsubscribe => unsubscribe());
-    this.download?.abort();
+    this.downloader.abortDownload();
   }
 
   /** Stops for good, and deletes everything that is kept. */
@@ -88,7 +79,7 @@ export class OfflineLibrary {
     await this.releaseAssets([...this.state.getState().keptAssets.keys()]);
     this.lifetime.abort();
     // Waits for the aborted download, and deletes what it had stored.
-    await this.downloadMissingMedia();
+    await this.downloader.downloadMissingMedia();
   }
 
   async keepAssets(assets: Asset[]): Promise<void> {
@@ -114,29 +105,25 @@ export class OfflineLibrary {
 
   retryDownloads(): void {
     this.state.setState({ errors: {} });
-    this.downloadMissingMedia();
+    this.downloader.downloadMissingMedia();
   }
 
   private listKeptAssets(): KeptAsset[] {
     return [...this.state.getState().keptAssets.values()];
   }
 
-  private loadStore(): Promise<void> {
+  private readonly loadStore = once(async () => {
     const { files, storageScope } = this.dependencies;
-    this.storeLoad ??= Promise.all([
-      this.records.readScope(KEPT_ASSETS_SCOPE),
-      files.mediaStore.listMedia(storageScope),
-    ]).then(([records, media]) =>
-      this.state.setState({
-        isLoaded: true,
-        keptAssets: new Map(
-          records.map(({ key, value }) => [key, JSON.parse(value)]),
-        ),
-        media: indexMedia(media),
-      }),
-    );
-    return this.storeLoad;
-  }
+    const records = await this.records.readScope(KEPT_ASSETS_SCOPE);
+    const media = await files.mediaStore.listMedia(storageScope);
+    this.state.setState({
+      isLoaded: true,
+      keptAssets: new Map(
+        records.map(({ key, value }) => [key, JSON.parse(value)]),
+      ),
+      media: indexMedia(media),
+    });
+  });
 
   private reconcileWithRecords(): void {
     const syncState = this.dependencies.sync.store.getState();
@@ -177,9 +164,9 @@ export class OfflineLibrary {
       previous.activeDownload &&
       affectedIds.includes(previous.activeDownload.assetId)
     ) {
-      this.download?.abort();
+      this.downloader.abortDownload();
     }
-    this.downloadMissingMedia();
+    this.downloader.downloadMissingMedia();
     await Promise.all([
       this.records.writeBatch(KEPT_ASSETS_SCOPE, {
         put: changed.map(kept => ({
@@ -188,100 +175,7 @@ export class OfflineLibrary {
         })),
         remove: removedIds,
       }),
-      this.deleteUnusedMedia(),
+      this.downloader.deleteUnusedMedia(),
     ]);
-  }
-
-  /** Copies of an asset share their media, so a file goes only with its last user. */
-  private async deleteUnusedMedia(): Promise<void> {
-    const { files, storageScope } = this.dependencies;
-    const usedKeys = new Set(this.listKeptAssets().flatMap(listUsedKeys));
-    const stored = [...this.state.getState().media.values()];
-    const unused = stored.filter(({ key }) => !usedKeys.has(key));
-    if (unused.length > 0) {
-      this.state.setState({
-        media: indexMedia(stored.filter(({ key }) => usedKeys.has(key))),
-      });
-      // A file that cannot be deleted is listed, and tried, again at the next start.
-      await Promise.allSettled(
-        unused.map(media => files.mediaStore.deleteMedia(storageScope, media)),
-      );
-    }
-  }
-
-  private findNextDownload(): KeptAsset | undefined {
-    const { media, errors } = this.state.getState();
-    return this.dependencies.api.connectivity.getState().isOnline
-      ? this.listKeptAssets().find(
-          kept =>
-            !errors[kept.assetId] && listMissingMedia(kept, media).length > 0,
-        )
-      : undefined;
-  }
-
-  private readonly downloadMissingMedia = coalesceByKey<void>(async () => {
-    await this.deleteUnusedMedia();
-    for (
-      let kept = this.findNextDownload();
-      kept && this.mediaGrant !== null;
-      kept = this.findNextDownload()
-    ) {
-      await this.downloadAsset(kept, this.mediaGrant);
-      this.reconcileWithRecords();
-      await this.deleteUnusedMedia();
-    }
-  });
-
-  private async downloadAsset(
-    kept: KeptAsset,
-    mediaGrant: string,
-  ): Promise<void> {
-    const { assetId } = kept;
-    const missing = listMissingMedia(kept, this.state.getState().media);
-    const totalBytes = sumBy(missing, ({ sizeBytes }) => sizeBytes ?? 0);
-    const downloaded: StoredMedia[] = [];
-    const onProgress = (fileBytes: number): void => {
-      const receivedBytes = Math.min(
-        totalBytes,
-        sumBy(downloaded, ({ sizeBytes }) => sizeBytes) + fileBytes,
-      );
-      this.state.setState({
-        activeDownload: { assetId, receivedBytes, totalBytes },
-      });
-    };
-    this.download = new AbortController();
-    const { signal } = this.download;
-    onProgress(0);
-    try {
-      for (const required of missing) {
-        downloaded.push(
-          await downloadMedia(this.dependencies, mediaGrant, required, {
-            signal,
-            onProgress,
-          }),
-        );
-      }
-    } catch (error) {
-      if (!signal.aborted) {
-        await this.recordFailure(assetId, error);
-      }
-    }
-    // One update per asset, since every thumbnail on screen renders again when `media` changes.
-    this.state.setState(({ media }) => ({
-      activeDownload: null,
-      media: indexMedia([...media.values(), ...downloaded]),
-    }));
-  }
-
-  /** An outage is no failure: the download starts again when the server is back. */
-  private async recordFailure(assetId: string, cause: unknown): Promise<void> {
-    const { api } = this.dependencies;
-    const error = toRequestError(cause);
-    await probeServer(api);
-    if (api.connectivity.getState().isOnline) {
-      this.state.setState(({ errors }) => ({
-        errors: { ...errors, [assetId]: error.message },
-      }));
-    }
   }
 }

@@ -7,26 +7,22 @@ export interface RequiredMedia {
   sizeBytes: number | null;
 }
 
-/** The sharpest frame-exact rendition. The original, which can be huge, is the last resort. */
-function selectVideoRendition(renditions: Rendition[]): Rendition | undefined {
-  const exact = renditions.filter(({ frameExact }) => frameExact);
-  const rungs = exact.filter(({ label }) => label !== 'original');
-  return maxBy(rungs, ({ height }) => height ?? 0) ?? exact[0];
-}
-
-function selectRenditions({
-  kind,
+/** The sharpest frame-exact rung. The original, which can be huge, is the last resort. */
+function selectVideoRendition({
   renditions,
   processing,
-}: Media): Rendition[] {
-  if (kind !== 'video') {
-    return renditions;
-  }
-  // While jobs remain, a frame-exact rendition is still to come.
-  return compact([
-    selectVideoRendition(renditions) ??
-      (processing ? undefined : renditions[0]),
-  ]);
+}: Media): Rendition | undefined {
+  const exact = renditions.filter(({ frameExact }) => frameExact);
+  const rungs = exact.filter(({ label }) => label !== 'original');
+  // While jobs remain, a rung is still to come.
+  const fallback = processing ? undefined : (exact[0] ?? renditions[0]);
+  return maxBy(rungs, ({ height }) => height ?? 0) ?? fallback;
+}
+
+function selectRenditions(media: Media): Rendition[] {
+  return media.kind === 'video'
+    ? compact([selectVideoRendition(media)])
+    : media.renditions;
 }
 
 /** What the Player reads for `media`, small files first. */

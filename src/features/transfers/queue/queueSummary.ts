@@ -1,4 +1,9 @@
-import { isActive, isMissingFile, type UploadState } from './upload';
+import {
+  isActive,
+  isMissingFile,
+  type Upload,
+  type UploadState,
+} from './upload';
 import type { UploadQueueState } from './uploadStore';
 
 /** The number of uploads in each state, and the progress of the current batch. */
@@ -11,7 +16,7 @@ export interface QueueSummary extends Record<`${UploadState}Count`, number> {
   isPaused: boolean;
 }
 
-export function estimateSecondsLeft(
+function estimateSecondsLeft(
   remainingBytes: number,
   bytesPerSecond: number | null,
 ): number | null {
@@ -65,4 +70,19 @@ export function selectQueueSummary(state: UploadQueueState): QueueSummary {
   const summary = summaryCache.get(state) ?? summarizeQueue(state);
   summaryCache.set(state, summary);
   return summary;
+}
+
+/** Running uploads share the connection equally. */
+export function selectUploadSecondsLeft(
+  state: UploadQueueState,
+  upload: Upload,
+): number | null {
+  if (upload.state !== 'uploading' || state.bytesPerSecond === null) {
+    return null;
+  }
+  const { uploadingCount } = selectQueueSummary(state);
+  return estimateSecondsLeft(
+    upload.file.sizeBytes - upload.bytesSent,
+    state.bytesPerSecond / uploadingCount,
+  );
 }

@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { i18n } from '../../../i18n';
 import type { ApiClient } from '../../../shared/api/apiClient';
 import { RequestError, toRequestError } from '../../../shared/api/requestError';
-import { probeServer } from '../api/uploads';
+import { probeServer } from '../api/probeServer';
 import type { Upload } from './upload';
 
 const RETRY_DELAYS_MS = [2000, 4000, 8000];

@@ -48,3 +48,13 @@ export function isMissingFile(upload: Upload): boolean {
 export function isRetryable(upload: Upload): boolean {
   return upload.state === 'failed' && !isMissingFile(upload);
 }
+
+export function requeueUpload(upload: Upload): Upload {
+  return {
+    ...upload,
+    state: 'queued',
+    attempts: 0,
+    isRetrying: false,
+    error: undefined,
+  };
+}

@@ -1,5 +1,5 @@
+import { once } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
-import { i18n } from '../../../i18n';
 import { toRequestError } from '../../../shared/api/requestError';
 import type { LocalFile } from '../../../shared/device/files';
 import { scopeRecordStore } from '../../../sync/dependencies';
@@ -7,29 +7,20 @@ import { deleteUpload } from '../api/uploads';
 import type { TransferDependencies } from '../transferDependencies';
 import { ProcessingWatcher } from './processingWatcher';
 import { RateMeter } from './rateMeter';
+import { restoreUploads } from './restoreUploads';
 import { sendUpload } from './sendUpload';
 import {
   FILE_CORRUPTED_CODE,
-  FILE_MISSING_CODE,
   isMissingFile,
   isRetryable,
   isUnfinished,
+  requeueUpload,
   type Upload,
   type UploadRequest,
 } from './upload';
 import { UploadStore } from './uploadStore';
 
 const MAX_CONCURRENT_UPLOADS = 3;
-
-function requeueUpload(upload: Upload): Upload {
-  return {
-    ...upload,
-    state: 'queued',
-    attempts: 0,
-    isRetrying: false,
-    error: undefined,
-  };
-}
 
 /** One account's stored queue of uploads. It runs between `start` and `stop`. */
 export class UploadQueue {
@@ -40,7 +31,6 @@ export class UploadQueue {
   private readonly lifetime = new AbortController();
   private readonly runs = new Map<string, AbortController>();
   private unsubscribers: (() => void)[] = [];
-  private storeLoad: Promise<void> | undefined;
   private isRunning = false;
   private isSuspended = false;
 
@@ -78,7 +68,7 @@ export class UploadQueue {
     await this.loadStore();
     this.stop();
     const uploads = this.store.listUploads();
-    await this.store.removeUploads(uploads.map(({ localId }) => localId));
+    await this.store.removeUploads(uploads);
     this.lifetime.abort();
     await Promise.all(uploads.map(upload => this.discardUpload(upload)));
   }
@@ -113,7 +103,7 @@ export class UploadQueue {
 
   retryUploads(localIds: string[]): void {
     this.store.saveUploads(
-      this.findUploads(localIds).filter(isRetryable).map(requeueUpload),
+      this.store.findUploads(localIds).filter(isRetryable).map(requeueUpload),
     );
     this.startQueuedUploads();
   }
@@ -142,7 +132,8 @@ export class UploadQueue {
   }
 
   cancelUploads(localIds: string[]): void {
-    const cancelled = this.findUploads(localIds)
+    const cancelled = this.store
+      .findUploads(localIds)
       .filter(isUnfinished)
       .map((upload): Upload => ({
         ...upload,
@@ -164,11 +155,7 @@ export class UploadQueue {
     const finished = this.store
       .listUploads()
       .filter(upload => !isUnfinished(upload));
-    return this.store.removeUploads(finished.map(({ localId }) => localId));
-  }
-
-  private findUploads(localIds: string[]): Upload[] {
-    return localIds.flatMap(localId => this.store.findUpload(localId) ?? []);
+    return this.store.removeUploads(finished);
   }
 
   /** A file that cannot be retained is still sent, if the app stays open. */
@@ -176,31 +163,9 @@ export class UploadQueue {
     return this.dependencies.files.retainFile(file).catch(() => file);
   }
 
-  private loadStore(): Promise<void> {
-    this.storeLoad ??= this.store.readStoredUploads().then(async stored => {
-      // Not saved: another browser tab may still hold these files and be sending them.
-      this.store.setUploads(
-        await Promise.all(stored.map(upload => this.restoreUpload(upload))),
-      );
-      this.state.setState({ isLoaded: true });
-    });
-    return this.storeLoad;
-  }
-
-  private async restoreUpload(upload: Upload): Promise<Upload> {
-    const { files } = this.dependencies;
-    if (!isUnfinished(upload)) {
-      return upload;
-    }
-    if (!(await files.hasFile(upload.file))) {
-      const error = {
-        code: FILE_MISSING_CODE,
-        message: i18n.t('transfers:errors.fileMissing'),
-      };
-      return { ...upload, state: 'failed', error };
-    }
-    return upload.state === 'failed' ? upload : requeueUpload(upload);
-  }
+  private readonly loadStore = once(() =>
+    restoreUploads(this.store, this.dependencies.files),
+  );
 
   private updatePause(): void {
     const isPaused =
@@ -236,17 +201,17 @@ export class UploadQueue {
     const { localId, file } = upload;
     const run = new AbortController();
     this.runs.set(localId, run);
-    this.setChange(localId, { state: 'uploading' });
+    this.store.setChange(localId, { state: 'uploading' });
     try {
       const resultAssetId = await sendUpload(
         {
           ...this.dependencies,
           signal: run.signal,
           pauseStore: this.state,
-          onOpened: uploadId => this.saveChange(localId, { uploadId }),
-          onRetryChange: change => this.setChange(localId, change),
+          onOpened: uploadId => this.store.saveChange(localId, { uploadId }),
+          onRetryChange: change => this.store.setChange(localId, change),
           onProgress: (bytesSent, addedBytes) => {
-            this.setChange(localId, { bytesSent });
+            this.store.setChange(localId, { bytesSent });
             this.state.setState({
               bytesPerSecond: this.rateMeter.addBytes(addedBytes),
             });
@@ -254,7 +219,7 @@ export class UploadQueue {
         },
         upload,
       );
-      await this.saveChange(localId, {
+      await this.store.saveChange(localId, {
         state: 'processing',
         resultAssetId,
         uploadId: undefined,
@@ -273,14 +238,14 @@ export class UploadQueue {
     cause: unknown,
     isAborted: boolean,
   ): void {
-    const upload = this.store.findUpload(localId);
+    const [upload] = this.store.findUploads([localId]);
     if (upload?.state === 'cancelled') {
       this.discardUpload(upload);
     } else if (isAborted) {
-      this.setChange(localId, { state: 'queued' });
+      this.store.setChange(localId, { state: 'queued' });
     } else {
       const { code, message } = toRequestError(cause);
-      this.saveChange(localId, {
+      this.store.saveChange(localId, {
         state: 'failed',
         error: { code, message },
         ...(code === FILE_CORRUPTED_CODE && {
@@ -296,22 +261,10 @@ export class UploadQueue {
     const { api, files } = this.dependencies;
     if (uploadId) {
       deleteUpload(api, uploadId).then(
-        () => this.saveChange(localId, { uploadId: undefined }),
+        () => this.store.saveChange(localId, { uploadId: undefined }),
         () => {},
       );
     }
     return files.releaseFile(file);
-  }
-
-  private setChange(localId: string, change: Partial<Upload>): void {
-    this.store.setUploads(
-      this.findUploads([localId]).map(upload => ({ ...upload, ...change })),
-    );
-  }
-
-  private saveChange(localId: string, change: Partial<Upload>): Promise<void> {
-    return this.store.saveUploads(
-      this.findUploads([localId]).map(upload => ({ ...upload, ...change })),
-    );
   }
 }

@@ -44,8 +44,9 @@ export class UploadStore {
     return [...this.state.getState().uploads.values()];
   }
 
-  findUpload(localId: string): Upload | undefined {
-    return this.state.getState().uploads.get(localId);
+  findUploads(localIds: string[]): Upload[] {
+    const { uploads } = this.state.getState();
+    return localIds.flatMap(localId => uploads.get(localId) ?? []);
   }
 
   /** Adds or replaces uploads in memory only. */
@@ -77,7 +78,20 @@ export class UploadStore {
     }
   }
 
-  async removeUploads(localIds: string[]): Promise<void> {
+  setChange(localId: string, change: Partial<Upload>): void {
+    this.setUploads(
+      this.findUploads([localId]).map(upload => ({ ...upload, ...change })),
+    );
+  }
+
+  saveChange(localId: string, change: Partial<Upload>): Promise<void> {
+    return this.saveUploads(
+      this.findUploads([localId]).map(upload => ({ ...upload, ...change })),
+    );
+  }
+
+  async removeUploads(removed: Upload[]): Promise<void> {
+    const localIds = removed.map(({ localId }) => localId);
     const uploads = new Map(this.state.getState().uploads);
     localIds.forEach(localId => uploads.delete(localId));
     this.state.setState({ uploads });

@@ -1,5 +1,87 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { orderBy } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatBytes } from '../../../shared/format';
+import { storeAssetList } from '../../../shared/navigation/assetLists';
+import { useGoBack } from '../../../shared/navigation/useGoBack';
+import { ConfirmSheet } from '../../../shared/ui/ConfirmSheet';
+import { EmptyState } from '../../../shared/ui/EmptyState';
+import { Header } from '../../../shared/ui/Header';
+import { Screen } from '../../../shared/ui/Screen';
+import { SkeletonList } from '../../../shared/ui/Skeleton';
+import { KeptAssetRow } from '../components/KeptAssetRow';
+import { OfflineUsage } from '../components/OfflineUsage';
+import { useKeepOffline } from '../hooks/useKeepOffline';
+import { selectUsedBytes, type KeptAsset } from '../offline/keptAsset';
+import { useOfflineState } from '../transfersContext';
 
 export function OfflineStorageScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation('transfers');
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const { releaseAssets } = useKeepOffline();
+  const isLoaded = useOfflineState(state => state.isLoaded);
+  const usedBytes = useOfflineState(selectUsedBytes);
+  const keptById = useOfflineState(state => state.keptAssets);
+  const keptAssets = orderBy([...keptById.values()], ['keptAtMs'], ['desc']);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  // Swiping then moves between the project's kept assets, which all play offline.
+  const openAsset = ({ projectId, assetId }: KeptAsset): void => {
+    const siblings = keptAssets.filter(kept => kept.projectId === projectId);
+    const assetListId = storeAssetList(siblings.map(kept => kept.assetId));
+    navigation.navigate('Player', { projectId, assetId, assetListId });
+  };
+
+  return (
+    <Screen>
+      <Header title={t('offline.title')} onBack={goBack} />
+      {!isLoaded && <SkeletonList />}
+      {isLoaded && keptAssets.length === 0 && (
+        <EmptyState
+          icon="download-for-offline-outline"
+          title={t('offline.emptyTitle')}
+          message={t('offline.emptyMessage')}
+          action={{
+            label: t('openProjects'),
+            onPress: () =>
+              navigation.navigate(
+                'Tabs',
+                { screen: 'ProjectsTab' },
+                { pop: true },
+              ),
+          }}
+        />
+      )}
+      {keptAssets.length > 0 && (
+        <FlashList
+          data={keptAssets}
+          keyExtractor={({ assetId }) => assetId}
+          ListHeaderComponent={
+            <OfflineUsage onRemoveAll={() => setIsConfirming(true)} />
+          }
+          renderItem={({ item }) => (
+            <KeptAssetRow
+              kept={item}
+              onOpen={openAsset}
+              onRemove={({ assetId }) => releaseAssets([{ id: assetId }])}
+            />
+          )}
+        />
+      )}
+      <ConfirmSheet
+        destructive
+        visible={isConfirming}
+        title={t('offline.removeAllTitle', { size: formatBytes(usedBytes) })}
+        message={t('offline.removeAllMessage')}
+        confirmLabel={t('offline.removeAllConfirm')}
+        onConfirm={() =>
+          releaseAssets(keptAssets.map(({ assetId }) => ({ id: assetId })))
+        }
+        onClose={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,130 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { Asset } from '../../../../domain/schemas/assets';
+import { MIN_TOUCH_SIZE } from '../../../shared/theme/metrics';
+import type { ColorName } from '../../../shared/theme/palette';
+import { useTheme } from '../../../shared/theme/theme';
+import { Button } from '../../../shared/ui/Button';
+import { Icon } from '../../../shared/ui/Icon';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { useAsset } from '../../../sync/recordHooks';
+import { selectFolders } from '../../../sync/selectors';
+import type { SyncState } from '../../../sync/state';
+import { useSyncState } from '../../../sync/syncContext';
+import { formatUploadStatus } from '../formatUploads';
+import { selectUploadSecondsLeft } from '../queue/queueSummary';
+import {
+  isMissingFile,
+  isRetryable,
+  isUnfinished,
+  type Upload,
+} from '../queue/upload';
+import { useTransfers, useUploadQueueState } from '../transfersContext';
+import { TransferRow } from './TransferRow';
+import { UploadThumbnail } from './UploadThumbnail';
+
+interface Props {
+  upload: Upload;
+  onCancel: (upload: Upload) => void;
+  onChooseFiles: () => void;
+  onOpen: (asset: Asset) => void;
+}
+
+/** `Footage / Day 2`: the folder and its parent. */
+function selectDestination(
+  state: SyncState,
+  { projectId, folderId }: Upload,
+): string {
+  const folders = selectFolders(state, projectId);
+  const parentId = folders.get(folderId)?.parentId ?? '';
+  return [parentId, folderId]
+    .flatMap(id => folders.get(id)?.name ?? [])
+    .join(' / ');
+}
+
+function getStatusColor(upload: Upload): ColorName {
+  if (upload.state !== 'failed') {
+    return 'inkSoft';
+  }
+  return isMissingFile(upload) ? 'needsReview' : 'rejected';
+}
+
+export function UploadRow({
+  upload,
+  onCancel,
+  onChooseFiles,
+  onOpen,
+}: Props): ReactNode {
+  const { t } = useTranslation(['transfers', 'common']);
+  const { colors } = useTheme();
+  const { uploadQueue } = useTransfers();
+  const { localId, state, bytesSent, file, projectId, resultAssetId } = upload;
+  const { name } = file;
+  const asset = useAsset(projectId, resultAssetId);
+  const destination = useSyncState(syncState =>
+    selectDestination(syncState, upload),
+  );
+  const isPaused = useUploadQueueState(queue => queue.isPaused);
+  const secondsLeft = useUploadQueueState(queue =>
+    selectUploadSecondsLeft(queue, upload),
+  );
+
+  return (
+    <TransferRow
+      name={name}
+      status={formatUploadStatus(upload, {
+        isPaused,
+        secondsLeft,
+        destination,
+      })}
+      statusColor={getStatusColor(upload)}
+      fraction={state === 'uploading' ? bytesSent / file.sizeBytes : undefined}
+      thumbnail={<UploadThumbnail upload={upload} asset={asset} />}
+      onOpen={asset && (() => onOpen(asset))}
+    >
+      {isRetryable(upload) && (
+        <Button
+          compact
+          variant="outlined"
+          icon="refresh"
+          label={t('common:retry')}
+          aria-label={t('uploads.retryFile', { name })}
+          onPress={() => uploadQueue.retryUploads([localId])}
+        />
+      )}
+      {isMissingFile(upload) && (
+        <Button
+          compact
+          variant="outlined"
+          label={t('uploads.choose')}
+          aria-label={t('uploads.chooseFile', { name })}
+          onPress={() => onChooseFiles()}
+        />
+      )}
+      {isUnfinished(upload) ? (
+        <IconButton
+          icon="close"
+          color="inkSoft"
+          label={t('uploads.cancelFile', { name })}
+          onPress={() => onCancel(upload)}
+        />
+      ) : (
+        <View style={styles.outcome}>
+          {state === 'processing' && (
+            <ActivityIndicator
+              size="small"
+              color={colors.inkSoft}
+              aria-hidden
+            />
+          )}
+          {state === 'done' && <Icon name="check-circle" color="approved" />}
+        </View>
+      )}
+    </TransferRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  outcome: { width: MIN_TOUCH_SIZE, alignItems: 'center' },
+});

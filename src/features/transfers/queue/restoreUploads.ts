@@ -1,0 +1,47 @@
+import { i18n } from '../../../i18n';
+import type { LocalFileServices } from '../../../shared/device/files';
+import {
+  FILE_MISSING_CODE,
+  isUnfinished,
+  requeueUpload,
+  type Upload,
+} from './upload';
+import type { UploadStore } from './uploadStore';
+
+const MAX_RESTORED_FINISHED_UPLOADS = 100;
+
+async function restoreUpload(
+  upload: Upload,
+  files: LocalFileServices,
+): Promise<Upload> {
+  if (!isUnfinished(upload)) {
+    // The app may have been killed between storing the state and deleting the file.
+    await files.releaseFile(upload.file);
+    return upload;
+  }
+  if (!(await files.hasFile(upload.file))) {
+    const error = {
+      code: FILE_MISSING_CODE,
+      message: i18n.t('transfers:errors.fileMissing'),
+    };
+    return { ...upload, state: 'failed', error };
+  }
+  return upload.state === 'failed' ? upload : requeueUpload(upload);
+}
+
+/** Loads the queue that an earlier launch stored. */
+export async function restoreUploads(
+  store: UploadStore,
+  files: LocalFileServices,
+): Promise<void> {
+  const stored = await store.readStoredUploads();
+  // Not saved: another browser tab may still hold the missing files and be sending them.
+  store.setUploads(
+    await Promise.all(stored.map(upload => restoreUpload(upload, files))),
+  );
+  const outdated = stored
+    .filter(upload => !isUnfinished(upload))
+    .slice(0, -MAX_RESTORED_FINISHED_UPLOADS);
+  await store.removeUploads(outdated);
+  store.state.setState({ isLoaded: true });
+}

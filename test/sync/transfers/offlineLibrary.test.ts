@@ -1,0 +1,205 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { memoize, once } from 'es-toolkit';
+import { expect, test } from 'vitest';
+import { uploadFile, waitForProcessing } from '../../../dev/uploadFile';
+import { projectReviewers } from '../../../server/src/features/projects/tables';
+import { DownloadError } from '../../../src/shared/device/files';
+import {
+  createClip,
+  createSound,
+  createStill,
+} from '../../support/mediaFixtures';
+import { setUpTestServer } from '../../support/setUpTestServer';
+import { addMember, createStudio } from '../../support/studio';
+import { hangUntilAborted } from '../support/memoryFiles';
+import { startTransferDevice, waitForState } from '../support/transferDevice';
+
+const server = setUpTestServer();
+
+const getStudio = once(() => createStudio(server));
+
+// Each file is processed once; a test gets its own project with a copy.
+const uploadSource = memoize(async (path: string) => {
+  const { admin, project } = await getStudio();
+  return waitForProcessing(
+    admin,
+    await uploadFile(admin, project.rootFolderId, path),
+  );
+});
+
+async function startReviewer(path = createStill()) {
+  const { admin, workspace } = await getStudio();
+  const source = await uploadSource(await path);
+  const project = await admin.post('/projects', {
+    workspaceId: workspace.id,
+    name: randomUUID(),
+  });
+  await admin.post(`/projects/${source.projectId}/items/copy`, {
+    items: [{ type: 'asset', id: source.id }],
+    folderId: project.rootFolderId,
+  });
+  const app = await startTransferDevice(
+    await addMember(server, project, 'reviewer'),
+    project,
+  );
+  await app.sync.pullProject(project.id);
+  const [asset] = app.getState().projects[project.id].assets.values();
+  return { admin, project, app, asset };
+}
+
+function waitForMedia(app, { renditions }) {
+  return waitForState(app.library.state, ({ media }) =>
+    media.has(renditions.at(-1).key),
+  );
+}
+
+async function startWithKeptAsset(path?) {
+  const context = await startReviewer(path);
+  await context.app.library.keepAssets([context.asset]);
+  await waitForMedia(context.app, context.asset);
+  return context;
+}
+
+const listStoredKeys = app => new Set(app.files.mediaBytesByKey.keys());
+const listPictureKeys = ({ thumbnails, renditions }) =>
+  [...thumbnails, ...renditions].map(({ key }) => key);
+
+test('a kept video has its sharpest rung, thumbnails and scrub sheet', async () => {
+  const { app, asset } = await startWithKeptAsset(
+    createClip({ width: 854, height: 480, seconds: 0.2 }),
+  );
+  expect(asset.renditions.map(({ label }) => label)).toEqual(['360p', '720p']);
+  const storedKeys = [...listStoredKeys(app)];
+  expect(storedKeys).toEqual(
+    expect.arrayContaining([
+      asset.renditions[1].key,
+      asset.scrubSheet.key,
+      ...asset.thumbnails.map(({ key }) => key),
+    ]),
+  );
+  expect(storedKeys).not.toContain(asset.renditions[0].key);
+});
+
+test('a kept sound has its rendition and waveform', async () => {
+  const { app, asset } = await startWithKeptAsset(createSound());
+  expect(listStoredKeys(app)).toEqual(
+    new Set([...listPictureKeys(asset), asset.waveformKey]),
+  );
+});
+
+test('kept media survives a restart without a connection', async () => {
+  const { app, asset } = await startWithKeptAsset();
+  app.network.isOffline = true;
+  await app.restartApp();
+  await app.sync.pullProject(asset.projectId);
+  const { keptAssets, media } = app.library.state.getState();
+  expect([...keptAssets.keys()]).toEqual([asset.id]);
+  expect(new Set(media.keys())).toEqual(new Set(listPictureKeys(asset)));
+});
+
+test('kept media survives an upgrade that drops the cached records', async () => {
+  const { app, asset } = await startWithKeptAsset();
+  app.network.isOffline = true;
+  await app.records.clearScopes(`${app.storageScope}/cache/`);
+  await app.restartApp();
+  await app.sync.pullProject(asset.projectId);
+  expect(listStoredKeys(app)).toEqual(new Set(listPictureKeys(asset)));
+});
+
+test('a new version replaces the kept one', async () => {
+  const { app, asset, admin } = await startWithKeptAsset();
+  await uploadFile(admin, asset.folderId, await createStill({ width: 320 }), {
+    assetId: asset.id,
+  });
+  const newest = await waitForProcessing(admin, asset.id);
+  await expect
+    .poll(() => listStoredKeys(app))
+    .toEqual(new Set(listPictureKeys(newest)));
+});
+
+test('the kept version stays until the new one is complete', async () => {
+  const { app, asset, admin } = await startWithKeptAsset();
+  app.files.interceptDownload = hangUntilAborted;
+  await uploadFile(admin, asset.folderId, await createStill({ width: 320 }), {
+    assetId: asset.id,
+  });
+  await waitForState(app.library.state, ({ activeDownload }) => activeDownload);
+  expect(listStoredKeys(app)).toEqual(new Set(listPictureKeys(asset)));
+});
+
+test('deleting the asset drops its media', async () => {
+  const { app, asset, admin, project } = await startWithKeptAsset();
+  await admin.post(`/projects/${project.id}/items/delete`, {
+    items: [{ type: 'asset', id: asset.id }],
+  });
+  await expect.poll(() => listStoredKeys(app).size).toBe(0);
+  expect(app.library.state.getState().keptAssets.size).toBe(0);
+});
+
+test('access lost while the app was closed drops the media at the next start', async () => {
+  const { app, project } = await startWithKeptAsset();
+  await server.db
+    .delete(projectReviewers)
+    .where(eq(projectReviewers.projectId, project.id));
+  await app.restartApp();
+  await expect.poll(() => listStoredKeys(app).size).toBe(0);
+});
+
+test('media that a kept copy shares stays when the source is released', async () => {
+  const { app, asset, admin, project } = await startWithKeptAsset();
+  const folder = await admin.post('/folders', {
+    parentId: project.rootFolderId,
+    name: 'Selects',
+  });
+  await admin.post(`/projects/${project.id}/items/copy`, {
+    items: [{ type: 'asset', id: asset.id }],
+    folderId: folder.id,
+  });
+  await app.sync.pullProject(project.id);
+  await app.library.keepAssets([
+    ...app.getState().projects[project.id].assets.values(),
+  ]);
+  await app.library.releaseAssets([asset.id]);
+  expect(listStoredKeys(app)).toEqual(new Set(listPictureKeys(asset)));
+});
+
+test('a download cut by an outage is no failure, and finishes when the connection returns', async () => {
+  const { app, asset } = await startReviewer();
+  app.network.isOffline = true;
+  await app.library.keepAssets([asset]);
+  await waitForState(app.api.connectivity, ({ isOnline }) => !isOnline);
+  await waitForState(
+    app.library.state,
+    ({ activeDownload }) => !activeDownload,
+  );
+  expect(app.library.state.getState().errors).toEqual({});
+
+  app.network.isOffline = false;
+  await app.sync.refreshAll();
+  await waitForMedia(app, asset);
+});
+
+test('a full device is reported, and Retry finishes the download', async () => {
+  const { app, asset } = await startReviewer();
+  app.files.interceptDownload = () =>
+    Promise.reject(new DownloadError('deviceFull'));
+  await app.library.keepAssets([asset]);
+  expect(
+    await waitForState(app.library.state, ({ errors }) => errors[asset.id]),
+  ).toMatch(/enough space/);
+
+  app.files.interceptDownload = null;
+  app.library.retryDownloads();
+  await waitForMedia(app, asset);
+});
+
+test('a wipe in the middle of a download leaves no media', async () => {
+  const { app, asset } = await startReviewer();
+  app.files.interceptDownload = request =>
+    listStoredKeys(app).size > 0 && hangUntilAborted(request);
+  await app.library.keepAssets([asset]);
+  await expect.poll(() => listStoredKeys(app).size).toBe(1);
+  await app.library.wipeMedia();
+  expect(listStoredKeys(app).size).toBe(0);
+});

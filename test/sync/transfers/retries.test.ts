@@ -1,0 +1,148 @@
+import { afterEach, expect, test, vi } from 'vitest';
+import { setUpTestServer } from '../../support/setUpTestServer';
+import { createStudio } from '../../support/studio';
+import { hangUntilAborted } from '../support/memoryFiles';
+import {
+  isFailed,
+  startTransferDevice,
+  waitForState,
+} from '../support/transferDevice';
+
+const server = setUpTestServer({ environment: { WORKER: 'off' } });
+const SERVER_ERROR = {
+  status: 500,
+  body: '{"code":"internal","message":"Something went wrong."}',
+};
+const isRetrying = upload => upload.isRetrying;
+const isAccepted = upload => upload.resultAssetId;
+
+afterEach(() => {
+  vi.useRealTimers();
+});
+
+/** Uploads one chunk through `intercept`, and resolves at its first attempt, from which on the clock is fake. */
+async function startOnFakeClock(intercept) {
+  const { member, project } = await createStudio(server);
+  const app = await startTransferDevice(member, project);
+  // Sync's own requests would time out when the fake clock jumps.
+  app.sync.stop();
+  await app.sync.refreshAll();
+  const attemptTimesMs = [];
+  await new Promise<void>(resolve => {
+    app.files.interceptSend = request => {
+      if (!vi.isFakeTimers()) {
+        vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });
+        // Moves the stall timeout onto the fake clock.
+        request.onProgress(0);
+      }
+      attemptTimesMs.push(Date.now());
+      resolve();
+      return intercept(request, app);
+    };
+    app.enqueueFiles([Buffer.from('Shot list')]);
+  });
+  const listDelaysMs = () =>
+    attemptTimesMs
+      .slice(1)
+      .map((timeMs, index) => timeMs - attemptTimesMs[index]);
+  return { app, listDelaysMs };
+}
+
+test('a chunk is retried after 2, 4 and 8 s, and then the upload fails', async () => {
+  const { app, listDelaysMs } = await startOnFakeClock(() => SERVER_ERROR);
+  await vi.advanceTimersByTimeAsync(60_000);
+  expect(listDelaysMs()).toEqual([2000, 4000, 8000]);
+  expect(app.listUploads()).toMatchObject([{ state: 'failed', attempts: 3 }]);
+});
+
+test('the last retry can still succeed', async () => {
+  const { app } = await startOnFakeClock(() => SERVER_ERROR);
+  await vi.advanceTimersByTimeAsync(6000);
+  app.files.interceptSend = null;
+  await vi.advanceTimersByTimeAsync(8000);
+  await app.waitForUpload(isAccepted);
+  expect(app.files.sentChunks).toHaveLength(4);
+});
+
+test.each([429, 502, 503, 504])('status %i costs no attempt', async status => {
+  const { app, listDelaysMs } = await startOnFakeClock(() => ({
+    ...SERVER_ERROR,
+    status,
+  }));
+  await vi.advanceTimersByTimeAsync(30_000);
+  expect(listDelaysMs()).toHaveLength(6);
+  expect(app.listUploads()).toMatchObject([
+    { state: 'uploading', attempts: 0 },
+  ]);
+});
+
+test('an ended session costs no attempt, and the upload goes on after sign-in', async () => {
+  const { app } = await startOnFakeClock(
+    (_request, { sessionManager, files }) => {
+      files.interceptSend = null;
+      sessionManager.store.setState({ isExpired: true });
+      return { ...SERVER_ERROR, status: 401 };
+    },
+  );
+  await vi.advanceTimersByTimeAsync(30_000);
+  expect(app.listUploads()).toMatchObject([
+    { state: 'uploading', attempts: 0 },
+  ]);
+
+  await app.sessionManager.startSession(
+    server.url,
+    app.sessionManager.store.getState().account,
+  );
+  await vi.advanceTimersByTimeAsync(5000);
+  await app.waitForUpload(isAccepted);
+});
+
+test('a chunk times out after 15 s without progress, not 15 s in all', async () => {
+  let transfer;
+  const { app } = await startOnFakeClock(request => {
+    transfer = request;
+    return hangUntilAborted(request);
+  });
+  await vi.advanceTimersByTimeAsync(14_000);
+  transfer.onProgress(1);
+  await vi.advanceTimersByTimeAsync(14_999);
+  expect(transfer.signal.aborted).toBe(false);
+
+  await vi.advanceTimersByTimeAsync(1);
+  expect(await app.waitForUpload(isRetrying)).toMatchObject({ attempts: 1 });
+});
+
+test('a chunk that fails because the device went offline costs no attempt', async () => {
+  const { app, listDelaysMs } = await startOnFakeClock(
+    (_request, { network, files }) => {
+      network.isOffline = files.sentChunks.length <= 5;
+    },
+  );
+  for (let outage = 0; outage < 5; outage += 1) {
+    await waitForState(app.queue.state, ({ isPaused }) => isPaused);
+    app.api.setOnline(true);
+  }
+  await app.waitForUpload(isAccepted);
+  expect(listDelaysMs()).toEqual([0, 0, 0, 0, 0]);
+});
+
+test('a chunk that times out while the app is suspended costs no attempt', async () => {
+  const { app } = await startOnFakeClock(hangUntilAborted);
+  app.queue.setSuspended(true);
+  await vi.advanceTimersByTimeAsync(60_000);
+  app.queue.setSuspended(false);
+  await vi.advanceTimersByTimeAsync(0);
+  expect(app.files.sentChunks).toHaveLength(2);
+  expect(app.listUploads()).toMatchObject([
+    { state: 'uploading', attempts: 0 },
+  ]);
+});
+
+test("a proxy's size limit fails at once, and the message names it", async () => {
+  const { app } = await startOnFakeClock(() => ({
+    status: 413,
+    body: '<h1>413 Request Entity Too Large</h1>',
+  }));
+  expect((await app.waitForUpload(isFailed)).error.message).toMatch(/proxy/);
+  expect(app.files.sentChunks).toHaveLength(1);
+});
