@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify',
   '@notifee',
   '@d11',
+  '@sayem314',
   'standard-navigation',
   'uuid',
   'pretty-bytes',

@@ -8,6 +8,8 @@ const SERVER_URL =
   process.env.DATABASE_URL ||
   `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/postgres`;
 
+const INSUFFICIENT_PRIVILEGE = '42501';
+
 async function withServerConnection(
   run: (client: pg.Client) => Promise<unknown>,
 ): Promise<void> {
@@ -22,6 +24,13 @@ async function withServerConnection(
   }
   try {
     await run(client);
+  } catch (error) {
+    if ((error as pg.DatabaseError).code === INSUFFICIENT_PRIVILEGE) {
+      throw new ConfigurationError(
+        `The PostgreSQL user "${client.user}" may not create databases. Set DATABASE_URL to a user with CREATEDB.`,
+      );
+    }
+    throw error;
   } finally {
     await client.end();
   }

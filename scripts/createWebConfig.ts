@@ -11,29 +11,16 @@ export function createWebConfig(
   entryDirectory: string,
   mode: 'development' | 'production',
 ): InlineConfig {
-  const define = {
-    global: 'globalThis',
-    __DEV__: String(mode === 'development'),
-  };
-  const moduleTypes = { '.js': 'jsx' } as const;
   return {
     mode,
     root: resolve(entryDirectory),
     base: '/app/',
     publicDir: resolve('web/public'),
     plugins: [createBabelPlugin(), react()],
-    define,
+    define: { global: 'globalThis', __DEV__: String(mode === 'development') },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
       extensions: EXTENSIONS,
-    },
-    optimizeDeps: {
-      rolldownOptions: {
-        plugins: [createBabelPlugin()],
-        resolve: { extensions: EXTENSIONS },
-        transform: { define },
-        moduleTypes,
-      },
     },
     build: {
       assetsDir: 'static',
@@ -45,8 +32,14 @@ export function createWebConfig(
         input: ['index.html', 'share.html'].map(page =>
           resolve(entryDirectory, page),
         ),
-        moduleTypes,
+        moduleTypes: { '.js': 'jsx' },
         checks: { pluginTimings: false },
+        // CanvasKit names `fs` and `path` in a branch that only Node takes.
+        onLog: (level, log, writeLog) => {
+          if (!/externalized.*canvaskit-wasm/.test(log.message)) {
+            writeLog(level, log);
+          }
+        },
       },
     },
   };

@@ -2,3 +2,4 @@
 import 'intl-pluralrules';
 import 'react-native-get-random-values';
 import 'react-native-url-polyfill/auto';
+import './messageEvent';

@@ -1,0 +1,63 @@
+// Everything of a release phone build that needs no SDK. Output goes to dist/phones.
+import { execFileSync } from 'node:child_process';
+import { readFileSync, rmSync, statSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { join, relative, sep } from 'node:path';
+import prettyBytes from 'pretty-bytes';
+import { checkNativeModules } from './checkNativeModules';
+import { PLATFORMS, runReactNative, type Platform } from './runReactNative';
+
+const OUTPUT_DIRECTORY = 'dist/phones';
+const FORBIDDEN_SOURCE = /^(dev|test|bench|server|web|src\/device\/browser)\//;
+
+const HERMESC_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = {
+  darwin: 'osx-bin',
+  win32: 'win64-bin',
+};
+const HERMESC_PATH = join(
+  'node_modules/hermes-compiler/hermesc',
+  HERMESC_DIRECTORIES[process.platform] ?? 'linux64-bin',
+  'hermesc',
+);
+
+function checkSources(sourceMapPath: string): void {
+  const { sources }: { sources: string[] } = JSON.parse(
+    readFileSync(sourceMapPath, 'utf8'),
+  );
+  const paths = sources.map(path => relative('.', path).replaceAll(sep, '/'));
+  if (!paths.includes('App.tsx')) {
+    throw new Error(`${sourceMapPath} does not list App.tsx`);
+  }
+  const forbiddenPaths = paths.filter(path => FORBIDDEN_SOURCE.test(path));
+  if (forbiddenPaths.length > 0) {
+    throw new Error(`A release bundle holds ${forbiddenPaths.join(', ')}`);
+  }
+}
+
+function buildBundle(platform: Platform): void {
+  const directory = join(OUTPUT_DIRECTORY, platform);
+  const bundlePath = join(directory, 'index.bundle');
+  const bytecodePath = join(directory, 'index.hbc');
+  runReactNative('bundle', {
+    platform,
+    dev: 'false',
+    // Gradle and Xcode also leave minification to hermesc.
+    minify: 'false',
+    'entry-file': 'index.js',
+    'bundle-output': bundlePath,
+    'sourcemap-output': `${bundlePath}.map`,
+    'assets-dest': directory,
+    'max-workers': String(Math.min(availableParallelism(), 8)),
+  });
+  checkSources(`${bundlePath}.map`);
+  execFileSync(
+    HERMESC_PATH,
+    ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
+    { stdio: 'inherit' },
+  );
+  console.log(`${bytecodePath}: ${prettyBytes(statSync(bytecodePath).size)}`);
+}
+
+rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+checkNativeModules(OUTPUT_DIRECTORY);
+PLATFORMS.forEach(buildBundle);
