@@ -52,30 +52,11 @@ function TabButton({
       onPress={onPress}
       style={styles.tab}
     >
-      <View>
-        <Icon
-          name={TAB_ICONS[name][isSelected ? 'selected' : 'idle']}
-          size={24}
-          color={color}
-        />
-        {badgeCount > 0 && (
-          <View style={styles.badgeAnchor}>
-            <View style={styles.badge}>
-              <Text
-                size={11}
-                weight="bold"
-                color="onTint"
-                allowFontScaling={false}
-                centered
-              >
-                {badgeCount > MAX_BADGE_COUNT
-                  ? `${MAX_BADGE_COUNT}+`
-                  : badgeCount}
-              </Text>
-            </View>
-          </View>
-        )}
-      </View>
+      <Icon
+        name={TAB_ICONS[name][isSelected ? 'selected' : 'idle']}
+        size={24}
+        color={color}
+      />
       <Text
         size={11}
         weight="semibold"
@@ -85,6 +66,19 @@ function TabButton({
       >
         {label}
       </Text>
+      {badgeCount > 0 && (
+        <View style={styles.badge}>
+          <Text
+            size={11}
+            weight="bold"
+            color="onTint"
+            allowFontScaling={false}
+            centered
+          >
+            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -158,14 +152,10 @@ const useStyles = defineStyles(colors => ({
     justifyContent: 'center',
     gap: 2,
   },
-  badgeAnchor: {
-    position: 'absolute',
-    top: -4,
-    left: 13,
-    width: 40,
-    alignItems: 'flex-start',
-  },
   badge: {
+    position: 'absolute',
+    top: 3,
+    left: '50%',
     minWidth: 16,
     paddingHorizontal: 4,
     paddingVertical: 1,

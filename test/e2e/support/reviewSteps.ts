@@ -1,0 +1,34 @@
+import type { Page } from '@playwright/test';
+import { TEST_PASSWORD } from '../../support/studio';
+import { getButton } from './browserSteps';
+
+export async function signInWithPassword(page: Page, email: string) {
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
+  await getButton(page, 'Sign in').tap();
+}
+
+export async function sendComment(page: Page, text: string) {
+  await page.getByRole('textbox', { name: 'Comment' }).fill(text);
+  await getButton(page, 'Send').tap();
+}
+
+export async function searchFor(page: Page, text: string) {
+  await page.getByRole('tab', { name: 'Search' }).tap();
+  await page.getByRole('searchbox').fill(text);
+}
+
+/** Fails every request but those for the page's own files, which a phone has built in. */
+export async function blockApi(page: Page) {
+  let isBlocked = true;
+  await page.route(
+    url => !url.pathname.startsWith('/app'),
+    route => (isBlocked ? route.abort() : route.continue()),
+  );
+  await page.routeWebSocket('**/live', socket =>
+    isBlocked ? socket.close() : socket.connectToServer(),
+  );
+  return () => {
+    isBlocked = false;
+  };
+}
