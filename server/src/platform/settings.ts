@@ -73,9 +73,19 @@ const settingsSchema = z.object({
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
   /** `TEAMID.com.circletake.app`; enables iOS universal links. */
-  IOS_APP_ID: z.string().optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}\.[\w.-]+$/, 'must be TEAMID.bundle.id')
+    .optional(),
   /** SHA-256 fingerprints of the signing certificates; enables Android app links. */
-  ANDROID_CERT_SHA256: z.string().transform(splitList).default([]),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform(splitList)
+    .refine(
+      list => list.every(entry => /^([\da-f]{2}:?){32}$/.test(entry)),
+      'must list SHA-256 fingerprints',
+    )
+    .default([]),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,4 +1,5 @@
 import type { LinkingOptions, PathConfig } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import type {
   AccountStackParams,
   EntryStackParams,
@@ -39,6 +40,8 @@ const accountPaths: PathConfig<AccountStackParams> = {
 export const linking: LinkingOptions<EntryStackParams> = {
   // The operating system passes on https links only for the hosts that the build claims.
   prefixes: ['circletake://', 'https://*'],
+  // The default gives up after 150 ms, which loses the link on a slow phone's cold start.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     screens: {
       Home: accountPaths,
