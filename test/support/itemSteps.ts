@@ -1,32 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { sql } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
-import { assets, versions } from '../../server/src/features/assets/tables';
-import { buildNameColumns } from '../../server/src/features/folders/siblingNames';
-import { media } from '../../server/src/features/media/tables';
-import { writeProject } from '../../server/src/features/sync/writeProject';
-import { EMPTY_PREVIEWS } from '../../domain/schemas/media';
 import type { ApiActor } from '../../dev/apiActor';
 import type { ItemRef } from '../../domain/schemas/items';
+import { buildTakes, seedFolder, seedMedia } from './seedFolder';
 import type { Studio } from './studio';
 
 type ItemRecord = { id: string; path?: string[] };
 
 export function toRef({ id, path }: ItemRecord): ItemRef {
   return { type: path ? 'folder' : 'asset', id };
-}
-
-export function createFolder(
-  studio: Studio,
-  name: string,
-  parent?: { id: string },
-  actor: ApiActor = studio.admin,
-) {
-  return actor.post('/folders', {
-    parentId: parent?.id ?? studio.project.rootFolderId,
-    name,
-  });
 }
 
 /** The item routes of the studio's project, as `actor`. They take asset and folder records. */
@@ -49,6 +31,8 @@ export function createItemClient(
         ...options,
       });
   return {
+    createFolder: (name: string, parentId = studio.project.rootFolderId) =>
+      actor.post('/folders', { parentId, name }),
     rename: (record: ItemRecord, name: string) =>
       post('items/rename', { ...toRef(record), name }),
     move: createPlacer('move'),
@@ -89,59 +73,20 @@ export async function listLivePaths({
   return rows.map(row => row.path).sort();
 }
 
-/** `count` records named `Take N.mp4`, uploaded by the admin, that share one stored byte. */
-export async function seedManyAssets(
-  { server, project, admin }: Studio,
+/** `count` assets named `Take N` that share one stored byte. */
+export async function seedStoredAssets(
+  studio: Studio,
   count: number,
-  folderId = project.rootFolderId,
+  folderId?: string,
 ) {
-  const mediaId = randomUUID();
-  const records = Array.from({ length: count }, (_, index) => ({
-    id: randomUUID(),
-    versionId: randomUUID(),
-    ...buildNameColumns(`Take ${index + 1}.mp4`),
-  }));
-  await server.services.storage.writeObject(
+  const mediaId = await seedMedia(studio, {
+    sizeBytes: 1,
+    fileExtension: '.mp4',
+  });
+  await studio.server.services.storage.writeObject(
     `${mediaId}/original`,
     Readable.from([Buffer.from('x')]),
   );
-  await writeProject(
-    server.services,
-    { projectId: project.id, event: 'asset.created' },
-    async ({ tx, projectId, revision, now }) => {
-      const common = { uploaderId: admin.id, createdAt: now };
-      await tx.insert(media).values({
-        id: mediaId,
-        storageKey: `${mediaId}/original`,
-        sizeBytes: 1,
-        kind: 'video',
-        mime: 'video/mp4',
-        previews: EMPTY_PREVIEWS,
-        processing: false,
-        createdAt: now,
-      });
-      for (const batch of chunk(records, 1000)) {
-        await tx.insert(assets).values(
-          batch.map(record => ({
-            ...record,
-            ...common,
-            projectId,
-            folderId,
-            revision,
-            updatedAt: now,
-          })),
-        );
-        await tx.insert(versions).values(
-          batch.map(({ id, versionId }) => ({
-            ...common,
-            id: versionId,
-            assetId: id,
-            mediaId,
-            number: 1,
-          })),
-        );
-      }
-    },
-  );
-  return records;
+  const seeds = buildTakes(count).map(seed => ({ ...seed, mediaId }));
+  return (await seedFolder(studio, seeds, folderId)).map(id => ({ id }));
 }

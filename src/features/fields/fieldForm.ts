@@ -21,9 +21,12 @@ export const fieldFormSchema = z
     options: z.array(optionRowSchema),
   })
   .transform((values, context) => {
+    if (values.type !== 'select') {
+      return { ...values, options: [] };
+    }
     // A row that was added and left blank is no option.
     const options = values.options.filter(
-      row => values.type === 'select' && (row.optionId || row.label.trim()),
+      row => row.optionId || row.label.trim(),
     );
     const { error } = optionListSchema.safeParse(options.map(row => row.label));
     for (const { path, message } of error?.issues ?? []) {

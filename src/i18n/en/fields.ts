@@ -13,13 +13,11 @@ export const fields = {
   stars_one: '{{count}} star',
   stars_other: '{{count}} stars',
   mixedTitle: '{{name}} · Mixed',
-  valueLabel: '{{name}}: {{value}}',
   noValue: 'None',
   clearValue: 'Clear {{name}}',
   clearHint: 'Leave it empty to clear it.',
   incompleteDate: 'Enter a day, a month and a four-digit year.',
   tagSheet: {
-    edit: 'Edit tags',
     input: 'Find or add a tag',
     add: 'Add "{{tag}}"',
     partial: 'On {{count}} of {{total}}',

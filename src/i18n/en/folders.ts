@@ -37,8 +37,10 @@ export const folders = {
   conflict: {
     title_one: 'That name is taken',
     title_other: '{{count, number}} names are taken',
-    message:
-      'In {{folderName}}, another item would have the same name as {{names}}. "Keep both" adds a number, such as (2).',
+    message_one:
+      '{{folderName}} can hold only one item named {{names}}. Keep both adds a number to the new one.',
+    message_other:
+      'These names would appear twice in {{folderName}}: {{names}}. Keep both adds a number to the new ones.',
     othersDone_one: 'The other item is done.',
     othersDone_other: 'The other {{count, number}} items are done.',
     keepBoth: 'Keep both',

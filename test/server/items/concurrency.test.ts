@@ -9,11 +9,8 @@ import { deletions } from '../../../server/src/features/trash/tables';
 import { openServices } from '../../../server/src/openServices';
 import { parseSettings } from '../../../server/src/platform/settings';
 import { startServer } from '../../../server/src/startServer';
-import {
-  createFolder,
-  createItemClient,
-  listLivePaths,
-} from '../../support/itemSteps';
+import { createItemClient, listLivePaths } from '../../support/itemSteps';
+import { createFolder } from '../../support/seedFolder';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createStudio, seedAsset } from '../../support/studio';
 
@@ -86,7 +83,7 @@ function sendOperation(
   const [folder] = pickRows(rows.folderRows, [folderIndex]);
   switch (action) {
     case 'create':
-      return createFolder(studio, name, folder, actor);
+      return client.createFolder(name, folder.id);
     case 'rename':
       return client.rename(items[0], name);
     case 'restore':
@@ -143,7 +140,7 @@ test('concurrent operations leave no cycle, orphan, wrong path, duplicate name o
       ];
       for (const name of ['A', 'B']) {
         const folder = await createFolder(studio, name);
-        await createFolder(studio, 'B', folder);
+        await createFolder(studio, 'B', folder.id);
         await seedAsset(studio, { name: 'A', folderId: folder.id });
       }
 

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import {
-  createFolder,
   createItemClient,
   listErrorCodes,
-  seedManyAssets,
+  seedStoredAssets,
 } from '../../support/itemSteps';
+import { createFolder } from '../../support/seedFolder';
 import { readZip } from '../../support/readZip';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import {
@@ -43,8 +43,8 @@ const downloadZip = async link => readZip(await server.anonymous.get(link.url));
 
 test('a ZIP keeps the folders, empty ones included', async () => {
   const folder = await createFolder(studio, 'Día 1');
-  await createFolder(studio, 'Empty', folder);
-  await storeAsset('山.mov', await createFolder(studio, 'Drone', folder));
+  await createFolder(studio, 'Empty', folder.id);
+  await storeAsset('山.mov', await createFolder(studio, 'Drone', folder.id));
   await client.delete([await storeAsset('Deleted.mov', folder)]);
   const link = await client.export([folder]);
   expect(link.fileName).toBe('Día 1.zip');
@@ -80,7 +80,7 @@ test('a renamed asset gets its extension back', async () => {
 
 test('Content-Length is exact when the central directory passes 64 KiB', async () => {
   const folder = await createFolder(studio, '山'.repeat(120));
-  await seedManyAssets(studio, 160, folder.id);
+  await seedStoredAssets(studio, 160, folder.id);
   const { headers, body } = await server.anonymous.send(
     'GET',
     (await client.export([folder])).url,

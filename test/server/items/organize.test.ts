@@ -4,11 +4,11 @@ import { MAX_FOLDER_DEPTH } from '../../../domain/limits';
 import { writeProject } from '../../../server/src/features/sync/writeProject';
 import { insertVersion } from '../../../server/src/features/uploads/insertVersion';
 import {
-  createFolder,
   createItemClient,
   listErrorCodes,
   listLivePaths,
 } from '../../support/itemSteps';
+import { createFolder } from '../../support/seedFolder';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createStudio, seedAsset } from '../../support/studio';
 
@@ -71,7 +71,7 @@ describe('rename', () => {
 describe('move', () => {
   test("sends the new paths of a folder's descendants in the change feed", async () => {
     const source = await createFolder(studio, 'A');
-    const child = await createFolder(studio, 'B', source);
+    const child = await createFolder(studio, 'B', source.id);
     const destination = await createFolder(studio, 'C');
     const { cursor } = await readChanges();
     await client.move([source], destination);
@@ -85,7 +85,7 @@ describe('move', () => {
 
   test('refuses a cycle, the root and a missing item, and moves the rest', async () => {
     const parent = await createFolder(studio, 'A');
-    const child = await createFolder(studio, 'B', parent);
+    const child = await createFolder(studio, 'B', parent.id);
     const reply = await client.move(
       [parent, child, root, { id: randomUUID() }, await seedAsset(studio)],
       child,
@@ -168,10 +168,10 @@ describe('move', () => {
   test('refuses a folder whose descendants would pass the depth limit', async () => {
     let deepest = root;
     for (let depth = 1; depth < MAX_FOLDER_DEPTH; depth += 1) {
-      deepest = await createFolder(studio, 'Level', deepest);
+      deepest = await createFolder(studio, 'Level', deepest.id);
     }
     const parent = await createFolder(studio, 'Parent');
-    await createFolder(studio, 'Child', parent);
+    await createFolder(studio, 'Child', parent.id);
     const reply = await client.move(
       [parent, await createFolder(studio, 'Leaf')],
       deepest,
@@ -183,7 +183,7 @@ describe('move', () => {
 describe('copy', () => {
   test("duplicates a folder's live contents", async () => {
     const folder = await createFolder(studio, 'Selects');
-    const child = await createFolder(studio, 'Day 1', folder);
+    const child = await createFolder(studio, 'Day 1', folder.id);
     await seedAsset(studio, { folderId: child.id });
     await client.delete([
       await seedAsset(studio, { name: 'Bad.mp4', folderId: child.id }),

@@ -1,10 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import {
-  createFolder,
   createItemClient,
   listErrorCodes,
   toRef,
 } from '../../support/itemSteps';
+import { createFolder } from '../../support/seedFolder';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import {
   createStudio,
@@ -102,21 +102,15 @@ describe('a member', () => {
   test('deletes only own uploads and own folders that hold nothing else', async () => {
     const studio = await createStudio(server);
     const { member } = studio;
+    const client = createItemClient(studio, member);
     const [ownFolder, withForeignAsset, withForeignFolder] = await Promise.all(
-      ['A', 'B', 'C'].map(name =>
-        createFolder(studio, name, undefined, member),
-      ),
+      ['A', 'B', 'C'].map(name => client.createFolder(name)),
     );
     await seedAsset(studio, { folderId: ownFolder.id, uploader: member });
-    const nested = await createFolder(
-      studio,
-      'Nested',
-      withForeignAsset,
-      member,
-    );
+    const nested = await client.createFolder('Nested', withForeignAsset.id);
     await seedAsset(studio, { folderId: nested.id });
-    await createFolder(studio, 'Nested', withForeignFolder);
-    const reply = await createItemClient(studio, member).delete([
+    await createFolder(studio, 'Nested', withForeignFolder.id);
+    const reply = await client.delete([
       await seedAsset(studio, { uploader: member }),
       ownFolder,
       await seedAsset(studio),

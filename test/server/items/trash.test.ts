@@ -3,12 +3,12 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { deleteUnusedMedia } from '../../../server/src/features/media/sweeps';
 import { purgeTrash } from '../../../server/src/features/trash/purgeTrash';
 import {
-  createFolder,
   createItemClient,
   listErrorCodes,
   listLivePaths,
-  seedManyAssets,
+  seedStoredAssets,
 } from '../../support/itemSteps';
+import { createFolder } from '../../support/seedFolder';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createStudio, seedAsset } from '../../support/studio';
 
@@ -92,9 +92,9 @@ test('a restored item is numbered if its name was taken meanwhile', async () => 
 });
 
 test('an item whose folder is deleted returns to the nearest live ancestor', async () => {
-  const child = await createFolder(studio, 'B', folder);
+  const child = await createFolder(studio, 'B', folder.id);
   const { deletionIds } = await client.delete([
-    await createFolder(studio, 'C', child),
+    await createFolder(studio, 'C', child.id),
   ]);
   await client.delete([child]);
   await client.restore(deletionIds);
@@ -152,14 +152,14 @@ describe('the purge', () => {
 
   test('removes nested deletions after 30 days', async () => {
     await discussAsset();
-    await client.delete([asset, await createFolder(studio, 'B', folder)]);
+    await client.delete([asset, await createFolder(studio, 'B', folder.id)]);
     await client.delete([folder]);
     await purgeAfterDays(30.1);
     expect((await client.listTrash()).items).toEqual([]);
   });
 
   test('removes stored bytes only once no copy uses them', async () => {
-    const [original] = await seedManyAssets(studio, 1);
+    const [original] = await seedStoredAssets(studio, 1);
     const { storageKey } = await studio.admin.get(`/assets/${original.id}`);
     await client.copy([original], folder);
     await client.delete([original]);

@@ -11,12 +11,12 @@ import {
 import { ApiClient } from '../../../src/shared/api/apiClient';
 import { sendFieldEdit } from '../../../src/sync/fieldEdits';
 import {
-  createFolder,
   listErrorCodes,
   listLivePaths,
-  seedManyAssets,
+  seedStoredAssets,
   toRef,
 } from '../../support/itemSteps';
+import { createFolder } from '../../support/seedFolder';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createStudio, seedAsset } from '../../support/studio';
 
@@ -58,14 +58,14 @@ test('the app splits each action into requests at the limit', async () => {
   const count = MAX_BULK_ITEMS + 1;
   const api = createApi(studio.admin);
   const { id: projectId, rootFolderId } = studio.project;
-  const records = await seedManyAssets(studio, count);
+  const records = await seedStoredAssets(studio, count);
   const items = records.map(toRef);
   const folder = await createFolder(studio, 'A');
 
   const edited = await sendFieldEdit(api, {
     id: randomUUID(),
     projectId,
-    targets: records.map(({ id, versionId }) => ({ assetId: id, versionId })),
+    targets: records.map(({ id }) => ({ assetId: id })),
     patch: { status: 'approved', rating: 5, addTags: ['hero'] },
     createdAt: new Date().toISOString(),
   });

@@ -30,7 +30,6 @@ export function CustomFieldRow({
   const { t } = useTranslation('fields');
   const [isEditing, setIsEditing] = useState(false);
   const formattedValue = formatFieldValue(field, value, people);
-  const valueText = formattedValue || t('noValue');
   const person = field.type === 'user' && people.find(({ id }) => id === value);
   // The system's date pickers cannot return "no date".
   const hasClearButton =
@@ -40,7 +39,7 @@ export function CustomFieldRow({
     <>
       <FieldRow
         name={field.name}
-        editor={canEdit && { valueText, onOpen: () => setIsEditing(true) }}
+        onEdit={canEdit && (() => setIsEditing(true))}
         accessory={
           hasClearButton && (
             <IconButton
@@ -66,7 +65,7 @@ export function CustomFieldRow({
           selectable={!canEdit}
           style={styles.value}
         >
-          {valueText}
+          {formattedValue || t('noValue')}
         </Text>
       </FieldRow>
       {canEdit && (

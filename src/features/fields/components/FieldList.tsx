@@ -50,11 +50,8 @@ export function FieldList({ asset, versionId }: Props): ReactNode {
       <RowGroup flat>
         <FieldRow
           name={t('status')}
-          editor={
-            permissions.includes('decide') && {
-              valueText: t(`statuses.${asset.status}`),
-              onOpen: () => setOpenSheet('status'),
-            }
+          onEdit={
+            permissions.includes('decide') && (() => setOpenSheet('status'))
           }
         >
           <StatusLabel status={asset.status} size={13} />
@@ -74,12 +71,7 @@ export function FieldList({ asset, versionId }: Props): ReactNode {
         </FieldRow>
         <FieldRow
           name={t('tags')}
-          editor={
-            canEdit && {
-              valueText: asset.tags.join(', ') || t('noValue'),
-              onOpen: () => setOpenSheet('tags'),
-            }
-          }
+          onEdit={canEdit && (() => setOpenSheet('tags'))}
         >
           <View style={styles.tags}>
             {asset.tags.map(tag => (

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../shared/theme/metrics';
 import { Icon } from '../../../shared/ui/Icon';
@@ -8,8 +7,8 @@ import { Touchable } from '../../../shared/ui/Touchable';
 
 interface Props {
   name: string;
-  /** Makes the row a button; `valueText` is read by screen readers. */
-  editor?: { valueText: string; onOpen: () => void } | false;
+  /** Makes the row a button. */
+  onEdit?: (() => void) | false;
   /** A control that takes the chevron's place, outside the row's button. */
   accessory?: ReactNode;
   children: ReactNode;
@@ -18,11 +17,10 @@ interface Props {
 /** A field's name, with its value at the right. Unlike `Row`, the value may wrap. */
 export function FieldRow({
   name,
-  editor,
+  onEdit,
   accessory,
   children,
 }: Props): ReactNode {
-  const { t } = useTranslation('fields');
   const content = (
     <>
       <Text weight="medium" style={styles.name}>
@@ -33,12 +31,8 @@ export function FieldRow({
   );
   return (
     <View style={styles.row}>
-      {editor ? (
-        <Touchable
-          aria-label={t('valueLabel', { name, value: editor.valueText })}
-          onPress={editor.onOpen}
-          style={styles.content}
-        >
+      {onEdit ? (
+        <Touchable onPress={onEdit} style={styles.content}>
           {content}
           {!accessory && (
             <View style={styles.chevron}>

@@ -19,6 +19,7 @@ export function ConflictSheet({
   const { t } = useTranslation('folders');
   const { items, folderName, doneCount } = input;
   const message = t('conflict.message', {
+    count: items.length,
     folderName,
     names: formatNameList(items),
   });

@@ -1,0 +1,108 @@
+import { renderStill } from '../../dev/demo/media/renderStill';
+import {
+  closeSheet,
+  getButton,
+  getHeading,
+  getRadio,
+  openBrowser,
+  selectTiles,
+} from '../e2e/support/browserSteps';
+import { expect, test } from '../e2e/support/fixtures';
+import { chooseItemAction, submitName } from '../e2e/support/folderSteps';
+import { createItemClient } from '../support/itemSteps';
+import { createFolder, seedFolder, uploadMedia } from '../support/seedFolder';
+import { createStudio } from '../support/studio';
+import { captureScreen } from './captureScreen';
+
+const NAMES = [
+  'Dusk pan.jpg',
+  'Forest edge.jpg',
+  'Golden hour.jpg',
+  'Ridge sunrise, second unit, graded for the client, v12.jpg',
+];
+
+async function seedShoot(studio) {
+  const library = await createStudio(studio.server);
+  const footage = await createFolder(studio, 'Footage');
+  const day = await createFolder(studio, 'Day 2', footage.id);
+  const drone = await createFolder(studio, 'Drone', day.id);
+  const selects = await createFolder(studio, 'Selects');
+  await createFolder(studio, 'Day 10', footage.id);
+  await createFolder(studio, 'Proxies', drone.id);
+  await studio.admin.post('/projects', {
+    workspaceId: studio.workspace.id,
+    name: 'Showreel',
+  });
+  const seeds = await Promise.all(
+    NAMES.map(async (name, index) => ({
+      name,
+      mediaId: await uploadMedia(library, await renderStill(index)),
+      uploaderId: (index === 0 ? studio.member : studio.admin).id,
+      tags: ['hero', 'aerial', 'golden hour', 'b-roll'].slice(0, index + 1),
+    })),
+  );
+  await seedFolder(studio, seeds.slice(0, 2), selects.id);
+  return { day, drone, assetIds: await seedFolder(studio, seeds, day.id) };
+}
+
+test('item sheets', async ({ studio, openApp }) => {
+  const { day } = await seedShoot(studio);
+  const page = await openBrowser(openApp, studio, {
+    user: studio.member,
+    folderId: day.id,
+  });
+  await chooseItemAction(page, NAMES[0], 'Rename');
+  await submitName(page, 'Drone');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'folders-rename');
+  await closeSheet(page);
+
+  await chooseItemAction(page, 'Drone', 'Move');
+  await expect(getRadio(page, 'Proxies')).toBeVisible();
+  await captureScreen(page, 'folders-move');
+  await closeSheet(page);
+
+  await selectTiles(page, NAMES[0], NAMES[1]);
+  await getButton(page, 'Tag').tap();
+  await captureScreen(page, 'folders-tags');
+  await closeSheet(page);
+  await getButton(page, 'Copy').tap();
+  await getRadio(page, 'Selects').tap();
+  await captureScreen(page, 'folders-copy');
+  await getButton(page, 'Copy here').tap();
+  await expect(getButton(page, 'Keep both')).toBeVisible();
+  await captureScreen(page, 'folders-conflict');
+  await closeSheet(page);
+
+  await getButton(page, 'Delete').tap();
+  await expect(getHeading(page, '1 of 2 done')).toBeVisible();
+  await captureScreen(page, 'folders-report');
+});
+
+test('Trash', async ({ studio, openApp }) => {
+  const { drone, assetIds } = await seedShoot(studio);
+  const page = await openApp(
+    studio.admin,
+    `/app/projects/${studio.project.id}/trash`,
+  );
+  await expect(getHeading(page, 'Trash is empty')).toBeVisible();
+  await captureScreen(page, 'trash-empty');
+
+  await createItemClient(studio).delete([
+    drone,
+    ...assetIds.map(id => ({ id })),
+  ]);
+  await expect(getButton(page, 'Restore Drone')).toBeVisible();
+  await captureScreen(page, 'trash');
+
+  const heldRoutes = [];
+  await page.route(`${studio.server.url}/projects/*/trash`, route =>
+    heldRoutes.push(route),
+  );
+  await page.reload();
+  await expect(getHeading(page, 'Trash')).toBeVisible();
+  await captureScreen(page, 'trash-loading');
+  await Promise.all(heldRoutes.map(route => route.abort()));
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'trash-error');
+});
