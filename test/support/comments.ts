@@ -2,6 +2,10 @@ import { randomUUID } from 'node:crypto';
 import type { ApiActor } from '../../dev/apiActor';
 import type { Annotation } from '../../domain/schemas/annotations';
 import type { Comment } from '../../domain/schemas/comments';
+import type { Asset } from '../../domain/schemas/assets';
+import { comments } from '../../server/src/features/comments/tables';
+import { writeProject } from '../../server/src/features/sync/writeProject';
+import type { Studio } from './studio';
 
 type Target = { id: string };
 
@@ -48,4 +52,34 @@ export async function uploadAttachment(
   const key = randomUUID();
   await actor.put(`/assets/${asset.id}/attachments/${key}`, bytes);
   return { key, name };
+}
+
+/** Inserts "Note 0" to "Note N" evenly over the clip, and returns their ids. */
+export async function seedComments(
+  { server, admin }: Studio,
+  clip: Asset,
+  commentCount: number,
+) {
+  const { projectId, versionId, durationMs } = clip;
+  const ids = Array.from({ length: commentCount }, () => randomUUID());
+  await writeProject(
+    server.services,
+    { projectId, event: 'comment.created' },
+    ({ tx, revision, now }) =>
+      tx.insert(comments).values(
+        ids.map((id, index) => ({
+          id,
+          projectId,
+          versionId,
+          revision,
+          assetId: clip.id,
+          authorUserId: admin.id,
+          audience: 'project' as const,
+          text: `Note ${index}`,
+          timecodeMs: Math.floor(((durationMs ?? 0) * index) / commentCount),
+          createdAt: now,
+        })),
+      ),
+  );
+  return ids;
 }

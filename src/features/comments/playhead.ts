@@ -16,6 +16,8 @@ export interface PlayheadState {
   /** Null for audio. */
   frame: number | null;
   isPlaying: boolean;
+  /** The range that `playRange` repeats. A pause or a seek resets it. */
+  loopRange: TimeRange | null;
 }
 
 /** What comments need from the player of a video or a sound. */

@@ -10,7 +10,7 @@ export function SkiaStrokes({
   ...size
 }: StrokesProps): ReactNode {
   return (
-    <Canvas testID="skia-strokes" colorSpace="srgb" style={size}>
+    <Canvas colorSpace="srgb" style={size}>
       <Group
         style="stroke"
         strokeWidth={getStrokeWidth(size)}

@@ -11,16 +11,16 @@ function useFollowPlayhead(): void {
   const threads = useThreads();
   useEffect(() => {
     const threadsByTime = sortThreads(threads, 'timecode');
-    return playhead?.store.subscribe(({ isPlaying, positionMs }, previous) => {
+    return playhead?.store.subscribe((state, previous) => {
+      const { isPlaying, positionMs, loopRange } = state;
       const { loopingCommentId, selectedCommentId } = store.getState();
       if (isPlaying && !previous.isPlaying) {
         store.setState({ isComposing: false });
       }
-      if (loopingCommentId && previous.isPlaying && !isPlaying) {
+      if (loopingCommentId && !loopRange) {
         store.setState({ loopingCommentId: null });
-        playhead.playRange(null);
       }
-      if (isPlaying && !loopingCommentId) {
+      if (isPlaying && !loopRange) {
         const currentId =
           findCurrentThread(threadsByTime, positionMs)?.root.id ?? null;
         if (currentId !== selectedCommentId) {

@@ -14,13 +14,6 @@ export function useCommentSelection(): CommentSelection {
   const { playhead, store } = useCommentSession();
   const threads = useThreads();
 
-  const stopLoop = (): void => {
-    if (store.getState().loopingCommentId) {
-      store.setState({ loopingCommentId: null });
-      playhead?.playRange(null);
-    }
-  };
-
   const selectComment = (commentId: string): void => {
     const entry = flattenThreads(threads).find(
       ({ comment }) => comment.id === commentId,
@@ -32,7 +25,6 @@ export function useCommentSelection(): CommentSelection {
     const hasOwnPosition =
       comment.timecodeMs !== null || comment.anchor || comment.annotation;
     const { id, timecodeMs, frame } = hasOwnPosition ? comment : thread.root;
-    stopLoop();
     if (timecodeMs !== null) {
       playhead?.seekTo({ timecodeMs, frame });
     }
@@ -49,7 +41,6 @@ export function useCommentSelection(): CommentSelection {
     if (store.getState().loopingCommentId === id) {
       selectComment(id);
     } else if (timecodeMs !== null && endTimecodeMs !== null) {
-      stopLoop();
       playhead?.playRange({ startMs: timecodeMs, endMs: endTimecodeMs });
       store.setState({ selectedCommentId: id, loopingCommentId: id });
     }

@@ -7,6 +7,7 @@ const STILL_STORE = createStore<PlayheadState>(() => ({
   positionMs: 0,
   frame: null,
   isPlaying: false,
+  loopRange: null,
 }));
 
 /** `selector` runs for every frame of playback; the component renders only if its result changes. */

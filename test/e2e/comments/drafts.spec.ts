@@ -1,0 +1,121 @@
+import { readFile } from 'node:fs/promises';
+import { eq } from 'drizzle-orm';
+import { shares } from '../../../server/src/features/shares/tables';
+import { createStill } from '../../support/mediaFixtures';
+import { seedAsset, seedVisitor } from '../../support/studio';
+import { uploadAsset } from '../player/playerPage';
+import { expect, test } from '../support/fixtures';
+import { createTextFile, openComments } from './commentPage';
+
+test('a draft survives a swipe, a restart and a refused send', async ({
+  studio,
+  openApp,
+  server,
+}) => {
+  const asset = await seedAsset(studio, { name: 'A.mp4' });
+  await seedAsset(studio, { name: 'B.mp4' });
+  const { shareId } = await seedVisitor(studio, [asset]);
+  const view = await openComments(openApp, studio.member, asset);
+  await view.chooseOption(/^Who can read this/, 'Round 1');
+  await view.input.fill('Half a thought');
+  await view.attachFiles([await createTextFile('Notes.txt')]);
+  await expect(view.getButton('Remove Notes.txt')).toBeVisible();
+
+  await view.swipeStage('next');
+  await expect(view.input).toHaveValue('');
+  await view.swipeStage('previous');
+  await expect(view.input).toHaveValue('Half a thought');
+  await expect(view.page).toHaveURL(new RegExp(asset.id));
+  await view.page.reload();
+  await expect(view.input).toHaveValue('Half a thought');
+
+  await server.db
+    .update(shares)
+    .set({ revokedAt: new Date() })
+    .where(eq(shares.id, shareId));
+  await view.getButton('Send').tap();
+  await expect(
+    view.page.getByText(/Not sent: That share has ended/),
+  ).toBeVisible();
+  await view.getButton('Edit').tap();
+  await view.chooseOption(/^Who can read this/, 'Team only');
+  await view.getButton('Send').tap();
+  expect(await view.waitForStored(1)).toMatchObject([
+    { text: 'Half a thought', attachments: [{ name: 'Notes.txt' }] },
+  ]);
+});
+
+test('a comment with a drawing and attachments made offline survives a restart and is sent once', async ({
+  studio,
+  openApp,
+}) => {
+  const stillPath = await createStill();
+  const view = await openComments(
+    openApp,
+    studio.reviewer,
+    await uploadAsset(studio, stillPath),
+  );
+  const { page } = view;
+  await expect(page.getByText('No comments yet')).toBeVisible();
+  // Only the API is cut, since a phone has its code with it.
+  const isApiUrl = url =>
+    url.protocol === 'http:' && !url.pathname.startsWith('/app');
+  await page.route(isApiUrl, route => route.abort());
+
+  await view.getButton('Draw').tap();
+  await expect(view.getButton('Save')).toBeVisible();
+  await view.tracePicture([0.3, 0.4], [0.6, 0.6]);
+  await view.getButton('Save').tap();
+  await view.attachFiles([stillPath, await createTextFile('Notes.txt')]);
+  await expect(view.getButton('Remove Notes.txt')).toBeVisible();
+  await view.sendText('Like this');
+  await expect(view.rows).toHaveText([
+    /Pending.*Like this.*Still\.jpg.*Notes\.txt.*Drawing/,
+  ]);
+  await page.reload();
+  await expect(view.rows).toHaveText([/Pending.*Like this.*back online/]);
+
+  await page.unroute(isApiUrl);
+  await page.evaluate(() => dispatchEvent(new Event('online')));
+  expect(await view.waitForStored(1)).toMatchObject([
+    {
+      annotation: { strokes: [{ tool: 'pen' }] },
+      attachments: [{ mime: 'image/jpeg' }, { size: 10 }],
+    },
+  ]);
+
+  await view.getButton('Preview Still.jpg').tap();
+  await expect(view.dialog.locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    480,
+  );
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    view.getButton(/^Download \(/).tap(),
+  ]);
+  expect(await readFile(await download.path())).toEqual(
+    await readFile(stillPath),
+  );
+  await expect(view.rows).toHaveCount(1);
+});
+
+test('the composer refuses an oversized and a sixth attachment', async ({
+  studio,
+  openApp,
+}) => {
+  const view = await openComments(
+    openApp,
+    studio.member,
+    await seedAsset(studio),
+  );
+  await view.attachFiles(
+    await Promise.all([
+      createTextFile('Huge.txt', 25 * 1024 * 1024 + 1),
+      ...[1, 2, 3, 4, 5, 6].map(number => createTextFile(`${number}.txt`)),
+    ]),
+  );
+  await expect(
+    view.page.getByText(/“Huge.txt” is too large.*up to 5 attachments/s),
+  ).toBeVisible();
+  await expect(view.getButton(/^Remove \d\.txt/)).toHaveCount(5);
+});

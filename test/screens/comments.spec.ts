@@ -1,0 +1,180 @@
+import { range } from 'es-toolkit';
+import { getClipPath } from '../../dev/demo/media/clips';
+import { renderStill } from '../../dev/demo/media/renderStill';
+import { createTextFile, openComments } from '../e2e/comments/commentPage';
+import { uploadAsset } from '../e2e/player/playerPage';
+import { expect, test } from '../e2e/support/fixtures';
+import { PHONE, TABLET } from '../support/chromium';
+import { postComment, uploadAttachment } from '../support/comments';
+import { seedVisitor, updateProjectRow } from '../support/studio';
+import { captureScreen } from './captureScreen';
+
+const PHONE_ONLY = { phone: PHONE.viewport };
+const ALL_SIZES = {
+  small: { width: 320, height: 640 },
+  phone: PHONE.viewport,
+  landscape: { width: 844, height: 390 },
+  tablet: TABLET.viewport,
+};
+const CIRCLE = range(26).map(step => [
+  0.46 + 0.14 * Math.cos(step / 3.8),
+  0.4 + (0.2 + step / 900) * Math.sin(step / 3.8),
+]);
+
+async function seedReview(studio, clip) {
+  const { admin, member, reviewer } = studio;
+  const opening = await postComment(admin, clip, {
+    text: 'Open two beats later, on the light.',
+    timecodeMs: 500,
+  });
+  await postComment(member, clip, {
+    text: 'Like this, @Jo Ortiz? More at example.com/moodboard',
+    parentId: opening.id,
+    mentionedUserIds: [admin.id],
+    attachments: [
+      await uploadAttachment(
+        member,
+        clip,
+        'Reference.jpg',
+        await renderStill(2),
+      ),
+      await uploadAttachment(member, clip, 'Timing.txt'),
+    ],
+  });
+  await postComment(admin, clip, {
+    text: 'Exactly that.',
+    parentId: opening.id,
+  });
+  await postComment(member, clip, {
+    text: 'Music swells too early here.',
+    timecodeMs: 3000,
+    endTimecodeMs: 4200,
+    audience: 'team',
+  });
+  await postComment(await seedVisitor(studio, [clip]), clip, {
+    text: 'Logo should hold a second longer.',
+    timecodeMs: 4800,
+  });
+  const resolved = await postComment(reviewer, clip, {
+    text: 'اللقطة داكنة قليلا هنا',
+    timecodeMs: 4900,
+    endTimecodeMs: 5000,
+  });
+  await member.patch(`/comments/${resolved.id}`, { resolved: true });
+  return postComment(reviewer, clip, {
+    text: 'Flare pulls the eye off the ridge. Can we soften it? 🙏',
+    timecodeMs: 1800,
+    annotation: {
+      strokes: [
+        { tool: 'pen', color: '#ffd23f', points: CIRCLE },
+        {
+          tool: 'arrow',
+          color: '#ffd23f',
+          points: [
+            [0.78, 0.2],
+            [0.63, 0.33],
+          ],
+        },
+      ],
+    },
+  });
+}
+
+test('comments on a video', async ({ studio, openApp }) => {
+  const clip = await uploadAsset(
+    studio,
+    getClipPath('golden-hour'),
+    'Golden hour.mp4',
+  );
+  const { id: commentId } = await seedReview(studio, clip);
+  const view = await openComments(openApp, studio.admin, clip, { commentId });
+  const { page } = view;
+  const captureSheet = async name => {
+    await captureScreen(page, name, PHONE_ONLY);
+    await page.keyboard.press('Escape');
+    await expect(view.dialog).toHaveCount(0);
+  };
+  await expect(view.selectedRow).toBeVisible();
+  await captureScreen(page, 'comments-list');
+  await view.tapInRow('Open two beats', '2 replies');
+  await expect(view.getButton('Preview Reference.jpg')).toBeVisible();
+  await captureScreen(page, 'comments-thread');
+
+  await view.getButton('Preview Reference.jpg').tap();
+  await captureSheet('comments-attachment');
+  await view.tapInRow('Open two beats', 'Comment actions');
+  await captureSheet('comments-menu');
+  await view.getButton(/^Sort and filter/).tap();
+  await captureSheet('comments-filter');
+  await view.getButton(/^Who can read this/).tap();
+  await captureSheet('comments-audience');
+
+  await view.tapInRow('Logo should hold', 'Reply');
+  await view.input.fill('Over to @');
+  await captureScreen(page, 'comments-reply', PHONE_ONLY);
+  await view.input.fill('');
+  await view.getButton('Cancel reply').tap();
+  await view.input.fill(
+    'Hold this frame a little longer, and bring the title in once the sun clears the ridge.',
+  );
+  await view.getButton('Emoji').tap();
+  await captureSheet('comments-emoji');
+
+  await view.getButton('Draw').tap();
+  await expect(view.skiaCanvas).toBeVisible();
+  await view.tracePicture(...CIRCLE);
+  await page.getByRole('radio', { name: 'Arrow' }).tap();
+  await view.tracePicture([0.78, 0.2], [0.63, 0.33]);
+  await captureScreen(page, 'comments-canvas', ALL_SIZES);
+  await view.getButton('Cancel').tap();
+  await captureSheet('comments-discard');
+  await view.getButton('Save').tap();
+  await view.getButton('Add an end time').tap();
+  await view.attachFiles([await createTextFile('Title timing notes.txt')]);
+  await captureScreen(page, 'comments-composer', ALL_SIZES);
+});
+
+test('comments on an image', async ({ studio, openApp }) => {
+  const still = await uploadAsset(
+    studio,
+    await renderStill(3),
+    'Forest edge.jpg',
+  );
+  const view = await openComments(openApp, studio.reviewer, still);
+  const { page } = view;
+  await expect(page.getByText('No comments yet')).toBeVisible();
+  await captureScreen(page, 'comments-empty');
+
+  const pinned = await postComment(studio.admin, still, {
+    text: 'Clone out this speck.',
+    anchor: { x: 0.3, y: 0.7 },
+  });
+  await postComment(studio.member, still, {
+    text: 'Warmer in here.',
+    anchor: { x: 0.5, y: 0.25, w: 0.3, h: 0.3 },
+  });
+  await view.getButton('Add a pin or region').tap();
+  await captureScreen(page, 'comments-pinning', PHONE_ONLY);
+  await view.tracePicture([0.98, 0.03]);
+  await captureScreen(page, 'comments-pins');
+
+  await page.route('**/attachments/*', route =>
+    route.fulfill({
+      status: 507,
+      json: { code: 'storage_full', message: "The server's storage is full." },
+    }),
+  );
+  await view.attachFiles([await createTextFile('Retouch list.txt')]);
+  await expect(view.getButton('Remove Retouch list.txt')).toBeVisible();
+  await view.sendText('Crop this corner.');
+  await view.tapInRow('Clone out', 'Reply');
+  await studio.admin.delete(`/comments/${pinned.id}`);
+  await view.sendText('Which one?');
+  await expect(page.getByText(/^Not sent:/)).toBeVisible();
+  await captureScreen(page, 'comments-errors');
+
+  await updateProjectRow(studio, { reviewersCanComment: false });
+  await expect(page.getByText('Comments are turned off here.')).toBeVisible();
+  await view.chooseOption(/^Sort and filter/, 'Resolved');
+  await captureScreen(page, 'comments-read-only', PHONE_ONLY);
+});
