@@ -10,6 +10,7 @@ import {
   type ColumnCounts,
   type RowModel,
 } from './rows';
+import { GROUP_HEADER_HEIGHT } from './tileMetrics';
 
 const EDGE_HEIGHT = 64;
 /** In points per millisecond, with the finger at the edge. */
@@ -78,7 +79,10 @@ export function startDragSelection(
   const { list, model, store } = target;
   const originIndex = findTileIndex(target, origin);
   const originId = model.tileIds[originIndex];
-  if (originId === undefined) {
+  const isOnStickyHeader =
+    origin.y < GROUP_HEADER_HEIGHT &&
+    model.headerIndices.some(index => index <= list.getFirstVisibleIndex());
+  if (originId === undefined || isOnStickyHeader) {
     return null;
   }
   const { selectedIds: initialIds, setSelection } = store.getState();

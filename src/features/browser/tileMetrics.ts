@@ -26,6 +26,7 @@ const LIST_THUMB_HEIGHTS: SizeTable = {
   '9:16': { S: 52, M: 84, L: 144 },
 };
 
+export const GROUP_HEADER_HEIGHT = MIN_TOUCH_SIZE;
 export const LIST_GAP = 12;
 const MIN_NAME_COLUMN_WIDTH = 240;
 const TABLE_COLUMN_WIDTHS: Record<string, number> = {
@@ -57,7 +58,7 @@ function measureGrid(view: ViewPrefs, width: number): TileMetrics {
   const columnGap = view.thumbSize === 'S' ? SPACE.xs : SPACE.sm;
   // Never fewer than a phone's columns, so that S, M and L differ on the smallest screens too.
   const scaleColumnCount = (phoneCount: number): number =>
-    Math.max(phoneCount, Math.round((phoneCount * width) / PHONE_WIDTH));
+    Math.max(phoneCount, Math.floor((phoneCount * width) / PHONE_WIDTH));
   const getColumnWidth = (columnCount: number): number =>
     (width - 2 * SPACE.md - (columnCount - 1) * columnGap) / columnCount;
 

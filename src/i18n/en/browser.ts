@@ -109,6 +109,7 @@ export const browser = {
     release: 'Remove offline copy',
     export: 'Export',
     delete: 'Delete',
+    cannotDelete: 'Only an admin or the uploader can delete this.',
     noAssets: 'These folders hold no files.',
     tooManyToShare: 'A share can hold up to {{limit, number}} assets.',
   },

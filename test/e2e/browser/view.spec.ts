@@ -141,7 +141,7 @@ test('groups are counted, stick to the top and collapse', async ({
   ]);
   const page = await openBrowser(openApp, studio);
   await groupBy(page, 'Status');
-  await getList(page).evaluate(list => list.scrollTo(0, 1500));
+  await getList(page).evaluate(list => list.scrollBy(0, 1500));
   await expect(getButton(page, 'Take 25')).toBeInViewport();
 
   const header = getButton(page, 'Approved, 40 items').last();

@@ -47,7 +47,7 @@ export function listTileNames(page: Page) {
     .evaluateAll(tiles =>
       tiles
         .map(tile => ({
-          name: tile.firstElementChild.ariaLabel,
+          name: tile.firstElementChild?.ariaLabel,
           box: tile.getBoundingClientRect(),
         }))
         .sort(
@@ -110,7 +110,8 @@ export async function holdTile(page: Page, name: string) {
 
 export async function selectTiles(
   page: Page,
-  ...[firstName, ...otherNames]: string[]
+  firstName: string,
+  ...otherNames: string[]
 ) {
   await (await holdTile(page, firstName)).touchUp();
   for (const name of otherNames) {

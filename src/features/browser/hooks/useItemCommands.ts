@@ -132,10 +132,12 @@ export function useItemCommands(
       isOffered: permissions.includes('downloadOriginal'),
       onSelect: () => actions.exportItems(itemRefs),
     },
-    delete: {
-      ...defineBulkCommand(actions.deleteItems),
-      disabled: !itemRefs.some(item => actions.canDelete(item)),
-    },
+    delete: itemRefs.some(item => actions.canDelete(item))
+      ? defineBulkCommand(actions.deleteItems)
+      : {
+          isOffered: canOrganize,
+          onSelect: () => showToast({ message: t('commands.cannotDelete') }),
+        },
   };
 
   return names

@@ -25,6 +25,7 @@ export function Breadcrumbs({ folder, onOpen }: Props): ReactNode {
       <ScrollView
         ref={scrollRef}
         horizontal
+        scrollsToTop={false}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.path}
         onContentSizeChange={() =>

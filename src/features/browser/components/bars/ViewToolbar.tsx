@@ -30,6 +30,7 @@ export function ViewToolbar({ projectId, view, filter }: Props): ReactNode {
     <ChipBar>
       <ScrollView
         horizontal
+        scrollsToTop={false}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
       >

@@ -14,9 +14,8 @@ import type { ArrangedGroup } from '../../arrangement';
 import { useBrowserState } from '../../browserStore';
 import { getFieldLabel } from '../../fieldText';
 import { useTileSettings } from '../../tileContext';
+import { GROUP_HEADER_HEIGHT } from '../../tileMetrics';
 import { SelectionMark } from '../tiles/SelectionMark';
-
-export const GROUP_HEADER_HEIGHT = MIN_TOUCH_SIZE;
 
 interface Props {
   group: ArrangedGroup;

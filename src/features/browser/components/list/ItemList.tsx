@@ -115,7 +115,12 @@ export function ItemList({
 
   return (
     <TileContext value={settings}>
-      <ScrollView horizontal scrollEnabled={isTable} bounces={false}>
+      <ScrollView
+        horizontal
+        scrollsToTop={false}
+        scrollEnabled={isTable}
+        bounces={false}
+      >
         <View style={{ width: metrics.contentWidth }}>
           {isTable && <TableHeader onSort={updateView} />}
           <GestureDetector

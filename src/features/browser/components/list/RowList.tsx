@@ -14,8 +14,9 @@ import {
   type BrowserRow,
   type RowModel,
 } from '../../rows';
+import { GROUP_HEADER_HEIGHT } from '../../tileMetrics';
 import { ADD_BUTTON_CLEARANCE } from '../AddButton';
-import { GROUP_HEADER_HEIGHT, GroupHeader } from './GroupHeader';
+import { GroupHeader } from './GroupHeader';
 import { TileRow } from './TileRow';
 
 interface Props {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import type { FieldPatch } from '../../../../../domain/schemas/assets';
 import type { Folder } from '../../../../../domain/schemas/folders';
 import { usePermissions } from '../../../../sync/overviewHooks';
@@ -58,6 +58,11 @@ export function ItemSheets({ folder, actions }: Props): ReactNode {
 
   const { assets, folders } = items;
   const menuItem = folders[0] ?? assets[0];
+  useEffect(() => {
+    if (menuProps.visible && !menuItem) {
+      menuProps.onClose();
+    }
+  }, [menuProps, menuItem]);
 
   const applyPatch = async (patch: FieldPatch): Promise<void> => {
     // Someone else may have deleted the assets while the sheet was open.
@@ -77,10 +82,9 @@ export function ItemSheets({ folder, actions }: Props): ReactNode {
   return (
     <>
       <MenuSheet
-        visible={menuProps.visible && menuItem !== undefined}
+        {...menuProps}
         title={menuItem?.name ?? ''}
         items={commands.filter(command => !command.disabled)}
-        onClose={menuProps.onClose}
       />
       <StatusSheet
         {...statusProps}

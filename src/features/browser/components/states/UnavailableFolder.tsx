@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGoBack } from '../../../../shared/navigation/useGoBack';
 import { EmptyState } from '../../../../shared/ui/EmptyState';
 import { Header } from '../../../../shared/ui/Header';
 import { useProject } from '../../../../sync/overviewHooks';
 import type { ProjectLoad } from '../../../../sync/recordHooks';
-import { useSyncState } from '../../../../sync/syncContext';
+import { useSync, useSyncState } from '../../../../sync/syncContext';
 import { useFolderNavigation } from '../../hooks/useFolderNavigation';
 import { LoadingFolder } from './LoadingFolder';
 
@@ -21,6 +21,13 @@ function Explanation({ projectId, folderId, load }: Props): ReactNode {
   const overviewError = useSyncState(state => state.overviewError);
   const { openFolder, goUp } = useFolderNavigation(projectId, undefined);
 
+  // A link may name a folder that is newer than the cached records.
+  const sync = useSync();
+  const [hasPulled, setHasPulled] = useState(false);
+  useEffect(() => {
+    sync.pullProject(projectId).then(() => setHasPulled(true));
+  }, [sync, projectId]);
+
   if (load.error?.isRefusal) {
     return (
       <EmptyState
@@ -31,7 +38,7 @@ function Explanation({ projectId, folderId, load }: Props): ReactNode {
       />
     );
   }
-  if (project && load.isComplete && !load.error) {
+  if (project && hasPulled && !load.error) {
     return (
       <EmptyState
         icon="folder-off-outline"

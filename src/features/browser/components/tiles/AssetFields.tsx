@@ -15,18 +15,21 @@ import { FieldControl } from './FieldControl';
 
 const LINE_HEIGHT = 19;
 
-/** The visible fields under a name. Blank ones are skipped, but their lines stay reserved. */
-export function FieldLines({ asset }: { asset: Asset | undefined }): ReactNode {
+/** The height of `FieldLines` when no field is blank. Tiles reserve it, so edits never resize them. */
+export function useFieldLinesHeight(): number {
+  const { view, metrics, fontScale } = useTileSettings();
+  const lines = breakFieldLines(
+    view.visibleFields,
+    metrics.textWidth / fontScale,
+  );
+  return lines.length * LINE_HEIGHT * fontScale;
+}
+
+/** The visible fields under a name, without the blank ones. */
+export function FieldLines({ asset }: { asset: Asset }): ReactNode {
   const { view, metrics, fontScale, fields, people } = useTileSettings();
   const width = metrics.textWidth / fontScale;
-  const height = Math.ceil(LINE_HEIGHT * fontScale);
-  const reservedStyle = {
-    height: height * breakFieldLines(view.visibleFields, width).length,
-  };
-  if (!asset) {
-    return <View style={reservedStyle} />;
-  }
-
+  const height = LINE_HEIGHT * fontScale;
   const texts = new Map(
     view.visibleFields.map(key => [
       key,
@@ -45,7 +48,7 @@ export function FieldLines({ asset }: { asset: Asset | undefined }): ReactNode {
   ];
 
   return (
-    <View style={[styles.lines, reservedStyle]}>
+    <View style={styles.lines}>
       {lines.map((keys, index) =>
         keys.every(isControlField) ? (
           <View key={index} style={controlLineStyle}>

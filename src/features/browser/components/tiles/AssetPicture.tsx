@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { Asset } from '../../../../../domain/schemas/assets';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { MediaThumbnail } from '../../../../shared/ui/MediaThumbnail';
+import { SkeletonBlock } from '../../../../shared/ui/Skeleton';
 import { Text } from '../../../../shared/ui/Text';
 import { useTileSettings } from '../../tileContext';
 import { chooseThumbnail, type TileMetrics } from '../../tileMetrics';
@@ -30,6 +31,18 @@ export function AssetPicture({
     view.thumbScaling,
     PixelRatio.get(),
   );
+  const badges = asset && hasRoomForBadges(metrics) && (
+    <AssetBadges asset={asset} isOnMedia />
+  );
+  if (badges && asset.processing && !thumbnail) {
+    // The "Processing" badge would cover the kind's icon.
+    return (
+      <View style={styles.picture}>
+        <SkeletonBlock style={thumbSize} />
+        {badges}
+      </View>
+    );
+  }
   return (
     <MediaThumbnail
       thumbKey={thumbnail?.key ?? null}
@@ -50,9 +63,7 @@ export function AssetPicture({
           {asset.previewError}
         </Text>
       )}
-      {asset && hasRoomForBadges(metrics) && (
-        <AssetBadges asset={asset} isOnMedia />
-      )}
+      {badges}
     </MediaThumbnail>
   );
 }

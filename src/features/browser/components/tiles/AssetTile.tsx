@@ -10,10 +10,12 @@ import { isCompactWidth } from '../../fieldLines';
 import { useTileSettings } from '../../tileContext';
 import { LIST_GAP } from '../../tileMetrics';
 import { AssetBadges } from './AssetBadges';
-import { FieldCells, FieldLines } from './AssetFields';
+import { FieldCells, FieldLines, useFieldLinesHeight } from './AssetFields';
 import { AssetPicture, hasRoomForBadges } from './AssetPicture';
 import { ItemName } from './ItemName';
 import { GRID_MENU_ICON_SIZE, TileFrame } from './TileFrame';
+
+const ROW_NAME_HEIGHT = 20;
 
 interface ContentProps {
   /** Undefined once the asset has left the folder; the tile keeps its size. */
@@ -23,6 +25,7 @@ interface ContentProps {
 
 function GridContent({ asset, name }: ContentProps): ReactNode {
   const isCompact = isCompactWidth(useTileSettings().metrics.textWidth);
+  const fieldsHeight = useFieldLinesHeight();
   return (
     <>
       <AssetPicture asset={asset} />
@@ -32,18 +35,21 @@ function GridContent({ asset, name }: ContentProps): ReactNode {
           size={isCompact ? 11 : 13}
         />
       </View>
-      <FieldLines asset={asset} />
+      <View style={[styles.gridFields, { height: fieldsHeight }]}>
+        {asset && <FieldLines asset={asset} />}
+      </View>
     </>
   );
 }
 
 function RowContent({ asset, name }: ContentProps): ReactNode {
-  const { metrics } = useTileSettings();
+  const { metrics, fontScale } = useTileSettings();
+  const minHeight = useFieldLinesHeight() + ROW_NAME_HEIGHT * fontScale;
   const isTable = metrics.variant === 'table';
   return (
     <>
       <AssetPicture asset={asset} />
-      <View style={[styles.details, isTable && styles.nameCell]}>
+      <View style={[styles.details, isTable ? styles.nameCell : { minHeight }]}>
         <View style={styles.inert}>
           <View style={styles.rowName}>
             <ItemName name={name} size={14} />
@@ -57,7 +63,7 @@ function RowContent({ asset, name }: ContentProps): ReactNode {
             </Text>
           )}
         </View>
-        {!isTable && <FieldLines asset={asset} />}
+        {!isTable && asset && <FieldLines asset={asset} />}
       </View>
       {isTable && asset && <FieldCells asset={asset} />}
     </>
@@ -91,7 +97,13 @@ const styles = StyleSheet.create({
     marginRight: GRID_MENU_ICON_SIZE + 2,
     pointerEvents: 'none',
   },
-  details: { flex: 1, marginLeft: LIST_GAP, pointerEvents: 'box-none' },
+  gridFields: { pointerEvents: 'box-none' },
+  details: {
+    flex: 1,
+    justifyContent: 'center',
+    marginLeft: LIST_GAP,
+    pointerEvents: 'box-none',
+  },
   nameCell: { marginRight: SPACE.md },
   inert: { pointerEvents: 'none' },
   rowName: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },

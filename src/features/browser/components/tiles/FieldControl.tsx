@@ -10,6 +10,7 @@ import { useBrowserStore } from '../../browserStore';
 import { useTileSettings } from '../../tileContext';
 
 const HIT_SLOP = { top: 8, bottom: 16, left: 4, right: 4 };
+const MIN_WIDTH_FOR_LARGE_STARS = 200;
 const NAMESPACES = ['browser', 'fields'] as const;
 
 interface Props {
@@ -24,7 +25,7 @@ export function FieldControl({ field, asset, isCompact }: Props): ReactNode {
   const store = useBrowserStore();
   const { permissions, metrics } = useTileSettings();
   const isStatus = field === 'status';
-  const starSize = metrics.variant === 'grid' ? 12 : 14;
+  const starSize = metrics.textWidth < MIN_WIDTH_FOR_LARGE_STARS ? 12 : 14;
   const value = isStatus ? (
     <StatusLabel status={asset.status} iconOnly={isCompact} />
   ) : (

@@ -7,18 +7,15 @@ interface Props {
   size: 11 | 13 | 14;
 }
 
-// The tail is ASCII, so the split never falls inside a grapheme cluster or a joined script.
-const LONG_NAME = /^(.{5,}?\S)([ -~]{1,9})$/;
-const LONG_COMPACT_NAME = /^(.{5,}?\S)([ -~]{1,4})$/;
+// The tail is four characters and any extension. It is ASCII, so the split never falls inside a
+// grapheme cluster or a joined script.
+const HEAD_AND_TAIL = /^(.{5,}?\S)([ -~]{1,4}(?:\.\w{2,4})?)$/;
 
 /** A name on one line, shortened in the middle. The tile's button carries it for screen readers. */
 export function ItemName({ name, size }: Props): ReactNode {
   const weight = size === 11 ? 'medium' : 'semibold';
   // CSS shortens only the end of a text, so in a browser the tail is a text of its own.
-  const parts =
-    Platform.OS === 'web'
-      ? name.match(size === 11 ? LONG_COMPACT_NAME : LONG_NAME)
-      : null;
+  const parts = Platform.OS === 'web' ? name.match(HEAD_AND_TAIL) : null;
   return (
     <View aria-hidden style={styles.name}>
       <Text
