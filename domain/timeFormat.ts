@@ -37,7 +37,7 @@ export function createTimecode(
 
 /** SMPTE timecode of `frame`, counted from the file's start timecode. */
 export function formatSmpte(timing: FrameTiming, frame: number): string {
-  return createTimecode(timing, timing.startTimecode ?? 0)
-    .add(frame)
-    .toString();
+  const timecode = createTimecode(timing, timing.startTimecode ?? 0).add(frame);
+  // Below ten frames a second, the library writes the frames as one digit.
+  return timecode.toString().replace(/:(\d)$/, ':0$1');
 }

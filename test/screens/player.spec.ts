@@ -123,7 +123,7 @@ test('image and sound', async ({ studio, openApp }) => {
 
   await player.getButton('Hide panel').tap();
   await player.getSettledPictureBox();
-  await player.pinchStage(30, 330);
+  await player.pinchStage(20, 360);
   await captureScreen(page, 'player-zoomed', PHONE_ONLY);
 
   await page.goto(getPlayerPath(sound));

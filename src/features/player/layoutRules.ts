@@ -9,11 +9,12 @@ import { isPlayable } from '../playback/mediaKinds';
 import type { Size } from '../playback/zoomGeometry';
 
 const MAX_LANDSCAPE_PHONE_HEIGHT = 500;
-const MAX_MEDIA_HEIGHT_FRACTION = 0.46;
+const MAX_MEDIA_HEIGHT_FRACTION = 0.47;
+export const FILMSTRIP_HEIGHT = 86;
 
 /**
- * - `stacked`: the panel under the stage, on an upright phone.
- * - `split`: the panel beside the stage and filmstrip, on a tablet.
+ * - `stacked`: the panel under the stage, on an upright screen.
+ * - `split`: the panel beside the stage, on a tablet on its side.
  * - `immersive`: controls over a stage that fills the screen.
  */
 export type LayoutKind = 'stacked' | 'split' | 'immersive';
@@ -25,11 +26,11 @@ export function chooseLayout(
   if (isFullScreen || (width > height && height < MAX_LANDSCAPE_PHONE_HEIGHT)) {
     return 'immersive';
   }
-  return width >= TABLET_MIN_WIDTH ? 'split' : 'stacked';
+  return width >= TABLET_MIN_WIDTH && width > height ? 'split' : 'stacked';
 }
 
 export function getSidePanelWidth(windowWidth: number): number {
-  return clamp(Math.round(windowWidth * 0.34), 340, 400);
+  return clamp(Math.round(windowWidth * 0.34), 360, 400);
 }
 
 /**

@@ -63,6 +63,9 @@ test('speed and resolution', async ({ studio, openApp }) => {
 
   await test.step('the end offers Replay, and Loop passes it', async () => {
     await expect(getButton('Replay')).toBeVisible();
+    await expect(page.getByTestId('buffered-range')).toBeInViewport({
+      ratio: 0.99,
+    });
     await player.toggleMenuSwitch('Loop');
     const loopPoint = video.evaluate(
       element =>

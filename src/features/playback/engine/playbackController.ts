@@ -152,6 +152,9 @@ export class PlaybackController {
   }
 
   finishScrub(): void {
+    if (this.state.scrubLevel === null) {
+      return;
+    }
     clearTimeout(this.scrubTimer);
     this.sendSeek();
     this.stopIfAtEnd();

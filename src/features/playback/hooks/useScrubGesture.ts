@@ -33,7 +33,7 @@ export function useScrubGesture({
 }: Options): PanGesture {
   // Screen coordinates, since a range handle moves under its own gesture.
   const startY = useSharedValue(0);
-  const previousX = useSharedValue(0);
+  const previous = useSharedValue({ x: 0, timeMs: 0 });
 
   // Cleared after the controller has the final position, so that the thumb never jumps back.
   const finishScrub = (): void => {
@@ -47,22 +47,19 @@ export function useScrubGesture({
       'worklet';
       const timeMs = clamp(getStartTimeMs(x), 0, durationMs);
       startY.set(absoluteY);
-      previousX.set(absoluteX);
+      previous.set({ x: absoluteX, timeMs });
       scrubTimeMs.set(timeMs);
       scheduleOnRN(onScrub, timeMs, 0);
     },
     onUpdate: ({ absoluteX, absoluteY }) => {
       'worklet';
-      const previousTimeMs = scrubTimeMs.get();
-      if (previousTimeMs === null) {
-        return;
-      }
+      const { x: previousX, timeMs: previousTimeMs } = previous.get();
       const level = getScrubLevel(absoluteY - startY.get());
       const offsetMs =
-        (absoluteX - previousX.get()) *
+        (absoluteX - previousX) *
         getScrubMsPerPoint(level, durationMs / width, frameDurationMs);
       const timeMs = clamp(previousTimeMs + offsetMs, 0, durationMs);
-      previousX.set(absoluteX);
+      previous.set({ x: absoluteX, timeMs });
       scrubTimeMs.set(timeMs);
       scheduleOnRN(onScrub, timeMs, level);
     },

@@ -34,7 +34,15 @@ export function useStageGestures({
   canZoom,
   handlesOneFinger,
 }: Options): ComposedGesture {
-  const { store, scale, geometry, getViewport, setViewport, zoomTo } = zoom;
+  const {
+    store,
+    scale,
+    geometry,
+    getViewport,
+    setCenter,
+    setViewport,
+    zoomTo,
+  } = zoom;
   const { dragPages, releasePages } = pager;
   // Decided when a drag starts, so that reaching the picture's edge never turns it into a swipe.
   const isPaging = useSharedValue(false);
@@ -88,7 +96,7 @@ export function useStageGestures({
         dragPages(translationX);
       } else {
         const offset = { x: changeX, y: changeY };
-        setViewport(panViewport(getViewport(), offset, geometry.get()), 0);
+        setCenter(panViewport(getViewport(), offset, geometry.get()), 0);
       }
     },
     onDeactivate: ({ translationX, velocityX, velocityY, canceled }) => {
@@ -103,7 +111,7 @@ export function useStageGestures({
           x: velocityX * MOMENTUM_SECONDS,
           y: velocityY * MOMENTUM_SECONDS,
         };
-        setViewport(
+        setCenter(
           panViewport(getViewport(), offset, geometry.get()),
           MOMENTUM_MS,
         );

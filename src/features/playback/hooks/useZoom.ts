@@ -29,13 +29,22 @@ export interface ZoomState {
 export interface Zoom {
   store: StoreApi<ZoomState>;
   scale: SharedValue<number>;
+  centerX: SharedValue<number>;
+  centerY: SharedValue<number>;
   geometry: SharedValue<StageGeometry>;
   getViewport: () => Viewport;
+  /** Leaves any animation of the scale running. */
+  setCenter: (center: Point, animationMs: number) => void;
   setViewport: (viewport: Viewport, animationMs: number) => void;
   /** Zooms around `focalPoint`, or the stage's centre if it is null, and updates `store`. */
   zoomTo: (scale: number, focalPoint: Point | null, animated: boolean) => void;
-  centerX: SharedValue<number>;
-  centerY: SharedValue<number>;
+}
+
+function animateTo(value: number, duration: number): number {
+  'worklet';
+  return duration > 0
+    ? withTiming(value, { duration, easing: Easing.out(Easing.cubic) })
+    : value;
 }
 
 /** The zoom returns to 100% whenever `resetKey` changes. */
@@ -69,13 +78,16 @@ export function useZoom(resetKey: string): Zoom {
     return { scale: scale.get(), x: centerX.get(), y: centerY.get() };
   };
 
+  const setCenter = ({ x, y }: Point, animationMs: number): void => {
+    'worklet';
+    centerX.set(animateTo(x, animationMs));
+    centerY.set(animateTo(y, animationMs));
+  };
+
   const setViewport = (viewport: Viewport, animationMs: number): void => {
     'worklet';
-    const timing = { duration: animationMs, easing: Easing.out(Easing.cubic) };
-    const isAnimated = animationMs > 0;
-    scale.set(isAnimated ? withTiming(viewport.scale, timing) : viewport.scale);
-    centerX.set(isAnimated ? withTiming(viewport.x, timing) : viewport.x);
-    centerY.set(isAnimated ? withTiming(viewport.y, timing) : viewport.y);
+    scale.set(animateTo(viewport.scale, animationMs));
+    setCenter(viewport, animationMs);
   };
 
   const zoomTo: Zoom['zoomTo'] = (requestedScale, focalPoint, animated) => {
@@ -98,6 +110,7 @@ export function useZoom(resetKey: string): Zoom {
     centerY,
     geometry,
     getViewport,
+    setCenter,
     setViewport,
     zoomTo,
   };

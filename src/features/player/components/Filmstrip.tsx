@@ -8,10 +8,10 @@ import { MediaThumbnail } from '../../../shared/ui/MediaThumbnail';
 import { Touchable } from '../../../shared/ui/Touchable';
 import { useAsset } from '../../../sync/recordHooks';
 import { StatusLabel } from '../../fields/components/StatusLabel';
+import { FILMSTRIP_HEIGHT } from '../layoutRules';
 import { usePlayer } from '../playerContext';
 
 const THUMBNAIL_SIZE = { width: 108, height: 61 };
-const STRIP_HEIGHT = 86;
 
 interface ItemProps {
   projectId: string;
@@ -93,7 +93,11 @@ export function Filmstrip(): ReactNode {
 }
 
 const useStyles = defineStyles(colors => ({
-  strip: { height: STRIP_HEIGHT, borderTopWidth: 1, borderColor: colors.line },
+  strip: {
+    height: FILMSTRIP_HEIGHT,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
   content: { paddingHorizontal: 12 },
   item: {
     marginTop: 10,

@@ -15,7 +15,7 @@ import { PlayerStage } from './PlayerStage';
 interface Props {
   layout: LayoutKind;
   hidesControls: boolean;
-  hidesFilmstrip: boolean;
+  showsFilmstrip: boolean;
   sidePanel: SidePanelToggle | null;
 }
 
@@ -23,10 +23,10 @@ interface Props {
 export function MediaColumn({
   layout,
   hidesControls,
-  hidesFilmstrip,
+  showsFilmstrip,
   sidePanel,
 }: Props): ReactNode {
-  const { playback, version, assetIds } = usePlayer();
+  const { playback, version } = usePlayer();
   const stageMode = useStageMode();
   const isImmersive = layout === 'immersive';
   const controls = useControlsVisibility(playback.controller, isImmersive);
@@ -60,9 +60,7 @@ export function MediaColumn({
       {!isImmersive && stageMode !== 'draw' && (
         <>
           {!hidesControls && <MediaControls />}
-          {layout === 'split' && !hidesFilmstrip && assetIds.length > 1 && (
-            <Filmstrip />
-          )}
+          {showsFilmstrip && <Filmstrip />}
         </>
       )}
     </>

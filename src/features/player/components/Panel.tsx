@@ -89,7 +89,7 @@ export function Panel({
 }: Props): ReactNode {
   const styles = useStyles();
   const { asset, version } = usePlayer();
-  const { tab, collapse, isCollapsible, onTabChange } = tabsProps;
+  const { tab, collapse, onTabChange } = tabsProps;
   const [barsHeight, setBarsHeight] = useState(0);
   const [composerHeight, setComposerHeight] = useState(0);
 
@@ -122,9 +122,11 @@ export function Panel({
       )}
       <View
         role="tabpanel"
-        aria-hidden={isCollapsible && collapse.isCollapsed}
         style={styles.content}
-        onFocus={() => onFocusChange('content')}
+        onFocus={() => {
+          onFocusChange('content');
+          collapse.setIsCollapsed(false);
+        }}
         onBlur={() => onFocusChange(null)}
       >
         {tab === 'comments' && <CommentList />}

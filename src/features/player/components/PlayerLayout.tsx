@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
+import { TABLET_MIN_WIDTH } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
 import { Screen } from '../../../shared/ui/Screen';
 import { DrawingHeader } from '../../comments/components/DrawingHeader';
@@ -12,6 +13,7 @@ import { useTypingArea } from '../hooks/useTypingArea';
 import { useUncoveredHeight } from '../hooks/useUncoveredHeight';
 import {
   chooseLayout,
+  FILMSTRIP_HEIGHT,
   getSidePanelWidth,
   getStackedMediaHeight,
 } from '../layoutRules';
@@ -28,7 +30,7 @@ export function PlayerLayout({
   onDrawingChange: ((isDrawing: boolean) => void) | undefined;
 }): ReactNode {
   const styles = useStyles();
-  const { version, fullScreen, linkedCommentId } = usePlayer();
+  const { assetIds, version, fullScreen, linkedCommentId } = usePlayer();
   const [advancesAutomatically] = usePreference(AUTO_ADVANCE_PREFERENCE);
   const isDrawing = useStageMode() === 'draw';
   usePlayerKeys(!isDrawing);
@@ -54,11 +56,11 @@ export function PlayerLayout({
   const [bodySize, setBodySize] = useState({ width: 0, height: 0 });
   const [panelMinHeight, setPanelMinHeight] = useState(0);
   const { typingArea, setFocusedArea } = useTypingArea(bodySize);
-  const mediaHeight = getStackedMediaHeight(
-    windowSize,
-    version,
-    advancesAutomatically,
-  );
+  const showsFilmstrip =
+    width >= TABLET_MIN_WIDTH && assetIds.length > 1 && typingArea === null;
+  const mediaHeight =
+    getStackedMediaHeight(windowSize, version, advancesAutomatically) +
+    (showsFilmstrip ? FILMSTRIP_HEIGHT : 0);
   const collapse = usePanelCollapse(
     bodySize.height - mediaHeight - panelMinHeight,
     isStacked,
@@ -66,7 +68,8 @@ export function PlayerLayout({
 
   // Stacked, the free space goes to the panel or to the stage, as the panel is dragged.
   const { progress } = collapse;
-  const sharesSpace = isStacked && showsPanel;
+  const hasLowerPanel = isStacked && showsPanel;
+  const sharesSpace = hasLowerPanel && typingArea !== 'composer';
   const mediaGrowth = useAnimatedStyle(() => ({
     flexGrow: sharesSpace ? progress.get() : 1,
   }));
@@ -95,7 +98,7 @@ export function PlayerLayout({
           <MediaColumn
             layout={layout}
             hidesControls={typingArea === 'content'}
-            hidesFilmstrip={typingArea !== null}
+            showsFilmstrip={showsFilmstrip}
             sidePanel={
               hasRoomForSidePanel
                 ? { isOpen: isSidePanelOpen, setIsOpen: setIsSidePanelOpen }
@@ -105,7 +108,7 @@ export function PlayerLayout({
         </Animated.View>
         <Animated.View
           style={[
-            sharesSpace && [styles.lowerPanel, { flexBasis: panelMinHeight }],
+            hasLowerPanel && [styles.lowerPanel, { flexBasis: panelMinHeight }],
             showsPanel &&
               !isStacked && [
                 styles.sidePanel,

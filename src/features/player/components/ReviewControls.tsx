@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
 import { useViewer } from '../../../shared/api/viewerContext';
-import { HEADER_HEIGHT, SPACE } from '../../../shared/theme/metrics';
+import { HEADER_HEIGHT, RADIUS, SPACE } from '../../../shared/theme/metrics';
+import { defineStyles } from '../../../shared/theme/theme';
 import { Button } from '../../../shared/ui/Button';
-import { Chip } from '../../../shared/ui/Chip';
+import { Icon } from '../../../shared/ui/Icon';
+import { Touchable } from '../../../shared/ui/Touchable';
 import { usePermissions } from '../../../sync/overviewHooks';
 import { useAssetDecisions } from '../../../sync/recordHooks';
 import { RatingStars } from '../../fields/components/RatingStars';
@@ -16,23 +18,27 @@ import { listCurrentDecisions } from '../decisions';
 import { useReviewActions } from '../hooks/useReviewActions';
 
 function StatusPicker({ asset }: { asset: Asset }): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation('player');
   const permissions = usePermissions(asset.projectId);
   const { setStatus } = useReviewActions();
   const [isOpen, setIsOpen] = useState(false);
-  const appearance = getStatusAppearance(asset.status);
   if (!setStatus) {
     return <StatusLabel status={asset.status} size={13} />;
   }
   return (
     <>
-      <Chip
-        {...appearance}
-        aria-label={t('review.status', { status: appearance.label })}
-        trailingIcon="keyboard-arrow-down"
+      <Touchable
+        aria-label={t('review.status', {
+          status: getStatusAppearance(asset.status).label,
+        })}
+        hitSlop={SPACE.xs}
         onPress={() => setIsOpen(true)}
         style={styles.status}
-      />
+      >
+        <StatusLabel status={asset.status} />
+        <Icon name="keyboard-arrow-down" size={16} />
+      </Touchable>
       <StatusSheet
         visible={isOpen}
         value={asset.status}
@@ -52,6 +58,7 @@ export function ReviewControls({
   asset: Asset;
   version: Version;
 }): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation('player');
   const { author } = useViewer();
   const hasFields = usePermissions(asset.projectId).includes('viewFields');
@@ -110,7 +117,7 @@ export function ReviewControls({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles(colors => ({
   row: {
     minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
@@ -121,11 +128,18 @@ const styles = StyleSheet.create({
   status: {
     width: 132,
     paddingLeft: 8,
-    paddingRight: 2,
+    paddingRight: 4,
+    minHeight: 32,
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'space-between',
+    borderRadius: RADIUS.sm,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.panel,
   },
   rating: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   approve: { minWidth: 100, paddingHorizontal: 6, gap: 4 },
   visitorRow: { gap: SPACE.sm },
   visitorButton: { flexGrow: 1 },
-});
+}));

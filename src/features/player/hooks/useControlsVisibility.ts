@@ -16,23 +16,25 @@ export function useControlsVisibility(
   controller: PlaybackController,
   isOverlaid: boolean,
 ): ControlsVisibility {
-  const shouldHide = useStore(
-    controller.store,
-    state => isOverlaid && state.isPlaying,
-  );
+  const mode = useStore(controller.store, ({ isPlaying }) => {
+    if (!isOverlaid) {
+      return 'docked';
+    }
+    return isPlaying ? 'playing' : 'paused';
+  });
   const [phase, setPhase] = useState<'timed' | 'held' | 'hidden'>('timed');
-  const [wasHiding, setWasHiding] = useState(shouldHide);
-  if (shouldHide !== wasHiding) {
-    setWasHiding(shouldHide);
+  const [previousMode, setPreviousMode] = useState(mode);
+  if (mode !== previousMode) {
+    setPreviousMode(mode);
     setPhase('timed');
   }
 
   useEffect(() => {
-    if (shouldHide && phase === 'timed') {
+    if (mode === 'playing' && phase === 'timed') {
       const timer = setTimeout(() => setPhase('hidden'), HIDE_TIMEOUT_MS);
       return () => clearTimeout(timer);
     }
-  }, [shouldHide, phase]);
+  }, [mode, phase]);
 
   return {
     isVisible: phase !== 'hidden',

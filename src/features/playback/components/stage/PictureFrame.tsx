@@ -45,7 +45,8 @@ export function PictureFrame({
   return (
     <Animated.View
       testID={isCurrent ? 'picture' : undefined}
-      style={[styles.frame, geometry.picture, zoomStyle]}
+      pointerEvents="box-none"
+      style={[geometry.picture, zoomStyle]}
     >
       <View style={styles.media}>{children}</View>
       {overlay}
@@ -54,7 +55,6 @@ export function PictureFrame({
 }
 
 const styles = StyleSheet.create({
-  frame: { pointerEvents: 'box-none' },
   media: {
     position: 'absolute',
     inset: 0,

@@ -44,7 +44,12 @@ export function StagePage({
     transform: [{ translateX: (index - pagerPosition.get()) * pageWidth }],
   }));
   return (
-    <Animated.View aria-hidden={!isCurrent} style={[styles.page, slideStyle]}>
+    <Animated.View
+      aria-hidden={!isCurrent}
+      // As a style, Reanimated would hand this to a browser as CSS, which has no such value.
+      pointerEvents="box-none"
+      style={[styles.page, slideStyle]}
+    >
       {children}
     </Animated.View>
   );
@@ -56,6 +61,5 @@ const styles = StyleSheet.create({
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    pointerEvents: 'box-none',
   },
 });

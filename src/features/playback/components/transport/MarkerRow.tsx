@@ -1,11 +1,10 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { formatClock } from '../../../../../domain/timeFormat';
 import { defineStyles } from '../../../../shared/theme/theme';
 import { Avatar, getAvatarColor } from '../../../../shared/ui/Avatar';
 import { Text } from '../../../../shared/ui/Text';
-import { Touchable } from '../../../../shared/ui/Touchable';
 import type { ScrubTrack } from '../../hooks/useScrubGesture';
 import {
   clusterMarkers,
@@ -59,19 +58,12 @@ export function MarkerRow({ markers, onSelect, track }: Props): ReactNode {
         const time = formatClock(startMs);
         const name = authorName ?? t('common:deletedUser');
         return (
-          <Touchable
+          <View
             key={id}
-            aria-label={
-              count > 1
-                ? t('markerCluster', { count, time })
-                : t('marker', { name, time })
-            }
-            hitSlop={MARKER_HIT_SLOP}
-            onPress={() => selectNextMarker(cluster)}
             style={[styles.marker, { left: startMs * pointsPerMs }]}
           >
             {count > 1 ? (
-              <View style={styles.cluster}>
+              <View aria-hidden style={styles.cluster}>
                 <Text
                   size={11}
                   weight="bold"
@@ -84,7 +76,21 @@ export function MarkerRow({ markers, onSelect, track }: Props): ReactNode {
             ) : (
               <Avatar name={authorName} size={MARKER_SIZE} />
             )}
-          </Touchable>
+            <Pressable
+              role="button"
+              aria-label={
+                count > 1
+                  ? t('markerCluster', { count, time })
+                  : t('marker', { name, time })
+              }
+              hitSlop={MARKER_HIT_SLOP}
+              onPress={() => selectNextMarker(cluster)}
+              style={({ pressed }) => [
+                styles.button,
+                pressed && styles.pressed,
+              ]}
+            />
+          </View>
         );
       })}
     </View>
@@ -114,6 +120,8 @@ const useStyles = defineStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  button: { position: 'absolute', inset: 0, borderRadius: ROW_HEIGHT / 2 },
+  pressed: { backgroundColor: colors.scrim },
   cluster: {
     minWidth: MARKER_SIZE,
     height: MARKER_SIZE,

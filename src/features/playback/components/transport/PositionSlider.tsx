@@ -38,6 +38,8 @@ function AccessibleSlider({ controller, track }: Props): ReactNode {
   return (
     <View
       accessible
+      // Mobile browsers move a touch to the nearest focusable element, which would be a marker.
+      tabIndex={0}
       role="slider"
       aria-label={t('position')}
       aria-valuemin={0}

@@ -55,6 +55,7 @@ function RangeHandle({
     <GestureDetector gesture={gesture}>
       <View
         accessible
+        tabIndex={0}
         role="slider"
         aria-label={t(isStart ? 'rangeStart' : 'rangeEnd')}
         aria-valuemin={0}

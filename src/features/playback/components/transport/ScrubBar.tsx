@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { getFrameDurationMs } from '../../../../../domain/frames';
@@ -31,6 +31,9 @@ export function ScrubBar({
     frameDurationMs: timing ? getFrameDurationMs(timing) : AUDIO_STEP_MS,
     scrubTimeMs,
   };
+
+  // A rotation can remove the bar while a finger is on it, and no release follows.
+  useEffect(() => () => controller.finishScrub(), [controller]);
 
   return (
     <View

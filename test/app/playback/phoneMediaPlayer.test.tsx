@@ -1,0 +1,124 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
+import { PlaybackController } from '../../../src/features/playback/engine/playbackController';
+
+const ReactNative = require('react-native');
+
+const VIEW_TAG = 7;
+const commands = [];
+ReactNative.NativeModules.VideoManager = {
+  seekCmd: (_tag, seconds, toleranceMs) =>
+    commands.push(['seek', seconds, toleranceMs]),
+  setPlayerPauseStateCmd: (_tag, isPaused) =>
+    commands.push([isPaused ? 'pause' : 'play']),
+  getCurrentPosition: async () => {
+    commands.push(['read']);
+    return Math.fround(3600.04);
+  },
+};
+jest
+  .spyOn(ReactNative, 'findNodeHandle', 'get')
+  .mockReturnValue(() => VIEW_TAG);
+
+// The library reads its native module when it is imported.
+const { MediaPlayer } = require('../../../src/device/phone/MediaPlayer');
+
+const TWO_HOUR_CLIP = {
+  durationMs: 7_200_000,
+  timeline: {
+    rateNumerator: 25,
+    rateDenominator: 1,
+    frameCount: 180_000,
+    firstFrameMs: 0,
+    frameTimesMs: null,
+  },
+};
+
+function getNativeView() {
+  return screen.UNSAFE_getByType('RCTVideo');
+}
+
+function emitNativeEvent(name, nativeEvent = {}) {
+  fireEvent(getNativeView(), name, { nativeEvent });
+}
+
+function renderLoadedPlayer(seekPoint = 'middle') {
+  const controller = new PlaybackController(seekPoint, TWO_HOUR_CLIP);
+  const ref = createRef();
+  render(
+    <MediaPlayer
+      ref={ref}
+      uri="https://review.example.com/media/grant/720p.mp4"
+      muted={false}
+      cover={null}
+      onEvent={event => controller.handleEvent(event)}
+    />,
+  );
+  controller.attachSource(ref.current, '720p.mp4');
+  emitNativeEvent('onVideoLoad', { duration: 7200, currentTime: 0 });
+  emitNativeEvent('onReadyForDisplay');
+  emitNativeEvent('onVideoSeek', { seekTime: 0.02, currentTime: 0.02 });
+  commands.length = 0;
+  return controller;
+}
+
+test.each([
+  ['middle', 4.02],
+  ['start', 4],
+])(
+  "seeks to a frame's %s in seconds, with no tolerance",
+  (seekPoint, expectedSeconds) => {
+    renderLoadedPlayer(seekPoint).showPosition({ positionMs: 0, frame: 100 });
+    expect(commands).toEqual([['seek', expectedSeconds, 0]]);
+  },
+);
+
+test('pauses before it reads the position, and then seeks to that frame', async () => {
+  const controller = renderLoadedPlayer();
+  act(() => controller.play());
+  await act(() => controller.pause());
+  expect(commands).toEqual([
+    ['play'],
+    ['pause'],
+    ['read'],
+    ['seek', 3600.06, 0],
+  ]);
+});
+
+test('a seek reported as a 32-bit float releases the next one', () => {
+  const controller = renderLoadedPlayer();
+  controller.showPosition({ positionMs: 0, frame: 179_001 });
+  controller.showPosition({ positionMs: 0, frame: 179_002 });
+  emitNativeEvent('onVideoSeek', { seekTime: Math.fround(7160.06) });
+  expect(commands).toHaveLength(2);
+});
+
+test('sets the rate only when playback starts, and keeps the source object', () => {
+  const controller = renderLoadedPlayer();
+  const { src } = getNativeView().props;
+  act(() => controller.applySettings({ speed: 2, isLooping: false }));
+  expect(getNativeView().props).toMatchObject({ rate: 1, paused: true });
+  act(() => controller.play());
+  expect(getNativeView().props).toMatchObject({ rate: 2, paused: false });
+  expect(getNativeView().props.src).toBe(src);
+});
+
+test.each([
+  ['onAudioFocusChanged', { hasAudioFocus: false }],
+  ['onVideoAudioBecomingNoisy', {}],
+])('%s pauses', async (eventName, nativeEvent) => {
+  const controller = renderLoadedPlayer();
+  act(() => controller.play());
+  await act(async () => emitNativeEvent(eventName, nativeEvent));
+  expect(getNativeView().props.paused).toBe(true);
+});
+
+test.each([
+  { error: { errorCode: '24003', errorString: 'ExoPlaybackException' } },
+  { error: { code: -11828, domain: 'AVFoundationErrorDomain' } },
+  { error: 'Failed to create the player' },
+])('marks the rendition as failed after %j', nativeEvent => {
+  const controller = renderLoadedPlayer();
+  emitNativeEvent('onVideoError', nativeEvent);
+  expect(controller.store.getState().failedKeys).toEqual(['720p.mp4']);
+});

@@ -1,0 +1,65 @@
+import { expect, test } from 'vitest';
+import { formatClock, formatSmpte } from '../../domain/timeFormat';
+
+test.each([
+  [12_999, '00:12'],
+  [3_723_000, '1:02:03'],
+])('%d ms reads %s', (timeMs, expected) => {
+  expect(formatClock(timeMs)).toBe(expected);
+});
+
+test.each([
+  [
+    "the file's start timecode",
+    24_000,
+    1001,
+    '01:00:00:00',
+    662,
+    '01:00:27:14',
+  ],
+  [
+    'non-drop counting after an hour',
+    24_000,
+    1001,
+    null,
+    86_400,
+    '01:00:00:00',
+  ],
+  [
+    'the dropped numbers of a minute',
+    30_000,
+    1001,
+    '00:00:00;00',
+    1800,
+    '00:01:00;02',
+  ],
+  [
+    'the tenth minute, which drops none',
+    30_000,
+    1001,
+    '00:00:00;00',
+    17_982,
+    '00:10:00;00',
+  ],
+  [
+    'four dropped numbers at 59.94',
+    60_000,
+    1001,
+    '00:00:00;00',
+    3600,
+    '00:01:00;04',
+  ],
+  ['midnight', 25, 1, '23:59:59:24', 1, '00:00:00:00'],
+  ['a low rate', 5, 1, null, 9, '00:00:01:04'],
+])(
+  'timecode handles %s',
+  (_name, rateNumerator, rateDenominator, startTimecode, frame, expected) => {
+    const dropFrame = startTimecode?.includes(';') ?? false;
+    expect(
+      formatSmpte(
+        { rateNumerator, rateDenominator, startTimecode, dropFrame },
+        frame,
+      ),
+    ).toBe(expected);
+  },
+);
