@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test';
 import { range, sum } from 'es-toolkit';
 import sharp from 'sharp';
 import { generateMedia } from './mediaFixtures';
+import { getPointIn } from './touch';
 
 const BIT_COUNT = 20;
 
@@ -28,9 +29,10 @@ export function createNumberedClip({
 
 /** Reads the bar code from a screenshot, so that a poster or cover counts as what the user sees. */
 export async function readFrameNumber(picture: Locator): Promise<number> {
-  const box = await picture.boundingBox();
+  const leftEdge = await getPointIn(picture, 0, 0.35);
+  const rightEdge = await getPointIn(picture, 1);
   const screenshot = await picture.page().screenshot({
-    clip: { ...box, y: box.y + box.height * 0.35, height: 1 },
+    clip: { ...leftEdge, width: rightEdge.x - leftEdge.x, height: 1 },
   });
   const { data, info } = await sharp(screenshot)
     .greyscale()
@@ -38,7 +40,7 @@ export async function readFrameNumber(picture: Locator): Promise<number> {
     .toBuffer({ resolveWithObject: true });
   return sum(
     range(BIT_COUNT).map(bit =>
-      data[Math.floor(((bit + 0.5) * info.width) / BIT_COUNT)] > 127
+      data.readUInt8(Math.floor(((bit + 0.5) * info.width) / BIT_COUNT)) > 127
         ? 2 ** bit
         : 0,
     ),

@@ -27,6 +27,16 @@ test('deciding and rating', async ({ studio, openApp }) => {
   );
   const { page, getButton } = player;
 
+  await test.step('dragging the panel by Approve with a mouse does not approve', async () => {
+    const { x, y } = await getPointIn(getButton('Approve'));
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    await page.mouse.move(x, y + 150, { steps: 8 });
+    await page.mouse.up();
+    await getButton('Show panel').tap();
+    await expect(getButton('Status: Rejected')).toBeVisible();
+  });
+
   await test.step("one tap approves, and someone else's rejection stays in view", async () => {
     await getButton('Approve').tap();
     await expect(getButton('Status: Approved')).toBeVisible();

@@ -57,7 +57,7 @@ export async function controlPlayer(page: Page) {
   };
 
   const readClockFrame = async () =>
-    Number(/^F (\d+)/.exec(await clock.textContent())[1]);
+    Number((await clock.textContent())?.match(/^F (\d+)/)?.[1]);
 
   return {
     page,

@@ -1,4 +1,8 @@
-import { createClip, createStill } from '../../support/mediaFixtures';
+import {
+  createClip,
+  createStill,
+  generateMedia,
+} from '../../support/mediaFixtures';
 import { getPointIn } from '../../support/touch';
 import { expect, test } from '../support/fixtures';
 import {
@@ -108,6 +112,26 @@ test('zoom and pan', async ({ studio, openApp }) => {
     await expect(zoomReadout).toBeHidden();
     expect((await player.getSettledPictureBox()).width).toBeCloseTo(390, 0);
   });
+});
+
+test('an animated image plays', async ({ studio, openApp }) => {
+  const path = await generateMedia(
+    'Spinner.gif',
+    '-f lavfi -i testsrc2=s=160x90:r=10:d=1',
+  );
+  const asset = await uploadAsset(studio, path);
+  const { picture } = await controlPlayer(
+    await openApp(studio.member, getPlayerPath(asset)),
+  );
+  const distinctPictures = new Set();
+  await expect
+    .poll(
+      async () =>
+        distinctPictures.add((await picture.screenshot()).toString('base64'))
+          .size,
+      { intervals: [70] },
+    )
+    .toBeGreaterThan(3);
 });
 
 test('swiping', async ({ studio, openApp }) => {

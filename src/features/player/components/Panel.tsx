@@ -33,7 +33,7 @@ interface TabsProps {
 
 function PanelTabs({
   tab,
-  collapse: { isCollapsed, setIsCollapsed },
+  collapse: { isDragging, isCollapsed, setIsCollapsed },
   isCollapsible,
   onTabChange,
 }: TabsProps): ReactNode {
@@ -53,8 +53,10 @@ function PanelTabs({
       }))}
       value={tab}
       onChange={nextTab => {
-        onTabChange(nextTab);
-        setIsCollapsed(false);
+        if (!isDragging) {
+          onTabChange(nextTab);
+          setIsCollapsed(false);
+        }
       }}
       trailing={
         <>
@@ -113,7 +115,11 @@ export function Panel({
             onLayout={event => setBarsHeight(event.nativeEvent.layout.height)}
           >
             <View style={styles.reviewBar}>
-              <ReviewControls asset={asset} version={version} />
+              <ReviewControls
+                asset={asset}
+                version={version}
+                ignoresPresses={collapse.isDragging}
+              />
               <DecisionSummary asset={asset} version={version} />
             </View>
             <PanelTabs {...tabsProps} />

@@ -54,15 +54,19 @@ function StatusPicker({ asset }: { asset: Asset }): ReactNode {
 export function ReviewControls({
   asset,
   version,
+  ignoresPresses,
 }: {
   asset: Asset;
   version: Version;
+  ignoresPresses?: boolean;
 }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('player');
   const { author } = useViewer();
   const hasFields = usePermissions(asset.projectId).includes('viewFields');
-  const { setStatus, setRating } = useReviewActions();
+  const { setStatus, setRating } = useReviewActions({
+    isSuspended: ignoresPresses,
+  });
   const ownStatus = listCurrentDecisions(
     useAssetDecisions(asset.projectId, asset.id),
     version.versionId,

@@ -19,6 +19,8 @@ export interface PanelCollapse {
   /** From 0, expanded, to 1, collapsed. */
   progress: SharedValue<number>;
   gesture: PanGesture;
+  /** A mouse drag ends in a click on whatever it started from, which must then be ignored. */
+  isDragging: boolean;
   isCollapsed: boolean;
   setIsCollapsed: (isCollapsed: boolean) => void;
 }
@@ -29,15 +31,25 @@ export function usePanelCollapse(
   isEnabled: boolean,
 ): PanelCollapse {
   const [isCollapsed, setIsCollapsed] = useState(false);
+  const [isDragging, setIsDragging] = useState(false);
   const progress = useSharedValue(0);
 
   useEffect(() => {
     progress.set(withTiming(isCollapsed ? 1 : 0, TRANSITION));
   }, [isCollapsed, progress]);
 
+  const finishDrag = (shouldCollapse: boolean): void => {
+    setIsCollapsed(shouldCollapse);
+    setTimeout(() => setIsDragging(false), 0);
+  };
+
   const gesture = usePanGesture({
     enabled: isEnabled && travel > 0,
     activeOffsetY: [-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE],
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(setIsDragging, true);
+    },
     onUpdate: ({ changeY }) => {
       'worklet';
       progress.set(clamp(progress.get() + changeY / travel, 0, 1));
@@ -48,9 +60,9 @@ export function usePanelCollapse(
       const shouldCollapse =
         Math.abs(distance) > TOGGLE_THRESHOLD ? distance > 0 : isCollapsed;
       progress.set(withTiming(shouldCollapse ? 1 : 0, TRANSITION));
-      scheduleOnRN(setIsCollapsed, shouldCollapse);
+      scheduleOnRN(finishDrag, shouldCollapse);
     },
   });
 
-  return { progress, gesture, isCollapsed, setIsCollapsed };
+  return { progress, gesture, isDragging, isCollapsed, setIsCollapsed };
 }

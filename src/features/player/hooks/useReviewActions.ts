@@ -16,7 +16,9 @@ export interface ReviewActions {
 }
 
 /** Status and Rating for the version on screen, followed by the next asset if that option is on. */
-export function useReviewActions(): ReviewActions {
+export function useReviewActions({
+  isSuspended,
+}: { isSuspended?: boolean } = {}): ReviewActions {
   const { t } = useTranslation('player');
   const { projectId, assetId, version, selectNext } = usePlayer();
   const permissions = usePermissions(projectId);
@@ -31,6 +33,7 @@ export function useReviewActions(): ReviewActions {
   ): Promise<void> => {
     const isQueued =
       version &&
+      !isSuspended &&
       (await editFields(
         [{ id: assetId, versionId: version.versionId }],
         patch,
@@ -46,7 +49,7 @@ export function useReviewActions(): ReviewActions {
   };
 
   const setStatus = async (status: Status): Promise<void> => {
-    if (await ensureAuthor()) {
+    if (!isSuspended && (await ensureAuthor())) {
       await applyPatch({ status }, isDecisionStatus(status));
     }
   };
