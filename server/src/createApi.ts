@@ -11,6 +11,19 @@ import {
 } from './platform/http/router';
 import type { Services } from './platform/services';
 
+/** By route, not by Content-Type: an attached file may itself be JSON, and has its own limit. */
+function limitJsonRoutes(api: Router, router: Router): void {
+  for (const definition of router.openAPIRegistry.definitions) {
+    if (
+      definition.type === 'route' &&
+      definition.route.request?.body?.content['application/json']
+    ) {
+      const { method, path } = definition.route;
+      api.on(method, path.replace(/\{(\w+)\}/g, ':$1'), limitJsonBody);
+    }
+  }
+}
+
 /** `pages` serves everything that is not the API: the built app, or a development server. */
 export function createApi(
   services: Services,
@@ -23,12 +36,13 @@ export function createApi(
     context.header('X-Robots-Tag', 'noindex, nofollow');
     await next();
   });
-  api.use(logRequest, secureHeaders(), limitJsonBody);
+  api.use(logRequest, secureHeaders());
   for (const path of ['/overview', '/projects/:id/changes', '/openapi.json']) {
     api.use(path, compress());
   }
 
   for (const router of ROUTERS) {
+    limitJsonRoutes(api, router);
     api.route('/', router);
   }
   api.openAPIRegistry.registerComponent('securitySchemes', 'bearer', {

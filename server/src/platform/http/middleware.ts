@@ -22,7 +22,7 @@ export const logRequest = createMiddleware<HttpEnvironment>(
   },
 );
 
-const enforceJsonLimit = bodyLimit({
+export const limitJsonBody = bodyLimit({
   maxSize: MAX_JSON_BODY_BYTES,
   onError: () => {
     throw new HttpError(413, 'too_large', 'A request can be up to 1 MB.', {
@@ -30,11 +30,3 @@ const enforceJsonLimit = bodyLimit({
     });
   },
 });
-
-/** Routes that stream bytes enforce their own limits. */
-export const limitJsonBody = createMiddleware<HttpEnvironment>(
-  (context, next) =>
-    /json/i.test(context.req.header('Content-Type') ?? '')
-      ? enforceJsonLimit(context, next)
-      : next(),
-);

@@ -1,0 +1,284 @@
+import { randomUUID } from 'node:crypto';
+import { createEmail, TEST_PASSWORD } from '../../support/studio';
+import { createName, FILE_BYTES } from './scene';
+
+const ADMIN = ['admin'];
+const TEAM = [...ADMIN, 'member'];
+const MEMBERS = [...TEAM, 'reviewer'];
+const VIEWERS = [...MEMBERS, 'visitor'];
+const USERS = [...MEMBERS, 'outsider'];
+export const EVERYONE = [...USERS, 'visitor', 'nobody'];
+/** The credential is in the request itself: with a forged one, no bearer token helps. */
+const NO_ONE = [];
+
+const FORGED_TOKEN = `${randomUUID()}.forged`;
+const getNow = () => new Date().toISOString();
+
+const buildEmptyRequest = () => ({});
+const buildForgedLink = () => ({ token: FORGED_TOKEN });
+const sendBody = buildBody => async (scene, caller) => ({
+  body: await buildBody(scene, caller),
+});
+
+function targetRecord(getRecord) {
+  return (buildBody = () => undefined) =>
+    async (scene, caller) => ({
+      id: (await getRecord(scene, caller)).id,
+      body: await buildBody(scene),
+    });
+}
+
+const targetAsset = targetRecord(scene => scene.asset);
+const targetProject = targetRecord(scene => scene.project);
+const targetWorkspace = targetRecord(scene => scene.workspace);
+const targetField = targetRecord(scene => scene.createField());
+const targetInvitation = targetRecord(scene => scene.createInvitation());
+const targetComment = targetRecord((scene, caller) =>
+  scene.createComment(caller),
+);
+const targetUpload = targetRecord((scene, caller) =>
+  scene.createUpload(caller),
+);
+const targetAttachment = (scene, caller) =>
+  scene.createPostedAttachment(caller);
+const targetReviewer = async scene => ({
+  id: scene.project.id,
+  memberId: (await scene.createInvitation()).id,
+});
+
+const buildItemList = async scene => ({ items: [await scene.createItem()] });
+const buildTransfer = async scene => ({
+  ...(await buildItemList(scene)),
+  folderId: (await scene.createFolder()).id,
+  keepBoth: true,
+});
+
+/** For each route: who may call it with default settings, and how to build a valid request. */
+export const ROUTE_CASES = {
+  'GET /health': [EVERYONE, buildEmptyRequest],
+  'GET /openapi.json': [EVERYONE, buildEmptyRequest],
+  'GET /.well-known/apple-app-site-association': [EVERYONE, buildEmptyRequest],
+  'GET /.well-known/assetlinks.json': [EVERYONE, buildEmptyRequest],
+
+  'POST /auth/login': [
+    EVERYONE,
+    sendBody(({ admin }) => ({ email: admin.email, password: TEST_PASSWORD })),
+  ],
+  'POST /auth/email-link': [
+    EVERYONE,
+    sendBody(() => ({ email: createEmail() })),
+  ],
+  'POST /auth/verify': [NO_ONE, sendBody(() => ({ token: FORGED_TOKEN }))],
+  'POST /auth/refresh': [
+    NO_ONE,
+    sendBody(() => ({ refreshToken: FORGED_TOKEN })),
+  ],
+  'POST /auth/logout': [USERS, buildEmptyRequest],
+  'POST /auth/logout-all': [USERS, buildEmptyRequest],
+  'GET /me': [USERS, buildEmptyRequest],
+  'PATCH /me': [USERS, sendBody(() => ({ displayName: 'Sam' }))],
+  'DELETE /me': [USERS, buildEmptyRequest],
+  'PUT /me/password': [
+    USERS,
+    sendBody(() => ({
+      password: 'another long password',
+      currentPassword: TEST_PASSWORD,
+    })),
+  ],
+  'PUT /me/avatar': [
+    USERS,
+    sendBody(() => Uint8Array.from([0xff, 0xd8, 0xff, 0xe0, ...FILE_BYTES])),
+  ],
+  'DELETE /me/avatar': [USERS, buildEmptyRequest],
+  'GET /avatars/:id/avatar.jpg': [NO_ONE, () => ({ id: randomUUID() })],
+
+  'GET /overview': [[...USERS, 'visitor'], buildEmptyRequest],
+  'GET /search': [
+    USERS,
+    () => ({ query: { q: 'clip', type: 'asset', offset: 0 } }),
+  ],
+  'GET /workspaces': [USERS, buildEmptyRequest],
+  'POST /workspaces': [USERS, sendBody(() => ({ name: 'Studio' }))],
+  'PATCH /workspaces/:id': [ADMIN, targetWorkspace(() => ({ name: 'Studio' }))],
+  'GET /workspaces/:id/members': [ADMIN, targetWorkspace()],
+  'POST /workspaces/:id/members': [
+    ADMIN,
+    targetWorkspace(() => ({ emails: [createEmail()], role: 'member' })),
+  ],
+  'POST /workspaces/:id/leave': [MEMBERS, targetWorkspace()],
+  'PATCH /members/:id': [ADMIN, targetInvitation(() => ({ role: 'member' }))],
+  'DELETE /members/:id': [ADMIN, targetInvitation()],
+  'POST /members/:id/resend': [ADMIN, targetInvitation()],
+
+  'POST /fields': [
+    ADMIN,
+    sendBody(({ workspace }) => ({
+      workspaceId: workspace.id,
+      name: createName(),
+      type: 'select',
+      options: ['Day'],
+    })),
+  ],
+  'PATCH /fields/:id': [ADMIN, targetField(() => ({ name: createName() }))],
+  'DELETE /fields/:id': [ADMIN, targetField()],
+  'GET /fields/:id/usage': [ADMIN, targetField()],
+  'PUT /workspaces/:id/field-order': [
+    ADMIN,
+    targetWorkspace(async scene => ({
+      fieldIds: [(await scene.createField()).id],
+    })),
+  ],
+
+  'GET /projects': [USERS, buildEmptyRequest],
+  'POST /projects': [
+    ADMIN,
+    sendBody(({ workspace }) => ({
+      workspaceId: workspace.id,
+      name: 'Spot A',
+    })),
+  ],
+  'GET /projects/:id': [MEMBERS, targetProject()],
+  'PATCH /projects/:id': [
+    ADMIN,
+    targetProject(() => ({ name: 'Spot B', membersCanShare: false })),
+  ],
+  'GET /projects/:id/changes': [
+    VIEWERS,
+    ({ project }) => ({ id: project.id, query: { limit: 10, cursor: '' } }),
+  ],
+  'PUT /projects/:id/reviewers/:memberId': [ADMIN, targetReviewer],
+  'DELETE /projects/:id/reviewers/:memberId': [ADMIN, targetReviewer],
+
+  'POST /folders': [
+    TEAM,
+    sendBody(({ project }) => ({
+      parentId: project.rootFolderId,
+      name: createName(),
+    })),
+  ],
+  'POST /projects/:id/items/rename': [
+    TEAM,
+    targetProject(async scene => ({
+      ...(await scene.createItem()),
+      name: createName(),
+    })),
+  ],
+  'POST /projects/:id/items/move': [TEAM, targetProject(buildTransfer)],
+  'POST /projects/:id/items/copy': [TEAM, targetProject(buildTransfer)],
+  'POST /projects/:id/items/delete': [TEAM, targetProject(buildItemList)],
+  'GET /projects/:id/trash': [
+    TEAM,
+    ({ project }) => ({ id: project.id, query: { limit: 10 } }),
+  ],
+  'POST /projects/:id/trash/restore': [
+    TEAM,
+    targetProject(async scene => ({
+      deletionIds: (await scene.createDeletion()).deletionIds,
+    })),
+  ],
+  'POST /projects/:id/exports': [TEAM, targetProject(buildItemList)],
+  'GET /exports/:token': [NO_ONE, buildForgedLink],
+
+  'POST /uploads': [
+    TEAM,
+    sendBody(({ project }) => ({
+      folderId: project.rootFolderId,
+      name: 'Cut.mov',
+      sizeBytes: 10,
+    })),
+  ],
+  'GET /uploads/:id': [TEAM, targetUpload()],
+  // Cancelling is idempotent, so another user's upload answers like one that is already gone.
+  'DELETE /uploads/:id': [USERS, targetUpload()],
+  'PUT /uploads/:id/chunks/:n': [
+    TEAM,
+    async (scene, caller) => ({
+      id: (await scene.createUpload(caller)).id,
+      n: 0,
+      body: FILE_BYTES,
+    }),
+  ],
+  'POST /uploads/:id/complete': [
+    TEAM,
+    async (scene, caller) => {
+      const { id, checksum } = await scene.createUpload(caller);
+      return { id, body: { checksum } };
+    },
+  ],
+
+  'GET /assets/:id': [VIEWERS, targetAsset()],
+  'PATCH /assets/:id': [
+    VIEWERS,
+    targetAsset(() => ({ status: 'approved', updatedAt: getNow() })),
+  ],
+  'POST /projects/:id/field-edits': [
+    TEAM,
+    targetProject(({ asset }) => ({
+      updatedAt: getNow(),
+      targets: [{ assetId: asset.id }],
+      patch: { rating: 2, addTags: ['hero'], custom: {} },
+    })),
+  ],
+  'POST /assets/:id/download-link': [
+    TEAM,
+    targetAsset(({ asset }) => ({ versionId: asset.versionId })),
+  ],
+  'GET /downloads/:token': [NO_ONE, buildForgedLink],
+  'GET /media/:grant/:mediaId/:file': [
+    NO_ONE,
+    ({ asset }) => ({
+      grant: FORGED_TOKEN,
+      mediaId: asset.storageKey.split('/')[0],
+      file: 'original.mp4',
+    }),
+  ],
+
+  'GET /assets/:id/comments': [VIEWERS, targetAsset()],
+  'POST /assets/:id/comments': [
+    VIEWERS,
+    targetAsset(() => ({
+      id: randomUUID(),
+      text: 'Note',
+      timecodeMs: 100,
+      endTimecodeMs: 900,
+      anchor: { x: 0.5, y: 0.5 },
+    })),
+  ],
+  'PATCH /comments/:id': [
+    VIEWERS,
+    targetComment(() => ({
+      text: 'Edited',
+      resolved: true,
+      updatedAt: getNow(),
+    })),
+  ],
+  'DELETE /comments/:id': [VIEWERS, targetComment()],
+  'GET /annotations/:key': [
+    VIEWERS,
+    async (scene, caller) => ({
+      key: (await scene.createComment(caller)).annotationKey,
+    }),
+  ],
+  'GET /assets/:id/share-audiences': [TEAM, targetAsset()],
+  'PUT /assets/:id/attachments/:key': [
+    VIEWERS,
+    ({ asset }) => ({ id: asset.id, key: randomUUID(), body: FILE_BYTES }),
+  ],
+  'POST /attachments/:key/download-link': [VIEWERS, targetAttachment],
+  'GET /attachments/:key/preview': [VIEWERS, targetAttachment],
+  'GET /attachment-files/:token': [NO_ONE, buildForgedLink],
+
+  'GET /notifications': [USERS, buildEmptyRequest],
+  'GET /notifications/unread-count': [USERS, buildEmptyRequest],
+  'POST /notifications/read': [USERS, buildEmptyRequest],
+  'POST /notifications/:id/read': [
+    ADMIN,
+    scene => scene.createAdminNotification(),
+  ],
+  'GET /notification-prefs': [USERS, buildEmptyRequest],
+  'PATCH /notification-prefs/:type': [
+    USERS,
+    () => ({ type: 'mention', body: { push: false } }),
+  ],
+  'PUT /projects/:id/mute': [MEMBERS, targetProject(() => ({ muted: true }))],
+};

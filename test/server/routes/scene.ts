@@ -1,0 +1,168 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
+import { computeDigest } from '../../../dev/uploadFile';
+import { notifications } from '../../../server/src/features/notifications/tables';
+import {
+  addMember,
+  createEmail,
+  createStudio,
+  createUser,
+  seedAsset,
+  seedVisitor,
+} from '../../support/studio';
+
+export const FILE_BYTES = new TextEncoder().encode('Voice-over script');
+
+export const createName = () => randomUUID().slice(0, 8);
+
+/** A studio with a caller of every kind, and factories for the things that routes act on. */
+export async function createScene(server) {
+  const studio = await createStudio(server);
+  const { admin, member, reviewer, project, workspace } = studio;
+  // The last admin can neither leave nor delete their account.
+  await addMember(server, project, 'admin');
+  const outsider = await createUser(server);
+  await outsider.post('/workspaces', { name: 'Other studio' });
+  const asset = await seedAsset(studio);
+  const visitor = await seedVisitor(studio, [asset]);
+  const assetPath = `/assets/${asset.id}`;
+
+  // A caller who cannot create the thing is tried against the admin's.
+  const getUploader = caller => (caller === member ? member : admin);
+  const getCommenter = caller =>
+    [member, reviewer, visitor].includes(caller) ? caller : admin;
+
+  const scene = {
+    ...studio,
+    asset,
+    callers: {
+      admin,
+      member,
+      reviewer,
+      visitor,
+      outsider,
+      nobody: server.anonymous,
+    },
+    createItem: async () => ({
+      type: 'asset',
+      id: (await seedAsset(studio, { name: createName(), uploader: member }))
+        .id,
+    }),
+    createFolder: () =>
+      admin.post('/folders', {
+        parentId: project.rootFolderId,
+        name: createName(),
+      }),
+    createField: () =>
+      admin.post('/fields', {
+        workspaceId: workspace.id,
+        name: createName(),
+        type: 'text',
+      }),
+    async createDeletion() {
+      return member.post(`/projects/${project.id}/items/delete`, {
+        items: [await scene.createItem()],
+      });
+    },
+    async createInvitation() {
+      const { items } = await admin.post(
+        `/workspaces/${workspace.id}/members`,
+        { emails: [createEmail()], role: 'reviewer', projectIds: [project.id] },
+      );
+      return items[0];
+    },
+    createComment: caller =>
+      getCommenter(caller).post(`${assetPath}/comments`, {
+        id: randomUUID(),
+        text: 'Note',
+        timecodeMs: 0,
+        annotation: {
+          strokes: [
+            {
+              tool: 'arrow',
+              color: '#ffd23f',
+              points: [
+                [0, 0],
+                [1, 1],
+              ],
+            },
+          ],
+        },
+      }),
+    createAttachment: caller =>
+      getCommenter(caller).put(
+        `${assetPath}/attachments/${randomUUID()}`,
+        FILE_BYTES,
+      ),
+    async createPostedAttachment(caller) {
+      const { key } = await scene.createAttachment(caller);
+      await getCommenter(caller).post(`${assetPath}/comments`, {
+        id: randomUUID(),
+        text: '',
+        attachments: [{ key, name: 'Script.txt' }],
+      });
+      return { key };
+    },
+    async createAdminNotification() {
+      const [{ id }] = await server.db
+        .insert(notifications)
+        .values({
+          userId: admin.id,
+          projectId: project.id,
+          requiredPermission: 'view',
+          type: 'upload',
+          action: 'uploaded',
+          assetIds: [asset.id],
+          count: 1,
+          inApp: true,
+          push: false,
+          createdAt: new Date(),
+          updatedAt: new Date(),
+        })
+        .returning();
+      return { id };
+    },
+    async createUpload(caller) {
+      const uploader = getUploader(caller);
+      const { id } = await uploader.post('/uploads', {
+        folderId: project.rootFolderId,
+        name: 'Script.txt',
+        sizeBytes: FILE_BYTES.length,
+      });
+      await uploader.put(`/uploads/${id}/chunks/0`, FILE_BYTES);
+      return { id, checksum: computeDigest(computeDigest(FILE_BYTES)) };
+    },
+  };
+  return scene;
+}
+
+/** Fills the route's path from `request`; its `query` and `body` are sent as such. */
+export function buildRoutePath(route: string, { query, ...parameters }) {
+  const path = route
+    .split(' ')[1]
+    .replace(/:(\w+)/g, (_, name) =>
+      encodeURIComponent(String(parameters[name]).toWellFormed()),
+    );
+  return query ? `${path}?${new URLSearchParams(query)}` : path;
+}
+
+export function callRoute(caller, route: string, request) {
+  return caller.send(
+    route.split(' ')[0],
+    buildRoutePath(route, request),
+    request.body,
+  );
+}
+
+/** Changes whenever a row is inserted, updated or deleted. Counting failed attempts is not a change. */
+export async function readDatabaseFingerprint({ db }) {
+  const { rows: tables } = await db.execute(sql`
+    select tablename from pg_tables
+    where schemaname = 'public' and tablename not in ('rate_limits', 'sign_in_challenges')`);
+  const summaries = tables.map(
+    ({ tablename }) =>
+      sql`select concat_ws(' ', ${tablename}::text, count(*), max(xmin::text::bigint)) as summary from ${sql.identifier(tablename)}`,
+  );
+  const { rows } = await db.execute(sql.join(summaries, sql` union all `));
+  return rows.map(row => row.summary).sort();
+}
