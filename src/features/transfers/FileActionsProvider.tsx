@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../shared/api/viewerContext';
 import { useDevice } from '../../shared/device/device';
@@ -20,6 +20,8 @@ export function FileActionsProvider({
   const [exporter] = useState(() => new Exporter(serverUrl, device));
   const [problem, setProblem] = useState<PermissionProblem>('cameraDenied');
   const [isExplaining, setIsExplaining] = useState(false);
+
+  useEffect(() => () => exporter.cancelExport(), [exporter]);
 
   const actions: FileActions = {
     explainPermission: deniedProblem => {

@@ -63,7 +63,10 @@ export function formatUploadStatus(
   const label = t(`uploads.state.${state}`);
   switch (state) {
     case 'queued':
-      return joinDetails([label, formatBytes(file.sizeBytes)]);
+      return joinDetails([
+        isPaused ? t('uploads.state.paused') : label,
+        formatBytes(file.sizeBytes),
+      ]);
     case 'uploading': {
       const progress = formatByteProgress(bytesSent, file.sizeBytes);
       if (isPaused || upload.isRetrying) {

@@ -67,9 +67,8 @@ export const transfers = {
     retryFile: 'Retry {{name}}',
     choose: 'Choose',
     chooseFile: 'Choose {{name}} again',
-    chooseAgain_one: 'Choose {{count}} file again to resume where it stopped.',
-    chooseAgain_other:
-      'Choose {{count, number}} files again to resume where they stopped.',
+    chooseAgain_one: 'Choose {{count}} file again to resume.',
+    chooseAgain_other: 'Choose {{count, number}} files again to resume.',
     noMatch_one:
       "That file doesn't have the name and size of a waiting upload.",
     noMatch_other:
@@ -124,8 +123,8 @@ export const transfers = {
     title: 'Offline storage',
     keeping_one: 'Keeping {{count}} asset offline',
     keeping_other: 'Keeping {{count, number}} assets offline',
-    released_one: 'Removed {{count}} download',
-    released_other: 'Removed {{count, number}} downloads',
+    released_one: 'Removed {{count}} offline copy',
+    released_other: 'Removed {{count, number}} offline copies',
     nothingToKeep: 'Only video, images and sound can be kept offline.',
     keepFailed: "Something couldn't be kept offline. {{reason}}",
     emptyTitle: 'Nothing kept offline',
@@ -138,8 +137,8 @@ export const transfers = {
     removeAllTitle: 'Free {{size}}?',
     removeAllMessage:
       'The assets stay in their projects, and need a connection to play again.',
-    removeAsset: 'Remove download of {{name}}',
-    removeAllConfirm: 'Remove downloads',
+    removeAsset: 'Remove offline copy of {{name}}',
+    removeAllConfirm: 'Remove offline copies',
     allReady: 'Ready to review offline',
     state: {
       downloading: 'Downloading',

@@ -181,7 +181,7 @@ describe('exporting', () => {
     await files.releaseFile(file);
     const [path] = disk.keys();
     expect(path).toMatch(new RegExp(`^${CACHE_DIRECTORY}/.+/Cut #2.mov$`));
-    expect(native.RNShare.open.mock.calls[0][0].url).toBe(
+    expect(native.RNShare.open.mock.calls[0][0].urls[0]).toBe(
       `file://${path.replace(' #', '%20%23')}`,
     );
   });

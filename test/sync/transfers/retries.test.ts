@@ -146,3 +146,19 @@ test("a proxy's size limit fails at once, and the message names it", async () =>
   expect((await app.waitForUpload(isFailed)).error.message).toMatch(/proxy/);
   expect(app.files.sentChunks).toHaveLength(1);
 });
+
+test('idle time between two batches does not lower the measured rate', async () => {
+  const { app } = await startOnFakeClock(() => undefined);
+  await app.waitForUpload(isAccepted);
+  await app.sync.pullProject(app.listUploads()[0].projectId);
+  vi.setSystemTime(Date.now() + 8000);
+
+  app.files.interceptSend = request => {
+    vi.setSystemTime(Date.now() + 1000);
+    request.onProgress(500);
+    return hangUntilAborted(request);
+  };
+  await app.enqueueFiles([Buffer.alloc(1000)]);
+  await app.waitForUpload(({ bytesSent }) => bytesSent === 500);
+  expect(app.queue.state.getState().bytesPerSecond).toBe(500);
+});

@@ -81,7 +81,6 @@ const useStyles = defineStyles(colors => ({
     borderStyle: 'dashed',
     borderColor: colors.tint,
     backgroundColor: colors.tintWash,
-    opacity: 0.94,
     pointerEvents: 'none',
   },
 }));

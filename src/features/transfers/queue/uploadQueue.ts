@@ -27,7 +27,7 @@ export class UploadQueue {
   readonly state: UploadStore['state'];
   private readonly store: UploadStore;
   private readonly processing: ProcessingWatcher;
-  private readonly rateMeter = new RateMeter();
+  private rateMeter = new RateMeter();
   private readonly lifetime = new AbortController();
   private readonly runs = new Map<string, AbortController>();
   private unsubscribers: (() => void)[] = [];
@@ -171,7 +171,8 @@ export class UploadQueue {
     const isPaused =
       this.isSuspended ||
       !this.dependencies.api.connectivity.getState().isOnline;
-    this.state.setState({ isPaused, bytesPerSecond: null });
+    this.resetRate();
+    this.state.setState({ isPaused });
     if (this.isRunning && !isPaused) {
       this.startQueuedUploads();
       this.processing.pullResults();
@@ -180,6 +181,12 @@ export class UploadQueue {
         .filter(({ state, uploadId }) => state === 'cancelled' && uploadId)
         .forEach(upload => this.discardUpload(upload));
     }
+  }
+
+  /** Time spent idle or paused must not count as slow sending. */
+  private resetRate(): void {
+    this.rateMeter = new RateMeter();
+    this.state.setState({ bytesPerSecond: null });
   }
 
   private startQueuedUploads(): void {
@@ -231,6 +238,9 @@ export class UploadQueue {
     }
     this.runs.delete(localId);
     this.startQueuedUploads();
+    if (this.runs.size === 0) {
+      this.resetRate();
+    }
   }
 
   private handleFailure(
