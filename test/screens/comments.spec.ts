@@ -155,8 +155,7 @@ test('comments on an image', async ({ studio, openApp }) => {
   });
   await view.getButton('Add a pin or region').tap();
   await captureScreen(page, 'comments-pinning', PHONE_ONLY);
-  await view.tracePicture([0.98, 0.03]);
-  await captureScreen(page, 'comments-pins');
+  await view.tracePicture([0.98, 0.9]);
 
   await page.route('**/attachments/*', route =>
     route.fulfill({
@@ -166,6 +165,7 @@ test('comments on an image', async ({ studio, openApp }) => {
   );
   await view.attachFiles([await createTextFile('Retouch list.txt')]);
   await expect(view.getButton('Remove Retouch list.txt')).toBeVisible();
+  await captureScreen(page, 'comments-pins');
   await view.sendText('Crop this corner.');
   await view.tapInRow('Clone out', 'Reply');
   await studio.admin.delete(`/comments/${pinned.id}`);

@@ -6,7 +6,6 @@ export const comments = {
   showPin: 'Show pin {{number}}',
   pinLabel: 'Pin {{number}}, by {{name}}',
   goToTime: 'Go to {{time}}',
-  frameNumber: 'Frame {{frame}}',
   reply: 'Reply',
   replyCount_one: '{{count}} reply',
   replyCount_other: '{{count}} replies',

@@ -121,7 +121,9 @@ const useStyles = defineStyles(colors => ({
   },
   half: { flex: 1, maxWidth: 240, flexDirection: 'row' },
   toolButton: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     gap: 3,

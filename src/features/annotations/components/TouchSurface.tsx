@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { clamp, type SharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import {
+  clamp,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import type { Point } from '../../../../domain/schemas/annotations';
 import type { PictureSize } from '../strokePath';
 
@@ -10,6 +14,8 @@ import type { PictureSize } from '../strokePath';
 const MIN_SAMPLE_DISTANCE = 2;
 // In screen pixels. A shorter drag in `endpoints` mode is a tap.
 const MIN_DRAG_DISTANCE = 10;
+// Finished points stay this long, so that a stroke does not blink before React has drawn it.
+const CLEAR_DELAY_MS = 100;
 const COORDINATE_STEPS = 10_000;
 // Native touches arrive in the view's own coordinates; browser ones include the ancestors' scale.
 const TOUCHES_INCLUDE_ZOOM = Platform.OS === 'web';
@@ -23,7 +29,7 @@ interface Props extends PictureGeometry {
   label: string;
   /** `path` records every sample. `endpoints` records one point for a tap and two for a drag. */
   mode: 'path' | 'endpoints';
-  /** Holds the points while the finger is down, and is empty otherwise. */
+  /** Receives the points of the current touch. */
   livePoints: SharedValue<Point[]>;
   onComplete: (points: Point[]) => void;
 }
@@ -44,6 +50,8 @@ export function TouchSurface({
   livePoints,
   onComplete,
 }: Props): ReactNode {
+  const isTracking = useSharedValue(false);
+
   const toPoint = (touch: { x: number; y: number }): Point => {
     'worklet';
     const zoom = TOUCHES_INCLUDE_ZOOM ? scale.get() : 1;
@@ -60,19 +68,33 @@ export function TouchSurface({
     );
   };
 
+  const clearUnlessTracking = (): void => {
+    'worklet';
+    if (!isTracking.get()) {
+      livePoints.set([]);
+    }
+  };
+  const completeTouch = (points: Point[]): void => {
+    onComplete(points);
+    setTimeout(() => scheduleOnUI(clearUnlessTracking), CLEAR_DELAY_MS);
+  };
+
   // The gesture never activates, so a second finger can still start the stage's pinch.
   const gesture = usePanGesture({
     manualActivation: true,
     onTouchesDown: ({ allTouches }) => {
+      'worklet';
       const touch = allTouches.length === 1 ? allTouches[0] : undefined;
+      isTracking.set(touch !== undefined);
       livePoints.set(touch ? [toPoint(touch)] : []);
     },
     onTouchesMove: ({ changedTouches }) => {
+      'worklet';
       const touch = changedTouches[0];
       const points = livePoints.get();
       const first = points[0];
       const last = points[points.length - 1];
-      if (!touch || !first || !last) {
+      if (!isTracking.get() || !touch || !first || !last) {
         return;
       }
       const point = toPoint(touch);
@@ -84,13 +106,19 @@ export function TouchSurface({
       }
     },
     onTouchesUp: () => {
-      const points = livePoints.get();
-      if (points.length > 0) {
-        scheduleOnRN(onComplete, points);
+      'worklet';
+      if (isTracking.get()) {
+        isTracking.set(false);
+        scheduleOnRN(completeTouch, livePoints.get());
       }
     },
     onFinalize: () => {
-      livePoints.set([]);
+      'worklet';
+      // Still tracking here means that another gesture cancelled the touch.
+      if (isTracking.get()) {
+        isTracking.set(false);
+        livePoints.set([]);
+      }
     },
   });
 

@@ -21,6 +21,7 @@ import { AnchorHint } from './composer/AnchorHint';
 import { AttachButton } from './composer/AttachButton';
 import { AudienceControl } from './composer/AudienceControl';
 import { ComposerInput } from './composer/ComposerInput';
+import { ComposerStrip } from './composer/ComposerStrip';
 import { ComposerTargetBar } from './composer/ComposerTargetBar';
 import { DraftAttachments } from './composer/DraftAttachments';
 import { EmojiSheet } from './composer/EmojiSheet';
@@ -43,21 +44,29 @@ function DraftEditor(): ReactNode {
     draft => !isDraftEmpty(draft) || !startsThread(draft),
   );
   const isExpanded = isComposing || hasDraft;
+  const isMentioning = composerText.suggestedPeople.length > 0;
   const requestFocus = (): void => store.setState({ isFocusRequested: true });
 
   return (
     <>
       <RefusalNotice />
       <ComposerTargetBar />
-      <PositionChips />
-      <DraftAttachments />
-      <MentionSuggestions
-        people={composerText.suggestedPeople}
-        onSelect={person => {
-          composerText.completeMention(person);
-          requestFocus();
-        }}
-      />
+      <ComposerStrip key={isMentioning ? 'mentions' : 'parts'}>
+        {isMentioning ? (
+          <MentionSuggestions
+            people={composerText.suggestedPeople}
+            onSelect={person => {
+              composerText.completeMention(person);
+              requestFocus();
+            }}
+          />
+        ) : (
+          <>
+            <PositionChips />
+            <DraftAttachments />
+          </>
+        )}
+      </ComposerStrip>
       <View style={styles.inputRow}>
         <ComposerInput
           text={composerText.text}

@@ -14,17 +14,31 @@ import { useFilteredThreads } from '../hooks/useFilteredThreads';
 import { usePlayheadState } from '../hooks/usePlayheadState';
 import { useStageMode } from '../hooks/useStageMode';
 import { useCommentSession, useSessionState } from '../sessionContext';
-import { flattenThreads } from '../threads';
+import { flattenThreads, type ThreadEntry } from '../threads';
 import { AnchorMark } from './overlay/AnchorMark';
 import { AnchorPicker } from './overlay/AnchorPicker';
+
+function hasMarks({ comment }: ThreadEntry): boolean {
+  return comment.anchor !== null || comment.annotation !== null;
+}
+
+/** A reply with no marks of its own shows those of its thread. */
+function findMarkOwnerId(
+  entries: ThreadEntry[],
+  commentId: string | null,
+): string | null {
+  const entry = entries.find(({ comment }) => comment.id === commentId);
+  return entry && !hasMarks(entry) ? entry.thread.root.id : commentId;
+}
 
 function PostedMarks(geometry: PictureGeometry): ReactNode {
   const { t } = useTranslation('comments');
   const { selectComment } = useCommentSelection();
-  const selectedId = useSessionState(state => state.selectedCommentId);
-  const markedEntries = flattenThreads(useFilteredThreads()).filter(
-    ({ comment }) => comment.anchor || comment.annotation,
-  );
+  const selectedCommentId = useSessionState(state => state.selectedCommentId);
+  const hasDraftDrawing = useDraftState(draft => draft.strokes.length > 0);
+  const allEntries = flattenThreads(useFilteredThreads());
+  const markedEntries = allEntries.filter(hasMarks);
+  const selectedId = findMarkOwnerId(allEntries, selectedCommentId);
   const entries = usePlayheadState(
     useShallow(state => listEntriesOnScreen(markedEntries, state, selectedId)),
   );
@@ -34,7 +48,9 @@ function PostedMarks(geometry: PictureGeometry): ReactNode {
   // All of a still's drawings share one picture, so only the selected one shows.
   const drawnEntries = selectedEntry
     ? [selectedEntry]
-    : entries.filter(({ comment }) => comment.timecodeMs !== null);
+    : entries.filter(
+        ({ comment }) => comment.timecodeMs !== null && !hasDraftDrawing,
+      );
   const strokes = drawnEntries.flatMap(
     ({ comment }) => comment.annotation?.strokes ?? [],
   );

@@ -4,7 +4,7 @@ import { useCommentSession, useThreads } from '../sessionContext';
 import { flattenThreads } from '../threads';
 
 interface CommentSelection {
-  /** Pauses on the comment's frame and shows its marks. A plain reply stands for its thread. */
+  /** Pauses on the comment's frame and shows its marks. A plain reply uses those of its thread. */
   selectComment(commentId: string): void;
   toggleLoop(comment: Comment): void;
   toggleReplies(threadId: string): void;
@@ -24,12 +24,12 @@ export function useCommentSelection(): CommentSelection {
     const { comment, thread } = entry;
     const hasOwnPosition =
       comment.timecodeMs !== null || comment.anchor || comment.annotation;
-    const { id, timecodeMs, frame } = hasOwnPosition ? comment : thread.root;
+    const { timecodeMs, frame } = hasOwnPosition ? comment : thread.root;
     if (timecodeMs !== null) {
       playhead?.seekTo({ timecodeMs, frame });
     }
     store.setState(({ expandedThreadIds }) => ({
-      selectedCommentId: id,
+      selectedCommentId: commentId,
       isComposing: false,
       expandedThreadIds: comment.parentId
         ? union(expandedThreadIds, [comment.parentId])

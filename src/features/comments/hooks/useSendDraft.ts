@@ -74,7 +74,10 @@ export function useSendDraft(): DraftSending {
     const edit = { type: 'createComment', assetId: asset.id, request } as const;
     store.setState(({ filter, expandedThreadIds }) =>
       request.parentId
-        ? { expandedThreadIds: union(expandedThreadIds, [request.parentId]) }
+        ? {
+            selectedCommentId: request.id,
+            expandedThreadIds: union(expandedThreadIds, [request.parentId]),
+          }
         : {
             selectedCommentId: request.id,
             filter: filter === 'open' || filter === 'mine' ? filter : 'all',

@@ -8,7 +8,11 @@ import { Text } from '../../../../shared/ui/Text';
 import { Touchable } from '../../../../shared/ui/Touchable';
 import { getAudienceAppearance } from '../../audienceAppearance';
 import { startsThread, type ThreadAudience } from '../../drafts';
-import { useDraftAudience, useShareAudiences } from '../../hooks/useAudience';
+import {
+  useDraftAudience,
+  useIsVisitor,
+  useShareAudiences,
+} from '../../hooks/useAudience';
 import { useCommentActor } from '../../hooks/useCommentActor';
 import { useDraftAccess, useDraftState } from '../../hooks/useDraft';
 import { useCommentTarget } from '../../sessionContext';
@@ -25,6 +29,7 @@ export function AudienceControl({
   const { versionId } = useCommentTarget().version;
   const { updateDraft } = useDraftAccess();
   const isTeam = useCommentActor().permissions.includes('viewTeamThreads');
+  const isVisitor = useIsVisitor();
   const isNewThread = useDraftState(startsThread);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const current = useDraftAudience();
@@ -32,7 +37,9 @@ export function AudienceControl({
     isExpanded || isMenuOpen || current.audience === 'share',
   );
   const { icon, label, description } = getAudienceAppearance(current, shares);
-  const canChoose = isTeam && isNewThread;
+  // A former member's stored draft can name an audience that they may no longer use.
+  const canChoose =
+    isNewThread && !isVisitor && (isTeam || current.audience !== 'project');
   const color =
     isTeam && current.audience !== 'project' ? 'needsReview' : 'inkSoft';
   const style = [styles.control, isExpanded && styles.expanded];
@@ -43,7 +50,7 @@ export function AudienceControl({
         size={isExpanded ? 12 : 11}
         weight={isExpanded ? 'semibold' : 'medium'}
         color={color}
-        numberOfLines={isExpanded ? 2 : 1}
+        numberOfLines={isNewThread ? 1 : 2}
         style={styles.label}
       >
         {isExpanded && isNewThread ? label : description}
@@ -79,6 +86,7 @@ export function AudienceControl({
           selected:
             option.audience === current.audience &&
             option.shareId === current.shareId,
+          disabled: !isTeam && option.audience !== 'project',
           onSelect: () => updateDraft(option),
         }))}
         onClose={() => setIsMenuOpen(false)}
@@ -96,5 +104,5 @@ const styles = StyleSheet.create({
     gap: 4,
   },
   expanded: { minHeight: MIN_TOUCH_SIZE },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -115,7 +115,7 @@ const useStyles = defineStyles(colors => ({
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE - 2,
-    maxHeight: 122,
+    maxHeight: 102,
     paddingHorizontal: 8,
     paddingTop: 11,
     paddingBottom: 11,

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../../shared/theme/metrics';
 
-/** A scrolling line above the input, whose taps leave the keyboard open. */
+/** A scrolling line above the input, whose taps leave the keyboard open. Empty, it has no height. */
 export function ComposerStrip({
   children,
 }: {
@@ -21,12 +21,17 @@ export function ComposerStrip({
   );
 }
 
+export function StripGroup({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.group}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   strip: { flexGrow: 0 },
-  content: {
+  content: { gap: SPACE.xs, paddingHorizontal: SPACE.md },
+  group: {
+    flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,
     paddingTop: 8,
-    paddingHorizontal: SPACE.md,
   },
 });

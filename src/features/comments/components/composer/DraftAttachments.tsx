@@ -7,7 +7,7 @@ import { useDraftAccess, useDraftState } from '../../hooks/useDraft';
 import { useDraftFiles } from '../../hooks/useDraftFiles';
 import { AttachmentTile } from '../attachments/AttachmentTile';
 import { LocalFileTile } from '../attachments/LocalFileTile';
-import { ComposerStrip } from './ComposerStrip';
+import { StripGroup } from './ComposerStrip';
 
 function RemoveButton({
   name,
@@ -40,7 +40,7 @@ export function DraftAttachments(): ReactNode {
     return null;
   }
   return (
-    <ComposerStrip>
+    <StripGroup>
       {uploaded.map(attachment => (
         <AttachmentTile
           key={attachment.key}
@@ -69,6 +69,6 @@ export function DraftAttachments(): ReactNode {
           }
         />
       ))}
-    </ComposerStrip>
+    </StripGroup>
   );
 }

@@ -10,7 +10,7 @@ import { Avatar } from '../../../../shared/ui/Avatar';
 import { Text } from '../../../../shared/ui/Text';
 import { Touchable } from '../../../../shared/ui/Touchable';
 import type { Mentionable } from '../../mentions';
-import { ComposerStrip } from './ComposerStrip';
+import { StripGroup } from './ComposerStrip';
 
 interface Props {
   people: Mentionable[];
@@ -20,11 +20,8 @@ interface Props {
 export function MentionSuggestions({ people, onSelect }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('comments');
-  if (people.length === 0) {
-    return null;
-  }
   return (
-    <ComposerStrip>
+    <StripGroup>
       {people.map(person => (
         <Touchable
           key={person.id}
@@ -38,7 +35,7 @@ export function MentionSuggestions({ people, onSelect }: Props): ReactNode {
           </Text>
         </Touchable>
       ))}
-    </ComposerStrip>
+    </StripGroup>
   );
 }
 

@@ -9,7 +9,7 @@ import { useDraftAccess, useDraftState } from '../../hooks/useDraft';
 import { useDraftTime } from '../../hooks/useDraftTime';
 import { useFormatTime } from '../../hooks/useFormatTime';
 import { usePlayheadState } from '../../hooks/usePlayheadState';
-import { ComposerStrip } from './ComposerStrip';
+import { StripGroup } from './ComposerStrip';
 
 interface RemovableChipProps {
   icon: IconName;
@@ -74,7 +74,7 @@ export function PositionChips(): ReactNode {
   };
 
   return (
-    <ComposerStrip>
+    <StripGroup>
       {pausedTime !== null && !endTime && !marksPicture(draft) && (
         <Chip
           icon="schedule-outline"
@@ -112,6 +112,6 @@ export function PositionChips(): ReactNode {
           onRemove={removeDrawing}
         />
       )}
-    </ComposerStrip>
+    </StripGroup>
   );
 }
