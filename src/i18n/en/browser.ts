@@ -110,7 +110,7 @@ export const browser = {
     export: 'Export',
     delete: 'Delete',
     cannotDelete: 'Only an admin or the uploader can delete this.',
-    noAssets: 'These folders hold no files.',
+    noAssets: 'There are no files inside.',
     tooManyToShare: 'A share can hold up to {{limit, number}} assets.',
   },
   states: {

@@ -114,3 +114,44 @@ test('a reviewer is offered nothing that changes files', async ({
     'Status',
   ]);
 });
+
+test('sharing a folder opens the share editor, unless it holds no files', async ({
+  studio,
+  openApp,
+}) => {
+  await createFolder(studio, 'Empty');
+  await seedFolder(
+    studio,
+    buildTakes(2),
+    (await createFolder(studio, 'Selects')).id,
+  );
+  const page = await openBrowser(openApp, studio);
+  await getButton(page, 'Actions for Empty').tap();
+  await getButton(page, 'Share').tap();
+  await expect(page.getByText('There are no files inside.')).toBeVisible();
+
+  await getButton(page, 'Actions for Selects').tap();
+  await getButton(page, 'Share').tap();
+  await expect(page).toHaveURL(/\/share\?assetListId=/);
+});
+
+test('the Add menu opens the picker of each source', async ({
+  studio,
+  openApp,
+}) => {
+  const page = await openBrowser(openApp, studio);
+  for (const [label, expectedTypes] of [
+    ['Upload from Files', ''],
+    ['Take a photo', 'image/*'],
+    ['Record a video', 'video/*'],
+  ]) {
+    const chooserEvent = page.waitForEvent('filechooser');
+    await getButton(page, 'Add').tap();
+    await getButton(page, label).tap();
+    const chooser = await chooserEvent;
+    expect((await chooser.element().getAttribute('accept')) ?? '').toBe(
+      expectedTypes,
+    );
+    await chooser.element().dispatchEvent('cancel');
+  }
+});

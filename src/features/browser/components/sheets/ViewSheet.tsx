@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { Button } from '../../../../shared/ui/Button';
@@ -21,6 +21,9 @@ const LAYOUT_ICONS = {
   list: 'view-list-outline',
 } as const;
 
+/** Leaves the top of the folder in view, so that each change shows behind the sheet. */
+const WINDOW_HEIGHT_FRACTION = 0.5;
+
 type Props = ViewControls & { projectId: string };
 
 function SegmentRow<Value extends string>(
@@ -34,8 +37,14 @@ function ViewOptions({ projectId, view, updateView }: Props): ReactNode {
   const fields = useProjectFields(projectId);
   const openSheet = useBrowserState(state => state.openSheet);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
   return (
-    <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+    <Animated.ScrollView
+      ref={scrollRef}
+      nestedScrollEnabled
+      style={[styles.options, { height }]}
+      contentContainerStyle={styles.content}
+    >
       <RowGroup flat>
         <SegmentRow
           label={t('view.layout')}
@@ -104,7 +113,6 @@ export function ViewSheet(props: Props): ReactNode {
   return (
     <Sheet
       {...sheetProps}
-      layout="fill"
       title={t('view.title')}
       action={
         <Button
@@ -120,5 +128,7 @@ export function ViewSheet(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
+  // Reaches over the sheet's padding, so that a dragged row is not clipped.
+  options: { margin: -SPACE.md, marginTop: 0 },
+  content: { padding: SPACE.md, paddingTop: 0 },
 });
