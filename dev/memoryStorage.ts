@@ -60,14 +60,14 @@ export class MemoryStorage implements Storage {
   async writePart(
     { multipartId }: Multipart,
     partIndex: number,
-    buffers: Buffer[],
+    bytes: Buffer,
   ): Promise<string> {
     this.assertFreeSpace();
     const parts = this.partsByMultipartId.get(multipartId);
     if (!parts) {
       throw new Error(`No multipart upload has the id "${multipartId}"`);
     }
-    parts[partIndex] = Buffer.concat(buffers);
+    parts[partIndex] = Buffer.from(bytes);
     return String(partIndex);
   }
 

@@ -46,6 +46,16 @@ test('sound in a video container is audio', async () => {
   expect(asset).toMatchObject({ kind: 'audio', mime: 'audio/mp4' });
 });
 
+test('a multitrack recording with no channel layout plays', async () => {
+  const path = await generateMedia(
+    'Take.wav',
+    '-f lavfi -i aevalsrc=sin(2000*t)|0|0|0|0|0|0|0|0|0:d=0.2',
+  );
+  expect((await ingestFile(studio, path)).renditions).toMatchObject([
+    { label: 'audio' },
+  ]);
+});
+
 test('cover art is the thumbnail, not a video', async () => {
   const path = await generateMedia('Song.mp3', [
     ...['-i', await createSound(), '-i', await createStill()],

@@ -85,12 +85,9 @@ function defineContractTests(getStorage: () => Storage) {
     const storage = getStorage();
     const [first, last] = [randomBytes(CHUNK_BYTES), randomBytes(5)];
     const multipart = await beginMultipart(CHUNK_BYTES + 5);
-    await storage.writePart(multipart, 1, [randomBytes(5)]);
-    const lastTag = await storage.writePart(multipart, 1, [last]);
-    const firstTag = await storage.writePart(multipart, 0, [
-      first.subarray(0, 7),
-      first.subarray(7),
-    ]);
+    await storage.writePart(multipart, 1, randomBytes(5));
+    const lastTag = await storage.writePart(multipart, 1, last);
+    const firstTag = await storage.writePart(multipart, 0, first);
     await storage.finishMultipart(multipart, [firstTag, lastTag]);
     await storage.finishMultipart(multipart, [firstTag, lastTag]);
     expect(
@@ -98,21 +95,10 @@ function defineContractTests(getStorage: () => Storage) {
     ).toBe(true);
   });
 
-  test('writes a part that a slow link delivered in thousands of buffers', async () => {
-    const buffers = Array.from({ length: 5000 }, () => randomBytes(10));
-    const multipart = await beginMultipart(50_000);
-    await getStorage().finishMultipart(multipart, [
-      await getStorage().writePart(multipart, 0, buffers),
-    ]);
-    expect(Buffer.concat(buffers).equals(await readBytes(multipart.key))).toBe(
-      true,
-    );
-  });
-
   test('leaves nothing of an aborted multipart object', async () => {
     const storage = getStorage();
     const multipart = await beginMultipart(5);
-    await storage.writePart(multipart, 0, [randomBytes(5)]);
+    await storage.writePart(multipart, 0, randomBytes(5));
     await storage.abortMultipart(multipart);
     await storage.abortMultipart(multipart);
     expect(await storage.findObjectSize(multipart.key)).toBeNull();

@@ -5,35 +5,35 @@ import { countChunks, getChunkLength } from '../../../../domain/chunks';
 import { createBusyError, HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
+import { withChunkBuffer } from './chunkBuffers';
 import { getLiveUpload, getMultipart, translateStorageError } from './records';
-import { uploadChunks } from './tables';
+import { uploadChunks, type UploadRow } from './tables';
 
 function createInvalidChunkError(message: string): HttpError {
   return new HttpError(400, 'invalid_chunk', message);
 }
 
-/** Holds the chunk in memory until it is whole, so an interrupted request never reaches storage. */
+/** Fills `bytes` from the request, so an interrupted chunk never reaches storage. Returns its digest. */
 async function readChunk(
   request: IncomingMessage,
-  expectedBytes: number,
-): Promise<{ buffers: Buffer[]; digest: string }> {
+  bytes: Buffer,
+): Promise<string> {
   const hash = createHash('sha256');
-  const buffers: Buffer[] = [];
   let receivedBytes = 0;
   for await (const buffer of request.iterator({ destroyOnReturn: false })) {
+    hash.update(buffer);
+    buffer.copy(bytes, receivedBytes);
     receivedBytes += buffer.length;
-    if (receivedBytes > expectedBytes) {
+    if (receivedBytes > bytes.length) {
       break;
     }
-    hash.update(buffer);
-    buffers.push(buffer);
   }
-  if (receivedBytes !== expectedBytes) {
+  if (receivedBytes !== bytes.length) {
     throw createInvalidChunkError(
-      `This chunk must have exactly ${expectedBytes} bytes.`,
+      `This chunk must have exactly ${bytes.length} bytes.`,
     );
   }
-  return { buffers, digest: hash.digest('hex') };
+  return hash.digest('hex');
 }
 
 /**
@@ -59,25 +59,18 @@ async function claimChunk(
   return rowCount === 1;
 }
 
-export async function receiveChunk(
+async function storeChunk(
   services: Services,
   viewer: UserViewer,
-  { uploadId, chunkIndex }: { uploadId: string; chunkIndex: number },
-  request: IncomingMessage,
+  upload: UploadRow,
+  {
+    chunkIndex,
+    bytes,
+    digest,
+  }: { chunkIndex: number; bytes: Buffer; digest: string },
 ): Promise<void> {
   const { db, storage } = services;
-  const upload = await getLiveUpload(db, viewer, uploadId);
-  const chunkCount = countChunks(upload.sizeBytes);
-  if (chunkIndex >= chunkCount) {
-    throw createInvalidChunkError(
-      `This upload has chunks 0 to ${chunkCount - 1}.`,
-    );
-  }
-  const { buffers, digest } = await readChunk(
-    request,
-    getChunkLength(upload.sizeBytes, chunkIndex),
-  );
-
+  const uploadId = upload.id;
   if (!(await claimChunk(services, uploadId, chunkIndex, digest))) {
     if ((await getLiveUpload(db, viewer, uploadId)).state === 'open') {
       throw createBusyError();
@@ -88,11 +81,7 @@ export async function receiveChunk(
 
   let partTag: string | undefined;
   try {
-    partTag = await storage.writePart(
-      getMultipart(upload),
-      chunkIndex,
-      buffers,
-    );
+    partTag = await storage.writePart(getMultipart(upload), chunkIndex, bytes);
   } catch (error) {
     // Answers 404 if the write failed because the upload was cancelled meanwhile.
     await getLiveUpload(db, viewer, uploadId);
@@ -108,4 +97,27 @@ export async function receiveChunk(
         ),
       );
   }
+}
+
+export async function receiveChunk(
+  services: Services,
+  viewer: UserViewer,
+  { uploadId, chunkIndex }: { uploadId: string; chunkIndex: number },
+  request: IncomingMessage,
+): Promise<void> {
+  const upload = await getLiveUpload(services.db, viewer, uploadId);
+  const chunkCount = countChunks(upload.sizeBytes);
+  if (chunkIndex >= chunkCount) {
+    throw createInvalidChunkError(
+      `This upload has chunks 0 to ${chunkCount - 1}.`,
+    );
+  }
+  await withChunkBuffer(async buffer => {
+    const bytes = buffer.subarray(
+      0,
+      getChunkLength(upload.sizeBytes, chunkIndex),
+    );
+    const digest = await readChunk(request, bytes);
+    await storeChunk(services, viewer, upload, { chunkIndex, bytes, digest });
+  });
 }

@@ -12,7 +12,6 @@ import {
 import { dirname, resolve, sep } from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { sumBy } from 'es-toolkit';
 import { CHUNK_BYTES } from '../../../../domain/limits';
 import {
   StorageFullError,
@@ -94,19 +93,20 @@ export class DirectoryStorage implements Storage {
   async writePart(
     { key }: Multipart,
     partIndex: number,
-    buffers: Buffer[],
+    bytes: Buffer,
   ): Promise<string> {
-    const partBytes = sumBy(buffers, buffer => buffer.length);
     const file = await open(this.findLocalPath(key), 'r+');
     try {
-      const { bytesWritten } = await file.writev(
-        buffers,
+      const { bytesWritten } = await file.write(
+        bytes,
+        0,
+        bytes.length,
         partIndex * CHUNK_BYTES,
       );
       // A disk that fills during the call yields a short write, not an error.
-      if (bytesWritten < partBytes) {
+      if (bytesWritten < bytes.length) {
         throw new StorageFullError(
-          `Wrote ${bytesWritten} of ${partBytes} bytes`,
+          `Wrote ${bytesWritten} of ${bytes.length} bytes`,
         );
       }
       await file.datasync();

@@ -96,9 +96,7 @@ export class S3Storage implements Storage {
           });
         } else {
           multipart ??= { key, multipartId: await this.beginMultipart(key) };
-          partTags.push(
-            await this.writePart(multipart, partTags.length, [part]),
-          );
+          partTags.push(await this.writePart(multipart, partTags.length, part));
         }
       }
       if (multipart) {
@@ -154,14 +152,14 @@ export class S3Storage implements Storage {
   async writePart(
     { key, multipartId }: Multipart,
     partIndex: number,
-    buffers: Buffer[],
+    bytes: Buffer,
   ): Promise<string> {
     const { ETag } = await this.client
       .uploadPart({
         ...this.locateObject(key),
         UploadId: multipartId,
         PartNumber: partIndex + 1,
-        Body: Buffer.concat(buffers),
+        Body: bytes,
       })
       .catch(translateWriteError);
     return ETag as string;

@@ -26,11 +26,11 @@ export interface Storage {
 
   /** Resolves to the `multipartId`. */
   beginMultipart(key: string, sizeBytes: number): Promise<string>;
-  /** Resolves to the tag that `finishMultipart` needs for this part. */
+  /** Resolves to the tag that `finishMultipart` needs. The caller may then reuse `bytes`. */
   writePart(
     multipart: Multipart,
     partIndex: number,
-    buffers: Buffer[],
+    bytes: Buffer,
   ): Promise<string>;
   /** Idempotent. */
   finishMultipart(multipart: Multipart, partTags: string[]): Promise<void>;
