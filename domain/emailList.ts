@@ -8,7 +8,8 @@ function splitLine(line: string): string[] {
   const entries = emailAddresses.parseAddressList({
     input: line,
     rfc6532: true,
-    commaInDisplayName: true,
+    // A dotted word before a comma may be a mistyped address, which must not pass as a surname.
+    commaInDisplayName: !/\w\.\w+\s*,/.test(line),
   });
   if (!entries) {
     return line.split(/[\s,]+/).filter(Boolean);

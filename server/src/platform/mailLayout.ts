@@ -48,6 +48,7 @@ export function composeMail(
     <html lang="en">
       <head>
         <meta charset="utf-8" />
+        <title>${subject}</title>
         <meta name="viewport" content="width=device-width" />
       </head>
       <body

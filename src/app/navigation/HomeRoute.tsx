@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SignOutSheet } from '../../features/account/components/SignOutSheet';
 import { SignInFlow } from '../../features/auth/screens/SignInFlow';
 import { useSessionState } from '../../shared/api/sessionContext';
 import { getAccountScope } from '../../shared/api/sessionManager';
@@ -9,6 +10,7 @@ import { AccountStack } from './AccountStack';
 /** After an expired session, sign-in covers the account's screens, which stay mounted as they were. */
 export function HomeRoute(): ReactNode {
   const { account, isExpired } = useSessionState();
+  const [isSigningOut, setIsSigningOut] = useState(false);
   const hasProfile = account !== null && account.user.displayName !== '';
   return (
     <>
@@ -16,10 +18,20 @@ export function HomeRoute(): ReactNode {
         <View aria-hidden={isExpired} style={StyleSheet.absoluteFill}>
           <AccountProvider key={getAccountScope(account)} account={account}>
             <AccountStack />
+            <SignOutSheet
+              visible={isSigningOut}
+              account={account}
+              scope="here"
+              onClose={() => setIsSigningOut(false)}
+            />
           </AccountProvider>
         </View>
       )}
-      {(!hasProfile || isExpired) && <SignInFlow />}
+      {(!hasProfile || isExpired) && (
+        <SignInFlow
+          onSignOut={hasProfile ? () => setIsSigningOut(true) : undefined}
+        />
+      )}
     </>
   );
 }

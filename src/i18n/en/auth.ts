@@ -8,6 +8,7 @@ export const auth = {
   hidePassword: 'Hide password',
   passwordHint: 'At least {{count}} characters.',
   signIn: 'Sign in',
+  signOut: 'Remove this account from the device',
   emailLink: 'Email me a sign-in link',
   forgotPassword: 'Forgot password?',
   newHere: 'New here?',

@@ -70,6 +70,17 @@ describe('email sign-in', () => {
     expect(overview.workspaces).toMatchObject([{ role: 'admin' }]);
   });
 
+  test('puts the share that asked for sign-in into the link', async () => {
+    const email = createEmail();
+    await server.anonymous.post('/auth/email-link', {
+      email,
+      share: 'share-1',
+    });
+    expect((await server.mailbox.takeMail(email)).text).toContain(
+      `${server.url}/app/verify?share=share-1&token=`,
+    );
+  });
+
   test('accepts a link only once', async () => {
     const { token } = await requestChallenge();
     expect((await postAnonymously('/auth/verify', { token })).status).toBe(200);

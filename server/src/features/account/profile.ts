@@ -6,7 +6,7 @@ import type { UserViewer } from '../access/viewer';
 import { users } from '../auth/tables';
 import { getUserRow, toUserRecord } from '../auth/users';
 import { announceToWorkspace } from '../sync/announcements';
-import { listWorkspaces } from '../workspaces/service';
+import { listWorkspaces, nameInitialWorkspace } from '../workspaces/service';
 import { enqueueAuthorRestamps } from './authoredRecords';
 
 export async function getProfile(
@@ -37,6 +37,9 @@ export function renameUser(
   displayName: string,
 ): Promise<void> {
   return db.transaction(async tx => {
+    if ((await getUserRow(tx, userId)).displayName === '') {
+      await nameInitialWorkspace(tx, userId, displayName);
+    }
     await tx.update(users).set({ displayName }).where(eq(users.id, userId));
     await enqueueAuthorRestamps(tx, userId, 'renamed');
     await announceProfileChange(tx, userId);

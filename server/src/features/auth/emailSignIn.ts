@@ -8,7 +8,11 @@ import { HttpError } from '../../platform/http/errors';
 import { enqueueJob } from '../../platform/jobs';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
-import { acceptInvitations, insertWorkspace } from '../workspaces/service';
+import {
+  acceptInvitations,
+  INITIAL_WORKSPACE_NAME,
+  insertWorkspace,
+} from '../workspaces/service';
 import {
   CHALLENGE_LIFETIME_MINUTES,
   consumeChallenge,
@@ -70,7 +74,7 @@ async function findOrCreateUser(
     .onConflictDoNothing()
     .returning();
   if (newUser && !(await hasInvitation(tx, email))) {
-    await insertWorkspace(tx, newUser, 'My workspace', now);
+    await insertWorkspace(tx, newUser, INITIAL_WORKSPACE_NAME, now);
   }
   const user = newUser ?? (await findUserByEmail(tx, email));
   if (!user) {

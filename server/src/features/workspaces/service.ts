@@ -1,5 +1,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
+import { MAX_PROJECT_NAME_LENGTH } from '../../../../domain/limits';
 import type { Workspace } from '../../../../domain/schemas/projects';
+import { truncateCharacters } from '../../../../domain/text';
 import { getOnlyRow, type Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
@@ -10,6 +12,8 @@ import type { UserRow } from '../auth/tables';
 import { getUserRow } from '../auth/users';
 import { announceToWorkspace } from '../sync/announcements';
 import { members, workspaces } from './tables';
+
+export const INITIAL_WORKSPACE_NAME = 'My workspace';
 
 export function listWorkspaces(
   executor: Executor,
@@ -83,6 +87,28 @@ export async function renameWorkspace(
   );
   await announceToWorkspace(db, workspaceId);
   return { id: workspaceId, name, ownerId, role: 'admin' };
+}
+
+/** Invitations show the workspace's name, where INITIAL_WORKSPACE_NAME would mean nothing. */
+export async function nameInitialWorkspace(
+  tx: Executor,
+  ownerId: string,
+  ownerName: string,
+): Promise<void> {
+  await tx
+    .update(workspaces)
+    .set({
+      name: truncateCharacters(
+        `${ownerName}'s workspace`,
+        MAX_PROJECT_NAME_LENGTH,
+      ),
+    })
+    .where(
+      and(
+        eq(workspaces.ownerId, ownerId),
+        eq(workspaces.name, INITIAL_WORKSPACE_NAME),
+      ),
+    );
 }
 
 /** Activates the memberships invited under the user's address. Only the user's own request may cause this. */

@@ -25,7 +25,7 @@ export function ProfileHeader({ user }: { user: User }): ReactNode {
 
   return (
     <View style={styles.header}>
-      <Touchable aria-label={t('change')} onPress={() => setIsMenuOpen(true)}>
+      <View>
         <Avatar
           name={user.displayName}
           imageUrl={user.avatarUrl}
@@ -38,10 +38,16 @@ export function ProfileHeader({ user }: { user: User }): ReactNode {
             style={[StyleSheet.absoluteFill, styles.spinner]}
           />
         )}
-        <View style={styles.cameraBadge}>
-          <Icon name="photo-camera-outline" size={14} />
-        </View>
-      </Touchable>
+        <Touchable
+          aria-label={t('change')}
+          onPress={() => setIsMenuOpen(true)}
+          style={StyleSheet.absoluteFill}
+        >
+          <View style={styles.cameraBadge}>
+            <Icon name="photo-camera-outline" size={14} />
+          </View>
+        </Touchable>
+      </View>
       <View style={styles.identity}>
         <Text size={24} weight="bold" numberOfLines={2}>
           {user.displayName}

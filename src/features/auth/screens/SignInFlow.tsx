@@ -39,6 +39,8 @@ interface Props {
   shareToken?: string;
   /** Adds a Cancel button to the first step. */
   onCancel?: () => void;
+  /** Adds a Sign out button, for an expired account whose data is still on the device. */
+  onSignOut?: () => void;
 }
 
 /** Keep it mounted until the session store holds an unexpired account that has a name. */
@@ -47,6 +49,7 @@ export function SignInFlow({
   message,
   shareToken,
   onCancel,
+  onSignOut,
 }: Props): ReactNode {
   const { t } = useTranslation(['auth', 'common']);
   const { defaultServerUrl, canChangeServer } = useDevice();
@@ -168,6 +171,9 @@ export function SignInFlow({
               label={t('common:cancel')}
               onPress={onCancel}
             />
+          )}
+          {onSignOut && (
+            <Button variant="quiet" label={t('signOut')} onPress={onSignOut} />
           )}
         </AuthPage>
       );

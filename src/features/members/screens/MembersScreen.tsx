@@ -44,7 +44,9 @@ export function MembersScreen({ route }: ScreenProps<'Members'>): ReactNode {
       return error ? (
         <LoadFailure error={error} onRetry={refetch} />
       ) : (
-        <SkeletonList />
+        <ScrollBody>
+          <SkeletonList />
+        </ScrollBody>
       );
     }
     return (

@@ -147,8 +147,8 @@ const useStyles = defineStyles(colors => ({
   },
   badge: {
     position: 'absolute',
-    right: -5,
-    bottom: -5,
+    right: -7,
+    bottom: -9,
     width: 20,
     height: 20,
     alignItems: 'center',

@@ -17,7 +17,9 @@ function SettingsBody(): ReactNode {
     return error ? (
       <LoadFailure error={error} onRetry={refetch} />
     ) : (
-      <SkeletonList />
+      <ScrollBody>
+        <SkeletonList />
+      </ScrollBody>
     );
   }
   return (

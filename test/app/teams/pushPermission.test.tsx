@@ -1,0 +1,86 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { PushNotice } from '../../../src/features/notifications/components/PushNotice';
+import { showPushMessages } from '../../../src/features/notifications/showPushMessages';
+import { createTestDevice, renderInShell } from '../support/renderInShell';
+
+const MESSAGE = {
+  id: 'notification-1',
+  authorName: 'Mika Kim',
+  action: 'approved',
+  count: 1,
+  targetName: 'Hero.mp4',
+  projectName: 'Alpine spot',
+  excerpt: null,
+};
+
+function createNotifier({ userAllows }) {
+  let isGranted = false;
+  return {
+    showNotification: jest.fn(async () => {}),
+    permission: {
+      isGranted: async () => isGranted,
+      requestPermission: jest.fn(async () => (isGranted = userAllows)),
+      openSettings: jest.fn(),
+    },
+  };
+}
+
+async function deliverMessages(notifier, messages) {
+  const gateway = { onMessage: jest.fn() };
+  showPushMessages(gateway, notifier, jest.fn());
+  await Promise.all(messages.map(gateway.onMessage.mock.lastCall[0]));
+}
+
+describe('showPushMessages', () => {
+  test('asks for no permission before the first message', async () => {
+    const notifier = createNotifier({ userAllows: true });
+    await deliverMessages(notifier, []);
+    expect(notifier.permission.requestPermission).not.toHaveBeenCalled();
+  });
+
+  test('shows the message that caused the prompt', async () => {
+    const notifier = createNotifier({ userAllows: true });
+    await deliverMessages(notifier, [MESSAGE]);
+    expect(notifier.showNotification).toHaveBeenCalledWith({
+      id: MESSAGE.id,
+      title: 'Mika Kim approved Hero.mp4',
+      body: 'Alpine spot',
+    });
+  });
+
+  test('after a refusal, neither asks again nor shows anything', async () => {
+    const notifier = createNotifier({ userAllows: false });
+    await deliverMessages(notifier, [MESSAGE, MESSAGE]);
+    expect(notifier.permission.requestPermission).toHaveBeenCalledTimes(1);
+    expect(notifier.showNotification).not.toHaveBeenCalled();
+  });
+});
+
+describe('PushNotice', () => {
+  async function pressPermissionNotice(notifier) {
+    await renderInShell(
+      <PushNotice />,
+      createTestDevice({ notifier, pushGateway: {} }),
+    );
+    const notice = await screen.findByRole('button', {
+      name: /Notifications are off/,
+    });
+    await act(async () => fireEvent.press(notice));
+  }
+
+  test('says so when the build has no push gateway', async () => {
+    await renderInShell(<PushNotice />);
+    expect(screen.getByText(/has no push service/)).toBeOnTheScreen();
+  });
+
+  test('disappears once permission is granted', async () => {
+    await pressPermissionNotice(createNotifier({ userAllows: true }));
+    expect(screen.queryByText(/Notifications are off/)).toBeNull();
+  });
+
+  test("opens the system's settings when permission is refused", async () => {
+    const notifier = createNotifier({ userAllows: false });
+    await pressPermissionNotice(notifier);
+    expect(notifier.permission.openSettings).toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,41 @@
+import { expect, test } from 'vitest';
+import { emailListSchema } from '../../domain/emailList';
+
+test.each([
+  ['commas', 'mika@example.com,jo@example.com,'],
+  ['spaces', ' mika@example.com  jo@example.com '],
+  ['a spreadsheet column', 'mika@example.com\r\njo@example.com\r\n'],
+  ['display names', 'Mika Kim <mika@example.com>, Jó Ortiz <jo@example.com>'],
+  [
+    'quoted names with commas',
+    '"Kim, Mika" <mika@example.com>, jo@example.com',
+  ],
+  [
+    "Outlook's form",
+    'Kim, Mika <mika@example.com>; Ortiz, Jo <jo@example.com>;',
+  ],
+  ['links', 'mailto:mika@example.com mailto:jo@example.com'],
+  [
+    'invisible and full-width characters',
+    '\u202amika@example.com\u202c，jo＠example.com\u00a0',
+  ],
+  [
+    'repeats in another case',
+    'Mika@Example.com, jo@example.com, mika@example.com',
+  ],
+])('reads addresses from %s', (_name, text) => {
+  expect(emailListSchema.parse(text)).toEqual([
+    'mika@example.com',
+    'jo@example.com',
+  ]);
+});
+
+test.each([
+  ['mika@example.com, jo.example.com', 'jo.example.com'],
+  ['jo.example.com, Mika <mika@example.com>', 'jo.example.com'],
+  ['Mika Kim mika@example.com', 'Mika'],
+])('names the entry of "%s" that is no address', (text, entry) => {
+  expect(emailListSchema.safeParse(text).error.issues[0].message).toBe(
+    `"${entry}" isn't an email address.`,
+  );
+});

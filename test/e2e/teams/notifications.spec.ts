@@ -1,0 +1,150 @@
+import type { Page } from '@playwright/test';
+import { uploadFile, waitForProcessing } from '../../../dev/uploadFile';
+import { createClip } from '../../support/mediaFixtures';
+import { seedAsset, type Studio, type TestUser } from '../../support/studio';
+import { deleteAsset, postComment, setStatus } from '../../support/teamSteps';
+import { getButton, getHeading } from '../support/browserSteps';
+import { expect, test, type OpenApp } from '../support/fixtures';
+
+const getBanner = (page: Page) =>
+  page.getByRole('log', { name: 'New notification' });
+const getInboxTab = (page: Page) => page.getByRole('tab', { name: /^Inbox/ });
+
+/** Resolves once the push gateway has read the feed, and so raises whatever follows. */
+async function openWithPush(openApp: OpenApp, user: TestUser, path: string) {
+  const page = await openApp(user, '/health');
+  await Promise.all([page.waitForResponse(/channel=push/), page.goto(path)]);
+  return page;
+}
+
+/** Returns the growing list of texts that the banner has shown. */
+async function recordBanners(page: Page) {
+  const texts = new Set<string>();
+  await page.exposeFunction('reportBanner', (text: string) => texts.add(text));
+  await page.evaluate(() =>
+    new MutationObserver(() => {
+      const banner = document.querySelector('[role=log]');
+      if (banner) {
+        globalThis.reportBanner(banner.textContent);
+      }
+    }).observe(document.body, {
+      subtree: true,
+      childList: true,
+      characterData: true,
+    }),
+  );
+  return () => [...texts];
+}
+
+function mentionAdmin({ admin, member }: Studio, assetId: string, fields = {}) {
+  return postComment(member, assetId, {
+    text: '@Jo Ortiz check the logo',
+    mentionedUserIds: [admin.id],
+    ...fields,
+  });
+}
+
+test('acceptance 11: with push for mentions off, a mention reaches only the Inbox', async ({
+  studio,
+  openApp,
+}) => {
+  const asset = await seedAsset(studio);
+  const page = await openWithPush(openApp, studio.admin, '/app/inbox');
+  const listBanners = await recordBanners(page);
+  await getButton(page, 'Notification settings').tap();
+  await Promise.all([
+    page.waitForResponse(/notification-prefs\/mention/),
+    page.getByRole('switch', { name: 'Mentions: Push' }).tap(),
+  ]);
+  await getButton(page, 'Back').tap();
+
+  await mentionAdmin(studio, asset.id);
+  await expect(
+    getButton(page, /^Unread Mika Kim mentioned you on Clip.mp4/),
+  ).toBeVisible();
+
+  // Pushes arrive in order, so a later one proves that the mention's is not still on its way.
+  await setStatus(studio.member, asset.id, 'approved');
+  await expect
+    .poll(listBanners)
+    .toEqual([expect.stringContaining('Mika Kim approved Clip.mp4')]);
+});
+
+test("with push on, a mention arrives, and its push, Inbox item and mail open the comment's frame", async ({
+  server,
+  studio,
+  openApp,
+}) => {
+  const { admin, project } = studio;
+  const assetId = await uploadFile(
+    admin,
+    project.rootFolderId,
+    await createClip({ seconds: 4 }),
+    { name: 'Hero.mp4' },
+  );
+  await waitForProcessing(admin, assetId);
+  const page = await openWithPush(openApp, admin, '/app/inbox');
+  const position = page.getByRole('slider').first();
+
+  await mentionAdmin(studio, assetId, { timecodeMs: 3000 });
+  await getBanner(page).getByText('Mika Kim mentioned you on Hero.mp4').tap();
+  await expect(position).toHaveAttribute('aria-valuetext', /^00:03/);
+  await getButton(page, 'Back').tap();
+
+  await getButton(page, /^Mika Kim mentioned you on Hero.mp4 00:03/).tap();
+  await expect(position).toHaveAttribute('aria-valuetext', /^00:03/);
+
+  const { text } = await server.mailbox.takeMail(admin.email);
+  await page.goto(/http\S+/.exec(text)[0]);
+  await expect(position).toHaveAttribute('aria-valuetext', /^00:03/);
+});
+
+test('the Inbox counts unread items live, says what was deleted, and marks all read', async ({
+  studio,
+  openApp,
+}) => {
+  const asset = await seedAsset(studio);
+  await studio.admin.patch('/notification-prefs/comment', { push: false });
+  const page = await openApp(studio.admin, '/app/inbox');
+  await expect(getHeading(page, "You're all caught up")).toBeVisible();
+
+  await postComment(studio.member, asset.id);
+  await expect(getInboxTab(page)).toHaveAccessibleName('Inbox, 1 unread');
+  await deleteAsset(studio, asset.id);
+  await expect(getButton(page, /^Unread Mika Kim commented/)).toContainText(
+    'This file was deleted.',
+  );
+  await getButton(page, 'Mark all read').tap();
+  await expect(getInboxTab(page)).toHaveAccessibleName('Inbox');
+});
+
+test('scrolling the Inbox loads older items', async ({ studio, openApp }) => {
+  const asset = await seedAsset(studio);
+  for (let number = 1; number <= 32; number += 1) {
+    await postComment(studio.member, asset.id, { text: `Note ${number}` });
+  }
+  await expect
+    .poll(() => studio.admin.get('/notifications/unread-count'))
+    .toEqual({ count: 32 });
+  const page = await openApp(studio.admin, '/app/inbox');
+  await page.getByText('Note 32').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(page.getByText('Note 1', { exact: true })).toBeInViewport({
+      timeout: 300,
+    });
+  }).toPass();
+});
+
+test('a switch that cannot be saved moves back, and says why', async ({
+  studio,
+  openApp,
+}) => {
+  const page = await openApp(studio.admin, '/app/account/notifications');
+  const muteSwitch = page.getByRole('switch', { name: 'Mute Alpine spot' });
+  await Promise.all([page.waitForResponse(/mute/), muteSwitch.tap()]);
+  await page.route(/mute/, route => route.abort());
+  await muteSwitch.tap();
+  await expect(page.getByText("Can't reach the server")).toBeVisible();
+  await expect(muteSwitch).toBeChecked();
+});

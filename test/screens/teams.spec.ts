@@ -1,0 +1,233 @@
+import type { Page } from '@playwright/test';
+import { renderStill } from '../../dev/demo/media/renderStill';
+import { uploadFile, waitForProcessing } from '../../dev/uploadFile';
+import {
+  closeSheet,
+  getButton,
+  getHeading,
+  getRadio,
+} from '../e2e/support/browserSteps';
+import { expect, test, type OpenApp } from '../e2e/support/fixtures';
+import {
+  addMember,
+  createEmail,
+  seedVisitor,
+  type Studio,
+  type TestUser,
+} from '../support/studio';
+import {
+  deleteAsset,
+  postComment,
+  setStatus,
+  takeSignInMail,
+} from '../support/teamSteps';
+import { captureScreen } from './captureScreen';
+
+const PROJECT_NAMES = [
+  'Spring lookbook',
+  'Night titles',
+  'Desert run, international cut-downs and social versions',
+  'Lakeside launch',
+];
+
+async function uploadStill(
+  user: TestUser,
+  folderId: string,
+  seed: number,
+  name: string,
+) {
+  const still = await renderStill(seed, { width: 640, height: 360 });
+  return waitForProcessing(
+    user,
+    await uploadFile(user, folderId, still, { name }),
+  );
+}
+
+async function seedProjects({ admin, workspace }: Studio) {
+  for (const [seed, name] of PROJECT_NAMES.entries()) {
+    const project = await admin.post('/projects', {
+      workspaceId: workspace.id,
+      name,
+    });
+    const asset = await uploadStill(
+      admin,
+      project.rootFolderId,
+      seed + 1,
+      'Cover.jpg',
+    );
+    await setStatus(admin, asset.id, seed % 2 ? 'needs_review' : 'none');
+  }
+}
+
+async function captureSheet(
+  page: Page,
+  buttonName: string | RegExp,
+  name: string,
+) {
+  await getButton(page, buttonName).first().tap();
+  await captureScreen(page, name);
+  await closeSheet(page);
+}
+
+async function captureLoadStates(
+  openApp: OpenApp,
+  user: TestUser,
+  path: string,
+  requestPattern: RegExp,
+  name: string,
+) {
+  const page = await openApp(user, '/health');
+  await page.route(requestPattern, () => {});
+  await page.goto(path);
+  await expect(page.getByLabel('Loading').last()).toBeVisible();
+  await captureScreen(page, `${name}-loading`);
+  await page.route(requestPattern, route => route.abort());
+  await page.reload();
+  await expect(getButton(page, /^Retry/)).toBeVisible();
+  await captureScreen(page, `${name}-error`);
+}
+
+test('sign-in', async ({ server, openApp }) => {
+  const email = createEmail();
+  const page = await openApp(null);
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill('wrong password');
+  await getButton(page, 'Sign in').tap();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'sign-in');
+  await getButton(page, 'Create an account').tap();
+  await captureScreen(page, 'sign-in-email');
+  await getButton(page, 'Email me a code').tap();
+  await expect(getHeading(page, 'Check your email')).toBeVisible();
+  await captureScreen(page, 'sign-in-code');
+  await page.goto((await takeSignInMail(server.mailbox, email)).link);
+  await expect(getButton(page, 'Open in the app')).toBeVisible();
+  await captureScreen(page, 'sign-in-link');
+  await getButton(page, 'Continue in this browser').tap();
+  await page.getByLabel('Your name').fill('Noor Haddad');
+  await captureScreen(page, 'sign-in-profile');
+  await getButton(page, 'Get started').tap();
+  await expect(getHeading(page, 'Create your first project')).toBeVisible();
+  await captureScreen(page, 'projects-empty');
+  await captureSheet(page, 'New project', 'projects-new');
+});
+
+test('projects and settings', async ({ studio, openApp }) => {
+  await seedProjects(studio);
+  const page = await openApp(studio.admin);
+  await expect(getButton(page, /^Lakeside launch/)).toBeVisible();
+  await captureScreen(page, 'projects');
+  await captureSheet(page, /^Workspace:/, 'projects-workspaces');
+  await page.goto(`/app/projects/${studio.project.id}/settings`);
+  await expect(page.getByRole('switch', { name: /^Alex Lund/ })).toBeVisible();
+  await captureScreen(page, 'project-settings');
+  await page.goto('/app/account/notifications');
+  await expect(
+    page.getByRole('switch', { name: 'Mentions: Push' }),
+  ).toBeVisible();
+  await captureScreen(page, 'notification-settings');
+});
+
+test('members', async ({ server, studio, openApp }) => {
+  const { admin, workspace, project } = studio;
+  await addMember(
+    server,
+    project,
+    'member',
+    'Maximiliane von Hohenberg-Lichtenstein',
+  );
+  await admin.post(`/workspaces/${workspace.id}/members`, {
+    emails: [
+      'noor@example.org',
+      'accounts.payable.and.approvals@marketing.example.org',
+    ],
+    role: 'reviewer',
+    projectIds: [project.id],
+  });
+  const page = await openApp(admin, `/app/workspaces/${workspace.id}/members`);
+  await expect(getButton(page, /^Mika Kim/)).toBeVisible();
+  await captureScreen(page, 'members');
+  await captureSheet(page, /^noor@/, 'members-details');
+  await getButton(page, 'Invite people').tap();
+  await page
+    .getByLabel('Email addresses')
+    .fill('sam@example.org, lee.example.org');
+  await getRadio(page, 'Reviewer').tap();
+  await getButton(page, 'Send invitations').tap();
+  await captureScreen(page, 'members-invite');
+  await page.setContent(
+    (await server.mailbox.takeMail('noor@example.org')).html,
+  );
+  await captureScreen(page, 'mail-invitation');
+});
+
+test('inbox', async ({ server, studio, openApp }) => {
+  const { admin, member, reviewer, project } = studio;
+  const page = await openApp(admin, '/app/inbox');
+  await expect(getHeading(page, "You're all caught up")).toBeVisible();
+  await captureScreen(page, 'inbox-empty');
+
+  const [ridge, lake, scrap] = await Promise.all(
+    [
+      'Ridge sunrise.jpg',
+      'A004_C012 lake wide, second unit, graded v12.jpg',
+      'Scrap.jpg',
+    ].map((name, seed) =>
+      uploadStill(member, project.rootFolderId, seed, name),
+    ),
+  );
+  await postComment(member, scrap.id);
+  await setStatus(await seedVisitor(studio, [lake]), lake.id, 'rejected');
+  await expect(getButton(page, /^Unread Rae/)).toBeVisible();
+  await admin.post('/notifications/read');
+  await deleteAsset(studio, scrap.id);
+  await setStatus(reviewer, ridge.id, 'approved');
+  await postComment(reviewer, lake.id, {
+    text: 'The sky is a touch too warm here. Could we pull it back towards the look of the first round, and lift the shadows?',
+  });
+  await postComment(member, ridge.id, {
+    text: '@Jo Ortiz is the logo clear of the safe area?',
+    mentionedUserIds: [admin.id],
+  });
+  await expect(page.getByRole('log')).toContainText('mentioned you');
+  await captureScreen(page, 'inbox-banner');
+  await expect(page.getByRole('log')).toBeHidden();
+  await captureScreen(page, 'inbox');
+  await page.setContent(
+    server.mailbox.mails.find(
+      mail => mail.to === admin.email && mail.subject.includes('mentioned'),
+    ).html,
+  );
+  await captureScreen(page, 'mail-mention');
+});
+
+test('account', async ({ studio, openApp }) => {
+  await studio.admin.post('/workspaces', { name: 'Personal' });
+  const page = await openApp(studio.admin, '/app/account');
+  await expect(getButton(page, 'Members')).toBeVisible();
+  await captureScreen(page, 'account');
+  await captureSheet(page, 'Password', 'account-password');
+  await captureSheet(page, 'Sign out', 'account-sign-out');
+  await captureSheet(page, 'Delete account', 'account-delete');
+});
+
+test('loading and error states', async ({
+  studio: { admin, workspace },
+  openApp,
+}) => {
+  await captureLoadStates(openApp, admin, '/app', /\d\/overview/, 'projects');
+  await captureLoadStates(
+    openApp,
+    admin,
+    '/app/inbox',
+    /channel=inApp/,
+    'inbox',
+  );
+  await captureLoadStates(
+    openApp,
+    admin,
+    `/app/workspaces/${workspace.id}/members`,
+    /\d\/workspaces/,
+    'members',
+  );
+});
