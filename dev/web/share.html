@@ -11,6 +11,7 @@
   </head>
   <body>
     <div id="root"></div>
-    <script type="module" src="./main.ts"></script>
+    <!-- cover -->
+    <script type="module" src="../../web/share.tsx"></script>
   </body>
 </html>

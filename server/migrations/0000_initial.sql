@@ -248,6 +248,8 @@ CREATE TABLE "share_visits" (
 	"user_id" uuid,
 	"session_id" uuid,
 	"guest_name" text,
+	"view_count" integer DEFAULT 0 NOT NULL,
+	"viewed_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -1,3 +1,15 @@
 import type { SharingServices } from '../../shared/device/sharing';
 
-export const sharingServices: SharingServices = {};
+function ignoreDismissal(error: unknown): void {
+  if (!(error instanceof DOMException && error.name === 'AbortError')) {
+    throw error;
+  }
+}
+
+export const sharingServices: SharingServices =
+  'share' in navigator
+    ? {
+        shareLink: ({ title, url }) =>
+          navigator.share({ title, url }).catch(ignoreDismissal),
+      }
+    : {};

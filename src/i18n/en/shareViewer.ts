@@ -1,1 +1,73 @@
-export const shareViewer = {} as const;
+export const shareViewer = {
+  gallery: {
+    counts: {
+      video_one: '1 video',
+      video_other: '{{count}} videos',
+      image_one: '1 image',
+      image_other: '{{count}} images',
+      audio_one: '1 track',
+      audio_other: '{{count}} tracks',
+      file_one: '1 file',
+      file_other: '{{count}} files',
+    },
+    openUntil: 'Open until {{date}}',
+    progress: '{{approvedCount}} of {{total}} approved',
+    position: '{{number}} of {{total}}',
+    processing: 'Processing',
+    open: 'Open {{name}}',
+    openWithVerdict: 'Open {{name}}, {{verdict}}',
+    comment: 'Comment',
+    approval: {
+      undecided: 'Approve',
+      pending: 'Not sent yet',
+      approved: 'You approved',
+    },
+    verdicts: { approved: 'Approved', rejected: 'Changes requested' },
+    download: 'Download {{name}}',
+    downloadAll: 'Download all',
+    reviewingAs: 'Reviewing as {{name}}',
+    credit: 'Shared with Circletake',
+  },
+  expired: {
+    title: 'This link has expired',
+    message:
+      'Ask the person who sent it to extend it. The same link will then work again.',
+  },
+  revoked: {
+    title: 'This link was turned off',
+    message: 'Ask the person who sent it for a new one.',
+  },
+  unknown: {
+    title: "This link doesn't exist",
+    message:
+      'Check that you have the whole link, or ask the person who sent it for a new one.',
+  },
+  emptied: {
+    title: "There's nothing here any more",
+    message:
+      'Everything in this link was removed. Ask the person who sent it for an update.',
+  },
+  unsent_one: "1 of your changes wasn't sent. It's kept on this device.",
+  unsent_other:
+    "{{count}} of your changes weren't sent. They're kept on this device.",
+  passcode: {
+    title: 'Enter the passcode',
+    message: 'This link is protected. The person who sent it has the passcode.',
+    label: 'Passcode',
+    submit: 'Open',
+  },
+  signIn: {
+    message:
+      'This link is invite-only. Sign in to {{server}} with the address that was invited.',
+    notInvitedTitle: "You're not on the list",
+    notInvitedMessage:
+      "This link wasn't shared with {{email}}. Use the address that was invited, or ask the sender to add this one.",
+    switchAccount: 'Use another address',
+  },
+  name: {
+    title: "What's your name?",
+    label: 'Your name',
+    hint: 'It appears on your comments and approvals.',
+    submit: 'Continue',
+  },
+} as const;

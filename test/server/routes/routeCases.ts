@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createShare } from '../../support/shareSteps';
 import { createEmail, TEST_PASSWORD } from '../../support/studio';
 import { createName, FILE_BYTES } from './scene';
 
@@ -33,6 +34,7 @@ const targetProject = targetRecord(scene => scene.project);
 const targetWorkspace = targetRecord(scene => scene.workspace);
 const targetField = targetRecord(scene => scene.createField());
 const targetInvitation = targetRecord(scene => scene.createInvitation());
+const targetShare = targetRecord(scene => createShare(scene, [scene.asset]));
 const targetComment = targetRecord((scene, caller) =>
   scene.createComment(caller),
 );
@@ -267,6 +269,41 @@ export const ROUTE_CASES = {
   'POST /attachments/:key/download-link': [VIEWERS, targetAttachment],
   'GET /attachments/:key/preview': [VIEWERS, targetAttachment],
   'GET /attachment-files/:token': [NO_ONE, buildForgedLink],
+
+  'GET /shares': [USERS, buildEmptyRequest],
+  'GET /received-shares': [USERS, buildEmptyRequest],
+  'POST /shares': [
+    ADMIN,
+    sendBody(({ project, asset }) => ({
+      projectId: project.id,
+      assetIds: [asset.id],
+      title: 'Round 1',
+      passcode: 'alpine',
+      expiresAt: getNow(),
+    })),
+  ],
+  'GET /shares/:id': [ADMIN, targetShare()],
+  'PATCH /shares/:id': [
+    ADMIN,
+    targetShare(({ asset }) => ({
+      description: 'New grade',
+      accent: '#b4441c',
+      invitees: [createEmail()],
+      updateToLatest: [asset.id],
+    })),
+  ],
+  'POST /shares/:id/revoke': [ADMIN, targetShare()],
+  'POST /share-links/:token/visits': [
+    EVERYONE,
+    async scene => {
+      const gate = { passcode: 'alpine' };
+      const { token } = await createShare(scene, [scene.asset], gate);
+      return { token, body: { ...gate, visitToken: FORGED_TOKEN } };
+    },
+  ],
+  'GET /share-links/:token/poster': [NO_ONE, buildForgedLink],
+  'GET /visit': [['visitor'], buildEmptyRequest],
+  'PATCH /visit': [['visitor'], sendBody(() => ({ guestName: 'Rae' }))],
 
   'GET /notifications': [USERS, buildEmptyRequest],
   'GET /notifications/unread-count': [USERS, buildEmptyRequest],

@@ -13,7 +13,7 @@ export function createSessionEndedError(): HttpError {
   return new HttpError(401, 'unauthorized', 'Sign in to continue.');
 }
 
-async function authenticateRequest(
+export async function authenticateRequest(
   services: Services,
   authorization: string | undefined,
 ): Promise<Viewer> {

@@ -30,6 +30,14 @@ export function createVisitToken(services: Services, visitId: string): string {
   return signValue(services.settings.SECRET, 'visit-token', visitId);
 }
 
+/** The id of the visit that `token` names, whether or not that visit has ended. */
+export function readVisitToken(
+  services: Services,
+  token: string,
+): string | null {
+  return readSignedValue(services.settings.SECRET, 'visit-token', token);
+}
+
 /** Constant for a session or visit, so that media URLs are cacheable. */
 export function createMediaGrant(
   services: Services,
@@ -43,11 +51,7 @@ async function readBearerToken(
   services: Services,
   token: string,
 ): Promise<Credential | null> {
-  const visitId = readSignedValue(
-    services.settings.SECRET,
-    'visit-token',
-    token,
-  );
+  const visitId = readVisitToken(services, token);
   if (visitId) {
     return { kind: 'visitor', id: visitId };
   }

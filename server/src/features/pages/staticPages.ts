@@ -1,7 +1,10 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { createMiddleware } from 'hono/factory';
 import type { HttpEnvironment } from '../../platform/http/router';
+import { renderSharePage } from './sharePage';
 
 const PAGE_POLICY = [
   "default-src 'self'",
@@ -48,9 +51,11 @@ export function createStaticPages(root: string): Hono<HttpEnvironment> {
       serveBundleFile,
       serveStatic({ root, path: 'index.html' }),
     )
-    .get(
-      '/s/:token',
-      setPageHeaders,
-      serveStatic({ root, path: 'share.html' }),
-    );
+    .get('/s/:token', setPageHeaders, async context => {
+      const template = await readFile(join(root, 'share.html'), 'utf8');
+      const token = context.req.param('token');
+      return context.html(
+        await renderSharePage(context.var.services, template, token),
+      );
+    });
 }

@@ -1,3 +1,72 @@
-import type { JobDefinition } from '../../platform/jobs';
+import { eq } from 'drizzle-orm';
+import { z } from 'zod';
+import { buildShareLink } from '../../../../domain/shareRules';
+import { defineJob } from '../../platform/jobs';
+import { composeMail, type MailBlock } from '../../platform/mailLayout';
+import { users } from '../auth/tables';
+import { getStudioName } from './shareRows';
+import { shares, type ShareRow } from './tables';
 
-export const shareJobs: JobDefinition[] = [];
+function buildInstructions(
+  share: ShareRow,
+  email: string,
+  senderName: string,
+): string {
+  const sentences = [
+    "It opens in your browser, so there's nothing to install.",
+    share.visibility === 'invite' && `Sign in as ${email} to see it.`,
+    share.passcodeHash && `You'll need the passcode from ${senderName}.`,
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+/** The mail holds no passcode, and nothing that a passcode guards. */
+export const sendShareMailJob = defineJob({
+  name: 'send_share_mail',
+  pool: 'mail',
+  payloadSchema: z.object({
+    shareId: z.string(),
+    email: z.string(),
+    inviterId: z.string(),
+  }),
+  run: async ({ db, mailer, settings }, { shareId, email, inviterId }) => {
+    const [row] = await db
+      .select({ share: shares, inviterName: users.displayName })
+      .from(shares)
+      .leftJoin(users, eq(users.id, inviterId))
+      .where(eq(shares.id, shareId));
+    if (!row || row.share.revokedAt || !row.share.invitees.includes(email)) {
+      return;
+    }
+    const { share, inviterName } = row;
+    const studioName = await getStudioName(db, share);
+    const senderName = inviterName || studioName;
+    const subject = share.passcodeHash
+      ? `${senderName} invited you to a review`
+      : `${senderName} invited you to review ${share.title}`;
+    const introduction: MailBlock[] =
+      share.description && !share.passcodeHash
+        ? [{ type: 'quote', text: share.description }]
+        : [];
+    await mailer.sendMail(
+      composeMail(email, subject, [
+        ...introduction,
+        {
+          type: 'paragraph',
+          text: buildInstructions(share, email, senderName),
+        },
+        {
+          type: 'button',
+          label: 'Open the review',
+          url: buildShareLink(settings.PUBLIC_URL, share.token),
+        },
+        {
+          type: 'footnote',
+          text: `Sent for ${studioName}. If you weren't expecting this, you can ignore this email.`,
+        },
+      ]),
+    );
+  },
+});
+
+export const shareJobs = [sendShareMailJob];

@@ -81,10 +81,14 @@ export const shareVisits = pgTable(
     userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     sessionId: uuid().references(() => sessions.id, { onDelete: 'set null' }),
     guestName: text(),
+    /** Stays 0 for the project's own team. */
+    viewCount: integer().notNull().default(0),
+    viewedAt: createTimestampColumn().notNull().defaultNow(),
     createdAt: createTimestampColumn().notNull(),
   },
   table => [index().on(table.shareId), index().on(table.sessionId)],
 );
+export type VisitRow = typeof shareVisits.$inferSelect;
 
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Drizzle infers row types from the builders.
 export const createAuthorColumns = () => ({

@@ -1,5 +1,49 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useSessionState } from '../../../shared/api/sessionContext';
+import { useDevice } from '../../../shared/device/device';
+import type {
+  EntryStackParams,
+  ScreenProps,
+} from '../../../shared/navigation/routes';
+import { useGoBack } from '../../../shared/navigation/useGoBack';
+import { serverUrlSchema } from '../../auth/serverUrl';
+import { parseShareTarget } from '../linkContext';
+import { SharedLink } from '../SharedLink';
 
-export function SharedLinkScreen(): ReactNode {
-  return null;
+function RoutedLink({
+  params,
+}: {
+  params: EntryStackParams['SharedLink'];
+}): ReactNode {
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const { canChangeServer, defaultServerUrl } = useDevice();
+  const { account } = useSessionState();
+  const linkedServerUrl =
+    canChangeServer && serverUrlSchema.safeParse(params.server).data;
+  const [target, setTarget] = useState(() => parseShareTarget(params));
+
+  // In the Player, the back swipe would leave the whole share.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: target === null });
+  }, [navigation, target]);
+
+  return (
+    <SharedLink
+      serverUrl={
+        linkedServerUrl || defaultServerUrl || (account?.serverUrl ?? '')
+      }
+      token={params.token}
+      target={target}
+      onTargetChange={setTarget}
+      onClose={goBack}
+    />
+  );
+}
+
+export function SharedLinkScreen({
+  route: { params },
+}: ScreenProps<'SharedLink'>): ReactNode {
+  return <RoutedLink key={JSON.stringify(params)} params={params} />;
 }

@@ -1,5 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toRequestError } from '../../../shared/api/requestError';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { useGoBack } from '../../../shared/navigation/useGoBack';
+import { Button } from '../../../shared/ui/Button';
+import { Header } from '../../../shared/ui/Header';
+import { LoadFailure } from '../../../shared/ui/LoadFailure';
+import { Screen } from '../../../shared/ui/Screen';
+import { ScrollBody } from '../../../shared/ui/ScrollBody';
+import { SkeletonList } from '../../../shared/ui/Skeleton';
+import { LinkCard } from '../components/details/LinkCard';
+import { RecipientList } from '../components/details/RecipientList';
+import { ShareActions } from '../components/details/ShareActions';
+import { SharedAssetList } from '../components/details/SharedAssetList';
+import { ShareSummary } from '../components/ShareSummary';
+import { useShareDetails } from '../hooks/useShareQueries';
 
-export function ShareDetailsScreen(): ReactNode {
-  return null;
+export function ShareDetailsScreen({
+  route,
+}: ScreenProps<'ShareDetails'>): ReactNode {
+  const { t } = useTranslation(['shares', 'common']);
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const { data, error, refetch } = useShareDetails(route.params.shareId);
+  const share = error && toRequestError(error).isRefusal ? undefined : data;
+
+  const editButton = share && share.state !== 'revoked' && (
+    <Button
+      variant="plain"
+      label={t('common:edit')}
+      onPress={() =>
+        navigation.navigate('ShareEditor', {
+          projectId: share.projectId,
+          shareId: share.id,
+        })
+      }
+    />
+  );
+  return (
+    <Screen>
+      <Header
+        title={t('details.title')}
+        trailing={editButton}
+        onBack={goBack}
+      />
+      {!share &&
+        (error ? (
+          <LoadFailure error={error} onRetry={refetch} />
+        ) : (
+          <SkeletonList />
+        ))}
+      {share && (
+        <ScrollBody>
+          <ShareSummary share={share} />
+          {share.state !== 'revoked' && <LinkCard share={share} />}
+          <RecipientList recipients={share.recipients} />
+          {share.assets.length > 0 && <SharedAssetList share={share} />}
+          {share.state !== 'revoked' && <ShareActions share={share} />}
+        </ScrollBody>
+      )}
+    </Screen>
+  );
 }

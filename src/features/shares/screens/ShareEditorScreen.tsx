@@ -1,5 +1,65 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { findAssetList } from '../../../shared/navigation/assetLists';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { useGoBack } from '../../../shared/navigation/useGoBack';
+import { Header } from '../../../shared/ui/Header';
+import { LoadFailure } from '../../../shared/ui/LoadFailure';
+import { Screen } from '../../../shared/ui/Screen';
+import { SkeletonList } from '../../../shared/ui/Skeleton';
+import { useProject } from '../../../sync/overviewHooks';
+import { useProjectLoad } from '../../../sync/recordHooks';
+import { useSync } from '../../../sync/syncContext';
+import { ShareEditor } from '../components/editor/ShareEditor';
+import { useShareDetails } from '../hooks/useShareQueries';
 
-export function ShareEditorScreen(): ReactNode {
-  return null;
+export function ShareEditorScreen({
+  route,
+}: ScreenProps<'ShareEditor'>): ReactNode {
+  const { t } = useTranslation('shares');
+  const { projectId, shareId, assetListId } = route.params;
+  const goBack = useGoBack();
+  const sync = useSync();
+  const project = useProject(projectId);
+  const projectLoad = useProjectLoad(projectId);
+  const { data: share, error: shareError, refetch } = useShareDetails(shareId);
+
+  // The editor takes a missing asset for a deleted one, which a stale cache would make untrue.
+  const [hasPulled, setHasPulled] = useState(false);
+  useEffect(() => {
+    sync.pullProject(projectId).then(() => setHasPulled(true));
+  }, [sync, projectId]);
+
+  const header = (
+    <Header
+      title={t(shareId ? 'editor.editTitle' : 'newShare')}
+      subtitle={project?.name}
+      onBack={goBack}
+    />
+  );
+  if (project && projectLoad.hasRecords && (!shareId || (share && hasPulled))) {
+    return (
+      <ShareEditor
+        key={`${shareId} ${assetListId}`}
+        header={header}
+        project={project}
+        initialShare={share}
+        initialAssetIds={findAssetList(assetListId)?.assetIds ?? []}
+      />
+    );
+  }
+  const error = shareError ?? projectLoad.error;
+  return (
+    <Screen>
+      {header}
+      {error ? (
+        <LoadFailure
+          error={error}
+          onRetry={() => (shareError ? refetch() : sync.pullProject(projectId))}
+        />
+      ) : (
+        <SkeletonList />
+      )}
+    </Screen>
+  );
 }

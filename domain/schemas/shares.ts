@@ -1,0 +1,212 @@
+import { uniq } from 'es-toolkit';
+import { z } from 'zod';
+import { MAX_SHARE_ASSETS } from '../limits';
+import {
+  countCharacters,
+  createLabelSchema,
+  normalizeText,
+  storableTextSchema,
+} from '../text';
+import { displayNameSchema } from './account';
+import { authorSchema, decisionSchema } from './assets';
+import { emailSchema, idSchema, timestampSchema } from './common';
+import { MEDIA_KINDS } from './media';
+
+const MAX_TITLE_LENGTH = 120;
+const MAX_DESCRIPTION_LENGTH = 2000;
+const MAX_INVITEES = 200;
+const MIN_PASSCODE_LENGTH = 4;
+const MAX_PASSCODE_LENGTH = 100;
+
+export const SHARE_THEMES = ['light', 'dark'] as const;
+export const SHARE_LAYOUTS = ['grid', 'reel'] as const;
+export const SHARE_VISIBILITIES = ['public', 'invite'] as const;
+export const SHARE_STATES = ['live', 'expired', 'revoked'] as const;
+export type ShareState = (typeof SHARE_STATES)[number];
+
+/** Accepts `#F60` and `ff6600` too, and yields `#ff6600`. */
+export const accentSchema = z
+  .string()
+  .overwrite(text =>
+    text
+      .trim()
+      .toLowerCase()
+      .replace(/^#?/, '#')
+      .replace(/^#(.)(.)(.)$/, '#$1$1$2$2$3$3'),
+  )
+  .regex(/^#[\da-f]{6}$/, 'Enter a hex colour, such as #b4441c.');
+
+export const passcodeAttemptSchema = createLabelSchema(
+  MAX_PASSCODE_LENGTH,
+  'Enter the passcode.',
+);
+
+export const passcodeSchema = passcodeAttemptSchema.min(
+  MIN_PASSCODE_LENGTH,
+  `Use at least ${MIN_PASSCODE_LENGTH} characters.`,
+);
+
+export const shareSettingsSchema = z.object({
+  /** In display order. */
+  assetIds: z
+    .array(idSchema)
+    .min(1, 'Add at least one asset.')
+    .max(MAX_SHARE_ASSETS, 'A share can hold up to 1,000 assets.')
+    .overwrite(uniq),
+  title: createLabelSchema(MAX_TITLE_LENGTH, 'Enter a title.'),
+  description: storableTextSchema
+    .overwrite(normalizeText)
+    .refine(
+      text => countCharacters(text) <= MAX_DESCRIPTION_LENGTH,
+      'Use 2,000 characters or fewer.',
+    ),
+  theme: z.enum(SHARE_THEMES),
+  layout: z.enum(SHARE_LAYOUTS),
+  accent: accentSchema,
+  visibility: z.enum(SHARE_VISIBILITIES),
+  invitees: z
+    .array(emailSchema)
+    .max(MAX_INVITEES, `A share can have up to ${MAX_INVITEES} invitees.`)
+    .overwrite(uniq),
+  allowComments: z.boolean(),
+  allowApprove: z.boolean(),
+  allowDownload: z.boolean(),
+  expiresAt: timestampSchema
+    .regex(/^(19|2\d)\d\d-/, 'Choose an expiry date from 1900 to 2999.')
+    .nullable(),
+});
+export type ShareSettings = z.infer<typeof shareSettingsSchema>;
+
+export const DEFAULT_SHARE_SETTINGS: Omit<ShareSettings, 'assetIds' | 'title'> =
+  {
+    description: '',
+    theme: 'dark',
+    layout: 'grid',
+    accent: '#0b63ce',
+    visibility: 'public',
+    invitees: [],
+    allowComments: true,
+    allowApprove: true,
+    allowDownload: false,
+    expiresAt: null,
+  };
+
+export const NO_INVITEES_MESSAGE = 'Enter at least one email address.';
+
+// Requests are strict, so that a misspelt `passcode` cannot yield an open share.
+const optionalSettingsShape = {
+  ...shareSettingsSchema.partial().shape,
+  /** Null removes it. */
+  passcode: passcodeSchema.nullish(),
+};
+
+export const createShareRequestSchema = z.strictObject({
+  ...optionalSettingsShape,
+  projectId: idSchema,
+  assetIds: shareSettingsSchema.shape.assetIds,
+  title: shareSettingsSchema.shape.title,
+});
+export type CreateShareRequest = z.infer<typeof createShareRequestSchema>;
+
+export const updateShareRequestSchema = z.strictObject({
+  ...optionalSettingsShape,
+  /** The ids of the assets to move to their newest version. */
+  updateToLatest: z.array(idSchema).max(MAX_SHARE_ASSETS).optional(),
+});
+export type UpdateShareRequest = z.infer<typeof updateShareRequestSchema>;
+
+export const shareSchema = shareSettingsSchema
+  .extend({
+    id: idSchema,
+    projectId: idSchema,
+    /** Omits deleted assets, so it may be empty. */
+    assetIds: z.array(idSchema),
+    expiresAt: timestampSchema.nullable(),
+    token: z.string(),
+    url: z.string(),
+    state: z.enum(SHARE_STATES),
+    hasPasscode: z.boolean(),
+    thumbKey: z.string().nullable(),
+    viewCount: z.int(),
+    approvedCount: z.int(),
+    createdBy: idSchema.nullable(),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'Share' });
+export type Share = z.infer<typeof shareSchema>;
+
+const sharedAssetSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  kind: z.enum(MEDIA_KINDS),
+  thumbKey: z.string().nullable(),
+  versionId: idSchema,
+  versionNumber: z.int(),
+  isLatest: z.boolean(),
+  verdict: decisionSchema.shape.status.nullable(),
+});
+export type SharedAsset = z.infer<typeof sharedAssetSchema>;
+
+/** Someone who opened a share, or an invitee who has yet to. */
+const recipientSchema = authorSchema.extend({
+  /** Invitees only. */
+  email: z.string().nullable(),
+  viewedAt: timestampSchema.nullable(),
+  viewCount: z.int(),
+  commentCount: z.int(),
+  approvedCount: z.int(),
+  rejectedCount: z.int(),
+});
+export type ShareRecipient = z.infer<typeof recipientSchema>;
+
+export const shareDetailsSchema = z.object({
+  ...shareSchema.shape,
+  assets: z.array(sharedAssetSchema),
+  recipients: z.array(recipientSchema),
+});
+export type ShareDetails = z.infer<typeof shareDetailsSchema>;
+
+export const receivedShareSchema = z.object({
+  token: z.string(),
+  /** Null until the invitee has entered the passcode. */
+  title: z.string().nullable(),
+  studioName: z.string(),
+  expiresAt: timestampSchema.nullable(),
+  createdAt: timestampSchema,
+});
+export type ReceivedShare = z.infer<typeof receivedShareSchema>;
+
+/** The allow-list of what a visitor learns of the share itself. */
+export const sharePageSchema = shareSchema
+  .pick({
+    projectId: true,
+    assetIds: true,
+    title: true,
+    description: true,
+    theme: true,
+    layout: true,
+    accent: true,
+    expiresAt: true,
+  })
+  .extend({ studioName: z.string() });
+export type SharePage = z.infer<typeof sharePageSchema>;
+
+export const visitSchema = z.object({
+  /** The visitor's bearer token. */
+  visitToken: z.string(),
+  mediaGrant: z.string(),
+  author: authorSchema,
+  page: sharePageSchema,
+});
+export type Visit = z.infer<typeof visitSchema>;
+
+export const openVisitRequestSchema = z.object({
+  passcode: passcodeAttemptSchema.optional(),
+  /** Resumes an earlier visit, so that a guest keeps their name and comments. */
+  visitToken: z.string().max(200).optional(),
+});
+export type OpenVisitRequest = z.infer<typeof openVisitRequestSchema>;
+
+export const guestNameRequestSchema = z.object({
+  guestName: displayNameSchema,
+});

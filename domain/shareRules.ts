@@ -1,0 +1,62 @@
+import type { Decision } from './schemas/assets';
+import type { Thumbnail } from './schemas/media';
+import type { SharePage } from './schemas/shares';
+
+const MIN_CROPPED_ASPECT_RATIO = 1.3;
+
+export type Verdict = Decision['status'] | null;
+
+/** Combines each recipient's latest decision on an asset. An approval never hides a rejection. */
+export function resolveVerdict(
+  currentDecisions: readonly Pick<Decision, 'status'>[],
+): Verdict {
+  if (currentDecisions.length === 0) {
+    return null;
+  }
+  return currentDecisions.some(({ status }) => status === 'rejected')
+    ? 'rejected'
+    : 'approved';
+}
+
+/** A single asset gets the full width of a reel. */
+export function resolveLayout(
+  layout: SharePage['layout'],
+  assetCount: number,
+): SharePage['layout'] {
+  return assetCount > 1 ? layout : 'reel';
+}
+
+/** An asset that is open in a share's Player. */
+export interface ShareTarget {
+  assetId: string;
+  commentId?: string;
+}
+
+export function buildShareLink(
+  serverUrl: string,
+  token: string,
+  target?: ShareTarget | null,
+): string {
+  const assetQuery = target ? `?assetId=${target.assetId}` : '';
+  const commentQuery = target?.commentId
+    ? `&commentId=${target.commentId}`
+    : '';
+  return `${serverUrl}/s/${token}${assetQuery}${commentQuery}`;
+}
+
+/** The smallest of the ascending `thumbnails` that fills a 16:9 frame `pixelWidth` wide. */
+export function choosePoster(
+  thumbnails: readonly Thumbnail[],
+  pixelWidth: number,
+): { key: string; fit: 'cover' | 'contain' } | null {
+  const thumbnail =
+    thumbnails.find(
+      ({ width, height }) => Math.max(width, height) >= pixelWidth,
+    ) ?? thumbnails.at(-1);
+  if (!thumbnail) {
+    return null;
+  }
+  const isLandscape =
+    thumbnail.width / thumbnail.height >= MIN_CROPPED_ASPECT_RATIO;
+  return { key: thumbnail.key, fit: isLandscape ? 'cover' : 'contain' };
+}

@@ -1,0 +1,91 @@
+import { verify } from '@node-rs/argon2';
+import type { Database } from '../../platform/database';
+import { HttpError } from '../../platform/http/errors';
+import {
+  consumeAttempt,
+  refundAttempt,
+  type RateLimit,
+} from '../../platform/rateLimit';
+import type { Services } from '../../platform/services';
+import type { UserViewer } from '../access/viewer';
+import { getUserRow } from '../auth/users';
+import { findShareByToken, getShareState } from './shareRows';
+import type { ShareRow } from './tables';
+
+const WRONG_PASSCODES_PER_CLIENT: RateLimit = {
+  name: 'passcode-client',
+  maxAttempts: 5,
+  windowSeconds: 600,
+};
+const WRONG_PASSCODES_PER_SHARE: RateLimit = {
+  name: 'passcode-share',
+  maxAttempts: 50,
+  windowSeconds: 600,
+};
+
+export async function requireLiveShare(
+  { db, clock }: Services,
+  token: string,
+): Promise<ShareRow> {
+  const share = await findShareByToken(db, token);
+  if (!share) {
+    throw new HttpError(404, 'share_not_found', "This link doesn't exist");
+  }
+  switch (getShareState(share, clock.now())) {
+    case 'revoked':
+      throw new HttpError(410, 'share_revoked', 'This link was turned off');
+    case 'expired':
+      throw new HttpError(410, 'share_expired', 'This link has expired');
+    case 'live':
+      return share;
+  }
+}
+
+export async function assertInvited(
+  db: Database,
+  share: ShareRow,
+  user: UserViewer | null,
+): Promise<void> {
+  if (share.visibility === 'public') {
+    return;
+  }
+  if (!user) {
+    throw new HttpError(403, 'sign_in_required', 'Sign in to open this link.');
+  }
+  const { email } = await getUserRow(db, user.userId);
+  if (!share.invitees.includes(email)) {
+    throw new HttpError(
+      403,
+      'not_invited',
+      `${email} isn't invited to this link.`,
+    );
+  }
+}
+
+/** The attempt is counted before it is verified, so concurrent guesses cannot pass the limit. */
+export async function assertPasscode(
+  db: Database,
+  share: ShareRow,
+  passcode: string | undefined,
+  clientAddress: string,
+): Promise<void> {
+  if (!share.passcodeHash) {
+    return;
+  }
+  if (passcode === undefined) {
+    throw new HttpError(403, 'passcode_required', 'Enter the passcode.');
+  }
+  const limits: [RateLimit, string][] = [
+    [WRONG_PASSCODES_PER_CLIENT, `${share.id} ${clientAddress}`],
+    [WRONG_PASSCODES_PER_SHARE, share.id],
+  ];
+  for (const [limit, subject] of limits) {
+    await consumeAttempt(db, limit, subject);
+  }
+  if (!(await verify(share.passcodeHash, passcode))) {
+    throw new HttpError(400, 'wrong_passcode', "That passcode isn't right.");
+  }
+  for (const [limit, subject] of limits) {
+    await refundAttempt(db, limit, subject);
+  }
+}

@@ -1,0 +1,135 @@
+import { and, count, desc, eq, not, sql } from 'drizzle-orm';
+import { difference, groupBy, sumBy, uniqBy } from 'es-toolkit';
+import type { Decision } from '../../../../domain/schemas/assets';
+import type { ShareRecipient } from '../../../../domain/schemas/shares';
+import { matchAnyId, type Executor } from '../../platform/database';
+import { selectAuthor } from '../access/authors';
+import { matchLiveVersionId } from '../assets/records';
+import { users } from '../auth/tables';
+import { comments } from '../comments/tables';
+import { decisions } from '../decisions/tables';
+import { shareAssets, shareVisits, type ShareRow } from './tables';
+
+export type CurrentDecision = Pick<
+  Decision,
+  'shareId' | 'assetId' | 'authorId' | 'status'
+>;
+
+/** Each visitor's latest decision on each version that the shares show now. */
+export function listCurrentDecisions(
+  executor: Executor,
+  shareIds: string[],
+): Promise<CurrentDecision[]> {
+  const { shareId, assetId, status } = decisions;
+  const { authorId } = selectAuthor(decisions);
+  // The decisions of deleted accounts count one by one.
+  const groupColumns = [
+    shareId,
+    assetId,
+    sql`coalesce(${authorId}, ${decisions.id})`,
+  ];
+  return executor
+    .selectDistinctOn(groupColumns, { shareId, assetId, authorId, status })
+    .from(decisions)
+    .innerJoin(
+      shareAssets,
+      and(
+        eq(shareAssets.shareId, shareId),
+        eq(shareAssets.versionId, decisions.versionId),
+      ),
+    )
+    .where(
+      and(
+        matchAnyId(shareId, shareIds),
+        not(decisions.withdrawn),
+        matchLiveVersionId(decisions.versionId),
+      ),
+    )
+    .orderBy(
+      ...groupColumns,
+      desc(decisions.createdAt),
+      desc(decisions.revision),
+    );
+}
+
+async function countCommentsByAuthor(
+  executor: Executor,
+  shareId: string,
+): Promise<Map<string | null, number>> {
+  const { authorId } = selectAuthor(comments);
+  const rows = await executor
+    .select({ authorId, commentCount: count() })
+    .from(comments)
+    .where(and(eq(comments.shareId, shareId), not(comments.deleted)))
+    .groupBy(authorId);
+  return new Map(rows.map(row => [row.authorId, row.commentCount]));
+}
+
+function describeAbsentInvitee(email: string): ShareRecipient {
+  return {
+    email,
+    authorId: null,
+    authorName: null,
+    authorIsGuest: false,
+    viewedAt: null,
+    viewCount: 0,
+    commentCount: 0,
+    approvedCount: 0,
+    rejectedCount: 0,
+  };
+}
+
+/** Visitors by their latest view, then the invitees who have not opened the share. */
+export async function listRecipients(
+  executor: Executor,
+  share: ShareRow,
+  currentDecisions: CurrentDecision[],
+): Promise<ShareRecipient[]> {
+  const visits = await executor
+    .select({
+      authorId: sql<string>`coalesce(${shareVisits.userId}, ${shareVisits.id})`,
+      authorName: sql<
+        string | null
+      >`coalesce(${users.displayName}, ${shareVisits.guestName})`,
+      authorIsGuest: sql<boolean>`${shareVisits.userId} is null`,
+      email: users.email,
+      viewedAt: shareVisits.viewedAt,
+      viewCount: shareVisits.viewCount,
+    })
+    .from(shareVisits)
+    .leftJoin(users, eq(users.id, shareVisits.userId))
+    .where(eq(shareVisits.shareId, share.id))
+    .orderBy(desc(shareVisits.viewedAt));
+  const commentCounts = await countCommentsByAuthor(executor, share.id);
+  const visitsByAuthor = groupBy(visits, visit => visit.authorId);
+  const decisionsByAuthor = groupBy(
+    currentDecisions,
+    decision => decision.authorId ?? '',
+  );
+
+  const visitors = uniqBy(visits, visit => visit.authorId).map(
+    (visit): ShareRecipient => {
+      const countDecisions = (status: Decision['status']): number =>
+        decisionsByAuthor[visit.authorId]?.filter(
+          decision => decision.status === status,
+        ).length ?? 0;
+      return {
+        ...visit,
+        email: share.invitees.find(email => email === visit.email) ?? null,
+        viewedAt: visit.viewedAt.toISOString(),
+        viewCount: sumBy(
+          visitsByAuthor[visit.authorId] ?? [],
+          row => row.viewCount,
+        ),
+        commentCount: commentCounts.get(visit.authorId) ?? 0,
+        approvedCount: countDecisions('approved'),
+        rejectedCount: countDecisions('rejected'),
+      };
+    },
+  );
+  const absentEmails = difference(
+    share.invitees,
+    visitors.flatMap(visitor => visitor.email ?? []),
+  );
+  return [...visitors, ...absentEmails.map(describeAbsentInvitee)];
+}

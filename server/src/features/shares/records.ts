@@ -1,0 +1,155 @@
+import { and, arrayContains, desc, eq, exists, sum } from 'drizzle-orm';
+import { groupBy, omit } from 'es-toolkit';
+import type {
+  ReceivedShare,
+  Share,
+  ShareDetails,
+} from '../../../../domain/schemas/shares';
+import { buildShareLink, resolveVerdict } from '../../../../domain/shareRules';
+import { getOnlyRow, matchAnyId } from '../../platform/database';
+import type { Services } from '../../platform/services';
+import {
+  listUserMemberships,
+  requireProjectAccess,
+} from '../access/projectAccess';
+import type { UserViewer } from '../access/viewer';
+import { getUserRow } from '../auth/users';
+import { projects } from '../projects/tables';
+import { workspaces } from '../workspaces/tables';
+import {
+  listCurrentDecisions,
+  listRecipients,
+  type CurrentDecision,
+} from './recipients';
+import { listSharedAssets } from './sharedAssets';
+import { getShareRow, getShareState } from './shareRows';
+import { shares, shareVisits, type ShareRow } from './tables';
+
+function countApprovedAssets(decisions: CurrentDecision[]): number {
+  return Object.values(groupBy(decisions, decision => decision.assetId)).filter(
+    assetDecisions => resolveVerdict(assetDecisions) === 'approved',
+  ).length;
+}
+
+async function buildShareRecords(
+  { db, clock, settings }: Services,
+  rows: ShareRow[],
+): Promise<Share[]> {
+  const shareIds = rows.map(row => row.id);
+  const assetsByShare = groupBy(
+    await listSharedAssets(db, shareIds),
+    asset => asset.shareId,
+  );
+  const decisionsByShare = groupBy(
+    await listCurrentDecisions(db, shareIds),
+    decision => decision.shareId ?? '',
+  );
+  const viewTotals = await db
+    .select({
+      shareId: shareVisits.shareId,
+      total: sum(shareVisits.viewCount).mapWith(Number),
+    })
+    .from(shareVisits)
+    .where(matchAnyId(shareVisits.shareId, shareIds))
+    .groupBy(shareVisits.shareId);
+  const viewCounts = new Map(viewTotals.map(row => [row.shareId, row.total]));
+
+  return rows.map(row => {
+    const sharedAssets = assetsByShare[row.id] ?? [];
+    return {
+      ...omit(row, ['passcodeHash', 'gateVersion', 'revision', 'revokedAt']),
+      url: buildShareLink(settings.PUBLIC_URL, row.token),
+      state: getShareState(row, clock.now()),
+      hasPasscode: row.passcodeHash !== null,
+      assetIds: sharedAssets.map(asset => asset.id),
+      thumbKey: sharedAssets.find(asset => asset.thumbKey)?.thumbKey ?? null,
+      viewCount: viewCounts.get(row.id) ?? 0,
+      approvedCount: countApprovedAssets(decisionsByShare[row.id] ?? []),
+      expiresAt: row.expiresAt?.toISOString() ?? null,
+      createdAt: row.createdAt.toISOString(),
+    };
+  });
+}
+
+export async function buildShareRecord(
+  services: Services,
+  row: ShareRow,
+): Promise<Share> {
+  return getOnlyRow(await buildShareRecords(services, [row]));
+}
+
+/** The shares that `viewer` may manage, newest first. */
+export async function listManagedShares(
+  services: Services,
+  viewer: UserViewer,
+): Promise<Share[]> {
+  const memberships = await listUserMemberships(services.db, viewer.userId);
+  const projectIds = memberships
+    .filter(({ permissions }) => permissions.includes('manageShares'))
+    .map(({ project }) => project.id);
+  const rows = await services.db
+    .select()
+    .from(shares)
+    .where(matchAnyId(shares.projectId, projectIds))
+    .orderBy(desc(shares.createdAt));
+  return buildShareRecords(services, rows);
+}
+
+export async function readShareDetails(
+  services: Services,
+  viewer: UserViewer,
+  shareId: string,
+): Promise<ShareDetails> {
+  const { db } = services;
+  const row = await getShareRow(db, shareId);
+  await requireProjectAccess(db, viewer, row.projectId, 'manageShares');
+  const decisions = await listCurrentDecisions(db, [shareId]);
+  const decisionsByAsset = groupBy(decisions, decision => decision.assetId);
+  const sharedAssets = await listSharedAssets(db, [shareId]);
+  return {
+    ...(await buildShareRecord(services, row)),
+    assets: sharedAssets.map(asset => ({
+      ...omit(asset, ['shareId', 'mediaId']),
+      verdict: resolveVerdict(decisionsByAsset[asset.id] ?? []),
+    })),
+    recipients: await listRecipients(db, row, decisions),
+  };
+}
+
+/** The live shares to which `viewer` is invited, newest first. */
+export async function listReceivedShares(
+  { db, clock }: Services,
+  viewer: UserViewer,
+): Promise<ReceivedShare[]> {
+  const { email } = await getUserRow(db, viewer.userId);
+  const admittedVisits = db
+    .select()
+    .from(shareVisits)
+    .where(
+      and(
+        eq(shareVisits.shareId, shares.id),
+        eq(shareVisits.gateVersion, shares.gateVersion),
+        eq(shareVisits.userId, viewer.userId),
+      ),
+    );
+  const rows = await db
+    .select({
+      share: shares,
+      studioName: workspaces.name,
+      isAdmitted: exists(admittedVisits).mapWith(Boolean),
+    })
+    .from(shares)
+    .innerJoin(projects, eq(projects.id, shares.projectId))
+    .innerJoin(workspaces, eq(workspaces.id, projects.workspaceId))
+    .where(arrayContains(shares.invitees, [email]))
+    .orderBy(desc(shares.createdAt));
+  return rows
+    .filter(({ share }) => getShareState(share, clock.now()) === 'live')
+    .map(({ share, studioName, isAdmitted }) => ({
+      studioName,
+      token: share.token,
+      title: isAdmitted || !share.passcodeHash ? share.title : null,
+      expiresAt: share.expiresAt?.toISOString() ?? null,
+      createdAt: share.createdAt.toISOString(),
+    }));
+}

@@ -1,0 +1,53 @@
+import { eq } from 'drizzle-orm';
+import type { ShareState } from '../../../../domain/schemas/shares';
+import { getOnlyRow, type Executor } from '../../platform/database';
+import { createNotFoundError } from '../../platform/http/errors';
+import { projects } from '../projects/tables';
+import { workspaces } from '../workspaces/tables';
+import { shares, type ShareRow } from './tables';
+
+export function getShareState(share: ShareRow, now: Date): ShareState {
+  if (share.revokedAt) {
+    return 'revoked';
+  }
+  return share.expiresAt && share.expiresAt <= now ? 'expired' : 'live';
+}
+
+/** It does not check access. */
+export async function getShareRow(
+  executor: Executor,
+  shareId: string,
+): Promise<ShareRow> {
+  const [share] = await executor
+    .select()
+    .from(shares)
+    .where(eq(shares.id, shareId));
+  if (!share) {
+    throw createNotFoundError('item');
+  }
+  return share;
+}
+
+/** Ignores the punctuation that a link picks up when it is pasted into a sentence. */
+export async function findShareByToken(
+  executor: Executor,
+  token: string,
+): Promise<ShareRow | undefined> {
+  const [share] = await executor
+    .select()
+    .from(shares)
+    .where(eq(shares.token, token.replace(/[^\w-]/g, '')));
+  return share;
+}
+
+export async function getStudioName(
+  executor: Executor,
+  share: ShareRow,
+): Promise<string> {
+  const rows = await executor
+    .select({ name: workspaces.name })
+    .from(projects)
+    .innerJoin(workspaces, eq(workspaces.id, projects.workspaceId))
+    .where(eq(projects.id, share.projectId));
+  return getOnlyRow(rows).name;
+}

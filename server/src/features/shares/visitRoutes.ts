@@ -1,0 +1,125 @@
+import { createRoute } from '@hono/zod-openapi';
+import { z } from 'zod';
+import {
+  guestNameRequestSchema,
+  openVisitRequestSchema,
+  visitSchema,
+} from '../../../../domain/schemas/shares';
+import { createNotFoundError, HttpError } from '../../platform/http/errors';
+import {
+  createRouter,
+  describeBody,
+  describeReply,
+  getClientAddress,
+} from '../../platform/http/router';
+import { OBJECT_REPLIES, sendObject } from '../../platform/storage/sendObject';
+import {
+  authenticateRequest,
+  NO_TOKEN,
+  USERS_AND_VISITORS,
+} from '../access/routeRules';
+import type { Viewer, VisitorViewer } from '../access/viewer';
+import { getKeyMime, toStorageKey } from '../media/keys';
+import { findShareCover } from './cover';
+import { describeVisit, openVisit, saveGuestName } from './visits';
+
+const tokenParamsSchema = z.object({ token: z.string() });
+
+function requireVisitor(viewer: Viewer): VisitorViewer {
+  if (viewer.kind !== 'visitor') {
+    throw new HttpError(403, 'forbidden', 'Open a share link first.');
+  }
+  return viewer;
+}
+
+export const visitRoutes = createRouter();
+
+visitRoutes.openapi(
+  createRoute({
+    ...NO_TOKEN,
+    method: 'post',
+    path: '/share-links/{token}/visits',
+    summary: "Pass a share's gate, as a guest or with a user's bearer token",
+    request: {
+      params: tokenParamsSchema,
+      body: describeBody(openVisitRequestSchema),
+    },
+    responses: describeReply(visitSchema),
+  }),
+  async context => {
+    const { services } = context.var;
+    const authorization = context.req.header('Authorization');
+    const viewer = authorization
+      ? await authenticateRequest(services, authorization)
+      : null;
+    const visit = await openVisit(
+      services,
+      context.req.valid('param').token,
+      {
+        user: viewer?.kind === 'user' ? viewer : null,
+        clientAddress: getClientAddress(context),
+      },
+      context.req.valid('json'),
+    );
+    return context.json(visit, 200);
+  },
+);
+
+visitRoutes.openapi(
+  createRoute({
+    ...NO_TOKEN,
+    method: 'get',
+    path: '/share-links/{token}/poster',
+    summary: 'Read the first thumbnail of a share that has no gate',
+    request: { params: tokenParamsSchema },
+    responses: OBJECT_REPLIES,
+  }),
+  async context => {
+    const { token } = context.req.valid('param');
+    const cover = await findShareCover(context.var.services, token);
+    if (!cover?.poster) {
+      throw createNotFoundError('file');
+    }
+    const { key } = cover.poster;
+    return sendObject(context, {
+      key: toStorageKey(key),
+      mime: getKeyMime(key),
+    });
+  },
+);
+
+visitRoutes.openapi(
+  createRoute({
+    ...USERS_AND_VISITORS,
+    method: 'get',
+    path: '/visit',
+    summary: "Read the visitor's share as it is now",
+    responses: describeReply(visitSchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    return context.json(
+      await describeVisit(services, requireVisitor(viewer)),
+      200,
+    );
+  },
+);
+
+visitRoutes.openapi(
+  createRoute({
+    ...USERS_AND_VISITORS,
+    method: 'patch',
+    path: '/visit',
+    summary: "Set a guest's name, once",
+    request: { body: describeBody(guestNameRequestSchema) },
+    responses: describeReply(visitSchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { guestName } = context.req.valid('json');
+    return context.json(
+      await saveGuestName(services, requireVisitor(viewer), guestName),
+      200,
+    );
+  },
+);

@@ -1,0 +1,191 @@
+import { and, eq, lt, or, sql } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
+import type {
+  OpenVisitRequest,
+  Visit,
+} from '../../../../domain/schemas/shares';
+import { getOnlyRow, type Executor } from '../../platform/database';
+import type { Services } from '../../platform/services';
+import { listProjectAccess } from '../access/projectAccess';
+import {
+  createMediaGrant,
+  createVisitToken,
+  readVisitToken,
+} from '../access/tokens';
+import {
+  getCredential,
+  type UserViewer,
+  type VisitorViewer,
+} from '../access/viewer';
+import { getUserRow } from '../auth/users';
+import { recordActivity } from '../notifications/activity';
+import { announceShareChange } from './announceShareChange';
+import { assertInvited, assertPasscode, requireLiveShare } from './gate';
+import { listSharedAssets } from './sharedAssets';
+import { getStudioName } from './shareRows';
+import { shareVisits, type ShareRow, type VisitRow } from './tables';
+
+/** Opening the link again within this time, as a reload does, is the same view. */
+const VIEW_INTERVAL_MS = 30 * 60_000;
+
+export async function describeVisit(
+  services: Services,
+  visitor: VisitorViewer,
+): Promise<Visit> {
+  const { db } = services;
+  const { share, visitId, userId, guestName } = visitor;
+  const sharedAssets = await listSharedAssets(db, [share.id]);
+  return {
+    visitToken: createVisitToken(services, visitId),
+    mediaGrant: createMediaGrant(services, getCredential(visitor)),
+    author: {
+      authorId: userId ?? visitId,
+      authorName: userId
+        ? (await getUserRow(db, userId)).displayName
+        : guestName,
+      authorIsGuest: userId === null,
+    },
+    page: {
+      ...pick(share, [
+        'projectId',
+        'title',
+        'description',
+        'theme',
+        'layout',
+        'accent',
+      ]),
+      assetIds: sharedAssets.map(asset => asset.id),
+      expiresAt: share.expiresAt?.toISOString() ?? null,
+      studioName: await getStudioName(db, share),
+    },
+  };
+}
+
+/** The visit that `visitToken` names, if it is this caller's and of this share. It may have ended. */
+async function findPreviousVisit(
+  services: Services,
+  share: ShareRow,
+  user: UserViewer | null,
+  visitToken: string | undefined,
+): Promise<VisitRow | undefined> {
+  const visitId = visitToken && readVisitToken(services, visitToken);
+  if (!visitId) {
+    return undefined;
+  }
+  const rows = await services.db
+    .select()
+    .from(shareVisits)
+    .where(and(eq(shareVisits.id, visitId), eq(shareVisits.shareId, share.id)));
+  return rows.find(visit =>
+    user ? visit.sessionId === user.sessionId : visit.userId === null,
+  );
+}
+
+async function countView(
+  tx: Executor,
+  visitor: VisitorViewer,
+  now: Date,
+): Promise<void> {
+  const intervalStart = new Date(now.getTime() - VIEW_INTERVAL_MS);
+  const countedRows = await tx
+    .update(shareVisits)
+    .set({ viewCount: sql`${shareVisits.viewCount} + 1`, viewedAt: now })
+    .where(
+      and(
+        eq(shareVisits.id, visitor.visitId),
+        or(
+          eq(shareVisits.viewCount, 0),
+          lt(shareVisits.viewedAt, intervalStart),
+        ),
+      ),
+    )
+    .returning({ id: shareVisits.id });
+  if (countedRows.length > 0) {
+    const { id: shareId, projectId } = visitor.share;
+    await recordActivity({ tx, projectId, now }, visitor, {
+      type: 'share_view',
+      shareId,
+    });
+    await announceShareChange(tx, projectId);
+  }
+}
+
+async function isTeamMember(
+  executor: Executor,
+  user: UserViewer,
+  projectId: string,
+): Promise<boolean> {
+  const [access] = await listProjectAccess(executor, [user], projectId);
+  return access?.permissions.includes('viewTeamThreads') ?? false;
+}
+
+/** Passes the gate: expiry, then invitation, then passcode. The team's own visits are not views. */
+export async function openVisit(
+  services: Services,
+  token: string,
+  { user, clientAddress }: { user: UserViewer | null; clientAddress: string },
+  { passcode, visitToken }: OpenVisitRequest,
+): Promise<Visit> {
+  const { db, clock } = services;
+  const share = await requireLiveShare(services, token);
+  const { gateVersion } = share;
+  await assertInvited(db, share, user);
+  const previous = await findPreviousVisit(services, share, user, visitToken);
+  if (previous?.gateVersion !== gateVersion) {
+    await assertPasscode(db, share, passcode, clientAddress);
+  }
+
+  const isView = !(user && (await isTeamMember(db, user, share.projectId)));
+  const now = clock.now();
+  const admittedVisitor = await db.transaction(async tx => {
+    const {
+      id: visitId,
+      userId,
+      guestName,
+    } = getOnlyRow(
+      await tx
+        .insert(shareVisits)
+        .values({
+          id: previous?.id,
+          shareId: share.id,
+          gateVersion,
+          userId: user?.userId,
+          sessionId: user?.sessionId,
+          viewedAt: now,
+          createdAt: now,
+        })
+        .onConflictDoUpdate({ target: shareVisits.id, set: { gateVersion } })
+        .returning(),
+    );
+    const visitor: VisitorViewer = {
+      kind: 'visitor',
+      visitId,
+      userId,
+      guestName,
+      share,
+    };
+    if (isView) {
+      await countView(tx, visitor, now);
+    }
+    return visitor;
+  });
+  return describeVisit(services, admittedVisitor);
+}
+
+/** The first name stays, since recorded comments and decisions carry it. */
+export async function saveGuestName(
+  services: Services,
+  visitor: VisitorViewer,
+  requestedName: string,
+): Promise<Visit> {
+  const { guestName } = getOnlyRow(
+    await services.db
+      .update(shareVisits)
+      .set({
+        guestName: sql`coalesce(${shareVisits.guestName}, ${requestedName})`,
+      })
+      .where(eq(shareVisits.id, visitor.visitId))
+      .returning(),
+  );
+  return describeVisit(services, { ...visitor, guestName });
+}

@@ -1,0 +1,172 @@
+import { randomBytes } from 'node:crypto';
+import { hash } from '@node-rs/argon2';
+import { eq } from 'drizzle-orm';
+import { difference } from 'es-toolkit';
+import {
+  DEFAULT_SHARE_SETTINGS,
+  NO_INVITEES_MESSAGE,
+  type CreateShareRequest,
+  type Share,
+  type UpdateShareRequest,
+} from '../../../../domain/schemas/shares';
+import { getOnlyRow } from '../../platform/database';
+import { createInvalidInputError, HttpError } from '../../platform/http/errors';
+import { enqueueJob } from '../../platform/jobs';
+import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
+import type { Services } from '../../platform/services';
+import type { UserViewer } from '../access/viewer';
+import { writeProjectAs, type ProjectWrite } from '../sync/writeProject';
+import { announceShareChange } from './announceShareChange';
+import { sendShareMailJob } from './jobs';
+import { buildShareRecord } from './records';
+import { replaceSharedAssets, updateSharedVersions } from './sharedAssets';
+import { getShareRow } from './shareRows';
+import { shares, type ShareRow } from './tables';
+
+const TOKEN_BYTES = 16;
+
+const INVITE_REQUESTS_PER_USER: RateLimit = {
+  name: 'share-invite-user',
+  maxAttempts: 60,
+  windowSeconds: 3600,
+};
+
+/** Null clears the expiry, and undefined leaves it. */
+function parseExpiry(
+  expiresAt: string | null | undefined,
+): Date | null | undefined {
+  return typeof expiresAt === 'string' ? new Date(expiresAt) : expiresAt;
+}
+
+async function writeShare(
+  services: Services,
+  viewer: UserViewer,
+  projectId: string,
+  changeShare: (write: ProjectWrite) => Promise<ShareRow>,
+): Promise<Share> {
+  const row = await writeProjectAs(
+    services,
+    viewer,
+    { projectId, permission: 'manageShares', event: 'share.updated' },
+    async write => {
+      const share = await changeShare(write);
+      if (share.visibility === 'invite' && share.invitees.length === 0) {
+        throw createInvalidInputError(NO_INVITEES_MESSAGE);
+      }
+      await announceShareChange(write.tx, projectId, share.invitees);
+      return share;
+    },
+  );
+  return buildShareRecord(services, row);
+}
+
+async function updateShareRow(
+  { tx, revision }: ProjectWrite,
+  shareId: string,
+  values: Partial<ShareRow>,
+): Promise<ShareRow> {
+  return getOnlyRow(
+    await tx
+      .update(shares)
+      .set({ ...values, revision })
+      .where(eq(shares.id, shareId))
+      .returning(),
+  );
+}
+
+async function enqueueInvitations(
+  { tx }: ProjectWrite,
+  { userId: inviterId }: UserViewer,
+  shareId: string,
+  emails: string[],
+): Promise<void> {
+  for (const email of emails) {
+    await enqueueJob(tx, sendShareMailJob, { shareId, email, inviterId });
+  }
+}
+
+export async function createShare(
+  services: Services,
+  viewer: UserViewer,
+  { assetIds, passcode, expiresAt, ...settings }: CreateShareRequest,
+): Promise<Share> {
+  if (settings.invitees?.length) {
+    await consumeAttempt(services.db, INVITE_REQUESTS_PER_USER, viewer.userId);
+  }
+  const passcodeHash = passcode && (await hash(passcode));
+  return writeShare(services, viewer, settings.projectId, async write => {
+    const share = getOnlyRow(
+      await write.tx
+        .insert(shares)
+        .values({
+          ...DEFAULT_SHARE_SETTINGS,
+          ...settings,
+          passcodeHash,
+          expiresAt: parseExpiry(expiresAt),
+          // Hex, because messaging apps cut a trailing "-" or "_" from a link.
+          token: randomBytes(TOKEN_BYTES).toString('hex'),
+          createdBy: viewer.userId,
+          revision: write.revision,
+          createdAt: write.now,
+        })
+        .returning(),
+    );
+    await replaceSharedAssets(write, share.id, assetIds);
+    await enqueueInvitations(write, viewer, share.id, share.invitees);
+    return share;
+  });
+}
+
+export async function updateShare(
+  services: Services,
+  viewer: UserViewer,
+  shareId: string,
+  {
+    assetIds,
+    updateToLatest,
+    passcode,
+    expiresAt,
+    ...settings
+  }: UpdateShareRequest,
+): Promise<Share> {
+  const { projectId } = await getShareRow(services.db, shareId);
+  if (settings.invitees?.length) {
+    await consumeAttempt(services.db, INVITE_REQUESTS_PER_USER, viewer.userId);
+  }
+  const passcodeHash = passcode && (await hash(passcode));
+  return writeShare(services, viewer, projectId, async write => {
+    const previous = await getShareRow(write.tx, shareId);
+    if (previous.revokedAt) {
+      throw new HttpError(
+        409,
+        'share_revoked',
+        "A revoked share can't be changed.",
+      );
+    }
+    if (assetIds) {
+      await replaceSharedAssets(write, shareId, assetIds);
+    }
+    if (updateToLatest) {
+      await updateSharedVersions(write, shareId, updateToLatest);
+    }
+    const addedEmails = difference(settings.invitees ?? [], previous.invitees);
+    await enqueueInvitations(write, viewer, shareId, addedEmails);
+    return updateShareRow(write, shareId, {
+      ...settings,
+      passcodeHash,
+      expiresAt: parseExpiry(expiresAt),
+      gateVersion: previous.gateVersion + (passcodeHash ? 1 : 0),
+    });
+  });
+}
+
+export async function revokeShare(
+  services: Services,
+  viewer: UserViewer,
+  shareId: string,
+): Promise<Share> {
+  const { projectId, revokedAt } = await getShareRow(services.db, shareId);
+  return writeShare(services, viewer, projectId, write =>
+    updateShareRow(write, shareId, { revokedAt: revokedAt ?? write.now }),
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/ui/Button';
+import { AuthPage } from '../../auth/components/AuthPage';
+import { useLink } from '../linkContext';
+
+interface Props {
+  title: string;
+  message: string;
+  children?: ReactNode;
+}
+
+export function NoticePage({ title, message, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { onClose } = useLink();
+  return (
+    <AuthPage title={title} message={message}>
+      {children}
+      {onClose && (
+        <Button variant="outlined" label={t('close')} onPress={onClose} />
+      )}
+    </AuthPage>
+  );
+}

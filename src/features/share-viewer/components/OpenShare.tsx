@@ -1,0 +1,103 @@
+import { lazy, Suspense, useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SharePage } from '../../../../domain/schemas/shares';
+import { useViewer } from '../../../shared/api/viewerContext';
+import { Gallery } from '../../../shared/ui/gallery/Gallery';
+import { Header } from '../../../shared/ui/Header';
+import { LayeredScreens } from '../../../shared/ui/LayeredScreens';
+import { LoadFailure } from '../../../shared/ui/LoadFailure';
+import { Screen } from '../../../shared/ui/Screen';
+import { useProject } from '../../../sync/overviewHooks';
+import { useProjectLoad } from '../../../sync/recordHooks';
+import { useServerMessages, useSync } from '../../../sync/syncContext';
+import { ConnectionBanner } from '../../connection/components/ConnectionBanner';
+import { useGalleryActions } from '../hooks/useGalleryActions';
+import { useGalleryItems } from '../hooks/useGalleryItems';
+import { useLink } from '../linkContext';
+import { LoadingView } from './LoadingView';
+import { NoticePage } from './NoticePage';
+
+const importPlayer = (): Promise<typeof import('../../player/Player')> =>
+  import('../../player/Player');
+const Player = lazy(async () => ({ default: (await importPlayer()).Player }));
+
+export function OpenShare({ page }: { page: SharePage }): ReactNode {
+  const { t } = useTranslation('shareViewer');
+  const { projectId } = page;
+  const { session, target, onTargetChange, onClose } = useLink();
+  const sync = useSync();
+  const { author } = useViewer();
+  const { isComplete, error } = useProjectLoad(projectId);
+  const isLoaded = useProject(projectId) !== undefined && isComplete;
+  const items = useGalleryItems(page);
+  const actions = useGalleryActions(projectId);
+
+  // An edit of the share arrives as `project.updated`, and a restored asset rejoins `assetIds`.
+  useServerMessages(({ type }) => {
+    if (['ready', 'project.updated', 'item.restored'].includes(type)) {
+      session.refreshVisit();
+      sync.refreshOverview();
+    }
+  });
+  useEffect(() => {
+    if (isLoaded) {
+      // A failure shows when the Player is opened.
+      importPlayer().catch(() => {});
+    }
+  }, [isLoaded]);
+
+  const header = onClose ? (
+    <Header title={null} onBack={onClose} />
+  ) : (
+    <ConnectionBanner />
+  );
+  if (!isLoaded) {
+    return error ? (
+      <Screen>
+        {header}
+        <LoadFailure error={error} onRetry={() => sync.refreshAll()} />
+      </Screen>
+    ) : (
+      <LoadingView />
+    );
+  }
+  if (items.length === 0) {
+    return (
+      <NoticePage title={t('emptied.title')} message={t('emptied.message')} />
+    );
+  }
+
+  const assetIds = items.map(item => item.asset.id);
+  const closePlayer = (): void => onTargetChange(null);
+  const player = target && assetIds.includes(target.assetId) && (
+    <Suspense
+      fallback={
+        <Screen>
+          <LoadingView />
+        </Screen>
+      }
+    >
+      <Player
+        projectId={projectId}
+        assetIds={assetIds}
+        initialAssetId={target.assetId}
+        initialCommentId={target.commentId}
+        onAssetChange={assetId => onTargetChange({ assetId })}
+        onClose={closePlayer}
+      />
+    </Suspense>
+  );
+  return (
+    <LayeredScreens overlay={player} onCloseOverlay={closePlayer}>
+      <Screen>
+        {header}
+        <Gallery
+          page={page}
+          items={items}
+          actions={actions}
+          viewerName={author.authorName}
+        />
+      </Screen>
+    </LayeredScreens>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import type { Visit } from '../../../../domain/schemas/shares';
+import { buildShareLink } from '../../../../domain/shareRules';
+import { GalleryTheme } from '../../../shared/ui/gallery/GalleryTheme';
+import { HeaderNoticeContext } from '../../../shared/ui/Header';
+import { ViewerProvider } from '../../../sync/ViewerProvider';
+import { CommentLinkContext } from '../../comments/commentLinkContext';
+import { CommentOutboxProvider } from '../../comments/CommentOutboxProvider';
+import { ConnectionBanner } from '../../connection/components/ConnectionBanner';
+import { FileActionsProvider } from '../../transfers/FileActionsProvider';
+import { useLink } from '../linkContext';
+import { GuestNameProvider } from './GuestNameProvider';
+
+/** Everything that lives as long as the gate is open. */
+export function VisitorProvider({
+  visit: { page, author, mediaGrant },
+  children,
+}: {
+  visit: Visit;
+  children: ReactNode;
+}): ReactNode {
+  const { session, serverUrl, token } = useLink();
+  const { storageScope } = session.options;
+  return (
+    <GalleryTheme page={page}>
+      <ViewerProvider
+        viewer={{ api: session.api, storageScope, author, mediaGrant }}
+      >
+        <FileActionsProvider>
+          <CommentOutboxProvider>
+            <CommentLinkContext
+              value={({ id, assetId }) =>
+                buildShareLink(serverUrl, token, { assetId, commentId: id })
+              }
+            >
+              <HeaderNoticeContext value={<ConnectionBanner />}>
+                <GuestNameProvider>{children}</GuestNameProvider>
+              </HeaderNoticeContext>
+            </CommentLinkContext>
+          </CommentOutboxProvider>
+        </FileActionsProvider>
+      </ViewerProvider>
+    </GalleryTheme>
+  );
+}

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { idSchema } from '../../../domain/schemas/common';
+import type { ShareTarget } from '../../../domain/shareRules';
+import { createRequiredContext } from '../../shared/createRequiredContext';
+import type { VisitSession } from './visitSession';
+
+/** What the host of a share supplies: the app's navigator, or the share page. */
+export interface LinkHost {
+  serverUrl: string;
+  token: string;
+  /** Null shows the gallery. */
+  target: ShareTarget | null;
+  onTargetChange: (target: ShareTarget | null) => void;
+  /** Returns to the app. The share page has nowhere to return to. */
+  onClose?: () => void;
+}
+
+export const [LinkContext, useLink] = createRequiredContext<
+  LinkHost & { session: VisitSession }
+>('LinkContext');
+
+const targetSchema = z.object({
+  assetId: idSchema,
+  commentId: idSchema.optional().catch(undefined),
+});
+
+export function parseShareTarget(linkParams: object): ShareTarget | null {
+  return targetSchema.safeParse(linkParams).data ?? null;
+}

@@ -1,0 +1,187 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { coalesceByKey } from '../../../domain/coalesce';
+import { visitSchema, type Visit } from '../../../domain/schemas/shares';
+import { ApiClient, type Credentials } from '../../shared/api/apiClient';
+import { RequestError, toRequestError } from '../../shared/api/requestError';
+import type { RecordStore } from '../../shared/device/recordStore';
+import type {
+  Preference,
+  PreferenceStore,
+} from '../../shared/preferences/preferenceStore';
+import { CACHE_PREFIX, QUEUE_SCOPE } from '../../sync/dependencies';
+import {
+  fetchVisit,
+  openVisit,
+  saveGuestName,
+  VisitorClient,
+} from './api/visitApi';
+
+const storedVisitSchema = z
+  .object({
+    /** Outlives a closed gate, so that a guest returns as the same author. */
+    visitToken: z.string(),
+    /** Opens the share with no connection. */
+    lastVisit: visitSchema.optional().catch(undefined),
+    guestName: z.string(),
+    isNameSent: z.boolean(),
+  })
+  .partial()
+  .catch({});
+type StoredVisit = z.infer<typeof storedVisitSchema>;
+
+/** Both `visit` and `error` are null until the first answer. */
+export interface VisitState {
+  visit: Visit | null;
+  error: RequestError | null;
+  /** The edits that wait on this device behind a closed gate. */
+  unsentCount: number;
+}
+
+export interface VisitOptions {
+  token: string;
+  /** The signed-in account's client, or one with no credentials for a guest. */
+  gateApi: ApiClient;
+  storageScope: string;
+  preferences: PreferenceStore;
+  records: RecordStore;
+}
+
+/** One recipient's passage through one share's gate, and the credentials that it yields. */
+export class VisitSession {
+  readonly store = createStore<VisitState>(() => ({
+    visit: null,
+    error: null,
+    unsentCount: 0,
+  }));
+  readonly api: ApiClient;
+  private readonly preference: Preference<StoredVisit>;
+
+  constructor(readonly options: VisitOptions) {
+    this.preference = {
+      key: `${options.storageScope}/visit`,
+      schema: storedVisitSchema,
+    };
+    const credentials: Credentials = {
+      getToken: () => this.store.getState().visit?.visitToken ?? '',
+      renewToken: () => this.renewVisit(),
+    };
+    this.api = new VisitorClient(options.gateApi.serverUrl, credentials, () =>
+      this.sendGuestName(),
+    );
+  }
+
+  /** Never rejects: a failure becomes the state's `error`. */
+  readonly openLink = coalesceByKey<void>(() =>
+    this.passGate().catch(cause =>
+      this.handleGateFailure(toRequestError(cause)),
+    ),
+  );
+
+  /** Rejects for a wrong passcode, too many tries, or no connection. */
+  async submitPasscode(passcode: string): Promise<void> {
+    try {
+      await this.passGate(passcode);
+    } catch (cause) {
+      const error = toRequestError(cause);
+      if (!error.isRefusal || error.status === 400) {
+        throw error;
+      }
+      await this.handleGateFailure(error);
+    }
+  }
+
+  /** Loads the sender's edits. After a failure, the next reconnection calls it again. */
+  readonly refreshVisit = coalesceByKey<void>(async () => {
+    const visit = await fetchVisit(this.api).catch(() => null);
+    if (visit && this.store.getState().visit) {
+      await this.publishVisit(visit);
+    }
+  });
+
+  /** Works offline: the name reaches the server ahead of the next request. */
+  async setGuestName(guestName: string): Promise<void> {
+    await this.updateStored({ guestName, isNameSent: false });
+    const { visit } = this.store.getState();
+    if (visit) {
+      await this.publishVisit(visit);
+    }
+  }
+
+  private async passGate(passcode?: string): Promise<void> {
+    const { gateApi, token } = this.options;
+    const { visitToken } = this.readStored();
+    const visit = await openVisit(gateApi, token, { passcode, visitToken });
+    await this.updateStored({ isNameSent: visit.author.authorName !== null });
+    await this.publishVisit(visit);
+  }
+
+  private async renewVisit(): Promise<void> {
+    await this.openLink();
+    const { error } = this.store.getState();
+    if (error) {
+      // Status 401 keeps queued edits waiting, where the gate's own status would refuse them.
+      throw new RequestError(401, error.code, error.message);
+    }
+  }
+
+  private async handleGateFailure(error: RequestError): Promise<void> {
+    if (error.isRefusal) {
+      await this.closeGate(error);
+    } else if (!this.store.getState().visit) {
+      const { lastVisit } = this.readStored();
+      const expiresAt = lastVisit?.page.expiresAt;
+      const isUsable =
+        error.isUnreachable &&
+        (!expiresAt || Date.parse(expiresAt) > Date.now());
+      this.store.setState(
+        lastVisit && isUsable ? { visit: lastVisit, error: null } : { error },
+      );
+    }
+  }
+
+  /** Deletes the share's cached records, and keeps the visitor's unsent work. */
+  private async closeGate(error: RequestError): Promise<void> {
+    const { records, storageScope } = this.options;
+    this.store.setState({ visit: null, error });
+    await this.updateStored({ lastVisit: undefined });
+    await records.clearScopes(`${storageScope}/${CACHE_PREFIX}`);
+    const queuedEdits = await records.readScope(
+      `${storageScope}/${QUEUE_SCOPE}`,
+    );
+    this.store.setState({ unsentCount: queuedEdits.length });
+  }
+
+  private async publishVisit(received: Visit): Promise<void> {
+    const authorName =
+      received.author.authorName ?? this.readStored().guestName ?? null;
+    const visit = { ...received, author: { ...received.author, authorName } };
+    this.store.setState({ visit, error: null });
+    await this.updateStored({ visitToken: visit.visitToken, lastVisit: visit });
+  }
+
+  private async sendGuestName(): Promise<void> {
+    const { guestName, isNameSent } = this.readStored();
+    if (!guestName || isNameSent) {
+      return;
+    }
+    const directApi = new ApiClient(this.api.serverUrl, this.api.credentials);
+    try {
+      await saveGuestName(directApi, guestName);
+      await this.updateStored({ isNameSent: true });
+    } finally {
+      this.api.setOnline(directApi.connectivity.getState().isOnline);
+    }
+  }
+
+  private readStored(): StoredVisit {
+    return this.options.preferences.readValue(this.preference);
+  }
+
+  private updateStored(values: StoredVisit): Promise<void> {
+    return this.options.preferences.writeValue(this.preference.key, {
+      ...this.readStored(),
+      ...values,
+    });
+  }
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SharedAsset } from '../../../../domain/schemas/shares';
+import { MediaThumbnail } from '../../../shared/ui/MediaThumbnail';
+import { Row, type RowProps } from '../../../shared/ui/Row';
+
+export const ASSET_THUMBNAIL_SIZE = {
+  width: 64,
+  height: 40,
+  marginVertical: 8,
+};
+
+interface Props extends Omit<RowProps, 'label'> {
+  asset: Pick<SharedAsset, 'name' | 'kind' | 'thumbKey' | 'versionNumber'> & {
+    isLatest?: boolean;
+  };
+}
+
+export function AssetRow({ asset, ...rowProps }: Props): ReactNode {
+  const { t } = useTranslation('shares');
+  const { name, kind, thumbKey, versionNumber, isLatest = true } = asset;
+  const hasOneVersion = isLatest && versionNumber === 1;
+  return (
+    <Row
+      {...rowProps}
+      label={name}
+      description={
+        hasOneVersion
+          ? undefined
+          : t(isLatest ? 'version' : 'outdatedVersion', {
+              number: versionNumber,
+            })
+      }
+      leading={
+        <MediaThumbnail
+          thumbKey={thumbKey}
+          kind={kind}
+          style={ASSET_THUMBNAIL_SIZE}
+        />
+      }
+    />
+  );
+}

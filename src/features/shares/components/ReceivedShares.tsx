@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ReceivedShare } from '../../../../domain/schemas/shares';
+import { useApi } from '../../../shared/api/viewerContext';
+import { useDevice } from '../../../shared/device/device';
+import { formatAge, formatDate } from '../../../shared/format';
+import { Avatar } from '../../../shared/ui/Avatar';
+import { EmptyState } from '../../../shared/ui/EmptyState';
+import { Row } from '../../../shared/ui/Row';
+import { ShareList } from './ShareList';
+
+export function ReceivedShares({
+  query,
+}: {
+  query: UseQueryResult<ReceivedShare[]>;
+}): ReactNode {
+  const { t } = useTranslation('shares');
+  const navigation = useNavigation();
+  const { serverUrl } = useApi();
+  const { canChangeServer } = useDevice();
+  return (
+    <ShareList
+      query={query}
+      emptyState={
+        <EmptyState
+          icon="mail-outline"
+          title={t('received.emptyTitle')}
+          message={t('received.emptyMessage')}
+        />
+      }
+      renderSummary={({ title, studioName, expiresAt, createdAt }) => (
+        <Row
+          leading={<Avatar name={studioName} size={40} />}
+          label={title ?? t('received.locked')}
+          description={[
+            studioName,
+            expiresAt
+              ? t('expires', { date: formatDate(expiresAt) })
+              : formatAge(createdAt, 'long'),
+          ].join(' · ')}
+        />
+      )}
+      onOpen={({ token }) =>
+        navigation.navigate('SharedLink', {
+          token,
+          ...(canChangeServer && { server: serverUrl }),
+        })
+      }
+    />
+  );
+}

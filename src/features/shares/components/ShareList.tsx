@@ -1,0 +1,71 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMutation, type UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useIsTablet } from '../../../shared/hooks/useIsTablet';
+import { SPACE } from '../../../shared/theme/metrics';
+import { defineStyles } from '../../../shared/theme/theme';
+import { Icon } from '../../../shared/ui/Icon';
+import { LoadFailure } from '../../../shared/ui/LoadFailure';
+import { SkeletonList } from '../../../shared/ui/Skeleton';
+import { Touchable } from '../../../shared/ui/Touchable';
+import { SHARE_THUMBNAIL_SIZE } from './ShareSummary';
+
+interface Props<Item> {
+  query: UseQueryResult<Item[]>;
+  emptyState: ReactNode;
+  renderSummary: (item: Item) => ReactNode;
+  onOpen: (item: Item) => void;
+}
+
+/** The four states of a list of sent or received shares. */
+export function ShareList<Item extends { token: string }>({
+  query: { data: items, error, refetch },
+  emptyState,
+  renderSummary,
+  onOpen,
+}: Props<Item>): ReactNode {
+  const styles = useStyles();
+  const columnCount = useIsTablet() ? 2 : 1;
+  const refresh = useMutation({ mutationFn: () => refetch() });
+  if (!items) {
+    return error ? (
+      <LoadFailure error={error} onRetry={refetch} />
+    ) : (
+      <SkeletonList thumbnailSize={SHARE_THUMBNAIL_SIZE} />
+    );
+  }
+  if (items.length === 0) {
+    return emptyState;
+  }
+  return (
+    <FlashList
+      key={columnCount}
+      data={items}
+      numColumns={columnCount}
+      keyExtractor={item => item.token}
+      renderItem={({ item }) => (
+        <Touchable onPress={() => onOpen(item)} style={styles.row}>
+          <View style={styles.summary}>{renderSummary(item)}</View>
+          <Icon name="chevron-right" size={20} color="inkSoft" />
+        </Touchable>
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={refresh.isPending}
+      onRefresh={() => refresh.mutate()}
+    />
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 12,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  summary: { flex: 1 },
+}));

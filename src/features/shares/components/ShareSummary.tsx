@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Share, ShareState } from '../../../../domain/schemas/shares';
+import { formatDate } from '../../../shared/format';
+import type { ColorName } from '../../../shared/theme/palette';
+import { Icon, type IconName } from '../../../shared/ui/Icon';
+import { MediaThumbnail } from '../../../shared/ui/MediaThumbnail';
+import { Text } from '../../../shared/ui/Text';
+import { useProject } from '../../../sync/overviewHooks';
+
+export const SHARE_THUMBNAIL_SIZE = { width: 112, height: 76 };
+
+const STATE_STYLES: Record<ShareState, { icon: IconName; color: ColorName }> = {
+  live: { icon: 'link', color: 'approved' },
+  expired: { icon: 'schedule-outline', color: 'needsReview' },
+  revoked: { icon: 'cancel', color: 'inkSoft' },
+};
+
+export function ShareSummary({ share }: { share: Share }): ReactNode {
+  const { t } = useTranslation('shares');
+  const { state, expiresAt, approvedCount } = share;
+  const projectName = useProject(share.projectId)?.name;
+  const { icon, color } = STATE_STYLES[state];
+  const total = share.assetIds.length;
+  const date = expiresAt && formatDate(expiresAt);
+  return (
+    <View style={styles.summary}>
+      <MediaThumbnail
+        thumbKey={share.thumbKey}
+        kind="video"
+        style={[SHARE_THUMBNAIL_SIZE, state !== 'live' && styles.ended]}
+      />
+      <View style={styles.lines}>
+        <Text size={15} weight="bold" numberOfLines={2}>
+          {share.title}
+        </Text>
+        <Text size={12} weight="medium" color="inkSoft" numberOfLines={1}>
+          {projectName}
+        </Text>
+        <Text size={12} weight="medium" color="inkSoft">
+          {t('viewCount', { count: share.viewCount })}
+          {' · '}
+          {share.allowApprove && total > 0
+            ? t('progress', { approvedCount, total })
+            : t('assetCount', { count: total })}
+        </Text>
+        <View style={styles.state}>
+          <Icon name={icon} size={14} color={color} />
+          <Text size={12} weight="semibold" color={color}>
+            {state === 'expired' && date
+              ? t('expired', { date })
+              : t(`states.${state}`)}
+          </Text>
+          {state === 'live' && date !== null && (
+            <Text size={12} weight="medium" color="inkSoft">
+              · {t('expires', { date })}
+            </Text>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  ended: { opacity: 0.5 },
+  lines: { flex: 1, gap: 2 },
+  state: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 4,
+  },
+});

@@ -1,0 +1,78 @@
+import { partition, sumBy } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ShareRecipient } from '../../../../../domain/schemas/shares';
+import { i18n } from '../../../../i18n';
+import { formatAge, formatAuthorName } from '../../../../shared/format';
+import { Avatar } from '../../../../shared/ui/Avatar';
+import { Row } from '../../../../shared/ui/Row';
+import { RowGroup } from '../../../../shared/ui/RowGroup';
+import { useLimitedList } from '../../hooks/useLimitedList';
+
+function describeActivity(recipient: ShareRecipient): string {
+  const t = i18n.getFixedT(null, 'shares');
+  const {
+    email,
+    viewedAt,
+    viewCount,
+    commentCount,
+    approvedCount,
+    rejectedCount,
+  } = recipient;
+  if (!viewedAt) {
+    return t('details.notOpened');
+  }
+  const parts = [
+    email,
+    viewCount > 0 && t('viewCount', { count: viewCount }),
+    commentCount > 0 && t('details.commentCount', { count: commentCount }),
+    approvedCount > 0 && t('details.approvedCount', { count: approvedCount }),
+    rejectedCount > 0 && t('details.rejectedCount', { count: rejectedCount }),
+  ];
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function RecipientList({
+  recipients,
+}: {
+  recipients: ShareRecipient[];
+}): ReactNode {
+  const { t } = useTranslation('shares');
+  const [unnamedGuests, people] = partition(
+    recipients,
+    ({ authorIsGuest, authorName }) => authorIsGuest && authorName === null,
+  );
+  const { visibleItems, moreButton } = useLimitedList(people);
+  const guestViewedAt = unnamedGuests[0]?.viewedAt;
+  return (
+    <RowGroup title={t('details.people')}>
+      {recipients.length === 0 && (
+        <Row color="inkSoft" label={t('details.nobody')} />
+      )}
+      {visibleItems.map(person => (
+        <Row
+          key={person.authorId ?? person.email}
+          leading={<Avatar name={person.authorName} size={32} />}
+          label={
+            !person.authorName && person.email
+              ? person.email
+              : formatAuthorName(person)
+          }
+          description={describeActivity(person)}
+          value={person.viewedAt ? formatAge(person.viewedAt) : undefined}
+        />
+      ))}
+      {moreButton}
+      {guestViewedAt ? (
+        <Row
+          leading={<Avatar name={null} size={32} />}
+          label={t('details.unnamedGuests', { count: unnamedGuests.length })}
+          description={t('viewCount', {
+            count: sumBy(unnamedGuests, guest => guest.viewCount),
+          })}
+          value={formatAge(guestViewedAt)}
+        />
+      ) : null}
+    </RowGroup>
+  );
+}

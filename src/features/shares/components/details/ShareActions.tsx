@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Share } from '../../../../../domain/schemas/shares';
+import { getErrorMessage } from '../../../../shared/api/requestError';
+import { useApi } from '../../../../shared/api/viewerContext';
+import { useDevice } from '../../../../shared/device/device';
+import { formatDate } from '../../../../shared/format';
+import { ConfirmSheet } from '../../../../shared/ui/ConfirmSheet';
+import { MenuSheet, type MenuItem } from '../../../../shared/ui/MenuSheet';
+import { Row } from '../../../../shared/ui/Row';
+import { RowGroup } from '../../../../shared/ui/RowGroup';
+import { useShowToast } from '../../../../shared/ui/Toast';
+import { revokeShare, updateShare } from '../../api/sharesApi';
+import { extendExpiry, toExpiryDate, toExpiryInstant } from '../../expiry';
+import { useRefreshShares } from '../../hooks/useShareQueries';
+
+const EXTENSION_DAY_COUNTS = [1, 7, 30];
+
+export function ShareActions({ share }: { share: Share }): ReactNode {
+  const { t } = useTranslation('shares', { keyPrefix: 'details' });
+  const navigation = useNavigation();
+  const api = useApi();
+  const { DatePicker, canChangeServer } = useDevice();
+  const showToast = useShowToast();
+  const refreshShares = useRefreshShares();
+  const [openSheet, setOpenSheet] = useState<
+    'extend' | 'date' | 'revoke' | null
+  >(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const { mutate: saveExpiry, isPending } = useMutation({
+    mutationFn: (expiresAt: string | null) =>
+      updateShare(api, share.id, { expiresAt }),
+    onSuccess: refreshShares,
+    onError: error => showToast({ message: getErrorMessage(error) }),
+  });
+
+  const listExtensions = (currentExpiry: string): MenuItem[] =>
+    EXTENSION_DAY_COUNTS.map(count => {
+      const expiresAt = extendExpiry(currentExpiry, count);
+      return {
+        label: t('extendByDays', { count }),
+        description: t('until', { date: formatDate(expiresAt) }),
+        onSelect: () => saveExpiry(expiresAt),
+      };
+    });
+  const openLink = (): void =>
+    navigation.navigate('SharedLink', {
+      token: share.token,
+      ...(canChangeServer && { server: api.serverUrl }),
+    });
+
+  return (
+    <>
+      <RowGroup>
+        {share.state === 'live' && share.visibility === 'public' && (
+          <Row
+            chevron
+            icon="visibility-outline"
+            label={t('open')}
+            onPress={openLink}
+          />
+        )}
+        {share.expiresAt !== null && (
+          <Row
+            chevron
+            icon="calendar-today-outline"
+            label={t('extend')}
+            disabled={isPending}
+            onPress={() => setOpenSheet('extend')}
+          />
+        )}
+        <Row
+          icon="cancel"
+          color="rejected"
+          label={t('revoke')}
+          onPress={() => setOpenSheet('revoke')}
+        />
+      </RowGroup>
+      <MenuSheet
+        visible={openSheet === 'extend'}
+        title={t('extendTitle')}
+        items={[
+          ...(share.expiresAt ? listExtensions(share.expiresAt) : []),
+          { label: t('chooseDate'), onSelect: () => setOpenSheet('date') },
+          { label: t('noExpiry'), onSelect: () => saveExpiry(null) },
+        ]}
+        onClose={closeSheet}
+      />
+      <DatePicker
+        visible={openSheet === 'date'}
+        title={t('extendTitle')}
+        value={toExpiryDate(share.expiresAt)}
+        onSelect={date => saveExpiry(toExpiryInstant(date))}
+        onClose={closeSheet}
+      />
+      <ConfirmSheet
+        destructive
+        visible={openSheet === 'revoke'}
+        title={t('revokeTitle')}
+        message={t('revokeMessage')}
+        confirmLabel={t('revoke')}
+        onConfirm={() => revokeShare(api, share.id).then(refreshShares)}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

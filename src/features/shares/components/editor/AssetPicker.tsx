@@ -1,0 +1,175 @@
+import { FlashList } from '@shopify/flash-list';
+import { difference, union, xor } from 'es-toolkit';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Asset } from '../../../../../domain/schemas/assets';
+import type { Folder } from '../../../../../domain/schemas/folders';
+import type { Project } from '../../../../../domain/schemas/projects';
+import { sortByName } from '../../../../../domain/sorting';
+import { toSearchKey } from '../../../../../domain/text';
+import { SPACE } from '../../../../shared/theme/metrics';
+import { Button } from '../../../../shared/ui/Button';
+import { EmptyState } from '../../../../shared/ui/EmptyState';
+import { Icon } from '../../../../shared/ui/Icon';
+import { MediaThumbnail } from '../../../../shared/ui/MediaThumbnail';
+import { Row } from '../../../../shared/ui/Row';
+import { Sheet } from '../../../../shared/ui/Sheet';
+import { TextField } from '../../../../shared/ui/TextField';
+import {
+  useChildFolders,
+  useFolderAssets,
+  useFolders,
+} from '../../../../sync/recordHooks';
+import { selectAssets } from '../../../../sync/selectors';
+import { useSyncState } from '../../../../sync/syncContext';
+import { ASSET_THUMBNAIL_SIZE, AssetRow } from '../AssetRow';
+
+interface Props {
+  visible: boolean;
+  project: Project;
+  selectedIds: string[];
+  onChange: (assetIds: string[]) => void;
+  onClose: () => void;
+}
+
+export function AssetPicker({
+  visible,
+  project,
+  selectedIds,
+  onChange,
+  onClose,
+}: Props): ReactNode {
+  const { t } = useTranslation('shares');
+  const [folderId, setFolderId] = useState(project.rootFolderId);
+  const [query, setQuery] = useState('');
+  const folders = useFolders(project.id);
+  const childFolders = useChildFolders(project.id, folderId);
+  const folderAssets = useFolderAssets(project.id, folderId);
+  const projectAssets = useSyncState(state => selectAssets(state, project.id));
+
+  const searchKey = toSearchKey(query);
+  const listedAssets = sortByName(
+    searchKey
+      ? [...projectAssets.values()].filter(({ name }) =>
+          toSearchKey(name).includes(searchKey),
+        )
+      : folderAssets,
+  );
+  const rows = searchKey
+    ? listedAssets
+    : [...sortByName(childFolders), ...listedAssets];
+  const listedIds = listedAssets.map(({ id }) => id);
+  const areAllSelected = difference(listedIds, selectedIds).length === 0;
+  const parent = folders.get(folders.get(folderId)?.parentId ?? '');
+
+  const renderRow = ({ item }: { item: Asset | Folder }): ReactElement => {
+    if (!('versionId' in item)) {
+      return (
+        <Row
+          chevron
+          label={item.name}
+          leading={
+            <MediaThumbnail
+              thumbKey={null}
+              kind="folder"
+              style={ASSET_THUMBNAIL_SIZE}
+            />
+          }
+          onPress={() => setFolderId(item.id)}
+        />
+      );
+    }
+    const isSelected = selectedIds.includes(item.id);
+    return (
+      <AssetRow
+        asset={item}
+        role="checkbox"
+        aria-checked={isSelected}
+        trailing={
+          <Icon
+            name={isSelected ? 'check-circle' : 'radio-button-unchecked'}
+            color={isSelected ? 'tint' : 'inkFaint'}
+          />
+        }
+        onPress={() => onChange(xor(selectedIds, [item.id]))}
+      />
+    );
+  };
+
+  return (
+    <Sheet
+      layout="fill"
+      visible={visible}
+      title={t('assets.add')}
+      onClose={onClose}
+      action={
+        listedIds.length > 0 && (
+          <Button
+            variant="plain"
+            label={t(
+              areAllSelected ? 'picker.deselectAll' : 'picker.selectAll',
+            )}
+            onPress={() =>
+              onChange(
+                areAllSelected
+                  ? difference(selectedIds, listedIds)
+                  : union(selectedIds, listedIds),
+              )
+            }
+          />
+        )
+      }
+      footer={
+        <Button
+          label={t('picker.done', { count: selectedIds.length })}
+          onPress={onClose}
+        />
+      }
+    >
+      <View style={styles.controls}>
+        <TextField
+          hideLabel
+          label={t('picker.search')}
+          placeholder={t('picker.search')}
+          leading={<Icon name="search" size={20} color="inkSoft" />}
+          value={query}
+          autoCorrect={false}
+          returnKeyType="search"
+          onChangeText={setQuery}
+        />
+        {parent && !searchKey && (
+          <Row
+            icon="chevron-left"
+            color="tint"
+            label={t('picker.backTo', {
+              name: parent.parentId ? parent.name : project.name,
+            })}
+            onPress={() => setFolderId(parent.id)}
+          />
+        )}
+      </View>
+      {rows.length > 0 ? (
+        <FlashList<Asset | Folder>
+          key={folderId}
+          data={rows}
+          keyExtractor={item => item.id}
+          renderItem={renderRow}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.list}
+        />
+      ) : (
+        <EmptyState
+          icon={searchKey ? 'search' : 'folder-outline'}
+          title={t(searchKey ? 'picker.noMatches' : 'picker.emptyFolder')}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.xs },
+  list: { paddingHorizontal: SPACE.md },
+});

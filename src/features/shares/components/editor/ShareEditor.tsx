@@ -1,0 +1,197 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import type { Project } from '../../../../../domain/schemas/projects';
+import type { ShareDetails } from '../../../../../domain/schemas/shares';
+import { useApi, useIsOnline } from '../../../../shared/api/viewerContext';
+import { useSubmittedForm } from '../../../../shared/hooks/useSubmittedForm';
+import { READABLE_WIDTH, SPACE } from '../../../../shared/theme/metrics';
+import { defineStyles } from '../../../../shared/theme/theme';
+import { Button } from '../../../../shared/ui/Button';
+import { FormField } from '../../../../shared/ui/FormField';
+import { InlineError } from '../../../../shared/ui/InlineError';
+import { LayeredScreens } from '../../../../shared/ui/LayeredScreens';
+import { Screen } from '../../../../shared/ui/Screen';
+import { selectAssets } from '../../../../sync/selectors';
+import { useSyncState } from '../../../../sync/syncContext';
+import { createShare, updateShare } from '../../api/sharesApi';
+import { useDraftAssets } from '../../hooks/useDraftAssets';
+import { useRefreshShares } from '../../hooks/useShareQueries';
+import {
+  buildFormValues,
+  buildShareUpdate,
+  createShareFormSchema,
+  type ShareDraft,
+  type ShareFormValues,
+} from '../../shareForm';
+import { AccessSection } from './AccessSection';
+import { AppearanceSection } from './AppearanceSection';
+import { AssetSection } from './AssetSection';
+import { DiscardGuard } from './DiscardGuard';
+import { PermissionSection } from './PermissionSection';
+import { SharePreview } from './SharePreview';
+
+interface Props {
+  header: ReactNode;
+  project: Project;
+  /** Undefined for a new share. */
+  initialShare: ShareDetails | undefined;
+  initialAssetIds: string[];
+}
+
+export function ShareEditor({
+  header,
+  project,
+  initialShare,
+  initialAssetIds,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation(['shares', 'common']);
+  const navigation = useNavigation();
+  const api = useApi();
+  const isOnline = useIsOnline();
+  const refreshShares = useRefreshShares();
+  const projectAssets = useSyncState(state => selectAssets(state, project.id));
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const [share] = useState(initialShare);
+  const [previewValues, setPreviewValues] = useState<ShareFormValues | null>(
+    null,
+  );
+  const [savedShareId, setSavedShareId] = useState<string | null>(null);
+
+  const saveDraft = async (draft: ShareDraft): Promise<void> => {
+    // An asset that was deleted meanwhile has left the form's list too.
+    const assetIds = draft.settings.assetIds.filter(id =>
+      projectAssets.has(id),
+    );
+    const settings = { ...draft.settings, assetIds };
+    const savedShare = await (share
+      ? updateShare(
+          api,
+          share.id,
+          buildShareUpdate(share, { ...draft, settings }),
+        )
+      : createShare(api, {
+          ...settings,
+          passcode: draft.passcode,
+          projectId: project.id,
+        }));
+    await refreshShares();
+    setSavedShareId(savedShare.id);
+  };
+  const { form, submitForm, isSubmitting, submitError } = useSubmittedForm(
+    createShareFormSchema(share),
+    buildFormValues(share, initialAssetIds),
+    saveDraft,
+  );
+  const { control } = form;
+  const formState = useFormState({ control });
+  const assets = useDraftAssets(project.id, share, control);
+
+  // Runs after DiscardGuard has unmounted.
+  useEffect(() => {
+    if (savedShareId) {
+      navigation.dispatch(
+        StackActions.popTo('ShareDetails', { shareId: savedShareId }),
+      );
+    }
+  }, [navigation, savedShareId]);
+
+  const requestError =
+    submitError && !isOnline ? t('editor.offline') : submitError;
+  const closePreview = (): void => setPreviewValues(null);
+  const preview = previewValues && (
+    <SharePreview
+      workspaceId={project.workspaceId}
+      values={previewValues}
+      assets={assets}
+      onClose={closePreview}
+    />
+  );
+  return (
+    <LayeredScreens overlay={preview} onCloseOverlay={closePreview}>
+      <Screen>
+        {header}
+        <Animated.ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.column}
+        >
+          <FormField
+            control={control}
+            name="title"
+            label={t('editor.title')}
+            placeholder={t('editor.titlePlaceholder')}
+          />
+          <FormField
+            multiline
+            control={control}
+            name="description"
+            label={t('editor.description')}
+            placeholder={t('editor.descriptionPlaceholder')}
+          />
+          <AssetSection
+            project={project}
+            assets={assets}
+            control={control}
+            scrollRef={scrollRef}
+          />
+          <AccessSection
+            control={control}
+            hasSavedPasscode={share?.hasPasscode ?? false}
+          />
+          <PermissionSection control={control} />
+          <AppearanceSection control={control} />
+        </Animated.ScrollView>
+        <View style={styles.footer}>
+          <View style={[styles.column, styles.footerColumn]}>
+            <InlineError
+              message={
+                Object.keys(formState.errors).length > 0
+                  ? t('editor.invalid')
+                  : requestError
+              }
+            />
+            <View style={styles.buttons}>
+              <Button
+                variant="outlined"
+                icon="visibility-outline"
+                label={t('editor.preview')}
+                disabled={assets.length === 0}
+                onPress={() => {
+                  Keyboard.dismiss();
+                  setPreviewValues(form.getValues());
+                }}
+                style={styles.button}
+              />
+              <Button
+                label={t(share ? 'common:save' : 'editor.create')}
+                busy={isSubmitting}
+                onPress={submitForm}
+                style={styles.button}
+              />
+            </View>
+          </View>
+        </View>
+        {savedShareId === null && <DiscardGuard control={control} />}
+      </Screen>
+    </LayeredScreens>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  column: {
+    width: '100%',
+    maxWidth: READABLE_WIDTH,
+    alignSelf: 'center',
+    padding: SPACE.md,
+    gap: SPACE.md,
+  },
+  footer: { borderTopWidth: 1, borderColor: colors.line },
+  footerColumn: { paddingVertical: SPACE.sm, gap: SPACE.xs },
+  buttons: { flexDirection: 'row', gap: SPACE.sm },
+  button: { flex: 1 },
+}));

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Asset } from '../../../../../domain/schemas/assets';
+import {
+  accentSchema,
+  DEFAULT_SHARE_SETTINGS,
+} from '../../../../../domain/schemas/shares';
+import { Gallery } from '../../../../shared/ui/gallery/Gallery';
+import { GalleryTheme } from '../../../../shared/ui/gallery/GalleryTheme';
+import { Header } from '../../../../shared/ui/Header';
+import { Screen } from '../../../../shared/ui/Screen';
+import { useShowToast } from '../../../../shared/ui/Toast';
+import { useSyncState } from '../../../../sync/syncContext';
+import type { ShareFormValues } from '../../shareForm';
+
+const UNREVIEWED = {
+  threadCount: 0,
+  verdict: null,
+  isApprovedByViewer: false,
+  isPending: false,
+};
+
+interface Props {
+  workspaceId: string;
+  values: ShareFormValues;
+  assets: Asset[];
+  onClose: () => void;
+}
+
+/** The recipients' gallery, drawn from the unsaved form. */
+export function SharePreview({
+  workspaceId,
+  values,
+  assets,
+  onClose,
+}: Props): ReactNode {
+  const { t } = useTranslation('shares');
+  const showToast = useShowToast();
+  const studioName = useSyncState(
+    state =>
+      state.overview?.workspaces.find(({ id }) => id === workspaceId)?.name ??
+      '',
+  );
+  const page = {
+    ...values,
+    studioName,
+    title: values.title.trim() || t('preview.untitled'),
+    description: values.description.trim(),
+    accent: accentSchema
+      .catch(DEFAULT_SHARE_SETTINGS.accent)
+      .parse(values.accent),
+  };
+  const explainPreview = (): void =>
+    showToast({ message: t('preview.inactive') });
+  return (
+    <GalleryTheme page={page}>
+      <Screen>
+        <Header
+          title={t('editor.preview')}
+          subtitle={t('preview.subtitle')}
+          onBack={onClose}
+        />
+        <Gallery
+          page={page}
+          items={assets.map(asset => ({ ...UNREVIEWED, asset }))}
+          actions={{
+            onOpen: explainPreview,
+            onComment: values.allowComments ? explainPreview : undefined,
+            onApprove: values.allowApprove ? explainPreview : undefined,
+            onDownload: values.allowDownload ? explainPreview : undefined,
+          }}
+        />
+      </Screen>
+    </GalleryTheme>
+  );
+}

@@ -1,0 +1,31 @@
+import { useWatch } from 'react-hook-form';
+import type { Asset } from '../../../../domain/schemas/assets';
+import type { ShareDetails } from '../../../../domain/schemas/shares';
+import { findVersion } from '../../../../domain/versions';
+import { selectAssets } from '../../../sync/selectors';
+import { useSyncState } from '../../../sync/syncContext';
+import type { ShareFormControl } from '../shareForm';
+
+/** An asset with the media fields of the version that the share will show. */
+export type DraftAsset = Asset & { isLatest: boolean };
+
+export function useDraftAssets(
+  projectId: string,
+  share: ShareDetails | undefined,
+  control: ShareFormControl,
+): DraftAsset[] {
+  const assets = useSyncState(state => selectAssets(state, projectId));
+  const assetIds = useWatch({ control, name: 'assetIds' });
+  const updatedIds = useWatch({ control, name: 'updateToLatest' });
+  const heldVersionIds = new Map(
+    share?.assets
+      .filter(({ id }) => !updatedIds.includes(id))
+      .map(({ id, versionId }) => [id, versionId]),
+  );
+  return assetIds
+    .flatMap(assetId => assets.get(assetId) ?? [])
+    .map(asset => {
+      const version = findVersion(asset, heldVersionIds.get(asset.id)) ?? asset;
+      return { ...asset, ...version, isLatest: version === asset };
+    });
+}

@@ -1,0 +1,100 @@
+import { FlashList } from '@shopify/flash-list';
+import { clamp } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { resolveLayout } from '../../../../domain/shareRules';
+import { SPACE } from '../../theme/metrics';
+import { Logo } from '../Logo';
+import { Text } from '../Text';
+import { GalleryCard } from './GalleryCard';
+import { GalleryHeader } from './GalleryHeader';
+import type { GalleryActions, GalleryItem, GalleryPage } from './galleryItem';
+
+// web/shareCover.css repeats these measures.
+const MAX_WIDTHS = { reel: 760, grid: 1120 };
+const CELL_PADDING = SPACE.xs;
+const MIN_GRID_CELL_WIDTH = 300;
+
+interface Props {
+  page: GalleryPage;
+  items: GalleryItem[];
+  actions: GalleryActions;
+  viewerName?: string | null;
+}
+
+/** A share as its recipients see it. The editor's preview draws it too. */
+export function Gallery({
+  page,
+  items,
+  actions,
+  viewerName,
+}: Props): ReactNode {
+  const { t } = useTranslation('shareViewer');
+  const { width, scale } = useWindowDimensions();
+  const layout = resolveLayout(page.layout, items.length);
+  const contentWidth =
+    Math.min(width, MAX_WIDTHS[layout]) - 2 * (SPACE.md - CELL_PADDING);
+  const isGrid = layout === 'grid';
+  const columnCount = isGrid
+    ? clamp(Math.floor(contentWidth / MIN_GRID_CELL_WIDTH), 2, items.length)
+    : 1;
+  const cellWidth = contentWidth / columnCount - 2 * CELL_PADDING;
+
+  return (
+    <FlashList
+      key={columnCount}
+      data={items}
+      numColumns={columnCount}
+      keyExtractor={item => item.asset.id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: (width - contentWidth) / 2 }}
+      ListHeaderComponent={
+        <View style={styles.cell}>
+          <GalleryHeader page={page} items={items} actions={actions} />
+        </View>
+      }
+      renderItem={({ item, index }) => (
+        <View style={styles.cell}>
+          <GalleryCard
+            item={item}
+            actions={actions}
+            isCompact={isGrid}
+            pixelWidth={cellWidth * scale}
+            position={
+              !isGrid && items.length > 1
+                ? t('gallery.position', {
+                    number: index + 1,
+                    total: items.length,
+                  })
+                : undefined
+            }
+          />
+        </View>
+      )}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          <Logo size={18} />
+          <Text size={12} color="inkSoft" style={styles.credit}>
+            {viewerName
+              ? t('gallery.reviewingAs', { name: viewerName })
+              : t('gallery.credit')}
+          </Text>
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { paddingHorizontal: CELL_PADDING },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xl,
+  },
+  credit: { flexShrink: 1 },
+});

@@ -1,0 +1,109 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { splitExtension } from '../../../../domain/names';
+import { MIN_TOUCH_SIZE, SPACE } from '../../theme/metrics';
+import { Button } from '../Button';
+import type { IconName } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import type { GalleryActions, GalleryItem } from './galleryItem';
+import { GalleryPoster, type PosterProps } from './GalleryPoster';
+
+const APPROVAL_ICONS = {
+  undecided: 'check',
+  pending: 'schedule-outline',
+  approved: 'check-circle',
+} satisfies Record<string, IconName>;
+
+function getApprovalState({
+  isApprovedByViewer,
+  isPending,
+}: GalleryItem): keyof typeof APPROVAL_ICONS {
+  if (isPending) {
+    return 'pending';
+  }
+  return isApprovedByViewer ? 'approved' : 'undecided';
+}
+
+export function GalleryCard({
+  actions: { onOpen, onComment, onApprove, onDownload },
+  ...posterProps
+}: PosterProps & { actions: GalleryActions }): ReactNode {
+  const { t } = useTranslation('shareViewer', { keyPrefix: 'gallery' });
+  const { item, isCompact } = posterProps;
+  const { asset, verdict } = item;
+  const name =
+    asset.kind === 'file' ? asset.name : splitExtension(asset.name).stem;
+  const approvalState = getApprovalState(item);
+  const isUndecided = approvalState === 'undecided';
+  return (
+    <View role="group" aria-label={name} style={styles.card}>
+      <Touchable
+        aria-label={
+          verdict
+            ? t('openWithVerdict', { name, verdict: t(`verdicts.${verdict}`) })
+            : t('open', { name })
+        }
+        onPress={() => onOpen(asset)}
+      >
+        <GalleryPoster {...posterProps} />
+      </Touchable>
+      <View style={styles.nameRow}>
+        <Text
+          size={isCompact ? 13 : 15}
+          weight="semibold"
+          numberOfLines={isCompact ? 1 : 2}
+          style={styles.expanded}
+        >
+          {name}
+        </Text>
+        {onDownload && (
+          <IconButton
+            icon="download"
+            color="inkSoft"
+            label={t('download', { name })}
+            onPress={() => onDownload([asset])}
+            style={styles.download}
+          />
+        )}
+      </View>
+      <View style={styles.buttons}>
+        {onComment && !(isCompact && onApprove) && (
+          <Button
+            compact={isCompact}
+            variant="outlined"
+            icon="chat-bubble-outline"
+            label={t('comment')}
+            onPress={() => onComment(asset)}
+            style={styles.expanded}
+          />
+        )}
+        {onApprove && (
+          <Button
+            compact={isCompact}
+            variant={isUndecided ? 'filled' : 'outlined'}
+            icon={APPROVAL_ICONS[approvalState]}
+            label={t(`approval.${approvalState}`)}
+            // A decision is changed in the Player.
+            onPress={() => (isUndecided ? onApprove(asset) : onOpen(asset))}
+            style={styles.expanded}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACE.lg },
+  nameRow: {
+    minHeight: MIN_TOUCH_SIZE - 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  expanded: { flex: 1 },
+  download: { marginRight: -SPACE.xs, marginVertical: -2 },
+  buttons: { flexDirection: 'row', gap: 8 },
+});

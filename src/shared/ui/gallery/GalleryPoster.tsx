@@ -1,0 +1,127 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ViewStyle } from 'react-native';
+import { choosePoster } from '../../../../domain/shareRules';
+import { formatDuration } from '../../../../domain/timeFormat';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { MEDIA_COLORS } from '../../theme/palette';
+import { defineStyles } from '../../theme/theme';
+import { Icon, type IconName } from '../Icon';
+import { MediaThumbnail } from '../MediaThumbnail';
+import { Text } from '../Text';
+import type { GalleryItem } from './galleryItem';
+import { VerdictLabel } from './VerdictLabel';
+
+function Badge({
+  corner,
+  icon,
+  text,
+}: {
+  corner: ViewStyle;
+  icon?: IconName;
+  text: string;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.badge, corner]}>
+      {icon && <Icon name={icon} size={12} fill={MEDIA_COLORS.onOverlay} />}
+      <Text
+        size={11}
+        weight="semibold"
+        tabular
+        maxFontSizeMultiplier={1.2}
+        style={styles.badgeText}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export interface PosterProps {
+  item: GalleryItem;
+  isCompact: boolean;
+  pixelWidth: number;
+  /** Such as "1 of 3". */
+  position: string | undefined;
+}
+
+export function GalleryPoster({
+  item,
+  isCompact,
+  pixelWidth,
+  position,
+}: PosterProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('shareViewer');
+  const { asset, verdict, threadCount } = item;
+  const poster = choosePoster(asset.thumbnails, pixelWidth);
+  const playSize = isCompact ? 36 : 56;
+  const caption =
+    !poster && asset.processing ? t('gallery.processing') : position;
+  return (
+    <MediaThumbnail
+      thumbKey={poster?.key ?? null}
+      kind={asset.kind}
+      resizeMode={poster?.fit}
+      style={[styles.frame, poster?.fit === 'contain' && styles.letterboxed]}
+    >
+      {poster && asset.durationMs !== null && (
+        <View style={[styles.play, { width: playSize, height: playSize }]}>
+          <Icon
+            name="play-arrow"
+            size={playSize * 0.68}
+            fill={MEDIA_COLORS.onOverlay}
+          />
+        </View>
+      )}
+      {caption !== undefined && (
+        <Badge corner={styles.topLeft} text={caption} />
+      )}
+      {verdict && (
+        <View style={[styles.badge, styles.verdict]}>
+          <VerdictLabel verdict={verdict} />
+        </View>
+      )}
+      {threadCount > 0 && (
+        <Badge
+          corner={styles.bottomLeft}
+          icon="chat-bubble"
+          text={String(threadCount)}
+        />
+      )}
+      {asset.durationMs !== null && (
+        <Badge
+          corner={styles.bottomRight}
+          text={formatDuration(asset.durationMs)}
+        />
+      )}
+    </MediaThumbnail>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  frame: { aspectRatio: 16 / 9, borderRadius: RADIUS.md },
+  letterboxed: { backgroundColor: MEDIA_COLORS.stage },
+  play: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 28,
+    backgroundColor: 'rgba(0, 0, 0, 0.5)',
+  },
+  badge: {
+    position: 'absolute',
+    minHeight: 20,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    paddingHorizontal: 5,
+    borderRadius: 4,
+    backgroundColor: MEDIA_COLORS.overlay,
+  },
+  badgeText: { color: MEDIA_COLORS.onOverlay },
+  verdict: { top: SPACE.xs, right: SPACE.xs, backgroundColor: colors.panel },
+  topLeft: { top: SPACE.xs, left: SPACE.xs },
+  bottomLeft: { bottom: SPACE.xs, left: SPACE.xs },
+  bottomRight: { bottom: SPACE.xs, right: SPACE.xs },
+}));

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { StatusBar } from 'react-native';
+import type { SharePage } from '../../../../domain/schemas/shares';
+import { ThemeScope } from '../../theme/theme';
+import { deriveAccentColors } from './accentColors';
+
+interface Props {
+  page: Pick<SharePage, 'theme' | 'accent'>;
+  children: ReactNode;
+}
+
+export function GalleryTheme({
+  page: { theme, accent },
+  children,
+}: Props): ReactNode {
+  return (
+    <ThemeScope scheme={theme} tintColors={deriveAccentColors(accent, theme)}>
+      <StatusBar
+        barStyle={theme === 'dark' ? 'light-content' : 'dark-content'}
+      />
+      {children}
+    </ThemeScope>
+  );
+}

@@ -1,0 +1,26 @@
+import type { Asset } from '../../../../domain/schemas/assets';
+import type { SharePage } from '../../../../domain/schemas/shares';
+import type { Verdict } from '../../../../domain/shareRules';
+
+export type GalleryPage = Pick<
+  SharePage,
+  'studioName' | 'title' | 'description' | 'layout' | 'expiresAt'
+>;
+
+export interface GalleryItem {
+  asset: Asset;
+  threadCount: number;
+  /** Of all the share's recipients together. */
+  verdict: Verdict;
+  isApprovedByViewer: boolean;
+  /** The server has yet to receive the viewer's latest decision. */
+  isPending: boolean;
+}
+
+/** An action that the share does not allow is undefined. */
+export interface GalleryActions {
+  onOpen: (asset: Asset) => void;
+  onComment?: (asset: Asset) => void;
+  onApprove?: (asset: Asset) => void;
+  onDownload?: (assets: Asset[]) => void;
+}

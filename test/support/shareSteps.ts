@@ -1,0 +1,57 @@
+import { ApiActor } from '../../dev/apiActor';
+import type { Share, Visit } from '../../domain/schemas/shares';
+import type { Studio } from './studio';
+
+export function createShare(
+  { admin, project }: Studio,
+  assets: { id: string }[],
+  settings: object = {},
+) {
+  return admin.post<Share>('/shares', {
+    projectId: project.id,
+    assetIds: assets.map(asset => asset.id),
+    title: 'Round 1',
+    ...settings,
+  });
+}
+
+export function requestVisit(
+  caller: ApiActor,
+  { token }: { token: string },
+  body: object = {},
+  headers: Record<string, string> = {},
+) {
+  return caller.send('POST', `/share-links/${token}/visits`, body, headers);
+}
+
+/** Passes the gate as `caller`, and returns the visitor. */
+export async function openVisit(
+  caller: ApiActor,
+  { token }: { token: string },
+  body: object = {},
+) {
+  const visit = await caller.post<Visit>(`/share-links/${token}/visits`, body);
+  return Object.assign(new ApiActor(caller.serverUrl, visit.visitToken), visit);
+}
+
+export async function openNamedVisit(
+  caller: ApiActor,
+  share: { token: string },
+  guestName: string,
+  body: object = {},
+) {
+  const guest = await openVisit(caller, share, body);
+  await guest.patch('/visit', { guestName });
+  return guest;
+}
+
+export function postDecision(
+  visitor: ApiActor,
+  asset: { id: string },
+  status: string,
+) {
+  return visitor.patch(`/assets/${asset.id}`, {
+    status,
+    updatedAt: new Date().toISOString(),
+  });
+}

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { createRoot } from 'react-dom/client';
+import './page.css';
+
+export function renderPage(content: ReactNode): void {
+  const container = document.getElementById('root');
+  if (!container) {
+    throw new Error('The page has no #root element');
+  }
+  createRoot(container).render(content);
+}
