@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import { sortedLastIndex } from 'es-toolkit/compat';
+import sortedLastIndex from 'es-toolkit/compat/sortedLastIndex';
 import type { FrameTiming } from './schemas/media';
 
 /** `frameTimesMs` is the table that `frameTimesKey` names, or null at a constant rate. */

@@ -1,6 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 import {
   Easing,
+  useAnimatedReaction,
   useSharedValue,
   withTiming,
   type SharedValue,
@@ -11,6 +12,8 @@ const PAGE_TRANSITION = { duration: 220, easing: Easing.out(Easing.cubic) };
 /** A swipe pages once its distance, plus this much of its velocity, passes the threshold. */
 const PROJECTION_SECONDS = 0.15;
 const MAX_PAGING_THRESHOLD = 110;
+/** A swipe is reported once its page is within this fraction of a width from the centre. */
+const ARRIVAL_DISTANCE = 0.2;
 const OVERSCROLL_RESISTANCE = 0.25;
 
 export interface PagerOptions {
@@ -37,6 +40,7 @@ export function usePager({
   const position = useSharedValue(index);
   // Ahead of `index` between a swipe's release and React's render.
   const targetIndex = useSharedValue(index);
+  const hasUnreportedSwipe = useSharedValue(false);
   const swipedIndexRef = useRef<number | null>(null);
 
   useLayoutEffect(() => {
@@ -51,6 +55,19 @@ export function usePager({
     swipedIndexRef.current = nextIndex;
     onIndexChange(nextIndex);
   };
+
+  // Mounting the next asset's player and panel at release would stall the start of the slide.
+  useAnimatedReaction(
+    () =>
+      hasUnreportedSwipe.get() &&
+      Math.abs(position.get() - targetIndex.get()) < ARRIVAL_DISTANCE,
+    hasArrived => {
+      if (hasArrived) {
+        hasUnreportedSwipe.set(false);
+        scheduleOnRN(reportSwipe, targetIndex.get());
+      }
+    },
+  );
 
   const hasPage = (pageIndex: number): boolean => {
     'worklet';
@@ -75,7 +92,7 @@ export function usePager({
       hasPage(neighborIndex)
     ) {
       targetIndex.set(neighborIndex);
-      scheduleOnRN(reportSwipe, neighborIndex);
+      hasUnreportedSwipe.set(true);
     }
     position.set(withTiming(targetIndex.get(), PAGE_TRANSITION));
   };
