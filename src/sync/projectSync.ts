@@ -7,8 +7,9 @@ import {
   type ProjectMessage,
 } from '../../domain/schemas/sync';
 import { toRequestError } from '../shared/api/requestError';
-import { getProjectScope, type SyncDependencies } from './dependencies';
-import { applyPage, buildPageBatch, deserializeProject } from './projectPages';
+import type { SyncDependencies } from './dependencies';
+import { applyPage } from './applyPage';
+import { ProjectCache } from './projectCache';
 import { EMPTY_PROJECT, type ProjectState } from './state';
 
 // Small, so that something is drawn before the rest is fetched and parsed.
@@ -18,11 +19,14 @@ const FIRST_PAGE_SIZE = 300;
 export class ProjectSync {
   private readonly storeLoads = new Map<string, Promise<void>>();
   private readonly openProjectIds = new Set<string>();
+  private readonly cache: ProjectCache;
 
   constructor(
     private readonly dependencies: SyncDependencies,
     private readonly onCaughtUp: (projectId: string, cursor: string) => void,
-  ) {}
+  ) {
+    this.cache = new ProjectCache(dependencies.records);
+  }
 
   listOpenProjectIds(): string[] {
     return [...this.openProjectIds];
@@ -32,9 +36,8 @@ export class ProjectSync {
   loadStoredProject(projectId: string): Promise<void> {
     const load =
       this.storeLoads.get(projectId) ??
-      this.dependencies.records
-        .readScope(getProjectScope(projectId))
-        .then(deserializeProject)
+      this.cache
+        .readProject(projectId)
         // An unreadable cache is replaced by the next pull.
         .catch(() => EMPTY_PROJECT)
         .then(project => this.setProject(projectId, project));
@@ -71,13 +74,13 @@ export class ProjectSync {
   }
 
   async forgetProject(projectId: string): Promise<void> {
-    const { store, records } = this.dependencies;
+    const { store } = this.dependencies;
     this.storeLoads.delete(projectId);
     this.openProjectIds.delete(projectId);
     store.setState(({ projects }) => ({
       projects: omit(projects, [projectId]),
     }));
-    await records.clearScopes(getProjectScope(projectId));
+    await this.cache.removeProject(projectId);
   }
 
   getProject(projectId: string): ProjectState {
@@ -125,11 +128,8 @@ export class ProjectSync {
     const after = applyPage(before, page);
     this.setProject(projectId, after);
     if (after.cursor !== before.cursor) {
-      this.dependencies.records
-        .writeBatch(
-          getProjectScope(projectId),
-          buildPageBatch(before, after, page),
-        )
+      this.cache
+        .writePage(projectId, before, page, after)
         // A full disk leaves the stored copy behind but consistent; it catches up on the next start.
         .catch(() => {});
     }

@@ -14,7 +14,8 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 /** The database or a transaction. */
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
-const POOL_SIZE = 16;
+// Each of the worker's job pools holds one connection for LISTEN.
+const POOL_SIZE = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 export function describeUnreachableDatabase(error: unknown): string {

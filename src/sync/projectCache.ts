@@ -1,0 +1,144 @@
+import { chunk, sumBy } from 'es-toolkit';
+import {
+  RECORD_TYPES,
+  type ChangePage,
+  type RecordType,
+} from '../../domain/schemas/sync';
+import type {
+  RecordBatch,
+  RecordStore,
+  StoredRecord,
+} from '../shared/device/recordStore';
+import { getProjectScope } from './dependencies';
+import {
+  EMPTY_PROJECT,
+  type ProjectProgress,
+  type ProjectRecords,
+  type ProjectState,
+} from './state';
+
+const HEADER_KEY = 'header';
+const RECORDS_PER_SNAPSHOT_ENTRY = 1000;
+const MAX_LOG_ENTRIES = 500;
+
+type LogEntry = Partial<Pick<ChangePage, RecordType | 'removed'>>;
+
+interface LogSize {
+  entryCount: number;
+  recordCount: number;
+}
+
+const EMPTY_LOG: LogSize = { entryCount: 0, recordCount: 0 };
+
+function addEntries(size: LogSize, entries: LogEntry[]): LogSize {
+  const countRecords = (entry: LogEntry): number =>
+    sumBy(RECORD_TYPES, type => entry[type]?.length ?? 0);
+  return {
+    entryCount: size.entryCount + entries.length,
+    recordCount: size.recordCount + sumBy(entries, countRecords),
+  };
+}
+
+function serializeHeader(
+  { cursor, revision, isComplete }: ProjectProgress,
+  size: LogSize,
+): StoredRecord {
+  return {
+    key: HEADER_KEY,
+    value: JSON.stringify({ cursor, revision, isComplete, size }),
+  };
+}
+
+function createSnapshot(project: ProjectRecords): LogEntry[] {
+  return RECORD_TYPES.flatMap(type =>
+    chunk([...project[type].values()], RECORDS_PER_SNAPSHOT_ENTRY).map(
+      items => ({ [type]: items }),
+    ),
+  );
+}
+
+function needsCompaction(size: LogSize, project: ProjectRecords): boolean {
+  const liveCount = sumBy(RECORD_TYPES, type => project[type].size);
+  return (
+    size.entryCount > MAX_LOG_ENTRIES || size.recordCount > 1.5 * liveCount
+  );
+}
+
+function replayLog(entries: LogEntry[]): ProjectRecords {
+  const records = {
+    folders: new Map(),
+    assets: new Map(),
+    comments: new Map(),
+    decisions: new Map(),
+  };
+  for (const entry of entries) {
+    for (const type of RECORD_TYPES) {
+      entry[type]?.forEach(item => records[type].set(item.id, item));
+    }
+    entry.removed?.forEach(({ type, id }) => records[type].delete(id));
+  }
+  return records;
+}
+
+/**
+ * Stores each project as a log of change pages, compacted to a snapshot as it grows. A few large
+ * values are read and written many times faster than one value per record.
+ */
+export class ProjectCache {
+  private readonly logSizes = new Map<string, LogSize>();
+
+  constructor(private readonly records: RecordStore) {}
+
+  async readProject(projectId: string): Promise<ProjectState> {
+    const stored = await this.records.readScope(getProjectScope(projectId));
+    const header = stored.find(({ key }) => key === HEADER_KEY);
+    if (!header) {
+      return EMPTY_PROJECT;
+    }
+    const { size, ...progress }: ProjectProgress & { size: LogSize } =
+      JSON.parse(header.value);
+    this.logSizes.set(projectId, size);
+    const entries = stored
+      .filter(record => record !== header)
+      .sort((first, second) => Number(first.key) - Number(second.key))
+      .map(({ value }): LogEntry => JSON.parse(value));
+    return { ...progress, ...replayLog(entries), error: null };
+  }
+
+  /** Stores `page`, which took the project from `before` to `after`, in one write with its cursor. */
+  writePage(
+    projectId: string,
+    before: ProjectProgress,
+    page: ChangePage,
+    after: ProjectState,
+  ): Promise<void> {
+    const previousSize = this.logSizes.get(projectId) ?? EMPTY_LOG;
+    const isSnapshot =
+      page.reset || needsCompaction(addEntries(previousSize, [page]), after);
+    const baseSize = isSnapshot ? EMPTY_LOG : previousSize;
+    const entries = isSnapshot ? createSnapshot(after) : [page];
+    const size = addEntries(baseSize, entries);
+    this.logSizes.set(projectId, size);
+
+    const batch: RecordBatch = {
+      clear: isSnapshot,
+      // Keeps the log unbroken when an earlier write failed, or another browser tab shares the store.
+      precondition: isSnapshot
+        ? undefined
+        : serializeHeader(before, previousSize),
+      put: [
+        ...entries.map((entry, index) => ({
+          key: String(baseSize.entryCount + index),
+          value: JSON.stringify(entry),
+        })),
+        serializeHeader(after, size),
+      ],
+    };
+    return this.records.writeBatch(getProjectScope(projectId), batch);
+  }
+
+  removeProject(projectId: string): Promise<void> {
+    this.logSizes.delete(projectId);
+    return this.records.clearScopes(getProjectScope(projectId));
+  }
+}
