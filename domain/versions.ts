@@ -1,3 +1,4 @@
+import { canDeleteItem, type ProjectPermission } from './permissions';
 import type { Asset, Version } from './schemas/assets';
 
 /** Newest first. */
@@ -13,4 +14,17 @@ export function findVersion(
   return versionId === undefined
     ? asset
     : listVersions(asset).find(version => version.versionId === versionId);
+}
+
+/** Whoever may delete the whole asset may remove a version of it, and so may the version's uploader. */
+export function canRemoveVersion(
+  actor: { userId: string | null; permissions: readonly ProjectPermission[] },
+  assetUploaderId: string | null,
+  versionUploaderId: string | null,
+): boolean {
+  const { userId, permissions } = actor;
+  return canDeleteItem(
+    permissions,
+    userId !== null && [assetUploaderId, versionUploaderId].includes(userId),
+  );
 }

@@ -26,6 +26,7 @@ CREATE TABLE "versions" (
 	"media_id" uuid NOT NULL,
 	"number" integer NOT NULL,
 	"uploader_id" uuid,
+	"saved_status" text DEFAULT 'needs_review' NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createShare } from '../../support/shareSteps';
 import { createEmail, TEST_PASSWORD } from '../../support/studio';
+import { seedVersion } from '../../support/versions';
 import { createName, FILE_BYTES } from './scene';
 
 const ADMIN = ['admin'];
@@ -47,6 +48,13 @@ const targetReviewer = async scene => ({
   id: scene.project.id,
   memberId: (await scene.createInvitation()).id,
 });
+
+const targetVersion = async scene => {
+  const asset = await scene.admin.get(
+    `/assets/${(await scene.createItem()).id}`,
+  );
+  return { id: (await seedVersion(scene, asset)).versionId };
+};
 
 const buildItemList = async scene => ({ items: [await scene.createItem()] });
 const buildTransfer = async scene => ({
@@ -180,6 +188,22 @@ export const ROUTE_CASES = {
   ],
   'POST /projects/:id/exports': [TEAM, targetProject(buildItemList)],
   'GET /exports/:token': [NO_ONE, buildForgedLink],
+
+  'DELETE /versions/:id': [TEAM, targetVersion],
+  'POST /versions/:id/restore': [TEAM, targetVersion],
+  'GET /assets/:id/notes': [
+    VIEWERS,
+    ({ asset }) => ({
+      id: asset.id,
+      query: { format: 'csv', start: '01:00:00:00' },
+    }),
+  ],
+  'POST /assets/:id/notes-link': [
+    VIEWERS,
+    targetAsset(() => ({ format: 'csv', scope: 'open' })),
+  ],
+  'POST /projects/:id/notes-link': [MEMBERS, targetProject(buildItemList)],
+  'GET /notes/:token': [NO_ONE, buildForgedLink],
 
   'POST /uploads': [
     TEAM,

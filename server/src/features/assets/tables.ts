@@ -83,6 +83,8 @@ export const versions = pgTable(
       .references(() => media.id),
     number: integer().notNull(),
     uploaderId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** The asset's Status when this version stopped being the newest. It applies if it is again. */
+    savedStatus: text({ enum: STATUSES }).notNull().default('needs_review'),
     deletedAt: createTimestampColumn(),
     createdAt: createTimestampColumn().notNull(),
   },

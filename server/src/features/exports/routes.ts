@@ -1,7 +1,6 @@
 import { finished } from 'node:stream';
 import { ReadableStream } from 'node:stream/web';
 import { createRoute } from '@hono/zod-openapi';
-import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import { idParamsSchema } from '../../../../domain/schemas/common';
 import {
@@ -14,6 +13,7 @@ import {
   describeReply,
 } from '../../platform/http/router';
 import { NO_TOKEN, USERS_AND_VISITORS } from '../access/routeRules';
+import { formatAttachmentHeader } from './attachmentHeader';
 import { createExportLink, getArchiveByToken, ZIP_MIME } from './service';
 import { streamArchive } from './streamArchive';
 
@@ -59,9 +59,7 @@ exportRoutes.openapi(
     finished(context.env.outgoing, () => body.destroy());
     const webStream = ReadableStream.from(body) as globalThis.ReadableStream;
     return context.body(webStream, 200, {
-      'Content-Disposition': contentDisposition(fileName, {
-        fallback: fileName.replace(/[^ -~]/g, '_'),
-      }),
+      'Content-Disposition': formatAttachmentHeader(fileName),
       'Content-Length': String(sizeBytes),
       'Content-Type': ZIP_MIME,
     });

@@ -1,17 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import { and, desc, eq, lt } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import type {
   CreateExportRequest,
   ExportLink,
-  ItemRef,
 } from '../../../../domain/schemas/items';
 import type { Executor } from '../../platform/database';
-import { createNotFoundError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
-import {
-  requireProjectAccess,
-  type ProjectAccess,
-} from '../access/projectAccess';
+import type { ProjectAccess } from '../access/projectAccess';
 import type { Viewer } from '../access/viewer';
 import { matchLiveVisibleVersions } from '../assets/records';
 import { assets, versions } from '../assets/tables';
@@ -21,12 +15,11 @@ import {
   readDownloadToken,
 } from '../downloads/downloadTokens';
 import {
-  loadItems,
   matchContainedAssets,
   READ_SNAPSHOT,
   type Item,
 } from '../items/loadItems';
-import { assertExpandedLimit, reviewItems } from '../items/reviewItems';
+import { reviewItems } from '../items/reviewItems';
 import { media } from '../media/tables';
 import {
   layOutArchive,
@@ -34,55 +27,18 @@ import {
   type ArchiveEntry,
   type ArchiveItem,
 } from './archiveLayout';
-import { exportSelections, type ExportSelectionRow } from './tables';
+import {
+  getSelectionName,
+  loadStoredSelection,
+  storeSelection,
+  type Selection,
+} from './selections';
 
 export const ZIP_MIME = 'application/zip';
 const TOKEN_PURPOSE = 'export';
-/** Longer than the life of a download token. */
-const SELECTION_RETENTION_MS = 24 * 3_600_000;
 
-async function getSelection(
-  executor: Executor,
-  id: string,
-): Promise<ExportSelectionRow> {
-  const [row] = await executor
-    .select()
-    .from(exportSelections)
-    .where(eq(exportSelections.id, id));
-  if (!row) {
-    throw createNotFoundError('export');
-  }
-  return row;
-}
-
-function buildArchiveName(
-  { viewer, project }: ProjectAccess,
-  items: Item[],
-): string {
-  const onlyFolder = items.length === 1 ? items[0]?.subtree[0] : undefined;
-  const collectionName =
-    viewer.kind === 'visitor' ? viewer.share.title : project.name;
-  return `${toPortableName(onlyFolder?.name ?? collectionName)}.zip`;
-}
-
-async function loadExportableItems(
-  executor: Executor,
-  viewer: Viewer,
-  projectId: string,
-  refs: ItemRef[],
-): Promise<{ access: ProjectAccess; items: Item[] }> {
-  const access = await requireProjectAccess(
-    executor,
-    viewer,
-    projectId,
-    'downloadOriginal',
-  );
-  const items = await loadItems(executor, access, refs);
-  if (items.length === 0) {
-    throw createNotFoundError('item');
-  }
-  assertExpandedLimit(items, 'An export');
-  return { access, items };
+function buildArchiveName(selection: Selection): string {
+  return `${toPortableName(getSelectionName(selection))}.zip`;
 }
 
 /** Every folder, and the newest version that `access` sees of every asset. */
@@ -126,36 +82,22 @@ export async function createExportLink(
   services: Services,
   viewer: Viewer,
   projectId: string,
-  { items: refs, baseExportId }: CreateExportRequest,
+  request: CreateExportRequest,
 ): Promise<ExportLink> {
-  const { db, clock } = services;
-  const baseRefs = baseExportId
-    ? (await getSelection(db, baseExportId)).items
-    : [];
-  const { access, items } = await loadExportableItems(db, viewer, projectId, [
-    ...baseRefs,
-    ...refs,
-  ]);
-
-  const id = randomUUID();
-  const now = clock.now();
-  await db.insert(exportSelections).values({
-    id,
+  const selection = await storeSelection(
+    services,
+    { viewer, permission: 'downloadOriginal' },
     projectId,
-    items: items.map(item => ({ type: item.type, id: item.id })),
-    createdAt: now,
-  });
-  const cutoff = new Date(now.getTime() - SELECTION_RETENTION_MS);
-  await db
-    .delete(exportSelections)
-    .where(lt(exportSelections.createdAt, cutoff));
+    request,
+  );
+  const { id, items } = selection;
   return {
     id,
     url: `/exports/${createDownloadToken(services, viewer, TOKEN_PURPOSE, id)}`,
-    fileName: buildArchiveName(access, items),
+    fileName: buildArchiveName(selection),
     mime: ZIP_MIME,
     sizeBytes: null,
-    results: reviewItems(refs, items, []).results,
+    results: reviewItems(request.items, items, []).results,
   };
 }
 
@@ -170,15 +112,14 @@ export async function getArchiveByToken(
     token,
   );
   return services.db.transaction(async tx => {
-    const selection = await getSelection(tx, subject);
-    const { access, items } = await loadExportableItems(
+    const selection = await loadStoredSelection(
       tx,
-      viewer,
-      selection.projectId,
-      selection.items,
+      { viewer, permission: 'downloadOriginal' },
+      subject,
     );
+    const { access, items } = selection;
     return {
-      fileName: buildArchiveName(access, items),
+      fileName: buildArchiveName(selection),
       entries: layOutArchive(await listArchiveItems(tx, access, items)),
     };
   }, READ_SNAPSHOT);

@@ -1,3 +1,118 @@
-import { createRouter } from '../../platform/http/router';
+import { createRoute } from '@hono/zod-openapi';
+import type { Context } from 'hono';
+import { z } from 'zod';
+import { idParamsSchema } from '../../../../domain/schemas/common';
+import {
+  noteOptionsSchema,
+  notesLinkSchema,
+  selectionNotesLinkSchema,
+  selectionNotesRequestSchema,
+} from '../../../../domain/schemas/notes';
+import {
+  createRouter,
+  describeBody,
+  describeReply,
+} from '../../platform/http/router';
+import { NO_TOKEN, USERS_AND_VISITORS, USERS_ONLY } from '../access/routeRules';
+import { formatAttachmentHeader } from '../exports/attachmentHeader';
+import {
+  createSelectionNotesLink,
+  createVersionNotesLink,
+  getNotesByToken,
+} from './links';
+import type { NotesFile } from './notesFile';
+import { exportVersionNotes } from './versionNotes';
+
+const FILE_REPLIES = { 200: { description: 'The notes, as UTF-8 text' } };
+
+function sendNotesFile(context: Context, file: NotesFile): Response {
+  return context.body(file.content, 200, {
+    'Content-Disposition': formatAttachmentHeader(file.fileName),
+    'Content-Type': `${file.mime}; charset=utf-8`,
+    ...(file.warning && { 'Export-Warning': file.warning }),
+  });
+}
 
 export const noteRoutes = createRouter();
+
+noteRoutes.openapi(
+  createRoute({
+    ...USERS_AND_VISITORS,
+    method: 'get',
+    path: '/assets/{id}/notes',
+    summary: "Export a version's notes as timeline markers or CSV",
+    request: { params: idParamsSchema, query: noteOptionsSchema },
+    responses: FILE_REPLIES,
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { id } = context.req.valid('param');
+    const options = context.req.valid('query');
+    return sendNotesFile(
+      context,
+      await exportVersionNotes(services.db, viewer, id, options),
+    );
+  },
+);
+
+noteRoutes.openapi(
+  createRoute({
+    ...USERS_AND_VISITORS,
+    method: 'post',
+    path: '/assets/{id}/notes-link',
+    summary: "Create a link to a version's notes, valid for 6 hours",
+    request: { params: idParamsSchema, body: describeBody(noteOptionsSchema) },
+    responses: describeReply(notesLinkSchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { id } = context.req.valid('param');
+    const options = context.req.valid('json');
+    return context.json(
+      await createVersionNotesLink(services, viewer, id, options),
+      200,
+    );
+  },
+);
+
+noteRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'post',
+    path: '/projects/{id}/notes-link',
+    summary:
+      'Create a link to one CSV of the notes on assets and folders, valid for 6 hours',
+    request: {
+      params: idParamsSchema,
+      body: describeBody(selectionNotesRequestSchema),
+    },
+    responses: describeReply(selectionNotesLinkSchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { id } = context.req.valid('param');
+    const request = context.req.valid('json');
+    return context.json(
+      await createSelectionNotesLink(services, viewer, id, request),
+      200,
+    );
+  },
+);
+
+noteRoutes.openapi(
+  createRoute({
+    ...NO_TOKEN,
+    method: 'get',
+    path: '/notes/{token}',
+    summary: 'Download exported notes',
+    request: { params: z.object({ token: z.string() }) },
+    responses: FILE_REPLIES,
+  }),
+  async context => {
+    const { token } = context.req.valid('param');
+    return sendNotesFile(
+      context,
+      await getNotesByToken(context.var.services, token),
+    );
+  },
+);

@@ -1,0 +1,121 @@
+import { getFrameAt, getFrameDurationMs } from './frames';
+import type { Comment } from './schemas/comments';
+import type { FrameTiming, Media } from './schemas/media';
+import type { NoteOptions } from './schemas/notes';
+import { createTimecode } from './timeFormat';
+
+type FrameRate = Pick<FrameTiming, 'rateNumerator' | 'rateDenominator'>;
+
+const TIMECODE_PATTERN = /^(\d\d?)[:;. ]?(\d\d)[:;. ]?(\d\d)[:;., ]?(\d{2,3})$/;
+const NTSC_RATE_TOLERANCE = 0.005;
+
+/** The whole number of frames in one second of timecode. */
+export function getTimebase(rate: FrameRate): number {
+  return Math.max(1, Math.round(rate.rateNumerator / rate.rateDenominator));
+}
+
+export function isNtscRate(rate: FrameRate): boolean {
+  return rate.rateDenominator === 1001;
+}
+
+export function supportsDropFrame(rate: FrameRate): boolean {
+  return isNtscRate(rate) && [30, 60].includes(getTimebase(rate));
+}
+
+/** Editing programs know 29.97 only as 30000/1001, while some files state 2997/100. */
+function normalizeRate({
+  rateNumerator,
+  rateDenominator,
+}: FrameRate): FrameRate {
+  const timebase = getTimebase({ rateNumerator, rateDenominator });
+  const distance = Math.abs(rateNumerator / rateDenominator - timebase / 1.001);
+  return timebase >= 24 && distance < NTSC_RATE_TOLERANCE
+    ? { rateNumerator: timebase * 1000, rateDenominator: 1001 }
+    : { rateNumerator, rateDenominator };
+}
+
+/**
+ * The constant-rate timeline that an editing program lays `media` on. Null for a still, a file,
+ * or a video whose frames are not known yet.
+ */
+export function buildNoteTimeline(
+  { kind, frameTiming, durationMs }: Media,
+  soundRate: NoteOptions['rate'],
+): FrameTiming | null {
+  if (frameTiming && !frameTiming.frameTimesKey) {
+    return { ...frameTiming, ...normalizeRate(frameTiming) };
+  }
+  if (durationMs === null || (!frameTiming && kind !== 'audio')) {
+    return null;
+  }
+  const timeline: FrameTiming = {
+    frameCount: 0,
+    firstFrameMs: 0,
+    frameTimesKey: null,
+    startTimecode: null,
+    dropFrame: false,
+    ...frameTiming,
+    ...normalizeRate(
+      frameTiming ?? { rateNumerator: Number(soundRate), rateDenominator: 1 },
+    ),
+  };
+  const frameCount = Math.ceil(durationMs / getFrameDurationMs(timeline));
+  return { ...timeline, frameCount };
+}
+
+/** Applies the user's start timecode and counting. `error` is a sentence for the user. */
+export function overrideTimecode(
+  timeline: FrameTiming,
+  { start = '', counting }: Pick<NoteOptions, 'start' | 'counting'>,
+): { timeline: FrameTiming; error?: never } | { error: string } {
+  const typedStart = start.normalize('NFKC').trim();
+  const dropFrame = counting
+    ? counting === 'drop'
+    : timeline.dropFrame || typedStart.includes(';');
+  if (dropFrame && !timeline.dropFrame && !supportsDropFrame(timeline)) {
+    return { error: 'Drop-frame timecode exists only at 29.97 and 59.94 fps.' };
+  }
+  const match = TIMECODE_PATTERN.exec(
+    typedStart || (timeline.startTimecode ?? '00:00:00:00'),
+  );
+  if (!match) {
+    return {
+      error: 'Enter hours, minutes, seconds and frames, such as 01:00:00:00.',
+    };
+  }
+  const startTimecode = match
+    .slice(1)
+    .map(digits => digits.padStart(2, '0'))
+    .join(':');
+  const result = { ...timeline, dropFrame, startTimecode };
+  try {
+    createTimecode(result, startTimecode);
+    return { timeline: result };
+  } catch {
+    const system = `${getTimebase(timeline)} fps${dropFrame ? ' drop-frame' : ''}`;
+    return { error: `${startTimecode} doesn't exist in ${system} timecode.` };
+  }
+}
+
+/** The first and last frame of a note on `timeline`. Each is null if the note has no such time. */
+export function locateNote(
+  timeline: FrameTiming,
+  note: Comment,
+): { firstFrame: number | null; lastFrame: number | null } {
+  const locateFrame = (
+    timeMs: number | null,
+    storedFrame: number | null,
+  ): number | null => {
+    if (timeMs === null) {
+      return null;
+    }
+    // A variable-rate clip is conformed by time, so its own frame indexes would drift.
+    return storedFrame === null || timeline.frameTimesKey
+      ? getFrameAt({ ...timeline, frameTimesMs: null }, timeMs)
+      : storedFrame;
+  };
+  return {
+    firstFrame: locateFrame(note.timecodeMs, note.frame),
+    lastFrame: locateFrame(note.endTimecodeMs, note.endFrame),
+  };
+}

@@ -1,0 +1,95 @@
+import type {
+  NoteOptions,
+  NoteScope,
+  NotesLink,
+  SelectionNotesLink,
+  SelectionNotesRequest,
+} from '../../../../domain/schemas/notes';
+import type { Services } from '../../platform/services';
+import type { Viewer } from '../access/viewer';
+import {
+  createDownloadToken,
+  readDownloadToken,
+} from '../downloads/downloadTokens';
+import {
+  getSelectionName,
+  loadStoredSelection,
+  storeSelection,
+} from '../exports/selections';
+import { READ_SNAPSHOT } from '../items/loadItems';
+import { describeNotesFile, type NotesFile } from './notesFile';
+import { exportSelectionNotes } from './selectionNotes';
+import { exportVersionNotes } from './versionNotes';
+
+const TOKEN_PURPOSE = 'notes';
+
+type LinkSubject =
+  | { assetId: string; options: NoteOptions }
+  | { selectionId: string; scope: NoteScope };
+
+function buildLink(
+  services: Services,
+  viewer: Viewer,
+  subject: LinkSubject,
+  { fileName, mime }: Pick<NotesFile, 'fileName' | 'mime'>,
+): NotesLink {
+  const token = createDownloadToken(
+    services,
+    viewer,
+    TOKEN_PURPOSE,
+    JSON.stringify(subject),
+  );
+  return { url: `/notes/${token}`, fileName, mime, sizeBytes: null };
+}
+
+export async function createVersionNotesLink(
+  services: Services,
+  viewer: Viewer,
+  assetId: string,
+  options: NoteOptions,
+): Promise<NotesLink> {
+  // A trial export refuses bad options now: a browser's download cannot show an error.
+  const file = await exportVersionNotes(services.db, viewer, assetId, options);
+  return buildLink(services, viewer, { assetId, options }, file);
+}
+
+export async function createSelectionNotesLink(
+  services: Services,
+  viewer: Viewer,
+  projectId: string,
+  { scope, ...request }: SelectionNotesRequest,
+): Promise<SelectionNotesLink> {
+  const selection = await storeSelection(
+    services,
+    { viewer, permission: 'view' },
+    projectId,
+    request,
+  );
+  const { id } = selection;
+  const file = describeNotesFile(getSelectionName(selection), 'csv');
+  return {
+    id,
+    ...buildLink(services, viewer, { selectionId: id, scope }, file),
+  };
+}
+
+/** The file behind a link, with its viewer's access checked again. */
+export async function getNotesByToken(
+  services: Services,
+  token: string,
+): Promise<NotesFile> {
+  const claims = await readDownloadToken(services, TOKEN_PURPOSE, token);
+  const { viewer } = claims;
+  const subject: LinkSubject = JSON.parse(claims.subject);
+  return services.db.transaction(async tx => {
+    if ('assetId' in subject) {
+      return exportVersionNotes(tx, viewer, subject.assetId, subject.options);
+    }
+    const selection = await loadStoredSelection(
+      tx,
+      { viewer, permission: 'view' },
+      subject.selectionId,
+    );
+    return exportSelectionNotes(tx, selection, subject.scope);
+  }, READ_SNAPSHOT);
+}

@@ -1,0 +1,81 @@
+import { groupBy, sortBy, uniq } from 'es-toolkit';
+import { locateNote } from '../../../../domain/noteTimeline';
+import type { FrameTiming } from '../../../../domain/schemas/media';
+import { createTimecode } from '../../../../domain/timeFormat';
+import {
+  formatNoteAuthor,
+  formatNoteText,
+  type NoteThread,
+} from './noteThreads';
+
+export interface Marker {
+  /** Counted from the timeline's first frame. */
+  frame: number;
+  /** 1 for a point. A range includes its last frame. */
+  frameCount: number;
+  name: string;
+  text: string;
+  isResolved: boolean;
+}
+
+export interface MarkerSequence {
+  title: string;
+  timeline: FrameTiming;
+  pictureSize: { width: number; height: number };
+  markers: Marker[];
+}
+
+/** The number of frames from 00:00:00:00 to the timeline's start. */
+export function getStartFrame(timeline: FrameTiming): number {
+  return createTimecode(timeline, timeline.startTimecode ?? 0).frameCount;
+}
+
+/** Replaces tabs, line breaks and other control characters with spaces. */
+export function toSingleLine(text: string): string {
+  return text.replace(/[\p{Cc}\p{Zl}\p{Zp}]+/gu, ' ');
+}
+
+function formatThread(
+  { root, replies }: NoteThread,
+  namesAuthor: boolean,
+): string {
+  const scopePrefix = root.timecodeMs === null ? '(general) ' : '';
+  const authorPrefix = namesAuthor ? `${formatNoteAuthor(root)}: ` : '';
+  return [
+    authorPrefix + scopePrefix + formatNoteText(root),
+    ...replies.map(
+      reply => `> ${formatNoteAuthor(reply)}: ${formatNoteText(reply)}`,
+    ),
+  ].join('\n');
+}
+
+/** One marker per frame, since editing programs keep only one. Untimed threads go on frame 0. */
+export function buildMarkers(
+  threads: NoteThread[],
+  timeline: FrameTiming,
+): Marker[] {
+  const located = threads.map(thread => {
+    const { firstFrame, lastFrame } = locateNote(timeline, thread.root);
+    const frame = firstFrame ?? 0;
+    return { ...thread, frame, lastFrame: lastFrame ?? frame };
+  });
+  const markers = Object.entries(groupBy(located, ({ frame }) => frame)).map(
+    ([frameKey, group]) => {
+      const frame = Number(frameKey);
+      const lastFrame = Math.max(
+        frame,
+        ...group.map(thread => thread.lastFrame),
+      );
+      return {
+        frame,
+        frameCount: lastFrame - frame + 1,
+        name: uniq(group.map(({ root }) => formatNoteAuthor(root))).join(', '),
+        text: group
+          .map(thread => formatThread(thread, group.length > 1))
+          .join('\n'),
+        isResolved: group.every(({ root }) => root.resolved),
+      };
+    },
+  );
+  return sortBy(markers, ['frame']);
+}

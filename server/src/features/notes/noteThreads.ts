@@ -1,0 +1,50 @@
+import { compact, groupBy, sortBy } from 'es-toolkit';
+import { hasContent } from '../../../../domain/commentRules';
+import type { Comment } from '../../../../domain/schemas/comments';
+import type { NoteScope } from '../../../../domain/schemas/notes';
+
+export interface NoteThread {
+  root: Comment;
+  replies: Comment[];
+}
+
+/** In order of time, with untimed threads first. `comments` must be oldest first. */
+export function buildNoteThreads(
+  comments: Comment[],
+  scope: NoteScope,
+): NoteThread[] {
+  const commentsByParentId = groupBy(
+    comments,
+    ({ parentId }) => parentId ?? '',
+  );
+  const roots = comments.filter(
+    ({ parentId, resolved }) => !parentId && (scope === 'all' || !resolved),
+  );
+  return sortBy(roots, [root => root.timecodeMs ?? -1]).map(root => ({
+    root,
+    replies: commentsByParentId[root.id] ?? [],
+  }));
+}
+
+/** A guest chooses any name, so it is marked as a guest's. */
+export function formatNoteAuthor({
+  authorName,
+  authorIsGuest,
+}: Comment): string {
+  if (!authorName) {
+    return 'Former member';
+  }
+  return authorIsGuest ? `${authorName} (guest)` : authorName;
+}
+
+/** The comment's text, followed by a mention of what an export cannot hold. */
+export function formatNoteText(comment: Comment): string {
+  if (!hasContent(comment)) {
+    return '(deleted)';
+  }
+  return compact([
+    comment.text,
+    comment.annotationKey && '(drawing)',
+    ...comment.attachments.map(({ name }) => `(attached: ${name})`),
+  ]).join(' ');
+}

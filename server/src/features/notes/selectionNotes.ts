@@ -1,0 +1,77 @@
+import { inArray } from 'drizzle-orm';
+import { groupBy, uniq } from 'es-toolkit';
+import { buildNoteTimeline } from '../../../../domain/noteTimeline';
+import {
+  DEFAULT_TIMELINE_RATE,
+  type NoteScope,
+} from '../../../../domain/schemas/notes';
+import { listVersions } from '../../../../domain/versions';
+import { matchAnyId, type Executor } from '../../platform/database';
+import { listAssetRecords } from '../assets/records';
+import { assets } from '../assets/tables';
+import { listCommentRecords } from '../comments/records';
+import { comments } from '../comments/tables';
+import { getSelectionName, type Selection } from '../exports/selections';
+import { matchContainedAssets, type Item } from '../items/loadItems';
+import { writeCsv } from './formats/csv';
+import { describeNotesFile, type NotesFile } from './notesFile';
+import { buildNoteThreads } from './noteThreads';
+
+const PATH_COLLATOR = new Intl.Collator('en', { numeric: true });
+
+/** The path of each folder in `items`, from the selected folder down and ending in a slash. */
+function mapFolderPaths(items: Item[]): Map<string | null, string> {
+  const pathsById = new Map<string | null, string>();
+  for (const { id, parentId, name } of items.flatMap(item => item.subtree)) {
+    pathsById.set(id, `${pathsById.get(parentId) ?? ''}${name}/`);
+  }
+  return pathsById;
+}
+
+/** One CSV of the readable threads on every version of every asset in the selection. */
+export async function exportSelectionNotes(
+  executor: Executor,
+  selection: Selection,
+  scope: NoteScope,
+): Promise<NotesFile> {
+  const { access, items } = selection;
+  const selectedAssetIds = executor
+    .select({ id: assets.id })
+    .from(assets)
+    .where(matchContainedAssets(items));
+  const commentRecords = await listCommentRecords(
+    executor,
+    access,
+    inArray(comments.assetId, selectedAssetIds),
+  );
+  const assetRecords = await listAssetRecords(
+    executor,
+    access,
+    matchAnyId(assets.id, uniq(commentRecords.map(({ assetId }) => assetId))),
+  );
+
+  const folderPaths = mapFolderPaths(items);
+  const commentsByVersionId = groupBy(
+    commentRecords,
+    comment => comment.versionId,
+  );
+  const sections = assetRecords
+    .flatMap(asset =>
+      listVersions(asset).map(version => ({
+        filePath: (folderPaths.get(asset.folderId) ?? '') + asset.name,
+        versionNumber: version.versionNumber,
+        timeline: buildNoteTimeline(version, DEFAULT_TIMELINE_RATE),
+        threads: buildNoteThreads(
+          commentsByVersionId[version.versionId] ?? [],
+          scope,
+        ),
+      })),
+    )
+    .sort((first, second) =>
+      PATH_COLLATOR.compare(first.filePath, second.filePath),
+    );
+  return {
+    ...describeNotesFile(getSelectionName(selection), 'csv'),
+    content: writeCsv(sections),
+  };
+}

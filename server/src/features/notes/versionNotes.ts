@@ -1,0 +1,115 @@
+import { eq } from 'drizzle-orm';
+import { splitExtension } from '../../../../domain/names';
+import {
+  buildNoteTimeline,
+  overrideTimecode,
+} from '../../../../domain/noteTimeline';
+import type { Version } from '../../../../domain/schemas/assets';
+import type { FrameTiming } from '../../../../domain/schemas/media';
+import {
+  MAX_EDL_EVENTS,
+  type NoteOptions,
+} from '../../../../domain/schemas/notes';
+import { findVersion } from '../../../../domain/versions';
+import type { Executor } from '../../platform/database';
+import {
+  createInvalidInputError,
+  createNotFoundError,
+  HttpError,
+} from '../../platform/http/errors';
+import { requireProjectAccess } from '../access/projectAccess';
+import type { Viewer } from '../access/viewer';
+import { getAssetProjectId, getAssetRecord } from '../assets/records';
+import { listCommentRecords } from '../comments/records';
+import { comments } from '../comments/tables';
+import { writeAvidText } from './formats/avid';
+import { writeCsv } from './formats/csv';
+import { writeEdl } from './formats/edl';
+import { writeFcpxml } from './formats/fcpxml';
+import { writePremiereXml } from './formats/premiere';
+import { buildMarkers } from './markers';
+import { describeNotesFile, type NotesFile } from './notesFile';
+import { buildNoteThreads } from './noteThreads';
+
+const MARKER_WRITERS = {
+  edl: writeEdl,
+  premiere: writePremiereXml,
+  fcpxml: writeFcpxml,
+  avid: writeAvidText,
+};
+
+/** A sequence needs a picture size, even for sound. */
+const DEFAULT_PICTURE_SIZE = { width: 1920, height: 1080 };
+
+function resolveTimeline(
+  version: Version,
+  options: NoteOptions,
+): FrameTiming | null {
+  const fileTimeline = buildNoteTimeline(version, options.rate);
+  if (!fileTimeline) {
+    return null;
+  }
+  const result = overrideTimecode(fileTimeline, options);
+  if (result.error !== undefined) {
+    throw createInvalidInputError(result.error);
+  }
+  return result.timeline;
+}
+
+function createNoTimelineError({ kind, processing }: Version): HttpError {
+  return new HttpError(
+    409,
+    'no_timeline',
+    processing && kind !== 'image'
+      ? 'This file is still processing. Try again in a moment.'
+      : 'This file has no timeline for markers. Export its notes as CSV.',
+  );
+}
+
+/** The threads that `viewer` may read on one version of an asset, as a file. */
+export async function exportVersionNotes(
+  executor: Executor,
+  viewer: Viewer,
+  assetId: string,
+  options: NoteOptions,
+): Promise<NotesFile> {
+  const projectId = await getAssetProjectId(executor, assetId);
+  const access = await requireProjectAccess(executor, viewer, projectId);
+  const asset = await getAssetRecord(executor, access, assetId);
+  const version = findVersion(asset, options.versionId);
+  if (!version) {
+    throw createNotFoundError('version');
+  }
+  const { versionId, versionNumber, width, height } = version;
+  const { format, scope } = options;
+  const timeline = resolveTimeline(version, options);
+  const threads = buildNoteThreads(
+    await listCommentRecords(
+      executor,
+      access,
+      eq(comments.versionId, versionId),
+    ),
+    scope,
+  );
+  const title = `${splitExtension(asset.name).stem} v${versionNumber}`;
+  const file = describeNotesFile(title, format);
+
+  if (format === 'csv') {
+    const section = { filePath: asset.name, versionNumber, timeline, threads };
+    return { ...file, content: writeCsv([section]) };
+  }
+  if (!timeline) {
+    throw createNoTimelineError(version);
+  }
+  const markers = buildMarkers(threads, timeline);
+  const pictureSize =
+    width && height ? { width, height } : DEFAULT_PICTURE_SIZE;
+  return {
+    ...file,
+    content: MARKER_WRITERS[format]({ title, timeline, pictureSize, markers }),
+    warning:
+      format === 'edl' && markers.length > MAX_EDL_EVENTS
+        ? `This EDL has ${markers.length} events. Some programs read only ${MAX_EDL_EVENTS}.`
+        : undefined,
+  };
+}

@@ -1,0 +1,33 @@
+import { eq } from 'drizzle-orm';
+import type { Asset } from '../../domain/schemas/assets';
+import { versions } from '../../server/src/features/assets/tables';
+import { writeProject } from '../../server/src/features/sync/writeProject';
+import { insertVersion } from '../../server/src/features/uploads/insertVersion';
+import { getOnlyRow } from '../../server/src/platform/database';
+import type { Studio } from './studio';
+
+/** Adds a version with the same media as the newest one, and returns the updated asset. */
+export async function seedVersion(
+  { server, admin }: Studio,
+  asset: Asset,
+  uploader = admin,
+): Promise<Asset> {
+  await writeProject(
+    server.services,
+    { projectId: asset.projectId, event: 'version.created' },
+    async write => {
+      const { mediaId } = getOnlyRow(
+        await write.tx
+          .select()
+          .from(versions)
+          .where(eq(versions.id, asset.versionId)),
+      );
+      await insertVersion(write, {
+        assetId: asset.id,
+        mediaId,
+        uploaderId: uploader.id,
+      });
+    },
+  );
+  return admin.get(`/assets/${asset.id}`);
+}
