@@ -12,7 +12,7 @@ export const playback = {
   exitFullScreen: 'Exit full screen',
   position: 'Position',
   positionValue: '{{position}} of {{duration}}',
-  clockLabel: '{{position}} of {{duration}}. Change time format',
+  clockLabel: '{{position}} / {{duration}}. Change time format',
   frameNumber: 'F {{frame}}',
   waveform: 'Waveform',
   skipped: {
@@ -45,7 +45,7 @@ export const playback = {
   resolution: {
     title: 'Resolution',
     label: 'Resolution, {{name}}',
-    labelWithChoice: 'Resolution, {{name}}, playing {{choice}}',
+    labelWithChoice: 'Resolution, {{name}}, {{choice}}',
     names: {
       auto: 'Auto',
       '360p': '360p',

@@ -29,10 +29,10 @@ test('speed and resolution', async ({ studio, openApp }) => {
   const { page, getButton, video } = player;
 
   await test.step('Auto shows its choice, and steps up under zoom', async () => {
-    await expect(getButton('Resolution, Auto, playing 360p')).toBeVisible();
+    await expect(getButton('Resolution, Auto, 360p')).toBeVisible();
     await player.doubleTapStage(0.5);
     await player.waitForSource(/720p/);
-    await expect(getButton('Resolution, Auto, playing 720p')).toBeVisible();
+    await expect(getButton('Resolution, Auto, 720p')).toBeVisible();
   });
 
   await test.step('an unavailable option is disabled, with the reason', async () => {

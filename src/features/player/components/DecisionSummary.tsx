@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -70,6 +71,9 @@ export function DecisionSummary({
       ? [{ status, text: describeDecision(latest, others.length) }]
       : [];
   });
+  const pendingText = currentDecisions.some(({ isPending }) => isPending)
+    ? t('decisions.pending')
+    : null;
   if (groups.length === 0) {
     return null;
   }
@@ -78,7 +82,10 @@ export function DecisionSummary({
     <>
       <Touchable
         aria-label={t('decisions.label', {
-          summary: groups.map(({ text }) => text).join(', '),
+          summary: compact([
+            ...groups.map(({ text }) => text),
+            pendingText,
+          ]).join(', '),
         })}
         hitSlop={{ bottom: SPACE.sm }}
         onPress={() => setIsOpen(true)}
@@ -97,9 +104,9 @@ export function DecisionSummary({
             </Text>
           </View>
         ))}
-        {currentDecisions.some(({ isPending }) => isPending) && (
+        {pendingText !== null && (
           <Text size={12} color="needsReview">
-            {t('decisions.pending')}
+            {pendingText}
           </Text>
         )}
       </Touchable>
