@@ -20,6 +20,10 @@ export function toNameKey(name: string): string {
 
 /** Key for search matching: ignores case, accents and compatibility forms. */
 export function toSearchKey(text: string): string {
+  // Sorting a large folder computes thousands of keys, and ASCII needs no normalization.
+  if (/^[\0-~]*$/.test(text)) {
+    return text.trim().toLowerCase();
+  }
   return toNameKey(text.normalize('NFKD'))
     .normalize('NFD')
     .replace(/[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g, '')
