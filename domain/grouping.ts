@@ -34,17 +34,21 @@ function groupByStatus(assets: readonly Asset[]): AssetGroup[] {
   }));
 }
 
-export interface TagUsage {
+export type Tagged = Pick<Asset, 'tags'>;
+
+interface TagUsage<Item> {
   /** The tag's name key. */
   id: string;
   name: string;
-  assets: Asset[];
+  assets: Item[];
 }
 
 /** Each distinct tag of `assets`, ignoring case, in natural order. */
-export function listTagUsages(assets: readonly Asset[]): TagUsage[] {
+export function listTagUsages<Item extends Tagged>(
+  assets: Iterable<Item>,
+): TagUsage<Item>[] {
   const getTagKey = memoize(toNameKey);
-  const usages = new Map<string, TagUsage>();
+  const usages = new Map<string, TagUsage<Item>>();
   for (const asset of assets) {
     for (const name of asset.tags) {
       const id = getTagKey(name);

@@ -67,6 +67,7 @@ export const PROJECT_EVENTS = [
   'item.moved',
   'item.deleted',
   'item.restored',
+  'trash.purged',
   'project.updated',
   'share.updated',
 ] as const;

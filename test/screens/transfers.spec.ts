@@ -92,6 +92,11 @@ test('upload queue', async ({ openApp, studio }, testInfo) => {
 
 test('upload queue offline', async ({ openApp, studio }) => {
   const page = await openBrowser(openApp, studio);
+  const chooserEvent = page.waitForEvent('filechooser');
+  await getButton(page, 'Upload media').tap();
+  await captureScreen(page, 'upload-bar-waiting');
+  await (await chooserEvent).element().dispatchEvent('cancel');
+
   const dataTransfer = await page.evaluateHandle(() => {
     const transfer = new DataTransfer();
     transfer.items.add(

@@ -19,6 +19,10 @@ export function listIds(items: readonly { id: string }[]): string[] {
   return items.map(item => item.id);
 }
 
+export function listShownIds({ folderIds, assetIds }: Arrangement): string[] {
+  return [...folderIds, ...assetIds];
+}
+
 export function buildArrangement(
   folders: Folder[],
   assets: Asset[],

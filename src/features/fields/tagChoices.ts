@@ -1,10 +1,9 @@
 import { orderBy } from 'es-toolkit';
-import type { Asset, FieldPatch } from '../../../domain/schemas/assets';
+import { listTagUsages, type Tagged } from '../../../domain/grouping';
+import type { FieldPatch } from '../../../domain/schemas/assets';
 import { toNameKey, toSearchKey } from '../../../domain/text';
 
-type Tagged = Pick<Asset, 'tags'>;
-
-export interface TagUsage {
+export interface TagCount {
   tag: string;
   assetCount: number;
 }
@@ -13,22 +12,17 @@ export interface TagUsage {
 export type TagDraft = ReadonlyMap<string, { tag: string; isAdded: boolean }>;
 
 /** Usage by tag key, most used first. */
-export function countTags(assets: Iterable<Tagged>): Map<string, TagUsage> {
-  const usageByKey = new Map<string, TagUsage>();
-  for (const asset of assets) {
-    for (const tag of asset.tags) {
-      const key = toNameKey(tag);
-      const usage = usageByKey.get(key) ?? { tag, assetCount: 0 };
-      usage.assetCount += 1;
-      usageByKey.set(key, usage);
-    }
-  }
+export function countTags(assets: Iterable<Tagged>): Map<string, TagCount> {
+  const usages = orderBy(
+    listTagUsages(assets),
+    [usage => usage.assets.length],
+    ['desc'],
+  );
   return new Map(
-    orderBy(
-      [...usageByKey],
-      [([, usage]) => usage.assetCount, ([key]) => key],
-      ['desc', 'asc'],
-    ),
+    usages.map(usage => [
+      usage.id,
+      { tag: usage.name, assetCount: usage.assets.length },
+    ]),
   );
 }
 
@@ -38,10 +32,10 @@ export function countTags(assets: Iterable<Tagged>): Map<string, TagUsage> {
  */
 export function listTagChoices(
   assets: readonly Tagged[],
-  projectTags: ReadonlyMap<string, TagUsage>,
+  projectTags: ReadonlyMap<string, TagCount>,
   draft: TagDraft,
   query: string,
-): TagUsage[] {
+): TagCount[] {
   const ownTags = countTags(assets);
   const newKeys = [...draft.keys()].filter(
     key => !ownTags.has(key) && !projectTags.has(key),

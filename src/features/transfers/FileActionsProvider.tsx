@@ -20,10 +20,16 @@ export function FileActionsProvider({
   const [exporter] = useState(() => new Exporter(serverUrl, device));
   const [problem, setProblem] = useState<PermissionProblem>('cameraDenied');
   const [isExplaining, setIsExplaining] = useState(false);
+  const [pendingPickCount, setPendingPickCount] = useState(0);
 
   useEffect(() => () => exporter.cancelExport(), [exporter]);
 
   const actions: FileActions = {
+    isPicking: pendingPickCount > 0,
+    trackPick: pick => {
+      setPendingPickCount(count => count + 1);
+      return pick.finally(() => setPendingPickCount(count => count - 1));
+    },
     explainPermission: deniedProblem => {
       setProblem(deniedProblem);
       setIsExplaining(true);

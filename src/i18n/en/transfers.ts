@@ -99,6 +99,7 @@ export const transfers = {
     uploading: 'Uploading {{position, number}} of {{total, number}}',
     paused_one: '{{count}} upload paused',
     paused_other: '{{count, number}} uploads paused',
+    waitingForFiles: 'Waiting for your files',
     waitingForConnection: 'Waiting for a connection',
     failed_one: '{{count}} upload failed',
     failed_other: '{{count, number}} uploads failed',

@@ -55,11 +55,8 @@ describe('the photo library', () => {
     const { files, disk, replyFromLibrary } = launchFileServices();
     disk.set('/tmp/B.mov', Buffer.from('frames'));
     replyFromLibrary({
-      assets: ['A.mov', 'B.mov'].map(fileName => ({
-        uri: `file:///tmp/${fileName}`,
-        fileName,
-        fileSize: 6,
-      })),
+      // The patched iOS picker leaves the entry of a failed item empty.
+      assets: [{}, { uri: 'file:///tmp/B.mov', fileName: 'B.mov' }],
     });
     expect(await files.pickFiles('library', {})).toMatchObject({
       files: [{ name: 'B.mov' }],

@@ -135,7 +135,7 @@ test('sharing a folder opens the share editor, unless it holds no files', async 
   await expect(page).toHaveURL(/\/share\?assetListId=/);
 });
 
-test('the Add menu opens the picker of each source', async ({
+test('the Add menu opens the picker of each source, and waits for its files', async ({
   studio,
   openApp,
 }) => {
@@ -152,6 +152,8 @@ test('the Add menu opens the picker of each source', async ({
     expect((await chooser.element().getAttribute('accept')) ?? '').toBe(
       expectedTypes,
     );
+    await expect(page.getByText('Waiting for your files')).toBeVisible();
     await chooser.element().dispatchEvent('cancel');
+    await expect(page.getByText('Waiting for your files')).toBeHidden();
   }
 });

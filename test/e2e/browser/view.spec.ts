@@ -131,6 +131,18 @@ test('changing the view keeps the top asset in view', async ({
   }
 });
 
+test('a new sort returns a scrolled list to its top', async ({
+  studio,
+  openApp,
+}) => {
+  await seedFolder(studio, buildTakes(80));
+  const page = await openBrowser(openApp, studio);
+  await getList(page).evaluate(list => list.scrollBy(0, 1500));
+  await expect(getButton(page, 'Take 25')).toBeInViewport();
+  await sortBy(page, 'Name', 'Descending');
+  await expect(getButton(page, 'Take 80')).toBeInViewport({ ratio: 1 });
+});
+
 test('groups are counted, stick to the top and collapse', async ({
   studio,
   openApp,

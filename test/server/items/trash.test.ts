@@ -158,6 +158,15 @@ describe('the purge', () => {
     expect((await client.listTrash()).items).toEqual([]);
   });
 
+  test("leaves the project's updatedAt unchanged", async () => {
+    const readUpdatedAt = async () =>
+      (await studio.admin.get('/overview')).projects[0].updatedAt;
+    await client.delete([asset]);
+    const updatedAt = await readUpdatedAt();
+    await purgeAfterDays(31);
+    expect(await readUpdatedAt()).toBe(updatedAt);
+  });
+
   test('removes stored bytes only once no copy uses them', async () => {
     const [original] = await seedStoredAssets(studio, 1);
     const { storageKey } = await studio.admin.get(`/assets/${original.id}`);

@@ -6,6 +6,7 @@ import { createStill, generateMedia } from '../../support/mediaFixtures';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createStudio, type Studio } from '../../support/studio';
 import { ingestFile } from '../../support/uploadSteps';
+import { createHeic } from './createHeic';
 import {
   expectColor,
   getStoredPath,
@@ -84,6 +85,14 @@ test.each([
   ],
 ])('a %s keeps its colour', async (_description, createImage) => {
   const asset = await ingestFile(studio, await createImage().toBuffer());
+  expectColor(await readColor(getStoredPath(server, asset.thumbKey)), GREEN);
+});
+
+test('a HEIC photo gets a preview, also under a .jpg name', async () => {
+  const asset = await ingestFile(studio, await createHeic('0x30c050', 96, 64), {
+    name: 'IMG_2071.jpg',
+  });
+  expect(asset).toMatchObject({ mime: 'image/heic', width: 96, height: 64 });
   expectColor(await readColor(getStoredPath(server, asset.thumbKey)), GREEN);
 });
 

@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { range } from 'es-toolkit';
+import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
+import type { Asset } from '../../../domain/schemas/assets';
 import { createClip, generateMedia } from '../../support/mediaFixtures';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createStudio, type Studio } from '../../support/studio';
@@ -30,6 +32,14 @@ async function ingestGenerated(fileName: string, args: string) {
     ...asset,
     renditionPath: getStoredPath(server, asset.renditions[0]?.key),
   };
+}
+
+/** The first frame of the first rendition, and the thumbnail. */
+async function readPreviews({ renditions, thumbKey }: Asset) {
+  return [
+    await decodeFirstFrame(getStoredPath(server, renditions[0].key)),
+    await readFile(getStoredPath(server, thumbKey)),
+  ];
 }
 
 async function readChannelPeaks(path: string) {
@@ -97,6 +107,40 @@ test.each([
   },
 );
 
+test('a rotated phone clip is upright and portrait in the rendition and the thumbnail', async () => {
+  const landscapePath = await generateMedia(
+    'landscape.mp4',
+    `${GREEN_INPUT} -vf crop=80:90,pad=160:90 ${H264}`,
+  );
+  // FFmpeg's option for this differs by version, so the track's matrix is set to 90° clockwise here.
+  const bytes = await readFile(landscapePath);
+  const matrixOffset = bytes.indexOf('tkhd') + 44;
+  [0, 1, 0, -1, 0].forEach((value, index) =>
+    bytes.writeInt32BE(value * 0x10000, matrixOffset + 4 * index),
+  );
+  const asset = await ingestFile(studio, bytes);
+  for (const picture of await readPreviews(asset)) {
+    expect(await sharp(picture).metadata()).toMatchObject({
+      width: 90,
+      height: 160,
+    });
+    expectColor(await readColor(picture, 0.75, 0.25), GREEN);
+  }
+});
+
+test('an anamorphic clip is unsqueezed in the rendition and the thumbnail', async () => {
+  const asset = await ingestGenerated(
+    'anamorphic.mp4',
+    `${GREEN_INPUT} -vf scale=80:90,setsar=2 ${H264}`,
+  );
+  for (const picture of await readPreviews(asset)) {
+    expect(await sharp(picture).metadata()).toMatchObject({
+      width: 160,
+      height: 90,
+    });
+  }
+});
+
 test('each tile of the scrub sheet shows the frame at its time, also after the picture ends', async () => {
   const { scrubSheet } = await ingestGenerated(
     'steps.mov',
@@ -146,11 +190,9 @@ test.each([
   '%s video keeps its colour in the rendition and the thumbnail',
   async (_description, fileName, options) => {
     const asset = await ingestGenerated(fileName, `${GREEN_INPUT} ${options}`);
-    expectColor(
-      await readColor(await decodeFirstFrame(asset.renditionPath)),
-      GREEN,
-    );
-    expectColor(await readColor(getStoredPath(server, asset.thumbKey)), GREEN);
+    for (const picture of await readPreviews(asset)) {
+      expectColor(await readColor(picture), GREEN);
+    }
   },
 );
 

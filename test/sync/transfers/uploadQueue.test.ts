@@ -70,6 +70,23 @@ describe('sending', () => {
     expect(app.files.bytesById.size).toBe(0);
   });
 
+  test("a picker's spelling of the MIME type does not matter", async () => {
+    const { studio, app } = await startUploader();
+    const file = app.files.addFile(
+      'Still.jpg',
+      await readFile(await createStill()),
+    );
+    const { id: projectId, rootFolderId: folderId } = studio.project;
+    await app.queue.enqueueUploads([
+      { file: { ...file, mime: 'image/jpg' }, projectId, folderId },
+    ]);
+    const { resultAssetId } = await app.waitForUpload(isDone);
+    expect(await studio.admin.get(`/assets/${resultAssetId}`)).toMatchObject({
+      kind: 'image',
+      mime: 'image/jpeg',
+    });
+  });
+
   test('progress moves within a chunk', async () => {
     const { app } = await startUploader();
     app.files.interceptSend = request => {

@@ -13,9 +13,16 @@ export type Announcement =
   | { userIds: string[]; event: UserEvent }
   | { workspaceId: string };
 
-/** Comments and shares are excluded: reviewers must not learn of those they cannot see. */
+/**
+ * Comments and shares are excluded: reviewers must not learn of those they cannot see. A purge is
+ * excluded because it changes nothing that is live.
+ */
 export function changesOverview(event: ProjectEvent): boolean {
-  return !event.startsWith('comment.') && event !== 'share.updated';
+  return (
+    !event.startsWith('comment.') &&
+    event !== 'share.updated' &&
+    event !== 'trash.purged'
+  );
 }
 
 async function announce(

@@ -50,7 +50,7 @@ export async function purgeTrash(services: Services): Promise<void> {
     do {
       purgedCount = await writeProject(
         services,
-        { projectId, event: 'item.deleted' },
+        { projectId, event: 'trash.purged' },
         write => purgeBatch(write, cutoff),
       );
     } while (purgedCount === BATCH_SIZE);

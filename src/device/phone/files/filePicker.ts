@@ -43,6 +43,20 @@ function buildReadableName({ fileName = '', type }: Asset): string {
   return i18n.t(`transfers:generatedName.${kind}`, { time }) + extension;
 }
 
+async function importAsset(
+  asset: Asset,
+  isCamera: boolean,
+): Promise<LocalFile> {
+  if (!asset.uri) {
+    throw new Error('The picker could not load the asset, so it has no uri');
+  }
+  return importFile(toPath(asset.uri), {
+    name: buildReadableName(asset),
+    mime: asset.type ?? DEFAULT_MIME,
+    isOnlyCopy: isCamera,
+  });
+}
+
 async function importMedia(
   { assets = [], errorCode }: ImagePickerResponse,
   isCamera: boolean,
@@ -55,15 +69,7 @@ async function importMedia(
     } as const;
     return { files: [], problem: problems[errorCode] };
   }
-  return collectPickResult(
-    assets.map(async asset =>
-      importFile(toPath(asset.uri ?? ''), {
-        name: buildReadableName(asset),
-        mime: asset.type ?? DEFAULT_MIME,
-        isOnlyCopy: isCamera,
-      }),
-    ),
-  );
+  return collectPickResult(assets.map(asset => importAsset(asset, isCamera)));
 }
 
 async function pickFromLibrary({

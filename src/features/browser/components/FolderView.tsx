@@ -30,6 +30,7 @@ import {
 import { ViewToolbar } from './bars/ViewToolbar';
 import { FolderSidebar } from './FolderSidebar';
 import { ItemList } from './list/ItemList';
+import { SelectionProvider } from './SelectionProvider';
 import { FilterSheet } from './sheets/FilterSheet';
 import { FolderMenu } from './sheets/FolderMenu';
 import { GroupSheet } from './sheets/GroupSheet';
@@ -69,7 +70,7 @@ export function FolderView({ project, folder, load }: Props): ReactNode {
   const selectionProps = { folder, arrangement, actions };
 
   return (
-    <>
+    <SelectionProvider folder={folder} arrangement={arrangement}>
       {isSelecting ? (
         <SelectionHeader {...selectionProps} />
       ) : (
@@ -108,8 +109,8 @@ export function FolderView({ project, folder, load }: Props): ReactNode {
           >
             {shownCount > 0 ? (
               <ItemList
-                // Another folder, order or filter starts from the top.
-                key={`${folderId} ${view.sortField} ${view.sortDir} ${JSON.stringify(filter)}`}
+                key={folderId}
+                orderKey={`${view.sortField} ${view.sortDir} ${JSON.stringify(filter)}`}
                 folder={folder}
                 arrangement={arrangement}
                 viewControls={viewControls}
@@ -154,7 +155,7 @@ export function FolderView({ project, folder, load }: Props): ReactNode {
       />
       <ItemSheets folder={folder} actions={actions} />
       {actions.sheets}
-    </>
+    </SelectionProvider>
   );
 }
 

@@ -1,16 +1,11 @@
 import { useState } from 'react';
-import { useShallow } from 'zustand/shallow';
 import { filterAssets, type AssetFilter } from '../../../../domain/filtering';
 import { groupAssets } from '../../../../domain/grouping';
 import type { Folder } from '../../../../domain/schemas/folders';
-import { sortAssets, sortFolders } from '../../../../domain/sorting';
-import {
-  useProjectFields,
-  useProjectPeople,
-} from '../../../sync/overviewHooks';
+import { sortFolders } from '../../../../domain/sorting';
+import { useProjectFields } from '../../../sync/overviewHooks';
 import { useChildFolders } from '../../../sync/recordHooks';
 import {
-  selectFolderAssets,
   selectOpenThreadCount,
   selectProjectState,
 } from '../../../sync/selectors';
@@ -18,6 +13,7 @@ import { useSyncState } from '../../../sync/syncContext';
 import { buildArrangement, type Arrangement } from '../arrangement';
 import { useBrowserState, useIsSelecting } from '../browserStore';
 import type { ViewPrefs } from '../viewPrefs';
+import { useSortedAssets } from './useSortedAssets';
 
 /** Returns `value` as it was when `freezeKey` last changed, or the current one while that is null. */
 function useFrozenValue<Value>(value: Value, freezeKey: string | null): Value {
@@ -35,16 +31,12 @@ export function useArrangement(
   filter: AssetFilter,
 ): Arrangement {
   const fields = useProjectFields(projectId);
-  const people = useProjectPeople(projectId);
   const folders = useChildFolders(projectId, folderId);
-  const assets = useSyncState(
-    useShallow(state =>
-      filterAssets(
-        selectFolderAssets(state, projectId, folderId),
-        filter,
-        asset => selectOpenThreadCount(state, asset),
-      ),
-    ),
+  const order = { sortField, sortDir };
+  const sortedAssets = useSortedAssets(projectId, folderId, order);
+  // Only this criterion reads comments, so without it a new comment renders nothing here.
+  const syncState = useSyncState(state =>
+    filter.hasOpenComments ? state : null,
   );
   const isComplete = useSyncState(
     state => selectProjectState(state, projectId).isComplete,
@@ -52,12 +44,13 @@ export function useArrangement(
   const isSelecting = useIsSelecting();
   const bulkActionCount = useBrowserState(state => state.bulkActionCount);
 
-  const order = { sortField, sortDir };
-  const sortedAssets = sortAssets(assets, order, fields, people);
+  const assets = filterAssets(sortedAssets, filter, asset =>
+    syncState ? selectOpenThreadCount(syncState, asset) : 0,
+  );
   const arrangement = buildArrangement(
     sortFolders(folders, order),
-    sortedAssets,
-    groupAssets(sortedAssets, groupBy, fields),
+    assets,
+    groupAssets(assets, groupBy, fields),
   );
   return useFrozenValue(
     arrangement,

@@ -1,11 +1,5 @@
-import { useShallow } from 'zustand/shallow';
-import { sortAssets } from '../../../../domain/sorting';
-import {
-  useProjectFields,
-  useProjectPeople,
-} from '../../../sync/overviewHooks';
-import { selectFolderAssets } from '../../../sync/selectors';
-import { useSyncState } from '../../../sync/syncContext';
+import { listIds } from '../arrangement';
+import { useSortedAssets } from './useSortedAssets';
 import { useViewPrefs } from './useViewPrefs';
 
 /** The ids of a folder's assets, by its saved sort. Empty while `folderId` is unknown. */
@@ -14,10 +8,5 @@ export function useSortedAssetIds(
   folderId: string | undefined = '',
 ): string[] {
   const { view } = useViewPrefs(projectId, folderId);
-  const fields = useProjectFields(projectId);
-  const people = useProjectPeople(projectId);
-  const assets = useSyncState(
-    useShallow(state => selectFolderAssets(state, projectId, folderId)),
-  );
-  return sortAssets(assets, view, fields, people).map(asset => asset.id);
+  return listIds(useSortedAssets(projectId, folderId, view));
 }

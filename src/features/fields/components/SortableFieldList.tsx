@@ -1,23 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
 import type { FieldDefinition } from '../../../../domain/schemas/fields';
-import {
-  MIN_TOUCH_SIZE,
-  RADIUS,
-  READABLE_WIDTH,
-  SPACE,
-} from '../../../shared/theme/metrics';
-import { defineStyles } from '../../../shared/theme/theme';
+import { READABLE_WIDTH, SPACE } from '../../../shared/theme/metrics';
 import { Icon } from '../../../shared/ui/Icon';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Row } from '../../../shared/ui/Row';
+import { SortableCard, SortableList } from '../../../shared/ui/SortableList';
 import { Text } from '../../../shared/ui/Text';
 import { FIELD_TYPE_ICONS } from './FieldTypePicker';
-
-const ROW_HEIGHT = 54;
 
 interface Props {
   fields: FieldDefinition[];
@@ -32,21 +24,11 @@ export function SortableFieldList({
   onEdit,
   onOpenMenu,
 }: Props): ReactNode {
-  const styles = useStyles();
   const { t } = useTranslation('fields');
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
 
-  const renderField = ({
-    item: field,
-  }: {
-    item: FieldDefinition;
-  }): ReactNode => (
-    <View style={styles.card}>
-      <Sortable.Handle>
-        <View testID={`drag-${field.name}`} style={styles.handle}>
-          <Icon name="drag-indicator" size={20} color="inkSoft" />
-        </View>
-      </Sortable.Handle>
+  const renderField = (field: FieldDefinition): ReactNode => (
+    <SortableCard name={field.name}>
       <Row
         leading={
           <Icon name={FIELD_TYPE_ICONS[field.type]} size={20} color="tint" />
@@ -66,27 +48,17 @@ export function SortableFieldList({
         label={t('settings.actions', { name: field.name })}
         onPress={() => onOpenMenu(field)}
       />
-    </View>
+    </SortableCard>
   );
 
   return (
     <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
-      <Sortable.Grid
-        customHandle
-        columns={1}
+      <SortableList
+        items={fields}
         rowGap={SPACE.xs}
-        overDrag="vertical"
-        dragActivationDelay={0}
-        enableActiveItemSnap={false}
-        activeItemScale={1.02}
-        scrollableRef={scrollRef}
-        data={fields}
+        scrollRef={scrollRef}
         renderItem={renderField}
-        onDragEnd={({ data, fromIndex, toIndex }) => {
-          if (fromIndex !== toIndex) {
-            onReorder(data);
-          }
-        }}
+        onReorder={onReorder}
       />
       <Text size={12} color="inkSoft">
         {t('settings.footnote')}
@@ -95,7 +67,7 @@ export function SortableFieldList({
   );
 }
 
-const useStyles = defineStyles(colors => ({
+const styles = StyleSheet.create({
   content: {
     width: '100%',
     maxWidth: READABLE_WIDTH,
@@ -103,19 +75,5 @@ const useStyles = defineStyles(colors => ({
     padding: SPACE.md,
     gap: SPACE.sm,
   },
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: RADIUS.md,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.panel,
-  },
-  handle: {
-    width: MIN_TOUCH_SIZE,
-    height: ROW_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   summary: { flex: 1 },
-}));
+});

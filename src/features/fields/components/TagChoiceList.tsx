@@ -7,14 +7,14 @@ import { SPACE } from '../../../shared/theme/metrics';
 import { Icon } from '../../../shared/ui/Icon';
 import { Row } from '../../../shared/ui/Row';
 import { Text } from '../../../shared/ui/Text';
-import { listTagChoices, type TagDraft, type TagUsage } from '../tagChoices';
+import { listTagChoices, type TagDraft, type TagCount } from '../tagChoices';
 
 /** Typing narrows the list to reach the rest. */
 const MAX_VISIBLE_CHOICES = 100;
 
 interface Props {
   assets: readonly AssetFields[];
-  projectTags: ReadonlyMap<string, TagUsage>;
+  projectTags: ReadonlyMap<string, TagCount>;
   draft: TagDraft;
   query: string;
   onChangeTag: (tag: string, isAdded: boolean) => void;

@@ -6,6 +6,7 @@ import { getErrorMessage } from '../../../shared/api/requestError';
 import { useApi } from '../../../shared/api/viewerContext';
 import { useDialog } from '../../../shared/hooks/useDialog';
 import type { ScreenProps } from '../../../shared/navigation/routes';
+import { moveItem } from '../../../shared/moveItem';
 import { useGoBack } from '../../../shared/navigation/useGoBack';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Header } from '../../../shared/ui/Header';
@@ -59,11 +60,8 @@ export function FieldsScreen({ route }: ScreenProps<'Fields'>): ReactNode {
 
   const listMenuItems = (field: FieldDefinition): (MenuItem | false)[] => {
     const index = fields.indexOf(field);
-    const moveTo = (targetIndex: number): void => {
-      const reordered = fields.filter(other => other !== field);
-      reordered.splice(targetIndex, 0, field);
-      saveOrder(reordered);
-    };
+    const moveTo = (targetIndex: number): void =>
+      saveOrder(moveItem(fields, field, targetIndex));
     return [
       {
         label: t('common:edit'),

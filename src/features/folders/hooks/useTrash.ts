@@ -9,7 +9,7 @@ import { useProjectLoad } from '../../../sync/recordHooks';
 import { useServerMessages } from '../../../sync/syncContext';
 import { fetchTrashPage } from '../api/itemApi';
 
-/** The project's Trash, refreshed when anyone deletes or restores something. */
+/** The project's Trash, refreshed when anything is deleted, restored or purged. */
 export function useTrash(
   projectId: string,
 ): UseInfiniteQueryResult<Deletion[]> {
@@ -25,7 +25,9 @@ export function useTrash(
   useProjectLoad(projectId);
   useServerMessages(message => {
     if (
-      (message.type === 'item.deleted' || message.type === 'item.restored') &&
+      (message.type === 'item.deleted' ||
+        message.type === 'item.restored' ||
+        message.type === 'trash.purged') &&
       message.projectId === projectId
     ) {
       query.refetch();

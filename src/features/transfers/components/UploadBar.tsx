@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACE } from '../../../shared/theme/metrics';
 import type { ColorName } from '../../../shared/theme/palette';
-import { defineStyles } from '../../../shared/theme/theme';
+import { defineStyles, useTheme } from '../../../shared/theme/theme';
 import { Icon, type IconName } from '../../../shared/ui/Icon';
 import { Text } from '../../../shared/ui/Text';
 import { Touchable } from '../../../shared/ui/Touchable';
+import { useFileActions } from '../fileActionsContext';
 import { formatTimeLeft, joinDetails } from '../formatProgress';
 import { formatQueueHeadline } from '../formatUploads';
 import { useQueueSummary } from '../hooks/useQueueSummary';
@@ -44,8 +45,23 @@ function useWasRecentlyActive(isActive: boolean): boolean {
   return wasActive;
 }
 
-/** The queue's progress above the tab bar. It stays while any upload has failed. */
-export function UploadBar(): ReactNode {
+/** A closed picker can take minutes to fetch a video from the cloud, and shows no progress itself. */
+function PickStatus(): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('transfers');
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.bar, styles.content]}>
+      <ActivityIndicator size="small" color={colors.tint} aria-hidden />
+      <Text size={13} weight="bold" numberOfLines={1} style={styles.headline}>
+        {t('bar.waitingForFiles')}
+      </Text>
+    </View>
+  );
+}
+
+/** It stays while any upload has failed. */
+function QueueStatus(): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('transfers');
   const navigation = useNavigation();
@@ -96,6 +112,17 @@ export function UploadBar(): ReactNode {
         <Icon name="chevron-right" size={20} />
       </View>
     </Touchable>
+  );
+}
+
+/** The progress of picking and uploading, above the tab bar. */
+export function UploadBar(): ReactNode {
+  const { isPicking } = useFileActions();
+  return (
+    <>
+      {isPicking && <PickStatus />}
+      <QueueStatus />
+    </>
   );
 }
 

@@ -20,10 +20,12 @@ export function usePickFiles(): PickFiles {
   const { t } = useTranslation('transfers');
   const device = useDevice();
   const showToast = useShowToast();
-  const { explainPermission } = useFileActions();
+  const { explainPermission, trackPick } = useFileActions();
 
   return async (source, options = {}) => {
-    const { files, problem } = await device.pickFiles(source, options);
+    const { files, problem } = await trackPick(
+      device.pickFiles(source, options),
+    );
     const limit = options.limit ?? files.length;
     if (problem === 'cameraDenied' || problem === 'libraryDenied') {
       explainPermission(problem);

@@ -7,11 +7,11 @@ import { formatBytes } from '../../../shared/format';
 import { storeAssetList } from '../../../shared/navigation/assetLists';
 import { useGoBack } from '../../../shared/navigation/useGoBack';
 import { ConfirmSheet } from '../../../shared/ui/ConfirmSheet';
-import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Header } from '../../../shared/ui/Header';
 import { Screen } from '../../../shared/ui/Screen';
 import { SkeletonList } from '../../../shared/ui/Skeleton';
 import { KeptAssetRow } from '../components/KeptAssetRow';
+import { NoTransfers } from '../components/NoTransfers';
 import { OfflineUsage } from '../components/OfflineUsage';
 import { useKeepOffline } from '../hooks/useKeepOffline';
 import { selectUsedBytes, type KeptAsset } from '../offline/keptAsset';
@@ -40,19 +40,10 @@ export function OfflineStorageScreen(): ReactNode {
       <Header title={t('offline.title')} onBack={goBack} />
       {!isLoaded && <SkeletonList />}
       {isLoaded && keptAssets.length === 0 && (
-        <EmptyState
+        <NoTransfers
           icon="download-for-offline-outline"
           title={t('offline.emptyTitle')}
           message={t('offline.emptyMessage')}
-          action={{
-            label: t('openProjects'),
-            onPress: () =>
-              navigation.navigate(
-                'Tabs',
-                { screen: 'ProjectsTab' },
-                { pop: true },
-              ),
-          }}
         />
       )}
       {keptAssets.length > 0 && (

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import type { Asset } from '../../../../domain/schemas/assets';
 import { useGoBack } from '../../../shared/navigation/useGoBack';
 import { Banner } from '../../../shared/ui/Banner';
-import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Header } from '../../../shared/ui/Header';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { MenuSheet } from '../../../shared/ui/MenuSheet';
@@ -14,6 +13,7 @@ import { Screen } from '../../../shared/ui/Screen';
 import { SkeletonList } from '../../../shared/ui/Skeleton';
 import { useSync } from '../../../sync/syncContext';
 import { CancelUploadsSheet } from '../components/CancelUploadsSheet';
+import { NoTransfers } from '../components/NoTransfers';
 import { UploadRow } from '../components/UploadRow';
 import { formatQueueCounts } from '../formatUploads';
 import { useQueueSummary } from '../hooks/useQueueSummary';
@@ -108,19 +108,10 @@ export function UploadsScreen(): ReactNode {
       )}
       {!isLoaded && <SkeletonList />}
       {isLoaded && uploads.length === 0 && (
-        <EmptyState
+        <NoTransfers
           icon="upload"
           title={t('uploads.emptyTitle')}
           message={t('uploads.emptyMessage')}
-          action={{
-            label: t('openProjects'),
-            onPress: () =>
-              navigation.navigate(
-                'Tabs',
-                { screen: 'ProjectsTab' },
-                { pop: true },
-              ),
-          }}
         />
       )}
       {uploads.length > 0 && (

@@ -14,10 +14,11 @@ import { Text } from '../../../../shared/ui/Text';
 import { Touchable } from '../../../../shared/ui/Touchable';
 import { useSyncState } from '../../../../sync/syncContext';
 import type { ItemActions } from '../../../folders/hooks/useItemActions';
-import type { Arrangement } from '../../arrangement';
+import { listShownIds, type Arrangement } from '../../arrangement';
 import { useBrowserState } from '../../browserStore';
 import { useItemCommands, type CommandName } from '../../hooks/useItemCommands';
-import { listAssetsWithin, useItemSet, type ItemSet } from '../../itemSets';
+import { listAssetsWithin } from '../../itemSets';
+import { useSelection } from '../SelectionProvider';
 import { ChipBar } from './ChipBar';
 
 const TOOLBAR_COMMANDS: CommandName[] = ['share', 'keep', 'release'];
@@ -37,27 +38,12 @@ interface Props {
   actions: ItemActions;
 }
 
-function listShownIds({ folderIds, assetIds }: Arrangement): string[] {
-  return [...folderIds, ...assetIds];
-}
-
-function useSelectedItems(folder: Folder, arrangement: Arrangement): ItemSet {
-  const selectedIds = useBrowserState(state => state.selectedIds);
-  return useItemSet(
-    folder,
-    listShownIds(arrangement).filter(id => selectedIds?.has(id)),
-  );
-}
-
-export function SelectionHeader({ folder, arrangement }: Props): ReactNode {
+export function SelectionHeader({ arrangement }: Props): ReactNode {
   const { t } = useTranslation(['browser', 'common']);
   const setSelection = useBrowserState(state => state.setSelection);
   const endSelection = useBrowserState(state => state.endSelection);
-  const { folders, assets } = useSelectedItems(folder, arrangement);
-  const shownIds = listShownIds(arrangement);
-  const isAllSelected = useBrowserState(({ selectedIds }) =>
-    shownIds.every(id => selectedIds?.has(id)),
-  );
+  const { items, isAllSelected } = useSelection();
+  const { folders, assets } = items;
   return (
     <Header
       title={t('selection.count', { count: folders.length + assets.length })}
@@ -74,20 +60,18 @@ export function SelectionHeader({ folder, arrangement }: Props): ReactNode {
           label={t(
             isAllSelected ? 'selection.deselectAll' : 'selection.selectAll',
           )}
-          onPress={() => setSelection(isAllSelected ? [] : shownIds)}
+          onPress={() =>
+            setSelection(isAllSelected ? [] : listShownIds(arrangement))
+          }
         />
       }
     />
   );
 }
 
-export function SelectionToolbar({
-  folder,
-  arrangement,
-  actions,
-}: Props): ReactNode {
+export function SelectionToolbar({ folder, actions }: Props): ReactNode {
   const styles = useStyles();
-  const items = useSelectedItems(folder, arrangement);
+  const { items } = useSelection();
   const commands = useItemCommands(
     folder.projectId,
     TOOLBAR_COMMANDS,
@@ -109,10 +93,10 @@ export function SelectionToolbar({
   );
 }
 
-export function BulkBar({ folder, arrangement, actions }: Props): ReactNode {
+export function BulkBar({ folder, actions }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('browser');
-  const items = useSelectedItems(folder, arrangement);
+  const { items } = useSelection();
   const commands = useItemCommands(
     folder.projectId,
     BULK_BAR_COMMANDS,

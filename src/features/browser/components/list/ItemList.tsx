@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -37,6 +37,8 @@ import { TableHeader } from './TableHeader';
 interface Props {
   folder: Folder;
   arrangement: Arrangement;
+  /** Identifies the sort and filter. The list returns to its top when this changes. */
+  orderKey: string;
   viewControls: ViewControls;
   refresh: FolderRefresh;
   onOpenFolder: (folderId: string) => void;
@@ -46,6 +48,7 @@ interface Props {
 export function ItemList({
   folder: { id: folderId, projectId },
   arrangement,
+  orderKey,
   viewControls,
   refresh,
   onOpenFolder,
@@ -91,6 +94,18 @@ export function ItemList({
     anchorIdRef.current =
       topRowIds.find(id => id === anchorIdRef.current) ?? topRowIds[0];
   };
+  useEffect(() => {
+    const list = listRef.current;
+    anchorIdRef.current = undefined;
+    if (list && list.getAbsoluteLastScrollOffset() > 0) {
+      // scrollToOffset relies on a scroll event, which FlashList can ignore after a data change.
+      list.scrollToIndex({
+        index: 0,
+        viewOffset: -list.getFirstItemOffset(),
+        animated: false,
+      });
+    }
+  }, [orderKey]);
   // FlashList caches row heights, so it is remounted at the anchor whenever they change.
   const layoutKey = `${metrics.variant} ${metrics.columnCounts.asset} ${metrics.thumbSize.height} ${view.groupBy} ${view.visibleFields}`;
 

@@ -6,10 +6,12 @@ import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import type { FieldDefinition } from '../../../../../domain/schemas/fields';
+import { moveItem } from '../../../../shared/moveItem';
 import { MIN_TOUCH_SIZE } from '../../../../shared/theme/metrics';
 import { defineStyles } from '../../../../shared/theme/theme';
 import { Icon } from '../../../../shared/ui/Icon';
 import { IconButton } from '../../../../shared/ui/IconButton';
+import { SortableList } from '../../../../shared/ui/SortableList';
 import { Text } from '../../../../shared/ui/Text';
 import { Toggle } from '../../../../shared/ui/Toggle';
 import { getFieldLabel } from '../../fieldText';
@@ -18,7 +20,6 @@ import type { ViewPrefs } from '../../viewPrefs';
 interface Props {
   view: ViewPrefs;
   fields: FieldDefinition[];
-  /** The enclosing scroll view, which scrolls when a row is dragged to its edge. */
   scrollRef: AnimatedRef<Animated.ScrollView>;
   onChange: (changes: Partial<ViewPrefs>) => void;
 }
@@ -33,14 +34,12 @@ export function FieldOrderList({
   const styles = useStyles();
   const { t } = useTranslation('browser');
 
-  const moveFieldUp = (key: string): void => {
-    const index = fieldOrder.indexOf(key);
-    const nextOrder = fieldOrder.filter(otherKey => otherKey !== key);
-    nextOrder.splice(index - 1, 0, key);
-    onChange({ fieldOrder: nextOrder });
-  };
+  const moveFieldUp = (key: string): void =>
+    onChange({
+      fieldOrder: moveItem(fieldOrder, key, fieldOrder.indexOf(key) - 1),
+    });
 
-  const renderField = ({ item: key }: { item: string }): ReactNode => {
+  const renderField = (key: string): ReactNode => {
     const name = getFieldLabel(key, fields);
     const isVisible = visibleFields.includes(key);
     return (
@@ -78,17 +77,11 @@ export function FieldOrderList({
   };
 
   return (
-    <Sortable.Grid
-      columns={1}
-      customHandle
-      data={fieldOrder}
+    <SortableList
+      items={fieldOrder}
+      scrollRef={scrollRef}
       renderItem={renderField}
-      scrollableRef={scrollRef}
-      dragActivationDelay={0}
-      activeItemScale={1.02}
-      enableActiveItemSnap={false}
-      overDrag="vertical"
-      onDragEnd={({ data }) => onChange({ fieldOrder: data })}
+      onReorder={keys => onChange({ fieldOrder: keys })}
     />
   );
 }

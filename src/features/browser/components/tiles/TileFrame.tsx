@@ -101,6 +101,7 @@ export function TileFrame({
           style={[
             StyleSheet.absoluteFill,
             isPicture ? styles.pictureCheckbox : styles.checkbox,
+            isGrid && !isPicture && styles.cardCheckbox,
           ]}
         >
           {isPicture && isSelected && (
@@ -160,6 +161,7 @@ const useStyles = defineStyles(colors => ({
     justifyContent: 'center',
     paddingRight: SPACE.md,
   },
+  cardCheckbox: { paddingRight: SPACE.sm },
   pictureCheckbox: { alignItems: 'flex-end', padding: 4 },
   ring: {
     position: 'absolute',

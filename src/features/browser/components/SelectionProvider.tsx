@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import type { Folder } from '../../../../domain/schemas/folders';
+import { createRequiredContext } from '../../../shared/createRequiredContext';
+import { listShownIds, type Arrangement } from '../arrangement';
+import { useBrowserState } from '../browserStore';
+import { useItemSet, type ItemSet } from '../itemSets';
+
+interface Selection {
+  /** The records of the selected items, in the order shown. */
+  items: ItemSet;
+  isAllSelected: boolean;
+}
+
+export const [SelectionContext, useSelection] =
+  createRequiredContext<Selection>('SelectionContext');
+
+interface Props {
+  folder: Folder;
+  arrangement: Arrangement;
+  children: ReactNode;
+}
+
+/** Resolves the selection once for all bars. A change renders only the users of `useSelection`. */
+export function SelectionProvider({
+  folder,
+  arrangement,
+  children,
+}: Props): ReactNode {
+  const selectedIds = useBrowserState(state => state.selectedIds);
+  const shownIds = selectedIds ? listShownIds(arrangement) : [];
+  const ids = shownIds.filter(id => selectedIds?.has(id));
+  const items = useItemSet(folder, ids);
+  return (
+    <SelectionContext
+      value={{ items, isAllSelected: ids.length === shownIds.length }}
+    >
+      {children}
+    </SelectionContext>
+  );
+}
