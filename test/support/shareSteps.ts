@@ -44,14 +44,3 @@ export async function openNamedVisit(
   await guest.patch('/visit', { guestName });
   return guest;
 }
-
-export function postDecision(
-  visitor: ApiActor,
-  asset: { id: string },
-  status: string,
-) {
-  return visitor.patch(`/assets/${asset.id}`, {
-    status,
-    updatedAt: new Date().toISOString(),
-  });
-}

@@ -15,7 +15,6 @@ export const shareViewer = {
     position: '{{number}} of {{total}}',
     processing: 'Processing',
     open: 'Open {{name}}',
-    openWithVerdict: 'Open {{name}}, {{verdict}}',
     comment: 'Comment',
     approval: {
       undecided: 'Approve',

@@ -9,9 +9,9 @@ import {
   createShare,
   openNamedVisit,
   openVisit,
-  postDecision,
 } from '../../support/shareSteps';
 import { createEmail, createStudio, createUser } from '../../support/studio';
+import { setStatus } from '../../support/teamSteps';
 
 const server = setUpTestServer({ pagesDirectory: 'web' });
 let studio, clip, secretStill;
@@ -58,7 +58,7 @@ test("a visitor's records hold nothing of the project or of another share", asyn
     'Secret guest',
   );
   await postComment(otherGuest, { text: 'Secret note' });
-  await postDecision(otherGuest, clip, 'rejected');
+  await setStatus(otherGuest, clip.id, 'rejected');
   await postComment(admin, { text: 'Secret project note' });
   await postComment(admin, { text: 'Secret team note', audience: 'team' });
   await admin.patch(`/assets/${clip.id}`, {
@@ -182,7 +182,7 @@ test('comments and approval follow their switches', async () => {
   await expect(postComment(guest, { text: 'Warmer' })).rejects.toThrow(
     'forbidden',
   );
-  await expect(postDecision(guest, clip, 'approved')).rejects.toThrow(
+  await expect(setStatus(guest, clip.id, 'approved')).rejects.toThrow(
     'forbidden',
   );
 });

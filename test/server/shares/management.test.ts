@@ -9,7 +9,6 @@ import {
   createShare,
   openNamedVisit,
   openVisit,
-  postDecision,
 } from '../../support/shareSteps';
 import {
   createEmail,
@@ -18,6 +17,7 @@ import {
   seedAsset,
   updateProjectRow,
 } from '../../support/studio';
+import { setStatus } from '../../support/teamSteps';
 
 const server = setUpTestServer();
 let studio, hero, cutDown;
@@ -109,7 +109,7 @@ test("a revoked share can't be extended", async () => {
 test('a share holds its version until it is updated to the latest, which needs a new approval', async () => {
   const share = await createShare(studio, [hero]);
   const guest = await openNamedVisit(server.anonymous, share, 'Rae');
-  await postDecision(guest, hero, 'approved');
+  await setStatus(guest, hero.id, 'approved');
   await uploadFile(
     studio.admin,
     studio.project.rootFolderId,
@@ -142,11 +142,11 @@ test("an asset is approved while nobody's latest decision rejects it", async () 
   const share = await createShare(studio, [hero, cutDown]);
   const rae = await openNamedVisit(server.anonymous, share, 'Rae');
   const lee = await openNamedVisit(server.anonymous, share, 'Lee');
-  await postDecision(studio.admin, cutDown, 'approved');
-  await postDecision(lee, hero, 'rejected');
-  await postDecision(rae, hero, 'approved');
+  await setStatus(studio.admin, cutDown.id, 'approved');
+  await setStatus(lee, hero.id, 'rejected');
+  await setStatus(rae, hero.id, 'approved');
   expect((await readDetails(share)).approvedCount).toBe(0);
-  await postDecision(lee, hero, 'approved');
+  await setStatus(lee, hero.id, 'approved');
   expect((await readDetails(share)).approvedCount).toBe(1);
 });
 
@@ -160,8 +160,8 @@ test('the details say who opened, commented and decided, and who has not', async
     id: randomUUID(),
     text: 'Warmer',
   });
-  await postDecision(guest, hero, 'rejected');
-  await postDecision(guest, cutDown, 'approved');
+  await setStatus(guest, hero.id, 'rejected');
+  await setStatus(guest, cutDown.id, 'approved');
   expect((await readDetails(share)).recipients).toMatchObject([
     {
       authorName: 'Rae',
@@ -197,7 +197,7 @@ test("a guest's view, comment and decision notify the share's creator", async ()
     id: randomUUID(),
     text: 'Warmer',
   });
-  await postDecision(guest, hero, 'approved');
+  await setStatus(guest, hero.id, 'approved');
   const listTypes = async () =>
     (await studio.admin.get('/notifications')).items
       .map(item => item.type)

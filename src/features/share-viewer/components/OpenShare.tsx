@@ -1,6 +1,7 @@
 import { lazy, Suspense, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SharePage } from '../../../../domain/schemas/shares';
+import type { ServerMessage } from '../../../../domain/schemas/sync';
 import { useViewer } from '../../../shared/api/viewerContext';
 import { Gallery } from '../../../shared/ui/gallery/Gallery';
 import { Header } from '../../../shared/ui/Header';
@@ -21,6 +22,14 @@ const importPlayer = (): Promise<typeof import('../../player/Player')> =>
   import('../../player/Player');
 const Player = lazy(async () => ({ default: (await importPlayer()).Player }));
 
+// An edit of the share arrives as `project.updated`; a restored asset or version rejoins `assetIds`.
+const PAGE_EVENTS: ServerMessage['type'][] = [
+  'ready',
+  'project.updated',
+  'item.restored',
+  'version.created',
+];
+
 export function OpenShare({ page }: { page: SharePage }): ReactNode {
   const { t } = useTranslation('shareViewer');
   const { projectId } = page;
@@ -32,9 +41,8 @@ export function OpenShare({ page }: { page: SharePage }): ReactNode {
   const items = useGalleryItems(page);
   const actions = useGalleryActions(projectId);
 
-  // An edit of the share arrives as `project.updated`, and a restored asset rejoins `assetIds`.
   useServerMessages(({ type }) => {
-    if (['ready', 'project.updated', 'item.restored'].includes(type)) {
+    if (PAGE_EVENTS.includes(type)) {
       session.refreshVisit();
       sync.refreshOverview();
     }

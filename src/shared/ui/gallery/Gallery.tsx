@@ -15,6 +15,7 @@ import type { GalleryActions, GalleryItem, GalleryPage } from './galleryItem';
 const MAX_WIDTHS = { reel: 760, grid: 1120 };
 const CELL_PADDING = SPACE.xs;
 const MIN_GRID_CELL_WIDTH = 300;
+const MIN_FULL_CARD_WIDTH = 280;
 
 interface Props {
   page: GalleryPage;
@@ -59,7 +60,7 @@ export function Gallery({
           <GalleryCard
             item={item}
             actions={actions}
-            isCompact={isGrid}
+            isCompact={cellWidth < MIN_FULL_CARD_WIDTH}
             pixelWidth={cellWidth * scale}
             position={
               !isGrid && items.length > 1

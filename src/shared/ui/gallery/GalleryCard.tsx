@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { splitExtension } from '../../../../domain/names';
-import { MIN_TOUCH_SIZE, SPACE } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../theme/metrics';
+import { defineStyles } from '../../theme/theme';
 import { Button } from '../Button';
 import type { IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import type { GalleryActions, GalleryItem } from './galleryItem';
 import { GalleryPoster, type PosterProps } from './GalleryPoster';
 
@@ -31,25 +31,30 @@ export function GalleryCard({
   actions: { onOpen, onComment, onApprove, onDownload },
   ...posterProps
 }: PosterProps & { actions: GalleryActions }): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation('shareViewer', { keyPrefix: 'gallery' });
   const { item, isCompact } = posterProps;
-  const { asset, verdict } = item;
+  const { asset } = item;
   const name =
     asset.kind === 'file' ? asset.name : splitExtension(asset.name).stem;
   const approvalState = getApprovalState(item);
+  const hasRoomForLabel = !(isCompact && onApprove);
   const isUndecided = approvalState === 'undecided';
   return (
     <View role="group" aria-label={name} style={styles.card}>
-      <Touchable
-        aria-label={
-          verdict
-            ? t('openWithVerdict', { name, verdict: t(`verdicts.${verdict}`) })
-            : t('open', { name })
-        }
-        onPress={() => onOpen(asset)}
-      >
+      <View>
         <GalleryPoster {...posterProps} />
-      </Touchable>
+        {/* A sibling of the poster, so that screen readers reach its badges. */}
+        <Pressable
+          role="button"
+          aria-label={t('open', { name })}
+          onPress={() => onOpen(asset)}
+          style={({ pressed }) => [
+            StyleSheet.absoluteFill,
+            pressed && styles.pressed,
+          ]}
+        />
+      </View>
       <View style={styles.nameRow}>
         <Text
           size={isCompact ? 13 : 15}
@@ -70,9 +75,17 @@ export function GalleryCard({
         )}
       </View>
       <View style={styles.buttons}>
-        {onComment && !(isCompact && onApprove) && (
+        {onComment && !hasRoomForLabel && (
+          <IconButton
+            icon="chat-bubble-outline"
+            iconSize={18}
+            label={t('comment')}
+            onPress={() => onComment(asset)}
+            style={styles.commentIcon}
+          />
+        )}
+        {onComment && hasRoomForLabel && (
           <Button
-            compact={isCompact}
             variant="outlined"
             icon="chat-bubble-outline"
             label={t('comment')}
@@ -82,13 +95,12 @@ export function GalleryCard({
         )}
         {onApprove && (
           <Button
-            compact={isCompact}
             variant={isUndecided ? 'filled' : 'outlined'}
             icon={APPROVAL_ICONS[approvalState]}
             label={t(`approval.${approvalState}`)}
             // A decision is changed in the Player.
             onPress={() => (isUndecided ? onApprove(asset) : onOpen(asset))}
-            style={styles.expanded}
+            style={[styles.expanded, styles.approve]}
           />
         )}
       </View>
@@ -96,7 +108,7 @@ export function GalleryCard({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles(colors => ({
   card: { paddingBottom: SPACE.lg },
   nameRow: {
     minHeight: MIN_TOUCH_SIZE - 4,
@@ -106,4 +118,12 @@ const styles = StyleSheet.create({
   expanded: { flex: 1 },
   download: { marginRight: -SPACE.xs, marginVertical: -2 },
   buttons: { flexDirection: 'row', gap: 8 },
-});
+  pressed: { borderRadius: RADIUS.md, backgroundColor: colors.scrim },
+  approve: { paddingHorizontal: 4 },
+  commentIcon: {
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.panel,
+  },
+}));

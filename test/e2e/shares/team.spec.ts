@@ -1,0 +1,150 @@
+import { uploadFile } from '../../../dev/uploadFile';
+import { createShare, openNamedVisit } from '../../support/shareSteps';
+import { seedAsset } from '../../support/studio';
+import { setStatus } from '../../support/teamSteps';
+import { createTouchscreen, getPointIn } from '../../support/touch';
+import { getPlayerPath } from '../player/playerPage';
+import { expect, test } from '../support/fixtures';
+import { controlShare } from './sharePage';
+
+test('an admin builds, previews and copies a share from the Shares tab', async ({
+  studio,
+  openApp,
+}) => {
+  const hero = await seedAsset(studio, { name: 'Hero.mp4' });
+  const teaser = await seedAsset(studio, { name: 'Teaser.mp4' });
+  const page = await openApp(studio.admin, '/app/shares', {
+    timezoneId: 'America/Los_Angeles',
+    permissions: ['clipboard-read'],
+  });
+  const { getButton, getField, getHeading, getText, tapInDialog, dialog } =
+    controlShare(page);
+  await getButton('New share').first().tap();
+  await getField('Title').fill('Round 3');
+  await getButton('Add assets').tap();
+  await getButton('Select all').tap();
+  await tapInDialog('Done · 2 selected');
+  await getButton('Actions for Teaser.mp4').tap();
+  await tapInDialog('Move up');
+
+  await page.getByRole('radio', { name: 'Invite-only' }).tap();
+  await getField('Email addresses').fill(
+    'rae@client.example, lee.client.example',
+  );
+  await getButton('Create link').tap();
+  await expect(
+    getText('"lee.client.example" isn\'t an email address.'),
+  ).toBeVisible();
+  await getField('Email addresses').fill(
+    'Rae Soto <Rae@client.example>;\nlee@client.example',
+  );
+  await page.getByRole('switch', { name: 'Require a passcode' }).tap();
+  await getField('Passcode').fill('alpine');
+  await getButton(/^Expiry date/).tap();
+  await dialog.locator('input').fill('2099-01-12');
+  await tapInDialog('Done');
+  await page.getByRole('switch', { name: 'Allow download' }).tap();
+  await page.getByRole('radio', { name: 'Reel' }).tap();
+  await getField('Accent colour').fill('F60');
+
+  await getButton('Preview').tap();
+  await expect(getHeading('Round 3')).toBeVisible();
+  await expect(getButton('Download all')).toBeVisible();
+  await getButton('Back').tap();
+  await getButton('Create link').tap();
+  await getButton('Copy link').tap();
+
+  const { items } = await studio.admin.get('/shares');
+  expect(items).toMatchObject([
+    {
+      url: await page.evaluate(() => navigator.clipboard.readText()),
+      assetIds: [teaser.id, hero.id],
+      invitees: ['rae@client.example', 'lee@client.example'],
+      hasPasscode: true,
+      expiresAt: '2099-01-13T07:59:59.999Z',
+      allowDownload: true,
+      layout: 'reel',
+      accent: '#ff6600',
+    },
+  ]);
+  await getButton('Back').tap();
+  await expect(getButton(/Round 3.*No views · 0 of 2 approved/)).toBeVisible();
+});
+
+test("a share's page extends, follows its guests live, edits and revokes", async ({
+  server,
+  studio,
+  openApp,
+}) => {
+  const { admin, project } = studio;
+  const hero = await seedAsset(studio, { name: 'Hero.mp4' });
+  const teaser = await seedAsset(studio, { name: 'Teaser.mp4' });
+  const share = await createShare(studio, [hero, teaser], {
+    expiresAt: '2020-01-01T12:00:00Z',
+  });
+  const page = await openApp(admin, '/app/shares');
+  const { getButton, getText, tapInDialog } = controlShare(page);
+  await getButton(/Round 1.*Expired/).tap();
+  await getButton('Extend').tap();
+  await tapInDialog('7 more days');
+  await expect(getText(/^Live$/)).toBeVisible();
+
+  await setStatus(
+    await openNamedVisit(server.anonymous, share, 'Rae'),
+    hero.id,
+    'approved',
+  );
+  await expect(getText('1 view · 1 of 2 approved')).toBeVisible();
+  await expect(getText(/^Rae · Guest$/)).toBeVisible();
+
+  await uploadFile(admin, project.rootFolderId, Buffer.from('second cut'), {
+    name: 'Teaser.txt',
+    assetId: teaser.id,
+  });
+  await getButton('Edit').tap();
+  await getButton(/^Update to latest/).tap();
+  const [heroHandle, teaserHandle] = ['Hero', 'Teaser'].map(name =>
+    page.getByTestId(`drag-${name}.mp4`),
+  );
+  await heroHandle.hover();
+  const touch = await createTouchscreen(page);
+  const [start, end] = [
+    await getPointIn(heroHandle),
+    await getPointIn(teaserHandle, 0.5, 0.9),
+  ];
+  await touch.touchDown(start);
+  await touch.moveTo([end], 20);
+  await expect
+    .poll(async () => (await getPointIn(teaserHandle)).y)
+    .toBeCloseTo(start.y, 0);
+  await touch.touchUp();
+  await getButton('Save').click();
+  await expect(getButton('Edit')).toBeVisible();
+  expect((await admin.get(`/shares/${share.id}`)).assets).toMatchObject([
+    { id: teaser.id, versionNumber: 2 },
+    { id: hero.id, verdict: 'approved' },
+  ]);
+
+  await getButton('Revoke link').tap();
+  await tapInDialog('Revoke link');
+  await expect(getText(/^Revoked$/)).toBeVisible();
+  await expect(getButton('Copy link')).toHaveCount(0);
+});
+
+test('a share started in the Player holds its asset, and asks before it is discarded', async ({
+  studio,
+  openApp,
+}) => {
+  const hero = await seedAsset(studio, { name: 'Hero.mp4' });
+  const page = await openApp(studio.admin, getPlayerPath(hero));
+  const { getButton, getField, tapInDialog } = controlShare(page);
+  await getButton('Share').tap();
+  await expect(getButton('Actions for Hero.mp4')).toBeVisible();
+  await getField('Title').fill('Round 1');
+  await getButton('Back').tap();
+  await tapInDialog('Keep editing');
+  await expect(getField('Title')).toHaveValue('Round 1');
+  await getButton('Back').tap();
+  await tapInDialog('Discard');
+  await expect(page.getByTestId('stage')).toBeVisible();
+});

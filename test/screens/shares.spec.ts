@@ -1,0 +1,101 @@
+import { getClipPath } from '../../dev/demo/media/clips';
+import { renderStill } from '../../dev/demo/media/renderStill';
+import { uploadAsset } from '../e2e/player/playerPage';
+import { controlShare, openShare } from '../e2e/shares/sharePage';
+import { test } from '../e2e/support/fixtures';
+import { createShare, openNamedVisit, openVisit } from '../support/shareSteps';
+import { postComment, setStatus } from '../support/teamSteps';
+import { captureScreen } from './captureScreen';
+
+async function seedShares(server, studio) {
+  const assets = await Promise.all([
+    uploadAsset(studio, getClipPath('dusk-pan'), 'Hero cut.mp4'),
+    uploadAsset(studio, await renderStill(2), 'Key art.jpg'),
+    uploadAsset(
+      studio,
+      await renderStill(3, { width: 800, height: 1200 }),
+      'Poster.jpg',
+    ),
+    uploadAsset(studio, await renderStill(4), 'Billboard.jpg'),
+  ]);
+  const reel = await createShare(studio, assets.slice(0, 3), {
+    title: 'Alpine spot, round 3',
+    description: 'New grade and a shorter end card. Notes by Friday, please.',
+    theme: 'light',
+    layout: 'reel',
+    accent: '#a8431c',
+    allowDownload: true,
+    expiresAt: new Date(Date.now() + 7 * 86_400_000).toISOString(),
+  });
+  const guest = await openNamedVisit(server.anonymous, reel, 'Rae Soto');
+  await postComment(guest, assets[0].id, { timecodeMs: 2000 });
+  await setStatus(guest, assets[1].id, 'approved');
+  await setStatus(guest, assets[2].id, 'rejected');
+  await openVisit(server.anonymous, reel);
+  return {
+    reel,
+    grid: await createShare(studio, assets, {
+      title: 'Print selects',
+      accent: '#086f6a',
+    }),
+    locked: await createShare(studio, assets.slice(1), {
+      title: 'Legal review',
+      passcode: 'alpine',
+    }),
+    invited: await createShare(studio, assets.slice(3), {
+      title: 'Billboard sign-off',
+      visibility: 'invite',
+      invitees: [studio.admin.email],
+    }),
+    expired: await createShare(studio, assets, {
+      expiresAt: '2026-03-01T12:00:00Z',
+    }),
+  };
+}
+
+test("the team's share screens", async ({ server, studio, openApp }) => {
+  const page = await openApp(studio.admin, '/app/shares');
+  const { getButton, getField, getHeading, tapInDialog } = controlShare(page);
+  await getHeading('Send your first link').waitFor();
+  await captureScreen(page, 'shares-empty');
+  await seedShares(server, studio);
+  await getButton(/Expired/).waitFor();
+  await captureScreen(page, 'shares-list');
+  await page.getByRole('tab', { name: 'Shared with me' }).tap();
+  await captureScreen(page, 'shares-received');
+  await page.getByRole('tab', { name: 'Sent' }).tap();
+  await getButton(/round 3/).tap();
+  await getButton('Edit').waitFor();
+  await captureScreen(page, 'share-details');
+  await getButton('Edit').tap();
+  await getButton('Add assets').waitFor();
+  await captureScreen(page, 'share-editor');
+  await getButton('Add assets').tap();
+  await captureScreen(page, 'share-picker');
+  await tapInDialog(/^Done/);
+  await page.getByRole('switch', { name: 'Require a passcode' }).tap();
+  await getField('Accent colour').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'share-settings');
+  await getButton('Preview').tap();
+  await captureScreen(page, 'share-preview');
+});
+
+test("the recipient's share screens", async ({ server, studio, openApp }) => {
+  for (const [name, share] of Object.entries(
+    await seedShares(server, studio),
+  )) {
+    const { page, getButton } = await openShare(openApp, share);
+    await page.locator('#root h1').first().waitFor();
+    await captureScreen(page, `link-${name}`);
+    if (name === 'reel') {
+      await getButton('Open Hero cut').tap();
+      await page.getByTestId('stage').waitFor();
+      await captureScreen(page, 'link-player');
+      await getButton('Approve').tap();
+      await captureScreen(page, 'link-name');
+      await page.route('**/*.js', route => route.abort());
+      await page.goto(share.url);
+      await captureScreen(page, 'link-cover');
+    }
+  }
+});

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { DEFAULT_SHARE_SETTINGS } from '../../../domain/schemas/shares';
+import {
+  extendExpiry,
+  toExpiryDate,
+  toExpiryInstant,
+} from '../../../src/features/shares/expiry';
+import {
+  buildFormValues,
+  buildShareUpdate,
+  createShareFormSchema,
+} from '../../../src/features/shares/shareForm';
+
+const SHARE = {
+  ...DEFAULT_SHARE_SETTINGS,
+  title: 'Round 1',
+  assetIds: [randomUUID()],
+  hasPasscode: true,
+};
+
+function buildUpdate(changedValues, share = SHARE) {
+  const values = { ...buildFormValues(share, []), ...changedValues };
+  return buildShareUpdate(share, createShareFormSchema(share).parse(values));
+}
+
+test('an edit sends only what changed, and keeps the passcode', () => {
+  expect(buildUpdate({ title: 'Round 2' })).toEqual({
+    title: 'Round 2',
+    updateToLatest: [],
+  });
+});
+
+test('turning the passcode off removes it', () => {
+  expect(buildUpdate({ requiresPasscode: false }).passcode).toBeNull();
+});
+
+test('turning the passcode on needs one', () => {
+  expect(() =>
+    buildUpdate({ requiresPasscode: true }, { ...SHARE, hasPasscode: false }),
+  ).toThrow('Enter the passcode.');
+});
+
+test('addresses typed before switching to a public link are not invited', () => {
+  expect(
+    buildUpdate({ invitees: 'rae@client.example, lee' }),
+  ).not.toHaveProperty('invitees');
+});
+
+test.each([
+  ['2027-03-20', '2027-03-27'],
+  ['2027-01-01', '2027-03-17'],
+])('on March 10, 7 more days move %s to %s', (expiryDate, expectedDate) => {
+  const expiresAt = extendExpiry(
+    toExpiryInstant(expiryDate),
+    7,
+    new Date(2027, 2, 10, 9),
+  );
+  expect(toExpiryDate(expiresAt)).toBe(expectedDate);
+});

@@ -1,0 +1,60 @@
+import { expect, test } from 'vitest';
+import { VisitSession } from '../../../src/features/share-viewer/visitSession';
+import { ApiClient } from '../../../src/shared/api/apiClient';
+import { PreferenceStore } from '../../../src/shared/preferences/preferenceStore';
+import { OVERVIEW_SCOPE } from '../../../src/sync/dependencies';
+import {
+  createMemoryPreferenceStorage,
+  createMemoryRecordStore,
+} from '../../support/memoryStores';
+import { setUpTestServer } from '../../support/setUpTestServer';
+import { createShare } from '../../support/shareSteps';
+import { createStudio, seedAsset } from '../../support/studio';
+
+const server = setUpTestServer({ environment: { WORKER: 'off' } });
+
+/** A device that has opened a new share once. */
+async function visitNewShare() {
+  const studio = await createStudio(server);
+  const share = await createShare(studio, [await seedAsset(studio)]);
+  const options = {
+    token: share.token,
+    gateApi: new ApiClient(server.url),
+    storageScope: 'guest',
+    preferences: new PreferenceStore(createMemoryPreferenceStorage()),
+    records: createMemoryRecordStore(),
+  };
+  const openLink = async () => {
+    const session = new VisitSession(options);
+    await session.openLink();
+    return session.store.getState();
+  };
+  await openLink();
+  return {
+    ...options,
+    openLink,
+    revokeShare: () => studio.admin.post(`/shares/${share.id}/revoke`),
+  };
+}
+
+test('a share that was opened before opens with no connection', async () => {
+  const { openLink } = await visitNewShare();
+  await server.restartApi(async () => {
+    expect((await openLink()).visit.page.title).toBe('Round 1');
+  });
+});
+
+test('a closed gate leaves nothing of the share on the device', async () => {
+  const { openLink, revokeShare, records, preferences } = await visitNewShare();
+  const cacheScope = `guest/${OVERVIEW_SCOPE}`;
+  await records.writeBatch(cacheScope, {
+    put: [{ key: 'overview', value: 'Round 1' }],
+  });
+  await revokeShare();
+  expect(await openLink()).toMatchObject({
+    visit: null,
+    error: { code: 'share_revoked' },
+  });
+  expect(await records.readScope(cacheScope)).toEqual([]);
+  expect(JSON.stringify(preferences.store.getState())).not.toContain('Round 1');
+});
