@@ -63,15 +63,24 @@ export function buildNoteTimeline(
   return { ...timeline, frameCount };
 }
 
+type TimecodeOverride = Pick<NoteOptions, 'start' | 'counting'>;
+
+export function isDropFrame(
+  timeline: FrameTiming,
+  { start = '', counting }: TimecodeOverride,
+): boolean {
+  return counting
+    ? counting === 'drop'
+    : timeline.dropFrame || start.normalize('NFKC').includes(';');
+}
+
 /** Applies the user's start timecode and counting. `error` is a sentence for the user. */
 export function overrideTimecode(
   timeline: FrameTiming,
-  { start = '', counting }: Pick<NoteOptions, 'start' | 'counting'>,
+  override: TimecodeOverride,
 ): { timeline: FrameTiming; error?: never } | { error: string } {
-  const typedStart = start.normalize('NFKC').trim();
-  const dropFrame = counting
-    ? counting === 'drop'
-    : timeline.dropFrame || typedStart.includes(';');
+  const typedStart = override.start?.normalize('NFKC').trim();
+  const dropFrame = isDropFrame(timeline, override);
   if (dropFrame && !timeline.dropFrame && !supportsDropFrame(timeline)) {
     return { error: 'Drop-frame timecode exists only at 29.97 and 59.94 fps.' };
   }

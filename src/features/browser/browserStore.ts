@@ -11,6 +11,8 @@ export type SheetName =
   | 'add'
   | 'folderMenu'
   | 'itemMenu'
+  | 'newVersion'
+  | 'notes'
   | 'status'
   | 'rating'
   | 'tags';

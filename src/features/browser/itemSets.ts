@@ -1,5 +1,6 @@
 import type { Asset } from '../../../domain/schemas/assets';
 import type { Folder } from '../../../domain/schemas/folders';
+import type { ItemRef } from '../../../domain/schemas/items';
 import { sortByName } from '../../../domain/sorting';
 import { useFolders } from '../../sync/recordHooks';
 import {
@@ -27,6 +28,13 @@ export function useItemSet(parent: Folder, ids: readonly string[]): ItemSet {
       .map(id => assets.get(id))
       .filter((asset): asset is Asset => asset?.folderId === parent.id),
   };
+}
+
+export function listItemRefs({ folders, assets }: ItemSet): ItemRef[] {
+  return [
+    ...folders.map(({ id }) => ({ type: 'folder' as const, id })),
+    ...assets.map(({ id }) => ({ type: 'asset' as const, id })),
+  ];
 }
 
 /** The assets of the set, after those at any depth of its folders. */

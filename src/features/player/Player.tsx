@@ -5,6 +5,7 @@ import { useFullScreen } from '../playback/hooks/useFullScreen';
 import { usePlayback } from '../playback/hooks/usePlayback';
 import { isPlayable } from '../playback/mediaKinds';
 import { useExportAsset } from '../transfers/hooks/useExportAsset';
+import { VersionSessionProvider } from '../versions/VersionSessionProvider';
 import { PlayerLayout } from './components/PlayerLayout';
 import { createPlayhead } from './createPlayhead';
 import {
@@ -60,7 +61,14 @@ export function Player({
         playhead={isPlayable(version) ? playhead : null}
         initialCommentId={linkedCommentId}
       >
-        <PlayerLayout onDrawingChange={onDrawingChange} />
+        <VersionSessionProvider
+          asset={asset}
+          version={version}
+          playback={playback}
+          selectVersion={selection.selectVersion}
+        >
+          <PlayerLayout onDrawingChange={onDrawingChange} />
+        </VersionSessionProvider>
       </CommentSessionProvider>
     </PlayerContext>
   );

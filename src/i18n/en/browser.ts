@@ -90,6 +90,7 @@ export const browser = {
     show_other: 'Show {{count, number}} assets',
   },
   selection: {
+    notes: 'Notes',
     count_zero: 'Select items',
     count_one: '{{count, number}} selected',
     count_other: '{{count, number}} selected',
@@ -108,6 +109,8 @@ export const browser = {
     keep: 'Keep offline',
     release: 'Remove offline copy',
     export: 'Export',
+    exportNotes: 'Export notes',
+    newVersion: 'Upload new version',
     delete: 'Delete',
     cannotDelete: 'Only an admin or the uploader can delete this.',
     noAssets: 'There are no files inside.',

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { eq, max, sql } from 'drizzle-orm';
-import type { FieldTimes } from '../../../../domain/fieldPatch';
-import { assets, versions } from '../assets/tables';
+import { eq, max } from 'drizzle-orm';
+import { versions } from '../assets/tables';
 import type { ProjectWrite } from '../sync/writeProject';
+import { setNewestVersion } from '../versions/setNewestVersion';
 
 interface NewVersion {
   assetId: string;
@@ -12,9 +12,10 @@ interface NewVersion {
 
 /** Adds the asset's newest version, which needs a review of its own. Returns its number. */
 export async function insertVersion(
-  { tx, revision, now }: ProjectWrite,
+  write: ProjectWrite,
   version: NewVersion,
 ): Promise<number> {
+  const { tx, now } = write;
   const versionId = randomUUID();
   const [highest] = await tx
     .select({ number: max(versions.number) })
@@ -24,17 +25,6 @@ export async function insertVersion(
   await tx
     .insert(versions)
     .values({ ...version, id: versionId, number, createdAt: now });
-
-  const statusTime: FieldTimes = { status: now.getTime() };
-  await tx
-    .update(assets)
-    .set({
-      versionId,
-      status: 'needs_review',
-      fieldTimes: sql`${assets.fieldTimes} || ${JSON.stringify(statusTime)}::jsonb`,
-      revision,
-      updatedAt: now,
-    })
-    .where(eq(assets.id, version.assetId));
+  await setNewestVersion(write, version.assetId, versionId);
   return number;
 }

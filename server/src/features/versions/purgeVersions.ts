@@ -39,10 +39,8 @@ export async function purgeVersions(services: Services): Promise<void> {
     .innerJoin(assets, eq(assets.id, versions.assetId))
     .where(lt(versions.deletedAt, cutoff));
   for (const { projectId } of projectRows) {
-    await writeProject(
-      services,
-      { projectId, event: 'version.deleted' },
-      write => purgeProject(write, cutoff),
+    await writeProject(services, { projectId, event: 'trash.purged' }, write =>
+      purgeProject(write, cutoff),
     );
   }
 }

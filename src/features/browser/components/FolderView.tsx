@@ -36,6 +36,7 @@ import { FolderMenu } from './sheets/FolderMenu';
 import { GroupSheet } from './sheets/GroupSheet';
 import { ItemSheets } from './sheets/ItemSheets';
 import { SortSheet } from './sheets/SortSheet';
+import { VersionSheets } from './sheets/VersionSheets';
 import { ViewSheet } from './sheets/ViewSheet';
 import { EmptyFolder } from './states/EmptyFolder';
 
@@ -154,7 +155,9 @@ export function FolderView({ project, folder, load }: Props): ReactNode {
         onRefresh={refresh.refreshFolder}
       />
       <ItemSheets folder={folder} actions={actions} />
+      <VersionSheets folder={folder} />
       {actions.sheets}
+      {uploader.conflictSheet}
     </SelectionProvider>
   );
 }

@@ -11,7 +11,7 @@ import type { ItemActions } from '../../folders/hooks/useItemActions';
 import { useKeepOffline } from '../../transfers/hooks/useKeepOffline';
 import { listIds } from '../arrangement';
 import { useBrowserState } from '../browserStore';
-import { listAssetsWithin, type ItemSet } from '../itemSets';
+import { listAssetsWithin, listItemRefs, type ItemSet } from '../itemSets';
 
 const COMMAND_ICONS = {
   rename: 'edit-outline',
@@ -24,6 +24,8 @@ const COMMAND_ICONS = {
   keep: 'download-for-offline-outline',
   release: 'offline-pin',
   export: 'download',
+  newVersion: 'upload',
+  exportNotes: 'export-notes-outline',
   delete: 'delete-outline',
 } satisfies Record<string, IconName>;
 
@@ -37,6 +39,7 @@ interface CommandRule {
 }
 
 export interface Command extends Omit<CommandRule, 'isOffered'> {
+  name: CommandName;
   label: string;
   icon: IconName;
   color?: 'rejected';
@@ -59,10 +62,7 @@ export function useItemCommands(
   const finishBulkAction = useBrowserState(state => state.finishBulkAction);
 
   const { folders, assets } = items;
-  const itemRefs = [
-    ...folders.map(({ id }) => ({ type: 'folder' as const, id })),
-    ...assets.map(({ id }) => ({ type: 'asset' as const, id })),
-  ];
+  const itemRefs = listItemRefs(items);
   const canOrganize = permissions.includes('organize');
   const isKept =
     folders.length === 0 &&
@@ -132,6 +132,15 @@ export function useItemCommands(
       isOffered: permissions.includes('downloadOriginal'),
       onSelect: () => actions.exportItems(itemRefs),
     },
+    newVersion: {
+      isOffered: canOrganize,
+      disabled: assets.length !== 1,
+      onSelect: () => openSheet('newVersion', listIds(assets)),
+    },
+    exportNotes: {
+      isOffered: true,
+      onSelect: () => openSheet('notes', listIds(itemRefs)),
+    },
     delete: itemRefs.some(item => actions.canDelete(item))
       ? defineBulkCommand(actions.deleteItems)
       : {
@@ -143,6 +152,7 @@ export function useItemCommands(
   return names
     .filter(name => rules[name].isOffered)
     .map(name => ({
+      name,
       label: t(`commands.${name}`),
       icon: COMMAND_ICONS[name],
       color: name === 'delete' ? 'rejected' : undefined,

@@ -1,26 +1,22 @@
 import type { Folder } from '../../../../domain/schemas/folders';
-import type { LocalFile, PickSource } from '../../../shared/device/files';
-import { useEnqueueUploads } from '../../transfers/hooks/useEnqueueUploads';
+import type { PickSource } from '../../../shared/device/files';
 import { usePickFiles } from '../../transfers/hooks/usePickFiles';
+import {
+  useVersionedUpload,
+  type VersionedUpload,
+} from '../../versions/hooks/useVersionedUpload';
 
-export interface FolderUploader {
-  uploadFiles: (files: LocalFile[]) => Promise<void>;
+export interface FolderUploader extends VersionedUpload {
   pickAndUpload: (source: PickSource) => Promise<void>;
 }
 
-/** Every upload that starts in the Browser goes through `uploadFiles`. */
-export function useUploadToFolder({
-  id: folderId,
-  projectId,
-}: Folder): FolderUploader {
+/** Every upload into a folder of the Browser goes through `uploadFiles`. */
+export function useUploadToFolder(folder: Folder): FolderUploader {
   const pickFiles = usePickFiles();
-  const enqueueUploads = useEnqueueUploads();
-
-  const uploadFiles = (files: LocalFile[]): Promise<void> =>
-    enqueueUploads(files.map(file => ({ file, projectId, folderId })));
-
+  const { uploadFiles, conflictSheet } = useVersionedUpload(folder);
   return {
     uploadFiles,
+    conflictSheet,
     pickAndUpload: async source => uploadFiles(await pickFiles(source)),
   };
 }

@@ -4,6 +4,7 @@ import { HEADER_HEIGHT } from '../../../shared/theme/metrics';
 import { DrawingTools } from '../../comments/components/DrawingTools';
 import { useStageMode } from '../../comments/hooks/useStageMode';
 import { isPlayable } from '../../playback/mediaKinds';
+import { FloatingCompareBar } from '../../versions/components/compare/CompareBar';
 import { useControlsVisibility } from '../hooks/useControlsVisibility';
 import type { LayoutKind } from '../layoutRules';
 import { usePlayer } from '../playerContext';
@@ -32,6 +33,7 @@ export function MediaColumn({
   const controls = useControlsVisibility(playback.controller, isImmersive);
   const showsOverlaidControls =
     isImmersive && stageMode === 'view' && controls.isVisible;
+  const topInset = showsOverlaidControls ? HEADER_HEIGHT : 0;
 
   const handleStageTap = (): void => {
     if (Keyboard.isVisible()) {
@@ -47,10 +49,13 @@ export function MediaColumn({
     <>
       <PlayerStage
         isOverlayEditing={stageMode !== 'view'}
-        topInset={showsOverlaidControls ? HEADER_HEIGHT : 0}
+        topInset={topInset}
         onTap={handleStageTap}
       />
       {stageMode === 'draw' && <DrawingTools />}
+      {isImmersive && stageMode === 'view' && (
+        <FloatingCompareBar top={topInset} />
+      )}
       {showsOverlaidControls && (
         <ImmersiveControls
           sidePanel={sidePanel}

@@ -12,6 +12,8 @@ import { CommentFilterButton } from '../../comments/components/CommentFilterButt
 import { CommentList } from '../../comments/components/CommentList';
 import { useThreadCount } from '../../comments/hooks/useThreadCount';
 import { FieldList } from '../../fields/components/FieldList';
+import { NoteChecklist } from '../../versions/components/checklist/NoteChecklist';
+import { VersionNotices } from '../../versions/components/VersionNotices';
 import type { PanelCollapse } from '../hooks/usePanelCollapse';
 import type { PanelArea } from '../hooks/useTypingArea';
 import { usePlayer } from '../playerContext';
@@ -135,7 +137,12 @@ export function Panel({
         }}
         onBlur={() => onFocusChange(null)}
       >
-        {tab === 'comments' && <CommentList />}
+        <VersionNotices />
+        {tab === 'comments' && (
+          <NoteChecklist key={asset.id} asset={asset} version={version}>
+            <CommentList />
+          </NoteChecklist>
+        )}
         {tab === 'fields' && (
           <FieldList
             key={asset.id}

@@ -8,6 +8,7 @@ import { ToggleRow } from '../../../shared/ui/Toggle';
 import { isPlayable } from '../../playback/mediaKinds';
 import { LOOP_PREFERENCE, MUTE_PREFERENCE } from '../../playback/preferences';
 import { useKeepOffline } from '../../transfers/hooks/useKeepOffline';
+import { useVersionCommands } from '../../versions/hooks/useVersionCommands';
 import { usePlayer } from '../playerContext';
 import { AUTO_ADVANCE_PREFERENCE } from '../preferences';
 import { GestureButtons } from './GestureButtons';
@@ -65,8 +66,13 @@ export function PlayerMenu(): ReactNode {
   const { t } = useTranslation(['player', 'common']);
   const { asset, exportVersion } = usePlayer();
   const [isOpen, setIsOpen] = useState(false);
-  // The export has a sheet of its own, which can open only once this one is gone.
-  const isExportRequested = useRef(false);
+  const versionCommands = useVersionCommands();
+  // Commands have sheets of their own, which can open only once this one is gone.
+  const pendingCommand = useRef<(() => void) | null>(null);
+  const runAfterClosing = (command: () => void): void => {
+    pendingCommand.current = command;
+    setIsOpen(false);
+  };
 
   return (
     <>
@@ -80,10 +86,8 @@ export function PlayerMenu(): ReactNode {
         title={asset?.name ?? t('missing.header')}
         onClose={() => setIsOpen(false)}
         onClosed={() => {
-          if (isExportRequested.current) {
-            isExportRequested.current = false;
-            exportVersion?.();
-          }
+          pendingCommand.current?.();
+          pendingCommand.current = null;
         }}
       >
         <GestureButtons />
@@ -91,12 +95,17 @@ export function PlayerMenu(): ReactNode {
           <Row
             icon="download"
             label={t('export')}
-            onPress={() => {
-              isExportRequested.current = true;
-              setIsOpen(false);
-            }}
+            onPress={() => runAfterClosing(exportVersion)}
           />
         )}
+        {versionCommands.map(({ icon, label, onSelect }) => (
+          <Row
+            key={label}
+            icon={icon}
+            label={label}
+            onPress={() => runAfterClosing(onSelect)}
+          />
+        ))}
         <MenuToggles />
       </Sheet>
     </>

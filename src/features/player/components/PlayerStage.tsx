@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useAsset } from '../../../sync/recordHooks';
 import { selectProjectState } from '../../../sync/selectors';
 import { useSyncState } from '../../../sync/syncContext';
@@ -9,11 +10,9 @@ import {
   type OverlayProps,
 } from '../../playback/components/stage/Stage';
 import { StageNotice } from '../../playback/components/stage/StageNotice';
+import { WipeDivider } from '../../versions/components/compare/WipeDivider';
+import { WipeLayer } from '../../versions/components/compare/WipeLayer';
 import { usePlayer } from '../playerContext';
-
-function renderOverlay(props: OverlayProps): ReactNode {
-  return <CommentOverlay {...props} />;
-}
 
 interface Props {
   isOverlayEditing: boolean;
@@ -21,7 +20,7 @@ interface Props {
   onTap: () => void;
 }
 
-/** Gives the stage the current asset, its neighbours and the comment overlay. */
+/** Gives the stage the current asset, its neighbours, the comment overlay and the wipe. */
 export function PlayerStage(props: Props): ReactNode {
   const { t } = useTranslation(['player', 'common']);
   const player = usePlayer();
@@ -43,33 +42,49 @@ export function PlayerStage(props: Props): ReactNode {
     },
   );
 
+  // A pin or drawing belongs to one version, so the wipe is hidden while it is made.
+  const allowsWipe = !props.isOverlayEditing;
+  const renderOverlay = (overlayProps: OverlayProps): ReactNode => (
+    <>
+      {allowsWipe && <WipeLayer {...overlayProps} />}
+      <CommentOverlay {...overlayProps} />
+    </>
+  );
+
   return (
-    <Stage
-      {...props}
-      playback={player.playback}
-      pages={pages}
-      index={index}
-      pageCount={assetIds.length}
-      onIndexChange={player.selectIndex}
-      renderOverlay={renderOverlay}
-      exportAction={
-        exportVersion && {
-          label: t('export'),
-          icon: 'download',
-          onPress: exportVersion,
+    <View style={styles.container}>
+      <Stage
+        {...props}
+        playback={player.playback}
+        pages={pages}
+        index={index}
+        pageCount={assetIds.length}
+        onIndexChange={player.selectIndex}
+        renderOverlay={renderOverlay}
+        exportAction={
+          exportVersion && {
+            label: t('export'),
+            icon: 'download',
+            onPress: exportVersion,
+          }
         }
-      }
-      missingContent={
-        isProjectComplete ? (
-          <StageNotice
-            icon="hide-image-outline"
-            title={t('missing.title')}
-            message={t('missing.message')}
-          />
-        ) : (
-          <StageNotice title={t('common:loading')} />
-        )
-      }
-    />
+        missingContent={
+          isProjectComplete ? (
+            <StageNotice
+              icon="hide-image-outline"
+              title={t('missing.title')}
+              message={t('missing.message')}
+            />
+          ) : (
+            <StageNotice title={t('common:loading')} />
+          )
+        }
+      />
+      {allowsWipe && <WipeDivider />}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

@@ -21,7 +21,12 @@ import { listAssetsWithin } from '../../itemSets';
 import { useSelection } from '../SelectionProvider';
 import { ChipBar } from './ChipBar';
 
-const TOOLBAR_COMMANDS: CommandName[] = ['share', 'keep', 'release'];
+const TOOLBAR_COMMANDS: CommandName[] = [
+  'share',
+  'keep',
+  'release',
+  'exportNotes',
+];
 const BULK_BAR_COMMANDS: CommandName[] = [
   'move',
   'copy',
@@ -71,6 +76,7 @@ export function SelectionHeader({ arrangement }: Props): ReactNode {
 
 export function SelectionToolbar({ folder, actions }: Props): ReactNode {
   const styles = useStyles();
+  const { t } = useTranslation('browser');
   const { items } = useSelection();
   const commands = useItemCommands(
     folder.projectId,
@@ -86,8 +92,15 @@ export function SelectionToolbar({ folder, actions }: Props): ReactNode {
       <Text size={12} weight="medium" color="inkSoft" style={styles.totalSize}>
         {sizeBytes > 0 && formatBytes(sizeBytes)}
       </Text>
-      {commands.map(({ onSelect, ...chipProps }) => (
-        <Chip key={chipProps.label} {...chipProps} onPress={onSelect} />
+      {commands.map(({ name, label, onSelect, ...chipProps }) => (
+        <Chip
+          key={name}
+          {...chipProps}
+          aria-label={label}
+          label={name === 'exportNotes' ? t('selection.notes') : label}
+          onPress={onSelect}
+          style={(name === 'keep' || name === 'release') && styles.shrinkable}
+        />
       ))}
     </ChipBar>
   );
@@ -129,7 +142,8 @@ export function BulkBar({ folder, actions }: Props): ReactNode {
 }
 
 const useStyles = defineStyles(colors => ({
-  totalSize: { flex: 1, marginTop: 8 },
+  totalSize: { flexGrow: 1, marginTop: 8 },
+  shrinkable: { flexShrink: 1 },
   bar: {
     minHeight: 55,
     flexDirection: 'row',

@@ -23,6 +23,7 @@ export function FolderMenu({
   const navigation = useNavigation();
   const sheetProps = useSheetProps('folderMenu');
   const setSelection = useBrowserState(state => state.setSelection);
+  const openSheet = useBrowserState(state => state.openSheet);
   const canManage = permissions.includes('manageProject');
   return (
     <MenuSheet
@@ -35,6 +36,11 @@ export function FolderMenu({
           onSelect: () => setSelection([]),
         },
         { icon: 'refresh', label: t('refresh'), onSelect: onRefresh },
+        {
+          icon: 'export-notes-outline',
+          label: t('commands.exportNotes'),
+          onSelect: () => openSheet('notes', [folder.id]),
+        },
         permissions.includes('organize') && {
           icon: 'delete-outline',
           label: t('menu.trash'),

@@ -20,6 +20,7 @@ const MENU_COMMANDS: CommandName[] = [
   'status',
   'rating',
   'tags',
+  'newVersion',
   'rename',
   'move',
   'copy',
@@ -27,6 +28,7 @@ const MENU_COMMANDS: CommandName[] = [
   'keep',
   'release',
   'export',
+  'exportNotes',
   'delete',
 ];
 

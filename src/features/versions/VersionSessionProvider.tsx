@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from 'react';
+import { usePermissions } from '../../sync/overviewHooks';
+import { NewVersionSheet } from './components/NewVersionSheet';
+import { ExportNotesSheet } from './components/notes/ExportNotesSheet';
+import { VersionListSheet } from './components/VersionListSheet';
+import { useComparison } from './hooks/useComparison';
+import {
+  VersionSessionContext,
+  type VersionSession,
+  type VersionSheetName,
+  type VersionTarget,
+} from './sessionContext';
+
+/** The version tools of one open Player. It owns their sheets, which outlive auto-hiding controls. */
+export function VersionSessionProvider({
+  children,
+  ...target
+}: VersionTarget & { children: ReactNode }): ReactNode {
+  const { asset, version } = target;
+  const canUpload = usePermissions(asset?.projectId ?? '').includes('organize');
+  const { comparison, startComparison } = useComparison(target);
+  const [sheet, setSheet] = useState<VersionSheetName | null>(null);
+  if (sheet && !asset) {
+    setSheet(null);
+  }
+  const closeSheet = (): void => setSheet(null);
+
+  const session: VersionSession = {
+    ...target,
+    canUpload,
+    comparison,
+    startComparison,
+    openSheet: setSheet,
+  };
+  return (
+    <VersionSessionContext value={session}>
+      {children}
+      {asset && version && (
+        <>
+          <VersionListSheet
+            visible={sheet === 'list'}
+            asset={asset}
+            onClose={closeSheet}
+          />
+          <ExportNotesSheet
+            visible={sheet === 'exportNotes'}
+            asset={asset}
+            version={version}
+            onClose={closeSheet}
+          />
+          {canUpload && (
+            <NewVersionSheet
+              visible={sheet === 'upload'}
+              asset={asset}
+              onClose={closeSheet}
+            />
+          )}
+        </>
+      )}
+    </VersionSessionContext>
+  );
+}

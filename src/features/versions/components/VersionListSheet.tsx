@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Asset, Version } from '../../../../domain/schemas/assets';
+import { canRemoveVersion, listVersions } from '../../../../domain/versions';
+import { useViewer } from '../../../shared/api/viewerContext';
+import { SPACE } from '../../../shared/theme/metrics';
+import { Button } from '../../../shared/ui/Button';
+import { Sheet } from '../../../shared/ui/Sheet';
+import { usePermissions } from '../../../sync/overviewHooks';
+import { useRemoveVersion } from '../hooks/useRemoveVersion';
+import { useVersionSession } from '../sessionContext';
+import { VersionRow } from './VersionRow';
+
+interface Props {
+  visible: boolean;
+  asset: Asset;
+  onClose: () => void;
+}
+
+export function VersionListSheet({
+  visible,
+  asset,
+  onClose,
+}: Props): ReactNode {
+  const { t } = useTranslation('versions');
+  const session = useVersionSession();
+  const removeVersion = useRemoveVersion(asset.projectId);
+  const userId = useViewer().author.authorId;
+  const permissions = usePermissions(asset.projectId);
+
+  const closeBefore =
+    (action: (version: Version) => unknown) => (version: Version) => {
+      onClose();
+      action(version);
+    };
+
+  return (
+    <Sheet
+      visible={visible}
+      title={t('commands.list')}
+      onClose={onClose}
+      footer={
+        session.canUpload && (
+          <Button
+            variant="outlined"
+            icon="upload"
+            label={t('commands.upload')}
+            onPress={() => session.openSheet('upload')}
+          />
+        )
+      }
+    >
+      <View style={styles.list}>
+        {listVersions(asset).map(version => (
+          <VersionRow
+            key={version.versionId}
+            asset={asset}
+            version={version}
+            isShown={version.versionId === session.version?.versionId}
+            canRemove={
+              asset.olderVersions.length > 0 &&
+              canRemoveVersion(
+                { userId, permissions },
+                asset.uploaderId,
+                version.versionUploaderId,
+              )
+            }
+            onSelect={closeBefore(({ versionId }) =>
+              session.selectVersion(versionId),
+            )}
+            onCompare={closeBefore(session.startComparison)}
+            onRemove={closeBefore(removeVersion)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 2, marginHorizontal: -8, marginBottom: -SPACE.xs },
+});

@@ -1,0 +1,127 @@
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Asset, Version } from '../../../../domain/schemas/assets';
+import { formatAge } from '../../../shared/format';
+import { RADIUS, SPACE } from '../../../shared/theme/metrics';
+import { defineStyles } from '../../../shared/theme/theme';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { Text } from '../../../shared/ui/Text';
+import { Touchable } from '../../../shared/ui/Touchable';
+import { usePerson } from '../../../sync/overviewHooks';
+import { useAssetComments } from '../../../sync/recordHooks';
+import { VersionThumbnail } from './VersionThumbnail';
+
+interface Props {
+  asset: Asset;
+  version: Version;
+  isShown: boolean;
+  canRemove: boolean;
+  onSelect: (version: Version) => void;
+  onCompare: (version: Version) => void;
+  onRemove: (version: Version) => void;
+}
+
+function DetailLine({
+  parts,
+}: {
+  parts: (string | false | undefined)[];
+}): ReactNode {
+  return (
+    <Text size={12} color="inkSoft" numberOfLines={1}>
+      {compact(parts).join(' · ')}
+    </Text>
+  );
+}
+
+export function VersionRow({
+  asset,
+  version,
+  isShown,
+  canRemove,
+  onSelect,
+  onCompare,
+  onRemove,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('versions');
+  const { versionId, versionNumber: number } = version;
+  const uploader = usePerson(version.versionUploaderId);
+  const roots = useAssetComments(asset.projectId, asset.id).filter(
+    comment => comment.versionId === versionId && !comment.parentId,
+  );
+  const openCount = roots.filter(root => !root.resolved).length;
+
+  return (
+    <View style={[styles.row, isShown && styles.shown]}>
+      <Touchable
+        role="radio"
+        aria-checked={isShown}
+        onPress={() => onSelect(version)}
+        style={styles.summary}
+      >
+        <VersionThumbnail version={version} />
+        <View style={styles.labels}>
+          <View style={styles.title}>
+            <Text weight="semibold" color={isShown ? 'tint' : 'ink'}>
+              {t('list.name', { number })}
+            </Text>
+            {versionId === asset.versionId && (
+              <Text size={11} weight="semibold" color="inkSoft">
+                {t('list.newest')}
+              </Text>
+            )}
+          </View>
+          <DetailLine
+            parts={[
+              uploader?.displayName,
+              formatAge(version.versionCreatedAt, 'long'),
+            ]}
+          />
+          <DetailLine
+            parts={[
+              version.processing && t('list.processing'),
+              t('list.comments', { count: roots.length }),
+              openCount > 0 && t('list.openCount', { count: openCount }),
+            ]}
+          />
+        </View>
+      </Touchable>
+      {!isShown && (
+        <IconButton
+          icon="compare"
+          label={t('commands.compare', { number })}
+          onPress={() => onCompare(version)}
+        />
+      )}
+      {canRemove && (
+        <IconButton
+          icon="delete-outline"
+          color="inkSoft"
+          label={t('list.remove', { number })}
+          onPress={() => onRemove(version)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  row: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.md },
+  shown: { backgroundColor: colors.tintWash },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 8,
+  },
+  labels: { flex: 1 },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACE.xs,
+  },
+}));

@@ -1,0 +1,132 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import {
+  buildNoteTimeline,
+  locateNote,
+  overrideTimecode,
+} from '../../../../../domain/noteTimeline';
+import type { Asset, Version } from '../../../../../domain/schemas/assets';
+import type { Comment } from '../../../../../domain/schemas/comments';
+import type { FrameTiming } from '../../../../../domain/schemas/media';
+import {
+  DEFAULT_TIMELINE_RATE,
+  MAX_EDL_EVENTS,
+  NOTE_FORMATS,
+  NOTE_SCOPES,
+  type NoteOptions,
+  type NoteScope,
+} from '../../../../../domain/schemas/notes';
+import { usePreference } from '../../../../shared/preferences/preferenceStore';
+import { SPACE } from '../../../../shared/theme/metrics';
+import { Button } from '../../../../shared/ui/Button';
+import { Segments } from '../../../../shared/ui/Segments';
+import { Text } from '../../../../shared/ui/Text';
+import { useAssetComments } from '../../../../sync/recordHooks';
+import { FormatPicker } from './FormatPicker';
+import { TimelineFields, type TimelineOptions } from './TimelineFields';
+
+const FORMAT_PREFERENCE = {
+  key: 'notes.format',
+  schema: z.enum(NOTE_FORMATS).catch('edl'),
+};
+
+interface Props {
+  asset: Asset;
+  version: Version;
+  onSubmit: (options: NoteOptions) => void;
+}
+
+function countMarkers(timeline: FrameTiming, notes: Comment[]): number {
+  return new Set(notes.map(note => locateNote(timeline, note).firstFrame ?? 0))
+    .size;
+}
+
+export function ExportNotesForm({
+  asset,
+  version,
+  onSubmit,
+}: Props): ReactNode {
+  const { t } = useTranslation('versions');
+  const { versionId } = version;
+  const [preferredFormat, setFormat] = usePreference(FORMAT_PREFERENCE);
+  const [scope, setScope] = useState<NoteScope>('all');
+  const [timelineOptions, setTimelineOptions] = useState<TimelineOptions>({
+    rate: DEFAULT_TIMELINE_RATE,
+  });
+  const [startError, setStartError] = useState<string>();
+
+  const roots = useAssetComments(asset.projectId, asset.id).filter(
+    comment => comment.versionId === versionId && !comment.parentId,
+  );
+  const notesByScope = {
+    all: roots,
+    open: roots.filter(root => !root.resolved),
+  };
+  const notes = notesByScope[scope];
+  const timeline = buildNoteTimeline(version, timelineOptions.rate);
+  const format = timeline ? preferredFormat : 'csv';
+  const edlEventCount =
+    timeline && format === 'edl' ? countMarkers(timeline, notes) : 0;
+
+  const submitForm = (): void => {
+    const error = timeline
+      ? overrideTimecode(timeline, timelineOptions).error
+      : undefined;
+    setStartError(error);
+    if (error === undefined) {
+      onSubmit({ ...timelineOptions, format, scope, versionId });
+    }
+  };
+
+  return (
+    <View style={styles.form}>
+      <Segments
+        label={t('notes.scope')}
+        value={scope}
+        onChange={setScope}
+        options={NOTE_SCOPES.map(value => ({
+          value,
+          label: t(`notes.countedScopes.${value}`, {
+            count: notesByScope[value].length,
+          }),
+        }))}
+      />
+      <FormatPicker
+        formats={timeline ? NOTE_FORMATS : ['csv']}
+        value={format}
+        onChange={setFormat}
+      />
+      {timeline && (
+        <TimelineFields
+          timeline={timeline}
+          needsRate={version.kind === 'audio'}
+          options={timelineOptions}
+          startError={startError}
+          onChange={options => {
+            setTimelineOptions(options);
+            setStartError(undefined);
+          }}
+        />
+      )}
+      {edlEventCount > MAX_EDL_EVENTS && (
+        <Text size={13} color="needsReview">
+          {t('notes.tooManyEvents', {
+            count: edlEventCount,
+            limit: MAX_EDL_EVENTS,
+          })}
+        </Text>
+      )}
+      <Button
+        label={t('notes.submit', { count: notes.length })}
+        disabled={notes.length === 0}
+        onPress={submitForm}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: SPACE.md, paddingTop: 4 },
+});

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import type { Version } from '../../../../domain/schemas/assets';
+import { getErrorMessage } from '../../../shared/api/requestError';
+import { useApi } from '../../../shared/api/viewerContext';
+import { useShowToast } from '../../../shared/ui/Toast';
+import { useSync } from '../../../sync/syncContext';
+import {
+  requestVersionRemoval,
+  requestVersionRestore,
+} from '../api/versionApi';
+
+const ACTION_TOAST_MS = 10_000;
+
+/** The function removes a version and offers Undo, or says why it failed. */
+export function useRemoveVersion(
+  projectId: string,
+): (version: Version) => Promise<void> {
+  const { t } = useTranslation(['versions', 'common']);
+  const api = useApi();
+  const sync = useSync();
+  const showToast = useShowToast();
+
+  async function restoreVersion(version: Version): Promise<void> {
+    try {
+      await requestVersionRestore(api, version.versionId);
+      await sync.pullProject(projectId);
+      showToast({ message: t('restored', { number: version.versionNumber }) });
+    } catch (error) {
+      showToast({
+        message: getErrorMessage(error),
+        durationMs: ACTION_TOAST_MS,
+        action: {
+          label: t('common:retry'),
+          onPress: () => restoreVersion(version),
+        },
+      });
+    }
+  }
+
+  return async version => {
+    try {
+      await requestVersionRemoval(api, version.versionId);
+      await sync.pullProject(projectId);
+      showToast({
+        message: t('removed', { number: version.versionNumber }),
+        durationMs: ACTION_TOAST_MS,
+        action: {
+          label: t('common:undo'),
+          onPress: () => restoreVersion(version),
+        },
+      });
+    } catch (error) {
+      showToast({ message: getErrorMessage(error) });
+    }
+  };
+}
