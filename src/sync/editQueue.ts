@@ -114,11 +114,21 @@ export class EditQueue {
       if (!isRefusal) {
         throw cause;
       }
-      return listEditAssetIds(edit).map(id => ({
-        id,
-        error: { code, message },
-      }));
+      const error = (await this.isAlreadyPosted(edit))
+        ? null
+        : { code, message };
+      return listEditAssetIds(edit).map(id => ({ id, error }));
     }
+  }
+
+  /** After a lost reply, the repeat of a posted comment is refused if the permission has gone since. */
+  private async isAlreadyPosted(edit: QueuedEdit): Promise<boolean> {
+    if (edit.type !== 'createComment') {
+      return false;
+    }
+    await this.projects.pullProject(edit.projectId);
+    const { comments } = this.projects.getProject(edit.projectId);
+    return comments.has(edit.request.id);
   }
 
   private async recordOutcome(

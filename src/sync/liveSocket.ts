@@ -16,42 +16,17 @@ interface LiveSocketHandlers {
 
 /** The authenticated socket, with a heartbeat and reconnection. */
 export class LiveSocket {
-  private readonly socket: ReconnectingWebSocket;
+  private socket: ReconnectingWebSocket;
   private readonly heartbeatTimer: ReturnType<typeof setInterval>;
   private isReady = false;
   private isAwaitingPong = false;
 
   constructor(
     private readonly api: ApiClient,
-    handlers: LiveSocketHandlers,
-    socketClass: unknown,
+    private readonly handlers: LiveSocketHandlers,
+    private readonly socketClass: unknown,
   ) {
-    this.socket = new ReconnectingWebSocket(
-      `${api.serverUrl.replace(/^http/, 'ws')}/live`,
-      null,
-      {
-        WebSocket: socketClass,
-        // Random per device, so that a restarted server is not hit by everyone at once.
-        minReconnectionDelay: 500 + Math.random() * 1500,
-        maxReconnectionDelay: 15_000 + Math.random() * 10_000,
-        reconnectionDelayGrowFactor: 2,
-        connectionTimeout: CONNECTION_TIMEOUT_MS,
-        maxEnqueuedMessages: 0,
-      },
-    );
-    this.socket.onopen = () => this.authenticateSocket();
-    this.socket.onclose = () => {
-      this.isReady = false;
-      handlers.onClose();
-    };
-    this.socket.onmessage = (event: { data: string }) => {
-      this.isAwaitingPong = false;
-      const message = serverMessageSchema.safeParse(JSON.parse(event.data));
-      if (message.success) {
-        this.isReady = true;
-        handlers.onMessage(message.data);
-      }
-    };
+    this.socket = this.openSocket();
     this.heartbeatTimer = setInterval(
       () => this.checkHeartbeat(),
       HEARTBEAT_INTERVAL_MS,
@@ -65,14 +40,51 @@ export class LiveSocket {
     }
   }
 
-  /** Does not wait for `close`: a socket that died in the background may never report it. */
+  /** Replaces the socket, since partysocket's own `reconnect` waits out a running backoff. */
   reconnect(): void {
-    this.isReady = false;
-    this.socket.reconnect();
+    this.discardSocket();
+    this.socket = this.openSocket();
   }
 
   close(): void {
     clearInterval(this.heartbeatTimer);
+    this.discardSocket();
+  }
+
+  private openSocket(): ReconnectingWebSocket {
+    const socket = new ReconnectingWebSocket(
+      `${this.api.serverUrl.replace(/^http/, 'ws')}/live`,
+      null,
+      {
+        WebSocket: this.socketClass,
+        // Random per device, so that a restarted server is not hit by everyone at once.
+        minReconnectionDelay: 500 + Math.random() * 1500,
+        maxReconnectionDelay: 15_000 + Math.random() * 10_000,
+        reconnectionDelayGrowFactor: 2,
+        connectionTimeout: CONNECTION_TIMEOUT_MS,
+        maxEnqueuedMessages: 0,
+      },
+    );
+    socket.onopen = () => this.authenticateSocket();
+    socket.onclose = () => {
+      this.isReady = false;
+      this.handlers.onClose();
+    };
+    socket.onmessage = (event: { data: string }) => {
+      this.isAwaitingPong = false;
+      const message = serverMessageSchema.safeParse(JSON.parse(event.data));
+      if (message.success) {
+        this.isReady = true;
+        this.handlers.onMessage(message.data);
+      }
+    };
+    return socket;
+  }
+
+  /** Does not wait for `close`: a socket that died in the background may never report it. */
+  private discardSocket(): void {
+    this.isReady = false;
+    this.socket.onopen = null;
     this.socket.onclose = null;
     this.socket.onmessage = null;
     this.socket.close();
@@ -88,12 +100,14 @@ export class LiveSocket {
       .catch(() => {});
   }
 
+  /** Also covers a socket that opened and never got `ready`. */
   private checkHeartbeat(): void {
-    if (!this.isReady) {
+    if (this.socket.readyState !== this.socket.OPEN) {
       return;
     }
     if (this.isAwaitingPong) {
       this.reconnect();
+      this.handlers.onClose();
     } else {
       this.isAwaitingPong = true;
       this.sendMessage({ type: 'ping' });

@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { coalesceByKey } from '../../domain/coalesce';
 import { overviewSchema, type Overview } from '../../domain/schemas/sync';
 import type { Project } from '../../domain/schemas/projects';
+import { REQUEST_TIMEOUT_MS } from '../shared/api/apiClient';
 import { toRequestError } from '../shared/api/requestError';
 import { OVERVIEW_SCOPE, type SyncDependencies } from './dependencies';
 import type { ProjectSync } from './projectSync';
@@ -81,9 +82,14 @@ export class OverviewSync {
 
   private async fetchOverview(): Promise<void> {
     const { api, records, store, clock } = this.dependencies;
+    const sentAtMs = clock.now();
     const fetched = await api.request('GET', '/overview', overviewSchema);
-    // Ignoring the reply's travel time errs early, so an edit never claims to be later than it was.
-    this.clockOffsetMs = Date.parse(fetched.serverTime) - clock.now();
+    const receivedAtMs = clock.now();
+    // A longer wait means that the app was suspended, and `serverTime` is stale.
+    if (receivedAtMs - sentAtMs <= REQUEST_TIMEOUT_MS) {
+      // Ignoring the reply's travel time errs early, so an edit never claims to be later than it was.
+      this.clockOffsetMs = Date.parse(fetched.serverTime) - receivedAtMs;
+    }
 
     const previous = store.getState().overview;
     const overview: Overview = {

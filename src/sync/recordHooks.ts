@@ -29,9 +29,14 @@ export interface ProjectLoad {
 /** Opens a project and keeps it live. The other hooks in this file only read. */
 export function useProjectLoad(projectId: string): ProjectLoad {
   const sync = useSync();
+  // Losing access closes the project, so regaining it must open the project again.
+  const hasAccess = useSyncState(
+    ({ overview }) =>
+      overview?.projects.some(({ id }) => id === projectId) ?? true,
+  );
   useEffect(() => {
     sync.pullProject(projectId);
-  }, [sync, projectId]);
+  }, [sync, projectId, hasAccess]);
   return useSyncState(
     useShallow(state => {
       const { cursor, isComplete, error } = selectProjectState(

@@ -8,6 +8,7 @@ import {
   getRadio,
 } from '../e2e/support/browserSteps';
 import { expect, test, type OpenApp } from '../e2e/support/fixtures';
+import { postComment } from '../support/comments';
 import {
   addMember,
   createEmail,
@@ -15,12 +16,7 @@ import {
   type Studio,
   type TestUser,
 } from '../support/studio';
-import {
-  deleteAsset,
-  postComment,
-  setStatus,
-  takeSignInMail,
-} from '../support/teamSteps';
+import { deleteAsset, setStatus, takeSignInMail } from '../support/teamSteps';
 import { captureScreen } from './captureScreen';
 
 const PROJECT_NAMES = [
@@ -176,16 +172,16 @@ test('inbox', async ({ server, studio, openApp }) => {
       uploadStill(member, project.rootFolderId, seed, name),
     ),
   );
-  await postComment(member, scrap.id);
+  await postComment(member, scrap);
   await setStatus(await seedVisitor(studio, [lake]), lake.id, 'rejected');
   await expect(getButton(page, /^Unread Rae/)).toBeVisible();
   await admin.post('/notifications/read');
   await deleteAsset(studio, scrap.id);
   await setStatus(reviewer, ridge.id, 'approved');
-  await postComment(reviewer, lake.id, {
+  await postComment(reviewer, lake, {
     text: 'The sky is a touch too warm here. Could we pull it back towards the look of the first round, and lift the shadows?',
   });
-  await postComment(member, ridge.id, {
+  await postComment(member, ridge, {
     text: '@Jo Ortiz is the logo clear of the safe area?',
     mentionedUserIds: [admin.id],
   });

@@ -1,16 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { ApiActor } from '../../dev/apiActor';
 import type { Mailbox } from '../../dev/mailbox';
 import type { Member } from '../../domain/schemas/members';
 import type { Studio, TestUser } from './studio';
-
-export function postComment(author: ApiActor, assetId: string, fields = {}) {
-  return author.post(`/assets/${assetId}/comments`, {
-    id: randomUUID(),
-    text: 'Trim the tail.',
-    ...fields,
-  });
-}
 
 export function setStatus(actor: ApiActor, assetId: string, status: string) {
   return actor.patch(`/assets/${assetId}`, {

@@ -1,13 +1,24 @@
+import { setImmediate } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { assets } from '../../server/src/features/assets/tables';
 import { writeProject } from '../../server/src/features/sync/writeProject';
 import { members } from '../../server/src/features/workspaces/tables';
 import { searchCachedItems } from '../../src/features/search/searchCachedItems';
+import {
+  getAccountScope,
+  SessionManager,
+} from '../../src/shared/api/sessionManager';
 import { getProjectScope } from '../../src/sync/dependencies';
 import { selectAssetComments, selectAssets } from '../../src/sync/selectors';
+import { createMemoryTokenStore } from '../support/memoryStores';
 import { setUpTestServer } from '../support/setUpTestServer';
-import { createStudio, seedAsset, TEST_PASSWORD } from '../support/studio';
+import {
+  createStudio,
+  seedAsset,
+  TEST_PASSWORD,
+  updateProjectRow,
+} from '../support/studio';
 import {
   queueComment,
   queueFieldEdit,
@@ -109,6 +120,16 @@ describe('offline', () => {
     expect(await listServerTexts()).toEqual(['Still sent']);
   });
 
+  test('a posted comment whose repeat is refused is not listed as unsent', async () => {
+    const device = await openOfflineDevice(studio.reviewer);
+    await queueComment(device, asset, 'Reply lost');
+    const [{ request }] = device.getState().queue;
+    await studio.reviewer.post(`/assets/${asset.id}/comments`, request);
+    await updateProjectRow(studio, { archived: true });
+    await reconnectDevice(device);
+    expect(device.getState()).toMatchObject({ queue: [], refusedEdits: [] });
+  });
+
   test('cached search gives the same results as the server', async () => {
     const folder = await studio.admin.post('/folders', {
       parentId: asset.folderId,
@@ -194,6 +215,30 @@ describe('session', () => {
       ).rejects.toMatchObject({ code: 'unreachable' });
     });
     expect(device.sessionManager.store.getState().isExpired).toBe(false);
+  });
+
+  test('a refresh does not restore a session that another tab signed out of', async () => {
+    const tokens = createMemoryTokenStore();
+    const sessionManager = new SessionManager(tokens);
+    await sessionManager.startSession(server.url, studio.member.session);
+    const credentials = sessionManager.createCredentials(
+      getAccountScope(sessionManager.store.getState().account),
+    );
+    await tokens.clearTokens();
+    await expect(
+      credentials.renewToken(credentials.getToken()),
+    ).rejects.toMatchObject({ status: 401 });
+    expect(await tokens.readTokens()).toBeNull();
+  });
+
+  test('a late refresh reply does not replace a newer session', async () => {
+    const { api, sessionManager } = await openDevice(studio.member);
+    const newSession = { ...studio.member.session, refreshToken: 'newer' };
+    const renewal = api.credentials.renewToken(api.credentials.getToken());
+    await setImmediate();
+    await sessionManager.startSession(server.url, newSession);
+    await renewal;
+    expect(sessionManager.store.getState().account).toMatchObject(newSession);
   });
 
   describe('after a refused refresh', () => {

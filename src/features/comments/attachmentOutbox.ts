@@ -12,8 +12,6 @@ import type { CreateCommentEdit } from '../../sync/commentEdits';
 
 const BASE_RETRY_DELAY_MS = 15_000;
 const MAX_RETRY_DELAY_MS = 30 * 60_000;
-// The asset is gone, or the viewer may no longer comment on it.
-const NO_ACCESS_STATUSES: (number | null)[] = [403, 404];
 
 /** A comment that waits for its attachments, as the device stores it. */
 export interface OutboxEntry {
@@ -45,6 +43,13 @@ export interface OutboxDependencies {
 interface OutboxState {
   entries: OutboxEntry[];
   progressByCommentId: Record<string, UploadProgress>;
+}
+
+/** The server then refuses the comment too, which keeps its text under "Not sent". */
+function ignoreRefusal(error: unknown): void {
+  if (!toRequestError(error).isRefusal) {
+    throw error;
+  }
 }
 
 /**
@@ -159,12 +164,7 @@ export class AttachmentOutbox {
     const controller = new AbortController();
     this.activeUploads.set(commentId, controller);
     try {
-      await this.uploadFiles(entry, controller.signal).catch(error => {
-        // The server then refuses the comment too, which keeps its text under "Not sent".
-        if (!NO_ACCESS_STATUSES.includes(toRequestError(error).status)) {
-          throw error;
-        }
-      });
+      await this.uploadFiles(entry, controller.signal);
       if (!controller.signal.aborted) {
         await this.dependencies.enqueueEdit(entry.projectId, entry.edit);
         await this.removeComment(commentId);
@@ -194,7 +194,9 @@ export class AttachmentOutbox {
         (await this.dependencies.hasFile(file))
       ) {
         const path = `/assets/${edit.assetId}/attachments/${key}`;
-        await this.dependencies.uploadFile(file, path, { onProgress, signal });
+        await this.dependencies
+          .uploadFile(file, path, { onProgress, signal })
+          .catch(ignoreRefusal);
         this.uploadedKeys.add(key);
       }
       finishedBytes += file.sizeBytes;

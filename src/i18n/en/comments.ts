@@ -79,6 +79,8 @@ export const comments = {
     anchorToTime: 'Anchor to {{time}}',
     noTime: 'No time',
     moveTo: 'Move to {{time}}',
+    movePin: 'Move',
+    movePinLabel: 'Move the pin or region',
     addPin: 'Add a pin or region',
     pinHint: 'Tap the picture for a pin, or drag for a region.',
     newPin: 'New pin',

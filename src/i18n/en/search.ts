@@ -19,5 +19,5 @@ export const search = {
   noMatchesHint: 'Check the spelling, or try fewer words.',
   searchEverywhere: 'Search everywhere',
   truncated: 'There are more matches. Add a word to narrow them down.',
-  offline: "You're offline. Searching only items saved on this device.",
+  offline: "You're offline. Searching only saved items.",
 } as const;

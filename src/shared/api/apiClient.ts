@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { i18n } from '../../i18n';
 import { RequestError, toRequestError } from './requestError';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface Credentials {
   getToken(): string;

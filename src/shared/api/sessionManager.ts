@@ -98,26 +98,25 @@ export class SessionManager {
   private async refreshSession(accountScope: string): Promise<void> {
     const stored = await this.readStoredAccount();
     const { serverUrl, refreshToken } = this.requireAccount(accountScope);
+    // False once the user has signed out, or signed in again, while the request was in flight.
+    const isSameSession = (): boolean =>
+      this.store.getState().account?.refreshToken === refreshToken;
     try {
       // Another browser tab has signed out, or signed in as someone else.
-      if (stored && getAccountScope(stored) !== accountScope) {
+      if (!stored || getAccountScope(stored) !== accountScope) {
         throw createSignedOutError();
       }
       const session = await new ApiClient(serverUrl).request(
         'POST',
         '/auth/refresh',
         sessionSchema,
-        {
-          body: { refreshToken: stored?.refreshToken ?? refreshToken },
-        },
+        { body: { refreshToken: stored.refreshToken } },
       );
-      // Throws if the user signed out while the request was in flight.
-      this.requireAccount(accountScope);
-      await this.startSession(serverUrl, session);
+      if (isSameSession()) {
+        await this.startSession(serverUrl, session);
+      }
     } catch (error) {
-      const isSameSession =
-        this.store.getState().account?.refreshToken === refreshToken;
-      if (isSameSession && toRequestError(error).status === 401) {
+      if (isSameSession() && toRequestError(error).status === 401) {
         this.store.setState({ isExpired: true });
       }
       throw error;

@@ -40,7 +40,12 @@ export type AccountStackParams = {
 export type EntryStackParams = {
   Home: NavigatorScreenParams<AccountStackParams> | undefined;
   VerifyLink: { token: string; server?: string };
-  SharedLink: { token: string; server?: string };
+  SharedLink: {
+    token: string;
+    server?: string;
+    assetId?: string;
+    commentId?: string;
+  };
 };
 
 type AllParams = EntryStackParams &

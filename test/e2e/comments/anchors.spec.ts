@@ -1,5 +1,5 @@
 import { postComment } from '../../support/comments';
-import { createStill } from '../../support/mediaFixtures';
+import { createSound, createStill } from '../../support/mediaFixtures';
 import { readFrameNumber } from '../../support/numberedClips';
 import { getPointIn } from '../../support/touch';
 import { uploadAsset } from '../player/playerPage';
@@ -64,6 +64,28 @@ test('typing pauses playback and holds that frame through a seek', async ({
   await view.getButton('Send').tap();
 
   expect(await view.waitForStored(1)).toMatchObject([{ frame: heldFrame }]);
+});
+
+test('a comment on a sound keeps its time, and offers no pin or drawing', async ({
+  studio,
+  openApp,
+}) => {
+  const sound = await uploadAsset(studio, await createSound({ seconds: 5 }));
+  const view = await openComments(openApp, studio.reviewer, sound);
+  await view.tapSlider(0.5);
+  await expect(view.clock).toHaveText(/^00:02/);
+  await view.input.fill('Breath here');
+  await expect(view.getButton('Add an end time')).toBeVisible();
+  await expect(view.getButton(/^(Add a pin|Draw)/)).toHaveCount(0);
+  await view.getButton('Send').tap();
+
+  await view.tapSlider(0.9);
+  await expect(view.clock).toHaveText(/^00:04/);
+  await view.tapInRow('Breath here', /00:02/);
+  await expect(view.clock).toHaveText(/^00:02/);
+  expect(await view.waitForStored(1)).toMatchObject([
+    { timecodeMs: expect.closeTo(2500, -3), frame: null },
+  ]);
 });
 
 test('a range is set with its handle, and loops', async ({

@@ -33,9 +33,7 @@ test('acceptance 12: offline search finds a cached asset under the offline banne
     getButton(page, /Voice script\.pdf\s*Alpine spot/),
   ).toBeVisible();
   await expect(
-    page.getByText(
-      "You're offline. Searching only items saved on this device.",
-    ),
+    page.getByText("You're offline. Searching only saved items."),
   ).toBeVisible();
 });
 

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { uploadFile, waitForProcessing } from '../../../dev/uploadFile';
+import { postComment } from '../../support/comments';
 import { createClip } from '../../support/mediaFixtures';
 import { seedAsset, type Studio, type TestUser } from '../../support/studio';
-import { deleteAsset, postComment, setStatus } from '../../support/teamSteps';
+import { deleteAsset, setStatus } from '../../support/teamSteps';
 import { getButton, getHeading } from '../support/browserSteps';
 import { expect, test, type OpenApp } from '../support/fixtures';
 
@@ -37,11 +38,15 @@ async function recordBanners(page: Page) {
 }
 
 function mentionAdmin({ admin, member }: Studio, assetId: string, fields = {}) {
-  return postComment(member, assetId, {
-    text: '@Jo Ortiz check the logo',
-    mentionedUserIds: [admin.id],
-    ...fields,
-  });
+  return postComment(
+    member,
+    { id: assetId },
+    {
+      text: '@Jo Ortiz check the logo',
+      mentionedUserIds: [admin.id],
+      ...fields,
+    },
+  );
 }
 
 test('acceptance 11: with push for mentions off, a mention reaches only the Inbox', async ({
@@ -108,7 +113,7 @@ test('the Inbox counts unread items live, says what was deleted, and marks all r
   const page = await openApp(studio.admin, '/app/inbox');
   await expect(getHeading(page, "You're all caught up")).toBeVisible();
 
-  await postComment(studio.member, asset.id);
+  await postComment(studio.member, asset);
   await expect(getInboxTab(page)).toHaveAccessibleName('Inbox, 1 unread');
   await deleteAsset(studio, asset.id);
   await expect(getButton(page, /^Unread Mika Kim commented/)).toContainText(
@@ -121,7 +126,7 @@ test('the Inbox counts unread items live, says what was deleted, and marks all r
 test('scrolling the Inbox loads older items', async ({ studio, openApp }) => {
   const asset = await seedAsset(studio);
   for (let number = 1; number <= 32; number += 1) {
-    await postComment(studio.member, asset.id, { text: `Note ${number}` });
+    await postComment(studio.member, asset, { text: `Note ${number}` });
   }
   await expect
     .poll(() => studio.admin.get('/notifications/unread-count'))

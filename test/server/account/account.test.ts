@@ -3,7 +3,9 @@ import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { MAX_AVATAR_BYTES } from '../../../domain/schemas/account';
+import { sessions, users } from '../../../server/src/features/auth/tables';
 import { projects } from '../../../server/src/features/projects/tables';
+import { postComment } from '../../support/comments';
 import { createFolder } from '../../support/seedFolder';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import {
@@ -15,12 +17,7 @@ import {
   TEST_PASSWORD,
   type TestUser,
 } from '../../support/studio';
-import {
-  deleteAsset,
-  postComment,
-  setStatus,
-  signInByMail,
-} from '../../support/teamSteps';
+import { deleteAsset, setStatus, signInByMail } from '../../support/teamSteps';
 
 const server = setUpTestServer();
 const NEW_PASSWORD = 'a brand new password';
@@ -70,6 +67,62 @@ describe('password', () => {
     expect((await newSession.send('GET', '/me')).status).toBe(200);
   });
 
+  /** Commits a password reset once `sendRequest` is waiting for its row lock. */
+  async function sendDuringReset(user, sendRequest) {
+    let reply;
+    await server.db.transaction(async tx => {
+      await tx
+        .update(users)
+        .set({ passwordHash: 'replaced' })
+        .where(eq(users.id, user.id));
+      await tx.delete(sessions).where(eq(sessions.userId, user.id));
+      reply = sendRequest();
+      await expect
+        .poll(() =>
+          server.db.execute(
+            "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+          ),
+        )
+        .toMatchObject({ rowCount: 1 });
+    });
+    return reply;
+  }
+
+  test('a sign-in with the old password does not outlast a concurrent reset', async () => {
+    const user = await createUser(server);
+    const reply = await sendDuringReset(user, () =>
+      signInWithPassword(user.email, TEST_PASSWORD),
+    );
+    expect(reply.body.code).toBe('invalid_credentials');
+  });
+
+  test('a change from an old session does not overwrite a concurrent reset', async () => {
+    const user = await createUser(server);
+    const reply = await sendDuringReset(user, () =>
+      user.send('PUT', '/me/password', {
+        password: NEW_PASSWORD,
+        currentPassword: TEST_PASSWORD,
+      }),
+    );
+    expect(reply.status).toBe(401);
+  });
+
+  test("another session's refused changes do not block a reset", async () => {
+    const oldSession = await createUser(server);
+    const body = { password: NEW_PASSWORD };
+    for (let attempt = 0; attempt < 10; attempt += 1) {
+      await oldSession.send('PUT', '/me/password', body);
+    }
+    const newSession = await signInByMail(
+      server.url,
+      server.mailbox,
+      oldSession.email,
+    );
+    expect((await newSession.send('PUT', '/me/password', body)).status).toBe(
+      200,
+    );
+  });
+
   test('signing in by mail allows a reset for only 15 minutes', async () => {
     const { session } = await signInByMail(
       server.url,
@@ -116,7 +169,7 @@ describe('names on cached records', () => {
   async function seedAuthoredRecords() {
     const studio = await createStudio(server);
     const asset = await seedAsset(studio);
-    await postComment(studio.member, asset.id);
+    await postComment(studio.member, asset);
     await setStatus(studio.member, asset.id, 'approved');
     const path = `/projects/${studio.project.id}/changes`;
     const { cursor } = await studio.admin.get(path);
@@ -139,7 +192,7 @@ describe('names on cached records', () => {
     const { member, readChanges } = await seedAuthoredRecords();
     await member.delete('/me');
     await expect.poll(readChanges).toMatchObject({
-      comments: [{ authorName: null, text: 'Trim the tail.' }],
+      comments: [{ authorName: null, text: 'A note' }],
       decisions: [{ authorName: null, status: 'approved' }],
     });
   });
@@ -160,8 +213,8 @@ describe('deleting an account', () => {
       folderId: (await createFolder(studio, 'Footage')).id,
     });
     const visitor = await seedVisitor(studio, [asset], { createdBy: admin.id });
-    await postComment(admin, asset.id, {
-      parentId: (await postComment(visitor, asset.id)).id,
+    await postComment(admin, asset, {
+      parentId: (await postComment(visitor, asset)).id,
     });
     await setStatus(visitor, asset.id, 'approved');
     await deleteAsset(studio, (await seedAsset(studio)).id);

@@ -104,6 +104,18 @@ describe('email sign-in', () => {
     ).toBe(400);
   });
 
+  test('after 20 wrong codes in a day, a new mail works only by its link', async () => {
+    const email = createEmail();
+    for (let attempt = 0; attempt < 20; attempt += 1) {
+      await postAnonymously('/auth/verify', { email, code: '000000' });
+    }
+    const { code, token } = await requestChallenge(email);
+    expect(
+      (await postAnonymously('/auth/verify', { email, code })).status,
+    ).toBe(429);
+    expect((await postAnonymously('/auth/verify', { token })).status).toBe(200);
+  });
+
   test('answers 200 but mails nothing for an address outside SIGNUP_ALLOW', async () => {
     const reply = await postAnonymously('/auth/email-link', {
       email: 'stranger@example.org',

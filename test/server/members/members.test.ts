@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { postComment } from '../../support/comments';
 import { subscribeToProject } from '../../support/liveClient';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import {
@@ -12,7 +13,6 @@ import {
 import {
   getMemberId,
   listMembers,
-  postComment,
   signInByMail,
 } from '../../support/teamSteps';
 
@@ -155,7 +155,7 @@ describe('roles', () => {
     const adminSocket = await subscribeToProject(admin, project.id);
     await admin.delete(`/members/${await getMemberId(studio, member)}`);
     await memberSocket.waitForMessage('overview.changed');
-    await postComment(admin, asset.id);
+    await postComment(admin, asset);
     await adminSocket.waitForMessage('comment.created');
     expect(await listProjectNames(member)).toEqual([]);
     expect(memberSocket.messages.map(message => message.type)).not.toContain(
@@ -232,11 +232,9 @@ describe('project settings', () => {
   test('an archived project refuses comments until it is restored', async () => {
     const asset = await seedAsset(studio);
     await updateProject({ archived: true });
-    await expect(postComment(studio.admin, asset.id)).rejects.toThrow(
-      'archived',
-    );
+    await expect(postComment(studio.admin, asset)).rejects.toThrow('archived');
     await updateProject({ archived: false });
-    await expect(postComment(studio.admin, asset.id)).resolves.toMatchObject({
+    await expect(postComment(studio.admin, asset)).resolves.toMatchObject({
       assetId: asset.id,
     });
   });

@@ -6,6 +6,7 @@ import {
   NOTIFICATION_TYPES,
 } from '../../../domain/schemas/notifications';
 import { createSmtpMailer } from '../../../server/src/platform/mail';
+import { postComment } from '../../support/comments';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { startSmtpServer } from '../../support/smtpServer';
 import {
@@ -15,7 +16,7 @@ import {
   type Studio,
   type TestUser,
 } from '../../support/studio';
-import { getMemberId, postComment, setStatus } from '../../support/teamSteps';
+import { getMemberId, setStatus } from '../../support/teamSteps';
 import {
   MINUTE_MS,
   readFeed,
@@ -42,9 +43,9 @@ function uploadDocument({ member, project }: Studio) {
 /** Causes one notification of each type for the studio's admin. */
 const TRIGGERS = {
   comment: async (studio: Studio) =>
-    postComment(studio.member, (await seedAsset(studio)).id),
+    postComment(studio.member, await seedAsset(studio)),
   mention: async (studio: Studio) =>
-    postComment(studio.member, (await seedAsset(studio)).id, {
+    postComment(studio.member, await seedAsset(studio), {
       text: '@Jo Ortiz look',
       mentionedUserIds: [studio.admin.id],
     }),
@@ -146,7 +147,7 @@ describe('mail', () => {
     const studio = await createStudio(server);
     const { admin, member, project } = studio;
     const asset = await seedAsset(studio);
-    const comment = await postComment(member, asset.id, {
+    const comment = await postComment(member, asset, {
       timecodeMs: 12_000,
       mentionedUserIds: [admin.id],
     });
@@ -173,7 +174,7 @@ describe('mail', () => {
       name: markup,
     });
     const asset = await seedAsset(studio, { name: markup });
-    await postComment(studio.member, asset.id, {
+    await postComment(studio.member, asset, {
       text: markup,
       mentionedUserIds: [studio.admin.id],
     });
@@ -188,7 +189,7 @@ describe('mail', () => {
     await studio.admin.patch('/notification-prefs/comment', { email: true });
     const asset = await seedAsset(studio);
     for (const text of ['First', 'Second', 'Third']) {
-      await postComment(studio.member, asset.id, { text });
+      await postComment(studio.member, asset, { text });
     }
     expect(await readMails(studio.admin)).toMatchObject([
       {

@@ -1,8 +1,9 @@
 import { beforeEach, expect, test } from 'vitest';
 import type { Asset } from '../../../domain/schemas/assets';
+import { postComment } from '../../support/comments';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createStudio, seedAsset, type Studio } from '../../support/studio';
-import { deleteAsset, postComment } from '../../support/teamSteps';
+import { deleteAsset } from '../../support/teamSteps';
 import { readFeed, waitForDelivery } from './deliverySteps';
 
 const server = setUpTestServer();
@@ -15,7 +16,7 @@ beforeEach(async () => {
 });
 
 async function postDeliveredComment(fields = {}) {
-  const comment = await postComment(studio.member, asset.id, fields);
+  const comment = await postComment(studio.member, asset, fields);
   await waitForDelivery(server);
   return comment;
 }
@@ -26,7 +27,7 @@ const countUnread = async user =>
 test('pages list every item once, newest first', async () => {
   const texts = Array.from({ length: 32 }, (_, index) => `Note ${index}`);
   for (const text of texts) {
-    await postComment(studio.member, asset.id, { text });
+    await postComment(studio.member, asset, { text });
   }
   await waitForDelivery(server);
   const firstPage = await studio.admin.get('/notifications');
@@ -78,7 +79,7 @@ test('a deleted asset is reported, without the excerpt', async () => {
 
 test('a deleted comment is reported, even while its replies remain', async () => {
   const thread = await postDeliveredComment();
-  await postComment(studio.admin, asset.id, { parentId: thread.id });
+  await postComment(studio.admin, asset, { parentId: thread.id });
   await studio.member.delete(`/comments/${thread.id}`);
   expect(await readFeed(server, studio.admin)).toMatchObject([
     { deletedTarget: 'comment', assetId: asset.id, excerpt: null },

@@ -9,6 +9,7 @@ import {
 } from '../../../server/src/features/shares/tables';
 import { findViewerByToken } from '../../../server/src/features/access/tokens';
 import type { UserViewer } from '../../../server/src/features/access/viewer';
+import { postComment } from '../../support/comments';
 import { subscribeToProject } from '../../support/liveClient';
 import { buildTakes, seedFolder } from '../../support/seedFolder';
 import { setUpTestServer } from '../../support/setUpTestServer';
@@ -19,11 +20,12 @@ import {
   seedVisitor,
   type Studio,
 } from '../../support/studio';
-import { getMemberId, postComment, setStatus } from '../../support/teamSteps';
+import { getMemberId, setStatus } from '../../support/teamSteps';
 import {
   MINUTE_MS,
   readFeed,
   recordShareView,
+  runMailJobs,
   waitForDelivery,
 } from './deliverySteps';
 
@@ -39,7 +41,7 @@ beforeEach(async () => {
 
 describe('comments', () => {
   test('reach everyone in the project but their author', async () => {
-    const comment = await postComment(studio.member, asset.id, {
+    const comment = await postComment(studio.member, asset, {
       timecodeMs: 12_000,
     });
     const expected = {
@@ -47,7 +49,7 @@ describe('comments', () => {
       authorName: 'Mika Kim',
       assetId: asset.id,
       commentId: comment.id,
-      excerpt: 'Trim the tail.',
+      excerpt: 'A note',
       timecodeMs: 12_000,
       read: false,
     };
@@ -57,8 +59,8 @@ describe('comments', () => {
   });
 
   test("a reply reaches the thread's author", async () => {
-    const thread = await postComment(studio.reviewer, asset.id);
-    await postComment(studio.member, asset.id, { parentId: thread.id });
+    const thread = await postComment(studio.reviewer, asset);
+    await postComment(studio.member, asset, { parentId: thread.id });
     expect(await readFeed(server, studio.reviewer)).toMatchObject([
       { action: 'reply' },
     ]);
@@ -73,7 +75,7 @@ describe('comments', () => {
       studio.admin,
       studio.project.id,
     );
-    await postComment(studio.member, asset.id, {
+    await postComment(studio.member, asset, {
       audience: 'team',
       mentionedUserIds: [studio.reviewer.id],
     });
@@ -86,7 +88,7 @@ describe('comments', () => {
 
   test('an edit notifies only the people it newly mentions', async () => {
     const { admin, member, reviewer } = studio;
-    const comment = await postComment(member, asset.id, {
+    const comment = await postComment(member, asset, {
       mentionedUserIds: [admin.id],
     });
     await waitForDelivery(server);
@@ -103,8 +105,8 @@ describe('comments', () => {
 
   test('a member who becomes a reviewer loses the items of team-only threads', async () => {
     const { admin, member, project } = studio;
-    await postComment(admin, asset.id, { text: 'Internal', audience: 'team' });
-    await postComment(admin, asset.id, { text: 'Public' });
+    await postComment(admin, asset, { text: 'Internal', audience: 'team' });
+    await postComment(admin, asset, { text: 'Public' });
     await waitForDelivery(server);
     const memberId = await getMemberId(studio, member);
     await admin.patch(`/members/${memberId}`, { role: 'reviewer' });
@@ -121,6 +123,7 @@ describe('comments', () => {
 describe('shares', () => {
   async function replyToSignedInVisitor() {
     const client = await createUser(server, 'Noor');
+    await client.patch('/notification-prefs/comment', { email: true });
     const visitor = await seedVisitor(studio, [asset]);
     const { sessionId } = (await findViewerByToken(
       server.services,
@@ -130,14 +133,16 @@ describe('shares', () => {
       .update(shareVisits)
       .set({ userId: client.id, sessionId })
       .where(eq(shareVisits.id, visitor.visitId));
-    const thread = await postComment(visitor, asset.id);
-    await postComment(studio.member, asset.id, { parentId: thread.id });
+    const thread = await postComment(visitor, asset);
+    const reply = await postComment(studio.member, asset, {
+      parentId: thread.id,
+    });
     await waitForDelivery(server);
-    return { client, shareId: visitor.shareId };
+    return { client, reply, shareId: visitor.shareId };
   }
 
   test("a guest's comment reaches the team, and no reviewer", async () => {
-    await postComment(await seedVisitor(studio, [asset]), asset.id);
+    await postComment(await seedVisitor(studio, [asset]), asset);
     expect(await readFeed(server, studio.member)).toMatchObject([
       { authorName: 'Rae', authorIsGuest: true, shareToken: null },
     ]);
@@ -160,6 +165,15 @@ describe('shares', () => {
         shareToken: expect.any(String),
       },
     ]);
+  });
+
+  test("a visitor's mail links to the reply inside the share", async () => {
+    const { client, reply } = await replyToSignedInVisitor();
+    const [{ shareToken }] = await readFeed(server, client);
+    await runMailJobs(server, client);
+    expect((await server.mailbox.takeMail(client.email)).text).toContain(
+      `/s/${shareToken}?assetId=${asset.id}&commentId=${reply.id}`,
+    );
   });
 
   test("revoking the share removes a visitor's items", async () => {

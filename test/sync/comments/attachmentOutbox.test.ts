@@ -150,6 +150,11 @@ test.each([
     /turned off/,
   ],
   [
+    'a refused file',
+    () => fileContents.set('A.txt', ''),
+    /"A.txt" didn't upload/,
+  ],
+  [
     'a lost local file',
     () => fileContents.delete('B.txt'),
     /"B.txt" didn't upload/,

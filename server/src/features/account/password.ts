@@ -4,12 +4,13 @@ import type { SetPasswordRequest } from '../../../../domain/schemas/account';
 import { HttpError } from '../../platform/http/errors';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
+import { createSessionEndedError } from '../access/routeRules';
 import type { UserViewer } from '../access/viewer';
 import { sessions, users } from '../auth/tables';
 import { getUserRow } from '../auth/users';
 
 const RESET_WINDOW_MS = 15 * 60_000;
-const CHANGES_PER_USER: RateLimit = {
+const PASSWORD_CHANGE_LIMIT: RateLimit = {
   name: 'password-change',
   maxAttempts: 10,
   windowSeconds: 15 * 60,
@@ -60,7 +61,12 @@ export async function setPassword(
   { password, currentPassword }: SetPasswordRequest,
 ): Promise<void> {
   const { db } = services;
-  await consumeAttempt(db, CHANGES_PER_USER, viewer.userId);
+  // A reset counts per session, so that another session's wrong guesses cannot block it.
+  await consumeAttempt(
+    db,
+    PASSWORD_CHANGE_LIMIT,
+    currentPassword === undefined ? viewer.sessionId : viewer.userId,
+  );
   const user = await getUserRow(db, viewer.userId);
   if (user.passwordHash) {
     await assertMayReplacePassword(
@@ -73,6 +79,10 @@ export async function setPassword(
   const passwordHash = await hash(password);
   await db.transaction(async tx => {
     await tx.update(users).set({ passwordHash }).where(eq(users.id, user.id));
+    // Checked under the row's lock, since a concurrent change may have ended this session.
+    if ((await tx.$count(sessions, eq(sessions.id, viewer.sessionId))) === 0) {
+      throw createSessionEndedError();
+    }
     await tx
       .delete(sessions)
       .where(

@@ -25,7 +25,7 @@ import { getAttachmentStorageKey, toUploadedAttachment } from './records';
 import { attachments, type AttachmentRow } from './tables';
 
 // Anyone can open a public share, so its visitors together get a bounded amount of storage.
-const SHARE_UPLOAD_LIMIT: RateLimit = {
+export const SHARE_UPLOAD_LIMIT: RateLimit = {
   name: 'share-attachments',
   maxAttempts: 100,
   windowSeconds: 3600,

@@ -1,6 +1,12 @@
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { VerifyRequest } from '../../../../domain/schemas/auth';
 import type { Executor } from '../../platform/database';
+import { HttpError } from '../../platform/http/errors';
+import {
+  consumeAttempt,
+  refundAttempt,
+  type RateLimit,
+} from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import {
   areSecretsEqual,
@@ -12,6 +18,12 @@ import { signInChallenges } from './tables';
 
 export const CHALLENGE_LIFETIME_MINUTES = 15;
 const MAX_FAILED_ATTEMPTS = 5;
+// Each new mail grants more guesses, so they also need a long-term bound. Links are unaffected.
+const WRONG_CODES_PER_ADDRESS: RateLimit = {
+  name: 'code-address',
+  maxAttempts: 20,
+  windowSeconds: 24 * 3600,
+};
 
 export function deriveLinkToken(secret: string, challengeId: string): string {
   return signValue(secret, 'sign-in-link', challengeId);
@@ -28,6 +40,15 @@ async function findChallengeIdByCode(
   email: string,
   code: string,
 ): Promise<string | undefined> {
+  await consumeAttempt(db, WRONG_CODES_PER_ADDRESS, email).catch(error => {
+    throw error instanceof HttpError
+      ? new HttpError(
+          429,
+          'rate_limited',
+          'Too many wrong codes. Use the link in the email instead.',
+        )
+      : error;
+  });
   const candidates = await db
     .update(signInChallenges)
     .set({
@@ -40,9 +61,13 @@ async function findChallengeIdByCode(
       ),
     )
     .returning({ id: signInChallenges.id });
-  return candidates.find(({ id }) =>
+  const challenge = candidates.find(({ id }) =>
     areSecretsEqual(deriveCode(settings.SECRET, id), code),
-  )?.id;
+  );
+  if (challenge) {
+    await refundAttempt(db, WRONG_CODES_PER_ADDRESS, email);
+  }
+  return challenge?.id;
 }
 
 export async function findChallengeId(

@@ -8,7 +8,7 @@ import {
 } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import { startSession } from './sessions';
-import { findUserByEmail } from './users';
+import { findUserByEmail, lockUserRow } from './users';
 
 const WINDOW_SECONDS = 15 * 60;
 
@@ -26,6 +26,14 @@ function listLoginLimits(
     [createLimit('login-client', 100), clientAddress],
     [createLimit('login-email', 100), email],
   ];
+}
+
+function createInvalidCredentialsError(): HttpError {
+  return new HttpError(
+    400,
+    'invalid_credentials',
+    "That email and password don't match.",
+  );
 }
 
 async function isPasswordCorrect(
@@ -54,15 +62,18 @@ export async function signInWithPassword(
   const user = await findUserByEmail(db, email);
   const isCorrect = await isPasswordCorrect(user?.passwordHash, password);
   if (!user || !isCorrect) {
-    throw new HttpError(
-      400,
-      'invalid_credentials',
-      "That email and password don't match.",
-    );
+    throw createInvalidCredentialsError();
   }
 
   for (const [limit, subject] of limits) {
     await refundAttempt(db, limit, subject);
   }
-  return startSession(services, db, user, 'password');
+  return db.transaction(async tx => {
+    // A password change during the verification must not leave a session of the old password.
+    const lockedUser = await lockUserRow(tx, user.id);
+    if (lockedUser?.passwordHash !== user.passwordHash) {
+      throw createInvalidCredentialsError();
+    }
+    return startSession(services, tx, user, 'password');
+  });
 }

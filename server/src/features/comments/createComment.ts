@@ -24,7 +24,7 @@ import { resolvePosition } from './position';
 import { findLiveComment, findStoredComment, requireFound } from './records';
 import { comments } from './tables';
 
-const SHARE_COMMENT_LIMIT: RateLimit = {
+export const SHARE_COMMENT_LIMIT: RateLimit = {
   name: 'share-comments',
   maxAttempts: 1000,
   windowSeconds: 3600,

@@ -4,6 +4,7 @@ import type {
   NotificationAction,
   NotificationType,
 } from '../../../../domain/schemas/notifications';
+import { buildShareLink } from '../../../../domain/shareRules';
 import { formatClock } from '../../../../domain/timeFormat';
 import type { Mail } from '../../platform/mail';
 import {
@@ -54,10 +55,7 @@ function buildTargetLink(
   publicUrl: string,
   notification: Notification,
 ): MailLink {
-  const { assetId, shareId, shareToken, timecodeMs } = notification;
-  if (shareToken) {
-    return { label: 'Open the share', url: `${publicUrl}/s/${shareToken}` };
-  }
+  const { assetId, commentId, shareId, shareToken, timecodeMs } = notification;
   if (!assetId) {
     return {
       label: "See the share's activity",
@@ -69,7 +67,12 @@ function buildTargetLink(
       timecodeMs === null
         ? 'Open in Circletake'
         : `Open at ${formatClock(timecodeMs)}`,
-    url: buildAssetLink(publicUrl, { ...notification, assetId }),
+    url: shareToken
+      ? buildShareLink(publicUrl, shareToken, {
+          assetId,
+          commentId: commentId ?? undefined,
+        })
+      : buildAssetLink(publicUrl, { ...notification, assetId }),
   };
 }
 

@@ -31,7 +31,8 @@ export function SignOutSheet({
   const editCount = useSyncState(
     state => selectUnsentEditCount(state) + state.refusedEdits.length,
   );
-  const unsentCount = editCount + useUnsentComments().count;
+  const { count: outboxCount, draftCount } = useUnsentComments();
+  const unsentCount = editCount + outboxCount + draftCount;
   const warnings = [
     unsentCount > 0 && t('unsentChanges', { count: unsentCount }),
     unfinishedUploadCount > 0 &&

@@ -6,13 +6,14 @@ import type { Session, SignInFollowUp } from '../../../../domain/schemas/auth';
 import { getErrorMessage } from '../../../shared/api/requestError';
 import { useSessionState } from '../../../shared/api/sessionContext';
 import { useDevice } from '../../../shared/device/device';
+import { usePreference } from '../../../shared/preferences/preferenceStore';
 import { Button } from '../../../shared/ui/Button';
 import { InlineError } from '../../../shared/ui/InlineError';
 import { Text } from '../../../shared/ui/Text';
 import { verifySignIn } from '../api/authApi';
 import { needsNewPasswordStep } from '../followUp';
 import { useStartSession } from '../hooks/useStartSession';
-import { formatServerName } from '../serverUrl';
+import { formatServerName, SERVER_PREFERENCE } from '../serverUrl';
 import { AuthPage } from './AuthPage';
 import { NewPasswordStep } from './NewPasswordStep';
 
@@ -36,6 +37,8 @@ export function LinkConfirmation({
   const { canChangeServer, defaultServerUrl } = useDevice();
   const { account, isExpired } = useSessionState();
   const startSession = useStartSession(serverUrl);
+  const [savedServerUrl] = usePreference(SERVER_PREFERENCE);
+  const isKnownServer = [defaultServerUrl, savedServerUrl].includes(serverUrl);
 
   const finishSignIn = async (session: Session): Promise<void> => {
     await startSession(session);
@@ -72,7 +75,7 @@ export function LinkConfirmation({
   const isSignedIn = account !== null && !isExpired;
   return (
     <AuthPage title={t('link.title')} message={t('link.message', { server })}>
-      {serverUrl !== defaultServerUrl && (
+      {!isKnownServer && (
         <Text weight="medium" color="needsReview">
           {t('link.foreignServer')}
         </Text>

@@ -38,9 +38,11 @@ export function useOpenNotification(): NotificationOpener {
     if (deletedMessage) {
       showToast({ message: deletedMessage });
     }
+    const commentParams = commentId && !deletedMessage ? { commentId } : {};
     if (shareToken) {
       navigation.navigate('SharedLink', {
         token: shareToken,
+        ...(assetId && { assetId, ...commentParams }),
         ...(canChangeServer && { server: api.serverUrl }),
       });
     } else if (type === 'share_view' && shareId) {
@@ -53,7 +55,7 @@ export function useOpenNotification(): NotificationOpener {
       const params = {
         projectId,
         assetId,
-        ...(commentId && !deletedMessage && { commentId }),
+        ...commentParams,
         ...(assetIds.length > 1 && { assetListId: storeAssetList(assetIds) }),
       };
       navigation.navigate('Home', { screen: 'Player', params }, { pop: true });

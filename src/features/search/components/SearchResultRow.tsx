@@ -55,9 +55,17 @@ export function SearchResultRow({ result, words, onOpen }: Props): ReactNode {
           {type === 'project' ? t('project') : path.join(' / ')}
         </Text>
         {matchedValues.length > 0 && (
-          <Text size={12} color="inkSoft" numberOfLines={2}>
-            <HighlightedText text={matchedValues.join(' · ')} words={words} />
-          </Text>
+          <View style={styles.matchedValues}>
+            <Icon name="sell-outline" size={13} color="inkSoft" />
+            <Text
+              size={12}
+              color="inkSoft"
+              numberOfLines={2}
+              style={styles.matchedText}
+            >
+              <HighlightedText text={matchedValues.join(' · ')} words={words} />
+            </Text>
+          </View>
         )}
       </View>
       <Icon name="chevron-right" size={20} color="inkSoft" />
@@ -79,5 +87,7 @@ const useStyles = defineStyles(colors => ({
   },
   thumbnail: RESULT_THUMBNAIL_SIZE,
   details: { flex: 1, gap: 1 },
+  matchedValues: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  matchedText: { flex: 1 },
   match: { color: colors.tint, backgroundColor: colors.tintWash },
 }));

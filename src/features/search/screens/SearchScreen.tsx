@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import {
@@ -12,7 +12,7 @@ import {
   buildBrowserTarget,
   type TabParams,
 } from '../../../shared/navigation/routes';
-import { SPACE } from '../../../shared/theme/metrics';
+import { READABLE_WIDTH, SPACE } from '../../../shared/theme/metrics';
 import { Banner } from '../../../shared/ui/Banner';
 import { Chip } from '../../../shared/ui/Chip';
 import { Header, HeaderNoticeContext } from '../../../shared/ui/Header';
@@ -37,6 +37,7 @@ export function SearchScreen({
   const { t } = useTranslation('search');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const connectionNotice = useContext(HeaderNoticeContext);
   const { rememberQuery } = useRecentSearches();
   const project = useProject(route.params?.projectId ?? '');
   const [text, setText] = useState('');
@@ -63,75 +64,85 @@ export function SearchScreen({
     <Screen>
       <HeaderNoticeContext
         value={
-          !isOnline && (
+          isOnline ? (
+            connectionNotice
+          ) : (
             <Banner icon="cloud-off-outline" message={t('offline')} />
           )
         }
       >
         <Header title={t('title')} />
       </HeaderNoticeContext>
-      <View style={styles.form}>
-        <TextField
-          label={t('title')}
-          hideLabel
-          role="searchbox"
-          placeholder={t('placeholder')}
-          value={text}
-          maxLength={MAX_QUERY_LENGTH}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
-          onChangeText={setText}
-          onSubmitEditing={() => rememberQuery(text)}
-          leading={<Icon name="search" size={20} color="inkSoft" />}
-          trailing={
-            text !== '' && (
-              <IconButton
-                icon="cancel"
-                iconSize={18}
-                color="inkSoft"
-                label={t('clearText')}
-                onPress={() => setText('')}
-              />
-            )
-          }
+      <View style={styles.column}>
+        <View style={styles.form}>
+          <TextField
+            label={t('title')}
+            hideLabel
+            role="searchbox"
+            placeholder={t('placeholder')}
+            value={text}
+            maxLength={MAX_QUERY_LENGTH}
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="search"
+            onChangeText={setText}
+            onSubmitEditing={() => rememberQuery(text)}
+            leading={<Icon name="search" size={20} color="inkSoft" />}
+            trailing={
+              text !== '' && (
+                <IconButton
+                  icon="cancel"
+                  iconSize={18}
+                  color="inkSoft"
+                  label={t('clearText')}
+                  onPress={() => setText('')}
+                />
+              )
+            }
+          />
+          {project && (
+            <Chip
+              active
+              label={t('inProject', { name: project.name })}
+              trailingIcon="close"
+              onPress={clearProject}
+              style={styles.scope}
+            />
+          )}
+        </View>
+        <TabStrip
+          tabs={TYPE_TABS.map(value => ({ value, label: t(`types.${value}`) }))}
+          value={typeTab}
+          onChange={setTypeTab}
         />
-        {project && (
-          <Chip
-            active
-            label={t('inProject', { name: project.name })}
-            trailingIcon="close"
-            onPress={clearProject}
-            style={styles.scope}
+        {query === '' ? (
+          <RecentSearchList onSelect={setText} />
+        ) : (
+          <SearchResults
+            filter={{
+              q: query,
+              type: typeTab === 'all' ? undefined : typeTab,
+              projectId: project?.id,
+            }}
+            onOpen={openResult}
+            onClearFilters={() => {
+              setTypeTab('all');
+              clearProject();
+            }}
           />
         )}
       </View>
-      <TabStrip
-        tabs={TYPE_TABS.map(value => ({ value, label: t(`types.${value}`) }))}
-        value={typeTab}
-        onChange={setTypeTab}
-      />
-      {query === '' ? (
-        <RecentSearchList onSelect={setText} />
-      ) : (
-        <SearchResults
-          filter={{
-            q: query,
-            type: typeTab === 'all' ? undefined : typeTab,
-            projectId: project?.id,
-          }}
-          onOpen={openResult}
-          onClearFilters={() => {
-            setTypeTab('all');
-            clearProject();
-          }}
-        />
-      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: READABLE_WIDTH,
+    alignSelf: 'center',
+  },
   form: { paddingHorizontal: SPACE.md, paddingTop: 12, gap: SPACE.sm },
   scope: { alignSelf: 'flex-start' },
 });

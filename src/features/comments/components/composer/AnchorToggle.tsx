@@ -72,6 +72,7 @@ export function AnchorToggle(): ReactNode {
   const { version } = useCommentTarget();
   const { canMark, startAnchoring } = usePictureMarking();
   const isNewThread = useDraftState(startsThread);
+  const hasAnchor = useDraftState(draft => draft.anchor !== null);
   if (isNewThread && playhead && version.durationMs !== null) {
     return <TimeToggle />;
   }
@@ -79,9 +80,9 @@ export function AnchorToggle(): ReactNode {
     isNewThread &&
     canMark && (
       <AnchorChip
-        aria-label={t('composer.addPin')}
+        aria-label={t(hasAnchor ? 'composer.movePinLabel' : 'composer.addPin')}
         icon="location-on-outline"
-        text={t('pin')}
+        text={t(hasAnchor ? 'composer.movePin' : 'pin')}
         isActive
         onPress={startAnchoring}
       />

@@ -43,6 +43,7 @@ export function AudienceControl({
   const color =
     isTeam && current.audience !== 'project' ? 'needsReview' : 'inkSoft';
   const style = [styles.control, isExpanded && styles.expanded];
+  const text = isExpanded && isNewThread ? label : description;
   const content = (
     <>
       <Icon name={icon} size={isExpanded ? 16 : 13} color={color} />
@@ -53,7 +54,7 @@ export function AudienceControl({
         numberOfLines={isNewThread ? 1 : 2}
         style={styles.label}
       >
-        {isExpanded && isNewThread ? label : description}
+        {text}
       </Text>
     </>
   );
@@ -71,7 +72,7 @@ export function AudienceControl({
   return (
     <>
       <Touchable
-        aria-label={t('audience.change', { audience: label })}
+        aria-label={t('audience.change', { audience: text })}
         onPress={() => setIsMenuOpen(true)}
         style={style}
       >

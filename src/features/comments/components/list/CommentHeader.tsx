@@ -42,13 +42,6 @@ export function CommentHeader({ comment, now, onOpenMenu }: Props): ReactNode {
         {details.filter(Boolean).join(' · ')}
       </Text>
       <View style={styles.buttons}>
-        <IconButton
-          icon="more-horiz"
-          iconSize={20}
-          color="inkSoft"
-          label={t('actions')}
-          onPress={onOpenMenu}
-        />
         {canResolve && (
           <IconButton
             icon={comment.resolved ? 'check-circle' : 'check-circle-outline'}
@@ -58,6 +51,13 @@ export function CommentHeader({ comment, now, onOpenMenu }: Props): ReactNode {
             onPress={() => toggleResolved(comment)}
           />
         )}
+        <IconButton
+          icon="more-horiz"
+          iconSize={20}
+          color="inkSoft"
+          label={t('actions')}
+          onPress={onOpenMenu}
+        />
       </View>
     </View>
   );
