@@ -9,6 +9,7 @@ import { StatusBar } from 'react-native';
 import { useSortedAssetIds } from '../../features/browser/hooks/useSortedAssetIds';
 import { PlayerPlaceholder } from '../../features/player/components/PlayerPlaceholder';
 import { Player } from '../../features/player/Player';
+import { useSessionState } from '../../shared/api/sessionContext';
 import {
   findAssetList,
   markAssetViewed,
@@ -65,6 +66,8 @@ function ListPlayer(params: PlayerParams): ReactNode {
   const navigation = useNavigation<PlayerNavigation>();
   const isFocused = useIsFocused();
   const goBack = useGoBack();
+  // Sign-in covers the Player without taking the navigator's focus.
+  const { isExpired } = useSessionState();
   const canShare = usePermissions(projectId).includes('manageShares');
   const [assetList] = useState(() => findAssetList(assetListId));
 
@@ -87,7 +90,7 @@ function ListPlayer(params: PlayerParams): ReactNode {
       assetIds={assetList.assetIds}
       initialAssetId={assetId}
       initialCommentId={commentId}
-      isActive={isFocused}
+      isActive={isFocused && !isExpired}
       onAssetChange={shownAssetId => {
         markAssetViewed(assetListId, shownAssetId);
         updateParams(shownAssetId);
