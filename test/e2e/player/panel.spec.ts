@@ -87,7 +87,7 @@ test('layouts', async ({ studio, openApp }) => {
   });
 
   await test.step('a tab brings the panel back, and Info has the details', async () => {
-    await page.getByRole('tab', { name: 'Info' }).tap();
+    await page.getByRole('tab', { name: 'Info' }).click();
     await expect.poll(getPictureHeight).toBeCloseTo(startHeight, 0);
     await expect(page.getByRole('tabpanel')).toHaveText(
       /90 × 160.*25 frames.*25 fps.*H\.264.*Jo Ortiz.*Alpine spot/,
@@ -151,8 +151,12 @@ test('assets with no preview', async ({ studio, openApp }) => {
   await test.step('another kind of file can be exported', async () => {
     await player.swipeStage('next');
     await expect(page.getByText('3 of 3')).toBeVisible();
+    await expect
+      .poll(async () => (await getPointIn(player.getButton('Export'))).x)
+      .toBeCloseTo(PHONE.viewport.width / 2, 0);
     const download = page.waitForEvent('download');
-    await player.getButton('Export').tap();
+    // Chromium can take a tap right after a swipe for the end of a fling.
+    await player.getButton('Export').click();
     expect((await download).suggestedFilename()).toBe('C.txt');
   });
 
