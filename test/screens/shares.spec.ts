@@ -3,8 +3,9 @@ import { renderStill } from '../../dev/demo/media/renderStill';
 import { uploadAsset } from '../e2e/player/playerPage';
 import { controlShare, openShare } from '../e2e/shares/sharePage';
 import { test } from '../e2e/support/fixtures';
+import { postComment } from '../support/comments';
 import { createShare, openNamedVisit, openVisit } from '../support/shareSteps';
-import { postComment, setStatus } from '../support/teamSteps';
+import { setStatus } from '../support/teamSteps';
 import { captureScreen } from './captureScreen';
 
 async function seedShares(server, studio) {
@@ -28,7 +29,7 @@ async function seedShares(server, studio) {
     expiresAt: new Date(Date.now() + 7 * 86_400_000).toISOString(),
   });
   const guest = await openNamedVisit(server.anonymous, reel, 'Rae Soto');
-  await postComment(guest, assets[0].id, { timecodeMs: 2000 });
+  await postComment(guest, assets[0], { timecodeMs: 2000 });
   await setStatus(guest, assets[1].id, 'approved');
   await setStatus(guest, assets[2].id, 'rejected');
   await openVisit(server.anonymous, reel);

@@ -1,12 +1,8 @@
-import { listComments } from '../../support/comments';
+import { listComments, postComment } from '../../support/comments';
 import { createClip, createStill } from '../../support/mediaFixtures';
 import { createShare, requestVisit } from '../../support/shareSteps';
 import { createEmail, seedAsset } from '../../support/studio';
-import {
-  deleteAsset,
-  postComment,
-  takeSignInMail,
-} from '../../support/teamSteps';
+import { deleteAsset, takeSignInMail } from '../../support/teamSteps';
 import { getPointIn } from '../../support/touch';
 import { openComments } from '../comments/commentPage';
 import { controlPlayer, uploadAsset } from '../player/playerPage';
@@ -62,7 +58,7 @@ test('a guest comments, draws and approves, and the team sees it live', async ({
     teamRow.getByRole('button', { name: 'Drawing', exact: true }),
   ).toBeVisible();
   const [comment] = await listComments(studio.member, clip);
-  await postComment(studio.member, clip.id, {
+  await postComment(studio.member, clip, {
     parentId: comment.id,
     text: 'On it',
   });
