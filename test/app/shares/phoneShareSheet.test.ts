@@ -1,17 +1,18 @@
-import NativeShare from 'react-native-share/src/codegenSpec/NativeRNShare';
-import { sharingServices } from '../../../src/device/phone/sharing';
+import { NativeModules } from 'react-native';
 
-jest.mock('react-native-share/src/codegenSpec/NativeRNShare', () => ({
-  __esModule: true,
-  default: { getConstants: () => ({}), open: jest.fn() },
-}));
+// The library looks up its native module on import.
+const NativeShare = { getConstants: () => ({}), open: jest.fn() };
+NativeModules.RNShare = NativeShare;
+const { sharingServices } = require('../../../src/device/phone/sharing');
 
 const LINK = { title: 'Round 1', url: 'https://review.example.com/s/0f3a' };
 
 test('the share sheet receives the link', async () => {
   NativeShare.open.mockResolvedValue({ success: true, message: 'OK' });
   await sharingServices.shareLink(LINK);
-  expect(NativeShare.open).toHaveBeenCalledWith(expect.objectContaining(LINK));
+  expect(NativeShare.open).toHaveBeenCalledWith(
+    expect.objectContaining({ subject: LINK.title, urls: [LINK.url] }),
+  );
 });
 
 test('dismissing the share sheet is not a failure', async () => {

@@ -27,7 +27,6 @@ const PAGE_EVENTS: ServerMessage['type'][] = [
   'ready',
   'project.updated',
   'item.restored',
-  'version.created',
 ];
 
 export function OpenShare({ page }: { page: SharePage }): ReactNode {

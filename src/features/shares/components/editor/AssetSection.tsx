@@ -2,24 +2,19 @@ import { union, without } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
 import type { Project } from '../../../../../domain/schemas/projects';
-import {
-  MIN_TOUCH_SIZE,
-  RADIUS,
-  SPACE,
-} from '../../../../shared/theme/metrics';
-import { defineStyles } from '../../../../shared/theme/theme';
+import { moveItem } from '../../../../shared/moveItem';
+import { SPACE } from '../../../../shared/theme/metrics';
 import { Button } from '../../../../shared/ui/Button';
-import { Icon } from '../../../../shared/ui/Icon';
 import { IconButton } from '../../../../shared/ui/IconButton';
 import { InlineError } from '../../../../shared/ui/InlineError';
 import { MenuSheet, type MenuItem } from '../../../../shared/ui/MenuSheet';
 import { Row } from '../../../../shared/ui/Row';
 import { RowGroup, SectionTitle } from '../../../../shared/ui/RowGroup';
+import { SortableCard, SortableList } from '../../../../shared/ui/SortableList';
 import type { DraftAsset } from '../../hooks/useDraftAssets';
 import { useLimitedList } from '../../hooks/useLimitedList';
 import type { ShareFormControl } from '../../shareForm';
@@ -39,7 +34,6 @@ export function AssetSection({
   control,
   scrollRef,
 }: Props): ReactNode {
-  const styles = useStyles();
   const { t } = useTranslation('shares', { keyPrefix: 'assets' });
   const { field: orderField, fieldState } = useController({
     control,
@@ -60,6 +54,11 @@ export function AssetSection({
   const updateToLatest = (ids: string[]): void =>
     updateField.onChange(union(updateField.value, ids));
 
+  const reorderAssets = (visibleAssets: DraftAsset[]): void => {
+    const visibleIds = visibleAssets.map(({ id }) => id);
+    orderField.onChange(union(visibleIds, assetIds));
+  };
+
   const listMenuItems = ({
     id,
     isLatest,
@@ -67,11 +66,7 @@ export function AssetSection({
     const index = assetIds.indexOf(id);
     const otherIds = without(assetIds, id);
     const moveAsset = (targetIndex: number): void =>
-      orderField.onChange([
-        ...otherIds.slice(0, targetIndex),
-        id,
-        ...otherIds.slice(targetIndex),
-      ]);
+      orderField.onChange(moveItem(assetIds, id, targetIndex));
     return [
       !isLatest && {
         label: t('updateToLatest'),
@@ -102,13 +97,8 @@ export function AssetSection({
     ];
   };
 
-  const renderAsset = ({ item: asset }: { item: DraftAsset }): ReactNode => (
-    <View style={styles.card}>
-      <Sortable.Handle>
-        <View testID={`drag-${asset.name}`} style={styles.handle}>
-          <Icon name="drag-indicator" size={20} color="inkSoft" />
-        </View>
-      </Sortable.Handle>
+  const renderAsset = (asset: DraftAsset): ReactNode => (
+    <SortableCard name={asset.name}>
       <AssetRow asset={asset} style={styles.summary} />
       <IconButton
         icon="more-horiz"
@@ -116,7 +106,7 @@ export function AssetSection({
         label={t('actions', { name: asset.name })}
         onPress={() => setMenuAsset(asset)}
       />
-    </View>
+    </SortableCard>
   );
 
   return (
@@ -138,20 +128,12 @@ export function AssetSection({
         </RowGroup>
       )}
       {assets.length > 0 && (
-        <Sortable.Grid
-          customHandle
-          columns={1}
+        <SortableList
+          items={visibleItems}
           rowGap={SPACE.xs}
-          overDrag="vertical"
-          dragActivationDelay={0}
-          enableActiveItemSnap={false}
-          activeItemScale={1.02}
-          scrollableRef={scrollRef}
-          data={visibleItems}
+          scrollRef={scrollRef}
           renderItem={renderAsset}
-          onDragEnd={({ indexToKey }) =>
-            orderField.onChange(union(indexToKey, assetIds))
-          }
+          onReorder={reorderAssets}
         />
       )}
       {moreButton}
@@ -179,21 +161,7 @@ export function AssetSection({
   );
 }
 
-const useStyles = defineStyles(colors => ({
+const styles = StyleSheet.create({
   section: { gap: SPACE.xs },
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: RADIUS.md,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.panel,
-  },
-  handle: {
-    width: MIN_TOUCH_SIZE,
-    height: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   summary: { flex: 1 },
-}));
+});
