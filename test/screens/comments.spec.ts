@@ -97,10 +97,10 @@ test('comments on a video', async ({ studio, openApp }) => {
   await expect(view.selectedRow).toBeVisible();
   await captureScreen(page, 'comments-list');
   await view.tapInRow('Open two beats', '2 replies');
-  await expect(view.getButton('Preview Reference.jpg')).toBeVisible();
+  await expect(view.getButton(/^Preview Reference\.jpg/)).toBeVisible();
   await captureScreen(page, 'comments-thread');
 
-  await view.getButton('Preview Reference.jpg').tap();
+  await view.getButton(/^Preview Reference\.jpg/).tap();
   await captureSheet('comments-attachment');
   await view.tapInRow('Open two beats', 'Comment actions');
   await captureSheet('comments-menu');

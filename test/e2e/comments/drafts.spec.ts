@@ -84,7 +84,7 @@ test('a comment with a drawing and attachments made offline survives a restart a
     },
   ]);
 
-  await view.getButton('Preview Still.jpg').tap();
+  await view.getButton(/^Preview Still\.jpg/).tap();
   await expect(view.dialog.locator('img')).toHaveJSProperty(
     'naturalWidth',
     480,

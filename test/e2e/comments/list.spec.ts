@@ -16,7 +16,7 @@ test('a thread is answered, edited, linked, resolved, filtered and deleted', asy
 
   await view.tapInRow('Too dark', 'Reply');
   await view.input.fill('Thanks @al');
-  await view.getButton('Mention Alex Lund').tap();
+  await view.getButton('@Alex Lund').tap();
   await view.getButton('Send').tap();
   expect((await view.waitForStored(3))[2]).toMatchObject({
     text: 'Thanks @Alex Lund',

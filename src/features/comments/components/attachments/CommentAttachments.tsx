@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Attachment } from '../../../../../domain/schemas/comments';
 import { useApi, useIsOnline } from '../../../../shared/api/viewerContext';
+import { formatBytes } from '../../../../shared/format';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { InlineError } from '../../../../shared/ui/InlineError';
 import { ProgressBar } from '../../../../shared/ui/ProgressBar';
@@ -78,7 +79,7 @@ function UploadedTile({
     <Touchable
       aria-label={t(
         previewUri ? 'attachments.preview' : 'attachments.downloadNamed',
-        { name },
+        { name, size: formatBytes(size) },
       )}
       onPress={() =>
         previewUri

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   MIN_TOUCH_SIZE,
   RADIUS,
@@ -19,19 +18,17 @@ interface Props {
 
 export function MentionSuggestions({ people, onSelect }: Props): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation('comments');
   return (
     <StripGroup>
       {people.map(person => (
         <Touchable
           key={person.id}
-          aria-label={t('composer.mention', { name: person.displayName })}
           onPress={() => onSelect(person)}
           style={styles.suggestion}
         >
           <Avatar name={person.displayName} size={24} />
           <Text size={13} weight="semibold" numberOfLines={1}>
-            {person.displayName}
+            @{person.displayName}
           </Text>
         </Touchable>
       ))}
