@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['test/{domain,server,sync,build}/**/*.test.ts'],
+    include: ['test/{domain,server,sync,build,releases}/**/*.test.ts'],
     // Each worker holds a connection pool, and PostgreSQL allows 100 connections by default.
     maxWorkers: 2,
     testTimeout: 120_000,

@@ -18,6 +18,8 @@ export function EmptyState({ icon, title, message, action }: Props): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
+      // Lets a keyboard scroll it when it has no button to focus.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
     >
