@@ -1,11 +1,15 @@
 // Everything of a release phone build that needs no SDK. Output goes to dist/phones.
-import { execFileSync } from 'node:child_process';
 import { readFileSync, rmSync, statSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join, relative, sep } from 'node:path';
 import prettyBytes from 'pretty-bytes';
 import { checkNativeModules } from './checkNativeModules';
-import { PLATFORMS, runReactNative, type Platform } from './runReactNative';
+import {
+  PLATFORMS,
+  runProgram,
+  runReactNative,
+  type Platform,
+} from './runReactNative';
 
 const OUTPUT_DIRECTORY = 'dist/phones';
 const FORBIDDEN_SOURCE = /^(dev|test|bench|server|web|src\/device\/browser)\//;
@@ -34,11 +38,11 @@ function checkSources(sourceMapPath: string): void {
   }
 }
 
-function buildBundle(platform: Platform): void {
+async function buildBundle(platform: Platform): Promise<void> {
   const directory = join(OUTPUT_DIRECTORY, platform);
   const bundlePath = join(directory, 'index.bundle');
   const bytecodePath = join(directory, 'index.hbc');
-  runReactNative('bundle', {
+  await runReactNative('bundle', {
     platform,
     dev: 'false',
     // Gradle and Xcode also leave minification to hermesc.
@@ -47,17 +51,20 @@ function buildBundle(platform: Platform): void {
     'bundle-output': bundlePath,
     'sourcemap-output': `${bundlePath}.map`,
     'assets-dest': directory,
-    'max-workers': String(Math.min(availableParallelism(), 8)),
+    'max-workers': String(Math.ceil(availableParallelism() / 4)),
   });
   checkSources(`${bundlePath}.map`);
-  execFileSync(
-    HERMESC_PATH,
-    ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
-    { stdio: 'inherit' },
-  );
+  await runProgram(HERMESC_PATH, [
+    '-O',
+    '-w',
+    '-emit-binary',
+    '-out',
+    bytecodePath,
+    bundlePath,
+  ]);
   console.log(`${bytecodePath}: ${prettyBytes(statSync(bytecodePath).size)}`);
 }
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
-checkNativeModules(OUTPUT_DIRECTORY);
-PLATFORMS.forEach(buildBundle);
+await checkNativeModules(OUTPUT_DIRECTORY);
+await Promise.all(PLATFORMS.map(buildBundle));

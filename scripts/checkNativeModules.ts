@@ -40,8 +40,11 @@ function checkAutolinking(
   console.log(`${platform}: ${linkedNames.length} native packages autolink`);
 }
 
-function checkCodegen(platform: Platform, outputDirectory: string): void {
-  runReactNative('codegen', { platform, outputPath: outputDirectory });
+async function checkCodegen(
+  platform: Platform,
+  outputDirectory: string,
+): Promise<void> {
+  await runReactNative('codegen', { platform, outputPath: outputDirectory });
   const generatedNames = readdirSync(outputDirectory, {
     recursive: true,
     encoding: 'utf8',
@@ -59,10 +62,12 @@ function checkCodegen(platform: Platform, outputDirectory: string): void {
   console.log(`${platform}: codegen passes`);
 }
 
-export function checkNativeModules(outputDirectory: string): void {
-  const { dependencies } = JSON.parse(runReactNative('config'));
+export async function checkNativeModules(
+  outputDirectory: string,
+): Promise<void> {
+  const { dependencies } = JSON.parse(await runReactNative('config'));
   for (const platform of PLATFORMS) {
     checkAutolinking(platform, dependencies);
-    checkCodegen(platform, join(outputDirectory, platform, 'codegen'));
+    await checkCodegen(platform, join(outputDirectory, platform, 'codegen'));
   }
 }

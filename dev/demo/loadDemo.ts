@@ -7,6 +7,7 @@ import { DEMO_PROJECTS } from './catalogue';
 import { createComments } from './createComments';
 import { createFields } from './createFields';
 import { createProject } from './createProject';
+import { createShare } from './createShare';
 import { createTeam } from './createTeam';
 
 /**
@@ -30,6 +31,7 @@ export async function loadDemo(
       assets.push(...(await createProject(team, project, buildFieldPatch)));
     }
     await createComments(team, assets);
+    await createShare(team, assets);
   } finally {
     await server.stop(0);
   }

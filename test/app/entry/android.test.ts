@@ -1,0 +1,5 @@
+/** @jest-environment ./test/app/entry/support/hermesEnvironment.cjs */
+import './support/selectAndroidFiles';
+import { definePhoneTests } from './phoneTests';
+
+definePhoneTests('android');

@@ -1,0 +1,4 @@
+/** @jest-environment ./test/app/entry/support/hermesEnvironment.cjs */
+import { definePhoneTests } from './phoneTests';
+
+definePhoneTests('ios');

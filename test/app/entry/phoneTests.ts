@@ -1,0 +1,197 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { format } from 'node:util';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import {
+  launchApp,
+  loadEntry,
+  TABLET,
+  waitForScreen,
+  waitForText,
+} from './support/launchApp';
+
+// A link to each screen, and a text that shows once it has loaded.
+const SCREENS = [
+  ['app', 'Alpine spot'],
+  ['app/search', 'Assets'],
+  ['app/inbox', /A note on Still/],
+  ['app/account', 'Jo Ortiz'],
+  ['app/account/notifications', 'Alpine spot'],
+  ['app/account/offline', 'Offline storage'],
+  ['app/uploads', 'Uploads'],
+  ['app/projects/:project', /^Still/],
+  ['app/projects/:project/trash', 'Trash'],
+  ['app/projects/:project/settings', 'Alex Lund'],
+  ['app/projects/:project/assets/:video', /A note on Clip/],
+  ['app/projects/:project/assets/:image', /A note on Still/],
+  ['app/projects/:project/assets/:audio', /A note on Sound/],
+  ['app/workspaces/:workspace/fields', 'Due'],
+  ['app/workspaces/:workspace/members', 'Mika Kim'],
+  ['app/shares', 'Round 1'],
+  ['app/shares/:share', 'Round 1'],
+  ['app/projects/:project/share?shareId=:share', 'Description'],
+  ['s/:shareToken?server=:server', /^Still/],
+  ['app/verify?token=abc&server=:server', 'Sign in to Circletake'],
+];
+
+const TABLET_SCREENS = [
+  ['app/projects/:project', /^Still/],
+  ['app/projects/:project/assets/:video', /A note on Clip/],
+];
+
+// Replies of the real server arrive whenever they do.
+const ACT_WARNING = /act\(\.\.\.\)/;
+
+/** The real entry, adapters and server, on Hermes's globals, with only native code replaced. */
+export function definePhoneTests(platform: 'ios' | 'android') {
+  let serverProcess;
+  let studio;
+  let consoleError;
+
+  const getButton = name => screen.getByRole('button', { name });
+
+  function openLink(path, { origin = 'circletake://', size } = {}) {
+    const values = { ...studio.ids, server: encodeURIComponent(studio.url) };
+    return launchApp({
+      account: { ...studio.session, serverUrl: studio.url },
+      link: origin + path.replace(/:(\w+)/g, (_match, name) => values[name]),
+      size,
+    });
+  }
+
+  async function requestAsMember(method, path, body) {
+    const response = await global.hostNetwork.fetch(studio.url + path, {
+      method,
+      headers: {
+        Authorization: `Bearer ${studio.memberToken}`,
+        'Content-Type': 'application/json',
+      },
+      body: JSON.stringify(body),
+    });
+    return response.json();
+  }
+
+  beforeAll(async () => {
+    serverProcess = fork(require.resolve('./support/serveStudio.ts'), {
+      execArgv: ['--import', 'tsx'],
+    });
+    const ready = once(serverProcess, 'message');
+    expect(Platform.OS).toBe(platform);
+    // Libraries warn about each other's deprecated calls.
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    loadEntry();
+    [studio] = await ready;
+  }, 600_000);
+
+  afterAll(async () => {
+    serverProcess.disconnect();
+    await once(serverProcess, 'exit');
+  });
+
+  beforeEach(() => {
+    consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  });
+
+  afterEach(() => {
+    const messages = consoleError.mock.calls.map(call => format(...call));
+    consoleError.mockRestore();
+    expect(messages.filter(text => !ACT_WARNING.test(text))).toEqual([]);
+  });
+
+  test.each(SCREENS)('%s opens on a phone', async (path, text) => {
+    await openLink(path);
+    expect(await waitForText(text)).toBeOnTheScreen();
+  });
+
+  test.each(TABLET_SCREENS)(
+    '%s opens on a tablet, by https',
+    async (path, text) => {
+      await openLink(path, {
+        origin: 'https://review.example.com/',
+        size: TABLET,
+      });
+      expect(await waitForText(text)).toBeOnTheScreen();
+    },
+  );
+
+  test('a first launch asks for the server, signs in, and fills the keychain', async () => {
+    await launchApp({});
+    fireEvent.press(await waitForText('Choose a server'));
+    await waitForText('Server address');
+    fireEvent.changeText(screen.getByLabelText('Server address'), studio.url);
+    fireEvent.press(getButton('Connect'));
+
+    await waitForText('Password');
+    fireEvent.changeText(screen.getByLabelText('Email'), studio.email);
+    fireEvent.changeText(screen.getByLabelText('Password'), studio.password);
+    fireEvent.press(getButton('Sign in'));
+
+    await waitForText('Alpine spot');
+    const [entry] = NativeModules.RNKeychainManager.entries.values();
+    expect(JSON.parse(entry.password).user.email).toBe(studio.email);
+  });
+
+  test('a comment reaches the server', async () => {
+    await openLink('app/projects/:project/assets/:image');
+    await waitForText(/A note on Still/);
+    fireEvent.changeText(
+      screen.getByPlaceholderText('Add a comment'),
+      'Warmer 🔥',
+    );
+    fireEvent.press(await waitForScreen(() => getButton('Send')));
+
+    await waitForScreen(async () => {
+      const path = `/assets/${studio.ids.image}/comments`;
+      const { items } = await requestAsMember('GET', path);
+      expect(items.map(({ text }) => text)).toContain('Warmer 🔥');
+    });
+  });
+
+  test("a teammate's comment arrives over the socket", async () => {
+    await openLink('app/projects/:project/assets/:video');
+    await waitForText(/A note on Clip/);
+    await requestAsMember('POST', `/assets/${studio.ids.video}/comments`, {
+      id: require('node:crypto').randomUUID(),
+      text: 'Sent live',
+    });
+    expect(await waitForText(/Sent live/)).toBeOnTheScreen();
+  });
+
+  test('Draw opens the drawing area', async () => {
+    await openLink('app/projects/:project/assets/:image');
+    fireEvent.press(await waitForScreen(() => getButton('Draw')));
+    expect(
+      await waitForScreen(() => screen.getByLabelText('Drawing area')),
+    ).toBeOnTheScreen();
+  });
+
+  if (platform === 'android') {
+    test('Back closes a sheet, then leaves multi-select, then goes up', async () => {
+      const pressBack = () =>
+        act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      await openLink('app/projects/:project');
+      await waitForText(/^Still/);
+      fireEvent.press(getButton('More'));
+      fireEvent.press(await waitForText('Select'));
+      await waitForText('Select items');
+      fireEvent.press(await waitForText(/^Still/));
+      fireEvent.press(await waitForScreen(() => getButton('Status')));
+
+      // While a modal shows, Android gives Back to its dialog.
+      fireEvent(await waitForText('Needs review'), 'requestClose');
+      await waitForScreen(() =>
+        expect(screen.queryByText('Needs review')).not.toBeOnTheScreen(),
+      );
+      expect(screen.getByText('1 selected')).toBeOnTheScreen();
+
+      pressBack();
+      expect(screen.queryByText('1 selected')).not.toBeOnTheScreen();
+      expect(screen.getByLabelText(/^Still/)).toBeOnTheScreen();
+
+      pressBack();
+      expect(screen.queryByLabelText(/^Still/)).not.toBeOnTheScreen();
+      expect(await waitForText('North Studio')).toBeOnTheScreen();
+    });
+  }
+}

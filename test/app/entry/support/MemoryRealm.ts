@@ -1,0 +1,37 @@
+const QUERIES = {
+  'scope == $0': (record, scope) => record.scope === scope,
+  'scope BEGINSWITH $0': (record, prefix) => record.scope.startsWith(prefix),
+};
+
+/** The calls that the app makes on Realm, whose engine is native. */
+export class MemoryRealm {
+  static Object = class {};
+  static UpdateMode = { Modified: 'modified' };
+
+  private readonly records = new Map();
+
+  write(transaction) {
+    return transaction();
+  }
+
+  create(_type, record) {
+    this.records.set(record.id, record);
+  }
+
+  delete(records) {
+    records.forEach(({ id }) => this.records.delete(id));
+  }
+
+  objectForPrimaryKey(_type, id) {
+    return this.records.get(id) ?? null;
+  }
+
+  objects() {
+    return {
+      filtered: (query, argument) =>
+        [...this.records.values()].filter(record =>
+          QUERIES[query](record, argument),
+        ),
+    };
+  }
+}

@@ -1,0 +1,71 @@
+/* eslint-disable @react-native/no-deep-imports -- React Native's start-up has no public export. */
+import { randomBytes } from 'node:crypto';
+import { AppState, NativeModules } from 'react-native';
+import { createBlobUtilModule } from '../../support/blobUtilModule';
+import {
+  createAsyncStorageModule,
+  createFastImageModule,
+  createKeychainModule,
+  createNetInfoModule,
+} from '../../support/nativeModules';
+import { MemoryRealm } from './MemoryRealm';
+import { networkingModule, webSocketModule } from './networkModules';
+
+/** Realm binds to native code directly, and the other packages publish their own mock. */
+function mockNativePackages() {
+  jest.doMock('realm', () => MemoryRealm);
+  for (const [name, mockPath] of Object.entries({
+    '@notifee/react-native': 'jest-mock',
+    '@react-native-clipboard/clipboard': 'jest/clipboard-mock',
+    'react-native-device-info': 'jest/react-native-device-info-mock',
+    'react-native-permissions': 'mock',
+  })) {
+    jest.doMock(name, () => require(`${name}/${mockPath}`));
+  }
+  require('@shopify/flash-list/jestSetup');
+}
+
+/** The part of React Native's start-up that Jest's preset leaves out. */
+function installReactNativeGlobals() {
+  global.self = global;
+  global.nativeCallSyncHook = jest.fn();
+  require('react-native/src/private/setup/setUpDOM').default();
+  require('react-native/Libraries/Core/setUpXHR');
+  require('react-native/Libraries/Core/setUpNavigator');
+}
+
+export function installNativeModules() {
+  mockNativePackages();
+  installReactNativeGlobals();
+  AppState.currentState = 'active';
+  Object.assign(NativeModules.Networking, networkingModule);
+  Object.assign(NativeModules.WebSocketModule, webSocketModule);
+  Object.assign(NativeModules.BlobModule, {
+    addWebSocketHandler: jest.fn(),
+    removeWebSocketHandler: jest.fn(),
+  });
+  Object.assign(NativeModules, {
+    FastImageViewModule: createFastImageModule(),
+    ImagePicker: {},
+    ReactNativeBlobUtil: createBlobUtilModule(),
+    ReactNativeKCKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
+    RNAsyncStorage: createAsyncStorageModule(),
+    RNCDatePicker: { dismiss: async () => true },
+    RNCMaterialDatePicker: {},
+    RNCMaterialTimePicker: {},
+    RNCNetInfo: createNetInfoModule(),
+    RNCTimePicker: {},
+    RNCWebViewModule: {},
+    RNDocumentPicker: {},
+    RNGetRandomValues: {
+      getRandomBase64: byteCount => randomBytes(byteCount).toString('base64'),
+    },
+    RNKeychainManager: createKeychainModule(),
+    RNShare: { getConstants: () => ({}) },
+    VideoManager: {
+      seekCmd: jest.fn(),
+      setPlayerPauseStateCmd: jest.fn(),
+      getCurrentPosition: async () => 0,
+    },
+  });
+}

@@ -1,0 +1,55 @@
+// A child process of the phone tests: the real server, with one small asset of each kind.
+import { randomUUID } from 'node:crypto';
+import { renderSound } from '../../../../dev/demo/media/renderSound';
+import { renderStill } from '../../../../dev/demo/media/renderStill';
+import { uploadFile, waitForProcessing } from '../../../../dev/uploadFile';
+import { createClip } from '../../../support/mediaFixtures';
+import { createStudio, TEST_PASSWORD } from '../../../support/studio';
+import { startTestServer } from '../../../support/testServer';
+
+const server = await startTestServer();
+process.on('disconnect', () => server.stop().then(() => process.exit()));
+const { admin, member, project, workspace } = await createStudio(server);
+
+async function createAsset(name: string, source: string | Uint8Array) {
+  const id = await uploadFile(admin, project.rootFolderId, source, { name });
+  await waitForProcessing(admin, id);
+  await member.post(`/assets/${id}/comments`, {
+    id: randomUUID(),
+    text: `A note on ${name.split('.')[0]}`,
+  });
+  return id;
+}
+
+const [videoId, imageId, audioId] = await Promise.all([
+  createAsset('Clip.mp4', await createClip()),
+  createAsset('Still.jpg', await renderStill(1, { width: 320, height: 180 })),
+  createAsset('Sound.wav', renderSound(1, 2)),
+]);
+await admin.post('/fields', {
+  workspaceId: workspace.id,
+  name: 'Due',
+  type: 'date',
+});
+const share = await admin.post('/shares', {
+  projectId: project.id,
+  assetIds: [videoId, imageId],
+  title: 'Round 1',
+});
+
+process.send({
+  url: server.url,
+  email: admin.email,
+  password: TEST_PASSWORD,
+  session: admin.session,
+  memberToken: member.token,
+  ids: {
+    workspace: workspace.id,
+    project: project.id,
+    video: videoId,
+    image: imageId,
+    audio: audioId,
+    share: share.id,
+    shareToken: share.token,
+  },
+});
