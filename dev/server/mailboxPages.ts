@@ -26,7 +26,7 @@ function renderLink(mail: Mail, index: number, isSelected: boolean): Markup {
 function renderBody(mail: Mail): Markup {
   return html`<iframe
     title="${mail.subject}"
-    sandbox="allow-popups allow-popups-to-escape-sandbox"
+    sandbox="allow-same-origin allow-popups allow-popups-to-escape-sandbox"
     srcdoc="${`${mail.html}<base target="_blank">`}"
   ></iframe>`;
 }
