@@ -22,6 +22,17 @@ export const memberSchema = z
   .meta({ id: 'Member' });
 export type Member = z.infer<typeof memberSchema>;
 
+/** A membership that awaits the user's answer. `id` is the member's. */
+export const invitationSchema = z
+  .object({
+    id: idSchema,
+    workspaceId: idSchema,
+    workspaceName: z.string(),
+    role: workspaceRoleSchema,
+  })
+  .meta({ id: 'Invitation' });
+export type Invitation = z.infer<typeof invitationSchema>;
+
 export const inviteRequestSchema = z.object({
   emails: z
     .array(emailSchema)

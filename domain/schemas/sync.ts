@@ -4,6 +4,7 @@ import { commentSchema } from './comments';
 import { idSchema, timestampSchema } from './common';
 import { fieldDefinitionSchema } from './fields';
 import { folderSchema } from './folders';
+import { invitationSchema } from './members';
 import { personSchema, projectSchema, workspaceSchema } from './projects';
 
 /** Everything a viewer knows outside the contents of projects. */
@@ -11,6 +12,7 @@ export const overviewSchema = z.object({
   serverTime: timestampSchema,
   canCreateWorkspace: z.boolean(),
   workspaces: z.array(workspaceSchema),
+  invitations: z.array(invitationSchema).default([]),
   projects: z.array(projectSchema),
   fields: z.array(fieldDefinitionSchema),
   people: z.array(personSchema),

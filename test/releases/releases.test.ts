@@ -2,6 +2,7 @@ import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import pg from 'pg';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { ApiActor } from '../../dev/apiActor';
+import { overviewSchema } from '../../domain/schemas/sync';
 import { TEST_PASSWORD } from '../support/studio';
 import { createTestEnvironment, startTestServer } from '../support/testServer';
 import { downloadOriginal } from '../support/uploadSteps';
@@ -65,7 +66,7 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))(
       }
     });
 
-    test("a device's unsent edits are sent", async () => {
+    async function createStoppedDevice() {
       const device = await startTestDevice(admin);
       device.killProcess();
       for (const { scope, records } of release.deviceStore) {
@@ -74,6 +75,20 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))(
           put: records,
         });
       }
+      return device;
+    }
+
+    test("a device's cached overview opens offline, in the current shape", async () => {
+      const device = await createStoppedDevice();
+      device.network.isOffline = true;
+      await device.restart();
+      const { overview } = device.getState();
+      expect(overview.projects).toMatchObject([{ id: asset.projectId }]);
+      expect(overview).toEqual(overviewSchema.parse(overview));
+    });
+
+    test("a device's unsent edits are sent", async () => {
+      const device = await createStoppedDevice();
       await device.restart();
       expect((await admin.get(`/assets/${asset.id}`)).rating).toBe(5);
       expect(

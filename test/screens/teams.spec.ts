@@ -12,6 +12,7 @@ import { postComment } from '../support/comments';
 import {
   addMember,
   createEmail,
+  createUser,
   seedVisitor,
   type Studio,
   type TestUser,
@@ -226,4 +227,25 @@ test('loading and error states', async ({
     /\d\/workspaces/,
     'members',
   );
+});
+
+test('received invitations', async ({ server, studio, openApp }) => {
+  const inviter = await createUser(server);
+  const userWithoutWorkspace = await createUser(server);
+  for (const name of [
+    'Harbour Post',
+    'Hohenberg-Lichtenstein Film and Sound',
+  ]) {
+    const { id } = await inviter.post('/workspaces', { name });
+    await inviter.post(`/workspaces/${id}/members`, {
+      emails: [studio.member.email, userWithoutWorkspace.email],
+      role: 'reviewer',
+    });
+  }
+  const emptyPage = await openApp(userWithoutWorkspace);
+  await expect(getButton(emptyPage, /^Accept/)).toHaveCount(2);
+  await captureScreen(emptyPage, 'invitations-no-workspace');
+  const page = await openApp(studio.member);
+  await expect(getButton(page, /^Accept/)).toHaveCount(2);
+  await captureScreen(page, 'invitations');
 });

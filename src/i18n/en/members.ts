@@ -10,7 +10,8 @@ export const members = {
     reviewer: 'Sees only the projects you choose. Comments and approves.',
   },
   groups: { team: 'Team', reviewers: 'Reviewers', invited: 'Invited' },
-  invitedFootnote: 'An invited person joins by signing in with that address.',
+  invitedFootnote:
+    'An invited person joins by signing up with that address, or by accepting in the app.',
   you: '{{name}} (you)',
   invitedOn: 'Invited {{date}}',
   projectCount_zero: 'No projects',
@@ -33,7 +34,23 @@ export const members = {
     resend: 'Resend invitation',
     copy: 'Copy invitation',
     copied: 'Invitation copied.',
-    text: 'Join {{workspace}} on Circletake: open {{server}}/app, enter {{email}} and choose "Email me a sign-in link". In the phone app, set Server to {{server}} first.',
+    text: 'Join {{workspace}} on Circletake: open {{server}}/app, enter {{email}} and choose "Email me a sign-in link". In the phone app, set Server to {{server}} first. If you already have an account, accept the invitation at the top of Projects.',
+  },
+  invitation: {
+    roles: {
+      admin: 'Invited you to join as an admin',
+      member: 'Invited you to join as a member',
+      reviewer: 'Invited you to join as a reviewer',
+    },
+    accept: 'Accept',
+    acceptLabel: 'Accept the invitation to {{workspace}}',
+    accepted: 'You joined {{workspace}}.',
+    decline: 'Decline',
+    declineLabel: 'Decline the invitation to {{workspace}}',
+    declineTitle: 'Decline the invitation?',
+    declineMessage:
+      "The admins of {{workspace}} will see that it's gone. To join later, you'll need a new one.",
+    declineAction: 'Decline invitation',
   },
   remove: {
     action: 'Remove from workspace',

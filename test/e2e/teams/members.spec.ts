@@ -20,7 +20,6 @@ test("an admin invites, promotes and removes someone, and that person's projects
   });
   const client = await createUser(server, 'Noor Haddad');
   const otherEmail = createEmail();
-  const clientPage = await openApp(client, '/app/inbox');
   const page = await openApp(admin, `/app/projects/${project.id}/settings`, {
     permissions: ['clipboard-read'],
   });
@@ -30,8 +29,12 @@ test("an admin invites, promotes and removes someone, and that person's projects
     .getByLabel('Email addresses')
     .fill(`Noor <${client.email}>; ${otherEmail}`);
   await getButton(page, 'Send invitations').tap();
+  await expect(
+    getButton(page, new RegExp(`^${client.email} Invited`)),
+  ).toBeVisible();
+  const clientPage = await openApp(client);
+  await getButton(clientPage, 'Accept the invitation to North Studio').tap();
   await expect(getButton(page, /^Noor Haddad/)).toContainText('1 project');
-  await clientPage.goto('/app');
   await expect(getButton(clientPage, /0 assets/)).toHaveText([/^Alpine spot/]);
 
   await getButton(page, new RegExp(`^${otherEmail} Invited`)).tap();
@@ -49,6 +52,25 @@ test("an admin invites, promotes and removes someone, and that person's projects
   await expect(getHeading(page, 'Remove Noor Haddad?')).toBeVisible();
   await getButton(page, 'Remove from workspace').tap();
   await expect(getHeading(clientPage, 'Create a workspace')).toBeVisible();
+});
+
+test('an invitation appears live, and can be declined', async ({
+  server,
+  studio,
+  openApp,
+}) => {
+  const invitee = await createUser(server);
+  await invitee.post('/workspaces', { name: 'South' });
+  const page = await openApp(invitee);
+  await expect(getHeading(page, 'Create your first project')).toBeVisible();
+  await studio.admin.post(`/workspaces/${studio.workspace.id}/members`, {
+    emails: [invitee.email],
+    role: 'member',
+  });
+  await getButton(page, 'Decline the invitation to North Studio').tap();
+  await getButton(page, 'Decline invitation').tap();
+  await waitForSheetToClose(page);
+  await expect(page.getByText('North Studio')).toHaveCount(0);
 });
 
 test('a project is renamed, restricted and archived in its settings', async ({

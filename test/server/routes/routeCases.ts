@@ -35,6 +35,9 @@ const targetProject = targetRecord(scene => scene.project);
 const targetWorkspace = targetRecord(scene => scene.workspace);
 const targetField = targetRecord(scene => scene.createField());
 const targetInvitation = targetRecord(scene => scene.createInvitation());
+const targetInvitationForAdmin = targetRecord(scene =>
+  scene.createInvitationForAdmin(),
+);
 const targetShare = targetRecord(scene => createShare(scene, [scene.asset]));
 const targetComment = targetRecord((scene, caller) =>
   scene.createComment(caller),
@@ -119,6 +122,8 @@ export const ROUTE_CASES = {
   'PATCH /members/:id': [ADMIN, targetInvitation(() => ({ role: 'member' }))],
   'DELETE /members/:id': [ADMIN, targetInvitation()],
   'POST /members/:id/resend': [ADMIN, targetInvitation()],
+  'POST /invitations/:id/accept': [ADMIN, targetInvitationForAdmin()],
+  'POST /invitations/:id/decline': [ADMIN, targetInvitationForAdmin()],
 
   'POST /fields': [
     ADMIN,

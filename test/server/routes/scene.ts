@@ -71,6 +71,14 @@ export async function createScene(server) {
       );
       return items[0];
     },
+    async createInvitationForAdmin() {
+      const { id } = await outsider.post('/workspaces', { name: createName() });
+      const { items } = await outsider.post(`/workspaces/${id}/members`, {
+        emails: [admin.email],
+        role: 'member',
+      });
+      return items[0];
+    },
     createComment: caller =>
       getCommenter(caller).post(`${assetPath}/comments`, {
         id: randomUUID(),

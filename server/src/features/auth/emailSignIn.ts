@@ -8,11 +8,8 @@ import { HttpError } from '../../platform/http/errors';
 import { enqueueJob } from '../../platform/jobs';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
-import {
-  acceptInvitations,
-  INITIAL_WORKSPACE_NAME,
-  insertWorkspace,
-} from '../workspaces/service';
+import { acceptAllInvitations } from '../members/receivedInvitations';
+import { INITIAL_WORKSPACE_NAME, insertWorkspace } from '../workspaces/service';
 import {
   CHALLENGE_LIFETIME_MINUTES,
   consumeChallenge,
@@ -73,7 +70,9 @@ async function findOrCreateUser(
     .values({ email, createdAt: now })
     .onConflictDoNothing()
     .returning();
-  if (newUser && !(await hasInvitation(tx, email))) {
+  if (newUser && (await hasInvitation(tx, email))) {
+    await acceptAllInvitations(tx, newUser);
+  } else if (newUser) {
     await insertWorkspace(tx, newUser, INITIAL_WORKSPACE_NAME, now);
   }
   const user = newUser ?? (await findUserByEmail(tx, email));
@@ -105,7 +104,6 @@ export async function signInWithEmail(
       );
     }
     const user = await findOrCreateUser(tx, email, now);
-    await acceptInvitations(tx, user);
     return startSession(services, tx, user, 'email');
   });
 }

@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../platform/database';
 import { listMemberships } from '../access/projectAccess';
+import { findUserByEmail } from '../auth/users';
 import { projects } from '../projects/tables';
 import { changesOverview, type Announcement } from '../sync/announcements';
 import { revisions } from '../sync/tables';
@@ -13,6 +14,10 @@ export async function listAnnouncedUserIds(
 ): Promise<string[]> {
   if ('userIds' in announcement) {
     return announcement.userIds;
+  }
+  if ('email' in announcement) {
+    const user = await findUserByEmail(db, announcement.email);
+    return user ? [user.id] : [];
   }
   if ('workspaceId' in announcement) {
     const rows = await db

@@ -11,6 +11,7 @@ import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import { requireWorkspaceAdmin } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
+import { announceToAddress } from '../sync/announcements';
 import { members } from '../workspaces/tables';
 import { sendInvitationMailJob } from './jobs';
 import { getMemberRow, listMemberRecords } from './records';
@@ -59,7 +60,8 @@ export async function inviteMembers(
         projectIds,
       );
     }
-    for (const { id } of rows) {
+    for (const { id, email } of rows) {
+      await announceToAddress(tx, email);
       await enqueueJob(tx, sendInvitationMailJob, {
         memberId: id,
         inviterId: viewer.userId,

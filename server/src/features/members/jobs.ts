@@ -4,8 +4,6 @@ import type { WorkspaceRole } from '../../../../domain/schemas/projects';
 import { defineJob } from '../../platform/jobs';
 import { composeMail } from '../../platform/mailLayout';
 import { users } from '../auth/tables';
-import { findUserByEmail } from '../auth/users';
-import { announceToUsers } from '../sync/announcements';
 import { members, workspaces } from '../workspaces/tables';
 
 const ROLE_DESCRIPTIONS: Record<WorkspaceRole, string> = {
@@ -36,10 +34,6 @@ export const sendInvitationMailJob = defineJob({
       return;
     }
     const { email, role, workspaceName, inviterName } = invitation;
-    const invitee = await findUserByEmail(db, email);
-    if (invitee) {
-      await announceToUsers(db, [invitee.id], 'overview.changed');
-    }
     await mailer.sendMail(
       composeMail(
         email,
@@ -51,7 +45,7 @@ export const sendInvitationMailJob = defineJob({
           },
           {
             type: 'paragraph',
-            text: `To join, open Circletake, enter ${email} and choose "Email me a sign-in link".`,
+            text: `To join, open Circletake, enter ${email} and choose "Email me a sign-in link". If you already have an account, accept the invitation at the top of Projects.`,
           },
           {
             type: 'button',

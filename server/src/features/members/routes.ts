@@ -18,6 +18,7 @@ import {
 } from '../../platform/http/router';
 import { USERS_ONLY } from '../access/routeRules';
 import { inviteMembers, resendInvitation } from './invitations';
+import { acceptInvitation, declineInvitation } from './receivedInvitations';
 import {
   addProjectReviewer,
   changeMemberRole,
@@ -175,6 +176,38 @@ memberRoutes.openapi(
     const { services, viewer } = context.var;
     const { id, memberId } = context.req.valid('param');
     await removeProjectReviewer(services, viewer, id, memberId);
+    return context.json({}, 200);
+  },
+);
+
+memberRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'post',
+    path: '/invitations/{id}/accept',
+    summary: 'Accept an invitation to a workspace',
+    request: { params: idParamsSchema },
+    responses: describeReply(emptySchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    await acceptInvitation(services, viewer, context.req.valid('param').id);
+    return context.json({}, 200);
+  },
+);
+
+memberRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'post',
+    path: '/invitations/{id}/decline',
+    summary: 'Decline an invitation to a workspace',
+    request: { params: idParamsSchema },
+    responses: describeReply(emptySchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    await declineInvitation(services, viewer, context.req.valid('param').id);
     return context.json({}, 200);
   },
 );

@@ -7,7 +7,7 @@ import type { Services } from '../../platform/services';
 import { requireWorkspaceAdmin } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
 import { projectReviewers } from '../projects/tables';
-import { announceToUsers } from '../sync/announcements';
+import { announceToAddress } from '../sync/announcements';
 import { members } from '../workspaces/tables';
 import { getMemberRow, listMemberRecords, type MemberRow } from './records';
 import { addReviewersToProjects } from './reviewerProjects';
@@ -42,8 +42,11 @@ export async function changeMemberRole(
   memberId: string,
   role: WorkspaceRole,
 ): Promise<Member> {
-  await writeMemberAsAdmin(services, viewer, memberId, async tx => {
+  await writeMemberAsAdmin(services, viewer, memberId, async (tx, member) => {
     await tx.update(members).set({ role }).where(eq(members.id, memberId));
+    if (!member.userId) {
+      await announceToAddress(tx, member.email);
+    }
     if (role !== 'reviewer') {
       await tx
         .delete(projectReviewers)
@@ -96,10 +99,8 @@ export function removeProjectReviewer(
 
 async function deleteMember(tx: Executor, member: MemberRow): Promise<void> {
   await tx.delete(members).where(eq(members.id, member.id));
-  // The workspace's own announcement no longer reaches this user.
-  if (member.userId) {
-    await announceToUsers(tx, [member.userId], 'overview.changed');
-  }
+  // The workspace's own announcement reaches only its active members.
+  await announceToAddress(tx, member.email);
 }
 
 export function removeMember(

@@ -11,7 +11,8 @@ const USER_IDS_PER_ANNOUNCEMENT = 150;
 export type Announcement =
   | { projectId: string; revision: number }
   | { userIds: string[]; event: UserEvent }
-  | { workspaceId: string };
+  | { workspaceId: string }
+  | { email: string };
 
 /**
  * Comments and shares are excluded: reviewers must not learn of those they cannot see. A purge is
@@ -51,4 +52,15 @@ export function announceToWorkspace(
   workspaceId: string,
 ): Promise<void> {
   return announce(executor, { workspaceId });
+}
+
+/**
+ * Sends `overview.changed` to the account of `email`, if any, when the transaction commits. The
+ * listener looks the account up, so the request does the same work for every address.
+ */
+export function announceToAddress(
+  executor: Executor,
+  email: string,
+): Promise<void> {
+  return announce(executor, { email });
 }

@@ -9,9 +9,10 @@ import type { UserViewer, Viewer, VisitorViewer } from '../access/viewer';
 import { isSignUpAllowed } from '../auth/signUpRules';
 import { getUserRow } from '../auth/users';
 import { listVisibleFields } from '../fields/records';
+import { listInvitations } from '../members/receivedInvitations';
 import { listProjectRecords } from '../projects/records';
 import { listVisiblePeople } from '../workspaces/people';
-import { acceptInvitations, listWorkspaces } from '../workspaces/service';
+import { listWorkspaces } from '../workspaces/service';
 
 type OverviewContent = Omit<Overview, 'serverTime'>;
 
@@ -21,13 +22,14 @@ async function readUserOverview(
 ): Promise<OverviewContent> {
   const { db, settings } = services;
   const user = await getUserRow(db, viewer.userId);
-  await acceptInvitations(db, user);
+  const invitations = await listInvitations(db, user.email);
   const workspaces = await listWorkspaces(db, user.id);
   const memberships = await listUserMemberships(db, user.id);
   const projectIds = memberships.map(({ project }) => project.id);
   return {
     canCreateWorkspace: isSignUpAllowed(settings, user.email),
     workspaces,
+    invitations,
     projects: await listProjectRecords(db, memberships),
     fields: await listVisibleFields(db, workspaces, projectIds),
     people: await listVisiblePeople(services, workspaces, projectIds),
@@ -65,6 +67,7 @@ async function readVisitorOverview(
   return {
     canCreateWorkspace: false,
     workspaces: [],
+    invitations: [],
     projects: [project],
     fields: [],
     people: [],

@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { MAX_PROJECT_NAME_LENGTH } from '../../../../domain/limits';
 import type { Workspace } from '../../../../domain/schemas/projects';
 import { truncateCharacters } from '../../../../domain/text';
@@ -109,19 +109,4 @@ export async function nameInitialWorkspace(
         eq(workspaces.name, INITIAL_WORKSPACE_NAME),
       ),
     );
-}
-
-/** Activates the memberships invited under the user's address. Only the user's own request may cause this. */
-export async function acceptInvitations(
-  executor: Executor,
-  user: UserRow,
-): Promise<void> {
-  const accepted = await executor
-    .update(members)
-    .set({ userId: user.id })
-    .where(and(eq(members.email, user.email), isNull(members.userId)))
-    .returning({ workspaceId: members.workspaceId });
-  for (const { workspaceId } of accepted) {
-    await announceToWorkspace(executor, workspaceId);
-  }
 }

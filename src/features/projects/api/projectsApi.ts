@@ -51,3 +51,21 @@ export async function leaveWorkspace(
 ): Promise<void> {
   await api.request('POST', `/workspaces/${workspaceId}/leave`, emptySchema);
 }
+
+export async function acceptInvitation(
+  api: ApiClient,
+  invitationId: string,
+): Promise<void> {
+  await api.request('POST', `/invitations/${invitationId}/accept`, emptySchema);
+}
+
+export async function declineInvitation(
+  api: ApiClient,
+  invitationId: string,
+): Promise<void> {
+  await api.request(
+    'POST',
+    `/invitations/${invitationId}/decline`,
+    emptySchema,
+  );
+}

@@ -13,6 +13,7 @@ import { Screen } from '../../../shared/ui/Screen';
 import { useCurrentWorkspace } from '../../../sync/overviewHooks';
 import { useSync, useSyncState } from '../../../sync/syncContext';
 import { createProject } from '../api/projectsApi';
+import { InvitationList } from '../components/InvitationList';
 import { NewWorkspaceSheet } from '../components/NewWorkspaceSheet';
 import { OverviewPlaceholder } from '../components/OverviewPlaceholder';
 import {
@@ -100,6 +101,7 @@ export function ProjectsScreen(): ReactNode {
           )
         }
       />
+      {overview && <InvitationList invitations={overview.invitations} />}
       {renderBody()}
       {workspace && (
         <PromptSheet
