@@ -1,12 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { afterEach, beforeAll, expect, test } from 'vitest';
+import { afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { MemoryStorage } from '../../../dev/memoryStorage';
 import { uploadFile } from '../../../dev/uploadFile';
 import { CHUNK_BYTES } from '../../../domain/limits';
 import { assets } from '../../../server/src/features/assets/tables';
 import { folders } from '../../../server/src/features/folders/tables';
 import { deleteIdleUploads } from '../../../server/src/features/uploads/jobs';
+import { CLAIM_TIMEOUT_MS } from '../../../server/src/features/uploads/receiveChunk';
+import { uploadChunks } from '../../../server/src/features/uploads/tables';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createStudio, createUser, type Studio } from '../../support/studio';
 import { downloadOriginal, openUpload } from '../../support/uploadSteps';
@@ -31,6 +33,7 @@ beforeAll(async () => {
 
 afterEach(async () => {
   Object.assign(storage, { forceMismatch: false, isFull: false });
+  server.clock.offsetMs = 0;
   storage.objects.clear();
   storage.partsByMultipartId.clear();
   await server.db.delete(assets);
@@ -58,6 +61,23 @@ async function sweepAfterDays(dayCount: number) {
   server.clock.offsetMs = dayCount * DAY_MS;
   await deleteIdleUploads(server.services);
   server.clock.offsetMs = 0;
+}
+
+/** Sends wrong bytes whose write to storage hangs. Resolves to a function that finishes it. */
+async function startStalledWrite(upload) {
+  let resumeWrite;
+  vi.spyOn(storage, 'writePart').mockImplementationOnce(async (...args) => {
+    await new Promise(resolve => {
+      resumeWrite = resolve;
+    });
+    return storage.writePart(...args);
+  });
+  const reply = upload.sendChunk(0, randomBytes(SMALL_FILE.length));
+  await vi.waitUntil(() => resumeWrite, { timeout: 20_000 });
+  return () => {
+    resumeWrite();
+    return reply;
+  };
 }
 
 test('chunks that arrive out of order and twice give the same bytes', async () => {
@@ -99,6 +119,35 @@ test('a chunk sent again replaces a damaged one', async () => {
   expect(await downloadOriginal(studio.member, body.assetId)).toEqual(
     SMALL_FILE,
   );
+});
+
+test('a chunk that is being written refuses other bytes', async () => {
+  const upload = await openUpload(studio.member, folderId, SMALL_FILE);
+  const finishWrite = await startStalledWrite(upload);
+  const { body } = await upload.sendChunk(0);
+  await finishWrite();
+  expect(body.code).toBe('busy');
+});
+
+test('the claim of a server killed mid-write expires', async () => {
+  const upload = await openUpload(studio.member, folderId, SMALL_FILE);
+  await upload.sendChunk(0, randomBytes(SMALL_FILE.length));
+  await server.db.update(uploadChunks).set({ writerCount: 1, partTag: null });
+  server.clock.offsetMs = CLAIM_TIMEOUT_MS + 1000;
+  await upload.sendChunk(0);
+  const { body } = await upload.complete();
+  expect(await downloadOriginal(studio.member, body.assetId)).toEqual(
+    SMALL_FILE,
+  );
+});
+
+test('a write that outlives its claim marks the chunk as missing', async () => {
+  const upload = await openUpload(studio.member, folderId, SMALL_FILE);
+  const finishWrite = await startStalledWrite(upload);
+  server.clock.offsetMs = CLAIM_TIMEOUT_MS + 1000;
+  await upload.sendChunk(0);
+  await finishWrite();
+  expect((await studio.member.get(upload.path)).receivedChunks).toEqual([]);
 });
 
 test('a chunk sent after completion leaves the original alone', async () => {
