@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 import {
   createSound,
@@ -8,8 +9,15 @@ import {
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createStudio, type Studio } from '../../support/studio';
 import { ingestFile } from '../../support/uploadSteps';
-import { getStoredPath } from './inspection';
+import {
+  decodeFirstFrame,
+  expectColor,
+  getStoredPath,
+  readColor,
+  type Color,
+} from './inspection';
 
+const BROWN: Color = [160, 112, 80];
 const PLAIN_FILE = {
   kind: 'file',
   thumbnails: [],
@@ -66,6 +74,43 @@ test('cover art is the thumbnail, not a video', async () => {
     width: null,
     thumbKey: expect.any(String),
   });
+});
+
+test('a CMYK JPEG is an image with sRGB previews', async () => {
+  const [r, g, b] = BROWN;
+  const jpeg = await sharp({
+    create: { width: 60, height: 40, channels: 3, background: { r, g, b } },
+  })
+    .withIccProfile('cmyk')
+    .toColourspace('cmyk')
+    .jpeg()
+    .toBuffer();
+  expect((await sharp(jpeg).metadata()).space).toBe('cmyk');
+
+  const asset = await ingestFile(studio, jpeg);
+  expect(asset).toMatchObject({ kind: 'image', previewError: null });
+  const previewPath = getStoredPath(server, asset.renditions[0].key);
+  expect((await sharp(previewPath).metadata()).space).toBe('srgb');
+  // The round trip through the CMYK profile shifts a channel by up to 13.
+  expectColor(await readColor(previewPath), BROWN, 20);
+});
+
+test('an MXF of MPEG-2 and PCM is a video with a rendition', async () => {
+  const path = await generateMedia(
+    'Master.mxf',
+    `-f lavfi -i color=0xa07050:s=160x90:r=25:d=0.4 -f lavfi -i sine=r=48000:d=0.4
+     -c:v mpeg2video -pix_fmt yuv422p -c:a pcm_s24le`,
+  );
+  const asset = await ingestFile(studio, path);
+  expect(asset).toMatchObject({
+    kind: 'video',
+    width: 160,
+    height: 90,
+    durationMs: 400,
+    previewError: null,
+  });
+  const renditionPath = getStoredPath(server, asset.renditions[0].key);
+  expectColor(await readColor(await decodeFirstFrame(renditionPath)), BROWN);
 });
 
 test('the name does not decide the kind', async () => {
