@@ -1,3 +1,4 @@
+import type { SharedValue } from 'react-native-reanimated';
 import type { ItemType } from '../../../domain/names';
 import type { ProjectPermission } from '../../../domain/permissions';
 import type { FieldDefinition } from '../../../domain/schemas/fields';
@@ -12,6 +13,8 @@ export interface TileSettings {
   folderId: string;
   view: ViewPrefs;
   metrics: TileMetrics;
+  /** The table's horizontal scroll offset. */
+  scrollX: SharedValue<number>;
   fontScale: number;
   fields: FieldDefinition[];
   people: Person[];

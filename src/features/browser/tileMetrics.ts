@@ -48,6 +48,8 @@ export interface TileMetrics {
   textWidth: number;
   /** Exceeds the available width when a table has too many columns to fit. */
   contentWidth: number;
+  /** How far the content scrolls horizontally. */
+  maxScrollX: number;
 }
 
 export function getTableColumnWidth(fieldKey: string): number {
@@ -78,6 +80,7 @@ function measureGrid(view: ViewPrefs, width: number): TileMetrics {
     folderWidth: getColumnWidth(columnCounts.folder),
     textWidth: tileWidth,
     contentWidth: width,
+    maxScrollX: 0,
   };
 }
 
@@ -102,6 +105,7 @@ function measureList(
     folderWidth: contentWidth,
     textWidth: contentWidth - fixedWidth,
     contentWidth,
+    maxScrollX: contentWidth - width,
   };
 }
 

@@ -18,6 +18,7 @@ import {
   getRadio,
   groupBy,
   openBrowser,
+  selectTiles,
   sortBy,
 } from '../support/browserSteps';
 import { expect, test } from '../support/fixtures';
@@ -244,4 +245,44 @@ test('on a tablet the list is a table whose headers sort, folders first', async 
   await expectTiles(page, ['Wides', 'Take 10', 'Take 2', 'Take 1']);
   await getButton(page, 'Sorted by Rating, Ascending').tap();
   await expectTiles(page, ['Wides', 'Take 2', 'Take 10', 'Take 1']);
+});
+
+test('a table that scrolls sideways keeps the row menu and the checkbox in view', async ({
+  studio,
+  openApp,
+}) => {
+  await seedFolder(studio, [{ name: 'Take 1', rating: 3 }, { name: 'Take 2' }]);
+  const page = await openBrowser(openApp, studio, { device: TABLET });
+  await groupBy(page, 'Status');
+  await getButton(page, 'View').tap();
+  await getRadio(page, 'List').tap();
+  for (const name of [
+    'Tags',
+    'Date added',
+    'File size',
+    'Duration',
+    'Uploaded by',
+  ]) {
+    await page.getByRole('switch', { name }).tap();
+  }
+  await closeSheet(page);
+  const lastColumn = page.getByRole('button', { name: /^Sort by/ }).last();
+  const menuButton = getButton(page, 'Actions for Take 1');
+  await expect(lastColumn).not.toBeInViewport();
+  await expect(menuButton).toBeInViewport({ ratio: 0.9 });
+
+  await lastColumn.scrollIntoViewIfNeeded();
+  await expect(menuButton).toBeInViewport({ ratio: 0.9 });
+  await expect
+    .poll(async () => (await menuButton.boundingBox()).x)
+    .toBeGreaterThan((await lastColumn.boundingBox()).x);
+
+  await getButton(page, /^Sorted by Name/).evaluate(header =>
+    header.scrollIntoView({ inline: 'end' }),
+  );
+  await selectTiles(page, 'Take 1');
+  await expect(getCheckbox(page, 'Take 1').locator('svg')).toBeInViewport();
+  await expect(
+    page.getByRole('checkbox', { name: /^Select all in/ }).first(),
+  ).toBeInViewport();
 });

@@ -15,6 +15,7 @@ import { useBrowserState } from '../../browserStore';
 import { getFieldLabel } from '../../fieldText';
 import { useTileSettings } from '../../tileContext';
 import { GROUP_HEADER_HEIGHT } from '../../tileMetrics';
+import { PinnedCell } from '../tiles/PinnedCell';
 import { SelectionMark } from '../tiles/SelectionMark';
 
 interface Props {
@@ -91,15 +92,17 @@ export function GroupHeader({
         />
       </Touchable>
       {isSelected !== null && (
-        <Touchable
-          role="checkbox"
-          aria-label={t('group.select', { name })}
-          aria-checked={isSelected}
-          onPress={() => toggleItems(group.assetIds)}
-          style={styles.checkbox}
-        >
-          <SelectionMark isSelected={isSelected} />
-        </Touchable>
+        <PinnedCell>
+          <Touchable
+            role="checkbox"
+            aria-label={t('group.select', { name })}
+            aria-checked={isSelected}
+            onPress={() => toggleItems(group.assetIds)}
+            style={styles.checkbox}
+          >
+            <SelectionMark isSelected={isSelected} />
+          </Touchable>
+        </PinnedCell>
       )}
     </View>
   );

@@ -1,16 +1,15 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
 } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import type { ItemType } from '../../../../../domain/names';
 import type { Folder } from '../../../../../domain/schemas/folders';
 import { useLatestCallback } from '../../../../shared/hooks/useLatestCallback';
@@ -74,6 +73,11 @@ export function ItemList({
     transform: [{ scale: previewScale.get() }],
   }));
 
+  const scrollX = useSharedValue(0);
+  const trackScrollX = useAnimatedScrollHandler(event => {
+    scrollX.set(event.contentOffset.x);
+  });
+
   const onPressItem = useLatestCallback((type: ItemType, id: string) => {
     const { selectedIds, toggleItems } = store.getState();
     if (drag.isLongPressRelease()) {
@@ -116,6 +120,7 @@ export function ItemList({
     folderId,
     view,
     metrics,
+    scrollX,
     fontScale: Math.min(fontScale, MAX_FONT_SCALE),
     fields,
     people,
@@ -130,11 +135,12 @@ export function ItemList({
 
   return (
     <TileContext value={settings}>
-      <ScrollView
+      <Animated.ScrollView
         horizontal
         scrollsToTop={false}
         scrollEnabled={isTable}
         bounces={false}
+        onScroll={trackScrollX}
       >
         <View style={{ width: metrics.contentWidth }}>
           {isTable && <TableHeader onSort={updateView} />}
@@ -156,7 +162,7 @@ export function ItemList({
             </View>
           </GestureDetector>
         </View>
-      </ScrollView>
+      </Animated.ScrollView>
     </TileContext>
   );
 }

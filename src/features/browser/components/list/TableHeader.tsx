@@ -11,6 +11,7 @@ import { getFieldLabel } from '../../fieldText';
 import { useTileSettings } from '../../tileContext';
 import { getTableColumnWidth } from '../../tileMetrics';
 import { SORT_ICONS } from '../sheets/SortSheet';
+import { PinnedCell } from '../tiles/PinnedCell';
 
 export function TableHeader({
   onSort,
@@ -57,6 +58,7 @@ export function TableHeader({
   return (
     <View style={styles.header}>
       {['name', ...view.visibleFields].map(renderColumn)}
+      <PinnedCell />
     </View>
   );
 }

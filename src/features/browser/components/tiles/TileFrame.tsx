@@ -12,6 +12,7 @@ import { Icon } from '../../../../shared/ui/Icon';
 import { Touchable } from '../../../../shared/ui/Touchable';
 import { useBrowserState, useBrowserStore } from '../../browserStore';
 import { useTileSettings } from '../../tileContext';
+import { PinnedCell } from './PinnedCell';
 import { SelectionMark } from './SelectionMark';
 
 const RING_WIDTH = 2;
@@ -77,21 +78,23 @@ export function TileFrame({
       />
       {children}
       {hasMenu[type] && !isSelecting && (
-        <Touchable
-          aria-label={t('tile.actions', { name })}
-          onPress={() => store.getState().openSheet('itemMenu', [id])}
-          style={
-            isPicture
-              ? [styles.gridMenu, { top: height - GRID_MENU_OVERLAP }]
-              : styles.menu
-          }
-        >
-          <Icon
-            name="more-horiz"
-            size={isGrid ? GRID_MENU_ICON_SIZE : 20}
-            color="inkSoft"
-          />
-        </Touchable>
+        <PinnedCell>
+          <Touchable
+            aria-label={t('tile.actions', { name })}
+            onPress={() => store.getState().openSheet('itemMenu', [id])}
+            style={
+              isPicture
+                ? [styles.gridMenu, { top: height - GRID_MENU_OVERLAP }]
+                : styles.menu
+            }
+          >
+            <Icon
+              name="more-horiz"
+              size={isGrid ? GRID_MENU_ICON_SIZE : 20}
+              color="inkSoft"
+            />
+          </Touchable>
+        </PinnedCell>
       )}
       {isSelecting && !isRemoved && (
         <Pressable
@@ -107,7 +110,9 @@ export function TileFrame({
           {isPicture && isSelected && (
             <View style={[styles.ring, { height: height + 2 * RING_WIDTH }]} />
           )}
-          <SelectionMark isSelected={isSelected} isOnMedia={isPicture} />
+          <PinnedCell isSelected={isSelected} style={styles.pinnedMark}>
+            <SelectionMark isSelected={isSelected} isOnMedia={isPicture} />
+          </PinnedCell>
         </Pressable>
       )}
     </View>
@@ -161,6 +166,7 @@ const useStyles = defineStyles(colors => ({
     justifyContent: 'center',
     paddingRight: SPACE.md,
   },
+  pinnedMark: { alignItems: 'center', paddingLeft: SPACE.xs },
   cardCheckbox: { paddingRight: SPACE.sm },
   pictureCheckbox: { alignItems: 'flex-end', padding: 4 },
   ring: {
