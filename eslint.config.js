@@ -86,6 +86,14 @@ export default [
     files: ['{src,domain}/**/*.{ts,tsx}'],
     ignores: ['src/device/browser/**'],
     rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          message:
+            'Import date-fns/NAME: Metro would bundle the whole library.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         ...[

@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import react from '@vitejs/plugin-react';
 import type { InlineConfig } from 'vite';
-import { createBabelPlugin } from './viteBabelPlugin.ts';
+import { createWorkletsPlugin } from './viteWorkletsPlugin.ts';
 
 // Libraries ship their browser code in `.web.js` files. Our own source has none.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
@@ -16,7 +16,8 @@ export function createWebConfig(
     root: resolve(entryDirectory),
     base: '/app/',
     publicDir: resolve('web/public'),
-    plugins: [createBabelPlugin(), react()],
+    // React Compiler's native port; its Babel plugin would triple the time of a cold build.
+    plugins: [react({ compiler: true }), createWorkletsPlugin()],
     define: { global: 'globalThis', __DEV__: String(mode === 'development') },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

@@ -1,11 +1,9 @@
-import {
-  differenceInMinutes,
-  format,
-  isSameDay,
-  isSameYear,
-  parseISO,
-  subDays,
-} from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
 import prettyBytes from 'pretty-bytes';
 import type { Author } from '../../domain/schemas/assets';
 import { i18n } from '../i18n';

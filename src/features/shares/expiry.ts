@@ -1,4 +1,8 @@
-import { addDays, endOfDay, format, max, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { endOfDay } from 'date-fns/endOfDay';
+import { format } from 'date-fns/format';
+import { max } from 'date-fns/max';
+import { parseISO } from 'date-fns/parseISO';
 
 /** The last instant of a `YYYY-MM-DD` date in this device's time zone. */
 export function toExpiryInstant(date: string): string {

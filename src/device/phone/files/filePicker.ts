@@ -6,7 +6,7 @@ import {
   types,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { Platform } from 'react-native';
 import {
   launchCamera,

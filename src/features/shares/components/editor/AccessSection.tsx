@@ -1,4 +1,4 @@
-import { isPast } from 'date-fns';
+import { isPast } from 'date-fns/isPast';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
