@@ -129,6 +129,8 @@ test('image and sound', async ({ studio, openApp }) => {
   await page.goto(getPlayerPath(sound));
   await player.tapSlider(0.4);
   await captureScreen(page, 'player-sound');
+  await player.toggleMenuSwitch('Next after rating or deciding');
+  await captureScreen(page, 'player-auto-advance', ALL_SIZES);
 });
 
 test('no preview', async ({ studio, openApp }) => {

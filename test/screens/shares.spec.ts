@@ -5,7 +5,9 @@ import { controlShare, openShare } from '../e2e/shares/sharePage';
 import { test } from '../e2e/support/fixtures';
 import { postComment } from '../support/comments';
 import { createShare, openNamedVisit, openVisit } from '../support/shareSteps';
+import { seedAsset } from '../support/studio';
 import { setStatus } from '../support/teamSteps';
+import { captureLoadStates } from './captureLoadStates';
 import { captureScreen } from './captureScreen';
 
 async function seedShares(server, studio) {
@@ -98,5 +100,23 @@ test("the recipient's share screens", async ({ server, studio, openApp }) => {
       await page.goto(share.url);
       await captureScreen(page, 'link-cover');
     }
+  }
+});
+
+test('loading and error states', async ({ studio, openApp }) => {
+  const share = await createShare(studio, [await seedAsset(studio)]);
+  const screens = {
+    shares: '/app/shares',
+    'share-details': `/app/shares/${share.id}`,
+    link: `/s/${share.token}`,
+  };
+  for (const [name, path] of Object.entries(screens)) {
+    await captureLoadStates(
+      openApp,
+      studio.admin,
+      path,
+      /\d\/(shares|share-links\/\w+\/visits)/,
+      name,
+    );
   }
 });

@@ -11,6 +11,8 @@ export interface LinkHost {
   /** Null shows the gallery. */
   target: ShareTarget | null;
   onTargetChange: (target: ShareTarget | null) => void;
+  /** False while another screen of the app covers the share. */
+  isActive?: boolean;
   /** Returns to the app. The share page has nowhere to return to. */
   onClose?: () => void;
 }

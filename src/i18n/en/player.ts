@@ -25,6 +25,7 @@ export const player = {
   },
   review: {
     status: 'Status: {{status}}',
+    rating: 'Rating: {{rating}}',
     approve: 'Approve',
     approved: 'Approved',
     requestChanges: 'Request changes',

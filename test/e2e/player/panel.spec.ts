@@ -1,5 +1,6 @@
 import { PREVIEW_ERRORS } from '../../../server/src/media/previewErrors';
 import { PHONE, TABLET } from '../../support/chromium';
+import { listComments } from '../../support/comments';
 import { createClip, createStill } from '../../support/mediaFixtures';
 import { seedAsset } from '../../support/studio';
 import { getPointIn } from '../../support/touch';
@@ -46,9 +47,25 @@ test('deciding and rating', async ({ studio, openApp }) => {
     await expect(page.getByText('1 of 3')).toBeVisible();
   });
 
+  await test.step('the decisions stay in view on a phone on its side', async () => {
+    await page.setViewportSize({ width: 844, height: 390 });
+    await expect(page.getByRole('tablist')).toBeHidden();
+    await expect(page.getByText('Alex Lund requested changes')).toBeVisible();
+    await page.setViewportSize({ width: 360, height: 740 });
+    await expect(page.getByRole('tablist')).toBeVisible();
+  });
+
+  await test.step('on a narrow bar the stars open a sheet', async () => {
+    await getButton('Rating: No rating').tap();
+    await page.getByRole('radio', { name: '2 stars' }).tap();
+    await expect(getButton('Rating: 2 stars')).toBeVisible();
+  });
+
   await test.step('with the option on, each asset takes one tap', async () => {
     await player.toggleMenuSwitch('Next after rating or deciding');
-    await page.getByRole('radio', { name: '4 stars' }).tap();
+    const star = page.getByRole('radio', { name: '4 stars' });
+    expect((await star.boundingBox()).width).toBeGreaterThanOrEqual(44);
+    await star.tap();
     await expect(page.getByText('2 of 3')).toBeVisible();
     await getButton('Approve').tap();
     await expect(page.getByText('3 of 3')).toBeVisible();
@@ -177,4 +194,11 @@ test('a linked comment opens its own version', async ({ studio, openApp }) => {
   const page = await openApp(studio.member, path);
   await expect(page.getByText(/\bv1\b/).first()).toBeVisible();
   await expect(page.getByText('Too warm')).toBeVisible();
+
+  await test.step('which stays when the comment is deleted', async () => {
+    const [comment] = await listComments(studio.admin, asset);
+    await studio.admin.delete(`/comments/${comment.id}`);
+    await expect(page.getByText('Too warm')).toBeHidden();
+    await expect(page.getByText('v1', { exact: true })).toBeVisible();
+  });
 });

@@ -174,7 +174,7 @@ test('keyboard and mouse', async ({ studio, openApp }) => {
     await page.getByRole('textbox').pressSequentially('m 5');
     await expect(page.getByRole('textbox')).toHaveValue('m 5');
     await expect(video).toHaveJSProperty('muted', true);
-    await expect(page.getByRole('radio', { name: '3 stars' })).toBeChecked();
+    await expect(player.getButton('Rating: 3 stars')).toBeVisible();
   });
 
   await test.step('the wheel zooms up to 400%', async () => {

@@ -4,6 +4,7 @@ import { seedAsset } from '../../support/studio';
 import { setStatus } from '../../support/teamSteps';
 import { createTouchscreen, getPointIn } from '../../support/touch';
 import { getPlayerPath } from '../player/playerPage';
+import { openBrowser, selectTiles } from '../support/browserSteps';
 import { expect, test } from '../support/fixtures';
 import { controlShare } from './sharePage';
 
@@ -125,6 +126,11 @@ test("a share's page extends, follows its guests live, edits and revokes", async
     { id: hero.id, verdict: 'approved' },
   ]);
 
+  await admin.post(`/projects/${project.id}/items/delete`, {
+    items: [{ type: 'asset', id: teaser.id }],
+  });
+  await expect(getText('1 view · 1 of 1 approved')).toBeVisible();
+
   await getButton('Revoke link').tap();
   await tapInDialog('Revoke link');
   await expect(getText(/^Revoked$/)).toBeVisible();
@@ -147,4 +153,30 @@ test('a share started in the Player holds its asset, and asks before it is disca
   await getButton('Back').tap();
   await tapInDialog('Discard');
   await expect(page.getByTestId('stage')).toBeVisible();
+});
+
+test("a share starts from the Browser's row menu or selection", async ({
+  studio,
+  openApp,
+}) => {
+  for (const name of ['A.mp4', 'B.mp4', 'C.mp4']) {
+    await seedAsset(studio, { name });
+  }
+  const page = await openBrowser(openApp, studio);
+  const { getButton, tapInDialog } = controlShare(page);
+  const expectEditorAssets = async (names: string[]) => {
+    await expect(page.getByTestId(/^drag-/)).toHaveCount(names.length);
+    for (const name of names) {
+      await expect(page.getByTestId(`drag-${name}`)).toBeVisible();
+    }
+  };
+
+  await getButton('Actions for B.mp4').tap();
+  await tapInDialog('Share');
+  await expectEditorAssets(['B.mp4']);
+  await getButton('Back').tap();
+
+  await selectTiles(page, 'A.mp4', 'C.mp4');
+  await getButton('Share').tap();
+  await expectEditorAssets(['A.mp4', 'C.mp4']);
 });

@@ -300,6 +300,22 @@ test('another version keeps the time at a different rate', async () => {
   expect(getState()).toMatchObject({ positionMs: 10_000, frame: 500 });
 });
 
+test('switching to a shorter version during playback stops at its end', async () => {
+  const { controller, detachPlayer, getState } = await openClip(
+    'android',
+    MINUTE_CLIP,
+  );
+  controller.skipTime(30_000);
+  controller.play();
+  await advanceTime();
+  detachPlayer();
+  const { player } = attachPlayer(controller, 'android');
+  controller.setClip(createConstantClip(24_000, 1001, 240));
+  await advanceTime();
+  expect(getState()).toMatchObject({ isPlaying: false, frame: 239 });
+  expect(player.shownFrame).toBe(239);
+});
+
 test('rewinding doubles its speed when asked again', async () => {
   const { controller, getState } = await openClip('web', MINUTE_CLIP);
   const rewinder = new Rewinder(controller);

@@ -57,9 +57,11 @@ export class PlaybackController {
 
   setClip(clip: Clip): void {
     const position = transferPosition(this.state, this.state.clip, clip);
+    const hasMoved = position.positionMs !== this.state.positionMs;
     this.store.setState({ clip, ...position });
-    if (!this.state.isPlaying) {
+    if (hasMoved || !this.state.isPlaying) {
       this.sendSeek();
+      this.stopIfAtEnd();
     }
   }
 

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
 import { findVersion } from '../../../../domain/versions';
 import { useViewer } from '../../../shared/api/viewerContext';
@@ -30,9 +30,11 @@ function DecisionIcon({
 export function DecisionSummary({
   asset,
   version,
+  style,
 }: {
   asset: Asset;
   version: Version;
+  style?: StyleProp<ViewStyle>;
 }): ReactNode {
   const { t } = useTranslation('player');
   const { author } = useViewer();
@@ -89,7 +91,7 @@ export function DecisionSummary({
         })}
         hitSlop={{ bottom: SPACE.sm }}
         onPress={() => setIsOpen(true)}
-        style={styles.summary}
+        style={[styles.summary, style]}
       >
         {groups.map(({ status, text }) => (
           <View key={status} style={styles.group}>

@@ -8,6 +8,7 @@ import { IconButton } from '../../../shared/ui/IconButton';
 import { Text } from '../../../shared/ui/Text';
 import { usePlayerTitles } from '../hooks/usePlayerTitles';
 import { usePlayer } from '../playerContext';
+import { DecisionSummary } from './DecisionSummary';
 import { MediaControls } from './MediaControls';
 import { PlayerMenu } from './PlayerMenu';
 import { ReviewControls } from './ReviewControls';
@@ -21,12 +22,14 @@ interface Props {
   /** Null on an upright screen, which has no room for a side panel. */
   sidePanel: SidePanelToggle | null;
   onInteraction: () => void;
+  onBottomHeightChange: (height: number) => void;
 }
 
 /** The header, transport and review controls, laid over a stage that fills the screen. */
 export function ImmersiveControls({
   sidePanel,
   onInteraction,
+  onBottomHeightChange,
 }: Props): ReactNode {
   const { t } = useTranslation(['player', 'common']);
   const { asset, version, fullScreen, closePlayer } = usePlayer();
@@ -76,7 +79,17 @@ export function ImmersiveControls({
       <View
         style={styles.bottom}
         onStartShouldSetResponderCapture={observeTouch}
+        onLayout={event =>
+          onBottomHeightChange(event.nativeEvent.layout.height)
+        }
       >
+        {asset && version && !sidePanel?.isOpen && (
+          <DecisionSummary
+            asset={asset}
+            version={version}
+            style={styles.decisions}
+          />
+        )}
         <MediaControls />
         {!sidePanel && <View style={styles.lowerReview}>{reviewControls}</View>}
       </View>
@@ -102,6 +115,11 @@ const styles = StyleSheet.create({
     bottom: 0,
     width: '100%',
     backgroundColor: MEDIA_COLORS.overlay,
+  },
+  decisions: {
+    alignSelf: 'flex-start',
+    paddingTop: 8,
+    paddingHorizontal: SPACE.md,
   },
   lowerReview: { paddingHorizontal: SPACE.md },
 });

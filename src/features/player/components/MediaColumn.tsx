@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { HEADER_HEIGHT } from '../../../shared/theme/metrics';
 import { DrawingTools } from '../../comments/components/DrawingTools';
 import { useStageMode } from '../../comments/hooks/useStageMode';
-import { isPlayable } from '../../playback/mediaKinds';
+import { hasPicture, isPlayable } from '../../playback/mediaKinds';
 import { FloatingCompareBar } from '../../versions/components/compare/CompareBar';
 import { useControlsVisibility } from '../hooks/useControlsVisibility';
 import type { LayoutKind } from '../layoutRules';
@@ -31,8 +31,13 @@ export function MediaColumn({
   const stageMode = useStageMode();
   const isImmersive = layout === 'immersive';
   const controls = useControlsVisibility(playback.controller, isImmersive);
+  // A notice covers the stage's tap area, so hidden controls could not be shown again.
+  const canHideControls = hasPicture(version) || isPlayable(version);
   const showsOverlaidControls =
-    isImmersive && stageMode === 'view' && controls.isVisible;
+    isImmersive &&
+    stageMode === 'view' &&
+    (controls.isVisible || !canHideControls);
+  const [bottomControlsHeight, setBottomControlsHeight] = useState(0);
   const topInset = showsOverlaidControls ? HEADER_HEIGHT : 0;
 
   const handleStageTap = (): void => {
@@ -50,6 +55,7 @@ export function MediaColumn({
       <PlayerStage
         isOverlayEditing={stageMode !== 'view'}
         topInset={topInset}
+        bottomInset={showsOverlaidControls ? bottomControlsHeight : 0}
         onTap={handleStageTap}
       />
       {stageMode === 'draw' && <DrawingTools />}
@@ -60,6 +66,7 @@ export function MediaColumn({
         <ImmersiveControls
           sidePanel={sidePanel}
           onInteraction={controls.cancelTimeout}
+          onBottomHeightChange={setBottomControlsHeight}
         />
       )}
       {!isImmersive && stageMode !== 'draw' && (

@@ -1,12 +1,14 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useHardwareBack } from '../../../shared/hooks/useHardwareBack';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
 import { TABLET_MIN_WIDTH } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
 import { Screen } from '../../../shared/ui/Screen';
 import { DrawingHeader } from '../../comments/components/DrawingHeader';
 import { useStageMode } from '../../comments/hooks/useStageMode';
+import { useVersionSession } from '../../versions/sessionContext';
 import { usePanelCollapse } from '../hooks/usePanelCollapse';
 import { usePlayerKeys } from '../hooks/usePlayerKeys';
 import { useTypingArea } from '../hooks/useTypingArea';
@@ -30,10 +32,15 @@ export function PlayerLayout({
   onDrawingChange: ((isDrawing: boolean) => void) | undefined;
 }): ReactNode {
   const styles = useStyles();
-  const { assetIds, version, fullScreen, linkedCommentId } = usePlayer();
+  const { assetIds, version, fullScreen, linkedCommentId, isActive } =
+    usePlayer();
   const [advancesAutomatically] = usePreference(AUTO_ADVANCE_PREFERENCE);
   const isDrawing = useStageMode() === 'draw';
   usePlayerKeys(!isDrawing);
+  const { comparison } = useVersionSession();
+  useHardwareBack(isActive && comparison !== null, () =>
+    comparison?.endComparison(),
+  );
   const reportDrawing = useEffectEvent(() => onDrawingChange?.(isDrawing));
   useEffect(() => {
     reportDrawing();

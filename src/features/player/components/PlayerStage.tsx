@@ -17,11 +17,12 @@ import { usePlayer } from '../playerContext';
 interface Props {
   isOverlayEditing: boolean;
   topInset: number;
+  bottomInset: number;
   onTap: () => void;
 }
 
 /** Gives the stage the current asset, its neighbours, the comment overlay and the wipe. */
-export function PlayerStage(props: Props): ReactNode {
+export function PlayerStage({ bottomInset, ...props }: Props): ReactNode {
   const { t } = useTranslation(['player', 'common']);
   const player = usePlayer();
   const { projectId, assetIds, index, exportVersion } = player;
@@ -80,7 +81,7 @@ export function PlayerStage(props: Props): ReactNode {
           )
         }
       />
-      {allowsWipe && <WipeDivider />}
+      {allowsWipe && <WipeDivider bottomInset={bottomInset} />}
     </View>
   );
 }

@@ -3,52 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
 import { useViewer } from '../../../shared/api/viewerContext';
+import { usePreference } from '../../../shared/preferences/preferenceStore';
 import { HEADER_HEIGHT, RADIUS, SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
 import { Button } from '../../../shared/ui/Button';
-import { Icon } from '../../../shared/ui/Icon';
-import { Touchable } from '../../../shared/ui/Touchable';
+import { IconButton } from '../../../shared/ui/IconButton';
 import { usePermissions } from '../../../sync/overviewHooks';
 import { useAssetDecisions } from '../../../sync/recordHooks';
-import { RatingStars } from '../../fields/components/RatingStars';
-import { StatusLabel } from '../../fields/components/StatusLabel';
-import { StatusSheet } from '../../fields/components/StatusSheet';
-import { getStatusAppearance } from '../../fields/statusAppearance';
 import { listCurrentDecisions } from '../decisions';
 import { useReviewActions } from '../hooks/useReviewActions';
+import { AUTO_ADVANCE_PREFERENCE } from '../preferences';
+import { RatingPicker } from './RatingPicker';
+import { StatusPicker } from './StatusPicker';
 
-function StatusPicker({ asset }: { asset: Asset }): ReactNode {
-  const styles = useStyles();
-  const { t } = useTranslation('player');
-  const permissions = usePermissions(asset.projectId);
-  const { setStatus } = useReviewActions();
-  const [isOpen, setIsOpen] = useState(false);
-  if (!setStatus) {
-    return <StatusLabel status={asset.status} size={13} />;
-  }
-  return (
-    <>
-      <Touchable
-        aria-label={t('review.status', {
-          status: getStatusAppearance(asset.status).label,
-        })}
-        hitSlop={SPACE.xs}
-        onPress={() => setIsOpen(true)}
-        style={styles.status}
-      >
-        <StatusLabel status={asset.status} />
-        <Icon name="keyboard-arrow-down" size={16} />
-      </Touchable>
-      <StatusSheet
-        visible={isOpen}
-        value={asset.status}
-        permissions={permissions}
-        onSelect={setStatus}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
-  );
-}
+/** The least width that holds the labels of Status and Approve, and a full-size button for each star. */
+const MIN_FULL_WIDTH = 465;
 
 /** Status, Rating and Approve. A share's visitor gets Request changes and Approve instead. */
 export function ReviewControls({
@@ -67,6 +36,8 @@ export function ReviewControls({
   const { setStatus, setRating } = useReviewActions({
     isSuspended: ignoresPresses,
   });
+  const [advancesAutomatically] = usePreference(AUTO_ADVANCE_PREFERENCE);
+  const [isWide, setIsWide] = useState(false);
   const ownStatus = listCurrentDecisions(
     useAssetDecisions(asset.projectId, asset.id),
     version.versionId,
@@ -80,25 +51,48 @@ export function ReviewControls({
   const hasApproved = ownStatus === 'approved' && !isStatusOverridden;
   const hasRejected = ownStatus === 'rejected';
 
+  const approveProps = {
+    icon: hasApproved ? 'check-circle' : 'check',
+    label: t(hasApproved ? 'review.approved' : 'review.approve'),
+    onPress: () => setStatus?.('approved'),
+  } as const;
   const approveButton = setStatus && (
     <Button
+      {...approveProps}
       compact
       variant={hasApproved ? 'outlined' : 'approve'}
-      icon={hasApproved ? 'check-circle' : 'check'}
-      label={t(hasApproved ? 'review.approved' : 'review.approve')}
-      onPress={() => setStatus('approved')}
       style={hasFields ? styles.approve : styles.visitorButton}
     />
   );
 
   if (hasFields) {
+    // Auto-advance needs one tap an asset, so on a narrow bar the stars take the labels' width.
+    const hidesLabels =
+      advancesAutomatically && !isWide && setRating !== undefined;
     return (
-      <View style={styles.row}>
-        <StatusPicker asset={asset} />
+      <View
+        style={styles.row}
+        onLayout={event =>
+          setIsWide(event.nativeEvent.layout.width >= MIN_FULL_WIDTH)
+        }
+      >
+        <StatusPicker asset={asset} iconOnly={hidesLabels} />
         <View style={styles.rating}>
-          <RatingStars rating={asset.rating} size={18} onChange={setRating} />
+          <RatingPicker
+            rating={asset.rating}
+            isInline={isWide || hidesLabels}
+            onChange={setRating}
+          />
         </View>
-        {approveButton}
+        {hidesLabels ? (
+          <IconButton
+            {...approveProps}
+            color={hasApproved ? 'approved' : 'onStatus'}
+            style={!hasApproved && styles.approveIcon}
+          />
+        ) : (
+          approveButton
+        )}
       </View>
     );
   }
@@ -128,22 +122,9 @@ const useStyles = defineStyles(colors => ({
     alignItems: 'center',
     gap: 4,
   },
-  // Fixed widths keep each star in one position from asset to asset.
-  status: {
-    width: 132,
-    paddingLeft: 8,
-    paddingRight: 4,
-    minHeight: 32,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    borderRadius: RADIUS.sm,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.panel,
-  },
   rating: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   approve: { minWidth: 100, paddingHorizontal: 6, gap: 4 },
+  approveIcon: { borderRadius: RADIUS.md, backgroundColor: colors.approved },
   visitorRow: { gap: SPACE.sm },
   visitorButton: { flexGrow: 1 },
 }));

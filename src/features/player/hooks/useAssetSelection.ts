@@ -57,8 +57,11 @@ export function useAssetSelection({
   );
 
   // A version that arrives during a review must not take a comment or approval meant for this one.
-  if (asset && selection.versionId === undefined) {
-    setSelection({ ...selection, versionId: asset.versionId });
+  // The linked comment's version is stored too, so that it stays if that comment is deleted.
+  const shownVersionId =
+    linkedVersionId ?? selection.versionId ?? asset?.versionId;
+  if (shownVersionId !== selection.versionId) {
+    setSelection({ ...selection, versionId: shownVersionId });
   }
 
   const assetIds = listedAssetIds.includes(assetId)
@@ -81,9 +84,7 @@ export function useAssetSelection({
     assetId,
     index,
     asset,
-    version:
-      asset &&
-      (findVersion(asset, linkedVersionId ?? selection.versionId) ?? asset),
+    version: asset && (findVersion(asset, shownVersionId) ?? asset),
     linkedCommentId: commentId,
     selectIndex,
     selectVersion: versionId => setSelection({ assetId, versionId }),

@@ -32,7 +32,7 @@ const PAGE_EVENTS: ServerMessage['type'][] = [
 export function OpenShare({ page }: { page: SharePage }): ReactNode {
   const { t } = useTranslation('shareViewer');
   const { projectId } = page;
-  const { session, target, onTargetChange, onClose } = useLink();
+  const { session, target, isActive, onTargetChange, onClose } = useLink();
   const sync = useSync();
   const { author } = useViewer();
   const { isComplete, error } = useProjectLoad(projectId);
@@ -89,6 +89,7 @@ export function OpenShare({ page }: { page: SharePage }): ReactNode {
         assetIds={assetIds}
         initialAssetId={target.assetId}
         initialCommentId={target.commentId}
+        isActive={isActive}
         onAssetChange={assetId => onTargetChange({ assetId })}
         onClose={closePlayer}
       />

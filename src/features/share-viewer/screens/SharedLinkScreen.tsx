@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useSessionState } from '../../../shared/api/sessionContext';
 import { useDevice } from '../../../shared/device/device';
@@ -17,6 +17,7 @@ function RoutedLink({
   params: EntryStackParams['SharedLink'];
 }): ReactNode {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const goBack = useGoBack();
   const { canChangeServer, defaultServerUrl } = useDevice();
   const { account } = useSessionState();
@@ -36,6 +37,7 @@ function RoutedLink({
       }
       token={params.token}
       target={target}
+      isActive={isFocused}
       onTargetChange={setTarget}
       onClose={goBack}
     />

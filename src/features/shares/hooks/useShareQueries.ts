@@ -26,8 +26,17 @@ const DETAILS_KEY = [...cacheKeys.shares, 'details'];
 
 // Views, decisions and edits of a share all announce `overview.changed`.
 const LIST_EVENTS = ['overview.changed'] as const;
-const DETAILS_EVENTS = [
+// A deleted asset or version leaves its shares, and a restored one rejoins them.
+const SENT_EVENTS = [
   ...LIST_EVENTS,
+  'item.deleted',
+  'item.restored',
+  'version.deleted',
+] as const;
+const DETAILS_EVENTS = [
+  ...SENT_EVENTS,
+  'item.renamed',
+  'version.created',
   'notification.created',
   'comment.created',
 ] as const;
@@ -38,7 +47,7 @@ function sortByState(shares: Share[]): Share[] {
 
 export function useSentShares(): UseQueryResult<Share[]> {
   const api = useApi();
-  useLiveInvalidation(SENT_KEY, LIST_EVENTS);
+  useLiveInvalidation(SENT_KEY, SENT_EVENTS);
   return useQuery({
     queryKey: SENT_KEY,
     queryFn: () => fetchShares(api),

@@ -28,8 +28,10 @@ const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 function Divider({
   comparison: { older, newer, wipePosition },
+  labelBottom,
 }: {
   comparison: Comparison;
+  labelBottom: number;
 }): ReactNode {
   const { t } = useTranslation('versions');
   const { scale, geometry } = useVersionSession().playback.zoom;
@@ -74,11 +76,11 @@ function Divider({
       <View style={styles.line} />
       <StageLabel
         text={t('label', { number: older.versionNumber })}
-        style={styles.olderLabel}
+        style={{ bottom: labelBottom, right: LABEL_OFFSET }}
       />
       <StageLabel
         text={t('label', { number: newer.versionNumber })}
-        style={styles.newerLabel}
+        style={{ bottom: labelBottom, left: LABEL_OFFSET }}
       />
       <GestureDetector gesture={dragGesture}>
         <View
@@ -108,7 +110,12 @@ function Divider({
 }
 
 /** The wipe's line and handle. It lies over the stage, outside its gestures and its zoom transform. */
-export function WipeDivider(): ReactNode {
+export function WipeDivider({
+  bottomInset,
+}: {
+  /** The height of any controls that lie over the stage's bottom. */
+  bottomInset: number;
+}): ReactNode {
   const { t } = useTranslation('versions');
   const { comparison, playback } = useVersionSession();
   const isPlaying = useStore(
@@ -118,12 +125,16 @@ export function WipeDivider(): ReactNode {
   if (comparison?.view !== 'wipe') {
     return null;
   }
+  const labelBottom = bottomInset + SPACE.sm;
   return (
     <View style={styles.area}>
       {isPlaying ? (
-        <StageLabel text={t('compare.pauseHint')} style={styles.hint} />
+        <StageLabel
+          text={t('compare.pauseHint')}
+          style={{ bottom: labelBottom }}
+        />
       ) : (
-        <Divider comparison={comparison} />
+        <Divider comparison={comparison} labelBottom={labelBottom} />
       )}
     </View>
   );
@@ -167,7 +178,4 @@ const styles = StyleSheet.create({
     backgroundColor: MEDIA_COLORS.onOverlay,
     boxShadow: '0 1px 4px rgba(0, 0, 0, 0.5)',
   },
-  olderLabel: { bottom: SPACE.sm, right: LABEL_OFFSET },
-  newerLabel: { bottom: SPACE.sm, left: LABEL_OFFSET },
-  hint: { bottom: SPACE.sm },
 });

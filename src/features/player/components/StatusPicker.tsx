@@ -1,0 +1,68 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Asset } from '../../../../domain/schemas/assets';
+import { RADIUS, SPACE } from '../../../shared/theme/metrics';
+import { defineStyles } from '../../../shared/theme/theme';
+import { Icon } from '../../../shared/ui/Icon';
+import { Touchable } from '../../../shared/ui/Touchable';
+import { usePermissions } from '../../../sync/overviewHooks';
+import { StatusLabel } from '../../fields/components/StatusLabel';
+import { StatusSheet } from '../../fields/components/StatusSheet';
+import { getStatusAppearance } from '../../fields/statusAppearance';
+import { useReviewActions } from '../hooks/useReviewActions';
+
+export function StatusPicker({
+  asset,
+  iconOnly,
+}: {
+  asset: Asset;
+  iconOnly: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('player');
+  const permissions = usePermissions(asset.projectId);
+  const { setStatus } = useReviewActions();
+  const [isOpen, setIsOpen] = useState(false);
+  if (!setStatus) {
+    return <StatusLabel status={asset.status} size={13} />;
+  }
+  return (
+    <>
+      <Touchable
+        aria-label={t('review.status', {
+          status: getStatusAppearance(asset.status).label,
+        })}
+        hitSlop={SPACE.xs}
+        onPress={() => setIsOpen(true)}
+        style={[styles.button, !iconOnly && styles.labelled]}
+      >
+        <StatusLabel status={asset.status} iconOnly={iconOnly} />
+        <Icon name="keyboard-arrow-down" size={16} />
+      </Touchable>
+      <StatusSheet
+        visible={isOpen}
+        value={asset.status}
+        permissions={permissions}
+        onSelect={setStatus}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  button: {
+    paddingLeft: 8,
+    paddingRight: 4,
+    minHeight: 32,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    borderRadius: RADIUS.sm,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.panel,
+  },
+  // A fixed width keeps each star in one position from asset to asset.
+  labelled: { width: 132 },
+}));
