@@ -66,7 +66,7 @@ test('the composer names its audience, and a reviewer gets only project threads'
 
   await member.chooseOption(/^Who can read this/, 'Team only');
   await member.input.fill('@');
-  await expect(member.getButton(/^Mention/)).toHaveText([/Jo Ortiz/]);
+  await expect(member.getButton(/^@/)).toHaveText([/Jo Ortiz/]);
   await member.sendText('Private: over budget');
   await expect(
     member.page.getByText('Visible to admins and members only'),
