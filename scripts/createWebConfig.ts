@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import react from '@vitejs/plugin-react';
 import type { InlineConfig } from 'vite';
-import { createWorkletsPlugin } from './viteWorkletsPlugin.ts';
+import { createBabelPlugin } from './viteBabelPlugin.ts';
 
 // Libraries ship their browser code in `.web.js` files. Our own source has none.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
@@ -16,8 +16,8 @@ export function createWebConfig(
     root: resolve(entryDirectory),
     base: '/app/',
     publicDir: resolve('web/public'),
-    // React Compiler's native port; its Babel plugin would triple the time of a cold build.
-    plugins: [react({ compiler: true }), createWorkletsPlugin()],
+    // Not react({ compiler: true }): that port outlines closures, which hides them from the worklets plugin.
+    plugins: [createBabelPlugin(), react()],
     define: { global: 'globalThis', __DEV__: String(mode === 'development') },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

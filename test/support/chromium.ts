@@ -6,10 +6,11 @@ import type {
 import which from 'which';
 import type { Session } from '../../domain/schemas/auth';
 
+/** Prefers the headless shell, which opens a page in a fraction of the time. */
 function findChromium(): string {
   const path =
     process.env.CHROMIUM_PATH ||
-    ['chromium', 'chromium-browser', 'google-chrome']
+    ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
       .map(name => which.sync(name, { nothrow: true }))
       .find(Boolean);
   if (!path) {

@@ -11,6 +11,7 @@ import { defineStyles } from '../../shared/theme/theme';
 import { Icon, type IconName } from '../../shared/ui/Icon';
 import { Text } from '../../shared/ui/Text';
 import { Touchable } from '../../shared/ui/Touchable';
+import { useSyncState } from '../../sync/syncContext';
 
 const MAX_BADGE_COUNT = 99;
 
@@ -90,7 +91,12 @@ export function TabBar({
 }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const isHidden = useIsTabBarHidden();
-  const unreadCount = useUnreadCount();
+  const badgeCounts: Record<string, number> = {
+    Inbox: useUnreadCount(),
+    ProjectsTab: useSyncState(
+      ({ overview }) => overview?.invitations.length ?? 0,
+    ),
+  };
 
   const selectTab = (route: (typeof state.routes)[number]): void => {
     // A nested stack listens for this event to pop to its first screen.
@@ -125,7 +131,7 @@ export function TabBar({
                 key={route.key}
                 name={route.name as keyof TabParams}
                 isSelected={index === state.index}
-                badgeCount={route.name === 'Inbox' ? unreadCount : 0}
+                badgeCount={badgeCounts[route.name] ?? 0}
                 onPress={() => selectTab(route)}
               />
             ))}
