@@ -62,7 +62,7 @@ function FolderListLoader({ projectId, assetId }: PlayerParams): ReactNode {
 }
 
 function ListPlayer(params: PlayerParams): ReactNode {
-  const { projectId, assetId, assetListId, commentId } = params;
+  const { projectId, assetId, assetListId, commentId, versionId } = params;
   const navigation = useNavigation<PlayerNavigation>();
   const isFocused = useIsFocused();
   const goBack = useGoBack();
@@ -75,7 +75,11 @@ function ListPlayer(params: PlayerParams): ReactNode {
   const updateParams = useMemo(
     () =>
       debounce((shownAssetId: string) => {
-        navigation.setParams({ assetId: shownAssetId, commentId: undefined });
+        navigation.setParams({
+          assetId: shownAssetId,
+          commentId: undefined,
+          versionId: undefined,
+        });
       }, PARAMS_DEBOUNCE_MS),
     [navigation],
   );
@@ -90,6 +94,7 @@ function ListPlayer(params: PlayerParams): ReactNode {
       assetIds={assetList.assetIds}
       initialAssetId={assetId}
       initialCommentId={commentId}
+      initialVersionId={versionId}
       isActive={isFocused && !isExpired}
       onAssetChange={shownAssetId => {
         markAssetViewed(assetListId, shownAssetId);

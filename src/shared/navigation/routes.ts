@@ -23,6 +23,7 @@ export type AccountStackParams = {
     assetId: string;
     assetListId?: string;
     commentId?: string;
+    versionId?: string;
   };
   Uploads: undefined;
   OfflineStorage: undefined;

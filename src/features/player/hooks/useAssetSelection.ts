@@ -12,6 +12,8 @@ export interface SelectionOptions {
   initialAssetId: string;
   /** A comment on the initial asset. The Player opens on its version. */
   initialCommentId?: string;
+  /** Defaults to the newest. */
+  initialVersionId?: string;
   onAssetChange?: (assetId: string) => void;
 }
 
@@ -42,10 +44,12 @@ export function useAssetSelection({
   assetIds: listedAssetIds,
   initialAssetId,
   initialCommentId,
+  initialVersionId,
   onAssetChange,
 }: SelectionOptions): AssetSelection {
   const [selection, setSelection] = useState<Selection>({
     assetId: initialAssetId,
+    versionId: initialVersionId,
     commentId: initialCommentId,
   });
   const { assetId, commentId } = selection;

@@ -31,6 +31,7 @@ export function SharedAssetList({
             navigation.navigate('Player', {
               projectId,
               assetId: asset.id,
+              versionId: asset.versionId,
               assetListId: storeAssetList(assetIds),
             })
           }
