@@ -2,6 +2,7 @@ import type { MediaEvent } from '../../shared/device/playback';
 
 // `timeupdate` fires only about four times a second.
 const PROGRESS_INTERVAL_MS = 50;
+const REPAINT_DELAY_MS = 250;
 
 /** The end of the buffered range that holds the playhead. */
 function getBufferedSeconds({
@@ -22,6 +23,9 @@ export class VideoElementSource {
   private progressTimer: ReturnType<typeof setInterval> | undefined;
   private requestedSeekMs: number | null = null;
   private shouldPlay = false;
+  private lastPaintAtMs = -Infinity;
+  private repaintTimer: ReturnType<typeof setTimeout> | undefined;
+  private isRepainting = false;
 
   constructor(
     private readonly video: HTMLVideoElement,
@@ -29,10 +33,15 @@ export class VideoElementSource {
     private readonly emitEvent: (event: MediaEvent) => void,
   ) {
     const listeners = {
-      loadedmetadata: () => emitEvent({ type: 'loaded' }),
+      loadedmetadata: () => {
+        // The first frame is yet to be painted, just ahead of the first seek's.
+        this.lastPaintAtMs = Infinity;
+        emitEvent({ type: 'loaded' });
+      },
       loadeddata: () => emitEvent({ type: 'pictureReady' }),
       progress: () => this.emitProgress(),
-      seeking: () => emitEvent({ type: 'buffering', isBuffering: true }),
+      seeking: () =>
+        emitEvent({ type: 'buffering', isBuffering: !this.isRepainting }),
       waiting: () => emitEvent({ type: 'buffering', isBuffering: true }),
       canplay: () =>
         emitEvent({ type: 'buffering', isBuffering: video.seeking }),
@@ -66,6 +75,8 @@ export class VideoElementSource {
   }
 
   seek(targetMs: number): void {
+    clearTimeout(this.repaintTimer);
+    this.isRepainting = false;
     this.requestedSeekMs = targetMs;
     this.video.currentTime = targetMs / 1000;
   }
@@ -74,6 +85,7 @@ export class VideoElementSource {
   close(): void {
     this.subscription.abort();
     clearInterval(this.progressTimer);
+    clearTimeout(this.repaintTimer);
     this.video.removeAttribute('src');
     this.video.load();
   }
@@ -90,6 +102,12 @@ export class VideoElementSource {
     if (this.video.seeking) {
       return;
     }
+    if (this.isRepainting) {
+      this.isRepainting = false;
+      this.lastPaintAtMs = performance.now();
+      return;
+    }
+    this.scheduleRepaint();
     const targetMs = this.requestedSeekMs;
     this.requestedSeekMs = null;
     // Safari on iOS sends no `loadeddata` before playback starts.
@@ -101,6 +119,24 @@ export class VideoElementSource {
         : { type: 'seeked', targetMs },
     );
     this.emitProgress();
+  }
+
+  /**
+   * Chromium drops a frame while the compositor has yet to acknowledge the previous one, and a
+   * paused video then keeps the older picture. A seek that closely follows a paint is repeated.
+   */
+  private scheduleRepaint(): void {
+    const nowMs = performance.now();
+    if (nowMs - this.lastPaintAtMs < REPAINT_DELAY_MS) {
+      this.repaintTimer = setTimeout(() => {
+        const { paused, seeking, currentTime } = this.video;
+        if (paused && !seeking) {
+          this.isRepainting = true;
+          this.video.currentTime = currentTime;
+        }
+      }, REPAINT_DELAY_MS);
+    }
+    this.lastPaintAtMs = nowMs;
   }
 
   private handlePausedChange(): void {

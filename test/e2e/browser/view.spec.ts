@@ -130,6 +130,9 @@ test('changing the view keeps the top asset in view', async ({
       )
       .toBeLessThan(12);
   }
+  await closeSheet(page);
+  await groupBy(page, 'Status');
+  await expect(anchor).toBeInViewport();
 });
 
 test('a new sort returns a scrolled list to its top', async ({

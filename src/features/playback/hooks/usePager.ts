@@ -8,7 +8,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-const PAGE_TRANSITION = { duration: 220, easing: Easing.out(Easing.cubic) };
+const PAGE_TRANSITION = { duration: 220, easing: Easing.out(Easing.exp) };
 /** A swipe pages once its distance, plus this much of its velocity, passes the threshold. */
 const PROJECTION_SECONDS = 0.15;
 const MAX_PAGING_THRESHOLD = 110;

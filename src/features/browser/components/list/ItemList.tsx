@@ -111,7 +111,14 @@ export function ItemList({
     }
   }, [orderKey]);
   // FlashList caches row heights, so it is remounted at the anchor whenever they change.
-  const layoutKey = `${metrics.variant} ${metrics.columnCounts.asset} ${metrics.thumbSize.height} ${view.groupBy} ${view.visibleFields}`;
+  const layoutKey = `${metrics.variant} ${metrics.columnCounts.asset} ${metrics.thumbSize.height} ${view.visibleFields}`;
+
+  // Grouping keeps the row heights, so the tiles are recycled and the anchor is scrolled back into view.
+  useEffect(() => {
+    if (anchorIdRef.current) {
+      store.setState({ revealId: anchorIdRef.current });
+    }
+  }, [view.groupBy, store]);
 
   const hasFolderMenu =
     canKeepOffline || permissions.includes('downloadOriginal');
