@@ -42,9 +42,13 @@ export function ViewerProvider({ viewer, children }: Props): ReactNode {
         }
       },
     );
-    const stopWatchingNetwork = watchNetwork(isConnected =>
-      isConnected ? sync.reconnect() : api.setOnline(false),
-    );
+    const stopWatchingNetwork = watchNetwork(isConnected => {
+      if (!isConnected) {
+        api.setOnline(false);
+      }
+      // Also when the link is lost: a reply already in flight would mark the server as reachable.
+      sync.reconnect();
+    });
     const stopListening = sync.addMessageListener(({ type }) => {
       if (type === 'ready') {
         queryClient.refetchQueries(

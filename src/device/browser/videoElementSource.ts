@@ -3,6 +3,8 @@ import type { MediaEvent } from '../../shared/device/playback';
 // `timeupdate` fires only about four times a second.
 const PROGRESS_INTERVAL_MS = 50;
 const REPAINT_DELAY_MS = 250;
+// Chromium skips a seek to the current time. Targets are mid-frame, so this stays on the frame.
+const REPAINT_OFFSET_SECONDS = 0.0001;
 
 /** The end of the buffered range that holds the playhead. */
 function getBufferedSeconds({
@@ -132,7 +134,7 @@ export class VideoElementSource {
         const { paused, seeking, currentTime } = this.video;
         if (paused && !seeking) {
           this.isRepainting = true;
-          this.video.currentTime = currentTime;
+          this.video.currentTime = currentTime + REPAINT_OFFSET_SECONDS;
         }
       }, REPAINT_DELAY_MS);
     }

@@ -48,13 +48,19 @@ test('every choice, and a dragged field order, is kept after a restart', async (
   const touchscreen = await createTouchscreen(page);
   const statusHandle = page.getByLabel('Drag Status');
   const ratingHandle = page.getByLabel('Drag Rating');
-  const destination = await getPointIn(ratingHandle, 0.5, 0.7);
-  await touchscreen.touchDown(await getPointIn(statusHandle));
+  // The list ignores a touch that arrives before it has measured its rows.
   await expect(async () => {
-    await touchscreen.moveTo([destination]);
-    expect((await getPointIn(ratingHandle)).y).toBeLessThan(destination.y - 30);
+    const destination = await getPointIn(ratingHandle, 0.5, 0.7);
+    await touchscreen.touchDown(await getPointIn(statusHandle));
+    await expect(async () => {
+      await touchscreen.moveTo([destination]);
+      expect((await getPointIn(ratingHandle)).y).toBeLessThan(
+        destination.y - 30,
+      );
+    })
+      .toPass({ timeout: 4000 })
+      .finally(touchscreen.touchUp);
   }).toPass();
-  await touchscreen.touchUp();
   await expect(getButton(page, 'Move Status up')).toBeVisible();
 
   await page.reload();

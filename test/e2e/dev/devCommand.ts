@@ -33,6 +33,8 @@ export function spawnDevCommand(
   const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
     env: {
       ...process.env,
+      // Playwright sets FORCE_COLOR, and Node prints a warning when NO_COLOR is set too.
+      FORCE_COLOR: undefined,
       PATH: join(dataDirectory, 'bin'),
       PORT: '0',
       DEV_DATA_DIRECTORY: dataDirectory,
