@@ -4,7 +4,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { S3 } from '@aws-sdk/client-s3';
-import { vi } from 'vitest';
+import pRetry from 'p-retry';
 import { findFreePort } from './productionServer';
 
 const BUCKET = 'circletake';
@@ -82,9 +82,10 @@ export async function startSeaweedServer() {
     credentials: CREDENTIALS,
   });
   try {
-    await vi.waitFor(() => client.createBucket({ Bucket: BUCKET }), {
-      timeout: 90_000,
-      interval: 250,
+    await pRetry(() => client.createBucket({ Bucket: BUCKET }), {
+      retries: 360,
+      factor: 1,
+      minTimeout: 250,
     });
   } catch (error) {
     await stop();

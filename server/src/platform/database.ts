@@ -23,6 +23,21 @@ export function describeUnreachableDatabase(error: unknown): string {
   return `Cannot connect to PostgreSQL (${message || code}). Set DATABASE_URL to a running server, such as postgres://user:password@localhost:5432/circletake.`;
 }
 
+/** Drizzle never releases a connection whose BEGIN fails, so transactions check out their own. */
+function createDatabase(pool: pg.Pool): Database {
+  const options = { casing: 'snake_case' } as const;
+  const db = drizzle(pool, options);
+  db.transaction = async (runTransaction, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, options).transaction(runTransaction, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
+}
+
 export async function connectDatabase(
   databaseUrl: string,
   logger: Logger,
@@ -43,7 +58,7 @@ export async function connectDatabase(
     await pool.end();
     throw new ConfigurationError(describeUnreachableDatabase(error));
   }
-  return drizzle(pool, { casing: 'snake_case' });
+  return createDatabase(pool);
 }
 
 /** `column IN ids` with one bind parameter, however many ids there are. */

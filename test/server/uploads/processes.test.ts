@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import which from 'which';
+import { getClipPath } from '../../../dev/demo/media/clips';
 import { uploadFile, waitForProcessing } from '../../../dev/uploadFile';
 import { CHUNK_BYTES } from '../../../domain/limits';
 import {
@@ -178,4 +179,25 @@ test('an upload resumes after the server is killed in the middle of a chunk', as
   expect((await downloadOriginal(member, body.assetId)).equals(bytes)).toBe(
     true,
   );
+});
+
+test('a worker exits cleanly on SIGTERM while FFmpeg runs', async () => {
+  const worker = await spawnWorker();
+  const { member, project } = studio;
+  await uploadFile(member, project.rootFolderId, getClipPath('ridge-sunrise'));
+  // x264 is in the arguments of a transcode, which outlasts the probes before it.
+  await expect
+    .poll(async () => {
+      const processList = await runCommand('ps', [
+        '-ww',
+        '-A',
+        '-o',
+        'ppid=,args=',
+      ]);
+      return new RegExp(`^ *${worker.pid} .*libx264`, 'm').test(
+        String(processList),
+      );
+    })
+    .toBe(true);
+  expect(await worker.stop()).toBe(0);
 });
