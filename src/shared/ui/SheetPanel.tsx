@@ -73,11 +73,17 @@ export function SheetPanel({
     children,
   } = isOpen ? currentProps : openProps;
 
+  const [hasOpened, setHasOpened] = useState(false);
   const progress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
   const panelHeight = useSharedValue(windowHeight);
   useEffect(() => {
-    progress.set(withTiming(isOpen ? 1 : 0, TRANSITION));
+    progress.set(
+      withTiming(isOpen ? 1 : 0, TRANSITION, () => {
+        'worklet';
+        scheduleOnRN(setHasOpened, true);
+      }),
+    );
   }, [isOpen, progress]);
 
   const dragGesture = usePanGesture({
@@ -156,6 +162,10 @@ export function SheetPanel({
           </ScrollView>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
+        {/* A tap during the slide would land on whichever row is passing. */}
+        {!hasOpened && (
+          <View collapsable={false} style={StyleSheet.absoluteFill} />
+        )}
       </Animated.View>
     </KeyboardAvoidingView>
   );
