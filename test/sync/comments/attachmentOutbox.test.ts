@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { uploadedAttachmentSchema } from '../../../domain/schemas/comments';
 import { AttachmentOutbox } from '../../../src/features/comments/attachmentOutbox';
-import { putFile } from '../../../src/features/transfers/api/putFile';
+import { putFile } from '../../../src/shared/api/putFile';
 import { listComments } from '../../support/comments';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import {

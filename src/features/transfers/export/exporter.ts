@@ -5,7 +5,7 @@ import type {
   LocalFile,
   RemoteFile,
 } from '../../../shared/device/files';
-import { runWithStallTimeout } from '../api/stallTimeout';
+import { runWithStallTimeout } from '../../../shared/api/stallTimeout';
 import type { RequestLink } from '../fileActionsContext';
 
 export interface ExportState {

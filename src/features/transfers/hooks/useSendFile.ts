@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { useApi } from '../../../shared/api/viewerContext';
 import { useDevice } from '../../../shared/device/device';
 import type { LocalFile, TransferOptions } from '../../../shared/device/files';
-import { putFile } from '../api/putFile';
+import { putFile } from '../../../shared/api/putFile';
 
 export type SendFile = <Schema extends z.ZodType>(
   file: LocalFile,

@@ -6,7 +6,7 @@ import {
   type StoredMedia,
   type TransferOptions,
 } from '../../../shared/device/files';
-import { runWithStallTimeout } from '../api/stallTimeout';
+import { runWithStallTimeout } from '../../../shared/api/stallTimeout';
 import type { TransferDependencies } from '../transferDependencies';
 import type { RequiredMedia } from './requiredMedia';
 

@@ -8,7 +8,7 @@ import type {
   LocalFile,
   LocalFileServices,
 } from '../../../shared/device/files';
-import { putFile } from '../api/putFile';
+import { putFile } from '../../../shared/api/putFile';
 import {
   completeUpload,
   createUpload,

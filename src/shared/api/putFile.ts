@@ -1,16 +1,16 @@
 import { attempt } from 'es-toolkit';
 import type { z } from 'zod';
-import { errorSchema } from '../../../../domain/schemas/common';
-import { i18n } from '../../../i18n';
-import type { ApiClient } from '../../../shared/api/apiClient';
-import { RequestError } from '../../../shared/api/requestError';
+import { errorSchema } from '../../../domain/schemas/common';
+import { i18n } from '../../i18n';
+import type { ApiClient } from './apiClient';
+import { RequestError } from './requestError';
 import {
   DEFAULT_MIME,
   type HttpReply,
   type LocalFile,
   type LocalFileServices,
   type TransferOptions,
-} from '../../../shared/device/files';
+} from '../device/files';
 import { runWithStallTimeout } from './stallTimeout';
 
 function parseReply<Schema extends z.ZodType>(

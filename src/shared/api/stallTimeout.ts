@@ -1,9 +1,9 @@
-import { i18n } from '../../../i18n';
-import { RequestError } from '../../../shared/api/requestError';
+import { i18n } from '../../i18n';
+import { RequestError } from './requestError';
 import {
   DownloadError,
   type TransferOptions,
-} from '../../../shared/device/files';
+} from '../device/files';
 
 export const STALL_TIMEOUT_MS = 15_000;
 
