@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
+import { preventGestureFlings } from './preventGestureFlings';
 import './page.css';
 
 export function renderPage(content: ReactNode): void {
@@ -7,5 +8,6 @@ export function renderPage(content: ReactNode): void {
   if (!container) {
     throw new Error('The page has no #root element');
   }
+  preventGestureFlings();
   createRoot(container).render(content);
 }

@@ -45,10 +45,9 @@ test('coming back from the Player shows the last asset seen, in its new position
   await getButton(page, 'Take 1').tap();
   await (await controlPlayer(page)).swipeStage('next');
   await expect(getHeading(page, 'Take 2')).toBeVisible();
-  // Chromium drops a tap that closely follows a fling.
-  await getButton(page, 'Approve').click();
+  await getButton(page, 'Approve').tap();
   await expect(getButton(page, 'Status: Approved')).toBeVisible();
-  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').tap();
 
   await expect(getButton(page, 'Take 2')).toBeInViewport({ ratio: 1 });
   await expect(getButton(page, 'Take 151')).toBeInViewport();

@@ -9,9 +9,6 @@ import {
   uploadAsset,
 } from '../player/playerPage';
 
-// A finger that lifts while moving starts a fling, and Chromium swallows the tap that follows one.
-const FINGER_REST_MS = 120;
-
 /** About 20 seconds of numbered frames. */
 export async function uploadNumberedClip(studio, rate = '25') {
   return uploadAsset(
@@ -78,7 +75,6 @@ export async function openComments(
       for (const point of rest) {
         await touch.moveTo([point], Math.ceil(8 / rest.length));
       }
-      await page.waitForTimeout(FINGER_REST_MS);
       await touch.touchUp();
     },
     /** The server's comments, once there are `expectedCount`. */

@@ -104,7 +104,7 @@ test('layouts', async ({ studio, openApp }) => {
   });
 
   await test.step('a tab brings the panel back, and Info has the details', async () => {
-    await page.getByRole('tab', { name: 'Info' }).click();
+    await page.getByRole('tab', { name: 'Info' }).tap();
     await expect.poll(getPictureHeight).toBeCloseTo(startHeight, 0);
     await expect(page.getByRole('tabpanel')).toHaveText(
       /90 × 160.*25 frames.*25 fps.*H\.264.*Jo Ortiz.*Alpine spot/,
@@ -172,8 +172,7 @@ test('assets with no preview', async ({ studio, openApp }) => {
       .poll(async () => (await getPointIn(player.getButton('Export'))).x)
       .toBeCloseTo(PHONE.viewport.width / 2, 0);
     const download = page.waitForEvent('download');
-    // Chromium can take a tap right after a swipe for the end of a fling.
-    await player.getButton('Export').click();
+    await player.getButton('Export').tap();
     expect((await download).suggestedFilename()).toBe('C.txt');
   });
 

@@ -82,7 +82,7 @@ test('zoom and pan', async ({ studio, openApp }) => {
   });
 
   await test.step('a tap on the readout resets', async () => {
-    await zoomReadout.click();
+    await zoomReadout.tap();
     await expect(zoomReadout).toBeHidden();
     await expect
       .poll(async () => (await player.picture.boundingBox()).width)

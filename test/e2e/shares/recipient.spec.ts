@@ -47,9 +47,9 @@ test('a guest comments, draws and approves, and the team sees it live', async ({
     await getPointIn(picture, 0.2, 0.3),
     await getPointIn(picture, 0.7, 0.6),
   );
-  await guest.getButton('Save').click();
+  await guest.getButton('Save').tap();
   await guest.getField('Comment').fill('Lift the shadows here');
-  await guest.getButton('Send').click();
+  await guest.getButton('Send').tap();
   await guest.enterName('Rae');
 
   const teamRow = team.getRow('Lift the shadows here');
