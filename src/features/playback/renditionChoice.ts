@@ -30,7 +30,7 @@ export interface PlaybackConditions {
   stalledKeys: readonly string[];
 }
 
-export type UnavailableReason =
+type UnavailableReason =
   | 'offline'
   | 'failed'
   | 'processing'

@@ -19,3 +19,14 @@ export function listCurrentDecisions<Item extends Decision>(
     ({ authorId, id }) => authorId ?? id,
   );
 }
+
+/** The latest decision of `authorId` on a version. */
+export function findCurrentDecision<Item extends Decision>(
+  decisions: Item[],
+  versionId: string,
+  authorId: Decision['authorId'],
+): Item | undefined {
+  return listCurrentDecisions(decisions, versionId).find(
+    decision => decision.authorId === authorId,
+  );
+}

@@ -17,7 +17,7 @@ const CODEC_NAMES: Record<string, string> = {
   webp: 'WebP',
 };
 
-export interface Fact {
+interface Fact {
   label: string;
   value: string;
 }

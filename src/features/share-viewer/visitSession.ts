@@ -10,12 +10,8 @@ import type {
   PreferenceStore,
 } from '../../shared/preferences/preferenceStore';
 import { CACHE_PREFIX, QUEUE_SCOPE } from '../../sync/dependencies';
-import {
-  fetchVisit,
-  openVisit,
-  saveGuestName,
-  VisitorClient,
-} from './api/visitApi';
+import { fetchVisit, openVisit, saveGuestName } from './api/visitApi';
+import { VisitorClient } from './api/visitorClient';
 
 const storedVisitSchema = z
   .object({
@@ -31,14 +27,14 @@ const storedVisitSchema = z
 type StoredVisit = z.infer<typeof storedVisitSchema>;
 
 /** Both `visit` and `error` are null until the first answer. */
-export interface VisitState {
+interface VisitState {
   visit: Visit | null;
   error: RequestError | null;
   /** The edits that wait on this device behind a closed gate. */
   unsentCount: number;
 }
 
-export interface VisitOptions {
+interface VisitOptions {
   token: string;
   /** The signed-in account's client, or one with no credentials for a guest. */
   gateApi: ApiClient;

@@ -12,10 +12,7 @@ import { stepZoom } from './useZoom';
 const SHIFT_STEP_MULTIPLIER = 10;
 const AUDIO_STEP_MS = 1000;
 
-export type KeyBindings = Record<
-  string,
-  ((keyPress: KeyPress) => void) | undefined
->;
+type KeyBindings = Record<string, ((keyPress: KeyPress) => void) | undefined>;
 
 function createTransportBindings(
   { controller, version, speed, setSpeed }: Playback,

@@ -16,7 +16,7 @@ const MAX_PAGING_THRESHOLD = 110;
 const ARRIVAL_DISTANCE = 0.2;
 const OVERSCROLL_RESISTANCE = 0.25;
 
-export interface PagerOptions {
+interface PagerOptions {
   index: number;
   pageCount: number;
   pageWidth: number;

@@ -20,7 +20,7 @@ const ZOOM_ANIMATION_MS = 200;
 const UNMEASURED_SIZE = { width: 1, height: 1 };
 
 /** What React needs of the zoom. It changes at the ends of a gesture, never during one. */
-export interface ZoomState {
+interface ZoomState {
   targetScale: number;
   isPinching: boolean;
 }
@@ -114,6 +114,13 @@ export function useZoom(resetKey: string): Zoom {
     setViewport,
     zoomTo,
   };
+}
+
+export function selectIsZoomed({
+  isPinching,
+  targetScale,
+}: ZoomState): boolean {
+  return isPinching || targetScale > MIN_SCALE;
 }
 
 /** Zooms in (1) or out (-1) to the next multiple of 100%. */

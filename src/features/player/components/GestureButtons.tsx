@@ -1,34 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
-import { IconButton } from '../../../shared/ui/IconButton';
 import { SkipButtons } from '../../playback/components/transport/SkipButtons';
 import { ZoomButtons } from '../../playback/components/transport/ZoomButtons';
 import { hasPicture, isPlayable } from '../../playback/mediaKinds';
 import { usePlayer } from '../playerContext';
-
-export function PagingButtons(): ReactNode {
-  const { t } = useTranslation('player');
-  const { selectPrevious, selectNext } = usePlayer();
-  return (
-    <>
-      <IconButton
-        icon="skip-previous-outline"
-        label={t('previousAsset')}
-        disabled={!selectPrevious}
-        onPress={selectPrevious}
-      />
-      <IconButton
-        icon="skip-next-outline"
-        label={t('nextAsset')}
-        disabled={!selectNext}
-        onPress={selectNext}
-      />
-    </>
-  );
-}
+import { PagingButtons } from './PagingButtons';
 
 /** A button for each stage gesture that the transport has no room for. */
 export function GestureButtons(): ReactNode {

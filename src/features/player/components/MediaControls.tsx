@@ -6,7 +6,7 @@ import { Transport } from '../../playback/components/transport/Transport';
 import { ZoomButtons } from '../../playback/components/transport/ZoomButtons';
 import { hasPicture, isPlayable } from '../../playback/mediaKinds';
 import { usePlayer } from '../playerContext';
-import { PagingButtons } from './GestureButtons';
+import { PagingButtons } from './PagingButtons';
 
 /** The transport for a video or sound; for anything else, buttons for paging and zoom. */
 export function MediaControls(): ReactNode {

@@ -1,83 +1,24 @@
 import { useLayoutEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
-import { IconButton } from '../../../shared/ui/IconButton';
-import { TabStrip } from '../../../shared/ui/TabStrip';
-import { usePermissions } from '../../../sync/overviewHooks';
 import { CommentComposer } from '../../comments/components/CommentComposer';
-import { CommentFilterButton } from '../../comments/components/CommentFilterButton';
 import { CommentList } from '../../comments/components/CommentList';
-import { useThreadCount } from '../../comments/hooks/useThreadCount';
 import { FieldList } from '../../fields/components/FieldList';
 import { NoteChecklist } from '../../versions/components/checklist/NoteChecklist';
 import { VersionNotices } from '../../versions/components/VersionNotices';
-import type { PanelCollapse } from '../hooks/usePanelCollapse';
 import type { PanelArea } from '../hooks/useTypingArea';
 import { usePlayer } from '../playerContext';
 import { DecisionSummary } from './DecisionSummary';
 import { InfoList } from './InfoList';
+import { PanelTabs, type PanelTabsProps } from './PanelTabs';
 import { ReviewControls } from './ReviewControls';
 
 /** The least room for a field that is being edited above the keyboard. */
 const MIN_EDITING_HEIGHT = 190;
 
-export type PanelTab = 'comments' | 'fields' | 'info';
-
-interface TabsProps {
-  tab: PanelTab;
-  collapse: PanelCollapse;
-  isCollapsible: boolean;
-  onTabChange: (tab: PanelTab) => void;
-}
-
-function PanelTabs({
-  tab,
-  collapse: { isDragging, isCollapsed, setIsCollapsed },
-  isCollapsible,
-  onTabChange,
-}: TabsProps): ReactNode {
-  const { t } = useTranslation('player');
-  const { projectId } = usePlayer();
-  const hasFields = usePermissions(projectId).includes('viewFields');
-  const threadCount = useThreadCount();
-  const tabs: PanelTab[] = hasFields
-    ? ['comments', 'fields', 'info']
-    : ['comments', 'info'];
-  return (
-    <TabStrip
-      tabs={tabs.map(value => ({
-        value,
-        label: t(`panel.${value}`),
-        count: value === 'comments' ? threadCount : undefined,
-      }))}
-      value={tab}
-      onChange={nextTab => {
-        if (!isDragging) {
-          onTabChange(nextTab);
-          setIsCollapsed(false);
-        }
-      }}
-      trailing={
-        <>
-          {tab === 'comments' && <CommentFilterButton />}
-          {isCollapsible && (
-            <IconButton
-              icon={isCollapsed ? 'keyboard-arrow-up' : 'keyboard-arrow-down'}
-              color="inkSoft"
-              label={t(isCollapsed ? 'panel.expand' : 'panel.collapse')}
-              onPress={() => setIsCollapsed(!isCollapsed)}
-            />
-          )}
-        </>
-      }
-    />
-  );
-}
-
-interface Props extends TabsProps {
+interface Props extends PanelTabsProps {
   typingArea: PanelArea | null;
   onFocusChange: (area: PanelArea | null) => void;
   /** The height of the parts that stay when the panel is collapsed. */

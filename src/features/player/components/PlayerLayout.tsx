@@ -22,7 +22,8 @@ import {
 import { usePlayer } from '../playerContext';
 import { AUTO_ADVANCE_PREFERENCE } from '../preferences';
 import { MediaColumn } from './MediaColumn';
-import { Panel, type PanelTab } from './Panel';
+import { Panel } from './Panel';
+import type { PanelTab } from './PanelTabs';
 import { PlayerHeader } from './PlayerHeader';
 
 /** One tree for every layout, so that rotating or entering full screen never remounts the stage. */

@@ -1,5 +1,6 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDeferredAction } from '../../../shared/hooks/useDeferredAction';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Row } from '../../../shared/ui/Row';
@@ -67,10 +68,9 @@ export function PlayerMenu(): ReactNode {
   const { asset, exportVersion } = usePlayer();
   const [isOpen, setIsOpen] = useState(false);
   const versionCommands = useVersionCommands();
-  // Commands have sheets of their own, which can open only once this one is gone.
-  const pendingCommand = useRef<(() => void) | null>(null);
+  const { deferAction, runDeferredAction } = useDeferredAction();
   const runAfterClosing = (command: () => void): void => {
-    pendingCommand.current = command;
+    deferAction(command);
     setIsOpen(false);
   };
 
@@ -85,10 +85,7 @@ export function PlayerMenu(): ReactNode {
         visible={isOpen}
         title={asset?.name ?? t('missing.header')}
         onClose={() => setIsOpen(false)}
-        onClosed={() => {
-          pendingCommand.current?.();
-          pendingCommand.current = null;
-        }}
+        onClosed={runDeferredAction}
       >
         <GestureButtons />
         {exportVersion && (

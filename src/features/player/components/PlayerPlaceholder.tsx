@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../../../shared/theme/theme';
@@ -8,6 +8,7 @@ import { LoadFailure } from '../../../shared/ui/LoadFailure';
 import { Screen } from '../../../shared/ui/Screen';
 import { selectProjectState } from '../../../sync/selectors';
 import { useSync, useSyncState } from '../../../sync/syncContext';
+import { useHasPulled } from '../../../sync/useHasPulled';
 
 const NOT_FOUND_STATUS = 404;
 
@@ -30,10 +31,7 @@ export function PlayerPlaceholder({
     state => selectProjectState(state, projectId).error,
   );
   // The cache may predate the asset, so only a pull can show that it is gone.
-  const [hasPulled, setHasPulled] = useState(false);
-  useEffect(() => {
-    sync.pullProject(projectId).then(() => setHasPulled(true));
-  }, [sync, projectId]);
+  const hasPulled = useHasPulled(projectId);
 
   const renderContent = (): ReactNode => {
     if (isAssetKnown || !hasPulled) {

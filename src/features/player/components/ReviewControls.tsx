@@ -10,7 +10,7 @@ import { Button } from '../../../shared/ui/Button';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { usePermissions } from '../../../sync/overviewHooks';
 import { useAssetDecisions } from '../../../sync/recordHooks';
-import { listCurrentDecisions } from '../decisions';
+import { findCurrentDecision } from '../decisions';
 import { useReviewActions } from '../hooks/useReviewActions';
 import { AUTO_ADVANCE_PREFERENCE } from '../preferences';
 import { RatingPicker } from './RatingPicker';
@@ -38,10 +38,11 @@ export function ReviewControls({
   });
   const [advancesAutomatically] = usePreference(AUTO_ADVANCE_PREFERENCE);
   const [isWide, setIsWide] = useState(false);
-  const ownStatus = listCurrentDecisions(
+  const ownStatus = findCurrentDecision(
     useAssetDecisions(asset.projectId, asset.id),
     version.versionId,
-  ).find(({ authorId }) => authorId === author.authorId)?.status;
+    author.authorId,
+  )?.status;
 
   // Once Status has moved on from an approval, the newest version can be approved again.
   const isStatusOverridden =

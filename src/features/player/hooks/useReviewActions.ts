@@ -10,7 +10,7 @@ import { usePlayer } from '../playerContext';
 import { AUTO_ADVANCE_PREFERENCE } from '../preferences';
 
 /** Each is undefined when the viewer may not do it. */
-export interface ReviewActions {
+interface ReviewActions {
   setStatus: ((status: Status) => void) | undefined;
   setRating: ((rating: number) => void) | undefined;
 }

@@ -3,7 +3,7 @@ import {
   type OpenVisitRequest,
   type Visit,
 } from '../../../../domain/schemas/shares';
-import { ApiClient, type Credentials } from '../../../shared/api/apiClient';
+import type { ApiClient } from '../../../shared/api/apiClient';
 
 export function openVisit(
   api: ApiClient,
@@ -27,22 +27,4 @@ export async function saveGuestName(
   guestName: string,
 ): Promise<void> {
   await api.request('PATCH', '/visit', visitSchema, { body: { guestName } });
-}
-
-/** A client that awaits `beforeRequest` ahead of every request, and fails when that does. */
-export class VisitorClient extends ApiClient {
-  constructor(
-    serverUrl: string,
-    credentials: Credentials,
-    private readonly beforeRequest: () => Promise<void>,
-  ) {
-    super(serverUrl, credentials);
-  }
-
-  override async runWithToken<Result>(
-    send: (token: string | undefined) => Promise<Result>,
-  ): Promise<Result> {
-    await this.beforeRequest();
-    return super.runWithToken(send);
-  }
 }

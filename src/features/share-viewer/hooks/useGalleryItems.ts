@@ -8,7 +8,10 @@ import {
   selectOpenThreadCount,
 } from '../../../sync/selectors';
 import { useSyncState } from '../../../sync/syncContext';
-import { listCurrentDecisions } from '../../player/decisions';
+import {
+  findCurrentDecision,
+  listCurrentDecisions,
+} from '../../player/decisions';
 
 /** The share's assets in the sender's order. The verdict omits decisions that the server lacks. */
 export function useGalleryItems({
@@ -23,8 +26,10 @@ export function useGalleryItems({
     .map(asset => {
       const decisions = selectAssetDecisions(state, projectId, asset.id);
       const sentDecisions = decisions.filter(decision => !decision.isPending);
-      const ownDecision = listCurrentDecisions(decisions, asset.versionId).find(
-        decision => decision.authorId === authorId,
+      const ownDecision = findCurrentDecision(
+        decisions,
+        asset.versionId,
+        authorId,
       );
       return {
         asset,

@@ -1,14 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReceivedShare } from '../../../../domain/schemas/shares';
-import { useApi } from '../../../shared/api/viewerContext';
-import { useDevice } from '../../../shared/device/device';
 import { formatAge, formatDate } from '../../../shared/format';
 import { Avatar } from '../../../shared/ui/Avatar';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Row } from '../../../shared/ui/Row';
+import { useOpenShareLink } from '../hooks/useOpenShareLink';
 import { ShareList } from './ShareList';
 
 export function ReceivedShares({
@@ -17,9 +15,7 @@ export function ReceivedShares({
   query: UseQueryResult<ReceivedShare[]>;
 }): ReactNode {
   const { t } = useTranslation('shares');
-  const navigation = useNavigation();
-  const { serverUrl } = useApi();
-  const { canChangeServer } = useDevice();
+  const openShareLink = useOpenShareLink();
   return (
     <ShareList
       query={query}
@@ -42,12 +38,7 @@ export function ReceivedShares({
           ].join(' · ')}
         />
       )}
-      onOpen={({ token }) =>
-        navigation.navigate('SharedLink', {
-          token,
-          ...(canChangeServer && { server: serverUrl }),
-        })
-      }
+      onOpen={openShareLink}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findAssetList } from '../../../shared/navigation/assetLists';
 import type { ScreenProps } from '../../../shared/navigation/routes';
@@ -10,6 +10,7 @@ import { SkeletonList } from '../../../shared/ui/Skeleton';
 import { useProject } from '../../../sync/overviewHooks';
 import { useProjectLoad } from '../../../sync/recordHooks';
 import { useSync } from '../../../sync/syncContext';
+import { useHasPulled } from '../../../sync/useHasPulled';
 import { ShareEditor } from '../components/editor/ShareEditor';
 import { useShareDetails } from '../hooks/useShareQueries';
 
@@ -25,10 +26,7 @@ export function ShareEditorScreen({
   const { data: share, error: shareError, refetch } = useShareDetails(shareId);
 
   // The editor takes a missing asset for a deleted one, which a stale cache would make untrue.
-  const [hasPulled, setHasPulled] = useState(false);
-  useEffect(() => {
-    sync.pullProject(projectId).then(() => setHasPulled(true));
-  }, [sync, projectId]);
+  const hasPulled = useHasPulled(projectId);
 
   const header = (
     <Header

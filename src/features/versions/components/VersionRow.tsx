@@ -10,7 +10,7 @@ import { IconButton } from '../../../shared/ui/IconButton';
 import { Text } from '../../../shared/ui/Text';
 import { Touchable } from '../../../shared/ui/Touchable';
 import { usePerson } from '../../../sync/overviewHooks';
-import { useAssetComments } from '../../../sync/recordHooks';
+import { useVersionNotes } from '../hooks/useVersionNotes';
 import { VersionThumbnail } from './VersionThumbnail';
 
 interface Props {
@@ -48,10 +48,8 @@ export function VersionRow({
   const { t } = useTranslation('versions');
   const { versionId, versionNumber: number } = version;
   const uploader = usePerson(version.versionUploaderId);
-  const roots = useAssetComments(asset.projectId, asset.id).filter(
-    comment => comment.versionId === versionId && !comment.parentId,
-  );
-  const openCount = roots.filter(root => !root.resolved).length;
+  const notes = useVersionNotes(asset, versionId);
+  const openCount = notes.open.length;
 
   return (
     <View style={[styles.row, isShown && styles.shown]}>
@@ -82,7 +80,7 @@ export function VersionRow({
           <DetailLine
             parts={[
               version.processing && t('list.processing'),
-              t('list.comments', { count: roots.length }),
+              t('list.comments', { count: notes.all.length }),
               openCount > 0 && t('list.openCount', { count: openCount }),
             ]}
           />

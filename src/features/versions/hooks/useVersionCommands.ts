@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../shared/ui/Icon';
 import { useVersionSession, type VersionSheetName } from '../sessionContext';
 
-export interface VersionCommand {
+interface VersionCommand {
   icon: IconName;
   label: string;
   onSelect: () => void;

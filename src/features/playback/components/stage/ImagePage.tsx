@@ -4,7 +4,7 @@ import { PixelRatio, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useIsOnline } from '../../../../shared/api/viewerContext';
 import { SPACE } from '../../../../shared/theme/metrics';
-import { MIN_SCALE } from '../../zoomGeometry';
+import { selectIsZoomed } from '../../hooks/useZoom';
 import { ScaledImage } from '../ScaledImage';
 import type { MediaPageProps } from './pageProps';
 import { PictureFrame } from './PictureFrame';
@@ -25,7 +25,7 @@ export function ImagePage({
   const isOnline = useIsOnline();
   const isZoomed = useStore(
     zoom.store,
-    state => isCurrent && (state.isPinching || state.targetScale > MIN_SCALE),
+    state => isCurrent && selectIsZoomed(state),
   );
   const [retryCount, setRetryCount] = useState(0);
   const [failure, setFailure] = useState<'offline' | 'error' | null>(null);

@@ -13,15 +13,16 @@ import { useStageGestures } from '../../hooks/useStageGestures';
 import { useWheelZoom } from '../../hooks/useWheelZoom';
 import { hasPicture, isPlayable } from '../../mediaKinds';
 import { fitPicture, type Size } from '../../zoomGeometry';
+import { MediaPage } from './MediaPage';
 import { SkipFeedback } from './SkipFeedback';
 import { StageIndicators } from './StageIndicators';
 import type { NoticeAction } from './StageNotice';
-import { MediaPage, StagePage } from './StagePage';
+import { StagePage } from './StagePage';
 import { TapLayer } from './TapLayer';
 
 const PAGE_GAP = SPACE.md;
 
-export interface PageContent {
+interface PageContent {
   key: string;
   index: number;
   name: string;

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { SPACE } from '../../../../shared/theme/metrics';
 import type { Playback } from '../../hooks/usePlayback';
-import { MIN_SCALE, type StageGeometry } from '../../zoomGeometry';
+import { selectIsZoomed } from '../../hooks/useZoom';
+import type { StageGeometry } from '../../zoomGeometry';
 import { StageLabel } from './StageLabel';
 import { ZoomMap } from './ZoomMap';
 import { ZoomReadout } from './ZoomReadout';
@@ -25,10 +26,7 @@ export function StageIndicators({
   topInset,
 }: Props): ReactNode {
   const { t } = useTranslation('playback');
-  const isZoomed = useStore(
-    zoom.store,
-    state => state.isPinching || state.targetScale > MIN_SCALE,
-  );
+  const isZoomed = useStore(zoom.store, selectIsZoomed);
   const scrubLevelName = useStore(controller.store, ({ scrubLevel }) =>
     scrubLevel === null ? undefined : SCRUB_LEVEL_NAMES[scrubLevel],
   );

@@ -4,24 +4,6 @@ import Animated, {
   useAnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
-import { AudioPage } from './AudioPage';
-import { ImagePage } from './ImagePage';
-import { NoPreviewPage } from './NoPreviewPage';
-import type { MediaPageProps } from './pageProps';
-import { VideoPage } from './VideoPage';
-
-const PAGES_BY_KIND = {
-  video: VideoPage,
-  image: ImagePage,
-  audio: AudioPage,
-  file: NoPreviewPage,
-};
-
-export function MediaPage(props: MediaPageProps & { name: string }): ReactNode {
-  const { kind, renditions } = props.version;
-  const Page = renditions.length > 0 ? PAGES_BY_KIND[kind] : NoPreviewPage;
-  return <Page {...props} />;
-}
 
 interface Props {
   index: number;

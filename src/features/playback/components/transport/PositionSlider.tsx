@@ -14,13 +14,13 @@ import type { PlaybackController } from '../../engine/playbackController';
 import { usePlaybackValue } from '../../hooks/usePlaybackValue';
 import { useScrubGesture, type ScrubTrack } from '../../hooks/useScrubGesture';
 import { SKIP_MS } from '../../hooks/useSkip';
+import { buildSliderProps } from '../../sliderProps';
 import { RAIL_CENTER_Y } from './transportMetrics';
 
 const THUMB_SIZE = 14;
 const RAIL_HEIGHT = 4;
 /** A touch this close to the thumb takes hold of it without moving it. */
 const THUMB_GRAB_DISTANCE = 8;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface Props {
   controller: PlaybackController;
@@ -37,24 +37,16 @@ function AccessibleSlider({ controller, track }: Props): ReactNode {
   const stepMs = Math.min(SKIP_MS, track.durationMs / 10);
   return (
     <View
-      accessible
-      // Mobile browsers move a touch to the nearest focusable element, which would be a marker.
-      tabIndex={0}
-      role="slider"
-      aria-label={t('position')}
-      aria-valuemin={0}
-      aria-valuemax={Math.floor(track.durationMs / 1000)}
-      aria-valuenow={seconds}
-      aria-valuetext={t('positionValue', {
-        position: formatClock(seconds * 1000),
-        duration: formatClock(track.durationMs),
+      {...buildSliderProps({
+        label: t('position'),
+        value: seconds,
+        maxValue: Math.floor(track.durationMs / 1000),
+        valueText: t('positionValue', {
+          position: formatClock(seconds * 1000),
+          duration: formatClock(track.durationMs),
+        }),
+        onAdjust: direction => controller.skipTime(direction * stepMs),
       })}
-      accessibilityActions={ADJUST_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        controller.skipTime(
-          nativeEvent.actionName === 'increment' ? stepMs : -stepMs,
-        )
-      }
       style={styles.accessibleSlider}
     />
   );

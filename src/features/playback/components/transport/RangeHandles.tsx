@@ -9,11 +9,11 @@ import { MEDIA_COLORS } from '../../../../shared/theme/palette';
 import type { PlaybackController } from '../../engine/playbackController';
 import { useScrubGesture, type ScrubTrack } from '../../hooks/useScrubGesture';
 import type { MarkerTrack } from '../../markers';
+import { buildSliderProps } from '../../sliderProps';
 import { RAIL_CENTER_Y } from './transportMetrics';
 
 const GRIP_HEIGHT = 22;
 const ADJUST_STEP_MS = 1000;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface Props {
   controller: PlaybackController;
@@ -54,20 +54,16 @@ function RangeHandle({
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        tabIndex={0}
-        role="slider"
-        aria-label={t(isStart ? 'rangeStart' : 'rangeEnd')}
-        aria-valuemin={0}
-        aria-valuemax={Math.floor(track.durationMs / 1000)}
-        aria-valuenow={Math.floor(edgeMs / 1000)}
-        aria-valuetext={formatClock(edgeMs)}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => {
-          const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-          moveEdge(edgeMs + direction * ADJUST_STEP_MS, 0);
-          controller.finishScrub();
-        }}
+        {...buildSliderProps({
+          label: t(isStart ? 'rangeStart' : 'rangeEnd'),
+          value: Math.floor(edgeMs / 1000),
+          maxValue: Math.floor(track.durationMs / 1000),
+          valueText: formatClock(edgeMs),
+          onAdjust: direction => {
+            moveEdge(edgeMs + direction * ADJUST_STEP_MS, 0);
+            controller.finishScrub();
+          },
+        })}
         style={[
           styles.handle,
           isStart && styles.startHandle,

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,15 +13,16 @@ import { RowGroup } from '../../../../shared/ui/RowGroup';
 import { useShowToast } from '../../../../shared/ui/Toast';
 import { revokeShare, updateShare } from '../../api/sharesApi';
 import { extendExpiry, toExpiryDate, toExpiryInstant } from '../../expiry';
+import { useOpenShareLink } from '../../hooks/useOpenShareLink';
 import { useRefreshShares } from '../../hooks/useShareQueries';
 
 const EXTENSION_DAY_COUNTS = [1, 7, 30];
 
 export function ShareActions({ share }: { share: Share }): ReactNode {
   const { t } = useTranslation('shares', { keyPrefix: 'details' });
-  const navigation = useNavigation();
+  const openShareLink = useOpenShareLink();
   const api = useApi();
-  const { DatePicker, canChangeServer } = useDevice();
+  const { DatePicker } = useDevice();
   const showToast = useShowToast();
   const refreshShares = useRefreshShares();
   const [openSheet, setOpenSheet] = useState<
@@ -45,11 +45,6 @@ export function ShareActions({ share }: { share: Share }): ReactNode {
         onSelect: () => saveExpiry(expiresAt),
       };
     });
-  const openLink = (): void =>
-    navigation.navigate('SharedLink', {
-      token: share.token,
-      ...(canChangeServer && { server: api.serverUrl }),
-    });
 
   return (
     <>
@@ -59,7 +54,7 @@ export function ShareActions({ share }: { share: Share }): ReactNode {
             chevron
             icon="visibility-outline"
             label={t('open')}
-            onPress={openLink}
+            onPress={() => openShareLink(share)}
           />
         )}
         {share.expiresAt !== null && (

@@ -14,6 +14,7 @@ import { MIN_TOUCH_SIZE, SPACE } from '../../../../shared/theme/metrics';
 import { MEDIA_COLORS } from '../../../../shared/theme/palette';
 import { Icon } from '../../../../shared/ui/Icon';
 import { StageLabel } from '../../../playback/components/stage/StageLabel';
+import { buildSliderProps } from '../../../playback/sliderProps';
 import type { Comparison } from '../../hooks/useComparison';
 import { useVersionSession } from '../../sessionContext';
 import { getWipeTrackWidth } from '../../wipeGeometry';
@@ -24,7 +25,6 @@ const LINE_WIDTH = 2;
 const DIVIDER_WIDTH = 160;
 const LABEL_OFFSET = DIVIDER_WIDTH / 2 + SPACE.xs;
 const PERCENT_STEP = 10;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 function Divider({
   comparison: { older, newer, wipePosition },
@@ -84,20 +84,16 @@ function Divider({
       />
       <GestureDetector gesture={dragGesture}>
         <View
-          accessible
+          {...buildSliderProps({
+            label: t('compare.position'),
+            value: announcedPercent,
+            maxValue: 100,
+            onAdjust: direction => {
+              const percent = announcedPercent + direction * PERCENT_STEP;
+              wipePosition.set(clamp(percent / 100, 0, 1));
+            },
+          })}
           collapsable={false}
-          tabIndex={0}
-          role="slider"
-          aria-label={t('compare.position')}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={announcedPercent}
-          accessibilityActions={ADJUST_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) => {
-            const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-            const percent = announcedPercent + direction * PERCENT_STEP;
-            wipePosition.set(clamp(percent / 100, 0, 1));
-          }}
           style={styles.handle}
         >
           <View style={styles.knob}>

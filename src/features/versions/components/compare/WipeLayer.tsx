@@ -7,7 +7,7 @@ import Animated, {
 import { useStore } from 'zustand';
 import type { Version } from '../../../../../domain/schemas/assets';
 import { MEDIA_COLORS } from '../../../../shared/theme/palette';
-import { MediaPage } from '../../../playback/components/stage/StagePage';
+import { MediaPage } from '../../../playback/components/stage/MediaPage';
 import { usePlayback } from '../../../playback/hooks/usePlayback';
 import { fitPicture, type Size } from '../../../playback/zoomGeometry';
 import type { Comparison } from '../../hooks/useComparison';

@@ -23,7 +23,7 @@ import { SPACE } from '../../../../shared/theme/metrics';
 import { Button } from '../../../../shared/ui/Button';
 import { Segments } from '../../../../shared/ui/Segments';
 import { Text } from '../../../../shared/ui/Text';
-import { useAssetComments } from '../../../../sync/recordHooks';
+import { useVersionNotes } from '../../hooks/useVersionNotes';
 import { FormatPicker } from './FormatPicker';
 import { TimelineFields, type TimelineOptions } from './TimelineFields';
 
@@ -57,13 +57,7 @@ export function ExportNotesForm({
   });
   const [startError, setStartError] = useState<string>();
 
-  const roots = useAssetComments(asset.projectId, asset.id).filter(
-    comment => comment.versionId === versionId && !comment.parentId,
-  );
-  const notesByScope = {
-    all: roots,
-    open: roots.filter(root => !root.resolved),
-  };
+  const notesByScope = useVersionNotes(asset, versionId);
   const notes = notesByScope[scope];
   const timeline = buildNoteTimeline(version, timelineOptions.rate);
   const format = timeline ? preferredFormat : 'csv';

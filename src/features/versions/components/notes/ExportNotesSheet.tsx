@@ -1,8 +1,8 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Asset, Version } from '../../../../../domain/schemas/assets';
-import type { NoteOptions } from '../../../../../domain/schemas/notes';
 import { useApi } from '../../../../shared/api/viewerContext';
+import { useDeferredAction } from '../../../../shared/hooks/useDeferredAction';
 import { Sheet } from '../../../../shared/ui/Sheet';
 import { useExport } from '../../../transfers/hooks/useExport';
 import { requestNotesLink } from '../../api/versionApi';
@@ -24,29 +24,22 @@ export function ExportNotesSheet({
   const { t } = useTranslation('versions');
   const api = useApi();
   const startExport = useExport();
-  // The export ends in the system's share sheet, which can open only once this one is gone.
-  const submittedOptions = useRef<NoteOptions | null>(null);
-
-  const runSubmittedExport = (): void => {
-    const options = submittedOptions.current;
-    submittedOptions.current = null;
-    if (options) {
-      startExport(() => requestNotesLink(api, asset.id, options));
-    }
-  };
+  const { deferAction, runDeferredAction } = useDeferredAction();
 
   return (
     <Sheet
       visible={visible}
       title={t('notes.title', { number: version.versionNumber })}
       onClose={onClose}
-      onClosed={runSubmittedExport}
+      onClosed={runDeferredAction}
     >
       <ExportNotesForm
         asset={asset}
         version={version}
         onSubmit={options => {
-          submittedOptions.current = options;
+          deferAction(() =>
+            startExport(() => requestNotesLink(api, asset.id, options)),
+          );
           onClose();
         }}
       />

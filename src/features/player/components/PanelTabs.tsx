@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { TabStrip } from '../../../shared/ui/TabStrip';
+import { usePermissions } from '../../../sync/overviewHooks';
+import { CommentFilterButton } from '../../comments/components/CommentFilterButton';
+import { useThreadCount } from '../../comments/hooks/useThreadCount';
+import type { PanelCollapse } from '../hooks/usePanelCollapse';
+import { usePlayer } from '../playerContext';
+
+export type PanelTab = 'comments' | 'fields' | 'info';
+
+export interface PanelTabsProps {
+  tab: PanelTab;
+  collapse: PanelCollapse;
+  isCollapsible: boolean;
+  onTabChange: (tab: PanelTab) => void;
+}
+
+export function PanelTabs({
+  tab,
+  collapse: { isDragging, isCollapsed, setIsCollapsed },
+  isCollapsible,
+  onTabChange,
+}: PanelTabsProps): ReactNode {
+  const { t } = useTranslation('player');
+  const { projectId } = usePlayer();
+  const hasFields = usePermissions(projectId).includes('viewFields');
+  const threadCount = useThreadCount();
+  const tabs: PanelTab[] = hasFields
+    ? ['comments', 'fields', 'info']
+    : ['comments', 'info'];
+  return (
+    <TabStrip
+      tabs={tabs.map(value => ({
+        value,
+        label: t(`panel.${value}`),
+        count: value === 'comments' ? threadCount : undefined,
+      }))}
+      value={tab}
+      onChange={nextTab => {
+        if (!isDragging) {
+          onTabChange(nextTab);
+          setIsCollapsed(false);
+        }
+      }}
+      trailing={
+        <>
+          {tab === 'comments' && <CommentFilterButton />}
+          {isCollapsible && (
+            <IconButton
+              icon={isCollapsed ? 'keyboard-arrow-up' : 'keyboard-arrow-down'}
+              color="inkSoft"
+              label={t(isCollapsed ? 'panel.expand' : 'panel.collapse')}
+              onPress={() => setIsCollapsed(!isCollapsed)}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}
