@@ -8,10 +8,10 @@ import { toSearchKey } from './text';
 const NAME_COLLATOR = new Intl.Collator('en', { numeric: true });
 
 export function splitSearchWords(query: string): string[] {
-  // Tiles show tags as "#aerial", so people type them that way.
+  // Tiles show tags as "#aerial", so people type them that way. They also add quotes and commas.
   const words = toSearchKey(query)
     .split(/\s+/)
-    .map(word => word.replace(/^#(?=.)/, ''));
+    .map(word => word.replace(/^["#]|[",]+$/g, '') || word);
   return uniq(words.filter(Boolean));
 }
 

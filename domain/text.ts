@@ -13,18 +13,28 @@ export function normalizeText(text: string): string {
   return text.normalize('NFC').trim();
 }
 
+/** Undoes what keyboards and copying add: full-width forms, invisible marks, curly quotes and long dashes. */
+export function simplifyTypography(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”„]/g, '"')
+    .replace(/[\u2010-\u2015]/g, '-');
+}
+
 /** Case-folded key for uniqueness. PostgreSQL only stores it, since its case rules differ. */
 export function toNameKey(name: string): string {
   return normalizeText(name).toUpperCase().toLowerCase().normalize('NFC');
 }
 
-/** Key for search matching: ignores case, accents and compatibility forms. */
+/** Key for search matching: ignores case, accents and typography. */
 export function toSearchKey(text: string): string {
   // Sorting a large folder computes thousands of keys, and ASCII needs no normalization.
   if (/^[\0-~]*$/.test(text)) {
     return text.trim().toLowerCase();
   }
-  return toNameKey(text.normalize('NFKD'))
+  return toNameKey(simplifyTypography(text))
     .normalize('NFD')
     .replace(/[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g, '')
     .replace(/[øłđæœς]/g, letter => UNDECOMPOSABLE_LETTERS[letter] ?? letter)
@@ -56,6 +66,7 @@ export function createLabelSchema(
   return storableTextSchema
     .overwrite(text => normalizeText(text.replace(/[\t\r\n]+/g, ' ')))
     .min(1, emptyMessage)
+    .refine(text => !/^[\s\p{Cf}]+$/u.test(text), emptyMessage)
     .refine(
       text => countCharacters(text) <= maxLength,
       `Use ${maxLength} characters or fewer.`,

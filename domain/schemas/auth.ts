@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { storableTextSchema } from '../text';
+import { simplifyTypography, storableTextSchema } from '../text';
 import { emailSchema, idSchema, timestampSchema } from './common';
 
 export const MAX_PASSWORD_LENGTH = 256;
@@ -53,9 +53,16 @@ export const emailLinkRequestSchema = signInFollowUpSchema.extend({
 });
 export type EmailLinkRequest = z.infer<typeof emailLinkRequestSchema>;
 
+// The number pad of a phone set to Arabic or Persian. A digit's value is its last hex digit.
+const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+
 export const signInCodeSchema = z
   .string()
-  .overwrite(code => code.normalize('NFKC').replace(/[\s-]/g, ''))
+  .overwrite(code =>
+    simplifyTypography(code)
+      .replace(/[\s-]/g, '')
+      .replace(ARABIC_DIGITS, digit => String(digit.charCodeAt(0) % 16)),
+  )
   .regex(/^\d{6}$/, 'Enter the 6-digit code from the email.');
 
 export const verifyRequestSchema = z.union(

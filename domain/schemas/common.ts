@@ -1,13 +1,22 @@
 import { z } from 'zod';
+import { simplifyTypography } from '../text';
 
 export const idSchema = z.guid().toLowerCase();
 
 /** An ISO 8601 instant. Replies are always UTC, so they sort as strings. */
 export const timestampSchema = z.iso.datetime({ offset: true });
 
+/** Reduces `Mika Kim <mika@example.com>` or a `mailto:` link to its address. */
+function extractAddress(text: string): string {
+  return simplifyTypography(text)
+    .trim()
+    .replace(/^[^<>@]*<([^<>]*)>$/, '$1')
+    .replace(/^mailto:/i, '');
+}
+
 export const emailSchema = z
   .string()
-  .trim()
+  .overwrite(extractAddress)
   .toLowerCase()
   .max(254, 'That email address is too long.')
   .regex(z.regexes.html5Email, 'Enter a valid email address.');

@@ -5,6 +5,15 @@ test.each([
   ['commas', 'mika@example.com,jo@example.com,'],
   ['spaces', ' mika@example.com  jo@example.com '],
   ['a spreadsheet column', 'mika@example.com\r\njo@example.com\r\n'],
+  [
+    'spreadsheet rows with other columns',
+    'Mika J. Kim\tmika@example.com\tEditor\r\nJo Ortiz\tjo@example.com\t',
+  ],
+  ['quoted values', `"mika@example.com",'jo@example.com'`],
+  [
+    'a name that is the address',
+    'mika@example.com <mika@example.com>、jo@example.com',
+  ],
   ['display names', 'Mika Kim <mika@example.com>, Jó Ortiz <jo@example.com>'],
   [
     'quoted names with commas',
@@ -34,6 +43,8 @@ test.each([
   ['mika@example.com, jo.example.com', 'jo.example.com'],
   ['jo.example.com, Mika <mika@example.com>', 'jo.example.com'],
   ['Mika Kim mika@example.com', 'Mika'],
+  ['jo.example.com\tmika@example.com', 'jo.example.com'],
+  ['Mika\tmika@example.com\nJo\t', 'Jo'],
 ])('names the entry of "%s" that is no address', (text, entry) => {
   expect(emailListSchema.safeParse(text).error.issues[0].message).toBe(
     `"${entry}" isn't an email address.`,

@@ -13,6 +13,8 @@ describe('toSearchKey', () => {
     ['Ёлка', 'елка'],
     ['ＴＡＫＥ１', 'take1'],
     ['서울', '서울'],
+    ['Director’s cut – v2', "director's cut - v2"],
+    ['\u200eLake', 'lake'],
   ])('folds %s to %s', (text, expected) => {
     expect(toSearchKey(text)).toBe(expected);
   });
@@ -28,9 +30,12 @@ test('a label counts an emoji as one character', () => {
   expect(createLabelSchema(2).safeParse('🎬🎬🎬').success).toBe(false);
 });
 
-test.each(['a\0b', 'a\ud800b', '   '])('the label %j is refused', text => {
-  expect(createLabelSchema(10).safeParse(text).success).toBe(false);
-});
+test.each(['a\0b', 'a\ud800b', '   ', '\u200b'])(
+  'the label %j is refused',
+  text => {
+    expect(createLabelSchema(10).safeParse(text).success).toBe(false);
+  },
+);
 
 test('highlights map back to the original characters', () => {
   const segments = splitByMatches(
@@ -41,3 +46,10 @@ test('highlights map back to the original characters', () => {
     segments.filter(segment => segment.isMatch).map(segment => segment.text),
   ).toEqual(['Straße', 'Café']);
 });
+
+test.each(['“lake wide”', 'lake, wide', '#lake #wide'])(
+  'the query %s is two plain words',
+  query => {
+    expect(splitSearchWords(query)).toEqual(['lake', 'wide']);
+  },
+);
