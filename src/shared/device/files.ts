@@ -67,7 +67,7 @@ export interface HttpReply {
 
 export interface LocalFileServices {
   hasFile(file: LocalFile): Promise<boolean>;
-  /** Makes `file` survive a restart where that needs no copy. Use the result in its place. */
+  /** Makes `file` survive a restart where that needs no copy. Use the result in its place. Idempotent. */
   retainFile(file: LocalFile): Promise<LocalFile>;
   /** Deletes the app's copy. Idempotent, and never rejects. */
   releaseFile(file: LocalFile): Promise<void>;

@@ -193,3 +193,13 @@ test('the next launch deletes abandoned files and keeps retained ones', async ()
   expect(await files.hasFile(abandoned)).toBe(false);
   expect(await files.hasFile(retained)).toBe(true);
 });
+
+test('retaining a picked file again, at the next launch, finds the retained file', async () => {
+  const firstLaunch = launchFileServices();
+  const picked = await firstLaunch.pickVideo();
+  const retained = await firstLaunch.files.retainFile(picked);
+
+  const { files } = launchFileServices({ disk: firstLaunch.disk });
+  expect(await files.retainFile(picked)).toEqual(retained);
+  expect(await files.retainFile(retained)).toEqual(retained);
+});

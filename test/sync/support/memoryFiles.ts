@@ -35,7 +35,15 @@ export function createMemoryFiles(network) {
       };
     },
     hasFile: async ({ id }) => bytesById.has(id),
-    retainFile: async file => file,
+    /** As on a phone, a retained file has another id. */
+    retainFile: async file => {
+      const id = file.id.replace(/^(retained\/)?/, 'retained/');
+      if (!bytesById.has(id) && bytesById.has(file.id)) {
+        bytesById.set(id, bytesById.get(file.id));
+        bytesById.delete(file.id);
+      }
+      return { ...file, id };
+    },
     releaseFile: async ({ id }) => {
       bytesById.delete(id);
     },

@@ -166,6 +166,23 @@ describe('resuming', () => {
     await app.waitForUpload(isDone);
   });
 
+  test('a file is sent and deleted although the app was killed right after retaining it', async () => {
+    const { app } = await startUploader();
+    const { retainFile } = app.files;
+    await new Promise<void>(resolveRetained => {
+      app.files.retainFile = async file => {
+        await retainFile(file);
+        return new Promise(() => resolveRetained());
+      };
+      app.enqueueFiles([SMALL_FILE]);
+    });
+    app.files.retainFile = retainFile;
+
+    await app.restartApp();
+    await app.waitForUpload(isDone);
+    expect(app.files.bytesById.size).toBe(0);
+  });
+
   test('a lost file is asked for again, and only a match resumes it', async () => {
     const { studio, app } = await startInterruptedUpload();
     app.files.bytesById.clear();
@@ -316,6 +333,13 @@ describe('cleaning up', () => {
     await app.sync.refreshAll();
     await app.waitForUpload(({ uploadId }) => !uploadId);
     expect(storage.partsByMultipartId.size).toBe(0);
+  });
+
+  test('a running upload that is cancelled and cleared at once leaves no file', async () => {
+    const { app } = await startInterruptedUpload();
+    app.queue.cancelUploads([app.listUploads()[0].localId]);
+    await app.queue.clearFinishedUploads();
+    await expect.poll(() => app.files.bytesById.size).toBe(0);
   });
 
   test('Clear finished keeps failed uploads, also after a restart', async () => {

@@ -14,12 +14,9 @@ import {
 } from './directories';
 
 /** A file's id is its relative path. It is ASCII, because iOS parses a request body's path as a URL. */
-export async function createFileId(
-  fileName = '',
-  directory = TEMPORARY_DIRECTORY,
-): Promise<string> {
-  await prepareDirectory(directory);
-  return `${directory}/${createUuid()}${splitExtension(fileName).extension}`;
+export async function createFileId(fileName = ''): Promise<string> {
+  await prepareDirectory(TEMPORARY_DIRECTORY);
+  return `${TEMPORARY_DIRECTORY}/${createUuid()}${splitExtension(fileName).extension}`;
 }
 
 /** Moves a picker's copy out of the directories that the system may purge. */
@@ -39,9 +36,13 @@ export function hasFile(file: LocalFile): Promise<boolean> {
 }
 
 export async function retainFile(file: LocalFile): Promise<LocalFile> {
-  const id = await createFileId(file.name, RETAINED_DIRECTORY);
-  await BlobUtil.fs.mv(resolvePath(file.id), resolvePath(id));
-  return { ...file, id };
+  const id = file.id.replace(TEMPORARY_DIRECTORY, RETAINED_DIRECTORY);
+  const retained = { ...file, id };
+  if (!(await hasFile(retained))) {
+    await prepareDirectory(RETAINED_DIRECTORY);
+    await BlobUtil.fs.mv(resolvePath(file.id), resolvePath(id));
+  }
+  return retained;
 }
 
 export function releaseFile(file: LocalFile): Promise<void> {

@@ -1,5 +1,6 @@
 import { i18n } from '../../../i18n';
 import type { LocalFileServices } from '../../../shared/device/files';
+import { retainUploadFile } from './retainUploadFile';
 import {
   FILE_MISSING_CODE,
   isUnfinished,
@@ -11,14 +12,16 @@ import type { UploadStore } from './uploadStore';
 const MAX_RESTORED_FINISHED_UPLOADS = 100;
 
 async function restoreUpload(
-  upload: Upload,
+  stored: Upload,
   files: LocalFileServices,
 ): Promise<Upload> {
-  if (!isUnfinished(upload)) {
+  if (!isUnfinished(stored)) {
     // The app may have been killed between storing the state and deleting the file.
-    await files.releaseFile(upload.file);
-    return upload;
+    await files.releaseFile(stored.file);
+    return stored;
   }
+  // A row that was stored only once still names the file as it was picked.
+  const upload = await retainUploadFile(stored, files);
   if (!(await files.hasFile(upload.file))) {
     const error = {
       code: FILE_MISSING_CODE,

@@ -8,6 +8,7 @@ import type { TransferDependencies } from '../transferDependencies';
 import { ProcessingWatcher } from './processingWatcher';
 import { RateMeter } from './rateMeter';
 import { restoreUploads } from './restoreUploads';
+import { retainUploadFile } from './retainUploadFile';
 import { sendUpload } from './sendUpload';
 import {
   FILE_CORRUPTED_CODE,
@@ -31,6 +32,7 @@ export class UploadQueue {
   private readonly lifetime = new AbortController();
   private readonly runs = new Map<string, AbortController>();
   private unsubscribers: (() => void)[] = [];
+  private lastSequence = 0;
   private isRunning = false;
   private isSuspended = false;
 
@@ -68,9 +70,9 @@ export class UploadQueue {
     await this.loadStore();
     this.stop();
     const uploads = this.store.listUploads();
+    await Promise.all(uploads.map(upload => this.discardUpload(upload)));
     await this.store.removeUploads(uploads);
     this.lifetime.abort();
-    await Promise.all(uploads.map(upload => this.discardUpload(upload)));
   }
 
   setSuspended(isSuspended: boolean): void {
@@ -81,24 +83,16 @@ export class UploadQueue {
   /** Takes over the files, and resolves once the uploads are stored. */
   async enqueueUploads(requests: UploadRequest[]): Promise<void> {
     await this.loadStore();
-    const retained = await Promise.all(
-      requests.map(async request => ({
-        ...request,
-        file: await this.retainFile(request.file),
-      })),
-    );
-    const lastSequence = this.store.listUploads().at(-1)?.sequence ?? 0;
-    await this.store.saveUploads(
-      retained.map((request, index) => ({
+    await this.addUploads(
+      requests.map(request => ({
         ...request,
         localId: createUuid(),
-        sequence: lastSequence + index + 1,
+        sequence: ++this.lastSequence,
         state: 'queued',
         bytesSent: 0,
         attempts: 0,
       })),
     );
-    this.startQueuedUploads();
   }
 
   retryUploads(localIds: string[]): void {
@@ -111,8 +105,7 @@ export class UploadQueue {
   /** Resumes each upload that has lost a file of the same name and size. Returns the other files. */
   async reattachFiles(pickedFiles: LocalFile[]): Promise<LocalFile[]> {
     const unmatchedFiles: LocalFile[] = [];
-    for (const pickedFile of pickedFiles) {
-      const file = await this.retainFile(pickedFile);
+    for (const file of pickedFiles) {
       const match = this.store
         .listUploads()
         .find(
@@ -122,12 +115,11 @@ export class UploadQueue {
             upload.file.sizeBytes === file.sizeBytes,
         );
       if (match) {
-        this.store.saveUploads([requeueUpload({ ...match, file })]);
+        await this.addUploads([requeueUpload({ ...match, file })]);
       } else {
         unmatchedFiles.push(file);
       }
     }
-    this.startQueuedUploads();
     return unmatchedFiles;
   }
 
@@ -145,6 +137,8 @@ export class UploadQueue {
       const run = this.runs.get(upload.localId);
       if (run) {
         run.abort();
+        // The row may be cleared before the run's last request ends.
+        this.dependencies.files.releaseFile(upload.file);
       } else {
         this.discardUpload(upload);
       }
@@ -158,14 +152,19 @@ export class UploadQueue {
     return this.store.removeUploads(finished);
   }
 
-  /** A file that cannot be retained is still sent, if the app stays open. */
-  private retainFile(file: LocalFile): Promise<LocalFile> {
-    return this.dependencies.files.retainFile(file).catch(() => file);
+  private async addUploads(uploads: Upload[]): Promise<void> {
+    const { files } = this.dependencies;
+    await this.store.writeUploads(uploads);
+    this.store.setUploads(
+      await Promise.all(uploads.map(upload => retainUploadFile(upload, files))),
+    );
+    this.startQueuedUploads();
   }
 
-  private readonly loadStore = once(() =>
-    restoreUploads(this.store, this.dependencies.files),
-  );
+  private readonly loadStore = once(async () => {
+    await restoreUploads(this.store, this.dependencies.files);
+    this.lastSequence = this.store.listUploads().at(-1)?.sequence ?? 0;
+  });
 
   private updatePause(): void {
     const isPaused =

@@ -66,15 +66,20 @@ export class UploadStore {
     this.state.setState({ uploads, batchIds });
   }
 
+  /** Adds or replaces uploads in the record store only. */
+  writeUploads(changed: Upload[]): Promise<void> {
+    return this.writeBatch({
+      put: changed.map(upload => ({
+        key: upload.localId,
+        value: JSON.stringify(upload),
+      })),
+    });
+  }
+
   async saveUploads(changed: Upload[]): Promise<void> {
     if (changed.length > 0) {
       this.setUploads(changed);
-      await this.writeBatch({
-        put: changed.map(upload => ({
-          key: upload.localId,
-          value: JSON.stringify(upload),
-        })),
-      });
+      await this.writeUploads(changed);
     }
   }
 
