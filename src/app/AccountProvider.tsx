@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { CommentOutboxProvider } from '../features/comments/CommentOutboxProvider';
+import { DraftProvider } from '../features/comments/DraftProvider';
 import { ConnectionBanner } from '../features/connection/components/ConnectionBanner';
 import { NotificationListener } from '../features/notifications/components/NotificationListener';
 import { TransfersProvider } from '../features/transfers/TransfersProvider';
@@ -37,12 +37,12 @@ export function AccountProvider({
   return (
     <ViewerProvider viewer={viewer}>
       <TransfersProvider>
-        <CommentOutboxProvider>
+        <DraftProvider>
           <NotificationListener />
           <HeaderNoticeContext value={<ConnectionBanner />}>
             {children}
           </HeaderNoticeContext>
-        </CommentOutboxProvider>
+        </DraftProvider>
       </TransfersProvider>
     </ViewerProvider>
   );

@@ -16,12 +16,20 @@ interface Props {
 
 /** Gives an account or a share visit its own API client, Sync instance and query cache. */
 export function ViewerProvider({ viewer, children }: Props): ReactNode {
-  const { records, watchNetwork } = useDevice();
+  const device = useDevice();
+  const { records, watchNetwork } = device;
   const { showBoundary } = useErrorBoundary();
   const { api, storageScope, mediaGrant, author } = viewer;
   const [sync] = useState(
     () =>
-      new Sync({ api, records, storageScope, author, socketClass: WebSocket }),
+      new Sync({
+        api,
+        records,
+        files: device,
+        storageScope,
+        author,
+        socketClass: WebSocket,
+      }),
   );
   const [queryClient] = useState(createQueryClient);
 

@@ -2,49 +2,76 @@ import {
   ERASED_CONTENT,
   listRemovedCommentIds,
 } from '../../domain/commentRules';
-import type { Author } from '../../domain/schemas/assets';
 import {
   commentSchema,
-  type Attachment,
   type Comment,
   type CreateCommentRequest,
 } from '../../domain/schemas/comments';
 import { emptySchema } from '../../domain/schemas/common';
-import { i18n } from '../i18n';
 import type { ApiClient } from '../shared/api/apiClient';
-import type { QueuedEdit, RecordMap } from './state';
+import { toRequestError } from '../shared/api/requestError';
+import type { LocalFile } from '../shared/device/files';
+import type { Edit, QueuedEdit, RecordMap } from './state';
+
+export interface AttachmentUpload {
+  /** Made on the device, so a repeated upload stores one file. */
+  key: string;
+  file: LocalFile;
+}
 
 export interface CreateCommentEdit {
   type: 'createComment';
   assetId: string;
-  request: Omit<CreateCommentRequest, 'attachments'> & {
-    versionId: string;
-    attachments?: Attachment[];
-  };
+  request: Omit<CreateCommentRequest, 'attachments'> & { versionId: string };
+  /** The queue owns these files until the comment is posted or discarded. */
+  uploads?: AttachmentUpload[];
 }
 
 type ChangeCommentEdit = { assetId: string; commentId: string } & (
   | { type: 'editComment'; text: string; mentionedUserIds: string[] }
   | { type: 'resolveComment'; resolved: boolean }
-  | { type: 'deleteComment' }
+  | {
+      type: 'deleteComment';
+      /** The comment was still in the queue, so the server may never have had it. */
+      wasQueued?: boolean;
+    }
 );
 
 export type CommentEdit = CreateCommentEdit | ChangeCommentEdit;
 
-export type CommentView = Comment & { isPending?: boolean };
+export type CommentView = Comment & {
+  isPending?: boolean;
+  /** Set while the comment itself is queued: the files of `attachments`, in order. */
+  localFiles?: LocalFile[];
+};
 
-/** Every variant is idempotent. */
+export function listEditFiles(edit: Edit): LocalFile[] {
+  const uploads = edit.type === 'createComment' ? edit.uploads : undefined;
+  return uploads?.map(({ file }) => file) ?? [];
+}
+
+/** Every variant is idempotent. The caller uploads a new comment's files first. */
 export function sendCommentEdit(
   api: ApiClient,
   edit: QueuedEdit<CommentEdit>,
 ): Promise<unknown> {
   if (edit.type === 'createComment') {
     const path = `/assets/${edit.assetId}/comments`;
-    return api.request('POST', path, commentSchema, { body: edit.request });
+    const attachments = edit.uploads?.map(({ key, file }) => ({
+      key,
+      name: file.name,
+    }));
+    return api.request('POST', path, commentSchema, {
+      body: { ...edit.request, attachments },
+    });
   }
   const path = `/comments/${edit.commentId}`;
   if (edit.type === 'deleteComment') {
-    return api.request('DELETE', path, emptySchema);
+    return api.request('DELETE', path, emptySchema).catch(error => {
+      if (!edit.wasQueued || toRequestError(error).status !== 404) {
+        throw error;
+      }
+    });
   }
   const changes =
     edit.type === 'editComment'
@@ -55,33 +82,10 @@ export function sendCommentEdit(
   });
 }
 
-/** What the user typed, or else what they did, for the "Not sent" list. */
-export function getCommentEditText(edit: CommentEdit): string {
-  switch (edit.type) {
-    case 'createComment':
-      return (
-        edit.request.text ||
-        edit.request.attachments?.map(({ name }) => name).join(', ') ||
-        i18n.t('comments:drawing')
-      );
-    case 'editComment':
-      return edit.text;
-    case 'resolveComment':
-      return i18n.t(edit.resolved ? 'comments:resolve' : 'comments:reopen');
-    case 'deleteComment':
-      return i18n.t('comments:deleteComment');
-  }
-}
-
-export function createPendingComment({
-  request,
-  assetId,
-  author,
-  createdAt,
-}: Omit<CreateCommentEdit, 'type'> & {
-  author: Author;
-  createdAt: string;
-}): CommentView {
+function createPendingComment(
+  edit: QueuedEdit<CreateCommentEdit>,
+): CommentView {
+  const { request, assetId, author, createdAt, uploads = [] } = edit;
   return {
     ...author,
     id: request.id,
@@ -96,7 +100,12 @@ export function createPendingComment({
     endTimecodeMs: request.endTimecodeMs ?? null,
     endFrame: request.endFrame ?? null,
     anchor: request.anchor ?? null,
-    attachments: request.attachments ?? [],
+    attachments: uploads.map(({ key, file }) => ({
+      key,
+      name: file.name,
+      size: file.sizeBytes,
+      mime: file.mime,
+    })),
     annotationKey: request.annotation ? request.id : null,
     annotation: request.annotation ?? null,
     mentionedUserIds: request.mentionedUserIds ?? [],
@@ -104,6 +113,7 @@ export function createPendingComment({
     createdAt,
     editedAt: null,
     isPending: true,
+    localFiles: listEditFiles(edit),
   };
 }
 
@@ -155,4 +165,30 @@ export function overlayComments(
     }
   }
   return result;
+}
+
+export function isCommentQueued(
+  queue: QueuedEdit[],
+  commentId: string,
+): boolean {
+  return queue.some(
+    edit => edit.type === 'createComment' && edit.request.id === commentId,
+  );
+}
+
+/**
+ * The edits of comments that `queue` both creates and deletes, which need not be sent. The
+ * deletions are not among them, since an earlier attempt may have reached the server.
+ */
+export function listObsoleteEdits(queue: QueuedEdit[]): QueuedEdit[] {
+  const edits = queue.filter(edit => edit.type !== 'fields');
+  const remainingComments = overlayComments(new Map(), edits);
+  return edits.filter(edit => {
+    const id = edit.type === 'createComment' ? edit.request.id : edit.commentId;
+    return (
+      edit.type !== 'deleteComment' &&
+      !remainingComments.has(id) &&
+      isCommentQueued(edits, id)
+    );
+  });
 }

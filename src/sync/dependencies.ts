@@ -1,4 +1,5 @@
 import type { ApiClient } from '../shared/api/apiClient';
+import type { LocalFileServices } from '../shared/device/files';
 import type { RecordStore } from '../shared/device/recordStore';
 import type { SyncStore } from './state';
 
@@ -6,6 +7,7 @@ import type { SyncStore } from './state';
 export interface SyncDependencies {
   api: ApiClient;
   records: RecordStore;
+  files: Pick<LocalFileServices, 'hasFile' | 'sendFile' | 'releaseFile'>;
   store: SyncStore;
   /** The device's own time, which may be wrong. */
   clock: { now(): number };

@@ -2,7 +2,13 @@ import { partition, sortBy } from 'es-toolkit';
 import { coalesceByKey } from '../../domain/coalesce';
 import type { ItemResult } from '../../domain/schemas/common';
 import { toRequestError } from '../shared/api/requestError';
-import { sendCommentEdit } from './commentEdits';
+import type { AttachmentUploader } from './attachmentUploader';
+import {
+  isCommentQueued,
+  listEditFiles,
+  listObsoleteEdits,
+  sendCommentEdit,
+} from './commentEdits';
 import { QUEUE_SCOPE, type SyncDependencies } from './dependencies';
 import { sendFieldEdit } from './fieldEdits';
 import type { ProjectSync } from './projectSync';
@@ -43,6 +49,7 @@ export class EditQueue {
   constructor(
     private readonly dependencies: SyncDependencies,
     private readonly projects: ProjectSync,
+    private readonly uploader: AttachmentUploader,
   ) {}
 
   async loadStoredEdits(): Promise<void> {
@@ -55,7 +62,11 @@ export class EditQueue {
       edits,
       edit => edit.refusal !== undefined,
     );
-    this.dependencies.store.setState({ queue, refusedEdits });
+    this.dependencies.store.setState({
+      queue,
+      // `sequence` restarts whenever the queue empties.
+      refusedEdits: sortBy(refusedEdits, ['createdAt']),
+    });
   }
 
   /** Shows `edit` at once, and resolves when it is stored. Rejects, undoing it, if it cannot be. */
@@ -63,25 +74,43 @@ export class EditQueue {
     edit: QueuedEdit,
     onOutcome?: (outcome: EditOutcome) => void,
   ): Promise<void> {
-    const { store, records } = this.dependencies;
     if (onOutcome) {
       this.outcomeListeners.set(edit.id, onOutcome);
     }
-    store.setState(({ queue }) => ({ queue: [...queue, edit] }));
-    try {
-      await records.writeBatch(QUEUE_SCOPE, { put: [serializeEdit(edit)] });
-    } catch (error) {
-      this.removeFromMemory([edit.id]);
-      throw error;
+    if (edit.type !== 'deleteComment') {
+      return this.appendEdit(edit);
+    }
+    const { queue } = this.dependencies.store.getState();
+    const obsoleteEdits = listObsoleteEdits([...queue, edit]);
+    await this.appendEdit({
+      ...edit,
+      wasQueued: isCommentQueued(queue, edit.commentId),
+    });
+    if (
+      obsoleteEdits.some(obsoleteEdit => obsoleteEdit === this.findNextEdit())
+    ) {
+      this.uploader.abortUpload();
+    }
+    await this.deleteEdits(obsoleteEdits);
+  }
+
+  async discardRefusedEdit(
+    edit: QueuedEdit,
+    keepFiles: boolean,
+  ): Promise<void> {
+    const { store, records } = this.dependencies;
+    await records.writeBatch(QUEUE_SCOPE, { remove: [edit.id] });
+    store.setState(({ refusedEdits }) => ({
+      refusedEdits: refusedEdits.filter(({ id }) => id !== edit.id),
+    }));
+    if (!keepFiles) {
+      await this.releaseFiles([edit]);
     }
   }
 
-  async discardRefusedEdit(editId: string): Promise<void> {
-    const { store, records } = this.dependencies;
-    await records.writeBatch(QUEUE_SCOPE, { remove: [editId] });
-    store.setState(({ refusedEdits }) => ({
-      refusedEdits: refusedEdits.filter(edit => edit.id !== editId),
-    }));
+  releaseAllFiles(): Promise<void> {
+    const { queue, refusedEdits } = this.dependencies.store.getState();
+    return this.releaseFiles([...queue, ...refusedEdits]);
   }
 
   /** Sends what it can. Never rejects: edits that must wait stay in the queue. */
@@ -90,13 +119,25 @@ export class EditQueue {
     await this.retireAcceptedEdits().catch(() => {});
   });
 
-  private async sendUnsentEdits(): Promise<void> {
+  private findNextEdit(): QueuedEdit | undefined {
     const { queue, acceptedEditIds } = this.dependencies.store.getState();
-    for (const edit of queue.filter(({ id }) => !acceptedEditIds.has(id))) {
+    return queue.find(({ id }) => !acceptedEditIds.has(id));
+  }
+
+  private async sendUnsentEdits(): Promise<void> {
+    for (let edit = this.findNextEdit(); edit; edit = this.findNextEdit()) {
       const outcome = await this.sendEdit(edit);
-      await this.recordOutcome(edit, outcome);
+      // The edit may have become obsolete while it was in flight.
+      if (edit === this.findNextEdit()) {
+        await this.recordOutcome(edit, outcome);
+      }
       this.outcomeListeners.get(edit.id)?.(outcome);
       this.outcomeListeners.delete(edit.id);
+      const nextEdit = this.findNextEdit();
+      // Accepted edits would otherwise show as pending until the upload ends.
+      if (nextEdit && listEditFiles(nextEdit).length > 0) {
+        await this.retireAcceptedEdits();
+      }
     }
   }
 
@@ -106,6 +147,9 @@ export class EditQueue {
     try {
       if (edit.type === 'fields') {
         return await sendFieldEdit(api, edit);
+      }
+      if (edit.type === 'createComment') {
+        await this.uploader.uploadAttachments(edit);
       }
       await sendCommentEdit(api, edit);
       return [{ id: edit.assetId, error: null }];
@@ -155,8 +199,7 @@ export class EditQueue {
   }
 
   private async retireAcceptedEdits(): Promise<void> {
-    const { store, records } = this.dependencies;
-    const { queue, acceptedEditIds } = store.getState();
+    const { queue, acceptedEditIds } = this.dependencies.store.getState();
     const acceptedEdits = queue.filter(edit => acceptedEditIds.has(edit.id));
     for (const projectId of new Set(
       acceptedEdits.map(edit => edit.projectId),
@@ -164,13 +207,38 @@ export class EditQueue {
       await this.projects.pullProject(projectId);
       const { error } = this.projects.getProject(projectId);
       if (!error || error.isRefusal) {
-        const editIds = acceptedEdits
-          .filter(edit => edit.projectId === projectId)
-          .map(edit => edit.id);
-        this.removeFromMemory(editIds);
-        await records.writeBatch(QUEUE_SCOPE, { remove: editIds });
+        await this.deleteEdits(
+          acceptedEdits.filter(edit => edit.projectId === projectId),
+        );
       }
     }
+  }
+
+  private async appendEdit(edit: QueuedEdit): Promise<void> {
+    const { store, records } = this.dependencies;
+    store.setState(({ queue }) => ({ queue: [...queue, edit] }));
+    try {
+      await records.writeBatch(QUEUE_SCOPE, { put: [serializeEdit(edit)] });
+    } catch (error) {
+      this.removeFromMemory([edit.id]);
+      throw error;
+    }
+  }
+
+  private async deleteEdits(edits: QueuedEdit[]): Promise<void> {
+    const editIds = edits.map(edit => edit.id);
+    this.removeFromMemory(editIds);
+    await this.dependencies.records.writeBatch(QUEUE_SCOPE, {
+      remove: editIds,
+    });
+    await this.releaseFiles(edits);
+  }
+
+  private async releaseFiles(edits: QueuedEdit[]): Promise<void> {
+    const { files } = this.dependencies;
+    await Promise.all(
+      edits.flatMap(listEditFiles).map(file => files.releaseFile(file)),
+    );
   }
 
   private removeFromMemory(editIds: string[]): void {

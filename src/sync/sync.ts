@@ -4,12 +4,13 @@ import type { Author } from '../../domain/schemas/assets';
 import type { ServerMessage } from '../../domain/schemas/sync';
 import type { ApiClient } from '../shared/api/apiClient';
 import type { RecordStore } from '../shared/device/recordStore';
+import { AttachmentUploader } from './attachmentUploader';
 import { scopeRecordStore, type SyncDependencies } from './dependencies';
 import { EditQueue, type EditOutcome } from './editQueue';
 import { LiveSocket } from './liveSocket';
 import { OverviewSync } from './overviewSync';
 import { ProjectSync } from './projectSync';
-import { createSyncStore, type Edit } from './state';
+import { createSyncStore, type Edit, type QueuedEdit } from './state';
 import { dropOutdatedCache } from './storeFormat';
 
 const RETRY_INTERVAL_MS = 5000;
@@ -18,6 +19,7 @@ const REFRESH_THROTTLE_MS = 1000;
 export interface SyncOptions {
   api: ApiClient;
   records: RecordStore;
+  files: SyncDependencies['files'];
   /** The prefix of this viewer's scopes in `records`. */
   storageScope: string;
   socketClass: unknown;
@@ -28,10 +30,12 @@ export interface SyncOptions {
 /** One viewer's copy of the server's records: cached, edited through a queue, and kept live. */
 export class Sync {
   readonly store = createSyncStore();
+  readonly uploadProgress: AttachmentUploader['progress'];
   private readonly lifetime = new AbortController();
   private readonly dependencies: SyncDependencies;
   private readonly overview: OverviewSync;
   private readonly projects: ProjectSync;
+  private readonly uploader: AttachmentUploader;
   private readonly queue: EditQueue;
   private readonly messageListeners = new Set<
     (message: ServerMessage) => void
@@ -46,6 +50,7 @@ export class Sync {
     this.author = options.author;
     this.dependencies = {
       api: options.api,
+      files: options.files,
       store: this.store,
       clock: options.clock ?? Date,
       records: scopeRecordStore(
@@ -58,7 +63,9 @@ export class Sync {
       this.socket?.sendMessage({ type: 'subscribe', projectId, cursor }),
     );
     this.overview = new OverviewSync(this.dependencies, this.projects);
-    this.queue = new EditQueue(this.dependencies, this.projects);
+    this.uploader = new AttachmentUploader(this.dependencies);
+    this.uploadProgress = this.uploader.progress;
+    this.queue = new EditQueue(this.dependencies, this.projects, this.uploader);
   }
 
   /** Shows the stored data, then connects. Rejects only if the device's store cannot be read. */
@@ -84,14 +91,16 @@ export class Sync {
     clearInterval(this.retryTimer);
     this.refreshAllSoon.cancel();
     this.refreshOverviewSoon.cancel();
+    this.uploader.abortUpload();
     this.socket?.close();
     this.socket = undefined;
   }
 
-  /** Stops for good, and deletes everything that this viewer has in the record store. */
+  /** Stops for good, and deletes this viewer's records and the files of their unsent comments. */
   async wipeStoredData(): Promise<void> {
     this.stop();
     this.lifetime.abort();
+    await this.queue.releaseAllFiles();
     await this.dependencies.records.clearScopes('');
   }
 
@@ -163,8 +172,18 @@ export class Sync {
     this.queue.flushQueue();
   }
 
-  discardRefusedEdit(editId: string): Promise<void> {
-    return this.queue.discardRefusedEdit(editId);
+  /** Moves `edit` to the end of the queue. Rejects, keeping it, if that cannot be stored. */
+  async retryRefusedEdit(edit: QueuedEdit): Promise<void> {
+    await this.enqueueEdit(edit.projectId, edit);
+    await this.discardRefusedEdit(edit, { keepFiles: true });
+  }
+
+  /** With `keepFiles`, the caller takes over the edit's files. */
+  discardRefusedEdit(
+    edit: QueuedEdit,
+    { keepFiles = false } = {},
+  ): Promise<void> {
+    return this.queue.discardRefusedEdit(edit, keepFiles);
   }
 
   /** `listener` gets every socket message. Returns the unsubscribe function. */

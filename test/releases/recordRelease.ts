@@ -19,6 +19,7 @@ import { runCommand } from '../support/runCommand';
 import { createStudio } from '../support/studio';
 import { startTestServer } from '../support/testServer';
 import { FaultyNetwork } from '../sync/support/faultyNetwork';
+import { createMemoryFiles } from '../sync/support/memoryFiles';
 
 const OUTPUT_DIRECTORY = `test/releases/fixtures/${packageJson.version}`;
 
@@ -82,6 +83,7 @@ async function recordDeviceStore(
   const sync = new Sync({
     api,
     records,
+    files: createMemoryFiles(network),
     author,
     storageScope: 'account',
     socketClass: WebSocket,

@@ -159,8 +159,8 @@ test('comments on an image', async ({ studio, openApp }) => {
 
   await page.route('**/attachments/*', route =>
     route.fulfill({
-      status: 507,
-      json: { code: 'storage_full', message: "The server's storage is full." },
+      status: 413,
+      json: { code: 'too_large', message: 'An attachment can be up to 25 MB.' },
     }),
   );
   await view.attachFiles([await createTextFile('Retouch list.txt')]);

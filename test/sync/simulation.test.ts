@@ -1,8 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { sortBy } from 'es-toolkit';
+import { eq } from 'drizzle-orm';
+import { range, sortBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { isDecisionStatus } from '../../domain/permissions';
 import { STATUSES } from '../../domain/schemas/assets';
 import { RECORD_TYPES } from '../../domain/schemas/sync';
+import { comments } from '../../server/src/features/comments/tables';
+import { decisions } from '../../server/src/features/decisions/tables';
 import { createSeededRandom, pickRandomItem } from '../support/seededRandom';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { addMember, createStudio, seedAsset } from '../support/studio';
@@ -16,8 +20,23 @@ const server = setUpTestServer({ environment: { WORKER: 'off' } });
 const STEP_COUNT = 120;
 const DAY_MS = 86_400_000;
 
+/** The user's comments, with their attachments, and decisions, in the order of their commits. */
+async function listCommittedWrites(user) {
+  const selectRows = table =>
+    server.db.select().from(table).where(eq(table.authorUserId, user.id));
+  const rows = [
+    ...(await selectRows(comments)),
+    ...(await selectRows(decisions)),
+  ];
+  return sortBy(rows, ['revision']).map(({ status, text, attachments }) =>
+    status
+      ? { status }
+      : { text, fileNames: attachments.map(({ name }) => name) },
+  );
+}
+
 test.each([1, 2, 3])(
-  'three devices converge with nothing lost or doubled (seed %i)',
+  'three devices converge with nothing lost, doubled or reordered (seed %i)',
   async seed => {
     const random = createSeededRandom(seed);
     const pickItem = items => pickRandomItem(random, items);
@@ -46,18 +65,21 @@ test.each([1, 2, 3])(
       device.network.faultRate = 0.15;
     }
 
-    const expectedTexts = [];
-    let expectedDecisionCount = 0;
+    const expectedWrites = new Map(devices.map(device => [device, []]));
+    const queueNote = (device, step, fileCount) => {
+      const text = `note ${step}`;
+      const fileNames = range(fileCount).map(index => `${step}-${index}.txt`);
+      expectedWrites.get(device).push({ text, fileNames });
+      return queueComment(device, pickItem(assets), text, { fileNames });
+    };
     const actions = [
-      (device, step) => {
-        expectedTexts.push(`note ${step}`);
-        return queueComment(device, pickItem(assets), `note ${step}`);
-      },
+      (device, step) => queueNote(device, step, 0),
+      (device, step) => queueNote(device, step, pickItem([1, 2])),
       device => {
         const status = pickItem(STATUSES);
-        expectedDecisionCount += Number(
-          status === 'approved' || status === 'rejected',
-        );
+        if (isDecisionStatus(status)) {
+          expectedWrites.get(device).push({ status });
+        }
         return queueFieldEdit(device, pickItem(assets), { status });
       },
       device =>
@@ -90,12 +112,11 @@ test.each([1, 2, 3])(
       Object.assign(device.network, { isOffline: false, faultRate: 0 });
       await device.sync.refreshAll();
     }
-    const expected = await studio.admin.get(`/projects/${projectId}/changes`);
-    expect(expected.comments.map(comment => comment.text).sort()).toEqual(
-      expectedTexts.sort(),
-    );
-    expect(expected.decisions).toHaveLength(expectedDecisionCount);
+    expect(await Promise.all(users.map(listCommittedWrites))).toEqual([
+      ...expectedWrites.values(),
+    ]);
 
+    const expected = await studio.admin.get(`/projects/${projectId}/changes`);
     for (const device of devices) {
       await device.sync.refreshAll();
       // What the device stored must be as complete as what it held in memory.
@@ -104,6 +125,7 @@ test.each([1, 2, 3])(
       await device.sync.pullProject(projectId);
       const { queue, refusedEdits, projects } = device.getState();
       expect([...queue, ...refusedEdits]).toEqual([]);
+      expect(device.files.bytesById.size).toBe(0);
       for (const type of RECORD_TYPES) {
         expect(sortBy([...projects[projectId][type].values()], ['id'])).toEqual(
           sortBy(expected[type], ['id']),

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import type { Asset, Version } from '../../../domain/schemas/assets';
+import { useAssetComments } from '../../sync/recordHooks';
 import { DrawingEditor } from '../annotations/drawingEditor';
 import { SessionEffects } from './components/SessionEffects';
-import { useVersionThreads } from './hooks/useVersionThreads';
 import type { Playhead } from './playhead';
 import {
   CommentSessionContext,
@@ -10,6 +10,7 @@ import {
   createSessionStore,
   ThreadsContext,
 } from './sessionContext';
+import { buildThreads } from './threads';
 
 interface Props {
   /** Without an asset and a version, the hooks still work but the components must not mount. */
@@ -39,7 +40,10 @@ export function CommentSessionProvider({
   if (session.versionId !== versionId) {
     setSession({ versionId, store: createSessionStore() });
   }
-  const threads = useVersionThreads(asset, versionId);
+  const comments = useAssetComments(asset?.projectId ?? '', asset?.id ?? '');
+  const threads = buildThreads(
+    comments.filter(comment => comment.versionId === versionId),
+  );
 
   return (
     <CommentSessionContext value={{ ...session, playhead, drawingEditor }}>

@@ -2,7 +2,7 @@ import { sortBy, uniq } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import type { Version } from '../../../domain/schemas/assets';
 import { normalizeText } from '../../../domain/text';
-import type { CreateCommentEdit } from '../../sync/commentEdits';
+import { listEditFiles, type CreateCommentEdit } from '../../sync/commentEdits';
 import { EMPTY_DRAFT, type Draft } from './drafts';
 import { findMentions, type Mentionable } from './mentions';
 import type { ClipTime } from './playhead';
@@ -39,8 +39,7 @@ function buildTimeFields(
     : start;
 }
 
-/** The request that posts `draft`, without the files that are still on the device. */
-export function buildCommentRequest(
+function buildCommentRequest(
   draft: Draft,
   version: Version,
   people: Mentionable[],
@@ -51,7 +50,6 @@ export function buildCommentRequest(
     versionId: version.versionId,
     text: normalizeText(draft.text),
     mentionedUserIds: listMentionedUserIds(draft, people),
-    attachments: draft.uploadedAttachments,
     audience,
     shareId,
   };
@@ -66,6 +64,20 @@ export function buildCommentRequest(
   };
 }
 
+export function buildCommentEdit(
+  draft: Draft,
+  assetId: string,
+  version: Version,
+  people: Mentionable[],
+): CreateCommentEdit {
+  return {
+    type: 'createComment',
+    assetId,
+    request: buildCommentRequest(draft, version, people),
+    uploads: draft.files.map(file => ({ key: createUuid(), file })),
+  };
+}
+
 /** What remains of `draft` once it is sent. The audience stays, so the next note never widens it. */
 export function getDraftAfterSending(draft: Draft): Draft {
   return draft.replyTo
@@ -74,7 +86,6 @@ export function getDraftAfterSending(draft: Draft): Draft {
         text: '',
         pickedUserIds: [],
         files: [],
-        uploadedAttachments: [],
         replyTo: null,
       }
     : { ...EMPTY_DRAFT, audience: draft.audience, shareId: draft.shareId };
@@ -87,14 +98,15 @@ function toClipTime(
   return timecodeMs === null ? null : { timecodeMs, frame };
 }
 
-/** Turns a refused request back into the draft of a new thread. */
-export function restoreDraft(request: CommentRequest): Draft {
+/** Turns a refused comment back into the draft of a new thread. */
+export function restoreDraft(edit: CreateCommentEdit): Draft {
+  const { request } = edit;
   const time = toClipTime(request.timecodeMs, request.frame);
   return {
     ...EMPTY_DRAFT,
     text: request.text,
     pickedUserIds: request.mentionedUserIds ?? [],
-    uploadedAttachments: request.attachments ?? [],
+    files: listEditFiles(edit),
     audience: request.audience ?? 'project',
     shareId: request.shareId ?? null,
     isTimed: time !== null,

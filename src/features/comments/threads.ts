@@ -28,10 +28,10 @@ export interface ThreadEntry {
   thread: Thread;
 }
 
-/** Oldest first. */
+/** Oldest first. Queued comments come last, since the server dates a comment when it arrives. */
 export function buildThreads(comments: CommentView[]): Thread[] {
   const [roots, replies] = partition(
-    sortBy(comments, ['createdAt']),
+    sortBy(comments, [({ localFiles }) => (localFiles ? 1 : 0), 'createdAt']),
     comment => comment.parentId === null,
   );
   const repliesByRootId = groupBy(replies, reply => reply.parentId ?? '');

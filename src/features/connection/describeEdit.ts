@@ -1,8 +1,8 @@
 import type { FieldDefinition } from '../../../domain/schemas/fields';
 import type { Person } from '../../../domain/schemas/projects';
 import { i18n } from '../../i18n';
-import { getCommentEditText } from '../../sync/commentEdits';
 import type { Edit } from '../../sync/state';
+import { describeCommentEdit } from '../comments/describeCommentEdit';
 import { formatFieldValue } from '../fields/formatFieldValue';
 import { getStatusAppearance } from '../fields/statusAppearance';
 
@@ -14,7 +14,7 @@ export function describeEdit(
 ): string {
   const t = i18n.getFixedT(null, 'connection', 'notSent');
   if (edit.type !== 'fields') {
-    return getCommentEditText(edit) || t('commentChange');
+    return describeCommentEdit(edit);
   }
   const {
     status,

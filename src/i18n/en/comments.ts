@@ -108,6 +108,7 @@ export const comments = {
     preview: 'Preview {{name}}, {{size}}',
     download: 'Download ({{size}})',
     downloadNamed: 'Download {{name}}, {{size}}',
+    failed: "“{{name}}” didn't upload. {{reason}}",
     uploading: 'Uploading attachments',
     waiting: 'Attachments upload when you are back online.',
   },

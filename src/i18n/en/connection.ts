@@ -9,7 +9,6 @@ export const connection = {
     title: 'Not sent',
     assetCount: '{{count, number}} assets',
     missingAsset: 'An asset that is no longer here',
-    commentChange: 'A change to a comment',
     status: 'Status: {{value}}',
     rating: 'Rating: {{value}} of 5',
     addTags: 'Add tags: {{value}}',

@@ -1,6 +1,3 @@
-import type { ComponentRef } from 'react';
-import type { View } from 'react-native';
-
 /** A file that the app holds. It is JSON-serializable; only the device interprets `id`. */
 export interface LocalFile {
   id: string;
@@ -42,11 +39,8 @@ export interface PickerServices {
   /** Never rejects. It may return more than `options.limit` files. */
   pickFiles(source: PickSource, options: PickOptions): Promise<PickResult>;
   openPermissionSettings?(): Promise<void>;
-  /** Returns the unsubscribe function. */
-  watchFileDrops?(
-    view: ComponentRef<typeof View>,
-    handlers: FileDropHandlers,
-  ): () => void;
+  /** `view` is the ref of a View. Returns the unsubscribe function. */
+  watchFileDrops?(view: unknown, handlers: FileDropHandlers): () => void;
 }
 
 export interface TransferOptions {

@@ -1,14 +1,14 @@
 import { expect, test } from 'vitest';
 import {
-  buildCommentRequest,
+  buildCommentEdit,
   getDraftAfterSending,
   restoreDraft,
 } from '../../../src/features/comments/draftRequest';
 import {
   cancelReply,
-  DraftStore,
   EMPTY_DRAFT,
 } from '../../../src/features/comments/drafts';
+import { DraftStore } from '../../../src/features/comments/draftStore';
 import { ARROW_DRAWING } from '../../support/comments';
 import { createMemoryRecordStore } from '../../support/memoryStores';
 
@@ -27,6 +27,10 @@ const DRAFT = {
   anchor: { x: 0.2, y: 0.4 },
   strokes: ARROW_DRAWING.strokes,
 };
+
+function buildEdit(draft, people = []) {
+  return buildCommentEdit(draft, 'asset', VERSION, people);
+}
 
 async function reloadDraft(storageScope) {
   const records = createMemoryRecordStore();
@@ -57,13 +61,11 @@ test('a time past the duration is clamped', () => {
     time: { timecodeMs: 10_020.4, frame: 249 },
     endTime: null,
   };
-  expect(buildCommentRequest(draft, VERSION, []).timecodeMs).toBe(10_000);
+  expect(buildEdit(draft).request.timecodeMs).toBe(10_000);
 });
 
 test("a reply takes its thread's audience and no position", () => {
-  expect(
-    buildCommentRequest({ ...DRAFT, replyTo: TEAM_THREAD }, VERSION, []),
-  ).toEqual({
+  expect(buildEdit({ ...DRAFT, replyTo: TEAM_THREAD }).request).toEqual({
     id: expect.any(String),
     versionId: 'v1',
     parentId: 'thread',
@@ -71,7 +73,6 @@ test("a reply takes its thread's audience and no position", () => {
     audience: 'team',
     shareId: null,
     mentionedUserIds: [],
-    attachments: [],
   });
 });
 
@@ -89,15 +90,13 @@ test('the text of a cancelled team-only reply stays team only', () => {
 test('of two people with one name, the picked one is mentioned', () => {
   const people = ['first', 'second'].map(id => ({ id, displayName: 'Sam' }));
   const draft = { ...DRAFT, text: '@Sam', pickedUserIds: ['second'] };
-  expect(buildCommentRequest(draft, VERSION, people).mentionedUserIds).toEqual([
-    'second',
-  ]);
+  expect(buildEdit(draft, people).request.mentionedUserIds).toEqual(['second']);
 });
 
-test('a refused request restores to the same draft', () => {
+test('a refused comment restores to the same draft', () => {
   const draft = {
     ...DRAFT,
-    uploadedAttachments: [{ key: 'k', name: 'Notes.txt' }],
+    files: [{ id: 'file', name: 'Notes.txt' }],
   };
-  expect(restoreDraft(buildCommentRequest(draft, VERSION, []))).toEqual(draft);
+  expect(restoreDraft(buildEdit(draft))).toEqual(draft);
 });

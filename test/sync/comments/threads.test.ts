@@ -35,6 +35,13 @@ const COMMENTS = [
 const threads = buildThreads([...COMMENTS].reverse());
 const listIds = list => list.map(({ root }) => root.id);
 
+test('a queued comment follows the posted ones, although it was written before they arrived', () => {
+  const [general, late] = COMMENTS;
+  expect(listIds(buildThreads([{ ...general, localFiles: [] }, late]))).toEqual(
+    ['late', 'general'],
+  );
+});
+
 test('pins are numbered in order of creation', () => {
   expect(threads.map(thread => thread.pinNumber)).toEqual([null, 1, null, 2]);
 });

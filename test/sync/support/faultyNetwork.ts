@@ -2,27 +2,34 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import axios, { AxiosError } from 'axios';
 
 const MAX_DELAY_MS = 30;
+const MAX_FAULTY_UPLOAD_ATTEMPTS = 2;
 
 /** Loses, repeats and delays requests, replies and socket messages with probability `faultRate`. */
 export class FaultyNetwork {
   isOffline = false;
   faultRate = 0;
   readonly requestedPaths: string[] = [];
+  private readonly uploadAttemptCounts = new Map<string, number>();
 
   constructor(private readonly random: () => number) {}
 
   createAdapter(signal: AbortSignal) {
     const sendRequest = axios.getAdapter('http');
-    return async config => {
+    return config => {
       this.requestedPaths.push(config.url);
-      await this.passOrFail(signal);
-      if (this.shouldFault()) {
-        await sendRequest(config).catch(() => {});
-      }
-      const response = await sendRequest(config);
-      await this.passOrFail(signal);
-      return response;
+      return this.transmitRequest(() => sendRequest(config), signal);
     };
+  }
+
+  /** Only the first attempts at `url` can fault, since the app gives up on a file that keeps failing. */
+  async transmitUpload(url: string, sendRequest, signal: AbortSignal) {
+    signal.throwIfAborted();
+    const attemptCount =
+      (this.uploadAttemptCounts.get(url) ?? 0) + Number(!this.isOffline);
+    this.uploadAttemptCounts.set(url, attemptCount);
+    return attemptCount <= MAX_FAULTY_UPLOAD_ATTEMPTS
+      ? this.transmitRequest(sendRequest, signal)
+      : sendRequest();
   }
 
   wrapSocketClass(SocketClass) {
@@ -37,6 +44,16 @@ export class FaultyNetwork {
         return eventName === 'message' ? deliverMessage(deliver) : deliver();
       }
     };
+  }
+
+  private async transmitRequest(sendRequest, signal: AbortSignal) {
+    await this.passOrFail(signal);
+    if (this.shouldFault()) {
+      await sendRequest().catch(() => {});
+    }
+    const response = await sendRequest();
+    await this.passOrFail(signal);
+    return response;
   }
 
   private deliverMessage(deliver: () => void) {

@@ -11,6 +11,7 @@ import {
   createMemoryTokenStore,
 } from '../../support/memoryStores';
 import { FaultyNetwork } from './faultyNetwork';
+import { createMemoryFiles } from './memoryFiles';
 
 /** The app's real session and sync code for `user`, on memory storage and a controllable network. */
 export async function startTestDevice(
@@ -22,6 +23,7 @@ export async function startTestDevice(
   const storageScope = getAccountScope(sessionManager.store.getState().account);
   const network = new FaultyNetwork(random);
   const records = createMemoryRecordStore();
+  const files = createMemoryFiles(network);
 
   // After a restart the old instance can neither write nor send, like a killed process.
   function launchProcess() {
@@ -40,6 +42,17 @@ export async function startTestDevice(
           lifetime.signal.aborted
             ? undefined
             : records.writeBatch(scope, batch),
+      },
+      files: {
+        hasFile: files.hasFile,
+        sendFile: (file, request) =>
+          network.transmitUpload(
+            request.url,
+            () => files.sendFile(file, request),
+            lifetime.signal,
+          ),
+        releaseFile: async file =>
+          lifetime.signal.aborted ? undefined : files.releaseFile(file),
       },
       socketClass: network.wrapSocketClass(WebSocket),
       author: {
@@ -61,6 +74,7 @@ export async function startTestDevice(
     sessionManager,
     network,
     records,
+    files,
     storageScope,
     getState: () => device.sync.store.getState(),
     async restart() {
@@ -83,11 +97,22 @@ export function queueFieldEdit(device, asset, patch) {
   });
 }
 
-export function queueComment(device, asset, text) {
-  const request = { id: crypto.randomUUID(), versionId: asset.versionId, text };
-  return device.sync.enqueueEdit(asset.projectId, {
+/** Each file's content is its name. Resolves to the comment's id. */
+export async function queueComment(
+  device,
+  asset,
+  text,
+  { fileNames = [], ...fields } = {},
+) {
+  const id = crypto.randomUUID();
+  await device.sync.enqueueEdit(asset.projectId, {
     type: 'createComment',
     assetId: asset.id,
-    request,
+    request: { id, versionId: asset.versionId, text, ...fields },
+    uploads: fileNames.map(name => ({
+      key: crypto.randomUUID(),
+      file: device.files.addFile(name, Buffer.from(name)),
+    })),
   });
+  return id;
 }

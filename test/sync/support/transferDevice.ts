@@ -1,7 +1,6 @@
 import { onTestFinished } from 'vitest';
 import { OfflineLibrary } from '../../../src/features/transfers/offline/offlineLibrary';
 import { UploadQueue } from '../../../src/features/transfers/queue/uploadQueue';
-import { createMemoryFiles } from './memoryFiles';
 import { startTestDevice } from './testDevice';
 
 /** Resolves with the first truthy result of `select`. It uses no timer, so it works on a fake clock. */
@@ -22,10 +21,9 @@ export function waitForState(store, select) {
 /** A test device with the real upload queue and offline library. Uploads go to the root of `project`. */
 export async function startTransferDevice(user, project) {
   const device = await startTestDevice(user);
-  const files = createMemoryFiles(device.network);
 
   async function launchTransfers() {
-    const dependencies = { ...device, files };
+    const dependencies = { ...device };
     const queue = new UploadQueue(dependencies);
     const library = new OfflineLibrary(dependencies);
     await Promise.all([queue.start(), library.start(user.session.mediaGrant)]);
@@ -33,14 +31,13 @@ export async function startTransferDevice(user, project) {
   }
 
   const app = Object.assign(device, await launchTransfers(), {
-    files,
     listUploads: () => [...app.queue.state.getState().uploads.values()],
     waitForUpload: isExpected =>
       waitForState(app.queue.state, () => app.listUploads().find(isExpected)),
     enqueueFiles: (contents: Buffer[], destination = {}) =>
       app.queue.enqueueUploads(
         contents.map((bytes, index) => ({
-          file: files.addFile(`Take ${index + 1}.bin`, bytes),
+          file: device.files.addFile(`Take ${index + 1}.bin`, bytes),
           projectId: project.id,
           folderId: project.rootFolderId,
           ...destination,

@@ -6,7 +6,7 @@ import { ConfirmSheet } from '../../../shared/ui/ConfirmSheet';
 import { selectUnsentEditCount } from '../../../sync/selectors';
 import { useSyncState } from '../../../sync/syncContext';
 import { revokeSession } from '../../auth/api/authApi';
-import { useUnsentComments } from '../../comments/hooks/useUnsentComments';
+import { useAccountDrafts } from '../../comments/hooks/useAccountDrafts';
 import { useAccountTransfers } from '../../transfers/hooks/useAccountTransfers';
 import { endAllSessions } from '../api/accountApi';
 import { useWipeAccount } from '../hooks/useWipeAccount';
@@ -31,8 +31,8 @@ export function SignOutSheet({
   const editCount = useSyncState(
     state => selectUnsentEditCount(state) + state.refusedEdits.length,
   );
-  const { count: outboxCount, draftCount } = useUnsentComments();
-  const unsentCount = editCount + outboxCount + draftCount;
+  const { draftCount } = useAccountDrafts();
+  const unsentCount = editCount + draftCount;
   const warnings = [
     unsentCount > 0 && t('unsentChanges', { count: unsentCount }),
     unfinishedUploadCount > 0 &&

@@ -5,7 +5,7 @@ import { WORKSPACE_PREFERENCE } from '../../../shared/preferences/preferences';
 import { usePreferenceStore } from '../../../shared/preferences/preferenceStore';
 import { useSync } from '../../../sync/syncContext';
 import { SERVER_PREFERENCE } from '../../auth/serverUrl';
-import { useUnsentComments } from '../../comments/hooks/useUnsentComments';
+import { useAccountDrafts } from '../../comments/hooks/useAccountDrafts';
 import { useAccountTransfers } from '../../transfers/hooks/useAccountTransfers';
 
 /**
@@ -19,7 +19,7 @@ export function useWipeAccount(): () => Promise<void> {
   const preferences = usePreferenceStore();
   const device = useDevice();
   const { wipeTransfers } = useAccountTransfers();
-  const { releaseFiles } = useUnsentComments();
+  const { releaseFiles } = useAccountDrafts();
 
   return async () => {
     await Promise.all([wipeTransfers(), releaseFiles()]);

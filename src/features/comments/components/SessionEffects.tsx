@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { findCurrentThread } from '../commentTiming';
+import { useDraftStore } from '../draftContext';
 import { useCommentSelection } from '../hooks/useCommentSelection';
-import { useDraftStore } from '../outboxContext';
 import { useCommentSession, useThreads } from '../sessionContext';
 import { flattenThreads, sortThreads } from '../threads';
 

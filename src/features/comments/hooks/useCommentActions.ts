@@ -2,7 +2,6 @@ import { union } from 'es-toolkit';
 import type { Comment } from '../../../../domain/schemas/comments';
 import { formatAuthorName } from '../../../shared/format';
 import { useEnqueueEdit } from '../../../sync/editHooks';
-import { useAttachmentOutbox } from '../outboxContext';
 import { useCommentSession, useCommentTarget } from '../sessionContext';
 import { useDraftAccess } from './useDraft';
 
@@ -16,7 +15,6 @@ interface CommentActions {
 export function useCommentActions(): CommentActions {
   const { store } = useCommentSession();
   const enqueueEdit = useEnqueueEdit(useCommentTarget().asset.projectId);
-  const outbox = useAttachmentOutbox();
   const { getDraft, updateDraft } = useDraftAccess();
 
   return {
@@ -48,8 +46,6 @@ export function useCommentActions(): CommentActions {
         resolved: !resolved,
       }),
     deleteComment: ({ id, assetId }) =>
-      outbox.findEntry(id)
-        ? outbox.removeComment(id)
-        : enqueueEdit({ type: 'deleteComment', assetId, commentId: id }),
+      enqueueEdit({ type: 'deleteComment', assetId, commentId: id }),
   };
 }

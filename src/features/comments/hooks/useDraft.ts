@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
+import { useDraftStore } from '../draftContext';
 import { EMPTY_DRAFT, type Draft } from '../drafts';
-import { useDraftStore } from '../outboxContext';
 import { useCommentSession } from '../sessionContext';
 
 /** Selects from the draft of the version on screen. */

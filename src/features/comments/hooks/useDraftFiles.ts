@@ -4,7 +4,6 @@ import type { LocalFile } from '../../../shared/device/files';
 import { useShowToast } from '../../../shared/ui/Toast';
 import { usePickFiles } from '../../transfers/hooks/usePickFiles';
 import { findAttachmentError } from '../attachmentLimits';
-import { countAttachments } from '../drafts';
 import { useDraftAccess } from './useDraft';
 import { useDraftTime } from './useDraftTime';
 
@@ -27,12 +26,12 @@ export function useDraftFiles(): DraftFileActions {
         // Only the photo picker can enforce a count; other files are refused below, with a reason.
         limit:
           source === 'library'
-            ? MAX_ATTACHMENTS - countAttachments(getDraft())
+            ? MAX_ATTACHMENTS - getDraft().files.length
             : undefined,
       });
       const errors = new Set<string>();
       for (const file of pickedFiles) {
-        const error = findAttachmentError(file, countAttachments(getDraft()));
+        const error = findAttachmentError(file, getDraft().files.length);
         if (error) {
           errors.add(error);
           releaseFile(file);

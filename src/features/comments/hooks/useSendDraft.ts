@@ -8,12 +8,11 @@ import { useEnsureAuthor } from '../../../shared/api/ensureAuthor';
 import { useShowToast } from '../../../shared/ui/Toast';
 import { useSync } from '../../../sync/syncContext';
 import {
-  buildCommentRequest,
+  buildCommentEdit,
   getDraftAfterSending,
   listMentionedUserIds,
 } from '../draftRequest';
-import { countAttachments, startsThread, type Draft } from '../drafts';
-import { useAttachmentOutbox } from '../outboxContext';
+import { startsThread, type Draft } from '../drafts';
 import {
   useCommentSession,
   useCommentTarget,
@@ -40,9 +39,7 @@ function hasSendableContent(draft: Draft, threads: Thread[]): boolean {
         comment.id === edit.commentId && hasContent({ ...comment, text: '' }),
     );
   }
-  return (
-    countAttachments(draft) > 0 || (startsThread(draft) && strokes.length > 0)
-  );
+  return draft.files.length > 0 || (startsThread(draft) && strokes.length > 0);
 }
 
 interface DraftSending {
@@ -57,7 +54,6 @@ export function useSendDraft(): DraftSending {
   const showToast = useShowToast();
   const ensureAuthor = useEnsureAuthor();
   const sync = useSync();
-  const outbox = useAttachmentOutbox();
   const { store } = useCommentSession();
   const { asset, version } = useCommentTarget();
   const threads = useThreads();
@@ -70,8 +66,8 @@ export function useSendDraft(): DraftSending {
     !findTextError(draft) && hasSendableContent(draft, threads);
 
   const storeNewComment = (draft: Draft): Promise<void> => {
-    const request = buildCommentRequest(draft, version, people);
-    const edit = { type: 'createComment', assetId: asset.id, request } as const;
+    const edit = buildCommentEdit(draft, asset.id, version, people);
+    const { request } = edit;
     store.setState(({ filter, expandedThreadIds }) =>
       request.parentId
         ? {
@@ -83,9 +79,7 @@ export function useSendDraft(): DraftSending {
             filter: filter === 'open' || filter === 'mine' ? filter : 'all',
           },
     );
-    return draft.files.length > 0
-      ? outbox.addComment(asset.projectId, edit, draft.files)
-      : sync.enqueueEdit(asset.projectId, edit);
+    return sync.enqueueEdit(asset.projectId, edit);
   };
 
   const storeDraft = (draft: Draft): Promise<void> =>

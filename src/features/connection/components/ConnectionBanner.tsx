@@ -6,15 +6,13 @@ import { RowGroup } from '../../../shared/ui/RowGroup';
 import { Sheet } from '../../../shared/ui/Sheet';
 import { selectUnsentEditCount } from '../../../sync/selectors';
 import { useSyncState } from '../../../sync/syncContext';
-import { useUnsentComments } from '../../comments/hooks/useUnsentComments';
 import { RefusedEditRow } from './RefusedEditRow';
 
 /** The notices under every header: being offline, and edits that the server refused. */
 export function ConnectionBanner(): ReactNode {
   const { t } = useTranslation('connection');
   const isOnline = useIsOnline();
-  const unsentCount =
-    useSyncState(selectUnsentEditCount) + useUnsentComments().count;
+  const unsentCount = useSyncState(selectUnsentEditCount);
   const refusedEdits = useSyncState(state => state.refusedEdits);
   const [isListOpen, setIsListOpen] = useState(false);
   if (isListOpen && refusedEdits.length === 0) {

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,6 @@ import { formatAge } from '../../../shared/format';
 import { SPACE } from '../../../shared/theme/metrics';
 import { Button } from '../../../shared/ui/Button';
 import { Text } from '../../../shared/ui/Text';
-import { useEnqueueEdit } from '../../../sync/editHooks';
 import {
   useProjectFields,
   useProjectPeople,
@@ -21,7 +21,6 @@ export function RefusedEditRow({ edit }: { edit: QueuedEdit }): ReactNode {
   const sync = useSync();
   const { copyText } = useDevice();
   const { projectId } = edit;
-  const enqueueEdit = useEnqueueEdit(projectId);
   const assetIds = listEditAssetIds(edit);
   const asset = useAsset(projectId, assetIds[0]);
   const description = describeEdit(
@@ -30,17 +29,12 @@ export function RefusedEditRow({ edit }: { edit: QueuedEdit }): ReactNode {
     useProjectPeople(projectId),
   );
   const [isCopied, setIsCopied] = useState(false);
+  const retry = useMutation({ mutationFn: () => sync.retryRefusedEdit(edit) });
 
   // The asset's name is in a project that may not have been opened since the app started.
   useEffect(() => {
     sync.loadCachedProjects();
   }, [sync]);
-
-  const retryEdit = async (): Promise<void> => {
-    if (await enqueueEdit(edit)) {
-      await sync.discardRefusedEdit(edit.id);
-    }
-  };
 
   const subject =
     assetIds.length > 1
@@ -55,7 +49,7 @@ export function RefusedEditRow({ edit }: { edit: QueuedEdit }): ReactNode {
       >{`${subject} · ${formatAge(edit.createdAt, 'long')}`}</Text>
       <Text selectable>{description}</Text>
       <Text size={13} color="rejected">
-        {edit.refusal}
+        {retry.isError ? t('common:errors.storeFailed') : edit.refusal}
       </Text>
       <View style={styles.actions}>
         <Button
@@ -63,7 +57,8 @@ export function RefusedEditRow({ edit }: { edit: QueuedEdit }): ReactNode {
           variant="outlined"
           icon="refresh"
           label={t('common:retry')}
-          onPress={retryEdit}
+          busy={retry.isPending}
+          onPress={() => retry.mutate()}
         />
         <Button
           compact
@@ -76,7 +71,7 @@ export function RefusedEditRow({ edit }: { edit: QueuedEdit }): ReactNode {
           compact
           variant="quiet"
           label={t('common:discard')}
-          onPress={() => sync.discardRefusedEdit(edit.id)}
+          onPress={() => sync.discardRefusedEdit(edit)}
         />
       </View>
     </View>

@@ -5,7 +5,7 @@ import { GalleryTheme } from '../../../shared/ui/gallery/GalleryTheme';
 import { HeaderNoticeContext } from '../../../shared/ui/Header';
 import { ViewerProvider } from '../../../sync/ViewerProvider';
 import { CommentLinkContext } from '../../comments/commentLinkContext';
-import { CommentOutboxProvider } from '../../comments/CommentOutboxProvider';
+import { DraftProvider } from '../../comments/DraftProvider';
 import { ConnectionBanner } from '../../connection/components/ConnectionBanner';
 import { FileActionsProvider } from '../../transfers/FileActionsProvider';
 import { useLink } from '../linkContext';
@@ -27,7 +27,7 @@ export function VisitorProvider({
         viewer={{ api: session.api, storageScope, author, mediaGrant }}
       >
         <FileActionsProvider>
-          <CommentOutboxProvider>
+          <DraftProvider>
             <CommentLinkContext
               value={({ id, assetId }) =>
                 buildShareLink(serverUrl, token, { assetId, commentId: id })
@@ -37,7 +37,7 @@ export function VisitorProvider({
                 <GuestNameProvider>{children}</GuestNameProvider>
               </HeaderNoticeContext>
             </CommentLinkContext>
-          </CommentOutboxProvider>
+          </DraftProvider>
         </FileActionsProvider>
       </ViewerProvider>
     </GalleryTheme>

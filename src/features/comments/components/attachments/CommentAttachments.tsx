@@ -1,59 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import type { Attachment } from '../../../../../domain/schemas/comments';
-import { useApi, useIsOnline } from '../../../../shared/api/viewerContext';
+import { useApi } from '../../../../shared/api/viewerContext';
 import { formatBytes } from '../../../../shared/format';
 import { SPACE } from '../../../../shared/theme/metrics';
-import { InlineError } from '../../../../shared/ui/InlineError';
-import { ProgressBar } from '../../../../shared/ui/ProgressBar';
-import { Text } from '../../../../shared/ui/Text';
 import { Touchable } from '../../../../shared/ui/Touchable';
 import type { CommentView } from '../../../../sync/commentEdits';
 import { useExport } from '../../../transfers/hooks/useExport';
 import { requestAttachmentLink } from '../../api/commentRequests';
 import { useAttachmentPreview } from '../../hooks/useAttachmentPreview';
-import { useAttachmentOutbox, useOutboxEntry } from '../../outboxContext';
-import { FooterItem } from '../list/FooterItem';
 import { AttachmentTile } from './AttachmentTile';
 import { LocalFileTile } from './LocalFileTile';
-
-function UploadStatus({ commentId }: { commentId: string }): ReactNode {
-  const { t } = useTranslation(['comments', 'common']);
-  const outbox = useAttachmentOutbox();
-  const isOnline = useIsOnline();
-  const progress = useStore(
-    outbox.store,
-    state => state.progressByCommentId[commentId],
-  );
-  if (!isOnline) {
-    return (
-      <Text size={12} color="inkSoft">
-        {t('attachments.waiting')}
-      </Text>
-    );
-  }
-  if (progress?.errorMessage) {
-    return (
-      <View>
-        <InlineError message={progress.errorMessage} />
-        <FooterItem
-          icon="refresh"
-          color="tint"
-          label={t('common:retry')}
-          onPress={() => outbox.retryNow(commentId)}
-        />
-      </View>
-    );
-  }
-  return (
-    <ProgressBar
-      label={t('attachments.uploading')}
-      fraction={progress?.fraction ?? 0}
-    />
-  );
-}
+import { UploadStatus } from './UploadStatus';
 
 interface Props {
   comment: CommentView;
@@ -62,19 +21,14 @@ interface Props {
 
 /** A tap previews a picture, and downloads any other file. */
 function UploadedTile({
-  comment,
   attachment,
   onPreview,
-}: Props & { attachment: Attachment }): ReactNode {
+}: Pick<Props, 'onPreview'> & { attachment: Attachment }): ReactNode {
   const { t } = useTranslation('comments');
   const api = useApi();
   const startExport = useExport();
   const { key, name, size, mime } = attachment;
-  const previewUri = useAttachmentPreview(
-    attachment,
-    'thumbnail',
-    !comment.isPending,
-  );
+  const previewUri = useAttachmentPreview(attachment, 'thumbnail');
   return (
     <Touchable
       aria-label={t(
@@ -98,27 +52,21 @@ function UploadedTile({
 }
 
 export function CommentAttachments({ comment, onPreview }: Props): ReactNode {
-  const outboxEntry = useOutboxEntry(comment.id);
+  const { id, attachments, localFiles } = comment;
   return (
     <View style={styles.section}>
       <View style={styles.tiles}>
-        {comment.attachments.map(attachment => {
-          const upload = outboxEntry?.uploads.find(
-            ({ key }) => key === attachment.key,
-          );
-          return upload ? (
-            <LocalFileTile key={attachment.key} file={upload.file} />
-          ) : (
-            <UploadedTile
-              key={attachment.key}
-              comment={comment}
-              attachment={attachment}
-              onPreview={onPreview}
-            />
-          );
-        })}
+        {localFiles
+          ? localFiles.map(file => <LocalFileTile key={file.id} file={file} />)
+          : attachments.map(attachment => (
+              <UploadedTile
+                key={attachment.key}
+                attachment={attachment}
+                onPreview={onPreview}
+              />
+            ))}
       </View>
-      {outboxEntry && <UploadStatus commentId={comment.id} />}
+      {localFiles && <UploadStatus commentId={id} />}
     </View>
   );
 }

@@ -4,7 +4,6 @@ import { MAX_ATTACHMENTS } from '../../../../../domain/limits';
 import { IconButton } from '../../../../shared/ui/IconButton';
 import { MenuSheet } from '../../../../shared/ui/MenuSheet';
 import { useShowToast } from '../../../../shared/ui/Toast';
-import { countAttachments } from '../../drafts';
 import { useDraftState } from '../../hooks/useDraft';
 import { useDraftFiles } from '../../hooks/useDraftFiles';
 
@@ -14,9 +13,7 @@ export function AttachButton(): ReactNode {
   const { attachFiles } = useDraftFiles();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isEditing = useDraftState(draft => draft.edit !== null);
-  const isFull = useDraftState(
-    draft => countAttachments(draft) >= MAX_ATTACHMENTS,
-  );
+  const isFull = useDraftState(draft => draft.files.length >= MAX_ATTACHMENTS);
   if (isEditing) {
     return null;
   }

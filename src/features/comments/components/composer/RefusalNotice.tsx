@@ -7,8 +7,8 @@ import { Button } from '../../../../shared/ui/Button';
 import { InlineError } from '../../../../shared/ui/InlineError';
 import { Text } from '../../../../shared/ui/Text';
 import { useShowToast } from '../../../../shared/ui/Toast';
-import { getCommentEditText } from '../../../../sync/commentEdits';
 import { useSync, useSyncState } from '../../../../sync/syncContext';
+import { describeCommentEdit } from '../../describeCommentEdit';
 import { restoreDraft } from '../../draftRequest';
 import { isDraftEmpty } from '../../drafts';
 import { useDraftAccess } from '../../hooks/useDraft';
@@ -40,8 +40,8 @@ export function RefusalNotice(): ReactNode {
     if (!isDraftEmpty(draft) || draft.edit) {
       showToast({ message: t('composer.restoreBlocked') });
     } else if (edit.type === 'createComment') {
-      updateDraft(restoreDraft(edit.request));
-      sync.discardRefusedEdit(edit.id);
+      updateDraft(restoreDraft(edit));
+      sync.discardRefusedEdit(edit, { keepFiles: true });
     }
   };
 
@@ -52,7 +52,7 @@ export function RefusalNotice(): ReactNode {
           message={t('composer.notSent', { reason: edit.refusal ?? '' })}
         />
         <Text size={12} color="inkSoft" numberOfLines={2} selectable>
-          {getCommentEditText(edit)}
+          {describeCommentEdit(edit)}
         </Text>
       </View>
       {edit.type === 'createComment' && (
@@ -65,7 +65,7 @@ export function RefusalNotice(): ReactNode {
       <Button
         variant="quiet"
         label={t('common:discard')}
-        onPress={() => sync.discardRefusedEdit(edit.id)}
+        onPress={() => sync.discardRefusedEdit(edit)}
       />
     </View>
   );

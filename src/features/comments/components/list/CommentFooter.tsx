@@ -7,7 +7,6 @@ import { useIsVisitor, useShareAudiences } from '../../hooks/useAudience';
 import { useCommentActions } from '../../hooks/useCommentActions';
 import { useCommentActor } from '../../hooks/useCommentActor';
 import { useCommentSelection } from '../../hooks/useCommentSelection';
-import { useOutboxEntry } from '../../outboxContext';
 import { useSessionState } from '../../sessionContext';
 import { FooterItem } from './FooterItem';
 
@@ -33,14 +32,13 @@ export function CommentFooter({
   const { selectComment, toggleLoop, toggleReplies } = useCommentSelection();
   const canComment = useCommentActor().permissions.includes('comment');
   const isVisitor = useIsVisitor();
-  const isUploading = useOutboxEntry(comment.id) !== undefined;
   const isLooping = useSessionState(
     state => state.loopingCommentId === comment.id,
   );
 
   return (
     <View style={styles.footer}>
-      {canComment && !isUploading && (
+      {canComment && (
         <FooterItem label={t('reply')} onPress={() => startReply(comment)} />
       )}
       {replyCount > 0 && (

@@ -9,7 +9,6 @@ import { Text } from '../../../../shared/ui/Text';
 import type { CommentView } from '../../../../sync/commentEdits';
 import { useCommentActions } from '../../hooks/useCommentActions';
 import { useCommentActor } from '../../hooks/useCommentActor';
-import { useOutboxEntry } from '../../outboxContext';
 
 const LINE_HEIGHT = 20;
 
@@ -23,9 +22,7 @@ export function CommentHeader({ comment, now, onOpenMenu }: Props): ReactNode {
   const { t } = useTranslation('comments');
   const actor = useCommentActor();
   const { toggleResolved } = useCommentActions();
-  const isUploading = useOutboxEntry(comment.id) !== undefined;
-  const canResolve =
-    !comment.parentId && !isUploading && canResolveThread(actor, comment);
+  const canResolve = !comment.parentId && canResolveThread(actor, comment);
   const details = [
     comment.isPending
       ? t('pending')

@@ -14,7 +14,6 @@ import { useShowToast } from '../../../../shared/ui/Toast';
 import { useBuildCommentLink } from '../../commentLinkContext';
 import { useCommentActions } from '../../hooks/useCommentActions';
 import { useCommentActor } from '../../hooks/useCommentActor';
-import { useOutboxEntry } from '../../outboxContext';
 
 interface Props {
   /** Null while the menu is closed. */
@@ -29,7 +28,6 @@ export function CommentMenu({ comment, onClose }: Props): ReactNode {
   const actor = useCommentActor();
   const buildCommentLink = useBuildCommentLink();
   const { startEdit, deleteComment } = useCommentActions();
-  const isUploading = useOutboxEntry(comment?.id) !== undefined;
   const [commentToDelete, setCommentToDelete] = useState<Comment | null>(null);
 
   const copyWithToast = async (
@@ -42,8 +40,7 @@ export function CommentMenu({ comment, onClose }: Props): ReactNode {
 
   const listItems = (target: Comment): (MenuItem | false)[] => [
     hasContent(target) &&
-      canEditComment(actor, target) &&
-      !isUploading && {
+      canEditComment(actor, target) && {
         icon: 'edit-outline',
         label: t('editComment'),
         onSelect: () => startEdit(target),
@@ -59,7 +56,7 @@ export function CommentMenu({ comment, onClose }: Props): ReactNode {
       onSelect: () => copyWithToast(target.text, t('textCopied')),
     },
     hasContent(target) &&
-      (isUploading || canDeleteComment(actor, target)) && {
+      canDeleteComment(actor, target) && {
         icon: 'delete-outline',
         color: 'rejected',
         label: t('deleteComment'),

@@ -1,0 +1,52 @@
+import { isEqual } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
+import { coalesceByKey } from '../../../domain/coalesce';
+import type { RecordStore } from '../../shared/device/recordStore';
+import { EMPTY_DRAFT, isDraftEmpty, type Draft } from './drafts';
+
+/** One viewer's drafts by version id, written through to the device. */
+export class DraftStore {
+  readonly store = createStore<Record<string, Draft>>(() => ({}));
+  private readonly scope: string;
+
+  constructor(
+    private readonly records: RecordStore,
+    storageScope: string,
+  ) {
+    this.scope = `${storageScope}/commentDrafts`;
+  }
+
+  async loadDrafts(): Promise<void> {
+    const stored = await this.records.readScope(this.scope);
+    const drafts: Record<string, Draft> = Object.fromEntries(
+      stored.map(({ key, value }) => [
+        key,
+        { ...EMPTY_DRAFT, ...JSON.parse(value) },
+      ]),
+    );
+    this.store.setState(current => ({ ...drafts, ...current }));
+  }
+
+  getDraft(versionId: string): Draft {
+    return this.store.getState()[versionId] ?? EMPTY_DRAFT;
+  }
+
+  updateDraft(versionId: string, changes: Partial<Draft>): void {
+    const draft = { ...this.getDraft(versionId), ...changes };
+    this.store.setState({
+      [versionId]: isDraftEmpty(draft) ? { ...draft, time: null } : draft,
+    });
+    // On a full disk the draft stays in memory, and sending it reports the failure.
+    this.persistDraft(versionId).catch(() => {});
+  }
+
+  private readonly persistDraft = coalesceByKey((versionId: string) => {
+    const draft = this.getDraft(versionId);
+    return this.records.writeBatch(
+      this.scope,
+      isEqual(draft, EMPTY_DRAFT)
+        ? { remove: [versionId] }
+        : { put: [{ key: versionId, value: JSON.stringify(draft) }] },
+    );
+  });
+}
