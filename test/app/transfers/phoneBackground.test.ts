@@ -1,6 +1,7 @@
 import { launchFileServices } from './launchFileServices';
 
 const ACTIVITY = { title: 'Uploading 3 of 6', percent: 40, isPaused: false };
+const HOUR_MS = 3_600_000;
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -53,6 +54,26 @@ describe('on Android', () => {
     await setAppState('background');
     await setActivity(ACTIVITY);
     expect(notifee.displayNotification).not.toHaveBeenCalled();
+    await setAppState('active');
+    expect(notifee.displayNotification).toHaveBeenCalled();
+  });
+
+  test('the service stops, and uploads pause, before six hours in the background', async () => {
+    const { setActivity, setAppState, notifee, onSuspensionChange } =
+      launchInForeground('android');
+    await setActivity(ACTIVITY);
+    await setAppState('background');
+    await jest.advanceTimersByTimeAsync(5.9 * HOUR_MS);
+    expect(notifee.stopForegroundService).toHaveBeenCalledTimes(1);
+    expect(onSuspensionChange).toHaveBeenLastCalledWith(true);
+  });
+
+  test('a service that timed out starts again when the app is opened', async () => {
+    const { setActivity, setAppState, notifee } = launchInForeground('android');
+    await setActivity(ACTIVITY);
+    await setAppState('background');
+    await jest.advanceTimersByTimeAsync(6 * HOUR_MS);
+    notifee.displayNotification.mockClear();
     await setAppState('active');
     expect(notifee.displayNotification).toHaveBeenCalled();
   });

@@ -15,9 +15,12 @@ import type { UploadActivity } from '../../../shared/device/files';
 const NOTIFICATION_ID = 'uploads';
 // Android drops notification updates that come faster.
 const UPDATE_INTERVAL_MS = 1000;
+// Android 15 crashes an app whose dataSync service runs for six hours after it left the screen.
+const BACKGROUND_TIMEOUT_MS = 5.5 * 3_600_000;
 
 let currentActivity: UploadActivity | null = null;
 let isServiceRunning = false;
+let hasBackgroundTimedOut = false;
 let finishServiceTask: (() => void) | undefined;
 
 /** Call it from the entry file. The task keeps JavaScript timers running until the service stops. */
@@ -58,14 +61,12 @@ async function displayServiceNotification({
 }
 
 const updateService = coalesceByKey<void>(async () => {
+  const activity = hasBackgroundTimedOut ? null : currentActivity;
   // Android refuses to start a foreground service from the background.
-  if (
-    currentActivity &&
-    (isServiceRunning || AppState.currentState === 'active')
-  ) {
-    await displayServiceNotification(currentActivity);
+  if (activity && (isServiceRunning || AppState.currentState === 'active')) {
+    await displayServiceNotification(activity);
     isServiceRunning = true;
-  } else if (!currentActivity && isServiceRunning) {
+  } else if (!activity && isServiceRunning) {
     isServiceRunning = false;
     await notifee.stopForegroundService();
     finishServiceTask?.();
@@ -92,11 +93,31 @@ export function setUploadActivity(activity: UploadActivity | null): void {
 export function watchSuspension(
   listener: (isSuspended: boolean) => void,
 ): () => void {
+  let backgroundTimer: ReturnType<typeof setTimeout> | undefined;
+  const handleBackgroundTimeout = (): void => {
+    hasBackgroundTimedOut = true;
+    listener(true);
+    scheduleServiceUpdate();
+  };
+  const resetBackgroundTimeout = (): void => {
+    clearTimeout(backgroundTimer);
+    hasBackgroundTimedOut = false;
+  };
+
   const subscription = AppState.addEventListener('change', appState => {
     listener(appState === 'background' && !isServiceRunning);
+    resetBackgroundTimeout();
     if (appState === 'active') {
       setUploadActivity(currentActivity);
+    } else if (isServiceRunning) {
+      backgroundTimer = setTimeout(
+        handleBackgroundTimeout,
+        BACKGROUND_TIMEOUT_MS,
+      );
     }
   });
-  return () => subscription.remove();
+  return () => {
+    subscription.remove();
+    resetBackgroundTimeout();
+  };
 }
