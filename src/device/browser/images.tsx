@@ -43,11 +43,6 @@ function CachedImage({
 
 export const imageServices: ImageServices = {
   CachedImage,
-  preloadImages: uris => {
-    for (const uri of uris) {
-      new Image().src = uri;
-    }
-  },
   // A page cannot clear the HTTP cache; its entries are keyed by a grant that has ended.
   clearImageCache: async () => {},
 };

@@ -11,7 +11,6 @@ function CachedImage({ uri, ...imageProps }: CachedImageProps): ReactNode {
 
 export const imageServices: ImageServices = {
   CachedImage,
-  preloadImages: uris => FastImage.preload(uris.map(uri => ({ uri }))),
   clearImageCache: async () => {
     await Promise.all([
       FastImage.clearMemoryCache(),

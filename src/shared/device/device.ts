@@ -33,7 +33,6 @@ export interface CachedImageProps {
 export interface ImageServices {
   /** Never shows the previous `uri` while the next one loads. */
   CachedImage: ComponentType<CachedImageProps>;
-  preloadImages(uris: string[]): void;
   clearImageCache(): Promise<void>;
 }
 

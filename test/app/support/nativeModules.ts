@@ -59,7 +59,6 @@ export function createNetInfoModule() {
 
 export function createFastImageModule() {
   return {
-    preload: jest.fn(),
     clearMemoryCache: jest.fn(async () => {}),
     clearDiskCache: jest.fn(async () => {}),
   };
