@@ -9,8 +9,7 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   'uuid',
   'pretty-bytes',
-  'p-(queue|retry|timeout)',
-  'is-network-error',
+  'p-(queue|timeout)',
 ];
 
 module.exports = {
@@ -21,6 +20,12 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/app/support/setUpNativeModules.ts'],
+  transform: {
+    '^.+\\.(js|ts|tsx)$': [
+      'babel-jest',
+      { plugins: ['./test/app/support/dynamicImportPlugin.cjs'] },
+    ],
+  },
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
   ],

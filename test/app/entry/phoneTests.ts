@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { format } from 'node:util';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { CHUNK_BYTES } from '../../../domain/limits';
 import {
   launchApp,
   loadEntry,
@@ -51,10 +52,13 @@ export function definePhoneTests(platform: 'ios' | 'android') {
 
   const getButton = name => screen.getByRole('button', { name });
 
-  function openLink(path, { origin = 'circletake://', size } = {}) {
+  function openLink(
+    path,
+    { origin = 'circletake://', size, isSignedIn = true } = {},
+  ) {
     const values = { ...studio.ids, server: encodeURIComponent(studio.url) };
     return launchApp({
-      account: { ...studio.session, serverUrl: studio.url },
+      account: isSignedIn && { ...studio.session, serverUrl: studio.url },
       link: origin + path.replace(/:(\w+)/g, (_match, name) => values[name]),
       size,
     });
@@ -156,6 +160,41 @@ export function definePhoneTests(platform: 'ios' | 'android') {
       text: 'Sent live',
     });
     expect(await waitForText(/Sent live/)).toBeOnTheScreen();
+  });
+
+  test("a guest's reply reaches its thread", async () => {
+    await openLink('s/:shareToken?server=:server&assetId=:image', {
+      isSignedIn: false,
+    });
+    fireEvent.press(await waitForScreen(() => getButton('Reply')));
+    fireEvent.changeText(screen.getByPlaceholderText('Add a reply'), 'It does');
+    fireEvent.press(await waitForScreen(() => getButton('Send')));
+    fireEvent.changeText(await waitForText('Your name'), 'Rae');
+    fireEvent.press(getButton('Continue'));
+
+    await waitForScreen(async () => {
+      const path = `/assets/${studio.ids.image}/comments`;
+      const { items } = await requestAsMember('GET', path);
+      expect(items.filter(({ parentId }) => parentId)).toMatchObject([
+        { text: 'It does', authorName: 'Rae' },
+      ]);
+    });
+  });
+
+  test('a file from the library is uploaded, and passes the checksum', async () => {
+    const { ImagePicker, ReactNativeBlobUtil } = NativeModules;
+    ReactNativeBlobUtil.disk.set('/tmp/picked', Buffer.alloc(CHUNK_BYTES + 1));
+    ImagePicker.launchImageLibrary.mockImplementationOnce(
+      (_options, callback) =>
+        callback({
+          assets: [{ uri: 'file:///tmp/picked', fileName: 'Take.mov' }],
+        }),
+    );
+    await openLink('app/projects/:project');
+    fireEvent.press(await waitForScreen(() => getButton('Add')));
+    fireEvent.press(await waitForText('Upload media'));
+
+    expect(await waitForText('Actions for Take.mov')).toBeOnTheScreen();
   });
 
   test('Draw opens the drawing area', async () => {

@@ -9,7 +9,11 @@ import {
   createNetInfoModule,
 } from '../../support/nativeModules';
 import { MemoryRealm } from './MemoryRealm';
-import { networkingModule, webSocketModule } from './networkModules';
+import {
+  createFileSender,
+  networkingModule,
+  webSocketModule,
+} from './networkModules';
 
 /** Realm binds to native code directly, and the other packages publish their own mock. */
 function mockNativePackages() {
@@ -44,10 +48,12 @@ export function installNativeModules() {
     addWebSocketHandler: jest.fn(),
     removeWebSocketHandler: jest.fn(),
   });
+  const blobUtil = createBlobUtilModule();
+  blobUtil.fetchBlob.mockImplementation(createFileSender(blobUtil.disk));
   Object.assign(NativeModules, {
     FastImageViewModule: createFastImageModule(),
-    ImagePicker: {},
-    ReactNativeBlobUtil: createBlobUtilModule(),
+    ImagePicker: { launchImageLibrary: jest.fn() },
+    ReactNativeBlobUtil: blobUtil,
     ReactNativeKCKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
     RNAsyncStorage: createAsyncStorageModule(),
     RNCDatePicker: { dismiss: async () => true },

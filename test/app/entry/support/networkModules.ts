@@ -1,6 +1,6 @@
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-// The native modules under React Native's XMLHttpRequest and WebSocket, on the host's network.
+// The native modules under XMLHttpRequest, WebSocket and blob-util's uploads, on the host's network.
 
 const { fetch, WebSocket } = global.hostNetwork;
 const emitEvent = (name, payload) => DeviceEventEmitter.emit(name, payload);
@@ -41,6 +41,19 @@ export const networkingModule = {
     },
   }),
 };
+
+/** blob-util's `fetchBlob`, for a request whose body is a file on `disk`. */
+export function createFileSender(disk) {
+  return async (_options, _taskId, method, url, headers, body, callback) => {
+    const path = body.replace('ReactNativeBlobUtil-file://', '');
+    const response = await fetch(url, {
+      method,
+      headers,
+      body: disk.get(path),
+    });
+    callback(null, 'utf8', await response.text(), { status: response.status });
+  };
+}
 
 const sockets = new Map();
 

@@ -36,6 +36,11 @@ const share = await admin.post('/shares', {
   assetIds: [videoId, imageId],
   title: 'Round 1',
 });
+await admin.post(`/assets/${imageId}/comments`, {
+  id: randomUUID(),
+  text: 'Does this crop work?',
+  shareId: share.id,
+});
 
 process.send({
   url: server.url,
