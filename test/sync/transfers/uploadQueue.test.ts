@@ -131,6 +131,21 @@ describe('resuming', () => {
     expect(app.files.sentChunks).toEqual([0, 1, 1, 2]);
   });
 
+  test('switching apps repeats no chunk that the server has', async () => {
+    const { studio, app } = await startUploader();
+    app.files.interceptSend = async ({ chunkIndex }) => {
+      if (chunkIndex === 1) {
+        app.files.interceptSend = null;
+        app.queue.setSuspended(true);
+        app.queue.setSuspended(false);
+        throw new Error('The network connection was lost');
+      }
+    };
+    await app.enqueueFiles([THREE_CHUNKS]);
+    await expectIdenticalDownload({ studio, app });
+    expect(app.files.sentChunks).toEqual([0, 1, 1, 2]);
+  });
+
   test('the queue pauses while the server restarts, then goes on', async () => {
     const { studio, app, releaseChunk } = await startInterruptedUpload();
     await server.restartApi(() => {
