@@ -84,8 +84,14 @@
   width: calc((100% - 12px) / 2);
 }
 
-@media (min-width: 920px) {
+@media (min-width: 768px) {
   #cover.grid img {
-    width: calc((100% - 24px) / 3);
+    width: calc((100% - 24px) / 2);
+  }
+}
+
+@media (min-width: 908px) {
+  #cover.grid img {
+    width: calc((100% - 48px) / 3);
   }
 }

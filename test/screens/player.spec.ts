@@ -8,10 +8,13 @@ import {
   getPlayerPath,
   uploadAsset,
 } from '../e2e/player/playerPage';
-import { expect, test } from '../e2e/support/fixtures';
+import { closeSheet } from '../e2e/support/browserSteps';
+import { test } from '../e2e/support/fixtures';
 import { PHONE, TABLET } from '../support/chromium';
 import { seedAsset } from '../support/studio';
+import { deleteAsset } from '../support/teamSteps';
 import { getPointIn } from '../support/touch';
+import { captureLoadStates } from './captureLoadStates';
 import { captureScreen } from './captureScreen';
 
 const PHONE_ONLY = { phone: PHONE.viewport };
@@ -68,6 +71,7 @@ test('video', async ({ studio, openApp }) => {
   await touch.touchUp();
 
   await reviewer.patch(`/assets/${clip.id}`, { status: 'rejected', updatedAt });
+  await getButton('Dismiss').tap();
   await getButton('Approve').tap();
   await page.getByRole('tab', { name: 'Info' }).tap();
   await player.clock.tap();
@@ -80,13 +84,20 @@ test('video', async ({ studio, openApp }) => {
     [/^Resolution/, 'resolution'],
     [/^Speed/, 'speed'],
     [/^Decisions/, 'decisions'],
+    [/^Status/, 'status'],
+    [/^Rating/, 'rating'],
     ['More', 'menu'],
   ]) {
     await getButton(buttonName).tap();
-    await captureScreen(page, `player-${screenName}`, PHONE_ONLY);
-    await page.keyboard.press('Escape');
-    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await captureScreen(page, `player-${screenName}`);
+    await closeSheet(page);
   }
+
+  await player.toggleMenuSwitch('Mute');
+  await captureScreen(page, 'player-muted', {
+    ...PHONE_ONLY,
+    small: ALL_SIZES.small,
+  });
 
   await page.getByRole('textbox').tap();
   await captureScreen(page, 'player-keyboard', {
@@ -126,6 +137,16 @@ test('image and sound', async ({ studio, openApp }) => {
   await player.pinchStage(20, 360);
   await captureScreen(page, 'player-zoomed', PHONE_ONLY);
 
+  const screenImage = still.renditions.find(({ label }) => label === 'screen');
+  await page.route(`**/${screenImage.key}`, route => route.abort());
+  await page.reload();
+  await page.getByText("This image didn't load").waitFor();
+  await captureScreen(page, 'player-image-error', PHONE_ONLY);
+
+  await deleteAsset(studio, still.id);
+  await page.getByText('This asset is no longer here').waitFor();
+  await captureScreen(page, 'player-deleted');
+
   await page.goto(getPlayerPath(sound));
   await player.tapSlider(0.4);
   await captureScreen(page, 'player-sound');
@@ -157,4 +178,34 @@ test('no preview', async ({ studio, openApp }) => {
   );
   await page.getByText('This asset is no longer here').waitFor();
   await captureScreen(page, 'player-missing', PHONE_ONLY);
+});
+
+test('a portrait still with a long name, as a reviewer', async ({
+  studio,
+  openApp,
+}) => {
+  const still = await uploadAsset(
+    studio,
+    await renderStill(3, { width: 900, height: 1600 }),
+    'ALP_0412_social_story_9x16_graded_with_legal_line_FINAL.jpg',
+  );
+  const { page, getButton } = await controlPlayer(
+    await openApp(studio.reviewer, getPlayerPath(still)),
+  );
+  await captureScreen(page, 'player-portrait', {
+    narrow: { width: 320, height: 568 },
+    ...ALL_SIZES,
+  });
+  await getButton('Full screen').tap();
+  await captureScreen(page, 'player-full-screen', PHONE_ONLY);
+});
+
+test('loading and error states', async ({ studio, openApp }) => {
+  await captureLoadStates(
+    openApp,
+    studio.admin,
+    getPlayerPath(await seedAsset(studio)),
+    /\/changes/,
+    'player',
+  );
 });

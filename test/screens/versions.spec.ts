@@ -74,11 +74,16 @@ test('versions', async ({ openApp, studio }) => {
   await getButton(page, 'Export notes').tap();
   await page.getByLabel('Start timecode').waitFor();
   await captureScreen(page, 'versions-export');
+  await page.getByLabel('Start timecode').fill('01:00:00:30');
+  await getButton(page, 'Export 3 notes').tap();
+  await captureScreen(page, 'versions-export-invalid', PHONE_ONLY);
   await closeSheet(page);
 
   await holdRequests(page, '**/chunks/*');
   await getButton(page, 'More').tap();
   await getButton(page, 'Upload new version').tap();
+  await getButton(page, 'Choose from Files').waitFor();
+  await captureScreen(page, 'versions-upload', PHONE_ONLY);
   await chooseFiles(page, 'Choose from Files', getClipPath('golden-hour'));
   await waitForSheetToClose(page);
   await captureScreen(page, 'versions-notices', PHONE_ONLY);

@@ -1,5 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Asset } from '../../../domain/schemas/assets';
+import { usePermissions } from '../../sync/overviewHooks';
 import { CommentSessionProvider } from '../comments/CommentSessionProvider';
 import { useFullScreen } from '../playback/hooks/useFullScreen';
 import { usePlayback } from '../playback/hooks/usePlayback';
@@ -31,6 +33,9 @@ export function Player({
   onDrawingChange,
   ...selectionOptions
 }: Props): ReactNode {
+  const { t } = useTranslation('player');
+  const { projectId } = selectionOptions;
+  const hasFields = usePermissions(projectId).includes('viewFields');
   const selection = useAssetSelection(selectionOptions);
   const { assetId, asset, version, linkedCommentId } = selection;
   const playback = usePlayback(assetId, version, isActive);
@@ -41,15 +46,20 @@ export function Player({
 
   const state: PlayerState = {
     ...selection,
-    projectId: selectionOptions.projectId,
+    projectId,
     playback,
     fullScreen,
     isActive,
+    hasFields,
     closePlayer: onClose,
     shareAsset: asset && onShare && (() => onShare(asset)),
-    exportVersion:
+    exportAction:
       asset && version?.storageKey
-        ? () => exportAsset(asset, version.versionId)
+        ? {
+            icon: 'download',
+            label: t(hasFields ? 'export' : 'download'),
+            onPress: () => exportAsset(asset, version.versionId),
+          }
         : undefined,
   };
 

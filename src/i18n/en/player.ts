@@ -4,6 +4,7 @@ export const player = {
     '{{position, number}} of {{total, number}} · v{{version}}',
   share: 'Share',
   export: 'Export',
+  download: 'Download',
   keepOffline: 'Keep offline',
   autoAdvance: 'Next after rating or deciding',
   autoAdvanceHint: 'Moves on by itself, so each asset takes one tap',

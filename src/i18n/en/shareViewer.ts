@@ -53,6 +53,8 @@ export const shareViewer = {
     title: 'Enter the passcode',
     message: 'This link is protected. The person who sent it has the passcode.',
     label: 'Passcode',
+    show: 'Show passcode',
+    hide: 'Hide passcode',
     submit: 'Open',
   },
   signIn: {

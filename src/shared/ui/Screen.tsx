@@ -3,8 +3,14 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles } from '../theme/theme';
 
+interface Props {
+  /** Also fills the safe areas. Defaults to the theme's `backdrop`. */
+  backgroundColor?: string;
+  children: ReactNode;
+}
+
 /** The root of every screen: its background, the safe areas and room for the keyboard. */
-export function Screen({ children }: { children: ReactNode }): ReactNode {
+export function Screen({ backgroundColor, children }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const safePadding = {
@@ -14,7 +20,13 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
     paddingLeft: insets.left,
   };
   return (
-    <View style={[styles.screen, safePadding]}>
+    <View
+      style={[
+        styles.screen,
+        safePadding,
+        backgroundColor !== undefined && { backgroundColor },
+      ]}
+    >
       {/* Edge to edge, Android no longer resizes the window, so it needs the padding too. */}
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
         {children}

@@ -55,7 +55,7 @@ for (const [description, options] of Object.entries(CLIPS)) {
     const player = await controlPlayer(
       await openApp(studio.member, path, { reducedMotion: 'reduce' }),
     );
-    const { page, clock, getButton, expectFrame } = player;
+    const { page, getButton, expectFrame } = player;
 
     await test.step('reopening a comment', () => expectFrame(commentFrame));
     await player.showFrameNumbers();
@@ -96,7 +96,7 @@ for (const [description, options] of Object.entries(CLIPS)) {
       );
       await expectFrame(lastFrame);
       await player.tapSlider(0.37);
-      await expect(clock).not.toHaveText(new RegExp(`^F ${lastFrame}/`));
+      await expect.poll(player.readClockFrame).toBeLessThan(lastFrame / 2);
       await expectFrame(await player.readClockFrame());
     });
 
@@ -140,7 +140,7 @@ test('scrubbing two hours', async ({ studio, openApp }) => {
     await openApp(studio.member, getPlayerPath(clip)),
   );
   const { page, touch, clock } = player;
-  const { x, y } = await getPointIn(player.slider, 0.75);
+  const { x, y } = await player.getGesturePoint(player.slider, 0.75);
 
   await test.step("the preview shows the sheet's tile for the time under the finger", async () => {
     await touch.touchDown({ x, y });

@@ -4,6 +4,7 @@ import { listComments } from '../../support/comments';
 import { createClip, createStill } from '../../support/mediaFixtures';
 import { seedAsset } from '../../support/studio';
 import { getPointIn } from '../../support/touch';
+import { closeSheet } from '../support/browserSteps';
 import { expect, test } from '../support/fixtures';
 import {
   controlPlayer,
@@ -29,12 +30,16 @@ test('deciding and rating', async ({ studio, openApp }) => {
   const { page, getButton } = player;
 
   await test.step('dragging the panel by Approve with a mouse does not approve', async () => {
-    const { x, y } = await getPointIn(getButton('Approve'));
+    const { x, y } = await player.getGesturePoint(getButton('Approve'));
     await page.mouse.move(x, y);
     await page.mouse.down();
     await page.mouse.move(x, y + 150, { steps: 8 });
     await page.mouse.up();
+    await expect(page.getByRole('tabpanel')).toBeHidden();
     await getButton('Show panel').tap();
+    await expect
+      .poll(async () => (await getPointIn(getButton('Approve'))).y)
+      .toBeCloseTo(y, 0);
     await expect(getButton('Status: Rejected')).toBeVisible();
   });
 
@@ -45,6 +50,15 @@ test('deciding and rating', async ({ studio, openApp }) => {
       getButton('Decisions: Alex Lund requested changes, You approved'),
     ).toBeVisible();
     await expect(page.getByText('1 of 3')).toBeVisible();
+  });
+
+  await test.step('a second tap adds no decision', async () => {
+    await getButton('Approved').tap();
+    await getButton(/^Decisions/).tap();
+    await expect(
+      page.getByRole('dialog').getByText('You approved'),
+    ).toHaveCount(1);
+    await closeSheet(page);
   });
 
   await test.step('the decisions stay in view on a phone on its side', async () => {
@@ -98,8 +112,11 @@ test('layouts', async ({ studio, openApp }) => {
   const startHeight = await getPictureHeight();
 
   await test.step('dragging the panel down gives the picture room', async () => {
-    const { x, y } = await getPointIn(page.getByRole('tab', { name: 'Info' }));
+    const { x, y } = await player.getGesturePoint(
+      page.getByRole('tab', { name: 'Info' }),
+    );
     await touch.drag({ x, y }, { x, y: y + 150 });
+    await expect(page.getByRole('tabpanel')).toBeHidden();
     await expect.poll(getPictureHeight).toBeGreaterThan(startHeight + 180);
   });
 
@@ -130,6 +147,7 @@ test('layouts', async ({ studio, openApp }) => {
 
   await test.step('so does Full screen', async () => {
     await page.setViewportSize(TABLET.viewport);
+    await expect(page.getByRole('tablist')).toBeVisible();
     await getButton('Full screen').tap();
     await expect.poll(getPictureHeight).toBeCloseTo(TABLET.viewport.height, 0);
     await getButton('Exit full screen').tap();
@@ -163,6 +181,7 @@ test('assets with no preview', async ({ studio, openApp }) => {
 
   await expect(stage.getByText('Preparing a preview')).toBeInViewport();
   await player.swipeStage('next');
+  await expect(page.getByText('2 of 3')).toBeVisible();
   await expect(stage.getByText(PREVIEW_ERRORS.incomplete)).toBeInViewport();
 
   await test.step('another kind of file can be exported', async () => {

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { uploadFile, waitForProcessing } from '../../../dev/uploadFile';
 import { readFrameNumber } from '../../support/numberedClips';
 import type { Studio } from '../../support/studio';
 import { createTouchscreen, getPointIn } from '../../support/touch';
+
+// Gesture Handler sets this style when it attaches an enabled gesture to a view.
+const GESTURE_VIEW = '[style*="touch-action: none"]';
 
 export async function uploadAsset(
   { admin, project }: Studio,
@@ -45,7 +48,13 @@ export async function controlPlayer(page: Page) {
   const video = page.locator('video');
   const getButton = (name: string | RegExp) =>
     page.getByRole('button', { name, exact: true });
-  await stage.waitFor();
+  await stage.locator(GESTURE_VIEW).first().waitFor();
+
+  /** A point in `locator`, once a gesture listens there. */
+  const getGesturePoint = async (locator: Locator, xFraction = 0.5) => {
+    await page.locator(GESTURE_VIEW, { has: locator }).waitFor();
+    return getPointIn(locator, xFraction);
+  };
 
   const chooseOption = async (buttonName: RegExp, optionName: string) => {
     await getButton(buttonName).tap();
@@ -69,6 +78,7 @@ export async function controlPlayer(page: Page) {
     video,
     zoomReadout: getButton(/Reset zoom/),
     getButton,
+    getGesturePoint,
     chooseOption,
     chooseResolution: (name: string) => chooseOption(/^Resolution/, name),
     async expectFrame(expectedFrame: number) {
@@ -86,8 +96,9 @@ export async function controlPlayer(page: Page) {
         .toBe(0);
     },
     async showFrameNumbers() {
-      await clock.tap();
-      await clock.tap();
+      await clock.click();
+      await expect(clock).toHaveText(/^\d\d:\d\d:\d\d[:;]\d\d/);
+      await clock.click();
       await expect(clock).toHaveText(/^F /);
     },
     /** Waits until the source has loaded and nothing covers it. */
@@ -117,7 +128,7 @@ export async function controlPlayer(page: Page) {
       }
     },
     async tapSlider(fraction: number) {
-      await touch.touchDown(await getPointIn(slider, fraction));
+      await touch.touchDown(await getGesturePoint(slider, fraction));
       await touch.touchUp();
     },
     async doubleTapStage(xFraction: number, yFraction = 0.5) {
@@ -133,6 +144,15 @@ export async function controlPlayer(page: Page) {
         await getPointIn(stage, to),
       );
     },
+    /** Waits until the picture is drawn at `scale`, and returns its rectangle. */
+    async waitForScale(scale: number) {
+      await expect(picture.first()).toHaveCSS(
+        'transform',
+        new RegExp(`^matrix\\(${scale},`),
+      );
+      return picture.first().boundingBox();
+    },
+
     /** The picture's rectangle, once no animation moves it. */
     async getSettledPictureBox() {
       await (await picture.elementHandle()).waitForElementState('stable');

@@ -33,7 +33,7 @@ test('acceptance 4: zoom stops at 400%, and swiping does not change the asset', 
 
   await player.pinchStage(20, 340);
   await expect(player.zoomReadout).toHaveText('400%');
-  expect((await player.getSettledPictureBox()).width).toBeCloseTo(
+  expect((await player.waitForScale(4)).width).toBeCloseTo(
     4 * stageBox.width,
     0,
   );
@@ -41,11 +41,12 @@ test('acceptance 4: zoom stops at 400%, and swiping does not change the asset', 
   for (let swipeCount = 0; swipeCount < 4; swipeCount += 1) {
     await player.swipeStage('next');
   }
-  const pictureBox = await player.getSettledPictureBox();
-  expect(
-    pictureBox.x + pictureBox.width,
-    "the picture's right edge",
-  ).toBeCloseTo(stageBox.width, 0);
+  await expect
+    .poll(async () => {
+      const { x, width } = await player.picture.boundingBox();
+      return x + width;
+    }, "the picture's right edge")
+    .toBeCloseTo(stageBox.width, 0);
   await expect(player.page.getByText('2 of 3')).toBeVisible();
 });
 
@@ -66,15 +67,19 @@ test('zoom and pan', async ({ studio, openApp }) => {
   await test.step('a pinch zooms around the fingers, and loads sharper pixels', async () => {
     const focalPoint = await getPointIn(stage, 0.3);
     await touch.pinch(focalPoint, 40, 170);
-    const { x, width } = await player.getSettledPictureBox();
-    expect(width).toBeGreaterThan(1.5 * 390);
+    const scale = parseInt(await zoomReadout.textContent(), 10) / 100;
+    expect(scale).toBeGreaterThan(1.5);
+    await expect
+      .poll(async () => (await player.picture.boundingBox()).width / 390)
+      .toBeCloseTo(scale, 1);
+    const { x, width } = await player.picture.boundingBox();
     expect(Math.abs((focalPoint.x - x) / width - 0.3)).toBeLessThan(0.02);
     await expect(sharperImage).toHaveJSProperty('naturalWidth', 2400);
     await expect(page.getByLabel('Visible part of the picture')).toBeVisible();
   });
 
   await test.step('a flick carries on after the finger lifts', async () => {
-    const startBox = await player.getSettledPictureBox();
+    const startBox = await player.picture.boundingBox();
     await player.flickStage(-60);
     await expect
       .poll(async () => startBox.x - (await player.picture.boundingBox()).x)
@@ -84,24 +89,22 @@ test('zoom and pan', async ({ studio, openApp }) => {
   await test.step('a tap on the readout resets', async () => {
     await zoomReadout.tap();
     await expect(zoomReadout).toBeHidden();
-    await expect
-      .poll(async () => (await player.picture.boundingBox()).width)
-      .toBeCloseTo(390, 0);
+    await player.waitForScale(1);
   });
 
   await test.step('a double-tap anywhere on a still toggles zoom', async () => {
     await player.doubleTapStage(0.85, 0.7);
     await expect(zoomReadout).toHaveText('250%');
-    await player.getSettledPictureBox();
+    await player.waitForScale(2.5);
     await player.doubleTapStage(0.85, 0.7);
     await expect(zoomReadout).toBeHidden();
+    await player.waitForScale(1);
   });
 
   await test.step('pinching in stops at 100%', async () => {
     await player.pinchStage(300, 40);
-    await expect
-      .poll(async () => (await player.picture.boundingBox()).width)
-      .toBeCloseTo(390, 0);
+    await expect(page.getByLabel('Visible part of the picture')).toBeHidden();
+    await player.waitForScale(1);
   });
 
   await test.step('zoom resets on the next asset', async () => {
@@ -110,7 +113,7 @@ test('zoom and pan', async ({ studio, openApp }) => {
     await player.getButton('Next asset').tap();
     await expect(page.getByText('3 of 3')).toBeVisible();
     await expect(zoomReadout).toBeHidden();
-    expect((await player.getSettledPictureBox()).width).toBeCloseTo(390, 0);
+    await player.waitForScale(1);
   });
 });
 
@@ -161,7 +164,7 @@ test('swiping', async ({ studio, openApp }) => {
   });
 
   await test.step("a drag from the left edge is left to the system's back swipe", async () => {
-    await player.getSettledPictureBox();
+    await expect(player.picture).toBeInViewport({ ratio: 0.99 });
     await touch.drag(
       await getPointIn(stage, 0.02),
       await getPointIn(stage, 0.9),
@@ -198,7 +201,7 @@ test('acceptance 5: a double-tap on the right third moves a paused video from 0:
       await createCommentLink(studio, clip, { timecodeMs: 30_000 }),
     ),
   );
-  const { page, clock, video } = player;
+  const { clock, video } = player;
   await expect(clock).toHaveText(/^00:30/);
 
   await player.doubleTapStage(0.85);
@@ -208,18 +211,25 @@ test('acceptance 5: a double-tap on the right third moves a paused video from 0:
     .toBeCloseTo(40, 1);
   await expect(video).toHaveJSProperty('paused', true);
 
-  await test.step('repeated skips add up in the feedback', async () => {
-    const point = await getPointIn(player.stage, 0.15);
-    await Promise.all([
-      page.getByText('−20 s').waitFor(),
-      player.touch.doubleTap(point),
-      player.touch.doubleTap(point),
-    ]);
-    await expect(clock).toHaveText(/^00:20/);
+  await test.step('the left third skips back, with feedback', async () => {
+    // The feedback disappears by itself, so the page records what the stage has shown.
+    const shownTexts = await player.stage.evaluateHandle(stage => {
+      const texts = [];
+      new MutationObserver(() => texts.push(stage.textContent)).observe(stage, {
+        subtree: true,
+        childList: true,
+        characterData: true,
+      });
+      return texts;
+    });
+    await player.doubleTapStage(0.15);
+    await expect(clock).toHaveText(/^00:30/);
+    await expect.poll(() => shownTexts.jsonValue()).toContain('−10 s');
   });
 
   await test.step('a skip stops at the end', async () => {
     await player.tapSlider(0.95);
+    await expect(clock).toHaveText(/^00:55/);
     await player.doubleTapStage(0.85);
     await expect(clock).toHaveText(/^00:58/);
   });

@@ -2,6 +2,7 @@ import { TABLET } from '../../support/chromium';
 import { createClip, createSound } from '../../support/mediaFixtures';
 import { createNumberedClip } from '../../support/numberedClips';
 import { getPointIn } from '../../support/touch';
+import { closeSheet, waitForSheetToClose } from '../support/browserSteps';
 import { expect, test } from '../support/fixtures';
 import {
   controlPlayer,
@@ -46,6 +47,7 @@ test('speed and resolution', async ({ studio, openApp }) => {
       }),
     ).toBeDisabled();
     await page.getByRole('radio', { name: /^Auto/ }).tap();
+    await waitForSheetToClose(page);
   });
 
   await test.step('switching keeps frame, speed, zoom and pause', async () => {
@@ -55,10 +57,17 @@ test('speed and resolution', async ({ studio, openApp }) => {
     await expect(video).toHaveJSProperty('paused', true);
     await expect(player.zoomReadout).toHaveText('250%');
     await player.zoomReadout.tap();
-    await player.getSettledPictureBox();
+    await player.waitForScale(1);
     await player.expectFrame(31);
     await getButton('Play').tap();
     await expect(video).toHaveJSProperty('playbackRate', 1.5);
+  });
+
+  await test.step('a narrow transport shows Mute while it is on', async () => {
+    await player.toggleMenuSwitch('Mute');
+    await expect(video).toHaveJSProperty('muted', true);
+    await page.getByRole('switch', { name: 'Mute' }).tap();
+    await expect(video).toHaveJSProperty('muted', false);
   });
 
   await test.step('the end offers Replay, and Loop passes it', async () => {
@@ -129,10 +138,13 @@ test('markers, frame repeat and resuming', async ({ studio, openApp }) => {
     await expect(video).toHaveJSProperty('paused', false);
     await getButton('Share').tap();
     await expect(video).toHaveJSProperty('paused', true);
+    await expect(page).toHaveURL(/\/share/);
     await page.goBack();
+    await expect(getButton('Create link')).toBeHidden();
   });
 
   await test.step('a long clip resumes where it was left', async () => {
+    await player.expectClockFrameOnScreen();
     const leftFrame = await player.readClockFrame();
     await getButton('Back').tap();
     await expect(video).toHaveCount(0);
@@ -149,8 +161,7 @@ test('keyboard and mouse', async ({ studio, openApp }) => {
   );
   const { page, video, clock } = player;
   const { keyboard, mouse } = page;
-  await clock.click();
-  await clock.click();
+  await player.showFrameNumbers();
 
   await test.step('arrows step one frame, or ten with Shift', async () => {
     await keyboard.press('Shift+ArrowRight');
@@ -196,11 +207,27 @@ test('a clip that fails to load says so, and Retry plays it', async ({
   openApp,
 }) => {
   const clip = await uploadAsset(studio, await createClip());
-  const page = await openApp(studio.member);
+  const page = await openApp(studio.admin);
   await page.route('**/*.mp4', route => route.abort());
   await page.goto(getPlayerPath(clip));
   const player = await controlPlayer(page);
   await expect(page.getByText("This can't be played")).toBeVisible();
+
+  await test.step('on its side, a tap on the notice hides or shows the controls', async () => {
+    await page.setViewportSize({ width: 844, height: 390 });
+    await expect(player.getButton('Show panel')).toBeVisible();
+    const position = { x: 100, y: 150 };
+    await player.stage.tap({ position });
+    await expect(player.getButton('Back')).toBeHidden();
+    await player.stage.tap({ position });
+    await expect(player.getButton('Back')).toBeVisible();
+  });
+
+  await test.step('there the menu offers Share', async () => {
+    await player.getButton('More').tap();
+    await expect(player.getButton('Share')).toBeVisible();
+    await closeSheet(page);
+  });
 
   await page.unroute('**/*.mp4');
   await player.getButton('Retry').tap();
@@ -212,13 +239,16 @@ test('offline, a kept clip plays and another shows its poster', async ({
   openApp,
 }) => {
   const clip = await uploadAsset(studio, await createNumberedClip(), 'A.mp4');
-  await uploadAsset(studio, await createClip(), 'B.mp4');
+  const { thumbKey } = await uploadAsset(studio, await createClip(), 'B.mp4');
   const player = await controlPlayer(
     await openApp(studio.member, getPlayerPath(clip)),
   );
   const { page } = player;
   await player.toggleMenuSwitch('Keep offline');
   await player.waitForSource(/^blob:/);
+  await expect(
+    player.stage.locator(`img[src$="${thumbKey}"]`).first(),
+  ).toHaveJSProperty('naturalWidth', 160);
   await page.context().setOffline(true);
 
   await player.swipeStage('next');

@@ -86,7 +86,9 @@ test('work done offline survives a reload and a changed passcode', async ({
   await page.context().setOffline(true);
   await guest.getButton('Send').tap();
   await guest.enterName('Rae');
+  await expect(guest.getField('Comment')).toHaveValue('');
   await guest.getButton('Back').tap();
+  await expect(guest.getButton('Open Poster')).toBeVisible();
   await guest.getButton('Approve').tap();
   await expect(guest.getButton('Not sent yet')).toBeVisible();
   await expect(guest.getText('0 of 1 approved')).toBeVisible();
@@ -148,6 +150,11 @@ test("an open page follows the sender's changes, through to revocation", async (
   const download = guest.page.waitForEvent('download');
   await guest.getButton('Download all').tap();
   expect((await download).suggestedFilename()).toBe('Round 2.zip');
+
+  await guest.getButton('Open Banner').tap();
+  const original = guest.page.waitForEvent('download');
+  await guest.getButton('Download').tap();
+  expect((await original).suggestedFilename()).toBe('Banner.jpg');
 
   await Promise.all([poster, banner].map(({ id }) => deleteAsset(studio, id)));
   await expect(guest.getHeading("There's nothing here any more")).toBeVisible();

@@ -56,9 +56,11 @@ test('an admin builds, previews and copies a share from the Shares tab', async (
   await getButton('Copy link').tap();
 
   const { items } = await studio.admin.get('/shares');
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe(items[0].url);
   expect(items).toMatchObject([
     {
-      url: await page.evaluate(() => navigator.clipboard.readText()),
       assetIds: [teaser.id, hero.id],
       invitees: ['rae@client.example', 'lee@client.example'],
       hasPasscode: true,
@@ -104,6 +106,7 @@ test("a share's page extends, follows its guests live, edits and revokes", async
   });
   await getButton('Edit').tap();
   await getButton(/^Update to latest/).tap();
+  await expect(getButton(/^Update to latest/)).toBeHidden();
   const [heroHandle, teaserHandle] = ['Hero', 'Teaser'].map(name =>
     page.getByTestId(`drag-${name}.mp4`),
   );
@@ -152,6 +155,25 @@ test('a share started in the Player holds its asset, and asks before it is disca
   await expect(getField('Title')).toHaveValue('Round 1');
   await getButton('Back').tap();
   await tapInDialog('Discard');
+  await expect(page.getByTestId('stage')).toBeVisible();
+});
+
+test("a new share returns to the Player that another share's page opened", async ({
+  studio,
+  openApp,
+}) => {
+  const share = await createShare(studio, [
+    await seedAsset(studio, { name: 'Hero.mp4' }),
+  ]);
+  const page = await openApp(studio.admin, `/app/shares/${share.id}`);
+  const { getButton, getField, getText } = controlShare(page);
+
+  await getButton(/^Hero/).tap();
+  await getButton('Share').tap();
+  await getField('Title').fill('Round 2');
+  await getButton('Create link').tap();
+  await expect(getText('Round 2')).toBeVisible();
+  await getButton('Back').tap();
   await expect(page.getByTestId('stage')).toBeVisible();
 });
 

@@ -40,14 +40,17 @@ async function openComparison(
   name,
 ) {
   const asset = await uploadAsset(studio, firstSource, name);
-  await uploadAsset(studio, secondSource, name, asset.id);
+  const newer = await uploadAsset(studio, secondSource, name, asset.id);
   const page = await openApp(studio.reviewer, getPlayerPath(asset));
   const player = await controlPlayer(page);
   await getButton(page, 'Versions, showing v2').tap();
   await getButton(page, 'Compare with v1').tap();
   await waitForSheetToClose(page);
   const divider = page.getByRole('slider', { name: 'Wipe divider' });
-  return { ...player, divider };
+  const [olderSource, newerSource] = [asset, newer].map(
+    ({ renditions }) => new RegExp(renditions.map(({ key }) => key).join('|')),
+  );
+  return { ...player, divider, olderSource, newerSource };
 }
 
 test('the wipe of two stills follows its handle, and zoom and pan survive A/B', async ({
@@ -76,14 +79,15 @@ test('the wipe of two stills follows its handle, and zoom and pan survive A/B', 
 
   await player.doubleTapStage(0.2, 0.3);
   await expect(player.zoomReadout).toBeVisible();
-  const zoomedPicture = player.picture.first();
-  await (await zoomedPicture.elementHandle()).waitForElementState('stable');
-  const zoomedBox = await zoomedPicture.boundingBox();
+  const zoomedBox = await player.waitForScale(2.5);
   await expectEdgeAt(0.85);
 
   await getRadio(page, 'v1').tap();
   await expect.poll(() => readColor(stage, 0.95)).toBe('red');
-  expect(await player.getSettledPictureBox()).toEqual(zoomedBox);
+  expect(await player.waitForScale(2.5)).toMatchObject({
+    x: expect.closeTo(zoomedBox.x, 0),
+    y: expect.closeTo(zoomedBox.y, 0),
+  });
 });
 
 test('both cuts of a video stay on one frame', async ({ openApp, studio }) => {
@@ -107,10 +111,10 @@ test('both cuts of a video stay on one frame', async ({ openApp, studio }) => {
   await test.step('A/B keeps the frame', async () => {
     await getRadio(page, 'v1').tap();
     await expect(divider).toBeHidden();
-    await player.waitForSource(/./);
+    await player.waitForSource(player.olderSource);
     await player.expectFrame(3);
     await getRadio(page, 'v2').tap();
-    await player.waitForSource(/./);
+    await player.waitForSource(player.newerSource);
     await player.expectFrame(3);
   });
 

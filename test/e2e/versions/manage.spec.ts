@@ -37,6 +37,7 @@ test('a batch with taken names asks once: Cancel, New version or Keep both', asy
   await uploadFromBrowser(page, batch);
   await expect(getHeading(page, '2 names are already here')).toBeVisible();
   await getButton(page, 'Cancel').tap();
+  await waitForSheetToClose(page);
 
   await uploadFromBrowser(page, batch);
   await getButton(page, 'New version').tap();

@@ -38,6 +38,7 @@ test("acceptance: one link goes from v1 through a client's notes and v2 to appro
     await sendComment(client, 'Logo is late');
     await client.getByRole('textbox', { name: 'Your name' }).fill('Rae');
     await getButton(client, 'Continue').tap();
+    await expect(client.getByText('Rae · Guest')).toBeVisible();
     await getButton(client, 'Request changes').tap();
     await expect.poll(getAsset).toMatchObject({ status: 'rejected' });
   });
@@ -69,7 +70,11 @@ test("acceptance: one link goes from v1 through a client's notes and v2 to appro
       'Choose from Files',
       await createNumberedClip({ frameCount: 20 }),
     );
-    await getButton(editor, "You're viewing v1. Open v2").tap();
+    const newerNotice = getButton(editor, "You're viewing v1. Open v2");
+    await expect(newerNotice).toBeVisible();
+    // The notice moves up when the upload's own notice disappears.
+    await expect(editor.getByText(/^Uploading new version/)).toBeHidden();
+    await newerNotice.tap();
     await expect(getButton(editor, /Needs review/)).toBeVisible();
     await expect
       .poll(async () => (await member.get('/notifications')).items)

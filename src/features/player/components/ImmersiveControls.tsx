@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HEADER_HEIGHT, SPACE } from '../../../shared/theme/metrics';
 import { MEDIA_COLORS } from '../../../shared/theme/palette';
-import { ThemeScope } from '../../../shared/theme/theme';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Text } from '../../../shared/ui/Text';
+import { StageTheme } from '../../playback/components/StageTheme';
 import { usePlayerTitles } from '../hooks/usePlayerTitles';
 import { usePlayer } from '../playerContext';
 import { DecisionSummary } from './DecisionSummary';
@@ -34,16 +34,14 @@ export function ImmersiveControls({
   const { t } = useTranslation(['player', 'common']);
   const { asset, version, fullScreen, closePlayer } = usePlayer();
   const { title, subtitle } = usePlayerTitles();
-  const reviewControls = asset && version && (
-    <ReviewControls asset={asset} version={version} />
-  );
+  const reviewControls = asset && <ReviewControls asset={asset} />;
   const observeTouch = (): boolean => {
     onInteraction();
     return false;
   };
 
   return (
-    <ThemeScope scheme="dark">
+    <StageTheme>
       <View style={styles.top} onStartShouldSetResponderCapture={observeTouch}>
         <IconButton
           icon="arrow-back-ios-new"
@@ -74,7 +72,7 @@ export function ImmersiveControls({
             />
           </>
         )}
-        <PlayerMenu />
+        <PlayerMenu includesShare />
       </View>
       <View
         style={styles.bottom}
@@ -93,7 +91,7 @@ export function ImmersiveControls({
         <MediaControls />
         {!sidePanel && <View style={styles.lowerReview}>{reviewControls}</View>}
       </View>
-    </ThemeScope>
+    </StageTheme>
   );
 }
 

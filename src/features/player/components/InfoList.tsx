@@ -7,9 +7,10 @@ import { formatDate } from '../../../shared/format';
 import { MIN_TOUCH_SIZE, SPACE } from '../../../shared/theme/metrics';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { Text } from '../../../shared/ui/Text';
-import { usePermissions, usePerson } from '../../../sync/overviewHooks';
+import { usePerson } from '../../../sync/overviewHooks';
 import { useFolders } from '../../../sync/recordHooks';
 import { listMediaFacts } from '../mediaFacts';
+import { usePlayer } from '../playerContext';
 
 export function InfoList({
   asset,
@@ -19,7 +20,7 @@ export function InfoList({
   version: Version;
 }): ReactNode {
   const { t } = useTranslation(['player', 'common']);
-  const hasFields = usePermissions(asset.projectId).includes('viewFields');
+  const { hasFields } = usePlayer();
   const uploader = usePerson(version.versionUploaderId);
   const folders = useFolders(asset.projectId);
   const folderIds = [

@@ -31,7 +31,7 @@ export function MediaColumn({
   const stageMode = useStageMode();
   const isImmersive = layout === 'immersive';
   const controls = useControlsVisibility(playback.controller, isImmersive);
-  // A notice covers the stage's tap area, so hidden controls could not be shown again.
+  // With no media on the stage, the controls cover nothing.
   const canHideControls = hasPicture(version) || isPlayable(version);
   const showsOverlaidControls =
     isImmersive &&

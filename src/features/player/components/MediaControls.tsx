@@ -26,7 +26,9 @@ export function MediaControls(): ReactNode {
       <PagingButtons />
       <View style={styles.spacer} />
       {hasPicture(version) && <ZoomButtons zoom={playback.zoom} />}
-      <FullScreenButton {...fullScreen} />
+      {(hasPicture(version) || fullScreen.isFullScreen) && (
+        <FullScreenButton {...fullScreen} />
+      )}
     </View>
   );
 }

@@ -60,7 +60,6 @@ export function Panel({
             <View style={styles.reviewBar}>
               <ReviewControls
                 asset={asset}
-                version={version}
                 ignoresPresses={collapse.isDragging}
               />
               <DecisionSummary asset={asset} version={version} />

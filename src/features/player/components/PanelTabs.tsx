@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { TabStrip } from '../../../shared/ui/TabStrip';
-import { usePermissions } from '../../../sync/overviewHooks';
 import { CommentFilterButton } from '../../comments/components/CommentFilterButton';
 import { useThreadCount } from '../../comments/hooks/useThreadCount';
 import type { PanelCollapse } from '../hooks/usePanelCollapse';
@@ -24,8 +23,7 @@ export function PanelTabs({
   onTabChange,
 }: PanelTabsProps): ReactNode {
   const { t } = useTranslation('player');
-  const { projectId } = usePlayer();
-  const hasFields = usePermissions(projectId).includes('viewFields');
+  const { hasFields } = usePlayer();
   const threadCount = useThreadCount();
   const tabs: PanelTab[] = hasFields
     ? ['comments', 'fields', 'info']

@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StatusBar, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useHardwareBack } from '../../../shared/hooks/useHardwareBack';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
 import { TABLET_MIN_WIDTH } from '../../../shared/theme/metrics';
+import { MEDIA_COLORS } from '../../../shared/theme/palette';
 import { defineStyles } from '../../../shared/theme/theme';
 import { Screen } from '../../../shared/ui/Screen';
 import { DrawingHeader } from '../../comments/components/DrawingHeader';
@@ -51,6 +52,7 @@ export function PlayerLayout({
   const windowSize = { width, height: useUncoveredHeight(width, height) };
   const layout = chooseLayout(windowSize, fullScreen.isFullScreen);
   const isStacked = layout === 'stacked';
+  const isImmersive = layout === 'immersive';
 
   const [tab, setTab] = useState<PanelTab>('comments');
   const [isSidePanelOpen, setIsSidePanelOpen] = useState(
@@ -58,8 +60,7 @@ export function PlayerLayout({
   );
   const hasRoomForSidePanel = width > windowSize.height;
   const showsPanel =
-    !isDrawing &&
-    (layout !== 'immersive' || (isSidePanelOpen && hasRoomForSidePanel));
+    !isDrawing && (!isImmersive || (isSidePanelOpen && hasRoomForSidePanel));
 
   const [bodySize, setBodySize] = useState({ width: 0, height: 0 });
   const [panelMinHeight, setPanelMinHeight] = useState(0);
@@ -86,12 +87,9 @@ export function PlayerLayout({
   }));
 
   return (
-    <Screen>
-      {isDrawing ? (
-        <DrawingHeader />
-      ) : (
-        layout !== 'immersive' && <PlayerHeader />
-      )}
+    <Screen backgroundColor={isImmersive ? MEDIA_COLORS.stage : undefined}>
+      {isImmersive && isActive && <StatusBar barStyle="light-content" />}
+      {isDrawing ? <DrawingHeader /> : !isImmersive && <PlayerHeader />}
       <View
         style={[styles.body, !isStacked && styles.sideBySide]}
         onLayout={event => setBodySize(event.nativeEvent.layout)}
@@ -147,5 +145,9 @@ const useStyles = defineStyles(colors => ({
   sideBySide: { flexDirection: 'row' },
   media: { flexBasis: 0, flexShrink: 1 },
   lowerPanel: { borderTopWidth: 1, borderColor: colors.line },
-  sidePanel: { borderLeftWidth: 1, borderColor: colors.line },
+  sidePanel: {
+    borderLeftWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.backdrop,
+  },
 }));

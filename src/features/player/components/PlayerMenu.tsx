@@ -6,6 +6,7 @@ import { IconButton } from '../../../shared/ui/IconButton';
 import { Row } from '../../../shared/ui/Row';
 import { Sheet } from '../../../shared/ui/Sheet';
 import { ToggleRow } from '../../../shared/ui/Toggle';
+import { usePermissions } from '../../../sync/overviewHooks';
 import { isPlayable } from '../../playback/mediaKinds';
 import { LOOP_PREFERENCE, MUTE_PREFERENCE } from '../../playback/preferences';
 import { useKeepOffline } from '../../transfers/hooks/useKeepOffline';
@@ -16,7 +17,8 @@ import { GestureButtons } from './GestureButtons';
 
 function MenuToggles(): ReactNode {
   const { t } = useTranslation(['player', 'playback']);
-  const { asset, version } = usePlayer();
+  const { projectId, asset, version } = usePlayer();
+  const canReview = usePermissions(projectId).includes('decide');
   const offline = useKeepOffline();
   const [isLooping, setIsLooping] = usePreference(LOOP_PREFERENCE);
   const [isMuted, setIsMuted] = usePreference(MUTE_PREFERENCE);
@@ -51,21 +53,27 @@ function MenuToggles(): ReactNode {
           />
         </>
       )}
-      <ToggleRow
-        icon="skip-next-outline"
-        label={t('autoAdvance')}
-        description={t('autoAdvanceHint')}
-        checked={advances}
-        onChange={setAdvances}
-      />
+      {canReview && (
+        <ToggleRow
+          icon="skip-next-outline"
+          label={t('autoAdvance')}
+          description={t('autoAdvanceHint')}
+          checked={advances}
+          onChange={setAdvances}
+        />
+      )}
     </>
   );
 }
 
-/** The "…" button and its sheet. */
-export function PlayerMenu(): ReactNode {
+/** The "…" button and its sheet. `includesShare` is for a layout with no Share button. */
+export function PlayerMenu({
+  includesShare,
+}: {
+  includesShare?: boolean;
+}): ReactNode {
   const { t } = useTranslation(['player', 'common']);
-  const { asset, exportVersion } = usePlayer();
+  const { asset, shareAsset, exportAction } = usePlayer();
   const [isOpen, setIsOpen] = useState(false);
   const versionCommands = useVersionCommands();
   const { deferAction, runDeferredAction } = useDeferredAction();
@@ -88,11 +96,17 @@ export function PlayerMenu(): ReactNode {
         onClosed={runDeferredAction}
       >
         <GestureButtons />
-        {exportVersion && (
+        {includesShare && shareAsset && (
           <Row
-            icon="download"
-            label={t('export')}
-            onPress={() => runAfterClosing(exportVersion)}
+            icon="ios-share"
+            label={t('share')}
+            onPress={() => runAfterClosing(shareAsset)}
+          />
+        )}
+        {exportAction && (
+          <Row
+            {...exportAction}
+            onPress={() => runAfterClosing(exportAction.onPress)}
           />
         )}
         {versionCommands.map(({ icon, label, onSelect }) => (

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useTheme } from '../../../shared/theme/theme';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Header } from '../../../shared/ui/Header';
 import { LoadFailure } from '../../../shared/ui/LoadFailure';
 import { Screen } from '../../../shared/ui/Screen';
+import { Spinner } from '../../../shared/ui/Skeleton';
 import { selectProjectState } from '../../../sync/selectors';
 import { useSync, useSyncState } from '../../../sync/syncContext';
 import { useHasPulled } from '../../../sync/useHasPulled';
@@ -25,7 +25,6 @@ export function PlayerPlaceholder({
   onClose,
 }: Props): ReactNode {
   const { t } = useTranslation(['player', 'common']);
-  const { colors } = useTheme();
   const sync = useSync();
   const error = useSyncState(
     state => selectProjectState(state, projectId).error,
@@ -36,11 +35,9 @@ export function PlayerPlaceholder({
   const renderContent = (): ReactNode => {
     if (isAssetKnown || !hasPulled) {
       return (
-        <ActivityIndicator
-          aria-label={t('common:loading')}
-          color={colors.inkSoft}
-          style={styles.spinner}
-        />
+        <View style={styles.loading}>
+          <Spinner />
+        </View>
       );
     }
     if (error && error.status !== NOT_FOUND_STATUS) {
@@ -70,5 +67,5 @@ export function PlayerPlaceholder({
 }
 
 const styles = StyleSheet.create({
-  spinner: { flex: 1 },
+  loading: { flex: 1, justifyContent: 'center' },
 });

@@ -25,7 +25,7 @@ interface Props {
 export function PlayerStage({ bottomInset, ...props }: Props): ReactNode {
   const { t } = useTranslation(['player', 'common']);
   const player = usePlayer();
-  const { projectId, assetIds, index, exportVersion } = player;
+  const { projectId, assetIds, index, exportAction } = player;
   const previousAsset = useAsset(projectId, assetIds[index - 1]);
   const nextAsset = useAsset(projectId, assetIds[index + 1]);
   const isProjectComplete = useSyncState(
@@ -62,13 +62,7 @@ export function PlayerStage({ bottomInset, ...props }: Props): ReactNode {
         pageCount={assetIds.length}
         onIndexChange={player.selectIndex}
         renderOverlay={renderOverlay}
-        exportAction={
-          exportVersion && {
-            label: t('export'),
-            icon: 'download',
-            onPress: exportVersion,
-          }
-        }
+        exportAction={exportAction}
         missingContent={
           isProjectComplete ? (
             <StageNotice

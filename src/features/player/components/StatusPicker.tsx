@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { Asset } from '../../../../domain/schemas/assets';
 import { RADIUS, SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
@@ -10,6 +11,9 @@ import { StatusLabel } from '../../fields/components/StatusLabel';
 import { StatusSheet } from '../../fields/components/StatusSheet';
 import { getStatusAppearance } from '../../fields/statusAppearance';
 import { useReviewActions } from '../hooks/useReviewActions';
+
+// A fixed width keeps each star in one position from asset to asset.
+const LABELLED_WIDTH = 132;
 
 export function StatusPicker({
   asset,
@@ -22,6 +26,7 @@ export function StatusPicker({
   const { t } = useTranslation('player');
   const permissions = usePermissions(asset.projectId);
   const { setStatus } = useReviewActions();
+  const { fontScale } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
   if (!setStatus) {
     return <StatusLabel status={asset.status} size={13} />;
@@ -34,7 +39,10 @@ export function StatusPicker({
         })}
         hitSlop={SPACE.xs}
         onPress={() => setIsOpen(true)}
-        style={[styles.button, !iconOnly && styles.labelled]}
+        style={[
+          styles.button,
+          !iconOnly && { width: LABELLED_WIDTH * Math.max(1, fontScale) },
+        ]}
       >
         <StatusLabel status={asset.status} iconOnly={iconOnly} />
         <Icon name="keyboard-arrow-down" size={16} />
@@ -54,15 +62,14 @@ const useStyles = defineStyles(colors => ({
   button: {
     paddingLeft: 8,
     paddingRight: 4,
-    minHeight: 32,
+    minHeight: 34,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    borderRadius: RADIUS.sm,
+    borderRadius: RADIUS.md,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.panel,
   },
-  // A fixed width keeps each star in one position from asset to asset.
-  labelled: { width: 132 },
 }));

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SharedAsset } from '../../../../domain/schemas/shares';
@@ -16,21 +17,24 @@ interface Props extends Omit<RowProps, 'label'> {
   };
 }
 
-export function AssetRow({ asset, ...rowProps }: Props): ReactNode {
+export function AssetRow({
+  asset,
+  description,
+  ...rowProps
+}: Props): ReactNode {
   const { t } = useTranslation('shares');
   const { name, kind, thumbKey, versionNumber, isLatest = true } = asset;
   const hasOneVersion = isLatest && versionNumber === 1;
+  const details = compact([
+    description,
+    !hasOneVersion &&
+      t(isLatest ? 'version' : 'outdatedVersion', { number: versionNumber }),
+  ]);
   return (
     <Row
       {...rowProps}
       label={name}
-      description={
-        hasOneVersion
-          ? undefined
-          : t(isLatest ? 'version' : 'outdatedVersion', {
-              number: versionNumber,
-            })
-      }
+      description={details.join(' · ') || undefined}
       leading={
         <MediaThumbnail
           thumbKey={thumbKey}

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +15,7 @@ export const SHARE_THUMBNAIL_SIZE = { width: 112, height: 76 };
 const STATE_STYLES: Record<ShareState, { icon: IconName; color: ColorName }> = {
   live: { icon: 'link', color: 'approved' },
   expired: { icon: 'schedule-outline', color: 'needsReview' },
-  revoked: { icon: 'cancel', color: 'inkSoft' },
+  revoked: { icon: 'link-off', color: 'inkSoft' },
 };
 
 export function ShareSummary({ share }: { share: Share }): ReactNode {
@@ -36,7 +37,11 @@ export function ShareSummary({ share }: { share: Share }): ReactNode {
           {share.title}
         </Text>
         <Text size={12} weight="medium" color="inkSoft" numberOfLines={1}>
-          {projectName}
+          {compact([
+            projectName,
+            share.visibility === 'invite' && t('access.visibilities.invite'),
+            share.hasPasscode && t('access.passcode'),
+          ]).join(' · ')}
         </Text>
         <Text size={12} weight="medium" color="inkSoft">
           {t('viewCount', { count: share.viewCount })}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { resolveLayout } from '../../../../domain/shareRules';
-import { SPACE } from '../../theme/metrics';
+import { SPACE, TABLET_MIN_WIDTH } from '../../theme/metrics';
 import { Logo } from '../Logo';
 import { Text } from '../Text';
 import { GalleryCard } from './GalleryCard';
@@ -13,7 +13,7 @@ import type { GalleryActions, GalleryItem, GalleryPage } from './galleryItem';
 
 // web/shareCover.css repeats these measures.
 const MAX_WIDTHS = { reel: 760, grid: 1120 };
-const CELL_PADDING = SPACE.xs;
+const COLUMN_GAPS = { phone: 12, tablet: 24 };
 const MIN_GRID_CELL_WIDTH = 300;
 const MIN_FULL_CARD_WIDTH = 280;
 
@@ -34,13 +34,15 @@ export function Gallery({
   const { t } = useTranslation('shareViewer');
   const { width, scale } = useWindowDimensions();
   const layout = resolveLayout(page.layout, items.length);
+  const columnGap = COLUMN_GAPS[width >= TABLET_MIN_WIDTH ? 'tablet' : 'phone'];
+  const cellStyle = { paddingHorizontal: columnGap / 2 };
   const contentWidth =
-    Math.min(width, MAX_WIDTHS[layout]) - 2 * (SPACE.md - CELL_PADDING);
+    Math.min(width, MAX_WIDTHS[layout]) - 2 * SPACE.md + columnGap;
   const isGrid = layout === 'grid';
   const columnCount = isGrid
     ? clamp(Math.floor(contentWidth / MIN_GRID_CELL_WIDTH), 2, items.length)
     : 1;
-  const cellWidth = contentWidth / columnCount - 2 * CELL_PADDING;
+  const cellWidth = contentWidth / columnCount - columnGap;
 
   return (
     <FlashList
@@ -51,12 +53,12 @@ export function Gallery({
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: (width - contentWidth) / 2 }}
       ListHeaderComponent={
-        <View style={styles.cell}>
+        <View style={cellStyle}>
           <GalleryHeader page={page} items={items} actions={actions} />
         </View>
       }
       renderItem={({ item, index }) => (
-        <View style={styles.cell}>
+        <View style={cellStyle}>
           <GalleryCard
             item={item}
             actions={actions}
@@ -88,7 +90,6 @@ export function Gallery({
 }
 
 const styles = StyleSheet.create({
-  cell: { paddingHorizontal: CELL_PADDING },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

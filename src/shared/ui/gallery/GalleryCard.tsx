@@ -90,7 +90,7 @@ export function GalleryCard({
             icon="chat-bubble-outline"
             label={t('comment')}
             onPress={() => onComment(asset)}
-            style={styles.expanded}
+            style={styles.button}
           />
         )}
         {onApprove && (
@@ -100,7 +100,7 @@ export function GalleryCard({
             label={t(`approval.${approvalState}`)}
             // A decision is changed in the Player.
             onPress={() => (isUndecided ? onApprove(asset) : onOpen(asset))}
-            style={[styles.expanded, styles.approve]}
+            style={styles.button}
           />
         )}
       </View>
@@ -116,10 +116,10 @@ const useStyles = defineStyles(colors => ({
     alignItems: 'center',
   },
   expanded: { flex: 1 },
-  download: { marginRight: -SPACE.xs, marginVertical: -2 },
+  download: { marginRight: -SPACE.sm, marginVertical: -2 },
   buttons: { flexDirection: 'row', gap: 8 },
   pressed: { borderRadius: RADIUS.md, backgroundColor: colors.scrim },
-  approve: { paddingHorizontal: 4 },
+  button: { flex: 1, paddingHorizontal: 4 },
   commentIcon: {
     borderRadius: RADIUS.md,
     borderWidth: 1,

@@ -5,7 +5,6 @@ import type { SharedValue } from 'react-native-reanimated';
 import type { Version } from '../../../../../domain/schemas/assets';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { MEDIA_COLORS } from '../../../../shared/theme/palette';
-import { ThemeScope } from '../../../../shared/theme/theme';
 import { usePager } from '../../hooks/usePager';
 import type { Playback } from '../../hooks/usePlayback';
 import { useSkip } from '../../hooks/useSkip';
@@ -13,6 +12,7 @@ import { useStageGestures } from '../../hooks/useStageGestures';
 import { useWheelZoom } from '../../hooks/useWheelZoom';
 import { hasPicture, isPlayable } from '../../mediaKinds';
 import { fitPicture, type Size } from '../../zoomGeometry';
+import { StageTheme } from '../StageTheme';
 import { MediaPage } from './MediaPage';
 import { SkipFeedback } from './SkipFeedback';
 import { StageIndicators } from './StageIndicators';
@@ -159,9 +159,9 @@ export function Stage(props: Props): ReactNode {
         }
       }}
     >
-      <ThemeScope scheme="dark">
+      <StageTheme>
         {size && <MeasuredStage {...props} size={size} />}
-      </ThemeScope>
+      </StageTheme>
     </View>
   );
 }

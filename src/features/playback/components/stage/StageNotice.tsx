@@ -20,7 +20,7 @@ interface Props {
   actions?: (NoticeAction | undefined)[];
 }
 
-/** Explains why the stage shows no media. It dims a poster beneath it, and lets swipes through. */
+/** Explains why the stage shows no media. It dims a poster beneath it, and lets taps and swipes through. */
 export function StageNotice({
   icon,
   title,
@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     paddingHorizontal: SPACE.lg,
     backgroundColor: MEDIA_COLORS.overlay,
+    pointerEvents: 'box-none',
   },
   message: { maxWidth: 340, opacity: 0.8 },
   actions: { flexDirection: 'row', gap: SPACE.sm, marginTop: 4 },

@@ -4,8 +4,7 @@ import { MIN_TOUCH_SIZE } from '../../../../shared/theme/metrics';
 import { MenuSheet, type MenuItem } from '../../../../shared/ui/MenuSheet';
 import { Text } from '../../../../shared/ui/Text';
 import { Touchable } from '../../../../shared/ui/Touchable';
-
-const MAX_FONT_SCALE = 1.15;
+import { MAX_CONTROL_FONT_SCALE } from './transportMetrics';
 
 interface Props {
   title: string;
@@ -35,7 +34,7 @@ export function ChoiceButton({
         <Text
           size={13}
           weight="semibold"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         >
           {text}
         </Text>
@@ -43,7 +42,7 @@ export function ChoiceButton({
           <Text
             size={11}
             color="inkSoft"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             style={styles.caption}
           >
             {caption}

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { TIME_FORMATS } from '../../../../../domain/timeFormat';
 import { TIME_FORMAT_PREFERENCE } from '../../../../shared/preferences/preferences';
@@ -10,16 +10,18 @@ import { Touchable } from '../../../../shared/ui/Touchable';
 import { locateTime } from '../../engine/clip';
 import type { PlaybackController } from '../../engine/playbackController';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
-import { CONTROL_ROW_HEIGHT } from './transportMetrics';
+import { CONTROL_ROW_HEIGHT, MAX_CONTROL_FONT_SCALE } from './transportMetrics';
 
 const TEXT_PROPS = {
   size: 13,
   tabular: true,
   numberOfLines: 1,
-  // The row's height is fixed, and its width is shared with six buttons.
-  maxFontSizeMultiplier: 1.15,
+  maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
   adjustsFontSizeToFit: true,
 } as const;
+
+/** An upper bound on the mean width of a character of the clock, at 100% text size. */
+const CHARACTER_WIDTH = 6.8;
 
 /** The position and the length. A tap switches between clock, timecode and frame numbers. */
 export function Clock({
@@ -39,6 +41,15 @@ export function Clock({
     TIME_FORMATS[TIME_FORMATS.indexOf(timeFormat) + 1] ?? TIME_FORMATS[0];
   const hasFrames = clip.timeline !== null;
 
+  const [width, setWidth] = useState(Infinity);
+  const { fontScale } = useWindowDimensions();
+  // The duration is the longest position, so the layout stays the same during playback.
+  const lineWidth =
+    `${duration} / ${duration}`.length *
+    CHARACTER_WIDTH *
+    Math.min(fontScale, MAX_CONTROL_FONT_SCALE);
+  const isStacked = lineWidth > width;
+
   return (
     <Touchable
       testID="clock"
@@ -48,25 +59,28 @@ export function Clock({
         duration,
       })}
       onPress={hasFrames ? () => setTimeFormat(nextFormat) : undefined}
-      style={styles.clock}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      style={[styles.clock, isStacked ? styles.stacked : styles.inline]}
     >
       <Text {...TEXT_PROPS} weight="bold">
         {position}
       </Text>
-      <Text {...TEXT_PROPS} color="inkSoft">
-        / {duration}
-      </Text>
+      {isStacked ? (
+        <Text {...TEXT_PROPS} size={11} color="inkSoft" style={styles.caption}>
+          {duration}
+        </Text>
+      ) : (
+        <Text {...TEXT_PROPS} color="inkSoft">
+          / {duration}
+        </Text>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  clock: {
-    height: CONTROL_ROW_HEIGHT,
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    columnGap: 4,
-  },
+  clock: { height: CONTROL_ROW_HEIGHT, flex: 1 },
+  inline: { flexDirection: 'row', alignItems: 'center', columnGap: 4 },
+  stacked: { justifyContent: 'center' },
+  caption: { marginTop: -3 },
 });

@@ -22,6 +22,7 @@ import { CONTROL_ROW_HEIGHT } from './transportMetrics';
 
 /** A narrower transport leaves Loop and Mute to the Player's menu. */
 const MIN_WIDTH_FOR_TOGGLES = 520;
+const MIN_WIDTH_FOR_MUTE = 360;
 const PLAY_ICONS = {
   play: 'play-arrow',
   pause: 'pause',
@@ -50,28 +51,39 @@ function PlayButton({
   );
 }
 
-function PlaybackToggles(): ReactNode {
+function PlaybackToggles({
+  transportWidth,
+}: {
+  transportWidth: number;
+}): ReactNode {
   const { t } = useTranslation('playback');
   const [isLooping, setIsLooping] = usePreference(LOOP_PREFERENCE);
   const [isMuted, setIsMuted] = usePreference(MUTE_PREFERENCE);
+  const isWide = transportWidth >= MIN_WIDTH_FOR_TOGGLES;
+  // Mute is stored, so while it is on, a narrow transport shows why there is no sound.
+  const showsMute = isWide || (isMuted && transportWidth >= MIN_WIDTH_FOR_MUTE);
   return (
     <>
-      <IconButton
-        role="switch"
-        aria-checked={isLooping}
-        icon="repeat"
-        color={isLooping ? 'tint' : 'ink'}
-        label={t('loop')}
-        onPress={() => setIsLooping(!isLooping)}
-      />
-      <IconButton
-        role="switch"
-        aria-checked={isMuted}
-        icon={isMuted ? 'volume-off-outline' : 'volume-up-outline'}
-        color={isMuted ? 'tint' : 'ink'}
-        label={t('mute')}
-        onPress={() => setIsMuted(!isMuted)}
-      />
+      {isWide && (
+        <IconButton
+          role="switch"
+          aria-checked={isLooping}
+          icon="repeat"
+          color={isLooping ? 'tint' : 'ink'}
+          label={t('loop')}
+          onPress={() => setIsLooping(!isLooping)}
+        />
+      )}
+      {showsMute && (
+        <IconButton
+          role="switch"
+          aria-checked={isMuted}
+          icon={isMuted ? 'volume-off-outline' : 'volume-up-outline'}
+          color={isMuted ? 'tint' : 'ink'}
+          label={t('mute')}
+          onPress={() => setIsMuted(!isMuted)}
+        />
+      )}
     </>
   );
 }
@@ -90,15 +102,11 @@ export function Transport({
 }: Props): ReactNode {
   const { t } = useTranslation('playback');
   const { controller, version, speed, setSpeed } = playback;
-  const [isWide, setIsWide] = useState(false);
+  const [width, setWidth] = useState(0);
   const isVideo = version?.kind === 'video';
 
   return (
-    <View
-      onLayout={event =>
-        setIsWide(event.nativeEvent.layout.width >= MIN_WIDTH_FOR_TOGGLES)
-      }
-    >
+    <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
       <ScrubBar playback={playback} markerTrack={markerTrack} />
       <View style={styles.controls}>
         <PlayButton controller={controller} />
@@ -111,7 +119,7 @@ export function Transport({
           <SkipButtons controller={controller} />
         )}
         <Clock controller={controller} />
-        {isWide && <PlaybackToggles />}
+        <PlaybackToggles transportWidth={width} />
         <ChoiceButton
           title={t('speed.title')}
           label={t('speed.label', { speed })}

@@ -5,3 +5,6 @@ export const RAIL_CENTER_Y = 18;
 export const SCRUB_BAR_HEIGHT = 48;
 export const CONTROL_ROW_HEIGHT = MIN_TOUCH_SIZE;
 export const TRANSPORT_HEIGHT = SCRUB_BAR_HEIGHT + CONTROL_ROW_HEIGHT;
+
+/** The control row's height is fixed, and its width is shared by the clock and six buttons. */
+export const MAX_CONTROL_FONT_SCALE = 1.15;

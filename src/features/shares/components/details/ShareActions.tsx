@@ -67,7 +67,7 @@ export function ShareActions({ share }: { share: Share }): ReactNode {
           />
         )}
         <Row
-          icon="cancel"
+          icon="link-off"
           color="rejected"
           label={t('revoke')}
           onPress={() => setOpenSheet('revoke')}

@@ -84,6 +84,8 @@ export function AssetPicker({
     return (
       <AssetRow
         asset={item}
+        // Search results from different folders can have the same name.
+        description={searchKey && folders.get(item.folderId)?.name}
         role="checkbox"
         aria-checked={isSelected}
         trailing={

@@ -94,11 +94,13 @@ export function ShareEditor({
   // Runs after DiscardGuard has unmounted.
   useEffect(() => {
     if (savedShareId) {
+      // For a new share, `popTo` would close every screen above another share's page.
+      const createAction = share ? StackActions.popTo : StackActions.replace;
       navigation.dispatch(
-        StackActions.popTo('ShareDetails', { shareId: savedShareId }),
+        createAction('ShareDetails', { shareId: savedShareId }),
       );
     }
-  }, [navigation, savedShareId]);
+  }, [navigation, share, savedShareId]);
 
   const requestError =
     submitError && !isOnline ? t('editor.offline') : submitError;

@@ -135,5 +135,10 @@ const useStyles = defineStyles(colors => ({
   },
   body: { flex: 1, gap: 2, paddingVertical: 12, overflow: 'hidden' },
   resolvedText: { textDecorationLine: 'line-through' },
-  time: { marginTop: 8, marginLeft: SPACE.xs },
+  time: {
+    minWidth: 60,
+    justifyContent: 'center',
+    marginTop: 8,
+    marginLeft: SPACE.xs,
+  },
 }));

@@ -1,0 +1,96 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Asset } from '../../../../domain/schemas/assets';
+import { usePreference } from '../../../shared/preferences/preferenceStore';
+import { HEADER_HEIGHT, RADIUS, SPACE } from '../../../shared/theme/metrics';
+import { defineStyles } from '../../../shared/theme/theme';
+import { Button } from '../../../shared/ui/Button';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { useReviewActions } from '../hooks/useReviewActions';
+import { AUTO_ADVANCE_PREFERENCE } from '../preferences';
+import { RatingPicker } from './RatingPicker';
+import { StatusPicker } from './StatusPicker';
+
+/** The least width that holds the labels of Status and Approve, and a full-size button for each star. */
+const MIN_FULL_WIDTH = 465;
+
+/** Status, Rating and Approve. */
+export function TeamReviewBar({
+  asset,
+  ignoresPresses,
+}: {
+  asset: Asset;
+  ignoresPresses: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('player', { keyPrefix: 'review' });
+  const { ownDecision, setStatus, setRating } = useReviewActions({
+    isSuspended: ignoresPresses,
+  });
+  const [advancesAutomatically] = usePreference(AUTO_ADVANCE_PREFERENCE);
+  const [isWide, setIsWide] = useState(false);
+  const hasApproved = ownDecision === 'approved';
+  // Auto-advance needs one tap an asset, so on a narrow bar the stars take the labels' width.
+  const hidesLabels =
+    advancesAutomatically && !isWide && setRating !== undefined;
+
+  const approveProps = {
+    icon: hasApproved ? 'check-circle' : 'check',
+    label: t(hasApproved ? 'approved' : 'approve'),
+    onPress: () => setStatus?.('approved'),
+  } as const;
+  const approveButton = hidesLabels ? (
+    <IconButton
+      {...approveProps}
+      color={hasApproved ? 'approved' : 'onStatus'}
+      hitSlop={{ top: SPACE.xs, bottom: SPACE.xs }}
+      style={[styles.approveIcon, !hasApproved && styles.filled]}
+    />
+  ) : (
+    <Button
+      {...approveProps}
+      compact
+      variant={hasApproved ? 'outlined' : 'approve'}
+      style={styles.approve}
+    />
+  );
+
+  return (
+    <View
+      style={styles.row}
+      onLayout={event =>
+        setIsWide(event.nativeEvent.layout.width >= MIN_FULL_WIDTH)
+      }
+    >
+      <StatusPicker asset={asset} iconOnly={hidesLabels} />
+      <View style={styles.rating}>
+        <RatingPicker
+          rating={asset.rating}
+          isInline={isWide || hidesLabels}
+          onChange={setRating}
+        />
+      </View>
+      {setStatus && approveButton}
+    </View>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  row: {
+    minHeight: HEADER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+  },
+  // On a bar that is too narrow, Status shrinks and the five small stars stay whole.
+  rating: {
+    flex: 1,
+    minWidth: 86,
+    flexDirection: 'row',
+    justifyContent: 'center',
+  },
+  approve: { minWidth: 100, paddingHorizontal: 6, gap: 4 },
+  approveIcon: { height: 34, borderRadius: RADIUS.md },
+  filled: { backgroundColor: colors.approved },
+}));
