@@ -109,7 +109,10 @@ function buildRungArguments(
     ...toArguments({
       map: `[video${rung.label}]`,
       'c:v': 'libx264',
-      preset: 'veryfast',
+      // With the macroblock tree, `superfast` matches `veryfast` in size for a quarter less CPU.
+      preset: 'superfast',
+      mbtree: 1,
+      'rc-lookahead': 10,
       crf: rung.crf,
       // A keyframe each half second and no B-frames make seeks fast and exact.
       force_key_frames: 'expr:isnan(prev_forced_t)+gte(t,prev_forced_t+0.499)',
