@@ -2,8 +2,8 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
-import which from 'which';
 import { uploadFile, waitForProcessing } from '../../dev/uploadFile';
+import { getLaunchOptions } from '../support/chromium';
 import { createStudio } from '../support/studio';
 import { startTestServer } from '../support/testServer';
 import { listBrowserProblems } from './browserChecks';
@@ -27,9 +27,7 @@ const manifest: ManifestEntry[] = JSON.parse(
   await readFile(join(mediaDirectory, 'manifest.json'), 'utf8'),
 );
 const entries = manifest.filter(entry => new RegExp(match).test(entry.file));
-const browser = await chromium.launch({
-  executablePath: which.sync('chromium', { nothrow: true }) ?? undefined,
-});
+const browser = await chromium.launch(getLaunchOptions());
 const server = await startTestServer();
 let failureCount = 0;
 try {
