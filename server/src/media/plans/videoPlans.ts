@@ -14,6 +14,7 @@ import {
 import {
   buildJpegFilters,
   buildPictureFilters,
+  buildResizeFilters,
   buildVideoInputArguments,
   formatChain,
   JPEG_OUTPUT_ARGUMENTS,
@@ -205,11 +206,11 @@ export function planHigherRungs(
       buildPictureFilters(source.video, largestSize, 'bicubic', features),
       rungs.map(rung => `picture${rung.label}`),
     ),
-    ...rungs.map(({ label, width, height }) =>
+    ...rungs.map(rung =>
       formatChain(
-        [`picture${label}`],
-        [`scale=${width}:${height}:flags=bicubic`, 'setsar=1'],
-        [`video${label}`],
+        [`picture${rung.label}`],
+        buildResizeFilters(rung, features),
+        [`video${rung.label}`],
       ),
     ),
   ]);
