@@ -1,9 +1,11 @@
-import { EventEmitter } from 'node:events';
+import { addAbortListener, EventEmitter } from 'node:events';
 import { availableParallelism } from 'node:os';
-import { clamp } from 'es-toolkit';
+import { setTimeout } from 'node:timers/promises';
+import { clamp, noop, uniq } from 'es-toolkit';
 import {
   parseCronItems,
   run,
+  type Runner,
   type Task,
   type WorkerEvents,
 } from 'graphile-worker';
@@ -27,8 +29,16 @@ const POOL_CONCURRENCY: Record<JobPool, number> = {
   transcode: TRANSCODE_CONCURRENCY,
 };
 
+const RESTART_DELAY_MS = 1000;
+
 export interface JobRunner {
   stop(): Promise<void>;
+}
+
+interface RunnerContext {
+  services: Services;
+  livePoolIds: Set<string>;
+  signal: AbortSignal;
 }
 
 function createTask(services: Services, job: JobDefinition): Task {
@@ -48,41 +58,116 @@ function createTask(services: Services, job: JobDefinition): Task {
   };
 }
 
-export async function startJobRunner(
+function startPool(
+  services: Services,
+  pool: JobPool,
+  jobs: JobDefinition[],
+  events: WorkerEvents,
+): Promise<Runner> {
+  return run({
+    pgPool: services.db.$client,
+    concurrency: POOL_CONCURRENCY[pool],
+    noHandleSignals: true,
+    gracefulShutdownAbortTimeout: 0,
+    // Only with batching does `stop` wait until the last outcomes are saved.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    events,
+    logger: SILENT_QUEUE_LOGGER,
+    taskList: Object.fromEntries(
+      jobs.map(job => [job.name, createTask(services, job)]),
+    ),
+    parsedCronItems: parseCronItems(
+      jobs.flatMap(job =>
+        job.schedule ? [{ task: job.name, match: job.schedule }] : [],
+      ),
+    ),
+  });
+}
+
+/** Resolves once a request for a job has failed, and the pool is connected and idle again. */
+function waitForIdleAfterFailedClaim(events: WorkerEvents): Promise<void> {
+  let activeJobCount = 0;
+  events.on('job:start', () => (activeJobCount += 1));
+  events.on('job:complete', () => (activeJobCount -= 1));
+  return new Promise(resolve =>
+    events.once('worker:getJob:error', () =>
+      events.on('worker:getJob:empty', () => {
+        if (activeJobCount === 0) {
+          resolve();
+        }
+      }),
+    ),
+  );
+}
+
+/**
+ * Runs one graphile-worker pool until `signal` aborts or a lost connection leaves it with locked
+ * jobs that it will never release. Its id then leaves `livePoolIds`, which frees those jobs.
+ */
+async function runPool(
+  { services, livePoolIds, signal }: RunnerContext,
+  pool: JobPool,
+  jobs: JobDefinition[],
+): Promise<void> {
+  const events = new EventEmitter() as WorkerEvents;
+  let poolId = '';
+  events.on('pool:create', ({ workerPool }) => {
+    poolId = workerPool.id;
+    livePoolIds.add(poolId);
+  });
+  // graphile-worker ends the pool itself after this event.
+  events.on('pool:fatalError', ({ error: err }) =>
+    services.logger.warn({ err, pool }, 'job outcome was not saved'),
+  );
+  // A claim whose reply was lost may have locked a job.
+  const failedClaim = waitForIdleAfterFailedClaim(events);
+
+  const runner = await startPool(services, pool, jobs, events);
+  // `stop` rejects if the runner has already stopped.
+  const stopRunner = (): Promise<void> => runner.stop().catch(noop);
+  failedClaim.then(stopRunner);
+  const abortListener = addAbortListener(signal, stopRunner);
+  await runner.promise;
+  abortListener[Symbol.dispose]();
+  livePoolIds.delete(poolId);
+}
+
+async function supervisePool(
+  context: RunnerContext,
+  pool: JobPool,
+  jobs: JobDefinition[],
+): Promise<void> {
+  const { services, signal } = context;
+  while (!signal.aborted) {
+    await runPool(context, pool, jobs).catch(err =>
+      services.logger.error({ err, pool }, 'job pool failed to start'),
+    );
+    await setTimeout(RESTART_DELAY_MS, null, { signal }).catch(noop);
+  }
+}
+
+export function startJobRunner(
   services: Services,
   jobs: JobDefinition[],
-): Promise<JobRunner> {
-  const pools = [...new Set(jobs.map(job => job.pool))];
-  const poolIds: string[] = [];
-  const events = new EventEmitter() as WorkerEvents;
-  events.on('pool:create', ({ workerPool }) => poolIds.push(workerPool.id));
-  const runners = await Promise.all(
-    pools.map(pool => {
-      const poolJobs = jobs.filter(job => job.pool === pool);
-      return run({
-        pgPool: services.db.$client,
-        concurrency: POOL_CONCURRENCY[pool],
-        noHandleSignals: true,
-        gracefulShutdownAbortTimeout: 0,
-        // Only with batching does `stop` wait until the last outcomes are saved.
-        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-        events,
-        logger: SILENT_QUEUE_LOGGER,
-        taskList: Object.fromEntries(
-          poolJobs.map(job => [job.name, createTask(services, job)]),
-        ),
-        parsedCronItems: parseCronItems(
-          poolJobs.flatMap(job =>
-            job.schedule ? [{ task: job.name, match: job.schedule }] : [],
-          ),
-        ),
-      });
-    }),
+): JobRunner {
+  // graphile-worker prints the error that ends a worker with this call, bypassing its logger.
+  console.trace = err => services.logger.warn({ err }, 'job worker ended');
+
+  const controller = new AbortController();
+  const livePoolIds = new Set<string>();
+  const context = { services, livePoolIds, signal: controller.signal };
+  const supervisors = uniq(jobs.map(job => job.pool)).map(pool =>
+    supervisePool(
+      context,
+      pool,
+      jobs.filter(job => job.pool === pool),
+    ),
   );
-  const stopLivenessMonitor = startLivenessMonitor(services, poolIds);
+  const stopLivenessMonitor = startLivenessMonitor(services, livePoolIds);
   return {
     stop: async () => {
-      await Promise.all(runners.map(runner => runner.stop()));
+      controller.abort();
+      await Promise.all(supervisors);
       await stopLivenessMonitor();
     },
   };

@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import { isEqual } from 'es-toolkit';
 import pg from 'pg';
 import type { Services } from './services';
 
@@ -13,6 +14,17 @@ const GRACE_PERIOD_MS = 1500;
 const KEEPALIVE_SETTINGS = `
   set tcp_keepalives_idle = 5; set tcp_keepalives_interval = 2;
   set tcp_keepalives_count = 3; set tcp_user_timeout = 10000`;
+
+async function replaceLocks(
+  client: pg.Client,
+  poolIds: string[],
+): Promise<void> {
+  await client.query('select pg_advisory_unlock_all()');
+  await client.query(
+    'select pg_advisory_lock(hashtextextended(id, 0)) from unnest($1::text[]) as id',
+    [poolIds],
+  );
+}
 
 async function listUnlockedPoolIds(
   client: pg.Client,
@@ -30,17 +42,18 @@ async function listUnlockedPoolIds(
 /** Runs until `signal` aborts or the connection fails. */
 async function monitorWorkers(
   client: pg.Client,
-  ownPoolIds: string[],
+  livePoolIds: ReadonlySet<string>,
   signal: AbortSignal,
 ): Promise<never> {
   await client.connect();
   await client.query(KEEPALIVE_SETTINGS);
-  await client.query(
-    'select pg_advisory_lock(hashtextextended(id, 0)) from unnest($1::text[]) as id',
-    [ownPoolIds],
-  );
+  let ownPoolIds: string[] = [];
   let missingSinceMs = new Map<string, number>();
   for (;;) {
+    if (!isEqual(ownPoolIds, [...livePoolIds])) {
+      ownPoolIds = [...livePoolIds];
+      await replaceLocks(client, ownPoolIds);
+    }
     const poolIds = await listUnlockedPoolIds(client, ownPoolIds);
     const nowMs = performance.now();
     missingSinceMs = new Map(
@@ -57,10 +70,10 @@ async function monitorWorkers(
   }
 }
 
-/** Marks `ownPoolIds` as alive and releases the jobs of dead workers. Returns its stop function. */
+/** Marks the current `livePoolIds` as alive and releases the jobs of dead workers. Returns its stop function. */
 export function startLivenessMonitor(
   { settings, logger }: Services,
-  ownPoolIds: string[],
+  livePoolIds: ReadonlySet<string>,
 ): () => Promise<void> {
   const controller = new AbortController();
   const { signal } = controller;
@@ -74,7 +87,7 @@ export function startLivenessMonitor(
       // The next query reports a lost connection.
       client.on('error', () => {});
       try {
-        await monitorWorkers(client, ownPoolIds, signal);
+        await monitorWorkers(client, livePoolIds, signal);
       } catch (err) {
         if (!signal.aborted) {
           logger.warn({ err }, 'worker liveness connection lost');
