@@ -3,6 +3,10 @@ import { pino, type DestinationStream, type Logger } from 'pino';
 
 export type { Logger };
 
+const URL_PATTERN = /\b(https?|smtps?|postgres(ql)?):\/\/\S+/g;
+// A scoped package in a stack frame has a slash before its "@".
+const EMAIL_PATTERN = /[^\s/<@]{1,64}@[\w.-]+/g;
+
 /** Allow-lists error properties: drivers attach query parameters, addresses and signed URLs. */
 function serializeError(error: unknown): object {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
@@ -12,10 +16,9 @@ function serializeError(error: unknown): object {
   return {
     type: cause.name,
     code: 'code' in cause ? cause.code : undefined,
-    stack: cause.stack?.replace(
-      /\b(https?|smtps?|postgres(ql)?):\/\/\S+/g,
-      '[url]',
-    ),
+    stack: cause.stack
+      ?.replace(URL_PATTERN, '[url]')
+      .replace(EMAIL_PATTERN, '[email]'),
   };
 }
 

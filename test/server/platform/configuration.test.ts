@@ -77,4 +77,12 @@ describe('logs', () => {
     expect(logLines.at(-1)).toContain('could not fetch [url]');
     expect(logLines.at(-1)).not.toMatch(/jo@example|signature/);
   });
+
+  test("an address in a mail server's refusal is left out", () => {
+    logger.error(
+      { err: new Error('550 <jo.ortiz@example.com>: no such user') },
+      'job failed',
+    );
+    expect(logLines.at(-1)).toContain('550 <[email]>: no such user');
+  });
 });
