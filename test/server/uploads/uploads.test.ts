@@ -15,6 +15,7 @@ import { downloadOriginal, openUpload } from '../../support/uploadSteps';
 
 const DAY_MS = 24 * 3_600_000;
 const SMALL_FILE = Buffer.from('a small file');
+const DAMAGED_FILE = randomBytes(SMALL_FILE.length);
 const TWO_CHUNK_FILE = randomBytes(CHUNK_BYTES + 100);
 const CORRUPTED = { state: 'failed', error: 'File corrupted' };
 
@@ -72,7 +73,7 @@ async function startStalledWrite(upload) {
     });
     return storage.writePart(...args);
   });
-  const reply = upload.sendChunk(0, randomBytes(SMALL_FILE.length));
+  const reply = upload.sendChunk(0, DAMAGED_FILE);
   await vi.waitUntil(() => resumeWrite, { timeout: 20_000 });
   return () => {
     resumeWrite();
@@ -113,7 +114,7 @@ test.each([
 
 test('a chunk sent again replaces a damaged one', async () => {
   const upload = await openUpload(studio.member, folderId, SMALL_FILE);
-  await upload.sendChunk(0, randomBytes(SMALL_FILE.length));
+  await upload.sendChunk(0, DAMAGED_FILE);
   await upload.sendChunk(0);
   const { body } = await upload.complete();
   expect(await downloadOriginal(studio.member, body.assetId)).toEqual(
@@ -129,11 +130,9 @@ test('a chunk that is being written refuses other bytes', async () => {
   expect(body.code).toBe('busy');
 });
 
-test('the claim of a server killed mid-write expires', async () => {
-  const upload = await openUpload(studio.member, folderId, SMALL_FILE);
-  await upload.sendChunk(0, randomBytes(SMALL_FILE.length));
+test('the claim of a server killed mid-write admits the same bytes', async () => {
+  const upload = await sendSmallFile();
   await server.db.update(uploadChunks).set({ writerCount: 1, partTag: null });
-  server.clock.offsetMs = CLAIM_TIMEOUT_MS + 1000;
   await upload.sendChunk(0);
   const { body } = await upload.complete();
   expect(await downloadOriginal(studio.member, body.assetId)).toEqual(
@@ -141,21 +140,30 @@ test('the claim of a server killed mid-write expires', async () => {
   );
 });
 
-test('a write that outlives its claim marks the chunk as missing', async () => {
+test('other bytes for a stalled write end the upload, so that the write cannot damage an asset', async () => {
   const upload = await openUpload(studio.member, folderId, SMALL_FILE);
   const finishWrite = await startStalledWrite(upload);
   server.clock.offsetMs = CLAIM_TIMEOUT_MS + 1000;
-  await upload.sendChunk(0);
+  expect((await upload.sendChunk(0)).body.code).toBe('upload_not_found');
+  expect((await upload.complete()).body).toEqual(CORRUPTED);
   await finishWrite();
-  expect((await studio.member.get(upload.path)).receivedChunks).toEqual([]);
+  expect([await countAssets(), countStoredObjects()]).toEqual([0, 0]);
+});
+
+test("a repeat of a stalled write does not release that write's claim", async () => {
+  const upload = await openUpload(studio.member, folderId, SMALL_FILE);
+  const finishWrite = await startStalledWrite(upload);
+  server.clock.offsetMs = CLAIM_TIMEOUT_MS + 1000;
+  await upload.sendChunk(0, DAMAGED_FILE);
+  const { body } = await upload.sendChunk(0);
+  await finishWrite();
+  expect(body.code).toBe('busy');
 });
 
 test('a chunk sent after completion leaves the original alone', async () => {
   const upload = await sendSmallFile();
   const { body } = await upload.complete();
-  expect(
-    (await upload.sendChunk(0, randomBytes(SMALL_FILE.length))).status,
-  ).toBe(200);
+  expect((await upload.sendChunk(0, DAMAGED_FILE)).status).toBe(200);
   expect(await downloadOriginal(studio.member, body.assetId)).toEqual(
     SMALL_FILE,
   );

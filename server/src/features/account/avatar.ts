@@ -18,7 +18,6 @@ import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
 import { users } from '../auth/tables';
 import { lockUserRow } from '../auth/users';
-import { translateStorageError } from '../uploads/records';
 import { enqueueAvatarDeletion, processAvatarJob } from './avatarJobs';
 import { getAvatarKeys } from './avatarKeys';
 import { announceProfileChange } from './profile';
@@ -57,9 +56,10 @@ export async function receiveAvatar(
     );
   }
   const avatarId = randomUUID();
-  await storage
-    .writeObject(getAvatarKeys(avatarId).sourceKey, Readable.from(bytes))
-    .catch(translateStorageError);
+  await storage.writeObject(
+    getAvatarKeys(avatarId).sourceKey,
+    Readable.from(bytes),
+  );
   await db.transaction(async tx => {
     await tx
       .update(users)

@@ -19,7 +19,6 @@ import { requireProjectAccess } from '../access/projectAccess';
 import type { Viewer } from '../access/viewer';
 import { getAssetProjectId, getAssetRecord } from '../assets/records';
 import { getAuthorId } from '../comments/actor';
-import { translateStorageError } from '../uploads/records';
 import { previewAttachmentJob } from './previewJob';
 import { getAttachmentStorageKey, toUploadedAttachment } from './records';
 import { attachments, type AttachmentRow } from './tables';
@@ -88,7 +87,7 @@ async function storeBody(
   body: Readable,
 ): Promise<UploadedAttachment> {
   const storageKey = getAttachmentStorageKey(key);
-  await storage.writeObject(storageKey, body).catch(translateStorageError);
+  await storage.writeObject(storageKey, body);
   const size = await storage.findObjectSize(storageKey);
   if (size === null) {
     throw new Error(`Object ${storageKey} is missing after its write`);

@@ -17,10 +17,10 @@ import {
 import { recordActivity } from '../notifications/activity';
 import { writeProjectAs, type AuthorizedWrite } from '../sync/writeProject';
 import { getDestinationProjectId } from './destination';
+import { discardUpload } from './discardUpload';
 import { insertVersion } from './insertVersion';
 import {
   createUploadGoneError,
-  discardUpload,
   findOwnUpload,
   getMultipart,
   listStoredChunks,

@@ -2,7 +2,7 @@ import { and, eq, gte, lt, notExists } from 'drizzle-orm';
 import { z } from 'zod';
 import { defineJob, type JobDefinition } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
-import { discardUpload } from './records';
+import { discardUpload } from './discardUpload';
 import { uploadChunks, uploads } from './tables';
 
 const MAX_IDLE_MS = 7 * 24 * 3_600_000;

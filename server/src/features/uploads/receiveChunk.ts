@@ -1,19 +1,27 @@
 import { createHash } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
-import { sql } from 'drizzle-orm';
+import { and, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import { countChunks, getChunkLength } from '../../../../domain/chunks';
 import { createBusyError, HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
 import { withChunkBuffer } from './chunkBuffers';
-import { getLiveUpload, getMultipart, translateStorageError } from './records';
-import type { UploadRow } from './tables';
+import { discardUpload } from './discardUpload';
+import { createUploadGoneError, getLiveUpload, getMultipart } from './records';
+import { uploadChunks, type UploadRow } from './tables';
 
-/** Far longer than a write to storage takes, so an older claim was left by a killed server. */
+/** Far longer than a write to storage takes, so an older claim's writer is stalled or dead. */
 export const CLAIM_TIMEOUT_MS = 5 * 60_000;
 
 function createInvalidChunkError(message: string): HttpError {
   return new HttpError(400, 'invalid_chunk', message);
+}
+
+function matchChunk(uploadId: string, chunkIndex: number): SQL | undefined {
+  return and(
+    eq(uploadChunks.uploadId, uploadId),
+    eq(uploadChunks.chunkIndex, chunkIndex),
+  );
 }
 
 /** Fills `bytes` from the request, so an interrupted chunk never reaches storage. Returns its digest. */
@@ -42,7 +50,6 @@ async function readChunk(
 /**
  * Registers a writer of the chunk. It fails once the upload is not open, and while another request
  * writes different bytes. Concurrent writers therefore agree, and need no lock around storage.
- * Claims older than CLAIM_TIMEOUT_MS are dropped.
  */
 async function claimChunk(
   { db, clock }: Services,
@@ -50,37 +57,47 @@ async function claimChunk(
   chunkIndex: number,
   digest: string,
 ): Promise<boolean> {
-  const now = clock.now();
-  const cutoff = new Date(now.getTime() - CLAIM_TIMEOUT_MS);
-  const isExpired = sql`chunk.received_at < ${cutoff.toISOString()}`;
   const { rowCount } = await db.execute(sql`
     insert into upload_chunks as chunk (upload_id, chunk_index, digest, writer_count, received_at)
-    select id, ${chunkIndex}, ${digest}, 1, ${now.toISOString()}
+    select id, ${chunkIndex}, ${digest}, 1, ${clock.now().toISOString()}
     from uploads where id = ${uploadId} and state = 'open' for share
-    on conflict (upload_id, chunk_index) do update
-    set digest = excluded.digest,
-        part_tag = case when chunk.digest = excluded.digest then chunk.part_tag end,
-        writer_count = case when ${isExpired} then 1 else chunk.writer_count + 1 end,
-        received_at = excluded.received_at
-    where chunk.digest = excluded.digest or chunk.writer_count = 0 or ${isExpired}`);
+    on conflict (upload_id, chunk_index) do update set
+      digest = excluded.digest,
+      part_tag = case when chunk.digest = excluded.digest then chunk.part_tag end,
+      writer_count = chunk.writer_count + 1,
+      received_at = excluded.received_at
+    where chunk.digest = excluded.digest or chunk.writer_count = 0`);
   return rowCount === 1;
 }
 
-/**
- * `partTag` is null after a failed write. A writer that outlived its claim may have overwritten
- * its successor's bytes, so it marks the chunk as missing.
- */
+/** `partTag` is null after a failed write. */
 async function releaseChunk(
   { db }: Services,
   uploadId: string,
   chunkIndex: number,
-  { digest, partTag }: { digest: string; partTag: string | null },
+  partTag: string | null,
 ): Promise<void> {
-  await db.execute(sql`
-    update upload_chunks
-    set part_tag = case when digest = ${digest} then coalesce(${partTag}, part_tag) end,
-        writer_count = case when digest = ${digest} then greatest(writer_count - 1, 0) else writer_count end
-    where upload_id = ${uploadId} and chunk_index = ${chunkIndex}`);
+  await db
+    .update(uploadChunks)
+    .set({
+      partTag: partTag ?? undefined,
+      writerCount: sql`${uploadChunks.writerCount} - 1`,
+    })
+    .where(matchChunk(uploadId, chunkIndex));
+}
+
+async function hasStalledWriter(
+  { db, clock }: Services,
+  uploadId: string,
+  chunkIndex: number,
+): Promise<boolean> {
+  const cutoff = new Date(clock.now().getTime() - CLAIM_TIMEOUT_MS);
+  const isStalled = and(
+    matchChunk(uploadId, chunkIndex),
+    gt(uploadChunks.writerCount, 0),
+    lt(uploadChunks.receivedAt, cutoff),
+  );
+  return (await db.$count(uploadChunks, isStalled)) > 0;
 }
 
 async function storeChunk(
@@ -96,11 +113,16 @@ async function storeChunk(
   const { db, storage } = services;
   const uploadId = upload.id;
   if (!(await claimChunk(services, uploadId, chunkIndex, digest))) {
-    if ((await getLiveUpload(db, viewer, uploadId)).state === 'open') {
+    if ((await getLiveUpload(db, viewer, uploadId)).state !== 'open') {
+      // A late repeat: the file is verified, and never changes again.
+      return;
+    }
+    if (!(await hasStalledWriter(services, uploadId, chunkIndex))) {
       throw createBusyError();
     }
-    // A late repeat: the file is verified, and never changes again.
-    return;
+    // The stalled write could overwrite these bytes at any time, even after completion.
+    await discardUpload(services, uploadId);
+    throw createUploadGoneError();
   }
 
   let partTag: string | null = null;
@@ -109,9 +131,9 @@ async function storeChunk(
   } catch (error) {
     // Answers 404 if the write failed because the upload was cancelled meanwhile.
     await getLiveUpload(db, viewer, uploadId);
-    translateStorageError(error);
+    throw error;
   } finally {
-    await releaseChunk(services, uploadId, chunkIndex, { digest, partTag });
+    await releaseChunk(services, uploadId, chunkIndex, partTag);
   }
 }
 

@@ -1,11 +1,7 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
-import type { Services } from '../../platform/services';
-import {
-  isStorageFullError,
-  type Multipart,
-} from '../../platform/storage/storage';
+import type { Multipart } from '../../platform/storage/storage';
 import type { UserViewer } from '../access/viewer';
 import { getOriginalKey } from '../media/keys';
 import { uploadChunks, uploads, type UploadRow } from './tables';
@@ -22,16 +18,6 @@ export function createUploadGoneError(): HttpError {
     'upload_not_found',
     'This upload was cancelled or has expired. Retry to send it again.',
   );
-}
-
-export function translateStorageError(error: unknown): never {
-  throw isStorageFullError(error)
-    ? new HttpError(
-        507,
-        'storage_full',
-        "The server's storage is full. Ask an admin to free some space.",
-      )
-    : error;
 }
 
 export function getMultipart(upload: UploadRow): Multipart {
@@ -78,20 +64,4 @@ export async function listStoredChunks(
   return rows.flatMap(({ chunkIndex, digest, partTag }) =>
     partTag === null ? [] : { chunkIndex, digest, partTag },
   );
-}
-
-/** Deletes the upload's bytes, unless it has become an asset. Idempotent. */
-export async function discardUpload(
-  { db, storage }: Services,
-  uploadId: string,
-): Promise<void> {
-  const [upload] = await db
-    .update(uploads)
-    .set({ state: 'discarded' })
-    .where(and(eq(uploads.id, uploadId), ne(uploads.state, 'done')))
-    .returning();
-  if (upload) {
-    await storage.abortMultipart(getMultipart(upload));
-    await storage.deletePrefix(upload.mediaId);
-  }
 }

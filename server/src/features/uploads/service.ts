@@ -13,13 +13,8 @@ import {
   createDestinationGoneError,
   getDestinationProjectId,
 } from './destination';
-import {
-  discardUpload,
-  findOwnUpload,
-  getLiveUpload,
-  listStoredChunks,
-  translateStorageError,
-} from './records';
+import { discardUpload } from './discardUpload';
+import { findOwnUpload, getLiveUpload, listStoredChunks } from './records';
 import { uploads } from './tables';
 
 const BYTES_PER_GB = 1024 ** 3;
@@ -52,9 +47,10 @@ export async function createUpload(
   assertAcceptableSize(request.sizeBytes, settings.MAX_FILE_GB);
 
   const [id, mediaId] = [randomUUID(), randomUUID()];
-  const multipartId = await storage
-    .beginMultipart(getOriginalKey(mediaId), request.sizeBytes)
-    .catch(translateStorageError);
+  const multipartId = await storage.beginMultipart(
+    getOriginalKey(mediaId),
+    request.sizeBytes,
+  );
   await db.insert(uploads).values({
     ...request,
     id,

@@ -4,6 +4,7 @@ import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { z } from 'zod';
 import type { ErrorBody } from '../../../../domain/schemas/common';
 import type { Logger } from '../logging';
+import { isStorageFullError } from '../storage/storage';
 
 /** A refusal whose `message` is shown to the user. */
 export class HttpError extends Error {
@@ -77,6 +78,14 @@ function toHttpError(error: Error, logger: Logger): HttpError {
   }
   if (error instanceof HTTPException && error.status < 500) {
     return new HttpError(error.status, 'invalid_input', error.message);
+  }
+  if (isStorageFullError(error)) {
+    logger.warn({ err: error }, 'storage is full');
+    return new HttpError(
+      507,
+      'storage_full',
+      "The server's storage is full. Ask an admin to free some space.",
+    );
   }
   if (isTransientError(error)) {
     logger.warn({ err: error }, 'request hit a transient failure');
