@@ -39,28 +39,34 @@ export function defineJob<Payload>(
 }
 
 export interface EnqueueOptions {
-  /** Lower values run first. */
-  priority?: number;
   runAt?: Date;
   /** A waiting job with the same key is replaced, and keeps its `runAt`. */
   key?: string;
 }
 
-/** Pass the surrounding transaction, so the job exists exactly when its data does. */
-export async function enqueueJob<Payload>(
+/** Adds one job per payload. Pass the surrounding transaction, so the jobs exist exactly when their data does. */
+export async function enqueueJobs<Payload>(
   executor: Executor,
   job: JobSignature<Payload>,
-  payload: Payload,
+  payloads: Payload[],
   options: EnqueueOptions = {},
 ): Promise<void> {
   await executor.execute(sql`
-    select 1 from graphile_worker.add_job(
+    select 1 from json_array_elements(${JSON.stringify(payloads)}::json) as entry, graphile_worker.add_job(
       identifier => ${job.name},
-      payload => ${JSON.stringify(payload)}::json,
+      payload => entry,
       run_at => ${options.runAt?.toISOString() ?? null}::timestamptz,
       max_attempts => ${job.maxAttempts ?? null}::int,
       job_key => ${options.key ?? null}::text,
-      priority => ${options.priority ?? 0}::int,
       job_key_mode => 'preserve_run_at'
     )`);
+}
+
+export function enqueueJob<Payload>(
+  executor: Executor,
+  job: JobSignature<Payload>,
+  payload: Payload,
+  options?: EnqueueOptions,
+): Promise<void> {
+  return enqueueJobs(executor, job, [payload], options);
 }

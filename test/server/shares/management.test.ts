@@ -4,6 +4,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { uploadFile } from '../../../dev/uploadFile';
 import { shareDetailsSchema } from '../../../domain/schemas/shares';
 import { shares } from '../../../server/src/features/shares/tables';
+import { subscribeToProject } from '../../support/liveClient';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import {
   createShare,
@@ -239,4 +240,20 @@ test('an invitee learns the title only after the passcode', async () => {
   expect(await listTitles()).toEqual([null]);
   await openVisit(invitee, share, { passcode: 'alpine' });
   expect(await listTitles()).toEqual(['Round 1']);
+});
+
+test("a removed invitee's devices are told to refresh", async () => {
+  const invitee = studio.reviewer;
+  const share = await createShare(studio, [hero]);
+  await server.db
+    .update(shares)
+    .set({ invitees: [invitee.email] })
+    .where(eq(shares.id, share.id));
+  const { socket, waitForMessage } = await subscribeToProject(
+    invitee,
+    studio.project.id,
+  );
+  await updateShare(share, { invitees: [] });
+  expect(await waitForMessage('overview.changed')).toBeDefined();
+  socket.close();
 });

@@ -1,7 +1,7 @@
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../platform/database';
-import { defineJob, enqueueJob } from '../../platform/jobs';
+import { defineJob, enqueueJobs } from '../../platform/jobs';
 import { comments } from '../comments/tables';
 import { decisions } from '../decisions/tables';
 import { projects } from '../projects/tables';
@@ -64,10 +64,12 @@ export async function enqueueAuthorRestamps(
         .from(decisions)
         .where(matchAuthor(decisions, userId)),
     );
-  for (const { projectId } of rows) {
-    await enqueueJob(tx, restampAuthoredRecordsJob, {
+  await enqueueJobs(
+    tx,
+    restampAuthoredRecordsJob,
+    rows.map(({ projectId }) => ({
       projectId,
       userId: change === 'deleted' ? null : userId,
-    });
-  }
+    })),
+  );
 }

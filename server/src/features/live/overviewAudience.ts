@@ -1,7 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Database } from '../../platform/database';
 import { listMemberships } from '../access/projectAccess';
-import { findUserByEmail } from '../auth/users';
+import { users } from '../auth/tables';
 import { projects } from '../projects/tables';
 import { changesOverview, type Announcement } from '../sync/announcements';
 import { revisions } from '../sync/tables';
@@ -15,9 +15,12 @@ export async function listAnnouncedUserIds(
   if ('userIds' in announcement) {
     return announcement.userIds;
   }
-  if ('email' in announcement) {
-    const user = await findUserByEmail(db, announcement.email);
-    return user ? [user.id] : [];
+  if ('emails' in announcement) {
+    const rows = await db
+      .select({ id: users.id })
+      .from(users)
+      .where(inArray(users.email, announcement.emails));
+    return rows.map(row => row.id);
   }
   if ('workspaceId' in announcement) {
     const rows = await db

@@ -6,12 +6,12 @@ import type {
 } from '../../../../domain/schemas/members';
 import { matchAnyId } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
-import { enqueueJob } from '../../platform/jobs';
+import { enqueueJob, enqueueJobs } from '../../platform/jobs';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import { requireWorkspaceAdmin } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
-import { announceToAddress } from '../sync/announcements';
+import { announceToAddresses } from '../sync/announcements';
 import { members } from '../workspaces/tables';
 import { sendInvitationMailJob } from './jobs';
 import { getMemberRow, listMemberRecords } from './records';
@@ -60,13 +60,15 @@ export async function inviteMembers(
         projectIds,
       );
     }
-    for (const { id, email } of rows) {
-      await announceToAddress(tx, email);
-      await enqueueJob(tx, sendInvitationMailJob, {
-        memberId: id,
-        inviterId: viewer.userId,
-      });
-    }
+    await announceToAddresses(
+      tx,
+      rows.map(({ email }) => email),
+    );
+    await enqueueJobs(
+      tx,
+      sendInvitationMailJob,
+      rows.map(({ id }) => ({ memberId: id, inviterId: viewer.userId })),
+    );
     return rows;
   });
   return {

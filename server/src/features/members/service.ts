@@ -7,7 +7,7 @@ import type { Services } from '../../platform/services';
 import { requireWorkspaceAdmin } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
 import { projectReviewers } from '../projects/tables';
-import { announceToAddress } from '../sync/announcements';
+import { announceToAddresses } from '../sync/announcements';
 import { members } from '../workspaces/tables';
 import { getMemberRow, listMemberRecords, type MemberRow } from './records';
 import { addReviewersToProjects } from './reviewerProjects';
@@ -45,7 +45,7 @@ export async function changeMemberRole(
   await writeMemberAsAdmin(services, viewer, memberId, async (tx, member) => {
     await tx.update(members).set({ role }).where(eq(members.id, memberId));
     if (!member.userId) {
-      await announceToAddress(tx, member.email);
+      await announceToAddresses(tx, [member.email]);
     }
     if (role !== 'reviewer') {
       await tx
@@ -100,7 +100,7 @@ export function removeProjectReviewer(
 async function deleteMember(tx: Executor, member: MemberRow): Promise<void> {
   await tx.delete(members).where(eq(members.id, member.id));
   // The workspace's own announcement reaches only its active members.
-  await announceToAddress(tx, member.email);
+  await announceToAddresses(tx, [member.email]);
 }
 
 export function removeMember(

@@ -11,10 +11,11 @@ import {
 } from '../../../../domain/schemas/shares';
 import { getOnlyRow } from '../../platform/database';
 import { createInvalidInputError, HttpError } from '../../platform/http/errors';
-import { enqueueJob } from '../../platform/jobs';
+import { enqueueJobs } from '../../platform/jobs';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
+import { announceToAddresses } from '../sync/announcements';
 import { writeProjectAs, type ProjectWrite } from '../sync/writeProject';
 import { announceShareChange } from './announceShareChange';
 import { sendShareMailJob } from './jobs';
@@ -53,7 +54,8 @@ async function writeShare(
       if (share.visibility === 'invite' && share.invitees.length === 0) {
         throw createInvalidInputError(NO_INVITEES_MESSAGE);
       }
-      await announceShareChange(write.tx, projectId, share.invitees);
+      await announceShareChange(write.tx, projectId);
+      await announceToAddresses(write.tx, share.invitees);
       return share;
     },
   );
@@ -74,15 +76,17 @@ async function updateShareRow(
   );
 }
 
-async function enqueueInvitations(
+function enqueueInvitations(
   { tx }: ProjectWrite,
   { userId: inviterId }: UserViewer,
   shareId: string,
   emails: string[],
 ): Promise<void> {
-  for (const email of emails) {
-    await enqueueJob(tx, sendShareMailJob, { shareId, email, inviterId });
-  }
+  return enqueueJobs(
+    tx,
+    sendShareMailJob,
+    emails.map(email => ({ shareId, email, inviterId })),
+  );
 }
 
 export async function createShare(
@@ -151,6 +155,10 @@ export async function updateShare(
     }
     const addedEmails = difference(settings.invitees ?? [], previous.invitees);
     await enqueueInvitations(write, viewer, shareId, addedEmails);
+    await announceToAddresses(
+      write.tx,
+      difference(previous.invitees, settings.invitees ?? previous.invitees),
+    );
     return updateShareRow(write, shareId, {
       ...settings,
       passcodeHash,

@@ -7,12 +7,13 @@ export const LIVE_CHANNEL = 'circletake_live';
 
 // A NOTIFY payload is limited to 8,000 bytes.
 const USER_IDS_PER_ANNOUNCEMENT = 150;
+const EMAILS_PER_ANNOUNCEMENT = 30;
 
 export type Announcement =
   | { projectId: string; revision: number }
   | { userIds: string[]; event: UserEvent }
   | { workspaceId: string }
-  | { email: string };
+  | { emails: string[] };
 
 /**
  * Comments and shares are excluded: reviewers must not learn of those they cannot see. A purge is
@@ -26,24 +27,27 @@ export function changesOverview(event: ProjectEvent): boolean {
   );
 }
 
-async function announce(
+async function sendAnnouncements(
   executor: Executor,
-  announcement: Announcement,
+  announcements: Announcement[],
 ): Promise<void> {
+  const payloads = announcements.map(entry => JSON.stringify(entry));
   await executor.execute(
-    sql`select pg_notify(${LIVE_CHANNEL}, ${JSON.stringify(announcement)})`,
+    sql`select pg_notify(${LIVE_CHANNEL}, unnest(${sql.param(payloads)}::text[]))`,
   );
 }
 
 /** Sends `event` to every socket of `userIds` when the transaction commits. */
-export async function announceToUsers(
+export function announceToUsers(
   executor: Executor,
   userIds: string[],
   event: UserEvent,
 ): Promise<void> {
-  for (const batch of chunk(userIds, USER_IDS_PER_ANNOUNCEMENT)) {
-    await announce(executor, { userIds: batch, event });
-  }
+  const batches = chunk(userIds, USER_IDS_PER_ANNOUNCEMENT);
+  return sendAnnouncements(
+    executor,
+    batches.map(batch => ({ userIds: batch, event })),
+  );
 }
 
 /** Sends `overview.changed` to the workspace's current members when the transaction commits. */
@@ -51,16 +55,20 @@ export function announceToWorkspace(
   executor: Executor,
   workspaceId: string,
 ): Promise<void> {
-  return announce(executor, { workspaceId });
+  return sendAnnouncements(executor, [{ workspaceId }]);
 }
 
 /**
- * Sends `overview.changed` to the account of `email`, if any, when the transaction commits. The
- * listener looks the account up, so the request does the same work for every address.
+ * Sends `overview.changed` to the accounts of `emails`, if any, when the transaction commits. The
+ * listener looks the accounts up, so the request does the same work for every address.
  */
-export function announceToAddress(
+export function announceToAddresses(
   executor: Executor,
-  email: string,
+  emails: string[],
 ): Promise<void> {
-  return announce(executor, { email });
+  const batches = chunk(emails, EMAILS_PER_ANNOUNCEMENT);
+  return sendAnnouncements(
+    executor,
+    batches.map(batch => ({ emails: batch })),
+  );
 }
