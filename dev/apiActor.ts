@@ -1,4 +1,4 @@
-export interface ApiReply<Body> {
+interface ApiReply<Body> {
   status: number;
   headers: Headers;
   body: Body;

@@ -10,6 +10,13 @@ export interface FrameTimeline extends FrameTiming {
 // Players round positions to a millisecond, which can fall just before a frame's start.
 const POSITION_TOLERANCE_MS = 1;
 
+export type FrameRate = Pick<FrameTiming, 'rateNumerator' | 'rateDenominator'>;
+
+/** The whole number of frames in one second of timecode. */
+export function getTimebase(rate: FrameRate): number {
+  return Math.max(1, Math.round(rate.rateNumerator / rate.rateDenominator));
+}
+
 export function getFrameDurationMs(timing: FrameTiming): number {
   return (1000 * timing.rateDenominator) / timing.rateNumerator;
 }

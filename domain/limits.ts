@@ -21,3 +21,9 @@ export const MAX_ATTACHMENT_BYTES = 25 * MEBIBYTE;
 export const MAX_DRAWING_POINTS = 20_000;
 
 export const MAX_SHARE_ASSETS = 1000;
+
+// A device holds each of these lists whole.
+export const MAX_WORKSPACES_PER_USER = 100;
+export const MAX_WORKSPACE_MEMBERS = 2000;
+export const MAX_WORKSPACE_PROJECTS = 10_000;
+export const MAX_ASSET_VERSIONS = 1000;

@@ -1,18 +1,16 @@
-import { getFrameAt, getFrameDurationMs } from './frames';
+import {
+  getFrameAt,
+  getFrameDurationMs,
+  getTimebase,
+  type FrameRate,
+} from './frames';
 import type { Comment } from './schemas/comments';
 import type { FrameTiming, Media } from './schemas/media';
 import type { NoteOptions } from './schemas/notes';
 import { createTimecode } from './timeFormat';
 
-type FrameRate = Pick<FrameTiming, 'rateNumerator' | 'rateDenominator'>;
-
 const TIMECODE_PATTERN = /^(\d\d?)[:;. ]?(\d\d)[:;. ]?(\d\d)[:;., ]?(\d{2,3})$/;
 const NTSC_RATE_TOLERANCE = 0.005;
-
-/** The whole number of frames in one second of timecode. */
-export function getTimebase(rate: FrameRate): number {
-  return Math.max(1, Math.round(rate.rateNumerator / rate.rateDenominator));
-}
 
 export function isNtscRate(rate: FrameRate): boolean {
   return rate.rateDenominator === 1001;

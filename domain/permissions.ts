@@ -23,7 +23,7 @@ export const PROJECT_PERMISSIONS = [
  */
 export type ProjectPermission = (typeof PROJECT_PERMISSIONS)[number];
 
-export interface ShareSwitches {
+interface ShareSwitches {
   allowComments: boolean;
   allowApprove: boolean;
   allowDownload: boolean;

@@ -1,8 +1,8 @@
 import Timecode from 'smpte-timecode';
+import { getTimebase } from './frames';
 import type { FrameTiming } from './schemas/media';
 
 export const TIME_FORMATS = ['clock', 'smpte', 'frames'] as const;
-export type TimeFormat = (typeof TIME_FORMATS)[number];
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -27,10 +27,7 @@ export function createTimecode(
   timing: FrameTiming,
   value: number | string,
 ): Timecode.TimecodeInstance {
-  const nominalRate = Math.max(
-    1,
-    Math.round(timing.rateNumerator / timing.rateDenominator),
-  );
+  const nominalRate = getTimebase(timing);
   const rate = timing.dropFrame ? nominalRate / 1.001 : nominalRate;
   return Timecode(value, rate as Timecode.FRAMERATE, timing.dropFrame);
 }

@@ -21,7 +21,7 @@ export interface DemoFields {
   owner?: 'admin' | 'member';
 }
 
-export interface DemoAsset {
+interface DemoAsset {
   /** Folder names and the asset's name, joined by "/". */
   path: string;
   /** Oldest first. */

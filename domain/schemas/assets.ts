@@ -28,7 +28,7 @@ export type Status = z.infer<typeof statusSchema>;
 /** Text, a number, a select option's id, a `YYYY-MM-DD` date or a user's id. */
 export type FieldValue = string | number;
 
-export const versionSchema = mediaSchema.extend({
+const versionSchema = mediaSchema.extend({
   versionId: idSchema,
   versionNumber: z.int(),
   versionCreatedAt: timestampSchema,
@@ -101,7 +101,7 @@ const tagListSchema = z
   .array(tagSchema)
   .max(MAX_TAGS_PER_ASSET, TOO_MANY_TAGS_MESSAGE);
 
-export const fieldPatchSchema = z
+const fieldPatchSchema = z
   .object({
     status: statusSchema,
     rating: z
@@ -126,7 +126,7 @@ const editStampShape = {
   editId: idSchema.optional(),
 };
 
-export const editTargetSchema = z.object({
+const editTargetSchema = z.object({
   assetId: idSchema,
   /** The version on screen; defaults to the newest. */
   versionId: idSchema.optional(),

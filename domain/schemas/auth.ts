@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { simplifyTypography, storableTextSchema } from '../text';
 import { emailSchema, idSchema, timestampSchema } from './common';
 
-export const MAX_PASSWORD_LENGTH = 256;
+const MAX_PASSWORD_LENGTH = 256;
 
 export const userSchema = z
   .object({

@@ -13,7 +13,7 @@ export type Audience = (typeof AUDIENCES)[number];
 const MAX_REGION_EDGE = 1.0001;
 
 /** A point, or a region with `w` and `h`, in 0–1 coordinates of the upright picture. */
-export const anchorSchema = z
+const anchorSchema = z
   .object({
     x: coordinateSchema,
     y: coordinateSchema,
@@ -38,7 +38,7 @@ export const uploadedAttachmentSchema = z.object({
 });
 export type UploadedAttachment = z.infer<typeof uploadedAttachmentSchema>;
 
-export const attachmentSchema = uploadedAttachmentSchema.extend({
+const attachmentSchema = uploadedAttachmentSchema.extend({
   name: z.string(),
 });
 export type Attachment = z.infer<typeof attachmentSchema>;

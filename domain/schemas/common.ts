@@ -36,8 +36,24 @@ export function createListSchema<Item extends z.ZodType>(
   return z.object({ items: z.array(itemSchema) });
 }
 
+/** `cursor` is the `nextCursor` of the previous page. */
+export const pageQuerySchema = z.object({ cursor: idSchema.optional() });
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<Item>(
+  itemSchema: z.ZodType<Item>,
+): z.ZodType<Page<Item>> {
+  return createListSchema(itemSchema).extend({
+    nextCursor: idSchema.nullable(),
+  });
+}
+
 /** The outcome for one item of a bulk request; `error` is null on success. */
-export const itemResultSchema = z.object({
+const itemResultSchema = z.object({
   id: idSchema,
   error: errorSchema.nullable(),
 });

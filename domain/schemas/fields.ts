@@ -37,7 +37,7 @@ export const fieldNameSchema = createLabelSchema(MAX_LABEL_LENGTH).refine(
   'A built-in field already has that name.',
 );
 
-export const optionLabelSchema = createLabelSchema(
+const optionLabelSchema = createLabelSchema(
   MAX_LABEL_LENGTH,
   'Enter a name for the option.',
 );

@@ -11,7 +11,7 @@ export const NAME_CONFLICT_CODE = 'name_conflict';
 /** The most items in one copy request or ZIP, counting the contents of folders. */
 export const MAX_EXPANDED_ITEMS = 50_000;
 
-export const itemRefSchema = z.object({
+const itemRefSchema = z.object({
   type: z.enum(['asset', 'folder']),
   id: idSchema,
 });
@@ -53,7 +53,7 @@ export const restoreRequestSchema = z.object({
 });
 
 /** An entry of the Trash: one item, with everything that was deleted inside it. */
-export const deletionSchema = z
+const deletionSchema = z
   .object({
     id: idSchema,
     name: z.string(),

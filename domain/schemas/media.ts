@@ -27,7 +27,7 @@ export const renditionSchema = z.object({
 });
 export type Rendition = z.infer<typeof renditionSchema>;
 
-export const thumbnailSchema = z.object({
+const thumbnailSchema = z.object({
   key: z.string(),
   width: z.int(),
   height: z.int(),
@@ -35,7 +35,7 @@ export const thumbnailSchema = z.object({
 export type Thumbnail = z.infer<typeof thumbnailSchema>;
 
 /** Frame times on the timeline that all of a video's renditions share. */
-export const frameTimingSchema = z.object({
+const frameTimingSchema = z.object({
   rateNumerator: z.int(),
   rateDenominator: z.int(),
   frameCount: z.int(),
@@ -49,7 +49,7 @@ export const frameTimingSchema = z.object({
 export type FrameTiming = z.infer<typeof frameTimingSchema>;
 
 /** One image of `tileCount` tiles in row-major order; tile n shows the time n × `intervalMs`. */
-export const scrubSheetSchema = z.object({
+const scrubSheetSchema = z.object({
   key: z.string(),
   columnCount: z.int(),
   rowCount: z.int(),
@@ -61,7 +61,7 @@ export const scrubSheetSchema = z.object({
 export type ScrubSheet = z.infer<typeof scrubSheetSchema>;
 
 /** What the pipeline derives from an original. */
-export const mediaPreviewsSchema = z.object({
+const mediaPreviewsSchema = z.object({
   /** Ascending by size; the last one is the poster. */
   thumbnails: z.array(thumbnailSchema),
   renditions: z.array(renditionSchema),

@@ -16,7 +16,7 @@ export const NOTE_SCOPES = ['all', 'open'] as const;
 export type NoteScope = (typeof NOTE_SCOPES)[number];
 
 export const TIMELINE_RATES = ['23.976', '24', '25', '29.97', '30'] as const;
-export type TimelineRate = (typeof TIMELINE_RATES)[number];
+type TimelineRate = (typeof TIMELINE_RATES)[number];
 export const DEFAULT_TIMELINE_RATE: TimelineRate = '24';
 
 /** An EDL numbers its events with three digits. */

@@ -26,7 +26,6 @@ export const NOTIFICATION_ACTIONS = [
 export type NotificationAction = (typeof NOTIFICATION_ACTIONS)[number];
 
 export const NOTIFICATION_CHANNELS = ['push', 'inApp', 'email'] as const;
-export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
 
 /** The author is whoever caused the notification. */
 export const notificationSchema = authorSchema

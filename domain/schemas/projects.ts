@@ -18,7 +18,7 @@ export const workspaceSchema = z
   .meta({ id: 'Workspace' });
 export type Workspace = z.infer<typeof workspaceSchema>;
 
-export const projectSettingsSchema = z.object({
+const projectSettingsSchema = z.object({
   archived: z.boolean(),
   membersCanShare: z.boolean(),
   reviewersCanApprove: z.boolean(),

@@ -20,7 +20,7 @@ export const searchQuerySchema = z.object({
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
 export type SearchFilter = Omit<SearchQuery, 'offset'>;
 
-export const searchResultSchema = z.object({
+const searchResultSchema = z.object({
   type: z.enum(SEARCH_TYPES),
   id: idSchema,
   projectId: idSchema,

@@ -36,7 +36,7 @@ export const accentSchema = z
   )
   .regex(/^#[\da-f]{6}$/, 'Enter a hex colour, such as #b4441c.');
 
-export const passcodeAttemptSchema = createLabelSchema(
+const passcodeAttemptSchema = createLabelSchema(
   MAX_PASSCODE_LENGTH,
   'Enter the passcode.',
 );
@@ -177,7 +177,7 @@ export const receivedShareSchema = z.object({
 export type ReceivedShare = z.infer<typeof receivedShareSchema>;
 
 /** The allow-list of what a visitor learns of the share itself. */
-export const sharePageSchema = shareSchema
+const sharePageSchema = shareSchema
   .pick({
     projectId: true,
     assetIds: true,

@@ -75,7 +75,7 @@ export const PROJECT_EVENTS = [
 ] as const;
 export type ProjectEvent = (typeof PROJECT_EVENTS)[number];
 
-export const USER_EVENTS = [
+const USER_EVENTS = [
   'overview.changed',
   'notification.created',
 ] as const;
@@ -95,7 +95,7 @@ export const clientMessageSchema = z.discriminatedUnion('type', [
 ]);
 export type ClientMessage = z.infer<typeof clientMessageSchema>;
 
-export const projectMessageSchema = z.object({
+const projectMessageSchema = z.object({
   type: z.enum(PROJECT_EVENTS),
   projectId: idSchema,
   revision: z.int(),

@@ -349,10 +349,8 @@ CREATE TABLE "rate_limits" (
 --> statement-breakpoint
 ALTER TABLE "assets" ADD CONSTRAINT "assets_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assets" ADD CONSTRAINT "assets_folder_id_folders_id_fk" FOREIGN KEY ("folder_id") REFERENCES "public"."folders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "assets" ADD CONSTRAINT "assets_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "versions" ADD CONSTRAINT "versions_asset_id_assets_id_fk" FOREIGN KEY ("asset_id") REFERENCES "public"."assets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "versions" ADD CONSTRAINT "versions_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "versions" ADD CONSTRAINT "versions_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_asset_id_assets_id_fk" FOREIGN KEY ("asset_id") REFERENCES "public"."assets"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -394,7 +392,6 @@ ALTER TABLE "shares" ADD CONSTRAINT "shares_project_id_projects_id_fk" FOREIGN K
 ALTER TABLE "shares" ADD CONSTRAINT "shares_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "revisions" ADD CONSTRAINT "revisions_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deletions" ADD CONSTRAINT "deletions_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "deletions" ADD CONSTRAINT "deletions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deletions" ADD CONSTRAINT "deletions_deleted_by_users_id_fk" FOREIGN KEY ("deleted_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "upload_chunks" ADD CONSTRAINT "upload_chunks_upload_id_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."uploads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -402,6 +399,7 @@ ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "workspaces" ADD CONSTRAINT "workspaces_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "assets_project_id_revision_id_index" ON "assets" USING btree ("project_id","revision","id");--> statement-breakpoint
 CREATE INDEX "assets_project_id_created_at_index" ON "assets" USING btree ("project_id","created_at") WHERE not deleted;--> statement-breakpoint
+CREATE INDEX "assets_project_id_status_index" ON "assets" USING btree ("project_id","status") WHERE not deleted;--> statement-breakpoint
 CREATE INDEX "assets_folder_id_index" ON "assets" USING btree ("folder_id");--> statement-breakpoint
 CREATE INDEX "assets_deletion_id_index" ON "assets" USING btree ("deletion_id") WHERE deleted;--> statement-breakpoint
 CREATE UNIQUE INDEX "assets_folder_id_name_key_index" ON "assets" USING btree ("folder_id","name_key") WHERE not deleted;--> statement-breakpoint
@@ -420,10 +418,14 @@ CREATE INDEX "comments_asset_id_index" ON "comments" USING btree ("asset_id");--
 CREATE INDEX "comments_version_id_index" ON "comments" USING btree ("version_id");--> statement-breakpoint
 CREATE INDEX "comments_parent_id_index" ON "comments" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "comments_share_id_index" ON "comments" USING btree ("share_id");--> statement-breakpoint
+CREATE INDEX "comments_author_user_id_index" ON "comments" USING btree ("author_user_id");--> statement-breakpoint
+CREATE INDEX "comments_author_visit_id_index" ON "comments" USING btree ("author_visit_id");--> statement-breakpoint
 CREATE INDEX "decisions_project_id_revision_id_index" ON "decisions" USING btree ("project_id","revision","id");--> statement-breakpoint
 CREATE INDEX "decisions_asset_id_index" ON "decisions" USING btree ("asset_id");--> statement-breakpoint
 CREATE INDEX "decisions_version_id_index" ON "decisions" USING btree ("version_id");--> statement-breakpoint
 CREATE INDEX "decisions_share_id_index" ON "decisions" USING btree ("share_id");--> statement-breakpoint
+CREATE INDEX "decisions_author_user_id_index" ON "decisions" USING btree ("author_user_id");--> statement-breakpoint
+CREATE INDEX "decisions_author_visit_id_index" ON "decisions" USING btree ("author_visit_id");--> statement-breakpoint
 CREATE INDEX "export_selections_created_at_index" ON "export_selections" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "field_definitions_workspace_id_index" ON "field_definitions" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "folders_project_id_revision_id_index" ON "folders" USING btree ("project_id","revision","id");--> statement-breakpoint

@@ -11,6 +11,17 @@ import {
 } from './platform/http/router';
 import type { Services } from './platform/services';
 
+// The routes with large JSON replies. Media is already compressed, and is served in ranges.
+const COMPRESSED_PATHS = [
+  '/overview',
+  '/projects',
+  '/projects/:id/changes',
+  '/assets/:id/comments',
+  '/shares/*',
+  '/workspaces/:id/members',
+  '/openapi.json',
+];
+
 /** By route, not by Content-Type: an attached file may itself be JSON, and has its own limit. */
 function limitJsonRoutes(api: Router, router: Router): void {
   for (const definition of router.openAPIRegistry.definitions) {
@@ -37,7 +48,7 @@ export function createApi(
     await next();
   });
   api.use(logRequest, secureHeaders());
-  for (const path of ['/overview', '/projects/:id/changes', '/openapi.json']) {
+  for (const path of COMPRESSED_PATHS) {
     api.use(path, compress());
   }
 

@@ -14,7 +14,7 @@ const IDLE_SWEEP_INTERVAL_MS = 50;
 // Longer than the usual 60 s of reverse proxies, so that they close idle connections first.
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Stops accepting connections, and gives open requests `drainTimeoutMs` to finish. */
   stop(drainTimeoutMs?: number): Promise<void>;

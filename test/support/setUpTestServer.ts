@@ -1,4 +1,5 @@
-import { afterAll, afterEach, beforeAll } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach } from 'vitest';
+import { createStudio, type Studio } from './studio';
 import {
   startTestServer,
   type TestServer,
@@ -16,4 +17,16 @@ export function setUpTestServer(options?: TestServerOptions): TestServer {
   });
   afterAll(() => server.stop());
   return server;
+}
+
+/** A studio for each test, or with `beforeAll` one for the file. The result is filled in by that hook. */
+export function setUpStudio(
+  server: TestServer,
+  registerHook: (setUp: () => Promise<void>) => void = beforeEach,
+): Studio {
+  const studio = {} as Studio;
+  registerHook(async () => {
+    Object.assign(studio, await createStudio(server));
+  });
+  return studio;
 }

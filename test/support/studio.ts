@@ -3,7 +3,6 @@ import { hash } from '@node-rs/argon2';
 import { eq } from 'drizzle-orm';
 import { ApiActor } from '../../dev/apiActor';
 import type { Asset } from '../../domain/schemas/assets';
-import { EMPTY_PREVIEWS } from '../../domain/schemas/media';
 import type {
   Project,
   Workspace,
@@ -29,6 +28,7 @@ import {
 import { writeProject } from '../../server/src/features/sync/writeProject';
 import { members } from '../../server/src/features/workspaces/tables';
 import { getOnlyRow } from '../../server/src/platform/database';
+import { seedMedia } from './seedFolder';
 import type { TestServer } from './testServer';
 
 export const TEST_PASSWORD = 'correct horse battery';
@@ -139,30 +139,17 @@ export async function seedAsset(
   options: SeedAssetOptions = {},
 ): Promise<Asset> {
   const { server, project, admin } = studio;
-  const mediaId = randomUUID();
+  const mediaId = await seedMedia(studio, options.media);
   const assetId = await writeProject(
     server.services,
     { projectId: project.id, event: 'asset.created' },
-    async write => {
-      await write.tx.insert(media).values({
-        id: mediaId,
-        storageKey: `${mediaId}/original`,
-        sizeBytes: 1000,
-        kind: 'video',
-        mime: 'video/mp4',
-        durationMs: 60_000,
-        previews: EMPTY_PREVIEWS,
-        processing: false,
-        createdAt: write.now,
-        ...options.media,
-      });
-      return insertAsset(write, {
+    write =>
+      insertAsset(write, {
         folderId: options.folderId ?? project.rootFolderId,
         name: options.name ?? 'Clip.mp4',
         uploaderId: (options.uploader ?? admin).id,
         mediaId,
-      });
-    },
+      }),
   );
   return admin.get(`/assets/${assetId}`);
 }

@@ -11,7 +11,7 @@ const RIDGE_COUNT = 5;
 const HORIZON = 0.58;
 const SHORELINE = 0.7;
 
-export type Terrain = (typeof TERRAINS)[number];
+type Terrain = (typeof TERRAINS)[number];
 
 export interface Scene {
   seed: number;

@@ -1,4 +1,4 @@
-export interface Palette {
+interface Palette {
   zenith: string;
   horizon: string;
   sun: string;

@@ -18,6 +18,12 @@ export type Executor = PgDatabase<NodePgQueryResultHKT>;
 const POOL_SIZE = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+/** Transaction options for consistent reads that take no lock. */
+export const READ_SNAPSHOT = {
+  isolationLevel: 'repeatable read',
+  accessMode: 'read only',
+} as const;
+
 export function describeUnreachableDatabase(error: unknown): string {
   const { code, message } = error as NodeJS.ErrnoException;
   return `Cannot connect to PostgreSQL (${message || code}). Set DATABASE_URL to a running server, such as postgres://user:password@localhost:5432/circletake.`;

@@ -38,7 +38,7 @@ export function defineJob<Payload>(
   return definition;
 }
 
-export interface EnqueueOptions {
+interface EnqueueOptions {
   runAt?: Date;
   /** A waiting job with the same key is replaced, and keeps its `runAt`. */
   key?: string;

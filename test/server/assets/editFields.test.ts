@@ -1,19 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
-import { setUpTestServer } from '../../support/setUpTestServer';
-import {
-  createStudio,
-  seedAsset,
-  seedVisitor,
-  updateProjectRow,
-} from '../../support/studio';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { seedAsset, seedVisitor, updateProjectRow } from '../../support/studio';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
-let studio;
+const studio = setUpStudio(server);
 let asset;
 
 beforeEach(async () => {
-  studio = await createStudio(server);
   asset = await seedAsset(studio);
 });
 

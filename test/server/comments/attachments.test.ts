@@ -14,18 +14,17 @@ import {
   sendComment,
   uploadAttachment,
 } from '../../support/comments';
-import { setUpTestServer } from '../../support/setUpTestServer';
-import { createStudio, seedAsset, seedVisitor } from '../../support/studio';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { seedAsset, seedVisitor } from '../../support/studio';
 
 const HOUR_MS = 3_600_000;
 
 const server = setUpTestServer();
-let studio;
+const studio = setUpStudio(server);
 let member;
 let asset;
 
 beforeEach(async () => {
-  studio = await createStudio(server);
   member = studio.member;
   asset = await seedAsset(studio);
 });

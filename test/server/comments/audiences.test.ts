@@ -6,22 +6,13 @@ import {
   sendComment,
   uploadAttachment,
 } from '../../support/comments';
-import { setUpTestServer } from '../../support/setUpTestServer';
-import {
-  createStudio,
-  createUser,
-  seedAsset,
-  seedVisitor,
-} from '../../support/studio';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { createUser, seedAsset, seedVisitor } from '../../support/studio';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
-let studio;
+const studio = setUpStudio(server, beforeAll);
 let asset;
 let visitor;
-
-beforeAll(async () => {
-  studio = await createStudio(server);
-});
 
 beforeEach(async () => {
   asset = await seedAsset(studio);

@@ -5,19 +5,14 @@ import {
   listComments,
   postComment,
 } from '../../support/comments';
-import { setUpTestServer } from '../../support/setUpTestServer';
-import {
-  createStudio,
-  seedAsset,
-  updateProjectRow,
-} from '../../support/studio';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { seedAsset, updateProjectRow } from '../../support/studio';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
-let studio;
+const studio = setUpStudio(server);
 let asset;
 
 beforeEach(async () => {
-  studio = await createStudio(server);
   asset = await seedAsset(studio);
 });
 
@@ -172,4 +167,10 @@ describe('deleting', () => {
     );
     expect(removed).toEqual([{ type: 'comments', id }]);
   });
+});
+
+test('an edit dated before any timestamp that PostgreSQL stores is applied', async () => {
+  const { path } = await postAs('member');
+  const edit = { text: 'Changed', updatedAt: '0000-01-01T00:00:00Z' };
+  expect((await studio.member.patch(path, edit)).text).toBe('Changed');
 });

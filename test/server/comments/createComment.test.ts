@@ -7,8 +7,8 @@ import {
   postComment,
   sendComment,
 } from '../../support/comments';
-import { setUpTestServer } from '../../support/setUpTestServer';
-import { createStudio, seedAsset } from '../../support/studio';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { seedAsset } from '../../support/studio';
 
 const FILM_TIMING = {
   rateNumerator: 24000,
@@ -21,12 +21,8 @@ const FILM_TIMING = {
 };
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
-let studio;
+const studio = setUpStudio(server, beforeAll);
 let asset;
-
-beforeAll(async () => {
-  studio = await createStudio(server);
-});
 
 beforeEach(async () => {
   asset = await seedAsset(studio, {

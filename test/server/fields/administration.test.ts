@@ -1,19 +1,15 @@
 import { eq } from 'drizzle-orm';
-import { beforeEach, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { MAX_CUSTOM_FIELDS } from '../../../domain/limits';
 import { assets } from '../../../server/src/features/assets/tables';
 import { fieldDefinitions } from '../../../server/src/features/fields/tables';
 import { createItemClient } from '../../support/itemSteps';
-import { setUpTestServer } from '../../support/setUpTestServer';
-import { createStudio, createUser, seedAsset } from '../../support/studio';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { createUser, seedAsset } from '../../support/studio';
 
 const JOB_WAIT = { timeout: 30_000 };
 const server = setUpTestServer();
-let studio;
-
-beforeEach(async () => {
-  studio = await createStudio(server);
-});
+const studio = setUpStudio(server);
 
 const createField = (name, type = 'text', options) =>
   studio.admin.post('/fields', {

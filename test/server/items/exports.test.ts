@@ -8,20 +8,14 @@ import {
 } from '../../support/itemSteps';
 import { createFolder } from '../../support/seedFolder';
 import { readZip } from '../../support/readZip';
-import { setUpTestServer } from '../../support/setUpTestServer';
-import {
-  createStudio,
-  seedAsset,
-  seedVisitor,
-  updateProjectRow,
-} from '../../support/studio';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { seedAsset, seedVisitor, updateProjectRow } from '../../support/studio';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
-let studio;
+const studio = setUpStudio(server);
 let client;
 
 beforeEach(async () => {
-  studio = await createStudio(server);
   client = createItemClient(studio);
 });
 

@@ -2,23 +2,22 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { MAX_FOLDER_DEPTH } from '../../../domain/limits';
 import { writeProject } from '../../../server/src/features/sync/writeProject';
-import { insertVersion } from '../../../server/src/features/uploads/insertVersion';
+import { insertVersion } from '../../../server/src/features/versions/insertVersion';
 import {
   createItemClient,
   listErrorCodes,
   listLivePaths,
 } from '../../support/itemSteps';
 import { createFolder } from '../../support/seedFolder';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import { createStudio, seedAsset } from '../../support/studio';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
-let studio;
+const studio = setUpStudio(server);
 let client;
 let root;
 
 beforeEach(async () => {
-  studio = await createStudio(server);
   client = createItemClient(studio);
   root = { id: studio.project.rootFolderId, path: [] };
 });

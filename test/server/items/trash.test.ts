@@ -9,17 +9,16 @@ import {
   seedStoredAssets,
 } from '../../support/itemSteps';
 import { createFolder } from '../../support/seedFolder';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import { createStudio, seedAsset } from '../../support/studio';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
-let studio;
+const studio = setUpStudio(server);
 let client;
 let folder;
 let asset;
 
 beforeEach(async () => {
-  studio = await createStudio(server);
   client = createItemClient(studio);
   folder = await createFolder(studio, 'A');
   asset = await seedAsset(studio, { folderId: folder.id });
@@ -187,4 +186,11 @@ describe('the purge', () => {
     expect((await readChanges(stale.cursor)).reset).toBe(true);
     expect((await readChanges(current.cursor)).reset).toBe(false);
   });
+});
+
+test("an admin can delete and restore a deleted account's upload", async () => {
+  const upload = await seedAsset(studio, { uploader: studio.member });
+  await studio.member.delete('/me');
+  const { deletionIds } = await client.delete([upload]);
+  expect(listErrorCodes(await client.restore(deletionIds))).toEqual([null]);
 });

@@ -1,7 +1,7 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { postComment } from '../../support/comments';
 import { subscribeToProject } from '../../support/liveClient';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import {
   addMember,
   createEmail,
@@ -17,11 +17,7 @@ import {
 } from '../../support/teamSteps';
 
 const server = setUpTestServer();
-let studio: Studio;
-
-beforeEach(async () => {
-  studio = await createStudio(server);
-});
+const studio = setUpStudio(server);
 
 const sendInvitation = request =>
   studio.admin.send('POST', `/workspaces/${studio.workspace.id}/members`, {

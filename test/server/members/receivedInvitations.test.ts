@@ -1,12 +1,12 @@
 import { omit } from 'es-toolkit';
 import { beforeEach, expect, test } from 'vitest';
 import { subscribeToProject } from '../../support/liveClient';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import { createEmail, createStudio } from '../../support/studio';
 import { listMembers, signInByMail } from '../../support/teamSteps';
 
 const server = setUpTestServer();
-let studio;
+const studio = setUpStudio(server);
 let inviteeStudio;
 let invitee;
 let invitationId;
@@ -27,7 +27,6 @@ const getProjectStatus = async () =>
   (await invitee.send('GET', `/projects/${studio.project.id}`)).status;
 
 beforeEach(async () => {
-  studio = await createStudio(server);
   inviteeStudio = await createStudio(server);
   invitee = inviteeStudio.member;
   invitationId = await inviteAddress(invitee.email);

@@ -4,7 +4,7 @@ import type { ApiActor } from '../../../dev/apiActor';
 import type { Notification } from '../../../domain/schemas/notifications';
 import { findViewer } from '../../../server/src/features/access/tokens';
 import { recordActivity } from '../../../server/src/features/notifications/activity';
-import { sendPendingMail } from '../../../server/src/features/notifications/mailQueue';
+import { sendPendingMail } from '../../../server/src/features/notifications/sendPendingMail';
 import {
   activities,
   notifications,

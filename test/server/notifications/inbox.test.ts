@@ -1,17 +1,16 @@
 import { beforeEach, expect, test } from 'vitest';
 import type { Asset } from '../../../domain/schemas/assets';
 import { postComment } from '../../support/comments';
-import { setUpTestServer } from '../../support/setUpTestServer';
-import { createStudio, seedAsset, type Studio } from '../../support/studio';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { seedAsset } from '../../support/studio';
 import { deleteAsset } from '../../support/teamSteps';
 import { readFeed, waitForDelivery } from './deliverySteps';
 
 const server = setUpTestServer();
-let studio: Studio;
+const studio = setUpStudio(server);
 let asset: Asset;
 
 beforeEach(async () => {
-  studio = await createStudio(server);
   asset = await seedAsset(studio);
 });
 

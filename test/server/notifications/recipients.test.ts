@@ -12,14 +12,8 @@ import type { UserViewer } from '../../../server/src/features/access/viewer';
 import { postComment } from '../../support/comments';
 import { subscribeToProject } from '../../support/liveClient';
 import { buildTakes, seedFolder } from '../../support/seedFolder';
-import { setUpTestServer } from '../../support/setUpTestServer';
-import {
-  createStudio,
-  createUser,
-  seedAsset,
-  seedVisitor,
-  type Studio,
-} from '../../support/studio';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { createUser, seedAsset, seedVisitor } from '../../support/studio';
 import { getMemberId, setStatus } from '../../support/teamSteps';
 import {
   MINUTE_MS,
@@ -30,12 +24,11 @@ import {
 } from './deliverySteps';
 
 const server = setUpTestServer();
+const studio = setUpStudio(server);
 const DOCUMENT = Buffer.from('%PDF-1.4');
-let studio: Studio;
 let asset: Asset;
 
 beforeEach(async () => {
-  studio = await createStudio(server);
   asset = await seedAsset(studio);
 });
 

@@ -1,16 +1,12 @@
 import { eq, sql } from 'drizzle-orm';
-import { beforeEach, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { assets } from '../../../server/src/features/assets/tables';
 import { fieldDefinitions } from '../../../server/src/features/fields/tables';
-import { setUpTestServer } from '../../support/setUpTestServer';
-import { createStudio, seedAsset } from '../../support/studio';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { seedAsset } from '../../support/studio';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
-let studio;
-
-beforeEach(async () => {
-  studio = await createStudio(server);
-});
+const studio = setUpStudio(server);
 
 const search = (query, actor = studio.admin) =>
   actor.get(`/search?${new URLSearchParams(query)}`);

@@ -2,22 +2,22 @@ import { countBy, range } from 'es-toolkit';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { ApiActor } from '../../../dev/apiActor';
 import { startServer } from '../../../server/src/startServer';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import {
   createShare,
   openNamedVisit,
   openVisit,
   requestVisit,
 } from '../../support/shareSteps';
-import { createStudio, createUser, seedAsset } from '../../support/studio';
+import { createUser, seedAsset } from '../../support/studio';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
+const studio = setUpStudio(server, beforeAll);
 const PASSCODE = { passcode: 'alpine' };
 const WRONG_PASSCODE = { passcode: 'desert' };
-let studio, asset;
+let asset;
 
 beforeAll(async () => {
-  studio = await createStudio(server);
   asset = await seedAsset(studio);
 });
 

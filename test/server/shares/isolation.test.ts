@@ -4,20 +4,20 @@ import { uploadFile, waitForProcessing } from '../../../dev/uploadFile';
 import { UNAUTHORIZED_CLOSE_CODE } from '../../../domain/schemas/sync';
 import { subscribeToProject } from '../../support/liveClient';
 import { createClip, createStill } from '../../support/mediaFixtures';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import {
   createShare,
   openNamedVisit,
   openVisit,
 } from '../../support/shareSteps';
-import { createEmail, createStudio, createUser } from '../../support/studio';
+import { createEmail, createUser } from '../../support/studio';
 import { setStatus } from '../../support/teamSteps';
 
 const server = setUpTestServer({ pagesDirectory: 'web' });
-let studio, clip, secretStill;
+const studio = setUpStudio(server, beforeAll);
+let clip, secretStill;
 
 beforeAll(async () => {
-  studio = await createStudio(server);
   const { admin, project } = studio;
   const uploadAsset = async (path, name) =>
     waitForProcessing(

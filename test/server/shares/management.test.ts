@@ -5,7 +5,7 @@ import { uploadFile } from '../../../dev/uploadFile';
 import { shareDetailsSchema } from '../../../domain/schemas/shares';
 import { shares } from '../../../server/src/features/shares/tables';
 import { subscribeToProject } from '../../support/liveClient';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import {
   createShare,
   openNamedVisit,
@@ -21,10 +21,10 @@ import {
 import { setStatus } from '../../support/teamSteps';
 
 const server = setUpTestServer();
-let studio, hero, cutDown;
+const studio = setUpStudio(server);
+let hero, cutDown;
 
 beforeEach(async () => {
-  studio = await createStudio(server);
   hero = await seedAsset(studio, { name: 'Hero.mp4' });
   cutDown = await seedAsset(studio, { name: 'Cut-down.mp4' });
 });

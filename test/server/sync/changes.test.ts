@@ -4,9 +4,8 @@ import { beforeEach, expect, test } from 'vitest';
 import { assets } from '../../../server/src/features/assets/tables';
 import { revisions } from '../../../server/src/features/sync/tables';
 import { writeProject } from '../../../server/src/features/sync/writeProject';
-import { setUpTestServer } from '../../support/setUpTestServer';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import {
-  createStudio,
   createUser,
   seedAsset,
   seedVisitor,
@@ -14,11 +13,10 @@ import {
 } from '../../support/studio';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
-let studio;
+const studio = setUpStudio(server);
 let asset;
 
 beforeEach(async () => {
-  studio = await createStudio(server);
   asset = await seedAsset(studio);
 });
 

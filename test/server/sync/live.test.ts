@@ -5,15 +5,14 @@ import { UNAUTHORIZED_CLOSE_CODE } from '../../../domain/schemas/sync';
 import { sendMessage } from '../../../server/src/features/live/connection';
 import { members } from '../../../server/src/features/workspaces/tables';
 import { subscribeToProject } from '../../support/liveClient';
-import { setUpTestServer } from '../../support/setUpTestServer';
-import { createStudio, seedAsset, seedVisitor } from '../../support/studio';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { seedAsset, seedVisitor } from '../../support/studio';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
-let studio;
+const studio = setUpStudio(server);
 let asset;
 
 beforeEach(async () => {
-  studio = await createStudio(server);
   asset = await seedAsset(studio);
 });
 

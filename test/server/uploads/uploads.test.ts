@@ -9,8 +9,8 @@ import { folders } from '../../../server/src/features/folders/tables';
 import { deleteIdleUploads } from '../../../server/src/features/uploads/jobs';
 import { CLAIM_TIMEOUT_MS } from '../../../server/src/features/uploads/receiveChunk';
 import { uploadChunks } from '../../../server/src/features/uploads/tables';
-import { setUpTestServer } from '../../support/setUpTestServer';
-import { createStudio, createUser, type Studio } from '../../support/studio';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { createUser } from '../../support/studio';
 import { downloadOriginal, openUpload } from '../../support/uploadSteps';
 
 const DAY_MS = 24 * 3_600_000;
@@ -24,11 +24,10 @@ const server = setUpTestServer({
   services: { storage },
   environment: { WORKER: 'off', MAX_FILE_GB: '2' },
 });
-let studio: Studio;
+const studio = setUpStudio(server, beforeAll);
 let folderId: string;
 
 beforeAll(async () => {
-  studio = await createStudio(server);
   folderId = studio.project.rootFolderId;
 });
 

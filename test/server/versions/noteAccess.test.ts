@@ -1,16 +1,15 @@
 import { beforeEach, expect, test } from 'vitest';
 import { postComment } from '../../support/comments';
 import { parseCsv, requestNotes } from '../../support/readNotes';
-import { setUpTestServer } from '../../support/setUpTestServer';
-import { createStudio, seedAsset, seedVisitor } from '../../support/studio';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { seedAsset, seedVisitor } from '../../support/studio';
 import { seedVersion } from '../../support/versions';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
-let studio;
+const studio = setUpStudio(server);
 let clip;
 
 beforeEach(async () => {
-  studio = await createStudio(server);
   clip = await seedAsset(studio);
 });
 

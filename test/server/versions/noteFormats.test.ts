@@ -8,15 +8,11 @@ import {
 } from '../../support/comments';
 import { generateMedia } from '../../support/mediaFixtures';
 import { parseCsv, parseXml, requestNotes } from '../../support/readNotes';
-import { setUpTestServer } from '../../support/setUpTestServer';
-import { createStudio, seedAsset, type Studio } from '../../support/studio';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { seedAsset } from '../../support/studio';
 
 const server = setUpTestServer();
-let studio: Studio;
-
-beforeAll(async () => {
-  studio = await createStudio(server);
-});
+const studio = setUpStudio(server, beforeAll);
 
 /** A two-hour video record. */
 function seedClip(rate = '25/1', timing = {}, name = 'Spot A.mov') {

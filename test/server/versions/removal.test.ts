@@ -1,19 +1,18 @@
 import { beforeEach, expect, test } from 'vitest';
 import { purgeVersions } from '../../../server/src/features/versions/purgeVersions';
 import { postComment } from '../../support/comments';
-import { setUpTestServer } from '../../support/setUpTestServer';
-import { createStudio, seedAsset, seedVisitor } from '../../support/studio';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { seedAsset, seedVisitor } from '../../support/studio';
 import { seedVersion } from '../../support/versions';
 
 const DAY_MS = 86_400_000;
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
-let studio;
+const studio = setUpStudio(server);
 let first;
 let second;
 
 beforeEach(async () => {
-  studio = await createStudio(server);
   first = await seedAsset(studio);
   second = await seedVersion(studio, first, studio.member);
 });

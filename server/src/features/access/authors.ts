@@ -2,7 +2,7 @@ import { sql, type Column, type SQL } from 'drizzle-orm';
 import { HttpError } from '../../platform/http/errors';
 import type { Viewer } from './viewer';
 
-export interface AuthorColumns {
+interface AuthorColumns {
   authorUserId: string | null;
   authorVisitId: string | null;
 }

@@ -153,7 +153,7 @@ export async function requireProjectAccess(
   return access;
 }
 
-export async function requireWorkspaceRole(
+async function requireWorkspaceRole(
   executor: Executor,
   viewer: UserViewer,
   workspaceId: string,

@@ -1,6 +1,7 @@
-import { and, eq, gt, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { sessions, users } from '../auth/tables';
+import { matchLiveShares } from '../shares/shareRows';
 import { shares, shareVisits, type ShareRow } from '../shares/tables';
 
 export interface UserViewer {
@@ -68,8 +69,7 @@ async function findVisitorViewers(
       and(
         matchAnyId(shareVisits.id, visitIds),
         eq(shareVisits.gateVersion, shares.gateVersion),
-        isNull(shares.revokedAt),
-        or(isNull(shares.expiresAt), gt(shares.expiresAt, now)),
+        matchLiveShares(now),
         or(isNull(shareVisits.userId), isNotNull(shareVisits.sessionId)),
         or(
           eq(shares.visibility, 'public'),

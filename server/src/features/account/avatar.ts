@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { eq } from 'drizzle-orm';
 import {
   AVATAR_TOO_LARGE_MESSAGE,
@@ -11,7 +12,8 @@ import {
   selectDecoder,
   SIGNATURE_BYTES,
 } from '../../media/fileType';
-import { createInvalidInputError, HttpError } from '../../platform/http/errors';
+import { createInvalidInputError } from '../../platform/http/errors';
+import { readLimitedBody } from '../../platform/http/readLimitedBody';
 import { enqueueJob } from '../../platform/jobs';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
@@ -28,19 +30,6 @@ const UPLOADS_PER_USER: RateLimit = {
   windowSeconds: 3600,
 };
 
-async function readAvatarBytes(request: IncomingMessage): Promise<Buffer> {
-  const buffers: Buffer[] = [];
-  let receivedBytes = 0;
-  for await (const buffer of request.iterator({ destroyOnReturn: false })) {
-    receivedBytes += buffer.length;
-    if (receivedBytes > MAX_AVATAR_BYTES) {
-      throw new HttpError(413, 'too_large', AVATAR_TOO_LARGE_MESSAGE);
-    }
-    buffers.push(buffer);
-  }
-  return Buffer.concat(buffers);
-}
-
 /** Reads only the file's signature; a worker decodes it. The current photo stays until then. */
 export async function receiveAvatar(
   { db, storage }: Services,
@@ -48,7 +37,9 @@ export async function receiveAvatar(
   request: IncomingMessage,
 ): Promise<void> {
   await consumeAttempt(db, UPLOADS_PER_USER, userId);
-  const bytes = await readAvatarBytes(request);
+  const bytes = await buffer(
+    readLimitedBody(request, MAX_AVATAR_BYTES, AVATAR_TOO_LARGE_MESSAGE),
+  );
   const { mime } = await detectFileType(bytes.subarray(0, SIGNATURE_BYTES));
   if (selectDecoder(mime) !== 'sharp') {
     throw createInvalidInputError(

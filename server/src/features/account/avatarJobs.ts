@@ -1,20 +1,15 @@
-import { createReadStream } from 'node:fs';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
-import { runImageProcess } from '../../media/image/runImageProcess';
 import { PreviewError } from '../../media/previewErrors';
 import type { Executor } from '../../platform/database';
 import { defineJob, enqueueJob } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
+import { renderStoredImage } from '../attachments/renderStoredImage';
 import { users } from '../auth/tables';
 import { lockUserRow } from '../auth/users';
 import { getAvatarKeys } from './avatarKeys';
 import { announceProfileChange } from './profile';
 
-const RENDER_TIMEOUT_MS = 120_000;
 const RENDER_FAILURE_MESSAGE =
   "That picture couldn't be read. Choose another one.";
 
@@ -33,30 +28,6 @@ export async function enqueueAvatarDeletion(
     await enqueueJob(tx, deleteAvatarFilesJob, {
       prefix: getAvatarKeys(avatarId).prefix,
     });
-  }
-}
-
-async function renderAvatar(
-  { storage }: Services,
-  avatarId: string,
-  signal: AbortSignal,
-): Promise<void> {
-  const { sourceKey, imageKey } = getAvatarKeys(avatarId);
-  const scratchDirectory = await mkdtemp(join(tmpdir(), 'circletake-avatar-'));
-  try {
-    const sourcePath = join(scratchDirectory, 'original');
-    await writeFile(sourcePath, await storage.readObject(sourceKey));
-    const image = await runImageProcess(
-      { scratchDirectory, timeoutMs: RENDER_TIMEOUT_MS, niceness: 0, signal },
-      sourcePath,
-    );
-    const { fileName } = image.thumbnails[0] ?? image.screen;
-    await storage.writeObject(
-      imageKey,
-      createReadStream(join(scratchDirectory, fileName)),
-    );
-  } finally {
-    await rm(scratchDirectory, { recursive: true, force: true });
   }
 }
 
@@ -95,8 +66,13 @@ export const processAvatarJob = defineJob({
   maxAttempts: 3,
   payloadSchema: z.object({ userId: z.string(), avatarId: z.string() }),
   run: async (services, { userId, avatarId }, { isLastAttempt, signal }) => {
+    const { sourceKey, imageKey } = getAvatarKeys(avatarId);
     try {
-      await renderAvatar(services, avatarId, signal);
+      await renderStoredImage(services.storage, {
+        sourceKey,
+        mapOutputKeys: ({ thumbnail }) => ({ [thumbnail]: imageKey }),
+        signal,
+      });
     } catch (error) {
       if (!(error instanceof PreviewError) && !isLastAttempt) {
         throw error;

@@ -5,7 +5,7 @@ import type { UserViewer } from '../access/viewer';
 import { users } from '../auth/tables';
 import { lockUserRow } from '../auth/users';
 import { leaveWorkspace } from '../members/service';
-import { lockWorkspace } from '../members/writeMembers';
+import { lockWorkspace } from '../workspaces/lockWorkspace';
 import { listWorkspaces } from '../workspaces/service';
 import { members, workspaces } from '../workspaces/tables';
 import { enqueueAuthorRestamps } from './authoredRecords';

@@ -34,11 +34,8 @@ import {
 import { listFieldRows } from '../fields/records';
 import type { FieldDefinitionRow } from '../fields/tables';
 import { recordActivity } from '../notifications/activity';
-import {
-  isRepeatedEdit,
-  writeProjectAs,
-  type AuthorizedWrite,
-} from '../sync/writeProject';
+import { isRepeatedEdit, resolveEditTime } from '../sync/queuedEdits';
+import { writeProjectAs, type AuthorizedWrite } from '../sync/writeProject';
 import { matchLiveVisibleVersions } from './records';
 import { assets, versions } from './tables';
 
@@ -140,10 +137,7 @@ async function applyEdit(
     write.access.project.workspaceId,
   ]);
   await assertValidCustomValues(write, fields, patch.custom);
-  // A device's clock must not win over edits that have yet to be made.
-  const editTime = new Date(
-    Math.max(0, Math.min(Date.parse(updatedAt), write.now.getTime())),
-  );
+  const editTime = resolveEditTime(write, updatedAt);
 
   const outcomes = new Map<string, ErrorBody | null>();
   const editedAssets: EditableAsset[] = [];

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { findAvailableName } from '../../../../domain/names';
-import { buildNameColumns, listTakenNameKeys } from '../folders/siblingNames';
+import {
+  buildNameColumns,
+  isNameTaken,
+  listTakenNameKeys,
+} from '../folders/siblingNames';
 import type { ProjectWrite } from '../sync/writeProject';
 import { assets, versions } from './tables';
 
@@ -18,13 +22,15 @@ export async function insertAsset(
 ): Promise<string> {
   const assetId = randomUUID();
   const versionId = randomUUID();
-  const takenKeys = await listTakenNameKeys(tx, folderId);
+  const availableName = (await isNameTaken(tx, folderId, name))
+    ? findAvailableName(name, 'asset', await listTakenNameKeys(tx, folderId))
+    : name;
   await tx.insert(assets).values({
     id: assetId,
     projectId,
     folderId,
     versionId,
-    ...buildNameColumns(findAvailableName(name, 'asset', takenKeys)),
+    ...buildNameColumns(availableName),
     uploaderId,
     revision,
     createdAt: now,

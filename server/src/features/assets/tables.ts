@@ -16,7 +16,6 @@ import {
   createRevisionColumn,
   createTimestampColumn,
 } from '../../platform/columns';
-import { users } from '../auth/tables';
 import { folders } from '../folders/tables';
 import { media } from '../media/tables';
 import { createProjectIdColumn } from '../projects/tables';
@@ -41,7 +40,8 @@ export const assets = pgTable(
     tags: jsonb().$type<string[]>().notNull().default([]),
     custom: jsonb().$type<Asset['custom']>().notNull().default({}),
     fieldTimes: jsonb().$type<FieldTimes>().notNull().default({}),
-    uploaderId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** No foreign key, here or on a version: deleting an account would rewrite all its uploads. */
+    uploaderId: uuid(),
     deleted: boolean().notNull().default(false),
     deletionId: uuid(),
     revision: createRevisionColumn(),
@@ -52,6 +52,9 @@ export const assets = pgTable(
     index().on(table.projectId, table.revision, table.id),
     index()
       .on(table.projectId, table.createdAt)
+      .where(sql`not deleted`),
+    index()
+      .on(table.projectId, table.status)
       .where(sql`not deleted`),
     index().on(table.folderId),
     index()
@@ -82,7 +85,7 @@ export const versions = pgTable(
       .notNull()
       .references(() => media.id),
     number: integer().notNull(),
-    uploaderId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    uploaderId: uuid(),
     /** The asset's Status when this version stopped being the newest. It applies if it is again. */
     savedStatus: text({ enum: STATUSES }).notNull().default('needs_review'),
     deletedAt: createTimestampColumn(),

@@ -1,51 +1,28 @@
-import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { idSchema } from '../../../../domain/schemas/common';
-import { runImageProcess } from '../../media/image/runImageProcess';
 import { PreviewError } from '../../media/previewErrors';
 import { defineJob } from '../../platform/jobs';
 import type { Storage } from '../../platform/storage/storage';
 import { getAttachmentPrefix, getAttachmentStorageKey } from './records';
+import { renderStoredImage } from './renderStoredImage';
 import { attachments, type PreviewFiles } from './tables';
 
-const RENDER_LIMITS = { timeoutMs: 2 * 60_000, niceness: 5 };
-
-async function renderPreviews(
+function renderPreviews(
   storage: Storage,
   key: string,
   signal: AbortSignal,
 ): Promise<PreviewFiles> {
-  const scratchDirectory = await mkdtemp(join(tmpdir(), 'circletake-stage-'));
-  try {
-    const inputPath = join(scratchDirectory, 'original');
-    const original = await storage.readObject(getAttachmentStorageKey(key));
-    await pipeline(original, createWriteStream(inputPath), { signal });
-    const { thumbnails, screen } = await runImageProcess(
-      { ...RENDER_LIMITS, scratchDirectory, signal },
-      inputPath,
-    );
-    const files = {
-      thumbnail: (thumbnails[0] ?? screen).fileName,
-      screen: screen.fileName,
-    };
-    for (const fileName of Object.values(files)) {
-      await storage.writeObject(
-        getAttachmentStorageKey(key, fileName),
-        createReadStream(join(scratchDirectory, fileName)),
-      );
-    }
-    return files;
-  } finally {
-    await rm(scratchDirectory, { recursive: true, force: true });
-  }
+  return renderStoredImage(storage, {
+    sourceKey: getAttachmentStorageKey(key),
+    mapOutputKeys: ({ thumbnail, screen }) => ({
+      [thumbnail]: getAttachmentStorageKey(key, thumbnail),
+      [screen]: getAttachmentStorageKey(key, screen),
+    }),
+    signal,
+  });
 }
 
-/** Makes small, upright pictures of an image attachment, in formats that every device shows. */
 export const previewAttachmentJob = defineJob({
   name: 'preview_attachment',
   pool: 'preview',

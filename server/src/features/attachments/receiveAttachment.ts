@@ -11,6 +11,7 @@ import {
   SIGNATURE_BYTES,
 } from '../../media/fileType';
 import { HttpError } from '../../platform/http/errors';
+import { readLimitedBody } from '../../platform/http/readLimitedBody';
 import { enqueueJob } from '../../platform/jobs';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
@@ -33,27 +34,6 @@ export const SHARE_UPLOAD_LIMIT: RateLimit = {
 interface AttachmentTarget {
   assetId: string;
   key: string;
-}
-
-function assertWithinLimit(sizeBytes: number): void {
-  if (sizeBytes > MAX_ATTACHMENT_BYTES) {
-    throw new HttpError(413, 'too_large', 'An attachment can be up to 25 MB.');
-  }
-}
-
-/** Counts the bytes itself, since a chunked request has no Content-Length. */
-async function* readLimitedBody(
-  request: IncomingMessage,
-): AsyncGenerator<Buffer> {
-  let receivedBytes = 0;
-  for await (const chunk of request.iterator({ destroyOnReturn: false })) {
-    receivedBytes += chunk.length;
-    assertWithinLimit(receivedBytes);
-    yield chunk;
-  }
-  if (receivedBytes === 0) {
-    throw new HttpError(400, 'empty_file', 'This file is empty.');
-  }
 }
 
 /** The row precedes the bytes, so that the cleanup also finds an interrupted upload. */
@@ -127,13 +107,18 @@ export async function receiveAttachment(
   const projectId = await getAssetProjectId(db, target.assetId);
   const access = await requireProjectAccess(db, viewer, projectId, 'comment');
   await getAssetRecord(db, access, target.assetId);
-  assertWithinLimit(Number(request.headers['content-length'] ?? 0));
   if (viewer.kind === 'visitor') {
     await consumeAttempt(db, SHARE_UPLOAD_LIMIT, viewer.share.id);
   }
 
   const row = await reserveKey(services, getAuthorId(viewer), target);
-  const body = Readable.from(readLimitedBody(request));
+  const body = Readable.from(
+    readLimitedBody(
+      request,
+      MAX_ATTACHMENT_BYTES,
+      'An attachment can be up to 25 MB.',
+    ),
+  );
   const existing = toUploadedAttachment(row);
   if (existing) {
     // A reply before the end of the body would reach some clients as a connection error.

@@ -6,7 +6,11 @@ import {
 } from '../../../../domain/schemas/comments';
 import { idSchema } from '../../../../domain/schemas/common';
 import { downloadLinkSchema } from '../../../../domain/schemas/downloads';
-import { createRouter, describeReply } from '../../platform/http/router';
+import {
+  BINARY_BODY,
+  createRouter,
+  describeReply,
+} from '../../platform/http/router';
 import { OBJECT_REPLIES, sendObject } from '../../platform/storage/sendObject';
 import { NO_TOKEN, USERS_AND_VISITORS } from '../access/routeRules';
 import {
@@ -28,13 +32,7 @@ attachmentRoutes.openapi(
     summary: 'Upload a file of up to 25 MB for a comment, under a new UUID',
     request: {
       params: z.object({ id: idSchema, key: idSchema }),
-      body: {
-        content: {
-          'application/octet-stream': {
-            schema: { type: 'string', format: 'binary' },
-          },
-        },
-      },
+      body: BINARY_BODY,
     },
     responses: describeReply(uploadedAttachmentSchema),
   }),

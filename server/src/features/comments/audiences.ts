@@ -17,9 +17,12 @@ import {
 import type { UserViewer } from '../access/viewer';
 import { getAssetProjectId } from '../assets/records';
 import { projects } from '../projects/tables';
+import { getShareState } from '../shares/shareRows';
 import { shareAssets, shares } from '../shares/tables';
 import type { AuthorizedWrite } from '../sync/writeProject';
 import { members } from '../workspaces/tables';
+
+const MAX_LISTED_AUDIENCES = 1000;
 
 async function selectShareAudiences(
   executor: Executor,
@@ -31,12 +34,13 @@ async function selectShareAudiences(
     .from(shareAssets)
     .innerJoin(shares, eq(shares.id, shareAssets.shareId))
     .where(eq(shareAssets.assetId, assetId))
-    .orderBy(desc(shares.createdAt));
+    .orderBy(desc(shares.createdAt))
+    .limit(MAX_LISTED_AUDIENCES);
   return rows.map(({ share, versionId }) => ({
     shareId: share.id,
     title: share.title,
     versionId,
-    isLive: !share.revokedAt && (!share.expiresAt || share.expiresAt > now),
+    isLive: getShareState(share, now) === 'live',
   }));
 }
 

@@ -1,7 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Annotation } from '../../../../domain/schemas/annotations';
 import type { Comment } from '../../../../domain/schemas/comments';
+import type { Page } from '../../../../domain/schemas/common';
 import { createNotFoundError } from '../../platform/http/errors';
+import { matchAfterCursor, toPage } from '../../platform/pagination';
 import type { Services } from '../../platform/services';
 import {
   listProjectAccess,
@@ -16,15 +18,28 @@ import {
 } from './records';
 import { comments } from './tables';
 
+export const COMMENT_PAGE_SIZE = 5000;
+
+/** Oldest first. */
 export async function listComments(
   { db }: Services,
   viewer: Viewer,
   assetId: string,
-): Promise<Comment[]> {
+  cursor: string | undefined,
+): Promise<Page<Comment>> {
   const projectId = await getAssetProjectId(db, assetId);
   const access = await requireProjectAccess(db, viewer, projectId);
   const asset = await getAssetRecord(db, access, assetId);
-  return listCommentRecords(db, access, eq(comments.assetId, asset.id));
+  const records = await listCommentRecords(
+    db,
+    access,
+    and(
+      eq(comments.assetId, asset.id),
+      matchAfterCursor(comments, cursor, 'asc'),
+    ),
+    COMMENT_PAGE_SIZE + 1,
+  );
+  return toPage(records, COMMENT_PAGE_SIZE);
 }
 
 export async function findReadableComment(

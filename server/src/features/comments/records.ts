@@ -12,12 +12,14 @@ async function selectVisibleRecords(
   executor: Executor,
   access: ProjectAccess,
   condition: SQL | undefined,
+  limit?: number,
 ): Promise<Comment[]> {
-  const rows = await executor
+  const query = executor
     .select({ row: comments, author: selectAuthor(comments) })
     .from(comments)
     .where(and(condition, matchVisibleComments(access)))
     .orderBy(comments.createdAt, comments.id);
+  const rows = await (limit ? query.limit(limit) : query);
   return rows.map(({ row, author }) => ({
     ...author,
     id: row.id,
@@ -47,6 +49,7 @@ export function listCommentRecords(
   executor: Executor,
   access: ProjectAccess,
   condition: SQL | undefined,
+  limit?: number,
 ): Promise<Comment[]> {
   return selectVisibleRecords(
     executor,
@@ -56,6 +59,7 @@ export function listCommentRecords(
       matchLiveVersionId(comments.versionId),
       not(comments.deleted),
     ),
+    limit,
   );
 }
 

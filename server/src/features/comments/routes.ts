@@ -9,9 +9,11 @@ import {
 } from '../../../../domain/schemas/comments';
 import {
   createListSchema,
+  createPageSchema,
   emptySchema,
   idParamsSchema,
   idSchema,
+  pageQuerySchema,
 } from '../../../../domain/schemas/common';
 import {
   createRouter,
@@ -32,17 +34,15 @@ commentRoutes.openapi(
     ...USERS_AND_VISITORS,
     method: 'get',
     path: '/assets/{id}/comments',
-    summary: "List an asset's comments",
-    request: { params: idParamsSchema },
-    responses: describeReply(createListSchema(commentSchema)),
+    summary: "Read a page of an asset's comments, oldest first",
+    request: { params: idParamsSchema, query: pageQuerySchema },
+    responses: describeReply(createPageSchema(commentSchema)),
   }),
   async context => {
     const { services, viewer } = context.var;
     const { id } = context.req.valid('param');
-    return context.json(
-      { items: await listComments(services, viewer, id) },
-      200,
-    );
+    const { cursor } = context.req.valid('query');
+    return context.json(await listComments(services, viewer, id, cursor), 200);
   },
 );
 

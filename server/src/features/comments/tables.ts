@@ -59,6 +59,8 @@ export const comments = pgTable(
     index().on(table.versionId),
     index().on(table.parentId),
     index().on(table.shareId),
+    index().on(table.authorUserId),
+    index().on(table.authorVisitId),
   ],
 );
 export type CommentRow = typeof comments.$inferSelect;

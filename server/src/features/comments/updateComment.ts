@@ -17,11 +17,8 @@ import {
 import type { Services } from '../../platform/services';
 import type { Viewer } from '../access/viewer';
 import { recordActivity } from '../notifications/activity';
-import {
-  isRepeatedEdit,
-  writeProjectAs,
-  type AuthorizedWrite,
-} from '../sync/writeProject';
+import { isRepeatedEdit, resolveEditTime } from '../sync/queuedEdits';
+import { writeProjectAs, type AuthorizedWrite } from '../sync/writeProject';
 import { getCommentActor } from './actor';
 import { filterMentions } from './audiences';
 import { createEmptyCommentError } from './createComment';
@@ -115,11 +112,9 @@ async function applyUpdate(
   commentId: string,
   { text, mentionedUserIds, resolved, updatedAt }: UpdateCommentRequest,
 ): Promise<void> {
-  const { tx, access, now } = write;
+  const { tx, access } = write;
   const comment = requireFound(await findLiveComment(tx, access, commentId));
-  // Capped at now, so that a device with a fast clock cannot block later edits.
-  const editTime =
-    updatedAt && new Date(updatedAt) < now ? new Date(updatedAt) : now;
+  const editTime = resolveEditTime(write, updatedAt);
   if (text !== undefined) {
     await updateText(
       write,

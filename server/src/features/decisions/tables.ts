@@ -28,5 +28,7 @@ export const decisions = pgTable(
     index().on(table.assetId),
     index().on(table.versionId),
     index().on(table.shareId),
+    index().on(table.authorUserId),
+    index().on(table.authorVisitId),
   ],
 );

@@ -1,5 +1,3 @@
-import { finished } from 'node:stream';
-import { ReadableStream } from 'node:stream/web';
 import { createRoute } from '@hono/zod-openapi';
 import { z } from 'zod';
 import { idParamsSchema } from '../../../../domain/schemas/common';
@@ -8,12 +6,15 @@ import {
   exportLinkSchema,
 } from '../../../../domain/schemas/items';
 import {
+  formatDisposition,
+  toResponseBody,
+} from '../../platform/http/fileReplies';
+import {
   createRouter,
   describeBody,
   describeReply,
 } from '../../platform/http/router';
 import { NO_TOKEN, USERS_AND_VISITORS } from '../access/routeRules';
-import { formatAttachmentHeader } from './attachmentHeader';
 import { createExportLink, getArchiveByToken, ZIP_MIME } from './service';
 import { streamArchive } from './streamArchive';
 
@@ -56,10 +57,8 @@ exportRoutes.openapi(
     const { token } = context.req.valid('param');
     const { fileName, entries } = await getArchiveByToken(services, token);
     const { body, sizeBytes } = await streamArchive(services.storage, entries);
-    finished(context.env.outgoing, () => body.destroy());
-    const webStream = ReadableStream.from(body) as globalThis.ReadableStream;
-    return context.body(webStream, 200, {
-      'Content-Disposition': formatAttachmentHeader(fileName),
+    return context.body(toResponseBody(body, context.env.outgoing), 200, {
+      'Content-Disposition': formatDisposition(fileName),
       'Content-Length': String(sizeBytes),
       'Content-Type': ZIP_MIME,
     });

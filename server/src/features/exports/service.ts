@@ -3,7 +3,7 @@ import type {
   CreateExportRequest,
   ExportLink,
 } from '../../../../domain/schemas/items';
-import type { Executor } from '../../platform/database';
+import { READ_SNAPSHOT, type Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import type { ProjectAccess } from '../access/projectAccess';
 import type { Viewer } from '../access/viewer';
@@ -14,11 +14,7 @@ import {
   createDownloadToken,
   readDownloadToken,
 } from '../downloads/downloadTokens';
-import {
-  matchContainedAssets,
-  READ_SNAPSHOT,
-  type Item,
-} from '../items/loadItems';
+import { matchContainedAssets, type Item } from '../items/loadItems';
 import { reviewItems } from '../items/reviewItems';
 import { media } from '../media/tables';
 import {

@@ -8,10 +8,11 @@ import type {
   FieldUsage,
   UpdateFieldRequest,
 } from '../../../../domain/schemas/fields';
+import { NAME_CONFLICT_CODE } from '../../../../domain/schemas/items';
 import { toNameKey } from '../../../../domain/text';
 import type { Executor } from '../../platform/database';
 import {
-  createInvalidInputError,
+  assertCountLimit,
   createNotFoundError,
   HttpError,
 } from '../../platform/http/errors';
@@ -22,7 +23,7 @@ import type { UserViewer } from '../access/viewer';
 import { assets } from '../assets/tables';
 import { projects } from '../projects/tables';
 import { announceToWorkspace } from '../sync/announcements';
-import { workspaces } from '../workspaces/tables';
+import { lockWorkspace } from '../workspaces/lockWorkspace';
 import { clearFieldValuesJob } from './jobs';
 import { applyOptionChanges } from './options';
 import { listFieldRows, toFieldRecord } from './records';
@@ -50,12 +51,8 @@ function writeFields<Result>(
   write: (tx: Executor, fields: FieldDefinitionRow[]) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async tx => {
+    await lockWorkspace(tx, workspaceId);
     await requireWorkspaceAdmin(tx, viewer, workspaceId);
-    await tx
-      .select()
-      .from(workspaces)
-      .where(eq(workspaces.id, workspaceId))
-      .for('no key update');
     const result = await write(tx, await listFieldRows(tx, [workspaceId]));
     await announceToWorkspace(tx, workspaceId);
     return result;
@@ -73,7 +70,7 @@ function assertUniqueName(
   ) {
     throw new HttpError(
       409,
-      'name_conflict',
+      NAME_CONFLICT_CODE,
       `There is already a field named "${name}".`,
     );
   }
@@ -85,11 +82,12 @@ export function createField(
   { workspaceId, name, type, options: labels }: CreateFieldRequest,
 ): Promise<FieldDefinition> {
   return writeFields(services, viewer, workspaceId, async (tx, fields) => {
-    if (fields.length >= MAX_CUSTOM_FIELDS) {
-      throw createInvalidInputError(
-        `A workspace can have up to ${MAX_CUSTOM_FIELDS} custom fields.`,
-      );
-    }
+    assertCountLimit(
+      fields.length + 1,
+      MAX_CUSTOM_FIELDS,
+      'A workspace',
+      'custom fields',
+    );
     const field = {
       id: randomUUID(),
       workspaceId,

@@ -12,7 +12,7 @@ import { getLiveFolderRow, toFolderRecord } from './records';
 import {
   buildNameColumns,
   createNameConflictError,
-  listTakenNameKeys,
+  isNameTaken,
 } from './siblingNames';
 import { folders } from './tables';
 
@@ -41,8 +41,7 @@ export async function createFolder(
       if (path.length > MAX_FOLDER_DEPTH) {
         throw createTooDeepError();
       }
-      const nameColumns = buildNameColumns(name);
-      if ((await listTakenNameKeys(tx, parentId)).has(nameColumns.nameKey)) {
+      if (await isNameTaken(tx, parentId, name)) {
         throw createNameConflictError(name);
       }
       const rows = await tx
@@ -50,7 +49,7 @@ export async function createFolder(
         .values({
           projectId,
           parentId,
-          ...nameColumns,
+          ...buildNameColumns(name),
           path,
           creatorId: viewer.userId,
           revision,

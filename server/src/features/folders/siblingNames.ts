@@ -1,4 +1,4 @@
-import { and, not } from 'drizzle-orm';
+import { and, not, sql } from 'drizzle-orm';
 import { NAME_CONFLICT_CODE } from '../../../../domain/schemas/items';
 import { toNameKey, toSearchKey } from '../../../../domain/text';
 import { matchAnyId, type Executor } from '../../platform/database';
@@ -40,6 +40,20 @@ export async function listTakenNameKeys(
 ): Promise<Set<string>> {
   const rows = await listChildNameKeys(tx, [folderId]);
   return new Set(rows.map(row => row.nameKey));
+}
+
+/** Two index lookups, however many children `folderId` has. Valid only under the project's lock. */
+export async function isNameTaken(
+  tx: Executor,
+  folderId: string,
+  name: string,
+): Promise<boolean> {
+  const nameKey = toNameKey(name);
+  const { rows } = await tx.execute(sql`
+    select 1 from folders where parent_id = ${folderId} and name_key = ${nameKey} and not deleted
+    union all
+    select 1 from assets where folder_id = ${folderId} and name_key = ${nameKey} and not deleted`);
+  return rows.length > 0;
 }
 
 export function createNameConflictError(name: string): HttpError {

@@ -4,7 +4,7 @@ import type {
   ItemRef,
   PlaceItemsRequest,
 } from '../../../../domain/schemas/items';
-import type { Executor } from '../../platform/database';
+import { READ_SNAPSHOT, type Executor } from '../../platform/database';
 import { createInvalidInputError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { requireProjectAccess } from '../access/projectAccess';
@@ -17,7 +17,7 @@ import {
   listSourceAssets,
   type SourceAsset,
 } from './insertCopies';
-import { loadItems, READ_SNAPSHOT, type Item } from './loadItems';
+import { loadItems, type Item } from './loadItems';
 import {
   assertExpandedLimit,
   createNestingRule,

@@ -7,12 +7,6 @@ import { matchVisibleAssets, matchVisibleFolders } from '../access/rowFilters';
 import { assets } from '../assets/tables';
 import { folders, type FolderRow } from '../folders/tables';
 
-/** Transaction options for reading a consistent tree without the project's lock. */
-export const READ_SNAPSHOT = {
-  isolationLevel: 'repeatable read',
-  accessMode: 'read only',
-} as const;
-
 /** A live asset, or a live folder with a summary of its live contents. */
 export interface Item extends NamedItem {
   /** Root first. Empty only for the project's root. */
@@ -122,7 +116,7 @@ async function loadFolderItems(
   });
 }
 
-export function listIdsOfType(
+function listIdsOfType(
   refs: ItemRef[],
   type: ItemRef['type'],
 ): string[] {

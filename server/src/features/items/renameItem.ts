@@ -3,10 +3,7 @@ import { toNameKey } from '../../../../domain/text';
 import { createNotFoundError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
-import {
-  createNameConflictError,
-  listTakenNameKeys,
-} from '../folders/siblingNames';
+import { createNameConflictError, isNameTaken } from '../folders/siblingNames';
 import { writeProjectAs, type AuthorizedWrite } from '../sync/writeProject';
 import { loadItems } from './loadItems';
 import { placeItems } from './placeItems';
@@ -24,9 +21,8 @@ async function applyRename(
   if (!parentId) {
     throw createRootFolderError();
   }
-  const takenKeys = await listTakenNameKeys(write.tx, parentId);
-  takenKeys.delete(toNameKey(item.name));
-  if (takenKeys.has(toNameKey(renamed.name))) {
+  const keepsNameKey = toNameKey(renamed.name) === toNameKey(item.name);
+  if (!keepsNameKey && (await isNameTaken(write.tx, parentId, renamed.name))) {
     throw createNameConflictError(renamed.name);
   }
   await placeItems(write, [{ ...renamed, parentId }]);

@@ -1,11 +1,12 @@
 import { eq, inArray } from 'drizzle-orm';
 import { difference, uniq } from 'es-toolkit';
+import { MAX_WORKSPACE_MEMBERS } from '../../../../domain/limits';
 import type {
   InviteReply,
   InviteRequest,
 } from '../../../../domain/schemas/members';
 import { matchAnyId } from '../../platform/database';
-import { HttpError } from '../../platform/http/errors';
+import { assertCountLimit, HttpError } from '../../platform/http/errors';
 import { enqueueJob, enqueueJobs } from '../../platform/jobs';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
@@ -52,6 +53,12 @@ export async function inviteMembers(
       )
       .onConflictDoNothing()
       .returning();
+    assertCountLimit(
+      await tx.$count(members, eq(members.workspaceId, workspaceId)),
+      MAX_WORKSPACE_MEMBERS,
+      'A workspace',
+      'members',
+    );
     if (role === 'reviewer') {
       await addReviewersToProjects(
         tx,

@@ -9,6 +9,9 @@ import { getUserRow } from '../auth/users';
 import { announceToUsers, announceToWorkspace } from '../sync/announcements';
 import { members, workspaces } from '../workspaces/tables';
 
+// The rest appear as these are answered.
+const MAX_LISTED_INVITATIONS = 100;
+
 function matchPendingInvitations(email: string): SQL | undefined {
   return and(eq(members.email, email), isNull(members.userId));
 }
@@ -31,7 +34,8 @@ export function listInvitations(
     .from(members)
     .innerJoin(workspaces, eq(workspaces.id, members.workspaceId))
     .where(matchPendingInvitations(email))
-    .orderBy(members.invitedAt, members.id);
+    .orderBy(members.invitedAt, members.id)
+    .limit(MAX_LISTED_INVITATIONS);
 }
 
 /** For sign-up only: joining an existing account unasked would reveal it to any inviter. */

@@ -1,26 +1,9 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Executor } from '../../platform/database';
-import { createNotFoundError, HttpError } from '../../platform/http/errors';
+import { HttpError } from '../../platform/http/errors';
 import { announceToWorkspace } from '../sync/announcements';
-import { members, workspaces } from '../workspaces/tables';
-
-type WorkspaceRow = typeof workspaces.$inferSelect;
-
-/** Serializes changes of membership, so that two admins cannot remove each other at once. */
-export async function lockWorkspace(
-  tx: Executor,
-  workspaceId: string,
-): Promise<WorkspaceRow> {
-  const [workspace] = await tx
-    .select()
-    .from(workspaces)
-    .where(eq(workspaces.id, workspaceId))
-    .for('no key update');
-  if (!workspace) {
-    throw createNotFoundError('workspace');
-  }
-  return workspace;
-}
+import { lockWorkspace } from '../workspaces/lockWorkspace';
+import { members, workspaces, type WorkspaceRow } from '../workspaces/tables';
 
 /** Throws if no active admin remains. An owner who is no longer one passes ownership on. */
 async function ensureAdminRemains(

@@ -5,6 +5,7 @@ import type {
   SelectionNotesLink,
   SelectionNotesRequest,
 } from '../../../../domain/schemas/notes';
+import { READ_SNAPSHOT } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import type { Viewer } from '../access/viewer';
 import {
@@ -16,7 +17,6 @@ import {
   loadStoredSelection,
   storeSelection,
 } from '../exports/selections';
-import { READ_SNAPSHOT } from '../items/loadItems';
 import { describeNotesFile, type NotesFile } from './notesFile';
 import { exportSelectionNotes } from './selectionNotes';
 import { exportVersionNotes } from './versionNotes';

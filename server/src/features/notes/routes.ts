@@ -8,13 +8,13 @@ import {
   selectionNotesLinkSchema,
   selectionNotesRequestSchema,
 } from '../../../../domain/schemas/notes';
+import { formatDisposition } from '../../platform/http/fileReplies';
 import {
   createRouter,
   describeBody,
   describeReply,
 } from '../../platform/http/router';
 import { NO_TOKEN, USERS_AND_VISITORS, USERS_ONLY } from '../access/routeRules';
-import { formatAttachmentHeader } from '../exports/attachmentHeader';
 import {
   createSelectionNotesLink,
   createVersionNotesLink,
@@ -27,7 +27,7 @@ const FILE_REPLIES = { 200: { description: 'The notes, as UTF-8 text' } };
 
 function sendNotesFile(context: Context, file: NotesFile): Response {
   return context.body(file.content, 200, {
-    'Content-Disposition': formatAttachmentHeader(file.fileName),
+    'Content-Disposition': formatDisposition(file.fileName),
     'Content-Type': `${file.mime}; charset=utf-8`,
     ...(file.warning && { 'Export-Warning': file.warning }),
   });

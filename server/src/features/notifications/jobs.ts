@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { defineJob } from '../../platform/jobs';
 import { DELIVER_ACTIVITIES_JOB } from './activity';
 import { deliverActivities } from './deliverActivities';
-import { SEND_NOTIFICATION_MAIL_JOB, sendPendingMail } from './mailQueue';
+import { SEND_NOTIFICATION_MAIL_JOB } from './mailQueue';
+import { sendPendingMail } from './sendPendingMail';
 import { notifications } from './tables';
 
 const RETENTION_MS = 180 * 24 * 3_600_000;

@@ -1,164 +1,56 @@
-import { and, eq, gt, ne, type SQL } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
+import { partition } from 'es-toolkit';
 import { z } from 'zod';
 import { matchAnyId, type Executor } from '../../platform/database';
-import { enqueueJob } from '../../platform/jobs';
-import type { Services } from '../../platform/services';
-import { getUserRow } from '../auth/users';
-import { acquireAdvisoryLock } from './advisoryLock';
-import { composeNotificationMail } from './notificationMail';
-import { getPreferences, selectChannels } from './preferences';
-import { listNotificationRecords } from './records';
+import { enqueueJobs } from '../../platform/jobs';
 import { notifications, pendingMails, type NotificationRow } from './tables';
-import { matchVisibleNotifications } from './visibility';
 
 const DIGEST_DELAY_MS = 5 * 60_000;
-// The rest stay pending, and their own jobs send further mails.
-const MAX_DIGEST_SIZE = 100;
 
 export const SEND_NOTIFICATION_MAIL_JOB = {
   name: 'send_notification_mail',
   payloadSchema: z.object({ notificationId: z.string() }),
 };
 
-/** The other notifications that belong in the same mail. */
-function matchDigestSiblings({
-  id,
-  userId,
-  projectId,
-  type,
-}: NotificationRow): SQL | undefined {
-  return and(
-    ne(notifications.id, id),
-    eq(notifications.userId, userId),
-    eq(notifications.projectId, projectId),
-    eq(notifications.type, type),
-  );
-}
-
-/** Mentions go at once, and so does the first Status change after a quiet period. */
-async function isUrgent(
-  tx: Executor,
-  notification: NotificationRow,
-): Promise<boolean> {
-  if (notification.type !== 'status') {
-    return notification.type === 'mention';
-  }
-  const quietSince = new Date(
-    notification.updatedAt.getTime() - DIGEST_DELAY_MS,
-  );
-  const recentCount = await tx.$count(
-    notifications,
-    and(
-      matchDigestSiblings(notification),
-      gt(notifications.updatedAt, quietSince),
-    ),
-  );
-  return recentCount === 0;
-}
-
-function getDigestTime({ updatedAt }: NotificationRow): Date {
+export function getDigestTime({ updatedAt }: NotificationRow): Date {
   return new Date(updatedAt.getTime() + DIGEST_DELAY_MS);
 }
 
-export async function scheduleMail(
+/** Mentions go at once, and so does the first Status change after a quiet period. */
+async function listUrgentIds(
   tx: Executor,
-  notification: NotificationRow,
-): Promise<void> {
-  const payload = { notificationId: notification.id };
-  const runAt = (await isUrgent(tx, notification))
-    ? undefined
-    : getDigestTime(notification);
-  await tx.insert(pendingMails).values(payload);
-  await enqueueJob(tx, SEND_NOTIFICATION_MAIL_JOB, payload, { runAt });
-}
-
-async function listPendingIds(
-  tx: Executor,
-  condition: SQL | undefined,
+  notificationIds: string[],
 ): Promise<string[]> {
-  const rows = await tx
-    .select({ id: notifications.id })
-    .from(pendingMails)
-    .innerJoin(notifications, eq(notifications.id, pendingMails.notificationId))
-    .where(condition)
-    .orderBy(notifications.sequence)
-    .limit(MAX_DIGEST_SIZE - 1);
+  const { rows } = await tx.execute<{ id: string }>(sql`
+    select id from notifications
+    where ${matchAnyId(notifications.id, notificationIds)} and (type = 'mention' or (
+      type = 'status' and not exists (
+        select from notifications as recent
+        where recent.id <> notifications.id and recent.type = 'status'
+          and recent.user_id = notifications.user_id and recent.project_id = notifications.project_id
+          and recent.updated_at > notifications.updated_at - ${DIGEST_DELAY_MS} * interval '1 ms')))`);
   return rows.map(({ id }) => id);
 }
 
-/** Checks preferences, access and deletions again, since they may have changed during the delay. */
-async function sendDigest(
-  { clock, mailer, settings }: Services,
+/** `rows` are the notifications of one activity, so they share one digest time. */
+export async function scheduleMails(
   tx: Executor,
-  { userId, type, projectId }: NotificationRow,
-  notificationIds: string[],
+  rows: NotificationRow[],
 ): Promise<void> {
-  if (
-    !selectChannels(await getPreferences(tx, userId), type, projectId).email
-  ) {
+  const [firstRow] = rows;
+  if (!firstRow) {
     return;
   }
-  const records = await listNotificationRecords(
-    tx,
-    and(
-      await matchVisibleNotifications(tx, userId, clock.now()),
-      matchAnyId(notifications.id, notificationIds),
-    ),
-    notificationIds.length,
+  const ids = rows.map(({ id }) => id);
+  const urgentIds = new Set(await listUrgentIds(tx, ids));
+  const payloads = ids.map(notificationId => ({ notificationId }));
+  const [urgentPayloads, digestPayloads] = partition(
+    payloads,
+    ({ notificationId }) => urgentIds.has(notificationId),
   );
-  const [first, ...rest] = records
-    .filter(record => !record.deletedTarget)
-    .reverse();
-  if (first) {
-    const { email } = await getUserRow(tx, userId);
-    await mailer.sendMail(
-      composeNotificationMail(settings.PUBLIC_URL, email, [first, ...rest]),
-    );
-  }
-}
-
-/** Mails a pending notification with its pending siblings. If sending fails, all stay pending. */
-export function sendPendingMail(
-  services: Services,
-  notificationId: string,
-): Promise<void> {
-  return services.db.transaction(async tx => {
-    const [notification] = await tx
-      .select()
-      .from(notifications)
-      .where(eq(notifications.id, notificationId));
-    if (!notification) {
-      return;
-    }
-    // The mail for uploads waits until the batch has stopped growing.
-    const runAt = getDigestTime(notification);
-    if (notification.type === 'upload' && runAt > services.clock.now()) {
-      await enqueueJob(
-        tx,
-        SEND_NOTIFICATION_MAIL_JOB,
-        { notificationId },
-        { runAt },
-      );
-      return;
-    }
-
-    await acquireAdvisoryLock(tx, `mail ${notification.userId}`);
-    if (
-      (await tx.$count(
-        pendingMails,
-        eq(pendingMails.notificationId, notificationId),
-      )) === 0
-    ) {
-      return;
-    }
-    const siblingIds =
-      notification.type === 'mention'
-        ? []
-        : await listPendingIds(tx, matchDigestSiblings(notification));
-    const notificationIds = [notificationId, ...siblingIds];
-    await sendDigest(services, tx, notification, notificationIds);
-    await tx
-      .delete(pendingMails)
-      .where(matchAnyId(pendingMails.notificationId, notificationIds));
+  await tx.insert(pendingMails).values(payloads);
+  await enqueueJobs(tx, SEND_NOTIFICATION_MAIL_JOB, urgentPayloads);
+  await enqueueJobs(tx, SEND_NOTIFICATION_MAIL_JOB, digestPayloads, {
+    runAt: getDigestTime(firstRow),
   });
 }

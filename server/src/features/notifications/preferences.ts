@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
 import type {
   ChannelSwitches,
   NotificationPrefs,
@@ -18,7 +19,7 @@ const DEFAULT_SWITCHES: NotificationPrefs['types'] = {
   share_view: { push: false, inApp: true, email: false },
 };
 
-export type PreferenceLookup = (userId: string) => NotificationPrefs;
+type PreferenceLookup = (userId: string) => NotificationPrefs;
 
 export async function loadPreferences(
   executor: Executor,
@@ -32,18 +33,15 @@ export async function loadPreferences(
     .select()
     .from(mutedProjects)
     .where(matchAnyId(mutedProjects.userId, userIds));
+  const switchesByUserId = groupBy(switchRows, row => row.userId);
+  const mutesByUserId = groupBy(muteRows, row => row.userId);
   return userId => {
-    const overrides = switchRows
-      .filter(row => row.userId === userId)
-      .map(
-        ({ type, push, inApp, email }) =>
-          [type, { push, inApp, email }] as const,
-      );
+    const overrides = (switchesByUserId[userId] ?? []).map(
+      ({ type, push, inApp, email }) => [type, { push, inApp, email }] as const,
+    );
     return {
       types: { ...DEFAULT_SWITCHES, ...Object.fromEntries(overrides) },
-      mutedProjectIds: muteRows
-        .filter(row => row.userId === userId)
-        .map(row => row.projectId),
+      mutedProjectIds: (mutesByUserId[userId] ?? []).map(row => row.projectId),
     };
   };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
+import { MAX_WORKSPACE_PROJECTS } from '../../../../domain/limits';
 import type {
   CreateProjectRequest,
   Project,
@@ -7,6 +8,7 @@ import type {
 } from '../../../../domain/schemas/projects';
 import { toSearchKey } from '../../../../domain/text';
 import { getOnlyRow } from '../../platform/database';
+import { assertCountLimit } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import {
   listUserMemberships,
@@ -42,6 +44,16 @@ export async function createProject(
   { workspaceId, name }: CreateProjectRequest,
 ): Promise<Project> {
   await requireWorkspaceAdmin(services.db, viewer, workspaceId);
+  const projectCount = await services.db.$count(
+    projects,
+    eq(projects.workspaceId, workspaceId),
+  );
+  assertCountLimit(
+    projectCount + 1,
+    MAX_WORKSPACE_PROJECTS,
+    'A workspace',
+    'projects',
+  );
   const projectId = randomUUID();
   const rootFolderId = randomUUID();
   const now = services.clock.now();

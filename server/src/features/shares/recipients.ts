@@ -10,6 +10,9 @@ import { comments } from '../comments/tables';
 import { decisions } from '../decisions/tables';
 import { shareAssets, shareVisits, type ShareRow } from './tables';
 
+// Every browser that opens a public link adds a visit. Guests with no name are omitted first.
+export const MAX_LISTED_VISITS = 5000;
+
 export type CurrentDecision = Pick<
   Decision,
   'shareId' | 'assetId' | 'authorId' | 'status'
@@ -79,7 +82,7 @@ function describeAbsentInvitee(email: string): ShareRecipient {
   };
 }
 
-/** Visitors by their latest view, then the invitees who have not opened the share. */
+/** Named visitors, then unnamed ones, each by their latest view, then the invitees who have not opened the share. */
 export async function listRecipients(
   executor: Executor,
   share: ShareRow,
@@ -99,7 +102,11 @@ export async function listRecipients(
     .from(shareVisits)
     .leftJoin(users, eq(users.id, shareVisits.userId))
     .where(eq(shareVisits.shareId, share.id))
-    .orderBy(desc(shareVisits.viewedAt));
+    .orderBy(
+      sql`${shareVisits.userId} is null and ${shareVisits.guestName} is null`,
+      desc(shareVisits.viewedAt),
+    )
+    .limit(MAX_LISTED_VISITS);
   const commentCounts = await countCommentsByAuthor(executor, share.id);
   const visitsByAuthor = groupBy(visits, visit => visit.authorId);
   const decisionsByAuthor = groupBy(

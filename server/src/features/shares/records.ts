@@ -1,28 +1,23 @@
-import { and, arrayContains, desc, eq, exists, sum } from 'drizzle-orm';
+import { and, desc, sum } from 'drizzle-orm';
 import { groupBy, omit } from 'es-toolkit';
-import type {
-  ReceivedShare,
-  Share,
-  ShareDetails,
-} from '../../../../domain/schemas/shares';
+import type { Page } from '../../../../domain/schemas/common';
+import type { Share, ShareDetails } from '../../../../domain/schemas/shares';
 import { buildShareLink, resolveVerdict } from '../../../../domain/shareRules';
 import { getOnlyRow, matchAnyId } from '../../platform/database';
+import { matchAfterCursor, toPage } from '../../platform/pagination';
 import type { Services } from '../../platform/services';
 import {
   listUserMemberships,
   requireProjectAccess,
 } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
-import { getUserRow } from '../auth/users';
-import { projects } from '../projects/tables';
-import { workspaces } from '../workspaces/tables';
 import {
   listCurrentDecisions,
   listRecipients,
   type CurrentDecision,
 } from './recipients';
 import { listSharedAssets } from './sharedAssets';
-import { getShareRow, getShareState } from './shareRows';
+import { getShareRow, getShareState, SHARE_PAGE_SIZE } from './shareRows';
 import { shares, shareVisits, type ShareRow } from './tables';
 
 function countApprovedAssets(decisions: CurrentDecision[]): number {
@@ -82,7 +77,8 @@ export async function buildShareRecord(
 export async function listManagedShares(
   services: Services,
   viewer: UserViewer,
-): Promise<Share[]> {
+  cursor: string | undefined,
+): Promise<Page<Share>> {
   const memberships = await listUserMemberships(services.db, viewer.userId);
   const projectIds = memberships
     .filter(({ permissions }) => permissions.includes('manageShares'))
@@ -90,9 +86,16 @@ export async function listManagedShares(
   const rows = await services.db
     .select()
     .from(shares)
-    .where(matchAnyId(shares.projectId, projectIds))
-    .orderBy(desc(shares.createdAt));
-  return buildShareRecords(services, rows);
+    .where(
+      and(
+        matchAnyId(shares.projectId, projectIds),
+        matchAfterCursor(shares, cursor, 'desc'),
+      ),
+    )
+    .orderBy(desc(shares.createdAt), desc(shares.id))
+    .limit(SHARE_PAGE_SIZE + 1);
+  const { items, nextCursor } = toPage(rows, SHARE_PAGE_SIZE);
+  return { items: await buildShareRecords(services, items), nextCursor };
 }
 
 export async function readShareDetails(
@@ -114,42 +117,4 @@ export async function readShareDetails(
     })),
     recipients: await listRecipients(db, row, decisions),
   };
-}
-
-/** The live shares to which `viewer` is invited, newest first. */
-export async function listReceivedShares(
-  { db, clock }: Services,
-  viewer: UserViewer,
-): Promise<ReceivedShare[]> {
-  const { email } = await getUserRow(db, viewer.userId);
-  const admittedVisits = db
-    .select()
-    .from(shareVisits)
-    .where(
-      and(
-        eq(shareVisits.shareId, shares.id),
-        eq(shareVisits.gateVersion, shares.gateVersion),
-        eq(shareVisits.userId, viewer.userId),
-      ),
-    );
-  const rows = await db
-    .select({
-      share: shares,
-      studioName: workspaces.name,
-      isAdmitted: exists(admittedVisits).mapWith(Boolean),
-    })
-    .from(shares)
-    .innerJoin(projects, eq(projects.id, shares.projectId))
-    .innerJoin(workspaces, eq(workspaces.id, projects.workspaceId))
-    .where(arrayContains(shares.invitees, [email]))
-    .orderBy(desc(shares.createdAt));
-  return rows
-    .filter(({ share }) => getShareState(share, clock.now()) === 'live')
-    .map(({ share, studioName, isAdmitted }) => ({
-      studioName,
-      token: share.token,
-      title: isAdmitted || !share.passcodeHash ? share.title : null,
-      expiresAt: share.expiresAt?.toISOString() ?? null,
-      createdAt: share.createdAt.toISOString(),
-    }));
 }

@@ -1,7 +1,8 @@
 import { createRoute } from '@hono/zod-openapi';
 import {
-  createListSchema,
+  createPageSchema,
   idParamsSchema,
+  pageQuerySchema,
 } from '../../../../domain/schemas/common';
 import {
   createShareRequestSchema,
@@ -16,11 +17,8 @@ import {
   describeReply,
 } from '../../platform/http/router';
 import { USERS_ONLY } from '../access/routeRules';
-import {
-  listManagedShares,
-  listReceivedShares,
-  readShareDetails,
-} from './records';
+import { listReceivedShares } from './receivedShares';
+import { listManagedShares, readShareDetails } from './records';
 import { visitRoutes } from './visitRoutes';
 import { createShare, revokeShare, updateShare } from './writeShares';
 
@@ -34,14 +32,13 @@ shareRoutes.openapi(
     method: 'get',
     path: '/shares',
     summary: 'List the shares that the user may manage',
-    responses: describeReply(createListSchema(shareSchema)),
+    request: { query: pageQuerySchema },
+    responses: describeReply(createPageSchema(shareSchema)),
   }),
   async context => {
     const { services, viewer } = context.var;
-    return context.json(
-      { items: await listManagedShares(services, viewer) },
-      200,
-    );
+    const { cursor } = context.req.valid('query');
+    return context.json(await listManagedShares(services, viewer, cursor), 200);
   },
 );
 
@@ -51,12 +48,14 @@ shareRoutes.openapi(
     method: 'get',
     path: '/received-shares',
     summary: 'List the live shares to which the user is invited',
-    responses: describeReply(createListSchema(receivedShareSchema)),
+    request: { query: pageQuerySchema },
+    responses: describeReply(createPageSchema(receivedShareSchema)),
   }),
   async context => {
     const { services, viewer } = context.var;
+    const { cursor } = context.req.valid('query');
     return context.json(
-      { items: await listReceivedShares(services, viewer) },
+      await listReceivedShares(services, viewer, cursor),
       200,
     );
   },

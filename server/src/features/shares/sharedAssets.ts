@@ -7,7 +7,7 @@ import { media } from '../media/tables';
 import type { ProjectWrite } from '../sync/writeProject';
 import { shareAssets } from './tables';
 
-export interface SharedAssetRow extends Omit<SharedAsset, 'verdict'> {
+interface SharedAssetRow extends Omit<SharedAsset, 'verdict'> {
   shareId: string;
   mediaId: string;
 }

@@ -8,6 +8,11 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import {
+  SHARE_LAYOUTS,
+  SHARE_THEMES,
+  SHARE_VISIBILITIES,
+} from '../../../../domain/schemas/shares';
+import {
   createIdColumn,
   createRevisionColumn,
   createTimestampColumn,
@@ -24,16 +29,10 @@ export const shares = pgTable(
     token: text().notNull().unique(),
     title: text().notNull(),
     description: text().notNull().default(''),
-    theme: text({ enum: ['light', 'dark'] })
-      .notNull()
-      .default('dark'),
-    layout: text({ enum: ['grid', 'reel'] })
-      .notNull()
-      .default('grid'),
+    theme: text({ enum: SHARE_THEMES }).notNull().default('dark'),
+    layout: text({ enum: SHARE_LAYOUTS }).notNull().default('grid'),
     accent: text().notNull().default('#0b63ce'),
-    visibility: text({ enum: ['public', 'invite'] })
-      .notNull()
-      .default('public'),
+    visibility: text({ enum: SHARE_VISIBILITIES }).notNull().default('public'),
     invitees: text().array().notNull().default([]),
     allowComments: boolean().notNull().default(true),
     allowApprove: boolean().notNull().default(true),

@@ -109,25 +109,6 @@ export function writeProjectAs<Result>(
   });
 }
 
-/** Whether an earlier revision already applied the queued edit `editId`. */
-export async function isRepeatedEdit(
-  { tx, projectId, revision }: ProjectWrite,
-  editId: string | undefined,
-): Promise<boolean> {
-  if (!editId) {
-    return false;
-  }
-  const count = await tx.$count(
-    revisions,
-    and(
-      eq(revisions.editId, editId),
-      eq(revisions.projectId, projectId),
-      lt(revisions.revision, revision),
-    ),
-  );
-  return count > 0;
-}
-
 /** Forces a reload on devices that have not seen `revision`, as after its tombstones are purged. */
 export async function invalidateCursorsBefore(
   { tx, projectId }: ProjectWrite,

@@ -26,8 +26,8 @@ export const deletions = pgTable(
     itemId: uuid().notNull(),
     descendantCount: integer().notNull(),
     folderLevelCount: integer().notNull(),
-    /** The one user who created the item and all it held, if there is one. */
-    ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** The one user who created the item and all it held, if there is one. The account may be deleted. */
+    ownerId: uuid(),
     deletedBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     revision: createRevisionColumn(),
     createdAt: createTimestampColumn().notNull(),

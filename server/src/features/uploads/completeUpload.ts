@@ -16,9 +16,9 @@ import {
 } from '../media/insertMedia';
 import { recordActivity } from '../notifications/activity';
 import { writeProjectAs, type AuthorizedWrite } from '../sync/writeProject';
+import { insertVersion } from '../versions/insertVersion';
 import { getDestinationProjectId } from './destination';
 import { discardUpload } from './discardUpload';
-import { insertVersion } from './insertVersion';
 import {
   createUploadGoneError,
   findOwnUpload,

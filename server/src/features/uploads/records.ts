@@ -6,7 +6,7 @@ import type { UserViewer } from '../access/viewer';
 import { getOriginalKey } from '../media/keys';
 import { uploadChunks, uploads, type UploadRow } from './tables';
 
-export interface StoredChunk {
+interface StoredChunk {
   chunkIndex: number;
   digest: string;
   partTag: string;

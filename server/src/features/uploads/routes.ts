@@ -9,6 +9,7 @@ import {
   uploadProgressSchema,
 } from '../../../../domain/schemas/uploads';
 import {
+  BINARY_BODY,
   createRouter,
   describeBody,
   describeReply,
@@ -60,13 +61,7 @@ uploadRoutes.openapi(
     summary: 'Send chunk n, counted from 0: 8 MiB, or the rest of the file',
     request: {
       params: chunkParamsSchema,
-      body: {
-        content: {
-          'application/octet-stream': {
-            schema: { type: 'string', format: 'binary' },
-          },
-        },
-      },
+      body: BINARY_BODY,
     },
     responses: describeReply(emptySchema),
   }),

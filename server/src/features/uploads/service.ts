@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { and, eq, isNull } from 'drizzle-orm';
+import { MAX_ASSET_VERSIONS } from '../../../../domain/limits';
 import { sanitizeUploadName } from '../../../../domain/names';
 import type {
   CreateUploadRequest,
   UploadProgress,
 } from '../../../../domain/schemas/uploads';
-import { HttpError } from '../../platform/http/errors';
+import { assertCountLimit, HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { assertPermission, listProjectAccess } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
+import { versions } from '../assets/tables';
 import { getOriginalKey } from '../media/keys';
 import {
   createDestinationGoneError,
@@ -45,6 +48,18 @@ export async function createUpload(
   }
   assertPermission(access, 'organize');
   assertAcceptableSize(request.sizeBytes, settings.MAX_FILE_GB);
+  if (request.assetId) {
+    const versionCount = await db.$count(
+      versions,
+      and(eq(versions.assetId, request.assetId), isNull(versions.deletedAt)),
+    );
+    assertCountLimit(
+      versionCount + 1,
+      MAX_ASSET_VERSIONS,
+      'A file',
+      'versions',
+    );
+  }
 
   const [id, mediaId] = [randomUUID(), randomUUID()];
   const multipartId = await storage.beginMultipart(

@@ -1,9 +1,12 @@
 import { and, eq } from 'drizzle-orm';
-import { MAX_PROJECT_NAME_LENGTH } from '../../../../domain/limits';
+import {
+  MAX_PROJECT_NAME_LENGTH,
+  MAX_WORKSPACES_PER_USER,
+} from '../../../../domain/limits';
 import type { Workspace } from '../../../../domain/schemas/projects';
 import { truncateCharacters } from '../../../../domain/text';
 import { getOnlyRow, type Executor } from '../../platform/database';
-import { HttpError } from '../../platform/http/errors';
+import { assertCountLimit, HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { requireWorkspaceAdmin } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
@@ -68,6 +71,13 @@ export async function createWorkspace(
       "Your account can't create workspaces on this server.",
     );
   }
+  const workspaceCount = await db.$count(members, eq(members.userId, user.id));
+  assertCountLimit(
+    workspaceCount + 1,
+    MAX_WORKSPACES_PER_USER,
+    'An account',
+    'workspaces',
+  );
   return db.transaction(tx => insertWorkspace(tx, user, name, clock.now()));
 }
 

@@ -35,6 +35,20 @@ export function createInvalidInputError(message: string): HttpError {
   return new HttpError(400, 'invalid_input', message);
 }
 
+/** Throws a refusal such as "A workspace can have up to 2,000 members." if `count` exceeds `limit`. */
+export function assertCountLimit(
+  count: number,
+  limit: number,
+  owner: string,
+  pluralNoun: string,
+): void {
+  if (count > limit) {
+    throw createInvalidInputError(
+      `${owner} can have up to ${limit.toLocaleString('en')} ${pluralNoun}.`,
+    );
+  }
+}
+
 export function createValidationError(error: z.ZodError): HttpError {
   const [issue] = error.issues;
   // Our schemas' messages are sentences for users; zod's defaults need the field's name.

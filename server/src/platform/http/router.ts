@@ -35,6 +35,14 @@ export function describeBody<Schema extends z.ZodType>(
   return { required: true, content: { 'application/json': { schema } } };
 }
 
+export const BINARY_BODY = {
+  content: {
+    'application/octet-stream': {
+      schema: { type: 'string', format: 'binary' },
+    },
+  },
+} as const;
+
 export function describeReply<Schema extends z.ZodType>(
   schema: Schema,
 ): { 200: JsonContent<Schema> & { description: string } } {

@@ -1,9 +1,7 @@
-import { finished } from 'node:stream';
-import { ReadableStream } from 'node:stream/web';
-import contentDisposition from 'content-disposition';
 import type { Context } from 'hono';
 import parseRange from 'range-parser';
 import { createNotFoundError, HttpError } from '../http/errors';
+import { formatDisposition, toResponseBody } from '../http/fileReplies';
 import type { HttpEnvironment } from '../http/router';
 import type { ByteRange } from './storage';
 
@@ -60,25 +58,12 @@ function selectRange(
     : undefined;
 }
 
-function formatDisposition({
-  mime,
-  fileName,
-  forceDownload,
-}: SendObjectOptions): string {
-  const isInline = !forceDownload && INLINE_MIME_PATTERN.test(mime);
-  return contentDisposition(fileName, {
-    type: isInline ? 'inline' : 'attachment',
-    // The default fallback is Latin-1, which clients decode inconsistently.
-    fallback: fileName?.replace(/[^ -~]/g, '_'),
-  });
-}
-
 /** Answers a GET or HEAD with a stored object, honouring Range. The caller checks access. */
 export async function sendObject<Environment extends HttpEnvironment>(
   context: Context<Environment>,
   options: SendObjectOptions,
 ): Promise<Response> {
-  const { key, mime, maxAgeSeconds } = options;
+  const { key, mime, fileName, forceDownload, maxAgeSeconds } = options;
   const { storage } = context.get('services');
   const sizeBytes = await storage.findObjectSize(key);
   if (sizeBytes === null) {
@@ -87,12 +72,16 @@ export async function sendObject<Environment extends HttpEnvironment>(
   const entityTag = `"${sizeBytes}"`;
   const range = selectRange(context.req.raw.headers, sizeBytes, entityTag);
   const status = range ? 206 : 200;
+  const isInline = !forceDownload && INLINE_MIME_PATTERN.test(mime);
   const headers = {
     'Accept-Ranges': 'bytes',
     'Cache-Control': maxAgeSeconds
       ? `private, max-age=${maxAgeSeconds}, immutable`
       : 'private, no-store',
-    'Content-Disposition': formatDisposition(options),
+    'Content-Disposition': formatDisposition(
+      fileName,
+      isInline ? 'inline' : 'attachment',
+    ),
     'Content-Length': String(range ? range.end - range.start + 1 : sizeBytes),
     ...(range && {
       'Content-Range': `bytes ${range.start}-${range.end}/${sizeBytes}`,
@@ -107,9 +96,9 @@ export async function sendObject<Environment extends HttpEnvironment>(
   }
 
   const body = await storage.readObject(key, range);
-  // Players abandon requests constantly, sometimes before the first byte is read.
-  finished(context.env.outgoing, () => body.destroy());
-  // Unlike Readable.toWeb, this reads no further ahead than the client does.
-  const webStream = ReadableStream.from(body) as globalThis.ReadableStream;
-  return context.body(webStream, status, headers);
+  return context.body(
+    toResponseBody(body, context.env.outgoing),
+    status,
+    headers,
+  );
 }

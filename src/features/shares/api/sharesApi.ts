@@ -1,4 +1,5 @@
-import { createListSchema } from '../../../../domain/schemas/common';
+import type { z } from 'zod';
+import { createPageSchema } from '../../../../domain/schemas/common';
 import {
   receivedShareSchema,
   shareDetailsSchema,
@@ -11,16 +12,31 @@ import {
 } from '../../../../domain/schemas/shares';
 import type { ApiClient } from '../../../shared/api/apiClient';
 
-export async function fetchShares(api: ApiClient): Promise<Share[]> {
-  return (await api.request('GET', '/shares', createListSchema(shareSchema)))
-    .items;
+async function fetchAllPages<Item>(
+  api: ApiClient,
+  path: string,
+  itemSchema: z.ZodType<Item>,
+): Promise<Item[]> {
+  const pageSchema = createPageSchema(itemSchema);
+  let page = await api.request('GET', path, pageSchema);
+  const items = [...page.items];
+  while (page.nextCursor) {
+    page = await api.request(
+      'GET',
+      `${path}?cursor=${page.nextCursor}`,
+      pageSchema,
+    );
+    items.push(...page.items);
+  }
+  return items;
 }
 
-export async function fetchReceivedShares(
-  api: ApiClient,
-): Promise<ReceivedShare[]> {
-  const replySchema = createListSchema(receivedShareSchema);
-  return (await api.request('GET', '/received-shares', replySchema)).items;
+export function fetchShares(api: ApiClient): Promise<Share[]> {
+  return fetchAllPages(api, '/shares', shareSchema);
+}
+
+export function fetchReceivedShares(api: ApiClient): Promise<ReceivedShare[]> {
+  return fetchAllPages(api, '/received-shares', receivedShareSchema);
 }
 
 export function fetchShareDetails(

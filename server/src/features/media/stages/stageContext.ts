@@ -11,7 +11,7 @@ import type { Services } from '../../../platform/services';
 import type { MediaChange } from '../publishMedia';
 import type { MediaRow } from '../tables';
 
-const SCRATCH_PREFIX = 'circletake-stage-';
+export const SCRATCH_PREFIX = 'circletake-stage-';
 // Longer than any stage may run.
 const MAX_SCRATCH_AGE_MS = 2 * 24 * 3_600_000;
 

@@ -25,7 +25,7 @@ const HEADER = [
   'Date',
 ];
 
-export interface VersionNotes {
+interface VersionNotes {
   filePath: string;
   versionNumber: number;
   timeline: FrameTiming | null;

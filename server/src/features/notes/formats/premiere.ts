@@ -1,4 +1,5 @@
-import { getTimebase, isNtscRate } from '../../../../../domain/noteTimeline';
+import { getTimebase } from '../../../../../domain/frames';
+import { isNtscRate } from '../../../../../domain/noteTimeline';
 import { formatSmpte } from '../../../../../domain/timeFormat';
 import { getStartFrame, type MarkerSequence } from '../markers';
 import { writeXmlDocument } from './xmlDocument';

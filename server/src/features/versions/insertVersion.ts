@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq, max } from 'drizzle-orm';
 import { versions } from '../assets/tables';
 import type { ProjectWrite } from '../sync/writeProject';
-import { setNewestVersion } from '../versions/setNewestVersion';
+import { setNewestVersion } from './setNewestVersion';
 
 interface NewVersion {
   assetId: string;

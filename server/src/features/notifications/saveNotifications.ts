@@ -1,0 +1,128 @@
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { compact, difference, keyBy, omit } from 'es-toolkit';
+import type { ChannelSwitches } from '../../../../domain/schemas/notifications';
+import type { Executor } from '../../platform/database';
+import { scheduleMails } from './mailQueue';
+import type { DeliveryPlan, Recipient } from './planDelivery';
+import {
+  notifications,
+  type ActivityRow,
+  type NotificationRow,
+} from './tables';
+
+const MAX_STORED_ASSET_IDS = 100;
+
+export type Subscriber = Recipient & ChannelSwitches;
+
+/** Each user's newest notification that the activity could merge into. */
+async function listOpenBatches(
+  tx: Executor,
+  { projectId }: ActivityRow,
+  { batch }: DeliveryPlan,
+): Promise<NotificationRow[]> {
+  if (!batch) {
+    return [];
+  }
+  return tx
+    .selectDistinctOn([notifications.userId])
+    .from(notifications)
+    .where(
+      and(
+        eq(notifications.projectId, projectId),
+        eq(notifications.batchKey, batch.key),
+        gt(notifications.updatedAt, new Date(batch.sinceMs)),
+      ),
+    )
+    .orderBy(notifications.userId, desc(notifications.sequence));
+}
+
+async function growBatches(
+  tx: Executor,
+  batches: NotificationRow[],
+  { createdAt }: ActivityRow,
+  { content }: DeliveryPlan,
+): Promise<void> {
+  if (batches.length === 0) {
+    return;
+  }
+  const rows = batches.map(({ id, assetIds, count }) => {
+    const addedAssetIds = difference(content.assetIds, assetIds);
+    const repeatedCount = content.assetIds.length - addedAssetIds.length;
+    return {
+      id,
+      assetIds: [...assetIds, ...addedAssetIds].slice(0, MAX_STORED_ASSET_IDS),
+      count: count + content.count - repeatedCount,
+    };
+  });
+  await tx.execute(sql`
+    update notifications set sequence = default, asset_ids = grown."assetIds", count = grown.count,
+      read = false, updated_at = ${createdAt.toISOString()}
+    from json_to_recordset(${JSON.stringify(rows)}::json) as grown(id uuid, "assetIds" uuid[], count int)
+    where notifications.id = grown.id`);
+}
+
+async function insertNotifications(
+  tx: Executor,
+  subscribers: Subscriber[],
+  { projectId, authorUserId, authorVisitId, createdAt }: ActivityRow,
+  { content, batch }: DeliveryPlan,
+): Promise<void> {
+  if (subscribers.length === 0) {
+    return;
+  }
+  const rows = await tx
+    .insert(notifications)
+    .values(
+      subscribers.map(subscriber => ({
+        ...omit(subscriber, ['email']),
+        ...content,
+        action:
+          subscriber.type === 'mention' ? subscriber.type : content.action,
+        assetIds: content.assetIds.slice(0, MAX_STORED_ASSET_IDS),
+        batchKey: batch?.key,
+        projectId,
+        authorUserId,
+        authorVisitId,
+        createdAt,
+        updatedAt: createdAt,
+      })),
+    )
+    // An edited comment is recorded again, for the sake of its new mentions.
+    .onConflictDoNothing()
+    .returning();
+  const mailedUserIds = new Set(
+    subscribers.filter(({ email }) => email).map(({ userId }) => userId),
+  );
+  await scheduleMails(
+    tx,
+    rows.filter(({ userId }) => mailedUserIds.has(userId)),
+  );
+}
+
+/** Merges the activity into each subscriber's open batch, or gives them a new notification. */
+export async function saveNotifications(
+  tx: Executor,
+  subscribers: Subscriber[],
+  activity: ActivityRow,
+  plan: DeliveryPlan,
+): Promise<void> {
+  const batchesByUserId = keyBy(
+    await listOpenBatches(tx, activity, plan),
+    batch => batch.userId,
+  );
+  const findBatch = ({
+    userId,
+    inApp,
+    push,
+  }: Subscriber): NotificationRow | undefined => {
+    const batch = batchesByUserId[userId];
+    return batch?.inApp === inApp && batch.push === push ? batch : undefined;
+  };
+  await growBatches(tx, compact(subscribers.map(findBatch)), activity, plan);
+  await insertNotifications(
+    tx,
+    subscribers.filter(subscriber => !findBatch(subscriber)),
+    activity,
+    plan,
+  );
+}

@@ -1,0 +1,121 @@
+import { and, eq, ne, type SQL } from 'drizzle-orm';
+import { matchAnyId, type Executor } from '../../platform/database';
+import { enqueueJob } from '../../platform/jobs';
+import type { Services } from '../../platform/services';
+import { getUserRow } from '../auth/users';
+import { acquireAdvisoryLock } from './advisoryLock';
+import { getDigestTime, SEND_NOTIFICATION_MAIL_JOB } from './mailQueue';
+import { composeNotificationMail } from './notificationMail';
+import { getPreferences, selectChannels } from './preferences';
+import { listNotificationRecords } from './records';
+import { notifications, pendingMails, type NotificationRow } from './tables';
+import { matchVisibleNotifications } from './visibility';
+
+// The rest stay pending, and their own jobs send further mails.
+const MAX_DIGEST_SIZE = 100;
+
+/** The other notifications that belong in the same mail. */
+function matchDigestSiblings({
+  id,
+  userId,
+  projectId,
+  type,
+}: NotificationRow): SQL | undefined {
+  return and(
+    ne(notifications.id, id),
+    eq(notifications.userId, userId),
+    eq(notifications.projectId, projectId),
+    eq(notifications.type, type),
+  );
+}
+
+async function listPendingIds(
+  tx: Executor,
+  condition: SQL | undefined,
+): Promise<string[]> {
+  const rows = await tx
+    .select({ id: notifications.id })
+    .from(pendingMails)
+    .innerJoin(notifications, eq(notifications.id, pendingMails.notificationId))
+    .where(condition)
+    .orderBy(notifications.sequence)
+    .limit(MAX_DIGEST_SIZE - 1);
+  return rows.map(({ id }) => id);
+}
+
+/** Checks preferences, access and deletions again, since they may have changed during the delay. */
+async function sendDigest(
+  { clock, mailer, settings }: Services,
+  tx: Executor,
+  { userId, type, projectId }: NotificationRow,
+  notificationIds: string[],
+): Promise<void> {
+  if (
+    !selectChannels(await getPreferences(tx, userId), type, projectId).email
+  ) {
+    return;
+  }
+  const records = await listNotificationRecords(
+    tx,
+    and(
+      await matchVisibleNotifications(tx, userId, clock.now()),
+      matchAnyId(notifications.id, notificationIds),
+    ),
+    notificationIds.length,
+  );
+  const [first, ...rest] = records
+    .filter(record => !record.deletedTarget)
+    .reverse();
+  if (first) {
+    const { email } = await getUserRow(tx, userId);
+    await mailer.sendMail(
+      composeNotificationMail(settings.PUBLIC_URL, email, [first, ...rest]),
+    );
+  }
+}
+
+/** Mails a pending notification with its pending siblings. If sending fails, all stay pending. */
+export function sendPendingMail(
+  services: Services,
+  notificationId: string,
+): Promise<void> {
+  return services.db.transaction(async tx => {
+    const [notification] = await tx
+      .select()
+      .from(notifications)
+      .where(eq(notifications.id, notificationId));
+    if (!notification) {
+      return;
+    }
+    // The mail for uploads waits until the batch has stopped growing.
+    const runAt = getDigestTime(notification);
+    if (notification.type === 'upload' && runAt > services.clock.now()) {
+      await enqueueJob(
+        tx,
+        SEND_NOTIFICATION_MAIL_JOB,
+        { notificationId },
+        { runAt },
+      );
+      return;
+    }
+
+    await acquireAdvisoryLock(tx, `mail ${notification.userId}`);
+    if (
+      (await tx.$count(
+        pendingMails,
+        eq(pendingMails.notificationId, notificationId),
+      )) === 0
+    ) {
+      return;
+    }
+    const siblingIds =
+      notification.type === 'mention'
+        ? []
+        : await listPendingIds(tx, matchDigestSiblings(notification));
+    const notificationIds = [notificationId, ...siblingIds];
+    await sendDigest(services, tx, notification, notificationIds);
+    await tx
+      .delete(pendingMails)
+      .where(matchAnyId(pendingMails.notificationId, notificationIds));
+  });
+}
