@@ -6,3 +6,10 @@ export function buildMediaUrl(
 ): string {
   return `${serverUrl}/media/${grant}/${mediaKey}`;
 }
+
+export function getAttachmentPreviewKey(
+  attachmentKey: string,
+  size: 'thumbnail' | 'screen',
+): string {
+  return `attachments/${attachmentKey}/${size}`;
+}

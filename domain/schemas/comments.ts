@@ -46,7 +46,7 @@ export type Attachment = z.infer<typeof attachmentSchema>;
 export const attachmentPreviewSchema = z.object({
   /** True until the previews of an image have been made, or have failed. */
   processing: z.boolean(),
-  /** Relative to the server's address, and valid for 6 hours. */
+  /** Relative to the server's address, and stable for a session or share visit. */
   urls: z.object({ thumbnail: z.string(), screen: z.string() }).nullable(),
 });
 export type AttachmentPreview = z.infer<typeof attachmentPreviewSchema>;

@@ -108,6 +108,7 @@ CREATE TABLE "decisions" (
 	"author_visit_id" uuid,
 	"share_id" uuid,
 	"status" text NOT NULL,
+	"previous_status" text,
 	"withdrawn" boolean DEFAULT false NOT NULL,
 	"revision" bigint NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL

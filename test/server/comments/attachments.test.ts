@@ -201,6 +201,27 @@ describe('preview', () => {
     expect(height).toBeLessThan(600);
   });
 
+  test("a preview's URL works only with the grant of someone who reads the comment", async () => {
+    const attachment = await uploadAttachment(
+      member,
+      asset,
+      'Photo.jpg',
+      await createJpeg(),
+    );
+    await postComment(member, asset, {
+      audience: 'team',
+      attachments: [attachment],
+    });
+    const { urls } = await waitForPreview(attachment.key);
+    const requestAs = ({ session }) =>
+      server.anonymous.send(
+        'GET',
+        urls.screen.replace(member.session.mediaGrant, session.mediaGrant),
+      );
+    expect((await requestAs(studio.admin)).status).toBe(200);
+    expect((await requestAs(studio.reviewer)).status).toBe(404);
+  });
+
   test('a truncated photo ends with no preview', async () => {
     const { key } = await postAttachment(
       'Photo.jpg',

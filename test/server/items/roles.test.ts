@@ -76,7 +76,7 @@ async function sendEachAction(role, projectSettings = {}) {
 test.each([
   ['admin', {}, 200, {}],
   ['member', {}, 200, {}],
-  ['reviewer', {}, 403, { approve: 200 }],
+  ['reviewer', {}, 403, { approve: 200, undo: 'forbidden' }],
   [
     'reviewer',
     { reviewersCanDownload: true, reviewersCanApprove: false },

@@ -8,7 +8,6 @@ import {
   createStudio,
   createUser,
   seedAsset,
-  type Studio,
 } from '../../support/studio';
 import {
   getMemberId,

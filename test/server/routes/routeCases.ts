@@ -298,6 +298,14 @@ export const ROUTE_CASES = {
   'POST /attachments/:key/download-link': [VIEWERS, targetAttachment],
   'GET /attachments/:key/preview': [VIEWERS, targetAttachment],
   'GET /attachment-files/:token': [NO_ONE, buildForgedLink],
+  'GET /media/:grant/attachments/:key/:size': [
+    NO_ONE,
+    async (scene, caller) => ({
+      ...(await targetAttachment(scene, caller)),
+      grant: FORGED_TOKEN,
+      size: 'thumbnail',
+    }),
+  ],
 
   'GET /shares': [USERS, buildEmptyRequest],
   'GET /received-shares': [USERS, buildEmptyRequest],

@@ -1,10 +1,7 @@
-import { and, eq, sql } from 'drizzle-orm';
-import { uniqBy } from 'es-toolkit';
+import { keyBy, uniqBy } from 'es-toolkit';
 import {
   applyFieldPatch,
   resolveFieldConflicts,
-  type AssetFields,
-  type FieldTimes,
 } from '../../../../domain/fieldPatch';
 import { MAX_TAGS_PER_ASSET } from '../../../../domain/limits';
 import {
@@ -14,11 +11,10 @@ import {
 import {
   TOO_MANY_TAGS_MESSAGE,
   type EditFieldsRequest,
-  type EditTarget,
   type FieldPatch,
+  type Status,
 } from '../../../../domain/schemas/assets';
 import type { ErrorBody, ItemResult } from '../../../../domain/schemas/common';
-import { matchAnyId } from '../../platform/database';
 import {
   createInvalidInputError,
   createNotFoundError,
@@ -26,69 +22,37 @@ import {
 import type { Services } from '../../platform/services';
 import type { Viewer } from '../access/viewer';
 import { insertDecisions } from '../decisions/insertDecisions';
-import { withdrawDecisions } from '../decisions/withdrawDecisions';
+import type { DecisionRow } from '../decisions/tables';
 import {
-  assertValidCustomValues,
-  buildFieldSearchKey,
-} from '../fields/customValues';
+  listOwnLatestDecisions,
+  withdrawDecisions,
+} from '../decisions/withdrawDecisions';
+import { assertValidCustomValues } from '../fields/customValues';
 import { listFieldRows } from '../fields/records';
-import type { FieldDefinitionRow } from '../fields/tables';
 import { recordActivity } from '../notifications/activity';
 import { isRepeatedEdit, resolveEditTime } from '../sync/queuedEdits';
 import { writeProjectAs, type AuthorizedWrite } from '../sync/writeProject';
-import { matchLiveVisibleVersions } from './records';
-import { assets, versions } from './tables';
+import { loadTargets, saveAssets, type EditableAsset } from './editableAssets';
 
-interface EditableAsset extends AssetFields {
-  assetId: string;
-  /** The version that the edit names. */
-  versionId: string;
-  isNewestVersion: boolean;
-  fieldTimes: FieldTimes;
-}
+const UNDO_REFUSAL: ErrorBody = {
+  code: 'forbidden',
+  message: 'You can undo only your own decision, to the Status before it.',
+};
 
-function getRequiredPermission({
-  status,
-  ...otherFields
-}: FieldPatch): ProjectPermission {
+function getRequiredPermission(
+  viewer: Viewer,
+  { patch: { status, ...otherFields }, undoneStatus }: EditFieldsRequest,
+): ProjectPermission {
   const isOnlyStatus = Object.values(otherFields).every(
     value => value === undefined,
   );
-  return isOnlyStatus && isDecisionStatus(status) ? 'decide' : 'editFields';
-}
-
-async function loadTargets(
-  { tx, access }: AuthorizedWrite,
-  targets: EditTarget[],
-): Promise<EditableAsset[]> {
-  const versionIds = new Map(
-    targets.map(target => [target.assetId, target.versionId]),
-  );
-  const rows = await tx
-    .select({
-      assetId: assets.id,
-      versionId: versions.id,
-      isNewestVersion: sql<boolean>`${versions.id} = ${assets.versionId}`,
-      status: assets.status,
-      rating: assets.rating,
-      tags: assets.tags,
-      custom: assets.custom,
-      fieldTimes: assets.fieldTimes,
-    })
-    .from(assets)
-    .innerJoin(versions, eq(versions.assetId, assets.id))
-    .where(
-      and(
-        matchAnyId(assets.id, [...versionIds.keys()]),
-        matchLiveVisibleVersions(access),
-      ),
-    );
-  return rows.filter(row => {
-    const versionId = versionIds.get(row.assetId);
-    // A visitor sees one version, which need not be the newest.
-    const isDefault = row.isNewestVersion || access.viewer.kind === 'visitor';
-    return versionId ? row.versionId === versionId : isDefault;
-  });
+  // An Undo names the earlier Status, which a visitor may not learn.
+  const isVisitorUndo = undoneStatus && viewer.kind === 'visitor';
+  return isOnlyStatus &&
+    isDecisionStatus(undoneStatus ?? status) &&
+    !isVisitorUndo
+    ? 'decide'
+    : 'editFields';
 }
 
 function mergeEdit(
@@ -109,69 +73,91 @@ function mergeEdit(
   };
 }
 
-async function saveAssets(
-  { tx, revision, now }: AuthorizedWrite,
+/** A reviewer's Undo restores the Status that `decision` replaced, unless Status was written since. */
+function mergeReviewerUndo(
+  asset: EditableAsset,
+  patch: FieldPatch,
+  editTime: Date,
+  decision: DecisionRow | undefined,
+): EditableAsset | null {
+  if (!decision || decision.previousStatus !== patch.status) {
+    return null;
+  }
+  const isLatestWrite =
+    asset.fieldTimes.status === decision.createdAt.getTime();
+  return isLatestWrite ? mergeEdit(asset, patch, editTime) : asset;
+}
+
+async function recordStatusChange(
+  write: AuthorizedWrite,
   editedAssets: EditableAsset[],
-  fields: FieldDefinitionRow[],
+  status: Status,
+  editTime: Date,
 ): Promise<void> {
-  const rows = editedAssets.map(asset => ({
-    ...asset,
-    fieldSearchKey: buildFieldSearchKey(asset, fields),
-  }));
-  await tx.execute(sql`
-    update assets
-    set status = edited.status, rating = edited.rating, tags = edited.tags, custom = edited.custom,
-        field_times = edited."fieldTimes", field_search_key = edited."fieldSearchKey",
-        revision = ${revision}, updated_at = ${now.toISOString()}
-    from jsonb_to_recordset(${JSON.stringify(rows)}::jsonb) as edited(
-      "assetId" uuid, status text, rating int, tags jsonb, custom jsonb,
-      "fieldTimes" jsonb, "fieldSearchKey" text)
-    where assets.id = edited."assetId"`);
+  if (isDecisionStatus(status)) {
+    await insertDecisions(write, editedAssets, status, editTime);
+  }
+  const assetIds = editedAssets
+    .filter(
+      asset =>
+        asset.status !== asset.previousStatus || isDecisionStatus(status),
+    )
+    .map(asset => asset.assetId);
+  if (assetIds.length > 0) {
+    await recordActivity(write, write.access.viewer, {
+      type: 'status',
+      assetIds,
+      status,
+    });
+  }
 }
 
 async function applyEdit(
   write: AuthorizedWrite,
   { targets, patch, updatedAt, editId, undoneStatus }: EditFieldsRequest,
 ): Promise<ItemResult[]> {
-  const fields = await listFieldRows(write.tx, [
-    write.access.project.workspaceId,
-  ]);
+  const { tx, access } = write;
+  const fields = await listFieldRows(tx, [access.project.workspaceId]);
   await assertValidCustomValues(write, fields, patch.custom);
   const editTime = resolveEditTime(write, updatedAt);
+  const isRepeated = await isRepeatedEdit(write, editId);
+  const isReviewerUndo =
+    undoneStatus && !isRepeated && !access.permissions.includes('editFields');
+  const targetAssets = await loadTargets(write, targets);
+  const undoneDecisions = isDecisionStatus(undoneStatus)
+    ? await listOwnLatestDecisions(write, targetAssets, undoneStatus)
+    : [];
+  const decisionsByAssetId = keyBy(undoneDecisions, ({ assetId }) => assetId);
 
   const outcomes = new Map<string, ErrorBody | null>();
   const editedAssets: EditableAsset[] = [];
-  const announcedIds: string[] = [];
-  for (const asset of await loadTargets(write, targets)) {
-    const edited = mergeEdit(asset, patch, editTime);
-    if (edited.tags.length > MAX_TAGS_PER_ASSET) {
+  for (const asset of targetAssets) {
+    const { assetId } = asset;
+    const edited = isReviewerUndo
+      ? mergeReviewerUndo(asset, patch, editTime, decisionsByAssetId[assetId])
+      : mergeEdit(asset, patch, editTime);
+    if (!edited) {
+      outcomes.set(assetId, UNDO_REFUSAL);
+    } else if (edited.tags.length > MAX_TAGS_PER_ASSET) {
       outcomes.set(
-        asset.assetId,
+        assetId,
         createInvalidInputError(TOO_MANY_TAGS_MESSAGE).toBody(),
       );
-      continue;
-    }
-    outcomes.set(asset.assetId, null);
-    editedAssets.push(edited);
-    if (edited.status !== asset.status || isDecisionStatus(patch.status)) {
-      announcedIds.push(asset.assetId);
+    } else {
+      outcomes.set(assetId, null);
+      editedAssets.push(edited);
     }
   }
 
-  if (editedAssets.length > 0 && !(await isRepeatedEdit(write, editId))) {
+  if (editedAssets.length > 0 && !isRepeated) {
     await saveAssets(write, editedAssets, fields);
-    if (isDecisionStatus(undoneStatus)) {
-      await withdrawDecisions(write, editedAssets, undoneStatus);
-    }
-    if (isDecisionStatus(patch.status) && !undoneStatus) {
-      await insertDecisions(write, editedAssets, patch.status, editTime);
-    }
-    if (patch.status && announcedIds.length > 0 && !undoneStatus) {
-      await recordActivity(write, write.access.viewer, {
-        type: 'status',
-        assetIds: announcedIds,
-        status: patch.status,
-      });
+    if (undoneStatus) {
+      await withdrawDecisions(
+        write,
+        undoneDecisions.filter(({ assetId }) => !outcomes.get(assetId)),
+      );
+    } else if (patch.status) {
+      await recordStatusChange(write, editedAssets, patch.status, editTime);
     }
   }
 
@@ -195,9 +181,7 @@ export function editFields(
     viewer,
     {
       projectId,
-      permission: request.undoneStatus
-        ? 'editFields'
-        : getRequiredPermission(request.patch),
+      permission: getRequiredPermission(viewer, request),
       event: 'field.updated',
       editId: request.editId,
     },

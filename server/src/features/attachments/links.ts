@@ -1,5 +1,8 @@
 import { eq } from 'drizzle-orm';
-import { getMimeType } from 'hono/utils/mime';
+import {
+  buildMediaUrl,
+  getAttachmentPreviewKey,
+} from '../../../../domain/mediaUrl';
 import type {
   Attachment,
   AttachmentPreview,
@@ -8,17 +11,18 @@ import type { DownloadLink } from '../../../../domain/schemas/downloads';
 import { createNotFoundError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type { SendObjectOptions } from '../../platform/storage/sendObject';
-import type { Viewer } from '../access/viewer';
+import { createMediaGrant } from '../access/tokens';
+import { getCredential, type Viewer } from '../access/viewer';
 import { findReadableComment } from '../comments/readComments';
 import {
   createDownloadToken,
   readDownloadToken,
 } from '../downloads/downloadTokens';
-import { getAttachmentStorageKey, ORIGINAL_FILE_NAME } from './records';
-import { attachments, type AttachmentRow } from './tables';
+import { getKeyMime } from '../media/keys';
+import { getAttachmentStorageKey } from './records';
+import { attachments, type AttachmentRow, type PreviewFiles } from './tables';
 
 const TOKEN_PURPOSE = 'attachment';
-const PREVIEW_CACHE_SECONDS = 3600;
 
 /** An attachment is readable exactly while its comment is. */
 async function getReadableAttachment(
@@ -40,17 +44,6 @@ async function getReadableAttachment(
   return { row, attachment };
 }
 
-function createFileUrl(
-  services: Services,
-  viewer: Viewer,
-  key: string,
-  fileName: string,
-): string {
-  const subject = `${key}/${fileName}`;
-  const token = createDownloadToken(services, viewer, TOKEN_PURPOSE, subject);
-  return `/attachment-files/${token}`;
-}
-
 export async function createAttachmentLink(
   services: Services,
   viewer: Viewer,
@@ -58,7 +51,7 @@ export async function createAttachmentLink(
 ): Promise<DownloadLink> {
   const { attachment } = await getReadableAttachment(services, viewer, key);
   return {
-    url: createFileUrl(services, viewer, key, ORIGINAL_FILE_NAME),
+    url: `/attachment-files/${createDownloadToken(services, viewer, TOKEN_PURPOSE, key)}`,
     fileName: attachment.name,
     sizeBytes: attachment.size,
     mime: attachment.mime,
@@ -71,13 +64,32 @@ export async function getAttachmentPreview(
   key: string,
 ): Promise<AttachmentPreview> {
   const { row } = await getReadableAttachment(services, viewer, key);
-  const { processing, previewFiles } = row;
+  const grant = createMediaGrant(services, getCredential(viewer));
+  const buildUrl = (size: keyof PreviewFiles): string =>
+    buildMediaUrl('', grant, getAttachmentPreviewKey(key, size));
   return {
-    processing,
-    urls: previewFiles && {
-      thumbnail: createFileUrl(services, viewer, key, previewFiles.thumbnail),
-      screen: createFileUrl(services, viewer, key, previewFiles.screen),
+    processing: row.processing,
+    urls: row.previewFiles && {
+      thumbnail: buildUrl('thumbnail'),
+      screen: buildUrl('screen'),
     },
+  };
+}
+
+export async function resolvePreviewFile(
+  services: Services,
+  viewer: Viewer,
+  key: string,
+  size: keyof PreviewFiles,
+): Promise<SendObjectOptions> {
+  const { row } = await getReadableAttachment(services, viewer, key);
+  const fileName = row.previewFiles?.[size];
+  if (!fileName) {
+    throw createNotFoundError('attachment');
+  }
+  return {
+    key: getAttachmentStorageKey(key, fileName),
+    mime: getKeyMime(fileName),
   };
 }
 
@@ -86,21 +98,16 @@ export async function resolveFileToken(
   services: Services,
   token: string,
 ): Promise<SendObjectOptions> {
-  const { viewer, subject } = await readDownloadToken(
+  const { viewer, subject: key } = await readDownloadToken(
     services,
     TOKEN_PURPOSE,
     token,
   );
-  const [key = '', fileName = ''] = subject.split('/');
   const { attachment } = await getReadableAttachment(services, viewer, key);
-  const storageKey = getAttachmentStorageKey(key, fileName);
-  if (fileName === ORIGINAL_FILE_NAME) {
-    const { mime, name } = attachment;
-    return { key: storageKey, mime, fileName: name, forceDownload: true };
-  }
   return {
-    key: storageKey,
-    mime: getMimeType(fileName) ?? attachment.mime,
-    maxAgeSeconds: PREVIEW_CACHE_SECONDS,
+    key: getAttachmentStorageKey(key),
+    mime: attachment.mime,
+    fileName: attachment.name,
+    forceDownload: true,
   };
 }

@@ -7,15 +7,13 @@ import { matchAnyId, type Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
 import { attachments, type AttachmentRow } from './tables';
 
-export const ORIGINAL_FILE_NAME = 'original';
-
 export function getAttachmentPrefix(key: string): string {
   return `attachments/${key}`;
 }
 
 export function getAttachmentStorageKey(
   key: string,
-  fileName = ORIGINAL_FILE_NAME,
+  fileName = 'original',
 ): string {
   return `${getAttachmentPrefix(key)}/${fileName}`;
 }

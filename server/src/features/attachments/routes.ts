@@ -6,6 +6,7 @@ import {
 } from '../../../../domain/schemas/comments';
 import { idSchema } from '../../../../domain/schemas/common';
 import { downloadLinkSchema } from '../../../../domain/schemas/downloads';
+import { createNotFoundError } from '../../platform/http/errors';
 import {
   BINARY_BODY,
   createRouter,
@@ -13,10 +14,13 @@ import {
 } from '../../platform/http/router';
 import { OBJECT_REPLIES, sendObject } from '../../platform/storage/sendObject';
 import { NO_TOKEN, USERS_AND_VISITORS } from '../access/routeRules';
+import { findViewerByMediaGrant } from '../access/tokens';
+import { MEDIA_MAX_AGE_SECONDS } from '../media/routes';
 import {
   createAttachmentLink,
   getAttachmentPreview,
   resolveFileToken,
+  resolvePreviewFile,
 } from './links';
 import { receiveAttachment } from './receiveAttachment';
 
@@ -86,7 +90,7 @@ attachmentRoutes.openapi(
     ...NO_TOKEN,
     method: 'get',
     path: '/attachment-files/{token}',
-    summary: 'Download an attachment or its preview',
+    summary: 'Download an attachment',
     request: { params: z.object({ token: z.string() }) },
     responses: OBJECT_REPLIES,
   }),
@@ -96,5 +100,33 @@ attachmentRoutes.openapi(
       context,
       await resolveFileToken(context.var.services, token),
     );
+  },
+);
+
+attachmentRoutes.openapi(
+  createRoute({
+    ...NO_TOKEN,
+    method: 'get',
+    path: '/media/{grant}/attachments/{key}/{size}',
+    summary: "Read an image attachment's preview",
+    request: {
+      params: keyParamsSchema.extend({
+        grant: z.string(),
+        size: z.enum(['thumbnail', 'screen']),
+      }),
+    },
+    responses: OBJECT_REPLIES,
+  }),
+  async context => {
+    const { services } = context.var;
+    const { grant, key, size } = context.req.valid('param');
+    const viewer = await findViewerByMediaGrant(services, grant);
+    if (!viewer) {
+      throw createNotFoundError('attachment');
+    }
+    return sendObject(context, {
+      ...(await resolvePreviewFile(services, viewer, key, size)),
+      maxAgeSeconds: MEDIA_MAX_AGE_SECONDS[viewer.kind],
+    });
   },
 );

@@ -1,11 +1,11 @@
 import { sql } from 'drizzle-orm';
-import type { Decision } from '../../../../domain/schemas/assets';
+import type { Decision, Status } from '../../../../domain/schemas/assets';
 import { getAuthorColumns } from '../access/authors';
 import type { AuthorizedWrite } from '../sync/writeProject';
 
 export async function insertDecisions(
   { tx, projectId, revision, access }: AuthorizedWrite,
-  targets: Pick<Decision, 'assetId' | 'versionId'>[],
+  targets: { assetId: string; versionId: string; previousStatus: Status }[],
   status: Decision['status'],
   decidedAt: Date,
 ): Promise<void> {
@@ -14,11 +14,12 @@ export async function insertDecisions(
   const shareId = viewer.kind === 'visitor' ? viewer.share.id : null;
   await tx.execute(sql`
     insert into decisions (project_id, asset_id, version_id, author_user_id, author_visit_id,
-      share_id, status, revision, created_at)
+      share_id, status, revision, created_at, previous_status)
     select ${projectId}, asset_id, version_id, ${authorUserId}, ${authorVisitId},
-      ${shareId}, ${status}, ${revision}, ${decidedAt.toISOString()}
+      ${shareId}, ${status}, ${revision}, ${decidedAt.toISOString()}, previous_status
     from unnest(
       ${sql.param(targets.map(target => target.assetId))}::uuid[],
-      ${sql.param(targets.map(target => target.versionId))}::uuid[]
-    ) as target(asset_id, version_id)`);
+      ${sql.param(targets.map(target => target.versionId))}::uuid[],
+      ${sql.param(targets.map(target => target.previousStatus))}::text[]
+    ) as target(asset_id, version_id, previous_status)`);
 }

@@ -1,4 +1,5 @@
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { STATUSES } from '../../../../domain/schemas/assets';
 import {
   createIdColumn,
   createRevisionColumn,
@@ -18,6 +19,8 @@ export const decisions = pgTable(
     ...createAuthorColumns(),
     shareId: uuid().references(() => shares.id),
     status: text({ enum: ['approved', 'rejected'] }).notNull(),
+    /** The asset's Status before the decision: the only one that a reviewer's Undo may set. */
+    previousStatus: text({ enum: STATUSES }),
     /** Set when its author undoes the edit that made it. */
     withdrawn: boolean().notNull().default(false),
     revision: createRevisionColumn(),
@@ -32,3 +35,4 @@ export const decisions = pgTable(
     index().on(table.authorVisitId),
   ],
 );
+export type DecisionRow = typeof decisions.$inferSelect;

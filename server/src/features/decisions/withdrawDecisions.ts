@@ -1,18 +1,18 @@
-import { and, desc, eq, inArray, not, sql } from 'drizzle-orm';
+import { and, desc, eq, not, sql } from 'drizzle-orm';
 import type { Decision } from '../../../../domain/schemas/assets';
 import { matchAnyId } from '../../platform/database';
 import type { AuthorizedWrite } from '../sync/writeProject';
-import { decisions } from './tables';
+import { decisions, type DecisionRow } from './tables';
 
-/** Withdraws the viewer's latest decision of `status` on each target. */
-export async function withdrawDecisions(
-  { tx, revision, access }: AuthorizedWrite,
+/** The viewer's latest decision of `status` on each target. */
+export function listOwnLatestDecisions(
+  { tx, access }: AuthorizedWrite,
   targets: Pick<Decision, 'versionId'>[],
   status: Decision['status'],
-): Promise<void> {
+): Promise<DecisionRow[]> {
   const versionIds = targets.map(target => target.versionId);
-  const latestIds = tx
-    .selectDistinctOn([decisions.versionId], { id: decisions.id })
+  return tx
+    .selectDistinctOn([decisions.versionId])
     .from(decisions)
     .where(
       and(
@@ -23,8 +23,15 @@ export async function withdrawDecisions(
       ),
     )
     .orderBy(decisions.versionId, desc(decisions.revision));
+}
+
+export async function withdrawDecisions(
+  { tx, revision }: AuthorizedWrite,
+  rows: DecisionRow[],
+): Promise<void> {
+  const ids = rows.map(row => row.id);
   await tx
     .update(decisions)
     .set({ withdrawn: true, revision })
-    .where(inArray(decisions.id, latestIds));
+    .where(matchAnyId(decisions.id, ids));
 }

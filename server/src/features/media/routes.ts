@@ -11,7 +11,7 @@ import { getKeyMime, toStorageKey } from './keys';
 import { canReadMediaKey } from './mediaAccess';
 
 // A user's cache serves offline browsing. A visitor's must not outlast the share by much.
-const MAX_AGE_SECONDS: Record<Viewer['kind'], number> = {
+export const MEDIA_MAX_AGE_SECONDS: Record<Viewer['kind'], number> = {
   user: 365 * 24 * 3600,
   visitor: 600,
 };
@@ -47,7 +47,7 @@ mediaRoutes.openapi(
     return sendObject(context, {
       key: toStorageKey(key),
       mime: getKeyMime(key),
-      maxAgeSeconds: MAX_AGE_SECONDS[viewer.kind],
+      maxAgeSeconds: MEDIA_MAX_AGE_SECONDS[viewer.kind],
     });
   },
 );

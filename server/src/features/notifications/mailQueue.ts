@@ -1,4 +1,4 @@
-import { and, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 import { z } from 'zod';
 import { matchAnyId, type Executor } from '../../platform/database';
