@@ -4,7 +4,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { S3 } from '@aws-sdk/client-s3';
-import pRetry from 'p-retry';
+import { retry } from 'es-toolkit';
 import { findFreePort } from './productionServer';
 
 const BUCKET = 'circletake';
@@ -82,10 +82,9 @@ export async function startSeaweedServer() {
     credentials: CREDENTIALS,
   });
   try {
-    await pRetry(() => client.createBucket({ Bucket: BUCKET }), {
+    await retry(() => client.createBucket({ Bucket: BUCKET }), {
       retries: 360,
-      factor: 1,
-      minTimeout: 250,
+      delay: 250,
     });
   } catch (error) {
     await stop();
