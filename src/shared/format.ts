@@ -6,6 +6,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 import prettyBytes from 'pretty-bytes';
 import type { Author } from '../../domain/schemas/assets';
+import type { Member } from '../../domain/schemas/members';
 import { i18n } from '../i18n';
 
 /** `Jan 12`, with the year when it is not this one. Takes an instant or a `YYYY-MM-DD` date. */
@@ -52,4 +53,9 @@ export function formatAuthorName({
     return i18n.t('deletedUser');
   }
   return authorIsGuest ? i18n.t('guestName', { name: authorName }) : authorName;
+}
+
+/** An invited person has only an address. */
+export function formatMemberName({ displayName, email }: Member): string {
+  return displayName || email;
 }

@@ -37,6 +37,12 @@ export const PLAYER_ROUTE_OPTIONS: NativeStackNavigationOptions = {
 type PlayerParams = AccountStackParams['Player'];
 type PlayerNavigation = NativeStackNavigationProp<AccountStackParams, 'Player'>;
 
+/** Sign-in covers the Player without taking the navigator's focus. */
+function useIsOnScreen(): boolean {
+  const { isExpired } = useSessionState();
+  return useIsFocused() && !isExpired;
+}
+
 /** For an asset opened without a list: stores its folder's saved order as the route's list. */
 function FolderListLoader({ projectId, assetId }: PlayerParams): ReactNode {
   const navigation = useNavigation<PlayerNavigation>();
@@ -64,10 +70,8 @@ function FolderListLoader({ projectId, assetId }: PlayerParams): ReactNode {
 function ListPlayer(params: PlayerParams): ReactNode {
   const { projectId, assetId, assetListId, commentId, versionId } = params;
   const navigation = useNavigation<PlayerNavigation>();
-  const isFocused = useIsFocused();
+  const isOnScreen = useIsOnScreen();
   const goBack = useGoBack();
-  // Sign-in covers the Player without taking the navigator's focus.
-  const { isExpired } = useSessionState();
   const canShare = usePermissions(projectId).includes('manageShares');
   const [assetList] = useState(() => findAssetList(assetListId));
 
@@ -95,7 +99,7 @@ function ListPlayer(params: PlayerParams): ReactNode {
       initialAssetId={assetId}
       initialCommentId={commentId}
       initialVersionId={versionId}
-      isActive={isFocused && !isExpired}
+      isActive={isOnScreen}
       onAssetChange={shownAssetId => {
         markAssetViewed(assetListId, shownAssetId);
         updateParams(shownAssetId);
@@ -118,10 +122,10 @@ function ListPlayer(params: PlayerParams): ReactNode {
 }
 
 export function PlayerRoute({ route }: ScreenProps<'Player'>): ReactNode {
-  const isFocused = useIsFocused();
+  const isOnScreen = useIsOnScreen();
   return (
     <ThemeScope scheme="dark">
-      {isFocused && <StatusBar barStyle="light-content" />}
+      {isOnScreen && <StatusBar barStyle="light-content" />}
       <ListPlayer key={route.params.assetListId} {...route.params} />
     </ThemeScope>
   );

@@ -160,12 +160,14 @@ const useStyles = defineStyles(colors => ({
   },
   badge: {
     position: 'absolute',
-    top: 3,
+    top: 1,
     left: '50%',
-    minWidth: 16,
+    minWidth: 20,
     paddingHorizontal: 4,
     paddingVertical: 1,
-    borderRadius: 8,
+    borderRadius: 10,
+    borderWidth: 2,
+    borderColor: colors.panel,
     backgroundColor: colors.tint,
   },
 }));

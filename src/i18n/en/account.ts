@@ -48,7 +48,7 @@ export const account = {
     here: 'Sign out',
     hereTitle: 'Sign out?',
     hereMessage:
-      'Your projects and offline files are removed from this device.',
+      'Offline copies are removed from this device. Your projects stay on the server.',
     everywhere: 'Sign out everywhere',
     everywhereTitle: 'Sign out everywhere?',
     everywhereMessage:

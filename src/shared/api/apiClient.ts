@@ -12,13 +12,28 @@ export interface Credentials {
   renewToken(rejectedToken: string): Promise<void>;
 }
 
-export interface RequestOptions {
+interface RequestOptions {
   body?: unknown;
   params?: Record<string, string | number | boolean | undefined>;
   signal?: AbortSignal;
 }
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+export function validateReply<Schema extends z.ZodType>(
+  data: unknown,
+  replySchema: Schema,
+): z.infer<Schema> {
+  const reply = replySchema.safeParse(data);
+  if (!reply.success) {
+    throw new RequestError(
+      null,
+      'invalid_reply',
+      i18n.t('errors.invalidReply'),
+    );
+  }
+  return reply.data;
+}
 
 /** One server, as one viewer. Every reply is checked against a schema. */
 export class ApiClient {
@@ -46,15 +61,7 @@ export class ApiClient {
     const data = await this.runWithToken(token =>
       this.sendOnce(method, path, options, token),
     );
-    const reply = replySchema.safeParse(data);
-    if (!reply.success) {
-      throw new RequestError(
-        null,
-        'invalid_reply',
-        i18n.t('errors.invalidReply'),
-      );
-    }
-    return reply.data;
+    return validateReply(data, replySchema);
   }
 
   /** Runs `send`; if it throws a 401 `RequestError`, renews the token and runs it once more. */

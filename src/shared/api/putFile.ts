@@ -2,7 +2,7 @@ import { attempt } from 'es-toolkit';
 import type { z } from 'zod';
 import { errorSchema } from '../../../domain/schemas/common';
 import { i18n } from '../../i18n';
-import type { ApiClient } from './apiClient';
+import { validateReply, type ApiClient } from './apiClient';
 import { RequestError } from './requestError';
 import {
   DEFAULT_MIME,
@@ -19,15 +19,7 @@ function parseReply<Schema extends z.ZodType>(
 ): z.infer<Schema> {
   const [, json] = attempt((): unknown => JSON.parse(body));
   if (status >= 200 && status < 300) {
-    const reply = replySchema.safeParse(json);
-    if (!reply.success) {
-      throw new RequestError(
-        null,
-        'invalid_reply',
-        i18n.t('errors.invalidReply'),
-      );
-    }
-    return reply.data;
+    return validateReply(json, replySchema);
   }
   const error = errorSchema.safeParse(json);
   if (error.success) {

@@ -5,7 +5,7 @@ import { i18n } from '../../i18n';
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
 /** Whether `status` is a definite refusal; every other failure is worth retrying later. */
-export function isRefusalStatus(status: number | null): boolean {
+function isRefusalStatus(status: number | null): boolean {
   return (
     status !== null &&
     status >= 400 &&

@@ -1,11 +1,8 @@
 import { i18n } from '../../i18n';
 import { RequestError } from './requestError';
-import {
-  DownloadError,
-  type TransferOptions,
-} from '../device/files';
+import { DownloadError, type TransferOptions } from '../device/files';
 
-export const STALL_TIMEOUT_MS = 15_000;
+const STALL_TIMEOUT_MS = 15_000;
 
 /**
  * Runs a device's transfer, and aborts it after `STALL_TIMEOUT_MS` without progress.

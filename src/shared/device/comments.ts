@@ -8,7 +8,7 @@ export interface WebPageProps {
 }
 
 /** A phone shows a link inside the app; a browser opens a tab. */
-export type LinkViewer =
+type LinkViewer =
   | { kind: 'embedded'; WebPage: ComponentType<WebPageProps> }
   | { kind: 'external'; openUrl(url: string): void };
 

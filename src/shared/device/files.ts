@@ -35,7 +35,7 @@ export interface FileDropHandlers {
   onDrop(result: PickResult): void;
 }
 
-export interface PickerServices {
+interface PickerServices {
   /** Never rejects. It may return more than `options.limit` files. */
   pickFiles(source: PickSource, options: PickOptions): Promise<PickResult>;
   openPermissionSettings?(): Promise<void>;
@@ -95,7 +95,7 @@ export class DownloadError extends Error {
   }
 }
 
-export interface DownloadServices {
+interface DownloadServices {
   /** The caller releases the result. */
   downloadFile(
     remote: RemoteFile,
@@ -130,6 +130,8 @@ export interface UploadActivity {
 export interface BackgroundServices {
   /** Keeps uploads running as far as the platform allows. Null ends that. */
   setUploadActivity(activity: UploadActivity | null): void;
+  /** Stops the screen from locking, which would suspend the app. Returns the release function. */
+  keepScreenAwake?(): () => void;
   /** Reports when the system freezes the app and its connections. Returns the unsubscribe function. */
   watchSuspension?(listener: (isSuspended: boolean) => void): () => void;
 }

@@ -44,7 +44,7 @@ export interface KeyPress {
   hasShift: boolean;
 }
 
-export interface WheelZoom {
+interface WheelZoom {
   scaleChange: number;
   /** The pointer's position in the watched view. */
   x: number;

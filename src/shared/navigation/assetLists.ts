@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 const MAX_STORED_LISTS = 8;
 
 /** An ordered list that one screen hands to another. It is too long for route parameters. */
-export interface AssetList {
+interface AssetList {
   assetIds: string[];
   /** Set by the Player, so that the Browser can return to it. */
   lastViewedAssetId?: string;

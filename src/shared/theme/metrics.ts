@@ -8,3 +8,6 @@ export const TABLET_MIN_WIDTH = 768;
 
 /** The widest that a form, sheet or settings list gets. */
 export const READABLE_WIDTH = 560;
+
+/** The widest that a list of rows with thumbnails gets. */
+export const LIST_WIDTH = TABLET_MIN_WIDTH;

@@ -48,7 +48,7 @@ export type Colors = typeof DARK_COLORS & TintColors;
 export type ColorName = keyof Colors;
 
 export const TINT_NAMES = ['blue', 'teal', 'violet', 'rose', 'amber'] as const;
-export type TintName = (typeof TINT_NAMES)[number];
+type TintName = (typeof TINT_NAMES)[number];
 
 function createTint(
   [darkTint, darkWash]: [string, string],
@@ -85,3 +85,5 @@ export const AVATAR_COLORS = [
   '#a03d63',
   '#5d6a22',
 ];
+
+export const NAMELESS_AVATAR_COLOR = DARK_COLORS.inkFaint;

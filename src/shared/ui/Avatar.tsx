@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useDevice } from '../device/device';
-import { AVATAR_COLORS, MEDIA_COLORS } from '../theme/palette';
+import {
+  AVATAR_COLORS,
+  MEDIA_COLORS,
+  NAMELESS_AVATAR_COLOR,
+} from '../theme/palette';
 import { Icon } from './Icon';
 
 interface Props {
@@ -13,9 +17,9 @@ interface Props {
 
 function getInitials(name: string): string {
   const [firstWord = [], ...otherWords] = name
-    .trim()
     .split(/\s+/)
-    .map(word => Array.from(word));
+    .map((word): string[] => word.match(/[\p{L}\p{N}]/gu) ?? [])
+    .filter(word => word.length > 0);
   const lastWord = otherWords.at(-1);
   const letters = lastWord
     ? [firstWord[0], lastWord[0]]
@@ -24,7 +28,10 @@ function getInitials(name: string): string {
 }
 
 export function getAvatarColor(name: string | null): string | undefined {
-  const checksum = Array.from(name ?? '').reduce(
+  if (!name) {
+    return NAMELESS_AVATAR_COLOR;
+  }
+  const checksum = Array.from(name).reduce(
     (sum, letter) => sum + letter.charCodeAt(0),
     0,
   );
@@ -33,6 +40,7 @@ export function getAvatarColor(name: string | null): string | undefined {
 
 export function Avatar({ name, imageUrl, size = 28 }: Props): ReactNode {
   const { CachedImage } = useDevice();
+  const initials = getInitials(name ?? '');
   const shape = {
     width: size,
     height: size,
@@ -41,12 +49,12 @@ export function Avatar({ name, imageUrl, size = 28 }: Props): ReactNode {
   };
   return (
     <View aria-hidden style={[styles.avatar, shape]}>
-      {name ? (
+      {initials ? (
         <Text
           allowFontScaling={false}
           style={[styles.initials, { fontSize: size * 0.4 }]}
         >
-          {getInitials(name)}
+          {initials}
         </Text>
       ) : (
         <Icon name="person" size={size * 0.6} fill={MEDIA_COLORS.onOverlay} />

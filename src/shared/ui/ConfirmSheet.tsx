@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { Button } from './Button';
 import { InlineError } from './InlineError';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { useSheetSubmission } from './useSheetSubmission';
 
 interface Props {
   visible: boolean;
@@ -32,10 +32,9 @@ export function ConfirmSheet({
   onClose,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const confirmation = useMutation({
-    mutationFn: async () => onConfirm(),
-    onSuccess: () => onClose(),
-  });
+  const confirmation = useSheetSubmission({ visible, onClose }, () =>
+    onConfirm(),
+  );
   return (
     <Sheet
       visible={visible}

@@ -7,7 +7,10 @@ import {
 } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface Props<Values extends FieldValues, Output> extends TextFieldProps {
+export interface FormFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends TextFieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }
@@ -18,7 +21,7 @@ export function FormField<Values extends FieldValues, Output>({
   name,
   error,
   ...fieldProps
-}: Props<Values, Output>): ReactNode {
+}: FormFieldProps<Values, Output>): ReactNode {
   'use no memo';
   const { field, fieldState } = useController({ control, name });
   return (

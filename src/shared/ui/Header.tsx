@@ -9,7 +9,7 @@ import { Text } from './Text';
 /** A notice that every header shows beneath itself, such as the offline banner. */
 export const HeaderNoticeContext = createContext<ReactNode>(null);
 
-export interface HeaderProps {
+interface HeaderProps {
   /** A string, or a control in place of the title. */
   title: ReactNode;
   subtitle?: string;

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Text } from './Text';
 
 export function InlineError({
@@ -6,6 +7,7 @@ export function InlineError({
 }: {
   message: string | null | undefined;
 }): ReactNode {
+  useAnnouncement(message);
   if (!message) {
     return null;
   }

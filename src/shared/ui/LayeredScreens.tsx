@@ -8,7 +8,8 @@ const COVERED_STYLE = Platform.select<ViewStyle>({ web: { display: 'none' } });
 interface Props {
   /** Covers `children`, which keep their state and scroll position. */
   overlay: ReactNode;
-  onCloseOverlay: () => void;
+  /** Takes over Android's Back while the overlay shows. */
+  onCloseOverlay?: () => void;
   children: ReactNode;
 }
 
@@ -19,7 +20,9 @@ export function LayeredScreens({
   children,
 }: Props): ReactNode {
   const isCovered = Boolean(overlay);
-  useHardwareBack(isCovered, onCloseOverlay);
+  useHardwareBack(isCovered && onCloseOverlay !== undefined, () =>
+    onCloseOverlay?.(),
+  );
   return (
     <View style={styles.container}>
       <View

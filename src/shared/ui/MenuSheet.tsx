@@ -1,4 +1,8 @@
-import { useRef, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useDeferredAction } from '../hooks/useDeferredAction';
+import { SPACE } from '../theme/metrics';
+import { defineStyles } from '../theme/theme';
 import { Icon } from './Icon';
 import { Row, type RowProps } from './Row';
 import { Sheet } from './Sheet';
@@ -9,6 +13,8 @@ export interface MenuItem extends Pick<
 > {
   /** Set it, true or false, on the options of a single choice. */
   selected?: boolean;
+  /** Draws a hairline above the item. */
+  startsGroup?: boolean;
   onSelect: () => void;
 }
 
@@ -27,21 +33,16 @@ export function MenuSheet({
   items,
   onClose,
 }: Props): ReactNode {
-  const pendingAction = useRef<(() => void) | null>(null);
+  const styles = useStyles();
+  const { deferAction, runDeferredAction } = useDeferredAction();
 
   const selectItem = (item: MenuItem): void => {
     onClose();
     if (item.selected === undefined) {
-      pendingAction.current = item.onSelect;
+      deferAction(item.onSelect);
     } else {
       item.onSelect();
     }
-  };
-
-  const runPendingAction = (): void => {
-    const action = pendingAction.current;
-    pendingAction.current = null;
-    action?.();
   };
 
   return (
@@ -49,26 +50,36 @@ export function MenuSheet({
       visible={visible}
       title={title}
       onClose={onClose}
-      onClosed={runPendingAction}
+      onClosed={runDeferredAction}
     >
       {items.map(
         (item, index) =>
           item && (
-            <Row
-              key={index}
-              label={item.label}
-              description={item.description}
-              icon={item.icon}
-              leading={item.leading}
-              color={item.color}
-              disabled={item.disabled}
-              role={item.selected === undefined ? 'button' : 'radio'}
-              aria-checked={item.selected}
-              trailing={item.selected && <Icon name="check" color="tint" />}
-              onPress={() => selectItem(item)}
-            />
+            <Fragment key={index}>
+              {item.startsGroup && <View style={styles.divider} />}
+              <Row
+                label={item.label}
+                description={item.description}
+                icon={item.icon}
+                leading={item.leading}
+                color={item.color}
+                disabled={item.disabled}
+                role={item.selected === undefined ? 'button' : 'radio'}
+                aria-checked={item.selected}
+                trailing={item.selected && <Icon name="check" color="tint" />}
+                onPress={() => selectItem(item)}
+              />
+            </Fragment>
           ),
       )}
     </Sheet>
   );
 }
+
+const useStyles = defineStyles(colors => ({
+  divider: {
+    height: 1,
+    marginVertical: SPACE.xs,
+    backgroundColor: colors.line,
+  },
+}));

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -7,14 +7,20 @@ import { SPACE } from '../theme/metrics';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { TextField, type TextFieldProps } from './TextField';
+import { useSheetSubmission } from './useSheetSubmission';
 
-interface FormProps<Value> {
+interface FormProps {
   label: string;
   submitLabel: string;
   initialText?: string;
+  inputProps?: Partial<TextFieldProps>;
+}
+
+interface Props<Value> extends FormProps {
+  visible: boolean;
+  title: string;
   /** Parses the text; its first issue is shown inline. */
   schema: z.ZodType<Value, string>;
-  inputProps?: Partial<TextFieldProps>;
   /** The sheet closes when this resolves. If it rejects, the text stays and the error shows. */
   onSubmit: (value: Value) => unknown;
   onClose: () => void;
@@ -26,20 +32,16 @@ function describeError(error: Error): string | undefined {
     : getErrorMessage(error);
 }
 
-function PromptForm<Value>({
+function PromptForm({
   label,
   submitLabel,
   initialText = '',
-  schema,
   inputProps,
-  onSubmit,
-  onClose,
-}: FormProps<Value>): ReactNode {
+  submission,
+}: FormProps & {
+  submission: UseMutationResult<unknown, Error, string>;
+}): ReactNode {
   const [text, setText] = useState(initialText);
-  const submission = useMutation({
-    mutationFn: async (typedText: string) => onSubmit(schema.parse(typedText)),
-    onSuccess: () => onClose(),
-  });
   const submitText = (): void => {
     if (!submission.isPending) {
       submission.mutate(text);
@@ -73,11 +75,22 @@ function PromptForm<Value>({
 export function PromptSheet<Value>({
   visible,
   title,
+  schema,
+  onSubmit,
+  onClose,
   ...formProps
-}: FormProps<Value> & { visible: boolean; title: string }): ReactNode {
+}: Props<Value>): ReactNode {
+  const submission = useSheetSubmission({ visible, onClose }, (text: string) =>
+    onSubmit(schema.parse(text)),
+  );
   return (
-    <Sheet visible={visible} title={title} onClose={formProps.onClose}>
-      <PromptForm {...formProps} />
+    <Sheet
+      visible={visible}
+      title={title}
+      onClose={onClose}
+      onClosed={submission.reset}
+    >
+      <PromptForm {...formProps} submission={submission} />
     </Sheet>
   );
 }

@@ -69,7 +69,7 @@ export function Row({
 
 const styles = StyleSheet.create({
   row: { minHeight: 46, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  labels: { flex: 1, paddingVertical: SPACE.xs },
+  labels: { flex: 1, paddingVertical: SPACE.sm },
   value: { maxWidth: '55%' },
   chevron: { marginLeft: -SPACE.sm, marginRight: -4 },
 });

@@ -1,11 +1,15 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
-import { useSheetPresence } from './useSheetPresence';
+import {
+  createSheetLock,
+  SheetLockContext,
+  useSheetPresence,
+} from './useSheetPresence';
 
-export interface SheetProps extends SheetPanelProps {
+interface SheetProps extends SheetPanelProps {
   visible: boolean;
   /** Called once the sheet is gone. Open system pickers and the share sheet from here. */
   onClosed?: () => void;
@@ -18,6 +22,7 @@ export function Sheet({
   ...panelProps
 }: SheetProps): ReactNode {
   const { phase, handleNativeDismiss } = useSheetPresence(visible, onClosed);
+  const [nestedSheetLock] = useState(createSheetLock);
   if (phase === 'closed') {
     return null;
   }
@@ -35,7 +40,9 @@ export function Sheet({
       {/* A modal is its own native window, with its own insets and gesture root. */}
       <SafeAreaProvider>
         <GestureHandlerRootView style={styles.root}>
-          <SheetPanel {...panelProps} isOpen={phase === 'open'} />
+          <SheetLockContext value={nestedSheetLock}>
+            <SheetPanel {...panelProps} isOpen={phase === 'open'} />
+          </SheetLockContext>
         </GestureHandlerRootView>
       </SafeAreaProvider>
     </Modal>

@@ -6,7 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { RADIUS, SPACE } from '../theme/metrics';
+import { LIST_WIDTH, RADIUS, SPACE } from '../theme/metrics';
 import { defineStyles, useTheme } from '../theme/theme';
 
 export function SkeletonBlock({
@@ -16,6 +16,16 @@ export function SkeletonBlock({
 }): ReactNode {
   const styles = useStyles();
   return <View style={[styles.block, style]} />;
+}
+
+export function SkeletonLines(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.lines}>
+      <SkeletonBlock style={styles.firstLine} />
+      <SkeletonBlock style={styles.secondLine} />
+    </View>
+  );
 }
 
 export function Spinner(): ReactNode {
@@ -49,10 +59,7 @@ export function SkeletonList({
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <SkeletonBlock style={thumbnailSize} />
-          <View style={styles.lines}>
-            <SkeletonBlock style={styles.firstLine} />
-            <SkeletonBlock style={styles.secondLine} />
-          </View>
+          <SkeletonLines />
         </View>
       ))}
       <Spinner />
@@ -63,7 +70,13 @@ export function SkeletonList({
 const useStyles = defineStyles(colors => ({
   block: { borderRadius: RADIUS.sm, backgroundColor: colors.well },
   spinner: { margin: SPACE.md },
-  list: { flex: 1, overflow: 'hidden' },
+  list: {
+    flex: 1,
+    width: '100%',
+    maxWidth: LIST_WIDTH,
+    alignSelf: 'center',
+    overflow: 'hidden',
+  },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -71,7 +84,7 @@ const useStyles = defineStyles(colors => ({
     paddingHorizontal: SPACE.md,
     paddingVertical: 12,
   },
-  lines: { flex: 1, gap: 8 },
+  lines: { flexGrow: 1, gap: 8 },
   firstLine: { width: '60%', height: 14 },
   secondLine: { width: '35%', height: 10 },
 }));

@@ -9,6 +9,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   /** Keeps the label for screen readers only. */
   hideLabel?: boolean;
+  /** Large, spaced figures. */
+  isCode?: boolean;
   hint?: string;
   error?: string | null;
   leading?: ReactNode;
@@ -19,6 +21,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 export function TextField({
   label,
   hideLabel,
+  isCode,
   hint,
   error,
   leading,
@@ -40,6 +43,7 @@ export function TextField({
       <View
         style={[
           styles.box,
+          inputProps.readOnly && styles.readOnlyBox,
           isFocused && styles.focused,
           Boolean(error) && styles.invalid,
         ]}
@@ -59,7 +63,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            inputProps.readOnly && styles.readOnlyText,
+            isCode && styles.code,
+          ]}
         />
         {trailing}
       </View>
@@ -83,6 +92,7 @@ const useStyles = defineStyles(colors => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.well,
   },
+  readOnlyBox: { backgroundColor: 'transparent' },
   focused: { borderColor: colors.tint },
   invalid: { borderColor: colors.rejected },
   leading: { paddingLeft: SPACE.sm, marginRight: -4 },
@@ -97,4 +107,12 @@ const useStyles = defineStyles(colors => ({
     color: colors.ink,
   },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
+  readOnlyText: { color: colors.inkSoft },
+  code: {
+    fontSize: 24,
+    fontWeight: '600',
+    fontVariant: ['tabular-nums'],
+    letterSpacing: 8,
+    textAlign: 'center',
+  },
 }));

@@ -1,15 +1,16 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createRequiredContext } from '../createRequiredContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { RADIUS, READABLE_WIDTH, SPACE } from '../theme/metrics';
 import { defineStyles, ThemeScope } from '../theme/theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
 const DEFAULT_DURATION_MS = 4000;
-// Clears the tab bar and the comment composer.
-const BOTTOM_OFFSET = 68;
+// Clears the tab bar with the upload bar, and the comment composer.
+const BOTTOM_OFFSET = 108;
 const MAX_VISIBLE_TOASTS = 3;
 
 export interface Toast {
@@ -36,6 +37,7 @@ function ToastCard({
 }): ReactNode {
   const styles = useStyles();
   const { id, message, action, expiresAtMs } = toast;
+  useAnnouncement(message);
 
   useEffect(() => {
     const timer = setTimeout(() => onDismiss(id), expiresAtMs - Date.now());
@@ -43,7 +45,11 @@ function ToastCard({
   }, [id, expiresAtMs, onDismiss]);
 
   return (
-    <View role="status" aria-live="polite" style={styles.toast}>
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.toast, !action && styles.passive]}
+    >
       <Text weight="medium" style={styles.message}>
         {message}
       </Text>
@@ -71,10 +77,6 @@ export function ToastProvider({
   const [toasts, setToasts] = useState<ActiveToast[]>([]);
 
   const showToast = (toast: Toast): void => {
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(toast.message);
-    }
     const expiresAtMs = Date.now() + (toast.durationMs ?? DEFAULT_DURATION_MS);
     setToasts(current => {
       // A toast with an action, such as Undo, keeps its full time; plain ones are replaced.
@@ -91,28 +93,42 @@ export function ToastProvider({
   return (
     <ToastContext value={showToast}>
       {children}
-      <View style={[styles.stack, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-        <ThemeScope scheme="dark">
-          {toasts.map(toast => (
-            <ToastCard key={toast.id} toast={toast} onDismiss={dismissToast} />
-          ))}
-        </ThemeScope>
-      </View>
+      <KeyboardAvoidingView behavior="padding" style={styles.anchor}>
+        <View
+          style={[
+            styles.stack,
+            { marginBottom: insets.bottom + BOTTOM_OFFSET },
+          ]}
+        >
+          <ThemeScope scheme="dark">
+            {toasts.map(toast => (
+              <ToastCard
+                key={toast.id}
+                toast={toast}
+                onDismiss={dismissToast}
+              />
+            ))}
+          </ThemeScope>
+        </View>
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
 
 const useStyles = defineStyles(colors => ({
-  stack: {
+  anchor: {
     position: 'absolute',
     left: SPACE.md,
     right: SPACE.md,
+    bottom: 0,
+    pointerEvents: 'box-none',
+  },
+  stack: {
     alignItems: 'center',
     gap: SPACE.xs,
     pointerEvents: 'box-none',
   },
   toast: {
-    width: '100%',
     maxWidth: READABLE_WIDTH,
     minHeight: 48,
     flexDirection: 'row',
@@ -124,5 +140,6 @@ const useStyles = defineStyles(colors => ({
     borderColor: colors.line,
     backgroundColor: colors.well,
   },
-  message: { flex: 1, paddingVertical: SPACE.sm, paddingRight: 12 },
+  passive: { pointerEvents: 'none' },
+  message: { flexShrink: 1, paddingVertical: SPACE.sm, paddingRight: 12 },
 }));

@@ -1,13 +1,28 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useState,
+} from 'react';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export const SHEET_TRANSITION_MS = 180;
 
 // iOS silently drops a modal or picker that is presented while another modal is being dismissed.
 const IOS_DISMISSAL_TIMEOUT_MS = 500;
-const closingSheets = createStore(() => ({ count: 0 }));
+
+type SheetLock = StoreApi<{ ownerId: string | null }>;
+
+export function createSheetLock(): SheetLock {
+  return createStore<{ ownerId: string | null }>(() => ({ ownerId: null }));
+}
+
+/** An iOS window presents one modal at a time, and drops any other. */
+export const SheetLockContext = createContext(createSheetLock());
 
 type Phase = 'closed' | 'open' | 'sliding-out' | 'dismissing';
 
@@ -16,17 +31,24 @@ interface SheetPresence {
   handleNativeDismiss: () => void;
 }
 
-function adjustClosingCount(delta: number): void {
-  closingSheets.setState(({ count }) => ({ count: count + delta }));
+function releaseLock(lock: SheetLock, sheetId: string): void {
+  if (lock.getState().ownerId === sheetId) {
+    lock.setState({ ownerId: null });
+  }
 }
 
-/** The life cycle of a sheet's modal. A sheet opens only once all closing sheets are gone. */
+/** The life cycle of a sheet's modal. A sheet opens only once every sibling sheet is gone. */
 export function useSheetPresence(
   visible: boolean,
   onClosed?: () => void,
 ): SheetPresence {
   const [phase, setPhase] = useState<Phase>('closed');
-  const closingCount = useStore(closingSheets, state => state.count);
+  const sheetId = useId();
+  const lock = useContext(SheetLockContext);
+  const canOpen = useStore(
+    lock,
+    ({ ownerId }) => visible && phase === 'closed' && ownerId === null,
+  );
   if (!visible && phase === 'open') {
     setPhase('sliding-out');
   }
@@ -34,6 +56,7 @@ export function useSheetPresence(
 
   const finishClosing = (): void => {
     setPhase('closed');
+    releaseLock(lock, sheetId);
     onClosed?.();
   };
   const advanceClosing = useEffectEvent(() =>
@@ -42,19 +65,14 @@ export function useSheetPresence(
       : finishClosing(),
   );
 
-  useLayoutEffect(() => {
-    if (isClosing) {
-      adjustClosingCount(1);
-      return () => adjustClosingCount(-1);
-    }
-  }, [isClosing]);
-
   useEffect(() => {
-    // Reads the store directly: a sibling may have started closing in this same commit.
-    if (visible && phase === 'closed' && closingSheets.getState().count === 0) {
+    // Reads the store directly: a sibling may have taken the lock in this same commit.
+    if (canOpen && lock.getState().ownerId === null) {
+      lock.setState({ ownerId: sheetId });
       setPhase('open');
     }
-  }, [visible, phase, closingCount]);
+  }, [canOpen, lock, sheetId]);
+  useEffect(() => () => releaseLock(lock, sheetId), [lock, sheetId]);
 
   useEffect(() => {
     if (isClosing) {

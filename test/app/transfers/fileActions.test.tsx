@@ -109,3 +109,17 @@ test('a device with Downloads and a share sheet lets the user choose', async () 
   expect(device.shareFile).not.toHaveBeenCalled();
   expect(device.releaseFile).toHaveBeenCalledWith(FILE);
 });
+
+test('the screen stays awake only while an export downloads', async () => {
+  const releaseScreen = jest.fn();
+  const device = await renderActions({
+    downloadFile: downloadSlowly,
+    shareFile: jest.fn(async () => {}),
+    keepScreenAwake: jest.fn(() => releaseScreen),
+  });
+  await pressButton('Start export');
+  expect(device.keepScreenAwake).toHaveBeenCalledTimes(1);
+  expect(releaseScreen).not.toHaveBeenCalled();
+  await advanceTime(1000);
+  expect(releaseScreen).toHaveBeenCalledTimes(1);
+});

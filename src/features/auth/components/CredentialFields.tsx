@@ -1,17 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MIN_PASSWORD_LENGTH } from '../../../../domain/schemas/account';
-import { FormField } from '../../../shared/ui/FormField';
+import { FormField, type FormFieldProps } from '../../../shared/ui/FormField';
 import { IconButton } from '../../../shared/ui/IconButton';
 import type { TextFieldProps } from '../../../shared/ui/TextField';
 
 // React Native maps `autoComplete` to iOS content types and Android autofill hints.
-
-interface Props<Values extends FieldValues, Output> extends TextFieldProps {
-  control: Control<Values, unknown, Output>;
-  name: FieldPath<Values>;
-}
 
 const CREDENTIAL_INPUT_PROPS = {
   autoCapitalize: 'none',
@@ -21,7 +16,7 @@ const CREDENTIAL_INPUT_PROPS = {
 } satisfies Partial<TextFieldProps>;
 
 export function EmailField<Values extends FieldValues, Output>(
-  props: Omit<Props<Values, Output>, 'label'>,
+  props: Omit<FormFieldProps<Values, Output>, 'label'>,
 ): ReactNode {
   const { t } = useTranslation('auth');
   return (
@@ -36,12 +31,13 @@ export function EmailField<Values extends FieldValues, Output>(
 }
 
 export function CodeField<Values extends FieldValues, Output>(
-  props: Omit<Props<Values, Output>, 'label'>,
+  props: Omit<FormFieldProps<Values, Output>, 'label'>,
 ): ReactNode {
   const { t } = useTranslation('auth');
   return (
     <FormField
       {...CREDENTIAL_INPUT_PROPS}
+      isCode
       label={t('code.label')}
       inputMode="numeric"
       autoComplete="one-time-code"
@@ -51,7 +47,7 @@ export function CodeField<Values extends FieldValues, Output>(
 }
 
 export function PasswordField<Values extends FieldValues, Output>(
-  props: Props<Values, Output> & {
+  props: FormFieldProps<Values, Output> & {
     autoComplete: 'current-password' | 'new-password';
   },
 ): ReactNode {

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { Member } from '../../../../domain/schemas/members';
 import { useViewer } from '../../../shared/api/viewerContext';
-import { formatDate } from '../../../shared/format';
+import { formatDate, formatMemberName } from '../../../shared/format';
 import { Avatar } from '../../../shared/ui/Avatar';
 import { Row } from '../../../shared/ui/Row';
 import { RowGroup } from '../../../shared/ui/RowGroup';
@@ -27,7 +26,7 @@ function MemberRow({
   const { t } = useTranslation('members');
   const { author } = useViewer();
   const { displayName, email, avatarUrl, role, projectIds, invitedAt } = member;
-  const name = displayName || email;
+  const name = formatMemberName(member);
   const groupName = getGroupName(member);
   return (
     <Row
@@ -45,7 +44,6 @@ function MemberRow({
           : t(`roles.${role}`)
       }
       onPress={onPress}
-      style={styles.row}
     />
   );
 }
@@ -80,7 +78,3 @@ export function MemberGroups({ members, onSelect }: Props): ReactNode {
     );
   });
 }
-
-const styles = StyleSheet.create({
-  row: { minHeight: 56 },
-});

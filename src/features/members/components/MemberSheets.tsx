@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Member } from '../../../../domain/schemas/members';
 import type { WorkspaceRole } from '../../../../domain/schemas/projects';
 import { useViewer } from '../../../shared/api/viewerContext';
+import { formatMemberName } from '../../../shared/format';
 import { ConfirmSheet } from '../../../shared/ui/ConfirmSheet';
 import { Sheet } from '../../../shared/ui/Sheet';
 import { useSync } from '../../../sync/syncContext';
@@ -13,10 +14,6 @@ import { MemberDetails } from './MemberDetails';
 type Confirmation =
   | { type: 'remove' | 'withdraw' | 'leave' }
   | { type: 'stepDown'; role: WorkspaceRole };
-
-function getMemberName(member: Member | undefined): string {
-  return member ? member.displayName || member.email : '';
-}
 
 interface Props {
   /** Undefined closes the sheets. */
@@ -70,7 +67,7 @@ export function MemberSheets({
   const removalType = isSelf ? 'leave' : otherRemovalType;
   const pendingType = pending?.type ?? 'remove';
   const names = {
-    name: getMemberName(pending?.target),
+    name: pending ? formatMemberName(pending.target) : '',
     workspace: workspaceName,
   };
 
@@ -78,7 +75,7 @@ export function MemberSheets({
     <>
       <Sheet
         visible={member !== undefined}
-        title={getMemberName(member)}
+        title={member ? formatMemberName(member) : ''}
         onClose={onClose}
       >
         {member && (

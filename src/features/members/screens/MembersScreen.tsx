@@ -10,7 +10,7 @@ import { Row } from '../../../shared/ui/Row';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScrollBody } from '../../../shared/ui/ScrollBody';
-import { SkeletonList } from '../../../shared/ui/Skeleton';
+import { SettingsSkeleton } from '../../../shared/ui/SettingsSkeleton';
 import { useSyncState } from '../../../sync/syncContext';
 import { useWorkspaceMembers } from '../../../sync/workspaceMembers';
 import { InviteSheet } from '../components/InviteSheet';
@@ -44,9 +44,7 @@ export function MembersScreen({ route }: ScreenProps<'Members'>): ReactNode {
       return error ? (
         <LoadFailure error={error} onRetry={refetch} />
       ) : (
-        <ScrollBody>
-          <SkeletonList />
-        </ScrollBody>
+        <SettingsSkeleton />
       );
     }
     return (

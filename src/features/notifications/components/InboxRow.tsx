@@ -7,6 +7,7 @@ import type {
 } from '../../../../domain/schemas/notifications';
 import { formatClock } from '../../../../domain/timeFormat';
 import { formatAge } from '../../../shared/format';
+import { useCurrentMinute } from '../../../shared/hooks/useCurrentMinute';
 import { SPACE } from '../../../shared/theme/metrics';
 import type { ColorName } from '../../../shared/theme/palette';
 import { defineStyles } from '../../../shared/theme/theme';
@@ -82,11 +83,12 @@ export function InboxRow({ notification, onOpen }: Props): ReactNode {
     projectName,
     updatedAt,
   } = notification;
+  const now = useCurrentMinute();
   const person = usePerson(authorId);
   const { author, predicate } = describeNotification(notification);
   const badge = getActionBadge(action);
   const details = [
-    formatAge(updatedAt, 'long'),
+    formatAge(updatedAt, 'long', now),
     action === 'share_view' && count > 1 && t('viewCount', { count }),
     projectName,
   ];

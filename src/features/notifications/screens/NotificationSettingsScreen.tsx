@@ -5,7 +5,7 @@ import { Header } from '../../../shared/ui/Header';
 import { LoadFailure } from '../../../shared/ui/LoadFailure';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScrollBody } from '../../../shared/ui/ScrollBody';
-import { SkeletonList } from '../../../shared/ui/Skeleton';
+import { SettingsSkeleton } from '../../../shared/ui/SettingsSkeleton';
 import { ChannelMatrix } from '../components/ChannelMatrix';
 import { ProjectMuteList } from '../components/ProjectMuteList';
 import { PushNotice } from '../components/PushNotice';
@@ -17,9 +17,7 @@ function SettingsBody(): ReactNode {
     return error ? (
       <LoadFailure error={error} onRetry={refetch} />
     ) : (
-      <ScrollBody>
-        <SkeletonList />
-      </ScrollBody>
+      <SettingsSkeleton />
     );
   }
   return (

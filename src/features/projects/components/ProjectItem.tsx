@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Project } from '../../../../domain/schemas/projects';
 import { formatAge } from '../../../shared/format';
+import { useCurrentMinute } from '../../../shared/hooks/useCurrentMinute';
 import { RADIUS, SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
 import { Icon } from '../../../shared/ui/Icon';
@@ -22,6 +23,7 @@ interface Props {
 export function ProjectItem({ project, layout, onOpen }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('projects');
+  const now = useCurrentMinute();
   const isRow = layout === 'row';
   return (
     <Touchable onPress={() => onOpen(project)} style={styles[layout]}>
@@ -36,7 +38,7 @@ export function ProjectItem({ project, layout, onOpen }: Props): ReactNode {
         </Text>
         <Text size={12} weight="medium" color="inkSoft">
           {t('assetCount', { count: project.assetCount })} ·{' '}
-          {formatAge(project.updatedAt, 'long')}
+          {formatAge(project.updatedAt, 'long', now)}
         </Text>
         {project.needsReviewCount > 0 && !project.archived && (
           <View style={styles.needsReview}>

@@ -1,13 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Project } from '../../../../domain/schemas/projects';
-import { useIsTablet } from '../../../shared/hooks/useIsTablet';
 import { useSync } from '../../../sync/syncContext';
+import { useColumnCount } from '../hooks/useColumnCount';
 import { CARD_PADDING, ProjectItem } from './ProjectItem';
-
-const MIN_CARD_WIDTH = 256;
 
 interface Props {
   projects: Project[];
@@ -16,9 +14,8 @@ interface Props {
 
 export function ProjectList({ projects, onOpen }: Props): ReactNode {
   const sync = useSync();
-  const isTablet = useIsTablet();
-  const { width } = useWindowDimensions();
-  const columnCount = isTablet ? Math.floor(width / MIN_CARD_WIDTH) : 1;
+  const columnCount = useColumnCount();
+  const isGrid = columnCount > 1;
   const refresh = useMutation({ mutationFn: () => sync.refreshOverview() });
   return (
     <FlashList
@@ -29,14 +26,14 @@ export function ProjectList({ projects, onOpen }: Props): ReactNode {
       renderItem={({ item }) => (
         <ProjectItem
           project={item}
-          layout={isTablet ? 'card' : 'row'}
+          layout={isGrid ? 'card' : 'row'}
           onOpen={onOpen}
         />
       )}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={refresh.isPending}
       onRefresh={() => refresh.mutate()}
-      contentContainerStyle={isTablet ? styles.grid : undefined}
+      contentContainerStyle={isGrid ? styles.grid : undefined}
     />
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Project } from '../../../../domain/schemas/projects';
 import { getErrorMessage } from '../../../shared/api/requestError';
+import { formatMemberName } from '../../../shared/format';
 import { Avatar } from '../../../shared/ui/Avatar';
 import { Row } from '../../../shared/ui/Row';
 import { RowGroup } from '../../../shared/ui/RowGroup';
@@ -45,7 +46,7 @@ export function ProjectReviewers({ project }: { project: Project }): ReactNode {
       {reviewers?.map(reviewer => (
         <ToggleRow
           key={reviewer.id}
-          label={reviewer.displayName || reviewer.email}
+          label={formatMemberName(reviewer)}
           description={
             reviewer.status === 'invited'
               ? t('settings.invited')

@@ -76,6 +76,7 @@ export function WorkspaceSwitcher({
           isAdmin && {
             label: t('workspace.members'),
             icon: 'group-outline',
+            startsGroup: true,
             onSelect: () => navigation.navigate('Members', { workspaceId }),
           },
           isAdmin && {
@@ -91,6 +92,7 @@ export function WorkspaceSwitcher({
           {
             label: t('members:leave.action'),
             icon: 'logout',
+            startsGroup: !isAdmin,
             color: 'rejected',
             onSelect: () => setOpenSheet('leave'),
           },

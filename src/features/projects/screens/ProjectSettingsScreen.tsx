@@ -5,6 +5,7 @@ import { useGoBack } from '../../../shared/navigation/useGoBack';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Header } from '../../../shared/ui/Header';
 import { Screen } from '../../../shared/ui/Screen';
+import { SettingsSkeleton } from '../../../shared/ui/SettingsSkeleton';
 import { useProject } from '../../../sync/overviewHooks';
 import { useSyncState } from '../../../sync/syncContext';
 import { OverviewPlaceholder } from '../components/OverviewPlaceholder';
@@ -20,7 +21,7 @@ export function ProjectSettingsScreen({
 
   const renderBody = (): ReactNode => {
     if (!hasOverview) {
-      return <OverviewPlaceholder />;
+      return <OverviewPlaceholder skeleton={<SettingsSkeleton />} />;
     }
     if (!project?.permissions.includes('manageProject')) {
       return (

@@ -16,6 +16,7 @@ import { createProject } from '../api/projectsApi';
 import { InvitationList } from '../components/InvitationList';
 import { NewWorkspaceSheet } from '../components/NewWorkspaceSheet';
 import { OverviewPlaceholder } from '../components/OverviewPlaceholder';
+import { ProjectListSkeleton } from '../components/ProjectListSkeleton';
 import {
   WorkspaceProjects,
   type ProjectFilter,
@@ -42,7 +43,7 @@ export function ProjectsScreen(): ReactNode {
 
   const renderBody = (): ReactNode => {
     if (!overview) {
-      return <OverviewPlaceholder />;
+      return <OverviewPlaceholder skeleton={<ProjectListSkeleton />} />;
     }
     if (!workspace && overview.canCreateWorkspace) {
       return (

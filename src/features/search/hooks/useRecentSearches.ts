@@ -7,7 +7,7 @@ import { usePreference } from '../../../shared/preferences/preferenceStore';
 const MAX_RECENT_SEARCHES = 10;
 const recentSearchesSchema = z.array(z.string()).catch([]);
 
-export interface RecentSearches {
+interface RecentSearches {
   queries: string[];
   rememberQuery: (query: string) => void;
   clearQueries: () => void;

@@ -8,10 +8,14 @@ import type {
 import { cacheKeys } from '../../../shared/api/cacheKeys';
 import { useApi, useIsOnline } from '../../../shared/api/viewerContext';
 import { useSync, useSyncState } from '../../../sync/syncContext';
+import { useLiveInvalidation } from '../../../sync/useLiveInvalidation';
 import { fetchSearchPage } from '../api/search';
 import { searchCachedItems } from '../searchCachedItems';
 
-export interface Search {
+// Every upload, edit, move and deletion announces `overview.changed`.
+const SEARCH_MESSAGE_TYPES = ['overview.changed', 'ready'] as const;
+
+interface Search {
   /** Undefined until the first results arrive. */
   results: SearchResult[] | undefined;
   error: Error | null;
@@ -26,11 +30,10 @@ export function useSearch(filter: SearchFilter, isVisible: boolean): Search {
   const api = useApi();
   const sync = useSync();
   const isOnline = useIsOnline();
-  const isEnabled = isVisible && isOnline;
   const cachedState = useSyncState(state =>
     isVisible && !isOnline ? state : null,
   );
-  const projects = useSyncState(state => state.overview?.projects);
+  useLiveInvalidation(cacheKeys.search, SEARCH_MESSAGE_TYPES);
 
   const {
     data,
@@ -47,15 +50,8 @@ export function useSearch(filter: SearchFilter, isVisible: boolean): Search {
     initialPageParam: 0,
     getNextPageParam: page => page.nextOffset,
     placeholderData: keepPreviousData,
-    enabled: isEnabled,
+    enabled: isVisible && isOnline,
   });
-
-  // Every upload, edit, move and deletion changes its project's `updatedAt`.
-  useEffect(() => {
-    if (isEnabled && projects) {
-      refetch({ cancelRefetch: false });
-    }
-  }, [projects, isEnabled, refetch]);
 
   useEffect(() => {
     if (isVisible && !isOnline) {

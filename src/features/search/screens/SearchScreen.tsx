@@ -12,7 +12,7 @@ import {
   buildBrowserTarget,
   type TabParams,
 } from '../../../shared/navigation/routes';
-import { READABLE_WIDTH, SPACE } from '../../../shared/theme/metrics';
+import { LIST_WIDTH, SPACE } from '../../../shared/theme/metrics';
 import { Banner } from '../../../shared/ui/Banner';
 import { Chip } from '../../../shared/ui/Chip';
 import { Header, HeaderNoticeContext } from '../../../shared/ui/Header';
@@ -140,7 +140,7 @@ const styles = StyleSheet.create({
   column: {
     flex: 1,
     width: '100%',
-    maxWidth: READABLE_WIDTH,
+    maxWidth: LIST_WIDTH,
     alignSelf: 'center',
   },
   form: { paddingHorizontal: SPACE.md, paddingTop: 12, gap: SPACE.sm },

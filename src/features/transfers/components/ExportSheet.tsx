@@ -14,6 +14,7 @@ import { Text } from '../../../shared/ui/Text';
 import type { Exporter } from '../export/exporter';
 import { useExportDelivery } from '../export/useExportDelivery';
 import { formatByteProgress } from '../formatProgress';
+import { useKeepScreenAwake } from '../hooks/useKeepScreenAwake';
 
 export function ExportSheet({ exporter }: { exporter: Exporter }): ReactNode {
   const styles = useStyles();
@@ -23,6 +24,7 @@ export function ExportSheet({ exporter }: { exporter: Exporter }): ReactNode {
   const { hasChoice, deliverTo, handleSheetShown, handleSheetClosed } =
     useExportDelivery(exporter);
   const totalBytes = state.totalBytes ?? remote?.sizeBytes ?? null;
+  useKeepScreenAwake(phase === 'running');
 
   return (
     <Sheet

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../shared/device/device';
 import { useShowToast } from '../../../shared/ui/Toast';
 import { formatQueueHeadline } from '../formatUploads';
+import { useKeepScreenAwake } from '../hooks/useKeepScreenAwake';
 import { useQueueSummary } from '../hooks/useQueueSummary';
 import { useOfflineState } from '../transfersContext';
 
-/** Tells the device of running uploads, and the user of a failed download, on every screen. */
+/** Tells the device of running transfers, and the user of a failed download, on every screen. */
 export function TransferReporter(): ReactNode {
   const { t } = useTranslation('transfers');
   const { setUploadActivity } = useDevice();
@@ -22,6 +23,8 @@ export function TransferReporter(): ReactNode {
     setUploadActivity(title === null ? null : { title, percent, isPaused });
   }, [setUploadActivity, title, percent, isPaused]);
   useEffect(() => () => setUploadActivity(null), [setUploadActivity]);
+
+  useKeepScreenAwake(useOfflineState(state => state.activeDownload !== null));
 
   const reportDownloadError = useEffectEvent((reason: string) =>
     showToast({ message: t('offline.keepFailed', { reason }) }),

@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../../shared/theme/metrics';
+import { LIST_WIDTH, SPACE } from '../../../shared/theme/metrics';
 import type { ColorName } from '../../../shared/theme/palette';
 import { defineStyles } from '../../../shared/theme/theme';
 import { ProgressBar } from '../../../shared/ui/ProgressBar';
 import { Text } from '../../../shared/ui/Text';
 import { Touchable } from '../../../shared/ui/Touchable';
 
-const MAX_LIST_WIDTH = 720;
-
 export const transferStyles = StyleSheet.create({
-  column: { width: '100%', maxWidth: MAX_LIST_WIDTH, alignSelf: 'center' },
+  column: { width: '100%', maxWidth: LIST_WIDTH, alignSelf: 'center' },
   thumbnail: { width: 56, height: 56 },
 });
 

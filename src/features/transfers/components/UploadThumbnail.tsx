@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Asset } from '../../../../domain/schemas/assets';
 import { MEDIA_KINDS } from '../../../../domain/schemas/media';
+import { cacheKeys } from '../../../shared/api/cacheKeys';
 import { useDevice } from '../../../shared/device/device';
 import { MediaThumbnail } from '../../../shared/ui/MediaThumbnail';
 import { isUnfinished, type Upload } from '../queue/upload';
@@ -18,7 +19,7 @@ export function UploadThumbnail({ upload, asset }: Props): ReactNode {
   const { CachedImage, getPreviewUri } = useDevice();
   const { file } = upload;
   const { data: previewUri } = useQuery({
-    queryKey: ['filePreviews', file.id],
+    queryKey: [...cacheKeys.filePreviews, file.id],
     queryFn: () => getPreviewUri(file),
     enabled: isUnfinished(upload),
     staleTime: Infinity,

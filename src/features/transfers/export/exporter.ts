@@ -8,7 +8,7 @@ import type {
 import { runWithStallTimeout } from '../../../shared/api/stallTimeout';
 import type { RequestLink } from '../fileActionsContext';
 
-export interface ExportState {
+interface ExportState {
   /** `delegated`: the system's download manager has taken over. */
   phase: 'idle' | 'running' | 'delegated' | 'downloaded' | 'failed';
   remote?: RemoteFile;

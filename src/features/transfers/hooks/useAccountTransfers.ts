@@ -6,7 +6,7 @@ import {
   useUploadQueueState,
 } from '../transfersContext';
 
-export interface AccountTransfers {
+interface AccountTransfers {
   /** Queued, running and failed uploads: what signing out would discard. */
   unfinishedUploadCount: number;
   offlineBytes: number;

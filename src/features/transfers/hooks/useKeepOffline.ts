@@ -6,7 +6,7 @@ import { useShowToast } from '../../../shared/ui/Toast';
 import { canKeepOffline } from '../offline/requiredMedia';
 import { TransfersContext } from '../transfersContext';
 
-export interface KeepOffline {
+interface KeepOffline {
   /** False in a share, which has no account to keep media for. */
   isAvailable: boolean;
   /** True from the request on, while the download may still be running. */

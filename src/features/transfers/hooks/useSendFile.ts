@@ -4,7 +4,7 @@ import { useDevice } from '../../../shared/device/device';
 import type { LocalFile, TransferOptions } from '../../../shared/device/files';
 import { putFile } from '../../../shared/api/putFile';
 
-export type SendFile = <Schema extends z.ZodType>(
+type SendFile = <Schema extends z.ZodType>(
   file: LocalFile,
   path: string,
   replySchema: Schema,

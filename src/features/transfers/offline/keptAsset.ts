@@ -18,7 +18,7 @@ export interface KeptAsset {
   supersededKeys: string[];
 }
 
-export type MediaByKey = ReadonlyMap<string, StoredMedia>;
+type MediaByKey = ReadonlyMap<string, StoredMedia>;
 
 export interface OfflineState {
   isLoaded: boolean;

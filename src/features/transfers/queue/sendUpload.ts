@@ -17,7 +17,7 @@ import {
 import { runWithRetries, type RetryContext } from './retryPolicy';
 import { FILE_CORRUPTED_CODE, type Upload } from './upload';
 
-export interface SendContext extends RetryContext {
+interface SendContext extends RetryContext {
   files: LocalFileServices;
   /** Awaited before the first chunk, so that a restart can resume. */
   onOpened(uploadId: string): Promise<void>;
