@@ -24,8 +24,10 @@ test('the name, photo and appearance are changed, and survive a reload', async (
   await getButton(page, /^Name/).tap();
   await page.getByLabel('Your name').fill('Mika Park');
   await getButton(page, 'Save').tap();
+  await waitForSheetToClose(page);
   await getButton(page, /^Appearance/).tap();
   await getRadio(page, 'Dark').tap();
+  await waitForSheetToClose(page);
 
   await getButton(page, 'Change photo').tap();
   const [fileChooser] = await Promise.all([
@@ -81,10 +83,13 @@ test("signing out warns of an unsent change, then wipes the account's data", asy
   await getButton(page, /Status/)
     .last()
     .tap();
-  await getRadio(page, 'Approved').tap();
-  await waitForSheetToClose(page);
+  await Promise.all([
+    page.waitForRequest(/field-edits/),
+    getRadio(page, 'Approved').tap(),
+  ]);
+  // This read also waits for the earlier write of the edit, which a navigation could abort.
+  await expect.poll(() => readSiteData(page)).toContain('Clip.mp4');
   await page.goto('/app/account');
-  expect(await readSiteData(page)).toContain('Clip.mp4');
 
   await getButton(page, 'Sign out').tap();
   await expect(page.getByRole('dialog')).toContainText(

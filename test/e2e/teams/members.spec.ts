@@ -29,6 +29,7 @@ test("an admin invites, promotes and removes someone, and that person's projects
     .getByLabel('Email addresses')
     .fill(`Noor <${client.email}>; ${otherEmail}`);
   await getButton(page, 'Send invitations').tap();
+  await waitForSheetToClose(page);
   await expect(
     getButton(page, new RegExp(`^${client.email} Invited`)),
   ).toBeVisible();
@@ -96,6 +97,7 @@ test('a project is renamed, restricted and archived in its settings', async ({
     .getByRole('dialog')
     .getByRole('button', { name: 'Archive project' })
     .tap();
+  await waitForSheetToClose(page);
   await expect(getButton(page, 'Restore project')).toBeVisible();
   await getButton(page, 'Back').tap();
   await page.getByRole('tab', { name: 'Archived' }).tap();
@@ -112,12 +114,14 @@ test('workspaces are created, renamed and switched, and the last admin cannot le
   await getButton(page, 'New workspace').tap();
   await page.getByLabel('Workspace name').fill('South');
   await getButton(page, 'Create').tap();
+  await waitForSheetToClose(page);
   await expect(getHeading(page, 'Create your first project')).toBeVisible();
 
   await switcher.tap();
   await getButton(page, 'Rename workspace').tap();
   await page.getByLabel('Workspace name').fill('South Studio');
   await getButton(page, 'Save').tap();
+  await waitForSheetToClose(page);
   await expect(switcher).toHaveText('South Studio');
 
   await switcher.tap();

@@ -6,6 +6,9 @@ import { seedAsset, type Studio, type TestUser } from '../../support/studio';
 import { deleteAsset, setStatus } from '../../support/teamSteps';
 import { getButton, getHeading } from '../support/browserSteps';
 import { expect, test, type OpenApp } from '../support/fixtures';
+import { recordTexts, recordToasts } from '../support/transientTexts';
+
+const BANNER_DURATION_MS = 6000;
 
 const getBanner = (page: Page) =>
   page.getByRole('log', { name: 'New notification' });
@@ -18,23 +21,17 @@ async function openWithPush(openApp: OpenApp, user: TestUser, path: string) {
   return page;
 }
 
-/** Returns the growing list of texts that the banner has shown. */
-async function recordBanners(page: Page) {
-  const texts = new Set<string>();
-  await page.exposeFunction('reportBanner', (text: string) => texts.add(text));
-  await page.evaluate(() =>
-    new MutationObserver(() => {
-      const banner = document.querySelector('[role=log]');
-      if (banner) {
-        globalThis.reportBanner(banner.textContent);
-      }
-    }).observe(document.body, {
-      subtree: true,
-      childList: true,
-      characterData: true,
-    }),
-  );
-  return () => [...texts];
+/** Drops the timer that hides a banner, so that it stays until it is tapped. */
+async function keepBannersOpen(page: Page) {
+  await page.evaluate(bannerDurationMs => {
+    const startTimer = window.setTimeout;
+    Object.assign(window, {
+      setTimeout: (callback, delayMs, ...args) =>
+        delayMs === bannerDurationMs
+          ? 0
+          : startTimer(callback, delayMs, ...args),
+    });
+  }, BANNER_DURATION_MS);
 }
 
 function mentionAdmin({ admin, member }: Studio, assetId: string, fields = {}) {
@@ -55,7 +52,7 @@ test('acceptance 11: with push for mentions off, a mention reaches only the Inbo
 }) => {
   const asset = await seedAsset(studio);
   const page = await openWithPush(openApp, studio.admin, '/app/inbox');
-  const listBanners = await recordBanners(page);
+  const listBanners = await recordTexts(page, '[role=log]');
   await getButton(page, 'Notification settings').tap();
   await Promise.all([
     page.waitForResponse(/notification-prefs\/mention/),
@@ -89,6 +86,7 @@ test("with push on, a mention arrives, and its push, Inbox item and mail open th
   );
   await waitForProcessing(admin, assetId);
   const page = await openWithPush(openApp, admin, '/app/inbox');
+  await keepBannersOpen(page);
   const position = page.getByRole('slider').first();
 
   await mentionAdmin(studio, assetId, { timecodeMs: 3000 });
@@ -133,12 +131,12 @@ test('scrolling the Inbox loads older items', async ({ studio, openApp }) => {
     .toEqual({ count: 32 });
   const page = await openApp(studio.admin, '/app/inbox');
   await page.getByText('Note 32').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 5000);
-    await expect(page.getByText('Note 1', { exact: true })).toBeInViewport({
-      timeout: 300,
-    });
-  }).toPass();
+  await expect
+    .poll(async () => {
+      await page.mouse.wheel(0, 5000);
+      return page.getByText('Note 1', { exact: true }).isVisible();
+    })
+    .toBe(true);
 });
 
 test('a switch that cannot be saved moves back, and says why', async ({
@@ -148,8 +146,12 @@ test('a switch that cannot be saved moves back, and says why', async ({
   const page = await openApp(studio.admin, '/app/account/notifications');
   const muteSwitch = page.getByRole('switch', { name: 'Mute Alpine spot' });
   await Promise.all([page.waitForResponse(/mute/), muteSwitch.tap()]);
+  await expect(muteSwitch).toBeChecked();
   await page.route(/mute/, route => route.abort());
+  const listToasts = await recordToasts(page);
   await muteSwitch.tap();
-  await expect(page.getByText("Can't reach the server")).toBeVisible();
+  await expect
+    .poll(listToasts)
+    .toContainEqual(expect.stringContaining("Can't reach the server"));
   await expect(muteSwitch).toBeChecked();
 });

@@ -18,6 +18,7 @@ test('acceptance 1: a new account creates its first project', async ({
   const email = createEmail();
   const page = await openApp(null);
   await getButton(page, 'Create an account').tap();
+  await expect(getHeading(page, 'Create an account')).toBeVisible();
   await page.getByLabel('Email', { exact: true }).fill(email);
   await getButton(page, 'Email me a code').tap();
   await page

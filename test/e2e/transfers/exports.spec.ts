@@ -9,6 +9,7 @@ import {
 } from '../support/browserSteps';
 import { expect, test } from '../support/fixtures';
 import { holdRequests } from '../support/transferSteps';
+import { recordToasts } from '../support/transientTexts';
 
 const NAME = 'Shot list ä.txt';
 const BYTES = Buffer.from('1A: ridge, wide');
@@ -32,13 +33,15 @@ test('an export shows progress, can be cancelled, and is saved after Retry of a 
   await uploadShotList(studio);
   const page = await openBrowser(openApp, studio);
   const releaseDownloads = await holdRequests(page, '**/downloads/*');
-  await startExport(page);
+  const [heldRequest] = await Promise.all([
+    page.waitForRequest('**/downloads/*'),
+    startExport(page),
+  ]);
   await expect(
     page.getByRole('progressbar', { name: 'Export progress' }),
   ).toBeVisible();
-  const abortedRequest = page.waitForEvent('requestfailed');
   await getButton(page, 'Cancel').tap();
-  expect((await abortedRequest).url()).toContain('/downloads/');
+  await expect.poll(() => heldRequest.failure()).not.toBeNull();
   await waitForSheetToClose(page);
   releaseDownloads();
 
@@ -63,11 +66,14 @@ test("a large export goes straight to the browser's download manager", async ({
     .set({ sizeBytes: 5e9 })
     .where(eq(media.storageKey, storageKey));
   const page = await openBrowser(openApp, studio);
+  const listToasts = await recordToasts(page);
   const download = page.waitForEvent('download');
   await startExport(page);
   expect((await download).url()).toContain(`${server.url}/downloads/`);
-  await expect(
-    page.getByText(/Follow or cancel it in your browser/),
-  ).toBeVisible();
+  await expect
+    .poll(listToasts)
+    .toContainEqual(
+      expect.stringContaining('Follow or cancel it in your browser'),
+    );
   await waitForSheetToClose(page);
 });

@@ -21,6 +21,7 @@ import {
   holdRequests,
   uploadFromBrowser,
 } from '../support/transferSteps';
+import { recordTexts } from '../support/transientTexts';
 
 test('acceptance 2: of six videos, three upload and three wait; all reach done with a thumbnail', async ({
   openApp,
@@ -139,6 +140,9 @@ test('1,000 dropped files wait while offline, and can be cancelled and cleared',
 }) => {
   const page = await openBrowser(openApp, studio);
   await page.context().setOffline(true);
+  await expect(
+    page.getByText("You're offline.").filter({ visible: true }),
+  ).toBeVisible();
   const dataTransfer = await page.evaluateHandle(() => {
     const transfer = new DataTransfer();
     for (let index = 0; index < 1000; index += 1) {
@@ -190,6 +194,8 @@ test('Retry all sends every failed upload, and they finish while another tab is 
 
   await getButton(page, 'Back').tap();
   await page.getByRole('tab', { name: 'Account' }).tap();
+  await expect(getHeading(page, 'Account')).toBeVisible();
+  const listBarTexts = await recordTexts(page, '[aria-label^="Uploads:"]');
   releaseChunks();
-  await expect(getUploadBar(page)).toContainText('2 files uploaded');
+  await expect.poll(listBarTexts).toContain('2 files uploaded');
 });
