@@ -36,6 +36,10 @@ test('search', async ({ studio, openApp }) => {
   await searchFor(page, '');
   await captureScreen(page, 'search-recent');
 
+  await page.route('**/search?*', () => {});
+  await searchFor(page, 'ridge');
+  await expect(page.getByLabel('Loading').last()).toBeVisible();
+  await captureScreen(page, 'search-loading');
   await page.route('**/search?*', route =>
     route.fulfill({
       status: 503,

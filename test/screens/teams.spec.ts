@@ -79,8 +79,10 @@ test('sign-in', async ({ server, openApp }) => {
   await captureScreen(page, 'sign-in-email');
   await getButton(page, 'Email me a code').tap();
   await expect(getHeading(page, 'Check your email')).toBeVisible();
+  const { code, link } = await takeSignInMail(server.mailbox, email);
+  await page.getByLabel('Code', { exact: true }).fill(code);
   await captureScreen(page, 'sign-in-code');
-  await page.goto((await takeSignInMail(server.mailbox, email)).link);
+  await page.goto(link);
   await expect(getButton(page, 'Open in the app')).toBeVisible();
   await captureScreen(page, 'sign-in-link');
   await getButton(page, 'Continue in this browser').tap();
@@ -92,15 +94,46 @@ test('sign-in', async ({ server, openApp }) => {
   await captureSheet(page, 'New project', 'projects-new');
 });
 
+test('an ended session and a new password', async ({
+  server,
+  studio: { member },
+  openApp,
+}) => {
+  const page = await openApp(member, '/app/verify');
+  await expect(getHeading(page, 'This link is incomplete')).toBeVisible();
+  await captureScreen(page, 'sign-in-link-invalid');
+  await getButton(page, 'Back to sign-in').tap();
+  await expect(getButton(page, /^Alpine spot/)).toBeVisible();
+  await member.post('/auth/logout-all');
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+  await captureScreen(page, 'sign-in-expired');
+  await getButton(page, 'Forgot password?').tap();
+  await getButton(page, 'Email me a code').tap();
+  await page
+    .getByLabel('Code', { exact: true })
+    .fill((await takeSignInMail(server.mailbox, member.email)).code);
+  await getButton(page, 'Continue').tap();
+  await expect(getHeading(page, 'Choose a new password')).toBeVisible();
+  await captureScreen(page, 'sign-in-new-password');
+});
+
 test('projects and settings', async ({ studio, openApp }) => {
   await seedProjects(studio);
   const page = await openApp(studio.admin);
   await expect(getButton(page, /^Lakeside launch/)).toBeVisible();
   await captureScreen(page, 'projects');
   await captureSheet(page, /^Workspace:/, 'projects-workspaces');
+  await page.getByRole('tab', { name: 'Archived' }).tap();
+  await captureScreen(page, 'projects-archived-empty');
   await page.goto(`/app/projects/${studio.project.id}/settings`);
   await expect(page.getByRole('switch', { name: /^Alex Lund/ })).toBeVisible();
   await captureScreen(page, 'project-settings');
+  await captureSheet(page, 'Archive project', 'project-settings-archive');
+  await studio.admin.patch(`/projects/${studio.project.id}`, {
+    archived: true,
+  });
+  await expect(getButton(page, 'Restore project')).toBeVisible();
+  await captureScreen(page, 'project-settings-archived');
   await page.goto('/app/account/notifications');
   await expect(
     page.getByRole('switch', { name: 'Mentions: Push' }),
@@ -128,6 +161,8 @@ test('members', async ({ server, studio, openApp }) => {
   await expect(getButton(page, /^Mika Kim/)).toBeVisible();
   await captureScreen(page, 'members');
   await captureSheet(page, /^noor@/, 'members-details');
+  await getButton(page, /^Maximiliane/).tap();
+  await captureSheet(page, 'Remove from workspace', 'members-remove');
   await getButton(page, 'Invite people').tap();
   await page
     .getByLabel('Email addresses')
@@ -139,6 +174,13 @@ test('members', async ({ server, studio, openApp }) => {
     (await server.mailbox.takeMail('noor@example.org')).html,
   );
   await captureScreen(page, 'mail-invitation');
+
+  const memberPage = await openApp(
+    studio.member,
+    `/app/workspaces/${workspace.id}/members`,
+  );
+  await expect(getHeading(memberPage, /^Only admins/)).toBeVisible();
+  await captureScreen(memberPage, 'members-admins-only');
 });
 
 test('inbox', async ({ server, studio, openApp }) => {
@@ -186,6 +228,10 @@ test('account', async ({ studio, openApp }) => {
   const page = await openApp(studio.admin, '/app/account');
   await expect(getButton(page, 'Members')).toBeVisible();
   await captureScreen(page, 'account');
+  await captureSheet(page, 'Change photo', 'account-photo');
+  await captureSheet(page, /^Name/, 'account-name');
+  await captureSheet(page, /^Appearance/, 'account-appearance');
+  await captureSheet(page, /^Time format/, 'account-time-format');
   await captureSheet(page, 'Password', 'account-password');
   await captureSheet(page, 'Sign out', 'account-sign-out');
   await captureSheet(page, 'Delete account', 'account-delete');
@@ -210,6 +256,13 @@ test('loading and error states', async ({
     /\d\/workspaces/,
     'members',
   );
+  await captureLoadStates(
+    openApp,
+    admin,
+    '/app/account/notifications',
+    /notification-prefs/,
+    'notification-settings',
+  );
 });
 
 test('received invitations', async ({ server, studio, openApp }) => {
@@ -231,4 +284,5 @@ test('received invitations', async ({ server, studio, openApp }) => {
   const page = await openApp(studio.member);
   await expect(getButton(page, /^Accept/)).toHaveCount(2);
   await captureScreen(page, 'invitations');
+  await captureSheet(page, /^Decline the/, 'invitations-decline');
 });

@@ -62,6 +62,10 @@ test('upload queue', async ({ openApp, studio }, testInfo) => {
   await uploadFromBrowser(page, await createStillFile('IMG_2071.jpg', 1));
   await expect(getUploadBar(page)).toContainText('1 upload failed');
   await captureScreen(page, 'upload-bar-failed');
+  await getButton(page, 'Actions for Forest edge.jpg').tap();
+  await getButton(page, 'Keep offline').tap();
+  await waitForSheetToClose(page);
+  await captureScreen(page, 'upload-bar-toast');
 
   const paths = [];
   for (const [index, clipName] of CLIP_NAMES.entries()) {
