@@ -23,6 +23,8 @@ html {
 /* react-native-web sets a system font stack on every text element. */
 body * {
   font-family: 'Inter Variable', system-ui, sans-serif !important;
+  /* Some Linux system fonts hold monochrome emoji, which would otherwise win. */
+  font-variant-emoji: unicode !important;
 }
 
 /* Text fields show focus with their own border. */

@@ -1,7 +1,17 @@
-/** react-native-gesture-handler sets this on the elements whose touches are all its own. */
-const GESTURE_SURFACE_SELECTOR = '[style*="touch-action: none"]';
 /** Safari reports the shorter moves of a tap too, and cancelling one would drop its click. */
 const MAX_TAP_DISTANCE = 10;
+
+/** Whether `touch-action: none` applies to `element`. A scroll container ends its effect. */
+function isGestureSurface(element: Element | null): boolean {
+  if (!element) {
+    return false;
+  }
+  const { touchAction, overflow } = getComputedStyle(element);
+  return (
+    touchAction === 'none' ||
+    (!/auto|scroll/.test(overflow) && isGestureSurface(element.parentElement))
+  );
+}
 
 function cancelMovesOfTouch({ target, clientX, clientY }: Touch): void {
   const subscription = new AbortController();
@@ -31,7 +41,7 @@ export function preventGestureFlings(): void {
     'touchstart',
     ({ changedTouches }) => {
       for (const touch of changedTouches) {
-        if ((touch.target as Element).closest(GESTURE_SURFACE_SELECTOR)) {
+        if (isGestureSurface(touch.target as Element)) {
           cancelMovesOfTouch(touch);
         }
       }
