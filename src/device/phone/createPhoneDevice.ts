@@ -16,6 +16,9 @@ import { createPreferenceStorage } from './preferenceStorage';
 import { createRealmRecordStore } from './realmRecordStore';
 import { sharingServices } from './sharing';
 
+// It wraps the global error handler, and Android mounts the app again for each new activity.
+const crashReporter = createCrashReporter();
+
 export function createPhoneDevice(realm: Realm): Device {
   return {
     ...commentServices,
@@ -31,7 +34,7 @@ export function createPhoneDevice(realm: Realm): Device {
     tokens: createKeychainTokenStore(),
     preferences: createPreferenceStorage(),
     records: createRealmRecordStore(realm),
-    crashReporter: createCrashReporter(),
+    crashReporter,
     copyText: async text => Clipboard.setString(text),
     watchNetwork,
   };
