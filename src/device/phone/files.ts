@@ -3,6 +3,7 @@ import type { FileServices } from '../../shared/device/files';
 import { saveFile, shareFile } from './files/fileExports';
 import { pickFiles } from './files/filePicker';
 import { downloadFile, sendFile } from './files/fileTransfers';
+import { keepScreenAwake } from './files/keepScreenAwake';
 import {
   getPreviewUri,
   hasFile,
@@ -36,5 +37,6 @@ export const fileServices: FileServices = {
   shareFile,
   mediaStore,
   setUploadActivity,
+  keepScreenAwake,
   watchSuspension,
 };

@@ -102,6 +102,18 @@ describe('on iOS', () => {
     expect(deactivate).toHaveBeenCalledTimes(1);
   });
 
+  test('the screen stays awake until both an upload and a download have ended', async () => {
+    const { files, setActivity, native } = launchInForeground('ios');
+    const { deactivate } = native.ReactNativeKCKeepAwake;
+    const releaseScreen = files.keepScreenAwake();
+    await setActivity(ACTIVITY);
+    await setActivity({ ...ACTIVITY, percent: 80 });
+    await setActivity(null);
+    expect(deactivate).not.toHaveBeenCalled();
+    releaseScreen();
+    expect(deactivate).toHaveBeenCalledTimes(1);
+  });
+
   test('the app is suspended in the background, but not under Control Centre', async () => {
     const { setAppState, onSuspensionChange } = launchInForeground('ios');
     for (const appState of ['inactive', 'background', 'active']) {

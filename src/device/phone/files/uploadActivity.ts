@@ -2,15 +2,12 @@ import notifee, {
   AndroidForegroundServiceType,
   AndroidImportance,
 } from '@notifee/react-native';
-import {
-  activateKeepAwake,
-  deactivateKeepAwake,
-} from '@sayem314/react-native-keep-awake';
 import { throttle } from 'es-toolkit';
 import { AppState, Platform } from 'react-native';
 import { coalesceByKey } from '../../../../domain/coalesce';
 import { i18n } from '../../../i18n';
 import type { UploadActivity } from '../../../shared/device/files';
+import { keepScreenAwake } from './keepScreenAwake';
 
 const NOTIFICATION_ID = 'uploads';
 // Android drops notification updates that come faster.
@@ -22,6 +19,7 @@ let currentActivity: UploadActivity | null = null;
 let isServiceRunning = false;
 let hasBackgroundTimedOut = false;
 let finishServiceTask: (() => void) | undefined;
+let releaseScreen: (() => void) | undefined;
 
 /** Call it from the entry file. The task keeps JavaScript timers running until the service stops. */
 export function registerUploadService(): void {
@@ -84,9 +82,10 @@ export function setUploadActivity(activity: UploadActivity | null): void {
     scheduleServiceUpdate();
   } else if (activity && !activity.isPaused) {
     // iOS suspends the app when the screen locks.
-    activateKeepAwake();
+    releaseScreen ??= keepScreenAwake();
   } else {
-    deactivateKeepAwake();
+    releaseScreen?.();
+    releaseScreen = undefined;
   }
 }
 
