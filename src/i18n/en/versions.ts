@@ -79,6 +79,7 @@ export const versions = {
     dropFrame: 'Drop-frame timecode',
     tooManyEvents:
       'This EDL has {{count, number}} markers. Some programs read only the first {{limit}}.',
+    unsent: "Comments and edits that are still pending won't be in the file.",
     submit_one: 'Export {{count}} note',
     submit_other: 'Export {{count, number}} notes',
     submit_zero: 'No notes to export',

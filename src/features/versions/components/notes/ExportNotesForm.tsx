@@ -23,7 +23,8 @@ import { SPACE } from '../../../../shared/theme/metrics';
 import { Button } from '../../../../shared/ui/Button';
 import { Segments } from '../../../../shared/ui/Segments';
 import { Text } from '../../../../shared/ui/Text';
-import { useVersionNotes } from '../../hooks/useVersionNotes';
+import { useSyncState } from '../../../../sync/syncContext';
+import { usePostedNotes } from '../../hooks/useVersionNotes';
 import { FormatPicker } from './FormatPicker';
 import { TimelineFields, type TimelineOptions } from './TimelineFields';
 
@@ -57,7 +58,10 @@ export function ExportNotesForm({
   });
   const [startError, setStartError] = useState<string>();
 
-  const notesByScope = useVersionNotes(asset, versionId);
+  const hasUnsentEdits = useSyncState(({ queue }) =>
+    queue.some(edit => edit.type !== 'fields' && edit.assetId === asset.id),
+  );
+  const notesByScope = usePostedNotes(asset, versionId);
   const notes = notesByScope[scope];
   const timeline = buildNoteTimeline(version, timelineOptions.rate);
   const format = timeline ? preferredFormat : 'csv';
@@ -110,6 +114,11 @@ export function ExportNotesForm({
             count: edlEventCount,
             limit: MAX_EDL_EVENTS,
           })}
+        </Text>
+      )}
+      {hasUnsentEdits && (
+        <Text size={13} color="needsReview">
+          {t('notes.unsent')}
         </Text>
       )}
       <Button
