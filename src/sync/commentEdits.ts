@@ -1,8 +1,4 @@
 import {
-  ERASED_CONTENT,
-  listRemovedCommentIds,
-} from '../../domain/commentRules';
-import {
   commentSchema,
   type Comment,
   type CreateCommentRequest,
@@ -11,7 +7,7 @@ import { emptySchema } from '../../domain/schemas/common';
 import type { ApiClient } from '../shared/api/apiClient';
 import { toRequestError } from '../shared/api/requestError';
 import type { LocalFile } from '../shared/device/files';
-import type { Edit, QueuedEdit, RecordMap } from './state';
+import type { Edit, QueuedEdit } from './state';
 
 export interface AttachmentUpload {
   /** Made on the device, so a repeated upload stores one file. */
@@ -27,7 +23,7 @@ export interface CreateCommentEdit {
   uploads?: AttachmentUpload[];
 }
 
-type ChangeCommentEdit = { assetId: string; commentId: string } & (
+export type ChangeCommentEdit = { assetId: string; commentId: string } & (
   | { type: 'editComment'; text: string; mentionedUserIds: string[] }
   | { type: 'resolveComment'; resolved: boolean }
   | {
@@ -79,116 +75,5 @@ export function sendCommentEdit(
       : { resolved: edit.resolved };
   return api.request('PATCH', path, commentSchema, {
     body: { ...changes, editId: edit.id, updatedAt: edit.createdAt },
-  });
-}
-
-function createPendingComment(
-  edit: QueuedEdit<CreateCommentEdit>,
-): CommentView {
-  const { request, assetId, author, createdAt, uploads = [] } = edit;
-  return {
-    ...author,
-    id: request.id,
-    assetId,
-    versionId: request.versionId,
-    parentId: request.parentId ?? null,
-    audience: request.audience ?? 'project',
-    shareId: request.shareId ?? null,
-    text: request.text,
-    timecodeMs: request.timecodeMs ?? null,
-    frame: request.frame ?? null,
-    endTimecodeMs: request.endTimecodeMs ?? null,
-    endFrame: request.endFrame ?? null,
-    anchor: request.anchor ?? null,
-    attachments: uploads.map(({ key, file }) => ({
-      key,
-      name: file.name,
-      size: file.sizeBytes,
-      mime: file.mime,
-    })),
-    annotationKey: request.annotation ? request.id : null,
-    annotation: request.annotation ?? null,
-    mentionedUserIds: request.mentionedUserIds ?? [],
-    resolved: false,
-    createdAt,
-    editedAt: null,
-    isPending: true,
-    localFiles: listEditFiles(edit),
-  };
-}
-
-function applyDeletion(
-  comments: Map<string, CommentView>,
-  target: CommentView,
-): void {
-  const rootId = target.parentId ?? target.id;
-  const thread = [...comments.values()].filter(
-    ({ id, parentId }) => (parentId ?? id) === rootId,
-  );
-  comments.set(target.id, { ...target, ...ERASED_CONTENT, isPending: true });
-  listRemovedCommentIds(thread, target).forEach(id => comments.delete(id));
-}
-
-function applyChange(
-  comments: Map<string, CommentView>,
-  edit: QueuedEdit<ChangeCommentEdit>,
-): void {
-  const comment = comments.get(edit.commentId);
-  if (!comment) {
-    return;
-  }
-  if (edit.type === 'deleteComment') {
-    applyDeletion(comments, comment);
-    return;
-  }
-  const changes =
-    edit.type === 'editComment'
-      ? {
-          text: edit.text,
-          mentionedUserIds: edit.mentionedUserIds,
-          editedAt: edit.createdAt,
-        }
-      : { resolved: edit.resolved };
-  comments.set(comment.id, { ...comment, ...changes, isPending: true });
-}
-
-export function overlayComments(
-  comments: RecordMap<Comment>,
-  edits: QueuedEdit<CommentEdit>[],
-): RecordMap<CommentView> {
-  const result = new Map<string, CommentView>(comments);
-  for (const edit of edits) {
-    if (edit.type !== 'createComment') {
-      applyChange(result, edit);
-    } else if (!result.has(edit.request.id)) {
-      result.set(edit.request.id, createPendingComment(edit));
-    }
-  }
-  return result;
-}
-
-export function isCommentQueued(
-  queue: QueuedEdit[],
-  commentId: string,
-): boolean {
-  return queue.some(
-    edit => edit.type === 'createComment' && edit.request.id === commentId,
-  );
-}
-
-/**
- * The edits of comments that `queue` both creates and deletes, which need not be sent. The
- * deletions are not among them, since an earlier attempt may have reached the server.
- */
-export function listObsoleteEdits(queue: QueuedEdit[]): QueuedEdit[] {
-  const edits = queue.filter(edit => edit.type !== 'fields');
-  const remainingComments = overlayComments(new Map(), edits);
-  return edits.filter(edit => {
-    const id = edit.type === 'createComment' ? edit.request.id : edit.commentId;
-    return (
-      edit.type !== 'deleteComment' &&
-      !remainingComments.has(id) &&
-      isCommentQueued(edits, id)
-    );
   });
 }

@@ -1,7 +1,7 @@
 import type { Asset, FieldPatch } from '../../domain/schemas/assets';
 import { i18n } from '../i18n';
 import { useShowToast } from '../shared/ui/Toast';
-import type { EditOutcome } from './editQueue';
+import type { EditOutcome } from './editSender';
 import type { Edit } from './state';
 import { useSync } from './syncContext';
 

@@ -1,22 +1,12 @@
 import { partition, sortBy } from 'es-toolkit';
 import { coalesceByKey } from '../../domain/coalesce';
-import type { ItemResult } from '../../domain/schemas/common';
-import { toRequestError } from '../shared/api/requestError';
-import type { AttachmentUploader } from './attachmentUploader';
-import {
-  isCommentQueued,
-  listEditFiles,
-  listObsoleteEdits,
-  sendCommentEdit,
-} from './commentEdits';
+import { listEditFiles } from './commentEdits';
+import { isCommentQueued, listObsoleteEdits } from './commentOverlay';
 import { QUEUE_SCOPE, type SyncDependencies } from './dependencies';
-import { sendFieldEdit } from './fieldEdits';
+import type { EditOutcome, EditSender } from './editSender';
 import type { ProjectSync } from './projectSync';
-import { listEditAssetIds, type QueuedEdit } from './state';
+import type { QueuedEdit } from './state';
 import { deserializeEdit, serializeEdit } from './storeFormat';
-
-/** One result per asset of a field edit, or a single result for a comment edit. */
-export type EditOutcome = ItemResult[];
 
 /** The part of `edit` that the server refused, or null if it accepted all of it. */
 function extractRefusedPart(
@@ -49,7 +39,7 @@ export class EditQueue {
   constructor(
     private readonly dependencies: SyncDependencies,
     private readonly projects: ProjectSync,
-    private readonly uploader: AttachmentUploader,
+    private readonly sender: EditSender,
   ) {}
 
   async loadStoredEdits(): Promise<void> {
@@ -77,21 +67,9 @@ export class EditQueue {
     if (onOutcome) {
       this.outcomeListeners.set(edit.id, onOutcome);
     }
-    if (edit.type !== 'deleteComment') {
-      return this.appendEdit(edit);
-    }
-    const { queue } = this.dependencies.store.getState();
-    const obsoleteEdits = listObsoleteEdits([...queue, edit]);
-    await this.appendEdit({
-      ...edit,
-      wasQueued: isCommentQueued(queue, edit.commentId),
-    });
-    if (
-      obsoleteEdits.some(obsoleteEdit => obsoleteEdit === this.findNextEdit())
-    ) {
-      this.uploader.abortUpload();
-    }
-    await this.deleteEdits(obsoleteEdits);
+    return edit.type === 'deleteComment'
+      ? this.appendDeletion(edit)
+      : this.appendEdit(edit);
   }
 
   async discardRefusedEdit(
@@ -126,7 +104,7 @@ export class EditQueue {
 
   private async sendUnsentEdits(): Promise<void> {
     for (let edit = this.findNextEdit(); edit; edit = this.findNextEdit()) {
-      const outcome = await this.sendEdit(edit);
+      const outcome = await this.sender.sendEdit(edit);
       // The edit may have become obsolete while it was in flight.
       if (edit === this.findNextEdit()) {
         await this.recordOutcome(edit, outcome);
@@ -139,40 +117,6 @@ export class EditQueue {
         await this.retireAcceptedEdits();
       }
     }
-  }
-
-  /** Rejects only for failures that are worth retrying. */
-  private async sendEdit(edit: QueuedEdit): Promise<EditOutcome> {
-    const { api } = this.dependencies;
-    try {
-      if (edit.type === 'fields') {
-        return await sendFieldEdit(api, edit);
-      }
-      if (edit.type === 'createComment') {
-        await this.uploader.uploadAttachments(edit);
-      }
-      await sendCommentEdit(api, edit);
-      return [{ id: edit.assetId, error: null }];
-    } catch (cause) {
-      const { isRefusal, code, message } = toRequestError(cause);
-      if (!isRefusal) {
-        throw cause;
-      }
-      const error = (await this.isAlreadyPosted(edit))
-        ? null
-        : { code, message };
-      return listEditAssetIds(edit).map(id => ({ id, error }));
-    }
-  }
-
-  /** After a lost reply, the repeat of a posted comment is refused if the permission has gone since. */
-  private async isAlreadyPosted(edit: QueuedEdit): Promise<boolean> {
-    if (edit.type !== 'createComment') {
-      return false;
-    }
-    await this.projects.pullProject(edit.projectId);
-    const { comments } = this.projects.getProject(edit.projectId);
-    return comments.has(edit.request.id);
   }
 
   private async recordOutcome(
@@ -223,6 +167,22 @@ export class EditQueue {
       this.removeFromMemory([edit.id]);
       throw error;
     }
+  }
+
+  private async appendDeletion(
+    edit: Extract<QueuedEdit, { type: 'deleteComment' }>,
+  ): Promise<void> {
+    const { queue } = this.dependencies.store.getState();
+    const obsoleteEdits = listObsoleteEdits([...queue, edit]);
+    await this.appendEdit({
+      ...edit,
+      wasQueued: isCommentQueued(queue, edit.commentId),
+    });
+    const nextEdit = this.findNextEdit();
+    if (nextEdit && obsoleteEdits.includes(nextEdit)) {
+      this.sender.uploader.abortUpload();
+    }
+    await this.deleteEdits(obsoleteEdits);
   }
 
   private async deleteEdits(edits: QueuedEdit[]): Promise<void> {

@@ -1,11 +1,8 @@
 import { shallow } from 'zustand/shallow';
 import type { Asset } from '../../domain/schemas/assets';
 import type { Folder } from '../../domain/schemas/folders';
-import {
-  overlayComments,
-  type CommentEdit,
-  type CommentView,
-} from './commentEdits';
+import type { CommentEdit, CommentView } from './commentEdits';
+import { overlayComments } from './commentOverlay';
 import {
   overlayAssets,
   overlayDecisions,

@@ -4,9 +4,10 @@ import type { Author } from '../../domain/schemas/assets';
 import type { ServerMessage } from '../../domain/schemas/sync';
 import type { ApiClient } from '../shared/api/apiClient';
 import type { RecordStore } from '../shared/device/recordStore';
-import { AttachmentUploader } from './attachmentUploader';
+import type { AttachmentUploader } from './attachmentUploader';
 import { scopeRecordStore, type SyncDependencies } from './dependencies';
-import { EditQueue, type EditOutcome } from './editQueue';
+import { EditQueue } from './editQueue';
+import { EditSender, type EditOutcome } from './editSender';
 import { LiveSocket } from './liveSocket';
 import { OverviewSync } from './overviewSync';
 import { ProjectSync } from './projectSync';
@@ -16,7 +17,7 @@ import { dropOutdatedCache } from './storeFormat';
 const RETRY_INTERVAL_MS = 5000;
 const REFRESH_THROTTLE_MS = 1000;
 
-export interface SyncOptions {
+interface SyncOptions {
   api: ApiClient;
   records: RecordStore;
   files: SyncDependencies['files'];
@@ -63,9 +64,10 @@ export class Sync {
       this.socket?.sendMessage({ type: 'subscribe', projectId, cursor }),
     );
     this.overview = new OverviewSync(this.dependencies, this.projects);
-    this.uploader = new AttachmentUploader(this.dependencies);
+    const sender = new EditSender(this.dependencies, this.projects);
+    this.uploader = sender.uploader;
     this.uploadProgress = this.uploader.progress;
-    this.queue = new EditQueue(this.dependencies, this.projects, this.uploader);
+    this.queue = new EditQueue(this.dependencies, this.projects, sender);
   }
 
   /** Shows the stored data, then connects. Rejects only if the device's store cannot be read. */

@@ -130,6 +130,19 @@ describe('offline', () => {
     expect(device.getState()).toMatchObject({ queue: [], refusedEdits: [] });
   });
 
+  test('a refused comment stays queued until a pull shows whether it was posted', async () => {
+    const device = await openOfflineDevice(studio.reviewer);
+    await queueComment(device, asset, 'Reply lost');
+    await updateProjectRow(studio, { archived: true });
+    device.api.http.interceptors.request.use(config =>
+      config.url.endsWith('/changes')
+        ? Promise.reject(new Error('Network Error'))
+        : config,
+    );
+    await reconnectDevice(device);
+    expect(device.getState().queue).toHaveLength(1);
+  });
+
   test('cached search gives the same results as the server', async () => {
     const folder = await studio.admin.post('/folders', {
       parentId: asset.folderId,
