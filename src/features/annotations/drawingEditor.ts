@@ -16,7 +16,7 @@ export const PEN_COLORS = [
   { name: 'black', value: '#000000' },
 ] as const;
 
-export interface DrawingState {
+interface DrawingState {
   tool: DrawingTool;
   color: string;
   strokes: Stroke[];

@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import type { Version } from '../../../domain/schemas/assets';
 import { normalizeText } from '../../../domain/text';
 import { listEditFiles, type CreateCommentEdit } from '../../sync/commentEdits';
-import { EMPTY_DRAFT, type Draft } from './drafts';
+import { EMPTY_DRAFT, getInputText, type Draft } from './drafts';
 import { findMentions, type Mentionable } from './mentions';
 import type { ClipTime } from './playhead';
 
@@ -16,7 +16,7 @@ export function listMentionedUserIds(
   const pickedFirst = sortBy(people, [
     ({ id }) => (draft.pickedUserIds.includes(id) ? 0 : 1),
   ]);
-  const text = normalizeText((draft.edit ?? draft).text);
+  const text = normalizeText(getInputText(draft));
   return uniq(findMentions(text, pickedFirst).map(({ userId }) => userId));
 }
 

@@ -44,6 +44,11 @@ export function marksPicture(draft: Draft): boolean {
   return draft.anchor !== null || draft.strokes.length > 0;
 }
 
+/** The text in the composer's input. */
+export function getInputText(draft: Draft): string {
+  return (draft.edit ?? draft).text;
+}
+
 export function isDraftEmpty(draft: Draft): boolean {
   return (
     draft.text === '' &&

@@ -9,7 +9,7 @@ export interface Emoji {
   name: string;
 }
 
-export interface EmojiGroup {
+interface EmojiGroup {
   name: string;
   emojis: Emoji[];
 }

@@ -11,7 +11,7 @@ const NAME_CONTINUATION = /[\p{Ll}\p{Lu}\p{N}]/u;
 export type Mentionable = Pick<Person, 'id' | 'displayName'>;
 
 /** `start` is the index of the "@", and `end` is exclusive. */
-export interface Mention {
+interface Mention {
   start: number;
   end: number;
   userId: string;

@@ -10,7 +10,7 @@ import type { Thread, ThreadFilter } from './threads';
 export type StageMode = 'view' | 'anchor' | 'draw';
 
 /** The state that the list, the composer and the overlay share while one version is on screen. */
-export interface SessionState {
+interface SessionState {
   stageMode: StageMode;
   /** The frame under the canvas while `stageMode` is `draw`. */
   drawingTime: ClipTime | null;
@@ -25,7 +25,7 @@ export interface SessionState {
   isFocusRequested: boolean;
 }
 
-export type SessionStore = StoreApi<SessionState>;
+type SessionStore = StoreApi<SessionState>;
 
 export function createSessionStore(): SessionStore {
   return createStore<SessionState>(() => ({
@@ -40,7 +40,7 @@ export function createSessionStore(): SessionStore {
   }));
 }
 
-export interface CommentSession {
+interface CommentSession {
   versionId: string | undefined;
   playhead: Playhead | null;
   store: SessionStore;

@@ -6,7 +6,7 @@ import { findMentions, type Mentionable } from './mentions';
 // These file extensions are also top-level domains, but "Cut.mov" in a review is a file.
 const BARE_FILE_NAME = /^(?!www\.)[^/]+\.(mov|zip|ai|ps|md|sh|py|ma|cc)$/i;
 
-export type TextSegment = { text: string } & (
+type TextSegment = { text: string } & (
   { type: 'plain' | 'mention' } | { type: 'link'; url: string }
 );
 

@@ -3,7 +3,7 @@ import { isOwnComment } from '../../../domain/commentRules';
 import type { CommentView } from '../../sync/commentEdits';
 
 export const THREAD_SORTS = ['timecode', 'oldest', 'newest'] as const;
-export type ThreadSort = (typeof THREAD_SORTS)[number];
+type ThreadSort = (typeof THREAD_SORTS)[number];
 
 export const THREAD_FILTERS = [
   'all',

@@ -62,8 +62,8 @@ export const comments = {
     readers: {
       project: 'Visible to everyone in this project',
       team: 'Visible to admins and members only',
-      share: 'Visible to the team and everyone with this share',
-      namedShare: 'Visible to the team and everyone with “{{title}}”',
+      share: "Visible to the team and this share's visitors",
+      namedShare: 'Visible to the team and “{{title}}” visitors',
     },
   },
   composer: {
@@ -109,7 +109,9 @@ export const comments = {
     download: 'Download ({{size}})',
     downloadNamed: 'Download {{name}}, {{size}}',
     failed: "“{{name}}” didn't upload. {{reason}}",
+    previewFailed: "Couldn't load the full picture. Tap to try again.",
     uploading: 'Uploading attachments',
+    progress: 'Uploading {{percent}}%',
     waiting: 'Attachments upload when you are back online.',
   },
   emoji: {

@@ -85,7 +85,7 @@ test('a comment with a drawing and attachments made offline survives a restart a
   ]);
 
   await view.getButton(/^Preview Still\.jpg/).tap();
-  await expect(view.dialog.locator('img')).toHaveJSProperty(
+  await expect(view.dialog.locator('img').last()).toHaveJSProperty(
     'naturalWidth',
     480,
   );

@@ -114,6 +114,14 @@ test('a drawing made on a phone lands on the same pixels and frame on a tablet',
   );
   expect(resources.join()).not.toContain('canvaskit');
 
+  await tablet.getButton('Full screen').tap();
+  await expect(tablet.input).toBeHidden();
+  await expect
+    .poll(async () =>
+      getLargestOffset(await measureStrokes(tablet), drawnBounds),
+    )
+    .toBeLessThan(1.5);
+
   await tablet.getButton('Next frame').tap();
   await expect(tablet.page.getByTestId('svg-strokes')).toBeHidden();
 });

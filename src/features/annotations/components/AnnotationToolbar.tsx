@@ -32,7 +32,14 @@ function ToolButton({
   return (
     <Touchable {...touchableProps} style={styles.toolButton}>
       <Icon name={icon} color={color} />
-      <Text size={11} weight="semibold" color={color} numberOfLines={1}>
+      <Text
+        size={11}
+        weight="semibold"
+        color={color}
+        centered
+        numberOfLines={1}
+        style={styles.toolLabel}
+      >
         {label}
       </Text>
     </Touchable>
@@ -129,6 +136,8 @@ const useStyles = defineStyles(colors => ({
     gap: 3,
     paddingVertical: SPACE.xs,
   },
+  // Spaces the tools evenly, and still lets the longest label fit on a narrow phone.
+  toolLabel: { minWidth: 50 },
   swatchRing: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Attachment } from '../../../../domain/schemas/comments';
 import { useDevice } from '../../../shared/device/device';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
 import type { CommentView } from '../../../sync/commentEdits';
+import { useCurrentMinute } from '../hooks/useCurrentMinute';
 import { useFilteredThreads } from '../hooks/useFilteredThreads';
 import { useScrollToSelection } from '../hooks/useScrollToSelection';
 import { THREAD_SORT_PREFERENCE } from '../preferences';
@@ -18,21 +19,8 @@ import { EmptyCommentList } from './list/EmptyCommentList';
 import { FilterSummary } from './list/FilterSummary';
 import { LinkSheet } from './list/LinkSheet';
 
-const AGE_REFRESH_INTERVAL_MS = 60_000;
 // By default the list follows its first visible row, which hides new rows above it.
 const FIXED_SCROLL_OFFSET = { disabled: true };
-
-function useCurrentMinute(): Date {
-  const [now, setNow] = useState(() => new Date());
-  useEffect(() => {
-    const timer = setInterval(
-      () => setNow(new Date()),
-      AGE_REFRESH_INTERVAL_MS,
-    );
-    return () => clearInterval(timer);
-  }, []);
-  return now;
-}
 
 export function CommentList(): ReactNode {
   const { t } = useTranslation('comments');

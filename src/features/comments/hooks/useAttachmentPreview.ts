@@ -13,13 +13,12 @@ const MAX_POLL_COUNT = 120;
 export function useAttachmentPreview(
   { key, mime }: Attachment,
   size: 'thumbnail' | 'screen',
-  isPosted = true,
 ): string | null {
   const api = useApi();
   const { data } = useQuery({
     queryKey: [...cacheKeys.comments, 'attachmentPreview', key],
     queryFn: () => fetchAttachmentPreview(api, key),
-    enabled: isPosted && mime.startsWith('image/'),
+    enabled: mime.startsWith('image/'),
     staleTime: ({ state }) => (state.data?.processing ? 0 : LINK_STALE_MS),
     refetchInterval: ({ state }) =>
       state.data?.processing && state.dataUpdateCount < MAX_POLL_COUNT

@@ -7,26 +7,30 @@ import type {
 } from '../../../../domain/schemas/comments';
 import { cacheKeys } from '../../../shared/api/cacheKeys';
 import { useApi } from '../../../shared/api/viewerContext';
-import { usePermissions, useProjectPeople } from '../../../sync/overviewHooks';
+import { useProjectPeople } from '../../../sync/overviewHooks';
 import { fetchShareAudiences } from '../api/commentRequests';
 import type { ThreadAudience } from '../drafts';
 import type { Mentionable } from '../mentions';
 import { useCommentTarget, useThreads } from '../sessionContext';
 import { flattenThreads } from '../threads';
+import { useCommentActor } from './useCommentActor';
 import { useDraftState } from './useDraft';
 
 const SHARES_STALE_MS = 30_000;
 
 export function useIsVisitor(): boolean {
-  const { projectId } = useCommentTarget().asset;
-  return !usePermissions(projectId).includes('viewFields');
+  return !useCommentActor().permissions.includes('viewFields');
+}
+
+export function useIsTeam(): boolean {
+  return useCommentActor().permissions.includes('viewTeamThreads');
 }
 
 /** The asset's shares. They are fetched only while `isNeeded`, and only for the team. */
 export function useShareAudiences(isNeeded: boolean): ShareAudience[] {
   const api = useApi();
-  const { id: assetId, projectId } = useCommentTarget().asset;
-  const isTeam = usePermissions(projectId).includes('viewTeamThreads');
+  const assetId = useCommentTarget().asset.id;
+  const isTeam = useIsTeam();
   const { data } = useQuery({
     queryKey: [...cacheKeys.shares, 'audiences', assetId],
     queryFn: () => fetchShareAudiences(api, assetId),

@@ -6,14 +6,14 @@ import { useCommentSelection } from './useCommentSelection';
 import { useDraftAccess, useDraftState } from './useDraft';
 import { useFilteredThreads } from './useFilteredThreads';
 
-export interface CommentMarker {
+interface CommentMarker {
   id: string;
   startMs: number;
   endMs: number | null;
   authorName: string | null;
 }
 
-export interface CommentMarkers {
+interface CommentMarkers {
   /** Ascending by `startMs`. */
   markers: CommentMarker[];
   onSelect: (commentId: string) => void;

@@ -1,6 +1,7 @@
 import { union } from 'es-toolkit';
 import { useState } from 'react';
 import { useViewer } from '../../../shared/api/viewerContext';
+import { getInputText } from '../drafts';
 import { suggestMentions, type Mentionable } from '../mentions';
 import { useDraftAudience, useMentionablePeople } from './useAudience';
 import { useDraftAccess, useDraftState } from './useDraft';
@@ -29,7 +30,7 @@ export function useComposerText(): ComposerText {
   const people = useMentionablePeople(useDraftAudience().audience);
   const { getDraft, updateDraft } = useDraftAccess();
   const { holdFrame } = useDraftTime();
-  const text = useDraftState(draft => (draft.edit ?? draft).text);
+  const text = useDraftState(getInputText);
   const [selection, setSelection] = useState(END_OF_TEXT);
   const suggestions = suggestMentions(
     text,
@@ -47,8 +48,7 @@ export function useComposerText(): ComposerText {
 
   // A caret at the end stays there when the text is replaced, as for another draft or an edit.
   const changeSelection = (nextSelection: TextSelection): void => {
-    const draft = getDraft();
-    const isAtEnd = nextSelection.start >= (draft.edit ?? draft).text.length;
+    const isAtEnd = nextSelection.start >= getInputText(getDraft()).length;
     setSelection(isAtEnd ? END_OF_TEXT : nextSelection);
   };
 

@@ -3,7 +3,7 @@ import { useDevice } from '../../../shared/device/device';
 import type { LocalFile } from '../../../shared/device/files';
 import { useShowToast } from '../../../shared/ui/Toast';
 import { usePickFiles } from '../../transfers/hooks/usePickFiles';
-import { findAttachmentError } from '../attachmentLimits';
+import { findAttachmentError } from '../draftRules';
 import { useDraftAccess } from './useDraft';
 import { useDraftTime } from './useDraftTime';
 

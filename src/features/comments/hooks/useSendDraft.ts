@@ -1,46 +1,23 @@
 import { union } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { hasContent } from '../../../../domain/commentRules';
-import { commentTextSchema } from '../../../../domain/schemas/comments';
 import { normalizeText } from '../../../../domain/text';
 import { useEnsureAuthor } from '../../../shared/api/ensureAuthor';
-import { useShowToast } from '../../../shared/ui/Toast';
-import { useSync } from '../../../sync/syncContext';
+import { useEnqueueEdit } from '../../../sync/editHooks';
 import {
   buildCommentEdit,
   getDraftAfterSending,
   listMentionedUserIds,
 } from '../draftRequest';
-import { startsThread, type Draft } from '../drafts';
+import { canSendDraft, findTextError } from '../draftRules';
+import type { Draft } from '../drafts';
 import {
   useCommentSession,
   useCommentTarget,
   useThreads,
 } from '../sessionContext';
-import { flattenThreads, type Thread } from '../threads';
 import { useDraftAudience, useMentionablePeople } from './useAudience';
 import { useDraftAccess, useDraftState } from './useDraft';
 import { useDraftTime } from './useDraftTime';
-
-function findTextError(draft: Draft): string | undefined {
-  const { error } = commentTextSchema.safeParse((draft.edit ?? draft).text);
-  return error?.issues[0]?.message;
-}
-
-function hasSendableContent(draft: Draft, threads: Thread[]): boolean {
-  const { edit, strokes } = draft;
-  if (normalizeText((edit ?? draft).text) !== '') {
-    return true;
-  }
-  if (edit) {
-    return flattenThreads(threads).some(
-      ({ comment }) =>
-        comment.id === edit.commentId && hasContent({ ...comment, text: '' }),
-    );
-  }
-  return draft.files.length > 0 || (startsThread(draft) && strokes.length > 0);
-}
 
 interface DraftSending {
   canSend: boolean;
@@ -50,22 +27,17 @@ interface DraftSending {
 }
 
 export function useSendDraft(): DraftSending {
-  const { t } = useTranslation();
-  const showToast = useShowToast();
   const ensureAuthor = useEnsureAuthor();
-  const sync = useSync();
   const { store } = useCommentSession();
   const { asset, version } = useCommentTarget();
+  const enqueueEdit = useEnqueueEdit(asset.projectId);
   const threads = useThreads();
   const people = useMentionablePeople(useDraftAudience().audience);
   const { getDraft, updateDraft } = useDraftAccess();
   const { holdFrame } = useDraftTime();
   const currentDraft = useDraftState(draft => draft);
 
-  const isSendable = (draft: Draft): boolean =>
-    !findTextError(draft) && hasSendableContent(draft, threads);
-
-  const storeNewComment = (draft: Draft): Promise<void> => {
+  const storeNewComment = (draft: Draft): Promise<boolean> => {
     const edit = buildCommentEdit(draft, asset.id, version, people);
     const { request } = edit;
     store.setState(({ filter, expandedThreadIds }) =>
@@ -79,12 +51,12 @@ export function useSendDraft(): DraftSending {
             filter: filter === 'open' || filter === 'mine' ? filter : 'all',
           },
     );
-    return sync.enqueueEdit(asset.projectId, edit);
+    return enqueueEdit(edit);
   };
 
-  const storeDraft = (draft: Draft): Promise<void> =>
+  const storeDraft = (draft: Draft): Promise<boolean> =>
     draft.edit
-      ? sync.enqueueEdit(asset.projectId, {
+      ? enqueueEdit({
           type: 'editComment',
           assetId: asset.id,
           commentId: draft.edit.commentId,
@@ -95,18 +67,19 @@ export function useSendDraft(): DraftSending {
 
   const sendDraft = async (): Promise<void> => {
     const wasEditing = getDraft().edit !== null;
-    if (!isSendable(getDraft()) || !(await ensureAuthor())) {
+    if (!canSendDraft(getDraft(), threads) || !(await ensureAuthor())) {
       return;
     }
     await holdFrame();
     // Read again after the awaits, so that a double tap finds the draft already sent.
     const draft = getDraft();
-    if (!isSendable(draft) || (wasEditing && !draft.edit)) {
+    if (!canSendDraft(draft, threads) || (wasEditing && !draft.edit)) {
       return;
     }
-    storeDraft(draft).catch(() => {
-      updateDraft(draft);
-      showToast({ message: t('errors.storeFailed') });
+    storeDraft(draft).then(isStored => {
+      if (!isStored) {
+        updateDraft(draft);
+      }
     });
     updateDraft(draft.edit ? { edit: null } : getDraftAfterSending(draft));
     store.setState({ isComposing: false });
@@ -114,7 +87,7 @@ export function useSendDraft(): DraftSending {
   };
 
   return {
-    canSend: isSendable(currentDraft),
+    canSend: canSendDraft(currentDraft, threads),
     textError: findTextError(currentDraft),
     sendDraft,
   };

@@ -1,12 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useDevice } from '../../../shared/device/device';
 import { formatAge } from '../../../shared/format';
 import { SPACE } from '../../../shared/theme/metrics';
+import { defineStyles } from '../../../shared/theme/theme';
 import { Button } from '../../../shared/ui/Button';
+import { MediaThumbnail } from '../../../shared/ui/MediaThumbnail';
 import { Text } from '../../../shared/ui/Text';
+import { listEditFiles } from '../../../sync/commentEdits';
 import {
   useProjectFields,
   useProjectPeople,
@@ -14,9 +17,13 @@ import {
 import { useAsset } from '../../../sync/recordHooks';
 import { listEditAssetIds, type QueuedEdit } from '../../../sync/state';
 import { useSync } from '../../../sync/syncContext';
+import { LocalFileTile } from '../../comments/components/attachments/LocalFileTile';
 import { describeEdit } from '../describeEdit';
 
+const MAX_LINE_COUNT = 8;
+
 export function RefusedEditRow({ edit }: { edit: QueuedEdit }): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation(['connection', 'common']);
   const sync = useSync();
   const { copyText } = useDevice();
@@ -28,6 +35,7 @@ export function RefusedEditRow({ edit }: { edit: QueuedEdit }): ReactNode {
     useProjectFields(projectId),
     useProjectPeople(projectId),
   );
+  const files = listEditFiles(edit);
   const [isCopied, setIsCopied] = useState(false);
   const retry = useMutation({ mutationFn: () => sync.retryRefusedEdit(edit) });
 
@@ -42,12 +50,33 @@ export function RefusedEditRow({ edit }: { edit: QueuedEdit }): ReactNode {
       : (asset?.name ?? t('notSent.missingAsset'));
   return (
     <View style={styles.row}>
-      <Text
-        size={12}
-        color="inkSoft"
-        numberOfLines={2}
-      >{`${subject} · ${formatAge(edit.createdAt, 'long')}`}</Text>
-      <Text selectable>{description}</Text>
+      <View style={styles.heading}>
+        <MediaThumbnail
+          thumbKey={asset?.thumbKey ?? null}
+          kind={asset?.kind ?? 'file'}
+          style={styles.thumbnail}
+        />
+        <View style={styles.titles}>
+          <Text size={13} weight="bold" numberOfLines={1}>
+            {subject}
+          </Text>
+          <Text size={12} color="inkSoft">
+            {formatAge(edit.createdAt, 'long')}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.content}>
+        <Text selectable numberOfLines={MAX_LINE_COUNT}>
+          {description}
+        </Text>
+        {files.length > 0 && (
+          <View style={styles.files}>
+            {files.map(file => (
+              <LocalFileTile key={file.id} file={file} />
+            ))}
+          </View>
+        )}
+      </View>
       <Text size={13} color="rejected">
         {retry.isError ? t('common:errors.storeFailed') : edit.refusal}
       </Text>
@@ -78,12 +107,17 @@ export function RefusedEditRow({ edit }: { edit: QueuedEdit }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { paddingVertical: 12, gap: 4 },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACE.sm,
-    marginTop: SPACE.xs,
+const useStyles = defineStyles(colors => ({
+  row: { paddingVertical: 12, gap: 8 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  thumbnail: { width: 56, height: 36 },
+  titles: { flex: 1 },
+  content: {
+    gap: SPACE.xs,
+    paddingLeft: SPACE.sm,
+    borderLeftWidth: 2,
+    borderColor: colors.inkFaint,
   },
-});
+  files: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+}));

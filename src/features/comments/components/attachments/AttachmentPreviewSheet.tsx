@@ -1,37 +1,12 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Attachment } from '../../../../../domain/schemas/comments';
-import { useApi } from '../../../../shared/api/viewerContext';
-import { useDevice } from '../../../../shared/device/device';
 import { formatBytes } from '../../../../shared/format';
-import { MEDIA_COLORS } from '../../../../shared/theme/palette';
+import { useDeferredAction } from '../../../../shared/hooks/useDeferredAction';
 import { Button } from '../../../../shared/ui/Button';
 import { Sheet } from '../../../../shared/ui/Sheet';
-import { useExport } from '../../../transfers/hooks/useExport';
-import { requestAttachmentLink } from '../../api/commentRequests';
-import { useAttachmentPreview } from '../../hooks/useAttachmentPreview';
-
-function PreviewPicture({ attachment }: { attachment: Attachment }): ReactNode {
-  const { CachedImage } = useDevice();
-  const uri = useAttachmentPreview(attachment, 'screen');
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={attachment.name}
-      style={styles.stage}
-    >
-      {uri !== null && (
-        <CachedImage
-          uri={uri}
-          resizeMode="contain"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-    </View>
-  );
-}
+import { useDownloadAttachment } from '../../hooks/useDownloadAttachment';
+import { AttachmentPicture } from './AttachmentPicture';
 
 interface Props {
   /** Null while the sheet is closed. */
@@ -44,18 +19,8 @@ export function AttachmentPreviewSheet({
   onClose,
 }: Props): ReactNode {
   const { t } = useTranslation(['comments', 'common']);
-  const api = useApi();
-  const startExport = useExport();
-  const keyToDownloadRef = useRef<string>(undefined);
-
-  // The export opens sheets of its own, so it waits until this one is gone.
-  const startRequestedDownload = (): void => {
-    const key = keyToDownloadRef.current;
-    keyToDownloadRef.current = undefined;
-    if (key) {
-      startExport(() => requestAttachmentLink(api, key));
-    }
-  };
+  const downloadAttachment = useDownloadAttachment();
+  const { deferAction, runDeferredAction } = useDeferredAction();
 
   return (
     <Sheet
@@ -72,19 +37,15 @@ export function AttachmentPreviewSheet({
             size: formatBytes(attachment?.size ?? 0),
           })}
           onPress={() => {
-            keyToDownloadRef.current = attachment?.key;
+            deferAction(() => attachment && downloadAttachment(attachment));
             onClose();
           }}
         />
       }
       onClose={onClose}
-      onClosed={startRequestedDownload}
+      onClosed={runDeferredAction}
     >
-      {attachment && <PreviewPicture attachment={attachment} />}
+      {attachment && <AttachmentPicture attachment={attachment} />}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  stage: { flex: 1, backgroundColor: MEDIA_COLORS.stage },
-});

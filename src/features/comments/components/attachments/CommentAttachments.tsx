@@ -2,14 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Attachment } from '../../../../../domain/schemas/comments';
-import { useApi } from '../../../../shared/api/viewerContext';
 import { formatBytes } from '../../../../shared/format';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { Touchable } from '../../../../shared/ui/Touchable';
 import type { CommentView } from '../../../../sync/commentEdits';
-import { useExport } from '../../../transfers/hooks/useExport';
-import { requestAttachmentLink } from '../../api/commentRequests';
 import { useAttachmentPreview } from '../../hooks/useAttachmentPreview';
+import { useDownloadAttachment } from '../../hooks/useDownloadAttachment';
 import { AttachmentTile } from './AttachmentTile';
 import { LocalFileTile } from './LocalFileTile';
 import { UploadStatus } from './UploadStatus';
@@ -25,9 +23,8 @@ function UploadedTile({
   onPreview,
 }: Pick<Props, 'onPreview'> & { attachment: Attachment }): ReactNode {
   const { t } = useTranslation('comments');
-  const api = useApi();
-  const startExport = useExport();
-  const { key, name, size, mime } = attachment;
+  const downloadAttachment = useDownloadAttachment();
+  const { name, size, mime } = attachment;
   const previewUri = useAttachmentPreview(attachment, 'thumbnail');
   return (
     <Touchable
@@ -36,9 +33,7 @@ function UploadedTile({
         { name, size: formatBytes(size) },
       )}
       onPress={() =>
-        previewUri
-          ? onPreview(attachment)
-          : startExport(() => requestAttachmentLink(api, key))
+        previewUri ? onPreview(attachment) : downloadAttachment(attachment)
       }
     >
       <AttachmentTile

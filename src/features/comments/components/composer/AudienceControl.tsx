@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../../../shared/theme/metrics';
 import { Icon } from '../../../../shared/ui/Icon';
 import { MenuSheet } from '../../../../shared/ui/MenuSheet';
@@ -10,14 +10,16 @@ import { getAudienceAppearance } from '../../audienceAppearance';
 import { startsThread, type ThreadAudience } from '../../drafts';
 import {
   useDraftAudience,
+  useIsTeam,
   useIsVisitor,
   useShareAudiences,
 } from '../../hooks/useAudience';
-import { useCommentActor } from '../../hooks/useCommentActor';
 import { useDraftAccess, useDraftState } from '../../hooks/useDraft';
 import { useCommentTarget } from '../../sessionContext';
 
 const CAPTION_HEIGHT = 26;
+// In a narrower window, the toolbar leaves room for the label but not for the arrow.
+const MIN_WIDTH_WITH_ARROW = 350;
 
 /** Says who will read the draft. The team can change that for a new thread. */
 export function AudienceControl({
@@ -28,10 +30,11 @@ export function AudienceControl({
   const { t } = useTranslation('comments');
   const { versionId } = useCommentTarget().version;
   const { updateDraft } = useDraftAccess();
-  const isTeam = useCommentActor().permissions.includes('viewTeamThreads');
+  const isTeam = useIsTeam();
   const isVisitor = useIsVisitor();
   const isNewThread = useDraftState(startsThread);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { width } = useWindowDimensions();
   const current = useDraftAudience();
   const shares = useShareAudiences(
     isExpanded || isMenuOpen || current.audience === 'share',
@@ -77,7 +80,9 @@ export function AudienceControl({
         style={style}
       >
         {content}
-        <Icon name="keyboard-arrow-down" size={16} color={color} />
+        {(!isExpanded || width >= MIN_WIDTH_WITH_ARROW) && (
+          <Icon name="keyboard-arrow-down" size={16} color={color} />
+        )}
       </Touchable>
       <MenuSheet
         visible={isMenuOpen}

@@ -80,5 +80,5 @@ const useStyles = defineStyles(colors => ({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
-  texts: { flex: 1, paddingVertical: SPACE.xs },
+  texts: { flex: 1, gap: 2, paddingVertical: SPACE.sm },
 }));

@@ -32,7 +32,13 @@ export function CommentHeader({ comment, now, onOpenMenu }: Props): ReactNode {
 
   return (
     <View style={styles.header}>
-      <Text size={13} weight="bold" numberOfLines={1} style={styles.name}>
+      <Text
+        size={13}
+        weight="bold"
+        // Truncating a long name would cut off its "Guest" suffix.
+        numberOfLines={comment.authorIsGuest ? undefined : 1}
+        style={styles.name}
+      >
         {formatAuthorName(comment)}
       </Text>
       <Text size={12} color="inkSoft">

@@ -16,7 +16,7 @@ interface Props {
   onPress?: () => void;
 }
 
-/** A small action or label under a comment or the composer. */
+/** A small action or label under a comment. */
 export function FooterItem({
   label,
   icon,
