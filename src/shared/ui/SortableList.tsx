@@ -5,7 +5,7 @@ import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { MIN_TOUCH_SIZE, RADIUS } from '../theme/metrics';
 import { defineStyles } from '../theme/theme';
-import { Icon } from './Icon';
+import { DragHandle } from './DragHandle';
 
 const CARD_HEIGHT = 54;
 
@@ -14,7 +14,7 @@ interface Props<Item> {
   rowGap?: number;
   /** The enclosing scroll view, which scrolls when a row is dragged to its edge. */
   scrollRef: AnimatedRef<Animated.ScrollView>;
-  /** Each row needs a `Sortable.Handle`, as `SortableCard` has. */
+  /** Each row needs a `DragHandle`, as `SortableCard` has. */
   renderItem: (item: Item) => ReactNode;
   /** Called only if a drag changed the order. */
   onReorder: (items: Item[]) => void;
@@ -35,6 +35,8 @@ export function SortableList<Item extends string | { id: string }>({
       rowGap={rowGap ?? 0}
       overDrag="vertical"
       dragActivationDelay={0}
+      // Activation takes two frames even with no delay, and a quick drag moves far in that time.
+      dragActivationFailOffset={Infinity}
       enableActiveItemSnap={false}
       activeItemScale={1.02}
       scrollableRef={scrollRef}
@@ -60,11 +62,7 @@ export function SortableCard({
   const styles = useStyles();
   return (
     <View style={styles.card}>
-      <Sortable.Handle>
-        <View testID={`drag-${name}`} style={styles.handle}>
-          <Icon name="drag-indicator" size={20} color="inkSoft" />
-        </View>
-      </Sortable.Handle>
+      <DragHandle testID={`drag-${name}`} style={styles.handle} />
       {children}
     </View>
   );

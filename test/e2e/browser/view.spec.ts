@@ -21,6 +21,7 @@ import {
   selectTiles,
   sortBy,
 } from '../support/browserSteps';
+import { dragRowDown } from '../support/dragRow';
 import { expect, test } from '../support/fixtures';
 
 async function getTileWidth(page, name) {
@@ -45,22 +46,10 @@ test('every choice, and a dragged field order, is kept after a restart', async (
   }
   await page.getByRole('switch', { name: 'File size' }).tap();
 
-  const touchscreen = await createTouchscreen(page);
-  const statusHandle = page.getByLabel('Drag Status');
-  const ratingHandle = page.getByLabel('Drag Rating');
-  // The list ignores a touch that arrives before it has measured its rows.
-  await expect(async () => {
-    const destination = await getPointIn(ratingHandle, 0.5, 0.7);
-    await touchscreen.touchDown(await getPointIn(statusHandle));
-    await expect(async () => {
-      await touchscreen.moveTo([destination]);
-      expect((await getPointIn(ratingHandle)).y).toBeLessThan(
-        destination.y - 30,
-      );
-    })
-      .toPass({ timeout: 4000 })
-      .finally(touchscreen.touchUp);
-  }).toPass();
+  await dragRowDown(
+    page.getByLabel('Drag Status'),
+    page.getByLabel('Drag Rating'),
+  );
   await expect(getButton(page, 'Move Status up')).toBeVisible();
 
   await page.reload();
@@ -117,10 +106,10 @@ test('changing the view keeps the top asset in view', async ({
   await seedFolder(studio, buildTakes(280));
   const page = await openBrowser(openApp, studio);
   const anchor = getButton(page, 'Take 141');
-  await expect(async () => {
-    await getList(page).evaluate(list => list.scrollBy(0, 700));
-    expect(await anchor.count()).toBe(1);
-  }).toPass({ intervals: [50] });
+  await getList(page).evaluate(list =>
+    list.scrollBy(0, (list.scrollHeight - list.clientHeight) / 2),
+  );
+  await expect(anchor).toBeInViewport();
   await anchor.evaluate(tile =>
     tile.parentElement.parentElement.scrollIntoView(),
   );

@@ -1,11 +1,11 @@
 import { seedFields } from '../../support/seedFields';
 import { seedFolder } from '../../support/seedFolder';
-import { createTouchscreen, getPointIn } from '../../support/touch';
 import {
   getButton,
   getRadio,
   waitForSheetToClose,
 } from '../support/browserSteps';
+import { dragRowDown } from '../support/dragRow';
 import { expect, test } from '../support/fixtures';
 import { chooseItemAction, getTextbox } from '../support/folderSteps';
 
@@ -56,15 +56,10 @@ test('fields are reordered by dragging and from the menu', async ({
     .poll(() => listFieldNames(studio))
     .toEqual(['Scene', 'Assignee', 'Due', 'Notes', 'Camera']);
 
-  const touchscreen = await createTouchscreen(page);
-  const getHandlePoint = name => getPointIn(page.getByTestId(`drag-${name}`));
-  const target = await getHandlePoint('Due');
-  await touchscreen.touchDown(await getHandlePoint('Scene'));
-  await touchscreen.moveTo([target], 40);
-  await expect
-    .poll(async () => (await getHandlePoint('Due')).y)
-    .toBeLessThan(target.y - 20);
-  await touchscreen.touchUp();
+  await dragRowDown(
+    page.getByTestId('drag-Scene'),
+    page.getByTestId('drag-Due'),
+  );
   await expect
     .poll(() => listFieldNames(studio))
     .toEqual(['Assignee', 'Due', 'Scene', 'Notes', 'Camera']);

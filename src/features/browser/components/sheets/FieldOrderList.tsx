@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
 import type { FieldDefinition } from '../../../../../domain/schemas/fields';
 import { moveItem } from '../../../../shared/moveItem';
 import { MIN_TOUCH_SIZE } from '../../../../shared/theme/metrics';
 import { defineStyles } from '../../../../shared/theme/theme';
-import { Icon } from '../../../../shared/ui/Icon';
+import { DragHandle } from '../../../../shared/ui/DragHandle';
 import { IconButton } from '../../../../shared/ui/IconButton';
 import { SortableList } from '../../../../shared/ui/SortableList';
 import { Text } from '../../../../shared/ui/Text';
@@ -44,16 +43,12 @@ export function FieldOrderList({
     const isVisible = visibleFields.includes(key);
     return (
       <View style={styles.row}>
-        <Sortable.Handle>
-          <View
-            accessible
-            role="img"
-            aria-label={t('view.dragField', { name })}
-            style={styles.handle}
-          >
-            <Icon name="drag-indicator" size={20} color="inkSoft" />
-          </View>
-        </Sortable.Handle>
+        <DragHandle
+          accessible
+          role="img"
+          aria-label={t('view.dragField', { name })}
+          style={styles.handle}
+        />
         <Text weight="medium" numberOfLines={1} style={styles.name}>
           {name}
         </Text>
