@@ -35,9 +35,13 @@ export function countActiveCriteria(filter: AssetFilter): number {
 
 export function filterAssets(
   assets: readonly Asset[],
-  { kinds, statuses, minRating, tags, hasOpenComments }: AssetFilter,
+  filter: AssetFilter,
   countOpenThreads: (asset: Asset) => number,
-): Asset[] {
+): readonly Asset[] {
+  if (countActiveCriteria(filter) === 0) {
+    return assets;
+  }
+  const { kinds, statuses, minRating, tags, hasOpenComments } = filter;
   const tagKeys = new Set(tags.map(toNameKey));
   const matchesTag = memoize((tag: string) => tagKeys.has(toNameKey(tag)));
   return assets.filter(

@@ -1,3 +1,4 @@
+import { groupToMap } from './groupToMap';
 import { splitExtension } from './names';
 import { STATUSES, type Asset } from './schemas/assets';
 import type { FieldDefinition } from './schemas/fields';
@@ -37,7 +38,7 @@ interface NamedItem {
  * A key whose code unit order is natural order: each digit run is prefixed with its length.
  * `Intl.Collator` would cost a native call per comparison on Hermes, and differs between systems.
  */
-export function toNaturalKey(text: string): string {
+function toNaturalKey(text: string): string {
   return toSearchKey(text).replace(
     /0*(\d+)/g,
     (_match, digits: string) =>
@@ -48,47 +49,55 @@ export function toNaturalKey(text: string): string {
 // Records are immutable, so each one's key is computed once.
 const nameKeys = new WeakMap<NamedItem, string>();
 
+/** Ends in the id, so that no two items tie and the input order never matters. */
 function getNameKey(item: NamedItem): string {
   let key = nameKeys.get(item);
   if (key === undefined) {
-    // The NUL separator puts "Cut.mov" before "Cut (2).mov".
     const { stem, extension } = splitExtension(item.name);
-    key = toNaturalKey(`${stem}\0${extension}`);
+    // The NUL separator puts "Cut.mov" before "Cut (2).mov".
+    key = [toNaturalKey(stem), extension.toLowerCase(), item.id].join('\0');
     nameKeys.set(item, key);
   }
   return key;
 }
 
-function compareValues(
-  first: string | number,
-  second: string | number,
-): number {
-  if (first === second) {
-    return 0;
+/** Does the costliest part of the first sort of `items` ahead of time. */
+export function precomputeNameKeys(items: Iterable<NamedItem>): void {
+  for (const item of items) {
+    getNameKey(item);
   }
-  return first < second ? -1 : 1;
 }
 
-/** Ties fall back to name, then id, so the result never depends on the input order. */
+export function sortByName<Item extends NamedItem>(
+  items: readonly Item[],
+  direction: SortDirection = 'asc',
+): Item[] {
+  const itemsByKey = new Map<string, Item>();
+  items.forEach(item => itemsByKey.set(getNameKey(item), item));
+  // With no comparator the sort runs in native code, which matters on Hermes, an interpreter.
+  const sorted = [...itemsByKey.keys()]
+    .sort()
+    .map(key => itemsByKey.get(key) as Item);
+  return direction === 'asc' ? sorted : sorted.reverse();
+}
+
+/** Items of equal value are in name order. */
 function sortByValue<Item extends NamedItem>(
   items: readonly Item[],
   getValue: (item: Item) => SortValue,
   direction: SortDirection,
 ): Item[] {
-  const sign = direction === 'asc' ? 1 : -1;
-  const compareBlanksLast = (first: SortValue, second: SortValue): number =>
-    first === null || second === null
-      ? Number(first === null) - Number(second === null)
-      : sign * compareValues(first, second);
-  return items
-    .map(item => ({ item, value: getValue(item), nameKey: getNameKey(item) }))
-    .sort(
-      (first, second) =>
-        compareBlanksLast(first.value, second.value) ||
-        compareValues(first.nameKey, second.nameKey) ||
-        compareValues(first.item.id, second.item.id),
-    )
-    .map(({ item }) => item);
+  const itemsByValue = groupToMap(items, getValue);
+  const values = [...itemsByValue.keys()]
+    .filter(value => value !== null)
+    .sort((first, second) => (first < second ? -1 : 1));
+  if (direction === 'desc') {
+    values.reverse();
+  }
+  return [...values, null].flatMap(value => {
+    const tiedItems = itemsByValue.get(value) ?? [];
+    return tiedItems.length > 1 ? sortByName(tiedItems) : tiedItems;
+  });
 }
 
 type ValueGetter = (asset: Asset) => SortValue;
@@ -128,7 +137,7 @@ function createCustomGetter(
 function createBuiltInGetter(
   sortField: string,
   people: readonly Person[],
-): ValueGetter {
+): ValueGetter | null {
   switch (sortField) {
     case 'date':
       return asset => asset.createdAt;
@@ -146,7 +155,7 @@ function createBuiltInGetter(
     case 'uploader':
       return createPersonGetter(people, asset => asset.uploaderId);
     default:
-      return getNameKey;
+      return null;
   }
 }
 
@@ -161,13 +170,9 @@ export function sortAssets(
   const getValue = field
     ? createCustomGetter(field, people)
     : createBuiltInGetter(sortField, people);
-  return sortByValue(assets, getValue, sortDir);
-}
-
-export function sortByName<Item extends NamedItem>(
-  items: readonly Item[],
-): Item[] {
-  return sortByValue(items, getNameKey, 'asc');
+  return getValue
+    ? sortByValue(assets, getValue, sortDir)
+    : sortByName(assets, sortDir);
 }
 
 /** Folders have only a name and a date; under any other `sortField` they stay in name order. */
@@ -177,7 +182,7 @@ export function sortFolders(
 ): Folder[] {
   switch (sortField) {
     case 'name':
-      return sortByValue(folders, getNameKey, sortDir);
+      return sortByName(folders, sortDir);
     case 'date':
       return sortByValue(folders, folder => folder.createdAt, sortDir);
     default:

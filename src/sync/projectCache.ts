@@ -1,4 +1,4 @@
-import { chunk, sumBy } from 'es-toolkit';
+import { chunk, delay, sumBy } from 'es-toolkit';
 import {
   RECORD_TYPES,
   type ChangePage,
@@ -18,8 +18,11 @@ import {
 } from './state';
 
 const HEADER_KEY = 'header';
-const RECORDS_PER_SNAPSHOT_ENTRY = 1000;
-const MAX_LOG_ENTRIES = 500;
+const MAX_RECORDS_PER_ENTRY = 1000;
+/** The number of entries that a log may have beyond those of its snapshot. */
+const MAX_APPENDED_ENTRIES = 500;
+/** In characters. Parsing a longer entry takes a noticeable part of a frame. */
+const LARGE_ENTRY_LENGTH = 250_000;
 
 type LogEntry = Partial<Pick<ChangePage, RecordType | 'removed'>>;
 
@@ -49,19 +52,38 @@ function serializeHeader(
   };
 }
 
-function createSnapshot(project: ProjectRecords): LogEntry[] {
+function chunkRecords(records: ProjectRecords | ChangePage): LogEntry[] {
   return RECORD_TYPES.flatMap(type =>
-    chunk([...project[type].values()], RECORDS_PER_SNAPSHOT_ENTRY).map(
-      items => ({ [type]: items }),
-    ),
+    chunk([...records[type].values()], MAX_RECORDS_PER_ENTRY).map(items => ({
+      [type]: items,
+    })),
   );
+}
+
+function chunkPage(page: ChangePage): LogEntry[] {
+  const { removed } = page;
+  return [...chunkRecords(page), ...(removed.length > 0 ? [{ removed }] : [])];
 }
 
 function needsCompaction(size: LogSize, project: ProjectRecords): boolean {
   const liveCount = sumBy(RECORD_TYPES, type => project[type].size);
+  const snapshotEntryCount = liveCount / MAX_RECORDS_PER_ENTRY;
   return (
-    size.entryCount > MAX_LOG_ENTRIES || size.recordCount > 1.5 * liveCount
+    size.entryCount > snapshotEntryCount + MAX_APPENDED_ENTRIES ||
+    size.recordCount > 1.5 * liveCount
   );
+}
+
+/** Yields to the event loop after each large entry, so that the screen stays responsive. */
+async function parseEntries(stored: StoredRecord[]): Promise<LogEntry[]> {
+  const entries: LogEntry[] = [];
+  for (const { value } of stored) {
+    entries.push(JSON.parse(value));
+    if (value.length > LARGE_ENTRY_LENGTH) {
+      await delay(0);
+    }
+  }
+  return entries;
 }
 
 function replayLog(entries: LogEntry[]): ProjectRecords {
@@ -98,10 +120,11 @@ export class ProjectCache {
     const { size, ...progress }: ProjectProgress & { size: LogSize } =
       JSON.parse(header.value);
     this.logSizes.set(projectId, size);
-    const entries = stored
-      .filter(record => record !== header)
-      .sort((first, second) => Number(first.key) - Number(second.key))
-      .map(({ value }): LogEntry => JSON.parse(value));
+    const entries = await parseEntries(
+      stored
+        .filter(record => record !== header)
+        .sort((first, second) => Number(first.key) - Number(second.key)),
+    );
     return { ...progress, ...replayLog(entries), error: null };
   }
 
@@ -113,10 +136,12 @@ export class ProjectCache {
     after: ProjectState,
   ): Promise<void> {
     const previousSize = this.logSizes.get(projectId) ?? EMPTY_LOG;
+    const pageEntries = chunkPage(page);
     const isSnapshot =
-      page.reset || needsCompaction(addEntries(previousSize, [page]), after);
+      page.reset ||
+      needsCompaction(addEntries(previousSize, pageEntries), after);
     const baseSize = isSnapshot ? EMPTY_LOG : previousSize;
-    const entries = isSnapshot ? createSnapshot(after) : [page];
+    const entries = isSnapshot ? chunkRecords(after) : pageEntries;
     const size = addEntries(baseSize, entries);
     this.logSizes.set(projectId, size);
 

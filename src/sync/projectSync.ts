@@ -6,10 +6,12 @@ import {
   type ChangePage,
   type ProjectMessage,
 } from '../../domain/schemas/sync';
+import { precomputeNameKeys } from '../../domain/sorting';
 import { toRequestError } from '../shared/api/requestError';
 import type { SyncDependencies } from './dependencies';
 import { applyPage } from './applyPage';
 import { ProjectCache } from './projectCache';
+import { addRecentProject, readRecentProjectIds } from './recentProjects';
 import { EMPTY_PROJECT, type ProjectState } from './state';
 
 // Small, so that something is drawn before the rest is fetched and parsed.
@@ -34,15 +36,36 @@ export class ProjectSync {
 
   /** Reads the project from the device's store into memory, once. */
   loadStoredProject(projectId: string): Promise<void> {
-    const load =
+    const load: Promise<void> =
       this.storeLoads.get(projectId) ??
       this.cache
         .readProject(projectId)
         // An unreadable cache is replaced by the next pull.
         .catch(() => EMPTY_PROJECT)
-        .then(project => this.setProject(projectId, project));
+        .then(project => {
+          // Access may have been lost during the read.
+          if (this.storeLoads.get(projectId) === load) {
+            this.setProject(projectId, project);
+          }
+        });
     this.storeLoads.set(projectId, load);
     return load;
+  }
+
+  /** Reads the projects that are likeliest to be opened next, so that they show at once. */
+  async preloadRecentProjects(): Promise<void> {
+    const projectIds = await readRecentProjectIds(this.dependencies.records);
+    for (const projectId of projectIds) {
+      await this.loadStoredProject(projectId);
+      precomputeNameKeys(this.getProject(projectId).assets.values());
+    }
+  }
+
+  /** Pulls the project, and marks it for `preloadRecentProjects`. */
+  openProject(projectId: string): Promise<void> {
+    // A failed write only makes the next start slower.
+    addRecentProject(this.dependencies.records, projectId).catch(() => {});
+    return this.pullProject(projectId);
   }
 
   /** Fetches everything since the cursor. Never rejects; a failure becomes the project's `error`. */

@@ -35,7 +35,7 @@ export function useProjectLoad(projectId: string): ProjectLoad {
       overview?.projects.some(({ id }) => id === projectId) ?? true,
   );
   useEffect(() => {
-    sync.pullProject(projectId);
+    sync.openProject(projectId);
   }, [sync, projectId, hasAccess]);
   return useSyncState(
     useShallow(state => {

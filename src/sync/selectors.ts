@@ -1,4 +1,5 @@
 import { shallow } from 'zustand/shallow';
+import { groupToMap } from '../../domain/groupToMap';
 import type { Asset } from '../../domain/schemas/assets';
 import type { Folder } from '../../domain/schemas/folders';
 import type { CommentEdit, CommentView } from './commentEdits';
@@ -47,16 +48,8 @@ function memoizeIndex<Item>(
 ): (records: RecordMap<Item>, key: string) => Item[] {
   const cache = new WeakMap<RecordMap<Item>, Map<string | null, Item[]>>();
   return (records, key) => {
-    let index = cache.get(records);
-    if (!index) {
-      index = new Map();
-      for (const item of records.values()) {
-        const items = index.get(getKey(item)) ?? [];
-        items.push(item);
-        index.set(getKey(item), items);
-      }
-      cache.set(records, index);
-    }
+    const index = cache.get(records) ?? groupToMap(records.values(), getKey);
+    cache.set(records, index);
     return index.get(key) ?? NO_ITEMS;
   };
 }

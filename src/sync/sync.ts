@@ -86,7 +86,11 @@ export class Sync {
       () => this.retryFailedWork(),
       RETRY_INTERVAL_MS,
     );
-    await this.refreshAll();
+    await this.loadStore();
+    await Promise.all([
+      this.refreshAll(),
+      this.projects.preloadRecentProjects(),
+    ]);
   }
 
   stop(): void {
@@ -135,6 +139,12 @@ export class Sync {
   async pullProject(projectId: string): Promise<void> {
     await this.loadStore();
     await this.projects.pullProject(projectId);
+  }
+
+  /** `pullProject` for a project on screen. The next start reads it into memory in advance. */
+  async openProject(projectId: string): Promise<void> {
+    await this.loadStore();
+    await this.projects.openProject(projectId);
   }
 
   /** Reads every cached project into memory without fetching, for offline search. */

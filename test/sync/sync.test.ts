@@ -82,6 +82,14 @@ describe('offline', () => {
     ]);
   });
 
+  test('an opened project is in memory after a restart, before it is opened again', async () => {
+    const device = await startTestDevice(studio.member);
+    await device.sync.openProject(asset.projectId);
+    device.network.isOffline = true;
+    await device.restart();
+    expect(getDeviceAsset(device)).toMatchObject({ id: asset.id });
+  });
+
   test('edits replay in order', async () => {
     const device = await openOfflineDevice(studio.member);
     for (const text of ['first', 'second', 'third']) {

@@ -25,7 +25,7 @@ export function listShownIds({ folderIds, assetIds }: Arrangement): string[] {
 
 export function buildArrangement(
   folders: Folder[],
-  assets: Asset[],
+  assets: readonly Asset[],
   assetGroups: AssetGroup[] | null,
 ): Arrangement {
   const groups =

@@ -1,3 +1,5 @@
+export const FIELD_LINE_HEIGHT = 19;
+
 /** Typical widths in points, with the gap that follows, at the default text size. */
 const STATUS_WIDTH = 102;
 const STATUS_ICON_WIDTH = 18;

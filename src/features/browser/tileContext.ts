@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { SharedValue } from 'react-native-reanimated';
 import type { ItemType } from '../../../domain/names';
 import type { ProjectPermission } from '../../../domain/permissions';
@@ -9,6 +10,8 @@ import type { ViewPrefs } from './viewPrefs';
 
 /** What all tiles of a folder share. A change renders every tile, so it holds no asset data. */
 export interface TileSettings {
+  /** One for all tiles, since each `useTranslation` is costly to mount and to render. */
+  t: TFunction<'browser'>;
   projectId: string;
   folderId: string;
   view: ViewPrefs;
@@ -16,11 +19,11 @@ export interface TileSettings {
   /** The table's horizontal scroll offset. */
   scrollX: SharedValue<number>;
   fontScale: number;
+  /** The height of a tile's fields when none is blank. Tiles reserve it, so edits never resize them. */
+  fieldLinesHeight: number;
   fields: FieldDefinition[];
   people: Person[];
   permissions: ProjectPermission[];
-  /** The item types whose row menu has at least one command. */
-  hasMenu: Record<ItemType, boolean>;
   onPressItem: (type: ItemType, id: string) => void;
 }
 

@@ -34,7 +34,10 @@ export const browser = {
   tree: 'Folders',
   tile: {
     actions: 'Actions for {{name}}',
-    editField: '{{field}} of {{name}}: {{value}}',
+    editStatus: 'Status of {{name}}: {{status}}',
+    editRating_zero: 'Rating of {{name}}: No rating',
+    editRating_one: 'Rating of {{name}}: {{count}} star',
+    editRating_other: 'Rating of {{name}}: {{count}} stars',
     namedValue: '{{field}} {{value}}',
     version: 'v{{number}}',
     openComments_one: '{{count}} open comment',

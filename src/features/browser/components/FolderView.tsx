@@ -35,6 +35,7 @@ import { FilterSheet } from './sheets/FilterSheet';
 import { FolderMenu } from './sheets/FolderMenu';
 import { GroupSheet } from './sheets/GroupSheet';
 import { ItemSheets } from './sheets/ItemSheets';
+import { LazySheets } from './sheets/LazySheets';
 import { SortSheet } from './sheets/SortSheet';
 import { VersionSheets } from './sheets/VersionSheets';
 import { ViewSheet } from './sheets/ViewSheet';
@@ -139,23 +140,25 @@ export function FolderView({ project, folder, load }: Props): ReactNode {
       </View>
       {isSelecting && <BulkBar {...selectionProps} />}
 
-      <ViewSheet projectId={projectId} {...viewControls} />
-      <SortSheet projectId={projectId} {...viewControls} />
-      <GroupSheet projectId={projectId} {...viewControls} />
-      <FilterSheet
-        folder={folder}
-        filter={filter}
-        matchCount={arrangement.assetIds.length}
-        onChange={setFilter}
-      />
-      <FolderMenu
-        project={project}
-        folder={folder}
-        canSelect={shownCount > 0}
-        onRefresh={refresh.refreshFolder}
-      />
-      <ItemSheets folder={folder} actions={actions} />
-      <VersionSheets folder={folder} />
+      <LazySheets>
+        <ViewSheet projectId={projectId} {...viewControls} />
+        <SortSheet projectId={projectId} {...viewControls} />
+        <GroupSheet projectId={projectId} {...viewControls} />
+        <FilterSheet
+          folder={folder}
+          filter={filter}
+          matchCount={arrangement.assetIds.length}
+          onChange={setFilter}
+        />
+        <FolderMenu
+          project={project}
+          folder={folder}
+          canSelect={shownCount > 0}
+          onRefresh={refresh.refreshFolder}
+        />
+        <ItemSheets folder={folder} actions={actions} />
+        <VersionSheets folder={folder} />
+      </LazySheets>
       {actions.sheets}
       {uploader.conflictSheet}
     </SelectionProvider>

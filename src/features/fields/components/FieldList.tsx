@@ -14,6 +14,7 @@ import {
 } from '../../../sync/overviewHooks';
 import { CustomFieldRow } from './CustomFieldRow';
 import { FieldRow } from './FieldRow';
+import { RatingInput } from './RatingInput';
 import { RatingStars } from './RatingStars';
 import { StatusLabel } from './StatusLabel';
 import { StatusSheet } from './StatusSheet';
@@ -59,7 +60,7 @@ export function FieldList({ asset, versionId }: Props): ReactNode {
         <FieldRow name={t('rating')}>
           {canEdit ? (
             <View style={styles.stars}>
-              <RatingStars
+              <RatingInput
                 rating={asset.rating}
                 size={28}
                 onChange={rating => applyPatch({ rating })}

@@ -1,87 +1,65 @@
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { MAX_RATING } from '../../../../domain/limits';
-import { MIN_TOUCH_SIZE } from '../../../shared/theme/metrics';
+import { i18n } from '../../../i18n';
 import { useTheme } from '../../../shared/theme/theme';
-import { Icon } from '../../../shared/ui/Icon';
-import iconPaths from '../../../shared/ui/iconPaths.json';
-import { Touchable } from '../../../shared/ui/Touchable';
 
-const STAR_NUMBERS = range(1, MAX_RATING + 1);
-const ICON_VIEWBOX_SIZE = 24;
-/** The width of a star's button, relative to the star. */
-const BUTTON_WIDTH_RATIO = 1.5;
+const STAR_BOX_SIZE = 24;
+/** From the top left corner of the star's box. Relative, so that one path can hold several stars. */
+const STAR_OUTLINE =
+  'm12 4.6l2.15 4.95l5.35 .5l-4.05 3.55l1.2 5.25l-4.65 -2.75l-4.65 2.75l1.2 -5.25l-4.05 -3.55l5.35 -.5z';
+const STROKE = { strokeWidth: 2, strokeLinejoin: 'round' } as const;
+
+function buildStarsPath(startIndex: number, endIndex: number): string {
+  return range(startIndex, endIndex)
+    .map(index => `M${index * STAR_BOX_SIZE} 0${STAR_OUTLINE}`)
+    .join('');
+}
 
 interface Props {
   rating: number;
   /** The size of one star. */
-  size?: number;
-  /** Makes each star a button. Pressing the current rating clears it. */
-  onChange?: (rating: number) => void;
+  size: number;
 }
 
-export function RatingStars({ rating, size = 12, onChange }: Props): ReactNode {
-  const { t } = useTranslation('fields');
+/** Two paths rather than one per star: on a phone each path is a native view, on every tile. */
+export function RatingStars({ rating, size }: Props): ReactNode {
   const { colors } = useTheme();
-
-  if (!onChange) {
-    return (
-      <View
-        accessible
-        role="img"
-        aria-label={t('stars', { count: rating })}
-        style={styles.image}
-      >
-        <Svg
-          width={size * MAX_RATING}
-          height={size}
-          viewBox={`0 0 ${ICON_VIEWBOX_SIZE * MAX_RATING} ${ICON_VIEWBOX_SIZE}`}
-        >
-          {STAR_NUMBERS.map(star => (
-            <Path
-              key={star}
-              transform={`translate(${(star - 1) * ICON_VIEWBOX_SIZE} 0)`}
-              d={star <= rating ? iconPaths.star : iconPaths['star-outline']}
-              fill={star <= rating ? colors.needsReview : colors.inkFaint}
-            />
-          ))}
-        </Svg>
-      </View>
-    );
-  }
-
   return (
-    <View role="radiogroup" aria-label={t('rating')} style={styles.row}>
-      {STAR_NUMBERS.map(star => (
-        <Touchable
-          key={star}
-          role="radio"
-          aria-label={t('stars', { count: star })}
-          aria-checked={star === rating}
-          onPress={() => onChange(star === rating ? 0 : star)}
-          style={[styles.button, { width: size * BUTTON_WIDTH_RATIO }]}
-        >
-          <Icon
-            name={star <= rating ? 'star' : 'star-outline'}
-            color={star <= rating ? 'needsReview' : 'inkFaint'}
-            size={size}
+    <View
+      accessible
+      role="img"
+      aria-label={i18n.t('stars', { ns: 'fields', count: rating })}
+      style={styles.image}
+    >
+      <Svg
+        width={size * MAX_RATING}
+        height={size}
+        viewBox={`0 0 ${STAR_BOX_SIZE * MAX_RATING} ${STAR_BOX_SIZE}`}
+      >
+        {rating > 0 && (
+          <Path
+            {...STROKE}
+            d={buildStarsPath(0, rating)}
+            fill={colors.needsReview}
+            stroke={colors.needsReview}
           />
-        </Touchable>
-      ))}
+        )}
+        {rating < MAX_RATING && (
+          <Path
+            {...STROKE}
+            d={buildStarsPath(rating, MAX_RATING)}
+            fill="none"
+            stroke={colors.inkFaint}
+          />
+        )}
+      </Svg>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   image: { pointerEvents: 'none' },
-  row: { flexDirection: 'row', flexShrink: 1 },
-  button: {
-    height: MIN_TOUCH_SIZE,
-    flexShrink: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

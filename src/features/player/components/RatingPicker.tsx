@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../../shared/theme/metrics';
 import { Touchable } from '../../../shared/ui/Touchable';
+import { RatingInput } from '../../fields/components/RatingInput';
 import { RatingSheet } from '../../fields/components/RatingSheet';
 import { RatingStars } from '../../fields/components/RatingStars';
 
@@ -27,7 +28,7 @@ export function RatingPicker({ rating, isInline, onChange }: Props): ReactNode {
   }
   if (isInline) {
     return (
-      <RatingStars rating={rating} size={LARGE_STAR_SIZE} onChange={onChange} />
+      <RatingInput rating={rating} size={LARGE_STAR_SIZE} onChange={onChange} />
     );
   }
   return (

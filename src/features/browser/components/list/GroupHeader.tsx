@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACE } from '../../../../shared/theme/metrics';
 import { defineStyles } from '../../../../shared/theme/theme';
@@ -27,8 +26,7 @@ interface Props {
 function useGroupAppearance({
   value,
 }: ArrangedGroup): Partial<StatusAppearance> & { label: string } {
-  const { t } = useTranslation('browser');
-  const { view, fields } = useTileSettings();
+  const { t, view, fields } = useTileSettings();
   switch (value.type) {
     case 'status':
       return getStatusAppearance(value.status);
@@ -52,7 +50,7 @@ export function GroupHeader({
   onToggle,
 }: Props): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation('browser');
+  const { t } = useTileSettings();
   const { label: name, icon, color } = useGroupAppearance(group);
   const toggleItems = useBrowserState(state => state.toggleItems);
   const isSelected = useBrowserState(
@@ -123,5 +121,9 @@ const useStyles = defineStyles(colors => ({
   },
   name: { flexShrink: 1 },
   count: { flexGrow: 1, marginLeft: 4 },
-  checkbox: { width: MIN_TOUCH_SIZE, justifyContent: 'center', paddingLeft: 6 },
+  checkbox: {
+    width: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
@@ -13,25 +13,19 @@ import Animated, {
 import type { ItemType } from '../../../../../domain/names';
 import type { Folder } from '../../../../../domain/schemas/folders';
 import { useLatestCallback } from '../../../../shared/hooks/useLatestCallback';
-import { MAX_FONT_SCALE } from '../../../../shared/ui/Text';
-import {
-  usePermissions,
-  useProjectFields,
-  useProjectPeople,
-} from '../../../../sync/overviewHooks';
-import { useKeepOffline } from '../../../transfers/hooks/useKeepOffline';
 import type { Arrangement } from '../../arrangement';
 import { useBrowserState, useBrowserStore } from '../../browserStore';
 import { useDragSelect } from '../../hooks/useDragSelect';
 import type { FolderRefresh } from '../../hooks/useFolderRefresh';
 import { useOpenPlayer } from '../../hooks/useOpenPlayer';
 import { usePinchResize } from '../../hooks/usePinchResize';
+import { useScrollAnchor } from '../../hooks/useScrollAnchor';
 import { useTileMetrics } from '../../hooks/useTileMetrics';
 import type { ViewControls } from '../../hooks/useViewPrefs';
 import { buildRows, type BrowserRow } from '../../rows';
-import { TileContext, type TileSettings } from '../../tileContext';
 import { RowList } from './RowList';
 import { TableHeader } from './TableHeader';
+import { TileProvider } from './TileProvider';
 
 interface Props {
   folder: Folder;
@@ -55,11 +49,6 @@ export function ItemList({
   const { view, updateView } = viewControls;
   const store = useBrowserStore();
   const metrics = useTileMetrics(view);
-  const { fontScale } = useWindowDimensions();
-  const fields = useProjectFields(projectId);
-  const people = useProjectPeople(projectId);
-  const permissions = usePermissions(projectId);
-  const canKeepOffline = useKeepOffline().isAvailable;
   const openPlayer = useOpenPlayer(projectId, arrangement);
   const collapsedKeys = useBrowserState(state => state.collapsedKeys);
   const model = buildRows(arrangement, metrics.columnCounts, collapsedKeys);
@@ -92,56 +81,21 @@ export function ItemList({
     }
   });
 
-  // The anchor changes only once it leaves the top row, so changing size and back doesn't drift.
-  const anchorIdRef = useRef<string>(undefined);
-  const updateAnchor = (topRowIds: string[]): void => {
-    anchorIdRef.current =
-      topRowIds.find(id => id === anchorIdRef.current) ?? topRowIds[0];
-  };
-  useEffect(() => {
-    const list = listRef.current;
-    anchorIdRef.current = undefined;
-    if (list && list.getAbsoluteLastScrollOffset() > 0) {
-      // scrollToOffset relies on a scroll event, which FlashList can ignore after a data change.
-      list.scrollToIndex({
-        index: 0,
-        viewOffset: -list.getFirstItemOffset(),
-        animated: false,
-      });
-    }
-  }, [orderKey]);
+  const anchor = useScrollAnchor(listRef, orderKey, view.groupBy);
   // FlashList caches row heights, so it is remounted at the anchor whenever they change.
   const layoutKey = `${metrics.variant} ${metrics.columnCounts.asset} ${metrics.thumbSize.height} ${view.visibleFields}`;
 
-  // Grouping keeps the row heights, so the tiles are recycled and the anchor is scrolled back into view.
-  useEffect(() => {
-    if (anchorIdRef.current) {
-      store.setState({ revealId: anchorIdRef.current });
-    }
-  }, [view.groupBy, store]);
-
-  const hasFolderMenu =
-    canKeepOffline || permissions.includes('downloadOriginal');
-  const settings: TileSettings = {
-    projectId,
-    folderId,
-    view,
-    metrics,
-    scrollX,
-    fontScale: Math.min(fontScale, MAX_FONT_SCALE),
-    fields,
-    people,
-    permissions,
-    hasMenu: {
-      folder: hasFolderMenu,
-      asset: hasFolderMenu || permissions.includes('decide'),
-    },
-    onPressItem,
-  };
   const isTable = metrics.variant === 'table';
 
   return (
-    <TileContext value={settings}>
+    <TileProvider
+      projectId={projectId}
+      folderId={folderId}
+      view={view}
+      metrics={metrics}
+      scrollX={scrollX}
+      onPressItem={onPressItem}
+    >
       <Animated.ScrollView
         horizontal
         scrollsToTop={false}
@@ -162,15 +116,14 @@ export function ItemList({
                   listRef={listRef}
                   model={model}
                   refresh={refresh}
-                  getAnchorId={() => anchorIdRef.current}
-                  onTopRowChange={updateAnchor}
+                  anchor={anchor}
                 />
               </Animated.View>
             </View>
           </GestureDetector>
         </View>
       </Animated.ScrollView>
-    </TileContext>
+    </TileProvider>
   );
 }
 

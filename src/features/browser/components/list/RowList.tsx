@@ -5,27 +5,32 @@ import {
 } from '@shopify/flash-list';
 import { useEffect, useState, type ReactNode, type RefObject } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
+import { SPACE } from '../../../../shared/theme/metrics';
 import { useTheme } from '../../../../shared/theme/theme';
 import { useBrowserState, useBrowserStore } from '../../browserStore';
 import type { FolderRefresh } from '../../hooks/useFolderRefresh';
+import type { ScrollAnchor } from '../../hooks/useScrollAnchor';
 import {
   findRowIndex,
   listRowIds,
   type BrowserRow,
   type RowModel,
 } from '../../rows';
+import { useTileSettings } from '../../tileContext';
 import { GROUP_HEADER_HEIGHT } from '../../tileMetrics';
 import { ADD_BUTTON_CLEARANCE } from '../AddButton';
 import { GroupHeader } from './GroupHeader';
 import { TileRow } from './TileRow';
 
+/** FlashList's default on phones. In a browser it would render twice as far ahead. */
+const DRAW_DISTANCE = 250;
+
 interface Props {
   listRef: RefObject<FlashListRef<BrowserRow> | null>;
   model: RowModel;
   refresh: FolderRefresh;
-  /** Returns the item to start at. It is read once, on mount. */
-  getAnchorId: () => string | undefined;
-  onTopRowChange: (ids: string[]) => void;
+  /** The list mounts at its item, and updates it while scrolling. */
+  anchor: ScrollAnchor;
 }
 
 const getRowType = (row: BrowserRow): string => row.type;
@@ -52,15 +57,15 @@ export function RowList({
   listRef,
   model: { rows, headerIndices },
   refresh,
-  getAnchorId,
-  onTopRowChange,
+  anchor,
 }: Props): ReactNode {
   const { colors } = useTheme();
+  const { variant } = useTileSettings().metrics;
   const store = useBrowserStore();
   const revealId = useBrowserState(state => state.revealId);
   const stickyHeight = headerIndices.length > 0 ? GROUP_HEADER_HEIGHT : 0;
   const [initialIndex] = useState(() => {
-    const anchorId = getAnchorId();
+    const anchorId = anchor.getItemId();
     return anchorId ? findRowIndex(rows, anchorId) : -1;
   });
 
@@ -78,7 +83,7 @@ export function RowList({
   const reportTopRow = (): void => {
     const list = listRef.current;
     if (!list || list.getAbsoluteLastScrollOffset() <= 0) {
-      onTopRowChange([]);
+      anchor.setTopRow([]);
       return;
     }
     const { startIndex, endIndex } = list.computeVisibleIndices();
@@ -90,7 +95,7 @@ export function RowList({
           row.type !== 'group' &&
           isRowInView(list, startIndex + offset, stickyHeight - 1),
       ) ?? visibleRows[0];
-    onTopRowChange(topRow ? listRowIds(topRow) : []);
+    anchor.setTopRow(topRow ? listRowIds(topRow) : []);
   };
 
   const toggleGroup = (groupKey: string, isSticky: boolean): void => {
@@ -121,6 +126,7 @@ export function RowList({
       ref={listRef}
       testID="browser-list"
       data={rows}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderRow}
       getItemType={getRowType}
       keyExtractor={getRowKey}
@@ -137,11 +143,17 @@ export function RowList({
           progressBackgroundColor={colors.panel}
         />
       }
-      contentContainerStyle={styles.content}
+      contentContainerStyle={
+        variant === 'grid' ? styles.gridContent : styles.listContent
+      }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 4, paddingBottom: ADD_BUTTON_CLEARANCE },
+  gridContent: {
+    paddingTop: SPACE.sm / 2,
+    paddingBottom: ADD_BUTTON_CLEARANCE,
+  },
+  listContent: { paddingBottom: ADD_BUTTON_CLEARANCE },
 });

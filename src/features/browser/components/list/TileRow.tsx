@@ -16,14 +16,7 @@ export function TileRow({
   const { variant, columnGap } = useTileSettings().metrics;
   const Tile = type === 'folder' ? FolderTile : AssetTile;
   return (
-    <View
-      style={
-        variant === 'grid' && [
-          styles.gridRow,
-          { columnGap, paddingVertical: columnGap / 2 },
-        ]
-      }
-    >
+    <View style={variant === 'grid' && [styles.gridRow, { columnGap }]}>
       {/* Keyed by column, so that a recycled row reuses its tiles. */}
       {ids.map((id, column) => (
         <Tile key={column} id={id} />
@@ -33,5 +26,9 @@ export function TileRow({
 }
 
 const styles = StyleSheet.create({
-  gridRow: { flexDirection: 'row', paddingHorizontal: SPACE.md },
+  gridRow: {
+    flexDirection: 'row',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm / 2,
+  },
 });

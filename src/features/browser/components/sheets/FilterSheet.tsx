@@ -21,7 +21,7 @@ import { RowGroup, SectionTitle } from '../../../../shared/ui/RowGroup';
 import { Sheet } from '../../../../shared/ui/Sheet';
 import { ToggleRow } from '../../../../shared/ui/Toggle';
 import { useFolderAssets } from '../../../../sync/recordHooks';
-import { RatingStars } from '../../../fields/components/RatingStars';
+import { RatingInput } from '../../../fields/components/RatingInput';
 import { getStatusAppearance } from '../../../fields/statusAppearance';
 import { useSheetProps } from '../../browserStore';
 
@@ -56,16 +56,18 @@ function ChipSection({
   );
 }
 
+/** A hook of its own, so that React Compiler doesn't repeat it when the filter changes. */
+function useFolderTags({ projectId, id }: Folder): string[] {
+  return listTagUsages(useFolderAssets(projectId, id)).map(usage => usage.name);
+}
+
 function FilterCriteria({ folder, filter, onChange }: Props): ReactNode {
   const { t } = useTranslation('browser');
-  const assets = useFolderAssets(folder.projectId, folder.id);
+  const folderTags = useFolderTags(folder);
   const updateFilter = (changes: Partial<AssetFilter>): void =>
     onChange({ ...filter, ...changes });
   // A chosen tag stays listed after its last use, so that it can be switched off.
-  const tags = uniqBy(
-    [...listTagUsages(assets).map(usage => usage.name), ...filter.tags],
-    toNameKey,
-  );
+  const tags = uniqBy([...folderTags, ...filter.tags], toNameKey);
   const chosenTagKeys = filter.tags.map(toNameKey);
 
   return (
@@ -93,7 +95,7 @@ function FilterCriteria({ folder, filter, onChange }: Props): ReactNode {
         <Row
           label={t('filter.minRating')}
           trailing={
-            <RatingStars
+            <RatingInput
               size={26}
               rating={filter.minRating}
               onChange={minRating => updateFilter({ minRating })}

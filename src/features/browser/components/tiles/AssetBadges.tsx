@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Asset } from '../../../../../domain/schemas/assets';
 import { formatDuration } from '../../../../../domain/timeFormat';
@@ -9,6 +8,7 @@ import { Text } from '../../../../shared/ui/Text';
 import { selectOpenThreadCount } from '../../../../sync/selectors';
 import { useSyncState } from '../../../../sync/syncContext';
 import { useKeepOffline } from '../../../transfers/hooks/useKeepOffline';
+import { useTileSettings } from '../../tileContext';
 
 interface BadgeProps {
   /** The badge's corner of the picture. Without one, it is plain inline text. */
@@ -59,7 +59,7 @@ export function AssetBadges({
   asset: Asset;
   isOnMedia?: boolean;
 }): ReactNode {
-  const { t } = useTranslation('browser');
+  const { t } = useTileSettings();
   const count = useSyncState(state => selectOpenThreadCount(state, asset));
   const isKept = useKeepOffline().isKept(asset);
   const corners = isOnMedia ? styles : undefined;

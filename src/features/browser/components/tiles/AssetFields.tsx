@@ -5,6 +5,7 @@ import { SPACE } from '../../../../shared/theme/metrics';
 import { Text } from '../../../../shared/ui/Text';
 import {
   breakFieldLines,
+  FIELD_LINE_HEIGHT,
   isCompactWidth,
   isControlField,
 } from '../../fieldLines';
@@ -13,28 +14,15 @@ import { useTileSettings } from '../../tileContext';
 import { getTableColumnWidth } from '../../tileMetrics';
 import { FieldControl } from './FieldControl';
 
-const LINE_HEIGHT = 19;
-
-/** The height of `FieldLines` when no field is blank. Tiles reserve it, so edits never resize them. */
-export function useFieldLinesHeight(): number {
-  const { view, metrics, fontScale } = useTileSettings();
-  const lines = breakFieldLines(
-    view.visibleFields,
-    metrics.textWidth / fontScale,
-  );
-  return lines.length * LINE_HEIGHT * fontScale;
-}
-
 /** The visible fields under a name, without the blank ones. */
 export function FieldLines({ asset }: { asset: Asset }): ReactNode {
   const { view, metrics, fontScale, fields, people } = useTileSettings();
   const width = metrics.textWidth / fontScale;
-  const height = LINE_HEIGHT * fontScale;
+  const height = FIELD_LINE_HEIGHT * fontScale;
   const texts = new Map(
-    view.visibleFields.map(key => [
-      key,
-      formatInlineFieldText(key, asset, fields, people),
-    ]),
+    view.visibleFields
+      .filter(key => !isControlField(key))
+      .map(key => [key, formatInlineFieldText(key, asset, fields, people)]),
   );
   const lines = breakFieldLines(
     view.visibleFields.filter(key => isControlField(key) || texts.get(key)),
@@ -47,29 +35,25 @@ export function FieldLines({ asset }: { asset: Asset }): ReactNode {
     { height },
   ];
 
-  return (
-    <View style={styles.lines}>
-      {lines.map((keys, index) =>
-        keys.every(isControlField) ? (
-          <View key={index} style={controlLineStyle}>
-            {keys.map(key => (
-              <FieldControl
-                key={key}
-                field={key}
-                asset={asset}
-                isCompact={isCompact}
-              />
-            ))}
-          </View>
-        ) : (
-          <View key={index} style={[styles.textLine, { height }]}>
-            <Text size={isCompact ? 11 : 12} color="inkSoft" numberOfLines={1}>
-              {keys.map(key => texts.get(key)).join(' · ')}
-            </Text>
-          </View>
-        ),
-      )}
-    </View>
+  return lines.map((keys, index) =>
+    keys.every(isControlField) ? (
+      <View key={index} style={controlLineStyle}>
+        {keys.map(key => (
+          <FieldControl
+            key={key}
+            field={key}
+            asset={asset}
+            isCompact={isCompact}
+          />
+        ))}
+      </View>
+    ) : (
+      <View key={index} style={[styles.textLine, { height }]}>
+        <Text size={isCompact ? 11 : 12} color="inkSoft" numberOfLines={1}>
+          {keys.map(key => texts.get(key)).join(' · ')}
+        </Text>
+      </View>
+    ),
   );
 }
 
@@ -93,7 +77,6 @@ export function FieldCells({ asset }: { asset: Asset }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  lines: { pointerEvents: 'box-none' },
   controlLine: { flexDirection: 'row', gap: 4, pointerEvents: 'box-none' },
   spread: { justifyContent: 'space-between' },
   spaced: { gap: SPACE.sm },

@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { splitExtension } from '../../../../../domain/names';
 import type { Asset } from '../../../../../domain/schemas/assets';
@@ -10,7 +9,7 @@ import { isCompactWidth } from '../../fieldLines';
 import { useTileSettings } from '../../tileContext';
 import { LIST_GAP } from '../../tileMetrics';
 import { AssetBadges } from './AssetBadges';
-import { FieldCells, FieldLines, useFieldLinesHeight } from './AssetFields';
+import { FieldCells, FieldLines } from './AssetFields';
 import { AssetPicture, hasRoomForBadges } from './AssetPicture';
 import { ItemName } from './ItemName';
 import { GRID_MENU_ICON_SIZE, TileFrame } from './TileFrame';
@@ -24,18 +23,17 @@ interface ContentProps {
 }
 
 function GridContent({ asset, name }: ContentProps): ReactNode {
-  const isCompact = isCompactWidth(useTileSettings().metrics.textWidth);
-  const fieldsHeight = useFieldLinesHeight();
+  const { metrics, fieldLinesHeight } = useTileSettings();
+  const isCompact = isCompactWidth(metrics.textWidth);
   return (
     <>
       <AssetPicture asset={asset} />
-      <View style={styles.gridName}>
-        <ItemName
-          name={isCompact ? splitExtension(name).stem : name}
-          size={isCompact ? 11 : 13}
-        />
-      </View>
-      <View style={[styles.gridFields, { height: fieldsHeight }]}>
+      <ItemName
+        name={isCompact ? splitExtension(name).stem : name}
+        size={isCompact ? 11 : 13}
+        style={styles.gridName}
+      />
+      <View style={[styles.gridFields, { height: fieldLinesHeight }]}>
         {asset && <FieldLines asset={asset} />}
       </View>
     </>
@@ -43,8 +41,8 @@ function GridContent({ asset, name }: ContentProps): ReactNode {
 }
 
 function RowContent({ asset, name }: ContentProps): ReactNode {
-  const { metrics, fontScale } = useTileSettings();
-  const minHeight = useFieldLinesHeight() + ROW_NAME_HEIGHT * fontScale;
+  const { metrics, fontScale, fieldLinesHeight } = useTileSettings();
+  const minHeight = fieldLinesHeight + ROW_NAME_HEIGHT * fontScale;
   const isTable = metrics.variant === 'table';
   return (
     <>
@@ -76,8 +74,7 @@ export const AssetTile = memo(function AssetTileContent({
 }: {
   id: string;
 }): ReactNode {
-  const { t } = useTranslation('browser');
-  const { projectId, folderId, metrics } = useTileSettings();
+  const { t, projectId, folderId, metrics } = useTileSettings();
   const record = useAsset(projectId, id);
   const asset = record?.folderId === folderId ? record : undefined;
   const name = asset?.name ?? t('tile.removed');
@@ -92,7 +89,6 @@ export const AssetTile = memo(function AssetTileContent({
 const styles = StyleSheet.create({
   gridName: {
     minHeight: GRID_MENU_ICON_SIZE,
-    justifyContent: 'center',
     marginTop: SPACE.xs,
     marginRight: GRID_MENU_ICON_SIZE + 2,
     pointerEvents: 'none',

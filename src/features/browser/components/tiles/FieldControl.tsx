@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Asset } from '../../../../../domain/schemas/assets';
 import { Touchable } from '../../../../shared/ui/Touchable';
@@ -11,7 +10,6 @@ import { useTileSettings } from '../../tileContext';
 
 const HIT_SLOP = { top: 8, bottom: 16, left: 4, right: 4 };
 const MIN_WIDTH_FOR_LARGE_STARS = 200;
-const NAMESPACES = ['browser', 'fields'] as const;
 
 interface Props {
   field: 'status' | 'rating';
@@ -21,9 +19,8 @@ interface Props {
 
 /** An asset's Status or Rating. Pressing it opens the editor, for those who may change it. */
 export function FieldControl({ field, asset, isCompact }: Props): ReactNode {
-  const { t } = useTranslation(NAMESPACES);
   const store = useBrowserStore();
-  const { permissions, metrics } = useTileSettings();
+  const { t, permissions, metrics } = useTileSettings();
   const isStatus = field === 'status';
   const starSize = metrics.textWidth < MIN_WIDTH_FOR_LARGE_STARS ? 12 : 14;
   const value = isStatus ? (
@@ -35,15 +32,17 @@ export function FieldControl({ field, asset, isCompact }: Props): ReactNode {
   if (!permissions.includes(isStatus ? 'decide' : 'editFields')) {
     return <View style={[styles.control, styles.readOnly]}>{value}</View>;
   }
+  const { name, status, rating } = asset;
   return (
     <Touchable
-      aria-label={t('tile.editField', {
-        field: t(`fields.${field}`),
-        name: asset.name,
-        value: isStatus
-          ? getStatusAppearance(asset.status).label
-          : t('fields:stars', { count: asset.rating }),
-      })}
+      aria-label={
+        isStatus
+          ? t('tile.editStatus', {
+              name,
+              status: getStatusAppearance(status).label,
+            })
+          : t('tile.editRating', { name, count: rating })
+      }
       hitSlop={HIT_SLOP}
       onPress={() => store.getState().openSheet(field, [asset.id])}
       style={[styles.control, isStatus && styles.shrinking]}

@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADIUS } from '../../../../shared/theme/metrics';
 import { defineStyles } from '../../../../shared/theme/theme';
@@ -21,8 +20,7 @@ export const FolderTile = memo(function FolderTileContent({
   id: string;
 }): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation('browser');
-  const { projectId, folderId, metrics } = useTileSettings();
+  const { t, projectId, folderId, metrics } = useTileSettings();
   const folder = useSyncState(state => selectFolders(state, projectId).get(id));
   const count = useSyncState(state => selectChildCount(state, projectId, id));
 

@@ -4,6 +4,8 @@ import { MEDIA_COLORS } from '../../../../shared/theme/palette';
 import { defineStyles } from '../../../../shared/theme/theme';
 import { Icon } from '../../../../shared/ui/Icon';
 
+export const SELECTION_MARK_SIZE = 22;
+
 interface Props {
   isSelected: boolean;
   isOnMedia?: boolean;
@@ -26,9 +28,9 @@ export function SelectionMark({ isSelected, isOnMedia }: Props): ReactNode {
 
 const useStyles = defineStyles(colors => ({
   mark: {
-    width: 22,
-    height: 22,
-    borderRadius: 11,
+    width: SELECTION_MARK_SIZE,
+    height: SELECTION_MARK_SIZE,
+    borderRadius: SELECTION_MARK_SIZE / 2,
     borderWidth: 1.5,
     borderColor: colors.inkFaint,
     alignItems: 'center',

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { ItemType } from '../../../../../domain/names';
 import {
@@ -13,7 +12,7 @@ import { Touchable } from '../../../../shared/ui/Touchable';
 import { useBrowserState, useBrowserStore } from '../../browserStore';
 import { useTileSettings } from '../../tileContext';
 import { PinnedCell } from './PinnedCell';
-import { SelectionMark } from './SelectionMark';
+import { SELECTION_MARK_SIZE, SelectionMark } from './SelectionMark';
 
 const RING_WIDTH = 2;
 export const GRID_MENU_ICON_SIZE = 18;
@@ -39,9 +38,8 @@ export function TileFrame({
   children,
 }: Props): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation('browser');
   const store = useBrowserStore();
-  const { metrics, hasMenu, onPressItem } = useTileSettings();
+  const { t, metrics, onPressItem } = useTileSettings();
   /** Undefined outside multi-select. */
   const isSelected = useBrowserState(state => state.selectedIds?.has(id));
   const [isPressed, setIsPressed] = useState(false);
@@ -77,7 +75,7 @@ export function TileFrame({
         style={StyleSheet.absoluteFill}
       />
       {children}
-      {hasMenu[type] && !isSelecting && (
+      {!isSelecting && (
         <PinnedCell>
           <Touchable
             aria-label={t('tile.actions', { name })}
@@ -104,7 +102,6 @@ export function TileFrame({
           style={[
             StyleSheet.absoluteFill,
             isPicture ? styles.pictureCheckbox : styles.checkbox,
-            isGrid && !isPicture && styles.cardCheckbox,
           ]}
         >
           {isPicture && isSelected && (
@@ -164,10 +161,9 @@ const useStyles = defineStyles(colors => ({
   checkbox: {
     alignItems: 'flex-end',
     justifyContent: 'center',
-    paddingRight: SPACE.md,
+    paddingRight: (MIN_TOUCH_SIZE - SELECTION_MARK_SIZE) / 2,
   },
-  pinnedMark: { alignItems: 'center', paddingLeft: SPACE.xs },
-  cardCheckbox: { paddingRight: SPACE.sm },
+  pinnedMark: { alignItems: 'center', justifyContent: 'center' },
   pictureCheckbox: { alignItems: 'flex-end', padding: 4 },
   ring: {
     position: 'absolute',
