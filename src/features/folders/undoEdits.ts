@@ -8,8 +8,8 @@ function invertPatch(asset: Asset, patch: FieldPatch): FieldPatch {
   return {
     status: patch.status && asset.status,
     rating: patch.rating === undefined ? undefined : asset.rating,
-    addTags: difference(asset.tags, tags),
-    removeTags: difference(tags, asset.tags),
+    addTags: patch.removeTags && difference(asset.tags, tags),
+    removeTags: patch.addTags && difference(tags, asset.tags),
     custom:
       patch.custom &&
       mapValues(

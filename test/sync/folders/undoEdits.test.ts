@@ -19,9 +19,9 @@ async function seedEditedAsset(patch) {
   });
 }
 
-/** Applies `patch` as the member and undoes it. Returns the server's records afterwards. */
-async function editAndUndo(assets, patch) {
-  const { sync } = await startTestDevice(studio.member);
+/** Applies `patch` as `user` and undoes it. Returns the server's records afterwards. */
+async function editAndUndo(assets, patch, user = studio.member) {
+  const { sync } = await startTestDevice(user);
   const targets = assets.map(({ id, versionId }) => ({
     assetId: id,
     versionId,
@@ -76,4 +76,20 @@ test("Undo of an approval withdraws it and leaves others' decisions", async () =
   expect(decisions).toMatchObject([
     { status: 'rejected', authorId: studio.admin.id },
   ]);
+});
+
+test("a reviewer's Undo restores statuses that reviewers cannot set", async () => {
+  const { assets, decisions } = await editAndUndo(
+    [
+      await seedEditedAsset({ status: 'in_progress' }),
+      await seedEditedAsset({ status: 'needs_review' }),
+    ],
+    { status: 'approved' },
+    studio.reviewer,
+  );
+  expect(assets).toMatchObject([
+    { status: 'in_progress' },
+    { status: 'needs_review' },
+  ]);
+  expect(decisions).toEqual([]);
 });

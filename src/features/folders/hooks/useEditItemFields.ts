@@ -3,7 +3,6 @@ import type { Asset, FieldPatch } from '../../../../domain/schemas/assets';
 import type { ItemResult } from '../../../../domain/schemas/common';
 import { useApi } from '../../../shared/api/viewerContext';
 import { useEditFields, useEnqueueEdit } from '../../../sync/editHooks';
-import { usePermissions } from '../../../sync/overviewHooks';
 import { formatSubject, omitFailedItems } from '../bulkReport';
 import { buildUndoEdits } from '../undoEdits';
 import type { BulkFeedback, BulkOutcome } from './useBulkFeedback';
@@ -22,8 +21,6 @@ export function useEditItemFields(
   const api = useApi();
   const editFields = useEditFields(projectId);
   const enqueueEdit = useEnqueueEdit(projectId);
-  // A reviewer may approve, but may not set the Status that came before.
-  const canUndo = usePermissions(projectId).includes('editFields');
 
   /** Null if the device could not store the edit; empty if the server has not answered. */
   const submitEdit = (
@@ -59,7 +56,7 @@ export function useEditItemFields(
       items: assets,
       results,
       successMessage: t('done.edit', { subject: formatSubject(assets) }),
-      undo: canUndo ? undo : undefined,
+      undo,
     });
   };
 }
