@@ -95,8 +95,10 @@ test('an asset is copied to a folder of another project', async ({
     workspaceId: studio.workspace.id,
     name: 'Showreel',
   });
+  // The device has a cached copy of the other project, from before the folder was created.
+  const page = await openBrowser(openApp, { ...studio, project });
+  await page.goto(`/app/projects/${studio.project.id}`);
   await createFolder({ ...studio, project }, 'Nature');
-  const page = await openBrowser(openApp, studio);
   await chooseItemAction(page, 'Take 1', 'Copy');
   await getButton(page, 'Expand Showreel').tap();
   await getRadio(page, 'Nature').tap();

@@ -61,7 +61,11 @@ export function useFolderTree({
 
   const expandFolder = (folder: Destination): void => {
     setExpandedIds(ids => [...ids, folder.id]);
-    if (!state.projects[folder.projectId]?.isComplete) {
+    // Another project may be in memory from the device's store, and out of date.
+    if (
+      folder.projectId !== projectId ||
+      !state.projects[projectId]?.isComplete
+    ) {
       sync.pullProject(folder.projectId);
     }
   };

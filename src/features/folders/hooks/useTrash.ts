@@ -2,14 +2,16 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { Deletion } from '../../../../domain/schemas/items';
 import { cacheKeys } from '../../../shared/api/cacheKeys';
 import { useApi } from '../../../shared/api/viewerContext';
 import { useProjectLoad } from '../../../sync/recordHooks';
-import { useServerMessages } from '../../../sync/syncContext';
+import { selectProjectState } from '../../../sync/selectors';
+import { useSyncState } from '../../../sync/syncContext';
 import { fetchTrashPage } from '../api/itemApi';
 
-/** The project's Trash, refreshed when anything is deleted, restored or purged. */
+/** The project's Trash, refreshed whenever the project changes. */
 export function useTrash(
   projectId: string,
 ): UseInfiniteQueryResult<Deletion[]> {
@@ -21,17 +23,15 @@ export function useTrash(
     getNextPageParam: page => page.nextCursor,
     select: data => data.pages.flatMap(page => page.items),
   });
-  // Only an open project gets socket messages.
+
+  // The revision follows every change; socket messages miss those that arrive by a pull.
   useProjectLoad(projectId);
-  useServerMessages(message => {
-    if (
-      (message.type === 'item.deleted' ||
-        message.type === 'item.restored' ||
-        message.type === 'trash.purged') &&
-      message.projectId === projectId
-    ) {
-      query.refetch();
-    }
-  });
+  const revision = useSyncState(
+    state => selectProjectState(state, projectId).revision,
+  );
+  const { refetch } = query;
+  useEffect(() => {
+    refetch();
+  }, [refetch, revision]);
   return query;
 }
