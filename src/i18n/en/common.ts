@@ -12,6 +12,7 @@ export const common = {
   more: 'More',
   remove: 'Remove',
   rename: 'Rename',
+  showOlder: 'Show older',
   retry: 'Retry',
   save: 'Save',
   undo: 'Undo',

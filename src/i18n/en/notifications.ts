@@ -4,7 +4,6 @@ export const notifications = {
   markAllRead: 'Mark all read',
   unread: 'Unread',
   unreadCount: '{{count, number}} unread',
-  loadOlder: 'Show older',
   someone: 'Someone',
   fileCount: '{{count, number}} files',
   purgedFile: 'a file',

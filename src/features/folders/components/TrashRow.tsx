@@ -10,6 +10,8 @@ import { Button } from '../../../shared/ui/Button';
 import { MediaThumbnail } from '../../../shared/ui/MediaThumbnail';
 import { Text } from '../../../shared/ui/Text';
 
+export const TRASH_THUMBNAIL_SIZE = { width: 80, height: 54 };
+
 interface Props {
   deletion: Deletion;
   isRestoring: boolean;
@@ -41,7 +43,7 @@ export function TrashRow({
       <MediaThumbnail
         thumbKey={deletion.thumbKey}
         kind={kind}
-        style={styles.thumbnail}
+        style={TRASH_THUMBNAIL_SIZE}
       />
       <View style={styles.labels}>
         <Text weight="semibold" numberOfLines={2}>
@@ -77,6 +79,5 @@ const useStyles = defineStyles(colors => ({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
-  thumbnail: { width: 80, height: 54 },
   labels: { flex: 1, gap: 1 },
 }));

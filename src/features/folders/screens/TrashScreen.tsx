@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { without } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,31 +6,21 @@ import type { Deletion } from '../../../../domain/schemas/items';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useGoBack } from '../../../shared/navigation/useGoBack';
 import { READABLE_WIDTH, SPACE } from '../../../shared/theme/metrics';
-import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Header } from '../../../shared/ui/Header';
-import { LoadFailure } from '../../../shared/ui/LoadFailure';
+import { PagedList } from '../../../shared/ui/PagedList';
 import { Screen } from '../../../shared/ui/Screen';
-import { SkeletonList, Spinner } from '../../../shared/ui/Skeleton';
 import { Text } from '../../../shared/ui/Text';
 import { useProject } from '../../../sync/overviewHooks';
 import { formatSubject } from '../bulkReport';
-import { TrashRow } from '../components/TrashRow';
+import { TRASH_THUMBNAIL_SIZE, TrashRow } from '../components/TrashRow';
 import { useRestoreItems } from '../hooks/useRestoreItems';
 import { useTrash } from '../hooks/useTrash';
 
 function TrashList({ projectId }: { projectId: string }): ReactNode {
-  const { t } = useTranslation(['folders', 'common']);
+  const { t } = useTranslation('folders');
   const goBack = useGoBack();
-  const {
-    data,
-    error,
-    hasNextPage,
-    isFetching,
-    isFetchNextPageError,
-    fetchNextPage,
-    refetch,
-  } = useTrash(projectId);
+  const query = useTrash(projectId);
   const restoreItems = useRestoreItems(projectId);
   const [restoringIds, setRestoringIds] = useState<string[]>([]);
 
@@ -41,38 +30,18 @@ function TrashList({ projectId }: { projectId: string }): ReactNode {
     setRestoringIds(ids => without(ids, deletion.id));
   };
 
-  if (!data) {
-    return error ? (
-      <LoadFailure error={error} onRetry={refetch} />
-    ) : (
-      <SkeletonList />
-    );
-  }
-  if (data.length === 0) {
-    return (
-      <EmptyState
-        icon="delete-outline"
-        title={t('trash.emptyTitle')}
-        message={t('trash.emptyMessage')}
-        action={{ label: t('trash.backToProject'), onPress: goBack }}
-      />
-    );
-  }
-
-  const nextPageControl = isFetching ? (
-    <Spinner />
-  ) : (
-    <Button
-      variant="plain"
-      label={t(isFetchNextPageError ? 'common:retry' : 'common:more')}
-      onPress={() => fetchNextPage()}
-    />
-  );
   return (
-    <FlashList
-      data={data}
-      keyExtractor={deletion => deletion.id}
-      maintainVisibleContentPosition={{ disabled: true }}
+    <PagedList
+      query={query}
+      thumbnailSize={TRASH_THUMBNAIL_SIZE}
+      emptyState={
+        <EmptyState
+          icon="delete-outline"
+          title={t('trash.emptyTitle')}
+          message={t('trash.emptyMessage')}
+          action={{ label: t('trash.backToProject'), onPress: goBack }}
+        />
+      }
       renderItem={({ item }) => (
         <TrashRow
           deletion={item}
@@ -80,15 +49,10 @@ function TrashList({ projectId }: { projectId: string }): ReactNode {
           onRestore={restoreDeletion}
         />
       )}
-      onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
-      ListFooterComponent={
-        hasNextPage ? (
-          nextPageControl
-        ) : (
-          <Text size={12} color="inkSoft" centered style={styles.notice}>
-            {t('trash.notice')}
-          </Text>
-        )
+      footer={
+        <Text size={12} color="inkSoft" centered style={styles.notice}>
+          {t('trash.notice')}
+        </Text>
       }
     />
   );
