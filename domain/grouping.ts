@@ -1,12 +1,12 @@
-import { memoize } from 'es-toolkit';
+import { listFieldOptions } from './fieldOptions';
+import { groupToMap } from './groupToMap';
 import { STATUSES, type Asset, type Status } from './schemas/assets';
 import type { FieldDefinition } from './schemas/fields';
-import { sortByName } from './sorting';
-import { toNameKey } from './text';
+import { listTagUsages } from './tagUsage';
 
 export const BUILT_IN_GROUP_FIELDS = ['status', 'tags'] as const;
 
-export type GroupValue =
+type GroupValue =
   | { type: 'status'; status: Status }
   | { type: 'tag' | 'option'; name: string }
   | { type: 'blank' };
@@ -27,37 +27,12 @@ function groupByStatus(assets: readonly Asset[]): AssetGroup[] {
     ...STATUSES.filter(status => status !== 'none'),
     'none',
   ];
+  const assetsByStatus = groupToMap(assets, asset => asset.status);
   return statuses.map(status => ({
     key: status,
     value: { type: 'status', status },
-    assets: assets.filter(asset => asset.status === status),
+    assets: assetsByStatus.get(status) ?? [],
   }));
-}
-
-export type Tagged = Pick<Asset, 'tags'>;
-
-interface TagUsage<Item> {
-  /** The tag's name key. */
-  id: string;
-  name: string;
-  assets: Item[];
-}
-
-/** Each distinct tag of `assets`, ignoring case, in natural order. */
-export function listTagUsages<Item extends Tagged>(
-  assets: Iterable<Item>,
-): TagUsage<Item>[] {
-  const getTagKey = memoize(toNameKey);
-  const usages = new Map<string, TagUsage<Item>>();
-  for (const asset of assets) {
-    for (const name of asset.tags) {
-      const id = getTagKey(name);
-      const usage = usages.get(id) ?? { id, name, assets: [] };
-      usage.assets.push(asset);
-      usages.set(id, usage);
-    }
-  }
-  return sortByName([...usages.values()]);
 }
 
 function groupByTag(assets: readonly Asset[]): AssetGroup[] {
@@ -74,13 +49,11 @@ function groupByOption(
   assets: readonly Asset[],
   field: FieldDefinition,
 ): AssetGroup[] {
-  const groups = new Map<unknown, AssetGroup>();
-  field.optionIds?.forEach((key, index) =>
-    groups.set(key, {
-      key,
-      value: { type: 'option', name: field.options?.[index] ?? '' },
-      assets: [],
-    }),
+  const groups = new Map<unknown, AssetGroup>(
+    listFieldOptions(field).map(({ id, label }) => [
+      id,
+      { key: id, value: { type: 'option', name: label }, assets: [] },
+    ]),
   );
   const blankGroup = createBlankGroup([]);
   for (const asset of assets) {

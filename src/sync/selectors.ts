@@ -118,7 +118,7 @@ export function selectComments(
     : comments;
 }
 
-export function selectDecisions(
+function selectDecisions(
   state: SyncState,
   projectId: string,
 ): RecordMap<DecisionView> {

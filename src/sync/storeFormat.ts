@@ -2,9 +2,7 @@ import type { RecordStore, StoredRecord } from '../shared/device/recordStore';
 import { CACHE_PREFIX, META_SCOPE } from './dependencies';
 import type { QueuedEdit } from './state';
 
-export type EditMigration = (
-  edit: Record<string, unknown>,
-) => Record<string, unknown>;
+type EditMigration = (edit: Record<string, unknown>) => Record<string, unknown>;
 
 /**
  * Entry n converts a queued edit from format n + 1 to n + 2. Add one for any change to a stored

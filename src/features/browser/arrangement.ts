@@ -10,7 +10,7 @@ export interface ArrangedGroup extends Omit<AssetGroup, 'assets'> {
 /** What a folder shows, in order. It holds only ids, so it can be frozen while records change. */
 export interface Arrangement {
   folderIds: string[];
-  /** Each asset once, at its first appearance. */
+  /** In sort order, whatever the grouping. */
   assetIds: string[];
   groups: ArrangedGroup[] | null;
 }
@@ -19,8 +19,13 @@ export function listIds(items: readonly { id: string }[]): string[] {
   return items.map(item => item.id);
 }
 
-export function listShownIds({ folderIds, assetIds }: Arrangement): string[] {
-  return [...folderIds, ...assetIds];
+/** Each asset once, at its first appearance on screen. */
+export function listShownAssetIds({ assetIds, groups }: Arrangement): string[] {
+  return groups ? uniq(groups.flatMap(group => group.assetIds)) : assetIds;
+}
+
+export function listShownIds(arrangement: Arrangement): string[] {
+  return [...arrangement.folderIds, ...listShownAssetIds(arrangement)];
 }
 
 export function buildArrangement(
@@ -28,17 +33,14 @@ export function buildArrangement(
   assets: readonly Asset[],
   assetGroups: AssetGroup[] | null,
 ): Arrangement {
-  const groups =
-    assetGroups?.map(group => ({
-      key: group.key,
-      value: group.value,
-      assetIds: listIds(group.assets),
-    })) ?? null;
   return {
     folderIds: listIds(folders),
-    assetIds: groups
-      ? uniq(groups.flatMap(group => group.assetIds))
-      : listIds(assets),
-    groups,
+    assetIds: listIds(assets),
+    groups:
+      assetGroups?.map(group => ({
+        key: group.key,
+        value: group.value,
+        assetIds: listIds(group.assets),
+      })) ?? null,
   };
 }

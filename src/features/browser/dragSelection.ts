@@ -21,13 +21,13 @@ const DRAG_SLOP = 10;
 // After a stalled frame, a longer step would scroll past the rendered rows.
 const MAX_FRAME_MS = 50;
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
 
 /** In points per millisecond; negative near the top edge, and zero away from both edges. */
-export function getAutoScrollSpeed(y: number, viewportHeight: number): number {
+function getAutoScrollSpeed(y: number, viewportHeight: number): number {
   const getDepth = (distance: number): number =>
     clamp(1 - distance / EDGE_HEIGHT, 0, MAX_EDGE_DEPTH);
   return EDGE_SCROLL_SPEED * (getDepth(viewportHeight - y) - getDepth(y));

@@ -24,10 +24,12 @@ export function buildRows(
 ): RowModel {
   const model: RowModel = { rows: [], tileIds: [], headerIndices: [] };
   const appendTiles = (type: ItemType, itemIds: string[]): void => {
+    let startIndex = model.tileIds.length;
     for (const ids of chunk(itemIds, columnCounts[type])) {
-      model.rows.push({ type, ids, startIndex: model.tileIds.length });
-      model.tileIds.push(...ids);
+      model.rows.push({ type, ids, startIndex });
+      startIndex += ids.length;
     }
+    model.tileIds = model.tileIds.concat(itemIds);
   };
 
   appendTiles('folder', folderIds);

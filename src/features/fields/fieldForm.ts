@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { listFieldOptions } from '../../../domain/fieldOptions';
 import {
   FIELD_TYPES,
   fieldNameSchema,
@@ -6,7 +7,6 @@ import {
   type FieldDefinition,
   type UpdateFieldRequest,
 } from '../../../domain/schemas/fields';
-import { listFieldOptions } from './fieldOptions';
 
 // The key is not `id`, which react-hook-form's field arrays reserve.
 const optionRowSchema = z.object({

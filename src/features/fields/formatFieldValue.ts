@@ -1,3 +1,4 @@
+import { listFieldOptions } from '../../../domain/fieldOptions';
 import type { FieldValue } from '../../../domain/schemas/assets';
 import type { FieldDefinition } from '../../../domain/schemas/fields';
 import type { Person } from '../../../domain/schemas/projects';
@@ -19,7 +20,7 @@ export function formatFieldValue(
       return String(value);
     case 'select':
       return (
-        field.options?.[field.optionIds?.indexOf(String(value)) ?? -1] ?? ''
+        listFieldOptions(field).find(({ id }) => id === value)?.label ?? ''
       );
     case 'date':
       return formatDate(String(value));

@@ -1,5 +1,5 @@
 import { orderBy } from 'es-toolkit';
-import { listTagUsages, type Tagged } from '../../../domain/grouping';
+import { listTagUsages, type Tagged } from '../../../domain/tagUsage';
 import type { FieldPatch } from '../../../domain/schemas/assets';
 import { toNameKey, toSearchKey } from '../../../domain/text';
 

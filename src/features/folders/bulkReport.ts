@@ -37,13 +37,15 @@ export function buildBulkReport(
   };
 }
 
+export function listFailedIds(results: ItemResult[]): string[] {
+  return results.filter(result => result.error).map(result => result.id);
+}
+
 export function omitFailedItems<Item extends ReportedItem>(
   items: readonly Item[],
   results: ItemResult[],
 ): Item[] {
-  const failedIds = new Set(
-    results.filter(result => result.error).map(result => result.id),
-  );
+  const failedIds = new Set(listFailedIds(results));
   return items.filter(item => !failedIds.has(item.id));
 }
 

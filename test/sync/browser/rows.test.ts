@@ -1,7 +1,10 @@
 import { expect, test } from 'vitest';
 import { groupAssets } from '../../../domain/grouping';
 import type { Folder } from '../../../domain/schemas/folders';
-import { buildArrangement } from '../../../src/features/browser/arrangement';
+import {
+  buildArrangement,
+  listShownAssetIds,
+} from '../../../src/features/browser/arrangement';
 import {
   buildRows,
   getTileIndex,
@@ -30,7 +33,7 @@ test('folders come first, then each group under its header', () => {
 });
 
 test('an asset with two tags is in the Player order once', () => {
-  expect(arrangement.assetIds).toEqual(['b', 'a', 'c']);
+  expect(listShownAssetIds(arrangement)).toEqual(['b', 'a', 'c']);
 });
 
 test('a collapsed group keeps its header and has no tiles', () => {

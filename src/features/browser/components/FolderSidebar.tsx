@@ -48,7 +48,6 @@ export function FolderSidebar({ project, folder, onOpen }: Props): ReactNode {
           <FolderPickerRow
             node={node}
             isSelected={node.id === folder.id}
-            note={null}
             onSelect={({ id }) => onOpen(id)}
             onToggle={({ id }) => setExpandedIds(xor(expandedIds, [id]))}
           />

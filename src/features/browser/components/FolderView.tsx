@@ -20,13 +20,11 @@ import { useFolderRefresh } from '../hooks/useFolderRefresh';
 import { useUploadToFolder } from '../hooks/useUploadToFolder';
 import { useViewPrefs } from '../hooks/useViewPrefs';
 import { AddButton } from './AddButton';
-import { Breadcrumbs } from './bars/Breadcrumbs';
+import { BulkBar } from './bars/BulkBar';
+import { FolderBar } from './bars/FolderBar';
 import { FolderHeader } from './bars/FolderHeader';
-import {
-  BulkBar,
-  SelectionHeader,
-  SelectionToolbar,
-} from './bars/SelectionBars';
+import { SelectionHeader } from './bars/SelectionHeader';
+import { SelectionToolbar } from './bars/SelectionToolbar';
 import { ViewToolbar } from './bars/ViewToolbar';
 import { FolderSidebar } from './FolderSidebar';
 import { ItemList } from './list/ItemList';
@@ -69,12 +67,11 @@ export function FolderView({ project, folder, load }: Props): ReactNode {
 
   const canOrganize = project.permissions.includes('organize');
   const shownCount = arrangement.folderIds.length + arrangement.assetIds.length;
-  const selectionProps = { folder, arrangement, actions };
 
   return (
     <SelectionProvider folder={folder} arrangement={arrangement}>
       {isSelecting ? (
-        <SelectionHeader {...selectionProps} />
+        <SelectionHeader arrangement={arrangement} />
       ) : (
         <FolderHeader
           folder={folder}
@@ -92,12 +89,13 @@ export function FolderView({ project, folder, load }: Props): ReactNode {
           />
         )}
         <View style={styles.main}>
-          <Breadcrumbs folder={folder} onOpen={openFolder} />
-          {isSelecting ? (
-            <SelectionToolbar {...selectionProps} />
-          ) : (
-            <ViewToolbar projectId={projectId} view={view} filter={filter} />
-          )}
+          <FolderBar folder={folder} onOpenFolder={openFolder}>
+            {isSelecting ? (
+              <SelectionToolbar projectId={projectId} actions={actions} />
+            ) : (
+              <ViewToolbar projectId={projectId} view={view} filter={filter} />
+            )}
+          </FolderBar>
           {shownCount > 0 && !load.isComplete && load.error && (
             <Banner
               icon="error-outline"
@@ -138,7 +136,7 @@ export function FolderView({ project, folder, load }: Props): ReactNode {
           )}
         </View>
       </View>
-      {isSelecting && <BulkBar {...selectionProps} />}
+      {isSelecting && <BulkBar projectId={projectId} actions={actions} />}
 
       <LazySheets>
         <ViewSheet projectId={projectId} {...viewControls} />

@@ -11,8 +11,9 @@ interface Selection {
   isAllSelected: boolean;
 }
 
-export const [SelectionContext, useSelection] =
+const [SelectionContext, useSelection] =
   createRequiredContext<Selection>('SelectionContext');
+export { useSelection };
 
 interface Props {
   folder: Folder;

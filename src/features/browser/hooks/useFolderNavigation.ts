@@ -5,7 +5,7 @@ import { useIsTablet } from '../../../shared/hooks/useIsTablet';
 import type { ProjectsStackParams } from '../../../shared/navigation/routes';
 import { useProject } from '../../../sync/overviewHooks';
 
-export interface FolderNavigation {
+interface FolderNavigation {
   openFolder: (folderId: string) => void;
   /** Opens the parent folder, or Projects from the root. */
   goUp: () => void;

@@ -5,13 +5,13 @@ import {
   markAssetViewed,
   storeAssetList,
 } from '../../../shared/navigation/assetLists';
-import type { Arrangement } from '../arrangement';
+import { listShownAssetIds, type Arrangement } from '../arrangement';
 import { useBrowserStore } from '../browserStore';
 
 /** Opens the Player on the assets as arranged, and reveals the last one viewed on return. */
 export function useOpenPlayer(
   projectId: string,
-  { assetIds, groups }: Arrangement,
+  arrangement: Arrangement,
 ): (assetId: string) => void {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -22,7 +22,7 @@ export function useOpenPlayer(
     const revealId = findAssetList(assetListIdRef.current)?.lastViewedAssetId;
     assetListIdRef.current = undefined;
     if (revealId) {
-      const groupKey = groups?.find(group =>
+      const groupKey = arrangement.groups?.find(group =>
         group.assetIds.includes(revealId),
       )?.key;
       store.setState(({ collapsedKeys }) => ({
@@ -38,7 +38,7 @@ export function useOpenPlayer(
   }, [isFocused]);
 
   return assetId => {
-    const assetListId = storeAssetList(assetIds);
+    const assetListId = storeAssetList(listShownAssetIds(arrangement));
     markAssetViewed(assetListId, assetId);
     assetListIdRef.current = assetListId;
     navigation.navigate('Player', { projectId, assetId, assetListId });

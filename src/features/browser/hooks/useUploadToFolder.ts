@@ -6,7 +6,7 @@ import {
   type VersionedUpload,
 } from '../../versions/hooks/useVersionedUpload';
 
-export interface FolderUploader extends VersionedUpload {
+interface FolderUploader extends VersionedUpload {
   pickAndUpload: (source: PickSource) => Promise<void>;
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { listFieldOptions } from '../../../../domain/fieldOptions';
 import { numberTextSchema } from '../../../../domain/numberText';
 import {
   textValueSchema,
@@ -12,7 +13,6 @@ import { useDevice } from '../../../shared/device/device';
 import { Avatar } from '../../../shared/ui/Avatar';
 import { MenuSheet } from '../../../shared/ui/MenuSheet';
 import { PromptSheet } from '../../../shared/ui/PromptSheet';
-import { listFieldOptions } from '../fieldOptions';
 
 // The numeric keypads of iOS have no minus sign.
 const NUMBER_KEYBOARD =

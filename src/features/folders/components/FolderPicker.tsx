@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '../../../shared/api/viewerContext';
 import { useDialog, type DialogProps } from '../../../shared/hooks/useDialog';
 import { Button } from '../../../shared/ui/Button';
+import { Icon } from '../../../shared/ui/Icon';
 import { Sheet } from '../../../shared/ui/Sheet';
 import { Text } from '../../../shared/ui/Text';
 import { useSync } from '../../../sync/syncContext';
@@ -105,7 +106,14 @@ export function FolderPicker({
             <FolderPickerRow
               node={node}
               isSelected={node === selectedNode}
-              note={getNote(node)}
+              trailing={
+                <>
+                  <Text size={12} color="inkSoft">
+                    {getNote(node)}
+                  </Text>
+                  {node === selectedNode && <Icon name="check" color="tint" />}
+                </>
+              }
               onSelect={selectFolder}
               onToggle={toggleNode}
             />

@@ -16,8 +16,7 @@ const MAX_INDENTED_DEPTH = 7;
 interface Props {
   node: PickerNode;
   isSelected: boolean;
-  /** A remark at the right. */
-  note: string | null;
+  trailing?: ReactNode;
   onSelect: (node: PickerNode) => void;
   onToggle: (node: PickerNode) => void;
 }
@@ -25,7 +24,7 @@ interface Props {
 export function FolderPickerRow({
   node,
   isSelected,
-  note,
+  trailing,
   onSelect,
   onToggle,
 }: Props): ReactNode {
@@ -67,12 +66,7 @@ export function FolderPickerRow({
         >
           {name}
         </Text>
-        {note !== null && (
-          <Text size={12} color="inkSoft">
-            {note}
-          </Text>
-        )}
-        {isSelected && <Icon name="check" color="tint" />}
+        {trailing}
       </Touchable>
     </View>
   );

@@ -4,7 +4,7 @@ import { itemNameSchema } from '../../../../domain/names';
 import type { DialogProps } from '../../../shared/hooks/useDialog';
 import { PromptSheet } from '../../../shared/ui/PromptSheet';
 
-export interface NameInput {
+interface NameInput {
   /** Absent for a new folder. */
   currentName?: string;
   /** If it rejects, the sheet stays open and shows why. */

@@ -8,7 +8,11 @@ import { Spinner } from '../../../shared/ui/Skeleton';
 import { useShowToast } from '../../../shared/ui/Toast';
 import { useSync } from '../../../sync/syncContext';
 import type { PlaceAction } from '../api/itemApi';
-import { buildBulkReport, type ReportedItem } from '../bulkReport';
+import {
+  buildBulkReport,
+  listFailedIds,
+  type ReportedItem,
+} from '../bulkReport';
 import { ReportSheet } from '../components/ReportSheet';
 
 const UNDO_DURATION_MS = 8000;
@@ -91,11 +95,7 @@ export function useBulkFeedback(projectId: string): BulkFeedback {
     } else {
       showToast({ message: successMessage });
     }
-    return {
-      failedIds: results
-        .filter(result => result.error)
-        .map(result => result.id),
-    };
+    return { failedIds: listFailedIds(results) };
   };
 
   const sheets = (

@@ -12,7 +12,6 @@ import { useBrowserState } from '../../browserStore';
 import { getFieldLabel } from '../../fieldText';
 import type { ViewPrefs } from '../../viewPrefs';
 import { SORT_ICONS } from '../sheets/SortSheet';
-import { ChipBar } from './ChipBar';
 
 interface Props {
   projectId: string;
@@ -27,7 +26,7 @@ export function ViewToolbar({ projectId, view, filter }: Props): ReactNode {
   const sortLabel = getFieldLabel(view.sortField, fields);
   const count = countActiveCriteria(filter);
   return (
-    <ChipBar>
+    <>
       <ScrollView
         horizontal
         scrollsToTop={false}
@@ -64,10 +63,10 @@ export function ViewToolbar({ projectId, view, filter }: Props): ReactNode {
         label={t('view.title')}
         onPress={() => openSheet('view')}
       />
-    </ChipBar>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: SPACE.xs, paddingBottom: SPACE.sm },
+  chips: { gap: SPACE.xs, paddingVertical: SPACE.xs },
 });

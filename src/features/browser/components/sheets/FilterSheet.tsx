@@ -7,10 +7,10 @@ import {
   EMPTY_FILTER,
   type AssetFilter,
 } from '../../../../../domain/filtering';
-import { listTagUsages } from '../../../../../domain/grouping';
 import { STATUSES } from '../../../../../domain/schemas/assets';
 import type { Folder } from '../../../../../domain/schemas/folders';
 import { MEDIA_KINDS } from '../../../../../domain/schemas/media';
+import { listTagUsages } from '../../../../../domain/tagUsage';
 import { toNameKey } from '../../../../../domain/text';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { Button } from '../../../../shared/ui/Button';

@@ -1,11 +1,12 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGoBack } from '../../../../shared/navigation/useGoBack';
 import { EmptyState } from '../../../../shared/ui/EmptyState';
 import { Header } from '../../../../shared/ui/Header';
 import { useProject } from '../../../../sync/overviewHooks';
 import type { ProjectLoad } from '../../../../sync/recordHooks';
-import { useSync, useSyncState } from '../../../../sync/syncContext';
+import { useSyncState } from '../../../../sync/syncContext';
+import { useHasPulled } from '../../../../sync/useHasPulled';
 import { useFolderNavigation } from '../../hooks/useFolderNavigation';
 import { LoadingFolder } from './LoadingFolder';
 
@@ -22,11 +23,7 @@ function Explanation({ projectId, folderId, load }: Props): ReactNode {
   const { openFolder, goUp } = useFolderNavigation(projectId, undefined);
 
   // A link may name a folder that is newer than the cached records.
-  const sync = useSync();
-  const [hasPulled, setHasPulled] = useState(false);
-  useEffect(() => {
-    sync.pullProject(projectId).then(() => setHasPulled(true));
-  }, [sync, projectId]);
+  const hasPulled = useHasPulled(projectId);
 
   if (load.error?.isRefusal) {
     return (

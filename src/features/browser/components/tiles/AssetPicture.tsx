@@ -10,6 +10,8 @@ import { chooseThumbnail, type TileMetrics } from '../../tileMetrics';
 import { AssetBadges } from './AssetBadges';
 
 const MIN_WIDTH_FOR_BADGES = 80;
+/** In a lower picture the "Processing" badge would cover the kind's icon. */
+const MIN_HEIGHT_FOR_PROCESSING_ICON = 80;
 const KIND_ICON_HEIGHT = 32;
 const REASON_LINE_HEIGHT = 14;
 
@@ -34,8 +36,12 @@ export function AssetPicture({
   const badges = asset && hasRoomForBadges(metrics) && (
     <AssetBadges asset={asset} isOnMedia />
   );
-  if (badges && asset.processing && !thumbnail) {
-    // The "Processing" badge would cover the kind's icon.
+  if (
+    badges &&
+    asset.processing &&
+    !thumbnail &&
+    thumbSize.height < MIN_HEIGHT_FOR_PROCESSING_ICON
+  ) {
     return (
       <View style={styles.picture}>
         <SkeletonBlock style={thumbSize} />

@@ -1,4 +1,4 @@
-import type { FieldDefinition } from '../../../domain/schemas/fields';
+import type { FieldDefinition } from './schemas/fields';
 
 export function listFieldOptions(
   field: FieldDefinition,

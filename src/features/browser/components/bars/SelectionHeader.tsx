@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../../shared/ui/Button';
+import { Header } from '../../../../shared/ui/Header';
+import { listShownIds, type Arrangement } from '../../arrangement';
+import { useBrowserState } from '../../browserStore';
+import { useSelection } from '../SelectionProvider';
+
+export function SelectionHeader({
+  arrangement,
+}: {
+  arrangement: Arrangement;
+}): ReactNode {
+  const { t } = useTranslation(['browser', 'common']);
+  const setSelection = useBrowserState(state => state.setSelection);
+  const endSelection = useBrowserState(state => state.endSelection);
+  const { items, isAllSelected } = useSelection();
+  const { folders, assets } = items;
+  return (
+    <Header
+      title={t('selection.count', { count: folders.length + assets.length })}
+      leading={
+        <Button
+          variant="quiet"
+          label={t('common:cancel')}
+          onPress={endSelection}
+        />
+      }
+      trailing={
+        <Button
+          variant="plain"
+          label={t(
+            isAllSelected ? 'selection.deselectAll' : 'selection.selectAll',
+          )}
+          onPress={() =>
+            setSelection(isAllSelected ? [] : listShownIds(arrangement))
+          }
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { sumBy } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { formatBytes } from '../../../../shared/format';
+import { Chip } from '../../../../shared/ui/Chip';
+import { Text } from '../../../../shared/ui/Text';
+import { useSyncState } from '../../../../sync/syncContext';
+import type { ItemActions } from '../../../folders/hooks/useItemActions';
+import { useItemCommands, type CommandName } from '../../hooks/useItemCommands';
+import { listAssetsWithin } from '../../itemSets';
+import { useSelection } from '../SelectionProvider';
+
+const TOOLBAR_COMMANDS: CommandName[] = [
+  'share',
+  'keep',
+  'release',
+  'exportNotes',
+];
+interface Props {
+  projectId: string;
+  actions: ItemActions;
+}
+
+export function SelectionToolbar({ projectId, actions }: Props): ReactNode {
+  const { t } = useTranslation('browser');
+  const { items } = useSelection();
+  const commands = useItemCommands(projectId, TOOLBAR_COMMANDS, items, actions);
+  const sizeBytes = useSyncState(state =>
+    sumBy(listAssetsWithin(state, items), asset => asset.sizeBytes),
+  );
+  return (
+    <>
+      <Text size={12} weight="medium" color="inkSoft" style={styles.totalSize}>
+        {sizeBytes > 0 && formatBytes(sizeBytes)}
+      </Text>
+      {commands.map(({ name, label, onSelect, ...chipProps }) => (
+        <Chip
+          key={name}
+          {...chipProps}
+          aria-label={label}
+          label={name === 'exportNotes' ? t('selection.notes') : label}
+          onPress={onSelect}
+          style={(name === 'keep' || name === 'release') && styles.shrinkable}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  totalSize: { flexGrow: 1 },
+  shrinkable: { flexShrink: 1 },
+});
