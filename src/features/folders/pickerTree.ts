@@ -47,14 +47,17 @@ export function listPickerNodes(
     parent?: PickerNode,
   ): PickerNode[] => {
     const children = selectChildFolders(state, projectId, id);
-    const isUnloadedRoot = !parent && !state.projects[projectId]?.isComplete;
+    const isExpanded = expandedIds.has(id);
+    // A project is pulled when its root is expanded, so until then it may have unknown folders.
+    const isUnloadedRoot =
+      !parent && !(isExpanded && state.projects[projectId]?.isComplete);
     const node = {
       id,
       projectId,
       name,
       depth: parent ? parent.depth + 1 : 0,
       hasChildren: children.length > 0 || isUnloadedRoot,
-      isExpanded: expandedIds.has(id),
+      isExpanded,
       isDisabled: sourceIds.has(id) || Boolean(parent?.isDisabled),
     };
     const visibleChildren = node.isExpanded ? sortByName(children) : [];

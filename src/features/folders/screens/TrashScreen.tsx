@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Deletion } from '../../../../domain/schemas/items';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useGoBack } from '../../../shared/navigation/useGoBack';
-import { READABLE_WIDTH, SPACE } from '../../../shared/theme/metrics';
+import { LIST_WIDTH, SPACE } from '../../../shared/theme/metrics';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Header } from '../../../shared/ui/Header';
 import { PagedList } from '../../../shared/ui/PagedList';
@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   column: {
     flex: 1,
     width: '100%',
-    maxWidth: READABLE_WIDTH,
+    maxWidth: LIST_WIDTH,
     alignSelf: 'center',
   },
   notice: { padding: SPACE.md },
