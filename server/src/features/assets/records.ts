@@ -18,6 +18,7 @@ import { media, type MediaRow } from '../media/tables';
 import type { ShareRow } from '../shares/tables';
 import { assets, versions, type AssetRow, type VersionRow } from './tables';
 
+// The spreads in these records come last: V8 is much slower at adding properties after one.
 function toVersionRecord(
   access: ProjectAccess,
   version: VersionRow,
@@ -25,10 +26,6 @@ function toVersionRecord(
 ): Version {
   const hasOriginal = access.permissions.includes('downloadOriginal');
   return {
-    ...mediaRow.previews,
-    renditions: mediaRow.previews.renditions.filter(
-      rendition => hasOriginal || rendition.label !== 'original',
-    ),
     storageKey: hasOriginal ? mediaRow.storageKey : null,
     kind: mediaRow.kind,
     mime: mediaRow.mime,
@@ -44,6 +41,10 @@ function toVersionRecord(
     versionCreatedAt: version.createdAt.toISOString(),
     versionUploaderId:
       access.viewer.kind === 'user' ? version.uploaderId : null,
+    ...mediaRow.previews,
+    renditions: mediaRow.previews.renditions.filter(
+      rendition => hasOriginal || rendition.label !== 'original',
+    ),
   };
 }
 
@@ -53,8 +54,6 @@ function toTeamAsset(
   olderVersions: Version[],
 ): Asset {
   return {
-    ...newest,
-    olderVersions,
     id: row.id,
     projectId: row.projectId,
     folderId: row.folderId,
@@ -67,6 +66,8 @@ function toTeamAsset(
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
     deleted: row.deleted,
+    olderVersions,
+    ...newest,
   };
 }
 

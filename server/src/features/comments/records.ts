@@ -21,7 +21,6 @@ async function selectVisibleRecords(
     .orderBy(comments.createdAt, comments.id);
   const rows = await (limit ? query.limit(limit) : query);
   return rows.map(({ row, author }) => ({
-    ...author,
     id: row.id,
     assetId: row.assetId,
     versionId: row.versionId,
@@ -41,6 +40,7 @@ async function selectVisibleRecords(
     resolved: row.resolved,
     createdAt: row.createdAt.toISOString(),
     editedAt: row.editedAt?.toISOString() ?? null,
+    ...author,
   }));
 }
 
