@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { eq } from 'drizzle-orm';
-import { beforeEach, expect, test, vi } from 'vitest';
+import { range } from 'es-toolkit';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { UNAUTHORIZED_CLOSE_CODE } from '../../../domain/schemas/sync';
 import { sendMessage } from '../../../server/src/features/live/connection';
 import { members } from '../../../server/src/features/workspaces/tables';
@@ -91,4 +93,30 @@ test('a client with megabytes of unread messages is dropped', () => {
   sendMessage(socket, { type: 'pong' });
   expect(socket.terminate).toHaveBeenCalled();
   expect(socket.send).not.toHaveBeenCalled();
+});
+
+test('a large audience is told to reload its overview once per interval', async () => {
+  const [client] = await Promise.all(
+    range(20).map(() => subscribe(studio.reviewer)),
+  );
+  const countEvents = type =>
+    client.messages.filter(message => message.type === type).length;
+  async function waitForEvents(type, count) {
+    while (countEvents(type) < count) {
+      await once(client.socket, 'message');
+    }
+  }
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  onTestFinished(() => {
+    vi.useRealTimers();
+  });
+
+  for (const count of [1, 2, 3]) {
+    await seedAsset(studio);
+    await waitForEvents('asset.created', count);
+  }
+  await waitForEvents('overview.changed', 1);
+  expect(countEvents('overview.changed')).toBe(1);
+  vi.advanceTimersByTime(1000);
+  await waitForEvents('overview.changed', 2);
 });

@@ -1,23 +1,30 @@
+import { delay } from 'es-toolkit';
 import type { WebSocket } from 'ws';
 import { coalesceByKey } from '../../../../domain/coalesce';
 import {
   clientMessageSchema,
   UNAUTHORIZED_CLOSE_CODE,
   type ClientMessage,
+  type UserEvent,
 } from '../../../../domain/schemas/sync';
 import type { Services } from '../../platform/services';
 import { findViewerByToken } from '../access/tokens';
-import type { Announcement } from '../sync/announcements';
+import { changesOverview, type Announcement } from '../sync/announcements';
 import {
   revalidateConnections,
   sendMessage,
   type LiveConnection,
 } from './connection';
 import { deliverChanges } from './deliverChanges';
-import { listAnnouncedUserIds } from './overviewAudience';
+import {
+  findRevisionEvent,
+  listAnnouncedUserIds,
+  listProjectUserIds,
+} from './overviewAudience';
 
 const AUTHENTICATION_TIMEOUT_MS = 15_000;
 const HEARTBEAT_TIMEOUT_MS = 150_000;
+const OVERVIEW_RELOADS_PER_SECOND = 20;
 const GOING_AWAY_CLOSE_CODE = 1001;
 const INVALID_MESSAGE_CLOSE_CODE = 1008;
 const TRY_AGAIN_CLOSE_CODE = 1013;
@@ -130,17 +137,40 @@ export class LiveHub {
     }
   });
 
+  /** Each recipient reloads its overview, so a large audience hears of new counts less often. */
+  private readonly announceContentChange = coalesceByKey(
+    async (projectId: string) => {
+      const userIds = await listProjectUserIds(this.services.db, projectId);
+      const socketCount = this.sendToUsers(userIds, 'overview.changed');
+      await delay(1000 * Math.floor(socketCount / OVERVIEW_RELOADS_PER_SECOND));
+    },
+  );
+
   private async sendUserEvent(announcement: Announcement): Promise<void> {
-    const type =
-      'event' in announcement ? announcement.event : 'overview.changed';
-    const userIds = new Set(
-      await listAnnouncedUserIds(this.services.db, announcement),
-    );
-    for (const { socket, viewer } of this.connections.values()) {
-      if (viewer.kind === 'user' && userIds.has(viewer.userId)) {
-        sendMessage(socket, { type });
+    const { db } = this.services;
+    if ('projectId' in announcement) {
+      const event = await findRevisionEvent(db, announcement);
+      if (!event || !changesOverview(event)) {
+        return;
+      }
+      if (event !== 'project.updated') {
+        return this.announceContentChange(announcement.projectId);
       }
     }
+    this.sendToUsers(
+      await listAnnouncedUserIds(db, announcement),
+      'event' in announcement ? announcement.event : 'overview.changed',
+    );
+  }
+
+  /** Returns the number of sockets that received the event. */
+  private sendToUsers(userIds: string[], type: UserEvent): number {
+    const recipientIds = new Set(userIds);
+    const recipients = [...this.connections.values()].filter(
+      ({ viewer }) => viewer.kind === 'user' && recipientIds.has(viewer.userId),
+    );
+    recipients.forEach(({ socket }) => sendMessage(socket, { type }));
+    return recipients.length;
   }
 
   /** After a failed delivery, a reconnect is what makes the clients catch up. */

@@ -1,9 +1,10 @@
 import { and, eq, inArray } from 'drizzle-orm';
+import type { ProjectEvent } from '../../../../domain/schemas/sync';
 import type { Database } from '../../platform/database';
 import { listMemberships } from '../access/projectAccess';
 import { users } from '../auth/tables';
 import { projects } from '../projects/tables';
-import { changesOverview, type Announcement } from '../sync/announcements';
+import type { Announcement } from '../sync/announcements';
 import { revisions } from '../sync/tables';
 import { members } from '../workspaces/tables';
 
@@ -29,16 +30,26 @@ export async function listAnnouncedUserIds(
       .where(eq(members.workspaceId, announcement.workspaceId));
     return rows.flatMap(row => row.userId ?? []);
   }
-  const { projectId, revision } = announcement;
+  return listProjectUserIds(db, announcement.projectId);
+}
+
+export async function listProjectUserIds(
+  db: Database,
+  projectId: string,
+): Promise<string[]> {
+  const memberships = await listMemberships(db, eq(projects.id, projectId));
+  return memberships.map(membership => membership.userId);
+}
+
+export async function findRevisionEvent(
+  db: Database,
+  { projectId, revision }: { projectId: string; revision: number },
+): Promise<ProjectEvent | undefined> {
   const [row] = await db
     .select({ event: revisions.event })
     .from(revisions)
     .where(
       and(eq(revisions.projectId, projectId), eq(revisions.revision, revision)),
     );
-  if (!row || !changesOverview(row.event)) {
-    return [];
-  }
-  const memberships = await listMemberships(db, eq(projects.id, projectId));
-  return memberships.map(membership => membership.userId);
+  return row?.event;
 }
