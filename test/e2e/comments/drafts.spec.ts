@@ -53,7 +53,7 @@ test('a comment with a drawing and attachments made offline survives a restart a
   const view = await openComments(
     openApp,
     studio.reviewer,
-    await uploadAsset(studio, stillPath),
+    await uploadAsset(studio, stillPath, 'Still.jpg'),
   );
   const { page } = view;
   await expect(page.getByText('No comments yet')).toBeVisible();
@@ -84,11 +84,13 @@ test('a comment with a drawing and attachments made offline survives a restart a
     },
   ]);
 
+  const expectLargePreview = () =>
+    expect(view.dialog.locator('img').last()).toHaveJSProperty(
+      'naturalWidth',
+      480,
+    );
   await view.getButton(/^Preview Still\.jpg/).tap();
-  await expect(view.dialog.locator('img').last()).toHaveJSProperty(
-    'naturalWidth',
-    480,
-  );
+  await expectLargePreview();
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     view.getButton(/^Download \(/).tap(),
@@ -97,6 +99,16 @@ test('a comment with a drawing and attachments made offline survives a restart a
     await readFile(stillPath),
   );
   await expect(view.rows).toHaveCount(1);
+
+  await test.step('a preview that was seen opens offline after a restart', async () => {
+    await page.goto('/app');
+    await page.getByText('Alpine spot').tap();
+    await expect(view.getButton('Still.jpg')).toBeVisible();
+    await page.context().setOffline(true);
+    await view.getButton('Still.jpg').tap();
+    await view.getButton(/^Preview Still\.jpg/).tap();
+    await expectLargePreview();
+  });
 });
 
 test('the composer refuses an oversized and a sixth attachment', async ({

@@ -1,11 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
+import { getAttachmentPreviewKey } from '../../../../domain/mediaUrl';
 import type { Attachment } from '../../../../domain/schemas/comments';
 import { cacheKeys } from '../../../shared/api/cacheKeys';
-import { useApi } from '../../../shared/api/viewerContext';
+import {
+  useApi,
+  useIsOnline,
+  useMediaUrlResolver,
+} from '../../../shared/api/viewerContext';
 import { fetchAttachmentPreview } from '../api/commentRequests';
 
-// Links last six hours.
-const LINK_STALE_MS = 3_600_000;
 const POLL_INTERVAL_MS = 1000;
 const MAX_POLL_COUNT = 120;
 
@@ -15,15 +18,22 @@ export function useAttachmentPreview(
   size: 'thumbnail' | 'screen',
 ): string | null {
   const api = useApi();
-  const { data } = useQuery({
+  const isOnline = useIsOnline();
+  const resolveMediaUrl = useMediaUrlResolver();
+  const isImage = mime.startsWith('image/');
+  const { data, isError } = useQuery({
     queryKey: [...cacheKeys.comments, 'attachmentPreview', key],
     queryFn: () => fetchAttachmentPreview(api, key),
-    enabled: mime.startsWith('image/'),
-    staleTime: ({ state }) => (state.data?.processing ? 0 : LINK_STALE_MS),
+    enabled: isImage,
+    staleTime: ({ state }) => (state.data?.processing ? 0 : Infinity),
     refetchInterval: ({ state }) =>
       state.data?.processing && state.dataUpdateCount < MAX_POLL_COUNT
         ? POLL_INTERVAL_MS
         : false,
   });
-  return data?.urls ? api.serverUrl + data.urls[size] : null;
+  // Without the server's answer, the image cache may still hold the preview under its stable URL.
+  const mayExist = data
+    ? data.urls !== null
+    : isImage && (isError || !isOnline);
+  return mayExist ? resolveMediaUrl(getAttachmentPreviewKey(key, size)) : null;
 }
