@@ -20,6 +20,7 @@ import { captureScreen } from './captureScreen';
 const PHONE_ONLY = { phone: PHONE.viewport };
 const LANDSCAPE = { width: 844, height: 390 };
 const ALL_SIZES = {
+  narrow: { width: 320, height: 568 },
   small: { width: 360, height: 640 },
   phone: PHONE.viewport,
   landscape: LANDSCAPE,
@@ -192,10 +193,7 @@ test('a portrait still with a long name, as a reviewer', async ({
   const { page, getButton } = await controlPlayer(
     await openApp(studio.reviewer, getPlayerPath(still)),
   );
-  await captureScreen(page, 'player-portrait', {
-    narrow: { width: 320, height: 568 },
-    ...ALL_SIZES,
-  });
+  await captureScreen(page, 'player-portrait', ALL_SIZES);
   await getButton('Full screen').tap();
   await captureScreen(page, 'player-full-screen', PHONE_ONLY);
 });

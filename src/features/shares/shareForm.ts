@@ -14,14 +14,13 @@ import {
 
 const SETTING_NAMES = shareSettingsSchema.keyof().options;
 
-const formFieldsSchema = shareSettingsSchema.extend({
+export interface ShareFormValues extends Omit<ShareSettings, 'invitees'> {
   /** As typed or pasted. */
-  invitees: z.string(),
-  requiresPasscode: z.boolean(),
-  passcode: z.string(),
-  updateToLatest: z.array(z.string()),
-});
-export type ShareFormValues = z.infer<typeof formFieldsSchema>;
+  invitees: string;
+  requiresPasscode: boolean;
+  passcode: string;
+  updateToLatest: string[];
+}
 
 export interface ShareDraft {
   settings: ShareSettings;
@@ -32,44 +31,38 @@ export interface ShareDraft {
 
 export type ShareFormControl = Control<ShareFormValues, unknown, ShareDraft>;
 
-const inviteesSchema = emailListSchema.pipe(
-  shareSettingsSchema.shape.invitees.min(1, NO_INVITEES_MESSAGE),
-);
+/** `invitees` is undefined while the form hides it. `passcode` is as in `ShareDraft`. */
+const activeFieldsSchema = shareSettingsSchema.extend({
+  invitees: emailListSchema
+    .pipe(shareSettingsSchema.shape.invitees.min(1, NO_INVITEES_MESSAGE))
+    .optional(),
+  passcode: passcodeSchema.nullish(),
+  updateToLatest: z.array(z.string()),
+});
 
 /** Fields that the form hides are not validated. */
 export function createShareFormSchema(
   share: Share | undefined,
 ): z.ZodType<ShareDraft, ShareFormValues> {
-  return formFieldsSchema.transform((values, context) => {
-    const parseField = <Output>(
-      name: 'invitees' | 'passcode',
-      schema: z.ZodType<Output>,
-    ): Output => {
-      const { data, error } = schema.safeParse(values[name]);
-      if (error) {
-        context.addIssue({
-          code: 'custom',
-          path: [name],
-          message: error.issues[0]?.message,
-        });
-        return z.NEVER;
-      }
-      return data;
-    };
-    const parsePasscode = (): string | undefined =>
-      share?.hasPasscode && values.passcode === ''
-        ? undefined
-        : parseField('passcode', passcodeSchema);
-    const invitees =
-      values.visibility === 'invite'
-        ? parseField('invitees', inviteesSchema)
-        : (share?.invitees ?? []);
+  const selectActiveFields = (
+    values: ShareFormValues,
+  ): z.input<typeof activeFieldsSchema> => {
+    const keepsPasscode = share?.hasPasscode && values.passcode === '';
+    const passcode = keepsPasscode ? undefined : values.passcode;
     return {
-      settings: { ...pick(values, SETTING_NAMES), invitees },
-      passcode: values.requiresPasscode ? parsePasscode() : null,
-      updateToLatest: values.updateToLatest,
+      ...pick(values, [...SETTING_NAMES, 'updateToLatest']),
+      invitees: values.visibility === 'invite' ? values.invitees : undefined,
+      passcode: values.requiresPasscode ? passcode : null,
     };
-  });
+  };
+  return z
+    .transform(selectActiveFields)
+    .pipe(activeFieldsSchema)
+    .transform(({ invitees, passcode, updateToLatest, ...settings }) => ({
+      settings: { ...settings, invitees: invitees ?? share?.invitees ?? [] },
+      passcode,
+      updateToLatest,
+    }));
 }
 
 export function buildFormValues(

@@ -15,7 +15,7 @@ export const player = {
   missing: {
     header: 'Unavailable',
     title: 'This asset is no longer here',
-    message: "It was deleted, or you don't have access to it any more.",
+    message: 'It was deleted, or you no longer have access.',
   },
   panel: {
     comments: 'Comments',

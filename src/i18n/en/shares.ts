@@ -131,7 +131,7 @@ export const shares = {
     revokeMessage:
       "It stops working for everyone at once, and can't be turned back on. Comments and decisions stay in the project.",
     people: 'People',
-    nobody: 'Nobody has opened it yet.',
+    nobody: 'Nobody has opened it.',
     unnamedGuests_one: '1 guest who gave no name',
     unnamedGuests_other: '{{count}} guests who gave no name',
     notOpened: "Invited · Hasn't opened it",

@@ -41,6 +41,21 @@ test('turning the passcode on needs one', () => {
   ).toThrow('Enter the passcode.');
 });
 
+test('one submission reports every invalid field', () => {
+  const { error } = createShareFormSchema(SHARE).safeParse({
+    ...buildFormValues(SHARE, []),
+    title: '',
+    visibility: 'invite',
+    invitees: 'lee.client.example',
+    passcode: 'abc',
+  });
+  expect(error.issues.map(({ path }) => path[0]).sort()).toEqual([
+    'invitees',
+    'passcode',
+    'title',
+  ]);
+});
+
 test('addresses typed before switching to a public link are not invited', () => {
   expect(
     buildUpdate({ invitees: 'rae@client.example, lee' }),

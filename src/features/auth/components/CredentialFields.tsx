@@ -1,9 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MIN_PASSWORD_LENGTH } from '../../../../domain/schemas/account';
+import { useSecretInput } from '../../../shared/hooks/useSecretInput';
 import { FormField, type FormFieldProps } from '../../../shared/ui/FormField';
-import { IconButton } from '../../../shared/ui/IconButton';
 import type { TextFieldProps } from '../../../shared/ui/TextField';
 
 // React Native maps `autoComplete` to iOS content types and Android autofill hints.
@@ -52,24 +52,15 @@ export function PasswordField<Values extends FieldValues, Output>(
   },
 ): ReactNode {
   const { t } = useTranslation('auth');
-  const [isRevealed, setIsRevealed] = useState(false);
+  const secretProps = useSecretInput(t('showPassword'), t('hidePassword'));
   return (
     <FormField
       {...CREDENTIAL_INPUT_PROPS}
-      secureTextEntry={!isRevealed}
+      {...secretProps}
       hint={
         props.autoComplete === 'new-password'
           ? t('passwordHint', { count: MIN_PASSWORD_LENGTH })
           : undefined
-      }
-      trailing={
-        <IconButton
-          icon={isRevealed ? 'visibility-off-outline' : 'visibility-outline'}
-          iconSize={20}
-          color="inkSoft"
-          label={t(isRevealed ? 'hidePassword' : 'showPassword')}
-          onPress={() => setIsRevealed(!isRevealed)}
-        />
       }
       {...props}
     />

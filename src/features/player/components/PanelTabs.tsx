@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { TabStrip } from '../../../shared/ui/TabStrip';
 import { CommentFilterButton } from '../../comments/components/CommentFilterButton';
 import { useThreadCount } from '../../comments/hooks/useThreadCount';
 import type { PanelCollapse } from '../hooks/usePanelCollapse';
 import { usePlayer } from '../playerContext';
+
+/** The least window width, at 100% text size, that holds three tabs and two full-size buttons. */
+const MIN_FULL_WIDTH = 340;
 
 export type PanelTab = 'comments' | 'fields' | 'info';
 
@@ -24,6 +28,7 @@ export function PanelTabs({
 }: PanelTabsProps): ReactNode {
   const { t } = useTranslation('player');
   const { hasFields } = usePlayer();
+  const { width, fontScale } = useWindowDimensions();
   const threadCount = useThreadCount();
   const tabs: PanelTab[] = hasFields
     ? ['comments', 'fields', 'info']
@@ -51,6 +56,7 @@ export function PanelTabs({
               color="inkSoft"
               label={t(isCollapsed ? 'panel.expand' : 'panel.collapse')}
               onPress={() => setIsCollapsed(!isCollapsed)}
+              style={width / fontScale < MIN_FULL_WIDTH && styles.narrowButton}
             />
           )}
         </>
@@ -58,3 +64,7 @@ export function PanelTabs({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  narrowButton: { marginLeft: -14 },
+});

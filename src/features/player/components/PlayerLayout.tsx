@@ -60,7 +60,9 @@ export function PlayerLayout({
   );
   const hasRoomForSidePanel = width > windowSize.height;
   const showsPanel =
-    !isDrawing && (!isImmersive || (isSidePanelOpen && hasRoomForSidePanel));
+    version !== undefined &&
+    !isDrawing &&
+    (!isImmersive || (isSidePanelOpen && hasRoomForSidePanel));
 
   const [bodySize, setBodySize] = useState({ width: 0, height: 0 });
   const [panelMinHeight, setPanelMinHeight] = useState(0);

@@ -14,6 +14,8 @@ import { StatusPicker } from './StatusPicker';
 
 /** The least width that holds the labels of Status and Approve, and a full-size button for each star. */
 const MIN_FULL_WIDTH = 465;
+/** A narrower bar would truncate the label of Status. */
+const MIN_STATUS_LABEL_WIDTH = 320;
 
 /** Status, Rating and Approve. */
 export function TeamReviewBar({
@@ -29,7 +31,8 @@ export function TeamReviewBar({
     isSuspended: ignoresPresses,
   });
   const [advancesAutomatically] = usePreference(AUTO_ADVANCE_PREFERENCE);
-  const [isWide, setIsWide] = useState(false);
+  const [width, setWidth] = useState(MIN_STATUS_LABEL_WIDTH);
+  const isWide = width >= MIN_FULL_WIDTH;
   const hasApproved = ownDecision === 'approved';
   // Auto-advance needs one tap an asset, so on a narrow bar the stars take the labels' width.
   const hidesLabels =
@@ -59,11 +62,12 @@ export function TeamReviewBar({
   return (
     <View
       style={styles.row}
-      onLayout={event =>
-        setIsWide(event.nativeEvent.layout.width >= MIN_FULL_WIDTH)
-      }
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
-      <StatusPicker asset={asset} iconOnly={hidesLabels} />
+      <StatusPicker
+        asset={asset}
+        iconOnly={hidesLabels || width < MIN_STATUS_LABEL_WIDTH}
+      />
       <View style={styles.rating}>
         <RatingPicker
           rating={asset.rating}

@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../../shared/api/requestError';
+import { useSecretInput } from '../../../shared/hooks/useSecretInput';
 import { Button } from '../../../shared/ui/Button';
-import { IconButton } from '../../../shared/ui/IconButton';
 import { TextField } from '../../../shared/ui/TextField';
 import { useLink } from '../linkContext';
 
@@ -11,7 +11,7 @@ export function PasscodeForm(): ReactNode {
   const { t } = useTranslation('shareViewer');
   const { session } = useLink();
   const [passcode, setPasscode] = useState('');
-  const [isRevealed, setIsRevealed] = useState(false);
+  const secretProps = useSecretInput(t('passcode.show'), t('passcode.hide'));
   const submission = useMutation({
     mutationFn: (text: string) => session.submitPasscode(text),
     gcTime: 0,
@@ -25,19 +25,10 @@ export function PasscodeForm(): ReactNode {
     <>
       <TextField
         autoFocus
-        secureTextEntry={!isRevealed}
+        {...secretProps}
         label={t('passcode.label')}
         value={passcode}
         error={submission.error && getErrorMessage(submission.error)}
-        trailing={
-          <IconButton
-            icon={isRevealed ? 'visibility-off-outline' : 'visibility-outline'}
-            iconSize={20}
-            color="inkSoft"
-            label={t(isRevealed ? 'passcode.hide' : 'passcode.show')}
-            onPress={() => setIsRevealed(!isRevealed)}
-          />
-        }
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

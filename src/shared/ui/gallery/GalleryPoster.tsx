@@ -93,6 +93,7 @@ export function GalleryPoster({
       {asset.durationMs !== null && (
         <Badge
           corner={styles.bottomRight}
+          icon={asset.kind === 'audio' ? 'play-arrow' : undefined}
           text={formatDuration(asset.durationMs)}
         />
       )}

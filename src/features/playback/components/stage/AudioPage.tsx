@@ -75,7 +75,7 @@ export function AudioPage({
   // The same margins as the scrub bar, so that both put a time at the same x.
   const size = {
     width: stage.width - 2 * SPACE.md,
-    height: Math.min(stage.height * 0.6, MAX_WAVEFORM_HEIGHT),
+    height: Math.min(stage.height / 2, MAX_WAVEFORM_HEIGHT),
   };
   const path = buildWaveformPath(peaks, size);
 

@@ -23,6 +23,8 @@ import { CONTROL_ROW_HEIGHT } from './transportMetrics';
 /** A narrower transport leaves Loop and Mute to the Player's menu. */
 const MIN_WIDTH_FOR_TOGGLES = 520;
 const MIN_WIDTH_FOR_MUTE = 360;
+/** Leaves the clock enough room for a timecode. */
+const NARROW_BUTTON_PROPS = { style: { width: 28 }, hitSlop: { left: 16 } };
 const PLAY_ICONS = {
   play: 'play-arrow',
   pause: 'pause',
@@ -82,6 +84,7 @@ function PlaybackToggles({
           color={isMuted ? 'tint' : 'ink'}
           label={t('mute')}
           onPress={() => setIsMuted(!isMuted)}
+          {...(!isWide && NARROW_BUTTON_PROPS)}
         />
       )}
     </>

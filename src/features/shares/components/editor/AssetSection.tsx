@@ -75,7 +75,7 @@ export function AssetSection({
       },
       index > 1 && {
         label: t('moveToTop'),
-        icon: 'keyboard-arrow-up',
+        icon: 'vertical-align-top',
         onSelect: () => moveAsset(0),
       },
       index > 0 && {
