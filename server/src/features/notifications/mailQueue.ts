@@ -1,7 +1,7 @@
-import { sql } from 'drizzle-orm';
+import { and, count, eq, gt } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 import { z } from 'zod';
-import { matchAnyId, type Executor } from '../../platform/database';
+import type { Executor } from '../../platform/database';
 import { enqueueJobs } from '../../platform/jobs';
 import { notifications, pendingMails, type NotificationRow } from './tables';
 
@@ -16,23 +16,31 @@ export function getDigestTime({ updatedAt }: NotificationRow): Date {
   return new Date(updatedAt.getTime() + DIGEST_DELAY_MS);
 }
 
-/** Mentions go at once, and so does the first Status change after a quiet period. */
-async function listUrgentIds(
+/** The users who got more than one Status notification of the project within the digest delay. */
+async function listRepeatedStatusUserIds(
   tx: Executor,
-  notificationIds: string[],
+  { projectId, updatedAt }: NotificationRow,
 ): Promise<string[]> {
-  const { rows } = await tx.execute<{ id: string }>(sql`
-    select id from notifications
-    where ${matchAnyId(notifications.id, notificationIds)} and (type = 'mention' or (
-      type = 'status' and not exists (
-        select from notifications as recent
-        where recent.id <> notifications.id and recent.type = 'status'
-          and recent.user_id = notifications.user_id and recent.project_id = notifications.project_id
-          and recent.updated_at > notifications.updated_at - ${DIGEST_DELAY_MS} * interval '1 ms')))`);
-  return rows.map(({ id }) => id);
+  const quietSince = new Date(updatedAt.getTime() - DIGEST_DELAY_MS);
+  const rows = await tx
+    .select({ userId: notifications.userId })
+    .from(notifications)
+    .where(
+      and(
+        eq(notifications.projectId, projectId),
+        eq(notifications.type, 'status'),
+        gt(notifications.updatedAt, quietSince),
+      ),
+    )
+    .groupBy(notifications.userId)
+    .having(gt(count(), 1));
+  return rows.map(({ userId }) => userId);
 }
 
-/** `rows` are the notifications of one activity, so they share one digest time. */
+/**
+ * `rows` are the saved notifications of one activity. Mentions go at once, and so does the first
+ * Status change after a quiet period.
+ */
 export async function scheduleMails(
   tx: Executor,
   rows: NotificationRow[],
@@ -41,16 +49,22 @@ export async function scheduleMails(
   if (!firstRow) {
     return;
   }
-  const ids = rows.map(({ id }) => id);
-  const urgentIds = new Set(await listUrgentIds(tx, ids));
-  const payloads = ids.map(notificationId => ({ notificationId }));
-  const [urgentPayloads, digestPayloads] = partition(
-    payloads,
-    ({ notificationId }) => urgentIds.has(notificationId),
+  const repeatedUserIds = new Set(
+    firstRow.type === 'status'
+      ? await listRepeatedStatusUserIds(tx, firstRow)
+      : [],
   );
-  await tx.insert(pendingMails).values(payloads);
-  await enqueueJobs(tx, SEND_NOTIFICATION_MAIL_JOB, urgentPayloads);
-  await enqueueJobs(tx, SEND_NOTIFICATION_MAIL_JOB, digestPayloads, {
+  const [urgentRows, digestRows] = partition(
+    rows,
+    ({ type, userId }) =>
+      type === 'mention' || (type === 'status' && !repeatedUserIds.has(userId)),
+  );
+  const toPayload = ({ id }: NotificationRow): { notificationId: string } => ({
+    notificationId: id,
+  });
+  await tx.insert(pendingMails).values(rows.map(toPayload));
+  await enqueueJobs(tx, SEND_NOTIFICATION_MAIL_JOB, urgentRows.map(toPayload));
+  await enqueueJobs(tx, SEND_NOTIFICATION_MAIL_JOB, digestRows.map(toPayload), {
     runAt: getDigestTime(firstRow),
   });
 }
