@@ -221,9 +221,10 @@ describe('deleting an account', () => {
     await member.post(`/workspaces/${workspace.id}/leave`);
     await reviewer.post(`/workspaces/${workspace.id}/leave`);
     await admin.delete('/me');
-    expect(await server.db.$count(projects, eq(projects.id, project.id))).toBe(
-      0,
-    );
+    expect((await visitor.send('GET', '/visit')).status).toBe(401);
+    await expect
+      .poll(() => server.db.$count(projects, eq(projects.id, project.id)))
+      .toBe(0);
   });
 });
 

@@ -1,10 +1,10 @@
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../platform/database';
+import { HttpError } from '../../platform/http/errors';
 import { defineJob, enqueueJobs } from '../../platform/jobs';
 import { comments } from '../comments/tables';
 import { decisions } from '../decisions/tables';
-import { projects } from '../projects/tables';
 import { writeProject } from '../sync/writeProject';
 
 function matchAuthor(
@@ -26,11 +26,6 @@ export const restampAuthoredRecordsJob = defineJob({
     userId: z.string().nullable(),
   }),
   run: async (services, { projectId, userId }) => {
-    if (
-      (await services.db.$count(projects, eq(projects.id, projectId))) === 0
-    ) {
-      return;
-    }
     await writeProject(
       services,
       { projectId, event: 'comment.updated' },
@@ -44,7 +39,12 @@ export const restampAuthoredRecordsJob = defineJob({
             );
         }
       },
-    );
+    ).catch(error => {
+      // A 404 means that the project was deleted with the account's workspace.
+      if (!(error instanceof HttpError && error.status === 404)) {
+        throw error;
+      }
+    });
   },
 });
 

@@ -5,9 +5,10 @@ import type { UserViewer } from '../access/viewer';
 import { users } from '../auth/tables';
 import { lockUserRow } from '../auth/users';
 import { leaveWorkspace } from '../members/service';
+import { deleteWorkspace } from '../workspaces/deleteWorkspace';
 import { lockWorkspace } from '../workspaces/lockWorkspace';
 import { listWorkspaces } from '../workspaces/service';
-import { members, workspaces } from '../workspaces/tables';
+import { members } from '../workspaces/tables';
 import { enqueueAuthorRestamps } from './authoredRecords';
 import { enqueueAvatarDeletion } from './avatarJobs';
 
@@ -15,6 +16,7 @@ async function leaveOrDeleteWorkspace(
   tx: Executor,
   userId: string,
   workspaceId: string,
+  now: Date,
 ): Promise<void> {
   await lockWorkspace(tx, workspaceId);
   const otherActiveCount = await tx.$count(
@@ -24,7 +26,7 @@ async function leaveOrDeleteWorkspace(
   if (otherActiveCount > 0) {
     await leaveWorkspace(tx, userId, workspaceId);
   } else {
-    await tx.delete(workspaces).where(eq(workspaces.id, workspaceId));
+    await deleteWorkspace(tx, workspaceId, now);
   }
 }
 
@@ -33,14 +35,14 @@ async function leaveOrDeleteWorkspace(
  * deleted too. Nothing changes if the user is the last admin of one that others use.
  */
 export function deleteAccount(
-  { db }: Services,
+  { db, clock }: Services,
   { userId }: UserViewer,
 ): Promise<void> {
   return db.transaction(async tx => {
     const user = await lockUserRow(tx, userId);
     const workspaceIds = (await listWorkspaces(tx, userId)).map(({ id }) => id);
     for (const workspaceId of workspaceIds.sort()) {
-      await leaveOrDeleteWorkspace(tx, userId, workspaceId);
+      await leaveOrDeleteWorkspace(tx, userId, workspaceId, clock.now());
     }
     await enqueueAuthorRestamps(tx, userId, 'deleted');
     await enqueueAvatarDeletion(tx, user?.avatarId);

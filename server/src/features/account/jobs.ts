@@ -1,3 +1,4 @@
+import { deleteWorkspaceJob } from '../workspaces/deleteWorkspace';
 import { restampAuthoredRecordsJob } from './authoredRecords';
 import { deleteAvatarFilesJob, processAvatarJob } from './avatarJobs';
 
@@ -5,4 +6,5 @@ export const accountJobs = [
   restampAuthoredRecordsJob,
   processAvatarJob,
   deleteAvatarFilesJob,
+  deleteWorkspaceJob,
 ];
