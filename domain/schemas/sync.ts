@@ -75,10 +75,7 @@ export const PROJECT_EVENTS = [
 ] as const;
 export type ProjectEvent = (typeof PROJECT_EVENTS)[number];
 
-const USER_EVENTS = [
-  'overview.changed',
-  'notification.created',
-] as const;
+const USER_EVENTS = ['overview.changed', 'notification.created'] as const;
 export type UserEvent = (typeof USER_EVENTS)[number];
 
 /** WebSocket close code: the token was refused, or its session or share visit has ended. */

@@ -116,10 +116,7 @@ async function loadFolderItems(
   });
 }
 
-function listIdsOfType(
-  refs: ItemRef[],
-  type: ItemRef['type'],
-): string[] {
+function listIdsOfType(refs: ItemRef[], type: ItemRef['type']): string[] {
   return refs.filter(ref => ref.type === type).map(ref => ref.id);
 }
 
