@@ -6,6 +6,7 @@ import type { Asset, Version } from '../../../../domain/schemas/assets';
 import { findVersion } from '../../../../domain/versions';
 import { useViewer } from '../../../shared/api/viewerContext';
 import { formatAge, formatAuthorName } from '../../../shared/format';
+import { useCurrentMinute } from '../../../shared/hooks/useCurrentMinute';
 import { SPACE } from '../../../shared/theme/metrics';
 import { Avatar } from '../../../shared/ui/Avatar';
 import { Icon } from '../../../shared/ui/Icon';
@@ -38,6 +39,7 @@ export function DecisionSummary({
 }): ReactNode {
   const { t } = useTranslation('player');
   const { author } = useViewer();
+  const now = useCurrentMinute();
   const decisions = useAssetDecisions(asset.projectId, asset.id);
   const [isOpen, setIsOpen] = useState(false);
   const currentDecisions = listCurrentDecisions(decisions, version.versionId);
@@ -58,7 +60,7 @@ export function DecisionSummary({
   const describeOccasion = (decision: DecisionView): string => {
     const age = decision.isPending
       ? t('decisions.pending')
-      : formatAge(decision.createdAt, 'long');
+      : formatAge(decision.createdAt, 'long', now);
     const decidedVersion = findVersion(asset, decision.versionId);
     return decidedVersion
       ? t('decisions.details', { version: decidedVersion.versionNumber, age })

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReceivedShare } from '../../../../domain/schemas/shares';
 import { formatAge, formatDate } from '../../../shared/format';
+import { useCurrentMinute } from '../../../shared/hooks/useCurrentMinute';
 import { Avatar } from '../../../shared/ui/Avatar';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Row } from '../../../shared/ui/Row';
@@ -16,6 +17,7 @@ export function ReceivedShares({
 }): ReactNode {
   const { t } = useTranslation('shares');
   const openShareLink = useOpenShareLink();
+  const now = useCurrentMinute();
   return (
     <ShareList
       query={query}
@@ -34,7 +36,7 @@ export function ReceivedShares({
             studioName,
             expiresAt
               ? t('expires', { date: formatDate(expiresAt) })
-              : formatAge(createdAt, 'long'),
+              : formatAge(createdAt, 'long', now),
           ].join(' · ')}
         />
       )}

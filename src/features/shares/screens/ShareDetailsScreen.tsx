@@ -9,7 +9,7 @@ import { Header } from '../../../shared/ui/Header';
 import { LoadFailure } from '../../../shared/ui/LoadFailure';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScrollBody } from '../../../shared/ui/ScrollBody';
-import { SkeletonList } from '../../../shared/ui/Skeleton';
+import { SettingsSkeleton } from '../../../shared/ui/SettingsSkeleton';
 import { LinkCard } from '../components/details/LinkCard';
 import { RecipientList } from '../components/details/RecipientList';
 import { ShareActions } from '../components/details/ShareActions';
@@ -49,7 +49,7 @@ export function ShareDetailsScreen({
         (error ? (
           <LoadFailure error={error} onRetry={refetch} />
         ) : (
-          <SkeletonList />
+          <SettingsSkeleton />
         ))}
       {share && (
         <ScrollBody>

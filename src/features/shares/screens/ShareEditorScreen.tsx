@@ -6,7 +6,7 @@ import { useGoBack } from '../../../shared/navigation/useGoBack';
 import { Header } from '../../../shared/ui/Header';
 import { LoadFailure } from '../../../shared/ui/LoadFailure';
 import { Screen } from '../../../shared/ui/Screen';
-import { SkeletonList } from '../../../shared/ui/Skeleton';
+import { SettingsSkeleton } from '../../../shared/ui/SettingsSkeleton';
 import { useProject } from '../../../sync/overviewHooks';
 import { useProjectLoad } from '../../../sync/recordHooks';
 import { useSync } from '../../../sync/syncContext';
@@ -56,7 +56,7 @@ export function ShareEditorScreen({
           onRetry={() => (shareError ? refetch() : sync.pullProject(projectId))}
         />
       ) : (
-        <SkeletonList />
+        <SettingsSkeleton />
       )}
     </Screen>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
 import { formatAge } from '../../../shared/format';
+import { useCurrentMinute } from '../../../shared/hooks/useCurrentMinute';
 import { RADIUS, SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
 import { IconButton } from '../../../shared/ui/IconButton';
@@ -48,6 +49,7 @@ export function VersionRow({
   const { t } = useTranslation('versions');
   const { versionId, versionNumber: number } = version;
   const uploader = usePerson(version.versionUploaderId);
+  const now = useCurrentMinute();
   const notes = useVersionNotes(asset, versionId);
   const openCount = notes.open.length;
 
@@ -74,7 +76,7 @@ export function VersionRow({
           <DetailLine
             parts={[
               uploader?.displayName,
-              formatAge(version.versionCreatedAt, 'long'),
+              formatAge(version.versionCreatedAt, 'long', now),
             ]}
           />
           <DetailLine

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ShareRecipient } from '../../../../../domain/schemas/shares';
 import { i18n } from '../../../../i18n';
 import { formatAge, formatAuthorName } from '../../../../shared/format';
+import { useCurrentMinute } from '../../../../shared/hooks/useCurrentMinute';
 import { Avatar } from '../../../../shared/ui/Avatar';
 import { Row } from '../../../../shared/ui/Row';
 import { RowGroup } from '../../../../shared/ui/RowGroup';
@@ -38,6 +39,7 @@ export function RecipientList({
   recipients: ShareRecipient[];
 }): ReactNode {
   const { t } = useTranslation('shares');
+  const now = useCurrentMinute();
   const [unnamedGuests, people] = partition(
     recipients,
     ({ authorIsGuest, authorName }) => authorIsGuest && authorName === null,
@@ -59,7 +61,11 @@ export function RecipientList({
               : formatAuthorName(person)
           }
           description={describeActivity(person)}
-          value={person.viewedAt ? formatAge(person.viewedAt) : undefined}
+          value={
+            person.viewedAt
+              ? formatAge(person.viewedAt, 'short', now)
+              : undefined
+          }
         />
       ))}
       {moreButton}
@@ -70,7 +76,7 @@ export function RecipientList({
           description={t('viewCount', {
             count: sumBy(unnamedGuests, guest => guest.viewCount),
           })}
-          value={formatAge(guestViewedAt)}
+          value={formatAge(guestViewedAt, 'short', now)}
         />
       ) : null}
     </RowGroup>
