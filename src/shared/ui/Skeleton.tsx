@@ -43,6 +43,8 @@ export function Spinner(): ReactNode {
 
 interface ListProps {
   rowCount?: number;
+  /** For a list that is not limited to `LIST_WIDTH`. */
+  fullWidth?: boolean;
   thumbnailSize?: { width: number; height: number };
 }
 
@@ -51,11 +53,12 @@ const DEFAULT_THUMBNAIL_SIZE = { width: 56, height: 56 };
 /** The loading state of a list of rows. */
 export function SkeletonList({
   rowCount = 5,
+  fullWidth,
   thumbnailSize = DEFAULT_THUMBNAIL_SIZE,
 }: ListProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, !fullWidth && styles.column]}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <SkeletonBlock style={thumbnailSize} />
@@ -70,13 +73,8 @@ export function SkeletonList({
 const useStyles = defineStyles(colors => ({
   block: { borderRadius: RADIUS.sm, backgroundColor: colors.well },
   spinner: { margin: SPACE.md },
-  list: {
-    flex: 1,
-    width: '100%',
-    maxWidth: LIST_WIDTH,
-    alignSelf: 'center',
-    overflow: 'hidden',
-  },
+  list: { flex: 1, overflow: 'hidden' },
+  column: { width: '100%', maxWidth: LIST_WIDTH, alignSelf: 'center' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import {
+  act,
+  fireEvent,
+  renderHook,
+  screen,
+} from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { PushNotice } from '../../../src/features/notifications/components/PushNotice';
+import { useIsTargetOnScreen } from '../../../src/features/notifications/hooks/useIsTargetOnScreen';
 import { showPushMessages } from '../../../src/features/notifications/showPushMessages';
 import { createTestDevice, renderInShell } from '../support/renderInShell';
 
@@ -25,9 +33,13 @@ function createNotifier({ userAllows }) {
   };
 }
 
-async function deliverMessages(notifier, messages) {
+async function deliverMessages(
+  notifier,
+  messages,
+  isTargetOnScreen = () => false,
+) {
   const gateway = { onMessage: jest.fn() };
-  showPushMessages(gateway, notifier, jest.fn());
+  showPushMessages(gateway, notifier, isTargetOnScreen, jest.fn());
   await Promise.all(messages.map(gateway.onMessage.mock.lastCall[0]));
 }
 
@@ -48,6 +60,12 @@ describe('showPushMessages', () => {
     });
   });
 
+  test('skips a message whose target is on screen', async () => {
+    const notifier = createNotifier({ userAllows: true });
+    await deliverMessages(notifier, [MESSAGE], () => true);
+    expect(notifier.showNotification).not.toHaveBeenCalled();
+  });
+
   test('after a refusal, neither asks again nor shows anything', async () => {
     const notifier = createNotifier({ userAllows: false });
     await deliverMessages(notifier, [MESSAGE, MESSAGE]);
@@ -55,6 +73,27 @@ describe('showPushMessages', () => {
     expect(notifier.showNotification).not.toHaveBeenCalled();
   });
 });
+
+test.each([
+  ['the open asset', 'active', { assetId: 'open', count: 1 }, true],
+  ['another asset', 'active', { assetId: 'other', count: 1 }, false],
+  ['a batch', 'active', { assetId: 'open', count: 3 }, false],
+  ['the open asset', 'background', { assetId: 'open', count: 1 }, false],
+])(
+  'useIsTargetOnScreen judges %s in the app state %s',
+  (_name, appState, notification, expected) => {
+    AppState.currentState = appState;
+    const navigationRoot = {
+      getCurrentRoute: () => ({ name: 'Player', params: { assetId: 'open' } }),
+    };
+    const { result } = renderHook(useIsTargetOnScreen, {
+      wrapper: props => (
+        <NavigationContainerRefContext value={navigationRoot} {...props} />
+      ),
+    });
+    expect(result.current(notification)).toBe(expected);
+  },
+);
 
 describe('PushNotice', () => {
   async function pressPermissionNotice(notifier) {

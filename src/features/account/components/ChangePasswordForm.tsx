@@ -57,6 +57,7 @@ export function ChangePasswordForm({
   const [proof, setProof] = useState<Proof>(
     user.hasPassword ? 'currentPassword' : 'none',
   );
+  const [isResent, setIsResent] = useState(false);
 
   const { form, submitForm, isSubmitting, submitError } = useSubmittedForm(
     createFormSchema(proof),
@@ -77,7 +78,10 @@ export function ChangePasswordForm({
   const codeRequest = useMutation({
     mutationFn: () =>
       requestSignInMail(api.serverUrl, { email, next: 'password' }),
-    onSuccess: () => setProof('code'),
+    onSuccess: () => {
+      setIsResent(proof === 'code');
+      setProof('code');
+    },
   });
   const proofFieldProps = {
     control: form.control,
@@ -101,7 +105,9 @@ export function ChangePasswordForm({
         <CodeField
           {...proofFieldProps}
           name="code"
-          hint={t('password.codeHint', { email })}
+          hint={
+            isResent ? t('auth:code.resent') : t('password.codeHint', { email })
+          }
         />
       )}
       <PasswordField

@@ -4,6 +4,7 @@ import { useApi } from '../../../shared/api/viewerContext';
 import { useDevice } from '../../../shared/device/device';
 import { useSync } from '../../../sync/syncContext';
 import { useLiveInvalidation } from '../../../sync/useLiveInvalidation';
+import { useIsTargetOnScreen } from '../hooks/useIsTargetOnScreen';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 import { showPushMessages } from '../showPushMessages';
 
@@ -22,6 +23,7 @@ export function NotificationListener(): ReactNode {
   const handlePress = useEffectEvent(
     useOpenNotification().openNotificationById,
   );
+  const isTargetOnScreen = useEffectEvent(useIsTargetOnScreen());
   useLiveInvalidation(cacheKeys.inbox, INBOX_MESSAGE_TYPES);
 
   useEffect(
@@ -33,8 +35,11 @@ export function NotificationListener(): ReactNode {
     if (!pushGateway) {
       return;
     }
-    const stopShowing = showPushMessages(pushGateway, notifier, error =>
-      crashReporter?.reportError(error),
+    const stopShowing = showPushMessages(
+      pushGateway,
+      notifier,
+      message => isTargetOnScreen(message),
+      error => crashReporter?.reportError(error),
     );
     const unregister = pushGateway.register({
       api,

@@ -1,16 +1,15 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
-import { useEffect } from 'react';
 import type {
   SearchFilter,
   SearchResult,
 } from '../../../../domain/schemas/search';
 import { cacheKeys } from '../../../shared/api/cacheKeys';
 import { useApi, useIsOnline } from '../../../shared/api/viewerContext';
-import { useSync, useSyncState } from '../../../sync/syncContext';
 import { useLiveInvalidation } from '../../../sync/useLiveInvalidation';
 import { fetchSearchPage } from '../api/search';
 import { searchCachedItems } from '../searchCachedItems';
+import { useCacheSnapshot } from './useCacheSnapshot';
 
 // Every upload, edit, move and deletion announces `overview.changed`.
 const SEARCH_MESSAGE_TYPES = ['overview.changed', 'ready'] as const;
@@ -28,11 +27,8 @@ interface Search {
 /** Searches the server, or the cached records while offline. It does no work unless `isVisible`. */
 export function useSearch(filter: SearchFilter, isVisible: boolean): Search {
   const api = useApi();
-  const sync = useSync();
   const isOnline = useIsOnline();
-  const cachedState = useSyncState(state =>
-    isVisible && !isOnline ? state : null,
-  );
+  const cachedState = useCacheSnapshot(isVisible && !isOnline);
   useLiveInvalidation(cacheKeys.search, SEARCH_MESSAGE_TYPES);
 
   const {
@@ -53,12 +49,6 @@ export function useSearch(filter: SearchFilter, isVisible: boolean): Search {
     enabled: isVisible && isOnline,
   });
 
-  useEffect(() => {
-    if (isVisible && !isOnline) {
-      sync.loadCachedProjects();
-    }
-  }, [isVisible, isOnline, sync]);
-
   const fetchedResults =
     data &&
     uniqBy(
@@ -66,9 +56,9 @@ export function useSearch(filter: SearchFilter, isVisible: boolean): Search {
       item => item.id,
     );
   return {
-    results: cachedState
-      ? searchCachedItems(cachedState, filter)
-      : fetchedResults,
+    results: isOnline
+      ? fetchedResults
+      : cachedState && searchCachedItems(cachedState, filter),
     error: isOnline ? error : null,
     isTruncated:
       isOnline && !hasNextPage && (data?.pages[0]?.isTruncated ?? false),

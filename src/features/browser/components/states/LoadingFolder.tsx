@@ -51,7 +51,7 @@ export function LoadingFolder({
     );
   }
   if (variant !== 'grid') {
-    return <SkeletonList thumbnailSize={thumbSize} />;
+    return <SkeletonList fullWidth thumbnailSize={thumbSize} />;
   }
   return (
     <View style={styles.grid}>
