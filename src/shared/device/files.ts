@@ -127,7 +127,7 @@ export interface UploadActivity {
   isPaused: boolean;
 }
 
-export interface BackgroundServices {
+interface BackgroundServices {
   /** Keeps uploads running as far as the platform allows. Null ends that. */
   setUploadActivity(activity: UploadActivity | null): void;
   /** Stops the screen from locking, which would suspend the app. Returns the release function. */

@@ -199,7 +199,7 @@ const useStyles = defineStyles(colors => ({
     paddingLeft: SPACE.md,
     paddingRight: 4,
   },
-  title: { flex: 1, paddingRight: 12, paddingVertical: SPACE.xs },
+  title: { flex: 1, paddingRight: 12, paddingVertical: SPACE.sm },
   content: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
   filledContent: { flex: 1 },
   footer: {

@@ -5,6 +5,7 @@ import {
   profileSchema,
   type Profile,
 } from '../../../../domain/schemas/account';
+import { putFile } from '../../../shared/api/putFile';
 import {
   getErrorMessage,
   RequestError,
@@ -13,7 +14,6 @@ import { useApi } from '../../../shared/api/viewerContext';
 import { useDevice } from '../../../shared/device/device';
 import type { LocalFile, PickSource } from '../../../shared/device/files';
 import { usePickFiles } from '../../transfers/hooks/usePickFiles';
-import { useSendFile } from '../../transfers/hooks/useSendFile';
 import { AVATAR_PATH, removeAvatar } from '../api/accountApi';
 import { useStoreProfile } from './useProfile';
 
@@ -28,14 +28,13 @@ export function useAvatarActions(profile: Profile | undefined): AvatarActions {
   const api = useApi();
   const device = useDevice();
   const pickFiles = usePickFiles();
-  const sendFile = useSendFile();
   const storeProfile = useStoreProfile();
 
   const uploadPhoto = async (file: LocalFile): Promise<Profile> => {
     if (file.sizeBytes > MAX_AVATAR_BYTES) {
       throw new RequestError(413, 'too_large', AVATAR_TOO_LARGE_MESSAGE);
     }
-    return sendFile(file, AVATAR_PATH, profileSchema);
+    return putFile({ api, files: device }, file, AVATAR_PATH, profileSchema);
   };
   const { mutate, isPending, isSuccess, error } = useMutation({
     mutationFn: (file: LocalFile | null) =>
