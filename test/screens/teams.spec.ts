@@ -162,6 +162,7 @@ test('members', async ({ server, studio, openApp }) => {
   await captureScreen(page, 'members');
   await captureSheet(page, /^noor@/, 'members-details');
   await getButton(page, /^Maximiliane/).tap();
+  await captureScreen(page, 'members-details-active');
   await captureSheet(page, 'Remove from workspace', 'members-remove');
   await getButton(page, 'Invite people').tap();
   await page

@@ -9,6 +9,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface RowProps extends Omit<TouchableProps, 'children'> {
   label: string;
   description?: string;
+  /** Set it to 1 for an address, which has no place to wrap. */
+  maxDescriptionLines?: number;
   /** The current setting, at the right. */
   value?: string;
   icon?: IconName;
@@ -22,6 +24,7 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
 export function Row({
   label,
   description,
+  maxDescriptionLines,
   value,
   icon,
   color,
@@ -40,7 +43,7 @@ export function Row({
           {label}
         </Text>
         {Boolean(description) && (
-          <Text size={12} color="inkSoft">
+          <Text size={12} color="inkSoft" numberOfLines={maxDescriptionLines}>
             {description}
           </Text>
         )}

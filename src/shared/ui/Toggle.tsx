@@ -60,7 +60,11 @@ export function ToggleRow({
   checked,
   onChange,
   ...rowProps
-}: Props & Pick<RowProps, 'description' | 'icon' | 'leading'>): ReactNode {
+}: Props &
+  Pick<
+    RowProps,
+    'description' | 'maxDescriptionLines' | 'icon' | 'leading'
+  >): ReactNode {
   return (
     <Row
       {...rowProps}

@@ -12,6 +12,7 @@ import { SPACE } from '../../../shared/theme/metrics';
 import { InlineError } from '../../../shared/ui/InlineError';
 import { Row } from '../../../shared/ui/Row';
 import { RowGroup } from '../../../shared/ui/RowGroup';
+import { Text } from '../../../shared/ui/Text';
 import { useShowToast } from '../../../shared/ui/Toast';
 import {
   useRefreshMembers,
@@ -86,6 +87,11 @@ export function MemberDetails({
 
   return (
     <View style={styles.details}>
+      {!isInvited && (
+        <Text selectable color="inkSoft" style={styles.email}>
+          {member.email}
+        </Text>
+      )}
       <InlineError message={failure?.message} />
       <RolePicker value={role} onChange={selectRole} />
       {role === 'reviewer' && (
@@ -124,4 +130,5 @@ export function MemberDetails({
 
 const styles = StyleSheet.create({
   details: { gap: SPACE.md },
+  email: { marginBottom: -SPACE.xs },
 });

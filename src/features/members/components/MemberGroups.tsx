@@ -38,6 +38,7 @@ function MemberRow({
           ? t('invitedOn', { date: formatDate(invitedAt) })
           : email
       }
+      maxDescriptionLines={1}
       value={
         groupName === 'reviewers'
           ? t('projectCount', { count: projectIds.length })

@@ -52,6 +52,7 @@ export function ProjectReviewers({ project }: { project: Project }): ReactNode {
               ? t('settings.invited')
               : reviewer.email
           }
+          maxDescriptionLines={1}
           leading={
             <Avatar name={reviewer.displayName} imageUrl={reviewer.avatarUrl} />
           }
