@@ -2,9 +2,9 @@ import { uploadFile } from '../../../dev/uploadFile';
 import { createShare, openNamedVisit } from '../../support/shareSteps';
 import { seedAsset } from '../../support/studio';
 import { setStatus } from '../../support/teamSteps';
-import { createTouchscreen, getPointIn } from '../../support/touch';
 import { getPlayerPath } from '../player/playerPage';
 import { openBrowser, selectTiles } from '../support/browserSteps';
+import { dragRowDown } from '../support/dragRow';
 import { expect, test } from '../support/fixtures';
 import { controlShare } from './sharePage';
 
@@ -110,18 +110,7 @@ test("a share's page extends, follows its guests live, edits and revokes", async
   const [heroHandle, teaserHandle] = ['Hero', 'Teaser'].map(name =>
     page.getByTestId(`drag-${name}.mp4`),
   );
-  await heroHandle.hover();
-  const touch = await createTouchscreen(page);
-  const [start, end] = [
-    await getPointIn(heroHandle),
-    await getPointIn(teaserHandle, 0.5, 0.9),
-  ];
-  await touch.touchDown(start);
-  await touch.moveTo([end], 20);
-  await expect
-    .poll(async () => (await getPointIn(teaserHandle)).y)
-    .toBeCloseTo(start.y, 0);
-  await touch.touchUp();
+  await dragRowDown(heroHandle, teaserHandle);
   await getButton('Save').click();
   await expect(getButton('Edit')).toBeVisible();
   expect((await admin.get(`/shares/${share.id}`)).assets).toMatchObject([
