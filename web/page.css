@@ -27,6 +27,11 @@ body * {
   font-variant-emoji: unicode !important;
 }
 
+/* The default colours turn selected text near-black in a dark input. */
+::selection {
+  background: rgb(98 168 255 / 0.35);
+}
+
 /* Text fields show focus with their own border. */
 input,
 textarea {

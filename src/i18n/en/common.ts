@@ -12,6 +12,7 @@ export const common = {
   more: 'More',
   remove: 'Remove',
   rename: 'Rename',
+  showMore: 'Show more ({{count, number}})',
   showOlder: 'Show older',
   retry: 'Retry',
   save: 'Save',

@@ -51,7 +51,6 @@ export const shares = {
     updateToLatest: 'Update to latest',
     outdatedCount_one: '1 asset has a newer version',
     outdatedCount_other: '{{count}} assets have newer versions',
-    showMore: 'Show more ({{count}})',
   },
   picker: {
     search: 'Search this project',

@@ -8,6 +8,22 @@ import { createTouchscreen, getPointIn } from '../../support/touch';
 // Gesture Handler sets this style when it attaches an enabled gesture to a view.
 const GESTURE_VIEW = '[style*="touch-action: none"]';
 
+// A layout change reaches the picture through several frames in which it does not move.
+const SETTLED_FRAME_COUNT = 10;
+
+/** Runs in the page. */
+async function waitForStableRectangle(element: Element, frameCount: number) {
+  let previousRectangle = '';
+  let stableFrameCount = 0;
+  while (stableFrameCount < frameCount) {
+    await new Promise(requestAnimationFrame);
+    const rectangle = JSON.stringify(element.getBoundingClientRect());
+    stableFrameCount =
+      rectangle === previousRectangle ? stableFrameCount + 1 : 0;
+    previousRectangle = rectangle;
+  }
+}
+
 export async function uploadAsset(
   { admin, project }: Studio,
   source: string | Uint8Array,
@@ -155,7 +171,7 @@ export async function controlPlayer(page: Page) {
 
     /** The picture's rectangle, once no animation moves it. */
     async getSettledPictureBox() {
-      await (await picture.elementHandle()).waitForElementState('stable');
+      await picture.evaluate(waitForStableRectangle, SETTLED_FRAME_COUNT);
       return picture.boundingBox();
     },
   };

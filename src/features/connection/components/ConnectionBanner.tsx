@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../shared/api/viewerContext';
+import { useLimitedList } from '../../../shared/hooks/useLimitedList';
 import { Banner } from '../../../shared/ui/Banner';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { Sheet } from '../../../shared/ui/Sheet';
@@ -14,6 +15,7 @@ export function ConnectionBanner(): ReactNode {
   const isOnline = useIsOnline();
   const unsentCount = useSyncState(selectUnsentEditCount);
   const refusedEdits = useSyncState(state => state.refusedEdits);
+  const { visibleItems, moreButton } = useLimitedList(refusedEdits);
   const [isListOpen, setIsListOpen] = useState(false);
   if (isListOpen && refusedEdits.length === 0) {
     setIsListOpen(false);
@@ -44,9 +46,10 @@ export function ConnectionBanner(): ReactNode {
         onClose={() => setIsListOpen(false)}
       >
         <RowGroup flat>
-          {refusedEdits.map(edit => (
+          {visibleItems.map(edit => (
             <RefusedEditRow key={edit.id} edit={edit} />
           ))}
+          {moreButton}
         </RowGroup>
       </Sheet>
     </>

@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 import type { Member } from '../../../../domain/schemas/members';
 import { useViewer } from '../../../shared/api/viewerContext';
 import { formatDate, formatMemberName } from '../../../shared/format';
+import { useLimitedList } from '../../../shared/hooks/useLimitedList';
 import { Avatar } from '../../../shared/ui/Avatar';
 import { Row } from '../../../shared/ui/Row';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 
 const GROUP_NAMES = ['team', 'reviewers', 'invited'] as const;
+type GroupName = (typeof GROUP_NAMES)[number];
 
-function getGroupName({ status, role }: Member): (typeof GROUP_NAMES)[number] {
+function getGroupName({ status, role }: Member): GroupName {
   if (status === 'invited') {
     return 'invited';
   }
@@ -54,28 +56,40 @@ interface Props {
   onSelect: (memberId: string) => void;
 }
 
-export function MemberGroups({ members, onSelect }: Props): ReactNode {
+function MemberGroup({
+  groupName,
+  members,
+  onSelect,
+}: Props & { groupName: GroupName }): ReactNode {
   const { t } = useTranslation('members');
-  return GROUP_NAMES.map(groupName => {
-    const groupMembers = members.filter(
-      member => getGroupName(member) === groupName,
-    );
-    return (
-      groupMembers.length > 0 && (
-        <RowGroup
-          key={groupName}
-          title={t(`groups.${groupName}`)}
-          footnote={groupName === 'invited' ? t('invitedFootnote') : undefined}
-        >
-          {groupMembers.map(member => (
-            <MemberRow
-              key={member.id}
-              member={member}
-              onPress={() => onSelect(member.id)}
-            />
-          ))}
-        </RowGroup>
-      )
-    );
-  });
+  const { visibleItems, moreButton } = useLimitedList(members);
+  if (members.length === 0) {
+    return null;
+  }
+  return (
+    <RowGroup
+      title={t(`groups.${groupName}`)}
+      footnote={groupName === 'invited' ? t('invitedFootnote') : undefined}
+    >
+      {visibleItems.map(member => (
+        <MemberRow
+          key={member.id}
+          member={member}
+          onPress={() => onSelect(member.id)}
+        />
+      ))}
+      {moreButton}
+    </RowGroup>
+  );
+}
+
+export function MemberGroups({ members, onSelect }: Props): ReactNode {
+  return GROUP_NAMES.map(groupName => (
+    <MemberGroup
+      key={groupName}
+      groupName={groupName}
+      members={members.filter(member => getGroupName(member) === groupName)}
+      onSelect={onSelect}
+    />
+  ));
 }

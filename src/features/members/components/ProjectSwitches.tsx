@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLimitedList } from '../../../shared/hooks/useLimitedList';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { ToggleRow } from '../../../shared/ui/Toggle';
 import { useProjectsByName } from '../../../sync/useProjectsByName';
@@ -20,13 +21,14 @@ export function ProjectSwitches({
   const projects = useProjectsByName().filter(
     project => project.workspaceId === workspaceId,
   );
+  const { visibleItems, moreButton } = useLimitedList(projects);
   return (
     <RowGroup
       flat
       title={t('projects')}
       footnote={projects.length === 0 ? t('noProjects') : undefined}
     >
-      {projects.map(({ id, name, archived }) => (
+      {visibleItems.map(({ id, name, archived }) => (
         <ToggleRow
           key={id}
           label={name}
@@ -35,6 +37,7 @@ export function ProjectSwitches({
           onChange={checked => onChange(id, checked)}
         />
       ))}
+      {moreButton}
     </RowGroup>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLimitedList } from '../../../shared/hooks/useLimitedList';
 import { MediaThumbnail } from '../../../shared/ui/MediaThumbnail';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { ToggleRow } from '../../../shared/ui/Toggle';
@@ -21,12 +22,13 @@ export function ProjectMuteList({
   const { t } = useTranslation('notifications', { keyPrefix: 'settings' });
   const workspaces = useSyncState(state => state.overview?.workspaces);
   const projects = useProjectsByName();
+  const { visibleItems, moreButton } = useLimitedList(projects);
   if (!workspaces || projects.length === 0) {
     return null;
   }
   return (
     <RowGroup title={t('mute')} footnote={t('muteFootnote')}>
-      {projects.map(({ id, name, thumbKey, workspaceId }) => (
+      {visibleItems.map(({ id, name, thumbKey, workspaceId }) => (
         <ToggleRow
           key={id}
           label={name}
@@ -47,6 +49,7 @@ export function ProjectMuteList({
           onChange={muted => onChange({ projectId: id, muted })}
         />
       ))}
+      {moreButton}
     </RowGroup>
   );
 }

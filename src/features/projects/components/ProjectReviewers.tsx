@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Project } from '../../../../domain/schemas/projects';
 import { getErrorMessage } from '../../../shared/api/requestError';
 import { formatMemberName } from '../../../shared/format';
+import { useLimitedList } from '../../../shared/hooks/useLimitedList';
 import { Avatar } from '../../../shared/ui/Avatar';
 import { Row } from '../../../shared/ui/Row';
 import { RowGroup } from '../../../shared/ui/RowGroup';
@@ -27,7 +28,9 @@ export function ProjectReviewers({ project }: { project: Project }): ReactNode {
   } = useWorkspaceMembers(workspaceId);
   const { hasProjectAccess, setProjectAccess } =
     useReviewerAccess(useShowToast());
-  const reviewers = members?.filter(({ role }) => role === 'reviewer');
+  const { visibleItems: reviewers, moreButton } = useLimitedList(
+    members?.filter(({ role }) => role === 'reviewer') ?? [],
+  );
 
   return (
     <RowGroup
@@ -43,7 +46,7 @@ export function ProjectReviewers({ project }: { project: Project }): ReactNode {
           onPress={() => refetch()}
         />
       )}
-      {reviewers?.map(reviewer => (
+      {reviewers.map(reviewer => (
         <ToggleRow
           key={reviewer.id}
           label={formatMemberName(reviewer)}
@@ -62,6 +65,7 @@ export function ProjectReviewers({ project }: { project: Project }): ReactNode {
           }
         />
       ))}
+      {moreButton}
       <Row
         icon="person-add-outline"
         color="tint"

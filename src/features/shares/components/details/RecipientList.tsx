@@ -5,10 +5,10 @@ import type { ShareRecipient } from '../../../../../domain/schemas/shares';
 import { i18n } from '../../../../i18n';
 import { formatAge, formatAuthorName } from '../../../../shared/format';
 import { useCurrentMinute } from '../../../../shared/hooks/useCurrentMinute';
+import { useLimitedList } from '../../../../shared/hooks/useLimitedList';
 import { Avatar } from '../../../../shared/ui/Avatar';
 import { Row } from '../../../../shared/ui/Row';
 import { RowGroup } from '../../../../shared/ui/RowGroup';
-import { useLimitedList } from '../../hooks/useLimitedList';
 
 function describeActivity(recipient: ShareRecipient): string {
   const t = i18n.getFixedT(null, 'shares');

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ShareDetails } from '../../../../../domain/schemas/shares';
+import { useLimitedList } from '../../../../shared/hooks/useLimitedList';
 import { storeAssetList } from '../../../../shared/navigation/assetLists';
 import { VerdictLabel } from '../../../../shared/ui/gallery/VerdictLabel';
 import { RowGroup } from '../../../../shared/ui/RowGroup';
 import { useProjectLoad } from '../../../../sync/recordHooks';
-import { useLimitedList } from '../../hooks/useLimitedList';
 import { AssetRow } from '../AssetRow';
 
 export function SharedAssetList({

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/ui/Button';
+import { Button } from '../ui/Button';
 
 const INITIAL_ROW_COUNT = 20;
 const ROW_COUNT_STEP = 100;
@@ -10,14 +10,14 @@ export function useLimitedList<Item>(items: Item[]): {
   visibleItems: Item[];
   moreButton: ReactNode;
 } {
-  const { t } = useTranslation('shares');
+  const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   return {
     visibleItems: items.slice(0, rowCount),
     moreButton: items.length > rowCount && (
       <Button
         variant="plain"
-        label={t('assets.showMore', { count: items.length - rowCount })}
+        label={t('showMore', { count: items.length - rowCount })}
         onPress={() => setRowCount(rowCount + ROW_COUNT_STEP)}
       />
     ),
