@@ -8,6 +8,7 @@ import {
   rm,
   stat,
   statfs,
+  type FileHandle,
 } from 'node:fs/promises';
 import { dirname, resolve, sep } from 'node:path';
 import { Readable } from 'node:stream';
@@ -21,6 +22,26 @@ import {
 } from './storage';
 
 const READ_BUFFER_BYTES = 256 * 1024;
+const WRITE_SLICE_BYTES = 2 * 1024 * 1024;
+
+/** Flushes each slice while the next is copied to the page cache. */
+async function writeDurably(
+  file: FileHandle,
+  bytes: Buffer,
+  position: number,
+): Promise<void> {
+  const length = Math.min(bytes.length, WRITE_SLICE_BYTES);
+  const { bytesWritten } = await file.write(bytes, 0, length, position);
+  // A disk that fills during the call yields a short write, not an error.
+  if (bytesWritten < length) {
+    throw new StorageFullError(`Wrote ${bytesWritten} of ${length} bytes`);
+  }
+  const remainder = bytes.subarray(length);
+  await Promise.all([
+    file.datasync(),
+    remainder.length > 0 && writeDurably(file, remainder, position + length),
+  ]);
+}
 
 /** One file per object. Parts are written at their offsets, so finishing copies nothing. */
 export class DirectoryStorage implements Storage {
@@ -97,19 +118,7 @@ export class DirectoryStorage implements Storage {
   ): Promise<string> {
     const file = await open(this.findLocalPath(key), 'r+');
     try {
-      const { bytesWritten } = await file.write(
-        bytes,
-        0,
-        bytes.length,
-        partIndex * CHUNK_BYTES,
-      );
-      // A disk that fills during the call yields a short write, not an error.
-      if (bytesWritten < bytes.length) {
-        throw new StorageFullError(
-          `Wrote ${bytesWritten} of ${bytes.length} bytes`,
-        );
-      }
-      await file.datasync();
+      await writeDurably(file, bytes, partIndex * CHUNK_BYTES);
     } finally {
       await file.close();
     }
