@@ -72,7 +72,7 @@ test('video', async ({ studio, openApp }) => {
   await touch.touchUp();
 
   await reviewer.patch(`/assets/${clip.id}`, { status: 'rejected', updatedAt });
-  await getButton('Dismiss').tap();
+  await getButton(/^Decisions/).waitFor();
   await getButton('Approve').tap();
   await page.getByRole('tab', { name: 'Info' }).tap();
   await player.clock.tap();
