@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LIST_WIDTH } from '../../../shared/theme/metrics';
 import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Row } from '../../../shared/ui/Row';
@@ -24,7 +25,7 @@ export function RecentSearchList({
     );
   }
   return (
-    <ScrollBody>
+    <ScrollBody contentContainerStyle={{ maxWidth: LIST_WIDTH }}>
       <RowGroup title={t('recent')}>
         {queries.map(query => (
           <Row

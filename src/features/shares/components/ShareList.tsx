@@ -32,7 +32,7 @@ export function ShareList<Item extends { token: string }>({
     return error ? (
       <LoadFailure error={error} onRetry={refetch} />
     ) : (
-      <SkeletonList thumbnailSize={SHARE_THUMBNAIL_SIZE} />
+      <SkeletonList fullWidth thumbnailSize={SHARE_THUMBNAIL_SIZE} />
     );
   }
   if (items.length === 0) {

@@ -58,8 +58,8 @@ export function LoadingFolder({
       {range(SKELETON_ROW_COUNT).map(row => (
         <View key={row} style={[styles.row, { columnGap }]}>
           {range(columnCounts.asset).map(column => (
-            <View key={column}>
-              <SkeletonBlock style={thumbSize} />
+            <View key={column} style={styles.tile}>
+              <SkeletonBlock style={{ height: thumbSize.height }} />
               <SkeletonBlock style={styles.name} />
             </View>
           ))}
@@ -73,5 +73,6 @@ export function LoadingFolder({
 const styles = StyleSheet.create({
   grid: { flex: 1, padding: SPACE.md, gap: SPACE.lg, overflow: 'hidden' },
   row: { flexDirection: 'row' },
+  tile: { flex: 1 },
   name: { width: '65%', height: 12, marginTop: SPACE.sm },
 });
