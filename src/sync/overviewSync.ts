@@ -8,7 +8,7 @@ import { OVERVIEW_SCOPE, type SyncDependencies } from './dependencies';
 import type { ProjectSync } from './projectSync';
 
 interface StoredOverview {
-  overview: Omit<Overview, 'invitations'> & Partial<Overview>;
+  overview: Overview;
   clockOffsetMs: number;
 }
 
@@ -41,9 +41,7 @@ export class OverviewSync {
         record.value,
       );
       this.clockOffsetMs = clockOffsetMs;
-      this.dependencies.store.setState({
-        overview: { invitations: [], ...overview },
-      });
+      this.dependencies.store.setState({ overview });
     }
   }
 
