@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { cacheKeys } from '../../../shared/api/cacheKeys';
 import { useIsTablet } from '../../../shared/hooks/useIsTablet';
-import { TABLET_MIN_WIDTH } from '../../../shared/theme/metrics';
+import { LIST_WIDTH } from '../../../shared/theme/metrics';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { PagedList } from '../../../shared/ui/PagedList';
 import { useInboxPages } from '../hooks/useInboxPages';
@@ -15,7 +15,7 @@ export function InboxList(): ReactNode {
   const { t } = useTranslation('notifications');
   const queryClient = useQueryClient();
   const { width } = useWindowDimensions();
-  const paddingHorizontal = useIsTablet() ? (width - TABLET_MIN_WIDTH) / 2 : 0;
+  const paddingHorizontal = useIsTablet() ? (width - LIST_WIDTH) / 2 : 0;
   const { openNotification } = useOpenNotification();
   const query = useInboxPages();
   const refresh = useMutation({

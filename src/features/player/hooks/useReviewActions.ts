@@ -29,7 +29,8 @@ export function useReviewActions({
   isSuspended,
 }: { isSuspended?: boolean } = {}): ReviewActions {
   const { t } = useTranslation('player');
-  const { projectId, assetId, asset, version, selectNext } = usePlayer();
+  const { projectId, assetId, asset, version, hasFields, selectNext } =
+    usePlayer();
   const { authorId } = useViewer().author;
   const decisions = useAssetDecisions(projectId, assetId);
   const permissions = usePermissions(projectId);
@@ -53,7 +54,7 @@ export function useReviewActions({
     authorId,
   )?.status;
   const isOverridden =
-    permissions.includes('viewFields') &&
+    hasFields &&
     versionId === asset.versionId &&
     asset.status !== decidedStatus;
   const ownDecision = isOverridden ? undefined : decidedStatus;
