@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { ApiActor } from '../../dev/apiActor';
 import type { Share, Visit } from '../../domain/schemas/shares';
+import { shares } from '../../server/src/features/shares/tables';
 import type { Studio } from './studio';
 
 export function createShare(
@@ -13,6 +15,27 @@ export function createShare(
     title: 'Round 1',
     ...settings,
   });
+}
+
+/** Inserts a share with no assets for each of `seeds`, which are in newest-first order. */
+export function seedShares(
+  { server, project }: Studio,
+  seeds: Partial<typeof shares.$inferInsert>[],
+) {
+  const nowMs = Date.now();
+  return server.services.db
+    .insert(shares)
+    .values(
+      seeds.map((seed, index) => ({
+        projectId: project.id,
+        token: randomUUID(),
+        title: `Round ${index + 1}`,
+        revision: 0,
+        createdAt: new Date(nowMs - index),
+        ...seed,
+      })),
+    )
+    .returning();
 }
 
 export function requestVisit(

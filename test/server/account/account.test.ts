@@ -9,6 +9,7 @@ import { postComment } from '../../support/comments';
 import { createFolder } from '../../support/seedFolder';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import {
+  addMember,
   createEmail,
   createStudio,
   createUser,
@@ -204,6 +205,15 @@ describe('deleting an account', () => {
     await admin.post('/workspaces', { name: 'Private' });
     expect((await admin.send('DELETE', '/me')).body.code).toBe('last_admin');
     expect((await admin.get('/workspaces')).items).toHaveLength(2);
+  });
+
+  test('passes a workspace that others use to its other admin', async () => {
+    const { admin, project } = await createStudio(server);
+    const otherAdmin = await addMember(server, project, 'admin');
+    await admin.delete('/me');
+    expect((await otherAdmin.get('/workspaces')).items).toMatchObject([
+      { ownerId: otherAdmin.id },
+    ]);
   });
 
   test('deletes a workspace that nobody else uses, with all its contents', async () => {

@@ -8,6 +8,7 @@ import { sessions } from '../../../server/src/features/auth/tables';
 import { buildDownloadName } from '../../../server/src/features/downloads/downloadName';
 import { shares } from '../../../server/src/features/shares/tables';
 import { members } from '../../../server/src/features/workspaces/tables';
+import { createItemClient } from '../../support/itemSteps';
 import { createClip } from '../../support/mediaFixtures';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import {
@@ -127,6 +128,24 @@ describe('media', () => {
     });
     expect(await getStatuses(visitor.mediaGrant, second)).toEqual(NOTHING);
     expect(await getStatuses(visitor.mediaGrant, clip)).toEqual(NOTHING);
+  });
+
+  test("a live copy in another project does not open a reviewer's trashed asset", async () => {
+    const { admin, reviewer, workspace } = studio;
+    const asset = await ingestFile(studio, clipBytes);
+    const otherProject = await admin.post('/projects', {
+      workspaceId: workspace.id,
+      name: 'Showreel',
+    });
+    const client = createItemClient(studio);
+    await client.copy([asset], { id: otherProject.rootFolderId });
+    await client.delete([asset]);
+    expect(await getStatuses(admin.session.mediaGrant, asset)).toEqual(
+      EVERYTHING,
+    );
+    expect(await getStatuses(reviewer.session.mediaGrant, asset)).toEqual(
+      NOTHING,
+    );
   });
 
   test('a trashed asset shows only its thumbnails, and only to the team', async () => {

@@ -1,23 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
-import pg from 'pg';
-import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { COMMENT_PAGE_SIZE } from '../../../server/src/features/comments/readComments';
-import { deliverActivities } from '../../../server/src/features/notifications/deliverActivities';
 import { MAX_LISTED_VISITS } from '../../../server/src/features/shares/recipients';
 import { SHARE_PAGE_SIZE } from '../../../server/src/features/shares/shareRows';
-import { shares } from '../../../server/src/features/shares/tables';
 import { seedComments } from '../../support/comments';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
-import { createShare } from '../../support/shareSteps';
-import {
-  addMember,
-  createEmail,
-  seedAsset,
-  seedVisitor,
-} from '../../support/studio';
-import { setStatus } from '../../support/teamSteps';
+import { seedShares } from '../../support/shareSteps';
+import { createEmail, seedAsset, seedVisitor } from '../../support/studio';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
 const studio = setUpStudio(server);
@@ -55,17 +45,12 @@ test('the pages of comments hold each comment once', async () => {
 test.each(['/shares', '/received-shares'])(
   'the pages of %s hold each share once',
   async path => {
-    const tokens = range(SHARE_PAGE_SIZE + 1).map(() => randomUUID());
-    const share = {
-      projectId: studio.project.id,
-      title: 'Round 1',
-      invitees: [studio.admin.email],
-      revision: 0,
-      createdAt: new Date(),
-    };
-    await server.db
-      .insert(shares)
-      .values(tokens.map(token => ({ ...share, token })));
+    const rows = await seedShares(
+      studio,
+      range(SHARE_PAGE_SIZE + 1).map(() => ({
+        invitees: [studio.admin.email],
+      })),
+    );
     const pages = await readPages(path);
     expect(pages.map(page => page.length)).toEqual([SHARE_PAGE_SIZE, 1]);
     expect(
@@ -73,7 +58,7 @@ test.each(['/shares', '/received-shares'])(
         .flat()
         .map(({ token }) => token)
         .sort(),
-    ).toEqual(tokens.sort());
+    ).toEqual(rows.map(({ token }) => token).sort());
   },
 );
 
@@ -134,48 +119,5 @@ describe('a list that devices hold whole has a limit', () => {
         sizeBytes: 1,
       }),
     ).rejects.toThrow('A file can have up to 1,000 versions.');
-  });
-});
-
-describe('the number of queries does not grow with', () => {
-  async function countQueries(task: () => Promise<unknown>) {
-    const querySpy = vi.spyOn(pg.Client.prototype, 'query');
-    await task();
-    const queryCount = querySpy.mock.calls.length;
-    querySpy.mockRestore();
-    return queryCount;
-  }
-
-  test('the addresses invited to a workspace', async () => {
-    const countForAddresses = (count: number) =>
-      countQueries(() =>
-        studio.admin.post(`/workspaces/${studio.workspace.id}/members`, {
-          emails: range(count).map(createEmail),
-          role: 'member',
-        }),
-      );
-    expect(await countForAddresses(5)).toBe(await countForAddresses(1));
-  });
-
-  test("a share's invitees", async () => {
-    const countForInvitees = (count: number) =>
-      countQueries(() =>
-        createShare(studio, [asset], {
-          invitees: range(count).map(createEmail),
-        }),
-      );
-    expect(await countForInvitees(5)).toBe(await countForInvitees(1));
-  });
-
-  test('the recipients of a notification', async () => {
-    const countForApproval = async () => {
-      await setStatus(studio.admin, asset.id, 'approved');
-      return countQueries(() =>
-        deliverActivities(server.services, studio.project.id),
-      );
-    };
-    const queryCount = await countForApproval();
-    await addMember(server, studio.project, 'member');
-    expect(await countForApproval()).toBe(queryCount);
   });
 });

@@ -106,6 +106,29 @@ export async function listProjectAccess(
   });
 }
 
+/** The access of one `viewer` to each of `projectIds`, omitting the projects that they cannot see. */
+export async function listViewerAccess(
+  executor: Executor,
+  viewer: Viewer,
+  projectIds: string[],
+): Promise<ProjectAccess[]> {
+  if (viewer.kind === 'visitor') {
+    const { projectId } = viewer.share;
+    return projectIds.includes(projectId)
+      ? listProjectAccess(executor, [viewer], projectId)
+      : [];
+  }
+  const memberships = await listMemberships(
+    executor,
+    and(matchAnyId(projects.id, projectIds), eq(members.userId, viewer.userId)),
+  );
+  return memberships.map(({ project, permissions }) => ({
+    viewer,
+    project,
+    permissions,
+  }));
+}
+
 const REFUSAL_MESSAGES: Record<ProjectPermission, string> = {
   view: "You don't have access to this project.",
   viewFields: "A share link doesn't allow this.",

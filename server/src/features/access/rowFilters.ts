@@ -11,7 +11,7 @@ import type { ProjectAccess } from './projectAccess';
 type Condition = SQL | undefined;
 
 function matchShared(
-  { viewer }: ProjectAccess,
+  { viewer }: Pick<ProjectAccess, 'viewer'>,
   column: Column,
   sharedColumn: Column,
 ): Condition {
@@ -34,7 +34,9 @@ export function matchVisibleAssets(access: ProjectAccess): Condition {
 }
 
 /** Narrows the versions of assets that are already known to be visible. */
-export function matchVisibleVersions(access: ProjectAccess): Condition {
+export function matchVisibleVersions(
+  access: Pick<ProjectAccess, 'viewer'>,
+): Condition {
   return matchShared(access, versions.id, shareAssets.versionId);
 }
 

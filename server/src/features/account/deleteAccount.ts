@@ -1,33 +1,40 @@
-import { and, eq, ne } from 'drizzle-orm';
-import type { Executor } from '../../platform/database';
+import { and, eq, isNotNull } from 'drizzle-orm';
+import { difference } from 'es-toolkit';
+import { matchAnyId, type Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
 import { users } from '../auth/tables';
 import { lockUserRow } from '../auth/users';
-import { leaveWorkspace } from '../members/service';
-import { deleteWorkspace } from '../workspaces/deleteWorkspace';
-import { lockWorkspace } from '../workspaces/lockWorkspace';
+import { ensureAdminsRemain } from '../members/writeMembers';
+import { announceToWorkspaces } from '../sync/announcements';
+import { deleteWorkspaces } from '../workspaces/deleteWorkspaces';
+import { lockWorkspaces } from '../workspaces/lockWorkspaces';
 import { listWorkspaces } from '../workspaces/service';
 import { members } from '../workspaces/tables';
 import { enqueueAuthorRestamps } from './authoredRecords';
 import { enqueueAvatarDeletion } from './avatarJobs';
 
-async function leaveOrDeleteWorkspace(
+async function leaveOrDeleteWorkspaces(
   tx: Executor,
   userId: string,
-  workspaceId: string,
   now: Date,
 ): Promise<void> {
-  await lockWorkspace(tx, workspaceId);
-  const otherActiveCount = await tx.$count(
-    members,
-    and(eq(members.workspaceId, workspaceId), ne(members.userId, userId)),
-  );
-  if (otherActiveCount > 0) {
-    await leaveWorkspace(tx, userId, workspaceId);
-  } else {
-    await deleteWorkspace(tx, workspaceId, now);
-  }
+  const workspaceIds = (await listWorkspaces(tx, userId)).map(({ id }) => id);
+  await lockWorkspaces(tx, workspaceIds);
+  await tx.delete(members).where(eq(members.userId, userId));
+  const workspacesInUse = await tx
+    .selectDistinct({ id: members.workspaceId })
+    .from(members)
+    .where(
+      and(
+        matchAnyId(members.workspaceId, workspaceIds),
+        isNotNull(members.userId),
+      ),
+    );
+  const remainingIds = workspacesInUse.map(({ id }) => id);
+  await ensureAdminsRemain(tx, remainingIds);
+  await announceToWorkspaces(tx, remainingIds);
+  await deleteWorkspaces(tx, difference(workspaceIds, remainingIds), now);
 }
 
 /**
@@ -40,10 +47,7 @@ export function deleteAccount(
 ): Promise<void> {
   return db.transaction(async tx => {
     const user = await lockUserRow(tx, userId);
-    const workspaceIds = (await listWorkspaces(tx, userId)).map(({ id }) => id);
-    for (const workspaceId of workspaceIds.sort()) {
-      await leaveOrDeleteWorkspace(tx, userId, workspaceId, clock.now());
-    }
+    await leaveOrDeleteWorkspaces(tx, userId, clock.now());
     await enqueueAuthorRestamps(tx, userId, 'deleted');
     await enqueueAvatarDeletion(tx, user?.avatarId);
     await tx.delete(users).where(eq(users.id, userId));

@@ -1,4 +1,4 @@
-import { deleteWorkspaceJob } from '../workspaces/deleteWorkspace';
+import { deleteWorkspaceJob } from '../workspaces/deleteWorkspaces';
 import { restampAuthoredRecordsJob } from './authoredRecords';
 import { deleteAvatarFilesJob, processAvatarJob } from './avatarJobs';
 

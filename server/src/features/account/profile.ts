@@ -5,7 +5,7 @@ import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
 import { users } from '../auth/tables';
 import { getUserRow, toUserRecord } from '../auth/users';
-import { announceToWorkspace } from '../sync/announcements';
+import { announceToWorkspaces } from '../sync/announcements';
 import { listWorkspaces, nameInitialWorkspace } from '../workspaces/service';
 import { enqueueAuthorRestamps } from './authoredRecords';
 
@@ -26,9 +26,11 @@ export async function announceProfileChange(
   tx: Executor,
   userId: string,
 ): Promise<void> {
-  for (const workspace of await listWorkspaces(tx, userId)) {
-    await announceToWorkspace(tx, workspace.id);
-  }
+  const workspaces = await listWorkspaces(tx, userId);
+  await announceToWorkspaces(
+    tx,
+    workspaces.map(({ id }) => id),
+  );
 }
 
 export function renameUser(

@@ -22,8 +22,8 @@ import { requireWorkspaceAdmin } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
 import { assets } from '../assets/tables';
 import { projects } from '../projects/tables';
-import { announceToWorkspace } from '../sync/announcements';
-import { lockWorkspace } from '../workspaces/lockWorkspace';
+import { announceToWorkspaces } from '../sync/announcements';
+import { lockWorkspaces } from '../workspaces/lockWorkspaces';
 import { clearFieldValuesJob } from './jobs';
 import { applyOptionChanges } from './options';
 import { listFieldRows, toFieldRecord } from './records';
@@ -51,10 +51,10 @@ function writeFields<Result>(
   write: (tx: Executor, fields: FieldDefinitionRow[]) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async tx => {
-    await lockWorkspace(tx, workspaceId);
+    await lockWorkspaces(tx, [workspaceId]);
     await requireWorkspaceAdmin(tx, viewer, workspaceId);
     const result = await write(tx, await listFieldRows(tx, [workspaceId]));
-    await announceToWorkspace(tx, workspaceId);
+    await announceToWorkspaces(tx, [workspaceId]);
     return result;
   });
 }

@@ -1,8 +1,9 @@
 import { and, eq, sql } from 'drizzle-orm';
+import { keyBy } from 'es-toolkit';
 import type { MediaPreviews } from '../../../../domain/schemas/media';
 import type { Executor } from '../../platform/database';
-import { listProjectAccess, type ProjectAccess } from '../access/projectAccess';
-import { matchVisibleAssets, matchVisibleVersions } from '../access/rowFilters';
+import { listViewerAccess, type ProjectAccess } from '../access/projectAccess';
+import { matchVisibleVersions } from '../access/rowFilters';
 import type { Viewer } from '../access/viewer';
 import { assets, versions } from '../assets/tables';
 import { media } from './tables';
@@ -39,36 +40,42 @@ function isPlaybackKey(
   ].includes(key);
 }
 
-async function canReadInProject(
+interface MediaUsage {
+  projectId: string;
+  previews: MediaPreviews;
+  /** Every version that uses the media in this project is deleted. */
+  isTrashed: boolean;
+}
+
+function listMediaUsages(
   executor: Executor,
-  access: ProjectAccess,
+  viewer: Viewer,
   mediaId: string,
-  key: string,
-): Promise<boolean> {
-  const isTrashed = sql<boolean>`(${assets.deleted} or ${versions.deletedAt} is not null)`;
-  const [row] = await executor
-    .select({ previews: media.previews, isTrashed })
+): Promise<MediaUsage[]> {
+  return executor
+    .select({
+      projectId: assets.projectId,
+      previews: media.previews,
+      isTrashed: sql<boolean>`bool_and(${assets.deleted} or ${versions.deletedAt} is not null)`,
+    })
     .from(versions)
     .innerJoin(assets, eq(assets.id, versions.assetId))
     .innerJoin(media, eq(media.id, versions.mediaId))
-    .where(
-      and(
-        eq(versions.mediaId, mediaId),
-        matchVisibleAssets(access),
-        matchVisibleVersions(access),
-      ),
-    )
-    .orderBy(isTrashed)
-    .limit(1);
-  if (!row) {
-    return false;
-  }
-  const isThumbnail = row.previews.thumbnails.some(entry => entry.key === key);
-  if (row.isTrashed) {
+    .where(and(eq(versions.mediaId, mediaId), matchVisibleVersions({ viewer })))
+    .groupBy(assets.projectId, media.id);
+}
+
+function canReadInProject(
+  access: ProjectAccess,
+  { previews, isTrashed }: MediaUsage,
+  key: string,
+): boolean {
+  const isThumbnail = previews.thumbnails.some(entry => entry.key === key);
+  if (isTrashed) {
     // Unlike `organize`, this permission identifies the team in an archived project too.
     return isThumbnail && access.permissions.includes('viewTeamThreads');
   }
-  return isThumbnail || isPlaybackKey(access, row.previews, key);
+  return isThumbnail || isPlaybackKey(access, previews, key);
 }
 
 /** Copies share their media, so access through any one asset is enough. */
@@ -78,11 +85,17 @@ export async function canReadMediaKey(
   mediaId: string,
   key: string,
 ): Promise<boolean> {
-  for (const projectId of await listMediaProjectIds(executor, mediaId)) {
-    const [access] = await listProjectAccess(executor, [viewer], projectId);
-    if (access && (await canReadInProject(executor, access, mediaId, key))) {
-      return true;
-    }
-  }
-  return false;
+  const usagesByProjectId = keyBy(
+    await listMediaUsages(executor, viewer, mediaId),
+    usage => usage.projectId,
+  );
+  const accessList = await listViewerAccess(
+    executor,
+    viewer,
+    Object.keys(usagesByProjectId),
+  );
+  return accessList.some(access => {
+    const usage = usagesByProjectId[access.project.id];
+    return usage !== undefined && canReadInProject(access, usage, key);
+  });
 }

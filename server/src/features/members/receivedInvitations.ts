@@ -6,7 +6,7 @@ import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
 import type { UserRow } from '../auth/tables';
 import { getUserRow } from '../auth/users';
-import { announceToUsers, announceToWorkspace } from '../sync/announcements';
+import { announceToUsers, announceToWorkspaces } from '../sync/announcements';
 import { members, workspaces } from '../workspaces/tables';
 
 // The rest appear as these are answered.
@@ -48,9 +48,10 @@ export async function acceptAllInvitations(
     .set({ userId: newUser.id })
     .where(matchPendingInvitations(newUser.email))
     .returning();
-  for (const { workspaceId } of accepted) {
-    await announceToWorkspace(tx, workspaceId);
-  }
+  await announceToWorkspaces(
+    tx,
+    accepted.map(member => member.workspaceId),
+  );
 }
 
 /** Idempotent, so that a retry after a lost reply succeeds. */
@@ -69,7 +70,7 @@ export function acceptInvitation(
     if (!member) {
       throw createClosedInvitationError();
     }
-    await announceToWorkspace(tx, member.workspaceId);
+    await announceToWorkspaces(tx, [member.workspaceId]);
   });
 }
 
@@ -87,7 +88,7 @@ export function declineInvitation(
     if (!member) {
       throw createClosedInvitationError();
     }
-    await announceToWorkspace(tx, member.workspaceId);
+    await announceToWorkspaces(tx, [member.workspaceId]);
     await announceToUsers(tx, [userId], 'overview.changed');
   });
 }

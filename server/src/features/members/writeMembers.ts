@@ -1,53 +1,58 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
-import type { Executor } from '../../platform/database';
+import { and, eq, isNotNull, notExists, sql } from 'drizzle-orm';
+import { matchAnyId, type Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
-import { announceToWorkspace } from '../sync/announcements';
-import { lockWorkspace } from '../workspaces/lockWorkspace';
-import { members, workspaces, type WorkspaceRow } from '../workspaces/tables';
+import { announceToWorkspaces } from '../sync/announcements';
+import { lockWorkspaces } from '../workspaces/lockWorkspaces';
+import { members, workspaces } from '../workspaces/tables';
 
-/** Throws if no active admin remains. An owner who is no longer one passes ownership on. */
-async function ensureAdminRemains(
+/** Throws if one of `workspaceIds` has no active admin. An owner who is no longer one passes ownership on. */
+export async function ensureAdminsRemain(
   tx: Executor,
-  workspace: WorkspaceRow,
+  workspaceIds: string[],
 ): Promise<void> {
-  const admins = await tx
+  const isActiveAdmin = and(
+    eq(members.workspaceId, workspaces.id),
+    eq(members.role, 'admin'),
+    isNotNull(members.userId),
+  );
+  const owningAdmin = tx
+    .select()
+    .from(members)
+    .where(and(isActiveAdmin, eq(members.userId, workspaces.ownerId)));
+  const earliestAdminId = tx
     .select({ userId: members.userId })
     .from(members)
-    .where(
-      and(
-        eq(members.workspaceId, workspace.id),
-        eq(members.role, 'admin'),
-        isNotNull(members.userId),
-      ),
-    )
-    .orderBy(members.invitedAt);
-  const [earliestAdmin] = admins;
-  if (!earliestAdmin) {
+    .where(isActiveAdmin)
+    .orderBy(members.invitedAt)
+    .limit(1);
+  const reassignedWorkspaces = await tx
+    .update(workspaces)
+    .set({ ownerId: sql`${earliestAdminId}` })
+    .where(and(matchAnyId(workspaces.id, workspaceIds), notExists(owningAdmin)))
+    .returning();
+  const ownerlessWorkspace = reassignedWorkspaces.find(
+    ({ ownerId }) => ownerId === null,
+  );
+  if (ownerlessWorkspace) {
     throw new HttpError(
       409,
       'last_admin',
-      `You're the only admin of ${workspace.name}. Make someone else an admin first.`,
+      `You're the only admin of ${ownerlessWorkspace.name}. Make someone else an admin first.`,
     );
-  }
-  if (!admins.some(admin => admin.userId === workspace.ownerId)) {
-    await tx
-      .update(workspaces)
-      .set({ ownerId: earliestAdmin.userId })
-      .where(eq(workspaces.id, workspace.id));
   }
 }
 
-/** Runs every change of a workspace's members. It rolls back one that leaves no admin. */
+/** Runs a change of a workspace's members. It rolls back one that leaves no admin. */
 export function writeMembers<Result>(
   executor: Executor,
   workspaceId: string,
   write: (tx: Executor) => Promise<Result>,
 ): Promise<Result> {
   return executor.transaction(async tx => {
-    const workspace = await lockWorkspace(tx, workspaceId);
+    await lockWorkspaces(tx, [workspaceId]);
     const result = await write(tx);
-    await ensureAdminRemains(tx, workspace);
-    await announceToWorkspace(tx, workspaceId);
+    await ensureAdminsRemain(tx, [workspaceId]);
+    await announceToWorkspaces(tx, [workspaceId]);
     return result;
   });
 }

@@ -50,12 +50,15 @@ export function announceToUsers(
   );
 }
 
-/** Sends `overview.changed` to the workspace's current members when the transaction commits. */
-export function announceToWorkspace(
+/** Sends `overview.changed` to the current members of `workspaceIds` when the transaction commits. */
+export function announceToWorkspaces(
   executor: Executor,
-  workspaceId: string,
+  workspaceIds: string[],
 ): Promise<void> {
-  return sendAnnouncements(executor, [{ workspaceId }]);
+  return sendAnnouncements(
+    executor,
+    workspaceIds.map(workspaceId => ({ workspaceId })),
+  );
 }
 
 /**

@@ -13,7 +13,7 @@ import type { UserViewer } from '../access/viewer';
 import { isSignUpAllowed } from '../auth/signUpRules';
 import type { UserRow } from '../auth/tables';
 import { getUserRow } from '../auth/users';
-import { announceToWorkspace } from '../sync/announcements';
+import { announceToWorkspaces } from '../sync/announcements';
 import { members, workspaces } from './tables';
 
 export const INITIAL_WORKSPACE_NAME = 'My workspace';
@@ -54,7 +54,7 @@ export async function insertWorkspace(
     role: 'admin',
     invitedAt: now,
   });
-  await announceToWorkspace(tx, id);
+  await announceToWorkspaces(tx, [id]);
   return { id, name, ownerId: owner.id, role: 'admin' };
 }
 
@@ -95,7 +95,7 @@ export async function renameWorkspace(
       .where(eq(workspaces.id, workspaceId))
       .returning(),
   );
-  await announceToWorkspace(db, workspaceId);
+  await announceToWorkspaces(db, [workspaceId]);
   return { id: workspaceId, name, ownerId, role: 'admin' };
 }
 

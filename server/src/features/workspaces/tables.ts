@@ -9,7 +9,6 @@ export const workspaces = pgTable('workspaces', {
   ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
   createdAt: createTimestampColumn().notNull(),
 });
-export type WorkspaceRow = typeof workspaces.$inferSelect;
 
 export const members = pgTable(
   'members',

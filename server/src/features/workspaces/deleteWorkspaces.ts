@@ -1,7 +1,7 @@
 import { eq, inArray } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Executor } from '../../platform/database';
-import { defineJob, enqueueJob } from '../../platform/jobs';
+import { matchAnyId, type Executor } from '../../platform/database';
+import { defineJob, enqueueJobs } from '../../platform/jobs';
 import { projects } from '../projects/tables';
 import { shares } from '../shares/tables';
 import { members, workspaces } from './tables';
@@ -16,19 +16,23 @@ export const deleteWorkspaceJob = defineJob({
 });
 
 /** Ends all access at once. A job deletes the contents, which can take longer than a request may. */
-export async function deleteWorkspace(
+export async function deleteWorkspaces(
   tx: Executor,
-  workspaceId: string,
+  workspaceIds: string[],
   now: Date,
 ): Promise<void> {
   const projectIds = tx
     .select({ id: projects.id })
     .from(projects)
-    .where(eq(projects.workspaceId, workspaceId));
-  await tx.delete(members).where(eq(members.workspaceId, workspaceId));
+    .where(matchAnyId(projects.workspaceId, workspaceIds));
+  await tx.delete(members).where(matchAnyId(members.workspaceId, workspaceIds));
   await tx
     .update(shares)
     .set({ revokedAt: now })
     .where(inArray(shares.projectId, projectIds));
-  await enqueueJob(tx, deleteWorkspaceJob, { workspaceId });
+  await enqueueJobs(
+    tx,
+    deleteWorkspaceJob,
+    workspaceIds.map(workspaceId => ({ workspaceId })),
+  );
 }
