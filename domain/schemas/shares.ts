@@ -9,7 +9,12 @@ import {
 } from '../text';
 import { displayNameSchema } from './account';
 import { authorSchema, decisionSchema } from './assets';
-import { emailSchema, idSchema, timestampSchema } from './common';
+import {
+  emailSchema,
+  idSchema,
+  pageQuerySchema,
+  timestampSchema,
+} from './common';
 import { MEDIA_KINDS } from './media';
 
 const MAX_TITLE_LENGTH = 120;
@@ -134,6 +139,15 @@ export const shareSchema = shareSettingsSchema
   })
   .meta({ id: 'Share' });
 export type Share = z.infer<typeof shareSchema>;
+
+export const sharesQuerySchema = pageQuerySchema.extend({
+  /**
+   * Orders by SHARE_STATES, starting at this state. With `cursor`, it is the state of the previous
+   * page's last share, which may have expired or been revoked since.
+   */
+  fromState: z.enum(SHARE_STATES).optional(),
+});
+export type SharesQuery = z.infer<typeof sharesQuerySchema>;
 
 const sharedAssetSchema = z.object({
   id: idSchema,

@@ -12,7 +12,7 @@ export const overviewSchema = z.object({
   serverTime: timestampSchema,
   canCreateWorkspace: z.boolean(),
   workspaces: z.array(workspaceSchema),
-  invitations: z.array(invitationSchema).default([]),
+  invitations: z.array(invitationSchema),
   projects: z.array(projectSchema),
   fields: z.array(fieldDefinitionSchema),
   people: z.array(personSchema),

@@ -11,3 +11,9 @@ export const READABLE_WIDTH = 560;
 
 /** The widest that a list of rows with thumbnails gets. */
 export const LIST_WIDTH = TABLET_MIN_WIDTH;
+
+export const LIST_COLUMN = {
+  width: '100%',
+  maxWidth: LIST_WIDTH,
+  alignSelf: 'center',
+} as const;

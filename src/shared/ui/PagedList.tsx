@@ -1,27 +1,31 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { LoadFailure } from './LoadFailure';
-import { SkeletonList, Spinner } from './Skeleton';
+import { Spinner } from './Skeleton';
 
 interface Props<Item> extends Pick<
   FlashListProps<Item>,
-  'renderItem' | 'contentContainerStyle' | 'refreshing' | 'onRefresh'
+  | 'renderItem'
+  | 'numColumns'
+  | 'contentContainerStyle'
+  | 'refreshing'
+  | 'onRefresh'
 > {
   query: UseInfiniteQueryResult<Item[]>;
-  /** The size of a row's picture, for the skeleton. */
-  thumbnailSize?: ComponentProps<typeof SkeletonList>['thumbnailSize'];
+  keyExtractor: (item: Item) => string;
+  loadingState: ReactNode;
   emptyState: ReactNode;
   /** Follows the last page. */
   footer?: ReactElement;
 }
 
-/** The four states of a list that the server sends in pages, newest first. */
-export function PagedList<Item extends { id: string }>({
+/** The four states of a list that the server sends in pages. */
+export function PagedList<Item>({
   query,
-  thumbnailSize,
+  loadingState,
   emptyState,
   footer,
   ...listProps
@@ -41,7 +45,7 @@ export function PagedList<Item extends { id: string }>({
     return error ? (
       <LoadFailure error={error} onRetry={refetch} />
     ) : (
-      <SkeletonList thumbnailSize={thumbnailSize} />
+      loadingState
     );
   }
   if (data.length === 0) {
@@ -61,7 +65,6 @@ export function PagedList<Item extends { id: string }>({
     <FlashList
       {...listProps}
       data={data}
-      keyExtractor={item => item.id}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
       ListFooterComponent={hasNextPage ? nextPageControl : footer}

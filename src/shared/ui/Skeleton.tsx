@@ -6,7 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { LIST_WIDTH, RADIUS, SPACE } from '../theme/metrics';
+import { LIST_COLUMN, RADIUS, SPACE } from '../theme/metrics';
 import { defineStyles, useTheme } from '../theme/theme';
 
 export function SkeletonBlock({
@@ -74,7 +74,7 @@ const useStyles = defineStyles(colors => ({
   block: { borderRadius: RADIUS.sm, backgroundColor: colors.well },
   spinner: { margin: SPACE.md },
   list: { flex: 1, overflow: 'hidden' },
-  column: { width: '100%', maxWidth: LIST_WIDTH, alignSelf: 'center' },
+  column: LIST_COLUMN,
   row: {
     flexDirection: 'row',
     alignItems: 'center',

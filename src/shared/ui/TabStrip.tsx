@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props<Value> {
-  tabs: readonly { value: Value; label: string; count?: number }[];
+  tabs: readonly { value: Value; label: string; count?: number | string }[];
   value: Value;
   onChange: (value: Value) => void;
   trailing?: ReactNode;

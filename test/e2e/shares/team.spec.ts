@@ -1,5 +1,11 @@
+import { range } from 'es-toolkit';
 import { uploadFile } from '../../../dev/uploadFile';
-import { createShare, openNamedVisit } from '../../support/shareSteps';
+import { SHARE_PAGE_SIZE } from '../../../server/src/features/shares/shareRows';
+import {
+  createShare,
+  openNamedVisit,
+  seedShares,
+} from '../../support/shareSteps';
 import { seedAsset } from '../../support/studio';
 import { setStatus } from '../../support/teamSteps';
 import { getPlayerPath } from '../player/playerPage';
@@ -127,6 +133,35 @@ test("a share's page extends, follows its guests live, edits and revokes", async
   await tapInDialog('Revoke link');
   await expect(getText(/^Revoked$/)).toBeVisible();
   await expect(getButton('Copy link')).toHaveCount(0);
+  await getButton('Back').tap();
+  await expect(getButton(/Round 1.*Revoked/)).toBeVisible();
+});
+
+test('the Shares tab requests its second page only when scrolled to the end', async ({
+  studio,
+  openApp,
+}) => {
+  await seedShares(studio, [
+    { title: 'First draft', revokedAt: new Date() },
+    ...range(SHARE_PAGE_SIZE).map(() => ({ title: 'Live round' })),
+  ]);
+  const page = await openApp(studio.admin);
+  const cursors = [];
+  await page.route('**/shares?*', route => {
+    cursors.push(new URL(route.request().url()).searchParams.get('cursor'));
+    return route.continue();
+  });
+  const { getButton } = controlShare(page);
+  await page.getByRole('tab', { name: 'Shares' }).tap();
+  await getButton(/^Live round/)
+    .first()
+    .hover();
+  expect(cursors.filter(Boolean)).toEqual([]);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    expect(await getButton(/^First draft/).isVisible()).toBe(true);
+  }).toPass();
 });
 
 test('a share started in the Player holds its asset, and asks before it is discarded', async ({

@@ -1,15 +1,10 @@
-import { and, desc, sum } from 'drizzle-orm';
+import { sum } from 'drizzle-orm';
 import { groupBy, omit } from 'es-toolkit';
-import type { Page } from '../../../../domain/schemas/common';
 import type { Share, ShareDetails } from '../../../../domain/schemas/shares';
 import { buildShareLink, resolveVerdict } from '../../../../domain/shareRules';
 import { getOnlyRow, matchAnyId } from '../../platform/database';
-import { matchAfterCursor, toPage } from '../../platform/pagination';
 import type { Services } from '../../platform/services';
-import {
-  listUserMemberships,
-  requireProjectAccess,
-} from '../access/projectAccess';
+import { requireProjectAccess } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
 import {
   listCurrentDecisions,
@@ -17,8 +12,8 @@ import {
   type CurrentDecision,
 } from './recipients';
 import { listSharedAssets } from './sharedAssets';
-import { getShareRow, getShareState, SHARE_PAGE_SIZE } from './shareRows';
-import { shares, shareVisits, type ShareRow } from './tables';
+import { getShareRow, getShareState } from './shareRows';
+import { shareVisits, type ShareRow } from './tables';
 
 function countApprovedAssets(decisions: CurrentDecision[]): number {
   return Object.values(groupBy(decisions, decision => decision.assetId)).filter(
@@ -26,7 +21,7 @@ function countApprovedAssets(decisions: CurrentDecision[]): number {
   ).length;
 }
 
-async function buildShareRecords(
+export async function buildShareRecords(
   { db, clock, settings }: Services,
   rows: ShareRow[],
 ): Promise<Share[]> {
@@ -71,31 +66,6 @@ export async function buildShareRecord(
   row: ShareRow,
 ): Promise<Share> {
   return getOnlyRow(await buildShareRecords(services, [row]));
-}
-
-/** The shares that `viewer` may manage, newest first. */
-export async function listManagedShares(
-  services: Services,
-  viewer: UserViewer,
-  cursor: string | undefined,
-): Promise<Page<Share>> {
-  const memberships = await listUserMemberships(services.db, viewer.userId);
-  const projectIds = memberships
-    .filter(({ permissions }) => permissions.includes('manageShares'))
-    .map(({ project }) => project.id);
-  const rows = await services.db
-    .select()
-    .from(shares)
-    .where(
-      and(
-        matchAnyId(shares.projectId, projectIds),
-        matchAfterCursor(shares, cursor, 'desc'),
-      ),
-    )
-    .orderBy(desc(shares.createdAt), desc(shares.id))
-    .limit(SHARE_PAGE_SIZE + 1);
-  const { items, nextCursor } = toPage(rows, SHARE_PAGE_SIZE);
-  return { items: await buildShareRecords(services, items), nextCursor };
 }
 
 export async function readShareDetails(

@@ -9,6 +9,7 @@ import {
   receivedShareSchema,
   shareDetailsSchema,
   shareSchema,
+  sharesQuerySchema,
   updateShareRequestSchema,
 } from '../../../../domain/schemas/shares';
 import {
@@ -17,8 +18,9 @@ import {
   describeReply,
 } from '../../platform/http/router';
 import { USERS_ONLY } from '../access/routeRules';
+import { listManagedShares } from './managedShares';
 import { listReceivedShares } from './receivedShares';
-import { listManagedShares, readShareDetails } from './records';
+import { readShareDetails } from './records';
 import { visitRoutes } from './visitRoutes';
 import { createShare, revokeShare, updateShare } from './writeShares';
 
@@ -32,13 +34,13 @@ shareRoutes.openapi(
     method: 'get',
     path: '/shares',
     summary: 'List the shares that the user may manage',
-    request: { query: pageQuerySchema },
+    request: { query: sharesQuerySchema },
     responses: describeReply(createPageSchema(shareSchema)),
   }),
   async context => {
     const { services, viewer } = context.var;
-    const { cursor } = context.req.valid('query');
-    return context.json(await listManagedShares(services, viewer, cursor), 200);
+    const query = context.req.valid('query');
+    return context.json(await listManagedShares(services, viewer, query), 200);
   },
 );
 

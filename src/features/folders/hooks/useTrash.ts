@@ -5,6 +5,7 @@ import {
 import { useEffect } from 'react';
 import type { Deletion } from '../../../../domain/schemas/items';
 import { cacheKeys } from '../../../shared/api/cacheKeys';
+import { flattenPages } from '../../../shared/api/flattenPages';
 import { useApi } from '../../../shared/api/viewerContext';
 import { useProjectLoad } from '../../../sync/recordHooks';
 import { selectProjectState } from '../../../sync/selectors';
@@ -21,7 +22,7 @@ export function useTrash(
     queryFn: ({ pageParam }) => fetchTrashPage(api, projectId, pageParam),
     initialPageParam: null as number | null,
     getNextPageParam: page => page.nextCursor,
-    select: data => data.pages.flatMap(page => page.items),
+    select: flattenPages<Deletion>,
   });
 
   // The revision follows every change; socket messages miss those that arrive by a pull.

@@ -5,11 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import type { Deletion } from '../../../../domain/schemas/items';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useGoBack } from '../../../shared/navigation/useGoBack';
-import { LIST_WIDTH, SPACE } from '../../../shared/theme/metrics';
+import { LIST_COLUMN, SPACE } from '../../../shared/theme/metrics';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Header } from '../../../shared/ui/Header';
 import { PagedList } from '../../../shared/ui/PagedList';
 import { Screen } from '../../../shared/ui/Screen';
+import { SkeletonList } from '../../../shared/ui/Skeleton';
 import { Text } from '../../../shared/ui/Text';
 import { useProject } from '../../../sync/overviewHooks';
 import { formatSubject } from '../bulkReport';
@@ -33,7 +34,8 @@ function TrashList({ projectId }: { projectId: string }): ReactNode {
   return (
     <PagedList
       query={query}
-      thumbnailSize={TRASH_THUMBNAIL_SIZE}
+      keyExtractor={deletion => deletion.id}
+      loadingState={<SkeletonList thumbnailSize={TRASH_THUMBNAIL_SIZE} />}
       emptyState={
         <EmptyState
           icon="delete-outline"
@@ -78,11 +80,6 @@ export function TrashScreen({ route }: ScreenProps<'Trash'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  column: {
-    flex: 1,
-    width: '100%',
-    maxWidth: LIST_WIDTH,
-    alignSelf: 'center',
-  },
+  column: { ...LIST_COLUMN, flex: 1 },
   notice: { padding: SPACE.md },
 });

@@ -7,6 +7,7 @@ import { useIsTablet } from '../../../shared/hooks/useIsTablet';
 import { LIST_WIDTH } from '../../../shared/theme/metrics';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { PagedList } from '../../../shared/ui/PagedList';
+import { SkeletonList } from '../../../shared/ui/Skeleton';
 import { useInboxPages } from '../hooks/useInboxPages';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 import { InboxRow } from './InboxRow';
@@ -26,6 +27,8 @@ export function InboxList(): ReactNode {
   return (
     <PagedList
       query={query}
+      keyExtractor={notification => notification.id}
+      loadingState={<SkeletonList />}
       emptyState={
         <EmptyState
           icon="notifications-outline"

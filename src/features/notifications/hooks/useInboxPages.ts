@@ -1,22 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import type {
-  Notification,
-  NotificationPage,
-} from '../../../../domain/schemas/notifications';
+import type { Notification } from '../../../../domain/schemas/notifications';
 import { cacheKeys } from '../../../shared/api/cacheKeys';
+import { flattenPages } from '../../../shared/api/flattenPages';
 import { useApi } from '../../../shared/api/viewerContext';
 import { fetchNotifications } from '../api/notificationsApi';
-
-function flattenPages({
-  pages,
-}: InfiniteData<NotificationPage>): Notification[] {
-  return pages.flatMap(page => page.items);
-}
 
 /** Refetches only while the Inbox is on screen, and on each return to it. */
 export function useInboxPages(): UseInfiniteQueryResult<Notification[]> {
@@ -27,7 +18,7 @@ export function useInboxPages(): UseInfiniteQueryResult<Notification[]> {
       fetchNotifications(api, { channel: 'inApp', cursor: pageParam }),
     initialPageParam: undefined as number | undefined,
     getNextPageParam: page => page.nextCursor,
-    select: flattenPages,
+    select: flattenPages<Notification>,
     enabled: useIsFocused(),
   });
 }

@@ -12,7 +12,7 @@ import {
   buildBrowserTarget,
   type TabParams,
 } from '../../../shared/navigation/routes';
-import { LIST_WIDTH, SPACE } from '../../../shared/theme/metrics';
+import { LIST_COLUMN, SPACE } from '../../../shared/theme/metrics';
 import { Banner } from '../../../shared/ui/Banner';
 import { Chip } from '../../../shared/ui/Chip';
 import { Header, HeaderNoticeContext } from '../../../shared/ui/Header';
@@ -137,12 +137,7 @@ export function SearchScreen({
 }
 
 const styles = StyleSheet.create({
-  column: {
-    flex: 1,
-    width: '100%',
-    maxWidth: LIST_WIDTH,
-    alignSelf: 'center',
-  },
+  column: { ...LIST_COLUMN, flex: 1 },
   form: { paddingHorizontal: SPACE.md, paddingTop: 12, gap: SPACE.sm },
   scope: { alignSelf: 'flex-start' },
 });

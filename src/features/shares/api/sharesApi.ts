@@ -1,5 +1,4 @@
-import type { z } from 'zod';
-import { createPageSchema } from '../../../../domain/schemas/common';
+import { createPageSchema, type Page } from '../../../../domain/schemas/common';
 import {
   receivedShareSchema,
   shareDetailsSchema,
@@ -8,35 +7,28 @@ import {
   type ReceivedShare,
   type Share,
   type ShareDetails,
+  type SharesQuery,
   type UpdateShareRequest,
 } from '../../../../domain/schemas/shares';
 import type { ApiClient } from '../../../shared/api/apiClient';
 
-async function fetchAllPages<Item>(
+const sentSharePageSchema = createPageSchema(shareSchema);
+const receivedSharePageSchema = createPageSchema(receivedShareSchema);
+
+export function fetchShares(
   api: ApiClient,
-  path: string,
-  itemSchema: z.ZodType<Item>,
-): Promise<Item[]> {
-  const pageSchema = createPageSchema(itemSchema);
-  let page = await api.request('GET', path, pageSchema);
-  const items = [...page.items];
-  while (page.nextCursor) {
-    page = await api.request(
-      'GET',
-      `${path}?cursor=${page.nextCursor}`,
-      pageSchema,
-    );
-    items.push(...page.items);
-  }
-  return items;
+  params: SharesQuery,
+): Promise<Page<Share>> {
+  return api.request('GET', '/shares', sentSharePageSchema, { params });
 }
 
-export function fetchShares(api: ApiClient): Promise<Share[]> {
-  return fetchAllPages(api, '/shares', shareSchema);
-}
-
-export function fetchReceivedShares(api: ApiClient): Promise<ReceivedShare[]> {
-  return fetchAllPages(api, '/received-shares', receivedShareSchema);
+export function fetchReceivedShares(
+  api: ApiClient,
+  cursor: string | undefined,
+): Promise<Page<ReceivedShare>> {
+  return api.request('GET', '/received-shares', receivedSharePageSchema, {
+    params: { cursor },
+  });
 }
 
 export function fetchShareDetails(

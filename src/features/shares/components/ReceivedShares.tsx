@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReceivedShare } from '../../../../domain/schemas/shares';
@@ -13,7 +13,7 @@ import { ShareList } from './ShareList';
 export function ReceivedShares({
   query,
 }: {
-  query: UseQueryResult<ReceivedShare[]>;
+  query: UseInfiniteQueryResult<ReceivedShare[]>;
 }): ReactNode {
   const { t } = useTranslation('shares');
   const openShareLink = useOpenShareLink();

@@ -1,47 +1,43 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMutation, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsTablet } from '../../../shared/hooks/useIsTablet';
 import { SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
 import { Icon } from '../../../shared/ui/Icon';
-import { LoadFailure } from '../../../shared/ui/LoadFailure';
+import { PagedList } from '../../../shared/ui/PagedList';
 import { SkeletonList } from '../../../shared/ui/Skeleton';
 import { Touchable } from '../../../shared/ui/Touchable';
 import { SHARE_THUMBNAIL_SIZE } from './ShareSummary';
 
 interface Props<Item> {
-  query: UseQueryResult<Item[]>;
+  query: UseInfiniteQueryResult<Item[]>;
   emptyState: ReactNode;
   renderSummary: (item: Item) => ReactNode;
   onOpen: (item: Item) => void;
 }
 
-/** The four states of a list of sent or received shares. */
+/** A list of sent or received shares. */
 export function ShareList<Item extends { token: string }>({
-  query: { data: items, error, refetch },
+  query,
   emptyState,
   renderSummary,
   onOpen,
 }: Props<Item>): ReactNode {
   const styles = useStyles();
   const columnCount = useIsTablet() ? 2 : 1;
-  const refresh = useMutation({ mutationFn: () => refetch() });
-  if (!items) {
-    return error ? (
-      <LoadFailure error={error} onRetry={refetch} />
-    ) : (
-      <SkeletonList fullWidth thumbnailSize={SHARE_THUMBNAIL_SIZE} />
-    );
-  }
-  if (items.length === 0) {
-    return emptyState;
-  }
+  const refresh = useMutation({ mutationFn: () => query.refetch() });
   return (
-    <FlashList
+    <PagedList
       key={columnCount}
-      data={items}
+      query={query}
+      loadingState={
+        <SkeletonList fullWidth thumbnailSize={SHARE_THUMBNAIL_SIZE} />
+      }
+      emptyState={emptyState}
       numColumns={columnCount}
       keyExtractor={item => item.token}
       renderItem={({ item }) => (
@@ -50,7 +46,6 @@ export function ShareList<Item extends { token: string }>({
           <Icon name="chevron-right" size={20} color="inkSoft" />
         </Touchable>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshing={refresh.isPending}
       onRefresh={() => refresh.mutate()}
     />

@@ -1,17 +1,23 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   skipToken,
+  useInfiniteQuery,
   useQuery,
   useQueryClient,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { sortBy } from 'es-toolkit';
-import {
-  SHARE_STATES,
-  type ReceivedShare,
-  type Share,
-  type ShareDetails,
+import { uniqBy } from 'es-toolkit';
+import type { Page } from '../../../../domain/schemas/common';
+import type {
+  ReceivedShare,
+  Share,
+  ShareDetails,
+  SharesQuery,
 } from '../../../../domain/schemas/shares';
 import { cacheKeys } from '../../../shared/api/cacheKeys';
+import { flattenPages } from '../../../shared/api/flattenPages';
 import { useApi } from '../../../shared/api/viewerContext';
 import { useLiveInvalidation } from '../../../sync/useLiveInvalidation';
 import {
@@ -41,26 +47,40 @@ const DETAILS_EVENTS = [
   'comment.created',
 ] as const;
 
-function sortByState(shares: Share[]): Share[] {
-  return sortBy(shares, [share => SHARE_STATES.indexOf(share.state)]);
+const FIRST_SENT_PAGE: SharesQuery = { fromState: 'live' };
+
+/** A share that expires between two requests is in both pages. */
+function flattenSentPages(data: InfiniteData<Page<Share>>): Share[] {
+  return uniqBy(flattenPages(data), share => share.id);
 }
 
-export function useSentShares(): UseQueryResult<Share[]> {
+/** Live shares first. Refetches only while the screen is focused, and on each return to it. */
+export function useSentShares(): UseInfiniteQueryResult<Share[]> {
   const api = useApi();
   useLiveInvalidation(SENT_KEY, SENT_EVENTS);
-  return useQuery({
+  return useInfiniteQuery({
     queryKey: SENT_KEY,
-    queryFn: () => fetchShares(api),
-    select: sortByState,
+    queryFn: ({ pageParam }) => fetchShares(api, pageParam),
+    initialPageParam: FIRST_SENT_PAGE,
+    getNextPageParam: ({ items, nextCursor }) =>
+      nextCursor
+        ? { cursor: nextCursor, fromState: items.at(-1)?.state }
+        : null,
+    select: flattenSentPages,
+    enabled: useIsFocused(),
   });
 }
 
-export function useReceivedShares(): UseQueryResult<ReceivedShare[]> {
+export function useReceivedShares(): UseInfiniteQueryResult<ReceivedShare[]> {
   const api = useApi();
   useLiveInvalidation(RECEIVED_KEY, LIST_EVENTS);
-  return useQuery({
+  return useInfiniteQuery({
     queryKey: RECEIVED_KEY,
-    queryFn: () => fetchReceivedShares(api),
+    queryFn: ({ pageParam }) => fetchReceivedShares(api, pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.nextCursor,
+    select: flattenPages<ReceivedShare>,
+    enabled: useIsFocused(),
   });
 }
 

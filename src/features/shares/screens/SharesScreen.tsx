@@ -26,6 +26,7 @@ export function SharesScreen(): ReactNode {
   const [tab, setTab] = useState<'sent' | 'received'>('sent');
   const [isChoosingProject, setIsChoosingProject] = useState(false);
   const canShare = projects.length > 0;
+  const receivedCount = receivedQuery.data?.length;
 
   const openEditor = (projectId: string): void =>
     navigation.navigate('ShareEditor', { projectId });
@@ -60,7 +61,9 @@ export function SharesScreen(): ReactNode {
             {
               value: 'received',
               label: t('tabs.received'),
-              count: receivedQuery.data?.length,
+              count: receivedQuery.hasNextPage
+                ? `${receivedCount}+`
+                : receivedCount,
             },
           ]}
           value={tab}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LIST_WIDTH, SPACE } from '../../../shared/theme/metrics';
+import { LIST_COLUMN, SPACE } from '../../../shared/theme/metrics';
 import type { ColorName } from '../../../shared/theme/palette';
 import { defineStyles } from '../../../shared/theme/theme';
 import { ProgressBar } from '../../../shared/ui/ProgressBar';
@@ -8,7 +8,7 @@ import { Text } from '../../../shared/ui/Text';
 import { Touchable } from '../../../shared/ui/Touchable';
 
 export const transferStyles = StyleSheet.create({
-  column: { width: '100%', maxWidth: LIST_WIDTH, alignSelf: 'center' },
+  column: LIST_COLUMN,
   thumbnail: { width: 56, height: 56 },
 });
 
