@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, keyBy } from 'es-toolkit';
 import { coalesceByKey } from '../../domain/coalesce';
 import { overviewSchema, type Overview } from '../../domain/schemas/sync';
 import type { Project } from '../../domain/schemas/projects';
@@ -61,8 +61,9 @@ export class OverviewSync {
     current: Project[],
   ): Promise<void> {
     const openIds = this.projects.listOpenProjectIds();
+    const currentById = keyBy(current, project => project.id);
     for (const { id, permissions } of previous) {
-      const project = current.find(candidate => candidate.id === id);
+      const project = currentById[id];
       if (!project) {
         await this.projects.forgetProject(id);
       } else if (

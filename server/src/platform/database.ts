@@ -52,6 +52,8 @@ export async function connectDatabase(
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // JIT compilation adds hundreds of milliseconds to a query whose cost is overestimated.
+    onConnect: client => client.query('set jit = off'),
   });
   // Without these listeners a dropped connection would terminate the process.
   const logConnectionError = (err: Error): void =>

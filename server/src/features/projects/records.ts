@@ -12,22 +12,24 @@ async function readSummaries(
   executor: Executor,
   projectIds: string[],
 ): Promise<Map<string, ProjectSummary>> {
+  // One grouped pass: a lateral count scans the table once per project when one project dominates it.
   const { rows } = await executor.execute<ProjectSummary>(sql`
-    select project.id, counts.*, (
+    select counts.*, (
       select media.thumb_key
       from assets
       join versions on versions.id = assets.version_id
       join media on media.id = versions.media_id
-      where assets.project_id = project.id and not assets.deleted
+      where assets.project_id = counts.id and not assets.deleted
         and media.thumb_key is not null and media.kind in ('video', 'image')
       order by assets.created_at desc
       limit 1
     ) as "thumbKey"
-    from unnest(${sql.param(projectIds)}::uuid[]) as project(id), lateral (
-      select count(*)::int as "assetCount",
+    from (
+      select project_id as id, count(*)::int as "assetCount",
         (count(*) filter (where status = 'needs_review'))::int as "needsReviewCount"
       from assets
-      where project_id = project.id and not deleted
+      where project_id = any(${sql.param(projectIds)}::uuid[]) and not deleted
+      group by project_id
     ) as counts`);
   return new Map(rows.map(row => [row.id, row]));
 }
