@@ -152,6 +152,18 @@ export function selectAssetComments(
   return listCommentsByAsset(selectComments(state, projectId), assetId);
 }
 
+/** Like `selectAssetComments`, without queued edits. */
+export function selectPostedComments(
+  state: SyncState,
+  projectId: string,
+  assetId: string,
+): CommentView[] {
+  return listCommentsByAsset(
+    selectProjectState(state, projectId).comments,
+    assetId,
+  );
+}
+
 export function selectAssetDecisions(
   state: SyncState,
   projectId: string,

@@ -2,7 +2,7 @@ import type { Asset } from '../../../../domain/schemas/assets';
 import type { Comment } from '../../../../domain/schemas/comments';
 import type { NoteScope } from '../../../../domain/schemas/notes';
 import { useAssetComments } from '../../../sync/recordHooks';
-import { selectProjectState } from '../../../sync/selectors';
+import { selectPostedComments } from '../../../sync/selectors';
 import { useSyncState } from '../../../sync/syncContext';
 
 type NotesByScope = Record<NoteScope, Comment[]>;
@@ -21,8 +21,8 @@ export function useVersionNotes(asset: Asset, versionId: string): NotesByScope {
 
 /** The notes without queued edits, as the server exports them. */
 export function usePostedNotes(asset: Asset, versionId: string): NotesByScope {
-  const comments = useSyncState(
-    state => selectProjectState(state, asset.projectId).comments,
+  const comments = useSyncState(state =>
+    selectPostedComments(state, asset.projectId, asset.id),
   );
-  return groupNotes([...comments.values()], versionId);
+  return groupNotes(comments, versionId);
 }
