@@ -21,7 +21,7 @@ export async function startSmtpServer() {
       );
     },
     async onData(stream, { envelope }, callback) {
-      const { subject, text, html } = await simpleParser(stream);
+      const { subject = '', text = '', html } = await simpleParser(stream);
       for (const { address } of envelope.rcptTo) {
         await mailbox.sendMail({
           to: address,
