@@ -4,5 +4,6 @@ import endToEndConfig from './playwright.config';
 export default defineConfig({
   ...endToEndConfig,
   testDir: 'test/screens',
+  globalSetup: './test/screens/support/buildScreenPages.ts',
   timeout: 600_000,
 });

@@ -14,6 +14,7 @@ import {
   selectTiles,
 } from '../e2e/support/browserSteps';
 import { expect, test } from '../e2e/support/fixtures';
+import { createItemClient } from '../support/itemSteps';
 import {
   createFolder,
   seedFolder,
@@ -21,7 +22,13 @@ import {
   uploadMedia,
 } from '../support/seedFolder';
 import { createStudio, type Studio } from '../support/studio';
-import { captureScreen } from './captureScreen';
+import {
+  captureScreen,
+  captureSheet,
+  LANDSCAPE,
+  NARROW,
+} from './support/captureScreen';
+import { holdSecondChangesPage } from './support/holdSecondChangesPage';
 
 const NAMES = [
   'A004_C012_0108XK ridge sunrise, second unit, graded v12.mov',
@@ -160,14 +167,13 @@ test('browser: sheets, groups and multi-select', async ({
   for (const [name, buttonName] of Object.entries({
     view: 'View',
     sort: /^Sort:/,
+    group: /^Group:/,
     filter: 'Filter',
     add: 'Add',
     folder: 'More',
     item: 'Actions for Dusk pan.mov',
   })) {
-    await getButton(page, buttonName).tap();
-    await captureScreen(page, `browser-sheet-${name}`);
-    await closeSheet(page);
+    await captureSheet(page, buttonName, `browser-sheet-${name}`);
   }
 
   for (const [name, choices] of Object.entries({
@@ -180,6 +186,11 @@ test('browser: sheets, groups and multi-select', async ({
     await getButton(page, 'Cancel').tap();
   }
 
+  await selectTiles(page, 'Dusk pan.mov', 'IMG_2043.jpg');
+  await captureSheet(page, 'Status', 'browser-bulk-status');
+  await captureSheet(page, 'Rating', 'browser-bulk-rating');
+  await getButton(page, 'Cancel').tap();
+
   await groupBy(page, 'None');
   await showFields(page, [
     'Scene',
@@ -191,10 +202,9 @@ test('browser: sheets, groups and multi-select', async ({
   ]);
   await captureScreen(page, 'browser-fields-list');
   await changeView(page, 'Grid', 'Fit');
-  await captureScreen(page, 'browser-fields-grid');
   await captureScreen(page, 'browser-fields-grid', {
-    small: { width: 320, height: 568 },
-    landscape: { width: 844, height: 390 },
+    narrow: NARROW,
+    landscape: LANDSCAPE,
   });
 });
 
@@ -232,4 +242,33 @@ test('browser: states', async ({ studio, openApp }) => {
   await getCheckbox(page, 'Audio').tap();
   await closeSheet(page);
   await captureScreen(page, 'browser-state-no-matches');
+});
+
+test('browser: empty, missing and partly loaded folders', async ({
+  studio,
+  openApp,
+}) => {
+  const folder = await createFolder(studio, 'Selects');
+  const page = await openBrowser(openApp, studio, {
+    user: studio.reviewer,
+    folderId: folder.id,
+  });
+  await expect(getHeading(page, 'This folder is empty')).toBeVisible();
+  await captureScreen(page, 'browser-state-empty-read-only');
+
+  await createItemClient(studio).delete([folder]);
+  await expect(getHeading(page, 'This folder is gone')).toBeVisible();
+  await captureScreen(page, 'browser-state-missing-folder');
+
+  await page.goto(`/app/projects/${randomUUID()}`);
+  await expect(getButton(page, 'Go to Projects')).toBeVisible();
+  await captureScreen(page, 'browser-state-missing-project');
+
+  await seedFolder(studio, [{ name: 'Dusk pan.mov' }]);
+  const adminPage = await openApp(studio.admin, '/health');
+  const failSecondPage = await holdSecondChangesPage(adminPage);
+  await adminPage.goto(`/app/projects/${studio.project.id}`);
+  failSecondPage();
+  await expect(getButton(adminPage, /^Some items couldn't/)).toBeVisible();
+  await captureScreen(adminPage, 'browser-state-partial');
 });

@@ -3,22 +3,25 @@ import { getClipPath } from '../../dev/demo/media/clips';
 import { renderStill } from '../../dev/demo/media/renderStill';
 import { buildShareLink } from '../../domain/shareRules';
 import { createTextFile, openComments } from '../e2e/comments/commentPage';
-import { uploadAsset } from '../e2e/player/playerPage';
+import { getPlayerPath, uploadAsset } from '../e2e/player/playerPage';
 import { openShare } from '../e2e/shares/sharePage';
+import { getHeading } from '../e2e/support/browserSteps';
 import { expect, test } from '../e2e/support/fixtures';
-import { PHONE, TABLET } from '../support/chromium';
+import { getTextbox } from '../e2e/support/folderSteps';
 import { postComment, uploadAttachment } from '../support/comments';
 import { createShare, openNamedVisit } from '../support/shareSteps';
 import { seedAsset, seedVisitor, updateProjectRow } from '../support/studio';
-import { captureScreen } from './captureScreen';
+import {
+  captureOpenSheet,
+  captureScreen,
+  captureSheet,
+  LANDSCAPE,
+  NARROW,
+} from './support/captureScreen';
+import { holdSecondChangesPage } from './support/holdSecondChangesPage';
+import { openWithStandIn } from './support/standInSteps';
 
-const PHONE_ONLY = { phone: PHONE.viewport };
-const ALL_SIZES = {
-  small: { width: 320, height: 640 },
-  phone: PHONE.viewport,
-  landscape: { width: 844, height: 390 },
-  tablet: TABLET.viewport,
-};
+const EXTRA_VIEWPORTS = { narrow: NARROW, landscape: LANDSCAPE };
 const CIRCLE = range(26).map(step => [
   0.46 + 0.14 * Math.cos(step / 3.8),
   0.4 + (0.2 + step / 900) * Math.sin(step / 3.8),
@@ -92,58 +95,51 @@ test('comments on a video', async ({ studio, openApp }) => {
   const { id: commentId } = await seedReview(studio, clip);
   const view = await openComments(openApp, studio.admin, clip, { commentId });
   const { page } = view;
-  const captureSheet = async name => {
-    await captureScreen(page, name, PHONE_ONLY);
-    await page.keyboard.press('Escape');
-    await expect(view.dialog).toHaveCount(0);
-  };
   await expect(view.selectedRow).toBeVisible();
   await captureScreen(page, 'comments-list');
   await view.tapInRow('Open two beats', '2 replies');
   await expect(view.getButton(/^Preview Reference\.jpg/)).toBeVisible();
   await captureScreen(page, 'comments-thread');
 
-  await view.getButton(/^Preview Reference\.jpg/).tap();
-  await captureSheet('comments-attachment');
+  await captureSheet(page, /^Preview Reference\.jpg/, 'comments-attachment');
   await view.tapInRow('Open two beats', 'Comment actions');
-  await captureSheet('comments-menu');
+  await captureOpenSheet(page, 'comments-menu');
   await view.chooseAction('Open two beats', 'Delete comment');
   await expect(page.getByText('Delete this comment?')).toBeVisible();
-  await captureSheet('comments-delete');
+  await captureOpenSheet(page, 'comments-delete');
   await view.chooseAction('Open two beats', 'Edit comment');
   await expect(view.dialog).toHaveCount(0);
-  await captureScreen(page, 'comments-edit', PHONE_ONLY);
+  await captureScreen(page, 'comments-edit');
   await view.getButton('Cancel editing').tap();
-  await view.getButton('Attach').tap();
-  await captureSheet('comments-attach');
-  await view.getButton(/^Sort and filter/).tap();
-  await captureSheet('comments-filter');
-  await view.getButton(/^Who can read this/).tap();
-  await captureSheet('comments-audience');
+  await captureSheet(page, 'Attach', 'comments-attach');
+  await captureSheet(page, /^Sort and filter/, 'comments-filter');
+  await captureSheet(page, /^Who can read this/, 'comments-audience');
 
   await view.tapInRow('Logo should hold', 'Reply');
   await view.input.fill('Over to @');
-  await captureScreen(page, 'comments-reply', PHONE_ONLY);
+  await captureScreen(page, 'comments-reply');
   await view.input.fill('');
   await view.getButton('Cancel reply').tap();
   await view.input.fill(
     'Hold this frame a little longer, and bring the title in once the sun clears the ridge.',
   );
+  await captureSheet(page, 'Emoji', 'comments-emoji');
   await view.getButton('Emoji').tap();
-  await captureSheet('comments-emoji');
+  await getTextbox(page, 'Search emoji').fill('vectorscope');
+  await expect(getHeading(page, 'No matches')).toBeVisible();
+  await captureOpenSheet(page, 'comments-emoji-empty');
 
   await view.getButton('Draw').tap();
   await expect(view.skiaCanvas).toBeVisible();
   await view.tracePicture(...CIRCLE);
   await page.getByRole('radio', { name: 'Arrow' }).tap();
   await view.tracePicture([0.78, 0.2], [0.63, 0.33]);
-  await captureScreen(page, 'comments-canvas', ALL_SIZES);
-  await view.getButton('Cancel').tap();
-  await captureSheet('comments-discard');
+  await captureScreen(page, 'comments-canvas', EXTRA_VIEWPORTS);
+  await captureSheet(page, 'Cancel', 'comments-discard');
   await view.getButton('Save').tap();
   await view.getButton('Add an end time').tap();
   await view.attachFiles([await createTextFile('Title timing notes.txt')]);
-  await captureScreen(page, 'comments-composer', ALL_SIZES);
+  await captureScreen(page, 'comments-composer', EXTRA_VIEWPORTS);
 });
 
 test('comments on an image', async ({ studio, openApp }) => {
@@ -166,7 +162,7 @@ test('comments on an image', async ({ studio, openApp }) => {
     anchor: { x: 0.5, y: 0.25, w: 0.3, h: 0.3 },
   });
   await view.getButton('Add a pin or region').tap();
-  await captureScreen(page, 'comments-pinning', PHONE_ONLY);
+  await captureScreen(page, 'comments-pinning');
   await view.tracePicture([0.98, 0.9]);
 
   await view.attachFiles([await createTextFile('Retouch list.txt')]);
@@ -182,7 +178,7 @@ test('comments on an image', async ({ studio, openApp }) => {
   await updateProjectRow(studio, { reviewersCanComment: false });
   await expect(page.getByText('Comments are turned off here.')).toBeVisible();
   await view.chooseOption(/^Sort and filter/, 'Resolved');
-  await captureScreen(page, 'comments-read-only', PHONE_ONLY);
+  await captureScreen(page, 'comments-read-only');
 });
 
 test('comments in a light share', async ({ server, studio, openApp }) => {
@@ -221,28 +217,40 @@ test('comments in a light share', async ({ server, studio, openApp }) => {
   await expect(getButton(/^Preview Print proof/)).toBeVisible();
   await captureScreen(page, 'comments-share');
   await getField('Comment').fill('Too long. '.repeat(1001));
-  await captureScreen(page, 'comments-too-long', PHONE_ONLY);
+  await captureScreen(page, 'comments-too-long');
 });
 
 test('comments that have not arrived yet', async ({ studio, openApp }) => {
   const page = await openApp(studio.admin, '/health');
-  let failRequest;
-  await page.route('**/changes?*', async route => {
-    if (route.request().url().includes('cursor=')) {
-      failRequest = () => route.abort();
-    } else {
-      const firstPage = await (await route.fetch()).json();
-      await route.fulfill({ json: { ...firstPage, hasMore: true } });
-    }
-  });
+  const failSecondPage = await holdSecondChangesPage(page);
   await seedAsset(studio);
   await page.goto('/app');
   await page.getByText('Alpine spot').tap();
   await page.getByRole('button', { name: 'Clip.mp4', exact: true }).tap();
   const list = page.getByRole('region', { name: 'Comments' });
   await expect(list.getByLabel('Loading')).toBeVisible();
-  await captureScreen(page, 'comments-loading', PHONE_ONLY);
-  await failRequest();
+  await captureScreen(page, 'comments-loading');
+  failSecondPage();
   await expect(list.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await captureScreen(page, 'comments-load-error', PHONE_ONLY);
+  await captureScreen(page, 'comments-load-error');
+});
+
+test("a comment's link on a phone", async ({ studio, openApp }) => {
+  const still = await uploadAsset(studio, await renderStill(1), 'Lake.jpg');
+  await postComment(studio.member, still, {
+    text: 'See https://example.com/moodboard',
+  });
+  const page = await openWithStandIn(
+    openApp,
+    'webView',
+    studio.admin,
+    getPlayerPath(still),
+  );
+  await page.getByRole('link').tap();
+  await captureOpenSheet(page, 'comments-link');
+
+  await page.context().setOffline(true);
+  await page.getByRole('link').tap();
+  await expect(getHeading(page, "Couldn't open this page")).toBeVisible();
+  await captureScreen(page, 'comments-link-error');
 });

@@ -4,7 +4,7 @@ import { uploadAsset } from '../e2e/player/playerPage';
 import { expect, test } from '../e2e/support/fixtures';
 import { postComment, uploadAttachment } from '../support/comments';
 import { updateProjectRow } from '../support/studio';
-import { captureScreen } from './captureScreen';
+import { captureScreen, captureSheet } from './support/captureScreen';
 
 test('pending and refused changes', async ({ studio, openApp }) => {
   const { reviewer } = studio;
@@ -46,6 +46,7 @@ test('pending and refused changes', async ({ studio, openApp }) => {
   await page.goto('/app');
   await expect(getButton('2 changes were not sent')).toBeVisible();
   await captureScreen(page, 'not-sent-banner');
-  await getButton('2 changes were not sent').tap();
-  await captureScreen(page, 'not-sent');
+  await captureSheet(page, '2 changes were not sent', 'not-sent');
+  await page.getByRole('tab', { name: 'Account' }).tap();
+  await captureSheet(page, 'Sign out', 'account-sign-out-unsent');
 });

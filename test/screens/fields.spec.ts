@@ -1,15 +1,15 @@
 import { renderStill } from '../../dev/demo/media/renderStill';
-import {
-  closeSheet,
-  getButton,
-  getHeading,
-  getRadio,
-} from '../e2e/support/browserSteps';
+import { getButton, getHeading, getRadio } from '../e2e/support/browserSteps';
 import { expect, test } from '../e2e/support/fixtures';
 import { chooseItemAction, getTextbox } from '../e2e/support/folderSteps';
 import { seedFields } from '../support/seedFields';
 import { seedFolder, uploadMedia } from '../support/seedFolder';
-import { captureScreen } from './captureScreen';
+import { captureLoadStates, OVERVIEW_URL } from './support/captureLoadStates';
+import {
+  captureOpenSheet,
+  captureScreen,
+  captureSheet,
+} from './support/captureScreen';
 
 test('Fields settings', async ({ studio, openApp }) => {
   const page = await openApp(
@@ -19,22 +19,39 @@ test('Fields settings', async ({ studio, openApp }) => {
   await expect(getHeading(page, 'No custom fields yet')).toBeVisible();
   await captureScreen(page, 'fields-empty');
 
-  const { scene } = await seedFields(studio);
-  await seedFolder(studio, [{ name: 'Take 1', custom: { [scene.id]: 4 } }]);
+  const { scene, camera } = await seedFields(studio);
+  await seedFolder(studio, [
+    {
+      name: 'Take 1',
+      custom: { [scene.id]: 4, [camera.id]: camera.optionIds[0] },
+    },
+  ]);
   await expect(getButton(page, 'Actions for Notes')).toBeVisible();
   await captureScreen(page, 'fields');
+  await captureSheet(page, 'Actions for Due', 'fields-menu');
 
   await getButton(page, 'New field').tap();
   await getRadio(page, 'Select').tap();
-  await captureScreen(page, 'fields-new');
-  await closeSheet(page);
+  await captureOpenSheet(page, 'fields-new');
   await chooseItemAction(page, 'Camera', 'Edit');
   await expect(getTextbox(page, 'Option 1')).toBeVisible();
-  await captureScreen(page, 'fields-edit');
-  await closeSheet(page);
+  await captureOpenSheet(page, 'fields-edit');
   await chooseItemAction(page, 'Scene', 'Delete');
   await expect(getButton(page, 'Delete field')).toBeVisible();
-  await captureScreen(page, 'fields-delete');
+  await captureOpenSheet(page, 'fields-delete');
+
+  await chooseItemAction(page, 'Camera', 'Edit');
+  await getButton(page, 'Remove option 1').tap();
+  await expect(getHeading(page, 'Remove "A cam"?')).toBeVisible();
+  await captureScreen(page, 'fields-remove-option');
+  await getButton(page, 'Cancel').tap();
+  await getTextbox(page, 'Name').fill('');
+  await getButton(page, 'Save').tap();
+  await expect(page.getByRole('alert').first()).toBeVisible();
+  await captureScreen(page, 'fields-edit-error');
+  await getButton(page, 'Close').tap({ position: { x: 5, y: 5 } });
+  await expect(getButton(page, 'Keep editing')).toBeVisible();
+  await captureScreen(page, 'fields-discard');
 });
 
 test("an asset's fields", async ({ studio, openApp }) => {
@@ -62,12 +79,18 @@ test("an asset's fields", async ({ studio, openApp }) => {
 
   await getButton(page, 'Scene 4').tap();
   await getTextbox(page, 'Scene').fill('1,500');
-  await getButton(page, 'Save').tap();
-  await captureScreen(page, 'fields-number');
-  await closeSheet(page);
-  await getButton(page, /^Due /).tap();
-  await captureScreen(page, 'fields-date');
-  await closeSheet(page);
-  await getButton(page, /^Assignee /).tap();
-  await captureScreen(page, 'fields-person');
+  await captureSheet(page, 'Save', 'fields-number');
+  await captureSheet(page, /^Due /, 'fields-date');
+  await captureSheet(page, /^Assignee /, 'fields-person');
+  await captureSheet(page, /^Camera /, 'fields-select');
+  await captureSheet(page, /^Notes /, 'fields-text');
+});
+
+test('loading and error states', async ({ studio, openApp }) => {
+  const path = `/app/workspaces/${studio.workspace.id}/fields`;
+  await captureLoadStates(openApp, studio.admin, path, OVERVIEW_URL, 'fields');
+
+  const page = await openApp(studio.member, path);
+  await expect(getHeading(page, /^Only admins/)).toBeVisible();
+  await captureScreen(page, 'fields-admins-only');
 });

@@ -1,6 +1,5 @@
 import { renderStill } from '../../dev/demo/media/renderStill';
 import {
-  closeSheet,
   getButton,
   getHeading,
   getRadio,
@@ -9,10 +8,16 @@ import {
 } from '../e2e/support/browserSteps';
 import { expect, test } from '../e2e/support/fixtures';
 import { chooseItemAction, submitName } from '../e2e/support/folderSteps';
+import { holdRequests } from '../e2e/support/transferSteps';
 import { createItemClient } from '../support/itemSteps';
 import { createFolder, seedFolder, uploadMedia } from '../support/seedFolder';
 import { createStudio } from '../support/studio';
-import { captureScreen } from './captureScreen';
+import {
+  captureOpenSheet,
+  captureScreen,
+  captureSheet,
+  captureTransientState,
+} from './support/captureScreen';
 
 const NAMES = [
   'Dusk pan.jpg',
@@ -51,32 +56,55 @@ test('item sheets', async ({ studio, openApp }) => {
     user: studio.member,
     folderId: day.id,
   });
+  await getButton(page, 'Add').tap();
+  await captureSheet(page, 'New folder', 'folders-new');
+
   await chooseItemAction(page, NAMES[0], 'Rename');
   await submitName(page, 'Drone');
   await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen(page, 'folders-rename');
-  await closeSheet(page);
+  await captureOpenSheet(page, 'folders-rename');
 
   await chooseItemAction(page, 'Drone', 'Move');
   await expect(getRadio(page, 'Proxies')).toBeVisible();
-  await captureScreen(page, 'folders-move');
-  await closeSheet(page);
+  await captureOpenSheet(page, 'folders-move');
 
   await selectTiles(page, NAMES[0], NAMES[1]);
-  await getButton(page, 'Tag').tap();
-  await captureScreen(page, 'folders-tags');
-  await closeSheet(page);
+  await captureSheet(page, 'Tag', 'folders-tags');
   await getButton(page, 'Copy').tap();
   await getRadio(page, 'Selects').tap();
   await captureScreen(page, 'folders-copy');
   await getButton(page, 'Copy here').tap();
   await expect(getButton(page, 'Keep both')).toBeVisible();
-  await captureScreen(page, 'folders-conflict');
-  await closeSheet(page);
+  await captureOpenSheet(page, 'folders-conflict');
 
   await getButton(page, 'Delete').tap();
   await expect(getHeading(page, '1 of 2 done')).toBeVisible();
   await captureScreen(page, 'folders-report');
+});
+
+test('feedback on an action', async ({ studio, openApp }) => {
+  const name = NAMES.at(-1);
+  await seedFolder(studio, [{ name }]);
+  const page = await openBrowser(openApp, studio);
+  await getButton(page, `Actions for ${name}`).tap();
+  await captureSheet(page, 'Tag', 'folders-tags-empty');
+
+  await captureTransientState(
+    page,
+    'folders-undo-toast',
+    async () => {
+      await chooseItemAction(page, name, 'Delete');
+      await expect(getButton(page, 'Undo')).toBeVisible();
+    },
+    () => getButton(page, 'Undo').tap(),
+  );
+
+  await expect(page.getByText(/^Restored/)).toBeVisible();
+  await expect(page.getByText(/^Restored/)).toBeHidden();
+  await holdRequests(page, '**/items/delete');
+  await chooseItemAction(page, name, 'Delete');
+  await expect(getHeading(page, 'Deleting…')).toBeVisible();
+  await captureScreen(page, 'folders-pending');
 });
 
 test('Trash', async ({ studio, openApp }) => {

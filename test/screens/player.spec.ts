@@ -8,23 +8,25 @@ import {
   getPlayerPath,
   uploadAsset,
 } from '../e2e/player/playerPage';
-import { closeSheet } from '../e2e/support/browserSteps';
 import { test } from '../e2e/support/fixtures';
-import { PHONE, TABLET } from '../support/chromium';
+import { PHONE } from '../support/chromium';
 import { seedAsset } from '../support/studio';
 import { deleteAsset } from '../support/teamSteps';
-import { getPointIn } from '../support/touch';
-import { captureLoadStates } from './captureLoadStates';
-import { captureScreen } from './captureScreen';
+import { captureLoadStates } from './support/captureLoadStates';
+import {
+  captureScreen,
+  captureSheet,
+  captureTransientState,
+  LANDSCAPE,
+  NARROW,
+  SMALL,
+} from './support/captureScreen';
 
-const PHONE_ONLY = { phone: PHONE.viewport };
-const LANDSCAPE = { width: 844, height: 390 };
-const ALL_SIZES = {
-  narrow: { width: 320, height: 568 },
-  small: { width: 360, height: 640 },
-  phone: PHONE.viewport,
+const KEYBOARD_HEIGHT = 374;
+const EXTRA_VIEWPORTS = {
+  narrow: NARROW,
+  small: SMALL,
   landscape: LANDSCAPE,
-  tablet: TABLET.viewport,
   'upright-tablet': { width: 820, height: 1180 },
 };
 
@@ -64,22 +66,23 @@ test('video', async ({ studio, openApp }) => {
   const player = await controlPlayer(await openApp(admin, getPlayerPath(clip)));
   const { page, touch, getButton } = player;
   await getButton(/^Comment by Mika/).tap();
-  await captureScreen(page, 'player-video', ALL_SIZES);
+  await captureScreen(page, 'player-video', EXTRA_VIEWPORTS);
 
   await page.getByRole('tab', { name: 'Fields' }).tap();
-  await touch.touchDown(await getPointIn(player.slider, 0.65));
-  await captureScreen(page, 'player-scrubbing', PHONE_ONLY);
-  await touch.touchUp();
+  await captureTransientState(
+    page,
+    'player-scrubbing',
+    async () =>
+      touch.touchDown(await player.getGesturePoint(player.slider, 0.65)),
+    () => touch.touchUp(),
+  );
 
   await reviewer.patch(`/assets/${clip.id}`, { status: 'rejected', updatedAt });
   await getButton(/^Decisions/).waitFor();
   await getButton('Approve').tap();
   await page.getByRole('tab', { name: 'Info' }).tap();
   await player.clock.tap();
-  await captureScreen(page, 'player-info', {
-    ...PHONE_ONLY,
-    small: ALL_SIZES.small,
-  });
+  await captureScreen(page, 'player-info', { small: SMALL });
 
   for (const [buttonName, screenName] of [
     [/^Resolution/, 'resolution'],
@@ -89,20 +92,16 @@ test('video', async ({ studio, openApp }) => {
     [/^Rating/, 'rating'],
     ['More', 'menu'],
   ]) {
-    await getButton(buttonName).tap();
-    await captureScreen(page, `player-${screenName}`);
-    await closeSheet(page);
+    await captureSheet(page, buttonName, `player-${screenName}`);
   }
 
   await player.toggleMenuSwitch('Mute');
-  await captureScreen(page, 'player-muted', {
-    ...PHONE_ONLY,
-    small: ALL_SIZES.small,
-  });
+  await captureScreen(page, 'player-muted', { small: SMALL });
 
   await page.getByRole('textbox').tap();
-  await captureScreen(page, 'player-keyboard', {
-    phone: { width: 390, height: 470 },
+  await captureTransientState(page, 'player-keyboard', () => {
+    const { width, height } = page.viewportSize();
+    return page.setViewportSize({ width, height: height - KEYBOARD_HEIGHT });
   });
 
   await page.setViewportSize(LANDSCAPE);
@@ -113,11 +112,11 @@ test('video', async ({ studio, openApp }) => {
   await page.route('**/*.mp4', route => route.abort());
   await page.reload();
   await page.getByText("This can't be played").waitFor();
-  await captureScreen(page, 'player-unplayable', PHONE_ONLY);
+  await captureScreen(page, 'player-unplayable');
 
   await page.context().setOffline(true);
   await page.getByText('Not available offline').waitFor();
-  await captureScreen(page, 'player-offline', PHONE_ONLY);
+  await captureScreen(page, 'player-offline');
 });
 
 test('image and sound', async ({ studio, openApp }) => {
@@ -136,13 +135,18 @@ test('image and sound', async ({ studio, openApp }) => {
   await player.getButton('Hide panel').tap();
   await player.getSettledPictureBox();
   await player.pinchStage(20, 360);
-  await captureScreen(page, 'player-zoomed', PHONE_ONLY);
+  await captureScreen(page, 'player-zoomed');
 
   const screenImage = still.renditions.find(({ label }) => label === 'screen');
   await page.route(`**/${screenImage.key}`, route => route.abort());
   await page.reload();
   await page.getByText("This image didn't load").waitFor();
-  await captureScreen(page, 'player-image-error', PHONE_ONLY);
+  await captureScreen(page, 'player-image-error');
+
+  await page.context().setOffline(true);
+  await page.getByText('Offline: showing a small preview').waitFor();
+  await captureScreen(page, 'player-image-offline');
+  await page.context().setOffline(false);
 
   await deleteAsset(studio, still.id);
   await page.getByText('This asset is no longer here').waitFor();
@@ -152,7 +156,7 @@ test('image and sound', async ({ studio, openApp }) => {
   await player.tapSlider(0.4);
   await captureScreen(page, 'player-sound');
   await player.toggleMenuSwitch('Next after rating or deciding');
-  await captureScreen(page, 'player-auto-advance', ALL_SIZES);
+  await captureScreen(page, 'player-auto-advance', EXTRA_VIEWPORTS);
 });
 
 test('no preview', async ({ studio, openApp }) => {
@@ -172,13 +176,13 @@ test('no preview', async ({ studio, openApp }) => {
   ]) {
     await page.goto(getPlayerPath(await seedAsset(studio, { name, media })));
     await page.getByTestId('stage').waitFor();
-    await captureScreen(page, `player-${screenName}`, PHONE_ONLY);
+    await captureScreen(page, `player-${screenName}`);
   }
   await page.goto(
     getPlayerPath({ projectId: studio.project.id, id: randomUUID() }),
   );
   await page.getByText('This asset is no longer here').waitFor();
-  await captureScreen(page, 'player-missing', PHONE_ONLY);
+  await captureScreen(page, 'player-missing');
 });
 
 test('a portrait still with a long name, as a reviewer', async ({
@@ -193,9 +197,16 @@ test('a portrait still with a long name, as a reviewer', async ({
   const { page, getButton } = await controlPlayer(
     await openApp(studio.reviewer, getPlayerPath(still)),
   );
-  await captureScreen(page, 'player-portrait', ALL_SIZES);
-  await getButton('Full screen').tap();
-  await captureScreen(page, 'player-full-screen', PHONE_ONLY);
+  await captureScreen(page, 'player-portrait', EXTRA_VIEWPORTS);
+  await captureTransientState(
+    page,
+    'player-full-screen',
+    () => getButton('Full screen').tap(),
+    async () => {
+      await getButton('Exit full screen').tap();
+      await page.waitForFunction(() => !document.fullscreenElement);
+    },
+  );
 });
 
 test('loading and error states', async ({ studio, openApp }) => {

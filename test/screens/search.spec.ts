@@ -3,7 +3,7 @@ import { uploadAsset } from '../e2e/player/playerPage';
 import { getButton } from '../e2e/support/browserSteps';
 import { expect, test } from '../e2e/support/fixtures';
 import { searchFor } from '../e2e/support/reviewSteps';
-import { captureScreen } from './captureScreen';
+import { captureScreen } from './support/captureScreen';
 
 test('search', async ({ studio, openApp }) => {
   await studio.admin.post('/folders', {
@@ -34,6 +34,26 @@ test('search', async ({ studio, openApp }) => {
   await captureScreen(page, 'search-results');
   await searchFor(page, '');
   await captureScreen(page, 'search-recent');
+
+  await page.route(
+    '**/search?*',
+    async route => {
+      const results = await (await route.fetch()).json();
+      await route.fulfill({ json: { ...results, isTruncated: true } });
+    },
+    { times: 1 },
+  );
+  await searchFor(page, 'jpg');
+  await expect(page.getByText(/^There are more matches/)).toBeVisible();
+  await captureScreen(page, 'search-truncated');
+
+  await page.goto(`/app/search?projectId=${studio.project.id}`);
+  await searchFor(page, 'desert');
+  await expect(getButton(page, 'Search everywhere')).toBeVisible();
+  await captureScreen(page, 'search-project-empty');
+  await getButton(page, 'Search everywhere').tap();
+  await searchFor(page, '');
+  await expect(getButton(page, 'Clear recent searches')).toBeVisible();
 
   await page.route('**/search?*', () => {});
   await searchFor(page, 'ridge');

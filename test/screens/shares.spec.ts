@@ -1,75 +1,13 @@
-import { getClipPath } from '../../dev/demo/media/clips';
 import { renderStill } from '../../dev/demo/media/renderStill';
 import { uploadAsset } from '../e2e/player/playerPage';
-import { controlShare, openShare } from '../e2e/shares/sharePage';
-import { closeSheet } from '../e2e/support/browserSteps';
+import { controlShare } from '../e2e/shares/sharePage';
 import { test } from '../e2e/support/fixtures';
-import { PHONE } from '../support/chromium';
-import { postComment } from '../support/comments';
-import { createShare, openNamedVisit, openVisit } from '../support/shareSteps';
+import { createShare } from '../support/shareSteps';
 import { seedAsset } from '../support/studio';
-import { deleteAsset, setStatus } from '../support/teamSteps';
-import { captureLoadStates } from './captureLoadStates';
-import { captureScreen } from './captureScreen';
-
-async function seedShares(server, studio) {
-  const assets = await Promise.all([
-    uploadAsset(studio, getClipPath('dusk-pan'), 'Hero cut.mp4'),
-    uploadAsset(studio, await renderStill(2), 'Key art.jpg'),
-    uploadAsset(
-      studio,
-      await renderStill(3, { width: 800, height: 1200 }),
-      'Poster.jpg',
-    ),
-    uploadAsset(studio, await renderStill(4), 'Billboard.jpg'),
-  ]);
-  const reel = await createShare(studio, assets.slice(0, 3), {
-    title: 'Alpine spot, round 3',
-    description: 'New grade and a shorter end card. Notes by Friday, please.',
-    theme: 'light',
-    layout: 'reel',
-    accent: '#a8431c',
-    allowDownload: true,
-    expiresAt: new Date(Date.now() + 7 * 86_400_000).toISOString(),
-  });
-  const guest = await openNamedVisit(server.anonymous, reel, 'Rae Soto');
-  await postComment(guest, assets[0], { timecodeMs: 2000 });
-  await setStatus(guest, assets[1].id, 'approved');
-  await setStatus(guest, assets[2].id, 'rejected');
-  await openVisit(server.anonymous, reel);
-  const revoked = await createShare(studio, assets.slice(2), {
-    title: 'Poster, first draft',
-  });
-  await studio.admin.post(`/shares/${revoked.id}/revoke`);
-  const deletedAsset = await seedAsset(studio);
-  const emptied = await createShare(studio, [deletedAsset], {
-    title: 'Animatic',
-  });
-  await deleteAsset(studio, deletedAsset.id);
-
-  return {
-    reel,
-    revoked,
-    emptied,
-    unknown: { token: 'unknown' },
-    grid: await createShare(studio, assets, {
-      title: 'Print selects',
-      accent: '#086f6a',
-    }),
-    locked: await createShare(studio, assets.slice(1), {
-      title: 'Legal review',
-      passcode: 'alpine',
-    }),
-    invited: await createShare(studio, assets.slice(3), {
-      title: 'Billboard sign-off',
-      visibility: 'invite',
-      invitees: [studio.admin.email],
-    }),
-    expired: await createShare(studio, assets, {
-      expiresAt: '2026-03-01T12:00:00Z',
-    }),
-  };
-}
+import { captureLoadStates } from './support/captureLoadStates';
+import { captureScreen, captureSheet } from './support/captureScreen';
+import { seedShares } from './support/seedShares';
+import { openWithStandIn } from './support/standInSteps';
 
 test("the team's share screens", async ({ server, studio, openApp }) => {
   const page = await openApp(studio.admin, '/app/shares');
@@ -81,9 +19,7 @@ test("the team's share screens", async ({ server, studio, openApp }) => {
 
   await getButton('New share').tap();
   await captureScreen(page, 'share-new');
-  await getButton('Add assets').tap();
-  await captureScreen(page, 'share-picker-empty');
-  await closeSheet(page);
+  await captureSheet(page, 'Add assets', 'share-picker-empty');
   await page.getByRole('radio', { name: 'Invite-only' }).tap();
   await getField('Email addresses').fill('rae@client.example, lee.client');
   await getButton('Create link').tap();
@@ -115,21 +51,19 @@ test("the team's share screens", async ({ server, studio, openApp }) => {
     ['Extend', 'share-extend'],
     ['Revoke link', 'share-revoke'],
   ]) {
-    await getButton(buttonName).tap();
-    await captureScreen(page, screenName);
-    await closeSheet(page);
+    await captureSheet(page, buttonName, screenName);
   }
 
   await getButton('Edit').tap();
   await getButton('Add assets').waitFor();
   await captureScreen(page, 'share-editor');
-  await getButton('Actions for Poster.jpg').tap();
-  await captureScreen(page, 'share-asset-menu');
-  await closeSheet(page);
+  await captureSheet(page, 'Actions for Poster.jpg', 'share-asset-menu');
   await getButton('Add assets').tap();
   await captureScreen(page, 'share-picker');
   await getField('Search this project').fill('jpg');
   await captureScreen(page, 'share-picker-search');
+  await getField('Search this project').fill('desert');
+  await captureScreen(page, 'share-picker-no-matches');
   await tapInDialog(/^Done/);
   await page.getByRole('switch', { name: 'Require a passcode' }).tap();
   await getField('Accent colour').scrollIntoViewIfNeeded();
@@ -138,56 +72,28 @@ test("the team's share screens", async ({ server, studio, openApp }) => {
   await captureScreen(page, 'share-preview');
 });
 
-test("the recipient's share screens", async ({ server, studio, openApp }) => {
-  for (const [name, share] of Object.entries(
-    await seedShares(server, studio),
-  )) {
-    const { page, getButton, enterName, enterPasscode } = await openShare(
-      openApp,
-      share,
-    );
-    await page.locator('#root h1').first().waitFor();
-    await captureScreen(page, `link-${name}`);
-    if (name === 'locked') {
-      await enterPasscode('desert');
-      await captureScreen(page, 'link-wrong-passcode');
-    }
-    if (name === 'reel') {
-      await getButton('Open Hero cut').tap();
-      await page.getByTestId('stage').waitFor();
-      await captureScreen(page, 'link-player');
-      await getButton('Approve').tap();
-      await captureScreen(page, 'link-name');
-      await enterName('Lee Park');
-      await getButton('Approved').waitFor();
-      await getButton(/^Comment by Rae/).tap();
-      await captureScreen(page, 'link-approved', {
-        phone: PHONE.viewport,
-        landscape: { width: 844, height: 390 },
-      });
-      await page.context().setOffline(true);
-      await getButton('Request changes').tap();
-      await captureScreen(page, 'link-pending');
-      await page.context().setOffline(false);
-
-      await page.route('**/*.js', route => route.abort());
-      await page.goto(share.url);
-      await captureScreen(page, 'link-cover');
-    }
-  }
-});
-
-test('a signed-in account that was not invited', async ({
+test("a share's project and a phone's share sheet", async ({
   studio,
   openApp,
 }) => {
-  const share = await createShare(studio, [await seedAsset(studio)], {
-    visibility: 'invite',
-    invitees: ['rae@client.example'],
+  const { admin, workspace } = studio;
+  await admin.post('/projects', {
+    workspaceId: workspace.id,
+    name: 'Showreel',
   });
-  const { page, getButton } = await openShare(openApp, share, studio.reviewer);
-  await getButton('Use another address').waitFor();
-  await captureScreen(page, 'link-not-invited');
+  const still = await uploadAsset(studio, await renderStill(2), 'Key art.jpg');
+  await createShare(studio, [still], { title: 'Print selects' });
+  const page = await openWithStandIn(
+    openApp,
+    'shareSheet',
+    admin,
+    '/app/shares',
+  );
+  await captureSheet(page, 'New share', 'shares-choose-project');
+
+  await page.getByText('Print selects').tap();
+  await page.getByText('Send link').waitFor();
+  await captureScreen(page, 'share-details-send');
 });
 
 test('loading and error states', async ({ studio, openApp }) => {

@@ -1,12 +1,12 @@
 import { getClipPath } from '../../dev/demo/media/clips';
 import { renderSound } from '../../dev/demo/media/renderSound';
+import { renderStill } from '../../dev/demo/media/renderStill';
 import {
   controlPlayer,
   getPlayerPath,
   uploadAsset,
 } from '../e2e/player/playerPage';
 import {
-  closeSheet,
   getButton,
   getRadio,
   openBrowser,
@@ -19,11 +19,12 @@ import {
   holdRequests,
   uploadFromBrowser,
 } from '../e2e/support/transferSteps';
-import { PHONE } from '../support/chromium';
 import { ARROW_DRAWING, postComment } from '../support/comments';
-import { captureScreen } from './captureScreen';
-
-const PHONE_ONLY = { phone: PHONE.viewport };
+import {
+  captureScreen,
+  captureSheet,
+  captureTransientState,
+} from './support/captureScreen';
 
 test('versions', async ({ openApp, studio }) => {
   test.slow();
@@ -53,7 +54,7 @@ test('versions', async ({ openApp, studio }) => {
 
   const page = await openApp(admin, getPlayerPath(clip));
   await (await controlPlayer(page)).waitForSource(/./);
-  await captureScreen(page, 'versions-player', PHONE_ONLY);
+  await captureScreen(page, 'versions-player');
   await getButton(page, /^Notes from v1/).tap();
   await page.getByRole('checkbox').nth(1).tap();
   await captureScreen(page, 'versions-checklist');
@@ -70,23 +71,21 @@ test('versions', async ({ openApp, studio }) => {
   await getRadio(page, 'v1').tap();
   await getButton(page, 'Stop comparing').tap();
   await getButton(page, 'More').tap();
-  await captureScreen(page, 'versions-menu', PHONE_ONLY);
+  await captureScreen(page, 'versions-menu');
   await getButton(page, 'Export notes').tap();
   await page.getByLabel('Start timecode').waitFor();
   await captureScreen(page, 'versions-export');
   await page.getByLabel('Start timecode').fill('01:00:00:30');
-  await getButton(page, 'Export 3 notes').tap();
-  await captureScreen(page, 'versions-export-invalid', PHONE_ONLY);
-  await closeSheet(page);
+  await captureSheet(page, 'Export 3 notes', 'versions-export-invalid');
 
   await holdRequests(page, '**/chunks/*');
   await getButton(page, 'More').tap();
   await getButton(page, 'Upload new version').tap();
   await getButton(page, 'Choose from Files').waitFor();
-  await captureScreen(page, 'versions-upload', PHONE_ONLY);
+  await captureScreen(page, 'versions-upload');
   await chooseFiles(page, 'Choose from Files', getClipPath('golden-hour'));
   await waitForSheetToClose(page);
-  await captureScreen(page, 'versions-notices', PHONE_ONLY);
+  await captureScreen(page, 'versions-notices');
 
   const browser = await openBrowser(openApp, studio, { user: member });
   await uploadFromBrowser(browser, {
@@ -99,7 +98,7 @@ test('versions', async ({ openApp, studio }) => {
   await waitForSheetToClose(browser);
   await selectTiles(browser, name);
   await getButton(browser, 'Export notes').tap();
-  await captureScreen(browser, 'versions-selection', PHONE_ONLY);
+  await captureScreen(browser, 'versions-selection');
 
   const sound = await uploadAsset(studio, renderSound(1, 3), 'Score.wav');
   await browser.goto(getPlayerPath(sound));
@@ -107,5 +106,35 @@ test('versions', async ({ openApp, studio }) => {
   await getButton(browser, 'More').tap();
   await getButton(browser, 'Export notes').tap();
   await getRadio(browser, '29.97').tap();
-  await captureScreen(browser, 'versions-export-empty', PHONE_ONLY);
+  await captureScreen(browser, 'versions-export-empty');
+});
+
+test('a removed version and a failed upload', async ({ openApp, studio }) => {
+  const name = 'Key art.jpg';
+  const still = await uploadAsset(studio, await renderStill(0), name);
+  await uploadAsset(studio, await renderStill(1), name, still.id);
+  const page = await openApp(studio.admin, getPlayerPath(still));
+  await captureTransientState(
+    page,
+    'versions-removed',
+    async () => {
+      await getButton(page, /^Versions/).tap();
+      await getButton(page, 'Remove v1').tap();
+      await expect(getButton(page, 'Undo')).toBeVisible();
+    },
+    () => getButton(page, 'Undo').tap(),
+  );
+
+  await page.route('**/complete', route =>
+    route.continue({ postData: '{"checksum":"0"}' }),
+  );
+  await getButton(page, 'More').tap();
+  await getButton(page, 'Upload new version').tap();
+  await chooseFiles(page, 'Choose from Files', {
+    name,
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from(await renderStill(2)),
+  });
+  await expect(page.getByText(/^The new version wasn't/)).toBeVisible();
+  await captureScreen(page, 'versions-upload-error');
 });

@@ -1,11 +1,13 @@
-import { expect, type OpenApp } from '../e2e/support/fixtures';
-import type { TestUser } from '../support/studio';
+import { expect, type OpenApp } from '../../e2e/support/fixtures';
+import type { TestUser } from '../../support/studio';
 import { captureScreen } from './captureScreen';
+
+export const OVERVIEW_URL = /\d\/overview/;
 
 /** Captures `path` while the requests that match `requestPattern` hang, then after they fail. */
 export async function captureLoadStates(
   openApp: OpenApp,
-  user: TestUser,
+  user: TestUser | null,
   path: string,
   requestPattern: RegExp,
   name: string,

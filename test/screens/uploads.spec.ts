@@ -1,21 +1,28 @@
-import { appendFile, copyFile, readFile } from 'node:fs/promises';
+import { appendFile, copyFile } from 'node:fs/promises';
 import { getClipPath } from '../../dev/demo/media/clips';
 import { renderStill } from '../../dev/demo/media/renderStill';
-import { uploadFile, waitForProcessing } from '../../dev/uploadFile';
 import {
-  closeSheet,
   getButton,
   openBrowser,
   waitForSheetToClose,
 } from '../e2e/support/browserSteps';
 import { expect, test } from '../e2e/support/fixtures';
+import { chooseItemAction } from '../e2e/support/folderSteps';
 import {
+  chooseFiles,
   getTransferRows,
   getUploadBar,
   holdRequests,
   uploadFromBrowser,
 } from '../e2e/support/transferSteps';
-import { captureScreen } from './captureScreen';
+import {
+  captureOpenSheet,
+  captureScreen,
+  captureSheet,
+  captureTransientState,
+} from './support/captureScreen';
+import { openWithStandIn } from './support/standInSteps';
+import { throttleNetwork } from './support/throttleNetwork';
 
 const CLIP_NAMES = [
   'lake-wide',
@@ -24,18 +31,6 @@ const CLIP_NAMES = [
   'golden-hour',
   'night-sky',
 ] as const;
-
-async function throttleNetwork(page, conditions) {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Network.enable');
-  await session.send('Network.emulateNetworkConditions', {
-    offline: false,
-    latency: 0,
-    downloadThroughput: -1,
-    uploadThroughput: -1,
-    ...conditions,
-  });
-}
 
 async function createStillFile(name: string, seed: number) {
   return {
@@ -62,10 +57,11 @@ test('upload queue', async ({ openApp, studio }, testInfo) => {
   await uploadFromBrowser(page, await createStillFile('IMG_2071.jpg', 1));
   await expect(getUploadBar(page)).toContainText('1 upload failed');
   await captureScreen(page, 'upload-bar-failed');
-  await getButton(page, 'Actions for Forest edge.jpg').tap();
-  await getButton(page, 'Keep offline').tap();
-  await waitForSheetToClose(page);
-  await captureScreen(page, 'upload-bar-toast');
+  await captureTransientState(page, 'upload-bar-toast', async () => {
+    await chooseItemAction(page, 'Forest edge.jpg', 'Export');
+    await waitForSheetToClose(page);
+    await expect(page.getByText(/^Saved Forest edge/)).toBeVisible();
+  });
 
   const paths = [];
   for (const [index, clipName] of CLIP_NAMES.entries()) {
@@ -84,8 +80,7 @@ test('upload queue', async ({ openApp, studio }, testInfo) => {
   await captureScreen(page, 'uploads-menu');
   await getButton(page, 'Cancel all').tap();
   await expect(getButton(page, 'Keep in queue')).toBeVisible();
-  await captureScreen(page, 'uploads-cancel-all');
-  await closeSheet(page);
+  await captureOpenSheet(page, 'uploads-cancel-all');
 
   await page.reload();
   await expect(
@@ -124,60 +119,43 @@ test('upload queue offline', async ({ openApp, studio }) => {
   await captureScreen(page, 'uploads-paused');
 });
 
-test('export and offline storage', async ({ openApp, studio }) => {
-  const { admin, project } = studio;
-  await captureScreen(
-    await openApp(studio.member, '/app/account/offline'),
-    'offline-storage-empty',
+test("a phone's denied permissions", async ({ openApp, studio }) => {
+  const page = await openWithStandIn(
+    openApp,
+    'deniedPickers',
+    studio.admin,
+    `/app/projects/${studio.project.id}`,
   );
-  const sources = {
-    'Lake wide.jpg': await renderStill(0),
-    'Dusk pan.jpg': await renderStill(1),
-    'Forest edge.jpg': await renderStill(2),
-    'Glacier drone.mp4': await readFile(getClipPath('glacier-drone')),
-  };
-  for (const [name, bytes] of Object.entries(sources)) {
-    await waitForProcessing(
-      admin,
-      await uploadFile(admin, project.rootFolderId, bytes, { name }),
-    );
-  }
-  const page = await openBrowser(openApp, studio);
-  const runAction = async (name: string, action: string) => {
-    await getButton(page, `Actions for ${name}`).tap();
-    await getButton(page, action).tap();
-  };
+  await captureSheet(page, 'Upload media', 'permission-library');
+  await getButton(page, 'Add').tap();
+  await captureSheet(page, 'Take a photo', 'permission-camera');
+});
 
-  await throttleNetwork(page, { downloadThroughput: 10_000 });
-  await page.route('**/downloads/*', route => route.abort(), { times: 1 });
-  await runAction('Glacier drone.mp4', 'Export');
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await captureScreen(page, 'export-error');
-  await getButton(page, 'Retry').tap();
-  await captureScreen(page, 'export-progress');
-  await getButton(page, 'Cancel').tap();
-  await waitForSheetToClose(page);
+test('cancelling the only copy of a photo', async ({ openApp, studio }) => {
+  const page = await openWithStandIn(
+    openApp,
+    'camera',
+    studio.admin,
+    `/app/projects/${studio.project.id}`,
+  );
+  await holdRequests(page, '**/chunks/*');
+  await getButton(page, 'Add').tap();
+  await chooseFiles(
+    page,
+    'Take a photo',
+    await createStillFile('IMG_2072.jpg', 2),
+  );
+  await getUploadBar(page).tap();
+  await captureSheet(page, /^Cancel /, 'uploads-cancel-only-copy');
+});
 
-  const offlinePage = await openBrowser(openApp, studio, {
-    user: studio.reviewer,
-  });
-  await holdRequests(offlinePage, '**/media/**/*.mp4');
-  for (const name of Object.keys(sources)) {
-    await getButton(offlinePage, `Actions for ${name}`).tap();
-    if (name === 'Forest edge.jpg') {
-      await offlinePage.route(
-        '**/media/**',
-        route => route.fulfill({ status: 500 }),
-        { times: 1 },
-      );
-    }
-    await getButton(offlinePage, 'Keep offline').tap();
-    await waitForSheetToClose(offlinePage);
-  }
-  await offlinePage.getByRole('tab', { name: 'Account' }).tap();
-  await getButton(offlinePage, /^Offline storage/).tap();
-  await expect(getTransferRows(offlinePage)).toHaveCount(4);
-  await captureScreen(offlinePage, 'offline-storage');
-  await getButton(offlinePage, 'Remove all').tap();
-  await captureScreen(offlinePage, 'offline-storage-remove-all');
+test('a queue that is still being read', async ({ openApp, studio }) => {
+  const page = await openWithStandIn(
+    openApp,
+    'stalledRecordStore',
+    studio.member,
+    '/app/uploads',
+  );
+  await expect(page.getByLabel('Loading').last()).toBeVisible();
+  await captureScreen(page, 'uploads-loading');
 });
