@@ -7,6 +7,7 @@ import { RADIUS, READABLE_WIDTH, SPACE } from '../theme/metrics';
 import { defineStyles, ThemeScope } from '../theme/theme';
 import { Button } from './Button';
 import { Text } from './Text';
+import { useToastClearance } from './toastClearance';
 
 const DEFAULT_DURATION_MS = 4000;
 // Clears the tab bar with the upload bar, and the comment composer.
@@ -74,6 +75,7 @@ export function ToastProvider({
 }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const clearance = useToastClearance();
   const [toasts, setToasts] = useState<ActiveToast[]>([]);
 
   const showToast = (toast: Toast): void => {
@@ -97,7 +99,7 @@ export function ToastProvider({
         <View
           style={[
             styles.stack,
-            { marginBottom: insets.bottom + BOTTOM_OFFSET },
+            { marginBottom: insets.bottom + BOTTOM_OFFSET + clearance },
           ]}
         >
           <ThemeScope scheme="dark">

@@ -157,3 +157,17 @@ test('the Add menu opens the picker of each source, and waits for its files', as
     await expect(page.getByText('Waiting for your files')).toBeHidden();
   }
 });
+
+test('a toast stays above the Add button', async ({ studio, openApp }) => {
+  const name = 'Ridge sunrise, second unit, graded for the client.mov';
+  await seedFolder(studio, [{ name }]);
+  const page = await openBrowser(openApp, studio);
+  await getButton(page, `Actions for ${name}`).tap();
+  await getButton(page, 'Delete').tap();
+  const toast = await page
+    .getByRole('status')
+    .filter({ hasText: 'Deleted' })
+    .boundingBox();
+  const addButton = await getButton(page, 'Add').boundingBox();
+  expect(toast.y + toast.height).toBeLessThan(addButton.y);
+});

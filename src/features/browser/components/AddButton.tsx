@@ -1,11 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { PickSource } from '../../../shared/device/files';
-import { SPACE } from '../../../shared/theme/metrics';
+import { SPACE, TABLET_MIN_WIDTH } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
 import type { IconName } from '../../../shared/ui/Icon';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { MenuSheet } from '../../../shared/ui/MenuSheet';
+import { useRaiseToasts } from '../../../shared/ui/toastClearance';
 import { useBrowserState, useSheetProps } from '../browserStore';
 
 const BUTTON_SIZE = 56;
@@ -34,6 +37,11 @@ export function AddButton({
   const { t } = useTranslation('browser');
   const openSheet = useBrowserState(state => state.openSheet);
   const sheetProps = useSheetProps('add');
+  const isFocused = useIsFocused();
+  // In a wider window, the widest toast ends before the button.
+  const isNarrow = useWindowDimensions().width < TABLET_MIN_WIDTH;
+  useRaiseToasts(isFocused && isNarrow ? BUTTON_SIZE + SPACE.md : 0);
+
   return (
     <>
       <IconButton
