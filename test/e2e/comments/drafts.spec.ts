@@ -131,3 +131,19 @@ test('the composer refuses an oversized and a sixth attachment', async ({
   ).toBeVisible();
   await expect(view.getButton(/^Remove \d\.txt/)).toHaveCount(5);
 });
+
+test('the composer scrolls a new attachment into view', async ({
+  studio,
+  openApp,
+}) => {
+  const asset = await seedAsset(studio);
+  const view = await openComments(openApp, studio.member, asset);
+  for (const name of [
+    'Grading notes.txt',
+    'Mixing notes.txt',
+    'Title notes.txt',
+  ]) {
+    await view.attachFiles([await createTextFile(name)]);
+    await expect(view.getButton(`Remove ${name}`)).toBeInViewport();
+  }
+});

@@ -43,6 +43,7 @@ function DraftEditor(): ReactNode {
   const hasDraft = useDraftState(
     draft => !isDraftEmpty(draft) || !startsThread(draft),
   );
+  const attachmentCount = useDraftState(draft => draft.files.length);
   const isExpanded = isComposing || hasDraft;
   const isMentioning = composerText.suggestedPeople.length > 0;
   const requestFocus = (): void => store.setState({ isFocusRequested: true });
@@ -51,7 +52,10 @@ function DraftEditor(): ReactNode {
     <>
       <RefusalNotice />
       <ComposerTargetBar />
-      <ComposerStrip key={isMentioning ? 'mentions' : 'parts'}>
+      <ComposerStrip
+        key={isMentioning ? 'mentions' : 'parts'}
+        attachmentCount={attachmentCount}
+      >
         {isMentioning ? (
           <MentionSuggestions
             people={composerText.suggestedPeople}

@@ -1,20 +1,33 @@
-import type { ReactNode } from 'react';
+import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../../shared/theme/metrics';
 
-/** A scrolling line above the input, whose taps leave the keyboard open. Empty, it has no height. */
-export function ComposerStrip({
-  children,
-}: {
+interface Props {
+  /** Attachments come last, so the strip scrolls to its end when this grows. */
+  attachmentCount: number;
   children: ReactNode;
-}): ReactNode {
+}
+
+/** A scrolling line above the input, whose taps leave the keyboard open. Empty, it has no height. */
+export function ComposerStrip({ attachmentCount, children }: Props): ReactNode {
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const laidOutCount = useRef(attachmentCount);
+  const revealNewAttachment = (): void => {
+    if (attachmentCount > laidOutCount.current) {
+      scrollRef.current?.scrollToEnd({ animated: false });
+    }
+    laidOutCount.current = attachmentCount;
+  };
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.content}
+      onContentSizeChange={revealNewAttachment}
     >
       {children}
     </ScrollView>
