@@ -151,7 +151,7 @@ test('comments on an image', async ({ studio, openApp }) => {
   const view = await openComments(openApp, studio.reviewer, still);
   const { page } = view;
   await expect(page.getByText('No comments yet')).toBeVisible();
-  await captureScreen(page, 'comments-empty');
+  await captureScreen(page, 'comments-empty', { narrow: NARROW });
 
   const pinned = await postComment(studio.admin, still, {
     text: 'Clone out this speck.',

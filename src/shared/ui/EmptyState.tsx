@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SPACE } from '../theme/metrics';
 import { defineStyles } from '../theme/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+/** In less height, such as a small phone's comment panel, the icon would push the text out of view. */
+const MIN_HEIGHT_WITH_ICON = 180;
 
 interface Props {
   icon: IconName;
@@ -16,16 +19,25 @@ interface Props {
 
 export function EmptyState({ icon, title, message, action }: Props): ReactNode {
   const styles = useStyles();
+  const [isShort, setIsShort] = useState(false);
   return (
     <ScrollView
       // Lets a keyboard scroll it when it has no button to focus.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.container}
+      contentContainerStyle={[styles.container, isShort && styles.short]}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A hidden screen has no height.
+        if (layout.height > 0) {
+          setIsShort(layout.height < MIN_HEIGHT_WITH_ICON);
+        }
+      }}
     >
-      <View style={styles.iconDisc}>
-        <Icon name={icon} size={28} color="tint" />
-      </View>
+      {!isShort && (
+        <View style={styles.iconDisc}>
+          <Icon name={icon} size={28} color="tint" />
+        </View>
+      )}
       <Text role="heading" size={16} weight="bold" centered>
         {title}
       </Text>
@@ -54,6 +66,7 @@ const useStyles = defineStyles(colors => ({
     padding: SPACE.lg,
     gap: SPACE.xs,
   },
+  short: { paddingVertical: SPACE.xs },
   iconDisc: {
     width: 56,
     height: 56,

@@ -153,3 +153,16 @@ test('1,000 comments mount few rows, and the list follows a link and playback', 
   await expect(view.selectedRow).toBeInViewport();
   expect(await view.rows.count()).toBeLessThan(40);
 });
+
+test("an empty list shows its next step in a small phone's panel", async ({
+  studio,
+  openApp,
+}) => {
+  const { page } = await openComments(
+    openApp,
+    studio.member,
+    await seedAsset(studio),
+    { viewport: { width: 320, height: 568 } },
+  );
+  await expect(page.getByText(/^Be the first/)).toBeInViewport({ ratio: 1 });
+});
