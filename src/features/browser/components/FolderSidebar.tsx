@@ -7,6 +7,7 @@ import type { Folder } from '../../../../domain/schemas/folders';
 import type { Project } from '../../../../domain/schemas/projects';
 import { SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
+import { SkeletonLines } from '../../../shared/ui/Skeleton';
 import { useSyncState } from '../../../sync/syncContext';
 import { FolderPickerRow } from '../../folders/components/FolderPickerRow';
 import { listPickerNodes } from '../../folders/pickerTree';
@@ -57,6 +58,17 @@ export function FolderSidebar({ project, folder, onOpen }: Props): ReactNode {
   );
 }
 
+export function FolderSidebarSkeleton(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.sidebar}>
+      <View style={styles.skeleton}>
+        <SkeletonLines />
+      </View>
+    </View>
+  );
+}
+
 const useStyles = defineStyles(colors => ({
   sidebar: {
     width: FOLDER_TREE_WIDTH,
@@ -65,4 +77,5 @@ const useStyles = defineStyles(colors => ({
     backgroundColor: colors.panel,
   },
   content: { paddingVertical: SPACE.xs },
+  skeleton: { padding: SPACE.md },
 }));

@@ -14,7 +14,7 @@ import { IconButton } from '../../../shared/ui/IconButton';
 import { LoadFailure } from '../../../shared/ui/LoadFailure';
 import { MenuSheet, type MenuItem } from '../../../shared/ui/MenuSheet';
 import { Screen } from '../../../shared/ui/Screen';
-import { SkeletonList } from '../../../shared/ui/Skeleton';
+import { SettingsSkeleton } from '../../../shared/ui/SettingsSkeleton';
 import { useShowToast } from '../../../shared/ui/Toast';
 import { useSync, useSyncState } from '../../../sync/syncContext';
 import { deleteField, fetchFieldUsage } from '../api/fieldApi';
@@ -92,7 +92,7 @@ export function FieldsScreen({ route }: ScreenProps<'Fields'>): ReactNode {
       return loadError ? (
         <LoadFailure error={loadError} onRetry={() => sync.refreshOverview()} />
       ) : (
-        <SkeletonList />
+        <SettingsSkeleton />
       );
     }
     if (!isAdmin) {
@@ -139,6 +139,7 @@ export function FieldsScreen({ route }: ScreenProps<'Fields'>): ReactNode {
           fields.length > 0 && (
             <IconButton
               icon="add"
+              color="tint"
               label={t('settings.newField')}
               onPress={() => openEditor()}
             />

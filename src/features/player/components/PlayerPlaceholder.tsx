@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Header } from '../../../shared/ui/Header';
 import { LoadFailure } from '../../../shared/ui/LoadFailure';
 import { Screen } from '../../../shared/ui/Screen';
-import { Spinner } from '../../../shared/ui/Skeleton';
 import { selectProjectState } from '../../../sync/selectors';
 import { useSync, useSyncState } from '../../../sync/syncContext';
 import { useHasPulled } from '../../../sync/useHasPulled';
+import { PlayerSkeleton } from './PlayerSkeleton';
 
 const NOT_FOUND_STATUS = 404;
 
@@ -34,11 +33,7 @@ export function PlayerPlaceholder({
 
   const renderContent = (): ReactNode => {
     if (isAssetKnown || !hasPulled) {
-      return (
-        <View style={styles.loading}>
-          <Spinner />
-        </View>
-      );
+      return <PlayerSkeleton />;
     }
     if (error && error.status !== NOT_FOUND_STATUS) {
       return (
@@ -65,7 +60,3 @@ export function PlayerPlaceholder({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  loading: { flex: 1, justifyContent: 'center' },
-});

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useIsTablet } from '../../../../shared/hooks/useIsTablet';
 import { useGoBack } from '../../../../shared/navigation/useGoBack';
 import { EmptyState } from '../../../../shared/ui/EmptyState';
 import { Header } from '../../../../shared/ui/Header';
@@ -8,6 +10,7 @@ import type { ProjectLoad } from '../../../../sync/recordHooks';
 import { useSyncState } from '../../../../sync/syncContext';
 import { useHasPulled } from '../../../../sync/useHasPulled';
 import { useFolderNavigation } from '../../hooks/useFolderNavigation';
+import { FolderSidebarSkeleton } from '../FolderSidebar';
 import { LoadingFolder } from './LoadingFolder';
 
 interface Props {
@@ -18,6 +21,7 @@ interface Props {
 
 function Explanation({ projectId, folderId, load }: Props): ReactNode {
   const { t } = useTranslation('browser');
+  const isTablet = useIsTablet();
   const project = useProject(projectId);
   const overviewError = useSyncState(state => state.overviewError);
   const { openFolder, goUp } = useFolderNavigation(projectId, undefined);
@@ -48,12 +52,18 @@ function Explanation({ projectId, folderId, load }: Props): ReactNode {
       />
     );
   }
+  const error = load.error ?? (project ? null : overviewError);
   return (
-    <LoadingFolder
-      projectId={projectId}
-      folderId={folderId}
-      error={load.error ?? (project ? null : overviewError)}
-    />
+    <View style={styles.body}>
+      {isTablet && !error && <FolderSidebarSkeleton />}
+      <View style={styles.main}>
+        <LoadingFolder
+          projectId={projectId}
+          folderId={folderId}
+          error={error}
+        />
+      </View>
+    </View>
   );
 }
 
@@ -69,3 +79,8 @@ export function UnavailableFolder(props: Props): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { flex: 1, flexDirection: 'row' },
+  main: { flex: 1 },
+});
