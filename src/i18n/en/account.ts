@@ -52,7 +52,7 @@ export const account = {
     everywhere: 'Sign out everywhere',
     everywhereTitle: 'Sign out everywhere?',
     everywhereMessage:
-      "You're signed out on every phone, tablet and browser, including this one.",
+      "You'll be signed out on every phone, tablet and browser, including this one.",
     unsentChanges_one:
       "1 comment or change hasn't been sent, and will be lost.",
     unsentChanges_other:

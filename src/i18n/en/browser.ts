@@ -123,7 +123,7 @@ export const browser = {
     emptyProject: 'No media yet',
     emptyFolder: 'This folder is empty',
     emptyMessage: 'Add video, images or sound to start reviewing.',
-    emptyReadOnly: 'Files appear here as soon as the team adds them.',
+    emptyReadOnly: 'Files appear here as the team adds them.',
     noMatches: 'Nothing matches this filter',
     noMatchesMessage_one: 'The filter hides the only item in this folder.',
     noMatchesMessage_other:

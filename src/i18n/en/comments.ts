@@ -119,6 +119,7 @@ export const comments = {
     search: 'Search emoji',
     frequent: 'Frequently used',
     noMatches: 'No matches',
+    noMatchesHint: 'Try another word, such as smile or heart.',
   },
   link: {
     failedTitle: "Couldn't open this page",

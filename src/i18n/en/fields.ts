@@ -21,7 +21,8 @@ export const fields = {
     input: 'Find or add a tag',
     add: 'Add "{{tag}}"',
     partial: 'On {{count}} of {{total}}',
-    empty: 'This project has no tags yet. Type one to add it.',
+    emptyTitle: 'No tags in this project yet',
+    emptyMessage: 'Type one to add it.',
   },
   types: {
     text: 'Text',

@@ -28,7 +28,7 @@ export const versions = {
     paused: 'The new version uploads once you are back online.',
     failed: "The new version wasn't uploaded. {{reason}}",
     failedWithRetry:
-      "The new version wasn't uploaded. {{reason}} Tap to retry.",
+      "The new version wasn't uploaded. Tap to retry.\n{{reason}}",
   },
   conflict: {
     title_one: 'This name is already here',

@@ -12,6 +12,12 @@ import { Row } from '../../../shared/ui/Row';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { TintPicker } from './TintPicker';
 
+const APPEARANCE_ICONS = {
+  system: 'contrast',
+  light: 'light-mode-outline',
+  dark: 'dark-mode-outline',
+} as const;
+
 export function DisplaySettings(): ReactNode {
   const { t } = useTranslation('account', { keyPrefix: 'display' });
   const [appearance, setAppearance] = usePreference(APPEARANCE_PREFERENCE);
@@ -49,6 +55,7 @@ export function DisplaySettings(): ReactNode {
         title={t('appearance')}
         items={APPEARANCES.map(option => ({
           label: t(`appearances.${option}`),
+          icon: APPEARANCE_ICONS[option],
           selected: option === appearance,
           onSelect: () => setAppearance(option),
         }))}

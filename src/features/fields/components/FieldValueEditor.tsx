@@ -85,6 +85,7 @@ export function FieldValueEditor({
       items={[
         {
           label: t('noValue'),
+          leading: field.type === 'user' ? <Avatar name={null} /> : undefined,
           color: 'inkSoft',
           selected: value === undefined,
           onSelect: () => onChange(null),

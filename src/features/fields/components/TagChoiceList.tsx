@@ -4,9 +4,9 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { AssetFields } from '../../../../domain/fieldPatch';
 import { toNameKey } from '../../../../domain/text';
 import { SPACE } from '../../../shared/theme/metrics';
+import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Icon } from '../../../shared/ui/Icon';
 import { Row } from '../../../shared/ui/Row';
-import { Text } from '../../../shared/ui/Text';
 import { listTagChoices, type TagDraft, type TagCount } from '../tagChoices';
 
 /** Typing narrows the list to reach the rest. */
@@ -32,6 +32,16 @@ export function TagChoiceList({
   const queryKey = toNameKey(query);
   const isNewTag =
     queryKey !== '' && !choices.some(({ tag }) => toNameKey(tag) === queryKey);
+
+  if (choices.length === 0 && !isNewTag) {
+    return (
+      <EmptyState
+        icon="sell-outline"
+        title={t('tagSheet.emptyTitle')}
+        message={t('tagSheet.emptyMessage')}
+      />
+    );
+  }
 
   return (
     <ScrollView
@@ -75,16 +85,10 @@ export function TagChoiceList({
           />
         );
       })}
-      {choices.length === 0 && !isNewTag && (
-        <Text color="inkSoft" centered style={styles.empty}>
-          {t('tagSheet.empty')}
-        </Text>
-      )}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
-  empty: { padding: SPACE.lg },
 });

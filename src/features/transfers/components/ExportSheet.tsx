@@ -24,6 +24,8 @@ export function ExportSheet({ exporter }: { exporter: Exporter }): ReactNode {
   const { hasChoice, deliverTo, handleSheetShown, handleSheetClosed } =
     useExportDelivery(exporter);
   const totalBytes = state.totalBytes ?? remote?.sizeBytes ?? null;
+  const isChoosing = phase === 'downloaded' && hasChoice;
+  const showsProgress = totalBytes !== null && !isChoosing;
   useKeepScreenAwake(phase === 'running');
 
   return (
@@ -51,12 +53,12 @@ export function ExportSheet({ exporter }: { exporter: Exporter }): ReactNode {
             </Text>
             {remote && (
               <Text size={12} color="inkSoft" tabular>
-                {totalBytes === null
-                  ? formatBytes(receivedBytes)
-                  : formatByteProgress(receivedBytes, totalBytes)}
+                {showsProgress
+                  ? formatByteProgress(receivedBytes, totalBytes)
+                  : formatBytes(receivedBytes)}
               </Text>
             )}
-            {totalBytes !== null && !errorMessage && (
+            {showsProgress && !errorMessage && (
               <ProgressBar
                 fraction={receivedBytes / totalBytes}
                 label={t('export.progress')}
@@ -73,7 +75,7 @@ export function ExportSheet({ exporter }: { exporter: Exporter }): ReactNode {
             onPress={() => exporter.retryExport()}
           />
         )}
-        {phase === 'downloaded' && hasChoice && (
+        {isChoosing && (
           <>
             <Button
               label={t('export.save')}

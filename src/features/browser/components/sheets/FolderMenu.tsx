@@ -47,7 +47,7 @@ export function FolderMenu({
           onSelect: () => navigation.navigate('Trash', { projectId }),
         },
         canManage && {
-          icon: 'list-alt-outline',
+          icon: 'tune',
           label: t('menu.fields'),
           onSelect: () => navigation.navigate('Fields', { workspaceId }),
         },

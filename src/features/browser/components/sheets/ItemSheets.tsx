@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import type { FieldPatch } from '../../../../../domain/schemas/assets';
 import type { Folder } from '../../../../../domain/schemas/folders';
 import { usePermissions } from '../../../../sync/overviewHooks';
-import { MenuSheet } from '../../../../shared/ui/MenuSheet';
+import { MenuSheet, type MenuItem } from '../../../../shared/ui/MenuSheet';
 import { RatingSheet } from '../../../fields/components/RatingSheet';
 import { StatusSheet } from '../../../fields/components/StatusSheet';
 import { TagSheet } from '../../../fields/components/TagSheet';
@@ -13,24 +13,34 @@ import {
   useIsSelecting,
   useSheetProps,
 } from '../../browserStore';
-import { useItemCommands, type CommandName } from '../../hooks/useItemCommands';
+import {
+  useItemCommands,
+  type Command,
+  type CommandName,
+} from '../../hooks/useItemCommands';
 import { useItemSet } from '../../itemSets';
 
-const MENU_COMMANDS: CommandName[] = [
-  'status',
-  'rating',
-  'tags',
-  'newVersion',
-  'rename',
-  'move',
-  'copy',
-  'share',
-  'keep',
-  'release',
-  'export',
-  'exportNotes',
-  'delete',
+const MENU_GROUPS: CommandName[][] = [
+  ['status', 'rating', 'tags'],
+  ['newVersion', 'rename', 'move', 'copy'],
+  ['share', 'keep', 'release', 'export', 'exportNotes'],
+  ['delete'],
 ];
+const MENU_COMMANDS = MENU_GROUPS.flat();
+
+/** The enabled `commands`, with a divider between their groups. */
+function listMenuItems(commands: Command[]): MenuItem[] {
+  return MENU_GROUPS.map(names =>
+    commands.filter(({ name, disabled }) => names.includes(name) && !disabled),
+  )
+    .filter(group => group.length > 0)
+    .flatMap((group, groupIndex) =>
+      group.map((command, index) => ({
+        ...command,
+        startsGroup: groupIndex > 0 && index === 0,
+      })),
+    );
+}
 
 function getCommonValue<Value>([first, ...others]: Value[]): Value | 'mixed' {
   return first !== undefined && others.every(value => value === first)
@@ -86,7 +96,7 @@ export function ItemSheets({ folder, actions }: Props): ReactNode {
       <MenuSheet
         {...menuProps}
         title={menuItem?.name ?? ''}
-        items={commands.filter(command => !command.disabled)}
+        items={listMenuItems(commands)}
       />
       <StatusSheet
         {...statusProps}

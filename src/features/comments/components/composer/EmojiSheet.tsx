@@ -112,7 +112,11 @@ function EmojiPicker({
         />
       </View>
       {rows.length === 0 ? (
-        <EmptyState icon="search" title={t('emoji.noMatches')} />
+        <EmptyState
+          icon="search"
+          title={t('emoji.noMatches')}
+          message={t('emoji.noMatchesHint')}
+        />
       ) : (
         <FlashList
           key={query}
