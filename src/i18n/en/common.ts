@@ -16,6 +16,8 @@ export const common = {
   showOlder: 'Show older',
   retry: 'Retry',
   save: 'Save',
+  search: 'Search',
+  noMatches: 'No matches',
   undo: 'Undo',
   name: 'Name',
   deletedUser: 'Former member',

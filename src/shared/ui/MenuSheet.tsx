@@ -1,11 +1,16 @@
-import { Fragment, type ReactNode } from 'react';
+import { compact } from 'es-toolkit';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDeferredAction } from '../hooks/useDeferredAction';
 import { SPACE } from '../theme/metrics';
 import { defineStyles } from '../theme/theme';
 import { Icon } from './Icon';
 import { Row, type RowProps } from './Row';
+import { SearchableList } from './SearchableList';
 import { Sheet } from './Sheet';
+
+/** A longer menu, as of projects or people, is virtualized and can be searched. */
+const MAX_PLAIN_MENU_ITEMS = 20;
 
 export interface MenuItem extends Pick<
   RowProps,
@@ -45,32 +50,40 @@ export function MenuSheet({
     }
   };
 
+  const renderItem = (item: MenuItem): ReactElement => (
+    <>
+      {item.startsGroup && <View style={styles.divider} />}
+      <Row
+        label={item.label}
+        description={item.description}
+        icon={item.icon}
+        leading={item.leading}
+        color={item.color}
+        disabled={item.disabled}
+        role={item.selected === undefined ? 'button' : 'radio'}
+        aria-checked={item.selected}
+        trailing={item.selected && <Icon name="check" color="tint" />}
+        onPress={() => selectItem(item)}
+      />
+    </>
+  );
+
+  const listedItems = compact(items);
+  const isSearchable = listedItems.length > MAX_PLAIN_MENU_ITEMS;
   return (
     <Sheet
       visible={visible}
       title={title}
+      layout={isSearchable ? 'fill' : 'scroll'}
       onClose={onClose}
       onClosed={runDeferredAction}
     >
-      {items.map(
-        (item, index) =>
-          item && (
-            <Fragment key={index}>
-              {item.startsGroup && <View style={styles.divider} />}
-              <Row
-                label={item.label}
-                description={item.description}
-                icon={item.icon}
-                leading={item.leading}
-                color={item.color}
-                disabled={item.disabled}
-                role={item.selected === undefined ? 'button' : 'radio'}
-                aria-checked={item.selected}
-                trailing={item.selected && <Icon name="check" color="tint" />}
-                onPress={() => selectItem(item)}
-              />
-            </Fragment>
-          ),
+      {isSearchable ? (
+        <SearchableList items={listedItems} renderItem={renderItem} />
+      ) : (
+        listedItems.map((item, index) => (
+          <Fragment key={index}>{renderItem(item)}</Fragment>
+        ))
       )}
     </Sheet>
   );

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { seedFields } from '../../support/seedFields';
 import { seedFolder, seedMedia } from '../../support/seedFolder';
 import { getButton, getRadio } from '../support/browserSteps';
@@ -78,4 +79,26 @@ test('a reviewer reads the fields, and may only approve or reject', async ({
   await expect(getButton(page, /^(Camera|Tags) /)).toHaveCount(0);
   await getButton(page, 'Status No status').tap();
   await expect(page.getByRole('radio')).toHaveText(['Approved', 'Rejected']);
+});
+
+test('a long list of options is narrowed by typing', async ({
+  studio,
+  openApp,
+}) => {
+  const field = await studio.admin.post('/fields', {
+    workspaceId: studio.workspace.id,
+    name: 'Location',
+    type: 'select',
+    options: [...range(199).map(index => `Stage ${index}`), 'Zürich, old town'],
+  });
+  const { page, readCustom } = await openFieldsTab(
+    openApp,
+    studio,
+    studio.member,
+  );
+  await getButton(page, 'Location None').tap();
+  await getTextbox(page, 'Search').fill('town zurich');
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveCount(1);
+  await getRadio(page, 'Zürich, old town').tap();
+  await expect.poll(readCustom).toEqual({ [field.id]: field.optionIds.at(-1) });
 });

@@ -7,6 +7,7 @@ import { findVersion } from '../../../../domain/versions';
 import { useViewer } from '../../../shared/api/viewerContext';
 import { formatAge, formatAuthorName } from '../../../shared/format';
 import { useCurrentMinute } from '../../../shared/hooks/useCurrentMinute';
+import { useLimitedList } from '../../../shared/hooks/useLimitedList';
 import { SPACE } from '../../../shared/theme/metrics';
 import { Avatar } from '../../../shared/ui/Avatar';
 import { Icon } from '../../../shared/ui/Icon';
@@ -41,6 +42,9 @@ export function DecisionSummary({
   const { author } = useViewer();
   const now = useCurrentMinute();
   const decisions = useAssetDecisions(asset.projectId, asset.id);
+  const { visibleItems, moreButton } = useLimitedList(
+    sortNewestFirst(decisions),
+  );
   const [isOpen, setIsOpen] = useState(false);
   const currentDecisions = listCurrentDecisions(decisions, version.versionId);
 
@@ -119,7 +123,7 @@ export function DecisionSummary({
         title={t('decisions.title')}
         onClose={() => setIsOpen(false)}
       >
-        {sortNewestFirst(decisions).map(decision => (
+        {visibleItems.map(decision => (
           <Row
             key={decision.id}
             leading={<Avatar name={decision.authorName} />}
@@ -128,6 +132,7 @@ export function DecisionSummary({
             trailing={<DecisionIcon status={decision.status} size={20} />}
           />
         ))}
+        {moreButton}
       </Sheet>
     </>
   );

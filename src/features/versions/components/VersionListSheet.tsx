@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
 import { canRemoveVersion, listVersions } from '../../../../domain/versions';
 import { useViewer } from '../../../shared/api/viewerContext';
+import { useLimitedList } from '../../../shared/hooks/useLimitedList';
 import { SPACE } from '../../../shared/theme/metrics';
 import { Button } from '../../../shared/ui/Button';
 import { Sheet } from '../../../shared/ui/Sheet';
@@ -28,6 +29,7 @@ export function VersionListSheet({
   const removeVersion = useRemoveVersion(asset.projectId);
   const userId = useViewer().author.authorId;
   const permissions = usePermissions(asset.projectId);
+  const { visibleItems, moreButton } = useLimitedList(listVersions(asset));
 
   const closeBefore =
     (action: (version: Version) => unknown) => (version: Version) => {
@@ -52,7 +54,7 @@ export function VersionListSheet({
       }
     >
       <View style={styles.list}>
-        {listVersions(asset).map(version => (
+        {visibleItems.map(version => (
           <VersionRow
             key={version.versionId}
             asset={asset}
@@ -73,6 +75,7 @@ export function VersionListSheet({
             onRemove={closeBefore(removeVersion)}
           />
         ))}
+        {moreButton}
       </View>
     </Sheet>
   );

@@ -12,6 +12,7 @@ import type { Folder } from '../../../../../domain/schemas/folders';
 import { MEDIA_KINDS } from '../../../../../domain/schemas/media';
 import { listTagUsages } from '../../../../../domain/tagUsage';
 import { toNameKey } from '../../../../../domain/text';
+import { useLimitedList } from '../../../../shared/hooks/useLimitedList';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { Button } from '../../../../shared/ui/Button';
 import { Chip } from '../../../../shared/ui/Chip';
@@ -63,10 +64,12 @@ function useFolderTags({ projectId, id }: Folder): string[] {
 
 function FilterCriteria({ folder, filter, onChange }: Props): ReactNode {
   const { t } = useTranslation('browser');
-  const folderTags = useFolderTags(folder);
+  const { visibleItems: folderTags, moreButton } = useLimitedList(
+    useFolderTags(folder),
+  );
   const updateFilter = (changes: Partial<AssetFilter>): void =>
     onChange({ ...filter, ...changes });
-  // A chosen tag stays listed after its last use, so that it can be switched off.
+  // A chosen tag is always listed, so that it can be switched off.
   const tags = uniqBy([...folderTags, ...filter.tags], toNameKey);
   const chosenTagKeys = filter.tags.map(toNameKey);
 
@@ -120,6 +123,7 @@ function FilterCriteria({ folder, filter, onChange }: Props): ReactNode {
           }))}
         />
       )}
+      {moreButton}
     </>
   );
 }
