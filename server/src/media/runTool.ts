@@ -7,6 +7,9 @@ const LOGGED_STDERR_LENGTH = 1000;
 
 // Exit codes that say nothing about the input: not runnable, or ended by SIGINT, SIGKILL or SIGTERM.
 const EXTERNAL_EXIT_CODES = [126, 127, 130, 137, 143, 255];
+// Nor does a full disk, or a package that is missing during an install.
+const EXTERNAL_ERROR_PATTERN =
+  /No space left on device|MODULE_NOT_FOUND|Could not load the "sharp" module/;
 
 // Runs `nice -n "$@"` under the memory limit, and kills it when stdin closes. The kernel closes
 // stdin when the worker dies, so not even a SIGKILL of the worker leaves a transcode running.
@@ -76,7 +79,7 @@ export async function runTool(
   const isExternalFailure =
     exitCode === undefined ||
     EXTERNAL_EXIT_CODES.includes(exitCode) ||
-    stderr.includes('No space left on device');
+    EXTERNAL_ERROR_PATTERN.test(stderr);
   throw isExternalFailure
     ? new Error(message)
     : new PreviewError('unreadable', message);

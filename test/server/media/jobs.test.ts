@@ -162,6 +162,15 @@ test('a decoder is killed at its time limit', async () => {
   });
 });
 
+test('a missing package is not blamed on the file', async () => {
+  const error = await runTool(TOOL_CONTEXT, process.execPath, [
+    '-e',
+    'import("missing-decoder")',
+  ]).catch(cause => cause);
+  expect(error.message).toContain('missing-decoder');
+  expect(error).not.toHaveProperty('reason');
+});
+
 test.runIf(process.platform === 'linux')(
   'a decoder runs under the memory limit',
   async () => {
