@@ -119,6 +119,19 @@ test('an exact name is found among more matches than are ranked', async () => {
   expect(page.items[0].name).toBe('Shot.mov');
 });
 
+test("a folder's exact name is found among more matches than are ranked", async () => {
+  const { admin, project } = studio;
+  await server.db.execute(sql`
+    insert into folders (project_id, parent_id, path, name, name_key, search_key, revision, created_at)
+    select ${project.id}, ${project.rootFolderId}, array[${project.rootFolderId}::uuid], name, name, name, 1, now()
+    from (select 'day ' || generate_series(1, 600) || ' selects' as name) as names`);
+  await admin.post('/folders', {
+    parentId: project.rootFolderId,
+    name: 'Selects',
+  });
+  expect((await searchNames({ q: 'selects' }))[0]).toBe('Selects');
+});
+
 test('a reviewer finds nothing in a project they were not added to', async () => {
   const project = await studio.admin.post('/projects', {
     workspaceId: studio.workspace.id,

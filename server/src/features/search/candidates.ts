@@ -32,23 +32,56 @@ function matchAllWords(
   );
 }
 
+type CandidateRow = Omit<SearchCandidate, 'type'>;
+
+async function selectCandidates(
+  db: Database,
+  table: typeof assets | typeof folders,
+  words: string[],
+  {
+    isSearchable,
+    searchText,
+  }: { isSearchable: SQL | undefined; searchText: SQLWrapper },
+): Promise<CandidateRow[]> {
+  const columns = { id: table.id, searchKey: table.searchKey };
+  const rows = await db
+    .select(columns)
+    .from(table)
+    .where(and(isSearchable, matchAllWords(searchText, words)))
+    .limit(MAX_CANDIDATES);
+  if (rows.length < MAX_CANDIDATES) {
+    return rows;
+  }
+
+  // The cut-off is arbitrary, so the best-ranked names are fetched separately to survive it.
+  const orderedKey = sql`${table.searchKey} collate "C"`;
+  const prefixRows = await db
+    .select(columns)
+    .from(table)
+    .where(
+      and(
+        isSearchable,
+        like(orderedKey, `${escapeLikePattern(words.join(' '))}%`),
+      ),
+    )
+    .orderBy(orderedKey)
+    .limit(MAX_PREFIX_CANDIDATES);
+  return uniqBy([...rows, ...prefixRows], row => row.id);
+}
+
 export async function listFolderCandidates(
   db: Database,
   projectIds: string[],
   words: string[],
 ): Promise<SearchCandidate[]> {
-  const rows = await db
-    .select({ id: folders.id, searchKey: folders.searchKey })
-    .from(folders)
-    .where(
-      and(
-        matchAnyId(folders.projectId, projectIds),
-        not(folders.deleted),
-        isNotNull(folders.parentId),
-        matchAllWords(folders.searchKey, words),
-      ),
-    )
-    .limit(MAX_CANDIDATES);
+  const rows = await selectCandidates(db, folders, words, {
+    isSearchable: and(
+      matchAnyId(folders.projectId, projectIds),
+      not(folders.deleted),
+      isNotNull(folders.parentId),
+    ),
+    searchText: folders.searchKey,
+  });
   return rows.map(row => ({ type: 'folder', ...row }));
 }
 
@@ -57,40 +90,12 @@ export async function listAssetCandidates(
   projectIds: string[],
   words: string[],
 ): Promise<SearchCandidate[]> {
-  const columns = { id: assets.id, searchKey: assets.searchKey };
-  const isSearchable = and(
-    matchAnyId(assets.projectId, projectIds),
-    not(assets.deleted),
-  );
-  const rows = await db
-    .select(columns)
-    .from(assets)
-    .where(
-      and(
-        isSearchable,
-        matchAllWords(
-          sql`(${assets.searchKey} || ' ' || ${assets.fieldSearchKey})`,
-          words,
-        ),
-      ),
-    )
-    .limit(MAX_CANDIDATES);
-
-  // The cut-off is arbitrary, so the best-ranked names are fetched separately to survive it.
-  if (rows.length === MAX_CANDIDATES) {
-    const orderedKey = sql`${assets.searchKey} collate "C"`;
-    const prefixRows = await db
-      .select(columns)
-      .from(assets)
-      .where(
-        and(
-          isSearchable,
-          like(orderedKey, `${escapeLikePattern(words.join(' '))}%`),
-        ),
-      )
-      .orderBy(orderedKey)
-      .limit(MAX_PREFIX_CANDIDATES);
-    rows.push(...prefixRows);
-  }
-  return uniqBy(rows, row => row.id).map(row => ({ type: 'asset', ...row }));
+  const rows = await selectCandidates(db, assets, words, {
+    isSearchable: and(
+      matchAnyId(assets.projectId, projectIds),
+      not(assets.deleted),
+    ),
+    searchText: sql`(${assets.searchKey} || ' ' || ${assets.fieldSearchKey})`,
+  });
+  return rows.map(row => ({ type: 'asset', ...row }));
 }
