@@ -206,6 +206,13 @@ describe('the page', () => {
     expect((await studio.admin.get(`/shares/${share.id}`)).viewCount).toBe(0);
   });
 
+  test('is served with a trailing slash too', async () => {
+    const { token } = await createShare(studio, [clip]);
+    expect(String(await server.anonymous.get(`/s/${token}/`))).toContain(
+      '<h1>Round 1</h1>',
+    );
+  });
+
   test('keeps a title as text', async () => {
     const { html } = await fetchPage(
       await createShare(studio, [clip], { title: '"><b>$& more' }),

@@ -51,7 +51,7 @@ export function createStaticPages(root: string): Hono<HttpEnvironment> {
       serveBundleFile,
       serveStatic({ root, path: 'index.html' }),
     )
-    .get('/s/:token', setPageHeaders, async context => {
+    .on('GET', ['/s/:token', '/s/:token/'], setPageHeaders, async context => {
       const template = await readFile(join(root, 'share.html'), 'utf8');
       const token = context.req.param('token');
       return context.html(
