@@ -3,6 +3,7 @@ import { PHONE, TABLET } from '../../support/chromium';
 import { listComments } from '../../support/comments';
 import { createClip, createStill } from '../../support/mediaFixtures';
 import { seedAsset } from '../../support/studio';
+import { getMemberId } from '../../support/teamSteps';
 import { getPointIn } from '../../support/touch';
 import { closeSheet } from '../support/browserSteps';
 import { expect, test } from '../support/fixtures';
@@ -201,6 +202,20 @@ test('assets with no preview', async ({ studio, openApp }) => {
     });
     await expect(stage.getByText('This asset is no longer here')).toBeVisible();
   });
+});
+
+test('the Player says so when access to the project is lost', async ({
+  studio,
+  openApp,
+}) => {
+  const { admin, reviewer, project } = studio;
+  const page = await openApp(reviewer, getPlayerPath(await seedAsset(studio)));
+  const stage = page.getByTestId('stage');
+  await expect(stage).toBeVisible();
+  await admin.delete(
+    `/projects/${project.id}/reviewers/${await getMemberId(studio, reviewer)}`,
+  );
+  await expect(stage.getByText('This asset is no longer here')).toBeVisible();
 });
 
 test('a linked comment opens its own version', async ({ studio, openApp }) => {

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAsset } from '../../../sync/recordHooks';
-import { selectProjectState } from '../../../sync/selectors';
-import { useSyncState } from '../../../sync/syncContext';
+import { usePermissions } from '../../../sync/overviewHooks';
+import { useAsset, useProjectLoad } from '../../../sync/recordHooks';
 import { CommentOverlay } from '../../comments/components/CommentOverlay';
 import {
   Stage,
@@ -28,9 +27,9 @@ export function PlayerStage({ bottomInset, ...props }: Props): ReactNode {
   const { projectId, assetIds, index, exportAction } = player;
   const previousAsset = useAsset(projectId, assetIds[index - 1]);
   const nextAsset = useAsset(projectId, assetIds[index + 1]);
-  const isProjectComplete = useSyncState(
-    state => selectProjectState(state, projectId).isComplete,
-  );
+  const { isComplete } = useProjectLoad(projectId);
+  const hasAccess = usePermissions(projectId).includes('view');
+  const isLoading = hasAccess && !isComplete;
 
   const pages = [previousAsset, player.asset, nextAsset].flatMap(
     (asset, offset) => {
@@ -64,14 +63,14 @@ export function PlayerStage({ bottomInset, ...props }: Props): ReactNode {
         renderOverlay={renderOverlay}
         exportAction={exportAction}
         missingContent={
-          isProjectComplete ? (
+          isLoading ? (
+            <StageNotice title={t('common:loading')} />
+          ) : (
             <StageNotice
               icon="hide-image-outline"
               title={t('missing.title')}
               message={t('missing.message')}
             />
-          ) : (
-            <StageNotice title={t('common:loading')} />
           )
         }
       />
