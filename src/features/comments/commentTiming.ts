@@ -6,6 +6,7 @@ import type { Thread, ThreadEntry } from './threads';
 const POINT_DURATION_MS = 3000;
 // Applies where a frame number is unknown, as for audio.
 const SAME_TIME_TOLERANCE_MS = 100;
+export const MAX_MARKS_ON_SCREEN = 200;
 
 export function isAtTime(state: PlayheadState, time: ClipTime): boolean {
   return state.frame !== null && time.frame !== null
@@ -44,15 +45,21 @@ function isOnScreen(comment: Comment, state: PlayheadState): boolean {
   );
 }
 
-/** The entries whose pin or drawing may show. A resolved thread shows only while selected. */
+/** The entries whose pin or drawing may show: the selected one, and the last of the unresolved ones. */
 export function listEntriesOnScreen(
   entries: ThreadEntry[],
   state: PlayheadState,
   selectedCommentId: string | null,
 ): ThreadEntry[] {
-  return entries.filter(
-    ({ comment, thread }) =>
-      (!thread.root.resolved || comment.id === selectedCommentId) &&
-      isOnScreen(comment, state),
+  const isSelected = ({ comment }: ThreadEntry): boolean =>
+    comment.id === selectedCommentId;
+  const candidates = entries.filter(
+    entry =>
+      (!entry.thread.root.resolved || isSelected(entry)) &&
+      isOnScreen(entry.comment, state),
+  );
+  const firstShownIndex = candidates.length - MAX_MARKS_ON_SCREEN;
+  return candidates.filter(
+    (entry, index) => index >= firstShownIndex || isSelected(entry),
   );
 }

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import {
   findCurrentThread,
   listEntriesOnScreen,
+  MAX_MARKS_ON_SCREEN,
 } from '../../../src/features/comments/commentTiming';
 import {
   buildThreads,
@@ -100,4 +101,22 @@ describe('marks on screen', () => {
       ),
     ).toEqual(expectedIds);
   });
+});
+
+test('a picture with too many pins shows the newest and the selected one', () => {
+  const pins = Array.from({ length: MAX_MARKS_ON_SCREEN + 2 }, (_, index) => ({
+    ...COMMENTS[0],
+    id: `pin ${index}`,
+    anchor: PIN,
+  }));
+  const state = { frame: null, isPlaying: false, positionMs: 0 };
+  const entries = listEntriesOnScreen(
+    flattenThreads(buildThreads(pins)),
+    state,
+    'pin 0',
+  );
+  expect(entries.map(({ comment }) => comment)).toEqual([
+    pins[0],
+    ...pins.slice(2),
+  ]);
 });
