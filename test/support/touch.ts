@@ -21,8 +21,6 @@ export async function getPointIn(
   };
 }
 
-export type Touchscreen = Awaited<ReturnType<typeof createTouchscreen>>;
-
 /** Real touch input, with any number of fingers, through the DevTools protocol. */
 export async function createTouchscreen(page: Page) {
   const session = await page.context().newCDPSession(page);

@@ -1,15 +1,12 @@
 import { openDB, unwrap, type DBSchema } from 'idb';
-import type {
-  RecordStore,
-  StoredRecord,
+import {
+  buildPrimaryKey,
+  type RecordStore,
+  type StoredRecord,
 } from '../../shared/device/recordStore';
 
 interface RecordDatabase extends DBSchema {
   records: { key: string; value: StoredRecord };
-}
-
-function buildPrimaryKey(scope: string, key: string): string {
-  return `${scope}\n${key}`;
 }
 
 function createPrefixRange(prefix: string): IDBKeyRange {

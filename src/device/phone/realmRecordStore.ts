@@ -1,7 +1,8 @@
 import Realm from 'realm';
-import type {
-  RecordStore,
-  StoredRecord,
+import {
+  buildPrimaryKey,
+  type RecordStore,
+  type StoredRecord,
 } from '../../shared/device/recordStore';
 
 const OBJECT_TYPE = 'StoredRecord';
@@ -23,10 +24,6 @@ export const REALM_SCHEMA: Realm.ObjectSchema[] = [
     },
   },
 ];
-
-function buildPrimaryKey(scope: string, key: string): string {
-  return `${scope}\n${key}`;
-}
 
 export function createRealmRecordStore(realm: Realm): RecordStore {
   const queryRecords = (

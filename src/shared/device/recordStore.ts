@@ -21,3 +21,7 @@ export interface RecordStore {
   /** Empties every scope that starts with `prefix`. */
   clearScopes(prefix: string): Promise<void>;
 }
+
+export function buildPrimaryKey(scope: string, key: string): string {
+  return `${scope}\n${key}`;
+}
