@@ -1,8 +1,16 @@
-/** The page that opens an asset, at a comment's frame if `commentId` is given. */
+interface AssetTarget {
+  projectId: string;
+  assetId: string;
+  commentId?: string | null;
+  versionId?: string;
+}
+
+/** The page that opens an asset: at a comment's frame if `commentId` is given, or else on `versionId`. */
 export function buildAssetLink(
   serverUrl: string,
-  target: { projectId: string; assetId: string; commentId?: string | null },
+  { projectId, assetId, commentId, versionId }: AssetTarget,
 ): string {
-  const query = target.commentId ? `?commentId=${target.commentId}` : '';
-  return `${serverUrl}/app/projects/${target.projectId}/assets/${target.assetId}${query}`;
+  const versionQuery = versionId ? `?versionId=${versionId}` : '';
+  const query = commentId ? `?commentId=${commentId}` : versionQuery;
+  return `${serverUrl}/app/projects/${projectId}/assets/${assetId}${query}`;
 }

@@ -48,6 +48,10 @@ export const notificationSchema = authorSchema
     assetIds: z.array(idSchema),
     /** The asset's name or the viewed share's title; null once it is purged. */
     targetName: z.string().nullable(),
+    /** The version that a decision is on, unless it is the asset's newest. */
+    olderVersion: z
+      .object({ versionId: idSchema, versionNumber: z.int() })
+      .nullable(),
     kind: z.enum(MEDIA_KINDS).nullable(),
     thumbKey: z.string().nullable(),
     deletedTarget: z.enum(['asset', 'comment']).nullable(),

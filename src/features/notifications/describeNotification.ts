@@ -5,19 +5,30 @@ import { formatAuthorName } from '../../shared/format';
 
 const t = i18n.getFixedT(null, 'notifications');
 
+function describeTarget({
+  action,
+  count,
+  targetName,
+  olderVersion,
+}: Notification): string {
+  if (count > 1 && action !== 'share_view') {
+    return t('fileCount', { count });
+  }
+  const name = targetName ?? t('purgedFile');
+  return olderVersion
+    ? t('olderVersion', { number: olderVersion.versionNumber, name })
+    : name;
+}
+
 /** The two parts of a sentence such as "Mika Kim approved Hero.mp4". */
 export function describeNotification(notification: Notification): {
   author: string;
   predicate: string;
 } {
-  const { authorName, action, count, targetName } = notification;
-  const target =
-    count > 1 && action !== 'share_view'
-      ? t('fileCount', { count })
-      : (targetName ?? t('purgedFile'));
+  const { authorName, action } = notification;
   return {
     author: authorName ? formatAuthorName(notification) : t('someone'),
-    predicate: t(`actions.${action}`, { target }),
+    predicate: t(`actions.${action}`, { target: describeTarget(notification) }),
   };
 }
 

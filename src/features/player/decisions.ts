@@ -7,7 +7,7 @@ export function sortNewestFirst<Item extends Decision>(
   return orderBy(decisions, ['createdAt'], ['desc']);
 }
 
-/** Each person's latest decision on a version, newest first. Deleted accounts count one by one. */
+/** Each person's latest decision on a version, newest first. */
 export function listCurrentDecisions<Item extends Decision>(
   decisions: Item[],
   versionId: string,
@@ -16,7 +16,7 @@ export function listCurrentDecisions<Item extends Decision>(
     sortNewestFirst(
       decisions.filter(decision => decision.versionId === versionId),
     ),
-    ({ authorId, id }) => authorId ?? id,
+    decision => decision.authorId,
   );
 }
 

@@ -7,6 +7,7 @@ export const notifications = {
   someone: 'Someone',
   fileCount: '{{count, number}} files',
   purgedFile: 'a file',
+  olderVersion: 'v{{number}} of {{name}}',
   viewCount: '{{count, number}} views',
   actions: {
     comment: 'commented on {{target}}',

@@ -2,8 +2,14 @@ import type { Page } from '@playwright/test';
 import { uploadFile, waitForProcessing } from '../../../dev/uploadFile';
 import { postComment } from '../../support/comments';
 import { createClip } from '../../support/mediaFixtures';
-import { seedAsset, type Studio, type TestUser } from '../../support/studio';
+import {
+  seedAsset,
+  seedVisitor,
+  type Studio,
+  type TestUser,
+} from '../../support/studio';
 import { deleteAsset, setStatus } from '../../support/teamSteps';
+import { seedVersion } from '../../support/versions';
 import { getButton, getHeading } from '../support/browserSteps';
 import { expect, test, type OpenApp } from '../support/fixtures';
 import { recordTexts, recordToasts } from '../support/transientTexts';
@@ -154,4 +160,17 @@ test('a switch that cannot be saved moves back, and says why', async ({
     .poll(listToasts)
     .toContainEqual(expect.stringContaining("Can't reach the server"));
   await expect(muteSwitch).toBeChecked();
+});
+
+test('an approval of an older version opens that version', async ({
+  studio,
+  openApp,
+}) => {
+  const clip = await seedAsset(studio);
+  const guest = await seedVisitor(studio, [clip]);
+  await seedVersion(studio, clip);
+  await setStatus(guest, clip.id, 'approved');
+  const page = await openApp(studio.admin, '/app/inbox');
+  await getButton(page, /^Unread.*approved v1 of Clip\.mp4/).tap();
+  await expect(getButton(page, 'Versions, showing v1')).toBeVisible();
 });

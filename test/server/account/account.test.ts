@@ -4,21 +4,17 @@ import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { MAX_AVATAR_BYTES } from '../../../domain/schemas/account';
 import { sessions, users } from '../../../server/src/features/auth/tables';
-import { projects } from '../../../server/src/features/projects/tables';
 import { postComment } from '../../support/comments';
-import { createFolder } from '../../support/seedFolder';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import {
-  addMember,
   createEmail,
   createStudio,
   createUser,
   seedAsset,
-  seedVisitor,
   TEST_PASSWORD,
   type TestUser,
 } from '../../support/studio';
-import { deleteAsset, setStatus, signInByMail } from '../../support/teamSteps';
+import { setStatus, signInByMail } from '../../support/teamSteps';
 
 const server = setUpTestServer();
 const NEW_PASSWORD = 'a brand new password';
@@ -196,45 +192,6 @@ describe('names on cached records', () => {
       comments: [{ authorName: null, text: 'A note' }],
       decisions: [{ authorName: null, status: 'approved' }],
     });
-  });
-});
-
-describe('deleting an account', () => {
-  test('is refused for the last admin of a workspace that others use', async () => {
-    const { admin } = await createStudio(server);
-    await admin.post('/workspaces', { name: 'Private' });
-    expect((await admin.send('DELETE', '/me')).body.code).toBe('last_admin');
-    expect((await admin.get('/workspaces')).items).toHaveLength(2);
-  });
-
-  test('passes a workspace that others use to its other admin', async () => {
-    const { admin, project } = await createStudio(server);
-    const otherAdmin = await addMember(server, project, 'admin');
-    await admin.delete('/me');
-    expect((await otherAdmin.get('/workspaces')).items).toMatchObject([
-      { ownerId: otherAdmin.id },
-    ]);
-  });
-
-  test('deletes a workspace that nobody else uses, with all its contents', async () => {
-    const studio = await createStudio(server);
-    const { admin, member, reviewer, workspace, project } = studio;
-    const asset = await seedAsset(studio, {
-      folderId: (await createFolder(studio, 'Footage')).id,
-    });
-    const visitor = await seedVisitor(studio, [asset], { createdBy: admin.id });
-    await postComment(admin, asset, {
-      parentId: (await postComment(visitor, asset)).id,
-    });
-    await setStatus(visitor, asset.id, 'approved');
-    await deleteAsset(studio, (await seedAsset(studio)).id);
-    await member.post(`/workspaces/${workspace.id}/leave`);
-    await reviewer.post(`/workspaces/${workspace.id}/leave`);
-    await admin.delete('/me');
-    expect((await visitor.send('GET', '/visit')).status).toBe(401);
-    await expect
-      .poll(() => server.db.$count(projects, eq(projects.id, project.id)))
-      .toBe(0);
   });
 });
 

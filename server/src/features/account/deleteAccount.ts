@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
 import { matchAnyId, type Executor } from '../../platform/database';
@@ -5,7 +6,9 @@ import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
 import { users } from '../auth/tables';
 import { lockUserRow } from '../auth/users';
+import { decisions } from '../decisions/tables';
 import { ensureAdminsRemain } from '../members/writeMembers';
+import { ENDED_GATE_VERSION, shareVisits } from '../shares/tables';
 import { announceToWorkspaces } from '../sync/announcements';
 import { deleteWorkspaces } from '../workspaces/deleteWorkspaces';
 import { lockWorkspaces } from '../workspaces/lockWorkspaces';
@@ -14,13 +17,33 @@ import { members } from '../workspaces/tables';
 import { enqueueAuthorRestamps } from './authoredRecords';
 import { enqueueAvatarDeletion } from './avatarJobs';
 
+async function lockUserWorkspaces(
+  tx: Executor,
+  userId: string,
+): Promise<string[]> {
+  const workspaceIds = (await listWorkspaces(tx, userId)).map(({ id }) => id);
+  await lockWorkspaces(tx, workspaceIds);
+  return workspaceIds;
+}
+
+/** Keeps the verdicts and view counts that the user contributed to as they are. */
+async function anonymizeReviews(tx: Executor, userId: string): Promise<void> {
+  await tx
+    .update(decisions)
+    .set({ formerAuthorId: randomUUID() })
+    .where(eq(decisions.authorUserId, userId));
+  await tx
+    .update(shareVisits)
+    .set({ userId: null, gateVersion: ENDED_GATE_VERSION })
+    .where(eq(shareVisits.userId, userId));
+}
+
 async function leaveOrDeleteWorkspaces(
   tx: Executor,
   userId: string,
   now: Date,
 ): Promise<void> {
-  const workspaceIds = (await listWorkspaces(tx, userId)).map(({ id }) => id);
-  await lockWorkspaces(tx, workspaceIds);
+  const workspaceIds = await lockUserWorkspaces(tx, userId);
   await tx.delete(members).where(eq(members.userId, userId));
   const workspacesInUse = await tx
     .selectDistinct({ id: members.workspaceId })
@@ -46,8 +69,11 @@ export function deleteAccount(
   { userId }: UserViewer,
 ): Promise<void> {
   return db.transaction(async tx => {
+    // Workspaces are locked first: a transaction that holds one may need the user's row to make them its owner.
+    await lockUserWorkspaces(tx, userId);
     const user = await lockUserRow(tx, userId);
     await leaveOrDeleteWorkspaces(tx, userId, clock.now());
+    await anonymizeReviews(tx, userId);
     await enqueueAuthorRestamps(tx, userId, 'deleted');
     await enqueueAvatarDeletion(tx, user?.avatarId);
     await tx.delete(users).where(eq(users.id, userId));

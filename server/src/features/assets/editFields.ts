@@ -12,7 +12,6 @@ import {
   TOO_MANY_TAGS_MESSAGE,
   type EditFieldsRequest,
   type FieldPatch,
-  type Status,
 } from '../../../../domain/schemas/assets';
 import type { ErrorBody, ItemResult } from '../../../../domain/schemas/common';
 import {
@@ -21,7 +20,6 @@ import {
 } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type { Viewer } from '../access/viewer';
-import { insertDecisions } from '../decisions/insertDecisions';
 import type { DecisionRow } from '../decisions/tables';
 import {
   listOwnLatestDecisions,
@@ -29,10 +27,10 @@ import {
 } from '../decisions/withdrawDecisions';
 import { assertValidCustomValues } from '../fields/customValues';
 import { listFieldRows } from '../fields/records';
-import { recordActivity } from '../notifications/activity';
 import { isRepeatedEdit, resolveEditTime } from '../sync/queuedEdits';
 import { writeProjectAs, type AuthorizedWrite } from '../sync/writeProject';
 import { loadTargets, saveAssets, type EditableAsset } from './editableAssets';
+import { recordStatusChange } from './recordStatusChange';
 
 const UNDO_REFUSAL: ErrorBody = {
   code: 'forbidden',
@@ -86,30 +84,6 @@ function mergeReviewerUndo(
   const isLatestWrite =
     asset.fieldTimes.status === decision.createdAt.getTime();
   return isLatestWrite ? mergeEdit(asset, patch, editTime) : asset;
-}
-
-async function recordStatusChange(
-  write: AuthorizedWrite,
-  editedAssets: EditableAsset[],
-  status: Status,
-  editTime: Date,
-): Promise<void> {
-  if (isDecisionStatus(status)) {
-    await insertDecisions(write, editedAssets, status, editTime);
-  }
-  const assetIds = editedAssets
-    .filter(
-      asset =>
-        asset.status !== asset.previousStatus || isDecisionStatus(status),
-    )
-    .map(asset => asset.assetId);
-  if (assetIds.length > 0) {
-    await recordActivity(write, write.access.viewer, {
-      type: 'status',
-      assetIds,
-      status,
-    });
-  }
 }
 
 async function applyEdit(

@@ -12,6 +12,7 @@ export interface EditableAsset extends AssetFields {
   assetId: string;
   /** The version that the edit names. */
   versionId: string;
+  versionNumber: number;
   isNewestVersion: boolean;
   /** The Status before the edit. */
   previousStatus: Status;
@@ -29,6 +30,7 @@ export async function loadTargets(
     .select({
       assetId: assets.id,
       versionId: versions.id,
+      versionNumber: versions.number,
       isNewestVersion: sql<boolean>`${versions.id} = ${assets.versionId}`,
       status: assets.status,
       previousStatus: assets.status,

@@ -1,4 +1,4 @@
-import { and, not, type SQL } from 'drizzle-orm';
+import { and, not, sql, type SQL } from 'drizzle-orm';
 import type { Decision } from '../../../../domain/schemas/assets';
 import type { Executor } from '../../platform/database';
 import { selectAuthor } from '../access/authors';
@@ -6,6 +6,9 @@ import type { ProjectAccess } from '../access/projectAccess';
 import { matchVisibleDecisions } from '../access/rowFilters';
 import { matchLiveVersionId } from '../assets/records';
 import { decisions } from './tables';
+
+/** Never null, so that only each person's latest decision counts, also once their account is deleted. */
+export const DECISION_AUTHOR_ID = sql<string>`coalesce(${selectAuthor(decisions).authorId}, ${decisions.formerAuthorId}, ${decisions.id})`;
 
 export async function listDecisionRecords(
   executor: Executor,
@@ -21,6 +24,7 @@ export async function listDecisionRecords(
       status: decisions.status,
       createdAt: decisions.createdAt,
       ...selectAuthor(decisions),
+      authorId: DECISION_AUTHOR_ID,
     })
     .from(decisions)
     .where(

@@ -17,6 +17,8 @@ export const decisions = pgTable(
     projectId: createProjectIdColumn(),
     ...createVersionReferenceColumns(),
     ...createAuthorColumns(),
+    /** A random id that the decisions of one deleted account have in common. */
+    formerAuthorId: uuid(),
     shareId: uuid().references(() => shares.id),
     status: text({ enum: ['approved', 'rejected'] }).notNull(),
     /** The asset's Status before the decision: the only one that a reviewer's Undo may set. */

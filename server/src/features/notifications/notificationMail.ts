@@ -35,20 +35,24 @@ const DIGEST_NOUNS: Record<NotificationType, string> = {
   share_view: 'share views',
 };
 
-function describeNotification({
-  authorName,
-  authorIsGuest,
+function describeTarget({
   action,
   count,
   targetName,
+  olderVersion,
 }: Notification): string {
+  if (count > 1 && action !== 'share_view') {
+    return `${count.toLocaleString('en')} files`;
+  }
+  const name = targetName ?? 'a file';
+  return olderVersion ? `v${olderVersion.versionNumber} of ${name}` : name;
+}
+
+function describeNotification(notification: Notification): string {
+  const { authorName, authorIsGuest, action } = notification;
   const author =
     authorName && authorIsGuest ? `${authorName} (guest)` : authorName;
-  const target =
-    count > 1 && action !== 'share_view'
-      ? `${count.toLocaleString('en')} files`
-      : targetName;
-  return `${author || 'Someone'} ${PREDICATES[action](target ?? 'a file')}`;
+  return `${author || 'Someone'} ${PREDICATES[action](describeTarget(notification))}`;
 }
 
 function buildTargetLink(
@@ -72,7 +76,11 @@ function buildTargetLink(
           assetId,
           commentId: commentId ?? undefined,
         })
-      : buildAssetLink(publicUrl, { ...notification, assetId }),
+      : buildAssetLink(publicUrl, {
+          ...notification,
+          assetId,
+          versionId: notification.olderVersion?.versionId,
+        }),
   };
 }
 

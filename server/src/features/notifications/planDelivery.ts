@@ -24,7 +24,12 @@ export type Recipient = Pick<
 export interface DeliveryPlan {
   recipients: Recipient[];
   content: Pick<NotificationRow, 'action' | 'assetIds' | 'count'> &
-    Partial<Pick<NotificationRow, 'commentId' | 'shareId'>>;
+    Partial<
+      Pick<
+        NotificationRow,
+        'commentId' | 'shareId' | 'versionId' | 'versionNumber'
+      >
+    >;
   /** The activity merges into a notification with this key that grew after `sinceMs`. */
   batch?: { key: string; sinceMs: number };
 }
@@ -129,7 +134,7 @@ async function planUpload(
 /** The app splits a large selection into several requests, which merge again here. */
 function planStatusChange(
   context: PlanContext,
-  { assetIds, status }: ActivityOf<'status'>,
+  { assetIds, status, versionId, versionNumber }: ActivityOf<'status'>,
 ): DeliveryPlan {
   const { authorUserId, authorVisitId, createdAt } = context;
   const batch = {
@@ -138,7 +143,13 @@ function planStatusChange(
   };
   return {
     recipients: listMemberRecipients(context, 'status', 'view'),
-    content: { action: status, assetIds, count: assetIds.length },
+    content: {
+      action: status,
+      assetIds,
+      count: assetIds.length,
+      versionId,
+      versionNumber,
+    },
     batch: assetIds.length > 1 ? batch : undefined,
   };
 }

@@ -32,6 +32,7 @@ function selectRows(
         string[]
       >`array(${selectAssetIds(sql`not listed.deleted`)})::text[]`,
       assetName: assets.name,
+      newestVersionId: assets.versionId,
       versionDeletedAt: versions.deletedAt,
       kind: media.kind,
       thumbKey: media.thumbKey,
@@ -56,7 +57,7 @@ function selectRows(
       versions,
       eq(
         versions.id,
-        sql`coalesce(${comments.versionId}, ${assets.versionId})`,
+        sql`coalesce(${comments.versionId}, ${notifications.versionId}, ${assets.versionId})`,
       ),
     )
     .leftJoin(media, eq(media.id, versions.mediaId))
@@ -79,6 +80,15 @@ function findDeletedTarget({
   const isCommentLive =
     comment && hasContent(comment) && !comment.deleted && !versionDeletedAt;
   return row.commentId && !isCommentLive ? 'comment' : null;
+}
+
+function findOlderVersion({
+  row: { versionId, versionNumber },
+  newestVersionId,
+}: JoinedRow): Notification['olderVersion'] {
+  return versionId && versionNumber && versionId !== newestVersionId
+    ? { versionId, versionNumber }
+    : null;
 }
 
 function toExcerpt(text: string): string {
@@ -114,9 +124,13 @@ function toNotificationRecord(joinedRow: JoinedRow): Notification {
     assetId: liveAssetIds[0] ?? null,
     assetIds: liveAssetIds,
     targetName: row.type === 'share_view' ? (share?.title ?? null) : assetName,
+    olderVersion: findOlderVersion(joinedRow),
     kind,
     // A session's media grant does not cover a share's media.
-    thumbKey: deletedTarget || visitedShare ? null : thumbKey,
+    thumbKey:
+      deletedTarget || joinedRow.versionDeletedAt || visitedShare
+        ? null
+        : thumbKey,
     deletedTarget,
     commentId: row.commentId,
     excerpt: comment?.text ? toExcerpt(comment.text) : null,

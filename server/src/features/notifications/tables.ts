@@ -62,6 +62,9 @@ export const notifications = pgTable(
     authorUserId: uuid(),
     authorVisitId: uuid(),
     assetIds: uuid().array().notNull(),
+    /** The version of a decision on one asset. */
+    versionId: uuid(),
+    versionNumber: integer(),
     commentId: uuid(),
     shareId: uuid(),
     /** Equal for activity that may merge into one notification. */

@@ -7,6 +7,7 @@ import { selectAuthor } from '../access/authors';
 import { matchLiveVersionId } from '../assets/records';
 import { users } from '../auth/tables';
 import { comments } from '../comments/tables';
+import { DECISION_AUTHOR_ID } from '../decisions/records';
 import { decisions } from '../decisions/tables';
 import { shareAssets, shareVisits, type ShareRow } from './tables';
 
@@ -24,13 +25,8 @@ export function listCurrentDecisions(
   shareIds: string[],
 ): Promise<CurrentDecision[]> {
   const { shareId, assetId, status } = decisions;
-  const { authorId } = selectAuthor(decisions);
-  // The decisions of deleted accounts count one by one.
-  const groupColumns = [
-    shareId,
-    assetId,
-    sql`coalesce(${authorId}, ${decisions.id})`,
-  ];
+  const authorId = DECISION_AUTHOR_ID;
+  const groupColumns = [shareId, assetId, authorId];
   return executor
     .selectDistinctOn(groupColumns, { shareId, assetId, authorId, status })
     .from(decisions)

@@ -67,6 +67,9 @@ export const shareAssets = pgTable(
   ],
 );
 
+/** No share has this `gateVersion`, so a visit that has it has ended. */
+export const ENDED_GATE_VERSION = 0;
+
 /** One recipient who has passed a share's gate. */
 export const shareVisits = pgTable(
   'share_visits',

@@ -30,6 +30,7 @@ export function useOpenNotification(): NotificationOpener {
       projectId,
       assetId,
       assetIds,
+      olderVersion,
       commentId,
       shareId,
       shareToken,
@@ -56,6 +57,7 @@ export function useOpenNotification(): NotificationOpener {
         projectId,
         assetId,
         ...commentParams,
+        ...(olderVersion && { versionId: olderVersion.versionId }),
         ...(assetIds.length > 1 && { assetListId: storeAssetList(assetIds) }),
       };
       navigation.navigate('Home', { screen: 'Player', params }, { pop: true });
