@@ -19,6 +19,7 @@ export const MAX_COMMENT_LENGTH = 10_000;
 export const MAX_ATTACHMENTS = 5;
 export const MAX_ATTACHMENT_BYTES = 25 * MEBIBYTE;
 export const MAX_DRAWING_POINTS = 20_000;
+export const MAX_EXPORTED_COMMENTS = 50_000;
 
 export const MAX_SHARE_ASSETS = 1000;
 

@@ -23,6 +23,8 @@ const MAX_INVITEES = 200;
 const MIN_PASSCODE_LENGTH = 4;
 const MAX_PASSCODE_LENGTH = 100;
 
+export const SHARE_PAGE_SIZE = 200;
+
 export const SHARE_THEMES = ['light', 'dark'] as const;
 export const SHARE_LAYOUTS = ['grid', 'reel'] as const;
 export const SHARE_VISIBILITIES = ['public', 'invite'] as const;
@@ -107,6 +109,8 @@ const optionalSettingsShape = {
 
 export const createShareRequestSchema = z.strictObject({
   ...optionalSettingsShape,
+  /** Chosen by the caller. Repeating it updates that share, so a retry creates no second link. */
+  id: idSchema.optional(),
   projectId: idSchema,
   assetIds: shareSettingsSchema.shape.assetIds,
   title: shareSettingsSchema.shape.title,
@@ -146,6 +150,12 @@ export const sharesQuerySchema = pageQuerySchema.extend({
    * page's last share, which may have expired or been revoked since.
    */
   fromState: z.enum(SHARE_STATES).optional(),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(SHARE_PAGE_SIZE)
+    .default(SHARE_PAGE_SIZE),
 });
 export type SharesQuery = z.infer<typeof sharesQuerySchema>;
 

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { uploadFile } from '../../../dev/uploadFile';
-import { SHARE_PAGE_SIZE } from '../../../server/src/features/shares/shareRows';
+import { SHARE_PAGE_SIZE } from '../../../domain/schemas/shares';
 import {
   createShare,
   openNamedVisit,
@@ -180,6 +180,32 @@ test('a share started in the Player holds its asset, and asks before it is disca
   await getButton('Back').tap();
   await tapInDialog('Discard');
   await expect(page.getByTestId('stage')).toBeVisible();
+});
+
+test('retrying Create link after a lost reply makes one share', async ({
+  studio,
+  openApp,
+}) => {
+  const page = await openApp(
+    studio.admin,
+    getPlayerPath(await seedAsset(studio)),
+  );
+  const { getButton, getField } = controlShare(page);
+  await page.route(
+    `${studio.server.url}/shares`,
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await getButton('Share').tap();
+  await getField('Title').fill('Round 1');
+  await getButton('Create link').tap();
+  await expect(page.getByRole('alert').last()).toBeVisible();
+  await getButton('Create link').tap();
+  await expect(getButton('Copy link')).toBeVisible();
+  expect((await studio.admin.get('/shares')).items).toHaveLength(1);
 });
 
 test("a new share returns to the Player that another share's page opened", async ({

@@ -1,9 +1,15 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, test } from 'vitest';
+import {
+  MAX_COMMENT_LENGTH,
+  MAX_EXPORTED_COMMENTS,
+} from '../../../domain/limits';
+import { SHARE_PAGE_SIZE } from '../../../domain/schemas/shares';
 import { COMMENT_PAGE_SIZE } from '../../../server/src/features/comments/readComments';
+import { comments } from '../../../server/src/features/comments/tables';
 import { MAX_LISTED_VISITS } from '../../../server/src/features/shares/recipients';
-import { SHARE_PAGE_SIZE } from '../../../server/src/features/shares/shareRows';
+import { MAX_PAGE_BYTES } from '../../../server/src/platform/pagination';
 import { seedComments } from '../../support/comments';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import { seedShares } from '../../support/shareSteps';
@@ -40,6 +46,48 @@ test('the pages of comments hold each comment once', async () => {
       .map(({ id }) => id)
       .sort(),
   ).toEqual(ids.sort());
+});
+
+describe('a page ends early at its size limit', () => {
+  const fittingCount = MAX_PAGE_BYTES / MAX_COMMENT_LENGTH;
+
+  beforeEach(async () => {
+    await seedComments(studio, asset, fittingCount + 1);
+    await server.db
+      .update(comments)
+      .set({ text: 'n'.repeat(MAX_COMMENT_LENGTH) })
+      .where(eq(comments.assetId, asset.id));
+  });
+
+  test("for an asset's comments", async () => {
+    const pages = await readPages(`/assets/${asset.id}/comments`);
+    expect(pages.map(page => page.length)).toEqual([fittingCount, 1]);
+  });
+
+  test("for a project's changes", async () => {
+    const path = `/projects/${studio.project.id}/changes`;
+    const firstPage = await studio.admin.get(path);
+    const secondPage = await studio.admin.get(
+      `${path}?cursor=${firstPage.cursor}`,
+    );
+    expect([firstPage, secondPage]).toMatchObject([
+      { comments: { length: fittingCount }, hasMore: true },
+      { comments: { length: 1 }, hasMore: false },
+    ]);
+  });
+});
+
+test('an export of too many comments is refused before it gets a link', async () => {
+  await seedComments(studio, asset, 1);
+  await server.db.execute(sql`
+    insert into comments (id, project_id, asset_id, version_id, audience, text, revision, created_at)
+    select gen_random_uuid(), project_id, asset_id, version_id, audience, text, revision, created_at
+    from comments, generate_series(1, ${MAX_EXPORTED_COMMENTS}::int) where asset_id = ${asset.id}`);
+  await expect(
+    studio.admin.post(`/projects/${studio.project.id}/notes-link`, {
+      items: [{ type: 'asset', id: asset.id }],
+    }),
+  ).rejects.toThrow('An export can have up to 50,000 comments.');
 });
 
 test.each(['/shares', '/received-shares'])(

@@ -4,6 +4,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { uploadFile } from '../../../dev/uploadFile';
 import { shareDetailsSchema } from '../../../domain/schemas/shares';
 import { shares } from '../../../server/src/features/shares/tables';
+import { createItemClient } from '../../support/itemSteps';
 import { subscribeToProject } from '../../support/liveClient';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import {
@@ -97,6 +98,32 @@ test('an edit keeps the link and the fields that it omits', async () => {
   });
   const edit = { title: 'Round 2', assetIds: [cutDown.id, hero.id] };
   expect(await updateShare(share, edit)).toEqual({ ...share, ...edit });
+});
+
+test('a restored asset rejoins a share that was edited while it was in the Trash', async () => {
+  const share = await createShare(studio, [hero, cutDown]);
+  const client = createItemClient(studio);
+  await client.delete([cutDown]);
+  await updateShare(share, { assetIds: [hero.id] });
+  await client.restore([(await client.listTrash()).items[0].id]);
+  expect((await readDetails(share)).assetIds).toEqual([hero.id, cutDown.id]);
+});
+
+test('a repeated id updates the share instead of creating another', async () => {
+  const id = randomUUID();
+  const { token } = await createShare(studio, [hero], { id });
+  await createShare(studio, [hero], { id, passcode: 'alpine' });
+  expect((await studio.admin.get('/shares')).items).toMatchObject([
+    { id, token, hasPasscode: true },
+  ]);
+});
+
+test("the id of someone else's share is refused", async () => {
+  const otherStudio = await createStudio(server);
+  const { id } = await createShare(otherStudio, [await seedAsset(otherStudio)]);
+  await expect(createShare(studio, [hero], { id })).rejects.toThrow(
+    'share_exists',
+  );
 });
 
 test("a revoked share can't be extended", async () => {

@@ -1,7 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { SHARE_PAGE_SIZE } from '../../../server/src/features/shares/shareRows';
 import { shares } from '../../../server/src/features/shares/tables';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import { seedShares } from '../../support/shareSteps';
@@ -45,12 +43,10 @@ test('fromState orders shares by state, then newest first', async () => {
 });
 
 test("the next page skips no share after the cursor's share has expired", async () => {
-  await seedShares(studio, [
-    ...range(SHARE_PAGE_SIZE - 1).map(() => ({ title: 'First page' })),
-    { title: 'Cursor' },
-    { title: 'Second page' },
-  ]);
-  const { nextCursor } = await studio.admin.get('/shares?fromState=live');
+  await seedShares(studio, [{ title: 'Cursor' }, { title: 'Second page' }]);
+  const { nextCursor } = await studio.admin.get(
+    '/shares?fromState=live&limit=1',
+  );
   await server.db
     .update(shares)
     .set({ expiresAt: PAST_DATE })

@@ -2,8 +2,13 @@ import { and, eq } from 'drizzle-orm';
 import type { Annotation } from '../../../../domain/schemas/annotations';
 import type { Comment } from '../../../../domain/schemas/comments';
 import type { Page } from '../../../../domain/schemas/common';
+import { matchAnyId } from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
-import { matchAfterCursor, toPage } from '../../platform/pagination';
+import {
+  countPageRows,
+  matchAfterCursor,
+  toPage,
+} from '../../platform/pagination';
 import type { Services } from '../../platform/services';
 import {
   listProjectAccess,
@@ -12,9 +17,11 @@ import {
 import type { Viewer } from '../access/viewer';
 import { getAssetProjectId, getAssetRecord } from '../assets/records';
 import {
+  COMMENT_SIZE_BYTES,
   findCommentProjectId,
   findLiveComment,
   listCommentRecords,
+  matchReadableComments,
 } from './records';
 import { comments } from './tables';
 
@@ -30,16 +37,27 @@ export async function listComments(
   const projectId = await getAssetProjectId(db, assetId);
   const access = await requireProjectAccess(db, viewer, projectId);
   const asset = await getAssetRecord(db, access, assetId);
-  const records = await listCommentRecords(
-    db,
-    access,
-    and(
-      eq(comments.assetId, asset.id),
-      matchAfterCursor(comments, cursor, 'asc'),
-    ),
-    COMMENT_PAGE_SIZE + 1,
+  const candidates = await db
+    .select({ id: comments.id, sizeBytes: COMMENT_SIZE_BYTES })
+    .from(comments)
+    .where(
+      and(
+        eq(comments.assetId, asset.id),
+        matchAfterCursor(comments, cursor, 'asc'),
+        matchReadableComments(access),
+      ),
+    )
+    .orderBy(comments.createdAt, comments.id)
+    .limit(COMMENT_PAGE_SIZE + 1);
+  const { items, nextCursor } = toPage(
+    candidates,
+    countPageRows(candidates, COMMENT_PAGE_SIZE),
   );
-  return toPage(records, COMMENT_PAGE_SIZE);
+  const isOnPage = matchAnyId(
+    comments.id,
+    items.map(({ id }) => id),
+  );
+  return { items: await listCommentRecords(db, access, isOnPage), nextCursor };
 }
 
 export async function findReadableComment(

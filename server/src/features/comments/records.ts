@@ -1,4 +1,4 @@
-import { and, eq, not, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, not, sql, type SQL } from 'drizzle-orm';
 import type { Comment } from '../../../../domain/schemas/comments';
 import type { Executor } from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
@@ -8,18 +8,37 @@ import { matchVisibleComments } from '../access/rowFilters';
 import { matchLiveVersionId } from '../assets/records';
 import { comments } from './tables';
 
+/** The stored size of the parts of a comment that can be large. */
+export const COMMENT_SIZE_BYTES = sql<number>`octet_length(${comments.text}) + coalesce(pg_column_size(${comments.annotation}), 0)`;
+
+interface ListOptions {
+  /** Leaves `annotation` null. `annotationKey` still marks a drawing. */
+  omitDrawings?: boolean;
+}
+
+function matchLiveComments(): SQL | undefined {
+  return and(matchLiveVersionId(comments.versionId), not(comments.deleted));
+}
+
+export function matchReadableComments(access: ProjectAccess): SQL | undefined {
+  return and(matchLiveComments(), matchVisibleComments(access));
+}
+
 async function selectVisibleRecords(
   executor: Executor,
   access: ProjectAccess,
   condition: SQL | undefined,
-  limit?: number,
+  { omitDrawings }: ListOptions = {},
 ): Promise<Comment[]> {
-  const query = executor
-    .select({ row: comments, author: selectAuthor(comments) })
+  const annotation = omitDrawings ? sql<null>`null` : comments.annotation;
+  const rows = await executor
+    .select({
+      row: { ...getTableColumns(comments), annotation },
+      author: selectAuthor(comments),
+    })
     .from(comments)
     .where(and(condition, matchVisibleComments(access)))
     .orderBy(comments.createdAt, comments.id);
-  const rows = await (limit ? query.limit(limit) : query);
   return rows.map(({ row, author }) => ({
     id: row.id,
     assetId: row.assetId,
@@ -49,17 +68,13 @@ export function listCommentRecords(
   executor: Executor,
   access: ProjectAccess,
   condition: SQL | undefined,
-  limit?: number,
+  options?: ListOptions,
 ): Promise<Comment[]> {
   return selectVisibleRecords(
     executor,
     access,
-    and(
-      condition,
-      matchLiveVersionId(comments.versionId),
-      not(comments.deleted),
-    ),
-    limit,
+    and(condition, matchLiveComments()),
+    options,
   );
 }
 

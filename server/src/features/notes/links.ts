@@ -17,8 +17,9 @@ import {
   loadStoredSelection,
   storeSelection,
 } from '../exports/selections';
+import { assertExportLimit } from './exportedComments';
 import { describeNotesFile, type NotesFile } from './notesFile';
-import { exportSelectionNotes } from './selectionNotes';
+import { exportSelectionNotes, matchSelectedComments } from './selectionNotes';
 import { exportVersionNotes } from './versionNotes';
 
 const TOKEN_PURPOSE = 'notes';
@@ -65,7 +66,9 @@ export async function createSelectionNotesLink(
     projectId,
     request,
   );
-  const { id } = selection;
+  const { db } = services;
+  const { id, access, items } = selection;
+  await assertExportLimit(db, access, matchSelectedComments(db, items));
   const file = describeNotesFile(getSelectionName(selection), 'csv');
   return {
     id,

@@ -1,4 +1,4 @@
-import { inArray } from 'drizzle-orm';
+import { inArray, type SQL } from 'drizzle-orm';
 import { groupBy, uniq } from 'es-toolkit';
 import { buildNoteTimeline } from '../../../../domain/noteTimeline';
 import {
@@ -9,10 +9,10 @@ import { listVersions } from '../../../../domain/versions';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { listAssetRecords } from '../assets/records';
 import { assets } from '../assets/tables';
-import { listCommentRecords } from '../comments/records';
 import { comments } from '../comments/tables';
 import { getSelectionName, type Selection } from '../exports/selections';
 import { matchContainedAssets, type Item } from '../items/loadItems';
+import { listExportedComments } from './exportedComments';
 import { writeCsv } from './formats/csv';
 import { describeNotesFile, type NotesFile } from './notesFile';
 import { buildNoteThreads } from './noteThreads';
@@ -28,6 +28,16 @@ function mapFolderPaths(items: Item[]): Map<string | null, string> {
   return pathsById;
 }
 
+export function matchSelectedComments(executor: Executor, items: Item[]): SQL {
+  return inArray(
+    comments.assetId,
+    executor
+      .select({ id: assets.id })
+      .from(assets)
+      .where(matchContainedAssets(items)),
+  );
+}
+
 /** One CSV of the readable threads on every version of every asset in the selection. */
 export async function exportSelectionNotes(
   executor: Executor,
@@ -35,14 +45,10 @@ export async function exportSelectionNotes(
   scope: NoteScope,
 ): Promise<NotesFile> {
   const { access, items } = selection;
-  const selectedAssetIds = executor
-    .select({ id: assets.id })
-    .from(assets)
-    .where(matchContainedAssets(items));
-  const commentRecords = await listCommentRecords(
+  const commentRecords = await listExportedComments(
     executor,
     access,
-    inArray(comments.assetId, selectedAssetIds),
+    matchSelectedComments(executor, items),
   );
   const assetRecords = await listAssetRecords(
     executor,

@@ -20,8 +20,8 @@ import {
 import { requireProjectAccess } from '../access/projectAccess';
 import type { Viewer } from '../access/viewer';
 import { getAssetProjectId, getAssetRecord } from '../assets/records';
-import { listCommentRecords } from '../comments/records';
 import { comments } from '../comments/tables';
+import { listExportedComments } from './exportedComments';
 import { writeAvidText } from './formats/avid';
 import { writeCsv } from './formats/csv';
 import { writeEdl } from './formats/edl';
@@ -84,7 +84,7 @@ export async function exportVersionNotes(
   const { format, scope } = options;
   const timeline = resolveTimeline(version, options);
   const threads = buildNoteThreads(
-    await listCommentRecords(
+    await listExportedComments(
       executor,
       access,
       eq(comments.versionId, versionId),

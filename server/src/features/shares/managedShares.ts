@@ -11,7 +11,7 @@ import type { Services } from '../../platform/services';
 import { listUserMemberships } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
 import { buildShareRecords } from './records';
-import { matchLiveShares, SHARE_PAGE_SIZE } from './shareRows';
+import { matchLiveShares } from './shareRows';
 import { shares } from './tables';
 
 /** The index of a share's state in SHARE_STATES. */
@@ -55,7 +55,7 @@ export async function listManagedShares(
     .from(shares)
     .where(and(matchAnyId(shares.projectId, projectIds), condition))
     .orderBy(...order)
-    .limit(SHARE_PAGE_SIZE + 1);
-  const { items, nextCursor } = toPage(rows, SHARE_PAGE_SIZE);
+    .limit(query.limit + 1);
+  const { items, nextCursor } = toPage(rows, query.limit);
   return { items: await buildShareRecords(services, items), nextCursor };
 }

@@ -1,13 +1,16 @@
 import { and, arrayContains, desc, eq, exists } from 'drizzle-orm';
 import type { Page } from '../../../../domain/schemas/common';
-import type { ReceivedShare } from '../../../../domain/schemas/shares';
+import {
+  SHARE_PAGE_SIZE,
+  type ReceivedShare,
+} from '../../../../domain/schemas/shares';
 import { matchAfterCursor, toPage } from '../../platform/pagination';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
 import { getUserRow } from '../auth/users';
 import { projects } from '../projects/tables';
 import { workspaces } from '../workspaces/tables';
-import { matchLiveShares, SHARE_PAGE_SIZE } from './shareRows';
+import { matchLiveShares } from './shareRows';
 import { shares, shareVisits } from './tables';
 
 /** The live shares to which `viewer` is invited, newest first. */

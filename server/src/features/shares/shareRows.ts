@@ -6,8 +6,6 @@ import { projects } from '../projects/tables';
 import { workspaces } from '../workspaces/tables';
 import { shares, type ShareRow } from './tables';
 
-export const SHARE_PAGE_SIZE = 200;
-
 export function getShareState(share: ShareRow, now: Date): ShareState {
   if (share.revokedAt) {
     return 'revoked';

@@ -40,7 +40,7 @@ export function listSharedAssets(
         isNull(versions.deletedAt),
       ),
     )
-    .orderBy(shareAssets.position);
+    .orderBy(shareAssets.position, shareAssets.assetId);
 }
 
 /** An asset that is already shared keeps its version, and an added one gets its newest. */
@@ -74,7 +74,15 @@ export async function replaceSharedAssets(
     }
     return { shareId, assetId, versionId, position };
   });
-  await tx.delete(shareAssets).where(eq(shareAssets.shareId, shareId));
+  // An asset in the Trash keeps its row, so that restoring it returns it to the share.
+  await tx
+    .delete(shareAssets)
+    .where(
+      and(
+        eq(shareAssets.shareId, shareId),
+        matchAnyId(shareAssets.assetId, [...versionIds.keys()]),
+      ),
+    );
   await tx.insert(shareAssets).values(rows);
 }
 

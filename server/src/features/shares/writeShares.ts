@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
 import {
   DEFAULT_SHARE_SETTINGS,
@@ -89,7 +89,7 @@ function enqueueInvitations(
   );
 }
 
-export async function createShare(
+async function insertShare(
   services: Services,
   viewer: UserViewer,
   { assetIds, passcode, expiresAt, ...settings }: CreateShareRequest,
@@ -99,22 +99,28 @@ export async function createShare(
   }
   const passcodeHash = passcode && (await hash(passcode));
   return writeShare(services, viewer, settings.projectId, async write => {
-    const share = getOnlyRow(
-      await write.tx
-        .insert(shares)
-        .values({
-          ...DEFAULT_SHARE_SETTINGS,
-          ...settings,
-          passcodeHash,
-          expiresAt: parseExpiry(expiresAt),
-          // Hex, because messaging apps cut a trailing "-" or "_" from a link.
-          token: randomBytes(TOKEN_BYTES).toString('hex'),
-          createdBy: viewer.userId,
-          revision: write.revision,
-          createdAt: write.now,
-        })
-        .returning(),
-    );
+    const [share] = await write.tx
+      .insert(shares)
+      .values({
+        ...DEFAULT_SHARE_SETTINGS,
+        ...settings,
+        passcodeHash,
+        expiresAt: parseExpiry(expiresAt),
+        // Hex, because messaging apps cut a trailing "-" or "_" from a link.
+        token: randomBytes(TOKEN_BYTES).toString('hex'),
+        createdBy: viewer.userId,
+        revision: write.revision,
+        createdAt: write.now,
+      })
+      .onConflictDoNothing()
+      .returning();
+    if (!share) {
+      throw new HttpError(
+        409,
+        'share_exists',
+        'This share has already been created.',
+      );
+    }
     await replaceSharedAssets(write, share.id, assetIds);
     await enqueueInvitations(write, viewer, share.id, share.invitees);
     return share;
@@ -166,6 +172,28 @@ export async function updateShare(
       gateVersion: previous.gateVersion + (passcodeHash ? 1 : 0),
     });
   });
+}
+
+/** A retry applies its own settings, since the user may have changed them after the first attempt. */
+export async function createShare(
+  services: Services,
+  viewer: UserViewer,
+  request: CreateShareRequest,
+): Promise<Share> {
+  const { id, projectId, ...settings } = request;
+  const isRetry =
+    id !== undefined &&
+    (await services.db.$count(
+      shares,
+      and(
+        eq(shares.id, id),
+        eq(shares.projectId, projectId),
+        eq(shares.createdBy, viewer.userId),
+      ),
+    )) > 0;
+  return isRetry
+    ? updateShare(services, viewer, id, settings)
+    : insertShare(services, viewer, request);
 }
 
 export async function revokeShare(

@@ -10,6 +10,7 @@ import {
   matchVisibleFolders,
 } from '../access/rowFilters';
 import { assets } from '../assets/tables';
+import { COMMENT_SIZE_BYTES } from '../comments/records';
 import { comments } from '../comments/tables';
 import { decisions } from '../decisions/tables';
 import { folders } from '../folders/tables';
@@ -17,6 +18,8 @@ import type { ChangePosition } from './cursor';
 
 export interface ChangedRow extends ChangePosition {
   type: RecordType;
+  /** Zero except for a comment, whose size varies most. */
+  sizeBytes: number;
 }
 
 /** The first `limit` visible rows after `position` across all record tables, deleted ones included. */
@@ -30,8 +33,9 @@ export async function listChangedRows(
     type: RecordType,
     table: PgTable & Record<'id' | 'revision', Column>,
     condition: SQL | undefined,
+    sizeBytes: SQL = sql`0`,
   ): SQL => sql`(
-    select ${type}::text as type, ${table.id} as id, ${table.revision} as revision
+    select ${type}::text as type, ${table.id} as id, ${table.revision} as revision, ${sizeBytes} as "sizeBytes"
     from ${table}
     where ${condition}
       and (${table.revision}, ${table.id}) > (${position.revision}, ${position.id})
@@ -42,10 +46,11 @@ export async function listChangedRows(
     type: RecordType;
     id: string;
     revision: string;
+    sizeBytes: number;
   }>(sql`
     ${selectRows('folders', folders, matchVisibleFolders(access))}
     union all ${selectRows('assets', assets, matchVisibleAssets(access))}
-    union all ${selectRows('comments', comments, matchVisibleComments(access))}
+    union all ${selectRows('comments', comments, matchVisibleComments(access), COMMENT_SIZE_BYTES)}
     union all ${selectRows('decisions', decisions, matchVisibleDecisions(access))}
     order by revision, id
     limit ${limit}`);

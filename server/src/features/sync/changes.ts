@@ -5,6 +5,7 @@ import type {
   RecordType,
 } from '../../../../domain/schemas/sync';
 import { matchAnyId, type Executor } from '../../platform/database';
+import { countPageRows } from '../../platform/pagination';
 import type { ProjectAccess } from '../access/projectAccess';
 import { listAssetRecords } from '../assets/records';
 import { assets } from '../assets/tables';
@@ -110,8 +111,8 @@ export async function readChanges(
     start.position,
     limit + 1,
   );
-  const rows = candidates.slice(0, limit);
-  const lastRow = candidates.length > limit ? rows.at(-1) : undefined;
+  const rows = candidates.slice(0, countPageRows(candidates, limit));
+  const lastRow = candidates.length > rows.length ? rows.at(-1) : undefined;
   const records = await loadRecords(executor, access, rows);
 
   const liveKeys = new Set(

@@ -47,7 +47,7 @@ const DETAILS_EVENTS = [
   'comment.created',
 ] as const;
 
-const FIRST_SENT_PAGE: SharesQuery = { fromState: 'live' };
+const FIRST_SENT_PAGE: SharesQuery = { fromState: 'live', limit: 30 };
 
 /** A share that expires between two requests is in both pages. */
 function flattenSentPages(data: InfiniteData<Page<Share>>): Share[] {
@@ -64,7 +64,11 @@ export function useSentShares(): UseInfiniteQueryResult<Share[]> {
     initialPageParam: FIRST_SENT_PAGE,
     getNextPageParam: ({ items, nextCursor }) =>
       nextCursor
-        ? { cursor: nextCursor, fromState: items.at(-1)?.state }
+        ? {
+            ...FIRST_SENT_PAGE,
+            cursor: nextCursor,
+            fromState: items.at(-1)?.state,
+          }
         : null,
     select: flattenSentPages,
     enabled: useIsFocused(),

@@ -4,6 +4,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { v4 as createUuid } from 'uuid';
 import type { Project } from '../../../../../domain/schemas/projects';
 import type { ShareDetails } from '../../../../../domain/schemas/shares';
 import { useApi, useIsOnline } from '../../../../shared/api/viewerContext';
@@ -57,6 +58,7 @@ export function ShareEditor({
   const projectAssets = useSyncState(state => selectAssets(state, project.id));
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [share] = useState(initialShare);
+  const [newShareId] = useState(() => createUuid());
   const [previewValues, setPreviewValues] = useState<ShareFormValues | null>(
     null,
   );
@@ -76,6 +78,7 @@ export function ShareEditor({
         )
       : createShare(api, {
           ...settings,
+          id: newShareId,
           passcode: draft.passcode,
           projectId: project.id,
         }));
