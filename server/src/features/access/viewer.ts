@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { sessions, users } from '../auth/tables';
 import { matchLiveShares } from '../shares/shareRows';
@@ -47,6 +47,18 @@ async function findUserViewers(
   return rows.map(row => ({ kind: 'user', ...row }));
 }
 
+/** The visits that their share's gate admits at `now`. The query must join `shares` and `users`. */
+export function matchAdmittedVisits(now: Date): SQL | undefined {
+  return and(
+    eq(shareVisits.gateVersion, shares.gateVersion),
+    matchLiveShares(now),
+    or(
+      eq(shares.visibility, 'public'),
+      sql`${users.email} = any(${shares.invitees})`,
+    ),
+  );
+}
+
 async function findVisitorViewers(
   executor: Executor,
   visitIds: string[],
@@ -68,13 +80,8 @@ async function findVisitorViewers(
     .where(
       and(
         matchAnyId(shareVisits.id, visitIds),
-        eq(shareVisits.gateVersion, shares.gateVersion),
-        matchLiveShares(now),
+        matchAdmittedVisits(now),
         or(isNull(shareVisits.userId), isNotNull(shareVisits.sessionId)),
-        or(
-          eq(shares.visibility, 'public'),
-          sql`${users.email} = any(${shares.invitees})`,
-        ),
       ),
     );
   return rows.map(row => ({ kind: 'visitor', ...row }));

@@ -1,22 +1,21 @@
 import { and, eq, isNull, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { listUserMemberships } from '../access/projectAccess';
+import { matchAdmittedVisits } from '../access/viewer';
 import { comments } from '../comments/tables';
 import { notifications, REQUIRED_PERMISSIONS } from './tables';
 
 /** Whether the user has passed the gate of the selected comment's share, and could open it now. */
 export function matchShareReader(userIdColumn: Column, now: Date): SQL {
   return sql`exists (
-    select from shares as share
-    join share_assets on share_assets.share_id = share.id
-    join share_visits as visit on visit.share_id = share.id and visit.gate_version = share.gate_version
-    join users as reader on reader.id = visit.user_id
-    where share.id = ${comments.shareId}
+    select from shares
+    join share_assets on share_assets.share_id = shares.id
+    join share_visits on share_visits.share_id = shares.id
+    join users on users.id = share_visits.user_id
+    where shares.id = ${comments.shareId}
       and share_assets.version_id = ${comments.versionId}
-      and reader.id = ${userIdColumn}
-      and share.revoked_at is null
-      and (share.expires_at is null or share.expires_at > ${now.toISOString()})
-      and (share.visibility = 'public' or reader.email = any(share.invitees)))`;
+      and users.id = ${userIdColumn}
+      and ${matchAdmittedVisits(now)})`;
 }
 
 /** The user's notifications that their present access allows. The query must join `comments`. */
