@@ -7,6 +7,7 @@ import type { Folder } from '../../../../domain/schemas/folders';
 import type { Project } from '../../../../domain/schemas/projects';
 import { SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
+import { ListCell } from '../../../shared/ui/ListCell';
 import { SkeletonLines } from '../../../shared/ui/Skeleton';
 import { useSyncState } from '../../../sync/syncContext';
 import { FolderPickerRow } from '../../folders/components/FolderPickerRow';
@@ -42,6 +43,7 @@ export function FolderSidebar({ project, folder, onOpen }: Props): ReactNode {
   return (
     <View role="navigation" aria-label={t('tree')} style={styles.sidebar}>
       <FlashList
+        CellRendererComponent={ListCell}
         data={nodes}
         keyExtractor={node => node.id}
         contentContainerStyle={styles.content}

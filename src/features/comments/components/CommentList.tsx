@@ -6,6 +6,7 @@ import type { Attachment } from '../../../../domain/schemas/comments';
 import { useDevice } from '../../../shared/device/device';
 import { useCurrentMinute } from '../../../shared/hooks/useCurrentMinute';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
+import { ListCell } from '../../../shared/ui/ListCell';
 import type { CommentView } from '../../../sync/commentEdits';
 import { useFilteredThreads } from '../hooks/useFilteredThreads';
 import { useScrollToSelection } from '../hooks/useScrollToSelection';
@@ -52,6 +53,7 @@ export function CommentList(): ReactNode {
           <FlashList
             key={`${versionId} ${sort} ${filter}`}
             {...scrollProps}
+            CellRendererComponent={ListCell}
             data={entries}
             keyExtractor={({ comment }) => comment.id}
             getItemType={({ comment }) => (comment.parentId ? 'reply' : 'root')}

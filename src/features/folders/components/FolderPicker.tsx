@@ -5,6 +5,7 @@ import { useApi } from '../../../shared/api/viewerContext';
 import { useDialog, type DialogProps } from '../../../shared/hooks/useDialog';
 import { Button } from '../../../shared/ui/Button';
 import { Icon } from '../../../shared/ui/Icon';
+import { ListCell } from '../../../shared/ui/ListCell';
 import { Sheet } from '../../../shared/ui/Sheet';
 import { Text } from '../../../shared/ui/Text';
 import { useSync } from '../../../sync/syncContext';
@@ -99,6 +100,7 @@ export function FolderPicker({
         onClose={() => onAnswer(null)}
       >
         <FlashList
+          CellRendererComponent={ListCell}
           data={nodes}
           initialScrollIndex={firstRowIndex > 0 ? firstRowIndex : undefined}
           keyExtractor={node => node.id}

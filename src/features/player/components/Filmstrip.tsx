@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADIUS } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
+import { ListCell } from '../../../shared/ui/ListCell';
 import { MediaThumbnail } from '../../../shared/ui/MediaThumbnail';
 import { Touchable } from '../../../shared/ui/Touchable';
 import { useAsset } from '../../../sync/recordHooks';
@@ -73,6 +74,7 @@ export function Filmstrip(): ReactNode {
       <FlashList
         ref={listRef}
         horizontal
+        CellRendererComponent={ListCell}
         data={assetIds}
         keyExtractor={assetId => assetId}
         showsHorizontalScrollIndicator={false}

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Project } from '../../../../domain/schemas/projects';
+import { ListCell } from '../../../shared/ui/ListCell';
 import { useSync } from '../../../sync/syncContext';
 import { useColumnCount } from '../hooks/useColumnCount';
 import { CARD_PADDING, ProjectItem } from './ProjectItem';
@@ -20,6 +21,7 @@ export function ProjectList({ projects, onOpen }: Props): ReactNode {
   return (
     <FlashList
       key={columnCount}
+      CellRendererComponent={ListCell}
       data={projects}
       numColumns={columnCount}
       keyExtractor={project => project.id}

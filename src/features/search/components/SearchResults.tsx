@@ -9,6 +9,7 @@ import type {
 import { splitSearchWords } from '../../../../domain/search';
 import { Banner } from '../../../shared/ui/Banner';
 import { EmptyState } from '../../../shared/ui/EmptyState';
+import { ListCell } from '../../../shared/ui/ListCell';
 import { LoadFailure } from '../../../shared/ui/LoadFailure';
 import { SkeletonList, Spinner } from '../../../shared/ui/Skeleton';
 import { useSearch } from '../hooks/useSearch';
@@ -56,6 +57,7 @@ export function SearchResults({
   return (
     <FlashList
       key={`${filter.type} ${filter.q}`}
+      CellRendererComponent={ListCell}
       data={results}
       keyExtractor={result => result.id}
       renderItem={({ item }) => (

@@ -8,6 +8,7 @@ import { storeAssetList } from '../../../shared/navigation/assetLists';
 import { useGoBack } from '../../../shared/navigation/useGoBack';
 import { ConfirmSheet } from '../../../shared/ui/ConfirmSheet';
 import { Header } from '../../../shared/ui/Header';
+import { ListCell } from '../../../shared/ui/ListCell';
 import { Screen } from '../../../shared/ui/Screen';
 import { SkeletonList } from '../../../shared/ui/Skeleton';
 import { KeptAssetRow } from '../components/KeptAssetRow';
@@ -48,6 +49,7 @@ export function OfflineStorageScreen(): ReactNode {
       )}
       {keptAssets.length > 0 && (
         <FlashList
+          CellRendererComponent={ListCell}
           data={keptAssets}
           keyExtractor={({ assetId }) => assetId}
           ListHeaderComponent={

@@ -8,6 +8,7 @@ import { useGoBack } from '../../../shared/navigation/useGoBack';
 import { Banner } from '../../../shared/ui/Banner';
 import { Header } from '../../../shared/ui/Header';
 import { IconButton } from '../../../shared/ui/IconButton';
+import { ListCell } from '../../../shared/ui/ListCell';
 import { MenuSheet } from '../../../shared/ui/MenuSheet';
 import { Screen } from '../../../shared/ui/Screen';
 import { SkeletonList } from '../../../shared/ui/Skeleton';
@@ -116,6 +117,7 @@ export function UploadsScreen(): ReactNode {
       )}
       {uploads.length > 0 && (
         <FlashList
+          CellRendererComponent={ListCell}
           data={uploads}
           keyExtractor={({ localId }) => localId}
           renderItem={renderRow}

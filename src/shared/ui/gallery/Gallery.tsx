@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { resolveLayout } from '../../../../domain/shareRules';
 import { SPACE, TABLET_MIN_WIDTH } from '../../theme/metrics';
+import { ListCell } from '../ListCell';
 import { Logo } from '../Logo';
 import { Text } from '../Text';
 import { GalleryCard } from './GalleryCard';
@@ -47,6 +48,7 @@ export function Gallery({
   return (
     <FlashList
       key={columnCount}
+      CellRendererComponent={ListCell}
       data={items}
       numColumns={columnCount}
       keyExtractor={item => item.asset.id}

@@ -7,6 +7,7 @@ import { useEffect, useState, type ReactNode, type RefObject } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { useTheme } from '../../../../shared/theme/theme';
+import { ListCell } from '../../../../shared/ui/ListCell';
 import { useBrowserState, useBrowserStore } from '../../browserStore';
 import type { FolderRefresh } from '../../hooks/useFolderRefresh';
 import type { ScrollAnchor } from '../../hooks/useScrollAnchor';
@@ -125,6 +126,7 @@ export function RowList({
     <FlashList
       ref={listRef}
       testID="browser-list"
+      CellRendererComponent={ListCell}
       data={rows}
       drawDistance={DRAW_DISTANCE}
       renderItem={renderRow}

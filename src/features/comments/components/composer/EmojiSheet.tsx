@@ -9,6 +9,7 @@ import { usePreference } from '../../../../shared/preferences/preferenceStore';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { EmptyState } from '../../../../shared/ui/EmptyState';
 import { Icon } from '../../../../shared/ui/Icon';
+import { ListCell } from '../../../../shared/ui/ListCell';
 import { SectionTitle } from '../../../../shared/ui/RowGroup';
 import { Sheet } from '../../../../shared/ui/Sheet';
 import { Text } from '../../../../shared/ui/Text';
@@ -120,6 +121,7 @@ function EmojiPicker({
       ) : (
         <FlashList
           key={query}
+          CellRendererComponent={ListCell}
           data={rows}
           getItemType={row => (typeof row === 'string' ? 'title' : 'emojis')}
           renderItem={({ item }) => (

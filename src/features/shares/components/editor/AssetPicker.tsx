@@ -12,6 +12,7 @@ import { SPACE } from '../../../../shared/theme/metrics';
 import { Button } from '../../../../shared/ui/Button';
 import { EmptyState } from '../../../../shared/ui/EmptyState';
 import { Icon } from '../../../../shared/ui/Icon';
+import { ListCell } from '../../../../shared/ui/ListCell';
 import { MediaThumbnail } from '../../../../shared/ui/MediaThumbnail';
 import { Row } from '../../../../shared/ui/Row';
 import { Sheet } from '../../../../shared/ui/Sheet';
@@ -154,6 +155,7 @@ export function AssetPicker({
       {rows.length > 0 ? (
         <FlashList<Asset | Folder>
           key={folderId}
+          CellRendererComponent={ListCell}
           data={rows}
           keyExtractor={item => item.id}
           renderItem={renderRow}
