@@ -1,9 +1,12 @@
+import { range } from 'es-toolkit';
 import { renderStill } from '../../dev/demo/media/renderStill';
+import { getPlayerPath } from '../e2e/player/playerPage';
 import { getButton, getHeading, getRadio } from '../e2e/support/browserSteps';
 import { expect, test } from '../e2e/support/fixtures';
 import { chooseItemAction, getTextbox } from '../e2e/support/folderSteps';
 import { seedFields } from '../support/seedFields';
 import { seedFolder, uploadMedia } from '../support/seedFolder';
+import { seedAsset } from '../support/studio';
 import { captureLoadStates, OVERVIEW_URL } from './support/captureLoadStates';
 import {
   captureOpenSheet,
@@ -84,6 +87,26 @@ test("an asset's fields", async ({ studio, openApp }) => {
   await captureSheet(page, /^Assignee /, 'fields-person');
   await captureSheet(page, /^Camera /, 'fields-select');
   await captureSheet(page, /^Notes /, 'fields-text');
+});
+
+test('a menu long enough to search', async ({ studio, openApp }) => {
+  await studio.admin.post('/fields', {
+    workspaceId: studio.workspace.id,
+    name: 'Reel',
+    type: 'select',
+    options: range(30).map(index => `Reel ${index + 1}`),
+  });
+  const page = await openApp(
+    studio.admin,
+    getPlayerPath(await seedAsset(studio)),
+  );
+  await page.getByRole('tab', { name: 'Fields' }).tap();
+  await getButton(page, /^Reel /).tap();
+  await expect(getRadio(page, 'Reel 1')).toBeVisible();
+  await captureScreen(page, 'fields-long-menu');
+  await page.getByPlaceholder('Search').fill('Drone');
+  await expect(getHeading(page, 'No matches')).toBeVisible();
+  await captureScreen(page, 'fields-long-menu-empty');
 });
 
 test('loading and error states', async ({ studio, openApp }) => {

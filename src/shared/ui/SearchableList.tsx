@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { matchesAllWords, splitSearchWords } from '../../../domain/search';
 import { SPACE } from '../theme/metrics';
 import { EmptyState } from './EmptyState';
+import { ListCell } from './ListCell';
 import { SearchField } from './SearchField';
 
 interface Props<Item> {
@@ -34,6 +35,7 @@ export function SearchableList<Item extends { label: string }>({
         <FlashList
           // A new query starts at the top.
           key={query}
+          CellRendererComponent={ListCell}
           data={matches}
           renderItem={({ item }) => renderItem(item)}
           keyboardShouldPersistTaps="handled"
