@@ -64,6 +64,7 @@ export const transfers = {
       "Photos and video shot in Circletake aren't saved anywhere else. Cancelling deletes them.",
     keep: 'Keep in queue',
     cancelFile: 'Cancel {{name}}',
+    folderDeleted: 'Its folder was deleted. Tap to upload to {{project}}.',
     retryFile: 'Retry {{name}}',
     choose: 'Choose',
     chooseFile: 'Choose {{name}} again',

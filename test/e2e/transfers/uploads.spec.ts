@@ -3,6 +3,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { range } from 'es-toolkit';
 import { MemoryStorage } from '../../../dev/memoryStorage';
 import { CHUNK_BYTES } from '../../../domain/limits';
+import { createItemClient, listLivePaths } from '../../support/itemSteps';
 import { createClip, createStill } from '../../support/mediaFixtures';
 import { createStudio } from '../../support/studio';
 import { startTestServer } from '../../support/testServer';
@@ -198,4 +199,24 @@ test('Retry all sends every failed upload, and they finish while another tab is 
   const listBarTexts = await recordTexts(page, '[aria-label^="Uploads:"]');
   releaseChunks();
   await expect.poll(listBarTexts).toContain('2 files uploaded');
+});
+
+test("an upload whose folder was deleted can go to the project's top folder", async ({
+  openApp,
+  studio,
+}) => {
+  const client = createItemClient(studio);
+  const folder = await client.createFolder('Day 1');
+  const page = await openBrowser(openApp, studio, { folderId: folder.id });
+  const releaseChunks = await holdRequests(page, '**/chunks/*');
+  await uploadFromBrowser(page, {
+    name: 'Notes.txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from('notes'),
+  });
+  await getUploadBar(page).tap();
+  await client.delete([folder]);
+  releaseChunks();
+  await page.getByText('Tap to upload to Alpine spot').tap();
+  await expect.poll(() => listLivePaths(studio)).toEqual(['Notes.txt']);
 });

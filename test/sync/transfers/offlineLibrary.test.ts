@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import { uploadFile, waitForProcessing } from '../../../dev/uploadFile';
 import { projectReviewers } from '../../../server/src/features/projects/tables';
 import { DownloadError } from '../../../src/shared/device/files';
+import { createItemClient } from '../../support/itemSteps';
 import {
   createClip,
   createSound,
@@ -105,6 +106,17 @@ test('kept media survives an upgrade that drops the cached records', async () =>
   await app.restartApp();
   await app.sync.pullProject(asset.projectId);
   expect(listStoredKeys(app)).toEqual(new Set(listPictureKeys(asset)));
+});
+
+test('a deleted asset is kept again once it is restored', async () => {
+  const { app, asset, admin, project } = await startWithKeptAsset();
+  const client = createItemClient({ admin, project });
+  const { deletionIds } = await client.delete([asset]);
+  await expect.poll(() => listStoredKeys(app)).toEqual(new Set());
+  await client.restore(deletionIds);
+  await expect
+    .poll(() => listStoredKeys(app))
+    .toEqual(new Set(listPictureKeys(asset)));
 });
 
 test('a new version replaces the kept one', async () => {

@@ -70,6 +70,17 @@ describe('sending', () => {
     expect(app.files.bytesById.size).toBe(0);
   });
 
+  test('versions of one asset keep their order, whatever their sizes', async () => {
+    const { studio, app } = await startUploader();
+    const { id: assetId } = await seedAsset(studio);
+    await app.enqueueFiles([THREE_CHUNKS, SMALL_FILE], { assetId });
+    await waitForState(app.queue.state, () => app.listUploads().every(isDone));
+    expect(await studio.admin.get(`/assets/${assetId}`)).toMatchObject({
+      versionNumber: 3,
+      sizeBytes: SMALL_FILE.length,
+    });
+  });
+
   test("a picker's spelling of the MIME type does not matter", async () => {
     const { studio, app } = await startUploader();
     const file = app.files.addFile(

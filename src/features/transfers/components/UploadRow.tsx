@@ -8,6 +8,7 @@ import { useTheme } from '../../../shared/theme/theme';
 import { Button } from '../../../shared/ui/Button';
 import { Icon } from '../../../shared/ui/Icon';
 import { IconButton } from '../../../shared/ui/IconButton';
+import { useProject } from '../../../sync/overviewHooks';
 import { useAsset } from '../../../sync/recordHooks';
 import { selectFolders } from '../../../sync/selectors';
 import type { SyncState } from '../../../sync/state';
@@ -15,6 +16,7 @@ import { useSyncState } from '../../../sync/syncContext';
 import { formatUploadStatus } from '../formatUploads';
 import { selectUploadSecondsLeft } from '../queue/queueSummary';
 import {
+  FOLDER_DELETED_CODE,
   isMissingFile,
   isRetryable,
   isUnfinished,
@@ -69,19 +71,25 @@ export function UploadRow({
   const secondsLeft = useUploadQueueState(queue =>
     selectUploadSecondsLeft(queue, upload),
   );
+  const project = useProject(projectId);
+  const canRedirect = project && upload.error?.code === FOLDER_DELETED_CODE;
 
   return (
     <TransferRow
       name={name}
-      status={formatUploadStatus(upload, {
-        isPaused,
-        secondsLeft,
-        destination,
-      })}
+      status={
+        canRedirect
+          ? t('uploads.folderDeleted', { project: project.name })
+          : formatUploadStatus(upload, { isPaused, secondsLeft, destination })
+      }
       statusColor={getStatusColor(upload)}
       fraction={state === 'uploading' ? bytesSent / file.sizeBytes : undefined}
       thumbnail={<UploadThumbnail upload={upload} asset={asset} />}
-      onOpen={asset && (() => onOpen(asset))}
+      onOpen={
+        canRedirect
+          ? () => uploadQueue.redirectUpload(upload, project.rootFolderId)
+          : asset && (() => onOpen(asset))
+      }
     >
       {isRetryable(upload) && (
         <Button

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Asset } from '../../../../domain/schemas/assets';
 import type { RecordStore } from '../../../shared/device/recordStore';
 import { scopeRecordStore } from '../../../sync/dependencies';
+import { selectProjectState } from '../../../sync/selectors';
 import type { TransferDependencies } from '../transferDependencies';
 import {
   indexMedia,
@@ -28,6 +29,8 @@ export class OfflineLibrary {
   private readonly records: RecordStore;
   private unsubscribers: (() => void)[] = [];
   private readonly downloader: MediaDownloader;
+  /** Released because their assets were deleted. A restore keeps them again. */
+  private readonly deletedAssets = new Set<KeptAsset>();
 
   constructor(private readonly dependencies: TransferDependencies) {
     this.records = scopeRecordStore(
@@ -134,8 +137,18 @@ export class OfflineLibrary {
       const reconciled = reconcileKeptAsset(kept, syncState, media);
       if (!reconciled) {
         removedIds.push(kept.assetId);
+        this.deletedAssets.add(kept);
       } else if (reconciled !== kept) {
         changed.push(reconciled);
+      }
+    }
+    for (const kept of this.deletedAssets) {
+      const asset = selectProjectState(syncState, kept.projectId).assets.get(
+        kept.assetId,
+      );
+      if (asset) {
+        this.deletedAssets.delete(kept);
+        changed.push({ ...kept, required: listRequiredMedia(asset) });
       }
     }
     if (changed.length + removedIds.length > 0) {

@@ -31,6 +31,7 @@ export interface Upload extends UploadRequest {
 
 export const FILE_MISSING_CODE = 'file_missing';
 export const FILE_CORRUPTED_CODE = 'file_corrupted';
+export const FOLDER_DELETED_CODE = 'folder_deleted';
 
 export function isActive({ state }: Upload): boolean {
   return state === 'queued' || state === 'uploading';

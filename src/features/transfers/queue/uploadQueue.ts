@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once, uniqBy } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import { toRequestError } from '../../../shared/api/requestError';
 import type { LocalFile } from '../../../shared/device/files';
@@ -12,6 +12,7 @@ import { retainUploadFile } from './retainUploadFile';
 import { sendUpload } from './sendUpload';
 import {
   FILE_CORRUPTED_CODE,
+  isActive,
   isMissingFile,
   isRetryable,
   isUnfinished,
@@ -100,6 +101,16 @@ export class UploadQueue {
       this.store.findUploads(localIds).filter(isRetryable).map(requeueUpload),
     );
     this.startQueuedUploads();
+  }
+
+  /** Sends a failed upload to `folderId` instead, from its first byte. */
+  redirectUpload(upload: Upload, folderId: string): void {
+    this.store.saveChange(upload.localId, {
+      folderId,
+      uploadId: undefined,
+      bytesSent: 0,
+    });
+    this.retryUploads([upload.localId]);
   }
 
   /** Resumes each upload that has lost a file of the same name and size. Returns the other files. */
@@ -192,9 +203,11 @@ export class UploadQueue {
     if (!this.isRunning || this.state.getState().isPaused) {
       return;
     }
-    const queued = this.store
-      .listUploads()
-      .filter(({ state }) => state === 'queued');
+    // The server numbers versions as they complete, so those of one asset go one at a time.
+    const queued = uniqBy(
+      this.store.listUploads().filter(isActive),
+      upload => upload.assetId ?? upload.localId,
+    ).filter(({ state }) => state === 'queued');
     for (const upload of queued.slice(
       0,
       MAX_CONCURRENT_UPLOADS - this.runs.size,
