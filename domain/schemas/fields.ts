@@ -76,9 +76,17 @@ export type CreateFieldRequest = z.infer<typeof createFieldRequestSchema>;
 export const updateFieldRequestSchema = z
   .strictObject({
     name: fieldNameSchema,
-    /** In order; one without `id` is new. An existing option that is left out stays, at the end. */
+    /** In order; one without `id` is new, and one without `label` keeps its own. An existing option that is left out stays, at the end. */
     options: z
-      .array(z.object({ id: idSchema.optional(), label: optionLabelSchema }))
+      .array(
+        z
+          .object({ id: idSchema, label: optionLabelSchema })
+          .partial()
+          .refine(
+            ({ id, label }) => id ?? label,
+            'Enter a name for the option.',
+          ),
+      )
       .max(MAX_FIELD_OPTIONS, TOO_MANY_OPTIONS_MESSAGE),
     /** These options are deleted, and cleared from every asset. */
     removedOptionIds: z.array(idSchema).max(MAX_FIELD_OPTIONS),

@@ -60,14 +60,19 @@ export function toFormValues(
   };
 }
 
-/** `field` is the definition that the form started from, so options added by others meanwhile stay. */
+/** `field` is the definition that the form started from, so what others changed meanwhile stays. */
 export function toUpdateRequest(
   field: FieldDefinition,
   { name, options }: FieldFormValues,
 ): UpdateFieldRequest {
+  const initialOptions = listFieldOptions(field);
   return {
-    name,
-    options: options.map(({ optionId, label }) => ({ id: optionId, label })),
+    name: name === field.name ? undefined : name,
+    options: options.map(({ optionId: id, label }) =>
+      initialOptions.some(option => option.id === id && option.label === label)
+        ? { id }
+        : { id, label },
+    ),
     removedOptionIds: field.optionIds?.filter(
       id => !options.some(row => row.optionId === id),
     ),

@@ -23,11 +23,21 @@ export function applyOptionChanges(
     }
     return null;
   }
-  // An id that is not current gets a new one, since its old values are being cleared.
-  const listedOptions = options.map(({ id, label }) => ({
-    id: currentOptions.find(option => option.id === id)?.id ?? randomUUID(),
-    label,
-  }));
+  const namedIds = [...options.map(({ id }) => id), ...removedOptionIds];
+  const unlistedOptions = currentOptions.filter(
+    ({ id }) => !namedIds.includes(id),
+  );
+  const listedOptions = options.flatMap(({ id, label }) => {
+    const current =
+      currentOptions.find(option => option.id === id) ??
+      // A retry lists an option as new that its first attempt has added.
+      unlistedOptions.find(option => option.label === label);
+    if (current) {
+      return { id: current.id, label: label ?? current.label };
+    }
+    // An id that is not current gets a new one, since its old values are being cleared.
+    return label === undefined ? [] : { id: randomUUID(), label };
+  });
   const result = unionBy(
     listedOptions,
     currentOptions,
