@@ -12,7 +12,7 @@ function describeTarget({
   olderVersion,
 }: Notification): string {
   if (count > 1 && action !== 'share_view') {
-    return t('fileCount', { count });
+    return t(olderVersion ? 'olderVersionCount' : 'fileCount', { count });
   }
   const name = targetName ?? t('purgedFile');
   return olderVersion

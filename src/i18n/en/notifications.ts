@@ -8,6 +8,7 @@ export const notifications = {
   fileCount: '{{count, number}} files',
   purgedFile: 'a file',
   olderVersion: 'v{{number}} of {{name}}',
+  olderVersionCount: 'older versions of {{count, number}} files',
   viewCount: '{{count, number}} views',
   actions: {
     comment: 'commented on {{target}}',

@@ -37,12 +37,12 @@ test('the mail about an older version names it and links to it', async () => {
   expect(text).toContain(`/assets/${clip.id}?versionId=${clip.versionId}`);
 });
 
-test('a bulk decision does not count an older version among its files', async () => {
-  const otherClips = [
-    await seedAsset(studio, { name: 'A.mp4' }),
-    await seedAsset(studio, { name: 'B.mp4' }),
-  ];
+test('a bulk decision reports older versions apart from the newest', async () => {
+  const otherClips = await Promise.all(
+    ['A', 'B', 'C', 'D'].map(name => seedAsset(studio, { name })),
+  );
   await seedVersion(studio, clip);
+  await seedVersion(studio, otherClips[0]);
   await studio.member.post(`/projects/${studio.project.id}/field-edits`, {
     targets: [clip, ...otherClips].map(({ id, versionId }) => ({
       assetId: id,
@@ -52,7 +52,7 @@ test('a bulk decision does not count an older version among its files', async ()
     updatedAt: new Date(),
   });
   expect(await readFeed(server, studio.admin)).toMatchObject([
-    { count: 1, olderVersion: { versionNumber: 1 } },
-    { count: 2, olderVersion: null },
+    { count: 2, olderVersion: { versionNumber: 1 } },
+    { count: 3, olderVersion: null },
   ]);
 });

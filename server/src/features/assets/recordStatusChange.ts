@@ -2,11 +2,11 @@ import { partition } from 'es-toolkit';
 import { isDecisionStatus } from '../../../../domain/permissions';
 import type { Status } from '../../../../domain/schemas/assets';
 import { insertDecisions } from '../decisions/insertDecisions';
-import { recordActivities, type Activity } from '../notifications/activity';
+import { recordActivity, type Activity } from '../notifications/activity';
 import type { AuthorizedWrite } from '../sync/writeProject';
 import type { EditableAsset } from './editableAssets';
 
-/** A decision on an older version gets a group of its own, so that its notification can name the version. */
+/** Decisions on older versions form their own group, so that their notification can say so. */
 function groupAssetsByActivity(
   editedAssets: EditableAsset[],
   status: Status,
@@ -16,16 +16,13 @@ function groupAssetsByActivity(
       editedAssets.filter(asset => asset.status !== asset.previousStatus),
     ];
   }
-  const [newest, older] = partition(
-    editedAssets,
-    asset => asset.isNewestVersion,
-  );
-  return [newest, ...older.map(asset => [asset])];
+  return partition(editedAssets, asset => asset.isNewestVersion);
 }
 
 function buildActivity(group: EditableAsset[], status: Status): Activity {
-  const decidedAsset =
-    isDecisionStatus(status) && group.length === 1 ? group[0] : undefined;
+  const decidedAsset = isDecisionStatus(status)
+    ? group.find(asset => group.length === 1 || !asset.isNewestVersion)
+    : undefined;
   return {
     type: 'status',
     status,
@@ -44,10 +41,13 @@ export async function recordStatusChange(
   if (isDecisionStatus(status)) {
     await insertDecisions(write, editedAssets, status, editTime);
   }
-  const activities = groupAssetsByActivity(editedAssets, status)
-    .filter(group => group.length > 0)
-    .map(group => buildActivity(group, status));
-  if (activities.length > 0) {
-    await recordActivities(write, write.access.viewer, activities);
+  for (const group of groupAssetsByActivity(editedAssets, status)) {
+    if (group.length > 0) {
+      await recordActivity(
+        write,
+        write.access.viewer,
+        buildActivity(group, status),
+      );
+    }
   }
 }

@@ -9,7 +9,14 @@ import { activities } from './tables';
 export type Activity =
   | { type: 'comment'; commentId: string }
   | { type: 'upload'; assetId: string; versionNumber: number }
-  | { type: 'status'; assetIds: string[]; status: Status }
+  | {
+      type: 'status';
+      assetIds: string[];
+      status: Status;
+      /** As in the `notifications` table. */
+      versionId?: string;
+      versionNumber?: number;
+    }
   | { type: 'share_view'; shareId: string };
 
 export const DELIVER_ACTIVITIES_JOB = {

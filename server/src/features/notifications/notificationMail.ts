@@ -42,7 +42,8 @@ function describeTarget({
   olderVersion,
 }: Notification): string {
   if (count > 1 && action !== 'share_view') {
-    return `${count.toLocaleString('en')} files`;
+    const files = `${count.toLocaleString('en')} files`;
+    return olderVersion ? `older versions of ${files}` : files;
   }
   const name = targetName ?? 'a file';
   return olderVersion ? `v${olderVersion.versionNumber} of ${name}` : name;

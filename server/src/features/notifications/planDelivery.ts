@@ -138,7 +138,7 @@ function planStatusChange(
 ): DeliveryPlan {
   const { authorUserId, authorVisitId, createdAt } = context;
   const batch = {
-    key: `${status} ${authorUserId ?? authorVisitId}`,
+    key: `${status} ${authorUserId ?? authorVisitId} ${versionId ? 'older' : 'newest'}`,
     sinceMs: createdAt.getTime() - BULK_EDIT_GAP_MS,
   };
   return {

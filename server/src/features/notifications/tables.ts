@@ -62,7 +62,7 @@ export const notifications = pgTable(
     authorUserId: uuid(),
     authorVisitId: uuid(),
     assetIds: uuid().array().notNull(),
-    /** The version of a decision on one asset. */
+    /** The version of a decision on one asset, or the first of a bulk decision on older versions. */
     versionId: uuid(),
     versionNumber: integer(),
     commentId: uuid(),
