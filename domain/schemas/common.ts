@@ -3,6 +3,9 @@ import { simplifyTypography } from '../text';
 
 export const idSchema = z.guid().toLowerCase();
 
+/** The caller's id for a new record. Repeating it updates that record, so a retry creates no second one. */
+export const newIdSchema = idSchema.optional();
+
 /** An ISO 8601 instant. Replies are always UTC, so they sort as strings. */
 export const timestampSchema = z.iso.datetime({ offset: true });
 

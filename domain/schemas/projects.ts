@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { projectNameSchema } from '../names';
 import { PROJECT_PERMISSIONS } from '../permissions';
-import { idSchema, timestampSchema } from './common';
+import { idSchema, newIdSchema, timestampSchema } from './common';
 
 export const WORKSPACE_ROLES = ['admin', 'member', 'reviewer'] as const;
 export const workspaceRoleSchema = z.enum(WORKSPACE_ROLES);
@@ -62,7 +62,15 @@ export const workspaceRequestSchema = z.object({
   name: projectNameSchema,
 });
 
+export const createWorkspaceRequestSchema = workspaceRequestSchema.extend({
+  id: newIdSchema,
+});
+export type CreateWorkspaceRequest = z.infer<
+  typeof createWorkspaceRequestSchema
+>;
+
 export const createProjectRequestSchema = z.object({
+  id: newIdSchema,
   workspaceId: idSchema,
   name: projectNameSchema,
 });

@@ -12,6 +12,7 @@ import { authorSchema, decisionSchema } from './assets';
 import {
   emailSchema,
   idSchema,
+  newIdSchema,
   pageQuerySchema,
   timestampSchema,
 } from './common';
@@ -109,8 +110,7 @@ const optionalSettingsShape = {
 
 export const createShareRequestSchema = z.strictObject({
   ...optionalSettingsShape,
-  /** Chosen by the caller. Repeating it updates that share, so a retry creates no second link. */
-  id: idSchema.optional(),
+  id: newIdSchema,
   projectId: idSchema,
   assetIds: shareSettingsSchema.shape.assetIds,
   title: shareSettingsSchema.shape.title,
@@ -119,6 +119,8 @@ export type CreateShareRequest = z.infer<typeof createShareRequestSchema>;
 
 export const updateShareRequestSchema = z.strictObject({
   ...optionalSettingsShape,
+  /** Also removes those that are in the Trash, which `assetIds` leaves in the share. */
+  removedAssetIds: z.array(idSchema).max(MAX_SHARE_ASSETS).optional(),
   /** The ids of the assets to move to their newest version. */
   updateToLatest: z.array(idSchema).max(MAX_SHARE_ASSETS).optional(),
 });

@@ -4,6 +4,9 @@ import { i18n } from '../../i18n';
 
 const MAX_LISTED_NAMES = 3;
 
+/** The error code of an item whose request got no reply. */
+export const UNCONFIRMED_CODE = 'unconfirmed';
+
 export interface ReportedItem {
   id: string;
   name: string;
@@ -12,6 +15,7 @@ export interface ReportedItem {
 export interface BulkReport {
   doneCount: number;
   totalCount: number;
+  isUnconfirmed: boolean;
   failures: { reason: string; items: ReportedItem[] }[];
 }
 
@@ -30,6 +34,9 @@ export function buildBulkReport(
   return {
     doneCount: items.length - failedItems.length,
     totalCount: items.length,
+    isUnconfirmed: results.some(
+      ({ error }) => error?.code === UNCONFIRMED_CODE,
+    ),
     failures: Object.entries(itemsByReason).map(([reason, group]) => ({
       reason,
       items: group,

@@ -47,6 +47,10 @@ export const folders = {
   },
   report: {
     title: '{{doneCount, number}} of {{totalCount, number}} done',
+    unconfirmedTitle:
+      '{{doneCount, number}} of {{totalCount, number}} confirmed',
+    unconfirmed:
+      "The server didn't answer, so this may have been done anyway. Check before you try again.",
     withReason:
       '{{doneCount, number}} of {{totalCount, number}} done. {{reason}}',
     moreNames: '{{names}} and {{count, number}} more',

@@ -18,6 +18,7 @@ import {
 } from '../support/browserSteps';
 import { chooseItemAction, submitName } from '../support/folderSteps';
 import { expect, test } from '../support/fixtures';
+import { loseNextReply } from '../support/reviewSteps';
 
 test('creating and renaming a folder show name errors inline', async ({
   studio,
@@ -208,4 +209,15 @@ test('offline, deleting says that it needs a connection, while a Rating is queue
   await expect
     .poll(() => studio.admin.get(`/assets/${assetId}`))
     .toMatchObject({ rating: 3 });
+});
+
+test('a delete whose reply is lost is reported as unconfirmed', async ({
+  openApp,
+  studio,
+}) => {
+  await seedFolder(studio, [{ name: 'Take 1' }]);
+  const page = await openBrowser(openApp, studio);
+  await loseNextReply(page, '**/items/delete');
+  await chooseItemAction(page, 'Take 1', 'Delete');
+  await expect(getHeading(page, '0 of 1 confirmed')).toBeVisible();
 });

@@ -12,6 +12,7 @@ import { getPlayerPath } from '../player/playerPage';
 import { openBrowser, selectTiles } from '../support/browserSteps';
 import { dragRowDown } from '../support/dragRow';
 import { expect, test } from '../support/fixtures';
+import { loseNextReply } from '../support/reviewSteps';
 import { controlShare } from './sharePage';
 
 test('an admin builds, previews and copies a share from the Shares tab', async ({
@@ -191,14 +192,7 @@ test('retrying Create link after a lost reply makes one share', async ({
     getPlayerPath(await seedAsset(studio)),
   );
   const { getButton, getField } = controlShare(page);
-  await page.route(
-    `${studio.server.url}/shares`,
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await loseNextReply(page, `${studio.server.url}/shares`);
   await getButton('Share').tap();
   await getField('Title').fill('Round 1');
   await getButton('Create link').tap();

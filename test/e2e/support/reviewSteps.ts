@@ -32,3 +32,15 @@ export async function blockApi(page: Page) {
     isBlocked = false;
   };
 }
+
+/** The next matching request reaches the server, but its reply does not reach the page. */
+export async function loseNextReply(page: Page, urlPattern: string) {
+  await page.route(
+    urlPattern,
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+}

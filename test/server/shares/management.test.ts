@@ -103,10 +103,22 @@ test('an edit keeps the link and the fields that it omits', async () => {
 test('a restored asset rejoins a share that was edited while it was in the Trash', async () => {
   const share = await createShare(studio, [hero, cutDown]);
   const client = createItemClient(studio);
-  await client.delete([cutDown]);
+  const { deletionIds } = await client.delete([cutDown]);
   await updateShare(share, { assetIds: [hero.id] });
-  await client.restore([(await client.listTrash()).items[0].id]);
+  await client.restore(deletionIds);
   expect((await readDetails(share)).assetIds).toEqual([hero.id, cutDown.id]);
+});
+
+test('an asset that was removed from a share while in the Trash stays out of it', async () => {
+  const share = await createShare(studio, [hero, cutDown]);
+  const client = createItemClient(studio);
+  const { deletionIds } = await client.delete([cutDown]);
+  await updateShare(share, {
+    assetIds: [hero.id],
+    removedAssetIds: [cutDown.id],
+  });
+  await client.restore(deletionIds);
+  expect((await readDetails(share)).assetIds).toEqual([hero.id]);
 });
 
 test('a repeated id updates the share instead of creating another', async () => {
@@ -122,7 +134,7 @@ test("the id of someone else's share is refused", async () => {
   const otherStudio = await createStudio(server);
   const { id } = await createShare(otherStudio, [await seedAsset(otherStudio)]);
   await expect(createShare(studio, [hero], { id })).rejects.toThrow(
-    'share_exists',
+    'duplicate_id',
   );
 });
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { MAX_WORKSPACE_PROJECTS } from '../../../../domain/limits';
 import type {
   CreateProjectRequest,
@@ -8,7 +8,10 @@ import type {
 } from '../../../../domain/schemas/projects';
 import { toSearchKey } from '../../../../domain/text';
 import { getOnlyRow } from '../../platform/database';
-import { assertCountLimit } from '../../platform/http/errors';
+import {
+  assertCountLimit,
+  createDuplicateIdError,
+} from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import {
   listUserMemberships,
@@ -41,9 +44,17 @@ export async function getProject(
 export async function createProject(
   services: Services,
   viewer: UserViewer,
-  { workspaceId, name }: CreateProjectRequest,
+  { id: projectId = randomUUID(), workspaceId, name }: CreateProjectRequest,
 ): Promise<Project> {
   await requireWorkspaceAdmin(services.db, viewer, workspaceId);
+  const isRetry =
+    (await services.db.$count(
+      projects,
+      and(eq(projects.id, projectId), eq(projects.workspaceId, workspaceId)),
+    )) > 0;
+  if (isRetry) {
+    return updateProject(services, viewer, projectId, { name });
+  }
   const projectCount = await services.db.$count(
     projects,
     eq(projects.workspaceId, workspaceId),
@@ -54,21 +65,26 @@ export async function createProject(
     'A workspace',
     'projects',
   );
-  const projectId = randomUUID();
   const rootFolderId = randomUUID();
   const now = services.clock.now();
 
   await services.db.transaction(async tx => {
-    await tx.insert(projects).values({
-      id: projectId,
-      workspaceId,
-      name,
-      searchKey: toSearchKey(name),
-      rootFolderId,
-      revision: 0,
-      createdAt: now,
-      updatedAt: now,
-    });
+    const { rowCount } = await tx
+      .insert(projects)
+      .values({
+        id: projectId,
+        workspaceId,
+        name,
+        searchKey: toSearchKey(name),
+        rootFolderId,
+        revision: 0,
+        createdAt: now,
+        updatedAt: now,
+      })
+      .onConflictDoNothing();
+    if (rowCount === 0) {
+      throw createDuplicateIdError('project');
+    }
     const { revision } = await beginRevision(
       tx,
       { projectId, event: 'project.updated' },

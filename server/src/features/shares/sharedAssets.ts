@@ -43,6 +43,21 @@ export function listSharedAssets(
     .orderBy(shareAssets.position, shareAssets.assetId);
 }
 
+export async function removeSharedAssets(
+  tx: Executor,
+  shareId: string,
+  assetIds: string[],
+): Promise<void> {
+  await tx
+    .delete(shareAssets)
+    .where(
+      and(
+        eq(shareAssets.shareId, shareId),
+        matchAnyId(shareAssets.assetId, assetIds),
+      ),
+    );
+}
+
 /** An asset that is already shared keeps its version, and an added one gets its newest. */
 export async function replaceSharedAssets(
   { tx, projectId }: ProjectWrite,
@@ -75,14 +90,7 @@ export async function replaceSharedAssets(
     return { shareId, assetId, versionId, position };
   });
   // An asset in the Trash keeps its row, so that restoring it returns it to the share.
-  await tx
-    .delete(shareAssets)
-    .where(
-      and(
-        eq(shareAssets.shareId, shareId),
-        matchAnyId(shareAssets.assetId, [...versionIds.keys()]),
-      ),
-    );
+  await removeSharedAssets(tx, shareId, [...versionIds.keys()]);
   await tx.insert(shareAssets).values(rows);
 }
 

@@ -10,7 +10,11 @@ import {
   type UpdateShareRequest,
 } from '../../../../domain/schemas/shares';
 import { getOnlyRow } from '../../platform/database';
-import { createInvalidInputError, HttpError } from '../../platform/http/errors';
+import {
+  createDuplicateIdError,
+  createInvalidInputError,
+  HttpError,
+} from '../../platform/http/errors';
 import { enqueueJobs } from '../../platform/jobs';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
@@ -20,7 +24,11 @@ import { writeProjectAs, type ProjectWrite } from '../sync/writeProject';
 import { announceShareChange } from './announceShareChange';
 import { sendShareMailJob } from './jobs';
 import { buildShareRecord } from './records';
-import { replaceSharedAssets, updateSharedVersions } from './sharedAssets';
+import {
+  removeSharedAssets,
+  replaceSharedAssets,
+  updateSharedVersions,
+} from './sharedAssets';
 import { getShareRow } from './shareRows';
 import { shares, type ShareRow } from './tables';
 
@@ -115,11 +123,7 @@ async function insertShare(
       .onConflictDoNothing()
       .returning();
     if (!share) {
-      throw new HttpError(
-        409,
-        'share_exists',
-        'This share has already been created.',
-      );
+      throw createDuplicateIdError('share');
     }
     await replaceSharedAssets(write, share.id, assetIds);
     await enqueueInvitations(write, viewer, share.id, share.invitees);
@@ -133,6 +137,7 @@ export async function updateShare(
   shareId: string,
   {
     assetIds,
+    removedAssetIds,
     updateToLatest,
     passcode,
     expiresAt,
@@ -152,6 +157,9 @@ export async function updateShare(
         'share_revoked',
         "A revoked share can't be changed.",
       );
+    }
+    if (removedAssetIds) {
+      await removeSharedAssets(write.tx, shareId, removedAssetIds);
     }
     if (assetIds) {
       await replaceSharedAssets(write, shareId, assetIds);

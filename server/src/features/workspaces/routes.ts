@@ -4,6 +4,7 @@ import {
   idParamsSchema,
 } from '../../../../domain/schemas/common';
 import {
+  createWorkspaceRequestSchema,
   workspaceRequestSchema,
   workspaceSchema,
 } from '../../../../domain/schemas/projects';
@@ -38,13 +39,13 @@ workspaceRoutes.openapi(
     method: 'post',
     path: '/workspaces',
     summary: 'Create a workspace',
-    request: { body: describeBody(workspaceRequestSchema) },
+    request: { body: describeBody(createWorkspaceRequestSchema) },
     responses: describeReply(workspaceSchema),
   }),
   async context => {
     const { services, viewer } = context.var;
-    const { name } = context.req.valid('json');
-    return context.json(await createWorkspace(services, viewer, name), 200);
+    const request = context.req.valid('json');
+    return context.json(await createWorkspace(services, viewer, request), 200);
   },
 );
 

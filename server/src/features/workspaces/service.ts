@@ -1,12 +1,20 @@
+import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import {
   MAX_PROJECT_NAME_LENGTH,
   MAX_WORKSPACES_PER_USER,
 } from '../../../../domain/limits';
-import type { Workspace } from '../../../../domain/schemas/projects';
+import type {
+  CreateWorkspaceRequest,
+  Workspace,
+} from '../../../../domain/schemas/projects';
 import { truncateCharacters } from '../../../../domain/text';
 import { getOnlyRow, type Executor } from '../../platform/database';
-import { assertCountLimit, HttpError } from '../../platform/http/errors';
+import {
+  assertCountLimit,
+  createDuplicateIdError,
+  HttpError,
+} from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { requireWorkspaceAdmin } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
@@ -40,13 +48,15 @@ export async function insertWorkspace(
   owner: UserRow,
   name: string,
   now: Date,
+  id: string = randomUUID(),
 ): Promise<Workspace> {
-  const { id } = getOnlyRow(
-    await tx
-      .insert(workspaces)
-      .values({ name, ownerId: owner.id, createdAt: now })
-      .returning(),
-  );
+  const { rowCount } = await tx
+    .insert(workspaces)
+    .values({ id, name, ownerId: owner.id, createdAt: now })
+    .onConflictDoNothing();
+  if (rowCount === 0) {
+    throw createDuplicateIdError('workspace');
+  }
   await tx.insert(members).values({
     workspaceId: id,
     userId: owner.id,
@@ -59,10 +69,11 @@ export async function insertWorkspace(
 }
 
 export async function createWorkspace(
-  { db, clock, settings }: Services,
+  services: Services,
   viewer: UserViewer,
-  name: string,
+  { id = randomUUID(), name }: CreateWorkspaceRequest,
 ): Promise<Workspace> {
+  const { db, clock, settings } = services;
   const user = await getUserRow(db, viewer.userId);
   if (!isSignUpAllowed(settings, user.email)) {
     throw new HttpError(
@@ -71,14 +82,17 @@ export async function createWorkspace(
       "Your account can't create workspaces on this server.",
     );
   }
-  const workspaceCount = await db.$count(members, eq(members.userId, user.id));
+  const ownWorkspaces = await listWorkspaces(db, user.id);
+  if (ownWorkspaces.some(workspace => workspace.id === id)) {
+    return renameWorkspace(services, viewer, id, name);
+  }
   assertCountLimit(
-    workspaceCount + 1,
+    ownWorkspaces.length + 1,
     MAX_WORKSPACES_PER_USER,
     'An account',
     'workspaces',
   );
-  return db.transaction(tx => insertWorkspace(tx, user, name, clock.now()));
+  return db.transaction(tx => insertWorkspace(tx, user, name, clock.now(), id));
 }
 
 export async function renameWorkspace(

@@ -49,6 +49,14 @@ export function assertCountLimit(
   }
 }
 
+export function createDuplicateIdError(noun: string): HttpError {
+  return new HttpError(
+    409,
+    'duplicate_id',
+    `This ${noun} has already been created.`,
+  );
+}
+
 export function createValidationError(error: z.ZodError): HttpError {
   const [issue] = error.issues;
   // Our schemas' messages are sentences for users; zod's defaults need the field's name.

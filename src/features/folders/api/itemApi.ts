@@ -22,8 +22,10 @@ import {
   type PlaceItemsRequest,
   type TrashPage,
 } from '../../../../domain/schemas/items';
+import { i18n } from '../../../i18n';
 import type { ApiClient } from '../../../shared/api/apiClient';
 import { toRequestError } from '../../../shared/api/requestError';
+import { UNCONFIRMED_CODE } from '../bulkReport';
 
 export type PlaceAction = 'move' | 'copy';
 
@@ -41,11 +43,16 @@ async function sendInBatches<Entry extends { id: string }>(
     try {
       results = results.concat((await sendBatch(batch)).results);
     } catch (cause) {
-      const { code, message } = toRequestError(cause);
+      const { code, message, isUnreachable } = toRequestError(cause);
+      // Only the reply may have been lost.
+      const error = isUnreachable
+        ? {
+            code: UNCONFIRMED_CODE,
+            message: i18n.t('folders:report.unconfirmed'),
+          }
+        : { code, message };
       const unsentEntries = entries.slice(index * MAX_BULK_ITEMS);
-      return results.concat(
-        unsentEntries.map(({ id }) => ({ id, error: { code, message } })),
-      );
+      return results.concat(unsentEntries.map(({ id }) => ({ id, error })));
     }
   }
   return results;

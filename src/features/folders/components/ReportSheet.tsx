@@ -17,11 +17,14 @@ export function ReportSheet({
   onAnswer,
 }: DialogProps<BulkReport & { canUndo: boolean }, 'undo'>): ReactNode {
   const { t } = useTranslation(['folders', 'common']);
-  const { doneCount, totalCount, failures, canUndo } = input;
+  const { doneCount, totalCount, isUnconfirmed, failures, canUndo } = input;
   return (
     <Sheet
       visible={visible}
-      title={t('report.title', { doneCount, totalCount })}
+      title={t(isUnconfirmed ? 'report.unconfirmedTitle' : 'report.title', {
+        doneCount,
+        totalCount,
+      })}
       action={
         canUndo && (
           <Button

@@ -3,6 +3,7 @@ import {
   projectSchema,
   workspaceSchema,
   type CreateProjectRequest,
+  type CreateWorkspaceRequest,
   type Project,
   type UpdateProjectRequest,
   type Workspace,
@@ -28,11 +29,9 @@ export function updateProject(
 
 export function createWorkspace(
   api: ApiClient,
-  name: string,
+  body: CreateWorkspaceRequest,
 ): Promise<Workspace> {
-  return api.request('POST', '/workspaces', workspaceSchema, {
-    body: { name },
-  });
+  return api.request('POST', '/workspaces', workspaceSchema, { body });
 }
 
 export function renameWorkspace(

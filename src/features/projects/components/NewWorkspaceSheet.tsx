@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { projectNameSchema } from '../../../../domain/names';
 import { useApi } from '../../../shared/api/viewerContext';
 import { WORKSPACE_PREFERENCE } from '../../../shared/preferences/preferences';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
-import { PromptSheet } from '../../../shared/ui/PromptSheet';
 import { useSync } from '../../../sync/syncContext';
 import { createWorkspace } from '../api/projectsApi';
+import { CreationSheet } from './CreationSheet';
 
 interface Props {
   visible: boolean;
@@ -14,19 +13,17 @@ interface Props {
 }
 
 export function NewWorkspaceSheet({ visible, onClose }: Props): ReactNode {
-  const { t } = useTranslation(['projects', 'common']);
+  const { t } = useTranslation('projects');
   const api = useApi();
   const sync = useSync();
   const [, selectWorkspace] = usePreference(WORKSPACE_PREFERENCE);
   return (
-    <PromptSheet
+    <CreationSheet
       visible={visible}
       title={t('workspace.create')}
       label={t('workspace.name')}
-      submitLabel={t('common:create')}
-      schema={projectNameSchema}
-      onSubmit={async name => {
-        const workspace = await createWorkspace(api, name);
+      onCreate={async record => {
+        const workspace = await createWorkspace(api, record);
         await sync.refreshOverview();
         selectWorkspace(workspace.id);
       }}

@@ -1,18 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { projectNameSchema } from '../../../../domain/names';
 import { useApi } from '../../../shared/api/viewerContext';
 import { SPACE } from '../../../shared/theme/metrics';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Header } from '../../../shared/ui/Header';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Logo } from '../../../shared/ui/Logo';
-import { PromptSheet } from '../../../shared/ui/PromptSheet';
 import { Screen } from '../../../shared/ui/Screen';
 import { useCurrentWorkspace } from '../../../sync/overviewHooks';
 import { useSync, useSyncState } from '../../../sync/syncContext';
 import { createProject } from '../api/projectsApi';
+import { CreationSheet } from '../components/CreationSheet';
 import { InvitationList } from '../components/InvitationList';
 import { NewWorkspaceSheet } from '../components/NewWorkspaceSheet';
 import { OverviewPlaceholder } from '../components/OverviewPlaceholder';
@@ -105,14 +104,12 @@ export function ProjectsScreen(): ReactNode {
       {overview && <InvitationList invitations={overview.invitations} />}
       {renderBody()}
       {workspace && (
-        <PromptSheet
+        <CreationSheet
           visible={openSheet === 'project'}
           title={t('newProject')}
           label={t('projectName')}
-          submitLabel={t('common:create')}
-          schema={projectNameSchema}
-          onSubmit={async name => {
-            await createProject(api, { workspaceId: workspace.id, name });
+          onCreate={async record => {
+            await createProject(api, { ...record, workspaceId: workspace.id });
             await sync.refreshOverview();
             setFilter('active');
           }}

@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { difference } from 'es-toolkit';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -71,11 +72,10 @@ export function ShareEditor({
     );
     const settings = { ...draft.settings, assetIds };
     const savedShare = await (share
-      ? updateShare(
-          api,
-          share.id,
-          buildShareUpdate(share, { ...draft, settings }),
-        )
+      ? updateShare(api, share.id, {
+          ...buildShareUpdate(share, { ...draft, settings }),
+          removedAssetIds: difference(share.assetIds, draft.settings.assetIds),
+        })
       : createShare(api, {
           ...settings,
           id: newShareId,
