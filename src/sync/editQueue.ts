@@ -5,29 +5,13 @@ import { isCommentQueued, listObsoleteEdits } from './commentOverlay';
 import { QUEUE_SCOPE, type SyncDependencies } from './dependencies';
 import type { EditOutcome, EditSender } from './editSender';
 import type { ProjectSync } from './projectSync';
+import {
+  applyRewording,
+  extractRefusedPart,
+  listRewordings,
+} from './refusedEdits';
 import type { QueuedEdit } from './state';
 import { deserializeEdit, serializeEdit } from './storeFormat';
-
-/** The part of `edit` that the server refused, or null if it accepted all of it. */
-function extractRefusedPart(
-  edit: QueuedEdit,
-  outcome: EditOutcome,
-): QueuedEdit | null {
-  const failures = outcome.filter(result => result.error);
-  const refusal = failures[0]?.error?.message;
-  if (refusal === undefined) {
-    return null;
-  }
-  if (edit.type !== 'fields') {
-    return { ...edit, refusal };
-  }
-  const failedIds = new Set(failures.map(result => result.id));
-  return {
-    ...edit,
-    refusal,
-    targets: edit.targets.filter(target => failedIds.has(target.assetId)),
-  };
-}
 
 /** Stores edits and sends them in order. An edit leaves only once its result has been pulled. */
 export class EditQueue {
@@ -124,17 +108,23 @@ export class EditQueue {
     outcome: EditOutcome,
   ): Promise<void> {
     const { store, records } = this.dependencies;
-    const refusedPart = extractRefusedPart(edit, outcome);
+    const rewordings = listRewordings(store.getState().queue, edit);
+    const refusedPart = extractRefusedPart(
+      applyRewording(edit, rewordings.at(-1)),
+      outcome,
+    );
+    const rewordingIds = rewordings.map(({ id }) => id);
     if (refusedPart) {
       await records.writeBatch(QUEUE_SCOPE, {
         put: [serializeEdit(refusedPart)],
+        remove: rewordingIds,
       });
       // Brings in the accepted part before its overlay goes.
       await this.projects.pullProject(edit.projectId);
       store.setState(({ refusedEdits }) => ({
         refusedEdits: [...refusedEdits, refusedPart],
       }));
-      this.removeFromMemory([edit.id]);
+      this.removeFromMemory([edit.id, ...rewordingIds]);
     } else {
       store.setState(({ acceptedEditIds }) => ({
         acceptedEditIds: new Set([...acceptedEditIds, edit.id]),

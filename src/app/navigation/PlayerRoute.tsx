@@ -10,6 +10,7 @@ import { useSortedAssetIds } from '../../features/browser/hooks/useSortedAssetId
 import { PlayerPlaceholder } from '../../features/player/components/PlayerPlaceholder';
 import { Player } from '../../features/player/Player';
 import { useSessionState } from '../../shared/api/sessionContext';
+import { useIsOnline } from '../../shared/api/viewerContext';
 import {
   findAssetList,
   markAssetViewed,
@@ -24,6 +25,7 @@ import { BASE_COLORS } from '../../shared/theme/palette';
 import { ThemeScope } from '../../shared/theme/theme';
 import { usePermissions } from '../../sync/overviewHooks';
 import { useAsset, useProjectLoad } from '../../sync/recordHooks';
+import { useHasPulled } from '../../sync/useHasPulled';
 
 // Browsers limit how often a page may change its address.
 const PARAMS_DEBOUNCE_MS = 400;
@@ -50,7 +52,13 @@ function FolderListLoader({ projectId, assetId }: PlayerParams): ReactNode {
   const { isComplete, error } = useProjectLoad(projectId);
   const folderId = useAsset(projectId, assetId)?.folderId;
   const assetIds = useSortedAssetIds(projectId, folderId);
-  const isListFinal = folderId !== undefined && (isComplete || error !== null);
+  // The Player stays on the version that it opens with, so it must not open from an outdated cache.
+  const hasPulled = useHasPulled(projectId);
+  const isOnline = useIsOnline();
+  const isListFinal =
+    folderId !== undefined &&
+    (isComplete || error !== null) &&
+    (hasPulled || !isOnline);
 
   useEffect(() => {
     if (isListFinal) {

@@ -31,6 +31,7 @@ export function CommentSessionProvider({
   initialCommentId,
   children,
 }: Props): ReactNode {
+  const assetId = asset?.id;
   const versionId = version?.versionId;
   const [drawingEditor] = useState(() => new DrawingEditor());
   const [session, setSession] = useState(() => ({
@@ -40,13 +41,15 @@ export function CommentSessionProvider({
   if (session.versionId !== versionId) {
     setSession({ versionId, store: createSessionStore() });
   }
-  const comments = useAssetComments(asset?.projectId ?? '', asset?.id ?? '');
+  const comments = useAssetComments(asset?.projectId ?? '', assetId ?? '');
   const threads = buildThreads(
     comments.filter(comment => comment.versionId === versionId),
   );
 
   return (
-    <CommentSessionContext value={{ ...session, playhead, drawingEditor }}>
+    <CommentSessionContext
+      value={{ ...session, assetId, playhead, drawingEditor }}
+    >
       <CommentTargetContext
         value={asset && version ? { asset, version } : null}
       >

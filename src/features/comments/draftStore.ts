@@ -1,8 +1,8 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, omit, pick } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { coalesceByKey } from '../../../domain/coalesce';
 import type { RecordStore } from '../../shared/device/recordStore';
-import { EMPTY_DRAFT, isDraftEmpty, type Draft } from './drafts';
+import { cancelReply, EMPTY_DRAFT, isDraftEmpty, type Draft } from './drafts';
 
 /** One viewer's drafts by version id, written through to the device. */
 export class DraftStore {
@@ -40,11 +40,30 @@ export class DraftStore {
     this.persistDraft(versionId).catch(() => {});
   }
 
+  /** Moves the text, files and audience. The time and the marks refer to the old version's picture. */
+  moveDraft(fromVersionId: string, toVersionId: string): void {
+    const draft = this.getDraft(fromVersionId);
+    this.updateDraft(toVersionId, {
+      ...EMPTY_DRAFT,
+      ...pick(draft, [
+        'assetId',
+        'text',
+        'pickedUserIds',
+        'files',
+        'audience',
+        'shareId',
+      ]),
+      ...cancelReply(draft),
+      isTimed: false,
+    });
+    this.updateDraft(fromVersionId, EMPTY_DRAFT);
+  }
+
   private readonly persistDraft = coalesceByKey((versionId: string) => {
     const draft = this.getDraft(versionId);
     return this.records.writeBatch(
       this.scope,
-      isEqual(draft, EMPTY_DRAFT)
+      isEqual(omit(draft, ['assetId']), EMPTY_DRAFT)
         ? { remove: [versionId] }
         : { put: [{ key: versionId, value: JSON.stringify(draft) }] },
     );

@@ -7,6 +7,8 @@ export type ThreadAudience = Pick<Comment, 'audience' | 'shareId'>;
 
 /** The composer's state for one version, as the device stores it. */
 export interface Draft extends ThreadAudience {
+  /** Finds the draft when its version is not on screen, or is gone. */
+  assetId?: string;
   text: string;
   /** Chosen from the suggestions; it decides between people who have the same name. */
   pickedUserIds: string[];
@@ -56,6 +58,10 @@ export function isDraftEmpty(draft: Draft): boolean {
     draft.endTime === null &&
     !marksPicture(draft)
   );
+}
+
+export function isComposerInUse(draft: Draft): boolean {
+  return !isDraftEmpty(draft) || draft.edit !== null;
 }
 
 export function startsThread(draft: Draft): boolean {

@@ -41,6 +41,7 @@ export function createSessionStore(): SessionStore {
 }
 
 interface CommentSession {
+  assetId: string | undefined;
   versionId: string | undefined;
   playhead: Playhead | null;
   store: SessionStore;

@@ -1,3 +1,4 @@
+import { idSchema } from '../../../domain/schemas/common';
 import type { FieldDefinition } from '../../../domain/schemas/fields';
 import type { Person } from '../../../domain/schemas/projects';
 import { i18n } from '../../i18n';
@@ -25,6 +26,10 @@ export function describeEdit(
   } = edit.patch;
   const customLines = Object.entries(custom).map(([fieldId, value]) => {
     const field = fields.find(({ id }) => id === fieldId);
+    // The id of an option or a person means nothing without its field.
+    if (!field && idSchema.safeParse(value).success) {
+      return t('deletedField');
+    }
     const text = field
       ? formatFieldValue(field, value, people)
       : String(value ?? '');

@@ -97,6 +97,10 @@ export const comments = {
     notSent: 'Not sent: {{reason}}',
     drawingRemoved: 'Drawing removed',
     restoreBlocked: 'Send or clear your current comment first.',
+    editBlocked: 'Save or cancel your edit first.',
+    draftOnVersion: 'You have a draft on v{{number}}. Open it',
+    draftOnMissingVersion:
+      'Your draft is on a version that is gone. Bring its text here',
   },
   attachments: {
     title: 'Attach up to 5 files of 25 MB each',

@@ -9,6 +9,7 @@ export const player = {
   autoAdvance: 'Next after rating or deciding',
   autoAdvanceHint: 'Moves on by itself, so each asset takes one tap',
   lastAsset: 'That was the last asset.',
+  substituteVersion: 'The version you opened is gone. This is v{{number}}.',
   filmstrip: 'Assets',
   previousAsset: 'Previous asset',
   nextAsset: 'Next asset',

@@ -124,6 +124,30 @@ test('a range is set with its handle, and loops', async ({
   await expect(view.video).toHaveJSProperty('paused', true);
 });
 
+test("a pin placed after a seek keeps the draft's range", async ({
+  studio,
+  openApp,
+}) => {
+  const view = await openComments(
+    openApp,
+    studio.member,
+    await uploadNumberedClip(studio),
+  );
+  await view.input.fill('Music swells');
+  await view.getButton('Add an end time').tap();
+  await view.getButton('Add a pin or region').tap();
+  await view.tapSlider(0.8);
+  await view.tracePicture([0.5, 0.5]);
+  await view.getButton('Send').tap();
+  expect(await view.waitForStored(1)).toMatchObject([
+    {
+      timecodeMs: 0,
+      endTimecodeMs: expect.any(Number),
+      anchor: expect.any(Object),
+    },
+  ]);
+});
+
 test('a pin placed while zoomed follows the picture and selects its comment', async ({
   studio,
   openApp,

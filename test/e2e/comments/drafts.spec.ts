@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { eq } from 'drizzle-orm';
 import { shares } from '../../../server/src/features/shares/tables';
+import { postComment } from '../../support/comments';
 import { createStill } from '../../support/mediaFixtures';
 import { seedAsset, seedVisitor } from '../../support/studio';
 import { uploadAsset } from '../player/playerPage';
@@ -146,4 +147,19 @@ test('the composer scrolls a new attachment into view', async ({
     await view.attachFiles([await createTextFile(name)]);
     await expect(view.getButton(`Remove ${name}`)).toBeInViewport();
   }
+});
+
+test('Reply does not discard an edit that has changes', async ({
+  studio,
+  openApp,
+}) => {
+  const asset = await seedAsset(studio);
+  await postComment(studio.member, asset, { text: 'Too dark' });
+  const view = await openComments(openApp, studio.member, asset);
+  await view.chooseAction('Too dark', 'Edit comment');
+  await expect(view.input).toHaveValue('Too dark');
+  await view.input.fill('Too bright');
+  await view.tapInRow('Too dark', 'Reply');
+  await view.getButton('Save changes').tap();
+  await expect(view.getRow('Too bright')).toBeVisible();
 });

@@ -5,14 +5,18 @@ import { createClip, createStill } from '../../support/mediaFixtures';
 import { seedAsset } from '../../support/studio';
 import { getMemberId } from '../../support/teamSteps';
 import { getPointIn } from '../../support/touch';
+import { openComments } from '../comments/commentPage';
 import { closeSheet } from '../support/browserSteps';
 import { expect, test } from '../support/fixtures';
+import { dropTimers } from '../support/transientTexts';
 import {
   controlPlayer,
   createCommentLink,
   getPlayerPath,
   uploadAsset,
 } from './playerPage';
+
+const SETTLE_DELAY_MS = 400;
 
 test('deciding and rating', async ({ studio, openApp }) => {
   const { admin, member, reviewer } = studio;
@@ -95,6 +99,30 @@ test('deciding and rating', async ({ studio, openApp }) => {
         { status: 'approved', rating: 0 },
       ]);
   });
+});
+
+test('a double tap on Approve does not approve the next asset', async ({
+  studio,
+  openApp,
+}) => {
+  const firstAsset = await seedAsset(studio, { name: 'A.mp4' });
+  const nextAsset = await seedAsset(studio, { name: 'B.mp4' });
+  const view = await openComments(openApp, studio.reviewer, firstAsset);
+  const { page } = view;
+  await view.toggleMenuSwitch('Next after rating or deciding');
+  await dropTimers(page, SETTLE_DELAY_MS);
+  await view.getButton('Approve').tap();
+  await expect(page.getByText('2 of 2')).toBeVisible();
+  await view.getButton('Approve').tap({ force: true });
+
+  // Edits are sent in order, so an approval would arrive before this comment.
+  await view.sendText('Seen');
+  await expect
+    .poll(() => listComments(studio.admin, nextAsset))
+    .toHaveLength(1);
+  expect((await studio.admin.get(`/assets/${nextAsset.id}`)).status).toBe(
+    'none',
+  );
 });
 
 test('layouts', async ({ studio, openApp }) => {

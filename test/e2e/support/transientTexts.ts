@@ -24,3 +24,14 @@ export async function recordTexts(page: Page, selector: string) {
 export function recordToasts(page: Page) {
   return recordTexts(page, '[role=status]');
 }
+
+/** Timers of `durationMs` that the page starts from now on never fire, so the state that they end stays. */
+export async function dropTimers(page: Page, durationMs: number) {
+  await page.evaluate(droppedDelayMs => {
+    const startTimer = window.setTimeout;
+    Object.assign(window, {
+      setTimeout: (callback, delayMs, ...args) =>
+        delayMs === droppedDelayMs ? 0 : startTimer(callback, delayMs, ...args),
+    });
+  }, durationMs);
+}

@@ -12,7 +12,11 @@ import { deleteAsset, setStatus } from '../../support/teamSteps';
 import { seedVersion } from '../../support/versions';
 import { getButton, getHeading } from '../support/browserSteps';
 import { expect, test, type OpenApp } from '../support/fixtures';
-import { recordTexts, recordToasts } from '../support/transientTexts';
+import {
+  dropTimers,
+  recordTexts,
+  recordToasts,
+} from '../support/transientTexts';
 
 const BANNER_DURATION_MS = 6000;
 
@@ -25,19 +29,6 @@ async function openWithPush(openApp: OpenApp, user: TestUser, path: string) {
   const page = await openApp(user, '/health');
   await Promise.all([page.waitForResponse(/channel=push/), page.goto(path)]);
   return page;
-}
-
-/** Drops the timer that hides a banner, so that it stays until it is tapped. */
-async function keepBannersOpen(page: Page) {
-  await page.evaluate(bannerDurationMs => {
-    const startTimer = window.setTimeout;
-    Object.assign(window, {
-      setTimeout: (callback, delayMs, ...args) =>
-        delayMs === bannerDurationMs
-          ? 0
-          : startTimer(callback, delayMs, ...args),
-    });
-  }, BANNER_DURATION_MS);
 }
 
 function mentionAdmin({ admin, member }: Studio, assetId: string, fields = {}) {
@@ -92,7 +83,7 @@ test("with push on, a mention arrives, and its push, Inbox item and mail open th
   );
   await waitForProcessing(admin, assetId);
   const page = await openWithPush(openApp, admin, '/app/inbox');
-  await keepBannersOpen(page);
+  await dropTimers(page, BANNER_DURATION_MS);
   const position = page.getByRole('slider').first();
 
   await mentionAdmin(studio, assetId, { timecodeMs: 3000 });

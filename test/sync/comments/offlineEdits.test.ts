@@ -120,3 +120,17 @@ test("someone else's drawing shows after an offline restart", async () => {
   await restartDevice();
   expect(listShownComments()).toMatchObject([{ annotation: ARROW_DRAWING }]);
 });
+
+test('a refused comment is kept with its latest wording', async () => {
+  await queueReviewOffline();
+  await studio.admin.patch(`/projects/${asset.projectId}`, { archived: true });
+  device.network.isOffline = false;
+  await device.sync.refreshAll();
+  await restartDevice();
+  const textEdits = device
+    .getState()
+    .refusedEdits.filter(({ type }) =>
+      ['createComment', 'editComment'].includes(type),
+    );
+  expect(textEdits).toMatchObject([{ request: { text: 'Second wording' } }]);
+});

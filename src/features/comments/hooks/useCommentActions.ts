@@ -1,7 +1,11 @@
 import { union } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
 import type { Comment } from '../../../../domain/schemas/comments';
 import { formatAuthorName } from '../../../shared/format';
+import { useShowToast } from '../../../shared/ui/Toast';
 import { useEnqueueEdit } from '../../../sync/editHooks';
+import { selectComments } from '../../../sync/selectors';
+import { useSync } from '../../../sync/syncContext';
 import { useCommentSession, useCommentTarget } from '../sessionContext';
 import { useDraftAccess } from './useDraft';
 
@@ -13,12 +17,32 @@ interface CommentActions {
 }
 
 export function useCommentActions(): CommentActions {
+  const { t } = useTranslation('comments');
+  const sync = useSync();
+  const showToast = useShowToast();
   const { store } = useCommentSession();
-  const enqueueEdit = useEnqueueEdit(useCommentTarget().asset.projectId);
+  const { projectId } = useCommentTarget().asset;
+  const enqueueEdit = useEnqueueEdit(projectId);
   const { getDraft, updateDraft } = useDraftAccess();
+
+  /** False, after saying why, while the composer holds an edit with changes. */
+  const checkNoUnsavedEdit = (): boolean => {
+    const { edit } = getDraft();
+    const comment =
+      edit &&
+      selectComments(sync.store.getState(), projectId).get(edit.commentId);
+    const hasChanges = edit !== null && edit.text !== comment?.text;
+    if (hasChanges) {
+      showToast({ message: t('composer.editBlocked') });
+    }
+    return !hasChanges;
+  };
 
   return {
     startReply: comment => {
+      if (!checkNoUnsavedEdit()) {
+        return;
+      }
       const { audience, shareId } = comment;
       const threadId = comment.parentId ?? comment.id;
       const authorName = formatAuthorName(comment);
@@ -32,6 +56,9 @@ export function useCommentActions(): CommentActions {
       }));
     },
     startEdit: ({ id, text, audience, shareId, mentionedUserIds }) => {
+      if (!checkNoUnsavedEdit()) {
+        return;
+      }
       updateDraft({
         edit: { commentId: id, text, audience, shareId },
         pickedUserIds: union(getDraft().pickedUserIds, mentionedUserIds),

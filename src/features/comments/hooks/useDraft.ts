@@ -18,10 +18,11 @@ interface DraftAccess {
 
 /** Reads and writes the draft without rendering when it changes. */
 export function useDraftAccess(): DraftAccess {
-  const { versionId = '' } = useCommentSession();
+  const { assetId, versionId = '' } = useCommentSession();
   const drafts = useDraftStore();
   return {
     getDraft: () => drafts.getDraft(versionId),
-    updateDraft: changes => drafts.updateDraft(versionId, changes),
+    updateDraft: changes =>
+      drafts.updateDraft(versionId, { ...changes, assetId }),
   };
 }

@@ -43,9 +43,11 @@ export function usePictureMarking(): PictureMarking {
       await pauseAt(getDraft().time);
     },
     saveAnchor: async anchor => {
-      // The user may have stepped to another frame, but a drawing stays on its own.
-      const { strokes, time } = getDraft();
-      const anchorTime = await pauseAt(strokes.length > 0 ? time : null);
+      // The user may have stepped to another frame, but a drawing or a range keeps its own.
+      const { strokes, time, endTime } = getDraft();
+      const anchorTime = await pauseAt(
+        strokes.length > 0 || endTime ? time : null,
+      );
       updateDraft({ anchor, time: anchorTime, isTimed: true });
       returnToComposer();
     },

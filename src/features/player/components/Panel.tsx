@@ -1,10 +1,13 @@
 import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
+import { Banner } from '../../../shared/ui/Banner';
 import { CommentComposer } from '../../comments/components/CommentComposer';
 import { CommentList } from '../../comments/components/CommentList';
+import { OtherDraftNotice } from '../../comments/components/OtherDraftNotice';
 import { FieldList } from '../../fields/components/FieldList';
 import { NoteChecklist } from '../../versions/components/checklist/NoteChecklist';
 import { VersionNotices } from '../../versions/components/VersionNotices';
@@ -33,7 +36,8 @@ export function Panel({
   ...tabsProps
 }: Props): ReactNode {
   const styles = useStyles();
-  const { asset, version } = usePlayer();
+  const { t } = useTranslation('player');
+  const { asset, version, isSubstituteVersion, selectVersion } = usePlayer();
   const { tab, collapse, onTabChange } = tabsProps;
   const [barsHeight, setBarsHeight] = useState(0);
   const [composerHeight, setComposerHeight] = useState(0);
@@ -77,7 +81,14 @@ export function Panel({
         }}
         onBlur={() => onFocusChange(null)}
       >
+        {isSubstituteVersion && (
+          <Banner
+            icon="history"
+            message={t('substituteVersion', { number: version.versionNumber })}
+          />
+        )}
         <VersionNotices />
+        <OtherDraftNotice onSelectVersion={selectVersion} />
         {tab === 'comments' && (
           <NoteChecklist key={asset.id} asset={asset} version={version}>
             <CommentList />

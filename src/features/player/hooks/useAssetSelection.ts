@@ -24,6 +24,8 @@ export interface AssetSelection {
   /** Both are undefined once the asset is deleted. */
   asset: Asset | undefined;
   version: Version | undefined;
+  /** `version` stands in for one that was removed, or that a share no longer shows. */
+  isSubstituteVersion: boolean;
   /** `initialCommentId`, until the user moves to another asset or version. */
   linkedCommentId: string | undefined;
   selectIndex: (index: number) => void;
@@ -37,6 +39,7 @@ interface Selection {
   assetId: string;
   versionId?: string;
   commentId?: string;
+  missingVersionId?: string;
 }
 
 export function useAssetSelection({
@@ -52,7 +55,7 @@ export function useAssetSelection({
     versionId: initialVersionId,
     commentId: initialCommentId,
   });
-  const { assetId, commentId } = selection;
+  const { assetId, commentId, missingVersionId } = selection;
   const asset = useAsset(projectId, assetId);
   const linkedVersionId = useSyncState(state =>
     commentId
@@ -62,10 +65,15 @@ export function useAssetSelection({
 
   // A version that arrives during a review must not take a comment or approval meant for this one.
   // The linked comment's version is stored too, so that it stays if that comment is deleted.
-  const shownVersionId =
-    linkedVersionId ?? selection.versionId ?? asset?.versionId;
-  if (shownVersionId !== selection.versionId) {
-    setSelection({ ...selection, versionId: shownVersionId });
+  const requestedVersionId = linkedVersionId ?? selection.versionId;
+  const requestedVersion = asset && findVersion(asset, requestedVersionId);
+  const version = requestedVersion ?? asset;
+  if (version && version.versionId !== selection.versionId) {
+    setSelection({
+      ...selection,
+      versionId: version.versionId,
+      missingVersionId: requestedVersion ? undefined : requestedVersionId,
+    });
   }
 
   const assetIds = listedAssetIds.includes(assetId)
@@ -88,7 +96,10 @@ export function useAssetSelection({
     assetId,
     index,
     asset,
-    version: asset && (findVersion(asset, shownVersionId) ?? asset),
+    version,
+    isSubstituteVersion: Boolean(
+      asset && missingVersionId && !findVersion(asset, missingVersionId),
+    ),
     linkedCommentId: commentId,
     selectIndex,
     selectVersion: versionId => setSelection({ assetId, versionId }),

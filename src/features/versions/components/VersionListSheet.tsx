@@ -26,7 +26,9 @@ export function VersionListSheet({
 }: Props): ReactNode {
   const { t } = useTranslation('versions');
   const session = useVersionSession();
-  const removeVersion = useRemoveVersion(asset.projectId);
+  const removeVersion = useRemoveVersion(asset.projectId, ({ versionId }) =>
+    session.selectVersion(versionId),
+  );
   const userId = useViewer().author.authorId;
   const permissions = usePermissions(asset.projectId);
   const { visibleItems, moreButton } = useLimitedList(listVersions(asset));

@@ -14,6 +14,7 @@ const ACTION_TOAST_MS = 10_000;
 /** The function removes a version and offers Undo, or says why it failed. */
 export function useRemoveVersion(
   projectId: string,
+  onRestored: (version: Version) => void,
 ): (version: Version) => Promise<void> {
   const { t } = useTranslation(['versions', 'common']);
   const api = useApi();
@@ -24,6 +25,7 @@ export function useRemoveVersion(
     try {
       await requestVersionRestore(api, version.versionId);
       await sync.pullProject(projectId);
+      onRestored(version);
       showToast({ message: t('restored', { number: version.versionNumber }) });
     } catch (error) {
       showToast({

@@ -10,7 +10,7 @@ import { useShowToast } from '../../../../shared/ui/Toast';
 import { useSync, useSyncState } from '../../../../sync/syncContext';
 import { describeCommentEdit } from '../../describeCommentEdit';
 import { restoreDraft } from '../../draftRequest';
-import { isDraftEmpty } from '../../drafts';
+import { isComposerInUse } from '../../drafts';
 import { useDraftAccess } from '../../hooks/useDraft';
 import { useCommentTarget } from '../../sessionContext';
 
@@ -36,8 +36,7 @@ export function RefusalNotice(): ReactNode {
   }
 
   const moveToComposer = (): void => {
-    const draft = getDraft();
-    if (!isDraftEmpty(draft) || draft.edit) {
+    if (isComposerInUse(getDraft())) {
       showToast({ message: t('composer.restoreBlocked') });
     } else if (edit.type === 'createComment') {
       updateDraft(restoreDraft(edit));

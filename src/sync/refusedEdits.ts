@@ -1,0 +1,49 @@
+import type { EditOutcome } from './editSender';
+import type { QueuedEdit } from './state';
+
+type Rewording = Extract<QueuedEdit, { type: 'editComment' }>;
+
+/** The part of `edit` that the server refused, or null if it accepted all of it. */
+export function extractRefusedPart(
+  edit: QueuedEdit,
+  outcome: EditOutcome,
+): QueuedEdit | null {
+  const failures = outcome.filter(result => result.error);
+  const refusal = failures[0]?.error?.message;
+  if (refusal === undefined) {
+    return null;
+  }
+  if (edit.type !== 'fields') {
+    return { ...edit, refusal };
+  }
+  const failedIds = new Set(failures.map(result => result.id));
+  return {
+    ...edit,
+    refusal,
+    targets: edit.targets.filter(target => failedIds.has(target.assetId)),
+  };
+}
+
+/** The edits in `queue` of the comment that `edit` creates. If it is refused, they have nothing to apply to. */
+export function listRewordings(
+  queue: QueuedEdit[],
+  edit: QueuedEdit,
+): Rewording[] {
+  if (edit.type !== 'createComment') {
+    return [];
+  }
+  return queue
+    .filter(other => other.type === 'editComment')
+    .filter(({ commentId }) => commentId === edit.request.id);
+}
+
+export function applyRewording(
+  edit: QueuedEdit,
+  rewording: Rewording | undefined,
+): QueuedEdit {
+  if (edit.type !== 'createComment' || !rewording) {
+    return edit;
+  }
+  const { text, mentionedUserIds } = rewording;
+  return { ...edit, request: { ...edit.request, text, mentionedUserIds } };
+}
