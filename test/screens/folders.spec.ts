@@ -107,6 +107,15 @@ test('feedback on an action', async ({ studio, openApp }) => {
   await captureScreen(page, 'folders-pending');
 });
 
+test('a deletion with no reply', async ({ studio, openApp }) => {
+  const { day } = await seedShoot(studio);
+  const page = await openBrowser(openApp, studio, { folderId: day.id });
+  await page.route('**/items/delete', route => route.abort());
+  await chooseItemAction(page, NAMES[0], 'Delete');
+  await expect(getHeading(page, '0 of 1 confirmed')).toBeVisible();
+  await captureScreen(page, 'folders-unconfirmed');
+});
+
 test('Trash', async ({ studio, openApp }) => {
   const { drone, assetIds } = await seedShoot(studio);
   const page = await openApp(

@@ -15,6 +15,7 @@ import {
   holdRequests,
   uploadFromBrowser,
 } from '../e2e/support/transferSteps';
+import { createItemClient } from '../support/itemSteps';
 import {
   captureOpenSheet,
   captureScreen,
@@ -158,4 +159,18 @@ test('a queue that is still being read', async ({ openApp, studio }) => {
   );
   await expect(page.getByLabel('Loading').last()).toBeVisible();
   await captureScreen(page, 'uploads-loading');
+});
+
+test('an upload whose folder was deleted', async ({ openApp, studio }) => {
+  const client = createItemClient(studio);
+  const folder = await client.createFolder('Day 1');
+  const page = await openBrowser(openApp, studio, { folderId: folder.id });
+  await page.route('**/complete', async route => {
+    await client.delete([folder]);
+    await route.continue();
+  });
+  await uploadFromBrowser(page, await createStillFile('IMG_2071.jpg', 1));
+  await expect(getUploadBar(page)).toContainText('1 upload failed');
+  await getUploadBar(page).tap();
+  await captureScreen(page, 'uploads-folder-deleted');
 });

@@ -1,6 +1,7 @@
 import { getClipPath } from '../../dev/demo/media/clips';
 import { renderSound } from '../../dev/demo/media/renderSound';
 import { renderStill } from '../../dev/demo/media/renderStill';
+import { openComments } from '../e2e/comments/commentPage';
 import {
   controlPlayer,
   getPlayerPath,
@@ -24,6 +25,7 @@ import {
   captureScreen,
   captureSheet,
   captureTransientState,
+  LANDSCAPE,
 } from './support/captureScreen';
 
 test('versions', async ({ openApp, studio }) => {
@@ -63,10 +65,7 @@ test('versions', async ({ openApp, studio }) => {
   await captureScreen(page, 'versions-list');
   await getButton(page, 'Compare with v1').tap();
   await expect(page.locator('video + canvas[hidden]')).toHaveCount(2);
-  await captureScreen(page, 'versions-wipe');
-  await captureScreen(page, 'versions-wipe', {
-    landscape: { width: 844, height: 390 },
-  });
+  await captureScreen(page, 'versions-wipe', { landscape: LANDSCAPE });
 
   await getRadio(page, 'v1').tap();
   await getButton(page, 'Stop comparing').tap();
@@ -137,4 +136,19 @@ test('a removed version and a failed upload', async ({ openApp, studio }) => {
   });
   await expect(page.getByText(/^The new version wasn't/)).toBeVisible();
   await captureScreen(page, 'versions-upload-error');
+});
+
+test('a version that is removed during a review', async ({
+  openApp,
+  studio,
+}) => {
+  const name = 'Key art.jpg';
+  const { id } = await uploadAsset(studio, await renderStill(0), name);
+  const still = await uploadAsset(studio, await renderStill(1), name, id);
+  const { page, input } = await openComments(openApp, studio.reviewer, still);
+  await input.fill('The sky is too warm.');
+  await input.blur();
+  await studio.admin.delete(`/versions/${still.versionId}`);
+  await expect(getButton(page, /^Your draft/)).toBeVisible();
+  await captureScreen(page, 'versions-gone');
 });

@@ -122,7 +122,6 @@ export const comments = {
     title: 'Emoji',
     search: 'Search emoji',
     frequent: 'Frequently used',
-    noMatches: 'No matches',
     noMatchesHint: 'Try another word, such as smile or heart.',
   },
   link: {

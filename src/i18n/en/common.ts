@@ -18,6 +18,7 @@ export const common = {
   save: 'Save',
   search: 'Search',
   noMatches: 'No matches',
+  noMatchesHint: 'Check the spelling, or try fewer words.',
   undo: 'Undo',
   name: 'Name',
   deletedUser: 'Former member',

@@ -15,8 +15,6 @@ export const search = {
     'Search the assets, folders and projects you can see. Words can be in any order.',
   recent: 'Recent searches',
   clearRecent: 'Clear recent searches',
-  noMatches: 'No matches',
-  noMatchesHint: 'Check the spelling, or try fewer words.',
   searchEverywhere: 'Search everywhere',
   truncated: 'There are more matches. Add a word to narrow them down.',
   offline: "You're offline. Searching only saved items.",

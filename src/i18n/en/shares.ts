@@ -59,7 +59,7 @@ export const shares = {
     backTo: 'Back to {{name}}',
     done: 'Done · {{count}} selected',
     emptyFolder: 'This folder is empty',
-    noMatches: 'No matches',
+    emptyFolderHint: 'Search the project, or upload files first.',
   },
   appearance: {
     title: 'Appearance',

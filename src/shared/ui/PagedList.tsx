@@ -3,6 +3,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
+import { ListCell } from './ListCell';
 import { LoadFailure } from './LoadFailure';
 import { Spinner } from './Skeleton';
 
@@ -64,6 +65,7 @@ export function PagedList<Item>({
   return (
     <FlashList
       {...listProps}
+      CellRendererComponent={ListCell}
       data={data}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}

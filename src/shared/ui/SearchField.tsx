@@ -9,6 +9,7 @@ export function SearchField(props: TextFieldProps): ReactNode {
       hideLabel
       placeholder={props.label}
       leading={<Icon name="search" size={20} color="inkSoft" />}
+      autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
       {...props}

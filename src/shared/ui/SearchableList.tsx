@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { matchesAllWords, splitSearchWords } from '../../../domain/search';
 import { SPACE } from '../theme/metrics';
-import { EmptyState } from './EmptyState';
 import { ListCell } from './ListCell';
+import { NoMatches } from './NoMatches';
 import { SearchField } from './SearchField';
 
 interface Props<Item> {
@@ -43,7 +43,7 @@ export function SearchableList<Item extends { label: string }>({
           contentContainerStyle={styles.list}
         />
       ) : (
-        <EmptyState icon="search" title={t('noMatches')} />
+        <NoMatches />
       )}
     </>
   );

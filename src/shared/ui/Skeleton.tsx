@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { range } from 'es-toolkit';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActivityIndicator,
@@ -45,6 +46,7 @@ interface ListProps {
   rowCount?: number;
   /** For a list that is not limited to `LIST_WIDTH`. */
   fullWidth?: boolean;
+  columnCount?: number;
   thumbnailSize?: { width: number; height: number };
 }
 
@@ -54,15 +56,20 @@ const DEFAULT_THUMBNAIL_SIZE = { width: 56, height: 56 };
 export function SkeletonList({
   rowCount = 5,
   fullWidth,
+  columnCount = 1,
   thumbnailSize = DEFAULT_THUMBNAIL_SIZE,
 }: ListProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.list, !fullWidth && styles.column]}>
-      {Array.from({ length: rowCount }, (_, index) => (
+      {range(rowCount).map(index => (
         <View key={index} style={styles.row}>
-          <SkeletonBlock style={thumbnailSize} />
-          <SkeletonLines />
+          {range(columnCount).map(column => (
+            <Fragment key={column}>
+              <SkeletonBlock style={thumbnailSize} />
+              <SkeletonLines />
+            </Fragment>
+          ))}
         </View>
       ))}
       <Spinner />

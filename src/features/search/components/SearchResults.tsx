@@ -8,9 +8,9 @@ import type {
 } from '../../../../domain/schemas/search';
 import { splitSearchWords } from '../../../../domain/search';
 import { Banner } from '../../../shared/ui/Banner';
-import { EmptyState } from '../../../shared/ui/EmptyState';
 import { ListCell } from '../../../shared/ui/ListCell';
 import { LoadFailure } from '../../../shared/ui/LoadFailure';
+import { NoMatches } from '../../../shared/ui/NoMatches';
 import { SkeletonList, Spinner } from '../../../shared/ui/Skeleton';
 import { useSearch } from '../hooks/useSearch';
 import { RESULT_THUMBNAIL_SIZE, SearchResultRow } from './SearchResultRow';
@@ -42,10 +42,7 @@ export function SearchResults({
     const isFiltered =
       filter.type !== undefined || filter.projectId !== undefined;
     return (
-      <EmptyState
-        icon="search"
-        title={t('noMatches')}
-        message={t('noMatchesHint')}
+      <NoMatches
         action={
           isFiltered
             ? { label: t('searchEverywhere'), onPress: onClearFilters }

@@ -16,11 +16,10 @@ import { LIST_COLUMN, SPACE } from '../../../shared/theme/metrics';
 import { Banner } from '../../../shared/ui/Banner';
 import { Chip } from '../../../shared/ui/Chip';
 import { Header, HeaderNoticeContext } from '../../../shared/ui/Header';
-import { Icon } from '../../../shared/ui/Icon';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Screen } from '../../../shared/ui/Screen';
+import { SearchField } from '../../../shared/ui/SearchField';
 import { TabStrip } from '../../../shared/ui/TabStrip';
-import { TextField } from '../../../shared/ui/TextField';
 import { useProject } from '../../../sync/overviewHooks';
 import { RecentSearchList } from '../components/RecentSearchList';
 import { SearchResults } from '../components/SearchResults';
@@ -75,19 +74,14 @@ export function SearchScreen({
       </HeaderNoticeContext>
       <View style={styles.column}>
         <View style={styles.form}>
-          <TextField
+          <SearchField
             label={t('title')}
-            hideLabel
             role="searchbox"
             placeholder={t('placeholder')}
             value={text}
             maxLength={MAX_QUERY_LENGTH}
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="search"
             onChangeText={setText}
             onSubmitEditing={() => rememberQuery(text)}
-            leading={<Icon name="search" size={20} color="inkSoft" />}
             trailing={
               text !== '' && (
                 <IconButton

@@ -35,13 +35,20 @@ export function ShareList<Item extends { token: string }>({
       key={columnCount}
       query={query}
       loadingState={
-        <SkeletonList fullWidth thumbnailSize={SHARE_THUMBNAIL_SIZE} />
+        <SkeletonList
+          fullWidth
+          columnCount={columnCount}
+          thumbnailSize={SHARE_THUMBNAIL_SIZE}
+        />
       }
       emptyState={emptyState}
       numColumns={columnCount}
       keyExtractor={item => item.token}
       renderItem={({ item }) => (
-        <Touchable onPress={() => onOpen(item)} style={styles.row}>
+        <Touchable
+          onPress={() => onOpen(item)}
+          style={[styles.row, columnCount === 1 && styles.divided]}
+        >
           <View style={styles.summary}>{renderSummary(item)}</View>
           <Icon name="chevron-right" size={20} color="inkSoft" />
         </Touchable>
@@ -59,8 +66,7 @@ const useStyles = defineStyles(colors => ({
     alignItems: 'center',
     paddingHorizontal: SPACE.md,
     paddingVertical: 12,
-    borderBottomWidth: 1,
-    borderColor: colors.line,
   },
+  divided: { borderBottomWidth: 1, borderColor: colors.line },
   summary: { flex: 1 },
 }));

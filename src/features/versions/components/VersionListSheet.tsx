@@ -26,9 +26,12 @@ export function VersionListSheet({
 }: Props): ReactNode {
   const { t } = useTranslation('versions');
   const session = useVersionSession();
-  const removeVersion = useRemoveVersion(asset.projectId, ({ versionId }) =>
-    session.selectVersion(versionId),
-  );
+  const removeVersion = useRemoveVersion(asset.projectId, ({ versionId }) => {
+    // `session` is that of the removal, so Undo returns only to a version that was on screen.
+    if (versionId === session.version?.versionId) {
+      session.selectVersion(versionId);
+    }
+  });
   const userId = useViewer().author.authorId;
   const permissions = usePermissions(asset.projectId);
   const { visibleItems, moreButton } = useLimitedList(listVersions(asset));

@@ -7,13 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import { cacheKeys } from '../../../../shared/api/cacheKeys';
 import { usePreference } from '../../../../shared/preferences/preferenceStore';
 import { SPACE } from '../../../../shared/theme/metrics';
-import { EmptyState } from '../../../../shared/ui/EmptyState';
-import { Icon } from '../../../../shared/ui/Icon';
 import { ListCell } from '../../../../shared/ui/ListCell';
+import { NoMatches } from '../../../../shared/ui/NoMatches';
 import { SectionTitle } from '../../../../shared/ui/RowGroup';
+import { SearchField } from '../../../../shared/ui/SearchField';
 import { Sheet } from '../../../../shared/ui/Sheet';
 import { Text } from '../../../../shared/ui/Text';
-import { TextField } from '../../../../shared/ui/TextField';
 import { Touchable } from '../../../../shared/ui/Touchable';
 import {
   buildEmojiRows,
@@ -101,23 +100,14 @@ function EmojiPicker({
   return (
     <>
       <View style={styles.search}>
-        <TextField
-          hideLabel
+        <SearchField
           label={t('emoji.search')}
-          placeholder={t('emoji.search')}
-          leading={<Icon name="search" size={20} color="inkSoft" />}
-          autoCapitalize="none"
-          autoCorrect={false}
           value={query}
           onChangeText={setQuery}
         />
       </View>
       {rows.length === 0 ? (
-        <EmptyState
-          icon="search"
-          title={t('emoji.noMatches')}
-          message={t('emoji.noMatchesHint')}
-        />
+        <NoMatches message={t('emoji.noMatchesHint')} />
       ) : (
         <FlashList
           key={query}

@@ -40,6 +40,7 @@ export function ShareActions({ share }: { share: Share }): ReactNode {
     EXTENSION_DAY_COUNTS.map(count => {
       const expiresAt = extendExpiry(currentExpiry, count);
       return {
+        icon: 'schedule-outline',
         label: t('extendByDays', { count }),
         description: t('until', { date: formatDate(expiresAt) }),
         onSelect: () => saveExpiry(expiresAt),
@@ -78,8 +79,17 @@ export function ShareActions({ share }: { share: Share }): ReactNode {
         title={t('extendTitle')}
         items={[
           ...(share.expiresAt ? listExtensions(share.expiresAt) : []),
-          { label: t('chooseDate'), onSelect: () => setOpenSheet('date') },
-          { label: t('noExpiry'), onSelect: () => saveExpiry(null) },
+          {
+            icon: 'calendar-today-outline',
+            startsGroup: true,
+            label: t('chooseDate'),
+            onSelect: () => setOpenSheet('date'),
+          },
+          {
+            icon: 'link',
+            label: t('noExpiry'),
+            onSelect: () => saveExpiry(null),
+          },
         ]}
         onClose={closeSheet}
       />

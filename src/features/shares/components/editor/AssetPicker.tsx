@@ -14,9 +14,10 @@ import { EmptyState } from '../../../../shared/ui/EmptyState';
 import { Icon } from '../../../../shared/ui/Icon';
 import { ListCell } from '../../../../shared/ui/ListCell';
 import { MediaThumbnail } from '../../../../shared/ui/MediaThumbnail';
+import { NoMatches } from '../../../../shared/ui/NoMatches';
 import { Row } from '../../../../shared/ui/Row';
+import { SearchField } from '../../../../shared/ui/SearchField';
 import { Sheet } from '../../../../shared/ui/Sheet';
-import { TextField } from '../../../../shared/ui/TextField';
 import {
   useChildFolders,
   useFolderAssets,
@@ -100,6 +101,15 @@ export function AssetPicker({
     );
   };
 
+  const emptyState = searchKey ? (
+    <NoMatches />
+  ) : (
+    <EmptyState
+      icon="folder-outline"
+      title={t('picker.emptyFolder')}
+      message={t('picker.emptyFolderHint')}
+    />
+  );
   return (
     <Sheet
       layout="fill"
@@ -131,14 +141,9 @@ export function AssetPicker({
       }
     >
       <View style={styles.controls}>
-        <TextField
-          hideLabel
+        <SearchField
           label={t('picker.search')}
-          placeholder={t('picker.search')}
-          leading={<Icon name="search" size={20} color="inkSoft" />}
           value={query}
-          autoCorrect={false}
-          returnKeyType="search"
           onChangeText={setQuery}
         />
         {parent && !searchKey && (
@@ -164,10 +169,7 @@ export function AssetPicker({
           contentContainerStyle={styles.list}
         />
       ) : (
-        <EmptyState
-          icon={searchKey ? 'search' : 'folder-outline'}
-          title={t(searchKey ? 'picker.noMatches' : 'picker.emptyFolder')}
-        />
+        emptyState
       )}
     </Sheet>
   );
