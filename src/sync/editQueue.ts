@@ -107,29 +107,31 @@ export class EditQueue {
     edit: QueuedEdit,
     outcome: EditOutcome,
   ): Promise<void> {
-    const { store, records } = this.dependencies;
-    const rewordings = listRewordings(store.getState().queue, edit);
-    const refusedPart = extractRefusedPart(
-      applyRewording(edit, rewordings.at(-1)),
-      outcome,
-    );
-    const rewordingIds = rewordings.map(({ id }) => id);
+    const refusedPart = extractRefusedPart(edit, outcome);
     if (refusedPart) {
-      await records.writeBatch(QUEUE_SCOPE, {
-        put: [serializeEdit(refusedPart)],
-        remove: rewordingIds,
-      });
-      // Brings in the accepted part before its overlay goes.
-      await this.projects.pullProject(edit.projectId);
-      store.setState(({ refusedEdits }) => ({
-        refusedEdits: [...refusedEdits, refusedPart],
-      }));
-      this.removeFromMemory([edit.id, ...rewordingIds]);
+      await this.recordRefusal(refusedPart);
     } else {
-      store.setState(({ acceptedEditIds }) => ({
+      this.dependencies.store.setState(({ acceptedEditIds }) => ({
         acceptedEditIds: new Set([...acceptedEditIds, edit.id]),
       }));
     }
+  }
+
+  private async recordRefusal(edit: QueuedEdit): Promise<void> {
+    const { store, records } = this.dependencies;
+    // Brings in the accepted part before its overlay goes.
+    await this.projects.pullProject(edit.projectId);
+    const rewordings = listRewordings(store.getState(), edit);
+    const rewordingIds = rewordings.map(({ id }) => id);
+    const refusedEdit = applyRewording(edit, rewordings.at(-1));
+    await records.writeBatch(QUEUE_SCOPE, {
+      put: [serializeEdit(refusedEdit)],
+      remove: rewordingIds,
+    });
+    store.setState(({ refusedEdits }) => ({
+      refusedEdits: [...refusedEdits, refusedEdit],
+    }));
+    this.removeFromMemory([edit.id, ...rewordingIds]);
   }
 
   private async retireAcceptedEdits(): Promise<void> {

@@ -1,5 +1,5 @@
 import type { EditOutcome } from './editSender';
-import type { QueuedEdit } from './state';
+import type { QueuedEdit, SyncState } from './state';
 
 type Rewording = Extract<QueuedEdit, { type: 'editComment' }>;
 
@@ -24,12 +24,15 @@ export function extractRefusedPart(
   };
 }
 
-/** The edits in `queue` of the comment that `edit` creates. If it is refused, they have nothing to apply to. */
+/** The queued edits of the comment that the refused `edit` creates, unless an earlier attempt did post it. */
 export function listRewordings(
-  queue: QueuedEdit[],
+  { queue, projects }: SyncState,
   edit: QueuedEdit,
 ): Rewording[] {
-  if (edit.type !== 'createComment') {
+  if (
+    edit.type !== 'createComment' ||
+    projects[edit.projectId]?.comments.has(edit.request.id)
+  ) {
     return [];
   }
   return queue

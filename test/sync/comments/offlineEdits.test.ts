@@ -134,3 +134,14 @@ test('a refused comment is kept with its latest wording', async () => {
     );
   expect(textEdits).toMatchObject([{ request: { text: 'Second wording' } }]);
 });
+
+test('a rewording stays a separate edit if only the repeat of its comment was refused', async () => {
+  await queueReviewOffline();
+  await postComment(studio.member, asset, device.getState().queue[0].request);
+  await studio.admin.patch(`/projects/${asset.projectId}`, { archived: true });
+  device.network.isOffline = false;
+  await device.sync.refreshAll();
+  expect(device.getState().refusedEdits).toContainEqual(
+    expect.objectContaining({ type: 'editComment', text: 'Second wording' }),
+  );
+});
