@@ -1,21 +1,13 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Asset } from '../../../../domain/schemas/assets';
+import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
 import { usePlayer } from '../playerContext';
 import { TeamReviewBar } from './TeamReviewBar';
 import { VisitorReviewBar } from './VisitorReviewBar';
 
+/** A tap this soon after the version changes was still aimed at the previous one. */
 const SETTLE_DELAY_MS = 400;
-
-/** False for a moment after `versionId` changes, when a tap was still aimed at the previous version. */
-function useHasSettled(versionId: string | undefined): boolean {
-  const [settledId, setSettledId] = useState(versionId);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledId(versionId), SETTLE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [versionId]);
-  return settledId === versionId;
-}
 
 export function ReviewControls({
   asset,
@@ -25,7 +17,9 @@ export function ReviewControls({
   ignoresPresses?: boolean;
 }): ReactNode {
   const { hasFields, version } = usePlayer();
-  const hasSettled = useHasSettled(version?.versionId);
+  const versionId = version?.versionId;
+  const hasSettled =
+    useDebouncedValue(versionId, SETTLE_DELAY_MS) === versionId;
   return (
     <View style={!hasSettled && styles.blocked}>
       {hasFields ? (

@@ -8,6 +8,7 @@ import {
   type SearchResult,
 } from '../../../../domain/schemas/search';
 import { useIsOnline } from '../../../shared/api/viewerContext';
+import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
 import {
   buildBrowserTarget,
   type TabParams,
@@ -23,7 +24,6 @@ import { TabStrip } from '../../../shared/ui/TabStrip';
 import { useProject } from '../../../sync/overviewHooks';
 import { RecentSearchList } from '../components/RecentSearchList';
 import { SearchResults } from '../components/SearchResults';
-import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { useRecentSearches } from '../hooks/useRecentSearches';
 
 const TYPING_DEBOUNCE_MS = 120;
