@@ -70,6 +70,7 @@ function FolderListLoader({ projectId, assetId }: PlayerParams): ReactNode {
     <PlayerPlaceholder
       projectId={projectId}
       isAssetKnown={folderId !== undefined}
+      hasPulled={hasPulled}
       onClose={goBack}
     />
   );

@@ -6,7 +6,6 @@ import { LoadFailure } from '../../../shared/ui/LoadFailure';
 import { Screen } from '../../../shared/ui/Screen';
 import { selectProjectState } from '../../../sync/selectors';
 import { useSync, useSyncState } from '../../../sync/syncContext';
-import { useHasPulled } from '../../../sync/useHasPulled';
 import { PlayerSkeleton } from './PlayerSkeleton';
 
 const NOT_FOUND_STATUS = 404;
@@ -14,6 +13,8 @@ const NOT_FOUND_STATUS = 404;
 interface Props {
   projectId: string;
   isAssetKnown: boolean;
+  /** The cache may predate the asset, so only a pull can show that it is gone. */
+  hasPulled: boolean;
   onClose: () => void;
 }
 
@@ -21,6 +22,7 @@ interface Props {
 export function PlayerPlaceholder({
   projectId,
   isAssetKnown,
+  hasPulled,
   onClose,
 }: Props): ReactNode {
   const { t } = useTranslation(['player', 'common']);
@@ -28,8 +30,6 @@ export function PlayerPlaceholder({
   const error = useSyncState(
     state => selectProjectState(state, projectId).error,
   );
-  // The cache may predate the asset, so only a pull can show that it is gone.
-  const hasPulled = useHasPulled(projectId);
 
   const renderContent = (): ReactNode => {
     if (isAssetKnown || !hasPulled) {
