@@ -7,7 +7,7 @@ import {
 import { View } from 'react-native';
 
 /**
- * The `CellRendererComponent` of every FlashList. A layout event can arrive after the data has shrunk,
+ * A cell of VirtualList. A layout event can arrive after the data has shrunk,
  * and FlashList throws on its stale index (Shopify/flash-list#2291), so only the current handler runs.
  */
 export function ListCell({

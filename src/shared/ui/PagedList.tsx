@@ -1,11 +1,11 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
-import { ListCell } from './ListCell';
 import { LoadFailure } from './LoadFailure';
 import { Spinner } from './Skeleton';
+import { VirtualList } from './VirtualList';
 
 interface Props<Item> extends Pick<
   FlashListProps<Item>,
@@ -63,9 +63,8 @@ export function PagedList<Item>({
     />
   );
   return (
-    <FlashList
+    <VirtualList
       {...listProps}
-      CellRendererComponent={ListCell}
       data={data}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}

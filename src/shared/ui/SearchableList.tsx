@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { matchesAllWords, splitSearchWords } from '../../../domain/search';
 import { SPACE } from '../theme/metrics';
-import { ListCell } from './ListCell';
 import { NoMatches } from './NoMatches';
 import { SearchField } from './SearchField';
+import { VirtualList } from './VirtualList';
 
 interface Props<Item> {
   items: Item[];
@@ -32,10 +31,9 @@ export function SearchableList<Item extends { label: string }>({
         />
       </View>
       {matches.length > 0 ? (
-        <FlashList
+        <VirtualList
           // A new query starts at the top.
           key={query}
-          CellRendererComponent={ListCell}
           data={matches}
           renderItem={({ item }) => renderItem(item)}
           keyboardShouldPersistTaps="handled"

@@ -1,8 +1,8 @@
 import '@shopify/flash-list/jestSetup';
-import { FlashList } from '@shopify/flash-list';
 import { act, render, screen } from '@testing-library/react-native';
 import { Text, View } from 'react-native';
 import { ListCell } from '../../../src/shared/ui/ListCell';
+import { VirtualList } from '../../../src/shared/ui/VirtualList';
 
 const LAYOUT_EVENT = { nativeEvent: { layout: { width: 390, height: 44 } } };
 
@@ -10,8 +10,7 @@ beforeEach(() => jest.useFakeTimers());
 
 function NameList({ names }) {
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
+    <VirtualList
       data={names}
       keyExtractor={name => name}
       renderItem={({ item }) => <Text>{item}</Text>}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { union, xor } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +6,8 @@ import type { Folder } from '../../../../domain/schemas/folders';
 import type { Project } from '../../../../domain/schemas/projects';
 import { SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
-import { ListCell } from '../../../shared/ui/ListCell';
 import { SkeletonLines } from '../../../shared/ui/Skeleton';
+import { VirtualList } from '../../../shared/ui/VirtualList';
 import { useSyncState } from '../../../sync/syncContext';
 import { FolderPickerRow } from '../../folders/components/FolderPickerRow';
 import { listPickerNodes } from '../../folders/pickerTree';
@@ -42,8 +41,7 @@ export function FolderSidebar({ project, folder, onOpen }: Props): ReactNode {
 
   return (
     <View role="navigation" aria-label={t('tree')} style={styles.sidebar}>
-      <FlashList
-        CellRendererComponent={ListCell}
+      <VirtualList
         data={nodes}
         keyExtractor={node => node.id}
         contentContainerStyle={styles.content}

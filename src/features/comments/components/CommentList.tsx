@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +5,7 @@ import type { Attachment } from '../../../../domain/schemas/comments';
 import { useDevice } from '../../../shared/device/device';
 import { useCurrentMinute } from '../../../shared/hooks/useCurrentMinute';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
-import { ListCell } from '../../../shared/ui/ListCell';
+import { VirtualList } from '../../../shared/ui/VirtualList';
 import type { CommentView } from '../../../sync/commentEdits';
 import { useFilteredThreads } from '../hooks/useFilteredThreads';
 import { useScrollToSelection } from '../hooks/useScrollToSelection';
@@ -50,10 +49,9 @@ export function CommentList(): ReactNode {
       ) : (
         <>
           <FilterSummary shownCount={threads.length} />
-          <FlashList
+          <VirtualList
             key={`${versionId} ${sort} ${filter}`}
             {...scrollProps}
-            CellRendererComponent={ListCell}
             data={entries}
             keyExtractor={({ comment }) => comment.id}
             getItemType={({ comment }) => (comment.parentId ? 'reply' : 'root')}

@@ -1,13 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../../shared/api/viewerContext';
 import { useDialog, type DialogProps } from '../../../shared/hooks/useDialog';
 import { Button } from '../../../shared/ui/Button';
 import { Icon } from '../../../shared/ui/Icon';
-import { ListCell } from '../../../shared/ui/ListCell';
 import { Sheet } from '../../../shared/ui/Sheet';
 import { Text } from '../../../shared/ui/Text';
+import { VirtualList } from '../../../shared/ui/VirtualList';
 import { useSync } from '../../../sync/syncContext';
 import { requestNewFolder } from '../api/itemApi';
 import { formatSubject } from '../bulkReport';
@@ -99,8 +98,7 @@ export function FolderPicker({
         footer={footer}
         onClose={() => onAnswer(null)}
       >
-        <FlashList
-          CellRendererComponent={ListCell}
+        <VirtualList
           data={nodes}
           initialScrollIndex={firstRowIndex > 0 ? firstRowIndex : undefined}
           keyExtractor={node => node.id}

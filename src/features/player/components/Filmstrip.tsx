@@ -1,12 +1,12 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADIUS } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
-import { ListCell } from '../../../shared/ui/ListCell';
 import { MediaThumbnail } from '../../../shared/ui/MediaThumbnail';
 import { Touchable } from '../../../shared/ui/Touchable';
+import { VirtualList } from '../../../shared/ui/VirtualList';
 import { useAsset } from '../../../sync/recordHooks';
 import { StatusLabel } from '../../fields/components/StatusLabel';
 import { FILMSTRIP_HEIGHT } from '../layoutRules';
@@ -71,10 +71,9 @@ export function Filmstrip(): ReactNode {
 
   return (
     <View role="radiogroup" aria-label={t('filmstrip')} style={styles.strip}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         horizontal
-        CellRendererComponent={ListCell}
         data={assetIds}
         keyExtractor={assetId => assetId}
         showsHorizontalScrollIndicator={false}

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Project } from '../../../../domain/schemas/projects';
-import { ListCell } from '../../../shared/ui/ListCell';
+import { VirtualList } from '../../../shared/ui/VirtualList';
 import { useSync } from '../../../sync/syncContext';
 import { useColumnCount } from '../hooks/useColumnCount';
 import { CARD_PADDING, ProjectItem } from './ProjectItem';
@@ -19,9 +18,8 @@ export function ProjectList({ projects, onOpen }: Props): ReactNode {
   const isGrid = columnCount > 1;
   const refresh = useMutation({ mutationFn: () => sync.refreshOverview() });
   return (
-    <FlashList
+    <VirtualList
       key={columnCount}
-      CellRendererComponent={ListCell}
       data={projects}
       numColumns={columnCount}
       keyExtractor={project => project.id}

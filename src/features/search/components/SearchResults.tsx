@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type {
@@ -8,10 +7,10 @@ import type {
 } from '../../../../domain/schemas/search';
 import { splitSearchWords } from '../../../../domain/search';
 import { Banner } from '../../../shared/ui/Banner';
-import { ListCell } from '../../../shared/ui/ListCell';
 import { LoadFailure } from '../../../shared/ui/LoadFailure';
 import { NoMatches } from '../../../shared/ui/NoMatches';
 import { SkeletonList, Spinner } from '../../../shared/ui/Skeleton';
+import { VirtualList } from '../../../shared/ui/VirtualList';
 import { useSearch } from '../hooks/useSearch';
 import { RESULT_THUMBNAIL_SIZE, SearchResultRow } from './SearchResultRow';
 
@@ -52,9 +51,8 @@ export function SearchResults({
     );
   }
   return (
-    <FlashList
+    <VirtualList
       key={`${filter.type} ${filter.q}`}
-      CellRendererComponent={ListCell}
       data={results}
       keyExtractor={result => result.id}
       renderItem={({ item }) => (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { orderBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,9 +7,9 @@ import { storeAssetList } from '../../../shared/navigation/assetLists';
 import { useGoBack } from '../../../shared/navigation/useGoBack';
 import { ConfirmSheet } from '../../../shared/ui/ConfirmSheet';
 import { Header } from '../../../shared/ui/Header';
-import { ListCell } from '../../../shared/ui/ListCell';
 import { Screen } from '../../../shared/ui/Screen';
 import { SkeletonList } from '../../../shared/ui/Skeleton';
+import { VirtualList } from '../../../shared/ui/VirtualList';
 import { KeptAssetRow } from '../components/KeptAssetRow';
 import { NoTransfers } from '../components/NoTransfers';
 import { OfflineUsage } from '../components/OfflineUsage';
@@ -48,8 +47,7 @@ export function OfflineStorageScreen(): ReactNode {
         />
       )}
       {keptAssets.length > 0 && (
-        <FlashList
-          CellRendererComponent={ListCell}
+        <VirtualList
           data={keptAssets}
           keyExtractor={({ assetId }) => assetId}
           ListHeaderComponent={

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { uniq } from 'es-toolkit';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +7,10 @@ import { useGoBack } from '../../../shared/navigation/useGoBack';
 import { Banner } from '../../../shared/ui/Banner';
 import { Header } from '../../../shared/ui/Header';
 import { IconButton } from '../../../shared/ui/IconButton';
-import { ListCell } from '../../../shared/ui/ListCell';
 import { MenuSheet } from '../../../shared/ui/MenuSheet';
 import { Screen } from '../../../shared/ui/Screen';
 import { SkeletonList } from '../../../shared/ui/Skeleton';
+import { VirtualList } from '../../../shared/ui/VirtualList';
 import { useSync } from '../../../sync/syncContext';
 import { CancelUploadsSheet } from '../components/CancelUploadsSheet';
 import { NoTransfers } from '../components/NoTransfers';
@@ -116,8 +115,7 @@ export function UploadsScreen(): ReactNode {
         />
       )}
       {uploads.length > 0 && (
-        <FlashList
-          CellRendererComponent={ListCell}
+        <VirtualList
           data={uploads}
           keyExtractor={({ localId }) => localId}
           renderItem={renderRow}

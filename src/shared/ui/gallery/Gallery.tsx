@@ -1,13 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { resolveLayout } from '../../../../domain/shareRules';
 import { SPACE, TABLET_MIN_WIDTH } from '../../theme/metrics';
-import { ListCell } from '../ListCell';
 import { Logo } from '../Logo';
 import { Text } from '../Text';
+import { VirtualList } from '../VirtualList';
 import { GalleryCard } from './GalleryCard';
 import { GalleryHeader } from './GalleryHeader';
 import type { GalleryActions, GalleryItem, GalleryPage } from './galleryItem';
@@ -46,9 +45,8 @@ export function Gallery({
   const cellWidth = contentWidth / columnCount - columnGap;
 
   return (
-    <FlashList
+    <VirtualList
       key={columnCount}
-      CellRendererComponent={ListCell}
       data={items}
       numColumns={columnCount}
       keyExtractor={item => item.asset.id}

@@ -1,13 +1,9 @@
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItem,
-} from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useEffect, useState, type ReactNode, type RefObject } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { useTheme } from '../../../../shared/theme/theme';
-import { ListCell } from '../../../../shared/ui/ListCell';
+import { VirtualList } from '../../../../shared/ui/VirtualList';
 import { useBrowserState, useBrowserStore } from '../../browserStore';
 import type { FolderRefresh } from '../../hooks/useFolderRefresh';
 import type { ScrollAnchor } from '../../hooks/useScrollAnchor';
@@ -123,10 +119,9 @@ export function RowList({
     );
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       testID="browser-list"
-      CellRendererComponent={ListCell}
       data={rows}
       drawDistance={DRAW_DISTANCE}
       renderItem={renderRow}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
@@ -7,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { cacheKeys } from '../../../../shared/api/cacheKeys';
 import { usePreference } from '../../../../shared/preferences/preferenceStore';
 import { SPACE } from '../../../../shared/theme/metrics';
-import { ListCell } from '../../../../shared/ui/ListCell';
 import { NoMatches } from '../../../../shared/ui/NoMatches';
 import { SectionTitle } from '../../../../shared/ui/RowGroup';
 import { SearchField } from '../../../../shared/ui/SearchField';
 import { Sheet } from '../../../../shared/ui/Sheet';
 import { Text } from '../../../../shared/ui/Text';
 import { Touchable } from '../../../../shared/ui/Touchable';
+import { VirtualList } from '../../../../shared/ui/VirtualList';
 import {
   buildEmojiRows,
   loadEmojiGroups,
@@ -109,9 +108,8 @@ function EmojiPicker({
       {rows.length === 0 ? (
         <NoMatches message={t('emoji.noMatchesHint')} />
       ) : (
-        <FlashList
+        <VirtualList
           key={query}
-          CellRendererComponent={ListCell}
           data={rows}
           getItemType={row => (typeof row === 'string' ? 'title' : 'emojis')}
           renderItem={({ item }) => (

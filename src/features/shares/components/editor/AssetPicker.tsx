@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { difference, union, xor } from 'es-toolkit';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,12 +11,12 @@ import { SPACE } from '../../../../shared/theme/metrics';
 import { Button } from '../../../../shared/ui/Button';
 import { EmptyState } from '../../../../shared/ui/EmptyState';
 import { Icon } from '../../../../shared/ui/Icon';
-import { ListCell } from '../../../../shared/ui/ListCell';
 import { MediaThumbnail } from '../../../../shared/ui/MediaThumbnail';
 import { NoMatches } from '../../../../shared/ui/NoMatches';
 import { Row } from '../../../../shared/ui/Row';
 import { SearchField } from '../../../../shared/ui/SearchField';
 import { Sheet } from '../../../../shared/ui/Sheet';
+import { VirtualList } from '../../../../shared/ui/VirtualList';
 import {
   useChildFolders,
   useFolderAssets,
@@ -158,9 +157,8 @@ export function AssetPicker({
         )}
       </View>
       {rows.length > 0 ? (
-        <FlashList<Asset | Folder>
+        <VirtualList<Asset | Folder>
           key={folderId}
-          CellRendererComponent={ListCell}
           data={rows}
           keyExtractor={item => item.id}
           renderItem={renderRow}

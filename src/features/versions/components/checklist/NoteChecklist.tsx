@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { countBy, sortBy, union } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Asset, Version } from '../../../../../domain/schemas/assets';
 import { useViewer } from '../../../../shared/api/viewerContext';
-import { ListCell } from '../../../../shared/ui/ListCell';
+import { VirtualList } from '../../../../shared/ui/VirtualList';
 import { useAssetComments } from '../../../../sync/recordHooks';
 import { ChecklistHeader } from './ChecklistHeader';
 import { ChecklistRow, type ChecklistEntry } from './ChecklistRow';
@@ -65,8 +64,7 @@ export function NoteChecklist({ asset, version, children }: Props): ReactNode {
       )}
       {hasEntries && isExpanded ? (
         <View style={styles.list}>
-          <FlashList
-            CellRendererComponent={ListCell}
+          <VirtualList
             data={sortBy(entries, [
               ({ note }) => note.timecodeMs ?? Infinity,
               ({ note }) => note.createdAt,
