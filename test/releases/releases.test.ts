@@ -2,13 +2,25 @@ import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import pg from 'pg';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { ApiActor } from '../../dev/apiActor';
-import { overviewSchema } from '../../domain/schemas/sync';
+import {
+  changePageSchema,
+  overviewSchema,
+  RECORD_TYPES,
+} from '../../domain/schemas/sync';
+import { DraftStore } from '../../src/features/comments/draftStore';
+import { ARROW_DRAWING } from '../support/comments';
 import { TEST_PASSWORD } from '../support/studio';
 import { createTestEnvironment, startTestServer } from '../support/testServer';
 import { downloadOriginal } from '../support/uploadSteps';
-import { startTestDevice } from '../sync/support/testDevice';
+import { startTransferDevice } from '../sync/support/transferDevice';
 
 const FIXTURES_DIRECTORY = 'test/releases/fixtures';
+
+function restoreFiles(bytesByKey, encodedFiles = {}) {
+  for (const [key, base64] of Object.entries<string>(encodedFiles)) {
+    bytesByKey.set(key, Buffer.from(base64, 'base64'));
+  }
+}
 
 describe.each(readdirSync(FIXTURES_DIRECTORY))(
   'what version %s stored',
@@ -67,8 +79,11 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))(
     });
 
     async function createStoppedDevice() {
-      const device = await startTestDevice(admin);
+      const device = await startTransferDevice(admin, null);
+      device.stopTransfers();
       device.killProcess();
+      restoreFiles(device.files.bytesById, release.deviceFiles);
+      restoreFiles(device.files.mediaBytesByKey, release.keptMedia);
       for (const { scope, records } of release.deviceStore) {
         await device.records.writeBatch(`${device.storageScope}/${scope}`, {
           clear: true,
@@ -78,14 +93,31 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))(
       return device;
     }
 
-    test("a device's cached overview opens offline, in the current shape", async () => {
+    async function startOfflineDevice() {
       const device = await createStoppedDevice();
       device.network.isOffline = true;
-      await device.restart();
-      const { overview } = device.getState();
+      await device.restartApp();
+      return device;
+    }
+
+    test("a device's cached overview opens offline, in the current shape", async () => {
+      const { overview } = (await startOfflineDevice()).getState();
       expect(overview.projects).toMatchObject([{ id: asset.projectId }]);
       expect(overview).toEqual(overviewSchema.parse(overview));
     });
+
+    test.each(RECORD_TYPES)(
+      "a device's cached %s open offline, in the current shape",
+      async type => {
+        const device = await startOfflineDevice();
+        await device.sync.pullProject(asset.projectId);
+        const records = [
+          ...device.getState().projects[asset.projectId][type].values(),
+        ];
+        expect(records).toMatchObject(release.records[type] ?? []);
+        expect(records).toEqual(changePageSchema.shape[type].parse(records));
+      },
+    );
 
     test("a device's unsent edits are sent", async () => {
       const device = await createStoppedDevice();
@@ -94,6 +126,52 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))(
       expect(
         (await admin.get(`/assets/${asset.id}/comments`)).items.at(-1).text,
       ).toBe('Unsent note');
+    });
+
+    if (!release.deviceFiles) {
+      return;
+    }
+
+    test("a device's queued attachment is sent", async () => {
+      const device = await createStoppedDevice();
+      await device.restart();
+      const { items } = await admin.get(`/assets/${asset.id}/comments`);
+      expect(items.at(-1).attachments).toMatchObject([
+        { name: 'Brief.txt', size: 5 },
+      ]);
+    });
+
+    test("a device's unfinished upload completes", async () => {
+      const device = await createStoppedDevice();
+      await device.restartApp();
+      const { resultAssetId } = await device.waitForUpload(
+        upload => upload.resultAssetId,
+      );
+      expect(String(await downloadOriginal(admin, resultAssetId))).toBe(
+        'Shot list',
+      );
+    });
+
+    test("a device's draft opens whole", async () => {
+      const device = await createStoppedDevice();
+      const drafts = new DraftStore(device.records, device.storageScope);
+      await drafts.loadDrafts();
+      expect(drafts.getDraft(asset.versionId)).toMatchObject({
+        audience: 'team',
+        text: 'Unfinished note',
+        time: { timecodeMs: 400, frame: 10 },
+        anchor: { x: 0.2, y: 0.4 },
+        strokes: ARROW_DRAWING.strokes,
+        files: [{ name: 'Reference.txt' }],
+      });
+    });
+
+    test("a device's kept media stays kept offline", async () => {
+      const device = await startOfflineDevice();
+      await device.sync.pullProject(asset.projectId);
+      const { keptAssets, media } = device.library.state.getState();
+      expect([...keptAssets.keys()]).toEqual([asset.id]);
+      expect([...media.keys()]).toEqual(Object.keys(release.keptMedia));
     });
   },
 );
