@@ -1,8 +1,9 @@
+import { readdirSync } from 'node:fs';
 import reactNativeConfig from '@react-native/eslint-config/flat';
 import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 
 // A feature imports only from lower tiers.
-const FEATURE_TIERS = [
+const APP_FEATURE_TIERS = [
   ['auth', 'playback', 'annotations', 'fields', 'transfers'],
   ['comments', 'folders', 'versions'],
   ['player', 'browser', 'connection'],
@@ -17,12 +18,53 @@ const FEATURE_TIERS = [
   ],
 ];
 
-const featureZones = FEATURE_TIERS.flatMap((features, tierIndex) =>
-  features.map(feature => ({
-    target: `src/features/${feature}`,
-    from: 'src/features',
-    except: [feature, ...FEATURE_TIERS.slice(0, tierIndex).flat()],
-  })),
+const SERVER_FEATURE_TIERS = [
+  ['access', 'users', 'health', 'appLinks'],
+  ['writing'],
+  ['activity'],
+  ['workspaces', 'folders', 'media', 'versions', 'decisions'],
+  ['members', 'fields', 'projects'],
+  ['auth', 'assets', 'items', 'search'],
+  ['downloads', 'trash', 'shares'],
+  ['attachments', 'exports', 'pages'],
+  ['comments', 'account'],
+  ['notes', 'notifications'],
+  ['changeFeed'],
+  ['live'],
+];
+
+/** Every feature may also import `sharedFile` from any other. */
+function listFeatureZones(directory, tiers, sharedFile) {
+  const features = readdirSync(new URL(directory, import.meta.url), {
+    withFileTypes: true,
+  })
+    .filter(entry => entry.isDirectory())
+    .map(entry => entry.name);
+  const sharedPaths = sharedFile
+    ? features.map(feature => `${feature}/${sharedFile}`)
+    : [];
+  return features.map(feature => {
+    const tierIndex = tiers.findIndex(tier => tier.includes(feature));
+    if (tierIndex < 0) {
+      throw new Error(
+        `${directory}/${feature} has no tier in eslint.config.js`,
+      );
+    }
+    return {
+      target: `${directory}/${feature}`,
+      from: directory,
+      except: [feature, ...tiers.slice(0, tierIndex).flat(), ...sharedPaths],
+    };
+  });
+}
+
+const appFeatureZones = listFeatureZones('src/features', APP_FEATURE_TIERS);
+
+// Tables are the one database schema, whose foreign keys and joins run in every direction.
+const serverFeatureZones = listFeatureZones(
+  'server/src/features',
+  SERVER_FEATURE_TIERS,
+  'tables.ts',
 );
 
 const APP_LAYERS = ['src/app', 'src/features', 'src/sync', 'src/shared'];
@@ -35,6 +77,10 @@ const layerZones = [
   { target: 'src/device', from: APP_LAYERS.slice(0, -1) },
   { target: ['src', 'web', 'domain'], from: 'server' },
   { target: ['server', 'domain'], from: ['src', 'web'] },
+  {
+    target: ['server/src/platform', 'server/src/media'],
+    from: 'server/src/features',
+  },
   {
     target: ['src', 'web', 'domain', 'server', 'App.tsx', 'index.js'],
     from: ['dev', 'test', 'bench'],
@@ -66,7 +112,7 @@ export default [
       curly: 'error',
       'import-x/no-restricted-paths': [
         'error',
-        { zones: [...layerZones, ...featureZones] },
+        { zones: [...layerZones, ...appFeatureZones, ...serverFeatureZones] },
       ],
     },
   },
@@ -122,6 +168,21 @@ export default [
           const [object, property] = name.split('.');
           return { object, property, message: MISSING_ON_HERMES };
         }),
+      ],
+    },
+  },
+  {
+    files: ['server/src/**/*.ts'],
+    ignores: ['server/src/features/access/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'MemberExpression[property.name="kind"]:matches([object.name="viewer"], [object.property.name="viewer"])',
+          message:
+            'Only access/ reads viewer.kind. Use access.role, a permission or viewer.share.',
+        },
       ],
     },
   },

@@ -3,7 +3,10 @@ import { getLaunchOptions } from './test/support/chromium';
 
 export default defineConfig({
   testDir: 'test/e2e',
-  globalSetup: './test/e2e/support/buildPages.ts',
+  globalSetup: [
+    './test/support/createTemplateDatabase.ts',
+    './test/e2e/support/buildPages.ts',
+  ],
   workers: 2,
   timeout: 180_000,
   expect: { timeout: 20_000 },

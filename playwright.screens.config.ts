@@ -4,6 +4,9 @@ import endToEndConfig from './playwright.config';
 export default defineConfig({
   ...endToEndConfig,
   testDir: 'test/screens',
-  globalSetup: './test/screens/support/buildScreenPages.ts',
+  globalSetup: [
+    './test/support/createTemplateDatabase.ts',
+    './test/screens/support/buildScreenPages.ts',
+  ],
   timeout: 600_000,
 });

@@ -37,7 +37,10 @@ async function withServerConnection(
 }
 
 /** Creates the database `name` on the server at DATABASE_URL if it is missing. Returns its URL. */
-export async function ensureDatabase(name: string): Promise<string> {
+export async function ensureDatabase(
+  name: string,
+  templateName = 'template0',
+): Promise<string> {
   await withServerConnection(async client => {
     const existing = await client.query(
       'select from pg_database where datname = $1',
@@ -45,7 +48,7 @@ export async function ensureDatabase(name: string): Promise<string> {
     );
     if (existing.rowCount === 0) {
       await client.query(
-        `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
+        `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8'`,
       );
     }
   });

@@ -1,3 +1,4 @@
+import { isDecisionStatus } from './permissions';
 import type { Asset, FieldPatch } from './schemas/assets';
 import { toNameKey } from './text';
 
@@ -51,6 +52,16 @@ export function applyFieldPatch<Target extends AssetFields>(
     tags: applyTagChanges(target.tags, patch),
     custom: applyCustomChanges(target.custom, patch),
   };
+}
+
+/** A decision on an older version is recorded, and leaves the asset's Status unchanged. */
+export function restrictPatchToVersion(
+  patch: FieldPatch,
+  isNewestVersion: boolean,
+): FieldPatch {
+  return isDecisionStatus(patch.status) && !isNewestVersion
+    ? { ...patch, status: undefined }
+    : patch;
 }
 
 /** Last write wins: drops the parts of `patch` whose field was written after `editTimeMs`. */

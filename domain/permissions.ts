@@ -1,5 +1,9 @@
 import type { Status } from './schemas/assets';
-import type { ProjectSettings, WorkspaceRole } from './schemas/projects';
+import type {
+  ProjectRole,
+  ProjectSettings,
+  WorkspaceRole,
+} from './schemas/projects';
 
 export const PROJECT_PERMISSIONS = [
   'view',
@@ -11,15 +15,17 @@ export const PROJECT_PERMISSIONS = [
   'comment',
   'decide',
   'editFields',
+  'upload',
   'organize',
   'deleteAny',
 ] as const;
 
 /**
- * - `viewFields`: Rating, tags, custom fields, paths and uploaders. Everyone but a share visitor.
+ * - `viewFields`: Rating, tags, custom fields, paths and uploaders.
  * - `decide`: set Status to approved or rejected.
  * - `editFields`: any Status, Rating, tags and custom fields.
- * - `organize`: upload, new folder, rename, move, copy, and delete own items.
+ * - `upload`: add files and new versions.
+ * - `organize`: new folder, rename, move, copy, and delete own items.
  */
 export type ProjectPermission = (typeof PROJECT_PERMISSIONS)[number];
 
@@ -29,7 +35,7 @@ interface ShareSwitches {
   allowDownload: boolean;
 }
 
-export type ProjectRole =
+export type ProjectActor =
   { role: WorkspaceRole } | { role: 'visitor'; share: ShareSwitches };
 
 type PermissionTable = Partial<Record<ProjectPermission, boolean>>;
@@ -38,6 +44,7 @@ const WRITE_PERMISSIONS: readonly ProjectPermission[] = [
   'comment',
   'decide',
   'editFields',
+  'upload',
   'organize',
   'deleteAny',
 ];
@@ -50,11 +57,12 @@ const TEAM_PERMISSIONS: PermissionTable = {
   comment: true,
   decide: true,
   editFields: true,
+  upload: true,
   organize: true,
 };
 
 function buildPermissionTable(
-  actor: ProjectRole,
+  actor: ProjectActor,
   settings: ProjectSettings,
 ): PermissionTable {
   switch (actor.role) {
@@ -87,7 +95,7 @@ function buildPermissionTable(
 
 /** The one access rule. The server enforces it and sends its result for the app to hide controls. */
 export function listPermissions(
-  actor: ProjectRole,
+  actor: ProjectActor,
   settings: ProjectSettings,
 ): ProjectPermission[] {
   const table = buildPermissionTable(actor, settings);
@@ -96,6 +104,10 @@ export function listPermissions(
       table[permission] &&
       !(settings.archived && WRITE_PERMISSIONS.includes(permission)),
   );
+}
+
+export function isTeamRole(role: ProjectRole | undefined): boolean {
+  return role === 'admin' || role === 'member';
 }
 
 export function isDecisionStatus(

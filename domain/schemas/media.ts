@@ -1,13 +1,12 @@
 import { z } from 'zod';
+import { VIDEO_RESOLUTIONS } from '../renditionSizes';
 
 export const MEDIA_KINDS = ['video', 'image', 'audio', 'file'] as const;
 export type MediaKind = (typeof MEDIA_KINDS)[number];
 
-/** Video uses the rungs and `original`; audio uses `audio`; images use `screen` and `zoom`. */
+/** Video uses its resolutions and `original`; audio uses `audio`; images use `screen` and `zoom`. */
 export const RENDITION_LABELS = [
-  '360p',
-  '720p',
-  '1080p',
+  ...VIDEO_RESOLUTIONS,
   'original',
   'audio',
   'screen',

@@ -7,6 +7,9 @@ export const WORKSPACE_ROLES = ['admin', 'member', 'reviewer'] as const;
 export const workspaceRoleSchema = z.enum(WORKSPACE_ROLES);
 export type WorkspaceRole = z.infer<typeof workspaceRoleSchema>;
 
+const projectRoleSchema = z.enum([...WORKSPACE_ROLES, 'visitor']);
+export type ProjectRole = z.infer<typeof projectRoleSchema>;
+
 export const workspaceSchema = z
   .object({
     id: idSchema,
@@ -38,6 +41,8 @@ export const projectSchema = projectSettingsSchema
     assetCount: z.int(),
     needsReviewCount: z.int(),
     thumbKey: z.string().nullable(),
+    /** Who the viewer who asked is. */
+    role: projectRoleSchema,
     /** What the viewer who asked may do. */
     permissions: z.array(z.enum(PROJECT_PERMISSIONS)),
   })

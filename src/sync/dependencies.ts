@@ -13,7 +13,6 @@ export interface SyncDependencies {
   clock: { now(): number };
 }
 
-export const META_SCOPE = 'meta';
 export const QUEUE_SCOPE = 'queue';
 /** Everything under this prefix can be fetched again. */
 export const CACHE_PREFIX = 'cache/';

@@ -1,6 +1,9 @@
 import { chunk } from 'es-toolkit';
 import { v5 as deriveUuid } from 'uuid';
-import { applyFieldPatch } from '../../domain/fieldPatch';
+import {
+  applyFieldPatch,
+  restrictPatchToVersion,
+} from '../../domain/fieldPatch';
 import { MAX_BULK_ITEMS } from '../../domain/limits';
 import { isDecisionStatus } from '../../domain/permissions';
 import type {
@@ -61,13 +64,11 @@ export function overlayAssets(
     for (const { assetId, versionId } of targets) {
       const asset = result.get(assetId);
       if (asset) {
-        const keepsStatus =
-          isDecisionStatus(patch.status) && asset.versionId !== versionId;
         result.set(
           assetId,
           applyFieldPatch(
             asset,
-            keepsStatus ? { ...patch, status: undefined } : patch,
+            restrictPatchToVersion(patch, asset.versionId === versionId),
           ),
         );
       }

@@ -1,7 +1,12 @@
 import { useShallow } from 'zustand/shallow';
 import type { ProjectPermission } from '../../domain/permissions';
 import type { FieldDefinition } from '../../domain/schemas/fields';
-import type { Person, Project, Workspace } from '../../domain/schemas/projects';
+import type {
+  Person,
+  Project,
+  ProjectRole,
+  Workspace,
+} from '../../domain/schemas/projects';
 import { WORKSPACE_PREFERENCE } from '../shared/preferences/preferences';
 import { usePreference } from '../shared/preferences/preferenceStore';
 import type { SyncState } from './state';
@@ -16,6 +21,11 @@ function selectProject(
 
 export function useProject(projectId: string): Project | undefined {
   return useSyncState(state => selectProject(state, projectId));
+}
+
+/** Who the viewer is in the project; undefined while it is unknown. */
+export function useProjectRole(projectId: string): ProjectRole | undefined {
+  return useSyncState(state => selectProject(state, projectId)?.role);
 }
 
 /** What the viewer may do in the project; empty while it is unknown. */

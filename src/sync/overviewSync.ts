@@ -6,11 +6,7 @@ import { REQUEST_TIMEOUT_MS } from '../shared/api/apiClient';
 import { toRequestError } from '../shared/api/requestError';
 import { OVERVIEW_SCOPE, type SyncDependencies } from './dependencies';
 import type { ProjectSync } from './projectSync';
-
-interface StoredOverview {
-  overview: Overview;
-  clockOffsetMs: number;
-}
+import { OVERVIEW_FORMAT } from './storeFormat';
 
 /** Keeps the identity of unchanged items and lists, so that a refresh re-renders only what changed. */
 function reuseEqualItems<Item extends { id: string }>(
@@ -37,7 +33,7 @@ export class OverviewSync {
   async loadStoredOverview(): Promise<void> {
     const [record] = await this.dependencies.records.readScope(OVERVIEW_SCOPE);
     if (record) {
-      const { overview, clockOffsetMs }: StoredOverview = JSON.parse(
+      const { overview, clockOffsetMs } = OVERVIEW_FORMAT.deserializeValue(
         record.value,
       );
       this.clockOffsetMs = clockOffsetMs;
@@ -103,12 +99,12 @@ export class OverviewSync {
     store.setState({ overview, overviewError: null });
 
     await this.applyAccessChanges(previous?.projects ?? [], overview.projects);
-    const stored: StoredOverview = {
+    const value = OVERVIEW_FORMAT.serializeValue({
       overview,
       clockOffsetMs: this.clockOffsetMs,
-    };
+    });
     await records.writeBatch(OVERVIEW_SCOPE, {
-      put: [{ key: 'overview', value: JSON.stringify(stored) }],
+      put: [{ key: 'overview', value }],
     });
   }
 }

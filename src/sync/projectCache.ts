@@ -9,6 +9,7 @@ import type {
   RecordStore,
   StoredRecord,
 } from '../shared/device/recordStore';
+import { FIRST_FORMAT_VERSION } from '../shared/device/storedFormat';
 import { getProjectScope } from './dependencies';
 import {
   EMPTY_PROJECT,
@@ -16,8 +17,11 @@ import {
   type ProjectRecords,
   type ProjectState,
 } from './state';
+import { migrateRecords, STORE_FORMAT_VERSION } from './storeFormat';
 
 const HEADER_KEY = 'header';
+/** The server answers a cursor that it cannot decode with `reset`, which replaces the whole log. */
+const OUTDATED_CURSOR = 'outdated';
 const MAX_RECORDS_PER_ENTRY = 1000;
 /** The number of entries that a log may have beyond those of its snapshot. */
 const MAX_APPENDED_ENTRIES = 500;
@@ -29,6 +33,11 @@ type LogEntry = Partial<Pick<ChangePage, RecordType | 'removed'>>;
 interface LogSize {
   entryCount: number;
   recordCount: number;
+}
+
+interface LogHeader extends ProjectProgress {
+  formatVersion?: number;
+  size: LogSize;
 }
 
 const EMPTY_LOG: LogSize = { entryCount: 0, recordCount: 0 };
@@ -48,7 +57,13 @@ function serializeHeader(
 ): StoredRecord {
   return {
     key: HEADER_KEY,
-    value: JSON.stringify({ cursor, revision, isComplete, size }),
+    value: JSON.stringify({
+      formatVersion: STORE_FORMAT_VERSION,
+      cursor,
+      revision,
+      isComplete,
+      size,
+    }),
   };
 }
 
@@ -86,6 +101,14 @@ async function parseEntries(stored: StoredRecord[]): Promise<LogEntry[]> {
   return entries;
 }
 
+function migrateEntry(entry: LogEntry, formatVersion: number): LogEntry {
+  const records = RECORD_TYPES.map(type => [
+    type,
+    migrateRecords(type, entry[type] ?? [], formatVersion),
+  ]);
+  return { ...entry, ...Object.fromEntries(records) };
+}
+
 function replayLog(entries: LogEntry[]): ProjectRecords {
   const records = {
     folders: new Map(),
@@ -117,15 +140,26 @@ export class ProjectCache {
     if (!header) {
       return EMPTY_PROJECT;
     }
-    const { size, ...progress }: ProjectProgress & { size: LogSize } =
-      JSON.parse(header.value);
+    const {
+      formatVersion = FIRST_FORMAT_VERSION,
+      size,
+      ...progress
+    }: LogHeader = JSON.parse(header.value);
     this.logSizes.set(projectId, size);
     const entries = await parseEntries(
       stored
         .filter(record => record !== header)
         .sort((first, second) => Number(first.key) - Number(second.key)),
     );
-    return { ...progress, ...replayLog(entries), error: null };
+    if (formatVersion === STORE_FORMAT_VERSION) {
+      return { ...progress, ...replayLog(entries), error: null };
+    }
+    return {
+      ...progress,
+      ...replayLog(entries.map(entry => migrateEntry(entry, formatVersion))),
+      cursor: OUTDATED_CURSOR,
+      error: null,
+    };
   }
 
   /** Stores `page`, which took the project from `before` to `after`, in one write with its cursor. */

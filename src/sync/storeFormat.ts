@@ -1,47 +1,47 @@
-import type { RecordStore, StoredRecord } from '../shared/device/recordStore';
-import { CACHE_PREFIX, META_SCOPE } from './dependencies';
+import { identity } from 'es-toolkit';
+import type { Overview, RecordType } from '../../domain/schemas/sync';
+import type { StoredRecord } from '../shared/device/recordStore';
+import {
+  applyMigrations,
+  defineStoredFormat,
+  FIRST_FORMAT_VERSION,
+  type Migration,
+  type StoredObject,
+} from '../shared/device/storedFormat';
 import type { QueuedEdit } from './state';
+import { STORE_MIGRATIONS, type StoreMigration } from './storeMigrations';
 
-type EditMigration = (edit: Record<string, unknown>) => Record<string, unknown>;
+export const STORE_FORMAT_VERSION =
+  FIRST_FORMAT_VERSION + STORE_MIGRATIONS.length;
 
-/**
- * Entry n converts a queued edit from format n + 1 to n + 2. Add one for any change to a stored
- * shape, even if it returns the edit as it is: the new version is what drops the cache.
- */
-const EDIT_MIGRATIONS: EditMigration[] = [];
+function listMigrations(kind: keyof StoreMigration): Migration[] {
+  return STORE_MIGRATIONS.map(migration => migration[kind] ?? identity);
+}
 
-const FORMAT_VERSION_KEY = 'formatVersion';
+export const OVERVIEW_FORMAT = defineStoredFormat<{
+  overview: Overview;
+  clockOffsetMs: number;
+}>(listMigrations('overview'));
 
-/** Drops cached records written in another format. The queue is never dropped. */
-export async function dropOutdatedCache(
-  records: RecordStore,
-  migrations = EDIT_MIGRATIONS,
-): Promise<void> {
-  const currentVersion = String(migrations.length + 1);
-  const meta = await records.readScope(META_SCOPE);
-  if (
-    meta.find(({ key }) => key === FORMAT_VERSION_KEY)?.value !== currentVersion
-  ) {
-    await records.clearScopes(CACHE_PREFIX);
-    await records.writeBatch(META_SCOPE, {
-      put: [{ key: FORMAT_VERSION_KEY, value: currentVersion }],
-    });
-  }
+export function migrateRecords(
+  type: RecordType,
+  records: StoredObject[],
+  formatVersion: number,
+): StoredObject[] {
+  const migrations = listMigrations(type);
+  return records.map(record =>
+    applyMigrations(record, formatVersion, migrations),
+  );
 }
 
 export function serializeEdit(edit: QueuedEdit): StoredRecord {
   return {
     key: edit.id,
-    value: JSON.stringify({ formatVersion: EDIT_MIGRATIONS.length + 1, edit }),
+    value: JSON.stringify({ formatVersion: STORE_FORMAT_VERSION, edit }),
   };
 }
 
-export function deserializeEdit(
-  { value }: StoredRecord,
-  migrations = EDIT_MIGRATIONS,
-): QueuedEdit {
+export function deserializeEdit({ value }: StoredRecord): QueuedEdit {
   const { formatVersion, edit } = JSON.parse(value);
-  return migrations
-    .slice(formatVersion - 1)
-    .reduce((current, migrate) => migrate(current), edit);
+  return applyMigrations(edit, formatVersion, listMigrations('edit'));
 }

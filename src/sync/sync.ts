@@ -12,7 +12,6 @@ import { LiveSocket } from './liveSocket';
 import { OverviewSync } from './overviewSync';
 import { ProjectSync } from './projectSync';
 import { createSyncStore, type Edit, type QueuedEdit } from './state';
-import { dropOutdatedCache } from './storeFormat';
 
 const RETRY_INTERVAL_MS = 5000;
 const REFRESH_THROTTLE_MS = 1000;
@@ -41,7 +40,7 @@ export class Sync {
   private readonly messageListeners = new Set<
     (message: ServerMessage) => void
   >();
-  private storeLoad: Promise<void> | undefined;
+  private storeLoad: Promise<unknown> | undefined;
   private socket: LiveSocket | undefined;
   private retryTimer: ReturnType<typeof setInterval> | undefined;
   private lastEditTimeMs = 0;
@@ -204,15 +203,11 @@ export class Sync {
     return () => this.messageListeners.delete(listener);
   }
 
-  private loadStore(): Promise<void> {
-    this.storeLoad ??= dropOutdatedCache(this.dependencies.records).then(
-      async () => {
-        await Promise.all([
-          this.overview.loadStoredOverview(),
-          this.queue.loadStoredEdits(),
-        ]);
-      },
-    );
+  private loadStore(): Promise<unknown> {
+    this.storeLoad ??= Promise.all([
+      this.overview.loadStoredOverview(),
+      this.queue.loadStoredEdits(),
+    ]);
     return this.storeLoad;
   }
 

@@ -33,7 +33,7 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))(
     let admin;
 
     beforeAll(async () => {
-      const environment = await createTestEnvironment();
+      const environment = await createTestEnvironment({ isEmpty: true });
       cpSync(`${directory}/storage`, environment.storageDirectory, {
         recursive: true,
       });

@@ -4,7 +4,7 @@ import type { Annotation } from '../../domain/schemas/annotations';
 import type { Comment } from '../../domain/schemas/comments';
 import type { Asset } from '../../domain/schemas/assets';
 import { comments } from '../../server/src/features/comments/tables';
-import { writeProject } from '../../server/src/features/sync/writeProject';
+import { writeProject } from '../../server/src/features/writing/writeProject';
 import type { Studio } from './studio';
 
 type Target = { id: string };

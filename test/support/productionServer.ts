@@ -50,7 +50,7 @@ export async function spawnBuiltEntry(
 export async function startProductionServer(
   overrides: Record<string, string> = {},
 ) {
-  const environment = await createTestEnvironment();
+  const environment = await createTestEnvironment({ isEmpty: true });
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const variables = {

@@ -6,7 +6,7 @@ import { EMPTY_PREVIEWS } from '../../domain/schemas/media';
 import { assets, versions } from '../../server/src/features/assets/tables';
 import { buildNameColumns } from '../../server/src/features/folders/siblingNames';
 import { media } from '../../server/src/features/media/tables';
-import { writeProject } from '../../server/src/features/sync/writeProject';
+import { writeProject } from '../../server/src/features/writing/writeProject';
 import { getOnlyRow } from '../../server/src/platform/database';
 import { uploadFile, waitForProcessing } from '../../dev/uploadFile';
 import type { Studio } from './studio';

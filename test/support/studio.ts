@@ -14,7 +14,6 @@ import {
 } from '../../server/src/features/access/tokens';
 import { insertAsset } from '../../server/src/features/assets/insertAsset';
 import { startSession } from '../../server/src/features/auth/sessions';
-import { users } from '../../server/src/features/auth/tables';
 import { media } from '../../server/src/features/media/tables';
 import {
   projectReviewers,
@@ -25,7 +24,8 @@ import {
   shares,
   shareVisits,
 } from '../../server/src/features/shares/tables';
-import { writeProject } from '../../server/src/features/sync/writeProject';
+import { users } from '../../server/src/features/users/tables';
+import { writeProject } from '../../server/src/features/writing/writeProject';
 import { members } from '../../server/src/features/workspaces/tables';
 import { getOnlyRow } from '../../server/src/platform/database';
 import { seedMedia } from './seedFolder';

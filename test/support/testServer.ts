@@ -22,13 +22,14 @@ export interface TestServerOptions {
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** A new database and storage directory, as environment variables for one or more servers. */
-export async function createTestEnvironment() {
+export async function createTestEnvironment({ isEmpty = false } = {}) {
+  const templateName = isEmpty ? undefined : process.env.TEST_TEMPLATE_DATABASE;
   const databaseName = `circletake_test_${randomUUID().replaceAll('-', '')}`;
   const storageDirectory = await mkdtemp(join(tmpdir(), 'circletake-'));
   return {
     storageDirectory,
     variables: {
-      DATABASE_URL: await ensureDatabase(databaseName),
+      DATABASE_URL: await ensureDatabase(databaseName, templateName),
       PORT: '0',
       PUBLIC_URL: 'http://127.0.0.1',
       SECRET: randomUUID(),

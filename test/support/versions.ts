@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Asset } from '../../domain/schemas/assets';
 import { versions } from '../../server/src/features/assets/tables';
-import { writeProject } from '../../server/src/features/sync/writeProject';
+import { writeProject } from '../../server/src/features/writing/writeProject';
 import { insertVersion } from '../../server/src/features/versions/insertVersion';
 import { getOnlyRow } from '../../server/src/platform/database';
 import type { Studio } from './studio';

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { assets } from '../../server/src/features/assets/tables';
-import { writeProject } from '../../server/src/features/sync/writeProject';
+import { writeProject } from '../../server/src/features/writing/writeProject';
 import { members } from '../../server/src/features/workspaces/tables';
 import { searchCachedItems } from '../../src/features/search/searchCachedItems';
 import {

@@ -2,12 +2,17 @@ import type { Router } from '../platform/http/router';
 import type { JobDefinition } from '../platform/jobs';
 import { accountJobs } from './account/jobs';
 import { accountRoutes } from './account/routes';
+import {
+  defineDispatchJob,
+  type ActivityConsumer,
+} from './activity/dispatchActivities';
 import { appLinkRoutes } from './appLinks/routes';
 import { assetRoutes } from './assets/routes';
 import { attachmentJobs } from './attachments/jobs';
 import { attachmentRoutes } from './attachments/routes';
 import { authJobs } from './auth/jobs';
 import { authRoutes } from './auth/routes';
+import { changeFeedRoutes } from './changeFeed/routes';
 import { commentRoutes } from './comments/routes';
 import { downloadRoutes } from './downloads/routes';
 import { exportRoutes } from './exports/routes';
@@ -22,12 +27,12 @@ import { memberJobs } from './members/jobs';
 import { memberRoutes } from './members/routes';
 import { noteRoutes } from './notes/routes';
 import { notificationJobs } from './notifications/jobs';
+import { notifyOfActivities } from './notifications/notifyOfActivities';
 import { notificationRoutes } from './notifications/routes';
 import { projectRoutes } from './projects/routes';
 import { searchRoutes } from './search/routes';
 import { shareJobs } from './shares/jobs';
 import { shareRoutes } from './shares/routes';
-import { syncRoutes } from './sync/routes';
 import { trashJobs } from './trash/jobs';
 import { trashRoutes } from './trash/routes';
 import { uploadJobs } from './uploads/jobs';
@@ -41,6 +46,7 @@ export const ROUTERS: Router[] = [
   assetRoutes,
   attachmentRoutes,
   authRoutes,
+  changeFeedRoutes,
   commentRoutes,
   downloadRoutes,
   exportRoutes,
@@ -55,14 +61,16 @@ export const ROUTERS: Router[] = [
   projectRoutes,
   searchRoutes,
   shareRoutes,
-  syncRoutes,
   trashRoutes,
   uploadRoutes,
   versionRoutes,
   workspaceRoutes,
 ];
 
+const ACTIVITY_CONSUMERS: ActivityConsumer[] = [notifyOfActivities];
+
 export const JOBS: JobDefinition[] = [
+  defineDispatchJob(ACTIVITY_CONSUMERS),
   ...accountJobs,
   ...attachmentJobs,
   ...authJobs,

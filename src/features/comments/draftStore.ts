@@ -2,7 +2,10 @@ import { isEqual, omit, pick } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { coalesceByKey } from '../../../domain/coalesce';
 import type { RecordStore } from '../../shared/device/recordStore';
+import { defineStoredFormat } from '../../shared/device/storedFormat';
 import { cancelReply, EMPTY_DRAFT, isDraftEmpty, type Draft } from './drafts';
+
+const DRAFT_FORMAT = defineStoredFormat<Draft>([]);
 
 /** One viewer's drafts by version id, written through to the device. */
 export class DraftStore {
@@ -21,7 +24,7 @@ export class DraftStore {
     const drafts: Record<string, Draft> = Object.fromEntries(
       stored.map(({ key, value }) => [
         key,
-        { ...EMPTY_DRAFT, ...JSON.parse(value) },
+        { ...EMPTY_DRAFT, ...DRAFT_FORMAT.deserializeValue(value) },
       ]),
     );
     this.store.setState(current => ({ ...drafts, ...current }));
@@ -65,7 +68,11 @@ export class DraftStore {
       this.scope,
       isEqual(omit(draft, ['assetId']), EMPTY_DRAFT)
         ? { remove: [versionId] }
-        : { put: [{ key: versionId, value: JSON.stringify(draft) }] },
+        : {
+            put: [
+              { key: versionId, value: DRAFT_FORMAT.serializeValue(draft) },
+            ],
+          },
     );
   });
 }

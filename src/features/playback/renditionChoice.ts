@@ -1,20 +1,15 @@
 import { maxBy, sortBy } from 'es-toolkit';
+import {
+  isResolutionEncoded,
+  VIDEO_RESOLUTIONS,
+} from '../../../domain/renditionSizes';
 import type { Media, Rendition } from '../../../domain/schemas/media';
 
-export const RESOLUTIONS = [
-  'auto',
-  '360p',
-  '720p',
-  '1080p',
-  'original',
-] as const;
+export const RESOLUTIONS = ['auto', ...VIDEO_RESOLUTIONS, 'original'] as const;
 export type Resolution = (typeof RESOLUTIONS)[number];
 
 // A rendition slightly smaller than the view looks the same, and is much cheaper than the next one.
 const MIN_PIXEL_COVERAGE = 0.85;
-
-/** A rung exists only for a source whose short side exceeds the rung below. */
-const MIN_SOURCE_SHORT_SIDES = { '360p': 0, '720p': 362, '1080p': 722 };
 
 export interface PlaybackConditions {
   resolution: Resolution;
@@ -131,8 +126,8 @@ export function findUnavailableReason(
       ? 'processing'
       : 'unplayableFormat';
   }
-  const shortSide = Math.min(media.width ?? Infinity, media.height ?? Infinity);
-  if (shortSide < MIN_SOURCE_SHORT_SIDES[resolution]) {
+  const { width, height } = media;
+  if (width && height && !isResolutionEncoded({ width, height }, resolution)) {
     return 'sourceTooSmall';
   }
   return media.processing ? 'processing' : 'failed';

@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Asset } from '../../../domain/schemas/assets';
-import { usePermissions } from '../../sync/overviewHooks';
+import { usePermissions, useProjectRole } from '../../sync/overviewHooks';
 import { CommentSessionProvider } from '../comments/CommentSessionProvider';
 import { useFullScreen } from '../playback/hooks/useFullScreen';
 import { usePlayback } from '../playback/hooks/usePlayback';
@@ -35,6 +35,7 @@ export function Player({
 }: Props): ReactNode {
   const { t } = useTranslation('player');
   const { projectId } = selectionOptions;
+  const isVisitor = useProjectRole(projectId) === 'visitor';
   const hasFields = usePermissions(projectId).includes('viewFields');
   const selection = useAssetSelection(selectionOptions);
   const { assetId, asset, version, linkedCommentId } = selection;
@@ -50,6 +51,7 @@ export function Player({
     playback,
     fullScreen,
     isActive,
+    isVisitor,
     hasFields,
     closePlayer: onClose,
     shareAsset: asset && onShare && (() => onShare(asset)),
@@ -57,7 +59,7 @@ export function Player({
       asset && version?.storageKey
         ? {
             icon: 'download',
-            label: t(hasFields ? 'export' : 'download'),
+            label: t(isVisitor ? 'download' : 'export'),
             onPress: () => exportAsset(asset, version.versionId),
           }
         : undefined,

@@ -10,7 +10,8 @@ export interface PlayerState extends AssetSelection {
   playback: Playback;
   fullScreen: FullScreen;
   isActive: boolean;
-  /** False for a share's visitor, who sees no Status, Rating or other field. */
+  isVisitor: boolean;
+  /** Whether the viewer may see Status, Rating and the other fields. */
   hasFields: boolean;
   closePlayer: () => void;
   /** Each is undefined when the viewer can't do it to the current asset. */

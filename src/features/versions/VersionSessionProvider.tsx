@@ -17,7 +17,7 @@ export function VersionSessionProvider({
   ...target
 }: VersionTarget & { children: ReactNode }): ReactNode {
   const { asset, version } = target;
-  const canUpload = usePermissions(asset?.projectId ?? '').includes('organize');
+  const canUpload = usePermissions(asset?.projectId ?? '').includes('upload');
   const { comparison, startComparison } = useComparison(target);
   const [sheet, setSheet] = useState<VersionSheetName | null>(null);
   if (sheet && !asset) {

@@ -3,7 +3,8 @@ import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { MAX_AVATAR_BYTES } from '../../../domain/schemas/account';
-import { sessions, users } from '../../../server/src/features/auth/tables';
+import { sessions } from '../../../server/src/features/auth/tables';
+import { users } from '../../../server/src/features/users/tables';
 import { postComment } from '../../support/comments';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { MAX_FOLDER_DEPTH } from '../../../domain/limits';
-import { writeProject } from '../../../server/src/features/sync/writeProject';
+import { writeProject } from '../../../server/src/features/writing/writeProject';
 import { insertVersion } from '../../../server/src/features/versions/insertVersion';
 import {
   createItemClient,

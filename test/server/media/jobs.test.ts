@@ -10,7 +10,7 @@ import {
   deleteUnusedMedia,
   failStalledMedia,
 } from '../../../server/src/features/media/sweeps';
-import { writeProject } from '../../../server/src/features/sync/writeProject';
+import { writeProject } from '../../../server/src/features/writing/writeProject';
 import { PREVIEW_ERRORS } from '../../../server/src/media/previewErrors';
 import { runTool } from '../../../server/src/media/runTool';
 import { inspectMedia } from '../../../server/src/features/media/stages/inspectMedia';

@@ -3,10 +3,10 @@ import { expect } from 'vitest';
 import type { ApiActor } from '../../../dev/apiActor';
 import type { Notification } from '../../../domain/schemas/notifications';
 import { findViewer } from '../../../server/src/features/access/tokens';
-import { recordActivity } from '../../../server/src/features/notifications/activity';
+import { recordActivity } from '../../../server/src/features/activity/recordActivity';
+import { activities } from '../../../server/src/features/activity/tables';
 import { sendPendingMail } from '../../../server/src/features/notifications/sendPendingMail';
 import {
-  activities,
   notifications,
   pendingMails,
 } from '../../../server/src/features/notifications/tables';

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { computeDigest, uploadFile } from '../../../dev/uploadFile';
 import type { Asset } from '../../../domain/schemas/assets';
-import { recordActivity } from '../../../server/src/features/notifications/activity';
+import { recordActivity } from '../../../server/src/features/activity/recordActivity';
 import {
   shares,
   shareVisits,

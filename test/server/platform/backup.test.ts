@@ -27,7 +27,7 @@ test.skipIf(!hasDumpTools)(
       bytes,
     );
 
-    const target = await createTestEnvironment();
+    const target = await createTestEnvironment({ isEmpty: true });
     onTestFinished(target.remove);
     const dumpPath = join(target.storageDirectory, 'circletake.dump');
     await runCommand('pg_dump', [

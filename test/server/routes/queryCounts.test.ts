@@ -1,9 +1,10 @@
 import { range } from 'es-toolkit';
 import pg from 'pg';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { getUserRow } from '../../../server/src/features/auth/users';
+import { defineDispatchJob } from '../../../server/src/features/activity/dispatchActivities';
+import { getUserRow } from '../../../server/src/features/users/records';
 import { acceptAllInvitations } from '../../../server/src/features/members/receivedInvitations';
-import { deliverActivities } from '../../../server/src/features/notifications/deliverActivities';
+import { notifyOfActivities } from '../../../server/src/features/notifications/notifyOfActivities';
 import { createItemClient } from '../../support/itemSteps';
 import { seedFolder, seedMedia } from '../../support/seedFolder';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
@@ -83,7 +84,9 @@ describe('the number of queries does not grow with', () => {
     const countForApproval = async () => {
       await setStatus(studio.admin, asset.id, 'approved');
       return countQueries(() =>
-        deliverActivities(server.services, studio.project.id),
+        defineDispatchJob([notifyOfActivities]).run(server.services, {
+          projectId: studio.project.id,
+        }),
       );
     };
     const queryCount = await countForApproval();

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 import { assets } from '../../../server/src/features/assets/tables';
-import { revisions } from '../../../server/src/features/sync/tables';
-import { writeProject } from '../../../server/src/features/sync/writeProject';
+import { revisions } from '../../../server/src/features/writing/tables';
+import { writeProject } from '../../../server/src/features/writing/writeProject';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import {
   createUser,

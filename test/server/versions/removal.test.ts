@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { purgeVersions } from '../../../server/src/features/versions/purgeVersions';
+import { purgeVersions } from '../../../server/src/features/trash/purgeVersions';
 import { postComment } from '../../support/comments';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import { seedAsset, seedVisitor } from '../../support/studio';

@@ -7,15 +7,27 @@ interface AuthorColumns {
   authorVisitId: string | null;
 }
 
+/** The `authorId` of the records that `viewer` creates. */
+export function getAuthorId(viewer: Viewer): string {
+  return viewer.kind === 'user'
+    ? viewer.userId
+    : (viewer.userId ?? viewer.visitId);
+}
+
+/** Identifies `viewer` by user id or, for a guest, by visit id. */
+export function getActorColumns(viewer: Viewer): AuthorColumns {
+  return {
+    authorUserId: viewer.userId,
+    authorVisitId: viewer.userId ? null : getAuthorId(viewer),
+  };
+}
+
 /** The author columns of a comment or decision. Throws for a guest who has given no name. */
 export function getAuthorColumns(viewer: Viewer): AuthorColumns {
-  if (viewer.kind === 'user' || viewer.userId) {
-    return { authorUserId: viewer.userId, authorVisitId: null };
-  }
-  if (!viewer.guestName) {
+  if (viewer.kind === 'visitor' && !viewer.userId && !viewer.guestName) {
     throw new HttpError(400, 'name_required', 'Enter your name first.');
   }
-  return { authorUserId: null, authorVisitId: viewer.visitId };
+  return getActorColumns(viewer);
 }
 
 /** Select expressions that turn a table's author columns into the `Author` of a record. */

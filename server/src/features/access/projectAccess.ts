@@ -2,9 +2,12 @@ import { and, eq, exists, ne, or, type SQL } from 'drizzle-orm';
 import {
   listPermissions,
   type ProjectPermission,
-  type ProjectRole,
+  type ProjectActor,
 } from '../../../../domain/permissions';
-import type { WorkspaceRole } from '../../../../domain/schemas/projects';
+import type {
+  ProjectRole,
+  WorkspaceRole,
+} from '../../../../domain/schemas/projects';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { createNotFoundError, HttpError } from '../../platform/http/errors';
 import {
@@ -18,6 +21,7 @@ import type { UserViewer, Viewer } from './viewer';
 export interface ProjectAccess {
   viewer: Viewer;
   project: ProjectRow;
+  role: ProjectRole;
   permissions: ProjectPermission[];
 }
 
@@ -84,7 +88,7 @@ export async function listProjectAccess(
   const rolesByUserId = new Map(
     memberships.map(entry => [entry.userId, entry]),
   );
-  const findRole = (viewer: Viewer): ProjectRole | undefined => {
+  const findActor = (viewer: Viewer): ProjectActor | undefined => {
     if (viewer.kind === 'user') {
       return rolesByUserId.get(viewer.userId);
     }
@@ -99,9 +103,14 @@ export async function listProjectAccess(
       await executor.select().from(projects).where(eq(projects.id, projectId))
     )[0];
   return viewers.flatMap(viewer => {
-    const role = findRole(viewer);
-    return project && role
-      ? { viewer, project, permissions: listPermissions(role, project) }
+    const actor = findActor(viewer);
+    return project && actor
+      ? {
+          viewer,
+          project,
+          role: actor.role,
+          permissions: listPermissions(actor, project),
+        }
       : [];
   });
 }
@@ -122,9 +131,10 @@ export async function listViewerAccess(
     executor,
     and(matchAnyId(projects.id, projectIds), eq(members.userId, viewer.userId)),
   );
-  return memberships.map(({ project, permissions }) => ({
+  return memberships.map(({ project, role, permissions }) => ({
     viewer,
     project,
+    role,
     permissions,
   }));
 }
@@ -139,6 +149,7 @@ const REFUSAL_MESSAGES: Record<ProjectPermission, string> = {
   comment: 'Comments are turned off for you here.',
   decide: 'Approving is turned off for you here.',
   editFields: 'Only the team can change this field.',
+  upload: 'Only the team can add files.',
   organize: 'Only the team can add or change files.',
   deleteAny: 'Only admins and the uploader can delete this.',
 };

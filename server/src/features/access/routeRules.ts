@@ -3,7 +3,7 @@ import { HttpError } from '../../platform/http/errors';
 import type { HttpEnvironment } from '../../platform/http/router';
 import type { Services } from '../../platform/services';
 import { findViewerByToken } from './tokens';
-import type { UserViewer, Viewer } from './viewer';
+import type { UserViewer, Viewer, VisitorViewer } from './viewer';
 
 type EnvironmentWith<Caller> = HttpEnvironment & {
   Variables: { viewer: Caller };
@@ -48,13 +48,30 @@ const requireUser = createMiddleware<EnvironmentWith<UserViewer>>(
   },
 );
 
+const requireVisitor = createMiddleware<EnvironmentWith<VisitorViewer>>(
+  async (context, next) => {
+    const header = context.req.header('Authorization');
+    const viewer = await authenticateRequest(context.var.services, header);
+    if (viewer.kind !== 'visitor') {
+      throw new HttpError(403, 'forbidden', 'Open a share link first.');
+    }
+    context.set('viewer', viewer);
+    await next();
+  },
+);
+
 const BEARER_SECURITY = [{ bearer: [] }];
 
-// Every route spreads exactly one of these three into its definition.
+// Every route spreads exactly one of these into its definition.
 
 export const USERS_ONLY = {
   security: BEARER_SECURITY,
   middleware: [requireUser] as [typeof requireUser],
+};
+
+export const VISITORS_ONLY = {
+  security: BEARER_SECURITY,
+  middleware: [requireVisitor] as [typeof requireVisitor],
 };
 
 export const USERS_AND_VISITORS = {

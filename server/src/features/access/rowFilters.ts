@@ -3,33 +3,33 @@ import { assets, versions } from '../assets/tables';
 import { comments } from '../comments/tables';
 import { decisions } from '../decisions/tables';
 import { folders } from '../folders/tables';
-import { shareAssets } from '../shares/tables';
 import type { ProjectAccess } from './projectAccess';
+import { matchCoveredAsset, matchCoveredVersion } from './shareCoverage';
 
 // Conditions for the rows that an access may see. They include deleted rows, for tombstones.
 
 type Condition = SQL | undefined;
 
-function matchShared(
-  { viewer }: Pick<ProjectAccess, 'viewer'>,
-  column: Column,
-  sharedColumn: Column,
+function matchVisibleVersionId(
+  { viewer: { share } }: Pick<ProjectAccess, 'viewer'>,
+  versionId: Column,
 ): Condition {
-  return viewer.kind === 'visitor'
-    ? sql`${column} in (select ${sharedColumn} from ${shareAssets} where ${shareAssets.shareId} = ${viewer.share.id})`
-    : undefined;
+  return share ? matchCoveredVersion(share.id, versionId) : undefined;
 }
 
 export function matchVisibleFolders(access: ProjectAccess): Condition {
-  return access.viewer.kind === 'visitor'
+  return access.role === 'visitor'
     ? sql`false`
     : eq(folders.projectId, access.project.id);
 }
 
-export function matchVisibleAssets(access: ProjectAccess): Condition {
+export function matchVisibleAssets({
+  viewer: { share },
+  project,
+}: ProjectAccess): Condition {
   return and(
-    eq(assets.projectId, access.project.id),
-    matchShared(access, assets.id, shareAssets.assetId),
+    eq(assets.projectId, project.id),
+    share ? matchCoveredAsset(share.id, assets.id) : undefined,
   );
 }
 
@@ -37,15 +37,15 @@ export function matchVisibleAssets(access: ProjectAccess): Condition {
 export function matchVisibleVersions(
   access: Pick<ProjectAccess, 'viewer'>,
 ): Condition {
-  return matchShared(access, versions.id, shareAssets.versionId);
+  return matchVisibleVersionId(access, versions.id);
 }
 
 function matchReadableAudience({
-  viewer,
+  viewer: { share },
   permissions,
 }: ProjectAccess): Condition {
-  if (viewer.kind === 'visitor') {
-    return eq(comments.shareId, viewer.share.id);
+  if (share) {
+    return eq(comments.shareId, share.id);
   }
   return permissions.includes('viewTeamThreads')
     ? undefined
@@ -56,17 +56,23 @@ export function matchVisibleComments(access: ProjectAccess): Condition {
   return and(
     eq(comments.projectId, access.project.id),
     matchReadableAudience(access),
-    matchShared(access, comments.versionId, shareAssets.versionId),
+    matchVisibleVersionId(access, comments.versionId),
   );
 }
 
 export function matchVisibleDecisions(access: ProjectAccess): Condition {
-  const { viewer, project } = access;
+  const { share } = access.viewer;
   return and(
-    eq(decisions.projectId, project.id),
-    viewer.kind === 'visitor'
-      ? eq(decisions.shareId, viewer.share.id)
-      : undefined,
-    matchShared(access, decisions.versionId, shareAssets.versionId),
+    eq(decisions.projectId, access.project.id),
+    share ? eq(decisions.shareId, share.id) : undefined,
+    matchVisibleVersionId(access, decisions.versionId),
   );
+}
+
+/** Whether neither the version in `versionIdColumn` nor its asset is deleted. */
+export function matchLiveVersionId(versionIdColumn: Column): SQL {
+  return sql`exists (
+    select from versions join assets on assets.id = versions.asset_id
+    where versions.id = ${versionIdColumn} and versions.deleted_at is null and not assets.deleted
+  )`;
 }

@@ -1,13 +1,15 @@
 import { and, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { matchAnyId, type Executor } from '../../platform/database';
-import { sessions, users } from '../auth/tables';
-import { matchLiveShares } from '../shares/shareRows';
+import { sessions } from '../auth/tables';
 import { shares, shareVisits, type ShareRow } from '../shares/tables';
+import { users } from '../users/tables';
+import { matchLiveShares } from './shareState';
 
 export interface UserViewer {
   kind: 'user';
   userId: string;
   sessionId: string;
+  share: null;
 }
 
 export interface VisitorViewer {
@@ -28,6 +30,10 @@ export interface Credential {
   id: string;
 }
 
+export function isUserViewer(viewer: Viewer): viewer is UserViewer {
+  return viewer.kind === 'user';
+}
+
 export function getCredential(viewer: Viewer): Credential {
   const id = viewer.kind === 'user' ? viewer.sessionId : viewer.visitId;
   return { kind: viewer.kind, id };
@@ -44,7 +50,7 @@ async function findUserViewers(
     .select({ sessionId: sessions.id, userId: sessions.userId })
     .from(sessions)
     .where(matchAnyId(sessions.id, sessionIds));
-  return rows.map(row => ({ kind: 'user', ...row }));
+  return rows.map(row => ({ kind: 'user', share: null, ...row }));
 }
 
 /** The visits that their share's gate admits at `now`. The query must join `shares` and `users`. */

@@ -5,7 +5,7 @@ import { HttpError } from '../../platform/http/errors';
 import { defineJob, enqueueJobs } from '../../platform/jobs';
 import { comments } from '../comments/tables';
 import { decisions } from '../decisions/tables';
-import { writeProject } from '../sync/writeProject';
+import { writeProject } from '../writing/writeProject';
 
 function matchAuthor(
   table: typeof comments | typeof decisions,

@@ -18,10 +18,10 @@ import { enqueueJob } from '../../platform/jobs';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
-import { users } from '../auth/tables';
-import { lockUserRow } from '../auth/users';
+import { lockUserRow } from '../users/records';
+import { users } from '../users/tables';
 import { enqueueAvatarDeletion, processAvatarJob } from './avatarJobs';
-import { getAvatarKeys } from './avatarKeys';
+import { getAvatarKeys } from '../users/avatarKeys';
 import { announceProfileChange } from './profile';
 
 const UPLOADS_PER_USER: RateLimit = {

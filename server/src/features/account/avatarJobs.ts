@@ -5,9 +5,9 @@ import type { Executor } from '../../platform/database';
 import { defineJob, enqueueJob } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
 import { renderStoredImage } from '../attachments/renderStoredImage';
-import { users } from '../auth/tables';
-import { lockUserRow } from '../auth/users';
-import { getAvatarKeys } from './avatarKeys';
+import { lockUserRow } from '../users/records';
+import { getAvatarKeys } from '../users/avatarKeys';
+import { users } from '../users/tables';
 import { announceProfileChange } from './profile';
 
 const RENDER_FAILURE_MESSAGE =

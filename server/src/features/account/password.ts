@@ -6,8 +6,9 @@ import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import { createSessionEndedError } from '../access/routeRules';
 import type { UserViewer } from '../access/viewer';
-import { sessions, users } from '../auth/tables';
-import { getUserRow } from '../auth/users';
+import { sessions } from '../auth/tables';
+import { getUserRow } from '../users/records';
+import { users } from '../users/tables';
 
 const RESET_WINDOW_MS = 15 * 60_000;
 const PASSWORD_CHANGE_LIMIT: RateLimit = {

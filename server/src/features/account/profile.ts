@@ -3,9 +3,9 @@ import type { Profile } from '../../../../domain/schemas/account';
 import type { Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
-import { users } from '../auth/tables';
-import { getUserRow, toUserRecord } from '../auth/users';
-import { announceToWorkspaces } from '../sync/announcements';
+import { getUserRow, toUserRecord } from '../users/records';
+import { users } from '../users/tables';
+import { announceToWorkspaces } from '../writing/announcements';
 import { listWorkspaces, nameInitialWorkspace } from '../workspaces/service';
 import { enqueueAuthorRestamps } from './authoredRecords';
 

@@ -13,7 +13,7 @@ import {
 import { OBJECT_REPLIES, sendObject } from '../../platform/storage/sendObject';
 import { NO_TOKEN, USERS_ONLY } from '../access/routeRules';
 import { receiveAvatar, removeAvatar } from './avatar';
-import { getAvatarKeys } from './avatarKeys';
+import { getAvatarKeys } from '../users/avatarKeys';
 import { deleteAccount } from './deleteAccount';
 import { setPassword } from './password';
 import { getProfile, renameUser } from './profile';

@@ -2,6 +2,7 @@ import { keyBy, uniqBy } from 'es-toolkit';
 import {
   applyFieldPatch,
   resolveFieldConflicts,
+  restrictPatchToVersion,
 } from '../../../../domain/fieldPatch';
 import { MAX_TAGS_PER_ASSET } from '../../../../domain/limits';
 import {
@@ -27,8 +28,8 @@ import {
 } from '../decisions/withdrawDecisions';
 import { assertValidCustomValues } from '../fields/customValues';
 import { listFieldRows } from '../fields/records';
-import { isRepeatedEdit, resolveEditTime } from '../sync/queuedEdits';
-import { writeProjectAs, type AuthorizedWrite } from '../sync/writeProject';
+import { isRepeatedEdit, resolveEditTime } from '../writing/queuedEdits';
+import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import { loadTargets, saveAssets, type EditableAsset } from './editableAssets';
 import { recordStatusChange } from './recordStatusChange';
 
@@ -45,7 +46,7 @@ function getRequiredPermission(
     value => value === undefined,
   );
   // An Undo names the earlier Status, which a visitor may not learn.
-  const isVisitorUndo = undoneStatus && viewer.kind === 'visitor';
+  const isVisitorUndo = undoneStatus && viewer.share;
   return isOnlyStatus &&
     isDecisionStatus(undoneStatus ?? status) &&
     !isVisitorUndo
@@ -58,10 +59,8 @@ function mergeEdit(
   patch: FieldPatch,
   editTime: Date,
 ): EditableAsset {
-  // A decision on an older version is recorded, and leaves Status alone.
-  const keepsStatus = isDecisionStatus(patch.status) && !asset.isNewestVersion;
   const resolved = resolveFieldConflicts(
-    keepsStatus ? { ...patch, status: undefined } : patch,
+    restrictPatchToVersion(patch, asset.isNewestVersion),
     editTime.getTime(),
     asset.fieldTimes,
   );

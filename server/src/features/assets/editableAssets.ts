@@ -4,7 +4,7 @@ import type { EditTarget, Status } from '../../../../domain/schemas/assets';
 import { matchAnyId } from '../../platform/database';
 import { buildFieldSearchKey } from '../fields/customValues';
 import type { FieldDefinitionRow } from '../fields/tables';
-import type { AuthorizedWrite } from '../sync/writeProject';
+import type { AuthorizedWrite } from '../writing/writeProject';
 import { matchLiveVisibleVersions } from './records';
 import { assets, versions } from './tables';
 
@@ -50,7 +50,7 @@ export async function loadTargets(
   return rows.filter(row => {
     const versionId = versionIds.get(row.assetId);
     // A visitor sees one version, which need not be the newest.
-    const isDefault = row.isNewestVersion || access.viewer.kind === 'visitor';
+    const isDefault = row.isNewestVersion || access.role === 'visitor';
     return versionId ? row.versionId === versionId : isDefault;
   });
 }

@@ -5,7 +5,7 @@ import {
   isNameTaken,
   listTakenNameKeys,
 } from '../folders/siblingNames';
-import type { ProjectWrite } from '../sync/writeProject';
+import type { ProjectWrite } from '../writing/writeProject';
 import { assets, versions } from './tables';
 
 interface NewAsset {

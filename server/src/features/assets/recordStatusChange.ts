@@ -1,9 +1,10 @@
 import { partition } from 'es-toolkit';
 import { isDecisionStatus } from '../../../../domain/permissions';
 import type { Status } from '../../../../domain/schemas/assets';
+import type { Activity } from '../activity/events';
 import { insertDecisions } from '../decisions/insertDecisions';
-import { recordActivity, type Activity } from '../notifications/activity';
-import type { AuthorizedWrite } from '../sync/writeProject';
+import { recordActivity } from '../activity/recordActivity';
+import type { AuthorizedWrite } from '../writing/writeProject';
 import type { EditableAsset } from './editableAssets';
 
 /** Decisions on older versions form their own group, so that their notification can say so. */

@@ -1,13 +1,4 @@
-import {
-  and,
-  desc,
-  eq,
-  isNull,
-  not,
-  sql,
-  type Column,
-  type SQL,
-} from 'drizzle-orm';
+import { and, desc, eq, isNull, not, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
 import type { Executor } from '../../platform/database';
@@ -39,8 +30,9 @@ function toVersionRecord(
     versionId: version.id,
     versionNumber: version.number,
     versionCreatedAt: version.createdAt.toISOString(),
-    versionUploaderId:
-      access.viewer.kind === 'user' ? version.uploaderId : null,
+    versionUploaderId: access.permissions.includes('viewFields')
+      ? version.uploaderId
+      : null,
     ...mediaRow.previews,
     renditions: mediaRow.previews.renditions.filter(
       rendition => hasOriginal || rendition.label !== 'original',
@@ -109,7 +101,7 @@ export async function listAssetRecords(
     .where(and(condition, matchLiveVisibleVersions(access)))
     .orderBy(desc(versions.number));
 
-  const { viewer } = access;
+  const { share } = access.viewer;
   return Object.values(groupBy(rows, row => row.assets.id)).flatMap(
     assetRows => {
       const [newest, ...olderVersions] = assetRows.map(row =>
@@ -119,8 +111,8 @@ export async function listAssetRecords(
       if (!asset || !newest) {
         return [];
       }
-      return viewer.kind === 'visitor'
-        ? toVisitorAsset(asset, newest, viewer.share)
+      return share
+        ? toVisitorAsset(asset, newest, share)
         : toTeamAsset(asset, newest, olderVersions);
     },
   );
@@ -136,14 +128,6 @@ export function matchLiveVisibleVersions(
     not(assets.deleted),
     isNull(versions.deletedAt),
   );
-}
-
-/** Whether neither the version in `versionIdColumn` nor its asset is deleted. */
-export function matchLiveVersionId(versionIdColumn: Column): SQL {
-  return sql`exists (
-    select from versions join assets on assets.id = versions.asset_id
-    where versions.id = ${versionIdColumn} and versions.deleted_at is null and not assets.deleted
-  )`;
 }
 
 export async function getAssetRecord(

@@ -16,10 +16,10 @@ import { enqueueJob } from '../../platform/jobs';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import type { Storage } from '../../platform/storage/storage';
+import { getAuthorId } from '../access/authors';
 import { requireProjectAccess } from '../access/projectAccess';
 import type { Viewer } from '../access/viewer';
 import { getAssetProjectId, getAssetRecord } from '../assets/records';
-import { getAuthorId } from '../comments/actor';
 import { previewAttachmentJob } from './previewJob';
 import { getAttachmentStorageKey, toUploadedAttachment } from './records';
 import { attachments, type AttachmentRow } from './tables';
@@ -107,7 +107,7 @@ export async function receiveAttachment(
   const projectId = await getAssetProjectId(db, target.assetId);
   const access = await requireProjectAccess(db, viewer, projectId, 'comment');
   await getAssetRecord(db, access, target.assetId);
-  if (viewer.kind === 'visitor') {
+  if (viewer.share) {
     await consumeAttempt(db, SHARE_UPLOAD_LIMIT, viewer.share.id);
   }
 

@@ -9,6 +9,7 @@ import { enqueueJob } from '../../platform/jobs';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import { acceptAllInvitations } from '../members/receivedInvitations';
+import { users, type UserRow } from '../users/tables';
 import { INITIAL_WORKSPACE_NAME, insertWorkspace } from '../workspaces/service';
 import {
   CHALLENGE_LIFETIME_MINUTES,
@@ -17,9 +18,9 @@ import {
 } from './challenges';
 import { sendSignInMailJob } from './jobs';
 import { startSession } from './sessions';
-import { canSignIn, hasInvitation } from './signUpRules';
-import { signInChallenges, users, type UserRow } from './tables';
-import { findUserByEmail } from './users';
+import { canSignIn, hasInvitation } from '../users/signUpRules';
+import { signInChallenges } from './tables';
+import { findUserByEmail } from '../users/records';
 
 const MAILS_PER_ADDRESS: RateLimit = {
   name: 'mail-address',

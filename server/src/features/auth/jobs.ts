@@ -9,7 +9,7 @@ import {
   deriveCode,
   deriveLinkToken,
 } from './challenges';
-import { canSignIn } from './signUpRules';
+import { canSignIn } from '../users/signUpRules';
 import { signInChallenges } from './tables';
 
 export const sendSignInMailJob = defineJob({

@@ -8,7 +8,7 @@ import {
 } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import { startSession } from './sessions';
-import { findUserByEmail, lockUserRow } from './users';
+import { findUserByEmail, lockUserRow } from '../users/records';
 
 const WINDOW_SECONDS = 15 * 60;
 

@@ -7,8 +7,9 @@ import { computeSignature, hashToken } from '../../platform/signing';
 import { createSessionEndedError } from '../access/routeRules';
 import { createAccessToken, createMediaGrant } from '../access/tokens';
 import type { UserViewer } from '../access/viewer';
-import { sessions, type SessionRow, type UserRow } from './tables';
-import { getUserRow, toUserRecord } from './users';
+import type { UserRow } from '../users/tables';
+import { sessions, type SessionRow } from './tables';
+import { getUserRow, toUserRecord } from '../users/records';
 
 async function buildSessionReply(
   services: Services,

@@ -1,13 +1,6 @@
 import type { CommentActor } from '../../../../domain/commentRules';
+import { getAuthorId } from '../access/authors';
 import type { ProjectAccess } from '../access/projectAccess';
-import type { Viewer } from '../access/viewer';
-
-/** The `authorId` of the records that `viewer` creates. */
-export function getAuthorId(viewer: Viewer): string {
-  return viewer.kind === 'user'
-    ? viewer.userId
-    : (viewer.userId ?? viewer.visitId);
-}
 
 export function getCommentActor(access: ProjectAccess): CommentActor {
   return {

@@ -14,12 +14,14 @@ import {
   listMemberships,
   requireProjectAccess,
 } from '../access/projectAccess';
+import { matchCoveredVersion } from '../access/shareCoverage';
+import { getShareState } from '../access/shareState';
 import type { UserViewer } from '../access/viewer';
 import { getAssetProjectId } from '../assets/records';
+import { versions } from '../assets/tables';
 import { projects } from '../projects/tables';
-import { getShareState } from '../shares/shareRows';
-import { shareAssets, shares } from '../shares/tables';
-import type { AuthorizedWrite } from '../sync/writeProject';
+import { shares } from '../shares/tables';
+import type { AuthorizedWrite } from '../writing/writeProject';
 import { members } from '../workspaces/tables';
 
 const MAX_LISTED_AUDIENCES = 1000;
@@ -30,10 +32,10 @@ async function selectShareAudiences(
   now: Date,
 ): Promise<ShareAudience[]> {
   const rows = await executor
-    .select({ share: shares, versionId: shareAssets.versionId })
-    .from(shareAssets)
-    .innerJoin(shares, eq(shares.id, shareAssets.shareId))
-    .where(eq(shareAssets.assetId, assetId))
+    .select({ share: shares, versionId: versions.id })
+    .from(versions)
+    .innerJoin(shares, matchCoveredVersion(shares.id, versions.id))
+    .where(eq(versions.assetId, assetId))
     .orderBy(desc(shares.createdAt))
     .limit(MAX_LISTED_AUDIENCES);
   return rows.map(({ share, versionId }) => ({
@@ -62,7 +64,7 @@ export async function resolveThreadAudience(
 ): Promise<Pick<Comment, 'audience' | 'shareId'>> {
   const shareId = request.shareId ?? null;
   const audience = request.audience ?? (shareId ? 'share' : 'project');
-  if (access.viewer.kind === 'visitor' && audience !== 'team') {
+  if (access.viewer.share && audience !== 'team') {
     return { audience: 'share', shareId: access.viewer.share.id };
   }
   if (audience !== 'project') {
@@ -72,8 +74,11 @@ export async function resolveThreadAudience(
     return { audience, shareId: null };
   }
   const candidates = await selectShareAudiences(tx, target.assetId, now);
-  const share = candidates.find(candidate => candidate.shareId === shareId);
-  if (!share?.isLive || share.versionId !== target.versionId) {
+  const share = candidates.find(
+    candidate =>
+      candidate.shareId === shareId && candidate.versionId === target.versionId,
+  );
+  if (!share?.isLive) {
     throw createInvalidInputError(
       "That share has ended, or doesn't show this version.",
     );

@@ -12,13 +12,12 @@ import {
 } from '../../platform/http/errors';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
-import { getAuthorColumns } from '../access/authors';
+import { getAuthorColumns, getAuthorId } from '../access/authors';
 import type { Viewer } from '../access/viewer';
 import { getAssetProjectId, getAssetRecord } from '../assets/records';
 import { claimAttachments } from '../attachments/records';
-import { recordActivity } from '../notifications/activity';
-import { writeProjectAs, type AuthorizedWrite } from '../sync/writeProject';
-import { getAuthorId } from './actor';
+import { recordActivity } from '../activity/recordActivity';
+import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import { filterMentions, resolveThreadAudience } from './audiences';
 import { resolvePosition } from './position';
 import { findLiveComment, findStoredComment, requireFound } from './records';
@@ -126,7 +125,7 @@ export async function createComment(
   request: CreateCommentRequest,
 ): Promise<Comment> {
   const projectId = await getAssetProjectId(services.db, assetId);
-  if (viewer.kind === 'visitor') {
+  if (viewer.share) {
     await consumeAttempt(services.db, SHARE_COMMENT_LIMIT, viewer.share.id);
   }
   return writeProjectAs(

@@ -10,7 +10,7 @@ import { matchAnyId } from '../../platform/database';
 import { createNotFoundError, HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type { Viewer } from '../access/viewer';
-import { writeProjectAs, type AuthorizedWrite } from '../sync/writeProject';
+import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import { getCommentActor } from './actor';
 import {
   findCommentProjectId,

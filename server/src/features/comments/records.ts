@@ -4,8 +4,7 @@ import type { Executor } from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
 import { selectAuthor } from '../access/authors';
 import type { ProjectAccess } from '../access/projectAccess';
-import { matchVisibleComments } from '../access/rowFilters';
-import { matchLiveVersionId } from '../assets/records';
+import { matchLiveVersionId, matchVisibleComments } from '../access/rowFilters';
 import { comments } from './tables';
 
 /** The stored size of the parts of a comment that can be large. */

@@ -16,9 +16,9 @@ import {
 } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type { Viewer } from '../access/viewer';
-import { recordActivity } from '../notifications/activity';
-import { isRepeatedEdit, resolveEditTime } from '../sync/queuedEdits';
-import { writeProjectAs, type AuthorizedWrite } from '../sync/writeProject';
+import { recordActivity } from '../activity/recordActivity';
+import { isRepeatedEdit, resolveEditTime } from '../writing/queuedEdits';
+import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import { getCommentActor } from './actor';
 import { filterMentions } from './audiences';
 import { createEmptyCommentError } from './createComment';

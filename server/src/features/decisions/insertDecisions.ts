@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Decision, Status } from '../../../../domain/schemas/assets';
 import { getAuthorColumns } from '../access/authors';
-import type { AuthorizedWrite } from '../sync/writeProject';
+import type { AuthorizedWrite } from '../writing/writeProject';
 
 export async function insertDecisions(
   { tx, projectId, revision, access }: AuthorizedWrite,
@@ -11,7 +11,7 @@ export async function insertDecisions(
 ): Promise<void> {
   const { viewer } = access;
   const { authorUserId, authorVisitId } = getAuthorColumns(viewer);
-  const shareId = viewer.kind === 'visitor' ? viewer.share.id : null;
+  const shareId = viewer.share?.id ?? null;
   await tx.execute(sql`
     insert into decisions (project_id, asset_id, version_id, author_user_id, author_visit_id,
       share_id, status, revision, created_at, previous_status)

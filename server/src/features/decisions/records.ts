@@ -3,8 +3,10 @@ import type { Decision } from '../../../../domain/schemas/assets';
 import type { Executor } from '../../platform/database';
 import { selectAuthor } from '../access/authors';
 import type { ProjectAccess } from '../access/projectAccess';
-import { matchVisibleDecisions } from '../access/rowFilters';
-import { matchLiveVersionId } from '../assets/records';
+import {
+  matchLiveVersionId,
+  matchVisibleDecisions,
+} from '../access/rowFilters';
 import { decisions } from './tables';
 
 /** Never null, so that only each person's latest decision counts, also once their account is deleted. */

@@ -1,7 +1,7 @@
 import { and, desc, eq, not, sql } from 'drizzle-orm';
 import type { Decision } from '../../../../domain/schemas/assets';
 import { matchAnyId } from '../../platform/database';
-import type { AuthorizedWrite } from '../sync/writeProject';
+import type { AuthorizedWrite } from '../writing/writeProject';
 import { decisions, type DecisionRow } from './tables';
 
 /** The viewer's latest decision of `status` on each target. */

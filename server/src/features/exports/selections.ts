@@ -116,7 +116,5 @@ export function getSelectionName({
   items,
 }: Selection): string {
   const onlyFolder = items.length === 1 ? items[0]?.subtree[0] : undefined;
-  const collectionName =
-    viewer.kind === 'visitor' ? viewer.share.title : project.name;
-  return onlyFolder?.name ?? collectionName;
+  return onlyFolder?.name ?? viewer.share?.title ?? project.name;
 }

@@ -7,7 +7,7 @@ import { toSearchKey } from '../../../../domain/text';
 import { createInvalidInputError } from '../../platform/http/errors';
 import { listMemberships } from '../access/projectAccess';
 import { projects } from '../projects/tables';
-import type { ProjectWrite } from '../sync/writeProject';
+import type { ProjectWrite } from '../writing/writeProject';
 import type { FieldDefinitionRow } from './tables';
 
 const EXPECTED_VALUES: Record<FieldDefinitionRow['type'], string> = {

@@ -5,7 +5,7 @@ import { defineJob, type JobDefinition } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
 import { assets } from '../assets/tables';
 import { projects } from '../projects/tables';
-import { writeProject, type ProjectWrite } from '../sync/writeProject';
+import { writeProject, type ProjectWrite } from '../writing/writeProject';
 import { buildFieldSearchKey } from './customValues';
 import { listFieldRows } from './records';
 

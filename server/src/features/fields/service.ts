@@ -22,7 +22,7 @@ import { requireWorkspaceAdmin } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
 import { assets } from '../assets/tables';
 import { projects } from '../projects/tables';
-import { announceToWorkspaces } from '../sync/announcements';
+import { announceToWorkspaces } from '../writing/announcements';
 import { lockWorkspaces } from '../workspaces/lockWorkspaces';
 import { clearFieldValuesJob } from './jobs';
 import { applyOptionChanges } from './options';

@@ -7,7 +7,7 @@ import { getOnlyRow } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
-import { writeProjectAs } from '../sync/writeProject';
+import { writeProjectAs } from '../writing/writeProject';
 import { getLiveFolderRow, toFolderRecord } from './records';
 import {
   buildNameColumns,

@@ -13,8 +13,8 @@ import {
   createRevisionColumn,
   createTimestampColumn,
 } from '../../platform/columns';
-import { users } from '../auth/tables';
 import { createProjectIdColumn } from '../projects/tables';
+import { users } from '../users/tables';
 
 export const folders = pgTable(
   'folders',

@@ -11,7 +11,7 @@ import { requireProjectAccess } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
 import { getLiveFolderRow } from '../folders/records';
 import { listTakenNameKeys } from '../folders/siblingNames';
-import { writeProjectAs, type AuthorizedWrite } from '../sync/writeProject';
+import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import {
   insertCopies,
   listSourceAssets,

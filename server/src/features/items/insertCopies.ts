@@ -11,7 +11,7 @@ import {
 import { listFieldRows } from '../fields/records';
 import { buildNameColumns } from '../folders/siblingNames';
 import type { FolderRow } from '../folders/tables';
-import type { AuthorizedWrite } from '../sync/writeProject';
+import type { AuthorizedWrite } from '../writing/writeProject';
 import { matchContainedAssets, type Item } from './loadItems';
 
 export interface SourceAsset extends AssetFields {

@@ -2,7 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 import type { NamedItem } from '../../../../domain/schemas/items';
 import { buildNameColumns } from '../folders/siblingNames';
-import type { AuthorizedWrite } from '../sync/writeProject';
+import type { AuthorizedWrite } from '../writing/writeProject';
 
 export interface Placement extends NamedItem {
   parentId: string;

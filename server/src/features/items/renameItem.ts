@@ -4,7 +4,7 @@ import { createNotFoundError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
 import { createNameConflictError, isNameTaken } from '../folders/siblingNames';
-import { writeProjectAs, type AuthorizedWrite } from '../sync/writeProject';
+import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import { loadItems } from './loadItems';
 import { placeItems } from './placeItems';
 import { createRootFolderError } from './reviewItems';

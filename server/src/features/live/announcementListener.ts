@@ -1,6 +1,6 @@
 import pg from 'pg';
 import type { Services } from '../../platform/services';
-import { LIVE_CHANNEL, type Announcement } from '../sync/announcements';
+import { LIVE_CHANNEL, type Announcement } from '../writing/announcements';
 
 const RECONNECT_DELAY_MS = 1000;
 

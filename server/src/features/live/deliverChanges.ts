@@ -9,9 +9,9 @@ import {
 import type { Database } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import { listProjectAccess, type ProjectAccess } from '../access/projectAccess';
-import { readChanges } from '../sync/changes';
-import { computeAccessHash, decodeCursor } from '../sync/cursor';
-import { revisions } from '../sync/tables';
+import { readChanges } from '../changeFeed/changes';
+import { computeAccessHash, decodeCursor } from '../changeFeed/cursor';
+import { revisions } from '../writing/tables';
 import {
   revalidateConnections,
   sendMessage,

@@ -9,7 +9,8 @@ import {
 } from '../../../../domain/schemas/sync';
 import type { Services } from '../../platform/services';
 import { findViewerByToken } from '../access/tokens';
-import { changesOverview, type Announcement } from '../sync/announcements';
+import { isUserViewer } from '../access/viewer';
+import { changesOverview, type Announcement } from '../writing/announcements';
 import {
   revalidateConnections,
   sendMessage,
@@ -167,7 +168,7 @@ export class LiveHub {
   private sendToUsers(userIds: string[], type: UserEvent): number {
     const recipientIds = new Set(userIds);
     const recipients = [...this.connections.values()].filter(
-      ({ viewer }) => viewer.kind === 'user' && recipientIds.has(viewer.userId),
+      ({ viewer }) => isUserViewer(viewer) && recipientIds.has(viewer.userId),
     );
     recipients.forEach(({ socket }) => sendMessage(socket, { type }));
     return recipients.length;

@@ -2,10 +2,10 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { ProjectEvent } from '../../../../domain/schemas/sync';
 import type { Database } from '../../platform/database';
 import { listMemberships } from '../access/projectAccess';
-import { users } from '../auth/tables';
 import { projects } from '../projects/tables';
-import type { Announcement } from '../sync/announcements';
-import { revisions } from '../sync/tables';
+import { users } from '../users/tables';
+import type { Announcement } from '../writing/announcements';
+import { revisions } from '../writing/tables';
 import { members } from '../workspaces/tables';
 
 /** The ids of the users whose sockets get a user event for `announcement`. */

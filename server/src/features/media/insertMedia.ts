@@ -3,7 +3,7 @@ import { splitExtension } from '../../../../domain/names';
 import { EMPTY_PREVIEWS } from '../../../../domain/schemas/media';
 import { detectFileType, SIGNATURE_BYTES } from '../../media/fileType';
 import type { Storage } from '../../platform/storage/storage';
-import type { ProjectWrite } from '../sync/writeProject';
+import type { ProjectWrite } from '../writing/writeProject';
 import { getOriginalKey } from './keys';
 import { enqueueStage } from './stageQueue';
 import { media, type MediaRow } from './tables';

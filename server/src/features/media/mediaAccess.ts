@@ -1,5 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { keyBy } from 'es-toolkit';
+import { isTeamRole } from '../../../../domain/permissions';
 import type { MediaPreviews } from '../../../../domain/schemas/media';
 import type { Executor } from '../../platform/database';
 import { listViewerAccess, type ProjectAccess } from '../access/projectAccess';
@@ -73,7 +74,7 @@ function canReadInProject(
   const isThumbnail = previews.thumbnails.some(entry => entry.key === key);
   if (isTrashed) {
     // Unlike `organize`, this permission identifies the team in an archived project too.
-    return isThumbnail && access.permissions.includes('viewTeamThreads');
+    return isThumbnail && isTeamRole(access.role);
   }
   return isThumbnail || isPlaybackKey(access, previews, key);
 }

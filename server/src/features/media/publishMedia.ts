@@ -8,7 +8,7 @@ import {
 import type { Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import { assets, versions } from '../assets/tables';
-import { writeProject, type ProjectWrite } from '../sync/writeProject';
+import { writeProject, type ProjectWrite } from '../writing/writeProject';
 import { listMediaProjectIds } from './mediaAccess';
 import { enqueueStage, type StageName } from './stageQueue';
 import { media, type MediaRow } from './tables';

@@ -12,7 +12,7 @@ import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import { requireWorkspaceAdmin } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
-import { announceToAddresses } from '../sync/announcements';
+import { announceToAddresses } from '../writing/announcements';
 import { members } from '../workspaces/tables';
 import { sendInvitationMailJob } from './jobs';
 import { getMemberRow, listMemberRecords } from './records';

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { WorkspaceRole } from '../../../../domain/schemas/projects';
 import { defineJob } from '../../platform/jobs';
 import { composeMail } from '../../platform/mailLayout';
-import { users } from '../auth/tables';
+import { users } from '../users/tables';
 import { members, workspaces } from '../workspaces/tables';
 
 const ROLE_DESCRIPTIONS: Record<WorkspaceRole, string> = {

@@ -4,9 +4,12 @@ import type { Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
-import type { UserRow } from '../auth/tables';
-import { getUserRow } from '../auth/users';
-import { announceToUsers, announceToWorkspaces } from '../sync/announcements';
+import { getUserRow } from '../users/records';
+import type { UserRow } from '../users/tables';
+import {
+  announceToUsers,
+  announceToWorkspaces,
+} from '../writing/announcements';
 import { members, workspaces } from '../workspaces/tables';
 
 // The rest appear as these are answered.

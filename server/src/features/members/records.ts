@@ -3,9 +3,9 @@ import type { Member } from '../../../../domain/schemas/members';
 import type { Executor } from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
-import { buildAvatarUrl } from '../account/avatarKeys';
-import { users } from '../auth/tables';
+import { buildAvatarUrl } from '../users/avatarKeys';
 import { projectReviewers } from '../projects/tables';
+import { users } from '../users/tables';
 import { members } from '../workspaces/tables';
 
 export type MemberRow = typeof members.$inferSelect;

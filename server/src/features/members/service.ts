@@ -7,7 +7,7 @@ import type { Services } from '../../platform/services';
 import { requireWorkspaceAdmin } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
 import { projectReviewers } from '../projects/tables';
-import { announceToAddresses } from '../sync/announcements';
+import { announceToAddresses } from '../writing/announcements';
 import { members } from '../workspaces/tables';
 import { getMemberRow, listMemberRecords, type MemberRow } from './records';
 import { addReviewersToProjects } from './reviewerProjects';

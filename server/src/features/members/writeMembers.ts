@@ -1,7 +1,7 @@
 import { and, eq, isNotNull, notExists, sql } from 'drizzle-orm';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
-import { announceToWorkspaces } from '../sync/announcements';
+import { announceToWorkspaces } from '../writing/announcements';
 import { lockWorkspaces } from '../workspaces/lockWorkspaces';
 import { members, workspaces } from '../workspaces/tables';
 

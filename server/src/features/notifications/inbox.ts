@@ -9,7 +9,7 @@ import { createNotFoundError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
 import { comments } from '../comments/tables';
-import { announceToUsers } from '../sync/announcements';
+import { announceToUsers } from '../writing/announcements';
 import { listNotificationRecords } from './records';
 import { notifications } from './tables';
 import { matchVisibleNotifications } from './visibility';

@@ -1,19 +1,11 @@
 import { lt } from 'drizzle-orm';
 import { z } from 'zod';
 import { defineJob } from '../../platform/jobs';
-import { DELIVER_ACTIVITIES_JOB } from './activity';
-import { deliverActivities } from './deliverActivities';
 import { SEND_NOTIFICATION_MAIL_JOB } from './mailQueue';
 import { sendPendingMail } from './sendPendingMail';
 import { notifications } from './tables';
 
 const RETENTION_MS = 180 * 24 * 3_600_000;
-
-const deliverActivitiesJob = defineJob({
-  ...DELIVER_ACTIVITIES_JOB,
-  pool: 'general',
-  run: (services, { projectId }) => deliverActivities(services, projectId),
-});
 
 const sendNotificationMailJob = defineJob({
   ...SEND_NOTIFICATION_MAIL_JOB,
@@ -40,7 +32,6 @@ const deleteOldNotificationsJob = defineJob({
 });
 
 export const notificationJobs = [
-  deliverActivitiesJob,
   sendNotificationMailJob,
   deleteOldNotificationsJob,
 ];

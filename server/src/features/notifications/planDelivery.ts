@@ -3,11 +3,12 @@ import { uniqBy } from 'es-toolkit';
 import type { NotificationType } from '../../../../domain/schemas/notifications';
 import type { Executor } from '../../platform/database';
 import type { Membership } from '../access/projectAccess';
+import type { ActivityOf } from '../activity/events';
+import type { ActivityRow } from '../activity/tables';
 import { comments, type CommentRow } from '../comments/tables';
 import { shares } from '../shares/tables';
 import { uploads } from '../uploads/tables';
-import type { Activity } from './activity';
-import type { ActivityRow, NotificationRow } from './tables';
+import type { NotificationRow } from './tables';
 import { matchShareReader } from './visibility';
 
 const MINUTE_MS = 60_000;
@@ -38,8 +39,6 @@ interface PlanContext extends ActivityRow {
   tx: Executor;
   memberships: Membership[];
 }
-
-type ActivityOf<Type> = Extract<Activity, { type: Type }>;
 
 function listMemberRecipients(
   { memberships }: PlanContext,

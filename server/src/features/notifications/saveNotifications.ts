@@ -2,13 +2,10 @@ import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import { compact, difference, keyBy, omit } from 'es-toolkit';
 import type { ChannelSwitches } from '../../../../domain/schemas/notifications';
 import type { Executor } from '../../platform/database';
+import type { ActivityRow } from '../activity/tables';
 import { scheduleMails } from './mailQueue';
 import type { DeliveryPlan, Recipient } from './planDelivery';
-import {
-  notifications,
-  type ActivityRow,
-  type NotificationRow,
-} from './tables';
+import { notifications, type NotificationRow } from './tables';
 
 const MAX_STORED_ASSET_IDS = 100;
 

@@ -4,7 +4,6 @@ import {
   boolean,
   index,
   integer,
-  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -16,9 +15,8 @@ import {
   NOTIFICATION_TYPES,
 } from '../../../../domain/schemas/notifications';
 import { createIdColumn, createTimestampColumn } from '../../platform/columns';
-import { users } from '../auth/tables';
 import { createProjectIdColumn } from '../projects/tables';
-import type { Activity } from './activity';
+import { users } from '../users/tables';
 
 export const REQUIRED_PERMISSIONS = [
   'view',
@@ -30,21 +28,6 @@ const createUserIdColumn = () =>
   uuid()
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
-
-/** The outbox of activity that has not been turned into notifications yet. */
-export const activities = pgTable(
-  'activities',
-  {
-    sequence: bigserial({ mode: 'number' }).primaryKey(),
-    projectId: createProjectIdColumn(),
-    authorUserId: uuid(),
-    authorVisitId: uuid(),
-    activity: jsonb().$type<Activity>().notNull(),
-    createdAt: createTimestampColumn().notNull(),
-  },
-  table => [index().on(table.projectId)],
-);
-export type ActivityRow = typeof activities.$inferSelect;
 
 /** Author and target have no foreign keys: a notification outlives them, and says so. */
 export const notifications = pgTable(

@@ -1,6 +1,7 @@
 import { and, eq, isNull, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { listUserMemberships } from '../access/projectAccess';
+import { matchCoveredVersion } from '../access/shareCoverage';
 import { matchAdmittedVisits } from '../access/viewer';
 import { comments } from '../comments/tables';
 import { notifications, REQUIRED_PERMISSIONS } from './tables';
@@ -9,11 +10,10 @@ import { notifications, REQUIRED_PERMISSIONS } from './tables';
 export function matchShareReader(userIdColumn: Column, now: Date): SQL {
   return sql`exists (
     select from shares
-    join share_assets on share_assets.share_id = shares.id
     join share_visits on share_visits.share_id = shares.id
     join users on users.id = share_visits.user_id
     where shares.id = ${comments.shareId}
-      and share_assets.version_id = ${comments.versionId}
+      and ${matchCoveredVersion(comments.shareId, comments.versionId)}
       and users.id = ${userIdColumn}
       and ${matchAdmittedVisits(now)})`;
 }

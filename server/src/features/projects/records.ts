@@ -37,14 +37,14 @@ async function readSummaries(
 /** Most recently changed first. */
 export async function listProjectRecords(
   executor: Executor,
-  accessList: Pick<ProjectAccess, 'project' | 'permissions'>[],
+  accessList: Pick<ProjectAccess, 'project' | 'role' | 'permissions'>[],
 ): Promise<Project[]> {
   const summaries = await readSummaries(
     executor,
     accessList.map(({ project }) => project.id),
   );
   return accessList
-    .map(({ project, permissions }) => ({
+    .map(({ project, role, permissions }) => ({
       id: project.id,
       workspaceId: project.workspaceId,
       name: project.name,
@@ -59,6 +59,7 @@ export async function listProjectRecords(
       assetCount: summaries.get(project.id)?.assetCount ?? 0,
       needsReviewCount: summaries.get(project.id)?.needsReviewCount ?? 0,
       thumbKey: summaries.get(project.id)?.thumbKey ?? null,
+      role,
       permissions,
     }))
     .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt));

@@ -21,7 +21,7 @@ import {
 import type { UserViewer } from '../access/viewer';
 import { buildNameColumns } from '../folders/siblingNames';
 import { folders } from '../folders/tables';
-import { beginRevision, writeProjectAs } from '../sync/writeProject';
+import { beginRevision, writeProjectAs } from '../writing/writeProject';
 import { listProjectRecords } from './records';
 import { projects } from './tables';
 

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Executor } from '../../platform/database';
 import { listMemberships } from '../access/projectAccess';
 import { projects } from '../projects/tables';
-import { announceToUsers } from '../sync/announcements';
+import { announceToUsers } from '../writing/announcements';
 
 /** Refreshes the Shares tab of those who manage the project's shares. */
 export async function announceShareChange(

@@ -1,9 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { choosePoster, resolveLayout } from '../../../../domain/shareRules';
 import type { Services } from '../../platform/services';
+import { getShareState } from '../access/shareState';
 import { media } from '../media/tables';
 import { listSharedAssets } from './sharedAssets';
-import { findShareByToken, getShareState, getStudioName } from './shareRows';
+import { findShareByToken, getStudioName } from './shareRows';
 import type { ShareRow } from './tables';
 
 const POSTER_PIXEL_WIDTH = 640;

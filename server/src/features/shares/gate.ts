@@ -7,9 +7,10 @@ import {
   type RateLimit,
 } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
+import { getShareState } from '../access/shareState';
 import type { UserViewer } from '../access/viewer';
-import { getUserRow } from '../auth/users';
-import { findShareByToken, getShareState } from './shareRows';
+import { getUserRow } from '../users/records';
+import { findShareByToken } from './shareRows';
 import type { ShareRow } from './tables';
 
 const WRONG_PASSCODES_PER_CLIENT: RateLimit = {

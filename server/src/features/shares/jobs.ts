@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { buildShareLink } from '../../../../domain/shareRules';
 import { defineJob } from '../../platform/jobs';
 import { composeMail, type MailBlock } from '../../platform/mailLayout';
-import { users } from '../auth/tables';
+import { users } from '../users/tables';
 import { getStudioName } from './shareRows';
 import { shares, type ShareRow } from './tables';
 

@@ -9,9 +9,9 @@ import { matchAnyId } from '../../platform/database';
 import { matchAfterCursor, toPage } from '../../platform/pagination';
 import type { Services } from '../../platform/services';
 import { listUserMemberships } from '../access/projectAccess';
+import { matchLiveShares } from '../access/shareState';
 import type { UserViewer } from '../access/viewer';
 import { buildShareRecords } from './records';
-import { matchLiveShares } from './shareRows';
 import { shares } from './tables';
 
 /** The index of a share's state in SHARE_STATES. */

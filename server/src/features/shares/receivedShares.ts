@@ -6,11 +6,11 @@ import {
 } from '../../../../domain/schemas/shares';
 import { matchAfterCursor, toPage } from '../../platform/pagination';
 import type { Services } from '../../platform/services';
+import { matchLiveShares } from '../access/shareState';
 import type { UserViewer } from '../access/viewer';
-import { getUserRow } from '../auth/users';
+import { getUserRow } from '../users/records';
 import { projects } from '../projects/tables';
 import { workspaces } from '../workspaces/tables';
-import { matchLiveShares } from './shareRows';
 import { shares, shareVisits } from './tables';
 
 /** The live shares to which `viewer` is invited, newest first. */

@@ -4,12 +4,13 @@ import type { Decision } from '../../../../domain/schemas/assets';
 import type { ShareRecipient } from '../../../../domain/schemas/shares';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { selectAuthor } from '../access/authors';
-import { matchLiveVersionId } from '../assets/records';
-import { users } from '../auth/tables';
+import { matchLiveVersionId } from '../access/rowFilters';
+import { matchCoveredVersion } from '../access/shareCoverage';
 import { comments } from '../comments/tables';
 import { DECISION_AUTHOR_ID } from '../decisions/records';
 import { decisions } from '../decisions/tables';
-import { shareAssets, shareVisits, type ShareRow } from './tables';
+import { users } from '../users/tables';
+import { shareVisits, type ShareRow } from './tables';
 
 // Every browser that opens a public link adds a visit. Guests with no name are omitted first.
 export const MAX_LISTED_VISITS = 5000;
@@ -30,16 +31,10 @@ export function listCurrentDecisions(
   return executor
     .selectDistinctOn(groupColumns, { shareId, assetId, authorId, status })
     .from(decisions)
-    .innerJoin(
-      shareAssets,
-      and(
-        eq(shareAssets.shareId, shareId),
-        eq(shareAssets.versionId, decisions.versionId),
-      ),
-    )
     .where(
       and(
         matchAnyId(shareId, shareIds),
+        matchCoveredVersion(shareId, decisions.versionId),
         not(decisions.withdrawn),
         matchLiveVersionId(decisions.versionId),
       ),

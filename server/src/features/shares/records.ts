@@ -5,6 +5,7 @@ import { buildShareLink, resolveVerdict } from '../../../../domain/shareRules';
 import { getOnlyRow, matchAnyId } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import { requireProjectAccess } from '../access/projectAccess';
+import { getShareState } from '../access/shareState';
 import type { UserViewer } from '../access/viewer';
 import {
   listCurrentDecisions,
@@ -12,7 +13,7 @@ import {
   type CurrentDecision,
 } from './recipients';
 import { listSharedAssets } from './sharedAssets';
-import { getShareRow, getShareState } from './shareRows';
+import { getShareRow } from './shareRows';
 import { shareVisits, type ShareRow } from './tables';
 
 function countApprovedAssets(decisions: CurrentDecision[]): number {

@@ -1,24 +1,9 @@
-import { and, eq, gt, isNull, or, type SQL } from 'drizzle-orm';
-import type { ShareState } from '../../../../domain/schemas/shares';
+import { eq } from 'drizzle-orm';
 import { getOnlyRow, type Executor } from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
 import { projects } from '../projects/tables';
 import { workspaces } from '../workspaces/tables';
 import { shares, type ShareRow } from './tables';
-
-export function getShareState(share: ShareRow, now: Date): ShareState {
-  if (share.revokedAt) {
-    return 'revoked';
-  }
-  return share.expiresAt && share.expiresAt <= now ? 'expired' : 'live';
-}
-
-export function matchLiveShares(now: Date): SQL | undefined {
-  return and(
-    isNull(shares.revokedAt),
-    or(isNull(shares.expiresAt), gt(shares.expiresAt, now)),
-  );
-}
 
 /** It does not check access. */
 export async function getShareRow(

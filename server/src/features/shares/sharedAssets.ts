@@ -4,7 +4,7 @@ import { matchAnyId, type Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
 import { assets, versions } from '../assets/tables';
 import { media } from '../media/tables';
-import type { ProjectWrite } from '../sync/writeProject';
+import type { ProjectWrite } from '../writing/writeProject';
 import { shareAssets } from './tables';
 
 interface SharedAssetRow extends Omit<SharedAsset, 'verdict'> {

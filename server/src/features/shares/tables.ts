@@ -18,8 +18,9 @@ import {
   createTimestampColumn,
 } from '../../platform/columns';
 import { createVersionReferenceColumns } from '../assets/tables';
-import { sessions, users } from '../auth/tables';
+import { sessions } from '../auth/tables';
 import { createProjectIdColumn } from '../projects/tables';
+import { users } from '../users/tables';
 
 export const shares = pgTable(
   'shares',

@@ -5,7 +5,7 @@ import {
   openVisitRequestSchema,
   visitSchema,
 } from '../../../../domain/schemas/shares';
-import { createNotFoundError, HttpError } from '../../platform/http/errors';
+import { createNotFoundError } from '../../platform/http/errors';
 import {
   createRouter,
   describeBody,
@@ -16,21 +16,14 @@ import { OBJECT_REPLIES, sendObject } from '../../platform/storage/sendObject';
 import {
   authenticateRequest,
   NO_TOKEN,
-  USERS_AND_VISITORS,
+  VISITORS_ONLY,
 } from '../access/routeRules';
-import type { Viewer, VisitorViewer } from '../access/viewer';
+import { isUserViewer } from '../access/viewer';
 import { getKeyMime, toStorageKey } from '../media/keys';
 import { findShareCover } from './cover';
 import { describeVisit, openVisit, saveGuestName } from './visits';
 
 const tokenParamsSchema = z.object({ token: z.string() });
-
-function requireVisitor(viewer: Viewer): VisitorViewer {
-  if (viewer.kind !== 'visitor') {
-    throw new HttpError(403, 'forbidden', 'Open a share link first.');
-  }
-  return viewer;
-}
 
 export const visitRoutes = createRouter();
 
@@ -56,7 +49,7 @@ visitRoutes.openapi(
       services,
       context.req.valid('param').token,
       {
-        user: viewer?.kind === 'user' ? viewer : null,
+        user: viewer && isUserViewer(viewer) ? viewer : null,
         clientAddress: getClientAddress(context),
       },
       context.req.valid('json'),
@@ -90,7 +83,7 @@ visitRoutes.openapi(
 
 visitRoutes.openapi(
   createRoute({
-    ...USERS_AND_VISITORS,
+    ...VISITORS_ONLY,
     method: 'get',
     path: '/visit',
     summary: "Read the visitor's share as it is now",
@@ -98,16 +91,13 @@ visitRoutes.openapi(
   }),
   async context => {
     const { services, viewer } = context.var;
-    return context.json(
-      await describeVisit(services, requireVisitor(viewer)),
-      200,
-    );
+    return context.json(await describeVisit(services, viewer), 200);
   },
 );
 
 visitRoutes.openapi(
   createRoute({
-    ...USERS_AND_VISITORS,
+    ...VISITORS_ONLY,
     method: 'patch',
     path: '/visit',
     summary: "Set a guest's name, once",
@@ -117,9 +107,6 @@ visitRoutes.openapi(
   async context => {
     const { services, viewer } = context.var;
     const { guestName } = context.req.valid('json');
-    return context.json(
-      await saveGuestName(services, requireVisitor(viewer), guestName),
-      200,
-    );
+    return context.json(await saveGuestName(services, viewer, guestName), 200);
   },
 );

@@ -1,5 +1,6 @@
 import { and, eq, lt, or, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
+import { isTeamRole } from '../../../../domain/permissions';
 import type {
   OpenVisitRequest,
   Visit,
@@ -17,8 +18,8 @@ import {
   type UserViewer,
   type VisitorViewer,
 } from '../access/viewer';
-import { getUserRow } from '../auth/users';
-import { recordActivity } from '../notifications/activity';
+import { getUserRow } from '../users/records';
+import { recordActivity } from '../activity/recordActivity';
 import { announceShareChange } from './announceShareChange';
 import { assertInvited, assertPasscode, requireLiveShare } from './gate';
 import { listSharedAssets } from './sharedAssets';
@@ -116,7 +117,7 @@ async function isTeamMember(
   projectId: string,
 ): Promise<boolean> {
   const [access] = await listProjectAccess(executor, [user], projectId);
-  return access?.permissions.includes('viewTeamThreads') ?? false;
+  return isTeamRole(access?.role);
 }
 
 /** Passes the gate: expiry, then invitation, then passcode. The team's own visits are not views. */

@@ -13,8 +13,8 @@ import { assets } from '../assets/tables';
 import { folders } from '../folders/tables';
 import { countFolderLevels, loadItems, type Item } from '../items/loadItems';
 import { refuseRoot, reviewItems, type ItemRule } from '../items/reviewItems';
-import { writeProjectAs, type AuthorizedWrite } from '../sync/writeProject';
-import { stampDiscussions } from './stampDiscussions';
+import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
+import { stampDiscussions } from '../writing/stampDiscussions';
 
 type DeletedItem = Item & { deletionId: string };
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineJob, type JobDefinition } from '../../platform/jobs';
-import { purgeVersions } from '../versions/purgeVersions';
+import { purgeVersions } from './purgeVersions';
 import { purgeTrash } from './purgeTrash';
 
 export const trashJobs: JobDefinition[] = [

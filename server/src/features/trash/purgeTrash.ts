@@ -7,7 +7,7 @@ import {
   invalidateCursorsBefore,
   writeProject,
   type ProjectWrite,
-} from '../sync/writeProject';
+} from '../writing/writeProject';
 import { TRASH_RETENTION_MS } from './records';
 import { deletions } from './tables';
 

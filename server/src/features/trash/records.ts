@@ -1,6 +1,6 @@
 import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { canDeleteItem } from '../../../../domain/permissions';
+import { canDeleteItem, isTeamRole } from '../../../../domain/permissions';
 import type {
   Deletion,
   TrashPage,
@@ -16,9 +16,9 @@ import {
 } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
 import { assets, versions } from '../assets/tables';
-import { users } from '../auth/tables';
 import { folders, type FolderRow } from '../folders/tables';
 import { media } from '../media/tables';
+import { users } from '../users/tables';
 import { deletions, type DeletionRow } from './tables';
 
 export const TRASH_RETENTION_MS = 30 * 24 * 3_600_000;
@@ -98,7 +98,7 @@ export async function listTrash(
 ): Promise<TrashPage> {
   const access = await requireProjectAccess(db, viewer, projectId);
   // Unlike `organize`, this permission identifies the team in an archived project too.
-  if (!access.permissions.includes('viewTeamThreads')) {
+  if (!isTeamRole(access.role)) {
     throw createRefusalError(access, 'organize');
   }
   const isAfterCursor = cursor ? lt(deletions.sequence, cursor) : undefined;

@@ -10,9 +10,9 @@ import { assets } from '../assets/tables';
 import { listChildNameKeys } from '../folders/siblingNames';
 import { folders } from '../folders/tables';
 import { placeItems, type Placement } from '../items/placeItems';
-import { writeProjectAs, type AuthorizedWrite } from '../sync/writeProject';
+import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import { canRestore, listTrashRows, type TrashRow } from './records';
-import { stampDiscussions } from './stampDiscussions';
+import { stampDiscussions } from '../writing/stampDiscussions';
 import { deletions } from './tables';
 
 const NOT_IN_TRASH: ErrorBody = {

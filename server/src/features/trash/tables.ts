@@ -11,8 +11,8 @@ import {
   createRevisionColumn,
   createTimestampColumn,
 } from '../../platform/columns';
-import { users } from '../auth/tables';
 import { createProjectIdColumn } from '../projects/tables';
+import { users } from '../users/tables';
 
 /** One deleted item. Its row and those that were live inside it carry this id as `deletionId`. */
 export const deletions = pgTable(

@@ -14,8 +14,8 @@ import {
   insertMedia,
   type NewMedia,
 } from '../media/insertMedia';
-import { recordActivity } from '../notifications/activity';
-import { writeProjectAs, type AuthorizedWrite } from '../sync/writeProject';
+import { recordActivity } from '../activity/recordActivity';
+import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import { insertVersion } from '../versions/insertVersion';
 import { getDestinationProjectId } from './destination';
 import { discardUpload } from './discardUpload';
@@ -143,7 +143,7 @@ export async function completeUpload(
     viewer,
     {
       projectId: await getDestinationProjectId(services.db, upload),
-      permission: 'organize',
+      permission: 'upload',
       event: upload.assetId ? 'version.created' : 'asset.created',
     },
     write => attachOriginal(write, uploadId, newMedia),

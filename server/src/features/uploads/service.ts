@@ -46,7 +46,7 @@ export async function createUpload(
   if (!access) {
     throw createDestinationGoneError(request);
   }
-  assertPermission(access, 'organize');
+  assertPermission(access, 'upload');
   assertAcceptableSize(request.sizeBytes, settings.MAX_FILE_GB);
   if (request.assetId) {
     const versionCount = await db.$count(

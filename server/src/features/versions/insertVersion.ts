@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq, max } from 'drizzle-orm';
 import { versions } from '../assets/tables';
-import type { ProjectWrite } from '../sync/writeProject';
+import type { ProjectWrite } from '../writing/writeProject';
 import { setNewestVersion } from './setNewestVersion';
 
 interface NewVersion {

@@ -11,8 +11,8 @@ import {
   type AssetRow,
   type VersionRow,
 } from '../assets/tables';
-import { writeProjectAs, type AuthorizedWrite } from '../sync/writeProject';
-import { stampDiscussions } from '../trash/stampDiscussions';
+import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
+import { stampDiscussions } from '../writing/stampDiscussions';
 import { setNewestVersion } from './setNewestVersion';
 
 /** A version of a live asset, removed or not. It does not check access. */

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { FieldTimes } from '../../../../domain/fieldPatch';
 import { assets, versions } from '../assets/tables';
-import type { ProjectWrite } from '../sync/writeProject';
+import type { ProjectWrite } from '../writing/writeProject';
 
 /** Status describes the newest version, so it is saved with the outgoing one and read from the incoming one. */
 export async function setNewestVersion(

@@ -2,9 +2,9 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Person, Workspace } from '../../../../domain/schemas/projects';
 import { matchAnyId } from '../../platform/database';
 import type { Services } from '../../platform/services';
-import { buildAvatarUrl } from '../account/avatarKeys';
-import { users } from '../auth/tables';
+import { buildAvatarUrl } from '../users/avatarKeys';
 import { projectReviewers } from '../projects/tables';
+import { users } from '../users/tables';
 import { members } from './tables';
 
 /** The team sees everyone; a reviewer sees the team and the reviewers of shared projects. */

@@ -18,10 +18,10 @@ import {
 import type { Services } from '../../platform/services';
 import { requireWorkspaceAdmin } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
-import { isSignUpAllowed } from '../auth/signUpRules';
-import type { UserRow } from '../auth/tables';
-import { getUserRow } from '../auth/users';
-import { announceToWorkspaces } from '../sync/announcements';
+import { isSignUpAllowed } from '../users/signUpRules';
+import { getUserRow } from '../users/records';
+import type { UserRow } from '../users/tables';
+import { announceToWorkspaces } from '../writing/announcements';
 import { members, workspaces } from './tables';
 
 export const INITIAL_WORKSPACE_NAME = 'My workspace';

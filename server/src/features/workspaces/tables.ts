@@ -1,7 +1,7 @@
 import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { WORKSPACE_ROLES } from '../../../../domain/schemas/projects';
 import { createIdColumn, createTimestampColumn } from '../../platform/columns';
-import { users } from '../auth/tables';
+import { users } from '../users/tables';
 
 export const workspaces = pgTable('workspaces', {
   id: createIdColumn(),

@@ -1,8 +1,10 @@
 import { clamp } from 'es-toolkit';
-import type {
-  RenditionLabel,
-  ScrubSheet,
-} from '../../../../domain/schemas/media';
+import {
+  getRenditionScale,
+  isResolutionEncoded,
+  type VideoResolution,
+} from '../../../../domain/renditionSizes';
+import type { ScrubSheet } from '../../../../domain/schemas/media';
 import { toArguments } from '../ffmpeg';
 import { fitLongSide, shrinkSize, type PictureFile, type Size } from '../sizes';
 import type { VideoSource } from '../source';
@@ -23,8 +25,6 @@ import {
 
 export const SCRUB_SHEET_FILE_NAME = 'scrub.jpg';
 
-// The longest side that phones' hardware decoders accept.
-const MAX_LONG_SIDE = 4096;
 const TILE_LONG_SIDE = 192;
 const MIN_TILE_COUNT = 100;
 const MAX_TILE_COUNT = 400;
@@ -34,8 +34,7 @@ const DROP_REPEATED_TIMES =
   "select='isnan(prev_selected_pts)+gt(pts,prev_selected_pts)'";
 
 interface RungSettings {
-  label: RenditionLabel;
-  shortSide: number;
+  label: VideoResolution;
   crf: number;
   audioKilobitRate: number;
 }
@@ -44,26 +43,21 @@ export type Rung = RungSettings & PictureFile;
 export type SheetLayout = Omit<ScrubSheet, 'key'>;
 
 const LADDER: [RungSettings, ...RungSettings[]] = [
-  { label: '360p', shortSide: 360, crf: 26, audioKilobitRate: 128 },
-  { label: '720p', shortSide: 720, crf: 23, audioKilobitRate: 192 },
-  { label: '1080p', shortSide: 1080, crf: 23, audioKilobitRate: 192 },
+  { label: '360p', crf: 26, audioKilobitRate: 128 },
+  { label: '720p', crf: 23, audioKilobitRate: 192 },
+  { label: '1080p', crf: 23, audioKilobitRate: 192 },
 ];
 
-/** Ascending, and never enlarged: a source between two rungs fills the higher one at its own size. */
+/** Ascending. */
 export function listRungs(size: Size): [Rung, ...Rung[]] {
-  const shortSide = Math.min(size.width, size.height);
-  const maxScale = Math.min(
-    1,
-    MAX_LONG_SIDE / Math.max(size.width, size.height),
-  );
   const toRung = (settings: RungSettings): Rung => ({
     ...settings,
-    ...shrinkSize(size, Math.min(maxScale, settings.shortSide / shortSide), 2),
+    ...shrinkSize(size, getRenditionScale(size, settings.label), 2),
     fileName: `${settings.label}.mp4`,
   });
   const [lowest, ...higher] = LADDER;
-  const addsDetail = (_settings: RungSettings, lowerIndex: number): boolean =>
-    shortSide * maxScale > (LADDER[lowerIndex]?.shortSide ?? 0) + 1;
+  const addsDetail = ({ label }: RungSettings): boolean =>
+    isResolutionEncoded(size, label);
   return [toRung(lowest), ...higher.filter(addsDetail).map(toRung)];
 }
 

@@ -65,7 +65,7 @@ export function FolderView({ project, folder, load }: Props): ReactNode {
   // An open sheet is a modal, which takes Back before this does.
   useHardwareBack(isFocused, isSelecting ? endSelection : goUp);
 
-  const canOrganize = project.permissions.includes('organize');
+  const canUpload = project.permissions.includes('upload');
   const shownCount = arrangement.folderIds.length + arrangement.assetIds.length;
 
   return (
@@ -104,7 +104,7 @@ export function FolderView({ project, folder, load }: Props): ReactNode {
             />
           )}
           <FileDropZone
-            disabled={!canOrganize || !isFocused}
+            disabled={!canUpload || !isFocused}
             onFiles={uploader.uploadFiles}
           >
             {shownCount > 0 ? (
@@ -127,7 +127,7 @@ export function FolderView({ project, folder, load }: Props): ReactNode {
               />
             )}
           </FileDropZone>
-          {canOrganize && !isSelecting && (
+          {canUpload && !isSelecting && (
             <AddButton
               folderName={folder.name}
               onUpload={uploader.pickAndUpload}

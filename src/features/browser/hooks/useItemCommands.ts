@@ -133,7 +133,7 @@ export function useItemCommands(
       onSelect: () => actions.exportItems(itemRefs),
     },
     newVersion: {
-      isOffered: canOrganize,
+      isOffered: permissions.includes('upload'),
       disabled: assets.length !== 1,
       onSelect: () => openSheet('newVersion', listIds(assets)),
     },

@@ -7,7 +7,7 @@ import type {
 } from '../../../../domain/schemas/comments';
 import { cacheKeys } from '../../../shared/api/cacheKeys';
 import { useApi } from '../../../shared/api/viewerContext';
-import { useProjectPeople } from '../../../sync/overviewHooks';
+import { useProjectPeople, useProjectRole } from '../../../sync/overviewHooks';
 import { fetchShareAudiences } from '../api/commentRequests';
 import type { ThreadAudience } from '../drafts';
 import type { Mentionable } from '../mentions';
@@ -19,7 +19,7 @@ import { useDraftState } from './useDraft';
 const SHARES_STALE_MS = 30_000;
 
 export function useIsVisitor(): boolean {
-  return !useCommentActor().permissions.includes('viewFields');
+  return useProjectRole(useCommentTarget().asset.projectId) === 'visitor';
 }
 
 export function useIsTeam(): boolean {

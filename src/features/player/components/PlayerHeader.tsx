@@ -14,7 +14,7 @@ import { PlayerMenu } from './PlayerMenu';
 
 export function PlayerHeader(): ReactNode {
   const { t } = useTranslation('player');
-  const { hasFields, closePlayer, shareAsset, exportAction } = usePlayer();
+  const { isVisitor, closePlayer, shareAsset, exportAction } = usePlayer();
   const titles = usePlayerTitles();
   const { comparison } = useVersionSession();
   if (comparison) {
@@ -40,7 +40,7 @@ export function PlayerHeader(): ReactNode {
               onPress={shareAsset}
             />
           )}
-          {!hasFields && exportAction && <IconButton {...exportAction} />}
+          {isVisitor && exportAction && <IconButton {...exportAction} />}
           <PlayerMenu />
         </>
       }

@@ -16,16 +16,16 @@ export function ReviewControls({
   asset: Asset;
   ignoresPresses?: boolean;
 }): ReactNode {
-  const { hasFields, version } = usePlayer();
+  const { isVisitor, version } = usePlayer();
   const versionId = version?.versionId;
   const hasSettled =
     useDebouncedValue(versionId, SETTLE_DELAY_MS) === versionId;
   return (
     <View style={!hasSettled && styles.blocked}>
-      {hasFields ? (
-        <TeamReviewBar asset={asset} ignoresPresses={ignoresPresses} />
-      ) : (
+      {isVisitor ? (
         <VisitorReviewBar ignoresPresses={ignoresPresses} />
+      ) : (
+        <TeamReviewBar asset={asset} ignoresPresses={ignoresPresses} />
       )}
     </View>
   );

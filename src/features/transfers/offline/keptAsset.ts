@@ -1,5 +1,6 @@
 import { difference, isEqual, sumBy, union } from 'es-toolkit';
 import type { StoredMedia } from '../../../shared/device/files';
+import { defineStoredFormat } from '../../../shared/device/storedFormat';
 import { selectProjectState } from '../../../sync/selectors';
 import type { SyncState } from '../../../sync/state';
 import {
@@ -8,7 +9,6 @@ import {
   type RequiredMedia,
 } from './requiredMedia';
 
-/** The device stores this shape, so a new field must be optional. */
 export interface KeptAsset {
   assetId: string;
   projectId: string;
@@ -17,6 +17,8 @@ export interface KeptAsset {
   /** Media of an earlier version or rendition, which stays until `required` is complete. */
   supersededKeys: string[];
 }
+
+export const KEPT_ASSET_FORMAT = defineStoredFormat<KeptAsset>([]);
 
 type MediaByKey = ReadonlyMap<string, StoredMedia>;
 

@@ -7,6 +7,7 @@ import { selectProjectState } from '../../../sync/selectors';
 import type { TransferDependencies } from '../transferDependencies';
 import {
   indexMedia,
+  KEPT_ASSET_FORMAT,
   reconcileKeptAsset,
   type KeptAsset,
   type OfflineState,
@@ -122,7 +123,10 @@ export class OfflineLibrary {
     this.state.setState({
       isLoaded: true,
       keptAssets: new Map(
-        records.map(({ key, value }) => [key, JSON.parse(value)]),
+        records.map(({ key, value }) => [
+          key,
+          KEPT_ASSET_FORMAT.deserializeValue(value),
+        ]),
       ),
       media: indexMedia(media),
     });
@@ -184,7 +188,7 @@ export class OfflineLibrary {
       this.records.writeBatch(KEPT_ASSETS_SCOPE, {
         put: changed.map(kept => ({
           key: kept.assetId,
-          value: JSON.stringify(kept),
+          value: KEPT_ASSET_FORMAT.serializeValue(kept),
         })),
         remove: removedIds,
       }),

@@ -1,4 +1,5 @@
 import type { LocalFile } from '../../../shared/device/files';
+import { defineStoredFormat } from '../../../shared/device/storedFormat';
 
 export interface UploadRequest {
   file: LocalFile;
@@ -11,7 +12,6 @@ export interface UploadRequest {
 export type UploadState =
   'queued' | 'uploading' | 'processing' | 'done' | 'failed' | 'cancelled';
 
-/** The device stores this shape, so a new field must be optional. */
 export interface Upload extends UploadRequest {
   localId: string;
   /** Orders the queue. */
@@ -28,6 +28,8 @@ export interface Upload extends UploadRequest {
   resultAssetId?: string;
   error?: { code: string; message: string };
 }
+
+export const UPLOAD_FORMAT = defineStoredFormat<Upload>([]);
 
 export const FILE_MISSING_CODE = 'file_missing';
 export const FILE_CORRUPTED_CODE = 'file_corrupted';

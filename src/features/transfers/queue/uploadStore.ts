@@ -4,7 +4,7 @@ import type {
   RecordBatch,
   RecordStore,
 } from '../../../shared/device/recordStore';
-import { isActive, type Upload } from './upload';
+import { isActive, UPLOAD_FORMAT, type Upload } from './upload';
 
 const UPLOADS_SCOPE = 'uploads';
 
@@ -35,7 +35,7 @@ export class UploadStore {
   async readStoredUploads(): Promise<Upload[]> {
     const records = await this.records.readScope(UPLOADS_SCOPE);
     return sortBy(
-      records.map(({ value }): Upload => JSON.parse(value)),
+      records.map(({ value }) => UPLOAD_FORMAT.deserializeValue(value)),
       ['sequence'],
     );
   }
@@ -71,7 +71,7 @@ export class UploadStore {
     return this.writeBatch({
       put: changed.map(upload => ({
         key: upload.localId,
-        value: JSON.stringify(upload),
+        value: UPLOAD_FORMAT.serializeValue(upload),
       })),
     });
   }

@@ -25,7 +25,7 @@ export function EmptyFolder({
   onRefresh,
 }: Props): ReactNode {
   const { t } = useTranslation('browser');
-  const canUpload = usePermissions(projectId).includes('organize');
+  const canUpload = usePermissions(projectId).includes('upload');
   const count = useSyncState(state => selectChildCount(state, projectId, id));
 
   if (!load.isComplete) {

@@ -3,7 +3,7 @@ import type { Executor } from '../../platform/database';
 import type { Settings } from '../../platform/settings';
 import { shares } from '../shares/tables';
 import { members } from '../workspaces/tables';
-import { findUserByEmail } from './users';
+import { findUserByEmail } from './records';
 
 /** Whether SIGNUP_ALLOW lets `email` sign up uninvited and create workspaces. */
 export function isSignUpAllowed(settings: Settings, email: string): boolean {

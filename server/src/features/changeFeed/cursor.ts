@@ -31,7 +31,7 @@ export function computeAccessHash({
   const visibility = [
     permissions.includes('viewTeamThreads'),
     permissions.includes('downloadOriginal'),
-    viewer.kind === 'visitor' && [viewer.share.id, viewer.share.revision],
+    viewer.share !== null && [viewer.share.id, viewer.share.revision],
   ];
   return hashToken(JSON.stringify(visibility)).slice(0, 12);
 }

@@ -23,7 +23,7 @@ import {
   MAX_UUID,
   type Cursor,
 } from './cursor';
-import { revisions } from './tables';
+import { revisions } from '../writing/tables';
 
 /** `head` is the cursor of a device that has everything; `resumed` is null if unusable. */
 async function resolveCursors(

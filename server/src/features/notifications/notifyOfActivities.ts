@@ -1,10 +1,9 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Executor } from '../../platform/database';
-import type { Services } from '../../platform/services';
 import { listMemberships } from '../access/projectAccess';
+import type { ActivityRow } from '../activity/tables';
 import { projects } from '../projects/tables';
-import { announceToUsers } from '../sync/announcements';
-import { acquireAdvisoryLock } from './advisoryLock';
+import { announceToUsers } from '../writing/announcements';
 import {
   planDelivery,
   type DeliveryPlan,
@@ -12,10 +11,6 @@ import {
 } from './planDelivery';
 import { loadPreferences, selectChannels } from './preferences';
 import { saveNotifications, type Subscriber } from './saveNotifications';
-import { activities, type ActivityRow } from './tables';
-
-// Each activity has a job of its own, so whatever one job leaves, a later one takes.
-const MAX_ACTIVITIES_PER_JOB = 50;
 
 /** Omits the activity's author, and those who turned every channel off. */
 async function listSubscribers(
@@ -54,35 +49,17 @@ async function deliverPlan(
   );
 }
 
-/** Turns a project's recorded activity into notifications, in order and exactly once. */
-export function deliverActivities(
-  { db }: Services,
+/** The activity consumer that creates notifications. */
+export async function notifyOfActivities(
+  tx: Executor,
   projectId: string,
+  rows: ActivityRow[],
 ): Promise<void> {
-  return db.transaction(async tx => {
-    // Serializes deliveries, so that a batch is never created twice. Writers do not wait for it.
-    await acquireAdvisoryLock(tx, `activities ${projectId}`);
-    const rows = await tx
-      .select()
-      .from(activities)
-      .where(eq(activities.projectId, projectId))
-      .orderBy(activities.sequence)
-      .limit(MAX_ACTIVITIES_PER_JOB);
-    if (rows.length === 0) {
-      return;
+  const memberships = await listMemberships(tx, eq(projects.id, projectId));
+  for (const row of rows) {
+    const plan = await planDelivery({ ...row, tx, memberships });
+    if (plan) {
+      await deliverPlan(tx, row, plan);
     }
-    const memberships = await listMemberships(tx, eq(projects.id, projectId));
-    for (const row of rows) {
-      const plan = await planDelivery({ ...row, tx, memberships });
-      if (plan) {
-        await deliverPlan(tx, row, plan);
-      }
-    }
-    await tx.delete(activities).where(
-      inArray(
-        activities.sequence,
-        rows.map(row => row.sequence),
-      ),
-    );
-  });
+  }
 }

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Executor } from '../../platform/database';
+import type { Executor } from './database';
 
 /** Waits for the lock named `key`, and holds it until the transaction ends. It blocks no row. */
 export async function acquireAdvisoryLock(

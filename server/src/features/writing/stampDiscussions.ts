@@ -2,7 +2,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { assets } from '../assets/tables';
 import { comments } from '../comments/tables';
 import { decisions } from '../decisions/tables';
-import type { ProjectWrite } from '../sync/writeProject';
+import type { ProjectWrite } from './writeProject';
 
 /** Stamps the comments and decisions of this revision's assets, so they leave and return with them. */
 export async function stampDiscussions({

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { User } from '../../../../domain/schemas/auth';
 import { getOnlyRow, type Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
-import { buildAvatarUrl } from '../account/avatarKeys';
+import { buildAvatarUrl } from './avatarKeys';
 import { users, type UserRow } from './tables';
 
 export function toUserRecord({ settings }: Services, row: UserRow): User {

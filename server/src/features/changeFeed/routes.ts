@@ -11,9 +11,9 @@ import { USERS_AND_VISITORS } from '../access/routeRules';
 import { readChanges } from './changes';
 import { readOverview } from './overview';
 
-export const syncRoutes = createRouter();
+export const changeFeedRoutes = createRouter();
 
-syncRoutes.openapi(
+changeFeedRoutes.openapi(
   createRoute({
     ...USERS_AND_VISITORS,
     method: 'get',
@@ -27,7 +27,7 @@ syncRoutes.openapi(
   },
 );
 
-syncRoutes.openapi(
+changeFeedRoutes.openapi(
   createRoute({
     ...USERS_AND_VISITORS,
     method: 'get',

@@ -7,8 +7,8 @@ import {
   invalidateCursorsBefore,
   writeProject,
   type ProjectWrite,
-} from '../sync/writeProject';
-import { TRASH_RETENTION_MS } from '../trash/records';
+} from '../writing/writeProject';
+import { TRASH_RETENTION_MS } from './records';
 
 async function purgeProject(write: ProjectWrite, cutoff: Date): Promise<void> {
   const { tx, projectId } = write;

@@ -5,9 +5,14 @@ import {
   listUserMemberships,
   requireProjectAccess,
 } from '../access/projectAccess';
-import type { UserViewer, Viewer, VisitorViewer } from '../access/viewer';
-import { isSignUpAllowed } from '../auth/signUpRules';
-import { getUserRow } from '../auth/users';
+import {
+  isUserViewer,
+  type UserViewer,
+  type Viewer,
+  type VisitorViewer,
+} from '../access/viewer';
+import { isSignUpAllowed } from '../users/signUpRules';
+import { getUserRow } from '../users/records';
 import { listVisibleFields } from '../fields/records';
 import { listInvitations } from '../members/receivedInvitations';
 import { listProjectRecords } from '../projects/records';
@@ -42,7 +47,7 @@ async function readVisitorOverview(
   viewer: VisitorViewer,
 ): Promise<OverviewContent> {
   const { share } = viewer;
-  const { permissions } = await requireProjectAccess(
+  const { role, permissions } = await requireProjectAccess(
     db,
     viewer,
     share.projectId,
@@ -52,6 +57,7 @@ async function readVisitorOverview(
     workspaceId: share.id,
     rootFolderId: share.id,
     name: share.title,
+    role,
     permissions,
     createdAt: share.createdAt.toISOString(),
     updatedAt: share.createdAt.toISOString(),
@@ -78,7 +84,7 @@ export async function readOverview(
   services: Services,
   viewer: Viewer,
 ): Promise<Overview> {
-  const content = await (viewer.kind === 'user'
+  const content = await (isUserViewer(viewer)
     ? readUserOverview(services, viewer)
     : readVisitorOverview(services, viewer));
   return { ...content, serverTime: services.clock.now().toISOString() };
