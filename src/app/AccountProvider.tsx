@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { DraftProvider } from '../features/comments/DraftProvider';
+import { DraftProvider } from '../features/comments/drafts/DraftProvider';
 import { ConnectionBanner } from '../features/connection/components/ConnectionBanner';
 import { NotificationListener } from '../features/notifications/components/NotificationListener';
 import { TransfersProvider } from '../features/transfers/TransfersProvider';

@@ -1,5 +1,5 @@
 import { WebSocket } from 'ws';
-import { DraftStore } from '../../src/features/comments/draftStore';
+import { DraftStore } from '../../src/features/comments/drafts/draftStore';
 import { OfflineLibrary } from '../../src/features/transfers/offline/offlineLibrary';
 import { UploadQueue } from '../../src/features/transfers/queue/uploadQueue';
 import { ApiClient } from '../../src/shared/api/apiClient';

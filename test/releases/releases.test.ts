@@ -7,7 +7,7 @@ import {
   overviewSchema,
   RECORD_TYPES,
 } from '../../domain/schemas/sync';
-import { DraftStore } from '../../src/features/comments/draftStore';
+import { DraftStore } from '../../src/features/comments/drafts/draftStore';
 import { ARROW_DRAWING } from '../support/comments';
 import { TEST_PASSWORD } from '../support/studio';
 import { createTestEnvironment, startTestServer } from '../support/testServer';

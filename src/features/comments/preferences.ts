@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { THREAD_SORTS } from './threads';
+import { THREAD_SORTS } from './session/threads';
 
 export const THREAD_SORT_PREFERENCE = {
   key: 'commentSort',

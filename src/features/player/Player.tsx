@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Asset } from '../../../domain/schemas/assets';
 import { usePermissions, useProjectRole } from '../../sync/overviewHooks';
-import { CommentSessionProvider } from '../comments/CommentSessionProvider';
+import { CommentSessionProvider } from '../comments/session/CommentSessionProvider';
 import { useFullScreen } from '../playback/hooks/useFullScreen';
 import { usePlayback } from '../playback/hooks/usePlayback';
 import { isPlayable } from '../playback/mediaKinds';

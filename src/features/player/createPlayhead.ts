@@ -1,4 +1,4 @@
-import type { Playhead } from '../comments/playhead';
+import type { Playhead } from '../comments/session/playhead';
 import type { PlaybackController } from '../playback/engine/playbackController';
 
 /** The part of a controller that comments may use. */

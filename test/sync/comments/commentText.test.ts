@@ -3,8 +3,8 @@ import { describe, expect, test } from 'vitest';
 import {
   findMentions,
   suggestMentions,
-} from '../../../src/features/comments/mentions';
-import { splitCommentText } from '../../../src/features/comments/textSegments';
+} from '../../../src/features/comments/audience/mentions';
+import { splitCommentText } from '../../../src/features/comments/list/textSegments';
 
 const PEOPLE = [
   { id: 'jo', displayName: 'Jo' },

@@ -3,12 +3,12 @@ import {
   buildCommentEdit,
   getDraftAfterSending,
   restoreDraft,
-} from '../../../src/features/comments/draftRequest';
+} from '../../../src/features/comments/drafts/draftRequest';
 import {
   cancelReply,
   EMPTY_DRAFT,
-} from '../../../src/features/comments/drafts';
-import { DraftStore } from '../../../src/features/comments/draftStore';
+} from '../../../src/features/comments/drafts/drafts';
+import { DraftStore } from '../../../src/features/comments/drafts/draftStore';
 import { ARROW_DRAWING } from '../../support/comments';
 import { createMemoryRecordStore } from '../../support/memoryStores';
 

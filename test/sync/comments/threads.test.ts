@@ -3,13 +3,13 @@ import {
   findCurrentThread,
   listEntriesOnScreen,
   MAX_MARKS_ON_SCREEN,
-} from '../../../src/features/comments/commentTiming';
+} from '../../../src/features/comments/session/commentTiming';
 import {
   buildThreads,
   filterThreads,
   flattenThreads,
   sortThreads,
-} from '../../../src/features/comments/threads';
+} from '../../../src/features/comments/session/threads';
 
 const PIN = { x: 0.5, y: 0.5 };
 

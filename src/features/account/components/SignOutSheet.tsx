@@ -6,7 +6,7 @@ import { ConfirmSheet } from '../../../shared/ui/ConfirmSheet';
 import { selectUnsentEditCount } from '../../../sync/selectors';
 import { useSyncState } from '../../../sync/syncContext';
 import { revokeSession } from '../../auth/api/authApi';
-import { useAccountDrafts } from '../../comments/hooks/useAccountDrafts';
+import { useAccountDrafts } from '../../comments/drafts/useAccountDrafts';
 import { useAccountTransfers } from '../../transfers/hooks/useAccountTransfers';
 import { endAllSessions } from '../api/accountApi';
 import { useWipeAccount } from '../hooks/useWipeAccount';

@@ -5,7 +5,7 @@ import { WORKSPACE_PREFERENCE } from '../../../shared/preferences/preferences';
 import { usePreferenceStore } from '../../../shared/preferences/preferenceStore';
 import { useSync } from '../../../sync/syncContext';
 import { SERVER_PREFERENCE } from '../../auth/serverUrl';
-import { useAccountDrafts } from '../../comments/hooks/useAccountDrafts';
+import { useAccountDrafts } from '../../comments/drafts/useAccountDrafts';
 import { useAccountTransfers } from '../../transfers/hooks/useAccountTransfers';
 
 /**

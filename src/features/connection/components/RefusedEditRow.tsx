@@ -17,7 +17,7 @@ import {
 import { useAsset } from '../../../sync/recordHooks';
 import { listEditAssetIds, type QueuedEdit } from '../../../sync/state';
 import { useSync } from '../../../sync/syncContext';
-import { LocalFileTile } from '../../comments/components/attachments/LocalFileTile';
+import { LocalFileTile } from '../../comments/attachments/LocalFileTile';
 import { describeEdit } from '../describeEdit';
 
 const MAX_LINE_COUNT = 8;

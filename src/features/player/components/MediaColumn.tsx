@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { HEADER_HEIGHT } from '../../../shared/theme/metrics';
-import { DrawingTools } from '../../comments/components/DrawingTools';
-import { useStageMode } from '../../comments/hooks/useStageMode';
+import { DrawingTools } from '../../comments/overlay/components/DrawingTools';
+import { useStageMode } from '../../comments/session/useStageMode';
 import { hasPicture, isPlayable } from '../../playback/mediaKinds';
 import { FloatingCompareBar } from '../../versions/components/compare/CompareBar';
 import { useControlsVisibility } from '../hooks/useControlsVisibility';

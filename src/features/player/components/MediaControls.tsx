@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCommentMarkers } from '../../comments/hooks/useCommentMarkers';
+import { useCommentMarkers } from '../../comments/overlay/hooks/useCommentMarkers';
 import { FullScreenButton } from '../../playback/components/transport/FullScreenButton';
 import { Transport } from '../../playback/components/transport/Transport';
 import { ZoomButtons } from '../../playback/components/transport/ZoomButtons';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { TabStrip } from '../../../shared/ui/TabStrip';
-import { CommentFilterButton } from '../../comments/components/CommentFilterButton';
-import { useThreadCount } from '../../comments/hooks/useThreadCount';
+import { CommentFilterButton } from '../../comments/list/components/CommentFilterButton';
+import { useThreadCount } from '../../comments/session/useThreadCount';
 import type { PanelCollapse } from '../hooks/usePanelCollapse';
 import { usePlayer } from '../playerContext';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePermissions } from '../../../sync/overviewHooks';
 import { useAsset, useProjectLoad } from '../../../sync/recordHooks';
-import { CommentOverlay } from '../../comments/components/CommentOverlay';
+import { CommentOverlay } from '../../comments/overlay/components/CommentOverlay';
 import {
   Stage,
   type OverlayProps,

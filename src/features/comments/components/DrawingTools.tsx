@@ -1,7 +1,0 @@
-import type { ReactNode } from 'react';
-import { AnnotationToolbar } from '../../annotations/components/AnnotationToolbar';
-import { useCommentSession } from '../sessionContext';
-
-export function DrawingTools(): ReactNode {
-  return <AnnotationToolbar editor={useCommentSession().drawingEditor} />;
-}

@@ -1,0 +1,130 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Platform,
+  TextInput,
+  View,
+  type TextInputKeyPressEvent,
+} from 'react-native';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../../../shared/theme/metrics';
+import { defineStyles, useTheme } from '../../../../shared/theme/theme';
+import { MAX_FONT_SCALE } from '../../../../shared/ui/Text';
+import type { TextSelection } from '../hooks/useComposerText';
+import { useDraftState } from '../../drafts/useDraft';
+import {
+  useCommentSession,
+  useSessionState,
+} from '../../session/sessionContext';
+import { AnchorToggle } from './AnchorToggle';
+
+// A multiline input grows by itself on a phone; a browser's textarea needs this CSS property.
+const AUTO_GROW_STYLE = Platform.select<object>({
+  web: { fieldSizing: 'content' },
+});
+
+/** Ctrl+Enter or Cmd+Enter. Only a browser's key event has modifiers. */
+function isSubmitShortcut({ nativeEvent }: TextInputKeyPressEvent): boolean {
+  const event: { key: string; ctrlKey?: boolean; metaKey?: boolean } =
+    nativeEvent;
+  return event.key === 'Enter' && Boolean(event.ctrlKey || event.metaKey);
+}
+
+interface Props {
+  text: string;
+  isInvalid: boolean;
+  onChangeText: (text: string) => void;
+  onChangeSelection: (selection: TextSelection) => void;
+  onSubmit: () => void;
+}
+
+export function ComposerInput({
+  text,
+  isInvalid,
+  onChangeText,
+  onChangeSelection,
+  onSubmit,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('comments');
+  const { colors, scheme } = useTheme();
+  const { playhead, store } = useCommentSession();
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const isReply = useDraftState(draft => draft.replyTo !== null);
+  const isFocusRequested = useSessionState(state => state.isFocusRequested);
+
+  useEffect(() => {
+    if (isFocusRequested) {
+      inputRef.current?.focus();
+      store.setState({ isFocusRequested: false });
+    }
+  }, [isFocusRequested, store]);
+
+  const handleFocus = (): void => {
+    setIsFocused(true);
+    store.setState({ isComposing: true });
+    if (playhead?.store.getState().isPlaying) {
+      playhead.pauseAtFrame();
+    }
+  };
+
+  return (
+    <View
+      style={[
+        styles.box,
+        isFocused && styles.focused,
+        isInvalid && styles.invalid,
+      ]}
+    >
+      <AnchorToggle />
+      <TextInput
+        ref={inputRef}
+        multiline
+        aria-label={t('composer.label')}
+        placeholder={t(
+          isReply ? 'composer.replyPlaceholder' : 'composer.placeholder',
+        )}
+        placeholderTextColor={colors.inkSoft}
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        value={text}
+        onChangeText={onChangeText}
+        onSelectionChange={event =>
+          onChangeSelection(event.nativeEvent.selection)
+        }
+        onKeyPress={event => isSubmitShortcut(event) && onSubmit()}
+        onFocus={handleFocus}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, AUTO_GROW_STYLE]}
+      />
+    </View>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  box: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingLeft: 4,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.well,
+  },
+  focused: { borderColor: colors.tint },
+  invalid: { borderColor: colors.rejected },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE - 2,
+    maxHeight: 102,
+    paddingHorizontal: 8,
+    paddingTop: 11,
+    paddingBottom: 11,
+    // Below 16, Safari on iOS zooms the page on focus.
+    fontSize: 16,
+    lineHeight: 20,
+    color: colors.ink,
+  },
+}));

@@ -1,0 +1,97 @@
+import { union } from 'es-toolkit';
+import { Keyboard } from 'react-native';
+import { normalizeText } from '../../../../../domain/text';
+import { useEnsureAuthor } from '../../../../shared/api/ensureAuthor';
+import { useEnqueueEdit } from '../../../../sync/editHooks';
+import {
+  buildCommentEdit,
+  getDraftAfterSending,
+  listMentionedUserIds,
+} from '../../drafts/draftRequest';
+import { canSendDraft, findTextError } from '../../drafts/draftRules';
+import type { Draft } from '../../drafts/drafts';
+import {
+  useCommentSession,
+  useCommentTarget,
+  useThreads,
+} from '../../session/sessionContext';
+import {
+  useDraftAudience,
+  useMentionablePeople,
+} from '../../audience/useAudience';
+import { useDraftAccess, useDraftState } from '../../drafts/useDraft';
+import { useDraftTime } from './useDraftTime';
+
+interface DraftSending {
+  canSend: boolean;
+  textError: string | undefined;
+  /** Queues the draft as a comment, a reply or an edit. */
+  sendDraft(): Promise<void>;
+}
+
+export function useSendDraft(): DraftSending {
+  const ensureAuthor = useEnsureAuthor();
+  const { store } = useCommentSession();
+  const { asset, version } = useCommentTarget();
+  const enqueueEdit = useEnqueueEdit(asset.projectId);
+  const threads = useThreads();
+  const people = useMentionablePeople(useDraftAudience().audience);
+  const { getDraft, updateDraft } = useDraftAccess();
+  const { holdFrame } = useDraftTime();
+  const currentDraft = useDraftState(draft => draft);
+
+  const storeNewComment = (draft: Draft): Promise<boolean> => {
+    const edit = buildCommentEdit(draft, asset.id, version, people);
+    const { request } = edit;
+    store.setState(({ filter, expandedThreadIds }) =>
+      request.parentId
+        ? {
+            selectedCommentId: request.id,
+            expandedThreadIds: union(expandedThreadIds, [request.parentId]),
+          }
+        : {
+            selectedCommentId: request.id,
+            filter: filter === 'open' || filter === 'mine' ? filter : 'all',
+          },
+    );
+    return enqueueEdit(edit);
+  };
+
+  const storeDraft = (draft: Draft): Promise<boolean> =>
+    draft.edit
+      ? enqueueEdit({
+          type: 'editComment',
+          assetId: asset.id,
+          commentId: draft.edit.commentId,
+          text: normalizeText(draft.edit.text),
+          mentionedUserIds: listMentionedUserIds(draft, people),
+        })
+      : storeNewComment(draft);
+
+  const sendDraft = async (): Promise<void> => {
+    const wasEditing = getDraft().edit !== null;
+    if (!canSendDraft(getDraft(), threads) || !(await ensureAuthor())) {
+      return;
+    }
+    await holdFrame();
+    // Read again after the awaits, so that a double tap finds the draft already sent.
+    const draft = getDraft();
+    if (!canSendDraft(draft, threads) || (wasEditing && !draft.edit)) {
+      return;
+    }
+    storeDraft(draft).then(isStored => {
+      if (!isStored) {
+        updateDraft(draft);
+      }
+    });
+    updateDraft(draft.edit ? { edit: null } : getDraftAfterSending(draft));
+    store.setState({ isComposing: false });
+    Keyboard.dismiss();
+  };
+
+  return {
+    canSend: canSendDraft(currentDraft, threads),
+    textError: findTextError(currentDraft),
+    sendDraft,
+  };
+}

@@ -1,5 +1,0 @@
-import { useThreads } from '../sessionContext';
-
-export function useThreadCount(): number {
-  return useThreads().length;
-}

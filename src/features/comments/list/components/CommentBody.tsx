@@ -1,0 +1,165 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { hasContent } from '../../../../../domain/commentRules';
+import type { Comment } from '../../../../../domain/schemas/comments';
+import { MEDIA_COLORS } from '../../../../shared/theme/palette';
+import { defineStyles } from '../../../../shared/theme/theme';
+import { Text } from '../../../../shared/ui/Text';
+import { useMentionablePeople } from '../../audience/useAudience';
+import { useFormatTime } from '../../session/useFormatTime';
+import { splitCommentText } from '../textSegments';
+import { FooterItem } from './FooterItem';
+
+const COLLAPSED_LINE_COUNT = 8;
+const MAX_UNCOLLAPSED_LINE_COUNT = 12;
+const MAX_UNCOLLAPSED_LENGTH = 700;
+// Nested text has no padding on a phone, so a chip is padded with no-break spaces.
+const CHIP_PADDING = '\u00a0';
+
+function isLongText(text: string): boolean {
+  return (
+    text.length > MAX_UNCOLLAPSED_LENGTH ||
+    text.split('\n').length > MAX_UNCOLLAPSED_LINE_COUNT
+  );
+}
+
+function useTimeLabel(comment: Comment): string | null {
+  const formatTime = useFormatTime();
+  const { timecodeMs, frame, endTimecodeMs, endFrame } = comment;
+  if (timecodeMs === null) {
+    return null;
+  }
+  const start = formatTime({ timecodeMs, frame });
+  if (endTimecodeMs === null) {
+    return start;
+  }
+  const end = formatTime({ timecodeMs: endTimecodeMs, frame: endFrame });
+  // The isolate keeps the start before the end in a right-to-left comment.
+  return `\u2066${start} – ${end}\u2069`;
+}
+
+interface ChipProps {
+  text: string;
+  label: string;
+  variant: 'timeChip' | 'pinChip';
+  onPress: () => void;
+}
+
+function InlineChip({ text, label, variant, onPress }: ChipProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      <Text
+        role="button"
+        aria-label={label}
+        size={12}
+        weight="bold"
+        tabular
+        onPress={onPress}
+        style={[styles.chip, styles[variant]]}
+      >
+        {CHIP_PADDING + text + CHIP_PADDING}
+      </Text>{' '}
+    </>
+  );
+}
+
+interface Props {
+  comment: Comment;
+  pinNumber: number | null;
+  isMuted: boolean;
+  onSelect: () => void;
+  onOpenLink: (url: string) => void;
+}
+
+export function CommentBody({
+  comment,
+  pinNumber,
+  isMuted,
+  onSelect,
+  onOpenLink,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('comments');
+  const timeLabel = useTimeLabel(comment);
+  const [isExpanded, setIsExpanded] = useRecyclingState(false, [comment.id]);
+  const mentionedPeople = useMentionablePeople('project').filter(({ id }) =>
+    comment.mentionedUserIds.includes(id),
+  );
+  const isLong = isLongText(comment.text);
+  const isErased = !hasContent(comment);
+  if (!comment.text && !timeLabel && pinNumber === null && !isErased) {
+    return null;
+  }
+
+  return (
+    <>
+      <Text
+        color={isMuted || isErased ? 'inkSoft' : 'ink'}
+        numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
+        style={styles.body}
+      >
+        {timeLabel !== null && (
+          <InlineChip
+            variant="timeChip"
+            text={timeLabel}
+            label={t('goToTime', { time: timeLabel })}
+            onPress={onSelect}
+          />
+        )}
+        {pinNumber !== null && (
+          <InlineChip
+            variant="pinChip"
+            text={String(pinNumber)}
+            label={t('showPin', { number: pinNumber })}
+            onPress={onSelect}
+          />
+        )}
+        {isErased && t('erased')}
+        {splitCommentText(comment.text, mentionedPeople).map(
+          (segment, index) => {
+            switch (segment.type) {
+              case 'plain':
+                return segment.text;
+              case 'mention':
+                return (
+                  <Text key={index} weight="semibold" color="tint">
+                    {segment.text}
+                  </Text>
+                );
+              case 'link':
+                return (
+                  <Text
+                    key={index}
+                    role="link"
+                    color="tint"
+                    onPress={() => onOpenLink(segment.url)}
+                    style={styles.link}
+                  >
+                    {segment.text}
+                  </Text>
+                );
+            }
+          },
+        )}
+      </Text>
+      {isLong && (
+        <FooterItem
+          color="tint"
+          label={t(isExpanded ? 'showLess' : 'showMore')}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  // Clipping keeps stacked combining marks out of the neighbouring rows.
+  body: { marginTop: 1, overflow: 'hidden' },
+  chip: { lineHeight: 20, padding: 2, marginRight: 2, borderRadius: 4 },
+  timeChip: { color: colors.tint, backgroundColor: colors.tintWash },
+  pinChip: { color: MEDIA_COLORS.onPin, backgroundColor: MEDIA_COLORS.pin },
+  link: { textDecorationLine: 'underline' },
+}));

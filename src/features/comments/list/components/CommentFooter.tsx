@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Comment } from '../../../../../domain/schemas/comments';
+import { getAudienceAppearance } from '../../audience/audienceAppearance';
+import { useIsVisitor, useShareAudiences } from '../../audience/useAudience';
+import { useCommentActions } from '../hooks/useCommentActions';
+import { useCommentActor } from '../../session/useCommentActor';
+import { useCommentSelection } from '../../session/useCommentSelection';
+import { useSessionState } from '../../session/sessionContext';
+import { FooterItem } from './FooterItem';
+
+function AudienceLabel({ comment }: { comment: Comment }): ReactNode {
+  const shares = useShareAudiences(comment.audience === 'share');
+  const { icon, label } = getAudienceAppearance(comment, shares);
+  return <FooterItem icon={icon} label={label} />;
+}
+
+interface Props {
+  comment: Comment;
+  replyCount: number;
+  isExpanded: boolean;
+}
+
+export function CommentFooter({
+  comment,
+  replyCount,
+  isExpanded,
+}: Props): ReactNode {
+  const { t } = useTranslation('comments');
+  const { startReply } = useCommentActions();
+  const { selectComment, toggleLoop, toggleReplies } = useCommentSelection();
+  const canComment = useCommentActor().permissions.includes('comment');
+  const isVisitor = useIsVisitor();
+  const isLooping = useSessionState(
+    state => state.loopingCommentId === comment.id,
+  );
+
+  return (
+    <View style={styles.footer}>
+      {canComment && (
+        <FooterItem label={t('reply')} onPress={() => startReply(comment)} />
+      )}
+      {replyCount > 0 && (
+        <FooterItem
+          color="tint"
+          label={
+            isExpanded
+              ? t('hideReplies')
+              : t('replyCount', { count: replyCount })
+          }
+          onPress={() => toggleReplies(comment.id)}
+        />
+      )}
+      {comment.endTimecodeMs !== null && (
+        <FooterItem
+          icon="repeat"
+          color={isLooping ? 'tint' : 'inkSoft'}
+          label={t(isLooping ? 'stopLoop' : 'loop')}
+          onPress={() => toggleLoop(comment)}
+        />
+      )}
+      {comment.annotation && (
+        <FooterItem
+          icon="draw-outline"
+          label={t('drawing')}
+          onPress={() => selectComment(comment.id)}
+        />
+      )}
+      {!comment.parentId && comment.audience !== 'project' && !isVisitor && (
+        <AudienceLabel comment={comment} />
+      )}
+      {comment.resolved && (
+        <FooterItem icon="check" color="approved" label={t('resolved')} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    minHeight: 8,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 14,
+  },
+});

@@ -1,0 +1,57 @@
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, useState, type Ref } from 'react';
+import {
+  useCommentSession,
+  useSessionState,
+} from '../../session/sessionContext';
+import type { ThreadEntry } from '../../session/threads';
+
+// Playback does not move the list while the user has touched it this recently.
+const USER_SCROLL_TIMEOUT_MS = 5000;
+
+type ListProps = { ref: Ref<FlashListRef<ThreadEntry>> } & Pick<
+  FlashListProps<ThreadEntry>,
+  'onLoad' | 'onTouchStart'
+>;
+
+/** Returns the FlashList props that bring a newly selected comment into view. */
+export function useScrollToSelection(entries: ThreadEntry[]): ListProps {
+  const { playhead } = useCommentSession();
+  const listRef = useRef<FlashListRef<ThreadEntry>>(null);
+  const touchedAtMsRef = useRef(0);
+  const [loadCount, setLoadCount] = useState(0);
+  const selectedId = useSessionState(state => state.selectedCommentId);
+  const index = entries.findIndex(({ comment }) => comment.id === selectedId);
+  const isListed = index >= 0;
+
+  const revealSelection = useEffectEvent(() => {
+    const list = listRef.current;
+    const isUserScrolling =
+      playhead?.store.getState().isPlaying &&
+      Date.now() - touchedAtMsRef.current < USER_SCROLL_TIMEOUT_MS;
+    const layout = list?.getLayout(index);
+    if (!list || !layout || isUserScrolling) {
+      return;
+    }
+    const viewportHeight = list.getWindowSize().height;
+    const top = layout.y - list.getAbsoluteLastScrollOffset();
+    if (top < 0 || top + layout.height > viewportHeight) {
+      const viewPosition = top > 0 && layout.height < viewportHeight ? 1 : 0;
+      list.scrollToIndex({ index, viewPosition, animated: true });
+    }
+  });
+
+  useEffect(() => {
+    if (isListed && loadCount > 0) {
+      revealSelection();
+    }
+  }, [selectedId, isListed, loadCount]);
+
+  return {
+    ref: listRef,
+    onLoad: () => setLoadCount(count => count + 1),
+    onTouchStart: () => {
+      touchedAtMsRef.current = Date.now();
+    },
+  };
+}

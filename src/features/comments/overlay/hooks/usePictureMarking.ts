@@ -1,0 +1,74 @@
+import { Keyboard } from 'react-native';
+import type { Stroke } from '../../../../../domain/schemas/annotations';
+import type { Anchor } from '../../../../../domain/schemas/comments';
+import type { ClipTime } from '../../session/playhead';
+import {
+  useCommentSession,
+  useCommentTarget,
+} from '../../session/sessionContext';
+import { useDraftAccess } from '../../drafts/useDraft';
+
+interface PictureMarking {
+  /** Whether the stage shows a picture that can take marks. */
+  canMark: boolean;
+  startAnchoring(): Promise<void>;
+  saveAnchor(anchor: Anchor): Promise<void>;
+  startDrawing(): Promise<void>;
+  saveDrawing(strokes: Stroke[]): void;
+  cancelMarking(): void;
+}
+
+/** Enters and leaves the stage modes that add a pin, a region or a drawing to the draft. */
+export function usePictureMarking(): PictureMarking {
+  const { playhead, store, drawingEditor } = useCommentSession();
+  const { kind, renditions } = useCommentTarget().version;
+  const { getDraft, updateDraft } = useDraftAccess();
+
+  /** Pauses at `time`, or at the frame on screen if `time` is null. */
+  const pauseAt = async (time: ClipTime | null): Promise<ClipTime | null> => {
+    if (playhead && time) {
+      playhead.seekTo(time);
+      return time;
+    }
+    return playhead && playhead.pauseAtFrame();
+  };
+
+  const returnToComposer = (): void =>
+    store.setState({ stageMode: 'view', isFocusRequested: true });
+
+  return {
+    canMark:
+      renditions.length > 0 &&
+      (kind === 'image' || (kind === 'video' && playhead !== null)),
+    startAnchoring: async () => {
+      Keyboard.dismiss();
+      store.setState({ stageMode: 'anchor', selectedCommentId: null });
+      await pauseAt(getDraft().time);
+    },
+    saveAnchor: async anchor => {
+      // The user may have stepped to another frame, but a drawing or a range keeps its own.
+      const { strokes, time, endTime } = getDraft();
+      const anchorTime = await pauseAt(
+        strokes.length > 0 || endTime ? time : null,
+      );
+      updateDraft({ anchor, time: anchorTime, isTimed: true });
+      returnToComposer();
+    },
+    startDrawing: async () => {
+      Keyboard.dismiss();
+      const drawingTime = await pauseAt(getDraft().time);
+      drawingEditor.loadStrokes(getDraft().strokes);
+      store.setState({
+        stageMode: 'draw',
+        drawingTime,
+        selectedCommentId: null,
+      });
+    },
+    saveDrawing: strokes => {
+      const time = store.getState().drawingTime;
+      updateDraft({ strokes, time, isTimed: true });
+      returnToComposer();
+    },
+    cancelMarking: () => store.setState({ stageMode: 'view' }),
+  };
+}

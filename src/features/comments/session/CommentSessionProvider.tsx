@@ -1,0 +1,63 @@
+import { useState, type ReactNode } from 'react';
+import type { Asset, Version } from '../../../../domain/schemas/assets';
+import { useAssetComments } from '../../../sync/recordHooks';
+import { DrawingEditor } from '../../annotations/drawingEditor';
+import { SessionEffects } from './SessionEffects';
+import type { Playhead } from './playhead';
+import {
+  CommentSessionContext,
+  CommentTargetContext,
+  createSessionStore,
+  ThreadsContext,
+} from './sessionContext';
+import { buildThreads } from './threads';
+
+interface Props {
+  /** Without an asset and a version, the hooks still work but the components must not mount. */
+  asset: Asset | undefined;
+  version: Version | undefined;
+  /** Null for stills and files. */
+  playhead: Playhead | null;
+  /** Selected once, as soon as it is among the comments of `version`. */
+  initialCommentId?: string;
+  children: ReactNode;
+}
+
+/** A new version starts a new session, without remounting `children`. */
+export function CommentSessionProvider({
+  asset,
+  version,
+  playhead,
+  initialCommentId,
+  children,
+}: Props): ReactNode {
+  const assetId = asset?.id;
+  const versionId = version?.versionId;
+  const [drawingEditor] = useState(() => new DrawingEditor());
+  const [session, setSession] = useState(() => ({
+    versionId,
+    store: createSessionStore(),
+  }));
+  if (session.versionId !== versionId) {
+    setSession({ versionId, store: createSessionStore() });
+  }
+  const comments = useAssetComments(asset?.projectId ?? '', assetId ?? '');
+  const threads = buildThreads(
+    comments.filter(comment => comment.versionId === versionId),
+  );
+
+  return (
+    <CommentSessionContext
+      value={{ ...session, assetId, playhead, drawingEditor }}
+    >
+      <CommentTargetContext
+        value={asset && version ? { asset, version } : null}
+      >
+        <ThreadsContext value={threads}>
+          {children}
+          <SessionEffects initialCommentId={initialCommentId} />
+        </ThreadsContext>
+      </CommentTargetContext>
+    </CommentSessionContext>
+  );
+}

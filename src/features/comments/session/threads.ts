@@ -1,0 +1,99 @@
+import { groupBy, orderBy, partition, sortBy } from 'es-toolkit';
+import { isOwnComment } from '../../../../domain/commentRules';
+import type { CommentView } from '../../../sync/commentEdits';
+
+export const THREAD_SORTS = ['timecode', 'oldest', 'newest'] as const;
+type ThreadSort = (typeof THREAD_SORTS)[number];
+
+export const THREAD_FILTERS = [
+  'all',
+  'open',
+  'resolved',
+  'mine',
+  'mentions',
+] as const;
+export type ThreadFilter = (typeof THREAD_FILTERS)[number];
+
+export interface Thread {
+  root: CommentView;
+  /** Oldest first. */
+  replies: CommentView[];
+  /** Counted in order of creation, so that sorting and filtering never renumber a pin. */
+  pinNumber: number | null;
+}
+
+/** One row of the list. */
+export interface ThreadEntry {
+  comment: CommentView;
+  thread: Thread;
+}
+
+/** Oldest first. Queued comments come last, since the server dates a comment when it arrives. */
+export function buildThreads(comments: CommentView[]): Thread[] {
+  const [roots, replies] = partition(
+    sortBy(comments, [({ localFiles }) => (localFiles ? 1 : 0), 'createdAt']),
+    comment => comment.parentId === null,
+  );
+  const repliesByRootId = groupBy(replies, reply => reply.parentId ?? '');
+  let pinCount = 0;
+  return roots.map(root => {
+    pinCount += root.anchor ? 1 : 0;
+    return {
+      root,
+      replies: repliesByRootId[root.id] ?? [],
+      pinNumber: root.anchor ? pinCount : null,
+    };
+  });
+}
+
+/** `threads` must be oldest first. By timecode, threads without a time come last. */
+export function sortThreads(threads: Thread[], sort: ThreadSort): Thread[] {
+  switch (sort) {
+    case 'timecode':
+      return orderBy(
+        threads,
+        [({ root }) => root.timecodeMs ?? Infinity],
+        ['asc'],
+      );
+    case 'oldest':
+      return threads;
+    case 'newest':
+      return [...threads].reverse();
+  }
+}
+
+export function filterThreads(
+  threads: Thread[],
+  filter: ThreadFilter,
+  authorId: string | null,
+): Thread[] {
+  return threads.filter(({ root, replies }) => {
+    switch (filter) {
+      case 'all':
+        return true;
+      case 'open':
+        return !root.resolved;
+      case 'resolved':
+        return root.resolved;
+      case 'mine':
+        return [root, ...replies].some(comment =>
+          isOwnComment({ authorId }, comment),
+        );
+      case 'mentions':
+        return [root, ...replies].some(comment =>
+          comment.mentionedUserIds.some(userId => userId === authorId),
+        );
+    }
+  });
+}
+
+export function flattenThreads(
+  threads: Thread[],
+  isExpanded: (thread: Thread) => boolean = () => true,
+): ThreadEntry[] {
+  return threads.flatMap(thread =>
+    [thread.root, ...(isExpanded(thread) ? thread.replies : [])].map(
+      comment => ({ comment, thread }),
+    ),
+  );
+}

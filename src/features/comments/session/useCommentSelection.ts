@@ -1,0 +1,55 @@
+import { union, xor } from 'es-toolkit';
+import type { Comment } from '../../../../domain/schemas/comments';
+import { useCommentSession, useThreads } from './sessionContext';
+import { flattenThreads } from './threads';
+
+interface CommentSelection {
+  /** Pauses on the comment's frame and shows its marks. A plain reply uses those of its thread. */
+  selectComment(commentId: string): void;
+  toggleLoop(comment: Comment): void;
+  toggleReplies(threadId: string): void;
+}
+
+export function useCommentSelection(): CommentSelection {
+  const { playhead, store } = useCommentSession();
+  const threads = useThreads();
+
+  const selectComment = (commentId: string): void => {
+    const entry = flattenThreads(threads).find(
+      ({ comment }) => comment.id === commentId,
+    );
+    if (!entry) {
+      return;
+    }
+    const { comment, thread } = entry;
+    const hasOwnPosition =
+      comment.timecodeMs !== null || comment.anchor || comment.annotation;
+    const { timecodeMs, frame } = hasOwnPosition ? comment : thread.root;
+    if (timecodeMs !== null) {
+      playhead?.seekTo({ timecodeMs, frame });
+    }
+    store.setState(({ expandedThreadIds }) => ({
+      selectedCommentId: commentId,
+      isComposing: false,
+      expandedThreadIds: comment.parentId
+        ? union(expandedThreadIds, [comment.parentId])
+        : expandedThreadIds,
+    }));
+  };
+
+  const toggleLoop = ({ id, timecodeMs, endTimecodeMs }: Comment): void => {
+    if (store.getState().loopingCommentId === id) {
+      selectComment(id);
+    } else if (timecodeMs !== null && endTimecodeMs !== null) {
+      playhead?.playRange({ startMs: timecodeMs, endMs: endTimecodeMs });
+      store.setState({ selectedCommentId: id, loopingCommentId: id });
+    }
+  };
+
+  const toggleReplies = (threadId: string): void =>
+    store.setState(({ expandedThreadIds }) => ({
+      expandedThreadIds: xor(expandedThreadIds, [threadId]),
+    }));
+
+  return { selectComment, toggleLoop, toggleReplies };
+}

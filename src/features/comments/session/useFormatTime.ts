@@ -1,0 +1,11 @@
+import { useTimeFormatter } from '../../playback/hooks/useTimeFormatter';
+import type { ClipTime } from './playhead';
+import { useCommentTarget } from './sessionContext';
+
+/** Returns a function that writes a time as the Player's clock does. */
+export function useFormatTime(): (time: ClipTime) => string {
+  const formatPosition = useTimeFormatter();
+  const timeline = useCommentTarget().version.frameTiming;
+  return ({ timecodeMs, frame }) =>
+    formatPosition({ timeline }, { positionMs: timecodeMs, frame });
+}

@@ -1,0 +1,5 @@
+import { useThreads } from './sessionContext';
+
+export function useThreadCount(): number {
+  return useThreads().length;
+}
