@@ -25,7 +25,7 @@ const SERVER_FEATURE_TIERS = [
   ['workspaces', 'folders', 'media', 'versions', 'decisions'],
   ['members', 'fields', 'projects'],
   ['auth', 'assets', 'items', 'search'],
-  ['downloads', 'trash', 'shares'],
+  ['downloads', 'uploads', 'trash', 'shares'],
   ['attachments', 'exports', 'pages'],
   ['comments', 'account'],
   ['notes', 'notifications'],
