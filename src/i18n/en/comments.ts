@@ -124,8 +124,4 @@ export const comments = {
     frequent: 'Frequently used',
     noMatchesHint: 'Try another word, such as smile or heart.',
   },
-  link: {
-    failedTitle: "Couldn't open this page",
-    failedMessage: 'Check your connection and try again.',
-  },
 } as const;

@@ -39,6 +39,10 @@ export const common = {
     ago: '{{duration}} ago',
     yesterday: 'Yesterday',
   },
+  link: {
+    failedTitle: "Couldn't open this page",
+    failedMessage: 'Check your connection and try again.',
+  },
   errors: {
     loadFailed: "Couldn't load this",
     offlineTitle: "You're offline",

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import WebViewModule from 'react-native-webview/lib/NativeRNCWebViewModule';
 import { commentServices } from '../../../src/device/phone/comments';
-import { LinkSheet } from '../../../src/features/comments/list/components/LinkSheet';
+import { LinkSheet } from '../../../src/shared/links/LinkSheet';
 import { createTestDevice, renderInShell } from '../support/renderInShell';
 
 // The library's JavaScript runs as it is; only its native module is replaced.

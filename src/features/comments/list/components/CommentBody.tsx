@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasContent } from '../../../../../domain/commentRules';
 import type { Comment } from '../../../../../domain/schemas/comments';
+import { LinkedText } from '../../../../shared/links/LinkedText';
 import { MEDIA_COLORS } from '../../../../shared/theme/palette';
 import { defineStyles } from '../../../../shared/theme/theme';
 import { Text } from '../../../../shared/ui/Text';
+import { findMentions, type Mentionable } from '../../audience/mentions';
 import { useMentionablePeople } from '../../audience/useAudience';
 import { useFormatTime } from '../../session/useFormatTime';
-import { splitCommentText } from '../textSegments';
 import { FooterItem } from './FooterItem';
 
 const COLLAPSED_LINE_COUNT = 8;
@@ -22,6 +23,23 @@ function isLongText(text: string): boolean {
     text.length > MAX_UNCOLLAPSED_LENGTH ||
     text.split('\n').length > MAX_UNCOLLAPSED_LINE_COUNT
   );
+}
+
+function highlightMentions(text: string, people: Mentionable[]): ReactNode {
+  const nodes: ReactNode[] = [];
+  let offset = 0;
+  for (const { start, end } of findMentions(text, people)) {
+    if (start >= offset) {
+      nodes.push(
+        text.slice(offset, start),
+        <Text key={start} weight="semibold" color="tint">
+          {text.slice(start, end)}
+        </Text>,
+      );
+      offset = end;
+    }
+  }
+  return [...nodes, text.slice(offset)];
 }
 
 function useTimeLabel(comment: Comment): string | null {
@@ -117,32 +135,11 @@ export function CommentBody({
           />
         )}
         {isErased && t('erased')}
-        {splitCommentText(comment.text, mentionedPeople).map(
-          (segment, index) => {
-            switch (segment.type) {
-              case 'plain':
-                return segment.text;
-              case 'mention':
-                return (
-                  <Text key={index} weight="semibold" color="tint">
-                    {segment.text}
-                  </Text>
-                );
-              case 'link':
-                return (
-                  <Text
-                    key={index}
-                    role="link"
-                    color="tint"
-                    onPress={() => onOpenLink(segment.url)}
-                    style={styles.link}
-                  >
-                    {segment.text}
-                  </Text>
-                );
-            }
-          },
-        )}
+        <LinkedText
+          text={comment.text}
+          onOpenLink={onOpenLink}
+          renderPlainText={text => highlightMentions(text, mentionedPeople)}
+        />
       </Text>
       {isLong && (
         <FooterItem

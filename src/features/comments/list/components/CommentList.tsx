@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Attachment } from '../../../../../domain/schemas/comments';
-import { useDevice } from '../../../../shared/device/device';
 import { useCurrentMinute } from '../../../../shared/hooks/useCurrentMinute';
+import { useLinkViewer } from '../../../../shared/links/useLinkViewer';
 import { usePreference } from '../../../../shared/preferences/preferenceStore';
 import { VirtualList } from '../../../../shared/ui/VirtualList';
 import type { CommentView } from '../../../../sync/commentEdits';
@@ -20,14 +20,13 @@ import { CommentMenu } from './CommentMenu';
 import { CommentRow } from './CommentRow';
 import { EmptyCommentList } from './EmptyCommentList';
 import { FilterSummary } from './FilterSummary';
-import { LinkSheet } from './LinkSheet';
 
 // By default the list follows its first visible row, which hides new rows above it.
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
 export function CommentList(): ReactNode {
   const { t } = useTranslation('comments');
-  const { linkViewer } = useDevice();
+  const { openLink, linkSheet } = useLinkViewer();
   const { versionId } = useCommentSession();
   const now = useCurrentMinute();
   const [sort] = usePreference(THREAD_SORT_PREFERENCE);
@@ -41,9 +40,6 @@ export function CommentList(): ReactNode {
 
   const [menuComment, setMenuComment] = useState<CommentView | null>(null);
   const [previewed, setPreviewed] = useState<Attachment | null>(null);
-  const [linkUrl, setLinkUrl] = useState<string | null>(null);
-  const openLink = (url: string): void =>
-    linkViewer.kind === 'external' ? linkViewer.openUrl(url) : setLinkUrl(url);
 
   return (
     <View role="region" aria-label={t('listLabel')} style={styles.container}>
@@ -78,7 +74,7 @@ export function CommentList(): ReactNode {
         attachment={previewed}
         onClose={() => setPreviewed(null)}
       />
-      <LinkSheet url={linkUrl} onClose={() => setLinkUrl(null)} />
+      {linkSheet}
     </View>
   );
 }

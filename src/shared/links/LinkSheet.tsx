@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../../../shared/device/device';
-import { Button } from '../../../../shared/ui/Button';
-import { EmptyState } from '../../../../shared/ui/EmptyState';
-import { Sheet } from '../../../../shared/ui/Sheet';
+import { useDevice } from '../device/device';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Sheet } from '../ui/Sheet';
 
 function getHost(url: string): string {
   try {
@@ -21,7 +21,7 @@ interface Props {
 
 /** Shows a web page under the host that it currently comes from. */
 export function LinkSheet({ url, onClose }: Props): ReactNode {
-  const { t } = useTranslation(['comments', 'common']);
+  const { t } = useTranslation();
   const { linkViewer } = useDevice();
   const [navigatedUrl, setNavigatedUrl] = useState<string | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
@@ -35,9 +35,7 @@ export function LinkSheet({ url, onClose }: Props): ReactNode {
       layout="fill"
       visible={url !== null}
       title={getHost(navigatedUrl ?? url ?? '')}
-      action={
-        <Button variant="plain" label={t('common:done')} onPress={onClose} />
-      }
+      action={<Button variant="plain" label={t('done')} onPress={onClose} />}
       onClose={onClose}
       onClosed={resetPage}
     >
@@ -47,7 +45,7 @@ export function LinkSheet({ url, onClose }: Props): ReactNode {
           title={t('link.failedTitle')}
           message={t('link.failedMessage')}
           action={{
-            label: t('common:retry'),
+            label: t('retry'),
             icon: 'refresh',
             onPress: resetPage,
           }}
