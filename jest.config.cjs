@@ -3,6 +3,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify',
+  '@noble',
   '@notifee',
   '@d11',
   '@sayem314',
