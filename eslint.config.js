@@ -19,8 +19,8 @@ const APP_FEATURE_TIERS = [
 ];
 
 const SERVER_FEATURE_TIERS = [
-  ['access', 'users', 'health', 'appLinks'],
-  ['writing'],
+  ['access', 'users'],
+  ['writing', 'health', 'appLinks'],
   ['activity'],
   ['workspaces', 'folders', 'media', 'versions', 'decisions'],
   ['members', 'fields', 'projects'],

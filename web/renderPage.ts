@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { preventGestureFlings } from './preventGestureFlings';
+import { reloadAfterUpgrade } from './reloadAfterUpgrade';
 import './page.css';
 
 export function renderPage(content: ReactNode): void {
@@ -9,5 +10,6 @@ export function renderPage(content: ReactNode): void {
     throw new Error('The page has no #root element');
   }
   preventGestureFlings();
+  reloadAfterUpgrade();
   createRoot(container).render(content);
 }

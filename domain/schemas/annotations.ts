@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { MAX_DRAWING_POINTS } from '../limits';
+import { createTolerantList } from './tolerance';
 
 export const DRAWING_TOOLS = ['pen', 'arrow', 'rectangle'] as const;
 export type DrawingTool = (typeof DRAWING_TOOLS)[number];
@@ -41,3 +42,7 @@ export const annotationSchema = z
     'A drawing can have up to 20,000 points.',
   );
 export type Annotation = z.infer<typeof annotationSchema>;
+
+export const postedAnnotationSchema = z.object({
+  strokes: createTolerantList(strokeSchema, { tool: DRAWING_TOOLS }),
+});

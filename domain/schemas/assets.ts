@@ -14,6 +14,7 @@ import {
 } from '../text';
 import { idSchema, timestampSchema } from './common';
 import { mediaSchema, renditionSchema } from './media';
+import { createTolerantEnum } from './tolerance';
 
 export const STATUSES = [
   'none',
@@ -43,7 +44,7 @@ export const assetSchema = versionSchema
     projectId: idSchema,
     folderId: idSchema,
     name: z.string(),
-    status: statusSchema,
+    status: createTolerantEnum(STATUSES, 'none'),
     rating: z.int(),
     tags: z.array(z.string()),
     custom: z.record(z.string(), z.union([z.string(), z.number()])),
@@ -72,13 +73,15 @@ export const authorSchema = z.object({
 });
 export type Author = z.infer<typeof authorSchema>;
 
+export const DECISION_STATUSES = ['approved', 'rejected'] as const;
+
 export const decisionSchema = authorSchema
   .extend({
     id: idSchema,
     assetId: idSchema,
     versionId: idSchema,
     shareId: idSchema.nullable(),
-    status: z.enum(['approved', 'rejected']),
+    status: z.enum(DECISION_STATUSES),
     createdAt: timestampSchema,
   })
   .meta({ id: 'Decision' });

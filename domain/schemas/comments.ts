@@ -2,9 +2,14 @@ import { z } from 'zod';
 import { MAX_ATTACHMENTS, MAX_COMMENT_LENGTH } from '../limits';
 import { sanitizeUploadName } from '../names';
 import { countCharacters, normalizeText, storableTextSchema } from '../text';
-import { annotationSchema, coordinateSchema } from './annotations';
+import {
+  annotationSchema,
+  coordinateSchema,
+  postedAnnotationSchema,
+} from './annotations';
 import { authorSchema } from './assets';
 import { idSchema, timestampSchema } from './common';
+import { createTolerantEnum } from './tolerance';
 
 export const AUDIENCES = ['project', 'team', 'share'] as const;
 export type Audience = (typeof AUDIENCES)[number];
@@ -57,7 +62,7 @@ export const commentSchema = authorSchema
     assetId: idSchema,
     versionId: idSchema,
     parentId: idSchema.nullable(),
-    audience: z.enum(AUDIENCES),
+    audience: createTolerantEnum(AUDIENCES, 'team'),
     shareId: idSchema.nullable(),
     text: z.string(),
     timecodeMs: z.int().nullable(),
@@ -68,7 +73,7 @@ export const commentSchema = authorSchema
     attachments: z.array(attachmentSchema),
     annotationKey: z.string().nullable(),
     /** The drawing that `annotationKey` names. The record carries it, so that it shows offline. */
-    annotation: annotationSchema.nullable(),
+    annotation: postedAnnotationSchema.nullable(),
     mentionedUserIds: z.array(idSchema),
     resolved: z.boolean(),
     createdAt: timestampSchema,

@@ -5,6 +5,7 @@ import { TOO_MANY_ITEMS_MESSAGE } from './assets';
 import { bulkResultSchema, idSchema, timestampSchema } from './common';
 import { downloadLinkSchema } from './downloads';
 import { MEDIA_KINDS } from './media';
+import { createTolerantEnum } from './tolerance';
 
 export const NAME_CONFLICT_CODE = 'name_conflict';
 
@@ -57,7 +58,7 @@ const deletionSchema = z
   .object({
     id: idSchema,
     name: z.string(),
-    kind: z.enum([...MEDIA_KINDS, 'folder']),
+    kind: createTolerantEnum([...MEDIA_KINDS, 'folder'], 'file'),
     thumbKey: z.string().nullable(),
     /** The name of the folder that held the item. */
     parentName: z.string(),

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { VIDEO_RESOLUTIONS } from '../renditionSizes';
+import { createTolerantEnum, createTolerantList } from './tolerance';
 
 export const MEDIA_KINDS = ['video', 'image', 'audio', 'file'] as const;
+export const mediaKindSchema = createTolerantEnum(MEDIA_KINDS, 'file');
 export type MediaKind = (typeof MEDIA_KINDS)[number];
 
 /** Video uses its resolutions and `original`; audio uses `audio`; images use `screen` and `zoom`. */
@@ -63,7 +65,7 @@ export type ScrubSheet = z.infer<typeof scrubSheetSchema>;
 const mediaPreviewsSchema = z.object({
   /** Ascending by size; the last one is the poster. */
   thumbnails: z.array(thumbnailSchema),
-  renditions: z.array(renditionSchema),
+  renditions: createTolerantList(renditionSchema, { label: RENDITION_LABELS }),
   frameTiming: frameTimingSchema.nullable(),
   scrubSheet: scrubSheetSchema.nullable(),
   /** Media key of a JSON array of evenly spaced peaks, each from 0 to 1. */
@@ -86,7 +88,7 @@ export const EMPTY_PREVIEWS: MediaPreviews = {
 };
 
 export const mediaSchema = mediaPreviewsSchema.extend({
-  kind: z.enum(MEDIA_KINDS),
+  kind: mediaKindSchema,
   mime: z.string(),
   sizeBytes: z.int(),
   durationMs: z.int().nullable(),

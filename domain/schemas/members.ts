@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { emailSchema, idSchema, timestampSchema } from './common';
-import { workspaceRoleSchema } from './projects';
+import { receivedRoleSchema, workspaceRoleSchema } from './projects';
+import { createTolerantEnum } from './tolerance';
 
 const MAX_INVITATIONS_PER_REQUEST = 50;
 
@@ -9,8 +10,8 @@ export const memberSchema = z
     id: idSchema,
     workspaceId: idSchema,
     email: z.string(),
-    role: workspaceRoleSchema,
-    status: z.enum(['invited', 'active']),
+    role: receivedRoleSchema,
+    status: createTolerantEnum(['invited', 'active'], 'active'),
     invitedAt: timestampSchema,
     /** This and the next two are null while the member is only invited. */
     userId: idSchema.nullable(),
@@ -28,7 +29,7 @@ export const invitationSchema = z
     id: idSchema,
     workspaceId: idSchema,
     workspaceName: z.string(),
-    role: workspaceRoleSchema,
+    role: receivedRoleSchema,
   })
   .meta({ id: 'Invitation' });
 export type Invitation = z.infer<typeof invitationSchema>;

@@ -1,7 +1,9 @@
+import { isPlainObject, pick } from 'es-toolkit';
 import { z } from 'zod';
 import { authorSchema, STATUSES } from './assets';
 import { idSchema, timestampSchema } from './common';
-import { MEDIA_KINDS } from './media';
+import { mediaKindSchema } from './media';
+import { createTolerantEnum, createTolerantList } from './tolerance';
 
 export const NOTIFICATION_TYPES = [
   'comment',
@@ -52,9 +54,9 @@ export const notificationSchema = authorSchema
     olderVersion: z
       .object({ versionId: idSchema, versionNumber: z.int() })
       .nullable(),
-    kind: z.enum(MEDIA_KINDS).nullable(),
+    kind: mediaKindSchema.nullable(),
     thumbKey: z.string().nullable(),
-    deletedTarget: z.enum(['asset', 'comment']).nullable(),
+    deletedTarget: createTolerantEnum(['asset', 'comment'], 'asset').nullable(),
     commentId: idSchema.nullable(),
     excerpt: z.string().nullable(),
     timecodeMs: z.int().nullable(),
@@ -75,7 +77,10 @@ export const notificationsQuerySchema = z.object({
 export type NotificationsQuery = z.infer<typeof notificationsQuerySchema>;
 
 export const notificationPageSchema = z.object({
-  items: z.array(notificationSchema),
+  items: createTolerantList(notificationSchema, {
+    type: NOTIFICATION_TYPES,
+    action: NOTIFICATION_ACTIONS,
+  }),
   nextCursor: z.int().nullable(),
 });
 export type NotificationPage = z.infer<typeof notificationPageSchema>;
@@ -91,7 +96,10 @@ export type ChannelSwitches = z.infer<typeof channelSwitchesSchema>;
 
 export const notificationPrefsSchema = z
   .object({
-    types: z.record(notificationTypeSchema, channelSwitchesSchema),
+    types: z.preprocess(
+      types => (isPlainObject(types) ? pick(types, NOTIFICATION_TYPES) : types),
+      z.record(notificationTypeSchema, channelSwitchesSchema),
+    ),
     mutedProjectIds: z.array(idSchema),
   })
   .meta({ id: 'NotificationPrefs' });

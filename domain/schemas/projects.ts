@@ -2,12 +2,21 @@ import { z } from 'zod';
 import { projectNameSchema } from '../names';
 import { PROJECT_PERMISSIONS } from '../permissions';
 import { idSchema, newIdSchema, timestampSchema } from './common';
+import { createTolerantEnum, createTolerantEnumList } from './tolerance';
 
 export const WORKSPACE_ROLES = ['admin', 'member', 'reviewer'] as const;
 export const workspaceRoleSchema = z.enum(WORKSPACE_ROLES);
 export type WorkspaceRole = z.infer<typeof workspaceRoleSchema>;
 
-const projectRoleSchema = z.enum([...WORKSPACE_ROLES, 'visitor']);
+export const receivedRoleSchema = createTolerantEnum(
+  WORKSPACE_ROLES,
+  'reviewer',
+);
+
+const projectRoleSchema = createTolerantEnum(
+  [...WORKSPACE_ROLES, 'visitor'],
+  'reviewer',
+);
 export type ProjectRole = z.infer<typeof projectRoleSchema>;
 
 export const workspaceSchema = z
@@ -16,7 +25,7 @@ export const workspaceSchema = z
     name: z.string(),
     ownerId: idSchema.nullable(),
     /** The role of the user who asked. */
-    role: workspaceRoleSchema,
+    role: receivedRoleSchema,
   })
   .meta({ id: 'Workspace' });
 export type Workspace = z.infer<typeof workspaceSchema>;
@@ -44,7 +53,7 @@ export const projectSchema = projectSettingsSchema
     /** Who the viewer who asked is. */
     role: projectRoleSchema,
     /** What the viewer who asked may do. */
-    permissions: z.array(z.enum(PROJECT_PERMISSIONS)),
+    permissions: createTolerantEnumList(PROJECT_PERMISSIONS),
   })
   .meta({ id: 'Project' });
 export type Project = z.infer<typeof projectSchema>;
@@ -56,7 +65,7 @@ export const personSchema = z
     workspaceId: idSchema,
     displayName: z.string(),
     avatarUrl: z.string().nullable(),
-    role: workspaceRoleSchema,
+    role: receivedRoleSchema,
     /** A reviewer's projects among those the viewer sees. Empty for the team, who see all. */
     projectIds: z.array(idSchema),
   })

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { storableTextSchema } from '../text';
 import { idSchema } from './common';
-import { MEDIA_KINDS } from './media';
+import { mediaKindSchema } from './media';
+import { createTolerantList } from './tolerance';
 
 export const SEARCH_TYPES = ['project', 'folder', 'asset'] as const;
 export type SearchType = (typeof SEARCH_TYPES)[number];
@@ -27,7 +28,7 @@ const searchResultSchema = z.object({
   name: z.string(),
   /** The names of the project and the folders above the item. */
   path: z.array(z.string()),
-  kind: z.enum(MEDIA_KINDS).nullable(),
+  kind: mediaKindSchema.nullable(),
   thumbKey: z.string().nullable(),
   /** The tags and text values that hold a word which the name lacks. */
   matchedValues: z.array(z.string()),
@@ -35,7 +36,7 @@ const searchResultSchema = z.object({
 export type SearchResult = z.infer<typeof searchResultSchema>;
 
 export const searchPageSchema = z.object({
-  items: z.array(searchResultSchema),
+  items: createTolerantList(searchResultSchema, { type: SEARCH_TYPES }),
   nextOffset: z.int().nullable(),
   /** More items match than one search ranks. */
   isTruncated: z.boolean(),

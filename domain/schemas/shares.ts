@@ -16,7 +16,8 @@ import {
   pageQuerySchema,
   timestampSchema,
 } from './common';
-import { MEDIA_KINDS } from './media';
+import { mediaKindSchema } from './media';
+import { createTolerantEnum } from './tolerance';
 
 const MAX_TITLE_LENGTH = 120;
 const MAX_DESCRIPTION_LENGTH = 2000;
@@ -135,7 +136,10 @@ export const shareSchema = shareSettingsSchema
     expiresAt: timestampSchema.nullable(),
     token: z.string(),
     url: z.string(),
-    state: z.enum(SHARE_STATES),
+    theme: createTolerantEnum(SHARE_THEMES, 'dark'),
+    layout: createTolerantEnum(SHARE_LAYOUTS, 'grid'),
+    visibility: createTolerantEnum(SHARE_VISIBILITIES, 'invite'),
+    state: createTolerantEnum(SHARE_STATES, 'revoked'),
     hasPasscode: z.boolean(),
     thumbKey: z.string().nullable(),
     viewCount: z.int(),
@@ -164,7 +168,7 @@ export type SharesQuery = z.infer<typeof sharesQuerySchema>;
 const sharedAssetSchema = z.object({
   id: idSchema,
   name: z.string(),
-  kind: z.enum(MEDIA_KINDS),
+  kind: mediaKindSchema,
   thumbKey: z.string().nullable(),
   versionId: idSchema,
   versionNumber: z.int(),

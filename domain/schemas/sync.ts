@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { assetSchema, decisionSchema } from './assets';
+import { assetSchema, DECISION_STATUSES, decisionSchema } from './assets';
 import { commentSchema } from './comments';
 import { idSchema, timestampSchema } from './common';
-import { fieldDefinitionSchema } from './fields';
+import { FIELD_TYPES, fieldDefinitionSchema } from './fields';
 import { folderSchema } from './folders';
 import { invitationSchema } from './members';
 import { personSchema, projectSchema, workspaceSchema } from './projects';
+import { createTolerantEnum, createTolerantList } from './tolerance';
 
 /** Everything a viewer knows outside the contents of projects. */
 export const overviewSchema = z.object({
@@ -14,7 +15,7 @@ export const overviewSchema = z.object({
   workspaces: z.array(workspaceSchema),
   invitations: z.array(invitationSchema),
   projects: z.array(projectSchema),
-  fields: z.array(fieldDefinitionSchema),
+  fields: createTolerantList(fieldDefinitionSchema, { type: FIELD_TYPES }),
   people: z.array(personSchema),
 });
 export type Overview = z.infer<typeof overviewSchema>;
@@ -49,8 +50,13 @@ export const changePageSchema = z
     folders: z.array(folderSchema),
     assets: z.array(assetSchema),
     comments: z.array(commentSchema),
-    decisions: z.array(decisionSchema),
-    removed: z.array(z.object({ type: z.enum(RECORD_TYPES), id: idSchema })),
+    decisions: createTolerantList(decisionSchema, {
+      status: DECISION_STATUSES,
+    }),
+    removed: createTolerantList(
+      z.object({ type: z.enum(RECORD_TYPES), id: idSchema }),
+      { type: RECORD_TYPES },
+    ),
   })
   .meta({ id: 'ChangePage' });
 export type ChangePage = z.infer<typeof changePageSchema>;
@@ -93,7 +99,7 @@ export const clientMessageSchema = z.discriminatedUnion('type', [
 export type ClientMessage = z.infer<typeof clientMessageSchema>;
 
 const projectMessageSchema = z.object({
-  type: z.enum(PROJECT_EVENTS),
+  type: createTolerantEnum(PROJECT_EVENTS, 'project.updated'),
   projectId: idSchema,
   revision: z.int(),
   /** The records since `fromCursor`. Absent when the client must fetch them. */

@@ -2,6 +2,7 @@ import type { Hono } from 'hono';
 import { compress } from 'hono/compress';
 import { secureHeaders } from 'hono/secure-headers';
 import { ROUTERS } from './features/registry';
+import { checkProtocol } from './platform/http/checkProtocol';
 import { createErrorResponse, HttpError } from './platform/http/errors';
 import { limitJsonBody, logRequest } from './platform/http/middleware';
 import {
@@ -47,7 +48,7 @@ export function createApi(
     context.header('X-Robots-Tag', 'noindex, nofollow');
     await next();
   });
-  api.use(logRequest, secureHeaders());
+  api.use(logRequest, secureHeaders(), checkProtocol);
   for (const path of COMPRESSED_PATHS) {
     api.use(path, compress());
   }

@@ -1,7 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { uploadedAttachmentSchema } from '../../domain/schemas/comments';
-import { healthSchema } from '../../domain/schemas/health';
 import { i18n } from '../i18n';
 import { putFile } from '../shared/api/putFile';
 import { RequestError, toRequestError } from '../shared/api/requestError';
@@ -93,7 +92,7 @@ export class AttachmentUploader {
 
   /** Rejects during an outage, which costs no attempt. */
   private async countFailure(): Promise<void> {
-    await this.dependencies.api.request('GET', '/health', healthSchema);
+    await this.dependencies.api.checkProtocol();
     this.failureCount += 1;
   }
 

@@ -77,6 +77,9 @@ export class EditQueue {
 
   /** Sends what it can. Never rejects: edits that must wait stay in the queue. */
   readonly flushQueue = coalesceByKey<void>(async () => {
+    if (this.dependencies.store.getState().overviewError?.isProtocolMismatch) {
+      return;
+    }
     await this.sendUnsentEdits().catch(() => {});
     await this.retireAcceptedEdits().catch(() => {});
   });

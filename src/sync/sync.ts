@@ -123,8 +123,8 @@ export class Sync {
   async refreshAll(): Promise<void> {
     await this.loadStore();
     await Promise.all([
-      this.overview.refreshOverview(),
-      this.queue.flushQueue(),
+      // The overview detects a protocol mismatch, which suspends the queue.
+      this.overview.refreshOverview().then(() => this.queue.flushQueue()),
       ...this.projects.listOpenProjectIds().map(this.projects.pullProject),
     ]);
   }

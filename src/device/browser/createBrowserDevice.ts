@@ -37,6 +37,7 @@ export function createBrowserDevice(): Device {
     records: createIndexedDbRecordStore(),
     // Unlike navigator.clipboard, react-native-web's Clipboard also works over plain HTTP.
     copyText: async text => Clipboard.setString(text),
+    reloadPage: () => location.reload(),
     watchNetwork,
     blockTouchScroll,
   };

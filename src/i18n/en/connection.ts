@@ -3,6 +3,10 @@ export const connection = {
   offlineWithChanges_one: "You're offline. 1 change will sync.",
   offlineWithChanges_other:
     "You're offline. {{count, number}} changes will sync.",
+  reloadToUpdate: 'Circletake was updated. Reload this page.',
+  changesKept_one: '{{advice}} Your unsent change is kept.',
+  changesKept_other:
+    '{{advice}} Your {{count, number}} unsent changes are kept.',
   refusedCount_one: '1 change was not sent',
   refusedCount_other: '{{count, number}} changes were not sent',
   notSent: {

@@ -1,6 +1,14 @@
 import axios, { type AxiosInstance } from 'axios';
 import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import {
+  findProtocolMismatch,
+  PROTOCOL,
+  PROTOCOL_HEADER,
+  PROTOCOL_MISMATCH_MESSAGES,
+  PROTOCOL_MISMATCH_STATUS,
+} from '../../../domain/protocol';
+import { healthSchema } from '../../../domain/schemas/health';
 import { i18n } from '../../i18n';
 import { RequestError, toRequestError } from './requestError';
 
@@ -48,6 +56,7 @@ export class ApiClient {
     this.http = axios.create({
       baseURL: serverUrl,
       timeout: REQUEST_TIMEOUT_MS,
+      headers: { [PROTOCOL_HEADER]: String(PROTOCOL) },
       transitional: { clarifyTimeoutError: true },
     });
   }
@@ -61,7 +70,27 @@ export class ApiClient {
     const data = await this.runWithToken(token =>
       this.sendOnce(method, path, options, token),
     );
-    return validateReply(data, replySchema);
+    try {
+      return validateReply(data, replySchema);
+    } catch (error) {
+      // A server of protocol 1 ignores PROTOCOL_HEADER, and answers in its own shapes.
+      await this.checkProtocol();
+      throw error;
+    }
+  }
+
+  /** Rejects unless the server is reachable and speaks this app's protocol. */
+  async checkProtocol(): Promise<void> {
+    const data = await this.sendOnce('GET', '/health', {}, undefined);
+    const { protocol } = validateReply(data, healthSchema);
+    const mismatch = findProtocolMismatch(PROTOCOL, protocol);
+    if (mismatch) {
+      throw new RequestError(
+        PROTOCOL_MISMATCH_STATUS,
+        mismatch,
+        PROTOCOL_MISMATCH_MESSAGES[mismatch],
+      );
+    }
   }
 
   /** Runs `send`; if it throws a 401 `RequestError`, renews the token and runs it once more. */

@@ -1,8 +1,9 @@
 import { isAxiosError } from 'axios';
+import { PROTOCOL_MISMATCH_STATUS } from '../../../domain/protocol';
 import { errorSchema } from '../../../domain/schemas/common';
 import { i18n } from '../../i18n';
 
-const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+const RETRYABLE_CLIENT_STATUSES = [401, 408, PROTOCOL_MISMATCH_STATUS, 429];
 
 /** Whether `status` is a definite refusal; every other failure is worth retrying later. */
 function isRefusalStatus(status: number | null): boolean {
@@ -26,6 +27,10 @@ export class RequestError extends Error {
 
   get isRefusal(): boolean {
     return isRefusalStatus(this.status);
+  }
+
+  get isProtocolMismatch(): boolean {
+    return this.status === PROTOCOL_MISMATCH_STATUS;
   }
 
   get isUnreachable(): boolean {

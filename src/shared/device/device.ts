@@ -60,6 +60,8 @@ export interface Device
   crashReporter?: CrashReporter;
   /** Stops touch scrolling inside `view` while `isBlocked`. On a phone an active gesture does this itself. */
   blockTouchScroll?(view: View, isBlocked: () => boolean): () => void;
+  /** Loads the server's current build. Absent where the app is installed. */
+  reloadPage?(): void;
   copyText(text: string): Promise<void>;
   /** Reports changes of the network link, not of the server. Returns the unsubscribe function. */
   watchNetwork(listener: (isConnected: boolean) => void): () => void;

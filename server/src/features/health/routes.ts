@@ -1,5 +1,6 @@
 import { createRoute } from '@hono/zod-openapi';
 import { sql } from 'drizzle-orm';
+import { PROTOCOL } from '../../../../domain/protocol';
 import { healthSchema } from '../../../../domain/schemas/health';
 import { createRouter, describeReply } from '../../platform/http/router';
 import { NO_TOKEN } from '../access/routeRules';
@@ -16,6 +17,9 @@ healthRoutes.openapi(
   }),
   async context => {
     await context.var.services.db.execute(sql`select 1`);
-    return context.json({ service: 'circletake' as const }, 200);
+    return context.json(
+      { service: 'circletake' as const, protocol: PROTOCOL },
+      200,
+    );
   },
 );

@@ -14,6 +14,11 @@ export function registerBlob(blob: Blob, name: string): LocalFile {
   return { id, name, sizeBytes: blob.size, mime: blob.type || DEFAULT_MIME };
 }
 
+/** Whether the page holds a picked file, which a reload would lose. */
+export function hasPickedFiles(): boolean {
+  return [...pageBlobs.values()].some(blob => blob instanceof File);
+}
+
 /** Copies `file` into IndexedDB. */
 export async function registerDurableFile(file: File): Promise<LocalFile> {
   const id = DURABLE_PREFIX + createUuid();

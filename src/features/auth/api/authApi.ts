@@ -11,15 +11,17 @@ import {
   type VerifyRequest,
 } from '../../../../domain/schemas/auth';
 import { emptySchema } from '../../../../domain/schemas/common';
-import { healthSchema } from '../../../../domain/schemas/health';
 import { i18n } from '../../../i18n';
 import { ApiClient } from '../../../shared/api/apiClient';
-import { RequestError } from '../../../shared/api/requestError';
+import { RequestError, toRequestError } from '../../../shared/api/requestError';
 
 export async function checkServer(serverUrl: string): Promise<void> {
   try {
-    await new ApiClient(serverUrl).request('GET', '/health', healthSchema);
-  } catch {
+    await new ApiClient(serverUrl).checkProtocol();
+  } catch (error) {
+    if (toRequestError(error).isProtocolMismatch) {
+      throw error;
+    }
     throw new RequestError(
       null,
       'unreachable',

@@ -7,6 +7,7 @@ import { RowGroup } from '../../../shared/ui/RowGroup';
 import { Sheet } from '../../../shared/ui/Sheet';
 import { selectUnsentEditCount } from '../../../sync/selectors';
 import { useSyncState } from '../../../sync/syncContext';
+import { ProtocolBanner } from './ProtocolBanner';
 import { RefusedEditRow } from './RefusedEditRow';
 
 /** The notices under every header: being offline, and edits that the server refused. */
@@ -23,6 +24,7 @@ export function ConnectionBanner(): ReactNode {
 
   return (
     <>
+      <ProtocolBanner />
       {!isOnline && (
         <Banner
           icon="cloud-off-outline"
