@@ -31,8 +31,15 @@ export const completeUploadRequestSchema = z.object({
   checksum: z.string().trim().toLowerCase().max(128),
 });
 
+const uploadResultSchema = z.object({
+  assetId: idSchema,
+  /** Null if the version has been deleted for good since. */
+  versionId: idSchema.nullable(),
+});
+export type UploadResult = z.infer<typeof uploadResultSchema>;
+
 export const uploadOutcomeSchema = z.discriminatedUnion('state', [
-  z.object({ state: z.literal('done'), assetId: idSchema }),
+  uploadResultSchema.extend({ state: z.literal('done') }),
   z.object({ state: z.literal('failed'), error: z.string() }),
 ]);
 export type UploadOutcome = z.infer<typeof uploadOutcomeSchema>;

@@ -6,6 +6,7 @@ import { isSpliceableFormat, type Source } from './source';
 
 // Covers encoder padding and the undecodable frames that open a cut transport stream.
 const LENGTH_TOLERANCE_MS = 1000;
+const SINGLE_TRACK_FORMATS = ['flac', 'ape', 'wv'];
 
 // FFmpeg's own thresholds for a discontinuity.
 const MAX_GAP_MS = 10_000;
@@ -128,9 +129,10 @@ export function measureDurationMs(source: Source, scan: PacketScan): number {
   const durationMs = source.isDurationEstimated
     ? scannedMs
     : (source.durationMs ?? scannedMs);
-  // A shortfall alone proves nothing: another track may be the longer one.
+  // With several tracks a shortfall alone proves nothing: another may be the longer one.
   const isTruncated =
-    scan.hasReadErrors && scannedMs < durationMs - LENGTH_TOLERANCE_MS;
+    (scan.hasReadErrors || SINGLE_TRACK_FORMATS.includes(source.format)) &&
+    scannedMs < durationMs - LENGTH_TOLERANCE_MS;
   if (scan.timesMs.length === 0 || isTruncated) {
     throw new PreviewError(
       'incomplete',

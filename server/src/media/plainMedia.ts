@@ -1,11 +1,14 @@
-import { open } from 'node:fs/promises';
+import {
+  BOX_HEADER_BYTES,
+  listTopLevelBoxes,
+  readFileRanges,
+  type ReadBytes,
+} from './containers';
 import type { Size } from './sizes';
 
 // Recognizes, without FFmpeg, the files that every device plays: H.264/AAC MP4, M4A and MP3.
 
-const BOX_HEADER_BYTES = 8;
 const MAX_MOVIE_BOX_BYTES = 64 * 1024 * 1024;
-const MAX_TOP_LEVEL_BOXES = 16;
 // Profiles above High have more than 8 bits or more than 4:2:0.
 const H264_HIGH_PROFILE = 100;
 
@@ -18,36 +21,12 @@ export interface PlainMedia {
   height: number | null;
 }
 
-async function readMovieBox(path: string): Promise<Buffer | null> {
-  const file = await open(path);
-  try {
-    for (let index = 0, position = 0; index < MAX_TOP_LEVEL_BOXES; index += 1) {
-      const { buffer: header } = await file.read(
-        Buffer.alloc(16),
-        0,
-        16,
-        position,
-      );
-      const shortSize = header.readUInt32BE(0);
-      const size = shortSize === 1 ? header.readUIntBE(10, 6) : shortSize;
-      if (
-        header.toString('latin1', 4, 8) === 'moov' &&
-        size <= MAX_MOVIE_BOX_BYTES
-      ) {
-        const { buffer } = await file.read(
-          Buffer.alloc(size),
-          0,
-          size,
-          position,
-        );
-        return buffer.subarray(BOX_HEADER_BYTES);
-      }
-      position += size;
-    }
-    return null;
-  } finally {
-    await file.close();
-  }
+async function readMovieBox(readBytes: ReadBytes): Promise<Buffer | null> {
+  const boxes = await listTopLevelBoxes(readBytes);
+  const box = boxes.find(({ type }) => type === 'moov');
+  return box && box.size <= MAX_MOVIE_BOX_BYTES
+    ? (await readBytes(box.position, box.size)).subarray(BOX_HEADER_BYTES)
+    : null;
 }
 
 /** The contents of the boxes that the path of `types` leads to. */
@@ -135,7 +114,7 @@ export async function findPlainMedia(
       height: null,
     };
   }
-  const movie = await readMovieBox(path);
+  const movie = await readFileRanges(path, readMovieBox);
   try {
     return movie && describeMovie(movie);
   } catch (error) {

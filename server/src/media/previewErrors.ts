@@ -4,7 +4,7 @@ import { MAX_IMAGE_PIXELS } from '../../../domain/limits';
 export const PREVIEW_ERRORS = {
   unreadable: "This file is damaged, or its format can't be previewed.",
   incomplete:
-    'This file ends early. It may not have finished exporting or copying.',
+    'This file is incomplete. It may not have finished exporting or copying.',
   unsupported: "This format can't be previewed.",
   tooManyPixels: `Images can be previewed up to ${MAX_IMAGE_PIXELS / 1e6} megapixels.`,
   timeout: 'Making a preview of this file took too long.',

@@ -1,5 +1,6 @@
 import { partition, sortBy } from 'es-toolkit';
 import { buildInputArguments } from './ffmpeg';
+import { PreviewError } from './previewErrors';
 import { runTool, type ToolContext } from './runTool';
 import {
   isSpliceableFormat,
@@ -19,6 +20,8 @@ const ESTIMATED_FORMATS = [
   'amr',
   'mpegvideo',
 ];
+// Logged for a file that is shorter than its Xing header declares.
+const TRUNCATED_MP3_WARNING = 'filesize and duration do not match';
 const HDR_TRANSFERS = ['smpte2084', 'arib-std-b67'];
 const ALPHA_FORMAT_PATTERN = /^(yuva|gbrap|ya\d|rgba|bgra|argb|abgr)/;
 const MAX_GUESS_SCORE = 25;
@@ -168,9 +171,12 @@ export async function probeFile(
   context: ToolContext,
   path: string,
 ): Promise<Source> {
-  const { stdout } = await runTool(context, 'ffprobe', [
-    ...['-v', 'error', '-of', 'json', '-show_format', '-show_streams'],
+  const { stdout, stderr } = await runTool(context, 'ffprobe', [
+    ...['-v', 'warning', '-of', 'json', '-show_format', '-show_streams'],
     ...buildInputArguments(path),
   ]);
+  if (stderr.includes(TRUNCATED_MP3_WARNING)) {
+    throw new PreviewError('incomplete', TRUNCATED_MP3_WARNING);
+  }
   return toSource(path, JSON.parse(stdout));
 }

@@ -28,18 +28,21 @@ export function formatQueueHeadline(summary: QueueSummary): string {
       { count: failedCount },
     );
   }
-  return t('bar.done', { count: batchSentCount });
+  return summary.batchNoPreviewCount > 0
+    ? t('bar.noPreview', { count: summary.batchNoPreviewCount })
+    : t('bar.done', { count: batchSentCount });
 }
 
 /** `3 uploading · 2 queued`. Finished uploads are counted once nothing is active. */
 export function formatQueueCounts(summary: QueueSummary): string {
-  const { isPaused, activeCount, missingFileCount } = summary;
+  const { isPaused, activeCount, missingFileCount, noPreviewCount } = summary;
   const counts = [
     ['uploading', isPaused ? 0 : summary.uploadingCount],
     ['queued', isPaused ? 0 : summary.queuedCount],
     ['paused', missingFileCount + (isPaused ? activeCount : 0)],
     ['processing', activeCount > 0 ? 0 : summary.processingCount],
-    ['done', activeCount > 0 ? 0 : summary.doneCount],
+    ['done', activeCount > 0 ? 0 : summary.doneCount - noPreviewCount],
+    ['noPreview', noPreviewCount],
     ['failed', summary.failedCount - missingFileCount],
   ] as const;
   return joinDetails(
@@ -80,11 +83,14 @@ export function formatUploadStatus(
         : t('uploads.state.verifying');
     }
     case 'done':
-      return joinDetails([
-        label,
-        upload.assetId && t('uploads.newVersion'),
-        destination,
-      ]);
+      return (
+        upload.previewError ??
+        joinDetails([
+          label,
+          upload.assetId && t('uploads.newVersion'),
+          destination,
+        ])
+      );
     default:
       return upload.error?.message ?? label;
   }

@@ -93,6 +93,7 @@ export const transfers = {
       processing: '{{count, number}} processing',
       failed: '{{count, number}} failed',
       done: '{{count, number}} done',
+      noPreview: '{{count, number}} without preview',
     },
   },
   bar: {
@@ -106,6 +107,8 @@ export const transfers = {
     failed_other: '{{count, number}} uploads failed',
     interrupted_one: '{{count}} upload needs its file again',
     interrupted_other: '{{count, number}} uploads need their files again',
+    noPreview_one: "{{count}} file couldn't be previewed",
+    noPreview_other: "{{count, number}} files couldn't be previewed",
     done_one: '{{count}} file uploaded',
     done_other: '{{count, number}} files uploaded',
   },

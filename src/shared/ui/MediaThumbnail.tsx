@@ -6,6 +6,7 @@ import { useDevice } from '../device/device';
 import { RADIUS } from '../theme/metrics';
 import { defineStyles } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
+import { PreviewErrorCover } from './PreviewErrorCover';
 
 export const KIND_ICONS = {
   video: 'movie-outline',
@@ -20,6 +21,9 @@ interface Props {
   /** Chooses the icon shown when there is no picture. */
   kind: keyof typeof KIND_ICONS;
   resizeMode?: 'cover' | 'contain';
+  previewError?: string | null;
+  /** How many lines of `previewError` fit. */
+  errorLineCount?: number;
   style: StyleProp<ViewStyle>;
   /** Badges, drawn over the picture. */
   children?: ReactNode;
@@ -29,6 +33,8 @@ export function MediaThumbnail({
   thumbKey,
   kind,
   resizeMode = 'cover',
+  previewError,
+  errorLineCount = 0,
   style,
   children,
 }: Props): ReactNode {
@@ -37,18 +43,23 @@ export function MediaThumbnail({
   const resolveMediaUrl = useMediaUrlResolver();
   return (
     <View style={[styles.frame, style]}>
-      {thumbKey ? (
+      {thumbKey !== null && (
         <CachedImage
           uri={resolveMediaUrl(thumbKey)}
           resizeMode={resizeMode}
           style={StyleSheet.absoluteFill}
         />
+      )}
+      {previewError ? (
+        <PreviewErrorCover reason={previewError} lineCount={errorLineCount} />
       ) : (
-        <Icon
-          name={KIND_ICONS[kind]}
-          size={28}
-          color={kind === 'folder' ? 'tint' : 'inkSoft'}
-        />
+        thumbKey === null && (
+          <Icon
+            name={KIND_ICONS[kind]}
+            size={28}
+            color={kind === 'folder' ? 'tint' : 'inkSoft'}
+          />
+        )
       )}
       {children}
     </View>

@@ -174,7 +174,7 @@ test('repeated and concurrent completions create one asset', async () => {
     ...(await Promise.all([upload.complete(), upload.complete()])),
     await upload.complete(),
   ];
-  const outcome = { state: 'done', assetId: replies[0].body.assetId };
+  const outcome = { ...replies[0].body, state: 'done' };
   expect(replies.map(reply => reply.body)).toEqual([outcome, outcome, outcome]);
   expect(await countAssets()).toBe(1);
 });

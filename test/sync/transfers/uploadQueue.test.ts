@@ -5,7 +5,7 @@ import { afterEach, describe, expect, test } from 'vitest';
 import { MemoryStorage } from '../../../dev/memoryStorage';
 import { CHUNK_BYTES } from '../../../domain/limits';
 import { selectQueueSummary } from '../../../src/features/transfers/queue/queueSummary';
-import { createStill } from '../../support/mediaFixtures';
+import { createSound, createStill } from '../../support/mediaFixtures';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createStudio, seedAsset } from '../../support/studio';
 import { hangUntilAborted } from '../support/memoryFiles';
@@ -121,6 +121,18 @@ describe('sending', () => {
       app.getState().projects[studio.project.id].assets.get(resultAssetId)
         .thumbKey,
     ).not.toBeNull();
+  });
+
+  test('of two versions, only the truncated one is reported as incomplete', async () => {
+    const { studio, app } = await startUploader();
+    const { id: assetId } = await seedAsset(studio);
+    const sound = await readFile(await createSound());
+    await app.enqueueFiles([sound.subarray(0, 4000), SMALL_FILE], { assetId });
+    await waitForState(app.queue.state, () => app.listUploads().every(isDone));
+    expect(app.listUploads().map(upload => upload.previewError)).toEqual([
+      expect.stringContaining('incomplete'),
+      undefined,
+    ]);
   });
 
   test('an upload for an asset becomes its next version', async () => {

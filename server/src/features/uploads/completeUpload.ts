@@ -23,6 +23,7 @@ import {
   createUploadGoneError,
   findOwnUpload,
   getMultipart,
+  getUploadResult,
   listStoredChunks,
 } from './records';
 import { uploads, type UploadRow } from './tables';
@@ -129,8 +130,12 @@ export async function completeUpload(
   if (!upload) {
     throw createUploadGoneError();
   }
+  const describeSuccess = async (assetId: string): Promise<UploadOutcome> => ({
+    state: 'done',
+    ...(await getUploadResult(services.db, assetId, upload.mediaId)),
+  });
   if (upload.state === 'done' && upload.assetId) {
-    return { state: 'done', assetId: upload.assetId };
+    return describeSuccess(upload.assetId);
   }
   if (!(await assembleOriginal(services, upload, checksum))) {
     await discardUpload(services, uploadId);
@@ -148,5 +153,5 @@ export async function completeUpload(
     },
     write => attachOriginal(write, uploadId, newMedia),
   );
-  return { state: 'done', assetId };
+  return describeSuccess(assetId);
 }

@@ -1,8 +1,10 @@
 import { and, eq } from 'drizzle-orm';
+import type { UploadResult } from '../../../../domain/schemas/uploads';
 import type { Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
 import type { Multipart } from '../../platform/storage/storage';
 import type { UserViewer } from '../access/viewer';
+import { versions } from '../assets/tables';
 import { getOriginalKey } from '../media/keys';
 import { uploadChunks, uploads, type UploadRow } from './tables';
 
@@ -50,6 +52,18 @@ export async function getLiveUpload(
     throw createUploadGoneError();
   }
   return upload;
+}
+
+export async function getUploadResult(
+  executor: Executor,
+  assetId: string,
+  mediaId: string,
+): Promise<UploadResult> {
+  const [version] = await executor
+    .select({ id: versions.id })
+    .from(versions)
+    .where(and(eq(versions.assetId, assetId), eq(versions.mediaId, mediaId)));
+  return { assetId, versionId: version?.id ?? null };
 }
 
 export async function listStoredChunks(

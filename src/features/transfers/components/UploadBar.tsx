@@ -14,7 +14,7 @@ import { formatQueueHeadline } from '../formatUploads';
 import { useQueueSummary } from '../hooks/useQueueSummary';
 import type { QueueSummary } from '../queue/queueSummary';
 
-const SUCCESS_DISPLAY_MS = 6000;
+const RESULT_DISPLAY_MS = 6000;
 
 function getIcon(summary: QueueSummary): { name: IconName; color: ColorName } {
   if (summary.activeCount > 0) {
@@ -25,12 +25,15 @@ function getIcon(summary: QueueSummary): { name: IconName; color: ColorName } {
   if (summary.failedCount > summary.missingFileCount) {
     return { name: 'error-outline', color: 'rejected' };
   }
-  return summary.missingFileCount > 0
-    ? { name: 'pause', color: 'needsReview' }
+  if (summary.missingFileCount > 0) {
+    return { name: 'pause', color: 'needsReview' };
+  }
+  return summary.batchNoPreviewCount > 0
+    ? { name: 'error-outline', color: 'needsReview' }
     : { name: 'check-circle', color: 'approved' };
 }
 
-/** True while `isActive`, and for `SUCCESS_DISPLAY_MS` after that. */
+/** True while `isActive`, and for `RESULT_DISPLAY_MS` after that. */
 function useWasRecentlyActive(isActive: boolean): boolean {
   const [wasActive, setWasActive] = useState(isActive);
   if (isActive && !wasActive) {
@@ -38,7 +41,7 @@ function useWasRecentlyActive(isActive: boolean): boolean {
   }
   useEffect(() => {
     if (wasActive && !isActive) {
-      const timer = setTimeout(() => setWasActive(false), SUCCESS_DISPLAY_MS);
+      const timer = setTimeout(() => setWasActive(false), RESULT_DISPLAY_MS);
       return () => clearTimeout(timer);
     }
   }, [isActive, wasActive]);
@@ -70,11 +73,13 @@ function QueueStatus(): ReactNode {
     summary;
   const isActive = summary.activeCount > 0;
   const wasRecentlyActive = useWasRecentlyActive(isActive);
-  if (
-    !isActive &&
-    failedCount === 0 &&
-    !(wasRecentlyActive && batchSentCount > 0)
-  ) {
+  const wasRecentlyProcessing = useWasRecentlyActive(
+    summary.processingCount > 0,
+  );
+  const hasNewResult =
+    (wasRecentlyActive && batchSentCount > 0) ||
+    (wasRecentlyProcessing && summary.batchNoPreviewCount > 0);
+  if (!isActive && failedCount === 0 && !hasNewResult) {
     return null;
   }
 

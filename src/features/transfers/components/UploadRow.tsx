@@ -46,10 +46,10 @@ function selectDestination(
 }
 
 function getStatusColor(upload: Upload): ColorName {
-  if (upload.state !== 'failed') {
-    return 'inkSoft';
+  if (isMissingFile(upload) || upload.previewError) {
+    return 'needsReview';
   }
-  return isMissingFile(upload) ? 'needsReview' : 'rejected';
+  return upload.state === 'failed' ? 'rejected' : 'inkSoft';
 }
 
 export function UploadRow({
@@ -126,7 +126,12 @@ export function UploadRow({
               aria-hidden
             />
           )}
-          {state === 'done' && <Icon name="check-circle" color="approved" />}
+          {state === 'done' &&
+            (upload.previewError ? (
+              <Icon name="error-outline" color="needsReview" />
+            ) : (
+              <Icon name="check-circle" color="approved" />
+            ))}
         </View>
       )}
     </TransferRow>

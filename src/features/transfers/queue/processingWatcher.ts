@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { coalesceByKey } from '../../../../domain/coalesce';
-import type { Asset } from '../../../../domain/schemas/assets';
+import type { Version } from '../../../../domain/schemas/assets';
+import { findVersion } from '../../../../domain/versions';
 import { selectProjectState } from '../../../sync/selectors';
 import type { SyncState } from '../../../sync/state';
 import type { Sync } from '../../../sync/sync';
@@ -9,9 +10,10 @@ import type { UploadStore } from './uploadStore';
 
 function findResult(
   state: SyncState,
-  { projectId, resultAssetId = '' }: Upload,
-): Asset | undefined {
-  return selectProjectState(state, projectId).assets.get(resultAssetId);
+  { projectId, resultAssetId = '', resultVersionId }: Upload,
+): Version | undefined {
+  const asset = selectProjectState(state, projectId).assets.get(resultAssetId);
+  return asset && findVersion(asset, resultVersionId);
 }
 
 /** Higher rungs may take minutes more, but the asset can be reviewed before that. */
@@ -19,7 +21,7 @@ function isAwaitingPreview({
   processing,
   renditions,
   thumbKey,
-}: Asset): boolean {
+}: Version): boolean {
   return processing && (renditions.length === 0 || thumbKey === null);
 }
 
@@ -44,17 +46,23 @@ export class ProcessingWatcher {
 
   finishProcessedUploads(): void {
     const syncState = this.sync.store.getState();
-    const processed = this.listProcessing().filter(upload => {
-      const asset = findResult(syncState, upload);
-      return (
+    const changed = this.store.listUploads().flatMap((upload): Upload[] => {
+      const version = findResult(syncState, upload);
+      const previewError = version?.previewError ?? undefined;
+      const isProcessed =
         this.pulledIds.has(upload.localId) &&
-        !(asset && isAwaitingPreview(asset))
-      );
+        !(version && isAwaitingPreview(version));
+      // A transcode can still fail after the original has become playable.
+      const isOutdated =
+        upload.state === 'done' &&
+        version !== undefined &&
+        upload.previewError !== previewError;
+      return isProcessed || isOutdated
+        ? [{ ...upload, state: 'done', previewError }]
+        : [];
     });
-    processed.forEach(({ localId }) => this.pulledIds.delete(localId));
-    this.store.saveUploads(
-      processed.map(upload => ({ ...upload, state: 'done' })),
-    );
+    changed.forEach(({ localId }) => this.pulledIds.delete(localId));
+    this.store.saveUploads(changed);
   }
 
   private listProcessing(): Upload[] {

@@ -10,7 +10,10 @@ import type { UploadQueueState } from './uploadStore';
 export interface QueueSummary extends Record<`${UploadState}Count`, number> {
   activeCount: number;
   missingFileCount: number;
+  /** The `done` uploads that have a `previewError`. */
+  noPreviewCount: number;
   batchSentCount: number;
+  batchNoPreviewCount: number;
   percent: number;
   secondsLeft: number | null;
   isPaused: boolean;
@@ -39,7 +42,9 @@ function summarizeQueue({
     failedCount: 0,
     cancelledCount: 0,
     missingFileCount: 0,
+    noPreviewCount: 0,
     batchSentCount: 0,
+    batchNoPreviewCount: 0,
   };
   let totalBytes = 0;
   let sentBytes = 0;
@@ -49,6 +54,10 @@ function summarizeQueue({
     counts[`${upload.state}Count`] += 1;
     counts.missingFileCount += Number(isMissingFile(upload));
     counts.batchSentCount += Number(isSentInBatch);
+    if (upload.previewError) {
+      counts.noPreviewCount += 1;
+      counts.batchNoPreviewCount += Number(isSentInBatch);
+    }
     if (isActive(upload) || isSentInBatch) {
       totalBytes += upload.file.sizeBytes;
       sentBytes += upload.bytesSent;

@@ -2,6 +2,7 @@ import { difference, range, sumBy } from 'es-toolkit';
 import { countChunks, getChunkLength } from '../../../../domain/chunks';
 import { CHUNK_BYTES } from '../../../../domain/limits';
 import { emptySchema } from '../../../../domain/schemas/common';
+import type { UploadResult } from '../../../../domain/schemas/uploads';
 import { i18n } from '../../../i18n';
 import { RequestError, toRequestError } from '../../../shared/api/requestError';
 import type {
@@ -84,7 +85,7 @@ async function finishUpload(
   file: LocalFile,
   uploadId: string,
   receivedChunks: number[],
-): Promise<string> {
+): Promise<UploadResult> {
   const { api, files, signal } = context;
   const digests: string[] = [];
   let confirmedBytes = sumBy(receivedChunks, index =>
@@ -122,17 +123,17 @@ async function finishUpload(
   if (outcome.state === 'failed') {
     throw new RequestError(null, FILE_CORRUPTED_CODE, outcome.error);
   }
-  return outcome.assetId;
+  return outcome;
 }
 
 /**
- * Sends the chunks that the server lacks, and returns the asset's id. An abort never interrupts
+ * Sends the chunks that the server lacks. An abort never interrupts
  * the requests that open and complete the upload, so the caller always learns their result.
  */
 export async function sendUpload(
   context: SendContext,
   upload: Upload,
-): Promise<string> {
+): Promise<UploadResult> {
   const { api } = context;
   const { file, folderId, assetId, uploadId: storedId } = upload;
   if (storedId) {

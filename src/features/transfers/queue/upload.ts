@@ -26,6 +26,9 @@ export interface Upload extends UploadRequest {
   uploadId?: string;
   /** The asset that the file has become, or is now a version of. */
   resultAssetId?: string;
+  resultVersionId?: string;
+  /** Why the server, which has the file, could not make its preview. */
+  previewError?: string;
   error?: { code: string; message: string };
 }
 

@@ -222,7 +222,7 @@ export class UploadQueue {
     this.runs.set(localId, run);
     this.store.setChange(localId, { state: 'uploading' });
     try {
-      const resultAssetId = await sendUpload(
+      const result = await sendUpload(
         {
           ...this.dependencies,
           signal: run.signal,
@@ -240,7 +240,8 @@ export class UploadQueue {
       );
       await this.store.saveChange(localId, {
         state: 'processing',
-        resultAssetId,
+        resultAssetId: result.assetId,
+        resultVersionId: result.versionId ?? undefined,
         uploadId: undefined,
       });
       this.dependencies.files.releaseFile(file);

@@ -64,9 +64,11 @@ export function GalleryPoster({
       thumbKey={poster?.key ?? null}
       kind={asset.kind}
       resizeMode={poster?.fit}
+      previewError={asset.previewError}
+      errorLineCount={2}
       style={[styles.frame, poster?.fit === 'contain' && styles.letterboxed]}
     >
-      {poster && asset.durationMs !== null && (
+      {poster && asset.durationMs !== null && !asset.previewError && (
         <View style={[styles.play, { width: playSize, height: playSize }]}>
           <Icon
             name="play-arrow"

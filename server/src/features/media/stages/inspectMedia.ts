@@ -2,6 +2,7 @@ import { detectFfmpeg } from '../../../media/ffmpeg';
 import { selectDecoder } from '../../../media/fileType';
 import { findPlainMedia } from '../../../media/plainMedia';
 import { PREVIEW_ERRORS } from '../../../media/previewErrors';
+import { assertCompleteFile } from '../../../media/truncation';
 import { getKeyMime, getOriginalAlias } from '../keys';
 import type { MediaChange } from '../publishMedia';
 import { prepareImage } from './prepareImage';
@@ -46,7 +47,11 @@ async function deferProbe({
 export async function inspectMedia(
   context: StageContext,
 ): Promise<MediaChange> {
-  switch (selectDecoder(context.row.mime)) {
+  const decoder = selectDecoder(context.row.mime);
+  if (decoder) {
+    await assertCompleteFile(context.inputPath, context.row.sizeBytes);
+  }
+  switch (decoder) {
     case 'sharp':
       return prepareImage(context, context.inputPath);
     case 'ffmpeg':

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { Asset } from '../../../../../domain/schemas/assets';
-import { SPACE } from '../../../../shared/theme/metrics';
 import { MediaThumbnail } from '../../../../shared/ui/MediaThumbnail';
 import { SkeletonBlock } from '../../../../shared/ui/Skeleton';
-import { Text } from '../../../../shared/ui/Text';
 import { useTileSettings } from '../../tileContext';
 import { chooseThumbnail, type TileMetrics } from '../../tileMetrics';
 import { AssetBadges } from './AssetBadges';
@@ -12,8 +10,8 @@ import { AssetBadges } from './AssetBadges';
 const MIN_WIDTH_FOR_BADGES = 80;
 /** In a lower picture the "Processing" badge would cover the kind's icon. */
 const MIN_HEIGHT_FOR_PROCESSING_ICON = 80;
-const KIND_ICON_HEIGHT = 32;
-const REASON_LINE_HEIGHT = 14;
+const ERROR_ICON_HEIGHT = 26;
+const ERROR_LINE_HEIGHT = 15;
 
 /** When false, a list row shows the badges beside the name. */
 export function hasRoomForBadges({ variant, thumbSize }: TileMetrics): boolean {
@@ -54,21 +52,16 @@ export function AssetPicture({
       thumbKey={thumbnail?.key ?? null}
       kind={asset?.kind ?? 'file'}
       resizeMode={view.thumbScaling === 'fill' ? 'cover' : 'contain'}
+      previewError={asset?.previewError}
+      errorLineCount={
+        variant === 'grid'
+          ? Math.floor(
+              (thumbSize.height - ERROR_ICON_HEIGHT) / ERROR_LINE_HEIGHT,
+            )
+          : 0
+      }
       style={[styles.picture, thumbSize]}
     >
-      {variant === 'grid' && !thumbnail && asset?.previewError && (
-        <Text
-          size={11}
-          color="inkSoft"
-          centered
-          numberOfLines={Math.floor(
-            (thumbSize.height - KIND_ICON_HEIGHT) / REASON_LINE_HEIGHT,
-          )}
-          style={styles.reason}
-        >
-          {asset.previewError}
-        </Text>
-      )}
       {badges}
     </MediaThumbnail>
   );
@@ -76,5 +69,4 @@ export function AssetPicture({
 
 const styles = StyleSheet.create({
   picture: { pointerEvents: 'none' },
-  reason: { paddingHorizontal: SPACE.xs },
 });

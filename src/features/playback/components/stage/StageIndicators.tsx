@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { SPACE } from '../../../../shared/theme/metrics';
 import type { Playback } from '../../hooks/usePlayback';
 import { selectIsZoomed } from '../../hooks/useZoom';
+import { isPlayable } from '../../mediaKinds';
 import type { StageGeometry } from '../../zoomGeometry';
 import { StageLabel } from './StageLabel';
 import { ZoomMap } from './ZoomMap';
@@ -19,7 +20,7 @@ interface Props {
   topInset: number;
 }
 
-/** The top of the stage: the zoom readout and map, or the scrubbing hint. */
+/** The top of the stage: the zoom readout and map, the scrubbing hint, or why a transcode failed. */
 export function StageIndicators({
   playback: { zoom, controller, version },
   geometry,
@@ -30,13 +31,15 @@ export function StageIndicators({
   const scrubLevelName = useStore(controller.store, ({ scrubLevel }) =>
     scrubLevel === null ? undefined : SCRUB_LEVEL_NAMES[scrubLevel],
   );
+  // Without a rendition, the page itself gives the reason.
+  const previewError = isPlayable(version) ? version?.previewError : null;
+  const label = scrubLevelName
+    ? t(`scrubLevels.${scrubLevelName}`)
+    : !isZoomed && previewError;
   return (
     <View style={[styles.area, { top: topInset }]}>
-      {scrubLevelName ? (
-        <StageLabel
-          text={t(`scrubLevels.${scrubLevelName}`)}
-          style={styles.scrubHint}
-        />
+      {label ? (
+        <StageLabel text={label} style={styles.label} />
       ) : (
         isZoomed && <ZoomReadout zoom={zoom} />
       )}
@@ -54,5 +57,5 @@ const styles = StyleSheet.create({
     height: INDICATOR_AREA_HEIGHT,
     pointerEvents: 'box-none',
   },
-  scrubHint: { top: SPACE.sm, left: 12 },
+  label: { top: SPACE.sm, left: 12, maxWidth: '80%' },
 });
