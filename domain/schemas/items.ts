@@ -43,9 +43,22 @@ export const placeItemsRequestSchema = itemsRequestSchema.extend({
 });
 export type PlaceItemsRequest = z.infer<typeof placeItemsRequestSchema>;
 
+/** The live shares that a deletion takes assets off, or that a restore returns them to. */
+const shareImpactSchema = z
+  .object({
+    shares: z.array(z.object({ id: idSchema, title: z.string() })),
+    /** Each asset counts once, however many of `shares` show it. */
+    assetCount: z.int(),
+  })
+  .meta({ id: 'ShareImpact' });
+export type ShareImpact = z.infer<typeof shareImpactSchema>;
+
+export const versionResultSchema = z.object({ shareImpact: shareImpactSchema });
+
 export const deleteResultSchema = bulkResultSchema.extend({
   /** Restoring these undoes exactly this request. */
   deletionIds: z.array(idSchema),
+  shareImpact: shareImpactSchema,
 });
 export type DeleteResult = z.infer<typeof deleteResultSchema>;
 
@@ -53,11 +66,28 @@ export const restoreRequestSchema = z.object({
   deletionIds: createBatchSchema(idSchema),
 });
 
-/** An entry of the Trash: one item, with everything that was deleted inside it. */
+/** A restored item that could not return as it was. Null stands for no change. */
+const adjustmentSchema = z.object({
+  deletionId: idSchema,
+  name: z.string(),
+  newName: z.string().nullable(),
+  newParentName: z.string().nullable(),
+});
+export type Adjustment = z.infer<typeof adjustmentSchema>;
+
+export const restoreResultSchema = bulkResultSchema.extend({
+  adjustments: z.array(adjustmentSchema),
+  shareImpact: shareImpactSchema,
+});
+export type RestoreResult = z.infer<typeof restoreResultSchema>;
+
+/** An entry of the Trash: a version, or an item with everything that was deleted inside it. */
 const deletionSchema = z
   .object({
     id: idSchema,
     name: z.string(),
+    /** Set if only this version of the asset `name` was removed. */
+    version: z.object({ number: z.int(), commentCount: z.int() }).nullable(),
     kind: createTolerantEnum([...MEDIA_KINDS, 'folder'], 'file'),
     thumbKey: z.string().nullable(),
     /** The name of the folder that held the item. */

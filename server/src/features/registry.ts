@@ -37,7 +37,7 @@ import { trashJobs } from './trash/jobs';
 import { trashRoutes } from './trash/routes';
 import { uploadJobs } from './uploads/jobs';
 import { uploadRoutes } from './uploads/routes';
-import { versionRoutes } from './versions/routes';
+import { versionRoutes } from './trash/versionRoutes';
 import { workspaceRoutes } from './workspaces/routes';
 
 export const ROUTERS: Router[] = [

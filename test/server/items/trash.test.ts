@@ -100,6 +100,25 @@ test('an item whose folder is deleted returns to the nearest live ancestor', asy
   expect(await listLivePaths(studio)).toEqual(['A/', 'A/C/', 'A/Clip.mp4']);
 });
 
+test('a restore reports a new name and a new folder', async () => {
+  const { deletionIds } = await client.delete([asset]);
+  await client.delete([folder]);
+  await seedAsset(studio);
+  expect((await client.restore(deletionIds)).adjustments).toEqual([
+    {
+      deletionId: deletionIds[0],
+      name: 'Clip.mp4',
+      newName: 'Clip (2).mp4',
+      newParentName: 'Alpine spot',
+    },
+  ]);
+});
+
+test('a restore to the same name and folder reports no adjustment', async () => {
+  const { deletionIds } = await client.delete([asset]);
+  expect((await client.restore(deletionIds)).adjustments).toEqual([]);
+});
+
 test('an item restored together with its folder returns into it', async () => {
   const first = await client.delete([asset]);
   const second = await client.delete([folder]);
@@ -123,6 +142,7 @@ test('the Trash lists one entry per deleted item, in pages, newest first', async
     {
       name: 'Later.mp4',
       kind: 'video',
+      version: null,
       parentName: 'Alpine spot',
       deletedByName: 'Jo Ortiz',
     },

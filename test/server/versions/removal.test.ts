@@ -1,6 +1,8 @@
-import { beforeEach, expect, test } from 'vitest';
-import { purgeVersions } from '../../../server/src/features/trash/purgeVersions';
+import { readFileSync } from 'node:fs';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { purgeTrash } from '../../../server/src/features/trash/purgeTrash';
 import { postComment } from '../../support/comments';
+import { createItemClient, listErrorCodes } from '../../support/itemSteps';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import { seedAsset, seedVisitor } from '../../support/studio';
 import { seedVersion } from '../../support/versions';
@@ -34,7 +36,7 @@ const readChanges = (query = {}, actor = studio.admin) =>
 
 async function purgeAfterDays(dayCount) {
   server.clock.offsetMs = dayCount * DAY_MS;
-  await purgeVersions(server.services);
+  await purgeTrash(server.services);
   server.clock.offsetMs = 0;
 }
 
@@ -147,5 +149,82 @@ test("a device that missed a purged version's removal reloads", async () => {
   expect(await readChanges({ cursor })).toMatchObject({
     reset: true,
     comments: [],
+  });
+});
+
+describe('in the Trash, a removed version', () => {
+  let client;
+  let entry;
+
+  beforeEach(async () => {
+    client = createItemClient(studio);
+    await postComment(studio.admin, second);
+    await removeVersion(second);
+    [entry] = (await client.listTrash()).items;
+  });
+
+  test('is listed with its number and its comments', () => {
+    expect(entry).toMatchObject({
+      name: first.name,
+      version: { number: 2, commentCount: 1 },
+      deletedByName: 'Jo Ortiz',
+    });
+  });
+
+  test('is listed once after a repeated removal', async () => {
+    await removeVersion(second);
+    expect((await client.listTrash()).items).toEqual([entry]);
+  });
+
+  test('is restored with its comments', async () => {
+    await client.restore([entry.id]);
+    expect(await readChanges()).toMatchObject({
+      assets: [{ versionNumber: 2 }],
+      comments: [{ versionId: second.versionId }],
+    });
+  });
+
+  test('is no longer listed after Undo', async () => {
+    await restoreVersion(second);
+    expect((await client.listTrash()).items).toEqual([]);
+  });
+
+  test('can be restored by its uploader', async () => {
+    const memberClient = createItemClient(studio, studio.member);
+    expect(listErrorCodes(await memberClient.restore([entry.id]))).toEqual([
+      null,
+    ]);
+  });
+
+  test('is refused while its asset is deleted', async () => {
+    await client.delete([first]);
+    expect(listErrorCodes(await client.restore([entry.id]))).toEqual([
+      'asset_deleted',
+    ]);
+  });
+
+  test('is restored together with its deleted asset', async () => {
+    const { deletionIds } = await client.delete([first]);
+    await client.restore([entry.id, ...deletionIds]);
+    expect((await getAsset()).versionNumber).toBe(2);
+  });
+
+  test('gets an entry, in time order, if release 1.0.0 removed it', async () => {
+    const { deletionIds } = await client.delete([first]);
+    await server.db.execute(
+      "delete from deletions where item_type = 'version'",
+    );
+    await server.db.execute(
+      readFileSync('server/migrations/0002_trashed_versions.sql', 'utf8'),
+    );
+    expect((await client.listTrash()).items).toMatchObject([
+      { id: deletionIds[0] },
+      { version: entry.version, purgeAt: entry.purgeAt },
+    ]);
+  });
+
+  test('stays when its asset is deleted and restored', async () => {
+    await client.restore((await client.delete([first])).deletionIds);
+    expect((await client.listTrash()).items).toEqual([entry]);
   });
 });

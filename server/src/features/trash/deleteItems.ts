@@ -15,6 +15,7 @@ import { countFolderLevels, loadItems, type Item } from '../items/loadItems';
 import { refuseRoot, reviewItems, type ItemRule } from '../items/reviewItems';
 import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import { stampDiscussions } from '../writing/stampDiscussions';
+import { measureShareImpact } from './shareImpact';
 
 type DeletedItem = Item & { deletionId: string };
 
@@ -95,7 +96,9 @@ async function applyDelete(
   await markDeleted(write, assets.folderId, folderTargets);
   await markDeleted(write, folders.id, folderTargets);
   await stampDiscussions(write);
-  return { results, deletionIds: items.map(item => item.deletionId) };
+  const deletionIds = items.map(item => item.deletionId);
+  const shareImpact = await measureShareImpact(write, deletionIds);
+  return { results, deletionIds, shareImpact };
 }
 
 export function deleteItems(

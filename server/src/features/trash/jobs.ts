@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { defineJob, type JobDefinition } from '../../platform/jobs';
-import { purgeVersions } from './purgeVersions';
 import { purgeTrash } from './purgeTrash';
 
 export const trashJobs: JobDefinition[] = [
@@ -10,12 +9,5 @@ export const trashJobs: JobDefinition[] = [
     schedule: '37 * * * *',
     payloadSchema: z.unknown(),
     run: purgeTrash,
-  }),
-  defineJob({
-    name: 'purge_versions',
-    pool: 'general',
-    schedule: '39 * * * *',
-    payloadSchema: z.unknown(),
-    run: purgeVersions,
   }),
 ];

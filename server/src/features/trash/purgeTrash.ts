@@ -8,6 +8,7 @@ import {
   writeProject,
   type ProjectWrite,
 } from '../writing/writeProject';
+import { purgeVersions } from './purgeVersions';
 import { TRASH_RETENTION_MS } from './records';
 import { deletions } from './tables';
 
@@ -18,7 +19,7 @@ const BATCH_SIZE = 1000;
 async function purgeBatch(write: ProjectWrite, cutoff: Date): Promise<number> {
   const { tx, projectId } = write;
   const expired = await tx
-    .select({ id: deletions.id, revision: deletions.revision })
+    .select()
     .from(deletions)
     .where(
       and(eq(deletions.projectId, projectId), lt(deletions.createdAt, cutoff)),
@@ -26,6 +27,12 @@ async function purgeBatch(write: ProjectWrite, cutoff: Date): Promise<number> {
     .orderBy(deletions.sequence)
     .limit(BATCH_SIZE);
   const deletionIds = expired.map(deletion => deletion.id);
+  await purgeVersions(
+    write,
+    expired
+      .filter(deletion => deletion.itemType === 'version')
+      .map(deletion => deletion.itemId),
+  );
   for (const table of [assets, folders]) {
     await tx
       .delete(table)
@@ -34,7 +41,10 @@ async function purgeBatch(write: ProjectWrite, cutoff: Date): Promise<number> {
       );
   }
   await tx.delete(deletions).where(matchAnyId(deletions.id, deletionIds));
-  await invalidateCursorsBefore(write, expired.at(-1)?.revision ?? 0);
+  await invalidateCursorsBefore(
+    write,
+    Math.max(0, ...expired.map(deletion => deletion.revision)),
+  );
   return expired.length;
 }
 

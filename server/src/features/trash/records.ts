@@ -1,5 +1,6 @@
-import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lt, not, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { pick } from 'es-toolkit';
 import { canDeleteItem, isTeamRole } from '../../../../domain/permissions';
 import type {
   Deletion,
@@ -7,6 +8,7 @@ import type {
   TrashQuery,
 } from '../../../../domain/schemas/items';
 import type { MediaKind } from '../../../../domain/schemas/media';
+import { canRemoveVersion } from '../../../../domain/versions';
 import type { Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import {
@@ -15,7 +17,8 @@ import {
   type ProjectAccess,
 } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
-import { assets, versions } from '../assets/tables';
+import { assets, versions, type AssetRow } from '../assets/tables';
+import { comments } from '../comments/tables';
 import { folders, type FolderRow } from '../folders/tables';
 import { media } from '../media/tables';
 import { users } from '../users/tables';
@@ -28,12 +31,16 @@ export interface TrashRow {
   name: string;
   /** The folder that held the item. It may have been deleted since. */
   parent: Pick<FolderRow, 'id' | 'name' | 'path'>;
+  /** The deleted asset, or the asset of a removed version. */
+  asset: Pick<AssetRow, 'id' | 'uploaderId' | 'deletionId'> | null;
+  version: Deletion['version'];
   kind: MediaKind | null;
   thumbKey: string | null;
   deletedByName: string | null;
 }
 
 const parents = alias(folders, 'parents');
+const removedVersions = alias(versions, 'removed_versions');
 
 /** Newest first. */
 export function listTrashRows(
@@ -42,23 +49,46 @@ export function listTrashRows(
   condition: SQL | undefined,
   limit: number,
 ): Promise<TrashRow[]> {
+  const commentCount = executor.$count(
+    comments,
+    and(eq(comments.versionId, removedVersions.id), not(comments.deleted)),
+  );
   return executor
     .select({
       deletion: deletions,
       name: sql<string>`coalesce(${assets.name}, ${folders.name})`,
       parent: { id: parents.id, name: parents.name, path: parents.path },
+      asset: {
+        id: assets.id,
+        uploaderId: assets.uploaderId,
+        deletionId: assets.deletionId,
+      },
+      version: { number: removedVersions.number, commentCount },
       kind: media.kind,
       thumbKey: media.thumbKey,
       deletedByName: users.displayName,
     })
     .from(deletions)
-    .leftJoin(assets, eq(assets.id, deletions.itemId))
+    .leftJoin(removedVersions, eq(removedVersions.id, deletions.itemId))
+    .leftJoin(
+      assets,
+      eq(
+        assets.id,
+        sql`coalesce(${removedVersions.assetId}, ${deletions.itemId})`,
+      ),
+    )
     .leftJoin(folders, eq(folders.id, deletions.itemId))
     .innerJoin(
       parents,
       eq(parents.id, sql`coalesce(${assets.folderId}, ${folders.parentId})`),
     )
-    .leftJoin(versions, eq(versions.id, assets.versionId))
+    .leftJoin(
+      versions,
+      eq(
+        versions.id,
+        sql`coalesce(${removedVersions.id}, ${assets.versionId})`,
+      ),
+    )
     .leftJoin(media, eq(media.id, versions.mediaId))
     .leftJoin(users, eq(users.id, deletions.deletedBy))
     .where(and(eq(deletions.projectId, projectId), condition))
@@ -67,26 +97,26 @@ export function listTrashRows(
 }
 
 export function canRestore(
-  { permissions, viewer }: ProjectAccess,
-  deletion: DeletionRow,
+  { permissions, viewer: { userId } }: ProjectAccess,
+  { deletion: { ownerId }, asset, version }: TrashRow,
 ): boolean {
-  return canDeleteItem(permissions, deletion.ownerId === viewer.userId);
+  return version && asset
+    ? canRemoveVersion({ userId, permissions }, asset.uploaderId, ownerId)
+    : canDeleteItem(permissions, ownerId === userId);
 }
 
-function toDeletionRecord(
-  access: ProjectAccess,
-  { deletion, parent, kind, ...row }: TrashRow,
-): Deletion {
+function toDeletionRecord(access: ProjectAccess, row: TrashRow): Deletion {
+  const { deletion, parent, kind } = row;
   const purgeAtMs = deletion.createdAt.getTime() + TRASH_RETENTION_MS;
   return {
-    ...row,
+    ...pick(row, ['name', 'version', 'thumbKey', 'deletedByName']),
     id: deletion.id,
     kind: kind ?? 'folder',
     parentName: parent.name,
     descendantCount: deletion.descendantCount,
     deletedAt: deletion.createdAt.toISOString(),
     purgeAt: new Date(purgeAtMs).toISOString(),
-    canRestore: canRestore(access, deletion),
+    canRestore: canRestore(access, row),
   };
 }
 

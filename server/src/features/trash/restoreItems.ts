@@ -1,18 +1,20 @@
-import { and, eq, ne, not } from 'drizzle-orm';
-import { groupBy, uniq } from 'es-toolkit';
-import { MAX_FOLDER_DEPTH } from '../../../../domain/limits';
-import { assignAvailableNames } from '../../../../domain/names';
-import type { BulkResult, ErrorBody } from '../../../../domain/schemas/common';
+import { and, eq, ne } from 'drizzle-orm';
+import { partition, uniq } from 'es-toolkit';
+import type { ErrorBody } from '../../../../domain/schemas/common';
+import type { RestoreResult } from '../../../../domain/schemas/items';
 import { matchAnyId } from '../../platform/database';
 import type { Services } from '../../platform/services';
+import type { ProjectAccess } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
-import { assets } from '../assets/tables';
-import { listChildNameKeys } from '../folders/siblingNames';
+import { assets, versions } from '../assets/tables';
 import { folders } from '../folders/tables';
-import { placeItems, type Placement } from '../items/placeItems';
-import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
-import { canRestore, listTrashRows, type TrashRow } from './records';
+import { placeItems } from '../items/placeItems';
+import { refreshNewestVersions } from '../versions/refreshNewestVersions';
 import { stampDiscussions } from '../writing/stampDiscussions';
+import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
+import { listAdjustments, planPlacements } from './planPlacements';
+import { canRestore, listTrashRows, type TrashRow } from './records';
+import { measureShareImpact } from './shareImpact';
 import { deletions } from './tables';
 
 const NOT_IN_TRASH: ErrorBody = {
@@ -22,6 +24,10 @@ const NOT_IN_TRASH: ErrorBody = {
 const NOT_OWNER: ErrorBody = {
   code: 'forbidden',
   message: 'Only admins and the uploader can restore this.',
+};
+const ASSET_DELETED: ErrorBody = {
+  code: 'asset_deleted',
+  message: "This version's file was deleted too. Restore the file first.",
 };
 
 /** Restores what was inside the deleted folders, but not yet the deleted items themselves. */
@@ -46,65 +52,64 @@ async function restoreDescendants(
   }
 }
 
-/** Each item returns to its nearest live ancestor that has room for its depth, under a free name. */
-async function planPlacements(
-  { tx, access }: AuthorizedWrite,
+async function restoreVersions(
+  write: AuthorizedWrite,
   rows: TrashRow[],
-): Promise<Placement[]> {
-  const listAncestorIds = ({ parent }: TrashRow): string[] => [
-    ...parent.path,
-    parent.id,
-  ];
-  const liveAncestors = await tx
-    .select({ id: folders.id })
-    .from(folders)
-    .where(
-      and(
-        matchAnyId(folders.id, uniq(rows.flatMap(listAncestorIds))),
-        not(folders.deleted),
-      ),
-    );
-  // A folder that this same request restores counts as live.
-  const liveIds = new Set([
-    ...liveAncestors.map(folder => folder.id),
-    ...rows.map(row => row.deletion.itemId),
-  ]);
+): Promise<void> {
+  const versionIds = rows.map(row => row.deletion.itemId);
+  await write.tx
+    .update(versions)
+    .set({ deletedAt: null })
+    .where(matchAnyId(versions.id, versionIds));
+  await refreshNewestVersions(
+    write,
+    rows.flatMap(row => row.asset?.id ?? []),
+  );
+}
 
-  const placements = rows.map(row => {
-    const { itemType, itemId, folderLevelCount } = row.deletion;
-    const parentId = listAncestorIds(row).findLast(
-      (id, depth) =>
-        liveIds.has(id) && depth + folderLevelCount <= MAX_FOLDER_DEPTH,
-    );
-    return {
-      type: itemType,
-      id: itemId,
-      name: row.name,
-      parentId: parentId ?? access.project.rootFolderId,
-    };
-  });
+/** Takes `rows` out of the Trash. It does not check access. */
+export async function restoreRows(
+  write: AuthorizedWrite,
+  rows: TrashRow[],
+): Promise<Omit<RestoreResult, 'results'>> {
+  const deletionIds = rows.map(row => row.deletion.id);
+  const [itemRows, versionRows] = partition(rows, row => row.version === null);
+  const shareImpact = await measureShareImpact(write, deletionIds);
 
-  const placementsByParentId = groupBy(placements, ({ parentId }) => parentId);
-  const siblings = await listChildNameKeys(
-    tx,
-    Object.keys(placementsByParentId),
+  await restoreDescendants(write, deletionIds);
+  const placements = await planPlacements(write, itemRows);
+  await placeItems(write, placements);
+  await restoreVersions(write, versionRows);
+  await stampDiscussions(write);
+  await write.tx.delete(deletions).where(matchAnyId(deletions.id, deletionIds));
+
+  const adjustments = await listAdjustments(write, itemRows, placements);
+  return { adjustments, shareImpact };
+}
+
+/** The reason to refuse each of `rows`, or null, by deletion id. */
+function reviewRows(
+  access: ProjectAccess,
+  rows: TrashRow[],
+): Map<string, ErrorBody | null> {
+  const permittedIds = new Set(
+    rows.filter(row => canRestore(access, row)).map(row => row.deletion.id),
   );
-  const siblingsByParentId = groupBy(
-    siblings,
-    ({ parentId }) => parentId ?? '',
-  );
-  return Object.entries(placementsByParentId).flatMap(([parentId, group]) =>
-    assignAvailableNames(
-      group,
-      siblingsByParentId[parentId]?.map(sibling => sibling.nameKey) ?? [],
-    ),
-  );
+  const findRefusal = ({ deletion, asset }: TrashRow): ErrorBody | null => {
+    if (!permittedIds.has(deletion.id)) {
+      return NOT_OWNER;
+    }
+    return asset?.deletionId && !permittedIds.has(asset.deletionId)
+      ? ASSET_DELETED
+      : null;
+  };
+  return new Map(rows.map(row => [row.deletion.id, findRefusal(row)]));
 }
 
 async function applyRestore(
   write: AuthorizedWrite,
   deletionIds: string[],
-): Promise<BulkResult> {
+): Promise<RestoreResult> {
   const { tx, projectId, access } = write;
   const rows = await listTrashRows(
     tx,
@@ -112,25 +117,13 @@ async function applyRestore(
     matchAnyId(deletions.id, deletionIds),
     deletionIds.length,
   );
-  const acceptedRows = rows.filter(row => canRestore(access, row.deletion));
-  const acceptedIds = acceptedRows.map(row => row.deletion.id);
-
-  await restoreDescendants(write, acceptedIds);
-  await placeItems(write, await planPlacements(write, acceptedRows));
-  await stampDiscussions(write);
-  await tx.delete(deletions).where(matchAnyId(deletions.id, acceptedIds));
-
-  const deletionsById = new Map(
-    rows.map(({ deletion }) => [deletion.id, deletion]),
-  );
+  const refusalsById = reviewRows(access, rows);
+  const acceptedRows = rows.filter(row => !refusalsById.get(row.deletion.id));
   const results = deletionIds.map(id => {
-    const deletion = deletionsById.get(id);
-    if (!deletion) {
-      return { id, error: NOT_IN_TRASH };
-    }
-    return { id, error: canRestore(access, deletion) ? null : NOT_OWNER };
+    const refusal = refusalsById.get(id);
+    return { id, error: refusal === undefined ? NOT_IN_TRASH : refusal };
   });
-  return { results };
+  return { results, ...(await restoreRows(write, acceptedRows)) };
 }
 
 export function restoreItems(
@@ -138,7 +131,7 @@ export function restoreItems(
   viewer: UserViewer,
   projectId: string,
   deletionIds: string[],
-): Promise<BulkResult> {
+): Promise<RestoreResult> {
   return writeProjectAs(
     services,
     viewer,

@@ -1,12 +1,10 @@
 import { createRoute } from '@hono/zod-openapi';
-import {
-  bulkResultSchema,
-  idParamsSchema,
-} from '../../../../domain/schemas/common';
+import { idParamsSchema } from '../../../../domain/schemas/common';
 import {
   deleteResultSchema,
   itemsRequestSchema,
   restoreRequestSchema,
+  restoreResultSchema,
   trashPageSchema,
   trashQuerySchema,
 } from '../../../../domain/schemas/items';
@@ -66,7 +64,7 @@ trashRoutes.openapi(
       params: idParamsSchema,
       body: describeBody(restoreRequestSchema),
     },
-    responses: describeReply(bulkResultSchema),
+    responses: describeReply(restoreResultSchema),
   }),
   async context => {
     const { services, viewer } = context.var;

@@ -14,7 +14,10 @@ import {
 import { createProjectIdColumn } from '../projects/tables';
 import { users } from '../users/tables';
 
-/** One deleted item. Its row and those that were live inside it carry this id as `deletionId`. */
+/**
+ * An entry of the Trash. An asset or folder, and the rows that were live inside it, carry this id
+ * as `deletionId`. A version has its `deletedAt` set.
+ */
 export const deletions = pgTable(
   'deletions',
   {
@@ -22,7 +25,7 @@ export const deletions = pgTable(
     /** Orders the Trash. */
     sequence: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
     projectId: createProjectIdColumn(),
-    itemType: text({ enum: ['asset', 'folder'] }).notNull(),
+    itemType: text({ enum: ['asset', 'folder', 'version'] }).notNull(),
     itemId: uuid().notNull(),
     descendantCount: integer().notNull(),
     folderLevelCount: integer().notNull(),

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq, max } from 'drizzle-orm';
 import { versions } from '../assets/tables';
 import type { ProjectWrite } from '../writing/writeProject';
-import { setNewestVersion } from './setNewestVersion';
+import { refreshNewestVersions } from './refreshNewestVersions';
 
 interface NewVersion {
   assetId: string;
@@ -25,6 +25,6 @@ export async function insertVersion(
   await tx
     .insert(versions)
     .values({ ...version, id: versionId, number, createdAt: now });
-  await setNewestVersion(write, version.assetId, versionId);
+  await refreshNewestVersions(write, [version.assetId]);
   return number;
 }

@@ -98,7 +98,7 @@ export async function requestDeletion(
   api: ApiClient,
   projectId: string,
   refs: readonly ItemRef[],
-): Promise<DeleteResult> {
+): Promise<Omit<DeleteResult, 'shareImpact'>> {
   let deletionIds: string[] = [];
   const results = await sendInBatches(toRefs(refs), async items => {
     const reply = await api.request(

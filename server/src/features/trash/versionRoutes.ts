@@ -1,8 +1,9 @@
 import { createRoute } from '@hono/zod-openapi';
-import { emptySchema, idParamsSchema } from '../../../../domain/schemas/common';
+import { idParamsSchema } from '../../../../domain/schemas/common';
+import { versionResultSchema } from '../../../../domain/schemas/items';
 import { createRouter, describeReply } from '../../platform/http/router';
 import { USERS_ONLY } from '../access/routeRules';
-import { setVersionRemoved } from './service';
+import { removeVersion, restoreVersion } from './versionRemoval';
 
 export const versionRoutes = createRouter();
 
@@ -11,15 +12,15 @@ versionRoutes.openapi(
     ...USERS_ONLY,
     method: 'delete',
     path: '/versions/{id}',
-    summary: 'Remove one version of an asset',
+    summary: 'Move one version of an asset to the Trash',
     request: { params: idParamsSchema },
-    responses: describeReply(emptySchema),
+    responses: describeReply(versionResultSchema),
   }),
   async context => {
     const { services, viewer } = context.var;
     const { id } = context.req.valid('param');
-    await setVersionRemoved(services, viewer, id, true);
-    return context.json({}, 200);
+    const shareImpact = await removeVersion(services, viewer, id);
+    return context.json({ shareImpact }, 200);
   },
 );
 
@@ -30,12 +31,12 @@ versionRoutes.openapi(
     path: '/versions/{id}/restore',
     summary: 'Restore a removed version',
     request: { params: idParamsSchema },
-    responses: describeReply(emptySchema),
+    responses: describeReply(versionResultSchema),
   }),
   async context => {
     const { services, viewer } = context.var;
     const { id } = context.req.valid('param');
-    await setVersionRemoved(services, viewer, id, false);
-    return context.json({}, 200);
+    const shareImpact = await restoreVersion(services, viewer, id);
+    return context.json({ shareImpact }, 200);
   },
 );
