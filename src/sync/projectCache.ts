@@ -12,7 +12,9 @@ import type {
 import { FIRST_FORMAT_VERSION } from '../shared/device/storedFormat';
 import { getProjectScope } from './dependencies';
 import {
+  createEmptyProject,
   EMPTY_PROJECT,
+  mapTables,
   type ProjectProgress,
   type ProjectRecords,
   type ProjectState,
@@ -110,19 +112,14 @@ function migrateEntry(entry: LogEntry, formatVersion: number): LogEntry {
 }
 
 function replayLog(entries: LogEntry[]): ProjectRecords {
-  const records = {
-    folders: new Map(),
-    assets: new Map(),
-    comments: new Map(),
-    decisions: new Map(),
-  };
-  for (const entry of entries) {
-    for (const type of RECORD_TYPES) {
-      entry[type]?.forEach(item => records[type].set(item.id, item));
+  return mapTables(createEmptyProject(), (table, type) => {
+    const items = new Map<string, { id: string }>();
+    for (const entry of entries) {
+      entry[type]?.forEach(item => items.set(item.id, item));
+      entry.removed?.forEach(row => row.type === type && items.delete(row.id));
     }
-    entry.removed?.forEach(({ type, id }) => records[type].delete(id));
-  }
-  return records;
+    return table.withChanges([...items.values()]);
+  });
 }
 
 /**

@@ -5,6 +5,7 @@ import type { Folder } from '../../domain/schemas/folders';
 import type { RequestError } from '../shared/api/requestError';
 import type { CommentView } from './commentEdits';
 import type { DecisionView } from './fieldEdits';
+import type { RecordTable } from './recordTable';
 import {
   selectAssetComments,
   selectAssetDecisions,
@@ -14,7 +15,6 @@ import {
   selectFolders,
   selectProjectState,
 } from './selectors';
-import type { RecordMap } from './state';
 import { useSync, useSyncState } from './syncContext';
 
 export interface ProjectLoad {
@@ -48,7 +48,7 @@ export function useProjectLoad(projectId: string): ProjectLoad {
   );
 }
 
-export function useFolders(projectId: string): RecordMap<Folder> {
+export function useFolders(projectId: string): RecordTable<Folder> {
   return useSyncState(state => selectFolders(state, projectId));
 }
 

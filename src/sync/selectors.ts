@@ -1,5 +1,5 @@
+import { compact, uniq } from 'es-toolkit';
 import { shallow } from 'zustand/shallow';
-import { groupToMap } from '../../domain/groupToMap';
 import type { Asset } from '../../domain/schemas/assets';
 import type { Folder } from '../../domain/schemas/folders';
 import type { CommentEdit, CommentView } from './commentEdits';
@@ -10,8 +10,11 @@ import {
   type DecisionView,
   type FieldEdit,
 } from './fieldEdits';
+import type { RecordTable } from './recordTable';
 import {
   EMPTY_PROJECT,
+  listEditAssetIds,
+  type Edit,
   type ProjectState,
   type QueuedEdit,
   type RecordMap,
@@ -20,68 +23,83 @@ import {
 
 // Every selector returns the same object until its inputs change, as zustand's hooks require.
 
-const NO_ITEMS: never[] = [];
+/** Runs `overlay` on `affectedItems` alone, and applies the difference to `table`. */
+function overlayItems<Item extends { id: string }>(
+  table: RecordTable<Item>,
+  affectedItems: Item[],
+  overlay: (items: RecordMap<Item>) => RecordMap<Item>,
+): RecordTable<Item> {
+  const before = new Map(affectedItems.map(item => [item.id, item]));
+  const after = overlay(before);
+  return table.withChanges(
+    [...after.values()].filter(item => item !== before.get(item.id)),
+    [...before.keys()].filter(id => !after.has(id)),
+  );
+}
 
-function memoizeOverlay<Item, View extends Item, Edit>(
-  overlay: (records: RecordMap<Item>, edits: Edit[]) => RecordMap<View>,
-): (records: RecordMap<Item>, edits: Edit[]) => RecordMap<Item | View> {
+interface OverlayDefinition<Item extends { id: string }, Content extends Edit> {
+  getTable(project: ProjectState): RecordTable<Item>;
+  filterEdits(edits: QueuedEdit[]): QueuedEdit<Content>[];
+  /** The records that an edit of the asset can affect. */
+  listAssetItems(table: RecordTable<Item>, assetId: string): Item[];
+  overlay(
+    items: RecordMap<Item>,
+    edits: QueuedEdit<Content>[],
+  ): RecordMap<Item>;
+}
+
+/** A selector of a project's table with the queued edits applied. */
+function createOverlaySelector<
+  Item extends { id: string },
+  Content extends Edit,
+>({
+  getTable,
+  filterEdits,
+  listAssetItems,
+  overlay,
+}: OverlayDefinition<Item, Content>): (
+  state: SyncState,
+  projectId: string,
+) => RecordTable<Item> {
   const cache = new WeakMap<
-    RecordMap<Item>,
-    { edits: Edit[]; result: RecordMap<View> }
-  >();
-  return (records, edits) => {
-    if (edits.length === 0) {
-      return records;
+    RecordTable<Item>,
+    {
+      queue: QueuedEdit[];
+      edits: QueuedEdit<Content>[];
+      result: RecordTable<Item>;
     }
-    const cached = cache.get(records);
-    const entry =
+  >();
+  return (state, projectId) => {
+    const { queue } = state;
+    const project = selectProjectState(state, projectId);
+    const table = getTable(project);
+    if (!project.cursor) {
+      return table;
+    }
+    const cached = cache.get(table);
+    if (cached?.queue === queue) {
+      return cached.result;
+    }
+    const edits = filterEdits(
+      queue.filter(edit => edit.projectId === projectId),
+    );
+    const result =
       cached && shallow(cached.edits, edits)
-        ? cached
-        : { edits, result: overlay(records, edits) };
-    cache.set(records, entry);
-    return entry.result;
+        ? cached.result
+        : overlayItems(
+            table,
+            uniq(edits.flatMap(listEditAssetIds)).flatMap(assetId =>
+              listAssetItems(table, assetId),
+            ),
+            items => overlay(items, edits),
+          );
+    cache.set(table, { queue, edits, result });
+    return result;
   };
 }
 
-function memoizeIndex<Item>(
-  getKey: (item: Item) => string | null,
-): (records: RecordMap<Item>, key: string) => Item[] {
-  const cache = new WeakMap<RecordMap<Item>, Map<string | null, Item[]>>();
-  return (records, key) => {
-    const index = cache.get(records) ?? groupToMap(records.values(), getKey);
-    cache.set(records, index);
-    return index.get(key) ?? NO_ITEMS;
-  };
-}
-
-const getOverlaidAssets = memoizeOverlay(overlayAssets);
-const getOverlaidDecisions = memoizeOverlay(overlayDecisions);
-const getOverlaidComments = memoizeOverlay(overlayComments);
-const listByParent = memoizeIndex<Folder>(folder => folder.parentId);
-const listByFolder = memoizeIndex<Asset>(asset => asset.folderId);
-const listCommentsByAsset = memoizeIndex<CommentView>(
-  comment => comment.assetId,
-);
-const listDecisionsByAsset = memoizeIndex<DecisionView>(
-  decision => decision.assetId,
-);
-
-function listFieldEdits(
-  { queue }: SyncState,
-  projectId: string,
-): QueuedEdit<FieldEdit>[] {
-  return queue
-    .filter(edit => edit.projectId === projectId)
-    .filter(edit => edit.type === 'fields');
-}
-
-function listCommentEdits(
-  { queue }: SyncState,
-  projectId: string,
-): QueuedEdit<CommentEdit>[] {
-  return queue
-    .filter(edit => edit.projectId === projectId)
-    .filter(edit => edit.type !== 'fields');
+function filterFieldEdits(edits: QueuedEdit[]): QueuedEdit<FieldEdit>[] {
+  return edits.filter(edit => edit.type === 'fields');
 }
 
 export function selectProjectState(
@@ -94,46 +112,37 @@ export function selectProjectState(
 export function selectFolders(
   state: SyncState,
   projectId: string,
-): RecordMap<Folder> {
+): RecordTable<Folder> {
   return selectProjectState(state, projectId).folders;
 }
 
-export function selectAssets(
-  state: SyncState,
-  projectId: string,
-): RecordMap<Asset> {
-  const { assets, cursor } = selectProjectState(state, projectId);
-  return cursor
-    ? getOverlaidAssets(assets, listFieldEdits(state, projectId))
-    : assets;
-}
+export const selectAssets = createOverlaySelector<Asset, FieldEdit>({
+  getTable: project => project.assets,
+  filterEdits: filterFieldEdits,
+  listAssetItems: (assets, assetId) => compact([assets.get(assetId)]),
+  overlay: overlayAssets,
+});
 
-export function selectComments(
-  state: SyncState,
-  projectId: string,
-): RecordMap<CommentView> {
-  const { comments, cursor } = selectProjectState(state, projectId);
-  return cursor
-    ? getOverlaidComments(comments, listCommentEdits(state, projectId))
-    : comments;
-}
+export const selectComments = createOverlaySelector<CommentView, CommentEdit>({
+  getTable: project => project.comments,
+  filterEdits: edits => edits.filter(edit => edit.type !== 'fields'),
+  listAssetItems: (comments, assetId) => comments.listByParent(assetId),
+  overlay: overlayComments,
+});
 
-function selectDecisions(
-  state: SyncState,
-  projectId: string,
-): RecordMap<DecisionView> {
-  const { decisions, cursor } = selectProjectState(state, projectId);
-  return cursor
-    ? getOverlaidDecisions(decisions, listFieldEdits(state, projectId))
-    : decisions;
-}
+const selectDecisions = createOverlaySelector<DecisionView, FieldEdit>({
+  getTable: project => project.decisions,
+  filterEdits: filterFieldEdits,
+  listAssetItems: (decisions, assetId) => decisions.listByParent(assetId),
+  overlay: overlayDecisions,
+});
 
 export function selectChildFolders(
   state: SyncState,
   projectId: string,
   folderId: string,
 ): Folder[] {
-  return listByParent(selectFolders(state, projectId), folderId);
+  return selectFolders(state, projectId).listByParent(folderId);
 }
 
 export function selectFolderAssets(
@@ -141,7 +150,7 @@ export function selectFolderAssets(
   projectId: string,
   folderId: string,
 ): Asset[] {
-  return listByFolder(selectAssets(state, projectId), folderId);
+  return selectAssets(state, projectId).listByParent(folderId);
 }
 
 export function selectAssetComments(
@@ -149,7 +158,7 @@ export function selectAssetComments(
   projectId: string,
   assetId: string,
 ): CommentView[] {
-  return listCommentsByAsset(selectComments(state, projectId), assetId);
+  return selectComments(state, projectId).listByParent(assetId);
 }
 
 /** Like `selectAssetComments`, without queued edits. */
@@ -158,10 +167,7 @@ export function selectPostedComments(
   projectId: string,
   assetId: string,
 ): CommentView[] {
-  return listCommentsByAsset(
-    selectProjectState(state, projectId).comments,
-    assetId,
-  );
+  return selectProjectState(state, projectId).comments.listByParent(assetId);
 }
 
 export function selectAssetDecisions(
@@ -169,7 +175,7 @@ export function selectAssetDecisions(
   projectId: string,
   assetId: string,
 ): DecisionView[] {
-  return listDecisionsByAsset(selectDecisions(state, projectId), assetId);
+  return selectDecisions(state, projectId).listByParent(assetId);
 }
 
 /** The unresolved threads on the asset's newest version. */

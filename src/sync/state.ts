@@ -1,19 +1,32 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Asset, Author, Decision } from '../../domain/schemas/assets';
-import type { Comment } from '../../domain/schemas/comments';
-import type { Folder } from '../../domain/schemas/folders';
-import type { Overview } from '../../domain/schemas/sync';
+import type { Author } from '../../domain/schemas/assets';
+import {
+  RECORD_TYPES,
+  type ChangePage,
+  type Overview,
+  type RecordType,
+} from '../../domain/schemas/sync';
 import type { RequestError } from '../shared/api/requestError';
 import type { CommentEdit } from './commentEdits';
 import type { FieldEdit } from './fieldEdits';
+import { RecordTable } from './recordTable';
 
 export type RecordMap<Item> = ReadonlyMap<string, Item>;
 
-export interface ProjectRecords {
-  folders: RecordMap<Folder>;
-  assets: RecordMap<Asset>;
-  comments: RecordMap<Comment>;
-  decisions: RecordMap<Decision>;
+export type ProjectRecords = {
+  [Type in RecordType]: RecordTable<ChangePage[Type][number]>;
+};
+
+export type AnyTable = RecordTable<{ id: string }>;
+
+/** `update` must add only records of the type that it is given. */
+export function mapTables(
+  records: ProjectRecords,
+  update: (table: AnyTable, type: RecordType) => AnyTable,
+): ProjectRecords {
+  return Object.fromEntries(
+    RECORD_TYPES.map(type => [type, update(records[type], type)]),
+  ) as ProjectRecords;
 }
 
 export interface ProjectProgress {
@@ -29,13 +42,13 @@ export interface ProjectState extends ProjectRecords, ProjectProgress {
   error: RequestError | null;
 }
 
-/** Selectors cache by map identity, so two loaded projects must never share a map. */
+/** Selectors cache by table identity, so two loaded projects must never share a table. */
 export function createEmptyProject(): ProjectState {
   return {
-    folders: new Map(),
-    assets: new Map(),
-    comments: new Map(),
-    decisions: new Map(),
+    folders: new RecordTable('parentId'),
+    assets: new RecordTable('folderId'),
+    comments: new RecordTable('assetId'),
+    decisions: new RecordTable('assetId'),
     cursor: null,
     revision: 0,
     isComplete: false,

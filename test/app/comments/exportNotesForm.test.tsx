@@ -15,7 +15,7 @@ test('Export notes does not count a pending comment, and says so', async () => {
       project: {
         ...createEmptyProject(),
         cursor: '1',
-        comments: new Map([[POSTED_NOTE.id, POSTED_NOTE]]),
+        comments: createEmptyProject().comments.withChanges([POSTED_NOTE]),
       },
     },
     queue: [
