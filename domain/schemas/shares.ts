@@ -21,10 +21,10 @@ import { createTolerantEnum } from './tolerance';
 
 const MAX_TITLE_LENGTH = 120;
 const MAX_DESCRIPTION_LENGTH = 2000;
-const MAX_INVITEES = 200;
 const MIN_PASSCODE_LENGTH = 4;
 const MAX_PASSCODE_LENGTH = 100;
 
+export const MAX_INVITEES = 200;
 export const SHARE_PAGE_SIZE = 200;
 
 export const SHARE_THEMES = ['light', 'dark'] as const;
@@ -118,12 +118,21 @@ export const createShareRequestSchema = z.strictObject({
 });
 export type CreateShareRequest = z.infer<typeof createShareRequestSchema>;
 
+const assetIdListSchema = z.array(idSchema).max(MAX_SHARE_ASSETS).optional();
+
+/** `assetIds` and `invitees` replace their list. The other lists keep what someone else changed meanwhile. */
 export const updateShareRequestSchema = z.strictObject({
   ...optionalSettingsShape,
-  /** Also removes those that are in the Trash, which `assetIds` leaves in the share. */
-  removedAssetIds: z.array(idSchema).max(MAX_SHARE_ASSETS).optional(),
+  /** Appended. This also shows a hidden asset again. */
+  addedAssetIds: assetIdListSchema,
+  /** Also removes hidden assets, which `assetIds` leaves in the share. */
+  removedAssetIds: assetIdListSchema,
+  /** Adds and removes nothing. Assets that are left out follow these. */
+  assetOrder: assetIdListSchema,
   /** The ids of the assets to move to their newest version. */
-  updateToLatest: z.array(idSchema).max(MAX_SHARE_ASSETS).optional(),
+  updateToLatest: assetIdListSchema,
+  addedInvitees: optionalSettingsShape.invitees,
+  removedInvitees: optionalSettingsShape.invitees,
 });
 export type UpdateShareRequest = z.infer<typeof updateShareRequestSchema>;
 
@@ -131,7 +140,7 @@ export const shareSchema = shareSettingsSchema
   .extend({
     id: idSchema,
     projectId: idSchema,
-    /** Omits deleted assets, so it may be empty. */
+    /** Omits hidden assets, so it may be empty. */
     assetIds: z.array(idSchema),
     expiresAt: timestampSchema.nullable(),
     token: z.string(),
@@ -177,6 +186,13 @@ const sharedAssetSchema = z.object({
 });
 export type SharedAsset = z.infer<typeof sharedAssetSchema>;
 
+/** An asset that the share holds and its visitors do not see. */
+const hiddenAssetSchema = sharedAssetSchema.omit({ verdict: true }).extend({
+  /** A `restored` asset has left the Trash, and shows once it is added again. */
+  reason: createTolerantEnum(['trashed', 'restored'], 'trashed'),
+});
+export type HiddenAsset = z.infer<typeof hiddenAssetSchema>;
+
 /** Someone who opened a share, or an invitee who has yet to. */
 const recipientSchema = authorSchema.extend({
   /** Invitees only. */
@@ -192,6 +208,7 @@ export type ShareRecipient = z.infer<typeof recipientSchema>;
 export const shareDetailsSchema = z.object({
   ...shareSchema.shape,
   assets: z.array(sharedAssetSchema),
+  hiddenAssets: z.array(hiddenAssetSchema),
   recipients: z.array(recipientSchema),
 });
 export type ShareDetails = z.infer<typeof shareDetailsSchema>;

@@ -1,4 +1,11 @@
-import { isEqual, pick, pickBy } from 'es-toolkit';
+import {
+  difference,
+  intersection,
+  isEqual,
+  pick,
+  pickBy,
+  union,
+} from 'es-toolkit';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import { emailListSchema } from '../../../domain/emailList';
@@ -6,6 +13,7 @@ import {
   DEFAULT_SHARE_SETTINGS,
   NO_INVITEES_MESSAGE,
   passcodeSchema,
+  shareSchema,
   shareSettingsSchema,
   type Share,
   type ShareSettings,
@@ -20,6 +28,7 @@ export interface ShareFormValues extends Omit<ShareSettings, 'invitees'> {
   requiresPasscode: boolean;
   passcode: string;
   updateToLatest: string[];
+  removedHiddenIds: string[];
 }
 
 export interface ShareDraft {
@@ -27,6 +36,8 @@ export interface ShareDraft {
   /** Undefined keeps the current passcode, and null means none. */
   passcode: string | null | undefined;
   updateToLatest: string[];
+  /** The hidden assets to remove from the share. */
+  removedHiddenIds: string[];
 }
 
 export type ShareFormControl = Control<ShareFormValues, unknown, ShareDraft>;
@@ -38,6 +49,7 @@ const activeFieldsSchema = shareSettingsSchema.extend({
     .optional(),
   passcode: passcodeSchema.nullish(),
   updateToLatest: z.array(z.string()),
+  removedHiddenIds: z.array(z.string()),
 });
 
 /** Fields that the form hides are not validated. */
@@ -50,19 +62,33 @@ export function createShareFormSchema(
     const keepsPasscode = share?.hasPasscode && values.passcode === '';
     const passcode = keepsPasscode ? undefined : values.passcode;
     return {
-      ...pick(values, [...SETTING_NAMES, 'updateToLatest']),
+      ...pick(values, [...SETTING_NAMES, 'updateToLatest', 'removedHiddenIds']),
       invitees: values.visibility === 'invite' ? values.invitees : undefined,
       passcode: values.requiresPasscode ? passcode : null,
     };
   };
+  // A share whose assets are all hidden can be saved without adding one.
+  const assetIds =
+    share?.assetIds.length === 0
+      ? shareSchema.shape.assetIds
+      : shareSettingsSchema.shape.assetIds;
   return z
     .transform(selectActiveFields)
-    .pipe(activeFieldsSchema)
-    .transform(({ invitees, passcode, updateToLatest, ...settings }) => ({
-      settings: { ...settings, invitees: invitees ?? share?.invitees ?? [] },
-      passcode,
-      updateToLatest,
-    }));
+    .pipe(activeFieldsSchema.extend({ assetIds }))
+    .transform(
+      ({
+        invitees,
+        passcode,
+        updateToLatest,
+        removedHiddenIds,
+        ...settings
+      }) => ({
+        settings: { ...settings, invitees: invitees ?? share?.invitees ?? [] },
+        passcode,
+        updateToLatest,
+        removedHiddenIds,
+      }),
+    );
 }
 
 export function buildFormValues(
@@ -78,17 +104,31 @@ export function buildFormValues(
     requiresPasscode: share?.hasPasscode ?? false,
     passcode: '',
     updateToLatest: [],
+    removedHiddenIds: [],
   };
 }
 
-/** Holds only what differs from `share`, so that it keeps a teammate's edit of other fields. */
+/** Holds only what differs from `share`, which the form started from, so that a teammate's edit stays. */
 export function buildShareUpdate(
   share: Share,
-  { settings, passcode, updateToLatest }: ShareDraft,
+  { settings, passcode, updateToLatest, removedHiddenIds }: ShareDraft,
 ): UpdateShareRequest {
-  return {
-    ...pickBy(settings, (value, name) => !isEqual(value, share[name])),
-    passcode: passcode === null && !share.hasPasscode ? undefined : passcode,
+  const { assetIds, invitees, ...otherSettings } = settings;
+  const defaultOrder = union(intersection(share.assetIds, assetIds), assetIds);
+  const listChanges = {
+    addedAssetIds: difference(assetIds, share.assetIds),
+    removedAssetIds: difference(
+      [...share.assetIds, ...removedHiddenIds],
+      assetIds,
+    ),
+    assetOrder: isEqual(assetIds, defaultOrder) ? [] : assetIds,
     updateToLatest,
+    addedInvitees: difference(invitees, share.invitees),
+    removedInvitees: difference(share.invitees, invitees),
+  };
+  return {
+    ...pickBy(otherSettings, (value, name) => value !== share[name]),
+    ...pickBy(listChanges, list => list.length > 0),
+    passcode: passcode === null && !share.hasPasscode ? undefined : passcode,
   };
 }

@@ -4,7 +4,7 @@ import { shareAssets } from '../shares/tables';
 type IdOperand = Column | string;
 
 /** The one definition of what a share covers, as rows of (share_id, asset_id, version_id). */
-const SHARE_COVERAGE = sql`(select share_id, asset_id, version_id from ${shareAssets}) as coverage`;
+const SHARE_COVERAGE = sql`(select share_id, asset_id, version_id from ${shareAssets} where not hidden) as coverage`;
 
 /** Whether the share shows the version. It ignores deletion and the share's state. */
 export function matchCoveredVersion(

@@ -12,7 +12,7 @@ import {
   listRecipients,
   type CurrentDecision,
 } from './recipients';
-import { listSharedAssets } from './sharedAssets';
+import { listHiddenAssets, listSharedAssets } from './sharedAssets';
 import { getShareRow } from './shareRows';
 import { shareVisits, type ShareRow } from './tables';
 
@@ -86,6 +86,9 @@ export async function readShareDetails(
       ...omit(asset, ['shareId', 'mediaId']),
       verdict: resolveVerdict(decisionsByAsset[asset.id] ?? []),
     })),
+    hiddenAssets: (await listHiddenAssets(db, shareId)).map(asset =>
+      omit(asset, ['shareId', 'mediaId']),
+    ),
     recipients: await listRecipients(db, row, decisions),
   };
 }

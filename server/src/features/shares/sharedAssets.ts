@@ -1,7 +1,13 @@
-import { and, eq, isNull, not, sql } from 'drizzle-orm';
-import type { SharedAsset } from '../../../../domain/schemas/shares';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
+import { intersection, union } from 'es-toolkit';
+import { MAX_SHARE_ASSETS } from '../../../../domain/limits';
+import type {
+  HiddenAsset,
+  SharedAsset,
+  UpdateShareRequest,
+} from '../../../../domain/schemas/shares';
 import { matchAnyId, type Executor } from '../../platform/database';
-import { HttpError } from '../../platform/http/errors';
+import { assertCountLimit, HttpError } from '../../platform/http/errors';
 import { assets, versions } from '../assets/tables';
 import { media } from '../media/tables';
 import type { ProjectWrite } from '../writing/writeProject';
@@ -12,10 +18,14 @@ interface SharedAssetRow extends Omit<SharedAsset, 'verdict'> {
   mediaId: string;
 }
 
-/** The shared versions that are not deleted, in display order. */
-export function listSharedAssets(
+const IS_TRASHED = sql`(${assets.deleted} or ${versions.deletedAt} is not null)`;
+const IS_RESTORED = and(not(IS_TRASHED), eq(shareAssets.hidden, true));
+const IS_VISIBLE = and(not(IS_TRASHED), eq(shareAssets.hidden, false));
+
+function listAssetRows(
   executor: Executor,
   shareIds: string[],
+  condition: SQL | undefined,
 ): Promise<SharedAssetRow[]> {
   return executor
     .select({
@@ -33,17 +43,31 @@ export function listSharedAssets(
     .innerJoin(assets, eq(assets.id, shareAssets.assetId))
     .innerJoin(versions, eq(versions.id, shareAssets.versionId))
     .innerJoin(media, eq(media.id, versions.mediaId))
-    .where(
-      and(
-        matchAnyId(shareAssets.shareId, shareIds),
-        not(assets.deleted),
-        isNull(versions.deletedAt),
-      ),
-    )
+    .where(and(matchAnyId(shareAssets.shareId, shareIds), condition))
     .orderBy(shareAssets.position, shareAssets.assetId);
 }
 
-export async function removeSharedAssets(
+/** The versions that visitors see, in display order. */
+export function listSharedAssets(
+  executor: Executor,
+  shareIds: string[],
+): Promise<SharedAssetRow[]> {
+  return listAssetRows(executor, shareIds, IS_VISIBLE);
+}
+
+export async function listHiddenAssets(
+  executor: Executor,
+  shareId: string,
+): Promise<(SharedAssetRow & HiddenAsset)[]> {
+  const restoredRows = await listAssetRows(executor, [shareId], IS_RESTORED);
+  const trashedRows = await listAssetRows(executor, [shareId], IS_TRASHED);
+  return [
+    ...restoredRows.map(row => ({ ...row, reason: 'restored' as const })),
+    ...trashedRows.map(row => ({ ...row, reason: 'trashed' as const })),
+  ];
+}
+
+async function removeSharedAssets(
   tx: Executor,
   shareId: string,
   assetIds: string[],
@@ -75,8 +99,12 @@ export async function replaceSharedAssets(
       ),
     );
   const sharedVersions = await listSharedAssets(tx, [shareId]);
+  const restoredVersions = await listAssetRows(tx, [shareId], IS_RESTORED);
   const versionIds = new Map(
-    [...newestVersions, ...sharedVersions].map(row => [row.id, row.versionId]),
+    [...newestVersions, ...restoredVersions, ...sharedVersions].map(row => [
+      row.id,
+      row.versionId,
+    ]),
   );
   const rows = assetIds.map((assetId, position) => {
     const versionId = versionIds.get(assetId);
@@ -89,12 +117,15 @@ export async function replaceSharedAssets(
     }
     return { shareId, assetId, versionId, position };
   });
-  // An asset in the Trash keeps its row, so that restoring it returns it to the share.
-  await removeSharedAssets(tx, shareId, [...versionIds.keys()]);
+  // A hidden asset keeps its row, so that Undo returns it to the share.
+  await removeSharedAssets(tx, shareId, [
+    ...assetIds,
+    ...sharedVersions.map(row => row.id),
+  ]);
   await tx.insert(shareAssets).values(rows);
 }
 
-export async function updateSharedVersions(
+async function updateSharedVersions(
   { tx }: ProjectWrite,
   shareId: string,
   assetIds: string[],
@@ -110,4 +141,28 @@ export async function updateSharedVersions(
         matchAnyId(assets.id, assetIds),
       ),
     );
+}
+
+export async function applyAssetChanges(
+  write: ProjectWrite,
+  shareId: string,
+  {
+    assetIds,
+    addedAssetIds = [],
+    removedAssetIds = [],
+    assetOrder = [],
+    updateToLatest = [],
+  }: UpdateShareRequest,
+): Promise<void> {
+  await removeSharedAssets(write.tx, shareId, removedAssetIds);
+  if (assetIds || addedAssetIds.length > 0 || assetOrder.length > 0) {
+    const keptIds =
+      assetIds ??
+      (await listSharedAssets(write.tx, [shareId])).map(asset => asset.id);
+    const nextIds = union(keptIds, addedAssetIds);
+    assertCountLimit(nextIds.length, MAX_SHARE_ASSETS, 'A share', 'assets');
+    const orderedIds = union(intersection(assetOrder, nextIds), nextIds);
+    await replaceSharedAssets(write, shareId, orderedIds);
+  }
+  await updateSharedVersions(write, shareId, updateToLatest);
 }

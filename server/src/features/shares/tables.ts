@@ -60,6 +60,8 @@ export const shareAssets = pgTable(
       .references(() => shares.id, { onDelete: 'cascade' }),
     ...createVersionReferenceColumns(),
     position: integer().notNull(),
+    /** Keeps an asset that returns from the Trash from the visitors, until it is added again. */
+    hidden: boolean().notNull().default(false),
   },
   table => [
     primaryKey({ columns: [table.shareId, table.assetId] }),

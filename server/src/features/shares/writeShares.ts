@@ -1,16 +1,19 @@
 import { randomBytes } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
 import { and, eq } from 'drizzle-orm';
-import { difference } from 'es-toolkit';
+import { difference, pick, union } from 'es-toolkit';
 import {
   DEFAULT_SHARE_SETTINGS,
+  MAX_INVITEES,
   NO_INVITEES_MESSAGE,
+  shareSettingsSchema,
   type CreateShareRequest,
   type Share,
   type UpdateShareRequest,
 } from '../../../../domain/schemas/shares';
 import { getOnlyRow } from '../../platform/database';
 import {
+  assertCountLimit,
   createDuplicateIdError,
   createInvalidInputError,
   HttpError,
@@ -24,15 +27,16 @@ import { writeProjectAs, type ProjectWrite } from '../writing/writeProject';
 import { announceShareChange } from './announceShareChange';
 import { sendShareMailJob } from './jobs';
 import { buildShareRecord } from './records';
-import {
-  removeSharedAssets,
-  replaceSharedAssets,
-  updateSharedVersions,
-} from './sharedAssets';
+import { applyAssetChanges, replaceSharedAssets } from './sharedAssets';
 import { getShareRow } from './shareRows';
 import { shares, type ShareRow } from './tables';
 
 const TOKEN_BYTES = 16;
+
+/** The settings that are stored as they are sent. */
+const PLAIN_SETTING_NAMES = shareSettingsSchema
+  .keyof()
+  .exclude(['assetIds', 'invitees', 'expiresAt']).options;
 
 const INVITE_REQUESTS_PER_USER: RateLimit = {
   name: 'share-invite-user',
@@ -131,21 +135,28 @@ async function insertShare(
   });
 }
 
+function applyInviteeChanges(
+  currentInvitees: string[],
+  {
+    invitees = currentInvitees,
+    addedInvitees = [],
+    removedInvitees = [],
+  }: UpdateShareRequest,
+): string[] {
+  const result = union(difference(invitees, removedInvitees), addedInvitees);
+  assertCountLimit(result.length, MAX_INVITEES, 'A share', 'invitees');
+  return result;
+}
+
 export async function updateShare(
   services: Services,
   viewer: UserViewer,
   shareId: string,
-  {
-    assetIds,
-    removedAssetIds,
-    updateToLatest,
-    passcode,
-    expiresAt,
-    ...settings
-  }: UpdateShareRequest,
+  request: UpdateShareRequest,
 ): Promise<Share> {
+  const { passcode, expiresAt } = request;
   const { projectId } = await getShareRow(services.db, shareId);
-  if (settings.invitees?.length) {
+  if (request.invitees?.length || request.addedInvitees?.length) {
     await consumeAttempt(services.db, INVITE_REQUESTS_PER_USER, viewer.userId);
   }
   const passcodeHash = passcode && (await hash(passcode));
@@ -158,23 +169,17 @@ export async function updateShare(
         "A revoked share can't be changed.",
       );
     }
-    if (removedAssetIds) {
-      await removeSharedAssets(write.tx, shareId, removedAssetIds);
-    }
-    if (assetIds) {
-      await replaceSharedAssets(write, shareId, assetIds);
-    }
-    if (updateToLatest) {
-      await updateSharedVersions(write, shareId, updateToLatest);
-    }
-    const addedEmails = difference(settings.invitees ?? [], previous.invitees);
+    await applyAssetChanges(write, shareId, request);
+    const invitees = applyInviteeChanges(previous.invitees, request);
+    const addedEmails = difference(invitees, previous.invitees);
     await enqueueInvitations(write, viewer, shareId, addedEmails);
     await announceToAddresses(
       write.tx,
-      difference(previous.invitees, settings.invitees ?? previous.invitees),
+      difference(previous.invitees, invitees),
     );
     return updateShareRow(write, shareId, {
-      ...settings,
+      ...pick(request, PLAIN_SETTING_NAMES),
+      invitees,
       passcodeHash,
       expiresAt: parseExpiry(expiresAt),
       gateVersion: previous.gateVersion + (passcodeHash ? 1 : 0),

@@ -12,6 +12,7 @@ import { placeItems } from '../items/placeItems';
 import { refreshNewestVersions } from '../versions/refreshNewestVersions';
 import { stampDiscussions } from '../writing/stampDiscussions';
 import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
+import { hideTrashedShareAssets } from './hideTrashedShareAssets';
 import { listAdjustments, planPlacements } from './planPlacements';
 import { canRestore, listTrashRows, type TrashRow } from './records';
 import { measureShareImpact } from './shareImpact';
@@ -74,6 +75,7 @@ export async function restoreRows(
 ): Promise<Omit<RestoreResult, 'results'>> {
   const deletionIds = rows.map(row => row.deletion.id);
   const [itemRows, versionRows] = partition(rows, row => row.version === null);
+  await hideTrashedShareAssets(write);
   const shareImpact = await measureShareImpact(write, deletionIds);
 
   await restoreDescendants(write, deletionIds);

@@ -1,0 +1,1 @@
+ALTER TABLE "share_assets" ADD COLUMN "hidden" boolean DEFAULT false NOT NULL;
