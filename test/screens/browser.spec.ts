@@ -19,12 +19,7 @@ import {
   uploadMedia,
 } from '../support/seedFolder';
 import { createStudio, type Studio } from '../support/studio';
-import {
-  captureScreen,
-  captureSheet,
-  LANDSCAPE,
-  NARROW,
-} from './support/captureScreen';
+import { captureScreen, captureSheet } from './support/captureScreen';
 
 const NAMES = [
   'A004_C012_0108XK ridge sunrise, second unit, graded v12.mov',
@@ -198,8 +193,5 @@ test('browser: sheets, groups and multi-select', async ({
   ]);
   await captureScreen(page, 'browser-fields-list');
   await changeView(page, 'Grid', 'Fit');
-  await captureScreen(page, 'browser-fields-grid', {
-    narrow: NARROW,
-    landscape: LANDSCAPE,
-  });
+  await captureScreen(page, 'browser-fields-grid');
 });

@@ -15,13 +15,10 @@ import {
   captureOpenSheet,
   captureScreen,
   captureSheet,
-  LANDSCAPE,
-  NARROW,
 } from './support/captureScreen';
 import { holdSecondChangesPage } from './support/holdSecondChangesPage';
 import { openWithStandIn } from './support/standInSteps';
 
-const EXTRA_VIEWPORTS = { narrow: NARROW, landscape: LANDSCAPE };
 const CIRCLE = range(26).map(step => [
   0.46 + 0.14 * Math.cos(step / 3.8),
   0.4 + (0.2 + step / 900) * Math.sin(step / 3.8),
@@ -134,12 +131,12 @@ test('comments on a video', async ({ studio, openApp }) => {
   await view.tracePicture(...CIRCLE);
   await page.getByRole('radio', { name: 'Arrow' }).tap();
   await view.tracePicture([0.78, 0.2], [0.63, 0.33]);
-  await captureScreen(page, 'comments-canvas', EXTRA_VIEWPORTS);
+  await captureScreen(page, 'comments-canvas');
   await captureSheet(page, 'Cancel', 'comments-discard');
   await view.getButton('Save').tap();
   await view.getButton('Add an end time').tap();
   await view.attachFiles([await createTextFile('Title timing notes.txt')]);
-  await captureScreen(page, 'comments-composer', EXTRA_VIEWPORTS);
+  await captureScreen(page, 'comments-composer');
 });
 
 test('comments on an image', async ({ studio, openApp }) => {
@@ -151,7 +148,7 @@ test('comments on an image', async ({ studio, openApp }) => {
   const view = await openComments(openApp, studio.reviewer, still);
   const { page } = view;
   await expect(page.getByText('No comments yet')).toBeVisible();
-  await captureScreen(page, 'comments-empty', { narrow: NARROW });
+  await captureScreen(page, 'comments-empty');
 
   const pinned = await postComment(studio.admin, still, {
     text: 'Clone out this speck.',

@@ -9,7 +9,7 @@ import {
   uploadAsset,
 } from '../e2e/player/playerPage';
 import { test } from '../e2e/support/fixtures';
-import { PHONE } from '../support/chromium';
+import { setScreenSize } from '../support/layout/screenSizes';
 import { seedAsset } from '../support/studio';
 import { deleteAsset } from '../support/teamSteps';
 import { captureLoadStates } from './support/captureLoadStates';
@@ -17,18 +17,9 @@ import {
   captureScreen,
   captureSheet,
   captureTransientState,
-  LANDSCAPE,
-  NARROW,
-  SMALL,
 } from './support/captureScreen';
 
-const KEYBOARD_HEIGHT = 374;
-const EXTRA_VIEWPORTS = {
-  narrow: NARROW,
-  small: SMALL,
-  landscape: LANDSCAPE,
-  'upright-tablet': { width: 820, height: 1180 },
-};
+const UNCOVERED_HEIGHT_FRACTION = 0.55;
 
 test('video', async ({ studio, openApp }) => {
   const { admin, member, reviewer } = studio;
@@ -66,7 +57,7 @@ test('video', async ({ studio, openApp }) => {
   const player = await controlPlayer(await openApp(admin, getPlayerPath(clip)));
   const { page, touch, getButton } = player;
   await getButton(/^Comment by Mika/).tap();
-  await captureScreen(page, 'player-video', EXTRA_VIEWPORTS);
+  await captureScreen(page, 'player-video');
 
   await page.getByRole('tab', { name: 'Fields' }).tap();
   await captureTransientState(
@@ -82,7 +73,7 @@ test('video', async ({ studio, openApp }) => {
   await getButton('Approve').tap();
   await page.getByRole('tab', { name: 'Info' }).tap();
   await player.clock.tap();
-  await captureScreen(page, 'player-info', { small: SMALL });
+  await captureScreen(page, 'player-info');
 
   for (const [buttonName, screenName] of [
     [/^Resolution/, 'resolution'],
@@ -96,19 +87,22 @@ test('video', async ({ studio, openApp }) => {
   }
 
   await player.toggleMenuSwitch('Mute');
-  await captureScreen(page, 'player-muted', { small: SMALL });
+  await captureScreen(page, 'player-muted');
 
   await page.getByRole('textbox').tap();
   await captureTransientState(page, 'player-keyboard', () => {
     const { width, height } = page.viewportSize();
-    return page.setViewportSize({ width, height: height - KEYBOARD_HEIGHT });
+    return page.setViewportSize({
+      width,
+      height: Math.round(height * UNCOVERED_HEIGHT_FRACTION),
+    });
   });
 
-  await page.setViewportSize(LANDSCAPE);
+  await setScreenSize(page, 'landscape');
   await getButton('Show panel').tap();
-  await captureScreen(page, 'player-side-panel', { landscape: LANDSCAPE });
+  await captureScreen(page, 'player-side-panel');
 
-  await page.setViewportSize(PHONE.viewport);
+  await setScreenSize(page, 'phone');
   await page.route('**/*.mp4', route => route.abort());
   await page.reload();
   await page.getByText("This can't be played").waitFor();
@@ -156,7 +150,7 @@ test('image and sound', async ({ studio, openApp }) => {
   await player.tapSlider(0.4);
   await captureScreen(page, 'player-sound');
   await player.toggleMenuSwitch('Next after rating or deciding');
-  await captureScreen(page, 'player-auto-advance', EXTRA_VIEWPORTS);
+  await captureScreen(page, 'player-auto-advance');
 });
 
 test('no preview', async ({ studio, openApp }) => {
@@ -197,7 +191,7 @@ test('a portrait still with a long name, as a reviewer', async ({
   const { page, getButton } = await controlPlayer(
     await openApp(studio.reviewer, getPlayerPath(still)),
   );
-  await captureScreen(page, 'player-portrait', EXTRA_VIEWPORTS);
+  await captureScreen(page, 'player-portrait');
   await captureTransientState(
     page,
     'player-full-screen',

@@ -1,6 +1,5 @@
 import { controlShare, openShare } from '../e2e/shares/sharePage';
 import { test } from '../e2e/support/fixtures';
-import { PHONE } from '../support/chromium';
 import { createShare } from '../support/shareSteps';
 import { seedAsset } from '../support/studio';
 import { captureLoadStates } from './support/captureLoadStates';
@@ -30,10 +29,7 @@ test("the recipient's share screens", async ({ server, studio, openApp }) => {
       await enterName('Lee Park');
       await getButton('Approved').waitFor();
       await getButton(/^Comment by Rae/).tap();
-      await captureScreen(page, 'link-approved', {
-        phone: PHONE.viewport,
-        landscape: { width: 844, height: 390 },
-      });
+      await captureScreen(page, 'link-approved');
       await page.context().setOffline(true);
       await getButton('Request changes').tap();
       await captureScreen(page, 'link-pending');

@@ -25,7 +25,6 @@ import {
   captureScreen,
   captureSheet,
   captureTransientState,
-  LANDSCAPE,
 } from './support/captureScreen';
 
 test('versions', async ({ openApp, studio }) => {
@@ -65,7 +64,7 @@ test('versions', async ({ openApp, studio }) => {
   await captureScreen(page, 'versions-list');
   await getButton(page, 'Compare with v1').tap();
   await expect(page.locator('video + canvas[hidden]')).toHaveCount(2);
-  await captureScreen(page, 'versions-wipe', { landscape: LANDSCAPE });
+  await captureScreen(page, 'versions-wipe');
 
   await getRadio(page, 'v1').tap();
   await getButton(page, 'Stop comparing').tap();

@@ -1,14 +1,18 @@
-import type { Page, ViewportSize } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 import { closeSheet, getButton } from '../../e2e/support/browserSteps';
 import { expect } from '../../e2e/support/fixtures';
-import { PHONE, TABLET } from '../../support/chromium';
+import {
+  checkCurrentLayout,
+  type LayoutOptions,
+} from '../../support/layout/checkLayout';
+import {
+  visitScreenSizes,
+  waitForIdleLayout,
+  type SizeName,
+} from '../../support/layout/screenSizes';
+import { selectColorSchemes, selectSizes } from './variants';
 
-export const NARROW = { width: 320, height: 568 };
-export const SMALL = { width: 360, height: 640 };
-export const LANDSCAPE = { width: 844, height: 390 };
-
-const VIEWPORTS = { phone: PHONE.viewport, tablet: TABLET.viewport };
 // Between them, these hold both layouts and both palettes.
 const AUDITED_VARIANTS = ['phone.light', 'tablet.dark'];
 // Longer than the app's transitions.
@@ -29,8 +33,8 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     );
 }
 
-async function captureSchemes(page: Page, name: string, sizeName: string) {
-  for (const colorScheme of ['light', 'dark'] as const) {
+async function saveScreenshots(page: Page, name: string, sizeName: SizeName) {
+  for (const colorScheme of selectColorSchemes(sizeName)) {
     const variant = `${sizeName}.${colorScheme}`;
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(SETTLE_MS);
@@ -46,40 +50,41 @@ async function captureSchemes(page: Page, name: string, sizeName: string) {
   }
 }
 
-/**
- * Saves the page as `screenshots/NAME.SIZE.SCHEME.png` and runs axe on it. The sizes are phone and
- * tablet, which `extraViewports` adds to or overrides.
- */
-export async function captureScreen(
+/** Checks the page's layout at every size, saves `screenshots/NAME.SIZE.SCHEME.png` and runs axe. */
+export function captureScreen(
   page: Page,
   name: string,
-  extraViewports: Record<string, ViewportSize> = {},
+  options: LayoutOptions = {},
 ) {
-  const originalViewport = page.viewportSize();
-  const viewports = { ...VIEWPORTS, ...extraViewports };
-  for (const [sizeName, viewport] of Object.entries(viewports)) {
-    await page.setViewportSize(viewport);
-    await captureSchemes(page, name, sizeName);
-  }
-  await page.setViewportSize(originalViewport);
+  return visitScreenSizes(
+    page,
+    selectSizes(name, options.sizes),
+    async sizeName => {
+      await checkCurrentLayout(page, name, sizeName, options);
+      await saveScreenshots(page, name, sizeName);
+    },
+  );
 }
 
 /** Captures a state that times out or that a resize ends, by entering it again at each size. */
-export async function captureTransientState(
+export function captureTransientState(
   page: Page,
   name: string,
   enterState: () => Promise<unknown>,
   exitState?: () => Promise<unknown>,
+  options: LayoutOptions = {},
 ) {
-  const originalViewport = page.viewportSize();
-  for (const [sizeName, viewport] of Object.entries(VIEWPORTS)) {
-    await page.setViewportSize(viewport);
-    await page.waitForTimeout(SETTLE_MS);
-    await enterState();
-    await captureSchemes(page, name, sizeName);
-    await exitState?.();
-  }
-  await page.setViewportSize(originalViewport);
+  return visitScreenSizes(
+    page,
+    selectSizes(name, options.sizes),
+    async sizeName => {
+      await enterState();
+      await waitForIdleLayout(page);
+      await checkCurrentLayout(page, name, sizeName, options);
+      await saveScreenshots(page, name, sizeName);
+      await exitState?.();
+    },
+  );
 }
 
 /** Captures the sheet that is open or opening, and closes it. */
