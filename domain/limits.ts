@@ -1,4 +1,7 @@
 const MEBIBYTE = 1024 * 1024;
+// The app shows sizes in decimal units, so limits on users' files use them too.
+export const MEGABYTE = 1000 ** 2;
+export const GIGABYTE = 1000 ** 3;
 
 export const CHUNK_BYTES = 8 * MEBIBYTE;
 export const MAX_JSON_BODY_BYTES = MEBIBYTE;
@@ -17,7 +20,7 @@ export const MAX_TEXT_VALUE_LENGTH = 1000;
 
 export const MAX_COMMENT_LENGTH = 10_000;
 export const MAX_ATTACHMENTS = 5;
-export const MAX_ATTACHMENT_BYTES = 25 * MEBIBYTE;
+export const MAX_ATTACHMENT_BYTES = 25 * MEGABYTE;
 export const MAX_DRAWING_POINTS = 20_000;
 export const MAX_EXPORTED_COMMENTS = 50_000;
 

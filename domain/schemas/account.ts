@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { MEGABYTE } from '../limits';
 import { countCharacters, createLabelSchema } from '../text';
 import { loginRequestSchema, userSchema } from './auth';
 
 const MAX_DISPLAY_NAME_LENGTH = 80;
 export const MIN_PASSWORD_LENGTH = 8;
 
-export const MAX_AVATAR_BYTES = 25 * 1024 * 1024;
+export const MAX_AVATAR_BYTES = 25 * MEGABYTE;
 export const AVATAR_TOO_LARGE_MESSAGE = 'A photo can be up to 25 MB.';
 
 export const profileSchema = userSchema.extend({

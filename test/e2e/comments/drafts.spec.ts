@@ -123,7 +123,7 @@ test('the composer refuses an oversized and a sixth attachment', async ({
   );
   await view.attachFiles(
     await Promise.all([
-      createTextFile('Huge.txt', 25 * 1024 * 1024 + 1),
+      createTextFile('Huge.txt', 25_000_001),
       ...[1, 2, 3, 4, 5, 6].map(number => createTextFile(`${number}.txt`)),
     ]),
   );

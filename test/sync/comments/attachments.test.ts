@@ -193,6 +193,15 @@ describe('refusal', () => {
     },
   );
 
+  test('a queued file over 25 MB stays on the device, under Not sent', async () => {
+    device.files.bytesById.set(listFileIds()[0], Buffer.alloc(25_000_001));
+    await reconnectDevice(MAX_UPLOAD_ATTEMPTS);
+    expect(device.getState().refusedEdits).toMatchObject([
+      { refusal: "“A.txt” didn't upload. An attachment can be up to 25 MB." },
+    ]);
+    expect(listFileIds()).toHaveLength(2);
+  });
+
   async function causeRefusal() {
     await updateProjectRow(studio, { reviewersCanComment: false });
     await reconnectDevice();

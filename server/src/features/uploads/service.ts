@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, isNull } from 'drizzle-orm';
-import { MAX_ASSET_VERSIONS } from '../../../../domain/limits';
+import { GIGABYTE, MAX_ASSET_VERSIONS } from '../../../../domain/limits';
 import { sanitizeUploadName } from '../../../../domain/names';
 import type {
   CreateUploadRequest,
@@ -20,13 +20,11 @@ import { discardUpload } from './discardUpload';
 import { findOwnUpload, getLiveUpload, listStoredChunks } from './records';
 import { uploads } from './tables';
 
-const BYTES_PER_GB = 1024 ** 3;
-
 function assertAcceptableSize(sizeBytes: number, maxFileGb: number): void {
   if (sizeBytes === 0) {
     throw new HttpError(400, 'empty_file', 'This file is empty.');
   }
-  if (sizeBytes > maxFileGb * BYTES_PER_GB) {
+  if (sizeBytes > maxFileGb * GIGABYTE) {
     throw new HttpError(
       413,
       'too_large',
