@@ -70,6 +70,8 @@ export const commentSchema = authorSchema
     endTimecodeMs: z.int().nullable(),
     endFrame: z.int().nullable(),
     anchor: anchorSchema.nullable(),
+    /** Numbers `anchor` within its version, audience and share. It never changes, and is never reused. */
+    pinNumber: z.int().nullable(),
     attachments: z.array(attachmentSchema),
     annotationKey: z.string().nullable(),
     /** The drawing that `annotationKey` names. The record carries it, so that it shows offline. */
@@ -145,5 +147,8 @@ export const shareAudienceSchema = z.object({
   versionId: idSchema,
   /** False once the share has expired or was revoked. */
   isLive: z.boolean(),
+  createdAt: timestampSchema,
+  /** Null once that account is deleted. */
+  creatorName: z.string().nullable(),
 });
 export type ShareAudience = z.infer<typeof shareAudienceSchema>;

@@ -30,6 +30,8 @@ function createPendingComment(
     endTimecodeMs: request.endTimecodeMs ?? null,
     endFrame: request.endFrame ?? null,
     anchor: request.anchor ?? null,
+    // Another device can take the next number before this comment arrives.
+    pinNumber: null,
     attachments: uploads.map(({ key, file }) => ({
       key,
       name: file.name,

@@ -27,5 +27,6 @@ function migrateFormat1Overview(stored: StoredObject): StoredObject {
 export const STORE_MIGRATIONS: StoreMigration[] = [
   {
     overview: migrateFormat1Overview,
+    comments: comment => ({ ...comment, pinNumber: null }),
   },
 ];

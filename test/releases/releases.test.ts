@@ -136,6 +136,14 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))(
       return;
     }
 
+    test('each audience numbers its stored pins from 1', async () => {
+      const { items } = await admin.get(`/assets/${asset.id}/comments`);
+      expect(items.filter(({ anchor }) => anchor)).toMatchObject([
+        { audience: 'share', pinNumber: 1 },
+        { audience: 'project', pinNumber: 1 },
+      ]);
+    });
+
     test("a device's queued attachment is sent", async () => {
       const device = await createStoppedDevice();
       await device.restart();

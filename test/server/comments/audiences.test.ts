@@ -16,7 +16,7 @@ let visitor;
 
 beforeEach(async () => {
   asset = await seedAsset(studio);
-  visitor = await seedVisitor(studio, [asset]);
+  visitor = await seedVisitor(studio, [asset], { createdBy: studio.admin.id });
 });
 
 describe.each(['reviewer', 'visitor'])('a team-only thread and a %s', role => {
@@ -158,6 +158,8 @@ describe('share threads', () => {
         title: 'Round 1',
         versionId: asset.versionId,
         isLive: true,
+        createdAt: expect.any(String),
+        creatorName: 'Jo Ortiz',
       },
     ]);
   });

@@ -21,6 +21,7 @@ import { getAssetProjectId } from '../assets/records';
 import { versions } from '../assets/tables';
 import { projects } from '../projects/tables';
 import { shares } from '../shares/tables';
+import { users } from '../users/tables';
 import type { AuthorizedWrite } from '../writing/writeProject';
 import { members } from '../workspaces/tables';
 
@@ -32,17 +33,24 @@ async function selectShareAudiences(
   now: Date,
 ): Promise<ShareAudience[]> {
   const rows = await executor
-    .select({ share: shares, versionId: versions.id })
+    .select({
+      share: shares,
+      versionId: versions.id,
+      creatorName: users.displayName,
+    })
     .from(versions)
     .innerJoin(shares, matchCoveredVersion(shares.id, versions.id))
+    .leftJoin(users, eq(users.id, shares.createdBy))
     .where(eq(versions.assetId, assetId))
     .orderBy(desc(shares.createdAt))
     .limit(MAX_LISTED_AUDIENCES);
-  return rows.map(({ share, versionId }) => ({
+  return rows.map(({ share, versionId, creatorName }) => ({
     shareId: share.id,
     title: share.title,
     versionId,
     isLive: getShareState(share, now) === 'live',
+    createdAt: share.createdAt.toISOString(),
+    creatorName,
   }));
 }
 

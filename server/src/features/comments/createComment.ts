@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, max } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 import type {
   Comment,
@@ -56,6 +56,24 @@ async function findParent(
   return parent;
 }
 
+/** Deleted comments count, so that a number never passes to another pin. */
+async function getNextPinNumber(
+  { tx }: AuthorizedWrite,
+  series: Pick<Comment, 'versionId' | 'audience' | 'shareId'>,
+): Promise<number> {
+  const [row] = await tx
+    .select({ lastNumber: max(comments.pinNumber) })
+    .from(comments)
+    .where(
+      and(
+        eq(comments.versionId, series.versionId),
+        eq(comments.audience, series.audience),
+        series.shareId ? eq(comments.shareId, series.shareId) : undefined,
+      ),
+    );
+  return (row?.lastNumber ?? 0) + 1;
+}
+
 async function insertComment(
   write: AuthorizedWrite,
   assetId: string,
@@ -85,6 +103,9 @@ async function insertComment(
       parentId: parent && (parent.parentId ?? parent.id),
       audience,
       shareId,
+      pinNumber:
+        request.anchor &&
+        (await getNextPinNumber(write, { ...target, audience, shareId })),
       text: request.text,
       annotationKey: request.annotation ? request.id : null,
       annotation: request.annotation,

@@ -51,6 +51,7 @@ async function selectVisibleRecords(
     endTimecodeMs: row.endTimecodeMs,
     endFrame: row.endFrame,
     anchor: row.anchor,
+    pinNumber: row.pinNumber,
     attachments: row.attachments,
     annotationKey: row.annotationKey,
     annotation: row.annotation,

@@ -41,6 +41,7 @@ export const comments = pgTable(
     endTimecodeMs: integer(),
     endFrame: integer(),
     anchor: jsonb().$type<Anchor>(),
+    pinNumber: integer(),
     attachments: jsonb().$type<Attachment[]>().notNull().default([]),
     annotationKey: text(),
     annotation: jsonb().$type<Annotation>(),

@@ -1,7 +1,13 @@
 import { compact, groupBy, sortBy } from 'es-toolkit';
 import { hasContent } from '../../../../domain/commentRules';
-import type { Comment } from '../../../../domain/schemas/comments';
+import type { Audience, Comment } from '../../../../domain/schemas/comments';
 import type { NoteScope } from '../../../../domain/schemas/notes';
+
+const PIN_SERIES_NAMES: Record<Audience, string> = {
+  project: 'pin',
+  team: 'team pin',
+  share: 'share pin',
+};
 
 export interface NoteThread {
   root: Comment;
@@ -44,6 +50,8 @@ export function formatNoteText(comment: Comment): string {
   }
   return compact([
     comment.text,
+    comment.pinNumber &&
+      `(${PIN_SERIES_NAMES[comment.audience]} ${comment.pinNumber})`,
     comment.annotationKey && '(drawing)',
     ...comment.attachments.map(({ name }) => `(attached: ${name})`),
   ]).join(' ');

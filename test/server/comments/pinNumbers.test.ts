@@ -1,0 +1,71 @@
+import { range } from 'es-toolkit';
+import { beforeAll, beforeEach, expect, test } from 'vitest';
+import { listComments, postComment } from '../../support/comments';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { seedAsset, seedVisitor } from '../../support/studio';
+
+const server = setUpTestServer({ environment: { WORKER: 'off' } });
+const studio = setUpStudio(server, beforeAll);
+let asset;
+
+beforeEach(async () => {
+  asset = await seedAsset(studio);
+});
+
+function postPin(actor, fields = {}) {
+  const position = { timecodeMs: 0, anchor: { x: 0.5, y: 0.5 } };
+  return postComment(actor, asset, { ...position, ...fields });
+}
+
+async function listPinNumbers(actor) {
+  return (await listComments(actor, asset)).map(({ pinNumber }) => pinNumber);
+}
+
+test('only a comment with a pin takes a number', async () => {
+  await postPin(studio.member);
+  await postComment(studio.member, asset);
+  await postPin(studio.reviewer);
+  expect(await listPinNumbers(studio.member)).toEqual([1, null, 2]);
+});
+
+test('each audience and each share has its own series', async () => {
+  await postPin(studio.member);
+  await postPin(studio.member, { audience: 'team' });
+  await postPin(await seedVisitor(studio, [asset]));
+  await postPin(await seedVisitor(studio, [asset]));
+  expect(await listPinNumbers(studio.member)).toEqual([1, 1, 1, 1]);
+});
+
+test("a visitor and the team continue one share's series", async () => {
+  const visitor = await seedVisitor(studio, [asset]);
+  await postPin(visitor);
+  await postPin(studio.member, { shareId: visitor.shareId });
+  expect(await listPinNumbers(visitor)).toEqual([1, 2]);
+});
+
+test('deleting pins neither shifts nor frees a number', async () => {
+  const first = await postPin(studio.member);
+  await postPin(studio.member);
+  const third = await postPin(studio.member);
+  await studio.member.delete(`/comments/${first.id}`);
+  await studio.member.delete(`/comments/${third.id}`);
+  await postPin(studio.member);
+  expect(await listPinNumbers(studio.member)).toEqual([2, 4]);
+});
+
+test('concurrent pins get distinct numbers', async () => {
+  await Promise.all(range(4).map(() => postPin(studio.member)));
+  expect((await listPinNumbers(studio.member)).sort()).toEqual([1, 2, 3, 4]);
+});
+
+test('an export names each pin with its series', async () => {
+  await postPin(studio.member);
+  await postPin(studio.member, { audience: 'team' });
+  await postPin(await seedVisitor(studio, [asset]));
+  const csv = await studio.member.get(`/assets/${asset.id}/notes?format=csv`);
+  expect(String(csv).match(/A note \(.*?\)/g)).toEqual([
+    'A note (pin 1)',
+    'A note (team pin 1)',
+    'A note (share pin 1)',
+  ]);
+});
