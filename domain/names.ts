@@ -25,6 +25,9 @@ export function splitExtension(name: string): {
   return { stem: match?.[1] ?? name, extension: match?.[2] ?? '' };
 }
 
+/** Appends `suffix`, and truncates `stem` if the result would be too long. */
+type JoinName = (stem: string, suffix: string) => string;
+
 function joinWithinLimit(stem: string, suffix: string): string {
   const maxStemLength = MAX_ITEM_NAME_LENGTH - countCharacters(suffix);
   return truncateCharacters(stem, maxStemLength).trimEnd() + suffix;
@@ -34,12 +37,13 @@ function joinWithinLimit(stem: string, suffix: string): string {
 function* generateNameVariants(
   name: string,
   itemType: ItemType,
+  joinName: JoinName = joinWithinLimit,
 ): Generator<string, never> {
   const { stem, extension } =
     itemType === 'asset' ? splitExtension(name) : { stem: name, extension: '' };
   yield name;
   for (let count = 2; ; count += 1) {
-    yield joinWithinLimit(stem, ` (${count})${extension}`);
+    yield joinName(stem, ` (${count})${extension}`);
   }
 }
 
@@ -69,7 +73,11 @@ export function findAvailableName(
  */
 export function assignAvailableNames<
   Item extends { type: ItemType; name: string },
->(items: readonly Item[], takenKeys: Iterable<string>): Item[] {
+>(
+  items: readonly Item[],
+  takenKeys: Iterable<string>,
+  joinName?: JoinName,
+): Item[] {
   const usedKeys = new Set(takenKeys);
   const conflictingItems = new Set<Item>();
   for (const item of items) {
@@ -88,7 +96,7 @@ export function assignAvailableNames<
     const cacheKey = `${item.type}/${item.name}`;
     const variants =
       variantsByName.get(cacheKey) ??
-      generateNameVariants(item.name, item.type);
+      generateNameVariants(item.name, item.type, joinName);
     variantsByName.set(cacheKey, variants);
     const name = takeAvailableVariant(variants, usedKeys);
     usedKeys.add(toNameKey(name));

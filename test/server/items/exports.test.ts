@@ -65,6 +65,27 @@ test('entry names cannot leave the archive or clash when unpacked', async () => 
   ]);
 });
 
+test('names past 255 bytes are shortened in a ZIP, and stay distinct', async () => {
+  const stem = '山'.repeat(90);
+  const folder = await createFolder(studio, stem);
+  await storeAsset(`${stem}A.mov`, folder);
+  await storeAsset(`${stem}B.mov`, folder);
+  const link = await client.export([folder]);
+  const directory = `${'山'.repeat(85)}/`;
+  expect(link.fileName).toBe(`${'山'.repeat(83)}.zip`);
+  expect(await downloadZip(link)).toEqual({
+    [directory]: '',
+    [`${directory}${'山'.repeat(83)}.mov`]: `${stem}A.mov`,
+    [`${directory}${'山'.repeat(82)} (2).mov`]: `${stem}B.mov`,
+  });
+});
+
+test("an original's name past 255 bytes is shortened", async () => {
+  const { id } = await storeAsset(`${'山'.repeat(90)}.mov`);
+  const link = await studio.admin.post(`/assets/${id}/download-link`, {});
+  expect(link.fileName).toBe(`${'山'.repeat(83)}.mov`);
+});
+
 test('a renamed asset gets its extension back', async () => {
   const link = await client.export([
     await storeAsset('Hero', undefined, { fileExtension: '.mov' }),

@@ -1,4 +1,5 @@
 import { and, desc, eq } from 'drizzle-orm';
+import { shortenFileName } from '../../../../domain/fileNames';
 import type { DownloadLink } from '../../../../domain/schemas/downloads';
 import { createNotFoundError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
@@ -52,7 +53,9 @@ async function getOriginal(
   return {
     versionId: row.versionId,
     key: row.media.storageKey,
-    fileName: buildDownloadName(row.assetName, row.media.fileExtension),
+    fileName: shortenFileName(
+      buildDownloadName(row.assetName, row.media.fileExtension),
+    ),
     sizeBytes: row.media.sizeBytes,
     mime: row.media.mime,
   };

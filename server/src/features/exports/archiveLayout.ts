@@ -1,4 +1,5 @@
 import { groupBy, sortBy } from 'es-toolkit';
+import { joinFileName, toPortableName } from '../../../../domain/fileNames';
 import { assignAvailableNames } from '../../../../domain/names';
 import type { NamedItem } from '../../../../domain/schemas/items';
 
@@ -16,14 +17,6 @@ export interface ArchiveEntry extends Pick<
   path: string;
 }
 
-/** A name that stays one path segment when unpacked on Windows, macOS or Linux. */
-export function toPortableName(name: string): string {
-  return name
-    .replace(/[/\\:*?"<>|]/g, '_')
-    .replace(/[. ]$/, '_')
-    .replace(/^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i, '$1_');
-}
-
 /** Gives each item a unique path. Items whose parent is not among `items` are at the top level. */
 export function layOutArchive(items: ArchiveItem[]): ArchiveEntry[] {
   const topLevelKey = '';
@@ -36,11 +29,13 @@ export function layOutArchive(items: ArchiveItem[]): ArchiveEntry[] {
     ({ parentId }) => (parentId && ids.has(parentId) ? parentId : topLevelKey),
   );
   const listEntries = (parentId: string, prefix: string): ArchiveEntry[] =>
-    assignAvailableNames(childrenByParentId[parentId] ?? [], []).flatMap(
-      ({ id, name, modifiedAt, object }) => [
-        { path: prefix + name, modifiedAt, object },
-        ...listEntries(id, `${prefix}${name}/`),
-      ],
-    );
+    assignAvailableNames(
+      childrenByParentId[parentId] ?? [],
+      [],
+      joinFileName,
+    ).flatMap(({ id, name, modifiedAt, object }) => [
+      { path: prefix + name, modifiedAt, object },
+      ...listEntries(id, `${prefix}${name}/`),
+    ]);
   return listEntries(topLevelKey, '');
 }

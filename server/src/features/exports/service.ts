@@ -1,4 +1,5 @@
 import { and, desc, eq } from 'drizzle-orm';
+import { toPortableName } from '../../../../domain/fileNames';
 import type {
   CreateExportRequest,
   ExportLink,
@@ -19,7 +20,6 @@ import { reviewItems } from '../items/reviewItems';
 import { media } from '../media/tables';
 import {
   layOutArchive,
-  toPortableName,
   type ArchiveEntry,
   type ArchiveItem,
 } from './archiveLayout';
@@ -34,7 +34,7 @@ export const ZIP_MIME = 'application/zip';
 const TOKEN_PURPOSE = 'export';
 
 function buildArchiveName(selection: Selection): string {
-  return `${toPortableName(getSelectionName(selection))}.zip`;
+  return toPortableName(`${getSelectionName(selection)}.zip`);
 }
 
 /** Every folder, and the newest version that `access` sees of every asset. */

@@ -1,5 +1,5 @@
+import { joinFileName, toPortableName } from '../../../../domain/fileNames';
 import type { NoteFormat } from '../../../../domain/schemas/notes';
-import { toPortableName } from '../exports/archiveLayout';
 
 // Android renames a download whose extension does not belong to its type, so those two are untyped.
 const FILE_TYPES: Record<NoteFormat, { extension: string; mime: string }> = {
@@ -18,9 +18,11 @@ export interface NotesFile {
 }
 
 export function describeNotesFile(
-  title: string,
+  name: string,
   format: NoteFormat,
+  versionSuffix = '',
 ): Pick<NotesFile, 'fileName' | 'mime'> {
   const { extension, mime } = FILE_TYPES[format];
-  return { fileName: toPortableName(`${title} notes.${extension}`), mime };
+  const fileName = joinFileName(name, `${versionSuffix} notes.${extension}`);
+  return { fileName: toPortableName(fileName), mime };
 }

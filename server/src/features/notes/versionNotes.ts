@@ -91,8 +91,10 @@ export async function exportVersionNotes(
     ),
     scope,
   );
-  const title = `${splitExtension(asset.name).stem} v${versionNumber}`;
-  const file = describeNotesFile(title, format);
+  const { stem } = splitExtension(asset.name);
+  const versionSuffix = ` v${versionNumber}`;
+  const title = stem + versionSuffix;
+  const file = describeNotesFile(stem, format, versionSuffix);
 
   if (format === 'csv') {
     const section = { filePath: asset.name, versionNumber, timeline, threads };
