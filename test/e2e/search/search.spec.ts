@@ -31,6 +31,19 @@ test('a filtered result opens its item, and the query is remembered', async ({
   await expect(getButton(page, 'Approve')).toBeVisible();
 });
 
+test('a slow search shows a spinner in place of the previous answer', async ({
+  studio,
+  openApp,
+}) => {
+  const page = await openApp(studio.admin);
+  await searchFor(page, 'glacier');
+  await expect(page.getByText('No matches')).toBeVisible();
+  await page.route('**/search?*', () => {});
+  await searchFor(page, 'alpine');
+  await expect(page.getByText('No matches')).toBeHidden();
+  await expect(page.getByLabel('Loading').last()).toBeVisible();
+});
+
 test('"No matches" gives way to an asset that someone else adds', async ({
   studio,
   openApp,

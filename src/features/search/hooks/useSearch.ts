@@ -6,6 +6,7 @@ import type {
 } from '../../../../domain/schemas/search';
 import { cacheKeys } from '../../../shared/api/cacheKeys';
 import { useApi, useIsOnline } from '../../../shared/api/viewerContext';
+import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
 import { useLiveInvalidation } from '../../../sync/useLiveInvalidation';
 import { fetchSearchPage } from '../api/search';
 import { searchCachedItems } from '../searchCachedItems';
@@ -13,9 +14,11 @@ import { useCacheSnapshot } from './useCacheSnapshot';
 
 // Every upload, edit, move and deletion announces `overview.changed`.
 const SEARCH_MESSAGE_TYPES = ['overview.changed', 'ready'] as const;
+// Until then the previous results stay, so that the list does not flicker with each key.
+const SLOW_REPLY_MS = 250;
 
 interface Search {
-  /** Undefined until the first results arrive. */
+  /** Undefined while there is no answer to show. */
   results: SearchResult[] | undefined;
   error: Error | null;
   isTruncated: boolean;
@@ -37,6 +40,7 @@ export function useSearch(filter: SearchFilter, isVisible: boolean): Search {
     hasNextPage,
     isFetching,
     isFetchingNextPage,
+    isPlaceholderData,
     fetchNextPage,
     refetch,
   } = useInfiniteQuery({
@@ -49,12 +53,14 @@ export function useSearch(filter: SearchFilter, isVisible: boolean): Search {
     enabled: isVisible && isOnline,
   });
 
-  const fetchedResults =
-    data &&
-    uniqBy(
-      data.pages.flatMap(page => page.items),
-      item => item.id,
-    );
+  const isSlow = useDebouncedValue(isFetching, SLOW_REPLY_MS) && isFetching;
+  const items = uniqBy(
+    data?.pages.flatMap(page => page.items) ?? [],
+    item => item.id,
+  );
+  // Another query's results, or a cached "No matches", would pass for the answer.
+  const isMisleading = isSlow && (isPlaceholderData || items.length === 0);
+  const fetchedResults = data && !isMisleading ? items : undefined;
   return {
     results: isOnline
       ? fetchedResults
@@ -62,7 +68,7 @@ export function useSearch(filter: SearchFilter, isVisible: boolean): Search {
     error: isOnline ? error : null,
     isTruncated:
       isOnline && !hasNextPage && (data?.pages[0]?.isTruncated ?? false),
-    isLoadingMore: isFetchingNextPage,
+    isLoadingMore: isOnline && (isFetchingNextPage || isSlow),
     loadMore: () => {
       if (isOnline && hasNextPage && !isFetching) {
         fetchNextPage();
