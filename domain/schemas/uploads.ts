@@ -14,10 +14,24 @@ export type CreateUploadRequest = z.infer<typeof createUploadRequestSchema>;
 
 export const createdUploadSchema = z.object({ id: idSchema });
 
+const uploadResultSchema = z.object({
+  assetId: idSchema,
+  /** Null if the version has been deleted for good since. */
+  versionId: idSchema.nullable(),
+});
+export type UploadResult = z.infer<typeof uploadResultSchema>;
+
+export const updateUploadRequestSchema = z.object({
+  /** While true, no request completes the upload, not even one that is already running. */
+  paused: z.boolean(),
+});
+
 export const uploadProgressSchema = z.object({
   id: idSchema,
   /** Indexes of the chunks that the server holds, ascending. */
   receivedChunks: z.array(z.int()),
+  /** Null until the upload is complete. */
+  result: uploadResultSchema.nullable(),
 });
 export type UploadProgress = z.infer<typeof uploadProgressSchema>;
 
@@ -30,13 +44,6 @@ export const completeUploadRequestSchema = z.object({
   /** Hex SHA-256 of the chunks' lower-case hex SHA-256 digests, joined in order. */
   checksum: z.string().trim().toLowerCase().max(128),
 });
-
-const uploadResultSchema = z.object({
-  assetId: idSchema,
-  /** Null if the version has been deleted for good since. */
-  versionId: idSchema.nullable(),
-});
-export type UploadResult = z.infer<typeof uploadResultSchema>;
 
 export const uploadOutcomeSchema = z.discriminatedUnion('state', [
   uploadResultSchema.extend({ state: z.literal('done') }),

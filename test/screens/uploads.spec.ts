@@ -1,4 +1,4 @@
-import { appendFile, copyFile } from 'node:fs/promises';
+import { appendFile, copyFile, readFile } from 'node:fs/promises';
 import { getClipPath } from '../../dev/demo/media/clips';
 import { renderStill } from '../../dev/demo/media/renderStill';
 import {
@@ -90,6 +90,21 @@ test('upload queue', async ({ openApp, studio }, testInfo) => {
   await captureScreen(page, 'uploads-after-reload');
 });
 
+test('an incomplete file', async ({ openApp, studio }) => {
+  const page = await openBrowser(openApp, studio);
+  const clip = await readFile(getClipPath('lake-wide'));
+  await uploadFromBrowser(page, {
+    name: 'Lake wide.mp4',
+    mimeType: 'video/mp4',
+    buffer: clip.subarray(0, clip.length / 2),
+  });
+  await expect(getUploadBar(page)).toContainText("couldn't be previewed");
+  await captureScreen(page, 'upload-incomplete');
+  await page.goto('/app/uploads');
+  await expect(getTransferRows(page, 'is incomplete')).toBeVisible();
+  await captureScreen(page, 'uploads-incomplete');
+});
+
 test('upload queue offline', async ({ openApp, studio }) => {
   const page = await openBrowser(openApp, studio);
   const chooserEvent = page.waitForEvent('filechooser');
@@ -132,7 +147,7 @@ test("a phone's denied permissions", async ({ openApp, studio }) => {
   await captureSheet(page, 'Take a photo', 'permission-camera');
 });
 
-test('cancelling the only copy of a photo', async ({ openApp, studio }) => {
+test('clearing the only copy of a photo', async ({ openApp, studio }) => {
   const page = await openWithStandIn(
     openApp,
     'camera',
@@ -147,7 +162,9 @@ test('cancelling the only copy of a photo', async ({ openApp, studio }) => {
     await createStillFile('IMG_2072.jpg', 2),
   );
   await getUploadBar(page).tap();
-  await captureSheet(page, /^Cancel /, 'uploads-cancel-only-copy');
+  await getButton(page, /^Cancel /).tap();
+  await captureScreen(page, 'uploads-cancelled');
+  await captureSheet(page, /^Clear /, 'uploads-clear-only-copy');
 });
 
 test('a queue that is still being read', async ({ openApp, studio }) => {

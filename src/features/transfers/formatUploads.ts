@@ -6,7 +6,7 @@ import {
   joinDetails,
 } from './formatProgress';
 import type { QueueSummary } from './queue/queueSummary';
-import type { Upload } from './queue/upload';
+import { isCancelling, type Upload } from './queue/upload';
 
 const t = i18n.getFixedT(null, 'transfers');
 
@@ -76,6 +76,7 @@ export function formatUploadStatus(
         return joinDetails([
           t(isPaused ? 'uploads.state.paused' : 'uploads.state.retrying'),
           progress,
+          !isPaused && upload.waitReason,
         ]);
       }
       return bytesSent < file.sizeBytes
@@ -86,12 +87,24 @@ export function formatUploadStatus(
       return (
         upload.previewError ??
         joinDetails([
-          label,
+          upload.isCancelledTooLate ? t('uploads.cancelledTooLate') : label,
           upload.assetId && t('uploads.newVersion'),
           destination,
         ])
       );
-    default:
+    case 'processing':
+      return joinDetails([
+        upload.isCancelledTooLate && t('uploads.cancelledTooLate'),
+        label,
+      ]);
+    case 'cancelled':
+      return isCancelling(upload)
+        ? joinDetails([
+            t('uploads.state.cancelling'),
+            isPaused && t('bar.waitingForConnection'),
+          ])
+        : label;
+    case 'failed':
       return upload.error?.message ?? label;
   }
 }

@@ -39,6 +39,8 @@ export const transfers = {
       "This file couldn't be read. It may have changed, or this device may be full.",
     proxyLimit:
       "The server's proxy refuses uploads this large. Ask an admin to raise its request size limit.",
+    proxyFailure:
+      "The server's proxy keeps answering with error {{status}}. Ask an admin to check its timeouts.",
     interrupted: 'The connection kept dropping.',
     refused:
       "The server couldn't send this file. It may no longer be available.",
@@ -57,13 +59,16 @@ export const transfers = {
     cancelTitle_one: 'Cancel this upload?',
     cancelTitle_other: 'Cancel {{count, number}} uploads?',
     cancelMessage:
-      'What has been sent so far is discarded. Finished uploads stay in their folders.',
+      'A cancelled upload can resume until you clear it. Finished uploads stay in their folders.',
     cancelConfirm_one: 'Cancel upload',
     cancelConfirm_other: 'Cancel uploads',
+    onlyCopyTitle: 'Delete the only copy?',
     onlyCopyMessage:
-      "Photos and video shot in Circletake aren't saved anywhere else. Cancelling deletes them.",
+      "Photos and video shot in Circletake aren't saved anywhere else. Clearing a cancelled upload deletes them.",
     keep: 'Keep in queue',
     cancelFile: 'Cancel {{name}}',
+    cancelledTooLate: 'Uploaded before it could be cancelled',
+    clearFile: 'Clear {{name}}',
     folderDeleted: 'Its folder was deleted. Tap to upload to {{project}}.',
     retryFile: 'Retry {{name}}',
     choose: 'Choose',
@@ -84,6 +89,7 @@ export const transfers = {
       processing: 'Processing',
       done: 'Done',
       failed: 'Failed',
+      cancelling: 'Cancelling',
       cancelled: 'Cancelled',
     },
     count: {

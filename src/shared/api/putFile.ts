@@ -13,6 +13,9 @@ import {
 } from '../device/files';
 import { runWithStallTimeout } from './stallTimeout';
 
+// Progress ends once the bytes are in a socket's or a proxy's buffer, long before the reply.
+const UPLOAD_STALL_TIMEOUT_MS = 60_000;
+
 function parseReply<Schema extends z.ZodType>(
   { status, body }: HttpReply,
   replySchema: Schema,
@@ -60,6 +63,7 @@ export function putFile<Schema extends z.ZodType>(
       transferOptions =>
         files.sendFile(file, { url, headers, ...transferOptions }),
       options,
+      UPLOAD_STALL_TIMEOUT_MS,
     );
     const reply = parseReply(httpReply, replySchema);
     api.setOnline(true);

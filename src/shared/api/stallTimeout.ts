@@ -2,19 +2,20 @@ import { i18n } from '../../i18n';
 import { RequestError } from './requestError';
 import { DownloadError, type TransferOptions } from '../device/files';
 
-const STALL_TIMEOUT_MS = 15_000;
+const DEFAULT_TIMEOUT_MS = 15_000;
 
 /**
- * Runs a device's transfer, and aborts it after `STALL_TIMEOUT_MS` without progress.
+ * Runs a device's transfer, and aborts it after `timeoutMs` without progress.
  * Every failure becomes a `RequestError`.
  */
 export async function runWithStallTimeout<Result>(
   transfer: (options: TransferOptions) => Promise<Result>,
   { onProgress, signal }: Partial<TransferOptions>,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
 ): Promise<Result> {
   const controller = new AbortController();
   const abortTransfer = (): void => controller.abort();
-  let timer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
+  let timer = setTimeout(abortTransfer, timeoutMs);
   let isSettled = false;
   signal?.addEventListener('abort', abortTransfer);
   if (signal?.aborted) {
@@ -27,7 +28,7 @@ export async function runWithStallTimeout<Result>(
         // Progress events are throttled, so the last one can follow the reply.
         if (!isSettled) {
           clearTimeout(timer);
-          timer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
+          timer = setTimeout(abortTransfer, timeoutMs);
           onProgress?.(transferredBytes, totalBytes);
         }
       },

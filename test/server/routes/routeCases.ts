@@ -219,6 +219,13 @@ export const ROUTE_CASES = {
     })),
   ],
   'GET /uploads/:id': [TEAM, targetUpload()],
+  'PATCH /uploads/:id': [
+    TEAM,
+    async (scene, caller) => ({
+      id: (await scene.createUpload(caller)).id,
+      body: { paused: true },
+    }),
+  ],
   // Cancelling is idempotent, so another user's upload answers like one that is already gone.
   'DELETE /uploads/:id': [USERS, targetUpload()],
   'PUT /uploads/:id/chunks/:n': [

@@ -32,6 +32,7 @@ export async function startTransferDevice(user, project) {
 
   const app = Object.assign(device, await launchTransfers(), {
     listUploads: () => [...app.queue.state.getState().uploads.values()],
+    listLocalIds: () => [...app.queue.state.getState().uploads.keys()],
     waitForUpload: isExpected =>
       waitForState(app.queue.state, () => app.listUploads().find(isExpected)),
     enqueueFiles: (contents: Buffer[], destination = {}) =>

@@ -6,6 +6,7 @@ import {
   type UploadOutcome,
 } from '../../../../domain/schemas/uploads';
 import { getOnlyRow, type Executor } from '../../platform/database';
+import { HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
 import { insertAsset } from '../assets/insertAsset';
@@ -95,6 +96,13 @@ async function attachOriginal(
   }
   if (upload.state === 'discarded') {
     throw createUploadGoneError();
+  }
+  if (upload.paused) {
+    throw new HttpError(
+      409,
+      'upload_paused',
+      'This upload was stopped. Retry to finish it.',
+    );
   }
   // Check again under the lock: the destination may have been deleted meanwhile.
   await getDestinationProjectId(tx, upload);

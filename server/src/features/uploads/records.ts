@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { UploadResult } from '../../../../domain/schemas/uploads';
 import type { Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
@@ -29,6 +29,13 @@ export function getMultipart(upload: UploadRow): Multipart {
   };
 }
 
+export function matchOwnUpload(
+  viewer: UserViewer,
+  uploadId: string,
+): SQL | undefined {
+  return and(eq(uploads.id, uploadId), eq(uploads.userId, viewer.userId));
+}
+
 export async function findOwnUpload(
   executor: Executor,
   viewer: UserViewer,
@@ -37,7 +44,7 @@ export async function findOwnUpload(
   const [upload] = await executor
     .select()
     .from(uploads)
-    .where(and(eq(uploads.id, uploadId), eq(uploads.userId, viewer.userId)));
+    .where(matchOwnUpload(viewer, uploadId));
   return upload;
 }
 

@@ -5,6 +5,7 @@ import {
   completeUploadRequestSchema,
   createdUploadSchema,
   createUploadRequestSchema,
+  updateUploadRequestSchema,
   uploadOutcomeSchema,
   uploadProgressSchema,
 } from '../../../../domain/schemas/uploads';
@@ -17,7 +18,12 @@ import {
 import { USERS_ONLY } from '../access/routeRules';
 import { completeUpload } from './completeUpload';
 import { receiveChunk } from './receiveChunk';
-import { cancelUpload, createUpload, getUploadProgress } from './service';
+import {
+  cancelUpload,
+  createUpload,
+  getUploadProgress,
+  setUploadPaused,
+} from './service';
 
 export const uploadRoutes = createRouter();
 
@@ -50,6 +56,29 @@ uploadRoutes.openapi(
     const { services, viewer } = context.var;
     const { id } = context.req.valid('param');
     return context.json(await getUploadProgress(services, viewer, id), 200);
+  },
+);
+
+uploadRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'patch',
+    path: '/uploads/{id}',
+    summary: 'Pause or resume an upload, which keeps its chunks',
+    request: {
+      params: idParamsSchema,
+      body: describeBody(updateUploadRequestSchema),
+    },
+    responses: describeReply(uploadProgressSchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { id } = context.req.valid('param');
+    const { paused } = context.req.valid('json');
+    return context.json(
+      await setUploadPaused(services, viewer, id, paused),
+      200,
+    );
   },
 );
 

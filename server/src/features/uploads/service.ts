@@ -17,7 +17,13 @@ import {
   getDestinationProjectId,
 } from './destination';
 import { discardUpload } from './discardUpload';
-import { findOwnUpload, getLiveUpload, listStoredChunks } from './records';
+import {
+  findOwnUpload,
+  getLiveUpload,
+  getUploadResult,
+  listStoredChunks,
+  matchOwnUpload,
+} from './records';
 import { uploads } from './tables';
 
 function assertAcceptableSize(sizeBytes: number, maxFileGb: number): void {
@@ -81,9 +87,34 @@ export async function getUploadProgress(
   viewer: UserViewer,
   uploadId: string,
 ): Promise<UploadProgress> {
-  const { id } = await getLiveUpload(db, viewer, uploadId);
+  const { id, state, assetId, mediaId } = await getLiveUpload(
+    db,
+    viewer,
+    uploadId,
+  );
   const chunks = await listStoredChunks(db, id);
-  return { id, receivedChunks: chunks.map(chunk => chunk.chunkIndex) };
+  return {
+    id,
+    receivedChunks: chunks.map(chunk => chunk.chunkIndex),
+    result:
+      state === 'done' && assetId
+        ? await getUploadResult(db, assetId, mediaId)
+        : null,
+  };
+}
+
+/** The update waits for a completion that holds the row's lock, so the reply's `result` is final. */
+export async function setUploadPaused(
+  services: Services,
+  viewer: UserViewer,
+  uploadId: string,
+  paused: boolean,
+): Promise<UploadProgress> {
+  await services.db
+    .update(uploads)
+    .set({ paused })
+    .where(matchOwnUpload(viewer, uploadId));
+  return getUploadProgress(services, viewer, uploadId);
 }
 
 export async function cancelUpload(

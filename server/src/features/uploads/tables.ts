@@ -1,5 +1,6 @@
 import {
   bigint,
+  boolean,
   index,
   integer,
   pgTable,
@@ -27,6 +28,8 @@ export const uploads = pgTable(
     state: text({ enum: ['open', 'verified', 'done', 'discarded'] })
       .notNull()
       .default('open'),
+    /** A paused upload keeps its chunks, and cannot become `done`. */
+    paused: boolean().notNull().default(false),
     createdAt: createTimestampColumn().notNull(),
   },
   table => [index().on(table.createdAt)],

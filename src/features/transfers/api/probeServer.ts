@@ -1,7 +1,12 @@
-import { z } from 'zod';
 import type { ApiClient } from '../../../shared/api/apiClient';
 
-/** Updates `api.connectivity`, which tells an outage from one failed transfer. Never rejects. */
-export async function probeServer(api: ApiClient): Promise<void> {
-  await api.request('GET', '/health', z.unknown()).catch(() => {});
+/**
+ * Tells an outage from one failed transfer, and updates `api.connectivity`. Resolves to whether the
+ * server is healthy and speaks this app's protocol.
+ */
+export function probeServer(api: ApiClient): Promise<boolean> {
+  return api.checkProtocol().then(
+    () => true,
+    () => false,
+  );
 }

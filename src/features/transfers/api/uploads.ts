@@ -5,6 +5,7 @@ import {
   uploadProgressSchema,
   type CreateUploadRequest,
   type UploadOutcome,
+  type UploadProgress,
 } from '../../../../domain/schemas/uploads';
 import type { ApiClient } from '../../../shared/api/apiClient';
 
@@ -16,13 +17,14 @@ export async function createUpload(
     .id;
 }
 
-export async function listReceivedChunks(
+export function setUploadPaused(
   api: ApiClient,
   uploadId: string,
-): Promise<number[]> {
-  return (
-    await api.request('GET', `/uploads/${uploadId}`, uploadProgressSchema)
-  ).receivedChunks;
+  paused: boolean,
+): Promise<UploadProgress> {
+  return api.request('PATCH', `/uploads/${uploadId}`, uploadProgressSchema, {
+    body: { paused },
+  });
 }
 
 export function completeUpload(

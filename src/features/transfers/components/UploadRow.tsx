@@ -17,6 +17,8 @@ import { formatUploadStatus } from '../formatUploads';
 import { selectUploadSecondsLeft } from '../queue/queueSummary';
 import {
   FOLDER_DELETED_CODE,
+  isAccepted,
+  isCancelling,
   isMissingFile,
   isRetryable,
   isUnfinished,
@@ -29,6 +31,7 @@ import { UploadThumbnail } from './UploadThumbnail';
 interface Props {
   upload: Upload;
   onCancel: (upload: Upload) => void;
+  onClear: (upload: Upload) => void;
   onChooseFiles: () => void;
   onOpen: (asset: Asset) => void;
 }
@@ -46,15 +49,16 @@ function selectDestination(
 }
 
 function getStatusColor(upload: Upload): ColorName {
-  if (isMissingFile(upload) || upload.previewError) {
-    return 'needsReview';
+  if (upload.state === 'failed') {
+    return isMissingFile(upload) ? 'needsReview' : 'rejected';
   }
-  return upload.state === 'failed' ? 'rejected' : 'inkSoft';
+  return upload.previewError ? 'needsReview' : 'inkSoft';
 }
 
 export function UploadRow({
   upload,
   onCancel,
+  onClear,
   onChooseFiles,
   onOpen,
 }: Props): ReactNode {
@@ -110,16 +114,25 @@ export function UploadRow({
           onPress={() => onChooseFiles()}
         />
       )}
-      {isUnfinished(upload) ? (
+      {isUnfinished(upload) && (
         <IconButton
           icon="close"
           color="inkSoft"
           label={t('uploads.cancelFile', { name })}
           onPress={() => onCancel(upload)}
         />
-      ) : (
+      )}
+      {state === 'cancelled' && !isCancelling(upload) && (
+        <IconButton
+          icon="delete-outline"
+          color="inkSoft"
+          label={t('uploads.clearFile', { name })}
+          onPress={() => onClear(upload)}
+        />
+      )}
+      {(isAccepted(upload) || isCancelling(upload)) && (
         <View style={styles.outcome}>
-          {state === 'processing' && (
+          {state !== 'done' && (
             <ActivityIndicator
               size="small"
               color={colors.inkSoft}

@@ -6,7 +6,7 @@ import { MEDIA_KINDS } from '../../../../domain/schemas/media';
 import { cacheKeys } from '../../../shared/api/cacheKeys';
 import { useDevice } from '../../../shared/device/device';
 import { MediaThumbnail } from '../../../shared/ui/MediaThumbnail';
-import { isUnfinished, type Upload } from '../queue/upload';
+import { isAccepted, type Upload } from '../queue/upload';
 import { transferStyles } from './TransferRow';
 
 interface Props {
@@ -21,7 +21,7 @@ export function UploadThumbnail({ upload, asset }: Props): ReactNode {
   const { data: previewUri } = useQuery({
     queryKey: [...cacheKeys.filePreviews, file.id],
     queryFn: () => getPreviewUri(file),
-    enabled: isUnfinished(upload),
+    enabled: !isAccepted(upload),
     staleTime: Infinity,
   });
   const thumbKey = asset?.thumbKey ?? null;

@@ -1,5 +1,5 @@
 import { selectUsedBytes } from '../offline/keptAsset';
-import { selectQueueSummary } from '../queue/queueSummary';
+import { holdsOnlyCopy, isUnfinished } from '../queue/upload';
 import {
   useOfflineState,
   useTransfers,
@@ -7,7 +7,7 @@ import {
 } from '../transfersContext';
 
 interface AccountTransfers {
-  /** Queued, running and failed uploads: what signing out would discard. */
+  /** The uploads that would be lost by signing out. */
   unfinishedUploadCount: number;
   offlineBytes: number;
   /** For sign-out: stops all transfers for good, and deletes the account's files from the device. */
@@ -16,10 +16,12 @@ interface AccountTransfers {
 
 export function useAccountTransfers(): AccountTransfers {
   const { uploadQueue, offlineLibrary } = useTransfers();
-  const unfinishedUploadCount = useUploadQueueState(state => {
-    const { activeCount, failedCount } = selectQueueSummary(state);
-    return activeCount + failedCount;
-  });
+  const unfinishedUploadCount = useUploadQueueState(
+    ({ uploads }) =>
+      [...uploads.values()].filter(
+        upload => isUnfinished(upload) || holdsOnlyCopy(upload),
+      ).length,
+  );
   const offlineBytes = useOfflineState(selectUsedBytes);
   return {
     unfinishedUploadCount,

@@ -9,6 +9,7 @@ import type { UploadQueueState } from './uploadStore';
 /** The number of uploads in each state, and the progress of the current batch. */
 export interface QueueSummary extends Record<`${UploadState}Count`, number> {
   activeCount: number;
+  /** Of the `failed` uploads. */
   missingFileCount: number;
   /** The `done` uploads that have a `previewError`. */
   noPreviewCount: number;
@@ -52,7 +53,9 @@ function summarizeQueue({
     const isSentInBatch =
       upload.resultAssetId !== undefined && batchIds.has(upload.localId);
     counts[`${upload.state}Count`] += 1;
-    counts.missingFileCount += Number(isMissingFile(upload));
+    counts.missingFileCount += Number(
+      upload.state === 'failed' && isMissingFile(upload),
+    );
     counts.batchSentCount += Number(isSentInBatch);
     if (upload.previewError) {
       counts.noPreviewCount += 1;

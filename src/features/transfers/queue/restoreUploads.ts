@@ -3,7 +3,8 @@ import type { LocalFileServices } from '../../../shared/device/files';
 import { retainUploadFile } from './retainUploadFile';
 import {
   FILE_MISSING_CODE,
-  isUnfinished,
+  isAccepted,
+  isActive,
   requeueUpload,
   type Upload,
 } from './upload';
@@ -15,7 +16,7 @@ async function restoreUpload(
   stored: Upload,
   files: LocalFileServices,
 ): Promise<Upload> {
-  if (!isUnfinished(stored)) {
+  if (isAccepted(stored)) {
     // The app may have been killed between storing the state and deleting the file.
     await files.releaseFile(stored.file);
     return stored;
@@ -27,9 +28,13 @@ async function restoreUpload(
       code: FILE_MISSING_CODE,
       message: i18n.t('transfers:errors.fileMissing'),
     };
-    return { ...upload, state: 'failed', error };
+    return {
+      ...upload,
+      state: isActive(upload) ? 'failed' : upload.state,
+      error,
+    };
   }
-  return upload.state === 'failed' ? upload : requeueUpload(upload);
+  return isActive(upload) ? requeueUpload(upload) : upload;
 }
 
 /** Loads the queue that an earlier launch stored. */
@@ -43,7 +48,7 @@ export async function restoreUploads(
     await Promise.all(stored.map(upload => restoreUpload(upload, files))),
   );
   const outdated = stored
-    .filter(upload => !isUnfinished(upload))
+    .filter(isAccepted)
     .slice(0, -MAX_RESTORED_FINISHED_UPLOADS);
   await store.removeUploads(outdated);
   store.state.setState({ isLoaded: true });

@@ -9,7 +9,9 @@ import type { Upload } from './upload';
 const RETRY_DELAYS_MS = [2000, 4000, 8000];
 
 /** These mean "not now", and cost no attempt. */
-const WAIT_STATUSES: (number | null)[] = [401, 429, 502, 503, 504];
+const WAIT_STATUSES: (number | null)[] = [401, 429];
+/** These cost an attempt only while the server otherwise answers. */
+const GATEWAY_STATUSES: (number | null)[] = [502, 503, 504];
 const WAIT_DELAY_MS = 5000;
 const STORAGE_FULL_STATUS = 507;
 
@@ -22,7 +24,9 @@ export interface RetryContext {
   api: ApiClient;
   pauseStore: PauseStore;
   signal: AbortSignal;
-  onRetryChange(change: Pick<Upload, 'attempts' | 'isRetrying'>): void;
+  onRetryChange(
+    change: Pick<Upload, 'attempts' | 'isRetrying' | 'waitReason'>,
+  ): void;
 }
 
 /** Rejects once `signal` has aborted. */
@@ -50,7 +54,20 @@ async function waitWhilePaused({
   }
 }
 
-/** Sends `request` once, then again after each of `RETRY_DELAYS_MS`. A failure during a pause is not counted. */
+/** The server answers other requests, so "can't reach the server" would mislead. */
+function describeRepeatedFailure(error: RequestError): RequestError {
+  const { status, code } = error;
+  if (!error.isUnreachable) {
+    return error;
+  }
+  const message =
+    status === null
+      ? i18n.t('transfers:errors.interrupted')
+      : i18n.t('transfers:errors.proxyFailure', { status });
+  return new RequestError(status, code, message);
+}
+
+/** Sends `request` once, then again after each of `RETRY_DELAYS_MS`. A pause or an outage costs no attempt. */
 export async function runWithRetries<Result>(
   context: RetryContext,
   request: () => Promise<Result>,
@@ -70,25 +87,25 @@ export async function runWithRetries<Result>(
     ) {
       throw error;
     }
-    if (error.isUnreachable && !wasPaused) {
-      await probeServer(api);
-    }
+    const mayBeOutage =
+      error.isUnreachable || GATEWAY_STATUSES.includes(error.status);
+    const isOutage = mayBeOutage && !wasPaused && !(await probeServer(api));
     if (wasPaused) {
       return;
     }
-    const delayMs = WAIT_STATUSES.includes(error.status)
-      ? WAIT_DELAY_MS
-      : RETRY_DELAYS_MS[attempts++];
+    const mustWait =
+      isOutage ||
+      error.isProtocolMismatch ||
+      WAIT_STATUSES.includes(error.status);
+    const delayMs = mustWait ? WAIT_DELAY_MS : RETRY_DELAYS_MS[attempts++];
     if (delayMs === undefined) {
-      throw error.isUnreachable
-        ? new RequestError(
-            null,
-            error.code,
-            i18n.t('transfers:errors.interrupted'),
-          )
-        : error;
+      throw describeRepeatedFailure(error);
     }
-    onRetryChange({ attempts, isRetrying: true });
+    onRetryChange({
+      attempts,
+      isRetrying: true,
+      waitReason: mustWait ? error.message : undefined,
+    });
     await delay(delayMs, { signal });
   };
 

@@ -10,11 +10,7 @@ import type {
   LocalFileServices,
 } from '../../../shared/device/files';
 import { putFile } from '../../../shared/api/putFile';
-import {
-  completeUpload,
-  createUpload,
-  listReceivedChunks,
-} from '../api/uploads';
+import { completeUpload, createUpload, setUploadPaused } from '../api/uploads';
 import { runWithRetries, type RetryContext } from './retryPolicy';
 import { FILE_CORRUPTED_CODE, type Upload } from './upload';
 
@@ -22,6 +18,8 @@ interface SendContext extends RetryContext {
   files: LocalFileServices;
   /** Awaited before the first chunk, so that a restart can resume. */
   onOpened(uploadId: string): Promise<void>;
+  /** Awaited before the request that may create the asset. */
+  onCompleting(): Promise<void>;
   /** `addedBytes` is what the network has carried since the previous call. */
   onProgress(bytesSent: number, addedBytes: number): void;
 }
@@ -117,6 +115,7 @@ async function finishUpload(
   const checksum = await files
     .hashText(digests.join(''))
     .catch(throwUnreadableError);
+  await context.onCompleting();
   const outcome = await runWithRetries(context, () =>
     completeUpload(api, uploadId, checksum),
   );
@@ -138,13 +137,15 @@ export async function sendUpload(
   const { file, folderId, assetId, uploadId: storedId } = upload;
   if (storedId) {
     try {
-      const receivedChunks = await runWithRetries(context, () =>
-        listReceivedChunks(api, storedId),
+      const { receivedChunks } = await runWithRetries(context, () =>
+        setUploadPaused(api, storedId, false),
       );
       return await finishUpload(context, file, storedId, receivedChunks);
     } catch (error) {
-      // The server deletes abandoned uploads; such a one starts afresh.
-      if (toRequestError(error).code !== 'upload_not_found') {
+      // Start afresh if the server has deleted the chunks, or they are those of another file.
+      const { code } = toRequestError(error);
+      const isOtherFile = upload.isFileReplaced && code === FILE_CORRUPTED_CODE;
+      if (code !== 'upload_not_found' && !isOtherFile) {
         throw error;
       }
     }

@@ -22,8 +22,16 @@ export interface Upload extends UploadRequest {
   attempts: number;
   /** True between a failed request and its next attempt. */
   isRetrying?: boolean;
+  /** The message of a failure that is retried without limit. */
+  waitReason?: string;
   /** The server's id, while the server holds chunks of this upload. */
   uploadId?: string;
+  /** `file` was picked after the server received chunks, so its bytes may differ from theirs. */
+  isFileReplaced?: boolean;
+  /** `complete` may have been sent, and the server has not said whether it created the asset. */
+  isOutcomeUnknown?: boolean;
+  /** The asset was created before Cancel reached the server. */
+  isCancelledTooLate?: boolean;
   /** The asset that the file has become, or is now a version of. */
   resultAssetId?: string;
   resultVersionId?: string;
@@ -32,7 +40,9 @@ export interface Upload extends UploadRequest {
   error?: { code: string; message: string };
 }
 
-export const UPLOAD_FORMAT = defineStoredFormat<Upload>([]);
+export const UPLOAD_FORMAT = defineStoredFormat<Upload>([
+  stored => ({ ...stored, isOutcomeUnknown: stored.uploadId !== undefined }),
+]);
 
 export const FILE_MISSING_CODE = 'file_missing';
 export const FILE_CORRUPTED_CODE = 'file_corrupted';
@@ -47,12 +57,46 @@ export function isUnfinished(upload: Upload): boolean {
   return isActive(upload) || upload.state === 'failed';
 }
 
+/** It keeps its file and its chunks, so that it can resume. */
+export function isStopped({ state }: Upload): boolean {
+  return state === 'failed' || state === 'cancelled';
+}
+
+/** The server has the whole file, and the device's copy is released. */
+export function isAccepted({ state }: Upload): boolean {
+  return state === 'processing' || state === 'done';
+}
+
+export function holdsOnlyCopy(upload: Upload): boolean {
+  return Boolean(upload.file.isOnlyCopy) && !isAccepted(upload);
+}
+
+export function isCancelling({
+  state,
+  isOutcomeUnknown = false,
+}: Upload): boolean {
+  return state === 'cancelled' && isOutcomeUnknown;
+}
+
+export function isClearable(upload: Upload): boolean {
+  return !isUnfinished(upload) && !isCancelling(upload);
+}
+
 export function isMissingFile(upload: Upload): boolean {
   return upload.error?.code === FILE_MISSING_CODE;
 }
 
 export function isRetryable(upload: Upload): boolean {
-  return upload.state === 'failed' && !isMissingFile(upload);
+  return (
+    isStopped(upload) &&
+    !isCancelling(upload) &&
+    !isMissingFile(upload) &&
+    upload.file.sizeBytes > 0
+  );
+}
+
+export function listLocalIds(uploads: Upload[]): string[] {
+  return uploads.map(({ localId }) => localId);
 }
 
 export function requeueUpload(upload: Upload): Upload {

@@ -1,10 +1,12 @@
 import { once, uniqBy } from 'es-toolkit';
-import { v4 as createUuid } from 'uuid';
+import type { UploadResult } from '../../../../domain/schemas/uploads';
 import { toRequestError } from '../../../shared/api/requestError';
 import type { LocalFile } from '../../../shared/device/files';
 import { scopeRecordStore } from '../../../sync/dependencies';
 import { deleteUpload } from '../api/uploads';
 import type { TransferDependencies } from '../transferDependencies';
+import { OutcomeResolver } from './outcomeResolver';
+import { planUploads } from './planUploads';
 import { ProcessingWatcher } from './processingWatcher';
 import { RateMeter } from './rateMeter';
 import { restoreUploads } from './restoreUploads';
@@ -12,7 +14,9 @@ import { retainUploadFile } from './retainUploadFile';
 import { sendUpload } from './sendUpload';
 import {
   FILE_CORRUPTED_CODE,
+  isAccepted,
   isActive,
+  isClearable,
   isMissingFile,
   isRetryable,
   isUnfinished,
@@ -23,12 +27,14 @@ import {
 import { UploadStore } from './uploadStore';
 
 const MAX_CONCURRENT_UPLOADS = 3;
+const NO_SERVER_UPLOAD = { uploadId: undefined, isOutcomeUnknown: false };
 
 /** One account's stored queue of uploads. It runs between `start` and `stop`. */
 export class UploadQueue {
   readonly state: UploadStore['state'];
   private readonly store: UploadStore;
   private readonly processing: ProcessingWatcher;
+  private readonly outcomes: OutcomeResolver;
   private rateMeter = new RateMeter();
   private readonly lifetime = new AbortController();
   private readonly runs = new Map<string, AbortController>();
@@ -38,12 +44,16 @@ export class UploadQueue {
   private isSuspended = false;
 
   constructor(private readonly dependencies: TransferDependencies) {
-    const { records, storageScope, sync } = dependencies;
+    const { api, records, storageScope, sync } = dependencies;
     this.store = new UploadStore(
       scopeRecordStore(records, storageScope, this.lifetime.signal),
     );
     this.state = this.store.state;
     this.processing = new ProcessingWatcher(this.store, sync);
+    this.outcomes = new OutcomeResolver(api, this.store, {
+      onCompleted: (localId, result) => this.acceptResult(localId, result),
+      onRequestEnded: () => this.startQueuedUploads(),
+    });
   }
 
   /** Rejects only if the device's store cannot be read. */
@@ -53,8 +63,8 @@ export class UploadQueue {
     this.unsubscribers = [
       api.connectivity.subscribe(() => this.updatePause()),
       sync.store.subscribe(() => this.processing.finishProcessedUploads()),
-      // The heartbeat also repeats a pull that has failed.
-      sync.addMessageListener(() => this.processing.pullResults()),
+      // The heartbeat also repeats a request that has failed.
+      sync.addMessageListener(() => this.fetchResults()),
     ];
     await this.loadStore();
     this.updatePause();
@@ -70,9 +80,7 @@ export class UploadQueue {
   async wipeUploads(): Promise<void> {
     await this.loadStore();
     this.stop();
-    const uploads = this.store.listUploads();
-    await Promise.all(uploads.map(upload => this.discardUpload(upload)));
-    await this.store.removeUploads(uploads);
+    await this.discardUploads(this.store.listUploads());
     this.lifetime.abort();
   }
 
@@ -84,16 +92,13 @@ export class UploadQueue {
   /** Takes over the files, and resolves once the uploads are stored. */
   async enqueueUploads(requests: UploadRequest[]): Promise<void> {
     await this.loadStore();
-    await this.addUploads(
-      requests.map(request => ({
-        ...request,
-        localId: createUuid(),
-        sequence: ++this.lastSequence,
-        state: 'queued',
-        bytesSent: 0,
-        attempts: 0,
-      })),
+    const { uploads, replacedFiles } = planUploads(
+      requests,
+      this.store.listUploads(),
+      () => ++this.lastSequence,
     );
+    replacedFiles.forEach(file => this.dependencies.files.releaseFile(file));
+    await this.addUploads(uploads);
   }
 
   retryUploads(localIds: string[]): void {
@@ -107,7 +112,7 @@ export class UploadQueue {
   redirectUpload(upload: Upload, folderId: string): void {
     this.store.saveChange(upload.localId, {
       folderId,
-      uploadId: undefined,
+      ...NO_SERVER_UPLOAD,
       bytesSent: 0,
     });
     this.retryUploads([upload.localId]);
@@ -141,26 +146,17 @@ export class UploadQueue {
       .map((upload): Upload => ({
         ...upload,
         state: 'cancelled',
-        error: undefined,
+        error: isMissingFile(upload) ? upload.error : undefined,
       }));
     this.store.saveUploads(cancelled);
-    for (const upload of cancelled) {
-      const run = this.runs.get(upload.localId);
-      if (run) {
-        run.abort();
-        // The row may be cleared before the run's last request ends.
-        this.dependencies.files.releaseFile(upload.file);
-      } else {
-        this.discardUpload(upload);
-      }
-    }
+    cancelled.forEach(({ localId }) => this.runs.get(localId)?.abort());
+    this.outcomes.resolveOutcomes();
   }
 
-  clearFinishedUploads(): Promise<void> {
-    const finished = this.store
-      .listUploads()
-      .filter(upload => !isUnfinished(upload));
-    return this.store.removeUploads(finished);
+  clearUploads(localIds: string[]): Promise<void> {
+    return this.discardUploads(
+      this.store.findUploads(localIds).filter(isClearable),
+    );
   }
 
   private async addUploads(uploads: Upload[]): Promise<void> {
@@ -185,12 +181,13 @@ export class UploadQueue {
     this.state.setState({ isPaused });
     if (this.isRunning && !isPaused) {
       this.startQueuedUploads();
-      this.processing.pullResults();
-      this.store
-        .listUploads()
-        .filter(({ state, uploadId }) => state === 'cancelled' && uploadId)
-        .forEach(upload => this.discardUpload(upload));
+      this.fetchResults();
     }
+  }
+
+  private fetchResults(): void {
+    this.outcomes.resolveOutcomes();
+    this.processing.pullResults();
   }
 
   /** Time spent idle or paused must not count as slow sending. */
@@ -207,7 +204,13 @@ export class UploadQueue {
     const queued = uniqBy(
       this.store.listUploads().filter(isActive),
       upload => upload.assetId ?? upload.localId,
-    ).filter(({ state }) => state === 'queued');
+    ).filter(
+      // After a quick Retry, a request of the cancelled upload may still be running.
+      ({ state, localId }) =>
+        state === 'queued' &&
+        !this.runs.has(localId) &&
+        !this.outcomes.isResolving(localId),
+    );
     for (const upload of queued.slice(
       0,
       MAX_CONCURRENT_UPLOADS - this.runs.size,
@@ -217,7 +220,7 @@ export class UploadQueue {
   }
 
   private async runUpload(upload: Upload): Promise<void> {
-    const { localId, file } = upload;
+    const { localId } = upload;
     const run = new AbortController();
     this.runs.set(localId, run);
     this.store.setChange(localId, { state: 'uploading' });
@@ -227,7 +230,13 @@ export class UploadQueue {
           ...this.dependencies,
           signal: run.signal,
           pauseStore: this.state,
-          onOpened: uploadId => this.store.saveChange(localId, { uploadId }),
+          onOpened: uploadId =>
+            this.store.saveChange(localId, {
+              uploadId,
+              isOutcomeUnknown: false,
+            }),
+          onCompleting: () =>
+            this.store.saveChange(localId, { isOutcomeUnknown: true }),
           onRetryChange: change => this.store.setChange(localId, change),
           onProgress: (bytesSent, addedBytes) => {
             this.store.setChange(localId, { bytesSent });
@@ -238,14 +247,7 @@ export class UploadQueue {
         },
         upload,
       );
-      await this.store.saveChange(localId, {
-        state: 'processing',
-        resultAssetId: result.assetId,
-        resultVersionId: result.versionId ?? undefined,
-        uploadId: undefined,
-      });
-      this.dependencies.files.releaseFile(file);
-      this.processing.pullResults();
+      await this.acceptResult(localId, result);
     } catch (error) {
       this.handleFailure(localId, error, run.signal.aborted);
     }
@@ -256,38 +258,59 @@ export class UploadQueue {
     }
   }
 
+  /** Both the run and the `OutcomeResolver` may report the same result. */
+  private async acceptResult(
+    localId: string,
+    { assetId, versionId }: UploadResult,
+  ): Promise<void> {
+    const [upload] = this.store.findUploads([localId]);
+    if (!upload || isAccepted(upload)) {
+      return;
+    }
+    await this.store.saveChange(localId, {
+      state: 'processing',
+      bytesSent: upload.file.sizeBytes,
+      resultAssetId: assetId,
+      resultVersionId: versionId ?? undefined,
+      isCancelledTooLate: upload.state === 'cancelled',
+      ...NO_SERVER_UPLOAD,
+      error: undefined,
+    });
+    this.dependencies.files.releaseFile(upload.file);
+    this.processing.pullResults();
+  }
+
   private handleFailure(
     localId: string,
     cause: unknown,
     isAborted: boolean,
   ): void {
     const [upload] = this.store.findUploads([localId]);
-    if (upload?.state === 'cancelled') {
-      this.discardUpload(upload);
-    } else if (isAborted) {
-      this.store.setChange(localId, { state: 'queued' });
-    } else {
+    if (!isAborted) {
       const { code, message } = toRequestError(cause);
       this.store.saveChange(localId, {
         state: 'failed',
         error: { code, message },
         ...(code === FILE_CORRUPTED_CODE && {
-          uploadId: undefined,
+          ...NO_SERVER_UPLOAD,
           bytesSent: 0,
         }),
       });
+    } else if (upload?.state === 'uploading') {
+      this.store.setChange(localId, { state: 'queued' });
     }
+    this.outcomes.resolveOutcomes();
   }
 
-  /** Resolves once the file is deleted. A failed request is repeated after the next pause. */
-  private discardUpload({ localId, uploadId, file }: Upload): Promise<void> {
+  /** Deletes the rows, files and chunks. If the request fails, the chunks expire on the server. */
+  private async discardUploads(uploads: Upload[]): Promise<void> {
     const { api, files } = this.dependencies;
-    if (uploadId) {
-      deleteUpload(api, uploadId).then(
-        () => this.store.saveChange(localId, { uploadId: undefined }),
-        () => {},
-      );
+    for (const { uploadId } of uploads) {
+      if (uploadId) {
+        deleteUpload(api, uploadId).catch(() => {});
+      }
     }
-    return files.releaseFile(file);
+    await Promise.all(uploads.map(({ file }) => files.releaseFile(file)));
+    await this.store.removeUploads(uploads);
   }
 }

@@ -5,20 +5,25 @@ import { useTranslation } from 'react-i18next';
 import type { Asset } from '../../../../domain/schemas/assets';
 import { useGoBack } from '../../../shared/navigation/useGoBack';
 import { Banner } from '../../../shared/ui/Banner';
+import { ConfirmSheet } from '../../../shared/ui/ConfirmSheet';
 import { Header } from '../../../shared/ui/Header';
 import { IconButton } from '../../../shared/ui/IconButton';
-import { MenuSheet } from '../../../shared/ui/MenuSheet';
 import { Screen } from '../../../shared/ui/Screen';
 import { SkeletonList } from '../../../shared/ui/Skeleton';
 import { VirtualList } from '../../../shared/ui/VirtualList';
 import { useSync } from '../../../sync/syncContext';
-import { CancelUploadsSheet } from '../components/CancelUploadsSheet';
 import { NoTransfers } from '../components/NoTransfers';
 import { UploadRow } from '../components/UploadRow';
+import { UploadsMenu } from '../components/UploadsMenu';
 import { formatQueueCounts } from '../formatUploads';
 import { useQueueSummary } from '../hooks/useQueueSummary';
 import { useReattachFiles } from '../hooks/useReattachFiles';
-import { isUnfinished, type Upload, type UploadState } from '../queue/upload';
+import {
+  holdsOnlyCopy,
+  listLocalIds,
+  type Upload,
+  type UploadState,
+} from '../queue/upload';
 import { useTransfers, useUploadQueueState } from '../transfersContext';
 
 // Failures come before the queued rows, which can number thousands.
@@ -62,21 +67,25 @@ export function UploadsScreen(): ReactNode {
   const isLoaded = useUploadQueueState(state => state.isLoaded);
   const uploads = sortByState(useUploadQueueState(state => state.uploads));
   const summary = useQueueSummary();
-  const { activeCount, failedCount, missingFileCount } = summary;
+  const { missingFileCount } = summary;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [uploadsToCancel, setUploadsToCancel] = useState<Upload[]>([]);
+  const [idsToClear, setIdsToClear] = useState<string[]>([]);
   useLoadDestinations(isLoaded);
 
-  const cancelUpload = (upload: Upload): void =>
-    upload.file.isOnlyCopy
-      ? setUploadsToCancel([upload])
-      : uploadQueue.cancelUploads([upload.localId]);
+  const clearUploads = (cleared: Upload[]): void => {
+    if (cleared.some(holdsOnlyCopy)) {
+      setIdsToClear(listLocalIds(cleared));
+    } else {
+      uploadQueue.clearUploads(listLocalIds(cleared));
+    }
+  };
   const openAsset = ({ id, projectId }: Asset): void =>
     navigation.navigate('Player', { projectId, assetId: id });
   const renderRow = ({ item }: { item: Upload }): ReactElement => (
     <UploadRow
       upload={item}
-      onCancel={cancelUpload}
+      onCancel={({ localId }) => uploadQueue.cancelUploads([localId])}
+      onClear={upload => clearUploads([upload])}
       onChooseFiles={reattachFiles}
       onOpen={openAsset}
     />
@@ -122,36 +131,21 @@ export function UploadsScreen(): ReactNode {
           maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
         />
       )}
-      <MenuSheet
+      <UploadsMenu
         visible={isMenuOpen}
-        title={t('uploads.title')}
+        uploads={uploads}
+        onClear={clearUploads}
         onClose={() => setIsMenuOpen(false)}
-        items={[
-          {
-            label: t('uploads.retryAll'),
-            icon: 'refresh',
-            disabled: failedCount === missingFileCount,
-            onSelect: () =>
-              uploadQueue.retryUploads(uploads.map(({ localId }) => localId)),
-          },
-          {
-            label: t('uploads.clearFinished'),
-            icon: 'clear-all',
-            disabled: activeCount + failedCount === uploads.length,
-            onSelect: () => uploadQueue.clearFinishedUploads(),
-          },
-          {
-            label: t('uploads.cancelAll'),
-            icon: 'close',
-            color: 'rejected',
-            disabled: activeCount + failedCount === 0,
-            onSelect: () => setUploadsToCancel(uploads.filter(isUnfinished)),
-          },
-        ]}
       />
-      <CancelUploadsSheet
-        uploads={uploadsToCancel}
-        onClose={() => setUploadsToCancel([])}
+      <ConfirmSheet
+        destructive
+        visible={idsToClear.length > 0}
+        title={t('uploads.onlyCopyTitle')}
+        message={t('uploads.onlyCopyMessage')}
+        confirmLabel={t('common:delete')}
+        cancelLabel={t('uploads.keep')}
+        onConfirm={() => uploadQueue.clearUploads(idsToClear)}
+        onClose={() => setIdsToClear([])}
       />
     </Screen>
   );

@@ -1,0 +1,1 @@
+ALTER TABLE "uploads" ADD COLUMN "paused" boolean DEFAULT false NOT NULL;
