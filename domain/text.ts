@@ -28,7 +28,7 @@ export function toNameKey(name: string): string {
   return normalizeText(name).toUpperCase().toLowerCase().normalize('NFC');
 }
 
-/** Key for search matching: ignores case, accents and typography. */
+/** Key for search matching: ignores case, accents, typography and kana script. The server stores it. */
 export function toSearchKey(text: string): string {
   // Sorting a large folder computes thousands of keys, and ASCII needs no normalization.
   if (/^[\0-~]*$/.test(text)) {
@@ -38,7 +38,14 @@ export function toSearchKey(text: string): string {
     .normalize('NFD')
     .replace(/[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g, '')
     .replace(/[øłđæœς]/g, letter => UNDECOMPOSABLE_LETTERS[letter] ?? letter)
-    .normalize('NFC');
+    .normalize('NFC')
+    .replace(/[ァ-ヶヽヾ]/g, toHiragana);
+}
+
+const KATAKANA_OFFSET = 0x60;
+
+function toHiragana(katakana: string): string {
+  return String.fromCharCode(katakana.charCodeAt(0) - KATAKANA_OFFSET);
 }
 
 const UNDECOMPOSABLE_LETTERS: Record<string, string> = {

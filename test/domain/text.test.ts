@@ -13,11 +13,17 @@ describe('toSearchKey', () => {
     ['Ёлка', 'елка'],
     ['ＴＡＫＥ１', 'take1'],
     ['서울', '서울'],
+    ['ドローン', 'どろーん'],
+    ['ﾄﾞﾛｰﾝ', 'どろーん'],
     ['Director’s cut – v2', "director's cut - v2"],
     ['\u200eLake', 'lake'],
   ])('folds %s to %s', (text, expected) => {
     expect(toSearchKey(text)).toBe(expected);
   });
+});
+
+test('names in hiragana and katakana do not conflict', () => {
+  expect(toNameKey('さくら')).not.toBe(toNameKey('サクラ'));
 });
 
 test('name keys ignore case but keep accents', () => {

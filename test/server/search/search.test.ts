@@ -1,3 +1,4 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { assets } from '../../../server/src/features/assets/tables';
@@ -32,12 +33,31 @@ test.each([
   ['cafe', 'Café scene.mov'],
   ['закат', 'ЗАКАТ.mov'],
   ['東京', '夜の東京.mov'],
+  ['どろーん', 'ドローン撮影.mov'],
+  ['サクラ', 'さくら.mov'],
   ['100%', '100% crop.jpg'],
   ['a_c', 'A_C004.mov'],
   ['\\', 'Back\\slash.mov'],
 ])('%s finds only %s', async (q, expected) => {
   await seedNames(expected, 'abc 1000.mov');
   expect(await searchNames({ q })).toEqual([expected]);
+});
+
+test('the migration folds the katakana of stored search keys', async () => {
+  const { id } = await seedAsset(studio, { name: 'ドローン.mov' });
+  await server.db
+    .update(assets)
+    .set({ searchKey: 'ドローン.mov', fieldSearchKey: 'ヴァイオリン' })
+    .where(eq(assets.id, id));
+  const fileName = readdirSync('server/migrations').find(name =>
+    name.endsWith('_fold_kana.sql'),
+  );
+  await server.db.execute(
+    readFileSync(`server/migrations/${fileName}`, 'utf8'),
+  );
+  expect(await searchNames({ q: 'どろーん ゔぁいおりん' })).toEqual([
+    'ドローン.mov',
+  ]);
 });
 
 test('words can be spread over the name, a tag and a text field', async () => {
