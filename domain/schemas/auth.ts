@@ -21,7 +21,7 @@ export const sessionSchema = z
   .object({
     accessToken: z.string(),
     refreshToken: z.string(),
-    /** Authorizes media URLs for as long as the session lasts. */
+    /** Signs media URLs for as long as the session lasts. It is a secret. */
     mediaGrant: z.string(),
     user: userSchema,
   })

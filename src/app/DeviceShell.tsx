@@ -35,6 +35,21 @@ function StoredStateProvider({ children }: { children: ReactNode }): ReactNode {
     ]).then(() => setIsLoaded(true), showBoundary);
   }, [preferences, sessionManager, showBoundary]);
 
+  // Signing out clears the cache itself. This covers a session that ends elsewhere, or is replaced.
+  useEffect(
+    () =>
+      sessionManager.store.subscribe(({ account, isExpired }, previous) => {
+        const isReplaced =
+          account &&
+          previous.account &&
+          account.mediaGrant !== previous.account.mediaGrant;
+        if (isExpired || isReplaced) {
+          device.clearImageCache();
+        }
+      }),
+    [device, sessionManager],
+  );
+
   return (
     <PreferenceContext value={preferences}>
       <SessionContext value={sessionManager}>

@@ -3,10 +3,15 @@ import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { AppState } from 'react-native';
 import { createQueryClient } from '../shared/api/createQueryClient';
-import { ViewerContext, type Viewer } from '../shared/api/viewerContext';
+import {
+  SigningPeriodContext,
+  ViewerContext,
+  type Viewer,
+} from '../shared/api/viewerContext';
 import { useDevice } from '../shared/device/device';
 import { Sync } from './sync';
 import { SyncContext } from './syncContext';
+import { useSigningPeriodStartMs } from './useSigningPeriodStartMs';
 
 interface Props {
   /** `api` and `storageScope` must not change: key this component by `storageScope`. */
@@ -32,6 +37,7 @@ export function ViewerProvider({ viewer, children }: Props): ReactNode {
       }),
   );
   const [queryClient] = useState(createQueryClient);
+  const signingPeriodStartMs = useSigningPeriodStartMs(sync, api);
 
   useLayoutEffect(() => sync.setAuthor(author), [sync, author]);
 
@@ -76,7 +82,9 @@ export function ViewerProvider({ viewer, children }: Props): ReactNode {
     <ViewerContext value={viewer}>
       <SyncContext value={sync}>
         <QueryClientProvider client={queryClient}>
-          {children}
+          <SigningPeriodContext value={signingPeriodStartMs}>
+            {children}
+          </SigningPeriodContext>
         </QueryClientProvider>
       </SyncContext>
     </ViewerContext>

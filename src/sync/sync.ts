@@ -114,6 +114,11 @@ export class Sync {
     this.author = author;
   }
 
+  /** The device's time, corrected by its last known offset from the server's clock. */
+  getServerTimeMs(): number {
+    return this.dependencies.clock.now() + this.overview.clockOffsetMs;
+  }
+
   /** For a return to the foreground or a change of network. */
   reconnect(): void {
     this.socket?.reconnect();
@@ -164,7 +169,7 @@ export class Sync {
     const previous = this.store.getState().queue.at(-1);
     // Never earlier than this device's previous edit, even if its clock was set back.
     this.lastEditTimeMs = Math.max(
-      this.dependencies.clock.now() + this.overview.clockOffsetMs,
+      this.getServerTimeMs(),
       this.lastEditTimeMs,
       previous ? Date.parse(previous.createdAt) : 0,
     );

@@ -4,7 +4,7 @@ import type { Device } from '../../shared/device/device';
 import { commentServices } from './comments';
 import { dateServices } from './dates';
 import { fileServices } from './files';
-import { imageServices } from './images';
+import { createImageServices } from './images';
 import { createIndexedDbRecordStore } from './indexedDbRecordStore';
 import { notificationServices } from './notifications';
 import { playbackServices } from './playback';
@@ -25,7 +25,7 @@ export function createBrowserDevice(): Device {
     ...commentServices,
     ...dateServices,
     ...fileServices,
-    ...imageServices,
+    ...createImageServices(),
     ...notificationServices,
     ...playbackServices,
     ...sharingServices,

@@ -41,8 +41,21 @@ function CachedImage({
   );
 }
 
-export const imageServices: ImageServices = {
-  CachedImage,
-  // A page cannot clear the HTTP cache; its entries are keyed by a grant that has ended.
-  clearImageCache: async () => {},
-};
+const CACHE_COOKIE_NAME = 'cacheGeneration';
+const CACHE_COOKIE_MAX_AGE_SECONDS = 365 * 24 * 3600;
+
+/**
+ * Media is sent with `Vary: Cookie`, so after this no cached reply is used without asking the
+ * server. Unlike Clear-Site-Data, it works offline and over plain HTTP.
+ */
+function startCacheGeneration(): void {
+  document.cookie = `${CACHE_COOKIE_NAME}=${Date.now()}; path=/; max-age=${CACHE_COOKIE_MAX_AGE_SECONDS}; samesite=lax`;
+}
+
+export function createImageServices(): ImageServices {
+  // A reply cached without the cookie would match again once the cookie is deleted.
+  if (!document.cookie.includes(`${CACHE_COOKIE_NAME}=`)) {
+    startCacheGeneration();
+  }
+  return { CachedImage, clearImageCache: async () => startCacheGeneration() };
+}

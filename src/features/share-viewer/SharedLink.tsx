@@ -22,7 +22,7 @@ function LinkVisit({
   host: LinkHost;
   account: Account | null;
 }): ReactNode {
-  const { records } = useDevice();
+  const { records, clearImageCache } = useDevice();
   const preferences = usePreferenceStore();
   const sessionManager = useSessionManager();
   const [session] = useState(() => {
@@ -35,6 +35,7 @@ function LinkVisit({
       token,
       preferences,
       records,
+      clearImageCache,
       storageScope: `${ownerScope}/shares/${encodeURIComponent(token)}`,
       gateApi: new ApiClient(
         serverUrl,

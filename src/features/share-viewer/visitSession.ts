@@ -41,6 +41,7 @@ interface VisitOptions {
   storageScope: string;
   preferences: PreferenceStore;
   records: RecordStore;
+  clearImageCache(): Promise<void>;
 }
 
 /** One recipient's passage through one share's gate, and the credentials that it yields. */
@@ -136,10 +137,13 @@ export class VisitSession {
     }
   }
 
-  /** Deletes the share's cached records, and keeps the visitor's unsent work. */
+  /** Deletes the share's cached records and pictures, and keeps the visitor's unsent work. */
   private async closeGate(error: RequestError): Promise<void> {
     const { records, storageScope } = this.options;
     this.store.setState({ visit: null, error });
+    if (this.readStored().lastVisit) {
+      await this.options.clearImageCache();
+    }
     await this.updateStored({ lastVisit: undefined });
     await records.clearScopes(`${storageScope}/${CACHE_PREFIX}`);
     const queuedEdits = await records.readScope(

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { parseMediaGrant } from '../../../domain/mediaUrl';
 import {
   sessionSchema,
   type Session,
@@ -26,6 +27,13 @@ export function getAccountScope({ serverUrl, user }: Account): string {
   return `${encodeURIComponent(serverUrl)}/${user.id}`;
 }
 
+/** Version 1.0 stored a grant without a secret. An invalid token makes the first request renew both. */
+function migrateAccount(account: Account): Account {
+  return parseMediaGrant(account.mediaGrant).secret
+    ? account
+    : { ...account, accessToken: 'expired' };
+}
+
 function createSignedOutError(): RequestError {
   return new RequestError(401, 'unauthorized', i18n.t('errors.signedOut'));
 }
@@ -41,7 +49,8 @@ export class SessionManager {
   constructor(private readonly tokens: TokenStore) {}
 
   async restoreSession(): Promise<void> {
-    this.store.setState({ account: await this.readStoredAccount() });
+    const account = await this.readStoredAccount();
+    this.store.setState({ account: account && migrateAccount(account) });
   }
 
   async startSession(serverUrl: string, session: Session): Promise<void> {

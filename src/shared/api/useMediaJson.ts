@@ -15,7 +15,7 @@ export function useMediaJson<Schema extends z.ZodType>(
   const resolveMediaUrl = useMediaUrlResolver();
   const url = mediaKey && resolveMediaUrl(mediaKey);
   return useQuery({
-    queryKey: [...cacheKeys.mediaJson, url],
+    queryKey: [...cacheKeys.mediaJson, mediaKey],
     // `fetch` also reads the file: and blob: URIs of media kept offline.
     queryFn: url
       ? async () => schema.parse(await (await fetch(url)).json())

@@ -1,6 +1,6 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { useStore } from 'zustand';
-import { buildMediaUrl } from '../../../domain/mediaUrl';
+import { buildMediaUrl, SIGNING_PERIOD_MS } from '../../../domain/mediaUrl';
 import type { Author } from '../../../domain/schemas/assets';
 import { createRequiredContext } from '../createRequiredContext';
 import type { ApiClient } from './apiClient';
@@ -22,6 +22,9 @@ export const LocalMediaContext = createContext<ReadonlyMap<string, string>>(
   new Map(),
 );
 
+/** The start of the current signing period of media URLs, on the server's clock. */
+export const SigningPeriodContext = createContext(0);
+
 export function useApi(): ApiClient {
   return useViewer().api;
 }
@@ -30,11 +33,28 @@ export function useIsOnline(): boolean {
   return useStore(useApi().connectivity, state => state.isOnline);
 }
 
+/**
+ * A changed URL reloads its picture or video, so a mounted component keeps its signing period until
+ * its URLs have 8 h left, or 2 h while playing. A corrected clock replaces the period at once.
+ */
+function useRetainedPeriodStartMs(isPlaying: boolean): number {
+  const currentStartMs = useContext(SigningPeriodContext);
+  const [retainedStartMs, setRetainedStartMs] = useState(currentStartMs);
+  const periodCount = (currentStartMs - retainedStartMs) / SIGNING_PERIOD_MS;
+  if (periodCount < 0 || periodCount >= (isPlaying ? 3 : 2)) {
+    setRetainedStartMs(currentStartMs);
+  }
+  return retainedStartMs;
+}
+
 /** Returns a function from a media key to its local URI if it is kept, and its server URL if not. */
-export function useMediaUrlResolver(): (mediaKey: string) => string {
+export function useMediaUrlResolver({
+  isPlaying = false,
+}: { isPlaying?: boolean } = {}): (mediaKey: string) => string {
   const { api, mediaGrant } = useViewer();
   const localUris = useContext(LocalMediaContext);
+  const periodStartMs = useRetainedPeriodStartMs(isPlaying);
   return mediaKey =>
     localUris.get(mediaKey) ??
-    buildMediaUrl(api.serverUrl, mediaGrant, mediaKey);
+    buildMediaUrl(api.serverUrl, mediaGrant, mediaKey, periodStartMs);
 }

@@ -14,6 +14,7 @@ import {
   sendComment,
   uploadAttachment,
 } from '../../support/comments';
+import { getMediaPath } from '../../support/mediaPaths';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import { seedAsset, seedVisitor } from '../../support/studio';
 
@@ -212,14 +213,21 @@ describe('preview', () => {
       audience: 'team',
       attachments: [attachment],
     });
-    const { urls } = await waitForPreview(attachment.key);
+    await waitForPreview(attachment.key);
     const requestAs = ({ session }) =>
       server.anonymous.send(
         'GET',
-        urls.screen.replace(member.session.mediaGrant, session.mediaGrant),
+        getMediaPath(session, `attachments/${attachment.key}/screen`),
       );
     expect((await requestAs(studio.admin)).status).toBe(200);
     expect((await requestAs(studio.reviewer)).status).toBe(404);
+  });
+
+  test("a thumbnail's URL does not open the large preview", async () => {
+    const { key } = await postAttachment('Photo.jpg', await createJpeg());
+    const { urls } = await waitForPreview(key);
+    const path = urls.thumbnail.replace('thumbnail', 'screen');
+    expect((await server.anonymous.send('GET', path)).status).toBe(404);
   });
 
   test('a truncated photo ends with no preview', async () => {

@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { buildMediaUrl } from '../../../domain/mediaUrl';
 import type { AssetWithUrls } from '../../../domain/schemas/assets';
 import { assets } from '../../../server/src/features/assets/tables';
 import { sessions } from '../../../server/src/features/auth/tables';
@@ -10,6 +9,10 @@ import { shares } from '../../../server/src/features/shares/tables';
 import { members } from '../../../server/src/features/workspaces/tables';
 import { createItemClient } from '../../support/itemSteps';
 import { createClip } from '../../support/mediaFixtures';
+import {
+  getMediaPath,
+  MAX_REVOCATION_DELAY_MS,
+} from '../../support/mediaPaths';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import {
   addMember,
@@ -45,19 +48,19 @@ async function getStatus(path: string) {
 }
 
 async function getStatuses(
-  grant: string,
+  mediaGrant: string,
   { thumbnails, renditions }: AssetWithUrls,
 ) {
-  const [thumbnail, rung, original] = await Promise.all(
+  const [thumbnail, rendition, original] = await Promise.all(
     [thumbnails[0], ...renditions].map(({ key }) =>
-      getStatus(buildMediaUrl('', grant, key)),
+      getStatus(getMediaPath({ mediaGrant }, key)),
     ),
   );
-  return { thumbnail, rung, original };
+  return { thumbnail, rendition, original };
 }
 
-const EVERYTHING = { thumbnail: 200, rung: 200, original: 200 };
-const NOTHING = { thumbnail: 404, rung: 404, original: 404 };
+const EVERYTHING = { thumbnail: 200, rendition: 200, original: 200 };
+const NOTHING = { thumbnail: 404, rendition: 404, original: 404 };
 
 describe('media', () => {
   test('HEAD gives the type, the length and safe headers', async () => {
@@ -104,7 +107,7 @@ describe('media', () => {
       original: 404,
     });
     expect(
-      await getStatus(buildMediaUrl('', mediaGrant, String(clip.storageKey))),
+      await getStatus(getMediaPath({ mediaGrant }, String(clip.storageKey))),
     ).toBe(404);
   });
 
@@ -172,6 +175,7 @@ test.each([
   const link = await user.post(`/assets/${clip.id}/download-link`, {});
   expect(await getStatuses(user.session.mediaGrant, clip)).toEqual(EVERYTHING);
   await server.db.delete(table).where(eq(table.userId, user.id));
+  server.clock.offsetMs = MAX_REVOCATION_DELAY_MS;
   expect(await getStatuses(user.session.mediaGrant, clip)).toEqual(NOTHING);
   expect(await getStatus(link.url)).toBe(404);
 });

@@ -7,6 +7,10 @@ import { acceptAllInvitations } from '../../../server/src/features/members/recei
 import { notifyOfActivities } from '../../../server/src/features/notifications/notifyOfActivities';
 import { createItemClient } from '../../support/itemSteps';
 import { seedFolder, seedMedia } from '../../support/seedFolder';
+import {
+  getMediaPath,
+  MAX_REVOCATION_DELAY_MS,
+} from '../../support/mediaPaths';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import { createShare } from '../../support/shareSteps';
 import {
@@ -123,13 +127,11 @@ describe('the number of queries does not grow with', () => {
     const { admin, workspace } = studio;
     const mediaId = await seedMedia(studio);
     const [id] = await seedFolder(studio, [{ name: 'Logo.mp4', mediaId }]);
-    const countForRequest = () =>
-      countQueries(() =>
-        admin.send(
-          'GET',
-          `/media/${admin.session.mediaGrant}/${mediaId}/360p.mp4`,
-        ),
-      );
+    const path = getMediaPath(admin.session, `${mediaId}/360p.mp4`);
+    const countForRequest = () => {
+      server.clock.offsetMs += MAX_REVOCATION_DELAY_MS;
+      return countQueries(() => admin.send('GET', path));
+    };
     const queryCount = await countForRequest();
     const project = await admin.post('/projects', {
       workspaceId: workspace.id,

@@ -262,12 +262,21 @@ export const ROUTE_CASES = {
     targetAsset(({ asset }) => ({ versionId: asset.versionId })),
   ],
   'GET /downloads/:token': [NO_ONE, buildForgedLink],
-  'GET /media/:grant/:mediaId/:file': [
+  'GET /media/:token/:mediaId/:file': [
     NO_ONE,
     ({ asset }) => ({
-      grant: FORGED_TOKEN,
+      token: FORGED_TOKEN,
       mediaId: asset.storageKey.split('/')[0],
       file: 'original.mp4',
+    }),
+  ],
+  'GET /media/:token/:mediaId/:directory/:file': [
+    NO_ONE,
+    ({ asset }) => ({
+      token: FORGED_TOKEN,
+      mediaId: asset.storageKey.split('/')[0],
+      directory: 'stream',
+      file: 'index.m3u8',
     }),
   ],
 
@@ -305,11 +314,11 @@ export const ROUTE_CASES = {
   'POST /attachments/:key/download-link': [VIEWERS, targetAttachment],
   'GET /attachments/:key/preview': [VIEWERS, targetAttachment],
   'GET /attachment-files/:token': [NO_ONE, buildForgedLink],
-  'GET /media/:grant/attachments/:key/:size': [
+  'GET /media/:token/attachments/:key/:size': [
     NO_ONE,
     async (scene, caller) => ({
       ...(await targetAttachment(scene, caller)),
-      grant: FORGED_TOKEN,
+      token: FORGED_TOKEN,
       size: 'thumbnail',
     }),
   ],

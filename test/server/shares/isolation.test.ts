@@ -4,6 +4,10 @@ import { uploadFile, waitForProcessing } from '../../../dev/uploadFile';
 import { UNAUTHORIZED_CLOSE_CODE } from '../../../domain/schemas/sync';
 import { subscribeToProject } from '../../support/liveClient';
 import { createClip, createStill } from '../../support/mediaFixtures';
+import {
+  getMediaPath,
+  MAX_REVOCATION_DELAY_MS,
+} from '../../support/mediaPaths';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import {
   createShare,
@@ -30,7 +34,6 @@ beforeAll(async () => {
 
 const getStatus = async path =>
   (await server.anonymous.send('GET', path)).status;
-const getMediaPath = (visitor, key) => `/media/${visitor.mediaGrant}/${key}`;
 const updateShare = (share, body) =>
   studio.admin.patch(`/shares/${share.id}`, body);
 const requestOriginal = (visitor, asset) =>
@@ -167,6 +170,7 @@ test.each([
     expect(await listStatuses()).toEqual(new Set([200]));
 
     await endAccess(share, invitee);
+    server.clock.offsetMs += MAX_REVOCATION_DELAY_MS;
     expect(await listStatuses()).toEqual(new Set([404]));
     expect((await visitor.send('GET', `/assets/${clip.id}`)).status).toBe(401);
     expect(await live.closed).toBe(UNAUTHORIZED_CLOSE_CODE);

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { VisitSession } from '../../../src/features/share-viewer/visitSession';
 import { ApiClient } from '../../../src/shared/api/apiClient';
 import { PreferenceStore } from '../../../src/shared/preferences/preferenceStore';
@@ -23,6 +23,7 @@ async function visitNewShare() {
     storageScope: 'guest',
     preferences: new PreferenceStore(createMemoryPreferenceStorage()),
     records: createMemoryRecordStore(),
+    clearImageCache: vi.fn(),
   };
   const openLink = async () => {
     const session = new VisitSession(options);
@@ -42,6 +43,24 @@ test('a share that was opened before opens with no connection', async () => {
   await server.restartApi(async () => {
     expect((await openLink()).visit.page.title).toBe('Round 1');
   });
+});
+
+test('a closed gate clears the image cache once', async () => {
+  const { openLink, revokeShare, clearImageCache } = await visitNewShare();
+  await revokeShare();
+  await openLink();
+  await openLink();
+  expect(clearImageCache).toHaveBeenCalledOnce();
+});
+
+test('a visit that version 1.0 stored resumes with a signing grant', async () => {
+  const { openLink, preferences } = await visitNewShare();
+  const { visit } = await openLink();
+  await preferences.writeValue('guest/visit', {
+    visitToken: visit.visitToken,
+    lastVisit: { ...visit, mediaGrant: 'visitor_1.signature' },
+  });
+  expect((await openLink()).visit.mediaGrant).toBe(visit.mediaGrant);
 });
 
 test('a closed gate leaves nothing of the share on the device', async () => {

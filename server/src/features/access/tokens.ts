@@ -1,11 +1,23 @@
 import { errors, jwtVerify, SignJWT } from 'jose';
+import {
+  buildMediaUrl,
+  formatMediaGrant,
+  isExpiryValid,
+  signMediaKey,
+} from '../../../../domain/mediaUrl';
 import type { Services } from '../../platform/services';
 import {
+  areSecretsEqual,
   computeSignature,
   readSignedValue,
   signValue,
 } from '../../platform/signing';
-import { findViewers, type Credential, type Viewer } from './viewer';
+import {
+  findViewers,
+  getCredential,
+  type Credential,
+  type Viewer,
+} from './viewer';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
 
@@ -40,11 +52,47 @@ export function readVisitToken(
 
 /** Constant for a session or visit, so that media URLs are cacheable. */
 export function createMediaGrant(
-  services: Services,
-  credential: Credential,
+  { settings }: Services,
+  { kind, id }: Credential,
 ): string {
-  const value = `${credential.kind}_${credential.id}`;
-  return signValue(services.settings.SECRET, 'media-grant', value);
+  const credentialId = `${kind}_${id}`;
+  const secret = computeSignature(
+    settings.SECRET,
+    'media-secret',
+    credentialId,
+  );
+  return formatMediaGrant(credentialId, secret.toString('base64url'));
+}
+
+/** The URL of `mediaKey` that `viewer` would build, without the origin. */
+export function buildMediaPath(
+  services: Services,
+  viewer: Viewer,
+  mediaKey: string,
+): string {
+  const grant = createMediaGrant(services, getCredential(viewer));
+  return buildMediaUrl('', grant, mediaKey, services.clock.now().getTime());
+}
+
+/** The credential that signed `token` for `mediaKey`. Null if the token is forged or has expired. */
+export function readMediaToken(
+  services: Services,
+  token: string,
+  mediaKey: string,
+): Credential | null {
+  const [kind, id, expiryText] = token.split(/[_.]/);
+  if (!id || (kind !== 'user' && kind !== 'visitor')) {
+    return null;
+  }
+  const expirySeconds = Number(expiryText);
+  const grant = createMediaGrant(services, { kind, id });
+  return isExpiryValid(
+    mediaKey,
+    expirySeconds,
+    services.clock.now().getTime(),
+  ) && areSecretsEqual(signMediaKey(grant, mediaKey, expirySeconds), token)
+    ? { kind, id }
+    : null;
 }
 
 async function readBearerToken(
@@ -83,15 +131,4 @@ export async function findViewerByToken(
 ): Promise<Viewer | null> {
   const credential = await readBearerToken(services, token);
   return credential && findViewer(services, credential);
-}
-
-export async function findViewerByMediaGrant(
-  services: Services,
-  grant: string,
-): Promise<Viewer | null> {
-  const value = readSignedValue(services.settings.SECRET, 'media-grant', grant);
-  const [kind, id] = value?.split('_') ?? [];
-  return id && (kind === 'user' || kind === 'visitor')
-    ? findViewer(services, { kind, id })
-    : null;
 }

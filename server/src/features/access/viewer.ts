@@ -24,7 +24,7 @@ export interface VisitorViewer {
 /** Who is asking: a signed-in user, or the recipient of one share. */
 export type Viewer = UserViewer | VisitorViewer;
 
-/** What a token or media grant names: a session or a share visit. */
+/** What a token or media URL names: a session or a share visit. */
 export interface Credential {
   kind: Viewer['kind'];
   id: string;

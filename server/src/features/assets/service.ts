@@ -1,4 +1,3 @@
-import { buildMediaUrl } from '../../../../domain/mediaUrl';
 import type {
   AssetWithUrls,
   PatchAssetRequest,
@@ -6,8 +5,8 @@ import type {
 import { HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { requireProjectAccess } from '../access/projectAccess';
-import { createMediaGrant } from '../access/tokens';
-import { getCredential, type Viewer } from '../access/viewer';
+import { buildMediaPath } from '../access/tokens';
+import type { Viewer } from '../access/viewer';
 import { editFields } from './editFields';
 import { getAssetProjectId, getAssetRecord } from './records';
 
@@ -21,9 +20,8 @@ export async function getAsset(
   const access = await requireProjectAccess(db, viewer, projectId);
   const asset = await getAssetRecord(db, access, assetId);
 
-  const grant = createMediaGrant(services, getCredential(viewer));
   const toUrl = (key: string): string =>
-    buildMediaUrl(settings.PUBLIC_URL, grant, key);
+    settings.PUBLIC_URL + buildMediaPath(services, viewer, key);
   return {
     ...asset,
     thumbUrl: asset.thumbKey && toUrl(asset.thumbKey),

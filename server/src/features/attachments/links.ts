@@ -1,8 +1,5 @@
-import { eq } from 'drizzle-orm';
-import {
-  buildMediaUrl,
-  getAttachmentPreviewKey,
-} from '../../../../domain/mediaUrl';
+import { and, eq, not } from 'drizzle-orm';
+import { getAttachmentPreviewKey } from '../../../../domain/mediaUrl';
 import type {
   Attachment,
   AttachmentPreview,
@@ -10,10 +7,15 @@ import type {
 import type { DownloadLink } from '../../../../domain/schemas/downloads';
 import { createNotFoundError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
-import type { SendObjectOptions } from '../../platform/storage/sendObject';
-import { createMediaGrant } from '../access/tokens';
-import { getCredential, type Viewer } from '../access/viewer';
-import { findReadableComment } from '../comments/readComments';
+import type {
+  SendObjectOptions,
+  StoredFile,
+} from '../../platform/storage/sendObject';
+import { listProjectAccess } from '../access/projectAccess';
+import { matchLiveVersionId, matchVisibleComments } from '../access/rowFilters';
+import { buildMediaPath } from '../access/tokens';
+import type { Viewer } from '../access/viewer';
+import { comments } from '../comments/tables';
 import {
   createDownloadToken,
   readDownloadToken,
@@ -26,22 +28,40 @@ const TOKEN_PURPOSE = 'attachment';
 
 /** An attachment is readable exactly while its comment is. */
 async function getReadableAttachment(
-  services: Services,
+  { db }: Services,
   viewer: Viewer,
   key: string,
 ): Promise<{ row: AttachmentRow; attachment: Attachment }> {
-  const [row] = await services.db
-    .select()
+  const [found] = await db
+    .select({
+      row: attachments,
+      commentId: comments.id,
+      projectId: comments.projectId,
+    })
     .from(attachments)
-    .where(eq(attachments.key, key));
-  const comment = row?.commentId
-    ? await findReadableComment(services, viewer, row.commentId)
-    : undefined;
-  const attachment = comment?.attachments.find(entry => entry.key === key);
-  if (!row || !attachment) {
+    .innerJoin(comments, eq(comments.id, attachments.commentId))
+    .where(
+      and(
+        eq(attachments.key, key),
+        not(comments.deleted),
+        matchLiveVersionId(comments.versionId),
+      ),
+    );
+  const [access] = found
+    ? await listProjectAccess(db, [viewer], found.projectId)
+    : [];
+  if (!found || !access) {
     throw createNotFoundError('attachment');
   }
-  return { row, attachment };
+  const [comment] = await db
+    .select({ attachments: comments.attachments })
+    .from(comments)
+    .where(and(eq(comments.id, found.commentId), matchVisibleComments(access)));
+  const attachment = comment?.attachments.find(entry => entry.key === key);
+  if (!attachment) {
+    throw createNotFoundError('attachment');
+  }
+  return { row: found.row, attachment };
 }
 
 export async function createAttachmentLink(
@@ -64,9 +84,8 @@ export async function getAttachmentPreview(
   key: string,
 ): Promise<AttachmentPreview> {
   const { row } = await getReadableAttachment(services, viewer, key);
-  const grant = createMediaGrant(services, getCredential(viewer));
   const buildUrl = (size: keyof PreviewFiles): string =>
-    buildMediaUrl('', grant, getAttachmentPreviewKey(key, size));
+    buildMediaPath(services, viewer, getAttachmentPreviewKey(key, size));
   return {
     processing: row.processing,
     urls: row.previewFiles && {
@@ -81,7 +100,7 @@ export async function resolvePreviewFile(
   viewer: Viewer,
   key: string,
   size: keyof PreviewFiles,
-): Promise<SendObjectOptions> {
+): Promise<StoredFile> {
   const { row } = await getReadableAttachment(services, viewer, key);
   const fileName = row.previewFiles?.[size];
   if (!fileName) {

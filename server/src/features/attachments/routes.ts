@@ -1,12 +1,12 @@
 import { createRoute } from '@hono/zod-openapi';
 import { z } from 'zod';
+import { getAttachmentPreviewKey } from '../../../../domain/mediaUrl';
 import {
   attachmentPreviewSchema,
   uploadedAttachmentSchema,
 } from '../../../../domain/schemas/comments';
 import { idSchema } from '../../../../domain/schemas/common';
 import { downloadLinkSchema } from '../../../../domain/schemas/downloads';
-import { createNotFoundError } from '../../platform/http/errors';
 import {
   BINARY_BODY,
   createRouter,
@@ -14,8 +14,7 @@ import {
 } from '../../platform/http/router';
 import { OBJECT_REPLIES, sendObject } from '../../platform/storage/sendObject';
 import { NO_TOKEN, USERS_AND_VISITORS } from '../access/routeRules';
-import { findViewerByMediaGrant } from '../access/tokens';
-import { MEDIA_MAX_AGE_SECONDS } from '../media/routes';
+import { sendSignedMedia } from '../media/sendSignedMedia';
 import {
   createAttachmentLink,
   getAttachmentPreview,
@@ -107,26 +106,23 @@ attachmentRoutes.openapi(
   createRoute({
     ...NO_TOKEN,
     method: 'get',
-    path: '/media/{grant}/attachments/{key}/{size}',
+    path: '/media/{token}/attachments/{key}/{size}',
     summary: "Read an image attachment's preview",
     request: {
       params: keyParamsSchema.extend({
-        grant: z.string(),
+        token: z.string(),
         size: z.enum(['thumbnail', 'screen']),
       }),
     },
     responses: OBJECT_REPLIES,
   }),
-  async context => {
-    const { services } = context.var;
-    const { grant, key, size } = context.req.valid('param');
-    const viewer = await findViewerByMediaGrant(services, grant);
-    if (!viewer) {
-      throw createNotFoundError('attachment');
-    }
-    return sendObject(context, {
-      ...(await resolvePreviewFile(services, viewer, key, size)),
-      maxAgeSeconds: MEDIA_MAX_AGE_SECONDS[viewer.kind],
+  context => {
+    const { token, key, size } = context.req.valid('param');
+    return sendSignedMedia(context, {
+      token,
+      mediaKey: getAttachmentPreviewKey(key, size),
+      findFile: viewer =>
+        resolvePreviewFile(context.var.services, viewer, key, size),
     });
   },
 );

@@ -1,8 +1,10 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { keyBy } from 'es-toolkit';
+import { getSignatureScope } from '../../../../domain/mediaUrl';
 import { isTeamRole } from '../../../../domain/permissions';
 import type { MediaPreviews } from '../../../../domain/schemas/media';
 import type { Executor } from '../../platform/database';
+import type { LoadCached } from '../access/accessCache';
 import { listViewerAccess, type ProjectAccess } from '../access/projectAccess';
 import { matchVisibleVersions } from '../access/rowFilters';
 import type { Viewer } from '../access/viewer';
@@ -27,7 +29,10 @@ function isPlaybackKey(
   previews: MediaPreviews,
   key: string,
 ): boolean {
-  const rendition = previews.renditions.find(entry => entry.key === key);
+  const scope = getSignatureScope(key);
+  const rendition = previews.renditions.find(
+    entry => getSignatureScope(entry.key) === scope,
+  );
   if (rendition) {
     return (
       rendition.label !== 'original' ||
@@ -82,18 +87,21 @@ function canReadInProject(
 /** Copies share their media, so access through any one asset is enough. */
 export async function canReadMediaKey(
   executor: Executor,
+  loadCached: LoadCached,
   viewer: Viewer,
   mediaId: string,
   key: string,
 ): Promise<boolean> {
-  const usagesByProjectId = keyBy(
-    await listMediaUsages(executor, viewer, mediaId),
-    usage => usage.projectId,
+  // All visitors of a share may read the same media.
+  const audienceId = viewer.share?.id ?? viewer.userId;
+  const usages = await loadCached(`mediaUsages ${audienceId} ${mediaId}`, () =>
+    listMediaUsages(executor, viewer, mediaId),
   );
-  const accessList = await listViewerAccess(
-    executor,
-    viewer,
-    Object.keys(usagesByProjectId),
+  const usagesByProjectId = keyBy(usages, usage => usage.projectId);
+  const projectIds = Object.keys(usagesByProjectId);
+  const accessList = await loadCached(
+    `projectAccess ${audienceId} ${projectIds.join()}`,
+    () => listViewerAccess(executor, viewer, projectIds),
   );
   return accessList.some(access => {
     const usage = usagesByProjectId[access.project.id];

@@ -1,20 +1,35 @@
 import { createRoute } from '@hono/zod-openapi';
+import type { Context } from 'hono';
 import { z } from 'zod';
 import { idSchema } from '../../../../domain/schemas/common';
-import { createNotFoundError } from '../../platform/http/errors';
-import { createRouter } from '../../platform/http/router';
-import { OBJECT_REPLIES, sendObject } from '../../platform/storage/sendObject';
+import { createRouter, type HttpEnvironment } from '../../platform/http/router';
+import { OBJECT_REPLIES } from '../../platform/storage/sendObject';
 import { NO_TOKEN } from '../access/routeRules';
-import { findViewerByMediaGrant } from '../access/tokens';
-import type { Viewer } from '../access/viewer';
 import { getKeyMime, toStorageKey } from './keys';
 import { canReadMediaKey } from './mediaAccess';
+import { sendSignedMedia } from './sendSignedMedia';
 
-// A user's cache serves offline browsing. A visitor's must not outlast the share by much.
-export const MEDIA_MAX_AGE_SECONDS: Record<Viewer['kind'], number> = {
-  user: 365 * 24 * 3600,
-  visitor: 600,
-};
+const fileParamsSchema = z.object({
+  token: z.string(),
+  mediaId: idSchema,
+  file: z.string(),
+});
+
+function sendMediaFile(
+  context: Context<HttpEnvironment>,
+  { token, mediaId, file }: z.infer<typeof fileParamsSchema>,
+): Promise<Response> {
+  const { db } = context.get('services');
+  const mediaKey = `${mediaId}/${file}`;
+  return sendSignedMedia(context, {
+    token,
+    mediaKey,
+    findFile: async (viewer, loadCached) =>
+      (await canReadMediaKey(db, loadCached, viewer, mediaId, mediaKey))
+        ? { key: toStorageKey(mediaKey), mime: getKeyMime(mediaKey) }
+        : null,
+  });
+}
 
 export const mediaRoutes = createRouter();
 
@@ -22,32 +37,25 @@ mediaRoutes.openapi(
   createRoute({
     ...NO_TOKEN,
     method: 'get',
-    path: '/media/{grant}/{mediaId}/{file}',
+    path: '/media/{token}/{mediaId}/{file}',
     summary: 'Read a thumbnail, a rendition or other derived media',
-    request: {
-      params: z.object({
-        grant: z.string(),
-        mediaId: idSchema,
-        file: z.string(),
-      }),
-    },
+    request: { params: fileParamsSchema },
     responses: OBJECT_REPLIES,
   }),
-  async context => {
-    const { services } = context.var;
-    const { grant, mediaId, file } = context.req.valid('param');
-    const key = `${mediaId}/${file}`;
-    const viewer = await findViewerByMediaGrant(services, grant);
-    if (
-      !viewer ||
-      !(await canReadMediaKey(services.db, viewer, mediaId, key))
-    ) {
-      throw createNotFoundError('file');
-    }
-    return sendObject(context, {
-      key: toStorageKey(key),
-      mime: getKeyMime(key),
-      maxAgeSeconds: MEDIA_MAX_AGE_SECONDS[viewer.kind],
-    });
+  context => sendMediaFile(context, context.req.valid('param')),
+);
+
+mediaRoutes.openapi(
+  createRoute({
+    ...NO_TOKEN,
+    method: 'get',
+    path: '/media/{token}/{mediaId}/{directory}/{file}',
+    summary: "Read a stream's playlist or one of its segments",
+    request: { params: fileParamsSchema.extend({ directory: z.string() }) },
+    responses: OBJECT_REPLIES,
+  }),
+  context => {
+    const { directory, file, ...params } = context.req.valid('param');
+    return sendMediaFile(context, { ...params, file: `${directory}/${file}` });
   },
 );

@@ -15,9 +15,14 @@ export const OBJECT_REPLIES = {
   206: { description: 'The requested range' },
 };
 
-export interface SendObjectOptions {
+export interface StoredFile {
   key: string;
   mime: string;
+}
+
+export interface SendObjectOptions extends StoredFile {
+  /** Saves a lookup in the storage. */
+  sizeBytes?: number;
   /** The name that the file is saved under. */
   fileName?: string;
   /** Sends even plain media as an attachment. */
@@ -65,19 +70,28 @@ export async function sendObject<Environment extends HttpEnvironment>(
 ): Promise<Response> {
   const { key, mime, fileName, forceDownload, maxAgeSeconds } = options;
   const { storage } = context.get('services');
-  const sizeBytes = await storage.findObjectSize(key);
+  const sizeBytes = options.sizeBytes ?? (await storage.findObjectSize(key));
   if (sizeBytes === null) {
     throw createNotFoundError('file');
   }
   const entityTag = `"${sizeBytes}"`;
+  const cacheHeaders = {
+    'Cache-Control': maxAgeSeconds
+      ? `private, max-age=${maxAgeSeconds}, immutable`
+      : 'private, no-store',
+    ETag: entityTag,
+    // The pages invalidate the browser's cache by changing a cookie.
+    Vary: 'Cookie',
+  };
+  if (context.req.header('If-None-Match') === entityTag) {
+    return context.body(null, 304, cacheHeaders);
+  }
   const range = selectRange(context.req.raw.headers, sizeBytes, entityTag);
   const status = range ? 206 : 200;
   const isInline = !forceDownload && INLINE_MIME_PATTERN.test(mime);
   const headers = {
+    ...cacheHeaders,
     'Accept-Ranges': 'bytes',
-    'Cache-Control': maxAgeSeconds
-      ? `private, max-age=${maxAgeSeconds}, immutable`
-      : 'private, no-store',
     'Content-Disposition': formatDisposition(
       fileName,
       isInline ? 'inline' : 'attachment',
@@ -88,7 +102,6 @@ export async function sendObject<Environment extends HttpEnvironment>(
     }),
     'Content-Security-Policy': "sandbox; default-src 'none'",
     'Content-Type': mime,
-    ETag: entityTag,
     'X-Content-Type-Options': 'nosniff',
   };
   if (context.req.method === 'HEAD') {

@@ -1,7 +1,11 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useContext, useEffect, useLayoutEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import type { Version } from '../../../../domain/schemas/assets';
-import { useIsOnline } from '../../../shared/api/viewerContext';
+import {
+  SigningPeriodContext,
+  useIsOnline,
+  useViewer,
+} from '../../../shared/api/viewerContext';
 import { useDevice } from '../../../shared/device/device';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
 import { PlaybackController } from '../engine/playbackController';
@@ -36,6 +40,8 @@ export function usePlayback(
 ): Playback {
   const { frameSeekPoint } = useDevice();
   const isOnline = useIsOnline();
+  const { mediaGrant } = useViewer();
+  const signingPeriodStartMs = useContext(SigningPeriodContext);
   const [isLooping] = usePreference(LOOP_PREFERENCE);
   const [speed, setSpeed] = useState(1);
   const [resolution, setResolution] = useState<Resolution>('auto');
@@ -78,11 +84,12 @@ export function usePlayback(
     return () => subscription.remove();
   }, [controller, isActive]);
 
+  // A source that failed may load with a new connection or a newly signed URL.
   useEffect(() => {
     if (isOnline) {
       controller.store.setState({ failedKeys: [], stalledKeys: [] });
     }
-  }, [controller, isOnline]);
+  }, [controller, isOnline, mediaGrant, signingPeriodStartMs]);
 
   return {
     version,

@@ -12,13 +12,13 @@ import type { RequiredMedia } from './requiredMedia';
 
 /** Downloads one media file into the device's media store. Rejects with a `RequestError`. */
 export async function downloadMedia(
-  { api, files, storageScope }: TransferDependencies,
+  { api, sync, files, storageScope }: TransferDependencies,
   mediaGrant: string,
   { key, sizeBytes }: RequiredMedia,
   options: TransferOptions,
 ): Promise<StoredMedia> {
   const remote = {
-    url: buildMediaUrl(api.serverUrl, mediaGrant, key),
+    url: buildMediaUrl(api.serverUrl, mediaGrant, key, sync.getServerTimeMs()),
     fileName: key,
     sizeBytes,
     mime: DEFAULT_MIME,

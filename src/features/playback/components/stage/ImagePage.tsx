@@ -60,6 +60,7 @@ export function ImagePage({
         <PictureLayer
           key={retryCount}
           mediaKey={screenImage?.key}
+          onLoad={() => setFailure(null)}
           onError={() => setFailure('error')}
         />
         {zoomImage && isCurrent && (isZoomed || isScreenImageTooSmall) && (

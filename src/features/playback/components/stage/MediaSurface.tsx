@@ -18,7 +18,8 @@ export function MediaSurface({
 }): ReactNode {
   const { controller, clipStatus } = playback;
   const { MediaPlayer } = useDevice();
-  const resolveMediaUrl = useMediaUrlResolver();
+  const isPlaying = useStore(controller.store, state => state.isPlaying);
+  const resolveMediaUrl = useMediaUrlResolver({ isPlaying });
   const [isMuted] = usePreference(MUTE_PREFERENCE);
   const { rendition } = useRendition(playback);
   const isReady = useStore(controller.store, state => state.isSourceReady);

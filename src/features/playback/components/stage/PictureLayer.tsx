@@ -6,9 +6,11 @@ import { useDevice } from '../../../../shared/device/device';
 /** An image that fills the picture's rectangle. Nothing is drawn without a key. */
 export function PictureLayer({
   mediaKey,
+  onLoad,
   onError,
 }: {
   mediaKey: string | null | undefined;
+  onLoad?: () => void;
   onError?: () => void;
 }): ReactNode {
   const { CachedImage } = useDevice();
@@ -18,6 +20,7 @@ export function PictureLayer({
       uri={resolveMediaUrl(mediaKey)}
       resizeMode="stretch"
       style={StyleSheet.absoluteFill}
+      onLoad={onLoad}
       onError={onError}
     />
   ) : null;

@@ -1,0 +1,55 @@
+import type { Context } from 'hono';
+import { isThumbnailKey } from '../../../../domain/mediaUrl';
+import { createNotFoundError } from '../../platform/http/errors';
+import type { HttpEnvironment } from '../../platform/http/router';
+import { sendObject, type StoredFile } from '../../platform/storage/sendObject';
+import { checkCachedAccess, type LoadCached } from '../access/accessCache';
+import { findViewer, readMediaToken } from '../access/tokens';
+import type { Viewer } from '../access/viewer';
+
+// A user's cached thumbnails serve offline browsing. All else must not outlast the access by much.
+const USER_THUMBNAIL_MAX_AGE_SECONDS = 365 * 24 * 3600;
+const DEFAULT_MAX_AGE_SECONDS = 600;
+
+interface SignedMediaRequest {
+  token: string;
+  mediaKey: string;
+  /** Resolves to null if `viewer` may not read `mediaKey`. */
+  findFile(viewer: Viewer, loadCached: LoadCached): Promise<StoredFile | null>;
+}
+
+/** Answers a request for a URL from `buildMediaUrl`. Every refusal is a 404. */
+export async function sendSignedMedia(
+  context: Context<HttpEnvironment>,
+  { token, mediaKey, findFile }: SignedMediaRequest,
+): Promise<Response> {
+  const services = context.get('services');
+  const credential = readMediaToken(services, token, mediaKey);
+  const permitted =
+    credential &&
+    (await checkCachedAccess(services, async loadCached => {
+      const viewer = await loadCached(`viewer ${credential.id}`, () =>
+        findViewer(services, credential),
+      );
+      const file = viewer && (await findFile(viewer, loadCached));
+      if (!file) {
+        return null;
+      }
+      const sizeBytes = await loadCached(`size ${file.key}`, () =>
+        services.storage.findObjectSize(file.key),
+      );
+      return sizeBytes === null ? null : { viewer, file, sizeBytes };
+    }));
+  if (!permitted) {
+    throw createNotFoundError('file');
+  }
+  const { viewer, file, sizeBytes } = permitted;
+  return sendObject(context, {
+    ...file,
+    sizeBytes,
+    maxAgeSeconds:
+      !viewer.share && isThumbnailKey(mediaKey)
+        ? USER_THUMBNAIL_MAX_AGE_SECONDS
+        : DEFAULT_MAX_AGE_SECONDS,
+  });
+}
