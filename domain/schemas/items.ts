@@ -78,6 +78,8 @@ export type Adjustment = z.infer<typeof adjustmentSchema>;
 export const restoreResultSchema = bulkResultSchema.extend({
   adjustments: z.array(adjustmentSchema),
   shareImpact: shareImpactSchema,
+  /** The live shares that keep restored assets hidden until someone adds them again. */
+  hiddenInShares: shareImpactSchema,
 });
 export type RestoreResult = z.infer<typeof restoreResultSchema>;
 
@@ -101,9 +103,11 @@ const deletionSchema = z
   .meta({ id: 'Deletion' });
 export type Deletion = z.infer<typeof deletionSchema>;
 
+export const MAX_TRASH_PAGE_SIZE = 1000;
+
 export const trashQuerySchema = z.object({
   cursor: z.coerce.number().int().positive().optional(),
-  limit: z.coerce.number().int().min(1).max(200).default(50),
+  limit: z.coerce.number().int().min(1).max(MAX_TRASH_PAGE_SIZE).default(50),
 });
 export type TrashQuery = z.infer<typeof trashQuerySchema>;
 

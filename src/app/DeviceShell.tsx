@@ -17,6 +17,7 @@ import {
   PreferenceStore,
 } from '../shared/preferences/preferenceStore';
 import { ThemeScope } from '../shared/theme/theme';
+import { DoubleTapGuard } from '../shared/ui/DoubleTapGuard';
 import { ToastProvider } from '../shared/ui/Toast';
 import { CrashBoundary } from './CrashBoundary';
 
@@ -77,7 +78,9 @@ export function DeviceShell({
               <StoredStateProvider>
                 <QueryClientProvider client={queryClient}>
                   <ThemeScope>
-                    <ToastProvider>{children}</ToastProvider>
+                    <DoubleTapGuard>
+                      <ToastProvider>{children}</ToastProvider>
+                    </DoubleTapGuard>
                   </ThemeScope>
                 </QueryClientProvider>
               </StoredStateProvider>

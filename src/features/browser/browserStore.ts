@@ -21,8 +21,10 @@ type SheetName =
 export interface BrowserState {
   /** Null outside multi-select. */
   selectedIds: ReadonlySet<string> | null;
-  /** The number of finished bulk actions; each one renews the frozen order of the tiles. */
-  bulkActionCount: number;
+  /** Multi-select freezes the order of the tiles until this changes. */
+  arrangementVersion: number;
+  /** The selection at the last renewal. It stays on screen even if it no longer matches the filter. */
+  retainedIds: ReadonlySet<string> | null;
   collapsedKeys: string[];
   sheet: SheetName | null;
   /** The items that the open sheet acts on. */
@@ -32,8 +34,9 @@ export interface BrowserState {
 
   setSelection(selectedIds: Iterable<string>): void;
   endSelection(): void;
-  /** Selects all of `ids`, or deselects them if all are selected. */
-  toggleItems(ids: string[]): void;
+  toggleItem(id: string): void;
+  /** Shows the result of the user's own action or Undo. */
+  renewArrangement(): void;
   /** Deselects those of `ids` that succeeded, and leaves multi-select when none remain. */
   finishBulkAction(ids: string[], failedIds: string[]): void;
   toggleGroup(groupKey: string): void;
@@ -54,27 +57,31 @@ export function changeSelection(
 export function createBrowserStore(): StoreApi<BrowserState> {
   return createStore<BrowserState>((set, get) => ({
     selectedIds: null,
-    bulkActionCount: 0,
+    arrangementVersion: 0,
+    retainedIds: null,
     collapsedKeys: [],
     sheet: null,
     sheetItemIds: [],
     revealId: null,
 
     setSelection: selectedIds => set({ selectedIds: new Set(selectedIds) }),
-    endSelection: () => set({ selectedIds: null }),
-    toggleItems: ids => {
+    endSelection: () => set({ selectedIds: null, retainedIds: null }),
+    toggleItem: id => {
       const { selectedIds } = get();
-      const isSelected = ids.every(id => selectedIds?.has(id));
-      set({ selectedIds: changeSelection(selectedIds, ids, !isSelected) });
-    },
-    finishBulkAction: (ids, failedIds) => {
-      const { selectedIds, bulkActionCount } = get();
-      const doneIds = [...changeSelection(ids, failedIds, false)];
-      const remainingIds = changeSelection(selectedIds, doneIds, false);
       set({
-        selectedIds: remainingIds.size > 0 ? remainingIds : null,
-        bulkActionCount: bulkActionCount + 1,
+        selectedIds: changeSelection(selectedIds, [id], !selectedIds?.has(id)),
       });
+    },
+    renewArrangement: () =>
+      set(({ arrangementVersion, selectedIds }) => ({
+        arrangementVersion: arrangementVersion + 1,
+        retainedIds: selectedIds,
+      })),
+    finishBulkAction: (ids, failedIds) => {
+      const doneIds = [...changeSelection(ids, failedIds, false)];
+      const remainingIds = changeSelection(get().selectedIds, doneIds, false);
+      set({ selectedIds: remainingIds.size > 0 ? remainingIds : null });
+      get().renewArrangement();
     },
     toggleGroup: groupKey =>
       set({ collapsedKeys: xor(get().collapsedKeys, [groupKey]) }),

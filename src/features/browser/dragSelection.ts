@@ -3,6 +3,7 @@ import { clamp } from 'es-toolkit';
 import type { StoreApi } from 'zustand/vanilla';
 import { SPACE } from '../../shared/theme/metrics';
 import { changeSelection, type BrowserState } from './browserStore';
+import { listMatchingIds, type FilterMatches } from './filterMatches';
 import {
   getTileIndex,
   sliceTileRange,
@@ -38,6 +39,7 @@ interface DragTarget {
   model: RowModel;
   columnCounts: ColumnCounts;
   store: StoreApi<BrowserState>;
+  matches: FilterMatches;
 }
 
 /** The tile index at `point` of the list's viewport. */
@@ -76,7 +78,7 @@ export function startDragSelection(
   target: DragTarget,
   origin: Point,
 ): DragSelection | null {
-  const { list, model, store } = target;
+  const { list, model, store, matches } = target;
   const originIndex = findTileIndex(target, origin);
   const originId = model.tileIds[originIndex];
   const isOnStickyHeader =
@@ -87,6 +89,7 @@ export function startDragSelection(
   }
   const { selectedIds: initialIds, setSelection } = store.getState();
   const isAdding = !initialIds?.has(originId);
+  const baseIds = changeSelection(initialIds, [originId], isAdding);
   let finger: Point | null = null;
   let lastIndex: number | null = null;
   let lastFrameMs = Date.now();
@@ -96,7 +99,8 @@ export function startDragSelection(
     if (index !== lastIndex) {
       lastIndex = index;
       const ids = sliceTileRange(model.tileIds, originIndex, index);
-      setSelection(changeSelection(initialIds, ids, isAdding));
+      const changedIds = isAdding ? listMatchingIds(ids, matches) : ids;
+      setSelection(changeSelection(baseIds, changedIds, isAdding));
     }
   }
 

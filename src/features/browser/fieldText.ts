@@ -5,6 +5,7 @@ import { formatDuration } from '../../../domain/timeFormat';
 import { i18n } from '../../i18n';
 import { formatBytes, formatDate } from '../../shared/format';
 import { formatFieldValue } from '../fields/formatFieldValue';
+import { formatTags } from '../fields/tagText';
 import { BUILT_IN_TILE_FIELDS } from './viewPrefs';
 
 export function getFieldLabel(
@@ -27,7 +28,7 @@ export function formatFieldText(
 ): string {
   switch (fieldKey) {
     case 'tags':
-      return asset.tags.map(tag => `#${tag}`).join(' ');
+      return formatTags(asset.tags);
     case 'date':
       return formatDate(asset.createdAt);
     case 'size':

@@ -1,5 +1,6 @@
 import { groupBy } from 'es-toolkit';
 import type { ItemResult } from '../../../domain/schemas/common';
+import type { Deletion } from '../../../domain/schemas/items';
 import { i18n } from '../../i18n';
 
 const MAX_LISTED_NAMES = 3;
@@ -56,12 +57,14 @@ export function omitFailedItems<Item extends ReportedItem>(
   return items.filter(item => !failedIds.has(item.id));
 }
 
-function quoteName({ name }: ReportedItem): string {
+type Named = Pick<ReportedItem, 'name'>;
+
+function quoteName({ name }: Named): string {
   return i18n.t('quotedName', { ns: 'folders', name });
 }
 
 /** `"Cut.mov"` for one item, `3 items` for several. */
-export function formatSubject(items: readonly ReportedItem[]): string {
+export function formatSubject(items: readonly Named[]): string {
   const [firstItem] = items;
   return firstItem && items.length === 1
     ? quoteName(firstItem)
@@ -69,10 +72,19 @@ export function formatSubject(items: readonly ReportedItem[]): string {
 }
 
 /** `"A", "B", "C" and 4 more`. */
-export function formatNameList(items: readonly ReportedItem[]): string {
-  const names = items.slice(0, MAX_LISTED_NAMES).map(quoteName).join(', ');
-  const count = items.length - MAX_LISTED_NAMES;
+export function formatNameList(
+  items: readonly Named[],
+  maxCount = MAX_LISTED_NAMES,
+): string {
+  const names = items.slice(0, maxCount).map(quoteName).join(', ');
+  const count = items.length - maxCount;
   return count > 0
     ? i18n.t('report.moreNames', { ns: 'folders', names, count })
     : names;
+}
+
+export function formatDeletionName({ name, version }: Deletion): string {
+  return version
+    ? i18n.t('folders:trash.versionName', { name, number: version.number })
+    : name;
 }

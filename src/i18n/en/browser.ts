@@ -1,7 +1,7 @@
 export const browser = {
   itemCount_one: '{{count, number}} item',
   itemCount_other: '{{count, number}} items',
-  filteredCount: '{{shown, number}} of {{total, number}} items',
+  filteredCount: '{{matchCount, number}} of {{total, number}} match',
   search: 'Search this project',
   path: 'Folder path',
   project: 'Project',

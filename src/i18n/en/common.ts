@@ -23,6 +23,18 @@ export const common = {
   name: 'Name',
   deletedUser: 'Former member',
   guestName: '{{name}} · Guest',
+  shareImpact: {
+    links_one: 'the link "{{title}}"',
+    links_other: '{{count, number}} links',
+    delete_one: '{{count, number}} file is no longer on {{links}}.',
+    delete_other: '{{count, number}} files are no longer on {{links}}.',
+    hide_one:
+      '{{count, number}} file stays hidden on {{links}} until someone shows it there again.',
+    hide_other:
+      '{{count, number}} files stay hidden on {{links}} until someone shows them there again.',
+    restore_one: '{{count, number}} file is back on {{links}}.',
+    restore_other: '{{count, number}} files are back on {{links}}.',
+  },
   tabs: {
     ProjectsTab: 'Projects',
     Search: 'Search',

@@ -18,6 +18,8 @@ export const versions = {
     remove: 'Remove v{{number}}',
   },
   removed: 'Removed v{{number}}',
+  removedDetail:
+    'This version of "{{name}}" is in the Trash, with its comments.',
   restored: 'Restored v{{number}}',
   olderNotice: "You're viewing v{{number}}. Open v{{newest}}",
   upload: {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles } from '../theme/theme';
+import { useAbsorbSecondTap } from './DoubleTapGuard';
 
 interface Props {
   /** Also fills the safe areas. Defaults to the theme's `backdrop`. */
@@ -13,6 +14,7 @@ interface Props {
 export function Screen({ backgroundColor, children }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useAbsorbSecondTap();
   const safePadding = {
     paddingTop: insets.top,
     paddingRight: insets.right,

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import {
   createSheetLock,
@@ -41,7 +42,9 @@ export function Sheet({
       <SafeAreaProvider>
         <GestureHandlerRootView style={styles.root}>
           <SheetLockContext value={nestedSheetLock}>
-            <SheetPanel {...panelProps} isOpen={phase === 'open'} />
+            <DoubleTapGuard>
+              <SheetPanel {...panelProps} isOpen={phase === 'open'} />
+            </DoubleTapGuard>
           </SheetLockContext>
         </GestureHandlerRootView>
       </SafeAreaProvider>

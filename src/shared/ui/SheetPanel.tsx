@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -24,6 +24,7 @@ import {
   SPACE,
 } from '../theme/metrics';
 import { defineStyles } from '../theme/theme';
+import { absorbSecondTap } from './DoubleTapGuard';
 import { Text } from './Text';
 import { SHEET_TRANSITION_MS } from './useSheetPresence';
 
@@ -55,6 +56,7 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const { onClose } = currentProps;
+  useLayoutEffect(absorbSecondTap, [isOpen]);
 
   // Callers often clear their state on close; the last content stays while the sheet slides out.
   const [openProps, setOpenProps] = useState(currentProps);

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,22 +7,26 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { RADIUS, READABLE_WIDTH, SPACE } from '../theme/metrics';
 import { defineStyles, ThemeScope } from '../theme/theme';
 import { Button } from './Button';
+import { absorbSecondTap } from './DoubleTapGuard';
 import { Text } from './Text';
 import { useToastClearance } from './toastClearance';
 
-const DEFAULT_DURATION_MS = 4000;
+const DURATION_PER_TEXT_MS = 4000;
 // Clears the tab bar with the upload bar, and the comment composer.
 const BOTTOM_OFFSET = 108;
 const MAX_VISIBLE_TOASTS = 3;
 
 export interface Toast {
   message: string;
+  /** Smaller lines under the message. Null ones are skipped. */
+  details?: (string | null)[];
   action?: { label: string; onPress: () => void };
   durationMs?: number;
 }
 
 interface ActiveToast extends Toast {
   id: number;
+  details: string[];
   expiresAtMs: number;
 }
 
@@ -37,8 +42,8 @@ function ToastCard({
   onDismiss: (id: number) => void;
 }): ReactNode {
   const styles = useStyles();
-  const { id, message, action, expiresAtMs } = toast;
-  useAnnouncement(message);
+  const { id, message, details, action, expiresAtMs } = toast;
+  useAnnouncement([message, ...details].join('\n'));
 
   useEffect(() => {
     const timer = setTimeout(() => onDismiss(id), expiresAtMs - Date.now());
@@ -51,14 +56,20 @@ function ToastCard({
       aria-live="polite"
       style={[styles.toast, !action && styles.passive]}
     >
-      <Text weight="medium" style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.texts}>
+        <Text weight="medium">{message}</Text>
+        {details.map(detail => (
+          <Text key={detail} size={12} color="inkSoft">
+            {detail}
+          </Text>
+        ))}
+      </View>
       {action && (
         <Button
           variant="plain"
           label={action.label}
           onPress={() => {
+            absorbSecondTap();
             onDismiss(id);
             action.onPress();
           }}
@@ -79,12 +90,15 @@ export function ToastProvider({
   const [toasts, setToasts] = useState<ActiveToast[]>([]);
 
   const showToast = (toast: Toast): void => {
-    const expiresAtMs = Date.now() + (toast.durationMs ?? DEFAULT_DURATION_MS);
+    const details = compact(toast.details ?? []);
+    const durationMs =
+      toast.durationMs ?? (1 + details.length) * DURATION_PER_TEXT_MS;
+    const expiresAtMs = Date.now() + durationMs;
     setToasts(current => {
       // A toast with an action, such as Undo, keeps its full time; plain ones are replaced.
       const kept = current.filter(({ action }) => action);
       const id = (current.at(-1)?.id ?? 0) + 1;
-      return [...kept, { ...toast, id, expiresAtMs }].slice(
+      return [...kept, { ...toast, id, details, expiresAtMs }].slice(
         -MAX_VISIBLE_TOASTS,
       );
     });
@@ -143,5 +157,5 @@ const useStyles = defineStyles(colors => ({
     backgroundColor: colors.well,
   },
   passive: { pointerEvents: 'none' },
-  message: { flexShrink: 1, paddingVertical: SPACE.sm, paddingRight: 12 },
+  texts: { flexShrink: 1, gap: 2, paddingVertical: SPACE.sm, paddingRight: 12 },
 }));

@@ -1,5 +1,6 @@
 import { TABLET } from '../../support/chromium';
 import { buildTakes, createFolder, seedFolder } from '../../support/seedFolder';
+import { getPointIn } from '../../support/touch';
 import {
   expectTiles,
   getButton,
@@ -103,4 +104,32 @@ test('an open folder that someone deletes leads back to the project', async ({
   });
   await getButton(page, 'Open the project').tap();
   await expect(getHeading(page, 'No media yet')).toBeVisible();
+});
+
+test('a double tap on a folder, Back or a menu row acts once', async ({
+  studio,
+  openApp,
+}) => {
+  const outer = await createFolder(studio, 'Outer');
+  await createFolder(studio, 'Inner', outer.id);
+  await seedFolder(studio, buildTakes(12));
+  const page = await openBrowser(openApp, studio);
+  await page.clock.install();
+  // The page's clock is paused, so the interval is exact on a slow machine too.
+  const doubleTap = async name => {
+    await getButton(page, name).tap({ trial: true });
+    const { x, y } = await getPointIn(getButton(page, name), 0.3);
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+    await page.touchscreen.tap(x, y);
+    await page.clock.runFor(250);
+    await page.touchscreen.tap(x, y);
+    await page.clock.resume();
+  };
+
+  await doubleTap('Outer');
+  await expectTiles(page, ['Inner']);
+  await doubleTap('Back');
+  await getButton(page, 'More').tap();
+  await doubleTap('Select');
+  await expect(getHeading(page, 'Select items')).toBeVisible();
 });

@@ -1,11 +1,13 @@
-import { buildTakes, seedFolder } from '../../support/seedFolder';
+import { buildTakes, createFolder, seedFolder } from '../../support/seedFolder';
 import { createTouchscreen, getPointIn } from '../../support/touch';
 import {
+  closeSheet,
   expectTiles,
   getButton,
   getCheckbox,
   getHeading,
   getList,
+  getRadio,
   groupBy,
   holdTile,
   openBrowser,
@@ -98,4 +100,46 @@ test('an asset with two tags shows twice and is selected once', async ({
   await expect(getHeading(page, '2 selected')).toBeVisible();
   await getButton(page, 'Select all').tap();
   await expect(getHeading(page, '3 selected')).toBeVisible();
+});
+
+test.describe('under a filter', () => {
+  let page;
+
+  test.beforeEach(async ({ studio, openApp }) => {
+    await createFolder(studio, 'Finals');
+    await seedFolder(studio, [
+      { name: 'A', status: 'rejected' },
+      { name: 'B', status: 'rejected' },
+      { name: 'C', status: 'approved' },
+    ]);
+    page = await openBrowser(openApp, studio);
+    await getButton(page, 'Filter').tap();
+    await getCheckbox(page, 'Rejected').tap();
+    await closeSheet(page);
+  });
+
+  test('the count, a drag and Select all leave out folders', async () => {
+    await expect(page.getByText('2 of 3 match')).toBeVisible();
+    const touchscreen = await holdTile(page, 'B');
+    await touchscreen.moveTo([await getPointIn(getCheckbox(page, 'Finals'))]);
+    await touchscreen.touchUp();
+    await expect(getHeading(page, '2 selected')).toBeVisible();
+
+    await getButton(page, 'Deselect all').tap();
+    await getButton(page, 'Select all').tap();
+    await getButton(page, 'Delete').tap();
+    await expectTiles(page, ['Finals']);
+  });
+
+  test('an asset edited out of it stays selected, but Select all skips it', async () => {
+    await selectTiles(page, 'A');
+    await getButton(page, 'Status').tap();
+    await getRadio(page, 'In progress').tap();
+    await expect(page.getByText('Set to In progress')).toBeVisible();
+    await expect(getCheckbox(page, 'A')).toBeChecked();
+
+    await getButton(page, 'Select all').tap();
+    await expect(getCheckbox(page, 'B')).toBeChecked();
+    await expect(getCheckbox(page, 'A')).not.toBeChecked();
+  });
 });

@@ -112,22 +112,35 @@ test('an asset is copied to a folder of another project', async ({
   ]);
 });
 
-test('the Trash shows a deletion live, and restores it', async ({
+test('the Trash shows deletions live, and restores one, a selection or all', async ({
   studio,
   openApp,
 }) => {
   const folder = await createFolder(studio, 'Day 1');
-  await seedFolder(studio, buildTakes(1), folder.id);
+  const assetIds = await seedFolder(studio, buildTakes(4));
   const page = await openBrowser(openApp, studio);
   await getButton(page, 'More').tap();
   await getButton(page, 'Trash').tap();
   await expect(getHeading(page, 'Trash is empty')).toBeVisible();
 
-  await createItemClient(studio).delete([folder]);
+  await createItemClient(studio).delete([
+    folder,
+    ...assetIds.map(id => ({ id })),
+  ]);
   await getButton(page, 'Restore Day 1').tap();
+  await expect(getButton(page, 'Restore Day 1')).toBeHidden();
+
+  await getButton(page, 'Select').tap();
+  await getCheckbox(page, 'Take 1').tap();
+  await getCheckbox(page, 'Take 3').tap();
+  await getButton(page, 'Restore').tap();
+  await expect(page.getByText('Restored 2 items')).toBeVisible();
+  expect(await listLivePaths(studio)).toEqual(['Day 1/', 'Take 1', 'Take 3']);
+
+  await getButton(page, 'Restore all').tap();
+  await getButton(page, 'Restore').tap();
   await getButton(page, 'Back to project').tap();
-  await expectTiles(page, ['Day 1']);
-  expect(await listLivePaths(studio)).toEqual(['Day 1/', 'Day 1/Take 1']);
+  await expectTiles(page, ['Day 1', 'Take 1', 'Take 2', 'Take 3', 'Take 4']);
 });
 
 test('a folder exports as a ZIP, and one asset as its original', async ({
@@ -180,7 +193,9 @@ test('a bulk tag change shows mixed tags and suggestions, and can be undone', as
   await page.getByLabel('Find or add a tag').fill('new');
   await getButton(page, 'Done').tap();
 
-  await expect(page.getByText('Updated 2 items')).toBeVisible();
+  await expect(
+    page.getByText('Added #aerial #new · Removed #old'),
+  ).toBeVisible();
   await expect
     .poll(listServerTags)
     .toEqual(['aerial,hero,new', 'aerial,new', 'aerial']);
@@ -204,7 +219,7 @@ test('offline, deleting says that it needs a connection, while a Rating is queue
 
   await getButton(page, 'Rating').tap();
   await getRadio(page, '3 stars').tap();
-  await expect(page.getByText('Updated 2 items')).toBeVisible();
+  await expect(page.getByText('Rated 3 stars')).toBeVisible();
   await page.context().setOffline(false);
   await expect
     .poll(() => studio.admin.get(`/assets/${assetId}`))

@@ -42,6 +42,17 @@ test('restoring an asset names the share that shows it again', async () => {
   );
 });
 
+test('a late restore names the share that keeps the asset hidden', async () => {
+  const { deletionIds } = await client.delete([asset]);
+  server.clock.offsetMs = 60_000;
+  const reply = await client.restore(deletionIds);
+  server.clock.offsetMs = 0;
+  expect(reply).toMatchObject({
+    shareImpact: NO_IMPACT,
+    hiddenInShares: expectedImpact,
+  });
+});
+
 test('an expired share is not affected', async () => {
   await studio.admin.patch(`/shares/${share.id}`, {
     expiresAt: new Date(0).toISOString(),

@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import { AxiosError } from 'axios';
 import { beforeEach, expect, test } from 'vitest';
 import { MAX_BULK_ITEMS } from '../../../domain/limits';
 import { exportSelections } from '../../../server/src/features/exports/tables';
 import {
   requestArchiveLink,
-  requestDeletion,
   requestPlacement,
-  requestRestore,
 } from '../../../src/features/folders/api/itemApi';
+import {
+  fetchRestorableDeletions,
+  requestDeletion,
+  requestRestore,
+} from '../../../src/features/folders/api/trashApi';
 import { ApiClient } from '../../../src/shared/api/apiClient';
 import { sendFieldEdit } from '../../../src/sync/fieldEdits';
 import {
@@ -82,7 +86,12 @@ test('the app splits each action into requests at the limit', async () => {
     projectId,
     items,
   );
-  const restored = await requestRestore(api, projectId, deletionIds);
+  expect(await fetchRestorableDeletions(api, projectId)).toHaveLength(count);
+  const { results: restored } = await requestRestore(
+    api,
+    projectId,
+    deletionIds,
+  );
   const link = await requestArchiveLink(api, projectId, items);
 
   expect([edited, moved, copied, deleted, restored].map(countDone)).toEqual(
@@ -101,4 +110,21 @@ test('a refused request becomes the result of each of its items', async () => {
     items,
   );
   expect(listErrorCodes(reply)).toEqual(['forbidden', 'forbidden']);
+});
+
+test('offline, a restore is reported as not sent', async () => {
+  const api = createApi(studio.admin);
+  api.setOnline(false);
+  const reply = await requestRestore(api, studio.project.id, [randomUUID()]);
+  expect(listErrorCodes(reply)).toEqual(['not_sent']);
+});
+
+test('only the batch that got no reply is unconfirmed', async () => {
+  const api = createApi(studio.admin);
+  api.http.defaults.adapter = () => Promise.reject(new AxiosError());
+  const items = Array.from({ length: MAX_BULK_ITEMS + 1 }, () =>
+    toRef({ id: randomUUID() }),
+  );
+  const reply = await requestDeletion(api, studio.project.id, items);
+  expect(listErrorCodes(reply).slice(-2)).toEqual(['unconfirmed', 'not_sent']);
 });

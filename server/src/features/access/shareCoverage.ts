@@ -18,3 +18,11 @@ export function matchCoveredVersion(
 export function matchCoveredAsset(shareId: IdOperand, assetId: IdOperand): SQL {
   return sql`exists (select from ${SHARE_COVERAGE} where coverage.share_id = ${shareId} and coverage.asset_id = ${assetId})`;
 }
+
+/** Whether the share holds the version but hides it, as it does after a late restore. */
+export function matchHiddenVersion(
+  shareId: IdOperand,
+  versionId: IdOperand,
+): SQL {
+  return sql`exists (select from ${shareAssets} as held where held.hidden and held.share_id = ${shareId} and held.version_id = ${versionId})`;
+}

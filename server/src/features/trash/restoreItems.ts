@@ -5,6 +5,7 @@ import type { RestoreResult } from '../../../../domain/schemas/items';
 import { matchAnyId } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import type { ProjectAccess } from '../access/projectAccess';
+import { matchHiddenVersion } from '../access/shareCoverage';
 import type { UserViewer } from '../access/viewer';
 import { assets, versions } from '../assets/tables';
 import { folders } from '../folders/tables';
@@ -77,6 +78,11 @@ export async function restoreRows(
   const [itemRows, versionRows] = partition(rows, row => row.version === null);
   await hideTrashedShareAssets(write);
   const shareImpact = await measureShareImpact(write, deletionIds);
+  const hiddenInShares = await measureShareImpact(
+    write,
+    deletionIds,
+    matchHiddenVersion,
+  );
 
   await restoreDescendants(write, deletionIds);
   const placements = await planPlacements(write, itemRows);
@@ -86,7 +92,7 @@ export async function restoreRows(
   await write.tx.delete(deletions).where(matchAnyId(deletions.id, deletionIds));
 
   const adjustments = await listAdjustments(write, itemRows, placements);
-  return { adjustments, shareImpact };
+  return { adjustments, shareImpact, hiddenInShares };
 }
 
 /** The reason to refuse each of `rows`, or null, by deletion id. */

@@ -8,10 +8,11 @@ import { shares } from '../shares/tables';
 import type { ProjectWrite } from '../writing/writeProject';
 import { deletions } from './tables';
 
-/** What the deletions `deletionIds`, which must be in the Trash, keep off live shares. */
+/** The live shares in which `matchVersion` finds anything of `deletionIds`, which must be in the Trash. */
 export async function measureShareImpact(
   { tx, projectId, now }: ProjectWrite,
   deletionIds: string[],
+  matchVersion = matchCoveredVersion,
 ): Promise<ShareImpact> {
   const removedVersionIds = tx
     .select({ id: deletions.itemId })
@@ -22,7 +23,7 @@ export async function measureShareImpact(
         eq(deletions.itemType, 'version'),
       ),
     );
-  const hiddenVersionIds = tx
+  const trashedVersionIds = tx
     .select({ id: versions.id })
     .from(versions)
     .innerJoin(assets, eq(assets.id, versions.assetId))
@@ -42,12 +43,12 @@ export async function measureShareImpact(
       assetIds: sql<string[]>`json_agg(${versions.assetId})`,
     })
     .from(shares)
-    .innerJoin(versions, matchCoveredVersion(shares.id, versions.id))
+    .innerJoin(versions, matchVersion(shares.id, versions.id))
     .where(
       and(
         eq(shares.projectId, projectId),
         matchLiveShares(now),
-        inArray(versions.id, hiddenVersionIds),
+        inArray(versions.id, trashedVersionIds),
       ),
     )
     .groupBy(shares.id)

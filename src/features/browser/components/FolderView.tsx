@@ -9,6 +9,7 @@ import { useHardwareBack } from '../../../shared/hooks/useHardwareBack';
 import { useIsTablet } from '../../../shared/hooks/useIsTablet';
 import { useHideTabBar } from '../../../shared/navigation/tabBarVisibility';
 import { Banner } from '../../../shared/ui/Banner';
+import { useAbsorbSecondTap } from '../../../shared/ui/DoubleTapGuard';
 import type { ProjectLoad } from '../../../sync/recordHooks';
 import { useItemActions } from '../../folders/hooks/useItemActions';
 import { FileDropZone } from '../../transfers/components/FileDropZone';
@@ -55,12 +56,14 @@ export function FolderView({ project, folder, load }: Props): ReactNode {
   const viewControls = useViewPrefs(projectId, folderId);
   const { view } = viewControls;
   const [filter, setFilter] = useFolderFilter(folderId);
-  const arrangement = useArrangement(folder, view, filter);
+  const { arrangement, matches } = useArrangement(folder, view, filter);
   const { openFolder, goUp } = useFolderNavigation(projectId, folder);
   const refresh = useFolderRefresh(projectId);
-  const actions = useItemActions(projectId);
+  const renewArrangement = useBrowserState(state => state.renewArrangement);
+  const actions = useItemActions(projectId, renewArrangement);
   const uploader = useUploadToFolder(folder);
 
+  useAbsorbSecondTap(`${folderId} ${isSelecting}`);
   useHideTabBar(isFocused && isSelecting);
   // An open sheet is a modal, which takes Back before this does.
   useHardwareBack(isFocused, isSelecting ? endSelection : goUp);
@@ -69,13 +72,17 @@ export function FolderView({ project, folder, load }: Props): ReactNode {
   const shownCount = arrangement.folderIds.length + arrangement.assetIds.length;
 
   return (
-    <SelectionProvider folder={folder} arrangement={arrangement}>
+    <SelectionProvider
+      folder={folder}
+      arrangement={arrangement}
+      matches={matches}
+    >
       {isSelecting ? (
         <SelectionHeader arrangement={arrangement} />
       ) : (
         <FolderHeader
           folder={folder}
-          shownCount={shownCount}
+          matchCount={matches?.size}
           isLoading={!load.isComplete && !load.error}
           onBack={goUp}
         />

@@ -3,6 +3,11 @@ import type { Folder } from '../../../../domain/schemas/folders';
 import { createRequiredContext } from '../../../shared/createRequiredContext';
 import { listShownIds, type Arrangement } from '../arrangement';
 import { useBrowserState } from '../browserStore';
+import {
+  FilterMatchesContext,
+  isFullySelected,
+  type FilterMatches,
+} from '../filterMatches';
 import { useItemSet, type ItemSet } from '../itemSets';
 
 interface Selection {
@@ -18,6 +23,7 @@ export { useSelection };
 interface Props {
   folder: Folder;
   arrangement: Arrangement;
+  matches: FilterMatches;
   children: ReactNode;
 }
 
@@ -25,17 +31,18 @@ interface Props {
 export function SelectionProvider({
   folder,
   arrangement,
+  matches,
   children,
 }: Props): ReactNode {
   const selectedIds = useBrowserState(state => state.selectedIds);
   const shownIds = selectedIds ? listShownIds(arrangement) : [];
   const ids = shownIds.filter(id => selectedIds?.has(id));
   const items = useItemSet(folder, ids);
+  const isAllSelected =
+    selectedIds !== null && isFullySelected(shownIds, selectedIds, matches);
   return (
-    <SelectionContext
-      value={{ items, isAllSelected: ids.length === shownIds.length }}
-    >
-      {children}
+    <SelectionContext value={{ items, isAllSelected }}>
+      <FilterMatchesContext value={matches}>{children}</FilterMatchesContext>
     </SelectionContext>
   );
 }

@@ -1,5 +1,9 @@
 import { useState } from 'react';
-import { filterAssets, type AssetFilter } from '../../../../domain/filtering';
+import {
+  countActiveCriteria,
+  filterAssets,
+  type AssetFilter,
+} from '../../../../domain/filtering';
 import { groupAssets } from '../../../../domain/grouping';
 import type { Folder } from '../../../../domain/schemas/folders';
 import { sortFolders } from '../../../../domain/sorting';
@@ -10,8 +14,9 @@ import {
   selectProjectState,
 } from '../../../sync/selectors';
 import { useSyncState } from '../../../sync/syncContext';
-import { buildArrangement, type Arrangement } from '../arrangement';
+import { buildArrangement, listIds, type Arrangement } from '../arrangement';
 import { useBrowserState, useIsSelecting } from '../browserStore';
+import type { FilterMatches } from '../filterMatches';
 import type { ViewPrefs } from '../viewPrefs';
 import { useSortedAssets } from './useSortedAssets';
 
@@ -24,12 +29,12 @@ function useFrozenValue<Value>(value: Value, freezeKey: string | null): Value {
   return freezeKey === null ? value : frozen.value;
 }
 
-/** Filters, sorts and groups a folder. In multi-select, live updates leave the result unchanged. */
+/** Filters, sorts and groups a folder. In multi-select, live updates leave `arrangement` unchanged. */
 export function useArrangement(
   { id: folderId, projectId }: Folder,
   { sortField, sortDir, groupBy }: ViewPrefs,
   filter: AssetFilter,
-): Arrangement {
+): { arrangement: Arrangement; matches: FilterMatches } {
   const fields = useProjectFields(projectId);
   const folders = useChildFolders(projectId, folderId);
   const order = { sortField, sortDir };
@@ -42,20 +47,28 @@ export function useArrangement(
     state => selectProjectState(state, projectId).isComplete,
   );
   const isSelecting = useIsSelecting();
-  const bulkActionCount = useBrowserState(state => state.bulkActionCount);
+  const version = useBrowserState(state => state.arrangementVersion);
+  const retainedIds = useBrowserState(state => state.retainedIds);
 
-  const assets = filterAssets(sortedAssets, filter, asset =>
+  const matchingAssets = filterAssets(sortedAssets, filter, asset =>
     syncState ? selectOpenThreadCount(syncState, asset) : 0,
   );
-  const arrangement = buildArrangement(
+  const matches =
+    countActiveCriteria(filter) > 0 ? new Set(listIds(matchingAssets)) : null;
+  const assets =
+    matches && retainedIds
+      ? sortedAssets.filter(({ id }) => matches.has(id) || retainedIds.has(id))
+      : matchingAssets;
+  const liveArrangement = buildArrangement(
     sortFolders(folders, order),
     assets,
     groupAssets(assets, groupBy, fields),
   );
-  return useFrozenValue(
-    arrangement,
+  const arrangement = useFrozenValue(
+    liveArrangement,
     isSelecting
-      ? `${sortField} ${sortDir} ${groupBy} ${isComplete} ${bulkActionCount}`
+      ? `${sortField} ${sortDir} ${groupBy} ${isComplete} ${version}`
       : null,
   );
+  return { arrangement, matches };
 }

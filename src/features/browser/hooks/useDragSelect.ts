@@ -1,10 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type RefObject } from 'react';
+import { useContext, useEffect, useRef, type RefObject } from 'react';
 import { Platform, type View } from 'react-native';
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { useDevice } from '../../../shared/device/device';
 import { useBrowserStore } from '../browserStore';
 import { startDragSelection, type DragSelection } from '../dragSelection';
+import { FilterMatchesContext } from '../filterMatches';
 import type { BrowserRow, ColumnCounts, RowModel } from '../rows';
 
 const LONG_PRESS_MS = 350;
@@ -23,6 +24,7 @@ export function useDragSelect(
   columnCounts: ColumnCounts,
 ): DragSelect {
   const store = useBrowserStore();
+  const matches = useContext(FilterMatchesContext);
   const device = useDevice();
   const dragRef = useRef<DragSelection | null>(null);
   const wasActivatedRef = useRef(false);
@@ -49,7 +51,10 @@ export function useDragSelect(
       wasActivatedRef.current = true;
       dragRef.current =
         list &&
-        startDragSelection({ list, model, columnCounts, store }, { x, y });
+        startDragSelection(
+          { list, model, columnCounts, store, matches },
+          { x, y },
+        );
     },
     onUpdate: event => dragRef.current?.moveTo(event),
     onFinalize: () => {

@@ -25,6 +25,7 @@ import {
   setDraftTag,
   type TagDraft,
 } from '../tagChoices';
+import { stripTagPrefix } from '../tagText';
 import { TagChoiceList } from './TagChoiceList';
 
 const EMPTY_DRAFT: TagDraft = new Map();
@@ -93,9 +94,10 @@ export function TagSheet({
     onClose();
   };
 
-  const hasQuery = query.trim() !== '';
+  const typedTag = stripTagPrefix(query);
+  const hasQuery = typedTag.trim() !== '';
   const saveWithTypedTag = (): void => {
-    const finalDraft = hasQuery ? changeTag(query, true) : draft;
+    const finalDraft = hasQuery ? changeTag(typedTag, true) : draft;
     if (finalDraft) {
       saveDraft(finalDraft);
     }
@@ -129,7 +131,7 @@ export function TagSheet({
           error={error}
           onChangeText={changeQuery}
           onSubmitEditing={() =>
-            hasQuery ? changeTag(query, true) : saveDraft(draft)
+            hasQuery ? changeTag(typedTag, true) : saveDraft(draft)
           }
         />
       </View>
@@ -137,7 +139,7 @@ export function TagSheet({
         assets={assets}
         projectTags={projectTags}
         draft={draft}
-        query={query}
+        query={typedTag}
         onChangeTag={changeTag}
       />
     </Sheet>

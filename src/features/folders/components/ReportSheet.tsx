@@ -10,12 +10,17 @@ import { formatNameList, type BulkReport } from '../bulkReport';
 
 const MAX_LISTED_REASONS = 20;
 
+interface ReportInput extends BulkReport {
+  notice: string | null;
+  canUndo: boolean;
+}
+
 /** The outcome of a bulk action that failed for some items. */
 export function ReportSheet({
   visible,
   input,
   onAnswer,
-}: DialogProps<BulkReport & { canUndo: boolean }, 'undo'>): ReactNode {
+}: DialogProps<ReportInput, 'undo'>): ReactNode {
   const { t } = useTranslation(['folders', 'common']);
   const { doneCount, totalCount, isUnconfirmed, failures, canUndo } = input;
   return (
@@ -52,6 +57,7 @@ export function ReportSheet({
             description={reason}
           />
         ))}
+        {input.notice !== null && <Row icon="link-off" label={input.notice} />}
       </RowGroup>
     </Sheet>
   );

@@ -29,7 +29,10 @@ interface Completion {
   results: ItemResult[];
   /** Shown when every item succeeded. */
   successMessage: string;
-  undo?: () => void;
+  successDetail?: string | null;
+  /** A side effect of what succeeded. It is shown even if other items failed. */
+  notice?: string | null;
+  undo?: () => unknown;
 }
 
 export interface BulkFeedback {
@@ -47,7 +50,10 @@ export interface BulkFeedback {
   reportResults(completion: Completion): BulkOutcome;
 }
 
-export function useBulkFeedback(projectId: string): BulkFeedback {
+export function useBulkFeedback(
+  projectId: string,
+  onUndone: () => void,
+): BulkFeedback {
   const { t } = useTranslation(['folders', 'common']);
   const api = useApi();
   const sync = useSync();
@@ -80,16 +86,25 @@ export function useBulkFeedback(projectId: string): BulkFeedback {
     items,
     results,
     successMessage,
+    successDetail = null,
+    notice = null,
     undo,
   }: Completion): BulkOutcome => {
     const report = buildBulkReport(items, results);
+    const runUndo = async (): Promise<void> => {
+      await undo?.();
+      onUndone();
+    };
     if (report.failures.length > 0) {
       const canUndo = undo !== undefined && report.doneCount > 0;
-      openReport({ ...report, canUndo }).then(answer => answer && undo?.());
+      openReport({ ...report, notice, canUndo }).then(
+        answer => answer && runUndo(),
+      );
     } else if (undo) {
       showToast({
         message: successMessage,
-        action: { label: t('common:undo'), onPress: undo },
+        details: [successDetail, notice],
+        action: { label: t('common:undo'), onPress: runUndo },
         durationMs: UNDO_DURATION_MS,
       });
     } else {

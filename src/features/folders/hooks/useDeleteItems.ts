@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ItemRef } from '../../../../domain/schemas/items';
 import { useApi } from '../../../shared/api/viewerContext';
+import { describeShareImpact } from '../../../shared/describeShareImpact';
 import { useSync } from '../../../sync/syncContext';
-import { requestDeletion } from '../api/itemApi';
-import { formatSubject, omitFailedItems } from '../bulkReport';
+import { requestDeletion } from '../api/trashApi';
+import { formatNameList, formatSubject, omitFailedItems } from '../bulkReport';
 import { selectItems } from '../itemRecords';
 import type { BulkFeedback, BulkOutcome } from './useBulkFeedback';
 import { useRestoreItems } from './useRestoreItems';
@@ -28,7 +29,7 @@ export function useDeleteItems(
       return null;
     }
     items.forEach(item => pendingIds.add(item.id));
-    const { results, deletionIds } = await trackRequest(
+    const { results, deletionIds, shareImpact } = await trackRequest(
       'delete',
       requestDeletion(api, projectId, items),
     );
@@ -39,6 +40,8 @@ export function useDeleteItems(
       items,
       results,
       successMessage: t('done.delete', { subject }),
+      successDetail: items.length > 1 ? formatNameList(items, 1) : null,
+      notice: describeShareImpact('delete', shareImpact),
       undo: () => restoreItems(deletionIds, subject),
     });
   };

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import type { Asset, FieldPatch } from '../../../../domain/schemas/assets';
 import type { ItemResult } from '../../../../domain/schemas/common';
 import { useApi } from '../../../shared/api/viewerContext';
 import { useEditFields, useEnqueueEdit } from '../../../sync/editHooks';
-import { formatSubject, omitFailedItems } from '../bulkReport';
+import { formatNameList, omitFailedItems } from '../bulkReport';
+import { describeFieldPatch } from '../describeFieldPatch';
 import { buildUndoEdits } from '../undoEdits';
 import type { BulkFeedback, BulkOutcome } from './useBulkFeedback';
 
@@ -17,7 +17,6 @@ export function useEditItemFields(
   assets: readonly Asset[],
   patch: FieldPatch,
 ) => Promise<BulkOutcome | null> {
-  const { t } = useTranslation('folders');
   const api = useApi();
   const editFields = useEditFields(projectId);
   const enqueueEdit = useEnqueueEdit(projectId);
@@ -55,7 +54,8 @@ export function useEditItemFields(
     return reportResults({
       items: assets,
       results,
-      successMessage: t('done.edit', { subject: formatSubject(assets) }),
+      successMessage: describeFieldPatch(patch),
+      successDetail: formatNameList(assets, 1),
       undo,
     });
   };

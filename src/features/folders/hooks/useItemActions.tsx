@@ -38,14 +38,17 @@ export interface ItemActions {
   canDelete(item: ItemRef): boolean;
 }
 
-export function useItemActions(projectId: string): ItemActions {
+export function useItemActions(
+  projectId: string,
+  onUndone: () => void,
+): ItemActions {
   const { api, author } = useViewer();
   const sync = useSync();
   const permissions = usePermissions(projectId);
   const exportFile = useExport();
   const exportAsset = useExportAsset();
   const { open: askName, element: nameSheet } = useDialog(NameSheet);
-  const feedback = useBulkFeedback(projectId);
+  const feedback = useBulkFeedback(projectId, onUndone);
   const { checkConnection } = feedback;
   const { placeItems, sheets: placeSheets } = usePlaceItems(
     projectId,

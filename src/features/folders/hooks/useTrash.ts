@@ -10,7 +10,7 @@ import { useApi } from '../../../shared/api/viewerContext';
 import { useProjectLoad } from '../../../sync/recordHooks';
 import { selectProjectState } from '../../../sync/selectors';
 import { useSyncState } from '../../../sync/syncContext';
-import { fetchTrashPage } from '../api/itemApi';
+import { fetchTrashPage } from '../api/trashApi';
 
 /** The project's Trash, refreshed whenever the project changes. */
 export function useTrash(

@@ -1,85 +1,103 @@
-import { without } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import type { Deletion } from '../../../../domain/schemas/items';
+import { View } from 'react-native';
+import { useHardwareBack } from '../../../shared/hooks/useHardwareBack';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useGoBack } from '../../../shared/navigation/useGoBack';
 import { LIST_COLUMN, SPACE } from '../../../shared/theme/metrics';
-import { EmptyState } from '../../../shared/ui/EmptyState';
+import { defineStyles } from '../../../shared/theme/theme';
+import { Button } from '../../../shared/ui/Button';
+import { useAbsorbSecondTap } from '../../../shared/ui/DoubleTapGuard';
 import { Header } from '../../../shared/ui/Header';
-import { PagedList } from '../../../shared/ui/PagedList';
 import { Screen } from '../../../shared/ui/Screen';
-import { SkeletonList } from '../../../shared/ui/Skeleton';
-import { Text } from '../../../shared/ui/Text';
 import { useProject } from '../../../sync/overviewHooks';
-import { formatSubject } from '../bulkReport';
-import { TRASH_THUMBNAIL_SIZE, TrashRow } from '../components/TrashRow';
-import { useRestoreItems } from '../hooks/useRestoreItems';
+import { RestoreAllButton } from '../components/RestoreAllButton';
+import { TrashList } from '../components/TrashList';
 import { useTrash } from '../hooks/useTrash';
-
-function TrashList({ projectId }: { projectId: string }): ReactNode {
-  const { t } = useTranslation('folders');
-  const goBack = useGoBack();
-  const query = useTrash(projectId);
-  const restoreItems = useRestoreItems(projectId);
-  const [restoringIds, setRestoringIds] = useState<string[]>([]);
-
-  const restoreDeletion = async (deletion: Deletion): Promise<void> => {
-    setRestoringIds(ids => [...ids, deletion.id]);
-    await restoreItems([deletion.id], formatSubject([deletion]));
-    setRestoringIds(ids => without(ids, deletion.id));
-  };
-
-  return (
-    <PagedList
-      query={query}
-      keyExtractor={deletion => deletion.id}
-      loadingState={<SkeletonList thumbnailSize={TRASH_THUMBNAIL_SIZE} />}
-      emptyState={
-        <EmptyState
-          icon="delete-outline"
-          title={t('trash.emptyTitle')}
-          message={t('trash.emptyMessage')}
-          action={{ label: t('trash.backToProject'), onPress: goBack }}
-        />
-      }
-      renderItem={({ item }) => (
-        <TrashRow
-          deletion={item}
-          isRestoring={restoringIds.includes(item.id)}
-          onRestore={restoreDeletion}
-        />
-      )}
-      footer={
-        <Text size={12} color="inkSoft" centered style={styles.notice}>
-          {t('trash.notice')}
-        </Text>
-      }
-    />
-  );
-}
+import { useTrashSelection } from '../hooks/useTrashSelection';
 
 export function TrashScreen({ route }: ScreenProps<'Trash'>): ReactNode {
-  const { t } = useTranslation('folders');
+  const styles = useStyles();
+  const { t } = useTranslation(['folders', 'common']);
   const goBack = useGoBack();
   const { projectId } = route.params;
   const project = useProject(projectId);
+  const query = useTrash(projectId);
+  const selection = useTrashSelection(projectId);
+  const { selectedIds, setSelectedIds, restoreDeletions } = selection;
+
+  const isSelecting = selectedIds !== null;
+  const deletions = query.data ?? [];
+  const selected = deletions.filter(({ id }) => selectedIds?.includes(id));
+  const canRestoreSome = deletions.some(deletion => deletion.canRestore);
+  useHardwareBack(isSelecting, () => setSelectedIds(null));
+  useAbsorbSecondTap(isSelecting);
+
   return (
     <Screen>
-      <Header
-        title={t('trash.title')}
-        subtitle={project?.name}
-        onBack={goBack}
-      />
+      {isSelecting ? (
+        <Header
+          title={t('trash.selectedCount', { count: selected.length })}
+          leading={
+            <Button
+              variant="quiet"
+              label={t('common:cancel')}
+              onPress={() => setSelectedIds(null)}
+            />
+          }
+        />
+      ) : (
+        <Header
+          title={t('trash.title')}
+          subtitle={project?.name}
+          onBack={goBack}
+          trailing={
+            canRestoreSome && (
+              <Button
+                variant="plain"
+                label={t('trash.select')}
+                onPress={() => setSelectedIds([])}
+              />
+            )
+          }
+        />
+      )}
       <View style={styles.column}>
-        <TrashList projectId={projectId} />
+        <TrashList query={query} selection={selection} />
       </View>
+      {canRestoreSome && (
+        <View style={styles.footer}>
+          <View style={styles.footerContent}>
+            {isSelecting ? (
+              <Button
+                label={t('trash.restore')}
+                disabled={selected.length === 0}
+                busy={selection.restoringIds.length > 0}
+                onPress={() => restoreDeletions(selected)}
+              />
+            ) : (
+              <RestoreAllButton
+                projectId={projectId}
+                onRestore={restoreDeletions}
+              />
+            )}
+          </View>
+        </View>
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles(colors => ({
   column: { ...LIST_COLUMN, flex: 1 },
-  notice: { padding: SPACE.md },
-});
+  footer: {
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.backdrop,
+  },
+  footerContent: {
+    ...LIST_COLUMN,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+  },
+}));

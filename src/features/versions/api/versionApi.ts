@@ -1,5 +1,8 @@
 import { MAX_BULK_ITEMS } from '../../../../domain/limits';
-import { emptySchema } from '../../../../domain/schemas/common';
+import {
+  versionResultSchema,
+  type ShareImpact,
+} from '../../../../domain/schemas/items';
 import {
   notesLinkSchema,
   selectionNotesLinkSchema,
@@ -12,15 +15,17 @@ import type { ApiClient } from '../../../shared/api/apiClient';
 export async function requestVersionRemoval(
   api: ApiClient,
   versionId: string,
-): Promise<void> {
-  await api.request('DELETE', `/versions/${versionId}`, emptySchema);
+): Promise<ShareImpact> {
+  const path = `/versions/${versionId}`;
+  return (await api.request('DELETE', path, versionResultSchema)).shareImpact;
 }
 
 export async function requestVersionRestore(
   api: ApiClient,
   versionId: string,
-): Promise<void> {
-  await api.request('POST', `/versions/${versionId}/restore`, emptySchema);
+): Promise<ShareImpact> {
+  const path = `/versions/${versionId}/restore`;
+  return (await api.request('POST', path, versionResultSchema)).shareImpact;
 }
 
 export function requestNotesLink(

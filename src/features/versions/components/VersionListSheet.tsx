@@ -26,7 +26,7 @@ export function VersionListSheet({
 }: Props): ReactNode {
   const { t } = useTranslation('versions');
   const session = useVersionSession();
-  const removeVersion = useRemoveVersion(asset.projectId, ({ versionId }) => {
+  const removeVersion = useRemoveVersion(asset, ({ versionId }) => {
     // `session` is that of the removal, so Undo returns only to a version that was on screen.
     if (versionId === session.version?.versionId) {
       session.selectVersion(versionId);

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import type { Version } from '../../../../domain/schemas/assets';
+import type { Asset, Version } from '../../../../domain/schemas/assets';
 import { getErrorMessage } from '../../../shared/api/requestError';
 import { useApi } from '../../../shared/api/viewerContext';
+import { describeShareImpact } from '../../../shared/describeShareImpact';
 import { useShowToast } from '../../../shared/ui/Toast';
 import { useSync } from '../../../sync/syncContext';
 import {
@@ -11,9 +12,9 @@ import {
 
 const ACTION_TOAST_MS = 10_000;
 
-/** The function removes a version and offers Undo, or says why it failed. */
+/** The function moves a version to the Trash and offers Undo, or says why it failed. */
 export function useRemoveVersion(
-  projectId: string,
+  { projectId, name }: Asset,
   onRestored: (version: Version) => void,
 ): (version: Version) => Promise<void> {
   const { t } = useTranslation(['versions', 'common']);
@@ -23,10 +24,13 @@ export function useRemoveVersion(
 
   async function restoreVersion(version: Version): Promise<void> {
     try {
-      await requestVersionRestore(api, version.versionId);
+      const impact = await requestVersionRestore(api, version.versionId);
       await sync.pullProject(projectId);
       onRestored(version);
-      showToast({ message: t('restored', { number: version.versionNumber }) });
+      showToast({
+        message: t('restored', { number: version.versionNumber }),
+        details: [name, describeShareImpact('restore', impact)],
+      });
     } catch (error) {
       showToast({
         message: getErrorMessage(error),
@@ -41,10 +45,14 @@ export function useRemoveVersion(
 
   return async version => {
     try {
-      await requestVersionRemoval(api, version.versionId);
+      const impact = await requestVersionRemoval(api, version.versionId);
       await sync.pullProject(projectId);
       showToast({
         message: t('removed', { number: version.versionNumber }),
+        details: [
+          t('removedDetail', { name }),
+          describeShareImpact('delete', impact),
+        ],
         durationMs: ACTION_TOAST_MS,
         action: {
           label: t('common:undo'),

@@ -4,32 +4,37 @@ import { useTranslation } from 'react-i18next';
 import type { Folder } from '../../../../../domain/schemas/folders';
 import { Header } from '../../../../shared/ui/Header';
 import { IconButton } from '../../../../shared/ui/IconButton';
+import { selectFolderAssets } from '../../../../sync/selectors';
 import { useSyncState } from '../../../../sync/syncContext';
 import { useBrowserState } from '../../browserStore';
 import { selectChildCount } from '../../itemSets';
 
 interface Props {
   folder: Folder;
-  /** The number of items that pass the filter. */
-  shownCount: number;
+  /** The number of assets that match the filter, if there is one. */
+  matchCount: number | undefined;
   isLoading: boolean;
   onBack: () => void;
 }
 
 export function FolderHeader({
   folder: { id, projectId, name },
-  shownCount,
+  matchCount,
   isLoading,
   onBack,
 }: Props): ReactNode {
   const { t } = useTranslation(['browser', 'common']);
   const navigation = useNavigation();
   const openSheet = useBrowserState(state => state.openSheet);
-  const total = useSyncState(state => selectChildCount(state, projectId, id));
+  const total = useSyncState(state =>
+    matchCount === undefined
+      ? selectChildCount(state, projectId, id)
+      : selectFolderAssets(state, projectId, id).length,
+  );
   const countText =
-    shownCount < total
-      ? t('filteredCount', { shown: shownCount, total })
-      : t('itemCount', { count: total });
+    matchCount === undefined
+      ? t('itemCount', { count: total })
+      : t('filteredCount', { matchCount, total });
 
   const openSearch = (): void =>
     navigation.navigate('Tabs', { screen: 'Search', params: { projectId } });

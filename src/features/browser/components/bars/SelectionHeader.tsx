@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../shared/ui/Button';
 import { Header } from '../../../../shared/ui/Header';
 import { listShownIds, type Arrangement } from '../../arrangement';
 import { useBrowserState } from '../../browserStore';
+import { FilterMatchesContext, listMatchingIds } from '../../filterMatches';
 import { useSelection } from '../SelectionProvider';
 
 export function SelectionHeader({
@@ -15,6 +16,7 @@ export function SelectionHeader({
   const setSelection = useBrowserState(state => state.setSelection);
   const endSelection = useBrowserState(state => state.endSelection);
   const { items, isAllSelected } = useSelection();
+  const matches = useContext(FilterMatchesContext);
   const { folders, assets } = items;
   return (
     <Header
@@ -33,7 +35,11 @@ export function SelectionHeader({
             isAllSelected ? 'selection.deselectAll' : 'selection.selectAll',
           )}
           onPress={() =>
-            setSelection(isAllSelected ? [] : listShownIds(arrangement))
+            setSelection(
+              isAllSelected
+                ? []
+                : listMatchingIds(listShownIds(arrangement), matches),
+            )
           }
         />
       }

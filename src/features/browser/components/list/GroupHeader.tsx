@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACE } from '../../../../shared/theme/metrics';
 import { defineStyles } from '../../../../shared/theme/theme';
@@ -10,12 +10,21 @@ import {
   type StatusAppearance,
 } from '../../../fields/statusAppearance';
 import type { ArrangedGroup } from '../../arrangement';
-import { useBrowserState } from '../../browserStore';
+import {
+  changeSelection,
+  useBrowserState,
+  useBrowserStore,
+} from '../../browserStore';
 import { getFieldLabel } from '../../fieldText';
+import {
+  FilterMatchesContext,
+  isFullySelected,
+  listMatchingIds,
+} from '../../filterMatches';
 import { useTileSettings } from '../../tileContext';
 import { GROUP_HEADER_HEIGHT } from '../../tileMetrics';
 import { PinnedCell } from '../tiles/PinnedCell';
-import { SelectionMark } from '../tiles/SelectionMark';
+import { SelectionMark } from '../../../../shared/ui/SelectionMark';
 
 interface Props {
   group: ArrangedGroup;
@@ -52,12 +61,20 @@ export function GroupHeader({
   const styles = useStyles();
   const { t } = useTileSettings();
   const { label: name, icon, color } = useGroupAppearance(group);
-  const toggleItems = useBrowserState(state => state.toggleItems);
+  const store = useBrowserStore();
+  const matches = useContext(FilterMatchesContext);
+  const { assetIds } = group;
   const isSelected = useBrowserState(
     ({ selectedIds }) =>
-      selectedIds && group.assetIds.every(id => selectedIds.has(id)),
+      selectedIds && isFullySelected(assetIds, selectedIds, matches),
   );
-  const count = group.assetIds.length;
+  const count = assetIds.length;
+
+  const toggleSelection = (): void => {
+    const { selectedIds, setSelection } = store.getState();
+    const ids = isSelected ? assetIds : listMatchingIds(assetIds, matches);
+    setSelection(changeSelection(selectedIds, ids, !isSelected));
+  };
 
   return (
     <View style={styles.header}>
@@ -95,7 +112,7 @@ export function GroupHeader({
             role="checkbox"
             aria-label={t('group.select', { name })}
             aria-checked={isSelected}
-            onPress={() => toggleItems(group.assetIds)}
+            onPress={toggleSelection}
             style={styles.checkbox}
           >
             <SelectionMark isSelected={isSelected} />

@@ -68,12 +68,12 @@ export function ItemList({
   });
 
   const onPressItem = useLatestCallback((type: ItemType, id: string) => {
-    const { selectedIds, toggleItems } = store.getState();
+    const { selectedIds, toggleItem } = store.getState();
     if (drag.isLongPressRelease()) {
       return;
     }
     if (selectedIds) {
-      toggleItems([id]);
+      toggleItem(id);
     } else if (type === 'folder') {
       onOpenFolder(id);
     } else {

@@ -60,6 +60,7 @@ export function ItemSheets({ folder, actions }: Props): ReactNode {
   const editFields = useEditFields(projectId);
   const isSelecting = useIsSelecting();
   const finishBulkAction = useBrowserState(state => state.finishBulkAction);
+  const renewArrangement = useBrowserState(state => state.renewArrangement);
   const itemIds = useBrowserState(state => state.sheetItemIds);
   const items = useItemSet(folder, itemIds);
   const commands = useItemCommands(projectId, MENU_COMMANDS, items, actions);
@@ -86,8 +87,11 @@ export function ItemSheets({ folder, actions }: Props): ReactNode {
       return;
     }
     const result = await actions.editItemFields(assets, patch);
-    if (result) {
+    if (result && result.failedIds.length > 0) {
       finishBulkAction(itemIds, result.failedIds);
+    } else {
+      // The selection stays, for the next field.
+      renewArrangement();
     }
   };
 

@@ -12,7 +12,10 @@ import { Touchable } from '../../../../shared/ui/Touchable';
 import { useBrowserState, useBrowserStore } from '../../browserStore';
 import { useTileSettings } from '../../tileContext';
 import { PinnedCell } from './PinnedCell';
-import { SELECTION_MARK_SIZE, SelectionMark } from './SelectionMark';
+import {
+  SELECTION_MARK_SIZE,
+  SelectionMark,
+} from '../../../../shared/ui/SelectionMark';
 
 const RING_WIDTH = 2;
 export const GRID_MENU_ICON_SIZE = 18;

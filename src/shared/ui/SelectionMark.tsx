@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { MEDIA_COLORS } from '../../../../shared/theme/palette';
-import { defineStyles } from '../../../../shared/theme/theme';
-import { Icon } from '../../../../shared/ui/Icon';
+import { MEDIA_COLORS } from '../theme/palette';
+import { defineStyles } from '../theme/theme';
+import { Icon } from './Icon';
 
 export const SELECTION_MARK_SIZE = 22;
 
