@@ -1,8 +1,9 @@
 import { memoize } from 'es-toolkit';
 import { z } from 'zod';
 import { MAX_RATING } from './limits';
-import { statusSchema, type Asset } from './schemas/assets';
+import { statusSchema } from './schemas/assets';
 import { MEDIA_KINDS } from './schemas/media';
+import type { ArrangeableAsset } from './sorting';
 import { toNameKey } from './text';
 
 /** An asset must meet every criterion, and any one value of each non-empty list. */
@@ -33,11 +34,11 @@ export function countActiveCriteria(filter: AssetFilter): number {
   ].filter(Boolean).length;
 }
 
-export function filterAssets(
-  assets: readonly Asset[],
+export function filterAssets<Item extends ArrangeableAsset>(
+  assets: readonly Item[],
   filter: AssetFilter,
-  countOpenThreads: (asset: Asset) => number,
-): readonly Asset[] {
+  countOpenThreads: (asset: Item) => number,
+): readonly Item[] {
   if (countActiveCriteria(filter) === 0) {
     return assets;
   }

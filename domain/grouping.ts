@@ -2,6 +2,7 @@ import { listFieldOptions } from './fieldOptions';
 import { groupToMap } from './groupToMap';
 import { STATUSES, type Asset, type Status } from './schemas/assets';
 import type { FieldDefinition } from './schemas/fields';
+import type { ArrangeableAsset } from './sorting';
 import { listTagUsages } from './tagUsage';
 
 export const BUILT_IN_GROUP_FIELDS = ['status', 'tags'] as const;
@@ -11,18 +12,22 @@ type GroupValue =
   | { type: 'tag' | 'option'; name: string }
   | { type: 'blank' };
 
-export interface AssetGroup {
+export interface AssetGroup<Item = Asset> {
   /** A status, a tag's name key, an option's id, or empty for the blank group. */
   key: string;
   value: GroupValue;
-  assets: Asset[];
+  assets: Item[];
 }
 
-function createBlankGroup(assets: Asset[]): AssetGroup {
+function createBlankGroup<Item extends ArrangeableAsset>(
+  assets: Item[],
+): AssetGroup<Item> {
   return { key: '', value: { type: 'blank' }, assets };
 }
 
-function groupByStatus(assets: readonly Asset[]): AssetGroup[] {
+function groupByStatus<Item extends ArrangeableAsset>(
+  assets: readonly Item[],
+): AssetGroup<Item>[] {
   const statuses: Status[] = [
     ...STATUSES.filter(status => status !== 'none'),
     'none',
@@ -35,8 +40,10 @@ function groupByStatus(assets: readonly Asset[]): AssetGroup[] {
   }));
 }
 
-function groupByTag(assets: readonly Asset[]): AssetGroup[] {
-  const groups = listTagUsages(assets).map((usage): AssetGroup => ({
+function groupByTag<Item extends ArrangeableAsset>(
+  assets: readonly Item[],
+): AssetGroup<Item>[] {
+  const groups = listTagUsages(assets).map((usage): AssetGroup<Item> => ({
     key: usage.id,
     value: { type: 'tag', name: usage.name },
     assets: usage.assets,
@@ -45,17 +52,17 @@ function groupByTag(assets: readonly Asset[]): AssetGroup[] {
   return [...groups, createBlankGroup(untagged)];
 }
 
-function groupByOption(
-  assets: readonly Asset[],
+function groupByOption<Item extends ArrangeableAsset>(
+  assets: readonly Item[],
   field: FieldDefinition,
-): AssetGroup[] {
-  const groups = new Map<unknown, AssetGroup>(
+): AssetGroup<Item>[] {
+  const groups = new Map<unknown, AssetGroup<Item>>(
     listFieldOptions(field).map(({ id, label }) => [
       id,
       { key: id, value: { type: 'option', name: label }, assets: [] },
     ]),
   );
-  const blankGroup = createBlankGroup([]);
+  const blankGroup = createBlankGroup<Item>([]);
   for (const asset of assets) {
     (groups.get(asset.custom[field.id]) ?? blankGroup).assets.push(asset);
   }
@@ -66,12 +73,13 @@ function groupByOption(
  * The non-empty groups, with the blank one last. Assets keep their order, and appear once per tag.
  * Null when `groupBy` is neither one of `BUILT_IN_GROUP_FIELDS` nor a select field's id.
  */
-export function groupAssets(
-  assets: readonly Asset[],
+export function groupAssets<Item extends ArrangeableAsset>(
+  assets: readonly Item[],
   groupBy: string | null,
   fields: readonly FieldDefinition[],
-): AssetGroup[] | null {
-  const hasAssets = (group: AssetGroup): boolean => group.assets.length > 0;
+): AssetGroup<Item>[] | null {
+  const hasAssets = (group: AssetGroup<Item>): boolean =>
+    group.assets.length > 0;
   if (groupBy === 'status') {
     return groupByStatus(assets).filter(hasAssets);
   }

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { groupToMap } from './groupToMap';
 import { splitExtension } from './names';
 import { STATUSES, type Asset } from './schemas/assets';
@@ -25,6 +26,24 @@ export interface SortOrder {
   sortField: string;
   sortDir: SortDirection;
 }
+
+/** The properties of an asset that sorting, grouping and filtering read. */
+export type ArrangeableAsset = Pick<
+  Asset,
+  | 'id'
+  | 'name'
+  | 'kind'
+  | 'createdAt'
+  | 'status'
+  | 'rating'
+  | 'sizeBytes'
+  | 'durationMs'
+  | 'tags'
+  | 'custom'
+  | 'uploaderId'
+>;
+
+type NamedPerson = Pick<Person, 'id' | 'displayName'>;
 
 /** Null is a blank, which sorts last in both directions. */
 type SortValue = string | number | null;
@@ -61,50 +80,78 @@ function getNameKey(item: NamedItem): string {
   return key;
 }
 
-/** Does the costliest part of the first sort of `items` ahead of time. */
-export function precomputeNameKeys(items: Iterable<NamedItem>): void {
-  for (const item of items) {
-    getNameKey(item);
+/** The indices of `keys`, in ascending order of key. */
+function sortIndices(keys: string[]): number[] {
+  const indicesByKey = new Map<string, number>();
+  keys.forEach((key, index) => indicesByKey.set(key, index));
+  // With no comparator the sort runs in native code, which matters on Hermes, an interpreter.
+  return [...indicesByKey.keys()]
+    .sort()
+    .map(key => indicesByKey.get(key) as number);
+}
+
+let lastAssetSort = { keys: [] as string[], indices: [] as number[] };
+
+/** A field edit or another sort field changes no name, so the open folder's order is reused. */
+function sortIndicesWithCache(keys: string[]): number[] {
+  const lastKeys = lastAssetSort.keys;
+  if (
+    keys.length !== lastKeys.length ||
+    keys.some((key, index) => key !== lastKeys[index])
+  ) {
+    lastAssetSort = { keys, indices: sortIndices(keys) };
   }
+  return lastAssetSort.indices;
+}
+
+function pickItems<Item>(
+  items: readonly Item[],
+  indices: number[],
+  direction: SortDirection,
+): Item[] {
+  const picked = indices.map(index => items[index] as Item);
+  return direction === 'asc' ? picked : picked.reverse();
 }
 
 export function sortByName<Item extends NamedItem>(
   items: readonly Item[],
   direction: SortDirection = 'asc',
 ): Item[] {
-  const itemsByKey = new Map<string, Item>();
-  items.forEach(item => itemsByKey.set(getNameKey(item), item));
-  // With no comparator the sort runs in native code, which matters on Hermes, an interpreter.
-  const sorted = [...itemsByKey.keys()]
-    .sort()
-    .map(key => itemsByKey.get(key) as Item);
-  return direction === 'asc' ? sorted : sorted.reverse();
+  return pickItems(items, sortIndices(items.map(getNameKey)), direction);
 }
 
-/** Items of equal value are in name order. */
-function sortByValue<Item extends NamedItem>(
+/** Items of equal value keep their order. */
+function sortByValue<Item>(
   items: readonly Item[],
   getValue: (item: Item) => SortValue,
   direction: SortDirection,
 ): Item[] {
   const itemsByValue = groupToMap(items, getValue);
-  const values = [...itemsByValue.keys()]
-    .filter(value => value !== null)
-    .sort((first, second) => (first < second ? -1 : 1));
+  const values = [...itemsByValue.keys()].filter(value => value !== null);
+  // Neither sort takes a comparator, so both run in native code.
+  const sortedValues = values.every(value => typeof value === 'number')
+    ? [...new Float64Array(values).sort()]
+    : values.sort();
   if (direction === 'desc') {
-    values.reverse();
+    sortedValues.reverse();
   }
-  return [...values, null].flatMap(value => {
-    const tiedItems = itemsByValue.get(value) ?? [];
-    return tiedItems.length > 1 ? sortByName(tiedItems) : tiedItems;
-  });
+  return [...sortedValues, null].flatMap(
+    value => itemsByValue.get(value) ?? [],
+  );
 }
 
-type ValueGetter = (asset: Asset) => SortValue;
+type ValueGetter = (asset: ArrangeableAsset) => SortValue;
+
+function createTextGetter(
+  getText: (asset: ArrangeableAsset) => string,
+): ValueGetter {
+  const getKey = memoize(toNaturalKey);
+  return asset => getKey(getText(asset)) || null;
+}
 
 function createPersonGetter(
-  people: readonly Person[],
-  getUserId: (asset: Asset) => unknown,
+  people: readonly NamedPerson[],
+  getUserId: (asset: ArrangeableAsset) => unknown,
 ): ValueGetter {
   const keys = new Map<unknown, string>(
     people.map(person => [person.id, toNaturalKey(person.displayName)]),
@@ -114,7 +161,7 @@ function createPersonGetter(
 
 function createCustomGetter(
   field: FieldDefinition,
-  people: readonly Person[],
+  people: readonly NamedPerson[],
 ): ValueGetter {
   switch (field.type) {
     case 'select': {
@@ -126,8 +173,7 @@ function createCustomGetter(
     case 'user':
       return createPersonGetter(people, asset => asset.custom[field.id]);
     case 'text':
-      return asset =>
-        toNaturalKey(String(asset.custom[field.id] ?? '')) || null;
+      return createTextGetter(asset => String(asset.custom[field.id] ?? ''));
     case 'number':
     case 'date':
       return asset => asset.custom[field.id] ?? null;
@@ -136,7 +182,7 @@ function createCustomGetter(
 
 function createBuiltInGetter(
   sortField: string,
-  people: readonly Person[],
+  people: readonly NamedPerson[],
 ): ValueGetter | null {
   switch (sortField) {
     case 'date':
@@ -151,7 +197,7 @@ function createBuiltInGetter(
     case 'duration':
       return asset => asset.durationMs;
     case 'tags':
-      return asset => toNaturalKey(asset.tags.join(' ')) || null;
+      return createTextGetter(asset => asset.tags.join(' '));
     case 'uploader':
       return createPersonGetter(people, asset => asset.uploaderId);
     default:
@@ -159,20 +205,21 @@ function createBuiltInGetter(
   }
 }
 
-/** An unknown `sortField` sorts by name. */
-export function sortAssets(
-  assets: readonly Asset[],
+/** Assets of equal value are in name order. An unknown `sortField` sorts by name. */
+export function sortAssets<Item extends ArrangeableAsset>(
+  assets: readonly Item[],
   { sortField, sortDir }: SortOrder,
   fields: readonly FieldDefinition[],
-  people: readonly Person[],
-): Asset[] {
+  people: readonly NamedPerson[],
+): Item[] {
   const field = fields.find(({ id }) => id === sortField);
   const getValue = field
     ? createCustomGetter(field, people)
     : createBuiltInGetter(sortField, people);
+  const nameOrder = sortIndicesWithCache(assets.map(getNameKey));
   return getValue
-    ? sortByValue(assets, getValue, sortDir)
-    : sortByName(assets, sortDir);
+    ? sortByValue(pickItems(assets, nameOrder, 'asc'), getValue, sortDir)
+    : pickItems(assets, nameOrder, sortDir);
 }
 
 /** Folders have only a name and a date; under any other `sortField` they stay in name order. */
@@ -184,7 +231,11 @@ export function sortFolders(
     case 'name':
       return sortByName(folders, sortDir);
     case 'date':
-      return sortByValue(folders, folder => folder.createdAt, sortDir);
+      return sortByValue(
+        sortByName(folders),
+        folder => folder.createdAt,
+        sortDir,
+      );
     default:
       return sortByName(folders);
   }

@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import { assetSchema, DECISION_STATUSES, decisionSchema } from './assets';
 import { commentSchema } from './comments';
@@ -20,21 +21,51 @@ export const overviewSchema = z.object({
 });
 export type Overview = z.infer<typeof overviewSchema>;
 
-export const RECORD_TYPES = [
-  'folders',
-  'assets',
-  'comments',
-  'decisions',
-] as const;
-export type RecordType = (typeof RECORD_TYPES)[number];
+/**
+ * The synced record types. A device indexes and stores each by the id in its `parentKey`. The server
+ * needs an entry in `RECORD_SOURCES` for each.
+ */
+export const RECORD_DEFINITIONS = {
+  folders: { listSchema: z.array(folderSchema), parentKey: 'parentId' },
+  assets: { listSchema: z.array(assetSchema), parentKey: 'folderId' },
+  comments: { listSchema: z.array(commentSchema), parentKey: 'assetId' },
+  decisions: {
+    listSchema: createTolerantList(decisionSchema, {
+      status: DECISION_STATUSES,
+    }),
+    parentKey: 'assetId',
+  },
+};
+export type RecordType = keyof typeof RECORD_DEFINITIONS;
+export const RECORD_TYPES = Object.keys(RECORD_DEFINITIONS) as [
+  RecordType,
+  ...RecordType[],
+];
+
+const recordListSchemas = mapValues(
+  RECORD_DEFINITIONS,
+  ({ listSchema }) => listSchema,
+) as {
+  [Type in RecordType]: (typeof RECORD_DEFINITIONS)[Type]['listSchema'];
+};
 
 export const MAX_CHANGE_PAGE_SIZE = 2000;
+/** More assets than any screen shows at once. */
+export const FOLDER_PREFIX_LENGTH = 150;
+/** Keeps the request's URL within the 8 KB that proxies accept. */
+export const MAX_FOLDER_QUERY_LENGTH = 800;
 
 const cursorSchema = z.string().max(300);
+const pageSizeSchema = z.coerce.number().int().min(1).max(MAX_CHANGE_PAGE_SIZE);
 
 export const changesQuerySchema = z.object({
   cursor: cursorSchema.optional(),
-  limit: z.coerce.number().int().min(1).max(MAX_CHANGE_PAGE_SIZE).default(500),
+  limit: pageSizeSchema.default(500),
+  folderQuery: z.string().max(MAX_FOLDER_QUERY_LENGTH).optional().meta({
+    description:
+      "JSON with a folder's id, sort, grouping and filter. While more than `limit` rows of a first load remain, the page holds that folder's first `folderLimit` assets instead, and its cursor does not advance.",
+  }),
+  folderLimit: pageSizeSchema.optional(),
 });
 export type ChangesQuery = z.infer<typeof changesQuerySchema>;
 
@@ -47,16 +78,22 @@ export const changePageSchema = z
     hasMore: z.boolean(),
     /** The project's newest revision when the page was read. */
     revision: z.int(),
-    folders: z.array(folderSchema),
-    assets: z.array(assetSchema),
-    comments: z.array(commentSchema),
-    decisions: createTolerantList(decisionSchema, {
-      status: DECISION_STATUSES,
-    }),
+    ...recordListSchemas,
     removed: createTolerantList(
       z.object({ type: z.enum(RECORD_TYPES), id: idSchema }),
       { type: RECORD_TYPES },
     ),
+    /** Present when the page answers `folderQuery`. Its records come again in their turn. */
+    folderPrefix: z
+      .object({
+        folderId: idSchema,
+        /** The request's `folderQuery` and `folderLimit`. */
+        query: z.string(),
+        limit: z.int(),
+        /** The page holds all of the folder's assets and subfolders. */
+        isComplete: z.boolean(),
+      })
+      .optional(),
   })
   .meta({ id: 'ChangePage' });
 export type ChangePage = z.infer<typeof changePageSchema>;
@@ -94,6 +131,7 @@ export const clientMessageSchema = z.discriminatedUnion('type', [
     projectId: idSchema,
     cursor: cursorSchema,
   }),
+  z.object({ type: z.literal('unsubscribe'), projectId: idSchema }),
   z.object({ type: z.literal('ping') }),
 ]);
 export type ClientMessage = z.infer<typeof clientMessageSchema>;

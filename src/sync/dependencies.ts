@@ -31,6 +31,7 @@ export function scopeRecordStore(
   const qualifyScope = (scope: string): string => `${storageScope}/${scope}`;
   return {
     readScope: scope => records.readScope(qualifyScope(scope)),
+    readValues: (scope, keys) => records.readValues(qualifyScope(scope), keys),
     writeBatch: async (scope, batch) => {
       // A late reply must not write an account's data back after sign-out has wiped it.
       if (!signal.aborted) {

@@ -1,31 +1,59 @@
-import { omit } from 'es-toolkit';
+import { delay, omit } from 'es-toolkit';
 import { coalesceByKey } from '../../domain/coalesce';
+import { encodeFolderQuery, type FolderQuery } from '../../domain/folderQuery';
 import {
   changePageSchema,
+  FOLDER_PREFIX_LENGTH,
   MAX_CHANGE_PAGE_SIZE,
+  MAX_FOLDER_QUERY_LENGTH,
   type ChangePage,
+  type ChangesQuery,
+  type ClientMessage,
   type ProjectMessage,
 } from '../../domain/schemas/sync';
-import { precomputeNameKeys } from '../../domain/sorting';
 import { toRequestError } from '../shared/api/requestError';
-import type { SyncDependencies } from './dependencies';
 import { applyPage } from './applyPage';
-import { ProjectCache } from './projectCache';
-import { addRecentProject, readRecentProjectIds } from './recentProjects';
+import { RECORDS_PER_BATCH } from './cache/cacheReader';
+import { ProjectCache } from './cache/projectCache';
+import type { SyncDependencies } from './dependencies';
 import { EMPTY_PROJECT, type ProjectState } from './state';
 
 // Small, so that something is drawn before the rest is fetched and parsed.
 const FIRST_PAGE_SIZE = 300;
 
+/** Asks for the open folder's first screens, then for a full page of it, then for the rest of the project. */
+function buildChangesQuery(
+  project: ProjectState,
+  openQuery: FolderQuery | undefined,
+): ChangesQuery {
+  const { cursor, loadedFolderIds, prefixLengths } = project;
+  const query = cursor
+    ? { cursor, limit: MAX_CHANGE_PAGE_SIZE }
+    : { limit: FIRST_PAGE_SIZE };
+  if (!openQuery || loadedFolderIds.has(openQuery.folderId)) {
+    return query;
+  }
+  const folderQuery = encodeFolderQuery(openQuery);
+  const folderLimit = [FOLDER_PREFIX_LENGTH, MAX_CHANGE_PAGE_SIZE].find(
+    length => length > (prefixLengths[folderQuery] ?? 0),
+  );
+  return folderLimit && folderQuery.length <= MAX_FOLDER_QUERY_LENGTH
+    ? { ...query, folderQuery, folderLimit }
+    : query;
+}
+
 /** Loads projects and keeps them current. Records change only by pages applied in cursor order. */
 export class ProjectSync {
   private readonly storeLoads = new Map<string, Promise<void>>();
   private readonly openProjectIds = new Set<string>();
+  private readonly pullingProjectIds = new Set<string>();
+  /** The folder on screen, by project id. */
+  private readonly openQueries = new Map<string, FolderQuery>();
   private readonly cache: ProjectCache;
 
   constructor(
     private readonly dependencies: SyncDependencies,
-    private readonly onCaughtUp: (projectId: string, cursor: string) => void,
+    private readonly sendMessage: (message: ClientMessage) => void,
   ) {
     this.cache = new ProjectCache(dependencies.records);
   }
@@ -34,45 +62,53 @@ export class ProjectSync {
     return [...this.openProjectIds];
   }
 
-  /** Reads the project from the device's store into memory, once. */
+  /** Reads the project from the device's store into memory, unless it is there. */
   loadStoredProject(projectId: string): Promise<void> {
     const load: Promise<void> =
       this.storeLoads.get(projectId) ??
-      this.cache
-        .readProject(projectId)
-        // An unreadable cache is replaced by the next pull.
-        .catch(() => EMPTY_PROJECT)
-        .then(project => {
-          // Access may have been lost during the read.
-          if (this.storeLoads.get(projectId) === load) {
-            this.setProject(projectId, project);
-          }
-        });
+      this.readStoredProject(projectId, project => {
+        // Access may have been lost during the read.
+        if (this.storeLoads.get(projectId) === load) {
+          this.setProject(projectId, project);
+        }
+      });
     this.storeLoads.set(projectId, load);
     return load;
   }
 
-  /** Reads the projects that are likeliest to be opened next, so that they show at once. */
-  async preloadRecentProjects(): Promise<void> {
-    const projectIds = await readRecentProjectIds(this.dependencies.records);
-    for (const projectId of projectIds) {
-      await this.loadStoredProject(projectId);
-      precomputeNameKeys(this.getProject(projectId).assets.values());
-    }
+  prioritizeFolder(projectId: string, query: FolderQuery): () => void {
+    this.openQueries.set(projectId, query);
+    return () => {
+      if (this.openQueries.get(projectId) === query) {
+        this.openQueries.delete(projectId);
+      }
+    };
   }
 
-  /** Pulls the project, and marks it for `preloadRecentProjects`. */
-  openProject(projectId: string): Promise<void> {
-    // A failed write only makes the next start slower.
-    addRecentProject(this.dependencies.records, projectId).catch(() => {});
-    return this.pullProject(projectId);
+  storeFolderOrder(
+    projectId: string,
+    query: FolderQuery,
+    assetIds: string[],
+  ): void {
+    const { assets, isComplete } = this.getProject(projectId);
+    if (
+      isComplete &&
+      assets.listByParent(query.folderId).length > RECORDS_PER_BATCH
+    ) {
+      const prefix = assetIds
+        .slice(0, FOLDER_PREFIX_LENGTH)
+        .flatMap(id => assets.get(id) ?? []);
+      // A failed write only makes the next opening slower.
+      this.cache.writeFolderPrefix(projectId, query, prefix).catch(() => {});
+    }
   }
 
   /** Fetches everything since the cursor. Never rejects; a failure becomes the project's `error`. */
   readonly pullProject = coalesceByKey(async (projectId: string) => {
     this.openProjectIds.add(projectId);
-    await this.loadStoredProject(projectId);
+    this.pullingProjectIds.add(projectId);
     try {
+      await this.loadStoredProject(projectId);
       await this.fetchRemainingPages(projectId);
     } catch (cause) {
       const error = toRequestError(cause);
@@ -80,6 +116,8 @@ export class ProjectSync {
         await this.forgetProject(projectId);
       }
       this.setProject(projectId, { ...this.getProject(projectId), error });
+    } finally {
+      this.pullingProjectIds.delete(projectId);
     }
   });
 
@@ -88,7 +126,7 @@ export class ProjectSync {
       return;
     }
     const project = this.getProject(projectId);
-    if (changes?.fromCursor === project.cursor) {
+    if (project.isComplete && changes?.fromCursor === project.cursor) {
       this.commitPage(projectId, changes.page);
     } else if (changes || revision !== project.revision) {
       // Also corrects the server's idea of our cursor, by subscribing again.
@@ -96,13 +134,16 @@ export class ProjectSync {
     }
   }
 
+  /** Unsubscribes every other project and drops it from memory, unless it is being pulled. */
+  closeProjectsExcept(retainedIds: ReadonlySet<string>): void {
+    Object.keys(this.dependencies.store.getState().projects)
+      .filter(id => !retainedIds.has(id) && !this.pullingProjectIds.has(id))
+      .forEach(id => this.closeProject(id));
+  }
+
+  /** Closes the project, and deletes it from the device. */
   async forgetProject(projectId: string): Promise<void> {
-    const { store } = this.dependencies;
-    this.storeLoads.delete(projectId);
-    this.openProjectIds.delete(projectId);
-    store.setState(({ projects }) => ({
-      projects: omit(projects, [projectId]),
-    }));
+    this.closeProject(projectId);
     await this.cache.removeProject(projectId);
   }
 
@@ -110,6 +151,36 @@ export class ProjectSync {
     return (
       this.dependencies.store.getState().projects[projectId] ?? EMPTY_PROJECT
     );
+  }
+
+  private closeProject(projectId: string): void {
+    if (this.openProjectIds.delete(projectId)) {
+      this.sendMessage({ type: 'unsubscribe', projectId });
+    }
+    this.storeLoads.delete(projectId);
+    this.cache.closeProject(projectId);
+    this.dependencies.store.setState(({ projects }) => ({
+      projects: omit(projects, [projectId]),
+    }));
+  }
+
+  private async readStoredProject(
+    projectId: string,
+    onProgress: (project: ProjectState) => void,
+  ): Promise<void> {
+    try {
+      const reader = await this.cache.openReader(projectId);
+      while (reader) {
+        onProgress(await reader.readBatch(this.openQueries.get(projectId)));
+        if (reader.isDone) {
+          return;
+        }
+        await delay(0);
+      }
+    } catch {
+      // An unreadable cache is replaced by the next pull.
+      onProgress(EMPTY_PROJECT);
+    }
   }
 
   private setProject(projectId: string, project: ProjectState): void {
@@ -120,26 +191,25 @@ export class ProjectSync {
 
   private async fetchRemainingPages(projectId: string): Promise<void> {
     while (this.openProjectIds.has(projectId)) {
-      const { cursor } = this.getProject(projectId);
+      const project = this.getProject(projectId);
       const page = await this.dependencies.api.request(
         'GET',
         `/projects/${projectId}/changes`,
         changePageSchema,
-        {
-          params: {
-            cursor: cursor ?? undefined,
-            limit: cursor ? MAX_CHANGE_PAGE_SIZE : FIRST_PAGE_SIZE,
-          },
-        },
+        { params: buildChangesQuery(project, this.openQueries.get(projectId)) },
       );
       // The page is stale if the socket moved the cursor, or access was lost, meanwhile.
       if (
         this.openProjectIds.has(projectId) &&
-        this.getProject(projectId).cursor === cursor
+        this.getProject(projectId).cursor === project.cursor
       ) {
         this.commitPage(projectId, page);
         if (!page.hasMore) {
-          this.onCaughtUp(projectId, page.cursor);
+          this.sendMessage({
+            type: 'subscribe',
+            projectId,
+            cursor: page.cursor,
+          });
           return;
         }
       }
@@ -150,9 +220,9 @@ export class ProjectSync {
     const before = this.getProject(projectId);
     const after = applyPage(before, page);
     this.setProject(projectId, after);
-    if (after.cursor !== before.cursor) {
+    if (after.cursor !== before.cursor || page.folderPrefix) {
       this.cache
-        .writePage(projectId, before, page, after)
+        .writePage(projectId, { before, page, after })
         // A full disk leaves the stored copy behind but consistent; it catches up on the next start.
         .catch(() => {});
     }

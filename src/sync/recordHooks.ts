@@ -5,6 +5,7 @@ import type { Folder } from '../../domain/schemas/folders';
 import type { RequestError } from '../shared/api/requestError';
 import type { CommentView } from './commentEdits';
 import type { DecisionView } from './fieldEdits';
+import { isSettled } from './loadProgress';
 import type { RecordTable } from './recordTable';
 import {
   selectAssetComments,
@@ -22,11 +23,13 @@ export interface ProjectLoad {
   hasRecords: boolean;
   /** Every record is in memory, so a missing id means deleted. */
   isComplete: boolean;
+  /** Complete, and caught up unless that failed. Whatever acts on "all" records waits for this. */
+  isSettled: boolean;
   /** The failure of the latest pull. Cached records stay usable. */
   error: RequestError | null;
 }
 
-/** Opens a project and keeps it live. The other hooks in this file only read. */
+/** Loads a project, and keeps it in memory and live. The other hooks in this file only read. */
 export function useProjectLoad(projectId: string): ProjectLoad {
   const sync = useSync();
   // Losing access closes the project, so regaining it must open the project again.
@@ -35,15 +38,19 @@ export function useProjectLoad(projectId: string): ProjectLoad {
       overview?.projects.some(({ id }) => id === projectId) ?? true,
   );
   useEffect(() => {
-    sync.openProject(projectId);
+    sync.pullProject(projectId);
+    return sync.retainProjects(() => [projectId]);
   }, [sync, projectId, hasAccess]);
   return useSyncState(
     useShallow(state => {
-      const { cursor, isComplete, error } = selectProjectState(
-        state,
-        projectId,
-      );
-      return { hasRecords: cursor !== null, isComplete, error };
+      const project = selectProjectState(state, projectId);
+      const { cursor, isComplete, error } = project;
+      return {
+        hasRecords: cursor !== null,
+        isComplete,
+        isSettled: isSettled(project),
+        error,
+      };
     }),
   );
 }

@@ -1,7 +1,8 @@
+import { mapValues } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Author } from '../../domain/schemas/assets';
 import {
-  RECORD_TYPES,
+  RECORD_DEFINITIONS,
   type ChangePage,
   type Overview,
   type RecordType,
@@ -24,8 +25,8 @@ export function mapTables(
   records: ProjectRecords,
   update: (table: AnyTable, type: RecordType) => AnyTable,
 ): ProjectRecords {
-  return Object.fromEntries(
-    RECORD_TYPES.map(type => [type, update(records[type], type)]),
+  return mapValues(RECORD_DEFINITIONS, (_definition, type) =>
+    update(records[type], type),
   ) as ProjectRecords;
 }
 
@@ -33,25 +34,34 @@ export interface ProjectProgress {
   /** Null until a first page has arrived from the device's store or the server. */
   cursor: string | null;
   revision: number;
-  /** False while pages of a first load remain. */
+  /** False while records remain to be read from the device's store, or fetched in a first load. */
   isComplete: boolean;
 }
 
 /** The server's records of one project, without queued edits. */
 export interface ProjectState extends ProjectRecords, ProjectProgress {
+  /** The records are from the device's store or midway through a catch-up, so the server may have more. */
+  isStale: boolean;
+  /** Until `isComplete`: the folders whose assets and subfolders are all in memory. */
+  loadedFolderIds: ReadonlySet<string>;
+  /** Until `isComplete`: how many of a folder's first assets are in memory, by encoded `FolderQuery`. */
+  prefixLengths: Readonly<Record<string, number>>;
   error: RequestError | null;
 }
 
 /** Selectors cache by table identity, so two loaded projects must never share a table. */
 export function createEmptyProject(): ProjectState {
   return {
-    folders: new RecordTable('parentId'),
-    assets: new RecordTable('folderId'),
-    comments: new RecordTable('assetId'),
-    decisions: new RecordTable('assetId'),
+    ...(mapValues(
+      RECORD_DEFINITIONS,
+      ({ parentKey }) => new RecordTable(parentKey),
+    ) as ProjectRecords),
     cursor: null,
     revision: 0,
     isComplete: false,
+    isStale: false,
+    loadedFolderIds: new Set(),
+    prefixLengths: {},
     error: null,
   };
 }

@@ -27,7 +27,7 @@ export function migrateRecords(
   type: RecordType,
   records: StoredObject[],
   formatVersion: number,
-): StoredObject[] {
+): { id: string }[] {
   const migrations = listMigrations(type);
   return records.map(record =>
     applyMigrations(record, formatVersion, migrations),

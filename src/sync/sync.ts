@@ -1,5 +1,6 @@
 import { throttle } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
+import type { FolderQuery } from '../../domain/folderQuery';
 import type { Author } from '../../domain/schemas/assets';
 import type { ServerMessage } from '../../domain/schemas/sync';
 import type { ApiClient } from '../shared/api/apiClient';
@@ -15,6 +16,7 @@ import { createSyncStore, type Edit, type QueuedEdit } from './state';
 
 const RETRY_INTERVAL_MS = 5000;
 const REFRESH_THROTTLE_MS = 1000;
+const EVICTION_INTERVAL_MS = 60_000;
 
 interface SyncOptions {
   api: ApiClient;
@@ -40,9 +42,10 @@ export class Sync {
   private readonly messageListeners = new Set<
     (message: ServerMessage) => void
   >();
+  private readonly retainers = new Set<() => string[]>();
   private storeLoad: Promise<unknown> | undefined;
   private socket: LiveSocket | undefined;
-  private retryTimer: ReturnType<typeof setInterval> | undefined;
+  private timers: ReturnType<typeof setInterval>[] = [];
   private lastEditTimeMs = 0;
   private author: Author;
 
@@ -59,8 +62,8 @@ export class Sync {
         this.lifetime.signal,
       ),
     };
-    this.projects = new ProjectSync(this.dependencies, (projectId, cursor) =>
-      this.socket?.sendMessage({ type: 'subscribe', projectId, cursor }),
+    this.projects = new ProjectSync(this.dependencies, message =>
+      this.socket?.sendMessage(message),
     );
     this.overview = new OverviewSync(this.dependencies, this.projects);
     const sender = new EditSender(this.dependencies, this.projects);
@@ -81,19 +84,19 @@ export class Sync {
       },
       socketClass,
     );
-    this.retryTimer = setInterval(
-      () => this.retryFailedWork(),
-      RETRY_INTERVAL_MS,
-    );
+    this.timers = [
+      setInterval(() => this.retryFailedWork(), RETRY_INTERVAL_MS),
+      setInterval(() => this.closeUnusedProjects(), EVICTION_INTERVAL_MS),
+    ];
     await this.loadStore();
     await Promise.all([
       this.refreshAll(),
-      this.projects.preloadRecentProjects(),
+      this.loadStoredProjects(this.listEditedProjectIds()),
     ]);
   }
 
   stop(): void {
-    clearInterval(this.retryTimer);
+    this.timers.forEach(timer => clearInterval(timer));
     this.refreshAllSoon.cancel();
     this.refreshOverviewSoon.cancel();
     this.uploader.abortUpload();
@@ -145,18 +148,43 @@ export class Sync {
     await this.projects.pullProject(projectId);
   }
 
-  /** `pullProject` for a project on screen. The next start reads it into memory in advance. */
-  async openProject(projectId: string): Promise<void> {
-    await this.loadStore();
-    await this.projects.openProject(projectId);
+  /** Keeps the listed projects in memory and live once they are loaded, until the returned function is called. */
+  retainProjects(listProjectIds: () => string[]): () => void {
+    this.retainers.add(listProjectIds);
+    return () => this.retainers.delete(listProjectIds);
+  }
+
+  /** Closes the projects that neither a retainer nor an unsent edit needs. They stay on the device. */
+  closeUnusedProjects(): void {
+    const retainedIds = [...this.retainers].flatMap(listProjectIds =>
+      listProjectIds(),
+    );
+    this.projects.closeProjectsExcept(
+      new Set([...retainedIds, ...this.listEditedProjectIds()]),
+    );
+  }
+
+  /** Loads the folder ahead of the rest of its project, until the returned function is called. */
+  prioritizeFolder(projectId: string, query: FolderQuery): () => void {
+    return this.projects.prioritizeFolder(projectId, query);
+  }
+
+  /** Lets a large folder show the first of `assetIds` before it has been read, when it is next opened. */
+  storeFolderOrder(
+    projectId: string,
+    query: FolderQuery,
+    assetIds: string[],
+  ): void {
+    this.projects.storeFolderOrder(projectId, query, assetIds);
   }
 
   /** Reads every cached project into memory without fetching, for offline search. */
   async loadCachedProjects(): Promise<void> {
     await this.loadStore();
-    for (const { id } of this.store.getState().overview?.projects ?? []) {
-      await this.projects.loadStoredProject(id);
-    }
+    const projectIds =
+      this.store.getState().overview?.projects.map(({ id }) => id) ?? [];
+    const releaseProjects = this.retainProjects(() => projectIds);
+    await this.loadStoredProjects(projectIds).finally(releaseProjects);
   }
 
   /** Resolves once the edit is stored on the device. `onOutcome` runs when the server has answered. */
@@ -214,6 +242,17 @@ export class Sync {
       this.queue.loadStoredEdits(),
     ]);
     return this.storeLoad;
+  }
+
+  private async loadStoredProjects(projectIds: string[]): Promise<void> {
+    for (const projectId of projectIds) {
+      await this.projects.loadStoredProject(projectId);
+    }
+  }
+
+  private listEditedProjectIds(): string[] {
+    const { queue, refusedEdits } = this.store.getState();
+    return [...queue, ...refusedEdits].map(edit => edit.projectId);
   }
 
   private readonly refreshAllSoon = throttle(

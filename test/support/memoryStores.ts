@@ -9,6 +9,8 @@ export function createMemoryRecordStore(): RecordStore {
   return {
     readScope: async scope =>
       [...(scopes.get(scope) ?? [])].map(([key, value]) => ({ key, value })),
+    readValues: async (scope, keys) =>
+      keys.map(key => scopes.get(scope)?.get(key)),
     writeBatch: async (
       scope,
       { precondition, clear, put = [], remove = [] },

@@ -47,6 +47,12 @@ describe.each(Object.keys(STORE_FACTORIES))('%s record store', storeName => {
     });
   });
 
+  test('values are read by key, in order', async () => {
+    expect(
+      await store.readValues('jo/project', ['second', 'missing', 'first']),
+    ).toEqual(['2', undefined, '1']);
+  });
+
   test('a batch replaces, adds and removes records', async () => {
     await store.writeBatch('jo/project', {
       put: toRecords({ first: 'é🎬', third: '3' }),

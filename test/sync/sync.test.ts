@@ -82,10 +82,9 @@ describe('offline', () => {
     ]);
   });
 
-  test('an opened project is in memory after a restart, before it is opened again', async () => {
-    const device = await startTestDevice(studio.member);
-    await device.sync.openProject(asset.projectId);
-    device.network.isOffline = true;
+  test('a project with a queued edit is in memory after a restart, before it is opened', async () => {
+    const device = await openOfflineDevice(studio.member);
+    await queueFieldEdit(device, asset, { rating: 4 });
     await device.restart();
     expect(getDeviceAsset(device)).toMatchObject({ id: asset.id });
   });

@@ -29,6 +29,15 @@ export function createIndexedDbRecordStore(
         createPrefixRange(buildPrimaryKey(scope, '')),
       ),
 
+    readValues: async (scope, keys) => {
+      const { store, done } = (await database).transaction('records');
+      const [records] = await Promise.all([
+        Promise.all(keys.map(key => store.get(buildPrimaryKey(scope, key)))),
+        done,
+      ]);
+      return records.map(record => record?.value);
+    },
+
     writeBatch: async (
       scope,
       { precondition, clear, put = [], remove = [] },

@@ -44,6 +44,9 @@ export function createRealmRecordStore(realm: Realm): RecordStore {
         value,
       })),
 
+    readValues: async (scope, keys) =>
+      keys.map(key => findRecord(scope, key)?.value),
+
     writeBatch: async (
       scope,
       { precondition, clear, put = [], remove = [] },

@@ -16,6 +16,8 @@ export interface RecordBatch {
 export interface RecordStore {
   /** In no particular order. */
   readScope(scope: string): Promise<StoredRecord[]>;
+  /** In the order of `keys`, with undefined for a missing key. */
+  readValues(scope: string, keys: string[]): Promise<(string | undefined)[]>;
   /** Atomic. Batches apply in the order of the calls. */
   writeBatch(scope: string, batch: RecordBatch): Promise<void>;
   /** Empties every scope that starts with `prefix`. */

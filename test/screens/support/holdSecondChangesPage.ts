@@ -12,7 +12,20 @@ export async function holdSecondChangesPage(page: Page) {
       await route.abort();
     } else {
       const firstPage = await (await route.fetch()).json();
-      await route.fulfill({ json: { ...firstPage, hasMore: true } });
+      const query = new URL(route.request().url()).searchParams.get(
+        'folderQuery',
+      );
+      const folderPrefix = query
+        ? {
+            folderId: firstPage.folders[0].id,
+            query,
+            limit: 1,
+            isComplete: false,
+          }
+        : undefined;
+      await route.fulfill({
+        json: { ...firstPage, hasMore: true, folderPrefix },
+      });
     }
   });
   return failRequests;

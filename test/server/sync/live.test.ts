@@ -54,6 +54,26 @@ test('a team-only comment causes no event for a reviewer', async () => {
   );
 });
 
+test('an unsubscribed socket gets no further records', async () => {
+  const client = await subscribe(studio.member);
+  const witness = await subscribe(studio.member);
+  const exchangePing = () => {
+    client.messages.length = 0;
+    client.socket.send(JSON.stringify({ type: 'ping' }));
+    return client.waitForMessage('pong');
+  };
+  client.socket.send(
+    JSON.stringify({ type: 'unsubscribe', projectId: studio.project.id }),
+  );
+  await exchangePing();
+  const onMessage = vi.fn();
+  client.socket.on('message', data => onMessage(JSON.parse(data).type));
+  await postComment({ text: 'Too dark' });
+  await witness.waitForMessage('comment.created');
+  await exchangePing();
+  expect(onMessage).not.toHaveBeenCalledWith('comment.created');
+});
+
 test('a removed member gets no further records', async () => {
   const client = await subscribe(studio.member);
   await server.db.delete(members).where(eq(members.userId, studio.member.id));

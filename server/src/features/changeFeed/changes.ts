@@ -1,29 +1,26 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import type {
-  ChangePage,
-  ChangesQuery,
-  RecordType,
+import { decodeFolderQuery } from '../../../../domain/folderQuery';
+import {
+  FOLDER_PREFIX_LENGTH,
+  type ChangePage,
+  type ChangesQuery,
+  type RecordType,
 } from '../../../../domain/schemas/sync';
-import { matchAnyId, type Executor } from '../../platform/database';
-import { countPageRows } from '../../platform/pagination';
+import type { Executor } from '../../platform/database';
 import type { ProjectAccess } from '../access/projectAccess';
-import { listAssetRecords } from '../assets/records';
-import { assets } from '../assets/tables';
-import { listCommentRecords } from '../comments/records';
-import { comments } from '../comments/tables';
-import { listDecisionRecords } from '../decisions/records';
-import { decisions } from '../decisions/tables';
-import { listFolderRecords } from '../folders/records';
-import { folders } from '../folders/tables';
-import { listChangedRows, type ChangedRow } from './changedRows';
+import { revisions } from '../writing/tables';
+import { listChangedRows } from './changedRows';
 import {
   computeAccessHash,
   decodeCursor,
   encodeCursor,
+  isFirstLoad,
   MAX_UUID,
+  START_POSITION,
   type Cursor,
 } from './cursor';
-import { revisions } from '../writing/tables';
+import { findFolderPrefix } from './folderPrefix';
+import { loadRecords } from './recordSources';
 
 /** `head` is the cursor of a device that has everything; `resumed` is null if unusable. */
 async function resolveCursors(
@@ -61,31 +58,27 @@ async function resolveCursors(
   };
 }
 
-async function loadRecords(
+/** Null unless `folderQuery` is valid and names a visible folder. */
+async function readFolderPrefix(
   executor: Executor,
   access: ProjectAccess,
-  rows: ChangedRow[],
-): Promise<Pick<ChangePage, RecordType>> {
-  const loadType = async <Item>(
-    type: RecordType,
-    loadByIds: (ids: string[]) => Promise<Item[]>,
-  ): Promise<Item[]> => {
-    const ids = rows.filter(row => row.type === type).map(row => row.id);
-    return ids.length > 0 ? loadByIds(ids) : [];
-  };
+  folderQuery: string,
+  limit = FOLDER_PREFIX_LENGTH,
+): Promise<Pick<ChangePage, RecordType | 'folderPrefix'> | null> {
+  const query = decodeFolderQuery(folderQuery);
+  const prefix =
+    query && (await findFolderPrefix(executor, access, query, limit));
+  if (!prefix) {
+    return null;
+  }
   return {
-    folders: await loadType('folders', ids =>
-      listFolderRecords(executor, access, matchAnyId(folders.id, ids)),
-    ),
-    assets: await loadType('assets', ids =>
-      listAssetRecords(executor, access, matchAnyId(assets.id, ids)),
-    ),
-    comments: await loadType('comments', ids =>
-      listCommentRecords(executor, access, matchAnyId(comments.id, ids)),
-    ),
-    decisions: await loadType('decisions', ids =>
-      listDecisionRecords(executor, access, matchAnyId(decisions.id, ids)),
-    ),
+    ...(await loadRecords(executor, access, prefix.refs)),
+    folderPrefix: {
+      folderId: query.folderId,
+      query: folderQuery,
+      limit,
+      isComplete: prefix.isComplete,
+    },
   };
 }
 
@@ -96,23 +89,37 @@ async function loadRecords(
 export async function readChanges(
   executor: Executor,
   access: ProjectAccess,
-  { cursor, limit }: ChangesQuery,
+  { cursor, limit, folderQuery, folderLimit }: ChangesQuery,
 ): Promise<ChangePage> {
   const { head, resumed } = await resolveCursors(
     executor,
     access,
     decodeCursor(cursor),
   );
-  const start = resumed ?? { ...head, position: { revision: 0, id: MAX_UUID } };
-
-  const candidates = await listChangedRows(
+  const start = resumed ?? { ...head, position: START_POSITION };
+  const { rows, hasMore } = await listChangedRows(
     executor,
     access,
     start.position,
-    limit + 1,
+    limit,
   );
-  const rows = candidates.slice(0, countPageRows(candidates, limit));
-  const lastRow = candidates.length > rows.length ? rows.at(-1) : undefined;
+  const progress = {
+    reset: resumed === null,
+    hasMore,
+    revision: head.baseRevision,
+  };
+
+  // A record sent ahead of its turn is safe: any later change to it lies beyond the cursor.
+  const prefix =
+    folderQuery &&
+    hasMore &&
+    isFirstLoad(start) &&
+    (await readFolderPrefix(executor, access, folderQuery, folderLimit));
+  if (prefix) {
+    return { ...prefix, ...progress, removed: [], cursor: encodeCursor(start) };
+  }
+
+  const lastRow = hasMore ? rows.at(-1) : undefined;
   const records = await loadRecords(executor, access, rows);
 
   const liveKeys = new Set(
@@ -129,9 +136,7 @@ export async function readChanges(
           !liveKeys.has(`${row.type}/${row.id}`),
       )
       .map(({ type, id }) => ({ type, id })),
-    reset: resumed === null,
-    hasMore: lastRow !== undefined,
-    revision: head.baseRevision,
+    ...progress,
     cursor: encodeCursor(lastRow ? { ...start, position: lastRow } : head),
   };
 }

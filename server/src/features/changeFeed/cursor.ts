@@ -18,6 +18,7 @@ export interface Cursor {
 }
 
 export const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+export const START_POSITION: ChangePosition = { revision: 0, id: MAX_UUID };
 
 const UUID_PATTERN = '[\\da-f]{8}(?:-[\\da-f]{4}){3}-[\\da-f]{12}';
 const CURSOR_PATTERN = new RegExp(
@@ -34,6 +35,13 @@ export function computeAccessHash({
     viewer.share !== null && [viewer.share.id, viewer.share.revision],
   ];
   return hashToken(JSON.stringify(visibility)).slice(0, 12);
+}
+
+/** Whether the device still lacks rows that existed when its load began. */
+export function isFirstLoad({ baseRevision, position }: Cursor): boolean {
+  return position.revision === baseRevision
+    ? position.id !== MAX_UUID
+    : position.revision < baseRevision;
 }
 
 export function encodeCursor(cursor: Cursor): string {

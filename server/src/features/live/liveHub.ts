@@ -106,6 +106,8 @@ export class LiveHub {
     } else if (message.type === 'subscribe') {
       connection.cursors.set(message.projectId, message.cursor);
       this.flushProject(message.projectId);
+    } else if (message.type === 'unsubscribe') {
+      connection.cursors.delete(message.projectId);
     } else {
       sendMessage(socket, { type: 'pong' });
     }

@@ -2,13 +2,25 @@ import { sql } from 'drizzle-orm';
 import type { Project } from '../../../../domain/schemas/projects';
 import type { Executor } from '../../platform/database';
 import type { ProjectAccess } from '../access/projectAccess';
+import type { ProjectRow } from './tables';
 
 type ProjectSummary = Pick<
   Project,
   'id' | 'assetCount' | 'needsReviewCount' | 'thumbKey'
 >;
 
-async function readSummaries(
+/** By project id. A project with no assets has no summary. */
+const summaryCache = new Map<
+  string,
+  { stamp: string; summary: ProjectSummary | undefined }
+>();
+
+/** The time tells a revision from one of the same number that was rolled back. */
+function getContentStamp({ revision, updatedAt }: ProjectRow): string {
+  return `${revision} ${updatedAt.getTime()}`;
+}
+
+async function computeSummaries(
   executor: Executor,
   projectIds: string[],
 ): Promise<Map<string, ProjectSummary>> {
@@ -34,6 +46,34 @@ async function readSummaries(
   return new Map(rows.map(row => [row.id, row]));
 }
 
+/** Counts only the projects that have changed since this process last counted them. */
+async function readSummaries(
+  executor: Executor,
+  projects: ProjectRow[],
+): Promise<Map<string, ProjectSummary | undefined>> {
+  const summaries = new Map(
+    projects.map(({ id }) => [id, summaryCache.get(id)?.summary]),
+  );
+  const changedProjects = projects.filter(
+    project => summaryCache.get(project.id)?.stamp !== getContentStamp(project),
+  );
+  if (changedProjects.length > 0) {
+    const computed = await computeSummaries(
+      executor,
+      changedProjects.map(({ id }) => id),
+    );
+    for (const project of changedProjects) {
+      const summary = computed.get(project.id);
+      summaries.set(project.id, summary);
+      summaryCache.set(project.id, {
+        stamp: getContentStamp(project),
+        summary,
+      });
+    }
+  }
+  return summaries;
+}
+
 /** Most recently changed first. */
 export async function listProjectRecords(
   executor: Executor,
@@ -41,7 +81,7 @@ export async function listProjectRecords(
 ): Promise<Project[]> {
   const summaries = await readSummaries(
     executor,
-    accessList.map(({ project }) => project.id),
+    accessList.map(({ project }) => project),
   );
   return accessList
     .map(({ project, role, permissions }) => ({

@@ -9,16 +9,17 @@ import type { Folder } from '../../../../domain/schemas/folders';
 import { sortFolders } from '../../../../domain/sorting';
 import { useProjectFields } from '../../../sync/overviewHooks';
 import { useChildFolders } from '../../../sync/recordHooks';
-import {
-  selectOpenThreadCount,
-  selectProjectState,
-} from '../../../sync/selectors';
+import { selectOpenThreadCount } from '../../../sync/selectors';
 import { useSyncState } from '../../../sync/syncContext';
 import { buildArrangement, listIds, type Arrangement } from '../arrangement';
 import { useBrowserState, useIsSelecting } from '../browserStore';
 import type { FilterMatches } from '../filterMatches';
 import type { ViewPrefs } from '../viewPrefs';
+import { buildFolderQuery, useFolderProgress } from './useFolderLoad';
 import { useSortedAssets } from './useSortedAssets';
+import { useStoreFolderOrder } from './useStoreFolderOrder';
+
+const EMPTY_ARRANGEMENT = buildArrangement([], [], null);
 
 /** Returns `value` as it was when `freezeKey` last changed, or the current one while that is null. */
 function useFrozenValue<Value>(value: Value, freezeKey: string | null): Value {
@@ -32,9 +33,12 @@ function useFrozenValue<Value>(value: Value, freezeKey: string | null): Value {
 /** Filters, sorts and groups a folder. In multi-select, live updates leave `arrangement` unchanged. */
 export function useArrangement(
   { id: folderId, projectId }: Folder,
-  { sortField, sortDir, groupBy }: ViewPrefs,
+  view: ViewPrefs,
   filter: AssetFilter,
 ): { arrangement: Arrangement; matches: FilterMatches } {
+  const { sortField, sortDir, groupBy } = view;
+  const query = buildFolderQuery(folderId, view, filter);
+  const { hasRecords, isSettled, error } = useFolderProgress(projectId, query);
   const fields = useProjectFields(projectId);
   const folders = useChildFolders(projectId, folderId);
   const order = { sortField, sortDir };
@@ -42,9 +46,6 @@ export function useArrangement(
   // Only this criterion reads comments, so without it a new comment renders nothing here.
   const syncState = useSyncState(state =>
     filter.hasOpenComments ? state : null,
-  );
-  const isComplete = useSyncState(
-    state => selectProjectState(state, projectId).isComplete,
   );
   const isSelecting = useIsSelecting();
   const version = useBrowserState(state => state.arrangementVersion);
@@ -64,10 +65,12 @@ export function useArrangement(
     assets,
     groupAssets(assets, groupBy, fields),
   );
+  useStoreFolderOrder(projectId, query, liveArrangement);
   const arrangement = useFrozenValue(
-    liveArrangement,
+    // Tiles wait for their final order, unless loading has failed.
+    hasRecords || error ? liveArrangement : EMPTY_ARRANGEMENT,
     isSelecting
-      ? `${sortField} ${sortDir} ${groupBy} ${isComplete} ${version}`
+      ? `${sortField} ${sortDir} ${groupBy} ${hasRecords} ${isSettled} ${version}`
       : null,
   );
   return { arrangement, matches };

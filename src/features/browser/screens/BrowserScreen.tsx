@@ -2,16 +2,17 @@ import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { Screen } from '../../../shared/ui/Screen';
 import { useProject } from '../../../sync/overviewHooks';
-import { useFolders, useProjectLoad } from '../../../sync/recordHooks';
+import { useFolders } from '../../../sync/recordHooks';
 import { FolderStoreProvider } from '../components/FolderStoreProvider';
 import { FolderView } from '../components/FolderView';
 import { UnavailableFolder } from '../components/states/UnavailableFolder';
+import { useFolderLoad } from '../hooks/useFolderLoad';
 
 export function BrowserScreen({ route }: ScreenProps<'Browser'>): ReactNode {
   const { projectId } = route.params;
-  const load = useProjectLoad(projectId);
   const project = useProject(projectId);
   const folderId = route.params.folderId ?? project?.rootFolderId ?? '';
+  const load = useFolderLoad(projectId, folderId);
   const folder = useFolders(projectId).get(folderId);
 
   return (
