@@ -1,4 +1,4 @@
-import { isDecisionStatus } from './permissions';
+import { difference, mapValues } from 'es-toolkit';
 import type { Asset, FieldPatch } from './schemas/assets';
 import { toNameKey } from './text';
 
@@ -54,44 +54,68 @@ export function applyFieldPatch<Target extends AssetFields>(
   };
 }
 
-/** A decision on an older version is recorded, and leaves the asset's Status unchanged. */
+/** Status describes the newest version, so an edit of an older one leaves it unchanged. */
 export function restrictPatchToVersion(
   patch: FieldPatch,
   isNewestVersion: boolean,
 ): FieldPatch {
-  return isDecisionStatus(patch.status) && !isNewestVersion
-    ? { ...patch, status: undefined }
-    : patch;
+  return isNewestVersion ? patch : { ...patch, status: undefined };
 }
 
-/** Last write wins: drops the parts of `patch` whose field was written after `editTimeMs`. */
+/** The patch that returns `target` to its present values after `patch`. */
+export function invertFieldPatch(
+  target: AssetFields,
+  patch: FieldPatch,
+): FieldPatch {
+  const tags = applyTagChanges(target.tags, patch);
+  return {
+    status: patch.status && target.status,
+    rating: patch.rating === undefined ? undefined : target.rating,
+    addTags: patch.removeTags && difference(target.tags, tags),
+    removeTags: patch.addTags && difference(tags, target.tags),
+    custom:
+      patch.custom &&
+      mapValues(
+        patch.custom,
+        (_value, fieldId) => target.custom[fieldId] ?? null,
+      ),
+  };
+}
+
+/** The parts of `patch` whose key in `FieldTimes` passes `isKept`. */
+export function filterFieldPatch(
+  { status, rating, addTags, removeTags, custom = {} }: FieldPatch,
+  isKept: (fieldKey: string) => boolean,
+): FieldPatch {
+  const isTagKept = (tag: string): boolean => isKept(`tag:${toNameKey(tag)}`);
+  return {
+    status: status !== undefined && isKept('status') ? status : undefined,
+    rating: rating !== undefined && isKept('rating') ? rating : undefined,
+    addTags: addTags?.filter(isTagKept),
+    removeTags: removeTags?.filter(isTagKept),
+    custom: Object.fromEntries(
+      Object.entries(custom).filter(([fieldId]) => isKept(fieldId)),
+    ),
+  };
+}
+
+/**
+ * Last write wins: drops the parts of `patch` whose field was written after `editTimeMs`.
+ * `replacedTimes` holds the previous time of each remaining field, or 0.
+ */
 export function resolveFieldConflicts(
   patch: FieldPatch,
   editTimeMs: number,
-  previousTimes: FieldTimes,
-): { patch: FieldPatch; fieldTimes: FieldTimes } {
-  const fieldTimes = { ...previousTimes };
+  fieldTimes: FieldTimes,
+): { patch: FieldPatch; replacedTimes: FieldTimes } {
+  const replacedTimes: FieldTimes = {};
   const claimField = (fieldKey: string): boolean => {
-    const isLatest = editTimeMs >= (previousTimes[fieldKey] ?? -Infinity);
+    const previousTimeMs = fieldTimes[fieldKey] ?? 0;
+    const isLatest = editTimeMs >= previousTimeMs;
     if (isLatest) {
-      fieldTimes[fieldKey] = editTimeMs;
+      replacedTimes[fieldKey] = previousTimeMs;
     }
     return isLatest;
   };
-  const claimTag = (tag: string): boolean =>
-    claimField(`tag:${toNameKey(tag)}`);
-
-  const { status, rating, addTags, removeTags, custom = {} } = patch;
-  return {
-    patch: {
-      status: status !== undefined && claimField('status') ? status : undefined,
-      rating: rating !== undefined && claimField('rating') ? rating : undefined,
-      addTags: addTags?.filter(claimTag),
-      removeTags: removeTags?.filter(claimTag),
-      custom: Object.fromEntries(
-        Object.entries(custom).filter(([fieldId]) => claimField(fieldId)),
-      ),
-    },
-    fieldTimes,
-  };
+  return { patch: filterFieldPatch(patch, claimField), replacedTimes };
 }

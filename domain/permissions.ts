@@ -22,8 +22,8 @@ export const PROJECT_PERMISSIONS = [
 
 /**
  * - `viewFields`: Rating, tags, custom fields, paths and uploaders.
- * - `decide`: set Status to approved or rejected.
- * - `editFields`: any Status, Rating, tags and custom fields.
+ * - `decide`: approve, request changes, and withdraw one's own decision.
+ * - `editFields`: any Status, Rating, tags and custom fields, and setting a decision aside.
  * - `upload`: add files and new versions.
  * - `organize`: new folder, rename, move, copy, and delete own items.
  */

@@ -1,22 +1,7 @@
-import type { Decision } from './schemas/assets';
 import type { Thumbnail } from './schemas/media';
 import type { SharePage } from './schemas/shares';
 
 const MIN_CROPPED_ASPECT_RATIO = 1.3;
-
-export type Verdict = Decision['status'] | null;
-
-/** Combines each recipient's latest decision on an asset. An approval never hides a rejection. */
-export function resolveVerdict(
-  currentDecisions: readonly Pick<Decision, 'status'>[],
-): Verdict {
-  if (currentDecisions.length === 0) {
-    return null;
-  }
-  return currentDecisions.some(({ status }) => status === 'rejected')
-    ? 'rejected'
-    : 'approved';
-}
 
 /** A single asset gets the full width of a reel. */
 export function resolveLayout(

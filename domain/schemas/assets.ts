@@ -26,6 +26,13 @@ export const STATUSES = [
 export const statusSchema = z.enum(STATUSES);
 export type Status = z.infer<typeof statusSchema>;
 
+/** `rejected` reads "Changes requested". */
+export const verdictSchema = createTolerantEnum(
+  ['approved', 'rejected', 'waiting'],
+  'waiting',
+);
+export type Verdict = z.infer<typeof verdictSchema>;
+
 /** Text, a number, a select option's id, a `YYYY-MM-DD` date or a user's id. */
 export type FieldValue = string | number;
 
@@ -34,6 +41,8 @@ const versionSchema = mediaSchema.extend({
   versionNumber: z.int(),
   versionCreatedAt: timestampSchema,
   versionUploaderId: idSchema.nullable(),
+  /** For a share's visitor, it counts only that share's people. */
+  verdict: verdictSchema,
 });
 export type Version = z.infer<typeof versionSchema>;
 
@@ -75,6 +84,13 @@ export type Author = z.infer<typeof authorSchema>;
 
 export const DECISION_STATUSES = ['approved', 'rejected'] as const;
 
+export const DECISION_STATES = [
+  'standing',
+  'replaced',
+  'withdrawn',
+  'set_aside',
+] as const;
+
 export const decisionSchema = authorSchema
   .extend({
     id: idSchema,
@@ -82,7 +98,12 @@ export const decisionSchema = authorSchema
     versionId: idSchema,
     shareId: idSchema.nullable(),
     status: z.enum(DECISION_STATUSES),
+    /** Only a standing decision counts. The others are history. */
+    state: createTolerantEnum(DECISION_STATES, 'replaced'),
+    setAsideByName: z.string().nullable(),
     createdAt: timestampSchema,
+    /** When the decision ended or, while it stands, when its author last gave it. */
+    updatedAt: timestampSchema,
   })
   .meta({ id: 'Decision' });
 export type Decision = z.infer<typeof decisionSchema>;
@@ -143,14 +164,29 @@ export const patchAssetRequestSchema = z.strictObject({
 });
 export type PatchAssetRequest = z.infer<typeof patchAssetRequestSchema>;
 
-export const editFieldsRequestSchema = z.object({
+const bulkEditShape = {
   ...editStampShape,
   targets: z
     .array(editTargetSchema)
     .min(1, 'Choose at least one asset.')
     .max(MAX_BULK_ITEMS, TOO_MANY_ITEMS_MESSAGE),
+};
+
+export const editFieldsRequestSchema = z.strictObject({
+  ...bulkEditShape,
   patch: fieldPatchSchema,
-  /** Marks the Undo of an edit that set this Status: it withdraws that decision and records none. */
-  undoneStatus: statusSchema.optional(),
+  /** Lets the edit be undone under this id, and delays its mail and push. */
+  undoId: idSchema.optional(),
 });
 export type EditFieldsRequest = z.infer<typeof editFieldsRequestSchema>;
+
+export const undoFieldEditRequestSchema = z.object({ undoId: idSchema });
+
+export const withdrawDecisionsRequestSchema = z.object({
+  ...bulkEditShape,
+  /** Defaults to the caller. The team may name someone else, to set their decision aside. */
+  authorId: idSchema.optional(),
+});
+export type WithdrawDecisionsRequest = z.infer<
+  typeof withdrawDecisionsRequestSchema
+>;

@@ -1,6 +1,6 @@
 import { isPlainObject, pick } from 'es-toolkit';
 import { z } from 'zod';
-import { authorSchema, STATUSES } from './assets';
+import { authorSchema, STATUSES, verdictSchema } from './assets';
 import { idSchema, timestampSchema } from './common';
 import { mediaKindSchema } from './media';
 import { createTolerantEnum, createTolerantList } from './tolerance';
@@ -15,7 +15,7 @@ export const NOTIFICATION_TYPES = [
 export const notificationTypeSchema = z.enum(NOTIFICATION_TYPES);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
 
-/** What exactly happened. For the type `status` it is the new Status. */
+/** What exactly happened. For the type `status` it is the new Status, or what became of a decision. */
 export const NOTIFICATION_ACTIONS = [
   'comment',
   'reply',
@@ -24,6 +24,8 @@ export const NOTIFICATION_ACTIONS = [
   'version',
   'share_view',
   ...STATUSES,
+  'withdrawn',
+  'set_aside',
 ] as const;
 export type NotificationAction = (typeof NOTIFICATION_ACTIONS)[number];
 
@@ -54,6 +56,8 @@ export const notificationSchema = authorSchema
     olderVersion: z
       .object({ versionId: idSchema, versionNumber: z.int() })
       .nullable(),
+    /** The present verdict of the one version that a decision is on. */
+    verdict: verdictSchema.nullable(),
     kind: mediaKindSchema.nullable(),
     thumbKey: z.string().nullable(),
     deletedTarget: createTolerantEnum(['asset', 'comment'], 'asset').nullable(),

@@ -10,7 +10,7 @@ import {
   type CommentView,
   type CreateCommentEdit,
 } from './commentEdits';
-import type { QueuedEdit, RecordMap } from './state';
+import { isCommentEdit, type QueuedEdit, type RecordMap } from './state';
 
 function createPendingComment(
   edit: QueuedEdit<CreateCommentEdit>,
@@ -113,7 +113,7 @@ export function isCommentQueued(
  * deletions are not among them, since an earlier attempt may have reached the server.
  */
 export function listObsoleteEdits(queue: QueuedEdit[]): QueuedEdit[] {
-  const edits = queue.filter(edit => edit.type !== 'fields');
+  const edits = queue.filter(isCommentEdit);
   const remainingComments = overlayComments(new Map(), edits);
   return edits.filter(edit => {
     const id = edit.type === 'createComment' ? edit.request.id : edit.commentId;

@@ -2,6 +2,7 @@ import type { Asset, FieldPatch } from '../../domain/schemas/assets';
 import { i18n } from '../i18n';
 import { useShowToast } from '../shared/ui/Toast';
 import type { EditOutcome } from './editSender';
+import { toEditTarget } from './fieldEdits';
 import type { Edit } from './state';
 import { useSync } from './syncContext';
 
@@ -23,20 +24,14 @@ export function useEnqueueEdit(
     );
 }
 
-/** The returned function queues one patch for `assets`; each `versionId` is the version on screen. */
+/** The returned function queues one patch for `assets`. */
 export function useEditFields(
   projectId: string,
 ): (
   assets: Pick<Asset, 'id' | 'versionId'>[],
   patch: FieldPatch,
-  onOutcome?: OutcomeListener,
 ) => Promise<boolean> {
   const enqueueEdit = useEnqueueEdit(projectId);
-  return (assets, patch, onOutcome) => {
-    const targets = assets.map(({ id, versionId }) => ({
-      assetId: id,
-      versionId,
-    }));
-    return enqueueEdit({ type: 'fields', targets, patch }, onOutcome);
-  };
+  return (assets, patch) =>
+    enqueueEdit({ type: 'fields', targets: assets.map(toEditTarget), patch });
 }

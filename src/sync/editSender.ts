@@ -3,9 +3,9 @@ import { toRequestError } from '../shared/api/requestError';
 import { AttachmentUploader } from './attachmentUploader';
 import { sendCommentEdit } from './commentEdits';
 import type { SyncDependencies } from './dependencies';
-import { sendFieldEdit } from './fieldEdits';
+import { sendAssetEdit } from './fieldEdits';
 import type { ProjectSync } from './projectSync';
-import { listEditAssetIds, type QueuedEdit } from './state';
+import { isCommentEdit, listEditAssetIds, type QueuedEdit } from './state';
 
 /** One result per asset of a field edit, or a single result for a comment edit. */
 export type EditOutcome = ItemResult[];
@@ -25,8 +25,8 @@ export class EditSender {
   async sendEdit(edit: QueuedEdit): Promise<EditOutcome> {
     const { api } = this.dependencies;
     try {
-      if (edit.type === 'fields') {
-        return await sendFieldEdit(api, edit);
+      if (!isCommentEdit(edit)) {
+        return await sendAssetEdit(api, edit);
       }
       if (edit.type === 'createComment') {
         await this.uploader.uploadAttachments(edit);

@@ -1,109 +1,100 @@
 import { chunk } from 'es-toolkit';
 import { v5 as deriveUuid } from 'uuid';
-import {
-  applyFieldPatch,
-  restrictPatchToVersion,
-} from '../../domain/fieldPatch';
 import { MAX_BULK_ITEMS } from '../../domain/limits';
-import { isDecisionStatus } from '../../domain/permissions';
 import type {
   Asset,
-  Decision,
   EditTarget,
   FieldPatch,
-  Status,
 } from '../../domain/schemas/assets';
-import { bulkResultSchema, type ItemResult } from '../../domain/schemas/common';
+import {
+  bulkResultSchema,
+  emptySchema,
+  type ItemResult,
+} from '../../domain/schemas/common';
 import type { ApiClient } from '../shared/api/apiClient';
-import type { QueuedEdit, RecordMap } from './state';
+import type { QueuedEdit } from './state';
+
+export type VersionTarget = Required<EditTarget>;
 
 export interface FieldEdit {
   type: 'fields';
-  targets: Required<EditTarget>[];
+  targets: VersionTarget[];
   patch: FieldPatch;
-  /** Set on an Undo: the Status that the undone edit had set. */
-  undoneStatus?: Status;
+  /** Set when the user is offered an Undo. */
+  undoId?: string;
 }
 
-export type DecisionView = Decision & { isPending?: boolean };
+/** The server reverts from its own log. `patch` and `inverse` only predict the result. */
+export interface FieldUndo {
+  type: 'undoFields';
+  undoId: string;
+  patch: FieldPatch;
+  targets: (VersionTarget & { inverse: FieldPatch })[];
+}
 
-export async function sendFieldEdit(
+export interface Withdrawal {
+  type: 'withdrawal';
+  targets: VersionTarget[];
+  /** The person whose decision is set aside. Without it, the viewer withdraws their own. */
+  authorId?: string;
+}
+
+export type AssetEdit = FieldEdit | FieldUndo | Withdrawal;
+
+/** `versionId` is the version on screen. */
+export function toEditTarget({
+  id,
+  versionId,
+}: Pick<Asset, 'id' | 'versionId'>): VersionTarget {
+  return { assetId: id, versionId };
+}
+
+async function sendInChunks(
   api: ApiClient,
-  edit: QueuedEdit<FieldEdit>,
+  edit: QueuedEdit<AssetEdit>,
+  route: string,
+  content: object,
 ): Promise<ItemResult[]> {
   const results: ItemResult[] = [];
-  for (const [index, targets] of chunk(
-    edit.targets,
-    MAX_BULK_ITEMS,
-  ).entries()) {
-    const reply = await api.request(
-      'POST',
-      `/projects/${edit.projectId}/field-edits`,
-      bulkResultSchema,
-      {
-        body: {
-          targets,
-          patch: edit.patch,
-          undoneStatus: edit.undoneStatus,
-          updatedAt: edit.createdAt,
-          editId: deriveUuid(String(index), edit.id),
-        },
+  const chunks = chunk(edit.targets, MAX_BULK_ITEMS);
+  for (const [index, targets] of chunks.entries()) {
+    const reply = await api.request('POST', route, bulkResultSchema, {
+      body: {
+        ...content,
+        targets,
+        updatedAt: edit.createdAt,
+        editId: deriveUuid(String(index), edit.id),
       },
-    );
+    });
     results.push(...reply.results);
   }
   return results;
 }
 
-export function overlayAssets(
-  assets: RecordMap<Asset>,
-  edits: QueuedEdit<FieldEdit>[],
-): RecordMap<Asset> {
-  const result = new Map(assets);
-  for (const { targets, patch } of edits) {
-    for (const { assetId, versionId } of targets) {
-      const asset = result.get(assetId);
-      if (asset) {
-        result.set(
-          assetId,
-          applyFieldPatch(
-            asset,
-            restrictPatchToVersion(patch, asset.versionId === versionId),
-          ),
-        );
-      }
-    }
+export async function sendAssetEdit(
+  api: ApiClient,
+  edit: QueuedEdit<AssetEdit>,
+): Promise<ItemResult[]> {
+  const projectRoute = `/projects/${edit.projectId}`;
+  switch (edit.type) {
+    case 'fields':
+      return sendInChunks(api, edit, `${projectRoute}/field-edits`, {
+        patch: edit.patch,
+        undoId: edit.undoId,
+      });
+    case 'withdrawal':
+      return sendInChunks(api, edit, `${projectRoute}/decisions/withdraw`, {
+        authorId: edit.authorId,
+      });
+    case 'undoFields':
+      await api.request(
+        'POST',
+        `${projectRoute}/field-edits/undo`,
+        emptySchema,
+        {
+          body: { undoId: edit.undoId },
+        },
+      );
+      return [];
   }
-  return result;
-}
-
-export function overlayDecisions(
-  decisions: RecordMap<Decision>,
-  edits: QueuedEdit<FieldEdit>[],
-): RecordMap<DecisionView> {
-  const result = new Map<string, DecisionView>(decisions);
-  for (const {
-    id: editId,
-    author,
-    createdAt,
-    targets,
-    patch,
-    undoneStatus,
-  } of edits) {
-    if (isDecisionStatus(patch.status) && !undoneStatus) {
-      for (const target of targets) {
-        const id = `${editId}/${target.assetId}`;
-        result.set(id, {
-          ...author,
-          ...target,
-          id,
-          status: patch.status,
-          createdAt,
-          shareId: null,
-          isPending: true,
-        });
-      }
-    }
-  }
-  return result;
 }

@@ -3,8 +3,8 @@ import { useShallow } from 'zustand/shallow';
 import type { Asset } from '../../domain/schemas/assets';
 import type { Folder } from '../../domain/schemas/folders';
 import type { RequestError } from '../shared/api/requestError';
+import type { DecisionView } from './assetOverlay';
 import type { CommentView } from './commentEdits';
-import type { DecisionView } from './fieldEdits';
 import { isSettled } from './loadProgress';
 import type { RecordTable } from './recordTable';
 import {

@@ -1,5 +1,5 @@
 import type { EditOutcome } from './editSender';
-import type { QueuedEdit, SyncState } from './state';
+import { isCommentEdit, type QueuedEdit, type SyncState } from './state';
 
 type Rewording = Extract<QueuedEdit, { type: 'editComment' }>;
 
@@ -13,7 +13,7 @@ export function extractRefusedPart(
   if (refusal === undefined) {
     return null;
   }
-  if (edit.type !== 'fields') {
+  if (isCommentEdit(edit) || edit.type === 'undoFields') {
     return { ...edit, refusal };
   }
   const failedIds = new Set(failures.map(result => result.id));

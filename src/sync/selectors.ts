@@ -2,17 +2,18 @@ import { compact, uniq } from 'es-toolkit';
 import { shallow } from 'zustand/shallow';
 import type { Asset } from '../../domain/schemas/assets';
 import type { Folder } from '../../domain/schemas/folders';
-import type { CommentEdit, CommentView } from './commentEdits';
-import { overlayComments } from './commentOverlay';
 import {
   overlayAssets,
   overlayDecisions,
   type DecisionView,
-  type FieldEdit,
-} from './fieldEdits';
+} from './assetOverlay';
+import type { CommentEdit, CommentView } from './commentEdits';
+import { overlayComments } from './commentOverlay';
+import type { AssetEdit } from './fieldEdits';
 import type { RecordTable } from './recordTable';
 import {
   EMPTY_PROJECT,
+  isCommentEdit,
   listEditAssetIds,
   type Edit,
   type ProjectState,
@@ -45,7 +46,10 @@ interface OverlayDefinition<Item extends { id: string }, Content extends Edit> {
   overlay(
     items: RecordMap<Item>,
     edits: QueuedEdit<Content>[],
+    project: ProjectState,
   ): RecordMap<Item>;
+  /** Whatever else of the project `overlay` reads. */
+  getDependency?(project: ProjectState): unknown;
 }
 
 /** A selector of a project's table with the queued edits applied. */
@@ -57,6 +61,7 @@ function createOverlaySelector<
   filterEdits,
   listAssetItems,
   overlay,
+  getDependency,
 }: OverlayDefinition<Item, Content>): (
   state: SyncState,
   projectId: string,
@@ -65,6 +70,7 @@ function createOverlaySelector<
     RecordTable<Item>,
     {
       queue: QueuedEdit[];
+      dependency: unknown;
       edits: QueuedEdit<Content>[];
       result: RecordTable<Item>;
     }
@@ -76,7 +82,9 @@ function createOverlaySelector<
     if (!project.cursor) {
       return table;
     }
-    const cached = cache.get(table);
+    const dependency = getDependency?.(project);
+    const entry = cache.get(table);
+    const cached = entry?.dependency === dependency ? entry : undefined;
     if (cached?.queue === queue) {
       return cached.result;
     }
@@ -91,15 +99,15 @@ function createOverlaySelector<
             uniq(edits.flatMap(listEditAssetIds)).flatMap(assetId =>
               listAssetItems(table, assetId),
             ),
-            items => overlay(items, edits),
+            items => overlay(items, edits, project),
           );
-    cache.set(table, { queue, edits, result });
+    cache.set(table, { queue, dependency, edits, result });
     return result;
   };
 }
 
-function filterFieldEdits(edits: QueuedEdit[]): QueuedEdit<FieldEdit>[] {
-  return edits.filter(edit => edit.type === 'fields');
+function filterAssetEdits(edits: QueuedEdit[]): QueuedEdit<AssetEdit>[] {
+  return edits.filter(edit => !isCommentEdit(edit));
 }
 
 export function selectProjectState(
@@ -116,23 +124,25 @@ export function selectFolders(
   return selectProjectState(state, projectId).folders;
 }
 
-export const selectAssets = createOverlaySelector<Asset, FieldEdit>({
+export const selectAssets = createOverlaySelector<Asset, AssetEdit>({
   getTable: project => project.assets,
-  filterEdits: filterFieldEdits,
+  filterEdits: filterAssetEdits,
   listAssetItems: (assets, assetId) => compact([assets.get(assetId)]),
-  overlay: overlayAssets,
+  overlay: (assets, edits, { decisions }) =>
+    overlayAssets(assets, edits, assetId => decisions.listByParent(assetId)),
+  getDependency: project => project.decisions,
 });
 
 export const selectComments = createOverlaySelector<CommentView, CommentEdit>({
   getTable: project => project.comments,
-  filterEdits: edits => edits.filter(edit => edit.type !== 'fields'),
+  filterEdits: edits => edits.filter(isCommentEdit),
   listAssetItems: (comments, assetId) => comments.listByParent(assetId),
   overlay: overlayComments,
 });
 
-const selectDecisions = createOverlaySelector<DecisionView, FieldEdit>({
+const selectDecisions = createOverlaySelector<DecisionView, AssetEdit>({
   getTable: project => project.decisions,
-  filterEdits: filterFieldEdits,
+  filterEdits: filterAssetEdits,
   listAssetItems: (decisions, assetId) => decisions.listByParent(assetId),
   overlay: overlayDecisions,
 });

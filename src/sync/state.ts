@@ -9,7 +9,7 @@ import {
 } from '../../domain/schemas/sync';
 import type { RequestError } from '../shared/api/requestError';
 import type { CommentEdit } from './commentEdits';
-import type { FieldEdit } from './fieldEdits';
+import type { AssetEdit } from './fieldEdits';
 import { RecordTable } from './recordTable';
 
 export type RecordMap<Item> = ReadonlyMap<string, Item>;
@@ -68,7 +68,7 @@ export function createEmptyProject(): ProjectState {
 
 export const EMPTY_PROJECT = createEmptyProject();
 
-export type Edit = FieldEdit | CommentEdit;
+export type Edit = AssetEdit | CommentEdit;
 
 /** An edit as the device stores it. Changing this shape needs a migration in storeFormat.ts. */
 export type QueuedEdit<Content extends Edit = Edit> = Content & {
@@ -83,10 +83,16 @@ export type QueuedEdit<Content extends Edit = Edit> = Content & {
   refusal?: string;
 };
 
+export function isCommentEdit<Content extends Edit>(
+  edit: Content,
+): edit is Extract<Content, CommentEdit> {
+  return !('targets' in edit);
+}
+
 export function listEditAssetIds(edit: Edit): string[] {
-  return edit.type === 'fields'
-    ? edit.targets.map(target => target.assetId)
-    : [edit.assetId];
+  return isCommentEdit(edit)
+    ? [edit.assetId]
+    : edit.targets.map(target => target.assetId);
 }
 
 export interface SyncState {

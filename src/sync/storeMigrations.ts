@@ -1,4 +1,7 @@
+import { isDecisionStatus } from '../../domain/permissions';
+import type { Asset, FieldPatch, Status } from '../../domain/schemas/assets';
 import type { Overview, RecordType } from '../../domain/schemas/sync';
+import { i18n } from '../i18n';
 import type { Migration, StoredObject } from '../shared/device/storedFormat';
 
 /** Converts each kind of stored value to the next format. An omitted kind is unchanged. */
@@ -20,6 +23,33 @@ function migrateFormat1Overview(stored: StoredObject): StoredObject {
   return { ...stored, overview: { ...overview, projects } };
 }
 
+function migrateFormat1Asset(stored: StoredObject): StoredObject {
+  const { status, olderVersions } = stored as Asset;
+  return {
+    ...stored,
+    verdict: isDecisionStatus(status) ? status : 'waiting',
+    olderVersions: olderVersions.map(older => ({
+      ...older,
+      verdict: 'waiting',
+    })),
+  };
+}
+
+/** In format 1, the Undo of a Status is a patch with the earlier Status, marked by `undoneStatus`. */
+function migrateFormat1Edit({
+  undoneStatus,
+  ...edit
+}: StoredObject): StoredObject {
+  const { patch, ...withoutPatch } = edit;
+  if (isDecisionStatus(undoneStatus as Status | undefined)) {
+    return { ...withoutPatch, type: 'withdrawal' };
+  }
+  // Sent as a plain edit, it would record a decision that the user never made.
+  return undoneStatus && isDecisionStatus((patch as FieldPatch).status)
+    ? { ...edit, refusal: i18n.t('notSent.outdatedUndo', { ns: 'connection' }) }
+    : edit;
+}
+
 /**
  * Entry n converts format n + 1 to n + 2. Migrated records serve until the device is online, when
  * their project is fetched again, so a field that only the server knows may take a neutral value.
@@ -27,6 +57,14 @@ function migrateFormat1Overview(stored: StoredObject): StoredObject {
 export const STORE_MIGRATIONS: StoreMigration[] = [
   {
     overview: migrateFormat1Overview,
+    edit: migrateFormat1Edit,
+    assets: migrateFormat1Asset,
+    decisions: decision => ({
+      ...decision,
+      state: 'standing',
+      setAsideByName: null,
+      updatedAt: decision.createdAt,
+    }),
     comments: comment => ({ ...comment, pinNumber: null }),
   },
 ];

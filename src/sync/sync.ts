@@ -33,6 +33,8 @@ interface SyncOptions {
 export class Sync {
   readonly store = createSyncStore();
   readonly uploadProgress: AttachmentUploader['progress'];
+  /** This viewer's part of the device's store. It drops writes after `wipeStoredData`. */
+  readonly records: RecordStore;
   private readonly lifetime = new AbortController();
   private readonly dependencies: SyncDependencies;
   private readonly overview: OverviewSync;
@@ -62,6 +64,7 @@ export class Sync {
         this.lifetime.signal,
       ),
     };
+    this.records = this.dependencies.records;
     this.projects = new ProjectSync(this.dependencies, message =>
       this.socket?.sendMessage(message),
     );
@@ -201,24 +204,16 @@ export class Sync {
       this.lastEditTimeMs,
       previous ? Date.parse(previous.createdAt) : 0,
     );
-    await this.queue.addEdit(
-      {
-        ...edit,
-        id: createUuid(),
-        projectId,
-        author: this.author,
-        createdAt: new Date(this.lastEditTimeMs).toISOString(),
-        sequence: (previous?.sequence ?? 0) + 1,
-        refusal: undefined,
-      },
-      onOutcome,
-    );
-    this.queue.flushQueue();
+    const createdAt = new Date(this.lastEditTimeMs).toISOString();
+    await this.appendEdit({ ...edit, projectId, createdAt }, onOutcome);
   }
 
-  /** Moves `edit` to the end of the queue. Rejects, keeping it, if that cannot be stored. */
+  /**
+   * Moves `edit` to the end of the queue. It keeps its date, so it overwrites no later write.
+   * Rejects, keeping it, if that cannot be stored.
+   */
   async retryRefusedEdit(edit: QueuedEdit): Promise<void> {
-    await this.enqueueEdit(edit.projectId, edit);
+    await this.appendEdit(edit);
     await this.discardRefusedEdit(edit, { keepFiles: true });
   }
 
@@ -234,6 +229,24 @@ export class Sync {
   addMessageListener(listener: (message: ServerMessage) => void): () => void {
     this.messageListeners.add(listener);
     return () => this.messageListeners.delete(listener);
+  }
+
+  private async appendEdit(
+    edit: Edit & Pick<QueuedEdit, 'projectId' | 'createdAt'>,
+    onOutcome?: (outcome: EditOutcome) => void,
+  ): Promise<void> {
+    const previous = this.store.getState().queue.at(-1);
+    await this.queue.addEdit(
+      {
+        ...edit,
+        id: createUuid(),
+        author: this.author,
+        sequence: (previous?.sequence ?? 0) + 1,
+        refusal: undefined,
+      },
+      onOutcome,
+    );
+    this.queue.flushQueue();
   }
 
   private loadStore(): Promise<unknown> {

@@ -144,6 +144,18 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))(
       ]);
     });
 
+    test('stored decisions stand, and give the verdict', async () => {
+      const { assets, decisions } = await admin.get(
+        `/projects/${asset.projectId}/changes`,
+      );
+      expect(assets).toMatchObject([{ verdict: 'rejected' }]);
+      for (const { id } of release.records.decisions) {
+        expect(decisions).toContainEqual(
+          expect.objectContaining({ id, state: 'standing' }),
+        );
+      }
+    });
+
     test("a device's queued attachment is sent", async () => {
       const device = await createStoppedDevice();
       await device.restart();

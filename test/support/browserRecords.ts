@@ -8,6 +8,8 @@ export function buildAsset(name: string, values: Partial<Asset> = {}) {
     name,
     kind: 'video',
     status: 'none',
+    verdict: 'waiting',
+    olderVersions: [],
     rating: 0,
     tags: [],
     custom: {},

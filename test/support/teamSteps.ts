@@ -1,11 +1,25 @@
 import { ApiActor } from '../../dev/apiActor';
 import type { Mailbox } from '../../dev/mailbox';
+import type { Asset } from '../../domain/schemas/assets';
 import type { Member } from '../../domain/schemas/members';
 import type { Studio, TestUser } from './studio';
 
 export function setStatus(actor: ApiActor, assetId: string, status: string) {
   return actor.patch(`/assets/${assetId}`, {
     status,
+    updatedAt: new Date().toISOString(),
+  });
+}
+
+/** With `authorId`, sets that person's decision aside. */
+export function withdrawDecision(
+  actor: ApiActor,
+  { id, projectId, versionId }: Asset,
+  authorId?: string,
+) {
+  return actor.post(`/projects/${projectId}/decisions/withdraw`, {
+    targets: [{ assetId: id, versionId }],
+    authorId,
     updatedAt: new Date().toISOString(),
   });
 }

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
-import { range, sortBy } from 'es-toolkit';
+import { countBy, range, sortBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { isDecisionStatus } from '../../domain/permissions';
 import { STATUSES } from '../../domain/schemas/assets';
@@ -20,19 +20,19 @@ const server = setUpTestServer({ environment: { WORKER: 'off' } });
 const STEP_COUNT = 120;
 const DAY_MS = 86_400_000;
 
-/** The user's comments, with their attachments, and decisions, in the order of their commits. */
+/** The user's comments, with their attachments, in the order of their commits, and their decisions' counts. */
 async function listCommittedWrites(user) {
   const selectRows = table =>
     server.db.select().from(table).where(eq(table.authorUserId, user.id));
-  const rows = [
-    ...(await selectRows(comments)),
-    ...(await selectRows(decisions)),
-  ];
-  return sortBy(rows, ['revision']).map(({ status, text, attachments }) =>
-    status
-      ? { status }
-      : { text, fileNames: attachments.map(({ name }) => name) },
-  );
+  return {
+    notes: sortBy(await selectRows(comments), ['revision']).map(
+      ({ text, attachments }) => ({
+        text,
+        fileNames: attachments.map(({ name }) => name),
+      }),
+    ),
+    decisionCounts: countBy(await selectRows(decisions), row => row.status),
+  };
 }
 
 test.each([1, 2, 3])(
@@ -65,11 +65,14 @@ test.each([1, 2, 3])(
       device.network.faultRate = 0.15;
     }
 
-    const expectedWrites = new Map(devices.map(device => [device, []]));
+    const expectedWrites = new Map(
+      devices.map(device => [device, { notes: [], decisionCounts: {} }]),
+    );
+    const standingStatuses = new Map();
     const queueNote = (device, step, fileCount) => {
       const text = `note ${step}`;
       const fileNames = range(fileCount).map(index => `${step}-${index}.txt`);
-      expectedWrites.get(device).push({ text, fileNames });
+      expectedWrites.get(device).notes.push({ text, fileNames });
       return queueComment(device, pickItem(assets), text, { fileNames });
     };
     const actions = [
@@ -77,10 +80,14 @@ test.each([1, 2, 3])(
       (device, step) => queueNote(device, step, pickItem([1, 2])),
       device => {
         const status = pickItem(STATUSES);
-        if (isDecisionStatus(status)) {
-          expectedWrites.get(device).push({ status });
+        const asset = pickItem(assets);
+        const key = `${device.storageScope} ${asset.id}`;
+        if (isDecisionStatus(status) && standingStatuses.get(key) !== status) {
+          standingStatuses.set(key, status);
+          const { decisionCounts } = expectedWrites.get(device);
+          decisionCounts[status] = (decisionCounts[status] ?? 0) + 1;
         }
-        return queueFieldEdit(device, pickItem(assets), { status });
+        return queueFieldEdit(device, asset, { status });
       },
       device =>
         queueFieldEdit(device, pickItem(assets), {

@@ -7,6 +7,7 @@ import {
   type ActivityConsumer,
 } from './activity/dispatchActivities';
 import { appLinkRoutes } from './appLinks/routes';
+import { assetJobs } from './assets/jobs';
 import { assetRoutes } from './assets/routes';
 import { attachmentJobs } from './attachments/jobs';
 import { attachmentRoutes } from './attachments/routes';
@@ -72,6 +73,7 @@ const ACTIVITY_CONSUMERS: ActivityConsumer[] = [notifyOfActivities];
 export const JOBS: JobDefinition[] = [
   defineDispatchJob(ACTIVITY_CONSUMERS),
   ...accountJobs,
+  ...assetJobs,
   ...attachmentJobs,
   ...authJobs,
   ...fieldJobs,

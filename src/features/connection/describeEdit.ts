@@ -2,7 +2,7 @@ import { idSchema } from '../../../domain/schemas/common';
 import type { FieldDefinition } from '../../../domain/schemas/fields';
 import type { Person } from '../../../domain/schemas/projects';
 import { i18n } from '../../i18n';
-import type { Edit } from '../../sync/state';
+import { isCommentEdit, type Edit } from '../../sync/state';
 import { describeCommentEdit } from '../comments/describeCommentEdit';
 import { formatFieldValue } from '../fields/formatFieldValue';
 import { getStatusAppearance } from '../fields/statusAppearance';
@@ -14,8 +14,11 @@ export function describeEdit(
   people: Person[],
 ): string {
   const t = i18n.getFixedT(null, 'connection', 'notSent');
-  if (edit.type !== 'fields') {
+  if (isCommentEdit(edit)) {
     return describeCommentEdit(edit);
+  }
+  if (edit.type === 'withdrawal') {
+    return t(edit.authorId ? 'setAside' : 'withdrawal');
   }
   const {
     status,
@@ -39,6 +42,7 @@ export function describeEdit(
     });
   });
   return [
+    edit.type === 'undoFields' && t('undo'),
     status && t('status', { value: getStatusAppearance(status).label }),
     rating !== undefined && t('rating', { value: rating }),
     addTags.length > 0 && t('addTags', { value: addTags.join(', ') }),

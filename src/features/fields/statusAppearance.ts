@@ -1,4 +1,5 @@
-import type { Status } from '../../../domain/schemas/assets';
+import type { Asset, Status } from '../../../domain/schemas/assets';
+import { findConflictingVerdict } from '../../../domain/verdict';
 import { i18n } from '../../i18n';
 import type { ColorName } from '../../shared/theme/palette';
 import type { IconName } from '../../shared/ui/Icon';
@@ -22,4 +23,20 @@ export function getStatusAppearance(status: Status): StatusAppearance {
     ...STATUS_STYLES[status],
     label: i18n.t(`statuses.${status}`, { ns: 'fields' }),
   };
+}
+
+/** Like `getStatusAppearance`, with a warning where Status says Approved and the verdict does not. */
+export function getAssetStatusAppearance(
+  asset: Pick<Asset, 'status' | 'verdict'>,
+): StatusAppearance & { description: string } {
+  const appearance = getStatusAppearance(asset.status);
+  const verdict = findConflictingVerdict(asset);
+  return verdict
+    ? {
+        icon: 'error-outline',
+        color: 'needsReview',
+        label: appearance.label,
+        description: i18n.t(`conflicts.${verdict}`, { ns: 'fields' }),
+      }
+    : { description: appearance.label, ...appearance };
 }

@@ -39,6 +39,14 @@ export function describeDeletedTarget({
   return deletedTarget && t(`deleted.${deletedTarget}`, { count });
 }
 
+/** The version's present verdict, where the item itself would suggest another. */
+export function describeVerdict({
+  verdict,
+  action,
+}: Notification): string | null {
+  return verdict && verdict !== action ? t(`verdicts.${verdict}`) : null;
+}
+
 export function toNotificationContent(
   notification: Notification,
 ): NotificationContent {
@@ -46,6 +54,9 @@ export function toNotificationContent(
   return {
     id: notification.id,
     title: `${author} ${predicate}`,
-    body: notification.excerpt ?? notification.projectName,
+    body:
+      notification.excerpt ??
+      describeVerdict(notification) ??
+      notification.projectName,
   };
 }

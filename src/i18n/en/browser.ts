@@ -33,6 +33,7 @@ export const browser = {
   },
   tree: 'Folders',
   tile: {
+    conflicts: { rejected: 'Changes requested', waiting: 'No approval' },
     actions: 'Actions for {{name}}',
     editStatus: 'Status of {{name}}: {{status}}',
     editRating_zero: 'Rating of {{name}}: No rating',

@@ -21,6 +21,11 @@ export const common = {
   noMatchesHint: 'Check the spelling, or try fewer words.',
   undo: 'Undo',
   name: 'Name',
+  verdicts: {
+    approved: 'Approved',
+    rejected: 'Changes requested',
+    waiting: 'Waiting for a decision',
+  },
   deletedUser: 'Former member',
   guestName: '{{name}} · Guest',
   shareImpact: {

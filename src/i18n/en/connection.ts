@@ -13,6 +13,11 @@ export const connection = {
     title: 'Not sent',
     assetCount: '{{count, number}} assets',
     missingAsset: 'An asset that is no longer here',
+    withdrawal: 'Withdraw your decision',
+    setAside: 'Set a decision aside',
+    outdatedUndo:
+      'The app was updated before this Undo was sent. Retry sets this Status as your own decision.',
+    undo: 'Undo this change:',
     status: 'Status: {{value}}',
     rating: 'Rating: {{value}} of 5',
     addTags: 'Add tags: {{value}}',

@@ -2,6 +2,11 @@ export const fields = {
   status: 'Status',
   rating: 'Rating',
   tags: 'Tags',
+  conflicts: {
+    rejected: 'Approved, but changes are requested',
+    waiting: 'Approved, but no approval is on record',
+  },
+  olderVerdict: 'Verdict on v{{number}}',
   statuses: {
     none: 'No status',
     in_progress: 'In progress',

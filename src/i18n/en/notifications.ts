@@ -21,7 +21,14 @@ export const notifications = {
     in_progress: 'set {{target}} to In progress',
     needs_review: 'set {{target}} to Needs review',
     approved: 'approved {{target}}',
-    rejected: 'rejected {{target}}',
+    rejected: 'requested changes on {{target}}',
+    withdrawn: 'withdrew their decision on {{target}}',
+    set_aside: 'set aside a decision on {{target}}',
+  },
+  verdicts: {
+    approved: 'This version is approved.',
+    rejected: 'Changes are requested on this version.',
+    waiting: 'This version is waiting for a decision.',
   },
   deleted: {
     asset_one: 'This file was deleted.',

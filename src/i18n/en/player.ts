@@ -32,6 +32,10 @@ export const player = {
     approved: 'Approved',
     requestChanges: 'Request changes',
     changesRequested: 'Changes requested',
+    withdraw: {
+      approved: 'Withdraw approval',
+      rejected: 'Withdraw request for changes',
+    },
   },
   decisions: {
     title: 'Decisions',
@@ -41,7 +45,20 @@ export const player = {
     rejected: '{{name}} requested changes',
     withOthers: '{{name}} +{{count}}',
     pending: 'Not sent yet',
-    details: 'v{{version}} · {{age}}',
+    version: 'v{{number}}',
+    olderVerdict: 'v{{number}}: {{verdict}}',
+    withdraw: 'Withdraw',
+    endings: {
+      replaced: 'Changed · {{age}}',
+      withdrawn: 'Withdrawn · {{age}}',
+      set_aside: 'Set aside by {{name}} · {{age}}',
+    },
+    setAside: {
+      action: 'Set aside',
+      title: 'Set this decision aside?',
+      message:
+        '{{decision}}. That will no longer count, and the history will say that you set it aside.',
+    },
   },
   info: {
     name: 'Name',

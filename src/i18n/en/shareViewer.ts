@@ -21,7 +21,6 @@ export const shareViewer = {
       pending: 'Not sent yet',
       approved: 'You approved',
     },
-    verdicts: { approved: 'Approved', rejected: 'Changes requested' },
     download: 'Download {{name}}',
     downloadAll: 'Download all',
     reviewingAs: 'Reviewing as {{name}}',

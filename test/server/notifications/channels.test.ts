@@ -79,6 +79,7 @@ describe.each(NOTIFICATION_TYPES)('%s', type => {
     'arrives by %s alone when only that cell is on',
     async channel => {
       const studio = await createStudio(server);
+      await studio.admin.patch('/notification-prefs/comment', ALL_OFF);
       await studio.admin.patch(`/notification-prefs/${type}`, {
         ...ALL_OFF,
         [channel]: true,

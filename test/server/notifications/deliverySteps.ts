@@ -45,6 +45,16 @@ export async function runMailJobs(
   await Promise.all(rows.map(({ id }) => sendPendingMail(server.services, id)));
 }
 
+/** All of the user's mail once `runMailJobs` has run. */
+export async function readMails(
+  server: TestServer,
+  user: TestUser,
+  elapsedMs?: number,
+) {
+  await runMailJobs(server, user, elapsedMs);
+  return server.mailbox.mails.filter(({ to }) => to === user.email);
+}
+
 export async function recordShareView(
   { server, project }: Studio,
   { shareId, visitId },

@@ -257,6 +257,17 @@ export const ROUTE_CASES = {
       patch: { rating: 2, addTags: ['hero'], custom: {} },
     })),
   ],
+  'POST /projects/:id/field-edits/undo': [
+    MEMBERS,
+    targetProject(({ asset }) => ({ undoId: asset.id })),
+  ],
+  'POST /projects/:id/decisions/withdraw': [
+    VIEWERS,
+    targetProject(({ asset }) => ({
+      updatedAt: getNow(),
+      targets: [{ assetId: asset.id }],
+    })),
+  ],
   'POST /assets/:id/download-link': [
     TEAM,
     targetAsset(({ asset }) => ({ versionId: asset.versionId })),

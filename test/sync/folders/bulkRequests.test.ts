@@ -13,7 +13,7 @@ import {
   requestRestore,
 } from '../../../src/features/folders/api/trashApi';
 import { ApiClient } from '../../../src/shared/api/apiClient';
-import { sendFieldEdit } from '../../../src/sync/fieldEdits';
+import { sendAssetEdit } from '../../../src/sync/fieldEdits';
 import {
   listErrorCodes,
   listLivePaths,
@@ -66,7 +66,8 @@ test('the app splits each action into requests at the limit', async () => {
   const items = records.map(toRef);
   const folder = await createFolder(studio, 'A');
 
-  const edited = await sendFieldEdit(api, {
+  const edited = await sendAssetEdit(api, {
+    type: 'fields',
     id: randomUUID(),
     projectId,
     targets: records.map(({ id }) => ({ assetId: id })),

@@ -1,4 +1,4 @@
-import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type Column, type SQL } from 'drizzle-orm';
 import { assets, versions } from '../assets/tables';
 import { comments } from '../comments/tables';
 import { decisions } from '../decisions/tables';
@@ -60,11 +60,23 @@ export function matchVisibleComments(access: ProjectAccess): Condition {
   );
 }
 
+/** A decision made in a share reaches that share and the team. */
+function matchReadableDecisions({
+  viewer: { share },
+  permissions,
+}: ProjectAccess): Condition {
+  if (share) {
+    return eq(decisions.shareId, share.id);
+  }
+  return permissions.includes('viewTeamThreads')
+    ? undefined
+    : isNull(decisions.shareId);
+}
+
 export function matchVisibleDecisions(access: ProjectAccess): Condition {
-  const { share } = access.viewer;
   return and(
     eq(decisions.projectId, access.project.id),
-    share ? eq(decisions.shareId, share.id) : undefined,
+    matchReadableDecisions(access),
     matchVisibleVersionId(access, decisions.versionId),
   );
 }

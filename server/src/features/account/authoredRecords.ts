@@ -1,4 +1,4 @@
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
@@ -14,6 +14,23 @@ function matchAuthor(
   return userId
     ? eq(table.authorUserId, userId)
     : and(isNull(table.authorUserId), isNull(table.authorVisitId));
+}
+
+/** Also matches the decisions that the user set aside. */
+function matchNamedUser(
+  table: typeof comments | typeof decisions,
+  userId: string | null,
+): SQL | undefined {
+  const isSetAsideByUser = and(
+    eq(decisions.state, 'set_aside'),
+    userId
+      ? eq(decisions.setAsideByUserId, userId)
+      : isNull(decisions.setAsideByUserId),
+  );
+  return or(
+    matchAuthor(table, userId),
+    table === decisions ? isSetAsideByUser : undefined,
+  );
 }
 
 /** Devices cache the author's name in each comment and decision; a new revision resends them. */
@@ -35,7 +52,10 @@ export const restampAuthoredRecordsJob = defineJob({
             .update(table)
             .set({ revision })
             .where(
-              and(eq(table.projectId, projectId), matchAuthor(table, userId)),
+              and(
+                eq(table.projectId, projectId),
+                matchNamedUser(table, userId),
+              ),
             );
         }
       },
@@ -62,7 +82,7 @@ export async function enqueueAuthorRestamps(
       tx
         .select({ projectId: decisions.projectId })
         .from(decisions)
-        .where(matchAuthor(decisions, userId)),
+        .where(matchNamedUser(decisions, userId)),
     );
   await enqueueJobs(
     tx,

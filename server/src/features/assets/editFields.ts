@@ -1,9 +1,3 @@
-import { keyBy, uniqBy } from 'es-toolkit';
-import {
-  applyFieldPatch,
-  resolveFieldConflicts,
-  restrictPatchToVersion,
-} from '../../../../domain/fieldPatch';
 import { MAX_TAGS_PER_ASSET } from '../../../../domain/limits';
 import {
   isDecisionStatus,
@@ -15,130 +9,82 @@ import {
   type FieldPatch,
 } from '../../../../domain/schemas/assets';
 import type { ErrorBody, ItemResult } from '../../../../domain/schemas/common';
-import {
-  createInvalidInputError,
-  createNotFoundError,
-} from '../../platform/http/errors';
+import { createInvalidInputError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type { Viewer } from '../access/viewer';
-import type { DecisionRow } from '../decisions/tables';
-import {
-  listOwnLatestDecisions,
-  withdrawDecisions,
-} from '../decisions/withdrawDecisions';
 import { assertValidCustomValues } from '../fields/customValues';
 import { listFieldRows } from '../fields/records';
 import { isRepeatedEdit, resolveEditTime } from '../writing/queuedEdits';
 import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
-import { loadTargets, saveAssets, type EditableAsset } from './editableAssets';
-import { recordStatusChange } from './recordStatusChange';
+import {
+  listTargetResults,
+  loadTargets,
+  saveAssetChanges,
+  type EditableAsset,
+} from './editableAssets';
+import { mergeEdit } from './mergeEdit';
+import { recordStatusChange } from './reviewActivities';
+import { insertUndoEntries } from './undoFieldEdit';
 
-const UNDO_REFUSAL: ErrorBody = {
-  code: 'forbidden',
-  message: 'You can undo only your own decision, to the Status before it.',
+const OLDER_VERSION_REFUSAL: ErrorBody = {
+  code: 'older_version',
+  message: 'This file has a newer version. Set the Status on that one.',
 };
 
-function getRequiredPermission(
-  viewer: Viewer,
-  { patch: { status, ...otherFields }, undoneStatus }: EditFieldsRequest,
-): ProjectPermission {
+function getRequiredPermission({
+  status,
+  ...otherFields
+}: FieldPatch): ProjectPermission {
   const isOnlyStatus = Object.values(otherFields).every(
     value => value === undefined,
   );
-  // An Undo names the earlier Status, which a visitor may not learn.
-  const isVisitorUndo = undoneStatus && viewer.share;
-  return isOnlyStatus &&
-    isDecisionStatus(undoneStatus ?? status) &&
-    !isVisitorUndo
-    ? 'decide'
-    : 'editFields';
+  return isOnlyStatus && isDecisionStatus(status) ? 'decide' : 'editFields';
 }
 
-function mergeEdit(
-  asset: EditableAsset,
-  patch: FieldPatch,
-  editTime: Date,
-): EditableAsset {
-  const resolved = resolveFieldConflicts(
-    restrictPatchToVersion(patch, asset.isNewestVersion),
-    editTime.getTime(),
-    asset.fieldTimes,
-  );
-  return {
-    ...applyFieldPatch(asset, resolved.patch),
-    fieldTimes: resolved.fieldTimes,
-  };
-}
-
-/** A reviewer's Undo restores the Status that `decision` replaced, unless Status was written since. */
-function mergeReviewerUndo(
-  asset: EditableAsset,
-  patch: FieldPatch,
-  editTime: Date,
-  decision: DecisionRow | undefined,
-): EditableAsset | null {
-  if (!decision || decision.previousStatus !== patch.status) {
-    return null;
+function findRefusal(
+  edited: EditableAsset,
+  { status }: FieldPatch,
+): ErrorBody | null {
+  if (status && !isDecisionStatus(status) && !edited.isNewestVersion) {
+    return OLDER_VERSION_REFUSAL;
   }
-  const isLatestWrite =
-    asset.fieldTimes.status === decision.createdAt.getTime();
-  return isLatestWrite ? mergeEdit(asset, patch, editTime) : asset;
+  return edited.tags.length > MAX_TAGS_PER_ASSET
+    ? createInvalidInputError(TOO_MANY_TAGS_MESSAGE).toBody()
+    : null;
 }
 
 async function applyEdit(
   write: AuthorizedWrite,
-  { targets, patch, updatedAt, editId, undoneStatus }: EditFieldsRequest,
+  { targets, patch, updatedAt, editId, undoId }: EditFieldsRequest,
 ): Promise<ItemResult[]> {
   const { tx, access } = write;
   const fields = await listFieldRows(tx, [access.project.workspaceId]);
   await assertValidCustomValues(write, fields, patch.custom);
   const editTime = resolveEditTime(write, updatedAt);
-  const isRepeated = await isRepeatedEdit(write, editId);
-  const isReviewerUndo =
-    undoneStatus && !isRepeated && !access.permissions.includes('editFields');
-  const targetAssets = await loadTargets(write, targets);
-  const undoneDecisions = isDecisionStatus(undoneStatus)
-    ? await listOwnLatestDecisions(write, targetAssets, undoneStatus)
-    : [];
-  const decisionsByAssetId = keyBy(undoneDecisions, ({ assetId }) => assetId);
+  const edits = (await loadTargets(write, targets)).map(asset =>
+    mergeEdit(asset, access, patch, editTime),
+  );
+  const outcomes = new Map(
+    edits.map(({ after }) => [after.assetId, findRefusal(after, patch)]),
+  );
+  const acceptedEdits = edits.filter(
+    ({ after }) => !outcomes.get(after.assetId),
+  );
 
-  const outcomes = new Map<string, ErrorBody | null>();
-  const editedAssets: EditableAsset[] = [];
-  for (const asset of targetAssets) {
-    const { assetId } = asset;
-    const edited = isReviewerUndo
-      ? mergeReviewerUndo(asset, patch, editTime, decisionsByAssetId[assetId])
-      : mergeEdit(asset, patch, editTime);
-    if (!edited) {
-      outcomes.set(assetId, UNDO_REFUSAL);
-    } else if (edited.tags.length > MAX_TAGS_PER_ASSET) {
-      outcomes.set(
-        assetId,
-        createInvalidInputError(TOO_MANY_TAGS_MESSAGE).toBody(),
-      );
-    } else {
-      outcomes.set(assetId, null);
-      editedAssets.push(edited);
+  if (acceptedEdits.length > 0 && !(await isRepeatedEdit(write, editId))) {
+    await saveAssetChanges(write, acceptedEdits);
+    if (undoId) {
+      await insertUndoEntries(write, acceptedEdits, {
+        undoId,
+        patch,
+        editTime,
+      });
+    }
+    if (patch.status) {
+      await recordStatusChange(write, acceptedEdits, patch.status, undoId);
     }
   }
-
-  if (editedAssets.length > 0 && !isRepeated) {
-    await saveAssets(write, editedAssets, fields);
-    if (undoneStatus) {
-      await withdrawDecisions(
-        write,
-        undoneDecisions.filter(({ assetId }) => !outcomes.get(assetId)),
-      );
-    } else if (patch.status) {
-      await recordStatusChange(write, editedAssets, patch.status, editTime);
-    }
-  }
-
-  const notFound = createNotFoundError('item').toBody();
-  return targets.map(({ assetId }) => {
-    const outcome = outcomes.get(assetId);
-    return { id: assetId, error: outcome === undefined ? notFound : outcome };
-  });
+  return listTargetResults(targets, outcomes);
 }
 
 /** Applies one patch to many assets of a project, with a result for each. */
@@ -148,16 +94,15 @@ export function editFields(
   projectId: string,
   request: EditFieldsRequest,
 ): Promise<ItemResult[]> {
-  const targets = uniqBy(request.targets, target => target.assetId);
   return writeProjectAs(
     services,
     viewer,
     {
       projectId,
-      permission: getRequiredPermission(viewer, request),
+      permission: getRequiredPermission(request.patch),
       event: 'field.updated',
       editId: request.editId,
     },
-    write => applyEdit(write, { ...request, targets }),
+    write => applyEdit(write, request),
   );
 }

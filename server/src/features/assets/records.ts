@@ -1,10 +1,15 @@
 import { and, desc, eq, isNull, not, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
-import type { Asset, Version } from '../../../../domain/schemas/assets';
+import type {
+  Asset,
+  Verdict,
+  Version,
+} from '../../../../domain/schemas/assets';
 import type { Executor } from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
 import type { ProjectAccess } from '../access/projectAccess';
 import { matchVisibleAssets, matchVisibleVersions } from '../access/rowFilters';
+import { selectVerdict } from '../decisions/selectVerdict';
 import { media, type MediaRow } from '../media/tables';
 import type { ShareRow } from '../shares/tables';
 import { assets, versions, type AssetRow, type VersionRow } from './tables';
@@ -14,6 +19,7 @@ function toVersionRecord(
   access: ProjectAccess,
   version: VersionRow,
   mediaRow: MediaRow,
+  verdict: Verdict,
 ): Version {
   const hasOriginal = access.permissions.includes('downloadOriginal');
   return {
@@ -33,6 +39,7 @@ function toVersionRecord(
     versionUploaderId: access.permissions.includes('viewFields')
       ? version.uploaderId
       : null,
+    verdict,
     ...mediaRow.previews,
     renditions: mediaRow.previews.renditions.filter(
       rendition => hasOriginal || rendition.label !== 'original',
@@ -93,19 +100,24 @@ export async function listAssetRecords(
   access: ProjectAccess,
   condition: SQL,
 ): Promise<Asset[]> {
+  const { share } = access.viewer;
   const rows = await executor
-    .select()
+    .select({
+      assets,
+      versions,
+      media,
+      verdict: selectVerdict(versions.id, share?.id),
+    })
     .from(assets)
     .innerJoin(versions, eq(versions.assetId, assets.id))
     .innerJoin(media, eq(media.id, versions.mediaId))
     .where(and(condition, matchLiveVisibleVersions(access)))
     .orderBy(desc(versions.number));
 
-  const { share } = access.viewer;
   return Object.values(groupBy(rows, row => row.assets.id)).flatMap(
     assetRows => {
       const [newest, ...olderVersions] = assetRows.map(row =>
-        toVersionRecord(access, row.versions, row.media),
+        toVersionRecord(access, row.versions, row.media, row.verdict),
       );
       const asset = assetRows[0]?.assets;
       if (!asset || !newest) {

@@ -3,9 +3,12 @@ import {
   assetWithUrlsSchema,
   editFieldsRequestSchema,
   patchAssetRequestSchema,
+  undoFieldEditRequestSchema,
+  withdrawDecisionsRequestSchema,
 } from '../../../../domain/schemas/assets';
 import {
   bulkResultSchema,
+  emptySchema,
   idParamsSchema,
 } from '../../../../domain/schemas/common';
 import {
@@ -13,9 +16,11 @@ import {
   describeBody,
   describeReply,
 } from '../../platform/http/router';
-import { USERS_AND_VISITORS } from '../access/routeRules';
+import { USERS_AND_VISITORS, USERS_ONLY } from '../access/routeRules';
 import { editFields } from './editFields';
 import { getAsset, patchAsset } from './service';
+import { undoFieldEdit } from './undoFieldEdit';
+import { withdrawDecisions } from './withdrawDecisions';
 
 export const assetRoutes = createRouter();
 
@@ -76,6 +81,47 @@ assetRoutes.openapi(
       id,
       context.req.valid('json'),
     );
+    return context.json({ results }, 200);
+  },
+);
+
+assetRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'post',
+    path: '/projects/{id}/field-edits/undo',
+    summary: "Undo one's own field edit, keeping every later write",
+    request: {
+      params: idParamsSchema,
+      body: describeBody(undoFieldEditRequestSchema),
+    },
+    responses: describeReply(emptySchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { id } = context.req.valid('param');
+    await undoFieldEdit(services, viewer, id, context.req.valid('json').undoId);
+    return context.json({}, 200);
+  },
+);
+
+assetRoutes.openapi(
+  createRoute({
+    ...USERS_AND_VISITORS,
+    method: 'post',
+    path: '/projects/{id}/decisions/withdraw',
+    summary: "Withdraw one's own decisions, or set someone else's aside",
+    request: {
+      params: idParamsSchema,
+      body: describeBody(withdrawDecisionsRequestSchema),
+    },
+    responses: describeReply(bulkResultSchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { id } = context.req.valid('param');
+    const request = context.req.valid('json');
+    const results = await withdrawDecisions(services, viewer, id, request);
     return context.json({ results }, 200);
   },
 );

@@ -5,12 +5,18 @@ import {
   integer,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
+import type { DecisionFacts } from '../../../../domain/decisions';
 import type { FieldTimes } from '../../../../domain/fieldPatch';
-import { STATUSES, type Asset } from '../../../../domain/schemas/assets';
+import {
+  STATUSES,
+  type Asset,
+  type FieldPatch,
+} from '../../../../domain/schemas/assets';
 import {
   createIdColumn,
   createRevisionColumn,
@@ -36,6 +42,8 @@ export const assets = pgTable(
     /** The search key of the tags and text fields. */
     fieldSearchKey: text().notNull().default(''),
     status: text({ enum: STATUSES }).notNull().default('none'),
+    /** Status was last set from the verdict, and not directly. */
+    statusFollowsVerdict: boolean().notNull().default(false),
     rating: integer().notNull().default(0),
     tags: jsonb().$type<string[]>().notNull().default([]),
     custom: jsonb().$type<Asset['custom']>().notNull().default({}),
@@ -107,3 +115,35 @@ export const createVersionReferenceColumns = () => ({
     .notNull()
     .references(() => versions.id, { onDelete: 'cascade' }),
 });
+
+/** What one edit replaced on one asset. */
+export interface EditInverse {
+  /** Null for an edit that wrote no Status and made no decision. */
+  review: {
+    statusFollowsVerdict: boolean;
+    /** The state and time of the editor's decisions on the version, by id. */
+    decisions: Record<string, Pick<DecisionFacts, 'state' | 'updatedAt'>>;
+  } | null;
+  patch: FieldPatch;
+  fieldTimes: FieldTimes;
+}
+
+/** One row for each asset of a field edit that can be undone. */
+export const undoEntries = pgTable(
+  'undo_entries',
+  {
+    undoId: uuid().notNull(),
+    ...createVersionReferenceColumns(),
+    authorId: uuid().notNull(),
+    inverse: jsonb().$type<EditInverse>().notNull(),
+    undone: boolean().notNull().default(false),
+    editedAt: createTimestampColumn().notNull(),
+    createdAt: createTimestampColumn().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.undoId, table.assetId] }),
+    index().on(table.assetId),
+    index().on(table.versionId),
+  ],
+);
+export type UndoEntryRow = typeof undoEntries.$inferSelect;

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { xor } from 'es-toolkit';
 import {
   canEditComment,
   canResolveThread,
@@ -67,7 +68,7 @@ async function updateText(
       revision: write.revision,
     })
     .where(eq(comments.id, comment.id));
-  if (readerIds.some(id => !comment.mentionedUserIds.includes(id))) {
+  if (xor(readerIds, comment.mentionedUserIds).length > 0) {
     await recordActivity(write, write.access.viewer, {
       type: 'comment',
       commentId: comment.id,

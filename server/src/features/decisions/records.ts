@@ -1,4 +1,4 @@
-import { and, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Decision } from '../../../../domain/schemas/assets';
 import type { Executor } from '../../platform/database';
 import { selectAuthor } from '../access/authors';
@@ -7,35 +7,48 @@ import {
   matchLiveVersionId,
   matchVisibleDecisions,
 } from '../access/rowFilters';
+import { users } from '../users/tables';
 import { decisions } from './tables';
 
-/** Never null, so that only each person's latest decision counts, also once their account is deleted. */
+/** Never null, so that a person's decisions stay together once their account is deleted. */
 export const DECISION_AUTHOR_ID = sql<string>`coalesce(${selectAuthor(decisions).authorId}, ${decisions.formerAuthorId}, ${decisions.id})`;
 
-export async function listDecisionRecords(
+/** For a query that excludes undone decisions. */
+export const DECISION_COLUMNS = {
+  id: decisions.id,
+  assetId: decisions.assetId,
+  versionId: decisions.versionId,
+  authorId: DECISION_AUTHOR_ID,
+  shareId: decisions.shareId,
+  status: decisions.status,
+  state: sql<Decision['state']>`${decisions.state}`,
+  createdAt: selectIsoTime(decisions.createdAt),
+  updatedAt: selectIsoTime(decisions.updatedAt),
+};
+
+function selectIsoTime(column: Column): SQL<string> {
+  return sql`${column}`.mapWith(value => new Date(value).toISOString());
+}
+
+export function listDecisionRecords(
   executor: Executor,
   access: ProjectAccess,
   condition: SQL,
 ): Promise<Decision[]> {
-  const rows = await executor
+  return executor
     .select({
-      id: decisions.id,
-      assetId: decisions.assetId,
-      versionId: decisions.versionId,
-      shareId: decisions.shareId,
-      status: decisions.status,
-      createdAt: decisions.createdAt,
       ...selectAuthor(decisions),
-      authorId: DECISION_AUTHOR_ID,
+      ...DECISION_COLUMNS,
+      setAsideByName: users.displayName,
     })
     .from(decisions)
+    .leftJoin(users, eq(users.id, decisions.setAsideByUserId))
     .where(
       and(
         condition,
         matchVisibleDecisions(access),
-        not(decisions.withdrawn),
+        ne(decisions.state, 'undone'),
         matchLiveVersionId(decisions.versionId),
       ),
     );
-  return rows.map(row => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }

@@ -1,5 +1,5 @@
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { STATUSES } from '../../../../domain/schemas/assets';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { DECISION_STATES } from '../../../../domain/schemas/assets';
 import {
   createIdColumn,
   createRevisionColumn,
@@ -8,8 +8,9 @@ import {
 import { createVersionReferenceColumns } from '../assets/tables';
 import { createProjectIdColumn } from '../projects/tables';
 import { createAuthorColumns, shares } from '../shares/tables';
+import { users } from '../users/tables';
 
-/** The log of approvals and rejections. */
+/** Approvals and requests for changes, standing or not. */
 export const decisions = pgTable(
   'decisions',
   {
@@ -21,12 +22,16 @@ export const decisions = pgTable(
     formerAuthorId: uuid(),
     shareId: uuid().references(() => shares.id),
     status: text({ enum: ['approved', 'rejected'] }).notNull(),
-    /** The asset's Status before the decision: the only one that a reviewer's Undo may set. */
-    previousStatus: text({ enum: STATUSES }),
-    /** Set when its author undoes the edit that made it. */
-    withdrawn: boolean().notNull().default(false),
+    /** An undone decision is a tombstone, and no part of the history. */
+    state: text({ enum: [...DECISION_STATES, 'undone'] })
+      .notNull()
+      .default('standing'),
+    setAsideByUserId: uuid().references(() => users.id, {
+      onDelete: 'set null',
+    }),
     revision: createRevisionColumn(),
     createdAt: createTimestampColumn().notNull(),
+    updatedAt: createTimestampColumn().notNull().defaultNow(),
   },
   table => [
     index().on(table.projectId, table.revision, table.id),
@@ -35,6 +40,6 @@ export const decisions = pgTable(
     index().on(table.shareId),
     index().on(table.authorUserId),
     index().on(table.authorVisitId),
+    index().on(table.setAsideByUserId),
   ],
 );
-export type DecisionRow = typeof decisions.$inferSelect;

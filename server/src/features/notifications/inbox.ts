@@ -12,6 +12,7 @@ import { comments } from '../comments/tables';
 import { announceToUsers } from '../writing/announcements';
 import { listNotificationRecords } from './records';
 import { notifications } from './tables';
+import { matchReleasedNotifications } from './undoableEdits';
 import { matchVisibleNotifications } from './visibility';
 
 const PAGE_SIZE = 30;
@@ -26,6 +27,7 @@ export async function listNotifications(
     and(
       await matchVisibleNotifications(db, userId, clock.now()),
       eq(notifications[channel], true),
+      channel === 'push' ? matchReleasedNotifications(clock.now()) : undefined,
       cursor === undefined ? undefined : lt(notifications.sequence, cursor),
     ),
     PAGE_SIZE + 1,

@@ -4,6 +4,7 @@ import { defineJob } from '../../platform/jobs';
 import { SEND_NOTIFICATION_MAIL_JOB } from './mailQueue';
 import { sendPendingMail } from './sendPendingMail';
 import { notifications } from './tables';
+import { releasePushJob } from './undoableEdits';
 
 const RETENTION_MS = 180 * 24 * 3_600_000;
 
@@ -34,4 +35,5 @@ const deleteOldNotificationsJob = defineJob({
 export const notificationJobs = [
   sendNotificationMailJob,
   deleteOldNotificationsJob,
+  releasePushJob,
 ];

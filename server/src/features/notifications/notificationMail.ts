@@ -1,4 +1,5 @@
 import { buildAssetLink } from '../../../../domain/links';
+import type { Verdict } from '../../../../domain/schemas/assets';
 import type {
   Notification,
   NotificationAction,
@@ -24,7 +25,15 @@ const PREDICATES: Record<NotificationAction, (target: string) => string> = {
   in_progress: target => `set ${target} to In progress`,
   needs_review: target => `set ${target} to Needs review`,
   approved: target => `approved ${target}`,
-  rejected: target => `rejected ${target}`,
+  rejected: target => `requested changes on ${target}`,
+  withdrawn: target => `withdrew their decision on ${target}`,
+  set_aside: target => `set aside a decision on ${target}`,
+};
+
+const VERDICT_SENTENCES: Record<Verdict, string> = {
+  approved: 'This version is approved.',
+  rejected: 'Changes are requested on this version.',
+  waiting: 'This version is waiting for a decision.',
 };
 
 const DIGEST_NOUNS: Record<NotificationType, string> = {
@@ -85,7 +94,10 @@ function buildTargetLink(
   };
 }
 
-function listQuoteBlocks({ excerpt }: Notification): MailBlock[] {
+function listDetailBlocks({ excerpt, verdict }: Notification): MailBlock[] {
+  if (verdict) {
+    return [{ type: 'paragraph', text: VERDICT_SENTENCES[verdict] }];
+  }
   return excerpt ? [{ type: 'quote', text: excerpt }] : [];
 }
 
@@ -110,7 +122,7 @@ export function composeNotificationMail(
   if (notifications.length === 1) {
     return composeMail(to, describeNotification(first), [
       { type: 'paragraph', text: `In ${first.projectName}` },
-      ...listQuoteBlocks(first),
+      ...listDetailBlocks(first),
       { type: 'button', ...buildTargetLink(publicUrl, first) },
       ...footer,
     ]);
@@ -121,7 +133,7 @@ export function composeNotificationMail(
     [
       ...notifications.flatMap((notification): MailBlock[] => [
         { type: 'heading', text: describeNotification(notification) },
-        ...listQuoteBlocks(notification),
+        ...listDetailBlocks(notification),
         { type: 'link', ...buildTargetLink(publicUrl, notification) },
       ]),
       ...footer,

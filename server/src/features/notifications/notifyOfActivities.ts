@@ -1,50 +1,41 @@
 import { eq } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
 import type { Executor } from '../../platform/database';
 import { listMemberships } from '../access/projectAccess';
 import type { ActivityRow } from '../activity/tables';
 import { projects } from '../projects/tables';
 import { announceToUsers } from '../writing/announcements';
 import {
-  planDelivery,
-  type DeliveryPlan,
-  type Recipient,
-} from './planDelivery';
-import { loadPreferences, selectChannels } from './preferences';
-import { saveNotifications, type Subscriber } from './saveNotifications';
-
-/** Omits the activity's author, and those who turned every channel off. */
-async function listSubscribers(
-  tx: Executor,
-  { projectId, authorUserId }: ActivityRow,
-  recipients: Recipient[],
-): Promise<Subscriber[]> {
-  const lookUpPreferences = await loadPreferences(
-    tx,
-    recipients.map(({ userId }) => userId),
-  );
-  return recipients
-    .filter(({ userId }) => userId !== authorUserId)
-    .map(recipient => ({
-      ...recipient,
-      ...selectChannels(
-        lookUpPreferences(recipient.userId),
-        recipient.type,
-        projectId,
-      ),
-    }))
-    .filter(({ push, inApp, email }) => push || inApp || email);
-}
+  downgradeRemovedMentions,
+  supersedeCommentNotifications,
+} from './editedMentions';
+import { planDelivery, type DeliveryPlan } from './planDelivery';
+import { saveNotifications } from './saveNotifications';
+import { listSubscribers } from './subscribers';
+import {
+  deleteUndoneNotifications,
+  schedulePushRelease,
+} from './undoableEdits';
 
 async function deliverPlan(
   tx: Executor,
   activity: ActivityRow,
   plan: DeliveryPlan,
 ): Promise<void> {
-  const subscribers = await listSubscribers(tx, activity, plan.recipients);
+  const { recipients, content, editedComment } = plan;
+  const subscribers = await listSubscribers(tx, activity, recipients);
   await saveNotifications(tx, subscribers, activity, plan);
+  if (editedComment) {
+    const mentioned = subscribers.filter(({ type }) => type === 'mention');
+    await supersedeCommentNotifications(tx, editedComment, mentioned);
+    await downgradeRemovedMentions(tx, editedComment, content.action);
+  }
+  if (content.undoId) {
+    await schedulePushRelease(tx, activity, content.undoId);
+  }
   await announceToUsers(
     tx,
-    subscribers.map(({ userId }) => userId),
+    uniq(subscribers.map(({ userId }) => userId)),
     'notification.created',
   );
 }
@@ -57,7 +48,12 @@ export async function notifyOfActivities(
 ): Promise<void> {
   const memberships = await listMemberships(tx, eq(projects.id, projectId));
   for (const row of rows) {
-    const plan = await planDelivery({ ...row, tx, memberships });
+    const { activity } = row;
+    if (activity.type === 'undo') {
+      await deleteUndoneNotifications(tx, row, activity.undoId);
+      continue;
+    }
+    const plan = await planDelivery({ ...row, tx, memberships }, activity);
     if (plan) {
       await deliverPlan(tx, row, plan);
     }

@@ -1,9 +1,12 @@
 import { and, eq, max, not, or } from 'drizzle-orm';
-import { uniqBy } from 'es-toolkit';
-import type { NotificationType } from '../../../../domain/schemas/notifications';
+import { compact, uniqBy } from 'es-toolkit';
+import type {
+  NotificationAction,
+  NotificationType,
+} from '../../../../domain/schemas/notifications';
 import type { Executor } from '../../platform/database';
 import type { Membership } from '../access/projectAccess';
-import type { ActivityOf } from '../activity/events';
+import type { Activity, ActivityOf, ReviewSubject } from '../activity/events';
 import type { ActivityRow } from '../activity/tables';
 import { comments, type CommentRow } from '../comments/tables';
 import { shares } from '../shares/tables';
@@ -28,11 +31,13 @@ export interface DeliveryPlan {
     Partial<
       Pick<
         NotificationRow,
-        'commentId' | 'shareId' | 'versionId' | 'versionNumber'
+        'commentId' | 'shareId' | 'versionId' | 'versionNumber' | 'undoId'
       >
     >;
   /** The activity merges into a notification with this key that grew after `sinceMs`. */
   batch?: { key: string; sinceMs: number };
+  /** Set when the activity is an edit of this comment's mentions. */
+  editedComment?: CommentRow;
 }
 
 interface PlanContext extends ActivityRow {
@@ -106,6 +111,7 @@ async function planComment(
       commentId,
       shareId: comment.shareId,
     },
+    editedComment: isEdit ? comment : undefined,
   };
 }
 
@@ -131,23 +137,36 @@ async function planUpload(
 }
 
 /** The app splits a large selection into several requests, which merge again here. */
-function planStatusChange(
+function planReview(
   context: PlanContext,
-  { assetIds, status, versionId, versionNumber }: ActivityOf<'status'>,
+  { assetIds, versionId, versionNumber, shareId }: ReviewSubject,
+  action: NotificationAction,
+  undoId?: string,
 ): DeliveryPlan {
   const { authorUserId, authorVisitId, createdAt } = context;
   const batch = {
-    key: `${status} ${authorUserId ?? authorVisitId} ${versionId ? 'older' : 'newest'}`,
+    key: compact([
+      action,
+      authorUserId ?? authorVisitId,
+      versionId ? 'older' : 'newest',
+      shareId,
+      undoId,
+    ]).join(' '),
     sinceMs: createdAt.getTime() - BULK_EDIT_GAP_MS,
   };
   return {
-    recipients: listMemberRecipients(context, 'status', 'view'),
+    recipients: listMemberRecipients(
+      context,
+      'status',
+      shareId ? 'viewTeamThreads' : 'view',
+    ),
     content: {
-      action: status,
+      action,
       assetIds,
       count: assetIds.length,
       versionId,
       versionNumber,
+      undoId,
     },
     batch: assetIds.length > 1 ? batch : undefined,
   };
@@ -178,15 +197,17 @@ async function planShareView(
 /** Resolves to null when the activity's subject has been deleted meanwhile. */
 export async function planDelivery(
   context: PlanContext,
+  activity: Exclude<Activity, { type: 'undo' }>,
 ): Promise<DeliveryPlan | null> {
-  const { activity } = context;
   switch (activity.type) {
     case 'comment':
       return planComment(context, activity);
     case 'upload':
       return planUpload(context, activity);
     case 'status':
-      return planStatusChange(context, activity);
+      return planReview(context, activity, activity.status, activity.undoId);
+    case 'withdrawal':
+      return planReview(context, activity, activity.state);
     case 'share_view':
       return planShareView(context, activity);
   }

@@ -6,6 +6,7 @@ import type { Executor } from '../../platform/database';
 import { selectAuthor } from '../access/authors';
 import { assets, versions } from '../assets/tables';
 import { comments } from '../comments/tables';
+import { selectVerdict } from '../decisions/selectVerdict';
 import { media } from '../media/tables';
 import { projects } from '../projects/tables';
 import { shares } from '../shares/tables';
@@ -34,6 +35,7 @@ function selectRows(
       assetName: assets.name,
       newestVersionId: assets.versionId,
       versionDeletedAt: versions.deletedAt,
+      verdict: selectVerdict(versions.id),
       kind: media.kind,
       thumbKey: media.thumbKey,
       comment: {
@@ -91,6 +93,16 @@ function findOlderVersion({
     : null;
 }
 
+function findVerdict({
+  row: { versionId, count },
+  liveAssetIds,
+  versionDeletedAt,
+  verdict,
+}: JoinedRow): Notification['verdict'] {
+  const isLive = liveAssetIds.length > 0 && !versionDeletedAt;
+  return versionId && count === 1 && isLive ? verdict : null;
+}
+
 function toExcerpt(text: string): string {
   const excerpt = truncateCharacters(text, MAX_EXCERPT_LENGTH);
   return excerpt === text ? text : `${excerpt}…`;
@@ -125,6 +137,7 @@ function toNotificationRecord(joinedRow: JoinedRow): Notification {
     assetIds: liveAssetIds,
     targetName: row.type === 'share_view' ? (share?.title ?? null) : assetName,
     olderVersion: findOlderVersion(joinedRow),
+    verdict: findVerdict(joinedRow),
     kind,
     // A session's media grant does not cover a share's media.
     thumbKey:

@@ -1,15 +1,13 @@
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
-import { compact, difference, keyBy, omit } from 'es-toolkit';
-import type { ChannelSwitches } from '../../../../domain/schemas/notifications';
+import { compact, difference, intersectionBy, keyBy, omit } from 'es-toolkit';
 import type { Executor } from '../../platform/database';
 import type { ActivityRow } from '../activity/tables';
 import { scheduleMails } from './mailQueue';
 import type { DeliveryPlan, Recipient } from './planDelivery';
+import type { Subscriber } from './subscribers';
 import { notifications, type NotificationRow } from './tables';
 
 const MAX_STORED_ASSET_IDS = 100;
-
-export type Subscriber = Recipient & ChannelSwitches;
 
 /** Each user's newest notification that the activity could merge into. */
 async function listOpenBatches(
@@ -87,12 +85,14 @@ async function insertNotifications(
     // An edited comment is recorded again, for the sake of its new mentions.
     .onConflictDoNothing()
     .returning();
-  const mailedUserIds = new Set(
-    subscribers.filter(({ email }) => email).map(({ userId }) => userId),
-  );
+  const getKey = ({ userId, type }: Recipient): string => `${userId} ${type}`;
   await scheduleMails(
     tx,
-    rows.filter(({ userId }) => mailedUserIds.has(userId)),
+    intersectionBy(
+      rows,
+      subscribers.filter(({ email }) => email),
+      getKey,
+    ),
   );
 }
 

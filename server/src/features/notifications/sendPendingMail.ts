@@ -9,24 +9,32 @@ import { composeNotificationMail } from './notificationMail';
 import { getPreferences, selectChannels } from './preferences';
 import { listNotificationRecords } from './records';
 import { notifications, pendingMails, type NotificationRow } from './tables';
+import { getReleaseTime, matchReleasedNotifications } from './undoableEdits';
 import { matchVisibleNotifications } from './visibility';
 
 // The rest stay pending, and their own jobs send further mails.
 const MAX_DIGEST_SIZE = 100;
 
 /** The other notifications that belong in the same mail. */
-function matchDigestSiblings({
-  id,
-  userId,
-  projectId,
-  type,
-}: NotificationRow): SQL | undefined {
+function matchDigestSiblings(
+  { id, userId, projectId, type }: NotificationRow,
+  now: Date,
+): SQL | undefined {
   return and(
     ne(notifications.id, id),
     eq(notifications.userId, userId),
     eq(notifications.projectId, projectId),
     eq(notifications.type, type),
+    matchReleasedNotifications(now),
   );
+}
+
+/** Mail waits until a batch of uploads has stopped growing, and until an Undo is no longer on offer. */
+function getEarliestSendTime(notification: NotificationRow): Date | null {
+  if (notification.type === 'upload') {
+    return getDigestTime(notification);
+  }
+  return notification.undoId ? getReleaseTime(notification.updatedAt) : null;
 }
 
 async function listPendingIds(
@@ -87,9 +95,9 @@ export function sendPendingMail(
     if (!notification) {
       return;
     }
-    // The mail for uploads waits until the batch has stopped growing.
-    const runAt = getDigestTime(notification);
-    if (notification.type === 'upload' && runAt > services.clock.now()) {
+    const now = services.clock.now();
+    const runAt = getEarliestSendTime(notification);
+    if (runAt && runAt > now) {
       await enqueueJob(
         tx,
         SEND_NOTIFICATION_MAIL_JOB,
@@ -111,7 +119,7 @@ export function sendPendingMail(
     const siblingIds =
       notification.type === 'mention'
         ? []
-        : await listPendingIds(tx, matchDigestSiblings(notification));
+        : await listPendingIds(tx, matchDigestSiblings(notification, now));
     const notificationIds = [notificationId, ...siblingIds];
     await sendDigest(services, tx, notification, notificationIds);
     await tx

@@ -50,6 +50,8 @@ export const notifications = pgTable(
     versionNumber: integer(),
     commentId: uuid(),
     shareId: uuid(),
+    /** Set for an edit that can be undone. */
+    undoId: uuid(),
     /** Equal for activity that may merge into one notification. */
     batchKey: text(),
     count: integer().notNull(),
@@ -65,6 +67,9 @@ export const notifications = pgTable(
       .on(table.userId)
       .where(sql`in_app and not read`),
     index().on(table.projectId, table.updatedAt),
+    index()
+      .on(table.undoId)
+      .where(sql`undo_id is not null`),
     uniqueIndex().on(table.commentId, table.userId, table.type),
   ],
 );

@@ -7,7 +7,7 @@ import { selectAuthor } from '../access/authors';
 import { matchLiveVersionId } from '../access/rowFilters';
 import { matchCoveredVersion } from '../access/shareCoverage';
 import { comments } from '../comments/tables';
-import { DECISION_AUTHOR_ID } from '../decisions/records';
+import { DECISION_COLUMNS } from '../decisions/records';
 import { decisions } from '../decisions/tables';
 import { users } from '../users/tables';
 import { shareVisits, type ShareRow } from './tables';
@@ -17,32 +17,24 @@ export const MAX_LISTED_VISITS = 5000;
 
 export type CurrentDecision = Pick<
   Decision,
-  'shareId' | 'assetId' | 'authorId' | 'status'
+  'shareId' | 'assetId' | 'authorId' | 'status' | 'state'
 >;
 
-/** Each visitor's latest decision on each version that the shares show now. */
+/** Each visitor's standing decision on each version that the shares show now. */
 export function listCurrentDecisions(
   executor: Executor,
   shareIds: string[],
 ): Promise<CurrentDecision[]> {
-  const { shareId, assetId, status } = decisions;
-  const authorId = DECISION_AUTHOR_ID;
-  const groupColumns = [shareId, assetId, authorId];
   return executor
-    .selectDistinctOn(groupColumns, { shareId, assetId, authorId, status })
+    .select(DECISION_COLUMNS)
     .from(decisions)
     .where(
       and(
-        matchAnyId(shareId, shareIds),
-        matchCoveredVersion(shareId, decisions.versionId),
-        not(decisions.withdrawn),
+        matchAnyId(decisions.shareId, shareIds),
+        matchCoveredVersion(decisions.shareId, decisions.versionId),
+        eq(decisions.state, 'standing'),
         matchLiveVersionId(decisions.versionId),
       ),
-    )
-    .orderBy(
-      ...groupColumns,
-      desc(decisions.createdAt),
-      desc(decisions.revision),
     );
 }
 

@@ -1,7 +1,8 @@
 import { sum } from 'drizzle-orm';
 import { groupBy, omit } from 'es-toolkit';
 import type { Share, ShareDetails } from '../../../../domain/schemas/shares';
-import { buildShareLink, resolveVerdict } from '../../../../domain/shareRules';
+import { buildShareLink } from '../../../../domain/shareRules';
+import { resolveVerdict } from '../../../../domain/verdict';
 import { getOnlyRow, matchAnyId } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import { requireProjectAccess } from '../access/projectAccess';
@@ -18,8 +19,16 @@ import { shareVisits, type ShareRow } from './tables';
 
 function countApprovedAssets(decisions: CurrentDecision[]): number {
   return Object.values(groupBy(decisions, decision => decision.assetId)).filter(
-    assetDecisions => resolveVerdict(assetDecisions) === 'approved',
+    assetDecisions =>
+      resolveVerdict({ decisions: assetDecisions }) === 'approved',
   ).length;
+}
+
+function resolveSharedVerdict(
+  decisions: CurrentDecision[],
+): ShareDetails['assets'][number]['verdict'] {
+  const verdict = resolveVerdict({ decisions });
+  return verdict === 'waiting' ? null : verdict;
 }
 
 export async function buildShareRecords(
@@ -84,7 +93,7 @@ export async function readShareDetails(
     ...(await buildShareRecord(services, row)),
     assets: sharedAssets.map(asset => ({
       ...omit(asset, ['shareId', 'mediaId']),
-      verdict: resolveVerdict(decisionsByAsset[asset.id] ?? []),
+      verdict: resolveSharedVerdict(decisionsByAsset[asset.id] ?? []),
     })),
     hiddenAssets: (await listHiddenAssets(db, shareId)).map(asset =>
       omit(asset, ['shareId', 'mediaId']),

@@ -38,6 +38,7 @@ export async function refreshNewestVersions(
     .set({
       versionId: sql`${newest.id}`,
       status: sql`${newest.savedStatus}`,
+      statusFollowsVerdict: false,
       fieldTimes: sql`${assets.fieldTimes} || ${JSON.stringify(statusTime)}::jsonb`,
       updatedAt: now,
     })

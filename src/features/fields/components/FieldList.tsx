@@ -6,6 +6,7 @@ import { RADIUS, SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { Text } from '../../../shared/ui/Text';
+import { VerdictLabel } from '../../../shared/ui/VerdictLabel';
 import { useEditFields } from '../../../sync/editHooks';
 import {
   usePermissions,
@@ -22,7 +23,7 @@ import { TagSheet } from './TagSheet';
 
 interface Props {
   asset: Asset;
-  /** The version on screen, which an approval or rejection is recorded against. */
+  /** The version on screen, which a decision is recorded against. An older one has no Status. */
   versionId: string;
 }
 
@@ -37,6 +38,9 @@ export function FieldList({ asset, versionId }: Props): ReactNode {
   const editFields = useEditFields(projectId);
   const [openSheet, setOpenSheet] = useState<'status' | 'tags' | null>(null);
 
+  const olderVersion = asset.olderVersions.find(
+    version => version.versionId === versionId,
+  );
   const canEdit = permissions.includes('editFields');
   const applyPatch = (patch: FieldPatch): void => {
     editFields([{ id: asset.id, versionId }], patch);
@@ -49,14 +53,22 @@ export function FieldList({ asset, versionId }: Props): ReactNode {
       contentContainerStyle={styles.content}
     >
       <RowGroup flat>
-        <FieldRow
-          name={t('status')}
-          onEdit={
-            permissions.includes('decide') && (() => setOpenSheet('status'))
-          }
-        >
-          <StatusLabel status={asset.status} size={13} />
-        </FieldRow>
+        {olderVersion ? (
+          <FieldRow
+            name={t('olderVerdict', { number: olderVersion.versionNumber })}
+          >
+            <VerdictLabel verdict={olderVersion.verdict} size={13} />
+          </FieldRow>
+        ) : (
+          <FieldRow
+            name={t('status')}
+            onEdit={
+              permissions.includes('decide') && (() => setOpenSheet('status'))
+            }
+          >
+            <StatusLabel asset={asset} size={13} />
+          </FieldRow>
+        )}
         <FieldRow name={t('rating')}>
           {canEdit ? (
             <View style={styles.stars}>
@@ -99,7 +111,7 @@ export function FieldList({ asset, versionId }: Props): ReactNode {
         ))}
       </RowGroup>
       <StatusSheet
-        visible={openSheet === 'status'}
+        visible={openSheet === 'status' && !olderVersion}
         value={asset.status}
         permissions={permissions}
         onSelect={status => applyPatch({ status })}

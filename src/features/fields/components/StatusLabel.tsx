@@ -1,23 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Status } from '../../../../domain/schemas/assets';
+import type { Asset } from '../../../../domain/schemas/assets';
 import { Icon } from '../../../shared/ui/Icon';
 import { Text } from '../../../shared/ui/Text';
-import { getStatusAppearance } from '../statusAppearance';
+import { getAssetStatusAppearance } from '../statusAppearance';
 
 interface Props {
-  status: Status;
+  asset: Pick<Asset, 'status' | 'verdict'>;
   /** The text size; the icon is slightly larger. */
   size?: 11 | 12 | 13 | 14 | 15 | 16;
   iconOnly?: boolean;
 }
 
-export function StatusLabel({ status, size = 12, iconOnly }: Props): ReactNode {
-  const { icon, color, label } = getStatusAppearance(status);
+export function StatusLabel({ asset, size = 12, iconOnly }: Props): ReactNode {
+  const { icon, color, label, description } = getAssetStatusAppearance(asset);
   const iconElement = <Icon name={icon} size={size + 2} color={color} />;
   if (iconOnly) {
     return (
-      <View accessible role="img" aria-label={label}>
+      <View accessible role="img" aria-label={description}>
         {iconElement}
       </View>
     );

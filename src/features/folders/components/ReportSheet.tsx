@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DialogProps } from '../../../shared/hooks/useDialog';
 import { Button } from '../../../shared/ui/Button';
@@ -13,6 +13,7 @@ const MAX_LISTED_REASONS = 20;
 interface ReportInput extends BulkReport {
   notice: string | null;
   canUndo: boolean;
+  undoTimeoutMs?: number;
 }
 
 /** The outcome of a bulk action that failed for some items. */
@@ -22,7 +23,23 @@ export function ReportSheet({
   onAnswer,
 }: DialogProps<ReportInput, 'undo'>): ReactNode {
   const { t } = useTranslation(['folders', 'common']);
-  const { doneCount, totalCount, isUnconfirmed, failures, canUndo } = input;
+  const {
+    doneCount,
+    totalCount,
+    isUnconfirmed,
+    failures,
+    canUndo,
+    undoTimeoutMs,
+  } = input;
+  const [hasUndoExpired, setHasUndoExpired] = useState(false);
+  useEffect(() => {
+    if (undoTimeoutMs === undefined) {
+      return;
+    }
+    const timer = setTimeout(() => setHasUndoExpired(true), undoTimeoutMs);
+    return () => clearTimeout(timer);
+  }, [undoTimeoutMs]);
+
   return (
     <Sheet
       visible={visible}
@@ -31,7 +48,8 @@ export function ReportSheet({
         totalCount,
       })}
       action={
-        canUndo && (
+        canUndo &&
+        !hasUndoExpired && (
           <Button
             variant="plain"
             label={t('common:undo')}

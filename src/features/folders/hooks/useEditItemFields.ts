@@ -1,10 +1,12 @@
+import { MAX_UNDO_OFFER_MS } from '../../../../domain/limits';
 import type { Asset, FieldPatch } from '../../../../domain/schemas/assets';
 import type { ItemResult } from '../../../../domain/schemas/common';
 import { useApi } from '../../../shared/api/viewerContext';
-import { useEditFields, useEnqueueEdit } from '../../../sync/editHooks';
-import { formatNameList, omitFailedItems } from '../bulkReport';
+import { useEnqueueEdit } from '../../../sync/editHooks';
+import type { FieldEdit } from '../../../sync/fieldEdits';
+import { formatNameList } from '../bulkReport';
 import { describeFieldPatch } from '../describeFieldPatch';
-import { buildUndoEdits } from '../undoEdits';
+import { buildUndoableEdit } from '../undoEdits';
 import type { BulkFeedback, BulkOutcome } from './useBulkFeedback';
 
 /** An edit with no answer by then stays queued, and any refusal appears under "Not sent". */
@@ -18,16 +20,12 @@ export function useEditItemFields(
   patch: FieldPatch,
 ) => Promise<BulkOutcome | null> {
   const api = useApi();
-  const editFields = useEditFields(projectId);
   const enqueueEdit = useEnqueueEdit(projectId);
 
   /** Null if the device could not store the edit; empty if the server has not answered. */
-  const submitEdit = (
-    assets: readonly Asset[],
-    patch: FieldPatch,
-  ): Promise<ItemResult[] | null> =>
+  const submitEdit = (edit: FieldEdit): Promise<ItemResult[] | null> =>
     new Promise(resolve => {
-      editFields([...assets], patch, resolve).then(isStored => {
+      enqueueEdit(edit, resolve).then(isStored => {
         if (!isStored) {
           resolve(null);
         } else if (api.connectivity.getState().isOnline) {
@@ -39,24 +37,18 @@ export function useEditItemFields(
     });
 
   return async (assets, patch) => {
-    const results = assets.length > 0 ? await submitEdit(assets, patch) : null;
+    const { edit, undo } = buildUndoableEdit(assets, patch);
+    const results = assets.length > 0 ? await submitEdit(edit) : null;
     if (!results) {
       return null;
     }
-    const undo = (): void => {
-      for (const edit of buildUndoEdits(
-        omitFailedItems(assets, results),
-        patch,
-      )) {
-        enqueueEdit(edit);
-      }
-    };
     return reportResults({
       items: assets,
       results,
       successMessage: describeFieldPatch(patch),
       successDetail: formatNameList(assets, 1),
-      undo,
+      undo: () => enqueueEdit(undo),
+      undoTimeoutMs: MAX_UNDO_OFFER_MS,
     });
   };
 }

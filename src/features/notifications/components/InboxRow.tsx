@@ -21,6 +21,7 @@ import { getStatusAppearance } from '../../fields/statusAppearance';
 import {
   describeDeletedTarget,
   describeNotification,
+  describeVerdict,
 } from '../describeNotification';
 
 const THUMBNAIL_SIZE = { width: 72, height: 48 };
@@ -40,6 +41,9 @@ function getActionBadge(action: NotificationAction): {
       return { icon: 'upload', color: 'inkSoft' };
     case 'share_view':
       return { icon: 'link', color: 'inkSoft' };
+    case 'withdrawn':
+    case 'set_aside':
+      return { icon: 'undo', color: 'inkSoft' };
     default:
       return getStatusAppearance(action);
   }
@@ -48,7 +52,9 @@ function getActionBadge(action: NotificationAction): {
 function Excerpt({ notification }: { notification: Notification }): ReactNode {
   const { excerpt, timecodeMs } = notification;
   const text =
-    describeDeletedTarget(notification) ?? excerpt?.replace(/\s+/g, ' ');
+    describeDeletedTarget(notification) ??
+    describeVerdict(notification) ??
+    excerpt?.replace(/\s+/g, ' ');
   if (!text && timecodeMs === null) {
     return null;
   }

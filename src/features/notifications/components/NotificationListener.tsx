@@ -6,6 +6,7 @@ import { useSync } from '../../../sync/syncContext';
 import { useLiveInvalidation } from '../../../sync/useLiveInvalidation';
 import { useIsTargetOnScreen } from '../hooks/useIsTargetOnScreen';
 import { useOpenNotification } from '../hooks/useOpenNotification';
+import { useSavedInbox } from '../hooks/useSavedInbox';
 import { showPushMessages } from '../showPushMessages';
 
 // `overview.changed` covers new thumbnails, deletions, lost access and reads on other devices.
@@ -15,7 +16,7 @@ const INBOX_MESSAGE_TYPES = [
   'ready',
 ] as const;
 
-/** Keeps the Inbox and its badge live, shows push messages, and opens the pressed ones. */
+/** Keeps the Inbox and its badge live and saved, shows push messages, and opens the pressed ones. */
 export function NotificationListener(): ReactNode {
   const api = useApi();
   const sync = useSync();
@@ -25,6 +26,7 @@ export function NotificationListener(): ReactNode {
   );
   const isTargetOnScreen = useEffectEvent(useIsTargetOnScreen());
   useLiveInvalidation(cacheKeys.inbox, INBOX_MESSAGE_TYPES);
+  useSavedInbox();
 
   useEffect(
     () => notifier.onPress(notificationId => handlePress(notificationId)),

@@ -45,7 +45,7 @@ function FilmstripItem({
       >
         {asset && asset.status !== 'none' && (
           <View style={styles.status}>
-            <StatusLabel status={asset.status} iconOnly />
+            <StatusLabel asset={asset} iconOnly />
           </View>
         )}
       </MediaThumbnail>

@@ -6,6 +6,7 @@ import { MEDIA_COLORS } from '../../../shared/theme/palette';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Text } from '../../../shared/ui/Text';
 import { StageTheme } from '../../playback/components/StageTheme';
+import { NewerVersionNotice } from '../../versions/components/VersionNotices';
 import { usePlayerTitles } from '../hooks/usePlayerTitles';
 import { usePlayer } from '../playerContext';
 import { DecisionSummary } from './DecisionSummary';
@@ -74,6 +75,11 @@ export function ImmersiveControls({
         )}
         <PlayerMenu includesShare />
       </View>
+      {!sidePanel?.isOpen && (
+        <View style={styles.notice}>
+          <NewerVersionNotice />
+        </View>
+      )}
       <View
         style={styles.bottom}
         onStartShouldSetResponderCapture={observeTouch}
@@ -106,6 +112,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
     backgroundColor: MEDIA_COLORS.overlay,
   },
+  notice: { position: 'absolute', top: HEADER_HEIGHT, width: '100%' },
   titles: { flex: 1 },
   upperReview: { width: 356, marginHorizontal: SPACE.xs },
   bottom: {

@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Asset } from '../../../../domain/schemas/assets';
 import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
+import { usePermissions } from '../../../sync/overviewHooks';
+import { StatusLabel } from '../../fields/components/StatusLabel';
 import { usePlayer } from '../playerContext';
+import { DecisionBar } from './DecisionBar';
 import { TeamReviewBar } from './TeamReviewBar';
-import { VisitorReviewBar } from './VisitorReviewBar';
 
 /** A tap this soon after the version changes was still aimed at the previous one. */
 const SETTLE_DELAY_MS = 400;
@@ -16,16 +18,25 @@ export function ReviewControls({
   asset: Asset;
   ignoresPresses?: boolean;
 }): ReactNode {
-  const { isVisitor, version } = usePlayer();
+  const { hasFields, version } = usePlayer();
+  const permissions = usePermissions(asset.projectId);
   const versionId = version?.versionId;
   const hasSettled =
     useDebouncedValue(versionId, SETTLE_DELAY_MS) === versionId;
+  const hasStatus = hasFields && versionId === asset.versionId;
+  const canOnlyDecide =
+    permissions.includes('decide') && !permissions.includes('editFields');
   return (
     <View style={!hasSettled && styles.blocked}>
-      {isVisitor ? (
-        <VisitorReviewBar ignoresPresses={ignoresPresses} />
-      ) : (
+      {hasStatus && !canOnlyDecide ? (
         <TeamReviewBar asset={asset} ignoresPresses={ignoresPresses} />
+      ) : (
+        <DecisionBar
+          leading={
+            hasStatus && <StatusLabel asset={asset} size={16} iconOnly />
+          }
+          ignoresPresses={ignoresPresses}
+        />
       )}
     </View>
   );

@@ -9,7 +9,7 @@ import { Touchable } from '../../../shared/ui/Touchable';
 import { usePermissions } from '../../../sync/overviewHooks';
 import { StatusLabel } from '../../fields/components/StatusLabel';
 import { StatusSheet } from '../../fields/components/StatusSheet';
-import { getStatusAppearance } from '../../fields/statusAppearance';
+import { getAssetStatusAppearance } from '../../fields/statusAppearance';
 import { useReviewActions } from '../hooks/useReviewActions';
 
 // A fixed width keeps each star in one position from asset to asset.
@@ -29,13 +29,13 @@ export function StatusPicker({
   const { fontScale } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
   if (!setStatus) {
-    return <StatusLabel status={asset.status} size={13} />;
+    return <StatusLabel asset={asset} size={13} />;
   }
   return (
     <>
       <Touchable
         aria-label={t('review.status', {
-          status: getStatusAppearance(asset.status).label,
+          status: getAssetStatusAppearance(asset).description,
         })}
         hitSlop={SPACE.xs}
         onPress={() => setIsOpen(true)}
@@ -44,7 +44,7 @@ export function StatusPicker({
           !iconOnly && { width: LABELLED_WIDTH * Math.max(1, fontScale) },
         ]}
       >
-        <StatusLabel status={asset.status} iconOnly={iconOnly} />
+        <StatusLabel asset={asset} iconOnly={iconOnly} />
         <Icon name="keyboard-arrow-down" size={16} />
       </Touchable>
       <StatusSheet

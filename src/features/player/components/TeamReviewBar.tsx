@@ -7,6 +7,7 @@ import { HEADER_HEIGHT, RADIUS, SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
 import { Button } from '../../../shared/ui/Button';
 import { IconButton } from '../../../shared/ui/IconButton';
+import { useDecisionButtons } from '../hooks/useDecisionButtons';
 import { useReviewActions } from '../hooks/useReviewActions';
 import { AUTO_ADVANCE_PREFERENCE } from '../preferences';
 import { RatingPicker } from './RatingPicker';
@@ -27,7 +28,9 @@ export function TeamReviewBar({
 }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('player', { keyPrefix: 'review' });
-  const { ownDecision, setStatus, setRating } = useReviewActions({
+  const { ownDecision, pressDecision, menu } =
+    useDecisionButtons(ignoresPresses);
+  const { setRating } = useReviewActions({
     isSuspended: ignoresPresses,
   });
   const [advancesAutomatically] = usePreference(AUTO_ADVANCE_PREFERENCE);
@@ -41,7 +44,7 @@ export function TeamReviewBar({
   const approveProps = {
     icon: hasApproved ? 'check-circle' : 'check',
     label: t(hasApproved ? 'approved' : 'approve'),
-    onPress: () => setStatus?.('approved'),
+    onPress: () => pressDecision?.('approved'),
   } as const;
   const approveButton = hidesLabels ? (
     <IconButton
@@ -75,7 +78,8 @@ export function TeamReviewBar({
           onChange={setRating}
         />
       </View>
-      {setStatus && approveButton}
+      {pressDecision && approveButton}
+      {menu}
     </View>
   );
 }

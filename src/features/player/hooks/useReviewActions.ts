@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { findStandingDecision } from '../../../../domain/decisions';
 import { isDecisionStatus } from '../../../../domain/permissions';
 import type {
   Decision,
@@ -9,18 +10,18 @@ import { useEnsureAuthor } from '../../../shared/api/ensureAuthor';
 import { useViewer } from '../../../shared/api/viewerContext';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
 import { useShowToast } from '../../../shared/ui/Toast';
-import { useEditFields } from '../../../sync/editHooks';
+import { useEnqueueEdit } from '../../../sync/editHooks';
 import { usePermissions } from '../../../sync/overviewHooks';
 import { useAssetDecisions } from '../../../sync/recordHooks';
-import { findCurrentDecision } from '../decisions';
 import { usePlayer } from '../playerContext';
 import { AUTO_ADVANCE_PREFERENCE } from '../preferences';
 
 interface ReviewActions {
-  /** The viewer's decision on the version on screen, unless Status has changed since. */
+  /** The viewer's standing decision on the version on screen. */
   ownDecision: Decision['status'] | undefined;
   /** Each is undefined when the viewer may not do it. */
   setStatus: ((status: Status) => void) | undefined;
+  withdrawDecision: (() => void) | undefined;
   setRating: ((rating: number) => void) | undefined;
 }
 
@@ -29,12 +30,11 @@ export function useReviewActions({
   isSuspended,
 }: { isSuspended?: boolean } = {}): ReviewActions {
   const { t } = useTranslation('player');
-  const { projectId, assetId, asset, version, hasFields, selectNext } =
-    usePlayer();
+  const { projectId, assetId, asset, version, selectNext } = usePlayer();
   const { authorId } = useViewer().author;
   const decisions = useAssetDecisions(projectId, assetId);
   const permissions = usePermissions(projectId);
-  const editFields = useEditFields(projectId);
+  const enqueueEdit = useEnqueueEdit(projectId);
   const ensureAuthor = useEnsureAuthor();
   const showToast = useShowToast();
   const [advancesAutomatically] = usePreference(AUTO_ADVANCE_PREFERENCE);
@@ -43,24 +43,20 @@ export function useReviewActions({
     return {
       ownDecision: undefined,
       setStatus: undefined,
+      withdrawDecision: undefined,
       setRating: undefined,
     };
   }
 
   const { versionId } = version;
-  const decidedStatus = findCurrentDecision(
-    decisions,
-    versionId,
+  const ownDecision = findStandingDecision(
+    decisions.filter(decision => decision.versionId === versionId),
     authorId,
   )?.status;
-  const isOverridden =
-    hasFields &&
-    versionId === asset.versionId &&
-    asset.status !== decidedStatus;
-  const ownDecision = isOverridden ? undefined : decidedStatus;
 
+  const targets = [{ assetId, versionId }];
   const queuePatch = (patch: FieldPatch): Promise<boolean> =>
-    editFields([{ id: assetId, versionId }], patch);
+    enqueueEdit({ type: 'fields', targets, patch });
 
   const finishReview = (): void => {
     if (!advancesAutomatically) {
@@ -74,12 +70,10 @@ export function useReviewActions({
   };
 
   const setStatus = async (status: Status): Promise<void> => {
-    if (isSuspended || !(await ensureAuthor())) {
+    if (!(await ensureAuthor())) {
       return;
     }
-    // The server records and announces every decision, so a repeated one is not sent.
-    const isApplied = status === ownDecision || (await queuePatch({ status }));
-    if (isApplied && isDecisionStatus(status)) {
+    if ((await queuePatch({ status })) && isDecisionStatus(status)) {
       finishReview();
     }
   };
@@ -93,6 +87,9 @@ export function useReviewActions({
   return {
     ownDecision,
     setStatus: permissions.includes('decide') ? setStatus : undefined,
+    withdrawDecision: permissions.includes('decide')
+      ? () => enqueueEdit({ type: 'withdrawal', targets })
+      : undefined,
     setRating: permissions.includes('editFields') ? setRating : undefined,
   };
 }

@@ -53,27 +53,37 @@ function UploadNotice({ assetId }: { assetId: string }): ReactNode {
   );
 }
 
-/** Says that a new version is uploading, or that a newer one than the one on screen exists. */
-export function VersionNotices(): ReactNode {
+/** Says that a newer version than the one on screen exists, and opens it. */
+export function NewerVersionNotice(): ReactNode {
   const { t } = useTranslation('versions');
-  const { asset, version, canUpload, comparison, selectVersion } =
-    useVersionSession();
-  if (!asset || !version) {
+  const { asset, version, comparison, selectVersion } = useVersionSession();
+  if (
+    !asset ||
+    !version ||
+    version.versionId === asset.versionId ||
+    comparison
+  ) {
     return null;
   }
   return (
+    <Banner
+      icon="history"
+      message={t('olderNotice', {
+        number: version.versionNumber,
+        newest: asset.versionNumber,
+      })}
+      onPress={() => selectVersion(asset.versionId)}
+    />
+  );
+}
+
+/** Says that a new version is uploading, or has arrived. */
+export function VersionNotices(): ReactNode {
+  const { asset, canUpload } = useVersionSession();
+  return (
     <>
-      {canUpload && <UploadNotice assetId={asset.id} />}
-      {version.versionId !== asset.versionId && !comparison && (
-        <Banner
-          icon="history"
-          message={t('olderNotice', {
-            number: version.versionNumber,
-            newest: asset.versionNumber,
-          })}
-          onPress={() => selectVersion(asset.versionId)}
-        />
-      )}
+      {asset && canUpload && <UploadNotice assetId={asset.id} />}
+      <NewerVersionNotice />
     </>
   );
 }

@@ -10,7 +10,7 @@ import { Icon, type IconName } from '../Icon';
 import { MediaThumbnail } from '../MediaThumbnail';
 import { Text } from '../Text';
 import type { GalleryItem } from './galleryItem';
-import { VerdictLabel } from './VerdictLabel';
+import { VerdictLabel } from '../VerdictLabel';
 
 function Badge({
   corner,
@@ -80,7 +80,7 @@ export function GalleryPoster({
       {caption !== undefined && (
         <Badge corner={styles.topLeft} text={caption} />
       )}
-      {verdict && (
+      {verdict !== 'waiting' && (
         <View style={[styles.badge, styles.verdict]}>
           <VerdictLabel verdict={verdict} />
         </View>

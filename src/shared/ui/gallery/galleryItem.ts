@@ -1,6 +1,5 @@
-import type { Asset } from '../../../../domain/schemas/assets';
+import type { Asset, Verdict } from '../../../../domain/schemas/assets';
 import type { SharePage } from '../../../../domain/schemas/shares';
-import type { Verdict } from '../../../../domain/shareRules';
 
 export type GalleryPage = Pick<
   SharePage,

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import type { Asset } from '../../../../../domain/schemas/assets';
+import type { Asset, Verdict } from '../../../../../domain/schemas/assets';
 import { formatDuration } from '../../../../../domain/timeFormat';
+import { findConflictingVerdict } from '../../../../../domain/verdict';
 import { MEDIA_COLORS } from '../../../../shared/theme/palette';
 import { Icon, type IconName } from '../../../../shared/ui/Icon';
 import { Text } from '../../../../shared/ui/Text';
 import { selectOpenThreadCount } from '../../../../sync/selectors';
 import { useSyncState } from '../../../../sync/syncContext';
 import { useKeepOffline } from '../../../transfers/hooks/useKeepOffline';
+import { useIsSelecting } from '../../browserStore';
 import { useTileSettings } from '../../tileContext';
 
 interface BadgeProps {
@@ -51,7 +53,30 @@ function Badge({ corner, icon, label, text }: BadgeProps): ReactNode {
   );
 }
 
-/** Processing state or version, open comments and duration. */
+/** In a narrower picture, only the warning icon of the Status tells of the conflict. */
+const MIN_WIDTH_FOR_CONFLICT = 170;
+
+function ConflictBadge({
+  verdict,
+}: {
+  verdict: Exclude<Verdict, 'approved'>;
+}): ReactNode {
+  const { t, metrics } = useTileSettings();
+  // The selection mark takes the same corner.
+  const isSelecting = useIsSelecting();
+  if (isSelecting || metrics.thumbSize.width < MIN_WIDTH_FOR_CONFLICT) {
+    return null;
+  }
+  return (
+    <Badge
+      corner={styles.topRight}
+      icon="error-outline"
+      text={t(`tile.conflicts.${verdict}`)}
+    />
+  );
+}
+
+/** Processing state or version, a verdict that contradicts Status, open comments and duration. */
 export function AssetBadges({
   asset,
   isOnMedia,
@@ -62,6 +87,7 @@ export function AssetBadges({
   const { t } = useTileSettings();
   const count = useSyncState(state => selectOpenThreadCount(state, asset));
   const isKept = useKeepOffline().isKept(asset);
+  const conflictingVerdict = findConflictingVerdict(asset);
   const corners = isOnMedia ? styles : undefined;
   const versionText =
     asset.versionNumber > 1
@@ -77,6 +103,9 @@ export function AssetBadges({
           label={isKept ? t('tile.keptOffline') : undefined}
           text={stateText}
         />
+      )}
+      {conflictingVerdict && !asset.processing && (
+        <ConflictBadge verdict={conflictingVerdict} />
       )}
       {count > 0 && (
         <Badge
@@ -107,6 +136,7 @@ const styles = StyleSheet.create({
   },
   textOnMedia: { color: MEDIA_COLORS.onOverlay },
   topLeft: { top: 4, left: 4 },
+  topRight: { top: 4, right: 4 },
   bottomLeft: { bottom: 4, left: 4 },
   bottomRight: { bottom: 4, right: 4 },
 });

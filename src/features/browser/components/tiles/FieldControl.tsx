@@ -4,7 +4,7 @@ import type { Asset } from '../../../../../domain/schemas/assets';
 import { Touchable } from '../../../../shared/ui/Touchable';
 import { RatingStars } from '../../../fields/components/RatingStars';
 import { StatusLabel } from '../../../fields/components/StatusLabel';
-import { getStatusAppearance } from '../../../fields/statusAppearance';
+import { getAssetStatusAppearance } from '../../../fields/statusAppearance';
 import { useBrowserStore } from '../../browserStore';
 import { useTileSettings } from '../../tileContext';
 
@@ -24,7 +24,7 @@ export function FieldControl({ field, asset, isCompact }: Props): ReactNode {
   const isStatus = field === 'status';
   const starSize = metrics.textWidth < MIN_WIDTH_FOR_LARGE_STARS ? 12 : 14;
   const value = isStatus ? (
-    <StatusLabel status={asset.status} iconOnly={isCompact} />
+    <StatusLabel asset={asset} iconOnly={isCompact} />
   ) : (
     <RatingStars rating={asset.rating} size={isCompact ? 10 : starSize} />
   );
@@ -32,14 +32,14 @@ export function FieldControl({ field, asset, isCompact }: Props): ReactNode {
   if (!permissions.includes(isStatus ? 'decide' : 'editFields')) {
     return <View style={[styles.control, styles.readOnly]}>{value}</View>;
   }
-  const { name, status, rating } = asset;
+  const { name, rating } = asset;
   return (
     <Touchable
       aria-label={
         isStatus
           ? t('tile.editStatus', {
               name,
-              status: getStatusAppearance(status).label,
+              status: getAssetStatusAppearance(asset).description,
             })
           : t('tile.editRating', { name, count: rating })
       }

@@ -7,6 +7,7 @@ import { Button } from '../../../../shared/ui/Button';
 import { InlineError } from '../../../../shared/ui/InlineError';
 import { Text } from '../../../../shared/ui/Text';
 import { useShowToast } from '../../../../shared/ui/Toast';
+import { isCommentEdit } from '../../../../sync/state';
 import { useSync, useSyncState } from '../../../../sync/syncContext';
 import { describeCommentEdit } from '../../describeCommentEdit';
 import { restoreDraft } from '../../drafts/draftRequest';
@@ -24,7 +25,7 @@ export function RefusalNotice(): ReactNode {
   const { getDraft, updateDraft } = useDraftAccess();
   const edit = useSyncState(({ refusedEdits }) =>
     refusedEdits
-      .filter(candidate => candidate.type !== 'fields')
+      .filter(isCommentEdit)
       .find(candidate =>
         candidate.type === 'createComment'
           ? candidate.request.versionId === version.versionId

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ShareDetails } from '../../../../../domain/schemas/shares';
 import { useLimitedList } from '../../../../shared/hooks/useLimitedList';
 import { storeAssetList } from '../../../../shared/navigation/assetLists';
-import { VerdictLabel } from '../../../../shared/ui/gallery/VerdictLabel';
+import { VerdictLabel } from '../../../../shared/ui/VerdictLabel';
 import { RowGroup } from '../../../../shared/ui/RowGroup';
 import { useProjectLoad } from '../../../../sync/recordHooks';
 import { AssetRow } from '../AssetRow';

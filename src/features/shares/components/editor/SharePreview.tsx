@@ -15,7 +15,7 @@ import type { ShareFormValues } from '../../shareForm';
 
 const UNREVIEWED = {
   threadCount: 0,
-  verdict: null,
+  verdict: 'waiting' as const,
   isApprovedByViewer: false,
   isPending: false,
 };

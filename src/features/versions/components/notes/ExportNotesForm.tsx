@@ -23,6 +23,7 @@ import { SPACE } from '../../../../shared/theme/metrics';
 import { Button } from '../../../../shared/ui/Button';
 import { Segments } from '../../../../shared/ui/Segments';
 import { Text } from '../../../../shared/ui/Text';
+import { isCommentEdit } from '../../../../sync/state';
 import { useSyncState } from '../../../../sync/syncContext';
 import { usePostedNotes } from '../../hooks/useVersionNotes';
 import { FormatPicker } from './FormatPicker';
@@ -59,7 +60,7 @@ export function ExportNotesForm({
   const [startError, setStartError] = useState<string>();
 
   const hasUnsentEdits = useSyncState(({ queue }) =>
-    queue.some(edit => edit.type !== 'fields' && edit.assetId === asset.id),
+    queue.some(edit => isCommentEdit(edit) && edit.assetId === asset.id),
   );
   const notesByScope = usePostedNotes(asset, versionId);
   const notes = notesByScope[scope];

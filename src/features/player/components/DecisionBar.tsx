@@ -3,38 +3,40 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HEADER_HEIGHT, SPACE } from '../../../shared/theme/metrics';
 import { Button } from '../../../shared/ui/Button';
-import { useReviewActions } from '../hooks/useReviewActions';
+import { useDecisionButtons } from '../hooks/useDecisionButtons';
 
-// Once the visitor has decided, only the button of that decision is filled.
+// Once the viewer has decided, only the button of that decision is filled.
 const APPROVE_VARIANTS = {
   undecided: 'filled',
   approved: 'approve',
   rejected: 'outlined',
 } as const;
 
-/** Request changes and Approve, for a share's visitor. Empty when the share allows no approval. */
-export function VisitorReviewBar({
+/** Request changes and Approve. Empty when the viewer may not decide. */
+export function DecisionBar({
+  leading,
   ignoresPresses,
 }: {
+  leading?: ReactNode;
   ignoresPresses: boolean;
 }): ReactNode {
   const { t } = useTranslation('player', { keyPrefix: 'review' });
-  const { ownDecision, setStatus } = useReviewActions({
-    isSuspended: ignoresPresses,
-  });
-  if (!setStatus) {
+  const { ownDecision, pressDecision, menu } =
+    useDecisionButtons(ignoresPresses);
+  if (!pressDecision) {
     return null;
   }
   const hasApproved = ownDecision === 'approved';
   const hasRejected = ownDecision === 'rejected';
   return (
     <View style={styles.row}>
+      {leading}
       <Button
         compact
         variant={hasRejected ? 'destructive' : 'outlined'}
         icon={hasRejected ? 'cancel' : 'edit-outline'}
         label={t(hasRejected ? 'changesRequested' : 'requestChanges')}
-        onPress={() => setStatus('rejected')}
+        onPress={() => pressDecision('rejected')}
         style={styles.button}
       />
       <Button
@@ -42,9 +44,10 @@ export function VisitorReviewBar({
         variant={APPROVE_VARIANTS[ownDecision ?? 'undecided']}
         icon={hasApproved ? 'check-circle' : 'check'}
         label={t(hasApproved ? 'approved' : 'approve')}
-        onPress={() => setStatus('approved')}
+        onPress={() => pressDecision('approved')}
         style={styles.button}
       />
+      {menu}
     </View>
   );
 }
@@ -56,5 +59,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.sm,
   },
-  button: { flexGrow: 1, flexShrink: 1 },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 2, gap: 4 },
 });

@@ -1,30 +1,30 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Verdict } from '../../../../domain/shareRules';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
+import type { Verdict } from '../../../domain/schemas/assets';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { VERDICT_STYLES } from './verdictStyles';
 
 export function VerdictLabel({
   verdict,
+  size = 11,
 }: {
-  verdict: NonNullable<Verdict>;
+  verdict: Verdict;
+  size?: 11 | 13;
 }): ReactNode {
-  const { t } = useTranslation('shareViewer');
+  const { t } = useTranslation();
+  const { icon, color } = VERDICT_STYLES[verdict];
   return (
     <View style={styles.label}>
-      <Icon
-        name={verdict === 'approved' ? 'check-circle' : 'cancel'}
-        size={13}
-        color={verdict}
-      />
+      <Icon name={icon} size={size + 2} color={color} />
       <Text
-        size={11}
+        size={size}
         weight="semibold"
-        color={verdict}
+        color={color}
         maxFontSizeMultiplier={1.2}
       >
-        {t(`gallery.verdicts.${verdict}`)}
+        {t(`verdicts.${verdict}`)}
       </Text>
     </View>
   );

@@ -1,0 +1,83 @@
+import { maxBy } from 'es-toolkit';
+import type { Decision } from './schemas/assets';
+
+// Each function takes one version's decisions, and returns the unchanged ones by identity.
+// Timestamps are in `toISOString` format, so they compare as strings.
+
+export type DecisionFacts = Pick<
+  Decision,
+  'authorId' | 'shareId' | 'status' | 'state' | 'createdAt' | 'updatedAt'
+>;
+
+export function findStandingDecision<Item extends DecisionFacts>(
+  decisions: readonly Item[],
+  authorId: Decision['authorId'],
+): Item | undefined {
+  return maxBy(
+    decisions.filter(
+      own => own.authorId === authorId && own.state === 'standing',
+    ),
+    own => Date.parse(own.createdAt),
+  );
+}
+
+/** When its own author last acted on `decision`. */
+function getAuthorTime(decision: DecisionFacts): string {
+  return decision.state === 'set_aside'
+    ? decision.createdAt
+    : decision.updatedAt;
+}
+
+/**
+ * Makes `incoming` its author's standing decision, unless they have acted since. A share counts
+ * only the decisions made in it, so the same decision given in two shares stands in each.
+ */
+export function addDecision<Item extends DecisionFacts>(
+  decisions: readonly Item[],
+  incoming: Item,
+): Item[] {
+  const { authorId, shareId, status, updatedAt } = incoming;
+  const ownDecisions = decisions.filter(own => own.authorId === authorId);
+  const standingDecisions = ownDecisions.filter(
+    own => own.state === 'standing',
+  );
+  const isRepeated = standingDecisions.some(
+    own => own.status === status && own.shareId === shareId,
+  );
+  const added = isRepeated ? [] : [incoming];
+
+  if (ownDecisions.some(own => getAuthorTime(own) > updatedAt)) {
+    return [
+      ...decisions,
+      ...added.map(decision => ({ ...decision, state: 'replaced' })),
+    ];
+  }
+  const updateDecision = (decision: Item): Item => ({
+    ...decision,
+    state: decision.status === status ? 'standing' : 'replaced',
+    updatedAt,
+  });
+  return [
+    ...decisions.map(decision =>
+      standingDecisions.includes(decision)
+        ? updateDecision(decision)
+        : decision,
+    ),
+    ...added,
+  ];
+}
+
+/** Applies `ending` to the standing decision of `authorId`, unless that was given later. */
+export function endDecision<Item extends DecisionFacts>(
+  decisions: readonly Item[],
+  authorId: Decision['authorId'],
+  ending: Pick<DecisionFacts, 'state' | 'updatedAt'> & Partial<Item>,
+): Item[] {
+  return decisions.map(decision =>
+    decision.authorId === authorId &&
+    decision.state === 'standing' &&
+    decision.updatedAt <= ending.updatedAt
+      ? { ...decision, ...ending }
+      : decision,
+  );
+}

@@ -1,0 +1,73 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
+import { useEffect } from 'react';
+import type { NotificationPage } from '../../../../domain/schemas/notifications';
+import { useApi } from '../../../shared/api/viewerContext';
+import { defineStoredFormat } from '../../../shared/device/storedFormat';
+import { CACHE_PREFIX } from '../../../sync/dependencies';
+import { useSync } from '../../../sync/syncContext';
+import {
+  buildInboxPagesQuery,
+  buildUnreadCountQuery,
+} from '../api/inboxQueries';
+
+const INBOX_SCOPE = `${CACHE_PREFIX}inbox`;
+const INBOX_FORMAT = defineStoredFormat<{
+  firstPage: NotificationPage;
+  unreadCount: number;
+}>([]);
+
+/**
+ * Keeps the Inbox's first page and unread count on the device, and restores them at start. It
+ * ignores storage errors, since the server has the same data.
+ */
+export function useSavedInbox(): void {
+  const api = useApi();
+  const { records } = useSync();
+  const queryClient = useQueryClient();
+  const unreadCount = useQuery(buildUnreadCountQuery(api)).data;
+  const firstPage = useInfiniteQuery({
+    ...buildInboxPagesQuery(api),
+    enabled: false,
+  }).data?.pages[0];
+
+  useEffect(() => {
+    const restoreInbox = async (): Promise<void> => {
+      const [record] = await records.readScope(INBOX_SCOPE);
+      if (!record) {
+        return;
+      }
+      const saved = INBOX_FORMAT.deserializeValue(record.value);
+      queryClient.setQueryData(
+        buildInboxPagesQuery(api).queryKey,
+        fetched =>
+          fetched ?? { pages: [saved.firstPage], pageParams: [undefined] },
+      );
+      queryClient.setQueryData(
+        buildUnreadCountQuery(api).queryKey,
+        fetched => fetched ?? saved.unreadCount,
+      );
+    };
+    restoreInbox().catch(noop);
+  }, [api, records, queryClient]);
+
+  // The count is always live, so it tells when an Inbox that is not on screen has changed.
+  useEffect(() => {
+    if (unreadCount !== undefined) {
+      queryClient.prefetchInfiniteQuery(buildInboxPagesQuery(api));
+    }
+  }, [api, queryClient, unreadCount]);
+
+  useEffect(() => {
+    if (firstPage && unreadCount !== undefined) {
+      const value = INBOX_FORMAT.serializeValue({ firstPage, unreadCount });
+      records
+        .writeBatch(INBOX_SCOPE, { put: [{ key: 'inbox', value }] })
+        .catch(noop);
+    }
+  }, [records, firstPage, unreadCount]);
+}

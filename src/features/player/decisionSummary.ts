@@ -1,0 +1,70 @@
+import { compact } from 'es-toolkit';
+import type { Asset, Decision, Version } from '../../../domain/schemas/assets';
+import { findConflictingVerdict } from '../../../domain/verdict';
+import { i18n } from '../../i18n';
+import type { ColorName } from '../../shared/theme/palette';
+import type { IconName } from '../../shared/ui/Icon';
+import { VERDICT_STYLES } from '../../shared/ui/verdictStyles';
+import { getAssetStatusAppearance } from '../fields/statusAppearance';
+import { describeDecision, listStandingDecisions } from './decisions';
+
+interface SummaryEntry {
+  icon: IconName;
+  color: ColorName;
+  text: string;
+  isVerdict: boolean;
+}
+
+interface SummarySubject {
+  asset: Asset;
+  version: Version;
+  /** On `version`. */
+  decisions: Decision[];
+  viewerId: Decision['authorId'];
+  showsStatus: boolean;
+}
+
+/** The verdict, where neither Status nor the names of those who decided would tell it. */
+function findVerdictEntry({
+  asset,
+  version: { versionId, versionNumber, verdict },
+  decisions,
+  showsStatus,
+}: SummarySubject): SummaryEntry | null {
+  const entry = {
+    ...VERDICT_STYLES[verdict],
+    text: i18n.t(`verdicts.${verdict}`),
+    isVerdict: true,
+  };
+  if (versionId !== asset.versionId) {
+    const text = i18n.t('decisions.olderVerdict', {
+      ns: 'player',
+      number: versionNumber,
+      verdict: entry.text,
+    });
+    return { ...entry, text };
+  }
+  if (showsStatus && findConflictingVerdict(asset)) {
+    const { icon, color, description } = getAssetStatusAppearance(asset);
+    return { icon, color, text: description, isVerdict: true };
+  }
+  return verdict === 'waiting' && decisions.length > 0 ? entry : null;
+}
+
+/** The verdict if it needs saying, then who requested changes, then who approved. */
+export function listSummaryEntries(subject: SummarySubject): SummaryEntry[] {
+  const standingDecisions = listStandingDecisions(subject.decisions);
+  const decisionEntries = (['rejected', 'approved'] as const).map(status => {
+    const [latest, ...others] = standingDecisions.filter(
+      decision => decision.status === status,
+    );
+    return (
+      latest && {
+        ...VERDICT_STYLES[status],
+        text: describeDecision(latest, subject.viewerId, others.length),
+        isVerdict: false,
+      }
+    );
+  });
+  return compact([findVerdictEntry(subject), ...decisionEntries]);
+}
