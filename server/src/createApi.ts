@@ -1,6 +1,8 @@
 import type { Hono } from 'hono';
+import { except } from 'hono/combine';
 import { compress } from 'hono/compress';
 import { secureHeaders } from 'hono/secure-headers';
+import { prioritizeUsers } from './features/access/prioritizeUsers';
 import { ROUTERS } from './features/registry';
 import { checkProtocol } from './platform/http/checkProtocol';
 import { createErrorResponse, HttpError } from './platform/http/errors';
@@ -12,7 +14,7 @@ import {
 } from './platform/http/router';
 import type { Services } from './platform/services';
 
-// The routes with large JSON replies. Media is already compressed, and is served in ranges.
+// The paths whose GET has a large JSON reply. Media is already compressed, and is served in ranges.
 const COMPRESSED_PATHS = [
   '/overview',
   '/projects',
@@ -48,9 +50,12 @@ export function createApi(
     context.header('X-Robots-Tag', 'noindex, nofollow');
     await next();
   });
-  api.use(logRequest, secureHeaders(), checkProtocol);
+  api.use(logRequest, secureHeaders(), checkProtocol, prioritizeUsers);
   for (const path of COMPRESSED_PATHS) {
-    api.use(path, compress());
+    api.use(
+      path,
+      except(({ req }) => req.method !== 'GET', compress()),
+    );
   }
 
   for (const router of ROUTERS) {

@@ -1,4 +1,4 @@
-import { sql, type Column, type SQL } from 'drizzle-orm';
+import { sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import {
   drizzle,
   type NodePgDatabase,
@@ -33,10 +33,15 @@ export function describeUnreachableDatabase(error: unknown): string {
 function createDatabase(pool: pg.Pool): Database {
   const options = { casing: 'snake_case' } as const;
   const db = drizzle(pool, options);
+  // A new instance would convert the case of every column name again.
+  const clientDatabases = new WeakMap<pg.PoolClient, NodePgDatabase>();
   db.transaction = async (runTransaction, config) => {
     const client = await pool.connect();
+    const clientDatabase =
+      clientDatabases.get(client) ?? drizzle(client, options);
+    clientDatabases.set(client, clientDatabase);
     try {
-      return await drizzle(client, options).transaction(runTransaction, config);
+      return await clientDatabase.transaction(runTransaction, config);
     } finally {
       client.release();
     }
@@ -69,8 +74,27 @@ export async function connectDatabase(
   return createDatabase(pool);
 }
 
+/**
+ * For the queries that most requests run: `prepareQuery` builds the SQL once for the pool and once
+ * for each transaction connection, and PostgreSQL keeps its plan.
+ */
+export function definePreparedQuery<Query>(
+  prepareQuery: (executor: Executor) => Query,
+): (executor: Executor) => Query {
+  const queriesBySession = new WeakMap<object, Query>();
+  return executor => {
+    const { session } = executor._;
+    const query = queriesBySession.get(session) ?? prepareQuery(executor);
+    queriesBySession.set(session, query);
+    return query;
+  };
+}
+
 /** `column IN ids` with one bind parameter, however many ids there are. */
-export function matchAnyId(column: Column, ids: readonly string[]): SQL {
+export function matchAnyId(
+  column: Column,
+  ids: readonly string[] | Placeholder,
+): SQL {
   return sql`${column} = any(${sql.param(ids)}::uuid[])`;
 }
 

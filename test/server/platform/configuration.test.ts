@@ -1,5 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
+import { MAX_JSON_BODY_BYTES } from '../../../domain/limits';
 import { connectDatabase } from '../../../server/src/platform/database';
 import { createLogger } from '../../../server/src/platform/logging';
 import { parseSettings } from '../../../server/src/platform/settings';
@@ -83,5 +84,29 @@ describe('logs', () => {
       'job failed',
     );
     expect(logLines.at(-1)).toContain('550 <[email]>: no such user');
+  });
+});
+
+describe('HTTP bodies', () => {
+  const oversized = new Blob([
+    JSON.stringify({ email: 'x'.repeat(MAX_JSON_BODY_BYTES) }),
+  ]);
+
+  test.each([
+    ['a declared length', () => oversized],
+    ['chunked encoding', () => oversized.stream()],
+  ])('JSON over 1 MB with %s is refused', async (_description, createBody) => {
+    const response = await fetch(`${server.url}/auth/login`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: createBody(),
+      duplex: 'half',
+    });
+    expect(response.status).toBe(413);
+  });
+
+  test('a large JSON reply is compressed', async () => {
+    const { headers } = await server.anonymous.send('GET', '/openapi.json');
+    expect(headers.get('Content-Encoding')).toBe('gzip');
   });
 });

@@ -1,4 +1,4 @@
-import { and, gt, isNull, or, type SQL } from 'drizzle-orm';
+import { and, gt, isNull, or, type Placeholder, type SQL } from 'drizzle-orm';
 import type { ShareState } from '../../../../domain/schemas/shares';
 import { shares, type ShareRow } from '../shares/tables';
 
@@ -9,7 +9,7 @@ export function getShareState(share: ShareRow, now: Date): ShareState {
   return share.expiresAt && share.expiresAt <= now ? 'expired' : 'live';
 }
 
-export function matchLiveShares(now: Date): SQL | undefined {
+export function matchLiveShares(now: Date | Placeholder): SQL | undefined {
   return and(
     isNull(shares.revokedAt),
     or(isNull(shares.expiresAt), gt(shares.expiresAt, now)),

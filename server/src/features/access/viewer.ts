@@ -1,5 +1,18 @@
-import { and, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
-import { matchAnyId, type Executor } from '../../platform/database';
+import {
+  and,
+  eq,
+  isNotNull,
+  isNull,
+  or,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
+import {
+  definePreparedQuery,
+  matchAnyId,
+  type Executor,
+} from '../../platform/database';
 import { sessions } from '../auth/tables';
 import { shares, shareVisits, type ShareRow } from '../shares/tables';
 import { users } from '../users/tables';
@@ -39,6 +52,14 @@ export function getCredential(viewer: Viewer): Credential {
   return { kind: viewer.kind, id };
 }
 
+const getSessionsQuery = definePreparedQuery(executor =>
+  executor
+    .select({ sessionId: sessions.id, userId: sessions.userId })
+    .from(sessions)
+    .where(matchAnyId(sessions.id, sql.placeholder('sessionIds')))
+    .prepare('find_sessions'),
+);
+
 async function findUserViewers(
   executor: Executor,
   sessionIds: string[],
@@ -46,15 +67,12 @@ async function findUserViewers(
   if (sessionIds.length === 0) {
     return [];
   }
-  const rows = await executor
-    .select({ sessionId: sessions.id, userId: sessions.userId })
-    .from(sessions)
-    .where(matchAnyId(sessions.id, sessionIds));
+  const rows = await getSessionsQuery(executor).execute({ sessionIds });
   return rows.map(row => ({ kind: 'user', share: null, ...row }));
 }
 
 /** The visits that their share's gate admits at `now`. The query must join `shares` and `users`. */
-export function matchAdmittedVisits(now: Date): SQL | undefined {
+export function matchAdmittedVisits(now: Date | Placeholder): SQL | undefined {
   return and(
     eq(shareVisits.gateVersion, shares.gateVersion),
     matchLiveShares(now),
@@ -65,15 +83,8 @@ export function matchAdmittedVisits(now: Date): SQL | undefined {
   );
 }
 
-async function findVisitorViewers(
-  executor: Executor,
-  visitIds: string[],
-  now: Date,
-): Promise<VisitorViewer[]> {
-  if (visitIds.length === 0) {
-    return [];
-  }
-  const rows = await executor
+const getVisitsQuery = definePreparedQuery(executor =>
+  executor
     .select({
       visitId: shareVisits.id,
       userId: shareVisits.userId,
@@ -85,11 +96,23 @@ async function findVisitorViewers(
     .leftJoin(users, eq(users.id, shareVisits.userId))
     .where(
       and(
-        matchAnyId(shareVisits.id, visitIds),
-        matchAdmittedVisits(now),
+        matchAnyId(shareVisits.id, sql.placeholder('visitIds')),
+        matchAdmittedVisits(sql.placeholder('now')),
         or(isNull(shareVisits.userId), isNotNull(shareVisits.sessionId)),
       ),
-    );
+    )
+    .prepare('find_visits'),
+);
+
+async function findVisitorViewers(
+  executor: Executor,
+  visitIds: string[],
+  now: Date,
+): Promise<VisitorViewer[]> {
+  if (visitIds.length === 0) {
+    return [];
+  }
+  const rows = await getVisitsQuery(executor).execute({ visitIds, now });
   return rows.map(row => ({ kind: 'visitor', ...row }));
 }
 

@@ -15,6 +15,8 @@ export interface LiveConnection {
   viewer: Viewer;
   /** The last cursor delivered, by subscribed project id. */
   cursors: Map<string, string>;
+  /** The subscribed projects that await a delivery. */
+  pendingProjectIds: Set<string>;
 }
 
 export function sendSerialized(socket: WebSocket, json: string): void {

@@ -73,7 +73,7 @@ export class LiveHub {
       return;
     }
     if ('projectId' in announcement) {
-      this.flushProject(announcement.projectId);
+      this.scheduleDelivery(announcement.projectId, this.connections.values());
     }
     this.sendUserEvent(announcement).catch(err =>
       this.dropSockets([...this.connections.keys()], err),
@@ -105,7 +105,7 @@ export class LiveHub {
       socket.close(UNAUTHORIZED_CLOSE_CODE);
     } else if (message.type === 'subscribe') {
       connection.cursors.set(message.projectId, message.cursor);
-      this.flushProject(message.projectId);
+      this.scheduleDelivery(message.projectId, [connection]);
     } else if (message.type === 'unsubscribe') {
       connection.cursors.delete(message.projectId);
     } else {
@@ -121,14 +121,31 @@ export class LiveHub {
     if (!viewer) {
       socket.close(UNAUTHORIZED_CLOSE_CODE);
     } else if (socket.readyState === socket.OPEN) {
-      this.connections.set(socket, { socket, viewer, cursors: new Map() });
+      this.connections.set(socket, {
+        socket,
+        viewer,
+        cursors: new Map(),
+        pendingProjectIds: new Set(),
+      });
       sendMessage(socket, { type: 'ready' });
     }
   }
 
+  private scheduleDelivery(
+    projectId: string,
+    connections: Iterable<LiveConnection>,
+  ): void {
+    for (const { cursors, pendingProjectIds } of connections) {
+      if (cursors.has(projectId)) {
+        pendingProjectIds.add(projectId);
+      }
+    }
+    this.flushProject(projectId);
+  }
+
   private readonly flushProject = coalesceByKey(async (projectId: string) => {
     const subscribers = [...this.connections.values()].filter(connection =>
-      connection.cursors.has(projectId),
+      connection.pendingProjectIds.delete(projectId),
     );
     if (subscribers.length > 0) {
       await deliverChanges(this.services, projectId, subscribers).catch(err =>

@@ -1,6 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { choosePoster, resolveLayout } from '../../../../domain/shareRules';
+import type { Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
+import { checkCachedAccess } from '../access/accessCache';
 import { getShareState } from '../access/shareState';
 import { media } from '../media/tables';
 import { listSharedAssets } from './sharedAssets';
@@ -17,19 +19,10 @@ export interface ShareCover {
   poster: ReturnType<typeof choosePoster>;
 }
 
-/** Null unless the share is live, has assets, and has no gate. Reading it is not a view. */
-export async function findShareCover(
-  { db, clock }: Services,
-  token: string,
-): Promise<ShareCover | null> {
-  const share = await findShareByToken(db, token);
-  if (
-    share?.visibility !== 'public' ||
-    share.passcodeHash !== null ||
-    getShareState(share, clock.now()) !== 'live'
-  ) {
-    return null;
-  }
+async function findCoverContent(
+  db: Executor,
+  share: ShareRow,
+): Promise<Omit<ShareCover, 'share'> | null> {
   const sharedAssets = await listSharedAssets(db, [share.id]);
   const [firstAsset] = sharedAssets;
   if (!firstAsset) {
@@ -40,9 +33,30 @@ export async function findShareCover(
     .from(media)
     .where(eq(media.id, firstAsset.mediaId));
   return {
-    share,
     layout: resolveLayout(share.layout, sharedAssets.length),
     studioName: await getStudioName(db, share),
     poster: choosePoster(row?.previews.thumbnails ?? [], POSTER_PIXEL_WIDTH),
   };
+}
+
+/** Null unless the share is live, has assets, and has no gate. Reading it is not a view. */
+export async function findShareCover(
+  services: Services,
+  token: string,
+): Promise<ShareCover | null> {
+  const { db, clock } = services;
+  const share = await findShareByToken(db, token);
+  if (
+    share?.visibility !== 'public' ||
+    share.passcodeHash !== null ||
+    getShareState(share, clock.now()) !== 'live'
+  ) {
+    return null;
+  }
+  const content = await checkCachedAccess(services, loadCached =>
+    loadCached(`cover ${share.id} ${share.revision}`, () =>
+      findCoverContent(db, share),
+    ),
+  );
+  return content && { share, ...content };
 }

@@ -53,12 +53,15 @@ export async function beginRevision(
   now: Date,
 ): Promise<ProjectWrite> {
   const timestamp = sql`${now.toISOString()}::timestamptz`;
-  await tx.execute(sql.raw(`set local lock_timeout = ${LOCK_TIMEOUT_MS}`));
+  // The join with `timeout` sets it for the transaction before the update waits for the lock.
   const { rows } = await tx.execute<{ revision: string }>(sql`
-    with project as (
+    with timeout as (
+      select set_config('lock_timeout', ${String(LOCK_TIMEOUT_MS)}, true)
+    ), project as (
       update projects
       set revision = revision + 1,
           updated_at = ${changesOverview(event) ? timestamp : sql`updated_at`}
+      from timeout
       where id = ${projectId}
       returning id, revision
     ), logged as (

@@ -9,6 +9,9 @@ import type { ByteRange } from './storage';
 const INLINE_MIME_PATTERN =
   /^(image\/(jpeg|png|gif|webp|avif)|(video|audio)\/[\w.-]+|application\/json)$/;
 
+// Up to this length, a web stream costs more than the bytes that it carries.
+const MAX_BUFFERED_BYTES = 256 * 1024;
+
 /** The OpenAPI `responses` of a route that ends in `sendObject`. */
 export const OBJECT_REPLIES = {
   200: { description: 'The bytes' },
@@ -87,6 +90,7 @@ export async function sendObject<Environment extends HttpEnvironment>(
     return context.body(null, 304, cacheHeaders);
   }
   const range = selectRange(context.req.raw.headers, sizeBytes, entityTag);
+  const lengthBytes = range ? range.end - range.start + 1 : sizeBytes;
   const status = range ? 206 : 200;
   const isInline = !forceDownload && INLINE_MIME_PATTERN.test(mime);
   const headers = {
@@ -96,7 +100,7 @@ export async function sendObject<Environment extends HttpEnvironment>(
       fileName,
       isInline ? 'inline' : 'attachment',
     ),
-    'Content-Length': String(range ? range.end - range.start + 1 : sizeBytes),
+    'Content-Length': String(lengthBytes),
     ...(range && {
       'Content-Range': `bytes ${range.start}-${range.end}/${sizeBytes}`,
     }),
@@ -108,10 +112,11 @@ export async function sendObject<Environment extends HttpEnvironment>(
     return context.body(null, status, headers);
   }
 
-  const body = await storage.readObject(key, range);
-  return context.body(
-    toResponseBody(body, context.env.outgoing),
-    status,
-    headers,
-  );
+  // With a known end, the read allocates no more than the object holds.
+  const wholeRange =
+    sizeBytes > 0 ? { start: 0, end: sizeBytes - 1 } : undefined;
+  const body = await storage.readObject(key, range ?? wholeRange);
+  return lengthBytes <= MAX_BUFFERED_BYTES
+    ? context.body(Buffer.concat(await body.toArray()), status, headers)
+    : context.body(toResponseBody(body, context.env.outgoing), status, headers);
 }
