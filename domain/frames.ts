@@ -9,6 +9,7 @@ export interface FrameTimeline extends FrameTiming {
 
 // Players round positions to a millisecond, which can fall just before a frame's start.
 const POSITION_TOLERANCE_MS = 1;
+const NTSC_RATE_TOLERANCE = 0.005;
 
 export type FrameRate = Pick<FrameTiming, 'rateNumerator' | 'rateDenominator'>;
 
@@ -58,4 +59,43 @@ export function getFrameAt(
         (timeMs - timeline.firstFrameMs) / getFrameDurationMs(timeline),
       );
   return clampFrame(timeline, frame);
+}
+
+/** Editing programs know 29.97 only as 30000/1001, while some files state 2997/100. */
+function normalizeRate({
+  rateNumerator,
+  rateDenominator,
+}: FrameRate): FrameRate {
+  const timebase = getTimebase({ rateNumerator, rateDenominator });
+  const distance = Math.abs(rateNumerator / rateDenominator - timebase / 1.001);
+  return timebase >= 24 && distance < NTSC_RATE_TOLERANCE
+    ? { rateNumerator: timebase * 1000, rateDenominator: 1001 }
+    : { rateNumerator, rateDenominator };
+}
+
+/** The constant-rate timeline that an editing program lays a clip on, and that timecode counts. */
+export function conformTiming(
+  timing: FrameTiming,
+  durationMs: number,
+): FrameTiming {
+  const conformed = { ...timing, ...normalizeRate(timing) };
+  const hasOwnFrameCount = !timing.frameTimesKey && timing.frameCount > 0;
+  return hasOwnFrameCount
+    ? conformed
+    : {
+        ...conformed,
+        frameCount: Math.ceil(durationMs / getFrameDurationMs(conformed)),
+      };
+}
+
+/** The frame of a conformed timeline that holds the clip's `frame`, which shows at `timeMs`. */
+export function conformFrame(
+  conformed: FrameTiming,
+  timeMs: number,
+  frame: number | null,
+): number {
+  // A variable-rate clip is conformed by time, so its own frame indexes would drift.
+  return frame === null || conformed.frameTimesKey
+    ? getFrameAt({ ...conformed, frameTimesMs: null }, timeMs)
+    : frame;
 }

@@ -1,6 +1,6 @@
 import {
-  getFrameAt,
-  getFrameDurationMs,
+  conformFrame,
+  conformTiming,
   getTimebase,
   type FrameRate,
 } from './frames';
@@ -10,7 +10,6 @@ import type { NoteOptions } from './schemas/notes';
 import { createTimecode } from './timeFormat';
 
 const TIMECODE_PATTERN = /^(\d\d?)[:;. ]?(\d\d)[:;. ]?(\d\d)[:;., ]?(\d{2,3})$/;
-const NTSC_RATE_TOLERANCE = 0.005;
 
 export function isNtscRate(rate: FrameRate): boolean {
   return rate.rateDenominator === 1001;
@@ -18,18 +17,6 @@ export function isNtscRate(rate: FrameRate): boolean {
 
 export function supportsDropFrame(rate: FrameRate): boolean {
   return isNtscRate(rate) && [30, 60].includes(getTimebase(rate));
-}
-
-/** Editing programs know 29.97 only as 30000/1001, while some files state 2997/100. */
-function normalizeRate({
-  rateNumerator,
-  rateDenominator,
-}: FrameRate): FrameRate {
-  const timebase = getTimebase({ rateNumerator, rateDenominator });
-  const distance = Math.abs(rateNumerator / rateDenominator - timebase / 1.001);
-  return timebase >= 24 && distance < NTSC_RATE_TOLERANCE
-    ? { rateNumerator: timebase * 1000, rateDenominator: 1001 }
-    : { rateNumerator, rateDenominator };
 }
 
 /**
@@ -40,25 +27,22 @@ export function buildNoteTimeline(
   { kind, frameTiming, durationMs }: Media,
   soundRate: NoteOptions['rate'],
 ): FrameTiming | null {
-  if (frameTiming && !frameTiming.frameTimesKey) {
-    return { ...frameTiming, ...normalizeRate(frameTiming) };
+  if (frameTiming) {
+    return conformTiming(frameTiming, durationMs ?? 0);
   }
-  if (durationMs === null || (!frameTiming && kind !== 'audio')) {
+  if (kind !== 'audio' || durationMs === null) {
     return null;
   }
-  const timeline: FrameTiming = {
+  const soundTiming: FrameTiming = {
+    rateNumerator: Number(soundRate),
+    rateDenominator: 1,
     frameCount: 0,
     firstFrameMs: 0,
     frameTimesKey: null,
     startTimecode: null,
     dropFrame: false,
-    ...frameTiming,
-    ...normalizeRate(
-      frameTiming ?? { rateNumerator: Number(soundRate), rateDenominator: 1 },
-    ),
   };
-  const frameCount = Math.ceil(durationMs / getFrameDurationMs(timeline));
-  return { ...timeline, frameCount };
+  return conformTiming(soundTiming, durationMs);
 }
 
 type TimecodeOverride = Pick<NoteOptions, 'start' | 'counting'>;
@@ -112,15 +96,8 @@ export function locateNote(
   const locateFrame = (
     timeMs: number | null,
     storedFrame: number | null,
-  ): number | null => {
-    if (timeMs === null) {
-      return null;
-    }
-    // A variable-rate clip is conformed by time, so its own frame indexes would drift.
-    return storedFrame === null || timeline.frameTimesKey
-      ? getFrameAt({ ...timeline, frameTimesMs: null }, timeMs)
-      : storedFrame;
-  };
+  ): number | null =>
+    timeMs === null ? null : conformFrame(timeline, timeMs, storedFrame);
   return {
     firstFrame: locateFrame(note.timecodeMs, note.frame),
     lastFrame: locateFrame(note.endTimecodeMs, note.endFrame),

@@ -1,5 +1,5 @@
 import Timecode from 'smpte-timecode';
-import { getTimebase } from './frames';
+import { conformFrame, conformTiming, getTimebase } from './frames';
 import type { FrameTiming } from './schemas/media';
 
 export const TIME_FORMATS = ['clock', 'smpte', 'frames'] as const;
@@ -17,9 +17,14 @@ export function formatClock(timeMs: number): string {
   return hours > 0 ? `${hours}:${minutes}:${seconds}` : `${minutes}:${seconds}`;
 }
 
-/** The short form on thumbnails: `0:42`. A clip under one second reads `0:01`. */
+/** A clip's length as a clock. Under one second it reads `00:01`. */
+export function formatClockDuration(durationMs: number): string {
+  return formatClock(Math.max(1000, durationMs));
+}
+
+/** The short form on thumbnails: `0:42`. */
 export function formatDuration(durationMs: number): string {
-  return formatClock(Math.max(1000, durationMs)).replace(/^0/, '');
+  return formatClockDuration(durationMs).replace(/^0/, '');
 }
 
 /** Parses a frame count or SMPTE string at the whole-number rate that timecode counts in. */
@@ -37,4 +42,14 @@ export function formatSmpte(timing: FrameTiming, frame: number): string {
   const timecode = createTimecode(timing, timing.startTimecode ?? 0).add(frame);
   // Below ten frames a second, the library writes the frames as one digit.
   return timecode.toString().replace(/:(\d)$/, ':0$1');
+}
+
+/** SMPTE timecode of a position in a clip, as exported notes have it. */
+export function formatPositionSmpte(
+  timing: FrameTiming,
+  durationMs: number,
+  { positionMs, frame }: { positionMs: number; frame: number | null },
+): string {
+  const conformed = conformTiming(timing, durationMs);
+  return formatSmpte(conformed, conformFrame(conformed, positionMs, frame));
 }

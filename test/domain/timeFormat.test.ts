@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { formatClock, formatSmpte } from '../../domain/timeFormat';
+import { buildNoteTimeline, locateNote } from '../../domain/noteTimeline';
+import {
+  formatClock,
+  formatClockDuration,
+  formatPositionSmpte,
+  formatSmpte,
+} from '../../domain/timeFormat';
 
 test.each([
   [12_999, '00:12'],
@@ -61,5 +67,37 @@ test.each([
         frame,
       ),
     ).toBe(expected);
+  },
+);
+
+test('a clip under a second is 00:01 long', () => {
+  expect(formatClockDuration(480)).toBe('00:01');
+});
+
+test.each([
+  [3250, 43, '00:00:03:07'],
+  [4000, 49, '00:00:03:29'],
+])(
+  'at a variable rate, %d ms reads the same on the clock and in an export',
+  (positionMs, frame, expected) => {
+    const frameTiming = {
+      rateNumerator: 30,
+      rateDenominator: 1,
+      frameCount: 50,
+      firstFrameMs: 0,
+      frameTimesKey: 'frames.json',
+      startTimecode: null,
+      dropFrame: false,
+    };
+    const timeline = buildNoteTimeline({ frameTiming, durationMs: 4000 }, '24');
+    const { firstFrame } = locateNote(timeline, {
+      timecodeMs: positionMs,
+      frame,
+      endTimecodeMs: null,
+    });
+    expect(formatSmpte(timeline, firstFrame)).toBe(expected);
+    expect(formatPositionSmpte(frameTiming, 4000, { positionMs, frame })).toBe(
+      expected,
+    );
   },
 );

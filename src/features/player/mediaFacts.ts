@@ -1,6 +1,6 @@
 import { compact, round } from 'es-toolkit';
 import type { Media } from '../../../domain/schemas/media';
-import { formatClock } from '../../../domain/timeFormat';
+import { formatClockDuration } from '../../../domain/timeFormat';
 import { i18n } from '../../i18n';
 import { formatBytes } from '../../shared/format';
 
@@ -44,10 +44,10 @@ export function listMediaFacts(media: Media): Fact[] {
       label: t('duration'),
       value: timing
         ? t('durationWithFrames', {
-            duration: formatClock(durationMs),
+            duration: formatClockDuration(durationMs),
             count: timing.frameCount,
           })
-        : formatClock(durationMs),
+        : formatClockDuration(durationMs),
     },
     timing && {
       label: t('frameRate'),

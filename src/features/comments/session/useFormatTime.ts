@@ -5,7 +5,8 @@ import { useCommentTarget } from './sessionContext';
 /** Returns a function that writes a time as the Player's clock does. */
 export function useFormatTime(): (time: ClipTime) => string {
   const formatPosition = useTimeFormatter();
-  const timeline = useCommentTarget().version.frameTiming;
+  const { frameTiming, durationMs } = useCommentTarget().version;
+  const clip = { timeline: frameTiming, durationMs: durationMs ?? 0 };
   return ({ timecodeMs, frame }) =>
-    formatPosition({ timeline }, { positionMs: timecodeMs, frame });
+    formatPosition(clip, { positionMs: timecodeMs, frame });
 }

@@ -7,7 +7,10 @@ import Animated, {
   useDerivedValue,
 } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import { formatClock } from '../../../../../domain/timeFormat';
+import {
+  formatClock,
+  formatClockDuration,
+} from '../../../../../domain/timeFormat';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { defineStyles } from '../../../../shared/theme/theme';
 import type { PlaybackController } from '../../engine/playbackController';
@@ -43,7 +46,7 @@ function AccessibleSlider({ controller, track }: Props): ReactNode {
         maxValue: Math.floor(track.durationMs / 1000),
         valueText: t('positionValue', {
           position: formatClock(seconds * 1000),
-          duration: formatClock(track.durationMs),
+          duration: formatClockDuration(track.durationMs),
         }),
         onAdjust: direction => controller.skipTime(direction * stepMs),
       })}

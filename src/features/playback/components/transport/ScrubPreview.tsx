@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import type { ScrubSheet } from '../../../../../domain/schemas/media';
-import { formatSmpte } from '../../../../../domain/timeFormat';
+import { formatPositionSmpte } from '../../../../../domain/timeFormat';
 import { TIME_FORMAT_PREFERENCE } from '../../../../shared/preferences/preferences';
 import { usePreference } from '../../../../shared/preferences/preferenceStore';
 import { RADIUS } from '../../../../shared/theme/metrics';
@@ -53,14 +53,14 @@ function ScrubTime({
   const formatTime = useTimeFormatter();
   const [timeFormat] = usePreference(TIME_FORMAT_PREFERENCE);
   const text = useStore(controller.store, state => {
-    const { clip, frame, scrubLevel } = state;
+    const { clip, scrubLevel } = state;
     if (scrubLevel === null) {
       return '';
     }
     // A clock of whole seconds would not show what finer scrubbing changes.
     const needsFrames = scrubLevel > 0 && timeFormat === 'clock';
-    return needsFrames && clip.timeline && frame !== null
-      ? formatSmpte(clip.timeline, frame)
+    return needsFrames && clip.timeline
+      ? formatPositionSmpte(clip.timeline, clip.durationMs, state)
       : formatTime(clip, state);
   });
   return (
