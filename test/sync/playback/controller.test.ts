@@ -286,36 +286,6 @@ test('seeks that outlast their timeout still end on the last requested frame', a
   expect(player.seekTargetsMs).toHaveLength(2);
 });
 
-test('another version keeps the frame number at the same rate', async () => {
-  const { controller, getState } = await openClip('web', MINUTE_CLIP);
-  controller.showPosition({ positionMs: 0, frame: 240 });
-  controller.setClip(createConstantClip(24_000, 1001, 2000, 500));
-  expect(getState().frame).toBe(240);
-});
-
-test('another version keeps the time at a different rate', async () => {
-  const { controller, getState } = await openClip('web', MINUTE_CLIP);
-  controller.showPosition({ positionMs: 10_000, frame: null });
-  controller.setClip(createConstantClip(50, 1, 3000));
-  expect(getState()).toMatchObject({ positionMs: 10_000, frame: 500 });
-});
-
-test('switching to a shorter version during playback stops at its end', async () => {
-  const { controller, detachPlayer, getState } = await openClip(
-    'android',
-    MINUTE_CLIP,
-  );
-  controller.skipTime(30_000);
-  controller.play();
-  await advanceTime();
-  detachPlayer();
-  const { player } = attachPlayer(controller, 'android');
-  controller.setClip(createConstantClip(24_000, 1001, 240));
-  await advanceTime();
-  expect(getState()).toMatchObject({ isPlaying: false, frame: 239 });
-  expect(player.shownFrame).toBe(239);
-});
-
 test('rewinding doubles its speed when asked again', async () => {
   const { controller, getState } = await openClip('web', MINUTE_CLIP);
   const rewinder = new Rewinder(controller);

@@ -30,11 +30,19 @@ export interface TimeRange {
   endMs: number;
 }
 
+/** A variable-rate video cannot convert between time and frame until its table has loaded. */
+function isAwaitingFrameTimes({ timeline }: Clip): boolean {
+  return Boolean(timeline?.frameTimesKey && !timeline.frameTimesMs);
+}
+
 export function locateTime(clip: Clip, timeMs: number): Position {
   const positionMs = clamp(Math.round(timeMs), 0, clip.durationMs);
   return {
     positionMs,
-    frame: clip.timeline && getFrameAt(clip.timeline, positionMs),
+    frame:
+      clip.timeline && !isAwaitingFrameTimes(clip)
+        ? getFrameAt(clip.timeline, positionMs)
+        : null,
   };
 }
 
@@ -45,26 +53,27 @@ export function normalizePosition(clip: Clip, position: Position): Position {
     return timePosition;
   }
   const frame = clampFrame(clip.timeline, position.frame);
-  if (frame === timePosition.frame) {
-    return timePosition;
+  if (frame === timePosition.frame || isAwaitingFrameTimes(clip)) {
+    return { ...timePosition, frame };
   }
   const startMs = Math.ceil(getFrameStartMs(clip.timeline, frame));
   return { positionMs: clamp(startMs, 0, clip.durationMs), frame };
 }
 
-/** The matching position in another cut: the same frame at an equal rate, or else the same time. */
+/** The matching position in another cut: the same frame at an equal constant rate, or else the same time. */
 export function transferPosition(
   position: Position,
   source: Clip,
   target: Clip,
 ): Position {
-  const hasRateChanged =
+  const hasMatchingFrames =
     source.timeline &&
     target.timeline &&
-    getFrameDurationMs(source.timeline) !== getFrameDurationMs(target.timeline);
-  return hasRateChanged
-    ? locateTime(target, position.positionMs)
-    : normalizePosition(target, position);
+    source.timeline.frameTimesKey === target.timeline.frameTimesKey &&
+    getFrameDurationMs(source.timeline) === getFrameDurationMs(target.timeline);
+  return hasMatchingFrames
+    ? normalizePosition(target, position)
+    : locateTime(target, position.positionMs);
 }
 
 export function isAtEnd(clip: Clip, { positionMs, frame }: Position): boolean {

@@ -25,6 +25,8 @@ export class PlaybackController {
   readonly store: StoreApi<PlaybackState>;
   private session: SourceSession | null = null;
   private settings = { speed: 1, isLooping: false };
+  /** Where the playhead was before the latest run of clip changes, and where they left it. */
+  private lastTransfer: { origin: PlaybackState; resultMs: number } | undefined;
   private seekCount = 0;
   private pendingPause = Promise.resolve();
   private scrubTimer: ReturnType<typeof setTimeout> | undefined;
@@ -55,14 +57,20 @@ export class PlaybackController {
     };
   }
 
+  /** A shorter clip clamps the playhead. Unless it moves meanwhile, a longer one restores it. */
   setClip(clip: Clip): void {
-    const position = transferPosition(this.state, this.state.clip, clip);
+    const origin =
+      this.lastTransfer?.resultMs === this.state.positionMs
+        ? this.lastTransfer.origin
+        : this.state;
+    const position = transferPosition(origin, origin.clip, clip);
     const hasMoved = position.positionMs !== this.state.positionMs;
     this.store.setState({ clip, ...position });
     if (hasMoved || !this.state.isPlaying) {
       this.sendSeek();
       this.stopIfAtEnd();
     }
+    this.lastTransfer = { origin, resultMs: this.state.positionMs };
   }
 
   applySettings(settings: { speed: number; isLooping: boolean }): void {
@@ -103,6 +111,7 @@ export class PlaybackController {
 
   /** Pauses on `position`, by its frame if it has one. */
   showPosition(position: Position): void {
+    this.lastTransfer = undefined;
     this.updateIntent({
       isPlaying: false,
       loopRange: null,

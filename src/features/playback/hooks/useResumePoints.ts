@@ -49,6 +49,8 @@ export function useSaveResumePoint(
 
     const unsubscribe = controller.store.subscribe((state, previous) => {
       if (
+        // The next version's clip is set before this subscription ends.
+        state.clip === previous.clip &&
         isResumable(state.clip.durationMs) &&
         state.positionMs !== previous.positionMs
       ) {

@@ -1,9 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { Version } from '../../../../domain/schemas/assets';
 import { listVersions } from '../../../../domain/versions';
 import { hasPicture } from '../../playback/mediaKinds';
-import { retainPosition } from '../positionSync';
 import type { VersionTarget } from '../sessionContext';
 
 export type ComparisonView = 'older' | 'wipe' | 'newer';
@@ -42,11 +41,6 @@ export function useComparison({
   if (versionIds && !isComparing) {
     setVersionIds(null);
   }
-
-  useEffect(
-    () => (isComparing ? retainPosition(controller) : undefined),
-    [controller, isComparing],
-  );
 
   const showVersion = ({ versionId }: Version, withWipe: boolean): void => {
     selectVersion(versionId);
