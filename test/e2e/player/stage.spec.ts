@@ -3,6 +3,7 @@ import {
   createStill,
   generateMedia,
 } from '../../support/mediaFixtures';
+import { seedAsset } from '../../support/studio';
 import { getPointIn } from '../../support/touch';
 import { expect, test } from '../support/fixtures';
 import {
@@ -185,6 +186,27 @@ test('swiping', async ({ studio, openApp }) => {
     await player.swipeStage('previous');
     await expect(title).toHaveText('Shot 1.mp4');
   });
+});
+
+test('swiping passes an asset that cannot zoom, in both directions', async ({
+  studio,
+  openApp,
+}) => {
+  const [first] = await uploadStills(studio, ['A.jpg']);
+  await seedAsset(studio, { name: 'B.mov', media: { processing: true } });
+  await seedAsset(studio, { name: 'C.mov', media: { processing: true } });
+  const player = await controlPlayer(
+    await openApp(studio.member, getPlayerPath(first)),
+  );
+  for (const [direction, expectedPosition] of [
+    ['next', '2 of 3'],
+    ['next', '3 of 3'],
+    ['previous', '2 of 3'],
+    ['previous', '1 of 3'],
+  ] as const) {
+    await player.swipeStage(direction);
+    await expect(player.page.getByText(expectedPosition)).toBeVisible();
+  }
 });
 
 test('acceptance 5: a double-tap on the right third moves a paused video from 0:30 to 0:40', async ({

@@ -57,18 +57,20 @@ export function useStageGestures({
     }
   };
 
+  // Never disabled: that resets the view's `touch-action`, and a browser then takes the swipes.
   const pinchGesture = usePinchGesture({
-    enabled: canZoom,
     onActivate: () => {
       'worklet';
       cancelPaging();
-      scheduleOnRN(reportPinchStart);
+      if (canZoom) {
+        scheduleOnRN(reportPinchStart);
+      }
     },
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
       const viewport = zoomViewport(
         getViewport(),
-        scale.get() * scaleChange,
+        canZoom ? scale.get() * scaleChange : MIN_SCALE,
         { x: focalX, y: focalY },
         geometry.get(),
       );

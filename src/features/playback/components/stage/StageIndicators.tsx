@@ -22,11 +22,12 @@ interface Props {
 
 /** The top of the stage: the zoom readout and map, the scrubbing hint, or why a transcode failed. */
 export function StageIndicators({
-  playback: { zoom, controller, version },
+  playback,
   geometry,
   topInset,
 }: Props): ReactNode {
   const { t } = useTranslation('playback');
+  const { zoom, controller, version } = playback;
   const isZoomed = useStore(zoom.store, selectIsZoomed);
   const scrubLevelName = useStore(controller.store, ({ scrubLevel }) =>
     scrubLevel === null ? undefined : SCRUB_LEVEL_NAMES[scrubLevel],
@@ -43,9 +44,7 @@ export function StageIndicators({
       ) : (
         isZoomed && <ZoomReadout zoom={zoom} />
       )}
-      {isZoomed && (
-        <ZoomMap zoom={zoom} geometry={geometry} thumbKey={version?.thumbKey} />
-      )}
+      {isZoomed && <ZoomMap playback={playback} geometry={geometry} />}
     </View>
   );
 }

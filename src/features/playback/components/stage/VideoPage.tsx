@@ -1,43 +1,30 @@
 import { useLayoutEffect, type ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { PixelRatio } from 'react-native';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/shallow';
-import { locateTile } from '../../scrubGeometry';
 import { MIN_SCALE } from '../../zoomGeometry';
-import { SheetImage } from '../SheetImage';
 import { MediaSurface } from './MediaSurface';
 import type { MediaPageProps } from './pageProps';
 import { PictureFrame } from './PictureFrame';
 import { PictureLayer } from './PictureLayer';
 import { PlaybackStatus } from './PlaybackStatus';
+import { PlayheadTile } from './PlayheadTile';
 
 type VideoProps = Pick<MediaPageProps, 'version' | 'geometry' | 'playback'>;
 
 /** The poster, and past the start the scrub sheet's tile, which is closer to the awaited frame. */
 function LoadingCover({ version, geometry, playback }: VideoProps): ReactNode {
   const { scrubSheet } = version;
-  const { picture } = geometry;
-  const tile = useStore(
-    playback.controller.store,
-    useShallow(({ positionMs }) =>
-      scrubSheet && positionMs > 0 ? locateTile(scrubSheet, positionMs) : null,
-    ),
-  );
+  const { controller } = playback;
+  const isPastStart = useStore(controller.store, state => state.positionMs > 0);
   return (
     <>
       <PictureLayer mediaKey={version.thumbnails.at(-1)?.key} />
-      {scrubSheet && tile && (
-        <View
-          style={[
-            styles.sheet,
-            {
-              left: -tile.column * picture.width,
-              top: -tile.row * picture.height,
-            },
-          ]}
-        >
-          <SheetImage sheet={scrubSheet} tileSize={picture} />
-        </View>
+      {scrubSheet && isPastStart && (
+        <PlayheadTile
+          sheet={scrubSheet}
+          controller={controller}
+          size={geometry.picture}
+        />
       )}
     </>
   );
@@ -105,7 +92,3 @@ export function VideoPage({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  sheet: { position: 'absolute' },
-});

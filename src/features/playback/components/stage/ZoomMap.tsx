@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { MEDIA_COLORS } from '../../../../shared/theme/palette';
-import type { Zoom } from '../../hooks/useZoom';
+import type { Playback } from '../../hooks/usePlayback';
 import {
   clampViewport,
   fitPicture,
@@ -12,22 +12,22 @@ import {
   type StageGeometry,
 } from '../../zoomGeometry';
 import { PictureLayer } from './PictureLayer';
+import { PlayheadTile } from './PlayheadTile';
 
 const MAP_BOUNDS = { width: 96, height: 72 };
 
 interface Props {
-  zoom: Zoom;
+  playback: Playback;
   geometry: StageGeometry;
-  thumbKey: string | null | undefined;
 }
 
 /** The whole picture in miniature, with a frame around the part that the stage shows. */
 export function ZoomMap({
-  zoom: { scale, centerX, centerY },
+  playback: { zoom, controller, version },
   geometry,
-  thumbKey,
 }: Props): ReactNode {
   const { t } = useTranslation('playback');
+  const { scale, centerX, centerY } = zoom;
   const mapSize = fitPicture(geometry.picture, MAP_BOUNDS);
 
   const windowStyle = useAnimatedStyle(() => {
@@ -56,7 +56,15 @@ export function ZoomMap({
     <View accessible role="img" aria-label={t('zoom.map')} style={styles.map}>
       <View style={mapSize}>
         <View style={styles.picture}>
-          <PictureLayer mediaKey={thumbKey} />
+          {version?.scrubSheet ? (
+            <PlayheadTile
+              sheet={version.scrubSheet}
+              controller={controller}
+              size={mapSize}
+            />
+          ) : (
+            <PictureLayer mediaKey={version?.thumbKey} />
+          )}
         </View>
         <Animated.View style={[styles.window, windowStyle]} />
       </View>
@@ -76,7 +84,7 @@ const styles = StyleSheet.create({
     backgroundColor: MEDIA_COLORS.stage,
     pointerEvents: 'none',
   },
-  picture: { position: 'absolute', inset: 0, opacity: 0.8 },
+  picture: { position: 'absolute', inset: 0, overflow: 'hidden', opacity: 0.8 },
   window: {
     borderWidth: 1.5,
     borderColor: MEDIA_COLORS.onOverlay,
