@@ -59,6 +59,13 @@ test('video', async ({ studio, openApp }) => {
   await getButton(/^Comment by Mika/).tap();
   await captureScreen(page, 'player-video');
 
+  await setScreenSize(page, 'narrow');
+  await getButton('Enlarge panel').tap();
+  await captureScreen(page, 'player-enlarged-panel');
+  await getButton('Shrink panel').tap();
+  await captureSheet(page, 'Speed and resolution', 'player-settings');
+  await setScreenSize(page, 'phone');
+
   await page.getByRole('tab', { name: 'Fields' }).tap();
   await captureTransientState(
     page,

@@ -10,6 +10,15 @@ import type { Size } from '../playback/zoomGeometry';
 
 const MAX_LANDSCAPE_PHONE_HEIGHT = 500;
 const MAX_MEDIA_HEIGHT_FRACTION = 0.47;
+const ENLARGED_PANEL_STAGE_FRACTION = 0.18;
+const MIN_STAGE_HEIGHT = 108;
+/** One whole comment. */
+const MIN_PANEL_CONTENT_HEIGHT = 112;
+/** The collapsed panel with two lines of decisions. */
+const TALLEST_COLLAPSED_PANEL_HEIGHT = 212;
+/** The panel's parts are designed for the narrowest phone. */
+const MIN_PANEL_WIDTH = 320;
+const MIN_TALL_WINDOW_HEIGHT = 750;
 export const FILMSTRIP_HEIGHT = 86;
 
 /**
@@ -30,11 +39,22 @@ export function chooseLayout(
 }
 
 export function getSidePanelWidth(windowWidth: number): number {
-  return clamp(Math.round(windowWidth * 0.34), 360, 400);
+  return windowWidth < TABLET_MIN_WIDTH
+    ? MIN_PANEL_WIDTH
+    : clamp(Math.round(windowWidth * 0.34), 360, 400);
+}
+
+/** Whether the panel, at its normal size, shows no more than a comment or two. */
+export function isShortWindow({ height }: Size): boolean {
+  return height < MIN_TALL_WINDOW_HEIGHT;
+}
+
+function getControlsHeight(media: Media | undefined): number {
+  return isPlayable(media) ? TRANSPORT_HEIGHT : CONTROL_ROW_HEIGHT;
 }
 
 /**
- * The height of stage and transport above an expanded panel. With `isFixed` it is the same for all
+ * The preferred height of stage and transport above the panel. With `isFixed` it is the same for all
  * media, so that the review bar stays under the thumb from one asset to the next.
  */
 export function getStackedMediaHeight(
@@ -48,7 +68,55 @@ export function getStackedMediaHeight(
     media?.width && media.height ? media.width / media.height : Infinity,
   );
   const fittedHeight =
-    windowSize.width / aspectRatio +
-    (isPlayable(media) ? TRANSPORT_HEIGHT : CONTROL_ROW_HEIGHT);
+    windowSize.width / aspectRatio + getControlsHeight(media);
   return Math.ceil(isFixed ? maxHeight : Math.min(fittedHeight, maxHeight));
+}
+
+export interface PanelHeights {
+  /** The parts that stay when the panel is collapsed, the review bar among them. */
+  collapsed: number;
+  reviewBar: number;
+  notices: number;
+}
+
+interface StackedSpace {
+  windowSize: Size;
+  /** The room for media and panel together; 0 until it is measured. */
+  bodyHeight: number;
+  media: Media | undefined;
+  panelHeights: PanelHeights;
+  isFixed: boolean;
+  showsFilmstrip: boolean;
+}
+
+/** The media's height above a normal and an enlarged panel. On a short screen, the stage yields to the panel. */
+export function divideStackedHeight({
+  windowSize,
+  bodyHeight,
+  media,
+  panelHeights,
+  isFixed,
+  showsFilmstrip,
+}: StackedSpace): { mediaHeight: number; enlargedMediaHeight: number } {
+  const preferredHeight =
+    getStackedMediaHeight(windowSize, media, isFixed) +
+    (showsFilmstrip ? FILMSTRIP_HEIGHT : 0);
+  const panelHeight =
+    MIN_PANEL_CONTENT_HEIGHT +
+    (isFixed
+      ? TALLEST_COLLAPSED_PANEL_HEIGHT
+      : panelHeights.collapsed + panelHeights.notices);
+  const availableHeight =
+    bodyHeight > 0
+      ? Math.max(bodyHeight - panelHeight, MIN_STAGE_HEIGHT + TRANSPORT_HEIGHT)
+      : Infinity;
+  const mediaHeight = Math.min(preferredHeight, availableHeight);
+  return {
+    mediaHeight,
+    enlargedMediaHeight: clamp(
+      Math.round(windowSize.height * ENLARGED_PANEL_STAGE_FRACTION),
+      MIN_STAGE_HEIGHT,
+      mediaHeight - getControlsHeight(media),
+    ),
+  };
 }

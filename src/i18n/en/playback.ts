@@ -37,6 +37,7 @@ export const playback = {
     reset: 'Zoom {{percent}}%. Reset zoom',
     map: 'Visible part of the picture',
   },
+  settings: 'Speed and resolution',
   speed: {
     title: 'Speed',
     label: 'Speed, {{speed}}×',

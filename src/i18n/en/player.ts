@@ -24,6 +24,8 @@ export const player = {
     info: 'Info',
     collapse: 'Hide panel',
     expand: 'Show panel',
+    enlarge: 'Enlarge panel',
+    shrink: 'Shrink panel',
   },
   review: {
     status: 'Status: {{status}}',

@@ -10,6 +10,8 @@ interface Props<Value> {
   value: Value;
   onChange: (value: Value) => void;
   trailing?: ReactNode;
+  /** Sets the tabs closer together. */
+  dense?: boolean;
 }
 
 /** Underlined tabs inside a screen. */
@@ -18,11 +20,12 @@ export function TabStrip<Value extends string>({
   value,
   onChange,
   trailing,
+  dense,
 }: Props<Value>): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.strip}>
-      <View role="tablist" style={styles.tabs}>
+      <View role="tablist" style={[styles.tabs, dense && styles.denseTabs]}>
         {tabs.map(tab => {
           const isSelected = tab.value === value;
           const color = isSelected ? 'ink' : 'inkSoft';
@@ -32,7 +35,7 @@ export function TabStrip<Value extends string>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(tab.value)}
-              style={styles.target}
+              style={[styles.target, dense && styles.denseTarget]}
             >
               <View style={[styles.tab, isSelected && styles.selected]}>
                 <Text
@@ -70,6 +73,8 @@ const useStyles = defineStyles(colors => ({
   },
   tabs: { flex: 1, flexDirection: 'row', marginBottom: -1 },
   target: { paddingHorizontal: 12, flexShrink: 1 },
+  denseTabs: { paddingLeft: 4 },
+  denseTarget: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 8 },
   tab: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

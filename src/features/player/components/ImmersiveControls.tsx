@@ -113,8 +113,8 @@ const styles = StyleSheet.create({
     backgroundColor: MEDIA_COLORS.overlay,
   },
   notice: { position: 'absolute', top: HEADER_HEIGHT, width: '100%' },
-  titles: { flex: 1 },
-  upperReview: { width: 356, marginHorizontal: SPACE.xs },
+  titles: { flex: 1, minWidth: 108 },
+  upperReview: { width: 356, flexShrink: 1, marginHorizontal: SPACE.xs },
   bottom: {
     position: 'absolute',
     bottom: 0,

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import type { DerivedValue } from 'react-native-reanimated';
 import { HEADER_HEIGHT } from '../../../shared/theme/metrics';
 import { DrawingTools } from '../../comments/overlay/components/DrawingTools';
 import { useStageMode } from '../../comments/session/useStageMode';
@@ -12,11 +13,14 @@ import { Filmstrip } from './Filmstrip';
 import { ImmersiveControls, type SidePanelToggle } from './ImmersiveControls';
 import { MediaControls } from './MediaControls';
 import { PlayerStage } from './PlayerStage';
+import { Retractable } from './Retractable';
 
 interface Props {
   layout: LayoutKind;
   hidesControls: boolean;
   showsFilmstrip: boolean;
+  /** How far an enlarged panel has displaced the controls, from 0 to 1. */
+  retraction: DerivedValue<number>;
   sidePanel: SidePanelToggle | null;
 }
 
@@ -25,6 +29,7 @@ export function MediaColumn({
   layout,
   hidesControls,
   showsFilmstrip,
+  retraction,
   sidePanel,
 }: Props): ReactNode {
   const { playback, version } = usePlayer();
@@ -70,10 +75,10 @@ export function MediaColumn({
         />
       )}
       {!isImmersive && stageMode !== 'draw' && (
-        <>
+        <Retractable fraction={retraction}>
           {!hidesControls && <MediaControls />}
           {showsFilmstrip && <Filmstrip />}
-        </>
+        </Retractable>
       )}
     </>
   );

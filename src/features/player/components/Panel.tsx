@@ -2,6 +2,7 @@ import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import type { DerivedValue } from 'react-native-reanimated';
 import { SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
 import { Banner } from '../../../shared/ui/Banner';
@@ -12,42 +13,52 @@ import { FieldList } from '../../fields/components/FieldList';
 import { NoteChecklist } from '../../versions/components/checklist/NoteChecklist';
 import { VersionNotices } from '../../versions/components/VersionNotices';
 import type { PanelArea } from '../hooks/useTypingArea';
+import type { PanelHeights } from '../layoutRules';
 import { usePlayer } from '../playerContext';
 import { DecisionSummary } from './DecisionSummary';
 import { InfoList } from './InfoList';
 import { PanelTabs, type PanelTabsProps } from './PanelTabs';
+import { Retractable } from './Retractable';
 import { ReviewControls } from './ReviewControls';
 
 /** The least room for a field that is being edited above the keyboard. */
 const MIN_EDITING_HEIGHT = 190;
 
 interface Props extends PanelTabsProps {
+  enlargement: DerivedValue<number>;
   typingArea: PanelArea | null;
   onFocusChange: (area: PanelArea | null) => void;
-  /** The height of the parts that stay when the panel is collapsed. */
-  onMinHeightChange: (height: number) => void;
+  onHeightsChange: (heights: PanelHeights) => void;
 }
 
 /** The review bar, the tabs and the composer. Above a keyboard, only the part being typed in stays. */
 export function Panel({
+  enlargement,
   typingArea,
   onFocusChange,
-  onMinHeightChange,
+  onHeightsChange,
   ...tabsProps
 }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('player');
   const { asset, version, isSubstituteVersion, selectVersion } = usePlayer();
-  const { tab, collapse, onTabChange } = tabsProps;
-  const [barsHeight, setBarsHeight] = useState(0);
+  const { tab, resize, onTabChange } = tabsProps;
+  const [reviewBarHeight, setReviewBarHeight] = useState(0);
+  const [tabsHeight, setTabsHeight] = useState(0);
+  const [noticesHeight, setNoticesHeight] = useState(0);
   const [composerHeight, setComposerHeight] = useState(0);
 
-  const minHeight =
-    (typingArea === null ? barsHeight : 0) +
+  const collapsedHeight =
+    (typingArea === null ? reviewBarHeight + tabsHeight : 0) +
     (typingArea === 'content' ? MIN_EDITING_HEIGHT : composerHeight);
   useLayoutEffect(
-    () => onMinHeightChange(minHeight),
-    [minHeight, onMinHeightChange],
+    () =>
+      onHeightsChange({
+        collapsed: collapsedHeight,
+        reviewBar: reviewBarHeight,
+        notices: noticesHeight,
+      }),
+    [collapsedHeight, reviewBarHeight, noticesHeight, onHeightsChange],
   );
 
   if (!asset || !version) {
@@ -56,19 +67,25 @@ export function Panel({
   return (
     <>
       {typingArea === null && (
-        <GestureDetector gesture={collapse.gesture}>
-          <View
-            collapsable={false}
-            onLayout={event => setBarsHeight(event.nativeEvent.layout.height)}
-          >
-            <View style={styles.reviewBar}>
-              <ReviewControls
-                asset={asset}
-                ignoresPresses={collapse.isDragging}
-              />
-              <DecisionSummary asset={asset} version={version} />
+        <GestureDetector gesture={resize.gesture}>
+          <View collapsable={false}>
+            <Retractable
+              fraction={enlargement}
+              onHeightChange={setReviewBarHeight}
+            >
+              <View style={styles.reviewBar}>
+                <ReviewControls
+                  asset={asset}
+                  ignoresPresses={resize.isDragging}
+                />
+                <DecisionSummary asset={asset} version={version} />
+              </View>
+            </Retractable>
+            <View
+              onLayout={event => setTabsHeight(event.nativeEvent.layout.height)}
+            >
+              <PanelTabs {...tabsProps} />
             </View>
-            <PanelTabs {...tabsProps} />
           </View>
         </GestureDetector>
       )}
@@ -77,18 +94,24 @@ export function Panel({
         style={styles.content}
         onFocus={() => {
           onFocusChange('content');
-          collapse.setIsCollapsed(false);
+          resize.showContent();
         }}
         onBlur={() => onFocusChange(null)}
       >
-        {isSubstituteVersion && (
-          <Banner
-            icon="history"
-            message={t('substituteVersion', { number: version.versionNumber })}
-          />
-        )}
-        <VersionNotices />
-        <OtherDraftNotice onSelectVersion={selectVersion} />
+        <View
+          onLayout={event => setNoticesHeight(event.nativeEvent.layout.height)}
+        >
+          {isSubstituteVersion && (
+            <Banner
+              icon="history"
+              message={t('substituteVersion', {
+                number: version.versionNumber,
+              })}
+            />
+          )}
+          <VersionNotices />
+          <OtherDraftNotice onSelectVersion={selectVersion} />
+        </View>
         {tab === 'comments' && (
           <NoteChecklist key={asset.id} asset={asset} version={version}>
             <CommentList />

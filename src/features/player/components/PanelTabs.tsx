@@ -1,40 +1,61 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { TabStrip } from '../../../shared/ui/TabStrip';
 import { CommentFilterButton } from '../../comments/list/components/CommentFilterButton';
 import { useThreadCount } from '../../comments/session/useThreadCount';
-import type { PanelCollapse } from '../hooks/usePanelCollapse';
+import type { PanelResize } from '../hooks/usePanelResize';
 import { usePlayer } from '../playerContext';
 
-/** The least window width, at 100% text size, that holds three tabs and two full-size buttons. */
+/** The least width, at 100% text size, that holds two buttons and three tabs at their usual spacing. */
 const MIN_FULL_WIDTH = 340;
+
+const RESIZE_ACTIONS = {
+  collapse: { icon: 'keyboard-arrow-down', nextSize: 'collapsed' },
+  expand: { icon: 'keyboard-arrow-up', nextSize: 'normal' },
+  enlarge: { icon: 'keyboard-arrow-up', nextSize: 'enlarged' },
+  shrink: { icon: 'keyboard-arrow-down', nextSize: 'normal' },
+} as const;
 
 export type PanelTab = 'comments' | 'fields' | 'info';
 
 export interface PanelTabsProps {
   tab: PanelTab;
-  collapse: PanelCollapse;
+  resize: PanelResize;
+  width: number;
+  /** On a short screen, the button enlarges the panel instead of collapsing it. */
+  isShort: boolean;
   isCollapsible: boolean;
   onTabChange: (tab: PanelTab) => void;
 }
 
 export function PanelTabs({
   tab,
-  collapse: { isDragging, isCollapsed, setIsCollapsed },
+  resize: { isDragging, size, setSize, showContent },
+  width,
+  isShort,
   isCollapsible,
   onTabChange,
 }: PanelTabsProps): ReactNode {
   const { t } = useTranslation('player');
   const { hasFields } = usePlayer();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const threadCount = useThreadCount();
   const tabs: PanelTab[] = hasFields
     ? ['comments', 'fields', 'info']
     : ['comments', 'info'];
+  const actionName = (
+    {
+      collapsed: 'expand',
+      normal: isShort ? 'enlarge' : 'collapse',
+      enlarged: 'shrink',
+    } as const
+  )[size];
+  const { icon, nextSize } = RESIZE_ACTIONS[actionName];
   return (
     <TabStrip
+      dense={width / fontScale < MIN_FULL_WIDTH}
       tabs={tabs.map(value => ({
         value,
         label: t(`panel.${value}`),
@@ -44,19 +65,18 @@ export function PanelTabs({
       onChange={nextTab => {
         if (!isDragging) {
           onTabChange(nextTab);
-          setIsCollapsed(false);
+          showContent();
         }
       }}
       trailing={
         <>
           {tab === 'comments' && <CommentFilterButton />}
-          {isCollapsible && (
+          {(isCollapsible || nextSize !== 'collapsed') && (
             <IconButton
-              icon={isCollapsed ? 'keyboard-arrow-up' : 'keyboard-arrow-down'}
+              icon={icon}
               color="inkSoft"
-              label={t(isCollapsed ? 'panel.expand' : 'panel.collapse')}
-              onPress={() => setIsCollapsed(!isCollapsed)}
-              style={width / fontScale < MIN_FULL_WIDTH && styles.narrowButton}
+              label={t(`panel.${actionName}`)}
+              onPress={() => setSize(nextSize)}
             />
           )}
         </>
@@ -64,7 +84,3 @@ export function PanelTabs({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  narrowButton: { marginLeft: -14 },
-});

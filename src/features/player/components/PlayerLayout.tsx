@@ -1,8 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StatusBar, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useHardwareBack } from '../../../shared/hooks/useHardwareBack';
-import { usePreference } from '../../../shared/preferences/preferenceStore';
 import { TABLET_MIN_WIDTH } from '../../../shared/theme/metrics';
 import { MEDIA_COLORS } from '../../../shared/theme/palette';
 import { defineStyles } from '../../../shared/theme/theme';
@@ -10,18 +9,12 @@ import { Screen } from '../../../shared/ui/Screen';
 import { DrawingHeader } from '../../comments/overlay/components/DrawingHeader';
 import { useStageMode } from '../../comments/session/useStageMode';
 import { useVersionSession } from '../../versions/sessionContext';
-import { usePanelCollapse } from '../hooks/usePanelCollapse';
+import { usePanelLayout } from '../hooks/usePanelLayout';
 import { usePlayerKeys } from '../hooks/usePlayerKeys';
 import { useTypingArea } from '../hooks/useTypingArea';
 import { useUncoveredHeight } from '../hooks/useUncoveredHeight';
-import {
-  chooseLayout,
-  FILMSTRIP_HEIGHT,
-  getSidePanelWidth,
-  getStackedMediaHeight,
-} from '../layoutRules';
+import { chooseLayout, getSidePanelWidth, isShortWindow } from '../layoutRules';
 import { usePlayer } from '../playerContext';
-import { AUTO_ADVANCE_PREFERENCE } from '../preferences';
 import { MediaColumn } from './MediaColumn';
 import { Panel } from './Panel';
 import type { PanelTab } from './PanelTabs';
@@ -36,7 +29,6 @@ export function PlayerLayout({
   const styles = useStyles();
   const { assetIds, version, fullScreen, linkedCommentId, isActive } =
     usePlayer();
-  const [advancesAutomatically] = usePreference(AUTO_ADVANCE_PREFERENCE);
   const isDrawing = useStageMode() === 'draw';
   usePlayerKeys(!isDrawing);
   const { comparison } = useVersionSession();
@@ -65,28 +57,18 @@ export function PlayerLayout({
     (!isImmersive || (isSidePanelOpen && hasRoomForSidePanel));
 
   const [bodySize, setBodySize] = useState({ width: 0, height: 0 });
-  const [panelMinHeight, setPanelMinHeight] = useState(0);
   const { typingArea, setFocusedArea } = useTypingArea(bodySize);
   const showsFilmstrip =
     width >= TABLET_MIN_WIDTH && assetIds.length > 1 && typingArea === null;
-  const mediaHeight =
-    getStackedMediaHeight(windowSize, version, advancesAutomatically) +
-    (showsFilmstrip ? FILMSTRIP_HEIGHT : 0);
-  const collapse = usePanelCollapse(
-    bodySize.height - mediaHeight - panelMinHeight,
+  const panelWidth = isStacked ? width : getSidePanelWidth(width);
+  const panelLayout = usePanelLayout({
+    windowSize,
+    bodyHeight: bodySize.height,
     isStacked,
-  );
-
-  // Stacked, the free space goes to the panel or to the stage, as the panel is dragged.
-  const { progress } = collapse;
-  const hasLowerPanel = isStacked && showsPanel;
-  const sharesSpace = hasLowerPanel && typingArea !== 'composer';
-  const mediaGrowth = useAnimatedStyle(() => ({
-    flexGrow: sharesSpace ? progress.get() : 1,
-  }));
-  const panelGrowth = useAnimatedStyle(() => ({
-    flexGrow: sharesSpace ? 1 - progress.get() : 0,
-  }));
+    showsPanel,
+    showsFilmstrip,
+    typingArea,
+  });
 
   return (
     <Screen backgroundColor={isImmersive ? MEDIA_COLORS.stage : undefined}>
@@ -96,17 +78,12 @@ export function PlayerLayout({
         style={[styles.body, !isStacked && styles.sideBySide]}
         onLayout={event => setBodySize(event.nativeEvent.layout)}
       >
-        <Animated.View
-          style={[
-            styles.media,
-            isStacked && { flexBasis: mediaHeight },
-            mediaGrowth,
-          ]}
-        >
+        <Animated.View style={[styles.media, panelLayout.mediaStyle]}>
           <MediaColumn
             layout={layout}
             hidesControls={typingArea === 'content'}
             showsFilmstrip={showsFilmstrip}
+            retraction={panelLayout.mediaRetraction}
             sidePanel={
               hasRoomForSidePanel
                 ? { isOpen: isSidePanelOpen, setIsOpen: setIsSidePanelOpen }
@@ -116,24 +93,25 @@ export function PlayerLayout({
         </Animated.View>
         <Animated.View
           style={[
-            hasLowerPanel && [styles.lowerPanel, { flexBasis: panelMinHeight }],
             showsPanel &&
-              !isStacked && [
-                styles.sidePanel,
-                { width: getSidePanelWidth(width) },
-              ],
-            panelGrowth,
+              (isStacked
+                ? styles.lowerPanel
+                : [styles.sidePanel, { width: panelWidth }]),
+            panelLayout.panelStyle,
           ]}
         >
           {showsPanel && (
             <Panel
               tab={tab}
-              collapse={collapse}
+              resize={panelLayout.resize}
+              enlargement={panelLayout.enlargement}
+              width={panelWidth}
+              isShort={isShortWindow(windowSize)}
               isCollapsible={isStacked}
               typingArea={typingArea}
               onTabChange={setTab}
               onFocusChange={setFocusedArea}
-              onMinHeightChange={setPanelMinHeight}
+              onHeightsChange={panelLayout.setPanelHeights}
             />
           )}
         </Animated.View>
@@ -145,7 +123,7 @@ export function PlayerLayout({
 const useStyles = defineStyles(colors => ({
   body: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
-  media: { flexBasis: 0, flexShrink: 1 },
+  media: { flexShrink: 1 },
   lowerPanel: { borderTopWidth: 1, borderColor: colors.line },
   sidePanel: {
     borderLeftWidth: 1,

@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { MEDIA_COLORS } from '../../../../shared/theme/palette';
 import { Button } from '../../../../shared/ui/Button';
 import { Icon, type IconName } from '../../../../shared/ui/Icon';
 import { Text } from '../../../../shared/ui/Text';
+
+/** A shorter stage has no room for the icon. */
+const MIN_FULL_HEIGHT = 200;
 
 export interface NoticeAction {
   label: string;
@@ -27,18 +30,24 @@ export function StageNotice({
   message,
   actions = [],
 }: Props): ReactNode {
+  const [isCompact, setIsCompact] = useState(false);
   return (
-    <View style={styles.notice}>
+    <View
+      style={[styles.notice, isCompact && styles.compact]}
+      onLayout={event =>
+        setIsCompact(event.nativeEvent.layout.height < MIN_FULL_HEIGHT)
+      }
+    >
       {icon ? (
-        <Icon name={icon} size={32} />
+        !isCompact && <Icon name={icon} size={32} />
       ) : (
         <ActivityIndicator aria-hidden color={MEDIA_COLORS.onOverlay} />
       )}
-      <Text size={15} weight="bold" centered numberOfLines={2}>
+      <Text size={15} weight="bold" centered numberOfLines={isCompact ? 1 : 2}>
         {title}
       </Text>
       {Boolean(message) && (
-        <Text size={13} centered style={styles.message}>
+        <Text size={isCompact ? 12 : 13} centered style={styles.message}>
           {message}
         </Text>
       )}
@@ -72,6 +81,7 @@ const styles = StyleSheet.create({
     backgroundColor: MEDIA_COLORS.overlay,
     pointerEvents: 'box-none',
   },
+  compact: { gap: 2, paddingHorizontal: SPACE.sm },
   message: { maxWidth: 340, opacity: 0.8 },
   actions: { flexDirection: 'row', gap: SPACE.sm, marginTop: 4 },
 });

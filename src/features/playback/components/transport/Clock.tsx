@@ -22,6 +22,8 @@ const TEXT_PROPS = {
 
 /** An upper bound on the mean width of a character of the clock, at 100% text size. */
 const CHARACTER_WIDTH = 6.8;
+/** In a narrower clock, a timecode needs smaller text. */
+const MIN_FULL_SIZE_WIDTH = 84;
 
 /** The position and the length. A tap switches between clock, timecode and frame numbers. */
 export function Clock({
@@ -62,7 +64,11 @@ export function Clock({
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={[styles.clock, isStacked ? styles.stacked : styles.inline]}
     >
-      <Text {...TEXT_PROPS} weight="bold">
+      <Text
+        {...TEXT_PROPS}
+        size={width < MIN_FULL_SIZE_WIDTH ? 12 : 13}
+        weight="bold"
+      >
         {position}
       </Text>
       {isStacked ? (

@@ -1,30 +1,32 @@
+import { compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { usePreference } from '../../../../shared/preferences/preferenceStore';
+import { MIN_TOUCH_SIZE } from '../../../../shared/theme/metrics';
 import { IconButton } from '../../../../shared/ui/IconButton';
 import { isAtEnd } from '../../engine/clip';
 import type { PlaybackController } from '../../engine/playbackController';
 import { SPEEDS } from '../../engine/playbackState';
 import type { FullScreen } from '../../hooks/useFullScreen';
 import type { Playback } from '../../hooks/usePlayback';
+import { useResolutionChoice } from '../../hooks/useResolutionChoice';
 import type { MarkerTrack } from '../../markers';
 import { LOOP_PREFERENCE, MUTE_PREFERENCE } from '../../preferences';
-import { ChoiceButton } from './ChoiceButton';
+import { ChoiceButtons, type Choice } from './ChoiceButtons';
 import { Clock } from './Clock';
 import { FrameStepButton } from './FrameStepButton';
 import { FullScreenButton } from './FullScreenButton';
-import { ResolutionButton } from './ResolutionButton';
 import { ScrubBar } from './ScrubBar';
 import { SkipButtons } from './SkipButtons';
 import { CONTROL_ROW_HEIGHT } from './transportMetrics';
 
-/** A narrower transport leaves Loop and Mute to the Player's menu. */
+// Buttons give way below these widths, so that the clock always has room for a timecode.
+// The Player's menu also has Loop and Mute.
 const MIN_WIDTH_FOR_TOGGLES = 520;
-const MIN_WIDTH_FOR_MUTE = 360;
-/** Leaves the clock enough room for a timecode. */
-const NARROW_BUTTON_PROPS = { style: { width: 28 }, hitSlop: { left: 16 } };
+const MIN_WIDTH_FOR_TWO_SETTINGS = 344;
+const MIN_WIDTH_FOR_ONE_SETTING = 296;
 const PLAY_ICONS = {
   play: 'play-arrow',
   pause: 'pause',
@@ -53,20 +55,13 @@ function PlayButton({
   );
 }
 
-function PlaybackToggles({
-  transportWidth,
-}: {
-  transportWidth: number;
-}): ReactNode {
+function PlaybackToggles({ showsLoop }: { showsLoop: boolean }): ReactNode {
   const { t } = useTranslation('playback');
   const [isLooping, setIsLooping] = usePreference(LOOP_PREFERENCE);
   const [isMuted, setIsMuted] = usePreference(MUTE_PREFERENCE);
-  const isWide = transportWidth >= MIN_WIDTH_FOR_TOGGLES;
-  // Mute is stored, so while it is on, a narrow transport shows why there is no sound.
-  const showsMute = isWide || (isMuted && transportWidth >= MIN_WIDTH_FOR_MUTE);
   return (
     <>
-      {isWide && (
+      {showsLoop && (
         <IconButton
           role="switch"
           aria-checked={isLooping}
@@ -76,17 +71,14 @@ function PlaybackToggles({
           onPress={() => setIsLooping(!isLooping)}
         />
       )}
-      {showsMute && (
-        <IconButton
-          role="switch"
-          aria-checked={isMuted}
-          icon={isMuted ? 'volume-off-outline' : 'volume-up-outline'}
-          color={isMuted ? 'tint' : 'ink'}
-          label={t('mute')}
-          onPress={() => setIsMuted(!isMuted)}
-          {...(!isWide && NARROW_BUTTON_PROPS)}
-        />
-      )}
+      <IconButton
+        role="switch"
+        aria-checked={isMuted}
+        icon={isMuted ? 'volume-off-outline' : 'volume-up-outline'}
+        color={isMuted ? 'tint' : 'ink'}
+        label={t('mute')}
+        onPress={() => setIsMuted(!isMuted)}
+      />
     </>
   );
 }
@@ -105,8 +97,25 @@ export function Transport({
 }: Props): ReactNode {
   const { t } = useTranslation('playback');
   const { controller, version, speed, setSpeed } = playback;
-  const [width, setWidth] = useState(0);
+  const [isMuted] = usePreference(MUTE_PREFERENCE);
+  const [width, setWidth] = useState(MIN_WIDTH_FOR_TWO_SETTINGS);
   const isVideo = version?.kind === 'video';
+  const isWide = width >= MIN_WIDTH_FOR_TOGGLES;
+  // Mute is stored, so while it is on, a narrow transport shows why there is no sound.
+  const showsMute = isWide || (isMuted && width >= MIN_WIDTH_FOR_TWO_SETTINGS);
+  const widthBesideMute = showsMute ? width - MIN_TOUCH_SIZE : width;
+
+  const resolutionChoice = useResolutionChoice(playback);
+  const speedChoice: Choice = {
+    title: t('speed.title'),
+    label: t('speed.label', { speed }),
+    text: t('speed.value', { speed }),
+    items: SPEEDS.map(option => ({
+      label: t('speed.value', { speed: option }),
+      selected: option === speed,
+      onSelect: () => setSpeed(option),
+    })),
+  };
 
   return (
     <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
@@ -122,18 +131,13 @@ export function Transport({
           <SkipButtons controller={controller} />
         )}
         <Clock controller={controller} />
-        <PlaybackToggles transportWidth={width} />
-        <ChoiceButton
-          title={t('speed.title')}
-          label={t('speed.label', { speed })}
-          text={t('speed.value', { speed })}
-          items={SPEEDS.map(option => ({
-            label: t('speed.value', { speed: option }),
-            selected: option === speed,
-            onSelect: () => setSpeed(option),
-          }))}
-        />
-        {isVideo && <ResolutionButton playback={playback} version={version} />}
+        {showsMute && <PlaybackToggles showsLoop={isWide} />}
+        {width >= MIN_WIDTH_FOR_ONE_SETTING && (
+          <ChoiceButtons
+            choices={compact([speedChoice, resolutionChoice])}
+            isMerged={widthBesideMute < MIN_WIDTH_FOR_TWO_SETTINGS}
+          />
+        )}
         <FullScreenButton {...fullScreen} />
       </View>
     </View>

@@ -1,14 +1,13 @@
 import { maxBy } from 'es-toolkit';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Version } from '../../../../../domain/schemas/assets';
-import type { Rendition } from '../../../../../domain/schemas/media';
-import { i18n } from '../../../../i18n';
-import { formatBytes } from '../../../../shared/format';
-import type { Playback } from '../../hooks/usePlayback';
-import { useRendition } from '../../hooks/useRendition';
-import { findUnavailableReason, RESOLUTIONS } from '../../renditionChoice';
-import { ChoiceButton } from './ChoiceButton';
+import type { Version } from '../../../../domain/schemas/assets';
+import type { Rendition } from '../../../../domain/schemas/media';
+import { i18n } from '../../../i18n';
+import { formatBytes } from '../../../shared/format';
+import type { Playback } from './usePlayback';
+import { useRendition } from './useRendition';
+import { findUnavailableReason, RESOLUTIONS } from '../renditionChoice';
+import type { Choice } from '../components/transport/ChoiceButtons';
 
 function getRenditionName({ label }: Rendition): string {
   return label === 'original'
@@ -40,16 +39,14 @@ function describeRendition(version: Version, label: string): string {
       });
 }
 
-export function ResolutionButton({
-  playback,
-  version,
-}: {
-  playback: Playback;
-  version: Version;
-}): ReactNode {
+/** Undefined for anything but a video. */
+export function useResolutionChoice(playback: Playback): Choice | undefined {
   const { t } = useTranslation('playback');
   const { rendition, conditions } = useRendition(playback);
-  const { resolution: requested, setResolution } = playback;
+  const { version, resolution: requested, setResolution } = playback;
+  if (version?.kind !== 'video') {
+    return undefined;
+  }
   // A choice made on another asset may not exist for this one.
   const resolution =
     requested === 'auto' ||
@@ -82,17 +79,13 @@ export function ResolutionButton({
     };
   });
 
-  return (
-    <ChoiceButton
-      title={t('resolution.title')}
-      label={
-        choice
-          ? t('resolution.labelWithChoice', { name, choice })
-          : t('resolution.label', { name })
-      }
-      text={name}
-      caption={choice}
-      items={items}
-    />
-  );
+  return {
+    title: t('resolution.title'),
+    label: choice
+      ? t('resolution.labelWithChoice', { name, choice })
+      : t('resolution.label', { name }),
+    text: name,
+    caption: choice,
+    items,
+  };
 }
