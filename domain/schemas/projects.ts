@@ -64,6 +64,8 @@ export const personSchema = z
     id: idSchema,
     workspaceId: idSchema,
     displayName: z.string(),
+    /** Given only to the team, and only for people who have the same name. */
+    email: z.string().optional(),
     avatarUrl: z.string().nullable(),
     role: receivedRoleSchema,
     /** A reviewer's projects among those the viewer sees. Empty for the team, who see all. */

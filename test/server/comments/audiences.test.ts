@@ -7,7 +7,12 @@ import {
   uploadAttachment,
 } from '../../support/comments';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
-import { createUser, seedAsset, seedVisitor } from '../../support/studio';
+import {
+  addMember,
+  createUser,
+  seedAsset,
+  seedVisitor,
+} from '../../support/studio';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
 const studio = setUpStudio(server, beforeAll);
@@ -170,6 +175,31 @@ describe('share threads', () => {
       `/assets/${asset.id}/share-audiences`,
     );
     expect(reply.status).toBe(403);
+  });
+});
+
+describe('people with one name', () => {
+  beforeAll(async () => {
+    await addMember(server, studio.project, 'member', 'mika kim');
+  });
+
+  async function listNamesWithAddress(user) {
+    const { people } = await user.get('/overview');
+    return people
+      .filter(({ email }) => email)
+      .map(({ displayName }) => displayName)
+      .sort();
+  }
+
+  test('the team gets their addresses, and no others', async () => {
+    expect(await listNamesWithAddress(studio.member)).toEqual([
+      'Mika Kim',
+      'mika kim',
+    ]);
+  });
+
+  test('a reviewer gets no address', async () => {
+    expect(await listNamesWithAddress(studio.reviewer)).toEqual([]);
   });
 });
 

@@ -1,11 +1,19 @@
 import { and, eq, sql } from 'drizzle-orm';
+import { countBy } from 'es-toolkit';
 import type { Person, Workspace } from '../../../../domain/schemas/projects';
+import { toNameKey } from '../../../../domain/text';
 import { matchAnyId } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import { buildAvatarUrl } from '../users/avatarKeys';
 import { projectReviewers } from '../projects/tables';
 import { users } from '../users/tables';
 import { members } from './tables';
+
+function getWorkspaceNameKey(
+  person: Pick<Person, 'workspaceId' | 'displayName'>,
+): string {
+  return person.workspaceId + toNameKey(person.displayName);
+}
 
 /** The team sees everyone; a reviewer sees the team and the reviewers of shared projects. */
 export async function listVisiblePeople(
@@ -17,6 +25,7 @@ export async function listVisiblePeople(
     .select({
       id: users.id,
       displayName: users.displayName,
+      email: users.email,
       avatarId: users.avatarId,
       workspaceId: members.workspaceId,
       role: members.role,
@@ -43,6 +52,7 @@ export async function listVisiblePeople(
     .orderBy(users.displayName, members.id);
 
   const ownRoles = new Map(workspaces.map(({ id, role }) => [id, role]));
+  const nameCounts = countBy(people, getWorkspaceNameKey);
   return people
     .filter(
       person =>
@@ -50,8 +60,10 @@ export async function listVisiblePeople(
         person.role !== 'reviewer' ||
         person.projectIds.length > 0,
     )
-    .map(({ avatarId, ...person }) => ({
+    .map(({ avatarId, email, ...person }) => ({
       ...person,
+      ...(ownRoles.get(person.workspaceId) !== 'reviewer' &&
+        nameCounts[getWorkspaceNameKey(person)] !== 1 && { email }),
       avatarUrl: buildAvatarUrl(settings, avatarId),
     }));
 }
