@@ -1,4 +1,5 @@
 import { WebSocket } from 'ws';
+import { EMPTY_DRAFT } from '../../src/features/comments/drafts/drafts';
 import { DraftStore } from '../../src/features/comments/drafts/draftStore';
 import { OfflineLibrary } from '../../src/features/transfers/offline/offlineLibrary';
 import { UploadQueue } from '../../src/features/transfers/queue/uploadQueue';
@@ -98,7 +99,8 @@ async function queueEdits({ sync, files }, asset) {
 }
 
 function saveDraft({ records, files }, asset) {
-  new DraftStore(records, STORAGE_SCOPE).updateDraft(asset.versionId, {
+  new DraftStore(records, STORAGE_SCOPE).saveDraft(asset.versionId, {
+    ...EMPTY_DRAFT,
     assetId: asset.id,
     audience: 'team',
     text: 'Unfinished note',

@@ -10,7 +10,12 @@ import { expect, test } from '../e2e/support/fixtures';
 import { getTextbox } from '../e2e/support/folderSteps';
 import { postComment, uploadAttachment } from '../support/comments';
 import { createShare, openNamedVisit } from '../support/shareSteps';
-import { seedAsset, seedVisitor, updateProjectRow } from '../support/studio';
+import {
+  addMember,
+  seedAsset,
+  seedVisitor,
+  updateProjectRow,
+} from '../support/studio';
 import {
   captureOpenSheet,
   captureScreen,
@@ -176,6 +181,41 @@ test('comments on an image', async ({ studio, openApp }) => {
   await expect(page.getByText('Comments are turned off here.')).toBeVisible();
   await view.chooseOption(/^Sort and filter/, 'Resolved');
   await captureScreen(page, 'comments-read-only');
+});
+
+test('pins and drafts of several audiences', async ({
+  server,
+  studio,
+  openApp,
+}) => {
+  const { admin, member, project } = studio;
+  const still = await uploadAsset(studio, await renderStill(3), 'Forest.jpg');
+  const shareValues = { createdBy: admin.id };
+  const client = await seedVisitor(studio, [still], shareValues);
+  const formerClient = await seedVisitor(studio, [still], shareValues);
+  await addMember(server, project, 'reviewer', 'Mika Kim');
+  for (const [author, text, anchor, audience] of [
+    [formerClient, 'Warmer in here.', { x: 0.3, y: 0.3, w: 0.3, h: 0.2 }],
+    [client, 'Crop this corner.', { x: 0.95, y: 0.9 }],
+    [member, 'This costs a day.', { x: 0.5, y: 0.7 }, 'team'],
+    [member, 'Clone out this speck.', { x: 0.15, y: 0.6 }],
+  ]) {
+    await postComment(author, still, { text, anchor, audience });
+  }
+  await admin.post(`/shares/${formerClient.shareId}/revoke`);
+  const view = await openComments(openApp, admin, still);
+  const { page } = view;
+  await expect(page.getByText('Round 1 (2) · Ended')).toBeVisible();
+  await captureScreen(page, 'comments-pin-series');
+  await captureSheet(page, /^Who can read this/, 'comments-share-namesakes');
+
+  await view.input.fill('Over to @mi');
+  await view.tapInRow('Warmer in here', 'Reply');
+  await expect(view.getButton('Use as reply')).toBeVisible();
+  await captureScreen(page, 'comments-wider-reply');
+  await view.getButton('Use as reply').tap();
+  await expect(view.dialog).toHaveCount(0);
+  await captureScreen(page, 'comments-ended-share');
 });
 
 test('comments in a light share', async ({ server, studio, openApp }) => {

@@ -82,3 +82,15 @@ export async function createTouchscreen(page: Page) {
     },
   };
 }
+
+/** Two taps 250 ms apart. The page's clock is paused, so the interval is exact on a slow machine too. */
+export async function doubleTapControl(control: Locator) {
+  const page = control.page();
+  await control.tap({ trial: true });
+  const { x, y } = await getPointIn(control, 0.3);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+  await page.touchscreen.tap(x, y);
+  await page.clock.runFor(250);
+  await page.touchscreen.tap(x, y);
+  await page.clock.resume();
+}

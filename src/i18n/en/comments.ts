@@ -3,8 +3,24 @@ export const comments = {
   drawing: 'Drawing',
   pin: 'Pin',
   region: 'Region',
-  showPin: 'Show pin {{number}}',
-  pinLabel: 'Pin {{number}}, by {{name}}',
+  pins: {
+    project: {
+      chip: '{{number}}',
+      show: 'Show pin {{number}}',
+      label: 'Pin {{number}}, by {{name}}',
+    },
+    team: {
+      chip: 'Team\u00a0{{number}}',
+      show: 'Show team pin {{number}}',
+      label: 'Team pin {{number}}, by {{name}}',
+    },
+    share: {
+      chip: 'Share\u00a0{{number}}',
+      show: 'Show share pin {{number}}',
+      label: 'Share pin {{number}}, by {{name}}',
+    },
+    unnumbered: { chip: 'Pin', show: 'Show pin', label: 'Pin, by {{name}}' },
+  },
   goToTime: 'Go to {{time}}',
   reply: 'Reply',
   replyCount_one: '{{count}} reply',
@@ -56,15 +72,39 @@ export const comments = {
   audience: {
     title: 'Who can read this',
     change: 'Who can read this: {{audience}}',
-    project: 'Everyone',
+    project: 'Project',
     team: 'Team only',
     share: 'Team and share',
     readers: {
-      project: 'Visible to everyone in this project',
+      project: 'Visible to team and reviewers, not in shares',
       team: 'Visible to admins and members only',
       share: "Visible to the team and this share's visitors",
-      namedShare: 'Visible to the team and “{{title}}” visitors',
+      unknownShare: 'Visible to the team and, if still shared, visitors',
     },
+    shareLabels: {
+      live: '{{title}}',
+      ended: '{{title}} · Ended',
+      otherVersion: '{{title}} · On another version',
+      removed: 'No longer shared',
+    },
+    shareReaders: {
+      live: 'Visible to the team and “{{title}}” visitors',
+      ended: "Visitors can't read this now: “{{title}}” has ended",
+      otherVersion:
+        "Visitors can't read this now: their share shows another version",
+      removed: "Visitors can't read this now: the file has left their share",
+    },
+    shareOrigin: 'Shared by {{name}} on {{date}}, {{time}}',
+  },
+  widerReply: {
+    title: 'Use your draft as this reply?',
+    message:
+      'As a reply to {{name}}, your text and files would also be visible to {{readers}}.',
+    project: "the project's reviewers",
+    share: "that share's visitors",
+    namedShare: '“{{title}}” visitors',
+    confirm: 'Use as reply',
+    cancel: 'Keep draft as it is',
   },
   composer: {
     label: 'Comment',
@@ -83,10 +123,13 @@ export const comments = {
     movePinLabel: 'Move the pin or region',
     addPin: 'Add a pin or region',
     pinHint: 'Tap the picture for a pin, or drag for a region.',
+    pinWait: 'You can add a pin once this frame has loaded.',
     newPin: 'New pin',
     pinArea: 'Pin area',
     pinCenter: 'Centre',
     addEnd: 'Add an end time',
+    noRoomForRange:
+      'A range starts at its pin or drawing, and this is the last frame.',
     endsAt: 'Until {{time}}',
     endAt: 'End at {{time}}',
     draw: 'Draw',

@@ -72,6 +72,8 @@ export const TINTS: Record<TintName, Record<ColorScheme, TintColors>> = {
 export const MEDIA_COLORS = {
   stage: '#000000',
   pin: '#ffd23f',
+  teamPin: '#cdb4ff',
+  sharePin: '#8fd3ff',
   onPin: '#12151a',
   overlay: 'rgba(0, 0, 0, 0.72)',
   onOverlay: '#ffffff',

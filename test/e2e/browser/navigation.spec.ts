@@ -1,6 +1,6 @@
 import { TABLET } from '../../support/chromium';
 import { buildTakes, createFolder, seedFolder } from '../../support/seedFolder';
-import { getPointIn } from '../../support/touch';
+import { doubleTapControl } from '../../support/touch';
 import {
   expectTiles,
   getButton,
@@ -115,16 +115,7 @@ test('a double tap on a folder, Back or a menu row acts once', async ({
   await seedFolder(studio, buildTakes(12));
   const page = await openBrowser(openApp, studio);
   await page.clock.install();
-  // The page's clock is paused, so the interval is exact on a slow machine too.
-  const doubleTap = async name => {
-    await getButton(page, name).tap({ trial: true });
-    const { x, y } = await getPointIn(getButton(page, name), 0.3);
-    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
-    await page.touchscreen.tap(x, y);
-    await page.clock.runFor(250);
-    await page.touchscreen.tap(x, y);
-    await page.clock.resume();
-  };
+  const doubleTap = name => doubleTapControl(getButton(page, name));
 
   await doubleTap('Outer');
   await expectTiles(page, ['Inner']);

@@ -4,6 +4,7 @@ import { shares } from '../../../server/src/features/shares/tables';
 import { postComment } from '../../support/comments';
 import { createStill } from '../../support/mediaFixtures';
 import { seedAsset, seedVisitor } from '../../support/studio';
+import { doubleTapControl } from '../../support/touch';
 import { uploadAsset } from '../player/playerPage';
 import { expect, test } from '../support/fixtures';
 import { createTextFile, openComments } from './commentPage';
@@ -162,4 +163,63 @@ test('Reply does not discard an edit that has changes', async ({
   await view.tapInRow('Too dark', 'Reply');
   await view.getButton('Save changes').tap();
   await expect(view.getRow('Too bright')).toBeVisible();
+});
+
+test('a team-only draft becomes a reply to a client only when that is confirmed', async ({
+  studio,
+  openApp,
+}) => {
+  const asset = await seedAsset(studio);
+  await postComment(await seedVisitor(studio, [asset]), asset);
+  const view = await openComments(openApp, studio.member, asset);
+  await view.chooseOption(/^Who can read this/, 'Team only');
+  await view.input.fill('Over budget');
+
+  await view.tapInRow('A note', 'Reply');
+  await view.getButton('Keep draft as it is').tap();
+  await expect(view.dialog).toHaveCount(0);
+  await expect(view.getButton('Who can read this: Team only')).toBeVisible();
+
+  await view.tapInRow('A note', 'Reply');
+  await view.getButton('Use as reply').tap();
+  await expect(
+    view.page.getByText('Visible to the team and “Round 1” visitors'),
+  ).toBeVisible();
+  await expect(view.input).toHaveValue('Over budget');
+});
+
+test('typing continues after an emoji that was inserted inside the text', async ({
+  studio,
+  openApp,
+}) => {
+  const view = await openComments(
+    openApp,
+    studio.member,
+    await seedAsset(studio),
+  );
+  await view.input.fill('ad');
+  await view.input.press('ArrowLeft');
+  await view.getButton('Emoji').tap();
+  await view.getButton('thumbs up').first().tap();
+  await expect(view.dialog).toHaveCount(0);
+  await expect(view.input).toBeFocused();
+  await view.page.keyboard.type('bc');
+  await expect(view.input).toHaveValue('a👍bcd');
+});
+
+test('a double tap on Save changes does not send the draft beneath the edit', async ({
+  studio,
+  openApp,
+}) => {
+  const asset = await seedAsset(studio);
+  await postComment(studio.member, asset, { text: 'Too dark' });
+  const view = await openComments(openApp, studio.member, asset);
+  await view.input.fill('Half a thought');
+  await view.chooseAction('Too dark', 'Edit comment');
+  await expect(view.input).toHaveValue('Too dark');
+  await view.input.fill('Too bright');
+  await view.page.clock.install();
+  await doubleTapControl(view.getButton('Save changes'));
+  await expect(view.rows).toHaveText([/Too bright/]);
+  await expect(view.input).toHaveValue('Half a thought');
 });

@@ -173,3 +173,30 @@ test('two fingers zoom the canvas, and Cancel asks before it discards strokes', 
     ].map(point => point.map(value => expect.closeTo(value, 2))),
   );
 });
+
+test('unsaved strokes survive a restart', async ({ studio, openApp }) => {
+  const still = await uploadAsset(studio, await createStill());
+  const view = await openComments(openApp, studio.member, still);
+  await view.getButton('Draw').tap();
+  await expect(view.getButton('Save')).toBeDisabled();
+  await view.tracePicture([0.3, 0.4], [0.6, 0.6]);
+  await expect(view.getButton('Save')).toBeEnabled();
+  await view.page.reload();
+  await expect(view.getButton('Remove Drawing')).toBeVisible();
+});
+
+test('a clip takes no drawing or pin while it shows its poster', async ({
+  studio,
+  openApp,
+}) => {
+  const view = await openComments(
+    openApp,
+    studio.member,
+    await uploadNumberedClip(studio),
+  );
+  await view.page.route('**/*.mp4*', () => {});
+  await view.page.reload();
+  await view.input.fill('Here');
+  await expect(view.getButton('Add a pin or region')).toBeDisabled();
+  await expect(view.getButton('Draw')).toBeDisabled();
+});

@@ -61,7 +61,7 @@ test('the composer names its audience, and a reviewer gets only project threads'
   );
   await reviewer.page.reload();
   await expect(
-    reviewer.page.getByText('Visible to everyone in this project'),
+    reviewer.page.getByText('Visible to team and reviewers, not in shares'),
   ).toBeVisible();
 
   await member.chooseOption(/^Who can read this/, 'Team only');
@@ -73,7 +73,7 @@ test('the composer names its audience, and a reviewer gets only project threads'
   ).toBeVisible();
   await member.chooseOption(/^Who can read this/, 'Round 1');
   await member.sendText('Private: for the client');
-  await member.chooseOption(/^Who can read this/, 'Everyone');
+  await member.chooseOption(/^Who can read this/, 'Project');
   await member.sendText('For all');
 
   await expect(reviewer.rows).toHaveText([/For all/]);
@@ -165,4 +165,27 @@ test("an empty list shows its next step in a small phone's panel", async ({
     { viewport: { width: 320, height: 568 } },
   );
   await expect(page.getByText(/^Be the first/)).toBeInViewport({ ratio: 1 });
+});
+
+test('a mention opened from the Inbox is on screen, below rows of other heights', async ({
+  studio,
+  openApp,
+}) => {
+  const clip = await uploadNumberedClip(studio);
+  for (const [index, lineCount] of [1, 4, 2, 6].entries()) {
+    await postComment(studio.reviewer, clip, {
+      text: 'Darker\n'.repeat(lineCount),
+      timecodeMs: index * 1000,
+    });
+  }
+  await postComment(studio.member, clip, {
+    text: 'Your call, @Jo Ortiz',
+    timecodeMs: 5000,
+    mentionedUserIds: [studio.admin.id],
+  });
+  const page = await openApp(studio.admin, '/app/inbox');
+  await page.getByRole('button', { name: /Mika Kim mentioned you/ }).tap();
+  await expect(page.locator('article[aria-current=true]')).toBeInViewport({
+    ratio: 0.98,
+  });
 });

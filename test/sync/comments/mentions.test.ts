@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import {
   findMentions,
+  listMentionedUserIds,
   suggestMentions,
 } from '../../../src/features/comments/audience/mentions';
 
@@ -33,4 +34,33 @@ test.each([
 ])('"%s" suggests %j', (text, expectedIds) => {
   const suggestions = suggestMentions(`${text} and more`, text.length, PEOPLE);
   expect(suggestions?.people.map(({ id }) => id)).toEqual(expectedIds);
+});
+
+const NAMESAKES = [
+  { id: 'first', displayName: 'Sam', detail: 'Member' },
+  { id: 'second', displayName: 'sam', detail: 'Member' },
+  { id: 'third', displayName: 'Sam', detail: 'Reviewer' },
+  { id: 'other', displayName: 'Samira', detail: 'Member' },
+];
+
+test('suggestions tell apart only the people who have the same name', () => {
+  const { people } = suggestMentions('@sa', 3, NAMESAKES);
+  expect(people.map(({ hint }) => hint)).toEqual([
+    'Member (1)',
+    'Member (2)',
+    'Reviewer',
+    null,
+  ]);
+});
+
+test.each([
+  ['@Sam', ['second'], ['second']],
+  ['@Sam', ['first', 'third'], ['third']],
+  ['@Sam and @Sam', ['third', 'first'], ['third', 'first']],
+  ['@Sam', [], ['first', 'second', 'third']],
+  ['Sam', ['first'], []],
+])('%s, after picking %j, mentions %j', (text, pickedUserIds, expectedIds) => {
+  expect(listMentionedUserIds({ text, pickedUserIds }, NAMESAKES)).toEqual(
+    expectedIds,
+  );
 });

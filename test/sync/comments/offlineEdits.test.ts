@@ -9,7 +9,7 @@ import {
 } from '../../support/comments';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createStudio, seedAsset } from '../../support/studio';
-import { startTestDevice } from '../support/testDevice';
+import { queueComment, startTestDevice } from '../support/testDevice';
 
 const EXPECTED_COMMENT = {
   text: 'Second wording',
@@ -144,4 +144,18 @@ test('a rewording stays a separate edit if only the repeat of its comment was re
   expect(device.getState().refusedEdits).toContainEqual(
     expect.objectContaining({ type: 'editComment', text: 'Second wording' }),
   );
+});
+
+test('a queued pin has no number until the server gives it one', async () => {
+  const position = { timecodeMs: 0, anchor: { x: 0.5, y: 0.5 } };
+  device.network.isOffline = true;
+  const commentId = await queueComment(device, asset, 'Mine', position);
+  const getPinNumber = () =>
+    listShownComments().find(({ id }) => id === commentId).pinNumber;
+  expect(getPinNumber()).toBeNull();
+
+  await postComment(studio.admin, asset, position);
+  device.network.isOffline = false;
+  await restartDevice();
+  await expect.poll(getPinNumber).toBe(2);
 });

@@ -2,7 +2,6 @@ import { isEqual } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import type { Stroke } from '../../../../domain/schemas/annotations';
 import { useHardwareBack } from '../../../shared/hooks/useHardwareBack';
 import { Button } from '../../../shared/ui/Button';
 import { ConfirmSheet } from '../../../shared/ui/ConfirmSheet';
@@ -12,7 +11,7 @@ import type { DrawingEditor } from '../drawingEditor';
 interface Props {
   editor: DrawingEditor;
   subtitle?: string;
-  onSave: (strokes: Stroke[]) => void;
+  onSave: () => void;
   onCancel: () => void;
 }
 
@@ -48,7 +47,7 @@ export function AnnotationHeader({
             variant="plain"
             label={t('common:save')}
             disabled={!hasChanges}
-            onPress={() => onSave(strokes)}
+            onPress={onSave}
           />
         }
       />

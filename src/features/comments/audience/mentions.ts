@@ -1,6 +1,7 @@
-import { orderBy } from 'es-toolkit';
+import { countBy, intersection, orderBy, takeRight } from 'es-toolkit';
 import type { Person } from '../../../../domain/schemas/projects';
-import { toNameKey, toSearchKey } from '../../../../domain/text';
+import { normalizeText, toNameKey, toSearchKey } from '../../../../domain/text';
+import type { InputText } from '../drafts/drafts';
 
 const MAX_SUGGESTIONS = 20;
 // An "@" after one of these is part of an email address or a URL.
@@ -8,7 +9,13 @@ const ADDRESS_CHARACTER = /[\w./+-]/;
 // Scripts without case, such as Chinese, put no space after a name.
 const NAME_CONTINUATION = /[\p{Ll}\p{Lu}\p{N}]/u;
 
-export type Mentionable = Pick<Person, 'id' | 'displayName'>;
+export interface Mentionable extends Pick<Person, 'id' | 'displayName'> {
+  /** What the viewer may know of the person besides their name. */
+  detail: string;
+}
+
+/** `hint` tells apart people who have the same name, and is null for anyone else. */
+export type MentionSuggestion = Mentionable & { hint: string | null };
 
 /** `start` is the index of the "@", and `end` is exclusive. */
 interface Mention {
@@ -44,12 +51,52 @@ export function findMentions(text: string, people: Mentionable[]): Mention[] {
   });
 }
 
+function listNamesakes(
+  { displayName }: Mentionable,
+  people: Mentionable[],
+): Mentionable[] {
+  const nameKey = toNameKey(displayName);
+  return people.filter(person => toNameKey(person.displayName) === nameKey);
+}
+
+/** A name that several people have means those picked last, or all of them if it was typed out. */
+export function listMentionedUserIds(
+  { text, pickedUserIds }: InputText,
+  people: Mentionable[],
+): string[] {
+  const mentions = findMentions(normalizeText(text), people);
+  const mentionCounts = countBy(mentions, ({ userId }) => userId);
+  return people.flatMap(person => {
+    const mentionCount = mentionCounts[person.id];
+    if (!mentionCount) {
+      return [];
+    }
+    const namesakeIds = listNamesakes(person, people).map(({ id }) => id);
+    const pickedIds = intersection(pickedUserIds, namesakeIds);
+    return pickedIds.length > 0
+      ? takeRight(pickedIds, mentionCount)
+      : namesakeIds;
+  });
+}
+
+function getNamesakeHint(
+  person: Mentionable,
+  people: Mentionable[],
+): string | null {
+  const namesakes = listNamesakes(person, people);
+  const identical = namesakes.filter(({ detail }) => detail === person.detail);
+  if (identical.length > 1) {
+    return `${person.detail} (${identical.indexOf(person) + 1})`;
+  }
+  return namesakes.length > 1 ? person.detail : null;
+}
+
 /** The people who match the unfinished mention before `caretIndex`, and the index of its "@". */
 export function suggestMentions(
   text: string,
   caretIndex: number,
   people: Mentionable[],
-): { start: number; people: Mentionable[] } | null {
+): { start: number; people: MentionSuggestion[] } | null {
   const start = listMentionStarts(text.slice(0, caretIndex)).at(-1);
   if (start === undefined) {
     return null;
@@ -63,7 +110,10 @@ export function suggestMentions(
   const matches = people.filter(({ displayName }) =>
     ` ${toSearchKey(displayName)}`.includes(` ${queryKey}`),
   );
-  return matches.length > 0
-    ? { start, people: matches.slice(0, MAX_SUGGESTIONS) }
-    : null;
+  const shown = matches.slice(0, MAX_SUGGESTIONS);
+  const suggestions = shown.map(person => ({
+    ...person,
+    hint: getNamesakeHint(person, shown),
+  }));
+  return suggestions.length > 0 ? { start, people: suggestions } : null;
 }

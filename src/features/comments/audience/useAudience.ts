@@ -1,10 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
 import { canReadAudience } from '../../../../domain/commentRules';
 import type {
   Audience,
   ShareAudience,
 } from '../../../../domain/schemas/comments';
+import { truncateCharacters } from '../../../../domain/text';
 import { cacheKeys } from '../../../shared/api/cacheKeys';
 import { useApi } from '../../../shared/api/viewerContext';
 import { useProjectPeople, useProjectRole } from '../../../sync/overviewHooks';
@@ -17,6 +19,8 @@ import { useCommentActor } from '../session/useCommentActor';
 import { useDraftState } from '../drafts/useDraft';
 
 const SHARES_STALE_MS = 30_000;
+const EXCERPT_LENGTH = 24;
+const VISITOR_AUDIENCE: ThreadAudience = { audience: 'share', shareId: null };
 
 export function useIsVisitor(): boolean {
   return useProjectRole(useCommentTarget().asset.projectId) === 'visitor';
@@ -27,26 +31,30 @@ export function useIsTeam(): boolean {
 }
 
 /** The asset's shares. They are fetched only while `isNeeded`, and only for the team. */
-export function useShareAudiences(isNeeded: boolean): ShareAudience[] {
+export function useShareAudiences(
+  isNeeded: boolean,
+  freshness: { staleTime: number; refetchInterval?: number } = {
+    staleTime: SHARES_STALE_MS,
+  },
+): ShareAudience[] | undefined {
   const api = useApi();
   const assetId = useCommentTarget().asset.id;
   const isTeam = useIsTeam();
-  const { data } = useQuery({
+  return useQuery({
+    ...freshness,
     queryKey: [...cacheKeys.shares, 'audiences', assetId],
     queryFn: () => fetchShareAudiences(api, assetId),
     enabled: isNeeded && isTeam,
-    staleTime: SHARES_STALE_MS,
-  });
-  return data ?? [];
+  }).data;
 }
 
-/** Who will read what the composer sends. */
+/** Who will read what the composer sends. A visitor has only one audience. */
 export function useDraftAudience(): ThreadAudience {
   const isVisitor = useIsVisitor();
   const { audience, shareId } = useDraftState(
     draft => draft.edit ?? draft.replyTo ?? draft,
   );
-  return { audience: isVisitor ? 'share' : audience, shareId };
+  return isVisitor ? VISITOR_AUDIENCE : { audience, shareId };
 }
 
 /** Those who can read a thread of `audience`. A visitor knows only the users who have commented. */
@@ -54,12 +62,23 @@ export function useMentionablePeople(audience: Audience): Mentionable[] {
   const people = useProjectPeople(useCommentTarget().asset.projectId);
   const threads = useThreads();
   const isVisitor = useIsVisitor();
+  const { t } = useTranslation('members');
   if (!isVisitor) {
-    return people.filter(({ role }) => canReadAudience(role, audience));
+    return people
+      .filter(({ role }) => canReadAudience(role, audience))
+      .map(({ id, displayName, email, role }) => ({
+        id,
+        displayName,
+        detail: email ?? t(`roles.${role}`),
+      }));
   }
   const authors = flattenThreads(threads).flatMap(({ comment }) =>
     comment.authorId && comment.authorName && !comment.authorIsGuest
-      ? { id: comment.authorId, displayName: comment.authorName }
+      ? {
+          id: comment.authorId,
+          displayName: comment.authorName,
+          detail: `“${truncateCharacters(comment.text, EXCERPT_LENGTH)}…”`,
+        }
       : [],
   );
   return uniqBy(authors, author => author.id);

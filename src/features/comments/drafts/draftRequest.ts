@@ -1,4 +1,3 @@
-import { sortBy, uniq } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import type { Version } from '../../../../domain/schemas/assets';
 import { normalizeText } from '../../../../domain/text';
@@ -6,22 +5,11 @@ import {
   listEditFiles,
   type CreateCommentEdit,
 } from '../../../sync/commentEdits';
-import { EMPTY_DRAFT, getInputText, type Draft } from './drafts';
-import { findMentions, type Mentionable } from '../audience/mentions';
+import { EMPTY_DRAFT, type Draft } from './drafts';
+import { listMentionedUserIds, type Mentionable } from '../audience/mentions';
 import type { ClipTime } from '../session/playhead';
 
 type CommentRequest = CreateCommentEdit['request'];
-
-export function listMentionedUserIds(
-  draft: Draft,
-  people: Mentionable[],
-): string[] {
-  const pickedFirst = sortBy(people, [
-    ({ id }) => (draft.pickedUserIds.includes(id) ? 0 : 1),
-  ]);
-  const text = normalizeText(getInputText(draft));
-  return uniq(findMentions(text, pickedFirst).map(({ userId }) => userId));
-}
 
 /** A player's clock can run slightly past the probed duration, which the server would refuse. */
 function toTimecodeMs(time: ClipTime, { durationMs }: Version): number {
@@ -79,19 +67,6 @@ export function buildCommentEdit(
     request: buildCommentRequest(draft, version, people),
     uploads: draft.files.map(file => ({ key: createUuid(), file })),
   };
-}
-
-/** What remains of `draft` once it is sent. The audience stays, so the next note never widens it. */
-export function getDraftAfterSending(draft: Draft): Draft {
-  return draft.replyTo
-    ? {
-        ...draft,
-        text: '',
-        pickedUserIds: [],
-        files: [],
-        replyTo: null,
-      }
-    : { ...EMPTY_DRAFT, audience: draft.audience, shareId: draft.shareId };
 }
 
 function toClipTime(

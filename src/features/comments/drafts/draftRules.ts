@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { hasContent } from '../../../../domain/commentRules';
 import {
   MAX_ATTACHMENT_BYTES,
@@ -26,9 +27,13 @@ export function findAttachmentError(
     : null;
 }
 
-export function findTextError(draft: Draft): string | undefined {
+/** A stored or refused draft can hold a file that was within an earlier limit. */
+export function findDraftError(draft: Draft): string | undefined {
   const { error } = commentTextSchema.safeParse(getInputText(draft));
-  return error?.issues[0]?.message;
+  const files = draft.edit ? [] : draft.files;
+  return (
+    error?.issues[0]?.message ?? compact(files.map(findAttachmentError))[0]
+  );
 }
 
 function hasSendableContent(draft: Draft, threads: Thread[]): boolean {
@@ -46,5 +51,5 @@ function hasSendableContent(draft: Draft, threads: Thread[]): boolean {
 }
 
 export function canSendDraft(draft: Draft, threads: Thread[]): boolean {
-  return !findTextError(draft) && hasSendableContent(draft, threads);
+  return !findDraftError(draft) && hasSendableContent(draft, threads);
 }

@@ -1,11 +1,21 @@
-import { isEqual, omit, pick } from 'es-toolkit';
+import { isEqual, omit } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { coalesceByKey } from '../../../../domain/coalesce';
 import type { RecordStore } from '../../../shared/device/recordStore';
-import { defineStoredFormat } from '../../../shared/device/storedFormat';
-import { cancelReply, EMPTY_DRAFT, isDraftEmpty, type Draft } from './drafts';
+import {
+  defineStoredFormat,
+  type StoredObject,
+} from '../../../shared/device/storedFormat';
+import { detachFromVersion } from './draftReducer';
+import { EMPTY_DRAFT, type Draft } from './drafts';
 
-const DRAFT_FORMAT = defineStoredFormat<Draft>([]);
+/** In format 1 an edit used the draft's `pickedUserIds`. */
+function migrateFormat1Draft(stored: StoredObject): StoredObject {
+  const { edit, pickedUserIds } = stored;
+  return edit ? { ...stored, edit: { ...edit, pickedUserIds } } : stored;
+}
+
+const DRAFT_FORMAT = defineStoredFormat<Draft>([migrateFormat1Draft]);
 
 /** One viewer's drafts by version id, written through to the device. */
 export class DraftStore {
@@ -34,32 +44,18 @@ export class DraftStore {
     return this.store.getState()[versionId] ?? EMPTY_DRAFT;
   }
 
-  updateDraft(versionId: string, changes: Partial<Draft>): void {
-    const draft = { ...this.getDraft(versionId), ...changes };
-    this.store.setState({
-      [versionId]: isDraftEmpty(draft) ? { ...draft, time: null } : draft,
-    });
+  saveDraft(versionId: string, draft: Draft): void {
+    this.store.setState({ [versionId]: draft });
     // On a full disk the draft stays in memory, and sending it reports the failure.
     this.persistDraft(versionId).catch(() => {});
   }
 
-  /** Moves the text, files and audience. The time and the marks refer to the old version's picture. */
   moveDraft(fromVersionId: string, toVersionId: string): void {
-    const draft = this.getDraft(fromVersionId);
-    this.updateDraft(toVersionId, {
-      ...EMPTY_DRAFT,
-      ...pick(draft, [
-        'assetId',
-        'text',
-        'pickedUserIds',
-        'files',
-        'audience',
-        'shareId',
-      ]),
-      ...cancelReply(draft),
-      isTimed: false,
-    });
-    this.updateDraft(fromVersionId, EMPTY_DRAFT);
+    this.saveDraft(
+      toVersionId,
+      detachFromVersion(this.getDraft(fromVersionId)),
+    );
+    this.saveDraft(fromVersionId, EMPTY_DRAFT);
   }
 
   private readonly persistDraft = coalesceByKey((versionId: string) => {

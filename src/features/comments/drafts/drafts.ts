@@ -5,13 +5,21 @@ import type { ClipTime } from '../session/playhead';
 
 export type ThreadAudience = Pick<Comment, 'audience' | 'shareId'>;
 
+export interface InputText {
+  text: string;
+  /** Chosen from the suggestions, latest last. They decide between people who have the same name. */
+  pickedUserIds: string[];
+}
+
+export type ReplyTarget = ThreadAudience & {
+  threadId: string;
+  authorName: string;
+};
+
 /** The composer's state for one version, as the device stores it. */
-export interface Draft extends ThreadAudience {
+export interface Draft extends ThreadAudience, InputText {
   /** Finds the draft when its version is not on screen, or is gone. */
   assetId?: string;
-  text: string;
-  /** Chosen from the suggestions; it decides between people who have the same name. */
-  pickedUserIds: string[];
   files: LocalFile[];
   /** The anchor toggle of video and audio. */
   isTimed: boolean;
@@ -21,9 +29,9 @@ export interface Draft extends ThreadAudience {
   anchor: Anchor | null;
   strokes: Stroke[];
   /** A reply sends only text and attachments; the other fields wait for the next new thread. */
-  replyTo: (ThreadAudience & { threadId: string; authorName: string }) | null;
+  replyTo: ReplyTarget | null;
   /** An edit of a posted comment hides the rest of the draft until it ends. */
-  edit: (ThreadAudience & { commentId: string; text: string }) | null;
+  edit: (ThreadAudience & InputText & { commentId: string }) | null;
 }
 
 export const EMPTY_DRAFT: Draft = {
@@ -52,12 +60,7 @@ export function getInputText(draft: Draft): string {
 }
 
 export function isDraftEmpty(draft: Draft): boolean {
-  return (
-    draft.text === '' &&
-    draft.files.length === 0 &&
-    draft.endTime === null &&
-    !marksPicture(draft)
-  );
+  return !hasMessage(draft) && draft.endTime === null && !marksPicture(draft);
 }
 
 export function isComposerInUse(draft: Draft): boolean {
@@ -68,11 +71,23 @@ export function startsThread(draft: Draft): boolean {
   return draft.replyTo === null && draft.edit === null;
 }
 
-/** Content written for a restricted thread keeps that audience when it becomes a new thread. */
-export function cancelReply(draft: Draft): Partial<Draft> {
-  const { replyTo, text } = draft;
-  const hasContent = text !== '' || draft.files.length > 0;
-  return replyTo && replyTo.audience !== 'project' && hasContent
-    ? { replyTo: null, audience: replyTo.audience, shareId: replyTo.shareId }
-    : { replyTo: null };
+/** Whether the draft has the parts that go with it into a reply, and back. */
+export function hasMessage(draft: Draft): boolean {
+  return draft.text !== '' || draft.files.length > 0;
+}
+
+export function isSameAudience(
+  first: ThreadAudience,
+  second: ThreadAudience,
+): boolean {
+  return first.audience === second.audience && first.shareId === second.shareId;
+}
+
+/** Whether a reply in `thread` would show the draft to someone it was not written for. */
+export function widensAudience(draft: Draft, thread: ThreadAudience): boolean {
+  return (
+    hasMessage(draft) &&
+    thread.audience !== 'team' &&
+    !isSameAudience(draft.replyTo ?? draft, thread)
+  );
 }

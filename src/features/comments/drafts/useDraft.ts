@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import { useDraftStore } from './draftContext';
+import { reduceDraft, type DraftAction } from './draftReducer';
 import { EMPTY_DRAFT, type Draft } from './drafts';
 import { useCommentSession } from '../session/sessionContext';
 
@@ -13,7 +14,7 @@ export function useDraftState<Value>(selector: (draft: Draft) => Value): Value {
 
 interface DraftAccess {
   getDraft(): Draft;
-  updateDraft(changes: Partial<Draft>): void;
+  dispatchDraft(action: DraftAction): void;
 }
 
 /** Reads and writes the draft without rendering when it changes. */
@@ -22,7 +23,10 @@ export function useDraftAccess(): DraftAccess {
   const drafts = useDraftStore();
   return {
     getDraft: () => drafts.getDraft(versionId),
-    updateDraft: changes =>
-      drafts.updateDraft(versionId, { ...changes, assetId }),
+    dispatchDraft: action =>
+      drafts.saveDraft(versionId, {
+        ...reduceDraft(drafts.getDraft(versionId), action),
+        assetId,
+      }),
   };
 }

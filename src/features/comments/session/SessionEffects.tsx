@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
+import type { Stroke } from '../../../../domain/schemas/annotations';
 import { findCurrentThread } from './commentTiming';
-import { useDraftStore } from '../drafts/draftContext';
+import { useDraftAccess } from '../drafts/useDraft';
 import { useCommentSelection } from './useCommentSelection';
 import { useCommentSession, useThreads } from './sessionContext';
 import { flattenThreads, sortThreads } from './threads';
@@ -53,19 +54,25 @@ function useInitialSelection(commentId: string | undefined): void {
   }, [isReady, commentId]);
 }
 
-/** An exit that cannot ask first, such as a browser's Back, keeps the strokes in the draft. */
-function useKeepInterruptedDrawing(): void {
-  const { versionId, store, drawingEditor } = useCommentSession();
-  const drafts = useDraftStore();
+/** The draft follows the canvas, so that strokes survive a restart or a browser's Back. */
+function useSaveStrokes(): void {
+  const { store, drawingEditor } = useCommentSession();
+  const { dispatchDraft } = useDraftAccess();
+  const saveStrokes = useEffectEvent((strokes: Stroke[]) => {
+    const { stageMode, drawingTime: time } = store.getState();
+    if (stageMode === 'draw') {
+      const drawing = { strokes, time, isTimed: true };
+      dispatchDraft({ type: 'setDrawing', drawing });
+    }
+  });
   useEffect(
-    () => () => {
-      const { stageMode, drawingTime: time } = store.getState();
-      const { strokes } = drawingEditor.store.getState();
-      if (versionId && stageMode === 'draw' && strokes.length > 0) {
-        drafts.updateDraft(versionId, { strokes, time, isTimed: true });
-      }
-    },
-    [drafts, drawingEditor, store, versionId],
+    () =>
+      drawingEditor.store.subscribe(({ strokes }, previous) => {
+        if (strokes !== previous.strokes) {
+          saveStrokes(strokes);
+        }
+      }),
+    [drawingEditor],
   );
 }
 
@@ -76,6 +83,6 @@ export function SessionEffects({
 }): null {
   useFollowPlayhead();
   useInitialSelection(initialCommentId);
-  useKeepInterruptedDrawing();
+  useSaveStrokes();
   return null;
 }

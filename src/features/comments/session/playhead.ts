@@ -16,6 +16,9 @@ export interface PlayheadState {
   /** Null for audio. */
   frame: number | null;
   isPlaying: boolean;
+  /** False while a poster covers the clip. */
+  isSourceReady: boolean;
+  isBuffering: boolean;
   /** The range that `playRange` repeats. A pause or a seek resets it. */
   loopRange: TimeRange | null;
 }

@@ -2,20 +2,30 @@ import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
+import type { Anchor } from '../../../../domain/schemas/comments';
 import { createRequiredContext } from '../../../shared/createRequiredContext';
 import type { DrawingEditor } from '../../annotations/drawingEditor';
+import type { DraftDrawing } from '../drafts/draftReducer';
 import type { ClipTime, Playhead } from './playhead';
 import type { Thread, ThreadFilter } from './threads';
 
 export type StageMode = 'view' | 'anchor' | 'draw';
+
+/** A new object each time the user asks for a comment, even for the one that is selected. */
+export interface RevealRequest {
+  anchor: Anchor | null;
+}
 
 /** The state that the list, the composer and the overlay share while one version is on screen. */
 interface SessionState {
   stageMode: StageMode;
   /** The frame under the canvas while `stageMode` is `draw`. */
   drawingTime: ClipTime | null;
+  /** What Cancel restores while `stageMode` is `draw`. */
+  previousDrawing: DraftDrawing | null;
   /** Set by a tap, and by the playhead during playback. */
   selectedCommentId: string | null;
+  revealRequest: RevealRequest | null;
   loopingCommentId: string | null;
   expandedThreadIds: string[];
   filter: ThreadFilter;
@@ -31,7 +41,9 @@ export function createSessionStore(): SessionStore {
   return createStore<SessionState>(() => ({
     stageMode: 'view',
     drawingTime: null,
+    previousDrawing: null,
     selectedCommentId: null,
+    revealRequest: null,
     loopingCommentId: null,
     expandedThreadIds: [],
     filter: 'all',

@@ -18,8 +18,6 @@ export interface Thread {
   root: CommentView;
   /** Oldest first. */
   replies: CommentView[];
-  /** Counted in order of creation, so that sorting and filtering never renumber a pin. */
-  pinNumber: number | null;
 }
 
 /** One row of the list. */
@@ -35,15 +33,7 @@ export function buildThreads(comments: CommentView[]): Thread[] {
     comment => comment.parentId === null,
   );
   const repliesByRootId = groupBy(replies, reply => reply.parentId ?? '');
-  let pinCount = 0;
-  return roots.map(root => {
-    pinCount += root.anchor ? 1 : 0;
-    return {
-      root,
-      replies: repliesByRootId[root.id] ?? [],
-      pinNumber: root.anchor ? pinCount : null,
-    };
-  });
+  return roots.map(root => ({ root, replies: repliesByRootId[root.id] ?? [] }));
 }
 
 /** `threads` must be oldest first. By timecode, threads without a time come last. */

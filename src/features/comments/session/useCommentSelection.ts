@@ -1,7 +1,8 @@
 import { union, xor } from 'es-toolkit';
 import type { Comment } from '../../../../domain/schemas/comments';
+import { useViewer } from '../../../shared/api/viewerContext';
 import { useCommentSession, useThreads } from './sessionContext';
-import { flattenThreads } from './threads';
+import { filterThreads, flattenThreads } from './threads';
 
 interface CommentSelection {
   /** Pauses on the comment's frame and shows its marks. A plain reply uses those of its thread. */
@@ -13,6 +14,7 @@ interface CommentSelection {
 export function useCommentSelection(): CommentSelection {
   const { playhead, store } = useCommentSession();
   const threads = useThreads();
+  const { authorId } = useViewer().author;
 
   const selectComment = (commentId: string): void => {
     const entry = flattenThreads(threads).find(
@@ -24,12 +26,17 @@ export function useCommentSelection(): CommentSelection {
     const { comment, thread } = entry;
     const hasOwnPosition =
       comment.timecodeMs !== null || comment.anchor || comment.annotation;
-    const { timecodeMs, frame } = hasOwnPosition ? comment : thread.root;
+    const { timecodeMs, frame, anchor } = hasOwnPosition
+      ? comment
+      : thread.root;
     if (timecodeMs !== null) {
       playhead?.seekTo({ timecodeMs, frame });
     }
-    store.setState(({ expandedThreadIds }) => ({
+    store.setState(({ expandedThreadIds, filter }) => ({
       selectedCommentId: commentId,
+      revealRequest: { anchor },
+      filter:
+        filterThreads([thread], filter, authorId).length > 0 ? filter : 'all',
       isComposing: false,
       expandedThreadIds: comment.parentId
         ? union(expandedThreadIds, [comment.parentId])

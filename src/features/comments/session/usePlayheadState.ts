@@ -7,6 +7,8 @@ const STILL_STORE = createStore<PlayheadState>(() => ({
   positionMs: 0,
   frame: null,
   isPlaying: false,
+  isSourceReady: true,
+  isBuffering: false,
   loopRange: null,
 }));
 

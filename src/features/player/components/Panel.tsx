@@ -9,6 +9,7 @@ import { Banner } from '../../../shared/ui/Banner';
 import { CommentComposer } from '../../comments/composer/components/CommentComposer';
 import { CommentList } from '../../comments/list/components/CommentList';
 import { OtherDraftNotice } from '../../comments/composer/components/OtherDraftNotice';
+import { useRevealRequest } from '../../comments/session/useRevealRequest';
 import { FieldList } from '../../fields/components/FieldList';
 import { NoteChecklist } from '../../versions/components/checklist/NoteChecklist';
 import { VersionNotices } from '../../versions/components/VersionNotices';
@@ -42,6 +43,7 @@ export function Panel({
   const styles = useStyles();
   const { t } = useTranslation('player');
   const { asset, version, isSubstituteVersion, selectVersion } = usePlayer();
+  const revealRequest = useRevealRequest();
   const { tab, resize, onTabChange } = tabsProps;
   const [reviewBarHeight, setReviewBarHeight] = useState(0);
   const [tabsHeight, setTabsHeight] = useState(0);
@@ -113,7 +115,12 @@ export function Panel({
           <OtherDraftNotice onSelectVersion={selectVersion} />
         </View>
         {tab === 'comments' && (
-          <NoteChecklist key={asset.id} asset={asset} version={version}>
+          <NoteChecklist
+            key={asset.id}
+            asset={asset}
+            version={version}
+            collapseKey={revealRequest}
+          >
             <CommentList />
           </NoteChecklist>
         )}

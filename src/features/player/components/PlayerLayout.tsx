@@ -9,6 +9,7 @@ import { Screen } from '../../../shared/ui/Screen';
 import { DrawingHeader } from '../../comments/overlay/components/DrawingHeader';
 import { useStageMode } from '../../comments/session/useStageMode';
 import { useVersionSession } from '../../versions/sessionContext';
+import { useCommentReveal } from '../hooks/useCommentReveal';
 import { usePanelLayout } from '../hooks/usePanelLayout';
 import { usePlayerKeys } from '../hooks/usePlayerKeys';
 import { useTypingArea } from '../hooks/useTypingArea';
@@ -68,6 +69,15 @@ export function PlayerLayout({
     showsPanel,
     showsFilmstrip,
     typingArea,
+  });
+  useCommentReveal(() => {
+    setTab('comments');
+    panelLayout.resize.showContent();
+    if (isImmersive && hasRoomForSidePanel) {
+      setIsSidePanelOpen(true);
+    } else if (fullScreen.isFullScreen) {
+      fullScreen.toggleFullScreen();
+    }
   });
 
   return (

@@ -3,11 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../../../shared/theme/metrics';
 import { Icon } from '../../../../shared/ui/Icon';
-import { MenuSheet } from '../../../../shared/ui/MenuSheet';
+import { MenuSheet, type MenuItem } from '../../../../shared/ui/MenuSheet';
 import { Text } from '../../../../shared/ui/Text';
 import { Touchable } from '../../../../shared/ui/Touchable';
-import { getAudienceAppearance } from '../../audience/audienceAppearance';
-import { startsThread, type ThreadAudience } from '../../drafts/drafts';
+import {
+  describeShareOrigin,
+  getAudienceAppearance,
+} from '../../audience/audienceAppearance';
+import {
+  isSameAudience,
+  startsThread,
+  type ThreadAudience,
+} from '../../drafts/drafts';
 import {
   useDraftAudience,
   useIsTeam,
@@ -20,6 +27,8 @@ import { useCommentTarget } from '../../session/sessionContext';
 const CAPTION_HEIGHT = 26;
 // In a narrower window, the toolbar leaves room for the label but not for the arrow.
 const MIN_WIDTH_WITH_ARROW = 350;
+// A share can be revoked, or expire, without an event that reaches this viewer.
+const COMPOSER_FRESHNESS = { staleTime: 0, refetchInterval: 15_000 };
 
 /** Says who will read the draft. The team can change that for a new thread. */
 export function AudienceControl({
@@ -29,7 +38,7 @@ export function AudienceControl({
 }): ReactNode {
   const { t } = useTranslation('comments');
   const { versionId } = useCommentTarget().version;
-  const { updateDraft } = useDraftAccess();
+  const { dispatchDraft } = useDraftAccess();
   const isTeam = useIsTeam();
   const isVisitor = useIsVisitor();
   const isNewThread = useDraftState(startsThread);
@@ -38,8 +47,13 @@ export function AudienceControl({
   const current = useDraftAudience();
   const shares = useShareAudiences(
     isExpanded || isMenuOpen || current.audience === 'share',
+    COMPOSER_FRESHNESS,
   );
-  const { icon, label, description } = getAudienceAppearance(current, shares);
+  const { icon, label, description } = getAudienceAppearance(
+    current,
+    versionId,
+    shares,
+  );
   // A former member's stored draft can name an audience that they may no longer use.
   const canChoose =
     isNewThread && !isVisitor && (isTeam || current.audience !== 'project');
@@ -65,12 +79,27 @@ export function AudienceControl({
     return <View style={style}>{content}</View>;
   }
 
-  const options: ThreadAudience[] = [
-    { audience: 'project', shareId: null },
-    { audience: 'team', shareId: null },
-    ...shares
+  const createOption = (choice: ThreadAudience, origin?: string): MenuItem => {
+    const appearance = getAudienceAppearance(choice, versionId, shares);
+    return {
+      ...appearance,
+      description: origin ?? appearance.description,
+      selected: isSameAudience(choice, current),
+      disabled: !isTeam && choice.audience !== 'project',
+      onSelect: () => dispatchDraft({ type: 'chooseAudience', choice }),
+    };
+  };
+  const options = [
+    createOption({ audience: 'project', shareId: null }),
+    createOption({ audience: 'team', shareId: null }),
+    ...(shares ?? [])
       .filter(share => share.isLive && share.versionId === versionId)
-      .map(({ shareId }) => ({ audience: 'share' as const, shareId })),
+      .map(share =>
+        createOption(
+          { audience: 'share', shareId: share.shareId },
+          describeShareOrigin(share, shares ?? []),
+        ),
+      ),
   ];
   return (
     <>
@@ -87,14 +116,7 @@ export function AudienceControl({
       <MenuSheet
         visible={isMenuOpen}
         title={t('audience.title')}
-        items={options.map(option => ({
-          ...getAudienceAppearance(option, shares),
-          selected:
-            option.audience === current.audience &&
-            option.shareId === current.shareId,
-          disabled: !isTeam && option.audience !== 'project',
-          onSelect: () => updateDraft(option),
-        }))}
+        items={options}
         onClose={() => setIsMenuOpen(false)}
       />
     </>

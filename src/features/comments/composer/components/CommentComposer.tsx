@@ -37,7 +37,7 @@ function DraftEditor(): ReactNode {
   const { t } = useTranslation('comments');
   const { store } = useCommentSession();
   const composerText = useComposerText();
-  const { canSend, textError, sendDraft } = useSendDraft();
+  const { canSend, draftError, sendDraft } = useSendDraft();
   const [isEmojiSheetOpen, setIsEmojiSheetOpen] = useState(false);
   const isComposing = useSessionState(state => state.isComposing);
   const hasDraft = useDraftState(
@@ -74,7 +74,8 @@ function DraftEditor(): ReactNode {
       <View style={styles.inputRow}>
         <ComposerInput
           text={composerText.text}
-          isInvalid={textError !== undefined}
+          selection={composerText.caretRequest}
+          isInvalid={draftError !== undefined}
           onChangeText={composerText.changeText}
           onChangeSelection={composerText.changeSelection}
           onSubmit={sendDraft}
@@ -88,9 +89,9 @@ function DraftEditor(): ReactNode {
           </>
         )}
       </View>
-      {textError !== undefined && (
+      {draftError !== undefined && (
         <View style={styles.error}>
-          <InlineError message={textError} />
+          <InlineError message={draftError} />
         </View>
       )}
       <View style={styles.toolbar}>

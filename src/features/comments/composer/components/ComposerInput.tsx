@@ -31,6 +31,8 @@ function isSubmitShortcut({ nativeEvent }: TextInputKeyPressEvent): boolean {
 
 interface Props {
   text: string;
+  /** Undefined leaves the caret to the input. */
+  selection: TextSelection | undefined;
   isInvalid: boolean;
   onChangeText: (text: string) => void;
   onChangeSelection: (selection: TextSelection) => void;
@@ -39,6 +41,7 @@ interface Props {
 
 export function ComposerInput({
   text,
+  selection,
   isInvalid,
   onChangeText,
   onChangeSelection,
@@ -88,6 +91,7 @@ export function ComposerInput({
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={text}
+        selection={selection}
         onChangeText={onChangeText}
         onSelectionChange={event =>
           onChangeSelection(event.nativeEvent.selection)

@@ -5,13 +5,12 @@ import { SPACE } from '../../../../shared/theme/metrics';
 import { Icon } from '../../../../shared/ui/Icon';
 import { IconButton } from '../../../../shared/ui/IconButton';
 import { Text } from '../../../../shared/ui/Text';
-import { cancelReply } from '../../drafts/drafts';
 import { useDraftAccess, useDraftState } from '../../drafts/useDraft';
 
 /** Shows that the composer holds a reply or an edit, and cancels it. */
 export function ComposerTargetBar(): ReactNode {
   const { t } = useTranslation('comments');
-  const { getDraft, updateDraft } = useDraftAccess();
+  const { dispatchDraft } = useDraftAccess();
   const replyTo = useDraftState(draft => draft.replyTo);
   const isEditing = useDraftState(draft => draft.edit !== null);
   if (!isEditing && !replyTo) {
@@ -40,9 +39,7 @@ export function ComposerTargetBar(): ReactNode {
         iconSize={18}
         color="inkSoft"
         label={t(isEditing ? 'composer.cancelEdit' : 'composer.cancelReply')}
-        onPress={() =>
-          updateDraft(isEditing ? { edit: null } : cancelReply(getDraft()))
-        }
+        onPress={() => dispatchDraft({ type: 'cancel' })}
       />
     </View>
   );

@@ -4,6 +4,7 @@ import { IconButton } from '../../../../shared/ui/IconButton';
 import { startsThread } from '../../drafts/drafts';
 import { useDraftState } from '../../drafts/useDraft';
 import { useDraftTime } from '../hooks/useDraftTime';
+import { useIsFrameShown } from '../../overlay/hooks/useIsFrameShown';
 import { usePictureMarking } from '../../overlay/hooks/usePictureMarking';
 import { useCommentSession } from '../../session/sessionContext';
 
@@ -16,6 +17,7 @@ export function MarkingButtons({
   const { t } = useTranslation('comments');
   const { playhead } = useCommentSession();
   const { canMark, startAnchoring, startDrawing } = usePictureMarking();
+  const isFrameShown = useIsFrameShown();
   const { addEndTime } = useDraftTime();
   const isNewThread = useDraftState(startsThread);
   const hasEndTime = useDraftState(draft => draft.endTime !== null);
@@ -29,6 +31,7 @@ export function MarkingButtons({
         <IconButton
           icon="location-on-outline"
           label={t('composer.addPin')}
+          disabled={!isFrameShown}
           onPress={startAnchoring}
         />
       )}
@@ -44,6 +47,7 @@ export function MarkingButtons({
         <IconButton
           icon="draw-outline"
           label={t('composer.draw')}
+          disabled={!isFrameShown}
           onPress={startDrawing}
         />
       )}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import {
   MIN_TOUCH_SIZE,
   RADIUS,
@@ -8,11 +9,11 @@ import { defineStyles } from '../../../../shared/theme/theme';
 import { Avatar } from '../../../../shared/ui/Avatar';
 import { Text } from '../../../../shared/ui/Text';
 import { Touchable } from '../../../../shared/ui/Touchable';
-import type { Mentionable } from '../../audience/mentions';
+import type { Mentionable, MentionSuggestion } from '../../audience/mentions';
 import { StripGroup } from './ComposerStrip';
 
 interface Props {
-  people: Mentionable[];
+  people: MentionSuggestion[];
   onSelect: (person: Mentionable) => void;
 }
 
@@ -27,9 +28,16 @@ export function MentionSuggestions({ people, onSelect }: Props): ReactNode {
           style={styles.suggestion}
         >
           <Avatar name={person.displayName} size={24} />
-          <Text size={13} weight="semibold" numberOfLines={1}>
-            @{person.displayName}
-          </Text>
+          <View>
+            <Text size={13} weight="semibold" numberOfLines={1}>
+              @{person.displayName}
+            </Text>
+            {person.hint !== null && (
+              <Text size={11} color="inkSoft" numberOfLines={1}>
+                {person.hint}
+              </Text>
+            )}
+          </View>
         </Touchable>
       ))}
     </StripGroup>

@@ -40,7 +40,7 @@ export function PositionChips(): ReactNode {
   const { t } = useTranslation(['comments', 'common']);
   const showToast = useShowToast();
   const formatTime = useFormatTime();
-  const { updateDraft } = useDraftAccess();
+  const { dispatchDraft } = useDraftAccess();
   const { moveStartToPlayhead, moveEndToPlayhead } = useDraftTime();
   const draft = useDraftState(current => current);
   const { isTimed, time, endTime, anchor, strokes } = draft;
@@ -63,12 +63,12 @@ export function PositionChips(): ReactNode {
   }
 
   const removeDrawing = (): void => {
-    updateDraft({ strokes: [] });
+    dispatchDraft({ type: 'setDrawing', drawing: { ...draft, strokes: [] } });
     showToast({
       message: t('composer.drawingRemoved'),
       action: {
         label: t('common:undo'),
-        onPress: () => updateDraft({ strokes, time, isTimed }),
+        onPress: () => dispatchDraft({ type: 'setDrawing', drawing: draft }),
       },
     });
   };
@@ -93,7 +93,7 @@ export function PositionChips(): ReactNode {
         <RemovableChip
           icon="arrow-range"
           label={t('composer.endsAt', { time: formatTime(endTime) })}
-          onRemove={() => updateDraft({ endTime: null })}
+          onRemove={() => dispatchDraft({ type: 'setRange', endTime: null })}
         />
       )}
       {anchor && (
@@ -102,7 +102,9 @@ export function PositionChips(): ReactNode {
             anchor.w === undefined ? 'location-on-outline' : 'rectangle-outline'
           }
           label={t(anchor.w === undefined ? 'pin' : 'region')}
-          onRemove={() => updateDraft({ anchor: null })}
+          onRemove={() =>
+            dispatchDraft({ type: 'setAnchor', anchor: null, time })
+          }
         />
       )}
       {strokes.length > 0 && (

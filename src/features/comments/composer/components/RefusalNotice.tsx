@@ -22,7 +22,7 @@ export function RefusalNotice(): ReactNode {
   const sync = useSync();
   const showToast = useShowToast();
   const { asset, version } = useCommentTarget();
-  const { getDraft, updateDraft } = useDraftAccess();
+  const { getDraft, dispatchDraft } = useDraftAccess();
   const edit = useSyncState(({ refusedEdits }) =>
     refusedEdits
       .filter(isCommentEdit)
@@ -40,7 +40,7 @@ export function RefusalNotice(): ReactNode {
     if (isComposerInUse(getDraft())) {
       showToast({ message: t('composer.restoreBlocked') });
     } else if (edit.type === 'createComment') {
-      updateDraft(restoreDraft(edit));
+      dispatchDraft({ type: 'restore', draft: restoreDraft(edit) });
       sync.discardRefusedEdit(edit, { keepFiles: true });
     }
   };

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RADIUS } from '../../../../shared/theme/metrics';
 import { defineStyles } from '../../../../shared/theme/theme';
+import { absorbSecondTap } from '../../../../shared/ui/DoubleTapGuard';
 import { IconButton } from '../../../../shared/ui/IconButton';
 import { useDraftState } from '../../drafts/useDraft';
 
@@ -20,7 +21,10 @@ export function SendButton({ disabled, onPress }: Props): ReactNode {
       label={t(isEditing ? 'composer.saveEdit' : 'composer.send')}
       color="onTint"
       disabled={disabled}
-      onPress={onPress}
+      onPress={() => {
+        absorbSecondTap();
+        onPress();
+      }}
       style={styles.button}
     />
   );

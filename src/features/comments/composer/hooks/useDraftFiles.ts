@@ -16,7 +16,7 @@ export function useDraftFiles(): DraftFileActions {
   const { releaseFile } = useDevice();
   const pickFiles = usePickFiles();
   const showToast = useShowToast();
-  const { getDraft, updateDraft } = useDraftAccess();
+  const { getDraft, dispatchDraft } = useDraftAccess();
   const { holdFrame } = useDraftTime();
 
   return {
@@ -36,7 +36,7 @@ export function useDraftFiles(): DraftFileActions {
           errors.add(error);
           releaseFile(file);
         } else {
-          updateDraft({ files: [...getDraft().files, file] });
+          dispatchDraft({ type: 'attachFile', file });
         }
       }
       if (errors.size > 0) {
@@ -45,7 +45,7 @@ export function useDraftFiles(): DraftFileActions {
       await holdFrame();
     },
     removeFile: file => {
-      updateDraft({ files: getDraft().files.filter(other => other !== file) });
+      dispatchDraft({ type: 'removeFile', file });
       releaseFile(file);
     },
   };

@@ -1,13 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { useShowToast } from '../../../../shared/ui/Toast';
+import { createDefaultRange } from '../../drafts/defaultRange';
 import { marksPicture } from '../../drafts/drafts';
 import {
   useCommentSession,
   useCommentTarget,
 } from '../../session/sessionContext';
 import { useDraftAccess } from '../../drafts/useDraft';
-
-const MIN_DEFAULT_RANGE_MS = 2000;
-// Keeps the two handles of a new range apart on the scrub bar of a long clip.
-const DEFAULT_RANGE_FRACTION = 0.1;
 
 interface DraftTimeActions {
   /** Pauses and holds the frame on screen, unless the draft already holds one. */
@@ -20,24 +19,29 @@ interface DraftTimeActions {
 
 export function useDraftTime(): DraftTimeActions {
   const { playhead } = useCommentSession();
-  const durationMs = useCommentTarget().version.durationMs ?? 0;
-  const { getDraft, updateDraft } = useDraftAccess();
+  const { version } = useCommentTarget();
+  const { t } = useTranslation('comments');
+  const showToast = useShowToast();
+  const { getDraft, dispatchDraft } = useDraftAccess();
 
   const moveStartToPlayhead = async (): Promise<void> => {
     if (playhead) {
-      updateDraft({ time: await playhead.pauseAtFrame() });
+      dispatchDraft({ type: 'setRange', time: await playhead.pauseAtFrame() });
     }
   };
 
   const moveEndToPlayhead = async (): Promise<void> => {
     if (playhead) {
-      updateDraft({ endTime: await playhead.pauseAtFrame() });
+      dispatchDraft({
+        type: 'setRange',
+        endTime: await playhead.pauseAtFrame(),
+      });
     }
   };
 
   const holdFrame = async (): Promise<void> => {
-    if (!getDraft().time) {
-      await moveStartToPlayhead();
+    if (playhead && !getDraft().time) {
+      dispatchDraft({ type: 'holdFrame', time: await playhead.pauseAtFrame() });
     }
   };
 
@@ -46,9 +50,8 @@ export function useDraftTime(): DraftTimeActions {
     if (draft.time && marksPicture(draft)) {
       playhead?.seekTo(draft.time);
     } else if (draft.isTimed) {
-      updateDraft({ isTimed: false, endTime: null });
+      dispatchDraft({ type: 'removeTime' });
     } else {
-      updateDraft({ isTimed: true });
       moveStartToPlayhead();
     }
   };
@@ -58,15 +61,12 @@ export function useDraftTime(): DraftTimeActions {
       return;
     }
     const start = getDraft().time ?? (await playhead.pauseAtFrame());
-    const lengthMs = Math.round(
-      Math.max(MIN_DEFAULT_RANGE_MS, durationMs * DEFAULT_RANGE_FRACTION),
-    );
-    const timecodeMs = Math.min(start.timecodeMs + lengthMs, durationMs);
-    updateDraft({
-      isTimed: true,
-      time: start,
-      endTime: { timecodeMs, frame: null },
-    });
+    const range = createDefaultRange(start, version);
+    if (range.time !== start && marksPicture(getDraft())) {
+      showToast({ message: t('composer.noRoomForRange') });
+    } else {
+      dispatchDraft({ type: 'setRange', ...range });
+    }
   };
 
   return {

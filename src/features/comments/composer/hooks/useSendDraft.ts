@@ -3,12 +3,9 @@ import { Keyboard } from 'react-native';
 import { normalizeText } from '../../../../../domain/text';
 import { useEnsureAuthor } from '../../../../shared/api/ensureAuthor';
 import { useEnqueueEdit } from '../../../../sync/editHooks';
-import {
-  buildCommentEdit,
-  getDraftAfterSending,
-  listMentionedUserIds,
-} from '../../drafts/draftRequest';
-import { canSendDraft, findTextError } from '../../drafts/draftRules';
+import { listMentionedUserIds } from '../../audience/mentions';
+import { buildCommentEdit } from '../../drafts/draftRequest';
+import { canSendDraft, findDraftError } from '../../drafts/draftRules';
 import type { Draft } from '../../drafts/drafts';
 import {
   useCommentSession,
@@ -24,7 +21,7 @@ import { useDraftTime } from './useDraftTime';
 
 interface DraftSending {
   canSend: boolean;
-  textError: string | undefined;
+  draftError: string | undefined;
   /** Queues the draft as a comment, a reply or an edit. */
   sendDraft(): Promise<void>;
 }
@@ -35,13 +32,19 @@ export function useSendDraft(): DraftSending {
   const { asset, version } = useCommentTarget();
   const enqueueEdit = useEnqueueEdit(asset.projectId);
   const threads = useThreads();
-  const people = useMentionablePeople(useDraftAudience().audience);
-  const { getDraft, updateDraft } = useDraftAccess();
+  const readers = useDraftAudience();
+  const people = useMentionablePeople(readers.audience);
+  const { getDraft, dispatchDraft } = useDraftAccess();
   const { holdFrame } = useDraftTime();
   const currentDraft = useDraftState(draft => draft);
 
   const storeNewComment = (draft: Draft): Promise<boolean> => {
-    const edit = buildCommentEdit(draft, asset.id, version, people);
+    const edit = buildCommentEdit(
+      { ...draft, ...readers },
+      asset.id,
+      version,
+      people,
+    );
     const { request } = edit;
     store.setState(({ filter, expandedThreadIds }) =>
       request.parentId
@@ -64,7 +67,7 @@ export function useSendDraft(): DraftSending {
           assetId: asset.id,
           commentId: draft.edit.commentId,
           text: normalizeText(draft.edit.text),
-          mentionedUserIds: listMentionedUserIds(draft, people),
+          mentionedUserIds: listMentionedUserIds(draft.edit, people),
         })
       : storeNewComment(draft);
 
@@ -81,17 +84,17 @@ export function useSendDraft(): DraftSending {
     }
     storeDraft(draft).then(isStored => {
       if (!isStored) {
-        updateDraft(draft);
+        dispatchDraft({ type: 'restore', draft });
       }
     });
-    updateDraft(draft.edit ? { edit: null } : getDraftAfterSending(draft));
+    dispatchDraft({ type: 'markSent' });
     store.setState({ isComposing: false });
     Keyboard.dismiss();
   };
 
   return {
     canSend: canSendDraft(currentDraft, threads),
-    textError: findTextError(currentDraft),
+    draftError: findDraftError(currentDraft),
     sendDraft,
   };
 }

@@ -1,6 +1,7 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { StyleProp, TextStyle } from 'react-native';
 import { hasContent } from '../../../../../domain/commentRules';
 import type { Comment } from '../../../../../domain/schemas/comments';
 import { LinkedText } from '../../../../shared/links/LinkedText';
@@ -8,7 +9,8 @@ import { MEDIA_COLORS } from '../../../../shared/theme/palette';
 import { defineStyles } from '../../../../shared/theme/theme';
 import { Text } from '../../../../shared/ui/Text';
 import { findMentions, type Mentionable } from '../../audience/mentions';
-import { useMentionablePeople } from '../../audience/useAudience';
+import { getPinAppearance, PIN_COLORS } from '../../audience/pinAppearance';
+import { useIsTeam, useMentionablePeople } from '../../audience/useAudience';
 import { useFormatTime } from '../../session/useFormatTime';
 import { FooterItem } from './FooterItem';
 
@@ -60,11 +62,11 @@ function useTimeLabel(comment: Comment): string | null {
 interface ChipProps {
   text: string;
   label: string;
-  variant: 'timeChip' | 'pinChip';
+  style: StyleProp<TextStyle>;
   onPress: () => void;
 }
 
-function InlineChip({ text, label, variant, onPress }: ChipProps): ReactNode {
+function InlineChip({ text, label, style, onPress }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
     <>
@@ -75,7 +77,7 @@ function InlineChip({ text, label, variant, onPress }: ChipProps): ReactNode {
         weight="bold"
         tabular
         onPress={onPress}
-        style={[styles.chip, styles[variant]]}
+        style={[styles.chip, style]}
       >
         {CHIP_PADDING + text + CHIP_PADDING}
       </Text>{' '}
@@ -83,9 +85,29 @@ function InlineChip({ text, label, variant, onPress }: ChipProps): ReactNode {
   );
 }
 
+function PinChip({
+  comment,
+  onPress,
+}: {
+  comment: Comment;
+  onPress: () => void;
+}): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation('comments');
+  const { series, textKey } = getPinAppearance(comment, useIsTeam());
+  const number = comment.pinNumber ?? '';
+  return (
+    <InlineChip
+      text={t(`pins.${textKey}.chip`, { number })}
+      label={t(`pins.${textKey}.show`, { number })}
+      style={[styles.pinChip, { backgroundColor: PIN_COLORS[series] }]}
+      onPress={onPress}
+    />
+  );
+}
+
 interface Props {
   comment: Comment;
-  pinNumber: number | null;
   isMuted: boolean;
   onSelect: () => void;
   onOpenLink: (url: string) => void;
@@ -93,7 +115,6 @@ interface Props {
 
 export function CommentBody({
   comment,
-  pinNumber,
   isMuted,
   onSelect,
   onOpenLink,
@@ -107,7 +128,7 @@ export function CommentBody({
   );
   const isLong = isLongText(comment.text);
   const isErased = !hasContent(comment);
-  if (!comment.text && !timeLabel && pinNumber === null && !isErased) {
+  if (!comment.text && !timeLabel && !comment.anchor && !isErased) {
     return null;
   }
 
@@ -120,20 +141,13 @@ export function CommentBody({
       >
         {timeLabel !== null && (
           <InlineChip
-            variant="timeChip"
+            style={styles.timeChip}
             text={timeLabel}
             label={t('goToTime', { time: timeLabel })}
             onPress={onSelect}
           />
         )}
-        {pinNumber !== null && (
-          <InlineChip
-            variant="pinChip"
-            text={String(pinNumber)}
-            label={t('showPin', { number: pinNumber })}
-            onPress={onSelect}
-          />
-        )}
+        {comment.anchor && <PinChip comment={comment} onPress={onSelect} />}
         {isErased && t('erased')}
         <LinkedText
           text={comment.text}
@@ -157,6 +171,5 @@ const useStyles = defineStyles(colors => ({
   body: { marginTop: 1, overflow: 'hidden' },
   chip: { lineHeight: 20, padding: 2, marginRight: 2, borderRadius: 4 },
   timeChip: { color: colors.tint, backgroundColor: colors.tintWash },
-  pinChip: { color: MEDIA_COLORS.onPin, backgroundColor: MEDIA_COLORS.pin },
-  link: { textDecorationLine: 'underline' },
+  pinChip: { color: MEDIA_COLORS.onPin },
 }));

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Comment } from '../../../../../domain/schemas/comments';
 import { getAudienceAppearance } from '../../audience/audienceAppearance';
 import { useIsVisitor, useShareAudiences } from '../../audience/useAudience';
-import { useCommentActions } from '../hooks/useCommentActions';
 import { useCommentActor } from '../../session/useCommentActor';
 import { useCommentSelection } from '../../session/useCommentSelection';
 import { useSessionState } from '../../session/sessionContext';
@@ -12,7 +11,11 @@ import { FooterItem } from './FooterItem';
 
 function AudienceLabel({ comment }: { comment: Comment }): ReactNode {
   const shares = useShareAudiences(comment.audience === 'share');
-  const { icon, label } = getAudienceAppearance(comment, shares);
+  const { icon, label } = getAudienceAppearance(
+    comment,
+    comment.versionId,
+    shares,
+  );
   return <FooterItem icon={icon} label={label} />;
 }
 
@@ -20,15 +23,16 @@ interface Props {
   comment: Comment;
   replyCount: number;
   isExpanded: boolean;
+  onReply: () => void;
 }
 
 export function CommentFooter({
   comment,
   replyCount,
   isExpanded,
+  onReply,
 }: Props): ReactNode {
   const { t } = useTranslation('comments');
-  const { startReply } = useCommentActions();
   const { selectComment, toggleLoop, toggleReplies } = useCommentSelection();
   const canComment = useCommentActor().permissions.includes('comment');
   const isVisitor = useIsVisitor();
@@ -38,9 +42,7 @@ export function CommentFooter({
 
   return (
     <View style={styles.footer}>
-      {canComment && (
-        <FooterItem label={t('reply')} onPress={() => startReply(comment)} />
-      )}
+      {canComment && <FooterItem label={t('reply')} onPress={onReply} />}
       {replyCount > 0 && (
         <FooterItem
           color="tint"

@@ -9,6 +9,7 @@ import { VirtualList } from '../../../../shared/ui/VirtualList';
 import type { CommentView } from '../../../../sync/commentEdits';
 import { useFilteredThreads } from '../../session/useFilteredThreads';
 import { useScrollToSelection } from '../hooks/useScrollToSelection';
+import { useStartReply } from '../hooks/useStartReply';
 import { THREAD_SORT_PREFERENCE } from '../../preferences';
 import {
   useCommentSession,
@@ -27,6 +28,7 @@ const FIXED_SCROLL_OFFSET = { disabled: true };
 export function CommentList(): ReactNode {
   const { t } = useTranslation('comments');
   const { openLink, linkSheet } = useLinkViewer();
+  const { startReply, confirmationSheet } = useStartReply();
   const { versionId } = useCommentSession();
   const now = useCurrentMinute();
   const [sort] = usePreference(THREAD_SORT_PREFERENCE);
@@ -60,6 +62,7 @@ export function CommentList(): ReactNode {
                 thread={item.thread}
                 now={now}
                 onOpenMenu={setMenuComment}
+                onReply={startReply}
                 onOpenLink={openLink}
                 onPreviewAttachment={setPreviewed}
               />
@@ -75,6 +78,7 @@ export function CommentList(): ReactNode {
         onClose={() => setPreviewed(null)}
       />
       {linkSheet}
+      {confirmationSheet}
     </View>
   );
 }

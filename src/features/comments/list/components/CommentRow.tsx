@@ -20,6 +20,7 @@ const REPLY_AVATAR_SIZE = 22;
 interface Props extends ThreadEntry {
   now: Date;
   onOpenMenu: (comment: CommentView) => void;
+  onReply: (comment: CommentView) => void;
   onOpenLink: (url: string) => void;
   onPreviewAttachment: (attachment: Attachment) => void;
 }
@@ -29,6 +30,7 @@ export function CommentRow({
   thread,
   now,
   onOpenMenu,
+  onReply,
   onOpenLink,
   onPreviewAttachment,
 }: Props): ReactNode {
@@ -75,7 +77,6 @@ export function CommentRow({
         />
         <CommentBody
           comment={comment}
-          pinNumber={isReply ? null : thread.pinNumber}
           isMuted={thread.root.resolved}
           onSelect={handleSelect}
           onOpenLink={onOpenLink}
@@ -90,6 +91,7 @@ export function CommentRow({
           comment={comment}
           replyCount={isReply ? 0 : thread.replies.length}
           isExpanded={isExpanded}
+          onReply={() => onReply(comment)}
         />
       </View>
     </Pressable>

@@ -5,9 +5,13 @@ import {
   useSessionState,
 } from '../../session/sessionContext';
 import type { ThreadEntry } from '../../session/threads';
+import { useRevealRequest } from '../../session/useRevealRequest';
 
 // Playback does not move the list while the user has touched it this recently.
 const USER_SCROLL_TIMEOUT_MS = 5000;
+// The first scroll uses estimated row heights, and the panel may still be opening.
+const RECHECK_DELAYS_MS = [350, 700, 1400];
+const OFFSET_TOLERANCE = 1;
 
 type ListProps = { ref: Ref<FlashListRef<ThreadEntry>> } & Pick<
   FlashListProps<ThreadEntry>,
@@ -21,6 +25,7 @@ export function useScrollToSelection(entries: ThreadEntry[]): ListProps {
   const touchedAtMsRef = useRef(0);
   const [loadCount, setLoadCount] = useState(0);
   const selectedId = useSessionState(state => state.selectedCommentId);
+  const revealRequest = useRevealRequest();
   const index = entries.findIndex(({ comment }) => comment.id === selectedId);
   const isListed = index >= 0;
 
@@ -33,19 +38,29 @@ export function useScrollToSelection(entries: ThreadEntry[]): ListProps {
     if (!list || !layout || isUserScrolling) {
       return;
     }
-    const viewportHeight = list.getWindowSize().height;
     const top = layout.y - list.getAbsoluteLastScrollOffset();
-    if (top < 0 || top + layout.height > viewportHeight) {
-      const viewPosition = top > 0 && layout.height < viewportHeight ? 1 : 0;
+    const maxTop = Math.max(0, list.getWindowSize().height - layout.height);
+    if (top < -OFFSET_TOLERANCE || top > maxTop + OFFSET_TOLERANCE) {
+      const viewPosition = top > 0 && maxTop > 0 ? 1 : 0;
       list.scrollToIndex({ index, viewPosition, animated: true });
     }
   });
 
   useEffect(() => {
-    if (isListed && loadCount > 0) {
-      revealSelection();
+    if (!isListed || loadCount === 0) {
+      return;
     }
-  }, [selectedId, isListed, loadCount]);
+    const selectedAtMs = Date.now();
+    revealSelection();
+    const timers = RECHECK_DELAYS_MS.map(delayMs =>
+      setTimeout(() => {
+        if (touchedAtMsRef.current <= selectedAtMs) {
+          revealSelection();
+        }
+      }, delayMs),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [selectedId, revealRequest, isListed, loadCount]);
 
   return {
     ref: listRef,

@@ -1,23 +1,30 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import type { Anchor } from '../../../../../domain/schemas/comments';
+import type { Anchor, Audience } from '../../../../../domain/schemas/comments';
 import { MIN_TOUCH_SIZE } from '../../../../shared/theme/metrics';
 import { MEDIA_COLORS } from '../../../../shared/theme/palette';
-import { Icon } from '../../../../shared/ui/Icon';
+import { Icon, type IconName } from '../../../../shared/ui/Icon';
 import { Touchable } from '../../../../shared/ui/Touchable';
 import type { PictureGeometry } from '../../../annotations/components/TouchSurface';
+import { PIN_COLORS } from '../../audience/pinAppearance';
 import { RegionOutline } from './RegionOutline';
 
 const PIN_SIZE = 26;
 const TOUCH_MARGIN = (MIN_TOUCH_SIZE - PIN_SIZE) / 2;
-// Half the side of a box that is centred on the anchor and holds the pin in any direction.
-const BOX_RADIUS = PIN_SIZE + TOUCH_MARGIN;
+const NUMBERED_ICON_WIDTH = 48;
+const MAX_PIN_WIDTH = 168;
+// Half the size of a box that is centred on the anchor and holds the pin in any direction.
+const BOX_RADIUS_X = MAX_PIN_WIDTH + TOUCH_MARGIN;
+const BOX_RADIUS_Y = PIN_SIZE + TOUCH_MARGIN;
 
 interface Props extends PictureGeometry {
   anchor: Anchor;
-  /** Null for the draft's pin. */
+  series: Audience;
+  /** Null until the server has numbered the pin. */
   number: number | null;
+  icon?: IconName;
+  caption?: string;
   label: string;
   isSelected: boolean;
   onPress?: () => void;
@@ -29,7 +36,10 @@ export function AnchorMark({
   height,
   scale,
   anchor,
+  series,
   number,
+  icon,
+  caption,
   label,
   isSelected,
   onPress,
@@ -41,7 +51,9 @@ export function AnchorMark({
   const top = anchor.y * height;
   // The pin extends up and to the right, unless that would leave the picture.
   const extendsUp = top >= PIN_SIZE;
-  const extendsRight = left <= width - PIN_SIZE;
+  const bareWidth = icon && number !== null ? NUMBERED_ICON_WIDTH : PIN_SIZE;
+  const pinWidth = caption === undefined ? bareWidth : MAX_PIN_WIDTH;
+  const extendsRight = left <= Math.max(width - pinWidth, width / 2);
   const tipCorner = `${extendsUp ? 'Bottom' : 'Top'}${extendsRight ? 'Left' : 'Right'}`;
   const touchAreaStyle = [
     styles.touchArea,
@@ -49,13 +61,26 @@ export function AnchorMark({
     extendsRight ? styles.right : styles.left,
   ];
   const tipStyle = { [`border${tipCorner}Radius`]: 2 };
+  const color = PIN_COLORS[series];
   const pin = (
-    <View style={[styles.pin, isSelected && styles.selected, tipStyle]}>
-      {number === null ? (
-        <Icon name="add" size={16} fill={MEDIA_COLORS.onPin} />
-      ) : (
+    <View
+      style={[
+        styles.pin,
+        icon && number !== null && styles.widePin,
+        isSelected && styles.selected,
+        { backgroundColor: color },
+        tipStyle,
+      ]}
+    >
+      {icon && <Icon name={icon} size={14} fill={MEDIA_COLORS.onPin} />}
+      {number !== null && (
         <Text allowFontScaling={false} style={styles.number}>
           {number}
+        </Text>
+      )}
+      {caption !== undefined && (
+        <Text allowFontScaling={false} numberOfLines={1} style={styles.caption}>
+          {caption}
         </Text>
       )}
     </View>
@@ -66,6 +91,7 @@ export function AnchorMark({
       {anchor.w !== undefined && anchor.h !== undefined && (
         <RegionOutline
           scale={scale}
+          color={color}
           bounds={{
             left,
             top,
@@ -75,9 +101,11 @@ export function AnchorMark({
         />
       )}
       <Animated.View
+        // Reanimated makes styles inline, where a browser ignores `box-none`.
+        pointerEvents="box-none"
         style={[
           styles.box,
-          { left: left - BOX_RADIUS, top: top - BOX_RADIUS },
+          { left: left - BOX_RADIUS_X, top: top - BOX_RADIUS_Y },
           counterScaleStyle,
         ]}
       >
@@ -102,32 +130,38 @@ export function AnchorMark({
 const styles = StyleSheet.create({
   box: {
     position: 'absolute',
-    width: BOX_RADIUS * 2,
-    height: BOX_RADIUS * 2,
-    pointerEvents: 'box-none',
+    width: BOX_RADIUS_X * 2,
+    height: BOX_RADIUS_Y * 2,
   },
   touchArea: {
     position: 'absolute',
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
+    padding: TOUCH_MARGIN,
   },
   above: { top: 0 },
   below: { bottom: 0 },
-  left: { left: 0 },
-  right: { right: 0 },
+  left: { right: BOX_RADIUS_X - TOUCH_MARGIN },
+  right: { left: BOX_RADIUS_X - TOUCH_MARGIN },
   pin: {
     minWidth: PIN_SIZE,
+    maxWidth: MAX_PIN_WIDTH,
     height: PIN_SIZE,
+    flexDirection: 'row',
+    gap: 3,
+    paddingHorizontal: 4,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: PIN_SIZE / 2,
-    backgroundColor: MEDIA_COLORS.pin,
     boxShadow: '0 1px 3px rgba(0, 0, 0, 0.5)',
   },
+  widePin: { paddingHorizontal: 7 },
   selected: {
     boxShadow: `0 0 0 2px ${MEDIA_COLORS.onOverlay}, 0 1px 5px 2px rgba(0, 0, 0, 0.5)`,
   },
   number: { fontSize: 13, fontWeight: '700', color: MEDIA_COLORS.onPin },
+  caption: {
+    flexShrink: 1,
+    marginLeft: 2,
+    fontSize: 11,
+    color: MEDIA_COLORS.onPin,
+  },
 });

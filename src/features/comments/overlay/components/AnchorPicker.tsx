@@ -13,6 +13,7 @@ import {
   TouchSurface,
   type PictureGeometry,
 } from '../../../annotations/components/TouchSurface';
+import { useIsFrameShown } from '../hooks/useIsFrameShown';
 import { usePictureMarking } from '../hooks/usePictureMarking';
 import { REGION_LINE_WIDTH } from './RegionOutline';
 
@@ -35,10 +36,11 @@ function toAnchor(points: Point[]): Anchor {
 /** A tap places a pin, and a drag marks a region. */
 export function AnchorPicker(geometry: PictureGeometry): ReactNode {
   const { t } = useTranslation('comments');
-  const { saveAnchor, cancelMarking } = usePictureMarking();
+  const { saveAnchor, cancelAnchoring } = usePictureMarking();
   const { width, height, scale } = geometry;
+  const isFrameShown = useIsFrameShown();
   const livePoints = useSharedValue<Point[]>([]);
-  useHardwareBack(true, cancelMarking);
+  useHardwareBack(true, cancelAnchoring);
 
   const regionStyle = useAnimatedStyle(() => {
     const anchor = toAnchor(livePoints.get());
@@ -52,6 +54,9 @@ export function AnchorPicker(geometry: PictureGeometry): ReactNode {
     };
   });
 
+  if (!isFrameShown) {
+    return null;
+  }
   return (
     <>
       <Animated.View style={[styles.region, regionStyle]} />

@@ -36,7 +36,9 @@ export function DraftMarks(geometry: PictureGeometry): ReactNode {
         <AnchorMark
           {...geometry}
           anchor={anchor}
+          series="project"
           number={null}
+          icon="add"
           label={t('composer.newPin')}
           isSelected
         />

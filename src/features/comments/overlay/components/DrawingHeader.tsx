@@ -11,13 +11,13 @@ export function DrawingHeader(): ReactNode {
   const { drawingEditor } = useCommentSession();
   const drawingTime = useSessionState(state => state.drawingTime);
   const formatTime = useFormatTime();
-  const { saveDrawing, cancelMarking } = usePictureMarking();
+  const { saveDrawing, discardDrawing } = usePictureMarking();
   return (
     <AnnotationHeader
       editor={drawingEditor}
       subtitle={drawingTime ? formatTime(drawingTime) : undefined}
       onSave={saveDrawing}
-      onCancel={cancelMarking}
+      onCancel={discardDrawing}
     />
   );
 }

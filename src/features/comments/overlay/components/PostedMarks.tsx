@@ -1,9 +1,16 @@
+import { compact, uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/shallow';
 import { formatAuthorName } from '../../../../shared/format';
 import { SvgStrokes } from '../../../annotations/components/SvgStrokes';
 import type { PictureGeometry } from '../../../annotations/components/TouchSurface';
+import {
+  AUDIENCE_ICONS,
+  formatShareName,
+} from '../../audience/audienceAppearance';
+import { getPinAppearance } from '../../audience/pinAppearance';
+import { useIsTeam, useShareAudiences } from '../../audience/useAudience';
 import { listEntriesOnScreen } from '../../session/commentTiming';
 import { useCommentSelection } from '../../session/useCommentSelection';
 import { useDraftState } from '../../drafts/useDraft';
@@ -15,6 +22,13 @@ import { AnchorMark } from './AnchorMark';
 
 function hasMarks({ comment }: ThreadEntry): boolean {
   return comment.anchor !== null || comment.annotation !== null;
+}
+
+function countPinnedShares(entries: ThreadEntry[]): number {
+  const shareIds = entries.map(
+    ({ comment }) => comment.anchor && comment.shareId,
+  );
+  return uniq(compact(shareIds)).length;
 }
 
 /** A reply with no marks of its own shows those of its thread. */
@@ -33,6 +47,9 @@ export function PostedMarks(geometry: PictureGeometry): ReactNode {
   const hasDraftDrawing = useDraftState(draft => draft.strokes.length > 0);
   const allEntries = flattenThreads(useFilteredThreads());
   const markedEntries = allEntries.filter(hasMarks);
+  const isTeam = useIsTeam();
+  const hasSeveralShares = countPinnedShares(markedEntries) > 1;
+  const shares = useShareAudiences(hasSeveralShares);
   const selectedId = findMarkOwnerId(allEntries, selectedCommentId);
   const entries = usePlayheadState(
     useShallow(state => listEntriesOnScreen(markedEntries, state, selectedId)),
@@ -50,6 +67,34 @@ export function PostedMarks(geometry: PictureGeometry): ReactNode {
     ({ comment }) => comment.annotation?.strokes ?? [],
   );
 
+  const renderPin = ({ comment }: ThreadEntry): ReactNode => {
+    const { id, anchor, pinNumber, shareId } = comment;
+    const { series, textKey } = getPinAppearance(comment, isTeam);
+    const name = formatAuthorName(comment);
+    const seriesIcon =
+      series === 'project' ? undefined : AUDIENCE_ICONS[series];
+    return (
+      anchor && (
+        <AnchorMark
+          key={id}
+          {...geometry}
+          anchor={anchor}
+          series={series}
+          number={pinNumber}
+          icon={pinNumber === null ? 'schedule-outline' : seriesIcon}
+          caption={
+            hasSeveralShares && shareId
+              ? (formatShareName(shareId, shares) ?? name)
+              : undefined
+          }
+          label={t(`pins.${textKey}.label`, { number: pinNumber ?? '', name })}
+          isSelected={id === selectedId}
+          onPress={() => selectComment(id)}
+        />
+      )
+    );
+  };
+
   return (
     <>
       {strokes.length > 0 && (
@@ -59,23 +104,7 @@ export function PostedMarks(geometry: PictureGeometry): ReactNode {
           strokes={strokes}
         />
       )}
-      {entries.map(
-        ({ comment, thread: { pinNumber } }) =>
-          comment.anchor && (
-            <AnchorMark
-              key={comment.id}
-              {...geometry}
-              anchor={comment.anchor}
-              number={pinNumber}
-              label={t('pinLabel', {
-                number: pinNumber ?? '',
-                name: formatAuthorName(comment),
-              })}
-              isSelected={comment.id === selectedId}
-              onPress={() => selectComment(comment.id)}
-            />
-          ),
-      )}
+      {entries.map(renderPin)}
     </>
   );
 }

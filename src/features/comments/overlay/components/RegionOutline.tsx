@@ -4,7 +4,6 @@ import Animated, {
   useAnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
-import { MEDIA_COLORS } from '../../../../shared/theme/palette';
 
 export const REGION_LINE_WIDTH = 2;
 const EDGE_OFFSET = -REGION_LINE_WIDTH / 2;
@@ -12,24 +11,25 @@ const EDGE_OFFSET = -REGION_LINE_WIDTH / 2;
 interface Props {
   bounds: { left: number; top: number; width: number; height: number };
   scale: SharedValue<number>;
+  color: string;
 }
 
 /** Four edges instead of a border: a transform keeps them thin under zoom without a layout pass. */
-export function RegionOutline({ bounds, scale }: Props): ReactNode {
+export function RegionOutline({ bounds, scale, color }: Props): ReactNode {
   const horizontalScale = useAnimatedStyle(() => ({
     transform: [{ scaleY: 1 / scale.get() }],
   }));
   const verticalScale = useAnimatedStyle(() => ({
     transform: [{ scaleX: 1 / scale.get() }],
   }));
+  const horizontalEdge = [styles.horizontal, { backgroundColor: color }];
+  const verticalEdge = [styles.vertical, { backgroundColor: color }];
   return (
     <View testID="comment-region" style={[styles.region, bounds]}>
-      <Animated.View style={[styles.horizontal, styles.top, horizontalScale]} />
-      <Animated.View
-        style={[styles.horizontal, styles.bottom, horizontalScale]}
-      />
-      <Animated.View style={[styles.vertical, styles.left, verticalScale]} />
-      <Animated.View style={[styles.vertical, styles.right, verticalScale]} />
+      <Animated.View style={[horizontalEdge, styles.top, horizontalScale]} />
+      <Animated.View style={[horizontalEdge, styles.bottom, horizontalScale]} />
+      <Animated.View style={[verticalEdge, styles.left, verticalScale]} />
+      <Animated.View style={[verticalEdge, styles.right, verticalScale]} />
     </View>
   );
 }
@@ -40,13 +40,11 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: '100%',
     height: REGION_LINE_WIDTH,
-    backgroundColor: MEDIA_COLORS.pin,
   },
   vertical: {
     position: 'absolute',
     width: REGION_LINE_WIDTH,
     height: '100%',
-    backgroundColor: MEDIA_COLORS.pin,
   },
   top: { top: EDGE_OFFSET },
   bottom: { bottom: EDGE_OFFSET },

@@ -1,5 +1,5 @@
 import { useShallow } from 'zustand/shallow';
-import { marksPicture, startsThread } from '../../drafts/drafts';
+import { startsThread } from '../../drafts/drafts';
 import type { ClipTime, TimeRange } from '../../session/playhead';
 import { sortThreads } from '../../session/threads';
 import { useCommentSelection } from '../../session/useCommentSelection';
@@ -30,7 +30,7 @@ function moveTime(time: ClipTime | null, positionMs: number): ClipTime {
 export function useCommentMarkers(): CommentMarkers {
   const threads = useFilteredThreads();
   const { selectComment } = useCommentSelection();
-  const { getDraft, updateDraft } = useDraftAccess();
+  const { getDraft, dispatchDraft } = useDraftAccess();
   const range = useDraftState(
     useShallow(draft =>
       draft.time && draft.endTime && startsThread(draft)
@@ -41,8 +41,9 @@ export function useCommentMarkers(): CommentMarkers {
 
   const changeRange = ({ startMs, endMs }: TimeRange): void => {
     const draft = getDraft();
-    updateDraft({
-      time: marksPicture(draft) ? draft.time : moveTime(draft.time, startMs),
+    dispatchDraft({
+      type: 'setRange',
+      time: moveTime(draft.time, startMs),
       endTime: moveTime(draft.endTime, endMs),
     });
   };

@@ -1,5 +1,4 @@
 import { Keyboard } from 'react-native';
-import type { Stroke } from '../../../../../domain/schemas/annotations';
 import type { Anchor } from '../../../../../domain/schemas/comments';
 import type { ClipTime } from '../../session/playhead';
 import {
@@ -9,20 +8,21 @@ import {
 import { useDraftAccess } from '../../drafts/useDraft';
 
 interface PictureMarking {
-  /** Whether the stage shows a picture that can take marks. */
+  /** Whether the media is of a kind that can take marks. */
   canMark: boolean;
   startAnchoring(): Promise<void>;
   saveAnchor(anchor: Anchor): Promise<void>;
   startDrawing(): Promise<void>;
-  saveDrawing(strokes: Stroke[]): void;
-  cancelMarking(): void;
+  saveDrawing(): void;
+  discardDrawing(): void;
+  cancelAnchoring(): void;
 }
 
 /** Enters and leaves the stage modes that add a pin, a region or a drawing to the draft. */
 export function usePictureMarking(): PictureMarking {
   const { playhead, store, drawingEditor } = useCommentSession();
   const { kind, renditions } = useCommentTarget().version;
-  const { getDraft, updateDraft } = useDraftAccess();
+  const { getDraft, dispatchDraft } = useDraftAccess();
 
   /** Pauses at `time`, or at the frame on screen if `time` is null. */
   const pauseAt = async (time: ClipTime | null): Promise<ClipTime | null> => {
@@ -51,7 +51,7 @@ export function usePictureMarking(): PictureMarking {
       const anchorTime = await pauseAt(
         strokes.length > 0 || endTime ? time : null,
       );
-      updateDraft({ anchor, time: anchorTime, isTimed: true });
+      dispatchDraft({ type: 'setAnchor', anchor, time: anchorTime });
       returnToComposer();
     },
     startDrawing: async () => {
@@ -61,14 +61,18 @@ export function usePictureMarking(): PictureMarking {
       store.setState({
         stageMode: 'draw',
         drawingTime,
+        previousDrawing: getDraft(),
         selectedCommentId: null,
       });
     },
-    saveDrawing: strokes => {
-      const time = store.getState().drawingTime;
-      updateDraft({ strokes, time, isTimed: true });
-      returnToComposer();
+    saveDrawing: returnToComposer,
+    discardDrawing: () => {
+      const { previousDrawing } = store.getState();
+      if (previousDrawing) {
+        dispatchDraft({ type: 'setDrawing', drawing: previousDrawing });
+      }
+      store.setState({ stageMode: 'view' });
     },
-    cancelMarking: () => store.setState({ stageMode: 'view' }),
+    cancelAnchoring: () => store.setState({ stageMode: 'view' }),
   };
 }

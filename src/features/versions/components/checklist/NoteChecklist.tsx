@@ -12,12 +12,19 @@ interface Props {
   asset: Asset;
   /** The version on screen. */
   version: Version;
+  /** The checklist collapses when this changes. */
+  collapseKey: unknown;
   /** That version's own comments, which the expanded checklist replaces. */
   children: ReactNode;
 }
 
 /** The open notes of earlier versions, to resolve against the cut on screen. Key it by the asset's id. */
-export function NoteChecklist({ asset, version, children }: Props): ReactNode {
+export function NoteChecklist({
+  asset,
+  version,
+  collapseKey,
+  children,
+}: Props): ReactNode {
   const { authorId } = useViewer().author;
   const comments = useAssetComments(asset.projectId, asset.id);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -28,9 +35,9 @@ export function NoteChecklist({ asset, version, children }: Props): ReactNode {
   const ownCount = comments.filter(
     comment => comment.authorId === authorId,
   ).length;
-  const [previousOwnCount, setPreviousOwnCount] = useState(ownCount);
-  if (ownCount !== previousOwnCount) {
-    setPreviousOwnCount(ownCount);
+  const [previous, setPrevious] = useState({ ownCount, collapseKey });
+  if (ownCount !== previous.ownCount || collapseKey !== previous.collapseKey) {
+    setPrevious({ ownCount, collapseKey });
     setIsExpanded(false);
   }
 

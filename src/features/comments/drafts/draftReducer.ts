@@ -1,0 +1,127 @@
+import { without } from 'es-toolkit';
+import type { Anchor, Comment } from '../../../../domain/schemas/comments';
+import type { LocalFile } from '../../../shared/device/files';
+import type { ClipTime } from '../session/playhead';
+import {
+  EMPTY_DRAFT,
+  hasMessage,
+  isDraftEmpty,
+  isSameAudience,
+  marksPicture,
+  type Draft,
+  type InputText,
+  type ReplyTarget,
+  type ThreadAudience,
+} from './drafts';
+
+export type DraftDrawing = Pick<Draft, 'strokes' | 'time' | 'isTimed'>;
+
+export type DraftAction =
+  | { type: 'changeText'; text: string; pickedUserId?: string }
+  | { type: 'chooseAudience'; choice: ThreadAudience }
+  | { type: 'attachFile' | 'removeFile'; file: LocalFile }
+  /** Ignored once the draft holds a frame. */
+  | { type: 'holdFrame'; time: ClipTime }
+  /** An omitted end of the range stays as it is. */
+  | { type: 'setRange'; time?: ClipTime; endTime?: ClipTime | null }
+  | { type: 'removeTime' }
+  | { type: 'setAnchor'; anchor: Anchor | null; time: ClipTime | null }
+  | { type: 'setDrawing'; drawing: DraftDrawing }
+  /** Needs the user's consent where `widensAudience` holds. */
+  | { type: 'startReply'; replyTo: ReplyTarget }
+  | { type: 'startEdit'; comment: Comment }
+  /** Leaves the edit, or else the reply. */
+  | { type: 'cancel' }
+  | { type: 'markSent' }
+  | { type: 'restore'; draft: Draft };
+
+function changeText<Input extends InputText>(
+  input: Input,
+  { text, pickedUserId }: { text: string; pickedUserId?: string },
+): Input {
+  const pickedUserIds = pickedUserId
+    ? [...without(input.pickedUserIds, pickedUserId), pickedUserId]
+    : input.pickedUserIds;
+  return { ...input, text, pickedUserIds };
+}
+
+/** The reply's message joins the new thread's marks. Only the team is in two different audiences. */
+function cancelReply(draft: Draft): Draft {
+  const mixesAudiences =
+    hasMessage(draft) && !isSameAudience(draft.replyTo ?? draft, draft);
+  return mixesAudiences
+    ? { ...draft, replyTo: null, audience: 'team', shareId: null }
+    : { ...draft, replyTo: null };
+}
+
+/** The audience stays, so that the next comment never widens it. */
+function removeSentParts(draft: Draft): Draft {
+  if (draft.edit) {
+    return { ...draft, edit: null };
+  }
+  return draft.replyTo
+    ? { ...draft, text: '', pickedUserIds: [], files: [], replyTo: null }
+    : { ...EMPTY_DRAFT, audience: draft.audience, shareId: draft.shareId };
+}
+
+function applyAction(draft: Draft, action: DraftAction): Draft {
+  switch (action.type) {
+    case 'changeText':
+      return draft.edit
+        ? { ...draft, edit: changeText(draft.edit, action) }
+        : changeText(draft, action);
+    case 'chooseAudience':
+      return { ...draft, ...action.choice };
+    case 'attachFile':
+      return { ...draft, files: [...draft.files, action.file] };
+    case 'removeFile':
+      return { ...draft, files: without(draft.files, action.file) };
+    case 'holdFrame':
+      return { ...draft, time: draft.time ?? action.time };
+    case 'setRange': {
+      const { time = draft.time, endTime = draft.endTime } = action;
+      const start = marksPicture(draft) ? draft.time : time;
+      return { ...draft, isTimed: true, time: start, endTime };
+    }
+    case 'removeTime':
+      return { ...draft, isTimed: false, endTime: null };
+    case 'setAnchor':
+      return {
+        ...draft,
+        isTimed: true,
+        anchor: action.anchor,
+        time: action.time,
+      };
+    case 'setDrawing': {
+      const { strokes, time, isTimed } = action.drawing;
+      return { ...draft, strokes, time, isTimed };
+    }
+    case 'startReply':
+      return { ...draft, replyTo: action.replyTo, edit: null };
+    case 'startEdit': {
+      const { id, text, audience, shareId, mentionedUserIds } = action.comment;
+      const input = { text, pickedUserIds: mentionedUserIds };
+      return { ...draft, edit: { ...input, commentId: id, audience, shareId } };
+    }
+    case 'cancel':
+      return draft.edit ? { ...draft, edit: null } : cancelReply(draft);
+    case 'markSent':
+      return removeSentParts(draft);
+    case 'restore':
+      return action.draft;
+  }
+}
+
+/** Every change to a draft. An empty draft holds no frame. */
+export function reduceDraft(draft: Draft, action: DraftAction): Draft {
+  const next = applyAction(draft, action);
+  return isDraftEmpty(next) ? { ...next, time: null } : next;
+}
+
+/** What moves to another version. The time, the marks and the thread belong to the old one. */
+export function detachFromVersion(draft: Draft): Draft {
+  const { assetId, text, pickedUserIds, files, audience, shareId } =
+    cancelReply(draft);
+  const message = { text, pickedUserIds, files, audience, shareId };
+  return { ...EMPTY_DRAFT, ...message, assetId, isTimed: false };
+}
