@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { encodeEmailDomain } from '../emailDomain';
 import { simplifyTypography } from '../text';
 
 export const idSchema = z.guid().toLowerCase();
@@ -9,19 +10,29 @@ export const newIdSchema = idSchema.optional();
 /** An ISO 8601 instant. Replies are always UTC, so they sort as strings. */
 export const timestampSchema = z.iso.datetime({ offset: true });
 
-/** Reduces `Mika Kim <mika@example.com>` or a `mailto:` link to its address. */
+/** Reduces `Jo <jo@example.com>`, `Jo (jo@example.com)`, `jo@example.com (Jo)` or a `mailto:` link to its address. */
 function extractAddress(text: string): string {
   return simplifyTypography(text)
     .trim()
     .replace(/^[^<>@]*<([^<>]*)>$/, '$1')
+    .replace(/^[^()@]*\(([^()]*)\)$/, '$1')
+    .replace(/^([^\s()]+)\s*\([^()@]*\)$/, '$1')
     .replace(/^mailto:/i, '');
 }
+
+// Runs twice: encoding a domain is slow on long text, and lengthens it.
+const emailLengthCheck = z.maxLength(254, {
+  error: 'That email address is too long.',
+  abort: true,
+});
 
 export const emailSchema = z
   .string()
   .overwrite(extractAddress)
   .toLowerCase()
-  .max(254, 'That email address is too long.')
+  .check(emailLengthCheck)
+  .overwrite(encodeEmailDomain)
+  .check(emailLengthCheck)
   .regex(z.regexes.html5Email, 'Enter a valid email address.');
 
 export const idParamsSchema = z.object({ id: idSchema });

@@ -58,4 +58,26 @@ export type InviteReply = z.infer<typeof inviteReplySchema>;
 
 export const updateMemberRequestSchema = z.object({
   role: workspaceRoleSchema,
+  /** Revokes the live shares that the member created in the workspace. */
+  revokeShares: z.boolean().optional(),
 });
+export type UpdateMemberRequest = z.infer<typeof updateMemberRequestSchema>;
+
+export const removalQuerySchema = z.object({
+  /** Revokes the live shares that the user created in the workspaces that they leave. */
+  revokeShares: z.stringbool().optional(),
+});
+export type RemovalOptions = z.infer<typeof removalQuerySchema>;
+
+export const liveSharesQuerySchema = z.object({
+  /** Without it, all the user's workspaces count. */
+  workspaceId: idSchema.optional(),
+});
+
+/** The live shares that one user created. */
+export const liveShareSummarySchema = z.object({
+  count: z.int(),
+  /** Of the newest few. */
+  titles: z.array(z.string()),
+});
+export type LiveShareSummary = z.infer<typeof liveShareSummarySchema>;

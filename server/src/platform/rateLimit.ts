@@ -1,3 +1,4 @@
+import AsyncLock from 'async-lock';
 import { getTableName } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Database } from './database';
@@ -10,6 +11,12 @@ export interface RateLimit {
   maxAttempts: number;
   windowSeconds: number;
 }
+
+/** A limit and the subject that it counts. */
+export type AttemptCounter = [limit: RateLimit, subject: string];
+
+// A burst from one client runs in sequence, so it stops costing hashes at the limit.
+const verificationQueue = new AsyncLock({ maxPending: Infinity });
 
 function createLimiter(db: Database, limit: RateLimit): RateLimiterPostgres {
   return new RateLimiterPostgres({
@@ -24,6 +31,17 @@ function createLimiter(db: Database, limit: RateLimit): RateLimiterPostgres {
   });
 }
 
+function createRateLimitError({ msBeforeNext }: RateLimiterRes): HttpError {
+  const seconds = Math.max(1, Math.ceil(msBeforeNext / 1000));
+  const minutes = Math.ceil(seconds / 60);
+  return new HttpError(
+    429,
+    'rate_limited',
+    `Too many tries. Try again in ${minutes === 1 ? '1 minute' : `${minutes} minutes`}.`,
+    { 'Retry-After': String(seconds) },
+  );
+}
+
 /** Counts one attempt for `subject`, atomically across processes. Throws 429 past the limit. */
 export async function consumeAttempt(
   db: Database,
@@ -33,25 +51,41 @@ export async function consumeAttempt(
   try {
     await createLimiter(db, limit).consume(hashToken(subject));
   } catch (rejection) {
-    if (!(rejection instanceof RateLimiterRes)) {
-      throw rejection;
-    }
-    const seconds = Math.max(1, Math.ceil(rejection.msBeforeNext / 1000));
-    const minutes = Math.ceil(seconds / 60);
-    throw new HttpError(
-      429,
-      'rate_limited',
-      `Too many tries. Try again in ${minutes === 1 ? '1 minute' : `${minutes} minutes`}.`,
-      { 'Retry-After': String(seconds) },
-    );
+    throw rejection instanceof RateLimiterRes
+      ? createRateLimitError(rejection)
+      : rejection;
   }
 }
 
-/** Reverts one `consumeAttempt`, for limits that count only failures. */
-export async function refundAttempt(
+async function assertAttemptsRemain(
   db: Database,
-  limit: RateLimit,
-  subject: string,
+  counters: AttemptCounter[],
 ): Promise<void> {
-  await createLimiter(db, limit).reward(hashToken(subject));
+  for (const [limit, subject] of counters) {
+    const usage = await createLimiter(db, limit).get(hashToken(subject));
+    if (usage?.remainingPoints === 0) {
+      throw createRateLimitError(usage);
+    }
+  }
+}
+
+/** Runs `verify`, and counts an attempt only if its result is falsy. Throws 429 once any counter is used up. */
+export function verifyWithinLimits<Result>(
+  db: Database,
+  counters: AttemptCounter[],
+  verify: () => Promise<Result>,
+): Promise<Result> {
+  return verificationQueue.acquire(JSON.stringify(counters), async () => {
+    await assertAttemptsRemain(db, counters);
+    const result = await verify();
+    if (result) {
+      // Concurrent failures may have reached a limit, past which a right guess must fail too.
+      await assertAttemptsRemain(db, counters);
+    } else {
+      for (const [limit, subject] of counters) {
+        await consumeAttempt(db, limit, subject);
+      }
+    }
+    return result;
+  });
 }

@@ -1,5 +1,6 @@
 import proxyAddress from 'proxy-addr';
 import { z } from 'zod';
+import { encodeEmailDomain } from '../../../domain/emailDomain';
 
 function splitList(value: string): string[] {
   return value
@@ -48,7 +49,7 @@ const settingsSchema = z.object({
     .includes('@', 'must hold an email address'),
   SIGNUP_ALLOW: z
     .string(SIGNUP_ALLOW_MESSAGE)
-    .transform(splitList)
+    .transform(value => splitList(value).map(encodeEmailDomain))
     .refine(
       entries =>
         entries.length > 0 &&

@@ -1,8 +1,10 @@
+import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { ApiActor } from '../../../dev/apiActor';
 import { sessions } from '../../../server/src/features/auth/tables';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createEmail, createUser, TEST_PASSWORD } from '../../support/studio';
+import { signInByMail } from '../../support/teamSteps';
 
 const server = setUpTestServer();
 const MINUTE_MS = 60_000;
@@ -55,9 +57,62 @@ describe('password sign-in', () => {
     );
     expect(replies.filter(reply => reply.status === 429)).toHaveLength(1);
   });
+
+  test('admits more concurrent right passwords than it allows failures', async () => {
+    const body = {
+      email: (await createUser(server)).email,
+      password: TEST_PASSWORD,
+    };
+    const replies = await Promise.all(
+      range(12).map(() => postAnonymously('/auth/login', body)),
+    );
+    expect(replies.map(reply => reply.status)).toEqual(Array(12).fill(200));
+  });
+
+  test('is unlocked by a password reset', async () => {
+    const { email } = await createUser(server);
+    const login = { email, password: 'a new long password' };
+    await Promise.all(
+      range(10).map(() => postAnonymously('/auth/login', login)),
+    );
+    expect((await postAnonymously('/auth/login', login)).status).toBe(429);
+    const user = await signInByMail(server.url, server.mailbox, email);
+    await user.put('/me/password', { password: login.password });
+    expect((await postAnonymously('/auth/login', login)).status).toBe(200);
+  });
+
+  test('ignores the style of quotes in the password', async () => {
+    const user = await createUser(server);
+    await user.put('/me/password', {
+      password: 'it’s a wrap',
+      currentPassword: TEST_PASSWORD,
+    });
+    const login = { email: user.email, password: "it's a wrap" };
+    expect((await postAnonymously('/auth/login', login)).status).toBe(200);
+  });
 });
 
 describe('email sign-in', () => {
+  test.each([
+    [
+      'a password change',
+      user =>
+        user.put('/me/password', {
+          password: 'a new long password',
+          currentPassword: TEST_PASSWORD,
+        }),
+    ],
+    ['signing out everywhere', user => user.post('/auth/logout-all')],
+    ['deleting the account', user => user.delete('/me')],
+  ])('%s invalidates an unused link', async (_name, sendRequest) => {
+    const user = await createUser(server);
+    const { token } = await requestChallenge(user.email);
+    await sendRequest(user);
+    expect((await postAnonymously('/auth/verify', { token })).body.code).toBe(
+      'invalid_code',
+    );
+  });
+
   test('creates the account and a workspace from the code', async () => {
     const { email, code } = await requestChallenge();
     const session = await server.anonymous.post('/auth/verify', {

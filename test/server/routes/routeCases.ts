@@ -121,6 +121,11 @@ export const ROUTE_CASES = {
   'POST /workspaces/:id/leave': [MEMBERS, targetWorkspace()],
   'PATCH /members/:id': [ADMIN, targetInvitation(() => ({ role: 'member' }))],
   'DELETE /members/:id': [ADMIN, targetInvitation()],
+  'GET /members/:id/live-shares': [ADMIN, targetInvitation()],
+  'GET /me/live-shares': [
+    USERS,
+    scene => ({ query: { workspaceId: scene.workspace.id } }),
+  ],
   'POST /members/:id/resend': [ADMIN, targetInvitation()],
   'POST /invitations/:id/accept': [ADMIN, targetInvitationForAdmin()],
   'POST /invitations/:id/decline': [ADMIN, targetInvitationForAdmin()],
@@ -367,6 +372,7 @@ export const ROUTE_CASES = {
   ],
   'GET /share-links/:token/poster': [NO_ONE, buildForgedLink],
   'GET /visit': [['visitor'], buildEmptyRequest],
+  'DELETE /visit': [['visitor'], buildEmptyRequest],
   'PATCH /visit': [['visitor'], sendBody(() => ({ guestName: 'Rae' }))],
 
   'GET /notifications': [USERS, buildEmptyRequest],

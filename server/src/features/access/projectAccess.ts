@@ -145,7 +145,8 @@ const REFUSAL_MESSAGES: Record<ProjectPermission, string> = {
   viewTeamThreads: 'Only the team can use team-only comments.',
   downloadOriginal: 'Downloads are turned off for you here.',
   manageProject: 'Only admins can change this project.',
-  manageShares: "You can't manage shares in this project.",
+  manageShares:
+    'Only admins can share, and members where "Members can share" is on.',
   comment: 'Comments are turned off for you here.',
   decide: 'Approving is turned off for you here.',
   editFields: 'Only the team can change this field.',

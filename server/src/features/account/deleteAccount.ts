@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
+import type { RemovalOptions } from '../../../../domain/schemas/members';
 import { matchAnyId, type Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
+import { deleteUserChallenges } from '../auth/challenges';
 import { lockUserRow } from '../users/records';
 import { decisions } from '../decisions/tables';
+import { revokeMemberShares } from '../members/memberShares';
 import { ensureAdminsRemain } from '../members/writeMembers';
 import { ENDED_GATE_VERSION, shareVisits } from '../shares/tables';
 import { users } from '../users/tables';
@@ -67,11 +70,16 @@ async function leaveOrDeleteWorkspaces(
 export function deleteAccount(
   { db, clock }: Services,
   { userId }: UserViewer,
+  { revokeShares }: RemovalOptions,
 ): Promise<void> {
   return db.transaction(async tx => {
+    await deleteUserChallenges(tx, userId);
     // Workspaces are locked first: a transaction that holds one may need the user's row to make them its owner.
     await lockUserWorkspaces(tx, userId);
     const user = await lockUserRow(tx, userId);
+    if (revokeShares) {
+      await revokeMemberShares(tx, eq(members.userId, userId), clock.now());
+    }
     await leaveOrDeleteWorkspaces(tx, userId, clock.now());
     await anonymizeReviews(tx, userId);
     await enqueueAuthorRestamps(tx, userId, 'deleted');

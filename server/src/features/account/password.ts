@@ -1,11 +1,12 @@
-import { hash, verify } from '@node-rs/argon2';
 import { and, eq, gt, ne } from 'drizzle-orm';
 import type { SetPasswordRequest } from '../../../../domain/schemas/account';
 import { HttpError } from '../../platform/http/errors';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
+import { hashSecret, verifySecret } from '../../platform/secretHash';
 import type { Services } from '../../platform/services';
 import { createSessionEndedError } from '../access/routeRules';
 import type { UserViewer } from '../access/viewer';
+import { deleteUserChallenges } from '../auth/challenges';
 import { sessions } from '../auth/tables';
 import { getUserRow } from '../users/records';
 import { users } from '../users/tables';
@@ -46,7 +47,7 @@ async function assertMayReplacePassword(
         'Enter your current password, or ask for a new code by email.',
       );
     }
-  } else if (!(await verify(passwordHash, currentPassword))) {
+  } else if (!(await verifySecret(passwordHash, currentPassword))) {
     throw new HttpError(
       400,
       'invalid_credentials',
@@ -55,7 +56,7 @@ async function assertMayReplacePassword(
   }
 }
 
-/** Also ends the user's other sessions. */
+/** Also ends the user's other sessions, and their unused sign-in links. */
 export async function setPassword(
   services: Services,
   viewer: UserViewer,
@@ -77,8 +78,9 @@ export async function setPassword(
       currentPassword,
     );
   }
-  const passwordHash = await hash(password);
+  const passwordHash = await hashSecret(password);
   await db.transaction(async tx => {
+    await deleteUserChallenges(tx, user.id);
     await tx.update(users).set({ passwordHash }).where(eq(users.id, user.id));
     // Checked under the row's lock, since a concurrent change may have ended this session.
     if ((await tx.$count(sessions, eq(sessions.id, viewer.sessionId))) === 0) {

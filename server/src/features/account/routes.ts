@@ -5,6 +5,7 @@ import {
   updateProfileRequestSchema,
 } from '../../../../domain/schemas/account';
 import { emptySchema, idParamsSchema } from '../../../../domain/schemas/common';
+import { removalQuerySchema } from '../../../../domain/schemas/members';
 import {
   createRouter,
   describeBody,
@@ -74,10 +75,12 @@ accountRoutes.openapi(
     method: 'delete',
     path: '/me',
     summary: 'Delete the account, and the workspaces that nobody else uses',
+    request: { query: removalQuerySchema },
     responses: describeReply(emptySchema),
   }),
   async context => {
-    await deleteAccount(context.var.services, context.var.viewer);
+    const { services, viewer } = context.var;
+    await deleteAccount(services, viewer, context.req.valid('query'));
     return context.json({}, 200);
   },
 );

@@ -1,12 +1,8 @@
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
 import type { VerifyRequest } from '../../../../domain/schemas/auth';
 import type { Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
-import {
-  consumeAttempt,
-  refundAttempt,
-  type RateLimit,
-} from '../../platform/rateLimit';
+import { verifyWithinLimits, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import {
   areSecretsEqual,
@@ -14,6 +10,7 @@ import {
   readSignedValue,
   signValue,
 } from '../../platform/signing';
+import { users } from '../users/tables';
 import { signInChallenges } from './tables';
 
 export const CHALLENGE_LIFETIME_MINUTES = 15;
@@ -40,15 +37,6 @@ async function findChallengeIdByCode(
   email: string,
   code: string,
 ): Promise<string | undefined> {
-  await consumeAttempt(db, WRONG_CODES_PER_ADDRESS, email).catch(error => {
-    throw error instanceof HttpError
-      ? new HttpError(
-          429,
-          'rate_limited',
-          'Too many wrong codes. Use the link in the email instead.',
-        )
-      : error;
-  });
   const candidates = await db
     .update(signInChallenges)
     .set({
@@ -64,9 +52,6 @@ async function findChallengeIdByCode(
   const challenge = candidates.find(({ id }) =>
     areSecretsEqual(deriveCode(settings.SECRET, id), code),
   );
-  if (challenge) {
-    await refundAttempt(db, WRONG_CODES_PER_ADDRESS, email);
-  }
   return challenge?.id;
 }
 
@@ -81,9 +66,21 @@ export async function findChallengeId(
       request.token,
     );
   }
-  return (
-    (await findChallengeIdByCode(services, request.email, request.code)) ?? null
-  );
+  const { email, code } = request;
+  const challengeId = await verifyWithinLimits(
+    services.db,
+    [[WRONG_CODES_PER_ADDRESS, email]],
+    () => findChallengeIdByCode(services, email, code),
+  ).catch(error => {
+    throw error instanceof HttpError
+      ? new HttpError(
+          429,
+          'rate_limited',
+          'Too many wrong codes. Use the link in the email instead.',
+        )
+      : error;
+  });
+  return challengeId ?? null;
 }
 
 /** Deletes an unexpired challenge and returns the address that it proves. */
@@ -102,4 +99,21 @@ export async function consumeChallenge(
     )
     .returning();
   return challenge?.email;
+}
+
+/**
+ * Invalidates the user's unused links and codes. Call it first in a transaction that ends their
+ * sessions: it waits for a sign-in that is in progress, whose session then ends too.
+ */
+export async function deleteUserChallenges(
+  tx: Executor,
+  userId: string,
+): Promise<void> {
+  const userEmail = tx
+    .select({ email: users.email })
+    .from(users)
+    .where(eq(users.id, userId));
+  await tx
+    .delete(signInChallenges)
+    .where(inArray(signInChallenges.email, userEmail));
 }

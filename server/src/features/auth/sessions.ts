@@ -8,6 +8,7 @@ import { createSessionEndedError } from '../access/routeRules';
 import { createAccessToken, createMediaGrant } from '../access/tokens';
 import type { UserViewer } from '../access/viewer';
 import type { UserRow } from '../users/tables';
+import { deleteUserChallenges } from './challenges';
 import { sessions, type SessionRow } from './tables';
 import { getUserRow, toUserRecord } from '../users/records';
 
@@ -90,5 +91,8 @@ export async function endAllSessions(
   { db }: Services,
   viewer: UserViewer,
 ): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.userId, viewer.userId));
+  await db.transaction(async tx => {
+    await deleteUserChallenges(tx, viewer.userId);
+    await tx.delete(sessions).where(eq(sessions.userId, viewer.userId));
+  });
 }

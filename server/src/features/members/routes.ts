@@ -8,7 +8,10 @@ import {
 import {
   inviteReplySchema,
   inviteRequestSchema,
+  liveSharesQuerySchema,
+  liveShareSummarySchema,
   memberSchema,
+  removalQuerySchema,
   updateMemberRequestSchema,
 } from '../../../../domain/schemas/members';
 import {
@@ -22,6 +25,8 @@ import { acceptInvitation, declineInvitation } from './receivedInvitations';
 import {
   addProjectReviewer,
   changeMemberRole,
+  getMemberShareSummary,
+  getOwnShareSummary,
   leaveWorkspace,
   listMembers,
   removeMember,
@@ -80,13 +85,13 @@ memberRoutes.openapi(
     method: 'post',
     path: '/workspaces/{id}/leave',
     summary: 'Leave a workspace',
-    request: { params: idParamsSchema },
+    request: { params: idParamsSchema, query: removalQuerySchema },
     responses: describeReply(emptySchema),
   }),
   async context => {
     const { services, viewer } = context.var;
     const { id } = context.req.valid('param');
-    await leaveWorkspace(services.db, viewer.userId, id);
+    await leaveWorkspace(services, viewer, id, context.req.valid('query'));
     return context.json({}, 200);
   },
 );
@@ -106,9 +111,9 @@ memberRoutes.openapi(
   async context => {
     const { services, viewer } = context.var;
     const { id } = context.req.valid('param');
-    const { role } = context.req.valid('json');
+    const request = context.req.valid('json');
     return context.json(
-      await changeMemberRole(services, viewer, id, role),
+      await changeMemberRole(services, viewer, id, request),
       200,
     );
   },
@@ -120,13 +125,49 @@ memberRoutes.openapi(
     method: 'delete',
     path: '/members/{id}',
     summary: 'Remove a member, or withdraw an invitation',
-    request: { params: idParamsSchema },
+    request: { params: idParamsSchema, query: removalQuerySchema },
     responses: describeReply(emptySchema),
   }),
   async context => {
     const { services, viewer } = context.var;
-    await removeMember(services, viewer, context.req.valid('param').id);
+    const { id } = context.req.valid('param');
+    await removeMember(services, viewer, id, context.req.valid('query'));
     return context.json({}, 200);
+  },
+);
+
+memberRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'get',
+    path: '/members/{id}/live-shares',
+    summary: 'Count the live shares that a member created',
+    request: { params: idParamsSchema },
+    responses: describeReply(liveShareSummarySchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { id } = context.req.valid('param');
+    return context.json(await getMemberShareSummary(services, viewer, id), 200);
+  },
+);
+
+memberRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'get',
+    path: '/me/live-shares',
+    summary: 'Count the live shares that the user created',
+    request: { query: liveSharesQuerySchema },
+    responses: describeReply(liveShareSummarySchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { workspaceId } = context.req.valid('query');
+    return context.json(
+      await getOwnShareSummary(services, viewer, workspaceId),
+      200,
+    );
   },
 );
 

@@ -1,6 +1,10 @@
 import { and, eq } from 'drizzle-orm';
-import type { Member } from '../../../../domain/schemas/members';
-import type { WorkspaceRole } from '../../../../domain/schemas/projects';
+import type {
+  LiveShareSummary,
+  Member,
+  RemovalOptions,
+  UpdateMemberRequest,
+} from '../../../../domain/schemas/members';
 import { getOnlyRow, type Executor } from '../../platform/database';
 import { createInvalidInputError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
@@ -9,6 +13,7 @@ import type { UserViewer } from '../access/viewer';
 import { projectReviewers } from '../projects/tables';
 import { announceToAddresses } from '../writing/announcements';
 import { members } from '../workspaces/tables';
+import { revokeMemberShares, summarizeMemberShares } from './memberShares';
 import { getMemberRow, listMemberRecords, type MemberRow } from './records';
 import { addReviewersToProjects } from './reviewerProjects';
 import { writeMembers } from './writeMembers';
@@ -20,6 +25,31 @@ export async function listMembers(
 ): Promise<Member[]> {
   await requireWorkspaceAdmin(services.db, viewer, workspaceId);
   return listMemberRecords(services, eq(members.workspaceId, workspaceId));
+}
+
+export async function getMemberShareSummary(
+  services: Services,
+  viewer: UserViewer,
+  memberId: string,
+): Promise<LiveShareSummary> {
+  const isMember = eq(members.id, memberId);
+  const { workspaceId } = await getMemberRow(services.db, isMember);
+  await requireWorkspaceAdmin(services.db, viewer, workspaceId);
+  return summarizeMemberShares(services, isMember);
+}
+
+export function getOwnShareSummary(
+  services: Services,
+  { userId }: UserViewer,
+  workspaceId: string | undefined,
+): Promise<LiveShareSummary> {
+  return summarizeMemberShares(
+    services,
+    and(
+      eq(members.userId, userId),
+      workspaceId ? eq(members.workspaceId, workspaceId) : undefined,
+    ),
+  );
 }
 
 async function writeMemberAsAdmin(
@@ -40,10 +70,17 @@ export async function changeMemberRole(
   services: Services,
   viewer: UserViewer,
   memberId: string,
-  role: WorkspaceRole,
+  { role, revokeShares }: UpdateMemberRequest,
 ): Promise<Member> {
   await writeMemberAsAdmin(services, viewer, memberId, async (tx, member) => {
     await tx.update(members).set({ role }).where(eq(members.id, memberId));
+    if (revokeShares) {
+      await revokeMemberShares(
+        tx,
+        eq(members.id, memberId),
+        services.clock.now(),
+      );
+    }
     if (!member.userId) {
       await announceToAddresses(tx, [member.email]);
     }
@@ -97,8 +134,17 @@ export function removeProjectReviewer(
   );
 }
 
-async function deleteMember(tx: Executor, member: MemberRow): Promise<void> {
-  await tx.delete(members).where(eq(members.id, member.id));
+async function deleteMember(
+  tx: Executor,
+  member: MemberRow,
+  { revokeShares }: RemovalOptions,
+  now: Date,
+): Promise<void> {
+  const isMember = eq(members.id, member.id);
+  if (revokeShares) {
+    await revokeMemberShares(tx, isMember, now);
+  }
+  await tx.delete(members).where(isMember);
   // The workspace's own announcement reaches only its active members.
   await announceToAddresses(tx, [member.email]);
 }
@@ -107,20 +153,24 @@ export function removeMember(
   services: Services,
   viewer: UserViewer,
   memberId: string,
+  options: RemovalOptions,
 ): Promise<void> {
-  return writeMemberAsAdmin(services, viewer, memberId, deleteMember);
+  return writeMemberAsAdmin(services, viewer, memberId, (tx, member) =>
+    deleteMember(tx, member, options, services.clock.now()),
+  );
 }
 
 export function leaveWorkspace(
-  executor: Executor,
-  userId: string,
+  { db, clock }: Services,
+  { userId }: UserViewer,
   workspaceId: string,
+  options: RemovalOptions,
 ): Promise<void> {
-  return writeMembers(executor, workspaceId, async tx => {
+  return writeMembers(db, workspaceId, async tx => {
     const member = await getMemberRow(
       tx,
       and(eq(members.workspaceId, workspaceId), eq(members.userId, userId)),
     );
-    await deleteMember(tx, member);
+    await deleteMember(tx, member, options, clock.now());
   });
 }

@@ -21,6 +21,7 @@ import {
 import type { UserViewer } from '../access/viewer';
 import { buildNameColumns } from '../folders/siblingNames';
 import { folders } from '../folders/tables';
+import { shares } from '../shares/tables';
 import { beginRevision, writeProjectAs } from '../writing/writeProject';
 import { listProjectRecords } from './records';
 import { projects } from './tables';
@@ -119,6 +120,13 @@ export async function updateProject(
         .update(projects)
         .set({ ...request, searchKey: toSearchKey(name) })
         .where(eq(projects.id, projectId));
+      if (request.archived === !project.archived) {
+        // This changes what visitors may do, so their open pages must reload.
+        await tx
+          .update(shares)
+          .set({ revision })
+          .where(eq(shares.projectId, projectId));
+      }
       if (name !== project.name) {
         await tx
           .update(folders)

@@ -1,11 +1,7 @@
-import { verify } from '@node-rs/argon2';
 import type { Database } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
-import {
-  consumeAttempt,
-  refundAttempt,
-  type RateLimit,
-} from '../../platform/rateLimit';
+import { verifyWithinLimits, type RateLimit } from '../../platform/rateLimit';
+import { verifySecret } from '../../platform/secretHash';
 import type { Services } from '../../platform/services';
 import { getShareState } from '../access/shareState';
 import type { UserViewer } from '../access/viewer';
@@ -63,7 +59,6 @@ export async function assertInvited(
   }
 }
 
-/** The attempt is counted before it is verified, so concurrent guesses cannot pass the limit. */
 export async function assertPasscode(
   db: Database,
   share: ShareRow,
@@ -76,17 +71,17 @@ export async function assertPasscode(
   if (passcode === undefined) {
     throw new HttpError(403, 'passcode_required', 'Enter the passcode.');
   }
-  const limits: [RateLimit, string][] = [
-    [WRONG_PASSCODES_PER_CLIENT, `${share.id} ${clientAddress}`],
-    [WRONG_PASSCODES_PER_SHARE, share.id],
-  ];
-  for (const [limit, subject] of limits) {
-    await consumeAttempt(db, limit, subject);
-  }
-  if (!(await verify(share.passcodeHash, passcode))) {
+  // A new passcode starts new counts.
+  const gateId = `${share.id} ${share.gateVersion}`;
+  const isCorrect = await verifyWithinLimits(
+    db,
+    [
+      [WRONG_PASSCODES_PER_CLIENT, `${gateId} ${clientAddress}`],
+      [WRONG_PASSCODES_PER_SHARE, gateId],
+    ],
+    () => verifySecret(share.passcodeHash, passcode),
+  );
+  if (!isCorrect) {
     throw new HttpError(400, 'wrong_passcode', "That passcode isn't right.");
-  }
-  for (const [limit, subject] of limits) {
-    await refundAttempt(db, limit, subject);
   }
 }

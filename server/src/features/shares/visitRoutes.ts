@@ -1,5 +1,6 @@
 import { createRoute } from '@hono/zod-openapi';
 import { z } from 'zod';
+import { emptySchema } from '../../../../domain/schemas/common';
 import {
   guestNameRequestSchema,
   openVisitRequestSchema,
@@ -21,7 +22,8 @@ import {
 import { isUserViewer } from '../access/viewer';
 import { getKeyMime, toStorageKey } from '../media/keys';
 import { findShareCover } from './cover';
-import { describeVisit, openVisit, saveGuestName } from './visits';
+import { saveGuestName } from './guestName';
+import { describeVisit, endVisit, openVisit } from './visits';
 
 const tokenParamsSchema = z.object({ token: z.string() });
 
@@ -100,7 +102,7 @@ visitRoutes.openapi(
     ...VISITORS_ONLY,
     method: 'patch',
     path: '/visit',
-    summary: "Set a guest's name, once",
+    summary: "Set or correct a guest's name",
     request: { body: describeBody(guestNameRequestSchema) },
     responses: describeReply(visitSchema),
   }),
@@ -108,5 +110,19 @@ visitRoutes.openapi(
     const { services, viewer } = context.var;
     const { guestName } = context.req.valid('json');
     return context.json(await saveGuestName(services, viewer, guestName), 200);
+  },
+);
+
+visitRoutes.openapi(
+  createRoute({
+    ...VISITORS_ONLY,
+    method: 'delete',
+    path: '/visit',
+    summary: 'End the visit permanently',
+    responses: describeReply(emptySchema),
+  }),
+  async context => {
+    await endVisit(context.var.services, context.var.viewer);
+    return context.json({}, 200);
   },
 );

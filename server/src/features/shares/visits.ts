@@ -1,4 +1,4 @@
-import { and, eq, lt, or, sql } from 'drizzle-orm';
+import { and, eq, lt, ne, or, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { isTeamRole } from '../../../../domain/permissions';
 import type {
@@ -24,7 +24,12 @@ import { announceShareChange } from './announceShareChange';
 import { assertInvited, assertPasscode, requireLiveShare } from './gate';
 import { listSharedAssets } from './sharedAssets';
 import { getStudioName } from './shareRows';
-import { shareVisits, type ShareRow, type VisitRow } from './tables';
+import {
+  ENDED_GATE_VERSION,
+  shareVisits,
+  type ShareRow,
+  type VisitRow,
+} from './tables';
 
 /** Opening the link again within this time, as a reload does, is the same view. */
 const VIEW_INTERVAL_MS = 30 * 60_000;
@@ -62,7 +67,7 @@ export async function describeVisit(
   };
 }
 
-/** The visit that `visitToken` names, if it is this caller's and of this share. It may have ended. */
+/** The visit that `visitToken` names, if it is this caller's and of this share. Its passcode may have changed. */
 async function findPreviousVisit(
   services: Services,
   share: ShareRow,
@@ -76,7 +81,13 @@ async function findPreviousVisit(
   const rows = await services.db
     .select()
     .from(shareVisits)
-    .where(and(eq(shareVisits.id, visitId), eq(shareVisits.shareId, share.id)));
+    .where(
+      and(
+        eq(shareVisits.id, visitId),
+        eq(shareVisits.shareId, share.id),
+        ne(shareVisits.gateVersion, ENDED_GATE_VERSION),
+      ),
+    );
   return rows.find(visit =>
     user ? visit.sessionId === user.sessionId : visit.userId === null,
   );
@@ -173,20 +184,13 @@ export async function openVisit(
   return describeVisit(services, admittedVisitor);
 }
 
-/** The first name stays, since recorded comments and decisions carry it. */
-export async function saveGuestName(
-  services: Services,
-  visitor: VisitorViewer,
-  requestedName: string,
-): Promise<Visit> {
-  const { guestName } = getOnlyRow(
-    await services.db
-      .update(shareVisits)
-      .set({
-        guestName: sql`coalesce(${shareVisits.guestName}, ${requestedName})`,
-      })
-      .where(eq(shareVisits.id, visitor.visitId))
-      .returning(),
-  );
-  return describeVisit(services, { ...visitor, guestName });
+/** The visit's token and media addresses stop working, and the visit cannot be resumed. */
+export async function endVisit(
+  { db }: Services,
+  { visitId }: VisitorViewer,
+): Promise<void> {
+  await db
+    .update(shareVisits)
+    .set({ gateVersion: ENDED_GATE_VERSION })
+    .where(eq(shareVisits.id, visitId));
 }

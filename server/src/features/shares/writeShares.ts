@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-import { hash } from '@node-rs/argon2';
 import { and, eq } from 'drizzle-orm';
 import { difference, pick, union } from 'es-toolkit';
 import {
@@ -20,6 +19,7 @@ import {
 } from '../../platform/http/errors';
 import { enqueueJobs } from '../../platform/jobs';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
+import { hashSecret } from '../../platform/secretHash';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
 import { announceToAddresses } from '../writing/announcements';
@@ -109,7 +109,7 @@ async function insertShare(
   if (settings.invitees?.length) {
     await consumeAttempt(services.db, INVITE_REQUESTS_PER_USER, viewer.userId);
   }
-  const passcodeHash = passcode && (await hash(passcode));
+  const passcodeHash = passcode && (await hashSecret(passcode));
   return writeShare(services, viewer, settings.projectId, async write => {
     const [share] = await write.tx
       .insert(shares)
@@ -159,7 +159,7 @@ export async function updateShare(
   if (request.invitees?.length || request.addedInvitees?.length) {
     await consumeAttempt(services.db, INVITE_REQUESTS_PER_USER, viewer.userId);
   }
-  const passcodeHash = passcode && (await hash(passcode));
+  const passcodeHash = passcode && (await hashSecret(passcode));
   return writeShare(services, viewer, projectId, async write => {
     const previous = await getShareRow(write.tx, shareId);
     if (previous.revokedAt) {

@@ -1,0 +1,86 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { requestVisit, seedShares } from '../../support/shareSteps';
+import { createStudio } from '../../support/studio';
+import { getMemberId } from '../../support/teamSteps';
+
+const server = setUpTestServer({ environment: { WORKER: 'off' } });
+const studio = setUpStudio(server);
+let memberId, memberShare, adminShare;
+
+beforeEach(async () => {
+  const createdBy = studio.member.id;
+  memberId = await getMemberId(studio, studio.member);
+  [memberShare, adminShare] = await seedShares(studio, [
+    { createdBy },
+    { createdBy: studio.admin.id },
+    { createdBy, revokedAt: new Date() },
+    { createdBy, expiresAt: new Date(0) },
+  ]);
+});
+
+const isLive = async share =>
+  (await requestVisit(server.anonymous, share)).status === 200;
+
+test("an admin and the member get a summary of the member's live shares", async () => {
+  const expectedSummary = { count: 1, titles: ['Round 1'] };
+  expect(await studio.admin.get(`/members/${memberId}/live-shares`)).toEqual(
+    expectedSummary,
+  );
+  expect(await studio.member.get('/me/live-shares')).toEqual(expectedSummary);
+});
+
+describe.each([
+  [
+    'removal',
+    revokeShares =>
+      studio.admin.delete(`/members/${memberId}?revokeShares=${revokeShares}`),
+  ],
+  [
+    'demotion',
+    revokeShares =>
+      studio.admin.patch(`/members/${memberId}`, {
+        role: 'reviewer',
+        revokeShares,
+      }),
+  ],
+  [
+    'leaving',
+    revokeShares =>
+      studio.member.post(
+        `/workspaces/${studio.workspace.id}/leave?revokeShares=${revokeShares}`,
+      ),
+  ],
+  [
+    'account deletion',
+    revokeShares => studio.member.delete(`/me?revokeShares=${revokeShares}`),
+  ],
+])('%s', (_name, sendRequest) => {
+  test("revokes the member's shares on request, and no others", async () => {
+    await sendRequest(true);
+    expect(await isLive(memberShare)).toBe(false);
+    expect(await isLive(adminShare)).toBe(true);
+  });
+
+  test("otherwise keeps the member's shares", async () => {
+    await sendRequest(false);
+    expect(await isLive(memberShare)).toBe(true);
+  });
+});
+
+test("removal keeps the member's shares in another workspace", async () => {
+  const [otherShare] = await seedShares(await createStudio(server), [
+    { createdBy: studio.member.id },
+  ]);
+  await studio.admin.delete(`/members/${memberId}?revokeShares=true`);
+  expect(await isLive(otherShare)).toBe(true);
+});
+
+test('a refused departure revokes nothing', async () => {
+  await expect(
+    studio.admin.post(
+      `/workspaces/${studio.workspace.id}/leave?revokeShares=true`,
+    ),
+  ).rejects.toThrow('last_admin');
+  expect(await isLive(adminShare)).toBe(true);
+});

@@ -1,0 +1,69 @@
+import { beforeEach, expect, test } from 'vitest';
+import { listComments, postComment } from '../../support/comments';
+import { subscribeToProject } from '../../support/liveClient';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import {
+  createShare,
+  openNamedVisit,
+  openVisit,
+} from '../../support/shareSteps';
+import { seedAsset } from '../../support/studio';
+import { setStatus } from '../../support/teamSteps';
+
+const server = setUpTestServer({ environment: { WORKER: 'off' } });
+const studio = setUpStudio(server);
+let asset, share, guest;
+
+beforeEach(async () => {
+  asset = await seedAsset(studio);
+  share = await createShare(studio, [asset]);
+  guest = await openNamedVisit(server.anonymous, share, 'Rea');
+});
+
+test("a corrected name reaches the team's cached comments and decisions", async () => {
+  const changesPath = `/projects/${studio.project.id}/changes`;
+  await postComment(guest, asset);
+  await setStatus(guest, asset.id, 'approved');
+  const { cursor } = await studio.admin.get(changesPath);
+  await guest.patch('/visit', { guestName: 'Rae' });
+  expect(
+    await studio.admin.get(`${changesPath}?cursor=${cursor}`),
+  ).toMatchObject({
+    comments: [{ authorName: 'Rae' }],
+    decisions: [{ authorName: 'Rae' }],
+  });
+});
+
+test('the token of an ended visit neither authenticates nor resumes it', async () => {
+  await guest.delete('/visit');
+  const nextGuest = await openVisit(server.anonymous, share, {
+    visitToken: guest.visitToken,
+  });
+  expect(nextGuest.author.authorName).toBeNull();
+  expect((await guest.send('GET', '/visit')).status).toBe(401);
+});
+
+test("an ended visit's comments keep their author", async () => {
+  await postComment(guest, asset);
+  await guest.delete('/visit');
+  expect(await listComments(studio.admin, asset)).toMatchObject([
+    { authorName: 'Rea' },
+  ]);
+});
+
+test.each([true, false])(
+  'an open page is told when archived becomes %s',
+  async archived => {
+    const projectPath = `/projects/${studio.project.id}`;
+    await studio.admin.patch(projectPath, { archived: !archived });
+    const { socket, waitForMessage } = await subscribeToProject(
+      guest,
+      studio.project.id,
+    );
+    await studio.admin.patch(projectPath, { archived });
+    await waitForMessage('project.updated');
+    socket.close();
+    const [{ permissions }] = (await guest.get('/overview')).projects;
+    expect(permissions.includes('comment')).toBe(!archived);
+  },
+);
