@@ -42,6 +42,7 @@ function SharePage(): ReactNode {
       token={token}
       target={target}
       onTargetChange={changeTarget}
+      onOpenAccount={() => location.assign('/app/account')}
     />
   );
 }

@@ -88,6 +88,8 @@ export const updateFieldRequestSchema = z
           ),
       )
       .max(MAX_FIELD_OPTIONS, TOO_MANY_OPTIONS_MESSAGE),
+    /** Makes `options` only rename and add: the present order stays, and new options follow. */
+    keepOrder: z.boolean(),
     /** These options are deleted, and cleared from every asset. */
     removedOptionIds: z.array(idSchema).max(MAX_FIELD_OPTIONS),
   })

@@ -5,6 +5,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 import prettyBytes from 'pretty-bytes';
+import { formatEmail } from '../../domain/emailDomain';
 import type { Author } from '../../domain/schemas/assets';
 import type { Member } from '../../domain/schemas/members';
 import { i18n } from '../i18n';
@@ -57,5 +58,5 @@ export function formatAuthorName({
 
 /** An invited person has only an address. */
 export function formatMemberName({ displayName, email }: Member): string {
-  return displayName || email;
+  return displayName || formatEmail(email);
 }

@@ -1,5 +1,6 @@
 import { getButton, getHeading, getRadio } from '../e2e/support/browserSteps';
 import { expect, test } from '../e2e/support/fixtures';
+import { seedShares } from '../support/shareSteps';
 import { addMember, createUser } from '../support/studio';
 import { captureLoadStates } from './support/captureLoadStates';
 import { captureScreen, captureSheet } from './support/captureScreen';
@@ -77,4 +78,25 @@ test('loading and error states', async ({ studio, openApp }) => {
     /\d\/workspaces/,
     'members',
   );
+});
+
+test('the question about live links', async ({ studio, openApp }) => {
+  const { admin, member, workspace } = studio;
+  await seedShares(studio, [
+    { createdBy: admin.id, title: 'Print selects' },
+    { createdBy: member.id, title: 'Alpine spot, round 3' },
+    ...Array(4).fill({ createdBy: member.id }),
+  ]);
+  const page = await openApp(admin, `/app/workspaces/${workspace.id}/members`);
+  await getButton(page, /^Mika Kim/).tap();
+  await getButton(page, 'Remove from workspace').tap();
+  await getRadio(page, /^Revoke the links/).tap();
+  await captureScreen(page, 'live-links-remove');
+  await page.goto('/app');
+  await getButton(page, /^Workspace:/).tap();
+  await getButton(page, 'Leave workspace').tap();
+  await getRadio(page, /^Revoke the link/).waitFor();
+  await captureScreen(page, 'live-links-leave');
+  await page.goto('/app/account');
+  await captureSheet(page, 'Delete account', 'live-links-delete-account');
 });

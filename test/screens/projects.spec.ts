@@ -125,3 +125,13 @@ test('loading and error states', async ({ studio, openApp }) => {
   await expect(getHeading(page, /^Only admins/)).toBeVisible();
   await captureScreen(page, 'project-settings-admins-only');
 });
+
+test('a duplicate project name', async ({ studio, openApp }) => {
+  const page = await openApp(studio.admin);
+  await getButton(page, 'New project').tap();
+  await page.getByLabel('Project name').fill(' alpine SPOT');
+  await expect(page.getByRole('alert')).toHaveText(
+    'Another project already has this name.',
+  );
+  await captureScreen(page, 'projects-duplicate-name');
+});

@@ -81,3 +81,28 @@ test('a link opened inside the app', async ({ server, studio, openApp }) => {
     await captureScreen(page, `link-in-app-${name}`);
   }
 });
+
+test("a guest's menu in an archived project", async ({ studio, openApp }) => {
+  const share = await createShare(studio, [await seedAsset(studio)], {
+    description: 'The brief is at https://example.com/brief.',
+    theme: 'light',
+  });
+  const { page, getButton, getText, enterName, tapInDialog } = await openShare(
+    openApp,
+    share,
+  );
+  await getButton('Approve').tap();
+  await enterName('Maximiliane von Hohenberg-Lichtenstein');
+  await getText('1 of 1 approved').waitFor();
+  await studio.admin.patch(`/projects/${share.projectId}`, { archived: true });
+  await getText('This review is closed').waitFor();
+  await captureScreen(page, 'link-archived');
+  await getButton(/^Reviewing as/).tap();
+  await captureScreen(page, 'link-guest-menu');
+  await getButton('Sign out').tap();
+  await getButton('Cancel').waitFor();
+  await captureScreen(page, 'link-guest-sign-out');
+  await tapInDialog('Sign out');
+  await getButton('Open the link again').waitFor();
+  await captureScreen(page, 'link-guest-signed-out');
+});

@@ -2,6 +2,7 @@ import { renderStill } from '../../dev/demo/media/renderStill';
 import { uploadAsset } from '../e2e/player/playerPage';
 import { controlShare } from '../e2e/shares/sharePage';
 import { test } from '../e2e/support/fixtures';
+import { createItemClient } from '../support/itemSteps';
 import { createShare } from '../support/shareSteps';
 import { seedAsset } from '../support/studio';
 import { captureLoadStates } from './support/captureLoadStates';
@@ -113,4 +114,39 @@ test('loading and error states', async ({ studio, openApp }) => {
       name,
     );
   }
+});
+
+test('hidden assets and a member who may not share', async ({
+  server,
+  studio,
+  openApp,
+}) => {
+  const stills = await Promise.all(
+    ['Key art.jpg', 'Poster.jpg', 'Billboard, motorway, 48 sheet.jpg'].map(
+      async (name, index) =>
+        uploadAsset(
+          studio,
+          await renderStill(index + 2, { width: 480, height: 270 }),
+          name,
+        ),
+    ),
+  );
+  const share = await createShare(studio, stills);
+  const items = createItemClient(studio);
+  const { deletionIds } = await items.delete(stills.slice(1));
+  server.clock.offsetMs = 60_000;
+  await items.restore(deletionIds.slice(1));
+  server.clock.offsetMs = 0;
+  const page = await openApp(studio.admin, `/app/shares/${share.id}`);
+  const { getButton } = controlShare(page);
+  await getButton(/In the Trash/).waitFor();
+  await captureScreen(page, 'share-hidden');
+  await captureSheet(page, /Restored/, 'share-hidden-menu');
+  await getButton('Edit').tap();
+  await getButton('Add assets').waitFor();
+  await captureScreen(page, 'share-hidden-editor');
+
+  const member = controlShare(await openApp(studio.member, '/app/shares'));
+  await member.getButton('New share').tap();
+  await captureScreen(member.page, 'share-forbidden');
 });

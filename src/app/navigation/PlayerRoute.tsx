@@ -6,6 +6,7 @@ import type {
 import { debounce } from 'es-toolkit';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StatusBar } from 'react-native';
+import { isTeamRole } from '../../../domain/permissions';
 import { useSortedAssetIds } from '../../features/browser/hooks/useSortedAssetIds';
 import { PlayerPlaceholder } from '../../features/player/components/PlayerPlaceholder';
 import { Player } from '../../features/player/Player';
@@ -23,7 +24,7 @@ import type {
 import { useGoBack } from '../../shared/navigation/useGoBack';
 import { BASE_COLORS } from '../../shared/theme/palette';
 import { ThemeScope } from '../../shared/theme/theme';
-import { usePermissions } from '../../sync/overviewHooks';
+import { useProjectRole } from '../../sync/overviewHooks';
 import { useAsset, useProjectLoad } from '../../sync/recordHooks';
 import { useHasPulled } from '../../sync/useHasPulled';
 
@@ -81,7 +82,7 @@ function ListPlayer(params: PlayerParams): ReactNode {
   const navigation = useNavigation<PlayerNavigation>();
   const isOnScreen = useIsOnScreen();
   const goBack = useGoBack();
-  const canShare = usePermissions(projectId).includes('manageShares');
+  const isShareOffered = isTeamRole(useProjectRole(projectId));
   const [assetList] = useState(() => findAssetList(assetListId));
 
   // The route names the asset on screen, so that a reload or a copied address returns to it.
@@ -118,7 +119,7 @@ function ListPlayer(params: PlayerParams): ReactNode {
       }
       onClose={goBack}
       onShare={
-        canShare
+        isShareOffered
           ? asset =>
               navigation.navigate('ShareEditor', {
                 projectId,

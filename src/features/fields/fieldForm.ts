@@ -1,3 +1,4 @@
+import { intersection } from 'es-toolkit';
 import { z } from 'zod';
 import { listFieldOptions } from '../../../domain/fieldOptions';
 import {
@@ -66,6 +67,10 @@ export function toUpdateRequest(
   { name, options }: FieldFormValues,
 ): UpdateFieldRequest {
   const initialOptions = listFieldOptions(field);
+  const keptIds = intersection(
+    field.optionIds ?? [],
+    options.map(row => row.optionId),
+  );
   return {
     name: name === field.name ? undefined : name,
     options: options.map(({ optionId: id, label }) =>
@@ -73,6 +78,7 @@ export function toUpdateRequest(
         ? { id }
         : { id, label },
     ),
+    keepOrder: keptIds.every((id, index) => id === options[index]?.optionId),
     removedOptionIds: field.optionIds?.filter(
       id => !options.some(row => row.optionId === id),
     ),

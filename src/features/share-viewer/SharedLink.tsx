@@ -7,39 +7,43 @@ import {
 } from '../../shared/api/sessionContext';
 import { getAccountScope, type Account } from '../../shared/api/sessionManager';
 import { useDevice } from '../../shared/device/device';
-import { usePreferenceStore } from '../../shared/preferences/preferenceStore';
+import {
+  usePreference,
+  usePreferenceStore,
+} from '../../shared/preferences/preferenceStore';
 import { ClosedGate } from './components/ClosedGate';
 import { LoadingView } from './components/LoadingView';
 import { OpenShare } from './components/OpenShare';
 import { VisitorProvider } from './components/VisitorProvider';
 import { LinkContext, type LinkHost } from './linkContext';
+import { getVisitPreference, getVisitScope } from './storedVisit';
 import { VisitSession } from './visitSession';
 
 function LinkVisit({
   host,
   account,
+  onSignInRequired,
 }: {
   host: LinkHost;
   account: Account | null;
+  onSignInRequired: () => void;
 }): ReactNode {
   const { records, clearImageCache } = useDevice();
   const preferences = usePreferenceStore();
   const sessionManager = useSessionManager();
   const [session] = useState(() => {
     const { serverUrl, token } = host;
-    // Signing out wipes everything under the account's scope.
-    const ownerScope = account
-      ? getAccountScope(account)
-      : `${encodeURIComponent(serverUrl)}/guest`;
     return new VisitSession({
       token,
       preferences,
       records,
       clearImageCache,
-      storageScope: `${ownerScope}/shares/${encodeURIComponent(token)}`,
+      storageScope: getVisitScope(host, account),
       gateApi: new ApiClient(
         serverUrl,
-        account ? sessionManager.createCredentials(ownerScope) : undefined,
+        account
+          ? sessionManager.createCredentials(getAccountScope(account))
+          : undefined,
       ),
     });
   });
@@ -47,6 +51,11 @@ function LinkVisit({
   useEffect(() => {
     session.openLink();
   }, [session]);
+  useEffect(() => {
+    if (error?.code === 'sign_in_required') {
+      onSignInRequired();
+    }
+  }, [error, onSignInRequired]);
 
   return (
     <LinkContext value={{ ...host, session }}>
@@ -64,18 +73,25 @@ function LinkVisit({
 /** A share link, from its gate to its Player. It needs no navigator and no account. */
 export function SharedLink(host: LinkHost): ReactNode {
   const { account, isExpired } = useSessionState();
+  const [{ guestName }] = usePreference(
+    getVisitPreference(getVisitScope(host, null)),
+  );
+  const [admitsGuests, setAdmitsGuests] = useState(true);
   // An account's token goes to its own server only.
   const isSignedIn =
     account?.serverUrl === host.serverUrl &&
     !isExpired &&
     account.user.displayName !== '';
-  const visitingAccount = isSignedIn ? account : null;
+  // A named guest stays the author of their comments here after signing in for another link.
+  const isReturningGuest = guestName !== undefined && admitsGuests;
+  const visitingAccount = isSignedIn && !isReturningGuest ? account : null;
   // The media grant identifies the session, with which a signed-in visit ends.
   return (
     <LinkVisit
       key={`${host.serverUrl} ${host.token} ${visitingAccount?.mediaGrant}`}
       host={host}
       account={visitingAccount}
+      onSignInRequired={() => setAdmitsGuests(false)}
     />
   );
 }

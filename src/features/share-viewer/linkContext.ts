@@ -13,6 +13,8 @@ export interface LinkHost {
   onTargetChange: (target: ShareTarget | null) => void;
   /** False while another screen of the app covers the share. */
   isActive?: boolean;
+  /** Opens the Account tab, where a signed-in visitor changes their name or signs out. */
+  onOpenAccount: () => void;
   /** Returns to the app. The share page has nowhere to return to. */
   onClose?: () => void;
 }

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { coalesceByKey } from '../../../domain/coalesce';
-import { visitSchema, type Visit } from '../../../domain/schemas/shares';
+import type { Visit } from '../../../domain/schemas/shares';
+import { i18n } from '../../i18n';
 import { ApiClient, type Credentials } from '../../shared/api/apiClient';
 import { RequestError, toRequestError } from '../../shared/api/requestError';
 import type { RecordStore } from '../../shared/device/recordStore';
@@ -10,21 +10,12 @@ import type {
   PreferenceStore,
 } from '../../shared/preferences/preferenceStore';
 import { CACHE_PREFIX, QUEUE_SCOPE } from '../../sync/dependencies';
-import { fetchVisit, openVisit, saveGuestName } from './api/visitApi';
+import { endVisit, fetchVisit, openVisit, saveGuestName } from './api/visitApi';
 import { VisitorClient } from './api/visitorClient';
+import { getVisitPreference, type StoredVisit } from './storedVisit';
 
-const storedVisitSchema = z
-  .object({
-    /** Outlives a closed gate, so that a guest returns as the same author. */
-    visitToken: z.string(),
-    /** Opens the share with no connection. */
-    lastVisit: visitSchema.optional().catch(undefined),
-    guestName: z.string(),
-    isNameSent: z.boolean(),
-  })
-  .partial()
-  .catch({});
-type StoredVisit = z.infer<typeof storedVisitSchema>;
+/** The `error.code` of a gate that the guest closed by signing out. */
+export const SIGNED_OUT_CODE = 'signed_out';
 
 /** Both `visit` and `error` are null until the first answer. */
 interface VisitState {
@@ -55,10 +46,7 @@ export class VisitSession {
   private readonly preference: Preference<StoredVisit>;
 
   constructor(readonly options: VisitOptions) {
-    this.preference = {
-      key: `${options.storageScope}/visit`,
-      schema: storedVisitSchema,
-    };
+    this.preference = getVisitPreference(options.storageScope);
     const credentials: Credentials = {
       getToken: () => this.store.getState().visit?.visitToken ?? '',
       renewToken: () => this.renewVisit(),
@@ -105,16 +93,35 @@ export class VisitSession {
     }
   }
 
+  /** Removes the guest's identity from this device. It works offline, where the server is not told. */
+  async signOut(): Promise<void> {
+    const { preferences, storageScope } = this.options;
+    const { visitToken = '' } = this.readStored();
+    await this.closeGate(
+      new RequestError(
+        401,
+        SIGNED_OUT_CODE,
+        i18n.t('shareViewer:signedOut.title'),
+      ),
+    );
+    await preferences.removeByPrefix(`${storageScope}/`);
+    await endVisit(this.api.serverUrl, visitToken).catch(() => {});
+  }
+
   private async passGate(passcode?: string): Promise<void> {
     const { gateApi, token } = this.options;
     const { visitToken } = this.readStored();
     const visit = await openVisit(gateApi, token, { passcode, visitToken });
-    await this.updateStored({ isNameSent: visit.author.authorName !== null });
+    if (visit.author.authorName === null) {
+      await this.updateStored({ isNameSent: false });
+    }
     await this.publishVisit(visit);
   }
 
   private async renewVisit(): Promise<void> {
-    await this.openLink();
+    if (this.store.getState().error?.code !== SIGNED_OUT_CODE) {
+      await this.openLink();
+    }
     const { error } = this.store.getState();
     if (error) {
       // Status 401 keeps queued edits waiting, where the gate's own status would refuse them.
@@ -153,8 +160,9 @@ export class VisitSession {
   }
 
   private async publishVisit(received: Visit): Promise<void> {
+    const { guestName, isNameSent } = this.readStored();
     const authorName =
-      received.author.authorName ?? this.readStored().guestName ?? null;
+      guestName && !isNameSent ? guestName : received.author.authorName;
     const visit = { ...received, author: { ...received.author, authorName } };
     this.store.setState({ visit, error: null });
     await this.updateStored({ visitToken: visit.visitToken, lastVisit: visit });
@@ -168,7 +176,10 @@ export class VisitSession {
     const directApi = new ApiClient(this.api.serverUrl, this.api.credentials);
     try {
       await saveGuestName(directApi, guestName);
-      await this.updateStored({ isNameSent: true });
+      // The guest may have changed the name again during the request.
+      await this.updateStored({
+        isNameSent: this.readStored().guestName === guestName,
+      });
     } finally {
       this.api.setOnline(directApi.connectivity.getState().isOnline);
     }

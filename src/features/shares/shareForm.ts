@@ -8,6 +8,7 @@ import {
 } from 'es-toolkit';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
+import { formatEmail } from '../../../domain/emailDomain';
 import { emailListSchema } from '../../../domain/emailList';
 import {
   DEFAULT_SHARE_SETTINGS,
@@ -100,7 +101,7 @@ export function buildFormValues(
     : { ...DEFAULT_SHARE_SETTINGS, title: '', assetIds };
   return {
     ...settings,
-    invitees: settings.invitees.join('\n'),
+    invitees: settings.invitees.map(formatEmail).join('\n'),
     requiresPasscode: share?.hasPasscode ?? false,
     passcode: '',
     updateToLatest: [],

@@ -69,6 +69,25 @@ export const members = {
     message:
       "You'll lose access to its projects until an admin invites you again. Your uploads and comments stay.",
   },
+  liveShares: {
+    question_one: 'What should happen to 1 live share link?',
+    question_other: 'What should happen to {{count, number}} live share links?',
+    quotedTitle: '"{{title}}"',
+    moreTitles: '{{titleList}} and {{unlistedCount, number}} more',
+    revoke_one: 'Revoke the link',
+    revoke_other: 'Revoke the links',
+    revokeDescription: "Recipients lose access too. This can't be undone.",
+    keep_one: 'Keep the link live',
+    keep_other: 'Keep the links live',
+    keepDescription:
+      'Whoever has a link keeps access, until an admin revokes it.',
+  },
+  demote: {
+    action: 'Change role',
+    title: 'Change the role of {{name}}?',
+    message:
+      "Their new role is {{role}}. The links they've shared don't end by themselves.",
+  },
   stepDown: {
     action: 'Change my role',
     title: 'Stop being an admin?',

@@ -4,6 +4,10 @@ export const projects = {
   archived: 'Archived',
   newProject: 'New project',
   projectName: 'Project name',
+  duplicateName: {
+    active: 'Another project already has this name.',
+    archived: 'An archived project already has this name.',
+  },
   assetCount_one: '1 asset',
   assetCount_other: '{{count, number}} assets',
   needsReviewCount_one: '1 needs review',

@@ -64,6 +64,19 @@ export const shareViewer = {
       "This link wasn't shared with {{email}}. Use the address that was invited, or ask the sender to add this one.",
     switchAccount: 'Use another address',
   },
+  archived: 'This review is closed. You can still view it.',
+  identity: {
+    changeName: 'Change name',
+    signOutMessage:
+      "Your comments and decisions stay under your name, but you won't be able to change them again.",
+    account: 'Your account',
+    accountDescription: 'Change your name or sign out',
+  },
+  signedOut: {
+    title: "You've signed out",
+    message: 'Your name has been removed from this device.',
+    reopen: 'Open the link again',
+  },
   name: {
     title: "What's your name?",
     label: 'Your name',

@@ -52,6 +52,18 @@ export const shares = {
     outdatedCount_one: '1 asset has a newer version',
     outdatedCount_other: '{{count}} assets have newer versions',
   },
+  hidden: {
+    title: 'Hidden from recipients · {{count}}',
+    footnote:
+      'A file that is restored from the Trash stays hidden until you show it again.',
+    reasons: { trashed: 'In the Trash', restored: 'Restored' },
+    show: 'Show again',
+  },
+  forbidden: {
+    title: 'Only admins can share this project',
+    message:
+      'Ask an admin to send the link, or to turn on "Members can share" in Project settings.',
+  },
   picker: {
     search: 'Search this project',
     selectAll: 'Select all',

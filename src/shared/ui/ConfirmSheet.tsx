@@ -16,6 +16,9 @@ interface Props {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  confirmDisabled?: boolean;
+  /** Shown below the message. */
+  children?: ReactNode;
   /** The sheet closes when this resolves, and shows the error if it rejects. */
   onConfirm: () => unknown;
   onClose: () => void;
@@ -28,6 +31,8 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel,
   destructive,
+  confirmDisabled,
+  children,
   onConfirm,
   onClose,
 }: Props): ReactNode {
@@ -46,12 +51,14 @@ export function ConfirmSheet({
         <Text color="inkSoft" style={styles.message}>
           {message}
         </Text>
+        {children}
         <InlineError
           message={confirmation.error && getErrorMessage(confirmation.error)}
         />
         <Button
           label={confirmLabel}
           variant={destructive ? 'destructive' : 'filled'}
+          disabled={confirmDisabled}
           busy={confirmation.isPending}
           onPress={() => confirmation.mutate()}
         />

@@ -6,6 +6,7 @@ import { getErrorMessage } from '../api/requestError';
 import { SPACE } from '../theme/metrics';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
+import { Text } from './Text';
 import { TextField, type TextFieldProps } from './TextField';
 import { useSheetSubmission } from './useSheetSubmission';
 
@@ -14,6 +15,8 @@ interface FormProps {
   submitLabel: string;
   initialText?: string;
   inputProps?: Partial<TextFieldProps>;
+  /** Its result shows while typing, and does not prevent submitting. */
+  getWarning?: (text: string) => string | undefined;
 }
 
 interface Props<Value> extends FormProps {
@@ -37,6 +40,7 @@ function PromptForm({
   submitLabel,
   initialText = '',
   inputProps,
+  getWarning,
   submission,
 }: FormProps & {
   submission: UseMutationResult<unknown, Error, string>;
@@ -48,6 +52,7 @@ function PromptForm({
     }
   };
   const currentError = submission.variables === text ? submission.error : null;
+  const warning = getWarning?.(text);
   return (
     <View style={styles.form}>
       <TextField
@@ -62,6 +67,11 @@ function PromptForm({
         onChangeText={setText}
         onSubmitEditing={submitText}
       />
+      {warning !== undefined && (
+        <Text role="alert" size={13} weight="medium" color="needsReview">
+          {warning}
+        </Text>
+      )}
       <Button
         label={submitLabel}
         busy={submission.isPending}

@@ -1,7 +1,7 @@
 import { listComments, postComment } from '../../support/comments';
 import { createClip, createStill } from '../../support/mediaFixtures';
 import { createShare, requestVisit } from '../../support/shareSteps';
-import { createEmail, seedAsset } from '../../support/studio';
+import { createEmail, seedAsset, TEST_PASSWORD } from '../../support/studio';
 import { deleteAsset, takeSignInMail } from '../../support/teamSteps';
 import { getPointIn } from '../../support/touch';
 import { openComments } from '../comments/commentPage';
@@ -142,11 +142,24 @@ test("an open page follows the sender's changes, through to revocation", async (
 
   await studio.admin.patch(`/shares/${share.id}`, {
     title: 'Round 2',
+    description: 'Brief: https://example.com/brief',
     assetIds: [banner.id, poster.id],
     allowDownload: true,
   });
   await expect(guest.getHeading('Round 2')).toBeVisible();
   await expect(guest.getText('2 images')).toBeVisible();
+  await expect(guest.page.getByRole('link')).toHaveText(
+    'https://example.com/brief',
+  );
+  for (const archived of [true, false]) {
+    await studio.admin.patch(`/projects/${studio.project.id}`, { archived });
+    await expect(guest.getText('This review is closed')).toBeVisible({
+      visible: archived,
+    });
+    await expect(guest.getText('0 of 2 approved')).toBeVisible({
+      visible: !archived,
+    });
+  }
   const download = guest.page.waitForEvent('download');
   await guest.getButton('Download all').tap();
   expect((await download).suggestedFilename()).toBe('Round 2.zip');
@@ -190,4 +203,43 @@ test('a new invitee signs in by mail, returns to the share, and lands on the Sha
   await expect(invitee.getHeading('Shared with me')).toBeVisible();
   await invitee.getButton(/Round 1/).tap();
   await expect(invitee.getHeading('Round 1')).toBeVisible();
+});
+
+test('a guest keeps their identity after signing in for another link, corrects their name and signs out', async ({
+  studio,
+  openApp,
+}) => {
+  const asset = await seedAsset(studio);
+  const publicShare = await createShare(studio, [asset]);
+  const { email } = studio.reviewer;
+  const inviteShare = await createShare(studio, [asset], {
+    visibility: 'invite',
+    invitees: [email],
+  });
+  const guest = await openShare(openApp, publicShare);
+  await guest.getButton('Approve').tap();
+  await guest.enterName('Rea');
+
+  await guest.page.goto(inviteShare.url);
+  await guest.getField('Email').fill(email);
+  await guest.getField('Password').fill(TEST_PASSWORD);
+  await guest.getButton('Sign in').tap();
+  await expect(guest.getButton('Reviewing as Alex Lund')).toBeVisible();
+
+  await guest.page.goto(publicShare.url);
+  await guest.getButton('Reviewing as Rea').tap();
+  await guest.getButton('Change name').tap();
+  await guest.getField('Your name').fill('Rae');
+  await guest.tapInDialog('Save');
+  await expect
+    .poll(() => studio.admin.get(`/shares/${publicShare.id}`))
+    .toMatchObject({ recipients: [{ authorName: 'Rae', approvedCount: 1 }] });
+
+  await guest.getButton('Reviewing as Rae').tap();
+  await guest.getButton('Sign out').tap();
+  await expect(guest.getHeading('Sign out?')).toBeVisible();
+  await guest.tapInDialog('Sign out');
+  await guest.getButton('Reviewing as Alex Lund').tap();
+  await guest.getButton(/^Your account/).tap();
+  await expect(guest.getButton('Sign out everywhere')).toBeVisible();
 });

@@ -1,12 +1,13 @@
 import { range } from 'es-toolkit';
 import { uploadFile } from '../../../dev/uploadFile';
 import { SHARE_PAGE_SIZE } from '../../../domain/schemas/shares';
+import { createItemClient } from '../../support/itemSteps';
 import {
   createShare,
   openNamedVisit,
   seedShares,
 } from '../../support/shareSteps';
-import { seedAsset } from '../../support/studio';
+import { addMember, seedAsset } from '../../support/studio';
 import { setStatus } from '../../support/teamSteps';
 import { getPlayerPath } from '../player/playerPage';
 import { openBrowser, selectTiles } from '../support/browserSteps';
@@ -125,10 +126,24 @@ test("a share's page extends, follows its guests live, edits and revokes", async
     { id: hero.id, verdict: 'approved' },
   ]);
 
-  await admin.post(`/projects/${project.id}/items/delete`, {
-    items: [{ type: 'asset', id: teaser.id }],
-  });
+  const items = createItemClient(studio);
+  const { deletionIds } = await items.delete([teaser]);
   await expect(getText('1 view · 1 of 1 approved')).toBeVisible();
+  await expect(getButton(/^Teaser.*In the Trash/)).toBeVisible();
+  server.clock.offsetMs = 60_000;
+  await items.restore(deletionIds);
+  server.clock.offsetMs = 0;
+  await getButton('Edit').tap();
+  await expect(getButton('Add assets')).toBeVisible();
+  await items.delete([hero]);
+  await getButton(/^Hero.*In the Trash/).tap();
+  await tapInDialog('Remove from share');
+  await getButton(/^Teaser.*Restored/).tap();
+  await tapInDialog('Show again');
+  await expect(getButton(/^Actions for Teaser/)).toBeVisible();
+  await getButton('Save').tap();
+  await expect(getText('1 view · 0 of 1 approved')).toBeVisible();
+  await expect(getText('Hidden from recipients')).toHaveCount(0);
 
   await getButton('Revoke link').tap();
   await tapInDialog('Revoke link');
@@ -245,4 +260,28 @@ test("a share starts from the Browser's row menu or selection", async ({
   await selectTiles(page, 'A.mp4', 'C.mp4');
   await getButton('Share').tap();
   await expectEditorAssets(['A.mp4', 'C.mp4']);
+});
+
+test('a demotion asks about live links, and the member is then told why they cannot share', async ({
+  server,
+  studio,
+  openApp,
+}) => {
+  const { admin, project, workspace } = studio;
+  const sender = await addMember(server, project, 'admin', 'Noor Haddad');
+  const asset = await seedAsset(studio);
+  const share = await createShare({ ...studio, admin: sender }, [asset]);
+  const page = await openApp(admin, `/app/workspaces/${workspace.id}/members`);
+  const { getButton, getText, tapInDialog } = controlShare(page);
+  await getButton(/^Noor Haddad/).tap();
+  await page.getByRole('radio', { name: 'Member' }).tap();
+  await expect(getText('"Round 1"')).toBeVisible();
+  await expect(getButton('Change role')).toBeDisabled();
+  await page.getByRole('radio', { name: /^Revoke the link/ }).tap();
+  await tapInDialog('Change role');
+  expect((await admin.get(`/shares/${share.id}`)).state).toBe('revoked');
+
+  const member = controlShare(await openApp(sender, getPlayerPath(asset)));
+  await member.getButton('Share').tap();
+  await expect(member.getText('turn on "Members can share"')).toBeVisible();
 });

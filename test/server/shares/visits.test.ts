@@ -63,7 +63,8 @@ test.each([true, false])(
     await studio.admin.patch(projectPath, { archived });
     await waitForMessage('project.updated');
     socket.close();
-    const [{ permissions }] = (await guest.get('/overview')).projects;
-    expect(permissions.includes('comment')).toBe(!archived);
+    const [project] = (await guest.get('/overview')).projects;
+    expect(project.archived).toBe(archived);
+    expect(project.permissions.includes('comment')).toBe(!archived);
   },
 );

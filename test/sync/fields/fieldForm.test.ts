@@ -24,6 +24,7 @@ test("saving keeps another admin's renames and removals", async () => {
   await updateField({
     name: 'Unit',
     options: [{ id: secondId, label: 'Second' }],
+    keepOrder: true,
     removedOptionIds: [thirdId],
   });
   expect(await saveForm()).toMatchObject({
@@ -37,4 +38,16 @@ test('saving twice adds a new option once', async () => {
   formValues.options.push({ label: 'Crane' });
   const savedField = await saveForm();
   expect(await saveForm()).toEqual(savedField);
+});
+
+test("adding an option keeps another admin's order", async () => {
+  const [first, second, third] = field.options;
+  formValues.options.push({ label: 'Crane' });
+  await updateField({ options: [{ id: field.optionIds[2] }] });
+  expect((await saveForm()).options).toEqual([third, first, second, 'Crane']);
+});
+
+test('saving applies a changed order', async () => {
+  formValues.options.reverse();
+  expect((await saveForm()).options).toEqual(field.options.toReversed());
 });

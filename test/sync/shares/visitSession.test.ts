@@ -1,4 +1,5 @@
 import { expect, test, vi } from 'vitest';
+import { fetchVisit } from '../../../src/features/share-viewer/api/visitApi';
 import { VisitSession } from '../../../src/features/share-viewer/visitSession';
 import { ApiClient } from '../../../src/shared/api/apiClient';
 import { PreferenceStore } from '../../../src/shared/preferences/preferenceStore';
@@ -25,14 +26,16 @@ async function visitNewShare() {
     records: createMemoryRecordStore(),
     clearImageCache: vi.fn(),
   };
-  const openLink = async () => {
+  const openSession = async () => {
     const session = new VisitSession(options);
     await session.openLink();
-    return session.store.getState();
+    return session;
   };
+  const openLink = async () => (await openSession()).store.getState();
   await openLink();
   return {
     ...options,
+    openSession,
     openLink,
     revokeShare: () => studio.admin.post(`/shares/${share.id}/revoke`),
   };
@@ -76,4 +79,30 @@ test('a closed gate leaves nothing of the share on the device', async () => {
   });
   expect(await records.readScope(cacheScope)).toEqual([]);
   expect(JSON.stringify(preferences.store.getState())).not.toContain('Round 1');
+});
+
+test('a name correction that was not sent survives a reload', async () => {
+  const { openSession } = await visitNewShare();
+  const session = await openSession();
+  await session.setGuestName('Rea');
+  await session.refreshVisit();
+  await session.setGuestName('Rae');
+  const { api } = await openSession();
+  expect((await fetchVisit(api)).author.authorName).toBe('Rae');
+});
+
+test('signing out with no connection removes the guest from the device', async () => {
+  const { openSession, openLink } = await visitNewShare();
+  const session = await openSession();
+  await session.setGuestName('Rae');
+  await session.refreshVisit();
+  await server.restartApi(() => session.signOut());
+  expect((await openLink()).visit.author.authorName).toBeNull();
+});
+
+test('a request after signing out does not reopen the share', async () => {
+  const session = await (await visitNewShare()).openSession();
+  await session.signOut();
+  await session.refreshVisit();
+  expect(session.store.getState().visit).toBeNull();
 });

@@ -41,17 +41,17 @@ async function readUserOverview(
   };
 }
 
-/** A visitor's only project is the share itself; nothing of the real project shows but its id. */
+/** A visitor's only project is the share itself; nothing of the real project shows but its id and `archived`. */
 async function readVisitorOverview(
   { db }: Services,
   viewer: VisitorViewer,
 ): Promise<OverviewContent> {
   const { share } = viewer;
-  const { role, permissions } = await requireProjectAccess(
-    db,
-    viewer,
-    share.projectId,
-  );
+  const {
+    role,
+    permissions,
+    project: { archived },
+  } = await requireProjectAccess(db, viewer, share.projectId);
   const project: Project = {
     id: share.projectId,
     workspaceId: share.id,
@@ -64,7 +64,7 @@ async function readVisitorOverview(
     assetCount: 0,
     needsReviewCount: 0,
     thumbKey: null,
-    archived: false,
+    archived,
     membersCanShare: false,
     reviewersCanApprove: false,
     reviewersCanComment: false,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { unionBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import {
   optionListSchema,
   type UpdateFieldRequest,
@@ -15,7 +15,7 @@ type Options = FieldDefinitionRow['options'];
 /** `currentOptions` is null for a field that is not a select field. Throws 400 for an invalid result. */
 export function applyOptionChanges(
   currentOptions: Options,
-  { options = [], removedOptionIds = [] }: UpdateFieldRequest,
+  { options = [], removedOptionIds = [], keepOrder }: UpdateFieldRequest,
 ): Options {
   if (!currentOptions) {
     if (options.length > 0 || removedOptionIds.length > 0) {
@@ -38,11 +38,15 @@ export function applyOptionChanges(
     // An id that is not current gets a new one, since its old values are being cleared.
     return label === undefined ? [] : { id: randomUUID(), label };
   });
-  const result = unionBy(
-    listedOptions,
-    currentOptions,
-    option => option.id,
-  ).filter(option => !removedOptionIds.includes(option.id));
+  const renamedOptions = currentOptions.map(
+    current => listedOptions.find(({ id }) => id === current.id) ?? current,
+  );
+  const orderedOptions = keepOrder
+    ? [...renamedOptions, ...listedOptions]
+    : [...listedOptions, ...renamedOptions];
+  const result = uniqBy(orderedOptions, option => option.id).filter(
+    option => !removedOptionIds.includes(option.id),
+  );
   const { error } = optionListSchema.safeParse(
     result.map(option => option.label),
   );

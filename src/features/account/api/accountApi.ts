@@ -3,6 +3,7 @@ import {
   type Profile,
 } from '../../../../domain/schemas/account';
 import { emptySchema } from '../../../../domain/schemas/common';
+import type { RemovalOptions } from '../../../../domain/schemas/members';
 import type { ApiClient } from '../../../shared/api/apiClient';
 
 export const AVATAR_PATH = '/me/avatar';
@@ -19,6 +20,9 @@ export async function endAllSessions(api: ApiClient): Promise<void> {
   await api.request('POST', '/auth/logout-all', emptySchema);
 }
 
-export async function deleteAccount(api: ApiClient): Promise<void> {
-  await api.request('DELETE', '/me', emptySchema);
+export async function deleteAccount(
+  api: ApiClient,
+  params: RemovalOptions,
+): Promise<void> {
+  await api.request('DELETE', '/me', emptySchema, { params });
 }

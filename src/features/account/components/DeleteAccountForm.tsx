@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
+import { formatEmail } from '../../../../domain/emailDomain';
 import type { User } from '../../../../domain/schemas/auth';
 import { emailSchema } from '../../../../domain/schemas/common';
 import type { Overview } from '../../../../domain/schemas/sync';
 import { useApi } from '../../../shared/api/viewerContext';
 import { useSubmittedForm } from '../../../shared/hooks/useSubmittedForm';
+import { useLiveShareQuestion } from '../../../shared/liveShares/useLiveShareQuestion';
 import { Button } from '../../../shared/ui/Button';
 import { InlineError } from '../../../shared/ui/InlineError';
 import { Text } from '../../../shared/ui/Text';
@@ -33,6 +35,7 @@ export function DeleteAccountForm({ user }: { user: User }): ReactNode {
   const { t } = useTranslation('account', { keyPrefix: 'deletion' });
   const api = useApi();
   const wipeAccount = useWipeAccount();
+  const shareQuestion = useLiveShareQuestion({});
   const overview = useSyncState(state => state.overview);
   const soleWorkspaceNames = overview
     ? listSoleWorkspaceNames(overview, user.id)
@@ -43,7 +46,7 @@ export function DeleteAccountForm({ user }: { user: User }): ReactNode {
     }),
     { email: '' },
     async () => {
-      await deleteAccount(api);
+      await deleteAccount(api, { revokeShares: shareQuestion.revokeShares });
       await wipeAccount();
     },
   );
@@ -59,19 +62,20 @@ export function DeleteAccountForm({ user }: { user: User }): ReactNode {
           })}
         </Text>
       )}
+      {shareQuestion.element}
       <EmailField
         control={form.control}
         name="email"
         autoComplete="off"
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
-        hint={t('confirmHint', { email: user.email })}
+        hint={t('confirmHint', { email: formatEmail(user.email) })}
       />
       <InlineError message={submitError} />
       <Button
         variant="destructive"
         label={t('submit')}
-        disabled={!overview}
+        disabled={!overview || !shareQuestion.isAnswered}
         busy={isSubmitting}
         onPress={submitForm}
       />

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { formatEmail } from '../../../../domain/emailDomain';
 import type { User } from '../../../../domain/schemas/auth';
 import { SPACE } from '../../../shared/theme/metrics';
 import { MEDIA_COLORS } from '../../../shared/theme/palette';
@@ -53,7 +54,7 @@ export function ProfileHeader({ user }: { user: User }): ReactNode {
           {user.displayName}
         </Text>
         <Text color="inkSoft" selectable>
-          {user.email}
+          {formatEmail(user.email)}
         </Text>
         <InlineError message={errorMessage} />
       </View>

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Account } from '../../../shared/api/sessionManager';
 import { useApi } from '../../../shared/api/viewerContext';
 import { ConfirmSheet } from '../../../shared/ui/ConfirmSheet';
-import { selectUnsentEditCount } from '../../../sync/selectors';
-import { useSyncState } from '../../../sync/syncContext';
 import { revokeSession } from '../../auth/api/authApi';
-import { useAccountDrafts } from '../../comments/drafts/useAccountDrafts';
+import { useUnsentCount } from '../../connection/useUnsentCount';
 import { useAccountTransfers } from '../../transfers/hooks/useAccountTransfers';
 import { endAllSessions } from '../api/accountApi';
 import { useWipeAccount } from '../hooks/useWipeAccount';
@@ -28,11 +26,7 @@ export function SignOutSheet({
   const api = useApi();
   const wipeAccount = useWipeAccount();
   const { unfinishedUploadCount } = useAccountTransfers();
-  const editCount = useSyncState(
-    state => selectUnsentEditCount(state) + state.refusedEdits.length,
-  );
-  const { draftCount } = useAccountDrafts();
-  const unsentCount = editCount + draftCount;
+  const unsentCount = useUnsentCount();
   const warnings = [
     unsentCount > 0 && t('unsentChanges', { count: unsentCount }),
     unfinishedUploadCount > 0 &&

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { formatEmail } from '../../../../domain/emailDomain';
 import { signInCodeSchema } from '../../../../domain/schemas/auth';
 import { getErrorMessage } from '../../../shared/api/requestError';
 import { useSubmittedForm } from '../../../shared/hooks/useSubmittedForm';
@@ -39,7 +40,10 @@ export function CodeStep({
     onSuccess: () => showToast({ message: t('code.resent') }),
   });
   return (
-    <AuthPage title={t('code.title')} message={t('code.message', { email })}>
+    <AuthPage
+      title={t('code.title')}
+      message={t('code.message', { email: formatEmail(email) })}
+    >
       <CodeField
         autoFocus
         control={form.control}

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { formatEmail } from '../../../../domain/emailDomain';
 import type { Session, SignInFollowUp } from '../../../../domain/schemas/auth';
 import { getErrorMessage } from '../../../shared/api/requestError';
 import { useSessionState } from '../../../shared/api/sessionContext';
@@ -82,7 +83,9 @@ export function LinkConfirmation({
       )}
       {isSignedIn && verification.isIdle && (
         <Text color="inkSoft">
-          {t('link.replacesAccount', { email: account.user.email })}
+          {t('link.replacesAccount', {
+            email: formatEmail(account.user.email),
+          })}
         </Text>
       )}
       <InlineError

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatEmail } from '../../../../domain/emailDomain';
 import type {
   EmailLinkRequest,
   Session,
@@ -61,7 +62,7 @@ export function SignInFlow({
   const serverUrl = fixedServerUrl ?? chosenServerUrl;
   const startSession = useStartSession(serverUrl);
   const [email, setEmail] = useState(
-    isExpired && account ? account.user.email : '',
+    isExpired && account ? formatEmail(account.user.email) : '',
   );
   const [step, setStep] = useState<Step>({ name: 'password' });
 
@@ -81,7 +82,7 @@ export function SignInFlow({
   ): Promise<void> => {
     const request = { ...details, share: shareToken };
     await requestSignInMail(serverUrl, request);
-    openStep({ name: 'code', request }, request.email);
+    openStep({ name: 'code', request }, formatEmail(request.email));
   };
   const verifyCode = async (
     request: EmailLinkRequest,

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { MAX_SHARE_ASSETS } from '../../../../domain/limits';
+import { isTeamRole } from '../../../../domain/permissions';
 import type { Asset } from '../../../../domain/schemas/assets';
 import { storeAssetList } from '../../../shared/navigation/assetLists';
 import type { IconName } from '../../../shared/ui/Icon';
 import { useShowToast } from '../../../shared/ui/Toast';
-import { usePermissions } from '../../../sync/overviewHooks';
+import { usePermissions, useProjectRole } from '../../../sync/overviewHooks';
 import { useSync } from '../../../sync/syncContext';
 import type { ItemActions } from '../../folders/hooks/useItemActions';
 import { useKeepOffline } from '../../transfers/hooks/useKeepOffline';
@@ -57,6 +58,7 @@ export function useItemCommands(
   const sync = useSync();
   const showToast = useShowToast();
   const permissions = usePermissions(projectId);
+  const role = useProjectRole(projectId);
   const offline = useKeepOffline();
   const openSheet = useBrowserState(state => state.openSheet);
   const finishBulkAction = useBrowserState(state => state.finishBulkAction);
@@ -117,7 +119,7 @@ export function useItemCommands(
     rating: defineFieldCommand('rating'),
     tags: defineFieldCommand('tags'),
     share: {
-      isOffered: permissions.includes('manageShares'),
+      isOffered: isTeamRole(role),
       onSelect: () => runOnNestedAssets(shareAssets),
     },
     keep: {

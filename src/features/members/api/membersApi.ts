@@ -4,8 +4,9 @@ import {
   memberSchema,
   type InviteReply,
   type InviteRequest,
+  type RemovalOptions,
+  type UpdateMemberRequest,
 } from '../../../../domain/schemas/members';
-import type { WorkspaceRole } from '../../../../domain/schemas/projects';
 import type { ApiClient } from '../../../shared/api/apiClient';
 
 export function inviteMembers(
@@ -31,16 +32,15 @@ export async function resendInvitation(
 export async function changeMemberRole(
   api: ApiClient,
   memberId: string,
-  role: WorkspaceRole,
+  body: UpdateMemberRequest,
 ): Promise<void> {
-  await api.request('PATCH', `/members/${memberId}`, memberSchema, {
-    body: { role },
-  });
+  await api.request('PATCH', `/members/${memberId}`, memberSchema, { body });
 }
 
 export async function removeMember(
   api: ApiClient,
   memberId: string,
+  params: RemovalOptions,
 ): Promise<void> {
-  await api.request('DELETE', `/members/${memberId}`, emptySchema);
+  await api.request('DELETE', `/members/${memberId}`, emptySchema, { params });
 }

@@ -2,12 +2,17 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { formatEmail } from '../../../../domain/emailDomain';
 import type { Member } from '../../../../domain/schemas/members';
-import type { WorkspaceRole } from '../../../../domain/schemas/projects';
+import {
+  WORKSPACE_ROLES,
+  type WorkspaceRole,
+} from '../../../../domain/schemas/projects';
 import { toRequestError } from '../../../shared/api/requestError';
-import { useApi } from '../../../shared/api/viewerContext';
+import { useViewer } from '../../../shared/api/viewerContext';
 import { useDevice } from '../../../shared/device/device';
 import { usePendingChanges } from '../../../shared/hooks/usePendingChanges';
+import { fetchLiveShareSummary } from '../../../shared/liveShares/liveSharesApi';
 import { SPACE } from '../../../shared/theme/metrics';
 import { InlineError } from '../../../shared/ui/InlineError';
 import { Row } from '../../../shared/ui/Row';
@@ -28,7 +33,7 @@ interface Props {
   removeLabel: string;
   onRemove: () => void;
   /** Takes over a change of role that needs confirmation. */
-  onRequestRole?: (role: WorkspaceRole) => void;
+  onRequestRole: (role: WorkspaceRole) => void;
   onClose: () => void;
 }
 
@@ -42,15 +47,32 @@ export function MemberDetails({
   onClose,
 }: Props): ReactNode {
   const { t } = useTranslation('members');
-  const api = useApi();
+  const { api, author } = useViewer();
   const { copyText } = useDevice();
   const showToast = useShowToast();
   const refreshMembers = useRefreshMembers();
   const [failure, setFailure] = useState<{ message: string } | null>(null);
   const { hasProjectAccess, setProjectAccess } = useReviewerAccess(setFailure);
+  const needsShareQuestion = async (
+    newRole: WorkspaceRole,
+  ): Promise<boolean> => {
+    const isDemotion =
+      WORKSPACE_ROLES.indexOf(newRole) > WORKSPACE_ROLES.indexOf(member.role);
+    return (
+      isDemotion &&
+      (await fetchLiveShareSummary(api, { memberId: member.id })).count > 0
+    );
+  };
   const roleChanges = usePendingChanges(async (newRole: WorkspaceRole) => {
-    await changeMemberRole(api, member.id, newRole);
-    await refreshMembers();
+    if (
+      member.userId === author.authorId ||
+      (await needsShareQuestion(newRole))
+    ) {
+      onRequestRole(newRole);
+    } else {
+      await changeMemberRole(api, member.id, { role: newRole });
+      await refreshMembers();
+    }
   }, setFailure);
   const role = roleChanges.pendingChanges.at(-1) ?? member.role;
   const isInvited = member.status === 'invited';
@@ -58,7 +80,7 @@ export function MemberDetails({
   const selectRole = (newRole: WorkspaceRole): void => {
     if (newRole !== role) {
       setFailure(null);
-      (onRequestRole ?? roleChanges.submitChange)(newRole);
+      roleChanges.submitChange(newRole);
     }
   };
   const selectProject = (projectId: string, hasAccess: boolean): void => {
@@ -79,7 +101,7 @@ export function MemberDetails({
       t('invite.text', {
         workspace: workspaceName,
         server: api.serverUrl,
-        email: member.email,
+        email: formatEmail(member.email),
       }),
     );
     closeWithToast(t('invite.copied'));
@@ -89,7 +111,7 @@ export function MemberDetails({
     <View style={styles.details}>
       {!isInvited && (
         <Text selectable color="inkSoft" style={styles.email}>
-          {member.email}
+          {formatEmail(member.email)}
         </Text>
       )}
       <InlineError message={failure?.message} />

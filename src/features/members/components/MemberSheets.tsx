@@ -4,6 +4,7 @@ import type { Member } from '../../../../domain/schemas/members';
 import type { WorkspaceRole } from '../../../../domain/schemas/projects';
 import { useViewer } from '../../../shared/api/viewerContext';
 import { formatMemberName } from '../../../shared/format';
+import { useLiveShareQuestion } from '../../../shared/liveShares/useLiveShareQuestion';
 import { ConfirmSheet } from '../../../shared/ui/ConfirmSheet';
 import { Sheet } from '../../../shared/ui/Sheet';
 import { useSync } from '../../../sync/syncContext';
@@ -13,7 +14,7 @@ import { MemberDetails } from './MemberDetails';
 
 type Confirmation =
   | { type: 'remove' | 'withdraw' | 'leave' }
-  | { type: 'stepDown'; role: WorkspaceRole };
+  | { type: 'stepDown' | 'demote'; role: WorkspaceRole };
 
 interface Props {
   /** Undefined closes the sheets. */
@@ -38,6 +39,9 @@ export function MemberSheets({
   const [pending, setPending] = useState<
     (Confirmation & { target: Member }) | null
   >(null);
+  const shareQuestion = useLiveShareQuestion(
+    pending && { memberId: pending.target.id },
+  );
 
   const requestConfirmation = (
     target: Member,
@@ -51,9 +55,10 @@ export function MemberSheets({
       return;
     }
     const { id, userId } = pending.target;
-    await (pending.type === 'stepDown'
-      ? changeMemberRole(api, id, pending.role)
-      : removeMember(api, id));
+    const { revokeShares } = shareQuestion;
+    await ('role' in pending
+      ? changeMemberRole(api, id, { role: pending.role, revokeShares })
+      : removeMember(api, id, { revokeShares }));
     if (userId === author.authorId) {
       await sync.refreshOverview();
       onAdminRoleLost();
@@ -69,6 +74,7 @@ export function MemberSheets({
   const names = {
     name: pending ? formatMemberName(pending.target) : '',
     workspace: workspaceName,
+    role: pending && 'role' in pending ? t(`roles.${pending.role}`) : '',
   };
 
   return (
@@ -84,11 +90,11 @@ export function MemberSheets({
             workspaceName={workspaceName}
             removeLabel={t(`${removalType}.action`)}
             onRemove={() => requestConfirmation(member, { type: removalType })}
-            onRequestRole={
-              isSelf
-                ? role =>
-                    requestConfirmation(member, { type: 'stepDown', role })
-                : undefined
+            onRequestRole={role =>
+              requestConfirmation(member, {
+                type: isSelf ? 'stepDown' : 'demote',
+                role,
+              })
             }
             onClose={onClose}
           />
@@ -100,9 +106,12 @@ export function MemberSheets({
         title={t(`${pendingType}.title`, names)}
         message={t(`${pendingType}.message`, names)}
         confirmLabel={t(`${pendingType}.action`)}
+        confirmDisabled={!shareQuestion.isAnswered}
         onConfirm={applyPendingAction}
         onClose={() => setPending(null)}
-      />
+      >
+        {shareQuestion.element}
+      </ConfirmSheet>
     </>
   );
 }

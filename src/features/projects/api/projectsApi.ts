@@ -1,4 +1,5 @@
 import { emptySchema } from '../../../../domain/schemas/common';
+import type { RemovalOptions } from '../../../../domain/schemas/members';
 import {
   projectSchema,
   workspaceSchema,
@@ -47,8 +48,11 @@ export function renameWorkspace(
 export async function leaveWorkspace(
   api: ApiClient,
   workspaceId: string,
+  params: RemovalOptions,
 ): Promise<void> {
-  await api.request('POST', `/workspaces/${workspaceId}/leave`, emptySchema);
+  await api.request('POST', `/workspaces/${workspaceId}/leave`, emptySchema, {
+    params,
+  });
 }
 
 export async function acceptInvitation(

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatEmail } from '../../../../domain/emailDomain';
 import type { Project } from '../../../../domain/schemas/projects';
 import { getErrorMessage } from '../../../shared/api/requestError';
 import { formatMemberName } from '../../../shared/format';
@@ -53,7 +54,7 @@ export function ProjectReviewers({ project }: { project: Project }): ReactNode {
           description={
             reviewer.status === 'invited'
               ? t('settings.invited')
-              : reviewer.email
+              : formatEmail(reviewer.email)
           }
           maxDescriptionLines={1}
           leading={

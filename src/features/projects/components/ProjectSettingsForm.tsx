@@ -18,6 +18,7 @@ import { useShowToast } from '../../../shared/ui/Toast';
 import { ToggleRow } from '../../../shared/ui/Toggle';
 import { useSync } from '../../../sync/syncContext';
 import { updateProject } from '../api/projectsApi';
+import { useProjectNameWarning } from '../hooks/useProjectNameWarning';
 import { ProjectReviewers } from './ProjectReviewers';
 
 const SWITCH_NAMES = [
@@ -36,6 +37,7 @@ export function ProjectSettingsForm({
   const api = useApi();
   const sync = useSync();
   const navigation = useNavigation();
+  const getNameWarning = useProjectNameWarning(savedProject.workspaceId);
   const [openSheet, setOpenSheet] = useState<'rename' | 'archive' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -113,6 +115,7 @@ export function ProjectSettingsForm({
         submitLabel={t('common:save')}
         initialText={project.name}
         schema={projectNameSchema}
+        getWarning={name => getNameWarning({ id: project.id, name })}
         onSubmit={name => saveChange({ name })}
         onClose={closeSheet}
       />

@@ -6,6 +6,7 @@ import { projectNameSchema } from '../../../../domain/names';
 import type { Workspace } from '../../../../domain/schemas/projects';
 import type { Overview } from '../../../../domain/schemas/sync';
 import { useApi } from '../../../shared/api/viewerContext';
+import { useLiveShareQuestion } from '../../../shared/liveShares/useLiveShareQuestion';
 import { WORKSPACE_PREFERENCE } from '../../../shared/preferences/preferences';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
 import { MIN_TOUCH_SIZE } from '../../../shared/theme/metrics';
@@ -42,6 +43,9 @@ export function WorkspaceSwitcher({
   const closeSheet = (): void => setOpenSheet(null);
   const { id: workspaceId, name } = workspace;
   const isAdmin = workspace.role === 'admin';
+  const shareQuestion = useLiveShareQuestion(
+    openSheet === 'leave' ? { workspaceId } : null,
+  );
 
   return (
     <>
@@ -117,13 +121,17 @@ export function WorkspaceSwitcher({
         title={t('members:leave.title', { workspace: name })}
         message={t('members:leave.message')}
         confirmLabel={t('members:leave.action')}
+        confirmDisabled={!shareQuestion.isAnswered}
         onConfirm={async () => {
-          await leaveWorkspace(api, workspaceId);
+          const { revokeShares } = shareQuestion;
+          await leaveWorkspace(api, workspaceId, { revokeShares });
           // Not awaited: the sheet closes before its title could name the next workspace.
           sync.refreshOverview();
         }}
         onClose={closeSheet}
-      />
+      >
+        {shareQuestion.element}
+      </ConfirmSheet>
     </>
   );
 }

@@ -21,6 +21,7 @@ import {
   type ProjectFilter,
 } from '../components/WorkspaceProjects';
 import { WorkspaceSwitcher } from '../components/WorkspaceSwitcher';
+import { useProjectNameWarning } from '../hooks/useProjectNameWarning';
 import { useSharesLanding } from '../hooks/useSharesLanding';
 
 export function ProjectsScreen(): ReactNode {
@@ -29,6 +30,7 @@ export function ProjectsScreen(): ReactNode {
   const sync = useSync();
   const overview = useSyncState(state => state.overview);
   const workspace = useCurrentWorkspace();
+  const getNameWarning = useProjectNameWarning(workspace?.id);
   const [filter, setFilter] = useState<ProjectFilter>('active');
   const [openSheet, setOpenSheet] = useState<'project' | 'workspace' | null>(
     null,
@@ -108,6 +110,7 @@ export function ProjectsScreen(): ReactNode {
           visible={openSheet === 'project'}
           title={t('newProject')}
           label={t('projectName')}
+          getWarning={getNameWarning}
           onCreate={async record => {
             await createProject(api, { ...record, workspaceId: workspace.id });
             await sync.refreshOverview();

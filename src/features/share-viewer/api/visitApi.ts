@@ -1,9 +1,10 @@
+import { emptySchema } from '../../../../domain/schemas/common';
 import {
   visitSchema,
   type OpenVisitRequest,
   type Visit,
 } from '../../../../domain/schemas/shares';
-import type { ApiClient } from '../../../shared/api/apiClient';
+import { ApiClient } from '../../../shared/api/apiClient';
 
 export function openVisit(
   api: ApiClient,
@@ -27,4 +28,15 @@ export async function saveGuestName(
   guestName: string,
 ): Promise<void> {
   await api.request('PATCH', '/visit', visitSchema, { body: { guestName } });
+}
+
+export async function endVisit(
+  serverUrl: string,
+  visitToken: string,
+): Promise<void> {
+  const api = new ApiClient(serverUrl, {
+    getToken: () => visitToken,
+    renewToken: async () => {},
+  });
+  await api.request('DELETE', '/visit', emptySchema);
 }

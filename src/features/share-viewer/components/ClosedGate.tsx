@@ -1,11 +1,13 @@
 import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatEmail } from '../../../../domain/emailDomain';
 import type { RequestError } from '../../../shared/api/requestError';
 import { useSessionState } from '../../../shared/api/sessionContext';
 import { Button } from '../../../shared/ui/Button';
 import { Text } from '../../../shared/ui/Text';
 import { formatServerName } from '../../auth/serverUrl';
 import { useLink } from '../linkContext';
+import { SIGNED_OUT_CODE } from '../visitSession';
 import { LoadingView } from './LoadingView';
 import { NoticePage } from './NoticePage';
 import { PasscodeForm } from './PasscodeForm';
@@ -53,12 +55,22 @@ export function ClosedGate({
       <NoticePage
         title={t('signIn.notInvitedTitle')}
         message={t('signIn.notInvitedMessage', {
-          email: account?.user.email ?? '',
+          email: formatEmail(account?.user.email ?? ''),
         })}
       >
         <Button
           label={t('signIn.switchAccount')}
           onPress={() => setIsSwitchingAccount(true)}
+        />
+      </NoticePage>
+    );
+  }
+  if (error.code === SIGNED_OUT_CODE) {
+    return (
+      <NoticePage title={t('signedOut.title')} message={t('signedOut.message')}>
+        <Button
+          label={t('signedOut.reopen')}
+          onPress={() => session.openLink()}
         />
       </NoticePage>
     );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { SharePage } from '../../../../domain/schemas/shares';
 import type { ServerMessage } from '../../../../domain/schemas/sync';
 import { useViewer } from '../../../shared/api/viewerContext';
+import { Banner } from '../../../shared/ui/Banner';
 import { Gallery } from '../../../shared/ui/gallery/Gallery';
 import { Header } from '../../../shared/ui/Header';
 import { LayeredScreens } from '../../../shared/ui/LayeredScreens';
@@ -17,6 +18,7 @@ import { useGalleryItems } from '../hooks/useGalleryItems';
 import { useLink } from '../linkContext';
 import { LoadingView } from './LoadingView';
 import { NoticePage } from './NoticePage';
+import { VisitorMenu } from './VisitorMenu';
 
 const importPlayer = (): Promise<typeof import('../../player/Player')> =>
   import('../../player/Player');
@@ -36,7 +38,8 @@ export function OpenShare({ page }: { page: SharePage }): ReactNode {
   const sync = useSync();
   const { author } = useViewer();
   const { isComplete, error } = useProjectLoad(projectId);
-  const isLoaded = useProject(projectId) !== undefined && isComplete;
+  const project = useProject(projectId);
+  const isLoaded = project !== undefined && isComplete;
   const items = useGalleryItems(page);
   const actions = useGalleryActions(projectId);
 
@@ -99,11 +102,18 @@ export function OpenShare({ page }: { page: SharePage }): ReactNode {
     <LayeredScreens overlay={player} onCloseOverlay={closePlayer}>
       <Screen>
         {header}
+        {project.archived && (
+          <Banner tone="info" icon="archive-outline" message={t('archived')} />
+        )}
         <Gallery
           page={page}
           items={items}
           actions={actions}
-          viewerName={author.authorName}
+          footer={
+            author.authorName !== null && (
+              <VisitorMenu name={author.authorName} />
+            )
+          }
         />
       </Screen>
     </LayeredScreens>

@@ -39,6 +39,9 @@ function RoutedLink({
       target={target}
       isActive={isFocused}
       onTargetChange={setTarget}
+      onOpenAccount={() =>
+        navigation.navigate('Tabs', { screen: 'Account' }, { pop: true })
+      }
       onClose={goBack}
     />
   );

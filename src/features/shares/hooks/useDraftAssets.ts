@@ -17,8 +17,9 @@ export function useDraftAssets(
   const assets = useSyncState(state => selectAssets(state, projectId));
   const assetIds = useWatch({ control, name: 'assetIds' });
   const updatedIds = useWatch({ control, name: 'updateToLatest' });
+  const heldAssets = share ? [...share.assets, ...share.hiddenAssets] : [];
   const heldVersionIds = new Map(
-    share?.assets
+    heldAssets
       .filter(({ id }) => !updatedIds.includes(id))
       .map(({ id, versionId }) => [id, versionId]),
   );

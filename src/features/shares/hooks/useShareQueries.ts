@@ -32,7 +32,7 @@ const DETAILS_KEY = [...cacheKeys.shares, 'details'];
 
 // Views, decisions and edits of a share all announce `overview.changed`.
 const LIST_EVENTS = ['overview.changed'] as const;
-// A deleted asset or version leaves its shares, and a restored one rejoins them.
+// Deleting or restoring an asset or version changes what its shares show.
 const SENT_EVENTS = [
   ...LIST_EVENTS,
   'item.deleted',

@@ -14,8 +14,10 @@ import { LinkCard } from '../components/details/LinkCard';
 import { RecipientList } from '../components/details/RecipientList';
 import { ShareActions } from '../components/details/ShareActions';
 import { SharedAssetList } from '../components/details/SharedAssetList';
+import { HiddenAssetList } from '../components/HiddenAssetList';
 import { ShareSummary } from '../components/ShareSummary';
 import { useShareDetails } from '../hooks/useShareQueries';
+import { useUpdateShare } from '../hooks/useUpdateShare';
 
 export function ShareDetailsScreen({
   route,
@@ -24,6 +26,7 @@ export function ShareDetailsScreen({
   const navigation = useNavigation();
   const goBack = useGoBack();
   const { data, error, refetch } = useShareDetails(route.params.shareId);
+  const { mutate: saveChange } = useUpdateShare(route.params.shareId);
   const share = error && toRequestError(error).isRefusal ? undefined : data;
 
   const editButton = share && share.state !== 'revoked' && (
@@ -57,7 +60,16 @@ export function ShareDetailsScreen({
           {share.state !== 'revoked' && <LinkCard share={share} />}
           <RecipientList recipients={share.recipients} />
           {share.assets.length > 0 && <SharedAssetList share={share} />}
-          {share.state !== 'revoked' && <ShareActions share={share} />}
+          {share.state !== 'revoked' && (
+            <>
+              <HiddenAssetList
+                assets={share.hiddenAssets}
+                onShow={id => saveChange({ addedAssetIds: [id] })}
+                onRemove={id => saveChange({ removedAssetIds: [id] })}
+              />
+              <ShareActions share={share} />
+            </>
+          )}
         </ScrollBody>
       )}
     </Screen>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { findAssetList } from '../../../shared/navigation/assetLists';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useGoBack } from '../../../shared/navigation/useGoBack';
+import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Header } from '../../../shared/ui/Header';
 import { LoadFailure } from '../../../shared/ui/LoadFailure';
 import { Screen } from '../../../shared/ui/Screen';
@@ -35,13 +36,25 @@ export function ShareEditorScreen({
       onBack={goBack}
     />
   );
+  if (project && !project.permissions.includes('manageShares')) {
+    return (
+      <Screen>
+        {header}
+        <EmptyState
+          icon="lock-outline"
+          title={t('forbidden.title')}
+          message={t('forbidden.message')}
+        />
+      </Screen>
+    );
+  }
   if (project && projectLoad.hasRecords && (!shareId || (share && hasPulled))) {
     return (
       <ShareEditor
         key={`${shareId} ${assetListId}`}
         header={header}
         project={project}
-        initialShare={share}
+        currentShare={share}
         initialAssetIds={findAssetList(assetListId)?.assetIds ?? []}
       />
     );

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isTeamRole } from '../../../../domain/permissions';
+import type { Project } from '../../../../domain/schemas/projects';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Header } from '../../../shared/ui/Header';
 import { IconButton } from '../../../shared/ui/IconButton';
@@ -15,24 +17,27 @@ import { ShareList } from '../components/ShareList';
 import { ShareSummary } from '../components/ShareSummary';
 import { useReceivedShares, useSentShares } from '../hooks/useShareQueries';
 
+function canShareProject({ permissions }: Project): boolean {
+  return permissions.includes('manageShares');
+}
+
 export function SharesScreen(): ReactNode {
   const { t } = useTranslation('shares');
   const navigation = useNavigation();
-  const projects = useProjectsByName().filter(({ permissions }) =>
-    permissions.includes('manageShares'),
-  );
+  const projects = useProjectsByName().filter(({ role }) => isTeamRole(role));
   const sentQuery = useSentShares();
   const receivedQuery = useReceivedShares();
   const [tab, setTab] = useState<'sent' | 'received'>('sent');
   const [isChoosingProject, setIsChoosingProject] = useState(false);
-  const canShare = projects.length > 0;
+  const canShare = projects.some(canShareProject);
   const receivedCount = receivedQuery.data?.length;
 
+  // The editor tells a member who may not share why.
   const openEditor = (projectId: string): void =>
     navigation.navigate('ShareEditor', { projectId });
   const startShare = (): void => {
     const [firstProject] = projects;
-    if (firstProject && projects.length === 1) {
+    if (firstProject && (projects.length === 1 || !canShare)) {
       openEditor(firstProject.id);
     } else {
       setIsChoosingProject(true);
@@ -44,7 +49,7 @@ export function SharesScreen(): ReactNode {
       <Header
         title={t(canShare ? 'title' : 'tabs.received')}
         trailing={
-          canShare && (
+          projects.length > 0 && (
             <IconButton
               icon="add"
               color="tint"
@@ -96,16 +101,19 @@ export function SharesScreen(): ReactNode {
       <MenuSheet
         visible={isChoosingProject}
         title={t('chooseProject')}
-        items={projects.map(({ id, name, thumbKey }) => ({
-          label: name,
+        items={projects.map(project => ({
+          label: project.name,
+          description: canShareProject(project)
+            ? undefined
+            : t('forbidden.title'),
           leading: (
             <MediaThumbnail
-              thumbKey={thumbKey}
+              thumbKey={project.thumbKey}
               kind="video"
               style={ASSET_THUMBNAIL_SIZE}
             />
           ),
-          onSelect: () => openEditor(id),
+          onSelect: () => openEditor(project.id),
         }))}
         onClose={() => setIsChoosingProject(false)}
       />

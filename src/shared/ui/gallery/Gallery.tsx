@@ -21,16 +21,12 @@ interface Props {
   page: GalleryPage;
   items: GalleryItem[];
   actions: GalleryActions;
-  viewerName?: string | null;
+  /** Shown between the last card and the credit. */
+  footer?: ReactNode;
 }
 
 /** A share as its recipients see it. The editor's preview draws it too. */
-export function Gallery({
-  page,
-  items,
-  actions,
-  viewerName,
-}: Props): ReactNode {
+export function Gallery({ page, items, actions, footer }: Props): ReactNode {
   const { t } = useTranslation('shareViewer');
   const { width, scale } = useWindowDimensions();
   const layout = resolveLayout(page.layout, items.length);
@@ -76,14 +72,15 @@ export function Gallery({
         </View>
       )}
       ListFooterComponent={
-        <View style={styles.footer}>
-          <Logo size={18} />
-          <Text size={12} color="inkSoft" style={styles.credit}>
-            {viewerName
-              ? t('gallery.reviewingAs', { name: viewerName })
-              : t('gallery.credit')}
-          </Text>
-        </View>
+        <>
+          {footer}
+          <View style={styles.footer}>
+            <Logo size={18} />
+            <Text size={12} color="inkSoft" style={styles.credit}>
+              {t('gallery.credit')}
+            </Text>
+          </View>
+        </>
       }
     />
   );

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../format';
+import { LinkedText } from '../../links/LinkedText';
+import { useLinkViewer } from '../../links/useLinkViewer';
 import { MIN_TOUCH_SIZE, SPACE } from '../../theme/metrics';
 import { Button } from '../Button';
 import { ProgressBar } from '../ProgressBar';
@@ -21,6 +23,7 @@ export function GalleryHeader({
   actions: { onApprove, onDownload },
 }: Props): ReactNode {
   const { t } = useTranslation('shareViewer', { keyPrefix: 'gallery' });
+  const { openLink, linkSheet } = useLinkViewer();
   const [firstKind = 'file', otherKind] = uniq(
     items.map(item => item.asset.kind),
   );
@@ -38,9 +41,10 @@ export function GalleryHeader({
       </Text>
       {page.description !== '' && (
         <Text selectable size={15} color="inkSoft" style={styles.line}>
-          {page.description}
+          <LinkedText text={page.description} onOpenLink={openLink} />
         </Text>
       )}
+      {linkSheet}
       <View style={styles.summary}>
         <Text size={13} weight="semibold" style={styles.expanded}>
           {t(`counts.${otherKind ? 'file' : firstKind}`, {

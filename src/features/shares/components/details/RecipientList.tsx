@@ -1,6 +1,7 @@
 import { partition, sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatEmail } from '../../../../../domain/emailDomain';
 import type { ShareRecipient } from '../../../../../domain/schemas/shares';
 import { i18n } from '../../../../i18n';
 import { formatAge, formatAuthorName } from '../../../../shared/format';
@@ -57,7 +58,7 @@ export function RecipientList({
           leading={<Avatar name={person.authorName} size={32} />}
           label={
             !person.authorName && person.email
-              ? person.email
+              ? formatEmail(person.email)
               : formatAuthorName(person)
           }
           description={describeActivity(person)}

@@ -1,8 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Share } from '../../../../../domain/schemas/shares';
-import { getErrorMessage } from '../../../../shared/api/requestError';
 import { useApi } from '../../../../shared/api/viewerContext';
 import { useDevice } from '../../../../shared/device/device';
 import { formatDate } from '../../../../shared/format';
@@ -10,11 +8,11 @@ import { ConfirmSheet } from '../../../../shared/ui/ConfirmSheet';
 import { MenuSheet, type MenuItem } from '../../../../shared/ui/MenuSheet';
 import { Row } from '../../../../shared/ui/Row';
 import { RowGroup } from '../../../../shared/ui/RowGroup';
-import { useShowToast } from '../../../../shared/ui/Toast';
-import { revokeShare, updateShare } from '../../api/sharesApi';
+import { revokeShare } from '../../api/sharesApi';
 import { extendExpiry, toExpiryDate, toExpiryInstant } from '../../expiry';
 import { useOpenShareLink } from '../../hooks/useOpenShareLink';
 import { useRefreshShares } from '../../hooks/useShareQueries';
+import { useUpdateShare } from '../../hooks/useUpdateShare';
 
 const EXTENSION_DAY_COUNTS = [1, 7, 30];
 
@@ -23,18 +21,14 @@ export function ShareActions({ share }: { share: Share }): ReactNode {
   const openShareLink = useOpenShareLink();
   const api = useApi();
   const { DatePicker } = useDevice();
-  const showToast = useShowToast();
   const refreshShares = useRefreshShares();
   const [openSheet, setOpenSheet] = useState<
     'extend' | 'date' | 'revoke' | null
   >(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const { mutate: saveExpiry, isPending } = useMutation({
-    mutationFn: (expiresAt: string | null) =>
-      updateShare(api, share.id, { expiresAt }),
-    onSuccess: refreshShares,
-    onError: error => showToast({ message: getErrorMessage(error) }),
-  });
+  const { mutate: saveChange, isPending } = useUpdateShare(share.id);
+  const saveExpiry = (expiresAt: string | null): void =>
+    saveChange({ expiresAt });
 
   const listExtensions = (currentExpiry: string): MenuItem[] =>
     EXTENSION_DAY_COUNTS.map(count => {

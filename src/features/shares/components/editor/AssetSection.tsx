@@ -1,4 +1,4 @@
-import { union, without } from 'es-toolkit';
+import { difference, union, without } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import type { Project } from '../../../../../domain/schemas/projects';
+import type { HiddenAsset } from '../../../../../domain/schemas/shares';
 import { moveItem } from '../../../../shared/moveItem';
 import { useLimitedList } from '../../../../shared/hooks/useLimitedList';
 import { SPACE } from '../../../../shared/theme/metrics';
@@ -19,11 +20,13 @@ import { SortableCard, SortableList } from '../../../../shared/ui/SortableList';
 import type { DraftAsset } from '../../hooks/useDraftAssets';
 import type { ShareFormControl } from '../../shareForm';
 import { AssetRow } from '../AssetRow';
+import { HiddenAssetList } from '../HiddenAssetList';
 import { AssetPicker } from './AssetPicker';
 
 interface Props {
   project: Project;
   assets: DraftAsset[];
+  hiddenAssets: HiddenAsset[];
   control: ShareFormControl;
   scrollRef: AnimatedRef<Animated.ScrollView>;
 }
@@ -31,6 +34,7 @@ interface Props {
 export function AssetSection({
   project,
   assets,
+  hiddenAssets,
   control,
   scrollRef,
 }: Props): ReactNode {
@@ -43,6 +47,10 @@ export function AssetSection({
     control,
     name: 'updateToLatest',
   });
+  const { field: removalField } = useController({
+    control,
+    name: 'removedHiddenIds',
+  });
   const { visibleItems, moreButton } = useLimitedList(assets);
   const [isPicking, setIsPicking] = useState(false);
   const [menuAsset, setMenuAsset] = useState<DraftAsset | null>(null);
@@ -54,9 +62,18 @@ export function AssetSection({
   const updateToLatest = (ids: string[]): void =>
     updateField.onChange(union(updateField.value, ids));
 
+  // The form keeps the ids of assets that were deleted while it is open, so saving does not remove them.
+  const changeAssetIds = (ids: string[]): void =>
+    orderField.onChange(union(ids, difference(orderField.value, assetIds)));
+
+  const removeHiddenAsset = (id: string): void => {
+    removalField.onChange([...removalField.value, id]);
+    orderField.onChange(without(orderField.value, id));
+  };
+
   const reorderAssets = (visibleAssets: DraftAsset[]): void => {
     const visibleIds = visibleAssets.map(({ id }) => id);
-    orderField.onChange(union(visibleIds, assetIds));
+    changeAssetIds(union(visibleIds, assetIds));
   };
 
   const listMenuItems = ({
@@ -66,7 +83,7 @@ export function AssetSection({
     const index = assetIds.indexOf(id);
     const otherIds = without(assetIds, id);
     const moveAsset = (targetIndex: number): void =>
-      orderField.onChange(moveItem(assetIds, id, targetIndex));
+      changeAssetIds(moveItem(assetIds, id, targetIndex));
     return [
       !isLatest && {
         label: t('updateToLatest'),
@@ -92,7 +109,7 @@ export function AssetSection({
         label: t('remove'),
         icon: 'close',
         color: 'rejected',
-        onSelect: () => orderField.onChange(otherIds),
+        onSelect: () => changeAssetIds(otherIds),
       },
     ];
   };
@@ -144,11 +161,19 @@ export function AssetSection({
         onPress={() => setIsPicking(true)}
       />
       <InlineError message={fieldState.error?.message} />
+      <HiddenAssetList
+        assets={hiddenAssets.filter(
+          ({ id }) =>
+            !assetIds.includes(id) && !removalField.value.includes(id),
+        )}
+        onShow={id => changeAssetIds([...assetIds, id])}
+        onRemove={removeHiddenAsset}
+      />
       <AssetPicker
         visible={isPicking}
         project={project}
         selectedIds={assetIds}
-        onChange={orderField.onChange}
+        onChange={changeAssetIds}
         onClose={() => setIsPicking(false)}
       />
       <MenuSheet

@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { difference } from 'es-toolkit';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -39,15 +38,15 @@ import { SharePreview } from './SharePreview';
 interface Props {
   header: ReactNode;
   project: Project;
-  /** Undefined for a new share. */
-  initialShare: ShareDetails | undefined;
+  /** Undefined for a new share. The form starts from its first value. */
+  currentShare: ShareDetails | undefined;
   initialAssetIds: string[];
 }
 
 export function ShareEditor({
   header,
   project,
-  initialShare,
+  currentShare,
   initialAssetIds,
 }: Props): ReactNode {
   const styles = useStyles();
@@ -58,7 +57,7 @@ export function ShareEditor({
   const refreshShares = useRefreshShares();
   const projectAssets = useSyncState(state => selectAssets(state, project.id));
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const [share] = useState(initialShare);
+  const [share] = useState(currentShare);
   const [newShareId] = useState(() => createUuid());
   const [previewValues, setPreviewValues] = useState<ShareFormValues | null>(
     null,
@@ -66,16 +65,17 @@ export function ShareEditor({
   const [savedShareId, setSavedShareId] = useState<string | null>(null);
 
   const saveDraft = async (draft: ShareDraft): Promise<void> => {
-    // An asset that was deleted meanwhile has left the form's list too.
-    const assetIds = draft.settings.assetIds.filter(id =>
-      projectAssets.has(id),
+    // An asset that was deleted meanwhile can stay in the share, but not join it.
+    const assetIds = draft.settings.assetIds.filter(
+      id => projectAssets.has(id) || share?.assetIds.includes(id),
     );
     const settings = { ...draft.settings, assetIds };
     const savedShare = await (share
-      ? updateShare(api, share.id, {
-          ...buildShareUpdate(share, { ...draft, settings }),
-          removedAssetIds: difference(share.assetIds, draft.settings.assetIds),
-        })
+      ? updateShare(
+          api,
+          share.id,
+          buildShareUpdate(share, { ...draft, settings }),
+        )
       : createShare(api, {
           ...settings,
           id: newShareId,
@@ -141,6 +141,7 @@ export function ShareEditor({
           <AssetSection
             project={project}
             assets={assets}
+            hiddenAssets={currentShare?.hiddenAssets ?? []}
             control={control}
             scrollRef={scrollRef}
           />

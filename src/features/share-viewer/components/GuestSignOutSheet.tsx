@@ -1,0 +1,44 @@
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../../shared/ui/ConfirmSheet';
+import { useSync } from '../../../sync/syncContext';
+import { useAccountDrafts } from '../../comments/drafts/useAccountDrafts';
+import { useUnsentCount } from '../../connection/useUnsentCount';
+import { useLink } from '../linkContext';
+
+interface Props {
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function GuestSignOutSheet({ visible, onClose }: Props): ReactNode {
+  const { t } = useTranslation(['shareViewer', 'account']);
+  const { session } = useLink();
+  const sync = useSync();
+  const { releaseFiles } = useAccountDrafts();
+  const unsentCount = useUnsentCount();
+  const hasUnsentWork = unsentCount > 0;
+
+  const signOut = async (): Promise<void> => {
+    await releaseFiles();
+    await sync.wipeStoredData();
+    await session.signOut();
+  };
+
+  return (
+    <ConfirmSheet
+      visible={visible}
+      title={t('account:signOut.hereTitle')}
+      message={compact([
+        hasUnsentWork &&
+          t('account:signOut.unsentChanges', { count: unsentCount }),
+        t('identity.signOutMessage'),
+      ]).join('\n\n')}
+      confirmLabel={t(`account:signOut.${hasUnsentWork ? 'discard' : 'here'}`)}
+      destructive={hasUnsentWork}
+      onConfirm={signOut}
+      onClose={onClose}
+    />
+  );
+}
