@@ -60,7 +60,7 @@ export async function listComments(
   return { items: await listCommentRecords(db, access, isOnPage), nextCursor };
 }
 
-export async function findReadableComment(
+async function findReadableComment(
   { db }: Services,
   viewer: Viewer,
   commentId: string,
