@@ -1,4 +1,3 @@
-import { memoize } from 'es-toolkit';
 import type { Asset } from './schemas/assets';
 import { sortByName } from './sorting';
 import { toNameKey } from './text';
@@ -16,18 +15,19 @@ interface TagUsage<Item> {
 export function listTagUsages<Item extends Tagged>(
   assets: Iterable<Item>,
 ): TagUsage<Item>[] {
-  const getTagKey = memoize(toNameKey);
   const usages = new Map<string, TagUsage<Item>>();
+  const usagesBySpelling = new Map<string, TagUsage<Item>>();
+  const addSpelling = (name: string): TagUsage<Item> => {
+    const id = toNameKey(name);
+    const usage = usages.get(id) ?? { id, name, assets: [] };
+    usages.set(id, usage);
+    usagesBySpelling.set(name, usage);
+    return usage;
+  };
   for (const asset of assets) {
-    for (const name of asset.tags) {
-      const id = getTagKey(name);
-      const usage = usages.get(id);
-      if (usage) {
-        usage.assets.push(asset);
-      } else {
-        usages.set(id, { id, name, assets: [asset] });
-      }
-    }
+    asset.tags.forEach(name =>
+      (usagesBySpelling.get(name) ?? addSpelling(name)).assets.push(asset),
+    );
   }
   return sortByName([...usages.values()]);
 }

@@ -7,6 +7,7 @@ import {
   openBrowser,
 } from '../e2e/support/browserSteps';
 import { expect, test } from '../e2e/support/fixtures';
+import { uploadFromBrowser } from '../e2e/support/transferSteps';
 import { createItemClient } from '../support/itemSteps';
 import { createFolder, seedFolder } from '../support/seedFolder';
 import { captureScreen } from './support/captureScreen';
@@ -75,4 +76,12 @@ test('browser: empty, missing and partly loaded folders', async ({
   failSecondPage();
   await expect(getButton(adminPage, /^Some items couldn't/)).toBeVisible();
   await captureScreen(adminPage, 'browser-state-partial');
+
+  await uploadFromBrowser(adminPage, {
+    name: 'Notes.txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from('Notes'),
+  });
+  await expect(getButton(adminPage, 'Upload as new files')).toBeVisible();
+  await captureScreen(adminPage, 'browser-state-partial-upload');
 });

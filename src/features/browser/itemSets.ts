@@ -1,7 +1,7 @@
+import { identity } from 'es-toolkit';
 import type { Asset } from '../../../domain/schemas/assets';
 import type { Folder } from '../../../domain/schemas/folders';
 import type { ItemRef } from '../../../domain/schemas/items';
-import { sortByName } from '../../../domain/sorting';
 import { useFolders } from '../../sync/recordHooks';
 import {
   selectAssets,
@@ -41,12 +41,19 @@ export function listItemRefs({ folders, assets }: ItemSet): ItemRef[] {
 export function listAssetsWithin(
   state: SyncState,
   { folders, assets }: ItemSet,
+  sortChildren: <Item extends Folder | Asset>(
+    items: Item[],
+  ) => Item[] = identity,
 ): Asset[] {
   const nestedAssets = folders.flatMap(({ id, projectId }) =>
-    listAssetsWithin(state, {
-      folders: sortByName(selectChildFolders(state, projectId, id)),
-      assets: sortByName(selectFolderAssets(state, projectId, id)),
-    }),
+    listAssetsWithin(
+      state,
+      {
+        folders: sortChildren(selectChildFolders(state, projectId, id)),
+        assets: sortChildren(selectFolderAssets(state, projectId, id)),
+      },
+      sortChildren,
+    ),
   );
   return [...nestedAssets, ...assets];
 }

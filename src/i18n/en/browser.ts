@@ -118,6 +118,8 @@ export const browser = {
     delete: 'Delete',
     cannotDelete: 'Only an admin or the uploader can delete this.',
     noAssets: 'There are no files inside.',
+    waitToShare:
+      'The whole project has to load first, so that the share misses no file.',
     tooManyToShare: 'A share can hold up to {{limit, number}} assets.',
   },
   states: {

@@ -56,6 +56,10 @@ export const common = {
     ago: '{{duration}} ago',
     yesterday: 'Yesterday',
   },
+  loadGuard: {
+    loading: 'Still loading',
+    failed: "Couldn't finish loading",
+  },
   link: {
     failedTitle: "Couldn't open this page",
     failedMessage: 'Check your connection and try again.',

@@ -41,6 +41,9 @@ export const versions = {
       'A new version goes on top of the existing file and keeps its history. Keep both adds a separate file with a number after its name.',
     newVersion: 'New version',
     keepBoth: 'Keep both',
+    waitMessage:
+      'The whole folder has to load to tell a new version from a new file.',
+    skipCheck: 'Upload as new files',
   },
   compare: {
     label: 'Version on screen',

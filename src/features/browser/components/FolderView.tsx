@@ -76,6 +76,7 @@ export function FolderView({ project, folder, load }: Props): ReactNode {
       folder={folder}
       arrangement={arrangement}
       matches={matches}
+      canSelectAll={load.isSettled}
     >
       {isSelecting ? (
         <SelectionHeader arrangement={arrangement} />

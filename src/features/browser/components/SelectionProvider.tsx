@@ -14,6 +14,8 @@ interface Selection {
   /** The records of the selected items, in the order shown. */
   items: ItemSet;
   isAllSelected: boolean;
+  /** False while the folder is partly loaded, when "all" would miss items. */
+  canSelectAll: boolean;
 }
 
 const [SelectionContext, useSelection] =
@@ -24,6 +26,7 @@ interface Props {
   folder: Folder;
   arrangement: Arrangement;
   matches: FilterMatches;
+  canSelectAll: boolean;
   children: ReactNode;
 }
 
@@ -32,6 +35,7 @@ export function SelectionProvider({
   folder,
   arrangement,
   matches,
+  canSelectAll,
   children,
 }: Props): ReactNode {
   const selectedIds = useBrowserState(state => state.selectedIds);
@@ -41,7 +45,7 @@ export function SelectionProvider({
   const isAllSelected =
     selectedIds !== null && isFullySelected(shownIds, selectedIds, matches);
   return (
-    <SelectionContext value={{ items, isAllSelected }}>
+    <SelectionContext value={{ items, isAllSelected, canSelectAll }}>
       <FilterMatchesContext value={matches}>{children}</FilterMatchesContext>
     </SelectionContext>
   );

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { MAX_SHARE_ASSETS } from '../../../../domain/limits';
 import { isTeamRole } from '../../../../domain/permissions';
 import type { Asset } from '../../../../domain/schemas/assets';
+import { sortByName } from '../../../../domain/sorting';
 import { storeAssetList } from '../../../shared/navigation/assetLists';
 import type { IconName } from '../../../shared/ui/Icon';
 import { useShowToast } from '../../../shared/ui/Toast';
+import { isCurrent } from '../../../sync/loadProgress';
 import { usePermissions, useProjectRole } from '../../../sync/overviewHooks';
 import { useSync } from '../../../sync/syncContext';
 import type { ItemActions } from '../../folders/hooks/useItemActions';
@@ -89,8 +91,22 @@ export function useItemCommands(
     disabled: assets.length === 0,
     onSelect: () => openSheet(sheet, listIds(assets)),
   });
-  const runOnNestedAssets = (run: (assets: Asset[]) => unknown): void => {
-    const nestedAssets = listAssetsWithin(sync.store.getState(), items);
+  const runOnNestedAssets = async (
+    run: (assets: Asset[]) => unknown,
+  ): Promise<void> => {
+    const requirement = {
+      projectId,
+      isMet: isCurrent,
+      message: t('commands.waitToShare'),
+    };
+    if (folders.length > 0 && !(await actions.waitForLoad(requirement))) {
+      return;
+    }
+    const nestedAssets = listAssetsWithin(
+      sync.store.getState(),
+      items,
+      sortByName,
+    );
     if (nestedAssets.length === 0) {
       showToast({ message: t('commands.noAssets') });
     } else {

@@ -1,5 +1,5 @@
 import { compact, uniq, without } from 'es-toolkit';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { selectFolders } from '../../../sync/selectors';
 import { useSync, useSyncState } from '../../../sync/syncContext';
 import type { PlaceAction } from '../api/itemApi';
@@ -58,6 +58,11 @@ export function useFolderTree({
     new Set(expandedIds),
     new Set(sourceIds),
   );
+
+  const listExpandedProjectIds = useEffectEvent(() =>
+    nodes.filter(node => node.isExpanded).map(node => node.projectId),
+  );
+  useEffect(() => sync.retainProjects(() => listExpandedProjectIds()), [sync]);
 
   const expandFolder = (folder: Destination): void => {
     setExpandedIds(ids => [...ids, folder.id]);

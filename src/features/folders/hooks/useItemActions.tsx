@@ -7,6 +7,7 @@ import { useDialog } from '../../../shared/hooks/useDialog';
 import { usePermissions } from '../../../sync/overviewHooks';
 import { selectAssets } from '../../../sync/selectors';
 import { useSync } from '../../../sync/syncContext';
+import { useLoadGuard, type LoadGuard } from '../../../sync/useLoadGuard';
 import { useExport } from '../../transfers/hooks/useExport';
 import { useExportAsset } from '../../transfers/hooks/useExportAsset';
 import {
@@ -36,6 +37,7 @@ export interface ItemActions {
   ): Promise<BulkOutcome | null>;
   exportItems(items: readonly ItemRef[]): void;
   canDelete(item: ItemRef): boolean;
+  waitForLoad: LoadGuard['waitForLoad'];
 }
 
 export function useItemActions(
@@ -48,6 +50,7 @@ export function useItemActions(
   const exportFile = useExport();
   const exportAsset = useExportAsset();
   const { open: askName, element: nameSheet } = useDialog(NameSheet);
+  const loadGuard = useLoadGuard();
   const feedback = useBulkFeedback(projectId, onUndone);
   const { checkConnection } = feedback;
   const { placeItems, sheets: placeSheets } = usePlaceItems(
@@ -112,6 +115,7 @@ export function useItemActions(
         {nameSheet}
         {placeSheets}
         {feedback.sheets}
+        {loadGuard.sheet}
       </>
     ),
     createFolder,
@@ -122,5 +126,6 @@ export function useItemActions(
     editItemFields,
     exportItems,
     canDelete,
+    waitForLoad: loadGuard.waitForLoad,
   };
 }

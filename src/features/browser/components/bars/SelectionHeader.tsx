@@ -15,12 +15,13 @@ export function SelectionHeader({
   const { t } = useTranslation(['browser', 'common']);
   const setSelection = useBrowserState(state => state.setSelection);
   const endSelection = useBrowserState(state => state.endSelection);
-  const { items, isAllSelected } = useSelection();
+  const { items, isAllSelected, canSelectAll } = useSelection();
   const matches = useContext(FilterMatchesContext);
   const { folders, assets } = items;
   return (
     <Header
       title={t('selection.count', { count: folders.length + assets.length })}
+      subtitle={canSelectAll ? undefined : t('common:loadGuard.loading')}
       leading={
         <Button
           variant="quiet"
@@ -31,6 +32,7 @@ export function SelectionHeader({
       trailing={
         <Button
           variant="plain"
+          disabled={!canSelectAll && !isAllSelected}
           label={t(
             isAllSelected ? 'selection.deselectAll' : 'selection.selectAll',
           )}

@@ -23,6 +23,7 @@ import {
 } from '../../filterMatches';
 import { useTileSettings } from '../../tileContext';
 import { GROUP_HEADER_HEIGHT } from '../../tileMetrics';
+import { useSelection } from '../SelectionProvider';
 import { PinnedCell } from '../tiles/PinnedCell';
 import { SelectionMark } from '../../../../shared/ui/SelectionMark';
 
@@ -63,6 +64,7 @@ export function GroupHeader({
   const { label: name, icon, color } = useGroupAppearance(group);
   const store = useBrowserStore();
   const matches = useContext(FilterMatchesContext);
+  const { canSelectAll } = useSelection();
   const { assetIds } = group;
   const isSelected = useBrowserState(
     ({ selectedIds }) =>
@@ -112,6 +114,7 @@ export function GroupHeader({
             role="checkbox"
             aria-label={t('group.select', { name })}
             aria-checked={isSelected}
+            disabled={!canSelectAll && !isSelected}
             onPress={toggleSelection}
             style={styles.checkbox}
           >

@@ -6,6 +6,7 @@ import { useTheme } from '../../../../shared/theme/theme';
 import { VirtualList } from '../../../../shared/ui/VirtualList';
 import { useBrowserState, useBrowserStore } from '../../browserStore';
 import type { FolderRefresh } from '../../hooks/useFolderRefresh';
+import { usePaintedValue } from '../../hooks/usePaintedValue';
 import type { ScrollAnchor } from '../../hooks/useScrollAnchor';
 import {
   findRowIndex,
@@ -60,6 +61,7 @@ export function RowList({
   const { variant } = useTileSettings().metrics;
   const store = useBrowserStore();
   const revealId = useBrowserState(state => state.revealId);
+  const paintedRows = usePaintedValue(rows);
   const stickyHeight = headerIndices.length > 0 ? GROUP_HEADER_HEIGHT : 0;
   const [initialIndex] = useState(() => {
     const anchorId = anchor.getItemId();
@@ -107,7 +109,23 @@ export function RowList({
     }
   };
 
-  const renderRow: ListRenderItem<BrowserRow> = ({ item: row, target }) =>
+  // Rows below the viewport keep their tiles for one frame, so that a new order is painted sooner.
+  const getDrawnRow = (row: BrowserRow, index: number): BrowserRow => {
+    const list = listRef.current;
+    const paintedRow = paintedRows[index];
+    return list &&
+      paintedRow !== row &&
+      paintedRow?.type === row.type &&
+      index > list.computeVisibleIndices().endIndex
+      ? paintedRow
+      : row;
+  };
+
+  const renderRow: ListRenderItem<BrowserRow> = ({
+    item: row,
+    index,
+    target,
+  }) =>
     row.type === 'group' ? (
       <GroupHeader
         group={row.group}
@@ -115,7 +133,7 @@ export function RowList({
         onToggle={() => toggleGroup(row.group.key, target === 'StickyHeader')}
       />
     ) : (
-      <TileRow type={row.type} ids={row.ids} />
+      <TileRow type={row.type} ids={listRowIds(getDrawnRow(row, index))} />
     );
 
   return (

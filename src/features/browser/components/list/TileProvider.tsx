@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { MAX_FONT_SCALE } from '../../../../shared/ui/Text';
@@ -15,6 +16,16 @@ interface Props extends Pick<
   'projectId' | 'folderId' | 'view' | 'metrics' | 'scrollX' | 'onPressItem'
 > {
   children: ReactNode;
+}
+
+/** Keeps the identity of every part of `value` that is equal to the previous render's. */
+function useStructuralSharing<Value>(value: Value): Value {
+  const [previous, setPrevious] = useState(value);
+  const shared = replaceEqualDeep(previous, value);
+  if (shared !== previous) {
+    setPrevious(shared);
+  }
+  return shared;
 }
 
 export function TileProvider({
@@ -36,7 +47,8 @@ export function TileProvider({
     view.visibleFields,
     metrics.textWidth / fontScale,
   ).length;
-  const settings: TileSettings = {
+  // A new sort or grouping rebuilds the metrics and field lists, which tiles memoize by identity.
+  const settings = useStructuralSharing<TileSettings>({
     t,
     projectId,
     folderId,
@@ -49,6 +61,6 @@ export function TileProvider({
     people,
     permissions,
     onPressItem,
-  };
+  });
   return <TileContext value={settings}>{children}</TileContext>;
 }

@@ -59,7 +59,8 @@ function ChipSection({
 
 /** A hook of its own, so that React Compiler doesn't repeat it when the filter changes. */
 function useFolderTags({ projectId, id }: Folder): string[] {
-  return listTagUsages(useFolderAssets(projectId, id)).map(usage => usage.name);
+  const assets = useFolderAssets(projectId, id);
+  return listTagUsages(assets).map(usage => usage.name);
 }
 
 function FilterCriteria({ folder, filter, onChange }: Props): ReactNode {

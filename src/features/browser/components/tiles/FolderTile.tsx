@@ -4,7 +4,8 @@ import { RADIUS } from '../../../../shared/theme/metrics';
 import { defineStyles } from '../../../../shared/theme/theme';
 import { Icon } from '../../../../shared/ui/Icon';
 import { Text } from '../../../../shared/ui/Text';
-import { selectFolders } from '../../../../sync/selectors';
+import { isLoaded } from '../../../../sync/loadProgress';
+import { selectFolders, selectProjectState } from '../../../../sync/selectors';
 import { useSyncState } from '../../../../sync/syncContext';
 import { selectChildCount } from '../../itemSets';
 import { useTileSettings } from '../../tileContext';
@@ -22,7 +23,11 @@ export const FolderTile = memo(function FolderTileContent({
   const styles = useStyles();
   const { t, projectId, folderId, metrics } = useTileSettings();
   const folder = useSyncState(state => selectFolders(state, projectId).get(id));
-  const count = useSyncState(state => selectChildCount(state, projectId, id));
+  const count = useSyncState(state =>
+    isLoaded(selectProjectState(state, projectId), id)
+      ? selectChildCount(state, projectId, id)
+      : null,
+  );
 
   const isRemoved = folder?.parentId !== folderId;
   const name = isRemoved ? t('tile.removed') : folder.name;
@@ -38,7 +43,7 @@ export const FolderTile = memo(function FolderTileContent({
       <View style={styles.labels}>
         <ItemName name={name} size={isGrid ? 13 : 14} />
         <Text size={12} color="inkSoft" numberOfLines={1}>
-          {t('itemCount', { count })}
+          {count === null ? '…' : t('itemCount', { count })}
         </Text>
       </View>
     </TileFrame>

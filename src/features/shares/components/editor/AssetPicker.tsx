@@ -8,6 +8,7 @@ import type { Project } from '../../../../../domain/schemas/projects';
 import { sortByName } from '../../../../../domain/sorting';
 import { toSearchKey } from '../../../../../domain/text';
 import { SPACE } from '../../../../shared/theme/metrics';
+import { Banner } from '../../../../shared/ui/Banner';
 import { Button } from '../../../../shared/ui/Button';
 import { EmptyState } from '../../../../shared/ui/EmptyState';
 import { Icon } from '../../../../shared/ui/Icon';
@@ -21,6 +22,7 @@ import {
   useChildFolders,
   useFolderAssets,
   useFolders,
+  useProjectLoad,
 } from '../../../../sync/recordHooks';
 import { selectAssets } from '../../../../sync/selectors';
 import { useSyncState } from '../../../../sync/syncContext';
@@ -41,9 +43,10 @@ export function AssetPicker({
   onChange,
   onClose,
 }: Props): ReactNode {
-  const { t } = useTranslation('shares');
+  const { t } = useTranslation(['shares', 'common']);
   const [folderId, setFolderId] = useState(project.rootFolderId);
   const [query, setQuery] = useState('');
+  const { isSettled, error } = useProjectLoad(project.id);
   const folders = useFolders(project.id);
   const childFolders = useChildFolders(project.id, folderId);
   const folderAssets = useFolderAssets(project.id, folderId);
@@ -119,6 +122,7 @@ export function AssetPicker({
         listedIds.length > 0 && (
           <Button
             variant="plain"
+            disabled={!isSettled && !areAllSelected}
             label={t(
               areAllSelected ? 'picker.deselectAll' : 'picker.selectAll',
             )}
@@ -156,6 +160,15 @@ export function AssetPicker({
           />
         )}
       </View>
+      {!isSettled && (
+        <Banner
+          icon={error ? 'error-outline' : 'refresh'}
+          tone={error ? 'warning' : 'info'}
+          message={t(
+            error ? 'common:loadGuard.failed' : 'common:loadGuard.loading',
+          )}
+        />
+      )}
       {rows.length > 0 ? (
         <VirtualList<Asset | Folder>
           key={folderId}
@@ -167,7 +180,7 @@ export function AssetPicker({
           contentContainerStyle={styles.list}
         />
       ) : (
-        emptyState
+        isSettled && emptyState
       )}
     </Sheet>
   );
