@@ -1,4 +1,5 @@
 import { and, eq, not } from 'drizzle-orm';
+import { shortenFileName } from '../../../../domain/fileNames';
 import { getAttachmentPreviewKey } from '../../../../domain/mediaUrl';
 import type {
   Attachment,
@@ -72,7 +73,7 @@ export async function createAttachmentLink(
   const { attachment } = await getReadableAttachment(services, viewer, key);
   return {
     url: `/attachment-files/${createDownloadToken(services, viewer, TOKEN_PURPOSE, key)}`,
-    fileName: attachment.name,
+    fileName: shortenFileName(attachment.name),
     sizeBytes: attachment.size,
     mime: attachment.mime,
   };
@@ -126,7 +127,7 @@ export async function resolveFileToken(
   return {
     key: getAttachmentStorageKey(key),
     mime: attachment.mime,
-    fileName: attachment.name,
+    fileName: shortenFileName(attachment.name),
     forceDownload: true,
   };
 }
