@@ -1,7 +1,24 @@
 import type { EditOutcome } from './editSender';
-import { isCommentEdit, type QueuedEdit, type SyncState } from './state';
+import {
+  isCommentEdit,
+  listEditAssetIds,
+  type Edit,
+  type QueuedEdit,
+  type SyncState,
+} from './state';
 
 type Rewording = Extract<QueuedEdit, { type: 'editComment' }>;
+
+export function mapAssetNames(
+  { projects }: SyncState,
+  projectId: string,
+  edit: Edit,
+): QueuedEdit['assetNames'] {
+  const assets = projects[projectId]?.assets;
+  return Object.fromEntries(
+    listEditAssetIds(edit).map(id => [id, assets?.get(id)?.name]),
+  );
+}
 
 /** The part of `edit` that the server refused, or null if it accepted all of it. */
 export function extractRefusedPart(

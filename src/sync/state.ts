@@ -79,6 +79,8 @@ export type QueuedEdit<Content extends Edit = Edit> = Content & {
   createdAt: string;
   /** Orders the queue. */
   sequence: number;
+  /** By asset id, when the edit was made: a deletion removes the asset's record. */
+  assetNames?: Record<string, string | undefined>;
   /** The server's reason, once it has refused the edit. */
   refusal?: string;
 };

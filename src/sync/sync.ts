@@ -12,6 +12,7 @@ import { EditSender, type EditOutcome } from './editSender';
 import { LiveSocket } from './liveSocket';
 import { OverviewSync } from './overviewSync';
 import { ProjectSync } from './projectSync';
+import { mapAssetNames } from './refusedEdits';
 import { createSyncStore, type Edit, type QueuedEdit } from './state';
 
 const RETRY_INTERVAL_MS = 5000;
@@ -205,7 +206,11 @@ export class Sync {
       previous ? Date.parse(previous.createdAt) : 0,
     );
     const createdAt = new Date(this.lastEditTimeMs).toISOString();
-    await this.appendEdit({ ...edit, projectId, createdAt }, onOutcome);
+    const assetNames = mapAssetNames(this.store.getState(), projectId, edit);
+    await this.appendEdit(
+      { ...edit, projectId, createdAt, assetNames },
+      onOutcome,
+    );
   }
 
   /**
@@ -232,7 +237,7 @@ export class Sync {
   }
 
   private async appendEdit(
-    edit: Edit & Pick<QueuedEdit, 'projectId' | 'createdAt'>,
+    edit: Edit & Pick<QueuedEdit, 'projectId' | 'createdAt' | 'assetNames'>,
     onOutcome?: (outcome: EditOutcome) => void,
   ): Promise<void> {
     const previous = this.store.getState().queue.at(-1);

@@ -4,6 +4,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { assets } from '../../server/src/features/assets/tables';
 import { writeProject } from '../../server/src/features/writing/writeProject';
 import { members } from '../../server/src/features/workspaces/tables';
+import { describeSubject } from '../../src/features/connection/describeEdit';
 import { searchCachedItems } from '../../src/features/search/searchCachedItems';
 import {
   getAccountScope,
@@ -11,6 +12,7 @@ import {
 } from '../../src/shared/api/sessionManager';
 import { getProjectScope } from '../../src/sync/dependencies';
 import { selectAssetComments, selectAssets } from '../../src/sync/selectors';
+import { createItemClient } from '../support/itemSteps';
 import { createMemoryTokenStore } from '../support/memoryStores';
 import { setUpTestServer } from '../support/setUpTestServer';
 import {
@@ -125,6 +127,16 @@ describe('offline', () => {
       { patch: { rating: 5 }, refusal: 'Only the team can change this field.' },
     ]);
     expect(await listServerTexts()).toEqual(['Still sent']);
+  });
+
+  test('a refused edit names its deleted asset', async () => {
+    const device = await openOfflineDevice(studio.reviewer);
+    await queueComment(device, asset, 'Too late');
+    await createItemClient(studio).delete([asset]);
+    await reconnectDevice(device);
+    await device.restart();
+    const [edit] = device.getState().refusedEdits;
+    expect(describeSubject(edit, undefined)).toBe(asset.name);
   });
 
   test('a posted comment whose repeat is refused is not listed as unsent', async () => {

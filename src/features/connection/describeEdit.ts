@@ -2,10 +2,17 @@ import { idSchema } from '../../../domain/schemas/common';
 import type { FieldDefinition } from '../../../domain/schemas/fields';
 import type { Person } from '../../../domain/schemas/projects';
 import { i18n } from '../../i18n';
-import { isCommentEdit, type Edit } from '../../sync/state';
+import {
+  isCommentEdit,
+  listEditAssetIds,
+  type Edit,
+  type QueuedEdit,
+} from '../../sync/state';
 import { describeCommentEdit } from '../comments/describeCommentEdit';
 import { formatFieldValue } from '../fields/formatFieldValue';
 import { getStatusAppearance } from '../fields/statusAppearance';
+
+const t = i18n.getFixedT(null, 'connection', 'notSent');
 
 /** What the user wrote or chose in `edit`, one line per field. */
 export function describeEdit(
@@ -13,7 +20,6 @@ export function describeEdit(
   fields: FieldDefinition[],
   people: Person[],
 ): string {
-  const t = i18n.getFixedT(null, 'connection', 'notSent');
   if (isCommentEdit(edit)) {
     return describeCommentEdit(edit);
   }
@@ -51,4 +57,16 @@ export function describeEdit(
   ]
     .filter(Boolean)
     .join('\n');
+}
+
+/** Names the assets of `edit`. `currentName` is that of the first one, unless it is gone. */
+export function describeSubject(
+  edit: QueuedEdit,
+  currentName: string | undefined,
+): string {
+  const [firstId = '', ...otherIds] = listEditAssetIds(edit);
+  const name = currentName ?? edit.assetNames?.[firstId] ?? t('missingAsset');
+  return otherIds.length > 0
+    ? t('assetAndOthers', { name, count: otherIds.length })
+    : name;
 }

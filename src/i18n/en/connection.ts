@@ -11,7 +11,7 @@ export const connection = {
   refusedCount_other: '{{count, number}} changes were not sent',
   notSent: {
     title: 'Not sent',
-    assetCount: '{{count, number}} assets',
+    assetAndOthers: '{{name}} and {{count, number}} more',
     missingAsset: 'An asset that is no longer here',
     withdrawal: 'Withdraw your decision',
     setAside: 'Set a decision aside',

@@ -18,7 +18,7 @@ import { useAsset } from '../../../sync/recordHooks';
 import { listEditAssetIds, type QueuedEdit } from '../../../sync/state';
 import { useSync } from '../../../sync/syncContext';
 import { LocalFileTile } from '../../comments/attachments/LocalFileTile';
-import { describeEdit } from '../describeEdit';
+import { describeEdit, describeSubject } from '../describeEdit';
 
 const MAX_LINE_COUNT = 8;
 
@@ -28,8 +28,7 @@ export function RefusedEditRow({ edit }: { edit: QueuedEdit }): ReactNode {
   const sync = useSync();
   const { copyText } = useDevice();
   const { projectId } = edit;
-  const assetIds = listEditAssetIds(edit);
-  const asset = useAsset(projectId, assetIds[0]);
+  const asset = useAsset(projectId, listEditAssetIds(edit)[0]);
   const description = describeEdit(
     edit,
     useProjectFields(projectId),
@@ -44,10 +43,6 @@ export function RefusedEditRow({ edit }: { edit: QueuedEdit }): ReactNode {
     sync.loadCachedProjects();
   }, [sync]);
 
-  const subject =
-    assetIds.length > 1
-      ? t('notSent.assetCount', { count: assetIds.length })
-      : (asset?.name ?? t('notSent.missingAsset'));
   return (
     <View style={styles.row}>
       <View style={styles.heading}>
@@ -58,7 +53,7 @@ export function RefusedEditRow({ edit }: { edit: QueuedEdit }): ReactNode {
         />
         <View style={styles.titles}>
           <Text size={13} weight="bold" numberOfLines={1}>
-            {subject}
+            {describeSubject(edit, asset?.name)}
           </Text>
           <Text size={12} color="inkSoft">
             {formatAge(edit.createdAt, 'long')}
