@@ -56,7 +56,7 @@ async function keepAssetOffline(device, user, asset) {
   await library.start(user.session.mediaGrant);
   await new Promise<void>(resolve => {
     library.state.subscribe(({ media }) => media.size > 0 && resolve());
-    library.keepAssets([asset]);
+    library.keepSources([{ ...asset, type: 'asset' }]);
   });
   library.stop();
 }

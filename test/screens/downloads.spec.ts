@@ -49,10 +49,20 @@ test('export and offline storage', async ({ openApp, studio }) => {
   await getButton(page, 'Cancel').tap();
   await waitForSheetToClose(page);
 
+  const folder = await admin.post('/folders', {
+    parentId: project.rootFolderId,
+    name: 'Deliverables',
+  });
+  await uploadFile(admin, folder.id, await renderStill(3), {
+    name: 'Poster.jpg',
+  });
   const offlinePage = await openBrowser(openApp, studio, {
     user: studio.reviewer,
   });
   await holdRequests(offlinePage, '**/media/**/*.mp4');
+  await chooseItemAction(offlinePage, folder.name, 'Keep offline');
+  await waitForSheetToClose(offlinePage);
+  await expect(offlinePage.getByLabel('Kept offline')).toBeVisible();
   for (const name of Object.keys(sources)) {
     await getButton(offlinePage, `Actions for ${name}`).tap();
     if (name === 'Forest edge.jpg') {
@@ -65,9 +75,13 @@ test('export and offline storage', async ({ openApp, studio }) => {
     await getButton(offlinePage, 'Keep offline').tap();
     await waitForSheetToClose(offlinePage);
   }
+  // A folder's mark and the Inbox's count are badges on their icons.
+  await captureScreen(offlinePage, 'offline-marks', {
+    allowedFaults: /icon "(Kept offline|Inbox, \d+ unread)"/,
+  });
   await offlinePage.getByRole('tab', { name: 'Account' }).tap();
   await getButton(offlinePage, /^Offline storage/).tap();
-  await expect(getTransferRows(offlinePage)).toHaveCount(4);
+  await expect(getTransferRows(offlinePage)).toHaveCount(6);
   await captureScreen(offlinePage, 'offline-storage');
   await getButton(offlinePage, 'Remove all').tap();
   await captureScreen(offlinePage, 'offline-storage-remove-all');

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { createRequiredContext } from '../../shared/createRequiredContext';
-import type { OfflineState } from './offline/keptAsset';
 import type { OfflineLibrary } from './offline/offlineLibrary';
+import type { OfflineState } from './offline/offlineStore';
 import type { UploadQueue } from './queue/uploadQueue';
 import type { UploadQueueState } from './queue/uploadStore';
 

@@ -44,7 +44,6 @@ export const browser = {
     openComments_one: '{{count}} open comment',
     openComments_other: '{{count}} open comments',
     processing: 'Processing',
-    keptOffline: 'Kept offline',
     removed: 'Removed',
   },
   view: {

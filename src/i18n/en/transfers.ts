@@ -132,10 +132,17 @@ export const transfers = {
   },
   offline: {
     title: 'Offline storage',
-    keeping_one: 'Keeping {{count}} asset offline',
-    keeping_other: 'Keeping {{count, number}} assets offline',
+    keeping_one: 'Downloading {{count}} item to keep offline',
+    keeping_other: 'Downloading {{count, number}} items to keep offline',
+    keptWithFolder_one:
+      '{{count}} item stays, because its folder is kept offline.',
+    keptWithFolder_other:
+      '{{count, number}} items stay, because their folder is kept offline.',
+    folderProgress_one: '{{kept}} of {{count}} asset ready',
+    folderProgress_other: '{{kept, number}} of {{count, number}} assets ready',
     released_one: 'Removed {{count}} offline copy',
     released_other: 'Removed {{count, number}} offline copies',
+    openStoredVersion: "v{{number}} isn't downloaded. Open v{{stored}}",
     nothingToKeep: 'Only video, images and sound can be kept offline.',
     keepFailed: "Something couldn't be kept offline. {{reason}}",
     emptyTitle: 'Nothing kept offline',
@@ -151,11 +158,17 @@ export const transfers = {
     removeAsset: 'Remove offline copy of {{name}}',
     removeAllConfirm: 'Remove offline copies',
     allReady: 'Ready to review offline',
+    status: {
+      kept: 'Kept offline',
+      downloading: 'Not downloaded yet',
+      failed: 'Download failed',
+    },
     state: {
       downloading: 'Downloading',
       queued: 'Queued',
       paused: 'Waiting for a connection',
       processing: 'Waiting for the preview',
+      noPreview: 'The newest version has no preview. An earlier one is kept.',
     },
   },
 } as const;

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { uploadFile } from '../../../dev/uploadFile';
 import { createNumberedClip } from '../../support/numberedClips';
 import { createStill } from '../../support/mediaFixtures';
 import { controlPlayer, uploadAsset } from '../player/playerPage';
@@ -9,6 +10,7 @@ import {
   waitForSheetToClose,
 } from '../support/browserSteps';
 import { expect, test } from '../support/fixtures';
+import { holdRequests } from '../support/transferSteps';
 
 async function keepAndShowStorage(page: Page, assetName: string) {
   await getButton(page, `Actions for ${assetName}`).tap();
@@ -81,6 +83,30 @@ test('a kept clip is reviewed to the frame after a restart, with the network cut
   expect(
     (await studio.admin.get(`/assets/${asset.id}/comments`)).items,
   ).toMatchObject([{ text: 'Flare on the ridge', frame: 4 }]);
+});
+
+test('offline, a kept version plays in place of a newer one that has not downloaded', async ({
+  openApp,
+  studio,
+}) => {
+  const asset = await uploadAsset(
+    studio,
+    await createNumberedClip(),
+    'Ridge.mp4',
+  );
+  const page = await openBrowser(openApp, studio);
+  await keepAndShowStorage(page, 'Ridge.mp4');
+  await holdRequests(page, '**/media/**');
+  await uploadFile(studio.admin, asset.folderId, await createStill(), {
+    assetId: asset.id,
+  });
+  await expect(page.getByText('1 still to download')).toBeVisible();
+  await page.context().setOffline(true);
+  await page.getByText("You're offline.").filter({ visible: true }).waitFor();
+
+  await getButton(page, /^Ridge\.mp4/).tap();
+  await (await controlPlayer(page)).waitForSource(/^blob:/);
+  await expect(page.getByText(/^You're viewing v1/)).toBeVisible();
 });
 
 test('Remove all, and signing out, each free the space of kept media', async ({

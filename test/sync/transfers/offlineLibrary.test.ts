@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { memoize, once } from 'es-toolkit';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { uploadFile, waitForProcessing } from '../../../dev/uploadFile';
 import { projectReviewers } from '../../../server/src/features/projects/tables';
+import { selectKeepStatus } from '../../../src/features/transfers/offline/keepStatus';
 import { DownloadError } from '../../../src/shared/device/files';
 import { createItemClient } from '../../support/itemSteps';
 import {
@@ -49,6 +50,11 @@ async function startReviewer(path = createStill()) {
   return { admin, project, app, asset };
 }
 
+const keepAsset = (app, asset) =>
+  app.library.keepSources([{ ...asset, type: 'asset' }]);
+const getStatus = (app, item) =>
+  selectKeepStatus(app.library.state.getState(), item);
+
 function waitForMedia(app, { renditions }) {
   return waitForState(app.library.state, ({ media }) =>
     media.has(renditions.at(-1).key),
@@ -57,7 +63,7 @@ function waitForMedia(app, { renditions }) {
 
 async function startWithKeptAsset(path?) {
   const context = await startReviewer(path);
-  await context.app.library.keepAssets([context.asset]);
+  await keepAsset(context.app, context.asset);
   await waitForMedia(context.app, context.asset);
   return context;
 }
@@ -108,11 +114,12 @@ test('kept media survives an upgrade that drops the cached records', async () =>
   expect(listStoredKeys(app)).toEqual(new Set(listPictureKeys(asset)));
 });
 
-test('a deleted asset is kept again once it is restored', async () => {
+test('a deleted asset is kept again once it is restored, also after a restart', async () => {
   const { app, asset, admin, project } = await startWithKeptAsset();
   const client = createItemClient({ admin, project });
   const { deletionIds } = await client.delete([asset]);
   await expect.poll(() => listStoredKeys(app)).toEqual(new Set());
+  await app.restartApp();
   await client.restore(deletionIds);
   await expect
     .poll(() => listStoredKeys(app))
@@ -138,6 +145,104 @@ test('the kept version stays until the new one is complete', async () => {
   });
   await waitForState(app.library.state, ({ activeDownload }) => activeDownload);
   expect(listStoredKeys(app)).toEqual(new Set(listPictureKeys(asset)));
+});
+
+test('the kept version stays if the new one has no preview', async () => {
+  const { app, asset, admin } = await startWithKeptAsset();
+  await uploadFile(admin, asset.folderId, Buffer.from('%PDF-1.4'), {
+    assetId: asset.id,
+  });
+  await waitForState(
+    app.library.state,
+    () => getStatus(app, asset) === 'failed',
+  );
+  expect(listStoredKeys(app)).toEqual(new Set(listPictureKeys(asset)));
+});
+
+test('an asset counts as kept only once its media is stored', async () => {
+  const { app, asset } = await startReviewer();
+  await keepAsset(app, asset);
+  expect(getStatus(app, asset)).toBe('downloading');
+  await waitForMedia(app, asset);
+  expect(getStatus(app, asset)).toBe('kept');
+});
+
+describe('a kept folder', () => {
+  /** The asset is moved into a subfolder that is created after the folder was kept. */
+  async function startWithKeptFolder(interceptDownload = null) {
+    const { app, asset, admin, project } = await startReviewer();
+    app.files.interceptDownload = interceptDownload;
+    const createFolder = parentId =>
+      admin.post('/folders', { parentId, name: randomUUID() });
+    const moveItem = async (type, { id }, folderId) => {
+      await admin.post(`/projects/${project.id}/items/move`, {
+        items: [{ type, id }],
+        folderId,
+      });
+      await app.sync.pullProject(project.id);
+    };
+    const folder = await createFolder(project.rootFolderId);
+    await app.sync.pullProject(project.id);
+    await app.library.keepSources([{ ...folder, type: 'folder' }]);
+    const subfolder = await createFolder(folder.id);
+    await moveItem('asset', asset, subfolder.id);
+    return { app, asset, folder, subfolder, moveItem };
+  }
+
+  test('downloads what arrives in a new subfolder', async () => {
+    const { app, asset, folder } = await startWithKeptFolder();
+    await waitForMedia(app, asset);
+    expect(getStatus(app, folder)).toBe('kept');
+  });
+
+  test('drops the media of a subfolder that is moved out', async () => {
+    const { app, asset, folder, subfolder, moveItem } =
+      await startWithKeptFolder();
+    await waitForMedia(app, asset);
+    await moveItem('folder', subfolder, folder.parentId);
+    await expect.poll(() => listStoredKeys(app).size).toBe(0);
+  });
+
+  test('has failed while one of its downloads has', async () => {
+    const { app, asset, folder } = await startWithKeptFolder(() =>
+      Promise.reject(new DownloadError('deviceFull')),
+    );
+    await waitForState(app.library.state, ({ errors }) => errors[asset.id]);
+    expect(getStatus(app, folder)).toBe('failed');
+  });
+
+  test('leaves an asset that is also kept by itself when it is released', async () => {
+    const { app, asset, folder } = await startWithKeptFolder();
+    await waitForMedia(app, asset);
+    await keepAsset(app, asset);
+    await app.library.releaseSources([folder.id]);
+    expect(getStatus(app, asset)).toBe('kept');
+  });
+});
+
+test('a download waits while the server speaks another protocol', async () => {
+  const { app, asset } = await startReviewer();
+  const failedIds = [];
+  app.library.state.subscribe(({ errors }) =>
+    failedIds.push(...Object.keys(errors)),
+  );
+  app.api.http.interceptors.response.use(response =>
+    response.config.url === '/health'
+      ? { ...response, data: { ...response.data, protocol: 99 } }
+      : response,
+  );
+  await new Promise<void>(resolve => {
+    app.files.interceptDownload = () => {
+      resolve();
+      throw new DownloadError('refused');
+    };
+    keepAsset(app, asset);
+  });
+  await waitForState(
+    app.library.state,
+    ({ activeDownload }) => !activeDownload,
+  );
+  expect(failedIds).toEqual([]);
 });
 
 test('deleting the asset drops its media', async () => {
@@ -169,17 +274,15 @@ test('media that a kept copy shares stays when the source is released', async ()
     folderId: folder.id,
   });
   await app.sync.pullProject(project.id);
-  await app.library.keepAssets([
-    ...app.getState().projects[project.id].assets.values(),
-  ]);
-  await app.library.releaseAssets([asset.id]);
+  await app.library.keepSources([{ ...folder, type: 'folder' }]);
+  await app.library.releaseSources([asset.id]);
   expect(listStoredKeys(app)).toEqual(new Set(listPictureKeys(asset)));
 });
 
 test('a download cut by an outage is no failure, and finishes when the connection returns', async () => {
   const { app, asset } = await startReviewer();
   app.network.isOffline = true;
-  await app.library.keepAssets([asset]);
+  await keepAsset(app, asset);
   await waitForState(app.api.connectivity, ({ isOnline }) => !isOnline);
   await waitForState(
     app.library.state,
@@ -196,7 +299,7 @@ test('a full device is reported, and Retry finishes the download', async () => {
   const { app, asset } = await startReviewer();
   app.files.interceptDownload = () =>
     Promise.reject(new DownloadError('deviceFull'));
-  await app.library.keepAssets([asset]);
+  await keepAsset(app, asset);
   expect(
     await waitForState(app.library.state, ({ errors }) => errors[asset.id]),
   ).toMatch(/enough space/);
@@ -210,7 +313,7 @@ test('a wipe in the middle of a download leaves no media', async () => {
   const { app, asset } = await startReviewer();
   app.files.interceptDownload = request =>
     listStoredKeys(app).size > 0 && hangUntilAborted(request);
-  await app.library.keepAssets([asset]);
+  await keepAsset(app, asset);
   await expect.poll(() => listStoredKeys(app).size).toBe(1);
   await app.library.wipeMedia();
   expect(listStoredKeys(app).size).toBe(0);

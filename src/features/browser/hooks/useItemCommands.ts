@@ -61,17 +61,13 @@ export function useItemCommands(
   const showToast = useShowToast();
   const permissions = usePermissions(projectId);
   const role = useProjectRole(projectId);
-  const offline = useKeepOffline();
+  const offline = useKeepOffline([...items.folders, ...items.assets]);
   const openSheet = useBrowserState(state => state.openSheet);
   const finishBulkAction = useBrowserState(state => state.finishBulkAction);
 
-  const { folders, assets } = items;
+  const { assets } = items;
   const itemRefs = listItemRefs(items);
   const canOrganize = permissions.includes('organize');
-  const isKept =
-    folders.length === 0 &&
-    assets.length > 0 &&
-    assets.every(asset => offline.isKept(asset));
 
   const defineBulkCommand = (run: ItemActions['moveItems']): CommandRule => ({
     isOffered: canOrganize,
@@ -139,12 +135,12 @@ export function useItemCommands(
       onSelect: () => runOnNestedAssets(shareAssets),
     },
     keep: {
-      isOffered: offline.isAvailable && !isKept,
-      onSelect: () => runOnNestedAssets(offline.keepAssets),
+      isOffered: offline.isAvailable && !offline.isRequested,
+      onSelect: offline.keepItems,
     },
     release: {
-      isOffered: offline.isAvailable && isKept,
-      onSelect: () => offline.releaseAssets(assets),
+      isOffered: offline.isAvailable && offline.isRequested,
+      onSelect: offline.releaseItems,
     },
     export: {
       isOffered: permissions.includes('downloadOriginal'),

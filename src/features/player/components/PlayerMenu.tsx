@@ -9,7 +9,11 @@ import { ToggleRow } from '../../../shared/ui/Toggle';
 import { usePermissions } from '../../../sync/overviewHooks';
 import { isPlayable } from '../../playback/mediaKinds';
 import { LOOP_PREFERENCE, MUTE_PREFERENCE } from '../../playback/preferences';
-import { useKeepOffline } from '../../transfers/hooks/useKeepOffline';
+import {
+  useKeepOffline,
+  useKeepStatus,
+} from '../../transfers/hooks/useKeepOffline';
+import { getKeepAppearance } from '../../transfers/keepAppearance';
 import { useVersionCommands } from '../../versions/hooks/useVersionCommands';
 import { usePlayer } from '../playerContext';
 import { AUTO_ADVANCE_PREFERENCE } from '../preferences';
@@ -19,7 +23,8 @@ function MenuToggles(): ReactNode {
   const { t } = useTranslation(['player', 'playback']);
   const { projectId, asset, version } = usePlayer();
   const canReview = usePermissions(projectId).includes('decide');
-  const offline = useKeepOffline();
+  const offline = useKeepOffline(asset ? [asset] : []);
+  const keepStatus = useKeepStatus(asset);
   const [isLooping, setIsLooping] = usePreference(LOOP_PREFERENCE);
   const [isMuted, setIsMuted] = usePreference(MUTE_PREFERENCE);
   const [advances, setAdvances] = usePreference(AUTO_ADVANCE_PREFERENCE);
@@ -29,11 +34,12 @@ function MenuToggles(): ReactNode {
         <ToggleRow
           icon="download-for-offline-outline"
           label={t('keepOffline')}
-          checked={offline.isKept(asset)}
-          onChange={shouldKeep =>
-            shouldKeep
-              ? offline.keepAssets([asset])
-              : offline.releaseAssets([asset])
+          description={
+            keepStatus ? getKeepAppearance(keepStatus).label : undefined
+          }
+          checked={offline.isRequested}
+          onChange={
+            offline.isRequested ? offline.releaseItems : offline.keepItems
           }
         />
       )}

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
 import { findVersion } from '../../../../domain/versions';
+import { useIsOnline } from '../../../shared/api/viewerContext';
 import { useAsset } from '../../../sync/recordHooks';
 import { selectComments } from '../../../sync/selectors';
 import { useSyncState } from '../../../sync/syncContext';
+import { useStoredVersion } from '../../transfers/hooks/useStoredVersion';
 
 export interface SelectionOptions {
   projectId: string;
@@ -12,7 +14,7 @@ export interface SelectionOptions {
   initialAssetId: string;
   /** A comment on the initial asset. The Player opens on its version. */
   initialCommentId?: string;
-  /** Defaults to the newest. */
+  /** Defaults to the newest, or offline to the newest that the device has. */
   initialVersionId?: string;
   onAssetChange?: (assetId: string) => void;
 }
@@ -62,10 +64,13 @@ export function useAssetSelection({
       ? selectComments(state, projectId).get(commentId)?.versionId
       : undefined,
   );
+  const storedVersion = useStoredVersion(asset);
+  const defaultVersionId = useIsOnline() ? undefined : storedVersion?.versionId;
 
   // A version that arrives during a review must not take a comment or approval meant for this one.
   // The linked comment's version is stored too, so that it stays if that comment is deleted.
-  const requestedVersionId = linkedVersionId ?? selection.versionId;
+  const requestedVersionId =
+    linkedVersionId ?? selection.versionId ?? defaultVersionId;
   const requestedVersion = asset && findVersion(asset, requestedVersionId);
   const version = requestedVersion ?? asset;
   if (version && version.versionId !== selection.versionId) {

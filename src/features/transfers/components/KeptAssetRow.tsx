@@ -2,37 +2,35 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../shared/api/viewerContext';
 import { formatBytes } from '../../../shared/format';
-import { Button } from '../../../shared/ui/Button';
-import { IconButton } from '../../../shared/ui/IconButton';
 import { MediaThumbnail } from '../../../shared/ui/MediaThumbnail';
 import { useProject } from '../../../sync/overviewHooks';
 import { useAsset } from '../../../sync/recordHooks';
 import { formatByteProgress, joinDetails } from '../formatProgress';
+import { getAssetStatus } from '../offline/keepStatus';
 import {
   listMissingMedia,
   listUsedKeys,
   sumStoredBytes,
   type KeptAsset,
 } from '../offline/keptAsset';
-import { isAwaitingRendition } from '../offline/requiredMedia';
-import { useOfflineState, useTransfers } from '../transfersContext';
+import { useOfflineState } from '../transfersContext';
+import { KeptRowActions } from './KeptRowActions';
 import { TransferRow, transferStyles } from './TransferRow';
 
 interface Props {
   kept: KeptAsset;
   onOpen: (kept: KeptAsset) => void;
-  onRemove: (kept: KeptAsset) => void;
 }
 
-export function KeptAssetRow({ kept, onOpen, onRemove }: Props): ReactNode {
+export function KeptAssetRow({ kept, onOpen }: Props): ReactNode {
   const { t } = useTranslation(['transfers', 'common']);
-  const { offlineLibrary } = useTransfers();
   const { assetId, projectId } = kept;
   const asset = useAsset(projectId, assetId);
   const project = useProject(projectId);
   const isOnline = useIsOnline();
   const media = useOfflineState(state => state.media);
   const error = useOfflineState(state => state.errors[assetId]);
+  const status = useOfflineState(state => getAssetStatus(state, kept));
   const download = useOfflineState(({ activeDownload }) =>
     activeDownload?.assetId === assetId ? activeDownload : null,
   );
@@ -49,23 +47,24 @@ export function KeptAssetRow({ kept, onOpen, onRemove }: Props): ReactNode {
     if (listMissingMedia(kept, media).length > 0) {
       return t(isOnline ? 'offline.state.queued' : 'offline.state.paused');
     }
-    if (asset && isAwaitingRendition(asset)) {
-      return t('offline.state.processing');
+    switch (kept.renditionState) {
+      case 'pending':
+        return t('offline.state.processing');
+      case 'none':
+        return t('offline.state.noPreview');
+      case 'ready':
+        return joinDetails([
+          formatBytes(sumStoredBytes(listUsedKeys(kept), media)),
+          project?.name,
+        ]);
     }
-    return (
-      asset?.previewError ??
-      joinDetails([
-        formatBytes(sumStoredBytes(listUsedKeys(kept), media)),
-        project?.name,
-      ])
-    );
   };
 
   return (
     <TransferRow
       name={name}
       status={error ?? formatStatus()}
-      statusColor={error ? 'rejected' : undefined}
+      statusColor={status === 'failed' ? 'rejected' : undefined}
       fraction={
         download ? download.receivedBytes / download.totalBytes : undefined
       }
@@ -78,22 +77,7 @@ export function KeptAssetRow({ kept, onOpen, onRemove }: Props): ReactNode {
       }
       onOpen={() => onOpen(kept)}
     >
-      {error !== undefined && (
-        <Button
-          compact
-          variant="outlined"
-          icon="refresh"
-          label={t('common:retry')}
-          aria-label={t('uploads.retryFile', { name })}
-          onPress={() => offlineLibrary.retryDownloads()}
-        />
-      )}
-      <IconButton
-        icon="close"
-        color="inkSoft"
-        label={t('offline.removeAsset', { name })}
-        onPress={() => onRemove(kept)}
-      />
+      <KeptRowActions id={assetId} name={name} canRetry={error !== undefined} />
     </TransferRow>
   );
 }

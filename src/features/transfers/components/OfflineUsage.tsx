@@ -7,8 +7,13 @@ import { defineStyles } from '../../../shared/theme/theme';
 import { Button } from '../../../shared/ui/Button';
 import { Icon } from '../../../shared/ui/Icon';
 import { Text } from '../../../shared/ui/Text';
-import { useSyncState } from '../../../sync/syncContext';
-import { countUnreadyAssets, selectUsedBytes } from '../offline/keptAsset';
+import { joinDetails } from '../formatProgress';
+import { getKeepAppearance } from '../keepAppearance';
+import {
+  selectLibraryStatus,
+  selectStatusCounts,
+  selectUsedBytes,
+} from '../offline/keepStatus';
 import { useOfflineState } from '../transfersContext';
 import { transferStyles } from './TransferRow';
 
@@ -21,12 +26,14 @@ export function OfflineUsage({
   const styles = useStyles();
   const { t } = useTranslation('transfers');
   const usedBytes = useOfflineState(selectUsedBytes);
-  const keptAssets = useOfflineState(state => state.keptAssets);
-  const media = useOfflineState(state => state.media);
-  const unreadyCount = useSyncState(state =>
-    countUnreadyAssets({ keptAssets, media }, state),
-  );
-  const color = unreadyCount > 0 ? 'needsReview' : 'approved';
+  const assetCount = useOfflineState(state => state.keptAssets.size);
+  const { downloading, failed } = useOfflineState(selectStatusCounts);
+  const status = useOfflineState(selectLibraryStatus);
+  const { icon, color, label } = getKeepAppearance(status);
+  const remainder = joinDetails([
+    failed > 0 && t('uploads.count.failed', { count: failed }),
+    downloading > 0 && t('offline.remaining', { count: downloading }),
+  ]);
   return (
     <View style={[transferStyles.column, styles.usage]}>
       <View style={styles.figures}>
@@ -34,18 +41,17 @@ export function OfflineUsage({
           {formatBytes(usedBytes)}
         </Text>
         <Text size={13} color="inkSoft">
-          {t('offline.used', { count: keptAssets.size })}
+          {t('offline.used', { count: assetCount })}
         </Text>
         <View style={styles.readiness}>
-          <Icon
-            name={unreadyCount > 0 ? 'schedule-outline' : 'check-circle'}
-            size={16}
+          <Icon name={icon} size={16} color={color} />
+          <Text
+            size={13}
+            weight="semibold"
             color={color}
-          />
-          <Text size={13} weight="semibold" color={color}>
-            {unreadyCount > 0
-              ? t('offline.remaining', { count: unreadyCount })
-              : t('offline.allReady')}
+            style={styles.figures}
+          >
+            {status === 'kept' ? t('offline.allReady') : remainder || label}
           </Text>
         </View>
       </View>

@@ -1,4 +1,4 @@
-import { selectUsedBytes } from '../offline/keptAsset';
+import { selectUsedBytes } from '../offline/keepStatus';
 import { holdsOnlyCopy, isUnfinished } from '../queue/upload';
 import {
   useOfflineState,

@@ -2,61 +2,108 @@ import { noop } from 'es-toolkit';
 import { useContext, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Asset } from '../../../../domain/schemas/assets';
+import type { Folder } from '../../../../domain/schemas/folders';
 import { useShowToast } from '../../../shared/ui/Toast';
-import { canKeepOffline } from '../offline/requiredMedia';
+import {
+  selectKeepStatus,
+  selectSourceIds,
+  type KeepStatus,
+} from '../offline/keepStatus';
+import type { SourceRef } from '../offline/keptSource';
+import type { OfflineState } from '../offline/offlineStore';
+import { getRenditionState } from '../offline/requiredMedia';
 import { TransfersContext } from '../transfersContext';
+
+type Item = Asset | Folder;
 
 interface KeepOffline {
   /** False in a share, which has no account to keep media for. */
   isAvailable: boolean;
-  /** True from the request on, while the download may still be running. */
-  isKept(asset: Pick<Asset, 'id'>): boolean;
+  /** Every item is kept, or will be once it has downloaded. */
+  isRequested: boolean;
   /** Skips assets with nothing to play. Both functions confirm with a toast. */
-  keepAssets(assets: Asset[]): void;
-  releaseAssets(assets: Pick<Asset, 'id'>[]): void;
+  keepItems(): void;
+  releaseItems(): void;
 }
 
 const subscribeToNothing = (): (() => void) => noop;
 
-export function useKeepOffline(): KeepOffline {
+/** Undefined in a share. */
+function useOptionalOfflineState<Value>(
+  selector: (state: OfflineState) => Value,
+): Value | undefined {
+  const store = useContext(TransfersContext)?.offlineLibrary.state;
+  return useSyncExternalStore(
+    store?.subscribe ?? subscribeToNothing,
+    () => store && selector(store.getState()),
+  );
+}
+
+function canKeep(item: Item): boolean {
+  return 'path' in item || getRenditionState(item) !== 'none';
+}
+
+function toSourceRef(item: Item): SourceRef {
+  return {
+    type: 'path' in item ? 'folder' : 'asset',
+    id: item.id,
+    projectId: item.projectId,
+  };
+}
+
+function hasSource(state: OfflineState, item: Item): boolean {
+  return selectSourceIds(state, item).length > 0;
+}
+
+/** Null if nothing keeps `item` offline. */
+export function useKeepStatus(item: Item | undefined): KeepStatus | null {
+  return (
+    useOptionalOfflineState(state => item && selectKeepStatus(state, item)) ??
+    null
+  );
+}
+
+export function useKeepOffline(items: Item[]): KeepOffline {
   const { t } = useTranslation(['transfers', 'common']);
   const showToast = useShowToast();
   const library = useContext(TransfersContext)?.offlineLibrary;
-  const keptAssets = useSyncExternalStore(
-    library?.state.subscribe ?? subscribeToNothing,
-    () => library?.state.getState().keptAssets,
+  const isRequested = useOptionalOfflineState(
+    state =>
+      items.every(item => hasSource(state, item) || !canKeep(item)) &&
+      items.some(item => hasSource(state, item)),
   );
-  const isKept: KeepOffline['isKept'] = ({ id }) =>
-    keptAssets?.has(id) ?? false;
-
-  const reportOutcome = (
-    change: Promise<void> | undefined,
-    message: string,
-  ): void => {
-    change?.then(
-      () => showToast({ message }),
-      () => showToast({ message: t('common:errors.storeFailed') }),
-    );
-  };
+  const reportFailure = (): void =>
+    showToast({ message: t('common:errors.storeFailed') });
 
   return {
     isAvailable: library !== undefined,
-    isKept,
-    keepAssets: assets => {
-      const playable = assets.filter(canKeepOffline);
-      reportOutcome(
-        library?.keepAssets(playable),
-        playable.length > 0
-          ? t('offline.keeping', { count: playable.length })
-          : t('offline.nothingToKeep'),
-      );
+    isRequested: isRequested ?? false,
+    keepItems: () => {
+      const refs = items.filter(canKeep).map(toSourceRef);
+      const message =
+        refs.length > 0
+          ? t('offline.keeping', { count: refs.length })
+          : t('offline.nothingToKeep');
+      library
+        ?.keepSources(refs)
+        .then(() => showToast({ message }), reportFailure);
     },
-    releaseAssets: assets => {
-      const assetIds = assets.filter(isKept).map(({ id }) => id);
-      reportOutcome(
-        library?.releaseAssets(assetIds),
-        t('offline.released', { count: assetIds.length }),
-      );
+    releaseItems: () => {
+      if (!library) {
+        return;
+      }
+      const countKeptItems = (): number =>
+        items.filter(item => hasSource(library.state.getState(), item)).length;
+      const count = countKeptItems();
+      library.releaseSources(items.map(({ id }) => id)).then(() => {
+        const remainingCount = countKeptItems();
+        showToast({
+          message:
+            remainingCount > 0
+              ? t('offline.keptWithFolder', { count: remainingCount })
+              : t('offline.released', { count }),
+        });
+      }, reportFailure);
     },
   };
 }

@@ -11,35 +11,45 @@ import {
   listMissingMedia,
   listUsedKeys,
   type KeptAsset,
-  type OfflineState,
 } from './keptAsset';
+import type { OfflineState } from './offlineStore';
 
 /** Makes the device's media store hold what the kept assets use, one download at a time. */
 export class MediaDownloader {
   /** Null stops further downloads. */
   mediaGrant: string | null = null;
   private download: AbortController | undefined;
+  private isAwaitingServer = false;
 
   constructor(
     private readonly dependencies: TransferDependencies,
     private readonly state: StoreApi<OfflineState>,
-    private readonly onDownloaded: () => void,
+    private readonly onReplacementDownloaded: () => void,
   ) {}
 
   abortDownload(): void {
     this.download?.abort();
   }
 
+  resumeAfterOutage(): void {
+    if (this.isAwaitingServer) {
+      this.downloadMissingMedia();
+    }
+  }
+
   /** Never rejects; a failure becomes an entry of `errors`. */
   readonly downloadMissingMedia = coalesceByKey<void>(async () => {
-    for (;;) {
+    this.isAwaitingServer = false;
+    while (!this.isAwaitingServer) {
       await this.deleteUnusedMedia();
       const kept = this.findNextDownload();
       if (!kept || this.mediaGrant === null) {
         return;
       }
       await this.downloadAsset(kept, this.mediaGrant);
-      this.onDownloaded();
+      if (kept.supersededKeys.length > 0) {
+        this.onReplacementDownloaded();
+      }
     }
   });
 
@@ -111,17 +121,15 @@ export class MediaDownloader {
     }));
   }
 
-  /** An abort or an outage is no failure: the download starts again when it can. */
+  /** An abort, an outage or a protocol mismatch is no failure: the download starts again when it can. */
   private async recordFailure(
     assetId: string,
     error: unknown,
     signal: AbortSignal,
   ): Promise<void> {
-    const { api } = this.dependencies;
-    if (!signal.aborted) {
-      await probeServer(api);
-    }
-    if (!signal.aborted && api.connectivity.getState().isOnline) {
+    this.isAwaitingServer =
+      !signal.aborted && !(await probeServer(this.dependencies.api));
+    if (!signal.aborted && !this.isAwaitingServer) {
       this.state.setState(({ errors }) => ({
         errors: { ...errors, [assetId]: toRequestError(error).message },
       }));

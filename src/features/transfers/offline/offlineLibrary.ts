@@ -1,46 +1,27 @@
-import { omit, once, uniq } from 'es-toolkit';
-import { createStore } from 'zustand/vanilla';
-import type { Asset } from '../../../../domain/schemas/assets';
-import type { RecordStore } from '../../../shared/device/recordStore';
+import { isEqual, omit, once, uniq } from 'es-toolkit';
 import { scopeRecordStore } from '../../../sync/dependencies';
-import { selectProjectState } from '../../../sync/selectors';
 import type { TransferDependencies } from '../transferDependencies';
-import {
-  indexMedia,
-  KEPT_ASSET_FORMAT,
-  reconcileKeptAsset,
-  type KeptAsset,
-  type OfflineState,
-} from './keptAsset';
+import { createSource, type KeptSource, type SourceRef } from './keptSource';
 import { MediaDownloader } from './mediaDownloader';
-import { listRequiredMedia } from './requiredMedia';
+import { OfflineStore, type Changes } from './offlineStore';
+import { hasRelevantChange, reconcileLibrary } from './reconcileLibrary';
 
-const KEPT_ASSETS_SCOPE = 'keptAssets';
-
-/** One account's assets kept offline. It follows their records between `start` and `stop`. */
+/** What one account keeps offline. It follows the records between `start` and `stop`. */
 export class OfflineLibrary {
-  readonly state = createStore<OfflineState>(() => ({
-    isLoaded: false,
-    keptAssets: new Map(),
-    media: new Map(),
-    activeDownload: null,
-    errors: {},
-  }));
-  private readonly lifetime = new AbortController();
-  private readonly records: RecordStore;
-  private unsubscribers: (() => void)[] = [];
+  readonly state: OfflineStore['state'];
+  private readonly store: OfflineStore;
   private readonly downloader: MediaDownloader;
-  /** Released because their assets were deleted. A restore keeps them again. */
-  private readonly deletedAssets = new Set<KeptAsset>();
+  private readonly lifetime = new AbortController();
+  private unsubscribers: (() => void)[] = [];
 
   constructor(private readonly dependencies: TransferDependencies) {
-    this.records = scopeRecordStore(
-      dependencies.records,
-      dependencies.storageScope,
-      this.lifetime.signal,
+    const { records, storageScope } = dependencies;
+    this.store = new OfflineStore(
+      scopeRecordStore(records, storageScope, this.lifetime.signal),
     );
+    this.state = this.store.state;
     this.downloader = new MediaDownloader(dependencies, this.state, () =>
-      this.reconcileWithRecords(),
+      this.followRecords(),
     );
   }
 
@@ -52,21 +33,22 @@ export class OfflineLibrary {
       api.connectivity.subscribe(
         ({ isOnline }) => isOnline && this.retryDownloads(),
       ),
+      sync.retainProjects(() => this.listProjectIds()),
+      sync.addMessageListener(() => this.downloader.resumeAfterOutage()),
       sync.store.subscribe((next, previous) => {
         if (
-          next.projects !== previous.projects ||
-          next.overview !== previous.overview
+          this.listProjectIds().some(projectId =>
+            hasRelevantChange(next, previous, projectId),
+          )
         ) {
-          this.reconcileWithRecords();
+          this.followRecords();
         }
       }),
     ];
     await this.loadStore();
-    // An open project stays live, which reports new versions and deletions.
-    uniq(this.listKeptAssets().map(({ projectId }) => projectId)).forEach(
-      projectId => sync.pullProject(projectId),
-    );
-    this.reconcileWithRecords();
+    // An open project stays live, which reports new assets, versions and deletions.
+    this.listProjectIds().forEach(projectId => sync.pullProject(projectId));
+    this.followRecords();
     this.retryDownloads();
   }
 
@@ -80,31 +62,22 @@ export class OfflineLibrary {
   async wipeMedia(): Promise<void> {
     await this.loadStore();
     this.stop();
-    await this.releaseAssets([...this.state.getState().keptAssets.keys()]);
+    await this.releaseSources([...this.state.getState().sources.keys()]);
     this.lifetime.abort();
     // Waits for the aborted download, and deletes what it had stored.
     await this.downloader.downloadMissingMedia();
   }
 
-  async keepAssets(assets: Asset[]): Promise<void> {
+  async keepSources(refs: SourceRef[]): Promise<void> {
     await this.loadStore();
-    const { keptAssets } = this.state.getState();
-    const keptAtMs = Date.now();
-    const added = assets
-      .filter(({ id }) => !keptAssets.has(id))
-      .map(asset => ({
-        assetId: asset.id,
-        projectId: asset.projectId,
-        keptAtMs,
-        required: listRequiredMedia(asset),
-        supersededKeys: [],
-      }));
-    await this.saveChanges(added, []);
+    await this.updateLibrary(
+      new Map(refs.map(ref => [ref.id, createSource(ref, Date.now())])),
+    );
   }
 
-  async releaseAssets(assetIds: string[]): Promise<void> {
+  async releaseSources(ids: string[]): Promise<void> {
     await this.loadStore();
-    await this.saveChanges([], assetIds);
+    await this.updateLibrary(new Map(ids.map(id => [id, null])));
   }
 
   retryDownloads(): void {
@@ -112,87 +85,48 @@ export class OfflineLibrary {
     this.downloader.downloadMissingMedia();
   }
 
-  private listKeptAssets(): KeptAsset[] {
-    return [...this.state.getState().keptAssets.values()];
+  private listSources(): KeptSource[] {
+    return [...this.state.getState().sources.values()];
+  }
+
+  private listProjectIds(): string[] {
+    return uniq(this.listSources().map(({ projectId }) => projectId));
   }
 
   private readonly loadStore = once(async () => {
     const { files, storageScope } = this.dependencies;
-    const records = await this.records.readScope(KEPT_ASSETS_SCOPE);
-    const media = await files.mediaStore.listMedia(storageScope);
-    this.state.setState({
-      isLoaded: true,
-      keptAssets: new Map(
-        records.map(({ key, value }) => [
-          key,
-          KEPT_ASSET_FORMAT.deserializeValue(value),
-        ]),
-      ),
-      media: indexMedia(media),
-    });
+    await this.store.loadState(await files.mediaStore.listMedia(storageScope));
   });
 
-  private reconcileWithRecords(): void {
-    const syncState = this.dependencies.sync.store.getState();
-    const { media } = this.state.getState();
-    const changed: KeptAsset[] = [];
-    const removedIds: string[] = [];
-    for (const kept of this.listKeptAssets()) {
-      const reconciled = reconcileKeptAsset(kept, syncState, media);
-      if (!reconciled) {
-        removedIds.push(kept.assetId);
-        this.deletedAssets.add(kept);
-      } else if (reconciled !== kept) {
-        changed.push(reconciled);
-      }
-    }
-    for (const kept of this.deletedAssets) {
-      const asset = selectProjectState(syncState, kept.projectId).assets.get(
-        kept.assetId,
-      );
-      if (asset) {
-        this.deletedAssets.delete(kept);
-        changed.push({ ...kept, required: listRequiredMedia(asset) });
-      }
-    }
-    if (changed.length + removedIds.length > 0) {
-      // After a failed write, the next start derives the same changes again.
-      this.saveChanges(changed, removedIds).catch(() => {});
-    }
+  private followRecords(): void {
+    // After a failed write, the next start derives the same changes again.
+    this.updateLibrary(new Map()).catch(() => {});
   }
 
-  private async saveChanges(
-    changed: KeptAsset[],
-    removedIds: string[],
+  private async updateLibrary(
+    sourceChanges: Changes<KeptSource>,
   ): Promise<void> {
     const previous = this.state.getState();
-    const keptAssets = new Map(previous.keptAssets);
-    changed.forEach(kept => keptAssets.set(kept.assetId, kept));
-    removedIds.forEach(assetId => keptAssets.delete(assetId));
-    const affectedIds = [
-      ...changed.map(({ assetId }) => assetId),
-      ...removedIds,
-    ];
-    this.state.setState({
-      keptAssets,
-      errors: omit(previous.errors, affectedIds),
-    });
-    if (
-      previous.activeDownload &&
-      affectedIds.includes(previous.activeDownload.assetId)
-    ) {
+    const changes = reconcileLibrary(
+      previous,
+      sourceChanges,
+      this.dependencies.sync.store.getState(),
+    );
+    const write = this.store.saveChanges(changes);
+    if (changes.keptAssets.size === 0) {
+      return write;
+    }
+    const outdatedIds = [...changes.keptAssets]
+      .filter(
+        ([id, kept]) =>
+          !isEqual(kept?.required, previous.keptAssets.get(id)?.required),
+      )
+      .map(([id]) => id);
+    this.state.setState({ errors: omit(previous.errors, outdatedIds) });
+    if (outdatedIds.includes(previous.activeDownload?.assetId ?? '')) {
       this.downloader.abortDownload();
     }
     this.downloader.downloadMissingMedia();
-    await Promise.all([
-      this.records.writeBatch(KEPT_ASSETS_SCOPE, {
-        put: changed.map(kept => ({
-          key: kept.assetId,
-          value: KEPT_ASSET_FORMAT.serializeValue(kept),
-        })),
-        remove: removedIds,
-      }),
-      this.downloader.deleteUnusedMedia(),
-    ]);
+    await Promise.all([write, this.downloader.deleteUnusedMedia()]);
   }
 }

@@ -46,10 +46,12 @@ export function listRequiredMedia(media: Media): RequiredMedia[] {
   );
 }
 
-export function isAwaitingRendition(media: Media): boolean {
-  return media.processing && selectRenditions(media).length === 0;
-}
+/** With `none`, processing has ended without anything to play. */
+export type RenditionState = 'ready' | 'pending' | 'none';
 
-export function canKeepOffline({ processing, renditions }: Media): boolean {
-  return processing || renditions.length > 0;
+export function getRenditionState(media: Media): RenditionState {
+  if (selectRenditions(media).length > 0) {
+    return 'ready';
+  }
+  return media.processing ? 'pending' : 'none';
 }

@@ -35,6 +35,10 @@ export class ProcessingWatcher {
     private readonly sync: Sync,
   ) {}
 
+  listProjectIds(): string[] {
+    return this.listProcessing().map(({ projectId }) => projectId);
+  }
+
   pullResults(): void {
     const unpulled = this.listProcessing().filter(
       ({ localId }) => !this.pulledIds.has(localId),

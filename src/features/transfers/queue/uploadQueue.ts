@@ -63,6 +63,7 @@ export class UploadQueue {
     this.unsubscribers = [
       api.connectivity.subscribe(() => this.updatePause()),
       sync.store.subscribe(() => this.processing.finishProcessedUploads()),
+      sync.retainProjects(() => this.processing.listProjectIds()),
       // The heartbeat also repeats a request that has failed.
       sync.addMessageListener(() => this.fetchResults()),
     ];

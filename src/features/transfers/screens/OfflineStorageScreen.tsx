@@ -11,21 +11,27 @@ import { Screen } from '../../../shared/ui/Screen';
 import { SkeletonList } from '../../../shared/ui/Skeleton';
 import { VirtualList } from '../../../shared/ui/VirtualList';
 import { KeptAssetRow } from '../components/KeptAssetRow';
+import { KeptFolderRow } from '../components/KeptFolderRow';
 import { NoTransfers } from '../components/NoTransfers';
 import { OfflineUsage } from '../components/OfflineUsage';
-import { useKeepOffline } from '../hooks/useKeepOffline';
-import { selectUsedBytes, type KeptAsset } from '../offline/keptAsset';
-import { useOfflineState } from '../transfersContext';
+import { selectUsedBytes } from '../offline/keepStatus';
+import type { KeptAsset } from '../offline/keptAsset';
+import { useOfflineState, useTransfers } from '../transfersContext';
 
 export function OfflineStorageScreen(): ReactNode {
   const { t } = useTranslation('transfers');
   const navigation = useNavigation();
   const goBack = useGoBack();
-  const { releaseAssets } = useKeepOffline();
+  const { offlineLibrary } = useTransfers();
   const isLoaded = useOfflineState(state => state.isLoaded);
   const usedBytes = useOfflineState(selectUsedBytes);
   const keptById = useOfflineState(state => state.keptAssets);
   const keptAssets = orderBy([...keptById.values()], ['keptAtMs'], ['desc']);
+  const sources = useOfflineState(state => state.sources);
+  const folders = [...sources.values()].filter(
+    ({ type, missingSinceMs }) => type === 'folder' && missingSinceMs === null,
+  );
+  const rows = [...orderBy(folders, ['keptAtMs'], ['desc']), ...keptAssets];
   const [isConfirming, setIsConfirming] = useState(false);
 
   // Swiping then moves between the project's kept assets, which all play offline.
@@ -39,27 +45,28 @@ export function OfflineStorageScreen(): ReactNode {
     <Screen>
       <Header title={t('offline.title')} onBack={goBack} />
       {!isLoaded && <SkeletonList />}
-      {isLoaded && keptAssets.length === 0 && (
+      {isLoaded && rows.length === 0 && (
         <NoTransfers
           icon="download-for-offline-outline"
           title={t('offline.emptyTitle')}
           message={t('offline.emptyMessage')}
         />
       )}
-      {keptAssets.length > 0 && (
+      {rows.length > 0 && (
         <VirtualList
-          data={keptAssets}
-          keyExtractor={({ assetId }) => assetId}
+          data={rows}
+          keyExtractor={row => ('assetId' in row ? row.assetId : row.id)}
           ListHeaderComponent={
             <OfflineUsage onRemoveAll={() => setIsConfirming(true)} />
           }
-          renderItem={({ item }) => (
-            <KeptAssetRow
-              kept={item}
-              onOpen={openAsset}
-              onRemove={({ assetId }) => releaseAssets([{ id: assetId }])}
-            />
-          )}
+          getItemType={row => ('assetId' in row ? 'asset' : 'folder')}
+          renderItem={({ item }) =>
+            'assetId' in item ? (
+              <KeptAssetRow kept={item} onOpen={openAsset} />
+            ) : (
+              <KeptFolderRow source={item} />
+            )
+          }
         />
       )}
       <ConfirmSheet
@@ -68,9 +75,7 @@ export function OfflineStorageScreen(): ReactNode {
         title={t('offline.removeAllTitle', { size: formatBytes(usedBytes) })}
         message={t('offline.removeAllMessage')}
         confirmLabel={t('offline.removeAllConfirm')}
-        onConfirm={() =>
-          releaseAssets(keptAssets.map(({ assetId }) => ({ id: assetId })))
-        }
+        onConfirm={() => offlineLibrary.releaseSources([...sources.keys()])}
         onClose={() => setIsConfirming(false)}
       />
     </Screen>

@@ -52,9 +52,9 @@ function useLoadDestinations(isLoaded: boolean): void {
   const { uploadQueue } = useTransfers();
   useEffect(() => {
     const uploads = [...uploadQueue.state.getState().uploads.values()];
-    uniq(uploads.map(({ projectId }) => projectId)).forEach(projectId =>
-      sync.pullProject(projectId),
-    );
+    const projectIds = uniq(uploads.map(({ projectId }) => projectId));
+    projectIds.forEach(projectId => sync.pullProject(projectId));
+    return sync.retainProjects(() => projectIds);
   }, [sync, uploadQueue, isLoaded]);
 }
 

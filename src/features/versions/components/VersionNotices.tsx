@@ -7,6 +7,7 @@ import {
   useUploadQueueState,
 } from '../../transfers/transfersContext';
 import { useVersionSession } from '../sessionContext';
+import { StoredVersionNotice } from './StoredVersionNotice';
 
 /** A banner is a live region, so a screen reader announces every step. */
 const PERCENT_STEP = 5;
@@ -84,6 +85,7 @@ export function VersionNotices(): ReactNode {
     <>
       {asset && canUpload && <UploadNotice assetId={asset.id} />}
       <NewerVersionNotice />
+      <StoredVersionNotice />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Folder } from '../../../../../domain/schemas/folders';
 import type { Project } from '../../../../../domain/schemas/projects';
 import { MenuSheet } from '../../../../shared/ui/MenuSheet';
+import { useKeepOffline } from '../../../transfers/hooks/useKeepOffline';
 import { useBrowserState, useSheetProps } from '../../browserStore';
 
 interface Props {
@@ -24,6 +25,7 @@ export function FolderMenu({
   const sheetProps = useSheetProps('folderMenu');
   const setSelection = useBrowserState(state => state.setSelection);
   const openSheet = useBrowserState(state => state.openSheet);
+  const offline = useKeepOffline([folder]);
   const canManage = permissions.includes('manageProject');
   return (
     <MenuSheet
@@ -36,6 +38,17 @@ export function FolderMenu({
           onSelect: () => setSelection([]),
         },
         { icon: 'refresh', label: t('refresh'), onSelect: onRefresh },
+        offline.isRequested
+          ? {
+              icon: 'offline-pin',
+              label: t('commands.release'),
+              onSelect: offline.releaseItems,
+            }
+          : {
+              icon: 'download-for-offline-outline',
+              label: t('commands.keep'),
+              onSelect: offline.keepItems,
+            },
         {
           icon: 'export-notes-outline',
           label: t('commands.exportNotes'),

@@ -8,7 +8,8 @@ import { Icon, type IconName } from '../../../../shared/ui/Icon';
 import { Text } from '../../../../shared/ui/Text';
 import { selectOpenThreadCount } from '../../../../sync/selectors';
 import { useSyncState } from '../../../../sync/syncContext';
-import { useKeepOffline } from '../../../transfers/hooks/useKeepOffline';
+import { useKeepStatus } from '../../../transfers/hooks/useKeepOffline';
+import { getKeepAppearance } from '../../../transfers/keepAppearance';
 import { useIsSelecting } from '../../browserStore';
 import { useTileSettings } from '../../tileContext';
 
@@ -55,6 +56,8 @@ function Badge({ corner, icon, label, text }: BadgeProps): ReactNode {
 
 /** In a narrower picture, only the warning icon of the Status tells of the conflict. */
 const MIN_WIDTH_FOR_CONFLICT = 170;
+/** In a narrower picture, only an icon tells of a failed download. */
+const MIN_WIDTH_FOR_FAILURE = 130;
 
 function ConflictBadge({
   verdict,
@@ -84,9 +87,10 @@ export function AssetBadges({
   asset: Asset;
   isOnMedia?: boolean;
 }): ReactNode {
-  const { t } = useTileSettings();
+  const { t, metrics } = useTileSettings();
   const count = useSyncState(state => selectOpenThreadCount(state, asset));
-  const isKept = useKeepOffline().isKept(asset);
+  const keepStatus = useKeepStatus(asset);
+  const keepMark = keepStatus && getKeepAppearance(keepStatus);
   const conflictingVerdict = findConflictingVerdict(asset);
   const corners = isOnMedia ? styles : undefined;
   const versionText =
@@ -94,14 +98,18 @@ export function AssetBadges({
       ? t('tile.version', { number: asset.versionNumber })
       : undefined;
   const stateText = asset.processing ? t('tile.processing') : versionText;
+  const showsFailure =
+    keepStatus === 'failed' &&
+    !conflictingVerdict &&
+    metrics.thumbSize.width >= MIN_WIDTH_FOR_FAILURE;
   return (
     <>
-      {(isKept || stateText !== undefined) && (
+      {(keepMark !== null || stateText !== undefined) && (
         <Badge
           corner={corners?.topLeft}
-          icon={isKept ? 'offline-pin' : undefined}
-          label={isKept ? t('tile.keptOffline') : undefined}
-          text={stateText}
+          icon={keepMark?.icon}
+          label={keepMark?.label}
+          text={showsFailure ? keepMark?.label : stateText}
         />
       )}
       {conflictingVerdict && !asset.processing && (

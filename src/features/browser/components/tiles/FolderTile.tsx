@@ -7,6 +7,7 @@ import { Text } from '../../../../shared/ui/Text';
 import { isLoaded } from '../../../../sync/loadProgress';
 import { selectFolders, selectProjectState } from '../../../../sync/selectors';
 import { useSyncState } from '../../../../sync/syncContext';
+import { KeepMark } from '../../../transfers/components/KeepMark';
 import { selectChildCount } from '../../itemSets';
 import { useTileSettings } from '../../tileContext';
 import { LIST_GAP } from '../../tileMetrics';
@@ -32,7 +33,12 @@ export const FolderTile = memo(function FolderTileContent({
   const isRemoved = folder?.parentId !== folderId;
   const name = isRemoved ? t('tile.removed') : folder.name;
   const isGrid = metrics.variant === 'grid';
-  const icon = <Icon name="folder" size={24} color="tint" />;
+  const icon = (
+    <View style={styles.icon}>
+      <Icon name="folder" size={24} color="tint" />
+      <KeepMark folder={folder} />
+    </View>
+  );
   return (
     <TileFrame type="folder" id={id} name={name} isRemoved={isRemoved}>
       {isGrid ? (
@@ -51,6 +57,7 @@ export const FolderTile = memo(function FolderTileContent({
 });
 
 const useStyles = defineStyles(colors => ({
+  icon: { pointerEvents: 'none' },
   iconFrame: {
     maxHeight: MAX_ICON_FRAME_HEIGHT,
     marginRight: LIST_GAP,

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Folder } from '../../../../domain/schemas/folders';
+import { defineStyles } from '../../../shared/theme/theme';
+import { Icon } from '../../../shared/ui/Icon';
+import { useKeepStatus } from '../hooks/useKeepOffline';
+import { getKeepAppearance } from '../keepAppearance';
+
+const MARK_SIZE = 14;
+
+/** Sits on the corner of its parent, a folder's icon, so it takes no room from the name. */
+export function KeepMark({
+  folder,
+}: {
+  folder: Folder | undefined;
+}): ReactNode {
+  const styles = useStyles();
+  const status = useKeepStatus(folder);
+  if (!status) {
+    return null;
+  }
+  const { icon, color, label } = getKeepAppearance(status);
+  return (
+    <View accessible role="img" aria-label={label} style={styles.mark}>
+      <Icon name={icon} size={MARK_SIZE} color={color} />
+    </View>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  mark: {
+    position: 'absolute',
+    right: -5,
+    bottom: -3,
+    borderRadius: MARK_SIZE / 2,
+    backgroundColor: colors.panel,
+  },
+}));

@@ -1,0 +1,61 @@
+import { compact } from 'es-toolkit';
+import type { Asset } from '../../../../domain/schemas/assets';
+import { defineStoredFormat } from '../../../shared/device/storedFormat';
+import type { ProjectRecords } from '../../../sync/state';
+
+function listAssetsWithin(project: ProjectRecords, folderId: string): Asset[] {
+  return project.assets
+    .listByParent(folderId)
+    .concat(
+      project.folders
+        .listByParent(folderId)
+        .flatMap(({ id }) => listAssetsWithin(project, id)),
+    );
+}
+
+interface SourceDefinition {
+  hasSource(project: ProjectRecords, id: string): boolean;
+  listAssets(project: ProjectRecords, id: string): Asset[];
+}
+
+export const SOURCE_DEFINITIONS = {
+  asset: {
+    hasSource: ({ assets }, id) => assets.has(id),
+    listAssets: ({ assets }, id) => compact([assets.get(id)]),
+  },
+  folder: {
+    hasSource: ({ folders }, id) => folders.has(id),
+    listAssets: listAssetsWithin,
+  },
+} satisfies Record<string, SourceDefinition>;
+
+export interface SourceRef {
+  type: keyof typeof SOURCE_DEFINITIONS;
+  id: string;
+  projectId: string;
+}
+
+/** What the user chose to keep. The kept assets are derived from the sources and the records. */
+export interface KeptSource extends SourceRef {
+  keptAtMs: number;
+  /** False until its assets have been listed from a completely loaded project. */
+  isResolved: boolean;
+  /** Set while it is deleted. It stays a source, so that a restore keeps it again. */
+  missingSinceMs: number | null;
+}
+
+export const KEPT_SOURCE_FORMAT = defineStoredFormat<KeptSource>([]);
+
+export function createSource(
+  { type, id, projectId }: SourceRef,
+  keptAtMs: number,
+): KeptSource {
+  return {
+    type,
+    id,
+    projectId,
+    keptAtMs,
+    isResolved: false,
+    missingSinceMs: null,
+  };
+}
