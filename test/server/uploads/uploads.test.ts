@@ -201,7 +201,7 @@ test('bytes that storage loses fail the upload', async () => {
 
 test.each([
   [0, 400, 'This file is empty.'],
-  [2 * 1024 ** 3 + 1, 413, 'A file can be up to 2 GB.'],
+  [2_000_000_001, 413, 'A file can be up to 2 GB.'],
 ])('refuses a file of %i bytes', async (sizeBytes, status, message) => {
   expect(await requestUpload(sizeBytes)).toMatchObject({
     status,
