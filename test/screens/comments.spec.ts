@@ -210,6 +210,10 @@ test('pins and drafts of several audiences', async ({
   await captureSheet(page, /^Who can read this/, 'comments-share-namesakes');
 
   await view.input.fill('Over to @mi');
+  await captureScreen(page, 'comments-mention-namesakes', {
+    allowedFaults: /edge of a horizontal scroll view/,
+  });
+  await view.input.fill('Over budget');
   await view.tapInRow('Warmer in here', 'Reply');
   await expect(view.getButton('Use as reply')).toBeVisible();
   await captureScreen(page, 'comments-wider-reply');

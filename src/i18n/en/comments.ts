@@ -90,16 +90,15 @@ export const comments = {
     shareReaders: {
       live: 'Visible to the team and “{{title}}” visitors',
       ended: "Visitors can't read this now: “{{title}}” has ended",
-      otherVersion:
-        "Visitors can't read this now: their share shows another version",
-      removed: "Visitors can't read this now: the file has left their share",
+      otherVersion: "Visitors can't read this now: they see another version",
+      removed: "Visitors can't read this now: it is no longer shared",
     },
     shareOrigin: 'Shared by {{name}} on {{date}}, {{time}}',
   },
   widerReply: {
     title: 'Use your draft as this reply?',
     message:
-      'As a reply to {{name}}, your text and files would also be visible to {{readers}}.',
+      'As a reply to {{name}}, your text and files could also reach {{readers}}.',
     project: "the project's reviewers",
     share: "that share's visitors",
     namedShare: '“{{title}}” visitors',

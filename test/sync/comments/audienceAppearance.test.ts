@@ -29,12 +29,12 @@ test.each([
   [
     'on another version',
     [{ ...SHARE, versionId: 'v2' }],
-    "Visitors can't read this now: their share shows another version",
+    "Visitors can't read this now: they see another version",
   ],
   [
     'without the asset',
     [],
-    "Visitors can't read this now: the file has left their share",
+    "Visitors can't read this now: it is no longer shared",
   ],
   [
     'not loaded',

@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.xs,
     marginTop: -4,
-    marginBottom: -12,
+    marginBottom: -8,
     paddingLeft: SPACE.md,
     paddingRight: 12,
   },
