@@ -9,7 +9,7 @@ import {
   uploadAsset,
 } from '../e2e/player/playerPage';
 import { test } from '../e2e/support/fixtures';
-import { setScreenSize } from '../support/layout/screenSizes';
+import { LANDSCAPE_PHONES, setScreenSize } from '../support/layout/screenSizes';
 import { seedAsset } from '../support/studio';
 import { deleteAsset } from '../support/teamSteps';
 import { captureLoadStates } from './support/captureLoadStates';
@@ -66,6 +66,10 @@ test('video', async ({ studio, openApp }) => {
   await captureSheet(page, 'Speed and resolution', 'player-settings');
   await setScreenSize(page, 'phone');
 
+  await player.doubleTapStage(0.5);
+  await captureScreen(page, 'player-zoomed-video');
+  await player.zoomReadout.tap();
+
   await page.getByRole('tab', { name: 'Fields' }).tap();
   await captureTransientState(
     page,
@@ -96,18 +100,18 @@ test('video', async ({ studio, openApp }) => {
   await player.toggleMenuSwitch('Mute');
   await captureScreen(page, 'player-muted');
 
-  await page.getByRole('textbox').tap();
-  await captureTransientState(page, 'player-keyboard', () => {
+  await setScreenSize(page, 'landscape');
+  await getButton('Show panel').tap();
+  await captureScreen(page, 'player-side-panel', { sizes: LANDSCAPE_PHONES });
+
+  await captureTransientState(page, 'player-keyboard', async () => {
+    await page.getByRole('textbox').tap();
     const { width, height } = page.viewportSize();
     return page.setViewportSize({
       width,
       height: Math.round(height * UNCOVERED_HEIGHT_FRACTION),
     });
   });
-
-  await setScreenSize(page, 'landscape');
-  await getButton('Show panel').tap();
-  await captureScreen(page, 'player-side-panel');
 
   await setScreenSize(page, 'phone');
   await page.route('**/*.mp4', route => route.abort());

@@ -14,8 +14,8 @@ const ENLARGED_PANEL_STAGE_FRACTION = 0.18;
 const MIN_STAGE_HEIGHT = 108;
 /** One whole comment. */
 const MIN_PANEL_CONTENT_HEIGHT = 112;
-/** The collapsed panel with two lines of decisions. */
-const TALLEST_COLLAPSED_PANEL_HEIGHT = 212;
+/** The collapsed panel on a short screen, with its line of decisions. */
+const TALLEST_COLLAPSED_PANEL_HEIGHT = 196;
 /** The panel's parts are designed for the narrowest phone. */
 const MIN_PANEL_WIDTH = 320;
 const MIN_TALL_WINDOW_HEIGHT = 750;

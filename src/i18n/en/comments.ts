@@ -108,6 +108,7 @@ export const comments = {
   composer: {
     label: 'Comment',
     placeholder: 'Add a comment',
+    shortPlaceholder: 'Comment',
     replyPlaceholder: 'Add a reply',
     send: 'Send',
     saveEdit: 'Save changes',

@@ -30,6 +30,8 @@ export function measureElements(insets: Box): MeasuredElement[] {
     'button, a[href], input, textarea, [role=button], [role=link], [role=tab], [role=radio], [role=checkbox], [role=switch], [role=menuitem]';
   // Users place pins and zoom the picture, so its content may overlap or leave the stage.
   const USER_POSITIONED = '[data-testid=picture]';
+  // A taller drawing is a picture, such as a waveform.
+  const MAX_ICON_HEIGHT = 48;
   const viewport = { left: 0, top: 0, right: innerWidth, bottom: innerHeight };
   const safeArea = {
     ...insets,
@@ -215,7 +217,7 @@ export function measureElements(insets: Box): MeasuredElement[] {
     const hasText = [...element.childNodes].some(
       node => node instanceof Text && node.data.trim(),
     );
-    if (element.matches('svg')) {
+    if (element.matches('svg') && height <= MAX_ICON_HEIGHT) {
       addElement(element, { kind: 'icon' });
     } else if (hasText && !element.matches('textarea')) {
       addElement(element, {

@@ -23,6 +23,9 @@ export const SCREEN_SIZES = {
 
 export type SizeName = keyof typeof SCREEN_SIZES;
 export const SIZE_NAMES = Object.keys(SCREEN_SIZES) as SizeName[];
+export const LANDSCAPE_PHONES = SIZE_NAMES.filter(name =>
+  name.endsWith('landscape'),
+);
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 

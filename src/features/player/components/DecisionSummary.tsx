@@ -17,10 +17,13 @@ import { DecisionSheet } from './DecisionSheet';
 export function DecisionSummary({
   asset,
   version,
+  isCompact,
   style,
 }: {
   asset: Asset;
   version: Version;
+  /** Shows only the first entry, which is the most important. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
   const { t } = useTranslation('player', { keyPrefix: 'decisions' });
@@ -44,9 +47,10 @@ export function DecisionSummary({
 
   const pendingText =
     versionDecisions.some(({ isPending }) => isPending) && t('pending');
+  const shownEntries = isCompact ? entries.slice(0, 1) : entries;
   const content = (
     <>
-      {entries.map(({ icon, color, text, isVerdict }) => (
+      {shownEntries.map(({ icon, color, text, isVerdict }) => (
         <View key={text} style={styles.group}>
           <Icon name={icon} color={color} size={14} />
           <Text

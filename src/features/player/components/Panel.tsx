@@ -44,7 +44,7 @@ export function Panel({
   const { t } = useTranslation('player');
   const { asset, version, isSubstituteVersion, selectVersion } = usePlayer();
   const revealRequest = useRevealRequest();
-  const { tab, resize, onTabChange } = tabsProps;
+  const { tab, resize, isShort, onTabChange } = tabsProps;
   const [reviewBarHeight, setReviewBarHeight] = useState(0);
   const [tabsHeight, setTabsHeight] = useState(0);
   const [noticesHeight, setNoticesHeight] = useState(0);
@@ -80,7 +80,11 @@ export function Panel({
                   asset={asset}
                   ignoresPresses={resize.isDragging}
                 />
-                <DecisionSummary asset={asset} version={version} />
+                <DecisionSummary
+                  asset={asset}
+                  version={version}
+                  isCompact={isShort}
+                />
               </View>
             </Retractable>
             <View

@@ -22,6 +22,9 @@ const AUTO_GROW_STYLE = Platform.select<object>({
   web: { fieldSizing: 'content' },
 });
 
+/** In a narrower input the full placeholder wraps, which makes the composer a line taller. */
+const MIN_FULL_PLACEHOLDER_WIDTH = 136;
+
 /** Ctrl+Enter or Cmd+Enter. Only a browser's key event has modifiers. */
 function isSubmitShortcut({ nativeEvent }: TextInputKeyPressEvent): boolean {
   const event: { key: string; ctrlKey?: boolean; metaKey?: boolean } =
@@ -53,6 +56,10 @@ export function ComposerInput({
   const { playhead, store } = useCommentSession();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const [isNarrow, setIsNarrow] = useState(false);
+  const placeholderKey = isNarrow
+    ? 'composer.shortPlaceholder'
+    : 'composer.placeholder';
   const isReply = useDraftState(draft => draft.replyTo !== null);
   const isFocusRequested = useSessionState(state => state.isFocusRequested);
 
@@ -84,9 +91,7 @@ export function ComposerInput({
         ref={inputRef}
         multiline
         aria-label={t('composer.label')}
-        placeholder={t(
-          isReply ? 'composer.replyPlaceholder' : 'composer.placeholder',
-        )}
+        placeholder={t(isReply ? 'composer.replyPlaceholder' : placeholderKey)}
         placeholderTextColor={colors.inkSoft}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -97,6 +102,11 @@ export function ComposerInput({
           onChangeSelection(event.nativeEvent.selection)
         }
         onKeyPress={event => isSubmitShortcut(event) && onSubmit()}
+        onLayout={event =>
+          setIsNarrow(
+            event.nativeEvent.layout.width < MIN_FULL_PLACEHOLDER_WIDTH,
+          )
+        }
         onFocus={handleFocus}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, AUTO_GROW_STYLE]}

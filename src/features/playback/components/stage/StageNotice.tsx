@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     backgroundColor: MEDIA_COLORS.overlay,
     pointerEvents: 'box-none',
   },
-  compact: { gap: 2, paddingHorizontal: SPACE.sm },
+  compact: { gap: 4, paddingHorizontal: SPACE.sm },
   message: { maxWidth: 340, opacity: 0.8 },
   actions: { flexDirection: 'row', gap: SPACE.sm, marginTop: 4 },
 });
