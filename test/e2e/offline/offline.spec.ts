@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { postComment } from '../../support/comments';
 import { seedAsset, updateProjectRow } from '../../support/studio';
 import { getPlayerPath } from '../player/playerPage';
 import { getButton, openBrowser } from '../support/browserSteps';
@@ -117,4 +118,20 @@ test('after a refused refresh, signing in returns to the same screen and sends t
   await expect
     .poll(() => listServerTexts(studio, asset))
     .toEqual(['Queued note']);
+});
+
+test('the Inbox can be read after a cold start offline, without having been opened', async ({
+  studio,
+  openApp,
+}) => {
+  await postComment(studio.member, await seedScript(studio), { text: 'Seen before' });
+  const page = await openApp(studio.admin, '/health');
+  await Promise.all([page.waitForResponse(/channel=inApp/), page.goto('/app')]);
+  await getButton(page, /Alpine spot/).first().tap();
+  await getButton(page, 'View').waitFor();
+
+  await blockApi(page);
+  await page.goto('/app/inbox');
+  await expect(page.getByText('Seen before')).toBeVisible();
+  await expect(page.getByText('1 unread')).toBeVisible();
 });
