@@ -26,7 +26,7 @@ test('a Status of Approved that the verdict contradicts', async ({ studio, openA
 
   const page = await openBrowser(openApp, studio);
   await captureScreen(page, 'verdict-tile');
-  await page.getByRole('tab', { name: /^Inbox/ }).tap();
+  await page.goto('/app/inbox');
   await page.getByText(/set aside a decision/).waitFor();
   await captureScreen(page, 'verdict-inbox');
 

@@ -1,0 +1,71 @@
+import { changeVersions, isLive, UNDO_WINDOW_MS, type Model } from '../model';
+import type { Action } from '../world';
+
+/** What stays in the Trash past its Undo does not rejoin a share by itself. */
+function hideTrashedEntries({ shares, nowMs }: Model) {
+  for (const entry of shares.flatMap(share => [...share.entries.values()])) {
+    const { trashedAtMs, asset } = entry.version;
+    const sinceMs = Math.min(trashedAtMs ?? nowMs, asset.deletion?.timeMs ?? nowMs);
+    entry.isHidden ||= nowMs - sinceMs > UNDO_WINDOW_MS;
+  }
+}
+
+const trashAsset: Action = {
+  getWeight: ({ assets }) => (assets.some(asset => asset.deletion) ? 0 : 1),
+  async run({ model, admin, projectPath, pickItem, sendWrite }) {
+    const asset = pickItem(model.assets);
+    const reply = await sendWrite(admin, `POST ${projectPath}/items/delete`, {
+      items: [{ type: 'asset', id: asset.id }],
+    });
+    if (reply) {
+      asset.deletion = { id: reply.deletionIds[0], timeMs: model.nowMs };
+    }
+    return `${asset.name} is deleted`;
+  },
+};
+
+const restoreAsset: Action = {
+  getWeight: ({ assets }) => (assets.some(asset => asset.deletion) ? 4 : 0),
+  async run({ model, admin, projectPath, sendWrite }) {
+    const asset = model.assets.find(({ deletion }) => deletion);
+    if (await sendWrite(admin, `POST ${projectPath}/trash/restore`, { deletionIds: [asset.deletion.id] })) {
+      hideTrashedEntries(model);
+      asset.deletion = null;
+    }
+    return `${asset.name} is restored`;
+  },
+};
+
+const trashVersion: Action = {
+  getWeight: () => 2,
+  async run({ model, admin, pickItem, sendWrite }) {
+    const asset = pickItem(model.assets);
+    const liveVersions = asset.versions.filter(isLive);
+    if (liveVersions.length < 2) {
+      return;
+    }
+    const version = pickItem(liveVersions);
+    if (await sendWrite(admin, `DELETE /versions/${version.id}`)) {
+      changeVersions(model, asset, () => (version.trashedAtMs = model.nowMs));
+    }
+    return `v${version.number} of ${asset.name} is removed`;
+  },
+};
+
+const restoreVersion: Action = {
+  getWeight: () => 3,
+  async run({ model, admin, pickItem, sendWrite }) {
+    const asset = pickItem(model.assets);
+    const version = pickItem(asset.versions.filter(({ trashedAtMs }) => trashedAtMs));
+    if (!version) {
+      return;
+    }
+    if (await sendWrite(admin, `POST /versions/${version.id}/restore`, undefined, !asset.deletion)) {
+      hideTrashedEntries(model);
+      changeVersions(model, asset, () => (version.trashedAtMs = null));
+    }
+    return `v${version.number} of ${asset.name} is restored`;
+  },
+};
+
+export const actions = [trashAsset, restoreAsset, trashVersion, restoreVersion];

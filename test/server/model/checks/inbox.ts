@@ -1,0 +1,21 @@
+import { expect } from 'vitest';
+import type { ApiActor } from '../../../../dev/apiActor';
+import { findNoticeVerdict } from '../model';
+import type { World } from '../world';
+
+async function readInbox(actor: ApiActor, query = '') {
+  const { items, nextCursor } = await actor.get(`/notifications${query}`);
+  return nextCursor ? [...items, ...(await readInbox(actor, `?cursor=${nextCursor}`))] : items;
+}
+
+export async function check({ model, actors }: World) {
+  for (const person of model.people.filter(({ share }) => !share)) {
+    const items = (await readInbox(actors.get(person))).map(
+      ({ authorName, action, count, verdict }) => `${authorName} ${action} ${count} ${verdict}`,
+    );
+    const expected = model.notices
+      .filter(({ recipient }) => recipient === person)
+      .map(notice => `${notice.author.name} ${notice.action} ${notice.versions.length} ${findNoticeVerdict(notice)}`);
+    expect(items.sort(), `${person.name}'s Inbox`).toEqual(expected.sort());
+  }
+}

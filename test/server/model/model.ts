@@ -1,0 +1,187 @@
+// The product's rules, stated without any of the code under test.
+
+export type Choice = 'approved' | 'rejected';
+
+export interface Person {
+  id: string;
+  name: string;
+  role: 'admin' | 'member' | 'reviewer' | 'guest';
+  share?: Share;
+}
+
+export interface UndoableEdit {
+  id: string;
+  author: Person;
+  versions: Version[];
+  isUndone: boolean;
+}
+
+/** One entry of a log, whose last entry holds. */
+export interface Write<Value> {
+  value: Value;
+  timeMs: number;
+  author?: Person;
+  edit?: UndoableEdit;
+}
+
+export interface Version {
+  id: string;
+  number: number;
+  asset: Asset;
+  trashedAtMs: number | null;
+  /** `verdict` stands for a Status that follows the verdict. */
+  statusLog: Write<string>[];
+  /** Null stands for a withdrawal or a set-aside. */
+  decisionLogs: Map<Person, Write<Choice | null>[]>;
+}
+
+export interface Asset {
+  id: string;
+  name: string;
+  /** Oldest first. */
+  versions: Version[];
+  deletion: { id: string; timeMs: number } | null;
+}
+
+export interface Share {
+  id: string;
+  entries: Map<Asset, { version: Version; isHidden: boolean }>;
+}
+
+export interface Comment {
+  id: string;
+  author: Person;
+  version: Version;
+  audience: 'project' | 'team' | Share;
+}
+
+export interface Notice {
+  recipient: Person;
+  author: Person;
+  action: string;
+  versions: Version[];
+  timeMs: number;
+  comment?: Comment;
+  edit?: UndoableEdit;
+  isMailPending: boolean;
+}
+
+export interface Model {
+  nowMs: number;
+  isArchived: boolean;
+  people: Person[];
+  assets: Asset[];
+  shares: Share[];
+  comments: Comment[];
+  edits: UndoableEdit[];
+  notices: Notice[];
+}
+
+/** No Undo is on offer for longer. */
+export const UNDO_WINDOW_MS = 30_000;
+
+export function isTeam({ role }: Person) {
+  return role === 'admin' || role === 'member';
+}
+
+export function isLive(version: Version) {
+  return version.trashedAtMs === null && !version.asset.deletion;
+}
+
+export function getNewestVersion({ versions }: Asset) {
+  return versions.findLast(version => version.trashedAtMs === null);
+}
+
+export function isNewest(version: Version) {
+  return version === getNewestVersion(version.asset);
+}
+
+export function listVisibleVersions(model: Model, { share }: Pick<Person, 'share'>) {
+  const versions = share
+    ? [...share.entries.values()].filter(entry => !entry.isHidden).map(entry => entry.version)
+    : model.assets.flatMap(asset => asset.versions);
+  return versions.filter(isLive);
+}
+
+export function canReadComment(viewer: Person, { audience }: Comment) {
+  return isTeam(viewer) || audience === (viewer.share ?? 'project');
+}
+
+export function canSeeDecisionsOf(viewer: Person, decider: Person) {
+  return isTeam(viewer) || viewer.share === decider.share;
+}
+
+export function getDecision(version: Version, person: Person) {
+  return version.decisionLogs.get(person)?.at(-1)?.value ?? null;
+}
+
+export function getVerdict(version: Version, share?: Share) {
+  const choices = [...version.decisionLogs.keys()]
+    .filter(person => !share || person.share === share)
+    .map(person => getDecision(version, person));
+  return (['rejected', 'approved'] as const).find(choice => choices.includes(choice)) ?? 'waiting';
+}
+
+export function getStatus(version: Version) {
+  const { value } = version.statusLog.at(-1);
+  return value === 'verdict' ? getVerdict(version).replace('waiting', 'needs_review') : value;
+}
+
+/** Last write wins. An older version has no Status control, and follows its verdict. */
+export function writeStatus(version: Version, write: Write<string>) {
+  if (!isNewest(version)) {
+    version.statusLog.push({ value: 'verdict', timeMs: write.timeMs });
+  } else if (write.timeMs >= version.statusLog.at(-1).timeMs) {
+    version.statusLog.push(write);
+  }
+}
+
+/** Runs `change`. A version that it makes the newest brings its own Status, as a new write. */
+export function changeVersions(model: Model, asset: Asset, change: () => void) {
+  const previous = getNewestVersion(asset);
+  change();
+  const newest = getNewestVersion(asset);
+  for (const version of newest === previous ? [] : [previous, newest]) {
+    version.statusLog.push({ value: getStatus(version), timeMs: model.nowMs });
+  }
+}
+
+export function appendVersion(asset: Asset, id: string, status: string) {
+  asset.versions.push({
+    id,
+    asset,
+    number: asset.versions.length + 1,
+    trashedAtMs: null,
+    statusLog: [{ value: status, timeMs: 0 }],
+    decisionLogs: new Map(),
+  });
+}
+
+/** Tells everyone with an account who passes `mayKnow`, except the author. */
+export function addNotices(
+  model: Model,
+  notice: Omit<Notice, 'recipient' | 'timeMs'>,
+  mayKnow: (person: Person) => boolean,
+) {
+  const recipients = model.people.filter(
+    person => !person.share && person !== notice.author && mayKnow(person),
+  );
+  model.notices.push(
+    ...recipients.map(recipient => ({ ...notice, recipient, timeMs: model.nowMs })),
+  );
+}
+
+export function isUndoOnOffer(model: Model, { edit, timeMs }: Notice) {
+  return edit !== undefined && model.nowMs - timeMs < UNDO_WINDOW_MS;
+}
+
+/** The version that a notice of one decision is about. */
+export function findDecidedVersion({ action, versions }: Notice) {
+  const isDecision = ['approved', 'rejected', 'withdrawn', 'set_aside'].includes(action);
+  return isDecision && versions.length === 1 ? versions[0] : null;
+}
+
+export function findNoticeVerdict(notice: Notice) {
+  const version = findDecidedVersion(notice);
+  return version && isLive(version) ? getVerdict(version) : null;
+}

@@ -1,0 +1,85 @@
+import { expect } from 'vitest';
+import type { ApiActor } from '../../../dev/apiActor';
+import { createSeededRandom, pickRandomItem } from '../../support/seededRandom';
+import { createShare, openNamedVisit } from '../../support/shareSteps';
+import { createStudio, seedAsset } from '../../support/studio';
+import type { TestServer } from '../../support/testServer';
+import { appendVersion, type Model, type Person } from './model';
+
+const ASSET_NAMES = ['Hero.mp4', 'Teaser.mp4'];
+const GUEST_NAMES_BY_SHARE = [['Rae Silva', 'Lee Park'], ['Noor Haddad']];
+
+export type World = Awaited<ReturnType<typeof createWorld>>;
+
+export interface Action {
+  /** Relative to the other actions. */
+  getWeight(model: Model): number;
+  /** Changes the server and the model alike. Resolves to a description, or to nothing if it does not apply. */
+  run(world: World): Promise<string | undefined>;
+}
+
+/** A project with two assets in two shares, on the server and in a model. It takes over the server's clock. */
+export async function createWorld(server: TestServer, seed: number) {
+  const model: Model = {
+    nowMs: Date.now(),
+    isArchived: false,
+    people: [],
+    assets: [],
+    shares: [],
+    comments: [],
+    edits: [],
+    notices: [],
+  };
+  server.clock.now = () => new Date(model.nowMs);
+  const studio = await createStudio(server);
+  await studio.admin.patch('/notification-prefs/share_view', { inApp: false });
+  const actors = new Map<Person, ApiActor>();
+  const addPerson = (person: Person, actor: ApiActor) => {
+    model.people.push(person);
+    actors.set(person, actor);
+  };
+
+  for (const role of ['admin', 'member', 'reviewer'] as const) {
+    const { id, session } = studio[role];
+    addPerson({ id, role, name: session.user.displayName }, studio[role]);
+  }
+  for (const name of ASSET_NAMES) {
+    const { id, versionId } = await seedAsset(studio, { name });
+    const asset = { id, name, versions: [], deletion: null };
+    appendVersion(asset, versionId, 'none');
+    model.assets.push(asset);
+  }
+  for (const names of GUEST_NAMES_BY_SHARE) {
+    const record = await createShare(studio, model.assets);
+    const entries = new Map(
+      model.assets.map(asset => [asset, { version: asset.versions[0], isHidden: false }]),
+    );
+    const share = { id: record.id, entries };
+    model.shares.push(share);
+    for (const name of names) {
+      const guest = await openNamedVisit(server.anonymous, record, name);
+      addPerson({ id: guest.author.authorId, role: 'guest', name, share }, guest);
+    }
+  }
+
+  const random = createSeededRandom(seed);
+  return {
+    server,
+    studio,
+    model,
+    actors,
+    random,
+    admin: model.people[0],
+    projectPath: `/projects/${studio.project.id}`,
+    pickItem: <Item>(items: readonly Item[]) => pickRandomItem(random, items),
+    /** Sends a write, and expects it to succeed only if `isAllowed`, outside the archive. Resolves to the reply, or null. */
+    async sendWrite(person: Person, route: string, body?: object, isAllowed = true) {
+      const [method, path] = route.split(' ');
+      const reply = await actors.get(person).send(method, path, body);
+      const isAccepted = reply.status < 300 && !reply.body.results?.some(({ error }) => error);
+      expect(reply.status).toBeLessThan(500);
+      expect(isAccepted, `${person.name}: ${route} returned ${JSON.stringify(reply.body)}`).toBe(isAllowed && !model.isArchived);
+      return isAccepted ? reply.body : null;
+    },
+  };
+}
