@@ -7,7 +7,10 @@ import { setStatus, withdrawDecision } from '../support/teamSteps';
 import { seedVersion } from '../support/versions';
 import { captureScreen, captureSheet } from './support/captureScreen';
 
-test('a Status of Approved that the verdict contradicts', async ({ studio, openApp }) => {
+test('a Status of Approved that the verdict contradicts', async ({
+  studio,
+  openApp,
+}) => {
   const { admin, member, reviewer } = studio;
   const still = await renderStill(1, { width: 640, height: 360 });
   const asset = await uploadAsset(studio, still, 'Key art, night.jpg');

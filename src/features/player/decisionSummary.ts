@@ -8,6 +8,9 @@ import { VERDICT_STYLES } from '../../shared/ui/verdictStyles';
 import { getAssetStatusAppearance } from '../fields/statusAppearance';
 import { describeDecision, listStandingDecisions } from './decisions';
 
+// On a narrow phone each entry takes a line from the comment list.
+const MAX_ENTRIES = 2;
+
 interface SummaryEntry {
   icon: IconName;
   color: ColorName;
@@ -66,5 +69,8 @@ export function listSummaryEntries(subject: SummarySubject): SummaryEntry[] {
       }
     );
   });
-  return compact([findVerdictEntry(subject), ...decisionEntries]);
+  return compact([findVerdictEntry(subject), ...decisionEntries]).slice(
+    0,
+    MAX_ENTRIES,
+  );
 }

@@ -124,10 +124,14 @@ test('the Inbox can be read after a cold start offline, without having been open
   studio,
   openApp,
 }) => {
-  await postComment(studio.member, await seedScript(studio), { text: 'Seen before' });
+  await postComment(studio.member, await seedScript(studio), {
+    text: 'Seen before',
+  });
   const page = await openApp(studio.admin, '/health');
   await Promise.all([page.waitForResponse(/channel=inApp/), page.goto('/app')]);
-  await getButton(page, /Alpine spot/).first().tap();
+  await getButton(page, /Alpine spot/)
+    .first()
+    .tap();
   await getButton(page, 'View').waitFor();
 
   await blockApi(page);

@@ -20,7 +20,10 @@ test('a member approves over an objection, sets it aside, and withdraws', async 
   const page = await openApp(studio.member, getPlayerPath(asset));
 
   await getButton(page, 'Approve').tap();
-  await getButton(page, /^Decisions: Approved, but changes are requested/).tap();
+  await getButton(
+    page,
+    /^Decisions: Approved, but changes are requested/,
+  ).tap();
   await getButton(page, 'Set aside').tap();
   await getHeading(page, 'Set this decision aside?').waitFor();
   await getButton(page, 'Set aside').tap();
@@ -28,7 +31,9 @@ test('a member approves over an objection, sets it aside, and withdraws', async 
 
   await getButton(page, 'Approved').tap();
   await getButton(page, 'Withdraw approval').tap();
-  await expect(getButton(page, 'Decisions: Waiting for a decision')).toBeVisible();
+  await expect(
+    getButton(page, 'Decisions: Waiting for a decision'),
+  ).toBeVisible();
   await expect(getButton(page, 'Status: Needs review')).toBeVisible();
 });
 

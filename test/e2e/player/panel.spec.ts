@@ -53,7 +53,9 @@ test('deciding and rating', async ({ studio, openApp }) => {
       getButton('Status: Approved, but changes are requested'),
     ).toBeVisible();
     await expect(
-      getButton('Decisions: Alex Lund requested changes, You approved'),
+      getButton(
+        'Decisions: Approved, but changes are requested, Alex Lund requested changes',
+      ),
     ).toBeVisible();
     await expect(page.getByText('1 of 3')).toBeVisible();
   });

@@ -96,9 +96,14 @@ export function isNewest(version: Version) {
   return version === getNewestVersion(version.asset);
 }
 
-export function listVisibleVersions(model: Model, { share }: Pick<Person, 'share'>) {
+export function listVisibleVersions(
+  model: Model,
+  { share }: Pick<Person, 'share'>,
+) {
   const versions = share
-    ? [...share.entries.values()].filter(entry => !entry.isHidden).map(entry => entry.version)
+    ? [...share.entries.values()]
+        .filter(entry => !entry.isHidden)
+        .map(entry => entry.version)
     : model.assets.flatMap(asset => asset.versions);
   return versions.filter(isLive);
 }
@@ -119,12 +124,18 @@ export function getVerdict(version: Version, share?: Share) {
   const choices = [...version.decisionLogs.keys()]
     .filter(person => !share || person.share === share)
     .map(person => getDecision(version, person));
-  return (['rejected', 'approved'] as const).find(choice => choices.includes(choice)) ?? 'waiting';
+  return (
+    (['rejected', 'approved'] as const).find(choice =>
+      choices.includes(choice),
+    ) ?? 'waiting'
+  );
 }
 
 export function getStatus(version: Version) {
   const { value } = version.statusLog.at(-1);
-  return value === 'verdict' ? getVerdict(version).replace('waiting', 'needs_review') : value;
+  return value === 'verdict'
+    ? getVerdict(version).replace('waiting', 'needs_review')
+    : value;
 }
 
 /** Last write wins. An older version has no Status control, and follows its verdict. */
@@ -167,7 +178,11 @@ export function addNotices(
     person => !person.share && person !== notice.author && mayKnow(person),
   );
   model.notices.push(
-    ...recipients.map(recipient => ({ ...notice, recipient, timeMs: model.nowMs })),
+    ...recipients.map(recipient => ({
+      ...notice,
+      recipient,
+      timeMs: model.nowMs,
+    })),
   );
 }
 
@@ -177,7 +192,12 @@ export function isUndoOnOffer(model: Model, { edit, timeMs }: Notice) {
 
 /** The version that a notice of one decision is about. */
 export function findDecidedVersion({ action, versions }: Notice) {
-  const isDecision = ['approved', 'rejected', 'withdrawn', 'set_aside'].includes(action);
+  const isDecision = [
+    'approved',
+    'rejected',
+    'withdrawn',
+    'set_aside',
+  ].includes(action);
   return isDecision && versions.length === 1 ? versions[0] : null;
 }
 

@@ -28,7 +28,8 @@ function writeDecision(version: Version, write: Write<Choice>) {
 function editVersion(version: Version, write: Write<string>) {
   const previousStatus = getStatus(version);
   const hasDecided =
-    ['approved', 'rejected'].includes(write.value) && writeDecision(version, write as Write<Choice>);
+    ['approved', 'rejected'].includes(write.value) &&
+    writeDecision(version, write as Write<Choice>);
   if (!write.author.share && isNewest(version)) {
     writeStatus(version, write);
   } else if (hasDecided) {
@@ -37,7 +38,11 @@ function editVersion(version: Version, write: Write<string>) {
   return hasDecided || getStatus(version) !== previousStatus;
 }
 
-export function applyStatusEdit(model: Model, versions: Version[], write: Write<string>) {
+export function applyStatusEdit(
+  model: Model,
+  versions: Version[],
+  write: Write<string>,
+) {
   const { author, edit, value: action } = write;
   const changed = versions.filter(version => editVersion(version, write));
   if (changed.length > 0) {

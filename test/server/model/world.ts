@@ -52,13 +52,19 @@ export async function createWorld(server: TestServer, seed: number) {
   for (const names of GUEST_NAMES_BY_SHARE) {
     const record = await createShare(studio, model.assets);
     const entries = new Map(
-      model.assets.map(asset => [asset, { version: asset.versions[0], isHidden: false }]),
+      model.assets.map(asset => [
+        asset,
+        { version: asset.versions[0], isHidden: false },
+      ]),
     );
     const share = { id: record.id, entries };
     model.shares.push(share);
     for (const name of names) {
       const guest = await openNamedVisit(server.anonymous, record, name);
-      addPerson({ id: guest.author.authorId, role: 'guest', name, share }, guest);
+      addPerson(
+        { id: guest.author.authorId, role: 'guest', name, share },
+        guest,
+      );
     }
   }
 
@@ -73,12 +79,21 @@ export async function createWorld(server: TestServer, seed: number) {
     projectPath: `/projects/${studio.project.id}`,
     pickItem: <Item>(items: readonly Item[]) => pickRandomItem(random, items),
     /** Sends a write, and expects it to succeed only if `isAllowed`, outside the archive. Resolves to the reply, or null. */
-    async sendWrite(person: Person, route: string, body?: object, isAllowed = true) {
+    async sendWrite(
+      person: Person,
+      route: string,
+      body?: object,
+      isAllowed = true,
+    ) {
       const [method, path] = route.split(' ');
       const reply = await actors.get(person).send(method, path, body);
-      const isAccepted = reply.status < 300 && !reply.body.results?.some(({ error }) => error);
+      const isAccepted =
+        reply.status < 300 && !reply.body.results?.some(({ error }) => error);
       expect(reply.status).toBeLessThan(500);
-      expect(isAccepted, `${person.name}: ${route} returned ${JSON.stringify(reply.body)}`).toBe(isAllowed && !model.isArchived);
+      expect(
+        isAccepted,
+        `${person.name}: ${route} returned ${JSON.stringify(reply.body)}`,
+      ).toBe(isAllowed && !model.isArchived);
       return isAccepted ? reply.body : null;
     },
   };

@@ -1,9 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { addNotices, canReadComment, isLive, isTeam, listVisibleVersions } from '../model';
+import {
+  addNotices,
+  canReadComment,
+  isLive,
+  isTeam,
+  listVisibleVersions,
+} from '../model';
 import type { Action, World } from '../world';
 
 function pickMentions({ model, random }: World) {
-  const mentioned = model.people.filter(person => !person.share && random() < 0.4);
+  const mentioned = model.people.filter(
+    person => !person.share && random() < 0.4,
+  );
   return { mentioned, mentionedUserIds: mentioned.map(({ id }) => id) };
 }
 
@@ -17,17 +25,42 @@ const postComment: Action = {
       return;
     }
     const id = randomUUID();
-    const audience = isTeam(author) ? pickItem(['project', 'team'] as const) : 'project';
-    const { mentioned = [], mentionedUserIds } = author.share ? {} : pickMentions(world);
-    const body = { id, text: 'A note', versionId: version.id, audience, mentionedUserIds };
-    if (await sendWrite(author, `POST /assets/${version.asset.id}/comments`, body)) {
-      const comment = { id, author, version, audience: author.share ?? audience };
+    const audience = isTeam(author)
+      ? pickItem(['project', 'team'] as const)
+      : 'project';
+    const { mentioned = [], mentionedUserIds } = author.share
+      ? {}
+      : pickMentions(world);
+    const body = {
+      id,
+      text: 'A note',
+      versionId: version.id,
+      audience,
+      mentionedUserIds,
+    };
+    if (
+      await sendWrite(author, `POST /assets/${version.asset.id}/comments`, body)
+    ) {
+      const comment = {
+        id,
+        author,
+        version,
+        audience: author.share ?? audience,
+      };
       model.comments.push(comment);
       for (const isMention of [false, true]) {
         addNotices(
           model,
-          { author, comment, versions: [version], action: isMention ? 'mention' : 'comment', isMailPending: isMention },
-          person => canReadComment(person, comment) && mentioned.includes(person) === isMention,
+          {
+            author,
+            comment,
+            versions: [version],
+            action: isMention ? 'mention' : 'comment',
+            isMailPending: isMention,
+          },
+          person =>
+            canReadComment(person, comment) &&
+            mentioned.includes(person) === isMention,
         );
       }
     }
@@ -39,14 +72,25 @@ const editMentions: Action = {
   getWeight: () => 2,
   async run(world) {
     const { model, pickItem, sendWrite } = world;
-    const comment = pickItem(model.comments.filter(({ author }) => !author.share));
+    const comment = pickItem(
+      model.comments.filter(({ author }) => !author.share),
+    );
     if (!comment) {
       return;
     }
     const { mentioned, mentionedUserIds } = pickMentions(world);
     const body = { text: `Edited at ${model.nowMs}`, mentionedUserIds };
-    if (await sendWrite(comment.author, `PATCH /comments/${comment.id}`, body, isLive(comment.version))) {
-      for (const notice of model.notices.filter(entry => entry.comment === comment)) {
+    if (
+      await sendWrite(
+        comment.author,
+        `PATCH /comments/${comment.id}`,
+        body,
+        isLive(comment.version),
+      )
+    ) {
+      for (const notice of model.notices.filter(
+        entry => entry.comment === comment,
+      )) {
         const isMentioned = mentioned.includes(notice.recipient);
         notice.isMailPending = isMentioned && notice.action !== 'mention';
         notice.action = isMentioned ? 'mention' : 'comment';

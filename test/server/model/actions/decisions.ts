@@ -31,13 +31,24 @@ const setStatus: Action = {
     const visibleVersions = listVisibleVersions(model, author);
     const anyVersion = pickItem(pickItem(model.assets).versions);
     const version = pickItem([...visibleVersions, anyVersion]);
-    const status = pickItem([...CHOICES, ...CHOICES, pickItem(['none', 'in_progress'])]);
+    const status = pickItem([
+      ...CHOICES,
+      ...CHOICES,
+      pickItem(['none', 'in_progress']),
+    ]);
     const { ageMs, timeMs, updatedAt } = pickEditTime(world);
     const isAllowed =
       visibleVersions.includes(version) &&
       (CHOICES.includes(status) || (isTeam(author) && isNewest(version)));
     const body = { status, updatedAt, versionId: version.id };
-    if (await sendWrite(author, `PATCH /assets/${version.asset.id}`, body, isAllowed)) {
+    if (
+      await sendWrite(
+        author,
+        `PATCH /assets/${version.asset.id}`,
+        body,
+        isAllowed,
+      )
+    ) {
       applyStatusEdit(model, [version], { value: status, author, timeMs });
     }
     return `${author.name} sets v${version.number} of ${version.asset.name} to ${status}, ${ageMs} ms late`;
@@ -49,16 +60,30 @@ const withdrawDecision: Action = {
   async run(world) {
     const { model, admin, projectPath, pickItem, sendWrite } = world;
     const version = pickItem(pickItem(model.assets).versions);
-    const decider = pickItem(model.people.filter(person => getDecision(version, person)));
+    const decider = pickItem(
+      model.people.filter(person => getDecision(version, person)),
+    );
     if (!decider || !isLive(version)) {
       return;
     }
     const author = pickItem([decider, admin, pickItem(model.people)]);
     const { ageMs, timeMs, updatedAt } = pickEditTime(world);
     const isAllowed =
-      listVisibleVersions(model, author).includes(version) && (author === decider || isTeam(author));
-    const body = { targets: [toTarget(version)], authorId: decider.id, updatedAt };
-    if (await sendWrite(author, `POST ${projectPath}/decisions/withdraw`, body, isAllowed)) {
+      listVisibleVersions(model, author).includes(version) &&
+      (author === decider || isTeam(author));
+    const body = {
+      targets: [toTarget(version)],
+      authorId: decider.id,
+      updatedAt,
+    };
+    if (
+      await sendWrite(
+        author,
+        `POST ${projectPath}/decisions/withdraw`,
+        body,
+        isAllowed,
+      )
+    ) {
       applyWithdrawal(model, version, decider, { author, timeMs });
     }
     return `${author.name} ends ${decider.name}'s decision on v${version.number} of ${version.asset.name}, ${ageMs} ms late`;

@@ -29,7 +29,9 @@ const editShare: Action = {
     const change = isShown
       ? pickItem(['updateToLatest', 'updateToLatest', 'removedAssetIds'])
       : 'addedAssetIds';
-    await sendWrite(admin, `PATCH /shares/${share.id}`, { [change]: [asset.id] });
+    await sendWrite(admin, `PATCH /shares/${share.id}`, {
+      [change]: [asset.id],
+    });
     CHANGES[change](share, asset);
     return `Share ${model.shares.indexOf(share) + 1}: ${change} ${asset.name}`;
   },

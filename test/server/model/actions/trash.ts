@@ -5,7 +5,10 @@ import type { Action } from '../world';
 function hideTrashedEntries({ shares, nowMs }: Model) {
   for (const entry of shares.flatMap(share => [...share.entries.values()])) {
     const { trashedAtMs, asset } = entry.version;
-    const sinceMs = Math.min(trashedAtMs ?? nowMs, asset.deletion?.timeMs ?? nowMs);
+    const sinceMs = Math.min(
+      trashedAtMs ?? nowMs,
+      asset.deletion?.timeMs ?? nowMs,
+    );
     entry.isHidden ||= nowMs - sinceMs > UNDO_WINDOW_MS;
   }
 }
@@ -28,7 +31,11 @@ const restoreAsset: Action = {
   getWeight: ({ assets }) => (assets.some(asset => asset.deletion) ? 4 : 0),
   async run({ model, admin, projectPath, sendWrite }) {
     const asset = model.assets.find(({ deletion }) => deletion);
-    if (await sendWrite(admin, `POST ${projectPath}/trash/restore`, { deletionIds: [asset.deletion.id] })) {
+    if (
+      await sendWrite(admin, `POST ${projectPath}/trash/restore`, {
+        deletionIds: [asset.deletion.id],
+      })
+    ) {
       hideTrashedEntries(model);
       asset.deletion = null;
     }
@@ -56,11 +63,20 @@ const restoreVersion: Action = {
   getWeight: () => 3,
   async run({ model, admin, pickItem, sendWrite }) {
     const asset = pickItem(model.assets);
-    const version = pickItem(asset.versions.filter(({ trashedAtMs }) => trashedAtMs));
+    const version = pickItem(
+      asset.versions.filter(({ trashedAtMs }) => trashedAtMs),
+    );
     if (!version) {
       return;
     }
-    if (await sendWrite(admin, `POST /versions/${version.id}/restore`, undefined, !asset.deletion)) {
+    if (
+      await sendWrite(
+        admin,
+        `POST /versions/${version.id}/restore`,
+        undefined,
+        !asset.deletion,
+      )
+    ) {
       hideTrashedEntries(model);
       changeVersions(model, asset, () => (version.trashedAtMs = null));
     }

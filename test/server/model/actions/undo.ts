@@ -22,7 +22,11 @@ const editInBulk: Action = {
     if (versions.length === 0) {
       return;
     }
-    const status = pickItem(['approved', 'rejected', ...(isTeam(author) ? ['in_progress'] : [])]);
+    const status = pickItem([
+      'approved',
+      'rejected',
+      ...(isTeam(author) ? ['in_progress'] : []),
+    ]);
     const edit = { id: randomUUID(), author, versions, isUndone: false };
     const body = {
       targets: versions.map(toTarget),
@@ -32,7 +36,12 @@ const editInBulk: Action = {
     };
     if (await sendWrite(author, `POST ${projectPath}/field-edits`, body)) {
       model.edits.push(edit);
-      applyStatusEdit(model, versions, { value: status, author, edit, timeMs: model.nowMs });
+      applyStatusEdit(model, versions, {
+        value: status,
+        author,
+        edit,
+        timeMs: model.nowMs,
+      });
     }
     return `${author.name} sets every asset to ${status}, with Undo`;
   },
@@ -43,7 +52,10 @@ function dropUndoneWrites(version: Version, author: Person, timeMs: number) {
   const dropUndone = log => dropRightWhile(log, ({ edit }) => edit?.isUndone);
   const previous = getDecision(version, author);
   version.statusLog = dropUndone(version.statusLog);
-  version.decisionLogs.set(author, dropUndone(version.decisionLogs.get(author) ?? []));
+  version.decisionLogs.set(
+    author,
+    dropUndone(version.decisionLogs.get(author) ?? []),
+  );
   if (!isNewest(version) && getDecision(version, author) !== previous) {
     writeStatus(version, { value: 'verdict', timeMs });
   }
@@ -52,13 +64,21 @@ function dropUndoneWrites(version: Version, author: Person, timeMs: number) {
 const undoEdit: Action = {
   getWeight: () => 4,
   async run({ model, projectPath, pickItem, sendWrite }) {
-    const edit = pickItem(model.edits.filter(({ isUndone }) => !isUndone).slice(-2));
+    const edit = pickItem(
+      model.edits.filter(({ isUndone }) => !isUndone).slice(-2),
+    );
     if (!edit) {
       return;
     }
-    if (await sendWrite(edit.author, `POST ${projectPath}/field-edits/undo`, { undoId: edit.id })) {
+    if (
+      await sendWrite(edit.author, `POST ${projectPath}/field-edits/undo`, {
+        undoId: edit.id,
+      })
+    ) {
       edit.isUndone = true;
-      edit.versions.forEach(version => dropUndoneWrites(version, edit.author, model.nowMs));
+      edit.versions.forEach(version =>
+        dropUndoneWrites(version, edit.author, model.nowMs),
+      );
       model.notices = model.notices.filter(notice => notice.edit !== edit);
     }
     return `${edit.author.name} undoes bulk edit ${model.edits.indexOf(edit) + 1}`;

@@ -9,8 +9,13 @@ const addVersion: Action = {
     if (asset.deletion) {
       return;
     }
-    const { versionId } = await seedVersion(studio, await studio.admin.get(`/assets/${asset.id}`));
-    changeVersions(model, asset, () => appendVersion(asset, versionId, 'needs_review'));
+    const { versionId } = await seedVersion(
+      studio,
+      await studio.admin.get(`/assets/${asset.id}`),
+    );
+    changeVersions(model, asset, () =>
+      appendVersion(asset, versionId, 'needs_review'),
+    );
     return `${asset.name} gets v${getNewestVersion(asset).number}`;
   },
 };

@@ -5,17 +5,23 @@ import type { World } from '../world';
 
 async function readInbox(actor: ApiActor, query = '') {
   const { items, nextCursor } = await actor.get(`/notifications${query}`);
-  return nextCursor ? [...items, ...(await readInbox(actor, `?cursor=${nextCursor}`))] : items;
+  return nextCursor
+    ? [...items, ...(await readInbox(actor, `?cursor=${nextCursor}`))]
+    : items;
 }
 
 export async function check({ model, actors }: World) {
   for (const person of model.people.filter(({ share }) => !share)) {
     const items = (await readInbox(actors.get(person))).map(
-      ({ authorName, action, count, verdict }) => `${authorName} ${action} ${count} ${verdict}`,
+      ({ authorName, action, count, verdict }) =>
+        `${authorName} ${action} ${count} ${verdict}`,
     );
     const expected = model.notices
       .filter(({ recipient }) => recipient === person)
-      .map(notice => `${notice.author.name} ${notice.action} ${notice.versions.length} ${findNoticeVerdict(notice)}`);
+      .map(
+        notice =>
+          `${notice.author.name} ${notice.action} ${notice.versions.length} ${findNoticeVerdict(notice)}`,
+      );
     expect(items.sort(), `${person.name}'s Inbox`).toEqual(expected.sort());
   }
 }

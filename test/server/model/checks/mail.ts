@@ -32,22 +32,30 @@ function describeTarget(notice: Notice) {
   if (decided && !isNewest(decided)) {
     return `v${decided.number} of ${decided.asset.name}`;
   }
-  return versions.length > 1 ? `${versions.length} files` : versions[0].asset.name;
+  return versions.length > 1
+    ? `${versions.length} files`
+    : versions[0].asset.name;
 }
 
 function listExpectedLines(notice: Notice) {
   const { name, share } = notice.author;
   const phrase = PHRASES[notice.action].replace('%s', describeTarget(notice));
-  return compact([`${name}${share ? ' (guest)' : ''} ${phrase}`, VERDICT_LINES[findNoticeVerdict(notice)]]);
+  return compact([
+    `${name}${share ? ' (guest)' : ''} ${phrase}`,
+    VERDICT_LINES[findNoticeVerdict(notice)],
+  ]);
 }
 
 /** Compares the mail sent since the last step with the notices that have become due. */
 export async function check({ model, server, studio }: World) {
   const mails = server.mailbox.mails.splice(0);
-  const dueNotices = model.notices.filter(notice => notice.isMailPending && !isUndoOnOffer(model, notice));
+  const dueNotices = model.notices.filter(
+    notice => notice.isMailPending && !isUndoOnOffer(model, notice),
+  );
   dueNotices.forEach(notice => (notice.isMailPending = false));
   const isContentLine = (line: string) =>
-    model.people.some(({ name }) => line.includes(name)) || Object.values(VERDICT_LINES).includes(line);
+    model.people.some(({ name }) => line.includes(name)) ||
+    Object.values(VERDICT_LINES).includes(line);
 
   for (const person of model.people.filter(({ share }) => !share)) {
     const lines = mails
@@ -55,7 +63,10 @@ export async function check({ model, server, studio }: World) {
       .flatMap(({ subject, text }) => [subject, ...text.split('\n')])
       .filter(isContentLine);
     const expected = dueNotices
-      .filter(({ recipient, versions }) => recipient === person && versions.some(isLive))
+      .filter(
+        ({ recipient, versions }) =>
+          recipient === person && versions.some(isLive),
+      )
       .flatMap(listExpectedLines);
     expect(lines.sort(), `${person.name}'s mail`).toEqual(expected.sort());
   }

@@ -1,6 +1,9 @@
 import { expect } from 'vitest';
 import { applyPage } from '../../../../src/sync/applyPage';
-import { createEmptyProject, type ProjectState } from '../../../../src/sync/state';
+import {
+  createEmptyProject,
+  type ProjectState,
+} from '../../../../src/sync/state';
 import {
   canReadComment,
   canSeeDecisionsOf,
@@ -28,12 +31,20 @@ async function pullRecords({ actors, projectPath }: World, viewer: Person) {
 function listExpectedFacts(model: Model, viewer: Person) {
   return listVisibleVersions(model, viewer).flatMap(version => {
     const decisions = model.people
-      .filter(person => canSeeDecisionsOf(viewer, person) && getDecision(version, person))
+      .filter(
+        person =>
+          canSeeDecisionsOf(viewer, person) && getDecision(version, person),
+      )
       .map(person => `${person.name} ${getDecision(version, person)}`);
     const comments = model.comments
-      .filter(comment => comment.version === version && canReadComment(viewer, comment))
+      .filter(
+        comment =>
+          comment.version === version && canReadComment(viewer, comment),
+      )
       .map(({ id }) => `comment ${id}`);
-    const status = viewer.share ? 'none' : isNewest(version) && getStatus(version);
+    const status = viewer.share
+      ? 'none'
+      : isNewest(version) && getStatus(version);
     return [
       `verdict ${getVerdict(version, viewer.share)}`,
       ...(status ? [`status ${status}`] : []),
@@ -44,21 +55,32 @@ function listExpectedFacts(model: Model, viewer: Person) {
 }
 
 function listFacts({ assets, decisions, comments }: ProjectState) {
-  const versions = assets.values().flatMap(asset =>
-    [asset, ...asset.olderVersions].map(version => ({ ...version, name: asset.name })),
-  );
+  const versions = assets
+    .values()
+    .flatMap(asset =>
+      [asset, ...asset.olderVersions].map(version => ({
+        ...version,
+        name: asset.name,
+      })),
+    );
   const labelFact = ({ versionId }, fact: string) => {
     const version = versions.find(entry => entry.versionId === versionId);
     return `${version?.name} v${version?.versionNumber}: ${fact}`;
   };
   return [
-    ...versions.map(version => labelFact(version, `verdict ${version.verdict}`)),
+    ...versions.map(version =>
+      labelFact(version, `verdict ${version.verdict}`),
+    ),
     ...assets.values().map(asset => labelFact(asset, `status ${asset.status}`)),
     ...decisions
       .values()
       .filter(({ state }) => state === 'standing')
-      .map(decision => labelFact(decision, `${decision.authorName} ${decision.status}`)),
-    ...comments.values().map(comment => labelFact(comment, `comment ${comment.id}`)),
+      .map(decision =>
+        labelFact(decision, `${decision.authorName} ${decision.status}`),
+      ),
+    ...comments
+      .values()
+      .map(comment => labelFact(comment, `comment ${comment.id}`)),
   ];
 }
 
@@ -66,11 +88,17 @@ export async function check(world: World) {
   const { model } = world;
   for (const viewer of model.people) {
     const records = await pullRecords(world, viewer);
-    expect(listFacts(records).sort(), `${viewer.name}'s records`).toEqual(listExpectedFacts(model, viewer).sort());
+    expect(listFacts(records).sort(), `${viewer.name}'s records`).toEqual(
+      listExpectedFacts(model, viewer).sort(),
+    );
 
-    const knownIds = model.people.filter(person => canSeeDecisionsOf(viewer, person)).map(({ id }) => id);
+    const knownIds = model.people
+      .filter(person => canSeeDecisionsOf(viewer, person))
+      .map(({ id }) => id);
     expect(
-      records.decisions.values().filter(({ authorId }) => !knownIds.includes(authorId)),
+      records.decisions
+        .values()
+        .filter(({ authorId }) => !knownIds.includes(authorId)),
       `${viewer.name}'s history`,
     ).toEqual([]);
   }
