@@ -55,14 +55,12 @@ function listExpectedFacts(model: Model, viewer: Person) {
 }
 
 function listFacts({ assets, decisions, comments }: ProjectState) {
-  const versions = assets
-    .values()
-    .flatMap(asset =>
-      [asset, ...asset.olderVersions].map(version => ({
-        ...version,
-        name: asset.name,
-      })),
-    );
+  const versions = assets.values().flatMap(asset =>
+    [asset, ...asset.olderVersions].map(version => ({
+      ...version,
+      name: asset.name,
+    })),
+  );
   const labelFact = ({ versionId }, fact: string) => {
     const version = versions.find(entry => entry.versionId === versionId);
     return `${version?.name} v${version?.versionNumber}: ${fact}`;
