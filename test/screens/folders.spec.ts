@@ -1,6 +1,7 @@
 import { renderStill } from '../../dev/demo/media/renderStill';
 import {
   getButton,
+  getCheckbox,
   getHeading,
   getRadio,
   openBrowser,
@@ -9,9 +10,11 @@ import {
 import { expect, test } from '../e2e/support/fixtures';
 import { chooseItemAction, submitName } from '../e2e/support/folderSteps';
 import { holdRequests } from '../e2e/support/transferSteps';
+import { postComment } from '../support/comments';
 import { createItemClient } from '../support/itemSteps';
 import { createFolder, seedFolder, uploadMedia } from '../support/seedFolder';
 import { createStudio } from '../support/studio';
+import { seedVersion } from '../support/versions';
 import {
   captureOpenSheet,
   captureScreen,
@@ -84,7 +87,11 @@ test('item sheets', async ({ studio, openApp }) => {
 
 test('feedback on an action', async ({ studio, openApp }) => {
   const name = NAMES.at(-1);
-  await seedFolder(studio, [{ name }]);
+  await studio.admin.post('/shares', {
+    projectId: studio.project.id,
+    assetIds: await seedFolder(studio, [{ name }]),
+    title: 'Client review',
+  });
   const page = await openBrowser(openApp, studio);
   await getButton(page, `Actions for ${name}`).tap();
   await captureSheet(page, 'Tag', 'folders-tags-empty');
@@ -125,12 +132,23 @@ test('Trash', async ({ studio, openApp }) => {
   await expect(getHeading(page, 'Trash is empty')).toBeVisible();
   await captureScreen(page, 'trash-empty');
 
+  const [keptId, ...deletedIds] = assetIds;
+  const version = await seedVersion(
+    studio,
+    await studio.admin.get(`/assets/${keptId}`),
+  );
+  await postComment(studio.admin, version);
+  await studio.admin.delete(`/versions/${version.versionId}`);
   await createItemClient(studio).delete([
     drone,
-    ...assetIds.map(id => ({ id })),
+    ...deletedIds.map(id => ({ id })),
   ]);
   await expect(getButton(page, 'Restore Drone')).toBeVisible();
   await captureScreen(page, 'trash');
+  await captureSheet(page, 'Restore all', 'trash-restore-all');
+  await getButton(page, 'Select').tap();
+  await getCheckbox(page, 'Drone').tap();
+  await captureScreen(page, 'trash-select');
 
   const heldRoutes = [];
   await page.route(`${studio.server.url}/projects/*/trash`, route =>

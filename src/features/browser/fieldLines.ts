@@ -3,9 +3,11 @@ export const FIELD_LINE_HEIGHT = 19;
 /** Typical widths in points, with the gap that follows, at the default text size. */
 const STATUS_WIDTH = 102;
 const STATUS_ICON_WIDTH = 18;
-const RATING_WIDTH = 60;
-const SMALL_RATING_WIDTH = 50;
+const RATING_WIDTH = 55;
 const TEXT_WIDTH = 82;
+
+const MIN_WIDTH_FOR_MEDIUM_STARS = 165;
+const MIN_WIDTH_FOR_LARGE_STARS = 200;
 
 /** Status and Rating are drawn as controls; every other field is plain text. */
 export function isControlField(
@@ -19,12 +21,20 @@ export function isCompactWidth(width: number): boolean {
   return width < STATUS_WIDTH + RATING_WIDTH;
 }
 
+/** The size of one star on a line of `width`. */
+export function getStarSize(width: number): number {
+  if (width >= MIN_WIDTH_FOR_LARGE_STARS) {
+    return 14;
+  }
+  return width >= MIN_WIDTH_FOR_MEDIUM_STARS ? 12 : 11;
+}
+
 function estimateFieldWidth(fieldKey: string, isCompact: boolean): number {
   switch (fieldKey) {
     case 'status':
       return isCompact ? STATUS_ICON_WIDTH : STATUS_WIDTH;
     case 'rating':
-      return isCompact ? SMALL_RATING_WIDTH : RATING_WIDTH;
+      return RATING_WIDTH;
     default:
       return TEXT_WIDTH;
   }

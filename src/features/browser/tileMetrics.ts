@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 import type { Thumbnail } from '../../../domain/schemas/media';
 import { MIN_TOUCH_SIZE, SPACE } from '../../shared/theme/metrics';
 import type { ColumnCounts } from './rows';
-import type { ViewPrefs } from './viewPrefs';
+import { DEFAULT_VIEW, THUMB_SIZES, type ViewPrefs } from './viewPrefs';
 
 type SizeTable = Record<
   ViewPrefs['aspect'],
@@ -19,6 +19,9 @@ const PHONE_COLUMN_COUNTS: SizeTable = {
 };
 const PHONE_WIDTH = 390;
 const PHONE_FOLDER_COLUMN_COUNT = 2;
+/** The narrowest tiles that show about ten characters of a name. */
+const MIN_TILE_WIDTHS = { asset: 76, folder: 166 };
+const MIN_WIDTH_FOR_ONE_LINE_NAME = 132;
 
 const LIST_THUMB_HEIGHTS: SizeTable = {
   '16:9': { S: 36, M: 58, L: 82 },
@@ -46,6 +49,8 @@ export interface TileMetrics {
   folderWidth: number;
   /** The width available to a tile's name and fields. */
   textWidth: number;
+  /** A narrow grid tile gives its name a whole line, and its extension and menu the next. */
+  hasExtensionLine: boolean;
   /** Exceeds the available width when a table has too many columns to fit. */
   contentWidth: number;
   /** How far the content scrolls horizontally. */
@@ -58,15 +63,26 @@ export function getTableColumnWidth(fieldKey: string): number {
 
 function measureGrid(view: ViewPrefs, width: number): TileMetrics {
   const columnGap = view.thumbSize === 'S' ? SPACE.xs : SPACE.sm;
-  // Never fewer than a phone's columns, so that S, M and L differ on the smallest screens too.
   const scaleColumnCount = (phoneCount: number): number =>
     Math.max(phoneCount, Math.floor((phoneCount * width) / PHONE_WIDTH));
   const getColumnWidth = (columnCount: number): number =>
     (width - 2 * SPACE.md - (columnCount - 1) * columnGap) / columnCount;
+  const countFittingColumns = (minWidth: number): number =>
+    Math.floor((width - 2 * SPACE.md + columnGap) / (minWidth + columnGap));
 
+  const assetColumnCount = Math.min(
+    scaleColumnCount(PHONE_COLUMN_COUNTS[view.aspect][view.thumbSize]),
+    // S, M and L differ on the smallest screens too.
+    countFittingColumns(MIN_TILE_WIDTHS.asset) -
+      THUMB_SIZES.indexOf(view.thumbSize),
+  );
+  const folderColumnCount = Math.min(
+    scaleColumnCount(PHONE_FOLDER_COLUMN_COUNT),
+    countFittingColumns(MIN_TILE_WIDTHS.folder),
+  );
   const columnCounts = {
-    asset: scaleColumnCount(PHONE_COLUMN_COUNTS[view.aspect][view.thumbSize]),
-    folder: scaleColumnCount(PHONE_FOLDER_COLUMN_COUNT),
+    asset: Math.max(1, assetColumnCount),
+    folder: Math.max(1, folderColumnCount),
   };
   const tileWidth = getColumnWidth(columnCounts.asset);
   return {
@@ -79,24 +95,41 @@ function measureGrid(view: ViewPrefs, width: number): TileMetrics {
     },
     folderWidth: getColumnWidth(columnCounts.folder),
     textWidth: tileWidth,
+    hasExtensionLine: tileWidth < MIN_WIDTH_FOR_ONE_LINE_NAME,
     contentWidth: width,
     maxScrollX: 0,
   };
 }
 
+/** The total width of the columns from the first that doesn't fit whole in `availableWidth`. */
+function measureHiddenColumns(
+  fieldKeys: string[],
+  availableWidth: number,
+): number {
+  const hiddenKeys = fieldKeys.filter(
+    (_, index) =>
+      sumBy(fieldKeys.slice(0, index + 1), getTableColumnWidth) >
+      availableWidth,
+  );
+  return sumBy(hiddenKeys, getTableColumnWidth);
+}
+
 function measureList(
   view: ViewPrefs,
   width: number,
-  isTable: boolean,
+  isTablet: boolean,
 ): TileMetrics {
   const thumbHeight = LIST_THUMB_HEIGHTS[view.aspect][view.thumbSize];
   const thumbWidth = Math.round(thumbHeight * ASPECT_RATIOS[view.aspect]);
   const fixedWidth = SPACE.md + thumbWidth + LIST_GAP + MIN_TOUCH_SIZE;
-  const tableWidth =
-    fixedWidth +
-    MIN_NAME_COLUMN_WIDTH +
-    sumBy(view.visibleFields, getTableColumnWidth);
-  const contentWidth = isTable ? Math.max(width, tableWidth) : width;
+  const fieldsWidth = width - fixedWidth - MIN_NAME_COLUMN_WIDTH;
+  const isTable =
+    isTablet &&
+    measureHiddenColumns(DEFAULT_VIEW.visibleFields, fieldsWidth) === 0;
+  // The name column takes the remainder, so that the screen's edge cuts no column.
+  const contentWidth =
+    width +
+    (isTable ? measureHiddenColumns(view.visibleFields, fieldsWidth) : 0);
   return {
     variant: isTable ? 'table' : 'list',
     columnCounts: { asset: 1, folder: 1 },
@@ -104,6 +137,7 @@ function measureList(
     thumbSize: { width: thumbWidth, height: thumbHeight },
     folderWidth: contentWidth,
     textWidth: contentWidth - fixedWidth,
+    hasExtensionLine: false,
     contentWidth,
     maxScrollX: contentWidth - width,
   };

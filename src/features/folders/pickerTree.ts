@@ -5,6 +5,9 @@ import { selectChildFolders } from '../../sync/selectors';
 import type { SyncState } from '../../sync/state';
 import type { PlaceAction } from './api/itemApi';
 
+const MAX_LEVEL_INDENT = 18;
+const MAX_TOTAL_INDENT = 72;
+
 export type Destination = Pick<Folder, 'id' | 'projectId' | 'name'>;
 
 export interface PickerNode extends Destination {
@@ -66,4 +69,10 @@ export function listPickerNodes(
   return projects.flatMap(({ id, rootFolderId, name }) =>
     listBranch({ id: rootFolderId, projectId: id, name }),
   );
+}
+
+/** The indent for each level. It shrinks as the tree deepens, so that names keep their room. */
+export function measureLevelIndent(nodes: PickerNode[]): number {
+  const maxDepth = nodes.reduce((max, { depth }) => Math.max(max, depth), 1);
+  return Math.min(MAX_LEVEL_INDENT, MAX_TOTAL_INDENT / maxDepth);
 }

@@ -9,6 +9,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface Props extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: IconName;
+  /** Leaves `label` to screen readers. */
+  iconOnly?: boolean;
   trailingIcon?: IconName;
   color?: ColorName;
   active?: boolean;
@@ -17,6 +19,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
 export function Chip({
   label,
   icon,
+  iconOnly,
   trailingIcon,
   color,
   active,
@@ -27,20 +30,23 @@ export function Chip({
   const contentColor = color ?? (active ? 'tint' : 'ink');
   return (
     <Touchable
+      aria-label={iconOnly ? label : undefined}
       hitSlop={SPACE.xs}
       {...touchableProps}
       style={[styles.chip, active && styles.active, style]}
     >
       {icon && <Icon name={icon} size={16} color={contentColor} />}
-      <Text
-        size={12}
-        weight="semibold"
-        color={contentColor}
-        numberOfLines={1}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      {!iconOnly && (
+        <Text
+          size={12}
+          weight="semibold"
+          color={contentColor}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      )}
       {trailingIcon && (
         <Icon name={trailingIcon} size={16} color={contentColor} />
       )}

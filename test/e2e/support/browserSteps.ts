@@ -3,6 +3,9 @@ import type { Studio } from '../../support/studio';
 import { createTouchscreen, getPointIn } from '../../support/touch';
 import { expect, type OpenApp } from './fixtures';
 
+/** A wide table's next column starts exactly under its pinned cell, so none of it shows. */
+export const WIDE_TABLE_LAYOUT = { allowedFaults: /label "[^"]*" at 1136,/ };
+
 /** Opens the studio's project, and waits until all its records have arrived. */
 export async function openBrowser(
   openApp: OpenApp,
@@ -76,6 +79,14 @@ export async function changeView(page: Page, ...optionLabels: string[]) {
   await getButton(page, 'View').tap();
   for (const label of optionLabels) {
     await getRadio(page, label).tap();
+  }
+  await closeSheet(page);
+}
+
+export async function showFields(page: Page, names: string[]) {
+  await getButton(page, 'View').tap();
+  for (const name of names) {
+    await page.getByRole('switch', { name }).tap();
   }
   await closeSheet(page);
 }

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { countIconOnlyChips } from '../../../src/features/browser/chipLayout';
 import { breakFieldLines } from '../../../src/features/browser/fieldLines';
 import {
   chooseThumbnail,
@@ -11,7 +12,7 @@ import {
   THUMB_SIZES,
 } from '../../../src/features/browser/viewPrefs';
 
-test.each([320, 390, 528, 940, 2300])(
+test.each([320, 360, 390, 528, 940, 2300])(
   'S, M and L grow in every layout and aspect at a width of %i',
   width => {
     for (const layout of LAYOUTS) {
@@ -63,4 +64,24 @@ test('fields break into lines in their chosen order', () => {
       174,
     ),
   ).toEqual([['tags'], ['rating', 'status'], ['size', 'date'], ['uploader']]);
+});
+
+test.each([
+  [496, 'list'],
+  [548, 'list'],
+  [752, 'table'],
+])("a tablet's list that is %i wide is a %s", (width, expected) => {
+  const view = { ...DEFAULT_VIEW, layout: 'list' };
+  expect(measureTiles(view, width, true).variant).toBe(expected);
+});
+
+test.each([
+  [358, 0],
+  [300, 1],
+  [260, 2],
+  [100, 4],
+])('in %i points, %i chips show only their icon', (width, expected) => {
+  expect(countIconOnlyChips(['View', 'Filter', 'Status', 'Name'], width)).toBe(
+    expected,
+  );
 });

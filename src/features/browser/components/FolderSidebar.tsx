@@ -10,7 +10,7 @@ import { SkeletonLines } from '../../../shared/ui/Skeleton';
 import { VirtualList } from '../../../shared/ui/VirtualList';
 import { useSyncState } from '../../../sync/syncContext';
 import { FolderPickerRow } from '../../folders/components/FolderPickerRow';
-import { listPickerNodes } from '../../folders/pickerTree';
+import { listPickerNodes, measureLevelIndent } from '../../folders/pickerTree';
 import { FOLDER_TREE_WIDTH } from '../hooks/useTileMetrics';
 
 const NO_DISABLED_IDS = new Set<string>();
@@ -38,6 +38,7 @@ export function FolderSidebar({ project, folder, onOpen }: Props): ReactNode {
     new Set(expandedIds),
     NO_DISABLED_IDS,
   );
+  const indent = measureLevelIndent(nodes);
 
   return (
     <View role="navigation" aria-label={t('tree')} style={styles.sidebar}>
@@ -48,6 +49,7 @@ export function FolderSidebar({ project, folder, onOpen }: Props): ReactNode {
         renderItem={({ item: node }) => (
           <FolderPickerRow
             node={node}
+            indent={indent}
             isSelected={node.id === folder.id}
             onSelect={({ id }) => onOpen(id)}
             onToggle={({ id }) => setExpandedIds(xor(expandedIds, [id]))}

@@ -7,10 +7,13 @@ import type { ViewPrefs } from '../viewPrefs';
 export const FOLDER_TREE_WIDTH = 272;
 
 /** Derived from the window rather than measured, so that tiles are drawn in the first frame. */
-export function useTileMetrics(view: ViewPrefs): TileMetrics {
+export function useListWidth(): number {
   const { width } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
-  const isTablet = useIsTablet();
-  const treeWidth = isTablet ? FOLDER_TREE_WIDTH : 0;
-  return measureTiles(view, width - left - right - treeWidth, isTablet);
+  const treeWidth = useIsTablet() ? FOLDER_TREE_WIDTH : 0;
+  return width - left - right - treeWidth;
+}
+
+export function useTileMetrics(view: ViewPrefs): TileMetrics {
+  return measureTiles(view, useListWidth(), useIsTablet());
 }

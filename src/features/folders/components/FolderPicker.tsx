@@ -11,7 +11,11 @@ import { useSync } from '../../../sync/syncContext';
 import { requestNewFolder } from '../api/itemApi';
 import { formatSubject } from '../bulkReport';
 import { useFolderTree, type PickerInput } from '../hooks/useFolderTree';
-import type { Destination, PickerNode } from '../pickerTree';
+import {
+  measureLevelIndent,
+  type Destination,
+  type PickerNode,
+} from '../pickerTree';
 import { FolderPickerRow } from './FolderPickerRow';
 import { NameSheet } from './NameSheet';
 
@@ -54,6 +58,8 @@ export function FolderPicker({
       },
     });
   };
+
+  const indent = measureLevelIndent(nodes);
 
   const getNote = (node: PickerNode): string | null => {
     const loadState = getLoadState(node);
@@ -105,6 +111,7 @@ export function FolderPicker({
           renderItem={({ item: node }) => (
             <FolderPickerRow
               node={node}
+              indent={indent}
               isSelected={node === selectedNode}
               trailing={
                 <>

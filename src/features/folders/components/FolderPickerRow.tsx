@@ -9,12 +9,10 @@ import { Text } from '../../../shared/ui/Text';
 import { Touchable } from '../../../shared/ui/Touchable';
 import type { PickerNode } from '../pickerTree';
 
-const INDENT = 18;
-/** Deeper levels are indented by a pixel each, so that names keep their room. */
-const MAX_INDENTED_DEPTH = 7;
-
 interface Props {
   node: PickerNode;
+  /** In points for each level. */
+  indent: number;
   isSelected: boolean;
   trailing?: ReactNode;
   onSelect: (node: PickerNode) => void;
@@ -23,6 +21,7 @@ interface Props {
 
 export function FolderPickerRow({
   node,
+  indent,
   isSelected,
   trailing,
   onSelect,
@@ -31,7 +30,7 @@ export function FolderPickerRow({
   const styles = useStyles();
   const { t } = useTranslation('folders');
   const { name, depth, hasChildren, isExpanded, isDisabled } = node;
-  const paddingLeft = Math.min(depth, MAX_INDENTED_DEPTH) * INDENT + depth;
+  const paddingLeft = depth * indent;
   return (
     <View style={[styles.row, isSelected && styles.selected, { paddingLeft }]}>
       <View style={styles.toggle}>
@@ -86,8 +85,8 @@ const useStyles = defineStyles(colors => ({
     minHeight: 46,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.sm,
-    paddingRight: SPACE.sm,
+    gap: 8,
+    paddingRight: SPACE.xs,
   },
   name: { flex: 1 },
 }));

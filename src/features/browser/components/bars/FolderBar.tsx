@@ -1,16 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { Folder } from '../../../../../domain/schemas/folders';
-import {
-  MIN_TOUCH_SIZE,
-  READABLE_WIDTH,
-  SPACE,
-} from '../../../../shared/theme/metrics';
+import { MIN_TOUCH_SIZE, SPACE } from '../../../../shared/theme/metrics';
 import { defineStyles } from '../../../../shared/theme/theme';
+import { useFolderBarLayout } from '../../hooks/useFolderBarLayout';
 import { Breadcrumbs } from './Breadcrumbs';
-
-/** In a lower window, such as a phone in landscape, the chips stand beside the path. */
-const MIN_HEIGHT_FOR_TWO_LINES = 480;
 
 interface Props {
   folder: Folder;
@@ -25,8 +19,7 @@ export function FolderBar({
   children,
 }: Props): ReactNode {
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
-  const isOneLine = height < MIN_HEIGHT_FOR_TWO_LINES && width > READABLE_WIDTH;
+  const { isOneLine } = useFolderBarLayout();
   return (
     <View style={[styles.bar, isOneLine && styles.oneLineBar]}>
       <View style={isOneLine && styles.pathBeside}>

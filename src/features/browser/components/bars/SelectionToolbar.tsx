@@ -7,6 +7,8 @@ import { Chip } from '../../../../shared/ui/Chip';
 import { Text } from '../../../../shared/ui/Text';
 import { useSyncState } from '../../../../sync/syncContext';
 import type { ItemActions } from '../../../folders/hooks/useItemActions';
+import { countIconOnlyChips } from '../../chipLayout';
+import { useFolderBarLayout } from '../../hooks/useFolderBarLayout';
 import { useItemCommands, type CommandName } from '../../hooks/useItemCommands';
 import { listAssetsWithin } from '../../itemSets';
 import { useSelection } from '../SelectionProvider';
@@ -17,6 +19,8 @@ const TOOLBAR_COMMANDS: CommandName[] = [
   'release',
   'exportNotes',
 ];
+const TOTAL_SIZE_WIDTH = 60;
+
 interface Props {
   projectId: string;
   actions: ItemActions;
@@ -29,19 +33,25 @@ export function SelectionToolbar({ projectId, actions }: Props): ReactNode {
   const sizeBytes = useSyncState(state =>
     sumBy(listAssetsWithin(state, items), asset => asset.sizeBytes),
   );
+  const labels = commands.map(({ name, label }) =>
+    name === 'exportNotes' ? t('selection.notes') : label,
+  );
+  const chipsWidth = useFolderBarLayout().chipsWidth - TOTAL_SIZE_WIDTH;
+  const labelledCount =
+    labels.length - countIconOnlyChips([...labels].reverse(), chipsWidth);
   return (
     <>
       <Text size={12} weight="medium" color="inkSoft" style={styles.totalSize}>
         {sizeBytes > 0 && formatBytes(sizeBytes)}
       </Text>
-      {commands.map(({ name, label, onSelect, ...chipProps }) => (
+      {commands.map(({ name, label, onSelect, ...chipProps }, index) => (
         <Chip
           key={name}
           {...chipProps}
           aria-label={label}
-          label={name === 'exportNotes' ? t('selection.notes') : label}
+          label={labels[index] ?? label}
+          iconOnly={index >= labelledCount}
           onPress={onSelect}
-          style={(name === 'keep' || name === 'release') && styles.shrinkable}
         />
       ))}
     </>
@@ -50,5 +60,4 @@ export function SelectionToolbar({ projectId, actions }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   totalSize: { flexGrow: 1 },
-  shrinkable: { flexShrink: 1 },
 });

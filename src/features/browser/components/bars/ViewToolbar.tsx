@@ -1,15 +1,17 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   countActiveCriteria,
   type AssetFilter,
 } from '../../../../../domain/filtering';
-import { SPACE } from '../../../../shared/theme/metrics';
 import { Chip } from '../../../../shared/ui/Chip';
 import { useProjectFields } from '../../../../sync/overviewHooks';
 import { useBrowserState } from '../../browserStore';
+import { countIconOnlyChips } from '../../chipLayout';
 import { getFieldLabel } from '../../fieldText';
+import { useFolderBarLayout } from '../../hooks/useFolderBarLayout';
 import type { ViewPrefs } from '../../viewPrefs';
 import { SORT_ICONS } from '../sheets/SortSheet';
 
@@ -25,48 +27,55 @@ export function ViewToolbar({ projectId, view, filter }: Props): ReactNode {
   const openSheet = useBrowserState(state => state.openSheet);
   const sortLabel = getFieldLabel(view.sortField, fields);
   const count = countActiveCriteria(filter);
+  const filterLabel =
+    count > 0 ? t('filter.active', { count }) : t('filter.title');
+  const groupLabel =
+    view.groupBy === null ? null : getFieldLabel(view.groupBy, fields);
+  const iconOnlyCount = countIconOnlyChips(
+    compact([t('view.title'), filterLabel, groupLabel, sortLabel]),
+    useFolderBarLayout().chipsWidth,
+  );
   return (
     <>
-      <ScrollView
-        horizontal
-        scrollsToTop={false}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
+      <Chip
+        icon={SORT_ICONS[view.sortDir]}
+        label={sortLabel}
+        aria-label={t('sort.current', {
+          field: sortLabel,
+          direction: t(`sort.${view.sortDir}`),
+        })}
+        onPress={() => openSheet('sort')}
+        style={styles.sort}
+      />
+      {groupLabel !== null && (
         <Chip
-          icon={SORT_ICONS[view.sortDir]}
-          label={sortLabel}
-          aria-label={t('sort.current', {
-            field: sortLabel,
-            direction: t(`sort.${view.sortDir}`),
-          })}
-          onPress={() => openSheet('sort')}
+          active
+          icon="view-agenda-outline"
+          iconOnly={iconOnlyCount > 2}
+          label={groupLabel}
+          aria-label={t('group.current', { field: groupLabel })}
+          onPress={() => openSheet('group')}
         />
-        {view.groupBy !== null && (
-          <Chip
-            active
-            label={t('group.current', {
-              field: getFieldLabel(view.groupBy, fields),
-            })}
-            onPress={() => openSheet('group')}
-          />
-        )}
-        <Chip
-          icon="filter-list"
-          active={count > 0}
-          label={count > 0 ? t('filter.active', { count }) : t('filter.title')}
-          onPress={() => openSheet('filter')}
-        />
-      </ScrollView>
+      )}
+      <Chip
+        icon="filter-list"
+        iconOnly={iconOnlyCount > 1}
+        active={count > 0}
+        label={filterLabel}
+        onPress={() => openSheet('filter')}
+      />
       <Chip
         icon="tune"
+        iconOnly={iconOnlyCount > 0}
         label={t('view.title')}
         onPress={() => openSheet('view')}
+        style={styles.view}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: SPACE.xs, paddingVertical: SPACE.xs },
+  sort: { flexShrink: 1 },
+  view: { marginLeft: 'auto' },
 });

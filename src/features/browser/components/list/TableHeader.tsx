@@ -20,7 +20,7 @@ export function TableHeader({
 }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('browser');
-  const { view, fields } = useTileSettings();
+  const { view, fields, metrics } = useTileSettings();
 
   const renderColumn = (sortField: string): ReactNode => {
     const field = getFieldLabel(sortField, fields);
@@ -58,7 +58,11 @@ export function TableHeader({
   return (
     <View style={styles.header}>
       {['name', ...view.visibleFields].map(renderColumn)}
-      <PinnedCell />
+      {metrics.maxScrollX > 0 && (
+        <PinnedCell style={styles.scrollHint}>
+          <Icon name="arrow-range" size={18} color="inkSoft" />
+        </PinnedCell>
+      )}
     </View>
   );
 }
@@ -79,5 +83,6 @@ const useStyles = defineStyles(colors => ({
     paddingRight: SPACE.sm,
   },
   nameColumn: { flex: 1 },
+  scrollHint: { alignItems: 'center', justifyContent: 'center' },
   label: { flexShrink: 1 },
 }));

@@ -29,7 +29,12 @@ type Props = ViewControls & { projectId: string };
 function SegmentRow<Value extends string>(
   props: ComponentProps<typeof Segments<Value>>,
 ): ReactNode {
-  return <Row label={props.label} trailing={<Segments {...props} />} />;
+  return (
+    <Row
+      label={props.label}
+      trailing={<Segments {...props} style={styles.segments} />}
+    />
+  );
 }
 
 function ViewOptions({ projectId, view, updateView }: Props): ReactNode {
@@ -130,5 +135,6 @@ export function ViewSheet(props: Props): ReactNode {
 const styles = StyleSheet.create({
   // Reaches over the sheet's padding, so that a dragged row is not clipped.
   options: { margin: -SPACE.md, marginTop: 0 },
+  segments: { width: '62%', minWidth: 0, maxWidth: 240 },
   content: { padding: SPACE.md, paddingTop: 0 },
 });

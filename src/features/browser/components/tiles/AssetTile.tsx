@@ -24,15 +24,28 @@ interface ContentProps {
 
 function GridContent({ asset, name }: ContentProps): ReactNode {
   const { metrics, fieldLinesHeight } = useTileSettings();
-  const isCompact = isCompactWidth(metrics.textWidth);
+  const { stem, extension } = splitExtension(name);
   return (
     <>
       <AssetPicture asset={asset} />
-      <ItemName
-        name={isCompact ? splitExtension(name).stem : name}
-        size={isCompact ? 11 : 13}
-        style={styles.gridName}
-      />
+      <View style={styles.gridName}>
+        {metrics.hasExtensionLine ? (
+          <>
+            <ItemName name={stem} size={11} />
+            <View aria-hidden style={[styles.menuLine, styles.extension]}>
+              <Text size={11} color="inkSoft" numberOfLines={1}>
+                {extension}
+              </Text>
+            </View>
+          </>
+        ) : (
+          <ItemName
+            name={name}
+            size={isCompactWidth(metrics.textWidth) ? 12 : 13}
+            style={styles.menuLine}
+          />
+        )}
+      </View>
       <View style={[styles.gridFields, { height: fieldLinesHeight }]}>
         {asset && <FieldLines asset={asset} />}
       </View>
@@ -87,12 +100,12 @@ export const AssetTile = memo(function AssetTileContent({
 });
 
 const styles = StyleSheet.create({
-  gridName: {
+  gridName: { marginTop: SPACE.xs, pointerEvents: 'none' },
+  menuLine: {
     minHeight: GRID_MENU_ICON_SIZE,
-    marginTop: SPACE.xs,
     marginRight: GRID_MENU_ICON_SIZE + 2,
-    pointerEvents: 'none',
   },
+  extension: { justifyContent: 'center' },
   gridFields: { pointerEvents: 'box-none' },
   details: {
     flex: 1,

@@ -6,10 +6,10 @@ import { RatingStars } from '../../../fields/components/RatingStars';
 import { StatusLabel } from '../../../fields/components/StatusLabel';
 import { getAssetStatusAppearance } from '../../../fields/statusAppearance';
 import { useBrowserStore } from '../../browserStore';
+import { getStarSize } from '../../fieldLines';
 import { useTileSettings } from '../../tileContext';
 
 const HIT_SLOP = { top: 8, bottom: 16, left: 4, right: 4 };
-const MIN_WIDTH_FOR_LARGE_STARS = 200;
 
 interface Props {
   field: 'status' | 'rating';
@@ -22,11 +22,10 @@ export function FieldControl({ field, asset, isCompact }: Props): ReactNode {
   const store = useBrowserStore();
   const { t, permissions, metrics } = useTileSettings();
   const isStatus = field === 'status';
-  const starSize = metrics.textWidth < MIN_WIDTH_FOR_LARGE_STARS ? 12 : 14;
   const value = isStatus ? (
     <StatusLabel asset={asset} iconOnly={isCompact} />
   ) : (
-    <RatingStars rating={asset.rating} size={isCompact ? 10 : starSize} />
+    <RatingStars rating={asset.rating} size={getStarSize(metrics.textWidth)} />
   );
 
   if (!permissions.includes(isStatus ? 'decide' : 'editFields')) {

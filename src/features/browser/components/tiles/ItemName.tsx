@@ -5,13 +5,13 @@ import { splitName } from '../../splitName';
 
 interface Props {
   name: string;
-  size: 11 | 13 | 14;
+  size: 11 | 12 | 13 | 14;
   style?: ViewStyle;
 }
 
 /** A name on one line, shortened in the middle. The tile's button carries it for screen readers. */
 export function ItemName({ name, size, style }: Props): ReactNode {
-  const weight = size === 11 ? 'medium' : 'semibold';
+  const weight = size === 11 ? 'regular' : 'semibold';
   // CSS shortens only the end of a text, so in a browser the tail is a text of its own.
   const { head, tail } =
     Platform.OS === 'web' ? splitName(name) : { head: name, tail: '' };

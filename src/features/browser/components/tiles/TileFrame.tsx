@@ -19,8 +19,9 @@ import {
 
 const RING_WIDTH = 2;
 export const GRID_MENU_ICON_SIZE = 18;
-/** The menu button ends with the name's line, so the rest of its height lies on the picture. */
+/** The menu button ends with the name's last line, so the rest of its height lies on the picture. */
 const GRID_MENU_OVERLAP = MIN_TOUCH_SIZE - GRID_MENU_ICON_SIZE - SPACE.xs;
+const STEM_LINE_HEIGHT = 14;
 
 interface Props {
   type: ItemType;
@@ -42,7 +43,7 @@ export function TileFrame({
 }: Props): ReactNode {
   const styles = useStyles();
   const store = useBrowserStore();
-  const { t, metrics, onPressItem } = useTileSettings();
+  const { t, metrics, fontScale, onPressItem } = useTileSettings();
   /** Undefined outside multi-select. */
   const isSelected = useBrowserState(state => state.selectedIds?.has(id));
   const [isPressed, setIsPressed] = useState(false);
@@ -51,6 +52,9 @@ export function TileFrame({
   const isGrid = metrics.variant === 'grid';
   const isPicture = isGrid && type === 'asset';
   const { width, height } = metrics.thumbSize;
+  const stemHeight = metrics.hasExtensionLine
+    ? STEM_LINE_HEIGHT * fontScale
+    : 0;
   const pressProps = {
     'aria-label': name,
     onPress: () => onPressItem(type, id),
@@ -85,7 +89,10 @@ export function TileFrame({
             onPress={() => store.getState().openSheet('itemMenu', [id])}
             style={
               isPicture
-                ? [styles.gridMenu, { top: height - GRID_MENU_OVERLAP }]
+                ? [
+                    styles.gridMenu,
+                    { top: height + stemHeight - GRID_MENU_OVERLAP },
+                  ]
                 : styles.menu
             }
           >
