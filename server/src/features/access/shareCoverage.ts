@@ -1,7 +1,10 @@
-import { sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { matchAnyId, type Executor } from '../../platform/database';
 import { shareAssets } from '../shares/tables';
 
 type IdOperand = Column | string;
+
+export type ShareEntryState = 'covered' | 'hidden';
 
 /** The one definition of what a share covers, as rows of (share_id, asset_id, version_id). */
 const SHARE_COVERAGE = sql`(select share_id, asset_id, version_id from ${shareAssets} where not hidden) as coverage`;
@@ -19,10 +22,19 @@ export function matchCoveredAsset(shareId: IdOperand, assetId: IdOperand): SQL {
   return sql`exists (select from ${SHARE_COVERAGE} where coverage.share_id = ${shareId} and coverage.asset_id = ${assetId})`;
 }
 
-/** Whether the share holds the version but hides it, as it does after a late restore. */
-export function matchHiddenVersion(
-  shareId: IdOperand,
-  versionId: IdOperand,
-): SQL {
-  return sql`exists (select from ${shareAssets} as held where held.hidden and held.share_id = ${shareId} and held.version_id = ${versionId})`;
+/** The shares that cover any of `versionIds`, or that hold it hidden, as after a late restore. */
+export function listShareEntries(
+  executor: Executor,
+  versionIds: string[],
+  state: ShareEntryState,
+): Promise<{ shareId: string; assetId: string }[]> {
+  return executor
+    .select({ shareId: shareAssets.shareId, assetId: shareAssets.assetId })
+    .from(shareAssets)
+    .where(
+      and(
+        matchAnyId(shareAssets.versionId, versionIds),
+        eq(shareAssets.hidden, state === 'hidden'),
+      ),
+    );
 }

@@ -5,7 +5,6 @@ import type { RestoreResult } from '../../../../domain/schemas/items';
 import { matchAnyId } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import type { ProjectAccess } from '../access/projectAccess';
-import { matchHiddenVersion } from '../access/shareCoverage';
 import type { UserViewer } from '../access/viewer';
 import { assets, versions } from '../assets/tables';
 import { folders } from '../folders/tables';
@@ -78,11 +77,7 @@ export async function restoreRows(
   const [itemRows, versionRows] = partition(rows, row => row.version === null);
   await hideTrashedShareAssets(write);
   const shareImpact = await measureShareImpact(write, deletionIds);
-  const hiddenInShares = await measureShareImpact(
-    write,
-    deletionIds,
-    matchHiddenVersion,
-  );
+  const hiddenInShares = await measureShareImpact(write, deletionIds, 'hidden');
 
   await restoreDescendants(write, deletionIds);
   const placements = await planPlacements(write, itemRows);

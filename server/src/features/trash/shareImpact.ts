@@ -1,20 +1,23 @@
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
 import type { ShareImpact } from '../../../../domain/schemas/items';
-import { matchAnyId } from '../../platform/database';
-import { matchCoveredVersion } from '../access/shareCoverage';
+import { matchAnyId, type Executor } from '../../platform/database';
+import {
+  listShareEntries,
+  type ShareEntryState,
+} from '../access/shareCoverage';
 import { matchLiveShares } from '../access/shareState';
 import { assets, versions } from '../assets/tables';
 import { shares } from '../shares/tables';
 import type { ProjectWrite } from '../writing/writeProject';
 import { deletions } from './tables';
 
-/** The live shares in which `matchVersion` finds anything of `deletionIds`, which must be in the Trash. */
-export async function measureShareImpact(
-  { tx, projectId, now }: ProjectWrite,
+/** The versions that restoring `deletionIds` would bring back. */
+async function listTrashedVersionIds(
+  executor: Executor,
   deletionIds: string[],
-  matchVersion = matchCoveredVersion,
-): Promise<ShareImpact> {
-  const removedVersionIds = tx
+): Promise<string[]> {
+  const removedVersions = executor
     .select({ id: deletions.itemId })
     .from(deletions)
     .where(
@@ -23,7 +26,7 @@ export async function measureShareImpact(
         eq(deletions.itemType, 'version'),
       ),
     );
-  const trashedVersionIds = tx
+  const rows = await executor
     .select({ id: versions.id })
     .from(versions)
     .innerJoin(assets, eq(assets.id, versions.assetId))
@@ -34,27 +37,28 @@ export async function measureShareImpact(
         isNull(versions.deletedAt),
       ),
     )
-    .unionAll(removedVersionIds);
+    .unionAll(removedVersions);
+  return rows.map(row => row.id);
+}
 
-  const rows = await tx
-    .select({
-      id: shares.id,
-      title: shares.title,
-      assetIds: sql<string[]>`json_agg(${versions.assetId})`,
-    })
+/** The live shares that hold anything of `deletionIds`, which must still be in the Trash. */
+export async function measureShareImpact(
+  { tx, now }: ProjectWrite,
+  deletionIds: string[],
+  state: ShareEntryState = 'covered',
+): Promise<ShareImpact> {
+  // Separate lookups by id: as one join, stale statistics make this quadratic.
+  const versionIds = await listTrashedVersionIds(tx, deletionIds);
+  const entries = await listShareEntries(tx, versionIds, state);
+  const shareIds = uniq(entries.map(entry => entry.shareId));
+  const liveShares = await tx
+    .select({ id: shares.id, title: shares.title })
     .from(shares)
-    .innerJoin(versions, matchVersion(shares.id, versions.id))
-    .where(
-      and(
-        eq(shares.projectId, projectId),
-        matchLiveShares(now),
-        inArray(versions.id, trashedVersionIds),
-      ),
-    )
-    .groupBy(shares.id)
+    .where(and(matchAnyId(shares.id, shareIds), matchLiveShares(now)))
     .orderBy(shares.createdAt);
-  return {
-    shares: rows.map(({ id, title }) => ({ id, title })),
-    assetCount: new Set(rows.flatMap(row => row.assetIds)).size,
-  };
+  const liveIds = new Set(liveShares.map(share => share.id));
+  const assetIds = entries
+    .filter(entry => liveIds.has(entry.shareId))
+    .map(entry => entry.assetId);
+  return { shares: liveShares, assetCount: uniq(assetIds).length };
 }
