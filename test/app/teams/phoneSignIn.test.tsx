@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { NavigationContext, StackActions } from '@react-navigation/native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
+import { PROTOCOL } from '../../../domain/protocol';
 import { SignInFlow } from '../../../src/features/auth/screens/SignInFlow';
 import { VerifyLinkScreen } from '../../../src/features/auth/screens/VerifyLinkScreen';
 import { createTestDevice, renderInShell } from '../support/renderInShell';
@@ -9,7 +10,7 @@ import { createTestDevice, renderInShell } from '../support/renderInShell';
 const STUDIO_URL = 'https://studio.example.org';
 const EMAIL = 'mika@example.com';
 const REPLIES = {
-  '/health': { service: 'circletake' },
+  '/health': { service: 'circletake', protocol: PROTOCOL },
   '/auth/email-link': {},
   '/auth/verify': {
     accessToken: 'access',
