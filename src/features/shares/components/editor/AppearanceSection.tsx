@@ -51,6 +51,7 @@ export function AppearanceSection({
             }))}
             value={theme.value}
             onChange={theme.onChange}
+            style={styles.segments}
           />
         }
       />
@@ -65,6 +66,7 @@ export function AppearanceSection({
             }))}
             value={layout.value}
             onChange={layout.onChange}
+            style={styles.segments}
           />
         }
       />
@@ -104,6 +106,7 @@ export function AppearanceSection({
 }
 
 const useStyles = defineStyles(colors => ({
+  segments: { minWidth: 170 },
   accent: { paddingTop: 12, paddingBottom: SPACE.xs, gap: 4 },
   sample: {
     width: 22,
