@@ -172,6 +172,10 @@ const bulkEditShape = {
     .max(MAX_BULK_ITEMS, TOO_MANY_ITEMS_MESSAGE),
 };
 
+export const rebuildPreviewsRequestSchema = z.strictObject({
+  targets: bulkEditShape.targets,
+});
+
 export const editFieldsRequestSchema = z.strictObject({
   ...bulkEditShape,
   patch: fieldPatchSchema,

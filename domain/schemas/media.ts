@@ -6,19 +6,25 @@ export const MEDIA_KINDS = ['video', 'image', 'audio', 'file'] as const;
 export const mediaKindSchema = createTolerantEnum(MEDIA_KINDS, 'file');
 export type MediaKind = (typeof MEDIA_KINDS)[number];
 
-/** Video uses its resolutions and `original`; audio uses `audio`; images use `screen` and `zoom`. */
+/**
+ * Video uses its resolutions and `original`; audio uses `audio`; images use `screen` and `zoom`.
+ * Until those are encoded, video and audio have a `stream`: an HLS playlist with `sizeBytes` 0.
+ */
 export const RENDITION_LABELS = [
   ...VIDEO_RESOLUTIONS,
   'original',
   'audio',
   'screen',
   'zoom',
+  'stream',
 ] as const;
 export type RenditionLabel = (typeof RENDITION_LABELS)[number];
 
 export const renditionSchema = z.object({
   label: z.enum(RENDITION_LABELS),
   key: z.string(),
+  /** Only for a fragmented MP4: an HLS playlist of its byte ranges, for players that ignore `sidx`. */
+  playlistKey: z.string().optional(),
   /** Upright, in square pixels. Null for audio. */
   width: z.int().nullable(),
   height: z.int().nullable(),
@@ -49,15 +55,22 @@ const frameTimingSchema = z.object({
 });
 export type FrameTiming = z.infer<typeof frameTimingSchema>;
 
-/** One image of `tileCount` tiles in row-major order; tile n shows the time n × `intervalMs`. */
-const scrubSheetSchema = z.object({
-  key: z.string(),
+/** `tileCount` tiles in row-major order; tile n shows the time n × `intervalMs`. */
+const tileGridSchema = z.object({
   columnCount: z.int(),
   rowCount: z.int(),
   tileCount: z.int(),
+  intervalMs: z.number(),
+});
+export type TileGrid = z.infer<typeof tileGridSchema>;
+
+/** One image that covers the whole video. */
+const scrubSheetSchema = tileGridSchema.extend({
+  key: z.string(),
   tileWidth: z.int(),
   tileHeight: z.int(),
-  intervalMs: z.number(),
+  /** Only for a long video: denser tiles of the same size, which continue from image to image. */
+  detail: tileGridSchema.extend({ keys: z.array(z.string()) }).optional(),
 });
 export type ScrubSheet = z.infer<typeof scrubSheetSchema>;
 
@@ -100,6 +113,8 @@ export const mediaSchema = mediaPreviewsSchema.extend({
   thumbKey: z.string().nullable(),
   /** True while jobs remain; a rendition may be playable before that. */
   processing: z.boolean(),
+  /** The encoded fraction, from 0 to 1. Null before encoding starts and after processing ends. */
+  progress: z.number().nullable(),
   /** Why there is no preview, in words for the user. */
   previewError: z.string().nullable(),
 });

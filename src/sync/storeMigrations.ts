@@ -27,9 +27,11 @@ function migrateFormat1Asset(stored: StoredObject): StoredObject {
   const { status, olderVersions } = stored as Asset;
   return {
     ...stored,
+    progress: null,
     verdict: isDecisionStatus(status) ? status : 'waiting',
     olderVersions: olderVersions.map(older => ({
       ...older,
+      progress: null,
       verdict: 'waiting',
     })),
   };

@@ -32,6 +32,7 @@ function toVersionRecord(
     height: mediaRow.height,
     thumbKey: mediaRow.thumbKey,
     processing: mediaRow.processing,
+    progress: mediaRow.progress,
     previewError: mediaRow.previewError,
     versionId: version.id,
     versionNumber: version.number,

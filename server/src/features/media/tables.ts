@@ -4,6 +4,7 @@ import {
   integer,
   jsonb,
   pgTable,
+  real,
   text,
 } from 'drizzle-orm/pg-core';
 import {
@@ -29,6 +30,7 @@ export const media = pgTable('media', {
   thumbKey: text(),
   previews: jsonb().$type<MediaPreviews>().notNull(),
   processing: boolean().notNull(),
+  progress: real(),
   previewError: text(),
   createdAt: createTimestampColumn().notNull(),
 });
