@@ -8,6 +8,7 @@ import {
   Stage,
   type OverlayProps,
 } from '../../playback/components/stage/Stage';
+import { StageInsetsContext } from '../../playback/components/stage/stageInsets';
 import { StageNotice } from '../../playback/components/stage/StageNotice';
 import { WipeDivider } from '../../versions/components/compare/WipeDivider';
 import { WipeLayer } from '../../versions/components/compare/WipeLayer';
@@ -21,7 +22,11 @@ interface Props {
 }
 
 /** Gives the stage the current asset, its neighbours, the comment overlay and the wipe. */
-export function PlayerStage({ bottomInset, ...props }: Props): ReactNode {
+export function PlayerStage({
+  topInset,
+  bottomInset,
+  ...props
+}: Props): ReactNode {
   const { t } = useTranslation(['player', 'common']);
   const player = usePlayer();
   const { projectId, assetIds, index, exportAction } = player;
@@ -53,27 +58,29 @@ export function PlayerStage({ bottomInset, ...props }: Props): ReactNode {
 
   return (
     <View style={styles.container}>
-      <Stage
-        {...props}
-        playback={player.playback}
-        pages={pages}
-        index={index}
-        pageCount={assetIds.length}
-        onIndexChange={player.selectIndex}
-        renderOverlay={renderOverlay}
-        exportAction={exportAction}
-        missingContent={
-          isLoading ? (
-            <StageNotice title={t('common:loading')} />
-          ) : (
-            <StageNotice
-              icon="hide-image-outline"
-              title={t('missing.title')}
-              message={t('missing.message')}
-            />
-          )
-        }
-      />
+      <StageInsetsContext value={{ top: topInset, bottom: bottomInset }}>
+        <Stage
+          {...props}
+          playback={player.playback}
+          pages={pages}
+          index={index}
+          pageCount={assetIds.length}
+          onIndexChange={player.selectIndex}
+          renderOverlay={renderOverlay}
+          exportAction={exportAction}
+          missingContent={
+            isLoading ? (
+              <StageNotice title={t('common:loading')} />
+            ) : (
+              <StageNotice
+                icon="hide-image-outline"
+                title={t('missing.title')}
+                message={t('missing.message')}
+              />
+            )
+          }
+        />
+      </StageInsetsContext>
       {allowsWipe && <WipeDivider bottomInset={bottomInset} />}
     </View>
   );

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../../../shared/theme/metrics';
 import { Icon } from '../../../../shared/ui/Icon';
 import { MenuSheet, type MenuItem } from '../../../../shared/ui/MenuSheet';
@@ -25,8 +25,8 @@ import { useDraftAccess, useDraftState } from '../../drafts/useDraft';
 import { useCommentTarget } from '../../session/sessionContext';
 
 const CAPTION_HEIGHT = 26;
-// In a narrower window, the toolbar leaves room for the label but not for the arrow.
-const MIN_WIDTH_WITH_ARROW = 350;
+// A narrower control has room for the label but not for the arrow.
+const MIN_WIDTH_WITH_ARROW = 110;
 // A share can be revoked, or expire, without an event that reaches this viewer.
 const COMPOSER_FRESHNESS = { staleTime: 0, refetchInterval: 15_000 };
 
@@ -43,7 +43,7 @@ export function AudienceControl({
   const isVisitor = useIsVisitor();
   const isNewThread = useDraftState(startsThread);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { width } = useWindowDimensions();
+  const [width, setWidth] = useState(MIN_WIDTH_WITH_ARROW);
   const current = useDraftAudience();
   const shares = useShareAudiences(
     isExpanded || isMenuOpen || current.audience === 'share',
@@ -106,6 +106,7 @@ export function AudienceControl({
       <Touchable
         aria-label={t('audience.change', { audience: text })}
         onPress={() => setIsMenuOpen(true)}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
         style={style}
       >
         {content}

@@ -48,8 +48,6 @@ interface Props {
   missingContent: ReactNode;
   /** Offered wherever the media can't be shown. */
   exportAction: NoticeAction | undefined;
-  /** The height of any controls that lie over the stage's top. */
-  topInset: number;
   onTap: () => void;
 }
 
@@ -64,7 +62,6 @@ function MeasuredStage({
   isOverlayEditing,
   missingContent,
   exportAction,
-  topInset,
   onTap,
 }: Props & { size: Size }): ReactNode {
   const { controller, zoom, version } = playback;
@@ -138,7 +135,6 @@ function MeasuredStage({
       <StageIndicators
         playback={playback}
         geometry={{ stage: size, picture }}
-        topInset={topInset}
       />
     </>
   );

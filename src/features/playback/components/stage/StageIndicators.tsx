@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,30 +7,31 @@ import type { Playback } from '../../hooks/usePlayback';
 import { selectIsZoomed } from '../../hooks/useZoom';
 import { isPlayable } from '../../mediaKinds';
 import type { StageGeometry } from '../../zoomGeometry';
+import { StageInsetsContext } from './stageInsets';
 import { StageLabel } from './StageLabel';
 import { ZoomMap } from './ZoomMap';
 import { ZoomReadout } from './ZoomReadout';
 
 const SCRUB_LEVEL_NAMES = ['full', 'slow', 'fine', 'finest'] as const;
 const INDICATOR_AREA_HEIGHT = 96;
+/** On a shorter stage, the scrub preview would cover the hint. */
+const MIN_HEIGHT_FOR_SCRUB_HINT = 150;
 
 interface Props {
   playback: Playback;
   geometry: StageGeometry;
-  topInset: number;
 }
 
 /** The top of the stage: the zoom readout and map, the scrubbing hint, or why a transcode failed. */
-export function StageIndicators({
-  playback,
-  geometry,
-  topInset,
-}: Props): ReactNode {
+export function StageIndicators({ playback, geometry }: Props): ReactNode {
   const { t } = useTranslation('playback');
   const { zoom, controller, version } = playback;
+  const { top } = useContext(StageInsetsContext);
   const isZoomed = useStore(zoom.store, selectIsZoomed);
   const scrubLevelName = useStore(controller.store, ({ scrubLevel }) =>
-    scrubLevel === null ? undefined : SCRUB_LEVEL_NAMES[scrubLevel],
+    scrubLevel === null || geometry.stage.height < MIN_HEIGHT_FOR_SCRUB_HINT
+      ? undefined
+      : SCRUB_LEVEL_NAMES[scrubLevel],
   );
   // Without a rendition, the page itself gives the reason.
   const previewError = isPlayable(version) ? version?.previewError : null;
@@ -38,7 +39,7 @@ export function StageIndicators({
     ? t(`scrubLevels.${scrubLevelName}`)
     : !isZoomed && previewError;
   return (
-    <View style={[styles.area, { top: topInset }]}>
+    <View style={[styles.area, { top }]}>
       {label ? (
         <StageLabel text={label} style={styles.label} />
       ) : (

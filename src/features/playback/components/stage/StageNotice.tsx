@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { MEDIA_COLORS } from '../../../../shared/theme/palette';
 import { Button } from '../../../../shared/ui/Button';
 import { Icon, type IconName } from '../../../../shared/ui/Icon';
 import { Text } from '../../../../shared/ui/Text';
+import { StageInsetsContext } from './stageInsets';
 
 /** A shorter stage has no room for the icon. */
 const MIN_FULL_HEIGHT = 200;
@@ -30,13 +31,17 @@ export function StageNotice({
   message,
   actions = [],
 }: Props): ReactNode {
-  const [isCompact, setIsCompact] = useState(false);
+  const { top, bottom } = useContext(StageInsetsContext);
+  const [stageHeight, setStageHeight] = useState(Infinity);
+  const isCompact = stageHeight - top - bottom < MIN_FULL_HEIGHT;
   return (
     <View
-      style={[styles.notice, isCompact && styles.compact]}
-      onLayout={event =>
-        setIsCompact(event.nativeEvent.layout.height < MIN_FULL_HEIGHT)
-      }
+      style={[
+        styles.notice,
+        isCompact && styles.compact,
+        { paddingTop: top, paddingBottom: bottom },
+      ]}
+      onLayout={event => setStageHeight(event.nativeEvent.layout.height)}
     >
       {icon ? (
         !isCompact && <Icon name={icon} size={32} />
