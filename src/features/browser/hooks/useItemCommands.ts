@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { MAX_SHARE_ASSETS } from '../../../../domain/limits';
 import { isTeamRole } from '../../../../domain/permissions';
-import type { Asset } from '../../../../domain/schemas/assets';
 import { sortByName } from '../../../../domain/sorting';
 import { storeAssetList } from '../../../shared/navigation/assetLists';
 import type { IconName } from '../../../shared/ui/Icon';
@@ -87,30 +86,23 @@ export function useItemCommands(
     disabled: assets.length === 0,
     onSelect: () => openSheet(sheet, listIds(assets)),
   });
-  const runOnNestedAssets = async (
-    run: (assets: Asset[]) => unknown,
-  ): Promise<void> => {
+  const shareItems = async (): Promise<void> => {
     const requirement = {
       projectId,
       isMet: isCurrent,
       message: t('commands.waitToShare'),
     };
-    if (folders.length > 0 && !(await actions.waitForLoad(requirement))) {
+    if (items.folders.length > 0 && !(await actions.waitForLoad(requirement))) {
       return;
     }
-    const nestedAssets = listAssetsWithin(
+    const sharedAssets = listAssetsWithin(
       sync.store.getState(),
       items,
       sortByName,
     );
-    if (nestedAssets.length === 0) {
+    if (sharedAssets.length === 0) {
       showToast({ message: t('commands.noAssets') });
-    } else {
-      run(nestedAssets);
-    }
-  };
-  const shareAssets = (sharedAssets: Asset[]): void => {
-    if (sharedAssets.length > MAX_SHARE_ASSETS) {
+    } else if (sharedAssets.length > MAX_SHARE_ASSETS) {
       const message = t('commands.tooManyToShare', { limit: MAX_SHARE_ASSETS });
       showToast({ message });
     } else {
@@ -132,7 +124,7 @@ export function useItemCommands(
     tags: defineFieldCommand('tags'),
     share: {
       isOffered: isTeamRole(role),
-      onSelect: () => runOnNestedAssets(shareAssets),
+      onSelect: shareItems,
     },
     keep: {
       isOffered: offline.isAvailable && !offline.isRequested,
