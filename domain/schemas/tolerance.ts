@@ -17,7 +17,7 @@ export function createTolerantEnum<const Values extends readonly string[]>(
 /** A list in a reply. It omits each item with a property whose value is not among `knownValues`. */
 export function createTolerantList<Item>(
   itemSchema: z.ZodType<Item>,
-  knownValues: { [Key in keyof Item]?: readonly Item[Key][] },
+  knownValues: { [Key in keyof Item & string]?: readonly Item[Key][] },
 ): z.ZodType<Item[]> {
   const entries = Object.entries<readonly unknown[] | undefined>(knownValues);
   const isKnownItem = (item: Record<string, unknown> | null): boolean =>
