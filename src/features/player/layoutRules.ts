@@ -108,7 +108,10 @@ export function divideStackedHeight({
       : panelHeights.collapsed + panelHeights.notices);
   const availableHeight =
     bodyHeight > 0
-      ? Math.max(bodyHeight - panelHeight, MIN_STAGE_HEIGHT + TRANSPORT_HEIGHT)
+      ? Math.max(
+          bodyHeight - panelHeight,
+          MIN_STAGE_HEIGHT + getControlsHeight(media),
+        )
       : Infinity;
   const mediaHeight = Math.min(preferredHeight, availableHeight);
   return {
