@@ -6,6 +6,13 @@ export function listVersions(asset: Asset): Version[] {
   return [asset, ...asset.olderVersions];
 }
 
+/** The versions of `asset` before `version`, newest first. */
+export function listEarlierVersions(asset: Asset, version: Version): Version[] {
+  return asset.olderVersions.filter(
+    ({ versionNumber }) => versionNumber < version.versionNumber,
+  );
+}
+
 /** The version `versionId` of `asset`, or the newest when no id is given. */
 export function findVersion(
   asset: Asset,

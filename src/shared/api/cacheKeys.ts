@@ -3,6 +3,7 @@ export const cacheKeys = {
   account: ['account'],
   annotations: ['annotations'],
   comments: ['comments'],
+  comparisons: ['comparisons'],
   filePreviews: ['filePreviews'],
   inbox: ['inbox'],
   mediaJson: ['mediaJson'],

@@ -1,6 +1,7 @@
 import { isEqual, omit, once, uniq } from 'es-toolkit';
 import { scopeRecordStore } from '../../../sync/dependencies';
 import type { TransferDependencies } from '../transferDependencies';
+import { ComparisonPrefetcher } from './comparisonPrefetcher';
 import { createSource, type KeptSource, type SourceRef } from './keptSource';
 import { MediaDownloader } from './mediaDownloader';
 import { OfflineStore, type Changes } from './offlineStore';
@@ -11,6 +12,7 @@ export class OfflineLibrary {
   readonly state: OfflineStore['state'];
   private readonly store: OfflineStore;
   private readonly downloader: MediaDownloader;
+  private readonly prefetcher: ComparisonPrefetcher;
   private readonly lifetime = new AbortController();
   private unsubscribers: (() => void)[] = [];
 
@@ -23,12 +25,14 @@ export class OfflineLibrary {
     this.downloader = new MediaDownloader(dependencies, this.state, () =>
       this.followRecords(),
     );
+    this.prefetcher = new ComparisonPrefetcher(dependencies, this.state);
   }
 
   /** Rejects only if the device's stores cannot be read. */
   async start(mediaGrant: string): Promise<void> {
     const { api, sync } = this.dependencies;
     this.downloader.mediaGrant = mediaGrant;
+    this.prefetcher.start();
     this.unsubscribers = [
       api.connectivity.subscribe(
         ({ isOnline }) => isOnline && this.retryDownloads(),
@@ -54,6 +58,7 @@ export class OfflineLibrary {
 
   stop(): void {
     this.downloader.mediaGrant = null;
+    this.prefetcher.stop();
     this.unsubscribers.forEach(unsubscribe => unsubscribe());
     this.downloader.abortDownload();
   }
@@ -82,6 +87,7 @@ export class OfflineLibrary {
 
   retryDownloads(): void {
     this.state.setState({ errors: {} });
+    this.prefetcher.fetchMissingComparisons();
     this.downloader.downloadMissingMedia();
   }
 
@@ -113,6 +119,7 @@ export class OfflineLibrary {
       this.dependencies.sync.store.getState(),
     );
     const write = this.store.saveChanges(changes);
+    this.prefetcher.fetchMissingComparisons();
     if (changes.keptAssets.size === 0) {
       return write;
     }
