@@ -46,6 +46,26 @@ export function formatBytes(sizeBytes: number): string {
   return prettyBytes(sizeBytes);
 }
 
+/** `42%`. Unfinished work never reads 100%. */
+export function formatProgressPercent(progress: number): string {
+  return i18n.t('processing.percent', {
+    percent: Math.min(Math.round(progress * 100), 99),
+  });
+}
+
+/** `Processing 42%`, or only `label` while the media's `progress` is unknown. */
+export function formatProcessing(
+  progress: number | null,
+  label: string = i18n.t('processing.label'),
+): string {
+  return progress === null
+    ? label
+    : i18n.t('processing.labelWithPercent', {
+        label,
+        percent: formatProgressPercent(progress),
+      });
+}
+
 export function formatAuthorName({
   authorName,
   authorIsGuest,

@@ -57,6 +57,7 @@ export function ViewerProvider({ viewer, children }: Props): ReactNode {
       },
     );
     const stopWatchingNetwork = watchNetwork(isConnected => {
+      api.bandwidth.clearEstimate();
       if (!isConnected) {
         api.setOnline(false);
       }

@@ -95,6 +95,7 @@ test('versions', async ({ openApp, studio }) => {
   await getButton(browser, 'Cancel').tap();
   await waitForSheetToClose(browser);
   await selectTiles(browser, name);
+  await getButton(browser, 'More').tap();
   await getButton(browser, 'Export notes').tap();
   await captureScreen(browser, 'versions-selection');
 

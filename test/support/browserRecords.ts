@@ -14,6 +14,9 @@ export function buildAsset(name: string, values: Partial<Asset> = {}) {
     tags: [],
     custom: {},
     durationMs: null,
+    renditions: [],
+    progress: null,
+    previewError: null,
     uploaderId: null,
     ...values,
   } as Asset;

@@ -34,6 +34,7 @@ function copyCurrentFrame(
 export function MediaPlayer({
   ref,
   uri,
+  maxBufferMs,
   muted,
   cover,
   onEvent,
@@ -50,7 +51,7 @@ export function MediaPlayer({
     if (!video || !lastFrame) {
       return;
     }
-    const source = new VideoElementSource(video, uri, event =>
+    const source = new VideoElementSource(video, { uri, maxBufferMs }, event =>
       emitEvent(event),
     );
     sourceRef.current = source;
@@ -58,7 +59,7 @@ export function MediaPlayer({
       copyCurrentFrame(video, lastFrame);
       source.close();
     };
-  }, [uri]);
+  }, [uri, maxBufferMs]);
 
   useLayoutEffect(() => {
     if (!isCovered && lastFrameRef.current) {

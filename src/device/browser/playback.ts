@@ -80,6 +80,7 @@ function enterFullScreen(onExit: () => void): () => void {
 export const playbackServices: PlaybackServices = {
   MediaPlayer,
   frameSeekPoint: 'middle',
+  readsSegmentIndex: navigator.userAgent.includes('Chrome/'),
   enterFullScreen,
   watchKeys,
   watchWheel,

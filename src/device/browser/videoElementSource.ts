@@ -1,4 +1,8 @@
-import type { MediaEvent } from '../../shared/device/playback';
+import type {
+  MediaEvent,
+  MediaPlayerProps,
+} from '../../shared/device/playback';
+import { attachPlaylist } from './attachPlaylist';
 
 // `timeupdate` fires only about four times a second.
 const PROGRESS_INTERVAL_MS = 50;
@@ -31,7 +35,7 @@ export class VideoElementSource {
 
   constructor(
     private readonly video: HTMLVideoElement,
-    uri: string,
+    { uri, maxBufferMs }: Pick<MediaPlayerProps, 'uri' | 'maxBufferMs'>,
     private readonly emitEvent: (event: MediaEvent) => void,
   ) {
     const listeners = {
@@ -57,7 +61,19 @@ export class VideoElementSource {
     for (const [eventName, listener] of Object.entries(listeners)) {
       video.addEventListener(eventName, listener, { signal });
     }
-    video.src = uri;
+    // Native HLS has no buffer limit, so it is only for Safari on an iPhone, which lacks MediaSource.
+    if (uri.endsWith('.m3u8') && 'MediaSource' in window) {
+      const onFailure = (): void => {
+        if (!signal.aborted) {
+          emitEvent({ type: 'failed' });
+        }
+      };
+      attachPlaylist(video, { uri, maxBufferMs, signal, onFailure }).catch(
+        onFailure,
+      );
+    } else {
+      video.src = uri;
+    }
   }
 
   play(speed: number): void {

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import {
   useImperativeHandle,
   useMemo,
@@ -5,7 +6,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Video, {
   BufferingStrategyType,
   type BufferConfig,
@@ -16,26 +17,47 @@ import type { MediaPlayerProps } from '../../shared/device/playback';
 const PROGRESS_INTERVAL_MS = 50;
 
 // Media3's default of 50 s would hold about 600 MB of a 100 Mbit/s original.
-const BUFFER_CONFIG: BufferConfig = {
-  minBufferMs: 5000,
-  maxBufferMs: 15_000,
-  bufferForPlaybackMs: 250,
-  bufferForPlaybackAfterRebufferMs: 1500,
-  maxHeapAllocationPercent: 0.3,
-};
+const DEFAULT_MAX_BUFFER_MS = 15_000;
+const MIN_BUFFER_MS = 5000;
+// A busy server answers 503. Media3's default of 3 retries gives up after 3 s, and 7 after 20 s.
+const LOAD_RETRY_COUNT = 7;
+
+interface Source extends Pick<MediaPlayerProps, 'uri' | 'maxBufferMs'> {
+  /** A URI that returns needs a new player, since its old one has already reported its load. */
+  loadIndex: number;
+}
+
+function createBufferConfig(maxBufferMs = DEFAULT_MAX_BUFFER_MS): BufferConfig {
+  return {
+    minBufferMs: Math.min(MIN_BUFFER_MS, maxBufferMs),
+    maxBufferMs,
+    bufferForPlaybackMs: 250,
+    bufferForPlaybackAfterRebufferMs: 1500,
+    maxHeapAllocationPercent: 0.3,
+  };
+}
 
 function SourcePlayer({
   ref,
   uri,
+  maxBufferMs,
   muted,
+  isReplaced,
   onEvent,
-}: Omit<MediaPlayerProps, 'cover'>): ReactNode {
+}: Omit<MediaPlayerProps, 'cover'> & { isReplaced?: boolean }): ReactNode {
   const videoRef = useRef<VideoRef>(null);
   const [isPaused, setIsPaused] = useState(true);
   // iOS moves a paused frame when its rate changes, so only `play` sets it.
   const [rate, setRate] = useState(1);
   // iOS reloads on every source object that it receives.
-  const source = useMemo(() => ({ uri, bufferConfig: BUFFER_CONFIG }), [uri]);
+  const source = useMemo(
+    () => ({
+      uri,
+      bufferConfig: createBufferConfig(maxBufferMs),
+      minLoadRetryCount: LOAD_RETRY_COUNT,
+    }),
+    [uri, maxBufferMs],
+  );
 
   // A command acts at once and in order with seeks; the `paused` prop follows a render later.
   useImperativeHandle(
@@ -69,13 +91,15 @@ function SourcePlayer({
     <Video
       ref={videoRef}
       source={source}
-      paused={isPaused}
+      paused={isReplaced || isPaused}
       rate={rate}
       muted={muted}
       resizeMode="contain"
       shutterColor="transparent"
       progressUpdateInterval={PROGRESS_INTERVAL_MS}
       bufferingStrategy={BufferingStrategyType.DEPENDING_ON_MEMORY}
+      // iOS only, where 0 leaves it to AVPlayer.
+      preferredForwardBufferDuration={(maxBufferMs ?? 0) / 1000}
       style={StyleSheet.absoluteFill}
       onLoad={() => onEvent({ type: 'loaded' })}
       onReadyForDisplay={() => onEvent({ type: 'pictureReady' })}
@@ -104,12 +128,49 @@ function SourcePlayer({
   );
 }
 
-/** A native player for each source, so that no event of one source is taken for the next one's. */
+// iOS tears a player down when its own view changes parent or order, so only this view does.
+function PlayerLayer({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View collapsable={false} style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
+
+/**
+ * A native player for each source, so that no event of one source is taken for the next one's.
+ * The previous player's frame stays on screen until the next one is uncovered.
+ */
 export function MediaPlayer({ cover, ...props }: MediaPlayerProps): ReactNode {
+  const { uri, maxBufferMs } = props;
+  const [source, setSource] = useState<Source>({
+    uri,
+    maxBufferMs,
+    loadIndex: 0,
+  });
+  const [shownSource, setShownSource] = useState<Source>();
+  if (source.uri !== uri) {
+    setSource({ uri, maxBufferMs, loadIndex: source.loadIndex + 1 });
+  } else if (!cover && shownSource !== source) {
+    setShownSource(source);
+  }
   return (
     <>
-      <SourcePlayer key={props.uri} {...props} />
+      <PlayerLayer key={source.loadIndex}>
+        <SourcePlayer {...props} />
+      </PlayerLayer>
       {cover}
+      {shownSource && shownSource !== source && (
+        <PlayerLayer key={shownSource.loadIndex}>
+          <SourcePlayer
+            {...shownSource}
+            ref={null}
+            muted
+            isReplaced
+            onEvent={noop}
+          />
+        </PlayerLayer>
+      )}
     </>
   );
 }

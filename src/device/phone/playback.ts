@@ -6,6 +6,7 @@ export const playbackServices: PlaybackServices = {
   MediaPlayer,
   // ExoPlayer shows the first frame stamped at or after the target; AVPlayer, the one that contains it.
   frameSeekPoint: Platform.OS === 'android' ? 'start' : 'middle',
+  readsSegmentIndex: Platform.OS === 'android',
   enterFullScreen: () => {
     const entry = StatusBar.pushStackEntry({ hidden: true, animated: true });
     return () => StatusBar.popStackEntry(entry);

@@ -15,3 +15,8 @@ export function hasPicture(media: Media | undefined): boolean {
     media.renditions.length > 0
   );
 }
+
+/** False for a document, which never has a preview. */
+export function expectsPreview({ kind, previewError }: Media): boolean {
+  return kind !== 'file' || previewError !== null;
+}

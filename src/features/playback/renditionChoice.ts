@@ -1,4 +1,4 @@
-import { maxBy, sortBy } from 'es-toolkit';
+import { maxBy, sortBy, takeWhile } from 'es-toolkit';
 import {
   isResolutionEncoded,
   VIDEO_RESOLUTIONS,
@@ -10,11 +10,19 @@ export type Resolution = (typeof RESOLUTIONS)[number];
 
 // A rendition slightly smaller than the view looks the same, and is much cheaper than the next one.
 const MIN_PIXEL_COVERAGE = 0.85;
+// A busy scene takes about twice a rendition's mean bitrate.
+const PEAK_BITRATE_RATIO = 2;
+// What arrives before playback starts, which is all of a very short clip.
+const HEAD_START_MS = 2000;
 
 export interface PlaybackConditions {
   resolution: Resolution;
   displayWidthPx: number;
   hasZoomed: boolean;
+  /** Paused and zoomed in, where detail counts and the bitrate does not. */
+  isInspectingFrame: boolean;
+  bitsPerSecond: number;
+  durationMs: number;
   needsExactFrame: boolean;
   isOnline: boolean;
   /** Renditions that are kept on the device. */
@@ -57,24 +65,50 @@ function preferMatching(
   return matches.length > 0 ? matches : renditions;
 }
 
+function getPeakBitrate({ sizeBytes }: Rendition, durationMs: number): number {
+  return (PEAK_BITRATE_RATIO * sizeBytes * 8000) / (durationMs + HEAD_START_MS);
+}
+
+/** Of the ascending `candidates`, the lowest encoded file and those that the connection carries. */
+function listSustainable(
+  candidates: Rendition[],
+  {
+    stalledKeys,
+    isInspectingFrame,
+    bitsPerSecond,
+    durationMs,
+  }: PlaybackConditions,
+): Rendition[] {
+  const files = candidates.filter(({ label }) => label !== 'stream');
+  const lowest = files.find(({ label }) => label !== 'original');
+  const carried = takeWhile(
+    files,
+    ({ key }) => !stalledKeys.includes(key),
+  ).filter(
+    file =>
+      isInspectingFrame || getPeakBitrate(file, durationMs) <= bitsPerSecond,
+  );
+  const sustainable = files.filter(
+    file => file === lowest || carried.includes(file),
+  );
+  // A stream costs the server encodes, so it plays only where no file will.
+  return sustainable.length > 0
+    ? sustainable
+    : preferMatching(candidates, ({ label }) => label === 'stream');
+}
+
 /** `candidates` ascend in size. */
 function chooseAutomatically(
   candidates: Rendition[],
-  { displayWidthPx, hasZoomed, localKeys, stalledKeys }: PlaybackConditions,
+  conditions: PlaybackConditions,
 ): Rendition | undefined {
-  const stalledIndex = candidates.findIndex(({ key }) =>
-    stalledKeys.includes(key),
-  );
-  const sustainable =
-    stalledIndex < 0
-      ? candidates
-      : candidates.slice(0, Math.max(1, stalledIndex));
+  const { displayWidthPx, hasZoomed, localKeys } = conditions;
   // An original seeks slowly and can be huge, so only zoom justifies it.
   const affordable = preferMatching(
-    sustainable,
+    listSustainable(candidates, conditions),
     ({ label }) => hasZoomed || label !== 'original',
   );
-  const streamed =
+  const remote =
     affordable.find(
       rendition => getWidth(rendition) >= displayWidthPx * MIN_PIXEL_COVERAGE,
     ) ?? maxBy(affordable, getWidth);
@@ -82,10 +116,10 @@ function chooseAutomatically(
     candidates.filter(({ key }) => localKeys.includes(key)),
     getWidth,
   );
-  if (!local || !streamed) {
-    return streamed;
+  if (!local || !remote) {
+    return remote;
   }
-  return hasZoomed && getWidth(streamed) > getWidth(local) ? streamed : local;
+  return hasZoomed && getWidth(remote) > getWidth(local) ? remote : local;
 }
 
 /** The rendition of a video or sound to play now; undefined if none can be. */
@@ -107,6 +141,23 @@ export function chooseRendition(
     : requested;
 }
 
+/** The rendition that a faster connection would play in place of the current one, if any. */
+export function findBandwidthLimitedRendition(
+  renditions: Rendition[],
+  conditions: PlaybackConditions,
+): Rendition | undefined {
+  const chooseAt = (bitsPerSecond: number): Rendition | undefined =>
+    chooseRendition(renditions, {
+      ...conditions,
+      bitsPerSecond,
+      isInspectingFrame: false,
+    });
+  const unlimited = chooseAt(Infinity);
+  return unlimited === chooseAt(conditions.bitsPerSecond)
+    ? undefined
+    : unlimited;
+}
+
 /** Why a video can't be played at `resolution`; null if it can. */
 export function findUnavailableReason(
   media: Media,
@@ -121,10 +172,7 @@ export function findUnavailableReason(
     if (media.storageKey === null) {
       return 'noPermission';
     }
-    // A playable original is published together with the frame timing.
-    return media.processing && !media.frameTiming
-      ? 'processing'
-      : 'unplayableFormat';
+    return media.processing ? 'processing' : 'unplayableFormat';
   }
   const { width, height } = media;
   if (width && height && !isResolutionEncoded({ width, height }, resolution)) {

@@ -1,4 +1,4 @@
-import type { ScrubSheet } from '../../../domain/schemas/media';
+import type { ScrubSheet, TileGrid } from '../../../domain/schemas/media';
 
 export const FINEST_SCRUB_LEVEL = 3;
 const LEVEL_DISTANCE = 48;
@@ -41,5 +41,43 @@ export function locateTile(
   return {
     column: tileIndex % sheet.columnCount,
     row: Math.floor(tileIndex / sheet.columnCount),
+  };
+}
+
+function getPageDurationMs({
+  columnCount,
+  rowCount,
+  intervalMs,
+}: TileGrid): number {
+  return columnCount * rowCount * intervalMs;
+}
+
+/** Which image of the sheet's `detail` holds `timeMs`; null if it has no `detail`. */
+export function getDetailPageIndex(
+  { detail }: ScrubSheet,
+  timeMs: number,
+): number | null {
+  return detail
+    ? Math.min(
+        Math.floor(timeMs / getPageDurationMs(detail)),
+        detail.keys.length - 1,
+      )
+    : null;
+}
+
+/** One image of the sheet's `detail`, as a sheet whose first tile shows `startMs`. */
+export function getDetailPage(
+  { detail, tileWidth, tileHeight }: ScrubSheet,
+  pageIndex: number,
+): { sheet: ScrubSheet; startMs: number } | undefined {
+  const key = detail?.keys[pageIndex];
+  if (!detail || !key) {
+    return undefined;
+  }
+  const tileCount =
+    detail.tileCount - pageIndex * detail.columnCount * detail.rowCount;
+  return {
+    sheet: { ...detail, key, tileCount, tileWidth, tileHeight },
+    startMs: pageIndex * getPageDurationMs(detail),
   };
 }

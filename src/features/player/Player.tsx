@@ -14,6 +14,7 @@ import {
   useAssetSelection,
   type SelectionOptions,
 } from './hooks/useAssetSelection';
+import { useRebuildAction } from './hooks/useRebuildAction';
 import { PlayerContext, type PlayerState } from './playerContext';
 
 interface Props extends SelectionOptions {
@@ -42,6 +43,7 @@ export function Player({
   const playback = usePlayback(assetId, version, isActive);
   const fullScreen = useFullScreen(isActive);
   const exportAsset = useExportAsset();
+  const rebuildAction = useRebuildAction(projectId, assetId, version);
   const { controller } = playback;
   const playhead = useMemo(() => createPlayhead(controller), [controller]);
 
@@ -63,6 +65,7 @@ export function Player({
             onPress: () => exportAsset(asset, version.versionId),
           }
         : undefined,
+    rebuildAction,
   };
 
   return (

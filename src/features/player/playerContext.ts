@@ -1,11 +1,11 @@
 import { createRequiredContext } from '../../shared/createRequiredContext';
-import type { NoticeAction } from '../playback/components/stage/StageNotice';
+import type { FallbackActions } from '../playback/components/stage/pageProps';
 import type { FullScreen } from '../playback/hooks/useFullScreen';
 import type { Playback } from '../playback/hooks/usePlayback';
 import type { AssetSelection } from './hooks/useAssetSelection';
 
 /** What the parts of one open Player share. */
-export interface PlayerState extends AssetSelection {
+export interface PlayerState extends AssetSelection, FallbackActions {
   projectId: string;
   playback: Playback;
   fullScreen: FullScreen;
@@ -14,9 +14,8 @@ export interface PlayerState extends AssetSelection {
   /** Whether the viewer may see Status, Rating and the other fields. */
   hasFields: boolean;
   closePlayer: () => void;
-  /** Each is undefined when the viewer can't do it to the current asset. */
+  /** Undefined when the viewer can't share the current asset. */
   shareAsset: (() => void) | undefined;
-  exportAction: NoticeAction | undefined;
 }
 
 export const [PlayerContext, usePlayer] =

@@ -1,5 +1,5 @@
 import { i18n } from '../../i18n';
-import { formatBytes } from '../../shared/format';
+import { formatBytes, formatProcessing } from '../../shared/format';
 import {
   formatByteProgress,
   formatTimeLeft,
@@ -56,11 +56,13 @@ interface StatusDetails {
   isPaused: boolean;
   secondsLeft: number | null;
   destination: string;
+  /** The uploaded version's `progress`. */
+  encodeProgress: number | null;
 }
 
 export function formatUploadStatus(
   upload: Upload,
-  { isPaused, secondsLeft, destination }: StatusDetails,
+  { isPaused, secondsLeft, destination, encodeProgress }: StatusDetails,
 ): string {
   const { state, bytesSent, file } = upload;
   const label = t(`uploads.state.${state}`);
@@ -88,6 +90,7 @@ export function formatUploadStatus(
         upload.previewError ??
         joinDetails([
           upload.isCancelledTooLate ? t('uploads.cancelledTooLate') : label,
+          encodeProgress !== null && formatProcessing(encodeProgress),
           upload.assetId && t('uploads.newVersion'),
           destination,
         ])
@@ -95,7 +98,7 @@ export function formatUploadStatus(
     case 'processing':
       return joinDetails([
         upload.isCancelledTooLate && t('uploads.cancelledTooLate'),
-        label,
+        formatProcessing(encodeProgress, label),
       ]);
     case 'cancelled':
       return isCancelling(upload)

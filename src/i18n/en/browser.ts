@@ -43,7 +43,6 @@ export const browser = {
     version: 'v{{number}}',
     openComments_one: '{{count}} open comment',
     openComments_other: '{{count}} open comments',
-    processing: 'Processing',
     removed: 'Removed',
   },
   view: {
@@ -114,11 +113,14 @@ export const browser = {
     export: 'Export',
     exportNotes: 'Export notes',
     newVersion: 'Upload new version',
+    rebuild: 'Rebuild preview',
     delete: 'Delete',
     cannotDelete: 'Only an admin or the uploader can delete this.',
     noAssets: 'There are no files inside.',
     waitToShare:
       'The whole project has to load first, so that the share misses no file.',
+    waitToRebuild:
+      'The whole project has to load first, so that no file is missed.',
     tooManyToShare: 'A share can hold up to {{limit, number}} assets.',
   },
   states: {

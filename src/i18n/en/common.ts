@@ -21,6 +21,11 @@ export const common = {
   noMatchesHint: 'Check the spelling, or try fewer words.',
   undo: 'Undo',
   name: 'Name',
+  processing: {
+    label: 'Processing',
+    percent: '{{percent}}%',
+    labelWithPercent: '{{label}} {{percent}}',
+  },
   verdicts: {
     approved: 'Approved',
     rejected: 'Changes requested',

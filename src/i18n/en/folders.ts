@@ -7,17 +7,21 @@ export const folders = {
     copy: 'Copying needs a connection.',
     delete: 'Deleting needs a connection.',
     export: 'Exporting needs a connection.',
+    rebuild: 'Rebuilding a preview needs a connection.',
   },
   pending: {
     move: 'Moving…',
     copy: 'Copying…',
     delete: 'Deleting…',
+    rebuild: 'Starting to rebuild…',
   },
   done: {
     move: 'Moved {{subject}} to {{folderName}}',
     copy: 'Copied {{subject}} to {{folderName}}',
     delete: 'Deleted {{subject}}',
     restore: 'Restored {{subject}}',
+    rebuild_one: 'Rebuilding the preview of {{subject}}',
+    rebuild_other: 'Rebuilding {{count, number}} previews',
     status: 'Set to {{status}}',
     rating_zero: 'Cleared the rating',
     rating_one: 'Rated {{count}} star',
@@ -49,6 +53,13 @@ export const folders = {
     othersDone_one: 'The other item is done.',
     othersDone_other: 'The other {{count, number}} items are done.',
     keepBoth: 'Keep both',
+  },
+  rebuild: {
+    title: 'Rebuild {{count, number}} previews?',
+    message:
+      'The server makes them again from the originals, which can take a while. The current previews play until then, and comments stay where they are.',
+    confirm: 'Rebuild',
+    nothing: 'Files of this kind have no preview.',
   },
   report: {
     title: '{{doneCount, number}} of {{totalCount, number}} done',

@@ -53,9 +53,11 @@ export const playback = {
       '720p': '720p',
       '1080p': '1080p',
       original: 'Original',
+      stream: 'Stream',
     },
     autoHint: 'Follows the view, the zoom and your connection',
     autoChoice: 'Playing {{name}}',
+    autoStream: 'Playing a stream until the other sizes are ready',
     details: '{{width}} × {{height}} · {{size}}',
     inexact: '{{details}} · Frame steps and comments use {{name}}',
     unavailable: {
@@ -66,6 +68,11 @@ export const playback = {
       noPermission: 'Needs permission to download',
       unplayableFormat: "This format doesn't play here. Export it instead",
     },
+  },
+  rebuild: {
+    action: 'Rebuild preview',
+    shortAction: 'Rebuild',
+    started: 'Rebuilding the preview',
   },
   states: {
     processingTitle: 'Preparing a preview',

@@ -64,6 +64,7 @@ export const player = {
   },
   info: {
     name: 'Name',
+    preview: 'Preview',
     size: 'Size',
     dimensions: 'Dimensions',
     dimensionsValue: '{{width}} × {{height}}',

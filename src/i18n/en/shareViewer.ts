@@ -13,7 +13,6 @@ export const shareViewer = {
     openUntil: 'Open until {{date}}',
     progress: '{{approvedCount}} of {{total}} approved',
     position: '{{number}} of {{total}}',
-    processing: 'Processing',
     open: 'Open {{name}}',
     comment: 'Comment',
     approval: {

@@ -14,7 +14,6 @@ export const versions = {
     comments_other: '{{count}} comments',
     comments_zero: 'No comments',
     openCount: '{{count}} open',
-    processing: 'Processing',
     remove: 'Remove v{{number}}',
   },
   removed: 'Removed v{{number}}',

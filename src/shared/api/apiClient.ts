@@ -10,6 +10,7 @@ import {
 } from '../../../domain/protocol';
 import { healthSchema } from '../../../domain/schemas/health';
 import { i18n } from '../../i18n';
+import { BandwidthMeter } from './bandwidthMeter';
 import { RequestError, toRequestError } from './requestError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -47,6 +48,7 @@ export function validateReply<Schema extends z.ZodType>(
 export class ApiClient {
   /** Follows the outcome of the latest request. */
   readonly connectivity = createStore(() => ({ isOnline: true }));
+  readonly bandwidth = new BandwidthMeter();
   readonly http: AxiosInstance;
 
   constructor(

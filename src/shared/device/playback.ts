@@ -27,8 +27,10 @@ export type MediaEvent =
 
 export interface MediaPlayerProps {
   ref: Ref<MediaHandle>;
-  /** Each source starts paused at time 0. */
+  /** A media file, or an HLS playlist that ends in `.m3u8`. Each starts paused at time 0. */
   uri: string;
+  /** How far past the playhead a playlist may load. Without it, the adapter decides. */
+  maxBufferMs?: number;
   muted: boolean;
   /** Hides the player while a source loads; null once it shows the right frame. */
   cover: ReactNode;
@@ -55,6 +57,8 @@ interface WheelZoom {
 export interface PlaybackServices {
   MediaPlayer: ComponentType<MediaPlayerProps>;
   frameSeekPoint: FrameSeekPoint;
+  /** False if the player ignores a fragmented MP4's `sidx`, and reads every fragment header first. */
+  readsSegmentIndex: boolean;
   /** Hides the system's bars. `onExit` is called if the user leaves through the system. */
   enterFullScreen(onExit: () => void): () => void;
   /** Keys pressed outside text fields and sheets. `listener` returns whether it used the key. */

@@ -1,24 +1,11 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { PlaybackController } from '../../../src/features/playback/engine/playbackController';
-
-const ReactNative = require('react-native');
-
-const VIEW_TAG = 7;
-const commands = [];
-ReactNative.NativeModules.VideoManager = {
-  seekCmd: (_tag, seconds, toleranceMs) =>
-    commands.push(['seek', seconds, toleranceMs]),
-  setPlayerPauseStateCmd: (_tag, isPaused) =>
-    commands.push([isPaused ? 'pause' : 'play']),
-  getCurrentPosition: async () => {
-    commands.push(['read']);
-    return Math.fround(3600.04);
-  },
-};
-jest
-  .spyOn(ReactNative, 'findNodeHandle', 'get')
-  .mockReturnValue(() => VIEW_TAG);
+import {
+  commands,
+  emitNativeEvent,
+  getNativeView,
+} from '../support/nativeVideo';
 
 // The library reads its native module when it is imported.
 const { MediaPlayer } = require('../../../src/device/phone/MediaPlayer');
@@ -33,14 +20,6 @@ const TWO_HOUR_CLIP = {
     frameTimesMs: null,
   },
 };
-
-function getNativeView() {
-  return screen.UNSAFE_getByType('RCTVideo');
-}
-
-function emitNativeEvent(name, nativeEvent = {}) {
-  fireEvent(getNativeView(), name, { nativeEvent });
-}
 
 function renderLoadedPlayer(seekPoint = 'middle') {
   const controller = new PlaybackController(seekPoint, TWO_HOUR_CLIP);

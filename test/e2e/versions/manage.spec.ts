@@ -110,6 +110,7 @@ test('a folder or a selection exports one CSV', async ({ openApp, studio }) => {
   expect(await downloadTexts()).toEqual(['On A.mp4', 'On B.mp4']);
 
   await selectTiles(page, 'B.mp4');
+  await getButton(page, 'More').tap();
   await getButton(page, 'Export notes').tap();
   expect(await downloadTexts()).toEqual(['On B.mp4']);
 });

@@ -7,6 +7,7 @@ import type { MediaEvent } from '../../../src/shared/device/playback';
 export const PLATFORMS = ['ios', 'android', 'web'] as const;
 type Platform = (typeof PLATFORMS)[number];
 
+export const STREAM_KEY = 'stream/index.m3u8';
 const LOAD_MS = 40;
 const PROGRESS_INTERVAL_MS = 50;
 
@@ -43,6 +44,7 @@ export class SimulatedPlayer {
   clockMs = 0;
   speed: number | null = null;
   seekDurationMs = 30;
+  bufferAheadMs = Infinity;
   reportsSeeks = true;
   answersPositionReads = true;
   private concurrentSeekCount = 0;
@@ -169,7 +171,7 @@ export class SimulatedPlayer {
       this.emitEvent({
         type: 'progress',
         positionMs: this.clockMs,
-        bufferedMs: durationMs,
+        bufferedMs: Math.min(this.clockMs + this.bufferAheadMs, durationMs),
       });
     }
     if (isRunning && this.clockMs === durationMs) {
@@ -193,7 +195,11 @@ export function attachPlayer(
     controller.store.getState().clip,
     event => controller.handleEvent(event),
   );
-  const detachSource = controller.attachSource(player, sourceKey);
+  const detachSource = controller.attachSource(
+    player,
+    sourceKey,
+    sourceKey === STREAM_KEY,
+  );
   const detachPlayer = () => {
     player.close();
     detachSource();
@@ -202,12 +208,20 @@ export function attachPlayer(
 }
 
 /** A controller whose source has loaded. Needs fake timers. */
-export async function openClip(platform: Platform, clip: Clip) {
+export async function openClip(
+  platform: Platform,
+  clip: Clip,
+  sourceKey?: string,
+) {
   const controller = new PlaybackController(
     platform === 'android' ? 'start' : 'middle',
     clip,
   );
-  const { player, detachPlayer } = attachPlayer(controller, platform);
+  const { player, detachPlayer } = attachPlayer(
+    controller,
+    platform,
+    sourceKey,
+  );
   await advanceTime();
   player.seekTargetsMs.length = 0;
   return {

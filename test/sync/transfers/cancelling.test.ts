@@ -23,6 +23,7 @@ afterEach(() => {
 
 const formatStatus = app =>
   formatUploadStatus(app.listUploads()[0], {
+    encodeProgress: null,
     isPaused: app.queue.state.getState().isPaused,
     secondsLeft: null,
     destination: '',

@@ -72,7 +72,7 @@ const listStoredKeys = app => new Set(app.files.mediaBytesByKey.keys());
 const listPictureKeys = ({ thumbnails, renditions }) =>
   [...thumbnails, ...renditions].map(({ key }) => key);
 
-test('a kept video has its sharpest rung, thumbnails and scrub sheet', async () => {
+test('a kept video has its sharpest rendition, thumbnails and scrub sheet', async () => {
   const { app, asset } = await startWithKeptAsset(
     createClip({ width: 854, height: 480, seconds: 0.2 }),
   );

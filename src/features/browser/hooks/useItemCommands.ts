@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { MAX_SHARE_ASSETS } from '../../../../domain/limits';
 import { isTeamRole } from '../../../../domain/permissions';
+import type { Asset } from '../../../../domain/schemas/assets';
 import { sortByName } from '../../../../domain/sorting';
 import { storeAssetList } from '../../../shared/navigation/assetLists';
 import type { IconName } from '../../../shared/ui/Icon';
@@ -28,6 +29,7 @@ const COMMAND_ICONS = {
   export: 'download',
   newVersion: 'upload',
   exportNotes: 'export-notes-outline',
+  rebuild: 'build-outline',
   delete: 'delete-outline',
 } satisfies Record<string, IconName>;
 
@@ -86,29 +88,43 @@ export function useItemCommands(
     disabled: assets.length === 0,
     onSelect: () => openSheet(sheet, listIds(assets)),
   });
-  const shareItems = async (): Promise<void> => {
+  const runOnNestedAssets = async (
+    run: (assets: Asset[]) => unknown,
+    waitMessage: string,
+  ): Promise<void> => {
     const requirement = {
       projectId,
       isMet: isCurrent,
-      message: t('commands.waitToShare'),
+      message: waitMessage,
     };
     if (items.folders.length > 0 && !(await actions.waitForLoad(requirement))) {
       return;
     }
-    const sharedAssets = listAssetsWithin(
+    const nestedAssets = listAssetsWithin(
       sync.store.getState(),
       items,
       sortByName,
     );
-    if (sharedAssets.length === 0) {
+    if (nestedAssets.length === 0) {
       showToast({ message: t('commands.noAssets') });
-    } else if (sharedAssets.length > MAX_SHARE_ASSETS) {
+    } else {
+      run(nestedAssets);
+    }
+  };
+  const shareAssets = (sharedAssets: Asset[]): void => {
+    if (sharedAssets.length > MAX_SHARE_ASSETS) {
       const message = t('commands.tooManyToShare', { limit: MAX_SHARE_ASSETS });
       showToast({ message });
     } else {
       const assetListId = storeAssetList(listIds(sharedAssets));
       navigation.navigate('ShareEditor', { projectId, assetListId });
       finishBulkAction(listIds(itemRefs), []);
+    }
+  };
+  const rebuildPreviews = async (nestedAssets: Asset[]): Promise<void> => {
+    const result = await actions.rebuildPreviews(nestedAssets);
+    if (result) {
+      finishBulkAction(listIds(itemRefs), result.failedIds);
     }
   };
 
@@ -124,7 +140,7 @@ export function useItemCommands(
     tags: defineFieldCommand('tags'),
     share: {
       isOffered: isTeamRole(role),
-      onSelect: shareItems,
+      onSelect: () => runOnNestedAssets(shareAssets, t('commands.waitToShare')),
     },
     keep: {
       isOffered: offline.isAvailable && !offline.isRequested,
@@ -146,6 +162,11 @@ export function useItemCommands(
     exportNotes: {
       isOffered: true,
       onSelect: () => openSheet('notes', listIds(itemRefs)),
+    },
+    rebuild: {
+      isOffered: permissions.includes('upload'),
+      onSelect: () =>
+        runOnNestedAssets(rebuildPreviews, t('commands.waitToRebuild')),
     },
     delete: itemRefs.some(item => actions.canDelete(item))
       ? defineBulkCommand(actions.deleteItems)

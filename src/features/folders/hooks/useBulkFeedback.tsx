@@ -18,7 +18,7 @@ import { ReportSheet } from '../components/ReportSheet';
 const UNDO_DURATION_MS = 8000;
 const SPINNER_DELAY_MS = 700;
 
-type RequestAction = PlaceAction | 'delete';
+type RequestAction = PlaceAction | 'delete' | 'rebuild';
 
 export interface BulkOutcome {
   failedIds: string[];

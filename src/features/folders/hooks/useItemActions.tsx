@@ -21,6 +21,7 @@ import { useBulkFeedback, type BulkOutcome } from './useBulkFeedback';
 import { useDeleteItems } from './useDeleteItems';
 import { useEditItemFields } from './useEditItemFields';
 import { usePlaceItems } from './usePlaceItems';
+import { useRebuildPreviews } from './useRebuildPreviews';
 
 /** Each bulk action runs its whole flow, and resolves to null if it was cancelled. */
 export interface ItemActions {
@@ -35,6 +36,7 @@ export interface ItemActions {
     assets: readonly Asset[],
     patch: FieldPatch,
   ): Promise<BulkOutcome | null>;
+  rebuildPreviews(assets: readonly Asset[]): Promise<BulkOutcome | null>;
   exportItems(items: readonly ItemRef[]): void;
   canDelete(item: ItemRef): boolean;
   waitForLoad: LoadGuard['waitForLoad'];
@@ -59,6 +61,10 @@ export function useItemActions(
   );
   const deleteItems = useDeleteItems(projectId, feedback);
   const editItemFields = useEditItemFields(projectId, feedback);
+  const { rebuildPreviews, sheet: rebuildSheet } = useRebuildPreviews(
+    projectId,
+    feedback,
+  );
 
   const createFolder = (parentId: string): void => {
     if (checkConnection('create')) {
@@ -114,6 +120,7 @@ export function useItemActions(
       <>
         {nameSheet}
         {placeSheets}
+        {rebuildSheet}
         {feedback.sheets}
         {loadGuard.sheet}
       </>
@@ -124,6 +131,7 @@ export function useItemActions(
     copyItems: refs => placeItems('copy', refs),
     deleteItems,
     editItemFields,
+    rebuildPreviews,
     exportItems,
     canDelete,
     waitForLoad: loadGuard.waitForLoad,

@@ -4,6 +4,7 @@ import type {
   MediaEvent,
   MediaHandle,
 } from '../../../shared/device/playback';
+import { FINEST_SCRUB_LEVEL } from '../scrubGeometry';
 import {
   getSeekTargetMs,
   isAtEnd,
@@ -46,8 +47,12 @@ export class PlaybackController {
   }
 
   /** Connects a native player that has begun to load `sourceKey`. Returns the detach function. */
-  attachSource(handle: MediaHandle, sourceKey: string): () => void {
-    const session = new SourceSession(this.store, sourceKey, handle);
+  attachSource(
+    handle: MediaHandle,
+    sourceKey: string,
+    isStream = false,
+  ): () => void {
+    const session = new SourceSession(this.store, sourceKey, handle, isStream);
     this.session = session;
     this.sendSeek();
     this.sendSpeed();
@@ -155,7 +160,11 @@ export class PlaybackController {
       scrubLevel,
       loopRange: null,
     });
-    if (scrubLevel > 0) {
+    // Each part of a stream that a seek reaches costs an encode.
+    const followsFinger = this.session?.isStream
+      ? scrubLevel === FINEST_SCRUB_LEVEL
+      : scrubLevel > 0;
+    if (followsFinger) {
       this.sendSeek();
     } else {
       this.scrubTimer = setTimeout(() => this.sendSeek(), SCRUB_DEBOUNCE_MS);

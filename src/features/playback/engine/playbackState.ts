@@ -16,6 +16,10 @@ export interface PlaybackState extends Position {
   /** The source has shown the right frame, so its cover can go. */
   isSourceReady: boolean;
   isBuffering: boolean;
+  /** The source has buffered enough for other downloads not to stall it. */
+  hasSpareBandwidth: boolean;
+  /** What the connection is known to carry. */
+  bitsPerSecond: number;
   /** True from a step, scrub or comment until playback resumes. */
   needsExactFrame: boolean;
   failedKeys: string[];
@@ -40,6 +44,8 @@ export function createPlaybackState(
     sourceKey: null,
     isSourceReady: false,
     isBuffering: false,
+    hasSpareBandwidth: false,
+    bitsPerSecond: 0,
     needsExactFrame: false,
     failedKeys: [],
     stalledKeys: [],

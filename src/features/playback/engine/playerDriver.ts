@@ -2,6 +2,8 @@ import type { MediaEvent, MediaHandle } from '../../../shared/device/playback';
 
 /** Phones leave some seeks unreported; the next seek waits no longer than this. */
 export const SEEK_TIMEOUT_MS = 800;
+/** A seek in a stream waits for an encode, which the next seek would abandon. */
+export const STREAM_SEEK_TIMEOUT_MS = 3000;
 const READ_POSITION_TIMEOUT_MS = 300;
 // Seek targets come back as 32-bit floats of seconds.
 const TARGET_TOLERANCE_MS = 1.5;
@@ -22,6 +24,7 @@ export class PlayerDriver {
 
   constructor(
     private readonly handle: MediaHandle,
+    private readonly seekTimeoutMs: number,
     private readonly onSeekTimeout: () => void,
   ) {}
 
@@ -132,7 +135,7 @@ export class PlayerDriver {
     this.seekTimer = setTimeout(() => {
       this.finishSeek();
       this.onSeekTimeout();
-    }, SEEK_TIMEOUT_MS);
+    }, this.seekTimeoutMs);
     this.handle.seek(targetMs);
   }
 

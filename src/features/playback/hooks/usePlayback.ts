@@ -40,7 +40,7 @@ export function usePlayback(
 ): Playback {
   const { frameSeekPoint } = useDevice();
   const isOnline = useIsOnline();
-  const { mediaGrant } = useViewer();
+  const { api, mediaGrant } = useViewer();
   const signingPeriodStartMs = useContext(SigningPeriodContext);
   const [isLooping] = usePreference(LOOP_PREFERENCE);
   const [speed, setSpeed] = useState(1);
@@ -49,14 +49,17 @@ export function usePlayback(
   const findResumePoint = useFindResumePoint();
   const zoom = useZoom(assetId);
 
-  const createEntry = () => ({
-    assetId,
-    controller: new PlaybackController(
+  const createEntry = () => {
+    const controller = new PlaybackController(
       frameSeekPoint,
       clip,
       findResumePoint(version?.versionId),
-    ),
-  });
+    );
+    controller.store.setState({
+      bitsPerSecond: api.bandwidth.getBitsPerSecond(),
+    });
+    return { assetId, controller };
+  };
   const [entry, setEntry] = useState(createEntry);
   if (entry.assetId !== assetId) {
     setEntry(createEntry());

@@ -8,19 +8,29 @@ import {
 } from '../../../shared/api/viewerContext';
 import { chooseRendition, type PlaybackConditions } from '../renditionChoice';
 import type { Playback } from './usePlayback';
+import { selectIsZoomed } from './useZoom';
 
 /** The rendition to play now, and what it was chosen from. */
-export function useRendition({ controller, version, resolution }: Playback): {
+export function useRendition({
+  controller,
+  zoom,
+  version,
+  resolution,
+}: Playback): {
   rendition: Rendition | undefined;
   conditions: PlaybackConditions;
 } {
   const isOnline = useIsOnline();
   const localUris = useContext(LocalMediaContext);
+  const isZoomed = useStore(zoom.store, selectIsZoomed);
   const playerConditions = useStore(
     controller.store,
     useShallow(state => ({
       displayWidthPx: state.displayWidthPx,
       hasZoomed: state.hasZoomed,
+      isInspectingFrame: isZoomed && !state.isPlaying,
+      bitsPerSecond: state.bitsPerSecond,
+      durationMs: state.clip.durationMs,
       needsExactFrame: state.needsExactFrame,
       loadedKey: state.isSourceReady ? state.sourceKey : null,
       failedKeys: state.failedKeys,

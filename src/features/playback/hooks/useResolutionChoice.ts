@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import type { Version } from '../../../../domain/schemas/assets';
 import type { Rendition } from '../../../../domain/schemas/media';
 import { i18n } from '../../../i18n';
-import { formatBytes } from '../../../shared/format';
+import { formatBytes, formatProcessing } from '../../../shared/format';
 import type { Playback } from './usePlayback';
 import { useRendition } from './useRendition';
 import { findUnavailableReason, RESOLUTIONS } from '../renditionChoice';
 import type { Choice } from '../components/transport/ChoiceButtons';
 
 function getRenditionName({ label }: Rendition): string {
-  return label === 'original'
-    ? i18n.t('resolution.names.original', { ns: 'playback' })
+  return label === 'original' || label === 'stream'
+    ? i18n.t(`resolution.names.${label}`, { ns: 'playback' })
     : label;
 }
 
@@ -58,9 +58,11 @@ export function useResolutionChoice(playback: Playback): Choice | undefined {
     rendition && rendition.label !== resolution
       ? getRenditionName(rendition)
       : undefined;
+  const autoChoiceKey =
+    rendition?.label === 'stream' ? 'autoStream' : 'autoChoice';
   const autoDescription =
     resolution === 'auto' && choice
-      ? t('resolution.autoChoice', { name: choice })
+      ? t(`resolution.${autoChoiceKey}`, { name: choice })
       : t('resolution.autoHint');
 
   const items = RESOLUTIONS.map(option => {
@@ -72,7 +74,12 @@ export function useResolutionChoice(playback: Playback): Choice | undefined {
       option === 'auto' ? autoDescription : describeRendition(version, option);
     return {
       label: t(`resolution.names.${option}`),
-      description: reason ? t(`resolution.unavailable.${reason}`) : description,
+      description: reason
+        ? formatProcessing(
+            reason === 'processing' ? version.progress : null,
+            t(`resolution.unavailable.${reason}`),
+          )
+        : description,
       disabled: reason !== null,
       selected: option === resolution,
       onSelect: () => setResolution(option),

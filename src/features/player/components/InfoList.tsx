@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
-import { formatDate } from '../../../shared/format';
+import { formatDate, formatProcessing } from '../../../shared/format';
 import { MIN_TOUCH_SIZE, SPACE } from '../../../shared/theme/metrics';
+import { Button } from '../../../shared/ui/Button';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { Text } from '../../../shared/ui/Text';
 import { usePerson } from '../../../sync/overviewHooks';
@@ -20,7 +21,7 @@ export function InfoList({
   version: Version;
 }): ReactNode {
   const { t } = useTranslation(['player', 'common']);
-  const { hasFields } = usePlayer();
+  const { hasFields, rebuildAction } = usePlayer();
   const uploader = usePerson(version.versionUploaderId);
   const folders = useFolders(asset.projectId);
   const folderIds = [
@@ -30,6 +31,10 @@ export function InfoList({
 
   const facts = compact([
     { label: t('info.name'), value: asset.name },
+    version.processing && {
+      label: t('info.preview'),
+      value: formatProcessing(version.progress),
+    },
     ...listMediaFacts(version),
     hasFields && {
       label: t('info.uploader'),
@@ -54,6 +59,9 @@ export function InfoList({
           </View>
         ))}
       </RowGroup>
+      {rebuildAction && (
+        <Button {...rebuildAction} variant="outlined" style={styles.rebuild} />
+      )}
     </ScrollView>
   );
 }
@@ -66,5 +74,6 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     paddingVertical: 12,
   },
+  rebuild: { marginVertical: SPACE.md },
   value: { flex: 1, textAlign: 'right' },
 });

@@ -29,7 +29,7 @@ export function PlayerStage({
 }: Props): ReactNode {
   const { t } = useTranslation(['player', 'common']);
   const player = usePlayer();
-  const { projectId, assetIds, index, exportAction } = player;
+  const { projectId, assetIds, index, exportAction, rebuildAction } = player;
   const previousAsset = useAsset(projectId, assetIds[index - 1]);
   const nextAsset = useAsset(projectId, assetIds[index + 1]);
   const { isComplete } = useProjectLoad(projectId);
@@ -68,6 +68,7 @@ export function PlayerStage({
           onIndexChange={player.selectIndex}
           renderOverlay={renderOverlay}
           exportAction={exportAction}
+          rebuildAction={rebuildAction}
           missingContent={
             isLoading ? (
               <StageNotice title={t('common:loading')} />

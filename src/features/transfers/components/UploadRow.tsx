@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Asset } from '../../../../domain/schemas/assets';
+import { findVersion } from '../../../../domain/versions';
 import { MIN_TOUCH_SIZE } from '../../../shared/theme/metrics';
 import type { ColorName } from '../../../shared/theme/palette';
 import { useTheme } from '../../../shared/theme/theme';
@@ -68,6 +69,8 @@ export function UploadRow({
   const { localId, state, bytesSent, file, projectId, resultAssetId } = upload;
   const { name } = file;
   const asset = useAsset(projectId, resultAssetId);
+  const encodeProgress =
+    (asset && findVersion(asset, upload.resultVersionId)?.progress) ?? null;
   const destination = useSyncState(syncState =>
     selectDestination(syncState, upload),
   );
@@ -84,10 +87,19 @@ export function UploadRow({
       status={
         canRedirect
           ? t('uploads.folderDeleted', { project: project.name })
-          : formatUploadStatus(upload, { isPaused, secondsLeft, destination })
+          : formatUploadStatus(upload, {
+              isPaused,
+              secondsLeft,
+              destination,
+              encodeProgress,
+            })
       }
       statusColor={getStatusColor(upload)}
-      fraction={state === 'uploading' ? bytesSent / file.sizeBytes : undefined}
+      fraction={
+        state === 'uploading'
+          ? bytesSent / file.sizeBytes
+          : (encodeProgress ?? undefined)
+      }
       thumbnail={<UploadThumbnail upload={upload} asset={asset} />}
       onOpen={
         canRedirect

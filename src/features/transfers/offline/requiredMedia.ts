@@ -7,22 +7,27 @@ export interface RequiredMedia {
   sizeBytes: number | null;
 }
 
-/** The sharpest frame-exact rung. The original, which can be huge, is the last resort. */
-function selectVideoRendition({
-  renditions,
-  processing,
-}: Media): Rendition | undefined {
-  const exact = renditions.filter(({ frameExact }) => frameExact);
-  const rungs = exact.filter(({ label }) => label !== 'original');
-  // While jobs remain, a rung is still to come.
-  const fallback = processing ? undefined : (exact[0] ?? renditions[0]);
-  return maxBy(rungs, ({ height }) => height ?? 0) ?? fallback;
+/** The sharpest frame-exact encode. The original, which can be huge, is the last resort. */
+function selectVideoRendition(
+  files: Rendition[],
+  processing: boolean,
+): Rendition | undefined {
+  const exact = files.filter(({ frameExact }) => frameExact);
+  const encoded = exact.filter(({ label }) => label !== 'original');
+  // While jobs remain, an encode is still to come.
+  const fallback = processing ? undefined : (exact[0] ?? files[0]);
+  return maxBy(encoded, ({ height }) => height ?? 0) ?? fallback;
 }
 
-function selectRenditions(media: Media): Rendition[] {
-  return media.kind === 'video'
-    ? compact([selectVideoRendition(media)])
-    : media.renditions;
+function selectRenditions({
+  kind,
+  renditions,
+  processing,
+}: Media): Rendition[] {
+  const files = renditions.filter(({ label }) => label !== 'stream');
+  return kind === 'video'
+    ? compact([selectVideoRendition(files, processing)])
+    : files;
 }
 
 /** What the Player reads for `media`, small files first. */

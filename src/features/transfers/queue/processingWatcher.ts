@@ -16,7 +16,7 @@ function findResult(
   return asset && findVersion(asset, resultVersionId);
 }
 
-/** Higher rungs may take minutes more, but the asset can be reviewed before that. */
+/** The stored renditions may take minutes more, but the asset can be reviewed before that. */
 function isAwaitingPreview({
   processing,
   renditions,

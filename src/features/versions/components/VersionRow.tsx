@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
-import { formatAge } from '../../../shared/format';
+import { formatAge, formatProcessing } from '../../../shared/format';
 import { useCurrentMinute } from '../../../shared/hooks/useCurrentMinute';
 import { RADIUS, SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
@@ -81,7 +81,7 @@ export function VersionRow({
           />
           <DetailLine
             parts={[
-              version.processing && t('list.processing'),
+              version.processing && formatProcessing(version.progress),
               t('list.comments', { count: notes.all.length }),
               openCount > 0 && t('list.openCount', { count: openCount }),
             ]}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { choosePoster } from '../../../../domain/shareRules';
 import { formatDuration } from '../../../../domain/timeFormat';
+import { formatProcessing } from '../../format';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { MEDIA_COLORS } from '../../theme/palette';
 import { defineStyles } from '../../theme/theme';
@@ -53,12 +53,14 @@ export function GalleryPoster({
   position,
 }: PosterProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation('shareViewer');
   const { asset, verdict, threadCount } = item;
   const poster = choosePoster(asset.thumbnails, pixelWidth);
   const playSize = isCompact ? 36 : 56;
-  const caption =
-    !poster && asset.processing ? t('gallery.processing') : position;
+  // A compact poster has no room for both its progress and a verdict.
+  const showsProgress =
+    asset.processing && !(isCompact && verdict !== 'waiting');
+  const caption = showsProgress ? formatProcessing(asset.progress) : position;
+  const isAwaitingPreview = asset.processing && asset.renditions.length === 0;
   return (
     <MediaThumbnail
       thumbKey={poster?.key ?? null}
@@ -68,15 +70,18 @@ export function GalleryPoster({
       errorLineCount={2}
       style={[styles.frame, poster?.fit === 'contain' && styles.letterboxed]}
     >
-      {poster && asset.durationMs !== null && !asset.previewError && (
-        <View style={[styles.play, { width: playSize, height: playSize }]}>
-          <Icon
-            name="play-arrow"
-            size={playSize * 0.68}
-            fill={MEDIA_COLORS.onOverlay}
-          />
-        </View>
-      )}
+      {poster &&
+        asset.durationMs !== null &&
+        !asset.previewError &&
+        !isAwaitingPreview && (
+          <View style={[styles.play, { width: playSize, height: playSize }]}>
+            <Icon
+              name="play-arrow"
+              size={playSize * 0.68}
+              fill={MEDIA_COLORS.onOverlay}
+            />
+          </View>
+        )}
       {caption !== undefined && (
         <Badge corner={styles.topLeft} text={caption} />
       )}

@@ -1,9 +1,10 @@
 import { sumBy } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatBytes } from '../../../../shared/format';
 import { Chip } from '../../../../shared/ui/Chip';
+import { MenuSheet } from '../../../../shared/ui/MenuSheet';
 import { Text } from '../../../../shared/ui/Text';
 import { useSyncState } from '../../../../sync/syncContext';
 import type { ItemActions } from '../../../folders/hooks/useItemActions';
@@ -18,7 +19,10 @@ const TOOLBAR_COMMANDS: CommandName[] = [
   'keep',
   'release',
   'exportNotes',
+  'rebuild',
 ];
+/** With more commands, the last chip opens a menu of the rest. */
+const MAX_CHIP_COUNT = 3;
 const TOTAL_SIZE_WIDTH = 60;
 
 interface Props {
@@ -27,13 +31,25 @@ interface Props {
 }
 
 export function SelectionToolbar({ projectId, actions }: Props): ReactNode {
-  const { t } = useTranslation('browser');
+  const { t } = useTranslation(['browser', 'common']);
   const { items } = useSelection();
   const commands = useItemCommands(projectId, TOOLBAR_COMMANDS, items, actions);
   const sizeBytes = useSyncState(state =>
     sumBy(listAssetsWithin(state, items), asset => asset.sizeBytes),
   );
-  const labels = commands.map(({ name, label }) =>
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const menuChip = {
+    name: 'more',
+    label: t('common:more'),
+    icon: 'more-horiz',
+    disabled: commands.every(({ disabled }) => disabled),
+    onSelect: () => setIsMenuOpen(true),
+  } as const;
+  const chips =
+    commands.length > MAX_CHIP_COUNT
+      ? [...commands.slice(0, MAX_CHIP_COUNT - 1), menuChip]
+      : commands;
+  const labels = chips.map(({ name, label }) =>
     name === 'exportNotes' ? t('selection.notes') : label,
   );
   const chipsWidth = useFolderBarLayout().chipsWidth - TOTAL_SIZE_WIDTH;
@@ -44,7 +60,7 @@ export function SelectionToolbar({ projectId, actions }: Props): ReactNode {
       <Text size={12} weight="medium" color="inkSoft" style={styles.totalSize}>
         {sizeBytes > 0 && formatBytes(sizeBytes)}
       </Text>
-      {commands.map(({ name, label, onSelect, ...chipProps }, index) => (
+      {chips.map(({ name, label, onSelect, ...chipProps }, index) => (
         <Chip
           key={name}
           {...chipProps}
@@ -54,6 +70,14 @@ export function SelectionToolbar({ projectId, actions }: Props): ReactNode {
           onPress={onSelect}
         />
       ))}
+      <MenuSheet
+        visible={isMenuOpen}
+        title={t('selection.count', {
+          count: items.folders.length + items.assets.length,
+        })}
+        items={commands.slice(MAX_CHIP_COUNT - 1)}
+        onClose={() => setIsMenuOpen(false)}
+      />
     </>
   );
 }

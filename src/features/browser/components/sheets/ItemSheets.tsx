@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import type { FieldPatch } from '../../../../../domain/schemas/assets';
+import type { Asset, FieldPatch } from '../../../../../domain/schemas/assets';
 import type { Folder } from '../../../../../domain/schemas/folders';
 import { usePermissions } from '../../../../sync/overviewHooks';
 import { MenuSheet, type MenuItem } from '../../../../shared/ui/MenuSheet';
@@ -22,11 +22,20 @@ import { useItemSet } from '../../itemSets';
 
 const MENU_GROUPS: CommandName[][] = [
   ['status', 'rating', 'tags'],
-  ['newVersion', 'rename', 'move', 'copy'],
+  ['newVersion', 'rename', 'move', 'copy', 'rebuild'],
   ['share', 'keep', 'release', 'export', 'exportNotes'],
   ['delete'],
 ];
 const MENU_COMMANDS = MENU_GROUPS.flat();
+
+/** An asset's menu fills a small phone, so after a failure Rebuild preview takes Keep offline's row. */
+function omitSurplusCommand(
+  commands: Command[],
+  asset: Asset | undefined,
+): Command[] {
+  const surplusName = asset && (asset.previewError ? 'keep' : 'rebuild');
+  return commands.filter(({ name }) => name !== surplusName);
+}
 
 /** The enabled `commands`, with a divider between their groups. */
 function listMenuItems(commands: Command[]): MenuItem[] {
@@ -100,7 +109,7 @@ export function ItemSheets({ folder, actions }: Props): ReactNode {
       <MenuSheet
         {...menuProps}
         title={menuItem?.name ?? ''}
-        items={listMenuItems(commands)}
+        items={listMenuItems(omitSurplusCommand(commands, assets[0]))}
       />
       <StatusSheet
         {...statusProps}

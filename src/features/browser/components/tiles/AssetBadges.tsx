@@ -3,6 +3,10 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Asset, Verdict } from '../../../../../domain/schemas/assets';
 import { formatDuration } from '../../../../../domain/timeFormat';
 import { findConflictingVerdict } from '../../../../../domain/verdict';
+import {
+  formatProcessing,
+  formatProgressPercent,
+} from '../../../../shared/format';
 import { MEDIA_COLORS } from '../../../../shared/theme/palette';
 import { Icon, type IconName } from '../../../../shared/ui/Icon';
 import { Text } from '../../../../shared/ui/Text';
@@ -58,6 +62,8 @@ function Badge({ corner, icon, label, text }: BadgeProps): ReactNode {
 const MIN_WIDTH_FOR_CONFLICT = 170;
 /** In a narrower picture, only an icon tells of a failed download. */
 const MIN_WIDTH_FOR_FAILURE = 130;
+/** In a narrower picture, a percentage stands without "Processing". */
+const MIN_WIDTH_FOR_PROGRESS_LABEL = 145;
 
 function ConflictBadge({
   verdict,
@@ -97,7 +103,13 @@ export function AssetBadges({
     asset.versionNumber > 1
       ? t('tile.version', { number: asset.versionNumber })
       : undefined;
-  const stateText = asset.processing ? t('tile.processing') : versionText;
+  const progressText =
+    isOnMedia &&
+    asset.progress !== null &&
+    metrics.thumbSize.width < MIN_WIDTH_FOR_PROGRESS_LABEL
+      ? formatProgressPercent(asset.progress)
+      : asset.processing && formatProcessing(asset.progress);
+  const stateText = progressText || versionText;
   const showsFailure =
     keepStatus === 'failed' &&
     !conflictingVerdict &&

@@ -67,6 +67,7 @@ export function AudioPage({
   playback,
   isCurrent,
   exportAction,
+  rebuildAction,
 }: MediaPageProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -102,7 +103,11 @@ export function AudioPage({
           <View style={styles.hiddenPlayer}>
             <MediaSurface playback={playback} cover={null} />
           </View>
-          <PlaybackStatus playback={playback} exportAction={exportAction} />
+          <PlaybackStatus
+            playback={playback}
+            exportAction={exportAction}
+            rebuildAction={rebuildAction}
+          />
         </>
       )}
     </>

@@ -4,24 +4,28 @@ import { PixelRatio, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useIsOnline } from '../../../../shared/api/viewerContext';
 import { SPACE } from '../../../../shared/theme/metrics';
+import { useCanPrefetch } from '../../hooks/useCanPrefetch';
 import { selectIsZoomed } from '../../hooks/useZoom';
 import { ScaledImage } from '../ScaledImage';
+import { LoadFailureNotice } from './LoadFailureNotice';
 import type { MediaPageProps } from './pageProps';
 import { PictureFrame } from './PictureFrame';
 import { PictureLayer } from './PictureLayer';
 import { StageLabel } from './StageLabel';
-import { StageNotice } from './StageNotice';
 
 /** Three layers, each sharper than the one beneath: thumbnail, screen size and zoom size. */
 export function ImagePage({
   version,
   geometry,
-  playback: { zoom },
+  playback,
   isCurrent,
   overlay,
   exportAction,
+  rebuildAction,
 }: MediaPageProps): ReactNode {
-  const { t } = useTranslation(['playback', 'common']);
+  const { t } = useTranslation('playback');
+  const { zoom } = playback;
+  const canPrefetch = useCanPrefetch(playback);
   const isOnline = useIsOnline();
   const isZoomed = useStore(
     zoom.store,
@@ -59,7 +63,7 @@ export function ImagePage({
         <PictureLayer mediaKey={version.thumbKey} />
         <PictureLayer
           key={retryCount}
-          mediaKey={screenImage?.key}
+          mediaKey={canPrefetch ? screenImage?.key : null}
           onLoad={() => setFailure(null)}
           onError={() => setFailure('error')}
         />
@@ -78,13 +82,11 @@ export function ImagePage({
         <StageLabel text={t('states.offlineImage')} style={styles.offline} />
       )}
       {failure === 'error' && isCurrent && (
-        <StageNotice
-          icon="error-outline"
+        <LoadFailureNotice
           title={t('states.imageFailedTitle')}
-          actions={[
-            { label: t('common:retry'), icon: 'refresh', onPress: retryLoad },
-            exportAction,
-          ]}
+          onRetry={retryLoad}
+          exportAction={exportAction}
+          rebuildAction={rebuildAction}
         />
       )}
     </>

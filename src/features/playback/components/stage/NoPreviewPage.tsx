@@ -5,6 +5,7 @@ import { formatBytes } from '../../../../shared/format';
 import { KIND_ICONS } from '../../../../shared/ui/MediaThumbnail';
 import type { MediaPageProps } from './pageProps';
 import { PictureLayer } from './PictureLayer';
+import { ProcessingNotice } from './ProcessingNotice';
 import { StageNotice } from './StageNotice';
 
 /** A version with no rendition: still processing, failed, or a file of another kind. */
@@ -13,6 +14,7 @@ export function NoPreviewPage({
   version,
   geometry,
   exportAction,
+  rebuildAction,
 }: MediaPageProps & { name: string }): ReactNode {
   const { t } = useTranslation('playback');
   const { processing, previewError, kind, sizeBytes } = version;
@@ -23,16 +25,13 @@ export function NoPreviewPage({
         <PictureLayer mediaKey={version.thumbnails.at(-1)?.key} />
       </View>
       {processing && !previewError ? (
-        <StageNotice
-          title={t('states.processingTitle')}
-          message={t('states.processingMessage')}
-        />
+        <ProcessingNotice progress={version.progress} />
       ) : (
         <StageNotice
           icon={previewError ? 'error-outline' : KIND_ICONS[kind]}
           title={name}
           message={previewError ? `${details}\n${previewError}` : details}
-          actions={[exportAction]}
+          actions={[previewError ? rebuildAction : undefined, exportAction]}
         />
       )}
     </>

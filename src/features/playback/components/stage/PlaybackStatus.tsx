@@ -4,7 +4,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { MEDIA_COLORS } from '../../../../shared/theme/palette';
 import { useRendition } from '../../hooks/useRendition';
-import type { MediaPageProps } from './pageProps';
+import { LoadFailureNotice } from './LoadFailureNotice';
+import type { FallbackActions, MediaPageProps } from './pageProps';
+import { ProcessingNotice } from './ProcessingNotice';
 import { StageNotice } from './StageNotice';
 
 // Most loads and seeks end sooner, and a spinner would only flicker.
@@ -44,11 +46,12 @@ function WaitIndicator({ isReachable }: { isReachable: boolean }): ReactNode {
   );
 }
 
-/** Says why the current video or sound is not playing: loading, offline or failed. */
+/** Says why the current video or sound is not playing: loading, offline, processing or failed. */
 export function PlaybackStatus({
   playback,
-  exportAction,
-}: Pick<MediaPageProps, 'playback' | 'exportAction'>): ReactNode {
+  ...fallbackActions
+}: FallbackActions & Pick<MediaPageProps, 'playback'>): ReactNode {
+  const { version, retryLoad } = playback;
   const { t } = useTranslation(['playback', 'common']);
   const { rendition, conditions } = useRendition(playback);
   const isWaiting = useStore(
@@ -69,19 +72,25 @@ export function PlaybackStatus({
   if (!isOnline) {
     return <OfflineNotice />;
   }
-  return (
-    <StageNotice
-      icon="error-outline"
-      title={t('states.unplayableTitle')}
-      message={t('states.unplayableMessage')}
-      actions={[
-        {
+  // Its renditions will replace a stream that failed.
+  if (version?.processing) {
+    return (
+      <ProcessingNotice
+        progress={version.progress}
+        retryAction={{
           label: t('common:retry'),
           icon: 'refresh',
-          onPress: playback.retryLoad,
-        },
-        exportAction,
-      ]}
+          onPress: retryLoad,
+        }}
+      />
+    );
+  }
+  return (
+    <LoadFailureNotice
+      {...fallbackActions}
+      title={t('states.unplayableTitle')}
+      message={t('states.unplayableMessage')}
+      onRetry={retryLoad}
     />
   );
 }

@@ -10,15 +10,22 @@ import { SheetImage } from '../SheetImage';
 
 interface Props {
   sheet: ScrubSheet;
+  /** The time that the sheet's first tile shows. */
+  startMs?: number;
   controller: PlaybackController;
   size: Size;
 }
 
 /** The scrub sheet's tile at the playhead. The parent must clip it to `size`. */
-export function PlayheadTile({ sheet, controller, size }: Props): ReactNode {
+export function PlayheadTile({
+  sheet,
+  startMs = 0,
+  controller,
+  size,
+}: Props): ReactNode {
   const { column, row } = useStore(
     controller.store,
-    useShallow(({ positionMs }) => locateTile(sheet, positionMs)),
+    useShallow(({ positionMs }) => locateTile(sheet, positionMs - startMs)),
   );
   const offset = { left: -column * size.width, top: -row * size.height };
   return (

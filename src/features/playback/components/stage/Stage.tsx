@@ -14,9 +14,9 @@ import { hasPicture, isPlayable } from '../../mediaKinds';
 import { fitPicture, type Size } from '../../zoomGeometry';
 import { StageTheme } from '../StageTheme';
 import { MediaPage } from './MediaPage';
+import type { FallbackActions } from './pageProps';
 import { SkipFeedback } from './SkipFeedback';
 import { StageIndicators } from './StageIndicators';
-import type { NoticeAction } from './StageNotice';
 import { StagePage } from './StagePage';
 import { TapLayer } from './TapLayer';
 
@@ -34,7 +34,7 @@ export interface OverlayProps extends Size {
   scale: SharedValue<number>;
 }
 
-interface Props {
+interface Props extends FallbackActions {
   playback: Playback;
   /** The current page and its neighbours. */
   pages: PageContent[];
@@ -46,8 +46,6 @@ interface Props {
   /** Gives one-finger gestures to the overlay; two fingers still zoom and pan. */
   isOverlayEditing: boolean;
   missingContent: ReactNode;
-  /** Offered wherever the media can't be shown. */
-  exportAction: NoticeAction | undefined;
   onTap: () => void;
 }
 
@@ -62,6 +60,7 @@ function MeasuredStage({
   isOverlayEditing,
   missingContent,
   exportAction,
+  rebuildAction,
   onTap,
 }: Props & { size: Size }): ReactNode {
   const { controller, zoom, version } = playback;
@@ -122,6 +121,7 @@ function MeasuredStage({
                       renderOverlay({ ...picture, scale: zoom.scale })
                     }
                     exportAction={isCurrent ? exportAction : undefined}
+                    rebuildAction={isCurrent ? rebuildAction : undefined}
                   />
                 ) : (
                   isCurrent && missingContent

@@ -2,6 +2,7 @@ import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { formatProcessing } from '../../../../shared/format';
 import { SPACE } from '../../../../shared/theme/metrics';
 import type { Playback } from '../../hooks/usePlayback';
 import { selectIsZoomed } from '../../hooks/useZoom';
@@ -22,7 +23,7 @@ interface Props {
   geometry: StageGeometry;
 }
 
-/** The top of the stage: the zoom readout and map, the scrubbing hint, or why a transcode failed. */
+/** The top of the stage: the zoom readout and map, the scrubbing hint, or the state of the encode. */
 export function StageIndicators({ playback, geometry }: Props): ReactNode {
   const { t } = useTranslation('playback');
   const { zoom, controller, version } = playback;
@@ -33,11 +34,20 @@ export function StageIndicators({ playback, geometry }: Props): ReactNode {
       ? undefined
       : SCRUB_LEVEL_NAMES[scrubLevel],
   );
-  // Without a rendition, the page itself gives the reason.
-  const previewError = isPlayable(version) ? version?.previewError : null;
+  const isUnplayed = useStore(
+    controller.store,
+    state =>
+      state.positionMs === 0 && !state.isPlaying && !state.needsExactFrame,
+  );
+  // Once the review starts, only Info and the resolution menu show the progress.
+  const progressText =
+    isUnplayed && version?.processing && formatProcessing(version.progress);
+  // Without a rendition, the page itself gives the state.
+  const encodeState =
+    isPlayable(version) && (version?.previewError ?? progressText);
   const label = scrubLevelName
     ? t(`scrubLevels.${scrubLevelName}`)
-    : !isZoomed && previewError;
+    : !isZoomed && encodeState;
   return (
     <View style={[styles.area, { top }]}>
       {label ? (

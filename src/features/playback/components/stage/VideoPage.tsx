@@ -1,6 +1,7 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { PixelRatio } from 'react-native';
 import { useStore } from 'zustand';
+import { useCanPrefetch } from '../../hooks/useCanPrefetch';
 import { MIN_SCALE } from '../../zoomGeometry';
 import { MediaSurface } from './MediaSurface';
 import type { MediaPageProps } from './pageProps';
@@ -9,17 +10,42 @@ import { PictureLayer } from './PictureLayer';
 import { PlaybackStatus } from './PlaybackStatus';
 import { PlayheadTile } from './PlayheadTile';
 
-type VideoProps = Pick<MediaPageProps, 'version' | 'geometry' | 'playback'>;
+interface VideoProps extends Pick<
+  MediaPageProps,
+  'version' | 'geometry' | 'playback'
+> {
+  canPrefetch: boolean;
+}
+
+/** The thumbnail, and over it the sharper poster once that may load. */
+function Poster({
+  version,
+  canPrefetch,
+}: Pick<VideoProps, 'version' | 'canPrefetch'>): ReactNode {
+  return (
+    <>
+      <PictureLayer mediaKey={version.thumbKey} />
+      {canPrefetch && (
+        <PictureLayer mediaKey={version.thumbnails.at(-1)?.key} />
+      )}
+    </>
+  );
+}
 
 /** The poster, and past the start the scrub sheet's tile, which is closer to the awaited frame. */
-function LoadingCover({ version, geometry, playback }: VideoProps): ReactNode {
+function LoadingCover({
+  version,
+  geometry,
+  playback,
+  canPrefetch,
+}: VideoProps): ReactNode {
   const { scrubSheet } = version;
   const { controller } = playback;
   const isPastStart = useStore(controller.store, state => state.positionMs > 0);
   return (
     <>
-      <PictureLayer mediaKey={version.thumbnails.at(-1)?.key} />
-      {scrubSheet && isPastStart && (
+      <Poster version={version} canPrefetch={canPrefetch} />
+      {scrubSheet && isPastStart && canPrefetch && (
         <PlayheadTile
           sheet={scrubSheet}
           controller={controller}
@@ -30,7 +56,8 @@ function LoadingCover({ version, geometry, playback }: VideoProps): ReactNode {
   );
 }
 
-function CurrentVideo({ version, geometry, playback }: VideoProps): ReactNode {
+function CurrentVideo(props: VideoProps): ReactNode {
+  const { geometry, playback } = props;
   const { store } = playback.controller;
   const targetScale = useStore(playback.zoom.store, state => state.targetScale);
   const widthPx = geometry.picture.width * PixelRatio.get() * targetScale;
@@ -46,16 +73,7 @@ function CurrentVideo({ version, geometry, playback }: VideoProps): ReactNode {
 
   return (
     isMeasured && (
-      <MediaSurface
-        playback={playback}
-        cover={
-          <LoadingCover
-            version={version}
-            geometry={geometry}
-            playback={playback}
-          />
-        }
-      />
+      <MediaSurface playback={playback} cover={<LoadingCover {...props} />} />
     )
   );
 }
@@ -67,7 +85,9 @@ export function VideoPage({
   isCurrent,
   overlay,
   exportAction,
+  rebuildAction,
 }: MediaPageProps): ReactNode {
+  const canPrefetch = useCanPrefetch(playback);
   return (
     <>
       <PictureFrame
@@ -76,18 +96,22 @@ export function VideoPage({
         isCurrent={isCurrent}
         overlay={overlay}
       >
-        <PictureLayer mediaKey={version.thumbKey} />
-        <PictureLayer mediaKey={version.thumbnails.at(-1)?.key} />
+        <Poster version={version} canPrefetch={canPrefetch} />
         {isCurrent && (
           <CurrentVideo
             version={version}
             geometry={geometry}
             playback={playback}
+            canPrefetch={canPrefetch}
           />
         )}
       </PictureFrame>
       {isCurrent && (
-        <PlaybackStatus playback={playback} exportAction={exportAction} />
+        <PlaybackStatus
+          playback={playback}
+          exportAction={exportAction}
+          rebuildAction={rebuildAction}
+        />
       )}
     </>
   );

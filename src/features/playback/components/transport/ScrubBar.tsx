@@ -16,12 +16,13 @@ import { SCRUB_BAR_HEIGHT } from './transportMetrics';
 const AUDIO_STEP_MS = 40;
 
 export function ScrubBar({
-  playback: { controller, version },
+  playback,
   markerTrack: { markers, onSelect, draftRange },
 }: {
   playback: Playback;
   markerTrack: MarkerTrack;
 }): ReactNode {
+  const { controller, version } = playback;
   const [barWidth, setBarWidth] = useState(0);
   const scrubTimeMs = useSharedValue<number | null>(null);
   const timing = version?.frameTiming;
@@ -53,9 +54,9 @@ export function ScrubBar({
               />
             )}
             <ScrubPreview
-              controller={controller}
+              key={version?.versionId}
+              playback={playback}
               track={track}
-              sheet={version?.scrubSheet ?? null}
             />
           </View>
         </>

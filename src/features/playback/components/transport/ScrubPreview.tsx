@@ -10,19 +10,26 @@ import { RADIUS } from '../../../../shared/theme/metrics';
 import { MEDIA_COLORS } from '../../../../shared/theme/palette';
 import { Text } from '../../../../shared/ui/Text';
 import type { PlaybackController } from '../../engine/playbackController';
+import { useCanPrefetch } from '../../hooks/useCanPrefetch';
+import type { Playback } from '../../hooks/usePlayback';
 import type { ScrubTrack } from '../../hooks/useScrubGesture';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { locateTile } from '../../scrubGeometry';
 import { fitPicture } from '../../zoomGeometry';
 import { SheetImage } from '../SheetImage';
+import { DetailTile } from './DetailTile';
 
 const TILE_BOUNDS = { width: 120, height: 96 };
 const CARD_WIDTH = TILE_BOUNDS.width + 8;
 
 function SheetTile({
   sheet,
+  controller,
   scrubTimeMs,
-}: Pick<ScrubTrack, 'scrubTimeMs'> & { sheet: ScrubSheet }): ReactNode {
+}: Pick<ScrubTrack, 'scrubTimeMs'> & {
+  sheet: ScrubSheet;
+  controller: PlaybackController;
+}): ReactNode {
   const tileSize = fitPicture(
     { width: sheet.tileWidth, height: sheet.tileHeight },
     TILE_BOUNDS,
@@ -41,6 +48,7 @@ function SheetTile({
       <Animated.View style={[StyleSheet.absoluteFill, offsetStyle]}>
         <SheetImage sheet={sheet} tileSize={tileSize} />
       </Animated.View>
+      <DetailTile sheet={sheet} controller={controller} size={tileSize} />
     </View>
   );
 }
@@ -71,17 +79,17 @@ function ScrubTime({
 }
 
 interface Props {
-  controller: PlaybackController;
+  playback: Playback;
   track: ScrubTrack;
-  sheet: ScrubSheet | null;
 }
 
 /** The card above the finger. It stays mounted, so that its sheet has loaded before a scrub starts. */
 export function ScrubPreview({
-  controller,
+  playback,
   track: { width, durationMs, scrubTimeMs },
-  sheet,
 }: Props): ReactNode {
+  const { controller, version } = playback;
+  const sheet = useCanPrefetch(playback) && version?.scrubSheet;
   const cardStyle = useAnimatedStyle(() => {
     const timeMs = scrubTimeMs.get();
     const left = ((timeMs ?? 0) / durationMs) * width - CARD_WIDTH / 2;
@@ -96,7 +104,13 @@ export function ScrubPreview({
       testID="scrub-preview"
       style={[styles.card, cardStyle]}
     >
-      {sheet && <SheetTile sheet={sheet} scrubTimeMs={scrubTimeMs} />}
+      {sheet && (
+        <SheetTile
+          sheet={sheet}
+          controller={controller}
+          scrubTimeMs={scrubTimeMs}
+        />
+      )}
       <ScrubTime controller={controller} />
     </Animated.View>
   );

@@ -45,6 +45,7 @@ function FollowerPicture({
       playback={{ ...follower, resolution: leader.resolution }}
       overlay={null}
       exportAction={undefined}
+      rebuildAction={undefined}
     />
   );
 }

@@ -1,0 +1,19 @@
+import type { EditTarget } from '../../../../domain/schemas/assets';
+import {
+  bulkResultSchema,
+  type BulkResult,
+} from '../../../../domain/schemas/common';
+import type { ApiClient } from '../../../shared/api/apiClient';
+
+export function requestPreviewRebuild(
+  api: ApiClient,
+  projectId: string,
+  targets: EditTarget[],
+): Promise<BulkResult> {
+  return api.request(
+    'POST',
+    `/projects/${projectId}/preview-rebuilds`,
+    bulkResultSchema,
+    { body: { targets } },
+  );
+}
