@@ -42,11 +42,17 @@ export class MemoryStorage implements Storage {
     return null;
   }
 
+  async listKeys(prefix: string): Promise<string[]> {
+    return [...this.objects.keys()].filter(key => key.startsWith(`${prefix}/`));
+  }
+
+  async deleteObject(key: string): Promise<void> {
+    this.objects.delete(key);
+  }
+
   async deletePrefix(prefix: string): Promise<void> {
-    for (const key of this.objects.keys()) {
-      if (key.startsWith(`${prefix}/`)) {
-        this.objects.delete(key);
-      }
+    for (const key of await this.listKeys(prefix)) {
+      this.objects.delete(key);
     }
   }
 

@@ -101,6 +101,7 @@ export type ChangePage = z.infer<typeof changePageSchema>;
 export const PROJECT_EVENTS = [
   'asset.created',
   'upload.processed',
+  'upload.progressed',
   'field.updated',
   'version.created',
   'version.deleted',

@@ -5,16 +5,19 @@ import { detectFfmpeg } from './media/ffmpeg';
 import { startJobRunner, type JobRunner } from './platform/jobRunner';
 import type { Services } from './platform/services';
 
-export async function startWorker(services: Services): Promise<JobRunner> {
+export async function startWorker(
+  services: Services,
+  jobs = JOBS,
+): Promise<JobRunner> {
   await deleteStaleScratchDirectories();
   if ((await detectFfmpeg()).isInstalled) {
-    return startJobRunner(services, JOBS);
+    return startJobRunner(services, jobs);
   }
   services.logger.warn(
     'FFmpeg is not on PATH, so video and audio jobs wait. Install it and restart the worker.',
   );
   return startJobRunner(
     services,
-    JOBS.filter(job => !ffmpegJobs.includes(job)),
+    jobs.filter(job => !ffmpegJobs.includes(job)),
   );
 }

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { generateMedia } from './mediaFixtures';
 import { getPointIn } from './touch';
 
-const BIT_COUNT = 20;
+export const BIT_COUNT = 20;
 
 /** A clip whose every frame shows its own index as a bar code, least significant bit first. */
 export function createNumberedClip({

@@ -8,6 +8,7 @@ import { dropDatabase, ensureDatabase } from '../../dev/databases';
 import { Mailbox } from '../../dev/mailbox';
 import { createStaticPages } from '../../server/src/features/pages/staticPages';
 import { openServices } from '../../server/src/openServices';
+import type { JobDefinition } from '../../server/src/platform/jobs';
 import type { Services } from '../../server/src/platform/services';
 import { parseSettings } from '../../server/src/platform/settings';
 import { startServer } from '../../server/src/startServer';
@@ -68,7 +69,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   let server = await startServer(services, pages);
   const url = `http://127.0.0.1:${server.port}`;
   Object.assign(settings, { PORT: server.port, PUBLIC_URL: url });
-  const worker = settings.WORKER === 'on' ? await startWorker(services) : null;
+  let worker = settings.WORKER === 'on' ? await startWorker(services) : null;
 
   return {
     url,
@@ -87,6 +88,11 @@ export async function startTestServer(options: TestServerOptions = {}) {
       } finally {
         server = await startServer(services, pages);
       }
+    },
+    /** Replaces the worker with one that runs only `jobs`, or all of them. */
+    async restartWorker(jobs?: JobDefinition[]) {
+      await worker?.stop();
+      worker = await startWorker(services, jobs);
     },
     async stop() {
       await Promise.all([server.stop(0), worker?.stop()]);

@@ -9,6 +9,9 @@ const ALLOWED_FORMATS = [
   'bmp_pipe,dpx_pipe,exr_pipe,j2k_pipe,psd_pipe,ppm_pipe,pgm_pipe,sgi_pipe',
 ].join(',');
 
+// Up to this length, reading past another track's bytes is faster than a new request.
+const MAX_SKIPPED_BYTES = 4 * 1024 * 1024;
+
 export interface FfmpegFeatures {
   isInstalled: boolean;
   /** Tone mapping needs the zscale filter, which some builds omit. */
@@ -27,16 +30,28 @@ export const detectFfmpeg = once(async (): Promise<FfmpegFeatures> => {
   };
 });
 
-/** Opens `path` so that its content cannot make FFmpeg read another file or address. */
-export function buildInputArguments(path: string): string[] {
-  return [
-    '-protocol_whitelist',
-    'file',
-    '-format_whitelist',
-    ALLOWED_FORMATS,
-    '-i',
-    `file:${path}`,
-  ];
+export function isRemoteLocation(location: string): boolean {
+  return location.startsWith('http://');
+}
+
+/** Opens `location` so that its content cannot make FFmpeg read another file or address. */
+export function buildInputArguments(location: string): string[] {
+  return toArguments({
+    format_whitelist: ALLOWED_FORMATS,
+    ...(isRemoteLocation(location)
+      ? {
+          protocol_whitelist: 'http,tcp',
+          // Any value but an http URL overrides the environment's proxy.
+          http_proxy: 'none',
+          short_seek_size: MAX_SKIPPED_BYTES,
+          i: location,
+        }
+      : { protocol_whitelist: 'file', i: `file:${location}` }),
+  });
+}
+
+export function formatSeconds(timeMs: number): string {
+  return (timeMs / 1000).toFixed(6);
 }
 
 /** `{ crf: 23 }` becomes `['-crf', '23']`. */
@@ -49,9 +64,31 @@ export function toArguments(
   ]);
 }
 
+export interface FfmpegProgress {
+  frameCount: number;
+  timeMs: number;
+}
+
+function parseProgress(report: string): FfmpegProgress {
+  return {
+    frameCount: Number(/^frame=(\d+)/m.exec(report)?.[1] ?? 0),
+    timeMs: Number(/^out_time_us=(\d+)/m.exec(report)?.[1] ?? 0) / 1000,
+  };
+}
+
 export async function runFfmpeg(
   context: ToolContext,
   args: string[],
+  onProgress?: (progress: FfmpegProgress) => void,
 ): Promise<void> {
-  await runTool(context, 'ffmpeg', ['-nostdin', '-y', '-v', 'error', ...args]);
+  await runTool(
+    context,
+    'ffmpeg',
+    [
+      ...['-nostdin', '-y', '-v', 'error'],
+      ...(onProgress ? ['-progress', 'pipe:1'] : []),
+      ...args,
+    ],
+    report => onProgress?.(parseProgress(report)),
+  );
 }

@@ -1,5 +1,9 @@
 import { mean, median, minBy, round } from 'es-toolkit';
-import type { FrameTimeline } from '../../../domain/frames';
+import {
+  getFrameAt,
+  getFrameStartMs,
+  type FrameTimeline,
+} from '../../../domain/frames';
 import { createTimecode } from '../../../domain/timeFormat';
 import type { FrameRate, VideoSource } from './source';
 
@@ -14,6 +18,7 @@ const STANDARD_RATES: FrameRate[] = [
   })),
 ];
 const NOMINAL_RATE_TOLERANCE = 0.02;
+const MAX_UNDECODABLE_FRACTION = 0.1;
 // ffprobe prints times to the microsecond.
 const PRINT_PRECISION_MS = 0.002;
 
@@ -106,4 +111,20 @@ export function buildTimeline(
     dropFrame: false,
   };
   return addTimecode(timeline, timecode);
+}
+
+/** Whether frames that start at `timesMs` are those of `timeline`, less a few that did not decode. */
+export function fitsTimeline(
+  timeline: FrameTimeline,
+  timesMs: number[],
+): boolean {
+  const startsAt = (frame: number, timeMs: number): boolean =>
+    Math.abs(getFrameStartMs(timeline, frame) - timeMs) <= 1;
+  // The first frame may have been extended back to time 0.
+  const [, secondMs, ...laterMs] = timesMs;
+  return (
+    timesMs.length >= timeline.frameCount * (1 - MAX_UNDECODABLE_FRACTION) &&
+    (secondMs === undefined || startsAt(1, secondMs)) &&
+    laterMs.every(timeMs => startsAt(getFrameAt(timeline, timeMs), timeMs))
+  );
 }

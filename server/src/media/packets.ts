@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit';
 import { buildInputArguments, toArguments } from './ffmpeg';
 import { PreviewError } from './previewErrors';
 import { runTool, type ToolContext } from './runTool';
-import { isSpliceableFormat, type Source } from './source';
+import { isSpliceableFormat, type Source, type VideoTrack } from './source';
 
 // Covers encoder padding and the undecodable frames that open a cut transport stream.
 const LENGTH_TOLERANCE_MS = 1000;
@@ -16,33 +16,93 @@ const MAX_OVERLAP_MS = 100;
 const STREAM_SELECTORS = { video: 'V:0', audio: 'a:0' };
 type TrackType = keyof typeof STREAM_SELECTORS;
 
+/** Bounds the memory that a file's own index can claim. It is over nine hours at 60 fps. */
+export const MAX_INDEXED_PACKETS = 2_000_000;
+
+// Interlaced video has at most 30 frames a second.
+const MAX_FIELD_DURATION_MS = 25;
+
 export interface PacketScan {
   /** The distinct start times of the presented packets, ascending. */
   timesMs: number[];
+  /** Those of `timesMs` that FFmpeg can seek to and decode from. */
+  keyframeTimesMs: ReadonlySet<number>;
   /** From the first of `timesMs` to the last, in whole milliseconds. */
   spanMs: number;
   endMs: number;
   /** Whether an edit list trims packets, which not every player honours. */
   hasHiddenPackets: boolean;
+  /** Whether `timesMs` differ from the stored timestamps, which jump at a splice. */
+  hasDiscontinuities: boolean;
   hasReadErrors: boolean;
 }
 
-interface Packet {
+/** Either time may be NaN. */
+export interface Packet {
   timeMs: number;
   decodeTimeMs: number;
   durationMs: number;
   isHidden: boolean;
+  isKeyframe: boolean;
 }
 
-function parsePacket(line: string): Packet {
-  const [pts, dts, duration, flags = ''] = line.split(',');
-  return {
-    // AVI and MPEG program streams omit presentation times.
-    timeMs: parseFloat((pts === 'N/A' ? dts : pts) ?? '') * 1000,
-    decodeTimeMs: Number(dts) * 1000,
-    durationMs: Number(duration) * 1000 || 0,
-    isHidden: flags.includes('D'),
-  };
+export interface PacketList {
+  /** In decoding order. */
+  packets: Packet[];
+  hasReadErrors: boolean;
+}
+
+/** `csv` has a `pts_time,dts_time,duration_time,flags` line per packet. */
+export function parsePackets(csv: string): Packet[] {
+  return csv
+    .split('\n')
+    .map(line => {
+      const [pts = '', dts = '', duration, flags = ''] = line.split(',');
+      return {
+        timeMs: parseFloat(pts) * 1000,
+        decodeTimeMs: parseFloat(dts) * 1000,
+        durationMs: Number(duration) * 1000 || 0,
+        isHidden: flags.includes('D'),
+        isKeyframe: flags.includes('K'),
+      };
+    })
+    .filter(packet => !isNaN(packet.timeMs) || !isNaN(packet.decodeTimeMs));
+}
+
+/**
+ * AVI, MPEG program streams and unindexed MXF omit presentation times. FFmpeg then times a frame by
+ * the packet that pushes it out of the decoder, which is reliable only from the start of the file.
+ */
+function fillPresentationTimes(
+  packets: Packet[],
+  { reorderDelay }: VideoTrack,
+): Packet[] {
+  return packets.some(packet => isNaN(packet.timeMs))
+    ? packets
+        .filter(packet => !isNaN(packet.decodeTimeMs))
+        .map(packet => ({
+          ...packet,
+          timeMs: packet.decodeTimeMs + reorderDelay * packet.durationMs,
+          isKeyframe: false,
+        }))
+    : packets;
+}
+
+/** AVCHD stores each field as a packet. */
+function mergeFields(packets: Packet[], video: VideoTrack): Packet[] {
+  if (!video.isInterlaced || video.codec !== 'h264') {
+    return packets;
+  }
+  let fieldCount = 0;
+  return packets.flatMap(packet => {
+    if (!packet.durationMs || packet.durationMs > MAX_FIELD_DURATION_MS) {
+      return packet;
+    }
+    fieldCount += 1;
+    return fieldCount % 2 === 1
+      ? { ...packet, durationMs: 2 * packet.durationMs }
+      : [];
+  });
 }
 
 /** Closes the timestamp jumps at splices, as FFmpeg does when it transcodes. */
@@ -60,47 +120,65 @@ function removeDiscontinuities(packets: Packet[]): Packet[] {
   });
 }
 
-/** `csv` has a `pts_time,dts_time,duration_time,flags` line per packet, then the format's name. */
-export function parsePackets(csv: string): Omit<PacketScan, 'hasReadErrors'> {
-  const lines = csv.split('\n');
-  const storedPackets = lines
-    .map(parsePacket)
-    .filter(packet => Number.isFinite(packet.timeMs));
-  const packets = isSpliceableFormat(lines.at(-1))
-    ? removeDiscontinuities(storedPackets)
-    : storedPackets;
+/** Predicts from a track's packets what its decoder will output. */
+export function summarizePackets(
+  { packets: storedPackets, hasReadErrors }: PacketList,
+  { format, video }: Partial<Source> = {},
+): PacketScan {
+  const frames = video
+    ? mergeFields(fillPresentationTimes(storedPackets, video), video)
+    : storedPackets.filter(packet => !isNaN(packet.timeMs));
+  const packets = isSpliceableFormat(format)
+    ? removeDiscontinuities(frames)
+    : frames;
   const presented = packets.filter(packet => !packet.isHidden);
   const timesMs = uniq(presented.map(packet => packet.timeMs)).sort(
     (first, second) => first - second,
   );
   return {
     timesMs,
+    keyframeTimesMs: new Set(
+      presented.filter(packet => packet.isKeyframe).map(({ timeMs }) => timeMs),
+    ),
     spanMs: Math.round((timesMs.at(-1) ?? 0) - (timesMs[0] ?? 0)),
     endMs: presented.reduce(
       (endMs, packet) => Math.max(endMs, packet.timeMs + packet.durationMs),
       0,
     ),
     hasHiddenPackets: presented.length < packets.length,
+    hasDiscontinuities: packets.some(
+      (packet, index) => packet.timeMs !== frames[index]?.timeMs,
+    ),
+    hasReadErrors,
   };
 }
 
-/** Reads the timestamps of a whole track without decoding it. */
-export async function scanPackets(
+/** Reads the timestamps of a track without decoding it: all of them, or the first `maxCount`. */
+export async function readPackets(
   context: ToolContext,
-  path: string,
+  location: string,
   trackType: TrackType,
-): Promise<PacketScan> {
+  maxCount?: number,
+): Promise<PacketList> {
   const { stdout, stderr } = await runTool(context, 'ffprobe', [
     ...toArguments({
       v: 'error',
       select_streams: STREAM_SELECTORS[trackType],
-      show_entries:
-        'packet=pts_time,dts_time,duration_time,flags:format=format_name',
+      show_entries: 'packet=pts_time,dts_time,duration_time,flags',
       of: 'csv=p=0',
     }),
-    ...buildInputArguments(path),
+    ...(maxCount ? ['-read_intervals', `%+#${maxCount}`] : []),
+    ...buildInputArguments(location),
   ]);
-  return { ...parsePackets(stdout), hasReadErrors: stderr !== '' };
+  return { packets: parsePackets(stdout), hasReadErrors: stderr !== '' };
+}
+
+export async function scanSound(
+  context: ToolContext,
+  source: Source,
+): Promise<PacketScan> {
+  const list = await readPackets(context, source.location, 'audio');
+  return summarizePackets(list, { format: source.format });
 }
 
 /** Scans an output and checks its length, since FFmpeg exits with 0 after a read that ends early. */
@@ -110,7 +188,9 @@ export async function scanOutput(
   trackType: TrackType,
   expectedSpanMs: number,
 ): Promise<PacketScan> {
-  const scan = await scanPackets(context, fileName, trackType);
+  const scan = summarizePackets(
+    await readPackets(context, fileName, trackType),
+  );
   if (
     scan.timesMs.length === 0 ||
     scan.endMs < expectedSpanMs - LENGTH_TOLERANCE_MS

@@ -9,7 +9,7 @@ export const PREVIEW_ERRORS = {
   tooManyPixels: `Images can be previewed up to ${MAX_IMAGE_PIXELS / 1e6} megapixels.`,
   timeout: 'Making a preview of this file took too long.',
   noFfmpeg: 'The preview will be made once FFmpeg is installed on the server.',
-  serverFailure: "The server couldn't make a preview of this file.",
+  serverFailure: "The server couldn't make a preview, and will try again.",
 };
 export type PreviewErrorReason = keyof typeof PREVIEW_ERRORS;
 
@@ -29,4 +29,9 @@ export function ignorePreviewError(error: unknown): null {
     return null;
   }
   throw error;
+}
+
+/** Whether the file's content caused `error`. A timeout may be due to the machine's load. */
+export function isDecodingError(error: unknown): boolean {
+  return error instanceof PreviewError && error.reason !== 'timeout';
 }

@@ -45,6 +45,9 @@ interface ProbedStream {
   r_frame_rate?: string;
   avg_frame_rate?: string;
   time_base: string;
+  start_time?: string;
+  duration_ts?: number;
+  has_b_frames?: number;
   channels?: number;
   disposition?: { default?: number; attached_pic?: number };
   side_data_list?: { rotation?: number }[];
@@ -98,6 +101,7 @@ function toVideoTrack(stream: ProbedStream | undefined): VideoTrack | null {
   const rotation =
     stream.side_data_list?.find(data => data.rotation)?.rotation ?? 0;
   const isSideways = Math.abs(Math.round(rotation)) % 180 === 90;
+  const [tickNumerator, timescale] = parseRatio(stream.time_base) ?? [1, 1000];
   const pixelFormat = stream.pix_fmt ?? '';
   return {
     streamIndex: stream.index,
@@ -106,7 +110,11 @@ function toVideoTrack(stream: ProbedStream | undefined): VideoTrack | null {
     width: isSideways ? stream.height : displayWidth,
     height: isSideways ? displayWidth : stream.height,
     pixelFormat,
-    timeBase: stream.time_base,
+    timescale,
+    tickMs: (1000 * tickNumerator) / timescale,
+    tickCount: stream.duration_ts ?? null,
+    startMs: Number(stream.start_time ?? 0) * 1000,
+    reorderDelay: stream.has_b_frames ?? 0,
     declaredRates: listDeclaredRates(stream),
     color: {
       matrix: toColorTag(stream.color_space),
@@ -137,7 +145,7 @@ function listAudioTracks(streams: ProbedStream[]): AudioTrack[] {
 }
 
 export function toSource(
-  path: string,
+  location: string,
   { streams, format }: ProbeReport,
 ): Source {
   const [formatName = ''] = format.format_name.split(',');
@@ -148,7 +156,7 @@ export function toSource(
   const video = toVideoTrack(videoStream);
   const durationMs = Number(format.duration) * 1000;
   return {
-    path,
+    location,
     format: formatName,
     isFormatCertain: format.probe_score > MAX_GUESS_SCORE,
     isStill: formatName.endsWith('_pipe'),
@@ -169,14 +177,14 @@ export function toSource(
 
 export async function probeFile(
   context: ToolContext,
-  path: string,
+  location: string,
 ): Promise<Source> {
   const { stdout, stderr } = await runTool(context, 'ffprobe', [
     ...['-v', 'warning', '-of', 'json', '-show_format', '-show_streams'],
-    ...buildInputArguments(path),
+    ...buildInputArguments(location),
   ]);
   if (stderr.includes(TRUNCATED_MP3_WARNING)) {
     throw new PreviewError('incomplete', TRUNCATED_MP3_WARNING);
   }
-  return toSource(path, JSON.parse(stdout));
+  return toSource(location, JSON.parse(stdout));
 }

@@ -7,9 +7,11 @@ const LOGGED_STDERR_LENGTH = 1000;
 
 // Exit codes that say nothing about the input: not runnable, or ended by SIGINT, SIGKILL or SIGTERM.
 const EXTERNAL_EXIT_CODES = [126, 127, 130, 137, 143, 255];
-// Nor does a full disk, or a package that is missing during an install.
+// Nor does a limit on threads, or a package that is missing during an install.
 const EXTERNAL_ERROR_PATTERN =
-  /No space left on device|MODULE_NOT_FOUND|Could not load the "sharp" module/;
+  /Resource temporarily unavailable|MODULE_NOT_FOUND|Could not load the "sharp" module/;
+// FFmpeg may exit with 0 after this.
+const DISK_FULL_PATTERN = /No space left on device|Disk quota exceeded/;
 
 // Runs `nice -n "$@"` under the memory limit, and kills it when stdin closes. The kernel closes
 // stdin when the worker dies, so not even a SIGKILL of the worker leaves a transcode running.
@@ -42,6 +44,7 @@ export async function runTool(
   { scratchDirectory, timeoutMs, niceness, signal }: ToolContext,
   command: string,
   args: string[],
+  onOutput?: (text: string) => void,
 ): Promise<ToolOutput> {
   signal.throwIfAborted();
   const subprocess = execa(
@@ -55,6 +58,7 @@ export async function runTool(
       reject: false,
     },
   );
+  subprocess.stdout.on('data', chunk => onOutput?.(String(chunk)));
   const killTool = (): void => {
     subprocess.stdin.end();
   };
@@ -72,11 +76,13 @@ export async function runTool(
   if (hasTimedOut) {
     throw new PreviewError('timeout', `${command} exceeded ${timeoutMs} ms`);
   }
-  if (exitCode === 0) {
+  const isDiskFull = DISK_FULL_PATTERN.test(stderr);
+  if (exitCode === 0 && !isDiskFull) {
     return { stdout, stderr };
   }
   const message = `${command} exited with code ${exitCode}: ${stderr.slice(-LOGGED_STDERR_LENGTH)}`;
   const isExternalFailure =
+    isDiskFull ||
     exitCode === undefined ||
     EXTERNAL_EXIT_CODES.includes(exitCode) ||
     EXTERNAL_ERROR_PATTERN.test(stderr);

@@ -18,7 +18,15 @@ export interface VideoTrack extends Size {
   codec: string;
   profile: string;
   pixelFormat: string;
-  timeBase: string;
+  /** The denominator of the time base. */
+  timescale: number;
+  /** The time base: the smallest step between two timestamps. */
+  tickMs: number;
+  /** The track's declared length. */
+  tickCount: number | null;
+  startMs: number;
+  /** How many frames the decoder holds back for reordering. */
+  reorderDelay: number;
   /** The rates that the header claims. Either may be wrong. */
   declaredRates: FrameRate[];
   color: ColorTags;
@@ -36,7 +44,8 @@ export interface AudioTrack {
 
 /** What the probe found in a file. Plans are pure functions of it. */
 export interface Source {
-  path: string;
+  /** A local path, or the URL of a server that honours Range. */
+  location: string;
   /** FFmpeg's first name for the container; `mov` includes MP4. */
   format: string;
   /** False when FFmpeg only guessed, as it does for arbitrary bytes. */

@@ -1,8 +1,5 @@
-import {
-  listTopLevelBoxes,
-  readFileRanges,
-  type ReadBytes,
-} from './containers';
+import { listTopLevelBoxes, type ReadBytes } from './containers';
+import { readMxfPartition } from './mxfPartitions';
 import { PreviewError } from './previewErrors';
 
 // FFmpeg reads most truncated files without an error, as shorter ones. Their containers tell.
@@ -73,11 +70,8 @@ async function readMatroskaSize(readBytes: ReadBytes): Promise<number> {
   return readEbmlElementEnd(readBytes, await readEbmlElementEnd(readBytes, 0));
 }
 
-/** The header partition holds the footer's offset, after a 16-byte key and a BER length. */
 async function readMxfSize(readBytes: ReadBytes): Promise<number> {
-  const header = await readBytes(0, 256);
-  const valueOffset = 17 + Math.max(0, header.readUInt8(16) - 0x80);
-  return Number(header.readBigInt64BE(valueOffset + 24));
+  return (await readMxfPartition(readBytes, 0)).footerPosition;
 }
 
 /** By the signature's offset, and its bytes in Latin-1. */
@@ -99,12 +93,12 @@ async function readDeclaredSize(readBytes: ReadBytes): Promise<number> {
   return readSize ? readSize(readBytes) : UNKNOWN_SIZE;
 }
 
-/** Throws if the file at `path` is shorter than its container declares. */
+/** Throws if the file is shorter than its container declares. */
 export async function assertCompleteFile(
-  path: string,
+  readBytes: ReadBytes,
   sizeBytes: number,
 ): Promise<void> {
-  const declaredSize = await readFileRanges(path, readDeclaredSize);
+  const declaredSize = await readDeclaredSize(readBytes);
   if (sizeBytes < declaredSize) {
     throw new PreviewError(
       'incomplete',

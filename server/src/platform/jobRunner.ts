@@ -13,20 +13,17 @@ import { SILENT_QUEUE_LOGGER, type JobDefinition, type JobPool } from './jobs';
 import type { Services } from './services';
 import { startLivenessMonitor } from './workerLiveness';
 
-// One transcode keeps about four cores busy.
-const TRANSCODE_CONCURRENCY = clamp(
-  Math.floor(availableParallelism() / 4),
-  1,
-  4,
-);
+const CORE_COUNT = availableParallelism();
+// Two transcodes keep about four cores busy.
+const TRANSCODE_CONCURRENCY = 2 * clamp(Math.floor(CORE_COUNT / 4), 1, 4);
 
 const POOL_CONCURRENCY: Record<JobPool, number> = {
   general: 2,
   mail: 2,
-  preview: 2 * TRANSCODE_CONCURRENCY,
-  playable: TRANSCODE_CONCURRENCY,
-  longPlayable: 1,
-  transcode: TRANSCODE_CONCURRENCY,
+  // A viewer waits for a segment of picture and one of sound at once.
+  stream: 2 * TRANSCODE_CONCURRENCY,
+  preview: TRANSCODE_CONCURRENCY,
+  transcode: Math.min(CORE_COUNT, TRANSCODE_CONCURRENCY),
 };
 
 const RESTART_DELAY_MS = 1000;

@@ -8,8 +8,7 @@ import type { Services } from './services';
 export const SILENT_QUEUE_LOGGER = new QueueLogger(() => () => {});
 
 /** Each pool has its own concurrency, so long transcodes never delay mail or posters. */
-export type JobPool =
-  'general' | 'mail' | 'preview' | 'playable' | 'longPlayable' | 'transcode';
+export type JobPool = 'general' | 'mail' | 'stream' | 'preview' | 'transcode';
 
 export interface JobDefinition<Payload = unknown> {
   name: string;
@@ -40,8 +39,8 @@ export function defineJob<Payload>(
 
 interface EnqueueOptions {
   runAt?: Date;
-  /** A waiting job with the same key is replaced, and keeps its `runAt`. */
-  key?: string;
+  /** Within a pool, lower values run first. Defaults to 0. */
+  priority?: number;
 }
 
 /** Adds one job per payload. Pass the surrounding transaction, so the jobs exist exactly when their data does. */
@@ -49,16 +48,26 @@ export async function enqueueJobs<Payload>(
   executor: Executor,
   job: JobSignature<Payload>,
   payloads: Payload[],
-  options: EnqueueOptions = {},
+  options: EnqueueOptions & {
+    /** A waiting job with the same key is replaced, and keeps its `runAt`. */
+    getKey?(payload: Payload): string | undefined;
+  } = {},
 ): Promise<void> {
+  if (payloads.length === 0) {
+    return;
+  }
+  const specs = payloads.map(payload => ({
+    identifier: job.name,
+    payload,
+    run_at: options.runAt,
+    max_attempts: job.maxAttempts,
+    job_key: options.getKey?.(payload),
+    priority: options.priority,
+  }));
   await executor.execute(sql`
-    select 1 from json_array_elements(${JSON.stringify(payloads)}::json) as entry, graphile_worker.add_job(
-      identifier => ${job.name},
-      payload => entry,
-      run_at => ${options.runAt?.toISOString() ?? null}::timestamptz,
-      max_attempts => ${job.maxAttempts ?? null}::int,
-      job_key => ${options.key ?? null}::text,
-      job_key_mode => 'preserve_run_at'
+    select from graphile_worker.add_jobs(
+      array(select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specs)}::json)),
+      job_key_preserve_run_at => true
     )`);
 }
 
@@ -66,7 +75,62 @@ export function enqueueJob<Payload>(
   executor: Executor,
   job: JobSignature<Payload>,
   payload: Payload,
-  options?: EnqueueOptions,
+  { key, ...options }: EnqueueOptions & { key?: string } = {},
 ): Promise<void> {
-  return enqueueJobs(executor, job, [payload], options);
+  return enqueueJobs(executor, job, [payload], {
+    ...options,
+    getKey: () => key,
+  });
+}
+
+/** Does nothing if a job with `key` is waiting or running. */
+export async function enqueueJobOnce<Payload>(
+  executor: Executor,
+  job: JobSignature<Payload>,
+  payload: Payload,
+  { key, priority }: { key: string; priority: number },
+): Promise<void> {
+  // A conflict would lock the existing job, and a worker that met the lock would skip it.
+  await executor.execute(sql`
+    select graphile_worker.add_job(
+      identifier => ${job.name},
+      payload => ${JSON.stringify(payload)}::json,
+      job_key => ${key},
+      priority => ${priority}::int,
+      job_key_mode => 'unsafe_dedupe'
+    ) where not exists (select from graphile_worker.jobs where key = ${key})`);
+}
+
+/** Null once the job has left the queue. */
+export async function findJob(
+  executor: Executor,
+  key: string,
+): Promise<{ isRunning: boolean; priority: number } | null> {
+  const { rows } = await executor.execute<{
+    isRunning: boolean;
+    priority: number;
+  }>(
+    sql`select locked_at is not null as "isRunning", priority from graphile_worker.jobs where key = ${key}`,
+  );
+  return rows[0] ?? null;
+}
+
+/** A running job is not affected. */
+export async function setJobPriority(
+  executor: Executor,
+  key: string,
+  priority: number,
+): Promise<void> {
+  await executor.execute(sql`
+    select from graphile_worker.reschedule_jobs(
+      array(select id from graphile_worker.jobs where key = ${key}), priority => ${priority}::int)`);
+}
+
+/** A running job is not affected. */
+export async function cancelJob(
+  executor: Executor,
+  key: string,
+): Promise<void> {
+  await executor.execute(sql`
+    select from graphile_worker.complete_jobs(array(select id from graphile_worker.jobs where key = ${key}))`);
 }

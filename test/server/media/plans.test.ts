@@ -1,13 +1,19 @@
 import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
-import { buildTimeline } from '../../../server/src/media/frameTimeline';
-import { parsePackets } from '../../../server/src/media/packets';
-import { selectOriginalPlayback } from '../../../server/src/media/plans/originalPlayback';
 import {
-  listRungs,
-  planFirstRung,
-  planHigherRungs,
-  planScrubSheet,
+  buildTimeline,
+  fitsTimeline,
+} from '../../../server/src/media/frameTimeline';
+import {
+  parsePackets,
+  summarizePackets,
+} from '../../../server/src/media/packets';
+import { createVideoPlan } from '../../../server/src/media/plans/encodePlan';
+import { selectOriginalPlayback } from '../../../server/src/media/plans/originalPlayback';
+import { planScrubSheet } from '../../../server/src/media/plans/scrubSheets';
+import {
+  listVideoFormats,
+  planRenditions,
 } from '../../../server/src/media/plans/videoPlans';
 import { toSource } from '../../../server/src/media/probe';
 import type { VideoSource } from '../../../server/src/media/source';
@@ -53,12 +59,31 @@ function createSource({ video = {}, audio = {}, format = {} } = {}) {
   }) as VideoSource;
 }
 
-function formatFirstPlan(video: object, hasZscale = true) {
-  const source = createSource({ video });
-  const sheet = planScrubSheet(source.video, 10_000, 250);
-  return planFirstRung(source, listRungs(source.video)[0], sheet, {
-    hasZscale,
-  }).join(' ');
+/** The plan of a 25 fps video. */
+function createPlan({
+  source = createSource(),
+  frameCount = 250,
+  keyframeInterval = 1,
+}) {
+  const packets = range(frameCount).map(frame => ({
+    timeMs: 40 * frame,
+    durationMs: 40,
+    isKeyframe: frame % keyframeInterval === 0,
+  }));
+  const scan = summarizePackets({ packets }, source);
+  return createVideoPlan(source, scan, 40 * frameCount);
+}
+
+function formatPlan(video: object, hasZscale = true) {
+  const plan = createPlan({ source: createSource({ video }) });
+  return planRenditions(plan, { hasZscale }).join(' ');
+}
+
+function summarizeCsv(lines: string[], video = {}) {
+  return summarizePackets(
+    { packets: parsePackets(lines.join('\n')) },
+    createSource({ video }),
+  );
 }
 
 test.each([
@@ -76,9 +101,9 @@ test.each([
   ],
   ['small and odd', { width: 321, height: 241 }, ['320x240']],
   ['banner', { width: 8192, height: 720 }, ['4096x360']],
-])('the rungs of a %s source', (_description, video, expectedSizes) => {
-  const rungs = listRungs(createSource({ video }).video);
-  expect(rungs.map(({ width, height }) => `${width}x${height}`)).toEqual(
+])('the renditions of a %s source', (_description, video, expectedSizes) => {
+  const formats = listVideoFormats(createSource({ video }).video);
+  expect(formats.map(({ width, height }) => `${width}x${height}`)).toEqual(
     expectedSizes,
   );
 });
@@ -102,70 +127,113 @@ test.each([
 
 describe('transcode arguments', () => {
   test('deinterlace before scaling, without doubling the frames', () => {
-    expect(formatFirstPlan({ field_order: 'tt' })).toContain(
-      'bwdif=mode=send_frame:deint=interlaced,scale=640:360',
+    expect(formatPlan({ field_order: 'tt' })).toContain(
+      'bwdif=mode=send_frame:deint=interlaced,scale=1920:1080',
     );
   });
 
   test('tone-map only HDR, after scaling', () => {
-    expect(formatFirstPlan(HLG)).toMatch(/scale=640:360.*tonemap=/);
-    expect(formatFirstPlan({})).not.toContain('tonemap');
+    expect(formatPlan(HLG)).toMatch(/scale=1920:1080.*tonemap=/);
+    expect(formatPlan({})).not.toContain('tonemap');
   });
 
   test('convert only the gamut of HDR when FFmpeg lacks zscale', () => {
-    expect(formatFirstPlan(HLG, false)).not.toContain('zscale');
-    expect(formatFirstPlan(HLG, false)).toContain('iprimaries=bt2020');
+    expect(formatPlan(HLG, false)).not.toContain('zscale');
+    expect(formatPlan(HLG, false)).toContain('iprimaries=bt2020');
   });
 
   test('select the VP9 decoder that keeps alpha', () => {
     expect(
-      formatFirstPlan({ codec_name: 'vp9', tags: { ALPHA_MODE: '1' } }),
+      formatPlan({ codec_name: 'vp9', tags: { ALPHA_MODE: '1' } }),
     ).toMatch(/-c:v libvpx-vp9 .*-i /);
   });
 
-  test('decode once for both higher rungs', () => {
-    const source = createSource();
-    const args = planHigherRungs(source, listRungs(source.video).slice(1), {
-      hasZscale: true,
-    });
-    expect(
-      args.filter(argument => argument === '-i' || argument.endsWith('.mp4')),
-    ).toEqual(['-i', '720p.mp4', '1080p.mp4']);
+  test('decode once for all renditions', () => {
+    expect(formatPlan({}).match(/ -i |\w+\.mp4/g)).toEqual([
+      ' -i ',
+      '360p.mp4',
+      '720p.mp4',
+      '1080p.mp4',
+    ]);
   });
 });
 
-test.each([
-  [100, 3, 3],
-  [30_000, 750, 100],
-  [7_200_000, 180_000, 400],
-])(
-  'the scrub sheet of %i ms and %i frames has %i tiles',
-  (durationMs, frameCount, tileCount) => {
-    const sheet = planScrubSheet(
-      { width: 1920, height: 1080 },
-      durationMs,
-      frameCount,
-    );
-    expect(sheet).toMatchObject({
-      tileCount,
-      intervalMs: durationMs / tileCount,
-    });
-  },
-);
+describe('frame ranges', () => {
+  test('pieces start at keyframes, and hold every frame once', () => {
+    expect(
+      createPlan({ frameCount: 1500, keyframeInterval: 240 }).pieces,
+    ).toEqual([
+      { startMs: 0, seekMs: 0, endMs: 19_200, frameCount: 480 },
+      { startMs: 19_200, seekMs: 19_200, endMs: 38_400, frameCount: 480 },
+      { startMs: 38_400, seekMs: 38_400, endMs: 60_000, frameCount: 540 },
+    ]);
+  });
 
-test('packets are sorted, without hidden or repeated ones', () => {
-  const csv = [
-    '-0.04,-0.08,0.04,KD',
-    '0.08,0,0.04,__,',
-    '',
-    'N/A,0.04,0.04,__',
-    '0.08,0.08,N/A,__',
-    'N/A,N/A,0.02,__',
-  ];
-  expect(parsePackets(csv.join('\n'))).toMatchObject({
-    timesMs: [40, 80],
-    endMs: 120,
-    hasHiddenPackets: true,
+  test('a segment between distant keyframes is decoded from the earlier one', () => {
+    expect(
+      createPlan({ frameCount: 750, keyframeInterval: 250 }).segments[7],
+    ).toEqual({
+      startMs: 14_000,
+      seekMs: 10_000,
+      endMs: 16_000,
+      frameCount: 50,
+    });
+  });
+
+  test('a video with a keyframe a minute is not cut', () => {
+    expect(
+      createPlan({ frameCount: 3000, keyframeInterval: 1500 }).isSeekable,
+    ).toBe(false);
+  });
+});
+
+describe('scrub sheet', () => {
+  test.each([
+    [3, 3],
+    [750, 100],
+    [15_000, 400],
+  ])('of %i frames has %i tiles', (frameCount, tileCount) => {
+    expect(planScrubSheet(createPlan({ frameCount }))).toMatchObject({
+      tileCount,
+      intervalMs: (40 * frameCount) / tileCount,
+    });
+  });
+
+  test('of a 90-minute film has detail images with a tile each 2 s', () => {
+    const sheet = planScrubSheet(createPlan({ frameCount: 135_000 }));
+    expect(sheet).toMatchObject({
+      tileCount: 386,
+      intervalMs: 14_000,
+      detail: { tileCount: 2700, intervalMs: 2000 },
+    });
+    expect(sheet.detail.keys).toHaveLength(27);
+  });
+});
+
+describe('packets', () => {
+  test('are sorted, without hidden or repeated ones', () => {
+    expect(
+      summarizeCsv([
+        '-0.04,-0.08,0.04,KD',
+        '0.08,0,0.04,__,',
+        '',
+        '0.04,0.04,0.04,__',
+        '0.08,0.08,N/A,__',
+        'N/A,N/A,0.02,__',
+      ]),
+    ).toMatchObject({ timesMs: [40, 80], endMs: 120, hasHiddenPackets: true });
+  });
+
+  test("with no presentation times are timed by the decoder's delay", () => {
+    const lines = ['N/A,0,0.04,K_', 'N/A,0.04,0.04,__', '0.08,0.08,0.04,__'];
+    expect(summarizeCsv(lines, { has_b_frames: 1 }).timesMs).toEqual([
+      40, 80, 120,
+    ]);
+  });
+
+  test('that hold one field each count in pairs', () => {
+    const lines = range(4).map(field => `${field / 50},${field / 50},0.02,__`);
+    expect(summarizeCsv(lines, { field_order: 'tt' }).timesMs).toEqual([0, 40]);
   });
 });
 
@@ -190,6 +258,23 @@ describe('frame timeline', () => {
       frameTimesMs: timesMs,
     });
   });
+
+  test.each([
+    ['one frame in the middle', frame => frame !== 50, true],
+    ['the first frame', frame => frame !== 0, false],
+    ['every second frame', frame => frame % 2 === 0, false],
+  ])(
+    'is kept or not when %s does not decode',
+    (_description, isDecoded, isKept) => {
+      const timesMs = listNtscTimesMs(100);
+      expect(
+        fitsTimeline(
+          buildTimeline(createSource(), timesMs),
+          timesMs.filter((_timeMs, frame) => isDecoded(frame)),
+        ),
+      ).toBe(isKept);
+    },
+  );
 
   test('does not take the average of a jittery clip for its rate', () => {
     const source = createSource({

@@ -43,7 +43,8 @@ async function readPreviews({ renditions, thumbKey }: Asset) {
 }
 
 async function readChannelPeaks(path: string) {
-  const bytes = await decodeMedia(path, '-vn -f f32le');
+  // The encoder overshoots in its first frame when the sound starts abruptly.
+  const bytes = await decodeMedia(path, '-vn -ss 0.03 -f f32le');
   const readPeak = (channel: number) =>
     Math.max(
       ...range(channel * 4, bytes.length, 8).map(offset =>
@@ -53,7 +54,7 @@ async function readChannelPeaks(path: string) {
   return [readPeak(0), readPeak(1)];
 }
 
-test('a 1080p clip gets every rung, three thumbnails and its original', async () => {
+test('a 1080p clip gets every rendition, three thumbnails and its original', async () => {
   const asset = await ingestFile(
     studio,
     await createClip({ width: 1920, height: 1080, seconds: 0.12 }),

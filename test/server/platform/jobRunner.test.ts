@@ -15,7 +15,7 @@ async function runQueueUntilEmpty() {
   const run = vi.fn(async () => {});
   const job = defineJob({
     name: 'example',
-    pool: 'longPlayable',
+    pool: 'general',
     payloadSchema: z.unknown(),
     run,
   });

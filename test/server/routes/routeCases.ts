@@ -262,6 +262,12 @@ export const ROUTE_CASES = {
       patch: { rating: 2, addTags: ['hero'], custom: {} },
     })),
   ],
+  'POST /projects/:id/preview-rebuilds': [
+    TEAM,
+    targetProject(async scene => ({
+      targets: [{ assetId: (await scene.createItem()).id }],
+    })),
+  ],
   'POST /projects/:id/field-edits/undo': [
     MEMBERS,
     targetProject(({ asset }) => ({ undoId: asset.id })),

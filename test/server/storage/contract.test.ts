@@ -81,6 +81,25 @@ function defineContractTests(getStorage: () => Storage) {
     ).toEqual([null, null, 1]);
   });
 
+  test('lists the keys under a prefix, and not a longer one', async () => {
+    const storage = getStorage();
+    const prefix = randomUUID();
+    expect(await storage.listKeys(prefix)).toEqual([]);
+    const keys = [`${prefix}/a`, `${prefix}/nested/b`];
+    for (const key of [...keys, `${prefix}-other/c`]) {
+      await storage.writeObject(key, toStream('x'));
+    }
+    expect((await storage.listKeys(prefix)).sort()).toEqual(keys);
+  });
+
+  test('deletes an object, also twice', async () => {
+    const key = createKey();
+    await getStorage().writeObject(key, toStream('x'));
+    await getStorage().deleteObject(key);
+    await getStorage().deleteObject(key);
+    expect(await getStorage().findObjectSize(key)).toBeNull();
+  });
+
   test('assembles parts that arrive out of order or twice, however often it is finished', async () => {
     const storage = getStorage();
     const [first, last] = [randomBytes(CHUNK_BYTES), randomBytes(5)];

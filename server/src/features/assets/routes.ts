@@ -3,6 +3,7 @@ import {
   assetWithUrlsSchema,
   editFieldsRequestSchema,
   patchAssetRequestSchema,
+  rebuildPreviewsRequestSchema,
   undoFieldEditRequestSchema,
   withdrawDecisionsRequestSchema,
 } from '../../../../domain/schemas/assets';
@@ -18,6 +19,7 @@ import {
 } from '../../platform/http/router';
 import { USERS_AND_VISITORS, USERS_ONLY } from '../access/routeRules';
 import { editFields } from './editFields';
+import { rebuildPreviews } from './rebuildPreviews';
 import { getAsset, patchAsset } from './service';
 import { undoFieldEdit } from './undoFieldEdit';
 import { withdrawDecisions } from './withdrawDecisions';
@@ -122,6 +124,27 @@ assetRoutes.openapi(
     const { id } = context.req.valid('param');
     const request = context.req.valid('json');
     const results = await withdrawDecisions(services, viewer, id, request);
+    return context.json({ results }, 200);
+  },
+);
+
+assetRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'post',
+    path: '/projects/{id}/preview-rebuilds',
+    summary: 'Make the previews of many assets again',
+    request: {
+      params: idParamsSchema,
+      body: describeBody(rebuildPreviewsRequestSchema),
+    },
+    responses: describeReply(bulkResultSchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { id } = context.req.valid('param');
+    const { targets } = context.req.valid('json');
+    const results = await rebuildPreviews(services, viewer, id, targets);
     return context.json({ results }, 200);
   },
 );

@@ -3,9 +3,9 @@ import { splitExtension } from '../../../../domain/names';
 import { EMPTY_PREVIEWS } from '../../../../domain/schemas/media';
 import { detectFileType, SIGNATURE_BYTES } from '../../media/fileType';
 import type { Storage } from '../../platform/storage/storage';
-import type { ProjectWrite } from '../writing/writeProject';
+import type { AuthorizedWrite } from '../writing/writeProject';
+import { startBuilds } from './builds';
 import { getOriginalKey } from './keys';
-import { enqueueStage } from './stageQueue';
 import { media, type MediaRow } from './tables';
 
 export type NewMedia = Pick<
@@ -36,16 +36,16 @@ export async function describeOriginal(
   };
 }
 
-/** Creates the media row and queues its first stage. */
+/** Creates the media row and starts to build its previews. */
 export async function insertMedia(
-  { tx, now }: ProjectWrite,
+  write: AuthorizedWrite,
   newMedia: NewMedia,
 ): Promise<void> {
-  await tx.insert(media).values({
+  await write.tx.insert(media).values({
     ...newMedia,
     previews: EMPTY_PREVIEWS,
     processing: true,
-    createdAt: now,
+    createdAt: write.now,
   });
-  await enqueueStage(tx, 'inspect_media', newMedia.id);
+  await startBuilds(write, [newMedia.id]);
 }

@@ -1,59 +1,81 @@
 import { z } from 'zod';
+import { defineJob, type JobDefinition } from '../../platform/jobs';
+import { promoteNextJobs } from './jobOrder';
 import {
-  defineJob,
-  type JobDefinition,
-  type JobPool,
-} from '../../platform/jobs';
-import { getStageSignature, type StageName } from './stageQueue';
-import { encodeHigherRungs, encodePlayable } from './stages/encodeRenditions';
+  CLEAN_UP_BUILD_JOB,
+  getStageSignature,
+  type StageName,
+} from './stageQueue';
+import { encodePart } from './stages/encodePart';
+import { encodeRenditions } from './stages/encodeRenditions';
 import { inspectMedia } from './stages/inspectMedia';
-import { probeMedia } from './stages/probeMedia';
-import { runStage } from './stages/runStage';
+import { joinParts } from './stages/joinParts';
+import { findActiveBuild, runStage } from './stages/runStage';
 import type { Stage } from './stages/stageContext';
-import { deleteUnusedMedia, failStalledMedia } from './sweeps';
+import { encodeStreamFile } from './stream/encodeStreamFile';
+import { ENCODE_STREAM_FILE_JOB } from './stream/requestStreamFile';
+import { cleanUpBuild, deleteUnusedMedia, retryStalledBuilds } from './sweeps';
 
-function defineStageJob(
-  name: StageName,
-  stage: Stage,
-  { pool, niceness }: { pool: JobPool; niceness: number },
-): JobDefinition {
-  return defineJob({
-    ...getStageSignature(name),
-    pool,
-    run: (services, { mediaId }, context) =>
-      runStage(services, { ...context, stage, mediaId, niceness }),
-  });
+// A viewer's segments are encoded at niceness 0.
+const PREVIEW_NICENESS = 2;
+const TRANSCODE_NICENESS = 12;
+
+function defineStageJobs(
+  pool: 'preview' | 'transcode',
+  niceness: number,
+  stages: [StageName, Stage][],
+): JobDefinition[] {
+  const names = stages.map(([name]) => name);
+  return stages.map(([name, stage]) =>
+    defineJob({
+      ...getStageSignature(name),
+      pool,
+      run: async (services, { mediaId, part }, attempt) => {
+        const target = await findActiveBuild(services.db, mediaId);
+        // An encode may be left in the queue from an earlier build.
+        if (
+          target &&
+          (pool === 'preview' || target.build.state === 'encoding')
+        ) {
+          const run = { ...attempt, ...target, stage, part, niceness };
+          await runStage(services, run).finally(() =>
+            promoteNextJobs(services, names, target.build.workspaceId),
+          );
+        }
+      },
+    }),
+  );
 }
 
 /** A worker without FFmpeg leaves these in the queue. */
 export const ffmpegJobs: JobDefinition[] = [
-  defineStageJob('probe_media', probeMedia, { pool: 'preview', niceness: 0 }),
-  defineStageJob('encode_playable', encodePlayable, {
-    pool: 'playable',
-    niceness: 4,
+  defineJob({
+    ...ENCODE_STREAM_FILE_JOB,
+    pool: 'stream',
+    run: encodeStreamFile,
   }),
-  defineStageJob('encode_long_playable', encodePlayable, {
-    pool: 'longPlayable',
-    niceness: 7,
-  }),
-  defineStageJob('encode_higher_rungs', encodeHigherRungs, {
-    pool: 'transcode',
-    niceness: 10,
-  }),
+  ...defineStageJobs('preview', PREVIEW_NICENESS, [
+    ['probe_media', inspectMedia],
+  ]),
+  ...defineStageJobs('transcode', TRANSCODE_NICENESS, [
+    ['encode_renditions', encodeRenditions],
+    ['encode_part', encodePart],
+    ['join_parts', joinParts],
+  ]),
 ];
 
 export const mediaJobs: JobDefinition[] = [
-  defineStageJob('inspect_media', inspectMedia, {
-    pool: 'preview',
-    niceness: 0,
-  }),
+  ...defineStageJobs('preview', PREVIEW_NICENESS, [
+    ['inspect_media', inspectMedia],
+  ]),
   ...ffmpegJobs,
+  defineJob({ ...CLEAN_UP_BUILD_JOB, pool: 'general', run: cleanUpBuild }),
   defineJob({
-    name: 'fail_stalled_media',
+    name: 'retry_stalled_builds',
     pool: 'general',
     schedule: '*/5 * * * *',
     payloadSchema: z.unknown(),
-    run: failStalledMedia,
+    run: retryStalledBuilds,
   }),
   defineJob({
     name: 'delete_unused_media',

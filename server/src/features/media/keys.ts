@@ -1,4 +1,8 @@
+import { randomBytes } from 'node:crypto';
 import { extname } from 'node:path';
+import { compact } from 'es-toolkit';
+import type { MediaPreviews } from '../../../../domain/schemas/media';
+import type { BuildRef } from './tables';
 
 const MIME_BY_EXTENSION: Record<string, string> = {
   '.gif': 'image/gif',
@@ -27,4 +31,55 @@ export function toStorageKey(mediaKey: string): string {
 
 export function getKeyMime(mediaKey: string): string {
   return MIME_BY_EXTENSION[extname(mediaKey)] ?? 'application/octet-stream';
+}
+
+/** Clients cache by key, so every build and every run of a stage writes under a new token. */
+export function createKeyToken(): string {
+  return randomBytes(5).toString('hex');
+}
+
+export interface StreamFile extends BuildRef {
+  fileName: string;
+}
+
+export function getStreamKey(file: StreamFile): string {
+  return `${file.mediaId}/stream-${file.generation}/${file.fileName}`;
+}
+
+/** The inverse of `getStreamKey`. Null for any other key. */
+export function parseStreamKey(mediaKey: string): StreamFile | null {
+  const [, mediaId, generation, fileName] =
+    /^([^/]+)\/stream-([\da-f]+)\/([^/]+)$/.exec(mediaKey) ?? [];
+  return mediaId && generation && fileName
+    ? { mediaId, generation, fileName }
+    : null;
+}
+
+export function getPartKey(
+  build: BuildRef,
+  part: number,
+  fileName: string,
+): string {
+  return `${build.mediaId}/parts-${build.generation}/part${part}-${fileName}`;
+}
+
+/** The keys that a player reads beside a rendition. */
+export function listSupportKeys({
+  scrubSheet,
+  waveformKey,
+  frameTiming,
+}: MediaPreviews): string[] {
+  return compact([
+    scrubSheet?.key,
+    ...(scrubSheet?.detail?.keys ?? []),
+    waveformKey,
+    frameTiming?.frameTimesKey,
+  ]);
+}
+
+export function listPreviewKeys(previews: MediaPreviews): string[] {
+  return [
+    ...[...previews.thumbnails, ...previews.renditions].map(({ key }) => key),
+    ...listSupportKeys(previews),
+  ];
 }

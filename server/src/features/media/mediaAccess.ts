@@ -9,24 +9,12 @@ import { listViewerAccess, type ProjectAccess } from '../access/projectAccess';
 import { matchVisibleVersions } from '../access/rowFilters';
 import type { Viewer } from '../access/viewer';
 import { assets, versions } from '../assets/tables';
+import { listSupportKeys } from './keys';
 import { media } from './tables';
-
-/** The projects with an asset that uses the media, trashed assets included. */
-export async function listMediaProjectIds(
-  executor: Executor,
-  mediaId: string,
-): Promise<string[]> {
-  const rows = await executor
-    .selectDistinct({ projectId: assets.projectId })
-    .from(versions)
-    .innerJoin(assets, eq(assets.id, versions.assetId))
-    .where(eq(versions.mediaId, mediaId));
-  return rows.map(row => row.projectId);
-}
 
 function isPlaybackKey(
   access: ProjectAccess,
-  previews: MediaPreviews,
+  { previews, retiredKeys }: MediaUsage,
   key: string,
 ): boolean {
   const scope = getSignatureScope(key);
@@ -39,16 +27,15 @@ function isPlaybackKey(
       access.permissions.includes('downloadOriginal')
     );
   }
-  return [
-    previews.scrubSheet?.key,
-    previews.waveformKey,
-    previews.frameTiming?.frameTimesKey,
-  ].includes(key);
+  return [...listSupportKeys(previews), ...retiredKeys].some(
+    entry => getSignatureScope(entry) === scope,
+  );
 }
 
 interface MediaUsage {
   projectId: string;
   previews: MediaPreviews;
+  retiredKeys: string[];
   /** Every version that uses the media in this project is deleted. */
   isTrashed: boolean;
 }
@@ -62,6 +49,7 @@ function listMediaUsages(
     .select({
       projectId: assets.projectId,
       previews: media.previews,
+      retiredKeys: media.retiredKeys,
       isTrashed: sql<boolean>`bool_and(${assets.deleted} or ${versions.deletedAt} is not null)`,
     })
     .from(versions)
@@ -73,15 +61,16 @@ function listMediaUsages(
 
 function canReadInProject(
   access: ProjectAccess,
-  { previews, isTrashed }: MediaUsage,
+  usage: MediaUsage,
   key: string,
 ): boolean {
+  const { previews, isTrashed } = usage;
   const isThumbnail = previews.thumbnails.some(entry => entry.key === key);
   if (isTrashed) {
     // Unlike `organize`, this permission identifies the team in an archived project too.
     return isThumbnail && isTeamRole(access.role);
   }
-  return isThumbnail || isPlaybackKey(access, previews, key);
+  return isThumbnail || isPlaybackKey(access, usage, key);
 }
 
 /** Copies share their media, so access through any one asset is enough. */

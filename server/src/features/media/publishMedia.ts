@@ -1,115 +1,231 @@
-import { and, eq, inArray, not } from 'drizzle-orm';
-import { sortBy, unionBy } from 'es-toolkit';
+import { and, eq, lt, ne, sql } from 'drizzle-orm';
+import { difference, round, sortBy, union, unionBy } from 'es-toolkit';
 import {
+  EMPTY_PREVIEWS,
   RENDITION_LABELS,
   type MediaPreviews,
   type Rendition,
+  type RenditionLabel,
 } from '../../../../domain/schemas/media';
-import type { Executor } from '../../platform/database';
+import { isEncodedInPieces } from '../../media/plans/encodePlan';
 import type { Services } from '../../platform/services';
-import { assets, versions } from '../assets/tables';
-import { writeProject, type ProjectWrite } from '../writing/writeProject';
-import { listMediaProjectIds } from './mediaAccess';
-import { enqueueStage, type StageName } from './stageQueue';
-import { media, type MediaRow } from './tables';
+import { writeMedia } from './announceMedia';
+import { matchBuild, type MediaBuild } from './buildRows';
+import { listPreviewKeys } from './keys';
+import { enqueueNextStages } from './stageQueue';
+import {
+  media,
+  mediaBuilds,
+  type BuildRef,
+  type BuildRow,
+  type MediaFacts,
+  type MediaRow,
+} from './tables';
 
-type DerivedColumn =
-  | 'kind'
-  | 'mime'
-  | 'durationMs'
-  | 'packetSpanMs'
-  | 'width'
-  | 'height'
-  | 'processing'
-  | 'previewError';
+const MIN_PROGRESS_INTERVAL_MS = 3000;
+// The rest is for joining and storing.
+const MAX_PROGRESS = 0.98;
 
-export interface MediaChange extends Partial<Pick<MediaRow, DerivedColumn>> {
+export interface MediaChange
+  extends
+    Omit<MediaFacts, 'previews'>,
+    Partial<Pick<MediaRow, 'previewError'>>,
+    Partial<Pick<BuildRow, 'plan'>> {
   previews?: Partial<MediaPreviews>;
   /** Each replaces the rendition with its label. */
   addedRenditions?: Rendition[];
-  /** Queued in the transaction that saves the change. */
-  nextStage?: StageName;
+  /** The stages of this state are queued in the transaction that saves the change. */
+  state?: BuildRow['state'];
 }
 
-async function saveChange(
-  tx: Executor,
-  mediaId: string,
-  {
-    previews: changedPreviews,
-    addedRenditions = [],
-    nextStage,
-    ...columns
-  }: MediaChange,
-): Promise<void> {
-  const [row] = await tx
-    .select()
-    .from(media)
-    .where(eq(media.id, mediaId))
-    .for('no key update');
-  if (!row) {
-    return;
-  }
-  const previews = { ...row.previews, ...changedPreviews };
+interface BuildUpdate {
+  row: Partial<MediaRow>;
+  build: Partial<BuildRow>;
+}
+
+function omitRenditions(
+  previews: MediaPreviews,
+  labels: RenditionLabel[],
+): MediaPreviews {
+  const renditions = previews.renditions.filter(
+    ({ label }) => !labels.includes(label),
+  );
+  return { ...previews, renditions };
+}
+
+function hasEncodedRendition({ previews }: MediaRow): boolean {
+  return omitRenditions(previews, ['original', 'stream']).renditions.length > 0;
+}
+
+function mergeFacts(
+  facts: MediaFacts | null,
+  { previews: changedPreviews, addedRenditions = [], ...columns }: MediaChange,
+): MediaFacts {
+  const previews = {
+    ...EMPTY_PREVIEWS,
+    ...facts?.previews,
+    ...changedPreviews,
+  };
   previews.renditions = sortBy(
     unionBy(addedRenditions, previews.renditions, entry => entry.label),
     [entry => RENDITION_LABELS.indexOf(entry.label)],
   );
-  const [small, medium = small] = previews.thumbnails;
-  await tx
-    .update(media)
-    .set({ ...columns, previews, thumbKey: medium?.key ?? null })
-    .where(eq(media.id, mediaId));
-  if (nextStage) {
-    await enqueueStage(tx, nextStage, mediaId);
-  }
+  return { ...facts, ...columns, previews };
 }
 
-async function stampAssets(
-  { tx, projectId, revision }: ProjectWrite,
-  mediaId: string,
+/** The columns that follow from replacing the row's previews. */
+function derivePreviewColumns(
+  row: MediaRow,
+  previews: MediaPreviews,
+): Partial<MediaRow> {
+  const [small, medium = small] = previews.thumbnails;
+  // A retired key is served to every viewer, and the original is not for every viewer.
+  const previousKeys = listPreviewKeys(
+    omitRenditions(row.previews, ['original']),
+  );
+  return {
+    thumbKey: medium?.key ?? null,
+    retiredKeys: union(
+      row.retiredKeys,
+      difference(previousKeys, listPreviewKeys(previews)),
+    ),
+  };
+}
+
+/** Saves and announces the result of `getUpdate`, unless the build has ended or been replaced. */
+function updateBuild(
+  services: Services,
+  buildRef: BuildRef,
+  getUpdate: (current: MediaBuild) => BuildUpdate,
 ): Promise<void> {
-  const assetIds = tx
-    .select({ id: versions.assetId })
-    .from(versions)
-    .where(eq(versions.mediaId, mediaId));
-  await tx
-    .update(assets)
-    .set({ revision })
+  const { mediaId } = buildRef;
+  const event = 'upload.processed';
+  return writeMedia(services, { mediaId, event }, async ({ tx, now }) => {
+    const isMedia = eq(media.id, mediaId);
+    // The media's row lock guards its build too.
+    const [row] = await tx
+      .select()
+      .from(media)
+      .where(isMedia)
+      .for('no key update');
+    const [build] = await tx
+      .select()
+      .from(mediaBuilds)
+      .where(and(matchBuild(buildRef), ne(mediaBuilds.state, 'ended')));
+    if (!row || !build) {
+      return;
+    }
+    const update = getUpdate({ row, build });
+    await tx
+      .update(media)
+      .set({
+        ...update.row,
+        ...derivePreviewColumns(row, update.row.previews ?? row.previews),
+      })
+      .where(isMedia);
+    await tx
+      .update(mediaBuilds)
+      .set({ ...update.build, progressPublishedAt: now })
+      .where(matchBuild(buildRef));
+    if (update.build.state) {
+      await enqueueNextStages(tx, { ...build, ...update.build });
+    }
+  });
+}
+
+/** Adds `change` to the build. Media that already plays keeps its previews until the build ends. */
+export function publishMedia(
+  services: Services,
+  buildRef: BuildRef,
+  { state, plan, previewError = null, ...facts }: MediaChange,
+): Promise<void> {
+  return updateBuild(services, buildRef, ({ row, build }) => {
+    const draft = mergeFacts(build.draft, facts);
+    const getVisibleFacts = (): Partial<MediaFacts> => {
+      if (state === 'ended') {
+        return {
+          ...draft,
+          previews: omitRenditions(draft.previews, ['stream']),
+        };
+      }
+      return hasEncodedRendition(row)
+        ? {}
+        : mergeFacts({ previews: row.previews }, facts);
+    };
+    return {
+      row: {
+        ...getVisibleFacts(),
+        previewError,
+        processing: state !== 'ended' && state !== 'awaitingFfmpeg',
+        progress: state === 'encoding' ? (row.progress ?? 0) : null,
+      },
+      build: { draft, ...(state && { state }), ...(plan && { plan }) },
+    };
+  });
+}
+
+/** Ends processing. `previewError` is shown only if no encoded rendition plays. */
+export function publishFailure(
+  services: Services,
+  buildRef: BuildRef,
+  { previewError, canRetry }: { previewError: string; canRetry: boolean },
+): Promise<void> {
+  return updateBuild(services, buildRef, ({ row }) => ({
+    row: {
+      processing: false,
+      progress: null,
+      previewError: hasEncodedRendition(row) ? null : previewError,
+      previews: omitRenditions(row.previews, canRetry ? [] : ['stream']),
+    },
+    build: canRetry ? {} : { state: 'ended' },
+  }));
+}
+
+/** Withdraws the stream of a file whose parts do not decode exactly, and encodes it in one run. */
+export function publishUnseekable(
+  services: Services,
+  buildRef: BuildRef,
+): Promise<void> {
+  return updateBuild(services, buildRef, ({ row, build: { plan, state } }) => ({
+    row: { previews: omitRenditions(row.previews, ['stream']) },
+    build: {
+      plan: plan && { ...plan, isSeekable: false },
+      ...(plan && isEncodedInPieces(plan) && { state }),
+    },
+  }));
+}
+
+/** Does nothing if progress was published recently, or has not grown by a percent. */
+export async function publishProgress(
+  services: Services,
+  buildRef: BuildRef,
+  encodedFraction: number,
+): Promise<void> {
+  const { mediaId } = buildRef;
+  const now = services.clock.now();
+  const progress = round(Math.min(1, encodedFraction) * MAX_PROGRESS, 2);
+  const isBehind = and(
+    eq(media.id, mediaId),
+    lt(media.progress, sql`${progress}::real`),
+  );
+  const { rowCount } = await services.db
+    .update(mediaBuilds)
+    .set({ progressPublishedAt: now })
+    .from(media)
     .where(
       and(
-        eq(assets.projectId, projectId),
-        inArray(assets.id, assetIds),
-        not(assets.deleted),
+        matchBuild(buildRef),
+        isBehind,
+        lt(
+          mediaBuilds.progressPublishedAt,
+          new Date(now.getTime() - MIN_PROGRESS_INTERVAL_MS),
+        ),
       ),
     );
-}
-
-/** Saves `change`, and announces it on every live asset that uses the media. */
-export async function publishMedia(
-  services: Services,
-  mediaId: string,
-  change: MediaChange,
-): Promise<void> {
-  const event = 'upload.processed';
-  const [firstProjectId] = await listMediaProjectIds(services.db, mediaId);
-  if (!firstProjectId) {
-    return;
-  }
-  await writeProject(
-    services,
-    { projectId: firstProjectId, event },
-    async write => {
-      await saveChange(write.tx, mediaId, change);
-      await stampAssets(write, mediaId);
-    },
-  );
-
-  // List again: a copy made before the change was committed needs the announcement too.
-  for (const projectId of await listMediaProjectIds(services.db, mediaId)) {
-    if (projectId !== firstProjectId) {
-      await writeProject(services, { projectId, event }, write =>
-        stampAssets(write, mediaId),
-      );
-    }
+  if (rowCount) {
+    const event = 'upload.progressed';
+    await writeMedia(services, { mediaId, event }, async ({ tx }) => {
+      await tx.update(media).set({ progress }).where(isBehind);
+    });
   }
 }

@@ -1,13 +1,16 @@
 import { createRoute } from '@hono/zod-openapi';
 import type { Context } from 'hono';
+import { compress } from 'hono/compress';
 import { z } from 'zod';
 import { idSchema } from '../../../../domain/schemas/common';
 import { createRouter, type HttpEnvironment } from '../../platform/http/router';
 import { OBJECT_REPLIES } from '../../platform/storage/sendObject';
+import { getAuthorId } from '../access/authors';
 import { NO_TOKEN } from '../access/routeRules';
 import { getKeyMime, toStorageKey } from './keys';
 import { canReadMediaKey } from './mediaAccess';
 import { sendSignedMedia } from './sendSignedMedia';
+import { requestStreamFile } from './stream/requestStreamFile';
 
 const fileParamsSchema = z.object({
   token: z.string(),
@@ -19,19 +22,32 @@ function sendMediaFile(
   context: Context<HttpEnvironment>,
   { token, mediaId, file }: z.infer<typeof fileParamsSchema>,
 ): Promise<Response> {
-  const { db } = context.get('services');
+  const services = context.get('services');
+  const { db } = services;
   const mediaKey = `${mediaId}/${file}`;
   return sendSignedMedia(context, {
     token,
     mediaKey,
-    findFile: async (viewer, loadCached) =>
-      (await canReadMediaKey(db, loadCached, viewer, mediaId, mediaKey))
-        ? { key: toStorageKey(mediaKey), mime: getKeyMime(mediaKey) }
-        : null,
+    findFile: async (viewer, loadCached) => {
+      if (!(await canReadMediaKey(db, loadCached, viewer, mediaId, mediaKey))) {
+        return null;
+      }
+      await requestStreamFile(services, loadCached, mediaKey, {
+        viewerId: getAuthorId(viewer),
+        isConnected: () => !context.env.outgoing.destroyed,
+      });
+      return { key: toStorageKey(mediaKey), mime: getKeyMime(mediaKey) };
+    },
   });
 }
 
 export const mediaRoutes = createRouter();
+
+// A long film's playlist shrinks to a tenth.
+mediaRoutes.use(
+  '/media/:token/:mediaId/:directory/:file{[^/]+\\.m3u8}',
+  compress({ contentTypeFilter: /mpegurl/ }),
+);
 
 mediaRoutes.openapi(
   createRoute({

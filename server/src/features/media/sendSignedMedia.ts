@@ -2,6 +2,7 @@ import type { Context } from 'hono';
 import { isThumbnailKey } from '../../../../domain/mediaUrl';
 import { createNotFoundError } from '../../platform/http/errors';
 import type { HttpEnvironment } from '../../platform/http/router';
+import type { Services } from '../../platform/services';
 import { sendObject, type StoredFile } from '../../platform/storage/sendObject';
 import { checkCachedAccess, type LoadCached } from '../access/accessCache';
 import { findViewer, readMediaToken } from '../access/tokens';
@@ -16,6 +17,14 @@ interface SignedMediaRequest {
   mediaKey: string;
   /** Resolves to null if `viewer` may not read `mediaKey`. */
   findFile(viewer: Viewer, loadCached: LoadCached): Promise<StoredFile | null>;
+}
+
+export function findCachedSize(
+  { storage }: Services,
+  loadCached: LoadCached,
+  key: string,
+): Promise<number | null> {
+  return loadCached(`size ${key}`, () => storage.findObjectSize(key));
 }
 
 /** Answers a request for a URL from `buildMediaUrl`. Every refusal is a 404. */
@@ -35,9 +44,7 @@ export async function sendSignedMedia(
       if (!file) {
         return null;
       }
-      const sizeBytes = await loadCached(`size ${file.key}`, () =>
-        services.storage.findObjectSize(file.key),
-      );
+      const sizeBytes = await findCachedSize(services, loadCached, file.key);
       return sizeBytes === null ? null : { viewer, file, sizeBytes };
     }));
   if (!permitted) {

@@ -1,19 +1,96 @@
-import { and, eq, not, notExists } from 'drizzle-orm';
-import { PREVIEW_ERRORS } from '../../media/previewErrors';
+import { and, eq, ne, not, notExists } from 'drizzle-orm';
+import { difference, uniq } from 'es-toolkit';
 import type { Services } from '../../platform/services';
 import { versions } from '../assets/tables';
+import { writeMedia } from './announceMedia';
+import { matchBuild, matchLiveBuilds } from './buildRows';
+import { resumeBuilds } from './builds';
+import { listPreviewKeys } from './keys';
+import { publishFailure } from './publishMedia';
 import { matchPendingStage } from './stageQueue';
-import { publishFailure } from './stages/runStage';
-import { media } from './tables';
+import { SERVER_FAILURE } from './stages/runStage';
+import { media, mediaBuilds, type BuildRef } from './tables';
 
-/** Ends the processing of media whose worker died during the last attempt of a stage. */
-export async function failStalledMedia(services: Services): Promise<void> {
-  const rows = await services.db
-    .select({ id: media.id })
-    .from(media)
-    .where(and(eq(media.processing, true), not(matchPendingStage())));
-  for (const { id } of rows) {
-    await publishFailure(services, id, PREVIEW_ERRORS.serverFailure);
+const MIN_RETRY_DELAY_MS = 5 * 60_000;
+const MAX_RETRY_DELAY_MS = 6 * 3_600_000;
+
+/** Resumes the builds whose jobs have used all their attempts. It never gives up, but backs off. */
+export async function retryStalledBuilds(services: Services): Promise<void> {
+  const { mediaId, generation, retryCount, startedAt } = mediaBuilds;
+  const builds = await services.db
+    .select({
+      ...{ mediaId, generation, retryCount, startedAt },
+      processing: media.processing,
+    })
+    .from(mediaBuilds)
+    .innerJoin(media, eq(media.id, mediaId))
+    .where(
+      and(
+        ne(mediaBuilds.state, 'ended'),
+        matchLiveBuilds(),
+        not(matchPendingStage()),
+      ),
+    );
+  for (const build of builds) {
+    const delayMs = Math.min(
+      MAX_RETRY_DELAY_MS,
+      MIN_RETRY_DELAY_MS * 2 ** build.retryCount,
+    );
+    if (services.clock.now().getTime() >= build.startedAt.getTime() + delayMs) {
+      const event = 'upload.processed';
+      await writeMedia(services, { ...build, event }, async ({ tx, now }) => {
+        await resumeBuilds(tx, [build.mediaId]);
+        await tx
+          .update(mediaBuilds)
+          .set({ retryCount: build.retryCount + 1, startedAt: now })
+          .where(matchBuild(build));
+      });
+    } else if (build.processing) {
+      // Its worker died during the last attempt.
+      await publishFailure(services, build, SERVER_FAILURE);
+    }
+  }
+}
+
+/** `MEDIA_ID/file`, or `MEDIA_ID/directory/` for any key in that directory. */
+function getTopLevelEntry(key: string): string {
+  return /^[^/]+\/[^/]+\/?/.exec(key)?.[0] ?? key;
+}
+
+/**
+ * Deletes all files of the media but its original and its current previews: the stream, the parts,
+ * replaced previews, and whatever interrupted stages left.
+ */
+export async function cleanUpBuild(
+  { db, storage }: Services,
+  buildRef: BuildRef,
+): Promise<void> {
+  const { mediaId } = buildRef;
+  // Listed first, so that it holds nothing of a build that starts after the check below.
+  const storedKeys = await storage.listKeys(mediaId);
+  await db
+    .delete(mediaBuilds)
+    .where(and(matchBuild(buildRef), eq(mediaBuilds.state, 'ended')));
+  const laterBuild = db
+    .select()
+    .from(mediaBuilds)
+    .where(eq(mediaBuilds.mediaId, mediaId));
+  const [row] = await db
+    .update(media)
+    .set({ retiredKeys: [] })
+    .where(and(eq(media.id, mediaId), notExists(laterBuild)))
+    .returning();
+  if (!row) {
+    return;
+  }
+  const unusedEntries = difference(
+    uniq(storedKeys.map(getTopLevelEntry)),
+    [row.storageKey, ...listPreviewKeys(row.previews)].map(getTopLevelEntry),
+  );
+  for (const entry of unusedEntries) {
+    await (entry.endsWith('/')
+      ? storage.deletePrefix(entry.slice(0, -1))
+      : storage.deleteObject(entry));
   }
 }
 

@@ -6,11 +6,13 @@ import {
   pgTable,
   real,
   text,
+  uuid,
 } from 'drizzle-orm/pg-core';
 import {
   MEDIA_KINDS,
   type MediaPreviews,
 } from '../../../../domain/schemas/media';
+import type { EncodePlan } from '../../media/plans/encodePlan';
 import { createIdColumn, createTimestampColumn } from '../../platform/columns';
 
 /** One stored original and its previews. Every storage key of a row starts with `${id}/`. */
@@ -23,15 +25,45 @@ export const media = pgTable('media', {
   /** The extension of the uploaded name, with its dot. Only download names use it. */
   fileExtension: text().notNull().default(''),
   durationMs: integer(),
-  /** From the first packet of the main track to its last. No rendition may be shorter. */
-  packetSpanMs: integer().notNull().default(0),
   width: integer(),
   height: integer(),
   thumbKey: text(),
   previews: jsonb().$type<MediaPreviews>().notNull(),
+  /** Keys that `previews` held until recently. They are served while viewers move to the new ones. */
+  retiredKeys: text().array().notNull().default([]),
   processing: boolean().notNull(),
   progress: real(),
   previewError: text(),
   createdAt: createTimestampColumn().notNull(),
 });
 export type MediaRow = typeof media.$inferSelect;
+
+/** The columns that a build derives from the original. */
+export type MediaFacts = Pick<MediaRow, 'previews'> &
+  Partial<Pick<MediaRow, 'kind' | 'mime' | 'durationMs' | 'width' | 'height'>>;
+
+/** The making of one media's previews. The row is deleted together with the build's working files. */
+export const mediaBuilds = pgTable('media_builds', {
+  mediaId: uuid()
+    .primaryKey()
+    .references(() => media.id, { onDelete: 'cascade' }),
+  /** Tells this build's keys and stages from those of an earlier one. */
+  generation: text().notNull(),
+  /** Workspaces take turns. */
+  workspaceId: uuid().notNull(),
+  state: text({ enum: ['inspecting', 'awaitingFfmpeg', 'encoding', 'ended'] })
+    .notNull()
+    .default('inspecting'),
+  /** The results so far. They replace the media's own when the build succeeds. */
+  draft: jsonb().$type<MediaFacts>(),
+  plan: jsonb().$type<EncodePlan>(),
+  /** The indexes of the stored pieces, and SOUND_PART. */
+  storedParts: integer().array().notNull().default([]),
+  hasViewer: boolean().notNull().default(false),
+  progressPublishedAt: createTimestampColumn(),
+  retryCount: integer().notNull().default(0),
+  /** When the build was started or last retried. */
+  startedAt: createTimestampColumn().notNull(),
+});
+export type BuildRow = typeof mediaBuilds.$inferSelect;
+export type BuildRef = Pick<BuildRow, 'mediaId' | 'generation'>;

@@ -9,6 +9,7 @@ import type { UserViewer } from '../access/viewer';
 import { assets, versions } from '../assets/tables';
 import { folders } from '../folders/tables';
 import { placeItems } from '../items/placeItems';
+import { resumeRestoredBuilds } from '../media/builds';
 import { refreshNewestVersions } from '../versions/refreshNewestVersions';
 import { stampDiscussions } from '../writing/stampDiscussions';
 import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
@@ -84,6 +85,7 @@ export async function restoreRows(
   await placeItems(write, placements);
   await restoreVersions(write, versionRows);
   await stampDiscussions(write);
+  await resumeRestoredBuilds(write);
   await write.tx.delete(deletions).where(matchAnyId(deletions.id, deletionIds));
 
   const adjustments = await listAdjustments(write, itemRows, placements);

@@ -16,14 +16,15 @@ export type Announcement =
   | { emails: string[] };
 
 /**
- * Comments and shares are excluded: reviewers must not learn of those they cannot see. A purge is
- * excluded because it changes nothing that is live.
+ * Comments and shares are excluded: reviewers must not learn of those they cannot see. A purge and
+ * an encode's progress change nothing that the overview shows.
  */
 export function changesOverview(event: ProjectEvent): boolean {
   return (
     !event.startsWith('comment.') &&
     event !== 'share.updated' &&
-    event !== 'trash.purged'
+    event !== 'trash.purged' &&
+    event !== 'upload.progressed'
   );
 }
 

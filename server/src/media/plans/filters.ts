@@ -32,11 +32,14 @@ export const JPEG_OUTPUT_ARGUMENTS = toArguments({
 });
 
 export function buildVideoInputArguments({
-  path,
+  location,
   video,
 }: VideoSource): string[] {
   const decoder = video.hasAlpha ? ALPHA_DECODERS[video.codec] : undefined;
-  return [...(decoder ? ['-c:v', decoder] : []), ...buildInputArguments(path)];
+  return [
+    ...(decoder ? ['-c:v', decoder] : []),
+    ...buildInputArguments(location),
+  ];
 }
 
 /** Players take untagged HD for BT.709, and untagged SD for BT.601. */

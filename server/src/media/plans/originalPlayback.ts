@@ -1,6 +1,6 @@
 import { buildInputArguments } from '../ffmpeg';
 import type { AudioTrack, VideoSource, VideoTrack } from '../source';
-import { MP4_OUTPUT_ARGUMENTS } from './audioPlans';
+import { MP4_OUTPUT_ARGUMENTS } from './muxing';
 
 export const REMUX_FILE_NAME = 'remux.mp4';
 
@@ -45,9 +45,13 @@ export function selectOriginalPlayback(
 }
 
 /** Copies the streams into an MP4 that starts at time 0. */
-export function planRemux({ path, video, audioTracks }: VideoSource): string[] {
+export function planRemux({
+  location,
+  video,
+  audioTracks,
+}: VideoSource): string[] {
   return [
-    ...buildInputArguments(path),
+    ...buildInputArguments(location),
     ...[video, ...audioTracks].flatMap(track => [
       '-map',
       `0:${track.streamIndex}`,

@@ -1,211 +1,289 @@
-import { clamp } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import {
   getRenditionScale,
   isResolutionEncoded,
   type VideoResolution,
 } from '../../../../domain/renditionSizes';
-import type { ScrubSheet } from '../../../../domain/schemas/media';
-import { toArguments } from '../ffmpeg';
-import { fitLongSide, shrinkSize, type PictureFile, type Size } from '../sizes';
-import type { VideoSource } from '../source';
+import { formatSeconds, toArguments } from '../ffmpeg';
+import { shrinkSize, type PictureFile, type Size } from '../sizes';
+import type { VideoSource, VideoTrack } from '../source';
+import { buildAacArguments, buildAudioChain } from './audioPlans';
+import type { FrameRange, VideoPlan } from './encodePlan';
 import {
-  buildAacArguments,
-  buildAudioChain,
-  MP4_OUTPUT_ARGUMENTS,
-} from './audioPlans';
-import {
-  buildJpegFilters,
   buildPictureFilters,
   buildResizeFilters,
   buildVideoInputArguments,
   formatChain,
-  JPEG_OUTPUT_ARGUMENTS,
   type FilterFeatures,
 } from './filters';
-
-export const SCRUB_SHEET_FILE_NAME = 'scrub.jpg';
-
-const TILE_LONG_SIDE = 192;
-const MIN_TILE_COUNT = 100;
-const MAX_TILE_COUNT = 400;
+import {
+  buildFragmentArguments,
+  formatBitstreamFilters,
+  MP4_OUTPUT_ARGUMENTS,
+} from './muxing';
+import {
+  buildSheetBranch,
+  buildTileFilters,
+  getTileRange,
+  planScrubSheet,
+  TILES_FILE_NAME,
+  type GraphBranch,
+} from './scrubSheets';
 
 // MP4 cannot hold two frames with one timestamp, which browsers' recorders produce.
 const DROP_REPEATED_TIMES =
   "select='isnan(prev_selected_pts)+gt(pts,prev_selected_pts)'";
+// Frame times are known to the microsecond, and a time base may be finer.
+const TIME_TOLERANCE_MS = 0.004;
 
-interface RungSettings {
+interface FormatSettings {
   label: VideoResolution;
   crf: number;
+  maxKilobitRate: number;
   audioKilobitRate: number;
 }
 
-export type Rung = RungSettings & PictureFile;
-export type SheetLayout = Omit<ScrubSheet, 'key'>;
+/** How one resolution is encoded, in the stream and in its rendition alike. */
+export type VideoFormat = FormatSettings & PictureFile;
 
-const LADDER: [RungSettings, ...RungSettings[]] = [
-  { label: '360p', crf: 26, audioKilobitRate: 128 },
-  { label: '720p', crf: 23, audioKilobitRate: 192 },
-  { label: '1080p', crf: 23, audioKilobitRate: 192 },
+const FORMAT_SETTINGS: [FormatSettings, ...FormatSettings[]] = [
+  { label: '360p', crf: 26, maxKilobitRate: 600, audioKilobitRate: 128 },
+  { label: '720p', crf: 23, maxKilobitRate: 3000, audioKilobitRate: 192 },
+  { label: '1080p', crf: 23, maxKilobitRate: 6000, audioKilobitRate: 192 },
 ];
 
 /** Ascending. */
-export function listRungs(size: Size): [Rung, ...Rung[]] {
-  const toRung = (settings: RungSettings): Rung => ({
+export function listVideoFormats(size: Size): [VideoFormat, ...VideoFormat[]] {
+  const toFormat = (settings: FormatSettings): VideoFormat => ({
     ...settings,
     ...shrinkSize(size, getRenditionScale(size, settings.label), 2),
     fileName: `${settings.label}.mp4`,
   });
-  const [lowest, ...higher] = LADDER;
-  const addsDetail = ({ label }: RungSettings): boolean =>
+  const [lowest, ...higher] = FORMAT_SETTINGS;
+  const addsDetail = ({ label }: FormatSettings): boolean =>
     isResolutionEncoded(size, label);
-  return [toRung(lowest), ...higher.filter(addsDetail).map(toRung)];
+  return [toFormat(lowest), ...higher.filter(addsDetail).map(toFormat)];
 }
 
-/** About a tile a second, and at most one a frame. */
-export function planScrubSheet(
-  size: Size,
-  durationMs: number,
-  frameCount: number,
-): SheetLayout {
-  const tileCount = Math.min(
-    frameCount,
-    clamp(Math.round(durationMs / 1000), MIN_TILE_COUNT, MAX_TILE_COUNT),
-  );
-  const columnCount = Math.ceil(Math.sqrt(tileCount));
-  const tile = fitLongSide(size, TILE_LONG_SIDE, 2);
-  return {
-    tileCount,
-    columnCount,
-    rowCount: Math.ceil(tileCount / columnCount),
-    tileWidth: tile.width,
-    tileHeight: tile.height,
-    intervalMs: durationMs / tileCount,
-  };
+/** The distinct bit rates of the renditions' sound. */
+export function listSoundRates({ video, audioTracks }: VideoSource): number[] {
+  return audioTracks.length > 0
+    ? uniq(listVideoFormats(video).map(format => format.audioKilobitRate))
+    : [];
 }
 
-function buildSheetFilters(sheet: SheetLayout): string[] {
-  return [
-    // Rounding up selects the frame that is on screen at each tile's time.
-    `fps=1000/${sheet.intervalMs}:start_time=0:round=up:eof_action=pass`,
-    ...buildJpegFilters({ width: sheet.tileWidth, height: sheet.tileHeight }),
-    // The sound may outlast the picture.
-    `tpad=stop_mode=clone:stop=${sheet.tileCount}`,
-    `trim=end_frame=${sheet.tileCount}`,
-    `tile=${sheet.columnCount}x${sheet.rowCount}`,
-  ];
+interface Transcode {
+  formats: VideoFormat[];
+  /** Select the frames to encode. */
+  trimFilters: string[];
+  /** With these, the graph has a `tiles` pad. */
+  tileFilters?: string[];
+  otherBranches: GraphBranch[];
+  buildOutputArguments(format: VideoFormat): string[];
 }
 
-/** Encodes the pads `video<label>` and `audio<label>`. */
-function buildRungArguments(
-  { video, audioTracks }: VideoSource,
-  rung: Rung,
+/**
+ * The one chain for all pictures. It converts to the largest of `formats`, and scales each smaller
+ * one from the one above. The output pads have the formats' labels.
+ */
+function buildPictureChains(
+  video: VideoTrack,
+  { formats, trimFilters, tileFilters }: Transcode,
+  features: FilterFeatures,
 ): string[] {
+  const chains = formats.map((format, index) => {
+    const outputs =
+      index > 0 || tileFilters
+        ? [format.label, `copy${index}`]
+        : [format.label];
+    const split = `split=${outputs.length}`;
+    return index < formats.length - 1
+      ? formatChain(
+          [`copy${index + 1}`],
+          [...buildResizeFilters(format, features), split],
+          outputs,
+        )
+      : formatChain(
+          [`0:${video.streamIndex}`],
+          [
+            ...trimFilters,
+            DROP_REPEATED_TIMES,
+            ...buildPictureFilters(video, format, 'bicubic', features),
+            split,
+          ],
+          outputs,
+        );
+  });
   return [
-    ...toArguments({
-      map: `[video${rung.label}]`,
-      'c:v': 'libx264',
-      // With the macroblock tree, `superfast` matches `veryfast` in size for a quarter less CPU.
-      preset: 'superfast',
-      mbtree: 1,
-      'rc-lookahead': 10,
-      crf: rung.crf,
-      // A keyframe each half second and no B-frames make seeks fast and exact.
-      force_key_frames: 'expr:isnan(prev_forced_t)+gte(t,prev_forced_t+0.499)',
-      bf: 0,
-      // Every frame keeps its timestamp, so all renditions share one timeline.
-      fps_mode: 'passthrough',
-      'enc_time_base:v': video.timeBase,
-    }),
-    ...(audioTracks.length > 0
-      ? buildAacArguments(`audio${rung.label}`, rung.audioKilobitRate)
-      : []),
-    ...MP4_OUTPUT_ARGUMENTS,
-    rung.fileName,
+    ...chains.toReversed(),
+    ...(tileFilters ? [formatChain(['copy0'], tileFilters, ['tiles'])] : []),
   ];
+}
+
+function buildEncoderArguments(
+  { timescale }: VideoTrack,
+  { label, crf, maxKilobitRate }: VideoFormat,
+): string[] {
+  return toArguments({
+    map: `[${label}]`,
+    'c:v': 'libx264',
+    // With the macroblock tree, `superfast` matches `veryfast` in size for a quarter less CPU.
+    preset: 'superfast',
+    mbtree: 1,
+    'rc-lookahead': 10,
+    crf,
+    'maxrate:v': `${maxKilobitRate}k`,
+    'bufsize:v': `${maxKilobitRate}k`,
+    // Gives separate runs the same parameter sets, so that their outputs join by copy.
+    'x264-params': 'stitchable=1',
+    // A keyframe each half second and no B-frames make seeks fast and exact.
+    force_key_frames: 'expr:isnan(prev_forced_t)+gte(t,prev_forced_t+0.499)',
+    bf: 0,
+    // Every frame keeps its timestamp, so all renditions share one timeline.
+    fps_mode: 'passthrough',
+    // Which of these two time bases a bitstream filter sees depends on FFmpeg's version.
+    'enc_time_base:v': `1/${timescale}`,
+    video_track_timescale: timescale,
+  });
 }
 
 function buildTranscodeArguments(
   source: VideoSource,
-  rungs: Rung[],
-  videoChains: string[],
-): string[] {
-  const audioPads = rungs.map(rung => `audio${rung.label}`);
-  const audioChains =
-    source.audioTracks.length > 0 ? [buildAudioChain(source, audioPads)] : [];
-  return [
-    // A change of picture size would restart the filters. Only the deinterlacer needs that.
-    ...(source.video.isInterlaced ? [] : ['-reinit_filter:v', '0']),
-    ...buildVideoInputArguments(source),
-    ...['-filter_complex', [...videoChains, ...audioChains].join(';')],
-    ...rungs.flatMap(rung => buildRungArguments(source, rung)),
-  ];
-}
-
-function buildDecodeChain(
-  { video, audioTracks }: VideoSource,
-  pictureFilters: string[],
-  outputs: string[],
-): string {
-  return formatChain(
-    [`0:${video.streamIndex}`],
-    [
-      DROP_REPEATED_TIMES,
-      // With no sound to start at time 0, the picture must.
-      ...(audioTracks.length === 0 ? ['setpts=PTS-STARTPTS'] : []),
-      ...pictureFilters,
-      `split=${outputs.length}`,
-    ],
-    outputs,
-  );
-}
-
-/** The lowest rung and the scrub sheet, from one decode. */
-export function planFirstRung(
-  source: VideoSource,
-  rung: Rung,
-  sheet: SheetLayout,
+  transcode: Transcode,
   features: FilterFeatures,
 ): string[] {
   const { video } = source;
-  const pictureFilters = buildPictureFilters(video, rung, 'area', features);
+  const { formats, otherBranches, buildOutputArguments } = transcode;
+  const chains = [
+    ...buildPictureChains(video, transcode, features),
+    ...otherBranches.flatMap(branch => branch.chains),
+  ];
   // Deblocking is a fifth of the decoding time, and a strong reduction hides its absence.
-  const canSkipDeblocking = video.width >= 2 * rung.width;
+  const canSkipDeblocking = formats.every(
+    format => video.width >= 3 * format.width,
+  );
   return [
     ...(canSkipDeblocking ? ['-skip_loop_filter', 'all'] : []),
-    ...buildTranscodeArguments(
-      source,
-      [rung],
-      [
-        buildDecodeChain(source, pictureFilters, [
-          `video${rung.label}`,
-          'tiles',
-        ]),
-        formatChain(['tiles'], buildSheetFilters(sheet), ['sheet']),
-      ],
-    ),
-    ...['-map', '[sheet]', ...JPEG_OUTPUT_ARGUMENTS, SCRUB_SHEET_FILE_NAME],
+    // A change of picture size would restart the filters. Only the deinterlacer needs that.
+    ...(video.isInterlaced ? [] : ['-reinit_filter:v', '0']),
+    ...buildVideoInputArguments(source),
+    ...['-filter_complex', chains.join(';')],
+    ...formats.flatMap(format => [
+      ...buildEncoderArguments(video, format),
+      ...buildOutputArguments(format),
+      format.fileName,
+    ]),
+    ...otherBranches.flatMap(branch => branch.outputArguments),
   ];
 }
 
-/** `rungs`, in ascending order, from one decode and one colour conversion. */
-export function planHigherRungs(
-  source: VideoSource,
-  rungs: Rung[],
+/** Every rendition and the scrub sheets, from one decode of the whole file. */
+export function planRenditions(
+  plan: VideoPlan,
   features: FilterFeatures,
 ): string[] {
-  const largestSize = rungs.at(-1) ?? source.video;
-  return buildTranscodeArguments(source, rungs, [
-    buildDecodeChain(
-      source,
-      buildPictureFilters(source.video, largestSize, 'bicubic', features),
-      rungs.map(rung => `picture${rung.label}`),
-    ),
-    ...rungs.map(rung =>
-      formatChain(
-        [`picture${rung.label}`],
-        buildResizeFilters(rung, features),
-        [`video${rung.label}`],
-      ),
-    ),
+  const { source } = plan;
+  const formats = listVideoFormats(source.video);
+  const sheet = planScrubSheet(plan);
+  const hasAudio = source.audioTracks.length > 0;
+  const soundPads = formats.map(({ label }) => `sound${label}`);
+  const soundChains = hasAudio ? [buildAudioChain(source, soundPads)] : [];
+  const transcode: Transcode = {
+    formats,
+    trimFilters: [],
+    tileFilters: buildTileFilters(sheet),
+    otherBranches: [
+      buildSheetBranch(sheet, 'tiles'),
+      { chains: soundChains, outputArguments: [] },
+    ],
+    buildOutputArguments: ({ label, audioKilobitRate }) => [
+      // With no sound to start at time 0, the picture must.
+      ...(hasAudio
+        ? buildAacArguments(`sound${label}`, audioKilobitRate)
+        : ['-bsf:v', 'setts=ts=PTS-STARTPTS']),
+      ...MP4_OUTPUT_ARGUMENTS,
+    ],
+  };
+  return buildTranscodeArguments(source, transcode, features);
+}
+
+/** Moves the packets to the renditions' timeline, where they then fill `range` with no gap. */
+function buildRetimingFilter(
+  { source, originMs }: VideoPlan,
+  { startMs, endMs, frameCount }: FrameRange,
+): string {
+  const toTicks = (timeMs: number): number =>
+    Math.round((timeMs * source.video.timescale) / 1000);
+  const origin = `(${toTicks(originMs)})`;
+  const start = `if(eq(N,0),${toTicks(startMs)},PTS-${origin})`;
+  const end = `if(gte(N,${frameCount - 1}),${toTicks(endMs)},NEXT_PTS-${origin})`;
+  return formatBitstreamFilters([
+    `setts=ts=${start}:duration=max(1,${end}-${start})`,
   ]);
+}
+
+/** The picture of `range`, as fragment `index` of each of `formats`. */
+export function planFragments(
+  plan: VideoPlan,
+  range: FrameRange,
+  index: number,
+  outputs: Pick<Transcode, 'formats'> & Partial<Transcode>,
+  features: FilterFeatures,
+): string[] {
+  const formatSourceTime = (timeMs: number): string =>
+    formatSeconds(plan.originMs + timeMs);
+  const start = formatSourceTime(range.startMs - TIME_TOLERANCE_MS);
+  const end = formatSourceTime(range.endMs - TIME_TOLERANCE_MS);
+  const seekTime = formatSourceTime(range.seekMs + TIME_TOLERANCE_MS);
+  const transcode: Transcode = {
+    trimFilters: [`trim=start=${start}:end=${end}`],
+    otherBranches: [],
+    buildOutputArguments: () => [
+      ...['-bsf:v', buildRetimingFilter(plan, range)],
+      ...buildFragmentArguments(index),
+    ],
+    ...outputs,
+  };
+  return [
+    '-copyts',
+    ...(range.seekMs > 0
+      ? ['-noaccurate_seek', '-seek_timestamp', '1', '-ss', seekTime]
+      : []),
+    ...buildTranscodeArguments(plan.source, transcode, features),
+  ];
+}
+
+export function hasTiles(plan: VideoPlan, piece: FrameRange): boolean {
+  const { first, end } = getTileRange(planScrubSheet(plan), piece);
+  return end > first;
+}
+
+/** One piece of every rendition's picture, and its scrub tiles, from one decode. */
+export function planPiece(
+  plan: VideoPlan,
+  piece: FrameRange,
+  index: number,
+  features: FilterFeatures,
+): string[] {
+  const sheet = planScrubSheet(plan);
+  const tileOutput = toArguments({
+    map: '[tiles]',
+    fps_mode: 'passthrough',
+    'q:v': 2,
+    f: 'mjpeg',
+  });
+  const outputs = {
+    formats: listVideoFormats(plan.source.video),
+    ...(hasTiles(plan, piece) && {
+      tileFilters: buildTileFilters(
+        sheet,
+        getTileRange(sheet, piece),
+        plan.originMs,
+      ),
+      otherBranches: [
+        { chains: [], outputArguments: [...tileOutput, TILES_FILE_NAME] },
+      ],
+    }),
+  };
+  return planFragments(plan, piece, index, outputs, features);
 }

@@ -4,13 +4,14 @@ import {
   access,
   mkdir,
   open,
+  readdir,
   rename,
   rm,
   stat,
   statfs,
   type FileHandle,
 } from 'node:fs/promises';
-import { dirname, resolve, sep } from 'node:path';
+import { dirname, relative, resolve, sep } from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { CHUNK_BYTES } from '../../../../domain/limits';
@@ -23,6 +24,13 @@ import {
 
 const READ_BUFFER_BYTES = 256 * 1024;
 const WRITE_SLICE_BYTES = 2 * 1024 * 1024;
+
+function ignoreNotFound(error: NodeJS.ErrnoException): null {
+  if (error.code === 'ENOENT') {
+    return null;
+  }
+  throw error;
+}
 
 /** Flushes each slice while the next is copied to the page cache. */
 async function writeDurably(
@@ -78,14 +86,8 @@ export class DirectoryStorage implements Storage {
   }
 
   async findObjectSize(key: string): Promise<number | null> {
-    try {
-      return (await stat(this.findLocalPath(key))).size;
-    } catch (error) {
-      if ((error as NodeJS.ErrnoException).code === 'ENOENT') {
-        return null;
-      }
-      throw error;
-    }
+    const stats = await stat(this.findLocalPath(key)).catch(ignoreNotFound);
+    return stats?.size ?? null;
   }
 
   findLocalPath(key: string): string {
@@ -94,6 +96,22 @@ export class DirectoryStorage implements Storage {
       throw new Error(`Key "${key}" resolves outside the storage directory`);
     }
     return path;
+  }
+
+  async listKeys(prefix: string): Promise<string[]> {
+    const entries = await readdir(this.findLocalPath(prefix), {
+      recursive: true,
+      withFileTypes: true,
+    }).catch(ignoreNotFound);
+    return (entries ?? [])
+      .filter(entry => entry.isFile())
+      .map(entry =>
+        relative(this.rootDirectory, resolve(entry.parentPath, entry.name)),
+      );
+  }
+
+  async deleteObject(key: string): Promise<void> {
+    await rm(this.findLocalPath(key), { force: true });
   }
 
   async deletePrefix(prefix: string): Promise<void> {
@@ -127,8 +145,8 @@ export class DirectoryStorage implements Storage {
 
   async finishMultipart(): Promise<void> {}
 
-  async abortMultipart({ key }: Multipart): Promise<void> {
-    await rm(this.findLocalPath(key), { force: true });
+  abortMultipart({ key }: Multipart): Promise<void> {
+    return this.deleteObject(key);
   }
 
   /** A new file survives a power loss only once the directory entries above it are flushed. */

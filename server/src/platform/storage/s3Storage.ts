@@ -4,6 +4,7 @@ import {
   S3,
   type S3ServiceException,
 } from '@aws-sdk/client-s3';
+import { chunk } from 'es-toolkit';
 import { CHUNK_BYTES } from '../../../../domain/limits';
 import {
   StorageFullError,
@@ -13,6 +14,7 @@ import {
 } from './storage';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DELETE_CONCURRENCY = 50;
 
 function hasStatus(error: unknown, status: number): boolean {
   return (error as S3ServiceException).$metadata?.httpStatusCode === status;
@@ -129,16 +131,28 @@ export class S3Storage implements Storage {
     return null;
   }
 
-  async deletePrefix(prefix: string): Promise<void> {
+  async listKeys(prefix: string): Promise<string[]> {
     const { Bucket, Key: Prefix } = this.locateObject(`${prefix}/`);
     const pages = paginateListObjectsV2(
       { client: this.client },
       { Bucket, Prefix },
     );
+    const keys: string[] = [];
     for await (const { Contents = [] } of pages) {
-      await Promise.all(
-        Contents.map(({ Key }) => this.client.deleteObject({ Bucket, Key })),
+      keys.push(
+        ...Contents.map(({ Key = '' }) => Key.slice(this.keyPrefix.length)),
       );
+    }
+    return keys;
+  }
+
+  async deleteObject(key: string): Promise<void> {
+    await this.client.deleteObject(this.locateObject(key));
+  }
+
+  async deletePrefix(prefix: string): Promise<void> {
+    for (const keys of chunk(await this.listKeys(prefix), DELETE_CONCURRENCY)) {
+      await Promise.all(keys.map(key => this.deleteObject(key)));
     }
   }
 

@@ -21,6 +21,10 @@ export interface Storage {
   findObjectSize(key: string): Promise<number | null>;
   /** The object's path, when the store is this machine's file system. */
   findLocalPath(key: string): string | null;
+  /** The keys that start with `prefix` and a slash, in any order. */
+  listKeys(prefix: string): Promise<string[]>;
+  /** Idempotent. */
+  deleteObject(key: string): Promise<void>;
   /** Deletes every object whose key starts with `prefix` and a slash. */
   deletePrefix(prefix: string): Promise<void>;
 

@@ -9,7 +9,7 @@ import {
   toPath,
 } from './directories';
 
-// A media key is `<uuid>/<file>`, so the first underscore of a file name is always this separator.
+// Stands for each slash of a media key, which has no underscore of its own.
 const KEY_SEPARATOR = '_';
 
 async function prepareScopePath(scope: string): Promise<string> {
@@ -24,7 +24,7 @@ export const mediaStore: MediaStore = {
     const scopePath = await prepareScopePath(scope);
     const entries = await BlobUtil.fs.lstat(scopePath);
     return entries.map(({ filename, size }) => ({
-      key: filename.replace(KEY_SEPARATOR, '/'),
+      key: filename.replaceAll(KEY_SEPARATOR, '/'),
       uri: toFileUri(`${scopePath}/${filename}`),
       // Unlike `stat`, `lstat` gives the size as a string.
       sizeBytes: Number(size),
@@ -32,7 +32,7 @@ export const mediaStore: MediaStore = {
   },
 
   storeMedia: async (scope, key, file) => {
-    const path = `${await prepareScopePath(scope)}/${key.replace('/', KEY_SEPARATOR)}`;
+    const path = `${await prepareScopePath(scope)}/${key.replaceAll('/', KEY_SEPARATOR)}`;
     // On iOS `mv` fails if the target exists.
     await deletePath(path);
     await BlobUtil.fs.mv(resolvePath(file.id), path);

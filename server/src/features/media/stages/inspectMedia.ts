@@ -1,21 +1,25 @@
 import { detectFfmpeg } from '../../../media/ffmpeg';
-import { selectDecoder } from '../../../media/fileType';
+import {
+  detectFileType,
+  selectDecoder,
+  SIGNATURE_BYTES,
+} from '../../../media/fileType';
 import { findPlainMedia } from '../../../media/plainMedia';
 import { PREVIEW_ERRORS } from '../../../media/previewErrors';
 import { assertCompleteFile } from '../../../media/truncation';
 import { getKeyMime, getOriginalAlias } from '../keys';
 import type { MediaChange } from '../publishMedia';
-import { prepareImage } from './prepareImage';
+import { prepareOriginalImage } from './prepareImage';
 import { probeMedia } from './probeMedia';
 import type { StageContext } from './stageContext';
 
 /** Queues the probe for a worker that has FFmpeg. Until then a plain file plays as it is. */
 async function deferProbe({
   row,
-  inputPath,
+  readInput,
 }: StageContext): Promise<MediaChange> {
-  const deferral: MediaChange = { nextStage: 'probe_media', processing: false };
-  const plainMedia = await findPlainMedia(inputPath, row.mime);
+  const deferral: MediaChange = { state: 'awaitingFfmpeg' };
+  const plainMedia = await findPlainMedia(readInput, row.mime);
   if (!plainMedia) {
     return {
       ...deferral,
@@ -43,17 +47,14 @@ async function deferProbe({
   };
 }
 
-/** The first stage of every upload. */
-export async function inspectMedia(
-  context: StageContext,
-): Promise<MediaChange> {
+async function inspectFile(context: StageContext): Promise<MediaChange> {
   const decoder = selectDecoder(context.row.mime);
   if (decoder) {
-    await assertCompleteFile(context.inputPath, context.row.sizeBytes);
+    await assertCompleteFile(context.readInput, context.row.sizeBytes);
   }
   switch (decoder) {
     case 'sharp':
-      return prepareImage(context, context.inputPath);
+      return prepareOriginalImage(context);
     case 'ffmpeg':
       return (await detectFfmpeg()).isInstalled
         ? probeMedia(context)
@@ -65,4 +66,22 @@ export async function inspectMedia(
           context.row.kind === 'file' ? null : PREVIEW_ERRORS.unsupported,
       };
   }
+}
+
+/** The first stage of every build. For a build that is resumed, it queues the remaining encodes. */
+export async function inspectMedia(
+  context: StageContext,
+): Promise<MediaChange> {
+  const { row, build, readInput } = context;
+  if (build.state === 'encoding') {
+    return { state: 'encoding' };
+  }
+  // The row holds what an earlier build concluded, which a rebuild must not depend on.
+  const fileType = await detectFileType(
+    await readInput(0, Math.min(row.sizeBytes, SIGNATURE_BYTES)),
+  );
+  return {
+    ...fileType,
+    ...(await inspectFile({ ...context, row: { ...row, ...fileType } })),
+  };
 }

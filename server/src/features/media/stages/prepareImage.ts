@@ -1,12 +1,11 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { Rendition } from '../../../../../domain/schemas/media';
 import { runImageProcess } from '../../../media/image/runImageProcess';
 import type { PictureFile } from '../../../media/sizes';
 import type { MediaChange } from '../publishMedia';
-import {
-  storeOutput,
-  storeThumbnails,
-  type StageContext,
-} from './stageContext';
+import type { StageContext } from './stageContext';
+import { storeOutput, storeThumbnails } from './storeOutputs';
 
 async function storePicture(
   context: StageContext,
@@ -42,4 +41,18 @@ export async function prepareImage(
       { ...zoom, label: 'zoom' },
     ],
   };
+}
+
+/** An image decoder reads all of a file, and only a local one. */
+export async function prepareOriginalImage(
+  context: StageContext,
+): Promise<MediaChange> {
+  const { services, row, scratchDirectory, signal } = context;
+  let path = services.storage.findLocalPath(row.storageKey);
+  if (!path) {
+    path = join(scratchDirectory, 'original');
+    const original = await services.storage.readObject(row.storageKey);
+    await writeFile(path, original, { signal });
+  }
+  return prepareImage(context, path);
 }

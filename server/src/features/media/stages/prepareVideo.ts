@@ -1,141 +1,90 @@
-import type { FrameTimeline } from '../../../../../domain/frames';
-import type {
-  FrameTiming,
-  Rendition,
-} from '../../../../../domain/schemas/media';
-import { runFfmpeg } from '../../../media/ffmpeg';
+import { compact } from 'es-toolkit';
+import type { Rendition } from '../../../../../domain/schemas/media';
 import { correctMime } from '../../../media/fileType';
+import { readFrameTimes } from '../../../media/frameIndex';
 import { buildTimeline } from '../../../media/frameTimeline';
-import {
-  measureDurationMs,
-  scanOutput,
-  type PacketScan,
-} from '../../../media/packets';
-import {
-  planRemux,
-  REMUX_FILE_NAME,
-  selectOriginalPlayback,
-} from '../../../media/plans/originalPlayback';
+import { measureDurationMs } from '../../../media/packets';
+import { createVideoPlan } from '../../../media/plans/encodePlan';
+import { selectOriginalPlayback } from '../../../media/plans/originalPlayback';
 import { extractPoster } from '../../../media/poster';
-import { ignorePreviewError } from '../../../media/previewErrors';
 import type { VideoSource } from '../../../media/source';
-import { hashToken } from '../../../platform/signing';
 import { getOriginalAlias } from '../keys';
 import { publishMedia, type MediaChange } from '../publishMedia';
-import {
-  storeJson,
-  storeOutput,
-  storeThumbnails,
-  type StageContext,
-} from './stageContext';
+import { describeStream } from '../stream/describeStream';
+import type { StageContext } from './stageContext';
+import { storeThumbnails } from './storeOutputs';
+import { storeTimeline } from './storeTimeline';
 
-export async function storeTimeline(
+/** What plays with nothing encoded: the stream, and an original that every device decodes. */
+async function preparePlayback(
   context: StageContext,
-  { frameTimesMs, ...timing }: FrameTimeline,
-): Promise<FrameTiming> {
-  if (!frameTimesMs) {
-    return timing;
-  }
-  // Clients cache by key, and a later stage may correct the table.
-  const fileName = `frames-${hashToken(frameTimesMs.join()).slice(0, 12)}.json`;
+  source: VideoSource,
+): Promise<MediaChange> {
+  const { row, build } = context;
+  const scan = await readFrameTimes(context, source, context.readInput);
+  const plan = createVideoPlan(source, scan, measureDurationMs(source, scan));
+  const timeline = buildTimeline(
+    source,
+    scan.timesMs.map(timeMs => timeMs - plan.originMs),
+  );
+  const original: Rendition = {
+    label: 'original',
+    key: getOriginalAlias(row.id, 'mp4'),
+    width: source.video.width,
+    height: source.video.height,
+    sizeBytes: row.sizeBytes,
+    frameExact:
+      !timeline.frameTimesMs &&
+      source.video.startMs === 0 &&
+      !scan.hasHiddenPackets,
+  };
   return {
-    ...timing,
-    frameTimesKey: await storeJson(context, fileName, frameTimesMs),
+    plan,
+    durationMs: plan.durationMs,
+    previews: { frameTiming: await storeTimeline(context, timeline) },
+    addedRenditions: compact([
+      selectOriginalPlayback(source) === 'direct' && original,
+      describeStream(build, plan),
+    ]),
   };
 }
 
-async function prepareOriginal(
+async function preparePoster(
   context: StageContext,
   source: VideoSource,
-  scan: PacketScan,
-  timeline: FrameTimeline,
-): Promise<Rendition | null> {
-  const { row } = context;
-  const { width, height } = source.video;
-  const rendition = { label: 'original', width, height } as const;
-  switch (selectOriginalPlayback(source)) {
-    case 'direct':
-      return {
-        ...rendition,
-        key: getOriginalAlias(row.id, 'mp4'),
-        sizeBytes: row.sizeBytes,
-        frameExact:
-          !timeline.frameTimesMs &&
-          timeline.firstFrameMs === 0 &&
-          !scan.hasHiddenPackets,
-      };
-    case 'remux':
-      await runFfmpeg(context, planRemux(source));
-      await scanOutput(context, REMUX_FILE_NAME, 'video', scan.spanMs);
-      return {
-        ...rendition,
-        ...(await storeOutput(context, REMUX_FILE_NAME)),
-        frameExact: false,
-      };
-    case null:
-      return null;
-  }
+): Promise<MediaChange> {
+  const files = await extractPoster(context, source);
+  return { previews: { thumbnails: await storeThumbnails(context, files) } };
 }
 
-/** Publishes the poster and the playable original, each as soon as it is ready. */
+/** Publishes the stream and the poster, each as soon as it is ready. */
 export async function prepareVideo(
   context: StageContext,
   source: VideoSource,
-  pendingScan: Promise<PacketScan>,
 ): Promise<MediaChange> {
-  const { services, row } = context;
+  const { services, row, build } = context;
   const { video } = source;
-  const publishWithFacts = (change: MediaChange): Promise<void> =>
-    publishMedia(services, row.id, {
-      kind: 'video',
-      mime: correctMime(row.mime, 'video'),
-      width: video.width,
-      height: video.height,
-      processing: true,
-      previewError: null,
+  const facts: MediaChange = {
+    kind: 'video',
+    mime: correctMime(row.mime, 'video'),
+    width: video.width,
+    height: video.height,
+    previews: {
+      codec: video.codec,
+      hasAudio: source.audioTracks.length > 0,
+      hdr: video.isHdr,
+    },
+  };
+  const tasks = [preparePlayback, preparePoster].map(async prepare => {
+    const change = await prepare(context, source);
+    await publishMedia(services, build, {
+      ...facts,
       ...change,
-      previews: {
-        codec: video.codec,
-        hasAudio: source.audioTracks.length > 0,
-        hdr: video.isHdr,
-        ...change.previews,
-      },
+      previews: { ...facts.previews, ...change.previews },
     });
-
-  const publishPoster = async (): Promise<void> => {
-    const thumbnails = await storeThumbnails(
-      context,
-      await extractPoster(context, source),
-    );
-    await publishWithFacts({ previews: { thumbnails } });
-  };
-  const publishOriginal = async (): Promise<void> => {
-    const scan = await pendingScan;
-    const durationMs = measureDurationMs(source, scan);
-    const timeline = buildTimeline(
-      source,
-      scan.timesMs.map(timeMs => timeMs - source.startMs),
-    );
-    const original = await prepareOriginal(
-      context,
-      source,
-      scan,
-      timeline,
-    ).catch(ignorePreviewError);
-    await publishWithFacts({
-      durationMs,
-      addedRenditions: original ? [original] : [],
-      previews: { frameTiming: await storeTimeline(context, timeline) },
-    });
-  };
-
-  const tasks = [publishOriginal(), publishPoster()];
+  });
   // Neither may still publish after the other's failure has ended the stage.
   await Promise.allSettled(tasks);
   await Promise.all(tasks);
-  const scan = await pendingScan;
-  return {
-    durationMs: measureDurationMs(source, scan),
-    packetSpanMs: scan.spanMs,
-  };
+  return { ...facts, state: 'encoding' };
 }

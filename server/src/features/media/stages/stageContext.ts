@@ -1,53 +1,104 @@
-import { createReadStream, createWriteStream } from 'node:fs';
+import { addAbortListener } from 'node:events';
 import { mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
-import type { Thumbnail } from '../../../../../domain/schemas/media';
+import type { ReadBytes } from '../../../media/containers';
+import type { EncodePlan } from '../../../media/plans/encodePlan';
 import type { ToolContext } from '../../../media/runTool';
-import type { PictureFile } from '../../../media/sizes';
 import type { Services } from '../../../platform/services';
+import {
+  startObjectProxy,
+  type ObjectProxy,
+} from '../../../platform/storage/objectProxy';
+import type { MediaBuild } from '../buildRows';
+import { createKeyToken } from '../keys';
 import type { MediaChange } from '../publishMedia';
-import type { MediaRow } from '../tables';
 
 export const SCRATCH_PREFIX = 'circletake-stage-';
 // Longer than any stage may run.
 const MAX_SCRATCH_AGE_MS = 2 * 24 * 3_600_000;
 
-export interface StageContext extends ToolContext {
+interface StageInput extends Omit<ToolContext, 'scratchDirectory'>, MediaBuild {
   services: Services;
-  row: MediaRow;
-  /** The original, as a local file that must not be changed. */
-  inputPath: string;
 }
 
-/** Resolves to the stage's last change. Processing ends unless it names a `nextStage`. */
-export type Stage = (context: StageContext) => Promise<MediaChange>;
+export interface StageContext extends StageInput, ToolContext {
+  /** Where FFmpeg reads the original, which must not be changed. */
+  inputLocation: string;
+  readInput: ReadBytes;
+  /** Part of the key of each preview that this run stores. */
+  keyToken: string;
+}
 
-/** Runs `stage` in a scratch directory, which is deleted afterwards. */
-export async function runInScratchDirectory(
-  context: Omit<StageContext, 'inputPath' | 'scratchDirectory'>,
-  stage: Stage,
-): Promise<MediaChange> {
-  const { services, row, signal } = context;
+/**
+ * Resolves to the stage's last change, which ends the build unless it has a `state`, or to null if
+ * there is nothing to publish.
+ */
+export type Stage = (
+  context: StageContext,
+  run: { part?: number; onProgress(encodedFraction: number): void },
+) => Promise<MediaChange | null>;
+
+function createInputReader({ services, row }: StageInput): ReadBytes {
+  return async (start, length) => {
+    const end = Math.min(row.sizeBytes, start + length) - 1;
+    if (end < start) {
+      return Buffer.alloc(length);
+    }
+    const range = { start, end };
+    const body = await services.storage.readObject(row.storageKey, range);
+    return Buffer.concat(await body.toArray(), length);
+  };
+}
+
+/** Runs `task` with the original open, in a scratch directory that is deleted afterwards. */
+export async function runInStageContext<Result>(
+  input: StageInput,
+  task: (context: StageContext) => Promise<Result>,
+): Promise<Result> {
+  const { storage } = input.services;
+  const { storageKey: key, sizeBytes } = input.row;
+  // A storage fault must lead to a retry, not to a verdict on the file.
+  const storedBytes = await storage.findObjectSize(key);
+  if (storedBytes !== sizeBytes) {
+    throw new Error(`Original has ${storedBytes} bytes, expected ${sizeBytes}`);
+  }
+  const controller = new AbortController();
+  const abortTools = (reason?: unknown): void => controller.abort(reason);
   const scratchDirectory = await mkdtemp(join(tmpdir(), SCRATCH_PREFIX));
+  const abortListener = addAbortListener(input.signal, () =>
+    abortTools(input.signal.reason),
+  );
+  let proxy: ObjectProxy | undefined;
   try {
-    let inputPath = services.storage.findLocalPath(row.storageKey);
-    if (!inputPath) {
-      inputPath = join(scratchDirectory, 'original');
-      const original = await services.storage.readObject(row.storageKey);
-      await pipeline(original, createWriteStream(inputPath), { signal });
+    let inputLocation = storage.findLocalPath(key);
+    if (!inputLocation) {
+      proxy = await startObjectProxy(storage, { key, sizeBytes }, abortTools);
+      inputLocation = proxy.url;
     }
-    // A storage fault must lead to a retry, not to a verdict on the file.
-    const { size } = await stat(inputPath);
-    if (size !== row.sizeBytes) {
-      throw new Error(`Original has ${size} bytes, expected ${row.sizeBytes}`);
-    }
-    return await stage({ ...context, scratchDirectory, inputPath });
+    return await task({
+      ...input,
+      signal: controller.signal,
+      scratchDirectory,
+      inputLocation,
+      readInput: createInputReader(input),
+      keyToken: createKeyToken(),
+    });
   } finally {
+    abortListener[Symbol.dispose]();
+    abortTools();
+    proxy?.close();
     await rm(scratchDirectory, { recursive: true, force: true, maxRetries: 3 });
   }
+}
+
+/** The build's plan, with the source at this run's location. */
+export function getPlan({ build, inputLocation }: StageContext): EncodePlan {
+  if (!build.plan) {
+    throw new Error(`The build of media ${build.mediaId} has no plan`);
+  }
+  const source = { ...build.plan.source, location: inputLocation };
+  return { ...build.plan, source };
 }
 
 /** Deletes the scratch directories that killed workers left on this machine. */
@@ -64,42 +115,4 @@ export async function deleteStaleScratchDirectories(): Promise<void> {
         }
       }),
   );
-}
-
-/** Copies a file of the scratch directory to storage. */
-export async function storeOutput(
-  { services, row, scratchDirectory }: StageContext,
-  fileName: string,
-): Promise<{ key: string; sizeBytes: number }> {
-  const path = join(scratchDirectory, fileName);
-  const key = `${row.id}/${fileName}`;
-  const { size } = await stat(path);
-  await services.storage.writeObject(key, createReadStream(path));
-  return { key, sizeBytes: size };
-}
-
-export function storeThumbnails(
-  context: StageContext,
-  files: PictureFile[],
-): Promise<Thumbnail[]> {
-  return Promise.all(
-    files.map(async ({ fileName, width, height }) => {
-      const { key } = await storeOutput(context, fileName);
-      return { key, width, height };
-    }),
-  );
-}
-
-/** Returns the media key. */
-export async function storeJson(
-  { services, row }: StageContext,
-  fileName: string,
-  values: readonly number[],
-): Promise<string> {
-  const key = `${row.id}/${fileName}`;
-  await services.storage.writeObject(
-    key,
-    Readable.from(Buffer.from(JSON.stringify(values))),
-  );
-  return key;
 }

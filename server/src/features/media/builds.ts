@@ -1,0 +1,93 @@
+import { and, eq, ne, not } from 'drizzle-orm';
+import { matchAnyId, type Executor } from '../../platform/database';
+import { assets } from '../assets/tables';
+import type { AuthorizedWrite, ProjectWrite } from '../writing/writeProject';
+import { stampAssets } from './announceMedia';
+import { matchLiveBuilds } from './buildRows';
+import { createKeyToken } from './keys';
+import { enqueueStages } from './stageQueue';
+import { media, mediaBuilds } from './tables';
+
+/** Queues the builds. Each continues from its state, so no stored part is encoded again. */
+export async function resumeBuilds(
+  tx: Executor,
+  mediaIds: string[],
+): Promise<void> {
+  await tx
+    .update(media)
+    .set({ processing: true, previewError: null })
+    .where(and(matchAnyId(media.id, mediaIds), not(media.processing)));
+  await enqueueStages(
+    tx,
+    'inspect_media',
+    mediaIds.map(mediaId => ({ mediaId })),
+  );
+}
+
+/** Starts a new build of each media, or resumes the one that has not ended. */
+export async function startBuilds(
+  { tx, access, now }: AuthorizedWrite,
+  mediaIds: string[],
+): Promise<void> {
+  await tx
+    .delete(mediaBuilds)
+    .where(
+      and(
+        matchAnyId(mediaBuilds.mediaId, mediaIds),
+        eq(mediaBuilds.state, 'ended'),
+      ),
+    );
+  await tx
+    .insert(mediaBuilds)
+    .values(
+      mediaIds.map(mediaId => ({
+        mediaId,
+        generation: createKeyToken(),
+        workspaceId: access.project.workspaceId,
+        startedAt: now,
+      })),
+    )
+    .onConflictDoNothing();
+  await resumeBuilds(tx, mediaIds);
+}
+
+/** Builds the previews again, except those that are being built. Resolves to the ids that changed. */
+export async function rebuildMedia(
+  write: AuthorizedWrite,
+  mediaIds: string[],
+): Promise<string[]> {
+  const rows = await write.tx
+    .select({ id: media.id })
+    .from(media)
+    .where(and(matchAnyId(media.id, mediaIds), not(media.processing)))
+    .orderBy(media.id)
+    .for('no key update');
+  const idleIds = rows.map(({ id }) => id);
+  if (idleIds.length > 0) {
+    await startBuilds(write, idleIds);
+    await stampAssets(write, idleIds);
+  }
+  return idleIds;
+}
+
+/** Resumes the builds that deletion stopped, for the assets that `write` has stamped. */
+export async function resumeRestoredBuilds({
+  tx,
+  projectId,
+  revision,
+}: ProjectWrite): Promise<void> {
+  const isStamped = and(
+    eq(assets.projectId, projectId),
+    eq(assets.revision, revision),
+  );
+  const rows = await tx
+    .select({ mediaId: mediaBuilds.mediaId })
+    .from(mediaBuilds)
+    .where(and(ne(mediaBuilds.state, 'ended'), matchLiveBuilds(isStamped)));
+  if (rows.length > 0) {
+    await resumeBuilds(
+      tx,
+      rows.map(row => row.mediaId),
+    );
+  }
+}

@@ -1,0 +1,92 @@
+import { setTimeout } from 'node:timers/promises';
+import type { Executor } from '../../../platform/database';
+import { createBusyError } from '../../../platform/http/errors';
+import { cancelJob, findJob, setJobPriority } from '../../../platform/jobs';
+import { PRIORITIES } from '../jobOrder';
+
+export const MAX_REQUESTS_PER_VIEWER = 6;
+const MAX_JOBS_PER_MEDIA = 16;
+const MAX_WAIT_MS = 20_000;
+const RUNNING_POLL_INTERVAL_MS = 15;
+const QUEUED_POLL_INTERVAL_MS = 80;
+
+export interface Waiter {
+  viewerId: string;
+  isConnected(): boolean;
+}
+
+interface AwaitedJob {
+  mediaId: string;
+  waiters: Waiter[];
+  completion: Promise<void>;
+}
+
+/** By job key. All requests of this process for one file share one entry, and so one poll. */
+const awaitedJobs = new Map<string, AwaitedJob>();
+
+function listConnected(waiters: Waiter[]): Waiter[] {
+  return waiters.filter(waiter => waiter.isConnected());
+}
+
+function isOverLimit(mediaId: string, { viewerId }: Waiter): boolean {
+  const jobs = [...awaitedJobs.values()];
+  const viewerRequests = jobs
+    .flatMap(job => listConnected(job.waiters))
+    .filter(waiter => waiter.viewerId === viewerId);
+  const mediaJobs = jobs.filter(
+    job => job.mediaId === mediaId && listConnected(job.waiters).length > 0,
+  );
+  return (
+    viewerRequests.length >= MAX_REQUESTS_PER_VIEWER ||
+    mediaJobs.length >= MAX_JOBS_PER_MEDIA
+  );
+}
+
+async function pollJob(
+  db: Executor,
+  key: string,
+  waiters: Waiter[],
+): Promise<void> {
+  const deadlineMs = performance.now() + MAX_WAIT_MS;
+  for (let job = await findJob(db, key); job; job = await findJob(db, key)) {
+    if (listConnected(waiters).length === 0) {
+      await cancelJob(db, key);
+      throw createBusyError();
+    }
+    if (performance.now() > deadlineMs) {
+      throw createBusyError();
+    }
+    if (!job.isRunning && job.priority === PRIORITIES.lookahead) {
+      await setJobPriority(db, key, PRIORITIES.backlog);
+    }
+    await setTimeout(
+      job.isRunning ? RUNNING_POLL_INTERVAL_MS : QUEUED_POLL_INTERVAL_MS,
+    );
+  }
+}
+
+/**
+ * Runs `enqueue`, and resolves once the job with `key` has left the queue. The job is cancelled if all
+ * its waiters disconnect before it starts. Rejects with a 503 past a limit.
+ */
+export function awaitJob(
+  db: Executor,
+  { mediaId, key }: { mediaId: string; key: string },
+  waiter: Waiter,
+  enqueue: () => Promise<void>,
+): Promise<void> {
+  const awaitedJob = awaitedJobs.get(key);
+  if (awaitedJob) {
+    awaitedJob.waiters.push(waiter);
+    return awaitedJob.completion;
+  }
+  if (isOverLimit(mediaId, waiter)) {
+    return Promise.reject(createBusyError());
+  }
+  const waiters = [waiter];
+  const completion = enqueue()
+    .then(() => pollJob(db, key, waiters))
+    .finally(() => awaitedJobs.delete(key));
+  awaitedJobs.set(key, { mediaId, waiters, completion });
+  return completion;
+}

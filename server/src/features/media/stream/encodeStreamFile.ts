@@ -1,0 +1,146 @@
+import { join } from 'node:path';
+import { Readable } from 'node:stream';
+import { compact } from 'es-toolkit';
+import { detectFfmpeg, runFfmpeg } from '../../../media/ffmpeg';
+import { readFragmentFile, splitFragment } from '../../../media/fragments';
+import {
+  formatStreamIndex,
+  formatTrackPlaylist,
+  getHeaderFileName,
+  getPlaylistFileName,
+  getSegmentFileName,
+  listStreamTracks,
+  parseStreamFileName,
+  STREAM_INDEX_FILE_NAME,
+  type SegmentAddress,
+  type StreamTrack,
+} from '../../../media/plans/streamPlans';
+import { isDecodingError } from '../../../media/previewErrors';
+import type { Services } from '../../../platform/services';
+import { findLiveBuild, matchBuild } from '../buildRows';
+import { promoteNextJobs } from '../jobOrder';
+import { getStreamKey, type StreamFile } from '../keys';
+import { publishUnseekable } from '../publishMedia';
+import {
+  getPlan,
+  runInStageContext,
+  type StageContext,
+} from '../stages/stageContext';
+import { mediaBuilds } from '../tables';
+import {
+  ENCODE_STREAM_FILE_JOB,
+  isStreamFileStored,
+} from './requestStreamFile';
+
+const SEGMENT_LIMITS = { timeoutMs: 2 * 60_000, niceness: 0 };
+// How much longer a segment takes at 720p than at 360p. Tone mapping costs by output pixel.
+const RELATIVE_720P_COST = { sdr: 1.5, hdr: 2.5 };
+
+/** A stored file is never replaced, since API processes cache its size. */
+async function storeStreamFile(
+  { services, build }: StageContext,
+  fileName: string,
+  content: Buffer | string,
+): Promise<void> {
+  const file = { ...build, fileName };
+  if (!(await isStreamFileStored(services, file))) {
+    await services.storage.writeObject(
+      getStreamKey(file),
+      Readable.from(Buffer.from(content)),
+    );
+  }
+}
+
+/** Resolves to the encoding time, as a fraction of the segment's duration. */
+async function encodeSegment(
+  context: StageContext,
+  address: SegmentAddress,
+): Promise<number> {
+  const { track, index } = address;
+  const segment = track.segments[index];
+  if (!segment) {
+    throw new Error(`Track ${track.name} has no segment ${index}`);
+  }
+  const startMs = performance.now();
+  await runFfmpeg(context, segment.plan(await detectFfmpeg()));
+  const elapsedMs = performance.now() - startMs;
+  const { header, body } = splitFragment(
+    await readFragmentFile(
+      join(context.scratchDirectory, track.outputFileName),
+      segment.frameCount,
+    ),
+  );
+  await storeStreamFile(context, getHeaderFileName(track), header);
+  await storeStreamFile(context, getSegmentFileName(address), body);
+  return elapsedMs / segment.durationMs;
+}
+
+/** Encodes what every viewer starts with, and judges from its speed whether to offer 720p. */
+async function openStream(
+  context: StageContext,
+  tracks: StreamTrack[],
+): Promise<void> {
+  const { services, build, row } = context;
+  const baseTracks = compact([
+    tracks.find(({ size }) => size),
+    tracks.find(({ size }) => !size),
+  ]);
+  const [[load = 0]] = await Promise.all([
+    Promise.all(
+      baseTracks.map(track => encodeSegment(context, { track, index: 0 })),
+    ),
+    services.db
+      .update(mediaBuilds)
+      .set({ hasViewer: true })
+      .where(matchBuild(build)),
+    ...tracks.map(track =>
+      storeStreamFile(
+        context,
+        getPlaylistFileName(track),
+        formatTrackPlaylist(track),
+      ),
+    ),
+  ]);
+  const canKeepUp =
+    load * RELATIVE_720P_COST[row.previews.hdr ? 'hdr' : 'sdr'] < 1;
+  await storeStreamFile(
+    context,
+    STREAM_INDEX_FILE_NAME,
+    formatStreamIndex(canKeepUp ? tracks : baseTracks),
+  );
+}
+
+/** A failure is logged and not retried: the next request for the file queues it again. */
+export async function encodeStreamFile(
+  services: Services,
+  file: StreamFile,
+  { signal }: { signal: AbortSignal },
+): Promise<void> {
+  const target = await findLiveBuild(services.db, matchBuild(file));
+  if (
+    !target?.build.plan?.isSeekable ||
+    (await isStreamFileStored(services, file))
+  ) {
+    return;
+  }
+  try {
+    const run = { ...target, ...SEGMENT_LIMITS, services, signal };
+    await runInStageContext(run, async context => {
+      const tracks = listStreamTracks(getPlan(context));
+      const address = parseStreamFileName(tracks, file.fileName);
+      await (address === 'playlists'
+        ? openStream(context, tracks)
+        : address && encodeSegment(context, address));
+    });
+  } catch (err) {
+    services.logger.warn({ err, ...file }, 'stream file was not encoded');
+    if (isDecodingError(err)) {
+      await publishUnseekable(services, file);
+    }
+  }
+  await promoteNextJobs(
+    services,
+    [ENCODE_STREAM_FILE_JOB.name],
+    target.build.workspaceId,
+  );
+}

@@ -1,0 +1,127 @@
+import { z } from 'zod';
+import {
+  getSegmentFileName,
+  listStreamTracks,
+  parseStreamFileName,
+  STREAM_INDEX_FILE_NAME,
+  type SegmentAddress,
+  type StreamTrack,
+} from '../../../media/plans/streamPlans';
+import type { Executor } from '../../../platform/database';
+import { createBusyError } from '../../../platform/http/errors';
+import { enqueueJobOnce, type JobSignature } from '../../../platform/jobs';
+import type { Services } from '../../../platform/services';
+import type { LoadCached } from '../../access/accessCache';
+import { matchBuild } from '../buildRows';
+import { PRIORITIES } from '../jobOrder';
+import { getStreamKey, parseStreamKey, type StreamFile } from '../keys';
+import { findCachedSize } from '../sendSignedMedia';
+import { buildRefSchema } from '../stageQueue';
+import { mediaBuilds, type BuildRef } from '../tables';
+import { awaitJob, type Waiter } from './awaitedJobs';
+
+// A job may fail, or be cancelled by another process whose own viewers have left.
+const MAX_ENCODE_ATTEMPTS = 2;
+
+export const ENCODE_STREAM_FILE_JOB: JobSignature<StreamFile> = {
+  name: 'encode_stream_file',
+  payloadSchema: buildRefSchema.extend({ fileName: z.string() }),
+};
+
+function getJobKey({ mediaId, generation, fileName }: StreamFile): string {
+  return `${mediaId}:${generation}/${fileName}`;
+}
+
+function enqueueEncode(
+  db: Executor,
+  file: StreamFile,
+  priority: number,
+): Promise<void> {
+  const key = getJobKey(file);
+  return enqueueJobOnce(db, ENCODE_STREAM_FILE_JOB, file, { key, priority });
+}
+
+/** Null if the build has no stream. */
+async function findStreamTracks(
+  db: Executor,
+  buildRef: BuildRef,
+): Promise<StreamTrack[] | null> {
+  const [build] = await db
+    .select({ plan: mediaBuilds.plan })
+    .from(mediaBuilds)
+    .where(matchBuild(buildRef));
+  return build?.plan?.isSeekable ? listStreamTracks(build.plan) : null;
+}
+
+export async function isStreamFileStored(
+  { storage }: Services,
+  file: StreamFile,
+): Promise<boolean> {
+  return (await storage.findObjectSize(getStreamKey(file))) !== null;
+}
+
+async function waitUntilStored(
+  services: Services,
+  file: StreamFile,
+  target: 'playlists' | SegmentAddress,
+  waiter: Waiter,
+): Promise<void> {
+  const { db } = services;
+  const payload = {
+    ...file,
+    fileName:
+      target === 'playlists'
+        ? STREAM_INDEX_FILE_NAME
+        : getSegmentFileName(target),
+  };
+  for (
+    let attempt = 1;
+    !(await isStreamFileStored(services, file));
+    attempt++
+  ) {
+    if (attempt > MAX_ENCODE_ATTEMPTS) {
+      throw createBusyError();
+    }
+    await awaitJob(db, { ...file, key: getJobKey(payload) }, waiter, () =>
+      enqueueEncode(db, payload, PRIORITIES.backlog),
+    );
+  }
+}
+
+/**
+ * If `mediaKey` is a file of a stream, has a worker encode it unless it is stored, and waits for that.
+ * It then queues the segment that follows.
+ */
+export async function requestStreamFile(
+  services: Services,
+  loadCached: LoadCached,
+  mediaKey: string,
+  waiter: Waiter,
+): Promise<void> {
+  const file = parseStreamKey(mediaKey);
+  const tracks =
+    file &&
+    (await loadCached(`streamTracks ${file.mediaId} ${file.generation}`, () =>
+      findStreamTracks(services.db, file),
+    ));
+  const target = tracks && parseStreamFileName(tracks, file.fileName);
+  if (!target) {
+    return;
+  }
+  if ((await findCachedSize(services, loadCached, mediaKey)) === null) {
+    await waitUntilStored(services, file, target, waiter);
+  }
+  if (
+    target !== 'playlists' &&
+    getSegmentFileName(target) === file.fileName &&
+    target.index + 1 < target.track.segments.length
+  ) {
+    const fileName = getSegmentFileName({ ...target, index: target.index + 1 });
+    const nextFile = { ...file, fileName };
+    await loadCached(`lookahead ${mediaKey}`, async () => {
+      if (!(await isStreamFileStored(services, nextFile))) {
+        await enqueueEncode(services.db, nextFile, PRIORITIES.lookahead);
+      }
+    });
+  }
+}

@@ -1,0 +1,132 @@
+import { formatMediaPlaylist, formatMultivariantPlaylist } from '../playlists';
+import type { Size } from '../sizes';
+import {
+  AUDIO_FILE_NAME,
+  AUDIO_KILOBIT_RATE,
+  listSoundSegments,
+  planSoundSegment,
+} from './audioPlans';
+import { isVideoPlan, type EncodePlan, type VideoPlan } from './encodePlan';
+import type { FilterFeatures } from './filters';
+import { listVideoFormats, planFragments } from './videoPlans';
+
+export const STREAM_INDEX_FILE_NAME = 'index.m3u8';
+
+// Neither a worker nor a viewer's wait has room for 1080p.
+const MAX_PICTURE_TRACK_COUNT = 2;
+const TRACK_FILE_PATTERN = /^(\w+)(?:(\.m3u8)|-init\.mp4|-(0|[1-9]\d*)\.m4s)$/;
+
+export interface StreamSegment {
+  durationMs: number;
+  frameCount: number;
+  /** The FFmpeg arguments that write the segment to its track's `outputFileName`. */
+  plan(features: FilterFeatures): string[];
+}
+
+export interface StreamTrack {
+  name: string;
+  /** Null for the sound. */
+  size: Size | null;
+  kilobitRate: number;
+  outputFileName: string;
+  segments: StreamSegment[];
+}
+
+function listPictureTracks(plan: VideoPlan): StreamTrack[] {
+  return listVideoFormats(plan.source.video)
+    .slice(0, MAX_PICTURE_TRACK_COUNT)
+    .map(format => ({
+      name: format.label,
+      size: { width: format.width, height: format.height },
+      kilobitRate: format.maxKilobitRate,
+      outputFileName: format.fileName,
+      segments: plan.segments.map((range, index) => ({
+        durationMs: range.endMs - range.startMs,
+        frameCount: range.frameCount,
+        plan: features =>
+          planFragments(plan, range, index, { formats: [format] }, features),
+      })),
+    }));
+}
+
+function createSoundTrack(plan: EncodePlan): StreamTrack {
+  const [lowestFormat] = isVideoPlan(plan)
+    ? listVideoFormats(plan.source.video)
+    : [];
+  const kilobitRate = lowestFormat?.audioKilobitRate ?? AUDIO_KILOBIT_RATE;
+  const output = { kilobitRate, fileName: AUDIO_FILE_NAME };
+  return {
+    name: 'audio',
+    size: null,
+    kilobitRate,
+    outputFileName: output.fileName,
+    segments: listSoundSegments(plan.durationMs).map((segment, index) => ({
+      ...segment,
+      plan: () => planSoundSegment(plan, segment, index, output),
+    })),
+  };
+}
+
+/** The pictures in ascending size, then the sound. */
+export function listStreamTracks(plan: EncodePlan): StreamTrack[] {
+  return [
+    ...(isVideoPlan(plan) ? listPictureTracks(plan) : []),
+    ...(plan.source.audioTracks.length > 0 ? [createSoundTrack(plan)] : []),
+  ];
+}
+
+export function getPlaylistFileName({ name }: StreamTrack): string {
+  return `${name}.m3u8`;
+}
+
+export function getHeaderFileName({ name }: StreamTrack): string {
+  return `${name}-init.mp4`;
+}
+
+export function getSegmentFileName({ track, index }: SegmentAddress): string {
+  return `${track.name}-${index}.m4s`;
+}
+
+export interface SegmentAddress {
+  track: StreamTrack;
+  index: number;
+}
+
+/** What must be encoded for `fileName` to exist. Null if the stream has no such file. */
+export function parseStreamFileName(
+  tracks: StreamTrack[],
+  fileName: string,
+): 'playlists' | SegmentAddress | null {
+  const [, name, playlistExtension, number] =
+    TRACK_FILE_PATTERN.exec(fileName) ?? [];
+  const track = tracks.find(candidate => candidate.name === name);
+  if (fileName === STREAM_INDEX_FILE_NAME || (track && playlistExtension)) {
+    return 'playlists';
+  }
+  // A track's header comes with any of its segments.
+  const index = Number(number ?? 0);
+  return track?.segments[index] ? { track, index } : null;
+}
+
+export function formatTrackPlaylist(track: StreamTrack): string {
+  return formatMediaPlaylist(
+    { uri: getHeaderFileName(track) },
+    track.segments.map(({ durationMs }, index) => ({
+      uri: getSegmentFileName({ track, index }),
+      durationMs,
+    })),
+  );
+}
+
+export function formatStreamIndex(tracks: StreamTrack[]): string {
+  const variants = tracks.map(track => ({
+    ...track,
+    uri: getPlaylistFileName(track),
+  }));
+  return formatMultivariantPlaylist(
+    variants.flatMap(({ size, ...variant }) =>
+      size ? { ...variant, ...size } : [],
+    ),
+    variants.find(({ size }) => !size),
+  );
+}
