@@ -26,7 +26,7 @@ const SERVER_FEATURE_TIERS = [
   ['members', 'fields', 'projects'],
   ['auth', 'assets', 'items', 'search'],
   ['downloads', 'uploads', 'trash', 'shares'],
-  ['attachments', 'exports', 'pages'],
+  ['attachments', 'exports', 'pages', 'guests', 'stacks'],
   ['comments', 'account'],
   ['notes', 'notifications'],
   ['changeFeed'],

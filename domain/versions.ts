@@ -35,3 +35,8 @@ export function canRemoveVersion(
     userId !== null && [assetUploaderId, versionUploaderId].includes(userId),
   );
 }
+
+/** The name that `version` downloads under. */
+export function getVersionName(asset: Asset, version: Version): string {
+  return version.versionName ?? asset.name;
+}

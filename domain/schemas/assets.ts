@@ -39,6 +39,8 @@ export type FieldValue = string | number;
 const versionSchema = mediaSchema.extend({
   versionId: idSchema,
   versionNumber: z.int(),
+  /** The name that it downloads under, where that is not the asset's. */
+  versionName: z.string().nullable(),
   versionCreatedAt: timestampSchema,
   versionUploaderId: idSchema.nullable(),
   /** For a share's visitor, it counts only that share's people. */

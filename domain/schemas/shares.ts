@@ -118,19 +118,23 @@ export const createShareRequestSchema = z.strictObject({
 });
 export type CreateShareRequest = z.infer<typeof createShareRequestSchema>;
 
-const assetIdListSchema = z.array(idSchema).max(MAX_SHARE_ASSETS).optional();
+const idListSchema = z.array(idSchema).max(MAX_SHARE_ASSETS).optional();
 
 /** `assetIds` and `invitees` replace their list. The other lists keep what someone else changed meanwhile. */
 export const updateShareRequestSchema = z.strictObject({
   ...optionalSettingsShape,
   /** Appended. This also shows a hidden asset again. */
-  addedAssetIds: assetIdListSchema,
+  addedAssetIds: idListSchema,
   /** Also removes hidden assets, which `assetIds` leaves in the share. */
-  removedAssetIds: assetIdListSchema,
+  removedAssetIds: idListSchema,
   /** Adds and removes nothing. Assets that are left out follow these. */
-  assetOrder: assetIdListSchema,
-  /** The ids of the assets to move to their newest version. */
-  updateToLatest: assetIdListSchema,
+  assetOrder: idListSchema,
+  /** The ids of the assets whose newest version to add. The share keeps those that it has shown. */
+  updateToLatest: idListSchema,
+  /** Takes versions off the share, with their threads. An asset leaves with its last version. */
+  withdrawnVersionIds: idListSchema,
+  /** Shows versions again that the share holds hidden. */
+  unhiddenVersionIds: idListSchema,
   addedInvitees: optionalSettingsShape.invitees,
   removedInvitees: optionalSettingsShape.invitees,
 });
@@ -174,23 +178,31 @@ export const sharesQuerySchema = pageQuerySchema.extend({
 });
 export type SharesQuery = z.infer<typeof sharesQuerySchema>;
 
-const sharedAssetSchema = z.object({
-  id: idSchema,
-  name: z.string(),
+const sharedVersionSchema = z.object({
   kind: mediaKindSchema,
   thumbKey: z.string().nullable(),
   versionId: idSchema,
   versionNumber: z.int(),
+});
+
+/** An asset, at the newest version that visitors see. */
+const sharedAssetSchema = sharedVersionSchema.extend({
+  id: idSchema,
+  name: z.string(),
   isLatest: z.boolean(),
   verdict: decisionSchema.shape.status.nullable(),
+  /** Newest first. A hidden one has left the Trash, and visitors do not see it. */
+  versions: z.array(sharedVersionSchema.extend({ isHidden: z.boolean() })),
 });
 export type SharedAsset = z.infer<typeof sharedAssetSchema>;
 
 /** An asset that the share holds and its visitors do not see. */
-const hiddenAssetSchema = sharedAssetSchema.omit({ verdict: true }).extend({
-  /** A `restored` asset has left the Trash, and shows once it is added again. */
-  reason: createTolerantEnum(['trashed', 'restored'], 'trashed'),
-});
+const hiddenAssetSchema = sharedAssetSchema
+  .omit({ verdict: true, versions: true })
+  .extend({
+    /** A `restored` asset has left the Trash, and shows once it is added again. */
+    reason: createTolerantEnum(['trashed', 'restored'], 'trashed'),
+  });
 export type HiddenAsset = z.infer<typeof hiddenAssetSchema>;
 
 /** Someone who opened a share, or an invitee who has yet to. */

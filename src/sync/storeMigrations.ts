@@ -28,10 +28,12 @@ function migrateFormat1Asset(stored: StoredObject): StoredObject {
   return {
     ...stored,
     progress: null,
+    versionName: null,
     verdict: isDecisionStatus(status) ? status : 'waiting',
     olderVersions: olderVersions.map(older => ({
       ...older,
       progress: null,
+      versionName: null,
       verdict: 'waiting',
     })),
   };

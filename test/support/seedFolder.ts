@@ -31,7 +31,7 @@ export async function seedMedia(
   { server }: Studio,
   values: Partial<typeof media.$inferInsert> = {},
 ) {
-  const id = randomUUID();
+  const { id = randomUUID() } = values;
   await server.services.db.insert(media).values({
     id,
     storageKey: `${id}/original`,

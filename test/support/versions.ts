@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { uploadFile } from '../../dev/uploadFile';
 import type { Asset } from '../../domain/schemas/assets';
 import { versions } from '../../server/src/features/assets/tables';
 import { writeProject } from '../../server/src/features/writing/writeProject';
@@ -24,10 +25,27 @@ export async function seedVersion(
       );
       await insertVersion(write, {
         assetId: asset.id,
+        name: asset.name,
         mediaId,
         uploaderId: uploader.id,
       });
     },
   );
   return admin.get(`/assets/${asset.id}`);
+}
+
+/** Uploads a file that holds its own name, as a new asset or as a version of `asset`. Returns the asset. */
+export async function uploadNamedFile(
+  { admin, project }: Studio,
+  name: string,
+  asset?: { id: string },
+  uploader = admin,
+): Promise<Asset> {
+  const assetId = await uploadFile(
+    uploader,
+    project.rootFolderId,
+    Buffer.from(name),
+    { name, assetId: asset?.id },
+  );
+  return admin.get(`/assets/${assetId}`);
 }

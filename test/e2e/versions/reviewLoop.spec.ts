@@ -101,6 +101,7 @@ test("acceptance: one link goes from v1 through a client's notes and v2 to appro
     await getButton(editor, 'Edit').tap();
     await getButton(editor, /^Update to latest/).tap();
     await getButton(editor, 'Save').tap();
+    await getButton(client, "You're viewing v1. Open v2").tap();
     await expect(client.getByText(/· v2$/)).toBeVisible();
     await expect(client.getByText('Logo is late')).toBeHidden();
   });

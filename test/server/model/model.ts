@@ -45,7 +45,8 @@ export interface Asset {
 
 export interface Share {
   id: string;
-  entries: Map<Asset, { version: Version; isHidden: boolean }>;
+  /** Every version that it has shown, until that is withdrawn. */
+  entries: Map<Version, { isHidden: boolean }>;
 }
 
 export interface Comment {
@@ -101,11 +102,22 @@ export function listVisibleVersions(
   { share }: Pick<Person, 'share'>,
 ) {
   const versions = share
-    ? [...share.entries.values()]
-        .filter(entry => !entry.isHidden)
-        .map(entry => entry.version)
+    ? [...share.entries.keys()].filter(
+        version => !share.entries.get(version).isHidden,
+      )
     : model.assets.flatMap(asset => asset.versions);
   return versions.filter(isLive);
+}
+
+export function listNewestVisibleVersions(
+  model: Model,
+  viewer: Pick<Person, 'share'>,
+) {
+  const visibleVersions = listVisibleVersions(model, viewer);
+  return model.assets.flatMap(
+    ({ versions }) =>
+      versions.findLast(version => visibleVersions.includes(version)) ?? [],
+  );
 }
 
 export function canReadComment(viewer: Person, { audience }: Comment) {

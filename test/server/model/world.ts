@@ -52,10 +52,7 @@ export async function createWorld(server: TestServer, seed: number) {
   for (const names of GUEST_NAMES_BY_SHARE) {
     const record = await createShare(studio, model.assets);
     const entries = new Map(
-      model.assets.map(asset => [
-        asset,
-        { version: asset.versions[0], isHidden: false },
-      ]),
+      model.assets.map(asset => [asset.versions[0], { isHidden: false }]),
     );
     const share = { id: record.id, entries };
     model.shares.push(share);

@@ -148,7 +148,7 @@ test('a share holds its version until it is updated to the latest, which needs a
   await updateShare(share, { updateToLatest: [hero.id] });
   expect(await guest.get(`/assets/${hero.id}`)).toMatchObject({
     versionNumber: 2,
-    olderVersions: [],
+    olderVersions: [{ versionNumber: 1, verdict: 'approved' }],
   });
   expect((await readDetails(share)).assets[1]).toMatchObject({
     isLatest: true,

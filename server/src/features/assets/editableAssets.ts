@@ -1,5 +1,5 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { groupBy, xorBy } from 'es-toolkit';
+import { groupBy, maxBy, xorBy } from 'es-toolkit';
 import type { AssetFields, FieldTimes } from '../../../../domain/fieldPatch';
 import type { EditTarget, Status } from '../../../../domain/schemas/assets';
 import type { ErrorBody, ItemResult } from '../../../../domain/schemas/common';
@@ -82,11 +82,14 @@ export async function loadTargets(
       matchLiveVisibleVersions(access),
     ),
   );
-  return candidates.filter(candidate => {
-    const versionId = versionIds.get(candidate.assetId);
-    // A visitor sees one version, which need not be the newest.
-    const isDefault = candidate.isNewestVersion || access.role === 'visitor';
-    return versionId ? candidate.versionId === versionId : isDefault;
+  const candidatesByAssetId = groupBy(candidates, ({ assetId }) => assetId);
+  return [...versionIds].flatMap(([assetId, versionId]) => {
+    const visibleVersions = candidatesByAssetId[assetId] ?? [];
+    // The newest version that a visitor sees need not be the asset's newest.
+    const target = versionId
+      ? visibleVersions.find(version => version.versionId === versionId)
+      : maxBy(visibleVersions, version => version.versionNumber);
+    return target ?? [];
   });
 }
 

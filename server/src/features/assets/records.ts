@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull, not, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import type {
   Asset,
@@ -9,6 +9,7 @@ import type { Executor } from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
 import type { ProjectAccess } from '../access/projectAccess';
 import { matchVisibleAssets, matchVisibleVersions } from '../access/rowFilters';
+import { selectSharedName } from '../access/shareCoverage';
 import { selectVerdict } from '../decisions/selectVerdict';
 import { media, type MediaRow } from '../media/tables';
 import type { ShareRow } from '../shares/tables';
@@ -36,6 +37,7 @@ function toVersionRecord(
     previewError: mediaRow.previewError,
     versionId: version.id,
     versionNumber: version.number,
+    versionName: hasOriginal || access.role !== 'visitor' ? version.name : null,
     versionCreatedAt: version.createdAt.toISOString(),
     versionUploaderId: access.permissions.includes('viewFields')
       ? version.uploaderId
@@ -71,10 +73,11 @@ function toTeamAsset(
   };
 }
 
-/** The allow-list for share visitors: the id, the name and the shared version. The rest is constant. */
+/** The allow-list for share visitors: the id, the name and the shared versions. The rest is constant. */
 function toVisitorAsset(
-  row: AssetRow,
+  row: Pick<AssetRow, 'id' | 'name'>,
   sharedVersion: Version,
+  olderVersions: Version[],
   share: ShareRow,
 ): Asset {
   return {
@@ -85,7 +88,7 @@ function toVisitorAsset(
     folderId: share.id,
     createdAt: sharedVersion.versionCreatedAt,
     updatedAt: sharedVersion.versionCreatedAt,
-    olderVersions: [],
+    olderVersions,
     status: 'none',
     rating: 0,
     tags: [],
@@ -108,6 +111,9 @@ export async function listAssetRecords(
       versions,
       media,
       verdict: selectVerdict(versions.id, share?.id),
+      sharedName: share
+        ? selectSharedName(share.id, versions.id)
+        : sql<string>`''`,
     })
     .from(assets)
     .innerJoin(versions, eq(versions.assetId, assets.id))
@@ -120,12 +126,17 @@ export async function listAssetRecords(
       const [newest, ...olderVersions] = assetRows.map(row =>
         toVersionRecord(access, row.versions, row.media, row.verdict),
       );
-      const asset = assetRows[0]?.assets;
-      if (!asset || !newest) {
+      if (!assetRows[0] || !newest) {
         return [];
       }
+      const { assets: asset, sharedName } = assetRows[0];
       return share
-        ? toVisitorAsset(asset, newest, share)
+        ? toVisitorAsset(
+            { id: asset.id, name: sharedName },
+            newest,
+            olderVersions,
+            share,
+          )
         : toTeamAsset(asset, newest, olderVersions);
     },
   );

@@ -93,6 +93,10 @@ export const versions = pgTable(
       .notNull()
       .references(() => media.id),
     number: integer().notNull(),
+    /** The name that it was uploaded with. Null if that is the asset's, or the asset was renamed since. */
+    name: text(),
+    /** The assets that it has moved out of, oldest first. Queued edits may still name them. */
+    formerAssetIds: uuid().array().notNull().default([]),
     uploaderId: uuid(),
     /** The asset's Status when this version stopped being the newest. It applies if it is again. */
     savedStatus: text({ enum: STATUSES }).notNull().default('needs_review'),

@@ -11,7 +11,7 @@ import type { Viewer } from '../access/viewer';
 import { getAssetProjectId, matchLiveVisibleVersions } from '../assets/records';
 import { assets, versions } from '../assets/tables';
 import { media } from '../media/tables';
-import { buildDownloadName } from './downloadName';
+import { buildDownloadName, VERSION_NAME } from './downloadName';
 import { createDownloadToken, readDownloadToken } from './downloadTokens';
 
 const TOKEN_PURPOSE = 'original';
@@ -33,7 +33,7 @@ async function getOriginal(
     await getAssetProjectId(db, assetId),
   );
   const [row] = await db
-    .select({ assetName: assets.name, versionId: versions.id, media })
+    .select({ name: VERSION_NAME, versionId: versions.id, media })
     .from(assets)
     .innerJoin(versions, eq(versions.assetId, assets.id))
     .innerJoin(media, eq(media.id, versions.mediaId))
@@ -54,7 +54,7 @@ async function getOriginal(
     versionId: row.versionId,
     key: row.media.storageKey,
     fileName: shortenFileName(
-      buildDownloadName(row.assetName, row.media.fileExtension),
+      buildDownloadName(row.name, row.media.fileExtension),
     ),
     sizeBytes: row.media.sizeBytes,
     mime: row.media.mime,

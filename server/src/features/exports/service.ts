@@ -10,7 +10,7 @@ import type { ProjectAccess } from '../access/projectAccess';
 import type { Viewer } from '../access/viewer';
 import { matchLiveVisibleVersions } from '../assets/records';
 import { assets, versions } from '../assets/tables';
-import { buildDownloadName } from '../downloads/downloadName';
+import { buildDownloadName, VERSION_NAME } from '../downloads/downloadName';
 import {
   createDownloadToken,
   readDownloadToken,
@@ -47,7 +47,7 @@ async function listArchiveItems(
     .selectDistinctOn([assets.id], {
       id: assets.id,
       parentId: assets.folderId,
-      name: assets.name,
+      name: VERSION_NAME,
       modifiedAt: versions.createdAt,
       fileExtension: media.fileExtension,
       object: { key: media.storageKey, sizeBytes: media.sizeBytes },

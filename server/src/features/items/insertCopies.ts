@@ -20,6 +20,7 @@ export interface SourceAsset extends AssetFields {
   name: string;
   /** Of the newest version. */
   mediaId: string;
+  versionName: string | null;
 }
 
 type FolderCopy = Pick<FolderRow, 'id' | 'parentId' | 'path' | 'name'>;
@@ -39,6 +40,7 @@ export function listSourceAssets(
       tags,
       custom,
       mediaId: versions.mediaId,
+      versionName: versions.name,
     })
     .from(assets)
     .innerJoin(versions, eq(versions.id, assets.versionId))
@@ -83,7 +85,7 @@ async function insertAssets(
   await tx.execute(sql`
     with copied as (
       select * from json_to_recordset(${JSON.stringify(rows)}::json) as (
-        id uuid, "folderId" uuid, "versionId" uuid, "mediaId" uuid, name text, "nameKey" text,
+        id uuid, "folderId" uuid, "versionId" uuid, "mediaId" uuid, "versionName" text, name text, "nameKey" text,
         "searchKey" text, "fieldSearchKey" text, status text, rating int, tags jsonb, custom jsonb)
     ), inserted_assets as (
       insert into assets (id, folder_id, version_id, name, name_key, search_key, field_search_key,
@@ -92,8 +94,8 @@ async function insertAssets(
         status, rating, tags, custom, ${projectId}, ${userId}, ${revision}, ${timestamp}, ${timestamp}
       from copied
     )
-    insert into versions (id, asset_id, media_id, number, uploader_id, created_at)
-    select "versionId", id, "mediaId", 1, ${userId}, ${timestamp} from copied`);
+    insert into versions (id, asset_id, media_id, name, number, uploader_id, created_at)
+    select "versionId", id, "mediaId", "versionName", 1, ${userId}, ${timestamp} from copied`);
 }
 
 /** Copies `items` into `destination` under their `name`s. Assets outside `items` are skipped. */

@@ -5,7 +5,7 @@ import {
   DEFAULT_TIMELINE_RATE,
   type NoteScope,
 } from '../../../../domain/schemas/notes';
-import { listVersions } from '../../../../domain/versions';
+import { getVersionName, listVersions } from '../../../../domain/versions';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { listAssetRecords } from '../assets/records';
 import { assets } from '../assets/tables';
@@ -64,7 +64,9 @@ export async function exportSelectionNotes(
   const sections = assetRecords
     .flatMap(asset =>
       listVersions(asset).map(version => ({
-        filePath: (folderPaths.get(asset.folderId) ?? '') + asset.name,
+        filePath:
+          (folderPaths.get(asset.folderId) ?? '') +
+          getVersionName(asset, version),
         versionNumber: version.versionNumber,
         timeline: buildNoteTimeline(version, DEFAULT_TIMELINE_RATE),
         threads: buildNoteThreads(

@@ -10,7 +10,7 @@ import {
   MAX_EDL_EVENTS,
   type NoteOptions,
 } from '../../../../domain/schemas/notes';
-import { findVersion } from '../../../../domain/versions';
+import { findVersion, getVersionName } from '../../../../domain/versions';
 import type { Executor } from '../../platform/database';
 import {
   createInvalidInputError,
@@ -91,13 +91,14 @@ export async function exportVersionNotes(
     ),
     scope,
   );
-  const { stem } = splitExtension(asset.name);
+  const filePath = getVersionName(asset, version);
+  const { stem } = splitExtension(filePath);
   const versionSuffix = ` v${versionNumber}`;
   const title = stem + versionSuffix;
   const file = describeNotesFile(stem, format, versionSuffix);
 
   if (format === 'csv') {
-    const section = { filePath: asset.name, versionNumber, timeline, threads };
+    const section = { filePath, versionNumber, timeline, threads };
     return { ...file, content: writeCsv([section]) };
   }
   if (!timeline) {

@@ -1,15 +1,21 @@
 import { and, count, desc, eq, not, sql } from 'drizzle-orm';
-import { difference, groupBy, sumBy, uniqBy } from 'es-toolkit';
+import {
+  difference,
+  groupBy,
+  intersectionBy,
+  sumBy,
+  uniq,
+  uniqBy,
+} from 'es-toolkit';
 import type { Decision } from '../../../../domain/schemas/assets';
 import type { ShareRecipient } from '../../../../domain/schemas/shares';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { selectAuthor } from '../access/authors';
-import { matchLiveVersionId } from '../access/rowFilters';
-import { matchCoveredVersion } from '../access/shareCoverage';
 import { comments } from '../comments/tables';
 import { DECISION_COLUMNS } from '../decisions/records';
 import { decisions } from '../decisions/tables';
 import { users } from '../users/tables';
+import type { SharedVersionRow } from './sharedAssets';
 import { shareVisits, type ShareRow } from './tables';
 
 // Every browser that opens a public link adds a visit. Guests with no name are omitted first.
@@ -20,22 +26,28 @@ export type CurrentDecision = Pick<
   'shareId' | 'assetId' | 'authorId' | 'status' | 'state'
 >;
 
-/** Each visitor's standing decision on each version that the shares show now. */
-export function listCurrentDecisions(
+/** The standing decisions that each share's visitors made on its `sharedAssets`. */
+export async function listCurrentDecisions(
   executor: Executor,
-  shareIds: string[],
+  sharedAssets: SharedVersionRow[],
 ): Promise<CurrentDecision[]> {
-  return executor
+  const rows = await executor
     .select(DECISION_COLUMNS)
     .from(decisions)
     .where(
       and(
-        matchAnyId(decisions.shareId, shareIds),
-        matchCoveredVersion(decisions.shareId, decisions.versionId),
+        matchAnyId(
+          decisions.shareId,
+          uniq(sharedAssets.map(row => row.shareId)),
+        ),
         eq(decisions.state, 'standing'),
-        matchLiveVersionId(decisions.versionId),
       ),
     );
+  return intersectionBy(
+    rows,
+    sharedAssets,
+    row => `${row.shareId} ${row.versionId}`,
+  );
 }
 
 async function countCommentsByAuthor(

@@ -1,6 +1,10 @@
 import { sum } from 'drizzle-orm';
-import { groupBy, omit } from 'es-toolkit';
-import type { Share, ShareDetails } from '../../../../domain/schemas/shares';
+import { differenceBy, groupBy, omit, pick, uniqBy } from 'es-toolkit';
+import type {
+  HiddenAsset,
+  Share,
+  ShareDetails,
+} from '../../../../domain/schemas/shares';
 import { buildShareLink } from '../../../../domain/shareRules';
 import { resolveVerdict } from '../../../../domain/verdict';
 import { getOnlyRow, matchAnyId } from '../../platform/database';
@@ -13,7 +17,13 @@ import {
   listRecipients,
   type CurrentDecision,
 } from './recipients';
-import { listHiddenAssets, listSharedAssets } from './sharedAssets';
+import {
+  groupLiveVersions,
+  listSharedAssets,
+  listSharedVersions,
+  selectNewestVersions,
+  type SharedVersionRow,
+} from './sharedAssets';
 import { getShareRow } from './shareRows';
 import { shareVisits, type ShareRow } from './tables';
 
@@ -36,12 +46,10 @@ export async function buildShareRecords(
   rows: ShareRow[],
 ): Promise<Share[]> {
   const shareIds = rows.map(row => row.id);
-  const assetsByShare = groupBy(
-    await listSharedAssets(db, shareIds),
-    asset => asset.shareId,
-  );
+  const allSharedAssets = await listSharedAssets(db, shareIds);
+  const assetsByShare = groupBy(allSharedAssets, asset => asset.shareId);
   const decisionsByShare = groupBy(
-    await listCurrentDecisions(db, shareIds),
+    await listCurrentDecisions(db, allSharedAssets),
     decision => decision.shareId ?? '',
   );
   const viewTotals = await db
@@ -78,6 +86,25 @@ export async function buildShareRecord(
   return getOnlyRow(await buildShareRecords(services, [row]));
 }
 
+function toAssetFacts(row: SharedVersionRow): Omit<HiddenAsset, 'reason'> {
+  return omit(row, ['shareId', 'mediaId', 'position', 'state']);
+}
+
+/** The assets of which the share holds versions, but none that visitors see. */
+function listHiddenAssets(versionRows: SharedVersionRow[]): HiddenAsset[] {
+  const candidates = (['restored', 'trashed'] as const).flatMap(reason =>
+    selectNewestVersions(versionRows, reason).map(row => ({
+      ...toAssetFacts(row),
+      reason,
+    })),
+  );
+  return differenceBy(
+    uniqBy(candidates, asset => asset.id),
+    versionRows.filter(row => row.state === 'visible'),
+    asset => asset.id,
+  );
+}
+
 export async function readShareDetails(
   services: Services,
   viewer: UserViewer,
@@ -86,18 +113,22 @@ export async function readShareDetails(
   const { db } = services;
   const row = await getShareRow(db, shareId);
   await requireProjectAccess(db, viewer, row.projectId, 'manageShares');
-  const decisions = await listCurrentDecisions(db, [shareId]);
+  const versionRows = await listSharedVersions(db, [shareId]);
+  const sharedAssets = selectNewestVersions(versionRows, 'visible');
+  const liveRowsByAssetId = groupLiveVersions(versionRows);
+  const decisions = await listCurrentDecisions(db, sharedAssets);
   const decisionsByAsset = groupBy(decisions, decision => decision.assetId);
-  const sharedAssets = await listSharedAssets(db, [shareId]);
   return {
     ...(await buildShareRecord(services, row)),
     assets: sharedAssets.map(asset => ({
-      ...omit(asset, ['shareId', 'mediaId']),
+      ...toAssetFacts(asset),
       verdict: resolveSharedVerdict(decisionsByAsset[asset.id] ?? []),
+      versions: (liveRowsByAssetId[asset.id] ?? []).map(version => ({
+        ...pick(version, ['versionId', 'versionNumber', 'kind', 'thumbKey']),
+        isHidden: version.state === 'restored',
+      })),
     })),
-    hiddenAssets: (await listHiddenAssets(db, shareId)).map(asset =>
-      omit(asset, ['shareId', 'mediaId']),
-    ),
+    hiddenAssets: listHiddenAssets(versionRows),
     recipients: await listRecipients(db, row, decisions),
   };
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -17,7 +18,7 @@ import {
   createRevisionColumn,
   createTimestampColumn,
 } from '../../platform/columns';
-import { createVersionReferenceColumns } from '../assets/tables';
+import { createVersionReferenceColumns, versions } from '../assets/tables';
 import { sessions } from '../auth/tables';
 import { createProjectIdColumn } from '../projects/tables';
 import { users } from '../users/tables';
@@ -52,19 +53,25 @@ export const shares = pgTable(
 );
 export type ShareRow = typeof shares.$inferSelect;
 
+const createShareIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => shares.id, { onDelete: 'cascade' });
+
+/** One row for each version that a share has shown and the team has not withdrawn. */
 export const shareAssets = pgTable(
   'share_assets',
   {
-    shareId: uuid()
-      .notNull()
-      .references(() => shares.id, { onDelete: 'cascade' }),
+    shareId: createShareIdColumn(),
     ...createVersionReferenceColumns(),
     position: integer().notNull(),
-    /** Keeps an asset that returns from the Trash from the visitors, until it is added again. */
+    /** Keeps a version that returns from the Trash from the visitors, until it is added again. */
     hidden: boolean().notNull().default(false),
+    /** The name that visitors still see after the version has moved to another asset. */
+    formerAssetName: text(),
   },
   table => [
-    primaryKey({ columns: [table.shareId, table.assetId] }),
+    primaryKey({ columns: [table.shareId, table.versionId] }),
     index().on(table.assetId),
     index().on(table.versionId),
   ],
@@ -78,22 +85,57 @@ export const shareVisits = pgTable(
   'share_visits',
   {
     id: createIdColumn(),
-    shareId: uuid()
-      .notNull()
-      .references(() => shares.id, { onDelete: 'cascade' }),
+    shareId: createShareIdColumn(),
     gateVersion: integer().notNull(),
     /** Set for a signed-in recipient, whose visit ends with `sessionId`. */
     userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     sessionId: uuid().references(() => sessions.id, { onDelete: 'set null' }),
     guestName: text(),
+    /** The address that a guest has proven. */
+    guestEmail: text(),
+    /** The project's first visit that proved `guestEmail`, if it is another. Its id is the guest's author id. */
+    primaryVisitId: uuid(),
     /** Stays 0 for the project's own team. */
     viewCount: integer().notNull().default(0),
     viewedAt: createTimestampColumn().notNull().defaultNow(),
     createdAt: createTimestampColumn().notNull(),
   },
-  table => [index().on(table.shareId), index().on(table.sessionId)],
+  table => [
+    index().on(table.shareId),
+    index().on(table.sessionId),
+    index()
+      .on(table.guestEmail)
+      .where(sql`guest_email is not null`),
+    index()
+      .on(table.primaryVisitId)
+      .where(sql`primary_visit_id is not null`),
+  ],
 );
 export type VisitRow = typeof shareVisits.$inferSelect;
+
+/** The addresses that get no mail about a share's replies and new versions. */
+export const shareMailOptOuts = pgTable(
+  'share_mail_opt_outs',
+  { shareId: createShareIdColumn(), email: text().notNull() },
+  table => [primaryKey({ columns: [table.shareId, table.email] })],
+);
+
+/** A new version that the user has yet to put on its asset's shares, or to decline. */
+export const versionOffers = pgTable(
+  'version_offers',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    versionId: uuid()
+      .notNull()
+      .references(() => versions.id, { onDelete: 'cascade' }),
+  },
+  table => [
+    primaryKey({ columns: [table.userId, table.versionId] }),
+    index().on(table.versionId),
+  ],
+);
 
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Drizzle infers row types from the builders.
 export const createAuthorColumns = () => ({

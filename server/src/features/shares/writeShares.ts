@@ -27,9 +27,9 @@ import { writeProjectAs, type ProjectWrite } from '../writing/writeProject';
 import { announceShareChange } from './announceShareChange';
 import { sendShareMailJob } from './jobs';
 import { buildShareRecord } from './records';
-import { applyAssetChanges, replaceSharedAssets } from './sharedAssets';
 import { getShareRow } from './shareRows';
 import { shares, type ShareRow } from './tables';
+import { applyAssetChanges, replaceSharedAssets } from './writeSharedAssets';
 
 const TOKEN_BYTES = 16;
 

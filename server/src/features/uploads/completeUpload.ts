@@ -113,7 +113,7 @@ async function attachOriginal(
     upload.assetId ??
     (await insertAsset(write, { folderId, name, mediaId, uploaderId }));
   const versionNumber = upload.assetId
-    ? await insertVersion(write, { assetId, mediaId, uploaderId })
+    ? await insertVersion(write, { assetId, name, mediaId, uploaderId })
     : 1;
   await tx
     .update(uploads)

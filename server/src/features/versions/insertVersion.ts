@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { eq, max } from 'drizzle-orm';
-import { versions } from '../assets/tables';
+import { eq, max, sql } from 'drizzle-orm';
+import { assets, versions } from '../assets/tables';
 import type { ProjectWrite } from '../writing/writeProject';
 import { refreshNewestVersions } from './refreshNewestVersions';
 
@@ -8,6 +8,7 @@ interface NewVersion {
   assetId: string;
   mediaId: string;
   uploaderId: string;
+  name: string;
 }
 
 /** Adds the asset's newest version, which needs a review of its own. Returns its number. */
@@ -24,7 +25,13 @@ export async function insertVersion(
   const number = (highest?.number ?? 0) + 1;
   await tx
     .insert(versions)
-    .values({ ...version, id: versionId, number, createdAt: now });
+    .values({
+      ...version,
+      id: versionId,
+      number,
+      name: sql`nullif(${version.name}, (select name from ${assets} where id = ${version.assetId}))`,
+      createdAt: now,
+    });
   await refreshNewestVersions(write, [version.assetId]);
   return number;
 }

@@ -1,33 +1,48 @@
-import { getNewestVersion, isLive, type Asset, type Share } from '../model';
+import {
+  getNewestVersion,
+  isLive,
+  listVisibleVersions,
+  type Asset,
+  type Share,
+} from '../model';
 import type { Action } from '../world';
 
 /** By the property of `PATCH /shares/:id` that names the asset. */
 const CHANGES = {
   addedAssetIds({ entries }: Share, asset: Asset) {
-    const held = entries.get(asset)?.version;
-    const version = held && isLive(held) ? held : getNewestVersion(asset);
-    entries.set(asset, { version, isHidden: false });
+    const held = asset.versions.filter(
+      version => entries.has(version) && isLive(version),
+    );
+    for (const version of held.length > 0 ? held : [getNewestVersion(asset)]) {
+      entries.set(version, { isHidden: false });
+    }
   },
   removedAssetIds({ entries }: Share, asset: Asset) {
-    entries.delete(asset);
+    asset.versions.forEach(version => entries.delete(version));
   },
   updateToLatest({ entries }: Share, asset: Asset) {
-    entries.get(asset).version = getNewestVersion(asset);
+    entries.set(getNewestVersion(asset), { isHidden: false });
   },
 };
 
 const editShare: Action = {
-  getWeight: ({ isArchived }) => (isArchived ? 0 : 4),
+  getWeight: ({ isArchived }) => (isArchived ? 0 : 5),
   async run({ model, admin, pickItem, sendWrite }) {
     const share = pickItem(model.shares);
     const asset = pickItem(model.assets);
     if (asset.deletion) {
       return;
     }
-    const entry = share.entries.get(asset);
-    const isShown = entry && !entry.isHidden && isLive(entry.version);
+    const isShown = listVisibleVersions(model, { share }).some(
+      version => version.asset === asset,
+    );
     const change = isShown
-      ? pickItem(['updateToLatest', 'updateToLatest', 'removedAssetIds'])
+      ? pickItem([
+          'updateToLatest',
+          'updateToLatest',
+          'updateToLatest',
+          'removedAssetIds',
+        ])
       : 'addedAssetIds';
     await sendWrite(admin, `PATCH /shares/${share.id}`, {
       [change]: [asset.id],
@@ -37,4 +52,26 @@ const editShare: Action = {
   },
 };
 
-export const actions = [editShare];
+const editSharedVersion: Action = {
+  getWeight: ({ isArchived }) => (isArchived ? 0 : 1),
+  async run({ model, admin, pickItem, sendWrite }) {
+    const share = pickItem(model.shares);
+    const version = pickItem([...share.entries.keys()].filter(isLive));
+    if (!version) {
+      return;
+    }
+    const { isHidden } = share.entries.get(version);
+    const change = isHidden ? 'unhiddenVersionIds' : 'withdrawnVersionIds';
+    await sendWrite(admin, `PATCH /shares/${share.id}`, {
+      [change]: [version.id],
+    });
+    if (isHidden) {
+      share.entries.set(version, { isHidden: false });
+    } else {
+      share.entries.delete(version);
+    }
+    return `Share ${model.shares.indexOf(share) + 1}: ${change} v${version.number} of ${version.asset.name}`;
+  },
+};
+
+export const actions = [editShare, editSharedVersion];

@@ -3,8 +3,8 @@ import type { Action } from '../world';
 
 /** What stays in the Trash past its Undo does not rejoin a share by itself. */
 function hideTrashedEntries({ shares, nowMs }: Model) {
-  for (const entry of shares.flatMap(share => [...share.entries.values()])) {
-    const { trashedAtMs, asset } = entry.version;
+  for (const [version, entry] of shares.flatMap(share => [...share.entries])) {
+    const { trashedAtMs, asset } = version;
     const sinceMs = Math.min(
       trashedAtMs ?? nowMs,
       asset.deletion?.timeMs ?? nowMs,

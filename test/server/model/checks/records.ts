@@ -10,7 +10,7 @@ import {
   getDecision,
   getStatus,
   getVerdict,
-  isNewest,
+  listNewestVisibleVersions,
   listVisibleVersions,
   type Model,
   type Person,
@@ -42,9 +42,9 @@ function listExpectedFacts(model: Model, viewer: Person) {
           comment.version === version && canReadComment(viewer, comment),
       )
       .map(({ id }) => `comment ${id}`);
-    const status = viewer.share
-      ? 'none'
-      : isNewest(version) && getStatus(version);
+    const status =
+      listNewestVisibleVersions(model, viewer).includes(version) &&
+      (viewer.share ? 'none' : getStatus(version));
     return [
       `verdict ${getVerdict(version, viewer.share)}`,
       ...(status ? [`status ${status}`] : []),

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { getVerdict, listVisibleVersions } from '../model';
+import { getVerdict, listNewestVisibleVersions } from '../model';
 import type { World } from '../world';
 
 export async function check({ model, studio }: World) {
@@ -7,7 +7,7 @@ export async function check({ model, studio }: World) {
     const { assets, approvedCount } = await studio.admin.get(
       `/shares/${share.id}`,
     );
-    const expected = listVisibleVersions(model, { share }).map(
+    const expected = listNewestVisibleVersions(model, { share }).map(
       version =>
         `${version.asset.name} v${version.number} ${getVerdict(version, share)}`,
     );

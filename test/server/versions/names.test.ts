@@ -1,0 +1,85 @@
+import { readFileSync } from 'node:fs';
+import { beforeEach, expect, test } from 'vitest';
+import { versions } from '../../../server/src/features/assets/tables';
+import { createItemClient } from '../../support/itemSteps';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { createShare, openVisit } from '../../support/shareSteps';
+import { uploadNamedFile } from '../../support/versions';
+
+const server = setUpTestServer({ environment: { WORKER: 'off' } });
+const studio = setUpStudio(server);
+let items, first, second;
+
+beforeEach(async () => {
+  items = createItemClient(studio);
+  first = await uploadNamedFile(studio, 'Spot_v1.mov');
+  second = await uploadNamedFile(studio, 'Spot final.mp4', first);
+});
+
+async function listDownloadNames(targets = [first, second]) {
+  const links = await Promise.all(
+    targets.map(({ id, versionId }) =>
+      studio.admin.post(`/assets/${id}/download-link`, { versionId }),
+    ),
+  );
+  return links.map(link => link.fileName);
+}
+
+test('each version downloads under the name that it was uploaded with', async () => {
+  expect(await listDownloadNames()).toEqual(['Spot_v1.mov', 'Spot final.mp4']);
+});
+
+test('a rename holds for the existing versions, and not for a later one', async () => {
+  await items.rename(first, 'Hero.mov');
+  const third = await uploadNamedFile(studio, 'Hero_v3.mov', first);
+  expect(await listDownloadNames([first, second, third])).toEqual([
+    'Hero.mov',
+    'Hero.mp4',
+    'Hero_v3.mov',
+  ]);
+});
+
+test("a ZIP uses the newest version's name", async () => {
+  const archive = String(
+    await server.anonymous.get((await items.export([first])).url),
+  );
+  expect(archive).not.toContain('Spot_v1');
+  expect(archive).toContain('Spot final.mp4');
+});
+
+test("a notes file uses its version's name", async () => {
+  const link = await studio.admin.post(`/assets/${first.id}/notes-link`, {
+    format: 'csv',
+  });
+  expect(link.fileName).toBe('Spot final v2 notes.csv');
+});
+
+test("a visitor who may not download doesn't learn the name", async () => {
+  const guest = await openVisit(
+    server.anonymous,
+    await createShare(studio, [first]),
+  );
+  expect(JSON.stringify(await guest.get(`/assets/${first.id}`))).not.toContain(
+    'Spot final',
+  );
+});
+
+async function migrateNames() {
+  await server.db.update(versions).set({ name: null });
+  const statements = readFileSync(
+    'server/migrations/0010_kept_versions.sql',
+    'utf8',
+  ).split('--> statement-breakpoint');
+  await server.db.execute(statements.at(-1));
+}
+
+test('the upgrade recovers the name of a recent upload', async () => {
+  await migrateNames();
+  expect(await listDownloadNames()).toEqual(['Spot_v1.mov', 'Spot final.mp4']);
+});
+
+test('the upgrade keeps a rename', async () => {
+  await items.rename(first, 'Hero.mov');
+  await migrateNames();
+  expect(await listDownloadNames()).toEqual(['Hero.mov', 'Hero.mp4']);
+});
