@@ -9,6 +9,7 @@ import {
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
 
 export const SHEET_TRANSITION_MS = 180;
 
@@ -23,6 +24,14 @@ export function createSheetLock(): SheetLock {
 
 /** An iOS window presents one modal at a time, and drops any other. */
 export const SheetLockContext = createContext(createSheetLock());
+
+/** Stays true between a sheet and the one that it opens on closing. */
+export function useIsAnySheetOpen(): boolean {
+  const lock = useContext(SheetLockContext);
+  const isLocked = useStore(lock, ({ ownerId }) => ownerId !== null);
+  const wasLocked = useDebouncedValue(isLocked, SHEET_TRANSITION_MS);
+  return isLocked || wasLocked;
+}
 
 type Phase = 'closed' | 'open' | 'sliding-out' | 'dismissing';
 

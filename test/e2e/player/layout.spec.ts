@@ -9,6 +9,7 @@ import { createShare, openNamedVisit } from '../../support/shareSteps';
 import { seedAsset, type Studio } from '../../support/studio';
 import { setStatus } from '../../support/teamSteps';
 import { openShare } from '../shares/sharePage';
+import { closeSheet } from '../support/browserSteps';
 import { expect, test } from '../support/fixtures';
 import { controlPlayer, getPlayerPath, uploadAsset } from './playerPage';
 
@@ -100,4 +101,30 @@ test('a narrow transport sets the speed through its settings button', async ({
   await player.chooseOption(/^Speed,? 1×/, '2×');
   await player.getButton('Play').tap();
   await expect(player.video).toHaveJSProperty('playbackRate', 2);
+});
+
+test('rotating a phone keeps the panel and any open sheet', async ({
+  studio,
+  openApp,
+}) => {
+  const clip = await uploadAsset(studio, await createClip());
+  const { page, getButton } = await controlPlayer(
+    await openApp(studio.admin, getPlayerPath(clip)),
+  );
+  const panel = await page.getByRole('tabpanel').elementHandle();
+
+  for (const [buttonName, nextSize] of [
+    ['More', 'landscape'],
+    ['More', 'phone'],
+    [/^Speed/, 'landscape'],
+    [/^Status/, 'phone'],
+    [/^Status/, 'landscape'],
+  ]) {
+    await getButton(buttonName).tap();
+    await page.getByRole('dialog').waitFor();
+    await setScreenSize(page, nextSize);
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await closeSheet(page);
+  }
+  expect(await panel.evaluate(element => element.isConnected)).toBe(true);
 });

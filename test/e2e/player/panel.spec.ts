@@ -63,7 +63,9 @@ test('deciding and rating', async ({ studio, openApp }) => {
   await test.step('the decisions stay in view on a phone on its side', async () => {
     await page.setViewportSize({ width: 844, height: 390 });
     await expect(page.getByRole('tablist')).toBeHidden();
-    await expect(page.getByText('Alex Lund requested changes')).toBeVisible();
+    await expect(
+      page.getByText('Alex Lund requested changes').filter({ visible: true }),
+    ).toBeVisible();
     await page.setViewportSize({ width: 360, height: 740 });
     await expect(page.getByRole('tablist')).toBeVisible();
   });

@@ -9,6 +9,7 @@ import { StageTheme } from '../../playback/components/StageTheme';
 import { NewerVersionNotice } from '../../versions/components/VersionNotices';
 import { usePlayerTitles } from '../hooks/usePlayerTitles';
 import { usePlayer } from '../playerContext';
+import { Concealable } from './Concealable';
 import { DecisionSummary } from './DecisionSummary';
 import { MediaControls } from './MediaControls';
 import { PlayerMenu } from './PlayerMenu';
@@ -60,18 +61,19 @@ export function ImmersiveControls({
             {subtitle}
           </Text>
         </View>
+        <Concealable
+          isVisible={sidePanel?.isOpen === false}
+          style={styles.upperReview}
+        >
+          {reviewControls}
+        </Concealable>
         {sidePanel && (
-          <>
-            {!sidePanel.isOpen && (
-              <View style={styles.upperReview}>{reviewControls}</View>
-            )}
-            <IconButton
-              icon={sidePanel.isOpen ? 'chat-bubble' : 'chat-bubble-outline'}
-              color={sidePanel.isOpen ? 'tint' : 'ink'}
-              label={t(sidePanel.isOpen ? 'panel.collapse' : 'panel.expand')}
-              onPress={() => sidePanel.setIsOpen(!sidePanel.isOpen)}
-            />
-          </>
+          <IconButton
+            icon={sidePanel.isOpen ? 'chat-bubble' : 'chat-bubble-outline'}
+            color={sidePanel.isOpen ? 'tint' : 'ink'}
+            label={t(sidePanel.isOpen ? 'panel.collapse' : 'panel.expand')}
+            onPress={() => sidePanel.setIsOpen(!sidePanel.isOpen)}
+          />
         )}
         <PlayerMenu includesShare />
       </View>
@@ -95,7 +97,9 @@ export function ImmersiveControls({
           />
         )}
         <MediaControls />
-        {!sidePanel && <View style={styles.lowerReview}>{reviewControls}</View>}
+        <Concealable isVisible={!sidePanel} style={styles.lowerReview}>
+          {reviewControls}
+        </Concealable>
       </View>
     </StageTheme>
   );

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 import { HEADER_HEIGHT } from '../../../shared/theme/metrics';
 import { DrawingTools } from '../../comments/overlay/components/DrawingTools';
@@ -9,6 +9,7 @@ import { FloatingCompareBar } from '../../versions/components/compare/CompareBar
 import { useControlsVisibility } from '../hooks/useControlsVisibility';
 import type { LayoutKind } from '../layoutRules';
 import { usePlayer } from '../playerContext';
+import { Concealable } from './Concealable';
 import { Filmstrip } from './Filmstrip';
 import { ImmersiveControls, type SidePanelToggle } from './ImmersiveControls';
 import { MediaControls } from './MediaControls';
@@ -67,19 +68,22 @@ export function MediaColumn({
       {isImmersive && stageMode === 'view' && (
         <FloatingCompareBar top={topInset} />
       )}
-      {showsOverlaidControls && (
+      <Concealable
+        isVisible={showsOverlaidControls}
+        style={StyleSheet.absoluteFill}
+      >
         <ImmersiveControls
           sidePanel={sidePanel}
           onInteraction={controls.cancelTimeout}
           onBottomHeightChange={setBottomControlsHeight}
         />
-      )}
-      {!isImmersive && stageMode !== 'draw' && (
+      </Concealable>
+      <Concealable isVisible={!isImmersive && stageMode !== 'draw'}>
         <Retractable fraction={retraction}>
           {!hidesControls && <MediaControls />}
           {showsFilmstrip && <Filmstrip />}
         </Retractable>
-      )}
+      </Concealable>
     </>
   );
 }

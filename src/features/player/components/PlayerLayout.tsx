@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { StatusBar, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StatusBar, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useHardwareBack } from '../../../shared/hooks/useHardwareBack';
 import { TABLET_MIN_WIDTH } from '../../../shared/theme/metrics';
@@ -16,12 +16,13 @@ import { useTypingArea } from '../hooks/useTypingArea';
 import { useUncoveredHeight } from '../hooks/useUncoveredHeight';
 import { chooseLayout, getSidePanelWidth, isShortWindow } from '../layoutRules';
 import { usePlayer } from '../playerContext';
+import { Concealable } from './Concealable';
 import { MediaColumn } from './MediaColumn';
 import { Panel } from './Panel';
 import type { PanelTab } from './PanelTabs';
 import { PlayerHeader } from './PlayerHeader';
 
-/** One tree for every layout, so that rotating or entering full screen never remounts the stage. */
+/** One tree for every layout, so that rotating or entering full screen remounts neither stage nor panel. */
 export function PlayerLayout({
   onDrawingChange,
 }: {
@@ -52,10 +53,14 @@ export function PlayerLayout({
     linkedCommentId !== undefined,
   );
   const hasRoomForSidePanel = width > windowSize.height;
+  const hasPanel = version !== undefined && !isDrawing;
   const showsPanel =
-    version !== undefined &&
-    !isDrawing &&
-    (!isImmersive || (isSidePanelOpen && hasRoomForSidePanel));
+    hasPanel && (!isImmersive || (isSidePanelOpen && hasRoomForSidePanel));
+  useEffect(() => {
+    if (isActive && !showsPanel) {
+      Keyboard.dismiss();
+    }
+  }, [isActive, showsPanel]);
 
   const [bodySize, setBodySize] = useState({ width: 0, height: 0 });
   const { typingArea, setFocusedArea } = useTypingArea(bodySize);
@@ -83,7 +88,9 @@ export function PlayerLayout({
   return (
     <Screen backgroundColor={isImmersive ? MEDIA_COLORS.stage : undefined}>
       {isImmersive && isActive && <StatusBar barStyle="light-content" />}
-      {isDrawing ? <DrawingHeader /> : !isImmersive && <PlayerHeader />}
+      <Concealable isVisible={isDrawing || !isImmersive}>
+        {isDrawing ? <DrawingHeader /> : <PlayerHeader />}
+      </Concealable>
       <View
         style={[styles.body, !isStacked && styles.sideBySide]}
         onLayout={event => setBodySize(event.nativeEvent.layout)}
@@ -110,19 +117,25 @@ export function PlayerLayout({
             panelLayout.panelStyle,
           ]}
         >
-          {showsPanel && (
-            <Panel
-              tab={tab}
-              resize={panelLayout.resize}
-              enlargement={panelLayout.enlargement}
-              width={panelWidth}
-              isShort={isShortWindow(windowSize)}
-              isCollapsible={isStacked}
-              typingArea={typingArea}
-              onTabChange={setTab}
-              onFocusChange={setFocusedArea}
-              onHeightsChange={panelLayout.setPanelHeights}
-            />
+          {hasPanel && (
+            <Concealable
+              staysMounted
+              isVisible={showsPanel}
+              style={showsPanel ? styles.panel : { width: panelWidth }}
+            >
+              <Panel
+                tab={tab}
+                resize={panelLayout.resize}
+                enlargement={panelLayout.enlargement}
+                width={panelWidth}
+                isShort={isShortWindow(windowSize)}
+                isCollapsible={isStacked}
+                typingArea={typingArea}
+                onTabChange={setTab}
+                onFocusChange={setFocusedArea}
+                onHeightsChange={panelLayout.setPanelHeights}
+              />
+            </Concealable>
           )}
         </Animated.View>
       </View>
@@ -134,6 +147,7 @@ const useStyles = defineStyles(colors => ({
   body: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   media: { flexShrink: 1 },
+  panel: { flex: 1 },
   lowerPanel: { borderTopWidth: 1, borderColor: colors.line },
   sidePanel: {
     borderLeftWidth: 1,

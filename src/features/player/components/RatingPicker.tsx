@@ -26,22 +26,25 @@ export function RatingPicker({ rating, isInline, onChange }: Props): ReactNode {
   if (!onChange) {
     return smallStars;
   }
-  if (isInline) {
-    return (
-      <RatingInput rating={rating} size={LARGE_STAR_SIZE} onChange={onChange} />
-    );
-  }
   return (
     <>
-      <Touchable
-        aria-label={t('review.rating', {
-          rating: t('fields:stars', { count: rating }),
-        })}
-        onPress={() => setIsOpen(true)}
-        style={styles.button}
-      >
-        <View aria-hidden>{smallStars}</View>
-      </Touchable>
+      {isInline ? (
+        <RatingInput
+          rating={rating}
+          size={LARGE_STAR_SIZE}
+          onChange={onChange}
+        />
+      ) : (
+        <Touchable
+          aria-label={t('review.rating', {
+            rating: t('fields:stars', { count: rating }),
+          })}
+          onPress={() => setIsOpen(true)}
+          style={styles.button}
+        >
+          <View aria-hidden>{smallStars}</View>
+        </Touchable>
+      )}
       <RatingSheet
         visible={isOpen}
         value={rating}

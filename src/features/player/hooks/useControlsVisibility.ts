@@ -7,7 +7,7 @@ const HIDE_TIMEOUT_MS = 2500;
 interface ControlsVisibility {
   isVisible: boolean;
   toggleVisibility: () => void;
-  /** Keeps the controls, and any sheet opened from them, until playback restarts or the stage is tapped. */
+  /** Keeps the controls until playback restarts or the stage is tapped. */
   cancelTimeout: () => void;
 }
 
