@@ -13,9 +13,34 @@ const NTSC_RATE_TOLERANCE = 0.005;
 
 export type FrameRate = Pick<FrameTiming, 'rateNumerator' | 'rateDenominator'>;
 
+/** The frame rates that editing programs offer for a timeline. */
+export const TIMELINE_RATES = [
+  '23.976',
+  '24',
+  '25',
+  '29.97',
+  '30',
+  '48',
+  '50',
+  '59.94',
+  '60',
+  '100',
+  '119.88',
+  '120',
+] as const;
+export type TimelineRate = (typeof TIMELINE_RATES)[number];
+
 /** The whole number of frames in one second of timecode. */
 export function getTimebase(rate: FrameRate): number {
   return Math.max(1, Math.round(rate.rateNumerator / rate.rateDenominator));
+}
+
+export function isNtscRate(rate: FrameRate): boolean {
+  return rate.rateDenominator === 1001;
+}
+
+export function supportsDropFrame(rate: FrameRate): boolean {
+  return isNtscRate(rate) && [30, 60].includes(getTimebase(rate));
 }
 
 export function getFrameDurationMs(timing: FrameTiming): number {
@@ -73,19 +98,61 @@ function normalizeRate({
     : { rateNumerator, rateDenominator };
 }
 
-/** The constant-rate timeline that an editing program lays a clip on, and that timecode counts. */
+/** `rate` if a timeline can have it. A recording at any other rate comes from a 30 or 60 fps device. */
+export function selectTimelineRate(rate: FrameRate): TimelineRate {
+  const framesPerSecond = rate.rateNumerator / rate.rateDenominator;
+  return (
+    TIMELINE_RATES.find(
+      name => Math.abs(Number(name) - framesPerSecond) < NTSC_RATE_TOLERANCE,
+    ) ?? (framesPerSecond < 30 ? '30' : '60')
+  );
+}
+
+/** The start timecode keeps its time, so its frames field is rescaled. */
+function changeRate(timing: FrameTiming, name: TimelineRate): FrameTiming {
+  const rate = normalizeRate({
+    rateNumerator: Number(name),
+    rateDenominator: 1,
+  });
+  const rescaleFrames = (frames: string): string =>
+    String(
+      Math.floor((Number(frames) * getTimebase(rate)) / getTimebase(timing)),
+    ).padStart(2, '0');
+  const dropFrame = timing.dropFrame && supportsDropFrame(rate);
+  const startTimecode = timing.startTimecode?.replace(
+    /\D(\d+)$/,
+    (_match, frames) => (dropFrame ? ';' : ':') + rescaleFrames(frames),
+  );
+  return {
+    ...timing,
+    ...rate,
+    dropFrame,
+    startTimecode: startTimecode ?? null,
+  };
+}
+
+/** False for sound and for a variable-rate clip, which fit a timeline of any rate. */
+export function hasConstantRate(timing: FrameTiming | null): boolean {
+  return !!timing && !timing.frameTimesKey && timing.frameCount > 0;
+}
+
+/**
+ * The constant-rate timeline that an editing program lays a clip on, and that timecode counts.
+ * `rate` applies only to a clip that has no constant rate.
+ */
 export function conformTiming(
   timing: FrameTiming,
   durationMs: number,
+  rate?: TimelineRate,
 ): FrameTiming {
-  const conformed = { ...timing, ...normalizeRate(timing) };
-  const hasOwnFrameCount = !timing.frameTimesKey && timing.frameCount > 0;
-  return hasOwnFrameCount
-    ? conformed
-    : {
-        ...conformed,
-        frameCount: Math.ceil(durationMs / getFrameDurationMs(conformed)),
-      };
+  if (hasConstantRate(timing)) {
+    return { ...timing, ...normalizeRate(timing) };
+  }
+  const conformed = changeRate(timing, rate ?? selectTimelineRate(timing));
+  return {
+    ...conformed,
+    frameCount: Math.ceil(durationMs / getFrameDurationMs(conformed)),
+  };
 }
 
 /** The frame of a conformed timeline that holds the clip's `frame`, which shows at `timeMs`. */

@@ -2,7 +2,11 @@ import {
   conformFrame,
   conformTiming,
   getTimebase,
-  type FrameRate,
+  hasConstantRate,
+  selectTimelineRate,
+  supportsDropFrame,
+  TIMELINE_RATES,
+  type TimelineRate,
 } from './frames';
 import type { Comment } from './schemas/comments';
 import type { FrameTiming, Media } from './schemas/media';
@@ -11,13 +15,17 @@ import { createTimecode } from './timeFormat';
 
 const TIMECODE_PATTERN = /^(\d\d?)[:;. ]?(\d\d)[:;. ]?(\d\d)[:;., ]?(\d{2,3})$/;
 
-export function isNtscRate(rate: FrameRate): boolean {
-  return rate.rateDenominator === 1001;
-}
+const RARE_RATES: TimelineRate[] = ['48', '100', '119.88', '120'];
 
-export function supportsDropFrame(rate: FrameRate): boolean {
-  return isNtscRate(rate) && [30, 60].includes(getTimebase(rate));
-}
+const SOUND_TIMING: FrameTiming = {
+  rateNumerator: 24,
+  rateDenominator: 1,
+  frameCount: 0,
+  firstFrameMs: 0,
+  frameTimesKey: null,
+  startTimecode: null,
+  dropFrame: false,
+};
 
 /**
  * The constant-rate timeline that an editing program lays `media` on. Null for a still, a file,
@@ -25,24 +33,23 @@ export function supportsDropFrame(rate: FrameRate): boolean {
  */
 export function buildNoteTimeline(
   { kind, frameTiming, durationMs }: Media,
-  soundRate: NoteOptions['rate'],
+  rate?: TimelineRate,
 ): FrameTiming | null {
-  if (frameTiming) {
-    return conformTiming(frameTiming, durationMs ?? 0);
+  const isSound = kind === 'audio' && durationMs !== null;
+  const timing = frameTiming ?? (isSound ? SOUND_TIMING : null);
+  return timing && conformTiming(timing, durationMs ?? 0, rate);
+}
+
+/** The rates to choose from: none at a constant rate, and a rare one only if it is the default. */
+export function listOfferedRates(media: Media): TimelineRate[] {
+  const timeline = buildNoteTimeline(media);
+  if (!timeline || hasConstantRate(media.frameTiming)) {
+    return [];
   }
-  if (kind !== 'audio' || durationMs === null) {
-    return null;
-  }
-  const soundTiming: FrameTiming = {
-    rateNumerator: Number(soundRate),
-    rateDenominator: 1,
-    frameCount: 0,
-    firstFrameMs: 0,
-    frameTimesKey: null,
-    startTimecode: null,
-    dropFrame: false,
-  };
-  return conformTiming(soundTiming, durationMs);
+  const defaultRate = selectTimelineRate(timeline);
+  return TIMELINE_RATES.filter(
+    rate => rate === defaultRate || !RARE_RATES.includes(rate),
+  );
 }
 
 type TimecodeOverride = Pick<NoteOptions, 'start' | 'counting'>;

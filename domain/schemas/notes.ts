@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { TIMELINE_RATES } from '../frames';
 import { idSchema } from './common';
 import { downloadLinkSchema } from './downloads';
 import { createExportRequestSchema } from './items';
@@ -15,10 +16,6 @@ export type NoteFormat = (typeof NOTE_FORMATS)[number];
 export const NOTE_SCOPES = ['all', 'open'] as const;
 export type NoteScope = (typeof NOTE_SCOPES)[number];
 
-export const TIMELINE_RATES = ['23.976', '24', '25', '29.97', '30'] as const;
-type TimelineRate = (typeof TIMELINE_RATES)[number];
-export const DEFAULT_TIMELINE_RATE: TimelineRate = '24';
-
 /** An EDL numbers its events with three digits. */
 export const MAX_EDL_EVENTS = 999;
 
@@ -33,8 +30,8 @@ export const noteOptionsSchema = z.object({
   start: z.string().max(32, 'That start timecode is too long.').optional(),
   /** Defaults to drop-frame if the file or a semicolon in `start` says so. */
   counting: z.enum(['drop', 'non-drop']).optional(),
-  /** Applies only to sound, which has no frame rate of its own. */
-  rate: z.enum(TIMELINE_RATES).default(DEFAULT_TIMELINE_RATE),
+  /** Applies only to sound (default 24) and to a variable-rate clip (default as in the Player). */
+  rate: z.enum(TIMELINE_RATES).optional(),
 });
 export type NoteOptions = z.infer<typeof noteOptionsSchema>;
 

@@ -75,13 +75,16 @@ test('a clip under a second is 00:01 long', () => {
 });
 
 test.each([
-  [3250, 43, '00:00:03:07'],
-  [4000, 49, '00:00:03:29'],
+  [30, 3250, 43, '00:00:03:07'],
+  [30, 4000, 49, '00:00:03:29'],
+  [25, 3900, 48, '00:00:03:22'],
+  [17, 3900, 48, '00:00:03:27'],
+  [43, 3900, 48, '00:00:03:54'],
 ])(
-  'at a variable rate, %d ms reads the same on the clock and in an export',
-  (positionMs, frame, expected) => {
+  'at a variable rate of about %d, %d ms reads the same on the clock and in an export',
+  (rateNumerator, positionMs, frame, expected) => {
     const frameTiming = {
-      rateNumerator: 30,
+      rateNumerator,
       rateDenominator: 1,
       frameCount: 50,
       firstFrameMs: 0,
@@ -89,7 +92,7 @@ test.each([
       startTimecode: null,
       dropFrame: false,
     };
-    const timeline = buildNoteTimeline({ frameTiming, durationMs: 4000 }, '24');
+    const timeline = buildNoteTimeline({ frameTiming, durationMs: 4000 });
     const { firstFrame } = locateNote(timeline, {
       timecodeMs: positionMs,
       frame,

@@ -21,6 +21,7 @@ import {
   uploadFromBrowser,
 } from '../e2e/support/transferSteps';
 import { ARROW_DRAWING, postComment } from '../support/comments';
+import { createNumberedClip } from '../support/numberedClips';
 import {
   captureScreen,
   captureSheet,
@@ -106,6 +107,21 @@ test('versions', async ({ openApp, studio }) => {
   await getButton(browser, 'Export notes').tap();
   await getRadio(browser, '29.97').tap();
   await captureScreen(browser, 'versions-export-empty');
+});
+
+test('notes of a variable-rate clip', async ({ openApp, studio }) => {
+  const path = await createNumberedClip({
+    rate: '17',
+    timingFilter: 'select=mod(n+1\\,10)',
+  });
+  const clip = await uploadAsset(studio, path, 'Screen recording.mp4');
+  await postComment(studio.reviewer, clip, { timecodeMs: 1000 });
+  const page = await openApp(studio.member, getPlayerPath(clip));
+  await controlPlayer(page);
+  await getButton(page, 'More').tap();
+  await getButton(page, 'Export notes').tap();
+  await expect(getRadio(page, '30')).toBeChecked();
+  await captureScreen(page, 'versions-export-rate');
 });
 
 test('a removed version and a failed upload', async ({ openApp, studio }) => {

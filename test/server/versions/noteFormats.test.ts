@@ -176,6 +176,51 @@ describe('timecode', () => {
     expect((await readCsvRows(clip))[0]['Timecode in']).toBe('00:00:10:00');
   });
 
+  test('lays a variable-rate clip of about 17 fps on a 30 fps timeline', async () => {
+    const clip = await seedClip('17/1', { frameTimesKey: 'frames.json' });
+
+    const { premiere } = await readAllFormats(clip);
+
+    expect(readText(premiere, 'timebase')).toBe('30');
+  });
+
+  test('places the notes of a variable-rate clip at the requested rate', async () => {
+    const clip = await seedClip('17/1', { frameTimesKey: 'frames.json' });
+    await postComment(studio.admin, clip, { timecodeMs: 10_800, frame: 150 });
+
+    const [row] = await readCsvRows(clip, { rate: '50' });
+
+    expect(row['Timecode in']).toBe('00:00:10:40');
+  });
+
+  test.each([
+    ['24', '01:00:00:23'],
+    ['59.94', '01:00:00;58'],
+  ])(
+    'rescales the start timecode to the requested rate %s',
+    async (rate, expected) => {
+      const clip = await seedClip('30000/1001', {
+        frameTimesKey: 'frames.json',
+        startTimecode: '01:00:00;29',
+        dropFrame: true,
+      });
+      await postComment(studio.admin, clip, { timecodeMs: 0, frame: 0 });
+
+      const [row] = await readCsvRows(clip, { rate });
+
+      expect(row['Timecode in']).toBe(expected);
+    },
+  );
+
+  test('keeps the rate of a constant-rate clip', async () => {
+    const clip = await seedClip('25/1');
+    await postComment(studio.admin, clip, { timecodeMs: 10_800 });
+
+    const [row] = await readCsvRows(clip, { rate: '50' });
+
+    expect(row['Timecode in']).toBe('00:00:10:20');
+  });
+
   test('places the notes of a sound at the requested rate', async () => {
     const sound = await seedAsset(studio, { media: { kind: 'audio' } });
     await postComment(studio.admin, sound, { timecodeMs: 50_050 });

@@ -1,10 +1,7 @@
 import { inArray, type SQL } from 'drizzle-orm';
 import { groupBy, uniq } from 'es-toolkit';
 import { buildNoteTimeline } from '../../../../domain/noteTimeline';
-import {
-  DEFAULT_TIMELINE_RATE,
-  type NoteScope,
-} from '../../../../domain/schemas/notes';
+import type { NoteScope } from '../../../../domain/schemas/notes';
 import { getVersionName, listVersions } from '../../../../domain/versions';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { listAssetRecords } from '../assets/records';
@@ -68,7 +65,7 @@ export async function exportSelectionNotes(
           (folderPaths.get(asset.folderId) ?? '') +
           getVersionName(asset, version),
         versionNumber: version.versionNumber,
-        timeline: buildNoteTimeline(version, DEFAULT_TIMELINE_RATE),
+        timeline: buildNoteTimeline(version),
         threads: buildNoteThreads(
           commentsByVersionId[version.versionId] ?? [],
           scope,

@@ -1,5 +1,4 @@
-import { getTimebase } from '../../../../../domain/frames';
-import { isNtscRate } from '../../../../../domain/noteTimeline';
+import { getTimebase, isNtscRate } from '../../../../../domain/frames';
 import { formatSmpte } from '../../../../../domain/timeFormat';
 import { getStartFrame, type MarkerSequence } from '../markers';
 import { writeXmlDocument } from './xmlDocument';

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import {
   buildNoteTimeline,
+  listOfferedRates,
   locateNote,
   overrideTimecode,
 } from '../../../../../domain/noteTimeline';
@@ -11,7 +12,6 @@ import type { Asset, Version } from '../../../../../domain/schemas/assets';
 import type { Comment } from '../../../../../domain/schemas/comments';
 import type { FrameTiming } from '../../../../../domain/schemas/media';
 import {
-  DEFAULT_TIMELINE_RATE,
   MAX_EDL_EVENTS,
   NOTE_FORMATS,
   NOTE_SCOPES,
@@ -54,9 +54,7 @@ export function ExportNotesForm({
   const { versionId } = version;
   const [preferredFormat, setFormat] = usePreference(FORMAT_PREFERENCE);
   const [scope, setScope] = useState<NoteScope>('all');
-  const [timelineOptions, setTimelineOptions] = useState<TimelineOptions>({
-    rate: DEFAULT_TIMELINE_RATE,
-  });
+  const [timelineOptions, setTimelineOptions] = useState<TimelineOptions>({});
   const [startError, setStartError] = useState<string>();
 
   const hasUnsentEdits = useSyncState(({ queue }) =>
@@ -100,7 +98,7 @@ export function ExportNotesForm({
       {timeline && (
         <TimelineFields
           timeline={timeline}
-          needsRate={version.kind === 'audio'}
+          rates={listOfferedRates(version)}
           options={timelineOptions}
           startError={startError}
           onChange={options => {

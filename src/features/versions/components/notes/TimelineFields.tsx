@@ -1,28 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import {
-  isDropFrame,
+  selectTimelineRate,
   supportsDropFrame,
-} from '../../../../../domain/noteTimeline';
+  type TimelineRate,
+} from '../../../../../domain/frames';
+import { isDropFrame } from '../../../../../domain/noteTimeline';
 import type { FrameTiming } from '../../../../../domain/schemas/media';
-import {
-  TIMELINE_RATES,
-  type NoteOptions,
-} from '../../../../../domain/schemas/notes';
+import type { NoteOptions } from '../../../../../domain/schemas/notes';
 import { formatSmpte } from '../../../../../domain/timeFormat';
-import { SPACE } from '../../../../shared/theme/metrics';
-import { Segments } from '../../../../shared/ui/Segments';
-import { Text } from '../../../../shared/ui/Text';
 import { TextField } from '../../../../shared/ui/TextField';
 import { ToggleRow } from '../../../../shared/ui/Toggle';
+import { RatePicker } from './RatePicker';
 
 export type TimelineOptions = Pick<NoteOptions, 'start' | 'counting' | 'rate'>;
 
 interface Props {
   /** The file's own timeline, which `options` override. */
   timeline: FrameTiming;
-  needsRate: boolean;
+  /** Empty when the file has a rate of its own. */
+  rates: readonly TimelineRate[];
   options: TimelineOptions;
   startError: string | undefined;
   onChange: (options: TimelineOptions) => void;
@@ -30,7 +28,7 @@ interface Props {
 
 export function TimelineFields({
   timeline,
-  needsRate,
+  rates,
   options,
   startError,
   onChange,
@@ -39,19 +37,13 @@ export function TimelineFields({
   const startText = options.start ?? formatSmpte(timeline, 0);
   return (
     <>
-      {needsRate && (
-        <View style={styles.rate}>
-          <Text size={13} weight="semibold">
-            {t('notes.rate')}
-          </Text>
-          <Segments
-            label={t('notes.rate')}
-            value={options.rate}
-            options={TIMELINE_RATES.map(value => ({ value, label: value }))}
-            // The new rate may have no drop-frame counting, so that choice is reset.
-            onChange={rate => onChange({ rate, start: options.start })}
-          />
-        </View>
+      {rates.length > 0 && (
+        <RatePicker
+          rates={rates}
+          value={selectTimelineRate(timeline)}
+          // The new rate may have no drop-frame counting, so that choice is reset.
+          onChange={rate => onChange({ rate, start: options.start })}
+        />
       )}
       <View>
         <TextField
@@ -81,7 +73,3 @@ export function TimelineFields({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  rate: { gap: SPACE.xs },
-});
