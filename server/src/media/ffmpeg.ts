@@ -6,7 +6,7 @@ import { runTool, type ToolContext } from './runTool';
 const ALLOWED_FORMATS = [
   'mov,matroska,avi,mxf,mpegts,mpeg,mpegvideo,flv,asf,ogg,dv,gxf,ivf,nut,rm,yuv4mpegpipe,apng',
   'wav,w64,aiff,caf,flac,mp3,aac,ac3,eac3,dts,amr,ape,wv,au,dsf',
-  'bmp_pipe,dpx_pipe,exr_pipe,j2k_pipe,psd_pipe,ppm_pipe,pgm_pipe,sgi_pipe',
+  'bmp_pipe,dpx_pipe,j2k_pipe,ppm_pipe,pgm_pipe,sgi_pipe',
 ].join(',');
 
 // Up to this length, reading past another track's bytes is faster than a new request.

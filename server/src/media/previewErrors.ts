@@ -6,6 +6,8 @@ export const PREVIEW_ERRORS = {
   incomplete:
     'This file is incomplete. It may not have finished exporting or copying.',
   unsupported: "This format can't be previewed.",
+  noComposite:
+    'Save this Photoshop file with Maximize Compatibility to get a preview.',
   tooManyPixels: `Images can be previewed up to ${MAX_IMAGE_PIXELS / 1e6} megapixels.`,
   timeout: 'Making a preview of this file took too long.',
   noFfmpeg: 'The preview will be made once FFmpeg is installed on the server.',

@@ -9,6 +9,7 @@ const CODEC_NAMES: Record<string, string> = {
   h264: 'H.264',
   prores: 'ProRes',
   dnxhd: 'DNxHD',
+  jxl: 'JPEG XL',
   mjpeg: 'Motion JPEG',
   mpeg2video: 'MPEG-2',
   mpeg4: 'MPEG-4',

@@ -16,6 +16,7 @@ import {
 } from '../../support/comments';
 import { getMediaPath } from '../../support/mediaPaths';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { createExr, createPsd, STILL_SIZE } from '../../support/stillFormats';
 import { seedAsset, seedVisitor } from '../../support/studio';
 
 const HOUR_MS = 3_600_000;
@@ -200,6 +201,16 @@ describe('preview', () => {
     ).metadata();
     expect(height).toBe(width * 2);
     expect(height).toBeLessThan(600);
+  });
+
+  test.each([
+    ['Layout.psd', createPsd([0, 128, 128])],
+    ['Render.exr', createExr([{ B: 0.2, G: 0.2, R: 0 }])],
+  ])('%s gets a preview', async (name, bytes) => {
+    const { key } = await postAttachment(name, bytes);
+    const { urls } = await waitForPreview(key);
+    const thumbnail = sharp(await server.anonymous.get(urls.thumbnail));
+    expect(await thumbnail.metadata()).toMatchObject(STILL_SIZE);
   });
 
   test("a preview's URL works only with the grant of someone who reads the comment", async () => {

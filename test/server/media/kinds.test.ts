@@ -120,6 +120,11 @@ test('the name does not decide the kind', async () => {
   expect(asset).toMatchObject(PLAIN_FILE);
 });
 
+test('a UTF-16 text file is a plain file', async () => {
+  const text = Buffer.from(`\ufeff${'Shot list\r\n'.repeat(200)}`, 'utf16le');
+  expect(await ingestFile(studio, text)).toMatchObject(PLAIN_FILE);
+});
+
 test.each([
   [
     'an HLS playlist',

@@ -9,7 +9,7 @@ import {
 } from '../../../../domain/schemas/account';
 import {
   detectFileType,
-  selectDecoder,
+  isRenderableImage,
   SIGNATURE_BYTES,
 } from '../../media/fileType';
 import { createInvalidInputError } from '../../platform/http/errors';
@@ -41,7 +41,7 @@ export async function receiveAvatar(
     readLimitedBody(request, MAX_AVATAR_BYTES, AVATAR_TOO_LARGE_MESSAGE),
   );
   const { mime } = await detectFileType(bytes.subarray(0, SIGNATURE_BYTES));
-  if (selectDecoder(mime) !== 'sharp') {
+  if (!isRenderableImage(mime)) {
     throw createInvalidInputError(
       'Choose a picture, such as a JPEG, PNG or HEIC file.',
     );

@@ -7,7 +7,7 @@ import { MAX_ATTACHMENT_BYTES } from '../../../../domain/limits';
 import type { UploadedAttachment } from '../../../../domain/schemas/comments';
 import {
   detectFileType,
-  selectDecoder,
+  isRenderableImage,
   SIGNATURE_BYTES,
 } from '../../media/fileType';
 import { HttpError } from '../../platform/http/errors';
@@ -84,7 +84,7 @@ async function markComplete(
   { db }: Services,
   { key, size, mime }: UploadedAttachment,
 ): Promise<void> {
-  const isImage = selectDecoder(mime) === 'sharp';
+  const isImage = isRenderableImage(mime);
   await db.transaction(async tx => {
     await tx
       .update(attachments)

@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { MAX_IMAGE_PIXELS } from '../../../../domain/limits';
-import { PreviewError } from '../previewErrors';
 import {
   fitLongSide,
   listThumbnailFiles,
@@ -9,6 +8,7 @@ import {
   type PictureFile,
   type Size,
 } from '../sizes';
+import { assertPixelLimit } from './pixelLimit';
 
 const SCREEN_LONG_SIDE = 2048;
 const ZOOM_LONG_SIDE = 8192;
@@ -33,6 +33,14 @@ export interface RenderedImage extends Size {
   screen: PictureFile;
   /** Null when `screen` is the largest rendition. */
   zoom: PictureFile | null;
+}
+
+interface OpenedImage {
+  /** A path or buffer that sharp shows in its true colours. */
+  input: string | Buffer;
+  metadata: Metadata;
+  codec: string;
+  hdr: boolean;
 }
 
 function getZoomSize({ format, autoOrient: size }: Metadata): Size {
@@ -68,30 +76,47 @@ function isPlayableAnimation({
   );
 }
 
-async function openImage(
+async function openNativeImage(
   path: string,
   metadata: Metadata,
-): Promise<{ input: string | Buffer; hdr: boolean }> {
+): Promise<OpenedImage> {
+  assertPixelLimit(metadata);
+  const facts = { metadata, codec: metadata.compression ?? metadata.format };
   if (metadata.format === 'heif') {
     // Loading the HEVC decoder takes longer than rendering a typical JPEG.
     const { decodeHeif } = await import('./decodeHeif');
-    return decodeHeif(await readFile(path), metadata);
+    return { ...facts, ...(await decodeHeif(await readFile(path), metadata)) };
   }
   // An SVG in a buffer has no base address, so librsvg loads none of the files that it names.
   return {
+    ...facts,
     input: metadata.format === 'svg' ? await readFile(path) : path,
     hdr: false,
   };
 }
 
+async function openConvertedImage(
+  path: string,
+  sharpError: unknown,
+): Promise<OpenedImage> {
+  const { convertImage } = await import('./convertImage');
+  const { input, codec } = await convertImage(path, sharpError);
+  const metadata = await sharp(input, INPUT_OPTIONS).metadata();
+  return { input, metadata, codec, hdr: false };
+}
+
+function openImage(path: string): Promise<OpenedImage> {
+  return sharp(path, INPUT_OPTIONS)
+    .metadata()
+    .then(
+      metadata => openNativeImage(path, metadata),
+      error => openConvertedImage(path, error),
+    );
+}
+
 /** Writes upright sRGB previews, without metadata, to the working directory. */
 export async function renderImage(path: string): Promise<RenderedImage> {
-  const metadata = await sharp(path, INPUT_OPTIONS).metadata();
-  const { width, height } = metadata.autoOrient;
-  if (width * height > MAX_IMAGE_PIXELS) {
-    throw new PreviewError('tooManyPixels', `Image is ${width}x${height}`);
-  }
-  const { input, hdr } = await openImage(path, metadata);
+  const { input, metadata, codec, hdr } = await openImage(path);
 
   // The original is decoded once; every size is made from these pixels.
   const zoomSize = getZoomSize(metadata);
@@ -117,13 +142,7 @@ export async function renderImage(path: string): Promise<RenderedImage> {
   const thumbnails = await Promise.all(
     listThumbnailFiles(zoomSize).map(file => writeJpeg(file, 80)),
   );
-  const facts = {
-    width,
-    height,
-    hdr,
-    thumbnails,
-    codec: metadata.compression ?? metadata.format,
-  };
+  const facts = { ...metadata.autoOrient, hdr, thumbnails, codec };
   const screenSize = fitLongSide(zoomSize, SCREEN_LONG_SIDE);
   if (isPlayableAnimation(metadata)) {
     const screen = { ...screenSize, fileName: `screen.${metadata.format}` };

@@ -71,11 +71,9 @@ export function planPoster(
   ];
 }
 
-/** Converts a still that only FFmpeg reads, such as PSD, BMP, DPX or EXR, to a PNG. */
+/** Converts a still that only FFmpeg reads, such as BMP, DPX or JPEG 2000, to a PNG. */
 export function planStill(source: VideoSource): string[] {
   return [
-    // EXR holds linear light.
-    ...(source.video.codec === 'exr' ? ['-apply_trc', 'iec61966_2_1'] : []),
     ...buildVideoInputArguments(source),
     ...toArguments({
       'frames:v': 1,

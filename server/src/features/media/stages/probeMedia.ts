@@ -1,17 +1,21 @@
 import { runFfmpeg } from '../../../media/ffmpeg';
+import { isRenderableImage } from '../../../media/fileType';
 import { planStill, STILL_FILE_NAME } from '../../../media/plans/picturePlans';
 import { ignorePreviewError, PreviewError } from '../../../media/previewErrors';
 import { probeFile } from '../../../media/probe';
 import { hasVideo } from '../../../media/source';
 import type { MediaChange } from '../publishMedia';
 import { prepareAudio } from './prepareAudio';
-import { prepareImage } from './prepareImage';
+import { prepareImage, prepareOriginalImage } from './prepareImage';
 import { prepareVideo } from './prepareVideo';
 import type { StageContext } from './stageContext';
 
 /** Finds out what a file holds, and makes the previews that need no transcode. */
 export async function probeMedia(context: StageContext): Promise<MediaChange> {
   const { row, inputLocation } = context;
+  if (isRenderableImage(row.mime)) {
+    return prepareOriginalImage(context);
+  }
   const source = await probeFile(context, inputLocation).catch(error =>
     // A file with no known signature is not expected to be media.
     row.kind === 'file' ? ignorePreviewError(error) : Promise.reject(error),
