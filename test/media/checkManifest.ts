@@ -7,7 +7,9 @@ import { getLaunchOptions } from '../support/chromium';
 import { createStudio } from '../support/studio';
 import { startTestServer } from '../support/testServer';
 import { listBrowserProblems } from './browserChecks';
-import { listMismatches, type ManifestEntry } from './manifest';
+import { readEntries } from './entries';
+import { listMismatches } from './manifest';
+import { listValueProblems } from './values/cases';
 
 const {
   positionals: [mediaDirectory],
@@ -23,10 +25,7 @@ if (!mediaDirectory) {
   process.exit(2);
 }
 
-const manifest: ManifestEntry[] = JSON.parse(
-  await readFile(join(mediaDirectory, 'manifest.json'), 'utf8'),
-);
-const entries = manifest.filter(entry => new RegExp(match).test(entry.file));
+const entries = await readEntries(mediaDirectory, new RegExp(match));
 const browser = await chromium.launch(getLaunchOptions());
 const server = await startTestServer();
 let failureCount = 0;
@@ -51,12 +50,16 @@ try {
 
   for (const [index, entry] of entries.entries()) {
     const asset = await waitForProcessing(member, assetIds[index]);
+    const originalPath = join(mediaDirectory, entry.file);
+    const context = { actor: member, page, asset, originalPath };
     const problems = [
-      ...listMismatches(entry, asset),
+      ...('check' in entry
+        ? await listValueProblems(entry, context)
+        : listMismatches(entry, asset)),
       ...(await listBrowserProblems(page, asset)),
     ];
     const link = await member.post(`/assets/${asset.id}/download-link`, {});
-    const original = await readFile(join(mediaDirectory, entry.file));
+    const original = await readFile(originalPath);
     if (!original.equals(await server.anonymous.get(link.url))) {
       problems.push('the download differs from the file');
     }

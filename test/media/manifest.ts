@@ -26,6 +26,17 @@ function isAcceptable(actual: unknown, expected: unknown) {
     : isDeepStrictEqual(actual, expected);
 }
 
+/** Sound may have a timecode rate, and a document a page size, that the manifest leaves out. */
+function isUnspecified(
+  { kind, frameRate, width }: ManifestEntry,
+  name: string,
+) {
+  return (
+    (name === 'frameRate' && kind === 'audio' && frameRate === null) ||
+    (name === 'size' && kind === 'file' && width === null)
+  );
+}
+
 function listMissingPreviews(asset: Asset): string[] {
   const hasRendition = asset.renditions.some(
     ({ label }) => label !== 'original',
@@ -68,6 +79,7 @@ export function listMismatches(entry: ManifestEntry, asset: Asset): string[] {
     kind: [entry.kindAlso],
   };
   const mismatches = Object.entries(answers).flatMap(([name, actual]) =>
+    isUnspecified(entry, name) ||
     [expected[name], ...(alternatives[name] ?? [])].some(value =>
       isAcceptable(actual, value),
     )
