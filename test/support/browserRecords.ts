@@ -1,9 +1,11 @@
 import type { Asset } from '../../domain/schemas/assets';
 import type { FieldDefinition } from '../../domain/schemas/fields';
+import { EMPTY_PREVIEWS } from '../../domain/schemas/media';
 
-/** The part of an asset that sorting, grouping and filtering read. */
+/** The part of an asset that the Browser reads. */
 export function buildAsset(name: string, values: Partial<Asset> = {}) {
   return {
+    ...EMPTY_PREVIEWS,
     id: name,
     name,
     kind: 'video',
