@@ -5,6 +5,7 @@ import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 // A feature imports only from lower tiers.
 const APP_FEATURE_TIERS = [
   ['auth', 'playback', 'annotations', 'fields', 'transfers'],
+  ['changes'],
   ['comments', 'folders', 'versions'],
   ['player', 'browser', 'connection'],
   [

@@ -82,7 +82,7 @@ export function getChangeRange(change: VersionChange): FrameRange {
   return { startFrame, endFrame: startFrame + change.frameCount };
 }
 
-function hasOverlap(first: FrameRange, second: FrameRange): boolean {
+export function hasOverlap(first: FrameRange, second: FrameRange): boolean {
   return (
     first.startFrame < second.endFrame && second.startFrame < first.endFrame
   );

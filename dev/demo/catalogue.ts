@@ -37,6 +37,7 @@ export interface DemoProject {
 
 const PHOTO = { width: 1800, height: 1200 };
 const POSTER = { width: 1080, height: 1620 };
+const BILLBOARD = { width: 2700, height: 900 };
 const SQUARE = { width: 1200, height: 1200 };
 
 function defineClip(
@@ -95,6 +96,7 @@ export const DEMO_PROJECTS: DemoProject[] = [
     name: 'Alpine spot',
     hasReviewer: true,
     assets: [
+      defineClip('Alpine spot.mp4', ['alpine-spot-v1'], { status: 'needs_review', rating: 4, tags: ['hero'], dueInDays: 2, owner: 'member' }),
       defineClip('Ridge sunrise.mp4', ['ridge-sunrise'], { status: 'needs_review', rating: 4, tags: ['hero'], scene: 1, shotType: 'Wide', location: 'North ridge', dueInDays: 3, owner: 'member' }),
       defineClip('Golden hour.mp4', ['golden-hour-ungraded', 'golden-hour'], { status: 'approved', rating: 5, tags: ['hero', 'graded'], scene: 5, shotType: 'Wide', owner: 'member' }),
       defineClip('Footage/Day 1/Lake wide.mp4', ['lake-wide'], { status: 'needs_review', rating: 3, scene: 3, shotType: 'Wide', location: 'Upper lake', dueInDays: 1 }),
@@ -104,7 +106,11 @@ export const DEMO_PROJECTS: DemoProject[] = [
       defineSound('Sound/Music bed.wav', 30, { status: 'needs_review', rating: 4, tags: ['music'] }),
       defineSound('Sound/End sting.wav', 6, { status: 'approved', tags: ['music'] }),
       ...defineContactSheet('Stills/Shot ', range(12, 24)),
-      defineStill('Billboard.jpg', 57, { width: 2700, height: 900 }, { status: 'in_progress', tags: ['print'], dueInDays: 9 }),
+      {
+        path: 'Billboard.jpg',
+        versions: [BILLBOARD, { ...BILLBOARD, logoSize: 0.3 }].map(scene => ({ kind: 'still', seed: 57, scene })),
+        fields: { status: 'in_progress', tags: ['print'], dueInDays: 9 },
+      },
       defineStill('Key art.jpg', 36, PHOTO, { status: 'needs_review', rating: 5, tags: ['hero', 'print'], dueInDays: 3, owner: 'admin' }),
     ],
   },

@@ -1,17 +1,20 @@
-import { randomUUID } from 'node:crypto';
 import type { Asset } from '../../domain/schemas/assets';
 import { ApiActor } from '../apiActor';
+import { createSecondRound } from './createSecondRound';
 import type { Team } from './createTeam';
 
-/** A public share of the assets tagged "hero", with one guest's comment on the first. */
+/** A public share of the assets tagged "hero", whose first asset goes through two rounds with a guest. */
 export async function createShare(team: Team, assets: Asset[]): Promise<void> {
   const admin = team.users.admin.actor;
   const sharedAssets = assets.filter(({ tags }) => tags.includes('hero'));
   const [firstAsset] = sharedAssets;
-  const { token } = await admin.post('/shares', {
-    projectId: firstAsset?.projectId,
+  if (!firstAsset) {
+    throw new Error('assets has no asset with the tag "hero"');
+  }
+  const { id: shareId, token } = await admin.post('/shares', {
+    projectId: firstAsset.projectId,
     assetIds: sharedAssets.map(({ id }) => id),
-    title: 'Alpine spot, round 3',
+    title: 'Alpine spot, round 2',
     description:
       'The new opening and the warmer grade. Notes by Friday, please.',
     theme: 'light',
@@ -26,9 +29,9 @@ export async function createShare(team: Team, assets: Asset[]): Promise<void> {
   );
   const guest = new ApiActor(admin.serverUrl, visitToken);
   await guest.patch('/visit', { guestName: 'Rae Silva' });
-  await guest.post(`/assets/${firstAsset?.id}/comments`, {
-    id: randomUUID(),
-    timecodeMs: 40_000,
-    text: 'Beautiful. Could we see a version without music too?',
-  });
+  await createSecondRound(
+    { admin, editor: team.users.member.actor, guest },
+    shareId,
+    firstAsset,
+  );
 }

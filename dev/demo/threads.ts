@@ -31,6 +31,25 @@ function drawShape(tool: Stroke['tool'], start: Point, end: Point): Stroke {
 }
 
 export const THREADS_BY_ASSET_NAME: Record<string, DemoComment[]> = {
+  'Alpine spot.mp4': [
+    {
+      author: 'reviewer',
+      timecodeMs: 10_000,
+      text: 'The sun needs more glow.',
+      annotation: {
+        strokes: [
+          drawLoop(getSunPosition(CLIPS['golden-hour'][0].scene.seed, 2)),
+        ],
+      },
+    },
+    {
+      author: 'admin',
+      timecodeMs: 19_250,
+      endTimecodeMs: 21_500,
+      text: 'Try a calmer melody under the forest.',
+      isResolved: true,
+    },
+  ],
   'Ridge sunrise.mp4': [
     {
       author: 'admin',
@@ -47,7 +66,7 @@ export const THREADS_BY_ASSET_NAME: Record<string, DemoComment[]> = {
       text: 'Flare pulls the eye off the ridge. Can we soften it? 🙏',
       annotation: {
         strokes: [
-          drawLoop(getSunPosition(CLIPS['ridge-sunrise'].scene.seed, 12)),
+          drawLoop(getSunPosition(CLIPS['ridge-sunrise'][0].scene.seed, 12)),
           drawShape('arrow', [0.7, 0.14], [0.53, 0.25]),
         ],
       },

@@ -3,6 +3,7 @@ import { account } from './en/account';
 import { annotations } from './en/annotations';
 import { auth } from './en/auth';
 import { browser } from './en/browser';
+import { changes } from './en/changes';
 import { comments } from './en/comments';
 import { common } from './en/common';
 import { connection } from './en/connection';
@@ -24,6 +25,7 @@ const en = {
   annotations,
   auth,
   browser,
+  changes,
   comments,
   common,
   connection,

@@ -28,7 +28,10 @@ export type ComparisonStatus =
       reason: UnavailableReason | 'offline';
     };
 
-const PENDING_STATUS: ComparisonStatus = { state: 'pending', result: null };
+export const PENDING_STATUS: ComparisonStatus = {
+  state: 'pending',
+  result: null,
+};
 
 /** The pair of two versions in either order. Null if one is missing, or both are the same. */
 export function createVersionPair(

@@ -1,5 +1,4 @@
-import type { Asset, Version } from '../../domain/schemas/assets';
-import { listEarlierVersions } from '../../domain/versions';
+import type { Version } from '../../domain/schemas/assets';
 import type { RecordStore } from '../shared/device/recordStore';
 
 const VIEWED_SCOPE = 'viewedVersions';
@@ -13,16 +12,14 @@ export function markVersionViewed(
   });
 }
 
-/** The newest version before `version` that the viewer has opened on this device. */
+/** The first of `versions`, which are newest first, that the viewer has opened on this device. */
 export async function findLastViewedVersion(
   records: RecordStore,
-  asset: Asset,
-  version: Version,
+  versions: Version[],
 ): Promise<Version | undefined> {
-  const earlierVersions = listEarlierVersions(asset, version);
   const values = await records.readValues(
     VIEWED_SCOPE,
-    earlierVersions.map(({ versionId }) => versionId),
+    versions.map(({ versionId }) => versionId),
   );
-  return earlierVersions.find((_version, index) => values[index] !== undefined);
+  return versions.find((_version, index) => values[index] !== undefined);
 }

@@ -57,9 +57,6 @@ test('versions', async ({ openApp, studio }) => {
   const page = await openApp(admin, getPlayerPath(clip));
   await (await controlPlayer(page)).waitForSource(/./);
   await captureScreen(page, 'versions-player');
-  await getButton(page, /^Notes from v1/).tap();
-  await page.getByRole('checkbox').nth(1).tap();
-  await captureScreen(page, 'versions-checklist');
 
   await getButton(page, /^Versions/).tap();
   await captureScreen(page, 'versions-list');

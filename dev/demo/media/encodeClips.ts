@@ -11,11 +11,11 @@ import {
   CLIP_FRAME_RATE,
   CLIPS,
   getClipPath,
-  type Clip,
   type ClipName,
+  type Shot,
 } from './clips';
 import { drawLandscape } from './landscape';
-import { renderSound } from './renderSound';
+import { encodeWav, synthesizeMelody } from './renderSound';
 
 const OUTPUT_OPTIONS = {
   vf: 'scale=out_color_matrix=bt709,format=yuv420p',
@@ -32,18 +32,26 @@ const OUTPUT_OPTIONS = {
   movflags: '+faststart',
 };
 
-async function* renderFrames(clip: Clip): AsyncGenerator<Buffer> {
-  const frameCount = clip.durationSeconds * CLIP_FRAME_RATE;
-  for (let frame = 0; frame < frameCount; frame += 1) {
-    const svg = drawLandscape(clip.scene, frame / CLIP_FRAME_RATE);
-    yield await sharp(Buffer.from(svg)).raw().toBuffer();
+async function* renderFrames(shots: Shot[]): AsyncGenerator<Buffer> {
+  for (const { scene, durationSeconds } of shots) {
+    for (let frame = 0; frame < durationSeconds * CLIP_FRAME_RATE; frame += 1) {
+      const svg = drawLandscape(scene, frame / CLIP_FRAME_RATE);
+      yield await sharp(Buffer.from(svg)).raw().toBuffer();
+    }
   }
 }
 
+function renderSoundtrack(shots: Shot[]): Buffer {
+  const samples = shots.flatMap(shot => [
+    ...synthesizeMelody(shot.soundSeed, shot.durationSeconds),
+  ]);
+  return encodeWav(Float32Array.from(samples));
+}
+
 async function encodeClip(name: ClipName, soundPath: string): Promise<void> {
-  const clip = CLIPS[name];
-  const { seed, width, height } = clip.scene;
-  await writeFile(soundPath, renderSound(seed, clip.durationSeconds));
+  const shots = CLIPS[name];
+  const { width, height } = shots[0].scene;
+  await writeFile(soundPath, renderSoundtrack(shots));
   const ffmpeg = spawn(
     'ffmpeg',
     [
@@ -61,7 +69,7 @@ async function encodeClip(name: ClipName, soundPath: string): Promise<void> {
   );
   const [[exitCode]] = await Promise.all([
     once(ffmpeg, 'exit'),
-    pipeline(renderFrames(clip), ffmpeg.stdin),
+    pipeline(renderFrames(shots), ffmpeg.stdin),
   ]);
   if (exitCode !== 0) {
     throw new Error(`ffmpeg exited with code ${exitCode} for clip "${name}"`);

@@ -19,6 +19,8 @@ export interface Scene {
   terrain: Terrain;
   width: number;
   height: number;
+  /** The logo's height, as a fraction of the picture's. */
+  logoSize?: number;
 }
 
 /** Consecutive seeds differ in palette and terrain. */
@@ -143,6 +145,16 @@ function drawLake(scene: Scene, seconds: number): string {
     ${reflections.join('')}`;
 }
 
+/** Two peaks in a ring, near the bottom. */
+function drawLogo({ width, height, logoSize }: Scene): string {
+  return logoSize
+    ? `<g transform="translate(${width / 2} ${height * 0.76}) scale(${(logoSize * height) / 100})">
+        <circle r="47" fill="none" stroke="#fff" stroke-width="6"/>
+        <path d="M-32 20-8-24 6 2 14-10 32 20Z" fill="#fff"/>
+      </g>`
+    : '';
+}
+
 /** The scene as an SVG document, `seconds` into its slow pan. */
 export function drawLandscape(scene: Scene, seconds = 0): string {
   const layers = range(RIDGE_COUNT).map(index =>
@@ -152,6 +164,6 @@ export function drawLandscape(scene: Scene, seconds = 0): string {
     layers.splice(2, 2, drawLake(scene, seconds));
   }
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${scene.width}" height="${scene.height}">
-    ${drawSky(scene, seconds)}${layers.join('')}
+    ${drawSky(scene, seconds)}${layers.join('')}${drawLogo(scene)}
   </svg>`;
 }

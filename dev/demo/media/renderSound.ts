@@ -6,7 +6,7 @@ const HEADER_BYTES = 44;
 const PENTATONIC_SEMITONES = [0, 2, 4, 7, 9, 12, 14, 16];
 const NOTE_SECONDS = 1.6;
 
-function encodeWav(samples: Float32Array): Buffer {
+export function encodeWav(samples: Float32Array): Buffer {
   const dataBytes = samples.length * BYTES_PER_SAMPLE;
   const wav = Buffer.alloc(HEADER_BYTES + dataBytes);
   wav.write('RIFF', 0);
@@ -41,8 +41,11 @@ function addNote(samples: Float32Array, frequency: number, gain: number): void {
   });
 }
 
-/** A plucked melody that swells and fades, as WAV bytes. */
-export function renderSound(seed: number, durationSeconds = 12): Buffer {
+/** A plucked melody that swells and fades. */
+export function synthesizeMelody(
+  seed: number,
+  durationSeconds: number,
+): Float32Array {
   const samples = new Float32Array(durationSeconds * SAMPLE_RATE);
   const beatSeconds = 0.22 + 0.25 * getRandom(seed, 0);
   const rootFrequency = 165 * 2 ** (Math.floor(getRandom(seed, 1) * 8) / 12);
@@ -56,5 +59,10 @@ export function renderSound(seed: number, durationSeconds = 12): Buffer {
       0.4 + 0.45 * getFractalNoise(seed, beat / 6, 2),
     );
   }
-  return encodeWav(samples);
+  return samples;
+}
+
+/** A melody as WAV bytes. */
+export function renderSound(seed: number, durationSeconds = 12): Buffer {
+  return encodeWav(synthesizeMelody(seed, durationSeconds));
 }

@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit';
+import type { ColorName } from '../../shared/theme/palette';
 import type { TimeRange } from './engine/clip';
 
 export interface Marker {
@@ -8,9 +9,14 @@ export interface Marker {
   authorName: string | null;
 }
 
+export interface Span extends TimeRange {
+  color: ColorName;
+}
+
 /** What the scrub bar shows besides the playhead. */
 export interface MarkerTrack {
   markers: Marker[];
+  spans?: Span[];
   onSelect: (markerId: string) => void;
   /** A range being edited, shown with two handles. */
   draftRange: (TimeRange & { onChange: (range: TimeRange) => void }) | null;

@@ -2,6 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Asset } from '../../../domain/schemas/assets';
 import { usePermissions, useProjectRole } from '../../sync/overviewHooks';
+import { ChangesProvider } from '../changes/ChangesProvider';
 import { CommentSessionProvider } from '../comments/session/CommentSessionProvider';
 import { useFullScreen } from '../playback/hooks/useFullScreen';
 import { usePlayback } from '../playback/hooks/usePlayback';
@@ -82,7 +83,9 @@ export function Player({
           playback={playback}
           selectVersion={selection.selectVersion}
         >
-          <PlayerLayout onDrawingChange={onDrawingChange} />
+          <ChangesProvider asset={asset} playback={playback}>
+            <PlayerLayout onDrawingChange={onDrawingChange} />
+          </ChangesProvider>
         </VersionSessionProvider>
       </CommentSessionProvider>
     </PlayerContext>

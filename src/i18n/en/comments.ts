@@ -47,6 +47,31 @@ export const comments = {
   deleteTitle: 'Delete this comment?',
   deleteMessage:
     "It will be deleted for everyone, with its drawing and attachments. Replies to it stay. This can't be undone.",
+  earlier: {
+    currentTitle: 'Comments on v{{number}}',
+    title: 'Notes from v{{number}}',
+    progress: '{{resolvedCount}} of {{total}} done',
+    version: 'v{{number}}',
+    you: 'You',
+    attachmentCount_one: '{{count}} attachment',
+    attachmentCount_other: '{{count}} attachments',
+    compare: 'Compare {{before}} with {{after}}',
+    states: {
+      open: { text: 'Open', label: 'Open. Mark as done' },
+      resolved: { text: 'Done', label: 'Done. Reopen' },
+    },
+    outcomes: {
+      cutOut: 'This part was cut out',
+      removed: 'Partly cut out',
+      added: 'Something was added',
+      moved: 'Moved',
+      picture: 'Picture changed',
+      sound: 'Sound changed',
+      unchanged: 'No change found here',
+      pending: 'Finding its place…',
+      unavailable: "Can't tell where this is now",
+    },
+  },
   empty: {
     title: 'No comments yet',
     timed: 'Pause on a moment and say what you think.',

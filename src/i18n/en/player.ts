@@ -20,6 +20,7 @@ export const player = {
   },
   panel: {
     comments: 'Comments',
+    changes: 'Changes',
     fields: 'Fields',
     info: 'Info',
     collapse: 'Hide panel',

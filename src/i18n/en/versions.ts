@@ -51,18 +51,6 @@ export const versions = {
     position: 'Wipe divider',
     pauseHint: 'Pause to see the wipe',
   },
-  checklist: {
-    title: 'Notes from v{{number}}',
-    titleMixed: 'Notes from earlier versions',
-    openCount: '{{count}} open',
-    allResolved: 'All resolved',
-    resolve: 'Resolved: {{text}}',
-    seek: 'Go to {{time}}',
-    replies_one: '{{count}} reply',
-    replies_other: '{{count}} replies',
-    drawing: 'Drawing',
-    deleted: 'Deleted comment',
-  },
   notes: {
     title: 'Export notes on v{{number}}',
     selectionTitle: 'Export notes as one CSV',

@@ -13,4 +13,5 @@ export const cacheKeys = {
   sharedLink: ['sharedLink'],
   shares: ['shares'],
   trash: ['trash'],
+  viewedVersions: ['viewedVersions'],
 } as const;

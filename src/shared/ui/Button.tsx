@@ -9,6 +9,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 const LABEL_COLORS = {
   filled: 'onTint',
+  tonal: 'tint',
   outlined: 'ink',
   plain: 'tint',
   quiet: 'inkSoft',
@@ -79,6 +80,7 @@ const useStyles = defineStyles(colors => ({
   compact: { minHeight: COMPACT_HEIGHT, paddingHorizontal: 12 },
   label: { flexShrink: 1 },
   filled: { backgroundColor: colors.tint },
+  tonal: { backgroundColor: colors.tintWash },
   outlined: {
     backgroundColor: colors.panel,
     borderWidth: 1,

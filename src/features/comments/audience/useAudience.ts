@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { canReadAudience } from '../../../../domain/commentRules';
+import type { Version } from '../../../../domain/schemas/assets';
 import type {
   Audience,
   ShareAudience,
@@ -55,6 +56,18 @@ export function useDraftAudience(): ThreadAudience {
     draft => draft.edit ?? draft.replyTo ?? draft,
   );
   return isVisitor ? VISITOR_AUDIENCE : { audience, shareId };
+}
+
+/** The version that the draft goes to. A reply or an edit stays on that of its thread. */
+export function useDraftVersion(): Version {
+  const { version } = useCommentTarget();
+  const commentId = useDraftState(
+    draft => draft.edit?.commentId ?? draft.replyTo?.threadId,
+  );
+  const entry = flattenThreads(useThreads()).find(
+    ({ comment }) => comment.id === commentId,
+  );
+  return entry?.comment.origin?.version ?? version;
 }
 
 /** Those who can read a thread of `audience`. A visitor knows only the users who have commented. */

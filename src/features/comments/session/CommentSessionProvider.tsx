@@ -8,9 +8,11 @@ import {
   CommentSessionContext,
   CommentTargetContext,
   createSessionStore,
+  NoteSectionsContext,
   ThreadsContext,
 } from './sessionContext';
 import { buildThreads } from './threads';
+import { useEarlierNotes } from './useEarlierNotes';
 
 interface Props {
   /** Without an asset and a version, the hooks still work but the components must not mount. */
@@ -42,9 +44,16 @@ export function CommentSessionProvider({
     setSession({ versionId, store: createSessionStore() });
   }
   const comments = useAssetComments(asset?.projectId ?? '', assetId ?? '');
-  const threads = buildThreads(
-    comments.filter(comment => comment.versionId === versionId),
+  const { sections, earlierComments } = useEarlierNotes(
+    asset,
+    version,
+    comments,
+    session.store,
   );
+  const threads = buildThreads([
+    ...earlierComments,
+    ...comments.filter(comment => comment.versionId === versionId),
+  ]);
 
   return (
     <CommentSessionContext
@@ -54,7 +63,7 @@ export function CommentSessionProvider({
         value={asset && version ? { asset, version } : null}
       >
         <ThreadsContext value={threads}>
-          {children}
+          <NoteSectionsContext value={sections}>{children}</NoteSectionsContext>
           <SessionEffects initialCommentId={initialCommentId} />
         </ThreadsContext>
       </CommentTargetContext>

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import type { Stroke } from '../../../../domain/schemas/annotations';
 import { findCurrentThread } from './commentTiming';
 import { useDraftAccess } from '../drafts/useDraft';
+import { hasKnownPlace } from './earlierNotes';
 import { useCommentSelection } from './useCommentSelection';
 import { useCommentSession, useThreads } from './sessionContext';
 import { flattenThreads, sortThreads } from './threads';
@@ -11,7 +12,10 @@ function useFollowPlayhead(): void {
   const { playhead, store } = useCommentSession();
   const threads = useThreads();
   useEffect(() => {
-    const threadsByTime = sortThreads(threads, 'timecode');
+    const threadsByTime = sortThreads(
+      threads.filter(({ root }) => hasKnownPlace(root)),
+      'timecode',
+    );
     return playhead?.store.subscribe((state, previous) => {
       const { isPlaying, positionMs, loopRange } = state;
       const { loopingCommentId, selectedCommentId } = store.getState();

@@ -28,14 +28,19 @@ interface SessionState {
   revealRequest: RevealRequest | null;
   loopingCommentId: string | null;
   expandedThreadIds: string[];
+  /** The thread that the user last selected. One of an earlier version shows its before and after. */
+  openThreadId: string | null;
+  /** By version id, where the user has overridden whether an earlier version's notes are listed. */
+  sectionExpansion: Record<string, boolean>;
   filter: ThreadFilter;
+  isFilterSheetOpen: boolean;
   /** Whether the composer shows its toolbar although the draft is empty. */
   isComposing: boolean;
   /** The text input takes the focus, and resets this. */
   isFocusRequested: boolean;
 }
 
-type SessionStore = StoreApi<SessionState>;
+export type SessionStore = StoreApi<SessionState>;
 
 export function createSessionStore(): SessionStore {
   return createStore<SessionState>(() => ({
@@ -46,7 +51,10 @@ export function createSessionStore(): SessionStore {
     revealRequest: null,
     loopingCommentId: null,
     expandedThreadIds: [],
+    openThreadId: null,
+    sectionExpansion: {},
     filter: 'all',
+    isFilterSheetOpen: false,
     isComposing: false,
     isFocusRequested: false,
   }));
@@ -71,10 +79,19 @@ export const [CommentTargetContext, useCommentTarget] = createRequiredContext<{
 
 export const ThreadsContext = createContext<Thread[]>([]);
 
-/** Every thread of the version on screen, oldest first. */
+/** Every thread of the version on screen and of earlier ones, oldest first. */
 export function useThreads(): Thread[] {
   return useContext(ThreadsContext);
 }
+
+/** An earlier version that has notes. */
+export interface NoteSection {
+  version: Version;
+  isExpanded: boolean;
+}
+
+/** Newest first. */
+export const NoteSectionsContext = createContext<NoteSection[]>([]);
 
 export function useSessionState<Value>(
   selector: (state: SessionState) => Value,

@@ -1,5 +1,11 @@
 import { groupBy, orderBy, partition, sortBy } from 'es-toolkit';
 import { isOwnComment } from '../../../../domain/commentRules';
+import type {
+  NotePlacement,
+  NoteTimes,
+} from '../../../../domain/notePlacement';
+import type { Version } from '../../../../domain/schemas/assets';
+import type { Comparison } from '../../../../domain/schemas/comparisons';
 import type { CommentView } from '../../../sync/commentEdits';
 
 export const THREAD_SORTS = ['timecode', 'oldest', 'newest'] as const;
@@ -14,20 +20,32 @@ export const THREAD_FILTERS = [
 ] as const;
 export type ThreadFilter = (typeof THREAD_FILTERS)[number];
 
+/** Where a comment of an earlier version was written, and what became of that moment. */
+export interface NoteOrigin {
+  version: Version;
+  times: NoteTimes;
+  comparisonState: Comparison['state'];
+  /** Null until the comparison is ready, and for a comment about the whole asset. */
+  placement: NotePlacement | null;
+}
+
+/** Its times are those of the version on screen. Only a comment of an earlier version has `origin`. */
+export type PlacedComment = CommentView & { origin?: NoteOrigin };
+
 export interface Thread {
-  root: CommentView;
+  root: PlacedComment;
   /** Oldest first. */
-  replies: CommentView[];
+  replies: PlacedComment[];
 }
 
 /** One row of the list. */
 export interface ThreadEntry {
-  comment: CommentView;
+  comment: PlacedComment;
   thread: Thread;
 }
 
 /** Oldest first. Queued comments come last, since the server dates a comment when it arrives. */
-export function buildThreads(comments: CommentView[]): Thread[] {
+export function buildThreads(comments: PlacedComment[]): Thread[] {
   const [roots, replies] = partition(
     sortBy(comments, [({ localFiles }) => (localFiles ? 1 : 0), 'createdAt']),
     comment => comment.parentId === null,

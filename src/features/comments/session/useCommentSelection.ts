@@ -9,6 +9,7 @@ interface CommentSelection {
   selectComment(commentId: string): void;
   toggleLoop(comment: Comment): void;
   toggleReplies(threadId: string): void;
+  setSectionExpanded(versionId: string, isExpanded: boolean): void;
 }
 
 export function useCommentSelection(): CommentSelection {
@@ -34,6 +35,7 @@ export function useCommentSelection(): CommentSelection {
     }
     store.setState(({ expandedThreadIds, filter }) => ({
       selectedCommentId: commentId,
+      openThreadId: thread.root.id,
       revealRequest: { anchor },
       filter:
         filterThreads([thread], filter, authorId).length > 0 ? filter : 'all',
@@ -58,5 +60,10 @@ export function useCommentSelection(): CommentSelection {
       expandedThreadIds: xor(expandedThreadIds, [threadId]),
     }));
 
-  return { selectComment, toggleLoop, toggleReplies };
+  const setSectionExpanded = (versionId: string, isExpanded: boolean): void =>
+    store.setState(({ sectionExpansion }) => ({
+      sectionExpansion: { ...sectionExpansion, [versionId]: isExpanded },
+    }));
+
+  return { selectComment, toggleLoop, toggleReplies, setSectionExpanded };
 }

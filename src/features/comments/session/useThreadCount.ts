@@ -1,5 +1,6 @@
 import { useThreads } from './sessionContext';
 
+/** Counts only the threads of the version on screen. */
 export function useThreadCount(): number {
-  return useThreads().length;
+  return useThreads().filter(({ root }) => !root.origin).length;
 }

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type {
   FrameSeekPoint,
@@ -21,13 +22,24 @@ import { SourceSession } from './sourceSession';
 /** A coarse scrub loads the real frame only once the finger has been still for this long. */
 export const SCRUB_DEBOUNCE_MS = 200;
 
+/** Once playback has run this far from a switch of version, a correction would be a surprising jump. */
+const MAX_CORRECTION_DRIFT_MS = 2000;
+
+/** The latest run of clip changes. */
+interface Transfer {
+  /** Where the playhead was before them. */
+  origin: PlaybackState;
+  /** Where they left it. */
+  resultMs: number;
+  correction?: { versionId: string; position: Position };
+}
+
 /** The playhead of one asset. It outlives native players, so a change of source keeps frame and pause. */
 export class PlaybackController {
   readonly store: StoreApi<PlaybackState>;
   private session: SourceSession | null = null;
   private settings = { speed: 1, isLooping: false };
-  /** Where the playhead was before the latest run of clip changes, and where they left it. */
-  private lastTransfer: { origin: PlaybackState; resultMs: number } | undefined;
+  private lastTransfer: Transfer | undefined;
   private seekCount = 0;
   private pendingPause = Promise.resolve();
   private scrubTimer: ReturnType<typeof setTimeout> | undefined;
@@ -63,19 +75,37 @@ export class PlaybackController {
   }
 
   /** A shorter clip clamps the playhead. Unless it moves meanwhile, a longer one restores it. */
-  setClip(clip: Clip): void {
-    const origin =
+  setClip(clip: Clip, versionId?: string): void {
+    const transfer =
       this.lastTransfer?.resultMs === this.state.positionMs
-        ? this.lastTransfer.origin
-        : this.state;
-    const position = transferPosition(origin, origin.clip, clip);
-    const hasMoved = position.positionMs !== this.state.positionMs;
-    this.store.setState({ clip, ...position });
-    if (hasMoved || !this.state.isPlaying) {
-      this.sendSeek();
-      this.stopIfAtEnd();
+        ? this.lastTransfer
+        : {
+            origin: {
+              ...this.state,
+              versionId: this.state.versionId ?? versionId,
+            },
+          };
+    this.applyTransfer(clip, versionId, transfer);
+  }
+
+  /** Replaces the position that the switch to `versionId` chose, unless the user has moved since. */
+  correctTransfer(
+    versionId: string,
+    mapPosition: (origin: Position) => Position,
+  ): void {
+    const { clip, isPlaying, positionMs } = this.state;
+    if (!this.lastTransfer || versionId !== this.state.versionId) {
+      return;
     }
-    this.lastTransfer = { origin, resultMs: this.state.positionMs };
+    const { origin, resultMs } = this.lastTransfer;
+    const correction = { versionId, position: mapPosition(origin) };
+    const maxDriftMs = isPlaying ? MAX_CORRECTION_DRIFT_MS : 0;
+    if (
+      Math.abs(positionMs - resultMs) <= maxDriftMs &&
+      !isEqual(correction, this.lastTransfer.correction)
+    ) {
+      this.applyTransfer(clip, versionId, { origin, correction });
+    }
   }
 
   applySettings(settings: { speed: number; isLooping: boolean }): void {
@@ -196,6 +226,29 @@ export class PlaybackController {
     } else if (!wasSeeking && this.state.scrubLevel === null) {
       this.followPlayer(event);
     }
+  }
+
+  private applyTransfer(
+    clip: Clip,
+    versionId: string | undefined,
+    { origin, correction }: Omit<Transfer, 'resultMs'>,
+  ): void {
+    const position =
+      correction && correction.versionId === versionId
+        ? normalizePosition(clip, correction.position)
+        : transferPosition(origin, origin.clip, clip);
+    const hasMoved = position.positionMs !== this.state.positionMs;
+    this.store.setState({
+      clip,
+      versionId,
+      originVersionId: origin.versionId,
+      ...position,
+    });
+    if (hasMoved || !this.state.isPlaying) {
+      this.sendSeek();
+      this.stopIfAtEnd();
+    }
+    this.lastTransfer = { origin, correction, resultMs: this.state.positionMs };
   }
 
   /** Takes the position from the native player, for events that no command of ours has outdated. */

@@ -4,6 +4,9 @@ export const SPEEDS = [0.5, 1, 1.5, 2] as const;
 
 export interface PlaybackState extends Position {
   clip: Clip;
+  /** The version that `clip` is of, and the one that the playhead was carried over from. */
+  versionId?: string;
+  originVersionId?: string;
   /** The user's intent. It stays true through a load, a stall or a scrub. */
   isPlaying: boolean;
   bufferedMs: number;

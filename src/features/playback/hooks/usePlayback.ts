@@ -66,9 +66,13 @@ export function usePlayback(
   }
   const { controller } = entry;
 
-  useSaveResumePoint(controller, version?.versionId);
+  const versionId = version?.versionId;
+  useSaveResumePoint(controller, isActive ? versionId : undefined);
 
-  useLayoutEffect(() => controller.setClip(clip), [controller, clip]);
+  useLayoutEffect(
+    () => controller.setClip(clip, versionId),
+    [controller, clip, versionId],
+  );
 
   useLayoutEffect(
     () => controller.applySettings({ speed, isLooping }),

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useChanges } from '../../changes/changesContext';
 import { useCommentMarkers } from '../../comments/overlay/hooks/useCommentMarkers';
 import { FullScreenButton } from '../../playback/components/transport/FullScreenButton';
 import { Transport } from '../../playback/components/transport/Transport';
@@ -11,7 +12,7 @@ import { PagingButtons } from './PagingButtons';
 /** The transport for a video or sound; for anything else, buttons for paging and zoom. */
 export function MediaControls(): ReactNode {
   const { playback, version, fullScreen } = usePlayer();
-  const markerTrack = useCommentMarkers();
+  const markerTrack = { ...useCommentMarkers(), spans: useChanges().items };
   if (isPlayable(version)) {
     return (
       <Transport

@@ -1,21 +1,24 @@
+import { compact } from 'es-toolkit';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { DerivedValue } from 'react-native-reanimated';
 import { SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
 import { Banner } from '../../../shared/ui/Banner';
+import { useChanges } from '../../changes/changesContext';
+import { ChangeList } from '../../changes/components/ChangeList';
 import { CommentComposer } from '../../comments/composer/components/CommentComposer';
 import { CommentList } from '../../comments/list/components/CommentList';
 import { OtherDraftNotice } from '../../comments/composer/components/OtherDraftNotice';
-import { useRevealRequest } from '../../comments/session/useRevealRequest';
 import { FieldList } from '../../fields/components/FieldList';
-import { NoteChecklist } from '../../versions/components/checklist/NoteChecklist';
 import { VersionNotices } from '../../versions/components/VersionNotices';
+import { useVersionSession } from '../../versions/sessionContext';
 import type { PanelArea } from '../hooks/useTypingArea';
 import type { PanelHeights } from '../layoutRules';
 import { usePlayer } from '../playerContext';
+import { chooseTabLayout, type PanelTab } from '../tabLayout';
 import { DecisionSummary } from './DecisionSummary';
 import { InfoList } from './InfoList';
 import { PanelTabs, type PanelTabsProps } from './PanelTabs';
@@ -25,7 +28,8 @@ import { ReviewControls } from './ReviewControls';
 /** The least room for a field that is being edited above the keyboard. */
 const MIN_EDITING_HEIGHT = 190;
 
-interface Props extends PanelTabsProps {
+interface Props extends Omit<PanelTabsProps, 'tabs' | 'layout'> {
+  width: number;
   enlargement: DerivedValue<number>;
   typingArea: PanelArea | null;
   onFocusChange: (area: PanelArea | null) => void;
@@ -34,6 +38,8 @@ interface Props extends PanelTabsProps {
 
 /** The review bar, the tabs and the composer. Above a keyboard, only the part being typed in stays. */
 export function Panel({
+  tab: requestedTab,
+  width,
   enlargement,
   typingArea,
   onFocusChange,
@@ -42,9 +48,20 @@ export function Panel({
 }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('player');
-  const { asset, version, isSubstituteVersion, selectVersion } = usePlayer();
-  const revealRequest = useRevealRequest();
-  const { tab, resize, isShort, onTabChange } = tabsProps;
+  const { asset, version, hasFields, isSubstituteVersion, selectVersion } =
+    usePlayer();
+  const { startComparison } = useVersionSession();
+  const hasChanges = useChanges().earlierVersions.length > 0;
+  const { fontScale } = useWindowDimensions();
+  const tabs = compact<PanelTab | false>([
+    'comments',
+    hasChanges && 'changes',
+    hasFields && 'fields',
+    'info',
+  ]);
+  const tab = tabs.includes(requestedTab) ? requestedTab : 'comments';
+  const tabLayout = chooseTabLayout(tabs, width, fontScale);
+  const { resize, isShort, onTabChange } = tabsProps;
   const [reviewBarHeight, setReviewBarHeight] = useState(0);
   const [tabsHeight, setTabsHeight] = useState(0);
   const [noticesHeight, setNoticesHeight] = useState(0);
@@ -90,7 +107,12 @@ export function Panel({
             <View
               onLayout={event => setTabsHeight(event.nativeEvent.layout.height)}
             >
-              <PanelTabs {...tabsProps} />
+              <PanelTabs
+                {...tabsProps}
+                tabs={tabs}
+                tab={tab}
+                layout={tabLayout}
+              />
             </View>
           </View>
         </GestureDetector>
@@ -119,14 +141,17 @@ export function Panel({
           <OtherDraftNotice onSelectVersion={selectVersion} />
         </View>
         {tab === 'comments' && (
-          <NoteChecklist
-            key={asset.id}
+          <CommentList
+            hasFilterButton={!tabLayout.hasFilterButton}
+            onCompare={startComparison}
+          />
+        )}
+        {tab === 'changes' && (
+          <ChangeList
             asset={asset}
             version={version}
-            collapseKey={revealRequest}
-          >
-            <CommentList />
-          </NoteChecklist>
+            onCompare={startComparison}
+          />
         )}
         {tab === 'fields' && (
           <FieldList

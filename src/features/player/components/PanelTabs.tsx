@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { TabStrip } from '../../../shared/ui/TabStrip';
+import { useChanges } from '../../changes/changesContext';
 import { CommentFilterButton } from '../../comments/list/components/CommentFilterButton';
 import { useThreadCount } from '../../comments/session/useThreadCount';
 import type { PanelResize } from '../hooks/usePanelResize';
-import { usePlayer } from '../playerContext';
-
-/** The least width, at 100% text size, that holds two buttons and three tabs at their usual spacing. */
-const MIN_FULL_WIDTH = 340;
+import type { PanelTab, TabLayout } from '../tabLayout';
 
 const RESIZE_ACTIONS = {
   collapse: { icon: 'keyboard-arrow-down', nextSize: 'collapsed' },
@@ -18,12 +15,11 @@ const RESIZE_ACTIONS = {
   shrink: { icon: 'keyboard-arrow-down', nextSize: 'normal' },
 } as const;
 
-export type PanelTab = 'comments' | 'fields' | 'info';
-
 export interface PanelTabsProps {
+  tabs: PanelTab[];
   tab: PanelTab;
   resize: PanelResize;
-  width: number;
+  layout: TabLayout;
   /** On a short screen, the button enlarges the panel instead of collapsing it. */
   isShort: boolean;
   isCollapsible: boolean;
@@ -31,20 +27,19 @@ export interface PanelTabsProps {
 }
 
 export function PanelTabs({
+  tabs,
   tab,
   resize: { isDragging, size, setSize, showContent },
-  width,
+  layout,
   isShort,
   isCollapsible,
   onTabChange,
 }: PanelTabsProps): ReactNode {
   const { t } = useTranslation('player');
-  const { hasFields } = usePlayer();
-  const { fontScale } = useWindowDimensions();
-  const threadCount = useThreadCount();
-  const tabs: PanelTab[] = hasFields
-    ? ['comments', 'fields', 'info']
-    : ['comments', 'info'];
+  const counts: Partial<Record<PanelTab, number>> = {
+    comments: useThreadCount(),
+    changes: useChanges().items.length,
+  };
   const actionName = (
     {
       collapsed: 'expand',
@@ -55,11 +50,11 @@ export function PanelTabs({
   const { icon, nextSize } = RESIZE_ACTIONS[actionName];
   return (
     <TabStrip
-      dense={width / fontScale < MIN_FULL_WIDTH}
+      dense={layout.isDense}
       tabs={tabs.map(value => ({
         value,
         label: t(`panel.${value}`),
-        count: value === 'comments' ? threadCount : undefined,
+        count: layout.hasCounts ? counts[value] : undefined,
       }))}
       value={tab}
       onChange={nextTab => {
@@ -70,7 +65,9 @@ export function PanelTabs({
       }}
       trailing={
         <>
-          {tab === 'comments' && <CommentFilterButton />}
+          {tab === 'comments' && layout.hasFilterButton && (
+            <CommentFilterButton />
+          )}
           {(isCollapsible || nextSize !== 'collapsed') && (
             <IconButton
               icon={icon}

@@ -16,10 +16,10 @@ import { useTypingArea } from '../hooks/useTypingArea';
 import { useUncoveredHeight } from '../hooks/useUncoveredHeight';
 import { chooseLayout, getSidePanelWidth, isShortWindow } from '../layoutRules';
 import { usePlayer } from '../playerContext';
+import type { PanelTab } from '../tabLayout';
 import { Concealable } from './Concealable';
 import { MediaColumn } from './MediaColumn';
 import { Panel } from './Panel';
-import type { PanelTab } from './PanelTabs';
 import { PlayerHeader } from './PlayerHeader';
 
 /** One tree for every layout, so that rotating or entering full screen remounts neither stage nor panel. */

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePermissions } from '../../../sync/overviewHooks';
 import { useAsset, useProjectLoad } from '../../../sync/recordHooks';
+import { ChangedRegions } from '../../changes/components/ChangedRegions';
+import { useChangeCaption } from '../../changes/hooks/useChangeCaption';
 import { CommentOverlay } from '../../comments/overlay/components/CommentOverlay';
 import {
   Stage,
@@ -35,6 +37,7 @@ export function PlayerStage({
   const { isComplete } = useProjectLoad(projectId);
   const hasAccess = usePermissions(projectId).includes('view');
   const isLoading = hasAccess && !isComplete;
+  const caption = useChangeCaption();
 
   const pages = [previousAsset, player.asset, nextAsset].flatMap(
     (asset, offset) => {
@@ -52,6 +55,7 @@ export function PlayerStage({
   const renderOverlay = (overlayProps: OverlayProps): ReactNode => (
     <>
       {allowsWipe && <WipeLayer {...overlayProps} />}
+      <ChangedRegions {...overlayProps} />
       <CommentOverlay {...overlayProps} />
     </>
   );
@@ -67,6 +71,7 @@ export function PlayerStage({
           pageCount={assetIds.length}
           onIndexChange={player.selectIndex}
           renderOverlay={renderOverlay}
+          caption={caption}
           exportAction={exportAction}
           rebuildAction={rebuildAction}
           missingContent={

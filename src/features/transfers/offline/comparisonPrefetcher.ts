@@ -8,6 +8,7 @@ import {
   type VersionPair,
 } from '../../../sync/comparisons';
 import {
+  selectAssetDecisions,
   selectPostedComments,
   selectProjectState,
 } from '../../../sync/selectors';
@@ -76,15 +77,16 @@ export class ComparisonPrefetcher {
       .filter(asset => asset.olderVersions.length > 0 && !asset.processing);
   }
 
-  /** The newest version with the previous one, the last viewed one, and each that has notes. */
+  /** The newest version with the previous one, the last viewed one, and each that was reviewed. */
   private async listPairs(asset: Asset): Promise<VersionPair[]> {
     const { records, store } = this.dependencies.sync;
     const { id, projectId, olderVersions } = asset;
     const neededIds = new Set(
       [
         olderVersions[0],
-        await findLastViewedVersion(records, asset, asset),
+        await findLastViewedVersion(records, olderVersions),
         ...selectPostedComments(store.getState(), projectId, id),
+        ...selectAssetDecisions(store.getState(), projectId, id),
       ].map(item => item?.versionId),
     );
     return olderVersions

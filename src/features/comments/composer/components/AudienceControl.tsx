@@ -11,18 +11,18 @@ import {
   getAudienceAppearance,
 } from '../../audience/audienceAppearance';
 import {
-  isSameAudience,
-  startsThread,
-  type ThreadAudience,
-} from '../../drafts/drafts';
-import {
   useDraftAudience,
+  useDraftVersion,
   useIsTeam,
   useIsVisitor,
   useShareAudiences,
 } from '../../audience/useAudience';
+import {
+  isSameAudience,
+  startsThread,
+  type ThreadAudience,
+} from '../../drafts/drafts';
 import { useDraftAccess, useDraftState } from '../../drafts/useDraft';
-import { useCommentTarget } from '../../session/sessionContext';
 
 const CAPTION_HEIGHT = 26;
 // A narrower control has room for the label but not for the arrow.
@@ -37,7 +37,7 @@ export function AudienceControl({
   isExpanded: boolean;
 }): ReactNode {
   const { t } = useTranslation('comments');
-  const { versionId } = useCommentTarget().version;
+  const { versionId } = useDraftVersion();
   const { dispatchDraft } = useDraftAccess();
   const isTeam = useIsTeam();
   const isVisitor = useIsVisitor();

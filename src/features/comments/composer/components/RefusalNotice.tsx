@@ -27,7 +27,7 @@ export function RefusalNotice(): ReactNode {
     refusedEdits
       .filter(isCommentEdit)
       .find(candidate =>
-        candidate.type === 'createComment'
+        candidate.type === 'createComment' && !candidate.request.parentId
           ? candidate.request.versionId === version.versionId
           : candidate.assetId === asset.id,
       ),

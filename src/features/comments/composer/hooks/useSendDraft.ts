@@ -4,6 +4,11 @@ import { normalizeText } from '../../../../../domain/text';
 import { useEnsureAuthor } from '../../../../shared/api/ensureAuthor';
 import { useEnqueueEdit } from '../../../../sync/editHooks';
 import { listMentionedUserIds } from '../../audience/mentions';
+import {
+  useDraftAudience,
+  useDraftVersion,
+  useMentionablePeople,
+} from '../../audience/useAudience';
 import { buildCommentEdit } from '../../drafts/draftRequest';
 import { canSendDraft, findDraftError } from '../../drafts/draftRules';
 import type { Draft } from '../../drafts/drafts';
@@ -12,10 +17,6 @@ import {
   useCommentTarget,
   useThreads,
 } from '../../session/sessionContext';
-import {
-  useDraftAudience,
-  useMentionablePeople,
-} from '../../audience/useAudience';
 import { useDraftAccess, useDraftState } from '../../drafts/useDraft';
 import { useDraftTime } from './useDraftTime';
 
@@ -29,7 +30,8 @@ interface DraftSending {
 export function useSendDraft(): DraftSending {
   const ensureAuthor = useEnsureAuthor();
   const { store } = useCommentSession();
-  const { asset, version } = useCommentTarget();
+  const { asset } = useCommentTarget();
+  const version = useDraftVersion();
   const enqueueEdit = useEnqueueEdit(asset.projectId);
   const threads = useThreads();
   const readers = useDraftAudience();

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Attachment } from '../../../../../domain/schemas/comments';
 import { SPACE } from '../../../../shared/theme/metrics';
-import { defineStyles } from '../../../../shared/theme/theme';
 import { Avatar } from '../../../../shared/ui/Avatar';
 import type { CommentView } from '../../../../sync/commentEdits';
 import { usePerson } from '../../../../sync/overviewHooks';
@@ -13,12 +12,12 @@ import { CommentAttachments } from '../../attachments/CommentAttachments';
 import { CommentBody } from './CommentBody';
 import { CommentFooter } from './CommentFooter';
 import { CommentHeader } from './CommentHeader';
+import { SelectableRow } from './SelectableRow';
 
 const ROOT_AVATAR_SIZE = 28;
 const REPLY_AVATAR_SIZE = 22;
 
-interface Props extends ThreadEntry {
-  now: Date;
+export interface CommentRowProps extends ThreadEntry {
   onOpenMenu: (comment: CommentView) => void;
   onReply: (comment: CommentView) => void;
   onOpenLink: (url: string) => void;
@@ -33,37 +32,22 @@ export function CommentRow({
   onReply,
   onOpenLink,
   onPreviewAttachment,
-}: Props): ReactNode {
-  const styles = useStyles();
+}: CommentRowProps & { now: Date }): ReactNode {
   const { selectComment } = useCommentSelection();
   const author = usePerson(comment.authorId);
-  const isSelected = useSessionState(
-    state => state.selectedCommentId === comment.id,
-  );
   const isExpanded = useSessionState(state =>
     state.expandedThreadIds.includes(thread.root.id),
   );
   const isReply = comment.parentId !== null;
-  const lastShown = (isExpanded && thread.replies.at(-1)) || thread.root;
   const handleSelect = (): void => selectComment(comment.id);
 
   return (
-    // The row holds other controls, so screen readers select it through its time, pin or drawing.
-    <Pressable
-      role="article"
-      aria-current={isSelected}
-      accessible={false}
-      tabIndex={-1}
-      onPress={handleSelect}
+    <SelectableRow
+      comment={comment}
+      thread={thread}
       onLongPress={() => onOpenMenu(comment)}
-      style={({ pressed }) => [
-        styles.row,
-        isReply && styles.reply,
-        lastShown.id === comment.id && styles.lastOfThread,
-        (isSelected || pressed) && styles.selected,
-      ]}
+      style={[styles.row, isReply && styles.reply]}
     >
-      {isSelected && <View style={styles.selectionBar} />}
       <Avatar
         name={comment.authorName}
         imageUrl={author?.avatarUrl}
@@ -94,28 +78,12 @@ export function CommentRow({
           onReply={() => onReply(comment)}
         />
       </View>
-    </Pressable>
+    </SelectableRow>
   );
 }
 
-const useStyles = defineStyles(colors => ({
-  row: {
-    flexDirection: 'row',
-    gap: SPACE.sm,
-    paddingTop: SPACE.sm,
-    paddingBottom: 2,
-    paddingHorizontal: SPACE.md,
-  },
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACE.sm, paddingBottom: 2 },
   reply: { paddingTop: 4, paddingLeft: SPACE.md + ROOT_AVATAR_SIZE + SPACE.sm },
-  lastOfThread: { borderBottomWidth: 1, borderColor: colors.line },
-  selected: { backgroundColor: colors.panel },
-  selectionBar: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: 0,
-    width: 3,
-    backgroundColor: colors.tint,
-  },
   content: { flex: 1 },
-}));
+});

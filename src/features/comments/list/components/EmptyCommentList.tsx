@@ -5,12 +5,12 @@ import { LoadFailure } from '../../../../shared/ui/LoadFailure';
 import { SkeletonList } from '../../../../shared/ui/Skeleton';
 import { selectProjectState } from '../../../../sync/selectors';
 import { useSync, useSyncState } from '../../../../sync/syncContext';
-import { useCommentActor } from '../../session/useCommentActor';
-import { useThreadCount } from '../../session/useThreadCount';
 import {
   useCommentSession,
   useCommentTarget,
+  useThreads,
 } from '../../session/sessionContext';
+import { useCommentActor } from '../../session/useCommentActor';
 
 const AVATAR_SIZE = { width: 28, height: 28 };
 
@@ -20,7 +20,7 @@ export function EmptyCommentList(): ReactNode {
   const sync = useSync();
   const { playhead, store } = useCommentSession();
   const { projectId } = useCommentTarget().asset;
-  const threadCount = useThreadCount();
+  const threadCount = useThreads().length;
   const canComment = useCommentActor().permissions.includes('comment');
   const { isComplete, error } = useSyncState(state =>
     selectProjectState(state, projectId),

@@ -5,10 +5,10 @@ import { SPACE } from '../../../../shared/theme/metrics';
 import { defineStyles } from '../../../../shared/theme/theme';
 import { Button } from '../../../../shared/ui/Button';
 import { Text } from '../../../../shared/ui/Text';
-import { useThreadCount } from '../../session/useThreadCount';
 import {
   useCommentSession,
   useSessionState,
+  useThreads,
 } from '../../session/sessionContext';
 
 export function FilterSummary({
@@ -20,7 +20,7 @@ export function FilterSummary({
   const { t } = useTranslation('comments');
   const { store } = useCommentSession();
   const filter = useSessionState(state => state.filter);
-  const totalCount = useThreadCount();
+  const totalCount = useThreads().length;
   if (filter === 'all') {
     return null;
   }

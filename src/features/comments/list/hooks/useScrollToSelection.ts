@@ -4,8 +4,8 @@ import {
   useCommentSession,
   useSessionState,
 } from '../../session/sessionContext';
-import type { ThreadEntry } from '../../session/threads';
 import { useRevealRequest } from '../../session/useRevealRequest';
+import type { ListRow } from '../listRows';
 
 // Playback does not move the list while the user has touched it this recently.
 const USER_SCROLL_TIMEOUT_MS = 5000;
@@ -13,20 +13,20 @@ const USER_SCROLL_TIMEOUT_MS = 5000;
 const RECHECK_DELAYS_MS = [350, 700, 1400];
 const OFFSET_TOLERANCE = 1;
 
-type ListProps = { ref: Ref<FlashListRef<ThreadEntry>> } & Pick<
-  FlashListProps<ThreadEntry>,
+type ListProps = { ref: Ref<FlashListRef<ListRow>> } & Pick<
+  FlashListProps<ListRow>,
   'onLoad' | 'onTouchStart'
 >;
 
 /** Returns the FlashList props that bring a newly selected comment into view. */
-export function useScrollToSelection(entries: ThreadEntry[]): ListProps {
+export function useScrollToSelection(rows: ListRow[]): ListProps {
   const { playhead } = useCommentSession();
-  const listRef = useRef<FlashListRef<ThreadEntry>>(null);
+  const listRef = useRef<FlashListRef<ListRow>>(null);
   const touchedAtMsRef = useRef(0);
   const [loadCount, setLoadCount] = useState(0);
   const selectedId = useSessionState(state => state.selectedCommentId);
   const revealRequest = useRevealRequest();
-  const index = entries.findIndex(({ comment }) => comment.id === selectedId);
+  const index = rows.findIndex(({ key }) => key === selectedId);
   const isListed = index >= 0;
 
   const revealSelection = useEffectEvent(() => {

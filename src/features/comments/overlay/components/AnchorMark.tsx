@@ -8,7 +8,7 @@ import { Icon, type IconName } from '../../../../shared/ui/Icon';
 import { Touchable } from '../../../../shared/ui/Touchable';
 import type { PictureGeometry } from '../../../annotations/components/TouchSurface';
 import { PIN_COLORS } from '../../audience/pinAppearance';
-import { RegionOutline } from './RegionOutline';
+import { RegionOutline } from '../../../annotations/components/RegionOutline';
 
 const PIN_SIZE = 26;
 const TOUCH_MARGIN = (MIN_TOUCH_SIZE - PIN_SIZE) / 2;

@@ -15,7 +15,7 @@ import {
 } from '../../../annotations/components/TouchSurface';
 import { useIsFrameShown } from '../hooks/useIsFrameShown';
 import { usePictureMarking } from '../hooks/usePictureMarking';
-import { REGION_LINE_WIDTH } from './RegionOutline';
+import { REGION_LINE_WIDTH } from '../../../annotations/components/RegionOutline';
 
 /** One point gives a pin, and two give the region between them. */
 function toAnchor(points: Point[]): Anchor {

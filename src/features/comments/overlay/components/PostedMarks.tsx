@@ -12,6 +12,7 @@ import {
 import { getPinAppearance } from '../../audience/pinAppearance';
 import { useIsTeam, useShareAudiences } from '../../audience/useAudience';
 import { listEntriesOnScreen } from '../../session/commentTiming';
+import { hasPictureOnScreen } from '../../session/earlierNotes';
 import { useCommentSelection } from '../../session/useCommentSelection';
 import { useDraftState } from '../../drafts/useDraft';
 import { useFilteredThreads } from '../../session/useFilteredThreads';
@@ -46,7 +47,9 @@ export function PostedMarks(geometry: PictureGeometry): ReactNode {
   const selectedCommentId = useSessionState(state => state.selectedCommentId);
   const hasDraftDrawing = useDraftState(draft => draft.strokes.length > 0);
   const allEntries = flattenThreads(useFilteredThreads());
-  const markedEntries = allEntries.filter(hasMarks);
+  const markedEntries = allEntries.filter(
+    entry => hasMarks(entry) && hasPictureOnScreen(entry.comment),
+  );
   const isTeam = useIsTeam();
   const hasSeveralShares = countPinnedShares(markedEntries) > 1;
   const shares = useShareAudiences(hasSeveralShares);
@@ -68,11 +71,16 @@ export function PostedMarks(geometry: PictureGeometry): ReactNode {
   );
 
   const renderPin = ({ comment }: ThreadEntry): ReactNode => {
-    const { id, anchor, pinNumber, shareId } = comment;
+    const { id, anchor, pinNumber, shareId, origin } = comment;
     const { series, textKey } = getPinAppearance(comment, isTeam);
     const name = formatAuthorName(comment);
     const seriesIcon =
       series === 'project' ? undefined : AUDIENCE_ICONS[series];
+    const label = t(`pins.${textKey}.label`, { number: pinNumber ?? '', name });
+    const versionName =
+      origin && t('earlier.version', { number: origin.version.versionNumber });
+    const shareName =
+      hasSeveralShares && shareId && (formatShareName(shareId, shares) ?? name);
     return (
       anchor && (
         <AnchorMark
@@ -82,12 +90,8 @@ export function PostedMarks(geometry: PictureGeometry): ReactNode {
           series={series}
           number={pinNumber}
           icon={pinNumber === null ? 'schedule-outline' : seriesIcon}
-          caption={
-            hasSeveralShares && shareId
-              ? (formatShareName(shareId, shares) ?? name)
-              : undefined
-          }
-          label={t(`pins.${textKey}.label`, { number: pinNumber ?? '', name })}
+          caption={compact([versionName, shareName]).join(' · ') || undefined}
+          label={compact([label, versionName]).join(', ')}
           isSelected={id === selectedId}
           onPress={() => selectComment(id)}
         />

@@ -1,5 +1,6 @@
 import { useShallow } from 'zustand/shallow';
 import { startsThread } from '../../drafts/drafts';
+import { hasKnownPlace } from '../../session/earlierNotes';
 import type { ClipTime, TimeRange } from '../../session/playhead';
 import { sortThreads } from '../../session/threads';
 import { useCommentSelection } from '../../session/useCommentSelection';
@@ -49,7 +50,7 @@ export function useCommentMarkers(): CommentMarkers {
   };
 
   const markers = sortThreads(threads, 'timecode').flatMap(({ root }) =>
-    root.timecodeMs === null
+    root.timecodeMs === null || !hasKnownPlace(root)
       ? []
       : {
           id: root.id,

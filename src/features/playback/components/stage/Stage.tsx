@@ -46,6 +46,8 @@ interface Props extends FallbackActions {
   /** Gives one-finger gestures to the overlay; two fingers still zoom and pan. */
   isOverlayEditing: boolean;
   missingContent: ReactNode;
+  /** Shown at the top while no indicator needs that place. */
+  caption?: string;
   onTap: () => void;
 }
 
@@ -59,6 +61,7 @@ function MeasuredStage({
   renderOverlay,
   isOverlayEditing,
   missingContent,
+  caption,
   exportAction,
   rebuildAction,
   onTap,
@@ -133,6 +136,7 @@ function MeasuredStage({
       </GestureDetector>
       {skipTotal && <SkipFeedback {...skipTotal} />}
       <StageIndicators
+        caption={caption}
         playback={playback}
         geometry={{ stage: size, picture }}
       />

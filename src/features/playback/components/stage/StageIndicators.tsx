@@ -21,10 +21,15 @@ const MIN_HEIGHT_FOR_SCRUB_HINT = 150;
 interface Props {
   playback: Playback;
   geometry: StageGeometry;
+  caption: string | undefined;
 }
 
 /** The top of the stage: the zoom readout and map, the scrubbing hint, or the state of the encode. */
-export function StageIndicators({ playback, geometry }: Props): ReactNode {
+export function StageIndicators({
+  playback,
+  geometry,
+  caption,
+}: Props): ReactNode {
   const { t } = useTranslation('playback');
   const { zoom, controller, version } = playback;
   const { top } = useContext(StageInsetsContext);
@@ -47,7 +52,7 @@ export function StageIndicators({ playback, geometry }: Props): ReactNode {
     isPlayable(version) && (version?.previewError ?? progressText);
   const label = scrubLevelName
     ? t(`scrubLevels.${scrubLevelName}`)
-    : !isZoomed && encodeState;
+    : !isZoomed && (encodeState || caption);
   return (
     <View style={[styles.area, { top }]}>
       {label ? (

@@ -10,6 +10,7 @@ import { MarkerRow } from './MarkerRow';
 import { PositionSlider } from './PositionSlider';
 import { RangeHandles } from './RangeHandles';
 import { ScrubPreview } from './ScrubPreview';
+import { SpanRow } from './SpanRow';
 import { SCRUB_BAR_HEIGHT } from './transportMetrics';
 
 /** The finest step in a sound, which has no frames. */
@@ -17,7 +18,7 @@ const AUDIO_STEP_MS = 40;
 
 export function ScrubBar({
   playback,
-  markerTrack: { markers, onSelect, draftRange },
+  markerTrack: { markers, spans, onSelect, draftRange },
 }: {
   playback: Playback;
   markerTrack: MarkerTrack;
@@ -43,6 +44,7 @@ export function ScrubBar({
     >
       {track.width > 0 && (
         <>
+          {spans && <SpanRow spans={spans} track={track} />}
           <PositionSlider controller={controller} track={track} />
           <View style={styles.railColumn}>
             <MarkerRow markers={markers} onSelect={onSelect} track={track} />

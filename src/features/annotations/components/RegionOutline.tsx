@@ -25,7 +25,7 @@ export function RegionOutline({ bounds, scale, color }: Props): ReactNode {
   const horizontalEdge = [styles.horizontal, { backgroundColor: color }];
   const verticalEdge = [styles.vertical, { backgroundColor: color }];
   return (
-    <View testID="comment-region" style={[styles.region, bounds]}>
+    <View testID="region-outline" style={[styles.region, bounds]}>
       <Animated.View style={[horizontalEdge, styles.top, horizontalScale]} />
       <Animated.View style={[horizontalEdge, styles.bottom, horizontalScale]} />
       <Animated.View style={[verticalEdge, styles.left, verticalScale]} />

@@ -1,0 +1,90 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { groupToMap } from '../../../../domain/groupToMap';
+import { placeNote } from '../../../../domain/notePlacement';
+import type { Asset, Version } from '../../../../domain/schemas/assets';
+import { SPACE } from '../../../shared/theme/metrics';
+import { Text } from '../../../shared/ui/Text';
+import { VirtualList } from '../../../shared/ui/VirtualList';
+import { useAssetComments } from '../../../sync/recordHooks';
+import { useChanges } from '../changesContext';
+import { BaselineSheet } from './BaselineSheet';
+import { ChangeRow } from './ChangeRow';
+import { ChangeSummary } from './ChangeSummary';
+
+interface Props {
+  asset: Asset;
+  version: Version;
+  onCompare: (otherVersion: Version) => void;
+}
+
+/** Says why no change is listed. */
+function EmptyListHint(): ReactNode {
+  const { t } = useTranslation('changes');
+  const { status } = useChanges();
+  return (
+    <Text color="inkSoft" style={styles.hint}>
+      {status.state === 'unavailable'
+        ? t(`unavailable.${status.reason}`)
+        : t(status.result ? 'noneHint' : 'pendingHint')}
+    </Text>
+  );
+}
+
+/** The Changes tab. */
+export function ChangeList({ asset, version, onCompare }: Props): ReactNode {
+  const { t } = useTranslation('changes');
+  const { baseline, mapping, items, navigator } = useChanges();
+  const comments = useAssetComments(asset.projectId, asset.id);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  useEffect(() => {
+    navigator.store.setState({ isListOpen: true });
+    return () => navigator.store.setState({ isListOpen: false });
+  }, [navigator]);
+
+  if (!baseline) {
+    return null;
+  }
+  const notedChanges = comments
+    .filter(note => note.versionId === baseline.versionId && !note.parentId)
+    .flatMap(note => (mapping && placeNote(mapping, note)?.changes) ?? []);
+  const notesByChange = groupToMap(notedChanges, change => change);
+
+  return (
+    <View role="region" aria-label={t('listLabel')} style={styles.container}>
+      <VirtualList
+        key={`${baseline.versionId} ${version.versionId}`}
+        data={items}
+        ListHeaderComponent={
+          <ChangeSummary
+            version={version}
+            baseline={baseline}
+            onChooseBaseline={() => setIsSheetOpen(true)}
+            onCompare={() => onCompare(baseline)}
+          />
+        }
+        ListEmptyComponent={EmptyListHint}
+        renderItem={({ item }) => (
+          <ChangeRow
+            item={item}
+            version={version}
+            baseline={baseline}
+            noteCount={notesByChange.get(item.change)?.length ?? 0}
+          />
+        )}
+        keyboardShouldPersistTaps="handled"
+      />
+      <BaselineSheet
+        visible={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+  hint: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+});
