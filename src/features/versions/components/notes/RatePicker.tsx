@@ -40,5 +40,10 @@ const styles = StyleSheet.create({
   picker: { gap: SPACE.xs },
   // The gap keeps the hit areas of two rows apart.
   rates: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 * SPACE.xs },
-  rate: { flexBasis: '21%', flexGrow: 1, justifyContent: 'center' },
+  rate: {
+    flexBasis: '21%',
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 0,
+  },
 });
