@@ -6,6 +6,12 @@ import { getPointIn } from './touch';
 
 export const BIT_COUNT = 20;
 
+/** Options of `createNumberedClip`: about 29.97 frames a second, with jitter and gaps. */
+export const VARIABLE_RATE = {
+  timingFilter: "settb=1/90000,setpts='3003*N+1100*mod(N,3)+9000*floor(N/51)'",
+  outputArguments: '-enc_time_base 1/90000',
+};
+
 /** A clip whose every frame shows its own index as a bar code, least significant bit first. */
 export function createNumberedClip({
   name = 'Numbered.mp4',

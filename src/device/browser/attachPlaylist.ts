@@ -20,13 +20,20 @@ interface Options {
   uri: string;
   maxBufferMs: number | undefined;
   signal: AbortSignal;
+  onSegmentBuffered: () => void;
   onFailure: () => void;
 }
 
 /** Feeds an HLS playlist to `video` through hls.js, until `signal` aborts. */
 export async function attachPlaylist(
   video: HTMLVideoElement,
-  { uri, maxBufferMs = DEFAULT_MAX_BUFFER_MS, signal, onFailure }: Options,
+  {
+    uri,
+    maxBufferMs = DEFAULT_MAX_BUFFER_MS,
+    signal,
+    onSegmentBuffered,
+    onFailure,
+  }: Options,
 ): Promise<void> {
   const { default: Hls } = await import('hls.js');
   if (signal.aborted) {
@@ -45,6 +52,7 @@ export async function attachPlaylist(
     fragLoadPolicy: LOAD_POLICY,
   });
   signal.addEventListener('abort', () => hls.destroy());
+  hls.on(Hls.Events.FRAG_BUFFERED, onSegmentBuffered);
   hls.on(Hls.Events.ERROR, (_event, { fatal }) => {
     if (fatal) {
       onFailure();

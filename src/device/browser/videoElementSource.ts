@@ -23,6 +23,16 @@ function getBufferedSeconds({
   return 0;
 }
 
+/** Whether the playhead is unbuffered, with a buffered range somewhere after it. */
+function isBeforeBufferedRange(video: HTMLVideoElement): boolean {
+  const { buffered, currentTime } = video;
+  return (
+    buffered.length > 0 &&
+    currentTime < buffered.start(buffered.length - 1) &&
+    currentTime >= getBufferedSeconds(video)
+  );
+}
+
 /** One URI loaded in a video element, with the element's events translated to `MediaEvent`s. */
 export class VideoElementSource {
   private readonly subscription = new AbortController();
@@ -32,6 +42,8 @@ export class VideoElementSource {
   private lastPaintAtMs = -Infinity;
   private repaintTimer: ReturnType<typeof setTimeout> | undefined;
   private isRepainting = false;
+  private readonly usesMediaSource: boolean;
+  private isAwaitingSegment = false;
 
   constructor(
     private readonly video: HTMLVideoElement,
@@ -50,7 +62,10 @@ export class VideoElementSource {
         emitEvent({ type: 'buffering', isBuffering: !this.isRepainting }),
       waiting: () => emitEvent({ type: 'buffering', isBuffering: true }),
       canplay: () =>
-        emitEvent({ type: 'buffering', isBuffering: video.seeking }),
+        emitEvent({
+          type: 'buffering',
+          isBuffering: video.seeking || this.isAwaitingSegment,
+        }),
       seeked: () => this.handleSeeked(),
       play: () => this.handlePausedChange(),
       pause: () => this.handlePausedChange(),
@@ -62,15 +77,20 @@ export class VideoElementSource {
       video.addEventListener(eventName, listener, { signal });
     }
     // Native HLS has no buffer limit, so it is only for Safari on an iPhone, which lacks MediaSource.
-    if (uri.endsWith('.m3u8') && 'MediaSource' in window) {
+    this.usesMediaSource = uri.endsWith('.m3u8') && 'MediaSource' in window;
+    if (this.usesMediaSource) {
       const onFailure = (): void => {
         if (!signal.aborted) {
           emitEvent({ type: 'failed' });
         }
       };
-      attachPlaylist(video, { uri, maxBufferMs, signal, onFailure }).catch(
+      attachPlaylist(video, {
+        uri,
+        maxBufferMs,
+        signal,
+        onSegmentBuffered: () => this.repeatSeekOnceBuffered(),
         onFailure,
-      );
+      }).catch(onFailure);
     } else {
       video.src = uri;
     }
@@ -97,6 +117,8 @@ export class VideoElementSource {
     this.isRepainting = false;
     this.requestedSeekMs = targetMs;
     this.video.currentTime = targetMs / 1000;
+    this.isAwaitingSegment =
+      this.usesMediaSource && isBeforeBufferedRange(this.video);
   }
 
   /** A paused element keeps its connection open, and a browser allows six to a host. */
@@ -116,8 +138,16 @@ export class VideoElementSource {
     });
   }
 
+  /** Chromium ends a seek to just before a buffered range on that range's first frame, and stays there. */
+  private repeatSeekOnceBuffered(): void {
+    if (this.isAwaitingSegment && !isBeforeBufferedRange(this.video)) {
+      this.isAwaitingSegment = false;
+      this.video.currentTime += REPAINT_OFFSET_SECONDS;
+    }
+  }
+
   private handleSeeked(): void {
-    if (this.video.seeking) {
+    if (this.video.seeking || this.isAwaitingSegment) {
       return;
     }
     if (this.isRepainting) {

@@ -1,6 +1,7 @@
 import {
   createNumberedClip,
   readFrameNumber,
+  VARIABLE_RATE,
 } from '../../support/numberedClips';
 import { getPointIn } from '../../support/touch';
 import { expect, test } from '../support/fixtures';
@@ -20,12 +21,7 @@ const CLIPS = {
     size: '80x44',
   },
   '59.94': { rate: '60000/1001', frameCount: 240 },
-  'a variable rate': {
-    frameCount: 240,
-    timingFilter:
-      "settb=1/90000,setpts='3003*N+1100*mod(N,3)+9000*floor(N/51)'",
-    outputArguments: '-enc_time_base 1/90000',
-  },
+  'a variable rate': { frameCount: 240, ...VARIABLE_RATE },
   'a container that starts at 1.4 s': {
     name: 'Numbered.ts',
     frameCount: 240,
