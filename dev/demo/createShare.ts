@@ -3,13 +3,13 @@ import { ApiActor } from '../apiActor';
 import { createSecondRound } from './createSecondRound';
 import type { Team } from './createTeam';
 
-/** A public share of the assets tagged "hero", whose first asset goes through two rounds with a guest. */
+/** A public share of any assets tagged "hero", whose first asset goes through two rounds with a guest. */
 export async function createShare(team: Team, assets: Asset[]): Promise<void> {
   const admin = team.users.admin.actor;
   const sharedAssets = assets.filter(({ tags }) => tags.includes('hero'));
   const [firstAsset] = sharedAssets;
   if (!firstAsset) {
-    throw new Error('assets has no asset with the tag "hero"');
+    return;
   }
   const { id: shareId, token } = await admin.post('/shares', {
     projectId: firstAsset.projectId,

@@ -1,4 +1,3 @@
-import type { Asset } from '../../domain/schemas/assets';
 import type { Services } from '../../server/src/platform/services';
 import { startServer } from '../../server/src/startServer';
 import { ApiActor } from '../apiActor';
@@ -26,12 +25,11 @@ export async function loadDemo(
     const anonymous = new ApiActor(`http://127.0.0.1:${server.port}`);
     const team = await createTeam(anonymous, mailbox);
     const buildFieldPatch = await createFields(team);
-    const assets: Asset[] = [];
     for (const project of DEMO_PROJECTS) {
-      assets.push(...(await createProject(team, project, buildFieldPatch)));
+      const assets = await createProject(team, project, buildFieldPatch);
+      await createComments(team, assets);
+      await createShare(team, assets);
     }
-    await createComments(team, assets);
-    await createShare(team, assets);
   } finally {
     await server.stop(0);
   }

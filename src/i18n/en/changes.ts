@@ -40,7 +40,7 @@ export const changes = {
   },
   noneHint:
     'A new size or format is not counted, and a very small change can be missed.',
-  pendingHint: 'You can keep reviewing. They will appear here.',
+  pendingHint: 'You can keep reviewing meanwhile.',
   unavailable: {
     different_kinds: 'These versions are different kinds of file.',
     no_preview: 'One of these versions has no preview.',

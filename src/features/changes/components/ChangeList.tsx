@@ -1,6 +1,8 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { groupToMap } from '../../../../domain/groupToMap';
 import { placeNote } from '../../../../domain/notePlacement';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
@@ -8,7 +10,8 @@ import { SPACE } from '../../../shared/theme/metrics';
 import { Text } from '../../../shared/ui/Text';
 import { VirtualList } from '../../../shared/ui/VirtualList';
 import { useAssetComments } from '../../../sync/recordHooks';
-import { useChanges } from '../changesContext';
+import type { ChangeItem } from '../changeItems';
+import { useChanges, useCurrentChange } from '../changesContext';
 import { BaselineSheet } from './BaselineSheet';
 import { ChangeRow } from './ChangeRow';
 import { ChangeSummary } from './ChangeSummary';
@@ -32,12 +35,34 @@ function EmptyListHint(): ReactNode {
   );
 }
 
+/** Returns the ref of a list that scrolls to each change as "Play changes" reaches it. */
+function useFollowingList(): Ref<FlashListRef<ChangeItem>> {
+  const { items, navigator } = useChanges();
+  const listRef = useRef<FlashListRef<ChangeItem>>(null);
+  const isPlaying = useStore(navigator.store, state => state.isPlaying);
+  const index = useCurrentChange(item =>
+    isPlaying && item ? items.indexOf(item) : -1,
+  );
+  useEffect(() => {
+    // The first change is on screen together with the button that was just pressed.
+    if (index > 0) {
+      listRef.current?.scrollToIndex({
+        index,
+        viewPosition: 0.5,
+        animated: true,
+      });
+    }
+  }, [index]);
+  return listRef;
+}
+
 /** The Changes tab. */
 export function ChangeList({ asset, version, onCompare }: Props): ReactNode {
   const { t } = useTranslation('changes');
   const { baseline, mapping, items, navigator } = useChanges();
   const comments = useAssetComments(asset.projectId, asset.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const listRef = useFollowingList();
 
   useEffect(() => {
     navigator.store.setState({ isListOpen: true });
@@ -56,6 +81,7 @@ export function ChangeList({ asset, version, onCompare }: Props): ReactNode {
     <View role="region" aria-label={t('listLabel')} style={styles.container}>
       <VirtualList
         key={`${baseline.versionId} ${version.versionId}`}
+        ref={listRef}
         data={items}
         ListHeaderComponent={
           <ChangeSummary

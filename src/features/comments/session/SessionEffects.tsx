@@ -3,8 +3,12 @@ import type { Stroke } from '../../../../domain/schemas/annotations';
 import { findCurrentThread } from './commentTiming';
 import { useDraftAccess } from '../drafts/useDraft';
 import { hasKnownPlace } from './earlierNotes';
+import {
+  useCommentSession,
+  useSessionState,
+  useThreads,
+} from './sessionContext';
 import { useCommentSelection } from './useCommentSelection';
-import { useCommentSession, useThreads } from './sessionContext';
 import { flattenThreads, sortThreads } from './threads';
 
 /** Selects the current comment during playback. It renders nothing until that comment changes. */
@@ -58,6 +62,30 @@ function useInitialSelection(commentId: string | undefined): void {
   }, [isReady, commentId]);
 }
 
+/** A note that is opened before it has been placed takes the playhead along, unless that has moved. */
+function useFollowPlacement(): void {
+  const { playhead } = useCommentSession();
+  const openThreadId = useSessionState(state => state.openThreadId);
+  const note = useThreads().find(({ root }) => root.id === openThreadId)?.root;
+  const previousRef = useRef(note);
+
+  useEffect(() => {
+    const previous = previousRef.current;
+    previousRef.current = note;
+    const state = playhead?.store.getState();
+    if (
+      note?.origin?.placement &&
+      note.timecodeMs !== null &&
+      previous?.id === note.id &&
+      !hasKnownPlace(previous) &&
+      state?.positionMs === previous.timecodeMs &&
+      !state.isPlaying
+    ) {
+      playhead?.seekTo({ timecodeMs: note.timecodeMs, frame: note.frame });
+    }
+  }, [note, playhead]);
+}
+
 /** The draft follows the canvas, so that strokes survive a restart or a browser's Back. */
 function useSaveStrokes(): void {
   const { store, drawingEditor } = useCommentSession();
@@ -87,6 +115,7 @@ export function SessionEffects({
 }): null {
   useFollowPlayhead();
   useInitialSelection(initialCommentId);
+  useFollowPlacement();
   useSaveStrokes();
   return null;
 }

@@ -180,7 +180,7 @@ export function BeforeAndAfter({ note, origin, onPress }: Props): ReactNode {
       {rowWidth > 0 && (
         <StageTheme>
           <FrameCard side={origin} size={size} note={note} />
-          {hasFrame(after) && (
+          {hasFrame(after) && origin.comparisonState !== 'pending' && (
             <FrameCard
               side={after}
               size={size}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Comment } from '../../../../../domain/schemas/comments';
 import { getAudienceAppearance } from '../../audience/audienceAppearance';
 import { useIsVisitor, useShareAudiences } from '../../audience/useAudience';
+import type { PlacedComment } from '../../session/threads';
 import { useCommentActor } from '../../session/useCommentActor';
 import { useCommentSelection } from '../../session/useCommentSelection';
 import { useSessionState } from '../../session/sessionContext';
@@ -20,7 +21,7 @@ function AudienceLabel({ comment }: { comment: Comment }): ReactNode {
 }
 
 interface Props {
-  comment: Comment;
+  comment: PlacedComment;
   replyCount: number;
   isExpanded: boolean;
   onReply: () => void;
@@ -72,7 +73,7 @@ export function CommentFooter({
       {!comment.parentId && comment.audience !== 'project' && !isVisitor && (
         <AudienceLabel comment={comment} />
       )}
-      {comment.resolved && (
+      {comment.resolved && !comment.origin && (
         <FooterItem icon="check" color="approved" label={t('resolved')} />
       )}
     </View>

@@ -7,7 +7,7 @@ import type { Span } from '../../markers';
 import type { ScrubTrack } from '../../hooks/useScrubGesture';
 import { RAIL_CENTER_Y } from './transportMetrics';
 
-const CENTER_Y = RAIL_CENTER_Y + 8;
+const CENTER_Y = RAIL_CENTER_Y + 7;
 const BAR_HEIGHT = 4;
 const TICK_HEIGHT = 10;
 const MIN_WIDTH = 3;
