@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
-import { beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { listComments, postComment } from '../../support/comments';
+import { parseCsv } from '../../support/readNotes';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import { seedAsset, seedVisitor } from '../../support/studio';
 
@@ -58,14 +59,38 @@ test('concurrent pins get distinct numbers', async () => {
   expect((await listPinNumbers(studio.member)).sort()).toEqual([1, 2, 3, 4]);
 });
 
+async function listExportedTexts(actor) {
+  const csv = await actor.get(`/assets/${asset.id}/notes?format=csv`);
+  return parseCsv(String(csv)).map(row => row.Text);
+}
+
 test('an export names each pin with its series', async () => {
   await postPin(studio.member);
   await postPin(studio.member, { audience: 'team' });
-  await postPin(await seedVisitor(studio, [asset]));
-  const csv = await studio.member.get(`/assets/${asset.id}/notes?format=csv`);
-  expect(String(csv).match(/A note \(.*?\)/g)).toEqual([
+  await postPin(await seedVisitor(studio, [asset], { title: 'Agency' }));
+  expect(await listExportedTexts(studio.member)).toEqual([
     'A note (pin 1)',
     'A note (team pin 1)',
-    'A note (share pin 1)',
+    'A note (share pin 1 in "Agency")',
   ]);
+});
+
+describe('with two shares of one title', () => {
+  let visitor;
+
+  beforeEach(async () => {
+    await seedVisitor(studio, [asset], { title: 'Agency' });
+    visitor = await seedVisitor(studio, [asset], { title: 'Agency' });
+    await postPin(visitor);
+  });
+
+  test("the team's export numbers the share", async () => {
+    expect(await listExportedTexts(studio.member)).toEqual([
+      'A note (share pin 1 in "Agency (2)")',
+    ]);
+  });
+
+  test("a visitor's export does not reveal the other share", async () => {
+    expect(await listExportedTexts(visitor)).toEqual(['A note (share pin 1)']);
+  });
 });

@@ -1,11 +1,13 @@
 import { and, type SQL } from 'drizzle-orm';
 import { MAX_EXPORTED_COMMENTS } from '../../../../domain/limits';
-import type { Comment } from '../../../../domain/schemas/comments';
+import { isTeamRole } from '../../../../domain/permissions';
 import type { Executor } from '../../platform/database';
 import { assertCountLimit } from '../../platform/http/errors';
 import type { ProjectAccess } from '../access/projectAccess';
 import { listCommentRecords, matchReadableComments } from '../comments/records';
 import { comments } from '../comments/tables';
+import type { Note } from './noteThreads';
+import { addShareNames } from './shareNames';
 
 /** An export is built in memory, so the comments that match `condition` are limited. */
 export async function assertExportLimit(
@@ -28,9 +30,11 @@ export async function listExportedComments(
   executor: Executor,
   access: ProjectAccess,
   condition: SQL,
-): Promise<Comment[]> {
+): Promise<Note[]> {
   await assertExportLimit(executor, access, condition);
-  return listCommentRecords(executor, access, condition, {
+  const records = await listCommentRecords(executor, access, condition, {
     omitDrawings: true,
   });
+  // Only the team reads the pins of several shares.
+  return isTeamRole(access.role) ? addShareNames(executor, records) : records;
 }

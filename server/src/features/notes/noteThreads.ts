@@ -9,14 +9,16 @@ const PIN_SERIES_NAMES: Record<Audience, string> = {
   share: 'share pin',
 };
 
+export type Note = Comment & { shareName?: string };
+
 export interface NoteThread {
-  root: Comment;
-  replies: Comment[];
+  root: Note;
+  replies: Note[];
 }
 
 /** In order of time, with untimed threads first. `comments` must be oldest first. */
 export function buildNoteThreads(
-  comments: Comment[],
+  comments: Note[],
   scope: NoteScope,
 ): NoteThread[] {
   const commentsByParentId = groupBy(
@@ -43,15 +45,19 @@ export function formatNoteAuthor({
   return authorIsGuest ? `${authorName} (guest)` : authorName;
 }
 
+function formatPin({ audience, pinNumber, shareName }: Note): string {
+  const shareSuffix = shareName ? ` in "${shareName}"` : '';
+  return `(${PIN_SERIES_NAMES[audience]} ${pinNumber}${shareSuffix})`;
+}
+
 /** The comment's text, followed by a mention of what an export cannot hold. */
-export function formatNoteText(comment: Comment): string {
+export function formatNoteText(comment: Note): string {
   if (!hasContent(comment)) {
     return '(deleted)';
   }
   return compact([
     comment.text,
-    comment.pinNumber &&
-      `(${PIN_SERIES_NAMES[comment.audience]} ${comment.pinNumber})`,
+    comment.pinNumber && formatPin(comment),
     comment.annotationKey && '(drawing)',
     ...comment.attachments.map(({ name }) => `(attached: ${name})`),
   ]).join(' ');

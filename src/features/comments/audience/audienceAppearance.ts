@@ -1,10 +1,10 @@
 import { format } from 'date-fns/format';
-import { sortBy, uniqBy } from 'es-toolkit';
 import type {
   Audience,
   ShareAudience,
 } from '../../../../domain/schemas/comments';
-import { toNameKey, truncateCharacters } from '../../../../domain/text';
+import { findTitleNumber } from '../../../../domain/shareTitles';
+import { truncateCharacters } from '../../../../domain/text';
 import { i18n } from '../../../i18n';
 import { formatDate } from '../../../shared/format';
 import type { IconName } from '../../../shared/ui/Icon';
@@ -26,32 +26,17 @@ interface AudienceAppearance {
   description: string;
 }
 
-/** The shares that have the title of `share`, oldest first. */
-function listNamesakeShares(
-  share: ShareAudience,
-  shares: ShareAudience[],
-): ShareAudience[] {
-  const namesakes = shares.filter(
-    ({ title }) => toNameKey(title) === toNameKey(share.title),
-  );
-  return sortBy(
-    uniqBy(namesakes, ({ shareId }) => shareId),
-    ['createdAt', 'shareId'],
-  );
-}
-
 /** The share's title, numbered if another share has it too. Undefined if `shares` lacks it. */
 export function formatShareName(
   shareId: string | null,
   shares: ShareAudience[] = [],
 ): string | undefined {
   const share = shares.find(candidate => candidate.shareId === shareId);
-  const namesakes = share ? listNamesakeShares(share, shares) : [];
-  if (!share || namesakes.length === 1) {
+  const number = share && findTitleNumber(share, shares);
+  if (!number) {
     return share?.title;
   }
   const head = truncateCharacters(share.title, MAX_NUMBERED_TITLE_LENGTH);
-  const number = namesakes.findIndex(other => other.shareId === shareId) + 1;
   return `${head}${head === share.title ? '' : '…'} (${number})`;
 }
 
@@ -60,7 +45,7 @@ export function describeShareOrigin(
   share: ShareAudience,
   shares: ShareAudience[],
 ): string | undefined {
-  if (listNamesakeShares(share, shares).length === 1) {
+  if (findTitleNumber(share, shares) === null) {
     return undefined;
   }
   return i18n.t('comments:audience.shareOrigin', {
