@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
+import { formatEmail } from '../../../../domain/emailDomain';
 import type { WorkspaceRole } from '../../../../domain/schemas/projects';
 import { defineJob } from '../../platform/jobs';
 import { composeMail } from '../../platform/mailLayout';
@@ -45,7 +46,7 @@ export const sendInvitationMailJob = defineJob({
           },
           {
             type: 'paragraph',
-            text: `To join, open Circletake, enter ${email} and choose "Email me a sign-in link". If you already have an account, accept the invitation at the top of Projects.`,
+            text: `To join, open Circletake, enter ${formatEmail(email)} and choose "Email me a sign-in link". If you already have an account, accept the invitation at the top of Projects.`,
           },
           {
             type: 'button',

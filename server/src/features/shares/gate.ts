@@ -1,3 +1,4 @@
+import { formatEmail } from '../../../../domain/emailDomain';
 import type { Database } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
 import { verifyWithinLimits, type RateLimit } from '../../platform/rateLimit';
@@ -54,7 +55,7 @@ export async function assertInvited(
     throw new HttpError(
       403,
       'not_invited',
-      `${email} isn't invited to this link.`,
+      `${formatEmail(email)} isn't invited to this link.`,
     );
   }
 }

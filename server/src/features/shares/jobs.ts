@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
+import { formatEmail } from '../../../../domain/emailDomain';
 import { buildShareLink } from '../../../../domain/shareRules';
 import { defineJob } from '../../platform/jobs';
 import { composeMail, type MailBlock } from '../../platform/mailLayout';
@@ -14,7 +15,8 @@ function buildInstructions(
 ): string {
   const sentences = [
     "It opens in your browser, so there's nothing to install.",
-    share.visibility === 'invite' && `Sign in as ${email} to see it.`,
+    share.visibility === 'invite' &&
+      `Sign in as ${formatEmail(email)} to see it.`,
     share.passcodeHash && `You'll need the passcode from ${senderName}.`,
   ];
   return sentences.filter(Boolean).join(' ');
