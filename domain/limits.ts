@@ -32,5 +32,5 @@ export const MAX_WORKSPACE_MEMBERS = 2000;
 export const MAX_WORKSPACE_PROJECTS = 10_000;
 export const MAX_ASSET_VERSIONS = 1000;
 
-/** The longest that the app offers to undo a field edit. Its mail and push wait that long. */
+/** The longest that the app offers Undo. A field edit's mail and push wait that long. */
 export const MAX_UNDO_OFFER_MS = 20_000;

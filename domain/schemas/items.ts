@@ -83,6 +83,12 @@ export const restoreResultSchema = bulkResultSchema.extend({
 });
 export type RestoreResult = z.infer<typeof restoreResultSchema>;
 
+export const versionRestoreResultSchema = restoreResultSchema.pick({
+  shareImpact: true,
+  hiddenInShares: true,
+});
+export type VersionRestoreResult = z.infer<typeof versionRestoreResultSchema>;
+
 /** An entry of the Trash: a version, or an item with everything that was deleted inside it. */
 const deletionSchema = z
   .object({

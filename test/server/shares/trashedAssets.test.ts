@@ -95,3 +95,12 @@ test('an asset that is removed from the share while in the Trash stays out of it
     hiddenAssets: [],
   });
 });
+
+test('a late restore of a version names the share that keeps it hidden', async () => {
+  const restoreVersion = await deleteSharedVersion();
+  server.clock.offsetMs = AFTER_UNDO_WINDOW_MS;
+  expect((await restoreVersion()).hiddenInShares).toMatchObject({
+    shares: [{ id: share.id }],
+    assetCount: 1,
+  });
+});

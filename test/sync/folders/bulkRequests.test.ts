@@ -120,9 +120,20 @@ test('offline, a restore is reported as not sent', async () => {
   expect(listErrorCodes(reply)).toEqual(['not_sent']);
 });
 
-test('only the batch that got no reply is unconfirmed', async () => {
+test('a connection that was lost unnoticed is reported as not sent', async () => {
   const api = createApi(studio.admin);
   api.http.defaults.adapter = () => Promise.reject(new AxiosError());
+  const reply = await requestRestore(api, studio.project.id, [randomUUID()]);
+  expect(listErrorCodes(reply)).toEqual(['not_sent']);
+});
+
+test('only the batch that got no reply is unconfirmed', async () => {
+  const api = createApi(studio.admin);
+  api.http.interceptors.response.use(response =>
+    response.config.method === 'post'
+      ? Promise.reject(new AxiosError())
+      : response,
+  );
   const items = Array.from({ length: MAX_BULK_ITEMS + 1 }, () =>
     toRef({ id: randomUUID() }),
   );

@@ -1,8 +1,9 @@
 import { sql } from 'drizzle-orm';
+import { MAX_UNDO_OFFER_MS } from '../../../../domain/limits';
 import type { ProjectWrite } from '../writing/writeProject';
 
 /** The time for which the app offers Undo, with a margin for slow requests. */
-const UNDO_WINDOW_MS = 30_000;
+const UNDO_WINDOW_MS = MAX_UNDO_OFFER_MS + 10_000;
 
 /**
  * Call before restoring an asset or version. A restore within the Undo window is exact. After a

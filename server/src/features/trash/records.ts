@@ -127,7 +127,6 @@ export async function listTrash(
   { cursor, limit }: TrashQuery,
 ): Promise<TrashPage> {
   const access = await requireProjectAccess(db, viewer, projectId);
-  // Unlike `organize`, this permission identifies the team in an archived project too.
   if (!isTeamRole(access.role)) {
     throw createRefusalError(access, 'organize');
   }

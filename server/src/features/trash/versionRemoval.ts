@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, isNull, not } from 'drizzle-orm';
-import type { ShareImpact } from '../../../../domain/schemas/items';
+import type {
+  ShareImpact,
+  VersionRestoreResult,
+} from '../../../../domain/schemas/items';
 import { canRemoveVersion } from '../../../../domain/versions';
 import type { Executor } from '../../platform/database';
 import { createNotFoundError, HttpError } from '../../platform/http/errors';
@@ -38,13 +41,13 @@ async function getVersionRows(
 }
 
 /** Runs `apply` under the project's lock, if the viewer may remove the version. */
-async function writeVersion(
+async function writeVersion<Result>(
   services: Services,
   viewer: UserViewer,
   versionId: string,
   event: 'version.deleted' | 'item.restored',
-  apply: (write: AuthorizedWrite, version: VersionRow) => Promise<ShareImpact>,
-): Promise<ShareImpact> {
+  apply: (write: AuthorizedWrite, version: VersionRow) => Promise<Result>,
+): Promise<Result> {
   const { projectId } = (await getVersionRows(services.db, versionId)).asset;
   return writeProjectAs(
     services,
@@ -107,10 +110,11 @@ async function applyRemoval(
 async function applyRestore(
   write: AuthorizedWrite,
   version: VersionRow,
-): Promise<ShareImpact> {
+): Promise<VersionRestoreResult> {
   const isItsDeletion = eq(deletions.itemId, version.id);
   const rows = await listTrashRows(write.tx, write.projectId, isItsDeletion, 1);
-  return (await restoreRows(write, rows)).shareImpact;
+  const { shareImpact, hiddenInShares } = await restoreRows(write, rows);
+  return { shareImpact, hiddenInShares };
 }
 
 /** Moves a version to the Trash, with its comments and decisions. Idempotent. */
@@ -127,6 +131,6 @@ export function restoreVersion(
   services: Services,
   viewer: UserViewer,
   id: string,
-): Promise<ShareImpact> {
+): Promise<VersionRestoreResult> {
   return writeVersion(services, viewer, id, 'item.restored', applyRestore);
 }

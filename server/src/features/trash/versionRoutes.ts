@@ -1,6 +1,9 @@
 import { createRoute } from '@hono/zod-openapi';
 import { idParamsSchema } from '../../../../domain/schemas/common';
-import { versionResultSchema } from '../../../../domain/schemas/items';
+import {
+  versionRestoreResultSchema,
+  versionResultSchema,
+} from '../../../../domain/schemas/items';
 import { createRouter, describeReply } from '../../platform/http/router';
 import { USERS_ONLY } from '../access/routeRules';
 import { removeVersion, restoreVersion } from './versionRemoval';
@@ -31,12 +34,11 @@ versionRoutes.openapi(
     path: '/versions/{id}/restore',
     summary: 'Restore a removed version',
     request: { params: idParamsSchema },
-    responses: describeReply(versionResultSchema),
+    responses: describeReply(versionRestoreResultSchema),
   }),
   async context => {
     const { services, viewer } = context.var;
     const { id } = context.req.valid('param');
-    const shareImpact = await restoreVersion(services, viewer, id);
-    return context.json({ shareImpact }, 200);
+    return context.json(await restoreVersion(services, viewer, id), 200);
   },
 );

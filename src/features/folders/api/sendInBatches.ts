@@ -8,6 +8,7 @@ import type {
 import { i18n } from '../../../i18n';
 import type { ApiClient } from '../../../shared/api/apiClient';
 import { toRequestError } from '../../../shared/api/requestError';
+import { probeServer } from '../../transfers/api/probeServer';
 import { UNCONFIRMED_CODE } from '../bulkReport';
 
 function buildFailures(
@@ -49,6 +50,10 @@ export async function sendInBatches<
     }
   };
 
+  if (api.connectivity.getState().isOnline) {
+    // Detects a lost connection before a batch does, whose outcome would be unknown.
+    await probeServer(api);
+  }
   let results: ItemResult[] = [];
   for (const batch of chunk(entries, MAX_BULK_ITEMS)) {
     results = results.concat(await settleBatch(batch));

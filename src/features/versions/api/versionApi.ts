@@ -1,7 +1,9 @@
 import { MAX_BULK_ITEMS } from '../../../../domain/limits';
 import {
+  versionRestoreResultSchema,
   versionResultSchema,
   type ShareImpact,
+  type VersionRestoreResult,
 } from '../../../../domain/schemas/items';
 import {
   notesLinkSchema,
@@ -23,9 +25,9 @@ export async function requestVersionRemoval(
 export async function requestVersionRestore(
   api: ApiClient,
   versionId: string,
-): Promise<ShareImpact> {
+): Promise<VersionRestoreResult> {
   const path = `/versions/${versionId}/restore`;
-  return (await api.request('POST', path, versionResultSchema)).shareImpact;
+  return api.request('POST', path, versionRestoreResultSchema);
 }
 
 export function requestNotesLink(

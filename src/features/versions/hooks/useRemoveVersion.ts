@@ -24,12 +24,19 @@ export function useRemoveVersion(
 
   async function restoreVersion(version: Version): Promise<void> {
     try {
-      const impact = await requestVersionRestore(api, version.versionId);
+      const { shareImpact, hiddenInShares } = await requestVersionRestore(
+        api,
+        version.versionId,
+      );
       await sync.pullProject(projectId);
       onRestored(version);
       showToast({
         message: t('restored', { number: version.versionNumber }),
-        details: [name, describeShareImpact('restore', impact)],
+        details: [
+          name,
+          describeShareImpact('restore', shareImpact),
+          describeShareImpact('hide', hiddenInShares),
+        ],
       });
     } catch (error) {
       showToast({
