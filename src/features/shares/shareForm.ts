@@ -20,6 +20,7 @@ import {
   type ShareSettings,
   type UpdateShareRequest,
 } from '../../../domain/schemas/shares';
+import type { ProjectState } from '../../sync/state';
 
 const SETTING_NAMES = shareSettingsSchema.keyof().options;
 
@@ -107,6 +108,17 @@ export function buildFormValues(
     updateToLatest: [],
     removedHiddenIds: [],
   };
+}
+
+/** A deleted asset can stay in a share, but not join it. A partly loaded project proves no deletion. */
+export function omitDeletedAssetIds(
+  assetIds: string[],
+  { assets, isComplete }: ProjectState,
+  share: Share | undefined,
+): string[] {
+  return assetIds.filter(
+    id => !isComplete || assets.has(id) || share?.assetIds.includes(id),
+  );
 }
 
 /** Holds only what differs from `share`, which the form started from, so that a teammate's edit stays. */

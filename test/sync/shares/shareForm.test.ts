@@ -10,7 +10,9 @@ import {
   buildFormValues,
   buildShareUpdate,
   createShareFormSchema,
+  omitDeletedAssetIds,
 } from '../../../src/features/shares/shareForm';
+import { EMPTY_PROJECT } from '../../../src/sync/state';
 
 const SHARE = {
   ...DEFAULT_SHARE_SETTINGS,
@@ -77,3 +79,14 @@ test('a share with only hidden assets can have one removed', () => {
     buildUpdate({ removedHiddenIds: [assetId] }, { ...SHARE, assetIds: [] }),
   ).toEqual({ removedAssetIds: [assetId] });
 });
+
+test.each([
+  [false, ['added']],
+  [true, []],
+])(
+  'with isComplete %s, an added asset that is not in memory is saved as %j',
+  (isComplete, expected) => {
+    const project = { ...EMPTY_PROJECT, isComplete };
+    expect(omitDeletedAssetIds(['added'], project, SHARE)).toEqual(expected);
+  },
+);

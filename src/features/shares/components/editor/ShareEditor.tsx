@@ -16,8 +16,8 @@ import { FormField } from '../../../../shared/ui/FormField';
 import { InlineError } from '../../../../shared/ui/InlineError';
 import { LayeredScreens } from '../../../../shared/ui/LayeredScreens';
 import { Screen } from '../../../../shared/ui/Screen';
-import { selectAssets } from '../../../../sync/selectors';
-import { useSyncState } from '../../../../sync/syncContext';
+import { selectProjectState } from '../../../../sync/selectors';
+import { useSync } from '../../../../sync/syncContext';
 import { createShare, updateShare } from '../../api/sharesApi';
 import { useDraftAssets } from '../../hooks/useDraftAssets';
 import { useRefreshShares } from '../../hooks/useShareQueries';
@@ -25,6 +25,7 @@ import {
   buildFormValues,
   buildShareUpdate,
   createShareFormSchema,
+  omitDeletedAssetIds,
   type ShareDraft,
   type ShareFormValues,
 } from '../../shareForm';
@@ -55,7 +56,7 @@ export function ShareEditor({
   const api = useApi();
   const isOnline = useIsOnline();
   const refreshShares = useRefreshShares();
-  const projectAssets = useSyncState(state => selectAssets(state, project.id));
+  const sync = useSync();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [share] = useState(currentShare);
   const [newShareId] = useState(() => createUuid());
@@ -65,9 +66,10 @@ export function ShareEditor({
   const [savedShareId, setSavedShareId] = useState<string | null>(null);
 
   const saveDraft = async (draft: ShareDraft): Promise<void> => {
-    // An asset that was deleted meanwhile can stay in the share, but not join it.
-    const assetIds = draft.settings.assetIds.filter(
-      id => projectAssets.has(id) || share?.assetIds.includes(id),
+    const assetIds = omitDeletedAssetIds(
+      draft.settings.assetIds,
+      selectProjectState(sync.store.getState(), project.id),
+      share,
     );
     const settings = { ...draft.settings, assetIds };
     const savedShare = await (share
