@@ -1,6 +1,5 @@
-import { cpSync, readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { sortBy } from 'es-toolkit';
-import pg from 'pg';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { ApiActor } from '../../dev/apiActor';
 import {
@@ -11,11 +10,9 @@ import {
 import { DraftStore } from '../../src/features/comments/drafts/draftStore';
 import { ARROW_DRAWING } from '../support/comments';
 import { TEST_PASSWORD } from '../support/studio';
-import { createTestEnvironment, startTestServer } from '../support/testServer';
 import { downloadOriginal } from '../support/uploadSteps';
 import { startTransferDevice } from '../sync/support/transferDevice';
-
-const FIXTURES_DIRECTORY = 'test/releases/fixtures';
+import { FIXTURES_DIRECTORY, startReleaseServer } from './releaseServer';
 
 function restoreFiles(bytesByKey, encodedFiles = {}) {
   for (const [key, base64] of Object.entries<string>(encodedFiles)) {
@@ -34,18 +31,7 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))(
     let admin;
 
     beforeAll(async () => {
-      const environment = await createTestEnvironment({ isEmpty: true });
-      cpSync(`${directory}/storage`, environment.storageDirectory, {
-        recursive: true,
-      });
-      const client = new pg.Client(environment.variables.DATABASE_URL);
-      await client.connect();
-      await client.query(readFileSync(`${directory}/database.sql`, 'utf8'));
-      await client.end();
-
-      const server = await startTestServer({
-        environment: { ...environment.variables, WORKER: 'off' },
-      });
+      const { server, stopServer } = await startReleaseServer(version);
       const session = await server.anonymous.post('/auth/login', {
         email: release.email,
         password: TEST_PASSWORD,
@@ -54,10 +40,7 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))(
         id: session.user.id,
         session,
       });
-      return async () => {
-        await server.stop();
-        await environment.remove();
-      };
+      return stopServer;
     });
 
     test('the database keeps its records', async () => {

@@ -1,10 +1,17 @@
+import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { MAX_UNDO_OFFER_MS } from '../../../domain/limits';
+import { subscribeToProject } from '../../support/liveClient';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import { seedAsset, seedVisitor } from '../../support/studio';
 import { setStatus, withdrawDecision } from '../../support/teamSteps';
-import { MINUTE_MS, readFeed, readMails } from './deliverySteps';
+import {
+  MINUTE_MS,
+  readFeed,
+  readMails,
+  waitForDelivery,
+} from './deliverySteps';
 
 const server = setUpTestServer();
 const studio = setUpStudio(server);
@@ -47,6 +54,13 @@ test('the Inbox tells of a withdrawal, with the present verdict', async () => {
   ]);
 });
 
+async function findLatestReleaseJob() {
+  const { rows } = await server.db.execute(
+    sql`select id, run_at from graphile_worker.jobs where task_identifier = 'release_push' order by id desc limit 1`,
+  );
+  return rows[0];
+}
+
 describe('an approval that can be undone', () => {
   let undoId;
 
@@ -83,6 +97,27 @@ describe('an approval that can be undone', () => {
       email: 1,
       push: 1,
       inApp: 1,
+    });
+  });
+
+  test('schedules its push for after the Undo offer', async () => {
+    await waitForDelivery(server);
+    const job = await findLatestReleaseJob();
+    expect(new Date(job.run_at).getTime()).toBeGreaterThan(
+      Date.parse(asset.createdAt) + MAX_UNDO_OFFER_MS,
+    );
+  });
+
+  test('announces its push when the scheduled job runs', async () => {
+    await waitForDelivery(server);
+    const client = await subscribeToProject(studio.admin, studio.project.id);
+    onTestFinished(() => client.socket.close());
+    const { id } = await findLatestReleaseJob();
+    await server.db.execute(
+      sql`select graphile_worker.reschedule_jobs(array[${id}::bigint], run_at := now())`,
+    );
+    expect(await client.waitForMessage('notification.created')).toEqual({
+      type: 'notification.created',
     });
   });
 
