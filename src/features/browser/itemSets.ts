@@ -1,12 +1,13 @@
-import { identity } from 'es-toolkit';
 import type { Asset } from '../../../domain/schemas/assets';
 import type { Folder } from '../../../domain/schemas/folders';
 import type { ItemRef } from '../../../domain/schemas/items';
+import { listNestedAssets, type ChildSorter } from '../../sync/nestedAssets';
 import { useFolders } from '../../sync/recordHooks';
 import {
   selectAssets,
   selectChildFolders,
   selectFolderAssets,
+  selectFolders,
 } from '../../sync/selectors';
 import type { SyncState } from '../../sync/state';
 import { useSyncState } from '../../sync/syncContext';
@@ -41,17 +42,15 @@ export function listItemRefs({ folders, assets }: ItemSet): ItemRef[] {
 export function listAssetsWithin(
   state: SyncState,
   { folders, assets }: ItemSet,
-  sortChildren: <Item extends Folder | Asset>(
-    items: Item[],
-  ) => Item[] = identity,
+  sortChildren?: ChildSorter,
 ): Asset[] {
   const nestedAssets = folders.flatMap(({ id, projectId }) =>
-    listAssetsWithin(
-      state,
+    listNestedAssets(
       {
-        folders: sortChildren(selectChildFolders(state, projectId, id)),
-        assets: sortChildren(selectFolderAssets(state, projectId, id)),
+        folders: selectFolders(state, projectId),
+        assets: selectAssets(state, projectId),
       },
+      id,
       sortChildren,
     ),
   );

@@ -1,17 +1,8 @@
 import { compact } from 'es-toolkit';
 import type { Asset } from '../../../../domain/schemas/assets';
 import { defineStoredFormat } from '../../../shared/device/storedFormat';
+import { listNestedAssets } from '../../../sync/nestedAssets';
 import type { ProjectRecords } from '../../../sync/state';
-
-function listAssetsWithin(project: ProjectRecords, folderId: string): Asset[] {
-  return project.assets
-    .listByParent(folderId)
-    .concat(
-      project.folders
-        .listByParent(folderId)
-        .flatMap(({ id }) => listAssetsWithin(project, id)),
-    );
-}
 
 interface SourceDefinition {
   hasSource(project: ProjectRecords, id: string): boolean;
@@ -25,7 +16,7 @@ export const SOURCE_DEFINITIONS = {
   },
   folder: {
     hasSource: ({ folders }, id) => folders.has(id),
-    listAssets: listAssetsWithin,
+    listAssets: listNestedAssets,
   },
 } satisfies Record<string, SourceDefinition>;
 
