@@ -70,7 +70,7 @@ export const EMPTY_PROJECT = createEmptyProject();
 
 export type Edit = AssetEdit | CommentEdit;
 
-/** An edit as the device stores it. Changing this shape needs a migration in storeFormat.ts. */
+/** An edit as the device stores it. Changing this shape needs a migration in storeMigrations.ts. */
 export type QueuedEdit<Content extends Edit = Edit> = Content & {
   id: string;
   projectId: string;

@@ -81,10 +81,13 @@ export async function listProjectAccess(
   const userIds = viewers.flatMap(viewer =>
     viewer.kind === 'user' ? viewer.userId : [],
   );
-  const memberships = await listMemberships(
-    executor,
-    and(eq(projects.id, projectId), matchAnyId(members.userId, userIds)),
-  );
+  const memberships =
+    userIds.length > 0
+      ? await listMemberships(
+          executor,
+          and(eq(projects.id, projectId), matchAnyId(members.userId, userIds)),
+        )
+      : [];
   const rolesByUserId = new Map(
     memberships.map(entry => [entry.userId, entry]),
   );

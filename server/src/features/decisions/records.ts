@@ -11,7 +11,7 @@ import { users } from '../users/tables';
 import { decisions } from './tables';
 
 /** Never null, so that a person's decisions stay together once their account is deleted. */
-export const DECISION_AUTHOR_ID = sql<string>`coalesce(${selectAuthor(decisions).authorId}, ${decisions.formerAuthorId}, ${decisions.id})`;
+const DECISION_AUTHOR_ID = sql<string>`coalesce(${selectAuthor(decisions).authorId}, ${decisions.formerAuthorId}, ${decisions.id})`;
 
 /** For a query that excludes undone decisions. */
 export const DECISION_COLUMNS = {
