@@ -7,8 +7,16 @@ import { ApiClient } from '../shared/api/apiClient';
 import { useSessionManager } from '../shared/api/sessionContext';
 import { getAccountScope, type Account } from '../shared/api/sessionManager';
 import type { Viewer } from '../shared/api/viewerContext';
+import { useDevice } from '../shared/device/device';
 import { HeaderNoticeContext } from '../shared/ui/Header';
+import { useAccessLoss } from '../sync/useAccessLoss';
 import { ViewerProvider } from '../sync/ViewerProvider';
+
+/** The image cache has no index by project, so losing one project clears all of it. */
+function ImageCacheInvalidator(): null {
+  useAccessLoss(useDevice().clearImageCache);
+  return null;
+}
 
 /** Everything that lives as long as one account is signed in. */
 export function AccountProvider({
@@ -39,6 +47,7 @@ export function AccountProvider({
       <TransfersProvider>
         <DraftProvider>
           <NotificationListener />
+          <ImageCacheInvalidator />
           <HeaderNoticeContext value={<ConnectionBanner />}>
             {children}
           </HeaderNoticeContext>

@@ -4,6 +4,7 @@ import { overviewSchema, type Overview } from '../../domain/schemas/sync';
 import type { Project } from '../../domain/schemas/projects';
 import { REQUEST_TIMEOUT_MS } from '../shared/api/apiClient';
 import { toRequestError } from '../shared/api/requestError';
+import { isAccessReduced } from './accessLoss';
 import { OVERVIEW_SCOPE, type SyncDependencies } from './dependencies';
 import type { ProjectSync } from './projectSync';
 import { OVERVIEW_FORMAT } from './storeFormat';
@@ -58,20 +59,16 @@ export class OverviewSync {
   ): Promise<void> {
     const openIds = this.projects.listOpenProjectIds();
     const currentById = keyBy(current, project => project.id);
-    for (const { id, permissions } of previous) {
+    for (const previousProject of previous) {
+      const { id, permissions } = previousProject;
       const project = currentById[id];
-      if (!project) {
-        await this.projects.forgetProject(id);
-      } else if (
+      if (
+        project &&
         openIds.includes(id) &&
         !isEqual(permissions, project.permissions)
       ) {
         this.projects.pullProject(id);
-      } else if (
-        permissions.includes('viewTeamThreads') &&
-        !project.permissions.includes('viewTeamThreads')
-      ) {
-        // Nothing pulls a closed project, and its cache holds threads that are now off limits.
+      } else if (isAccessReduced(previousProject, project)) {
         await this.projects.forgetProject(id);
       }
     }

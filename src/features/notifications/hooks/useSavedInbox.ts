@@ -10,6 +10,7 @@ import { useApi } from '../../../shared/api/viewerContext';
 import { defineStoredFormat } from '../../../shared/device/storedFormat';
 import { CACHE_PREFIX } from '../../../sync/dependencies';
 import { useSync } from '../../../sync/syncContext';
+import { useAccessLoss } from '../../../sync/useAccessLoss';
 import {
   buildInboxPagesQuery,
   buildUnreadCountQuery,
@@ -61,6 +62,11 @@ export function useSavedInbox(): void {
       queryClient.prefetchInfiniteQuery(buildInboxPagesQuery(api));
     }
   }, [api, queryClient, unreadCount]);
+
+  // Items that were read leave the Inbox without changing the count.
+  useAccessLoss(() =>
+    queryClient.prefetchInfiniteQuery(buildInboxPagesQuery(api)),
+  );
 
   useEffect(() => {
     if (firstPage && unreadCount !== undefined) {
