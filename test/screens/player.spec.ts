@@ -20,7 +20,7 @@ import {
 } from './support/captureScreen';
 
 const UNCOVERED_HEIGHT_FRACTION = 0.55;
-// On the smallest phone, a keyboard or a banner takes some of the comment list's height.
+// On the smallest phone in landscape, a keyboard takes some of the comment list's height.
 const SHORTENED_LIST = { allowedFaults: /scrolls in only \d+×[6-8]\d$/ };
 
 test('video', async ({ studio, openApp }) => {
@@ -129,7 +129,7 @@ test('video', async ({ studio, openApp }) => {
 
   await page.context().setOffline(true);
   await page.getByText('Not available offline').waitFor();
-  await captureScreen(page, 'player-offline', SHORTENED_LIST);
+  await captureScreen(page, 'player-offline');
 });
 
 test('image and sound', async ({ studio, openApp }) => {

@@ -11,9 +11,10 @@ import type { Size } from '../playback/zoomGeometry';
 const MAX_LANDSCAPE_PHONE_HEIGHT = 500;
 const MAX_MEDIA_HEIGHT_FRACTION = 0.47;
 const ENLARGED_PANEL_STAGE_FRACTION = 0.18;
-const MIN_STAGE_HEIGHT = 108;
-/** One whole comment. */
-const MIN_PANEL_CONTENT_HEIGHT = 112;
+/** On a short screen. The stage shrinks further only to keep the panel's content at its `min`. */
+const STAGE_HEIGHTS = { compact: 108, min: 72 };
+/** One whole comment, or its author and first two lines. */
+const PANEL_CONTENT_HEIGHTS = { compact: 112, min: 90 };
 /** The collapsed panel on a short screen, with its line of decisions. */
 const TALLEST_COLLAPSED_PANEL_HEIGHT = 196;
 /** The panel's parts are designed for the narrowest phone. */
@@ -101,25 +102,29 @@ export function divideStackedHeight({
   const preferredHeight =
     getStackedMediaHeight(windowSize, media, isFixed) +
     (showsFilmstrip ? FILMSTRIP_HEIGHT : 0);
-  const panelHeight =
-    MIN_PANEL_CONTENT_HEIGHT +
-    (isFixed
-      ? TALLEST_COLLAPSED_PANEL_HEIGHT
-      : panelHeights.collapsed + panelHeights.notices);
-  const availableHeight =
+  const panelHeight = isFixed
+    ? TALLEST_COLLAPSED_PANEL_HEIGHT
+    : panelHeights.collapsed + panelHeights.notices;
+  const controlsHeight = getControlsHeight(media);
+  const flexibleHeight = bodyHeight - panelHeight - controlsHeight;
+  const maxStageHeight = Math.max(
+    flexibleHeight - PANEL_CONTENT_HEIGHTS.compact,
+    clamp(
+      flexibleHeight - PANEL_CONTENT_HEIGHTS.min,
+      STAGE_HEIGHTS.min,
+      STAGE_HEIGHTS.compact,
+    ),
+  );
+  const mediaHeight =
     bodyHeight > 0
-      ? Math.max(
-          bodyHeight - panelHeight,
-          MIN_STAGE_HEIGHT + getControlsHeight(media),
-        )
-      : Infinity;
-  const mediaHeight = Math.min(preferredHeight, availableHeight);
+      ? Math.min(preferredHeight, maxStageHeight + controlsHeight)
+      : preferredHeight;
   return {
     mediaHeight,
     enlargedMediaHeight: clamp(
       Math.round(windowSize.height * ENLARGED_PANEL_STAGE_FRACTION),
-      MIN_STAGE_HEIGHT,
-      mediaHeight - getControlsHeight(media),
+      STAGE_HEIGHTS.compact,
+      mediaHeight - controlsHeight,
     ),
   };
 }
