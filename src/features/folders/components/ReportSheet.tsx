@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_UNDO_OFFER_MS } from '../../../../domain/limits';
 import type { DialogProps } from '../../../shared/hooks/useDialog';
 import { Button } from '../../../shared/ui/Button';
 import { Icon } from '../../../shared/ui/Icon';
@@ -13,7 +14,6 @@ const MAX_LISTED_REASONS = 20;
 interface ReportInput extends BulkReport {
   notice: string | null;
   canUndo: boolean;
-  undoTimeoutMs?: number;
 }
 
 /** The outcome of a bulk action that failed for some items. */
@@ -23,22 +23,12 @@ export function ReportSheet({
   onAnswer,
 }: DialogProps<ReportInput, 'undo'>): ReactNode {
   const { t } = useTranslation(['folders', 'common']);
-  const {
-    doneCount,
-    totalCount,
-    isUnconfirmed,
-    failures,
-    canUndo,
-    undoTimeoutMs,
-  } = input;
+  const { doneCount, totalCount, isUnconfirmed, failures, canUndo } = input;
   const [hasUndoExpired, setHasUndoExpired] = useState(false);
   useEffect(() => {
-    if (undoTimeoutMs === undefined) {
-      return;
-    }
-    const timer = setTimeout(() => setHasUndoExpired(true), undoTimeoutMs);
+    const timer = setTimeout(() => setHasUndoExpired(true), MAX_UNDO_OFFER_MS);
     return () => clearTimeout(timer);
-  }, [undoTimeoutMs]);
+  }, []);
 
   return (
     <Sheet

@@ -33,8 +33,6 @@ interface Completion {
   /** A side effect of what succeeded. It is shown even if other items failed. */
   notice?: string | null;
   undo?: () => unknown;
-  /** Ends the report's offer to undo. Without it, the offer lasts until the report is closed. */
-  undoTimeoutMs?: number;
 }
 
 export interface BulkFeedback {
@@ -91,7 +89,6 @@ export function useBulkFeedback(
     successDetail = null,
     notice = null,
     undo,
-    undoTimeoutMs,
   }: Completion): BulkOutcome => {
     const report = buildBulkReport(items, results);
     const runUndo = async (): Promise<void> => {
@@ -100,7 +97,7 @@ export function useBulkFeedback(
     };
     if (report.failures.length > 0) {
       const canUndo = undo !== undefined && report.doneCount > 0;
-      openReport({ ...report, notice, canUndo, undoTimeoutMs }).then(
+      openReport({ ...report, notice, canUndo }).then(
         answer => answer && runUndo(),
       );
     } else if (undo) {

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_UNDO_OFFER_MS } from '../../../../domain/limits';
 import type { ItemRef } from '../../../../domain/schemas/items';
 import { useApi } from '../../../shared/api/viewerContext';
 import { describeShareImpact } from '../../../shared/describeShareImpact';
@@ -44,7 +43,6 @@ export function useDeleteItems(
       successDetail: items.length > 1 ? formatNameList(items, 1) : null,
       notice: describeShareImpact('delete', shareImpact),
       undo: () => restoreItems(deletionIds, subject),
-      undoTimeoutMs: MAX_UNDO_OFFER_MS,
     });
   };
 }

@@ -1,4 +1,3 @@
-import { MAX_UNDO_OFFER_MS } from '../../../../domain/limits';
 import type { Asset, FieldPatch } from '../../../../domain/schemas/assets';
 import type { ItemResult } from '../../../../domain/schemas/common';
 import { useApi } from '../../../shared/api/viewerContext';
@@ -48,7 +47,6 @@ export function useEditItemFields(
       successMessage: describeFieldPatch(patch),
       successDetail: formatNameList(assets, 1),
       undo: () => enqueueEdit(undo),
-      undoTimeoutMs: MAX_UNDO_OFFER_MS,
     });
   };
 }
