@@ -67,7 +67,6 @@ function canReadInProject(
   const { previews, isTrashed } = usage;
   const isThumbnail = previews.thumbnails.some(entry => entry.key === key);
   if (isTrashed) {
-    // Unlike `organize`, this permission identifies the team in an archived project too.
     return isThumbnail && isTeamRole(access.role);
   }
   return isThumbnail || isPlaybackKey(access, usage, key);
