@@ -78,7 +78,9 @@ test("signing out warns of an unsent change, then wipes the account's data", asy
   const { admin } = studio;
   await seedAsset(studio);
   const page = await openBrowser(openApp, studio);
-  await page.route(/field-edits/, route => route.abort());
+  await page.route(/field-edits/, route =>
+    route.fulfill({ status: 503, json: { code: 'busy', message: 'Busy.' } }),
+  );
   await selectTiles(page, 'Clip.mp4');
   await getButton(page, /Status/)
     .last()
