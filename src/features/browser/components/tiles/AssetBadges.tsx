@@ -98,6 +98,7 @@ export function AssetBadges({
   const keepStatus = useKeepStatus(asset);
   const keepMark = keepStatus && getKeepAppearance(keepStatus);
   const conflictingVerdict = findConflictingVerdict(asset);
+  const isCoveredByError = isOnMedia && asset.previewError !== null;
   const corners = isOnMedia ? styles : undefined;
   const versionText =
     asset.versionNumber > 1
@@ -135,7 +136,7 @@ export function AssetBadges({
           text={String(count)}
         />
       )}
-      {asset.durationMs !== null && (
+      {asset.durationMs !== null && !isCoveredByError && (
         <Badge
           corner={corners?.bottomRight}
           text={formatDuration(asset.durationMs)}
