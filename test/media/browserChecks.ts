@@ -15,11 +15,17 @@ function decodeImage(page: Page, imageUrl: string) {
 }
 
 /** Plays the last half second, which also proves that the file loads and seeks. */
-function playToEnd(page: Page, mediaUrl: string) {
+export function playToEnd(page: Page, mediaUrl: string) {
   return page.evaluate(async url => {
     const player = document.createElement('video');
     player.muted = true;
-    player.src = url;
+    const hls = url.endsWith('.m3u8') && new (window as any).Hls();
+    if (hls) {
+      hls.loadSource(url);
+      hls.attachMedia(player);
+    } else {
+      player.src = url;
+    }
     await new Promise((resolve, reject) => {
       setTimeout(() => reject(new Error('playback timed out')), 60_000);
       player.addEventListener('error', () =>
@@ -36,6 +42,9 @@ function playToEnd(page: Page, mediaUrl: string) {
       height: player.videoHeight || null,
       hasAudio: (player as any).webkitAudioDecodedByteCount > 0,
     };
+    if (hls) {
+      hls.destroy();
+    }
     player.removeAttribute('src');
     player.load();
     return result;

@@ -4,11 +4,13 @@ import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 import { uploadFile, waitForProcessing } from '../../dev/uploadFile';
 import { getLaunchOptions } from '../support/chromium';
+import { holdEncodes } from '../support/heldEncodes';
 import { createStudio } from '../support/studio';
 import { startTestServer } from '../support/testServer';
 import { listBrowserProblems } from './browserChecks';
 import { readEntries } from './entries';
 import { listMismatches } from './manifest';
+import { checkStreams } from './streamChecks';
 import { listValueProblems } from './values/cases';
 
 const {
@@ -30,7 +32,9 @@ const browser = await chromium.launch(getLaunchOptions());
 const server = await startTestServer();
 let failureCount = 0;
 try {
-  const { member, project } = await createStudio(server);
+  const studio = await createStudio(server);
+  const { member, project } = studio;
+  const releaseEncodes = await holdEncodes(server);
   const page = await browser.newPage();
   await page.goto(`${server.url}/health`);
 
@@ -48,6 +52,9 @@ try {
     );
   }
 
+  const listStreamProblems = await checkStreams(studio, page, assetIds);
+  await releaseEncodes();
+
   for (const [index, entry] of entries.entries()) {
     const asset = await waitForProcessing(member, assetIds[index]);
     const originalPath = join(mediaDirectory, entry.file);
@@ -57,6 +64,7 @@ try {
         ? await listValueProblems(entry, context)
         : listMismatches(entry, asset)),
       ...(await listBrowserProblems(page, asset)),
+      ...listStreamProblems(asset),
     ];
     const link = await member.post(`/assets/${asset.id}/download-link`, {});
     const original = await readFile(originalPath);

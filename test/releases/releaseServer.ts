@@ -1,5 +1,7 @@
 import { cpSync, readFileSync } from 'node:fs';
+import { runMigrations } from 'graphile-worker';
 import pg from 'pg';
+import { SILENT_QUEUE_LOGGER } from '../../server/src/platform/jobs';
 import { createTestEnvironment, startTestServer } from '../support/testServer';
 
 export const FIXTURES_DIRECTORY = 'test/releases/fixtures';
@@ -14,6 +16,11 @@ export async function startReleaseServer(version: string, extraSql = '') {
   const client = new pg.Client(environment.variables.DATABASE_URL);
   await client.connect();
   await client.query(readFileSync(`${directory}/database.sql`, 'utf8'));
+  // The dump omits the job queue.
+  await runMigrations({
+    connectionString: environment.variables.DATABASE_URL,
+    logger: SILENT_QUEUE_LOGGER,
+  });
   await client.query(`set search_path = public; ${extraSql}`);
   await client.end();
 

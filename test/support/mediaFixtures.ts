@@ -76,3 +76,15 @@ export function createSound({ name = 'Sound.wav', seconds = 1 } = {}) {
     `-f lavfi -i aevalsrc=0.8*sin(2*PI*440*t)*sin(PI*t):s=16000:d=${seconds}`,
   );
 }
+
+/** Runs `ffmpeg -i path OUTPUT_OPTIONS -` and returns the output. */
+export function decodeMedia(path: string, outputOptions: string) {
+  return runCommand('ffmpeg', [
+    '-v',
+    'error',
+    '-i',
+    path,
+    ...outputOptions.split(' '),
+    '-',
+  ]);
+}

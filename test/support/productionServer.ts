@@ -18,8 +18,10 @@ export async function findFreePort(): Promise<number> {
 export async function spawnBuiltEntry(
   entry: 'server' | 'worker',
   variables: Record<string, string>,
+  commandPrefix: string[] = [],
 ) {
-  const child = spawn(process.execPath, [`server/dist/${entry}.js`], {
+  const [command = '', ...args] = [...commandPrefix, process.execPath];
+  const child = spawn(command, [...args, `server/dist/${entry}.js`], {
     env: { ...process.env, ...variables, LOG_LEVEL: 'info' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -45,6 +47,10 @@ export async function spawnBuiltEntry(
     },
   };
 }
+
+export type ProductionServer = Awaited<
+  ReturnType<typeof startProductionServer>
+>;
 
 /** The built server on a new database. `services` is this process's own connection, for seeding. */
 export async function startProductionServer(

@@ -8,26 +8,27 @@ export function findStream({ renditions }: AssetWithUrls) {
   return renditions.find(({ label }) => label === 'stream');
 }
 
-/** A guest of a new share of the asset, with downloads off. */
-export async function inviteGuest(studio: Studio, assetId: string) {
+/** Shares the asset with downloads off, and returns it as a guest sees it once it is inspected. */
+export async function waitAsGuest(studio: Studio, assetId: string) {
   const share = await createShare(studio, [{ id: assetId }]);
-  return openVisit(new ApiActor(studio.server.url), share);
-}
-
-/** Uploads a file, and returns the asset as a guest sees it once it is inspected. */
-export async function uploadForGuest(
-  studio: Studio,
-  source: string | Uint8Array,
-) {
-  const { member, project } = studio;
-  const assetId = await uploadFile(member, project.rootFolderId, source);
-  const guest = await inviteGuest(studio, assetId);
+  const guest = await openVisit(new ApiActor(studio.server.url), share);
   const asset = await waitForProcessing(
     guest,
     assetId,
     ({ progress }) => progress !== null,
   );
   return { guest, asset, streamUrl: findStream(asset)?.url ?? '' };
+}
+
+export async function uploadForGuest(
+  studio: Studio,
+  source: string | Uint8Array,
+) {
+  const { member, project } = studio;
+  return waitAsGuest(
+    studio,
+    await uploadFile(member, project.rootFolderId, source),
+  );
 }
 
 export function requestStreamFile(

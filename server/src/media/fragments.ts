@@ -50,7 +50,7 @@ export async function readFragmentFile(
   return bytes;
 }
 
-/** The byte ranges of a fragmented MP4, from its first `sidx` box, which FFmpeg writes in version 1. */
+/** The byte ranges of a fragmented MP4, from its last `sidx` box, which FFmpeg writes in version 1. */
 export function readFragmentRanges(
   path: string,
   uri: string,
@@ -60,7 +60,9 @@ export function readFragmentRanges(
     const getPosition = (type: string): number =>
       boxes.find(box => box.type === type)?.position ?? 0;
     let nextOffset = getPosition('moof');
-    const index = getBox(await readBytes(0, nextOffset), 'sidx');
+    const index =
+      listBoxes(await readBytes(0, nextOffset), ['sidx']).at(-1) ??
+      Buffer.alloc(0);
     const timescale = index.readUInt32BE(8);
     const entries = range(32, index.length, 12).map(position => {
       const byteRange = {

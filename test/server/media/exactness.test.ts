@@ -9,7 +9,7 @@ import {
   measureSoundError,
   readFrames,
   saveSegments,
-} from './timedClips';
+} from '../../support/timedClips';
 
 // Long enough for two pieces.
 const SECONDS = 31;

@@ -2,8 +2,10 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import { toStorageKey } from '../../../server/src/features/media/keys';
-import { runCommand } from '../../support/runCommand';
+import { decodeMedia } from '../../support/mediaFixtures';
 import type { TestServer } from '../../support/testServer';
+
+export { decodeMedia };
 
 export type Color = [number, number, number];
 
@@ -33,18 +35,6 @@ export function expectColor(actual: Color, expected: Color, tolerance = 6) {
     difference,
     `${actual} should be close to ${expected}`,
   ).toBeLessThanOrEqual(tolerance);
-}
-
-/** Runs `ffmpeg -i path OUTPUT_OPTIONS -` and returns the output. */
-export function decodeMedia(path: string, outputOptions: string) {
-  return runCommand('ffmpeg', [
-    '-v',
-    'error',
-    '-i',
-    path,
-    ...outputOptions.split(' '),
-    '-',
-  ]);
 }
 
 export function decodeFirstFrame(path: string) {

@@ -18,7 +18,7 @@ import {
   measureSoundError,
   readFrames,
   saveSegments,
-} from './timedClips';
+} from '../../support/timedClips';
 
 // It has no local paths, so FFmpeg reads it as it reads S3.
 const storage = new MemoryStorage();

@@ -2,9 +2,9 @@ import { buildInputArguments, toArguments } from '../ffmpeg';
 
 // A plain MP4's index grows by about 50 kB a minute, and a player needs all of it to start.
 const MAX_PLAIN_DURATION_MS = 2 * 60_000;
-const MIN_FRAGMENT_DURATION_MS = 4000;
+const MIN_FRAGMENT_DURATION_MS = 2000;
 // Each adds 12 bytes a track to the index.
-const MAX_FRAGMENT_COUNT = 1200;
+const MAX_FRAGMENT_COUNT = 1800;
 
 /** Drops all of the source's metadata, which may hold a location. */
 const NO_METADATA = { map_metadata: -1, map_chapters: -1, write_tmcd: 0 };
@@ -59,8 +59,6 @@ export function buildRenditionMuxArguments(
           'bsf:v': formatBitstreamFilters(['setts=ts=if(eq(N,0),0,PTS)']),
           movflags: `${FRAGMENT_FLAGS}+global_sidx+frag_keyframe`,
           min_frag_duration: fragmentUs,
-          // Otherwise a fragment's sound follows all of its picture, which delays the start.
-          frag_interleave: 6,
         }
       : {
           movflags: `${FRAGMENT_FLAGS}+global_sidx`,
@@ -69,16 +67,23 @@ export function buildRenditionMuxArguments(
   });
 }
 
-/** Copies the tracks of `inputFileNames` into one rendition. */
+/**
+ * Copies the tracks of `inputFileNames` into one rendition. In a fragment the sound comes first, since
+ * it is small and a player needs both to start. `frag_interleave` is no alternative: with it, Chromium
+ * shows wrong frames after a backward seek.
+ */
 export function planMux(
   inputFileNames: string[],
   outputFileName: string,
   { durationMs, hasVideo }: { durationMs: number; hasVideo: boolean },
 ): string[] {
+  const trackTypes = isStoredFragmented(durationMs) ? ['a', 'v'] : ['v', 'a'];
   return [
     '-copyts',
     ...inputFileNames.flatMap(buildInputArguments),
-    ...inputFileNames.flatMap((_fileName, index) => ['-map', String(index)]),
+    ...trackTypes.flatMap(type =>
+      inputFileNames.flatMap((_name, index) => ['-map', `${index}:${type}?`]),
+    ),
     ...['-c', 'copy', ...buildRenditionMuxArguments(durationMs, hasVideo)],
     outputFileName,
   ];

@@ -133,6 +133,10 @@ export async function encodeStreamFile(
         : address && encodeSegment(context, address));
     });
   } catch (err) {
+    // A worker that is stopping leaves the file to the next request.
+    if (signal.aborted) {
+      return;
+    }
     services.logger.warn({ err, ...file }, 'stream file was not encoded');
     if (isDecodingError(err)) {
       await publishUnseekable(services, file);

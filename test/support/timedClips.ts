@@ -2,18 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { range, sum } from 'es-toolkit';
-import { generateMedia } from '../../support/mediaFixtures';
-import { BIT_COUNT, createNumberedClip } from '../../support/numberedClips';
-import { runCommand } from '../../support/runCommand';
-import { readStreamFile } from '../../support/streamSteps';
-import { decodeMedia } from './inspection';
+import { decodeMedia, generateMedia } from './mediaFixtures';
+import { BIT_COUNT, createNumberedClip } from './numberedClips';
+import { runCommand } from './runCommand';
+import { readStreamFile } from './streamSteps';
 
 const SAMPLE_RATE = 48_000;
 // A decoder needs the packet before the first, and the sound stops abruptly.
 const EDGE_SAMPLE_COUNT = 2048;
 
 /** The sound of a timed clip. Its pitch rises, so it matches itself at no other time. */
-const getExpectedSample = seconds =>
+const getExpectedSample = (seconds: number) =>
   0.5 * Math.sin(1500 * seconds + 10 * seconds ** 2);
 
 export function createChirp(seconds: number) {
@@ -26,7 +25,7 @@ export function createChirp(seconds: number) {
 /** A numbered clip with sound whose every sample is known. */
 export async function createTimedClip({
   name = 'Timed.mov',
-  seconds,
+  seconds = 1,
   audioArguments = '-c:a pcm_s16le',
   pictureDelaySeconds = 0,
   ...pictureOptions
@@ -51,8 +50,7 @@ async function readPacketTimesMs(path: string, stream: 'v' | 'a') {
     ),
     path,
   ]);
-  return String(csv)
-    .match(/^[\d.-]+/gm)
+  return (String(csv).match(/^[\d.-]+/gm) ?? [])
     .map(seconds => 1000 * Number(seconds))
     .sort((first, second) => first - second);
 }
@@ -68,7 +66,7 @@ export async function readFrames(path: string) {
     timeMs: Math.floor(timeMs + 0.008),
     number: sum(
       range(BIT_COUNT).map(bit =>
-        pixels[frame * BIT_COUNT + bit] > 127 ? 2 ** bit : 0,
+        pixels.readUInt8(frame * BIT_COUNT + bit) > 127 ? 2 ** bit : 0,
       ),
     ),
   }));
@@ -76,7 +74,7 @@ export async function readFrames(path: string) {
 
 /** The largest difference between a sample and the one expected at its time. A shift of 0.1 ms makes it 0.075. */
 export async function measureSoundError(path: string) {
-  const [firstMs] = await readPacketTimesMs(path, 'a');
+  const [firstMs = 0] = await readPacketTimesMs(path, 'a');
   const bytes = await decodeMedia(path, '-vn -af pan=mono|c0=c0 -f f32le');
   const startSeconds = Math.max(0, firstMs) / 1000;
   return range(EDGE_SAMPLE_COUNT, bytes.length / 4 - EDGE_SAMPLE_COUNT)
@@ -90,7 +88,12 @@ export async function measureSoundError(path: string) {
 }
 
 /** Saves a track's header and `segments` as one MP4 in `directory`, and returns its path. */
-export async function saveSegments(directory, streamUrl, trackName, segments) {
+export async function saveSegments(
+  directory: string,
+  streamUrl: string,
+  trackName: string,
+  segments: { fileName: string }[],
+) {
   const fileNames = segments.map(({ fileName }) => fileName);
   const files = await Promise.all(
     [`${trackName}-init.mp4`, ...fileNames].map(fileName =>
