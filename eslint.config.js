@@ -27,7 +27,7 @@ const SERVER_FEATURE_TIERS = [
   ['members', 'fields', 'projects'],
   ['auth', 'assets', 'items', 'search'],
   ['downloads', 'uploads', 'trash', 'shares'],
-  ['attachments', 'exports', 'pages', 'guests', 'stacks'],
+  ['attachments', 'exports', 'pages', 'comparisons', 'guests', 'stacks'],
   ['comments', 'account'],
   ['notes', 'notifications'],
   ['changeFeed'],

@@ -15,6 +15,9 @@ import { authJobs } from './auth/jobs';
 import { authRoutes } from './auth/routes';
 import { changeFeedRoutes } from './changeFeed/routes';
 import { commentRoutes } from './comments/routes';
+import { compareNewVersions } from './comparisons/compareNewVersions';
+import { comparisonJobs } from './comparisons/jobs';
+import { comparisonRoutes } from './comparisons/routes';
 import { downloadRoutes } from './downloads/routes';
 import { exportRoutes } from './exports/routes';
 import { fieldJobs } from './fields/jobs';
@@ -49,6 +52,7 @@ export const ROUTERS: Router[] = [
   authRoutes,
   changeFeedRoutes,
   commentRoutes,
+  comparisonRoutes,
   downloadRoutes,
   exportRoutes,
   fieldRoutes,
@@ -68,7 +72,10 @@ export const ROUTERS: Router[] = [
   workspaceRoutes,
 ];
 
-const ACTIVITY_CONSUMERS: ActivityConsumer[] = [notifyOfActivities];
+const ACTIVITY_CONSUMERS: ActivityConsumer[] = [
+  compareNewVersions,
+  notifyOfActivities,
+];
 
 export const JOBS: JobDefinition[] = [
   defineDispatchJob(ACTIVITY_CONSUMERS),
@@ -76,6 +83,7 @@ export const JOBS: JobDefinition[] = [
   ...assetJobs,
   ...attachmentJobs,
   ...authJobs,
+  ...comparisonJobs,
   ...fieldJobs,
   ...mediaJobs,
   ...memberJobs,

@@ -11,6 +11,10 @@ export interface PictureFile extends Size {
   fileName: string;
 }
 
+export function isHighDefinition({ width, height }: Size): boolean {
+  return Math.max(width, height) >= 1280 || Math.min(width, height) > 576;
+}
+
 /** Never enlarges. Both sides are rounded to a multiple of `step`. */
 export function shrinkSize(
   { width, height }: Size,

@@ -24,6 +24,7 @@ const POOL_CONCURRENCY: Record<JobPool, number> = {
   stream: 2 * TRANSCODE_CONCURRENCY,
   preview: TRANSCODE_CONCURRENCY,
   transcode: Math.min(CORE_COUNT, TRANSCODE_CONCURRENCY),
+  comparison: 1,
 };
 
 const RESTART_DELAY_MS = 1000;

@@ -8,7 +8,8 @@ import type { Services } from './services';
 export const SILENT_QUEUE_LOGGER = new QueueLogger(() => () => {});
 
 /** Each pool has its own concurrency, so long transcodes never delay mail or posters. */
-export type JobPool = 'general' | 'mail' | 'stream' | 'preview' | 'transcode';
+export type JobPool =
+  'general' | 'mail' | 'stream' | 'preview' | 'transcode' | 'comparison';
 
 export interface JobDefinition<Payload = unknown> {
   name: string;

@@ -214,6 +214,10 @@ export const ROUTE_CASES = {
   ],
   'POST /projects/:id/notes-link': [MEMBERS, targetProject(buildItemList)],
   'GET /notes/:token': [NO_ONE, buildForgedLink],
+  'GET /versions/:id/changes': [
+    VIEWERS,
+    ({ asset }) => ({ id: asset.versionId, query: { from: asset.versionId } }),
+  ],
 
   'POST /uploads': [
     TEAM,

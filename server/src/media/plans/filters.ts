@@ -3,7 +3,7 @@ import {
   toArguments,
   type FfmpegFeatures,
 } from '../ffmpeg';
-import type { Size } from '../sizes';
+import { isHighDefinition, type Size } from '../sizes';
 import type { ColorTags, VideoSource, VideoTrack } from '../source';
 
 export type FilterFeatures = Pick<FfmpegFeatures, 'hasZscale'>;
@@ -43,9 +43,11 @@ export function buildVideoInputArguments({
 }
 
 /** Players take untagged HD for BT.709, and untagged SD for BT.601. */
-function getScaleMatrix({ color, width, height }: VideoTrack): string {
-  const isHd = Math.max(width, height) >= 1280 || Math.min(width, height) > 576;
-  return SCALE_MATRICES[color.matrix ?? ''] ?? (isHd ? 'bt709' : 'bt601');
+function getScaleMatrix(video: VideoTrack): string {
+  return (
+    SCALE_MATRICES[video.color.matrix ?? ''] ??
+    (isHighDefinition(video) ? 'bt709' : 'bt601')
+  );
 }
 
 /** From PQ or HLG to linear BT.709 light, with HDR reference white (203 nits) as SDR white. */

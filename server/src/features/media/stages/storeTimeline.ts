@@ -4,6 +4,7 @@ import type { FrameTimeline } from '../../../../../domain/frames';
 import type { FrameTiming } from '../../../../../domain/schemas/media';
 import { buildTimeline, fitsTimeline } from '../../../media/frameTimeline';
 import type { VideoSource } from '../../../media/source';
+import type { Storage } from '../../../platform/storage/storage';
 import type { StageContext } from './stageContext';
 import { storeJson } from './storeOutputs';
 
@@ -19,8 +20,8 @@ export async function storeTimeline(
 }
 
 /** Null if the frame table is missing from the storage. */
-async function loadTimeline(
-  { services: { storage } }: StageContext,
+export async function loadTimeline(
+  storage: Storage,
   timing: FrameTiming,
 ): Promise<FrameTimeline | null> {
   const key = timing.frameTimesKey;
@@ -45,7 +46,8 @@ export async function settleTimeline(
 ): Promise<FrameTiming> {
   const encoded = buildTimeline(source, encodedTimesMs);
   const published = context.row.previews.frameTiming;
-  const timeline = published && (await loadTimeline(context, published));
+  const timeline =
+    published && (await loadTimeline(context.services.storage, published));
   return timeline && fitsTimeline(timeline, encodedTimesMs)
     ? { ...published, ...pick(encoded, ['startTimecode', 'dropFrame']) }
     : storeTimeline(context, encoded);

@@ -1,0 +1,42 @@
+import { and, desc, eq, isNull, lt, or } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { ActivityConsumer } from '../activity/dispatchActivities';
+import { versions } from '../assets/tables';
+import { enqueueComparisons } from './comparisonQueue';
+
+/** Queues the match of each uploaded version with the one before it. */
+export const compareNewVersions: ActivityConsumer = async (
+  tx,
+  _projectId,
+  rows,
+) => {
+  const conditions = rows.flatMap(({ activity }) =>
+    activity.type === 'upload' && activity.versionNumber > 1
+      ? and(
+          eq(versions.assetId, activity.assetId),
+          eq(versions.number, activity.versionNumber),
+        )
+      : [],
+  );
+  if (conditions.length === 0) {
+    return;
+  }
+  const earlier = alias(versions, 'earlier');
+  const pairs = await tx
+    .selectDistinctOn([versions.id], {
+      fromMediaId: earlier.mediaId,
+      toMediaId: versions.mediaId,
+    })
+    .from(versions)
+    .innerJoin(
+      earlier,
+      and(
+        eq(earlier.assetId, versions.assetId),
+        lt(earlier.number, versions.number),
+        isNull(earlier.deletedAt),
+      ),
+    )
+    .where(or(...conditions))
+    .orderBy(versions.id, desc(earlier.number));
+  await enqueueComparisons(tx, pairs);
+};

@@ -1,0 +1,96 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { inArray } from 'drizzle-orm';
+import { clamp } from 'es-toolkit';
+import type { Comparison } from '../../../../domain/schemas/comparisons';
+import { compareFiles } from '../../media/matching/compareFiles';
+import { createUnavailableComparison } from '../../media/matching/outcomes';
+import type { Pair } from '../../media/matching/pair';
+import { defineJob, type JobDefinition } from '../../platform/jobs';
+import type { Services } from '../../platform/services';
+import { SCRATCH_PREFIX } from '../media/stages/stageContext';
+import { media } from '../media/tables';
+import {
+  findComparedRendition,
+  findUnavailableReason,
+} from './comparableMedia';
+import { COMPARE_MEDIA_JOB, postponeComparison } from './comparisonQueue';
+import { prepareFilePair, type ComparedMedia } from './localFiles';
+import { findStoredComparison, storeComparison } from './storedComparisons';
+import type { MediaPair } from './tables';
+
+// Above that of transcodes, which viewers need sooner.
+const NICENESS = 15;
+const BASE_TIMEOUT_MS = 10 * 60_000;
+// The wait for a rendition grows with the time already spent waiting.
+const WAIT_PER_ELAPSED_MS = 0.1;
+const MIN_WAIT_MS = 250;
+const MAX_WAIT_MS = 60_000;
+
+async function compareRenditions(
+  { storage }: Services,
+  sides: Pair<ComparedMedia>,
+  signal: AbortSignal,
+): Promise<Comparison> {
+  const scratchDirectory = await mkdtemp(join(tmpdir(), SCRATCH_PREFIX));
+  const timeoutMs =
+    BASE_TIMEOUT_MS +
+    (sides.from.row.durationMs ?? 0) +
+    (sides.to.row.durationMs ?? 0);
+  const context = { scratchDirectory, timeoutMs, niceness: NICENESS, signal };
+  try {
+    return await compareFiles(
+      context,
+      await prepareFilePair(storage, context, sides),
+    );
+  } finally {
+    await rm(scratchDirectory, { recursive: true, force: true });
+  }
+}
+
+async function compareMedia(
+  services: Services,
+  pair: MediaPair,
+  { signal }: { signal: AbortSignal },
+): Promise<void> {
+  const { db, clock, logger } = services;
+  const ids = [pair.fromMediaId, pair.toMediaId];
+  const rows = await db.select().from(media).where(inArray(media.id, ids));
+  const [from, to] = ids.map(id => rows.find(row => row.id === id));
+  if (
+    !from ||
+    !to ||
+    findUnavailableReason({ from, to }) ||
+    (await findStoredComparison(services, pair))
+  ) {
+    return;
+  }
+  const [fromRendition, toRendition] = [from, to].map(findComparedRendition);
+  if (!fromRendition || !toRendition) {
+    const elapsedMs =
+      clock.now().getTime() - (toRendition ? from : to).createdAt.getTime();
+    await postponeComparison(
+      db,
+      { from, to },
+      clamp(WAIT_PER_ELAPSED_MS * elapsedMs, MIN_WAIT_MS, MAX_WAIT_MS),
+    );
+    return;
+  }
+  const sides = {
+    from: { row: from, rendition: fromRendition },
+    to: { row: to, rendition: toRendition },
+  };
+  const outcome = await compareRenditions(services, sides, signal).catch(
+    err => {
+      signal.throwIfAborted();
+      logger.warn({ err, ...pair }, 'comparison failed');
+      return createUnavailableComparison('failed');
+    },
+  );
+  await storeComparison(services, pair, outcome);
+}
+
+export const comparisonJobs: JobDefinition[] = [
+  defineJob({ ...COMPARE_MEDIA_JOB, pool: 'comparison', run: compareMedia }),
+];

@@ -1,0 +1,110 @@
+import { difference, range, uniq } from 'es-toolkit';
+import {
+  createAlignment,
+  hasSameRate,
+  listSpeeds,
+  type CostModel,
+  type Run,
+} from './alignment';
+import { findCheapestPath } from './cheapestPath';
+import { claimFrames } from './claimFrames';
+import { fillGaps } from './fillGaps';
+import type { FindSimilarFrames } from './frameIndex';
+import { placeCuts, type MeasureTieCost } from './placeCuts';
+import { refineOffset } from './refineOffset';
+import { listMovedRuns } from './runOrder';
+
+const HYSTERESIS_COST = 0.02;
+// While frames match at less than this cost, the index is consulted only at intervals.
+const GOOD_MATCH_COST = 0.15;
+const LOOKUP_INTERVAL_FRAMES = 7;
+const NEARBY_RUN_COUNT = 3;
+
+/** The first pass tries the alignments that the index suggests, and those next to the best paths. */
+function discoverRuns(
+  model: CostModel,
+  findSimilarFrames: FindSimilarFrames,
+): Run[] {
+  const speeds = listSpeeds(model.timelines);
+  return findCheapestPath(model, {
+    hysteresisCost: HYSTERESIS_COST,
+    proposeAlignments: (toFrame, { leader, matched }) => {
+      if (
+        leader.lastFrameCost < GOOD_MATCH_COST &&
+        toFrame % LOOKUP_INTERVAL_FRAMES > 0
+      ) {
+        return [];
+      }
+      const fromFrames = [
+        ...[leader, ...matched.slice(0, 2)].flatMap(({ fromFrame }) =>
+          range(fromFrame, fromFrame + 3),
+        ),
+        ...findSimilarFrames(toFrame, leader.fromFrame + 1),
+      ];
+      return uniq(fromFrames).flatMap(fromFrame =>
+        speeds.map(speed =>
+          createAlignment(model.timelines, fromFrame, toFrame, speed),
+        ),
+      );
+    },
+  });
+}
+
+/** An alignment may be discovered late, so this pass offers each one to the runs around it. */
+function reselectRuns(model: CostModel, runs: Run[]): Run[] {
+  const alignments = runs.map(run => run.alignment);
+  let runIndex = 0;
+  return findCheapestPath(model, {
+    hysteresisCost: 0,
+    proposeAlignments: toFrame => {
+      if (toFrame === runs[runIndex]?.endFrame) {
+        runIndex += 1;
+      }
+      return alignments.slice(
+        Math.max(0, runIndex - NEARBY_RUN_COUNT),
+        runIndex + NEARBY_RUN_COUNT + 1,
+      );
+    },
+  });
+}
+
+function refineRuns(model: CostModel, runs: Run[]): Run[] {
+  return reselectRuns(
+    model,
+    runs.map(run => refineOffset(model, run)),
+  );
+}
+
+/** Black or silence is no evidence of a move, nor that two versions are related. */
+function removeBlankRuns(model: CostModel, runs: Run[]): Run[] {
+  const isBlankRun = (run: Run): boolean =>
+    range(run.startFrame, run.endFrame).every(model.isBlankFrame);
+  const hasContent = !range(model.timelines.to.frameCount).every(
+    model.isBlankFrame,
+  );
+  return hasContent && runs.every(isBlankRun)
+    ? []
+    : difference(runs, listMovedRuns(model.timelines, runs).filter(isBlankRun));
+}
+
+/** The runs of `to` that show frames of `from`, ascending. Empty for unrelated versions. */
+export function alignVersions(
+  model: CostModel,
+  findSimilarFrames: FindSimilarFrames,
+  measureTieCost?: MeasureTieCost,
+): Run[] {
+  const isSameRate = hasSameRate(model.timelines);
+  const discovered = discoverRuns(model, findSimilarFrames);
+  // The first refinement joins a run's fragments, and the second fits one offset to all of it.
+  const selected = isSameRate
+    ? reselectRuns(model, discovered)
+    : refineRuns(model, refineRuns(model, discovered));
+  const placed = measureTieCost
+    ? placeCuts(model, selected, measureTieCost)
+    : selected;
+  const claimed = claimFrames(model, placed);
+  return removeBlankRuns(
+    model,
+    isSameRate ? fillGaps(model, claimed) : claimed,
+  );
+}

@@ -1,0 +1,109 @@
+/* eslint-disable @typescript-eslint/no-non-null-assertion -- Loop bounds keep each index in range. */
+/* eslint-disable no-bitwise -- Hashes are built from bits. */
+import { range } from 'es-toolkit';
+
+// Locality-sensitive hashing: similar vectors often share a hash, so no frame is compared with all others.
+
+const HASHES_PER_VECTOR = 4;
+const HASH_BITS = 16;
+const PROJECTION_COUNT = HASHES_PER_VECTOR * HASH_BITS;
+const FRAME_LIMIT = 2 ** 32;
+const NEIGHBOR_COUNT = 2;
+
+/** One hash per frame in each table. A hash of 0 says nothing about its frame. */
+export type HashTables = Uint16Array[];
+
+function getPseudoRandomSign(index: number): number {
+  const mixed = Math.imul(index + 1, 0x9e3779b1);
+  return (Math.imul(mixed ^ (mixed >>> 15), 0x85ebca6b) >> 31) | 1;
+}
+
+/** The Walsh-Hadamard transform, in place. It spreads each value over all of the outputs. */
+function applyHadamardTransform(values: Float32Array): void {
+  for (let span = 1; span < values.length; span *= 2) {
+    for (let index = 0; index < values.length; index += 1) {
+      if ((index & span) === 0) {
+        const other = values[index + span]!;
+        values[index + span] = values[index]! - other;
+        values[index]! += other;
+      }
+    }
+  }
+}
+
+/** Hashes the direction of each frame's vector, by the signs of random projections. */
+export function hashFrames(
+  frameCount: number,
+  vectorLength: number,
+  writeVector: (frame: number, vector: Float32Array) => void,
+): HashTables {
+  const tables = range(HASHES_PER_VECTOR).map(
+    () => new Uint16Array(frameCount),
+  );
+  const signs = Float32Array.from(range(vectorLength), getPseudoRandomSign);
+  const vector = new Float32Array(vectorLength);
+  const projections = new Float32Array(PROJECTION_COUNT);
+  for (let frame = 0; frame < frameCount; frame += 1) {
+    writeVector(frame, vector);
+    projections.fill(0);
+    for (let index = 0; index < vectorLength; index += 1) {
+      projections[index % PROJECTION_COUNT]! += signs[index]! * vector[index]!;
+    }
+    applyHadamardTransform(projections);
+    for (let index = 0; index < PROJECTION_COUNT; index += 1) {
+      const table = tables[Math.floor(index / HASH_BITS)]!;
+      table[frame] = (table[frame]! << 1) | Number(projections[index]! > 0);
+    }
+  }
+  return tables;
+}
+
+function findInsertionIndex(sortedKeys: Float64Array, key: number): number {
+  let low = 0;
+  let high = sortedKeys.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (sortedKeys[middle]! < key) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
+/** Frames of `from` that resemble `toFrame`. Of many alike, it returns those around `nearFrame`. */
+export type FindSimilarFrames = (
+  toFrame: number,
+  nearFrame: number,
+) => number[];
+
+export function createFrameIndex(
+  fromTables: HashTables,
+  toTables: HashTables,
+): FindSimilarFrames {
+  const sortedTables = fromTables.map(hashes =>
+    new Float64Array(hashes)
+      .map((hash, frame) => hash * FRAME_LIMIT + frame)
+      .sort(),
+  );
+  return (toFrame, nearFrame) => {
+    const frames: number[] = [];
+    sortedTables.forEach((keys, tableIndex) => {
+      const firstKey = toTables[tableIndex]![toFrame]! * FRAME_LIMIT;
+      const middle = findInsertionIndex(keys, firstKey + nearFrame);
+      const end = Math.min(keys.length, middle + NEIGHBOR_COUNT);
+      for (
+        let index = Math.max(0, middle - NEIGHBOR_COUNT);
+        index < end;
+        index += 1
+      ) {
+        const frame = keys[index]! - firstKey;
+        if (firstKey > 0 && frame >= 0 && frame < FRAME_LIMIT) {
+          frames.push(frame);
+        }
+      }
+    });
+    return frames;
+  };
+}

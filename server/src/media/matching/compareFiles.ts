@@ -1,0 +1,150 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { ComparisonSide } from '../../../../domain/frameMapping';
+import type { FrameTimeline } from '../../../../domain/frames';
+import type { Comparison } from '../../../../domain/schemas/comparisons';
+import { runFfmpeg } from '../ffmpeg';
+import { runNodeEntry } from '../runNodeEntry';
+import type { ToolContext } from '../runTool';
+import type { Size } from '../sizes';
+import type { Timelines } from './alignment/alignment';
+import { mapPair, mapPairAsync, type Pair } from './pair';
+import type { VideoInputs } from './compareVideos';
+import {
+  planFrameDecode,
+  planKeyframeDecode,
+  planSoundDecode,
+} from './decodePlans';
+import {
+  findFraming,
+  hasSameShape,
+  selectAnalysisSize,
+  type Framing,
+} from './picture/framing';
+import { loadFrameFile } from './rawFiles';
+
+export interface SoundFile {
+  path: string;
+  timeline: FrameTimeline;
+  hasAudio: boolean;
+}
+
+export interface VideoFile extends SoundFile {
+  size: Size;
+  isOriginalHighDefinition: boolean;
+}
+
+export type FilePair =
+  | { kind: 'image'; paths: Pair<string> }
+  | { kind: 'audio'; files: Pair<SoundFile> }
+  | { kind: 'video'; files: Pair<VideoFile> };
+
+interface DecodedSounds {
+  timelines: Timelines;
+  soundPaths: Pair<string | null>;
+}
+
+interface DecodedPictures extends Pick<
+  VideoInputs,
+  'isReframed' | 'highDefinitionSide'
+> {
+  size: Size;
+  framePaths: Pair<string>;
+}
+
+export type MatchRequest =
+  | { kind: 'image'; paths: Pair<string> }
+  | ({ kind: 'audio' } & DecodedSounds)
+  | ({ kind: 'video' } & DecodedSounds & DecodedPictures);
+
+async function decodeSounds(
+  context: ToolContext,
+  files: Pair<SoundFile>,
+): Promise<DecodedSounds> {
+  const soundPaths = await mapPairAsync(
+    files,
+    async ({ path, hasAudio }, side) => {
+      if (!hasAudio) {
+        return null;
+      }
+      const outputPath = join(context.scratchDirectory, `${side}.pcm`);
+      await runFfmpeg(context, planSoundDecode(path, outputPath));
+      return outputPath;
+    },
+  );
+  return { soundPaths, timelines: mapPair(files, file => file.timeline) };
+}
+
+async function detectFraming(
+  context: ToolContext,
+  files: Pair<VideoFile>,
+): Promise<Framing> {
+  const sizes = mapPair(files, file => file.size);
+  if (hasSameShape(sizes)) {
+    return { crops: sizes, isReframed: false };
+  }
+  const samples = await mapPairAsync(files, async ({ path, size }, side) => {
+    const outputPath = join(context.scratchDirectory, `${side}-keyframes.yuv`);
+    const sampleSize = selectAnalysisSize(size);
+    await runFfmpeg(
+      context,
+      planKeyframeDecode(path, size, sampleSize, outputPath),
+    );
+    return loadFrameFile(outputPath, sampleSize);
+  });
+  return findFraming(sizes, samples);
+}
+
+async function decodePictures(
+  context: ToolContext,
+  files: Pair<VideoFile>,
+): Promise<DecodedPictures> {
+  const { crops, isReframed } = await detectFraming(context, files);
+  const size = selectAnalysisSize(crops.to);
+  const framePaths = await mapPairAsync(files, async ({ path }, side) => {
+    const outputPath = join(context.scratchDirectory, `${side}.yuv`);
+    await runFfmpeg(
+      context,
+      planFrameDecode(path, crops[side], size, outputPath),
+    );
+    return outputPath;
+  });
+  const { from, to } = mapPair(files, file => file.isOriginalHighDefinition);
+  const largerSide: ComparisonSide = from ? 'from' : 'to';
+  return {
+    size,
+    framePaths,
+    isReframed,
+    highDefinitionSide: from === to ? null : largerSide,
+  };
+}
+
+async function decodeFiles(
+  context: ToolContext,
+  pair: FilePair,
+): Promise<MatchRequest> {
+  if (pair.kind === 'image') {
+    return pair;
+  }
+  const sounds = await decodeSounds(context, pair.files);
+  return pair.kind === 'audio'
+    ? { kind: 'audio', ...sounds }
+    : {
+        kind: 'video',
+        ...sounds,
+        ...(await decodePictures(context, pair.files)),
+      };
+}
+
+/** Decodes two renditions into the scratch directory, and matches them in a child process. */
+export async function compareFiles(
+  context: ToolContext,
+  pair: FilePair,
+): Promise<Comparison> {
+  const requestPath = join(context.scratchDirectory, 'request.json');
+  await writeFile(
+    requestPath,
+    JSON.stringify(await decodeFiles(context, pair)),
+  );
+  return runNodeEntry(context, import.meta.url, 'matchProcess', requestPath);
+}

@@ -1,0 +1,177 @@
+/* eslint-disable @typescript-eslint/no-non-null-assertion -- Loop bounds keep each index in range. */
+/* eslint-disable no-bitwise -- Frames are summed four samples at a time. */
+import { clamp, range } from 'es-toolkit';
+import type {
+  ComparisonSide,
+  FrameRange,
+} from '../../../../../domain/frameMapping';
+import { getTimebase } from '../../../../../domain/frames';
+import {
+  hasSameRate,
+  listFramePairs,
+  type Run,
+  type Timelines,
+} from '../alignment/alignment';
+import { mapPair, type Pair } from '../pair';
+import { groupFrames, mergeRanges } from '../frameRanges';
+import { listChangedSamples, type PicturePair } from './changedSamples';
+import { BT601, BT709, convertToRgb, convertToYuv } from './colorMatrices';
+import { countSamples, type FrameReader } from './planes';
+
+// Frames are averaged over a window, in which codec noise cancels and a real change does not.
+const WINDOWS_PER_SECOND = 3;
+const MAX_WINDOW_FRAMES = 40;
+const MAX_PATTERN_SAMPLES = 1500;
+const MIN_PATTERN_STRENGTH = 0.3;
+
+export interface PictureInputs {
+  timelines: Timelines;
+  readers: Pair<FrameReader>;
+  ignoredSamples: number[];
+  /** The HD version, if the other is SD. Without colour tags, those are read with different matrices. */
+  highDefinitionSide: ComparisonSide | null;
+}
+
+function averageFrames(reader: FrameReader, frames: number[]): Float32Array {
+  const mean = new Float32Array(countSamples(reader.size));
+  const wordCount = mean.length / 4;
+  const evenSums = new Int32Array(wordCount);
+  const oddSums = new Int32Array(wordCount);
+  for (const frame of frames) {
+    const { buffer, byteOffset } = reader.readFrame(frame);
+    const words = new Int32Array(buffer, byteOffset, wordCount);
+    for (let index = 0; index < wordCount; index += 1) {
+      evenSums[index]! += words[index]! & 0x00ff00ff;
+      oddSums[index]! += (words[index]! >> 8) & 0x00ff00ff;
+    }
+  }
+  const even = new Uint16Array(evenSums.buffer);
+  const odd = new Uint16Array(oddSums.buffer);
+  const weight = 1 / frames.length;
+  for (let index = 0; index < even.length; index += 1) {
+    mean[2 * index] = weight * even[index]!;
+    mean[2 * index + 1] = weight * odd[index]!;
+  }
+  return mean;
+}
+
+/** A rate conversion may blend frames, which shifts a window's mean by up to one frame's motion. */
+function measureSlack(
+  inputs: PictureInputs,
+  window: Pair<number>[],
+): Float32Array {
+  const reader = inputs.readers.from;
+  const slack = new Float32Array(countSamples(reader.size));
+  if (!hasSameRate(inputs.timelines)) {
+    const first = reader.readFrame(Math.max(0, window[0]!.from - 1)).slice();
+    const last = reader.readFrame(
+      Math.min(reader.frameCount - 1, window.at(-1)!.from + 1),
+    );
+    for (let index = 0; index < slack.length; index += 1) {
+      slack[index] = Math.abs(last[index]! - first[index]!) / window.length;
+    }
+  }
+  inputs.ignoredSamples.forEach(index => (slack[index] = Infinity));
+  return slack;
+}
+
+function differsOnlyByMatrix(
+  pictures: PicturePair,
+  side: ComparisonSide,
+): boolean {
+  const { size } = pictures;
+  const converted = convertToYuv(
+    size,
+    convertToRgb(size, pictures[side], BT601),
+    BT709,
+  );
+  return listChangedSamples({ ...pictures, [side]: converted }).length === 0;
+}
+
+/** Measures how strongly a pair of frames shows the difference of `window`. Null if there is none. */
+function findPattern(
+  inputs: PictureInputs,
+  window: Pair<number>[],
+): ((pair: Pair<number>) => number) | null {
+  const { readers, highDefinitionSide } = inputs;
+  const pictures: PicturePair = {
+    ...mapPair(readers, (reader, side) =>
+      averageFrames(
+        reader,
+        window.map(pair => pair[side]),
+      ),
+    ),
+    size: readers.to.size,
+    slack: measureSlack(inputs, window),
+  };
+  const changed = listChangedSamples(pictures);
+  if (
+    changed.length === 0 ||
+    (highDefinitionSide && differsOnlyByMatrix(pictures, highDefinitionSide))
+  ) {
+    return null;
+  }
+  const stride = Math.ceil(changed.length / MAX_PATTERN_SAMPLES);
+  return pair => {
+    const from = readers.from.readFrame(pair.from);
+    const to = readers.to.readFrame(pair.to);
+    let strength = 0;
+    for (let position = 0; position < changed.length; position += stride) {
+      const index = changed[position]!;
+      strength +=
+        (to[index]! - from[index]!) *
+        (pictures.to[index]! - pictures.from[index]!);
+    }
+    return strength;
+  };
+}
+
+function splitIntoWindows(
+  pairs: Pair<number>[],
+  windowLength: number,
+): Pair<number>[][] {
+  const count = Math.max(1, Math.round(pairs.length / windowLength));
+  const getBoundary = (index: number): number =>
+    Math.round((index * pairs.length) / count);
+  return range(count).map(index =>
+    pairs.slice(getBoundary(index), getBoundary(index + 1)),
+  );
+}
+
+/** The frames of `to`, within `runs`, that look different from the frames that they match. */
+export function findPictureChanges(
+  inputs: PictureInputs,
+  runs: Run[],
+): FrameRange[] {
+  const { timelines } = inputs;
+  const windowLength = clamp(
+    getTimebase(timelines.to) / WINDOWS_PER_SECOND,
+    1,
+    MAX_WINDOW_FRAMES,
+  );
+  const changedFrames = new Set<number>();
+  for (const run of runs) {
+    const windows = splitIntoWindows(
+      listFramePairs(timelines, run),
+      windowLength,
+    );
+    windows.forEach((window, index) => {
+      const measureStrength = findPattern(inputs, window);
+      if (!measureStrength) {
+        return;
+      }
+      const threshold =
+        MIN_PATTERN_STRENGTH * Math.max(...window.map(measureStrength));
+      // The change may begin or end in a neighbouring window, too briefly to show in its mean.
+      for (const pair of windows
+        .slice(Math.max(0, index - 1), index + 2)
+        .flat()) {
+        if (!changedFrames.has(pair.to) && measureStrength(pair) >= threshold) {
+          changedFrames.add(pair.to);
+        }
+      }
+    });
+  }
+  const frames = [...changedFrames].sort((first, second) => first - second);
+  return mergeRanges(groupFrames(frames), windowLength);
+}

@@ -1,0 +1,66 @@
+import { takeWhile } from 'es-toolkit';
+import type { CostModel, Timelines } from '../alignment/alignment';
+import type { Pair } from '../pair';
+import type { Signatures } from './signatures';
+import {
+  isFlatFrame,
+  measureEdgeDistance,
+  measureMotion,
+  measureResidual,
+  NOISE_MOTION_ENERGY,
+  sharesMotion,
+} from './similarity';
+
+const JUMP_COST = 2;
+
+// Edges say whether two frames show the same shot.
+const FREE_EDGE_DISTANCE = 0.25;
+const EDGE_WEIGHT = 1.6;
+// The residual and the motion say which of its frames. Both ignore what codecs cause.
+const NOISE_RESIDUAL = 0.3;
+const RESIDUAL_WEIGHT = 0.05;
+
+// Under a dissolve or an overlay, footage keeps some of its edges and some of its motion.
+const MAX_ALTERED_EDGE_DISTANCE = 0.7;
+const MAX_FLASH_FRAMES = 3;
+
+export function createPictureCosts(
+  timelines: Timelines,
+  signatures: Pair<Signatures>,
+): CostModel {
+  return {
+    timelines,
+    jumpCost: JUMP_COST,
+    measureFrameCost: (fromFrame, toFrame) => {
+      const edgeDistance = measureEdgeDistance(signatures, fromFrame, toFrame);
+      const residual = measureResidual(signatures, fromFrame, toFrame);
+      return (
+        EDGE_WEIGHT * Math.max(0, edgeDistance - FREE_EDGE_DISTANCE) +
+        RESIDUAL_WEIGHT * Math.log(Math.max(1, residual / NOISE_RESIDUAL))
+      );
+    },
+    measureStepCost: (previousFromFrame, fromFrame, toFrame) => {
+      const { fromEnergy, toEnergy, product } = measureMotion(
+        signatures,
+        { from: previousFromFrame, to: toFrame - 1 },
+        { from: fromFrame, to: toFrame },
+      );
+      const energy = fromEnergy + toEnergy;
+      return (energy - 2 * product) / (energy + NOISE_MOTION_ENERGY);
+    },
+    countAlteredPairs: (pairs, fillsGap) => {
+      const similarPairs = takeWhile(
+        pairs,
+        ({ from, to }) =>
+          measureEdgeDistance(signatures, from, to) < MAX_ALTERED_EDGE_DISTANCE,
+      );
+      const count = sharesMotion(signatures, similarPairs)
+        ? similarPairs.length
+        : 0;
+      return fillsGap && pairs.length - count <= MAX_FLASH_FRAMES
+        ? pairs.length
+        : count;
+    },
+    isBlankFrame: toFrame => isFlatFrame(signatures.to, toFrame),
+  };
+}

@@ -1,0 +1,184 @@
+/* eslint-disable @typescript-eslint/no-non-null-assertion -- Loop bounds keep each index in range. */
+import { clamp, range, sumBy } from 'es-toolkit';
+import type { Pair } from '../pair';
+import { hashFrames, type HashTables } from '../alignment/frameIndex';
+import { getSignature, type Signatures } from './signatures';
+
+const MAX_DIFFERENCE = 510;
+const NOISE_LEVEL = 1;
+const MAX_EDGE_LEVEL = 4;
+const MAX_STILL_DRIFT_LEVEL = 4;
+// The edge energy per cell below which a frame counts as flat.
+const FLAT_EDGE_ENERGY = 0.1;
+const BRIGHTNESS_WEIGHT = 0.05;
+export const NOISE_MOTION_ENERGY = 60;
+const SHARED_MOTION_FRAMES = 3;
+const MIN_SHARED_MOTION = 0.3;
+
+// Lookup tables, indexed by a difference plus MAX_DIFFERENCE.
+const DENOISED_LEVELS = Int16Array.from(
+  range(-MAX_DIFFERENCE, MAX_DIFFERENCE + 1),
+  level => level - clamp(level, -NOISE_LEVEL, NOISE_LEVEL),
+);
+// Limiting an edge's strength keeps a bright title from outweighing the picture under it.
+const EDGE_LEVELS = DENOISED_LEVELS.map(level =>
+  clamp(level, -MAX_EDGE_LEVEL, MAX_EDGE_LEVEL),
+);
+
+function getEdge(
+  cells: Uint8Array,
+  index: number,
+  columnCount: number,
+): number {
+  const level =
+    2 * cells[index]! - cells[index - 1]! - cells[index - columnCount]!;
+  return EDGE_LEVELS[level + MAX_DIFFERENCE]!;
+}
+
+function getMotion(
+  before: Uint8Array,
+  after: Uint8Array,
+  index: number,
+): number {
+  return DENOISED_LEVELS[after[index]! - before[index]! + MAX_DIFFERENCE]!;
+}
+
+/** From 0 for frames with the same edges, whatever their grade, to about 1 for unrelated frames. */
+export function measureEdgeDistance(
+  signatures: Pair<Signatures>,
+  fromFrame: number,
+  toFrame: number,
+): number {
+  const { columnCount, cellCount } = signatures.to;
+  const from = getSignature(signatures.from, fromFrame);
+  const to = getSignature(signatures.to, toFrame);
+  let product = 0;
+  let energy = 0;
+  for (let index = columnCount; index < cellCount; index += 1) {
+    const fromEdge = getEdge(from, index, columnCount);
+    const toEdge = getEdge(to, index, columnCount);
+    product += fromEdge * toEdge;
+    energy += fromEdge * fromEdge + toEdge * toEdge;
+  }
+  return (energy - 2 * product) / (energy + FLAT_EDGE_ENERGY * cellCount);
+}
+
+/** The mean squared difference of two frames, without that of contrast and most of brightness. */
+export function measureResidual(
+  signatures: Pair<Signatures>,
+  fromFrame: number,
+  toFrame: number,
+): number {
+  const from = getSignature(signatures.from, fromFrame);
+  const to = getSignature(signatures.to, toFrame);
+  let fromSum = 0;
+  let toSum = 0;
+  let fromSquares = 0;
+  let toSquares = 0;
+  let product = 0;
+  for (let index = 0; index < to.length; index += 1) {
+    const fromLevel = from[index]!;
+    const toLevel = to[index]!;
+    fromSum += fromLevel;
+    toSum += toLevel;
+    fromSquares += fromLevel * fromLevel;
+    toSquares += toLevel * toLevel;
+    product += fromLevel * toLevel;
+  }
+  const count = to.length;
+  const spreadProduct = Math.sqrt(
+    (count * fromSquares - fromSum ** 2) * (count * toSquares - toSum ** 2),
+  );
+  const covariance = count * product - fromSum * toSum;
+  return (
+    (2 * (spreadProduct - covariance) +
+      BRIGHTNESS_WEIGHT * (fromSum - toSum) ** 2) /
+    count ** 2
+  );
+}
+
+/** The energies and the dot product of what moves in each version, from `before` to `after`. */
+export function measureMotion(
+  signatures: Pair<Signatures>,
+  before: Pair<number>,
+  after: Pair<number>,
+): { fromEnergy: number; toEnergy: number; product: number } {
+  const fromBefore = getSignature(signatures.from, before.from);
+  const fromAfter = getSignature(signatures.from, after.from);
+  const toBefore = getSignature(signatures.to, before.to);
+  const toAfter = getSignature(signatures.to, after.to);
+  let fromEnergy = 0;
+  let toEnergy = 0;
+  let product = 0;
+  for (let index = 0; index < toAfter.length; index += 1) {
+    const fromMotion = getMotion(fromBefore, fromAfter, index);
+    const toMotion = getMotion(toBefore, toAfter, index);
+    fromEnergy += fromMotion * fromMotion;
+    toEnergy += toMotion * toMotion;
+    product += fromMotion * toMotion;
+  }
+  return { fromEnergy, toEnergy, product };
+}
+
+/** False if things move in both versions over `pairs`, but not the same things. */
+export function sharesMotion(
+  signatures: Pair<Signatures>,
+  pairs: Pair<number>[],
+): boolean {
+  const steps = pairs
+    .slice(SHARED_MOTION_FRAMES)
+    .map((pair, index) => measureMotion(signatures, pairs[index]!, pair));
+  const expectedProduct =
+    Math.min(
+      sumBy(steps, step => step.fromEnergy),
+      sumBy(steps, step => step.toEnergy),
+    ) -
+    NOISE_MOTION_ENERGY * steps.length;
+  return (
+    expectedProduct <= 0 ||
+    sumBy(steps, step => step.product) >= MIN_SHARED_MOTION * expectedProduct
+  );
+}
+
+export function isFlatFrame(signatures: Signatures, frame: number): boolean {
+  const { columnCount, cellCount } = signatures;
+  const cells = getSignature(signatures, frame);
+  let energy = 0;
+  for (let index = columnCount; index < cellCount; index += 1) {
+    energy += getEdge(cells, index, columnCount) ** 2;
+  }
+  return energy < FLAT_EDGE_ENERGY * cellCount;
+}
+
+/** Edges identify a shot. Motion over `motionFrames` identifies a moment, even in a locked-off shot. */
+export function hashSignatures(
+  signatures: Signatures,
+  motionFrames: number,
+): HashTables {
+  const { frameCount, columnCount, cellCount } = signatures;
+  const edgeTables = hashFrames(frameCount, cellCount, (frame, vector) => {
+    const cells = getSignature(signatures, frame);
+    for (let index = columnCount; index < cellCount; index += 1) {
+      vector[index] = getEdge(cells, index, columnCount);
+    }
+  });
+  const motionTables = hashFrames(frameCount, cellCount, (frame, vector) => {
+    const before = getSignature(signatures, frame);
+    const after = getSignature(
+      signatures,
+      Math.min(frameCount - 1, frame + motionFrames),
+    );
+    for (let index = 0; index < cellCount; index += 1) {
+      vector[index] = getMotion(before, after, index);
+    }
+  });
+  return [...edgeTables, ...motionTables];
+}
+
+/** Whether every frame of a clip shows what its first one does. */
+export function isMotionless({ cells, cellCount }: Signatures): boolean {
+  return cells.every(
+    (level, index) =>
+      Math.abs(level - cells[index % cellCount]!) <= MAX_STILL_DRIFT_LEVEL,
+  );
+}

@@ -1,0 +1,353 @@
+import { range } from 'es-toolkit';
+import { describe, expect, test } from 'vitest';
+import { mapFrame } from '../../../domain/frameMapping';
+import { compareVideos } from '../../../server/src/media/matching/compareVideos';
+import {
+  BT601,
+  BT709,
+  convertToRgb,
+  convertToYuv,
+} from '../../../server/src/media/matching/picture/colorMatrices';
+import { findFraming } from '../../../server/src/media/matching/picture/framing';
+import { scoreRecut } from '../../media/scoreRecut';
+import {
+  BLACK_FRAME,
+  createFrameReader,
+  createVideoInputs,
+  CUT_SIZE,
+  listShotFrames,
+} from '../../support/generatedCuts';
+
+const [A, B, C, D, E] = range(1, 6).map(shot => listShotFrames(shot));
+const ORIGINAL = { frameIds: [...A, ...B, ...C] };
+const WHOLE_PICTURE = { x: 0, y: 0, ...CUT_SIZE };
+const WHOLE_MATCH = [{ fromFrame: 0, toFrame: 0, frameCount: 144 }];
+
+const compareCuts = (from, to) => compareVideos(createVideoInputs(from, to));
+const compareIds = (fromIds, toIds) =>
+  compareCuts({ frameIds: fromIds.flat() }, { frameIds: toIds.flat() });
+const repeatFrame = (frameId, count) => Array(count).fill(frameId);
+const isWithin = (frame, start, end) => frame >= start && frame < end;
+
+function fillArea(samples, { x, y, width, height }, getLevel) {
+  for (const row of range(y, y + height)) {
+    for (const column of range(x, x + width)) {
+      const index = row * CUT_SIZE.width + column;
+      samples[index] = getLevel(samples[index], column - x, row - y);
+    }
+  }
+}
+
+/** Eight digits in a black box. Each is a pattern of four stripes. */
+function drawTimecode(samples, frame) {
+  const text = `0100${String(Math.floor(frame / 24) * 100 + (frame % 24)).padStart(4, '0')}`;
+  fillArea(
+    samples,
+    { x: 100, y: 78, width: 24, height: 4 },
+    (_, column, row) =>
+      Math.floor((5 * Number(text[Math.floor(column / 3)])) / 2 ** row) % 2
+        ? 235
+        : 16,
+  );
+}
+
+function listShownIds(result, fromIds, frameCount) {
+  return range(frameCount).map(
+    frame => fromIds[mapFrame(result, 'to', frame).frame],
+  );
+}
+
+describe('edits', () => {
+  test('another export of the same cut has no change', () => {
+    expect(compareCuts(ORIGINAL, ORIGINAL)).toEqual({
+      state: 'ready',
+      reason: null,
+      matches: WHOLE_MATCH,
+      changes: [],
+    });
+  });
+
+  test('a jump cut in a locked-off shot is placed on its frame', () => {
+    expect(
+      compareIds([A, B, C], [A, B.slice(0, 20), B.slice(25), C]).changes,
+    ).toEqual([{ kind: 'removed', fromFrame: 68, frameCount: 5 }]);
+  });
+
+  test('a trim of one frame is found', () => {
+    expect(compareIds([A, B, C], [A, B, C.slice(1)]).changes).toEqual([
+      { kind: 'removed', fromFrame: 96, frameCount: 1 },
+    ]);
+  });
+
+  test('a replaced shot is removed and added', () => {
+    expect(compareIds([A, B, C], [A, D, C]).changes).toEqual([
+      { kind: 'removed', fromFrame: 48, frameCount: 48 },
+      { kind: 'added', toFrame: 48, frameCount: 48 },
+    ]);
+  });
+
+  test('the shorter side of a reorder is the one that moved', () => {
+    expect(compareIds([A, B, C], [C, A, B]).changes).toEqual([
+      { kind: 'moved', toFrame: 0, frameCount: 48 },
+    ]);
+  });
+
+  test('a moved shot of three frames is found', () => {
+    const flash = D.slice(0, 3);
+    expect(
+      compareIds([A, B, C, flash, E], [A, flash, B, C, E]).changes,
+    ).toEqual([{ kind: 'moved', toFrame: 48, frameCount: 3 }]);
+  });
+
+  test('a second use of a shot is added', () => {
+    expect(compareIds([A, B, C], [A, B, C, B]).changes).toEqual([
+      { kind: 'added', toFrame: 144, frameCount: 48 },
+    ]);
+  });
+
+  test('a regraded copy before the unchanged shot is the one that is added', () => {
+    const drawOverlay = (samples, frame) =>
+      isWithin(frame, 96, 144) &&
+      fillArea(samples, WHOLE_PICTURE, level => level + 30);
+    const recut = { frameIds: [...ORIGINAL.frameIds, ...C], drawOverlay };
+    expect(compareCuts(ORIGINAL, recut).changes).toEqual([
+      { kind: 'added', toFrame: 96, frameCount: 48 },
+    ]);
+  });
+
+  test('a repeated shot matches the copy that keeps the order', () => {
+    const { matches } = compareIds(
+      [B, A, C, B, E],
+      [B, A, C, B.slice(10, 40), E],
+    );
+    expect(matches[1]).toEqual({
+      fromFrame: 154,
+      toFrame: 144,
+      frameCount: 30,
+    });
+  });
+
+  test('black that changes place is not a move', () => {
+    const black = repeatFrame(BLACK_FRAME, 12);
+    const { changes } = compareIds([A, black, B, C], [A, B, black, C]);
+    expect(changes.map(({ kind }) => kind)).toEqual(['removed', 'added']);
+  });
+
+  test('another take from the same camera position is not a match', () => {
+    expect(
+      compareIds([A, B, C], [A, listShotFrames(2, 200, 248), C]).changes.map(
+        ({ kind }) => kind,
+      ),
+    ).toEqual(['removed', 'added']);
+  });
+
+  test('clips that share only black are unrelated', () => {
+    const black = repeatFrame(BLACK_FRAME, 24);
+    expect(compareIds([black, A, B], [black, C, D])).toMatchObject({
+      state: 'unavailable',
+      reason: 'unrelated',
+    });
+  });
+});
+
+describe('picture', () => {
+  test.each([
+    [
+      'a mild grade',
+      samples => fillArea(samples, WHOLE_PICTURE, level => level * 1.04),
+    ],
+    [
+      'a small word',
+      samples =>
+        fillArea(samples, { x: 20, y: 70, width: 4, height: 2 }, () => 235),
+    ],
+    [
+      'a moving title',
+      (samples, frame) =>
+        fillArea(
+          samples,
+          { x: 2 * (frame - 50), y: 8, width: 50, height: 14 },
+          () => 235,
+        ),
+    ],
+  ])('%s is a change on its exact frames', (_, draw) => {
+    const drawOverlay = (samples, frame) =>
+      isWithin(frame, 53, 91) && draw(samples, frame);
+    expect(compareCuts(ORIGINAL, { ...ORIGINAL, drawOverlay })).toMatchObject({
+      matches: WHOLE_MATCH,
+      changes: [{ kind: 'picture', toFrame: 53, frameCount: 38 }],
+    });
+  });
+
+  test('a dissolve in place of a cut keeps its frames matched', () => {
+    const handles = createFrameReader({
+      frameIds: [...listShotFrames(2, 0, 8), ...listShotFrames(1, 48, 56)],
+    });
+    const cut = { frameIds: [...A, ...listShotFrames(2, 8, 104)] };
+    const drawOverlay = (samples, frame) => {
+      if (isWithin(frame, 40, 56)) {
+        const weight = 0.5 - Math.abs(frame - 47.5) / 17;
+        handles
+          .readFrame(frame - 40)
+          .forEach(
+            (level, index) =>
+              (samples[index] += weight * (level - samples[index])),
+          );
+      }
+    };
+    expect(compareCuts(cut, { ...cut, drawOverlay })).toMatchObject({
+      matches: WHOLE_MATCH,
+      changes: [{ kind: 'picture' }],
+    });
+  });
+
+  test('a burnt-in timecode that a trim shifts is no change', () => {
+    const trimmed = {
+      frameIds: ORIGINAL.frameIds.slice(7),
+      drawOverlay: drawTimecode,
+    };
+    expect(
+      compareCuts({ ...ORIGINAL, drawOverlay: drawTimecode }, trimmed).changes,
+    ).toEqual([{ kind: 'removed', fromFrame: 0, frameCount: 7 }]);
+  });
+
+  test('a burnt-in timecode in one version only is no change', () => {
+    expect(
+      compareCuts({ ...ORIGINAL, drawOverlay: drawTimecode }, ORIGINAL).changes,
+    ).toEqual([]);
+  });
+
+  test('the other colour matrix is no change only between HD and SD', () => {
+    const drawColor = samples =>
+      samples.fill(160, CUT_SIZE.width * CUT_SIZE.height);
+    const drawOverlay = samples =>
+      samples.set(
+        convertToYuv(
+          CUT_SIZE,
+          convertToRgb(CUT_SIZE, drawColor(samples), BT601),
+          BT709,
+        ),
+      );
+    const inputs = createVideoInputs(
+      { frameIds: A, drawOverlay: drawColor },
+      { frameIds: A, drawOverlay },
+    );
+    expect(
+      compareVideos({ ...inputs, highDefinitionSide: 'from' }).changes,
+    ).toEqual([]);
+    expect(compareVideos(inputs).changes).toHaveLength(1);
+  });
+
+  test('a portrait version without bars is a reframed centre of the master', () => {
+    const samples = createFrameReader({ frameIds: A });
+    const sizes = {
+      from: { width: 640, height: 360 },
+      to: { width: 360, height: 450 },
+    };
+    expect(findFraming(sizes, { from: samples, to: samples })).toEqual({
+      crops: { from: { width: 288, height: 360 }, to: sizes.to },
+      isReframed: true,
+    });
+  });
+});
+
+describe('frame rates', () => {
+  const from = { ...ORIGINAL, soundIds: [] };
+  const trimmedIds = [...A.slice(9), ...B, ...C];
+
+  test.each([12, 25, 30, 60])(
+    'every frame of a conversion to %i fps maps exactly',
+    rate => {
+      const frameIds = range(Math.floor((trimmedIds.length * rate) / 24)).map(
+        frame => trimmedIds[Math.floor(((frame + 0.3) * 24) / rate)],
+      );
+      const result = compareCuts(from, { frameIds, rate, soundIds: [] });
+      expect(listShownIds(result, from.frameIds, frameIds.length)).toEqual(
+        frameIds,
+      );
+      expect(result.changes).toEqual([
+        { kind: 'removed', fromFrame: 0, frameCount: 9 },
+      ]);
+    },
+  );
+
+  test('a speed-up from 24 to 25 fps keeps every frame', () => {
+    expect(compareCuts(from, { ...from, rate: 25 })).toMatchObject({
+      matches: WHOLE_MATCH,
+      changes: [],
+    });
+  });
+
+  test('a variable rate matches its constant-rate export', () => {
+    const keptFrames = range(144).filter(
+      frame => frame % 17 !== 5 && !isWithin(frame, 60, 80),
+    );
+    const fromIds = keptFrames.map(frame => from.frameIds[frame]);
+    const frameIds = range(144).map(
+      frame => fromIds[keptFrames.findLastIndex(kept => kept <= frame)],
+    );
+    const inputs = createVideoInputs(
+      { frameIds: fromIds, soundIds: [] },
+      { frameIds, soundIds: [] },
+    );
+    inputs.timelines.from.frameTimesMs = keptFrames.map(
+      frame => (frame * 1000) / 24,
+    );
+    const result = compareVideos(inputs);
+    expect(listShownIds(result, fromIds, 144)).toEqual(frameIds);
+    expect(result.changes).toEqual([]);
+  });
+});
+
+describe('sound', () => {
+  test.each([
+    ['another sound', { soundIds: [...A, ...D, ...C] }],
+    [
+      'a level 3 dB lower',
+      { getGain: frame => (isWithin(frame, 48, 96) ? 0.7 : 1) },
+    ],
+  ])('%s under one shot is a change', (_, sound) => {
+    const expected = {
+      matches: WHOLE_MATCH,
+      changes: [{ kind: 'sound', toFrame: 48, frameCount: 48 }],
+    };
+    expect(
+      scoreRecut(expected, compareCuts(ORIGINAL, { ...ORIGINAL, ...sound }))
+        .faults,
+    ).toEqual([]);
+  });
+
+  test('a sound track that is dropped is a change', () => {
+    expect(
+      compareCuts(ORIGINAL, { ...ORIGINAL, soundIds: [] }).changes,
+    ).toEqual([{ kind: 'sound', toFrame: 0, frameCount: 144 }]);
+  });
+
+  test("an encoder's delay is no change", () => {
+    expect(
+      compareCuts(ORIGINAL, {
+        ...ORIGINAL,
+        soundIds: [BLACK_FRAME, ...ORIGINAL.frameIds],
+      }).changes,
+    ).toEqual([]);
+  });
+
+  test('sound places a cut inside a motionless shot', () => {
+    const createCut = cardIds => ({
+      frameIds: [...A, ...repeatFrame(B[0], cardIds.length), ...C],
+      soundIds: [...A, ...cardIds, ...C],
+    });
+    expect(
+      compareCuts(createCut(B), createCut(B.toSpliced(15, 10))).changes,
+    ).toEqual([{ kind: 'removed', fromFrame: 63, frameCount: 10 }]);
+  });
+
+  test('sound over one still picture is matched by the sound', () => {
+    const frameIds = repeatFrame(B[0], 144);
+    const { changes } = compareCuts(
+      { frameIds, soundIds: [...A, ...B, ...C] },
+      { frameIds, soundIds: [...C, ...A, ...B] },
+    );
+    expect(changes).toEqual([{ kind: 'moved', toFrame: 0, frameCount: 48 }]);
+  });
+});
