@@ -81,3 +81,27 @@ export function endDecision<Item extends DecisionFacts>(
       : decision,
   );
 }
+
+/** For an author who was two people until now: their latest standing decision replaces the others, as in `addDecision`. */
+export function mergeStandingDecisions<Item extends DecisionFacts>(
+  decisions: readonly Item[],
+  authorId: Decision['authorId'],
+): Item[] {
+  const standingDecisions = decisions.filter(
+    own => own.authorId === authorId && own.state === 'standing',
+  );
+  const latest = maxBy(standingDecisions, own => Date.parse(own.updatedAt));
+  return decisions.map(decision => {
+    if (
+      !latest ||
+      decision === latest ||
+      !standingDecisions.includes(decision)
+    ) {
+      return decision;
+    }
+    return decision.status === latest.status &&
+      decision.shareId !== latest.shareId
+      ? decision
+      : { ...decision, state: 'replaced', updatedAt: latest.updatedAt };
+  });
+}

@@ -34,3 +34,4 @@ export const MAX_ASSET_VERSIONS = 1000;
 
 /** The longest that the app offers Undo. A field edit's mail and push wait that long. */
 export const MAX_UNDO_OFFER_MS = 20_000;
+export const MAX_STACKED_ASSETS = 50;

@@ -9,6 +9,7 @@ import {
 } from '../text';
 import { displayNameSchema } from './account';
 import { authorSchema, decisionSchema } from './assets';
+import { signInCodeSchema } from './auth';
 import {
   emailSchema,
   idSchema,
@@ -178,7 +179,7 @@ export const sharesQuerySchema = pageQuerySchema.extend({
 });
 export type SharesQuery = z.infer<typeof sharesQuerySchema>;
 
-const sharedVersionSchema = z.object({
+export const sharedVersionSchema = z.object({
   kind: mediaKindSchema,
   thumbKey: z.string().nullable(),
   versionId: idSchema,
@@ -255,6 +256,8 @@ export const visitSchema = z.object({
   visitToken: z.string(),
   mediaGrant: z.string(),
   author: authorSchema,
+  /** Set once a guest has proven an address. */
+  guestMail: z.object({ email: z.string(), isEnabled: z.boolean() }).optional(),
   page: sharePageSchema,
 });
 export type Visit = z.infer<typeof visitSchema>;
@@ -269,3 +272,7 @@ export type OpenVisitRequest = z.infer<typeof openVisitRequestSchema>;
 export const guestNameRequestSchema = z.object({
   guestName: displayNameSchema,
 });
+
+export const guestCodeRequestSchema = z.object({ email: emailSchema });
+export const guestProofRequestSchema = z.object({ code: signInCodeSchema });
+export const guestMailRequestSchema = z.object({ isEnabled: z.boolean() });

@@ -105,6 +105,7 @@ export const PROJECT_EVENTS = [
   'field.updated',
   'version.created',
   'version.deleted',
+  'version.moved',
   'comment.created',
   'comment.updated',
   'comment.deleted',

@@ -23,6 +23,9 @@ import { exportRoutes } from './exports/routes';
 import { fieldJobs } from './fields/jobs';
 import { fieldRoutes } from './fields/routes';
 import { folderRoutes } from './folders/routes';
+import { guestJobs } from './guests/jobs';
+import { queueReplyMails } from './guests/queueReplyMails';
+import { guestRoutes } from './guests/routes';
 import { healthRoutes } from './health/routes';
 import { itemRoutes } from './items/routes';
 import { mediaJobs } from './media/jobs';
@@ -36,7 +39,9 @@ import { notificationRoutes } from './notifications/routes';
 import { projectRoutes } from './projects/routes';
 import { searchRoutes } from './search/routes';
 import { shareJobs } from './shares/jobs';
+import { offerNewVersions } from './shares/offerNewVersions';
 import { shareRoutes } from './shares/routes';
+import { stackRoutes } from './stacks/routes';
 import { trashJobs } from './trash/jobs';
 import { trashRoutes } from './trash/routes';
 import { uploadJobs } from './uploads/jobs';
@@ -57,6 +62,7 @@ export const ROUTERS: Router[] = [
   exportRoutes,
   fieldRoutes,
   folderRoutes,
+  guestRoutes,
   healthRoutes,
   itemRoutes,
   mediaRoutes,
@@ -66,6 +72,7 @@ export const ROUTERS: Router[] = [
   projectRoutes,
   searchRoutes,
   shareRoutes,
+  stackRoutes,
   trashRoutes,
   uploadRoutes,
   versionRoutes,
@@ -75,6 +82,8 @@ export const ROUTERS: Router[] = [
 const ACTIVITY_CONSUMERS: ActivityConsumer[] = [
   compareNewVersions,
   notifyOfActivities,
+  offerNewVersions,
+  queueReplyMails,
 ];
 
 export const JOBS: JobDefinition[] = [
@@ -85,6 +94,7 @@ export const JOBS: JobDefinition[] = [
   ...authJobs,
   ...comparisonJobs,
   ...fieldJobs,
+  ...guestJobs,
   ...mediaJobs,
   ...memberJobs,
   ...notificationJobs,

@@ -33,17 +33,10 @@ function renderBlock(block: MailBlock): ReturnType<typeof html> {
     : html`<p style="${style}">${block.text}</p>`;
 }
 
-/** Builds the text and HTML parts from the same blocks. The `html` tag escapes every value. */
-export function composeMail(
-  to: string,
+function renderMailPage(
   subject: string,
-  blocks: MailBlock[],
-): Mail {
-  const text = blocks
-    .map(block =>
-      'url' in block ? `${block.label}: ${block.url}` : block.text,
-    )
-    .join('\n\n');
+  content: ReturnType<typeof html>[],
+): string {
   const page = html`<!doctype html>
     <html lang="en">
       <head>
@@ -59,9 +52,47 @@ export function composeMail(
         >
           <p style="margin:0 0 8px;color:#0b63ce;font-weight:700">Circletake</p>
           <h1 style="margin:0 0 16px;font-size:20px">${subject}</h1>
-          ${blocks.map(renderBlock)}
+          ${content}
         </div>
       </body>
     </html>`;
-  return { to, subject, text, html: String(page) };
+  return String(page);
+}
+
+/** The page behind a mailed link. With `submitLabel`, it has a button that posts to the page's own URL. */
+export function renderLinkPage(
+  title: string,
+  text: string,
+  submitLabel?: string,
+): string {
+  const form = html`<form method="post">
+    <button
+      style="${BLOCK_STYLES.button};border:0;font-size:15px;line-height:1.5"
+    >
+      ${submitLabel}
+    </button>
+  </form>`;
+  return renderMailPage(title, [
+    renderBlock({ type: 'paragraph', text }),
+    ...(submitLabel ? [form] : []),
+  ]);
+}
+
+/** Builds the text and HTML parts from the same blocks. The `html` tag escapes every value. */
+export function composeMail(
+  to: string,
+  subject: string,
+  blocks: MailBlock[],
+): Mail {
+  const text = blocks
+    .map(block =>
+      'url' in block ? `${block.label}: ${block.url}` : block.text,
+    )
+    .join('\n\n');
+  return {
+    to,
+    subject,
+    text,
+    html: renderMailPage(subject, blocks.map(renderBlock)),
+  };
 }

@@ -4,12 +4,19 @@ import type {
   NativeStackNavigationProp,
 } from '@react-navigation/native-stack';
 import { debounce } from 'es-toolkit';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StatusBar } from 'react-native';
 import { isTeamRole } from '../../../domain/permissions';
 import { useSortedAssetIds } from '../../features/browser/hooks/useSortedAssetIds';
 import { PlayerPlaceholder } from '../../features/player/components/PlayerPlaceholder';
 import { Player } from '../../features/player/Player';
+import { VersionOfferBanner } from '../../features/shares/components/offer/VersionOfferBanner';
 import { useSessionState } from '../../shared/api/sessionContext';
 import { useIsOnline } from '../../shared/api/viewerContext';
 import {
@@ -24,6 +31,7 @@ import type {
 import { useGoBack } from '../../shared/navigation/useGoBack';
 import { BASE_COLORS } from '../../shared/theme/palette';
 import { ThemeScope } from '../../shared/theme/theme';
+import { HeaderNoticeContext } from '../../shared/ui/Header';
 import { useProjectRole } from '../../sync/overviewHooks';
 import { useAsset, useProjectLoad } from '../../sync/recordHooks';
 import { useHasPulled } from '../../sync/useHasPulled';
@@ -133,10 +141,20 @@ function ListPlayer(params: PlayerParams): ReactNode {
 
 export function PlayerRoute({ route }: ScreenProps<'Player'>): ReactNode {
   const isOnScreen = useIsOnScreen();
+  const accountNotice = useContext(HeaderNoticeContext);
   return (
     <ThemeScope scheme="dark">
       {isOnScreen && <StatusBar barStyle="light-content" />}
-      <ListPlayer key={route.params.assetListId} {...route.params} />
+      <HeaderNoticeContext
+        value={
+          <>
+            {accountNotice}
+            <VersionOfferBanner assetId={route.params.assetId} />
+          </>
+        }
+      >
+        <ListPlayer key={route.params.assetListId} {...route.params} />
+      </HeaderNoticeContext>
     </ThemeScope>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUnreadCount } from '../../features/notifications/hooks/useUnreadCount';
+import { VersionOfferBanner } from '../../features/shares/components/offer/VersionOfferBanner';
 import { UploadBar } from '../../features/transfers/components/UploadBar';
 import type { TabParams } from '../../shared/navigation/routes';
 import { useIsTabBarHidden } from '../../shared/navigation/tabBarVisibility';
@@ -124,6 +125,7 @@ export function TabBar({
       {!isHidden && (
         <>
           <UploadBar />
+          <VersionOfferBanner />
           <View style={styles.divider} />
           <View role="tablist" style={styles.tabs}>
             {state.routes.map((route, index) => (

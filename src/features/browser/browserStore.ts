@@ -12,6 +12,8 @@ type SheetName =
   | 'folderMenu'
   | 'itemMenu'
   | 'newVersion'
+  | 'stack'
+  | 'unstack'
   | 'notes'
   | 'status'
   | 'rating'

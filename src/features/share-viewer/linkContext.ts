@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { useStore } from 'zustand';
 import { idSchema } from '../../../domain/schemas/common';
+import type { Visit } from '../../../domain/schemas/shares';
 import type { ShareTarget } from '../../../domain/shareRules';
 import { createRequiredContext } from '../../shared/createRequiredContext';
 import type { VisitSession } from './visitSession';
@@ -22,6 +24,10 @@ export interface LinkHost {
 export const [LinkContext, useLink] = createRequiredContext<
   LinkHost & { session: VisitSession }
 >('LinkContext');
+
+export function useGuestMail(): Visit['guestMail'] {
+  return useStore(useLink().session.store, state => state.visit?.guestMail);
+}
 
 const targetSchema = z.object({
   assetId: idSchema,

@@ -10,7 +10,14 @@ import type {
   PreferenceStore,
 } from '../../shared/preferences/preferenceStore';
 import { CACHE_PREFIX, QUEUE_SCOPE } from '../../sync/dependencies';
-import { endVisit, fetchVisit, openVisit, saveGuestName } from './api/visitApi';
+import {
+  endVisit,
+  fetchVisit,
+  openVisit,
+  saveGuestName,
+  saveMailEnabled,
+  verifyEmailCode,
+} from './api/visitApi';
 import { VisitorClient } from './api/visitorClient';
 import { getVisitPreference, type StoredVisit } from './storedVisit';
 
@@ -91,6 +98,20 @@ export class VisitSession {
     if (visit) {
       await this.publishVisit(visit);
     }
+  }
+
+  /** Adopts the name and author id that the address already has on another device. */
+  async proveEmail(code: string): Promise<void> {
+    const visit = await verifyEmailCode(this.api, code);
+    await this.updateStored({
+      guestName: visit.author.authorName ?? undefined,
+      isNameSent: true,
+    });
+    await this.publishVisit(visit);
+  }
+
+  async setMailEnabled(isEnabled: boolean): Promise<void> {
+    await this.publishVisit(await saveMailEnabled(this.api, isEnabled));
   }
 
   /** Removes the guest's identity from this device. It works offline, where the server is not told. */

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { usePermissions } from '../../sync/overviewHooks';
 import { NewVersionSheet } from './components/NewVersionSheet';
 import { ExportNotesSheet } from './components/notes/ExportNotesSheet';
+import { UnstackSheet } from './components/UnstackSheet';
 import { VersionListSheet } from './components/VersionListSheet';
 import { useComparison } from './hooks/useComparison';
 import {
@@ -39,6 +40,11 @@ export function VersionSessionProvider({
         <>
           <VersionListSheet
             visible={sheet === 'list'}
+            asset={asset}
+            onClose={closeSheet}
+          />
+          <UnstackSheet
+            visible={sheet === 'unstack'}
             asset={asset}
             onClose={closeSheet}
           />

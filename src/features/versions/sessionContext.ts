@@ -3,7 +3,7 @@ import { createRequiredContext } from '../../shared/createRequiredContext';
 import type { Playback } from '../playback/hooks/usePlayback';
 import type { Comparison } from './hooks/useComparison';
 
-export type VersionSheetName = 'list' | 'upload' | 'exportNotes';
+export type VersionSheetName = 'list' | 'unstack' | 'upload' | 'exportNotes';
 
 /** What the Player shows. `asset` and `version` are undefined once the asset is deleted. */
 export interface VersionTarget {

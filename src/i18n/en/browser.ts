@@ -93,6 +93,7 @@ export const browser = {
   },
   selection: {
     notes: 'Notes',
+    stack: 'Stack',
     count_zero: 'Select items',
     count_one: '{{count, number}} selected',
     count_other: '{{count, number}} selected',
@@ -113,6 +114,9 @@ export const browser = {
     export: 'Export',
     exportNotes: 'Export notes',
     newVersion: 'Upload new version',
+    stack: 'Stack as versions',
+    unstack: 'Unstack',
+    cannotStack: 'Only an admin or their uploader can stack these files.',
     rebuild: 'Rebuild preview',
     delete: 'Delete',
     cannotDelete: 'Only an admin or the uploader can delete this.',

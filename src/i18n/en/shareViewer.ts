@@ -81,5 +81,23 @@ export const shareViewer = {
     label: 'Your name',
     hint: 'It appears on your comments and approvals.',
     submit: 'Continue',
+    useEmail: 'Been here before? Use your email',
+  },
+  email: {
+    start: 'Get updates by email',
+    stop: 'Stop emails',
+    title: 'Confirm your email',
+    message:
+      'Hear of replies and new versions, and be the same person on every device where you confirm it. This creates no account.',
+    submit: 'Send code',
+    codeMessage:
+      'A 6-digit code is on its way to {{email}}. It works for 15 minutes.',
+    confirm: 'Confirm',
+    retry: 'Send again, or change address',
+    confirmed: 'Email confirmed',
+    started: "You'll hear of replies and new versions",
+    stopped: 'Emails about this review are off',
+    signOutMessage:
+      'Your comments and decisions stay under your name. Confirm your email again to change them.',
   },
 } as const;

@@ -4,6 +4,7 @@ export const versions = {
     list: 'Versions',
     compare: 'Compare with v{{number}}',
     upload: 'Upload new version',
+    unstack: 'Take one out',
     exportNotes: 'Export notes',
   },
   list: {
@@ -31,13 +32,28 @@ export const versions = {
     failedWithRetry:
       "The new version wasn't uploaded. Tap to retry.\n{{reason}}",
   },
+  stack: {
+    title: 'Stack as versions',
+    message:
+      'They become one file, "{{name}}". Each keeps its comments and decisions, and links show only what they show now.',
+    oldest: 'Oldest',
+    moveUp: 'Make {{name}} newer',
+    submit: 'Stack {{count}} files',
+    done: '"{{name}}" now has {{count}} versions',
+  },
+  unstack: {
+    title: 'Take a version out',
+    done: 'v{{number}} is now a separate file',
+  },
   conflict: {
     title_one: 'This name is already here',
     title_other: '{{count}} names are already here',
     current: 'Now at v{{number}}',
-    more: 'and {{count}} more',
+    similarTitle_one: 'Is this a new version?',
+    similarTitle_other: 'Are these new versions?',
+    follows: 'On top of {{name}}',
     message:
-      'A new version goes on top of the existing file and keeps its history. Keep both adds a separate file with a number after its name.',
+      'A new version goes on top of the existing file and keeps its history. Keep both adds a separate file.',
     newVersion: 'New version',
     keepBoth: 'Keep both',
     waitMessage:

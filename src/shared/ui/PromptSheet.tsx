@@ -22,6 +22,10 @@ interface FormProps {
 interface Props<Value> extends FormProps {
   visible: boolean;
   title: string;
+  /** Shown above the field. */
+  message?: string;
+  /** Shown below the button, for another way on. */
+  children?: ReactNode;
   /** Parses the text; its first issue is shown inline. */
   schema: z.ZodType<Value, string>;
   /** The sheet closes when this resolves. If it rejects, the text stays and the error shows. */
@@ -85,6 +89,8 @@ function PromptForm({
 export function PromptSheet<Value>({
   visible,
   title,
+  message,
+  children,
   schema,
   onSubmit,
   onClose,
@@ -100,11 +106,19 @@ export function PromptSheet<Value>({
       onClose={onClose}
       onClosed={submission.reset}
     >
+      {message !== undefined && (
+        <Text color="inkSoft" style={styles.message}>
+          {message}
+        </Text>
+      )}
       <PromptForm {...formProps} submission={submission} />
+      {children && <View style={styles.alternative}>{children}</View>}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   form: { gap: SPACE.md },
+  message: { marginBottom: SPACE.md },
+  alternative: { marginTop: SPACE.xs },
 });

@@ -7,6 +7,8 @@ export interface Person {
   name: string;
   role: 'admin' | 'member' | 'reviewer' | 'guest';
   share?: Share;
+  /** The guest whose other device this is, until both prove their address. */
+  sameAs?: Person;
 }
 
 export interface UndoableEdit {
@@ -46,7 +48,7 @@ export interface Asset {
 export interface Share {
   id: string;
   /** Every version that it has shown, until that is withdrawn. */
-  entries: Map<Version, { isHidden: boolean }>;
+  entries: Map<Version, { isHidden: boolean; formerAssetName?: string }>;
 }
 
 export interface Comment {
@@ -169,11 +171,15 @@ export function changeVersions(model: Model, asset: Asset, change: () => void) {
   }
 }
 
+export function getNextNumber({ versions }: Asset) {
+  return (versions.at(-1)?.number ?? 0) + 1;
+}
+
 export function appendVersion(asset: Asset, id: string, status: string) {
   asset.versions.push({
     id,
     asset,
-    number: asset.versions.length + 1,
+    number: getNextNumber(asset),
     trashedAtMs: null,
     statusLog: [{ value: status, timeMs: 0 }],
     decisionLogs: new Map(),

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { seedGuestCode } from '../../support/guestSteps';
 import { createShare } from '../../support/shareSteps';
 import { createEmail, TEST_PASSWORD } from '../../support/studio';
 import { seedVersion } from '../../support/versions';
@@ -59,6 +60,9 @@ const targetVersion = async scene => {
   return { id: (await seedVersion(scene, asset)).versionId };
 };
 
+const buildGuestProof = async ({ server, callers }) => ({
+  code: await seedGuestCode(server, callers.visitor.visitId, 'rae@example.com'),
+});
 const buildItemList = async scene => ({ items: [await scene.createItem()] });
 const buildTransfer = async scene => ({
   ...(await buildItemList(scene)),
@@ -201,6 +205,13 @@ export const ROUTE_CASES = {
 
   'DELETE /versions/:id': [TEAM, targetVersion],
   'POST /versions/:id/restore': [TEAM, targetVersion],
+  'POST /versions/:id/unstack': [TEAM, targetVersion],
+  'POST /projects/:id/stacks': [
+    TEAM,
+    targetProject(async scene => ({
+      assetIds: [(await scene.createItem()).id, (await scene.createItem()).id],
+    })),
+  ],
   'GET /assets/:id/notes': [
     VIEWERS,
     ({ asset }) => ({
@@ -384,6 +395,32 @@ export const ROUTE_CASES = {
   'GET /visit': [['visitor'], buildEmptyRequest],
   'DELETE /visit': [['visitor'], buildEmptyRequest],
   'PATCH /visit': [['visitor'], sendBody(() => ({ guestName: 'Rae' }))],
+  'POST /visit/email-code': [
+    ['visitor'],
+    sendBody(() => ({ email: createEmail() })),
+  ],
+  'POST /visit/verify': [['visitor'], sendBody(buildGuestProof)],
+  'PUT /visit/mail': [
+    ['visitor'],
+    sendBody(async scene => {
+      await scene.callers.visitor.post(
+        '/visit/verify',
+        await buildGuestProof(scene),
+      );
+      return { isEnabled: false };
+    }),
+  ],
+  'GET /stop-mail/:token': [NO_ONE, buildForgedLink],
+  'POST /stop-mail/:token': [NO_ONE, buildForgedLink],
+  'GET /version-offer': [USERS, buildEmptyRequest],
+  'POST /version-offer/answer': [
+    USERS,
+    sendBody(({ asset, callers }) => ({
+      versionIds: [asset.versionId],
+      shareIds: [callers.visitor.shareId],
+      sendMail: true,
+    })),
+  ],
 
   'GET /notifications': [USERS, buildEmptyRequest],
   'GET /notifications/unread-count': [USERS, buildEmptyRequest],

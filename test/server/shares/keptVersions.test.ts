@@ -13,6 +13,7 @@ import { seedMedia } from '../../support/seedFolder';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import { createShare, openNamedVisit } from '../../support/shareSteps';
 import { seedAsset } from '../../support/studio';
+import { setStatus } from '../../support/teamSteps';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
 const studio = setUpStudio(server);
@@ -166,5 +167,19 @@ describe.each([
     expect(replies.map(reply => reply.status)).toEqual([
       404, 404, 404, 404, 404,
     ]);
+  });
+});
+
+test("the share's verdict counts every decision on its newest version", async () => {
+  await addSharedVersion();
+  await setStatus(guest, first.id, 'approved');
+  await setStatus(
+    await openNamedVisit(server.anonymous, share, 'Lee'),
+    first.id,
+    'rejected',
+  );
+  expect(await studio.admin.get(`/shares/${share.id}`)).toMatchObject({
+    approvedCount: 0,
+    assets: [{ verdict: 'rejected' }],
   });
 });

@@ -11,7 +11,7 @@ interface AuthorColumns {
 export function getAuthorId(viewer: Viewer): string {
   return viewer.kind === 'user'
     ? viewer.userId
-    : (viewer.userId ?? viewer.visitId);
+    : (viewer.userId ?? viewer.primaryVisitId ?? viewer.visitId);
 }
 
 /** Identifies `viewer` by user id or, for a guest, by visit id. */

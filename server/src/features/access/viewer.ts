@@ -31,6 +31,8 @@ export interface VisitorViewer {
   /** Null for a guest. */
   userId: string | null;
   guestName: string | null;
+  guestEmail: string | null;
+  primaryVisitId: string | null;
   share: ShareRow;
 }
 
@@ -89,6 +91,8 @@ const getVisitsQuery = definePreparedQuery(executor =>
       visitId: shareVisits.id,
       userId: shareVisits.userId,
       guestName: shareVisits.guestName,
+      guestEmail: shareVisits.guestEmail,
+      primaryVisitId: shareVisits.primaryVisitId,
       share: shares,
     })
     .from(shareVisits)

@@ -16,6 +16,12 @@ export type Activity =
   | ({ type: 'status'; status: Status; undoId?: string } & ReviewSubject)
   | ({ type: 'withdrawal'; state: 'withdrawn' | 'set_aside' } & ReviewSubject)
   | { type: 'undo'; undoId: string }
+  | {
+      type: 'version_move';
+      assetId: string;
+      versionIds: string[];
+      emptiedAssetIds: string[];
+    }
   | { type: 'share_view'; shareId: string };
 
 export type ActivityOf<Type> = Extract<Activity, { type: Type }>;

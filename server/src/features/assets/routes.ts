@@ -18,6 +18,7 @@ import {
   describeReply,
 } from '../../platform/http/router';
 import { USERS_AND_VISITORS, USERS_ONLY } from '../access/routeRules';
+import { followMovedVersions } from '../versions/followMovedVersions';
 import { editFields } from './editFields';
 import { rebuildPreviews } from './rebuildPreviews';
 import { getAsset, patchAsset } from './service';
@@ -77,12 +78,12 @@ assetRoutes.openapi(
   async context => {
     const { services, viewer } = context.var;
     const { id } = context.req.valid('param');
-    const results = await editFields(
-      services,
-      viewer,
-      id,
-      context.req.valid('json'),
-    );
+    const request = context.req.valid('json');
+    const targets = await followMovedVersions(services.db, request.targets);
+    const results = await editFields(services, viewer, id, {
+      ...request,
+      targets,
+    });
     return context.json({ results }, 200);
   },
 );
@@ -123,7 +124,11 @@ assetRoutes.openapi(
     const { services, viewer } = context.var;
     const { id } = context.req.valid('param');
     const request = context.req.valid('json');
-    const results = await withdrawDecisions(services, viewer, id, request);
+    const targets = await followMovedVersions(services.db, request.targets);
+    const results = await withdrawDecisions(services, viewer, id, {
+      ...request,
+      targets,
+    });
     return context.json({ results }, 200);
   },
 );

@@ -14,7 +14,7 @@ import { users } from '../users/tables';
 import { signInChallenges } from './tables';
 
 export const CHALLENGE_LIFETIME_MINUTES = 15;
-const MAX_FAILED_ATTEMPTS = 5;
+export const MAX_FAILED_ATTEMPTS = 5;
 // Each new mail grants more guesses, so they also need a long-term bound. Links are unaffected.
 const WRONG_CODES_PER_ADDRESS: RateLimit = {
   name: 'code-address',

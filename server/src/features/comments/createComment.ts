@@ -17,6 +17,7 @@ import type { Viewer } from '../access/viewer';
 import { getAssetProjectId, getAssetRecord } from '../assets/records';
 import { claimAttachments } from '../attachments/records';
 import { recordActivity } from '../activity/recordActivity';
+import { followMovedVersions } from '../versions/followMovedVersions';
 import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import { filterMentions, resolveThreadAudience } from './audiences';
 import { resolvePosition } from './position';
@@ -142,9 +143,13 @@ async function attachUploads(
 export async function createComment(
   services: Services,
   viewer: Viewer,
-  assetId: string,
+  requestedAssetId: string,
   request: CreateCommentRequest,
 ): Promise<Comment> {
+  const [target] = await followMovedVersions(services.db, [
+    { assetId: requestedAssetId, versionId: request.versionId },
+  ]);
+  const assetId = target?.assetId ?? requestedAssetId;
   const projectId = await getAssetProjectId(services.db, assetId);
   if (viewer.share) {
     await consumeAttempt(services.db, SHARE_COMMENT_LIMIT, viewer.share.id);

@@ -9,6 +9,7 @@ import {
   downgradeRemovedMentions,
   supersedeCommentNotifications,
 } from './editedMentions';
+import { followVersionMove } from './followVersionMove';
 import { planDelivery, type DeliveryPlan } from './planDelivery';
 import { saveNotifications } from './saveNotifications';
 import { listSubscribers } from './subscribers';
@@ -51,6 +52,10 @@ export async function notifyOfActivities(
     const { activity } = row;
     if (activity.type === 'undo') {
       await deleteUndoneNotifications(tx, row, activity.undoId);
+      continue;
+    }
+    if (activity.type === 'version_move') {
+      await followVersionMove(tx, projectId, activity);
       continue;
     }
     const plan = await planDelivery({ ...row, tx, memberships }, activity);

@@ -197,7 +197,7 @@ async function planShareView(
 /** Resolves to null when the activity's subject has been deleted meanwhile. */
 export async function planDelivery(
   context: PlanContext,
-  activity: Exclude<Activity, { type: 'undo' }>,
+  activity: Exclude<Activity, { type: 'undo' | 'version_move' }>,
 ): Promise<DeliveryPlan | null> {
   switch (activity.type) {
     case 'comment':

@@ -4,6 +4,7 @@ import type { Notification } from '../../../../domain/schemas/notifications';
 import { truncateCharacters } from '../../../../domain/text';
 import type { Executor } from '../../platform/database';
 import { selectAuthor } from '../access/authors';
+import { selectSharedName } from '../access/shareCoverage';
 import { assets, versions } from '../assets/tables';
 import { comments } from '../comments/tables';
 import { selectVerdict } from '../decisions/selectVerdict';
@@ -32,7 +33,10 @@ function selectRows(
       liveAssetIds: sql<
         string[]
       >`array(${selectAssetIds(sql`not listed.deleted`)})::text[]`,
-      assetName: assets.name,
+      assetName: sql<
+        string | null
+      >`case when ${notifications.requiredPermission} is null
+        then ${selectSharedName(notifications.shareId, versions.id)} else ${assets.name} end`,
       newestVersionId: assets.versionId,
       versionDeletedAt: versions.deletedAt,
       verdict: selectVerdict(versions.id),

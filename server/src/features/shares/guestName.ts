@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, or, type SQL } from 'drizzle-orm';
 import type { Visit } from '../../../../domain/schemas/shares';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
@@ -16,15 +16,22 @@ const NAME_CHANGES_PER_VISIT: RateLimit = {
   windowSeconds: 60,
 };
 
+export function matchGuestVisits(guestId: string): SQL | undefined {
+  return or(
+    eq(shareVisits.id, guestId),
+    eq(shareVisits.primaryVisitId, guestId),
+  );
+}
+
 /** Also renames the author of the guest's comments and decisions, which devices have cached. */
 export async function saveGuestName(
   services: Services,
   visitor: VisitorViewer,
   guestName: string,
 ): Promise<Visit> {
-  const { visitId } = visitor;
+  const guestId = visitor.primaryVisitId ?? visitor.visitId;
   const { projectId } = visitor.share;
-  await consumeAttempt(services.db, NAME_CHANGES_PER_VISIT, visitId);
+  await consumeAttempt(services.db, NAME_CHANGES_PER_VISIT, guestId);
   await writeProject(
     services,
     { projectId, event: 'comment.updated' },
@@ -32,12 +39,12 @@ export async function saveGuestName(
       await tx
         .update(shareVisits)
         .set({ guestName })
-        .where(eq(shareVisits.id, visitId));
+        .where(matchGuestVisits(guestId));
       for (const table of [comments, decisions]) {
         await tx
           .update(table)
           .set({ revision })
-          .where(eq(table.authorVisitId, visitId));
+          .where(eq(table.authorVisitId, guestId));
       }
       await announceShareChange(tx, projectId);
     },

@@ -7,6 +7,7 @@ import { composeMail, type MailBlock } from '../../platform/mailLayout';
 import { users } from '../users/tables';
 import { getStudioName } from './shareRows';
 import { shares, type ShareRow } from './tables';
+import { sendVersionMailJob } from './versionMail';
 
 function buildInstructions(
   share: ShareRow,
@@ -71,4 +72,4 @@ export const sendShareMailJob = defineJob({
   },
 });
 
-export const shareJobs = [sendShareMailJob];
+export const shareJobs = [sendShareMailJob, sendVersionMailJob];

@@ -5,7 +5,7 @@ import {
   type Share,
   type SharesQuery,
 } from '../../../../domain/schemas/shares';
-import { matchAnyId } from '../../platform/database';
+import { matchAnyId, type Executor } from '../../platform/database';
 import { matchAfterCursor, toPage } from '../../platform/pagination';
 import type { Services } from '../../platform/services';
 import { listUserMemberships } from '../access/projectAccess';
@@ -39,16 +39,23 @@ function buildPageClauses(
   };
 }
 
+export async function listManagedProjectIds(
+  executor: Executor,
+  viewer: UserViewer,
+): Promise<string[]> {
+  const memberships = await listUserMemberships(executor, viewer.userId);
+  return memberships
+    .filter(({ permissions }) => permissions.includes('manageShares'))
+    .map(({ project }) => project.id);
+}
+
 /** One page of the shares that `viewer` may manage. */
 export async function listManagedShares(
   services: Services,
   viewer: UserViewer,
   query: SharesQuery,
 ): Promise<Page<Share>> {
-  const memberships = await listUserMemberships(services.db, viewer.userId);
-  const projectIds = memberships
-    .filter(({ permissions }) => permissions.includes('manageShares'))
-    .map(({ project }) => project.id);
+  const projectIds = await listManagedProjectIds(services.db, viewer);
   const { condition, order } = buildPageClauses(query, services.clock.now());
   const rows = await services.db
     .select()

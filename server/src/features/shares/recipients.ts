@@ -1,12 +1,5 @@
 import { and, count, desc, eq, not, sql } from 'drizzle-orm';
-import {
-  difference,
-  groupBy,
-  intersectionBy,
-  sumBy,
-  uniq,
-  uniqBy,
-} from 'es-toolkit';
+import { difference, groupBy, sumBy, uniq, uniqBy } from 'es-toolkit';
 import type { Decision } from '../../../../domain/schemas/assets';
 import type { ShareRecipient } from '../../../../domain/schemas/shares';
 import { matchAnyId, type Executor } from '../../platform/database';
@@ -15,6 +8,7 @@ import { comments } from '../comments/tables';
 import { DECISION_COLUMNS } from '../decisions/records';
 import { decisions } from '../decisions/tables';
 import { users } from '../users/tables';
+import { VISITOR_EMAIL } from './mailRecipients';
 import type { SharedVersionRow } from './sharedAssets';
 import { shareVisits, type ShareRow } from './tables';
 
@@ -43,11 +37,10 @@ export async function listCurrentDecisions(
         eq(decisions.state, 'standing'),
       ),
     );
-  return intersectionBy(
-    rows,
-    sharedAssets,
-    row => `${row.shareId} ${row.versionId}`,
-  );
+  const getKey = (row: Pick<Decision, 'shareId' | 'versionId'>): string =>
+    `${row.shareId} ${row.versionId}`;
+  const sharedKeys = new Set(sharedAssets.map(getKey));
+  return rows.filter(row => sharedKeys.has(getKey(row)));
 }
 
 async function countCommentsByAuthor(
@@ -85,12 +78,12 @@ export async function listRecipients(
 ): Promise<ShareRecipient[]> {
   const visits = await executor
     .select({
-      authorId: sql<string>`coalesce(${shareVisits.userId}, ${shareVisits.id})`,
+      authorId: sql<string>`coalesce(${shareVisits.userId}, ${shareVisits.primaryVisitId}, ${shareVisits.id})`,
       authorName: sql<
         string | null
       >`coalesce(${users.displayName}, ${shareVisits.guestName})`,
       authorIsGuest: sql<boolean>`${shareVisits.userId} is null`,
-      email: users.email,
+      email: VISITOR_EMAIL,
       viewedAt: shareVisits.viewedAt,
       viewCount: shareVisits.viewCount,
     })

@@ -18,7 +18,9 @@ import {
   describeReply,
 } from '../../platform/http/router';
 import { USERS_ONLY } from '../access/routeRules';
+import { mailOptOutRoutes } from './mailOptOutRoutes';
 import { listManagedShares } from './managedShares';
+import { offerRoutes } from './offerRoutes';
 import { listReceivedShares } from './receivedShares';
 import { readShareDetails } from './records';
 import { visitRoutes } from './visitRoutes';
@@ -26,6 +28,8 @@ import { createShare, revokeShare, updateShare } from './writeShares';
 
 export const shareRoutes = createRouter();
 
+shareRoutes.route('/', mailOptOutRoutes);
+shareRoutes.route('/', offerRoutes);
 shareRoutes.route('/', visitRoutes);
 
 shareRoutes.openapi(

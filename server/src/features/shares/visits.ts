@@ -7,6 +7,7 @@ import type {
 } from '../../../../domain/schemas/shares';
 import { getOnlyRow, type Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
+import { getAuthorId } from '../access/authors';
 import { listProjectAccess } from '../access/projectAccess';
 import {
   createMediaGrant,
@@ -22,6 +23,7 @@ import { getUserRow } from '../users/records';
 import { recordActivity } from '../activity/recordActivity';
 import { announceShareChange } from './announceShareChange';
 import { assertInvited, assertPasscode, requireLiveShare } from './gate';
+import { isShareMailEnabled } from './mailOptOut';
 import { listSharedAssets } from './sharedAssets';
 import { getStudioName } from './shareRows';
 import {
@@ -39,18 +41,27 @@ export async function describeVisit(
   visitor: VisitorViewer,
 ): Promise<Visit> {
   const { db } = services;
-  const { share, visitId, userId, guestName } = visitor;
+  const { share, visitId, userId, guestName, guestEmail } = visitor;
   const sharedAssets = await listSharedAssets(db, [share.id]);
   return {
     visitToken: createVisitToken(services, visitId),
     mediaGrant: createMediaGrant(services, getCredential(visitor)),
     author: {
-      authorId: userId ?? visitId,
+      authorId: getAuthorId(visitor),
       authorName: userId
         ? (await getUserRow(db, userId)).displayName
         : guestName,
       authorIsGuest: userId === null,
     },
+    guestMail: guestEmail
+      ? {
+          email: guestEmail,
+          isEnabled: await isShareMailEnabled(db, {
+            shareId: share.id,
+            email: guestEmail,
+          }),
+        }
+      : undefined,
     page: {
       ...pick(share, [
         'projectId',
@@ -150,11 +161,7 @@ export async function openVisit(
   const isView = !(user && (await isTeamMember(db, user, share.projectId)));
   const now = clock.now();
   const admittedVisitor = await db.transaction(async tx => {
-    const {
-      id: visitId,
-      userId,
-      guestName,
-    } = getOnlyRow(
+    const visit = getOnlyRow(
       await tx
         .insert(shareVisits)
         .values({
@@ -171,9 +178,8 @@ export async function openVisit(
     );
     const visitor: VisitorViewer = {
       kind: 'visitor',
-      visitId,
-      userId,
-      guestName,
+      visitId: visit.id,
+      ...pick(visit, ['userId', 'guestName', 'guestEmail', 'primaryVisitId']),
       share,
     };
     if (isView) {

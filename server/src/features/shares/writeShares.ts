@@ -74,7 +74,7 @@ async function writeShare(
   return buildShareRecord(services, row);
 }
 
-async function updateShareRow(
+export async function updateShareRow(
   { tx, revision }: ProjectWrite,
   shareId: string,
   values: Partial<ShareRow>,

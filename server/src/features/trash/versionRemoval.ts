@@ -1,69 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, isNull, not } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type {
   ShareImpact,
   VersionRestoreResult,
 } from '../../../../domain/schemas/items';
-import { canRemoveVersion } from '../../../../domain/versions';
-import type { Executor } from '../../platform/database';
-import { createNotFoundError, HttpError } from '../../platform/http/errors';
+import { HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
-import { createRefusalError } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
-import {
-  assets,
-  versions,
-  type AssetRow,
-  type VersionRow,
-} from '../assets/tables';
+import { versions, type VersionRow } from '../assets/tables';
 import { refreshNewestVersions } from '../versions/refreshNewestVersions';
+import { countLiveVersions, writeVersion } from '../versions/writeVersion';
 import { stampDiscussions } from '../writing/stampDiscussions';
-import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
+import type { AuthorizedWrite } from '../writing/writeProject';
 import { listTrashRows } from './records';
 import { restoreRows } from './restoreItems';
 import { measureShareImpact } from './shareImpact';
 import { deletions } from './tables';
-
-/** A version of a live asset, removed or not. It does not check access. */
-async function getVersionRows(
-  executor: Executor,
-  versionId: string,
-): Promise<{ asset: AssetRow; version: VersionRow }> {
-  const [rows] = await executor
-    .select({ asset: assets, version: versions })
-    .from(versions)
-    .innerJoin(assets, eq(assets.id, versions.assetId))
-    .where(and(eq(versions.id, versionId), not(assets.deleted)));
-  if (!rows) {
-    throw createNotFoundError('item');
-  }
-  return rows;
-}
-
-/** Runs `apply` under the project's lock, if the viewer may remove the version. */
-async function writeVersion<Result>(
-  services: Services,
-  viewer: UserViewer,
-  versionId: string,
-  event: 'version.deleted' | 'item.restored',
-  apply: (write: AuthorizedWrite, version: VersionRow) => Promise<Result>,
-): Promise<Result> {
-  const { projectId } = (await getVersionRows(services.db, versionId)).asset;
-  return writeProjectAs(
-    services,
-    viewer,
-    { projectId, permission: 'organize', event },
-    async write => {
-      const { tx, access } = write;
-      const { asset, version } = await getVersionRows(tx, versionId);
-      const actor = { userId: viewer.userId, permissions: access.permissions };
-      if (!canRemoveVersion(actor, asset.uploaderId, version.uploaderId)) {
-        throw createRefusalError(access, 'deleteAny');
-      }
-      return apply(write, version);
-    },
-  );
-}
 
 async function applyRemoval(
   write: AuthorizedWrite,
@@ -73,11 +25,7 @@ async function applyRemoval(
   if (version.deletedAt) {
     return { shares: [], assetCount: 0 };
   }
-  const liveCount = await tx.$count(
-    versions,
-    and(eq(versions.assetId, version.assetId), isNull(versions.deletedAt)),
-  );
-  if (liveCount === 1) {
+  if ((await countLiveVersions(tx, version.assetId)) === 1) {
     throw new HttpError(
       409,
       'only_version',

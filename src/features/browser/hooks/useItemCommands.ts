@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { MAX_SHARE_ASSETS } from '../../../../domain/limits';
+import {
+  MAX_SHARE_ASSETS,
+  MAX_STACKED_ASSETS,
+} from '../../../../domain/limits';
 import { isTeamRole } from '../../../../domain/permissions';
 import type { Asset } from '../../../../domain/schemas/assets';
+import { TOO_MANY_STACKED_MESSAGE } from '../../../../domain/schemas/stacks';
 import { sortByName } from '../../../../domain/sorting';
 import { storeAssetList } from '../../../shared/navigation/assetLists';
 import type { IconName } from '../../../shared/ui/Icon';
@@ -12,6 +16,7 @@ import { usePermissions, useProjectRole } from '../../../sync/overviewHooks';
 import { useSync } from '../../../sync/syncContext';
 import type { ItemActions } from '../../folders/hooks/useItemActions';
 import { useKeepOffline } from '../../transfers/hooks/useKeepOffline';
+import { useRemovableVersions } from '../../versions/hooks/useRemovableVersions';
 import { listIds } from '../arrangement';
 import { useBrowserState } from '../browserStore';
 import { listAssetsWithin, listItemRefs, type ItemSet } from '../itemSets';
@@ -28,6 +33,8 @@ const COMMAND_ICONS = {
   release: 'offline-pin',
   export: 'download',
   newVersion: 'upload',
+  stack: 'layers-outline',
+  unstack: 'layers-clear-outline',
   exportNotes: 'export-notes-outline',
   rebuild: 'build-outline',
   delete: 'delete-outline',
@@ -69,6 +76,7 @@ export function useItemCommands(
   const { assets } = items;
   const itemRefs = listItemRefs(items);
   const canOrganize = permissions.includes('organize');
+  const removableVersions = useRemovableVersions(assets[0]);
 
   const defineBulkCommand = (run: ItemActions['moveItems']): CommandRule => ({
     isOffered: canOrganize,
@@ -128,6 +136,16 @@ export function useItemCommands(
     }
   };
 
+  const stackAssets = (): void => {
+    if (assets.length > MAX_STACKED_ASSETS) {
+      showToast({ message: TOO_MANY_STACKED_MESSAGE });
+    } else if (itemRefs.every(item => actions.canDelete(item))) {
+      openSheet('stack', listIds(assets));
+    } else {
+      showToast({ message: t('commands.cannotStack') });
+    }
+  };
+
   const rules: Record<CommandName, CommandRule> = {
     rename: {
       isOffered: canOrganize,
@@ -158,6 +176,14 @@ export function useItemCommands(
       isOffered: permissions.includes('upload'),
       disabled: assets.length !== 1,
       onSelect: () => openSheet('newVersion', listIds(assets)),
+    },
+    stack: {
+      isOffered: canOrganize && assets.length > 1 && items.folders.length === 0,
+      onSelect: stackAssets,
+    },
+    unstack: {
+      isOffered: itemRefs.length === 1 && removableVersions.length > 0,
+      onSelect: () => openSheet('unstack', listIds(assets)),
     },
     exportNotes: {
       isOffered: true,

@@ -30,6 +30,28 @@ export async function saveGuestName(
   await api.request('PATCH', '/visit', visitSchema, { body: { guestName } });
 }
 
+export async function requestEmailCode(
+  api: ApiClient,
+  email: string,
+): Promise<void> {
+  await api.request('POST', '/visit/email-code', emptySchema, {
+    body: { email },
+  });
+}
+
+export function verifyEmailCode(api: ApiClient, code: string): Promise<Visit> {
+  return api.request('POST', '/visit/verify', visitSchema, { body: { code } });
+}
+
+export function saveMailEnabled(
+  api: ApiClient,
+  isEnabled: boolean,
+): Promise<Visit> {
+  return api.request('PUT', '/visit/mail', visitSchema, {
+    body: { isEnabled },
+  });
+}
+
 export async function endVisit(
   serverUrl: string,
   visitToken: string,

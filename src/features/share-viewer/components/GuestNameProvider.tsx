@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { EnsureAuthorContext } from '../../../shared/api/ensureAuthor';
 import { useDialog } from '../../../shared/hooks/useDialog';
 import { useSync } from '../../../sync/syncContext';
+import { useEmailProof } from '../hooks/useEmailProof';
 import { useLink } from '../linkContext';
 import { GuestNameSheet } from './GuestNameSheet';
 
@@ -14,25 +15,35 @@ export function GuestNameProvider({
   const { session } = useLink();
   const sync = useSync();
   const nameDialog = useDialog(GuestNameSheet);
+  const emailProof = useEmailProof();
 
-  const ensureAuthor = async (): Promise<boolean> => {
-    const author = session.store.getState().visit?.author;
-    if (!author || author.authorName) {
-      return author !== undefined;
+  async function ensureAuthor(): Promise<boolean> {
+    const { visit } = session.store.getState();
+    if (!visit) {
+      return false;
     }
-    const authorName = await nameDialog.open(null);
-    if (authorName) {
-      await session.setGuestName(authorName);
+    if (visit.author.authorName) {
       // The caller queues its edit before the next render.
-      sync.setAuthor({ ...author, authorName });
+      sync.setAuthor(visit.author);
+      return true;
     }
-    return authorName !== null;
-  };
+    const answer = await nameDialog.open({
+      currentName: null,
+      canUseEmail: !visit.guestMail,
+    });
+    if (answer === 'useEmail') {
+      await emailProof.proveEmail();
+    } else if (answer) {
+      await session.setGuestName(answer.name);
+    }
+    return answer !== null && ensureAuthor();
+  }
 
   return (
     <EnsureAuthorContext value={ensureAuthor}>
       {children}
       {nameDialog.element}
+      {emailProof.sheets}
     </EnsureAuthorContext>
   );
 }

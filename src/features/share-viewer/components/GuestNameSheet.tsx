@@ -2,13 +2,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { displayNameSchema } from '../../../../domain/schemas/account';
 import type { DialogProps } from '../../../shared/hooks/useDialog';
+import { Button } from '../../../shared/ui/Button';
 import { PromptSheet } from '../../../shared/ui/PromptSheet';
+
+interface NameQuestion {
+  currentName: string | null;
+  /** Offers a returning guest their address instead, which answers `useEmail`. */
+  canUseEmail?: boolean;
+}
 
 export function GuestNameSheet({
   visible,
-  input: currentName,
+  input: { currentName, canUseEmail },
   onAnswer,
-}: DialogProps<string | null, string>): ReactNode {
+}: DialogProps<NameQuestion, { name: string } | 'useEmail'>): ReactNode {
   const { t } = useTranslation(['shareViewer', 'common']);
   return (
     <PromptSheet
@@ -23,8 +30,16 @@ export function GuestNameSheet({
         autoComplete: 'name',
         autoCapitalize: 'words',
       }}
-      onSubmit={onAnswer}
+      onSubmit={name => onAnswer({ name })}
       onClose={() => onAnswer(null)}
-    />
+    >
+      {canUseEmail && (
+        <Button
+          variant="plain"
+          label={t('name.useEmail')}
+          onPress={() => onAnswer('useEmail')}
+        />
+      )}
+    </PromptSheet>
   );
 }

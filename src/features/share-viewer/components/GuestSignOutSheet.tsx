@@ -5,7 +5,7 @@ import { ConfirmSheet } from '../../../shared/ui/ConfirmSheet';
 import { useSync } from '../../../sync/syncContext';
 import { useAccountDrafts } from '../../comments/drafts/useAccountDrafts';
 import { useUnsentCount } from '../../connection/useUnsentCount';
-import { useLink } from '../linkContext';
+import { useGuestMail, useLink } from '../linkContext';
 
 interface Props {
   visible: boolean;
@@ -18,6 +18,7 @@ export function GuestSignOutSheet({ visible, onClose }: Props): ReactNode {
   const sync = useSync();
   const { releaseFiles } = useAccountDrafts();
   const unsentCount = useUnsentCount();
+  const hasEmail = useGuestMail() !== undefined;
   const hasUnsentWork = unsentCount > 0;
 
   const signOut = async (): Promise<void> => {
@@ -33,7 +34,7 @@ export function GuestSignOutSheet({ visible, onClose }: Props): ReactNode {
       message={compact([
         hasUnsentWork &&
           t('account:signOut.unsentChanges', { count: unsentCount }),
-        t('identity.signOutMessage'),
+        t(hasEmail ? 'email.signOutMessage' : 'identity.signOutMessage'),
       ]).join('\n\n')}
       confirmLabel={t(`account:signOut.${hasUnsentWork ? 'discard' : 'here'}`)}
       destructive={hasUnsentWork}

@@ -2,7 +2,6 @@ import { lazy, Suspense, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SharePage } from '../../../../domain/schemas/shares';
 import type { ServerMessage } from '../../../../domain/schemas/sync';
-import { useViewer } from '../../../shared/api/viewerContext';
 import { Banner } from '../../../shared/ui/Banner';
 import { Gallery } from '../../../shared/ui/gallery/Gallery';
 import { Header } from '../../../shared/ui/Header';
@@ -16,9 +15,9 @@ import { ConnectionBanner } from '../../connection/components/ConnectionBanner';
 import { useGalleryActions } from '../hooks/useGalleryActions';
 import { useGalleryItems } from '../hooks/useGalleryItems';
 import { useLink } from '../linkContext';
+import { GalleryFooter } from './GalleryFooter';
 import { LoadingView } from './LoadingView';
 import { NoticePage } from './NoticePage';
-import { VisitorMenu } from './VisitorMenu';
 
 const importPlayer = (): Promise<typeof import('../../player/Player')> =>
   import('../../player/Player');
@@ -36,7 +35,6 @@ export function OpenShare({ page }: { page: SharePage }): ReactNode {
   const { projectId } = page;
   const { session, target, isActive, onTargetChange, onClose } = useLink();
   const sync = useSync();
-  const { author } = useViewer();
   const { isComplete, error } = useProjectLoad(projectId);
   const project = useProject(projectId);
   const isLoaded = project !== undefined && isComplete;
@@ -109,11 +107,7 @@ export function OpenShare({ page }: { page: SharePage }): ReactNode {
           page={page}
           items={items}
           actions={actions}
-          footer={
-            author.authorName !== null && (
-              <VisitorMenu name={author.authorName} />
-            )
-          }
+          footer={<GalleryFooter isArchived={project.archived} />}
         />
       </Screen>
     </LayeredScreens>

@@ -10,6 +10,13 @@ import {
   type SharesQuery,
   type UpdateShareRequest,
 } from '../../../../domain/schemas/shares';
+import {
+  offerResultSchema,
+  versionOfferSchema,
+  type OfferAnswer,
+  type OfferResult,
+  type VersionOffer,
+} from '../../../../domain/schemas/versionOffers';
 import type { ApiClient } from '../../../shared/api/apiClient';
 
 const sentSharePageSchema = createPageSchema(shareSchema);
@@ -59,4 +66,17 @@ export function updateShare(
 
 export function revokeShare(api: ApiClient, shareId: string): Promise<Share> {
   return api.request('POST', `/shares/${shareId}/revoke`, shareSchema);
+}
+
+export function fetchVersionOffer(api: ApiClient): Promise<VersionOffer> {
+  return api.request('GET', '/version-offer', versionOfferSchema);
+}
+
+export function answerVersionOffer(
+  api: ApiClient,
+  body: OfferAnswer,
+): Promise<OfferResult> {
+  return api.request('POST', '/version-offer/answer', offerResultSchema, {
+    body,
+  });
 }

@@ -16,6 +16,7 @@ import type {
   ShareDetails,
   SharesQuery,
 } from '../../../../domain/schemas/shares';
+import type { VersionOffer } from '../../../../domain/schemas/versionOffers';
 import { cacheKeys } from '../../../shared/api/cacheKeys';
 import { flattenPages } from '../../../shared/api/flattenPages';
 import { useApi } from '../../../shared/api/viewerContext';
@@ -24,11 +25,13 @@ import {
   fetchReceivedShares,
   fetchShareDetails,
   fetchShares,
+  fetchVersionOffer,
 } from '../api/sharesApi';
 
 const SENT_KEY = [...cacheKeys.shares, 'sent'];
 const RECEIVED_KEY = [...cacheKeys.shares, 'received'];
 const DETAILS_KEY = [...cacheKeys.shares, 'details'];
+const OFFER_KEY = [...cacheKeys.shares, 'offer'];
 
 // Views, decisions and edits of a share all announce `overview.changed`.
 const LIST_EVENTS = ['overview.changed'] as const;
@@ -39,6 +42,7 @@ const SENT_EVENTS = [
   'item.restored',
   'version.deleted',
 ] as const;
+const OFFER_EVENTS = [...SENT_EVENTS, 'ready'] as const;
 const DETAILS_EVENTS = [
   ...SENT_EVENTS,
   'item.renamed',
@@ -97,6 +101,16 @@ export function useShareDetails(
     queryKey: [...DETAILS_KEY, shareId],
     queryFn: shareId ? () => fetchShareDetails(api, shareId) : skipToken,
   });
+}
+
+export function useVersionOffer(): VersionOffer | undefined {
+  const api = useApi();
+  useLiveInvalidation(OFFER_KEY, OFFER_EVENTS);
+  return useQuery({
+    queryKey: OFFER_KEY,
+    queryFn: () => fetchVersionOffer(api),
+    staleTime: Infinity,
+  }).data;
 }
 
 export function useRefreshShares(): () => Promise<void> {

@@ -14,6 +14,7 @@ import { LinkCard } from '../components/details/LinkCard';
 import { RecipientList } from '../components/details/RecipientList';
 import { ShareActions } from '../components/details/ShareActions';
 import { SharedAssetList } from '../components/details/SharedAssetList';
+import { SharedVersionList } from '../components/details/SharedVersionList';
 import { HiddenAssetList } from '../components/HiddenAssetList';
 import { ShareSummary } from '../components/ShareSummary';
 import { useShareDetails } from '../hooks/useShareQueries';
@@ -62,6 +63,7 @@ export function ShareDetailsScreen({
           {share.assets.length > 0 && <SharedAssetList share={share} />}
           {share.state !== 'revoked' && (
             <>
+              <SharedVersionList share={share} />
               <HiddenAssetList
                 assets={share.hiddenAssets}
                 onShow={id => saveChange({ addedAssetIds: [id] })}

@@ -1,4 +1,5 @@
 import { MAX_BULK_ITEMS } from '../../../../domain/limits';
+import { assetSchema, type Asset } from '../../../../domain/schemas/assets';
 import {
   versionRestoreResultSchema,
   versionResultSchema,
@@ -28,6 +29,23 @@ export async function requestVersionRestore(
 ): Promise<VersionRestoreResult> {
   const path = `/versions/${versionId}/restore`;
   return api.request('POST', path, versionRestoreResultSchema);
+}
+
+export function requestStack(
+  api: ApiClient,
+  projectId: string,
+  assetIds: string[],
+): Promise<Asset> {
+  return api.request('POST', `/projects/${projectId}/stacks`, assetSchema, {
+    body: { assetIds },
+  });
+}
+
+export function requestUnstack(
+  api: ApiClient,
+  versionId: string,
+): Promise<Asset> {
+  return api.request('POST', `/versions/${versionId}/unstack`, assetSchema);
 }
 
 export function requestNotesLink(

@@ -1,68 +1,93 @@
-import type { ReactNode } from 'react';
+import { xor } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Asset } from '../../../../domain/schemas/assets';
 import type { DialogProps } from '../../../shared/hooks/useDialog';
+import { useLimitedList } from '../../../shared/hooks/useLimitedList';
 import { SPACE } from '../../../shared/theme/metrics';
 import { Button } from '../../../shared/ui/Button';
+import { CheckboxRow } from '../../../shared/ui/CheckboxRow';
 import { Row } from '../../../shared/ui/Row';
 import { Sheet } from '../../../shared/ui/Sheet';
 import { Text } from '../../../shared/ui/Text';
+import type { VersionMatch } from '../versionNames';
 import { VersionThumbnail } from './VersionThumbnail';
 
-const MAX_LISTED_ASSETS = 3;
-
-/** `input` holds the assets whose names an upload repeats. */
+/** The answer holds the matches whose files become versions. */
 export function NameConflictSheet({
   visible,
-  input: assets,
+  input: matches,
   onAnswer,
-}: DialogProps<Asset[], 'keepBoth' | 'newVersion'>): ReactNode {
+}: DialogProps<VersionMatch[], VersionMatch[]>): ReactNode {
   const { t } = useTranslation(['versions', 'common']);
-  const unlistedCount = assets.length - MAX_LISTED_ASSETS;
+  const [chosenMatches, setChosenMatches] = useState(matches);
+  const { visibleItems, moreButton } = useLimitedList(matches);
+  const hasSameNames = matches.every(match => match.isSameName);
+
+  const renderMatch = (match: VersionMatch): ReactNode => {
+    const { file, asset, isSameName } = match;
+    const rowProps = {
+      leading: <VersionThumbnail version={asset} />,
+      label: isSameName ? asset.name : file.name,
+      description: t(isSameName ? 'conflict.current' : 'conflict.follows', {
+        name: asset.name,
+        number: asset.versionNumber,
+      }),
+    };
+    return matches.length === 1 ? (
+      <Row key={file.id} {...rowProps} />
+    ) : (
+      <CheckboxRow
+        key={file.id}
+        {...rowProps}
+        checked={chosenMatches.includes(match)}
+        onPress={() => setChosenMatches(xor(chosenMatches, [match]))}
+      />
+    );
+  };
+
   return (
     <Sheet
       visible={visible}
-      title={t('conflict.title', { count: assets.length })}
+      title={t(hasSameNames ? 'conflict.title' : 'conflict.similarTitle', {
+        count: matches.length,
+      })}
       onClose={() => onAnswer(null)}
-    >
-      <View style={styles.content}>
-        {assets.slice(0, MAX_LISTED_ASSETS).map(asset => (
-          <Row
-            key={asset.id}
-            leading={<VersionThumbnail version={asset} />}
-            label={asset.name}
-            description={t('conflict.current', { number: asset.versionNumber })}
+      footer={
+        <View style={styles.buttons}>
+          <Button
+            variant="outlined"
+            label={t('conflict.keepBoth')}
+            onPress={() => onAnswer([])}
+            style={styles.button}
           />
-        ))}
-        {unlistedCount > 0 && (
-          <Text weight="medium">
-            {t('conflict.more', { count: unlistedCount })}
-          </Text>
-        )}
-        <Text color="inkSoft" style={styles.message}>
-          {t('conflict.message')}
-        </Text>
-        <Button
-          label={t('conflict.newVersion')}
-          onPress={() => onAnswer('newVersion')}
-        />
-        <Button
-          variant="outlined"
-          label={t('conflict.keepBoth')}
-          onPress={() => onAnswer('keepBoth')}
-        />
+          <Button
+            label={t('conflict.newVersion')}
+            disabled={chosenMatches.length === 0}
+            onPress={() => onAnswer(chosenMatches)}
+            style={styles.button}
+          />
+        </View>
+      }
+      action={
         <Button
           variant="quiet"
           label={t('common:cancel')}
           onPress={() => onAnswer(null)}
         />
+      }
+    >
+      <View style={styles.content}>
+        <Text color="inkSoft">{t('conflict.message')}</Text>
+        {visibleItems.map(renderMatch)}
+        {moreButton}
       </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.sm },
-  message: { marginBottom: SPACE.xs },
+  content: { gap: SPACE.xs },
+  buttons: { flexDirection: 'row', gap: SPACE.sm },
+  button: { flex: 1 },
 });

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
-import { canRemoveVersion, listVersions } from '../../../../domain/versions';
-import { useViewer } from '../../../shared/api/viewerContext';
+import { listVersions } from '../../../../domain/versions';
 import { useLimitedList } from '../../../shared/hooks/useLimitedList';
 import { SPACE } from '../../../shared/theme/metrics';
 import { Button } from '../../../shared/ui/Button';
 import { Sheet } from '../../../shared/ui/Sheet';
-import { usePermissions } from '../../../sync/overviewHooks';
+import { useRemovableVersions } from '../hooks/useRemovableVersions';
 import { useRemoveVersion } from '../hooks/useRemoveVersion';
 import { useVersionSession } from '../sessionContext';
 import { VersionRow } from './VersionRow';
@@ -32,8 +31,7 @@ export function VersionListSheet({
       session.selectVersion(versionId);
     }
   });
-  const userId = useViewer().author.authorId;
-  const permissions = usePermissions(asset.projectId);
+  const removableVersions = useRemovableVersions(asset);
   const { visibleItems, moreButton } = useLimitedList(listVersions(asset));
 
   const closeBefore =
@@ -47,6 +45,15 @@ export function VersionListSheet({
       visible={visible}
       title={t('commands.list')}
       onClose={onClose}
+      action={
+        removableVersions.length > 0 && (
+          <Button
+            variant="plain"
+            label={t('commands.unstack')}
+            onPress={() => session.openSheet('unstack')}
+          />
+        )
+      }
       footer={
         session.canUpload && (
           <Button
@@ -65,14 +72,7 @@ export function VersionListSheet({
             asset={asset}
             version={version}
             isShown={version.versionId === session.version?.versionId}
-            canRemove={
-              asset.olderVersions.length > 0 &&
-              canRemoveVersion(
-                { userId, permissions },
-                asset.uploaderId,
-                version.versionUploaderId,
-              )
-            }
+            canRemove={removableVersions.includes(version)}
             onSelect={closeBefore(({ versionId }) =>
               session.selectVersion(versionId),
             )}

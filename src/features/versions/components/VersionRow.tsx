@@ -73,6 +73,9 @@ export function VersionRow({
               </Text>
             )}
           </View>
+          {version.versionName !== null && (
+            <DetailLine parts={[version.versionName]} />
+          )}
           <DetailLine
             parts={[
               uploader?.displayName,

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { compact, uniq } from 'es-toolkit';
-import { sanitizeUploadName } from '../../../../domain/names';
+import { difference } from 'es-toolkit';
 import type { Folder } from '../../../../domain/schemas/folders';
-import { toNameKey } from '../../../../domain/text';
 import { useDevice } from '../../../shared/device/device';
 import type { LocalFile } from '../../../shared/device/files';
 import { useDialog } from '../../../shared/hooks/useDialog';
@@ -13,9 +11,14 @@ import { useSync } from '../../../sync/syncContext';
 import { useLoadGuard } from '../../../sync/useLoadGuard';
 import { useEnqueueUploads } from '../../transfers/hooks/useEnqueueUploads';
 import { NameConflictSheet } from '../components/NameConflictSheet';
+import {
+  matchFilesToAssets,
+  sortByVersionName,
+  type VersionMatch,
+} from '../versionNames';
 
 export interface VersionedUpload {
-  /** Asks once for the whole batch if any name belongs to an asset of the folder. */
+  /** Asks once for the whole batch if any file is named like a version of an asset in the folder. */
   uploadFiles: (files: LocalFile[]) => Promise<void>;
   /** Render this once, in the screen that calls `uploadFiles`. */
   conflictSheet: ReactNode;
@@ -32,10 +35,10 @@ export function useVersionedUpload({
   const loadGuard = useLoadGuard();
   const conflictDialog = useDialog(NameConflictSheet);
 
-  /** The id of the asset that each file becomes a version of, if any. Null if the user cancels. */
-  const chooseTargetAssetIds = async (
+  /** The files that become versions. Null if the user cancels. */
+  const chooseMatches = async (
     files: LocalFile[],
-  ): Promise<(string | undefined)[] | null> => {
+  ): Promise<VersionMatch[] | null> => {
     const loadOutcome = await loadGuard.waitForLoad({
       projectId,
       isMet: project => isSettled(project, folderId),
@@ -45,41 +48,32 @@ export function useVersionedUpload({
     if (loadOutcome !== 'loaded') {
       return loadOutcome && [];
     }
-    const assetsByNameKey = new Map(
-      selectFolderAssets(sync.store.getState(), projectId, folderId).map(
-        asset => [toNameKey(asset.name), asset],
-      ),
+    const matches = matchFilesToAssets(
+      files,
+      selectFolderAssets(sync.store.getState(), projectId, folderId),
     );
-    const matches = files.map(file =>
-      assetsByNameKey.get(toNameKey(sanitizeUploadName(file.name))),
-    );
-    const matchedAssets = uniq(compact(matches));
-    const answer =
-      matchedAssets.length > 0
-        ? await conflictDialog.open(matchedAssets)
-        : 'keepBoth';
-    return (
-      answer && (answer === 'newVersion' ? matches.map(asset => asset?.id) : [])
-    );
+    return matches.length > 0 ? conflictDialog.open(matches) : [];
   };
 
   const uploadFiles = async (files: LocalFile[]): Promise<void> => {
     if (files.length === 0) {
       return;
     }
-    const assetIds = await chooseTargetAssetIds(files);
-    if (assetIds === null) {
+    const matches = await chooseMatches(files);
+    if (matches === null) {
       files.forEach(file => device.releaseFile(file));
       return;
     }
-    await enqueueUploads(
-      files.map((file, index) => ({
-        file,
-        projectId,
-        folderId,
-        assetId: assetIds[index],
-      })),
+    const newFiles = difference(
+      files,
+      matches.map(match => match.file),
     );
+    await enqueueUploads([
+      ...sortByVersionName(matches, match => match.file.name).map(
+        ({ file, asset }) => ({ file, projectId, folderId, assetId: asset.id }),
+      ),
+      ...newFiles.map(file => ({ file, projectId, folderId })),
+    ]);
   };
 
   return {

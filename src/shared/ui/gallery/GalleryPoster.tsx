@@ -1,4 +1,6 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { choosePoster } from '../../../../domain/shareRules';
 import { formatDuration } from '../../../../domain/timeFormat';
@@ -53,6 +55,7 @@ export function GalleryPoster({
   position,
 }: PosterProps): ReactNode {
   const styles = useStyles();
+  const { t } = useTranslation('versions');
   const { asset, verdict, threadCount } = item;
   const poster = choosePoster(asset.thumbnails, pixelWidth);
   const playSize = isCompact ? 36 : 56;
@@ -61,6 +64,11 @@ export function GalleryPoster({
     asset.processing && !(isCompact && verdict !== 'waiting');
   const caption = showsProgress ? formatProcessing(asset.progress) : position;
   const isAwaitingPreview = asset.processing && asset.renditions.length === 0;
+  const details = compact([
+    asset.olderVersions.length > 0 &&
+      t('label', { number: asset.versionNumber }),
+    asset.durationMs !== null && formatDuration(asset.durationMs),
+  ]);
   return (
     <MediaThumbnail
       thumbKey={poster?.key ?? null}
@@ -97,11 +105,11 @@ export function GalleryPoster({
           text={String(threadCount)}
         />
       )}
-      {asset.durationMs !== null && (
+      {details.length > 0 && (
         <Badge
           corner={styles.bottomRight}
           icon={asset.kind === 'audio' ? 'play-arrow' : undefined}
-          text={formatDuration(asset.durationMs)}
+          text={details.join(' · ')}
         />
       )}
     </MediaThumbnail>

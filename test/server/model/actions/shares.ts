@@ -14,14 +14,15 @@ const CHANGES = {
       version => entries.has(version) && isLive(version),
     );
     for (const version of held.length > 0 ? held : [getNewestVersion(asset)]) {
-      entries.set(version, { isHidden: false });
+      entries.set(version, { ...entries.get(version), isHidden: false });
     }
   },
   removedAssetIds({ entries }: Share, asset: Asset) {
     asset.versions.forEach(version => entries.delete(version));
   },
   updateToLatest({ entries }: Share, asset: Asset) {
-    entries.set(getNewestVersion(asset), { isHidden: false });
+    const version = getNewestVersion(asset);
+    entries.set(version, { ...entries.get(version), isHidden: false });
   },
 };
 
@@ -66,7 +67,7 @@ const editSharedVersion: Action = {
       [change]: [version.id],
     });
     if (isHidden) {
-      share.entries.set(version, { isHidden: false });
+      share.entries.get(version).isHidden = false;
     } else {
       share.entries.delete(version);
     }

@@ -29,7 +29,7 @@ const trashAsset: Action = {
 
 const restoreAsset: Action = {
   getWeight: ({ assets }) => (assets.some(asset => asset.deletion) ? 4 : 0),
-  async run({ model, admin, projectPath, sendWrite }) {
+  async run({ model, studio, admin, projectPath, sendWrite }) {
     const asset = model.assets.find(({ deletion }) => deletion);
     if (
       await sendWrite(admin, `POST ${projectPath}/trash/restore`, {
@@ -38,6 +38,8 @@ const restoreAsset: Action = {
     ) {
       hideTrashedEntries(model);
       asset.deletion = null;
+      // A version that was taken out meanwhile may have its name.
+      asset.name = (await studio.admin.get(`/assets/${asset.id}`)).name;
     }
     return `${asset.name} is restored`;
   },

@@ -12,6 +12,7 @@ import {
   getVerdict,
   listNewestVisibleVersions,
   listVisibleVersions,
+  type Asset,
   type Model,
   type Person,
 } from '../model';
@@ -26,6 +27,13 @@ async function pullRecords({ actors, projectPath }: World, viewer: Person) {
   const page = await actors.get(viewer).get(`${projectPath}/changes${query}`);
   replicas.set(viewer, applyPage(replica, page));
   return replicas.get(viewer);
+}
+
+function getShownName(model: Model, viewer: Person, asset: Asset) {
+  const newest = listNewestVisibleVersions(model, viewer).find(
+    version => version.asset === asset,
+  );
+  return viewer.share?.entries.get(newest).formerAssetName ?? asset.name;
 }
 
 function listExpectedFacts(model: Model, viewer: Person) {
@@ -50,7 +58,10 @@ function listExpectedFacts(model: Model, viewer: Person) {
       ...(status ? [`status ${status}`] : []),
       ...decisions,
       ...comments,
-    ].map(fact => `${version.asset.name} v${version.number}: ${fact}`);
+    ].map(
+      fact =>
+        `${getShownName(model, viewer, version.asset)} v${version.number}: ${fact}`,
+    );
   });
 }
 

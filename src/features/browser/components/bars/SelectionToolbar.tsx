@@ -15,6 +15,8 @@ import { listAssetsWithin } from '../../itemSets';
 import { useSelection } from '../SelectionProvider';
 
 const TOOLBAR_COMMANDS: CommandName[] = [
+  'stack',
+  'unstack',
   'share',
   'keep',
   'release',
@@ -49,9 +51,11 @@ export function SelectionToolbar({ projectId, actions }: Props): ReactNode {
     commands.length > MAX_CHIP_COUNT
       ? [...commands.slice(0, MAX_CHIP_COUNT - 1), menuChip]
       : commands;
-  const labels = chips.map(({ name, label }) =>
-    name === 'exportNotes' ? t('selection.notes') : label,
-  );
+  const shortLabels: Record<string, string> = {
+    stack: t('selection.stack'),
+    exportNotes: t('selection.notes'),
+  };
+  const labels = chips.map(({ name, label }) => shortLabels[name] ?? label);
   const chipsWidth = useFolderBarLayout().chipsWidth - TOTAL_SIZE_WIDTH;
   const labelledCount =
     labels.length - countIconOnlyChips([...labels].reverse(), chipsWidth);

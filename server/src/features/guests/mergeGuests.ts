@@ -1,0 +1,86 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import { partition } from 'es-toolkit';
+import { mergeStandingDecisions } from '../../../../domain/decisions';
+import { matchAnyId } from '../../platform/database';
+import {
+  deriveStatus,
+  loadEditableAssets,
+  saveAssetChanges,
+} from '../assets/editableAssets';
+import { writeVerdictStatus } from '../assets/mergeEdit';
+import { versions } from '../assets/tables';
+import { attachments } from '../attachments/tables';
+import { comments } from '../comments/tables';
+import { saveDecisions } from '../decisions/storedDecisions';
+import { decisions } from '../decisions/tables';
+import type { AuthorizedWrite } from '../writing/writeProject';
+
+/** Status is written only where the merge changes the verdict. */
+async function mergeDecisions(
+  write: AuthorizedWrite,
+  versionIds: string[],
+  guestId: string,
+): Promise<void> {
+  const targets = await loadEditableAssets(
+    write.tx,
+    matchAnyId(versions.id, versionIds),
+  );
+  const [verdictChanges, otherChanges] = partition(
+    targets.map(before => ({
+      before,
+      after: {
+        ...before,
+        decisions: mergeStandingDecisions(before.decisions, guestId),
+      },
+    })),
+    ({ before, after }) => deriveStatus(before) !== deriveStatus(after),
+  );
+  await saveDecisions(
+    write,
+    otherChanges.flatMap(({ before }) => before.decisions),
+    otherChanges.flatMap(({ after }) => after.decisions),
+  );
+  // Each change carries its asset's fields, so that of the newest version is saved last.
+  for (const changes of partition(
+    verdictChanges,
+    ({ after }) => !after.isNewestVersion,
+  )) {
+    await saveAssetChanges(
+      write,
+      changes.map(({ before, after }) => ({
+        before,
+        ...writeVerdictStatus(after, write.now),
+      })),
+    );
+  }
+}
+
+/** Gives everything that `visitId` wrote to `guestId`, who is left with one standing decision on each version. */
+export async function mergeGuests(
+  write: AuthorizedWrite,
+  visitId: string,
+  guestId: string,
+): Promise<void> {
+  const { tx, revision } = write;
+  const values = { authorVisitId: guestId, revision };
+  await tx
+    .update(comments)
+    .set(values)
+    .where(eq(comments.authorVisitId, visitId));
+  await tx
+    .update(attachments)
+    .set({ uploaderId: guestId })
+    .where(
+      and(isNull(attachments.commentId), eq(attachments.uploaderId, visitId)),
+    );
+  const movedDecisions = await tx
+    .update(decisions)
+    .set(values)
+    .where(eq(decisions.authorVisitId, visitId))
+    .returning({ versionId: decisions.versionId });
+  await mergeDecisions(
+    write,
+    movedDecisions.map(row => row.versionId),
+    guestId,
+  );
+}

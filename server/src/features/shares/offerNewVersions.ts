@@ -1,0 +1,61 @@
+import { eq } from 'drizzle-orm';
+import { intersection } from 'es-toolkit';
+import type { Executor } from '../../platform/database';
+import type { ActivityRow } from '../activity/tables';
+import { assets } from '../assets/tables';
+import { announceToUsers } from '../writing/announcements';
+import { listShareManagerIds } from './announceShareChange';
+import { shares, versionOffers } from './tables';
+import { matchOutdatedShares } from './versionOffers';
+
+/** The offer goes to whoever added the version or, if they may not share, to the shares' creators. */
+async function offerNewestVersion(
+  tx: Executor,
+  { projectId, authorUserId, createdAt }: ActivityRow,
+  assetId: string,
+): Promise<void> {
+  const rows = await tx
+    .selectDistinct({
+      versionId: assets.versionId,
+      creatorId: shares.createdBy,
+    })
+    .from(assets)
+    .innerJoin(shares, matchOutdatedShares(createdAt))
+    .where(eq(assets.id, assetId));
+  const versionId = rows[0]?.versionId;
+  if (!versionId) {
+    return;
+  }
+  const managerIds = await listShareManagerIds(tx, projectId);
+  const userIds =
+    authorUserId && managerIds.includes(authorUserId)
+      ? [authorUserId]
+      : intersection(
+          managerIds,
+          rows.flatMap(row => row.creatorId ?? []),
+        );
+  if (userIds.length > 0) {
+    await tx
+      .insert(versionOffers)
+      .values(userIds.map(userId => ({ userId, versionId })))
+      .onConflictDoNothing();
+    await announceToUsers(tx, userIds, 'overview.changed');
+  }
+}
+
+/** The activity consumer that creates version offers. */
+export async function offerNewVersions(
+  tx: Executor,
+  _projectId: string,
+  rows: ActivityRow[],
+): Promise<void> {
+  for (const row of rows) {
+    const { activity } = row;
+    if (
+      activity.type === 'version_move' ||
+      (activity.type === 'upload' && activity.versionNumber > 1)
+    ) {
+      await offerNewestVersion(tx, row, activity.assetId);
+    }
+  }
+}

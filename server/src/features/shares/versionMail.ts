@@ -1,0 +1,94 @@
+import { and, eq, isNull, not } from 'drizzle-orm';
+import { z } from 'zod';
+import { buildShareLink } from '../../../../domain/shareRules';
+import { matchAnyId, type Executor } from '../../platform/database';
+import { defineJob } from '../../platform/jobs';
+import type { MailBlock } from '../../platform/mailLayout';
+import { matchCoveredVersion } from '../access/shareCoverage';
+import { assets, versions } from '../assets/tables';
+import { sendShareUpdateMail } from './mailOptOut';
+import { findMailRecipient } from './mailRecipients';
+import { getStudioName } from './shareRows';
+import { shares } from './tables';
+
+const MAX_LISTED_VERSIONS = 10;
+
+interface MailedVersion {
+  assetId: string;
+  name: string;
+  number: number;
+}
+
+function listCoveredVersions(
+  executor: Executor,
+  shareId: string,
+  versionIds: string[],
+): Promise<MailedVersion[]> {
+  return executor
+    .select({ assetId: assets.id, name: assets.name, number: versions.number })
+    .from(versions)
+    .innerJoin(assets, eq(assets.id, versions.assetId))
+    .where(
+      and(
+        matchAnyId(versions.id, versionIds),
+        matchCoveredVersion(shareId, versions.id),
+        not(assets.deleted),
+        isNull(versions.deletedAt),
+      ),
+    )
+    .orderBy(assets.name);
+}
+
+function describeVersions(rows: MailedVersion[]): MailBlock {
+  const lines = rows
+    .slice(0, MAX_LISTED_VERSIONS)
+    .map(row => `v${row.number} of ${row.name}`);
+  if (rows.length > MAX_LISTED_VERSIONS) {
+    lines.push(`and ${rows.length - MAX_LISTED_VERSIONS} more`);
+  }
+  return { type: 'quote', text: lines.join('\n') };
+}
+
+/** It names only what the share still covers, and nothing to someone who has yet to enter its passcode. */
+export const sendVersionMailJob = defineJob({
+  name: 'send_version_mail',
+  pool: 'mail',
+  payloadSchema: z.object({
+    shareId: z.string(),
+    email: z.string(),
+    versionIds: z.array(z.string()),
+  }),
+  run: async (services, { shareId, email, versionIds }) => {
+    const { db, clock, settings } = services;
+    const [share] = await db
+      .select()
+      .from(shares)
+      .where(eq(shares.id, shareId));
+    const recipient =
+      share && (await findMailRecipient(db, share, email, clock.now()));
+    const rows = await listCoveredVersions(db, shareId, versionIds);
+    if (!recipient || rows.length === 0) {
+      return;
+    }
+    const isGated = share.passcodeHash !== null && !recipient.isAdmitted;
+    const addition = rows.length === 1 ? 'a new version' : 'new versions';
+    const target = !isGated && rows.length === 1 ? rows[0] : null;
+    await sendShareUpdateMail(
+      services,
+      recipient,
+      `${await getStudioName(db, share)} added ${addition} to ${isGated ? 'your review' : share.title}`,
+      [
+        ...(isGated ? [] : [describeVersions(rows)]),
+        {
+          type: 'paragraph',
+          text: "It's the same link as before, and earlier comments are still there.",
+        },
+        {
+          type: 'button',
+          label: 'Open the review',
+          url: buildShareLink(settings.PUBLIC_URL, share.token, target),
+        },
+      ],
+    );
+  },
+});

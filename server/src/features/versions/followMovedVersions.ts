@@ -1,0 +1,41 @@
+import { and, sql } from 'drizzle-orm';
+import type { EditTarget } from '../../../../domain/schemas/assets';
+import { matchAnyId, type Executor } from '../../platform/database';
+import { versions, type VersionRow } from '../assets/tables';
+
+/**
+ * Redirects targets that were queued before their version moved to another asset. An edit has one
+ * target for each asset, so one whose new asset is already a target stays, and is refused.
+ */
+export async function followMovedVersions(
+  executor: Executor,
+  targets: EditTarget[],
+): Promise<EditTarget[]> {
+  const rows = await executor
+    .select()
+    .from(versions)
+    .where(
+      and(
+        matchAnyId(
+          versions.id,
+          targets.flatMap(target => target.versionId ?? []),
+        ),
+        sql`cardinality(${versions.formerAssetIds}) > 0`,
+      ),
+    );
+  const movedVersions = new Map<string | undefined, VersionRow>(
+    rows.map(row => [row.id, row]),
+  );
+  const targetedIds = new Set(targets.map(target => target.assetId));
+  return targets.map(target => {
+    const version = movedVersions.get(target.versionId);
+    if (
+      !version?.formerAssetIds.includes(target.assetId) ||
+      targetedIds.has(version.assetId)
+    ) {
+      return target;
+    }
+    targetedIds.add(version.assetId);
+    return { ...target, assetId: version.assetId };
+  });
+}

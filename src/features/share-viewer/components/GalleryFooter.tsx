@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useViewer } from '../../../shared/api/viewerContext';
+import { SPACE } from '../../../shared/theme/metrics';
+import { Button } from '../../../shared/ui/Button';
+import { useEmailProof } from '../hooks/useEmailProof';
+import { useGuestMail } from '../linkContext';
+import { VisitorMenu } from './VisitorMenu';
+
+export function GalleryFooter({
+  isArchived,
+}: {
+  isArchived: boolean;
+}): ReactNode {
+  const { t } = useTranslation('shareViewer');
+  const { authorName, authorIsGuest } = useViewer().author;
+  const guestMail = useGuestMail();
+  const { proveEmail, sheets } = useEmailProof();
+  return (
+    <>
+      {authorIsGuest && !guestMail && !isArchived && (
+        <Button
+          variant="outlined"
+          icon="mail-outline"
+          label={t('email.start')}
+          onPress={proveEmail}
+          style={styles.button}
+        />
+      )}
+      {authorName !== null && <VisitorMenu name={authorName} />}
+      {sheets}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignSelf: 'center', marginVertical: SPACE.xs },
+});
