@@ -127,11 +127,10 @@ export async function setJobPriority(
       array(select id from graphile_worker.jobs where key = ${key}), priority => ${priority}::int)`);
 }
 
-/** A running job is not affected. */
+/** A running job only loses its key, which it can notice with `findJob`. */
 export async function cancelJob(
   executor: Executor,
   key: string,
 ): Promise<void> {
-  await executor.execute(sql`
-    select from graphile_worker.complete_jobs(array(select id from graphile_worker.jobs where key = ${key}))`);
+  await executor.execute(sql`select from graphile_worker.remove_job(${key})`);
 }

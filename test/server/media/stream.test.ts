@@ -59,6 +59,19 @@ describe('with a worker', () => {
     expect(await listStreamFiles(asset)).toEqual([]);
   });
 
+  test('the start of a long clip is encoded before anyone asks', async () => {
+    const { asset } = await uploadForGuest(
+      studio,
+      await createNumberedClip({
+        rate: '2',
+        frameCount: 80,
+        outputArguments: '-g 4',
+      }),
+    );
+    await expect.poll(() => listStreamFiles(asset)).toContain('index.m3u8');
+    expect(await listStreamFiles(asset)).toContain('360p-0.m4s');
+  });
+
   test('the index names the picture and the sound', async () => {
     const { streamUrl } = await uploadClip();
     expect(

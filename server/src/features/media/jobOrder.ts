@@ -17,6 +17,7 @@ export const PRIORITIES = {
 
 /** The key of each media job starts with the media's id and a colon. */
 export const JOB_MEDIA_ID = sql`split_part(jobs.key, ':', 1)`;
+export const IS_JOB_WAITING = sql`jobs.locked_at is null and jobs.run_at <= now() and jobs.attempts < jobs.max_attempts`;
 
 /**
  * Moves each workspace's most urgent job ahead of the backlog, and that of `servedWorkspaceId` behind
@@ -46,8 +47,7 @@ export async function promoteNextJobs(
       from graphile_worker.jobs
       join ${mediaBuilds} on ${mediaBuilds.mediaId}::text = ${JOB_MEDIA_ID}
       join ${media} on ${media.id} = ${mediaBuilds.mediaId}
-      where jobs.task_identifier in ${jobNames} and jobs.priority <= ${PRIORITIES.backlog}
-        and jobs.locked_at is null and jobs.run_at <= now() and jobs.attempts < jobs.max_attempts
+      where jobs.task_identifier in ${jobNames} and jobs.priority <= ${PRIORITIES.backlog} and ${IS_JOB_WAITING}
       -- The pieces of a long film yield to every shorter one.
       order by workspace_id, urgency,
         case when jobs.task_identifier = 'encode_part' then ${media.durationMs} else 0 end, jobs.id

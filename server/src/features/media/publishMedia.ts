@@ -53,7 +53,7 @@ function omitRenditions(
   return { ...previews, renditions };
 }
 
-function hasEncodedRendition({ previews }: MediaRow): boolean {
+export function hasEncodedRendition({ previews }: MediaRow): boolean {
   return omitRenditions(previews, ['original', 'stream']).renditions.length > 0;
 }
 

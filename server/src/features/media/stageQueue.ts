@@ -12,7 +12,7 @@ import {
   enqueueJobs,
   type JobSignature,
 } from '../../platform/jobs';
-import { JOB_MEDIA_ID, PRIORITIES } from './jobOrder';
+import { IS_JOB_WAITING, JOB_MEDIA_ID, PRIORITIES } from './jobOrder';
 import { mediaBuilds, type BuildRef, type BuildRow } from './tables';
 
 export type StageName =
@@ -111,4 +111,14 @@ export function matchPendingStage(): SQL {
     where ${JOB_MEDIA_ID} = ${mediaBuilds.mediaId}::text
       and (jobs.attempts < jobs.max_attempts or jobs.locked_at is not null)
   )`;
+}
+
+export async function hasWaitingStage(
+  executor: Executor,
+  name: StageName,
+): Promise<boolean> {
+  const { rowCount } = await executor.execute(sql`
+    select from graphile_worker.jobs
+    where task_identifier = ${name} and ${IS_JOB_WAITING} limit 1`);
+  return rowCount === 1;
 }

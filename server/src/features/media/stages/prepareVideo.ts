@@ -4,13 +4,21 @@ import { correctMime } from '../../../media/fileType';
 import { readFrameTimes } from '../../../media/frameIndex';
 import { buildTimeline } from '../../../media/frameTimeline';
 import { measureDurationMs } from '../../../media/packets';
-import { createVideoPlan } from '../../../media/plans/encodePlan';
+import {
+  createVideoPlan,
+  isEncodedInPieces,
+} from '../../../media/plans/encodePlan';
 import { selectOriginalPlayback } from '../../../media/plans/originalPlayback';
 import { extractPoster } from '../../../media/poster';
 import type { VideoSource } from '../../../media/source';
 import { getOriginalAlias } from '../keys';
-import { publishMedia, type MediaChange } from '../publishMedia';
+import {
+  hasEncodedRendition,
+  publishMedia,
+  type MediaChange,
+} from '../publishMedia';
 import { describeStream } from '../stream/describeStream';
+import { openStreamEarly } from '../stream/requestStreamFile';
 import type { StageContext } from './stageContext';
 import { storeThumbnails } from './storeOutputs';
 import { storeTimeline } from './storeTimeline';
@@ -82,6 +90,14 @@ export async function prepareVideo(
       ...change,
       previews: { ...facts.previews, ...change.previews },
     });
+    // A short clip's renditions are ready almost as soon.
+    if (
+      change.plan &&
+      isEncodedInPieces(change.plan) &&
+      !hasEncodedRendition(row)
+    ) {
+      await openStreamEarly(services.db, build);
+    }
   });
   // Neither may still publish after the other's failure has ended the stage.
   await Promise.allSettled(tasks);

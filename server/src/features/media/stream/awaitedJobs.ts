@@ -7,6 +7,8 @@ import { PRIORITIES } from '../jobOrder';
 export const MAX_REQUESTS_PER_VIEWER = 6;
 const MAX_JOBS_PER_MEDIA = 16;
 const MAX_WAIT_MS = 20_000;
+// A player that disconnects later than this may only have timed out, and will ask again.
+const MIN_PLAYER_TIMEOUT_MS = 5000;
 const RUNNING_POLL_INTERVAL_MS = 15;
 const QUEUED_POLL_INTERVAL_MS = 80;
 
@@ -47,13 +49,16 @@ async function pollJob(
   key: string,
   waiters: Waiter[],
 ): Promise<void> {
-  const deadlineMs = performance.now() + MAX_WAIT_MS;
+  const startMs = performance.now();
   for (let job = await findJob(db, key); job; job = await findJob(db, key)) {
+    const waitedMs = performance.now() - startMs;
     if (listConnected(waiters).length === 0) {
-      await cancelJob(db, key);
+      if (!job.isRunning || waitedMs < MIN_PLAYER_TIMEOUT_MS) {
+        await cancelJob(db, key);
+      }
       throw createBusyError();
     }
-    if (performance.now() > deadlineMs) {
+    if (waitedMs > MAX_WAIT_MS) {
       throw createBusyError();
     }
     if (!job.isRunning && job.priority === PRIORITIES.lookahead) {
@@ -67,7 +72,7 @@ async function pollJob(
 
 /**
  * Runs `enqueue`, and resolves once the job with `key` has left the queue. The job is cancelled if all
- * its waiters disconnect before it starts. Rejects with a 503 past a limit.
+ * its waiters disconnect. Rejects with a 503 past a limit.
  */
 export function awaitJob(
   db: Executor,

@@ -16,11 +16,13 @@ import {
   type StreamTrack,
 } from '../../../media/plans/streamPlans';
 import { isDecodingError } from '../../../media/previewErrors';
+import { findJob } from '../../../platform/jobs';
 import type { Services } from '../../../platform/services';
 import { findLiveBuild, matchBuild } from '../buildRows';
 import { promoteNextJobs } from '../jobOrder';
 import { getStreamKey, type StreamFile } from '../keys';
 import { publishUnseekable } from '../publishMedia';
+import { runWhileWanted } from '../runWhileWanted';
 import {
   getPlan,
   runInStageContext,
@@ -29,10 +31,12 @@ import {
 import { mediaBuilds } from '../tables';
 import {
   ENCODE_STREAM_FILE_JOB,
+  getJobKey,
   isStreamFileStored,
 } from './requestStreamFile';
 
 const SEGMENT_LIMITS = { timeoutMs: 2 * 60_000, niceness: 0 };
+const CANCELLATION_CHECK_INTERVAL_MS = 100;
 // How much longer a segment takes at 720p than at 360p. Tone mapping costs by output pixel.
 const RELATIVE_720P_COST = { sdr: 1.5, hdr: 2.5 };
 
@@ -80,7 +84,6 @@ async function openStream(
   context: StageContext,
   tracks: StreamTrack[],
 ): Promise<void> {
-  const { services, build, row } = context;
   const baseTracks = compact([
     tracks.find(({ size }) => size),
     tracks.find(({ size }) => !size),
@@ -89,10 +92,6 @@ async function openStream(
     Promise.all(
       baseTracks.map(track => encodeSegment(context, { track, index: 0 })),
     ),
-    services.db
-      .update(mediaBuilds)
-      .set({ hasViewer: true })
-      .where(matchBuild(build)),
     ...tracks.map(track =>
       storeStreamFile(
         context,
@@ -102,7 +101,7 @@ async function openStream(
     ),
   ]);
   const canKeepUp =
-    load * RELATIVE_720P_COST[row.previews.hdr ? 'hdr' : 'sdr'] < 1;
+    load * RELATIVE_720P_COST[context.row.previews.hdr ? 'hdr' : 'sdr'] < 1;
   await storeStreamFile(
     context,
     STREAM_INDEX_FILE_NAME,
@@ -110,11 +109,34 @@ async function openStream(
   );
 }
 
+/** Makes the renditions of the media more urgent. */
+async function recordViewer({ services, build }: StageContext): Promise<void> {
+  if (!build.hasViewer) {
+    await services.db
+      .update(mediaBuilds)
+      .set({ hasViewer: true })
+      .where(matchBuild(build));
+  }
+}
+
+async function createStreamFile(
+  context: StageContext,
+  fileName: string,
+): Promise<void> {
+  const tracks = listStreamTracks(getPlan(context));
+  const address = parseStreamFileName(tracks, fileName);
+  if (address === 'playlists') {
+    await openStream(context, tracks);
+  } else if (address) {
+    await Promise.all([encodeSegment(context, address), recordViewer(context)]);
+  }
+}
+
 /** A failure is logged and not retried: the next request for the file queues it again. */
 export async function encodeStreamFile(
   services: Services,
   file: StreamFile,
-  { signal }: { signal: AbortSignal },
+  { signal: workerSignal }: { signal: AbortSignal },
 ): Promise<void> {
   const target = await findLiveBuild(services.db, matchBuild(file));
   if (
@@ -124,17 +146,21 @@ export async function encodeStreamFile(
     return;
   }
   try {
-    const run = { ...target, ...SEGMENT_LIMITS, services, signal };
-    await runInStageContext(run, async context => {
-      const tracks = listStreamTracks(getPlan(context));
-      const address = parseStreamFileName(tracks, file.fileName);
-      await (address === 'playlists'
-        ? openStream(context, tracks)
-        : address && encodeSegment(context, address));
-    });
+    const supervision = {
+      signal: workerSignal,
+      intervalMs: CANCELLATION_CHECK_INTERVAL_MS,
+      checkIsWanted: async () =>
+        (await findJob(services.db, getJobKey(file))) !== null,
+    };
+    await runWhileWanted(services, supervision, signal =>
+      runInStageContext(
+        { ...target, ...SEGMENT_LIMITS, services, signal },
+        context => createStreamFile(context, file.fileName),
+      ),
+    );
   } catch (err) {
     // A worker that is stopping leaves the file to the next request.
-    if (signal.aborted) {
+    if (workerSignal.aborted) {
       return;
     }
     services.logger.warn({ err, ...file }, 'stream file was not encoded');

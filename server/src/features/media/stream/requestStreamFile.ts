@@ -16,7 +16,7 @@ import { matchBuild } from '../buildRows';
 import { PRIORITIES } from '../jobOrder';
 import { getStreamKey, parseStreamKey, type StreamFile } from '../keys';
 import { findCachedSize } from '../sendSignedMedia';
-import { buildRefSchema } from '../stageQueue';
+import { buildRefSchema, hasWaitingStage } from '../stageQueue';
 import { mediaBuilds, type BuildRef } from '../tables';
 import { awaitJob, type Waiter } from './awaitedJobs';
 
@@ -28,7 +28,11 @@ export const ENCODE_STREAM_FILE_JOB: JobSignature<StreamFile> = {
   payloadSchema: buildRefSchema.extend({ fileName: z.string() }),
 };
 
-function getJobKey({ mediaId, generation, fileName }: StreamFile): string {
+export function getJobKey({
+  mediaId,
+  generation,
+  fileName,
+}: StreamFile): string {
   return `${mediaId}:${generation}/${fileName}`;
 }
 
@@ -39,6 +43,17 @@ function enqueueEncode(
 ): Promise<void> {
   const key = getJobKey(file);
   return enqueueJobOnce(db, ENCODE_STREAM_FILE_JOB, file, { key, priority });
+}
+
+/** Has the start of the stream encoded before a viewer asks, unless other uploads wait for thumbnails. */
+export async function openStreamEarly(
+  db: Executor,
+  { mediaId, generation }: BuildRef,
+): Promise<void> {
+  if (!(await hasWaitingStage(db, 'inspect_media'))) {
+    const file = { mediaId, generation, fileName: STREAM_INDEX_FILE_NAME };
+    await enqueueEncode(db, file, PRIORITIES.lookahead);
+  }
 }
 
 /** Null if the build has no stream. */

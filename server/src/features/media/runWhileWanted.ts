@@ -1,0 +1,47 @@
+import { addAbortListener } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+import { noop } from 'es-toolkit';
+import type { Services } from '../../platform/services';
+
+interface Supervision {
+  signal: AbortSignal;
+  intervalMs: number;
+  checkIsWanted(): Promise<boolean>;
+}
+
+/** Runs `task`, and aborts it without an error once `checkIsWanted` resolves to false. */
+export async function runWhileWanted(
+  { logger }: Services,
+  { signal: outerSignal, intervalMs, checkIsWanted }: Supervision,
+  task: (signal: AbortSignal) => Promise<void>,
+): Promise<void> {
+  const controller = new AbortController();
+  const { signal } = controller;
+  const abortListener = addAbortListener(outerSignal, () => controller.abort());
+  let isWanted = true;
+  const checkRepeatedly = async (): Promise<void> => {
+    while (
+      isWanted &&
+      (await setTimeout(intervalMs, true, { signal }).catch(noop))
+    ) {
+      try {
+        isWanted = await checkIsWanted();
+      } catch (err) {
+        logger.warn({ err }, 'check of a running job failed');
+      }
+    }
+    controller.abort();
+  };
+  const checks = checkRepeatedly();
+  try {
+    await task(signal);
+  } catch (error) {
+    if (isWanted) {
+      throw error;
+    }
+  } finally {
+    abortListener[Symbol.dispose]();
+    controller.abort();
+    await checks;
+  }
+}
