@@ -24,7 +24,7 @@ const SERVER_FEATURE_TIERS = [
   ['writing', 'health', 'appLinks'],
   ['activity'],
   ['workspaces', 'folders', 'media', 'versions', 'decisions'],
-  ['members', 'fields', 'projects'],
+  ['members', 'fields', 'projects', 'collections'],
   ['auth', 'assets', 'items', 'search'],
   ['downloads', 'uploads', 'trash', 'shares'],
   ['attachments', 'exports', 'pages', 'comparisons', 'guests', 'stacks'],

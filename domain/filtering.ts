@@ -1,37 +1,86 @@
-import { memoize } from 'es-toolkit';
-import { z } from 'zod';
-import { MAX_RATING } from './limits';
-import { statusSchema } from './schemas/assets';
-import { MEDIA_KINDS } from './schemas/media';
+import { compact, memoize } from 'es-toolkit';
+import type { FieldDefinition } from './schemas/fields';
+import {
+  assetFilterSchema,
+  type AssetFilter,
+  type FieldCriterion,
+  type Range,
+} from './schemas/filters';
+import { matchesAllWords, splitSearchWords } from './search';
 import type { ArrangeableAsset } from './sorting';
 import { toNameKey } from './text';
+import { getShownSeconds } from './timeFormat';
 
-/** An asset must meet every criterion, and any one value of each non-empty list. */
-export const assetFilterSchema = z.object({
-  kinds: z.array(z.enum(MEDIA_KINDS)),
-  statuses: z.array(statusSchema),
-  minRating: z.int().min(0).max(MAX_RATING),
-  tags: z.array(z.string()),
-  hasOpenComments: z.boolean(),
-});
-export type AssetFilter = z.infer<typeof assetFilterSchema>;
+type Predicate<Item = ArrangeableAsset> = (asset: Item) => boolean;
 
-export const EMPTY_FILTER: AssetFilter = {
-  kinds: [],
-  statuses: [],
-  minRating: 0,
-  tags: [],
-  hasOpenComments: false,
-};
+export const EMPTY_FILTER = assetFilterSchema.parse({});
 
+export function isBounded({ min, max }: Range<unknown>): boolean {
+  return min !== null || max !== null;
+}
+
+function isInRange<Bound extends string | number>(
+  value: Bound,
+  { min, max }: Range<Bound>,
+): boolean {
+  return (min === null || value >= min) && (max === null || value <= max);
+}
+
+function createFieldPredicate(
+  fieldId: string,
+  criterion: FieldCriterion,
+): Predicate {
+  switch (criterion.type) {
+    case 'anyOf': {
+      const ids = new Set<unknown>(criterion.ids);
+      return ({ custom }) => ids.has(custom[fieldId] ?? null);
+    }
+    case 'words': {
+      const words = splitSearchWords(criterion.text);
+      return ({ custom }) =>
+        matchesAllWords([String(custom[fieldId] ?? '')], words);
+    }
+    case 'number':
+    case 'date':
+      return ({ custom: { [fieldId]: value } }) =>
+        value !== undefined && isInRange(value, criterion.range);
+  }
+}
+
+/** One predicate for each criterion that is set, the costly ones last. */
+function listPredicates<Item extends ArrangeableAsset>(
+  filter: AssetFilter,
+  countOpenThreads: (asset: Item) => number,
+): Predicate<Item>[] {
+  const { kinds, statuses, verdicts, minRating, uploaderIds } = filter;
+  const { createdAt, durationSeconds } = filter;
+  const nameWords = splitSearchWords(filter.nameText);
+  const tagKeys = new Set(filter.tags.map(toNameKey));
+  const matchesTag = memoize((tag: string) => tagKeys.has(toNameKey(tag)));
+  return compact<Predicate<Item> | false>([
+    kinds.length > 0 && (asset => kinds.includes(asset.kind)),
+    statuses.length > 0 && (asset => statuses.includes(asset.status)),
+    verdicts.length > 0 && (asset => verdicts.includes(asset.verdict)),
+    minRating > 0 && (asset => asset.rating >= minRating),
+    uploaderIds.length > 0 &&
+      (asset => uploaderIds.includes(asset.uploaderId ?? '')),
+    isBounded(createdAt) && (asset => isInRange(asset.createdAt, createdAt)),
+    isBounded(durationSeconds) &&
+      (({ durationMs }) =>
+        durationMs !== null &&
+        isInRange(getShownSeconds(durationMs), durationSeconds)),
+    tagKeys.size > 0 && (asset => asset.tags.some(tag => matchesTag(tag))),
+    ...Object.entries(filter.custom).map(([fieldId, criterion]) =>
+      createFieldPredicate(fieldId, criterion),
+    ),
+    nameWords.length > 0 && (asset => matchesAllWords([asset.name], nameWords)),
+    filter.hasOpenComments && (asset => countOpenThreads(asset) > 0),
+  ]);
+}
+
+/** `includeSubfolders` is not a criterion: it hides no asset. */
 export function countActiveCriteria(filter: AssetFilter): number {
-  return [
-    filter.kinds.length > 0,
-    filter.statuses.length > 0,
-    filter.minRating > 0,
-    filter.tags.length > 0,
-    filter.hasOpenComments,
-  ].filter(Boolean).length;
+  return listPredicates(filter, () => 0).length;
 }
 
 export function filterAssets<Item extends ArrangeableAsset>(
@@ -39,18 +88,31 @@ export function filterAssets<Item extends ArrangeableAsset>(
   filter: AssetFilter,
   countOpenThreads: (asset: Item) => number,
 ): readonly Item[] {
-  if (countActiveCriteria(filter) === 0) {
-    return assets;
-  }
-  const { kinds, statuses, minRating, tags, hasOpenComments } = filter;
-  const tagKeys = new Set(tags.map(toNameKey));
-  const matchesTag = memoize((tag: string) => tagKeys.has(toNameKey(tag)));
-  return assets.filter(
-    asset =>
-      (kinds.length === 0 || kinds.includes(asset.kind)) &&
-      (statuses.length === 0 || statuses.includes(asset.status)) &&
-      asset.rating >= minRating &&
-      (tags.length === 0 || asset.tags.some(tag => matchesTag(tag))) &&
-      (!hasOpenComments || countOpenThreads(asset) > 0),
+  return listPredicates(filter, countOpenThreads).reduce(
+    (remaining, predicate) => remaining.filter(predicate),
+    assets,
   );
+}
+
+/**
+ * `filter` without the fields and options that are not in `fields`. No asset has a deleted value, so
+ * this can widen the result, and runs only when the user asks for it.
+ */
+export function removeDeletedCriteria(
+  filter: AssetFilter,
+  fields: readonly FieldDefinition[],
+): AssetFilter {
+  const custom: AssetFilter['custom'] = {};
+  for (const { id: fieldId, optionIds } of fields) {
+    const criterion = filter.custom[fieldId];
+    if (criterion?.type === 'anyOf' && optionIds) {
+      const ids = criterion.ids.filter(id => !id || optionIds.includes(id));
+      if (ids.length > 0) {
+        custom[fieldId] = { ...criterion, ids };
+      }
+    } else if (criterion) {
+      custom[fieldId] = criterion;
+    }
+  }
+  return { ...filter, custom };
 }

@@ -1,19 +1,27 @@
 import { listFieldOptions } from './fieldOptions';
+import type { FolderPaths } from './folderPaths';
 import { groupToMap } from './groupToMap';
 import { STATUSES, type Asset, type Status } from './schemas/assets';
 import type { FieldDefinition } from './schemas/fields';
+import { MEDIA_KINDS, type MediaKind } from './schemas/media';
 import type { ArrangeableAsset } from './sorting';
 import { listTagUsages } from './tagUsage';
 
-export const BUILT_IN_GROUP_FIELDS = ['status', 'tags'] as const;
+export const BUILT_IN_GROUP_FIELDS = [
+  'status',
+  'tags',
+  'kind',
+  'folder',
+] as const;
 
 type GroupValue =
   | { type: 'status'; status: Status }
-  | { type: 'tag' | 'option'; name: string }
+  | { type: 'kind'; kind: MediaKind }
+  | { type: 'tag' | 'option' | 'folder'; name: string }
   | { type: 'blank' };
 
 export interface AssetGroup<Item = Asset> {
-  /** A status, a tag's name key, an option's id, or empty for the blank group. */
+  /** A status, a kind, a tag's name key, an option's or folder's id, or empty for the blank group. */
   key: string;
   value: GroupValue;
   assets: Item[];
@@ -37,6 +45,29 @@ function groupByStatus<Item extends ArrangeableAsset>(
     key: status,
     value: { type: 'status', status },
     assets: assetsByStatus.get(status) ?? [],
+  }));
+}
+
+function groupByKind<Item extends ArrangeableAsset>(
+  assets: readonly Item[],
+): AssetGroup<Item>[] {
+  const assetsByKind = groupToMap(assets, asset => asset.kind);
+  return MEDIA_KINDS.map(kind => ({
+    key: kind,
+    value: { type: 'kind', kind },
+    assets: assetsByKind.get(kind) ?? [],
+  }));
+}
+
+function groupByFolder<Item extends ArrangeableAsset>(
+  assets: readonly Item[],
+  folderPaths: FolderPaths,
+): AssetGroup<Item>[] {
+  const assetsByFolderId = groupToMap(assets, asset => asset.folderId);
+  return [...folderPaths].map(([folderId, path]) => ({
+    key: folderId,
+    value: { type: 'folder', name: path },
+    assets: assetsByFolderId.get(folderId) ?? [],
   }));
 }
 
@@ -77,6 +108,7 @@ export function groupAssets<Item extends ArrangeableAsset>(
   assets: readonly Item[],
   groupBy: string | null,
   fields: readonly FieldDefinition[],
+  folderPaths: FolderPaths,
 ): AssetGroup<Item>[] | null {
   const hasAssets = (group: AssetGroup<Item>): boolean =>
     group.assets.length > 0;
@@ -85,6 +117,12 @@ export function groupAssets<Item extends ArrangeableAsset>(
   }
   if (groupBy === 'tags') {
     return groupByTag(assets).filter(hasAssets);
+  }
+  if (groupBy === 'kind') {
+    return groupByKind(assets).filter(hasAssets);
+  }
+  if (groupBy === 'folder') {
+    return groupByFolder(assets, folderPaths).filter(hasAssets);
   }
   const field = fields.find(({ id }) => id === groupBy);
   return field?.type === 'select'

@@ -31,6 +31,7 @@ export const MAX_WORKSPACES_PER_USER = 100;
 export const MAX_WORKSPACE_MEMBERS = 2000;
 export const MAX_WORKSPACE_PROJECTS = 10_000;
 export const MAX_ASSET_VERSIONS = 1000;
+export const MAX_PROJECT_COLLECTIONS = 100;
 
 /** The longest that the app offers Undo. A field edit's mail and push wait that long. */
 export const MAX_UNDO_OFFER_MS = 20_000;

@@ -2,6 +2,7 @@ import { memoize } from 'es-toolkit';
 import { groupToMap } from './groupToMap';
 import { splitExtension } from './names';
 import { STATUSES, type Asset } from './schemas/assets';
+import type { SORT_DIRECTIONS } from './schemas/collections';
 import type { FieldDefinition } from './schemas/fields';
 import type { Folder } from './schemas/folders';
 import type { Person } from './schemas/projects';
@@ -18,7 +19,6 @@ export const BUILT_IN_SORT_FIELDS = [
   'uploader',
 ] as const;
 
-export const SORT_DIRECTIONS = ['asc', 'desc'] as const;
 export type SortDirection = (typeof SORT_DIRECTIONS)[number];
 
 export interface SortOrder {
@@ -35,6 +35,8 @@ export type ArrangeableAsset = Pick<
   | 'kind'
   | 'createdAt'
   | 'status'
+  | 'verdict'
+  | 'folderId'
   | 'rating'
   | 'sizeBytes'
   | 'durationMs'
@@ -43,7 +45,7 @@ export type ArrangeableAsset = Pick<
   | 'uploaderId'
 >;
 
-type NamedPerson = Pick<Person, 'id' | 'displayName'>;
+export type NamedPerson = Pick<Person, 'id' | 'displayName'>;
 
 /** Null is a blank, which sorts last in both directions. */
 type SortValue = string | number | null;
@@ -68,26 +70,25 @@ function toNaturalKey(text: string): string {
 // Records are immutable, so each one's key is computed once.
 const nameKeys = new WeakMap<NamedItem, string>();
 
-/** Ends in the id, so that no two items tie and the input order never matters. */
+/** Ends in the exact name, so that no two items of one folder tie. */
 function getNameKey(item: NamedItem): string {
   let key = nameKeys.get(item);
   if (key === undefined) {
     const { stem, extension } = splitExtension(item.name);
     // The NUL separator puts "Cut.mov" before "Cut (2).mov".
-    key = [toNaturalKey(stem), extension.toLowerCase(), item.id].join('\0');
+    key = [toNaturalKey(stem), extension.toLowerCase(), item.name].join('\0');
     nameKeys.set(item, key);
   }
   return key;
 }
 
-/** The indices of `keys`, in ascending order of key. */
+/** The indices of `keys`, in ascending order of key. Equal keys keep their order. */
 function sortIndices(keys: string[]): number[] {
-  const indicesByKey = new Map<string, number>();
-  keys.forEach((key, index) => indicesByKey.set(key, index));
+  const indicesByKey = groupToMap(keys.keys(), index => keys[index]);
   // With no comparator the sort runs in native code, which matters on Hermes, an interpreter.
   return [...indicesByKey.keys()]
     .sort()
-    .map(key => indicesByKey.get(key) as number);
+    .flatMap(key => indicesByKey.get(key) ?? []);
 }
 
 let lastAssetSort = { keys: [] as string[], indices: [] as number[] };
@@ -117,7 +118,9 @@ export function sortByName<Item extends NamedItem>(
   items: readonly Item[],
   direction: SortDirection = 'asc',
 ): Item[] {
-  return pickItems(items, sortIndices(items.map(getNameKey)), direction);
+  // The id breaks ties, so that the input order never matters.
+  const keys = items.map(item => `${getNameKey(item)}\0${item.id}`);
+  return pickItems(items, sortIndices(keys), direction);
 }
 
 /** Items of equal value keep their order. */
@@ -205,7 +208,10 @@ function createBuiltInGetter(
   }
 }
 
-/** Assets of equal value are in name order. An unknown `sortField` sorts by name. */
+/**
+ * Assets of equal value are in name order, and those of equal name, from different folders, in the
+ * order given. An unknown `sortField` sorts by name.
+ */
 export function sortAssets<Item extends ArrangeableAsset>(
   assets: readonly Item[],
   { sortField, sortDir }: SortOrder,

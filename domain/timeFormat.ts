@@ -17,9 +17,14 @@ export function formatClock(timeMs: number): string {
   return hours > 0 ? `${hours}:${minutes}:${seconds}` : `${minutes}:${seconds}`;
 }
 
-/** A clip's length as a clock. Under one second it reads `00:01`. */
+/** A clip's length in whole seconds, and at least one. */
+export function getShownSeconds(durationMs: number): number {
+  return Math.max(1, Math.floor(durationMs / 1000));
+}
+
+/** A clip's length as a clock. */
 export function formatClockDuration(durationMs: number): string {
-  return formatClock(Math.max(1000, durationMs));
+  return formatClock(getShownSeconds(durationMs) * 1000);
 }
 
 /** The short form on thumbnails: `0:42`. */

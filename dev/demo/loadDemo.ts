@@ -3,6 +3,7 @@ import { startServer } from '../../server/src/startServer';
 import { ApiActor } from '../apiActor';
 import type { Mailbox } from '../mailbox';
 import { DEMO_PROJECTS } from './catalogue';
+import { createCollection } from './createCollection';
 import { createComments } from './createComments';
 import { createFields } from './createFields';
 import { createProject } from './createProject';
@@ -29,6 +30,9 @@ export async function loadDemo(
       const assets = await createProject(team, project, buildFieldPatch);
       await createComments(team, assets);
       await createShare(team, assets);
+      if (project === DEMO_PROJECTS[0]) {
+        await createCollection(team, assets);
+      }
     }
   } finally {
     await server.stop(0);

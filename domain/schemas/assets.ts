@@ -27,10 +27,8 @@ export const statusSchema = z.enum(STATUSES);
 export type Status = z.infer<typeof statusSchema>;
 
 /** `rejected` reads "Changes requested". */
-export const verdictSchema = createTolerantEnum(
-  ['approved', 'rejected', 'waiting'],
-  'waiting',
-);
+export const VERDICTS = ['approved', 'rejected', 'waiting'] as const;
+export const verdictSchema = createTolerantEnum(VERDICTS, 'waiting');
 export type Verdict = z.infer<typeof verdictSchema>;
 
 /** Text, a number, a select option's id, a `YYYY-MM-DD` date or a user's id. */

@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import { assetSchema, DECISION_STATUSES, decisionSchema } from './assets';
+import { collectionSchema } from './collections';
 import { commentSchema } from './comments';
 import { idSchema, timestampSchema } from './common';
 import { FIELD_TYPES, fieldDefinitionSchema } from './fields';
@@ -27,6 +28,10 @@ export type Overview = z.infer<typeof overviewSchema>;
  */
 export const RECORD_DEFINITIONS = {
   folders: { listSchema: z.array(folderSchema), parentKey: 'parentId' },
+  collections: {
+    listSchema: z.array(collectionSchema),
+    parentKey: 'projectId',
+  },
   assets: { listSchema: z.array(assetSchema), parentKey: 'folderId' },
   comments: { listSchema: z.array(commentSchema), parentKey: 'assetId' },
   decisions: {
@@ -110,6 +115,7 @@ export const PROJECT_EVENTS = [
   'comment.updated',
   'comment.deleted',
   'folder.created',
+  'collection.updated',
   'item.renamed',
   'item.moved',
   'item.deleted',

@@ -30,7 +30,11 @@ function buildChangesQuery(
   const query = cursor
     ? { cursor, limit: MAX_CHANGE_PAGE_SIZE }
     : { limit: FIRST_PAGE_SIZE };
-  if (!openQuery || loadedFolderIds.has(openQuery.folderId)) {
+  if (
+    !openQuery ||
+    (loadedFolderIds.has(openQuery.folderId) &&
+      !openQuery.filter.includeSubfolders)
+  ) {
     return query;
   }
   const folderQuery = encodeFolderQuery(openQuery);
@@ -91,10 +95,10 @@ export class ProjectSync {
     assetIds: string[],
   ): void {
     const { assets, isComplete } = this.getProject(projectId);
-    if (
-      isComplete &&
-      assets.listByParent(query.folderId).length > RECORDS_PER_BATCH
-    ) {
+    const assetCount = query.filter.includeSubfolders
+      ? assets.size
+      : assets.listByParent(query.folderId).length;
+    if (isComplete && assetCount > RECORDS_PER_BATCH) {
       const prefix = assetIds
         .slice(0, FOLDER_PREFIX_LENGTH)
         .flatMap(id => assets.get(id) ?? []);

@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/shallow';
 import type { Asset } from '../../domain/schemas/assets';
+import type { Collection } from '../../domain/schemas/collections';
 import type { Folder } from '../../domain/schemas/folders';
+import { sortByName } from '../../domain/sorting';
 import type { RequestError } from '../shared/api/requestError';
 import type { DecisionView } from './assetOverlay';
 import type { CommentView } from './commentEdits';
@@ -65,6 +67,14 @@ export function useChildFolders(projectId: string, folderId: string): Folder[] {
 
 export function useFolderAssets(projectId: string, folderId: string): Asset[] {
   return useSyncState(state => selectFolderAssets(state, projectId, folderId));
+}
+
+/** In name order. Only the team has any. */
+export function useCollections(projectId: string): Collection[] {
+  const collections = useSyncState(state =>
+    selectProjectState(state, projectId).collections.listByParent(projectId),
+  );
+  return sortByName(collections);
 }
 
 export function useAsset(

@@ -10,6 +10,7 @@ import {
 import type { CommentEdit, CommentView } from './commentEdits';
 import { overlayComments } from './commentOverlay';
 import type { AssetEdit } from './fieldEdits';
+import { countOpenThreads } from './queryRecords';
 import type { RecordTable } from './recordTable';
 import {
   EMPTY_PROJECT,
@@ -188,14 +189,8 @@ export function selectAssetDecisions(
   return selectDecisions(state, projectId).listByParent(assetId);
 }
 
-/** The unresolved threads on the asset's newest version. */
 export function selectOpenThreadCount(state: SyncState, asset: Asset): number {
-  return selectAssetComments(state, asset.projectId, asset.id).filter(
-    comment =>
-      comment.versionId === asset.versionId &&
-      !comment.parentId &&
-      !comment.resolved,
-  ).length;
+  return countOpenThreads(selectComments(state, asset.projectId), asset);
 }
 
 export function selectUnsentEditCount({

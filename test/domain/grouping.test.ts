@@ -4,10 +4,9 @@ import type { Asset } from '../../domain/schemas/assets';
 import { buildAsset, buildField, listNames } from '../support/browserRecords';
 
 function summarizeGroups(assets: Asset[], groupBy: string) {
-  return groupAssets(assets, groupBy, [buildField('select')])?.map(group => [
-    group.value,
-    listNames(group.assets),
-  ]);
+  return groupAssets(assets, groupBy, [buildField('select')], new Map())?.map(
+    group => [group.value, listNames(group.assets)],
+  );
 }
 
 test('groups by status in workflow order, without empty groups', () => {
@@ -60,5 +59,15 @@ test('groups by a select field in option order, with deleted options as blank', 
 });
 
 test('does not group by a deleted field', () => {
-  expect(groupAssets([buildAsset('a')], 'deleted-field', [])).toBeNull();
+  expect(
+    groupAssets([buildAsset('a')], 'deleted-field', [], new Map()),
+  ).toBeNull();
+});
+
+test('groups by kind, video first', () => {
+  const assets = [buildAsset('a', { kind: 'audio' }), buildAsset('b')];
+  expect(summarizeGroups(assets, 'kind')).toEqual([
+    [{ type: 'kind', kind: 'video' }, ['b']],
+    [{ type: 'kind', kind: 'audio' }, ['a']],
+  ]);
 });

@@ -171,6 +171,32 @@ describe('a project of more than one batch', () => {
     expect(actual.assets.listByParent(LARGE_FOLDER_ID)).toHaveLength(1499);
   });
 
+  describe('a prefix across folders', () => {
+    const query = buildFolderQuery(SMALL_FOLDER_ID, {
+      filter: { ...largeQuery.filter, includeSubfolders: true },
+    });
+    beforeEach(() => cache.writeFolderPrefix(PROJECT_ID, query, prefix));
+
+    test('precedes the other assets', async () => {
+      const actual = await readFirstBatch(query);
+      expect(actual.assets.listByParent(LARGE_FOLDER_ID)).toEqual(prefix);
+    });
+
+    test.each([
+      [
+        'an asset is deleted',
+        { removed: [{ type: 'assets', id: prefix[0].id }] },
+      ],
+      [
+        'a folder moves',
+        { folders: [{ id: LARGE_FOLDER_ID, parentId: SMALL_FOLDER_ID }] },
+      ],
+    ])('is not used after %s', async (_title, page) => {
+      await storePage(page);
+      expect((await readFirstBatch(query)).prefixLengths).toEqual({});
+    });
+  });
+
   test('a read fails if another tab replaces the logs meanwhile', async () => {
     const reader = await openReader();
     await reader.readBatch(buildFolderQuery(SMALL_FOLDER_ID));

@@ -14,6 +14,7 @@ import { attachmentRoutes } from './attachments/routes';
 import { authJobs } from './auth/jobs';
 import { authRoutes } from './auth/routes';
 import { changeFeedRoutes } from './changeFeed/routes';
+import { collectionRoutes } from './collections/routes';
 import { commentRoutes } from './comments/routes';
 import { compareNewVersions } from './comparisons/compareNewVersions';
 import { comparisonJobs } from './comparisons/jobs';
@@ -56,6 +57,7 @@ export const ROUTERS: Router[] = [
   attachmentRoutes,
   authRoutes,
   changeFeedRoutes,
+  collectionRoutes,
   commentRoutes,
   comparisonRoutes,
   downloadRoutes,

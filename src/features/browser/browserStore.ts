@@ -8,6 +8,8 @@ type SheetName =
   | 'sort'
   | 'group'
   | 'filter'
+  | 'newCollection'
+  | 'renameCollection'
   | 'add'
   | 'folderMenu'
   | 'itemMenu'

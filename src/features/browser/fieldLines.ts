@@ -5,9 +5,20 @@ const STATUS_WIDTH = 102;
 const STATUS_ICON_WIDTH = 18;
 const RATING_WIDTH = 55;
 const TEXT_WIDTH = 82;
+const PATH_WIDTH = 102;
 
 const MIN_WIDTH_FOR_MEDIUM_STARS = 165;
 const MIN_WIDTH_FOR_LARGE_STARS = 200;
+
+/** The key of an asset's folder, which is laid out like a field. */
+export const PATH_FIELD = 'folder';
+
+export function listLineFields(
+  visibleFields: string[],
+  showsPath: boolean,
+): string[] {
+  return showsPath ? [PATH_FIELD, ...visibleFields] : visibleFields;
+}
 
 /** Status and Rating are drawn as controls; every other field is plain text. */
 export function isControlField(
@@ -35,14 +46,22 @@ function estimateFieldWidth(fieldKey: string, isCompact: boolean): number {
       return isCompact ? STATUS_ICON_WIDTH : STATUS_WIDTH;
     case 'rating':
       return RATING_WIDTH;
+    case PATH_FIELD:
+      return PATH_WIDTH;
     default:
       return TEXT_WIDTH;
   }
 }
 
+function canShareLine([firstKey = '']: string[], fieldKey: string): boolean {
+  return firstKey === PATH_FIELD
+    ? fieldKey === 'rating'
+    : isControlField(firstKey) === isControlField(fieldKey);
+}
+
 /**
- * Breaks `fieldKeys` into lines, each of controls or of text. The breaks ignore the values, so an
- * edit never changes the height of a tile.
+ * Breaks `fieldKeys` into lines, each of controls, of text, or of the path and Rating. The breaks
+ * ignore the values, so an edit never changes the height of a tile.
  */
 export function breakFieldLines(
   fieldKeys: readonly string[],
@@ -53,10 +72,7 @@ export function breakFieldLines(
   for (const fieldKey of fieldKeys) {
     const fieldWidth = estimateFieldWidth(fieldKey, isCompactWidth(width));
     const line = lines.at(-1);
-    if (
-      line?.some(isControlField) === isControlField(fieldKey) &&
-      fieldWidth <= remainingWidth
-    ) {
+    if (line && canShareLine(line, fieldKey) && fieldWidth <= remainingWidth) {
       line.push(fieldKey);
       remainingWidth -= fieldWidth;
     } else {

@@ -1,3 +1,4 @@
+import { BUILT_IN_GROUP_FIELDS } from '../../../domain/grouping';
 import type { Asset } from '../../../domain/schemas/assets';
 import type { FieldDefinition } from '../../../domain/schemas/fields';
 import type { Person } from '../../../domain/schemas/projects';
@@ -8,11 +9,13 @@ import { formatFieldValue } from '../fields/formatFieldValue';
 import { formatTags } from '../fields/tagText';
 import { BUILT_IN_TILE_FIELDS } from './viewPrefs';
 
+const BUILT_IN_FIELDS = [...BUILT_IN_TILE_FIELDS, ...BUILT_IN_GROUP_FIELDS];
+
 export function getFieldLabel(
   fieldKey: string,
   fields: readonly FieldDefinition[],
 ): string {
-  const builtInKey = BUILT_IN_TILE_FIELDS.find(key => key === fieldKey);
+  const builtInKey = BUILT_IN_FIELDS.find(key => key === fieldKey);
   return (
     fields.find(field => field.id === fieldKey)?.name ??
     i18n.t(`fields.${builtInKey ?? 'name'}`, { ns: 'browser' })

@@ -11,23 +11,32 @@ import {
 } from '../../sync/selectors';
 import type { SyncState } from '../../sync/state';
 import { useSyncState } from '../../sync/syncContext';
+import { useFolderPaths } from './queryScope';
 
 export interface ItemSet {
   folders: Folder[];
   assets: Asset[];
 }
 
-/** The records of those `ids` that are still in `parent`, in the order of `ids`. */
-export function useItemSet(parent: Folder, ids: readonly string[]): ItemSet {
-  const folders = useFolders(parent.projectId);
-  const assets = useSyncState(state => selectAssets(state, parent.projectId));
+/** The records of those `ids` that are still in the open folder or its included subfolders, in the order of `ids`. */
+export function useItemSet(
+  { projectId }: Pick<Folder, 'projectId'>,
+  ids: readonly string[],
+): ItemSet {
+  const folderPaths = useFolderPaths();
+  const folders = useFolders(projectId);
+  const assets = useSyncState(state => selectAssets(state, projectId));
   return {
     folders: ids
       .map(id => folders.get(id))
-      .filter((folder): folder is Folder => folder?.parentId === parent.id),
+      .filter((folder): folder is Folder =>
+        folderPaths.has(folder?.parentId ?? ''),
+      ),
     assets: ids
       .map(id => assets.get(id))
-      .filter((asset): asset is Asset => asset?.folderId === parent.id),
+      .filter((asset): asset is Asset =>
+        folderPaths.has(asset?.folderId ?? ''),
+      ),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { SharedValue } from 'react-native-reanimated';
+import type { FolderPaths } from '../../../domain/folderPaths';
 import type { ItemType } from '../../../domain/names';
 import type { ProjectPermission } from '../../../domain/permissions';
 import type { FieldDefinition } from '../../../domain/schemas/fields';
@@ -13,7 +14,9 @@ export interface TileSettings {
   /** One for all tiles, since each `useTranslation` is costly to mount and to render. */
   t: TFunction<'browser'>;
   projectId: string;
-  folderId: string;
+  folderPaths: FolderPaths;
+  /** Each asset's tile names its folder. */
+  showsPaths: boolean;
   view: ViewPrefs;
   metrics: TileMetrics;
   /** The table's horizontal scroll offset. */

@@ -1,8 +1,9 @@
 import { sumBy } from 'es-toolkit';
+import { THUMB_SIZES } from '../../../domain/schemas/collections';
 import type { Thumbnail } from '../../../domain/schemas/media';
 import { MIN_TOUCH_SIZE, SPACE } from '../../shared/theme/metrics';
 import type { ColumnCounts } from './rows';
-import { DEFAULT_VIEW, THUMB_SIZES, type ViewPrefs } from './viewPrefs';
+import { DEFAULT_VIEW, type ViewPrefs } from './viewPrefs';
 
 type SizeTable = Record<
   ViewPrefs['aspect'],

@@ -1,13 +1,12 @@
-import { intersection, union } from 'es-toolkit';
+import { intersection, mapValues, union } from 'es-toolkit';
 import { z } from 'zod';
 import { BUILT_IN_GROUP_FIELDS } from '../../../domain/grouping';
+import {
+  viewSchema,
+  type Collection,
+} from '../../../domain/schemas/collections';
 import type { FieldDefinition } from '../../../domain/schemas/fields';
-import { BUILT_IN_SORT_FIELDS, SORT_DIRECTIONS } from '../../../domain/sorting';
-
-export const LAYOUTS = ['grid', 'list'] as const;
-export const THUMB_SIZES = ['S', 'M', 'L'] as const;
-export const ASPECTS = ['16:9', '1:1', '9:16'] as const;
-export const THUMB_SCALINGS = ['fill', 'fit'] as const;
+import { BUILT_IN_SORT_FIELDS } from '../../../domain/sorting';
 
 export const BUILT_IN_TILE_FIELDS = [
   'status',
@@ -19,22 +18,16 @@ export const BUILT_IN_TILE_FIELDS = [
   'uploader',
 ] as const;
 
-/** Fields are named by key: a built-in field's name, or a custom field's id. */
-export const viewPrefsSchema = z.object({
-  layout: z.enum(LAYOUTS).catch('grid'),
-  thumbSize: z.enum(THUMB_SIZES).catch('M'),
-  aspect: z.enum(ASPECTS).catch('16:9'),
-  thumbScaling: z.enum(THUMB_SCALINGS).catch('fill'),
-  /** Includes hidden fields, so that switching one off and on keeps its position. */
-  fieldOrder: z.array(z.string()).catch(['status', 'rating']),
-  visibleFields: z.array(z.string()).catch(['status', 'rating']),
-  sortField: z.string().catch('name'),
-  sortDir: z.enum(SORT_DIRECTIONS).catch('asc'),
-  groupBy: z.string().nullable().catch(null),
-});
-export type ViewPrefs = z.infer<typeof viewPrefsSchema>;
+export type ViewPrefs = Collection['view'];
 
-export const DEFAULT_VIEW = viewPrefsSchema.parse({});
+export const DEFAULT_VIEW: ViewPrefs = viewSchema.parse({});
+
+/** A view as the device stores it. One invalid choice leaves the others intact. */
+export const viewPrefsSchema = z.object(
+  mapValues(viewSchema.shape, (schema: z.ZodType, key) =>
+    schema.catch(DEFAULT_VIEW[key]),
+  ),
+) as z.ZodType<ViewPrefs>;
 
 export function listSortFields(fields: readonly FieldDefinition[]): string[] {
   return [...BUILT_IN_SORT_FIELDS, ...fields.map(field => field.id)];

@@ -135,9 +135,9 @@ export const transfers = {
     keeping_one: 'Downloading {{count}} item to keep offline',
     keeping_other: 'Downloading {{count, number}} items to keep offline',
     keptWithFolder_one:
-      '{{count}} item stays, because its folder is kept offline.',
+      '{{count}} item stays, because its folder or a collection is kept offline.',
     keptWithFolder_other:
-      '{{count, number}} items stay, because their folder is kept offline.',
+      '{{count, number}} items stay, because their folder or a collection is kept offline.',
     folderProgress_one: '{{kept}} of {{count}} asset ready',
     folderProgress_other: '{{kept, number}} of {{count, number}} assets ready',
     released_one: 'Removed {{count}} offline copy',
@@ -147,7 +147,7 @@ export const transfers = {
     keepFailed: "Something couldn't be kept offline. {{reason}}",
     emptyTitle: 'Nothing kept offline',
     emptyMessage:
-      'Choose "Keep offline" on an asset, a selection or a folder to review it without a connection.',
+      'Choose "Keep offline" on an asset, a selection, a folder or a collection to review it without a connection.',
     used_one: 'used by {{count}} asset on this device',
     used_other: 'used by {{count, number}} assets on this device',
     remaining: '{{count, number}} still to download',

@@ -2,8 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type ProjectsStackParams = {
   Projects: undefined;
-  /** `folderId` defaults to the project's root. */
-  Browser: { projectId: string; folderId?: string };
+  /** Shows `collectionId`, or else `folderId`, which defaults to the project's root. */
+  Browser: { projectId: string; folderId?: string; collectionId?: string };
 };
 
 export type TabParams = {

@@ -14,7 +14,8 @@ export const KIND_ICONS = {
   audio: 'graphic-eq',
   file: 'draft-outline',
   folder: 'folder',
-} satisfies Record<MediaKind | 'folder', IconName>;
+  collection: 'bookmark-outline',
+} satisfies Record<MediaKind | 'folder' | 'collection', IconName>;
 
 interface Props {
   thumbKey: string | null;
@@ -57,7 +58,9 @@ export function MediaThumbnail({
           <Icon
             name={KIND_ICONS[kind]}
             size={28}
-            color={kind === 'folder' ? 'tint' : 'inkSoft'}
+            color={
+              kind === 'folder' || kind === 'collection' ? 'tint' : 'inkSoft'
+            }
           />
         )
       )}

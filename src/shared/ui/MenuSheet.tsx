@@ -1,9 +1,11 @@
 import { compact } from 'es-toolkit';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { i18n } from '../../i18n';
 import { useDeferredAction } from '../hooks/useDeferredAction';
 import { SPACE } from '../theme/metrics';
 import { defineStyles } from '../theme/theme';
+import { Button } from './Button';
 import { Icon } from './Icon';
 import { Row, type RowProps } from './Row';
 import { SearchableList } from './SearchableList';
@@ -16,7 +18,7 @@ export interface MenuItem extends Pick<
   RowProps,
   'label' | 'description' | 'icon' | 'leading' | 'color' | 'disabled'
 > {
-  /** Set it, true or false, on the options of a single choice. */
+  /** Set it, true or false, on the options of a choice. */
   selected?: boolean;
   /** Draws a hairline above the item. */
   startsGroup?: boolean;
@@ -28,21 +30,27 @@ interface Props {
   title: string;
   /** Falsy entries are skipped, so a menu can be written as `[canRename && {…}]`. */
   items: (MenuItem | false | null | undefined)[];
+  /** The items are checkboxes, and the sheet stays open until Done. */
+  multiple?: boolean;
   onClose: () => void;
 }
 
-/** Actions or a single choice. A choice applies at once; an action runs once the sheet is gone. */
+/** Actions or choices. A choice applies at once; an action runs once the sheet is gone. */
 export function MenuSheet({
   visible,
   title,
   items,
+  multiple,
   onClose,
 }: Props): ReactNode {
   const styles = useStyles();
   const { deferAction, runDeferredAction } = useDeferredAction();
+  const choiceRole = multiple ? 'checkbox' : 'radio';
 
   const selectItem = (item: MenuItem): void => {
-    onClose();
+    if (!multiple) {
+      onClose();
+    }
     if (item.selected === undefined) {
       deferAction(item.onSelect);
     } else {
@@ -60,7 +68,7 @@ export function MenuSheet({
         leading={item.leading}
         color={item.color}
         disabled={item.disabled}
-        role={item.selected === undefined ? 'button' : 'radio'}
+        role={item.selected === undefined ? 'button' : choiceRole}
         aria-checked={item.selected}
         trailing={item.selected && <Icon name="check" color="tint" />}
         onPress={() => selectItem(item)}
@@ -75,6 +83,7 @@ export function MenuSheet({
       visible={visible}
       title={title}
       layout={isSearchable ? 'fill' : 'scroll'}
+      footer={multiple && <Button label={i18n.t('done')} onPress={onClose} />}
       onClose={onClose}
       onClosed={runDeferredAction}
     >

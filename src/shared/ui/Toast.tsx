@@ -15,6 +15,7 @@ const DURATION_PER_TEXT_MS = 4000;
 // Clears the tab bar with the upload bar, and the comment composer.
 const BOTTOM_OFFSET = 108;
 const MAX_VISIBLE_TOASTS = 3;
+export const UNDO_DURATION_MS = 8000;
 
 export interface Toast {
   message: string;

@@ -21,6 +21,7 @@ import {
   getLogName,
   listEntryKeys,
   serializeHeader,
+  SUBTREE_PREFIX_KEY,
   type CacheHeader,
   type LogEntry,
   type LogExtent,
@@ -90,12 +91,17 @@ function listLogChanges(applied: AppliedPage, type: RecordType): LogChange[] {
   );
 }
 
-function listChangedFolderIds(applied: AppliedPage): string[] {
+function listOutdatedPrefixKeys(applied: AppliedPage): string[] {
+  const { page } = applied;
   const table: AnyTable = applied.after.assets;
-  return union(
-    applied.page.assets.map(asset => asset.folderId),
+  const keys = union(
+    page.assets.map(asset => asset.folderId),
     listReplacedItems(applied, 'assets').map(asset => table.getParentId(asset)),
-  );
+  ).map(getFolderPrefixKey);
+  // A deleted folder needs no check, since its assets are removed with it.
+  return keys.length > 0 || page.folders.length > 0
+    ? [...keys, SUBTREE_PREFIX_KEY]
+    : [];
 }
 
 /** Appends the change to the log, or replaces an overgrown log with a snapshot. */
@@ -164,7 +170,7 @@ export function buildPageWrite(
     put: [...writes.flatMap(write => write.put), serializeHeader(header)],
     remove: [
       ...writes.flatMap(write => write.remove),
-      ...listChangedFolderIds(applied).map(getFolderPrefixKey),
+      ...listOutdatedPrefixKeys(applied),
     ],
   };
 }

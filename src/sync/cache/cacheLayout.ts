@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import type { FolderQuery } from '../../../domain/folderQuery';
 import type { Asset } from '../../../domain/schemas/assets';
 import type { ChangePage, RecordType } from '../../../domain/schemas/sync';
 import type { StoredRecord } from '../../shared/device/recordStore';
@@ -55,6 +56,15 @@ export function listEntryKeys(
 
 export function getFolderPrefixKey(folderId: string): string {
   return `prefix/${folderId}`;
+}
+
+/** A project stores one prefix across folders. A change to any asset or folder removes it. */
+export const SUBTREE_PREFIX_KEY = 'prefix/subtree';
+
+export function getQueryPrefixKey({ folderId, filter }: FolderQuery): string {
+  return filter.includeSubfolders
+    ? SUBTREE_PREFIX_KEY
+    : getFolderPrefixKey(folderId);
 }
 
 export function serializeHeader(header: CacheHeader): StoredRecord {

@@ -1,4 +1,4 @@
-import { delay, sortBy } from 'es-toolkit';
+import { delay, sortBy, sumBy } from 'es-toolkit';
 import {
   encodeFolderQuery,
   type FolderQuery,
@@ -8,8 +8,8 @@ import { getShardIndex } from '../shardedMap';
 import { createEmptyProject, mapTables, type ProjectState } from '../state';
 import { migrateRecords, STORE_FORMAT_VERSION } from '../storeFormat';
 import {
-  getFolderPrefixKey,
   getLogName,
+  getQueryPrefixKey,
   isLogOfType,
   listEntryKeys,
   type CacheHeader,
@@ -113,21 +113,28 @@ export class CacheReader {
       );
   }
 
+  /** The records in the unread logs that may hold assets of the query. */
+  private countUnreadAssets({ folderId, filter }: FolderQuery): number {
+    const logs = [...this.unreadLogs].filter(([name]) =>
+      filter.includeSubfolders
+        ? isLogOfType(name, 'assets')
+        : name === getAssetLogName(folderId),
+    );
+    return sumBy(logs, ([, extent]) => extent.recordCount);
+  }
+
   /** False if there is no stored prefix for `folderQuery`, or no more need for it. */
   private async addFolderPrefix(folderQuery: FolderQuery): Promise<boolean> {
-    const { folderId } = folderQuery;
     const query = encodeFolderQuery(folderQuery);
     const { assets, prefixLengths } = this.project;
-    const unreadCount =
-      this.unreadLogs.get(getAssetLogName(folderId))?.recordCount ?? 0;
     if (
       this.isOutdated ||
       query in prefixLengths ||
-      unreadCount <= RECORDS_PER_BATCH
+      this.countUnreadAssets(folderQuery) <= RECORDS_PER_BATCH
     ) {
       return false;
     }
-    const [value] = await this.readValues([getFolderPrefixKey(folderId)]);
+    const [value] = await this.readValues([getQueryPrefixKey(folderQuery)]);
     const prefix: StoredFolderPrefix | undefined = value && JSON.parse(value);
     if (prefix?.query !== query) {
       return false;
@@ -150,10 +157,12 @@ export class CacheReader {
       : firstLogName;
   }
 
-  /** The folders' logs and `requiredName`, then others while they fit the batch. */
+  /** The logs of folders and collections, and `requiredName`, then others while they fit the batch. */
   private takeLogs(requiredName: string | undefined): NamedLog[] {
     const isRequired = ([name]: NamedLog): boolean =>
-      name === requiredName || isLogOfType(name, 'folders');
+      name === requiredName ||
+      isLogOfType(name, 'folders') ||
+      isLogOfType(name, 'collections');
     const batch: NamedLog[] = [];
     let recordCount = 0;
     for (const log of sortBy(

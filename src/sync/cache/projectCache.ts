@@ -8,7 +8,7 @@ import { getProjectScope } from '../dependencies';
 import { buildPageWrite, type AppliedPage } from './buildPageWrite';
 import {
   deserializeHeader,
-  getFolderPrefixKey,
+  getQueryPrefixKey,
   HEADER_KEY,
   serializeHeader,
   type CacheHeader,
@@ -64,7 +64,7 @@ export class ProjectCache {
       precondition: serializeHeader(this.getHeader(projectId)),
       put: [
         {
-          key: getFolderPrefixKey(query.folderId),
+          key: getQueryPrefixKey(query),
           value: JSON.stringify(prefix),
         },
       ],

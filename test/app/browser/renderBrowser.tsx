@@ -56,6 +56,7 @@ export async function renderBrowser(
               ...valuesByName[name],
             }),
           ),
+          collections: [],
           comments: [],
           decisions: [],
           removed: [],

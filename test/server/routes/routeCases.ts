@@ -35,6 +35,7 @@ const targetAsset = targetRecord(scene => scene.asset);
 const targetProject = targetRecord(scene => scene.project);
 const targetWorkspace = targetRecord(scene => scene.workspace);
 const targetField = targetRecord(scene => scene.createField());
+const targetCollection = targetRecord(scene => scene.createCollection());
 const targetInvitation = targetRecord(scene => scene.createInvitation());
 const targetInvitationForAdmin = targetRecord(scene =>
   scene.createInvitationForAdmin(),
@@ -172,6 +173,25 @@ export const ROUTE_CASES = {
   ],
   'PUT /projects/:id/reviewers/:memberId': [ADMIN, targetReviewer],
   'DELETE /projects/:id/reviewers/:memberId': [ADMIN, targetReviewer],
+
+  'POST /projects/:id/collections': [
+    TEAM,
+    targetProject(({ project }) => ({
+      name: createName(),
+      folderId: project.rootFolderId,
+      filter: {
+        nameText: 'take',
+        tags: ['hero'],
+        createdAt: { min: getNow() },
+      },
+      view: { sortField: 'rating' },
+    })),
+  ],
+  'PATCH /collections/:id': [
+    TEAM,
+    targetCollection(() => ({ name: createName() })),
+  ],
+  'DELETE /collections/:id': [TEAM, targetCollection()],
 
   'POST /folders': [
     TEAM,

@@ -59,6 +59,13 @@ export async function createScene(server) {
         name: createName(),
         type: 'text',
       }),
+    createCollection: () =>
+      member.post(`/projects/${project.id}/collections`, {
+        name: createName(),
+        folderId: project.rootFolderId,
+        filter: {},
+        view: {},
+      }),
     async createDeletion() {
       return member.post(`/projects/${project.id}/items/delete`, {
         items: [await scene.createItem()],

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { EMPTY_FILTER } from '../../../domain/filtering';
 import { encodeFolderQuery } from '../../../domain/folderQuery';
+import { createCollection } from '../../support/createCollection';
 import { buildFolderQuery } from '../../support/folderQuery';
 import { createFolder, seedFolder } from '../../support/seedFolder';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
@@ -75,6 +76,28 @@ test("the prefix holds the folder's ancestors and subfolders", async () => {
     'Day 1',
     'Selects',
   ]);
+});
+
+test('across folders, the prefix holds the first asset at any depth, with its folder', async () => {
+  const day = await createFolder(studio, 'Day 1', folder.id);
+  const camera = await createFolder(studio, 'Camera A', day.id);
+  await seedFolder(studio, [{ name: 'Take 1' }], camera.id);
+  const filter = {
+    ...EMPTY_FILTER,
+    includeSubfolders: true,
+    verdicts: ['waiting'],
+  };
+  const page = await readPrefix({ query: { filter } });
+  expect(page.assets).toMatchObject([{ name: 'Take 1' }]);
+  expect(page.folders).toContainEqual(camera);
+});
+
+test("the prefix holds the project's collections, for the team only", async () => {
+  const collection = await createCollection(studio);
+  expect((await readPrefix()).collections).toEqual([collection]);
+  expect((await readPrefix({ actor: studio.reviewer })).collections).toEqual(
+    [],
+  );
 });
 
 test('the following page removes a prefix asset that was deleted since', async () => {

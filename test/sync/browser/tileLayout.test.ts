@@ -1,16 +1,16 @@
 import { expect, test } from 'vitest';
+import {
+  ASPECTS,
+  LAYOUTS,
+  THUMB_SIZES,
+} from '../../../domain/schemas/collections';
 import { countIconOnlyChips } from '../../../src/features/browser/chipLayout';
 import { breakFieldLines } from '../../../src/features/browser/fieldLines';
 import {
   chooseThumbnail,
   measureTiles,
 } from '../../../src/features/browser/tileMetrics';
-import {
-  ASPECTS,
-  DEFAULT_VIEW,
-  LAYOUTS,
-  THUMB_SIZES,
-} from '../../../src/features/browser/viewPrefs';
+import { DEFAULT_VIEW } from '../../../src/features/browser/viewPrefs';
 
 test.each([320, 360, 390, 528, 940, 2300])(
   'S, M and L grow in every layout and aspect at a width of %i',
@@ -85,3 +85,15 @@ test.each([
     expected,
   );
 });
+
+test.each([
+  [['folder', 'rating'], 174, [['folder', 'rating']]],
+  [['folder', 'rating'], 139, [['folder'], ['rating']]],
+  [['folder', 'status', 'rating'], 358, [['folder'], ['status', 'rating']]],
+  [['folder', 'size'], 358, [['folder'], ['size']]],
+])(
+  'a path shares its line only with Rating: %j at %i',
+  (keys, width, expected) => {
+    expect(breakFieldLines(keys, width)).toEqual(expected);
+  },
+);

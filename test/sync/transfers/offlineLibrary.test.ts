@@ -6,6 +6,7 @@ import { uploadFile, waitForProcessing } from '../../../dev/uploadFile';
 import { projectReviewers } from '../../../server/src/features/projects/tables';
 import { selectKeepStatus } from '../../../src/features/transfers/offline/keepStatus';
 import { DownloadError } from '../../../src/shared/device/files';
+import { createCollection } from '../../support/createCollection';
 import { createItemClient } from '../../support/itemSteps';
 import {
   createClip,
@@ -30,7 +31,7 @@ const uploadSource = memoize(async (path: string) => {
   );
 });
 
-async function startReviewer(path = createStill()) {
+async function startReviewer(path = createStill(), role = 'reviewer') {
   const { admin, workspace } = await getStudio();
   const source = await uploadSource(await path);
   const project = await admin.post('/projects', {
@@ -42,7 +43,7 @@ async function startReviewer(path = createStill()) {
     folderId: project.rootFolderId,
   });
   const app = await startTransferDevice(
-    await addMember(server, project, 'reviewer'),
+    await addMember(server, project, role),
     project,
   );
   await app.sync.pullProject(project.id);
@@ -217,6 +218,42 @@ describe('a kept folder', () => {
     await keepAsset(app, asset);
     await app.library.releaseSources([folder.id]);
     expect(getStatus(app, asset)).toBe('kept');
+  });
+});
+
+describe('a kept collection', () => {
+  /** The asset starts to match, through a comment, after the collection was kept. */
+  async function startWithKeptCollection() {
+    const scene = await startReviewer(createStill(), 'member');
+    const { app, asset, admin, project } = scene;
+    const pullProject = () => app.sync.pullProject(project.id);
+    const collection = await createCollection(scene, {
+      filter: { hasOpenComments: true },
+    });
+    await pullProject();
+    await app.library.keepSources([{ ...collection, type: 'collection' }]);
+    await admin.post(`/assets/${asset.id}/comments`, {
+      id: randomUUID(),
+      text: 'Too dark',
+    });
+    await pullProject();
+    await waitForMedia(app, asset);
+    return { ...scene, collection, pullProject };
+  }
+
+  test('downloads an asset that comes to match', async () => {
+    const { app, collection } = await startWithKeptCollection();
+    expect(getStatus(app, collection)).toBe('kept');
+  });
+
+  test("drops an asset that a teammate's new filter excludes", async () => {
+    const { app, admin, collection, pullProject } =
+      await startWithKeptCollection();
+    await admin.patch(`/collections/${collection.id}`, {
+      filter: { minRating: 5 },
+    });
+    await pullProject();
+    await expect.poll(() => listStoredKeys(app).size).toBe(0);
   });
 });
 

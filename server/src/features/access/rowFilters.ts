@@ -1,5 +1,7 @@
 import { and, eq, isNull, sql, type Column, type SQL } from 'drizzle-orm';
+import { isTeamRole } from '../../../../domain/permissions';
 import { assets, versions } from '../assets/tables';
+import { collections } from '../collections/tables';
 import { comments } from '../comments/tables';
 import { decisions } from '../decisions/tables';
 import { folders } from '../folders/tables';
@@ -21,6 +23,12 @@ export function matchVisibleFolders(access: ProjectAccess): Condition {
   return access.role === 'visitor'
     ? sql`false`
     : eq(folders.projectId, access.project.id);
+}
+
+export function matchVisibleCollections(access: ProjectAccess): Condition {
+  return isTeamRole(access.role)
+    ? eq(collections.projectId, access.project.id)
+    : sql`false`;
 }
 
 export function matchVisibleAssets({

@@ -1,21 +1,42 @@
-import { and, eq, isNull, not } from 'drizzle-orm';
+import {
+  and,
+  arrayContains,
+  eq,
+  isNull,
+  not,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
-import { filterAssets } from '../../../../domain/filtering';
-import type { FolderQuery } from '../../../../domain/folderQuery';
-import { groupAssets } from '../../../../domain/grouping';
-import { sortAssets } from '../../../../domain/sorting';
+import {
+  buildFolderPaths,
+  type FolderPaths,
+} from '../../../../domain/folderPaths';
+import {
+  runFolderQuery,
+  type FolderQuery,
+} from '../../../../domain/folderQuery';
+import { groupToMap } from '../../../../domain/groupToMap';
+import type { Verdict } from '../../../../domain/schemas/assets';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { listMemberships, type ProjectAccess } from '../access/projectAccess';
-import { matchVisibleAssets, matchVisibleComments } from '../access/rowFilters';
+import {
+  matchVisibleAssets,
+  matchVisibleComments,
+  matchVisibleFolders,
+} from '../access/rowFilters';
 import { assets, versions } from '../assets/tables';
 import { comments } from '../comments/tables';
+import { selectVerdict } from '../decisions/selectVerdict';
 import { listFieldRows, toFieldRecord } from '../fields/records';
+import { folders } from '../folders/tables';
 import { media } from '../media/tables';
 import { projects } from '../projects/tables';
 import { users } from '../users/tables';
 
 /** Bounds the work of one request. A larger folder's order is final only once the project has loaded. */
-const MAX_SORTED_ASSETS = 50_000;
+const MAX_SORTED_ROWS = 50_000;
 
 async function listProjectPeople(
   executor: Executor,
@@ -32,10 +53,41 @@ async function listProjectPeople(
     .where(matchAnyId(users.id, userIds));
 }
 
+/** Matches the folders at any depth below the query's, if it includes them. */
+export function matchIncludedSubfolders(query: FolderQuery): SQL | undefined {
+  return query.filter.includeSubfolders
+    ? arrayContains(folders.path, [query.folderId])
+    : undefined;
+}
+
+async function loadFolderPaths(
+  executor: Executor,
+  access: ProjectAccess,
+  query: FolderQuery,
+): Promise<FolderPaths> {
+  const rows = await executor
+    .select({ id: folders.id, name: folders.name, parentId: folders.parentId })
+    .from(folders)
+    .where(
+      and(
+        or(eq(folders.id, query.folderId), matchIncludedSubfolders(query)),
+        matchVisibleFolders(access),
+        not(folders.deleted),
+      ),
+    )
+    .orderBy(folders.path)
+    .limit(MAX_SORTED_ROWS);
+  const rowsByParentId = groupToMap(rows, row => row.parentId);
+  return buildFolderPaths(
+    rows.find(({ id }) => id === query.folderId),
+    parentId => rowsByParentId.get(parentId) ?? [],
+  );
+}
+
 async function listAssetIdsWithOpenThreads(
   executor: Executor,
   access: ProjectAccess,
-  folderId: string,
+  folderIds: string[],
 ): Promise<string[]> {
   const rows = await executor
     .selectDistinct({ id: assets.id })
@@ -43,7 +95,7 @@ async function listAssetIdsWithOpenThreads(
     .innerJoin(comments, eq(comments.versionId, assets.versionId))
     .where(
       and(
-        eq(assets.folderId, folderId),
+        matchAnyId(assets.folderId, folderIds),
         matchVisibleComments(access),
         isNull(comments.parentId),
         not(comments.resolved),
@@ -53,18 +105,25 @@ async function listAssetIdsWithOpenThreads(
   return rows.map(row => row.id);
 }
 
-/** The ids of a folder's assets in the order that the app shows them, then those that the filter hides. */
+/** The ids of a query's assets in the order that the app shows them, then those that the filter hides. */
 export async function listOrderedAssetIds(
   executor: Executor,
   access: ProjectAccess,
   query: FolderQuery,
 ): Promise<string[]> {
-  const { folderId, filter, groupBy } = query;
+  const folderPaths = await loadFolderPaths(executor, access, query);
+  const folderIds = [...folderPaths.keys()];
   const rows = await executor
     .select({
       id: assets.id,
       name: assets.name,
+      folderId: assets.folderId,
       status: assets.status,
+      // The subquery runs for each row, and only this criterion reads its result.
+      verdict:
+        query.filter.verdicts.length > 0
+          ? selectVerdict(versions.id)
+          : sql<Verdict>`'waiting'`,
       rating: assets.rating,
       tags: assets.tags,
       custom: assets.custom,
@@ -79,33 +138,32 @@ export async function listOrderedAssetIds(
     .innerJoin(media, eq(media.id, versions.mediaId))
     .where(
       and(
-        eq(assets.folderId, folderId),
+        matchAnyId(assets.folderId, folderIds),
         matchVisibleAssets(access),
         not(assets.deleted),
       ),
     )
-    .limit(MAX_SORTED_ASSETS);
+    .limit(MAX_SORTED_ROWS);
   const fieldRows = await listFieldRows(executor, [access.project.workspaceId]);
   const fields = fieldRows.map(toFieldRecord);
   const people = await listProjectPeople(executor, access.project.id);
   const idsWithOpenThreads = new Set(
-    filter.hasOpenComments
-      ? await listAssetIdsWithOpenThreads(executor, access, folderId)
+    query.filter.hasOpenComments
+      ? await listAssetIdsWithOpenThreads(executor, access, folderIds)
       : [],
   );
 
-  const sortedAssets = sortAssets(
+  const assetsByFolderId = groupToMap(
     rows.map(row => ({ ...row, createdAt: row.createdAt.toISOString() })),
-    query,
+    asset => asset.folderId,
+  );
+  const { shownAssets, groups } = runFolderQuery(query, {
+    folderPaths,
+    assetLists: folderIds.map(id => assetsByFolderId.get(id) ?? []),
     fields,
     people,
-  );
-  const matchingAssets = filterAssets(sortedAssets, filter, ({ id }) =>
-    Number(idsWithOpenThreads.has(id)),
-  );
-  const shownAssets =
-    groupAssets(matchingAssets, groupBy, fields)?.flatMap(
-      group => group.assets,
-    ) ?? matchingAssets;
-  return uniq([...shownAssets, ...sortedAssets]).map(({ id }) => id);
+    countOpenThreads: ({ id }) => Number(idsWithOpenThreads.has(id)),
+  });
+  const orderedAssets = groups?.flatMap(group => group.assets) ?? shownAssets;
+  return uniq([...orderedAssets, ...rows].map(({ id }) => id));
 }

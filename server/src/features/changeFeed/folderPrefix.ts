@@ -1,4 +1,4 @@
-import { and, eq, not, sql } from 'drizzle-orm';
+import { and, eq, not, or, sql } from 'drizzle-orm';
 import type { FolderQuery } from '../../../../domain/folderQuery';
 import {
   MAX_CHANGE_PAGE_SIZE,
@@ -11,7 +11,7 @@ import { listFolderRecords } from '../folders/records';
 import { folders } from '../folders/tables';
 import { listChangedRows } from './changedRows';
 import { START_POSITION } from './cursor';
-import { listOrderedAssetIds } from './folderOrder';
+import { listOrderedAssetIds, matchIncludedSubfolders } from './folderOrder';
 import { RECORD_SOURCES, type RecordRef } from './recordSources';
 
 function toRefs(type: RecordType, ids: string[]): RecordRef[] {
@@ -20,7 +20,8 @@ function toRefs(type: RecordType, ids: string[]): RecordRef[] {
 
 /**
  * What a folder's screen shows first: the folder tree down to its subfolders, its first `limit`
- * assets, and a page of the records that belong to those. Null if the folder is not visible.
+ * assets, and a page of the collections and of the records that belong to those assets. Null if the
+ * folder is not visible.
  */
 export async function findFolderPrefix(
   executor: Executor,
@@ -42,11 +43,15 @@ export async function findFolderPrefix(
     .from(folders)
     .where(
       and(
-        matchAnyId(folders.parentId, pathIds),
+        or(
+          matchAnyId(folders.parentId, pathIds),
+          matchIncludedSubfolders(query),
+        ),
         matchVisibleFolders(access),
         not(folders.deleted),
       ),
     )
+    .orderBy(folders.path)
     .limit(MAX_CHANGE_PAGE_SIZE);
   const orderedIds = await listOrderedAssetIds(executor, access, query);
   const assetIds = orderedIds.slice(0, limit);
@@ -56,6 +61,9 @@ export async function findFolderPrefix(
     START_POSITION,
     MAX_CHANGE_PAGE_SIZE,
     type => {
+      if (type === 'collections') {
+        return sql`true`;
+      }
       const { assetId } = RECORD_SOURCES[type].table;
       return assetId ? matchAnyId(assetId, assetIds) : sql`false`;
     },

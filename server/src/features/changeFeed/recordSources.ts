@@ -9,12 +9,18 @@ import { matchAnyId, type Executor } from '../../platform/database';
 import type { ProjectAccess } from '../access/projectAccess';
 import {
   matchVisibleAssets,
+  matchVisibleCollections,
   matchVisibleComments,
   matchVisibleDecisions,
   matchVisibleFolders,
 } from '../access/rowFilters';
 import { listAssetRecords } from '../assets/records';
 import { assets } from '../assets/tables';
+import {
+  COLLECTION_SIZE_BYTES,
+  listCollectionRecords,
+} from '../collections/records';
+import { collections } from '../collections/tables';
 import { COMMENT_SIZE_BYTES, listCommentRecords } from '../comments/records';
 import { comments } from '../comments/tables';
 import { listDecisionRecords } from '../decisions/records';
@@ -48,6 +54,12 @@ export const RECORD_SOURCES: {
     table: folders,
     matchVisibleRows: matchVisibleFolders,
     listRecords: listFolderRecords,
+  },
+  collections: {
+    table: collections,
+    matchVisibleRows: matchVisibleCollections,
+    listRecords: listCollectionRecords,
+    sizeBytes: COLLECTION_SIZE_BYTES,
   },
   assets: {
     table: assets,

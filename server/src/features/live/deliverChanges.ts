@@ -5,6 +5,7 @@ import {
   type ChangePage,
   type ProjectEvent,
   type ProjectMessage,
+  type RecordType,
 } from '../../../../domain/schemas/sync';
 import type { Database } from '../../platform/database';
 import type { Services } from '../../platform/services';
@@ -21,6 +22,14 @@ import {
 
 // A larger change is announced without its records, and the client fetches them in pages.
 const MAX_RECORDS_PER_MESSAGE = 200;
+
+/** Comments and collections have events of their own, since not every viewer sees them. */
+function isEventAbout(event: ProjectEvent, type: RecordType): boolean {
+  return (
+    (type === 'comments') === event.startsWith('comment.') &&
+    (type === 'collections') === event.startsWith('collection.')
+  );
+}
 
 /** The names of the events behind `page`, omitting kinds of which the viewer received nothing. */
 async function listVisibleEvents(
@@ -54,9 +63,7 @@ async function listVisibleEvents(
   const events = uniq(rows.map(row => row.event).reverse()).filter(
     event =>
       event !== 'share.updated' &&
-      changedTypes.some(
-        type => (type === 'comments') === event.startsWith('comment.'),
-      ),
+      changedTypes.some(type => isEventAbout(event, type)),
   );
   return events.length > 0 ? events : ['project.updated'];
 }

@@ -16,13 +16,14 @@ export type Announcement =
   | { emails: string[] };
 
 /**
- * Comments and shares are excluded: reviewers must not learn of those they cannot see. A purge and
- * an encode's progress change nothing that the overview shows.
+ * Comments, shares and collections are excluded: reviewers must not learn of those they cannot see.
+ * A purge and an encode's progress change nothing that the overview shows.
  */
 export function changesOverview(event: ProjectEvent): boolean {
   return (
     !event.startsWith('comment.') &&
     event !== 'share.updated' &&
+    event !== 'collection.updated' &&
     event !== 'trash.purged' &&
     event !== 'upload.progressed'
   );

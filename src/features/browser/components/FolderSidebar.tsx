@@ -6,26 +6,39 @@ import type { Folder } from '../../../../domain/schemas/folders';
 import type { Project } from '../../../../domain/schemas/projects';
 import { SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
+import { SectionTitle } from '../../../shared/ui/RowGroup';
 import { SkeletonLines } from '../../../shared/ui/Skeleton';
 import { VirtualList } from '../../../shared/ui/VirtualList';
+import { useCollections } from '../../../sync/recordHooks';
 import { useSyncState } from '../../../sync/syncContext';
 import { FolderPickerRow } from '../../folders/components/FolderPickerRow';
 import { listPickerNodes, measureLevelIndent } from '../../folders/pickerTree';
 import { FOLDER_TREE_WIDTH } from '../hooks/useTileMetrics';
+import { CollectionRow } from './collections/CollectionRow';
 
 const NO_DISABLED_IDS = new Set<string>();
 
 interface Props {
   project: Project;
   folder: Folder;
-  onOpen: (folderId: string) => void;
+  /** The open folder or collection. */
+  selectedId: string;
+  onOpenFolder: (folderId: string) => void;
+  onOpenCollection: (collectionId: string) => void;
 }
 
-/** The project's folder tree, beside the Browser on a tablet. */
-export function FolderSidebar({ project, folder, onOpen }: Props): ReactNode {
+/** The project's collections and folder tree, beside the Browser on a tablet. */
+export function FolderSidebar({
+  project,
+  folder,
+  selectedId,
+  onOpenFolder,
+  onOpenCollection,
+}: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('browser');
   const syncState = useSyncState(state => state);
+  const collections = useCollections(project.id);
   const [expandedIds, setExpandedIds] = useState<string[]>([]);
   const [revealedFolder, setRevealedFolder] = useState<Folder>();
   if (revealedFolder !== folder) {
@@ -46,12 +59,32 @@ export function FolderSidebar({ project, folder, onOpen }: Props): ReactNode {
         data={nodes}
         keyExtractor={node => node.id}
         contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          collections.length > 0 ? (
+            <>
+              <View style={styles.title}>
+                <SectionTitle>{t('collection.heading')}</SectionTitle>
+              </View>
+              {collections.map(collection => (
+                <CollectionRow
+                  key={collection.id}
+                  collection={collection}
+                  isSelected={collection.id === selectedId}
+                  onOpen={onOpenCollection}
+                />
+              ))}
+              <View style={styles.title}>
+                <SectionTitle>{t('tree')}</SectionTitle>
+              </View>
+            </>
+          ) : null
+        }
         renderItem={({ item: node }) => (
           <FolderPickerRow
             node={node}
             indent={indent}
-            isSelected={node.id === folder.id}
-            onSelect={({ id }) => onOpen(id)}
+            isSelected={node.id === selectedId}
+            onSelect={({ id }) => onOpenFolder(id)}
             onToggle={({ id }) => setExpandedIds(xor(expandedIds, [id]))}
           />
         )}
@@ -79,5 +112,6 @@ const useStyles = defineStyles(colors => ({
     backgroundColor: colors.panel,
   },
   content: { paddingVertical: SPACE.xs },
+  title: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
   skeleton: { padding: SPACE.md },
 }));

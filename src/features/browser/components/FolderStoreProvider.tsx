@@ -2,18 +2,22 @@ import { useState, type ReactNode } from 'react';
 import { BrowserStoreContext, createBrowserStore } from '../browserStore';
 
 interface Props {
-  folderId: string;
+  /** The id of the open folder or collection. */
+  locationId: string;
   children: ReactNode;
 }
 
-/** Provides a new store for each `folderId`. A `key` would also remount the folder tree. */
-export function FolderStoreProvider({ folderId, children }: Props): ReactNode {
+/** Provides a new store for each `locationId`. A `key` would also remount the folder tree. */
+export function FolderStoreProvider({
+  locationId,
+  children,
+}: Props): ReactNode {
   const [current, setCurrent] = useState(() => ({
-    folderId,
+    locationId,
     store: createBrowserStore(),
   }));
-  if (current.folderId !== folderId) {
-    setCurrent({ folderId, store: createBrowserStore() });
+  if (current.locationId !== locationId) {
+    setCurrent({ locationId, store: createBrowserStore() });
   }
   return (
     <BrowserStoreContext value={current.store}>{children}</BrowserStoreContext>

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EMPTY_FILTER } from '../../../../domain/filtering';
+import type { Collection } from '../../../../domain/schemas/collections';
 import type { Folder } from '../../../../domain/schemas/folders';
 import type { Project } from '../../../../domain/schemas/projects';
 import { useHardwareBack } from '../../../shared/hooks/useHardwareBack';
@@ -15,11 +15,11 @@ import { useItemActions } from '../../folders/hooks/useItemActions';
 import { FileDropZone } from '../../transfers/components/FileDropZone';
 import { useBrowserState, useIsSelecting } from '../browserStore';
 import { useArrangement } from '../hooks/useArrangement';
-import { useFolderFilter } from '../hooks/useFolderFilter';
 import { useFolderNavigation } from '../hooks/useFolderNavigation';
 import { useFolderRefresh } from '../hooks/useFolderRefresh';
+import type { QueryControls } from '../hooks/useQueryControls';
 import { useUploadToFolder } from '../hooks/useUploadToFolder';
-import { useViewPrefs } from '../hooks/useViewPrefs';
+import { useFolderPaths } from '../queryScope';
 import { AddButton } from './AddButton';
 import { BulkBar } from './bars/BulkBar';
 import { FolderBar } from './bars/FolderBar';
@@ -27,49 +27,68 @@ import { FolderHeader } from './bars/FolderHeader';
 import { SelectionHeader } from './bars/SelectionHeader';
 import { SelectionToolbar } from './bars/SelectionToolbar';
 import { ViewToolbar } from './bars/ViewToolbar';
+import { CollectionStrip } from './collections/CollectionStrip';
+import { DeletedCriteriaBanner } from './filter/DeletedCriteriaBanner';
 import { FolderSidebar } from './FolderSidebar';
 import { ItemList } from './list/ItemList';
 import { SelectionProvider } from './SelectionProvider';
-import { FilterSheet } from './sheets/FilterSheet';
 import { FolderMenu } from './sheets/FolderMenu';
-import { GroupSheet } from './sheets/GroupSheet';
 import { ItemSheets } from './sheets/ItemSheets';
 import { LazySheets } from './sheets/LazySheets';
-import { SortSheet } from './sheets/SortSheet';
+import { QuerySheets } from './sheets/QuerySheets';
 import { VersionSheets } from './sheets/VersionSheets';
-import { ViewSheet } from './sheets/ViewSheet';
 import { EmptyFolder } from './states/EmptyFolder';
 
 interface Props {
   project: Project;
+  /** The open folder, or the one that `collection` looks in. */
   folder: Folder;
+  collection: Collection | undefined;
+  controls: QueryControls;
   load: ProjectLoad;
 }
 
-export function FolderView({ project, folder, load }: Props): ReactNode {
+export function FolderView({
+  project,
+  folder,
+  collection,
+  controls,
+  load,
+}: Props): ReactNode {
   const { t } = useTranslation('browser');
   const { id: folderId, projectId } = folder;
   const isTablet = useIsTablet();
   const isFocused = useIsFocused();
   const isSelecting = useIsSelecting();
   const endSelection = useBrowserState(state => state.endSelection);
-  const viewControls = useViewPrefs(projectId, folderId);
-  const { view } = viewControls;
-  const [filter, setFilter] = useFolderFilter(folderId);
-  const { arrangement, matches } = useArrangement(folder, view, filter);
-  const { openFolder, goUp } = useFolderNavigation(projectId, folder);
+  const { view, filter, query } = controls;
+  const location = collection ?? folder;
+  const folderPaths = useFolderPaths();
+  const { arrangement, matches } = useArrangement(
+    projectId,
+    query,
+    folderPaths,
+  );
+  const { openFolder, openCollection, goUp } = useFolderNavigation(
+    projectId,
+    location,
+  );
   const refresh = useFolderRefresh(projectId);
   const renewArrangement = useBrowserState(state => state.renewArrangement);
   const actions = useItemActions(projectId, renewArrangement);
   const uploader = useUploadToFolder(folder);
 
-  useAbsorbSecondTap(`${folderId} ${isSelecting}`);
+  useAbsorbSecondTap(`${location.id} ${isSelecting}`);
   useHideTabBar(isFocused && isSelecting);
   // An open sheet is a modal, which takes Back before this does.
   useHardwareBack(isFocused, isSelecting ? endSelection : goUp);
 
-  const canUpload = project.permissions.includes('upload');
+  const canUpload = !collection && project.permissions.includes('upload');
   const shownCount = arrangement.folderIds.length + arrangement.assetIds.length;
+  const collectionStrip =
+    location.id === project.rootFolderId ? (
+      <CollectionStrip projectId={projectId} onOpen={openCollection} />
+    ) : null;
 
   return (
     <SelectionProvider
@@ -82,7 +101,9 @@ export function FolderView({ project, folder, load }: Props): ReactNode {
         <SelectionHeader arrangement={arrangement} />
       ) : (
         <FolderHeader
-          folder={folder}
+          project={project}
+          location={location}
+          includesSubfolders={filter.includeSubfolders}
           matchCount={matches?.size}
           isLoading={!load.isComplete && !load.error}
           onBack={goUp}
@@ -93,11 +114,18 @@ export function FolderView({ project, folder, load }: Props): ReactNode {
           <FolderSidebar
             project={project}
             folder={folder}
-            onOpen={openFolder}
+            selectedId={location.id}
+            onOpenFolder={openFolder}
+            onOpenCollection={openCollection}
           />
         )}
         <View style={styles.main}>
-          <FolderBar folder={folder} onOpenFolder={openFolder}>
+          <FolderBar
+            folder={folder}
+            collection={collection}
+            draft={controls.draft}
+            onOpenFolder={openFolder}
+          >
             {isSelecting ? (
               <SelectionToolbar projectId={projectId} actions={actions} />
             ) : (
@@ -111,28 +139,40 @@ export function FolderView({ project, folder, load }: Props): ReactNode {
               onPress={refresh.refreshFolder}
             />
           )}
+          <DeletedCriteriaBanner
+            projectId={projectId}
+            filter={filter}
+            updateFilter={controls.updateFilter}
+          />
           <FileDropZone
             disabled={!canUpload || !isFocused}
             onFiles={uploader.uploadFiles}
           >
             {shownCount > 0 ? (
               <ItemList
-                key={folderId}
+                key={location.id}
                 orderKey={`${view.sortField} ${view.sortDir} ${JSON.stringify(filter)}`}
-                folder={folder}
+                projectId={projectId}
+                header={collectionStrip}
+                showsPaths={filter.includeSubfolders}
                 arrangement={arrangement}
-                viewControls={viewControls}
+                viewControls={controls}
                 refresh={refresh}
                 onOpenFolder={openFolder}
               />
             ) : (
-              <EmptyFolder
-                folder={folder}
-                load={load}
-                onUpload={() => uploader.pickAndUpload('library')}
-                onClearFilter={() => setFilter(EMPTY_FILTER)}
-                onRefresh={refresh.refreshFolder}
-              />
+              <>
+                {collectionStrip}
+                <EmptyFolder
+                  folder={folder}
+                  collection={collection}
+                  filter={filter}
+                  load={load}
+                  onUpload={() => uploader.pickAndUpload('library')}
+                  updateFilter={controls.updateFilter}
+                  onRefresh={refresh.refreshFolder}
+                />
+              </>
             )}
           </FileDropZone>
           {canUpload && !isSelecting && (
@@ -147,20 +187,21 @@ export function FolderView({ project, folder, load }: Props): ReactNode {
       {isSelecting && <BulkBar projectId={projectId} actions={actions} />}
 
       <LazySheets>
-        <ViewSheet projectId={projectId} {...viewControls} />
-        <SortSheet projectId={projectId} {...viewControls} />
-        <GroupSheet projectId={projectId} {...viewControls} />
-        <FilterSheet
-          folder={folder}
-          filter={filter}
-          matchCount={arrangement.assetIds.length}
-          onChange={setFilter}
+        <QuerySheets
+          project={project}
+          collection={collection}
+          controls={controls}
+          matchCount={load.isComplete ? arrangement.assetIds.length : undefined}
+          onOpenCollection={openCollection}
         />
         <FolderMenu
           project={project}
           folder={folder}
-          canSelect={shownCount > 0}
+          collection={collection}
+          arrangement={arrangement}
+          isSettled={load.isSettled}
           onRefresh={refresh.refreshFolder}
+          onDeleteCollection={goUp}
         />
         <ItemSheets folder={folder} actions={actions} />
         <VersionSheets folder={folder} />

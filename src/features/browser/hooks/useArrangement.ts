@@ -1,23 +1,29 @@
 import { useState } from 'react';
+import { countActiveCriteria } from '../../../../domain/filtering';
+import type { FolderPaths } from '../../../../domain/folderPaths';
 import {
-  countActiveCriteria,
-  filterAssets,
-  type AssetFilter,
-} from '../../../../domain/filtering';
-import { groupAssets } from '../../../../domain/grouping';
-import type { Folder } from '../../../../domain/schemas/folders';
+  runFolderQuery,
+  type FolderQuery,
+} from '../../../../domain/folderQuery';
 import { sortFolders } from '../../../../domain/sorting';
-import { useProjectFields } from '../../../sync/overviewHooks';
+import {
+  useProjectFields,
+  useProjectPeople,
+} from '../../../sync/overviewHooks';
 import { useChildFolders } from '../../../sync/recordHooks';
 import { selectOpenThreadCount } from '../../../sync/selectors';
 import { useSyncState } from '../../../sync/syncContext';
 import { buildArrangement, listIds, type Arrangement } from '../arrangement';
 import { useBrowserState, useIsSelecting } from '../browserStore';
 import type { FilterMatches } from '../filterMatches';
-import type { ViewPrefs } from '../viewPrefs';
-import { buildFolderQuery, useFolderProgress } from './useFolderLoad';
-import { useSortedAssets } from './useSortedAssets';
+import { useAssetLists } from '../queryScope';
+import { useFolderProgress } from './useFolderLoad';
 import { useStoreFolderOrder } from './useStoreFolderOrder';
+
+interface ArrangedItems {
+  arrangement: Arrangement;
+  matches: FilterMatches;
+}
 
 const EMPTY_ARRANGEMENT = buildArrangement([], [], null);
 
@@ -30,48 +36,60 @@ function useFrozenValue<Value>(value: Value, freezeKey: string | null): Value {
   return freezeKey === null ? value : frozen.value;
 }
 
-/** Filters, sorts and groups a folder. In multi-select, live updates leave `arrangement` unchanged. */
-export function useArrangement(
-  { id: folderId, projectId }: Folder,
-  view: ViewPrefs,
-  filter: AssetFilter,
-): { arrangement: Arrangement; matches: FilterMatches } {
-  const { sortField, sortDir, groupBy } = view;
-  const query = buildFolderQuery(folderId, view, filter);
-  const { hasRecords, isSettled, error } = useFolderProgress(projectId, query);
+/** A hook of its own, so that React Compiler memoizes the query apart from the selection. */
+function useLiveArrangement(
+  projectId: string,
+  query: FolderQuery,
+  folderPaths: FolderPaths,
+): ArrangedItems {
+  const { folderId, filter } = query;
   const fields = useProjectFields(projectId);
-  const folders = useChildFolders(projectId, folderId);
-  const order = { sortField, sortDir };
-  const sortedAssets = useSortedAssets(projectId, folderId, order);
+  const people = useProjectPeople(projectId);
+  const childFolders = useChildFolders(projectId, folderId);
+  const assetLists = useAssetLists(projectId, folderPaths);
   // Only this criterion reads comments, so without it a new comment renders nothing here.
   const syncState = useSyncState(state =>
     filter.hasOpenComments ? state : null,
   );
-  const isSelecting = useIsSelecting();
-  const version = useBrowserState(state => state.arrangementVersion);
   const retainedIds = useBrowserState(state => state.retainedIds);
 
-  const matchingAssets = filterAssets(sortedAssets, filter, asset =>
-    syncState ? selectOpenThreadCount(syncState, asset) : 0,
-  );
-  const matches =
-    countActiveCriteria(filter) > 0 ? new Set(listIds(matchingAssets)) : null;
-  const assets =
-    matches && retainedIds
-      ? sortedAssets.filter(({ id }) => matches.has(id) || retainedIds.has(id))
-      : matchingAssets;
-  const liveArrangement = buildArrangement(
-    sortFolders(folders, order),
-    assets,
-    groupAssets(assets, groupBy, fields),
-  );
-  useStoreFolderOrder(projectId, query, liveArrangement);
+  const { matchingAssets, shownAssets, groups } = runFolderQuery(query, {
+    folderPaths,
+    assetLists,
+    fields,
+    people,
+    retainedIds,
+    countOpenThreads: asset =>
+      syncState ? selectOpenThreadCount(syncState, asset) : 0,
+  });
+  const folders = filter.includeSubfolders
+    ? []
+    : sortFolders(childFolders, query);
+  return {
+    arrangement: buildArrangement(folders, shownAssets, groups),
+    matches:
+      countActiveCriteria(filter) > 0 ? new Set(listIds(matchingAssets)) : null,
+  };
+}
+
+/** The items that `query` shows. In multi-select, live updates leave `arrangement` unchanged. */
+export function useArrangement(
+  projectId: string,
+  query: FolderQuery,
+  folderPaths: FolderPaths,
+): ArrangedItems {
+  const { sortField, sortDir, groupBy } = query;
+  const { hasRecords, isSettled, error } = useFolderProgress(projectId, query);
+  const isSelecting = useIsSelecting();
+  const version = useBrowserState(state => state.arrangementVersion);
+  const live = useLiveArrangement(projectId, query, folderPaths);
+  useStoreFolderOrder(projectId, query, live.arrangement);
   const arrangement = useFrozenValue(
     // Tiles wait for their final order, unless loading has failed.
-    hasRecords || error ? liveArrangement : EMPTY_ARRANGEMENT,
+    hasRecords || error ? live.arrangement : EMPTY_ARRANGEMENT,
     isSelecting
       ? `${sortField} ${sortDir} ${groupBy} ${hasRecords} ${isSettled} ${version}`
       : null,
   );
-  return { arrangement, matches };
+  return { arrangement, matches: live.matches };
 }

@@ -9,7 +9,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { THUMB_SIZES } from '../viewPrefs';
+import { THUMB_SIZES } from '../../../../domain/schemas/collections';
 import type { ViewControls } from './useViewPrefs';
 
 /** The pinch scales at which the size changes by one step, and by two. */

@@ -1,5 +1,10 @@
+import { sortAssets } from '../../../../domain/sorting';
+import {
+  useProjectFields,
+  useProjectPeople,
+} from '../../../sync/overviewHooks';
+import { useFolderAssets } from '../../../sync/recordHooks';
 import { listIds } from '../arrangement';
-import { useSortedAssets } from './useSortedAssets';
 import { useViewPrefs } from './useViewPrefs';
 
 /** The ids of a folder's assets, by its saved sort. Empty while `folderId` is unknown. */
@@ -8,5 +13,8 @@ export function useSortedAssetIds(
   folderId: string | undefined = '',
 ): string[] {
   const { view } = useViewPrefs(projectId, folderId);
-  return listIds(useSortedAssets(projectId, folderId, view));
+  const fields = useProjectFields(projectId);
+  const people = useProjectPeople(projectId);
+  const assets = useFolderAssets(projectId, folderId);
+  return listIds(sortAssets(assets, view, fields, people));
 }

@@ -20,8 +20,8 @@ const folderViewSchema = viewPrefsSchema.nullable().catch(null);
 export interface ViewControls {
   view: ViewPrefs;
   updateView: (changes: Partial<ViewPrefs>) => void;
-  /** Makes this view the default, and discards each folder's own. */
-  applyToAllFolders: () => Promise<void>;
+  /** Makes this view the default, and discards each folder's own. A collection has none. */
+  applyToAllFolders?: () => Promise<void>;
 }
 
 export function useViewPrefs(

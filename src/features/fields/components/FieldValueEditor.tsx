@@ -15,7 +15,7 @@ import { MenuSheet } from '../../../shared/ui/MenuSheet';
 import { PromptSheet } from '../../../shared/ui/PromptSheet';
 
 // The numeric keypads of iOS have no minus sign.
-const NUMBER_KEYBOARD =
+export const NUMBER_KEYBOARD =
   Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
 
 interface Props {

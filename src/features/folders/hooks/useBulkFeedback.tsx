@@ -5,7 +5,7 @@ import { useApi } from '../../../shared/api/viewerContext';
 import { useDialog } from '../../../shared/hooks/useDialog';
 import { Sheet } from '../../../shared/ui/Sheet';
 import { Spinner } from '../../../shared/ui/Skeleton';
-import { useShowToast } from '../../../shared/ui/Toast';
+import { UNDO_DURATION_MS, useShowToast } from '../../../shared/ui/Toast';
 import { useSync } from '../../../sync/syncContext';
 import type { PlaceAction } from '../api/itemApi';
 import {
@@ -15,7 +15,6 @@ import {
 } from '../bulkReport';
 import { ReportSheet } from '../components/ReportSheet';
 
-const UNDO_DURATION_MS = 8000;
 const SPINNER_DELAY_MS = 700;
 
 type RequestAction = PlaceAction | 'delete' | 'rebuild';

@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Folder } from '../../../../domain/schemas/folders';
 import { defineStyles } from '../../../shared/theme/theme';
 import { Icon } from '../../../shared/ui/Icon';
 import { useKeepStatus } from '../hooks/useKeepOffline';
 import { getKeepAppearance } from '../keepAppearance';
+import type { KeepableItem } from '../offline/keptSource';
 
 const MARK_SIZE = 14;
 
-/** Sits on the corner of its parent, a folder's icon, so it takes no room from the name. */
+/** Sits on the corner of its parent, a folder's or collection's icon, so it takes no room from the name. */
 export function KeepMark({
-  folder,
+  item,
 }: {
-  folder: Folder | undefined;
+  item: KeepableItem | undefined;
 }): ReactNode {
   const styles = useStyles();
-  const status = useKeepStatus(folder);
+  const status = useKeepStatus(item);
   if (!status) {
     return null;
   }

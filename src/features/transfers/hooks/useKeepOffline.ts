@@ -1,20 +1,16 @@
 import { noop } from 'es-toolkit';
 import { useContext, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Asset } from '../../../../domain/schemas/assets';
-import type { Folder } from '../../../../domain/schemas/folders';
 import { useShowToast } from '../../../shared/ui/Toast';
 import {
   selectKeepStatus,
   selectSourceIds,
   type KeepStatus,
 } from '../offline/keepStatus';
-import type { SourceRef } from '../offline/keptSource';
+import { toSourceRef, type KeepableItem } from '../offline/keptSource';
 import type { OfflineState } from '../offline/offlineStore';
 import { getRenditionState } from '../offline/requiredMedia';
 import { TransfersContext } from '../transfersContext';
-
-type Item = Asset | Folder;
 
 interface KeepOffline {
   /** False in a share, which has no account to keep media for. */
@@ -39,31 +35,25 @@ function useOptionalOfflineState<Value>(
   );
 }
 
-function canKeep(item: Item): boolean {
-  return 'path' in item || getRenditionState(item) !== 'none';
+function canKeep(item: KeepableItem): boolean {
+  return !('versionId' in item) || getRenditionState(item) !== 'none';
 }
 
-function toSourceRef(item: Item): SourceRef {
-  return {
-    type: 'path' in item ? 'folder' : 'asset',
-    id: item.id,
-    projectId: item.projectId,
-  };
-}
-
-function hasSource(state: OfflineState, item: Item): boolean {
+function hasSource(state: OfflineState, item: KeepableItem): boolean {
   return selectSourceIds(state, item).length > 0;
 }
 
 /** Null if nothing keeps `item` offline. */
-export function useKeepStatus(item: Item | undefined): KeepStatus | null {
+export function useKeepStatus(
+  item: KeepableItem | undefined,
+): KeepStatus | null {
   return (
     useOptionalOfflineState(state => item && selectKeepStatus(state, item)) ??
     null
   );
 }
 
-export function useKeepOffline(items: Item[]): KeepOffline {
+export function useKeepOffline(items: KeepableItem[]): KeepOffline {
   const { t } = useTranslation(['transfers', 'common']);
   const showToast = useShowToast();
   const library = useContext(TransfersContext)?.offlineLibrary;

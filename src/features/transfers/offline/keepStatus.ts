@@ -1,7 +1,6 @@
 import { union } from 'es-toolkit';
-import type { Asset } from '../../../../domain/schemas/assets';
-import type { Folder } from '../../../../domain/schemas/folders';
 import { isDownloaded, sumStoredBytes, type KeptAsset } from './keptAsset';
+import type { KeepableItem } from './keptSource';
 import type { OfflineState } from './offlineStore';
 
 /** Only `kept` means that everything plays without a connection. */
@@ -69,17 +68,19 @@ function combineStatuses(
 /** The ids of the sources that keep `item`, which may include its own. */
 export function selectSourceIds(
   { sources, keptAssets }: OfflineState,
-  item: Asset | Folder,
+  item: KeepableItem,
 ): string[] {
-  return 'path' in item
-    ? [...item.path, item.id].filter(id => sources.has(id))
-    : (keptAssets.get(item.id)?.sourceIds ?? []);
+  if ('versionId' in item) {
+    return keptAssets.get(item.id)?.sourceIds ?? [];
+  }
+  const ancestorIds = 'path' in item ? item.path : [];
+  return [...ancestorIds, item.id].filter(id => sources.has(id));
 }
 
 /** Null if no source keeps `item`. */
 export function selectKeepStatus(
   state: OfflineState,
-  item: Asset | Folder,
+  item: KeepableItem,
 ): KeepStatus | null {
   const kept = state.keptAssets.get(item.id);
   if (kept) {

@@ -1,12 +1,15 @@
 import { compact } from 'es-toolkit';
 import type { Asset } from '../../../../domain/schemas/assets';
+import type { Collection } from '../../../../domain/schemas/collections';
+import type { Folder } from '../../../../domain/schemas/folders';
 import { defineStoredFormat } from '../../../shared/device/storedFormat';
 import { listNestedAssets } from '../../../sync/nestedAssets';
+import { listCollectionAssets } from '../../../sync/queryRecords';
 import type { ProjectRecords } from '../../../sync/state';
 
 interface SourceDefinition {
   hasSource(project: ProjectRecords, id: string): boolean;
-  listAssets(project: ProjectRecords, id: string): Asset[];
+  listAssets(project: ProjectRecords, id: string): readonly Asset[];
 }
 
 export const SOURCE_DEFINITIONS = {
@@ -18,12 +21,26 @@ export const SOURCE_DEFINITIONS = {
     hasSource: ({ folders }, id) => folders.has(id),
     listAssets: listNestedAssets,
   },
+  collection: {
+    hasSource: ({ collections }, id) => collections.has(id),
+    listAssets: listCollectionAssets,
+  },
 } satisfies Record<string, SourceDefinition>;
 
 export interface SourceRef {
   type: keyof typeof SOURCE_DEFINITIONS;
   id: string;
   projectId: string;
+}
+
+export type KeepableItem = Asset | Folder | Collection;
+
+export function toSourceRef(item: KeepableItem): SourceRef {
+  const { id, projectId } = item;
+  if ('filter' in item) {
+    return { type: 'collection', id, projectId };
+  }
+  return { type: 'path' in item ? 'folder' : 'asset', id, projectId };
 }
 
 /** What the user chose to keep. The kept assets are derived from the sources and the records. */

@@ -176,7 +176,7 @@ function reconcileAssets(
   return changes;
 }
 
-/** Whether `reconcileLibrary` must run again. A new comment or a page of a partial load is no reason. */
+/** Whether `reconcileLibrary` must run again. A page of a partial load is no reason. */
 export function hasRelevantChange(
   next: SyncState,
   previous: SyncState,
@@ -184,8 +184,18 @@ export function hasRelevantChange(
 ): boolean {
   const listInputs = (syncState: SyncState): unknown[] => {
     const project = selectProjectState(syncState, projectId);
+    const { assets, folders, collections, comments } = project;
+    const readsComments = collections
+      .listByParent(projectId)
+      .some(({ filter }) => filter.hasOpenComments);
     return project.isComplete
-      ? [project.assets, project.folders, isSettled(project)]
+      ? [
+          assets,
+          folders,
+          collections,
+          readsComments && comments,
+          isSettled(project),
+        ]
       : [hasLostAccess(syncState, projectId)];
   };
   return !shallow(listInputs(next), listInputs(previous));

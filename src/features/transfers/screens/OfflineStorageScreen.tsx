@@ -11,7 +11,7 @@ import { Screen } from '../../../shared/ui/Screen';
 import { SkeletonList } from '../../../shared/ui/Skeleton';
 import { VirtualList } from '../../../shared/ui/VirtualList';
 import { KeptAssetRow } from '../components/KeptAssetRow';
-import { KeptFolderRow } from '../components/KeptFolderRow';
+import { KeptSourceRow } from '../components/KeptSourceRow';
 import { NoTransfers } from '../components/NoTransfers';
 import { OfflineUsage } from '../components/OfflineUsage';
 import { selectUsedBytes } from '../offline/keepStatus';
@@ -28,10 +28,10 @@ export function OfflineStorageScreen(): ReactNode {
   const keptById = useOfflineState(state => state.keptAssets);
   const keptAssets = orderBy([...keptById.values()], ['keptAtMs'], ['desc']);
   const sources = useOfflineState(state => state.sources);
-  const folders = [...sources.values()].filter(
-    ({ type, missingSinceMs }) => type === 'folder' && missingSinceMs === null,
+  const containers = [...sources.values()].filter(
+    ({ type, missingSinceMs }) => type !== 'asset' && missingSinceMs === null,
   );
-  const rows = [...orderBy(folders, ['keptAtMs'], ['desc']), ...keptAssets];
+  const rows = [...orderBy(containers, ['keptAtMs'], ['desc']), ...keptAssets];
   const [isConfirming, setIsConfirming] = useState(false);
 
   // Swiping then moves between the project's kept assets, which all play offline.
@@ -59,12 +59,12 @@ export function OfflineStorageScreen(): ReactNode {
           ListHeaderComponent={
             <OfflineUsage onRemoveAll={() => setIsConfirming(true)} />
           }
-          getItemType={row => ('assetId' in row ? 'asset' : 'folder')}
+          getItemType={row => ('assetId' in row ? 'asset' : 'source')}
           renderItem={({ item }) =>
             'assetId' in item ? (
               <KeptAssetRow kept={item} onOpen={openAsset} />
             ) : (
-              <KeptFolderRow source={item} />
+              <KeptSourceRow source={item} />
             )
           }
         />

@@ -1,6 +1,7 @@
 import { Fragment, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import type { Collection } from '../../../../../domain/schemas/collections';
 import type { Folder } from '../../../../../domain/schemas/folders';
 import { MIN_TOUCH_SIZE, SPACE } from '../../../../shared/theme/metrics';
 import { Icon } from '../../../../shared/ui/Icon';
@@ -12,27 +13,31 @@ const MAX_SEGMENT_WIDTH = 200;
 
 interface Props {
   folder: Folder;
+  /** Follows `folder`, which it looks in. */
+  collection: Collection | undefined;
   onOpen: (folderId: string) => void;
 }
 
 /** The full path. A deep one scrolls sideways, and starts at its end. */
-export function Breadcrumbs({ folder, onOpen }: Props): ReactNode {
+export function Breadcrumbs({ folder, collection, onOpen }: Props): ReactNode {
   const { t } = useTranslation('browser');
   const folders = useFolders(folder.projectId);
   const scrollRef = useRef<ScrollView>(null);
+  const ancestorIds = collection ? [...folder.path, folder.id] : folder.path;
+  const scrollToEnd = (): void =>
+    scrollRef.current?.scrollToEnd({ animated: false });
   return (
-    <View role="navigation" aria-label={t('path')}>
+    <View role="navigation" aria-label={t('path')} style={styles.frame}>
       <ScrollView
         ref={scrollRef}
         horizontal
         scrollsToTop={false}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.path}
-        onContentSizeChange={() =>
-          scrollRef.current?.scrollToEnd({ animated: false })
-        }
+        onContentSizeChange={scrollToEnd}
+        onLayout={scrollToEnd}
       >
-        {folder.path.map(ancestorId => (
+        {ancestorIds.map(ancestorId => (
           <Fragment key={ancestorId}>
             <Touchable
               hitSlop={SPACE.sm}
@@ -52,8 +57,9 @@ export function Breadcrumbs({ folder, onOpen }: Props): ReactNode {
             <Icon name="chevron-right" size={16} color="inkSoft" />
           </Fragment>
         ))}
+        {collection && <Icon name="bookmark-outline" size={16} color="tint" />}
         <Text size={13} weight="semibold" numberOfLines={1} style={styles.name}>
-          {folder.name}
+          {(collection ?? folder).name}
         </Text>
       </ScrollView>
     </View>
@@ -61,6 +67,7 @@ export function Breadcrumbs({ folder, onOpen }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1 },
   path: {
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',

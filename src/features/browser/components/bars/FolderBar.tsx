@@ -1,13 +1,18 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { Collection } from '../../../../../domain/schemas/collections';
 import type { Folder } from '../../../../../domain/schemas/folders';
 import { MIN_TOUCH_SIZE, SPACE } from '../../../../shared/theme/metrics';
 import { defineStyles } from '../../../../shared/theme/theme';
 import { useFolderBarLayout } from '../../hooks/useFolderBarLayout';
+import type { CollectionDraft } from '../../hooks/useQueryControls';
+import { DraftActions } from '../collections/DraftActions';
 import { Breadcrumbs } from './Breadcrumbs';
 
 interface Props {
   folder: Folder;
+  collection: Collection | undefined;
+  draft: CollectionDraft | undefined;
   onOpenFolder: (folderId: string) => void;
   /** The chips of the view or of the selection. */
   children: ReactNode;
@@ -15,6 +20,8 @@ interface Props {
 
 export function FolderBar({
   folder,
+  collection,
+  draft,
   onOpenFolder,
   children,
 }: Props): ReactNode {
@@ -22,8 +29,15 @@ export function FolderBar({
   const { isOneLine } = useFolderBarLayout();
   return (
     <View style={[styles.bar, isOneLine && styles.oneLineBar]}>
-      <View style={isOneLine && styles.pathBeside}>
-        <Breadcrumbs folder={folder} onOpen={onOpenFolder} />
+      <View style={[styles.path, isOneLine && styles.pathBeside]}>
+        <Breadcrumbs
+          folder={folder}
+          collection={collection}
+          onOpen={onOpenFolder}
+        />
+        {collection && draft && (
+          <DraftActions collection={collection} draft={draft} />
+        )}
       </View>
       <View
         style={[
@@ -40,6 +54,7 @@ export function FolderBar({
 const useStyles = defineStyles(colors => ({
   bar: { borderBottomWidth: 1, borderColor: colors.line },
   oneLineBar: { flexDirection: 'row' },
+  path: { flexDirection: 'row' },
   pathBeside: { flex: 1 },
   chips: {
     // Fixed, so that the tiles don't shift when multi-select swaps the chips.

@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Collection } from '../../../../../domain/schemas/collections';
 import type { Folder } from '../../../../../domain/schemas/folders';
+import type { Project } from '../../../../../domain/schemas/projects';
 import { Header } from '../../../../shared/ui/Header';
 import { IconButton } from '../../../../shared/ui/IconButton';
-import { selectFolderAssets } from '../../../../sync/selectors';
-import { useSyncState } from '../../../../sync/syncContext';
+import { useChildFolders } from '../../../../sync/recordHooks';
 import { useBrowserState } from '../../browserStore';
-import { selectChildCount } from '../../itemSets';
+import { useScopeAssetCount } from '../../queryScope';
 
 interface Props {
-  folder: Folder;
+  project: Project;
+  location: Folder | Collection;
+  includesSubfolders: boolean;
   /** The number of assets that match the filter, if there is one. */
   matchCount: number | undefined;
   isLoading: boolean;
@@ -18,7 +21,9 @@ interface Props {
 }
 
 export function FolderHeader({
-  folder: { id, projectId, name },
+  project,
+  location,
+  includesSubfolders,
   matchCount,
   isLoading,
   onBack,
@@ -26,27 +31,40 @@ export function FolderHeader({
   const { t } = useTranslation(['browser', 'common']);
   const navigation = useNavigation();
   const openSheet = useBrowserState(state => state.openSheet);
-  const total = useSyncState(state =>
-    matchCount === undefined
-      ? selectChildCount(state, projectId, id)
-      : selectFolderAssets(state, projectId, id).length,
-  );
-  const countText =
-    matchCount === undefined
-      ? t('itemCount', { count: total })
-      : t('filteredCount', { matchCount, total });
+  const { id: projectId } = project;
+  const isCollection = 'filter' in location;
+  const total = useScopeAssetCount(projectId);
+  const folderCount = useChildFolders(projectId, location.id).length;
+
+  const formatCount = (): string => {
+    if (isCollection) {
+      return `${project.name} · ${t('assetCount', { count: matchCount ?? total })}`;
+    }
+    if (matchCount !== undefined) {
+      return t('filteredCount', { matchCount, total });
+    }
+    return includesSubfolders
+      ? t('assetCount', { count: total })
+      : t('itemCount', { count: total + folderCount });
+  };
 
   const openSearch = (): void =>
     navigation.navigate('Tabs', { screen: 'Search', params: { projectId } });
 
   return (
     <Header
-      title={name}
-      subtitle={isLoading ? t('common:loading') : countText}
+      title={location.name}
+      subtitle={isLoading ? t('common:loading') : formatCount()}
       onBack={onBack}
       trailing={
         <>
-          <IconButton icon="search" label={t('search')} onPress={openSearch} />
+          {!isCollection && (
+            <IconButton
+              icon="search"
+              label={t('search')}
+              onPress={openSearch}
+            />
+          )}
           <IconButton
             icon="more-horiz"
             label={t('common:more')}

@@ -2,10 +2,8 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  countActiveCriteria,
-  type AssetFilter,
-} from '../../../../../domain/filtering';
+import { countActiveCriteria } from '../../../../../domain/filtering';
+import type { AssetFilter } from '../../../../../domain/schemas/filters';
 import { Chip } from '../../../../shared/ui/Chip';
 import { useProjectFields } from '../../../../sync/overviewHooks';
 import { useBrowserState } from '../../browserStore';
@@ -26,7 +24,7 @@ export function ViewToolbar({ projectId, view, filter }: Props): ReactNode {
   const fields = useProjectFields(projectId);
   const openSheet = useBrowserState(state => state.openSheet);
   const sortLabel = getFieldLabel(view.sortField, fields);
-  const count = countActiveCriteria(filter);
+  const count = countActiveCriteria(filter) + Number(filter.includeSubfolders);
   const filterLabel =
     count > 0 ? t('filter.active', { count }) : t('filter.title');
   const groupLabel =

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACE } from '../../../../shared/theme/metrics';
 import { defineStyles } from '../../../../shared/theme/theme';
 import { Icon } from '../../../../shared/ui/Icon';
+import { KIND_ICONS } from '../../../../shared/ui/MediaThumbnail';
 import { Text } from '../../../../shared/ui/Text';
 import { Touchable } from '../../../../shared/ui/Touchable';
 import {
@@ -42,6 +43,13 @@ function useGroupAppearance({
       return getStatusAppearance(value.status);
     case 'tag':
       return { label: value.name, icon: 'sell-outline' };
+    case 'kind':
+      return {
+        label: t(`filter.kinds.${value.kind}`),
+        icon: KIND_ICONS[value.kind],
+      };
+    case 'folder':
+      return { label: value.name, icon: 'folder-outline' };
     case 'option':
       return { label: value.name };
     case 'blank':

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -11,7 +11,6 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import type { ItemType } from '../../../../../domain/names';
-import type { Folder } from '../../../../../domain/schemas/folders';
 import { useLatestCallback } from '../../../../shared/hooks/useLatestCallback';
 import type { Arrangement } from '../../arrangement';
 import { useBrowserState, useBrowserStore } from '../../browserStore';
@@ -28,7 +27,10 @@ import { TableHeader } from './TableHeader';
 import { TileProvider } from './TileProvider';
 
 interface Props {
-  folder: Folder;
+  projectId: string;
+  /** Scrolls with the tiles, above them. */
+  header: ReactElement | null;
+  showsPaths: boolean;
   arrangement: Arrangement;
   /** Identifies the sort and filter. The list returns to its top when this changes. */
   orderKey: string;
@@ -37,9 +39,11 @@ interface Props {
   onOpenFolder: (folderId: string) => void;
 }
 
-/** The tiles of a folder, with their gestures. */
+/** The tiles of a folder or collection, with their gestures. */
 export function ItemList({
-  folder: { id: folderId, projectId },
+  projectId,
+  header,
+  showsPaths,
   arrangement,
   orderKey,
   viewControls,
@@ -90,7 +94,7 @@ export function ItemList({
   return (
     <TileProvider
       projectId={projectId}
-      folderId={folderId}
+      showsPaths={showsPaths}
       view={view}
       metrics={metrics}
       scrollX={scrollX}
@@ -114,6 +118,7 @@ export function ItemList({
                 <RowList
                   key={layoutKey}
                   listRef={listRef}
+                  header={header}
                   model={model}
                   refresh={refresh}
                   anchor={anchor}

@@ -1,5 +1,11 @@
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import { useEffect, useState, type ReactNode, type RefObject } from 'react';
+import {
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { useTheme } from '../../../../shared/theme/theme';
@@ -25,6 +31,7 @@ const DRAW_DISTANCE = 250;
 
 interface Props {
   listRef: RefObject<FlashListRef<BrowserRow> | null>;
+  header: ReactElement | null;
   model: RowModel;
   refresh: FolderRefresh;
   /** The list mounts at its item, and updates it while scrolling. */
@@ -53,6 +60,7 @@ function isRowInView(
 
 export function RowList({
   listRef,
+  header,
   model: { rows, headerIndices },
   refresh,
   anchor,
@@ -141,6 +149,7 @@ export function RowList({
       ref={listRef}
       testID="browser-list"
       data={rows}
+      ListHeaderComponent={header}
       drawDistance={DRAW_DISTANCE}
       renderItem={renderRow}
       getItemType={getRowType}

@@ -1,36 +1,31 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useStructuralSharing } from '../../../../shared/hooks/useStructuralSharing';
 import { MAX_FONT_SCALE } from '../../../../shared/ui/Text';
 import {
   usePermissions,
   useProjectFields,
   useProjectPeople,
 } from '../../../../sync/overviewHooks';
-import { breakFieldLines, FIELD_LINE_HEIGHT } from '../../fieldLines';
+import {
+  breakFieldLines,
+  FIELD_LINE_HEIGHT,
+  listLineFields,
+} from '../../fieldLines';
+import { useFolderPaths } from '../../queryScope';
 import { TileContext, type TileSettings } from '../../tileContext';
 
 interface Props extends Pick<
   TileSettings,
-  'projectId' | 'folderId' | 'view' | 'metrics' | 'scrollX' | 'onPressItem'
+  'projectId' | 'showsPaths' | 'view' | 'metrics' | 'scrollX' | 'onPressItem'
 > {
   children: ReactNode;
 }
 
-/** Keeps the identity of every part of `value` that is equal to the previous render's. */
-function useStructuralSharing<Value>(value: Value): Value {
-  const [previous, setPrevious] = useState(value);
-  const shared = replaceEqualDeep(previous, value);
-  if (shared !== previous) {
-    setPrevious(shared);
-  }
-  return shared;
-}
-
 export function TileProvider({
   projectId,
-  folderId,
+  showsPaths,
   view,
   metrics,
   scrollX,
@@ -42,16 +37,18 @@ export function TileProvider({
   const fields = useProjectFields(projectId);
   const people = useProjectPeople(projectId);
   const permissions = usePermissions(projectId);
+  const folderPaths = useFolderPaths();
 
   const fieldLineCount = breakFieldLines(
-    view.visibleFields,
+    listLineFields(view.visibleFields, showsPaths),
     metrics.textWidth / fontScale,
   ).length;
   // A new sort or grouping rebuilds the metrics and field lists, which tiles memoize by identity.
   const settings = useStructuralSharing<TileSettings>({
     t,
     projectId,
-    folderId,
+    folderPaths,
+    showsPaths,
     view,
     metrics,
     scrollX,

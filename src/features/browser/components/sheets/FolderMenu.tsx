@@ -1,38 +1,88 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Collection } from '../../../../../domain/schemas/collections';
 import type { Folder } from '../../../../../domain/schemas/folders';
 import type { Project } from '../../../../../domain/schemas/projects';
-import { MenuSheet } from '../../../../shared/ui/MenuSheet';
+import { MenuSheet, type MenuItem } from '../../../../shared/ui/MenuSheet';
 import { useKeepOffline } from '../../../transfers/hooks/useKeepOffline';
+import { listShownAssetIds, type Arrangement } from '../../arrangement';
 import { useBrowserState, useSheetProps } from '../../browserStore';
+import { useCollectionActions } from '../../hooks/useCollectionActions';
 
 interface Props {
   project: Project;
   folder: Folder;
-  canSelect: boolean;
+  collection: Collection | undefined;
+  arrangement: Arrangement;
+  /** False while `arrangement` may still miss assets. */
+  isSettled: boolean;
   onRefresh: () => void;
+  onDeleteCollection: () => void;
 }
 
+/** The menu of the open folder or collection. */
 export function FolderMenu({
   project: { id: projectId, workspaceId, permissions },
   folder,
-  canSelect,
+  collection,
+  arrangement,
+  isSettled,
   onRefresh,
+  onDeleteCollection,
 }: Props): ReactNode {
   const { t } = useTranslation('browser');
   const navigation = useNavigation();
   const sheetProps = useSheetProps('folderMenu');
   const setSelection = useBrowserState(state => state.setSelection);
   const openSheet = useBrowserState(state => state.openSheet);
-  const offline = useKeepOffline([folder]);
+  const offline = useKeepOffline([collection ?? folder]);
+  const { deleteCollection, showError } = useCollectionActions(projectId);
+  const hasItems =
+    arrangement.folderIds.length + arrangement.assetIds.length > 0;
+  const canOrganize = permissions.includes('organize');
   const canManage = permissions.includes('manageProject');
+
+  const projectItems: (MenuItem | false)[] = [
+    canOrganize && {
+      icon: 'delete-outline',
+      label: t('menu.trash'),
+      onSelect: () => navigation.navigate('Trash', { projectId }),
+    },
+    canManage && {
+      icon: 'tune',
+      label: t('menu.fields'),
+      onSelect: () => navigation.navigate('Fields', { workspaceId }),
+    },
+    canManage && {
+      icon: 'settings-outline',
+      label: t('menu.projectSettings'),
+      onSelect: () => navigation.navigate('ProjectSettings', { projectId }),
+    },
+  ];
+  const listCollectionItems = (
+    openCollection: Collection,
+  ): (MenuItem | false)[] => [
+    canOrganize && {
+      icon: 'edit-outline',
+      label: t('commands.rename'),
+      onSelect: () => openSheet('renameCollection'),
+    },
+    canOrganize && {
+      icon: 'delete-outline',
+      label: t('collection.delete'),
+      color: 'rejected',
+      onSelect: () =>
+        deleteCollection(openCollection, onDeleteCollection).catch(showError),
+    },
+  ];
+
   return (
     <MenuSheet
       {...sheetProps}
-      title={folder.name}
+      title={(collection ?? folder).name}
       items={[
-        canSelect && {
+        hasItems && {
           icon: 'check-circle-outline',
           label: t('menu.select'),
           onSelect: () => setSelection([]),
@@ -52,23 +102,19 @@ export function FolderMenu({
         {
           icon: 'export-notes-outline',
           label: t('commands.exportNotes'),
-          onSelect: () => openSheet('notes', [folder.id]),
+          disabled: collection && !(hasItems && isSettled),
+          onSelect: () =>
+            openSheet(
+              'notes',
+              collection ? listShownAssetIds(arrangement) : [folder.id],
+            ),
         },
-        permissions.includes('organize') && {
-          icon: 'delete-outline',
-          label: t('menu.trash'),
-          onSelect: () => navigation.navigate('Trash', { projectId }),
+        canOrganize && {
+          icon: 'bookmark-add-outline',
+          label: t(collection ? 'collection.duplicate' : 'collection.create'),
+          onSelect: () => openSheet('newCollection'),
         },
-        canManage && {
-          icon: 'tune',
-          label: t('menu.fields'),
-          onSelect: () => navigation.navigate('Fields', { workspaceId }),
-        },
-        canManage && {
-          icon: 'settings-outline',
-          label: t('menu.projectSettings'),
-          onSelect: () => navigation.navigate('ProjectSettings', { projectId }),
-        },
+        ...(collection ? listCollectionItems(collection) : projectItems),
       ]}
     />
   );

@@ -4,14 +4,20 @@ import { MenuSheet } from '../../../../shared/ui/MenuSheet';
 import { useProjectFields } from '../../../../sync/overviewHooks';
 import { useBrowserStore, useSheetProps } from '../../browserStore';
 import { getFieldLabel } from '../../fieldText';
+import type { FilterControls } from '../../hooks/useQueryControls';
 import type { ViewControls } from '../../hooks/useViewPrefs';
 import { listGroupFields } from '../../viewPrefs';
+
+interface Props extends ViewControls, Pick<FilterControls, 'updateFilter'> {
+  projectId: string;
+}
 
 export function GroupSheet({
   projectId,
   view,
   updateView,
-}: ViewControls & { projectId: string }): ReactNode {
+  updateFilter,
+}: Props): ReactNode {
   const { t } = useTranslation('browser');
   const store = useBrowserStore();
   const fields = useProjectFields(projectId);
@@ -26,6 +32,10 @@ export function GroupSheet({
         onSelect: () => {
           store.setState({ collapsedKeys: [] });
           updateView({ groupBy });
+          // One folder alone would make a single group.
+          if (groupBy === 'folder') {
+            updateFilter({ includeSubfolders: true });
+          }
         },
       }))}
     />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SORT_DIRECTIONS } from '../../../../../domain/sorting';
+import { SORT_DIRECTIONS } from '../../../../../domain/schemas/collections';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { Icon } from '../../../../shared/ui/Icon';
 import { Row } from '../../../../shared/ui/Row';

@@ -2,6 +2,12 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import {
+  ASPECTS,
+  LAYOUTS,
+  THUMB_SCALINGS,
+  THUMB_SIZES,
+} from '../../../../../domain/schemas/collections';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { Button } from '../../../../shared/ui/Button';
 import { Row } from '../../../../shared/ui/Row';
@@ -13,7 +19,6 @@ import { useProjectFields } from '../../../../sync/overviewHooks';
 import { useBrowserState, useSheetProps } from '../../browserStore';
 import { getFieldLabel } from '../../fieldText';
 import type { ViewControls } from '../../hooks/useViewPrefs';
-import { ASPECTS, LAYOUTS, THUMB_SCALINGS, THUMB_SIZES } from '../../viewPrefs';
 import { FieldOrderList } from './FieldOrderList';
 
 const LAYOUT_ICONS = {
@@ -109,7 +114,7 @@ export function ViewSheet(props: Props): ReactNode {
 
   const applyToAllFolders = (): void => {
     sheetProps.onClose();
-    props.applyToAllFolders().then(
+    props.applyToAllFolders?.().then(
       () => showToast({ message: t('view.usedForAll') }),
       () => showToast({ message: t('common:errors.storeFailed') }),
     );
@@ -120,11 +125,13 @@ export function ViewSheet(props: Props): ReactNode {
       {...sheetProps}
       title={t('view.title')}
       action={
-        <Button
-          variant="plain"
-          label={t('view.useForAll')}
-          onPress={applyToAllFolders}
-        />
+        props.applyToAllFolders && (
+          <Button
+            variant="plain"
+            label={t('view.useForAll')}
+            onPress={applyToAllFolders}
+          />
+        )
       }
     >
       <ViewOptions {...props} />

@@ -16,10 +16,16 @@ import { LoadingFolder } from './LoadingFolder';
 interface Props {
   projectId: string;
   folderId: string;
+  isCollection: boolean;
   load: ProjectLoad;
 }
 
-function Explanation({ projectId, folderId, load }: Props): ReactNode {
+function Explanation({
+  projectId,
+  folderId,
+  isCollection,
+  load,
+}: Props): ReactNode {
   const { t } = useTranslation('browser');
   const isTablet = useIsTablet();
   const project = useProject(projectId);
@@ -42,9 +48,13 @@ function Explanation({ projectId, folderId, load }: Props): ReactNode {
   if (project && hasPulled && !load.error) {
     return (
       <EmptyState
-        icon="folder-off-outline"
-        title={t('states.missingFolder')}
-        message={t('states.missingFolderMessage')}
+        icon={isCollection ? 'bookmark-outline' : 'folder-off-outline'}
+        title={t(isCollection ? 'collection.missing' : 'states.missingFolder')}
+        message={t(
+          isCollection
+            ? 'collection.missingMessage'
+            : 'states.missingFolderMessage',
+        )}
         action={{
           label: t('states.openRoot'),
           onPress: () => openFolder(project.rootFolderId),

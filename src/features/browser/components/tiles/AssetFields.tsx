@@ -8,15 +8,19 @@ import {
   FIELD_LINE_HEIGHT,
   isCompactWidth,
   isControlField,
+  listLineFields,
+  PATH_FIELD,
 } from '../../fieldLines';
 import { formatFieldText, formatInlineFieldText } from '../../fieldText';
 import { useTileSettings } from '../../tileContext';
 import { getTableColumnWidth } from '../../tileMetrics';
 import { FieldControl } from './FieldControl';
+import { FolderPath } from './FolderPath';
 
 /** The visible fields under a name, without the blank ones. */
 export function FieldLines({ asset }: { asset: Asset }): ReactNode {
-  const { view, metrics, fontScale, fields, people } = useTileSettings();
+  const { view, metrics, fontScale, fields, people, showsPaths } =
+    useTileSettings();
   const width = metrics.textWidth / fontScale;
   const height = FIELD_LINE_HEIGHT * fontScale;
   const texts = new Map(
@@ -25,7 +29,10 @@ export function FieldLines({ asset }: { asset: Asset }): ReactNode {
       .map(key => [key, formatInlineFieldText(key, asset, fields, people)]),
   );
   const lines = breakFieldLines(
-    view.visibleFields.filter(key => isControlField(key) || texts.get(key)),
+    listLineFields(
+      view.visibleFields.filter(key => isControlField(key) || texts.get(key)),
+      showsPaths,
+    ),
     width,
   );
   const isCompact = isCompactWidth(width);
@@ -36,9 +43,10 @@ export function FieldLines({ asset }: { asset: Asset }): ReactNode {
   ];
 
   return lines.map((keys, index) =>
-    keys.every(isControlField) ? (
+    keys.every(key => !texts.has(key)) ? (
       <View key={index} style={controlLineStyle}>
-        {keys.map(key => (
+        {keys[0] === PATH_FIELD && <FolderPath folderId={asset.folderId} />}
+        {keys.filter(isControlField).map(key => (
           <FieldControl
             key={key}
             field={key}

@@ -11,6 +11,7 @@ import { LIST_GAP } from '../../tileMetrics';
 import { AssetBadges } from './AssetBadges';
 import { FieldCells, FieldLines } from './AssetFields';
 import { AssetPicture, hasRoomForBadges } from './AssetPicture';
+import { FolderPath } from './FolderPath';
 import { ItemName } from './ItemName';
 import { GRID_MENU_ICON_SIZE, TileFrame } from './TileFrame';
 
@@ -54,7 +55,8 @@ function GridContent({ asset, name }: ContentProps): ReactNode {
 }
 
 function RowContent({ asset, name }: ContentProps): ReactNode {
-  const { metrics, fontScale, fieldLinesHeight } = useTileSettings();
+  const { metrics, fontScale, fieldLinesHeight, showsPaths } =
+    useTileSettings();
   const minHeight = fieldLinesHeight + ROW_NAME_HEIGHT * fontScale;
   const isTable = metrics.variant === 'table';
   return (
@@ -68,6 +70,9 @@ function RowContent({ asset, name }: ContentProps): ReactNode {
               <AssetBadges asset={asset} />
             )}
           </View>
+          {isTable && showsPaths && asset && (
+            <FolderPath folderId={asset.folderId} />
+          )}
           {asset?.previewError && (
             <Text size={12} color="inkSoft" numberOfLines={2}>
               {asset.previewError}
@@ -87,9 +92,9 @@ export const AssetTile = memo(function AssetTileContent({
 }: {
   id: string;
 }): ReactNode {
-  const { t, projectId, folderId, metrics } = useTileSettings();
+  const { t, projectId, folderPaths, metrics } = useTileSettings();
   const record = useAsset(projectId, id);
-  const asset = record?.folderId === folderId ? record : undefined;
+  const asset = record && folderPaths.has(record.folderId) ? record : undefined;
   const name = asset?.name ?? t('tile.removed');
   const Content = metrics.variant === 'grid' ? GridContent : RowContent;
   return (

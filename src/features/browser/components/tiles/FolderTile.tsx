@@ -22,7 +22,7 @@ export const FolderTile = memo(function FolderTileContent({
   id: string;
 }): ReactNode {
   const styles = useStyles();
-  const { t, projectId, folderId, metrics } = useTileSettings();
+  const { t, projectId, folderPaths, metrics } = useTileSettings();
   const folder = useSyncState(state => selectFolders(state, projectId).get(id));
   const count = useSyncState(state =>
     isLoaded(selectProjectState(state, projectId), id)
@@ -30,13 +30,13 @@ export const FolderTile = memo(function FolderTileContent({
       : null,
   );
 
-  const isRemoved = folder?.parentId !== folderId;
+  const isRemoved = !folder || !folderPaths.has(folder.parentId ?? '');
   const name = isRemoved ? t('tile.removed') : folder.name;
   const isGrid = metrics.variant === 'grid';
   const icon = (
     <View style={styles.icon}>
       <Icon name="folder" size={24} color="tint" />
-      <KeepMark folder={folder} />
+      <KeepMark item={folder} />
     </View>
   );
   return (

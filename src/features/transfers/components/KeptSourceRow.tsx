@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { buildBrowserTarget } from '../../../shared/navigation/routes';
 import { MediaThumbnail } from '../../../shared/ui/MediaThumbnail';
 import { useProject } from '../../../sync/overviewHooks';
-import { selectFolders } from '../../../sync/selectors';
+import { selectProjectState } from '../../../sync/selectors';
 import { useSyncState } from '../../../sync/syncContext';
 import { joinDetails } from '../formatProgress';
 import { selectStatusCounts } from '../offline/keepStatus';
@@ -13,18 +13,21 @@ import { useOfflineState } from '../transfersContext';
 import { KeptRowActions } from './KeptRowActions';
 import { TransferRow, transferStyles } from './TransferRow';
 
-export function KeptFolderRow({ source }: { source: KeptSource }): ReactNode {
+/** A kept folder or collection. */
+export function KeptSourceRow({ source }: { source: KeptSource }): ReactNode {
   const { t } = useTranslation(['transfers', 'common']);
   const navigation = useNavigation();
-  const { id: folderId, projectId } = source;
+  const { id, projectId } = source;
+  const isFolder = source.type === 'folder';
   const project = useProject(projectId);
-  const folder = useSyncState(state =>
-    selectFolders(state, projectId).get(folderId),
-  );
+  const record = useSyncState(state => {
+    const { folders, collections } = selectProjectState(state, projectId);
+    return (isFolder ? folders : collections).get(id);
+  });
   const { kept, downloading, failed } = useOfflineState(state =>
-    selectStatusCounts(state, folderId),
+    selectStatusCounts(state, id),
   );
-  const name = folder?.name ?? t('common:loading');
+  const name = record?.name ?? t('common:loading');
   const total = kept + downloading + failed;
   return (
     <TransferRow
@@ -37,19 +40,23 @@ export function KeptFolderRow({ source }: { source: KeptSource }): ReactNode {
       thumbnail={
         <MediaThumbnail
           thumbKey={null}
-          kind="folder"
+          kind={isFolder ? 'folder' : 'collection'}
           style={transferStyles.thumbnail}
         />
       }
       onOpen={() =>
         navigation.navigate(
           'Tabs',
-          buildBrowserTarget({ projectId, folderId }),
+          buildBrowserTarget(
+            isFolder
+              ? { projectId, folderId: id }
+              : { projectId, collectionId: id },
+          ),
           { pop: true },
         )
       }
     >
-      <KeptRowActions id={folderId} name={name} canRetry={failed > 0} />
+      <KeptRowActions id={id} name={name} canRetry={failed > 0} />
     </TransferRow>
   );
 }

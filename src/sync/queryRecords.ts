@@ -1,0 +1,47 @@
+import { filterAssets } from '../../domain/filtering';
+import { buildFolderPaths, type FolderPaths } from '../../domain/folderPaths';
+import type { Asset } from '../../domain/schemas/assets';
+import type { ProjectRecords } from './state';
+
+export function getFolderPaths(
+  folders: ProjectRecords['folders'],
+  folderId: string,
+  includeSubfolders: boolean,
+): FolderPaths {
+  return buildFolderPaths(folders.get(folderId), parentId =>
+    includeSubfolders ? folders.listByParent(parentId) : [],
+  );
+}
+
+/** The unresolved threads on the asset's newest version. */
+export function countOpenThreads(
+  comments: ProjectRecords['comments'],
+  asset: Asset,
+): number {
+  return comments
+    .listByParent(asset.id)
+    .filter(
+      comment =>
+        comment.versionId === asset.versionId &&
+        !comment.parentId &&
+        !comment.resolved,
+    ).length;
+}
+
+/** The assets that match a collection as it is saved, unsorted. */
+export function listCollectionAssets(
+  { collections, folders, assets, comments }: ProjectRecords,
+  collectionId: string,
+): readonly Asset[] {
+  const collection = collections.get(collectionId);
+  if (!collection) {
+    return [];
+  }
+  const { folderId, filter } = collection;
+  const paths = getFolderPaths(folders, folderId, filter.includeSubfolders);
+  return filterAssets(
+    [...paths.keys()].flatMap(id => assets.listByParent(id)),
+    filter,
+    asset => countOpenThreads(comments, asset),
+  );
+}
