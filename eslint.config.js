@@ -7,6 +7,7 @@ const APP_FEATURE_TIERS = [
   ['auth', 'playback', 'annotations', 'fields', 'transfers'],
   ['changes'],
   ['comments', 'folders', 'versions'],
+  ['compare'],
   ['player', 'browser', 'connection'],
   [
     'shares',

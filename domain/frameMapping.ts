@@ -30,7 +30,7 @@ interface MappingOutcome {
   changeKinds: ChangeKind[];
 }
 
-const OTHER_SIDES = { from: 'to', to: 'from' } as const;
+export const OTHER_SIDES = { from: 'to', to: 'from' } as const;
 
 /** The timeline on which comparisons count the frames of a sound-only file. */
 export function createSoundTimeline(durationMs: number): FrameTimeline {

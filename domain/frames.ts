@@ -8,7 +8,7 @@ export interface FrameTimeline extends FrameTiming {
 }
 
 // Players round positions to a millisecond, which can fall just before a frame's start.
-const POSITION_TOLERANCE_MS = 1;
+export const POSITION_TOLERANCE_MS = 1;
 const NTSC_RATE_TOLERANCE = 0.005;
 
 export type FrameRate = Pick<FrameTiming, 'rateNumerator' | 'rateDenominator'>;

@@ -6,6 +6,7 @@ import { browser } from './en/browser';
 import { changes } from './en/changes';
 import { comments } from './en/comments';
 import { common } from './en/common';
+import { compare } from './en/compare';
 import { connection } from './en/connection';
 import { fields } from './en/fields';
 import { folders } from './en/folders';
@@ -28,6 +29,7 @@ const en = {
   changes,
   comments,
   common,
+  compare,
   connection,
   fields,
   folders,

@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { range, sum } from 'es-toolkit';
 import sharp from 'sharp';
 import { generateMedia } from './mediaFixtures';
@@ -51,4 +51,38 @@ export async function readFrameNumber(picture: Locator): Promise<number> {
         : 0,
     ),
   );
+}
+
+/** Reads every video's bar code at each animation frame. The returned function gives the distinct readings. */
+export async function recordFrameNumbers(page: Page) {
+  const recording = await page.evaluateHandle(bitCount => {
+    const context = new OffscreenCanvas(bitCount, 1).getContext('2d', {
+      willReadFrequently: true,
+    })!;
+    context.imageSmoothingEnabled = false;
+    const readVideo = (video: HTMLVideoElement) => {
+      context.drawImage(video, 0, 0, bitCount, 1);
+      const { data } = context.getImageData(0, 0, bitCount, 1);
+      return data
+        .filter((_value, index) => index % 4 === 0)
+        .reduce((total, value, bit) => total + (value > 127 ? 2 ** bit : 0), 0);
+    };
+    const state = { samples: [] as number[][], isRunning: true };
+    const takeSample = () => {
+      const sample = [...document.querySelectorAll('video')].map(readVideo);
+      if (String(sample) !== String(state.samples.at(-1))) {
+        state.samples.push(sample);
+      }
+      if (state.isRunning) {
+        requestAnimationFrame(takeSample);
+      }
+    };
+    takeSample();
+    return state;
+  }, BIT_COUNT);
+  return (): Promise<number[][]> =>
+    recording.evaluate(state => {
+      state.isRunning = false;
+      return state.samples;
+    });
 }

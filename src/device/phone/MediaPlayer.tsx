@@ -42,6 +42,7 @@ function SourcePlayer({
   uri,
   maxBufferMs,
   muted,
+  skipsAudioFocus = false,
   isReplaced,
   onEvent,
 }: Omit<MediaPlayerProps, 'cover'> & { isReplaced?: boolean }): ReactNode {
@@ -94,6 +95,7 @@ function SourcePlayer({
       paused={isReplaced || isPaused}
       rate={rate}
       muted={muted}
+      disableFocus={skipsAudioFocus}
       resizeMode="contain"
       shutterColor="transparent"
       progressUpdateInterval={PROGRESS_INTERVAL_MS}

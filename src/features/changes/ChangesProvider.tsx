@@ -9,18 +9,26 @@ import { useKeepShot } from './hooks/useKeepShot';
 export function ChangesProvider({
   asset,
   playback,
+  compared,
   children,
 }: ChangesTarget & { children: ReactNode }): ReactNode {
   const { controller, version } = playback;
-  const choice = useBaseline(asset, version);
+  const olderController = compared?.playback.controller;
+  const choice = {
+    ...useBaseline(asset, version),
+    ...(compared && {
+      baseline: compared.playback.version,
+      selectBaseline: compared.selectVersion,
+    }),
+  };
   const changes = useChangeItems(
     asset?.projectId ?? '',
     choice.baseline,
     version,
   );
   const navigator = useMemo(
-    () => new ChangeNavigator(controller),
-    [controller],
+    () => new ChangeNavigator(controller, olderController),
+    [controller, olderController],
   );
   const { result } = changes.status;
   useLayoutEffect(() => () => navigator.stopSkipping(), [navigator, result]);
@@ -28,7 +36,7 @@ export function ChangesProvider({
 
   return (
     <ChangesContext
-      value={{ asset, playback, navigator, ...choice, ...changes }}
+      value={{ asset, playback, compared, navigator, ...choice, ...changes }}
     >
       {children}
     </ChangesContext>

@@ -46,7 +46,7 @@ export interface ChangeItem extends TimeRange {
   olderStartMs: number;
 }
 
-function toTimeRange(
+export function toTimeRange(
   timeline: FrameTimeline,
   { startFrame, endFrame }: FrameRange,
 ): TimeRange {

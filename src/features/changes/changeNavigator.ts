@@ -20,11 +20,20 @@ export class ChangeNavigator {
   }));
   private endPlayback: (() => void) | undefined;
 
-  constructor(private readonly controller: PlaybackController) {}
+  constructor(
+    private readonly controller: PlaybackController,
+    /** In Compare, where it shows what was cut out. */
+    private readonly olderController?: PlaybackController,
+  ) {}
 
   selectItem(item: ChangeItem): void {
     this.store.setState({ selectedItem: item });
-    if (item.position) {
+    if (item.change.kind === 'removed' && this.olderController) {
+      this.olderController.showPosition({
+        positionMs: item.olderStartMs,
+        frame: item.change.fromFrame,
+      });
+    } else if (item.position) {
       this.controller.showPosition(item.position);
     }
   }

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { Asset } from '../../../domain/schemas/assets';
+import type { Asset, Version } from '../../../domain/schemas/assets';
 import { createRequiredContext } from '../../shared/createRequiredContext';
 import type { Playback } from '../playback/hooks/usePlayback';
 import { findCurrentItem, type ChangeItem } from './changeItems';
@@ -11,6 +11,8 @@ import { LEAD_IN_MS } from './playChanges';
 export interface ChangesTarget {
   asset: Asset | undefined;
   playback: Playback;
+  /** In Compare: the older version, which is then the baseline, and how to choose another. */
+  compared?: { playback: Playback; selectVersion: (version: Version) => void };
 }
 
 /** What changed between `baseline` and the version on screen. */

@@ -4,8 +4,9 @@ import type { Asset } from '../../../domain/schemas/assets';
 import { usePermissions, useProjectRole } from '../../sync/overviewHooks';
 import { ChangesProvider } from '../changes/ChangesProvider';
 import { CommentSessionProvider } from '../comments/session/CommentSessionProvider';
+import { CompareContext } from '../compare/compareContext';
+import { useCompareSession } from '../compare/hooks/useCompareSession';
 import { useFullScreen } from '../playback/hooks/useFullScreen';
-import { usePlayback } from '../playback/hooks/usePlayback';
 import { isPlayable } from '../playback/mediaKinds';
 import { useExportAsset } from '../transfers/hooks/useExportAsset';
 import { VersionSessionProvider } from '../versions/VersionSessionProvider';
@@ -41,7 +42,13 @@ export function Player({
   const hasFields = usePermissions(projectId).includes('viewFields');
   const selection = useAssetSelection(selectionOptions);
   const { assetId, asset, version, linkedCommentId } = selection;
-  const playback = usePlayback(assetId, version, isActive);
+  const { playback, compare, startComparison } = useCompareSession({
+    assetId,
+    asset,
+    version,
+    isActive,
+    selectVersion: selection.selectVersion,
+  });
   const fullScreen = useFullScreen(isActive);
   const exportAsset = useExportAsset();
   const rebuildAction = useRebuildAction(projectId, assetId, version);
@@ -80,11 +87,25 @@ export function Player({
         <VersionSessionProvider
           asset={asset}
           version={version}
-          playback={playback}
+          isComparing={compare !== null}
+          startComparison={startComparison}
           selectVersion={selection.selectVersion}
         >
-          <ChangesProvider asset={asset} playback={playback}>
-            <PlayerLayout onDrawingChange={onDrawingChange} />
+          <ChangesProvider
+            asset={asset}
+            playback={compare?.playbacks.to ?? playback}
+            compared={
+              compare
+                ? {
+                    playback: compare.playbacks.from,
+                    selectVersion: compare.replaceOlderVersion,
+                  }
+                : undefined
+            }
+          >
+            <CompareContext value={compare}>
+              <PlayerLayout onDrawingChange={onDrawingChange} />
+            </CompareContext>
           </ChangesProvider>
         </VersionSessionProvider>
       </CommentSessionProvider>

@@ -4,7 +4,6 @@ import { NewVersionSheet } from './components/NewVersionSheet';
 import { ExportNotesSheet } from './components/notes/ExportNotesSheet';
 import { UnstackSheet } from './components/UnstackSheet';
 import { VersionListSheet } from './components/VersionListSheet';
-import { useComparison } from './hooks/useComparison';
 import {
   VersionSessionContext,
   type VersionSession,
@@ -19,7 +18,6 @@ export function VersionSessionProvider({
 }: VersionTarget & { children: ReactNode }): ReactNode {
   const { asset, version } = target;
   const canUpload = usePermissions(asset?.projectId ?? '').includes('upload');
-  const { comparison, startComparison } = useComparison(target);
   const [sheet, setSheet] = useState<VersionSheetName | null>(null);
   if (sheet && !asset) {
     setSheet(null);
@@ -29,8 +27,6 @@ export function VersionSessionProvider({
   const session: VersionSession = {
     ...target,
     canUpload,
-    comparison,
-    startComparison,
     openSheet: setSheet,
   };
   return (

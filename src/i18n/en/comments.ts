@@ -134,6 +134,10 @@ export const comments = {
     label: 'Comment',
     placeholder: 'Add a comment',
     shortPlaceholder: 'Comment',
+    onVersion: {
+      placeholder: 'Comment on v{{number}}',
+      shortPlaceholder: 'On v{{number}}',
+    },
     replyPlaceholder: 'Add a reply',
     send: 'Send',
     saveEdit: 'Save changes',

@@ -33,6 +33,10 @@ export const player = {
     rating: 'Rating: {{rating}}',
     approve: 'Approve',
     approved: 'Approved',
+    withVersion: {
+      approve: 'Approve v{{number}}',
+      approved: 'Approved v{{number}}',
+    },
     requestChanges: 'Request changes',
     changesRequested: 'Changes requested',
     withdraw: {

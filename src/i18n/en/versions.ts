@@ -60,13 +60,6 @@ export const versions = {
       'The whole folder has to load to tell a new version from a new file.',
     skipCheck: 'Upload as new files',
   },
-  compare: {
-    label: 'Version on screen',
-    wipe: 'Wipe',
-    end: 'Stop comparing',
-    position: 'Wipe divider',
-    pauseHint: 'Pause to see the wipe',
-  },
   notes: {
     title: 'Export notes on v{{number}}',
     selectionTitle: 'Export notes as one CSV',

@@ -52,8 +52,8 @@ export class SimulatedPlayer {
   private readonly progressTimer: ReturnType<typeof setInterval>;
 
   constructor(
-    private readonly platform: Platform,
-    private readonly clip: Clip,
+    protected readonly platform: Platform,
+    protected readonly clip: Clip,
     readonly emitEvent: (event: MediaEvent) => void,
   ) {
     this.progressTimer = setInterval(() => this.tick(), PROGRESS_INTERVAL_MS);
@@ -157,24 +157,40 @@ export class SimulatedPlayer {
       .forEach(event => this.emitEvent(event));
   }
 
-  private tick() {
-    const { durationMs } = this.clip;
-    const isRunning = this.speed !== null && this.concurrentSeekCount === 0;
+  protected get isRunning() {
+    return this.speed !== null && this.concurrentSeekCount === 0;
+  }
+
+  protected tick() {
+    const { isRunning } = this;
     if (isRunning) {
       this.clockMs = Math.min(
         this.clockMs + PROGRESS_INTERVAL_MS * this.speed,
-        durationMs,
+        this.clip.durationMs,
       );
     }
-    // During a seek this reports the old position. Android also polls while paused.
+    this.emitProgress();
+    if (isRunning) {
+      this.stopAtEnd();
+    }
+  }
+
+  // During a seek this reports the old position. Android also polls while paused.
+  protected emitProgress() {
     if (this.speed !== null || this.platform === 'android') {
       this.emitEvent({
         type: 'progress',
         positionMs: this.clockMs,
-        bufferedMs: Math.min(this.clockMs + this.bufferAheadMs, durationMs),
+        bufferedMs: Math.min(
+          this.clockMs + this.bufferAheadMs,
+          this.clip.durationMs,
+        ),
       });
     }
-    if (isRunning && this.clockMs === durationMs) {
+  }
+
+  protected stopAtEnd() {
+    if (this.clockMs === this.clip.durationMs) {
       this.speed = null;
       this.emitEvent({ type: 'ended' });
     }

@@ -37,10 +37,12 @@ interface Transfer {
 /** The playhead of one asset. It outlives native players, so a change of source keeps frame and pause. */
 export class PlaybackController {
   readonly store: StoreApi<PlaybackState>;
+  /** False while a linked player decides what follows the end. */
+  canLoop = true;
   private session: SourceSession | null = null;
   private settings = { speed: 1, isLooping: false };
   private lastTransfer: Transfer | undefined;
-  private seekCount = 0;
+  private speedFactor = 1;
   private pendingPause = Promise.resolve();
   private scrubTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -56,6 +58,19 @@ export class PlaybackController {
 
   private get state(): PlaybackState {
     return this.store.getState();
+  }
+
+  get speed(): number {
+    return this.settings.speed;
+  }
+
+  /** Whether there is no load or seek to wait for. */
+  get isSettled(): boolean {
+    const { sourceKey, clip } = this.state;
+    return (
+      sourceKey === null ||
+      Boolean(this.session?.driver.isSettled(clip.timeline !== null))
+    );
   }
 
   /** Connects a native player that has begun to load `sourceKey`. Returns the detach function. */
@@ -111,6 +126,29 @@ export class PlaybackController {
   applySettings(settings: { speed: number; isLooping: boolean }): void {
     this.settings = settings;
     this.sendSpeed();
+  }
+
+  /** Scales the native player's speed. 0 stops it, while `isPlaying` stays true. */
+  setSpeedFactor(speedFactor: number): void {
+    this.speedFactor = speedFactor;
+    this.sendSpeed();
+  }
+
+  /** Takes position and intent from a linked player. Unlike `play`, it never starts over. */
+  followPosition(position: Position, isPlaying: boolean): void {
+    clearTimeout(this.scrubTimer);
+    this.lastTransfer = undefined;
+    this.updateIntent({
+      isPlaying,
+      needsExactFrame: !isPlaying,
+      scrubLevel: null,
+    });
+    this.seekToPosition(normalizePosition(this.state.clip, position));
+  }
+
+  /** The native player's clock, or null while it has none. */
+  async readClockMs(): Promise<number | null> {
+    return (await this.session?.driver.readPositionMs()) ?? null;
   }
 
   /** From the end, it starts over. */
@@ -184,8 +222,8 @@ export class PlaybackController {
 
   updateScrub(timeMs: number, scrubLevel: number): void {
     clearTimeout(this.scrubTimer);
-    this.seekCount += 1;
     this.updateIntent({
+      seekCount: this.state.seekCount + 1,
       ...locateTime(this.state.clip, timeMs),
       scrubLevel,
       loopRange: null,
@@ -276,7 +314,7 @@ export class PlaybackController {
     const { clip, loopRange } = this.state;
     // The native player has stopped by itself, and needs a new `play` command to repeat.
     this.session?.driver.requestSpeed(null);
-    if (loopRange || this.settings.isLooping) {
+    if (loopRange || (this.settings.isLooping && this.canLoop)) {
       this.seekToTime(loopRange?.startMs ?? 0);
       this.sendSpeed();
     } else {
@@ -289,9 +327,9 @@ export class PlaybackController {
 
   /** The playback clock is not the displayed frame's timestamp, so a pause ends with a seek. */
   private async snapToFrame(): Promise<void> {
-    const { seekCount } = this;
-    const clockMs = await this.session?.driver.readPositionMs();
-    if (seekCount === this.seekCount && !this.state.isPlaying) {
+    const { seekCount } = this.state;
+    const clockMs = await this.readClockMs();
+    if (seekCount === this.state.seekCount && !this.state.isPlaying) {
       this.seekToTime(clockMs ?? this.state.positionMs);
     }
   }
@@ -301,8 +339,7 @@ export class PlaybackController {
   }
 
   private seekToPosition(position: Position): void {
-    this.seekCount += 1;
-    this.store.setState(position);
+    this.store.setState({ ...position, seekCount: this.state.seekCount + 1 });
     this.sendSeek();
   }
 
@@ -320,8 +357,9 @@ export class PlaybackController {
 
   private sendSpeed(): void {
     const { isPlaying, scrubLevel } = this.state;
+    const speed = this.settings.speed * this.speedFactor;
     this.session?.driver.requestSpeed(
-      isPlaying && scrubLevel === null ? this.settings.speed : null,
+      isPlaying && scrubLevel === null && speed > 0 ? speed : null,
     );
   }
 }

@@ -9,6 +9,8 @@ export interface PlaybackState extends Position {
   originVersionId?: string;
   /** The user's intent. It stays true through a load, a stall or a scrub. */
   isPlaying: boolean;
+  /** Counts the moves of the playhead, other than by playback. */
+  seekCount: number;
   bufferedMs: number;
   /** While a finger is on the scrub bar: 0 at full speed, higher for finer control. */
   scrubLevel: number | null;
@@ -41,6 +43,7 @@ export function createPlaybackState(
     ...position,
     clip,
     isPlaying: false,
+    seekCount: 0,
     bufferedMs: 0,
     scrubLevel: null,
     loopRange: null,

@@ -77,7 +77,8 @@ export function usePager({
   const dragPages = (translationX: number): void => {
     'worklet';
     const neighborIndex = targetIndex.get() - Math.sign(translationX);
-    const resistance = hasPage(neighborIndex) ? 1 : OVERSCROLL_RESISTANCE;
+    const edgeResistance = pageCount > 1 ? OVERSCROLL_RESISTANCE : 0;
+    const resistance = hasPage(neighborIndex) ? 1 : edgeResistance;
     position.set(targetIndex.get() - (translationX / pageWidth) * resistance);
   };
 

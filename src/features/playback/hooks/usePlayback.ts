@@ -27,27 +27,43 @@ export interface Playback {
   resolution: Resolution;
   setResolution: (resolution: Resolution) => void;
   retryLoad: () => void;
+  /** These two are for a version that plays beside another. */
+  isSilenced?: boolean;
+  skipsAudioFocus?: boolean;
+}
+
+function useViewSettings(
+  assetId: string,
+): Pick<
+  Playback,
+  'zoom' | 'speed' | 'setSpeed' | 'resolution' | 'setResolution'
+> {
+  const [speed, setSpeed] = useState(1);
+  const [resolution, setResolution] = useState<Resolution>('auto');
+  return { zoom: useZoom(assetId), speed, setSpeed, resolution, setResolution };
 }
 
 /**
  * A new `assetId` starts afresh, apart from speed and resolution. A new `version` of the same
  * asset keeps frame, zoom and pan. Playback stops when `isActive` turns false.
+ * With `primary`, it shares that playback's zoom, speed and resolution.
  */
 export function usePlayback(
   assetId: string,
   version: Version | undefined,
   isActive: boolean,
+  primary?: Playback,
 ): Playback {
   const { frameSeekPoint } = useDevice();
   const isOnline = useIsOnline();
   const { api, mediaGrant } = useViewer();
   const signingPeriodStartMs = useContext(SigningPeriodContext);
   const [isLooping] = usePreference(LOOP_PREFERENCE);
-  const [speed, setSpeed] = useState(1);
-  const [resolution, setResolution] = useState<Resolution>('auto');
+  const ownSettings = useViewSettings(assetId);
+  const { zoom, speed, setSpeed, resolution, setResolution } =
+    primary ?? ownSettings;
   const { clip, clipStatus, reloadClip } = useClip(version);
   const findResumePoint = useFindResumePoint();
-  const zoom = useZoom(assetId);
 
   const createEntry = () => {
     const controller = new PlaybackController(

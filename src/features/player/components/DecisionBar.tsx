@@ -21,7 +21,7 @@ export function DecisionBar({
   ignoresPresses: boolean;
 }): ReactNode {
   const { t } = useTranslation('player', { keyPrefix: 'review' });
-  const { ownDecision, pressDecision, menu } =
+  const { ownDecision, pressDecision, approveLabel, menu } =
     useDecisionButtons(ignoresPresses);
   if (!pressDecision) {
     return null;
@@ -43,7 +43,7 @@ export function DecisionBar({
         compact
         variant={APPROVE_VARIANTS[ownDecision ?? 'undecided']}
         icon={hasApproved ? 'check-circle' : 'check'}
-        label={t(hasApproved ? 'approved' : 'approve')}
+        label={approveLabel}
         onPress={() => pressDecision('approved')}
         style={styles.button}
       />

@@ -5,6 +5,15 @@ import { HEADER_HEIGHT, SPACE } from '../../../shared/theme/metrics';
 import { MEDIA_COLORS } from '../../../shared/theme/palette';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Text } from '../../../shared/ui/Text';
+import { useCompare } from '../../compare/compareContext';
+import {
+  COMPARE_BAR_HEIGHT,
+  CompareBar,
+} from '../../compare/components/CompareBar';
+import {
+  CompareSwitch,
+  EndComparisonButton,
+} from '../../compare/components/CompareSwitch';
 import { StageTheme } from '../../playback/components/StageTheme';
 import { NewerVersionNotice } from '../../versions/components/VersionNotices';
 import { usePlayerTitles } from '../hooks/usePlayerTitles';
@@ -36,6 +45,7 @@ export function ImmersiveControls({
   const { t } = useTranslation(['player', 'common']);
   const { asset, version, fullScreen, closePlayer } = usePlayer();
   const { title, subtitle } = usePlayerTitles();
+  const compare = useCompare();
   const reviewControls = asset && <ReviewControls asset={asset} />;
   const observeTouch = (): boolean => {
     onInteraction();
@@ -45,14 +55,20 @@ export function ImmersiveControls({
   return (
     <StageTheme>
       <View style={styles.top} onStartShouldSetResponderCapture={observeTouch}>
-        <IconButton
-          icon="arrow-back-ios-new"
-          iconSize={20}
-          label={t('common:back')}
-          onPress={
-            fullScreen.isFullScreen ? fullScreen.toggleFullScreen : closePlayer
-          }
-        />
+        {compare ? (
+          <EndComparisonButton compare={compare} />
+        ) : (
+          <IconButton
+            icon="arrow-back-ios-new"
+            iconSize={20}
+            label={t('common:back')}
+            onPress={
+              fullScreen.isFullScreen
+                ? fullScreen.toggleFullScreen
+                : closePlayer
+            }
+          />
+        )}
         <View style={styles.titles}>
           <Text role="heading" size={15} weight="bold" numberOfLines={1}>
             {title}
@@ -77,6 +93,19 @@ export function ImmersiveControls({
         )}
         <PlayerMenu includesShare />
       </View>
+      {compare && (
+        <View
+          style={styles.compareRow}
+          onStartShouldSetResponderCapture={observeTouch}
+        >
+          <CompareSwitch compare={compare} />
+          {sidePanel?.isOpen === false && (
+            <View style={styles.compareBar}>
+              <CompareBar compare={compare} />
+            </View>
+          )}
+        </View>
+      )}
       {!sidePanel?.isOpen && (
         <View style={styles.notice}>
           <NewerVersionNotice />
@@ -97,6 +126,7 @@ export function ImmersiveControls({
           />
         )}
         <MediaControls />
+        {compare && !sidePanel && <CompareBar compare={compare} />}
         <Concealable isVisible={!sidePanel} style={styles.lowerReview}>
           {reviewControls}
         </Concealable>
@@ -117,6 +147,18 @@ const styles = StyleSheet.create({
     backgroundColor: MEDIA_COLORS.overlay,
   },
   notice: { position: 'absolute', top: HEADER_HEIGHT, width: '100%' },
+  compareRow: {
+    position: 'absolute',
+    top: HEADER_HEIGHT,
+    width: '100%',
+    height: COMPARE_BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingLeft: SPACE.sm,
+    backgroundColor: MEDIA_COLORS.overlay,
+  },
+  compareBar: { flex: 1 },
   titles: { flex: 1, minWidth: 108 },
   upperReview: { width: 356, flexShrink: 1, marginHorizontal: SPACE.xs },
   bottom: {

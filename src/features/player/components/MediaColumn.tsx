@@ -1,11 +1,16 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 import { HEADER_HEIGHT } from '../../../shared/theme/metrics';
+import { defineStyles } from '../../../shared/theme/theme';
 import { DrawingTools } from '../../comments/overlay/components/DrawingTools';
 import { useStageMode } from '../../comments/session/useStageMode';
+import { useCompare } from '../../compare/compareContext';
+import {
+  COMPARE_BAR_HEIGHT,
+  CompareBar,
+} from '../../compare/components/CompareBar';
 import { hasPicture, isPlayable } from '../../playback/mediaKinds';
-import { FloatingCompareBar } from '../../versions/components/compare/CompareBar';
 import { useControlsVisibility } from '../hooks/useControlsVisibility';
 import type { LayoutKind } from '../layoutRules';
 import { usePlayer } from '../playerContext';
@@ -19,6 +24,7 @@ import { Retractable } from './Retractable';
 interface Props {
   layout: LayoutKind;
   hidesControls: boolean;
+  hasRoomForCompareBar: boolean;
   showsFilmstrip: boolean;
   /** How far an enlarged panel has displaced the controls, from 0 to 1. */
   retraction: DerivedValue<number>;
@@ -29,11 +35,14 @@ interface Props {
 export function MediaColumn({
   layout,
   hidesControls,
+  hasRoomForCompareBar,
   showsFilmstrip,
   retraction,
   sidePanel,
 }: Props): ReactNode {
+  const styles = useStyles();
   const { playback, version } = usePlayer();
+  const compare = useCompare();
   const stageMode = useStageMode();
   const isImmersive = layout === 'immersive';
   const controls = useControlsVisibility(playback.controller, isImmersive);
@@ -44,7 +53,7 @@ export function MediaColumn({
     stageMode === 'view' &&
     (controls.isVisible || !canHideControls);
   const [bottomControlsHeight, setBottomControlsHeight] = useState(0);
-  const topInset = showsOverlaidControls ? HEADER_HEIGHT : 0;
+  const topControlsHeight = HEADER_HEIGHT + (compare ? COMPARE_BAR_HEIGHT : 0);
 
   const handleStageTap = (): void => {
     if (Keyboard.isVisible()) {
@@ -60,14 +69,11 @@ export function MediaColumn({
     <>
       <PlayerStage
         isOverlayEditing={stageMode !== 'view'}
-        topInset={topInset}
+        topInset={showsOverlaidControls ? topControlsHeight : 0}
         bottomInset={showsOverlaidControls ? bottomControlsHeight : 0}
         onTap={handleStageTap}
       />
       {stageMode === 'draw' && <DrawingTools />}
-      {isImmersive && stageMode === 'view' && (
-        <FloatingCompareBar top={topInset} />
-      )}
       <Concealable
         isVisible={showsOverlaidControls}
         style={StyleSheet.absoluteFill}
@@ -81,9 +87,22 @@ export function MediaColumn({
       <Concealable isVisible={!isImmersive && stageMode !== 'draw'}>
         <Retractable fraction={retraction}>
           {!hidesControls && <MediaControls />}
+          {compare && hasRoomForCompareBar && (
+            <View style={styles.compareBar}>
+              <CompareBar compare={compare} />
+            </View>
+          )}
           {showsFilmstrip && <Filmstrip />}
         </Retractable>
       </Concealable>
     </>
   );
 }
+
+const useStyles = defineStyles(colors => ({
+  compareBar: {
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.panel,
+  },
+}));

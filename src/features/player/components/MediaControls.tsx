@@ -12,7 +12,11 @@ import { PagingButtons } from './PagingButtons';
 /** The transport for a video or sound; for anything else, buttons for paging and zoom. */
 export function MediaControls(): ReactNode {
   const { playback, version, fullScreen } = usePlayer();
-  const markerTrack = { ...useCommentMarkers(), spans: useChanges().items };
+  const changes = useChanges();
+  // Compare lists the newer version's changes, also while it is flipped to the older one.
+  const spans =
+    changes.playback.controller === playback.controller ? changes.items : [];
+  const markerTrack = { ...useCommentMarkers(), spans };
   if (isPlayable(version)) {
     return (
       <Transport

@@ -12,6 +12,8 @@ import { ChangeList } from '../../changes/components/ChangeList';
 import { CommentComposer } from '../../comments/composer/components/CommentComposer';
 import { CommentList } from '../../comments/list/components/CommentList';
 import { OtherDraftNotice } from '../../comments/composer/components/OtherDraftNotice';
+import { useCompare } from '../../compare/compareContext';
+import { CompareNoteRow } from '../../compare/components/CompareNoteRow';
 import { FieldList } from '../../fields/components/FieldList';
 import { VersionNotices } from '../../versions/components/VersionNotices';
 import { useVersionSession } from '../../versions/sessionContext';
@@ -50,6 +52,7 @@ export function Panel({
   const { t } = useTranslation('player');
   const { asset, version, hasFields, isSubstituteVersion, selectVersion } =
     usePlayer();
+  const compare = useCompare();
   const { startComparison } = useVersionSession();
   const hasChanges = useChanges().earlierVersions.length > 0;
   const { fontScale } = useWindowDimensions();
@@ -107,12 +110,20 @@ export function Panel({
             <View
               onLayout={event => setTabsHeight(event.nativeEvent.layout.height)}
             >
-              <PanelTabs
-                {...tabsProps}
-                tabs={tabs}
-                tab={tab}
-                layout={tabLayout}
-              />
+              {compare && resize.size === 'collapsed' ? (
+                <CompareNoteRow
+                  compare={compare}
+                  ignoresPresses={resize.isDragging}
+                  onExpand={resize.showContent}
+                />
+              ) : (
+                <PanelTabs
+                  {...tabsProps}
+                  tabs={tabs}
+                  tab={tab}
+                  layout={tabLayout}
+                />
+              )}
             </View>
           </View>
         </GestureDetector>
@@ -149,7 +160,7 @@ export function Panel({
         {tab === 'changes' && (
           <ChangeList
             asset={asset}
-            version={version}
+            version={compare?.playbacks.to.version ?? version}
             onCompare={startComparison}
           />
         )}
@@ -171,7 +182,9 @@ export function Panel({
           }}
           onBlur={() => onFocusChange(null)}
         >
-          <CommentComposer />
+          <CommentComposer
+            versionNumber={compare ? version.versionNumber : undefined}
+          />
         </View>
       )}
     </>

@@ -5,6 +5,7 @@ import { TabStrip } from '../../../shared/ui/TabStrip';
 import { useChanges } from '../../changes/changesContext';
 import { CommentFilterButton } from '../../comments/list/components/CommentFilterButton';
 import { useThreadCount } from '../../comments/session/useThreadCount';
+import { useCompare } from '../../compare/compareContext';
 import type { PanelResize } from '../hooks/usePanelResize';
 import type { PanelTab, TabLayout } from '../tabLayout';
 
@@ -40,10 +41,11 @@ export function PanelTabs({
     comments: useThreadCount(),
     changes: useChanges().items.length,
   };
+  const returnsToCompare = useCompare() !== null && isCollapsible;
   const actionName = (
     {
       collapsed: 'expand',
-      normal: isShort ? 'enlarge' : 'collapse',
+      normal: isShort && !returnsToCompare ? 'enlarge' : 'collapse',
       enlarged: 'shrink',
     } as const
   )[size];

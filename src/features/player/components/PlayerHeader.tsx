@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header } from '../../../shared/ui/Header';
 import { IconButton } from '../../../shared/ui/IconButton';
+import { useCompare } from '../../compare/compareContext';
 import {
   CompareSwitch,
   EndComparisonButton,
-} from '../../versions/components/compare/CompareBar';
+} from '../../compare/components/CompareSwitch';
 import { VersionButton } from '../../versions/components/VersionButton';
-import { useVersionSession } from '../../versions/sessionContext';
 import { usePlayerTitles } from '../hooks/usePlayerTitles';
 import { usePlayer } from '../playerContext';
 import { PlayerMenu } from './PlayerMenu';
@@ -16,12 +16,12 @@ export function PlayerHeader(): ReactNode {
   const { t } = useTranslation('player');
   const { isVisitor, closePlayer, shareAsset, exportAction } = usePlayer();
   const titles = usePlayerTitles();
-  const { comparison } = useVersionSession();
-  if (comparison) {
+  const compare = useCompare();
+  if (compare) {
     return (
       <Header
-        title={<CompareSwitch />}
-        leading={<EndComparisonButton />}
+        title={<CompareSwitch compare={compare} />}
+        leading={<EndComparisonButton compare={compare} />}
         trailing={<PlayerMenu />}
       />
     );

@@ -8,7 +8,7 @@ import { defineStyles } from '../../../shared/theme/theme';
 import { Screen } from '../../../shared/ui/Screen';
 import { DrawingHeader } from '../../comments/overlay/components/DrawingHeader';
 import { useStageMode } from '../../comments/session/useStageMode';
-import { useVersionSession } from '../../versions/sessionContext';
+import { useCompare } from '../../compare/compareContext';
 import { useCommentReveal } from '../hooks/useCommentReveal';
 import { usePanelLayout } from '../hooks/usePanelLayout';
 import { usePlayerKeys } from '../hooks/usePlayerKeys';
@@ -33,10 +33,8 @@ export function PlayerLayout({
     usePlayer();
   const isDrawing = useStageMode() === 'draw';
   usePlayerKeys(!isDrawing);
-  const { comparison } = useVersionSession();
-  useHardwareBack(isActive && comparison !== null, () =>
-    comparison?.endComparison(),
-  );
+  const compare = useCompare();
+  useHardwareBack(isActive && compare !== null, () => compare?.endComparison());
   const reportDrawing = useEffectEvent(() => onDrawingChange?.(isDrawing));
   useEffect(() => {
     reportDrawing();
@@ -47,6 +45,7 @@ export function PlayerLayout({
   const layout = chooseLayout(windowSize, fullScreen.isFullScreen);
   const isStacked = layout === 'stacked';
   const isImmersive = layout === 'immersive';
+  const isShort = isShortWindow(windowSize);
 
   const [tab, setTab] = useState<PanelTab>('comments');
   const [isSidePanelOpen, setIsSidePanelOpen] = useState(
@@ -65,7 +64,10 @@ export function PlayerLayout({
   const [bodySize, setBodySize] = useState({ width: 0, height: 0 });
   const { typingArea, setFocusedArea } = useTypingArea(bodySize);
   const showsFilmstrip =
-    width >= TABLET_MIN_WIDTH && assetIds.length > 1 && typingArea === null;
+    width >= TABLET_MIN_WIDTH &&
+    assetIds.length > 1 &&
+    !compare &&
+    typingArea === null;
   const panelWidth = isStacked ? width : getSidePanelWidth(width);
   const panelLayout = usePanelLayout({
     windowSize,
@@ -99,6 +101,12 @@ export function PlayerLayout({
           <MediaColumn
             layout={layout}
             hidesControls={typingArea === 'content'}
+            hasRoomForCompareBar={
+              typingArea === null &&
+              (!isStacked ||
+                !isShort ||
+                panelLayout.resize.size === 'collapsed')
+            }
             showsFilmstrip={showsFilmstrip}
             retraction={panelLayout.mediaRetraction}
             sidePanel={
@@ -128,7 +136,7 @@ export function PlayerLayout({
                 resize={panelLayout.resize}
                 enlargement={panelLayout.enlargement}
                 width={panelWidth}
-                isShort={isShortWindow(windowSize)}
+                isShort={isShort}
                 isCollapsible={isStacked}
                 typingArea={typingArea}
                 onTabChange={setTab}

@@ -7,6 +7,8 @@ import { Row } from '../../../shared/ui/Row';
 import { Sheet } from '../../../shared/ui/Sheet';
 import { ToggleRow } from '../../../shared/ui/Toggle';
 import { usePermissions } from '../../../sync/overviewHooks';
+import { useCompare } from '../../compare/compareContext';
+import { CompareOptions } from '../../compare/components/CompareOptions';
 import { isPlayable } from '../../playback/mediaKinds';
 import { LOOP_PREFERENCE, MUTE_PREFERENCE } from '../../playback/preferences';
 import {
@@ -81,6 +83,7 @@ export function PlayerMenu({
   const { t } = useTranslation(['player', 'common']);
   const { asset, shareAsset, exportAction } = usePlayer();
   const [isOpen, setIsOpen] = useState(false);
+  const compare = useCompare();
   const versionCommands = useVersionCommands();
   const { deferAction, runDeferredAction } = useDeferredAction();
   const runAfterClosing = (command: () => void): void => {
@@ -102,6 +105,7 @@ export function PlayerMenu({
         onClosed={runDeferredAction}
       >
         <GestureButtons />
+        {compare && <CompareOptions compare={compare} />}
         {includesShare && shareAsset && (
           <Row
             icon="ios-share"

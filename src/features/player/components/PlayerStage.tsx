@@ -1,19 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { usePermissions } from '../../../sync/overviewHooks';
 import { useAsset, useProjectLoad } from '../../../sync/recordHooks';
 import { ChangedRegions } from '../../changes/components/ChangedRegions';
 import { useChangeCaption } from '../../changes/hooks/useChangeCaption';
 import { CommentOverlay } from '../../comments/overlay/components/CommentOverlay';
-import {
-  Stage,
-  type OverlayProps,
-} from '../../playback/components/stage/Stage';
+import { useCompare } from '../../compare/compareContext';
+import { CompareStage } from '../../compare/components/CompareStage';
+import { Stage } from '../../playback/components/stage/Stage';
 import { StageInsetsContext } from '../../playback/components/stage/stageInsets';
 import { StageNotice } from '../../playback/components/stage/StageNotice';
-import { WipeDivider } from '../../versions/components/compare/WipeDivider';
-import { WipeLayer } from '../../versions/components/compare/WipeLayer';
+import type { OverlayProps } from '../../playback/components/stage/StageSurface';
 import { usePlayer } from '../playerContext';
 
 interface Props {
@@ -23,7 +20,7 @@ interface Props {
   onTap: () => void;
 }
 
-/** Gives the stage the current asset, its neighbours, the comment overlay and the wipe. */
+/** Gives the stage the current asset, its neighbours or the version compared with it, and the overlays. */
 export function PlayerStage({
   topInset,
   bottomInset,
@@ -31,6 +28,7 @@ export function PlayerStage({
 }: Props): ReactNode {
   const { t } = useTranslation(['player', 'common']);
   const player = usePlayer();
+  const compare = useCompare();
   const { projectId, assetIds, index, exportAction, rebuildAction } = player;
   const previousAsset = useAsset(projectId, assetIds[index - 1]);
   const nextAsset = useAsset(projectId, assetIds[index + 1]);
@@ -50,30 +48,32 @@ export function PlayerStage({
     },
   );
 
-  // A pin or drawing belongs to one version, so the wipe is hidden while it is made.
-  const allowsWipe = !props.isOverlayEditing;
   const renderOverlay = (overlayProps: OverlayProps): ReactNode => (
     <>
-      {allowsWipe && <WipeLayer {...overlayProps} />}
       <ChangedRegions {...overlayProps} />
       <CommentOverlay {...overlayProps} />
     </>
   );
 
+  const content = { ...props, renderOverlay, exportAction, rebuildAction };
+
   return (
-    <View style={styles.container}>
-      <StageInsetsContext value={{ top: topInset, bottom: bottomInset }}>
+    <StageInsetsContext value={{ top: topInset, bottom: bottomInset }}>
+      {compare ? (
+        <CompareStage
+          {...content}
+          compare={compare}
+          name={player.asset?.name ?? ''}
+        />
+      ) : (
         <Stage
-          {...props}
+          {...content}
           playback={player.playback}
           pages={pages}
           index={index}
           pageCount={assetIds.length}
           onIndexChange={player.selectIndex}
-          renderOverlay={renderOverlay}
           caption={caption}
-          exportAction={exportAction}
-          rebuildAction={rebuildAction}
           missingContent={
             isLoading ? (
               <StageNotice title={t('common:loading')} />
@@ -86,12 +86,7 @@ export function PlayerStage({
             )
           }
         />
-      </StageInsetsContext>
-      {allowsWipe && <WipeDivider bottomInset={bottomInset} />}
-    </View>
+      )}
+    </StageInsetsContext>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-});

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Asset } from '../../../../domain/schemas/assets';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
@@ -7,6 +6,7 @@ import { HEADER_HEIGHT, RADIUS, SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
 import { Button } from '../../../shared/ui/Button';
 import { IconButton } from '../../../shared/ui/IconButton';
+import { useCompare } from '../../compare/compareContext';
 import { useDecisionButtons } from '../hooks/useDecisionButtons';
 import { useReviewActions } from '../hooks/useReviewActions';
 import { AUTO_ADVANCE_PREFERENCE } from '../preferences';
@@ -27,8 +27,8 @@ export function TeamReviewBar({
   ignoresPresses: boolean;
 }): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation('player', { keyPrefix: 'review' });
-  const { ownDecision, pressDecision, menu } =
+  const isComparing = useCompare() !== null;
+  const { ownDecision, pressDecision, approveLabel, menu } =
     useDecisionButtons(ignoresPresses);
   const { setRating } = useReviewActions({
     isSuspended: ignoresPresses,
@@ -43,7 +43,7 @@ export function TeamReviewBar({
 
   const approveProps = {
     icon: hasApproved ? 'check-circle' : 'check',
-    label: t(hasApproved ? 'approved' : 'approve'),
+    label: approveLabel,
     onPress: () => pressDecision?.('approved'),
   } as const;
   const approveButton = hidesLabels ? (
@@ -56,6 +56,8 @@ export function TeamReviewBar({
   ) : (
     <Button
       {...approveProps}
+      // The version's number takes the icon's place.
+      icon={isComparing ? undefined : approveProps.icon}
       compact
       variant={hasApproved ? 'outlined' : 'approve'}
       style={styles.approve}

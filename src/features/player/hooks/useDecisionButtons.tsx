@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Decision } from '../../../../domain/schemas/assets';
 import { MenuSheet } from '../../../shared/ui/MenuSheet';
+import { useCompare } from '../../compare/compareContext';
 import { useReviewActions } from './useReviewActions';
 
 type DecisionStatus = Decision['status'];
@@ -19,6 +20,8 @@ interface DecisionButtons {
   ownDecision: DecisionStatus | undefined;
   /** Gives the decision or, if it already stands, opens `menu`. Undefined when the viewer may not decide. */
   pressDecision: ((status: DecisionStatus) => void) | undefined;
+  /** While two versions are on screen, it names the one that is decided on. */
+  approveLabel: string;
   /** Offers to change or withdraw the viewer's decision. */
   menu: ReactNode;
 }
@@ -30,6 +33,14 @@ export function useDecisionButtons(isSuspended: boolean): DecisionButtons {
   // Outlives the decision, while the menu slides out.
   const [menuStatus, setMenuStatus] = useState<DecisionStatus>('approved');
   const alternative = ALTERNATIVES[menuStatus];
+
+  const compare = useCompare();
+  const approveKey = ownDecision === 'approved' ? 'approved' : 'approve';
+  const approveLabel = compare
+    ? t(`review.withVersion.${approveKey}`, {
+        number: compare.playbacks[compare.activeSide].version.versionNumber,
+      })
+    : t(`review.${approveKey}`);
 
   const pressDecision = (status: DecisionStatus): void => {
     if (isSuspended) {
@@ -62,5 +73,10 @@ export function useDecisionButtons(isSuspended: boolean): DecisionButtons {
       onClose={() => setIsOpen(false)}
     />
   );
-  return { ownDecision, pressDecision: setStatus && pressDecision, menu };
+  return {
+    ownDecision,
+    pressDecision: setStatus && pressDecision,
+    approveLabel,
+    menu,
+  };
 }

@@ -7,6 +7,8 @@ import {
   type DerivedValue,
 } from 'react-native-reanimated';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
+import { TABLET_MIN_WIDTH } from '../../../shared/theme/metrics';
+import { useCompare } from '../../compare/compareContext';
 import type { Size } from '../../playback/zoomGeometry';
 import { divideStackedHeight, type PanelHeights } from '../layoutRules';
 import { usePlayer } from '../playerContext';
@@ -42,6 +44,8 @@ export function usePanelLayout({
   ...space
 }: Options): PanelLayout {
   const { version } = usePlayer();
+  const isComparing = useCompare() !== null;
+  const { width, height } = space.windowSize;
   const [advancesAutomatically] = usePreference(AUTO_ADVANCE_PREFERENCE);
   const [panelHeights, setPanelHeights] = useState<PanelHeights>({
     collapsed: 0,
@@ -52,7 +56,7 @@ export function usePanelLayout({
     ...space,
     media: version,
     panelHeights,
-    isFixed: advancesAutomatically,
+    isFixed: advancesAutomatically || isComparing,
   });
   const retractableHeight = mediaHeight - enlargedMediaHeight;
   const resize = usePanelResize(
@@ -64,6 +68,10 @@ export function usePanelLayout({
       ),
     },
     isStacked,
+    // A phone has room for two pictures only above a collapsed panel.
+    isComparing && Math.min(width, height) < TABLET_MIN_WIDTH
+      ? 'collapsed'
+      : 'normal',
   );
 
   const { progress } = resize;

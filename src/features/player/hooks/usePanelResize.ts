@@ -32,12 +32,18 @@ export interface PanelResize {
   showContent: () => void;
 }
 
-/** A side panel cannot be dragged or collapsed. */
+/** A side panel cannot be dragged or collapsed. A new `defaultSize` replaces the user's choice. */
 export function usePanelResize(
   travel: PanelTravel,
   isStacked: boolean,
+  defaultSize: PanelSize,
 ): PanelResize {
-  const [requestedSize, setSize] = useState<PanelSize>('normal');
+  const [requestedSize, setSize] = useState(defaultSize);
+  const [appliedDefault, setAppliedDefault] = useState(defaultSize);
+  if (defaultSize !== appliedDefault) {
+    setAppliedDefault(defaultSize);
+    setSize(defaultSize);
+  }
   const size =
     requestedSize === 'collapsed' && !isStacked ? 'normal' : requestedSize;
   const [isDragging, setIsDragging] = useState(false);

@@ -7,12 +7,12 @@ import { useVersionSession } from '../sessionContext';
 /** Offers the version that is kept offline, while a newer one on screen is not. */
 export function StoredVersionNotice(): ReactNode {
   const { t } = useTranslation('transfers');
-  const { asset, version, comparison, selectVersion } = useVersionSession();
+  const { asset, version, isComparing, selectVersion } = useVersionSession();
   const stored = useStoredVersion(asset);
   if (
     !stored ||
     !version ||
-    comparison ||
+    isComparing ||
     stored.versionNumber >= version.versionNumber
   ) {
     return null;

@@ -57,12 +57,12 @@ function UploadNotice({ assetId }: { assetId: string }): ReactNode {
 /** Says that a newer version than the one on screen exists, and opens it. */
 export function NewerVersionNotice(): ReactNode {
   const { t } = useTranslation('versions');
-  const { asset, version, comparison, selectVersion } = useVersionSession();
+  const { asset, version, isComparing, selectVersion } = useVersionSession();
   if (
     !asset ||
     !version ||
     version.versionId === asset.versionId ||
-    comparison
+    isComparing
   ) {
     return null;
   }

@@ -12,7 +12,7 @@ interface VersionCommand {
 /** The entries that versions and notes add to the Player's menu. */
 export function useVersionCommands(): VersionCommand[] {
   const { t } = useTranslation('versions');
-  const { asset, version, canUpload, openSheet, startComparison } =
+  const { asset, version, canUpload, isComparing, openSheet, startComparison } =
     useVersionSession();
   if (!asset || !version) {
     return [];
@@ -29,6 +29,9 @@ export function useVersionCommands(): VersionCommand[] {
     onSelect: () => openSheet(sheet),
   });
 
+  if (isComparing) {
+    return [defineSheetCommand('list', 'layers-outline')];
+  }
   return compact([
     defineSheetCommand('exportNotes', 'export-notes-outline'),
     otherVersion && defineSheetCommand('list', 'layers-outline'),

@@ -31,8 +31,13 @@ import { PositionChips } from './PositionChips';
 import { RefusalNotice } from './RefusalNotice';
 import { SendButton } from './SendButton';
 
+interface Props {
+  /** Set while two versions are on screen, to say which one takes the comment. */
+  versionNumber?: number;
+}
+
 /** One line at rest. It gains a toolbar and Send once the user starts a comment. */
-function DraftEditor(): ReactNode {
+function DraftEditor({ versionNumber }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('comments');
   const { store } = useCommentSession();
@@ -73,6 +78,7 @@ function DraftEditor(): ReactNode {
       </ComposerStrip>
       <View style={styles.inputRow}>
         <ComposerInput
+          versionNumber={versionNumber}
           text={composerText.text}
           selection={composerText.caretRequest}
           isInvalid={draftError !== undefined}
@@ -118,7 +124,7 @@ function DraftEditor(): ReactNode {
   );
 }
 
-export function CommentComposer(): ReactNode {
+export function CommentComposer(props: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('comments');
   const { asset, version } = useCommentTarget();
@@ -141,7 +147,7 @@ export function CommentComposer(): ReactNode {
       {stageMode === 'anchor' ? (
         <AnchorHint />
       ) : (
-        <DraftEditor key={version.versionId} />
+        <DraftEditor key={version.versionId} {...props} />
       )}
     </View>
   );

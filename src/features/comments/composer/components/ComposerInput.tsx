@@ -37,6 +37,7 @@ interface Props {
   /** Undefined leaves the caret to the input. */
   selection: TextSelection | undefined;
   isInvalid: boolean;
+  versionNumber: number | undefined;
   onChangeText: (text: string) => void;
   onChangeSelection: (selection: TextSelection) => void;
   onSubmit: () => void;
@@ -46,6 +47,7 @@ export function ComposerInput({
   text,
   selection,
   isInvalid,
+  versionNumber,
   onChangeText,
   onChangeSelection,
   onSubmit,
@@ -57,9 +59,11 @@ export function ComposerInput({
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [isNarrow, setIsNarrow] = useState(false);
-  const placeholderKey = isNarrow
-    ? 'composer.shortPlaceholder'
-    : 'composer.placeholder';
+  const placeholderKey = isNarrow ? 'shortPlaceholder' : 'placeholder';
+  const placeholder =
+    versionNumber === undefined
+      ? t(`composer.${placeholderKey}`)
+      : t(`composer.onVersion.${placeholderKey}`, { number: versionNumber });
   const isReply = useDraftState(draft => draft.replyTo !== null);
   const isFocusRequested = useSessionState(state => state.isFocusRequested);
 
@@ -91,7 +95,7 @@ export function ComposerInput({
         ref={inputRef}
         multiline
         aria-label={t('composer.label')}
-        placeholder={t(isReply ? 'composer.replyPlaceholder' : placeholderKey)}
+        placeholder={isReply ? t('composer.replyPlaceholder') : placeholder}
         placeholderTextColor={colors.inkSoft}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}

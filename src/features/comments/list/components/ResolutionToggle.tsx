@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { canResolveThread } from '../../../../../domain/commentRules';
 import type { Comment } from '../../../../../domain/schemas/comments';
 import { MIN_TOUCH_SIZE, SPACE } from '../../../../shared/theme/metrics';
@@ -17,7 +17,13 @@ const STATE_APPEARANCES = {
 } as const;
 
 /** Says whether an earlier note is resolved. Whoever may change that can tap it. */
-export function ResolutionToggle({ note }: { note: Comment }): ReactNode {
+export function ResolutionToggle({
+  note,
+  style,
+}: {
+  note: Comment;
+  style?: StyleProp<ViewStyle>;
+}): ReactNode {
   const { t } = useTranslation('comments');
   const actor = useCommentActor();
   const { toggleResolved } = useCommentActions();
@@ -43,12 +49,12 @@ export function ResolutionToggle({ note }: { note: Comment }): ReactNode {
     <Touchable
       aria-label={t(`earlier.states.${state}.label`)}
       onPress={toggleNote}
-      style={styles.toggle}
+      style={[styles.toggle, style]}
     >
       {content}
     </Touchable>
   ) : (
-    <View style={styles.toggle}>{content}</View>
+    <View style={[styles.toggle, style]}>{content}</View>
   );
 }
 

@@ -15,7 +15,7 @@ import { MUTE_PREFERENCE } from '../../preferences';
 /** Three segments. The server encodes each one that is requested, watched or not. */
 const STREAM_BUFFER_MS = 6000;
 
-/** The app's one native player, bound to the controller. `cover` hides it while a source loads. */
+/** A native player, bound to the controller. `cover` hides it while a source loads. */
 export function MediaSurface({
   playback,
   cover,
@@ -23,7 +23,12 @@ export function MediaSurface({
   playback: Playback;
   cover: ReactNode;
 }): ReactNode {
-  const { controller, clipStatus } = playback;
+  const {
+    controller,
+    clipStatus,
+    isSilenced = false,
+    skipsAudioFocus,
+  } = playback;
   const { MediaPlayer, readsSegmentIndex } = useDevice();
   const localUris = useContext(LocalMediaContext);
   const isPlaying = useStore(controller.store, state => state.isPlaying);
@@ -56,7 +61,8 @@ export function MediaSurface({
       ref={handleRef}
       uri={uri}
       maxBufferMs={isStream ? STREAM_BUFFER_MS : undefined}
-      muted={isMuted}
+      muted={isMuted || isSilenced}
+      skipsAudioFocus={skipsAudioFocus}
       cover={isReady ? null : cover}
       onEvent={event => controller.handleEvent(event)}
     />

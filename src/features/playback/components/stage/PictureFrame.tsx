@@ -14,7 +14,7 @@ interface Props {
   /** False on a neighbouring page, which stays at 100%. */
   isCurrent: boolean;
   overlay: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The picture's rectangle under the zoom transform, with the overlay exactly on top of it. */

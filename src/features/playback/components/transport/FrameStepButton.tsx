@@ -1,11 +1,8 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton } from '../../../../shared/ui/IconButton';
 import type { PlaybackController } from '../../engine/playbackController';
-
-const REPEAT_DELAY_MS = 350;
-const REPEAT_INTERVAL_MS = 90;
+import { RepeatButton } from './RepeatButton';
 
 /** One frame a tap, and frame after frame while held. */
 export function FrameStepButton({
@@ -16,28 +13,12 @@ export function FrameStepButton({
   direction: 1 | -1;
 }): ReactNode {
   const { t } = useTranslation('playback');
-  const [isHeld, setIsHeld] = useState(false);
-  const repeatStep = useEffectEvent(() => controller.stepFrames(direction));
-
-  useEffect(() => {
-    if (isHeld) {
-      const timer = setInterval(() => repeatStep(), REPEAT_INTERVAL_MS);
-      return () => clearInterval(timer);
-    }
-  }, [isHeld]);
-
   return (
-    <IconButton
+    <RepeatButton
       icon={direction > 0 ? 'chevron-right' : 'chevron-left'}
       label={t(direction > 0 ? 'nextFrame' : 'previousFrame')}
-      delayLongPress={REPEAT_DELAY_MS}
       hitSlop={3}
-      onPress={() => controller.stepFrames(direction)}
-      onLongPress={() => {
-        controller.stepFrames(direction);
-        setIsHeld(true);
-      }}
-      onPressOut={() => setIsHeld(false)}
+      onStep={() => controller.stepFrames(direction)}
       style={styles.button}
     />
   );

@@ -9,32 +9,25 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useStore } from 'zustand';
-import { MIN_TOUCH_SIZE, SPACE } from '../../../../shared/theme/metrics';
-import { MEDIA_COLORS } from '../../../../shared/theme/palette';
-import { Icon } from '../../../../shared/ui/Icon';
-import { StageLabel } from '../../../playback/components/stage/StageLabel';
-import { buildSliderProps } from '../../../playback/sliderProps';
-import type { Comparison } from '../../hooks/useComparison';
-import { useVersionSession } from '../../sessionContext';
-import { getWipeTrackWidth } from '../../wipeGeometry';
+import { MIN_TOUCH_SIZE } from '../../../shared/theme/metrics';
+import { MEDIA_COLORS } from '../../../shared/theme/palette';
+import { Icon } from '../../../shared/ui/Icon';
+import { buildSliderProps } from '../../playback/sliderProps';
+import type { CompareSession } from '../compareContext';
+import { getWipeOffset, getWipeTrackWidth } from '../paneGeometry';
 
 const KNOB_SIZE = 32;
 const LINE_WIDTH = 2;
-/** Wide enough for a version label on each side of the line. */
-const DIVIDER_WIDTH = 160;
-const LABEL_OFFSET = DIVIDER_WIDTH / 2 + SPACE.xs;
 const PERCENT_STEP = 10;
 
-function Divider({
-  comparison: { older, newer, wipePosition },
-  labelBottom,
+/** The wipe's line and handle. It lies over the stage, outside its gestures and its zoom transform. */
+export function WipeDivider({
+  compare: { playbacks, wipePosition },
 }: {
-  comparison: Comparison;
-  labelBottom: number;
+  compare: CompareSession;
 }): ReactNode {
-  const { t } = useTranslation('versions');
-  const { scale, geometry } = useVersionSession().playback.zoom;
+  const { t } = useTranslation('compare');
+  const { scale, geometry } = playbacks.to.zoom;
   const dragStart = useSharedValue({ position: 0, absoluteX: 0 });
   const [announcedPercent, setAnnouncedPercent] = useState(50);
 
@@ -61,12 +54,17 @@ function Divider({
       wipePosition.set(clamp(start.position + offset, 0, 1));
     },
   });
-  const slideStyle = useAnimatedStyle(() => {
-    const trackWidth = getWipeTrackWidth(scale.get(), geometry.get());
-    return {
-      transform: [{ translateX: (wipePosition.get() - 0.5) * trackWidth }],
-    };
-  });
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [
+      {
+        translateX: getWipeOffset(
+          wipePosition.get(),
+          scale.get(),
+          geometry.get(),
+        ),
+      },
+    ],
+  }));
 
   return (
     <Animated.View
@@ -74,18 +72,10 @@ function Divider({
       style={[styles.divider, slideStyle]}
     >
       <View style={styles.line} />
-      <StageLabel
-        text={t('label', { number: older.versionNumber })}
-        style={{ bottom: labelBottom, right: LABEL_OFFSET }}
-      />
-      <StageLabel
-        text={t('label', { number: newer.versionNumber })}
-        style={{ bottom: labelBottom, left: LABEL_OFFSET }}
-      />
       <GestureDetector gesture={dragGesture}>
         <View
           {...buildSliderProps({
-            label: t('compare.position'),
+            label: t('wipePosition'),
             value: announcedPercent,
             maxValue: 100,
             onAdjust: direction => {
@@ -105,48 +95,11 @@ function Divider({
   );
 }
 
-/** The wipe's line and handle. It lies over the stage, outside its gestures and its zoom transform. */
-export function WipeDivider({
-  bottomInset,
-}: {
-  /** The height of any controls that lie over the stage's bottom. */
-  bottomInset: number;
-}): ReactNode {
-  const { t } = useTranslation('versions');
-  const { comparison, playback } = useVersionSession();
-  const isPlaying = useStore(
-    playback.controller.store,
-    state => state.isPlaying,
-  );
-  if (comparison?.view !== 'wipe') {
-    return null;
-  }
-  const labelBottom = bottomInset + SPACE.sm;
-  return (
-    <View style={styles.area}>
-      {isPlaying ? (
-        <StageLabel
-          text={t('compare.pauseHint')}
-          style={{ bottom: labelBottom }}
-        />
-      ) : (
-        <Divider comparison={comparison} labelBottom={labelBottom} />
-      )}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  area: {
-    position: 'absolute',
-    inset: 0,
-    alignItems: 'center',
-    overflow: 'hidden',
-    pointerEvents: 'box-none',
-  },
   divider: {
-    flex: 1,
-    width: DIVIDER_WIDTH,
+    position: 'absolute',
+    height: '100%',
+    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
   },

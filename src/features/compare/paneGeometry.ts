@@ -1,0 +1,56 @@
+import type { Media } from '../../../domain/schemas/media';
+import {
+  fitPicture,
+  type Size,
+  type StageGeometry,
+} from '../playback/zoomGeometry';
+import type { BySide } from './engine/alignment';
+
+const PANE_GAP = 2;
+
+export interface PaneBounds extends Size {
+  left: number;
+  top: number;
+}
+
+/** Side by side in a wide window, or where that makes the pictures larger. Waveforms are always stacked. */
+export function splitStage(
+  stage: Size,
+  media: Pick<Media, 'width' | 'height'>,
+  isWideWindow: boolean,
+): BySide<PaneBounds> {
+  const column = { ...stage, width: (stage.width - PANE_GAP) / 2 };
+  const row = { ...stage, height: (stage.height - PANE_GAP) / 2 };
+  const isSideBySide =
+    Boolean(media.width) &&
+    (isWideWindow ||
+      fitPicture(media, column).width > fitPicture(media, row).width);
+  const size = isSideBySide ? column : row;
+  return {
+    from: { ...size, left: 0, top: 0 },
+    to: {
+      ...size,
+      left: stage.width - size.width,
+      top: stage.height - size.height,
+    },
+  };
+}
+
+/** The width on screen of the visible part of the picture, which the wipe crosses. */
+export function getWipeTrackWidth(
+  scale: number,
+  { stage, picture }: StageGeometry,
+): number {
+  'worklet';
+  return Math.min(stage.width, picture.width * scale);
+}
+
+/** The wipe's distance to the right of the stage's centre. */
+export function getWipeOffset(
+  wipePosition: number,
+  scale: number,
+  geometry: StageGeometry,
+): number {
+  'worklet';
+  return (wipePosition - 0.5) * getWipeTrackWidth(scale, geometry);
+}

@@ -1,0 +1,21 @@
+import { expect, test } from 'vitest';
+import { splitStage } from '../../../src/features/compare/paneGeometry';
+
+const STAGE = { width: 390, height: 402 };
+const WIDESCREEN = { width: 1920, height: 1080 };
+const STACKED = { left: 0, top: 202, width: 390, height: 200 };
+const SIDE_BY_SIDE = { left: 196, top: 0, width: 194, height: 402 };
+
+test.each([
+  ['widescreen pictures on an upright phone', WIDESCREEN, false, STACKED],
+  [
+    'upright pictures on an upright phone',
+    { width: 1080, height: 1920 },
+    false,
+    SIDE_BY_SIDE,
+  ],
+  ['pictures in a wide window', WIDESCREEN, true, SIDE_BY_SIDE],
+  ['waveforms in a wide window', { width: null, height: null }, true, STACKED],
+])('splits the stage for %s', (_name, media, isWideWindow, expectedBounds) => {
+  expect(splitStage(STAGE, media, isWideWindow).to).toEqual(expectedBounds);
+});
