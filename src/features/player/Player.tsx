@@ -7,6 +7,7 @@ import { CommentSessionProvider } from '../comments/session/CommentSessionProvid
 import { CompareContext } from '../compare/compareContext';
 import { useCompareSession } from '../compare/hooks/useCompareSession';
 import { useFullScreen } from '../playback/hooks/useFullScreen';
+import { useSaveResumePoint } from '../playback/hooks/useResumePoints';
 import { isPlayable } from '../playback/mediaKinds';
 import { useExportAsset } from '../transfers/hooks/useExportAsset';
 import { VersionSessionProvider } from '../versions/VersionSessionProvider';
@@ -53,6 +54,7 @@ export function Player({
   const exportAsset = useExportAsset();
   const rebuildAction = useRebuildAction(projectId, assetId, version);
   const { controller } = playback;
+  useSaveResumePoint(controller, version?.versionId);
   const playhead = useMemo(() => createPlayhead(controller), [controller]);
 
   const state: PlayerState = {

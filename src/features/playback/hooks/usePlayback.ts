@@ -12,7 +12,7 @@ import { PlaybackController } from '../engine/playbackController';
 import { LOOP_PREFERENCE } from '../preferences';
 import type { Resolution } from '../renditionChoice';
 import { useClip, type ClipStatus } from './useClip';
-import { useFindResumePoint, useSaveResumePoint } from './useResumePoints';
+import { useFindResumePoint } from './useResumePoints';
 import { useZoom, type Zoom } from './useZoom';
 
 /** The state that the stage, the transport and the keyboard share. */
@@ -83,8 +83,6 @@ export function usePlayback(
   const { controller } = entry;
 
   const versionId = version?.versionId;
-  useSaveResumePoint(controller, isActive ? versionId : undefined);
-
   useLayoutEffect(
     () => controller.setClip(clip, versionId),
     [controller, clip, versionId],
