@@ -160,3 +160,22 @@ export function placeNote(
     ),
   };
 }
+
+/** For a note that cannot be placed: its own times, within a version that lasts `durationMs`. */
+export function keepNoteTimes(
+  note: NoteTimes,
+  durationMs: number | null,
+): NoteTimes {
+  const clampTime = (timeMs: number | null): number | null =>
+    timeMs === null || durationMs === null
+      ? null
+      : Math.min(timeMs, durationMs);
+  const timecodeMs = clampTime(note.timecodeMs);
+  const endTimecodeMs = clampTime(note.endTimecodeMs);
+  return {
+    timecodeMs,
+    frame: null,
+    endTimecodeMs: endTimecodeMs === timecodeMs ? null : endTimecodeMs,
+    endFrame: null,
+  };
+}

@@ -26,6 +26,8 @@ export const noteOptionsSchema = z.object({
   /** Defaults to the newest version that the viewer sees. */
   versionId: idSchema.optional(),
   scope: scopeSchema,
+  /** `open` adds the open notes of earlier versions, at their places in this one. */
+  earlier: z.enum(['none', 'open']).optional(),
   /** The timecode of the first frame; defaults to the file's. */
   start: z.string().max(32, 'That start timecode is too long.').optional(),
   /** Defaults to drop-frame if the file or a semicolon in `start` says so. */

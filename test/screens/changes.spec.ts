@@ -1,11 +1,14 @@
 import { createSecondRound } from '../../dev/demo/createSecondRound';
 import { getClipPath } from '../../dev/demo/media/clips';
+import { encodeWav, synthesizeMelody } from '../../dev/demo/media/renderSound';
 import { renderStill } from '../../dev/demo/media/renderStill';
 import { waitForProcessing } from '../../dev/uploadFile';
 import { getPlayerPath, uploadAsset } from '../e2e/player/playerPage';
-import { getButton } from '../e2e/support/browserSteps';
+import { getButton, openBrowser } from '../e2e/support/browserSteps';
 import { expect, test } from '../e2e/support/fixtures';
 import { ARROW_DRAWING, postComment } from '../support/comments';
+import { waitForComparison } from '../support/comparisonSteps';
+import { createFirstCut, createSecondCut } from '../support/recutClips';
 import { createShare, openNamedVisit } from '../support/shareSteps';
 import { captureScreen, captureSheet } from './support/captureScreen';
 
@@ -97,4 +100,63 @@ test('a retouched still', async ({ openApp, studio }) => {
     await statePage.getByText(expectedText).waitFor();
     await captureScreen(statePage, `changes-${name}`);
   }
+});
+
+test('a kept recut, offline', async ({ openApp, studio }) => {
+  const { reviewer } = studio;
+  const first = await uploadAsset(studio, await createFirstCut());
+  await postComment(reviewer, first, { text: 'Too cold.', timecodeMs: 6000 });
+  await uploadAsset(studio, await createSecondCut(), first.name, first.id);
+  const third = await uploadAsset(
+    studio,
+    await createSecondCut(),
+    first.name,
+    first.id,
+  );
+  for (const version of third.olderVersions) {
+    await waitForComparison(reviewer, version, third);
+  }
+  const page = await openBrowser(openApp, studio, { user: reviewer });
+  await getButton(page, 'Actions for Spot.mp4').tap();
+  await Promise.all([
+    page.waitForResponse(response => response.url().endsWith(first.versionId)),
+    getButton(page, 'Keep offline').tap(),
+  ]);
+  await page.goto('/app/account');
+  await getButton(page, /^Offline storage/).tap();
+  await page.getByText('Ready to review offline').waitFor();
+  await page.context().setOffline(true);
+
+  await getButton(page, /^Spot\.mp4/).tap();
+  await getChangesTab(page).tap();
+  await getButton(page, '2 s of 6 s changed Since v1').waitFor();
+  // The offline banner leaves the smallest phones too little room for a list.
+  const options = { sizes: ['phone', 'upright-tablet', 'tablet'] };
+  await captureScreen(page, 'changes-offline', options);
+  await page.getByRole('tab', { name: /^Comments/ }).tap();
+  await page.getByText('You · Picture changed').tap();
+  await page.getByText('Not on this device').waitFor();
+  await captureScreen(page, 'changes-offline-note', options);
+});
+
+test('a trimmed sound', async ({ openApp, studio }) => {
+  const samples = synthesizeMelody(3, 20);
+  const sound = await uploadAsset(studio, encodeWav(samples), 'Music bed.wav');
+  await postComment(studio.reviewer, sound, {
+    text: 'Keep this phrase.',
+    timecodeMs: 12_500,
+  });
+  await uploadAsset(
+    studio,
+    encodeWav(samples.subarray(samples.length / 4)),
+    sound.name,
+    sound.id,
+  );
+  const page = await openApp(studio.admin, getPlayerPath(sound));
+  await getButton(page, 'Go to 00:07').tap(MATCH_TIMEOUT);
+  await captureScreen(page, 'changes-sound-note');
+  await getChangesTab(page).tap();
+  await captureScreen(page, 'changes-sound');
+  await getButton(page, 'More').tap();
+  await captureSheet(page, 'Export notes', 'changes-export');
 });

@@ -43,7 +43,8 @@ export interface ChangeItem extends TimeRange {
   position: Position | null;
   /** For a cut, the length of what was removed. */
   durationMs: number;
-  olderStartMs: number;
+  /** Where a cut or moved part started in the older version. Otherwise `startMs`. */
+  sourceStartMs: number;
 }
 
 export function toTimeRange(
@@ -73,7 +74,7 @@ function createChangeItem(
       startMs: 0,
       endMs: 0,
       durationMs: 0,
-      olderStartMs: 0,
+      sourceStartMs: 0,
     };
   }
   const isRemoved = change.kind === 'removed';
@@ -82,9 +83,6 @@ function createChangeItem(
     getChangeRange(change),
   );
   const frame = locateChange(result, change).startFrame;
-  const olderFrame = isRemoved
-    ? change.fromFrame
-    : mapFrame(result, 'to', frame).frame;
   const startMs = getFrameStartMs(timelines.to, frame);
   return {
     ...item,
@@ -92,7 +90,10 @@ function createChangeItem(
     startMs,
     endMs: isRemoved ? startMs : range.endMs,
     durationMs: range.endMs - range.startMs,
-    olderStartMs: getFrameStartMs(timelines.from, olderFrame),
+    sourceStartMs:
+      kind === 'moved'
+        ? getFrameStartMs(timelines.from, mapFrame(result, 'to', frame).frame)
+        : range.startMs,
   };
 }
 

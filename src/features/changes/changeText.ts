@@ -36,7 +36,7 @@ export function describeExtent(
   item: ChangeItem,
   media: Pick<Media, 'kind'>,
 ): string {
-  const { change, kind, position, durationMs, olderStartMs } = item;
+  const { change, kind, position, durationMs, sourceStartMs } = item;
   if (!position) {
     return describeRegion(getChangedRegion(change));
   }
@@ -44,7 +44,7 @@ export function describeExtent(
     media.kind === 'video' && Math.round(durationMs) < 1000
       ? i18n.t('changes:lengths.frames', { count: change.frameCount })
       : formatLength(durationMs);
-  const time = formatClock(Math.ceil(olderStartMs));
+  const time = formatClock(Math.ceil(sourceStartMs));
   return i18n.t(`changes:details.${kind}`, { length, time });
 }
 

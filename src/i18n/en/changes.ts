@@ -61,5 +61,8 @@ export const changes = {
   stop: 'Stop',
   compare: 'Compare',
   position: 'Change {{number}} of {{count}}',
+  exportEarlierNotes_one: 'Add {{count}} open note from earlier versions',
+  exportEarlierNotes_other:
+    'Add {{count, number}} open notes from earlier versions',
   frameUnavailable: { offline: 'Not on this device', online: 'No picture' },
 } as const;

@@ -5,7 +5,13 @@ import { SyncContext } from '../../../src/sync/syncContext';
 import { renderInShell } from '../support/renderInShell';
 
 const TARGET = { projectId: 'project', assetId: 'asset', versionId: 'v1' };
-const STILL = { ...TARGET, id: 'asset', kind: 'image', durationMs: null };
+const STILL = {
+  ...TARGET,
+  id: 'asset',
+  kind: 'image',
+  durationMs: null,
+  olderVersions: [],
+};
 const POSTED_NOTE = { ...TARGET, id: 'posted', parentId: null };
 
 function createClip(rateNumerator: number, frameTimesKey: string | null) {
@@ -69,4 +75,19 @@ test('Export notes does not count a pending comment, and says so', async () => {
   await renderForm(STILL, [{ ...TARGET, type: 'createComment', request }]);
   expect(screen.getByRole('button', { name: 'Export 1 note' })).toBeTruthy();
   expect(screen.getByText(/still pending/)).toBeTruthy();
+});
+
+test("an earlier version's open note can be added to the export", async () => {
+  const olderVersions = [{ versionId: 'v1', versionNumber: 1 }];
+  const onSubmit = await renderForm({
+    ...STILL,
+    versionId: 'v2',
+    versionNumber: 2,
+    olderVersions,
+  });
+  fireEvent.press(screen.getByRole('switch', { name: /^Add 1 open note/ }));
+  fireEvent.press(screen.getByRole('button', { name: 'Export 1 note' }));
+  expect(onSubmit).toHaveBeenCalledWith(
+    expect.objectContaining({ earlier: 'open' }),
+  );
 });

@@ -50,7 +50,7 @@ export async function createVersionNotesLink(
   options: NoteOptions,
 ): Promise<NotesLink> {
   // A trial export refuses bad options now: a browser's download cannot show an error.
-  const file = await exportVersionNotes(services.db, viewer, assetId, options);
+  const file = await exportVersionNotes(services, viewer, assetId, options);
   return buildLink(services, viewer, { assetId, options }, file);
 }
 
@@ -84,10 +84,15 @@ export async function getNotesByToken(
   const claims = await readDownloadToken(services, TOKEN_PURPOSE, token);
   const { viewer } = claims;
   const subject: LinkSubject = JSON.parse(claims.subject);
+  if ('assetId' in subject) {
+    return exportVersionNotes(
+      services,
+      viewer,
+      subject.assetId,
+      subject.options,
+    );
+  }
   return services.db.transaction(async tx => {
-    if ('assetId' in subject) {
-      return exportVersionNotes(tx, viewer, subject.assetId, subject.options);
-    }
     const selection = await loadStoredSelection(
       tx,
       { viewer, permission: 'view' },

@@ -50,7 +50,7 @@ noteRoutes.openapi(
     const options = context.req.valid('query');
     return sendNotesFile(
       context,
-      await exportVersionNotes(services.db, viewer, id, options),
+      await exportVersionNotes(services, viewer, id, options),
     );
   },
 );

@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import { splitExtension } from '../../../../domain/names';
 import {
   buildNoteTimeline,
@@ -10,17 +9,26 @@ import {
   MAX_EDL_EVENTS,
   type NoteOptions,
 } from '../../../../domain/schemas/notes';
-import { findVersion, getVersionName } from '../../../../domain/versions';
-import type { Executor } from '../../platform/database';
+import {
+  findVersion,
+  getVersionName,
+  listEarlierVersions,
+} from '../../../../domain/versions';
+import { matchAnyId } from '../../platform/database';
 import {
   createInvalidInputError,
   createNotFoundError,
   HttpError,
 } from '../../platform/http/errors';
-import { requireProjectAccess } from '../access/projectAccess';
+import type { Services } from '../../platform/services';
+import {
+  requireProjectAccess,
+  type ProjectAccess,
+} from '../access/projectAccess';
 import type { Viewer } from '../access/viewer';
 import { getAssetProjectId, getAssetRecord } from '../assets/records';
 import { comments } from '../comments/tables';
+import { carryOverNotes } from './earlierNotes';
 import { listExportedComments } from './exportedComments';
 import { writeAvidText } from './formats/avid';
 import { writeCsv } from './formats/csv';
@@ -29,7 +37,7 @@ import { writeFcpxml } from './formats/fcpxml';
 import { writePremiereXml } from './formats/premiere';
 import { buildMarkers } from './markers';
 import { describeNotesFile, type NotesFile } from './notesFile';
-import { buildNoteThreads } from './noteThreads';
+import { buildNoteThreads, type Note } from './noteThreads';
 
 const MARKER_WRITERS = {
   edl: writeEdl,
@@ -66,29 +74,53 @@ function createNoTimelineError({ kind, processing }: Version): HttpError {
   );
 }
 
+async function listNotes(
+  services: Services,
+  access: ProjectAccess,
+  version: Version,
+  earlierVersions: Version[],
+): Promise<Note[]> {
+  const versionIds = [version, ...earlierVersions].map(
+    ({ versionId }) => versionId,
+  );
+  const notes = await listExportedComments(
+    services.db,
+    access,
+    matchAnyId(comments.versionId, versionIds),
+  );
+  const carriedNotes = await Promise.all(
+    earlierVersions.map(from =>
+      carryOverNotes(services, access.viewer, notes, { from, to: version }),
+    ),
+  );
+  return [
+    ...notes.filter(({ versionId }) => versionId === version.versionId),
+    ...carriedNotes.flat(),
+  ];
+}
+
 /** The threads that `viewer` may read on one version of an asset, as a file. */
 export async function exportVersionNotes(
-  executor: Executor,
+  services: Services,
   viewer: Viewer,
   assetId: string,
   options: NoteOptions,
 ): Promise<NotesFile> {
-  const projectId = await getAssetProjectId(executor, assetId);
-  const access = await requireProjectAccess(executor, viewer, projectId);
-  const asset = await getAssetRecord(executor, access, assetId);
+  const { db } = services;
+  const projectId = await getAssetProjectId(db, assetId);
+  const access = await requireProjectAccess(db, viewer, projectId);
+  const asset = await getAssetRecord(db, access, assetId);
   const version = findVersion(asset, options.versionId);
   if (!version) {
     throw createNotFoundError('version');
   }
-  const { versionId, versionNumber, width, height } = version;
+  const { versionNumber, width, height } = version;
   const { format, scope } = options;
   const timeline = resolveTimeline(version, options);
+  const earlierVersions =
+    options.earlier === 'open' ? listEarlierVersions(asset, version) : [];
   const threads = buildNoteThreads(
-    await listExportedComments(
-      executor,
-      access,
-      eq(comments.versionId, versionId),
-    ),
+    await listNotes(services, access, version, earlierVersions),
     scope,
   );
   const filePath = getVersionName(asset, version);

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { groupToMap } from '../../../../domain/groupToMap';
-import { placeNote } from '../../../../domain/notePlacement';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
 import { SPACE } from '../../../shared/theme/metrics';
 import { Text } from '../../../shared/ui/Text';
@@ -12,6 +11,7 @@ import { VirtualList } from '../../../shared/ui/VirtualList';
 import { useAssetComments } from '../../../sync/recordHooks';
 import type { ChangeItem } from '../changeItems';
 import { useChanges, useCurrentChange } from '../changesContext';
+import { getNotePlacement } from '../placementCache';
 import { BaselineSheet } from './BaselineSheet';
 import { ChangeRow } from './ChangeRow';
 import { ChangeSummary } from './ChangeSummary';
@@ -74,7 +74,9 @@ export function ChangeList({ asset, version, onCompare }: Props): ReactNode {
   }
   const notedChanges = comments
     .filter(note => note.versionId === baseline.versionId && !note.parentId)
-    .flatMap(note => (mapping && placeNote(mapping, note)?.changes) ?? []);
+    .flatMap(
+      note => (mapping && getNotePlacement(mapping, note)?.changes) ?? [],
+    );
   const notesByChange = groupToMap(notedChanges, change => change);
 
   return (

@@ -92,7 +92,6 @@ export function ChangeThumbnail({
     version,
     getChangedRegion(item.change) ?? WHOLE_PICTURE,
   );
-  const startMs = item.kind === 'removed' ? item.olderStartMs : item.startMs;
   return (
     kind !== 'audio' && (
       <MediaThumbnail thumbKey={null} kind={kind} style={THUMBNAIL_SIZE}>
@@ -103,7 +102,7 @@ export function ChangeThumbnail({
           {scrubSheet && canPrefetch && (
             <NearestTile
               sheet={scrubSheet}
-              timeMs={startMs + item.durationMs / 2}
+              timeMs={item.sourceStartMs + item.durationMs / 2}
               size={bounds}
             />
           )}

@@ -1,28 +1,12 @@
 import {
-  placeNote,
+  keepNoteTimes,
   type CutMapping,
-  type NoteTimes,
 } from '../../../../domain/notePlacement';
 import { CHANGE_KINDS } from '../../../../domain/schemas/comparisons';
 import { i18n } from '../../../i18n';
 import type { CommentView } from '../../../sync/commentEdits';
+import { getNotePlacement } from '../../changes/placementCache';
 import type { NoteOrigin, PlacedComment } from './threads';
-
-/** The same times on the clock, within a version that lasts `durationMs`. */
-function keepTimes(note: NoteTimes, durationMs: number | null): NoteTimes {
-  const clampTime = (timeMs: number | null): number | null =>
-    timeMs === null || durationMs === null
-      ? null
-      : Math.min(timeMs, durationMs);
-  const timecodeMs = clampTime(note.timecodeMs);
-  const endTimecodeMs = clampTime(note.endTimecodeMs);
-  return {
-    timecodeMs,
-    frame: null,
-    endTimecodeMs: endTimecodeMs === timecodeMs ? null : endTimecodeMs,
-    endFrame: null,
-  };
-}
 
 /** Gives a comment of an earlier version its place in the version on screen, which lasts `durationMs`. */
 export function placeComment(
@@ -35,10 +19,10 @@ export function placeComment(
     mapping: CutMapping | null;
   },
 ): PlacedComment {
-  const placement = mapping && placeNote(mapping, comment);
+  const placement = mapping && getNotePlacement(mapping, comment);
   return {
     ...comment,
-    ...(placement?.times ?? keepTimes(comment, durationMs)),
+    ...(placement?.times ?? keepNoteTimes(comment, durationMs)),
     origin: { ...source, times: comment, placement },
   };
 }

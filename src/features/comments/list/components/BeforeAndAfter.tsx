@@ -172,7 +172,7 @@ export function BeforeAndAfter({ note, origin, onPress }: Props): ReactNode {
   };
   return (
     <Touchable
-      aria-label={label}
+      accessibilityHint={label}
       onPress={onPress}
       onLayout={event => setRowWidth(event.nativeEvent.layout.width)}
       style={styles.row}

@@ -18,11 +18,13 @@ import {
   type NoteOptions,
   type NoteScope,
 } from '../../../../../domain/schemas/notes';
+import { listEarlierVersions } from '../../../../../domain/versions';
 import { usePreference } from '../../../../shared/preferences/preferenceStore';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { Button } from '../../../../shared/ui/Button';
 import { Segments } from '../../../../shared/ui/Segments';
 import { Text } from '../../../../shared/ui/Text';
+import { ToggleRow } from '../../../../shared/ui/Toggle';
 import { isCommentEdit } from '../../../../sync/state';
 import { useSyncState } from '../../../../sync/syncContext';
 import { usePostedNotes } from '../../hooks/useVersionNotes';
@@ -50,18 +52,26 @@ export function ExportNotesForm({
   version,
   onSubmit,
 }: Props): ReactNode {
-  const { t } = useTranslation('versions');
+  const { t } = useTranslation(['versions', 'changes']);
   const { versionId } = version;
   const [preferredFormat, setFormat] = usePreference(FORMAT_PREFERENCE);
   const [scope, setScope] = useState<NoteScope>('all');
+  const [includesEarlier, setIncludesEarlier] = useState(false);
   const [timelineOptions, setTimelineOptions] = useState<TimelineOptions>({});
   const [startError, setStartError] = useState<string>();
 
   const hasUnsentEdits = useSyncState(({ queue }) =>
     queue.some(edit => isCommentEdit(edit) && edit.assetId === asset.id),
   );
-  const notesByScope = usePostedNotes(asset, versionId);
-  const notes = notesByScope[scope];
+  const notesByScope = usePostedNotes(asset, [version]);
+  const earlierNotes = usePostedNotes(
+    asset,
+    listEarlierVersions(asset, version),
+  ).open;
+  const notes = [
+    ...notesByScope[scope],
+    ...(includesEarlier ? earlierNotes : []),
+  ];
   const timeline = buildNoteTimeline(version, timelineOptions.rate);
   const format = timeline ? preferredFormat : 'csv';
   const edlEventCount =
@@ -73,7 +83,8 @@ export function ExportNotesForm({
       : undefined;
     setStartError(error);
     if (error === undefined) {
-      onSubmit({ ...timelineOptions, format, scope, versionId });
+      const earlier = includesEarlier ? 'open' : 'none';
+      onSubmit({ ...timelineOptions, format, scope, earlier, versionId });
     }
   };
 
@@ -90,6 +101,15 @@ export function ExportNotesForm({
           }),
         }))}
       />
+      {earlierNotes.length > 0 && (
+        <ToggleRow
+          label={t('changes:exportEarlierNotes', {
+            count: earlierNotes.length,
+          })}
+          checked={includesEarlier}
+          onChange={setIncludesEarlier}
+        />
+      )}
       <FormatPicker
         formats={timeline ? NOTE_FORMATS : ['csv']}
         value={format}
