@@ -228,6 +228,7 @@ describe('copy', () => {
       write =>
         insertVersion(write, {
           assetId: asset.id,
+          name: asset.name,
           mediaId: storageKey.split('/')[0],
           uploaderId: studio.admin.id,
         }),

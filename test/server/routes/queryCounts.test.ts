@@ -86,7 +86,8 @@ describe('the number of queries does not grow with', () => {
 
   test('the recipients of a notification', async () => {
     const countForApproval = async () => {
-      await setStatus(studio.admin, asset.id, 'approved');
+      const { id } = await seedAsset(studio);
+      await setStatus(studio.admin, id, 'approved');
       return countQueries(() =>
         defineDispatchJob([notifyOfActivities]).run(server.services, {
           projectId: studio.project.id,

@@ -105,7 +105,9 @@ export const ROUTE_CASES = {
   ],
   'PUT /me/avatar': [
     USERS,
-    sendBody(() => Uint8Array.from([0xff, 0xd8, 0xff, 0xe0, ...FILE_BYTES])),
+    sendBody(() =>
+      Uint8Array.from([0xff, 0xd8, 0xff, 0xe0, 0, 16, ...FILE_BYTES]),
+    ),
   ],
   'DELETE /me/avatar': [USERS, buildEmptyRequest],
   'GET /avatars/:id/avatar.jpg': [NO_ONE, () => ({ id: randomUUID() })],
