@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './test/support/chromium';
+import { WORKER_COUNT } from './test/support/workerCount';
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -7,7 +8,7 @@ export default defineConfig({
     './test/support/createTemplateDatabase.ts',
     './test/e2e/support/buildPages.ts',
   ],
-  workers: 2,
+  workers: WORKER_COUNT,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
