@@ -122,12 +122,13 @@ function locateGap(
   frame: number,
 ): number {
   const moves = result.changes.filter(change => change.kind === 'moved');
-  const earlierMatches = result.matches.filter(
-    match =>
-      getMatchRange(match, side).endFrame <= frame &&
-      listKindsIn(moves, 'to', getMatchRange(match, 'to')).length === 0,
-  );
-  const previous = earlierMatches.at(-1);
+  const previous = [...result.matches]
+    .reverse()
+    .find(
+      match =>
+        getMatchRange(match, side).endFrame <= frame &&
+        listKindsIn(moves, 'to', getMatchRange(match, 'to')).length === 0,
+    );
   const otherSide = OTHER_SIDES[side];
   return Math.min(
     previous ? getMatchRange(previous, otherSide).endFrame : 0,
