@@ -36,11 +36,9 @@ async function postComment(
 
 export async function createComments(
   team: Team,
-  assets: Asset[],
+  { id, name }: Asset,
 ): Promise<void> {
-  for (const { id, name } of assets) {
-    for (const thread of THREADS_BY_ASSET_NAME[name] ?? []) {
-      await postComment(team, id, thread);
-    }
+  for (const thread of THREADS_BY_ASSET_NAME[name] ?? []) {
+    await postComment(team, id, thread);
   }
 }

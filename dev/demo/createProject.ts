@@ -34,12 +34,12 @@ async function addReviewer(team: Team, projectId: string): Promise<void> {
   );
 }
 
-/** Creates the project and its folders, uploads its assets, and returns them. */
-export async function createProject(
+/** Creates the project and its folders, and yields each asset once it is uploaded. */
+export async function* createProject(
   team: Team,
   { name, hasReviewer, assets }: DemoProject,
   buildFieldPatch: BuildFieldPatch,
-): Promise<Asset[]> {
+): AsyncGenerator<Asset> {
   const admin = team.users.admin.actor;
   const member = team.users.member.actor;
   const project = await admin.post<Project>('/projects', {
@@ -61,7 +61,6 @@ export async function createProject(
     return folder.id;
   });
 
-  const createdAssets: Asset[] = [];
   for (const { path, versions, fields } of assets) {
     const folderId = await ensureFolder(posix.dirname(path));
     let assetId: string | undefined;
@@ -71,12 +70,9 @@ export async function createProject(
         assetId,
       });
     }
-    createdAssets.push(
-      await admin.patch(`/assets/${assetId}`, {
-        ...buildFieldPatch(fields),
-        updatedAt: new Date().toISOString(),
-      }),
-    );
+    yield await admin.patch(`/assets/${assetId}`, {
+      ...buildFieldPatch(fields),
+      updatedAt: new Date().toISOString(),
+    });
   }
-  return createdAssets;
 }

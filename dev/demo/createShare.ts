@@ -3,17 +3,12 @@ import { ApiActor } from '../apiActor';
 import { createSecondRound } from './createSecondRound';
 import type { Team } from './createTeam';
 
-/** A public share of any assets tagged "hero", whose first asset goes through two rounds with a guest. */
-export async function createShare(team: Team, assets: Asset[]): Promise<void> {
+/** A public share on which `asset` goes through two rounds with a guest. Returns its id. */
+export async function createShare(team: Team, asset: Asset): Promise<string> {
   const admin = team.users.admin.actor;
-  const sharedAssets = assets.filter(({ tags }) => tags.includes('hero'));
-  const [firstAsset] = sharedAssets;
-  if (!firstAsset) {
-    return;
-  }
   const { id: shareId, token } = await admin.post('/shares', {
-    projectId: firstAsset.projectId,
-    assetIds: sharedAssets.map(({ id }) => id),
+    projectId: asset.projectId,
+    assetIds: [asset.id],
     title: 'Alpine spot, round 2',
     description:
       'The new opening and the warmer grade. Notes by Friday, please.',
@@ -32,6 +27,7 @@ export async function createShare(team: Team, assets: Asset[]): Promise<void> {
   await createSecondRound(
     { admin, editor: team.users.member.actor, guest },
     shareId,
-    firstAsset,
+    asset,
   );
+  return shareId;
 }

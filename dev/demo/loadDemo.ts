@@ -1,3 +1,4 @@
+import type { Asset } from '../../domain/schemas/assets';
 import type { Services } from '../../server/src/platform/services';
 import { startServer } from '../../server/src/startServer';
 import { ApiActor } from '../apiActor';
@@ -8,7 +9,34 @@ import { createComments } from './createComments';
 import { createFields } from './createFields';
 import { createProject } from './createProject';
 import { createShare } from './createShare';
-import { createTeam } from './createTeam';
+import { createTeam, type Team } from './createTeam';
+
+/**
+ * Comments on each asset, and shares those tagged "hero". The first of these gets its second cut
+ * before any later upload, so that it is encoded and matched first.
+ */
+async function addReviews(
+  team: Team,
+  uploads: AsyncIterable<Asset>,
+): Promise<Asset[]> {
+  const assets: Asset[] = [];
+  let shareId: string | undefined;
+  for await (const asset of uploads) {
+    assets.push(asset);
+    await createComments(team, asset);
+    if (!asset.tags.includes('hero')) {
+      continue;
+    }
+    if (shareId) {
+      await team.users.admin.actor.patch(`/shares/${shareId}`, {
+        addedAssetIds: [asset.id],
+      });
+    } else {
+      shareId = await createShare(team, asset);
+    }
+  }
+  return assets;
+}
 
 /**
  * Fills an empty database through the real API, on a temporary loopback port. It needs a running
@@ -27,9 +55,10 @@ export async function loadDemo(
     const team = await createTeam(anonymous, mailbox);
     const buildFieldPatch = await createFields(team);
     for (const project of DEMO_PROJECTS) {
-      const assets = await createProject(team, project, buildFieldPatch);
-      await createComments(team, assets);
-      await createShare(team, assets);
+      const assets = await addReviews(
+        team,
+        createProject(team, project, buildFieldPatch),
+      );
       if (project === DEMO_PROJECTS[0]) {
         await createCollection(team, assets);
       }
