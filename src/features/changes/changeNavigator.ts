@@ -30,7 +30,7 @@ export class ChangeNavigator {
     this.store.setState({ selectedItem: item });
     if (item.change.kind === 'removed' && this.olderController) {
       this.olderController.showPosition({
-        positionMs: item.olderStartMs,
+        positionMs: item.sourceStartMs,
         frame: item.change.fromFrame,
       });
     } else if (item.position) {

@@ -92,6 +92,7 @@ export function ChangeThumbnail({
     version,
     getChangedRegion(item.change) ?? WHOLE_PICTURE,
   );
+  const startMs = item.kind === 'removed' ? item.sourceStartMs : item.startMs;
   return (
     kind !== 'audio' && (
       <MediaThumbnail thumbKey={null} kind={kind} style={THUMBNAIL_SIZE}>
@@ -102,7 +103,7 @@ export function ChangeThumbnail({
           {scrubSheet && canPrefetch && (
             <NearestTile
               sheet={scrubSheet}
-              timeMs={item.sourceStartMs + item.durationMs / 2}
+              timeMs={startMs + item.durationMs / 2}
               size={bounds}
             />
           )}

@@ -22,10 +22,10 @@ export function useComparedChange({
   const isCutOut = useStore(missingSideStore) === 'to';
   const cutItem = useStore(playbacks.from.controller.store, ({ positionMs }) =>
     cutItems.find(
-      ({ olderStartMs, durationMs }) =>
+      ({ sourceStartMs, durationMs }) =>
         isCutOut &&
-        positionMs >= Math.floor(olderStartMs) &&
-        positionMs <= olderStartMs + durationMs,
+        positionMs >= Math.floor(sourceStartMs) &&
+        positionMs <= sourceStartMs + durationMs,
     ),
   );
   return cutItem ?? itemAtPlayhead;
