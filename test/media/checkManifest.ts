@@ -10,6 +10,7 @@ import { startTestServer } from '../support/testServer';
 import { listBrowserProblems } from './browserChecks';
 import { readEntries } from './entries';
 import { listMismatches } from './manifest';
+import { checkRecuts, readRecuts } from './recuts';
 import { checkStreams } from './streamChecks';
 import { listValueProblems } from './values/cases';
 
@@ -25,6 +26,12 @@ if (!mediaDirectory) {
     'Usage: npm run test:media -- DIRECTORY [--match PATTERN] [--thumbnails DIRECTORY]',
   );
   process.exit(2);
+}
+
+const recuts = await readRecuts(mediaDirectory);
+if (recuts.length > 0) {
+  const selected = recuts.filter(({ newer }) => new RegExp(match).test(newer));
+  process.exit((await checkRecuts(mediaDirectory, selected)) ? 0 : 1);
 }
 
 const entries = await readEntries(mediaDirectory, new RegExp(match));

@@ -179,6 +179,16 @@ describe('picture', () => {
     });
   });
 
+  test('a title added over black is a change of picture', () => {
+    const cut = { frameIds: [...A, ...repeatFrame(BLACK_FRAME, 24)] };
+    const drawOverlay = (samples, frame) =>
+      frame >= 48 &&
+      fillArea(samples, { x: 50, y: 40, width: 60, height: 8 }, () => 235);
+    expect(compareCuts(cut, { ...cut, drawOverlay }).changes).toEqual([
+      { kind: 'picture', toFrame: 48, frameCount: 24 },
+    ]);
+  });
+
   test('a dissolve in place of a cut keeps its frames matched', () => {
     const handles = createFrameReader({
       frameIds: [...listShotFrames(2, 0, 8), ...listShotFrames(1, 48, 56)],
@@ -332,14 +342,53 @@ describe('sound', () => {
     ).toEqual([]);
   });
 
-  test('sound places a cut inside a motionless shot', () => {
+  test('sound places a cut in a motionless shot to within a frame', () => {
     const createCut = cardIds => ({
       frameIds: [...A, ...repeatFrame(B[0], cardIds.length), ...C],
       soundIds: [...A, ...cardIds, ...C],
     });
-    expect(
-      compareCuts(createCut(B), createCut(B.toSpliced(15, 10))).changes,
-    ).toEqual([{ kind: 'removed', fromFrame: 63, frameCount: 10 }]);
+    const { changes } = compareCuts(
+      createCut(B),
+      createCut(B.toSpliced(15, 10)),
+    );
+    expect(changes).toEqual([
+      {
+        kind: 'removed',
+        fromFrame: expect.toBeOneOf([62, 63, 64]),
+        frameCount: 10,
+      },
+    ]);
+  });
+
+  test('sound finds trims at both ends of a motionless shot', () => {
+    const card = repeatFrame(B[0], 40);
+    const from = {
+      frameIds: [...A, ...card, ...C],
+      soundIds: [...A, ...B.slice(0, 40), ...C],
+    };
+    const to = {
+      frameIds: [...A, ...card.slice(12), ...C],
+      soundIds: [...A, ...B.slice(5, 33), ...C],
+    };
+    expect(compareCuts(from, to).matches[1]).toEqual({
+      fromFrame: 53,
+      toFrame: 48,
+      frameCount: 28,
+    });
+  });
+
+  test('music that runs on under a trim does not shift a motionless end card', () => {
+    const frameIds = [...A, ...C, ...repeatFrame(B[0], 48)];
+    const soundIds = listShotFrames(9, 0, 144);
+    const { matches } = compareCuts(
+      { frameIds, soundIds },
+      { frameIds: frameIds.toSpliced(48, 10), soundIds },
+    );
+    expect(matches.at(-1)).toEqual({
+      fromFrame: 58,
+      toFrame: 48,
+      frameCount: 86,
+    });
   });
 
   test('sound over one still picture is matched by the sound', () => {

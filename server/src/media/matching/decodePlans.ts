@@ -10,6 +10,7 @@ function buildFrameOutputArguments(crop: Size, size: Size): string[] {
     vf: `crop=${crop.width}:${crop.height}:exact=1,scale=${size.width}:${size.height}:flags=area`,
     pix_fmt: 'yuv420p',
     fps_mode: 'passthrough',
+    threads: 1,
     f: 'rawvideo',
   });
 }
@@ -22,6 +23,8 @@ export function planFrameDecode(
   outputPath: string,
 ): string[] {
   return [
+    // Both versions decode at once, and at this size more threads only add overhead.
+    ...toArguments({ threads: 1, filter_threads: 1 }),
     ...buildInputArguments(path),
     ...buildFrameOutputArguments(crop, size),
     outputPath,

@@ -14,11 +14,13 @@ import { placeCuts, type MeasureTieCost } from './placeCuts';
 import { refineOffset } from './refineOffset';
 import { listMovedRuns } from './runOrder';
 
-const HYSTERESIS_COST = 0.02;
+const HYSTERESIS_COST = 0.005;
+// The first pass jumps readily, since it only collects alignments for the second.
+const DISCOVERY_JUMP_FACTOR = 0.2;
 // While frames match at less than this cost, the index is consulted only at intervals.
 const GOOD_MATCH_COST = 0.15;
 const LOOKUP_INTERVAL_FRAMES = 7;
-const NEARBY_RUN_COUNT = 3;
+const NEARBY_RUN_COUNT = 6;
 
 /** The first pass tries the alignments that the index suggests, and those next to the best paths. */
 function discoverRuns(
@@ -26,28 +28,32 @@ function discoverRuns(
   findSimilarFrames: FindSimilarFrames,
 ): Run[] {
   const speeds = listSpeeds(model.timelines);
-  return findCheapestPath(model, {
-    hysteresisCost: HYSTERESIS_COST,
-    proposeAlignments: (toFrame, { leader, matched }) => {
-      if (
-        leader.lastFrameCost < GOOD_MATCH_COST &&
-        toFrame % LOOKUP_INTERVAL_FRAMES > 0
-      ) {
-        return [];
-      }
-      const fromFrames = [
-        ...[leader, ...matched.slice(0, 2)].flatMap(({ fromFrame }) =>
-          range(fromFrame, fromFrame + 3),
-        ),
-        ...findSimilarFrames(toFrame, leader.fromFrame + 1),
-      ];
-      return uniq(fromFrames).flatMap(fromFrame =>
-        speeds.map(speed =>
-          createAlignment(model.timelines, fromFrame, toFrame, speed),
-        ),
-      );
+  const jumpCost = DISCOVERY_JUMP_FACTOR * model.jumpCost;
+  return findCheapestPath(
+    { ...model, jumpCost },
+    {
+      hysteresisCost: HYSTERESIS_COST,
+      proposeAlignments: (toFrame, { leader, matched }) => {
+        if (
+          leader.lastFrameCost < GOOD_MATCH_COST &&
+          toFrame % LOOKUP_INTERVAL_FRAMES > 0
+        ) {
+          return [];
+        }
+        const fromFrames = [
+          ...[leader, ...matched.slice(0, 2)].flatMap(({ fromFrame }) =>
+            range(fromFrame, fromFrame + 3),
+          ),
+          ...findSimilarFrames(toFrame, leader.fromFrame + 1),
+        ];
+        return uniq(fromFrames).flatMap(fromFrame =>
+          speeds.map(speed =>
+            createAlignment(model.timelines, fromFrame, toFrame, speed),
+          ),
+        );
+      },
     },
-  });
+  );
 }
 
 /** An alignment may be discovered late, so this pass offers each one to the runs around it. */

@@ -28,6 +28,8 @@ export interface CostModel {
   timelines: Timelines;
   /** The cost of a cut from one alignment to another. */
   jumpCost: number;
+  /** Whether `to` visibly cuts to this frame, which makes a jump there far likelier. */
+  isShotStart(toFrame: number): boolean;
   measureFrameCost(fromFrame: number, toFrame: number): number;
   /** The added cost when the frame before `toFrame` is matched too, to `previousFromFrame`. */
   measureStepCost(

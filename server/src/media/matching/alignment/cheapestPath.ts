@@ -10,7 +10,8 @@ import {
 // A Viterbi search with a beam. Each frame of `to` continues a run, jumps to another, or is unmatched.
 
 const BEAM_WIDTH = 8;
-// These three are fractions of the model's `jumpCost`.
+// These four are fractions of a jump's cost.
+const SHOT_START_JUMP_COST = 0.2;
 const GAP_EDGE_COST = 0.75;
 const BACKWARD_JUMP_COST = 0.4;
 const BEAM_MARGIN = 1.1;
@@ -52,29 +53,29 @@ interface PathSearch {
 }
 
 function measureOrderCost(
-  model: CostModel,
+  jumpCost: number,
   origin: Path,
   fromFrame: number,
 ): number {
   const distance = fromFrame - origin.fromFrame - 1;
   return (
     COST_PER_DISTANCE_DOUBLING * Math.log2(1 + Math.abs(distance)) +
-    (distance < 0 ? BACKWARD_JUMP_COST * model.jumpCost : 0)
+    (distance < 0 ? BACKWARD_JUMP_COST * jumpCost : 0)
   );
 }
 
 /** The cheapest way to start a run at `toFrame`, without that frame's own cost. */
 function startRun(
-  model: CostModel,
+  jumpCost: number,
   { matched: [best], unmatched }: Beam,
   alignment: Alignment,
   fromFrame: number,
   toFrame: number,
 ): Pick<Path, 'segment' | 'cost'> {
-  const costAfterGap = unmatched.cost + GAP_EDGE_COST * model.jumpCost;
-  const costAfterRun = (best?.cost ?? Infinity) + model.jumpCost;
+  const costAfterGap = unmatched.cost + GAP_EDGE_COST * jumpCost;
+  const costAfterRun = (best?.cost ?? Infinity) + jumpCost;
   const origin = best && costAfterRun <= costAfterGap ? best : unmatched;
-  const orderCost = measureOrderCost(model, origin, fromFrame);
+  const orderCost = measureOrderCost(jumpCost, origin, fromFrame);
   return {
     segment: {
       alignment,
@@ -87,12 +88,11 @@ function startRun(
 }
 
 function advanceUnmatched(
-  model: CostModel,
+  jumpCost: number,
   { matched: [best], unmatched }: Beam,
   toFrame: number,
 ): Path {
-  const costAfterRun =
-    (best?.cost ?? Infinity) + GAP_EDGE_COST * model.jumpCost;
+  const costAfterRun = (best?.cost ?? Infinity) + GAP_EDGE_COST * jumpCost;
   const startsGap = best && costAfterRun < unmatched.cost;
   return {
     segment: startsGap
@@ -111,6 +111,7 @@ function advanceUnmatched(
 
 function advanceMatched(
   model: CostModel,
+  jumpCost: number,
   search: PathSearch,
   beam: Beam,
   toFrame: number,
@@ -122,7 +123,7 @@ function advanceMatched(
     if (fromFrame === null || paths.has(key)) {
       return;
     }
-    const started = startRun(model, beam, alignment, fromFrame, toFrame);
+    const started = startRun(jumpCost, beam, alignment, fromFrame, toFrame);
     const stepCost = previous
       ? model.measureStepCost(previous.fromFrame, fromFrame, toFrame)
       : 0;
@@ -191,10 +192,12 @@ export function findCheapestPath(model: CostModel, search: PathSearch): Run[] {
   };
   let beam: Beam = { matched: [], unmatched: emptyPath, leader: emptyPath };
   for (let toFrame = 0; toFrame < frameCount; toFrame += 1) {
+    const jumpCost =
+      model.jumpCost * (model.isShotStart(toFrame) ? SHOT_START_JUMP_COST : 1);
     beam = pruneBeam(
       model,
-      advanceMatched(model, search, beam, toFrame),
-      advanceUnmatched(model, beam, toFrame),
+      advanceMatched(model, jumpCost, search, beam, toFrame),
+      advanceUnmatched(jumpCost, beam, toFrame),
     );
   }
   return listRuns(beam.leader, frameCount);

@@ -1,6 +1,7 @@
 /* eslint-disable @typescript-eslint/no-non-null-assertion -- Loop bounds keep each index in range. */
 /* eslint-disable no-bitwise -- Hashes are built from bits. */
 import { range } from 'es-toolkit';
+import type { Pair } from '../pair';
 
 // Locality-sensitive hashing: similar vectors often share a hash, so no frame is compared with all others.
 
@@ -78,11 +79,8 @@ export type FindSimilarFrames = (
   nearFrame: number,
 ) => number[];
 
-export function createFrameIndex(
-  fromTables: HashTables,
-  toTables: HashTables,
-): FindSimilarFrames {
-  const sortedTables = fromTables.map(hashes =>
+export function createFrameIndex(tables: Pair<HashTables>): FindSimilarFrames {
+  const sortedTables = tables.from.map(hashes =>
     new Float64Array(hashes)
       .map((hash, frame) => hash * FRAME_LIMIT + frame)
       .sort(),
@@ -90,7 +88,7 @@ export function createFrameIndex(
   return (toFrame, nearFrame) => {
     const frames: number[] = [];
     sortedTables.forEach((keys, tableIndex) => {
-      const firstKey = toTables[tableIndex]![toFrame]! * FRAME_LIMIT;
+      const firstKey = tables.to[tableIndex]![toFrame]! * FRAME_LIMIT;
       const middle = findInsertionIndex(keys, firstKey + nearFrame);
       const end = Math.min(keys.length, middle + NEIGHBOR_COUNT);
       for (

@@ -1,9 +1,10 @@
-import { takeWhile } from 'es-toolkit';
+import { range, takeWhile } from 'es-toolkit';
 import type { CostModel, Timelines } from '../alignment/alignment';
 import type { Pair } from '../pair';
 import type { Signatures } from './signatures';
 import {
   isFlatFrame,
+  isMostlyIdentical,
   measureEdgeDistance,
   measureMotion,
   measureResidual,
@@ -12,6 +13,7 @@ import {
 } from './similarity';
 
 const JUMP_COST = 2;
+const MIN_CUT_EDGE_DISTANCE = 0.6;
 
 // Edges say whether two frames show the same shot.
 const FREE_EDGE_DISTANCE = 0.25;
@@ -28,9 +30,20 @@ export function createPictureCosts(
   timelines: Timelines,
   signatures: Pair<Signatures>,
 ): CostModel {
+  const shotStarts = new Set(
+    range(1, signatures.to.frameCount).filter(
+      frame =>
+        measureEdgeDistance(
+          { from: signatures.to, to: signatures.to },
+          frame - 1,
+          frame,
+        ) > MIN_CUT_EDGE_DISTANCE,
+    ),
+  );
   return {
     timelines,
     jumpCost: JUMP_COST,
+    isShotStart: toFrame => shotStarts.has(toFrame),
     measureFrameCost: (fromFrame, toFrame) => {
       const edgeDistance = measureEdgeDistance(signatures, fromFrame, toFrame);
       const residual = measureResidual(signatures, fromFrame, toFrame);
@@ -52,7 +65,9 @@ export function createPictureCosts(
       const similarPairs = takeWhile(
         pairs,
         ({ from, to }) =>
-          measureEdgeDistance(signatures, from, to) < MAX_ALTERED_EDGE_DISTANCE,
+          measureEdgeDistance(signatures, from, to) <
+            MAX_ALTERED_EDGE_DISTANCE ||
+          isMostlyIdentical(signatures, from, to),
       );
       const count = sharesMotion(signatures, similarPairs)
         ? similarPairs.length

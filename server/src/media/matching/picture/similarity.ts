@@ -13,6 +13,7 @@ const FLAT_EDGE_ENERGY = 0.1;
 const BRIGHTNESS_WEIGHT = 0.05;
 export const NOISE_MOTION_ENERGY = 60;
 const SHARED_MOTION_FRAMES = 3;
+const MIN_IDENTICAL_SHARE = 0.85;
 const MIN_SHARED_MOTION = 0.3;
 
 // Lookup tables, indexed by a difference plus MAX_DIFFERENCE.
@@ -138,6 +139,19 @@ export function sharesMotion(
     expectedProduct <= 0 ||
     sumBy(steps, step => step.product) >= MIN_SHARED_MOTION * expectedProduct
   );
+}
+
+/** Whether two frames differ only in a small part, as when a title is laid over black. */
+export function isMostlyIdentical(
+  signatures: Pair<Signatures>,
+  fromFrame: number,
+  toFrame: number,
+): boolean {
+  const from = getSignature(signatures.from, fromFrame);
+  const identicalCells = getSignature(signatures.to, toFrame).filter(
+    (level, index) => Math.abs(level - from[index]!) <= NOISE_LEVEL,
+  );
+  return identicalCells.length >= MIN_IDENTICAL_SHARE * from.length;
 }
 
 export function isFlatFrame(signatures: Signatures, frame: number): boolean {

@@ -7,7 +7,7 @@ import type { FrameReader, Rectangle } from './planes';
 // counter's repeats every ten frames. Footage does neither throughout a clip.
 
 const COUNTER_PERIOD = 10;
-const MAX_SAMPLE_COUNT = 97;
+const MAX_SAMPLE_COUNT = 70;
 const MIN_SAMPLE_COUNT = 8;
 const MIN_FLICKER_LEVEL = 16;
 const MAX_REPEAT_ERROR = 0.3;
@@ -47,14 +47,14 @@ function listRepeatingPixels(reader: FrameReader, timebase: number): number[] {
     const afterPeriod = measureFlicker(reader, frame + COUNTER_PERIOD);
     for (let index = 0; index < flicker.length; index += 1) {
       const level = flicker[index]!;
+      if (Math.abs(level) < MIN_FLICKER_LEVEL) {
+        continue;
+      }
       const error = Math.min(
         Math.abs(afterSecond[index]! - level),
         Math.abs(afterPeriod[index]! - level),
       );
-      if (
-        Math.abs(level) >= MIN_FLICKER_LEVEL &&
-        error < MAX_REPEAT_ERROR * Math.abs(level)
-      ) {
+      if (error < MAX_REPEAT_ERROR * Math.abs(level)) {
         repeatCounts[index]! += 1;
       }
     }

@@ -1,3 +1,7 @@
+import {
+  getFrameStartMs,
+  type FrameTimeline,
+} from '../../../../../domain/frames';
 import type { CostModel, Run, Timelines } from '../alignment/alignment';
 import { mapPair, type Pair } from '../pair';
 import { alignVersions } from '../alignment/alignVersions';
@@ -10,6 +14,7 @@ import {
   BAND_COUNT,
   getLevel,
   LEVELS_PER_DECIBEL,
+  SOUND_FRAME_MS,
   type Spectrogram,
 } from './spectrogram';
 
@@ -53,14 +58,17 @@ function getSlope(
   );
 }
 
-function hashLevels(levels: Spectrogram, frameCount: number): HashTables {
+function hashLevels(levels: Spectrogram, timeline: FrameTimeline): HashTables {
   return hashFrames(
-    frameCount,
+    timeline.frameCount,
     HASHED_SLOPE_COUNT * BAND_COUNT,
     (frame, vector) => {
+      const soundFrame = Math.round(
+        getFrameStartMs(timeline, frame) / SOUND_FRAME_MS,
+      );
       for (let index = 0; index < vector.length; index += 1) {
         const slopeFrame =
-          frame + Math.floor(index / BAND_COUNT) * HASHED_SLOPE_FRAMES;
+          soundFrame + Math.floor(index / BAND_COUNT) * HASHED_SLOPE_FRAMES;
         vector[index] = getSlope(
           levels,
           slopeFrame,
@@ -70,6 +78,14 @@ function hashLevels(levels: Spectrogram, frameCount: number): HashTables {
       }
     },
   );
+}
+
+/** The hashes of the sound under each frame of a video's `timeline`. */
+export function hashSoundByFrame(
+  spectrogram: Spectrogram,
+  timeline: FrameTimeline,
+): HashTables {
+  return hashLevels(maskLevels(spectrogram), timeline);
 }
 
 function measureFrameCost(
@@ -107,6 +123,7 @@ export function alignSounds(
   const model: CostModel = {
     timelines,
     jumpCost: JUMP_COST,
+    isShotStart: () => false,
     measureFrameCost: (fromFrame, toFrame) =>
       measureFrameCost(levels, fromFrame, toFrame),
     measureStepCost: () => 0,
@@ -119,7 +136,7 @@ export function alignSounds(
         .every(level => level === 0),
   };
   const hashes = mapPair(levels, (sideLevels, side) =>
-    hashLevels(sideLevels, timelines[side].frameCount),
+    hashLevels(sideLevels, timelines[side]),
   );
-  return alignVersions(model, createFrameIndex(hashes.from, hashes.to));
+  return alignVersions(model, createFrameIndex(hashes));
 }

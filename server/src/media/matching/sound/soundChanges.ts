@@ -17,7 +17,8 @@ import {
 } from './spectrogram';
 
 const CHANGED_DECIBELS = 2;
-const UNRELATED_DECIBELS = 6;
+const UNRELATED_DECIBELS = 4;
+const GAIN_WEIGHT = 0.05;
 const INAUDIBLE_POWER = 10 ** 3;
 const MASKED_POWER_RATIO = 10 ** -2.5;
 // Encoders delay sound by up to this much, and not every container says so.
@@ -68,12 +69,12 @@ function measurePower(
   return power / (last - first);
 }
 
-/** The root mean square difference of the audible bands, in decibels, at `timeMs` of `to`. */
+/** The root mean square difference of the audible bands at `timeMs` of `to`, in decibels. */
 function measureDistance(
   { timelines, spectrograms }: SoundInputs,
   { offsetMs, speed }: Alignment,
   timeMs: number,
-): number {
+): { total: number; withoutGain: number } {
   // An alignment leads from the start of a frame to the middle of its counterpart.
   const fromMs =
     offsetMs + speed * timeMs - getFrameDurationMs(timelines.from) / 2;
@@ -85,15 +86,21 @@ function measureDistance(
     floor = Math.max(floor, MASKED_POWER_RATIO * Math.max(from, to));
     bands.push({ from, to });
   }
+  let sum = 0;
   let squares = 0;
   let totalWeight = 0;
   for (const { from, to } of bands) {
     const weight = (from + to) / (from + to + 2 * floor);
     const decibels = 10 * Math.log10((to + floor) / (from + floor));
+    sum += weight * decibels;
     squares += weight * decibels * decibels;
     totalWeight += weight;
   }
-  return Math.sqrt(squares / totalWeight);
+  const meanSquare = squares / totalWeight;
+  return {
+    total: Math.sqrt(meanSquare),
+    withoutGain: Math.sqrt(Math.max(0, meanSquare - (sum / totalWeight) ** 2)),
+  };
 }
 
 /** From 0 for the same sound at `timeMs` of `to`, to 1 for another sound. */
@@ -102,10 +109,8 @@ export function measureSoundMismatch(
   alignment: Alignment,
   timeMs: number,
 ): number {
-  return Math.min(
-    1,
-    measureDistance(inputs, alignment, timeMs) / UNRELATED_DECIBELS,
-  );
+  const { total, withoutGain } = measureDistance(inputs, alignment, timeMs);
+  return Math.min(1, (withoutGain + GAIN_WEIGHT * total) / UNRELATED_DECIBELS);
 }
 
 function compensateLag(
@@ -137,7 +142,7 @@ function findRunChanges(inputs: SoundInputs, run: Run): FrameRange[] {
   const listChangedFrames = (alignment: Alignment): number[] =>
     range(start, end).filter(
       frame =>
-        measureDistance(inputs, alignment, frame * SOUND_FRAME_MS) >
+        measureDistance(inputs, alignment, frame * SOUND_FRAME_MS).total >
         CHANGED_DECIBELS,
     );
   const getNearestFrame = (soundFrame: number): number =>

@@ -1,0 +1,149 @@
+import { meanBy, range, uniqBy } from 'es-toolkit';
+import { createSoundTimeline } from '../../../../domain/frameMapping';
+import {
+  getFrameAt,
+  getFrameDurationMs,
+  getFrameMiddleMs,
+} from '../../../../domain/frames';
+import {
+  createAlignment,
+  getAlignmentKey,
+  hasSameRate,
+  listFramePairs,
+  type Alignment,
+  type Run,
+} from './alignment/alignment';
+import { alignVersions } from './alignment/alignVersions';
+import { createFrameIndex } from './alignment/frameIndex';
+import { groupFrames, intersectRanges } from './frameRanges';
+import { mapPair, type Pair } from './pair';
+import { createPictureCosts } from './picture/pictureCosts';
+import type { Signatures } from './picture/signatures';
+import { hashSignatures, isMotionless } from './picture/similarity';
+import { alignSounds, hashSoundByFrame } from './sound/alignSounds';
+import { measureSoundMismatch, type SoundInputs } from './sound/soundChanges';
+import { BAND_COUNT, SOUND_FRAME_MS } from './sound/spectrogram';
+
+const HASHED_MOTION_MS = 167;
+const SOUND_TIE_COST = 0.05;
+const SYNC_SOUND_COST = 0.4;
+const NEUTRAL_SOUND_MISMATCH = 0.7;
+const MAX_SAME_SOUND_MISMATCH = 0.25;
+const MIN_AGREEMENT = 0.4;
+const SOUND_SAMPLE_INTERVAL_FRAMES = 4;
+
+function measureFrameMismatch(
+  inputs: SoundInputs,
+  alignment: Alignment,
+  toFrame: number,
+): number {
+  return measureSoundMismatch(
+    inputs,
+    alignment,
+    getFrameMiddleMs(inputs.timelines.to, toFrame) - SOUND_FRAME_MS / 2,
+  );
+}
+
+/**
+ * Whether the sound was cut together with the picture, yet disagrees with part of `runs`. Music that
+ * runs on under a recut agrees with one alignment at most, and would mislead.
+ */
+function canSoundCorrect(inputs: SoundInputs, runs: Run[]): boolean {
+  const shares = runs.map(({ alignment, startFrame, endFrame }) => ({
+    key: getAlignmentKey(inputs.timelines, alignment),
+    agreement: meanBy(
+      range(startFrame, endFrame, SOUND_SAMPLE_INTERVAL_FRAMES),
+      frame =>
+        Number(
+          measureFrameMismatch(inputs, alignment, frame) <
+            MAX_SAME_SOUND_MISMATCH,
+        ),
+    ),
+  }));
+  const agreeing = shares.filter(({ agreement }) => agreement > MIN_AGREEMENT);
+  return (
+    uniqBy(agreeing, ({ key }) => key).length > 1 &&
+    shares.some(({ agreement }) => agreement < 1)
+  );
+}
+
+function alignByPicture(
+  inputs: SoundInputs,
+  signatures: Pair<Signatures>,
+): Run[] {
+  const { timelines, spectrograms } = inputs;
+  const model = createPictureCosts(timelines, signatures);
+  const hashes = mapPair(timelines, (timeline, side) =>
+    hashSignatures(
+      signatures[side],
+      Math.max(1, Math.round(HASHED_MOTION_MS / getFrameDurationMs(timeline))),
+    ),
+  );
+  const measureTieCost = (alignment: Alignment, toFrame: number): number =>
+    SOUND_TIE_COST * measureFrameMismatch(inputs, alignment, toFrame);
+  const runs = alignVersions(model, createFrameIndex(hashes), measureTieCost);
+  if (!hasSameRate(timelines) || !canSoundCorrect(inputs, runs)) {
+    return runs;
+  }
+
+  // In a shot that hardly moves, only the sound tells one frame from the next.
+  const measureFrameCost = (fromFrame: number, toFrame: number): number =>
+    model.measureFrameCost(fromFrame, toFrame) +
+    SYNC_SOUND_COST *
+      (measureFrameMismatch(
+        inputs,
+        createAlignment(timelines, fromFrame, toFrame, 1),
+        toFrame,
+      ) -
+        NEUTRAL_SOUND_MISMATCH);
+  const allHashes = mapPair(hashes, (tables, side) => [
+    ...tables,
+    ...hashSoundByFrame(spectrograms[side], timelines[side]),
+  ]);
+  return alignVersions(
+    { ...model, measureFrameCost },
+    createFrameIndex(allHashes),
+    measureTieCost,
+  );
+}
+
+/** For sound over one unchanging picture, such as a podcast. */
+function alignBySound({ timelines, spectrograms }: SoundInputs): Run[] {
+  const soundTimelines = mapPair(spectrograms, ({ length }) =>
+    createSoundTimeline((length / BAND_COUNT) * SOUND_FRAME_MS),
+  );
+  const countFramesBefore = (soundFrame: number): number => {
+    const timeMs = soundFrame * SOUND_FRAME_MS;
+    const frame = getFrameAt(timelines.to, timeMs);
+    return getFrameMiddleMs(timelines.to, frame) < timeMs ? frame + 1 : frame;
+  };
+  const shiftMs = (getFrameDurationMs(timelines.from) - SOUND_FRAME_MS) / 2;
+  return alignSounds(soundTimelines, spectrograms)
+    .map(({ startFrame, endFrame, alignment }) => ({
+      startFrame: countFramesBefore(startFrame),
+      endFrame: countFramesBefore(endFrame),
+      alignment: { offsetMs: alignment.offsetMs + shiftMs, speed: 1 },
+    }))
+    .flatMap(run =>
+      intersectRanges(
+        [run],
+        groupFrames(listFramePairs(timelines, run).map(pair => pair.to)),
+      ),
+    );
+}
+
+export function alignVideos(
+  inputs: SoundInputs,
+  signatures: Pair<Signatures>,
+): { runs: Run[]; isFrameExact: boolean } {
+  const soundRuns =
+    isMotionless(signatures.from) && isMotionless(signatures.to)
+      ? alignBySound(inputs)
+      : [];
+  return soundRuns.length > 0
+    ? { runs: soundRuns, isFrameExact: false }
+    : {
+        runs: alignByPicture(inputs, signatures),
+        isFrameExact: hasSameRate(inputs.timelines),
+      };
+}
