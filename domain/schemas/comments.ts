@@ -69,6 +69,8 @@ export const commentSchema = authorSchema
     frame: z.int().nullable(),
     endTimecodeMs: z.int().nullable(),
     endFrame: z.int().nullable(),
+    /** Of a PDF, from 1. */
+    page: z.int().nullable(),
     anchor: anchorSchema.nullable(),
     /** Numbers `anchor` within its version, audience and share. It never changes, and is never reused. */
     pinNumber: z.int().nullable(),
@@ -91,6 +93,7 @@ export const commentTextSchema = storableTextSchema
     'A comment can have up to 10,000 characters.',
   );
 
+const PAGE_MESSAGE = 'A page is a whole number from 1.';
 const timeValueSchema = z.int32().min(0).nullish();
 
 export const createCommentRequestSchema = z.object({
@@ -108,6 +111,7 @@ export const createCommentRequestSchema = z.object({
   frame: timeValueSchema,
   endTimecodeMs: timeValueSchema,
   endFrame: timeValueSchema,
+  page: z.int32(PAGE_MESSAGE).min(1, PAGE_MESSAGE).nullish(),
   anchor: anchorSchema.nullish(),
   annotation: annotationSchema.nullish(),
   attachments: z

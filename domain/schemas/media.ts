@@ -7,7 +7,8 @@ export const mediaKindSchema = createTolerantEnum(MEDIA_KINDS, 'file');
 export type MediaKind = (typeof MEDIA_KINDS)[number];
 
 /**
- * Video uses its resolutions and `original`; audio uses `audio`; images use `screen` and `zoom`.
+ * Video uses its resolutions and `original`; audio uses `audio`; images use `screen` and `zoom`,
+ * and so does the first page of a PDF.
  * Until those are encoded, video and audio have a `stream`: an HLS playlist with `sizeBytes` 0.
  */
 export const RENDITION_LABELS = [
@@ -83,6 +84,8 @@ const mediaPreviewsSchema = z.object({
   scrubSheet: scrubSheetSchema.nullable(),
   /** Media key of a JSON array of evenly spaced peaks, each from 0 to 1. */
   waveformKey: z.string().nullable(),
+  /** Only for a PDF that has a preview. */
+  pageCount: z.int().optional(),
   codec: z.string().nullable(),
   hasAudio: z.boolean(),
   hdr: z.boolean(),

@@ -29,6 +29,7 @@ function createPendingComment(
     frame: request.frame ?? null,
     endTimecodeMs: request.endTimecodeMs ?? null,
     endFrame: request.endFrame ?? null,
+    page: request.page ?? null,
     anchor: request.anchor ?? null,
     // Another device can take the next number before this comment arrives.
     pinNumber: null,

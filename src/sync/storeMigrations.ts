@@ -69,6 +69,6 @@ export const STORE_MIGRATIONS: StoreMigration[] = [
       setAsideByName: null,
       updatedAt: decision.createdAt,
     }),
-    comments: comment => ({ ...comment, pinNumber: null }),
+    comments: comment => ({ ...comment, pinNumber: null, page: null }),
   },
 ];

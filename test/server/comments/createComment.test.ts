@@ -73,7 +73,7 @@ describe('position', () => {
       timecodeMs: 0,
       anchor: { x: 0, y: 0 },
     });
-    expect(reply.body.message).toMatch(/Only a video or an image/);
+    expect(reply.body.message).toMatch(/Only a video, an image or a PDF/);
   });
 
   test('refuses a time on an image', async () => {

@@ -8,7 +8,7 @@ import { createInvalidInputError } from '../../platform/http/errors';
 
 type CommentPosition = Pick<
   Comment,
-  'timecodeMs' | 'frame' | 'endTimecodeMs' | 'endFrame' | 'anchor'
+  'timecodeMs' | 'frame' | 'endTimecodeMs' | 'endFrame' | 'page' | 'anchor'
 >;
 
 /** Validates a time and returns its frame. A variable-rate clip's default is left to the player. */
@@ -40,7 +40,39 @@ function resolveFrame(
   return getFrameAt({ ...frameTiming, frameTimesMs: null }, timecodeMs);
 }
 
-/** Validates where `request` places a comment in the time and picture of `version`. */
+function resolvePage(
+  { pageCount }: Version,
+  { page }: CreateCommentRequest,
+): number | null {
+  if (page && page > (pageCount ?? 0)) {
+    throw createInvalidInputError(
+      pageCount
+        ? `This document ends at page ${pageCount}.`
+        : "This file has no pages, so a comment on it can't have one.",
+    );
+  }
+  return page ?? null;
+}
+
+/** Why `request` cannot have a pin or a drawing, or null if it can. */
+function findMarkError(
+  { kind, pageCount }: Version,
+  { page, timecodeMs = null }: CreateCommentRequest,
+): string | null {
+  if (pageCount) {
+    return page ? null : 'A pin or a drawing on a document needs a page.';
+  }
+  if (kind === 'video') {
+    return timecodeMs === null
+      ? 'A pin or a drawing on a video needs a time.'
+      : null;
+  }
+  return kind === 'image'
+    ? null
+    : 'Only a video, an image or a PDF can have a pin or a drawing.';
+}
+
+/** Validates where `request` places a comment in the time, pages and picture of `version`. */
 export function resolvePosition(
   version: Version,
   request: CreateCommentRequest,
@@ -53,23 +85,17 @@ export function resolvePosition(
   ) {
     throw createInvalidInputError('A range must end after it starts.');
   }
-  if ((request.anchor || request.annotation) && version.kind !== 'image') {
-    if (version.kind !== 'video') {
-      throw createInvalidInputError(
-        'Only a video or an image can have a pin or a drawing.',
-      );
-    }
-    if (timecodeMs === null) {
-      throw createInvalidInputError(
-        'A pin or a drawing on a video needs a time.',
-      );
-    }
+  const markError =
+    (request.anchor || request.annotation) && findMarkError(version, request);
+  if (markError) {
+    throw createInvalidInputError(markError);
   }
   return {
     timecodeMs: version.kind === 'image' ? null : timecodeMs,
     frame: resolveFrame(version, timecodeMs, request.frame ?? null),
     endTimecodeMs,
     endFrame: resolveFrame(version, endTimecodeMs, request.endFrame ?? null),
+    page: resolvePage(version, request),
     anchor: request.anchor ?? null,
   };
 }

@@ -50,6 +50,7 @@ async function selectVisibleRecords(
     frame: row.frame,
     endTimecodeMs: row.endTimecodeMs,
     endFrame: row.endFrame,
+    page: row.page,
     anchor: row.anchor,
     pinNumber: row.pinNumber,
     attachments: row.attachments,

@@ -40,6 +40,7 @@ export const comments = pgTable(
     frame: integer(),
     endTimecodeMs: integer(),
     endFrame: integer(),
+    page: integer(),
     anchor: jsonb().$type<Anchor>(),
     pinNumber: integer(),
     attachments: jsonb().$type<Attachment[]>().notNull().default([]),
