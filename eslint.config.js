@@ -30,7 +30,7 @@ const SERVER_FEATURE_TIERS = [
   ['downloads', 'uploads', 'trash', 'shares'],
   ['attachments', 'exports', 'pages', 'comparisons', 'guests', 'stacks'],
   ['comments', 'account'],
-  ['notes', 'notifications'],
+  ['assetLists', 'notes', 'notifications'],
   ['changeFeed'],
   ['live'],
 ];

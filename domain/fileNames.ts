@@ -3,7 +3,7 @@ import { splitExtension } from './names';
 /** Per path segment, on every common file system. 120 Japanese characters take 360 bytes. */
 const MAX_FILE_NAME_BYTES = 255;
 
-function countUtf8Bytes(text: string): number {
+export function countUtf8Bytes(text: string): number {
   return encodeURIComponent(text).replace(/%../g, '_').length;
 }
 

@@ -11,6 +11,7 @@ export const MAX_ITEM_NAME_LENGTH = 120;
 export const MAX_PROJECT_NAME_LENGTH = 80;
 export const MAX_FOLDER_DEPTH = 64;
 export const MAX_BULK_ITEMS = 5000;
+export const MAX_TIMELINE_CLIPS = 2000;
 
 export const MAX_RATING = 5;
 export const MAX_TAGS_PER_ASSET = 50;

@@ -3,7 +3,7 @@ import { splitExtension } from './names';
 import type { Asset } from './schemas/assets';
 import type { FieldDefinition } from './schemas/fields';
 import { SEARCH_TYPES, type SearchType } from './schemas/search';
-import { toSearchKey } from './text';
+import { toSearchKey, truncateCharacters } from './text';
 
 const NAME_COLLATOR = new Intl.Collator('en', { numeric: true });
 
@@ -136,4 +136,22 @@ export function splitByMatches(text: string, words: string[]): TextSegment[] {
     }
   });
   return segments;
+}
+
+/** How much of a long text is kept before its first match. */
+const EXCERPT_LEAD_LENGTH = 24;
+const MAX_EXCERPT_LENGTH = 300;
+
+/** `text` on one line, from shortly before the first of `words`. */
+export function buildExcerpt(text: string, words: string[]): string {
+  const line = text.replace(/\s+/g, ' ');
+  const [first, next] = splitByMatches(line, words);
+  const lead = first && next && !first.isMatch ? first.text : '';
+  const keptLead = Array.from(lead).slice(-EXCERPT_LEAD_LENGTH).join('');
+  const shownLead =
+    keptLead === lead ? lead : `…${keptLead.replace(/^\S* /, '')}`;
+  return truncateCharacters(
+    shownLead + line.slice(lead.length),
+    MAX_EXCERPT_LENGTH,
+  );
 }

@@ -58,3 +58,8 @@ export function formatPositionSmpte(
   const conformed = conformTiming(timing, durationMs);
   return formatSmpte(conformed, conformFrame(conformed, positionMs, frame));
 }
+
+/** The number of frames from 00:00:00:00 to the timeline's start. */
+export function getStartFrame(timeline: FrameTiming): number {
+  return createTimecode(timeline, timeline.startTimecode ?? 0).frameCount;
+}

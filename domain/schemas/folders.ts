@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_BULK_ITEMS } from '../limits';
 import { itemNameSchema } from '../names';
 import { idSchema, timestampSchema } from './common';
 
@@ -22,3 +23,17 @@ export const createFolderRequestSchema = z.object({
   name: itemNameSchema,
 });
 export type CreateFolderRequest = z.infer<typeof createFolderRequestSchema>;
+
+export const createFolderTreeRequestSchema = z.object({
+  parentId: idSchema,
+  /** Each path lists folder names from below `parentId` down. Names are corrected as an upload's are. */
+  paths: z.array(z.array(z.string())).max(MAX_BULK_ITEMS),
+});
+export type CreateFolderTreeRequest = z.infer<
+  typeof createFolderTreeRequestSchema
+>;
+
+export const folderTreeSchema = z.object({
+  /** The last folder of each path, in the request's order. */
+  folderIds: z.array(idSchema),
+});

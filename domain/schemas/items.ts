@@ -34,6 +34,18 @@ export const itemsRequestSchema = z.object({
 export const namedItemSchema = itemRefSchema.extend({ name: itemNameSchema });
 export type NamedItem = z.infer<typeof namedItemSchema>;
 
+export const renameItemsRequestSchema = z.object({
+  /** The items with their new names. They may take each other's names. */
+  items: createBatchSchema(namedItemSchema),
+});
+
+export const undoRenameRequestSchema = z.object({ renameId: idSchema });
+
+export const renameResultSchema = bulkResultSchema.extend(
+  undoRenameRequestSchema.shape,
+);
+export type RenameResult = z.infer<typeof renameResultSchema>;
+
 /** A move or a copy. */
 export const placeItemsRequestSchema = itemsRequestSchema.extend({
   /** The destination. */

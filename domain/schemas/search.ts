@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { storableTextSchema } from '../text';
+import { authorSchema } from './assets';
 import { idSchema } from './common';
 import { mediaKindSchema } from './media';
 import { createTolerantList } from './tolerance';
 
-export const SEARCH_TYPES = ['project', 'folder', 'asset'] as const;
+export const SEARCH_TYPES = ['project', 'folder', 'asset', 'comment'] as const;
 export type SearchType = (typeof SEARCH_TYPES)[number];
 
 export const MAX_QUERY_LENGTH = 200;
@@ -21,8 +22,8 @@ export const searchQuerySchema = z.object({
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
 export type SearchFilter = Omit<SearchQuery, 'offset'>;
 
-const searchResultSchema = z.object({
-  type: z.enum(SEARCH_TYPES),
+const itemResultSchema = z.object({
+  type: z.enum(SEARCH_TYPES).exclude(['comment']),
   id: idSchema,
   projectId: idSchema,
   name: z.string(),
@@ -33,6 +34,25 @@ const searchResultSchema = z.object({
   /** The tags and text values that hold a word which the name lacks. */
   matchedValues: z.array(z.string()),
 });
+
+/** `name`, `path`, `kind` and `thumbKey` describe the version that the comment is on. */
+const commentResultSchema = itemResultSchema.extend({
+  type: z.literal('comment'),
+  assetId: idSchema,
+  versionId: idSchema,
+  /** Null for the asset's newest version. */
+  olderVersionNumber: z.int().nullable(),
+  text: z.string(),
+  ...authorSchema.shape,
+  /** A reply with no time of its own has its thread's. */
+  timecodeMs: z.int().nullable(),
+});
+export type CommentResult = z.infer<typeof commentResultSchema>;
+
+const searchResultSchema = z.discriminatedUnion('type', [
+  itemResultSchema,
+  commentResultSchema,
+]);
 export type SearchResult = z.infer<typeof searchResultSchema>;
 
 export const searchPageSchema = z.object({

@@ -50,3 +50,20 @@ export const uploadOutcomeSchema = z.discriminatedUnion('state', [
   z.object({ state: z.literal('failed'), error: z.string() }),
 ]);
 export type UploadOutcome = z.infer<typeof uploadOutcomeSchema>;
+
+export const findCopiesRequestSchema = createUploadRequestSchema.omit({
+  assetId: true,
+});
+export type FindCopiesRequest = z.infer<typeof findCopiesRequestSchema>;
+
+export const possibleCopiesSchema = z.object({
+  items: z.array(
+    uploadResultSchema.extend({
+      /** Null while the server computes it. Ask again. */
+      checksum: z.string().nullable(),
+    }),
+  ),
+});
+export type PossibleCopy = z.infer<
+  typeof possibleCopiesSchema
+>['items'][number];

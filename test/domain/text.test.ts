@@ -1,5 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import { splitByMatches, splitSearchWords } from '../../domain/search';
+import {
+  buildExcerpt,
+  splitByMatches,
+  splitSearchWords,
+} from '../../domain/search';
 import { createLabelSchema, toNameKey, toSearchKey } from '../../domain/text';
 
 describe('toSearchKey', () => {
@@ -59,3 +63,13 @@ test.each(['“lake wide”', 'lake, wide', '#lake #wide'])(
     expect(splitSearchWords(query)).toEqual(['lake', 'wide']);
   },
 );
+
+test.each([
+  ['Logo\nis late', 'Logo is late'],
+  [
+    'After the long pan over the ridge at dawn, the logo is late',
+    '…the ridge at dawn, the logo is late',
+  ],
+])('the excerpt of %j starts shortly before the match', (text, expected) => {
+  expect(buildExcerpt(text, ['logo'])).toBe(expected);
+});

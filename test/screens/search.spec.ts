@@ -3,6 +3,7 @@ import { uploadAsset } from '../e2e/player/playerPage';
 import { getButton } from '../e2e/support/browserSteps';
 import { expect, test } from '../e2e/support/fixtures';
 import { searchFor } from '../e2e/support/reviewSteps';
+import { postComment } from '../support/comments';
 import { captureScreen } from './support/captureScreen';
 
 test('search', async ({ studio, openApp }) => {
@@ -24,14 +25,20 @@ test('search', async ({ studio, openApp }) => {
     addTags: ['alpine'],
     updatedAt: new Date(),
   });
+  await postComment(studio.admin, tagged, {
+    text: 'This is the strongest of the lake shots so far. Can we get more of the alpine glow on the water?',
+  });
 
   const page = await openApp(studio.admin, '/app/search');
   await expect(page.getByText('Find anything')).toBeVisible();
   await captureScreen(page, 'search-start');
   await searchFor(page, 'alpine');
   await page.keyboard.press('Enter');
-  await expect(page.getByText('Lake wide.jpg')).toBeVisible();
-  await captureScreen(page, 'search-results');
+  await expect(page.getByText('Lake wide.jpg').first()).toBeVisible();
+  // Long names and comments end after two lines.
+  await captureScreen(page, 'search-results', {
+    allowedFaults: /ridge at sunrise|Can we get|glow on the water/,
+  });
   await searchFor(page, '');
   await captureScreen(page, 'search-recent');
 

@@ -35,6 +35,14 @@ export function createItemClient(
       actor.post('/folders', { parentId, name }),
     rename: (record: ItemRecord, name: string) =>
       post('items/rename', { ...toRef(record), name }),
+    renameAll: (renames: [ItemRecord, string][]) =>
+      post('items/bulk-rename', {
+        items: renames.map(([record, name]) => ({ ...toRef(record), name })),
+      }),
+    undoRename: ({ renameId }: { renameId: string }) =>
+      post('items/bulk-rename/undo', { renameId }),
+    exportList: (records: ItemRecord[], options: object) =>
+      post('asset-lists', { items: records.map(toRef), ...options }),
     move: createPlacer('move'),
     copy: createPlacer('copy'),
     delete: (records: ItemRecord[]) =>

@@ -7,6 +7,7 @@ import {
   type ActivityConsumer,
 } from './activity/dispatchActivities';
 import { appLinkRoutes } from './appLinks/routes';
+import { assetListRoutes } from './assetLists/routes';
 import { assetJobs } from './assets/jobs';
 import { assetRoutes } from './assets/routes';
 import { attachmentJobs } from './attachments/jobs';
@@ -38,6 +39,7 @@ import { notificationJobs } from './notifications/jobs';
 import { notifyOfActivities } from './notifications/notifyOfActivities';
 import { notificationRoutes } from './notifications/routes';
 import { projectRoutes } from './projects/routes';
+import { searchJobs } from './search/jobs';
 import { searchRoutes } from './search/routes';
 import { shareJobs } from './shares/jobs';
 import { offerNewVersions } from './shares/offerNewVersions';
@@ -53,6 +55,7 @@ import { workspaceRoutes } from './workspaces/routes';
 export const ROUTERS: Router[] = [
   accountRoutes,
   appLinkRoutes,
+  assetListRoutes,
   assetRoutes,
   attachmentRoutes,
   authRoutes,
@@ -100,6 +103,7 @@ export const JOBS: JobDefinition[] = [
   ...mediaJobs,
   ...memberJobs,
   ...notificationJobs,
+  ...searchJobs,
   ...shareJobs,
   ...trashJobs,
   ...uploadJobs,

@@ -1,6 +1,6 @@
 import type { FileServices, UploadActivity } from '../../shared/device/files';
 import { watchFileDrops } from './files/fileDrops';
-import { pickFiles } from './files/filePicker';
+import { pickFiles, pickFolder } from './files/filePicker';
 import { getPreviewUri } from './files/filePreviews';
 import {
   hasFile,
@@ -31,6 +31,7 @@ function setUploadActivity(activity: UploadActivity | null): void {
 
 export const fileServices: FileServices = {
   pickFiles,
+  pickFolder,
   watchFileDrops,
   hasFile,
   // A page keeps a file only by copying it, so the queue asks for it again after a reload.

@@ -3,6 +3,7 @@ import type { FileServices } from '../../shared/device/files';
 import { saveFile, shareFile } from './files/fileExports';
 import { pickFiles } from './files/filePicker';
 import { downloadFile, sendFile } from './files/fileTransfers';
+import { pickFolder } from './files/folderPicker';
 import { keepScreenAwake } from './files/keepScreenAwake';
 import {
   getPreviewUri,
@@ -23,6 +24,7 @@ const hasDownloadsCollection =
 
 export const fileServices: FileServices = {
   pickFiles,
+  pickFolder: Platform.OS === 'ios' ? pickFolder : undefined,
   openPermissionSettings: () => Linking.openSettings(),
   hasFile,
   retainFile,

@@ -19,6 +19,7 @@ type SheetName =
   | 'notes'
   | 'status'
   | 'rating'
+  | 'fields'
   | 'tags';
 
 /** The transient state of one open folder. Tiles subscribe to their own part of it. */

@@ -13,6 +13,8 @@ import {
 import { toSearchKey } from '../../../domain/text';
 import { selectAssets, selectFolders } from '../../sync/selectors';
 import type { SyncState } from '../../sync/state';
+import { listPathNames } from './listPathNames';
+import { searchCachedComments } from './searchCachedComments';
 
 function searchProject(
   state: SyncState,
@@ -20,10 +22,6 @@ function searchProject(
   words: string[],
 ): SearchResult[] {
   const folders = selectFolders(state, project.id);
-  const listPathNames = (folderId: string): string[] => {
-    const folderIds = [...(folders.get(folderId)?.path ?? []), folderId];
-    return folderIds.flatMap(id => folders.get(id)?.name ?? []);
-  };
   const defaults = {
     projectId: project.id,
     kind: null,
@@ -44,7 +42,7 @@ function searchProject(
         type: 'folder',
         id,
         name,
-        path: listPathNames(parentId),
+        path: listPathNames(state, project.id, parentId),
       });
     }
   }
@@ -59,7 +57,7 @@ function searchProject(
         name,
         kind,
         thumbKey,
-        path: listPathNames(folderId),
+        path: listPathNames(state, project.id, folderId),
         matchedValues: listMatchedValues(name, values, words),
       });
     }
@@ -73,17 +71,24 @@ export function searchCachedItems(
   { q, type, projectId }: SearchFilter,
 ): SearchResult[] {
   const words = splitSearchWords(q);
-  const results = (state.overview?.projects ?? [])
-    .filter(
-      project =>
-        words.length > 0 &&
-        (projectId === undefined || project.id === projectId),
-    )
+  const projects = (state.overview?.projects ?? []).filter(
+    project =>
+      words.length > 0 && (projectId === undefined || project.id === projectId),
+  );
+  const results = projects
     .flatMap(project => searchProject(state, project, words))
     .filter(result => type === undefined || result.type === type);
   const candidates = results.map(result => ({
     ...result,
     searchKey: toSearchKey(result.name),
   }));
-  return sortByRelevance(candidates, words);
+  const comments =
+    type === undefined || type === 'comment'
+      ? searchCachedComments(
+          state,
+          projects.map(project => project.id),
+          words,
+        )
+      : [];
+  return [...sortByRelevance(candidates, words), ...comments];
 }

@@ -1,9 +1,5 @@
 import { createRequiredContext } from '../../shared/createRequiredContext';
-import type {
-  PermissionProblem,
-  PickResult,
-  RemoteFile,
-} from '../../shared/device/files';
+import type { PermissionProblem, RemoteFile } from '../../shared/device/files';
 
 /** The link's `url` is relative to the server's address. */
 export type RequestLink = () => Promise<RemoteFile>;
@@ -12,7 +8,7 @@ export interface FileActions {
   /** A picker is open, or is still fetching or copying the chosen files. */
   isPicking: boolean;
   /** Sets `isPicking` until `pick` settles. */
-  trackPick(pick: Promise<PickResult>): Promise<PickResult>;
+  trackPick<Result>(pick: Promise<Result>): Promise<Result>;
   explainPermission(problem: PermissionProblem): void;
   startExport(requestLink: RequestLink): void;
 }

@@ -28,9 +28,11 @@ export function formatQueueHeadline(summary: QueueSummary): string {
       { count: failedCount },
     );
   }
-  return summary.batchNoPreviewCount > 0
-    ? t('bar.noPreview', { count: summary.batchNoPreviewCount })
-    : t('bar.done', { count: batchSentCount });
+  if (summary.batchNoPreviewCount > 0) {
+    return t('bar.noPreview', { count: summary.batchNoPreviewCount });
+  }
+  const count = batchSentCount - summary.batchSkippedCount;
+  return count > 0 ? t('bar.done', { count }) : t('bar.nothingNew');
 }
 
 /** `3 uploading · 2 queued`. Finished uploads are counted once nothing is active. */
@@ -42,6 +44,7 @@ export function formatQueueCounts(summary: QueueSummary): string {
     ['paused', missingFileCount + (isPaused ? activeCount : 0)],
     ['processing', activeCount > 0 ? 0 : summary.processingCount],
     ['done', activeCount > 0 ? 0 : summary.doneCount - noPreviewCount],
+    ['skipped', summary.skippedCount],
     ['noPreview', noPreviewCount],
     ['failed', summary.failedCount - missingFileCount],
   ] as const;
@@ -66,6 +69,9 @@ export function formatUploadStatus(
 ): string {
   const { state, bytesSent, file } = upload;
   const label = t(`uploads.state.${state}`);
+  if (upload.isSkipped) {
+    return t('uploads.skipped', { destination });
+  }
   switch (state) {
     case 'queued':
       return joinDetails([
@@ -80,6 +86,9 @@ export function formatUploadStatus(
           progress,
           !isPaused && upload.waitReason,
         ]);
+      }
+      if (upload.isComparing) {
+        return joinDetails([t('uploads.state.comparing'), progress]);
       }
       return bytesSent < file.sizeBytes
         ? joinDetails([label, progress, formatTimeLeft(secondsLeft)])

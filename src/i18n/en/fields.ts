@@ -17,6 +17,8 @@ export const fields = {
   stars_zero: 'No rating',
   stars_one: '{{count}} star',
   stars_other: '{{count}} stars',
+  setField: 'Set field',
+  mixed: 'Mixed',
   mixedTitle: '{{name}} · Mixed',
   noValue: 'None',
   clearValue: 'Clear {{name}}',

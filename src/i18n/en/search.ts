@@ -1,6 +1,6 @@
 export const search = {
   title: 'Search',
-  placeholder: 'Names, tags and text fields',
+  placeholder: 'Names, tags, fields and comments',
   clearText: 'Clear search',
   inProject: 'In {{name}}',
   types: {
@@ -8,11 +8,13 @@ export const search = {
     asset: 'Assets',
     folder: 'Folders',
     project: 'Projects',
+    comment: 'Comments',
   },
   project: 'Project',
+  olderVersion: 'v{{number}} of {{name}}',
   introTitle: 'Find anything',
   introMessage:
-    'Search the assets, folders and projects you can see. Words can be in any order.',
+    'Search the assets, folders, projects and comments you can see. Words can be in any order.',
   recent: 'Recent searches',
   clearRecent: 'Clear recent searches',
   searchEverywhere: 'Search everywhere',

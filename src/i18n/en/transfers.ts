@@ -76,13 +76,19 @@ export const transfers = {
     chooseAgain_one: 'Choose {{count}} file again to resume.',
     chooseAgain_other: 'Choose {{count, number}} files again to resume.',
     noMatch_one:
-      "That file doesn't have the name and size of a waiting upload.",
+      "That file doesn't have the name and size of exactly one waiting upload.",
     noMatch_other:
-      "{{count, number}} files don't have the name and size of a waiting upload.",
+      "{{count, number}} files don't have the name and size of exactly one waiting upload.",
+    addFolderAgain: 'To resume files from a folder, add that folder again.',
     newVersion: 'New version',
+    skipped: 'Skipped · Already in {{destination}}',
+    skippedFiles_one: 'Skipped {{count}} file that was already uploaded',
+    skippedFiles_other:
+      'Skipped {{count, number}} files that were already uploaded',
     state: {
       queued: 'Queued',
       uploading: 'Uploading',
+      comparing: 'Comparing',
       verifying: 'Verifying',
       retrying: 'Retrying',
       paused: 'Paused',
@@ -99,6 +105,7 @@ export const transfers = {
       processing: '{{count, number}} processing',
       failed: '{{count, number}} failed',
       done: '{{count, number}} done',
+      skipped: '{{count, number}} skipped',
       noPreview: '{{count, number}} without preview',
     },
   },
@@ -115,6 +122,7 @@ export const transfers = {
     interrupted_other: '{{count, number}} uploads need their files again',
     noPreview_one: "{{count}} file couldn't be previewed",
     noPreview_other: "{{count, number}} files couldn't be previewed",
+    nothingNew: 'Nothing new to upload',
     done_one: '{{count}} file uploaded',
     done_other: '{{count, number}} files uploaded',
   },

@@ -23,9 +23,17 @@ export interface PickOptions {
 
 export type PermissionProblem = 'cameraDenied' | 'libraryDenied';
 
+/** One folder of a picked or dropped tree, with its own files. */
+export interface LocalFolder {
+  /** The names from the picked folder down to this one. */
+  path: string[];
+  files: LocalFile[];
+}
+
 /** A cancelled pick has no files and no problem. */
 export interface PickResult {
   files: LocalFile[];
+  folders?: LocalFolder[];
   /** With `unreadable`, `files` holds the rest of the selection. */
   problem?: PermissionProblem | 'cameraUnavailable' | 'unreadable';
 }
@@ -38,6 +46,8 @@ export interface FileDropHandlers {
 interface PickerServices {
   /** Never rejects. It may return more than `options.limit` files. */
   pickFiles(source: PickSource, options: PickOptions): Promise<PickResult>;
+  /** Never rejects. */
+  pickFolder?(): Promise<PickResult>;
   openPermissionSettings?(): Promise<void>;
   /** `view` is the ref of a View. Returns the unsubscribe function. */
   watchFileDrops?(view: unknown, handlers: FileDropHandlers): () => void;

@@ -3,10 +3,11 @@ import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { i18n } from '../../i18n';
 import { useDeferredAction } from '../hooks/useDeferredAction';
-import { SPACE } from '../theme/metrics';
+import { RADIUS, SPACE } from '../theme/metrics';
 import { defineStyles } from '../theme/theme';
 import { Button } from './Button';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
+import { LabeledIconButton } from './LabeledIconButton';
 import { Row, type RowProps } from './Row';
 import { SearchableList } from './SearchableList';
 import { Sheet } from './Sheet';
@@ -16,7 +17,7 @@ const MAX_PLAIN_MENU_ITEMS = 20;
 
 export interface MenuItem extends Pick<
   RowProps,
-  'label' | 'description' | 'icon' | 'leading' | 'color' | 'disabled'
+  'label' | 'description' | 'value' | 'icon' | 'leading' | 'color' | 'disabled'
 > {
   /** Set it, true or false, on the options of a choice. */
   selected?: boolean;
@@ -32,6 +33,8 @@ interface Props {
   items: (MenuItem | false | null | undefined)[];
   /** The items are checkboxes, and the sheet stays open until Done. */
   multiple?: boolean;
+  /** Lines of icon buttons above the items. */
+  shortcutLines?: (MenuItem & { icon: IconName })[][];
   onClose: () => void;
 }
 
@@ -41,6 +44,7 @@ export function MenuSheet({
   title,
   items,
   multiple,
+  shortcutLines = [],
   onClose,
 }: Props): ReactNode {
   const styles = useStyles();
@@ -64,6 +68,7 @@ export function MenuSheet({
       <Row
         label={item.label}
         description={item.description}
+        value={item.value}
         icon={item.icon}
         leading={item.leading}
         color={item.color}
@@ -87,6 +92,19 @@ export function MenuSheet({
       onClose={onClose}
       onClosed={runDeferredAction}
     >
+      {shortcutLines.map((line, index) => (
+        <View key={index} style={styles.shortcutLine}>
+          {line.map(item => (
+            <LabeledIconButton
+              key={item.label}
+              icon={item.icon}
+              label={item.label}
+              onPress={() => selectItem(item)}
+              style={styles.shortcut}
+            />
+          ))}
+        </View>
+      ))}
       {isSearchable ? (
         <SearchableList items={listedItems} renderItem={renderItem} />
       ) : (
@@ -99,6 +117,12 @@ export function MenuSheet({
 }
 
 const useStyles = defineStyles(colors => ({
+  shortcutLine: { flexDirection: 'row', gap: SPACE.xs, marginBottom: SPACE.xs },
+  shortcut: {
+    minHeight: 58,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.well,
+  },
   divider: {
     height: 1,
     marginVertical: SPACE.xs,

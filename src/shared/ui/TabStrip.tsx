@@ -12,6 +12,8 @@ interface Props<Value> {
   trailing?: ReactNode;
   /** Sets the tabs closer together. */
   dense?: boolean;
+  /** Spreads the tabs over the whole width, with almost no gap on a narrow phone. */
+  stretch?: boolean;
 }
 
 /** Underlined tabs inside a screen. */
@@ -21,6 +23,7 @@ export function TabStrip<Value extends string>({
   onChange,
   trailing,
   dense,
+  stretch,
 }: Props<Value>): ReactNode {
   const styles = useStyles();
   return (
@@ -35,7 +38,11 @@ export function TabStrip<Value extends string>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(tab.value)}
-              style={[styles.target, dense && styles.denseTarget]}
+              style={[
+                styles.target,
+                dense && styles.denseTarget,
+                stretch && styles.stretchedTarget,
+              ]}
             >
               <View style={[styles.tab, isSelected && styles.selected]}>
                 <Text
@@ -75,6 +82,12 @@ const useStyles = defineStyles(colors => ({
   target: { paddingHorizontal: 12, flexShrink: 1 },
   denseTabs: { paddingLeft: 4 },
   denseTarget: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 8 },
+  stretchedTarget: {
+    minWidth: MIN_TOUCH_SIZE,
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: 2,
+  },
   tab: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

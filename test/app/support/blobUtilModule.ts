@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { basename, dirname } from 'node:path';
 
 export const DOCUMENT_DIRECTORY = '/container/Documents';
 export const CACHE_DIRECTORY = '/container/Caches';
@@ -34,7 +35,19 @@ export function createBlobUtilModule(disk = new Map<string, Buffer>()) {
       }
       directories.add(path);
     },
-    exists: (path, callback) => callback(disk.has(path), false),
+    exists: (path, callback) =>
+      callback(disk.has(path) || directories.has(path), directories.has(path)),
+    ls: async parent =>
+      [...directories, ...disk.keys()]
+        .filter(path => dirname(path) === parent)
+        .map(path => basename(path)),
+    cp: (source, target, callback) => {
+      if (!disk.has(source)) {
+        return callback(`“${source}” couldn’t be copied`, false);
+      }
+      disk.set(target, disk.get(source));
+      callback(null, true);
+    },
     stat: (path, callback) =>
       disk.has(path)
         ? callback(null, describeFile(path))

@@ -19,7 +19,12 @@ export function launchFileServices({
   const native = {
     ReactNativeBlobUtil: createBlobUtilModule(disk),
     ImagePicker: { launchCamera: jest.fn(), launchImageLibrary: jest.fn() },
-    RNDocumentPicker: { pick: jest.fn(), keepLocalCopy: jest.fn() },
+    RNDocumentPicker: {
+      pick: jest.fn(),
+      keepLocalCopy: jest.fn(),
+      pickDirectory: jest.fn(),
+      releaseSecureAccess: jest.fn(),
+    },
     RNPermissions: { request: jest.fn(async () => 'granted') },
     RNShare: {
       getConstants: () => ({}),

@@ -1,4 +1,5 @@
 import type { FileChooser, Page } from '@playwright/test';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { getButton } from './browserSteps';
 
 type ChosenFiles = Parameters<FileChooser['setFiles']>[0];
@@ -40,4 +41,30 @@ export async function holdRequests(page: Page, urlPattern: string) {
     await route.continue();
   });
   return releaseRequests;
+}
+
+/** Drops files and directories of this machine on the open folder. */
+export async function dropPaths(page: Page, files: string[]) {
+  const { x, y } = await page.getByTestId('file-drop-zone').boundingBox();
+  const session = await page.context().newCDPSession(page);
+  for (const type of ['dragEnter', 'dragOver', 'drop'] as const) {
+    await session.send('Input.dispatchDragEvent', {
+      type,
+      x: x + 50,
+      y: y + 50,
+      data: { items: [], files, dragOperationsMask: 1 },
+    });
+  }
+}
+
+/** A shoot day whose two cards repeat a name and size, with an empty folder and system files. */
+export async function writeShootDay(directory: string) {
+  for (const camera of ['A cam', 'B cam']) {
+    await mkdir(`${directory}/${camera}`, { recursive: true });
+    await writeFile(`${directory}/${camera}/C0001.txt`, camera);
+    await writeFile(`${directory}/${camera}/.DS_Store`, 'Finder');
+  }
+  await mkdir(`${directory}/Sound`);
+  await writeFile(`${directory}/Thumbs.db`, 'Explorer');
+  return directory;
 }

@@ -50,6 +50,34 @@ test('a ZIP keeps the folders, empty ones included', async () => {
   });
 });
 
+async function storeCardAssets() {
+  const day = await createFolder(studio, 'Day 1');
+  return [
+    await storeAsset('C1.mov', await createFolder(studio, 'A', day.id)),
+    await storeAsset('C1.mov', await createFolder(studio, 'B', day.id)),
+  ];
+}
+
+test('assets of several folders keep their paths below the common one', async () => {
+  const link = await client.export(await storeCardAssets());
+  expect(Object.keys(await downloadZip(link)).sort()).toEqual([
+    'A/',
+    'A/C1.mov',
+    'B/',
+    'B/C1.mov',
+  ]);
+});
+
+test("a visitor's assets of several folders have no paths", async () => {
+  const assets = await storeCardAssets();
+  const visitor = await seedVisitor(studio, assets, { allowDownload: true });
+  const link = await createItemClient(studio, visitor).export(assets);
+  expect(Object.keys(await downloadZip(link)).sort()).toEqual([
+    'C1 (2).mov',
+    'C1.mov',
+  ]);
+});
+
 test('entry names cannot leave the archive or clash when unpacked', async () => {
   const folder = await createFolder(studio, '..');
   for (const name of ['..\\up.txt', 'a:b.mov', 'a?b.mov', 'CON.txt']) {

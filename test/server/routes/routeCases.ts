@@ -65,6 +65,15 @@ const buildGuestProof = async ({ server, callers }) => ({
   code: await seedGuestCode(server, callers.visitor.visitId, 'rae@example.com'),
 });
 const buildItemList = async scene => ({ items: [await scene.createItem()] });
+const buildRenameList = async scene => ({
+  items: [{ ...(await scene.createItem()), name: createName() }],
+});
+const targetOwnRename = async (scene, caller) => {
+  const path = `/projects/${scene.project.id}/items/bulk-rename`;
+  const author = caller === scene.member ? caller : scene.admin;
+  const { renameId } = await author.post(path, await buildRenameList(scene));
+  return { id: scene.project.id, body: { renameId } };
+};
 const buildTransfer = async scene => ({
   ...(await buildItemList(scene)),
   folderId: (await scene.createFolder()).id,
@@ -209,6 +218,26 @@ export const ROUTE_CASES = {
       name: createName(),
     })),
   ],
+  'POST /folders/tree': [
+    TEAM,
+    sendBody(({ project }) => ({
+      parentId: project.rootFolderId,
+      paths: [[createName()]],
+    })),
+  ],
+  'POST /projects/:id/items/bulk-rename': [
+    TEAM,
+    targetProject(buildRenameList),
+  ],
+  'POST /projects/:id/items/bulk-rename/undo': [TEAM, targetOwnRename],
+  'POST /projects/:id/asset-lists': [
+    MEMBERS,
+    targetProject(async scene => ({
+      ...(await buildItemList(scene)),
+      format: 'csv',
+    })),
+  ],
+  'GET /asset-lists/:token': [NO_ONE, buildForgedLink],
   'POST /projects/:id/items/move': [TEAM, targetProject(buildTransfer)],
   'POST /projects/:id/items/copy': [TEAM, targetProject(buildTransfer)],
   'POST /projects/:id/items/delete': [TEAM, targetProject(buildItemList)],
@@ -253,6 +282,14 @@ export const ROUTE_CASES = {
   ],
 
   'POST /uploads': [
+    TEAM,
+    sendBody(({ project }) => ({
+      folderId: project.rootFolderId,
+      name: 'Cut.mov',
+      sizeBytes: 10,
+    })),
+  ],
+  'POST /uploads/possible-copies': [
     TEAM,
     sendBody(({ project }) => ({
       folderId: project.rootFolderId,

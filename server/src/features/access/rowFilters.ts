@@ -1,11 +1,13 @@
-import { and, eq, isNull, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { partition } from 'es-toolkit';
 import { isTeamRole } from '../../../../domain/permissions';
+import { matchAnyId } from '../../platform/database';
 import { assets, versions } from '../assets/tables';
 import { collections } from '../collections/tables';
 import { comments } from '../comments/tables';
 import { decisions } from '../decisions/tables';
 import { folders } from '../folders/tables';
-import type { ProjectAccess } from './projectAccess';
+import type { Membership, ProjectAccess } from './projectAccess';
 import { matchCoveredAsset, matchCoveredVersion } from './shareCoverage';
 
 // Conditions for the rows that an access may see. They include deleted rows, for tombstones.
@@ -65,6 +67,22 @@ export function matchVisibleComments(access: ProjectAccess): Condition {
     eq(comments.projectId, access.project.id),
     matchReadableAudience(access),
     matchVisibleVersionId(access, comments.versionId),
+  );
+}
+
+/** `matchVisibleComments` for one user in many projects. */
+export function matchMembershipComments(memberships: Membership[]): Condition {
+  const matchProjects = (group: Membership[]): SQL =>
+    matchAnyId(
+      comments.projectId,
+      group.map(({ project }) => project.id),
+    );
+  const [teamGroup, otherGroup] = partition(memberships, ({ permissions }) =>
+    permissions.includes('viewTeamThreads'),
+  );
+  return or(
+    matchProjects(teamGroup),
+    and(matchProjects(otherGroup), eq(comments.audience, 'project')),
   );
 }
 

@@ -4,6 +4,7 @@ import type {
   Comment,
   CreateCommentRequest,
 } from '../../../../domain/schemas/comments';
+import { toSearchKey } from '../../../../domain/text';
 import { findVersion } from '../../../../domain/versions';
 import {
   createInvalidInputError,
@@ -108,6 +109,7 @@ async function insertComment(
         request.anchor &&
         (await getNextPinNumber(write, { ...target, audience, shareId })),
       text: request.text,
+      searchKey: toSearchKey(request.text),
       annotationKey: request.annotation ? request.id : null,
       annotation: request.annotation,
       mentionedUserIds: await filterMentions(write, audience, mentionedUserIds),

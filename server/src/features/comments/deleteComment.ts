@@ -36,7 +36,7 @@ async function eraseComment(
   }
   await tx
     .update(comments)
-    .set({ ...ERASED_CONTENT, revision })
+    .set({ ...ERASED_CONTENT, searchKey: '', revision })
     .where(eq(comments.id, comment.id));
   await tx
     .update(comments)

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -36,6 +37,8 @@ export const comments = pgTable(
     audience: text({ enum: AUDIENCES }).notNull(),
     shareId: uuid().references(() => shares.id),
     text: text().notNull(),
+    /** The search key of `text`. Null until `index_comments` reaches a comment of an earlier release. */
+    searchKey: text(),
     timecodeMs: integer(),
     frame: integer(),
     endTimecodeMs: integer(),
@@ -63,6 +66,7 @@ export const comments = pgTable(
     index().on(table.shareId),
     index().on(table.authorUserId),
     index().on(table.authorVisitId),
+    index('comments_search_index').using('gin', sql`search_key gin_trgm_ops`),
   ],
 );
 export type CommentRow = typeof comments.$inferSelect;

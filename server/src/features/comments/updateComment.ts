@@ -9,6 +9,7 @@ import type {
   Comment,
   UpdateCommentRequest,
 } from '../../../../domain/schemas/comments';
+import { toSearchKey } from '../../../../domain/text';
 import { getOnlyRow } from '../../platform/database';
 import {
   createInvalidInputError,
@@ -63,6 +64,7 @@ async function updateText(
     .update(comments)
     .set({
       text,
+      searchKey: toSearchKey(text),
       mentionedUserIds: readerIds,
       editedAt: editTime,
       revision: write.revision,

@@ -1,12 +1,18 @@
 import { and, desc, eq } from 'drizzle-orm';
+import { countBy, uniqBy } from 'es-toolkit';
 import { toPortableName } from '../../../../domain/fileNames';
 import type {
   CreateExportRequest,
   ExportLink,
 } from '../../../../domain/schemas/items';
-import { READ_SNAPSHOT, type Executor } from '../../platform/database';
+import {
+  matchAnyId,
+  READ_SNAPSHOT,
+  type Executor,
+} from '../../platform/database';
 import type { Services } from '../../platform/services';
 import type { ProjectAccess } from '../access/projectAccess';
+import { matchVisibleFolders } from '../access/rowFilters';
 import type { Viewer } from '../access/viewer';
 import { matchLiveVisibleVersions } from '../assets/records';
 import { assets, versions } from '../assets/tables';
@@ -15,6 +21,7 @@ import {
   createDownloadToken,
   readDownloadToken,
 } from '../downloads/downloadTokens';
+import { folders, type FolderRow } from '../folders/tables';
 import { matchContainedAssets, type Item } from '../items/loadItems';
 import { reviewItems } from '../items/reviewItems';
 import { media } from '../media/tables';
@@ -35,6 +42,23 @@ const TOKEN_PURPOSE = 'export';
 
 function buildArchiveName(selection: Selection): string {
   return toPortableName(`${getSelectionName(selection)}.zip`);
+}
+
+/** The folders between `items` and their common ancestor. They keep apart equal names from several camera cards. */
+function listConnectingFolders(
+  executor: Executor,
+  access: ProjectAccess,
+  items: Item[],
+): Promise<FolderRow[]> {
+  const counts = countBy(
+    items.flatMap(item => item.ancestorIds),
+    id => id,
+  );
+  const ids = Object.keys(counts).filter(id => counts[id] !== items.length);
+  return executor
+    .select()
+    .from(folders)
+    .where(and(matchAnyId(folders.id, ids), matchVisibleFolders(access)));
 }
 
 /** Every folder, and the newest version that `access` sees of every asset. */
@@ -64,8 +88,14 @@ async function listArchiveItems(
       name: buildDownloadName(row.name, fileExtension),
     }),
   );
-  const folderRows = new Set(items.flatMap(item => item.subtree));
-  const folderItems = [...folderRows].map<ArchiveItem>(row => ({
+  const folderRows = uniqBy(
+    [
+      ...(await listConnectingFolders(executor, access, items)),
+      ...items.flatMap(item => item.subtree),
+    ],
+    row => row.id,
+  );
+  const folderItems = folderRows.map<ArchiveItem>(row => ({
     ...row,
     type: 'folder',
     modifiedAt: row.createdAt,

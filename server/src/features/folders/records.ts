@@ -1,4 +1,4 @@
-import { and, eq, not, type SQL } from 'drizzle-orm';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { Folder } from '../../../../domain/schemas/folders';
 import type { Executor } from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
@@ -43,4 +43,13 @@ export async function getLiveFolderRow(
     throw createNotFoundError('item');
   }
   return row;
+}
+
+/** The names of an SQL array of folder ids, in its order. */
+export function selectFolderNames(folderIds: SQL): SQL<string[]> {
+  return sql`array(
+    select ancestor.name
+    from unnest(${folderIds}) with ordinality as step(id, position)
+    join folders as ancestor on ancestor.id = step.id
+    order by step.position)`;
 }

@@ -1,29 +1,14 @@
-import { eq } from 'drizzle-orm';
 import type { NamedItem } from '../../../../domain/schemas/items';
 import { toNameKey } from '../../../../domain/text';
-import type { Executor } from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
-import { versions } from '../assets/tables';
 import { createNameConflictError, isNameTaken } from '../folders/siblingNames';
-import { shareAssets } from '../shares/tables';
 import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import { loadItems } from './loadItems';
 import { placeItems } from './placeItems';
 import { createRootFolderError } from './reviewItems';
-
-/** A new name also holds for the asset's existing versions, in downloads and shares. */
-async function clearVersionNames(tx: Executor, assetId: string): Promise<void> {
-  await tx
-    .update(versions)
-    .set({ name: null })
-    .where(eq(versions.assetId, assetId));
-  await tx
-    .update(shareAssets)
-    .set({ formerAssetName: null })
-    .where(eq(shareAssets.assetId, assetId));
-}
+import { clearVersionNames } from './versionNames';
 
 async function applyRename(
   write: AuthorizedWrite,
@@ -43,7 +28,7 @@ async function applyRename(
   }
   await placeItems(write, [{ ...renamed, parentId }]);
   if (renamed.name !== item.name) {
-    await clearVersionNames(write.tx, item.id);
+    await clearVersionNames(write.tx, [item.id]);
   }
   return renamed;
 }

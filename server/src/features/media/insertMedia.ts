@@ -10,7 +10,14 @@ import { media, type MediaRow } from './tables';
 
 export type NewMedia = Pick<
   MediaRow,
-  'id' | 'storageKey' | 'sizeBytes' | 'kind' | 'mime' | 'fileExtension'
+  | 'id'
+  | 'storageKey'
+  | 'sizeBytes'
+  | 'kind'
+  | 'mime'
+  | 'fileExtension'
+  | 'uploadedName'
+  | 'checksum'
 >;
 
 /** Reads the file's signature for a provisional kind, which the first stage corrects. */
@@ -20,7 +27,8 @@ export async function describeOriginal(
     mediaId,
     name,
     sizeBytes,
-  }: { mediaId: string; name: string; sizeBytes: number },
+    checksum,
+  }: { mediaId: string; name: string; sizeBytes: number; checksum: string },
 ): Promise<NewMedia> {
   const storageKey = getOriginalKey(mediaId);
   const header = await storage.readObject(storageKey, {
@@ -32,6 +40,8 @@ export async function describeOriginal(
     id: mediaId,
     storageKey,
     sizeBytes,
+    checksum,
+    uploadedName: name,
     fileExtension: splitExtension(name).extension,
   };
 }

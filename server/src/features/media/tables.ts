@@ -1,6 +1,7 @@
 import {
   bigint,
   boolean,
+  index,
   integer,
   jsonb,
   pgTable,
@@ -16,26 +17,34 @@ import type { EncodePlan } from '../../media/plans/encodePlan';
 import { createIdColumn, createTimestampColumn } from '../../platform/columns';
 
 /** One stored original and its previews. Every storage key of a row starts with `${id}/`. */
-export const media = pgTable('media', {
-  id: createIdColumn(),
-  storageKey: text().notNull(),
-  sizeBytes: bigint({ mode: 'number' }).notNull(),
-  kind: text({ enum: MEDIA_KINDS }).notNull(),
-  mime: text().notNull(),
-  /** The extension of the uploaded name, with its dot. Only download names use it. */
-  fileExtension: text().notNull().default(''),
-  durationMs: integer(),
-  width: integer(),
-  height: integer(),
-  thumbKey: text(),
-  previews: jsonb().$type<MediaPreviews>().notNull(),
-  /** Keys that `previews` held until recently. They are served while viewers move to the new ones. */
-  retiredKeys: text().array().notNull().default([]),
-  processing: boolean().notNull(),
-  progress: real(),
-  previewError: text(),
-  createdAt: createTimestampColumn().notNull(),
-});
+export const media = pgTable(
+  'media',
+  {
+    id: createIdColumn(),
+    storageKey: text().notNull(),
+    sizeBytes: bigint({ mode: 'number' }).notNull(),
+    /** As `POST /uploads/:id/complete` takes it. Null for media of version 1.0 until `store_checksum` runs, and empty if that found no intact original. */
+    checksum: text(),
+    /** The file's name when it was uploaded. For media of version 1.0, the oldest name still known. */
+    uploadedName: text(),
+    kind: text({ enum: MEDIA_KINDS }).notNull(),
+    mime: text().notNull(),
+    /** The extension of the uploaded name, with its dot. Only download names use it. */
+    fileExtension: text().notNull().default(''),
+    durationMs: integer(),
+    width: integer(),
+    height: integer(),
+    thumbKey: text(),
+    previews: jsonb().$type<MediaPreviews>().notNull(),
+    /** Keys that `previews` held until recently. They are served while viewers move to the new ones. */
+    retiredKeys: text().array().notNull().default([]),
+    processing: boolean().notNull(),
+    progress: real(),
+    previewError: text(),
+    createdAt: createTimestampColumn().notNull(),
+  },
+  table => [index().on(table.uploadedName)],
+);
 export type MediaRow = typeof media.$inferSelect;
 
 /** The columns that a build derives from the original. */

@@ -1,7 +1,7 @@
 import { groupBy, sortBy, uniq } from 'es-toolkit';
 import { locateNote } from '../../../../domain/noteTimeline';
 import type { FrameTiming } from '../../../../domain/schemas/media';
-import { createTimecode } from '../../../../domain/timeFormat';
+import type { Sequence } from '../exports/formats/sequence';
 import {
   formatNoteAuthor,
   formatNoteText,
@@ -18,16 +18,8 @@ export interface Marker {
   isResolved: boolean;
 }
 
-export interface MarkerSequence {
-  title: string;
-  timeline: FrameTiming;
-  pictureSize: { width: number; height: number };
+export interface MarkerSequence extends Sequence {
   markers: Marker[];
-}
-
-/** The number of frames from 00:00:00:00 to the timeline's start. */
-export function getStartFrame(timeline: FrameTiming): number {
-  return createTimecode(timeline, timeline.startTimecode ?? 0).frameCount;
 }
 
 /** Replaces tabs, line breaks and other control characters with spaces. */

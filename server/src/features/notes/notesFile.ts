@@ -1,14 +1,6 @@
 import { joinFileName, toPortableName } from '../../../../domain/fileNames';
 import type { NoteFormat } from '../../../../domain/schemas/notes';
-
-// Android renames a download whose extension does not belong to its type, so those two are untyped.
-const FILE_TYPES: Record<NoteFormat, { extension: string; mime: string }> = {
-  edl: { extension: 'edl', mime: 'application/octet-stream' },
-  fcpxml: { extension: 'fcpxml', mime: 'application/octet-stream' },
-  premiere: { extension: 'xml', mime: 'application/xml' },
-  avid: { extension: 'txt', mime: 'text/plain' },
-  csv: { extension: 'csv', mime: 'text/csv' },
-};
+import { FILE_TYPES } from '../exports/formats/fileTypes';
 
 export interface NotesFile {
   fileName: string;

@@ -7,10 +7,16 @@ import {
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
-import { uniqBy } from 'es-toolkit';
+import { orderBy, uniqBy } from 'es-toolkit';
 import type { SearchCandidate } from '../../../../domain/search';
 import { matchAnyId, type Database } from '../../platform/database';
+import type { Membership } from '../access/projectAccess';
+import {
+  matchLiveVersionId,
+  matchMembershipComments,
+} from '../access/rowFilters';
 import { assets } from '../assets/tables';
+import { comments } from '../comments/tables';
 import { folders } from '../folders/tables';
 
 /** Ranking every match of a common word would take seconds, so each type ranks at most this many. */
@@ -32,6 +38,7 @@ function matchAllWords(
   );
 }
 
+export type ResultRef = Pick<SearchCandidate, 'type' | 'id'>;
 type CandidateRow = Omit<SearchCandidate, 'type'>;
 
 async function selectCandidates(
@@ -98,4 +105,28 @@ export async function listAssetCandidates(
     searchText: sql`(${assets.searchKey} || ' ' || ${assets.fieldSearchKey})`,
   });
   return rows.map(row => ({ type: 'asset', ...row }));
+}
+
+/** Newest first. */
+export async function listCommentCandidates(
+  db: Database,
+  memberships: Membership[],
+  words: string[],
+): Promise<ResultRef[]> {
+  const rows = await db
+    .select({ id: comments.id, createdAt: comments.createdAt })
+    .from(comments)
+    .where(
+      and(
+        matchAllWords(comments.searchKey, words),
+        matchMembershipComments(memberships),
+        not(comments.deleted),
+        matchLiveVersionId(comments.versionId),
+      ),
+    )
+    .limit(MAX_CANDIDATES);
+  return orderBy(rows, ['createdAt', 'id'], ['desc']).map(({ id }) => ({
+    type: 'comment',
+    id,
+  }));
 }

@@ -1,18 +1,22 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { uniq } from 'es-toolkit';
 import type { SearchResult } from '../../../../domain/schemas/search';
 import {
   listMatchedValues,
   listSearchableValues,
-  type SearchCandidate,
 } from '../../../../domain/search';
 import { matchAnyId, type Database } from '../../platform/database';
+import { selectAuthor } from '../access/authors';
 import type { Membership } from '../access/projectAccess';
 import { assets, versions } from '../assets/tables';
+import { comments } from '../comments/tables';
 import { listFieldRows } from '../fields/records';
+import { selectFolderNames } from '../folders/records';
 import { folders } from '../folders/tables';
 import { media } from '../media/tables';
 import { listProjectRecords } from '../projects/records';
+import type { ResultRef } from './candidates';
 
 interface SearchContext {
   db: Database;
@@ -20,13 +24,12 @@ interface SearchContext {
   words: string[];
 }
 
-function selectFolderNames(folderIds: SQL): SQL<string[]> {
-  return sql`array(
-    select ancestor.name
-    from unnest(${folderIds}) with ordinality as step(id, position)
-    join folders as ancestor on ancestor.id = step.id
-    order by step.position)`;
-}
+const ASSET_COLUMNS = {
+  name: assets.name,
+  kind: media.kind,
+  thumbKey: media.thumbKey,
+  path: selectFolderNames(sql`folders.path || folders.id`),
+};
 
 async function loadProjectResults(
   { db, memberships }: SearchContext,
@@ -82,12 +85,9 @@ async function loadAssetResults(
     .select({
       id: assets.id,
       projectId: assets.projectId,
-      name: assets.name,
       tags: assets.tags,
       custom: assets.custom,
-      kind: media.kind,
-      thumbKey: media.thumbKey,
-      path: selectFolderNames(sql`folders.path || folders.id`),
+      ...ASSET_COLUMNS,
     })
     .from(assets)
     .innerJoin(folders, eq(folders.id, assets.folderId))
@@ -105,16 +105,48 @@ async function loadAssetResults(
   }));
 }
 
+async function loadCommentResults(
+  { db }: SearchContext,
+  ids: string[],
+): Promise<SearchResult[]> {
+  const threads = alias(comments, 'threads');
+  const rows = await db
+    .select({
+      id: comments.id,
+      projectId: comments.projectId,
+      assetId: comments.assetId,
+      versionId: comments.versionId,
+      olderVersionNumber: sql<
+        number | null
+      >`case when ${versions.id} <> ${assets.versionId} then ${versions.number} end`,
+      text: comments.text,
+      ...selectAuthor(comments),
+      timecodeMs: sql<
+        number | null
+      >`coalesce(${comments.timecodeMs}, ${threads.timecodeMs})`,
+      ...ASSET_COLUMNS,
+    })
+    .from(comments)
+    .leftJoin(threads, eq(threads.id, comments.parentId))
+    .innerJoin(assets, eq(assets.id, comments.assetId))
+    .innerJoin(folders, eq(folders.id, assets.folderId))
+    .innerJoin(versions, eq(versions.id, comments.versionId))
+    .innerJoin(media, eq(media.id, versions.mediaId))
+    .where(matchAnyId(comments.id, ids));
+  return rows.map(row => ({ ...row, type: 'comment', matchedValues: [] }));
+}
+
 const RESULT_LOADERS = {
   project: loadProjectResults,
   folder: loadFolderResults,
   asset: loadAssetResults,
+  comment: loadCommentResults,
 };
 
 /** The full result for each of `candidates`, in their order. */
 export async function loadResults(
   context: SearchContext,
-  candidates: SearchCandidate[],
+  candidates: ResultRef[],
 ): Promise<SearchResult[]> {
   const resultsById = new Map<string, SearchResult>();
   for (const type of uniq(candidates.map(candidate => candidate.type))) {

@@ -14,7 +14,7 @@ searchRoutes.openapi(
     ...USERS_ONLY,
     method: 'get',
     path: '/search',
-    summary: 'Find assets, folders and projects',
+    summary: 'Find assets, folders, projects and comments',
     request: { query: searchQuerySchema },
     responses: describeReply(searchPageSchema),
   }),

@@ -14,6 +14,7 @@ import { listUserMemberships } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
 import {
   listAssetCandidates,
+  listCommentCandidates,
   listFolderCandidates,
   MAX_CANDIDATES,
 } from './candidates';
@@ -27,10 +28,10 @@ export async function searchItems(
   { q, type, projectId, offset }: SearchQuery,
 ): Promise<SearchPage> {
   const words = splitSearchWords(q);
-  const memberships = await listUserMemberships(db, viewer.userId);
-  const projects = memberships
-    .map(membership => membership.project)
-    .filter(project => projectId === undefined || project.id === projectId);
+  const memberships = (await listUserMemberships(db, viewer.userId)).filter(
+    ({ project }) => projectId === undefined || project.id === projectId,
+  );
+  const projects = memberships.map(membership => membership.project);
   const projectIds = projects.map(project => project.id);
   const includesType = (candidateType: SearchType): boolean =>
     words.length > 0 && (type === undefined || type === candidateType);
@@ -48,12 +49,16 @@ export async function searchItems(
   const boundedLists = await Promise.all([
     includesType('folder') ? listFolderCandidates(db, projectIds, words) : [],
     includesType('asset') ? listAssetCandidates(db, projectIds, words) : [],
+    includesType('comment')
+      ? listCommentCandidates(db, memberships, words)
+      : [],
   ]);
 
-  const ranked = sortByRelevance(
-    [...projectCandidates, ...boundedLists.flat()],
-    words,
-  );
+  const [folders, assets, comments] = boundedLists;
+  const ranked = [
+    ...sortByRelevance([...projectCandidates, ...folders, ...assets], words),
+    ...comments,
+  ];
   const nextOffset = offset + PAGE_SIZE;
   return {
     items: await loadResults(

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { countChunks } from '../../../../domain/chunks';
 import {
@@ -10,6 +9,7 @@ import { HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
 import { insertAsset } from '../assets/insertAsset';
+import { combineChunkDigests } from '../media/checksum';
 import {
   describeOriginal,
   insertMedia,
@@ -47,9 +47,7 @@ async function verifyChunks(
 ): Promise<string[] | null> {
   const upload = await lockUpload(tx, uploadId);
   const chunks = await listStoredChunks(tx, uploadId);
-  const actualChecksum = createHash('sha256')
-    .update(chunks.map(chunk => chunk.digest).join(''))
-    .digest('hex');
+  const actualChecksum = combineChunkDigests(chunks.map(chunk => chunk.digest));
   if (
     upload.state === 'discarded' ||
     chunks.length !== countChunks(upload.sizeBytes) ||
@@ -150,7 +148,10 @@ export async function completeUpload(
     return { state: 'failed', error: FILE_CORRUPTED_MESSAGE };
   }
 
-  const newMedia = await describeOriginal(services.storage, upload);
+  const newMedia = await describeOriginal(services.storage, {
+    ...upload,
+    checksum,
+  });
   const assetId = await writeProjectAs(
     services,
     viewer,

@@ -1,6 +1,8 @@
 import { and, eq, not } from 'drizzle-orm';
 import type { Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
+import { assertPermission, listProjectAccess } from '../access/projectAccess';
+import type { UserViewer } from '../access/viewer';
 import { assets } from '../assets/tables';
 import { folders } from '../folders/tables';
 
@@ -9,9 +11,7 @@ interface Destination {
   assetId?: string | null;
 }
 
-export function createDestinationGoneError({
-  assetId,
-}: Destination): HttpError {
+function createDestinationGoneError({ assetId }: Destination): HttpError {
   const noun = assetId ? 'asset' : 'folder';
   return new HttpError(
     404,
@@ -35,4 +35,17 @@ export async function getDestinationProjectId(
     throw createDestinationGoneError(destination);
   }
   return row.projectId;
+}
+
+export async function assertCanUpload(
+  executor: Executor,
+  viewer: UserViewer,
+  destination: Destination,
+): Promise<void> {
+  const projectId = await getDestinationProjectId(executor, destination);
+  const [access] = await listProjectAccess(executor, [viewer], projectId);
+  if (!access) {
+    throw createDestinationGoneError(destination);
+  }
+  assertPermission(access, 'upload');
 }

@@ -2,6 +2,7 @@ import { and, eq, gte, lt, notExists } from 'drizzle-orm';
 import { z } from 'zod';
 import { defineJob, type JobDefinition } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
+import { storeChecksumJob } from '../media/checksum';
 import { discardUpload } from './discardUpload';
 import { uploadChunks, uploads } from './tables';
 
@@ -31,6 +32,7 @@ export async function deleteIdleUploads(services: Services): Promise<void> {
 }
 
 export const uploadJobs: JobDefinition[] = [
+  storeChecksumJob,
   defineJob({
     name: 'delete_idle_uploads',
     pool: 'general',

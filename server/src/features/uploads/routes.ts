@@ -5,6 +5,8 @@ import {
   completeUploadRequestSchema,
   createdUploadSchema,
   createUploadRequestSchema,
+  findCopiesRequestSchema,
+  possibleCopiesSchema,
   updateUploadRequestSchema,
   uploadOutcomeSchema,
   uploadProgressSchema,
@@ -17,6 +19,7 @@ import {
 } from '../../platform/http/router';
 import { USERS_ONLY } from '../access/routeRules';
 import { completeUpload } from './completeUpload';
+import { listPossibleCopies } from './possibleCopies';
 import { receiveChunk } from './receiveChunk';
 import {
   cancelUpload,
@@ -143,5 +146,22 @@ uploadRoutes.openapi(
     const { services, viewer } = context.var;
     await cancelUpload(services, viewer, context.req.valid('param').id);
     return context.json({}, 200);
+  },
+);
+
+uploadRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'post',
+    path: '/uploads/possible-copies',
+    summary: "List the checksums of a folder's files that have a name and size",
+    request: { body: describeBody(findCopiesRequestSchema) },
+    responses: describeReply(possibleCopiesSchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const request = context.req.valid('json');
+    const items = await listPossibleCopies(services, viewer, request);
+    return context.json({ items }, 200);
   },
 );

@@ -8,14 +8,10 @@ import type {
 } from '../../../../domain/schemas/uploads';
 import { assertCountLimit, HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
-import { assertPermission, listProjectAccess } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
 import { versions } from '../assets/tables';
 import { getOriginalKey } from '../media/keys';
-import {
-  createDestinationGoneError,
-  getDestinationProjectId,
-} from './destination';
+import { assertCanUpload } from './destination';
 import { discardUpload } from './discardUpload';
 import {
   findOwnUpload,
@@ -45,12 +41,7 @@ export async function createUpload(
   viewer: UserViewer,
   request: CreateUploadRequest,
 ): Promise<string> {
-  const projectId = await getDestinationProjectId(db, request);
-  const [access] = await listProjectAccess(db, [viewer], projectId);
-  if (!access) {
-    throw createDestinationGoneError(request);
-  }
-  assertPermission(access, 'upload');
+  await assertCanUpload(db, viewer, request);
   assertAcceptableSize(request.sizeBytes, settings.MAX_FILE_GB);
   if (request.assetId) {
     const versionCount = await db.$count(

@@ -1,56 +1,60 @@
 import type {
   FileDropHandlers,
+  LocalFile,
   PickResult,
 } from '../../../shared/device/files';
+import {
+  readFolderTrees,
+  type FolderEntry,
+  type TreeEntry,
+} from '../../../shared/device/folderTree';
 import { registerBlob } from './fileRegistry';
 
-/** The files at any depth, without hidden ones such as `.DS_Store`. */
-async function listDirectoryFiles(
-  directory: FileSystemDirectoryEntry,
-): Promise<File[]> {
-  const reader = directory.createReader();
-  const files: File[] = [];
-  for (;;) {
-    // Each call returns one page of entries.
-    const entries = await new Promise<FileSystemEntry[]>((resolve, reject) =>
+function toTreeEntry(entry: FileSystemEntry): TreeEntry {
+  if (entry.isDirectory) {
+    return toFolderEntry(entry);
+  }
+  return {
+    name: entry.name,
+    importFile: async () =>
+      registerBlob(
+        await new Promise<File>((resolve, reject) =>
+          (entry as FileSystemFileEntry).file(resolve, reject),
+        ),
+        entry.name,
+      ),
+  };
+}
+
+function toFolderEntry(directory: FileSystemEntry): FolderEntry {
+  const reader = (directory as FileSystemDirectoryEntry).createReader();
+  // Each call of `readEntries` returns one page.
+  const listEntries = async (): Promise<TreeEntry[]> => {
+    const page = await new Promise<FileSystemEntry[]>((resolve, reject) =>
       reader.readEntries(resolve, reject),
     );
-    if (entries.length === 0) {
-      return files;
-    }
-    for (const entry of entries.filter(({ name }) => !name.startsWith('.'))) {
-      if (entry.isDirectory) {
-        files.push(
-          ...(await listDirectoryFiles(entry as FileSystemDirectoryEntry)),
-        );
-      } else {
-        files.push(
-          await new Promise<File>((resolve, reject) =>
-            (entry as FileSystemFileEntry).file(resolve, reject),
-          ),
-        );
-      }
-    }
-  }
+    return page.length > 0
+      ? page.map(toTreeEntry).concat(await listEntries())
+      : [];
+  };
+  return { name: directory.name, listEntries };
 }
 
 async function readDroppedItems(
   items: DataTransferItem[],
 ): Promise<PickResult> {
-  try {
-    // The items are readable only until the event handler returns.
-    const files = await Promise.all(
-      items.map(item => {
-        const entry = item.webkitGetAsEntry();
-        return entry?.isDirectory
-          ? listDirectoryFiles(entry as FileSystemDirectoryEntry)
-          : (item.getAsFile() ?? []);
-      }),
-    );
-    return { files: files.flat().map(file => registerBlob(file, file.name)) };
-  } catch {
-    return { files: [], problem: 'unreadable' };
+  const files: LocalFile[] = [];
+  const roots: FolderEntry[] = [];
+  // The items are readable only until the event handler returns.
+  for (const item of items) {
+    const [entry, file] = [item.webkitGetAsEntry(), item.getAsFile()];
+    if (entry?.isDirectory) {
+      roots.push(toFolderEntry(entry));
+    } else if (file) {
+      files.push(registerBlob(file, file.name));
+    }
   }
+  return { ...(await readFolderTrees(roots)), files };
 }
 
 export function watchFileDrops(

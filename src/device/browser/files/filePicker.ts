@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit';
+import { groupToMap } from '../../../../domain/groupToMap';
 import { MAX_ATTACHMENT_BYTES } from '../../../../domain/limits';
 import { collectPickResult } from '../../../shared/device/collectPickResult';
 import type {
@@ -5,6 +7,7 @@ import type {
   PickResult,
   PickSource,
 } from '../../../shared/device/files';
+import { isSystemName } from '../../../shared/device/folderTree';
 import { registerBlob, registerDurableFile } from './fileRegistry';
 
 const ACCEPTED_TYPES: Record<PickSource, string> = {
@@ -15,6 +18,8 @@ const ACCEPTED_TYPES: Record<PickSource, string> = {
 };
 
 function openFileDialog(input: HTMLInputElement): Promise<File[]> {
+  input.type = 'file';
+  input.hidden = true;
   return new Promise<File[]>(resolve => {
     input.addEventListener('change', () => resolve([...(input.files ?? [])]));
     input.addEventListener('cancel', () => resolve([]));
@@ -30,8 +35,6 @@ export async function pickFiles(
 ): Promise<PickResult> {
   const isCamera = source === 'photoCamera' || source === 'videoCamera';
   const input = document.createElement('input');
-  input.type = 'file';
-  input.hidden = true;
   input.accept = imagesOnly ? 'image/*' : ACCEPTED_TYPES[source];
   input.multiple = !isCamera && limit !== 1;
   if (isCamera) {
@@ -46,4 +49,23 @@ export async function pickFiles(
       isOnlyCopy: isCamera,
     })),
   );
+}
+
+/** The input omits empty folders. `showDirectoryPicker` has them, but Chromium's silently omits files with some characters. */
+export async function pickFolder(): Promise<PickResult> {
+  const input = document.createElement('input');
+  input.webkitdirectory = true;
+  const files = (await openFileDialog(input)).filter(
+    file => !file.webkitRelativePath.split('/').slice(1).some(isSystemName),
+  );
+  const filesByPath = groupToMap(sortBy(files, ['webkitRelativePath']), file =>
+    file.webkitRelativePath.replace(/\/[^/]*$/, ''),
+  );
+  return {
+    files: [],
+    folders: [...filesByPath].map(([path, group]) => ({
+      path: path.split('/').filter(Boolean),
+      files: group.map(file => registerBlob(file, file.name)),
+    })),
+  };
 }

@@ -147,6 +147,14 @@ const PICKERS: Record<
   documents: pickDocuments,
 };
 
+export function describePickError(error: unknown): PickResult {
+  const isDismissal =
+    isErrorWithCode(error) &&
+    (error.code === errorCodes.OPERATION_CANCELED ||
+      error.code === errorCodes.IN_PROGRESS);
+  return isDismissal ? { files: [] } : { files: [], problem: 'unreadable' };
+}
+
 export async function pickFiles(
   source: PickSource,
   options: PickOptions,
@@ -157,10 +165,6 @@ export async function pickFiles(
       ? { ...result, files: await Promise.all(result.files.map(retainFile)) }
       : result;
   } catch (error) {
-    const isDismissal =
-      isErrorWithCode(error) &&
-      (error.code === errorCodes.OPERATION_CANCELED ||
-        error.code === errorCodes.IN_PROGRESS);
-    return isDismissal ? { files: [] } : { files: [], problem: 'unreadable' };
+    return describePickError(error);
   }
 }

@@ -25,12 +25,14 @@ const SOURCES: { source: PickSource; icon: IconName }[] = [
 interface Props {
   folderName: string;
   onUpload: (source: PickSource) => void;
+  onUploadFolder: (() => void) | undefined;
   onCreateFolder: () => void;
 }
 
 export function AddButton({
   folderName,
   onUpload,
+  onUploadFolder,
   onCreateFolder,
 }: Props): ReactNode {
   const styles = useStyles();
@@ -61,6 +63,11 @@ export function AddButton({
             label: t(`add.${source}`),
             onSelect: () => onUpload(source),
           })),
+          onUploadFolder && {
+            icon: 'drive-folder-upload-outline',
+            label: t('add.tree'),
+            onSelect: onUploadFolder,
+          },
           {
             icon: 'create-new-folder-outline',
             label: t('add.folder'),

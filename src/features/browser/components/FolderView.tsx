@@ -179,6 +179,7 @@ export function FolderView({
             <AddButton
               folderName={folder.name}
               onUpload={uploader.pickAndUpload}
+              onUploadFolder={uploader.pickAndUploadFolder}
               onCreateFolder={() => actions.createFolder(folderId)}
             />
           )}
@@ -201,6 +202,7 @@ export function FolderView({
           arrangement={arrangement}
           isSettled={load.isSettled}
           onRefresh={refresh.refreshFolder}
+          onExportList={actions.exportList}
           onDeleteCollection={goUp}
         />
         <ItemSheets folder={folder} actions={actions} />

@@ -12,7 +12,11 @@ import { storeAssetList } from '../../../shared/navigation/assetLists';
 import type { IconName } from '../../../shared/ui/Icon';
 import { useShowToast } from '../../../shared/ui/Toast';
 import { isCurrent } from '../../../sync/loadProgress';
-import { usePermissions, useProjectRole } from '../../../sync/overviewHooks';
+import {
+  usePermissions,
+  useProjectFields,
+  useProjectRole,
+} from '../../../sync/overviewHooks';
 import { useSync } from '../../../sync/syncContext';
 import type { ItemActions } from '../../folders/hooks/useItemActions';
 import { useKeepOffline } from '../../transfers/hooks/useKeepOffline';
@@ -23,11 +27,13 @@ import { listAssetsWithin, listItemRefs, type ItemSet } from '../itemSets';
 
 const COMMAND_ICONS = {
   rename: 'edit-outline',
+  renameAll: 'edit-outline',
   move: 'drive-file-move-outline',
   copy: 'content-copy-outline',
   status: 'check-circle-outline',
   rating: 'star-outline',
   tags: 'sell-outline',
+  fields: 'tune',
   share: 'ios-share',
   keep: 'download-for-offline-outline',
   release: 'offline-pin',
@@ -36,6 +42,7 @@ const COMMAND_ICONS = {
   stack: 'layers-outline',
   unstack: 'layers-clear-outline',
   exportNotes: 'export-notes-outline',
+  exportList: 'table-outline',
   rebuild: 'build-outline',
   delete: 'delete-outline',
 } satisfies Record<string, IconName>;
@@ -68,6 +75,7 @@ export function useItemCommands(
   const sync = useSync();
   const showToast = useShowToast();
   const permissions = usePermissions(projectId);
+  const hasCustomFields = useProjectFields(projectId).length > 0;
   const role = useProjectRole(projectId);
   const offline = useKeepOffline([...items.folders, ...items.assets]);
   const openSheet = useBrowserState(state => state.openSheet);
@@ -88,11 +96,12 @@ export function useItemCommands(
     },
   });
   const defineFieldCommand = (
-    sheet: 'status' | 'rating' | 'tags',
+    sheet: 'status' | 'rating' | 'tags' | 'fields',
+    exists = true,
   ): CommandRule => ({
-    isOffered: permissions.includes(
-      sheet === 'status' ? 'decide' : 'editFields',
-    ),
+    isOffered:
+      exists &&
+      permissions.includes(sheet === 'status' ? 'decide' : 'editFields'),
     disabled: assets.length === 0,
     onSelect: () => openSheet(sheet, listIds(assets)),
   });
@@ -151,11 +160,13 @@ export function useItemCommands(
       isOffered: canOrganize,
       onSelect: () => itemRefs[0] && actions.renameItem(itemRefs[0]),
     },
+    renameAll: defineBulkCommand(actions.renameItems),
     move: defineBulkCommand(actions.moveItems),
     copy: defineBulkCommand(actions.copyItems),
     status: defineFieldCommand('status'),
     rating: defineFieldCommand('rating'),
     tags: defineFieldCommand('tags'),
+    fields: defineFieldCommand('fields', hasCustomFields),
     share: {
       isOffered: isTeamRole(role),
       onSelect: () => runOnNestedAssets(shareAssets, t('commands.waitToShare')),
@@ -188,6 +199,10 @@ export function useItemCommands(
     exportNotes: {
       isOffered: true,
       onSelect: () => openSheet('notes', listIds(itemRefs)),
+    },
+    exportList: {
+      isOffered: true,
+      onSelect: () => actions.exportList(itemRefs),
     },
     rebuild: {
       isOffered: permissions.includes('upload'),

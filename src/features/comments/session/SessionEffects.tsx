@@ -43,10 +43,12 @@ function useFollowPlayhead(): void {
 function useInitialSelection(commentId: string | undefined): void {
   const { playhead } = useCommentSession();
   const { selectComment } = useCommentSelection();
-  const comment = flattenThreads(useThreads()).find(
-    entry => entry.comment.id === commentId,
-  )?.comment;
-  const isReady = Boolean(comment && (playhead || comment.timecodeMs === null));
+  const { comment, thread } =
+    flattenThreads(useThreads()).find(
+      entry => entry.comment.id === commentId,
+    ) ?? {};
+  const timecodeMs = comment?.timecodeMs ?? thread?.root.timecodeMs;
+  const isReady = Boolean(comment && (playhead || timecodeMs === null));
   const handledIdRef = useRef<string>(undefined);
 
   const selectOnce = useEffectEvent(() => {

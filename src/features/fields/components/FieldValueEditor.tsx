@@ -22,6 +22,8 @@ interface Props {
   visible: boolean;
   field: FieldDefinition;
   value: FieldValue | undefined;
+  /** The edited assets have different values. */
+  isMixed?: boolean;
   people: Person[];
   /** Null clears the value. */
   onChange: (value: FieldValue | null) => void;
@@ -33,13 +35,16 @@ export function FieldValueEditor({
   visible,
   field,
   value,
+  isMixed = false,
   people,
   onChange,
   onClose,
 }: Props): ReactNode {
   const { t } = useTranslation(['fields', 'common']);
   const { DatePicker } = useDevice();
-  const modalProps = { visible, title: field.name, onClose };
+  const title = isMixed ? t('mixedTitle', { name: field.name }) : field.name;
+  const modalProps = { visible, title, onClose };
+  const isEmpty = value === undefined && !isMixed;
 
   if (field.type === 'date') {
     return (
@@ -62,7 +67,7 @@ export function FieldValueEditor({
         schema={isNumber ? numberTextSchema : textValueSchema}
         inputProps={{
           hideLabel: true,
-          hint: value === undefined ? undefined : t('clearHint'),
+          hint: isEmpty ? undefined : t('clearHint'),
           keyboardType: isNumber ? NUMBER_KEYBOARD : 'default',
           selectTextOnFocus: isNumber,
         }}
@@ -87,7 +92,7 @@ export function FieldValueEditor({
           label: t('noValue'),
           leading: field.type === 'user' ? <Avatar name={null} /> : undefined,
           color: 'inkSoft',
-          selected: value === undefined,
+          selected: isEmpty,
           onSelect: () => onChange(null),
         },
         ...choices.map(({ id, ...choice }) => ({

@@ -1,10 +1,16 @@
-import { MAX_BULK_ITEMS } from '../../../../domain/limits';
+import { chunk } from 'es-toolkit';
+import {
+  assetListLinkSchema,
+  type AssetListLink,
+  type AssetListRequest,
+} from '../../../../domain/schemas/assetLists';
 import {
   bulkResultSchema,
   type ItemResult,
 } from '../../../../domain/schemas/common';
 import {
   folderSchema,
+  folderTreeSchema,
   type CreateFolderRequest,
   type Folder,
 } from '../../../../domain/schemas/folders';
@@ -17,7 +23,11 @@ import {
   type PlaceItemsRequest,
 } from '../../../../domain/schemas/items';
 import type { ApiClient } from '../../../shared/api/apiClient';
+import { requestSelectionLink } from '../../../shared/api/requestSelectionLink';
 import { sendInBatches } from './sendInBatches';
+
+/** Keeps long paths within the limit on a request's body. */
+const PATHS_PER_REQUEST = 500;
 
 export type PlaceAction = 'move' | 'copy';
 
@@ -30,6 +40,22 @@ export function requestNewFolder(
   body: CreateFolderRequest,
 ): Promise<Folder> {
   return api.request('POST', '/folders', folderSchema, { body });
+}
+
+/** The id of each path's folder below `parentId`, which is created unless it exists. */
+export async function requestFolderTree(
+  api: ApiClient,
+  parentId: string,
+  allPaths: string[][],
+): Promise<string[]> {
+  const folderIds: string[] = [];
+  for (const paths of chunk(allPaths, PATHS_PER_REQUEST)) {
+    const reply = await api.request('POST', '/folders/tree', folderTreeSchema, {
+      body: { parentId, paths },
+    });
+    folderIds.push(...reply.folderIds);
+  }
+  return folderIds;
 }
 
 export function requestRename(
@@ -62,22 +88,28 @@ export async function requestPlacement(
   return results;
 }
 
-/** A link to one ZIP of all `refs`, however many requests it takes to name them. */
-export async function requestArchiveLink(
+export function requestArchiveLink(
   api: ApiClient,
   projectId: string,
   refs: readonly ItemRef[],
-  baseExportId?: string,
 ): Promise<ExportLink> {
-  const link = await api.request(
-    'POST',
+  return requestSelectionLink(
+    api,
     `/projects/${projectId}/exports`,
     exportLinkSchema,
-    {
-      body: { items: toRefs(refs.slice(0, MAX_BULK_ITEMS)), baseExportId },
-    },
+    { items: toRefs(refs) },
   );
-  return refs.length > MAX_BULK_ITEMS
-    ? requestArchiveLink(api, projectId, refs.slice(MAX_BULK_ITEMS), link.id)
-    : link;
+}
+
+export function requestAssetListLink(
+  api: ApiClient,
+  projectId: string,
+  request: AssetListRequest,
+): Promise<AssetListLink> {
+  return requestSelectionLink(
+    api,
+    `/projects/${projectId}/asset-lists`,
+    assetListLinkSchema,
+    request,
+  );
 }

@@ -29,6 +29,7 @@ export async function sendInBatches<
   api: ApiClient,
   entries: readonly Entry[],
   sendBatch: (batch: Entry[]) => Promise<Reply>,
+  batchSize = MAX_BULK_ITEMS,
 ): Promise<{ results: ItemResult[]; replies: Reply[] }> {
   const replies: Reply[] = [];
   const settleBatch = async (batch: Entry[]): Promise<ItemResult[]> => {
@@ -55,7 +56,7 @@ export async function sendInBatches<
     await probeServer(api);
   }
   let results: ItemResult[] = [];
-  for (const batch of chunk(entries, MAX_BULK_ITEMS)) {
+  for (const batch of chunk(entries, batchSize)) {
     results = results.concat(await settleBatch(batch));
   }
   return { results, replies };

@@ -17,7 +17,7 @@ import { ReportSheet } from '../components/ReportSheet';
 
 const SPINNER_DELAY_MS = 700;
 
-type RequestAction = PlaceAction | 'delete' | 'rebuild';
+type RequestAction = PlaceAction | 'rename' | 'delete' | 'rebuild';
 
 export interface BulkOutcome {
   failedIds: string[];
@@ -37,9 +37,7 @@ interface Completion {
 export interface BulkFeedback {
   sheets: ReactNode;
   /** False, after saying why, when the server is unreachable. */
-  checkConnection(
-    action: RequestAction | 'create' | 'rename' | 'export',
-  ): boolean;
+  checkConnection(action: RequestAction | 'create' | 'export'): boolean;
   /** Awaits `request`, then the project's new records. Shows a spinner if that takes long. */
   trackRequest<Result>(
     action: RequestAction,

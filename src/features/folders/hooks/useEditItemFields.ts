@@ -3,6 +3,10 @@ import type { ItemResult } from '../../../../domain/schemas/common';
 import { useApi } from '../../../shared/api/viewerContext';
 import { useEnqueueEdit } from '../../../sync/editHooks';
 import type { FieldEdit } from '../../../sync/fieldEdits';
+import {
+  useProjectFields,
+  useProjectPeople,
+} from '../../../sync/overviewHooks';
 import { formatNameList } from '../bulkReport';
 import { describeFieldPatch } from '../describeFieldPatch';
 import { buildUndoableEdit } from '../undoEdits';
@@ -19,6 +23,8 @@ export function useEditItemFields(
   patch: FieldPatch,
 ) => Promise<BulkOutcome | null> {
   const api = useApi();
+  const fields = useProjectFields(projectId);
+  const people = useProjectPeople(projectId);
   const enqueueEdit = useEnqueueEdit(projectId);
 
   /** Null if the device could not store the edit; empty if the server has not answered. */
@@ -44,7 +50,7 @@ export function useEditItemFields(
     return reportResults({
       items: assets,
       results,
-      successMessage: describeFieldPatch(patch),
+      successMessage: describeFieldPatch(patch, fields, people),
       successDetail: formatNameList(assets, 1),
       undo: () => enqueueEdit(undo),
     });

@@ -15,6 +15,7 @@ import {
   requestNewFolder,
   requestRename,
 } from '../api/itemApi';
+import { ListFormatSheet } from '../components/ListFormatSheet';
 import { NameSheet } from '../components/NameSheet';
 import { isItemOwner, selectItems } from '../itemRecords';
 import { useBulkFeedback, type BulkOutcome } from './useBulkFeedback';
@@ -22,6 +23,7 @@ import { useDeleteItems } from './useDeleteItems';
 import { useEditItemFields } from './useEditItemFields';
 import { usePlaceItems } from './usePlaceItems';
 import { useRebuildPreviews } from './useRebuildPreviews';
+import { useRenameItems } from './useRenameItems';
 
 /** Each bulk action runs its whole flow, and resolves to null if it was cancelled. */
 export interface ItemActions {
@@ -29,6 +31,8 @@ export interface ItemActions {
   sheets: ReactNode;
   createFolder(parentId: string): void;
   renameItem(item: ItemRef): void;
+  /** By pattern. The order of `items` numbers them. */
+  renameItems(items: readonly ItemRef[]): Promise<BulkOutcome | null>;
   moveItems(items: readonly ItemRef[]): Promise<BulkOutcome | null>;
   copyItems(items: readonly ItemRef[]): Promise<BulkOutcome | null>;
   deleteItems(items: readonly ItemRef[]): Promise<BulkOutcome | null>;
@@ -38,6 +42,8 @@ export interface ItemActions {
   ): Promise<BulkOutcome | null>;
   rebuildPreviews(assets: readonly Asset[]): Promise<BulkOutcome | null>;
   exportItems(items: readonly ItemRef[]): void;
+  /** As a CSV or a timeline, in the order of `items`. */
+  exportList(items: ItemRef[], title?: string): void;
   canDelete(item: ItemRef): boolean;
   waitForLoad: LoadGuard['waitForLoad'];
 }
@@ -52,10 +58,16 @@ export function useItemActions(
   const exportFile = useExport();
   const exportAsset = useExportAsset();
   const { open: askName, element: nameSheet } = useDialog(NameSheet);
+  const { open: askListFormat, element: listSheet } =
+    useDialog(ListFormatSheet);
   const loadGuard = useLoadGuard();
   const feedback = useBulkFeedback(projectId, onUndone);
   const { checkConnection } = feedback;
   const { placeItems, sheets: placeSheets } = usePlaceItems(
+    projectId,
+    feedback,
+  );
+  const { renameItems, sheet: renameSheet } = useRenameItems(
     projectId,
     feedback,
   );
@@ -109,6 +121,12 @@ export function useItemActions(
     }
   };
 
+  const exportList: ItemActions['exportList'] = (items, title) => {
+    if (checkConnection('export')) {
+      askListFormat({ projectId, items, title });
+    }
+  };
+
   const canDelete = (ref: ItemRef): boolean =>
     canDeleteItem(
       permissions,
@@ -119,6 +137,8 @@ export function useItemActions(
     sheets: (
       <>
         {nameSheet}
+        {renameSheet}
+        {listSheet}
         {placeSheets}
         {rebuildSheet}
         {feedback.sheets}
@@ -127,12 +147,14 @@ export function useItemActions(
     ),
     createFolder,
     renameItem,
+    renameItems,
     moveItems: refs => placeItems('move', refs),
     copyItems: refs => placeItems('copy', refs),
     deleteItems,
     editItemFields,
     rebuildPreviews,
     exportItems,
+    exportList,
     canDelete,
     waitForLoad: loadGuard.waitForLoad,
   };

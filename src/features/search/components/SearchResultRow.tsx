@@ -1,8 +1,14 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text as NativeText, View } from 'react-native';
-import type { SearchResult } from '../../../../domain/schemas/search';
-import { splitByMatches } from '../../../../domain/search';
+import type {
+  CommentResult,
+  SearchResult,
+} from '../../../../domain/schemas/search';
+import { buildExcerpt, splitByMatches } from '../../../../domain/search';
+import { formatClock } from '../../../../domain/timeFormat';
+import { formatAuthorName } from '../../../shared/format';
 import { SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
 import { Icon } from '../../../shared/ui/Icon';
@@ -31,10 +37,85 @@ function HighlightedText({
   ));
 }
 
-export function SearchResultRow({ result, words, onOpen }: Props): ReactNode {
+function ResultLocation({
+  result: { type, path },
+}: Pick<Props, 'result'>): ReactNode {
+  const { t } = useTranslation('search');
+  return (
+    <Text size={12} color="inkSoft" numberOfLines={1} ellipsizeMode="middle">
+      {type === 'project' ? t('project') : path.join(' / ')}
+    </Text>
+  );
+}
+
+function ItemDetails({ result, words }: Omit<Props, 'onOpen'>): ReactNode {
+  const styles = useStyles();
+  const { name, matchedValues } = result;
+  return (
+    <>
+      <Text weight="semibold" numberOfLines={2}>
+        <HighlightedText text={name} words={words} />
+      </Text>
+      <ResultLocation result={result} />
+      {matchedValues.length > 0 && (
+        <View style={styles.iconLine}>
+          <Icon name="sell-outline" size={13} color="inkSoft" />
+          <Text
+            size={12}
+            color="inkSoft"
+            numberOfLines={2}
+            style={styles.iconLineText}
+          >
+            <HighlightedText text={matchedValues.join(' · ')} words={words} />
+          </Text>
+        </View>
+      )}
+    </>
+  );
+}
+
+function CommentDetails({
+  result,
+  words,
+}: {
+  result: CommentResult;
+  words: string[];
+}): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('search');
-  const { type, name, path, kind, thumbKey, matchedValues } = result;
+  const { text, name, timecodeMs, olderVersionNumber } = result;
+  const details = compact([
+    formatAuthorName(result),
+    timecodeMs !== null && formatClock(timecodeMs),
+    olderVersionNumber === null
+      ? name
+      : t('olderVersion', { name, number: olderVersionNumber }),
+  ]);
+  return (
+    <>
+      <Text numberOfLines={2}>
+        <HighlightedText text={buildExcerpt(text, words)} words={words} />
+      </Text>
+      <View style={styles.iconLine}>
+        <Icon name="chat-bubble-outline" size={13} color="inkSoft" />
+        <Text
+          size={12}
+          weight="medium"
+          color="inkSoft"
+          numberOfLines={2}
+          style={styles.iconLineText}
+        >
+          {details.join(' · ')}
+        </Text>
+      </View>
+      <ResultLocation result={result} />
+    </>
+  );
+}
+
+export function SearchResultRow({ result, words, onOpen }: Props): ReactNode {
+  const styles = useStyles();
+  const { kind, thumbKey } = result;
   return (
     <Touchable onPress={() => onOpen(result)} style={styles.row}>
       <MediaThumbnail
@@ -43,29 +124,10 @@ export function SearchResultRow({ result, words, onOpen }: Props): ReactNode {
         style={styles.thumbnail}
       />
       <View style={styles.details}>
-        <Text weight="semibold" numberOfLines={2}>
-          <HighlightedText text={name} words={words} />
-        </Text>
-        <Text
-          size={12}
-          color="inkSoft"
-          numberOfLines={1}
-          ellipsizeMode="middle"
-        >
-          {type === 'project' ? t('project') : path.join(' / ')}
-        </Text>
-        {matchedValues.length > 0 && (
-          <View style={styles.matchedValues}>
-            <Icon name="sell-outline" size={13} color="inkSoft" />
-            <Text
-              size={12}
-              color="inkSoft"
-              numberOfLines={2}
-              style={styles.matchedText}
-            >
-              <HighlightedText text={matchedValues.join(' · ')} words={words} />
-            </Text>
-          </View>
+        {result.type === 'comment' ? (
+          <CommentDetails result={result} words={words} />
+        ) : (
+          <ItemDetails result={result} words={words} />
         )}
       </View>
       <Icon name="chevron-right" size={20} color="inkSoft" />
@@ -87,7 +149,7 @@ const useStyles = defineStyles(colors => ({
   },
   thumbnail: RESULT_THUMBNAIL_SIZE,
   details: { flex: 1, gap: 1 },
-  matchedValues: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  matchedText: { flex: 1 },
+  iconLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  iconLineText: { flex: 1 },
   match: { color: colors.tint, backgroundColor: colors.tintWash },
 }));

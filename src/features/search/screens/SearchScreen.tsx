@@ -27,7 +27,7 @@ import { SearchResults } from '../components/SearchResults';
 import { useRecentSearches } from '../hooks/useRecentSearches';
 
 const TYPING_DEBOUNCE_MS = 120;
-const TYPE_TABS = ['all', 'asset', 'folder', 'project'] as const;
+const TYPE_TABS = ['all', 'asset', 'folder', 'project', 'comment'] as const;
 
 export function SearchScreen({
   route,
@@ -46,10 +46,19 @@ export function SearchScreen({
   const clearProject = (): void =>
     tabNavigation.setParams({ projectId: undefined });
 
-  const openResult = ({ type, id, projectId }: SearchResult): void => {
+  const openResult = (result: SearchResult): void => {
+    const { type, id, projectId } = result;
     Keyboard.dismiss();
     rememberQuery(query);
-    if (type === 'asset') {
+    if (result.type === 'comment') {
+      const { assetId, versionId } = result;
+      navigation.navigate('Player', {
+        projectId,
+        assetId,
+        versionId,
+        commentId: id,
+      });
+    } else if (type === 'asset') {
       navigation.navigate('Player', { projectId, assetId: id });
     } else {
       const folderId = type === 'folder' ? id : undefined;
@@ -105,6 +114,7 @@ export function SearchScreen({
           )}
         </View>
         <TabStrip
+          stretch
           tabs={TYPE_TABS.map(value => ({ value, label: t(`types.${value}`) }))}
           value={typeTab}
           onChange={setTypeTab}

@@ -1,9 +1,12 @@
 import { emptySchema } from '../../../../domain/schemas/common';
 import {
   createdUploadSchema,
+  possibleCopiesSchema,
   uploadOutcomeSchema,
   uploadProgressSchema,
   type CreateUploadRequest,
+  type FindCopiesRequest,
+  type PossibleCopy,
   type UploadOutcome,
   type UploadProgress,
 } from '../../../../domain/schemas/uploads';
@@ -45,4 +48,13 @@ export async function deleteUpload(
   uploadId: string,
 ): Promise<void> {
   await api.request('DELETE', `/uploads/${uploadId}`, emptySchema);
+}
+
+export async function fetchPossibleCopies(
+  api: ApiClient,
+  body: FindCopiesRequest,
+): Promise<PossibleCopy[]> {
+  const path = '/uploads/possible-copies';
+  return (await api.request('POST', path, possibleCopiesSchema, { body }))
+    .items;
 }

@@ -9,7 +9,11 @@ import {
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDevice } from '../../../shared/device/device';
-import type { LocalFile, PickResult } from '../../../shared/device/files';
+import type {
+  LocalFile,
+  LocalFolder,
+  PickResult,
+} from '../../../shared/device/files';
 import { RADIUS, SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
 import { Icon } from '../../../shared/ui/Icon';
@@ -17,12 +21,12 @@ import { Text } from '../../../shared/ui/Text';
 import { useShowToast } from '../../../shared/ui/Toast';
 
 interface Props {
-  onFiles: (files: LocalFile[]) => void;
+  onFiles: (files: LocalFile[], folders?: LocalFolder[]) => void;
   disabled?: boolean;
   children: ReactNode;
 }
 
-/** Fills its parent, and takes files that are dropped on it where the device supports that. */
+/** Fills its parent, and takes files and folders that are dropped on it where the device supports that. */
 export function FileDropZone({
   onFiles,
   disabled,
@@ -35,14 +39,14 @@ export function FileDropZone({
   const zoneRef = useRef<ComponentRef<typeof View>>(null);
   const [isDraggingOver, setIsDraggingOver] = useState(false);
 
-  const handleDrop = useEffectEvent(({ files, problem }: PickResult) => {
-    if (problem) {
-      showToast({ message: t('pick.unreadable') });
-    }
-    if (files.length > 0) {
-      onFiles(files);
-    }
-  });
+  const handleDrop = useEffectEvent(
+    ({ files, folders, problem }: PickResult) => {
+      if (problem) {
+        showToast({ message: t('pick.unreadable') });
+      }
+      onFiles(files, folders);
+    },
+  );
 
   useEffect(() => {
     if (zoneRef.current && !disabled) {

@@ -7,7 +7,7 @@ import { useKeepScreenAwake } from '../hooks/useKeepScreenAwake';
 import { useQueueSummary } from '../hooks/useQueueSummary';
 import { useOfflineState } from '../transfersContext';
 
-/** Tells the device of running transfers, and the user of a failed download, on every screen. */
+/** Tells the device of running transfers, and the user of a failed download or skipped files, on every screen. */
 export function TransferReporter(): ReactNode {
   const { t } = useTranslation('transfers');
   const { setUploadActivity } = useDevice();
@@ -34,6 +34,16 @@ export function TransferReporter(): ReactNode {
       reportDownloadError(downloadError);
     }
   }, [downloadError]);
+
+  const skippedCount = summary.activeCount > 0 ? 0 : summary.batchSkippedCount;
+  const reportSkippedFiles = useEffectEvent((count: number) =>
+    showToast({ message: t('uploads.skippedFiles', { count }) }),
+  );
+  useEffect(() => {
+    if (skippedCount > 0) {
+      reportSkippedFiles(skippedCount);
+    }
+  }, [skippedCount]);
 
   return null;
 }

@@ -8,7 +8,7 @@ import type {
 import { useShowToast } from '../../../shared/ui/Toast';
 import { useFileActions } from '../fileActionsContext';
 
-const PROBLEM_TOAST_MS = 8000;
+export const PROBLEM_TOAST_MS = 8000;
 
 type PickFiles = (
   source: PickSource,

@@ -19,6 +19,7 @@ export function useReattachFiles(): () => Promise<void> {
     if (unmatchedFiles.length > 0) {
       showToast({
         message: t('uploads.noMatch', { count: unmatchedFiles.length }),
+        details: [t('uploads.addFolderAgain')],
       });
     }
   };

@@ -13,7 +13,11 @@ interface UploadPlan {
   replacedFiles: LocalFile[];
 }
 
-function getMatchKey({ file, assetId, folderId }: UploadRequest): string {
+export function getMatchKey({
+  file,
+  assetId,
+  folderId,
+}: UploadRequest): string {
   return `${assetId ?? folderId}/${file.sizeBytes}/${file.name}`;
 }
 

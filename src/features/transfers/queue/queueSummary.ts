@@ -13,7 +13,11 @@ export interface QueueSummary extends Record<`${UploadState}Count`, number> {
   missingFileCount: number;
   /** The `done` uploads that have a `previewError`. */
   noPreviewCount: number;
+  /** The uploads that were skipped as duplicates. No state counts them. */
+  skippedCount: number;
+  /** Includes `batchSkippedCount`. */
   batchSentCount: number;
+  batchSkippedCount: number;
   batchNoPreviewCount: number;
   percent: number;
   secondsLeft: number | null;
@@ -44,7 +48,9 @@ function summarizeQueue({
     cancelledCount: 0,
     missingFileCount: 0,
     noPreviewCount: 0,
+    skippedCount: 0,
     batchSentCount: 0,
+    batchSkippedCount: 0,
     batchNoPreviewCount: 0,
   };
   let totalBytes = 0;
@@ -52,12 +58,14 @@ function summarizeQueue({
   for (const upload of uploads.values()) {
     const isSentInBatch =
       upload.resultAssetId !== undefined && batchIds.has(upload.localId);
-    counts[`${upload.state}Count`] += 1;
+    counts[`${upload.isSkipped ? 'skipped' : upload.state}Count`] += 1;
     counts.missingFileCount += Number(
       upload.state === 'failed' && isMissingFile(upload),
     );
     counts.batchSentCount += Number(isSentInBatch);
-    if (upload.previewError) {
+    if (upload.isSkipped) {
+      counts.batchSkippedCount += Number(isSentInBatch);
+    } else if (upload.previewError) {
       counts.noPreviewCount += 1;
       counts.batchNoPreviewCount += Number(isSentInBatch);
     }

@@ -1,9 +1,7 @@
 import { difference, range, sumBy } from 'es-toolkit';
 import { countChunks, getChunkLength } from '../../../../domain/chunks';
-import { CHUNK_BYTES } from '../../../../domain/limits';
 import { emptySchema } from '../../../../domain/schemas/common';
 import type { UploadResult } from '../../../../domain/schemas/uploads';
-import { i18n } from '../../../i18n';
 import { RequestError, toRequestError } from '../../../shared/api/requestError';
 import type {
   LocalFile,
@@ -11,10 +9,11 @@ import type {
 } from '../../../shared/device/files';
 import { putFile } from '../../../shared/api/putFile';
 import { completeUpload, createUpload, setUploadPaused } from '../api/uploads';
+import { combineDigests, processChunk } from './fileDigests';
 import { runWithRetries, type RetryContext } from './retryPolicy';
 import { FILE_CORRUPTED_CODE, type Upload } from './upload';
 
-interface SendContext extends RetryContext {
+export interface SendContext extends RetryContext {
   files: LocalFileServices;
   /** Awaited before the first chunk, so that a restart can resume. */
   onOpened(uploadId: string): Promise<void>;
@@ -22,37 +21,6 @@ interface SendContext extends RetryContext {
   onCompleting(): Promise<void>;
   /** `addedBytes` is what the network has carried since the previous call. */
   onProgress(bytesSent: number, addedBytes: number): void;
-}
-
-function throwUnreadableError(): never {
-  throw new RequestError(
-    null,
-    'file_unreadable',
-    i18n.t('transfers:errors.fileUnreadable'),
-  );
-}
-
-/** Returns the chunk's digest, after passing its bytes to `send` if that is given. */
-async function processChunk(
-  files: LocalFileServices,
-  file: LocalFile,
-  chunkIndex: number,
-  send?: (chunk: LocalFile) => Promise<void>,
-): Promise<string> {
-  const chunk = await files
-    .sliceFile(
-      file,
-      chunkIndex * CHUNK_BYTES,
-      getChunkLength(file.sizeBytes, chunkIndex),
-    )
-    .catch(throwUnreadableError);
-  try {
-    const digest = await files.hashFile(chunk).catch(throwUnreadableError);
-    await send?.(chunk);
-    return digest;
-  } finally {
-    await files.releaseFile(chunk);
-  }
 }
 
 async function sendChunk(
@@ -112,9 +80,7 @@ async function finishUpload(
     }
   }
 
-  const checksum = await files
-    .hashText(digests.join(''))
-    .catch(throwUnreadableError);
+  const checksum = await combineDigests(files, digests);
   await context.onCompleting();
   const outcome = await runWithRetries(context, () =>
     completeUpload(api, uploadId, checksum),

@@ -7,6 +7,8 @@ export interface UploadRequest {
   folderId: string;
   /** Makes the file a new version of this asset. */
   assetId?: string;
+  /** Sends nothing if the folder holds a file of the same name, size and checksum. */
+  skipsDuplicate?: boolean;
 }
 
 export type UploadState =
@@ -30,6 +32,10 @@ export interface Upload extends UploadRequest {
   isFileReplaced?: boolean;
   /** `complete` may have been sent, and the server has not said whether it created the asset. */
   isOutcomeUnknown?: boolean;
+  /** The file is being read, to compare its checksum with those in the folder. */
+  isComparing?: boolean;
+  /** The folder already held the file, which is the result. */
+  isSkipped?: boolean;
   /** The asset was created before Cancel reached the server. */
   isCancelledTooLate?: boolean;
   /** The asset that the file has become, or is now a version of. */

@@ -5,13 +5,14 @@ import type { LocalFile } from '../../../shared/device/files';
 import { scopeRecordStore } from '../../../sync/dependencies';
 import { deleteUpload } from '../api/uploads';
 import type { TransferDependencies } from '../transferDependencies';
+import { findStoredCopy } from './findStoredCopy';
 import { OutcomeResolver } from './outcomeResolver';
-import { planUploads } from './planUploads';
+import { getMatchKey, planUploads } from './planUploads';
 import { ProcessingWatcher } from './processingWatcher';
 import { RateMeter } from './rateMeter';
 import { restoreUploads } from './restoreUploads';
 import { retainUploadFile } from './retainUploadFile';
-import { sendUpload } from './sendUpload';
+import { sendUpload, type SendContext } from './sendUpload';
 import {
   FILE_CORRUPTED_CODE,
   isAccepted,
@@ -123,15 +124,19 @@ export class UploadQueue {
   async reattachFiles(pickedFiles: LocalFile[]): Promise<LocalFile[]> {
     const unmatchedFiles: LocalFile[] = [];
     for (const file of pickedFiles) {
-      const match = this.store
+      const [match, ...others] = this.store
         .listUploads()
-        .find(
+        .filter(
           upload =>
             isMissingFile(upload) &&
             upload.file.name === file.name &&
             upload.file.sizeBytes === file.sizeBytes,
         );
-      if (match) {
+      // Camera cards repeat names and sizes, so only its folder tells which file this is.
+      const isAmbiguous = others.some(
+        other => other.skipsDuplicate && other.folderId !== match?.folderId,
+      );
+      if (match && !isAmbiguous) {
         await this.addUploads([requeueUpload({ ...match, file })]);
       } else {
         unmatchedFiles.push(file);
@@ -202,9 +207,12 @@ export class UploadQueue {
       return;
     }
     // The server numbers versions as they complete, so those of one asset go one at a time.
+    // So do a file and its repetition, which can then be skipped.
     const queued = uniqBy(
       this.store.listUploads().filter(isActive),
-      upload => upload.assetId ?? upload.localId,
+      upload =>
+        upload.assetId ??
+        (upload.skipsDuplicate ? getMatchKey(upload) : upload.localId),
     ).filter(
       // After a quick Retry, a request of the cancelled upload may still be running.
       ({ state, localId }) =>
@@ -220,35 +228,47 @@ export class UploadQueue {
     }
   }
 
+  private createSendContext(localId: string, signal: AbortSignal): SendContext {
+    return {
+      ...this.dependencies,
+      signal,
+      pauseStore: this.state,
+      onOpened: uploadId =>
+        this.store.saveChange(localId, {
+          uploadId,
+          isOutcomeUnknown: false,
+        }),
+      onCompleting: () =>
+        this.store.saveChange(localId, { isOutcomeUnknown: true }),
+      onRetryChange: change => this.store.setChange(localId, change),
+      onProgress: (bytesSent, addedBytes) => {
+        this.store.setChange(localId, { bytesSent });
+        this.state.setState({
+          bytesPerSecond: this.rateMeter.addBytes(addedBytes),
+        });
+      },
+    };
+  }
+
   private async runUpload(upload: Upload): Promise<void> {
     const { localId } = upload;
     const run = new AbortController();
     this.runs.set(localId, run);
+    const context = this.createSendContext(localId, run.signal);
     this.store.setChange(localId, { state: 'uploading' });
     try {
-      const result = await sendUpload(
-        {
-          ...this.dependencies,
-          signal: run.signal,
-          pauseStore: this.state,
-          onOpened: uploadId =>
-            this.store.saveChange(localId, {
-              uploadId,
-              isOutcomeUnknown: false,
-            }),
-          onCompleting: () =>
-            this.store.saveChange(localId, { isOutcomeUnknown: true }),
-          onRetryChange: change => this.store.setChange(localId, change),
-          onProgress: (bytesSent, addedBytes) => {
-            this.store.setChange(localId, { bytesSent });
-            this.state.setState({
-              bytesPerSecond: this.rateMeter.addBytes(addedBytes),
-            });
-          },
-        },
-        upload,
-      );
-      await this.acceptResult(localId, result);
+      const storedCopy =
+        upload.skipsDuplicate &&
+        (await findStoredCopy(context, upload, () =>
+          this.store.setChange(localId, { isComparing: true }),
+        ));
+      if (storedCopy) {
+        this.store.setChange(localId, { isSkipped: true });
+        await this.acceptResult(localId, storedCopy);
+      } else {
+        this.store.setChange(localId, { isComparing: false });
+        await this.acceptResult(localId, await sendUpload(context, upload));
+      }
     } catch (error) {
       this.handleFailure(localId, error, run.signal.aborted);
     }

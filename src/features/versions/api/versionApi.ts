@@ -1,4 +1,3 @@
-import { MAX_BULK_ITEMS } from '../../../../domain/limits';
 import { assetSchema, type Asset } from '../../../../domain/schemas/assets';
 import {
   versionRestoreResultSchema,
@@ -14,6 +13,7 @@ import {
   type SelectionNotesRequest,
 } from '../../../../domain/schemas/notes';
 import type { ApiClient } from '../../../shared/api/apiClient';
+import { requestSelectionLink } from '../../../shared/api/requestSelectionLink';
 
 export async function requestVersionRemoval(
   api: ApiClient,
@@ -59,22 +59,15 @@ export function requestNotesLink(
 }
 
 /** Sends a selection of any size, in batches that each extend the previous one. */
-export async function requestSelectionNotesLink(
+export function requestSelectionNotesLink(
   api: ApiClient,
   projectId: string,
-  { items, scope, baseExportId }: SelectionNotesRequest,
+  request: SelectionNotesRequest,
 ): Promise<NotesLink> {
-  const link = await api.request(
-    'POST',
+  return requestSelectionLink(
+    api,
     `/projects/${projectId}/notes-link`,
     selectionNotesLinkSchema,
-    { body: { items: items.slice(0, MAX_BULK_ITEMS), scope, baseExportId } },
+    request,
   );
-  return items.length > MAX_BULK_ITEMS
-    ? requestSelectionNotesLink(api, projectId, {
-        items: items.slice(MAX_BULK_ITEMS),
-        scope,
-        baseExportId: link.id,
-      })
-    : link;
 }

@@ -1,15 +1,13 @@
-import { stringify } from 'csv-stringify/sync';
 import { locateNote } from '../../../../../domain/noteTimeline';
 import type { Comment } from '../../../../../domain/schemas/comments';
 import type { FrameTiming } from '../../../../../domain/schemas/media';
 import { formatSmpte } from '../../../../../domain/timeFormat';
+import { writeCsvDocument, type Cell } from '../../exports/formats/csvDocument';
 import {
   formatNoteAuthor,
   formatNoteText,
   type NoteThread,
 } from '../noteThreads';
-
-type Cell = string | number | null;
 
 const HEADER = [
   'Note',
@@ -66,11 +64,5 @@ export function writeCsv(sections: VersionNotes[]): string {
       }
     }
   }
-  return stringify([HEADER, ...rows], {
-    bom: true,
-    record_delimiter: 'windows',
-    escape_formulas: true,
-    // With CRLF records, the library would leave a cell with a lone LF unquoted.
-    quoted_match: /[\r\n\t;]/,
-  });
+  return writeCsvDocument([HEADER, ...rows]);
 }

@@ -1,17 +1,15 @@
-import { getStartFrame, type MarkerSequence } from '../markers';
-import { writeXmlDocument } from './xmlDocument';
+import { getStartFrame } from '../../../../../domain/timeFormat';
+import {
+  formatFcpxmlTime,
+  writeFcpxmlDocument,
+} from '../../exports/formats/fcpxmlDocument';
+import type { MarkerSequence } from '../markers';
 
-const FORMAT_ID = 'r1';
-
-/** FCPXML 1.9: a Final Cut Pro project whose one gap clip carries the markers as to-do items. */
-export function writeFcpxml({
-  title,
-  timeline,
-  pictureSize,
-  markers,
-}: MarkerSequence): string {
+/** A Final Cut Pro project whose one gap clip carries the markers as to-do items. */
+export function writeFcpxml(sequence: MarkerSequence): string {
+  const { timeline, markers } = sequence;
   const formatFrames = (frameCount: number): string =>
-    `${frameCount * timeline.rateDenominator}/${timeline.rateNumerator}s`;
+    formatFcpxmlTime(timeline, frameCount);
   const startFrame = getStartFrame(timeline);
   const start = formatFrames(startFrame);
   const duration = formatFrames(timeline.frameCount);
@@ -29,23 +27,5 @@ export function writeFcpxml({
       $completed: marker.isResolved ? '1' : '0',
     })),
   };
-  const sequence = {
-    $format: FORMAT_ID,
-    $duration: duration,
-    $tcStart: start,
-    $tcFormat: timeline.dropFrame ? 'DF' : 'NDF',
-    spine: { gap },
-  };
-  return writeXmlDocument('fcpxml', {
-    $version: '1.9',
-    resources: {
-      format: {
-        $id: FORMAT_ID,
-        $frameDuration: formatFrames(1),
-        $width: pictureSize.width,
-        $height: pictureSize.height,
-      },
-    },
-    library: { event: { $name: title, project: { $name: title, sequence } } },
-  });
+  return writeFcpxmlDocument(sequence, { spine: { gap } });
 }

@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { READABLE_WIDTH } from '../../../../shared/theme/metrics';
 import { defineStyles } from '../../../../shared/theme/theme';
-import { Icon } from '../../../../shared/ui/Icon';
-import { Text } from '../../../../shared/ui/Text';
-import { Touchable } from '../../../../shared/ui/Touchable';
+import { LabeledIconButton } from '../../../../shared/ui/LabeledIconButton';
 import type { ItemActions } from '../../../folders/hooks/useItemActions';
 import { useItemCommands, type CommandName } from '../../hooks/useItemCommands';
 import { useSelection } from '../SelectionProvider';
@@ -38,23 +36,15 @@ export function BulkBar({ projectId, actions }: Props): ReactNode {
   return (
     <View role="toolbar" aria-label={t('selection.actions')} style={styles.bar}>
       {commands.map(({ label, icon, color, disabled, onSelect }) => (
-        <Touchable
+        <LabeledIconButton
           key={label}
+          icon={icon}
+          label={label}
+          color={color}
           disabled={disabled}
           onPress={onSelect}
           style={styles.command}
-        >
-          <Icon name={icon} size={24} color={color} />
-          <Text
-            size={11}
-            weight="semibold"
-            color={color}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
-          >
-            {label}
-          </Text>
-        </Touchable>
+        />
       ))}
     </View>
   );
@@ -69,11 +59,5 @@ const useStyles = defineStyles(colors => ({
     borderColor: colors.line,
     backgroundColor: colors.panel,
   },
-  command: {
-    flex: 1,
-    maxWidth: READABLE_WIDTH / BULK_BAR_COMMANDS.length,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-  },
+  command: { maxWidth: READABLE_WIDTH / BULK_BAR_COMMANDS.length },
 }));

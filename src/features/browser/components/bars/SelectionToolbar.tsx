@@ -20,7 +20,10 @@ const TOOLBAR_COMMANDS: CommandName[] = [
   'share',
   'keep',
   'release',
+  'fields',
+  'renameAll',
   'exportNotes',
+  'exportList',
   'rebuild',
 ];
 /** With more commands, the last chip opens a menu of the rest. */
@@ -54,6 +57,7 @@ export function SelectionToolbar({ projectId, actions }: Props): ReactNode {
   const shortLabels: Record<string, string> = {
     stack: t('selection.stack'),
     exportNotes: t('selection.notes'),
+    exportList: t('selection.list'),
   };
   const labels = chips.map(({ name, label }) => shortLabels[name] ?? label);
   const chipsWidth = useFolderBarLayout().chipsWidth - TOTAL_SIZE_WIDTH;

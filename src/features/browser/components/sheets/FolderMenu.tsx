@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Collection } from '../../../../../domain/schemas/collections';
 import type { Folder } from '../../../../../domain/schemas/folders';
 import type { Project } from '../../../../../domain/schemas/projects';
 import { MenuSheet, type MenuItem } from '../../../../shared/ui/MenuSheet';
+import type { ItemActions } from '../../../folders/hooks/useItemActions';
 import { useKeepOffline } from '../../../transfers/hooks/useKeepOffline';
 import { listShownAssetIds, type Arrangement } from '../../arrangement';
 import { useBrowserState, useSheetProps } from '../../browserStore';
+import { FilterMatchesContext, listMatchingIds } from '../../filterMatches';
 import { useCollectionActions } from '../../hooks/useCollectionActions';
 
 interface Props {
@@ -18,6 +20,7 @@ interface Props {
   /** False while `arrangement` may still miss assets. */
   isSettled: boolean;
   onRefresh: () => void;
+  onExportList: ItemActions['exportList'];
   onDeleteCollection: () => void;
 }
 
@@ -29,6 +32,7 @@ export function FolderMenu({
   arrangement,
   isSettled,
   onRefresh,
+  onExportList,
   onDeleteCollection,
 }: Props): ReactNode {
   const { t } = useTranslation('browser');
@@ -38,10 +42,27 @@ export function FolderMenu({
   const openSheet = useBrowserState(state => state.openSheet);
   const offline = useKeepOffline([collection ?? folder]);
   const { deleteCollection, showError } = useCollectionActions(projectId);
+  const matches = useContext(FilterMatchesContext);
   const hasItems =
     arrangement.folderIds.length + arrangement.assetIds.length > 0;
   const canOrganize = permissions.includes('organize');
   const canManage = permissions.includes('manageProject');
+
+  const exportShownItems = (): void =>
+    onExportList(
+      [
+        // A folder would add assets that the filter hides.
+        ...listMatchingIds(arrangement.folderIds, matches).map(id => ({
+          type: 'folder' as const,
+          id,
+        })),
+        ...listShownAssetIds(arrangement).map(id => ({
+          type: 'asset' as const,
+          id,
+        })),
+      ],
+      (collection ?? folder).name,
+    );
 
   const projectItems: (MenuItem | false)[] = [
     canOrganize && {
@@ -108,6 +129,12 @@ export function FolderMenu({
               'notes',
               collection ? listShownAssetIds(arrangement) : [folder.id],
             ),
+        },
+        {
+          icon: 'table-outline',
+          label: t('commands.exportList'),
+          disabled: !hasItems || !isSettled || matches?.size === 0,
+          onSelect: exportShownItems,
         },
         canOrganize && {
           icon: 'bookmark-add-outline',

@@ -1,9 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
-import type { Asset, FieldPatch } from '../../../../../domain/schemas/assets';
+import type { ReactNode } from 'react';
+import type { FieldPatch } from '../../../../../domain/schemas/assets';
 import type { Folder } from '../../../../../domain/schemas/folders';
 import { usePermissions } from '../../../../sync/overviewHooks';
-import { MenuSheet, type MenuItem } from '../../../../shared/ui/MenuSheet';
 import { RatingSheet } from '../../../fields/components/RatingSheet';
+import { SetFieldSheet } from '../../../fields/components/SetFieldSheet';
 import { StatusSheet } from '../../../fields/components/StatusSheet';
 import { TagSheet } from '../../../fields/components/TagSheet';
 import type { ItemActions } from '../../../folders/hooks/useItemActions';
@@ -13,43 +13,8 @@ import {
   useIsSelecting,
   useSheetProps,
 } from '../../browserStore';
-import {
-  useItemCommands,
-  type Command,
-  type CommandName,
-} from '../../hooks/useItemCommands';
 import { useItemSet } from '../../itemSets';
-
-const MENU_GROUPS: CommandName[][] = [
-  ['status', 'rating', 'tags'],
-  ['newVersion', 'rename', 'move', 'copy', 'rebuild'],
-  ['share', 'keep', 'release', 'export', 'exportNotes'],
-  ['delete'],
-];
-const MENU_COMMANDS = MENU_GROUPS.flat();
-
-/** An asset's menu fills a small phone, so after a failure Rebuild preview takes Keep offline's row. */
-function omitSurplusCommand(
-  commands: Command[],
-  asset: Asset | undefined,
-): Command[] {
-  const surplusName = asset && (asset.previewError ? 'keep' : 'rebuild');
-  return commands.filter(({ name }) => name !== surplusName);
-}
-
-/** The enabled `commands`, with a divider between their groups. */
-function listMenuItems(commands: Command[]): MenuItem[] {
-  return MENU_GROUPS.map(names =>
-    commands.filter(({ name, disabled }) => names.includes(name) && !disabled),
-  )
-    .filter(group => group.length > 0)
-    .flatMap((group, groupIndex) =>
-      group.map((command, index) => ({
-        ...command,
-        startsGroup: groupIndex > 0 && index === 0,
-      })),
-    );
-}
+import { ItemMenu } from './ItemMenu';
 
 function getCommonValue<Value>([first, ...others]: Value[]): Value | 'mixed' {
   return first !== undefined && others.every(value => value === first)
@@ -72,19 +37,12 @@ export function ItemSheets({ folder, actions }: Props): ReactNode {
   const renewArrangement = useBrowserState(state => state.renewArrangement);
   const itemIds = useBrowserState(state => state.sheetItemIds);
   const items = useItemSet(folder, itemIds);
-  const commands = useItemCommands(projectId, MENU_COMMANDS, items, actions);
-  const menuProps = useSheetProps('itemMenu');
   const statusProps = useSheetProps('status');
   const ratingProps = useSheetProps('rating');
+  const fieldProps = useSheetProps('fields');
   const tagProps = useSheetProps('tags');
 
-  const { assets, folders } = items;
-  const menuItem = folders[0] ?? assets[0];
-  useEffect(() => {
-    if (menuProps.visible && !menuItem) {
-      menuProps.onClose();
-    }
-  }, [menuProps, menuItem]);
+  const { assets } = items;
 
   const applyPatch = async (patch: FieldPatch): Promise<void> => {
     // Someone else may have deleted the assets while the sheet was open.
@@ -106,11 +64,7 @@ export function ItemSheets({ folder, actions }: Props): ReactNode {
 
   return (
     <>
-      <MenuSheet
-        {...menuProps}
-        title={menuItem?.name ?? ''}
-        items={listMenuItems(omitSurplusCommand(commands, assets[0]))}
-      />
+      <ItemMenu projectId={projectId} items={items} actions={actions} />
       <StatusSheet
         {...statusProps}
         permissions={permissions}
@@ -124,6 +78,12 @@ export function ItemSheets({ folder, actions }: Props): ReactNode {
       />
       <TagSheet
         {...tagProps}
+        projectId={projectId}
+        assets={assets}
+        onChange={applyPatch}
+      />
+      <SetFieldSheet
+        {...fieldProps}
         projectId={projectId}
         assets={assets}
         onChange={applyPatch}

@@ -1,0 +1,116 @@
+import { groupBy, maxBy } from 'es-toolkit';
+import { selectTimelineRate, type FrameRate } from '../../../../domain/frames';
+import { MAX_TIMELINE_CLIPS } from '../../../../domain/limits';
+import { buildNoteTimeline } from '../../../../domain/noteTimeline';
+import type { Asset } from '../../../../domain/schemas/assets';
+import type { FrameTiming } from '../../../../domain/schemas/media';
+import { assertCountLimit, HttpError } from '../../platform/http/errors';
+import type { PictureSize, Sequence } from '../exports/formats/sequence';
+import type { ListedAsset } from './listedAssets';
+
+const START_TIMECODE = '01:00:00:00';
+const SOUND_ONLY_PICTURE_SIZE = { width: 1920, height: 1080 };
+/** For media whose sound tracks were not recorded. */
+const DEFAULT_CHANNEL_COUNT = 2;
+
+export interface Clip {
+  name: string;
+  fileName: string;
+  /** The file's path in the project. The editor relinks it to the real location. */
+  fileUrl: string;
+  /** The file's own rate, length and start timecode. */
+  source: FrameTiming;
+  /** Null for sound. */
+  pictureSize: PictureSize | null;
+  channelCount: number;
+  /** In frames of the sequence, as is `frameCount`. */
+  offset: number;
+  frameCount: number;
+}
+
+export interface ClipSequence extends Sequence {
+  clips: Clip[];
+}
+
+function getPictureSize({ kind, width, height }: Asset): PictureSize | null {
+  return kind === 'video' && width && height ? { width, height } : null;
+}
+
+export function getFramesPerSecond({
+  rateNumerator,
+  rateDenominator,
+}: FrameRate): number {
+  return rateNumerator / rateDenominator;
+}
+
+/** Rounds down, so that a clip never runs past the end of its file. */
+function countFramesAt(rate: FrameRate, source: FrameTiming): number {
+  return Math.max(
+    1,
+    Math.floor(
+      (source.frameCount * source.rateDenominator * rate.rateNumerator) /
+        (source.rateNumerator * rate.rateDenominator),
+    ),
+  );
+}
+
+/** The first video of the most common frame rate or, without video, the first sound. */
+function findReferenceClip(
+  entries: ListedAsset[],
+): { timing: FrameTiming; pictureSize: PictureSize | null } | undefined {
+  const clips = entries.flatMap(({ asset }) => {
+    const timing = buildNoteTimeline(asset);
+    return timing ? { timing, pictureSize: getPictureSize(asset) } : [];
+  });
+  const videosByRate = groupBy(
+    clips.filter(clip => clip.pictureSize),
+    ({ timing }) => `${getFramesPerSecond(timing)} fps`,
+  );
+  return (maxBy(Object.values(videosByRate), group => group.length) ??
+    clips)[0];
+}
+
+/** Lays the video and sound among `entries` end to end. */
+export function buildClipSequence(
+  title: string,
+  entries: ListedAsset[],
+): ClipSequence {
+  const reference = findReferenceClip(entries);
+  if (!reference) {
+    throw new HttpError(
+      400,
+      'no_clips',
+      'A timeline needs video or sound that is ready to play.',
+    );
+  }
+  const { timing } = reference;
+  const clips: Clip[] = [];
+  let offset = 0;
+  for (const { asset, folderNames, fileName } of entries) {
+    const source = buildNoteTimeline(
+      asset,
+      asset.kind === 'audio' ? selectTimelineRate(timing) : undefined,
+    );
+    if (source) {
+      const frameCount = countFramesAt(timing, source);
+      clips.push({
+        name: asset.name,
+        fileName,
+        fileUrl: `file:///${[...folderNames, fileName].map(encodeURIComponent).join('/')}`,
+        source,
+        pictureSize: getPictureSize(asset),
+        channelCount: asset.hasAudio ? DEFAULT_CHANNEL_COUNT : 0,
+        offset,
+        frameCount,
+      });
+      offset += frameCount;
+    }
+  }
+  assertCountLimit(clips.length, MAX_TIMELINE_CLIPS, 'A timeline', 'clips');
+  return {
+    title,
+    timeline: { ...timing, frameCount: offset, startTimecode: START_TIMECODE },
+    pictureSize: reference.pictureSize ?? SOUND_ONLY_PICTURE_SIZE,
+    clips,
+  };
+}

@@ -1,0 +1,41 @@
+import { writeFile } from 'node:fs/promises';
+import { listLivePaths } from '../../support/itemSteps';
+import { getButton, openBrowser } from '../support/browserSteps';
+import { expect, test } from '../support/fixtures';
+import {
+  chooseFiles,
+  dropPaths,
+  getUploadBar,
+  writeShootDay,
+} from '../support/transferSteps';
+
+const SHOOT_PATHS = [
+  'Day 1/',
+  'Day 1/A cam/',
+  'Day 1/A cam/C0001.txt',
+  'Day 1/B cam/',
+  'Day 1/B cam/C0001.txt',
+  'Day 1/Sound/',
+];
+
+test('a dropped folder keeps its tree, and picking it again sends only what is new', async ({
+  openApp,
+  studio,
+}, testInfo) => {
+  const directory = await writeShootDay(testInfo.outputPath('Day 1'));
+  const page = await openBrowser(openApp, studio);
+  await dropPaths(page, [directory]);
+  await expect(getUploadBar(page)).toContainText('2 files uploaded');
+  expect(await listLivePaths(studio)).toEqual(SHOOT_PATHS);
+
+  await writeFile(`${directory}/Sound/Wild.txt`, 'Wind');
+  await getButton(page, 'Add').tap();
+  await chooseFiles(page, 'Upload a folder', directory);
+  await expect(
+    page.getByText('Skipped 2 files that were already uploaded'),
+  ).toBeVisible();
+  expect(await listLivePaths(studio)).toEqual([
+    ...SHOOT_PATHS,
+    'Day 1/Sound/Wild.txt',
+  ]);
+});
