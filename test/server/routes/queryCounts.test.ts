@@ -96,6 +96,8 @@ describe('the number of queries does not grow with', () => {
     };
     const queryCount = await countForApproval();
     await addMember(server, studio.project, 'member');
+    // Past the digest delay, so that both approvals are mailed in the same way.
+    server.clock.offsetMs = 6 * 60_000;
     expect(await countForApproval()).toBe(queryCount);
   });
 
