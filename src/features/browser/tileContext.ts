@@ -17,7 +17,8 @@ export interface TileSettings {
   folderPaths: FolderPaths;
   /** Each asset's tile names its folder. */
   showsPaths: boolean;
-  view: ViewPrefs;
+  /** Without the order, so that a new one renders only the tiles that get another asset. */
+  view: Pick<ViewPrefs, 'visibleFields' | 'thumbScaling'>;
   metrics: TileMetrics;
   /** The table's horizontal scroll offset. */
   scrollX: SharedValue<number>;

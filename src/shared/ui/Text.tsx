@@ -1,7 +1,8 @@
+import { mapValues } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import type { ColorName } from '../theme/palette';
-import { useTheme } from '../theme/theme';
+import { defineStyles } from '../theme/theme';
 
 export const MAX_FONT_SCALE = 1.5;
 
@@ -23,7 +24,7 @@ export function Text({
   style,
   ...textProps
 }: Props): ReactNode {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -31,7 +32,7 @@ export function Text({
       style={[
         sizeStyles[size],
         weightStyles[weight],
-        { color: colors[color] },
+        colorStyles[color],
         tabular && styles.tabular,
         centered && styles.centered,
         style,
@@ -39,6 +40,10 @@ export function Text({
     />
   );
 }
+
+const useColorStyles = defineStyles(colors =>
+  mapValues(colors, color => ({ color })),
+);
 
 const sizeStyles = StyleSheet.create({
   11: { fontSize: 11, lineHeight: 14 },

@@ -25,37 +25,46 @@ interface Props {
 }
 
 /** Two paths rather than one per star: on a phone each path is a native view, on every tile. */
-export function RatingStars({ rating, size }: Props): ReactNode {
+export function StarsGraphic({ rating, size }: Props): ReactNode {
   const { colors } = useTheme();
+  return (
+    <Svg
+      aria-hidden
+      style={styles.image}
+      width={size * MAX_RATING}
+      height={size}
+      viewBox={`0 0 ${STAR_BOX_SIZE * MAX_RATING} ${STAR_BOX_SIZE}`}
+    >
+      {rating > 0 && (
+        <Path
+          {...STROKE}
+          d={buildStarsPath(0, rating)}
+          fill={colors.needsReview}
+          stroke={colors.needsReview}
+        />
+      )}
+      {rating < MAX_RATING && (
+        <Path
+          {...STROKE}
+          d={buildStarsPath(rating, MAX_RATING)}
+          fill="none"
+          stroke={colors.inkFaint}
+        />
+      )}
+    </Svg>
+  );
+}
+
+/** The stars, with their number for screen readers. */
+export function RatingStars(props: Props): ReactNode {
   return (
     <View
       accessible
       role="img"
-      aria-label={i18n.t('stars', { ns: 'fields', count: rating })}
+      aria-label={i18n.t('stars', { ns: 'fields', count: props.rating })}
       style={styles.image}
     >
-      <Svg
-        width={size * MAX_RATING}
-        height={size}
-        viewBox={`0 0 ${STAR_BOX_SIZE * MAX_RATING} ${STAR_BOX_SIZE}`}
-      >
-        {rating > 0 && (
-          <Path
-            {...STROKE}
-            d={buildStarsPath(0, rating)}
-            fill={colors.needsReview}
-            stroke={colors.needsReview}
-          />
-        )}
-        {rating < MAX_RATING && (
-          <Path
-            {...STROKE}
-            d={buildStarsPath(rating, MAX_RATING)}
-            fill="none"
-            stroke={colors.inkFaint}
-          />
-        )}
-      </Svg>
+      <StarsGraphic {...props} />
     </View>
   );
 }

@@ -12,29 +12,43 @@ interface Props {
   iconOnly?: boolean;
 }
 
-export function StatusLabel({ asset, size = 12, iconOnly }: Props): ReactNode {
-  const { icon, color, label, description } = getAssetStatusAppearance(asset);
-  const iconElement = <Icon name={icon} size={size + 2} color={color} />;
-  if (iconOnly) {
-    return (
-      <View accessible role="img" aria-label={description}>
-        {iconElement}
-      </View>
-    );
-  }
+/** The icon and the word, for a parent that is a row already. */
+export function StatusContent({
+  asset,
+  size = 12,
+  iconOnly,
+}: Props): ReactNode {
+  const { icon, color, label } = getAssetStatusAppearance(asset);
   return (
-    <View style={styles.row}>
-      {iconElement}
-      <Text
-        size={size}
-        weight="semibold"
-        color={color}
-        numberOfLines={1}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+    <>
+      <Icon name={icon} size={size + 2} color={color} />
+      {!iconOnly && (
+        <Text
+          size={size}
+          weight="semibold"
+          color={color}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function StatusLabel(props: Props): ReactNode {
+  const content = <StatusContent {...props} />;
+  return props.iconOnly ? (
+    <View
+      accessible
+      role="img"
+      aria-label={getAssetStatusAppearance(props.asset).description}
+    >
+      {content}
     </View>
+  ) : (
+    <View style={styles.row}>{content}</View>
   );
 }
 

@@ -1,5 +1,5 @@
 import { uniqBy, xor, xorBy } from 'es-toolkit';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { STATUSES } from '../../../../../domain/schemas/assets';
@@ -7,9 +7,11 @@ import type { AssetFilter } from '../../../../../domain/schemas/filters';
 import { MEDIA_KINDS } from '../../../../../domain/schemas/media';
 import { listTagUsages } from '../../../../../domain/tagUsage';
 import { toNameKey } from '../../../../../domain/text';
+import { useLatestCallback } from '../../../../shared/hooks/useLatestCallback';
 import { useLimitedList } from '../../../../shared/hooks/useLimitedList';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { Chip } from '../../../../shared/ui/Chip';
+import type { IconName } from '../../../../shared/ui/Icon';
 import { KIND_ICONS } from '../../../../shared/ui/MediaThumbnail';
 import { SectionTitle } from '../../../../shared/ui/RowGroup';
 import { getStatusAppearance } from '../../../fields/statusAppearance';
@@ -19,25 +21,48 @@ import { useAssetLists, useFolderPaths } from '../../queryScope';
 type Props<Key extends keyof AssetFilter> = Pick<AssetFilter, Key> &
   Pick<FilterControls, 'updateFilter'>;
 
-function ChipSection({
+interface ChipChoice<Value> {
+  value: Value;
+  label: string;
+  icon: IconName;
+  isChosen: boolean;
+}
+
+function ChoiceChip<Value>({
+  value,
+  label,
+  icon,
+  isChosen,
+  onToggle,
+}: ChipChoice<Value> & { onToggle: (value: Value) => void }): ReactNode {
+  return (
+    <Chip
+      role="checkbox"
+      aria-checked={isChosen}
+      active={isChosen}
+      label={label}
+      icon={isChosen ? 'check' : icon}
+      onPress={() => onToggle(value)}
+    />
+  );
+}
+
+function ChipSection<Value>({
   title,
-  chips,
+  choices,
+  onToggle,
 }: {
   title: string;
-  chips: ComponentProps<typeof Chip>[];
+  choices: ChipChoice<Value>[];
+  onToggle: (value: Value) => void;
 }): ReactNode {
+  const toggleValue = useLatestCallback(onToggle);
   return (
     <View role="group" aria-label={title}>
       <SectionTitle>{title}</SectionTitle>
       <View style={styles.chips}>
-        {chips.map(chip => (
-          <Chip
-            key={chip.label}
-            role="checkbox"
-            aria-checked={chip.active}
-            {...chip}
-            icon={chip.active ? 'check' : chip.icon}
-          />
+        {choices.map(choice => (
+          <ChoiceChip key={choice.label} {...choice} onToggle={toggleValue} />
         ))}
       </View>
     </View>
@@ -49,12 +74,13 @@ export function KindChips({ kinds, updateFilter }: Props<'kinds'>): ReactNode {
   return (
     <ChipSection
       title={t('fields.kind')}
-      chips={MEDIA_KINDS.map(kind => ({
-        label: t(`filter.kinds.${kind}`),
-        icon: KIND_ICONS[kind],
-        active: kinds.includes(kind),
-        onPress: () => updateFilter({ kinds: xor(kinds, [kind]) }),
+      choices={MEDIA_KINDS.map(value => ({
+        value,
+        label: t(`filter.kinds.${value}`),
+        icon: KIND_ICONS[value],
+        isChosen: kinds.includes(value),
       }))}
+      onToggle={kind => updateFilter({ kinds: xor(kinds, [kind]) })}
     />
   );
 }
@@ -67,15 +93,11 @@ export function StatusChips({
   return (
     <ChipSection
       title={t('fields.status')}
-      chips={STATUSES.map(status => {
-        const { label, icon } = getStatusAppearance(status);
-        return {
-          label,
-          icon,
-          active: statuses.includes(status),
-          onPress: () => updateFilter({ statuses: xor(statuses, [status]) }),
-        };
+      choices={STATUSES.map(value => {
+        const { label, icon } = getStatusAppearance(value);
+        return { value, label, icon, isChosen: statuses.includes(value) };
       })}
+      onToggle={status => updateFilter({ statuses: xor(statuses, [status]) })}
     />
   );
 }
@@ -105,13 +127,15 @@ export function TagChips({
     <>
       <ChipSection
         title={t('fields.tags')}
-        chips={tags.map(tag => ({
-          label: tag,
+        choices={tags.map(value => ({
+          value,
+          label: value,
           icon: 'sell-outline',
-          active: chosenKeys.includes(toNameKey(tag)),
-          onPress: () =>
-            updateFilter({ tags: xorBy(chosenTags, [tag], toNameKey) }),
+          isChosen: chosenKeys.includes(toNameKey(value)),
         }))}
+        onToggle={tag =>
+          updateFilter({ tags: xorBy(chosenTags, [tag], toNameKey) })
+        }
       />
       {moreButton}
     </>

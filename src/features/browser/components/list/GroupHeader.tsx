@@ -30,14 +30,16 @@ import { SelectionMark } from '../../../../shared/ui/SelectionMark';
 
 interface Props {
   group: ArrangedGroup;
+  groupBy: string | null;
   isCollapsed: boolean;
   onToggle: () => void;
 }
 
-function useGroupAppearance({
-  value,
-}: ArrangedGroup): Partial<StatusAppearance> & { label: string } {
-  const { t, view, fields } = useTileSettings();
+function useGroupAppearance(
+  { value }: ArrangedGroup,
+  groupBy: string | null,
+): Partial<StatusAppearance> & { label: string } {
+  const { t, fields } = useTileSettings();
   switch (value.type) {
     case 'status':
       return getStatusAppearance(value.status);
@@ -55,8 +57,8 @@ function useGroupAppearance({
     case 'blank':
       return {
         color: 'inkSoft',
-        label: t(view.groupBy === 'tags' ? 'group.noTags' : 'group.noValue', {
-          field: getFieldLabel(view.groupBy ?? '', fields),
+        label: t(groupBy === 'tags' ? 'group.noTags' : 'group.noValue', {
+          field: getFieldLabel(groupBy ?? '', fields),
         }),
       };
   }
@@ -64,12 +66,13 @@ function useGroupAppearance({
 
 export function GroupHeader({
   group,
+  groupBy,
   isCollapsed,
   onToggle,
 }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTileSettings();
-  const { label: name, icon, color } = useGroupAppearance(group);
+  const { label: name, icon, color } = useGroupAppearance(group, groupBy);
   const store = useBrowserStore();
   const matches = useContext(FilterMatchesContext);
   const { canSelectAll } = useSelection();

@@ -108,7 +108,7 @@ export function ItemList({
         onScroll={trackScrollX}
       >
         <View style={{ width: metrics.contentWidth }}>
-          {isTable && <TableHeader onSort={updateView} />}
+          {isTable && <TableHeader order={view} onSort={updateView} />}
           <GestureDetector
             gesture={gesture}
             touchAction={isTable ? 'manipulation' : 'pan-y'}
@@ -120,6 +120,7 @@ export function ItemList({
                   listRef={listRef}
                   header={header}
                   model={model}
+                  groupBy={view.groupBy}
                   refresh={refresh}
                   anchor={anchor}
                 />

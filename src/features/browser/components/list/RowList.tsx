@@ -33,6 +33,7 @@ interface Props {
   listRef: RefObject<FlashListRef<BrowserRow> | null>;
   header: ReactElement | null;
   model: RowModel;
+  groupBy: string | null;
   refresh: FolderRefresh;
   /** The list mounts at its item, and updates it while scrolling. */
   anchor: ScrollAnchor;
@@ -62,6 +63,7 @@ export function RowList({
   listRef,
   header,
   model: { rows, headerIndices },
+  groupBy,
   refresh,
   anchor,
 }: Props): ReactNode {
@@ -70,6 +72,7 @@ export function RowList({
   const store = useBrowserStore();
   const revealId = useBrowserState(state => state.revealId);
   const paintedRows = usePaintedValue(rows);
+  const [hasPainted, setHasPainted] = useState(false);
   const stickyHeight = headerIndices.length > 0 ? GROUP_HEADER_HEIGHT : 0;
   const [initialIndex] = useState(() => {
     const anchorId = anchor.getItemId();
@@ -137,6 +140,7 @@ export function RowList({
     row.type === 'group' ? (
       <GroupHeader
         group={row.group}
+        groupBy={groupBy}
         isCollapsed={row.isCollapsed}
         onToggle={() => toggleGroup(row.group.key, target === 'StickyHeader')}
       />
@@ -150,7 +154,9 @@ export function RowList({
       testID="browser-list"
       data={rows}
       ListHeaderComponent={header}
-      drawDistance={DRAW_DISTANCE}
+      // The first paint doesn't wait for rows outside the viewport.
+      drawDistance={hasPainted ? DRAW_DISTANCE : 0}
+      onLoad={() => setHasPainted(true)}
       renderItem={renderRow}
       getItemType={getRowType}
       keyExtractor={getRowKey}

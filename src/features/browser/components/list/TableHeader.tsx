@@ -14,8 +14,10 @@ import { SORT_ICONS } from '../sheets/SortSheet';
 import { PinnedCell } from '../tiles/PinnedCell';
 
 export function TableHeader({
+  order,
   onSort,
 }: {
+  order: SortOrder;
   onSort: (order: SortOrder) => void;
 }): ReactNode {
   const styles = useStyles();
@@ -24,14 +26,14 @@ export function TableHeader({
 
   const renderColumn = (sortField: string): ReactNode => {
     const field = getFieldLabel(sortField, fields);
-    const isSorted = view.sortField === sortField;
-    const sortDir = isSorted && view.sortDir === 'asc' ? 'desc' : 'asc';
+    const isSorted = order.sortField === sortField;
+    const sortDir = isSorted && order.sortDir === 'asc' ? 'desc' : 'asc';
     return (
       <Touchable
         key={sortField}
         aria-label={t(isSorted ? 'sort.sortedColumn' : 'sort.column', {
           field,
-          direction: t(`sort.${view.sortDir}`),
+          direction: t(`sort.${order.sortDir}`),
         })}
         onPress={() => onSort({ sortField, sortDir })}
         style={[
@@ -50,7 +52,7 @@ export function TableHeader({
         >
           {field}
         </Text>
-        {isSorted && <Icon name={SORT_ICONS[view.sortDir]} size={14} />}
+        {isSorted && <Icon name={SORT_ICONS[order.sortDir]} size={14} />}
       </Touchable>
     );
   };

@@ -43,13 +43,16 @@ export function TileProvider({
     listLineFields(view.visibleFields, showsPaths),
     metrics.textWidth / fontScale,
   ).length;
-  // A new sort or grouping rebuilds the metrics and field lists, which tiles memoize by identity.
+  // A new sort or grouping rebuilds the metrics, which tiles memoize by identity.
   const settings = useStructuralSharing<TileSettings>({
     t,
     projectId,
     folderPaths,
     showsPaths,
-    view,
+    view: {
+      visibleFields: view.visibleFields,
+      thumbScaling: view.thumbScaling,
+    },
     metrics,
     scrollX,
     fontScale,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type TextProps, type ViewStyle } from 'react-native';
 import type { Asset, Verdict } from '../../../../../domain/schemas/assets';
 import { formatDuration } from '../../../../../domain/timeFormat';
 import { findConflictingVerdict } from '../../../../../domain/verdict';
@@ -26,7 +26,32 @@ interface BadgeProps {
   text?: string;
 }
 
+function BadgeText({
+  style,
+  children,
+}: Pick<TextProps, 'style' | 'children'>): ReactNode {
+  return (
+    <Text
+      size={11}
+      weight="semibold"
+      color="inkSoft"
+      tabular
+      maxFontSizeMultiplier={1.2}
+      style={style}
+    >
+      {children}
+    </Text>
+  );
+}
+
 function Badge({ corner, icon, label, text }: BadgeProps): ReactNode {
+  if (!icon) {
+    return (
+      <BadgeText style={corner && [styles.onMedia, styles.textOnMedia, corner]}>
+        {text}
+      </BadgeText>
+    );
+  }
   return (
     <View
       accessible={label !== undefined}
@@ -34,25 +59,14 @@ function Badge({ corner, icon, label, text }: BadgeProps): ReactNode {
       aria-label={label}
       style={[styles.badge, corner && styles.onMedia, corner]}
     >
-      {icon && (
-        <Icon
-          name={icon}
-          size={12}
-          color="inkSoft"
-          fill={corner && MEDIA_COLORS.onOverlay}
-        />
-      )}
+      <Icon
+        name={icon}
+        size={12}
+        color="inkSoft"
+        fill={corner && MEDIA_COLORS.onOverlay}
+      />
       {text !== undefined && (
-        <Text
-          size={11}
-          weight="semibold"
-          color="inkSoft"
-          tabular
-          maxFontSizeMultiplier={1.2}
-          style={corner && styles.textOnMedia}
-        >
-          {text}
-        </Text>
+        <BadgeText style={corner && styles.textOnMedia}>{text}</BadgeText>
       )}
     </View>
   );
@@ -152,6 +166,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     minHeight: 18,
     paddingHorizontal: 4,
+    paddingVertical: 2,
     borderRadius: 4,
     backgroundColor: MEDIA_COLORS.overlay,
   },

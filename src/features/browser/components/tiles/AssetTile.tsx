@@ -23,30 +23,34 @@ interface ContentProps {
   name: string;
 }
 
-function GridContent({ asset, name }: ContentProps): ReactNode {
-  const { metrics, fieldLinesHeight } = useTileSettings();
+function TwoLineName({ name }: { name: string }): ReactNode {
   const { stem, extension } = splitExtension(name);
   return (
     <>
-      <AssetPicture asset={asset} />
-      <View style={styles.gridName}>
-        {metrics.hasExtensionLine ? (
-          <>
-            <ItemName name={stem} size={11} />
-            <View aria-hidden style={[styles.menuLine, styles.extension]}>
-              <Text size={11} color="inkSoft" numberOfLines={1}>
-                {extension}
-              </Text>
-            </View>
-          </>
-        ) : (
-          <ItemName
-            name={name}
-            size={isCompactWidth(metrics.textWidth) ? 12 : 13}
-            style={styles.menuLine}
-          />
-        )}
+      <ItemName name={stem} size={11} style={styles.gridName} />
+      <View aria-hidden style={[styles.menuLine, styles.extension]}>
+        <Text size={11} color="inkSoft" numberOfLines={1}>
+          {extension}
+        </Text>
       </View>
+    </>
+  );
+}
+
+function GridContent({ asset, name }: ContentProps): ReactNode {
+  const { metrics, fieldLinesHeight } = useTileSettings();
+  return (
+    <>
+      <AssetPicture asset={asset} />
+      {metrics.hasExtensionLine ? (
+        <TwoLineName name={name} />
+      ) : (
+        <ItemName
+          name={name}
+          size={isCompactWidth(metrics.textWidth) ? 12 : 13}
+          style={[styles.gridName, styles.menuLine]}
+        />
+      )}
       <View style={[styles.gridFields, { height: fieldLinesHeight }]}>
         {asset && <FieldLines asset={asset} />}
       </View>
@@ -110,7 +114,7 @@ const styles = StyleSheet.create({
     minHeight: GRID_MENU_ICON_SIZE,
     marginRight: GRID_MENU_ICON_SIZE + 2,
   },
-  extension: { justifyContent: 'center' },
+  extension: { justifyContent: 'center', pointerEvents: 'none' },
   gridFields: { pointerEvents: 'box-none' },
   details: {
     flex: 1,

@@ -2,8 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Asset } from '../../../../../domain/schemas/assets';
 import { Touchable } from '../../../../shared/ui/Touchable';
-import { RatingStars } from '../../../fields/components/RatingStars';
-import { StatusLabel } from '../../../fields/components/StatusLabel';
+import {
+  RatingStars,
+  StarsGraphic,
+} from '../../../fields/components/RatingStars';
+import {
+  StatusContent,
+  StatusLabel,
+} from '../../../fields/components/StatusLabel';
 import { getAssetStatusAppearance } from '../../../fields/statusAppearance';
 import { useBrowserStore } from '../../browserStore';
 import { getStarSize } from '../../fieldLines';
@@ -22,16 +28,20 @@ export function FieldControl({ field, asset, isCompact }: Props): ReactNode {
   const store = useBrowserStore();
   const { t, permissions, metrics } = useTileSettings();
   const isStatus = field === 'status';
+  const { name, rating } = asset;
+  const isEditable = permissions.includes(isStatus ? 'decide' : 'editFields');
+  // The button's label tells the value, so its content needs no labelled view of its own.
+  const Status = isEditable ? StatusContent : StatusLabel;
+  const Stars = isEditable ? StarsGraphic : RatingStars;
   const value = isStatus ? (
-    <StatusLabel asset={asset} iconOnly={isCompact} />
+    <Status asset={asset} iconOnly={isCompact} />
   ) : (
-    <RatingStars rating={asset.rating} size={getStarSize(metrics.textWidth)} />
+    <Stars rating={rating} size={getStarSize(metrics.textWidth)} />
   );
 
-  if (!permissions.includes(isStatus ? 'decide' : 'editFields')) {
+  if (!isEditable) {
     return <View style={[styles.control, styles.readOnly]}>{value}</View>;
   }
-  const { name, rating } = asset;
   return (
     <Touchable
       aria-label={
@@ -52,7 +62,7 @@ export function FieldControl({ field, asset, isCompact }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  control: { flexDirection: 'row', alignItems: 'center' },
+  control: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   shrinking: { flexShrink: 1 },
   readOnly: { flexShrink: 1, pointerEvents: 'none' },
 });

@@ -1,12 +1,18 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { Text } from '../../../../shared/ui/Text';
 import { splitName } from '../../splitName';
 
 interface Props {
   name: string;
   size: 11 | 12 | 13 | 14;
-  style?: ViewStyle;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A name on one line, shortened in the middle. The tile's button carries it for screen readers. */
