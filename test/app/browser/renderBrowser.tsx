@@ -17,7 +17,6 @@ const projectId = 'project';
 const OVERVIEW = {
   serverTime: new Date().toISOString(),
   workspaces: [],
-  fields: [],
   people: [],
 };
 const FOLDERS = [
@@ -32,13 +31,22 @@ function ProjectsScreen() {
 /** Opens the folder Day 2 with no parent on the stack, as a link does. */
 export async function renderBrowser(
   assetNames: string[],
-  { permissions = ['view', 'decide'], valuesByName = {} } = {},
+  {
+    permissions = ['view', 'decide'],
+    valuesByName = {},
+    fields = [],
+    collections = [],
+    params = { folderId: 'day' },
+    deviceServices = {},
+  } = {},
 ) {
   const overview = {
     ...OVERVIEW,
+    fields,
     projects: [{ id: projectId, rootFolderId: 'root', permissions }],
   };
   const device = createTestDevice({
+    ...deviceServices,
     setUploadActivity: jest.fn(),
     mediaStore: { listMedia: async () => [] },
   });
@@ -56,7 +64,7 @@ export async function renderBrowser(
               ...valuesByName[name],
             }),
           ),
-          collections: [],
+          collections,
           comments: [],
           decisions: [],
           removed: [],
@@ -66,7 +74,7 @@ export async function renderBrowser(
   const sync = new Sync({ ...viewer, records: device.records });
   const routes = [
     { name: 'Projects' },
-    { name: 'Browser', params: { projectId, folderId: 'day' } },
+    { name: 'Browser', params: { projectId, ...params } },
   ];
   await sync.refreshOverview();
   await renderInShell(

@@ -1,0 +1,41 @@
+import { createFolder, seedFolder } from '../../support/seedFolder';
+import { controlPlayer } from '../player/playerPage';
+import {
+  expectTiles,
+  getButton,
+  getHeading,
+  getList,
+  getRadio,
+  openBrowser,
+} from '../support/browserSteps';
+import { expect, test } from '../support/fixtures';
+
+test('five-star takes of several folders become a collection that a teammate swipes through', async ({
+  studio,
+  openApp,
+}) => {
+  const day = await createFolder(studio, 'Day 1');
+  const camera = await createFolder(studio, 'A cam', day.id);
+  await seedFolder(studio, [{ name: 'Ridge', rating: 5 }], day.id);
+  await seedFolder(
+    studio,
+    [{ name: 'Dusk', rating: 5 }, { name: 'Lake' }],
+    camera.id,
+  );
+  const page = await openBrowser(openApp, studio);
+  await getButton(page, 'Filter').tap();
+  await page.getByRole('switch', { name: 'Include subfolders' }).tap();
+  await getRadio(page, '5 stars').tap();
+  await getButton(page, 'Save as collection').tap();
+  await page.getByLabel('Name', { exact: true }).fill('Circled takes');
+  await getButton(page, 'Save').tap();
+  await expect(getHeading(page, 'Circled takes')).toBeVisible();
+
+  const teammate = await openBrowser(openApp, studio, { user: studio.member });
+  await getButton(teammate, 'Circled takes').tap();
+  await expectTiles(teammate, ['Dusk', 'Ridge']);
+  await expect(getList(teammate).getByText('Day 1 / A cam')).toBeVisible();
+  await getButton(teammate, 'Dusk').tap();
+  await (await controlPlayer(teammate)).swipeStage('next');
+  await expect(getHeading(teammate, 'Ridge')).toBeVisible();
+});
