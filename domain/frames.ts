@@ -30,6 +30,11 @@ export const TIMELINE_RATES = [
 ] as const;
 export type TimelineRate = (typeof TIMELINE_RATES)[number];
 
+export const DEFAULT_SOUND_RATE: FrameRate = {
+  rateNumerator: 24,
+  rateDenominator: 1,
+};
+
 /** The whole number of frames in one second of timecode. */
 export function getTimebase(rate: FrameRate): number {
   return Math.max(1, Math.round(rate.rateNumerator / rate.rateDenominator));
@@ -40,11 +45,11 @@ export function isNtscRate(rate: FrameRate): boolean {
 }
 
 export function supportsDropFrame(rate: FrameRate): boolean {
-  return isNtscRate(rate) && [30, 60].includes(getTimebase(rate));
+  return isNtscRate(rate) && [30, 60, 120].includes(getTimebase(rate));
 }
 
-export function getFrameDurationMs(timing: FrameTiming): number {
-  return (1000 * timing.rateDenominator) / timing.rateNumerator;
+export function getFrameDurationMs(rate: FrameRate): number {
+  return (1000 * rate.rateDenominator) / rate.rateNumerator;
 }
 
 export function clampFrame(timing: FrameTiming, frame: number): number {
@@ -108,26 +113,31 @@ export function selectTimelineRate(rate: FrameRate): TimelineRate {
   );
 }
 
-/** The start timecode keeps its time, so its frames field is rescaled. */
-function changeRate(timing: FrameTiming, name: TimelineRate): FrameTiming {
-  const rate = normalizeRate({
-    rateNumerator: Number(name),
-    rateDenominator: 1,
+export function parseTimelineRate(name: TimelineRate): FrameRate {
+  return normalizeRate({ rateNumerator: Number(name), rateDenominator: 1 });
+}
+
+/** The same time as `timecode`, which counts `timebase` frames a second, in the frames of `rate`. */
+export function rescaleTimecode(
+  timecode: string,
+  timebase: number,
+  rate: FrameRate & { dropFrame: boolean },
+): string {
+  return timecode.replace(/\D(\d+)$/, (_match, digits) => {
+    const frames = Math.floor((Number(digits) * getTimebase(rate)) / timebase);
+    return (rate.dropFrame ? ';' : ':') + String(frames).padStart(2, '0');
   });
-  const rescaleFrames = (frames: string): string =>
-    String(
-      Math.floor((Number(frames) * getTimebase(rate)) / getTimebase(timing)),
-    ).padStart(2, '0');
+}
+
+function changeRate(timing: FrameTiming, name: TimelineRate): FrameTiming {
+  const rate = parseTimelineRate(name);
   const dropFrame = timing.dropFrame && supportsDropFrame(rate);
-  const startTimecode = timing.startTimecode?.replace(
-    /\D(\d+)$/,
-    (_match, frames) => (dropFrame ? ';' : ':') + rescaleFrames(frames),
-  );
+  const changed = { ...timing, ...rate, dropFrame };
   return {
-    ...timing,
-    ...rate,
-    dropFrame,
-    startTimecode: startTimecode ?? null,
+    ...changed,
+    startTimecode:
+      timing.startTimecode &&
+      rescaleTimecode(timing.startTimecode, getTimebase(timing), changed),
   };
 }
 

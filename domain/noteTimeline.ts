@@ -11,32 +11,23 @@ import {
 import type { Comment } from './schemas/comments';
 import type { FrameTiming, Media } from './schemas/media';
 import type { NoteOptions } from './schemas/notes';
-import { createTimecode } from './timeFormat';
+import { buildSoundTiming, getStartFrame } from './timeFormat';
 
 const TIMECODE_PATTERN = /^(\d\d?)[:;. ]?(\d\d)[:;. ]?(\d\d)[:;., ]?(\d{2,3})$/;
 
 const RARE_RATES: TimelineRate[] = ['48', '100', '119.88', '120'];
-
-const SOUND_TIMING: FrameTiming = {
-  rateNumerator: 24,
-  rateDenominator: 1,
-  frameCount: 0,
-  firstFrameMs: 0,
-  frameTimesKey: null,
-  startTimecode: null,
-  dropFrame: false,
-};
 
 /**
  * The constant-rate timeline that an editing program lays `media` on. Null for a still, a file,
  * or a video whose frames are not known yet.
  */
 export function buildNoteTimeline(
-  { kind, frameTiming, durationMs }: Media,
+  { kind, frameTiming, durationMs, soundStart }: Media,
   rate?: TimelineRate,
 ): FrameTiming | null {
   const isSound = kind === 'audio' && durationMs !== null;
-  const timing = frameTiming ?? (isSound ? SOUND_TIMING : null);
+  const timing =
+    frameTiming ?? (isSound ? buildSoundTiming(soundStart, rate) : null);
   return timing && conformTiming(timing, durationMs ?? 0, rate);
 }
 
@@ -71,7 +62,9 @@ export function overrideTimecode(
   const typedStart = override.start?.normalize('NFKC').trim();
   const dropFrame = isDropFrame(timeline, override);
   if (dropFrame && !timeline.dropFrame && !supportsDropFrame(timeline)) {
-    return { error: 'Drop-frame timecode exists only at 29.97 and 59.94 fps.' };
+    return {
+      error: 'Drop-frame timecode exists only at 29.97, 59.94 and 119.88 fps.',
+    };
   }
   const match = TIMECODE_PATTERN.exec(
     typedStart || (timeline.startTimecode ?? '00:00:00:00'),
@@ -87,7 +80,7 @@ export function overrideTimecode(
     .join(':');
   const result = { ...timeline, dropFrame, startTimecode };
   try {
-    createTimecode(result, startTimecode);
+    getStartFrame(result);
     return { timeline: result };
   } catch {
     const system = `${getTimebase(timeline)} fps${dropFrame ? ' drop-frame' : ''}`;

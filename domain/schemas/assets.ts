@@ -13,7 +13,7 @@ import {
   storableTextSchema,
 } from '../text';
 import { idSchema, timestampSchema } from './common';
-import { mediaSchema, renditionSchema } from './media';
+import { mediaSchema, programmeSchema, renditionSchema } from './media';
 import { createTolerantEnum } from './tolerance';
 
 export const STATUSES = [
@@ -67,10 +67,17 @@ export const assetSchema = versionSchema
   .meta({ id: 'Asset' });
 export type Asset = z.infer<typeof assetSchema>;
 
+const renditionsWithUrlsSchema = z.array(
+  renditionSchema.extend({ url: z.string() }),
+);
+
 export const assetWithUrlsSchema = z.object({
   ...assetSchema.shape,
   thumbUrl: z.string().nullable(),
-  renditions: z.array(renditionSchema.extend({ url: z.string() })),
+  renditions: renditionsWithUrlsSchema,
+  programmes: z
+    .array(programmeSchema.extend({ renditions: renditionsWithUrlsSchema }))
+    .optional(),
 });
 export type AssetWithUrls = z.infer<typeof assetWithUrlsSchema>;
 
@@ -175,6 +182,12 @@ const bulkEditShape = {
 export const rebuildPreviewsRequestSchema = z.strictObject({
   targets: bulkEditShape.targets,
 });
+
+export const choosePosterRequestSchema = z.strictObject({
+  versionId: idSchema.optional(),
+  frame: z.int().min(0),
+});
+export type ChoosePosterRequest = z.infer<typeof choosePosterRequestSchema>;
 
 export const editFieldsRequestSchema = z.strictObject({
   ...bulkEditShape,

@@ -75,11 +75,50 @@ const scrubSheetSchema = tileGridSchema.extend({
 });
 export type ScrubSheet = z.infer<typeof scrubSheetSchema>;
 
+const renditionsSchema = createTolerantList(renditionSchema, {
+  label: RENDITION_LABELS,
+});
+
+const soundLabelsSchema = z.object({
+  /** `mono`, `stereo`, `5.1`, or speakers such as `Lt/Rt`. Null for many unlabelled channels. */
+  layout: z.string().nullable(),
+  title: z.string().nullable(),
+  /** Its name in English. */
+  language: z.string().nullable(),
+});
+
+const soundTrackSchema = soundLabelsSchema.extend({
+  codec: z.string(),
+  sampleRate: z.int(),
+  channelCount: z.int(),
+  /** Measured only in a file with several programmes or channel pairs. */
+  isSilent: z.boolean(),
+});
+export type SoundTrack = z.infer<typeof soundTrackSchema>;
+
+/** Channels that play together, such as a mix, a language or a stem. */
+export const programmeSchema = soundLabelsSchema.extend({
+  /** From 1, across all tracks. */
+  channelNumbers: z.array(z.int()),
+  /** Integrated, from the original's channels. Both levels are null until measured, and for silence. */
+  loudnessLufs: z.number().nullable(),
+  truePeakDb: z.number().nullable(),
+  /** Empty for the first programme, which plays from the media's own renditions. */
+  renditions: renditionsSchema,
+});
+export type Programme = z.infer<typeof programmeSchema>;
+
+/** Where a Broadcast WAV starts after midnight, and the timecode that it was most likely made for. */
+const soundStartSchema = frameTimingSchema
+  .pick({ rateNumerator: true, rateDenominator: true, dropFrame: true })
+  .extend({ timeMs: z.number() });
+export type SoundStart = z.infer<typeof soundStartSchema>;
+
 /** What the pipeline derives from an original. */
 const mediaPreviewsSchema = z.object({
   /** Ascending by size; the last one is the poster. */
   thumbnails: z.array(thumbnailSchema),
-  renditions: createTolerantList(renditionSchema, { label: RENDITION_LABELS }),
+  renditions: renditionsSchema,
   frameTiming: frameTimingSchema.nullable(),
   scrubSheet: scrubSheetSchema.nullable(),
   /** Media key of a JSON array of evenly spaced peaks, each from 0 to 1. */
@@ -88,6 +127,10 @@ const mediaPreviewsSchema = z.object({
   pageCount: z.int().optional(),
   codec: z.string().nullable(),
   hasAudio: z.boolean(),
+  soundTracks: z.array(soundTrackSchema).optional(),
+  /** The first plays by default. */
+  programmes: z.array(programmeSchema).optional(),
+  soundStart: soundStartSchema.optional(),
   hdr: z.boolean(),
 });
 export type MediaPreviews = z.infer<typeof mediaPreviewsSchema>;

@@ -12,21 +12,35 @@ const ALLOWED_FORMATS = [
 // Up to this length, reading past another track's bytes is faster than a new request.
 const MAX_SKIPPED_BYTES = 4 * 1024 * 1024;
 
+/** The channels of each layout that FFmpeg has a name for. */
+export type ChannelLayouts = ReadonlyMap<string, string[]>;
+
 export interface FfmpegFeatures {
   isInstalled: boolean;
-  /** Tone mapping needs the zscale filter, which some builds omit. */
+  /** Some builds omit the zscale filter, which resizes and tone-maps faster. */
   hasZscale: boolean;
+  channelLayouts: ChannelLayouts;
+}
+
+/** `text` has lines such as `2.1  FL+FR+LFE`. */
+function parseChannelLayouts(text = ''): ChannelLayouts {
+  return new Map(
+    [...text.matchAll(/^(\S+) +([A-Z\d+]+)$/gm)].map(
+      ([, name = '', channels = '']) => [name, channels.split('+')],
+    ),
+  );
 }
 
 export const detectFfmpeg = once(async (): Promise<FfmpegFeatures> => {
-  const [filters, ffprobe] = await Promise.all([
+  const [filters, layouts] = await Promise.all([
     execa('ffmpeg', ['-hide_banner', '-filters'], { reject: false }),
-    execa('ffprobe', ['-version'], { reject: false }),
+    execa('ffprobe', ['-hide_banner', '-layouts'], { reject: false }),
   ]);
-  const isInstalled = !filters.failed && !ffprobe.failed;
+  const isInstalled = !filters.failed && !layouts.failed;
   return {
     isInstalled,
     hasZscale: isInstalled && filters.stdout.includes(' zscale '),
+    channelLayouts: parseChannelLayouts(layouts.stdout),
   };
 });
 

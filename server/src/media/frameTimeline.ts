@@ -2,9 +2,11 @@ import { mean, median, minBy, round } from 'es-toolkit';
 import {
   getFrameAt,
   getFrameStartMs,
+  getTimebase,
+  rescaleTimecode,
   type FrameTimeline,
 } from '../../../domain/frames';
-import { createTimecode } from '../../../domain/timeFormat';
+import { getStartFrame } from '../../../domain/timeFormat';
 import type { FrameRate, VideoSource } from './source';
 
 const STANDARD_RATES: FrameRate[] = [
@@ -74,18 +76,20 @@ function estimateNominalRate(
 /** Adds the file's start timecode, unless it is invalid at the clip's rate. */
 function addTimecode(
   timeline: FrameTimeline,
-  timecode: string | null,
+  { timecode, timecodeBase }: VideoSource,
 ): FrameTimeline {
   if (!timecode) {
     return timeline;
   }
+  const counted = { ...timeline, dropFrame: /[;.]/.test(timecode) };
+  // Above 30 fps, many cameras count timecode at half the frame rate.
+  const timebase = timecodeBase || getTimebase(timeline);
   const result = {
-    ...timeline,
-    startTimecode: timecode,
-    dropFrame: /[;.]/.test(timecode),
+    ...counted,
+    startTimecode: rescaleTimecode(timecode, timebase, counted),
   };
   try {
-    createTimecode(result, timecode);
+    getStartFrame(result);
     return result;
   } catch {
     return timeline;
@@ -94,9 +98,10 @@ function addTimecode(
 
 /** Describes frames that start at `timesMs` by a constant rate if one fits, or else by a table. */
 export function buildTimeline(
-  { video, timecode }: VideoSource,
+  source: VideoSource,
   timesMs: number[],
 ): FrameTimeline {
+  const { video } = source;
   const frameTimesMs = timesMs.map(timeMs => round(timeMs, 3));
   const constantRate = [...video.declaredRates, ...STANDARD_RATES].find(rate =>
     predictsEveryFrame(rate, frameTimesMs),
@@ -110,7 +115,7 @@ export function buildTimeline(
     startTimecode: null,
     dropFrame: false,
   };
-  return addTimecode(timeline, timecode);
+  return addTimecode(timeline, source);
 }
 
 /** Whether frames that start at `timesMs` are those of `timeline`, less a few that did not decode. */

@@ -102,3 +102,17 @@ export function listIndexedPackets(
   }
   return Number.isFinite(firstTime) ? packets : null;
 }
+
+/** The start of each packet of the sound. Null if the sample tables alone do not tell. */
+export function listIndexedSoundTimesMs(movie: Buffer): number[] | null {
+  const [track] = listTracks(movie, 'soun');
+  if (!track || isFragmentedMovie(movie) || listEdits(track).length > 1) {
+    return null;
+  }
+  const tickMs = 1000 / readTimescale(getBox(track, 'mdia/mdhd'));
+  let endTime = 0;
+  return expandRuns(getBox(track, 'mdia/minf/stbl/stts')).map(duration => {
+    endTime += duration;
+    return (endTime - duration) * tickMs;
+  });
+}

@@ -203,12 +203,20 @@ export async function scanOutput(
   return scan;
 }
 
-/** The header's duration, or else the scanned one. Throws for a file that is cut short. */
-export function measureDurationMs(source: Source, scan: PacketScan): number {
-  const scannedMs = scan.endMs - source.startMs;
-  const durationMs = source.isDurationEstimated
-    ? scannedMs
-    : (source.durationMs ?? scannedMs);
+/** The header's duration, unless that is missing or an estimate. */
+export function getDeclaredDurationMs(source: Source): number | null {
+  return source.isDurationEstimated ? null : source.durationMs;
+}
+
+/** The declared duration, or else the longer of `scan` and `soundScan`. Throws for a file that is cut short. */
+export function measureDurationMs(
+  source: Source,
+  scan: PacketScan,
+  soundScan?: PacketScan,
+): number {
+  const scannedMs =
+    Math.max(scan.endMs, soundScan?.endMs ?? 0) - source.startMs;
+  const durationMs = getDeclaredDurationMs(source) ?? scannedMs;
   // With several tracks a shortfall alone proves nothing: another may be the longer one.
   const isTruncated =
     (scan.hasReadErrors || SINGLE_TRACK_FORMATS.includes(source.format)) &&

@@ -6,6 +6,8 @@ export const PREVIEW_ERRORS = {
   incomplete:
     'This file is incomplete. It may not have finished exporting or copying.',
   unsupported: "This format can't be previewed.",
+  dolbyVision:
+    "Dolby Vision profile 5 can't be shown in its true colours. Export it as HDR10, HLG or profile 8.",
   noComposite:
     'Save this Photoshop file with Maximize Compatibility to get a preview.',
   tooManyPixels: `Images can be previewed up to ${MAX_IMAGE_PIXELS / 1e6} megapixels.`,

@@ -1,14 +1,17 @@
-import { partition, sortBy } from 'es-toolkit';
-import { buildInputArguments } from './ffmpeg';
-import { PreviewError } from './previewErrors';
-import { runTool, type ToolContext } from './runTool';
+import { partition } from 'es-toolkit';
+import { DEFAULT_SOUND_RATE } from '../../../domain/frames';
+import type { SoundStart } from '../../../domain/schemas/media';
 import {
-  isSpliceableFormat,
-  type AudioTrack,
-  type FrameRate,
-  type Source,
-  type VideoTrack,
-} from './source';
+  buildInputArguments,
+  detectFfmpeg,
+  type ChannelLayouts,
+} from './ffmpeg';
+import { PreviewError } from './previewErrors';
+import { findTag, parseRatio, type ProbeReport } from './probeReport';
+import { runTool, type ToolContext } from './runTool';
+import { listAudioTracks } from './sound/audioTracks';
+import { isSpliceableFormat, type Source } from './source';
+import { toVideoTrack } from './videoTrack';
 
 // ffprobe estimates the duration of these formats from the bit rate of their first frames.
 const ESTIMATED_FORMATS = [
@@ -22,139 +25,43 @@ const ESTIMATED_FORMATS = [
 ];
 // Logged for a file that is shorter than its Xing header declares.
 const TRUNCATED_MP3_WARNING = 'filesize and duration do not match';
-const HDR_TRANSFERS = ['smpte2084', 'arib-std-b67'];
-const ALPHA_FORMAT_PATTERN = /^(yuva|gbrap|ya\d|rgba|bgra|argb|abgr)/;
 const MAX_GUESS_SCORE = 25;
-const MAX_RATE_DENOMINATOR = 1001;
+const NTSC_FILM_RATE = { rateNumerator: 24_000, rateDenominator: 1001 };
 
-type Tags = Record<string, string>;
-
-interface ProbedStream {
-  index: number;
-  codec_type?: string;
-  codec_name?: string;
-  profile?: string;
-  width?: number;
-  height?: number;
-  pix_fmt?: string;
-  sample_aspect_ratio?: string;
-  field_order?: string;
-  color_space?: string;
-  color_primaries?: string;
-  color_transfer?: string;
-  r_frame_rate?: string;
-  avg_frame_rate?: string;
-  time_base: string;
-  start_time?: string;
-  duration_ts?: number;
-  has_b_frames?: number;
-  channels?: number;
-  disposition?: { default?: number; attached_pic?: number };
-  side_data_list?: { rotation?: number }[];
-  tags?: Tags;
-}
-
-/** The part of ffprobe's JSON that is used. */
-export interface ProbeReport {
-  streams: ProbedStream[];
-  format: {
-    format_name: string;
-    probe_score: number;
-    start_time?: string;
-    duration?: string;
-    tags?: Tags;
-  };
-}
-
-/** Matroska writes tag names in upper case. */
-function findTag(tags: Tags | undefined, name: string): string | undefined {
-  return tags?.[name] ?? tags?.[name.toUpperCase()];
-}
-
-function parseRatio(text = ''): [number, number] | null {
-  const [numerator = 0, denominator = 0] = text.split(/[/:]/).map(Number);
-  return numerator > 0 && denominator > 0 ? [numerator, denominator] : null;
-}
-
-function listDeclaredRates(stream: ProbedStream): FrameRate[] {
-  return [stream.r_frame_rate, stream.avg_frame_rate].flatMap(text => {
-    const ratio = parseRatio(text);
-    // A larger denominator is the measured average of a jittery clip, not a rate that was chosen.
-    return ratio && ratio[1] <= MAX_RATE_DENOMINATOR
-      ? { rateNumerator: ratio[0], rateDenominator: ratio[1] }
-      : [];
-  });
-}
-
-function toColorTag(value: string | undefined): string | undefined {
-  return value === 'unknown' || value === 'reserved' ? undefined : value;
-}
-
-function toVideoTrack(stream: ProbedStream | undefined): VideoTrack | null {
-  if (!stream?.codec_name || !stream.width || !stream.height) {
+/** The start of a Broadcast WAV, which counts samples since midnight and states no frame rate. */
+function readSoundStart({ streams, format }: ProbeReport): SoundStart | null {
+  const sampleCount = Number(findTag(format.tags, 'time_reference'));
+  const timeMs = (1000 * sampleCount) / Number(streams[0]?.sample_rate);
+  if (format.format_name !== 'wav' || !timeMs || !Number.isFinite(timeMs)) {
     return null;
   }
-  const [pixelWidth, pixelHeight] = parseRatio(stream.sample_aspect_ratio) ?? [
-    1, 1,
-  ];
-  const displayWidth = Math.round((stream.width * pixelWidth) / pixelHeight);
-  const rotation =
-    stream.side_data_list?.find(data => data.rotation)?.rotation ?? 0;
-  const isSideways = Math.abs(Math.round(rotation)) % 180 === 90;
-  const [tickNumerator, timescale] = parseRatio(stream.time_base) ?? [1, 1000];
-  const pixelFormat = stream.pix_fmt ?? '';
+  // A mix starts on a whole second of timecode, which at 23.976 fps lasts 1001 ms.
+  const isMultipleOf = (stepMs: number): boolean =>
+    Math.round(timeMs) % stepMs === 0;
+  const isNtsc = isMultipleOf(1001) && !isMultipleOf(1000);
   return {
-    streamIndex: stream.index,
-    codec: stream.codec_name,
-    profile: stream.profile ?? '',
-    width: isSideways ? stream.height : displayWidth,
-    height: isSideways ? displayWidth : stream.height,
-    pixelFormat,
-    timescale,
-    tickMs: (1000 * tickNumerator) / timescale,
-    tickCount: stream.duration_ts ?? null,
-    startMs: Number(stream.start_time ?? 0) * 1000,
-    reorderDelay: stream.has_b_frames ?? 0,
-    declaredRates: listDeclaredRates(stream),
-    color: {
-      matrix: toColorTag(stream.color_space),
-      primaries: toColorTag(stream.color_primaries),
-      transfer: toColorTag(stream.color_transfer),
-    },
-    isHdr: HDR_TRANSFERS.includes(stream.color_transfer ?? ''),
-    isInterlaced: /^(tt|bb|tb|bt)$/.test(stream.field_order ?? ''),
-    hasAlpha:
-      ALPHA_FORMAT_PATTERN.test(pixelFormat) ||
-      findTag(stream.tags, 'alpha_mode') === '1',
-    hasSquarePixels: displayWidth === stream.width,
+    timeMs,
+    ...(isNtsc ? NTSC_FILM_RATE : DEFAULT_SOUND_RATE),
+    dropFrame: false,
   };
-}
-
-function listAudioTracks(streams: ProbedStream[]): AudioTrack[] {
-  return sortBy(streams, [
-    stream => (stream.disposition?.default ? 0 : 1),
-  ]).flatMap(stream =>
-    stream.codec_type === 'audio' && stream.codec_name && stream.channels
-      ? {
-          streamIndex: stream.index,
-          codec: stream.codec_name,
-          channelCount: stream.channels,
-        }
-      : [],
-  );
 }
 
 export function toSource(
   location: string,
-  { streams, format }: ProbeReport,
+  report: ProbeReport,
+  channelLayouts: ChannelLayouts,
 ): Source {
+  const { streams, format } = report;
   const [formatName = ''] = format.format_name.split(',');
   const [[coverStream], [videoStream]] = partition(
     streams.filter(stream => stream.codec_type === 'video'),
     stream => stream.disposition?.attached_pic === 1,
   );
-  const video = toVideoTrack(videoStream);
+  const video = toVideoTrack(videoStream, formatName);
   const durationMs = Number(format.duration) * 1000;
+  const timecodeRate = parseRatio(
+    streams.find(stream => stream.codec_tag_string === 'tmcd')?.avg_frame_rate,
+  );
   return {
     location,
     format: formatName,
@@ -168,10 +75,12 @@ export function toSource(
       [videoStream, format, ...streams]
         .map(owner => findTag(owner?.tags, 'timecode'))
         .find(Boolean) ?? null,
+    timecodeBase: timecodeRate && Math.round(timecodeRate[0] / timecodeRate[1]),
+    soundStart: readSoundStart(report),
     video,
     hasUndecodableVideo: videoStream !== undefined && video === null,
-    coverArt: toVideoTrack(coverStream),
-    audioTracks: listAudioTracks(streams),
+    coverArt: toVideoTrack(coverStream, formatName),
+    audioTracks: listAudioTracks(streams, channelLayouts),
   };
 }
 
@@ -186,5 +95,6 @@ export async function probeFile(
   if (stderr.includes(TRUNCATED_MP3_WARNING)) {
     throw new PreviewError('incomplete', TRUNCATED_MP3_WARNING);
   }
-  return toSource(location, JSON.parse(stdout));
+  const { channelLayouts } = await detectFfmpeg();
+  return toSource(location, JSON.parse(stdout), channelLayouts);
 }

@@ -1,15 +1,11 @@
+import type { SoundStart } from '../../../domain/schemas/media';
+import type { ColorTags } from './colorTags';
 import type { Size } from './sizes';
+import type { ChannelLabel } from './sound/channelLabels';
 
 export interface FrameRate {
   rateNumerator: number;
   rateDenominator: number;
-}
-
-/** Colour tags under FFmpeg's names; undefined where the file states none. */
-export interface ColorTags {
-  matrix?: string;
-  primaries?: string;
-  transfer?: string;
 }
 
 /** `width` and `height` are upright, in square pixels. */
@@ -17,6 +13,8 @@ export interface VideoTrack extends Size {
   streamIndex: number;
   codec: string;
   profile: string;
+  /** The picture's lines, where the stored frame has vertical blanking above them. */
+  activeLineCount: number | null;
   pixelFormat: string;
   /** The denominator of the time base. */
   timescale: number;
@@ -30,7 +28,9 @@ export interface VideoTrack extends Size {
   /** The rates that the header claims. Either may be wrong. */
   declaredRates: FrameRate[];
   color: ColorTags;
-  isHdr: boolean;
+  isFullRange: boolean;
+  /** Profile 5, for example, has no HDR10 or HLG picture for other decoders. */
+  needsDolbyVision: boolean;
   isInterlaced: boolean;
   hasAlpha: boolean;
   hasSquarePixels: boolean;
@@ -39,7 +39,14 @@ export interface VideoTrack extends Size {
 export interface AudioTrack {
   streamIndex: number;
   codec: string;
-  channelCount: number;
+  sampleRate: number;
+  /** One for each channel. */
+  labels: ChannelLabel[];
+  title: string | null;
+  language: string | null;
+  isDefault: boolean;
+  /** Flagged as commentary, audio description or the like. */
+  isSecondary: boolean;
 }
 
 /** What the probe found in a file. Plans are pure functions of it. */
@@ -55,10 +62,12 @@ export interface Source {
   durationMs: number | null;
   isDurationEstimated: boolean;
   timecode: string | null;
+  /** The frames in a second of `timecode`, where the file states them. */
+  timecodeBase: number | null;
+  soundStart: SoundStart | null;
   video: VideoTrack | null;
   hasUndecodableVideo: boolean;
   coverArt: VideoTrack | null;
-  /** Default tracks come first. */
   audioTracks: AudioTrack[];
 }
 

@@ -158,13 +158,14 @@ export function findBandwidthLimitedRendition(
     : unlimited;
 }
 
-/** Why a video can't be played at `resolution`; null if it can. */
+/** Why a video can't be played at `resolution` from a programme's `renditions`; null if it can. */
 export function findUnavailableReason(
   media: Media,
   resolution: Exclude<Resolution, 'auto'>,
   conditions: PlaybackConditions,
+  renditions = media.renditions,
 ): UnavailableReason | null {
-  const rendition = media.renditions.find(({ label }) => label === resolution);
+  const rendition = renditions.find(({ label }) => label === resolution);
   if (rendition) {
     return findObstacle(rendition, conditions);
   }

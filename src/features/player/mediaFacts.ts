@@ -1,33 +1,23 @@
 import { compact, round } from 'es-toolkit';
+import type { FrameRate } from '../../../domain/frames';
 import type { Media } from '../../../domain/schemas/media';
-import { formatClockDuration } from '../../../domain/timeFormat';
+import {
+  buildSoundTiming,
+  formatClockDuration,
+  formatSmpte,
+} from '../../../domain/timeFormat';
 import { i18n } from '../../i18n';
 import { formatBytes } from '../../shared/format';
+import { formatCodec } from './codecNames';
+import { listSoundFacts } from './soundFacts';
 
-/** FFmpeg's names that are not just the usual name in lower case. */
-const CODEC_NAMES: Record<string, string> = {
-  h264: 'H.264',
-  prores: 'ProRes',
-  dnxhd: 'DNxHD',
-  jxl: 'JPEG XL',
-  mjpeg: 'Motion JPEG',
-  mpeg2video: 'MPEG-2',
-  mpeg4: 'MPEG-4',
-  opus: 'Opus',
-  vorbis: 'Vorbis',
-  webp: 'WebP',
-};
-
-interface Fact {
+export interface Fact {
   label: string;
   value: string;
 }
 
-function formatCodec(codec: string): string {
-  const pcmBitDepth = /^pcm_[suf](\d+)/.exec(codec)?.[1];
-  return pcmBitDepth
-    ? `PCM ${pcmBitDepth}-bit`
-    : (CODEC_NAMES[codec] ?? codec.toUpperCase());
+function getFramesPerSecond(rate: FrameRate): number {
+  return round(rate.rateNumerator / rate.rateDenominator, 3);
 }
 
 /** The technical details that apply to this kind of media. */
@@ -53,12 +43,19 @@ export function listMediaFacts(media: Media): Fact[] {
     timing && {
       label: t('frameRate'),
       value: t(timing.frameTimesKey ? 'variableRate' : 'constantRate', {
-        rate: round(timing.rateNumerator / timing.rateDenominator, 3),
+        rate: getFramesPerSecond(timing),
       }),
     },
     timing?.startTimecode && {
       label: t('startTimecode'),
       value: timing.startTimecode,
+    },
+    media.soundStart && {
+      label: t('startTimecode'),
+      value: t('timecodeAtRate', {
+        timecode: formatSmpte(buildSoundTiming(media.soundStart), 0),
+        rate: getFramesPerSecond(media.soundStart),
+      }),
     },
     codec
       ? { label: t('codec'), value: formatCodec(codec) }
@@ -67,5 +64,6 @@ export function listMediaFacts(media: Media): Fact[] {
     kind === 'video' &&
       codec &&
       !media.hasAudio && { label: t('sound'), value: t('noSound') },
+    ...listSoundFacts(media),
   ]);
 }

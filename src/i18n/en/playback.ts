@@ -69,6 +69,21 @@ export const playback = {
       unplayableFormat: "This format doesn't play here. Export it instead",
     },
   },
+  sound: {
+    title: 'Sound',
+    label: 'Sound, {{name}}',
+    mono: 'Mono',
+    stereo: 'Stereo',
+    channels_one: 'Channel {{ranges}}',
+    channels_other: 'Channels {{ranges}}',
+    foldedDown: 'Mixed to stereo',
+    loudness: '{{level}} LUFS',
+    truePeak: '{{level}} dBTP',
+  },
+  thumbnail: {
+    action: 'Use frame as thumbnail',
+    chosen: 'Updating the thumbnail',
+  },
   rebuild: {
     action: 'Rebuild preview',
     shortAction: 'Rebuild',

@@ -49,7 +49,7 @@ async function decodeStereo(input: string) {
 }
 
 /** One bin of a Fourier transform with a Hann window. */
-function measureAmplitude(samples: Float32Array, frequency: number) {
+export function measureAmplitude(samples: Float32Array, frequency: number) {
   let real = 0;
   let imaginary = 0;
   samples.forEach((sample, index) => {

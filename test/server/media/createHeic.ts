@@ -21,7 +21,12 @@ function findBox(file: Buffer, type: string) {
 }
 
 /** A HEIC of one colour. FFmpeg and sharp write none, so an MP4's HEVC frame is wrapped as HEIF. */
-export async function createHeic(color: string, width: number, height: number) {
+export async function createHeic(
+  color: string,
+  width: number,
+  height: number,
+  isPq = false,
+) {
   const mp4 = await readFile(
     await generateMedia(
       'frame.mp4',
@@ -63,6 +68,7 @@ export async function createHeic(color: string, width: number, height: number) {
           'ipco',
           findBox(mp4, 'hvcC'),
           encodeBox('ispe', 0, width, height),
+          isPq ? encodeBox('colr', 'nclx', [0, 9, 0, 16, 0, 9, 0x80]) : [],
         ),
         encodeBox('ipma', 0, 1, one, [2, 0x81, 0x02]),
       ),

@@ -88,6 +88,18 @@ test.each([
   expectColor(await readColor(getStoredPath(server, asset.thumbKey)), GREEN);
 });
 
+test('an HDR HEIC photo is tone-mapped', async () => {
+  // 44 nits in PQ, which is middle grey when white is 203.
+  const asset = await ingestFile(
+    studio,
+    await createHeic('0x6d6d6d', 96, 64, true),
+  );
+  expectColor(
+    await readColor(getStoredPath(server, asset.thumbKey)),
+    [128, 128, 128],
+  );
+});
+
 test('a HEIC photo gets a preview, also under a .jpg name', async () => {
   const asset = await ingestFile(studio, await createHeic('0x30c050', 96, 64), {
     name: 'IMG_2071.jpg',

@@ -16,6 +16,7 @@ import {
   planRenditions,
 } from '../../../server/src/media/plans/videoPlans';
 import { toSource } from '../../../server/src/media/probe';
+import { listMixes } from '../../../server/src/media/sound/mixes';
 import type { VideoSource } from '../../../server/src/media/source';
 
 const HLG = {
@@ -26,37 +27,42 @@ const HLG = {
 
 /** A 1080p H.264/AAC MP4, with the given ffprobe properties replaced. */
 function createSource({ video = {}, audio = {}, format = {} } = {}) {
-  return toSource('/storage/original', {
-    format: {
-      format_name: 'mov,mp4',
-      probe_score: 100,
-      start_time: '0',
-      duration: '10',
-      ...format,
+  return toSource(
+    '/storage/original',
+    {
+      format: {
+        format_name: 'mov,mp4',
+        probe_score: 100,
+        start_time: '0',
+        duration: '10',
+        ...format,
+      },
+      streams: [
+        {
+          index: 0,
+          codec_type: 'video',
+          codec_name: 'h264',
+          profile: 'High',
+          pix_fmt: 'yuv420p',
+          width: 1920,
+          height: 1080,
+          time_base: '1/90000',
+          r_frame_rate: '25/1',
+          ...video,
+        },
+        {
+          index: 1,
+          codec_type: 'audio',
+          codec_name: 'aac',
+          sample_fmt: 'fltp',
+          channels: 2,
+          time_base: '1/48000',
+          ...audio,
+        },
+      ],
     },
-    streams: [
-      {
-        index: 0,
-        codec_type: 'video',
-        codec_name: 'h264',
-        profile: 'High',
-        pix_fmt: 'yuv420p',
-        width: 1920,
-        height: 1080,
-        time_base: '1/90000',
-        r_frame_rate: '25/1',
-        ...video,
-      },
-      {
-        index: 1,
-        codec_type: 'audio',
-        codec_name: 'aac',
-        channels: 2,
-        time_base: '1/48000',
-        ...audio,
-      },
-    ],
-  }) as VideoSource;
+    new Map(),
+  ) as VideoSource;
 }
 
 /** The plan of a 25 fps video. */
@@ -76,7 +82,9 @@ function createPlan({
 
 function formatPlan(video: object, hasZscale = true) {
   const plan = createPlan({ source: createSource({ video }) });
-  return planRenditions(plan, { hasZscale }).join(' ');
+  return planRenditions(plan, listMixes(plan.source.audioTracks), {
+    hasZscale,
+  }).join(' ');
 }
 
 function summarizeCsv(lines: string[], video = {}) {
@@ -112,6 +120,8 @@ test.each([
   ['H.264 with stereo AAC', {}, 'direct'],
   ['a start after zero', { format: { start_time: '1.4' } }, 'remux'],
   ['Matroska', { format: { format_name: 'matroska,webm' } }, 'remux'],
+  ['no tags at 1280 × 536', { video: { width: 1280, height: 536 } }, 'remux'],
+  ['only a BT.601 matrix', { video: { color_space: 'smpte170m' } }, 'remux'],
   ['HEVC', { video: { codec_name: 'hevc', profile: 'Main' } }, null],
   [
     '10-bit H.264',
@@ -137,9 +147,9 @@ describe('transcode arguments', () => {
     expect(formatPlan({})).not.toContain('tonemap');
   });
 
-  test('convert only the gamut of HDR when FFmpeg lacks zscale', () => {
+  test('tone-map through a table when FFmpeg lacks zscale', () => {
     expect(formatPlan(HLG, false)).not.toContain('zscale');
-    expect(formatPlan(HLG, false)).toContain('iprimaries=bt2020');
+    expect(formatPlan(HLG, false)).toContain('lut3d');
   });
 
   test('select the VP9 decoder that keeps alpha', () => {

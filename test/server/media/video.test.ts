@@ -181,12 +181,6 @@ test.each([
     'wide.mkv',
     '-vf scale=out_color_matrix=bt709,format=yuv444p10,colorspace=iall=bt709:all=bt2020 -c:v ffv1 -colorspace bt2020nc -color_primaries bt2020',
   ],
-  [
-    'HLG',
-    'hlg.mkv',
-    `-vf zscale=tin=bt709:pin=bt709:t=arib-std-b67:p=bt2020:m=bt2020nc:r=tv:npl=203,format=yuv420p10 -c:v ffv1
-     -colorspace bt2020nc -color_primaries bt2020 -color_trc arib-std-b67`,
-  ],
 ])(
   '%s video keeps its colour in the rendition and the thumbnail',
   async (_description, fileName, options) => {

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { seedGuestCode } from '../../support/guestSteps';
+import { createClip } from '../../support/mediaFixtures';
 import { createShare } from '../../support/shareSteps';
 import { createEmail, TEST_PASSWORD } from '../../support/studio';
+import { ingestFile } from '../../support/uploadSteps';
 import { seedVersion } from '../../support/versions';
 import { createName, FILE_BYTES } from './scene';
 
@@ -341,6 +343,13 @@ export const ROUTE_CASES = {
     targetProject(async scene => ({
       targets: [{ assetId: (await scene.createItem()).id }],
     })),
+  ],
+  'PUT /assets/:id/thumbnail': [
+    TEAM,
+    async scene => ({
+      id: (await ingestFile(scene, await createClip({ hasAudio: false }))).id,
+      body: { frame: 1 },
+    }),
   ],
   'POST /projects/:id/field-edits/undo': [
     MEMBERS,

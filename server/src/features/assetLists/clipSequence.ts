@@ -1,4 +1,4 @@
-import { groupBy, maxBy } from 'es-toolkit';
+import { groupBy, maxBy, sumBy } from 'es-toolkit';
 import { selectTimelineRate, type FrameRate } from '../../../../domain/frames';
 import { MAX_TIMELINE_CLIPS } from '../../../../domain/limits';
 import { buildNoteTimeline } from '../../../../domain/noteTimeline';
@@ -30,6 +30,13 @@ export interface Clip {
 
 export interface ClipSequence extends Sequence {
   clips: Clip[];
+}
+
+function countChannels({ soundTracks, hasAudio }: Asset): number {
+  if (soundTracks) {
+    return sumBy(soundTracks, track => track.channelCount);
+  }
+  return hasAudio ? DEFAULT_CHANNEL_COUNT : 0;
 }
 
 function getPictureSize({ kind, width, height }: Asset): PictureSize | null {
@@ -99,7 +106,7 @@ export function buildClipSequence(
         fileUrl: `file:///${[...folderNames, fileName].map(encodeURIComponent).join('/')}`,
         source,
         pictureSize: getPictureSize(asset),
-        channelCount: asset.hasAudio ? DEFAULT_CHANNEL_COUNT : 0,
+        channelCount: countChannels(asset),
         offset,
         frameCount,
       });

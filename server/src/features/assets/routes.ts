@@ -1,6 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
 import {
   assetWithUrlsSchema,
+  choosePosterRequestSchema,
   editFieldsRequestSchema,
   patchAssetRequestSchema,
   rebuildPreviewsRequestSchema,
@@ -19,6 +20,7 @@ import {
 } from '../../platform/http/router';
 import { USERS_AND_VISITORS, USERS_ONLY } from '../access/routeRules';
 import { followMovedVersions } from '../versions/followMovedVersions';
+import { choosePoster } from './choosePoster';
 import { editFields } from './editFields';
 import { rebuildPreviews } from './rebuildPreviews';
 import { getAsset, patchAsset } from './service';
@@ -151,5 +153,25 @@ assetRoutes.openapi(
     const { targets } = context.req.valid('json');
     const results = await rebuildPreviews(services, viewer, id, targets);
     return context.json({ results }, 200);
+  },
+);
+
+assetRoutes.openapi(
+  createRoute({
+    ...USERS_ONLY,
+    method: 'put',
+    path: '/assets/{id}/thumbnail',
+    summary: "Have a video's thumbnails made from one of its frames",
+    request: {
+      params: idParamsSchema,
+      body: describeBody(choosePosterRequestSchema),
+    },
+    responses: describeReply(emptySchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    const { id } = context.req.valid('param');
+    await choosePoster(services, viewer, id, context.req.valid('json'));
+    return context.json({}, 200);
   },
 );

@@ -2,6 +2,7 @@ import type {
   AssetWithUrls,
   PatchAssetRequest,
 } from '../../../../domain/schemas/assets';
+import type { Rendition } from '../../../../domain/schemas/media';
 import { HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { requireProjectAccess } from '../access/projectAccess';
@@ -22,12 +23,17 @@ export async function getAsset(
 
   const toUrl = (key: string): string =>
     settings.PUBLIC_URL + buildMediaPath(services, viewer, key);
+  const addUrl = (rendition: Rendition): Rendition & { url: string } => ({
+    ...rendition,
+    url: toUrl(rendition.key),
+  });
   return {
     ...asset,
     thumbUrl: asset.thumbKey && toUrl(asset.thumbKey),
-    renditions: asset.renditions.map(rendition => ({
-      ...rendition,
-      url: toUrl(rendition.key),
+    renditions: asset.renditions.map(addUrl),
+    programmes: asset.programmes?.map(programme => ({
+      ...programme,
+      renditions: programme.renditions.map(addUrl),
     })),
   };
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { defineJob, type JobDefinition } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
 import { comments } from '../comments/tables';
+import { reinspectAttachment } from './inspectAttachment';
 import { previewAttachmentJob } from './previewJob';
 import { getAttachmentPrefix } from './records';
 import { attachments } from './tables';
@@ -36,6 +37,12 @@ export async function deleteUnusedAttachments({
 
 export const attachmentJobs: JobDefinition[] = [
   previewAttachmentJob,
+  defineJob({
+    name: 'reinspect_attachment',
+    pool: 'general',
+    payloadSchema: previewAttachmentJob.payloadSchema,
+    run: reinspectAttachment,
+  }),
   defineJob({
     name: 'delete_unused_attachments',
     pool: 'general',

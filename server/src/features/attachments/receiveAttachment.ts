@@ -1,26 +1,18 @@
 import type { IncomingMessage } from 'node:http';
 import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import { finished } from 'node:stream/promises';
 import { and, eq } from 'drizzle-orm';
 import { MAX_ATTACHMENT_BYTES } from '../../../../domain/limits';
 import type { UploadedAttachment } from '../../../../domain/schemas/comments';
-import {
-  detectFileType,
-  isRenderableImage,
-  SIGNATURE_BYTES,
-} from '../../media/fileType';
 import { HttpError } from '../../platform/http/errors';
 import { readLimitedBody } from '../../platform/http/readLimitedBody';
-import { enqueueJob } from '../../platform/jobs';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
-import type { Storage } from '../../platform/storage/storage';
 import { getAuthorId } from '../access/authors';
 import { requireProjectAccess } from '../access/projectAccess';
 import type { Viewer } from '../access/viewer';
 import { getAssetProjectId, getAssetRecord } from '../assets/records';
-import { previewAttachmentJob } from './previewJob';
+import { inspectAttachment } from './inspectAttachment';
 import { getAttachmentStorageKey, toUploadedAttachment } from './records';
 import { attachments, type AttachmentRow } from './tables';
 
@@ -61,41 +53,6 @@ async function reserveKey(
   return row;
 }
 
-async function storeBody(
-  storage: Storage,
-  key: string,
-  body: Readable,
-): Promise<UploadedAttachment> {
-  const storageKey = getAttachmentStorageKey(key);
-  await storage.writeObject(storageKey, body);
-  const size = await storage.findObjectSize(storageKey);
-  if (size === null) {
-    throw new Error(`Object ${storageKey} is missing after its write`);
-  }
-  const header = await storage.readObject(storageKey, {
-    start: 0,
-    end: Math.min(size, SIGNATURE_BYTES) - 1,
-  });
-  const { mime } = await detectFileType(await buffer(header));
-  return { key, size, mime };
-}
-
-async function markComplete(
-  { db }: Services,
-  { key, size, mime }: UploadedAttachment,
-): Promise<void> {
-  const isImage = isRenderableImage(mime);
-  await db.transaction(async tx => {
-    await tx
-      .update(attachments)
-      .set({ sizeBytes: size, mime, processing: isImage })
-      .where(eq(attachments.key, key));
-    if (isImage) {
-      await enqueueJob(tx, previewAttachmentJob, { key });
-    }
-  });
-}
-
 /** Idempotent: once an attachment is complete, its bytes never change. */
 export async function receiveAttachment(
   services: Services,
@@ -125,7 +82,6 @@ export async function receiveAttachment(
     await finished(body.resume());
     return existing;
   }
-  const uploaded = await storeBody(storage, row.key, body);
-  await markComplete(services, uploaded);
-  return uploaded;
+  await storage.writeObject(getAttachmentStorageKey(row.key), body);
+  return inspectAttachment(services, row.key);
 }

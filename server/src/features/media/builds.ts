@@ -1,7 +1,8 @@
-import { and, eq, ne, not } from 'drizzle-orm';
+import { and, eq, ne, not, sql } from 'drizzle-orm';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { assets } from '../assets/tables';
-import type { AuthorizedWrite, ProjectWrite } from '../writing/writeProject';
+import { projects } from '../projects/tables';
+import type { ProjectWrite } from '../writing/writeProject';
 import { stampAssets } from './announceMedia';
 import { matchLiveBuilds } from './buildRows';
 import { createKeyToken } from './keys';
@@ -15,7 +16,7 @@ export async function resumeBuilds(
 ): Promise<void> {
   await tx
     .update(media)
-    .set({ processing: true, previewError: null })
+    .set({ processing: true, previewError: null, isOutdated: false })
     .where(and(matchAnyId(media.id, mediaIds), not(media.processing)));
   await enqueueStages(
     tx,
@@ -26,7 +27,7 @@ export async function resumeBuilds(
 
 /** Starts a new build of each media, or resumes the one that has not ended. */
 export async function startBuilds(
-  { tx, access, now }: AuthorizedWrite,
+  { tx, projectId, now }: ProjectWrite,
   mediaIds: string[],
 ): Promise<void> {
   await tx
@@ -43,7 +44,7 @@ export async function startBuilds(
       mediaIds.map(mediaId => ({
         mediaId,
         generation: createKeyToken(),
-        workspaceId: access.project.workspaceId,
+        workspaceId: sql`(select ${projects.workspaceId} from ${projects} where ${projects.id} = ${projectId})`,
         startedAt: now,
       })),
     )
@@ -53,7 +54,7 @@ export async function startBuilds(
 
 /** Builds the previews again, except those that are being built. Resolves to the ids that changed. */
 export async function rebuildMedia(
-  write: AuthorizedWrite,
+  write: ProjectWrite,
   mediaIds: string[],
 ): Promise<string[]> {
   const rows = await write.tx

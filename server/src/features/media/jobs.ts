@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { defineJob, type JobDefinition } from '../../platform/jobs';
+import { REPLACE_POSTER_JOB, replacePoster } from './chosenPoster';
 import { promoteNextJobs } from './jobOrder';
+import { rebuildOutdatedMedia } from './rebuildOutdatedMedia';
 import {
   CLEAN_UP_BUILD_JOB,
   getStageSignature,
@@ -62,6 +64,7 @@ export const ffmpegJobs: JobDefinition[] = [
     ['encode_part', encodePart],
     ['join_parts', joinParts],
   ]),
+  defineJob({ ...REPLACE_POSTER_JOB, pool: 'preview', run: replacePoster }),
 ];
 
 export const mediaJobs: JobDefinition[] = [
@@ -76,6 +79,13 @@ export const mediaJobs: JobDefinition[] = [
     schedule: '*/5 * * * *',
     payloadSchema: z.unknown(),
     run: retryStalledBuilds,
+  }),
+  defineJob({
+    name: 'rebuild_outdated_media',
+    pool: 'general',
+    schedule: '* * * * *',
+    payloadSchema: z.unknown(),
+    run: rebuildOutdatedMedia,
   }),
   defineJob({
     name: 'delete_unused_media',

@@ -38,6 +38,15 @@ export function createKeyToken(): string {
   return randomBytes(5).toString('hex');
 }
 
+/** A chosen poster's token is known before its files are stored, so that a cleanup can spare them. */
+export function getPosterKeyToken(posterFrame: number | null): string {
+  return `frame${posterFrame}`;
+}
+
+export function getPreviewPrefix(mediaId: string, keyToken: string): string {
+  return `${mediaId}/previews-${keyToken}/`;
+}
+
 export interface StreamFile extends BuildRef {
   fileName: string;
 }
@@ -63,17 +72,19 @@ export function getPartKey(
   return `${build.mediaId}/parts-${build.generation}/part${part}-${fileName}`;
 }
 
-/** The keys that a player reads beside a rendition. */
+/** The keys that a player reads besides the media's own renditions. */
 export function listSupportKeys({
   scrubSheet,
   waveformKey,
   frameTiming,
+  programmes = [],
 }: MediaPreviews): string[] {
   return compact([
     scrubSheet?.key,
     ...(scrubSheet?.detail?.keys ?? []),
     waveformKey,
     frameTiming?.frameTimesKey,
+    ...programmes.flatMap(({ renditions }) => renditions.map(({ key }) => key)),
   ]);
 }
 

@@ -47,10 +47,16 @@ function omitRenditions(
   previews: MediaPreviews,
   labels: RenditionLabel[],
 ): MediaPreviews {
-  const renditions = previews.renditions.filter(
-    ({ label }) => !labels.includes(label),
-  );
-  return { ...previews, renditions };
+  const filterRenditions = <Owner extends { renditions: Rendition[] }>(
+    owner: Owner,
+  ): Owner => ({
+    ...owner,
+    renditions: owner.renditions.filter(({ label }) => !labels.includes(label)),
+  });
+  return {
+    ...filterRenditions(previews),
+    programmes: previews.programmes?.map(filterRenditions),
+  };
 }
 
 export function hasEncodedRendition({ previews }: MediaRow): boolean {
@@ -74,7 +80,7 @@ function mergeFacts(
 }
 
 /** The columns that follow from replacing the row's previews. */
-function derivePreviewColumns(
+export function derivePreviewColumns(
   row: MediaRow,
   previews: MediaPreviews,
 ): Partial<MediaRow> {

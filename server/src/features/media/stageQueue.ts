@@ -81,6 +81,12 @@ function enqueueEncodes(
     : enqueueStages(tx, 'join_parts', [{ mediaId }]);
 }
 
+export function enqueueCleanup(tx: Executor, build: BuildRef): Promise<void> {
+  return enqueueJob(tx, CLEAN_UP_BUILD_JOB, build, {
+    runAt: new Date(Date.now() + CLEANUP_DELAY_MS),
+  });
+}
+
 /** Queues whatever remains to be done in the build's state. */
 export async function enqueueNextStages(
   tx: Executor,
@@ -95,12 +101,7 @@ export async function enqueueNextStages(
     case 'encoding':
       return enqueueEncodes(tx, build);
     case 'ended':
-      return enqueueJob(
-        tx,
-        CLEAN_UP_BUILD_JOB,
-        { mediaId, generation },
-        { runAt: new Date(Date.now() + CLEANUP_DELAY_MS) },
-      );
+      return enqueueCleanup(tx, { mediaId, generation });
   }
 }
 

@@ -5,7 +5,7 @@ import { versions } from '../assets/tables';
 import { writeMedia } from './announceMedia';
 import { matchBuild, matchLiveBuilds } from './buildRows';
 import { resumeBuilds } from './builds';
-import { listPreviewKeys } from './keys';
+import { getPosterKeyToken, getPreviewPrefix, listPreviewKeys } from './keys';
 import { publishFailure } from './publishMedia';
 import { matchPendingStage } from './stageQueue';
 import { SERVER_FAILURE } from './stages/runStage';
@@ -85,7 +85,11 @@ export async function cleanUpBuild(
   }
   const unusedEntries = difference(
     uniq(storedKeys.map(getTopLevelEntry)),
-    [row.storageKey, ...listPreviewKeys(row.previews)].map(getTopLevelEntry),
+    [
+      row.storageKey,
+      getPreviewPrefix(mediaId, getPosterKeyToken(row.posterFrame)),
+      ...listPreviewKeys(row.previews),
+    ].map(getTopLevelEntry),
   );
   for (const entry of unusedEntries) {
     await (entry.endsWith('/')

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -35,15 +36,24 @@ export const media = pgTable(
     width: integer(),
     height: integer(),
     thumbKey: text(),
+    /** The frame that the team chose for the thumbnails. */
+    posterFrame: integer(),
     previews: jsonb().$type<MediaPreviews>().notNull(),
     /** Keys that `previews` held until recently. They are served while viewers move to the new ones. */
     retiredKeys: text().array().notNull().default([]),
     processing: boolean().notNull(),
     progress: real(),
     previewError: text(),
+    /** Set by a migration, for previews that an earlier release may have made wrongly. */
+    isOutdated: boolean().notNull().default(false),
     createdAt: createTimestampColumn().notNull(),
   },
-  table => [index().on(table.uploadedName)],
+  table => [
+    index().on(table.uploadedName),
+    index()
+      .on(table.createdAt)
+      .where(sql`${table.isOutdated}`),
+  ],
 );
 export type MediaRow = typeof media.$inferSelect;
 

@@ -1,4 +1,4 @@
-type Vector = [number, number, number];
+export type Vector = [number, number, number];
 /** By rows. */
 export type Matrix = [Vector, Vector, Vector];
 
@@ -43,7 +43,7 @@ function computeCrossProduct(left: Vector, right: Vector): Vector {
   ];
 }
 
-function transformVector(matrix: Matrix, vector: Vector): Vector {
+export function transformVector(matrix: Matrix, vector: Vector): Vector {
   return mapAxes(row => computeDotProduct(matrix[row], vector));
 }
 

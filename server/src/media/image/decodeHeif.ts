@@ -1,39 +1,17 @@
 import { crc32, deflateSync } from 'node:zlib';
-import { execa } from 'execa';
 import decodeHeic from 'heic-decode';
-import sharp, { type Metadata } from 'sharp';
-import { detectFfmpeg, toArguments } from '../ffmpeg';
-import { buildToneMapFilters } from '../plans/filters';
+import sharp, { type Metadata, type Sharp } from 'sharp';
+import { isHdr, parseColorBox, type ColorTags } from '../colorTags';
 import type { Size } from '../sizes';
-import type { ColorTags } from '../source';
-
-// Code points of ITU-T H.273, under FFmpeg's names.
-const HDR_TRANSFERS: Record<number, string> = {
-  16: 'smpte2084',
-  18: 'arib-std-b67',
-};
-const PRIMARIES: Record<number, string> = {
-  1: 'bt709',
-  9: 'bt2020',
-  12: 'smpte432',
-};
+import { createToneMapper, decodeHdrSignal } from '../toneMapping';
+import { GAMUTS } from './chromaticities';
+import { convertLinearToSrgb } from './linearLight';
 
 // The PNG signature and the IHDR chunk.
 const PNG_HEADER_BYTES = 33;
 
 interface RgbaPixels extends Size {
   data: Uint8Array;
-}
-
-/** Reads the `nclx` colour box, which sharp does not report. `transfer` is set only for HDR. */
-function readColorTags(file: Buffer): ColorTags {
-  const offset = file.indexOf('colrnclx');
-  return offset === -1
-    ? {}
-    : {
-        primaries: PRIMARIES[file.readUInt16BE(offset + 8)],
-        transfer: HDR_TRANSFERS[file.readUInt16BE(offset + 10)],
-      };
 }
 
 /** Both decoders apply the container's rotation. sharp's build has no HEVC decoder. */
@@ -52,38 +30,24 @@ async function decodePixels(
   return { width: info.width, height: info.height, data };
 }
 
-async function toneMapPixels(
-  { width, height, data }: RgbaPixels,
-  color: ColorTags,
-): Promise<RgbaPixels> {
-  const rawFormat = toArguments({ f: 'rawvideo', pix_fmt: 'rgba' });
-  const filters = [
-    'format=gbrp',
-    ...buildToneMapFilters({ ...color, matrix: 'gbr' }),
-    'zscale=t=iec61966-2-1',
-    'format=gbrp',
-  ];
-  const { stdout } = await execa(
-    'ffmpeg',
-    [
-      ...rawFormat,
-      ...toArguments({
-        v: 'error',
-        s: `${width}x${height}`,
-        i: 'pipe:0',
-        vf: filters.join(','),
-      }),
-      ...rawFormat,
-      'pipe:1',
-    ],
-    {
-      input: data,
-      encoding: 'buffer',
-      maxBuffer: 2 * data.length,
-      stripFinalNewline: false,
-    },
+function toneMapPixels({ data, ...size }: RgbaPixels, color: ColorTags): Sharp {
+  const levels = Float32Array.from({ length: 256 }, (_value, code) =>
+    decodeHdrSignal(code / 255, color),
   );
-  return { width, height, data: stdout };
+  const readLight = (offset: number): number => levels[data[offset] ?? 0] ?? 0;
+  const mapTone = createToneMapper(color);
+  const pixelCount = size.width * size.height;
+  const red = new Float32Array(pixelCount);
+  const green = new Float32Array(pixelCount);
+  const blue = new Float32Array(pixelCount);
+  for (let index = 0; index < pixelCount; index += 1) {
+    [red[index], green[index], blue[index]] = mapTone([
+      readLight(4 * index),
+      readLight(4 * index + 1),
+      readLight(4 * index + 2),
+    ]);
+  }
+  return convertLinearToSrgb([red, green, blue], size, GAMUTS.rec709);
 }
 
 function encodePng({ width, height, data }: RgbaPixels): Promise<Buffer> {
@@ -125,14 +89,11 @@ export async function decodeHeif(
   metadata: Metadata,
 ): Promise<{ input: Buffer; hdr: boolean }> {
   // With a profile, any colour box belongs to an auxiliary image such as a gain map.
-  const color = metadata.icc ? {} : readColorTags(file);
-  const hdr = color.transfer !== undefined;
-  if (hdr && (await detectFfmpeg()).hasZscale) {
-    const pixels = await toneMapPixels(
-      await decodePixels(file, metadata),
-      color,
-    );
-    return { input: await encodePng(pixels), hdr };
+  const color = metadata.icc ? {} : parseColorBox(file);
+  const hdr = isHdr(color);
+  if (hdr) {
+    const image = toneMapPixels(await decodePixels(file, metadata), color);
+    return { input: await image.png({ compressionLevel: 0 }).toBuffer(), hdr };
   }
   const isUnprofiledP3 = color.primaries === 'smpte432';
   if (metadata.compression !== 'hevc' && !isUnprofiledP3) {

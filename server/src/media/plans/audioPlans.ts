@@ -1,8 +1,11 @@
 import { range } from 'es-toolkit';
 import { buildInputArguments, formatSeconds, toArguments } from '../ffmpeg';
-import { isSpliceableFormat, type AudioTrack, type Source } from '../source';
-import type { EncodePlan } from './encodePlan';
-import { formatChain } from './filters';
+import { buildMeterBranch } from '../sound/meters';
+import type { Mix } from '../sound/mixes';
+import { isSpliceableFormat } from '../source';
+import { buildAudioChains, SAMPLE_RATE } from './audioFilters';
+import { isVideoPlan, type EncodePlan } from './encodePlan';
+import type { GraphBranch } from './filters';
 import {
   buildFragmentArguments,
   formatBitstreamFilters,
@@ -14,9 +17,7 @@ export const AUDIO_KILOBIT_RATE = 256;
 /** Signed 16-bit little-endian samples, for the waveform. */
 export const SAMPLES_FILE_NAME = 'samples.pcm';
 
-const MAX_SURROUND_CHANNELS = 8;
-const SAMPLE_RATE = 48_000;
-const AAC_FRAME_SAMPLES = 1024;
+export const AAC_FRAME_SAMPLES = 1024;
 const AAC_FRAME_MS = (1000 * AAC_FRAME_SAMPLES) / SAMPLE_RATE;
 // Both are multiples of 5 AAC frames, which hold a whole number of samples at 44.1 kHz too.
 const SEGMENT_FRAME_COUNT = 100;
@@ -31,61 +32,6 @@ export interface SoundSegment {
   durationMs: number;
 }
 
-/** Cameras and broadcast masters store left and right as two mono tracks. */
-function selectTracks(tracks: AudioTrack[]): AudioTrack[] {
-  const pair = tracks.slice(0, 2);
-  return pair.every(track => track.channelCount === 1)
-    ? pair
-    : tracks.slice(0, 1);
-}
-
-/** For the tracks that FFmpeg's own conversion to stereo gets wrong. */
-function buildChannelFilters(tracks: AudioTrack[]): string[] {
-  const channelCount = tracks[0]?.channelCount ?? 0;
-  if (tracks.length === 2) {
-    return ['join=inputs=2:channel_layout=stereo'];
-  }
-  if (channelCount === 1) {
-    // The default upmix would lower mono by 3 dB.
-    return ['pan=stereo|c0=c0|c1=c0'];
-  }
-  // Multitrack recordings and masters have no layout, and hold their mix in the first pair.
-  return channelCount > MAX_SURROUND_CHANNELS ? ['pan=stereo|c0=c0|c1=c1'] : [];
-}
-
-interface SoundWindow {
-  /** With `-copyts`: the source's timestamp that becomes time 0. */
-  originMs?: number;
-  /** Cuts the sound to this length, or pads it with silence. */
-  sampleCount?: number;
-}
-
-/** The one chain for all sound. It feeds each of `outputs` with stereo that starts at time 0. */
-export function buildAudioChain(
-  { audioTracks, format }: Source,
-  outputs: string[],
-  { originMs, sampleCount }: SoundWindow = {},
-): string {
-  const tracks = selectTracks(audioTracks);
-  // A change of layout restarts the filters, which would pad from time 0 again.
-  const padding =
-    isSpliceableFormat(format) && !sampleCount ? '' : ':first_pts=0';
-  return formatChain(
-    tracks.map(track => `0:${track.streamIndex}`),
-    [
-      ...buildChannelFilters(tracks),
-      ...(originMs ? [`asetpts=PTS-round(${originMs / 1000}/TB)`] : []),
-      `aresample=${SAMPLE_RATE}:async=1:rematrix_maxval=1${padding}`,
-      'aformat=sample_fmts=fltp:channel_layouts=stereo',
-      ...(sampleCount
-        ? ['apad', 'asetpts=N', `atrim=end_sample=${sampleCount}`]
-        : []),
-      `asplit=${outputs.length}`,
-    ],
-    outputs,
-  );
-}
-
 export function buildAacArguments(pad: string, kilobitRate: number): string[] {
   return toArguments({
     map: `[${pad}]`,
@@ -94,16 +40,61 @@ export function buildAacArguments(pad: string, kilobitRate: number): string[] {
   });
 }
 
-/** The `audio` rendition and the waveform's samples, from one decode. */
-export function planAudio(source: Source): string[] {
+export function getProgrammeFileName(index: number): string {
+  return `programme${index}.m4a`;
+}
+
+export function getMeterPad(index: number): string {
+  return `meter${index}`;
+}
+
+/** Feeds `pads` with the first of `mixes`, encodes each other one to its file, and measures all. */
+export function buildSoundBranch(
+  plan: EncodePlan,
+  mixes: Mix[],
+  pads: string[],
+  originMs?: number,
+): GraphBranch {
+  const encodes = mixes.map((mix, index): GraphBranch => {
+    const options = { originMs, meterPad: getMeterPad(index) };
+    if (index === 0) {
+      const chains = buildAudioChains(plan.source, mix, pads, options);
+      return { chains, outputArguments: [] };
+    }
+    const pad = `programme${index}`;
+    // It plays from a playlist, where a seek past the end of the sound would hang.
+    const endMs = isVideoPlan(plan) ? plan.durationMs : undefined;
+    return {
+      chains: buildAudioChains(plan.source, mix, [pad], { ...options, endMs }),
+      outputArguments: [
+        ...buildAacArguments(pad, AUDIO_KILOBIT_RATE),
+        ...MP4_OUTPUT_ARGUMENTS,
+        getProgrammeFileName(index),
+      ],
+    };
+  });
+  const branches = [
+    ...encodes,
+    ...mixes.map((mix, index) => buildMeterBranch(mix, getMeterPad(index))),
+  ];
+  return {
+    chains: branches.flatMap(branch => branch.chains),
+    outputArguments: branches.flatMap(branch => branch.outputArguments),
+  };
+}
+
+/** Each programme's `audio` rendition and the waveform's samples, from one decode. */
+export function planAudio(plan: EncodePlan, mixes: Mix[]): string[] {
+  const sound = buildSoundBranch(plan, mixes, ['sound', 'samples']);
   return [
-    ...buildInputArguments(source.location),
-    ...['-filter_complex', buildAudioChain(source, ['sound', 'samples'])],
-    ...buildAacArguments('sound', 256),
+    ...buildInputArguments(plan.source.location),
+    ...['-filter_complex', sound.chains.join(';')],
+    ...buildAacArguments('sound', AUDIO_KILOBIT_RATE),
     ...MP4_OUTPUT_ARGUMENTS,
     AUDIO_FILE_NAME,
     ...toArguments({ map: '[samples]', ar: 16_000, f: 's16le' }),
     SAMPLES_FILE_NAME,
+    ...sound.outputArguments,
   ];
 }
 
@@ -111,20 +102,34 @@ export function getSoundFileName(kilobitRate: number): string {
   return `sound-${kilobitRate}.m4a`;
 }
 
+/** The outputs of `planSound`. */
+export function listSoundFileNames(
+  kilobitRates: number[],
+  programmeCount: number,
+): string[] {
+  return [
+    ...kilobitRates.map(getSoundFileName),
+    ...range(1, programmeCount).map(getProgrammeFileName),
+  ];
+}
+
 /** The whole sound of a video that is encoded in pieces. One run leaves no seam in it. */
 export function planSound(
-  { source, originMs }: EncodePlan,
+  plan: EncodePlan,
+  mixes: Mix[],
   kilobitRates: number[],
 ): string[] {
   const pads = kilobitRates.map(rate => `sound${rate}`);
+  const sound = buildSoundBranch(plan, mixes, pads, plan.originMs);
   return [
-    ...['-copyts', ...buildInputArguments(source.location)],
-    ...['-filter_complex', buildAudioChain(source, pads, { originMs })],
+    ...['-copyts', ...buildInputArguments(plan.source.location)],
+    ...['-filter_complex', sound.chains.join(';')],
     ...kilobitRates.flatMap(rate => [
       ...buildAacArguments(`sound${rate}`, rate),
       ...MP4_OUTPUT_ARGUMENTS,
       getSoundFileName(rate),
     ]),
+    ...sound.outputArguments,
   ];
 }
 
@@ -139,6 +144,7 @@ export function listSoundSegments(durationMs: number): SoundSegment[] {
 
 export function planSoundSegment(
   { source, originMs }: EncodePlan,
+  mix: Mix,
   { frameCount }: SoundSegment,
   index: number,
   { kilobitRate, fileName }: { kilobitRate: number; fileName: string },
@@ -162,7 +168,8 @@ export function planSoundSegment(
     '-copyts',
     ...(seekMs > 0 ? ['-ss', formatSeconds(seekMs)] : []),
     ...buildInputArguments(source.location),
-    ...['-filter_complex', buildAudioChain(source, ['sound'], window)],
+    '-filter_complex',
+    buildAudioChains(source, mix, ['sound'], window).join(';'),
     ...buildAacArguments('sound', kilobitRate),
     ...['-bsf:a', packetFilters, ...buildFragmentArguments(index), fileName],
   ];

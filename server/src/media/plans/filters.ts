@@ -1,12 +1,22 @@
+import { isHdr, resolveMatrix, type ColorTags } from '../colorTags';
 import {
   buildInputArguments,
   toArguments,
   type FfmpegFeatures,
 } from '../ffmpeg';
-import { isHighDefinition, type Size } from '../sizes';
-import type { ColorTags, VideoSource, VideoTrack } from '../source';
+import type { Size } from '../sizes';
+import type { VideoSource, VideoTrack } from '../source';
+import { KNEE_LEVEL, REFERENCE_WHITE } from '../toneMapping';
 
 export type FilterFeatures = Pick<FfmpegFeatures, 'hasZscale'>;
+
+/** A branch of a filter graph, and the output files that it feeds. */
+export interface GraphBranch {
+  chains: string[];
+  outputArguments: string[];
+}
+
+export const TONE_MAP_FILE_NAME = 'tone-map.cube';
 
 // The scale filter's names for ffprobe's matrices.
 const SCALE_MATRICES: Record<string, string> = {
@@ -42,26 +52,19 @@ export function buildVideoInputArguments({
   ];
 }
 
-/** Players take untagged HD for BT.709, and untagged SD for BT.601. */
-function getScaleMatrix(video: VideoTrack): string {
-  return (
-    SCALE_MATRICES[video.color.matrix ?? ''] ??
-    (isHighDefinition(video) ? 'bt709' : 'bt601')
-  );
-}
-
-/** From PQ or HLG to linear BT.709 light, with HDR reference white (203 nits) as SDR white. */
-export function buildToneMapFilters({
+/** From PQ or HLG to BT.709. `toneMapping.ts` has the same curves, for a build without zscale. */
+function buildZscaleToneMap({
   transfer,
   primaries = 'bt2020',
   matrix = 'bt2020nc',
 }: ColorTags): string[] {
   return [
     `setparams=color_trc=${transfer}:color_primaries=${primaries}:colorspace=${matrix}`,
-    'zscale=t=linear:npl=203',
+    `zscale=t=linear:npl=${REFERENCE_WHITE}`,
     'format=gbrpf32le',
     'zscale=p=bt709',
-    'tonemap=mobius:param=0.7:desat=0',
+    `tonemap=mobius:param=${KNEE_LEVEL}:desat=0`,
+    'zscale=t=bt709:m=bt709:r=tv',
   ];
 }
 
@@ -70,15 +73,19 @@ function buildColorFilters(
   scale: string,
   { hasZscale }: FilterFeatures,
 ): string[] {
-  if (video.isHdr && hasZscale) {
-    return [
-      scale,
-      ...buildToneMapFilters(video.color),
-      'zscale=t=bt709:m=bt709:r=tv',
-    ];
-  }
-  const inputScale = `${scale}:in_color_matrix=${getScaleMatrix(video)}`;
+  const matrix = SCALE_MATRICES[resolveMatrix(video)] ?? 'auto';
+  const inputScale = `${scale}:in_color_matrix=${matrix}`;
   const outputOptions = 'out_color_matrix=bt709:out_range=tv';
+  if (isHdr(video.color)) {
+    return hasZscale
+      ? [scale, ...buildZscaleToneMap(video.color)]
+      : [
+          inputScale,
+          'format=gbrp12le',
+          `lut3d=${TONE_MAP_FILE_NAME}`,
+          `scale=${outputOptions}`,
+        ];
+  }
   const filters = video.hasAlpha
     ? [
         inputScale,
@@ -104,7 +111,9 @@ export function buildPictureFilters(
   scaler: 'area' | 'bicubic',
   features: FilterFeatures,
 ): string[] {
+  const { activeLineCount: lineCount } = video;
   return [
+    ...(lineCount ? [`crop=iw:${lineCount}:0:ih-oh`] : []),
     ...(video.isInterlaced ? ['bwdif=mode=send_frame:deint=interlaced'] : []),
     ...buildColorFilters(
       video,

@@ -1,4 +1,4 @@
-import { buildInputArguments, toArguments } from '../ffmpeg';
+import { buildInputArguments, formatSeconds, toArguments } from '../ffmpeg';
 
 // A plain MP4's index grows by about 50 kB a minute, and a player needs all of it to start.
 const MAX_PLAIN_DURATION_MS = 2 * 60_000;
@@ -38,17 +38,15 @@ export function isStoredFragmented(durationMs: number): boolean {
   return durationMs > MAX_PLAIN_DURATION_MS;
 }
 
-/** The muxer's options for a rendition that is made by stream copy. */
-export function buildRenditionMuxArguments(
+function buildFragmentedArguments(
   durationMs: number,
-  hasVideo = true,
+  hasVideo: boolean,
 ): string[] {
-  if (!isStoredFragmented(durationMs)) {
-    return MP4_OUTPUT_ARGUMENTS;
-  }
   const fragmentUs = Math.round(
     1000 * Math.max(MIN_FRAGMENT_DURATION_MS, durationMs / MAX_FRAGMENT_COUNT),
   );
+  // A playlist stalls where its picture ends, so the last frame lasts as long as the sound.
+  const frameDuration = `max(DURATION,eq(NEXT_PTS,NOPTS)*(${formatSeconds(durationMs)}/TB-PTS))`;
   return toArguments({
     ...NO_METADATA,
     ...EXACT_TIMESTAMPS,
@@ -56,7 +54,9 @@ export function buildRenditionMuxArguments(
     'bsf:a': formatBitstreamFilters(['noise=amount=0:drop=lt(pts,0)']),
     ...(hasVideo
       ? {
-          'bsf:v': formatBitstreamFilters(['setts=ts=if(eq(N,0),0,PTS)']),
+          'bsf:v': formatBitstreamFilters([
+            `setts=ts=if(eq(N,0),0,PTS):duration=${frameDuration}`,
+          ]),
           movflags: `${FRAGMENT_FLAGS}+global_sidx+frag_keyframe`,
           min_frag_duration: fragmentUs,
         }
@@ -65,6 +65,31 @@ export function buildRenditionMuxArguments(
           frag_duration: fragmentUs,
         }),
   });
+}
+
+/** The muxer's options for a rendition that is made by stream copy. */
+export function buildRenditionMuxArguments(
+  durationMs: number,
+  hasVideo = true,
+): string[] {
+  return isStoredFragmented(durationMs)
+    ? buildFragmentedArguments(durationMs, hasVideo)
+    : MP4_OUTPUT_ARGUMENTS;
+}
+
+/** Copies one track of a file into a fragmented MP4, for a playlist. */
+export function planTrackCopy(
+  inputFileName: string,
+  outputFileName: string,
+  { durationMs, type }: { durationMs: number; type: 'video' | 'audio' },
+): string[] {
+  const isVideo = type === 'video';
+  return [
+    ...['-copyts', ...buildInputArguments(inputFileName)],
+    ...['-map', isVideo ? '0:v' : '0:a', '-c', 'copy'],
+    ...buildFragmentedArguments(durationMs, isVideo),
+    outputFileName,
+  ];
 }
 
 /**

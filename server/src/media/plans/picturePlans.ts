@@ -1,4 +1,5 @@
 import { toArguments } from '../ffmpeg';
+import { SAMPLE_SIZE } from '../frameContent';
 import type { PictureFile } from '../sizes';
 import type { VideoSource } from '../source';
 import {
@@ -11,8 +12,8 @@ import {
 } from './filters';
 
 export const STILL_FILE_NAME = 'still.png';
-/** The poster as 16 × 16 grey bytes, to tell a blank frame. */
-export const LUMA_FILE_NAME = 'luma.gray';
+/** The poster as the input of `classifyFrame`. */
+export const SAMPLE_FILE_NAME = 'sample.rgb';
 
 export interface PosterPosition {
   timeMs: number;
@@ -40,8 +41,11 @@ export function planPoster(
     ),
     formatChain(
       ['sample'],
-      ['scale=16:16:flags=area', 'format=gray'],
-      ['luma'],
+      [
+        `scale=${SAMPLE_SIZE.width}:${SAMPLE_SIZE.height}:flags=area`,
+        'format=rgb24',
+      ],
+      ['rgb'],
     ),
     ...files.map((file, index) =>
       formatChain([`picture${index}`], buildJpegFilters(file), [
@@ -56,12 +60,12 @@ export function planPoster(
     ...buildVideoInputArguments(source),
     ...['-filter_complex', chains.join(';')],
     ...toArguments({
-      map: '[luma]',
+      map: '[rgb]',
       'frames:v': 1,
       fps_mode: 'passthrough',
       f: 'rawvideo',
     }),
-    LUMA_FILE_NAME,
+    SAMPLE_FILE_NAME,
     ...files.flatMap((file, index) => [
       '-map',
       `[jpeg${index}]`,

@@ -7,6 +7,7 @@ import {
   buildJpegFilters,
   formatChain,
   JPEG_OUTPUT_ARGUMENTS,
+  type GraphBranch,
 } from './filters';
 
 /** One JPEG after another. The files of consecutive pieces can be concatenated. */
@@ -19,12 +20,6 @@ const MIN_DETAIL_INTERVAL_MS = 2000;
 const MAX_DETAIL_TILE_COUNT = 6000;
 const DETAIL_GRID_SIDE = 10;
 const DETAIL_FILE_PATTERN = 'scrub-%d.jpg';
-
-/** A branch of a filter graph, and the output files that it feeds. */
-export interface GraphBranch {
-  chains: string[];
-  outputArguments: string[];
-}
 
 function createSquareGrid(tileCount: number, intervalMs: number): TileGrid {
   const columnCount = Math.ceil(Math.sqrt(tileCount));

@@ -1,5 +1,6 @@
 import { formatMediaPlaylist, formatMultivariantPlaylist } from '../playlists';
 import type { Size } from '../sizes';
+import { listMixes } from '../sound/mixes';
 import {
   AUDIO_FILE_NAME,
   AUDIO_KILOBIT_RATE,
@@ -10,7 +11,7 @@ import { isVideoPlan, type EncodePlan, type VideoPlan } from './encodePlan';
 import type { FilterFeatures } from './filters';
 import { listVideoFormats, planFragments } from './videoPlans';
 
-export const STREAM_INDEX_FILE_NAME = 'index.m3u8';
+export const STREAM_INDEX_FILE_NAME = getIndexFileName(0);
 
 // Neither a worker nor a viewer's wait has room for 1080p.
 const MAX_PICTURE_TRACK_COUNT = 2;
@@ -49,30 +50,45 @@ function listPictureTracks(plan: VideoPlan): StreamTrack[] {
     }));
 }
 
-function createSoundTrack(plan: EncodePlan): StreamTrack {
+function listSoundTracks(plan: EncodePlan): StreamTrack[] {
   const [lowestFormat] = isVideoPlan(plan)
     ? listVideoFormats(plan.source.video)
     : [];
   const kilobitRate = lowestFormat?.audioKilobitRate ?? AUDIO_KILOBIT_RATE;
   const output = { kilobitRate, fileName: AUDIO_FILE_NAME };
-  return {
-    name: 'audio',
+  return listMixes(plan.source.audioTracks).map((mix, programmeIndex) => ({
+    name: `audio${programmeIndex || ''}`,
     size: null,
     kilobitRate,
     outputFileName: output.fileName,
     segments: listSoundSegments(plan.durationMs).map((segment, index) => ({
       ...segment,
-      plan: () => planSoundSegment(plan, segment, index, output),
+      plan: () => planSoundSegment(plan, mix, segment, index, output),
     })),
-  };
+  }));
 }
 
-/** The pictures in ascending size, then the sound. */
+/** The pictures in ascending size, then the sound of each programme. */
 export function listStreamTracks(plan: EncodePlan): StreamTrack[] {
   return [
     ...(isVideoPlan(plan) ? listPictureTracks(plan) : []),
-    ...(plan.source.audioTracks.length > 0 ? [createSoundTrack(plan)] : []),
+    ...listSoundTracks(plan),
   ];
+}
+
+/** Each programme has its own multivariant playlist, so no player needs to select a track. */
+export function getIndexFileName(programmeIndex: number): string {
+  return `index${programmeIndex || ''}.m3u8`;
+}
+
+function listIndexes(
+  tracks: StreamTrack[],
+): { fileName: string; sound: StreamTrack | undefined }[] {
+  const [firstSound, ...otherSounds] = tracks.filter(({ size }) => !size);
+  return [firstSound, ...otherSounds].map((sound, programmeIndex) => ({
+    fileName: getIndexFileName(programmeIndex),
+    sound,
+  }));
 }
 
 export function getPlaylistFileName({ name }: StreamTrack): string {
@@ -100,7 +116,10 @@ export function parseStreamFileName(
   const [, name, playlistExtension, number] =
     TRACK_FILE_PATTERN.exec(fileName) ?? [];
   const track = tracks.find(candidate => candidate.name === name);
-  if (fileName === STREAM_INDEX_FILE_NAME || (track && playlistExtension)) {
+  const isIndex = listIndexes(tracks).some(
+    entry => entry.fileName === fileName,
+  );
+  if (isIndex || (track && playlistExtension)) {
     return 'playlists';
   }
   // A track's header comes with any of its segments.
@@ -118,15 +137,19 @@ export function formatTrackPlaylist(track: StreamTrack): string {
   );
 }
 
-export function formatStreamIndex(tracks: StreamTrack[]): string {
-  const variants = tracks.map(track => ({
-    ...track,
-    uri: getPlaylistFileName(track),
-  }));
-  return formatMultivariantPlaylist(
-    variants.flatMap(({ size, ...variant }) =>
-      size ? { ...variant, ...size } : [],
-    ),
-    variants.find(({ size }) => !size),
+export function formatStreamIndexes(
+  tracks: StreamTrack[],
+): { fileName: string; playlist: string }[] {
+  const pictures = tracks.flatMap(track =>
+    track.size
+      ? { ...track, ...track.size, uri: getPlaylistFileName(track) }
+      : [],
   );
+  return listIndexes(tracks).map(({ fileName, sound }) => ({
+    fileName,
+    playlist: formatMultivariantPlaylist(
+      pictures,
+      sound && { ...sound, uri: getPlaylistFileName(sound) },
+    ),
+  }));
 }

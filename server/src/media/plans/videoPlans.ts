@@ -6,8 +6,9 @@ import {
 } from '../../../../domain/renditionSizes';
 import { formatSeconds, toArguments } from '../ffmpeg';
 import { shrinkSize, type PictureFile, type Size } from '../sizes';
+import type { Mix } from '../sound/mixes';
 import type { VideoSource, VideoTrack } from '../source';
-import { buildAacArguments, buildAudioChain } from './audioPlans';
+import { buildAacArguments, buildSoundBranch } from './audioPlans';
 import type { FrameRange, VideoPlan } from './encodePlan';
 import {
   buildPictureFilters,
@@ -15,6 +16,7 @@ import {
   buildVideoInputArguments,
   formatChain,
   type FilterFeatures,
+  type GraphBranch,
 } from './filters';
 import {
   buildFragmentArguments,
@@ -27,7 +29,6 @@ import {
   getTileRange,
   planScrubSheet,
   TILES_FILE_NAME,
-  type GraphBranch,
 } from './scrubSheets';
 
 // MP4 cannot hold two frames with one timestamp, which browsers' recorders produce.
@@ -46,10 +47,11 @@ interface FormatSettings {
 /** How one resolution is encoded, in the stream and in its rendition alike. */
 export type VideoFormat = FormatSettings & PictureFile;
 
+// At 192 kbit/s, FFmpeg's AAC encoder distorts loud sustained sound more than at 128.
 const FORMAT_SETTINGS: [FormatSettings, ...FormatSettings[]] = [
   { label: '360p', crf: 26, maxKilobitRate: 600, audioKilobitRate: 128 },
-  { label: '720p', crf: 23, maxKilobitRate: 3000, audioKilobitRate: 192 },
-  { label: '1080p', crf: 23, maxKilobitRate: 6000, audioKilobitRate: 192 },
+  { label: '720p', crf: 23, maxKilobitRate: 3000, audioKilobitRate: 256 },
+  { label: '1080p', crf: 23, maxKilobitRate: 6000, audioKilobitRate: 256 },
 ];
 
 /** Ascending. */
@@ -180,6 +182,7 @@ function buildTranscodeArguments(
 /** Every rendition and the scrub sheets, from one decode of the whole file. */
 export function planRenditions(
   plan: VideoPlan,
+  mixes: Mix[],
   features: FilterFeatures,
 ): string[] {
   const { source } = plan;
@@ -187,14 +190,13 @@ export function planRenditions(
   const sheet = planScrubSheet(plan);
   const hasAudio = source.audioTracks.length > 0;
   const soundPads = formats.map(({ label }) => `sound${label}`);
-  const soundChains = hasAudio ? [buildAudioChain(source, soundPads)] : [];
   const transcode: Transcode = {
     formats,
     trimFilters: [],
     tileFilters: buildTileFilters(sheet),
     otherBranches: [
       buildSheetBranch(sheet, 'tiles'),
-      { chains: soundChains, outputArguments: [] },
+      buildSoundBranch(plan, mixes, soundPads),
     ],
     buildOutputArguments: ({ label, audioKilobitRate }) => [
       // With no sound to start at time 0, the picture must.

@@ -9,7 +9,10 @@ import { defineStyles } from '../../../shared/theme/theme';
 import { Icon } from '../../../shared/ui/Icon';
 import { Text } from '../../../shared/ui/Text';
 import { Touchable } from '../../../shared/ui/Touchable';
-import { useTimeFormatter } from '../../playback/hooks/useTimeFormatter';
+import {
+  toTimedClip,
+  useTimeFormatter,
+} from '../../playback/hooks/useTimeFormatter';
 import type { ChangeItem } from '../changeItems';
 import { useChanges, useCurrentChange } from '../changesContext';
 import { describeExtent } from '../changeText';
@@ -36,10 +39,7 @@ export function ChangeRow({
   const formatPosition = useTimeFormatter();
   const { navigator, playback } = useChanges();
   const isCurrent = useCurrentChange(current => current === item);
-  const clip = {
-    timeline: version.frameTiming,
-    durationMs: version.durationMs ?? 0,
-  };
+  const clip = toTimedClip(version);
   const details = compact([
     describeExtent(item, version),
     noteCount > 0 &&

@@ -1,6 +1,7 @@
 import type { EditTarget } from '../../../../domain/schemas/assets';
 import {
   bulkResultSchema,
+  emptySchema,
   type BulkResult,
 } from '../../../../domain/schemas/common';
 import type { ApiClient } from '../../../shared/api/apiClient';
@@ -16,4 +17,14 @@ export function requestPreviewRebuild(
     bulkResultSchema,
     { body: { targets } },
   );
+}
+
+export async function chooseThumbnailFrame(
+  api: ApiClient,
+  { assetId, versionId }: EditTarget,
+  frame: number,
+): Promise<void> {
+  await api.request('PUT', `/assets/${assetId}/thumbnail`, emptySchema, {
+    body: { versionId, frame },
+  });
 }

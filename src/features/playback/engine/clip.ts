@@ -7,6 +7,7 @@ import {
   getFrameStartMs,
   type FrameTimeline,
 } from '../../../../domain/frames';
+import type { SoundStart } from '../../../../domain/schemas/media';
 import type { FrameSeekPoint } from '../../../shared/device/playback';
 
 // From here on, a 32-bit float of seconds can round up to the next millisecond.
@@ -17,6 +18,7 @@ export interface Clip {
   durationMs: number;
   /** Null for sound. */
   timeline: FrameTimeline | null;
+  soundStart?: SoundStart;
 }
 
 /** `frame` decides what is shown; `positionMs` is any time within it, and is what the clock reads. */

@@ -16,6 +16,7 @@ export function useClip(media: Media | undefined): {
 } {
   const timing = media?.frameTiming ?? null;
   const durationMs = media?.durationMs ?? 0;
+  const soundStart = media?.soundStart;
   const frameTimesKey = timing?.frameTimesKey ?? null;
   const { data, status, refetch } = useMediaJson(
     frameTimesKey,
@@ -24,9 +25,10 @@ export function useClip(media: Media | undefined): {
   const clip = useMemo(
     () => ({
       durationMs,
+      soundStart,
       timeline: timing && { ...timing, frameTimesMs: data ?? null },
     }),
-    [durationMs, timing, data],
+    [durationMs, soundStart, timing, data],
   );
   return {
     clip,

@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import { useContext, useEffect, useLayoutEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import type { Version } from '../../../../domain/schemas/assets';
@@ -26,27 +27,46 @@ export interface Playback {
   setSpeed: (speed: number) => void;
   resolution: Resolution;
   setResolution: (resolution: Resolution) => void;
+  /** Null for each file's default sound. */
+  programmeId: string | null;
+  setProgrammeId: (programmeId: string) => void;
   retryLoad: () => void;
   /** These two are for a version that plays beside another. */
   isSilenced?: boolean;
   skipsAudioFocus?: boolean;
 }
 
+const VIEW_SETTING_NAMES = [
+  'zoom',
+  'speed',
+  'setSpeed',
+  'resolution',
+  'setResolution',
+  'programmeId',
+  'setProgrammeId',
+] as const;
+
 function useViewSettings(
   assetId: string,
-): Pick<
-  Playback,
-  'zoom' | 'speed' | 'setSpeed' | 'resolution' | 'setResolution'
-> {
+): Pick<Playback, (typeof VIEW_SETTING_NAMES)[number]> {
   const [speed, setSpeed] = useState(1);
   const [resolution, setResolution] = useState<Resolution>('auto');
-  return { zoom: useZoom(assetId), speed, setSpeed, resolution, setResolution };
+  const [programmeId, setProgrammeId] = useState<string | null>(null);
+  return {
+    zoom: useZoom(assetId),
+    speed,
+    setSpeed,
+    resolution,
+    setResolution,
+    programmeId,
+    setProgrammeId,
+  };
 }
 
 /**
- * A new `assetId` starts afresh, apart from speed and resolution. A new `version` of the same
+ * A new `assetId` starts afresh, apart from speed, resolution and sound. A new `version` of the same
  * asset keeps frame, zoom and pan. Playback stops when `isActive` turns false.
- * With `primary`, it shares that playback's zoom, speed and resolution.
+ * With `primary`, it shares that playback's zoom and those three.
  */
 export function usePlayback(
   assetId: string,
@@ -60,8 +80,8 @@ export function usePlayback(
   const signingPeriodStartMs = useContext(SigningPeriodContext);
   const [isLooping] = usePreference(LOOP_PREFERENCE);
   const ownSettings = useViewSettings(assetId);
-  const { zoom, speed, setSpeed, resolution, setResolution } =
-    primary ?? ownSettings;
+  const settings = pick(primary ?? ownSettings, VIEW_SETTING_NAMES);
+  const { speed, setResolution } = settings;
   const { clip, clipStatus, reloadClip } = useClip(version);
   const findResumePoint = useFindResumePoint();
 
@@ -113,13 +133,10 @@ export function usePlayback(
   }, [controller, isOnline, mediaGrant, signingPeriodStartMs]);
 
   return {
+    ...settings,
     version,
     controller,
-    zoom,
     clipStatus,
-    speed,
-    setSpeed,
-    resolution,
     setResolution: nextResolution => {
       controller.store.setState({ needsExactFrame: false, stalledKeys: [] });
       setResolution(nextResolution);

@@ -1,11 +1,12 @@
 import { useContext } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
-import type { Rendition } from '../../../../domain/schemas/media';
+import type { Programme, Rendition } from '../../../../domain/schemas/media';
 import {
   LocalMediaContext,
   useIsOnline,
 } from '../../../shared/api/viewerContext';
+import { chooseProgramme } from '../programmeChoice';
 import { chooseRendition, type PlaybackConditions } from '../renditionChoice';
 import type { Playback } from './usePlayback';
 import { selectIsZoomed } from './useZoom';
@@ -16,7 +17,9 @@ export function useRendition({
   zoom,
   version,
   resolution,
+  programmeId,
 }: Playback): {
+  programme: Programme | undefined;
   rendition: Rendition | undefined;
   conditions: PlaybackConditions;
 } {
@@ -46,5 +49,11 @@ export function useRendition({
       .map(({ key }) => key)
       .filter(key => localUris.has(key)),
   };
-  return { rendition: chooseRendition(renditions, conditions), conditions };
+  const programme =
+    version && chooseProgramme(version, programmeId, conditions);
+  const rendition = chooseRendition(
+    programme?.renditions ?? renditions,
+    conditions,
+  );
+  return { programme, rendition, conditions };
 }

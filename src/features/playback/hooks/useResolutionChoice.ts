@@ -42,15 +42,16 @@ function describeRendition(version: Version, label: string): string {
 /** Undefined for anything but a video. */
 export function useResolutionChoice(playback: Playback): Choice | undefined {
   const { t } = useTranslation('playback');
-  const { rendition, conditions } = useRendition(playback);
+  const { programme, rendition, conditions } = useRendition(playback);
   const { version, resolution: requested, setResolution } = playback;
   if (version?.kind !== 'video') {
     return undefined;
   }
+  const { renditions } = programme ?? version;
   // A choice made on another asset may not exist for this one.
   const resolution =
     requested === 'auto' ||
-    findUnavailableReason(version, requested, conditions)
+    findUnavailableReason(version, requested, conditions, renditions)
       ? 'auto'
       : requested;
   const name = t(`resolution.names.${resolution}`);
@@ -69,7 +70,7 @@ export function useResolutionChoice(playback: Playback): Choice | undefined {
     const reason =
       option === 'auto'
         ? null
-        : findUnavailableReason(version, option, conditions);
+        : findUnavailableReason(version, option, conditions, renditions);
     const description =
       option === 'auto' ? autoDescription : describeRendition(version, option);
     return {

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeferredAction } from '../../../shared/hooks/useDeferredAction';
@@ -17,6 +18,7 @@ import {
 } from '../../transfers/hooks/useKeepOffline';
 import { getKeepAppearance } from '../../transfers/keepAppearance';
 import { useVersionCommands } from '../../versions/hooks/useVersionCommands';
+import { useThumbnailAction } from '../hooks/useThumbnailAction';
 import { usePlayer } from '../playerContext';
 import { AUTO_ADVANCE_PREFERENCE } from '../preferences';
 import { GestureButtons } from './GestureButtons';
@@ -85,6 +87,7 @@ export function PlayerMenu({
   const [isOpen, setIsOpen] = useState(false);
   const compare = useCompare();
   const versionCommands = useVersionCommands();
+  const thumbnailAction = useThumbnailAction();
   const { deferAction, runDeferredAction } = useDeferredAction();
   const runAfterClosing = (command: () => void): void => {
     deferAction(command);
@@ -113,12 +116,13 @@ export function PlayerMenu({
             onPress={() => runAfterClosing(shareAsset)}
           />
         )}
-        {exportAction && (
+        {compact([exportAction, thumbnailAction]).map(action => (
           <Row
-            {...exportAction}
-            onPress={() => runAfterClosing(exportAction.onPress)}
+            key={action.label}
+            {...action}
+            onPress={() => runAfterClosing(action.onPress)}
           />
-        )}
+        ))}
         {versionCommands.map(({ icon, label, onSelect }) => (
           <Row
             key={label}

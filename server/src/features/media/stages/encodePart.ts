@@ -1,8 +1,9 @@
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { and, arrayContains, eq, not, sql } from 'drizzle-orm';
-import { detectFfmpeg, runFfmpeg } from '../../../media/ffmpeg';
+import { runFfmpeg } from '../../../media/ffmpeg';
 import { readFragmentFile } from '../../../media/fragments';
-import { getSoundFileName, planSound } from '../../../media/plans/audioPlans';
+import { listSoundFileNames, planSound } from '../../../media/plans/audioPlans';
 import {
   isEncodedInPieces,
   type VideoPlan,
@@ -15,6 +16,11 @@ import {
   planPiece,
 } from '../../../media/plans/videoPlans';
 import { isDecodingError } from '../../../media/previewErrors';
+import {
+  runMeteredEncode,
+  SOUND_FACTS_FILE_NAME,
+} from '../../../media/sound/soundFacts';
+import { preparePictureFilters } from '../../../media/toneMapLut';
 import { matchBuild } from '../buildRows';
 import { getPartKey } from '../keys';
 import { publishProgress, publishUnseekable } from '../publishMedia';
@@ -22,6 +28,24 @@ import { enqueueNextStages, listParts } from '../stageQueue';
 import { mediaBuilds } from '../tables';
 import { getPlan, type Stage, type StageContext } from './stageContext';
 import { storeOutput } from './storeOutputs';
+
+async function writeSoundFiles(
+  context: StageContext,
+  plan: VideoPlan,
+): Promise<string[]> {
+  const kilobitRates = listSoundRates(plan.source);
+  const sound = await runMeteredEncode(context, plan.source, mixes =>
+    planSound(plan, mixes, kilobitRates),
+  );
+  await writeFile(
+    join(context.scratchDirectory, SOUND_FACTS_FILE_NAME),
+    JSON.stringify(sound),
+  );
+  return [
+    SOUND_FACTS_FILE_NAME,
+    ...listSoundFileNames(kilobitRates, sound.programmes.length),
+  ];
+}
 
 /** Resolves to the names of the files that it wrote. */
 async function writePartFiles(
@@ -31,12 +55,11 @@ async function writePartFiles(
 ): Promise<string[]> {
   const piece = plan.pieces[part];
   if (!piece) {
-    const kilobitRates = listSoundRates(plan.source);
-    await runFfmpeg(context, planSound(plan, kilobitRates));
-    return kilobitRates.map(getSoundFileName);
+    return writeSoundFiles(context, plan);
   }
   const formats = listVideoFormats(plan.source.video);
-  await runFfmpeg(context, planPiece(plan, piece, part, await detectFfmpeg()));
+  const features = await preparePictureFilters(context, plan.source);
+  await runFfmpeg(context, planPiece(plan, piece, part, features));
   await readFragmentFile(
     join(context.scratchDirectory, formats[0].fileName),
     piece.frameCount,

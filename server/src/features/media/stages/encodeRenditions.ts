@@ -1,5 +1,4 @@
 import { join } from 'node:path';
-import { detectFfmpeg, runFfmpeg } from '../../../media/ffmpeg';
 import {
   measureDurationMs,
   scanOutput,
@@ -12,34 +11,36 @@ import {
 } from '../../../media/plans/audioPlans';
 import { isVideoPlan } from '../../../media/plans/encodePlan';
 import { planRenditions } from '../../../media/plans/videoPlans';
+import { runMeteredEncode } from '../../../media/sound/soundFacts';
+import { preparePictureFilters } from '../../../media/toneMapLut';
 import { readPeaks } from '../../../media/waveform';
 import { finishVideo } from './finishVideo';
 import { getPlan, type Stage } from './stageContext';
 import { storeJson, storeRendition } from './storeOutputs';
+import { storeAudioProgrammes, storeAudioRendition } from './storeProgrammes';
 
 const encodeAudio: Stage = async (context, { onProgress }) => {
-  const { source } = getPlan(context);
+  const plan = getPlan(context);
+  const { source } = plan;
   // Inspection took the header's word for the length, so that the stream did not wait for this scan.
   const scan = await scanSound(context, source);
   const durationMs = measureDurationMs(source, scan);
-  await runFfmpeg(context, planAudio(source), ({ timeMs }) =>
-    onProgress(timeMs / durationMs),
+  const sound = await runMeteredEncode(
+    context,
+    source,
+    mixes => planAudio(plan, mixes),
+    ({ timeMs }) => onProgress(timeMs / durationMs),
   );
   await scanOutput(context, AUDIO_FILE_NAME, 'audio', scan.spanMs);
   const peaks = await readPeaks(
     join(context.scratchDirectory, SAMPLES_FILE_NAME),
   );
   return {
-    addedRenditions: [
-      {
-        ...(await storeRendition(context, AUDIO_FILE_NAME)),
-        label: 'audio',
-        width: null,
-        height: null,
-        frameExact: true,
-      },
-    ],
-    previews: { waveformKey: await storeJson(context, 'waveform.json', peaks) },
+    addedRenditions: [await storeAudioRendition(context, AUDIO_FILE_NAME)],
+    previews: {
+      ...(await storeAudioProgrammes(context, sound)),
+      waveformKey: await storeJson(context, 'waveform.json', peaks),
+    },
   };
 };
 
@@ -49,12 +50,14 @@ export const encodeRenditions: Stage = async (context, run) => {
   if (!isVideoPlan(plan)) {
     return encodeAudio(context, run);
   }
-  await runFfmpeg(
+  const features = await preparePictureFilters(context, plan.source);
+  const sound = await runMeteredEncode(
     context,
-    planRenditions(plan, await detectFfmpeg()),
+    plan.source,
+    mixes => planRenditions(plan, mixes, features),
     ({ frameCount }) => run.onProgress(frameCount / plan.frameCount),
   );
-  return finishVideo(context, plan, ({ fileName }) =>
+  return finishVideo(context, plan, sound, ({ fileName }) =>
     storeRendition(context, fileName),
   );
 };

@@ -17,20 +17,25 @@ import {
   type VideoFormat,
 } from '../../../media/plans/videoPlans';
 import { ignorePreviewError } from '../../../media/previewErrors';
+import type { SoundFacts } from '../../../media/sound/soundFacts';
+import { hasSoundGaps } from '../../../media/sound/soundGaps';
 import type { MediaChange } from '../publishMedia';
 import type { StageContext } from './stageContext';
+import { storeChosenPoster } from './storeChosenPoster';
 import {
   storeOutput,
   storeScrubSheet,
   type StoredRendition,
 } from './storeOutputs';
+import { storeVideoProgrammes } from './storeProgrammes';
 import { settleTimeline } from './storeTimeline';
 
 async function remuxOriginal(
   context: StageContext,
   { source, spanMs }: VideoPlan,
 ): Promise<Rendition> {
-  await runFfmpeg(context, planRemux(source));
+  const hasGaps = await hasSoundGaps(context, source, context.readInput);
+  await runFfmpeg(context, planRemux(source, hasGaps));
   await scanOutput(context, REMUX_FILE_NAME, 'video', spanMs);
   return {
     ...(await storeOutput(context, REMUX_FILE_NAME)),
@@ -47,21 +52,22 @@ async function reviseOriginal(
   plan: VideoPlan,
   frameTiming: FrameTiming,
 ): Promise<Rendition | null> {
-  if (selectOriginalPlayback(plan.source) === 'remux') {
-    return remuxOriginal(context, plan).catch(ignorePreviewError);
-  }
   const original = context.build.draft?.previews.renditions.find(
     ({ label }) => label === 'original',
   );
+  if (!original && selectOriginalPlayback(plan.source)) {
+    return remuxOriginal(context, plan).catch(ignorePreviewError);
+  }
   return original && frameTiming.frameCount !== plan.frameCount
     ? { ...original, frameExact: false }
     : null;
 }
 
-/** Stores a video's previews. The scratch directory holds the sheets and each format's picture. */
+/** Stores a video's previews. The scratch directory holds the sheets, the pictures and the programmes. */
 export async function finishVideo(
   context: StageContext,
   plan: VideoPlan,
+  sound: SoundFacts,
   storeFormat: (format: VideoFormat) => Promise<StoredRendition>,
 ): Promise<MediaChange> {
   const formats = listVideoFormats(plan.source.video);
@@ -81,9 +87,17 @@ export async function finishVideo(
     }),
   );
   const original = await reviseOriginal(context, plan, frameTiming);
+  const largestFormat = formats.at(-1) ?? formats[0];
+  const thumbnails = await storeChosenPoster(
+    context,
+    largestFormat.fileName,
+    frameTiming,
+  ).catch(ignorePreviewError);
   return {
     addedRenditions: compact([...renditions, original]),
     previews: {
+      ...(await storeVideoProgrammes(context, plan, sound)),
+      ...(thumbnails && { thumbnails }),
       frameTiming,
       scrubSheet: await storeScrubSheet(context, planScrubSheet(plan)),
     },

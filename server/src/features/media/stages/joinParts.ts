@@ -2,7 +2,10 @@ import { appendFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { runFfmpeg } from '../../../media/ffmpeg';
 import { getParameterSets, splitFragment } from '../../../media/fragments';
-import { getSoundFileName } from '../../../media/plans/audioPlans';
+import {
+  getSoundFileName,
+  listSoundFileNames,
+} from '../../../media/plans/audioPlans';
 import {
   isEncodedInPieces,
   type VideoPlan,
@@ -17,6 +20,11 @@ import {
   listSoundRates,
   listVideoFormats,
 } from '../../../media/plans/videoPlans';
+import {
+  describeSound,
+  SOUND_FACTS_FILE_NAME,
+  type SoundFacts,
+} from '../../../media/sound/soundFacts';
 import { getPartKey } from '../keys';
 import { publishUnseekable } from '../publishMedia';
 import { SOUND_PART } from '../stageQueue';
@@ -71,13 +79,31 @@ async function joinTiles(
 }
 
 async function fetchSound(
-  { services, build, scratchDirectory }: StageContext,
-  fileName: string,
-): Promise<void> {
-  await writeFile(
-    join(scratchDirectory, fileName),
-    await services.storage.readObject(getPartKey(build, SOUND_PART, fileName)),
+  context: StageContext,
+  { source }: VideoPlan,
+): Promise<SoundFacts> {
+  if (source.audioTracks.length === 0) {
+    return describeSound(source);
+  }
+  const { services, build, scratchDirectory } = context;
+  const sound: SoundFacts = JSON.parse(
+    String(await readPieceFile(context, SOUND_PART, SOUND_FACTS_FILE_NAME)),
   );
+  const fileNames = listSoundFileNames(
+    listSoundRates(source),
+    sound.programmes.length,
+  );
+  await Promise.all(
+    fileNames.map(async fileName =>
+      writeFile(
+        join(scratchDirectory, fileName),
+        await services.storage.readObject(
+          getPartKey(build, SOUND_PART, fileName),
+        ),
+      ),
+    ),
+  );
+  return sound;
 }
 
 /** Joins the stored parts into the renditions, by copy. */
@@ -86,24 +112,23 @@ export const joinParts: Stage = async context => {
   if (!isEncodedInPieces(plan)) {
     return null;
   }
-  const soundFileNames = listSoundRates(plan.source).map(getSoundFileName);
-  const [joinResults] = await Promise.all([
+  const [joinResults, sound] = await Promise.all([
     Promise.all(
       listVideoFormats(plan.source.video).map(({ fileName }) =>
         joinPicture(context, plan, fileName),
       ),
     ),
+    fetchSound(context, plan),
     joinTiles(context, plan),
-    ...soundFileNames.map(fileName => fetchSound(context, fileName)),
   ]);
   if (joinResults.includes(false)) {
     await publishUnseekable(context.services, context.build);
     return null;
   }
-  return finishVideo(context, plan, ({ fileName, audioKilobitRate }) =>
+  return finishVideo(context, plan, sound, ({ fileName, audioKilobitRate }) =>
     storeMuxedRendition(
       context,
-      soundFileNames.length > 0
+      sound.programmes.length > 0
         ? [fileName, getSoundFileName(audioKilobitRate)]
         : [fileName],
       fileName,

@@ -1,12 +1,19 @@
 import { compact } from 'es-toolkit';
 import { correctMime } from '../../../media/fileType';
-import { measureDurationMs, scanSound } from '../../../media/packets';
+import {
+  getDeclaredDurationMs,
+  measureDurationMs,
+  scanSound,
+} from '../../../media/packets';
 import { createAudioPlan } from '../../../media/plans/encodePlan';
 import { extractPoster } from '../../../media/poster';
 import { ignorePreviewError } from '../../../media/previewErrors';
 import type { Source } from '../../../media/source';
 import type { MediaChange } from '../publishMedia';
-import { describeStream } from '../stream/describeStream';
+import {
+  describeStream,
+  describeStreamedSound,
+} from '../stream/describeStream';
 import type { StageContext } from './stageContext';
 import { storeThumbnails } from './storeOutputs';
 
@@ -22,10 +29,10 @@ export async function prepareAudio(
       video: source.coverArt,
       durationMs: null,
     }).catch(ignorePreviewError));
-  const durationMs =
-    source.durationMs && !source.isDurationEstimated
-      ? Math.max(1, Math.round(source.durationMs))
-      : measureDurationMs(source, await scanSound(context, source));
+  const declaredMs = getDeclaredDurationMs(source);
+  const durationMs = declaredMs
+    ? Math.max(1, Math.round(declaredMs))
+    : measureDurationMs(source, await scanSound(context, source));
   const plan = createAudioPlan(source, durationMs);
   return {
     kind: 'audio',
@@ -34,6 +41,8 @@ export async function prepareAudio(
     previews: {
       codec: source.audioTracks[0]?.codec ?? null,
       hasAudio: true,
+      ...describeStreamedSound(context.build, plan),
+      soundStart: source.soundStart ?? undefined,
       thumbnails: await storeThumbnails(context, coverFiles ?? []),
     },
     addedRenditions: compact([describeStream(context.build, plan)]),

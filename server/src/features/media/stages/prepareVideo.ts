@@ -1,15 +1,22 @@
 import { compact } from 'es-toolkit';
 import type { Rendition } from '../../../../../domain/schemas/media';
+import { isHdr } from '../../../media/colorTags';
 import { correctMime } from '../../../media/fileType';
 import { readFrameTimes } from '../../../media/frameIndex';
 import { buildTimeline } from '../../../media/frameTimeline';
-import { measureDurationMs } from '../../../media/packets';
 import {
   createVideoPlan,
   isEncodedInPieces,
 } from '../../../media/plans/encodePlan';
+import {
+  getDeclaredDurationMs,
+  measureDurationMs,
+  scanSound,
+} from '../../../media/packets';
 import { selectOriginalPlayback } from '../../../media/plans/originalPlayback';
 import { extractPoster } from '../../../media/poster';
+import { PREVIEW_ERRORS } from '../../../media/previewErrors';
+import { hasSoundGaps } from '../../../media/sound/soundGaps';
 import type { VideoSource } from '../../../media/source';
 import { getOriginalAlias } from '../keys';
 import {
@@ -17,7 +24,10 @@ import {
   publishMedia,
   type MediaChange,
 } from '../publishMedia';
-import { describeStream } from '../stream/describeStream';
+import {
+  describeStream,
+  describeStreamedSound,
+} from '../stream/describeStream';
 import { openStreamEarly } from '../stream/requestStreamFile';
 import type { StageContext } from './stageContext';
 import { storeThumbnails } from './storeOutputs';
@@ -28,9 +38,17 @@ async function preparePlayback(
   context: StageContext,
   source: VideoSource,
 ): Promise<MediaChange> {
-  const { row, build } = context;
-  const scan = await readFrameTimes(context, source, context.readInput);
-  const plan = createVideoPlan(source, scan, measureDurationMs(source, scan));
+  const { row, build, readInput } = context;
+  const isDirect = selectOriginalPlayback(source) === 'direct';
+  const [scan, soundScan, needsRemux] = await Promise.all([
+    readFrameTimes(context, source, readInput),
+    getDeclaredDurationMs(source) || source.audioTracks.length === 0
+      ? undefined
+      : scanSound(context, source),
+    isDirect && hasSoundGaps(context, source, readInput),
+  ]);
+  const durationMs = measureDurationMs(source, scan, soundScan);
+  const plan = createVideoPlan(source, scan, durationMs);
   const timeline = buildTimeline(
     source,
     scan.timesMs.map(timeMs => timeMs - plan.originMs),
@@ -48,10 +66,13 @@ async function preparePlayback(
   };
   return {
     plan,
-    durationMs: plan.durationMs,
-    previews: { frameTiming: await storeTimeline(context, timeline) },
+    durationMs,
+    previews: {
+      frameTiming: await storeTimeline(context, timeline),
+      ...describeStreamedSound(build, plan),
+    },
     addedRenditions: compact([
-      selectOriginalPlayback(source) === 'direct' && original,
+      isDirect && !needsRemux && original,
       describeStream(build, plan),
     ]),
   };
@@ -80,9 +101,18 @@ export async function prepareVideo(
     previews: {
       codec: video.codec,
       hasAudio: source.audioTracks.length > 0,
-      hdr: video.isHdr,
+      hdr: isHdr(video.color),
     },
   };
+  if (video.needsDolbyVision) {
+    // Unlike a failure, this replaces earlier previews. Their comments still need the timing.
+    const { frameTiming } = row.previews;
+    return {
+      ...facts,
+      previews: { ...facts.previews, hdr: true, frameTiming },
+      previewError: PREVIEW_ERRORS.dolbyVision,
+    };
+  }
   const tasks = [preparePlayback, preparePoster].map(async prepare => {
     const change = await prepare(context, source);
     await publishMedia(services, build, {

@@ -1,3 +1,4 @@
+import { addContainerTags } from '../../../media/containerTags';
 import { runFfmpeg } from '../../../media/ffmpeg';
 import { isRenderableImage } from '../../../media/fileType';
 import { planStill, STILL_FILE_NAME } from '../../../media/plans/picturePlans';
@@ -16,13 +17,14 @@ export async function probeMedia(context: StageContext): Promise<MediaChange> {
   if (isRenderableImage(row.mime)) {
     return prepareOriginalImage(context);
   }
-  const source = await probeFile(context, inputLocation).catch(error =>
+  const probed = await probeFile(context, inputLocation).catch(error =>
     // A file with no known signature is not expected to be media.
     row.kind === 'file' ? ignorePreviewError(error) : Promise.reject(error),
   );
-  if (!source || (row.kind === 'file' && !source.isFormatCertain)) {
+  if (!probed || (row.kind === 'file' && !probed.isFormatCertain)) {
     return {};
   }
+  const source = await addContainerTags(probed, context.readInput);
 
   if (source.isStill && hasVideo(source)) {
     await runFfmpeg(context, planStill(source));

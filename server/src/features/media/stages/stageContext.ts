@@ -13,22 +13,26 @@ import {
 import type { MediaBuild } from '../buildRows';
 import { createKeyToken } from '../keys';
 import type { MediaChange } from '../publishMedia';
+import type { MediaRow } from '../tables';
 
 export const SCRATCH_PREFIX = 'circletake-stage-';
 // Longer than any stage may run.
 const MAX_SCRATCH_AGE_MS = 2 * 24 * 3_600_000;
 
-interface StageInput extends Omit<ToolContext, 'scratchDirectory'>, MediaBuild {
+interface StageInput extends Omit<ToolContext, 'scratchDirectory'> {
   services: Services;
+  row: MediaRow;
 }
 
-export interface StageContext extends StageInput, ToolContext {
+export interface InputContext extends StageInput, ToolContext {
   /** Where FFmpeg reads the original, which must not be changed. */
   inputLocation: string;
   readInput: ReadBytes;
   /** Part of the key of each preview that this run stores. */
   keyToken: string;
 }
+
+export type StageContext = InputContext & MediaBuild;
 
 /**
  * Resolves to the stage's last change, which ends the build unless it has a `state`, or to null if
@@ -52,9 +56,9 @@ function createInputReader({ services, row }: StageInput): ReadBytes {
 }
 
 /** Runs `task` with the original open, in a scratch directory that is deleted afterwards. */
-export async function runInStageContext<Result>(
-  input: StageInput,
-  task: (context: StageContext) => Promise<Result>,
+export async function runInStageContext<Input extends StageInput, Result>(
+  input: Input,
+  task: (context: Input & InputContext) => Promise<Result>,
 ): Promise<Result> {
   const { storage } = input.services;
   const { storageKey: key, sizeBytes } = input.row;

@@ -13,7 +13,8 @@ import { isVideoPlan } from '../../../media/plans/encodePlan';
 import { isStoredFragmented, planMux } from '../../../media/plans/muxing';
 import { formatMediaPlaylist } from '../../../media/playlists';
 import type { PictureFile } from '../../../media/sizes';
-import { getPlan, type StageContext } from './stageContext';
+import { getPreviewPrefix } from '../keys';
+import { getPlan, type InputContext, type StageContext } from './stageContext';
 
 export type StoredRendition = Pick<
   Rendition,
@@ -21,15 +22,15 @@ export type StoredRendition = Pick<
 >;
 
 function getPreviewKey(
-  { row, keyToken }: StageContext,
+  { row, keyToken }: InputContext,
   fileName: string,
 ): string {
-  return `${row.id}/previews-${keyToken}/${fileName}`;
+  return getPreviewPrefix(row.id, keyToken) + fileName;
 }
 
 /** Copies a file of the scratch directory to storage. */
 export async function storeOutput(
-  context: StageContext,
+  context: InputContext,
   fileName: string,
   key = getPreviewKey(context, fileName),
 ): Promise<{ key: string; sizeBytes: number }> {
@@ -39,7 +40,7 @@ export async function storeOutput(
   return { key, sizeBytes: size };
 }
 
-async function storeText(
+export async function storeText(
   { services }: StageContext,
   key: string,
   text: string,
@@ -59,7 +60,7 @@ export function storeJson(
 }
 
 export function storeThumbnails(
-  context: StageContext,
+  context: InputContext,
   files: PictureFile[],
 ): Promise<Thumbnail[]> {
   return Promise.all(
@@ -88,13 +89,24 @@ export async function storeScrubSheet(
   };
 }
 
-/** The file and its playlist share a `stream…` directory, which one signature opens. */
-async function storeFragmented(
+/** A playlist and its files share a `stream…` directory, which one signature opens. */
+export function getStreamDirectory(
+  { row, keyToken }: StageContext,
+  name: string,
+): string {
+  return `${row.id}/stream-${keyToken}-${name}`;
+}
+
+/** Stores a fragmented MP4 and the playlist of its byte ranges. */
+export async function storeFragmented(
   context: StageContext,
   outputFileName: string,
-  fileName: string,
+  {
+    directory,
+    fileName,
+    playlistName,
+  }: Record<'directory' | 'fileName' | 'playlistName', string>,
 ): Promise<StoredRendition> {
-  const directory = `${context.row.id}/stream-${context.keyToken}-${parse(fileName).name}`;
   const { header, entries } = await readFragmentRanges(
     join(context.scratchDirectory, outputFileName),
     fileName,
@@ -103,7 +115,7 @@ async function storeFragmented(
     ...(await storeOutput(context, outputFileName, `${directory}/${fileName}`)),
     playlistKey: await storeText(
       context,
-      `${directory}/index.m3u8`,
+      `${directory}/${playlistName}`,
       formatMediaPlaylist(header, entries),
     ),
   };
@@ -126,7 +138,11 @@ export async function storeMuxedRendition(
     }),
   );
   return isStoredFragmented(durationMs)
-    ? storeFragmented(context, outputFileName, fileName)
+    ? storeFragmented(context, outputFileName, {
+        directory: getStreamDirectory(context, parse(fileName).name),
+        fileName,
+        playlistName: 'index.m3u8',
+      })
     : storeOutput(context, outputFileName, getPreviewKey(context, fileName));
 }
 

@@ -1,22 +1,22 @@
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { compact } from 'es-toolkit';
-import { detectFfmpeg, runFfmpeg } from '../../../media/ffmpeg';
+import { runFfmpeg } from '../../../media/ffmpeg';
 import { readFragmentFile, splitFragment } from '../../../media/fragments';
 import {
-  formatStreamIndex,
+  formatStreamIndexes,
   formatTrackPlaylist,
   getHeaderFileName,
   getPlaylistFileName,
   getSegmentFileName,
   listStreamTracks,
   parseStreamFileName,
-  STREAM_INDEX_FILE_NAME,
   type SegmentAddress,
   type StreamTrack,
 } from '../../../media/plans/streamPlans';
 import { isDecodingError } from '../../../media/previewErrors';
 import { findJob } from '../../../platform/jobs';
+import { preparePictureFilters } from '../../../media/toneMapLut';
 import type { Services } from '../../../platform/services';
 import { findLiveBuild, matchBuild } from '../buildRows';
 import { promoteNextJobs } from '../jobOrder';
@@ -65,8 +65,12 @@ async function encodeSegment(
   if (!segment) {
     throw new Error(`Track ${track.name} has no segment ${index}`);
   }
+  const features = await preparePictureFilters(
+    context,
+    getPlan(context).source,
+  );
   const startMs = performance.now();
-  await runFfmpeg(context, segment.plan(await detectFfmpeg()));
+  await runFfmpeg(context, segment.plan(features));
   const elapsedMs = performance.now() - startMs;
   const { header, body } = splitFragment(
     await readFragmentFile(
@@ -102,11 +106,15 @@ async function openStream(
   ]);
   const canKeepUp =
     load * RELATIVE_720P_COST[context.row.previews.hdr ? 'hdr' : 'sdr'] < 1;
-  await storeStreamFile(
-    context,
-    STREAM_INDEX_FILE_NAME,
-    formatStreamIndex(canKeepUp ? tracks : baseTracks),
+  const indexes = formatStreamIndexes(
+    tracks.filter(
+      track => canKeepUp || !track.size || baseTracks.includes(track),
+    ),
   );
+  // The first index marks the stream as opened, so it is stored last.
+  for (const { fileName, playlist } of indexes.toReversed()) {
+    await storeStreamFile(context, fileName, playlist);
+  }
 }
 
 /** Makes the renditions of the media more urgent. */

@@ -20,7 +20,10 @@ import { SvgStrokes } from '../../../annotations/components/SvgStrokes';
 import { ExactFrame } from '../../../changes/components/ExactFrame';
 import { StageTheme } from '../../../playback/components/StageTheme';
 import type { Position } from '../../../playback/engine/clip';
-import { useTimeFormatter } from '../../../playback/hooks/useTimeFormatter';
+import {
+  toTimedClip,
+  useTimeFormatter,
+} from '../../../playback/hooks/useTimeFormatter';
 import { hasPicture } from '../../../playback/mediaKinds';
 import { fitPicture, type Size } from '../../../playback/zoomGeometry';
 import { useCommentTarget } from '../../session/sessionContext';
@@ -50,13 +53,9 @@ function useFormatCaption(): (side: Side) => string {
   const formatPosition = useTimeFormatter();
   return ({ version, times }) => {
     const position = getPosition(times);
-    const clip = {
-      timeline: version.frameTiming,
-      durationMs: version.durationMs ?? 0,
-    };
     return compact([
       t('earlier.version', { number: version.versionNumber }),
-      position && formatPosition(clip, position),
+      position && formatPosition(toTimedClip(version), position),
     ]).join(' · ');
   };
 }

@@ -7,7 +7,9 @@ import { SPACE } from '../../../../shared/theme/metrics';
 import type { Playback } from '../../hooks/usePlayback';
 import { selectIsZoomed } from '../../hooks/useZoom';
 import { isPlayable } from '../../mediaKinds';
+import { listPlayableProgrammes } from '../../programmeChoice';
 import type { StageGeometry } from '../../zoomGeometry';
+import { ProgrammeButton } from './ProgrammeButton';
 import { StageInsetsContext } from './stageInsets';
 import { StageLabel } from './StageLabel';
 import { ZoomMap } from './ZoomMap';
@@ -24,7 +26,7 @@ interface Props {
   caption: string | undefined;
 }
 
-/** The top of the stage: the zoom readout and map, the scrubbing hint, or the state of the encode. */
+/** The top of the stage: the zoom readout and map, the scrubbing hint, the state of the encode, and the sound. */
 export function StageIndicators({
   playback,
   geometry,
@@ -53,14 +55,28 @@ export function StageIndicators({
   const label = scrubLevelName
     ? t(`scrubLevels.${scrubLevelName}`)
     : !isZoomed && (encodeState || caption);
+  const isPictureMoving = useStore(
+    controller.store,
+    ({ isPlaying, scrubLevel, clip }) =>
+      scrubLevel !== null || (isPlaying && clip.timeline !== null),
+  );
+  const showsProgramme =
+    !isZoomed &&
+    !isPictureMoving &&
+    version !== undefined &&
+    listPlayableProgrammes(version).length > 1;
   return (
     <View style={[styles.area, { top }]}>
       {label ? (
-        <StageLabel text={label} style={styles.label} />
+        <StageLabel
+          text={label}
+          style={[styles.label, showsProgramme && styles.narrowLabel]}
+        />
       ) : (
         isZoomed && <ZoomReadout zoom={zoom} />
       )}
       {isZoomed && <ZoomMap playback={playback} geometry={geometry} />}
+      <ProgrammeButton playback={playback} isHidden={!showsProgramme} />
     </View>
   );
 }
@@ -73,4 +89,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   label: { top: SPACE.sm, left: 12, maxWidth: '80%' },
+  narrowLabel: { maxWidth: '40%' },
 });

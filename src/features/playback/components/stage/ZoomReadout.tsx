@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import { RADIUS, SPACE } from '../../../../shared/theme/metrics';
+import { SPACE } from '../../../../shared/theme/metrics';
 import { MEDIA_COLORS } from '../../../../shared/theme/palette';
 import { Icon } from '../../../../shared/ui/Icon';
 import { Text } from '../../../../shared/ui/Text';
 import { Touchable } from '../../../../shared/ui/Touchable';
 import type { Zoom } from '../../hooks/useZoom';
 import { MIN_SCALE } from '../../zoomGeometry';
+import { STAGE_PILL_STYLE } from './stagePillStyle';
 
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
@@ -21,7 +22,7 @@ function LivePercent({ scale }: Pick<Zoom, 'scale'>): ReactNode {
   });
   return (
     <View aria-hidden style={[styles.target, styles.inert]}>
-      <View style={styles.pill}>
+      <View style={STAGE_PILL_STYLE}>
         <AnimatedTextInput
           readOnly
           allowFontScaling={false}
@@ -46,7 +47,7 @@ export function ZoomReadout({ zoom }: { zoom: Zoom }): ReactNode {
       onPress={() => zoom.zoomTo(MIN_SCALE, null, true)}
       style={styles.target}
     >
-      <View style={styles.pill}>
+      <View style={STAGE_PILL_STYLE}>
         <Text size={12} weight="semibold" tabular>
           {percent}%
         </Text>
@@ -59,15 +60,6 @@ export function ZoomReadout({ zoom }: { zoom: Zoom }): ReactNode {
 const styles = StyleSheet.create({
   target: { position: 'absolute', top: 0, left: 2, padding: SPACE.sm },
   inert: { pointerEvents: 'none' },
-  pill: {
-    minHeight: 28,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-    paddingHorizontal: SPACE.sm,
-    borderRadius: RADIUS.sm,
-    backgroundColor: MEDIA_COLORS.overlay,
-  },
   liveText: {
     width: 38,
     padding: 0,

@@ -39,9 +39,13 @@ export function Clock({
     formatTime(state.clip, state),
   );
   const duration = formatTime(clip, locateTime(clip, clip.durationMs));
-  const nextFormat =
-    TIME_FORMATS[TIME_FORMATS.indexOf(timeFormat) + 1] ?? TIME_FORMATS[0];
-  const hasFrames = clip.timeline !== null;
+  const formats = TIME_FORMATS.filter(
+    format => clip.timeline || format !== 'frames',
+  );
+  // A format that the clip lacks is shown as the first.
+  const formatIndex = Math.max(0, formats.indexOf(timeFormat));
+  const nextFormat = formats[formatIndex + 1] ?? TIME_FORMATS[0];
+  const hasTimecode = Boolean(clip.timeline ?? clip.soundStart);
 
   const [width, setWidth] = useState(Infinity);
   const { fontScale } = useWindowDimensions();
@@ -55,12 +59,12 @@ export function Clock({
   return (
     <Touchable
       testID="clock"
-      role={hasFrames ? 'button' : 'timer'}
-      aria-label={t(hasFrames ? 'clockLabel' : 'positionValue', {
+      role={hasTimecode ? 'button' : 'timer'}
+      aria-label={t(hasTimecode ? 'clockLabel' : 'positionValue', {
         position,
         duration,
       })}
-      onPress={hasFrames ? () => setTimeFormat(nextFormat) : undefined}
+      onPress={hasTimecode ? () => setTimeFormat(nextFormat) : undefined}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={[styles.clock, isStacked ? styles.stacked : styles.inline]}
     >
