@@ -45,6 +45,12 @@ export const TABLET = {
   viewport: { width: 1180, height: 820 },
 } satisfies BrowserContextOptions;
 
+export const DESKTOP = {
+  ...TABLET,
+  hasTouch: false,
+  isMobile: false,
+} satisfies BrowserContextOptions;
+
 /** Makes the first page of `context` start signed in. Signing out afterwards still works. */
 export async function storeSession(
   context: BrowserContext,

@@ -27,7 +27,12 @@ function ProjectsStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Projects" component={ProjectsScreen} />
-      <Stack.Screen name="Browser" component={BrowserScreen} />
+      {/* A swipe anywhere but the edge skims a tile. */}
+      <Stack.Screen
+        name="Browser"
+        component={BrowserScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
     </Stack.Navigator>
   );
 }

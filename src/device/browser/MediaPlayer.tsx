@@ -36,6 +36,7 @@ export function MediaPlayer({
   uri,
   maxBufferMs,
   muted,
+  volume = 1,
   cover,
   onEvent,
 }: MediaPlayerProps): ReactNode {
@@ -66,6 +67,12 @@ export function MediaPlayer({
       lastFrameRef.current.width = 0;
     }
   }, [isCovered]);
+
+  useLayoutEffect(() => {
+    if (videoRef.current) {
+      videoRef.current.volume = volume;
+    }
+  }, [volume]);
 
   useImperativeHandle(
     ref,

@@ -6,6 +6,7 @@ import { dateServices } from './dates';
 import { fileServices } from './files';
 import { createImageServices } from './images';
 import { createIndexedDbRecordStore } from './indexedDbRecordStore';
+import { createInputServices } from './input';
 import { notificationServices } from './notifications';
 import { playbackServices } from './playback';
 import { sharingServices } from './sharing';
@@ -26,6 +27,7 @@ export function createBrowserDevice(): Device {
     ...dateServices,
     ...fileServices,
     ...createImageServices(),
+    ...createInputServices(),
     ...notificationServices,
     ...playbackServices,
     ...sharingServices,

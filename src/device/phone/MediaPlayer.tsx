@@ -42,6 +42,7 @@ function SourcePlayer({
   uri,
   maxBufferMs,
   muted,
+  volume = 1,
   skipsAudioFocus = false,
   isReplaced,
   onEvent,
@@ -95,6 +96,8 @@ function SourcePlayer({
       paused={isReplaced || isPaused}
       rate={rate}
       muted={muted}
+      // On Android, a change of `volume` overrides `muted`.
+      volume={muted ? 0 : volume}
       disableFocus={skipsAudioFocus}
       resizeMode="contain"
       shutterColor="transparent"

@@ -8,6 +8,7 @@ import { createCrashReporter } from './crashReporter';
 import { dateServices } from './dates';
 import { fileServices } from './files';
 import { imageServices } from './images';
+import { inputServices } from './input';
 import { createKeychainTokenStore } from './keychainTokenStore';
 import { watchNetwork } from './network';
 import { notificationServices } from './notifications';
@@ -25,6 +26,7 @@ export function createPhoneDevice(realm: Realm): Device {
     ...dateServices,
     ...fileServices,
     ...imageServices,
+    ...inputServices,
     ...notificationServices,
     ...playbackServices,
     ...sharingServices,

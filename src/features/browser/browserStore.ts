@@ -13,6 +13,7 @@ type SheetName =
   | 'add'
   | 'folderMenu'
   | 'itemMenu'
+  | 'selectionMenu'
   | 'newVersion'
   | 'stack'
   | 'unstack'

@@ -1,8 +1,10 @@
+import type { FolderPaths } from '../../../domain/folderPaths';
 import type { Asset } from '../../../domain/schemas/assets';
 import type { Folder } from '../../../domain/schemas/folders';
 import type { ItemRef } from '../../../domain/schemas/items';
 import { listNestedAssets, type ChildSorter } from '../../sync/nestedAssets';
 import { useFolders } from '../../sync/recordHooks';
+import type { RecordTable } from '../../sync/recordTable';
 import {
   selectAssets,
   selectChildFolders,
@@ -19,13 +21,14 @@ export interface ItemSet {
 }
 
 /** The records of those `ids` that are still in the open folder or its included subfolders, in the order of `ids`. */
-export function useItemSet(
-  { projectId }: Pick<Folder, 'projectId'>,
+export function resolveItemSet(
+  {
+    folders,
+    assets,
+  }: { folders: RecordTable<Folder>; assets: RecordTable<Asset> },
+  folderPaths: FolderPaths,
   ids: readonly string[],
 ): ItemSet {
-  const folderPaths = useFolderPaths();
-  const folders = useFolders(projectId);
-  const assets = useSyncState(state => selectAssets(state, projectId));
   return {
     folders: ids
       .map(id => folders.get(id))
@@ -38,6 +41,15 @@ export function useItemSet(
         folderPaths.has(asset?.folderId ?? ''),
       ),
   };
+}
+
+export function useItemSet(
+  { projectId }: Pick<Folder, 'projectId'>,
+  ids: readonly string[],
+): ItemSet {
+  const folders = useFolders(projectId);
+  const assets = useSyncState(state => selectAssets(state, projectId));
+  return resolveItemSet({ folders, assets }, useFolderPaths(), ids);
 }
 
 export function listItemRefs({ folders, assets }: ItemSet): ItemRef[] {

@@ -1,7 +1,9 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy, uniqBy } from 'es-toolkit';
 import { listTagUsages, type Tagged } from '../../../domain/tagUsage';
 import type { FieldPatch } from '../../../domain/schemas/assets';
 import { toNameKey, toSearchKey } from '../../../domain/text';
+
+const MAX_RECENT_TAGS = 8;
 
 export interface TagCount {
   tag: string;
@@ -86,4 +88,14 @@ export function buildTagPatch(
   return addTags.length + removeTags.length > 0
     ? { addTags, removeTags }
     : null;
+}
+
+export function mergeRecentTags(
+  recentTags: readonly string[],
+  addedTags: readonly string[],
+): string[] {
+  return uniqBy([...addedTags, ...recentTags], tag => toNameKey(tag)).slice(
+    0,
+    MAX_RECENT_TAGS,
+  );
 }

@@ -1,3 +1,4 @@
+import type { Folder } from '../../../domain/schemas/folders';
 import type { ItemRef, NamedItem } from '../../../domain/schemas/items';
 import {
   selectAssets,
@@ -47,5 +48,25 @@ export function isItemOwner(
     selectChildFolders(state, projectId, item.id).every(({ id }) =>
       isItemOwner(state, projectId, { type: 'folder', id }, userId),
     )
+  );
+}
+
+/** The folder that holds all the items, if one does. */
+export function findCommonParentId(
+  items: readonly LocatedItem[],
+): string | null {
+  const parentId = items[0]?.parentId ?? null;
+  return items.every(item => item.parentId === parentId) ? parentId : null;
+}
+
+/** False for the folder that already holds the items, and for one of the items or a descendant of one. */
+export function canMoveInto(
+  items: readonly LocatedItem[],
+  { id, path }: Pick<Folder, 'id' | 'path'>,
+): boolean {
+  const branchIds = new Set([...path, id]);
+  return (
+    id !== findCommonParentId(items) &&
+    !items.some(item => branchIds.has(item.id))
   );
 }

@@ -1,15 +1,9 @@
+import type { Point, Size } from '../../shared/geometry';
+
 export const MIN_SCALE = 1;
 export const MAX_SCALE = 4;
 
-export interface Size {
-  width: number;
-  height: number;
-}
-
-export interface Point {
-  x: number;
-  y: number;
-}
+export type { Point, Size };
 
 /** `picture` is the size at 100%, fitted inside `stage`. */
 export interface StageGeometry {

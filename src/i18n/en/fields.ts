@@ -24,6 +24,7 @@ export const fields = {
   clearValue: 'Clear {{name}}',
   clearHint: 'Leave it empty to clear it.',
   incompleteDate: 'Enter a day, a month and a four-digit year.',
+  recentTags: 'Recent tags',
   tagSheet: {
     input: 'Find or add a tag',
     add: 'Add "{{tag}}"',

@@ -8,6 +8,7 @@ export const playback = {
   skipForward: 'Forward 10 seconds',
   loop: 'Loop',
   mute: 'Mute',
+  volume: 'Volume',
   fullScreen: 'Full screen',
   exitFullScreen: 'Exit full screen',
   position: 'Position',

@@ -8,6 +8,8 @@ export const player = {
   keepOffline: 'Keep offline',
   autoAdvance: 'Next after rating or deciding',
   autoAdvanceHint: 'Moves on by itself, so each asset takes one tap',
+  autoplay: 'Play automatically',
+  autoplayHint: 'Plays each clip, then moves to the next',
   lastAsset: 'That was the last asset.',
   substituteVersion: 'The version you opened is gone. This is v{{number}}.',
   filmstrip: 'Assets',

@@ -4,6 +4,7 @@ import { createRequiredContext } from '../createRequiredContext';
 import type { CommentServices } from './comments';
 import type { DateServices } from './dates';
 import type { FileServices } from './files';
+import type { InputServices } from './input';
 import type { PreferenceStorage, TokenStore } from './keyValueStores';
 import type { NotificationServices } from './notifications';
 import type { PlaybackServices } from './playback';
@@ -47,6 +48,7 @@ export interface Device
     CommentServices,
     DateServices,
     FileServices,
+    InputServices,
     NotificationServices,
     PlaybackServices,
     SharingServices {

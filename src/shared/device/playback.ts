@@ -32,6 +32,8 @@ export interface MediaPlayerProps {
   /** How far past the playhead a playlist may load. Without it, the adapter decides. */
   maxBufferMs?: number;
   muted: boolean;
+  /** From 0 to 1, the default. */
+  volume?: number;
   /** For the second of two players. On Android, one that takes the audio focus pauses the other, even if muted. */
   skipsAudioFocus?: boolean;
   /** Hides the player while a source loads; null once it shows the right frame. */

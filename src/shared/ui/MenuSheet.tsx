@@ -85,6 +85,7 @@ export function MenuSheet({
   const isSearchable = listedItems.length > MAX_PLAIN_MENU_ITEMS;
   return (
     <Sheet
+      isMenu
       visible={visible}
       title={title}
       layout={isSearchable ? 'fill' : 'scroll'}

@@ -1,19 +1,46 @@
 import { useState, type ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { Modal, StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useIsTablet } from '../hooks/useIsTablet';
+import { TABLET_MIN_WIDTH } from '../theme/metrics';
 import { DoubleTapGuard } from './DoubleTapGuard';
-import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+import { MenuAnchor, MenuAnchorContext, useMenuAnchor } from './menuAnchor';
+import type { PanelProps } from './PanelParts';
+import { PopoverPanel } from './PopoverPanel';
+import { SheetPanel } from './SheetPanel';
 import {
   createSheetLock,
   SheetLockContext,
   useSheetPresence,
 } from './useSheetPresence';
 
-interface SheetProps extends SheetPanelProps {
+interface SheetProps extends PanelProps {
   visible: boolean;
+  /** On a tablet, a menu opens as a popover beside the button that was pressed. */
+  isMenu?: boolean;
   /** Called once the sheet is gone. Open system pickers and the share sheet from here. */
   onClosed?: () => void;
+}
+
+function AdaptivePanel({
+  isMenu,
+  ...panelProps
+}: PanelProps & { isMenu?: boolean; isOpen: boolean }): ReactNode {
+  const anchor = useMenuAnchor();
+  const [nestedAnchor] = useState(() => new MenuAnchor());
+  // A browser's keyboard shortens the window, which must not remount the field being typed in.
+  const [hasOpenedOnTablet] = useState(useIsTablet());
+  const isWide = useWindowDimensions().width >= TABLET_MIN_WIDTH;
+  return (
+    <MenuAnchorContext value={nestedAnchor}>
+      {isMenu && hasOpenedOnTablet && isWide ? (
+        <PopoverPanel {...panelProps} anchor={anchor} />
+      ) : (
+        <SheetPanel {...panelProps} />
+      )}
+    </MenuAnchorContext>
+  );
 }
 
 /** A bottom sheet. Keep it mounted and toggle `visible`; its children mount only while it shows. */
@@ -43,7 +70,7 @@ export function Sheet({
         <GestureHandlerRootView style={styles.root}>
           <SheetLockContext value={nestedSheetLock}>
             <DoubleTapGuard>
-              <SheetPanel {...panelProps} isOpen={phase === 'open'} />
+              <AdaptivePanel {...panelProps} isOpen={phase === 'open'} />
             </DoubleTapGuard>
           </SheetLockContext>
         </GestureHandlerRootView>

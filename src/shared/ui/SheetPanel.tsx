@@ -1,92 +1,48 @@
-import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Pressable,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
 } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
-  Easing,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import {
-  MIN_TOUCH_SIZE,
-  RADIUS,
-  READABLE_WIDTH,
-  SPACE,
-} from '../theme/metrics';
+import { RADIUS, READABLE_WIDTH, SPACE } from '../theme/metrics';
 import { defineStyles } from '../theme/theme';
-import { absorbSecondTap } from './DoubleTapGuard';
-import { Text } from './Text';
-import { SHEET_TRANSITION_MS } from './useSheetPresence';
+import {
+  PanelBody,
+  PanelTitle,
+  FILL_PANEL_HEIGHT,
+  type PanelProps,
+} from './PanelParts';
+import { PANEL_TRANSITION, usePanelTransition } from './usePanelTransition';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
-const TRANSITION = {
-  duration: SHEET_TRANSITION_MS,
-  easing: Easing.out(Easing.cubic),
-};
-
-export interface SheetPanelProps {
-  title: string;
-  /** A control at the right of the title. */
-  action?: ReactNode;
-  /** Stays visible under the content. */
-  footer?: ReactNode;
-  /** `scroll` fits its content. `fill` is tall and unpadded, for content with its own list. */
-  layout?: 'scroll' | 'fill';
-  onClose: () => void;
-  children: ReactNode;
-}
 
 export function SheetPanel({
   isOpen,
   ...currentProps
-}: SheetPanelProps & { isOpen: boolean }): ReactNode {
+}: PanelProps & { isOpen: boolean }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const { onClose } = currentProps;
-  useLayoutEffect(absorbSecondTap, [isOpen]);
-
-  // Callers often clear their state on close; the last content stays while the sheet slides out.
-  const [openProps, setOpenProps] = useState(currentProps);
-  if (
-    isOpen &&
-    (openProps.children !== currentProps.children ||
-      openProps.title !== currentProps.title)
-  ) {
-    setOpenProps(currentProps);
-  }
-  const {
-    title,
-    action,
-    footer,
-    layout = 'scroll',
-    children,
-  } = isOpen ? currentProps : openProps;
-
-  const [hasOpened, setHasOpened] = useState(false);
-  const progress = useSharedValue(0);
+  const { shownProps, progress, hasOpened } = usePanelTransition(
+    isOpen,
+    currentProps,
+  );
   const dragOffset = useSharedValue(0);
   const panelHeight = useSharedValue(windowHeight);
-  useEffect(() => {
-    progress.set(
-      withTiming(isOpen ? 1 : 0, TRANSITION, () => {
-        'worklet';
-        scheduleOnRN(setHasOpened, true);
-      }),
-    );
-  }, [isOpen, progress]);
 
   const dragGesture = usePanGesture({
     activeOffsetY: 6,
@@ -98,7 +54,7 @@ export function SheetPanel({
       ) {
         scheduleOnRN(onClose);
       }
-      dragOffset.set(withTiming(0, TRANSITION));
+      dragOffset.set(withTiming(0, PANEL_TRANSITION));
     },
   });
 
@@ -129,7 +85,7 @@ export function SheetPanel({
         onAccessibilityEscape={onClose}
         style={[
           styles.panel,
-          layout === 'fill' && styles.tall,
+          shownProps.layout === 'fill' && styles.tall,
           !isOpen && styles.inert,
           { paddingBottom: insets.bottom },
           slideStyle,
@@ -138,32 +94,10 @@ export function SheetPanel({
         <GestureDetector gesture={dragGesture}>
           <View>
             <View style={styles.handle} />
-            <View style={styles.titleRow}>
-              <Text
-                role="heading"
-                size={16}
-                weight="bold"
-                numberOfLines={2}
-                style={styles.title}
-              >
-                {title}
-              </Text>
-              {action}
-            </View>
+            <PanelTitle {...shownProps} size={16} />
           </View>
         </GestureDetector>
-        {layout === 'fill' ? (
-          <View style={styles.filledContent}>{children}</View>
-        ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            bounces={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        <PanelBody {...shownProps} />
         {/* A tap during the slide would land on whichever row is passing. */}
         {!hasOpened && (
           <View collapsable={false} style={StyleSheet.absoluteFill} />
@@ -184,7 +118,7 @@ const useStyles = defineStyles(colors => ({
     borderTopLeftRadius: RADIUS.lg,
     borderTopRightRadius: RADIUS.lg,
   },
-  tall: { height: 640 },
+  tall: { height: FILL_PANEL_HEIGHT },
   inert: { pointerEvents: 'none' },
   handle: {
     alignSelf: 'center',
@@ -193,21 +127,5 @@ const useStyles = defineStyles(colors => ({
     marginTop: 8,
     borderRadius: 2,
     backgroundColor: colors.line,
-  },
-  titleRow: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: SPACE.md,
-    paddingRight: 4,
-  },
-  title: { flex: 1, paddingRight: 12, paddingVertical: SPACE.sm },
-  content: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
-  filledContent: { flex: 1 },
-  footer: {
-    padding: SPACE.md,
-    gap: SPACE.sm,
-    borderTopWidth: 1,
-    borderColor: colors.line,
   },
 }));

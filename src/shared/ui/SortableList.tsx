@@ -6,6 +6,7 @@ import Sortable from 'react-native-sortables';
 import { MIN_TOUCH_SIZE, RADIUS } from '../theme/metrics';
 import { defineStyles } from '../theme/theme';
 import { DragHandle } from './DragHandle';
+import { useSecondaryClick } from './useSecondaryClick';
 
 const CARD_HEIGHT = 54;
 
@@ -54,14 +55,17 @@ export function SortableList<Item extends string | { id: string }>({
 /** A bordered row of a `SortableList`, with its handle at the left. */
 export function SortableCard({
   name,
+  onOpenMenu,
   children,
 }: {
   name: string;
+  onOpenMenu?: () => void;
   children: ReactNode;
 }): ReactNode {
   const styles = useStyles();
+  const secondaryClickProps = useSecondaryClick(() => onOpenMenu?.());
   return (
-    <View style={styles.card}>
+    <View {...(onOpenMenu && secondaryClickProps)} style={styles.card}>
       <DragHandle testID={`drag-${name}`} style={styles.handle} />
       {children}
     </View>

@@ -134,6 +134,7 @@ test('only the newer version takes the audio focus, whichever is heard', async (
   expect(listNativeProps('muted')).toEqual([true, false]);
   fireEvent.press(screen.getByRole('radio', { name: 'Sound from v1' }));
   expect(listNativeProps('muted')).toEqual([false, true]);
+  expect(listNativeProps('volume')).toEqual([1, 0]);
   expect(listNativeProps('disableFocus')).toEqual([true, false]);
 });
 

@@ -1,6 +1,7 @@
 import { act, render } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { DeviceShell } from '../../../src/app/DeviceShell';
+import { inputServices } from '../../../src/device/phone/input';
 import {
   createMemoryPreferenceStorage,
   createMemoryRecordStore,
@@ -10,6 +11,7 @@ import {
 /** A device with in-memory storage. Pass the services that the component under test calls. */
 export function createTestDevice(overrides = {}) {
   return {
+    ...inputServices,
     appVersion: '1.0.0',
     defaultServerUrl: 'https://review.example.com',
     canChangeServer: true,

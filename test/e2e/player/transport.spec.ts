@@ -1,4 +1,4 @@
-import { TABLET } from '../../support/chromium';
+import { DESKTOP } from '../../support/chromium';
 import { createClip, createSound } from '../../support/mediaFixtures';
 import { createNumberedClip } from '../../support/numberedClips';
 import { getPointIn } from '../../support/touch';
@@ -10,8 +10,6 @@ import {
   getPlayerPath,
   uploadAsset,
 } from './playerPage';
-
-const DESKTOP = { ...TABLET, hasTouch: false, isMobile: false };
 
 function createLongClip() {
   return createNumberedClip({ rate: '5', frameCount: 1500 });

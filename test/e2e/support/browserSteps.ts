@@ -1,4 +1,4 @@
-import type { BrowserContextOptions, Page } from '@playwright/test';
+import type { BrowserContextOptions, Locator, Page } from '@playwright/test';
 import type { Studio } from '../../support/studio';
 import { createTouchscreen, getPointIn } from '../../support/touch';
 import { expect, type OpenApp } from './fixtures';
@@ -128,4 +128,14 @@ export async function selectTiles(
   for (const name of otherNames) {
     await getCheckbox(page, name).tap();
   }
+}
+
+/** Drags a tile until the folder `target` accepts it, and leaves the button down. */
+export async function dragWithMouse(source: Locator, target: Locator) {
+  const page = source.page();
+  await source.hover({ position: { x: 30, y: 30 } });
+  const { x, y } = await getPointIn(target);
+  await page.mouse.down();
+  await page.mouse.move(x, y, { steps: 4 });
+  await expect(page.getByTestId('drop-highlight').first()).toBeVisible();
 }

@@ -202,6 +202,22 @@ describe.each(PLATFORMS)('on %s', platform => {
     expect(getState()).toMatchObject({ isPlaying: true, frame: 0 });
   });
 
+  test.each([
+    ['running to the end', { skipMs: 59_000, isLooping: false }, 1],
+    ['a loop', { skipMs: 59_000, isLooping: true }, 0],
+    ['a skip to the end', { skipMs: 61_000, isLooping: false }, 0],
+  ])(
+    'counts completions after %s',
+    async (_name, { skipMs, isLooping }, expectedCount) => {
+      const { controller, getState } = await openClip(platform, MINUTE_CLIP);
+      controller.applySettings({ speed: 1, isLooping });
+      controller.play();
+      controller.skipTime(skipMs);
+      await advanceTime(2000);
+      expect(getState().completionCount).toBe(expectedCount);
+    },
+  );
+
   test('loops', async () => {
     const { controller, player } = await openClip(platform, MINUTE_CLIP);
     controller.applySettings({ speed: 1, isLooping: true });

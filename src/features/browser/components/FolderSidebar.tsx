@@ -1,5 +1,5 @@
 import { union, xor } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Folder } from '../../../../domain/schemas/folders';
@@ -15,6 +15,7 @@ import { FolderPickerRow } from '../../folders/components/FolderPickerRow';
 import { listPickerNodes, measureLevelIndent } from '../../folders/pickerTree';
 import { FOLDER_TREE_WIDTH } from '../hooks/useTileMetrics';
 import { CollectionRow } from './collections/CollectionRow';
+import { DropTarget } from './drag/DropTarget';
 
 const NO_DISABLED_IDS = new Set<string>();
 
@@ -37,6 +38,7 @@ export function FolderSidebar({
 }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('browser');
+  const sidebarRef = useRef<View>(null);
   const syncState = useSyncState(state => state);
   const collections = useCollections(project.id);
   const [expandedIds, setExpandedIds] = useState<string[]>([]);
@@ -54,7 +56,12 @@ export function FolderSidebar({
   const indent = measureLevelIndent(nodes);
 
   return (
-    <View role="navigation" aria-label={t('tree')} style={styles.sidebar}>
+    <View
+      ref={sidebarRef}
+      role="navigation"
+      aria-label={t('tree')}
+      style={styles.sidebar}
+    >
       <VirtualList
         data={nodes}
         keyExtractor={node => node.id}
@@ -80,13 +87,19 @@ export function FolderSidebar({
           ) : null
         }
         renderItem={({ item: node }) => (
-          <FolderPickerRow
-            node={node}
-            indent={indent}
-            isSelected={node.id === selectedId}
-            onSelect={({ id }) => onOpenFolder(id)}
-            onToggle={({ id }) => setExpandedIds(xor(expandedIds, [id]))}
-          />
+          <DropTarget
+            folderId={node.id}
+            clipRef={sidebarRef}
+            highlightStyle={styles.dropHighlight}
+          >
+            <FolderPickerRow
+              node={node}
+              indent={indent}
+              isSelected={node.id === selectedId}
+              onSelect={({ id }) => onOpenFolder(id)}
+              onToggle={({ id }) => setExpandedIds(xor(expandedIds, [id]))}
+            />
+          </DropTarget>
         )}
       />
     </View>
@@ -113,5 +126,6 @@ const useStyles = defineStyles(colors => ({
   },
   content: { paddingVertical: SPACE.xs },
   title: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
+  dropHighlight: { marginHorizontal: SPACE.xs },
   skeleton: { padding: SPACE.md },
 }));

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { BrowserStoreContext, createBrowserStore } from '../browserStore';
+import { createPointerStore, PointerStoreContext } from '../pointerStore';
 
 interface Props {
   /** The id of the open folder or collection. */
@@ -7,11 +8,12 @@ interface Props {
   children: ReactNode;
 }
 
-/** Provides a new store for each `locationId`. A `key` would also remount the folder tree. */
+/** Provides a new Browser store for each `locationId`. A `key` would also remount the folder tree. */
 export function FolderStoreProvider({
   locationId,
   children,
 }: Props): ReactNode {
+  const [pointerStore] = useState(createPointerStore);
   const [current, setCurrent] = useState(() => ({
     locationId,
     store: createBrowserStore(),
@@ -20,6 +22,8 @@ export function FolderStoreProvider({
     setCurrent({ locationId, store: createBrowserStore() });
   }
   return (
-    <BrowserStoreContext value={current.store}>{children}</BrowserStoreContext>
+    <BrowserStoreContext value={current.store}>
+      <PointerStoreContext value={pointerStore}>{children}</PointerStoreContext>
+    </BrowserStoreContext>
   );
 }

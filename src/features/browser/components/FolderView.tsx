@@ -28,6 +28,7 @@ import { SelectionHeader } from './bars/SelectionHeader';
 import { SelectionToolbar } from './bars/SelectionToolbar';
 import { ViewToolbar } from './bars/ViewToolbar';
 import { CollectionStrip } from './collections/CollectionStrip';
+import { DragLabel } from './drag/DragLabel';
 import { DeletedCriteriaBanner } from './filter/DeletedCriteriaBanner';
 import { FolderSidebar } from './FolderSidebar';
 import { ItemList } from './list/ItemList';
@@ -36,6 +37,7 @@ import { FolderMenu } from './sheets/FolderMenu';
 import { ItemSheets } from './sheets/ItemSheets';
 import { LazySheets } from './sheets/LazySheets';
 import { QuerySheets } from './sheets/QuerySheets';
+import { SelectionMenu } from './sheets/SelectionMenu';
 import { VersionSheets } from './sheets/VersionSheets';
 import { EmptyFolder } from './states/EmptyFolder';
 
@@ -158,6 +160,7 @@ export function FolderView({
                 arrangement={arrangement}
                 viewControls={controls}
                 refresh={refresh}
+                moveItems={actions.moveItems}
                 onOpenFolder={openFolder}
               />
             ) : (
@@ -186,6 +189,7 @@ export function FolderView({
         </View>
       </View>
       {isSelecting && <BulkBar projectId={projectId} actions={actions} />}
+      <DragLabel />
 
       <LazySheets>
         <QuerySheets
@@ -206,6 +210,7 @@ export function FolderView({
           onDeleteCollection={goUp}
         />
         <ItemSheets folder={folder} actions={actions} />
+        <SelectionMenu projectId={projectId} actions={actions} />
         <VersionSheets folder={folder} />
       </LazySheets>
       {actions.sheets}

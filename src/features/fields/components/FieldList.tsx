@@ -13,10 +13,12 @@ import {
   useProjectFields,
   useProjectPeople,
 } from '../../../sync/overviewHooks';
+import { useRecentTags } from '../hooks/useRecentTags';
 import { CustomFieldRow } from './CustomFieldRow';
 import { FieldRow } from './FieldRow';
 import { RatingInput } from './RatingInput';
 import { RatingStars } from './RatingStars';
+import { RecentTagChips } from './RecentTagChips';
 import { StatusLabel } from './StatusLabel';
 import { StatusSheet } from './StatusSheet';
 import { TagSheet } from './TagSheet';
@@ -25,10 +27,16 @@ interface Props {
   asset: Asset;
   /** The version on screen, which a decision is recorded against. An older one has no Status. */
   versionId: string;
+  /** False while they are shown elsewhere on the screen. */
+  showsRecentTags: boolean;
 }
 
 /** All of an asset's fields in a scrolling list, editable as far as the viewer's permissions go. */
-export function FieldList({ asset, versionId }: Props): ReactNode {
+export function FieldList({
+  asset,
+  versionId,
+  showsRecentTags,
+}: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('fields');
   const { projectId } = asset;
@@ -36,6 +44,7 @@ export function FieldList({ asset, versionId }: Props): ReactNode {
   const fields = useProjectFields(projectId);
   const people = useProjectPeople(projectId);
   const editFields = useEditFields(projectId);
+  const { recentTags } = useRecentTags(projectId);
   const [openSheet, setOpenSheet] = useState<'status' | 'tags' | null>(null);
 
   const olderVersion = asset.olderVersions.find(
@@ -99,6 +108,16 @@ export function FieldList({ asset, versionId }: Props): ReactNode {
             )}
           </View>
         </FieldRow>
+        {canEdit && showsRecentTags && recentTags.length > 0 && (
+          <FieldRow name={t('recentTags')}>
+            <RecentTagChips
+              recentTags={recentTags}
+              assetTags={asset.tags}
+              alignment="flex-end"
+              onChange={applyPatch}
+            />
+          </FieldRow>
+        )}
         {fields.map(field => (
           <CustomFieldRow
             key={`${asset.id}/${field.id}`}

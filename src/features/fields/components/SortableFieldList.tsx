@@ -28,7 +28,7 @@ export function SortableFieldList({
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
 
   const renderField = (field: FieldDefinition): ReactNode => (
-    <SortableCard name={field.name}>
+    <SortableCard name={field.name} onOpenMenu={() => onOpenMenu(field)}>
       <Row
         leading={
           <Icon name={FIELD_TYPE_ICONS[field.type]} size={20} color="tint" />

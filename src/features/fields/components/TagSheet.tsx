@@ -19,6 +19,7 @@ import { Sheet } from '../../../shared/ui/Sheet';
 import { TextField } from '../../../shared/ui/TextField';
 import { selectAssets } from '../../../sync/selectors';
 import { useSyncState } from '../../../sync/syncContext';
+import { useRecentTags } from '../hooks/useRecentTags';
 import {
   buildTagPatch,
   countTags,
@@ -50,6 +51,7 @@ export function TagSheet({
   const [draft, setDraft] = useState(EMPTY_DRAFT);
   const [query, setQuery] = useState('');
   const [error, setError] = useState<string | undefined>();
+  const { rememberTags } = useRecentTags(projectId);
   const projectAssets = useSyncState(state =>
     visible ? selectAssets(state, projectId) : null,
   );
@@ -87,6 +89,7 @@ export function TagSheet({
   const saveDraft = (finalDraft: TagDraft): void => {
     const patch = buildTagPatch(assets, finalDraft);
     if (patch) {
+      rememberTags(patch.addTags ?? []);
       onChange(patch);
     }
     setDraft(EMPTY_DRAFT);

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { selectFolders } from '../../../sync/selectors';
 import { useSync, useSyncState } from '../../../sync/syncContext';
 import type { PlaceAction } from '../api/itemApi';
-import type { LocatedItem } from '../itemRecords';
+import { findCommonParentId, type LocatedItem } from '../itemRecords';
 import {
   listDestinationProjects,
   listPickerNodes,
@@ -37,8 +37,7 @@ export function useFolderTree({
   const sync = useSync();
   const state = useSyncState(current => current);
   const parentIds = compact(uniq(items.map(item => item.parentId)));
-  const currentFolderId =
-    parentIds.length === 1 ? (parentIds[0] ?? null) : null;
+  const currentFolderId = findCommonParentId(items);
   const sourceIds = items
     .filter(item => item.type === 'folder')
     .map(item => item.id);

@@ -18,6 +18,7 @@ import {
 import { ListFormatSheet } from '../components/ListFormatSheet';
 import { NameSheet } from '../components/NameSheet';
 import { isItemOwner, selectItems } from '../itemRecords';
+import type { Destination } from '../pickerTree';
 import { useBulkFeedback, type BulkOutcome } from './useBulkFeedback';
 import { useDeleteItems } from './useDeleteItems';
 import { useEditItemFields } from './useEditItemFields';
@@ -33,7 +34,11 @@ export interface ItemActions {
   renameItem(item: ItemRef): void;
   /** By pattern. The order of `items` numbers them. */
   renameItems(items: readonly ItemRef[]): Promise<BulkOutcome | null>;
-  moveItems(items: readonly ItemRef[]): Promise<BulkOutcome | null>;
+  /** Without `destination`, the user picks one. */
+  moveItems(
+    items: readonly ItemRef[],
+    destination?: Destination,
+  ): Promise<BulkOutcome | null>;
   copyItems(items: readonly ItemRef[]): Promise<BulkOutcome | null>;
   deleteItems(items: readonly ItemRef[]): Promise<BulkOutcome | null>;
   editItemFields(
@@ -148,7 +153,7 @@ export function useItemActions(
     createFolder,
     renameItem,
     renameItems,
-    moveItems: refs => placeItems('move', refs),
+    moveItems: (refs, destination) => placeItems('move', refs, destination),
     copyItems: refs => placeItems('copy', refs),
     deleteItems,
     editItemFields,

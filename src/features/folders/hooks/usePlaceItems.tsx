@@ -22,6 +22,7 @@ interface PlaceItems {
   placeItems(
     action: PlaceAction,
     refs: readonly ItemRef[],
+    destination?: Destination,
   ): Promise<BulkOutcome | null>;
 }
 
@@ -74,12 +75,17 @@ export function usePlaceItems(
     return [...settledResults, ...(await send(conflictingItems, true))];
   };
 
-  const placeItems: PlaceItems['placeItems'] = async (action, refs) => {
+  const placeItems: PlaceItems['placeItems'] = async (
+    action,
+    refs,
+    givenDestination,
+  ) => {
     const items = selectItems(sync.store.getState(), projectId, refs);
     if (items.length === 0 || !checkConnection(action)) {
       return null;
     }
-    const destination = await pickFolder({ projectId, action, items });
+    const destination =
+      givenDestination ?? (await pickFolder({ projectId, action, items }));
     if (!destination) {
       return null;
     }

@@ -80,6 +80,7 @@ export function MemberSheets({
   return (
     <>
       <Sheet
+        isMenu
         visible={member !== undefined}
         title={member ? formatMemberName(member) : ''}
         onClose={onClose}

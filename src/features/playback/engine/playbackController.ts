@@ -60,6 +60,12 @@ export class PlaybackController {
     return this.store.getState();
   }
 
+  private get repeatsAtEnd(): boolean {
+    return (
+      this.state.loopRange !== null || (this.settings.isLooping && this.canLoop)
+    );
+  }
+
   get speed(): number {
     return this.settings.speed;
   }
@@ -291,8 +297,11 @@ export class PlaybackController {
 
   /** Takes the position from the native player, for events that no command of ours has outdated. */
   private followPlayer(event: MediaEvent): void {
-    const { clip, isPlaying, loopRange } = this.state;
+    const { clip, isPlaying, loopRange, completionCount } = this.state;
     if (event.type === 'ended' && isPlaying) {
+      if (!this.repeatsAtEnd) {
+        this.store.setState({ completionCount: completionCount + 1 });
+      }
       this.handleEnd();
     } else if (event.type === 'progress' && isPlaying) {
       if (loopRange && event.positionMs >= loopRange.endMs) {
@@ -314,7 +323,7 @@ export class PlaybackController {
     const { clip, loopRange } = this.state;
     // The native player has stopped by itself, and needs a new `play` command to repeat.
     this.session?.driver.requestSpeed(null);
-    if (loopRange || (this.settings.isLooping && this.canLoop)) {
+    if (this.repeatsAtEnd) {
       this.seekToTime(loopRange?.startMs ?? 0);
       this.sendSpeed();
     } else {

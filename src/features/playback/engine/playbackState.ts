@@ -11,6 +11,8 @@ export interface PlaybackState extends Position {
   isPlaying: boolean;
   /** Counts the moves of the playhead, other than by playback. */
   seekCount: number;
+  /** Counts the times that playback ran to the end and stopped. A seek to the end is not one. */
+  completionCount: number;
   bufferedMs: number;
   /** While a finger is on the scrub bar: 0 at full speed, higher for finer control. */
   scrubLevel: number | null;
@@ -44,6 +46,7 @@ export function createPlaybackState(
     clip,
     isPlaying: false,
     seekCount: 0,
+    completionCount: 0,
     bufferedMs: 0,
     scrubLevel: null,
     loopRange: null,

@@ -7,6 +7,7 @@ import { Rewinder } from '../engine/rewinder';
 import { hasPicture, isPlayable } from '../mediaKinds';
 import { MUTE_PREFERENCE } from '../preferences';
 import type { Playback } from './usePlayback';
+import { useVolume } from './useVolume';
 import { stepZoom } from './useZoom';
 
 const SHIFT_STEP_MULTIPLIER = 10;
@@ -59,6 +60,7 @@ export function useKeyBindings(
   const { controller, version, zoom } = playback;
   const { watchKeys } = useDevice();
   const [isMuted, setIsMuted] = usePreference(MUTE_PREFERENCE);
+  const { stepVolume } = useVolume();
   const rewinder = useMemo(() => new Rewinder(controller), [controller]);
 
   const handleKeyPress = useEffectEvent((keyPress: KeyPress): boolean => {
@@ -72,6 +74,10 @@ export function useKeyBindings(
       ...(isPlayable(version) && {
         ...createTransportBindings(playback, rewinder),
         m: () => setIsMuted(!isMuted),
+        ...(keyPress.hasShift && {
+          arrowup: () => stepVolume(1),
+          arrowdown: () => stepVolume(-1),
+        }),
       }),
     };
     const binding = bindings[keyPress.key];

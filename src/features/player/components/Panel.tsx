@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { DerivedValue } from 'react-native-reanimated';
+import { usePreference } from '../../../shared/preferences/preferenceStore';
 import { SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
 import { Banner } from '../../../shared/ui/Banner';
@@ -20,6 +21,7 @@ import { useVersionSession } from '../../versions/sessionContext';
 import type { PanelArea } from '../hooks/useTypingArea';
 import type { PanelHeights } from '../layoutRules';
 import { usePlayer } from '../playerContext';
+import { AUTOPLAY_PREFERENCE } from '../preferences';
 import { chooseTabLayout, type PanelTab } from '../tabLayout';
 import { DecisionSummary } from './DecisionSummary';
 import { InfoList } from './InfoList';
@@ -65,6 +67,8 @@ export function Panel({
   const tab = tabs.includes(requestedTab) ? requestedTab : 'comments';
   const tabLayout = chooseTabLayout(tabs, width, fontScale);
   const { resize, isShort, onTabChange } = tabsProps;
+  const [playsAutomatically] = usePreference(AUTOPLAY_PREFERENCE);
+  const hasTagBar = playsAutomatically && !isShort && !compare;
   const [reviewBarHeight, setReviewBarHeight] = useState(0);
   const [tabsHeight, setTabsHeight] = useState(0);
   const [noticesHeight, setNoticesHeight] = useState(0);
@@ -98,6 +102,7 @@ export function Panel({
               <View style={styles.reviewBar}>
                 <ReviewControls
                   asset={asset}
+                  showsRecentTags={hasTagBar}
                   ignoresPresses={resize.isDragging}
                 />
                 <DecisionSummary
@@ -169,6 +174,7 @@ export function Panel({
             key={asset.id}
             asset={asset}
             versionId={version.versionId}
+            showsRecentTags={!hasTagBar}
           />
         )}
         {tab === 'info' && <InfoList asset={asset} version={version} />}

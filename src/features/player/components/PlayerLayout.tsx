@@ -9,6 +9,7 @@ import { Screen } from '../../../shared/ui/Screen';
 import { DrawingHeader } from '../../comments/overlay/components/DrawingHeader';
 import { useStageMode } from '../../comments/session/useStageMode';
 import { useCompare } from '../../compare/compareContext';
+import { useAutoplay } from '../hooks/useAutoplay';
 import { useCommentReveal } from '../hooks/useCommentReveal';
 import { usePanelLayout } from '../hooks/usePanelLayout';
 import { usePlayerKeys } from '../hooks/usePlayerKeys';
@@ -32,7 +33,6 @@ export function PlayerLayout({
   const { assetIds, version, fullScreen, linkedCommentId, isActive } =
     usePlayer();
   const isDrawing = useStageMode() === 'draw';
-  usePlayerKeys(!isDrawing);
   const compare = useCompare();
   useHardwareBack(isActive && compare !== null, () => compare?.endComparison());
   const reportDrawing = useEffectEvent(() => onDrawingChange?.(isDrawing));
@@ -77,7 +77,7 @@ export function PlayerLayout({
     showsFilmstrip,
     typingArea,
   });
-  useCommentReveal(() => {
+  const showCommentList = (): void => {
     setTab('comments');
     panelLayout.resize.showContent();
     if (isImmersive && hasRoomForSidePanel) {
@@ -85,7 +85,10 @@ export function PlayerLayout({
     } else if (fullScreen.isFullScreen) {
       fullScreen.toggleFullScreen();
     }
-  });
+  };
+  useCommentReveal(showCommentList);
+  usePlayerKeys(!isDrawing, showCommentList);
+  useAutoplay(typingArea !== null);
 
   return (
     <Screen backgroundColor={isImmersive ? MEDIA_COLORS.stage : undefined}>

@@ -10,6 +10,7 @@ import { ToggleRow } from '../../../shared/ui/Toggle';
 import { usePermissions } from '../../../sync/overviewHooks';
 import { useCompare } from '../../compare/compareContext';
 import { CompareOptions } from '../../compare/components/CompareOptions';
+import { VolumeRow } from '../../playback/components/VolumeRow';
 import { isPlayable } from '../../playback/mediaKinds';
 import { LOOP_PREFERENCE, MUTE_PREFERENCE } from '../../playback/preferences';
 import {
@@ -20,7 +21,7 @@ import { getKeepAppearance } from '../../transfers/keepAppearance';
 import { useVersionCommands } from '../../versions/hooks/useVersionCommands';
 import { useThumbnailAction } from '../hooks/useThumbnailAction';
 import { usePlayer } from '../playerContext';
-import { AUTO_ADVANCE_PREFERENCE } from '../preferences';
+import { AUTO_ADVANCE_PREFERENCE, AUTOPLAY_PREFERENCE } from '../preferences';
 import { GestureButtons } from './GestureButtons';
 
 function MenuToggles(): ReactNode {
@@ -31,6 +32,7 @@ function MenuToggles(): ReactNode {
   const keepStatus = useKeepStatus(asset);
   const [isLooping, setIsLooping] = usePreference(LOOP_PREFERENCE);
   const [isMuted, setIsMuted] = usePreference(MUTE_PREFERENCE);
+  const [autoplays, setAutoplays] = usePreference(AUTOPLAY_PREFERENCE);
   const [advances, setAdvances] = usePreference(AUTO_ADVANCE_PREFERENCE);
   return (
     <>
@@ -56,11 +58,19 @@ function MenuToggles(): ReactNode {
             onChange={setIsLooping}
           />
           <ToggleRow
+            icon="play-arrow"
+            label={t('autoplay')}
+            description={t('autoplayHint')}
+            checked={autoplays}
+            onChange={setAutoplays}
+          />
+          <ToggleRow
             icon="volume-off-outline"
             label={t('playback:mute')}
             checked={isMuted}
             onChange={setIsMuted}
           />
+          <VolumeRow />
         </>
       )}
       {canReview && (
@@ -102,6 +112,7 @@ export function PlayerMenu({
         onPress={() => setIsOpen(true)}
       />
       <Sheet
+        isMenu
         visible={isOpen}
         title={asset?.name ?? t('missing.header')}
         onClose={() => setIsOpen(false)}

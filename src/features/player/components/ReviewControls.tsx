@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Asset } from '../../../../domain/schemas/assets';
 import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
 import { usePermissions } from '../../../sync/overviewHooks';
+import { RecentTagBar } from '../../fields/components/RecentTagBar';
 import { StatusLabel } from '../../fields/components/StatusLabel';
 import { usePlayer } from '../playerContext';
 import { DecisionBar } from './DecisionBar';
@@ -13,9 +14,11 @@ const SETTLE_DELAY_MS = 400;
 
 export function ReviewControls({
   asset,
+  showsRecentTags,
   ignoresPresses = false,
 }: {
   asset: Asset;
+  showsRecentTags?: boolean;
   ignoresPresses?: boolean;
 }): ReactNode {
   const { hasFields, version } = usePlayer();
@@ -24,8 +27,8 @@ export function ReviewControls({
   const hasSettled =
     useDebouncedValue(versionId, SETTLE_DELAY_MS) === versionId;
   const hasStatus = hasFields && versionId === asset.versionId;
-  const canOnlyDecide =
-    permissions.includes('decide') && !permissions.includes('editFields');
+  const canEditFields = permissions.includes('editFields');
+  const canOnlyDecide = permissions.includes('decide') && !canEditFields;
   return (
     <View style={!hasSettled && styles.blocked}>
       {hasStatus && !canOnlyDecide ? (
@@ -37,6 +40,9 @@ export function ReviewControls({
           }
           ignoresPresses={ignoresPresses}
         />
+      )}
+      {showsRecentTags && canEditFields && (
+        <RecentTagBar asset={asset} ignoresPresses={ignoresPresses} />
       )}
     </View>
   );

@@ -1,13 +1,30 @@
 import { range } from 'es-toolkit';
 import { MAX_RATING } from '../../../../domain/limits';
+import { usePermissions } from '../../../sync/overviewHooks';
+import { useCommentSession } from '../../comments/session/sessionContext';
 import { useKeyBindings } from '../../playback/hooks/useKeyBindings';
 import { usePlayer } from '../playerContext';
 import { useReviewActions } from './useReviewActions';
 
-export function usePlayerKeys(isEnabled: boolean): void {
-  const { playback, fullScreen, isActive, selectPrevious, selectNext } =
-    usePlayer();
+export function usePlayerKeys(
+  isEnabled: boolean,
+  showCommentList: () => void,
+): void {
+  const {
+    projectId,
+    playback,
+    fullScreen,
+    isActive,
+    selectPrevious,
+    selectNext,
+  } = usePlayer();
   const { setRating } = useReviewActions();
+  const { store } = useCommentSession();
+  const canComment = usePermissions(projectId).includes('comment');
+  const startComment = (): void => {
+    showCommentList();
+    store.setState({ isFocusRequested: true });
+  };
   const ratingBindings = Object.fromEntries(
     range(MAX_RATING + 1).map(rating => [rating, () => setRating?.(rating)]),
   );
@@ -17,6 +34,7 @@ export function usePlayerKeys(isEnabled: boolean): void {
     arrowdown: selectNext,
     arrowleft: selectPrevious,
     arrowright: selectNext,
+    c: canComment ? startComment : undefined,
     f: fullScreen.toggleFullScreen,
   });
 }

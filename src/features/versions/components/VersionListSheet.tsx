@@ -42,6 +42,7 @@ export function VersionListSheet({
 
   return (
     <Sheet
+      isMenu
       visible={visible}
       title={t('commands.list')}
       onClose={onClose}

@@ -8,6 +8,7 @@ import { Icon } from '../../../../shared/ui/Icon';
 import { Text } from '../../../../shared/ui/Text';
 import { Touchable } from '../../../../shared/ui/Touchable';
 import { useFolders } from '../../../../sync/recordHooks';
+import { DropTarget } from '../drag/DropTarget';
 
 const MAX_SEGMENT_WIDTH = 200;
 
@@ -22,12 +23,18 @@ interface Props {
 export function Breadcrumbs({ folder, collection, onOpen }: Props): ReactNode {
   const { t } = useTranslation('browser');
   const folders = useFolders(folder.projectId);
+  const frameRef = useRef<View>(null);
   const scrollRef = useRef<ScrollView>(null);
   const ancestorIds = collection ? [...folder.path, folder.id] : folder.path;
   const scrollToEnd = (): void =>
     scrollRef.current?.scrollToEnd({ animated: false });
   return (
-    <View role="navigation" aria-label={t('path')} style={styles.frame}>
+    <View
+      ref={frameRef}
+      role="navigation"
+      aria-label={t('path')}
+      style={styles.frame}
+    >
       <ScrollView
         ref={scrollRef}
         horizontal
@@ -39,21 +46,27 @@ export function Breadcrumbs({ folder, collection, onOpen }: Props): ReactNode {
       >
         {ancestorIds.map(ancestorId => (
           <Fragment key={ancestorId}>
-            <Touchable
-              hitSlop={SPACE.sm}
-              onPress={() => onOpen(ancestorId)}
-              style={styles.segment}
+            <DropTarget
+              folderId={ancestorId}
+              clipRef={frameRef}
+              highlightStyle={styles.dropHighlight}
             >
-              <Text
-                size={13}
-                weight="medium"
-                color="inkSoft"
-                numberOfLines={1}
-                style={styles.name}
+              <Touchable
+                hitSlop={SPACE.sm}
+                onPress={() => onOpen(ancestorId)}
+                style={styles.segment}
               >
-                {folders.get(ancestorId)?.name}
-              </Text>
-            </Touchable>
+                <Text
+                  size={13}
+                  weight="medium"
+                  color="inkSoft"
+                  numberOfLines={1}
+                  style={styles.name}
+                >
+                  {folders.get(ancestorId)?.name}
+                </Text>
+              </Touchable>
+            </DropTarget>
             <Icon name="chevron-right" size={16} color="inkSoft" />
           </Fragment>
         ))}
@@ -75,5 +88,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
   },
   segment: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  dropHighlight: { marginVertical: SPACE.xs, marginHorizontal: -SPACE.xs },
   name: { maxWidth: MAX_SEGMENT_WIDTH },
 });

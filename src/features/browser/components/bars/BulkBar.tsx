@@ -8,7 +8,7 @@ import type { ItemActions } from '../../../folders/hooks/useItemActions';
 import { useItemCommands, type CommandName } from '../../hooks/useItemCommands';
 import { useSelection } from '../SelectionProvider';
 
-const BULK_BAR_COMMANDS: CommandName[] = [
+export const BULK_BAR_COMMANDS: CommandName[] = [
   'move',
   'copy',
   'status',

@@ -14,7 +14,7 @@ import { useItemCommands, type CommandName } from '../../hooks/useItemCommands';
 import { listAssetsWithin } from '../../itemSets';
 import { useSelection } from '../SelectionProvider';
 
-const TOOLBAR_COMMANDS: CommandName[] = [
+export const TOOLBAR_COMMANDS: CommandName[] = [
   'stack',
   'unstack',
   'share',

@@ -101,6 +101,7 @@ export function FilterSheet({
   const isActive = filter.includeSubfolders || countActiveCriteria(filter) > 0;
   return (
     <Sheet
+      isMenu
       {...sheetProps}
       title={t('filter.title')}
       action={

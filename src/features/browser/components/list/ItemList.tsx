@@ -1,23 +1,18 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-} from 'react-native-gesture-handler';
+import { Platform, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
-import type { ItemType } from '../../../../../domain/names';
-import { useLatestCallback } from '../../../../shared/hooks/useLatestCallback';
+import type { ItemActions } from '../../../folders/hooks/useItemActions';
 import type { Arrangement } from '../../arrangement';
-import { useBrowserState, useBrowserStore } from '../../browserStore';
-import { useDragSelect } from '../../hooks/useDragSelect';
+import { useBrowserState } from '../../browserStore';
+import { useListGestures } from '../../gestures/useListGestures';
 import type { FolderRefresh } from '../../hooks/useFolderRefresh';
 import { useOpenPlayer } from '../../hooks/useOpenPlayer';
-import { usePinchResize } from '../../hooks/usePinchResize';
 import { useScrollAnchor } from '../../hooks/useScrollAnchor';
 import { useTileMetrics } from '../../hooks/useTileMetrics';
 import type { ViewControls } from '../../hooks/useViewPrefs';
@@ -36,6 +31,7 @@ interface Props {
   orderKey: string;
   viewControls: ViewControls;
   refresh: FolderRefresh;
+  moveItems: ItemActions['moveItems'];
   onOpenFolder: (folderId: string) => void;
 }
 
@@ -48,10 +44,10 @@ export function ItemList({
   orderKey,
   viewControls,
   refresh,
+  moveItems,
   onOpenFolder,
 }: Props): ReactNode {
   const { view, updateView } = viewControls;
-  const store = useBrowserStore();
   const metrics = useTileMetrics(view);
   const openPlayer = useOpenPlayer(projectId, arrangement);
   const collapsedKeys = useBrowserState(state => state.collapsedKeys);
@@ -59,9 +55,20 @@ export function ItemList({
 
   const viewportRef = useRef<View>(null);
   const listRef = useRef<FlashListRef<BrowserRow>>(null);
-  const drag = useDragSelect(viewportRef, listRef, model, metrics.columnCounts);
-  const { gesture: pinchGesture, previewScale } = usePinchResize(viewControls);
-  const gesture = useCompetingGestures(pinchGesture, drag.gesture);
+  const { gesture, previewScale, viewportProps, onPressItem } = useListGestures(
+    viewportRef,
+    listRef,
+    {
+      projectId,
+      arrangement,
+      model,
+      metrics,
+      viewControls,
+      moveItems,
+      onOpenItem: (type, id) =>
+        type === 'folder' ? onOpenFolder(id) : openPlayer(id),
+    },
+  );
   const previewStyle = useAnimatedStyle(() => ({
     transform: [{ scale: previewScale.get() }],
   }));
@@ -71,25 +78,16 @@ export function ItemList({
     scrollX.set(event.contentOffset.x);
   });
 
-  const onPressItem = useLatestCallback((type: ItemType, id: string) => {
-    const { selectedIds, toggleItem } = store.getState();
-    if (drag.isLongPressRelease()) {
-      return;
-    }
-    if (selectedIds) {
-      toggleItem(id);
-    } else if (type === 'folder') {
-      onOpenFolder(id);
-    } else {
-      openPlayer(id);
-    }
-  });
-
   const anchor = useScrollAnchor(listRef, orderKey, view.groupBy);
   // FlashList caches row heights, so it is remounted at the anchor whenever they change.
   const layoutKey = `${metrics.variant} ${metrics.columnCounts.asset} ${metrics.thumbSize.height} ${view.visibleFields}`;
 
   const isTable = metrics.variant === 'table';
+  const touchAction = metrics.maxScrollX > 0 ? 'manipulation' : 'pan-y';
+  // In a browser, each disabled gesture clears the styles that the detector has set on its view.
+  const gestureStyle = Platform.select<object>({
+    web: { touchAction, userSelect: 'none' },
+  });
 
   return (
     <TileProvider
@@ -109,12 +107,9 @@ export function ItemList({
       >
         <View style={{ width: metrics.contentWidth }}>
           {isTable && <TableHeader order={view} onSort={updateView} />}
-          <GestureDetector
-            gesture={gesture}
-            touchAction={isTable ? 'manipulation' : 'pan-y'}
-          >
-            <View ref={viewportRef} style={styles.viewport}>
-              <Animated.View style={[styles.list, previewStyle]}>
+          <GestureDetector gesture={gesture} touchAction={touchAction}>
+            <View {...viewportProps} ref={viewportRef} style={styles.viewport}>
+              <Animated.View style={[styles.list, gestureStyle, previewStyle]}>
                 <RowList
                   key={layoutKey}
                   listRef={listRef}

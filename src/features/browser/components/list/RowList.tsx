@@ -14,6 +14,7 @@ import { useBrowserState, useBrowserStore } from '../../browserStore';
 import type { FolderRefresh } from '../../hooks/useFolderRefresh';
 import { usePaintedValue } from '../../hooks/usePaintedValue';
 import type { ScrollAnchor } from '../../hooks/useScrollAnchor';
+import { usePointerState } from '../../pointerStore';
 import {
   findRowIndex,
   listRowIds,
@@ -71,6 +72,9 @@ export function RowList({
   const { variant } = useTileSettings().metrics;
   const store = useBrowserStore();
   const revealId = useBrowserState(state => state.revealId);
+  const targetedId = usePointerState(
+    state => state.dropFolderId ?? state.skim?.assetId,
+  );
   const paintedRows = usePaintedValue(rows);
   const [hasPainted, setHasPainted] = useState(false);
   const stickyHeight = headerIndices.length > 0 ? GROUP_HEADER_HEIGHT : 0;
@@ -145,7 +149,11 @@ export function RowList({
         onToggle={() => toggleGroup(row.group.key, target === 'StickyHeader')}
       />
     ) : (
-      <TileRow type={row.type} ids={listRowIds(getDrawnRow(row, index))} />
+      <TileRow
+        type={row.type}
+        ids={listRowIds(getDrawnRow(row, index))}
+        targetedId={targetedId}
+      />
     );
 
   return (

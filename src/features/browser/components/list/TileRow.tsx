@@ -9,9 +9,12 @@ import { FolderTile } from '../tiles/FolderTile';
 export function TileRow({
   type,
   ids,
+  targetedId,
 }: {
   type: ItemType;
   ids: string[];
+  /** The video being skimmed, or the folder under a drag. */
+  targetedId: string | undefined;
 }): ReactNode {
   const { variant, columnGap } = useTileSettings().metrics;
   const Tile = type === 'folder' ? FolderTile : AssetTile;
@@ -19,7 +22,7 @@ export function TileRow({
     <View style={variant === 'grid' && [styles.gridRow, { columnGap }]}>
       {/* Keyed by column, so that a recycled row reuses its tiles. */}
       {ids.map((id, column) => (
-        <Tile key={column} id={id} />
+        <Tile key={column} id={id} isTargeted={id === targetedId} />
       ))}
     </View>
   );

@@ -27,7 +27,7 @@ export function SortSheet({
   const fields = useProjectFields(projectId);
   const sheetProps = useSheetProps('sort');
   return (
-    <Sheet {...sheetProps} title={t('sort.title')}>
+    <Sheet isMenu {...sheetProps} title={t('sort.title')}>
       <Segments
         label={t('sort.direction')}
         options={SORT_DIRECTIONS.map(value => ({

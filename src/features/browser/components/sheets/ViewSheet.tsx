@@ -122,6 +122,7 @@ export function ViewSheet(props: Props): ReactNode {
 
   return (
     <Sheet
+      isMenu
       {...sheetProps}
       title={t('view.title')}
       action={

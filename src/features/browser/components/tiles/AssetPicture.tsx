@@ -6,6 +6,7 @@ import { SkeletonBlock } from '../../../../shared/ui/Skeleton';
 import { useTileSettings } from '../../tileContext';
 import { chooseThumbnail, type TileMetrics } from '../../tileMetrics';
 import { AssetBadges } from './AssetBadges';
+import { SkimFrame } from './SkimFrame';
 
 const MIN_WIDTH_FOR_BADGES = 80;
 /** In a lower picture the "Processing" badge would cover the kind's icon. */
@@ -20,8 +21,10 @@ export function hasRoomForBadges({ variant, thumbSize }: TileMetrics): boolean {
 
 export function AssetPicture({
   asset,
+  isSkimmed,
 }: {
   asset: Asset | undefined;
+  isSkimmed: boolean;
 }): ReactNode {
   const { metrics, view } = useTileSettings();
   const { thumbSize, variant } = metrics;
@@ -62,6 +65,7 @@ export function AssetPicture({
       }
       style={[styles.picture, thumbSize]}
     >
+      {isSkimmed && asset?.scrubSheet && <SkimFrame sheet={asset.scrubSheet} />}
       {badges}
     </MediaThumbnail>
   );

@@ -21,6 +21,7 @@ interface ContentProps {
   /** Undefined once the asset has left the folder; the tile keeps its size. */
   asset: Asset | undefined;
   name: string;
+  isSkimmed: boolean;
 }
 
 function TwoLineName({ name }: { name: string }): ReactNode {
@@ -37,11 +38,11 @@ function TwoLineName({ name }: { name: string }): ReactNode {
   );
 }
 
-function GridContent({ asset, name }: ContentProps): ReactNode {
+function GridContent({ asset, name, isSkimmed }: ContentProps): ReactNode {
   const { metrics, fieldLinesHeight } = useTileSettings();
   return (
     <>
-      <AssetPicture asset={asset} />
+      <AssetPicture asset={asset} isSkimmed={isSkimmed} />
       {metrics.hasExtensionLine ? (
         <TwoLineName name={name} />
       ) : (
@@ -58,14 +59,14 @@ function GridContent({ asset, name }: ContentProps): ReactNode {
   );
 }
 
-function RowContent({ asset, name }: ContentProps): ReactNode {
+function RowContent({ asset, name, isSkimmed }: ContentProps): ReactNode {
   const { metrics, fontScale, fieldLinesHeight, showsPaths } =
     useTileSettings();
   const minHeight = fieldLinesHeight + ROW_NAME_HEIGHT * fontScale;
   const isTable = metrics.variant === 'table';
   return (
     <>
-      <AssetPicture asset={asset} />
+      <AssetPicture asset={asset} isSkimmed={isSkimmed} />
       <View style={[styles.details, isTable ? styles.nameCell : { minHeight }]}>
         <View style={styles.inert}>
           <View style={styles.rowName}>
@@ -93,8 +94,11 @@ function RowContent({ asset, name }: ContentProps): ReactNode {
 /** Reads its own record, so an edit renders only this tile. */
 export const AssetTile = memo(function AssetTileContent({
   id,
+  isTargeted,
 }: {
   id: string;
+  /** A finger or pointer is skimming it. */
+  isTargeted: boolean;
 }): ReactNode {
   const { t, projectId, folderPaths, metrics } = useTileSettings();
   const record = useAsset(projectId, id);
@@ -103,7 +107,7 @@ export const AssetTile = memo(function AssetTileContent({
   const Content = metrics.variant === 'grid' ? GridContent : RowContent;
   return (
     <TileFrame type="asset" id={id} name={name} isRemoved={!asset}>
-      <Content asset={asset} name={name} />
+      <Content asset={asset} name={name} isSkimmed={isTargeted} />
     </TileFrame>
   );
 });

@@ -11,6 +11,7 @@ import { KeepMark } from '../../../transfers/components/KeepMark';
 import { selectChildCount } from '../../itemSets';
 import { useTileSettings } from '../../tileContext';
 import { LIST_GAP } from '../../tileMetrics';
+import { DropHighlight } from '../drag/DropTarget';
 import { ItemName } from './ItemName';
 import { TileFrame } from './TileFrame';
 
@@ -18,8 +19,11 @@ const MAX_ICON_FRAME_HEIGHT = 44;
 
 export const FolderTile = memo(function FolderTileContent({
   id,
+  isTargeted,
 }: {
   id: string;
+  /** Dragged items would be dropped here. */
+  isTargeted: boolean;
 }): ReactNode {
   const styles = useStyles();
   const { t, projectId, folderPaths, metrics } = useTileSettings();
@@ -41,6 +45,7 @@ export const FolderTile = memo(function FolderTileContent({
   );
   return (
     <TileFrame type="folder" id={id} name={name} isRemoved={isRemoved}>
+      {isTargeted && <DropHighlight />}
       {isGrid ? (
         icon
       ) : (

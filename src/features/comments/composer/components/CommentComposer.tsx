@@ -7,15 +7,14 @@ import { IconButton } from '../../../../shared/ui/IconButton';
 import { InlineError } from '../../../../shared/ui/InlineError';
 import { Text } from '../../../../shared/ui/Text';
 import { useProject } from '../../../../sync/overviewHooks';
-import { isDraftEmpty, startsThread } from '../../drafts/drafts';
 import { useComposerText } from '../hooks/useComposerText';
 import { useDraftState } from '../../drafts/useDraft';
+import { useIsComposing } from '../hooks/useIsComposing';
 import { useSendDraft } from '../hooks/useSendDraft';
 import { useStageMode } from '../../session/useStageMode';
 import {
   useCommentSession,
   useCommentTarget,
-  useSessionState,
 } from '../../session/sessionContext';
 import { AnchorHint } from './AnchorHint';
 import { AttachButton } from './AttachButton';
@@ -44,13 +43,10 @@ function DraftEditor({ versionNumber }: Props): ReactNode {
   const composerText = useComposerText();
   const { canSend, draftError, sendDraft } = useSendDraft();
   const [isEmojiSheetOpen, setIsEmojiSheetOpen] = useState(false);
-  const isComposing = useSessionState(state => state.isComposing);
-  const hasDraft = useDraftState(
-    draft => !isDraftEmpty(draft) || !startsThread(draft),
-  );
   const attachmentCount = useDraftState(draft => draft.files.length);
-  const isExpanded = isComposing || hasDraft;
-  const isMentioning = composerText.suggestedPeople.length > 0;
+  const isExpanded = useIsComposing();
+  const [firstSuggestion] = composerText.suggestedPeople;
+  const isMentioning = firstSuggestion !== undefined;
   const requestFocus = (): void => store.setState({ isFocusRequested: true });
 
   return (
@@ -84,7 +80,11 @@ function DraftEditor({ versionNumber }: Props): ReactNode {
           isInvalid={draftError !== undefined}
           onChangeText={composerText.changeText}
           onChangeSelection={composerText.changeSelection}
-          onSubmit={sendDraft}
+          onSubmit={() =>
+            firstSuggestion
+              ? composerText.completeMention(firstSuggestion)
+              : sendDraft()
+          }
         />
         {isExpanded ? (
           <SendButton disabled={!canSend} onPress={sendDraft} />

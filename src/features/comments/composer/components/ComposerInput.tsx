@@ -6,6 +6,7 @@ import {
   View,
   type TextInputKeyPressEvent,
 } from 'react-native';
+import { useDevice } from '../../../../shared/device/device';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../../../shared/theme/metrics';
 import { defineStyles, useTheme } from '../../../../shared/theme/theme';
 import { MAX_FONT_SCALE } from '../../../../shared/ui/Text';
@@ -24,13 +25,6 @@ const AUTO_GROW_STYLE = Platform.select<object>({
 
 /** In a narrower input the full placeholder wraps, which makes the composer a line taller. */
 const MIN_FULL_PLACEHOLDER_WIDTH = 136;
-
-/** Ctrl+Enter or Cmd+Enter. Only a browser's key event has modifiers. */
-function isSubmitShortcut({ nativeEvent }: TextInputKeyPressEvent): boolean {
-  const event: { key: string; ctrlKey?: boolean; metaKey?: boolean } =
-    nativeEvent;
-  return event.key === 'Enter' && Boolean(event.ctrlKey || event.metaKey);
-}
 
 interface Props {
   text: string;
@@ -56,6 +50,7 @@ export function ComposerInput({
   const { t } = useTranslation('comments');
   const { colors, scheme } = useTheme();
   const { playhead, store } = useCommentSession();
+  const { readEditorKey } = useDevice();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [isNarrow, setIsNarrow] = useState(false);
@@ -82,6 +77,16 @@ export function ComposerInput({
     }
   };
 
+  const handleKeyPress = (event: TextInputKeyPressEvent): void => {
+    const command = readEditorKey?.(event);
+    if (command === 'submit') {
+      event.preventDefault();
+      onSubmit();
+    } else if (command === 'dismiss') {
+      inputRef.current?.blur();
+    }
+  };
+
   return (
     <View
       style={[
@@ -105,7 +110,7 @@ export function ComposerInput({
         onSelectionChange={event =>
           onChangeSelection(event.nativeEvent.selection)
         }
-        onKeyPress={event => isSubmitShortcut(event) && onSubmit()}
+        onKeyPress={handleKeyPress}
         onLayout={event =>
           setIsNarrow(
             event.nativeEvent.layout.width < MIN_FULL_PLACEHOLDER_WIDTH,

@@ -78,7 +78,7 @@ export function CommentFilterSheet(): ReactNode {
   const isOpen = useSessionState(state => state.isFilterSheetOpen);
   const closeSheet = (): void => store.setState({ isFilterSheetOpen: false });
   return (
-    <Sheet visible={isOpen} title={t('view.title')} onClose={closeSheet}>
+    <Sheet isMenu visible={isOpen} title={t('view.title')} onClose={closeSheet}>
       <View style={styles.sections}>
         <SectionTitle>{t('view.sortLabel')}</SectionTitle>
         <SortOptions />

@@ -45,7 +45,7 @@ export function CommentRow({
     <SelectableRow
       comment={comment}
       thread={thread}
-      onLongPress={() => onOpenMenu(comment)}
+      onOpenMenu={() => onOpenMenu(comment)}
       style={[styles.row, isReply && styles.reply]}
     >
       <Avatar

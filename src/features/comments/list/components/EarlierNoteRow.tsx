@@ -61,7 +61,7 @@ export function EarlierNoteRow({
     <SelectableRow
       comment={comment}
       thread={thread}
-      onLongPress={() => onOpenMenu(comment)}
+      onOpenMenu={() => onOpenMenu(comment)}
       style={!showsFooter && styles.closed}
     >
       <View style={styles.columns}>

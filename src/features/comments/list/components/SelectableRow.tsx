@@ -2,13 +2,15 @@ import type { ReactNode } from 'react';
 import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { defineStyles } from '../../../../shared/theme/theme';
+import { useMenuAnchor } from '../../../../shared/ui/menuAnchor';
+import { useSecondaryClick } from '../../../../shared/ui/useSecondaryClick';
 import { useSessionState } from '../../session/sessionContext';
 import type { ThreadEntry } from '../../session/threads';
 import { useCommentSelection } from '../../session/useCommentSelection';
 
 interface Props extends ThreadEntry {
   style: StyleProp<ViewStyle>;
-  onLongPress: () => void;
+  onOpenMenu: () => void;
   children: ReactNode;
 }
 
@@ -17,11 +19,13 @@ export function SelectableRow({
   comment,
   thread,
   style,
-  onLongPress,
+  onOpenMenu,
   children,
 }: Props): ReactNode {
   const styles = useStyles();
   const { selectComment } = useCommentSelection();
+  const menuAnchor = useMenuAnchor();
+  const secondaryClickProps = useSecondaryClick(onOpenMenu);
   const isSelected = useSessionState(
     state => state.selectedCommentId === comment.id,
   );
@@ -32,12 +36,16 @@ export function SelectableRow({
   return (
     // The row holds other controls, so screen readers select it through its time, pin or drawing.
     <Pressable
+      {...secondaryClickProps}
       role="article"
       aria-current={isSelected}
       accessible={false}
       tabIndex={-1}
       onPress={() => selectComment(comment.id)}
-      onLongPress={onLongPress}
+      onLongPress={({ nativeEvent }) => {
+        menuAnchor.setPoint({ x: nativeEvent.pageX, y: nativeEvent.pageY });
+        onOpenMenu();
+      }}
       style={({ pressed }) => [
         styles.row,
         style,

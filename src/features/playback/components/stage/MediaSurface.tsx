@@ -10,7 +10,7 @@ import { usePreference } from '../../../../shared/preferences/preferenceStore';
 import { useBandwidthProbe } from '../../hooks/useBandwidthProbe';
 import type { Playback } from '../../hooks/usePlayback';
 import { useRendition } from '../../hooks/useRendition';
-import { MUTE_PREFERENCE } from '../../preferences';
+import { MUTE_PREFERENCE, VOLUME_PREFERENCE } from '../../preferences';
 
 /** Three segments. The server encodes each one that is requested, watched or not. */
 const STREAM_BUFFER_MS = 6000;
@@ -34,6 +34,7 @@ export function MediaSurface({
   const isPlaying = useStore(controller.store, state => state.isPlaying);
   const resolveMediaUrl = useMediaUrlResolver({ isPlaying });
   const [isMuted] = usePreference(MUTE_PREFERENCE);
+  const [volumePercent] = usePreference(VOLUME_PREFERENCE);
   const { rendition } = useRendition(playback);
   const handleRef = useRef<MediaHandle>(null);
   useBandwidthProbe(playback);
@@ -62,6 +63,7 @@ export function MediaSurface({
       uri={uri}
       maxBufferMs={isStream ? STREAM_BUFFER_MS : undefined}
       muted={isMuted || isSilenced}
+      volume={volumePercent / 100}
       skipsAudioFocus={skipsAudioFocus}
       cover={isReady ? null : cover}
       onEvent={event => controller.handleEvent(event)}

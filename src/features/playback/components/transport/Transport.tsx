@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useIsTablet } from '../../../../shared/hooks/useIsTablet';
 import { usePreference } from '../../../../shared/preferences/preferenceStore';
 import { MIN_TOUCH_SIZE } from '../../../../shared/theme/metrics';
 import { IconButton } from '../../../../shared/ui/IconButton';
@@ -21,10 +22,12 @@ import { FullScreenButton } from './FullScreenButton';
 import { ScrubBar } from './ScrubBar';
 import { SkipButtons } from './SkipButtons';
 import { CONTROL_ROW_HEIGHT } from './transportMetrics';
+import { VOLUME_SLIDER_WIDTH, VolumeSlider } from './VolumeSlider';
 
 // Buttons give way below these widths, so that the clock always has room for a timecode.
-// The Player's menu also has Loop and Mute.
+// The Player's menu also has Loop, Mute and Volume.
 const MIN_WIDTH_FOR_TOGGLES = 520;
+const MIN_WIDTH_FOR_VOLUME = MIN_WIDTH_FOR_TOGGLES + VOLUME_SLIDER_WIDTH;
 const MIN_WIDTH_FOR_TWO_SETTINGS = 344;
 const MIN_WIDTH_FOR_ONE_SETTING = 296;
 const PLAY_ICONS = {
@@ -99,6 +102,7 @@ export function Transport({
   const { controller, version, speed, setSpeed } = playback;
   const [isMuted] = usePreference(MUTE_PREFERENCE);
   const [width, setWidth] = useState(MIN_WIDTH_FOR_TWO_SETTINGS);
+  const isTablet = useIsTablet();
   const isVideo = version?.kind === 'video';
   const isWide = width >= MIN_WIDTH_FOR_TOGGLES;
   // Mute is stored, so while it is on, a narrow transport shows why there is no sound.
@@ -132,6 +136,7 @@ export function Transport({
         )}
         <Clock controller={controller} />
         {showsMute && <PlaybackToggles showsLoop={isWide} />}
+        {isTablet && width >= MIN_WIDTH_FOR_VOLUME && <VolumeSlider />}
         {width >= MIN_WIDTH_FOR_ONE_SETTING && (
           <ChoiceButtons
             choices={compact([speedChoice, resolutionChoice])}

@@ -115,7 +115,7 @@ export function AssetSection({
   };
 
   const renderAsset = (asset: DraftAsset): ReactNode => (
-    <SortableCard name={asset.name}>
+    <SortableCard name={asset.name} onOpenMenu={() => setMenuAsset(asset)}>
       <AssetRow asset={asset} style={styles.summary} />
       <IconButton
         icon="more-horiz"

@@ -10,7 +10,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { THUMB_SIZES } from '../../../../domain/schemas/collections';
-import type { ViewControls } from './useViewPrefs';
+import type { ViewControls } from '../hooks/useViewPrefs';
 
 /** The pinch scales at which the size changes by one step, and by two. */
 const STEP_SCALES = [1.2, 2.6];

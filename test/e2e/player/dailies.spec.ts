@@ -1,0 +1,125 @@
+import { DESKTOP } from '../../support/chromium';
+import { createClip } from '../../support/mediaFixtures';
+import { buildTakes, seedFolder, uploadMedia } from '../../support/seedFolder';
+import type { Studio } from '../../support/studio';
+import {
+  closeSheet,
+  getButton,
+  getCheckbox,
+  getHeading,
+  waitForSheetToClose,
+} from '../support/browserSteps';
+import { expect, test, type OpenApp } from '../support/fixtures';
+import { controlPlayer, getPlayerPath } from './playerPage';
+
+async function openTakes(openApp: OpenApp, studio: Studio, device = {}) {
+  const mediaId = await uploadMedia(
+    studio,
+    await createClip({ seconds: 120, rate: '2', hasAudio: false }),
+  );
+  const [id] = await seedFolder(
+    studio,
+    buildTakes(3).map(take => ({ ...take, mediaId })),
+  );
+  const path = getPlayerPath({ projectId: studio.project.id, id });
+  return controlPlayer(await openApp(studio.member, path, device));
+}
+
+test('dailies play one after another', async ({ studio, openApp }) => {
+  const player = await openTakes(openApp, studio);
+  const { page, video } = player;
+  const composer = page.getByRole('textbox', { name: 'Comment' });
+  const expectPlaying = async (name: string) => {
+    await expect(getHeading(page, name)).toBeVisible();
+    await expect(video).toHaveJSProperty('paused', false);
+    await player.waitForSource(/mp4/);
+  };
+  const playToEnd = () =>
+    video.evaluate(element => {
+      element.currentTime = element.duration - 1.5;
+    });
+  await player.toggleMenuSwitch('Play automatically');
+
+  await test.step('a tag that was added becomes a chip', async () => {
+    await getButton(page, 'Tags').tap();
+    await page.getByPlaceholder('Find or add a tag').fill('hero');
+    await getButton(page, 'Done').tap();
+    await waitForSheetToClose(page);
+    await expect(getCheckbox(page, 'hero')).toBeChecked();
+  });
+
+  await test.step('the next clip plays at the end of the last', async () => {
+    await getButton(page, 'Play').tap();
+    await expectPlaying('Take 1');
+    await playToEnd();
+    await expectPlaying('Take 2');
+  });
+
+  await test.step('one tap adds the recent tag', async () => {
+    await expect(getCheckbox(page, 'hero')).not.toBeChecked();
+    await getCheckbox(page, 'hero').tap();
+    await expect(getCheckbox(page, 'hero')).toBeChecked();
+  });
+
+  await test.step('an open sheet keeps the asset', async () => {
+    await getButton(page, 'More').tap();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await playToEnd();
+    await expect(video).toHaveJSProperty('ended', true);
+    await closeSheet(page);
+    await expect(getButton(page, 'Replay')).toBeVisible();
+    await expect(getHeading(page, 'Take 2')).toBeVisible();
+  });
+
+  await test.step('Enter on a touch keyboard starts a new line', async () => {
+    await composer.tap();
+    await page.keyboard.type('Soft\nfocus');
+    await expect(composer).toHaveValue('Soft\nfocus');
+  });
+
+  await test.step('an unsent comment keeps the asset', async () => {
+    await getButton(page, 'Replay').tap();
+    await expectPlaying('Take 2');
+    await expect(video).toHaveJSProperty('seeking', false);
+    await playToEnd();
+    await expect(getButton(page, 'Replay')).toBeVisible();
+    await expect(getHeading(page, 'Take 2')).toBeVisible();
+  });
+});
+
+test('commenting and volume at a desk', async ({ studio, openApp }) => {
+  const { page, video } = await openTakes(openApp, studio, DESKTOP);
+  const { keyboard } = page;
+  const composer = page.getByRole('textbox', { name: 'Comment' });
+
+  await test.step('C starts a comment, also in full screen', async () => {
+    await keyboard.press('f');
+    await expect(composer).toBeHidden();
+    await keyboard.press('c');
+    await expect(composer).toBeFocused();
+  });
+
+  await test.step('Shift+Enter starts a new line', async () => {
+    await keyboard.type('Soft');
+    await keyboard.press('Shift+Enter');
+    await keyboard.type('focus');
+    await expect(composer).toHaveValue('Soft\nfocus');
+  });
+
+  await test.step('Enter sends, but not during composition', async () => {
+    await composer.dispatchEvent('keydown', {
+      key: 'Enter',
+      isComposing: true,
+    });
+    await keyboard.type(' here\n');
+    await expect(page.getByRole('article')).toContainText('Soft focus here');
+    await expect(composer).toHaveValue('');
+  });
+
+  await test.step('Shift+Down and the slider set the volume', async () => {
+    await keyboard.press('Shift+ArrowDown');
+    await expect(video).toHaveJSProperty('volume', 0.95);
+    await page.getByRole('slider', { name: 'Volume' }).click();
+    await expect(video).toHaveJSProperty('volume', 0.5);
+  });
+});
