@@ -23,7 +23,7 @@ const APP_FEATURE_TIERS = [
 const SERVER_FEATURE_TIERS = [
   ['access', 'users'],
   ['writing', 'health', 'appLinks'],
-  ['activity'],
+  ['activity', 'captions'],
   ['workspaces', 'folders', 'media', 'versions', 'decisions'],
   ['members', 'fields', 'projects', 'collections'],
   ['auth', 'assets', 'items', 'search'],

@@ -7,6 +7,10 @@ export const CHUNK_BYTES = 8 * MEBIBYTE;
 export const MAX_JSON_BODY_BYTES = MEBIBYTE;
 export const MAX_IMAGE_PIXELS = 250_000_000;
 
+export const MAX_CAPTION_BYTES = 5 * MEGABYTE;
+export const MAX_CUES = 20_000;
+export const MAX_CUE_LENGTH = 2000;
+
 export const MAX_ITEM_NAME_LENGTH = 120;
 export const MAX_PROJECT_NAME_LENGTH = 80;
 export const MAX_FOLDER_DEPTH = 64;

@@ -12,6 +12,7 @@ import {
   normalizeText,
   storableTextSchema,
 } from '../text';
+import { captionTrackSchema } from './captions';
 import { idSchema, timestampSchema } from './common';
 import { mediaSchema, programmeSchema, renditionSchema } from './media';
 import { createTolerantEnum } from './tolerance';
@@ -43,6 +44,8 @@ const versionSchema = mediaSchema.extend({
   versionUploaderId: idSchema.nullable(),
   /** For a share's visitor, it counts only that share's people. */
   verdict: verdictSchema,
+  /** Only for a video that caption files have joined. */
+  captionTracks: z.array(captionTrackSchema).optional(),
 });
 export type Version = z.infer<typeof versionSchema>;
 

@@ -125,6 +125,19 @@ const mediaPreviewsSchema = z.object({
   waveformKey: z.string().nullable(),
   /** Only for a PDF that has a preview. */
   pageCount: z.int().optional(),
+  /** These two are only for a readable caption file. The key names a JSON array of its cues. */
+  cueCount: z.int().optional(),
+  cuesKey: z.string().optional(),
+  /** Only for a video that has captions inside it. */
+  textTracks: z
+    .array(
+      z.object({
+        cuesKey: z.string(),
+        title: z.string().nullable(),
+        language: z.string().nullable(),
+      }),
+    )
+    .optional(),
   codec: z.string().nullable(),
   hasAudio: z.boolean(),
   soundTracks: z.array(soundTrackSchema).optional(),

@@ -111,6 +111,7 @@ export const PROJECT_EVENTS = [
   'version.created',
   'version.deleted',
   'version.moved',
+  'captions.updated',
   'comment.created',
   'comment.updated',
   'comment.deleted',

@@ -9,6 +9,8 @@ export const createUploadRequestSchema = z.object({
   sizeBytes: z.int().min(0),
   /** Makes the file a new version of this asset, wherever the asset is by then. */
   assetId: idSchema.optional(),
+  /** Adds a caption file to this version of a video, if that still exists by then. */
+  captionedVersionId: idSchema.optional(),
 });
 export type CreateUploadRequest = z.infer<typeof createUploadRequestSchema>;
 
@@ -53,6 +55,7 @@ export type UploadOutcome = z.infer<typeof uploadOutcomeSchema>;
 
 export const findCopiesRequestSchema = createUploadRequestSchema.omit({
   assetId: true,
+  captionedVersionId: true,
 });
 export type FindCopiesRequest = z.infer<typeof findCopiesRequestSchema>;
 

@@ -14,6 +14,8 @@ import { attachmentJobs } from './attachments/jobs';
 import { attachmentRoutes } from './attachments/routes';
 import { authJobs } from './auth/jobs';
 import { authRoutes } from './auth/routes';
+import { captionJobs } from './captions/jobs';
+import { captionRoutes } from './captions/routes';
 import { changeFeedRoutes } from './changeFeed/routes';
 import { collectionRoutes } from './collections/routes';
 import { commentRoutes } from './comments/routes';
@@ -59,6 +61,7 @@ export const ROUTERS: Router[] = [
   assetRoutes,
   attachmentRoutes,
   authRoutes,
+  captionRoutes,
   changeFeedRoutes,
   collectionRoutes,
   commentRoutes,
@@ -97,6 +100,7 @@ export const JOBS: JobDefinition[] = [
   ...assetJobs,
   ...attachmentJobs,
   ...authJobs,
+  ...captionJobs,
   ...comparisonJobs,
   ...fieldJobs,
   ...guestJobs,

@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit';
 import { DEFAULT_SOUND_RATE } from '../../../domain/frames';
 import type { SoundStart } from '../../../domain/schemas/media';
+import { listTextTracks } from './captions/textTracks';
 import {
   buildInputArguments,
   detectFfmpeg,
@@ -81,6 +82,7 @@ export function toSource(
     hasUndecodableVideo: videoStream !== undefined && video === null,
     coverArt: toVideoTrack(coverStream, formatName),
     audioTracks: listAudioTracks(streams, channelLayouts),
+    textTracks: listTextTracks(streams),
   };
 }
 

@@ -49,6 +49,8 @@ export interface AudioTrack {
   isSecondary: boolean;
 }
 
+export type TextTrack = Pick<AudioTrack, 'streamIndex' | 'title' | 'language'>;
+
 /** What the probe found in a file. Plans are pure functions of it. */
 export interface Source {
   /** A local path, or the URL of a server that honours Range. */
@@ -69,6 +71,7 @@ export interface Source {
   hasUndecodableVideo: boolean;
   coverArt: VideoTrack | null;
   audioTracks: AudioTrack[];
+  textTracks: TextTrack[];
 }
 
 export interface VideoSource extends Source {

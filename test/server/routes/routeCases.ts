@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { seedGuestCode } from '../../support/guestSteps';
 import { createClip } from '../../support/mediaFixtures';
 import { createShare } from '../../support/shareSteps';
-import { createEmail, TEST_PASSWORD } from '../../support/studio';
+import { createEmail, seedAsset, TEST_PASSWORD } from '../../support/studio';
 import { ingestFile } from '../../support/uploadSteps';
 import { seedVersion } from '../../support/versions';
 import { createName, FILE_BYTES } from './scene';
@@ -62,6 +62,19 @@ const targetVersion = async scene => {
   );
   return { id: (await seedVersion(scene, asset)).versionId };
 };
+
+const buildCaptionTrack = async scene => {
+  const file = await seedAsset(scene, {
+    name: `${createName()}.srt`,
+    media: { kind: 'file', fileExtension: '.srt' },
+  });
+  return { id: scene.asset.versionId, body: { assetId: file.id } };
+};
+const targetCaptionTrack = targetRecord(async scene => {
+  const { id, body } = await buildCaptionTrack(scene);
+  await scene.admin.post(`/versions/${id}/caption-tracks`, body);
+  return (await scene.admin.get(`/assets/${scene.asset.id}`)).captionTracks[0];
+});
 
 const buildGuestProof = async ({ server, callers }) => ({
   code: await seedGuestCode(server, callers.visitor.visitId, 'rae@example.com'),
@@ -259,6 +272,12 @@ export const ROUTE_CASES = {
   'DELETE /versions/:id': [TEAM, targetVersion],
   'POST /versions/:id/restore': [TEAM, targetVersion],
   'POST /versions/:id/unstack': [TEAM, targetVersion],
+  'POST /versions/:id/caption-tracks': [TEAM, buildCaptionTrack],
+  'PATCH /caption-tracks/:id': [
+    ADMIN,
+    targetCaptionTrack(() => ({ isShared: true })),
+  ],
+  'DELETE /caption-tracks/:id': [TEAM, targetCaptionTrack()],
   'POST /projects/:id/stacks': [
     TEAM,
     targetProject(async scene => ({

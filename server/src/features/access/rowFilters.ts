@@ -3,10 +3,12 @@ import { partition } from 'es-toolkit';
 import { isTeamRole } from '../../../../domain/permissions';
 import { matchAnyId } from '../../platform/database';
 import { assets, versions } from '../assets/tables';
+import { captionLinks } from '../captions/tables';
 import { collections } from '../collections/tables';
 import { comments } from '../comments/tables';
 import { decisions } from '../decisions/tables';
 import { folders } from '../folders/tables';
+import { media } from '../media/tables';
 import type { Membership, ProjectAccess } from './projectAccess';
 import { matchCoveredAsset, matchCoveredVersion } from './shareCoverage';
 
@@ -48,6 +50,25 @@ export function matchVisibleVersions(
   access: Pick<ProjectAccess, 'viewer'>,
 ): Condition {
   return matchVisibleVersionId(access, versions.id);
+}
+
+/** For a join of `versions` and `media`: the visible versions and, for a visitor, the parsed caption files that are shared with them. */
+export function matchPlayableVersions({
+  viewer: { share },
+}: Pick<ProjectAccess, 'viewer'>): Condition {
+  if (!share) {
+    return undefined;
+  }
+  const isSharedLink = and(
+    eq(captionLinks.fileVersionId, versions.id),
+    eq(captionLinks.state, 'shared'),
+    matchCoveredVersion(share.id, captionLinks.videoVersionId),
+    matchLiveVersionId(captionLinks.videoVersionId),
+  );
+  return or(
+    matchCoveredVersion(share.id, versions.id),
+    sql`(${media.previews} ? 'cuesKey' and exists (select from ${captionLinks} where ${isSharedLink}))`,
+  );
 }
 
 function matchReadableAudience({

@@ -10,6 +10,7 @@ import { createNotFoundError } from '../../platform/http/errors';
 import type { ProjectAccess } from '../access/projectAccess';
 import { matchVisibleAssets, matchVisibleVersions } from '../access/rowFilters';
 import { selectSharedName } from '../access/shareCoverage';
+import { listCaptionTracks } from '../captions/records';
 import { selectVerdict } from '../decisions/selectVerdict';
 import { media, type MediaRow } from '../media/tables';
 import type { ShareRow } from '../shares/tables';
@@ -120,12 +121,24 @@ export async function listAssetRecords(
     .innerJoin(media, eq(media.id, versions.mediaId))
     .where(and(condition, matchLiveVisibleVersions(access)))
     .orderBy(desc(versions.number));
+  const tracksByVersionId = await listCaptionTracks(
+    executor,
+    access,
+    rows.filter(row => row.media.kind === 'video').map(row => row.versions.id),
+  );
 
   return Object.values(groupBy(rows, row => row.assets.id)).flatMap(
     assetRows => {
-      const [newest, ...olderVersions] = assetRows.map(row =>
-        toVersionRecord(access, row.versions, row.media, row.verdict),
-      );
+      const [newest, ...olderVersions] = assetRows.map(row => {
+        const version = toVersionRecord(
+          access,
+          row.versions,
+          row.media,
+          row.verdict,
+        );
+        const captionTracks = tracksByVersionId[version.versionId];
+        return captionTracks ? { captionTracks, ...version } : version;
+      });
       if (!assetRows[0] || !newest) {
         return [];
       }

@@ -26,6 +26,8 @@ import { folders } from '../folders/tables';
 import { media } from '../media/tables';
 import { createProjectIdColumn } from '../projects/tables';
 
+export const HAS_CAPTION_FILE_NAME = sql`right(name_key, 4) in ('.srt', '.vtt')`;
+
 export const assets = pgTable(
   'assets',
   {
@@ -65,6 +67,9 @@ export const assets = pgTable(
       .on(table.projectId, table.status)
       .where(sql`not deleted`),
     index().on(table.folderId),
+    index('assets_caption_files_index')
+      .on(table.folderId)
+      .where(HAS_CAPTION_FILE_NAME),
     index()
       .on(table.deletionId)
       .where(sql`deleted`),

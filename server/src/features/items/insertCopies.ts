@@ -3,6 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { AssetFields } from '../../../../domain/fieldPatch';
 import type { Executor } from '../../platform/database';
 import { assets, versions } from '../assets/tables';
+import { reconcileCaptions } from '../captions/reconcileCaptions';
 import {
   buildFieldSearchKey,
   listAssignableUserIds,
@@ -127,4 +128,5 @@ export async function insertCopies(
   });
   await insertFolders(write, [...folderCopies.values()]);
   await insertAssets(write, assetCopies);
+  await reconcileCaptions(write);
 }

@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 import type { NamedItem } from '../../../../domain/schemas/items';
+import { reconcileCaptions } from '../captions/reconcileCaptions';
 import { buildNameColumns } from '../folders/siblingNames';
 import type { AuthorizedWrite } from '../writing/writeProject';
 
@@ -53,6 +54,7 @@ export async function placeItems(
       update assets
       set folder_id = placed."parentId", updated_at = ${now.toISOString()}, ${commonAssignments}
       from ${toRecordset(placedAssets)} where assets.id = placed.id`);
+    await reconcileCaptions(write);
   }
   if (placedFolders.length > 0) {
     await tx.execute(sql`

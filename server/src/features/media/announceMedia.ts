@@ -1,8 +1,10 @@
 import { and, eq, inArray, not } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { ProjectEvent } from '../../../../domain/schemas/sync';
 import { matchAnyId, type Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import { assets, versions } from '../assets/tables';
+import { captionLinks } from '../captions/tables';
 import { writeProject, type ProjectWrite } from '../writing/writeProject';
 
 /** The projects with an asset that uses any of the media, trashed assets included. */
@@ -18,14 +20,23 @@ async function listMediaProjectIds(
   return rows.map(row => row.projectId);
 }
 
+/** Stamps the assets that use the media, and the videos that have it as captions. */
 export async function stampAssets(
   { tx, projectId, revision }: ProjectWrite,
   mediaIds: string[],
 ): Promise<void> {
+  const videoVersions = alias(versions, 'video_versions');
+  const captionedAssetIds = tx
+    .select({ id: videoVersions.assetId })
+    .from(versions)
+    .innerJoin(captionLinks, eq(captionLinks.fileVersionId, versions.id))
+    .innerJoin(videoVersions, eq(videoVersions.id, captionLinks.videoVersionId))
+    .where(matchAnyId(versions.mediaId, mediaIds));
   const assetIds = tx
     .select({ id: versions.assetId })
     .from(versions)
-    .where(matchAnyId(versions.mediaId, mediaIds));
+    .where(matchAnyId(versions.mediaId, mediaIds))
+    .unionAll(captionedAssetIds);
   await tx
     .update(assets)
     .set({ revision })

@@ -78,12 +78,16 @@ export function listSupportKeys({
   waveformKey,
   frameTiming,
   programmes = [],
+  cuesKey,
+  textTracks = [],
 }: MediaPreviews): string[] {
   return compact([
     scrubSheet?.key,
     ...(scrubSheet?.detail?.keys ?? []),
     waveformKey,
     frameTiming?.frameTimesKey,
+    cuesKey,
+    ...textTracks.map(track => track.cuesKey),
     ...programmes.flatMap(({ renditions }) => renditions.map(({ key }) => key)),
   ]);
 }

@@ -6,7 +6,7 @@ import type { MediaPreviews } from '../../../../domain/schemas/media';
 import type { Executor } from '../../platform/database';
 import type { LoadCached } from '../access/accessCache';
 import { listViewerAccess, type ProjectAccess } from '../access/projectAccess';
-import { matchVisibleVersions } from '../access/rowFilters';
+import { matchPlayableVersions } from '../access/rowFilters';
 import type { Viewer } from '../access/viewer';
 import { assets, versions } from '../assets/tables';
 import { listSupportKeys } from './keys';
@@ -55,7 +55,9 @@ function listMediaUsages(
     .from(versions)
     .innerJoin(assets, eq(assets.id, versions.assetId))
     .innerJoin(media, eq(media.id, versions.mediaId))
-    .where(and(eq(versions.mediaId, mediaId), matchVisibleVersions({ viewer })))
+    .where(
+      and(eq(versions.mediaId, mediaId), matchPlayableVersions({ viewer })),
+    )
     .groupBy(assets.projectId, media.id);
 }
 

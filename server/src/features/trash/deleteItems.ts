@@ -10,6 +10,7 @@ import {
 } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
 import { assets } from '../assets/tables';
+import { reconcileCaptions } from '../captions/reconcileCaptions';
 import { folders } from '../folders/tables';
 import { countFolderLevels, loadItems, type Item } from '../items/loadItems';
 import { refuseRoot, reviewItems, type ItemRule } from '../items/reviewItems';
@@ -96,6 +97,7 @@ async function applyDelete(
   await markDeleted(write, assets.folderId, folderTargets);
   await markDeleted(write, folders.id, folderTargets);
   await stampDiscussions(write);
+  await reconcileCaptions(write);
   const deletionIds = items.map(item => item.deletionId);
   const shareImpact = await measureShareImpact(write, deletionIds);
   return { results, deletionIds, shareImpact };

@@ -7,7 +7,8 @@ const UNDO_WINDOW_MS = MAX_UNDO_OFFER_MS + 10_000;
 
 /**
  * Call before restoring an asset or version. A restore within the Undo window is exact. After a
- * later one, the shares keep the asset hidden until someone who may share adds it again.
+ * later one, the shares keep the asset hidden until someone who may share adds it again, and a caption
+ * file waits for their consent.
  */
 export async function hideTrashedShareAssets({
   tx,
@@ -28,4 +29,12 @@ export async function hideTrashedShareAssets({
       returning share_assets.share_id
     )
     update shares set revision = ${revision} where id in (select share_id from hidden_rows)`);
+  await tx.execute(sql`
+    update caption_links set state = 'pending'
+    from versions
+    join assets on assets.id = versions.asset_id
+    left join deletions on deletions.id = assets.deletion_id
+    where versions.id = caption_links.file_version_id and assets.project_id = ${projectId}
+      and caption_links.state = 'shared'
+      and least(versions.deleted_at, deletions.created_at) < ${windowStart}::timestamptz`);
 }

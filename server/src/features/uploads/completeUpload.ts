@@ -9,6 +9,8 @@ import { HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
 import { insertAsset } from '../assets/insertAsset';
+import { reconcileCaptions } from '../captions/reconcileCaptions';
+import { linkCaptionFile } from '../captions/service';
 import { combineChunkDigests } from '../media/checksum';
 import {
   describeOriginal,
@@ -113,6 +115,10 @@ async function attachOriginal(
   const versionNumber = upload.assetId
     ? await insertVersion(write, { assetId, name, mediaId, uploaderId })
     : 1;
+  if (upload.captionedVersionId) {
+    await linkCaptionFile(write, upload.captionedVersionId, assetId);
+  }
+  await reconcileCaptions(write);
   await tx
     .update(uploads)
     .set({ state: 'done', assetId })

@@ -19,6 +19,7 @@ export const uploads = pgTable(
     folderId: uuid().notNull(),
     /** The asset that receives a new version; once `done`, the asset that holds the file. */
     assetId: uuid(),
+    captionedVersionId: uuid(),
     name: text().notNull(),
     sizeBytes: bigint({ mode: 'number' }).notNull(),
     /** The id of the media row that completion creates. */

@@ -2,6 +2,7 @@ import { and, desc, eq, isNull, ne, sql } from 'drizzle-orm';
 import type { FieldTimes } from '../../../../domain/fieldPatch';
 import { matchAnyId } from '../../platform/database';
 import { assets, versions } from '../assets/tables';
+import { reconcileCaptions } from '../captions/reconcileCaptions';
 import type { ProjectWrite } from '../writing/writeProject';
 
 /**
@@ -9,9 +10,10 @@ import type { ProjectWrite } from '../writing/writeProject';
  * so it is saved with the outgoing one and read from the incoming one.
  */
 export async function refreshNewestVersions(
-  { tx, revision, now }: ProjectWrite,
+  write: ProjectWrite,
   assetIds: string[],
 ): Promise<void> {
+  const { tx, revision, now } = write;
   const newest = tx
     .selectDistinctOn([versions.assetId])
     .from(versions)
@@ -48,4 +50,5 @@ export async function refreshNewestVersions(
     .update(assets)
     .set({ revision })
     .where(matchAnyId(assets.id, assetIds));
+  await reconcileCaptions(write);
 }

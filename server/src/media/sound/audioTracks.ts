@@ -1,10 +1,9 @@
 import type { ChannelLayouts } from '../ffmpeg';
-import { findTag, type ProbedStream } from '../probeReport';
+import type { ProbedStream } from '../probeReport';
 import type { AudioTrack } from '../source';
+import { readLanguage, readTitle } from '../trackTags';
 import { hasFrontPair, isSpeakerLabel } from './channelLabels';
 
-const TITLE_TAGS = ['title', 'name', 'track_name'];
-const MAX_TITLE_LENGTH = 80;
 const SECONDARY_DISPOSITIONS = [
   'comment',
   'clean_effects',
@@ -12,21 +11,6 @@ const SECONDARY_DISPOSITIONS = [
   'hearing_impaired',
   'visual_impaired',
 ];
-const LANGUAGE_NAMES = new Intl.DisplayNames('en', { type: 'language' });
-
-function readTitle({ tags }: ProbedStream): string | null {
-  const title = TITLE_TAGS.map(name => findTag(tags, name)?.trim()).find(
-    Boolean,
-  );
-  return title ? [...title].slice(0, MAX_TITLE_LENGTH).join('') : null;
-}
-
-function readLanguage({ tags }: ProbedStream): string | null {
-  const code = findTag(tags, 'language') ?? '';
-  return /^(?!und)[a-z]{2,3}(-[a-z]{2})?$/i.test(code)
-    ? (LANGUAGE_NAMES.of(code) ?? null)
-    : null;
-}
 
 /** ffprobe prints a standard layout's name, or else the form `2 channels (FC+LFE)`. */
 function readLabels(

@@ -28,6 +28,7 @@ import {
   type StoredRendition,
 } from './storeOutputs';
 import { storeVideoProgrammes } from './storeProgrammes';
+import { storeTextTracks } from './storeTextTracks';
 import { settleTimeline } from './storeTimeline';
 
 async function remuxOriginal(
@@ -99,6 +100,7 @@ export async function finishVideo(
       ...(await storeVideoProgrammes(context, plan, sound)),
       ...(thumbnails && { thumbnails }),
       frameTiming,
+      textTracks: await storeTextTracks(context, plan),
       scrubSheet: await storeScrubSheet(context, planScrubSheet(plan)),
     },
   };

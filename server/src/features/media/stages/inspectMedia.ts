@@ -1,3 +1,4 @@
+import { isCaptionExtension } from '../../../../../domain/captionFiles';
 import { detectFfmpeg } from '../../../media/ffmpeg';
 import {
   detectFileType,
@@ -9,6 +10,7 @@ import { PREVIEW_ERRORS } from '../../../media/previewErrors';
 import { assertCompleteFile } from '../../../media/truncation';
 import { getKeyMime, getOriginalAlias } from '../keys';
 import type { MediaChange } from '../publishMedia';
+import { prepareCaptions } from './prepareCaptions';
 import { prepareOriginalImage } from './prepareImage';
 import { probeMedia } from './probeMedia';
 import type { StageContext } from './stageContext';
@@ -48,7 +50,11 @@ async function deferProbe({
 }
 
 async function inspectFile(context: StageContext): Promise<MediaChange> {
-  const decoder = selectDecoder(context.row.mime);
+  const { kind, mime, fileExtension } = context.row;
+  if (kind === 'file' && isCaptionExtension(fileExtension)) {
+    return prepareCaptions(context);
+  }
+  const decoder = selectDecoder(mime);
   if (decoder) {
     await assertCompleteFile(context.readInput, context.row.sizeBytes);
   }

@@ -53,7 +53,7 @@ export async function storeText(
 export function storeJson(
   context: StageContext,
   fileName: string,
-  values: readonly number[],
+  values: readonly unknown[],
 ): Promise<string> {
   const key = getPreviewKey(context, fileName);
   return storeText(context, key, JSON.stringify(values));
