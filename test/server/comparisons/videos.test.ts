@@ -227,6 +227,14 @@ describe('picture', () => {
     ).toEqual([]);
   });
 
+  test('a timecode that is legible over only one shot is no change', () => {
+    const drawOverlay = (samples, frame) =>
+      frame < 48 && drawTimecode(samples, frame);
+    expect(compareCuts({ ...ORIGINAL, drawOverlay }, ORIGINAL).changes).toEqual(
+      [],
+    );
+  });
+
   test('the other colour matrix is no change only between HD and SD', () => {
     const drawColor = samples =>
       samples.fill(160, CUT_SIZE.width * CUT_SIZE.height);

@@ -5,7 +5,8 @@ import type { Pair } from '../pair';
 import { BLOCK_SIDE, listPlanes, type Plane } from './planes';
 
 // Tolerances, in 8-bit levels, at three scales: a detail such as a word, a block, and a grade.
-const DETAIL_TOLERANCE = 6;
+const LUMA_DETAIL_TOLERANCE = 6;
+const CHROMA_DETAIL_TOLERANCE = 16;
 const BLOCK_TOLERANCE = 3.5;
 const GRADE_TOLERANCE = 1.6;
 const TONAL_RANGE_COUNT = 3;
@@ -142,7 +143,7 @@ function listPlaneChanges(pictures: PicturePair, plane: Plane): number[] {
     : BLOCK_TOLERANCE +
       BLOCK_TOLERANCE_PER_NOISE * Math.min(MAX_NOISE, blockNoise);
   const detailTolerance =
-    DETAIL_TOLERANCE +
+    (plane.subsampling > 1 ? CHROMA_DETAIL_TOLERANCE : LUMA_DETAIL_TOLERANCE) +
     DETAIL_TOLERANCE_PER_NOISE * Math.min(MAX_NOISE, detailNoise);
   const isDetailChanged = (index: number): boolean => {
     const excess =

@@ -8,10 +8,12 @@ import type { FrameReader, Rectangle } from './planes';
 
 const COUNTER_PERIOD = 10;
 const MAX_SAMPLE_COUNT = 70;
-const MIN_SAMPLE_COUNT = 8;
 const MIN_FLICKER_LEVEL = 16;
 const MAX_REPEAT_ERROR = 0.3;
-const MIN_REPEATING_SHARE = 0.4;
+// Digits without a box repeat only while the picture behind them is dark and steady.
+const MIN_REPEATING_SHARE = 0.2;
+const MIN_REPEAT_COUNT = 8;
+const MIN_DIGIT_HEIGHT = 2;
 const MAX_DIGIT_SHARE_OF_HEIGHT = 0.16;
 
 // In digit heights. The text is eleven characters, in a box.
@@ -35,9 +37,10 @@ function listRepeatingPixels(reader: FrameReader, timebase: number): number[] {
   const usableCount =
     reader.frameCount - Math.max(timebase, COUNTER_PERIOD) - 2;
   const sampleCount = Math.min(MAX_SAMPLE_COUNT, usableCount);
-  if (sampleCount < MIN_SAMPLE_COUNT) {
-    return [];
-  }
+  const minRepeatCount = Math.max(
+    MIN_REPEAT_COUNT,
+    MIN_REPEATING_SHARE * sampleCount,
+  );
   const repeatCounts = new Uint8Array(reader.size.width * reader.size.height);
   for (let sample = 0; sample < sampleCount; sample += 1) {
     // Irrational steps cover the clip evenly without falling in step with the digits.
@@ -60,7 +63,7 @@ function listRepeatingPixels(reader: FrameReader, timebase: number): number[] {
     }
   }
   return range(repeatCounts.length).filter(
-    index => repeatCounts[index]! >= MIN_REPEATING_SHARE * sampleCount,
+    index => repeatCounts[index]! >= minRepeatCount,
   );
 }
 
@@ -73,6 +76,7 @@ export function findTimecodeAreas(
   return listClusterBounds(listRepeatingPixels(reader, timebase), size.width, 2)
     .filter(
       ({ width, height }) =>
+        height >= MIN_DIGIT_HEIGHT &&
         height <= MAX_DIGIT_SHARE_OF_HEIGHT * size.height &&
         width <= MAX_DIGITS_WIDTH * height,
     )
