@@ -15,7 +15,9 @@ import {
   type Anchor,
   type Attachment,
 } from '../../../../domain/schemas/comments';
+import type { Crop } from '../../../../domain/schemas/crops';
 import {
+  createIdColumn,
   createRevisionColumn,
   createTimestampColumn,
 } from '../../platform/columns';
@@ -46,6 +48,7 @@ export const comments = pgTable(
     page: integer(),
     anchor: jsonb().$type<Anchor>(),
     pinNumber: integer(),
+    crop: jsonb().$type<Crop>(),
     attachments: jsonb().$type<Attachment[]>().notNull().default([]),
     annotationKey: text(),
     annotation: jsonb().$type<Annotation>(),
@@ -70,3 +73,25 @@ export const comments = pgTable(
   ],
 );
 export type CommentRow = typeof comments.$inferSelect;
+
+/** One row per comment, author and emoji. */
+export const reactions = pgTable(
+  'reactions',
+  {
+    id: createIdColumn(),
+    commentId: uuid()
+      .notNull()
+      .references(() => comments.id, { onDelete: 'cascade' }),
+    ...createAuthorColumns(),
+    emoji: text().notNull(),
+    /** False for a tombstone, which keeps the time of the removal for last write wins. */
+    active: boolean().notNull(),
+    updatedAt: createTimestampColumn().notNull(),
+  },
+  table => [
+    index().on(table.commentId),
+    index().on(table.authorUserId),
+    index().on(table.authorVisitId),
+  ],
+);
+export type ReactionRow = typeof reactions.$inferSelect;
