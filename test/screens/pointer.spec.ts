@@ -18,6 +18,11 @@ import {
 import { captureScreen, captureTransientState } from './support/captureScreen';
 
 const TABLETS = { sizes: ['small-tablet', 'tablet'] };
+// A partly shown chip is the sign that its row scrolls.
+const SCROLLING_TAGS = {
+  allowedFaults:
+    /label "(aerial|soft focus|boom in shot)" .* horizontal scroll view$/,
+};
 
 test('pointer and dailies', async ({ studio, openApp }) => {
   const mediaId = await uploadMedia(studio, getClipPath('golden-hour'));
@@ -69,8 +74,8 @@ test('pointer and dailies', async ({ studio, openApp }) => {
   await waitForSheetToClose(page);
   await page.keyboard.press('ArrowDown');
   await page.getByRole('checkbox', { name: 'aerial', checked: false }).click();
-  await captureScreen(page, 'player-recent-tags');
+  await captureScreen(page, 'player-recent-tags', SCROLLING_TAGS);
   await page.getByRole('tab', { name: /^Comments/ }).click();
   await player.toggleMenuSwitch('Play automatically');
-  await captureScreen(page, 'player-dailies');
+  await captureScreen(page, 'player-dailies', SCROLLING_TAGS);
 });

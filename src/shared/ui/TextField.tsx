@@ -54,6 +54,10 @@ export function TextField({
           placeholderTextColor={colors.inkSoft}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // react-native-web ignores `submitBehavior`, which takes precedence on a phone.
+          blurOnSubmit={
+            inputProps.submitBehavior === 'submit' ? false : undefined
+          }
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);

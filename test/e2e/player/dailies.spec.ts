@@ -85,6 +85,16 @@ test('dailies play one after another', async ({ studio, openApp }) => {
     await expect(getButton(page, 'Replay')).toBeVisible();
     await expect(getHeading(page, 'Take 2')).toBeVisible();
   });
+
+  await test.step('a clip reached from a sheet plays once that closes', async () => {
+    await getButton(page, 'More').tap();
+    await getButton(page, 'Next asset').tap();
+    await expect(getHeading(page, 'Take 3')).toHaveCount(2);
+    await player.waitForSource(/mp4/);
+    await expect(video).toHaveJSProperty('paused', true);
+    await closeSheet(page);
+    await expectPlaying('Take 3');
+  });
 });
 
 test('commenting and volume at a desk', async ({ studio, openApp }) => {
