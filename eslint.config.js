@@ -7,7 +7,7 @@ const APP_FEATURE_TIERS = [
   ['auth', 'playback', 'annotations', 'fields', 'transfers'],
   ['changes'],
   ['comments', 'folders', 'versions'],
-  ['compare'],
+  ['compare', 'captions'],
   ['player', 'browser', 'connection'],
   [
     'shares',

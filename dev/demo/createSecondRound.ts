@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { splitExtension } from '../../domain/names';
 import type { Asset } from '../../domain/schemas/assets';
 import type { ApiActor } from '../apiActor';
 import { uploadFile } from '../uploadFile';
+import { CAPTION_FILES } from './media/captions';
 import { getClipPath } from './media/clips';
 
 /** On `alpine-spot-v1`. */
@@ -21,7 +23,7 @@ const GUEST_NOTES = [
   },
 ];
 
-/** The guest comments on the first cut, and the editor puts a second on the same share. */
+/** The guest comments on the first cut, and the editor puts a second, with captions, on the same share. */
 export async function createSecondRound(
   { admin, editor, guest }: Record<'admin' | 'editor' | 'guest', ApiActor>,
   shareId: string,
@@ -46,5 +48,10 @@ export async function createSecondRound(
     name,
     assetId,
   });
+  for (const [suffix, text] of Object.entries(CAPTION_FILES)) {
+    await uploadFile(editor, folderId, Buffer.from(text), {
+      name: splitExtension(name).stem + suffix,
+    });
+  }
   await admin.patch(`/shares/${shareId}`, { updateToLatest: [assetId] });
 }

@@ -3,6 +3,7 @@ import { account } from './en/account';
 import { annotations } from './en/annotations';
 import { auth } from './en/auth';
 import { browser } from './en/browser';
+import { captions } from './en/captions';
 import { changes } from './en/changes';
 import { comments } from './en/comments';
 import { common } from './en/common';
@@ -26,6 +27,7 @@ const en = {
   annotations,
   auth,
   browser,
+  captions,
   changes,
   comments,
   common,

@@ -9,12 +9,15 @@ import {
 import { StyleSheet, View } from 'react-native';
 import Video, {
   BufferingStrategyType,
+  SelectedTrackType,
   type BufferConfig,
   type VideoRef,
 } from 'react-native-video';
 import type { MediaPlayerProps } from '../../shared/device/playback';
 
 const PROGRESS_INTERVAL_MS = 50;
+// The app draws captions itself. iOS would add those of an original, by the system's settings.
+const NO_TEXT_TRACK = { type: SelectedTrackType.DISABLED };
 
 // Media3's default of 50 s would hold about 600 MB of a 100 Mbit/s original.
 const DEFAULT_MAX_BUFFER_MS = 15_000;
@@ -99,6 +102,7 @@ function SourcePlayer({
       // On Android, a change of `volume` overrides `muted`.
       volume={muted ? 0 : volume}
       disableFocus={skipsAudioFocus}
+      selectedTextTrack={NO_TEXT_TRACK}
       resizeMode="contain"
       shutterColor="transparent"
       progressUpdateInterval={PROGRESS_INTERVAL_MS}

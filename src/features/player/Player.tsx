@@ -2,6 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Asset } from '../../../domain/schemas/assets';
 import { usePermissions, useProjectRole } from '../../sync/overviewHooks';
+import { CaptionsProvider } from '../captions/CaptionsProvider';
 import { ChangesProvider } from '../changes/ChangesProvider';
 import { CommentSessionProvider } from '../comments/session/CommentSessionProvider';
 import { CompareContext } from '../compare/compareContext';
@@ -106,7 +107,9 @@ export function Player({
             }
           >
             <CompareContext value={compare}>
-              <PlayerLayout onDrawingChange={onDrawingChange} />
+              <CaptionsProvider asset={asset} playback={playback}>
+                <PlayerLayout onDrawingChange={onDrawingChange} />
+              </CaptionsProvider>
             </CompareContext>
           </ChangesProvider>
         </VersionSessionProvider>

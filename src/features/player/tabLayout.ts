@@ -13,10 +13,12 @@ export interface TabLayout {
   isDense: boolean;
   /** Otherwise the comment list has it. */
   hasFilterButton: boolean;
+  /** Otherwise only the menu opens the caption list. */
+  hasCaptionButton: boolean;
   hasCounts: boolean;
 }
 
-/** As `width` falls, the strip gives up its spacing, then the filter button, then its counts. */
+/** As `width` falls, the strip gives up the caption button, its spacing, the filter button, then its counts. */
 export function chooseTabLayout(
   tabs: PanelTab[],
   width: number,
@@ -27,11 +29,14 @@ export function chooseTabLayout(
     fontScale * (sumBy(tabs, tab => TAB_WIDTHS[tab]) + countsWidth);
   const spareWidth = width - STRIP_PADDING - MIN_TOUCH_SIZE - textWidth;
   const hasFilterButton = spareWidth >= MIN_TOUCH_SIZE;
+  const unusedWidth =
+    spareWidth -
+    (hasFilterButton ? MIN_TOUCH_SIZE : 0) -
+    tabs.length * USUAL_EXTRA_SPACING;
   return {
-    isDense:
-      spareWidth - (hasFilterButton ? MIN_TOUCH_SIZE : 0) <
-      tabs.length * USUAL_EXTRA_SPACING,
+    isDense: unusedWidth < 0,
     hasFilterButton,
+    hasCaptionButton: unusedWidth >= MIN_TOUCH_SIZE,
     hasCounts: spareWidth >= 0,
   };
 }

@@ -94,6 +94,9 @@ export const playback = {
     processingTitle: 'Preparing a preview',
     processingMessage: 'It will appear here as soon as it is ready.',
     noPreviewTitle: 'No preview',
+    captionFile_one: '1 caption\nOpen its video to read it.',
+    captionFile_other:
+      '{{count, number}} captions\nOpen their video to read them.',
     unplayableTitle: "This can't be played",
     unplayableMessage: "It didn't load, or this device can't decode it.",
     imageFailedTitle: "This image didn't load",

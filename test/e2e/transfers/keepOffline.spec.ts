@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { uploadFile } from '../../../dev/uploadFile';
+import { ingestCaptions } from '../../support/captions';
 import { createNumberedClip } from '../../support/numberedClips';
 import { createStill } from '../../support/mediaFixtures';
 import { controlPlayer, uploadAsset } from '../player/playerPage';
@@ -46,6 +47,7 @@ test('a kept clip is reviewed to the frame after a restart, with the network cut
   });
   const asset = await uploadAsset(studio, clip, 'Ridge.mp4');
   expect(asset.frameTiming.frameTimesKey).not.toBeNull();
+  await ingestCaptions(studio, 'Ridge.srt', [[100, 1000, 'First light']]);
   const page = await openBrowser(openApp, studio, { user: studio.reviewer });
   await keepAndShowStorage(page, 'Ridge.mp4');
 
@@ -66,6 +68,7 @@ test('a kept clip is reviewed to the frame after a restart, with the network cut
     await getButton(page, 'Next frame').tap();
     await player.expectFrame(frame);
   }
+  await expect(page.getByTestId('captions')).toHaveText('First light');
   await page
     .getByRole('textbox', { name: 'Comment' })
     .fill('Flare on the ridge');

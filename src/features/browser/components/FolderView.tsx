@@ -11,6 +11,7 @@ import { useHideTabBar } from '../../../shared/navigation/tabBarVisibility';
 import { Banner } from '../../../shared/ui/Banner';
 import { useAbsorbSecondTap } from '../../../shared/ui/DoubleTapGuard';
 import type { ProjectLoad } from '../../../sync/recordHooks';
+import { FolderCaptionQuestion } from '../../captions/components/CaptionShareQuestion';
 import { useItemActions } from '../../folders/hooks/useItemActions';
 import { FileDropZone } from '../../transfers/components/FileDropZone';
 import { useBrowserState, useIsSelecting } from '../browserStore';
@@ -141,6 +142,7 @@ export function FolderView({
               onPress={refresh.refreshFolder}
             />
           )}
+          <FolderCaptionQuestion projectId={projectId} folderId={folderId} />
           <DeletedCriteriaBanner
             projectId={projectId}
             filter={filter}

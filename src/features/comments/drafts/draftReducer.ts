@@ -16,6 +16,15 @@ import {
 
 export type DraftDrawing = Pick<Draft, 'strokes' | 'time' | 'isTimed'>;
 
+/** Text that shows during a range of the clip. */
+export interface Quote {
+  text: string;
+  time: ClipTime;
+  endTime: ClipTime;
+}
+
+const UNEDITED_QUOTE_PATTERN = /^“[^”]*” $/;
+
 export type DraftAction =
   | { type: 'changeText'; text: string; pickedUserId?: string }
   | { type: 'chooseAudience'; choice: ThreadAudience }
@@ -30,6 +39,8 @@ export type DraftAction =
   /** Needs the user's consent where `widensAudience` holds. */
   | { type: 'startReply'; replyTo: ReplyTarget }
   | { type: 'startEdit'; comment: Comment }
+  /** Leaves any edit or reply, and keeps the typed text. */
+  | { type: 'addQuote'; quote: Quote }
   /** Leaves the edit, or else the reply. */
   | { type: 'cancel' }
   | { type: 'markSent' }
@@ -102,6 +113,16 @@ function applyAction(draft: Draft, action: DraftAction): Draft {
       const { id, text, audience, shareId, mentionedUserIds } = action.comment;
       const input = { text, pickedUserIds: mentionedUserIds };
       return { ...draft, edit: { ...input, commentId: id, audience, shareId } };
+    }
+    case 'addQuote': {
+      const { text, ...range } = action.quote;
+      const typedText = draft.text.replace(UNEDITED_QUOTE_PATTERN, '');
+      const quotingDraft = {
+        ...cancelReply(draft),
+        edit: null,
+        text: `${typedText}\n“${text}” `.trimStart(),
+      };
+      return applyAction(quotingDraft, { type: 'setRange', ...range });
     }
     case 'cancel':
       return draft.edit ? { ...draft, edit: null } : cancelReply(draft);

@@ -8,6 +8,9 @@ import { usePreference } from '../../../shared/preferences/preferenceStore';
 import { SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
 import { Banner } from '../../../shared/ui/Banner';
+import { useCaptions } from '../../captions/captionsContext';
+import { CaptionNotices } from '../../captions/components/CaptionNotices';
+import { CueList } from '../../captions/components/CueList';
 import { useChanges } from '../../changes/changesContext';
 import { ChangeList } from '../../changes/components/ChangeList';
 import { CommentComposer } from '../../comments/composer/components/CommentComposer';
@@ -25,6 +28,7 @@ import { AUTOPLAY_PREFERENCE } from '../preferences';
 import { chooseTabLayout, type PanelTab } from '../tabLayout';
 import { DecisionSummary } from './DecisionSummary';
 import { InfoList } from './InfoList';
+import { PanelResizeButton } from './PanelResizeButton';
 import { PanelTabs, type PanelTabsProps } from './PanelTabs';
 import { Retractable } from './Retractable';
 import { ReviewControls } from './ReviewControls';
@@ -67,6 +71,9 @@ export function Panel({
   const tab = tabs.includes(requestedTab) ? requestedTab : 'comments';
   const tabLayout = chooseTabLayout(tabs, width, fontScale);
   const { resize, isShort, onTabChange } = tabsProps;
+  const showsCues =
+    useCaptions().listRequest !== null && resize.size !== 'collapsed';
+  const content = showsCues ? 'cues' : tab;
   const [playsAutomatically] = usePreference(AUTOPLAY_PREFERENCE);
   const hasTagBar = playsAutomatically && !isShort && !compare;
   const [reviewBarHeight, setReviewBarHeight] = useState(0);
@@ -122,19 +129,21 @@ export function Panel({
                   onExpand={resize.showContent}
                 />
               ) : (
-                <PanelTabs
-                  {...tabsProps}
-                  tabs={tabs}
-                  tab={tab}
-                  layout={tabLayout}
-                />
+                !showsCues && (
+                  <PanelTabs
+                    {...tabsProps}
+                    tabs={tabs}
+                    tab={tab}
+                    layout={tabLayout}
+                  />
+                )
               )}
             </View>
           </View>
         </GestureDetector>
       )}
       <View
-        role="tabpanel"
+        role={showsCues ? undefined : 'tabpanel'}
         style={styles.content}
         onFocus={() => {
           onFocusChange('content');
@@ -154,22 +163,28 @@ export function Panel({
             />
           )}
           <VersionNotices />
+          <CaptionNotices />
           <OtherDraftNotice onSelectVersion={selectVersion} />
         </View>
-        {tab === 'comments' && (
+        {content === 'cues' && (
+          <CueList
+            headerAction={isShort && <PanelResizeButton {...tabsProps} />}
+          />
+        )}
+        {content === 'comments' && (
           <CommentList
             hasFilterButton={!tabLayout.hasFilterButton}
             onCompare={startComparison}
           />
         )}
-        {tab === 'changes' && (
+        {content === 'changes' && (
           <ChangeList
             asset={asset}
             version={compare?.playbacks.to.version ?? version}
             onCompare={startComparison}
           />
         )}
-        {tab === 'fields' && (
+        {content === 'fields' && (
           <FieldList
             key={asset.id}
             asset={asset}
@@ -177,7 +192,7 @@ export function Panel({
             showsRecentTags={!hasTagBar}
           />
         )}
-        {tab === 'info' && <InfoList asset={asset} version={version} />}
+        {content === 'info' && <InfoList asset={asset} version={version} />}
       </View>
       {typingArea !== 'content' && (
         <View

@@ -2,54 +2,34 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { TabStrip } from '../../../shared/ui/TabStrip';
+import { useCaptions } from '../../captions/captionsContext';
 import { useChanges } from '../../changes/changesContext';
 import { CommentFilterButton } from '../../comments/list/components/CommentFilterButton';
 import { useThreadCount } from '../../comments/session/useThreadCount';
-import { useCompare } from '../../compare/compareContext';
-import type { PanelResize } from '../hooks/usePanelResize';
 import type { PanelTab, TabLayout } from '../tabLayout';
+import { PanelResizeButton, type PanelResizeProps } from './PanelResizeButton';
 
-const RESIZE_ACTIONS = {
-  collapse: { icon: 'keyboard-arrow-down', nextSize: 'collapsed' },
-  expand: { icon: 'keyboard-arrow-up', nextSize: 'normal' },
-  enlarge: { icon: 'keyboard-arrow-up', nextSize: 'enlarged' },
-  shrink: { icon: 'keyboard-arrow-down', nextSize: 'normal' },
-} as const;
-
-export interface PanelTabsProps {
+export interface PanelTabsProps extends PanelResizeProps {
   tabs: PanelTab[];
   tab: PanelTab;
-  resize: PanelResize;
   layout: TabLayout;
-  /** On a short screen, the button enlarges the panel instead of collapsing it. */
-  isShort: boolean;
-  isCollapsible: boolean;
   onTabChange: (tab: PanelTab) => void;
 }
 
 export function PanelTabs({
   tabs,
   tab,
-  resize: { isDragging, size, setSize, showContent },
   layout,
-  isShort,
-  isCollapsible,
   onTabChange,
+  ...resizeProps
 }: PanelTabsProps): ReactNode {
-  const { t } = useTranslation('player');
+  const { t } = useTranslation(['player', 'captions']);
+  const { isDragging, showContent } = resizeProps.resize;
+  const captions = useCaptions();
   const counts: Partial<Record<PanelTab, number>> = {
     comments: useThreadCount(),
     changes: useChanges().items.length,
   };
-  const returnsToCompare = useCompare() !== null && isCollapsible;
-  const actionName = (
-    {
-      collapsed: 'expand',
-      normal: isShort && !returnsToCompare ? 'enlarge' : 'collapse',
-      enlarged: 'shrink',
-    } as const
-  )[size];
-  const { icon, nextSize } = RESIZE_ACTIONS[actionName];
   return (
     <TabStrip
       dense={layout.isDense}
@@ -61,6 +41,7 @@ export function PanelTabs({
       value={tab}
       onChange={nextTab => {
         if (!isDragging) {
+          captions.closeList();
           onTabChange(nextTab);
           showContent();
         }
@@ -70,14 +51,15 @@ export function PanelTabs({
           {tab === 'comments' && layout.hasFilterButton && (
             <CommentFilterButton />
           )}
-          {(isCollapsible || nextSize !== 'collapsed') && (
+          {captions.track && layout.hasCaptionButton && (
             <IconButton
-              icon={icon}
+              icon="closed-caption-outline"
               color="inkSoft"
-              label={t(`panel.${actionName}`)}
-              onPress={() => setSize(nextSize)}
+              label={t('captions:list.title')}
+              onPress={captions.openList}
             />
           )}
+          <PanelResizeButton {...resizeProps} />
         </>
       }
     />

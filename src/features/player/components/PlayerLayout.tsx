@@ -6,6 +6,7 @@ import { TABLET_MIN_WIDTH } from '../../../shared/theme/metrics';
 import { MEDIA_COLORS } from '../../../shared/theme/palette';
 import { defineStyles } from '../../../shared/theme/theme';
 import { Screen } from '../../../shared/ui/Screen';
+import { useCaptions } from '../../captions/captionsContext';
 import { DrawingHeader } from '../../comments/overlay/components/DrawingHeader';
 import { useStageMode } from '../../comments/session/useStageMode';
 import { useCompare } from '../../compare/compareContext';
@@ -77,14 +78,25 @@ export function PlayerLayout({
     showsFilmstrip,
     typingArea,
   });
-  const showCommentList = (): void => {
-    setTab('comments');
+  const showPanel = (): void => {
     panelLayout.resize.showContent();
     if (isImmersive && hasRoomForSidePanel) {
       setIsSidePanelOpen(true);
     } else if (fullScreen.isFullScreen) {
       fullScreen.toggleFullScreen();
     }
+  };
+  const { listRequest, closeList } = useCaptions();
+  const showCueList = useEffectEvent(showPanel);
+  useEffect(() => {
+    if (listRequest) {
+      showCueList();
+    }
+  }, [listRequest]);
+  const showCommentList = (): void => {
+    closeList();
+    setTab('comments');
+    showPanel();
   };
   useCommentReveal(showCommentList);
   usePlayerKeys(!isDrawing, showCommentList);

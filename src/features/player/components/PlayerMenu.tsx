@@ -8,6 +8,7 @@ import { Row } from '../../../shared/ui/Row';
 import { Sheet } from '../../../shared/ui/Sheet';
 import { ToggleRow } from '../../../shared/ui/Toggle';
 import { usePermissions } from '../../../sync/overviewHooks';
+import { CaptionRows } from '../../captions/components/CaptionRows';
 import { useCompare } from '../../compare/compareContext';
 import { CompareOptions } from '../../compare/components/CompareOptions';
 import { VolumeRow } from '../../playback/components/VolumeRow';
@@ -142,6 +143,7 @@ export function PlayerMenu({
             onPress={() => runAfterClosing(onSelect)}
           />
         ))}
+        <CaptionRows onClose={() => setIsOpen(false)} />
         <MenuToggles />
       </Sheet>
     </>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermissions } from '../../../sync/overviewHooks';
 import { useAsset, useProjectLoad } from '../../../sync/recordHooks';
+import { CaptionOverlay } from '../../captions/components/CaptionOverlay';
 import { ChangedRegions } from '../../changes/components/ChangedRegions';
 import { useChangeCaption } from '../../changes/hooks/useChangeCaption';
 import { CommentOverlay } from '../../comments/overlay/components/CommentOverlay';
@@ -51,6 +52,7 @@ export function PlayerStage({
   const renderOverlay = (overlayProps: OverlayProps): ReactNode => (
     <>
       <ChangedRegions {...overlayProps} />
+      <CaptionOverlay {...overlayProps} />
       <CommentOverlay {...overlayProps} />
     </>
   );

@@ -1,16 +1,17 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text as NativeText, View } from 'react-native';
+import { View } from 'react-native';
 import type {
   CommentResult,
   SearchResult,
 } from '../../../../domain/schemas/search';
-import { buildExcerpt, splitByMatches } from '../../../../domain/search';
+import { buildExcerpt } from '../../../../domain/search';
 import { formatClock } from '../../../../domain/timeFormat';
 import { formatAuthorName } from '../../../shared/format';
 import { SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
+import { HighlightedText } from '../../../shared/ui/HighlightedText';
 import { Icon } from '../../../shared/ui/Icon';
 import { MediaThumbnail } from '../../../shared/ui/MediaThumbnail';
 import { Text } from '../../../shared/ui/Text';
@@ -20,21 +21,6 @@ interface Props {
   result: SearchResult;
   words: string[];
   onOpen: (result: SearchResult) => void;
-}
-
-function HighlightedText({
-  text,
-  words,
-}: {
-  text: string;
-  words: string[];
-}): ReactNode {
-  const styles = useStyles();
-  return splitByMatches(text, words).map((segment, index) => (
-    <NativeText key={index} style={segment.isMatch && styles.match}>
-      {segment.text}
-    </NativeText>
-  ));
 }
 
 function ResultLocation({
@@ -151,5 +137,4 @@ const useStyles = defineStyles(colors => ({
   details: { flex: 1, gap: 1 },
   iconLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   iconLineText: { flex: 1 },
-  match: { color: colors.tint, backgroundColor: colors.tintWash },
 }));

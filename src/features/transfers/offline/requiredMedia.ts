@@ -1,4 +1,5 @@
 import { compact, maxBy, uniqBy } from 'es-toolkit';
+import type { Version } from '../../../../domain/schemas/assets';
 import type { Media, Rendition } from '../../../../domain/schemas/media';
 
 export interface RequiredMedia {
@@ -31,13 +32,15 @@ function selectRenditions({
 }
 
 /** What the Player reads for `media`, small files first. */
-export function listRequiredMedia(media: Media): RequiredMedia[] {
+export function listRequiredMedia(media: Version): RequiredMedia[] {
+  const { captionTracks = [], textTracks = [] } = media;
   const supportKeys = compact([
     media.thumbKey,
     ...media.thumbnails.map(({ key }) => key),
     media.scrubSheet?.key,
     media.waveformKey,
     media.frameTiming?.frameTimesKey,
+    ...[...captionTracks, ...textTracks].map(track => track.cuesKey),
   ]);
   return uniqBy(
     [

@@ -100,7 +100,13 @@ export async function sendUpload(
   upload: Upload,
 ): Promise<UploadResult> {
   const { api } = context;
-  const { file, folderId, assetId, uploadId: storedId } = upload;
+  const {
+    file,
+    folderId,
+    assetId,
+    captionedVersionId,
+    uploadId: storedId,
+  } = upload;
   if (storedId) {
     try {
       const { receivedChunks } = await runWithRetries(context, () =>
@@ -118,7 +124,13 @@ export async function sendUpload(
   }
   const { name, sizeBytes } = file;
   const uploadId = await runWithRetries(context, () =>
-    createUpload(api, { folderId, assetId, name, sizeBytes }),
+    createUpload(api, {
+      folderId,
+      assetId,
+      captionedVersionId,
+      name,
+      sizeBytes,
+    }),
   );
   await context.onOpened(uploadId);
   return finishUpload(context, file, uploadId, []);

@@ -7,6 +7,8 @@ export interface UploadRequest {
   folderId: string;
   /** Makes the file a new version of this asset. */
   assetId?: string;
+  /** Adds the file to this version of a video, as captions. */
+  captionedVersionId?: string;
   /** Sends nothing if the folder holds a file of the same name, size and checksum. */
   skipsDuplicate?: boolean;
 }

@@ -17,8 +17,11 @@ export function NoPreviewPage({
   rebuildAction,
 }: MediaPageProps & { name: string }): ReactNode {
   const { t } = useTranslation('playback');
-  const { processing, previewError, kind, sizeBytes } = version;
-  const details = `${formatBytes(sizeBytes)} · ${t('states.noPreviewTitle')}`;
+  const { processing, previewError, kind, sizeBytes, cueCount } = version;
+  const content = cueCount
+    ? t('states.captionFile', { count: cueCount })
+    : t('states.noPreviewTitle');
+  const details = `${formatBytes(sizeBytes)} · ${content}`;
   return (
     <>
       <View style={geometry.picture}>

@@ -1,0 +1,7 @@
+import type { Page } from '@playwright/test';
+import { getButton } from '../support/browserSteps';
+
+export async function openCaptionMenu(page: Page) {
+  await getButton(page, 'More').tap();
+  await getButton(page, /^Captions/).tap();
+}
