@@ -6,6 +6,8 @@ export const GIGABYTE = 1000 ** 3;
 export const CHUNK_BYTES = 8 * MEBIBYTE;
 export const MAX_JSON_BODY_BYTES = MEBIBYTE;
 export const MAX_IMAGE_PIXELS = 250_000_000;
+export const MAX_DOCUMENT_PAGES = 1000;
+export const MAX_DOCUMENT_BYTES = 500 * MEGABYTE;
 
 export const MAX_CAPTION_BYTES = 5 * MEGABYTE;
 export const MAX_CUES = 20_000;

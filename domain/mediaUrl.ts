@@ -25,9 +25,12 @@ export function parseMediaGrant(grant: string): {
   return { credentialId, secret };
 }
 
-/** What one signature opens: a stream's directory, `MEDIA_ID/stream…/`, or else exactly `mediaKey`. */
+/** What one signature opens: a directory `MEDIA_ID/stream…/` or `MEDIA_ID/pages…/`, or else exactly `mediaKey`. */
 export function getSignatureScope(mediaKey: string): string {
-  return /^[^/]+\/stream[^/]*\/(?=\w[\w.-]*$)/.exec(mediaKey)?.[0] ?? mediaKey;
+  return (
+    /^[^/]+\/(?:stream|pages)[^/]*\/(?=\w[\w.-]*$)/.exec(mediaKey)?.[0] ??
+    mediaKey
+  );
 }
 
 export function isThumbnailKey(mediaKey: string): boolean {

@@ -1,4 +1,4 @@
-import type { Thumbnail } from './schemas/media';
+import type { Media, Thumbnail } from './schemas/media';
 import type { SharePage } from './schemas/shares';
 
 const MIN_CROPPED_ASPECT_RATIO = 1.3;
@@ -9,6 +9,18 @@ export function resolveLayout(
   assetCount: number,
 ): SharePage['layout'] {
   return assetCount > 1 ? layout : 'reel';
+}
+
+/** False for a file with no preview that the viewer cannot download either. */
+export function canReviewMedia(
+  { kind, renditions, previewError }: Media,
+  canDownload: boolean,
+): boolean {
+  return (
+    canDownload ||
+    renditions.length > 0 ||
+    (kind !== 'file' && previewError === null)
+  );
 }
 
 /** An asset that is open in a share's Player. */

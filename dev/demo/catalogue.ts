@@ -6,6 +6,7 @@ import type { Scene } from './media/landscape';
 export type DemoSource =
   | { kind: 'clip'; clip: ClipName }
   | { kind: 'still'; seed: number; scene: Partial<Scene> }
+  | { kind: 'storyboard'; seed: number; pageCount: number }
   | { kind: 'sound'; seed: number; durationSeconds: number };
 
 export const SHOT_TYPES = ['Wide', 'Aerial', 'Detail'] as const;
@@ -110,6 +111,11 @@ export const DEMO_PROJECTS: DemoProject[] = [
         path: 'Billboard.jpg',
         versions: [BILLBOARD, { ...BILLBOARD, logoSize: 0.3 }].map(scene => ({ kind: 'still', seed: 57, scene })),
         fields: { status: 'in_progress', tags: ['print'], dueInDays: 9 },
+      },
+      {
+        path: 'Storyboard.pdf',
+        versions: [{ kind: 'storyboard', seed: 6, pageCount: 6 }],
+        fields: { status: 'needs_review', rating: 4, dueInDays: 1 },
       },
       defineStill('Key art.jpg', 36, PHOTO, { status: 'needs_review', rating: 5, tags: ['hero', 'print'], dueInDays: 3, owner: 'admin' }),
     ],

@@ -13,9 +13,13 @@ async function postComment(
   parentId?: string,
 ): Promise<void> {
   const { actor } = team.users[author];
-  if (comment.timecodeMs) {
-    // The server checks a comment's time against the duration.
-    await waitForProcessing(actor, assetId, asset => asset.durationMs !== null);
+  if (comment.timecodeMs || comment.page) {
+    // The server checks a comment's time against the duration, and its page against the page count.
+    await waitForProcessing(
+      actor,
+      assetId,
+      asset => asset.durationMs !== null || asset.pageCount !== undefined,
+    );
   }
   const id = randomUUID();
   await actor.post(`/assets/${assetId}/comments`, {

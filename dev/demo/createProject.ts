@@ -9,6 +9,7 @@ import type { Team } from './createTeam';
 import { getClipPath } from './media/clips';
 import { renderSound } from './media/renderSound';
 import { renderStill } from './media/renderStill';
+import { renderStoryboard } from './media/renderStoryboard';
 
 /** A file's path or bytes. */
 async function renderSource(source: DemoSource): Promise<string | Buffer> {
@@ -17,6 +18,8 @@ async function renderSource(source: DemoSource): Promise<string | Buffer> {
       return getClipPath(source.clip);
     case 'still':
       return renderStill(source.seed, source.scene);
+    case 'storyboard':
+      return renderStoryboard(source.seed, source.pageCount);
     case 'sound':
       return renderSound(source.seed, source.durationSeconds);
   }

@@ -4,12 +4,19 @@ import type { CreateCommentRequest } from '../../domain/schemas/comments';
 import type { WorkspaceRole } from '../../domain/schemas/projects';
 import { CLIPS } from './media/clips';
 import { getSunPosition } from './media/landscape';
+import { getPanelCenter } from './media/renderStoryboard';
 
 const PEN_COLOR = '#ffd23f';
 
 export interface DemoComment extends Pick<
   CreateCommentRequest,
-  'text' | 'timecodeMs' | 'endTimecodeMs' | 'audience' | 'anchor' | 'annotation'
+  | 'text'
+  | 'timecodeMs'
+  | 'endTimecodeMs'
+  | 'page'
+  | 'audience'
+  | 'anchor'
+  | 'annotation'
 > {
   author: WorkspaceRole;
   isResolved?: boolean;
@@ -31,6 +38,15 @@ function drawShape(tool: Stroke['tool'], start: Point, end: Point): Stroke {
 }
 
 export const THREADS_BY_ASSET_NAME: Record<string, DemoComment[]> = {
+  'Storyboard.pdf': [
+    {
+      author: 'admin',
+      page: 2,
+      anchor: getPanelCenter(2),
+      text: 'Can the drone come in lower?',
+    },
+    { author: 'member', page: 4, text: 'We have no permit for the lake.' },
+  ],
   'Alpine spot.mp4': [
     {
       author: 'reviewer',

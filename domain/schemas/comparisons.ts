@@ -61,6 +61,7 @@ export const COMPARISON_STATES = ['pending', 'ready', 'unavailable'] as const;
 export const UNAVAILABLE_REASONS = [
   'different_kinds',
   'no_preview',
+  'documents',
   'unrelated',
   'too_long',
   'too_many_changes',

@@ -64,6 +64,7 @@ export const notificationSchema = authorSchema
     commentId: idSchema.nullable(),
     excerpt: z.string().nullable(),
     timecodeMs: z.int().nullable(),
+    page: z.int().optional(),
     shareId: idSchema.nullable(),
     /** Set when the user reads the thread as a share's visitor. */
     shareToken: z.string().nullable(),

@@ -44,8 +44,9 @@ const commentResultSchema = itemResultSchema.extend({
   olderVersionNumber: z.int().nullable(),
   text: z.string(),
   ...authorSchema.shape,
-  /** A reply with no time of its own has its thread's. */
+  /** A reply with no time or page of its own has its thread's. */
   timecodeMs: z.int().nullable(),
+  page: z.int().nullable(),
 });
 export type CommentResult = z.infer<typeof commentResultSchema>;
 

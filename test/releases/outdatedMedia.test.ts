@@ -5,6 +5,7 @@ import { ApiActor } from '../../dev/apiActor';
 import { waitForProcessing } from '../../dev/uploadFile';
 import { rebuildOutdatedMedia } from '../../server/src/features/media/rebuildOutdatedMedia';
 import { listComments } from '../support/comments';
+import { createPdf } from '../support/documents';
 import { createStill } from '../support/mediaFixtures';
 import { TEST_PASSWORD } from '../support/studio';
 import { FIXTURES_DIRECTORY, startReleaseServer } from './releaseServer';
@@ -107,6 +108,21 @@ describe('a TGA that version 1.0 took for a plain file', () => {
       )
       .toMatchObject([{ mime: 'image/x-tga' }]);
   });
+});
+
+test('a PDF that version 1.0 stored gets its pages', async () => {
+  const bytes = await createPdf(1);
+  const { server, admin, stopServer } = await upgradeRelease(`
+    update media set kind = 'file', mime = 'application/pdf', size_bytes = ${bytes.length},
+      previews = previews || '{"renditions": [], "frameTiming": null}' where kind = 'video'`);
+  onTestFinished(stopServer);
+  await server.services.storage.writeObject(
+    asset.storageKey,
+    Readable.from(bytes),
+  );
+  await rebuildOutdatedMedia(server.services);
+  await server.restartWorker();
+  expect((await waitForProcessing(admin, asset.id)).pageCount).toBe(1);
 });
 
 test('pins and drawings on IMX stay on their spot once the blanking is cropped', async () => {

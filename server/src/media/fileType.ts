@@ -1,4 +1,5 @@
 import { fileTypeFromBuffer } from 'file-type';
+import { PDF_MIME } from '../../../domain/documentPages';
 import type { MediaKind } from '../../../domain/schemas/media';
 
 export const SIGNATURE_BYTES = 64 * 1024;
@@ -100,7 +101,12 @@ export async function detectFileType(
 }
 
 /** FFmpeg also gets the files with no known signature, since it knows more formats. */
-export function selectDecoder(mime: string): 'sharp' | 'ffmpeg' | null {
+export function selectDecoder(
+  mime: string,
+): 'sharp' | 'ffmpeg' | 'pdfium' | null {
+  if (mime === PDF_MIME) {
+    return 'pdfium';
+  }
   if (FFMPEG_MIME_PATTERN.test(mime)) {
     return 'ffmpeg';
   }

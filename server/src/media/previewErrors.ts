@@ -1,4 +1,9 @@
-import { MAX_IMAGE_PIXELS } from '../../../domain/limits';
+import {
+  MAX_DOCUMENT_BYTES,
+  MAX_DOCUMENT_PAGES,
+  MAX_IMAGE_PIXELS,
+  MEGABYTE,
+} from '../../../domain/limits';
 
 /** Why a file has no preview, in words for the user. */
 export const PREVIEW_ERRORS = {
@@ -11,6 +16,10 @@ export const PREVIEW_ERRORS = {
   noComposite:
     'Save this Photoshop file with Maximize Compatibility to get a preview.',
   tooManyPixels: `Images can be previewed up to ${MAX_IMAGE_PIXELS / 1e6} megapixels.`,
+  passwordRequired:
+    'This PDF needs a password. Save it without one to get a preview.',
+  tooManyPages: `PDFs can be previewed up to ${MAX_DOCUMENT_PAGES.toLocaleString('en')} pages.`,
+  documentTooLarge: `PDFs can be previewed up to ${MAX_DOCUMENT_BYTES / MEGABYTE} MB.`,
   timeout: 'Making a preview of this file took too long.',
   noFfmpeg: 'The preview will be made once FFmpeg is installed on the server.',
   serverFailure: "The server couldn't make a preview, and will try again.",

@@ -1,3 +1,4 @@
+import { PDF_MIME } from '../../../domain/documentPages';
 import type { Media } from '../../../domain/schemas/media';
 
 /** A video or sound with something to play. */
@@ -8,15 +9,17 @@ export function isPlayable(media: Media | undefined): boolean {
   );
 }
 
-/** A video or image with something to show, and so to zoom and draw on. */
+/** A video, image or document with something to show, and so to zoom and draw on. */
 export function hasPicture(media: Media | undefined): boolean {
   return (
-    (media?.kind === 'video' || media?.kind === 'image') &&
+    (media?.kind === 'video' ||
+      media?.kind === 'image' ||
+      media?.pageCount !== undefined) &&
     media.renditions.length > 0
   );
 }
 
-/** False for a document, which never has a preview. */
-export function expectsPreview({ kind, previewError }: Media): boolean {
-  return kind !== 'file' || previewError !== null;
+/** False for a kind of file that never has a preview. */
+export function expectsPreview({ kind, mime, previewError }: Media): boolean {
+  return kind !== 'file' || mime === PDF_MIME || previewError !== null;
 }

@@ -85,6 +85,7 @@ export function Player({
         asset={asset}
         version={version}
         playhead={isPlayable(version) ? playhead : null}
+        paging={playback.paging}
         initialCommentId={linkedCommentId}
       >
         <VersionSessionProvider

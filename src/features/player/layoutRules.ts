@@ -64,9 +64,11 @@ export function getStackedMediaHeight(
   isFixed: boolean,
 ): number {
   const maxHeight = windowSize.height * MAX_MEDIA_HEIGHT_FRACTION;
+  // A document has no size of its own, so its first page decides.
+  const size = media?.pageCount ? media.thumbnails.at(-1) : media;
   const aspectRatio = Math.min(
     16 / 9,
-    media?.width && media.height ? media.width / media.height : Infinity,
+    size?.width && size.height ? size.width / size.height : Infinity,
   );
   const fittedHeight =
     windowSize.width / aspectRatio + getControlsHeight(media);

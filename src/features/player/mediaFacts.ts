@@ -26,6 +26,7 @@ export function listMediaFacts(media: Media): Fact[] {
   const { kind, width, height, durationMs, frameTiming: timing, codec } = media;
   return compact([
     { label: t('size'), value: formatBytes(media.sizeBytes) },
+    media.pageCount && { label: t('pages'), value: String(media.pageCount) },
     width &&
       height && {
         label: t('dimensions'),

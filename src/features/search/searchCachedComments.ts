@@ -38,6 +38,8 @@ export function searchCachedComments(
             comment.timecodeMs ??
             comments.get(comment.parentId ?? '')?.timecodeMs ??
             null,
+          page:
+            comment.page ?? comments.get(comment.parentId ?? '')?.page ?? null,
         };
       });
   });

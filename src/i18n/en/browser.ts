@@ -1,4 +1,6 @@
 export const browser = {
+  pageCount_one: '{{count}} page',
+  pageCount_other: '{{count}} pages',
   itemCount_one: '{{count, number}} item',
   itemCount_other: '{{count, number}} items',
   assetCount_one: '{{count, number}} asset',

@@ -44,6 +44,7 @@ export const changes = {
   unavailable: {
     different_kinds: 'These versions are different kinds of file.',
     no_preview: 'One of these versions has no preview.',
+    documents: 'Changes are not detected in a PDF. Compare it page by page.',
     unrelated: 'Nothing in common was found. Review this version as new.',
     too_long: 'These versions are too long to be matched.',
     too_many_changes:

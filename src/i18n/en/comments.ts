@@ -85,7 +85,12 @@ export const comments = {
     sortLabel: 'Sort by',
     filterLabel: 'Show',
     summary: '{{filter}}: {{count}} of {{total}}',
-    sorts: { timecode: 'Time in clip', oldest: 'Oldest', newest: 'Newest' },
+    sorts: {
+      timecode: 'Time in clip',
+      page: 'Page',
+      oldest: 'Oldest',
+      newest: 'Newest',
+    },
     filters: {
       all: 'All',
       open: 'Open',
@@ -148,6 +153,9 @@ export const comments = {
     anchorToTime: 'Anchor to {{time}}',
     noTime: 'No time',
     moveTo: 'Move to {{time}}',
+    anchorToPage: 'Anchor to page {{page}}',
+    noPage: 'All pages',
+    moveToPage: 'Move to page {{page}}',
     movePin: 'Move',
     movePinLabel: 'Move the pin or region',
     addPin: 'Add a pin or region',

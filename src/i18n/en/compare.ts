@@ -9,7 +9,9 @@ export const compare = {
     added: 'Not in v{{number}}',
     removed: 'Cut from v{{number}}',
     outside: 'Nothing in v{{number}} at this time',
+    page: 'No page {{page}} in v{{number}}',
   },
+  pageByPage: 'Both versions turn pages together',
   steps: {
     previous: 'Previous change',
     next: 'Next change',

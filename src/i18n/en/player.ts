@@ -73,6 +73,7 @@ export const player = {
     name: 'Name',
     preview: 'Preview',
     size: 'Size',
+    pages: 'Pages',
     dimensions: 'Dimensions',
     dimensionsValue: '{{width}} × {{height}}',
     duration: 'Duration',

@@ -156,6 +156,10 @@ export const shares = {
     allowComments: 'Allow comments',
     allowApprove: 'Allow approval',
     allowDownload: 'Allow download',
+    noPreview_one:
+      "{{name}} has no preview, so recipients can't see or approve it. Allow download, or remove it.",
+    noPreview_other:
+      "{{count}} files, such as {{name}}, have no preview, so recipients can't see or approve them. Allow download, or remove them.",
   },
   preview: {
     subtitle: 'As recipients see it',

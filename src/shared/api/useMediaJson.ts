@@ -11,6 +11,7 @@ import { useMediaUrlResolver } from './viewerContext';
 export function useMediaJson<Schema extends z.ZodType>(
   mediaKey: string | null,
   schema: Schema,
+  retryCount = 0,
 ): UseQueryResult<z.infer<Schema>> {
   const resolveMediaUrl = useMediaUrlResolver();
   const url = mediaKey && resolveMediaUrl(mediaKey);
@@ -20,6 +21,7 @@ export function useMediaJson<Schema extends z.ZodType>(
     queryFn: url
       ? async () => schema.parse(await (await fetch(url)).json())
       : skipToken,
+    retry: retryCount,
     staleTime: Infinity,
     structuralSharing: false,
   });

@@ -3,6 +3,8 @@ import { eq } from 'drizzle-orm';
 import { memoize, once } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { uploadFile, waitForProcessing } from '../../../dev/uploadFile';
+import { getPageKey, PAGE_FILE_LABELS } from '../../../domain/documentPages';
+import { createPdf } from '../../support/documents';
 import { projectReviewers } from '../../../server/src/features/projects/tables';
 import { selectKeepStatus } from '../../../src/features/transfers/offline/keepStatus';
 import { DownloadError } from '../../../src/shared/device/files';
@@ -87,6 +89,15 @@ test('a kept video has its sharpest rendition, thumbnails and scrub sheet', asyn
     ]),
   );
   expect(storedKeys).not.toContain(asset.renditions[0].key);
+});
+
+test('a kept PDF has every file of every page', async () => {
+  const { app, asset } = await startWithKeptAsset(createPdf(2));
+  expect([...listStoredKeys(app)]).toEqual(
+    expect.arrayContaining(
+      PAGE_FILE_LABELS.map(label => getPageKey(asset, 2, label)),
+    ),
+  );
 });
 
 test('a kept sound has its rendition and waveform', async () => {

@@ -91,7 +91,8 @@ export function resolvePosition(
     throw createInvalidInputError(markError);
   }
   return {
-    timecodeMs: version.kind === 'image' ? null : timecodeMs,
+    timecodeMs:
+      version.kind === 'image' || version.pageCount ? null : timecodeMs,
     frame: resolveFrame(version, timecodeMs, request.frame ?? null),
     endTimecodeMs,
     endFrame: resolveFrame(version, endTimecodeMs, request.endFrame ?? null),

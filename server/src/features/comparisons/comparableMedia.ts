@@ -36,6 +36,9 @@ export function findUnavailableReason({
   if (rows.every(hasKnownKind) && from.kind !== to.kind) {
     return 'different_kinds';
   }
+  if (rows.some(row => row.previews.pageCount)) {
+    return 'documents';
+  }
   if (rows.some(row => !row.processing && !findComparedRendition(row))) {
     return 'no_preview';
   }

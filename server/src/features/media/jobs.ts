@@ -3,6 +3,9 @@ import { defineJob, type JobDefinition } from '../../platform/jobs';
 import { REPLACE_POSTER_JOB, replacePoster } from './chosenPoster';
 import { promoteNextJobs } from './jobOrder';
 import { rebuildOutdatedMedia } from './rebuildOutdatedMedia';
+import { renderPageBatch } from './pages/renderPageBatch';
+import { renderRequestedPage } from './pages/renderRequestedPage';
+import { RENDER_REQUESTED_PAGE_JOB } from './pages/requestPage';
 import {
   CLEAN_UP_BUILD_JOB,
   getStageSignature,
@@ -71,6 +74,14 @@ export const mediaJobs: JobDefinition[] = [
   ...defineStageJobs('preview', PREVIEW_NICENESS, [
     ['inspect_media', inspectMedia],
   ]),
+  ...defineStageJobs('transcode', TRANSCODE_NICENESS, [
+    ['render_pages', renderPageBatch],
+  ]),
+  defineJob({
+    ...RENDER_REQUESTED_PAGE_JOB,
+    pool: 'stream',
+    run: renderRequestedPage,
+  }),
   ...ffmpegJobs,
   defineJob({ ...CLEAN_UP_BUILD_JOB, pool: 'general', run: cleanUpBuild }),
   defineJob({

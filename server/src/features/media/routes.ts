@@ -9,6 +9,7 @@ import { getAuthorId } from '../access/authors';
 import { NO_TOKEN } from '../access/routeRules';
 import { getKeyMime, toStorageKey } from './keys';
 import { canReadMediaKey } from './mediaAccess';
+import { requestPage } from './pages/requestPage';
 import { sendSignedMedia } from './sendSignedMedia';
 import { requestStreamFile } from './stream/requestStreamFile';
 
@@ -32,10 +33,12 @@ function sendMediaFile(
       if (!(await canReadMediaKey(db, loadCached, viewer, mediaId, mediaKey))) {
         return null;
       }
-      await requestStreamFile(services, loadCached, mediaKey, {
+      const waiter = {
         viewerId: getAuthorId(viewer),
         isConnected: () => !context.env.outgoing.destroyed,
-      });
+      };
+      await requestStreamFile(services, loadCached, mediaKey, waiter);
+      await requestPage(services, loadCached, mediaKey, waiter);
       return { key: toStorageKey(mediaKey), mime: getKeyMime(mediaKey) };
     },
   });
@@ -66,7 +69,7 @@ mediaRoutes.openapi(
     ...NO_TOKEN,
     method: 'get',
     path: '/media/{token}/{mediaId}/{directory}/{file}',
-    summary: "Read a stream's playlist or one of its segments",
+    summary: "Read a stream's playlist or segment, or a document's page",
     request: { params: fileParamsSchema.extend({ directory: z.string() }) },
     responses: OBJECT_REPLIES,
   }),

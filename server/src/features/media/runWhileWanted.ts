@@ -1,7 +1,10 @@
 import { addAbortListener } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { noop } from 'es-toolkit';
+import { findJob } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
+
+const CANCELLATION_CHECK_INTERVAL_MS = 100;
 
 interface Supervision {
   signal: AbortSignal;
@@ -44,4 +47,19 @@ export async function runWhileWanted(
     controller.abort();
     await checks;
   }
+}
+
+/** Runs the task of a job that viewers await, until `cancelJob` removes `jobKey`. */
+export function runWhileQueued(
+  services: Services,
+  jobKey: string,
+  signal: AbortSignal,
+  task: (signal: AbortSignal) => Promise<void>,
+): Promise<void> {
+  const supervision = {
+    signal,
+    intervalMs: CANCELLATION_CHECK_INTERVAL_MS,
+    checkIsWanted: async () => (await findJob(services.db, jobKey)) !== null,
+  };
+  return runWhileWanted(services, supervision, task);
 }

@@ -20,7 +20,8 @@ export type StageName =
   | 'probe_media'
   | 'encode_renditions'
   | 'encode_part'
-  | 'join_parts';
+  | 'join_parts'
+  | 'render_pages';
 
 /** The part that holds the whole sound. Every other part is the index of a piece. */
 export const SOUND_PART = -1;
@@ -67,8 +68,11 @@ export function listParts({ source, pieces }: EncodePlan): number[] {
 
 function enqueueEncodes(
   tx: Executor,
-  { mediaId, plan, storedParts }: BuildRow,
+  { mediaId, draft, plan, storedParts }: BuildRow,
 ): Promise<void> {
+  if (draft?.previews.pageCount) {
+    return enqueueStages(tx, 'render_pages', [{ mediaId, part: 0 }]);
+  }
   if (!plan || !isEncodedInPieces(plan)) {
     return enqueueStages(tx, 'encode_renditions', [{ mediaId }]);
   }

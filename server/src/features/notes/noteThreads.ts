@@ -16,7 +16,7 @@ export interface NoteThread {
   replies: Note[];
 }
 
-/** In order of time, with untimed threads first. `comments` must be oldest first. */
+/** In order of time or page, after the threads with neither. `comments` must be oldest first. */
 export function buildNoteThreads(
   comments: Note[],
   scope: NoteScope,
@@ -28,10 +28,12 @@ export function buildNoteThreads(
   const roots = comments.filter(
     ({ parentId, resolved }) => !parentId && (scope === 'all' || !resolved),
   );
-  return sortBy(roots, [root => root.timecodeMs ?? -1]).map(root => ({
-    root,
-    replies: commentsByParentId[root.id] ?? [],
-  }));
+  return sortBy(roots, [root => root.timecodeMs ?? root.page ?? -1]).map(
+    root => ({
+      root,
+      replies: commentsByParentId[root.id] ?? [],
+    }),
+  );
 }
 
 /** A guest chooses any name, so it is marked as a guest's. */

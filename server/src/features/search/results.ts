@@ -124,6 +124,7 @@ async function loadCommentResults(
       timecodeMs: sql<
         number | null
       >`coalesce(${comments.timecodeMs}, ${threads.timecodeMs})`,
+      page: sql<number | null>`coalesce(${comments.page}, ${threads.page})`,
       ...ASSET_COLUMNS,
     })
     .from(comments)

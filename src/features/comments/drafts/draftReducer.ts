@@ -14,7 +14,7 @@ import {
   type ThreadAudience,
 } from './drafts';
 
-export type DraftDrawing = Pick<Draft, 'strokes' | 'time' | 'isTimed'>;
+export type DraftDrawing = Pick<Draft, 'strokes' | 'time' | 'page' | 'isTimed'>;
 
 /** Text that shows during a range of the clip. */
 export interface Quote {
@@ -31,10 +31,19 @@ export type DraftAction =
   | { type: 'attachFile' | 'removeFile'; file: LocalFile }
   /** Ignored once the draft holds a frame. */
   | { type: 'holdFrame'; time: ClipTime }
+  /** Ignored once the draft holds a page. */
+  | { type: 'holdPage'; page: number }
+  /** Ignored if the draft marks the picture. */
+  | { type: 'setPage'; page: number }
   /** An omitted end of the range stays as it is. */
   | { type: 'setRange'; time?: ClipTime; endTime?: ClipTime | null }
   | { type: 'removeTime' }
-  | { type: 'setAnchor'; anchor: Anchor | null; time: ClipTime | null }
+  | {
+      type: 'setAnchor';
+      anchor: Anchor | null;
+      time: ClipTime | null;
+      page?: number | null;
+    }
   | { type: 'setDrawing'; drawing: DraftDrawing }
   /** Needs the user's consent where `widensAudience` holds. */
   | { type: 'startReply'; replyTo: ReplyTarget }
@@ -89,6 +98,12 @@ function applyAction(draft: Draft, action: DraftAction): Draft {
       return { ...draft, files: without(draft.files, action.file) };
     case 'holdFrame':
       return { ...draft, time: draft.time ?? action.time };
+    case 'holdPage':
+      return { ...draft, page: draft.page ?? action.page };
+    case 'setPage':
+      return marksPicture(draft)
+        ? draft
+        : { ...draft, isTimed: true, page: action.page };
     case 'setRange': {
       const { time = draft.time, endTime = draft.endTime } = action;
       const start = marksPicture(draft) ? draft.time : time;
@@ -102,10 +117,11 @@ function applyAction(draft: Draft, action: DraftAction): Draft {
         isTimed: true,
         anchor: action.anchor,
         time: action.time,
+        page: action.page ?? draft.page,
       };
     case 'setDrawing': {
-      const { strokes, time, isTimed } = action.drawing;
-      return { ...draft, strokes, time, isTimed };
+      const { strokes, time, page, isTimed } = action.drawing;
+      return { ...draft, strokes, time, page, isTimed };
     }
     case 'startReply':
       return { ...draft, replyTo: action.replyTo, edit: null };
@@ -133,10 +149,10 @@ function applyAction(draft: Draft, action: DraftAction): Draft {
   }
 }
 
-/** Every change to a draft. An empty draft holds no frame. */
+/** Every change to a draft. An empty draft holds no frame or page. */
 export function reduceDraft(draft: Draft, action: DraftAction): Draft {
   const next = applyAction(draft, action);
-  return isDraftEmpty(next) ? { ...next, time: null } : next;
+  return isDraftEmpty(next) ? { ...next, time: null, page: null } : next;
 }
 
 /** What moves to another version. The time, the marks and the thread belong to the old one. */

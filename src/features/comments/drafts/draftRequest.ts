@@ -50,6 +50,7 @@ function buildCommentRequest(
   return {
     ...request,
     ...buildTimeFields(draft, version),
+    page: draft.isTimed ? draft.page : null,
     anchor: draft.anchor,
     annotation: draft.strokes.length > 0 ? { strokes: draft.strokes } : null,
   };
@@ -87,7 +88,8 @@ export function restoreDraft(edit: CreateCommentEdit): Draft {
     files: listEditFiles(edit),
     audience: request.audience ?? 'project',
     shareId: request.shareId ?? null,
-    isTimed: time !== null,
+    isTimed: time !== null || Boolean(request.page),
+    page: request.page ?? null,
     time,
     endTime: toClipTime(request.endTimecodeMs, request.endFrame),
     anchor: request.anchor ?? null,

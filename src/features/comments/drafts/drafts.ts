@@ -21,11 +21,13 @@ export interface Draft extends ThreadAudience, InputText {
   /** Finds the draft when its version is not on screen, or is gone. */
   assetId?: string;
   files: LocalFile[];
-  /** The anchor toggle of video and audio. */
+  /** The anchor toggle of video, audio and documents. */
   isTimed: boolean;
   /** The held frame. Null while the draft is empty, when the composer follows the playhead. */
   time: ClipTime | null;
   endTime: ClipTime | null;
+  /** The held page of a document. Null while the draft is empty. */
+  page: number | null;
   anchor: Anchor | null;
   strokes: Stroke[];
   /** A reply sends only text and attachments; the other fields wait for the next new thread. */
@@ -43,13 +45,14 @@ export const EMPTY_DRAFT: Draft = {
   isTimed: true,
   time: null,
   endTime: null,
+  page: null,
   anchor: null,
   strokes: [],
   replyTo: null,
   edit: null,
 };
 
-/** Whether the draft has a pin, a region or a drawing, which bind it to its frame. */
+/** Whether the draft has a pin, a region or a drawing, which bind it to its frame or page. */
 export function marksPicture(draft: Draft): boolean {
   return draft.anchor !== null || draft.strokes.length > 0;
 }

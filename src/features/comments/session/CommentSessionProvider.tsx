@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
 import { useAssetComments } from '../../../sync/recordHooks';
 import { DrawingEditor } from '../../annotations/drawingEditor';
+import type { DocumentPaging } from '../../playback/documentPaging';
 import { SessionEffects } from './SessionEffects';
 import type { Playhead } from './playhead';
 import {
@@ -20,6 +21,8 @@ interface Props {
   version: Version | undefined;
   /** Null for stills and files. */
   playhead: Playhead | null;
+  /** Only for a document. */
+  paging?: DocumentPaging | null;
   /** Selected once, as soon as it is among the comments of `version`. */
   initialCommentId?: string;
   children: ReactNode;
@@ -30,6 +33,7 @@ export function CommentSessionProvider({
   asset,
   version,
   playhead,
+  paging = null,
   initialCommentId,
   children,
 }: Props): ReactNode {
@@ -57,7 +61,7 @@ export function CommentSessionProvider({
 
   return (
     <CommentSessionContext
-      value={{ ...session, assetId, playhead, drawingEditor }}
+      value={{ ...session, assetId, playhead, paging, drawingEditor }}
     >
       <CommentTargetContext
         value={asset && version ? { asset, version } : null}

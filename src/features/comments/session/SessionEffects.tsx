@@ -90,12 +90,17 @@ function useFollowPlacement(): void {
 
 /** The draft follows the canvas, so that strokes survive a restart or a browser's Back. */
 function useSaveStrokes(): void {
-  const { store, drawingEditor } = useCommentSession();
+  const { store, drawingEditor, paging } = useCommentSession();
   const { dispatchDraft } = useDraftAccess();
   const saveStrokes = useEffectEvent((strokes: Stroke[]) => {
     const { stageMode, drawingTime: time } = store.getState();
     if (stageMode === 'draw') {
-      const drawing = { strokes, time, isTimed: true };
+      const drawing = {
+        strokes,
+        time,
+        page: paging?.page ?? null,
+        isTimed: true,
+      };
       dispatchDraft({ type: 'setDrawing', drawing });
     }
   });

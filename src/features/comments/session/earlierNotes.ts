@@ -37,14 +37,15 @@ export function hasPictureOnScreen({ origin }: PlacedComment): boolean {
   return !origin || Boolean(origin.placement?.hasCounterpart);
 }
 
-/** What became of the note's moment. Null for a note about the whole asset. */
+/** What became of the note's moment. Null for a note about the whole asset, or on a document's page. */
 export function describeOutcome(
-  { anchor, annotation }: CommentView,
+  { page, anchor, annotation }: CommentView,
   origin: NoteOrigin,
 ): string | null {
   const { times, placement, comparisonState } = origin;
   if (!placement) {
-    const hasPlace = times.timecodeMs !== null || anchor || annotation;
+    const hasPlace =
+      !page && (times.timecodeMs !== null || anchor || annotation);
     return hasPlace && comparisonState !== 'ready'
       ? i18n.t(`comments:earlier.outcomes.${comparisonState}`)
       : null;

@@ -5,6 +5,7 @@ import type { Asset, Version } from '../../../../domain/schemas/assets';
 import type { Anchor } from '../../../../domain/schemas/comments';
 import { createRequiredContext } from '../../../shared/createRequiredContext';
 import type { DrawingEditor } from '../../annotations/drawingEditor';
+import type { DocumentPaging } from '../../playback/documentPaging';
 import type { DraftDrawing } from '../drafts/draftReducer';
 import type { ClipTime, Playhead } from './playhead';
 import type { Thread, ThreadFilter } from './threads';
@@ -64,6 +65,7 @@ interface CommentSession {
   assetId: string | undefined;
   versionId: string | undefined;
   playhead: Playhead | null;
+  paging: DocumentPaging | null;
   store: SessionStore;
   drawingEditor: DrawingEditor;
 }

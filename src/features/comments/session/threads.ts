@@ -54,13 +54,13 @@ export function buildThreads(comments: PlacedComment[]): Thread[] {
   return roots.map(root => ({ root, replies: repliesByRootId[root.id] ?? [] }));
 }
 
-/** `threads` must be oldest first. By timecode, threads without a time come last. */
+/** `threads` must be oldest first. By timecode, threads without a time or page come last. */
 export function sortThreads(threads: Thread[], sort: ThreadSort): Thread[] {
   switch (sort) {
     case 'timecode':
       return orderBy(
         threads,
-        [({ root }) => root.timecodeMs ?? Infinity],
+        [({ root }) => root.timecodeMs ?? root.page ?? Infinity],
         ['asc'],
       );
     case 'oldest':

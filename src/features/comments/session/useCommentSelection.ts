@@ -5,7 +5,7 @@ import { useCommentSession, useThreads } from './sessionContext';
 import { filterThreads, flattenThreads } from './threads';
 
 interface CommentSelection {
-  /** Pauses on the comment's frame and shows its marks. A plain reply uses those of its thread. */
+  /** Goes to the comment's frame or page and shows its marks. A plain reply uses those of its thread. */
   selectComment(commentId: string): void;
   toggleLoop(comment: Comment): void;
   toggleReplies(threadId: string): void;
@@ -13,7 +13,7 @@ interface CommentSelection {
 }
 
 export function useCommentSelection(): CommentSelection {
-  const { playhead, store } = useCommentSession();
+  const { playhead, paging, store } = useCommentSession();
   const threads = useThreads();
   const { authorId } = useViewer().author;
 
@@ -26,12 +26,18 @@ export function useCommentSelection(): CommentSelection {
     }
     const { comment, thread } = entry;
     const hasOwnPosition =
-      comment.timecodeMs !== null || comment.anchor || comment.annotation;
-    const { timecodeMs, frame, anchor } = hasOwnPosition
+      comment.timecodeMs !== null ||
+      comment.page ||
+      comment.anchor ||
+      comment.annotation;
+    const { timecodeMs, frame, page, anchor } = hasOwnPosition
       ? comment
       : thread.root;
     if (timecodeMs !== null) {
       playhead?.seekTo({ timecodeMs, frame });
+    }
+    if (page) {
+      paging?.selectPage(page);
     }
     store.setState(({ expandedThreadIds, filter }) => ({
       selectedCommentId: commentId,

@@ -15,6 +15,9 @@ function BarContent({ compare }: { compare: CompareSession }): ReactNode {
   const { t } = useTranslation(['compare', 'changes']);
   const { status, items } = useChanges();
   const { isLinked, offsetFrames, setOffsetFrames } = compare;
+  if (compare.playbacks.from.paging && compare.playbacks.to.paging) {
+    return <BarCaption title={t('pageByPage')} />;
+  }
   if (offsetFrames !== null) {
     return <OffsetStepper compare={compare} offsetFrames={offsetFrames} />;
   }

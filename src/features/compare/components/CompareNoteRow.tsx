@@ -28,17 +28,21 @@ const TEXT_PROPS = {
   maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
 };
 
-/** An earlier note on the change on screen, or else the comment at the playhead. */
+/** A note on the page or the change on screen, or else the comment at the playhead. */
 function useRelevantNote(compare: CompareSession): PlacedComment | undefined {
   const item = useComparedChange(compare);
   const threads = sortThreads(useThreads(), 'timecode');
   const changeThreads = threads.filter(
     ({ root }) => item && root.origin?.placement?.changes.includes(item.change),
   );
+  const { controller, paging } = compare.playbacks[compare.activeSide];
+  const pageThread =
+    paging && threads.find(({ root }) => root.page === paging.page);
   return useStore(
-    compare.playbacks[compare.activeSide].controller.store,
+    controller.store,
     ({ positionMs }) =>
       (
+        pageThread ??
         findCurrentThread(changeThreads, positionMs) ??
         changeThreads[0] ??
         findCurrentThread(threads, positionMs)

@@ -7,7 +7,10 @@ import Animated, {
   useDerivedValue,
 } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import type { ComparisonSide } from '../../../../domain/frameMapping';
+import {
+  OTHER_SIDES,
+  type ComparisonSide,
+} from '../../../../domain/frameMapping';
 import { SPACE } from '../../../shared/theme/metrics';
 import { MEDIA_COLORS } from '../../../shared/theme/palette';
 import { Icon } from '../../../shared/ui/Icon';
@@ -24,6 +27,7 @@ const GAP_APPEARANCES = {
   added: { icon: 'add', color: 'approved' },
   removed: { icon: 'content-cut', color: 'rejected' },
   outside: { icon: 'hide-image-outline', color: 'inkSoft' },
+  page: { icon: 'hide-image-outline', color: 'inkSoft' },
 } as const;
 
 interface PaneProps {
@@ -32,23 +36,29 @@ interface PaneProps {
   view: CompareView;
 }
 
-/** Covers a version while it lacks the moment that the other one shows. */
+/** Covers a version while it lacks the moment or page that the other one shows. */
 function GapNotice({ compare, side, view }: PaneProps): ReactNode {
   const { t } = useTranslation('compare');
   const { playbacks, missingSideStore, offsetFrames } = compare;
   const followsMatch = useChanges().mapping !== null && offsetFrames === null;
-  if (useStore(missingSideStore) !== side) {
+  const page = playbacks[OTHER_SIDES[side]].paging?.page ?? 0;
+  const lacksPage = page > (playbacks[side].paging?.pageCount ?? Infinity);
+  if (useStore(missingSideStore) !== side && !lacksPage) {
     return null;
   }
   const matchedKind = side === 'from' ? 'added' : 'removed';
-  const kind = followsMatch ? matchedKind : 'outside';
+  const timeKind = followsMatch ? matchedKind : 'outside';
+  const kind = lacksPage ? 'page' : timeKind;
   const { icon, color } = GAP_APPEARANCES[kind];
   return (
     <View style={styles.gap}>
       <View style={[styles.gapContent, view === 'wipe' && styles[side]]}>
         <Icon name={icon} color={color} />
         <Text weight="semibold" centered>
-          {t(`gaps.${kind}`, { number: playbacks[side].version.versionNumber })}
+          {t(`gaps.${kind}`, {
+            page,
+            number: playbacks[side].version.versionNumber,
+          })}
         </Text>
       </View>
     </View>

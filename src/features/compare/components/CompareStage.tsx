@@ -48,7 +48,7 @@ function MeasuredCompareStage({
     view === 'both'
       ? splitStage(
           size,
-          playbacks.to.version,
+          playbacks.to.picture ?? playbacks.to.version,
           windowSize.width > windowSize.height,
         )
       : { from: wholeStage, to: wholeStage };

@@ -50,19 +50,22 @@ function getActionBadge(action: NotificationAction): {
 }
 
 function Excerpt({ notification }: { notification: Notification }): ReactNode {
-  const { excerpt, timecodeMs } = notification;
+  const { t } = useTranslation('playback');
+  const { excerpt, timecodeMs, page } = notification;
+  const pageName = page ? t('pages.name', { page }) : null;
+  const position = timecodeMs === null ? pageName : formatClock(timecodeMs);
   const text =
     describeDeletedTarget(notification) ??
     describeVerdict(notification) ??
     excerpt?.replace(/\s+/g, ' ');
-  if (!text && timecodeMs === null) {
+  if (!text && position === null) {
     return null;
   }
   return (
     <Text size={13} color="inkSoft" numberOfLines={2}>
-      {timecodeMs !== null && (
+      {position !== null && (
         <Text size={13} weight="semibold" color="tint" tabular>
-          {formatClock(timecodeMs)}{' '}
+          {position}{' '}
         </Text>
       )}
       {text}

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useDevice } from '../../../shared/device/device';
 import type { KeyPress } from '../../../shared/device/playback';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
+import type { DocumentPaging } from '../documentPaging';
 import { SPEEDS } from '../engine/playbackState';
 import { Rewinder } from '../engine/rewinder';
 import { hasPicture, isPlayable } from '../mediaKinds';
@@ -51,13 +52,30 @@ function createTransportBindings(
   };
 }
 
-/** Binds the keys of playback and zoom. `fallbackBindings` apply to the keys that those leave free. */
+function createPageBindings({
+  page,
+  pageCount,
+  selectPage,
+}: DocumentPaging): KeyBindings {
+  const selectPreviousPage = (): void => selectPage(page - 1);
+  const selectNextPage = (): void => selectPage(page + 1);
+  return {
+    arrowup: selectPreviousPage,
+    pageup: selectPreviousPage,
+    arrowdown: selectNextPage,
+    pagedown: selectNextPage,
+    home: () => selectPage(1),
+    end: () => selectPage(pageCount),
+  };
+}
+
+/** Binds the keys of playback, pages and zoom. `fallbackBindings` apply to the keys that those leave free. */
 export function useKeyBindings(
   playback: Playback,
   isEnabled: boolean,
   fallbackBindings: KeyBindings,
 ): void {
-  const { controller, version, zoom } = playback;
+  const { controller, version, zoom, paging } = playback;
   const { watchKeys } = useDevice();
   const [isMuted, setIsMuted] = usePreference(MUTE_PREFERENCE);
   const { stepVolume } = useVolume();
@@ -66,6 +84,7 @@ export function useKeyBindings(
   const handleKeyPress = useEffectEvent((keyPress: KeyPress): boolean => {
     const bindings: KeyBindings = {
       ...fallbackBindings,
+      ...(paging && createPageBindings(paging)),
       ...(hasPicture(version) && {
         '+': () => stepZoom(zoom, 1),
         '=': () => stepZoom(zoom, 1),

@@ -12,14 +12,14 @@ const PAGE_TRANSITION = { duration: 220, easing: Easing.out(Easing.exp) };
 /** A swipe pages once its distance, plus this much of its velocity, passes the threshold. */
 const PROJECTION_SECONDS = 0.15;
 const MAX_PAGING_THRESHOLD = 110;
-/** A swipe is reported once its page is within this fraction of a width from the centre. */
+/** A swipe is reported once its page is within this fraction of a page from the centre. */
 const ARRIVAL_DISTANCE = 0.2;
 const OVERSCROLL_RESISTANCE = 0.25;
 
 interface PagerOptions {
   index: number;
   pageCount: number;
-  pageWidth: number;
+  pageLength: number;
   onIndexChange: (index: number) => void;
 }
 
@@ -27,14 +27,14 @@ interface PagerOptions {
 export interface Pager {
   /** The index at the stage's centre; fractional during a swipe. */
   position: SharedValue<number>;
-  dragPages: (translationX: number) => void;
-  releasePages: (translationX: number, velocityX: number) => void;
+  dragPages: (translation: number) => void;
+  releasePages: (translation: number, velocity: number) => void;
 }
 
 export function usePager({
   index,
   pageCount,
-  pageWidth,
+  pageLength,
   onIndexChange,
 }: PagerOptions): Pager {
   const position = useSharedValue(index);
@@ -74,22 +74,22 @@ export function usePager({
     return pageIndex >= 0 && pageIndex < pageCount;
   };
 
-  const dragPages = (translationX: number): void => {
+  const dragPages = (translation: number): void => {
     'worklet';
-    const neighborIndex = targetIndex.get() - Math.sign(translationX);
+    const neighborIndex = targetIndex.get() - Math.sign(translation);
     const edgeResistance = pageCount > 1 ? OVERSCROLL_RESISTANCE : 0;
     const resistance = hasPage(neighborIndex) ? 1 : edgeResistance;
-    position.set(targetIndex.get() - (translationX / pageWidth) * resistance);
+    position.set(targetIndex.get() - (translation / pageLength) * resistance);
   };
 
-  const releasePages = (translationX: number, velocityX: number): void => {
+  const releasePages = (translation: number, velocity: number): void => {
     'worklet';
-    const direction = Math.sign(translationX);
+    const direction = Math.sign(translation);
     const projectedDistance =
-      direction * (translationX + velocityX * PROJECTION_SECONDS);
+      direction * (translation + velocity * PROJECTION_SECONDS);
     const neighborIndex = targetIndex.get() - direction;
     if (
-      projectedDistance > Math.min(pageWidth / 4, MAX_PAGING_THRESHOLD) &&
+      projectedDistance > Math.min(pageLength / 4, MAX_PAGING_THRESHOLD) &&
       hasPage(neighborIndex)
     ) {
       targetIndex.set(neighborIndex);

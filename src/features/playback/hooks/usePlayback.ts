@@ -9,10 +9,12 @@ import {
 } from '../../../shared/api/viewerContext';
 import { useDevice } from '../../../shared/device/device';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
+import { createDocumentPaging, type DocumentPaging } from '../documentPaging';
 import { PlaybackController } from '../engine/playbackController';
 import { LOOP_PREFERENCE } from '../preferences';
 import type { Resolution } from '../renditionChoice';
 import { useClip, type ClipStatus } from './useClip';
+import { usePagePicture } from './usePagePicture';
 import { useFindResumePoint } from './useResumePoints';
 import { useZoom, type Zoom } from './useZoom';
 
@@ -20,6 +22,13 @@ import { useZoom, type Zoom } from './useZoom';
 export interface Playback {
   /** Undefined when the asset is deleted or has not loaded. */
   version: Version | undefined;
+  /** What the stage shows: `version`, or a document's page as a still. */
+  picture: Version | undefined;
+  /** Null for anything but a document. */
+  paging: DocumentPaging | null;
+  /** Where each document was left, since the Player opened. */
+  pagesByAssetId: Record<string, number>;
+  setPagesByAssetId: (pages: Record<string, number>) => void;
   controller: PlaybackController;
   zoom: Zoom;
   clipStatus: ClipStatus;
@@ -38,6 +47,8 @@ export interface Playback {
 
 const VIEW_SETTING_NAMES = [
   'zoom',
+  'pagesByAssetId',
+  'setPagesByAssetId',
   'speed',
   'setSpeed',
   'resolution',
@@ -50,10 +61,13 @@ function useViewSettings(
   assetId: string,
 ): Pick<Playback, (typeof VIEW_SETTING_NAMES)[number]> {
   const [speed, setSpeed] = useState(1);
+  const [pagesByAssetId, setPagesByAssetId] = useState({});
   const [resolution, setResolution] = useState<Resolution>('auto');
   const [programmeId, setProgrammeId] = useState<string | null>(null);
   return {
     zoom: useZoom(assetId),
+    pagesByAssetId,
+    setPagesByAssetId,
     speed,
     setSpeed,
     resolution,
@@ -65,8 +79,8 @@ function useViewSettings(
 
 /**
  * A new `assetId` starts afresh, apart from speed, resolution and sound. A new `version` of the same
- * asset keeps frame, zoom and pan. Playback stops when `isActive` turns false.
- * With `primary`, it shares that playback's zoom and those three.
+ * asset keeps frame, page, zoom and pan. Playback stops when `isActive` turns false.
+ * With `primary`, it shares that playback's page, zoom and those three.
  */
 export function usePlayback(
   assetId: string,
@@ -81,9 +95,15 @@ export function usePlayback(
   const [isLooping] = usePreference(LOOP_PREFERENCE);
   const ownSettings = useViewSettings(assetId);
   const settings = pick(primary ?? ownSettings, VIEW_SETTING_NAMES);
-  const { speed, setResolution } = settings;
+  const { speed, setResolution, pagesByAssetId, setPagesByAssetId } = settings;
   const { clip, clipStatus, reloadClip } = useClip(version);
   const findResumePoint = useFindResumePoint();
+  const paging = createDocumentPaging(
+    version?.pageCount,
+    pagesByAssetId[assetId],
+    page => setPagesByAssetId({ ...pagesByAssetId, [assetId]: page }),
+  );
+  const { picture } = usePagePicture(version, paging?.page);
 
   const createEntry = () => {
     const controller = new PlaybackController(
@@ -135,6 +155,8 @@ export function usePlayback(
   return {
     ...settings,
     version,
+    picture: picture ?? version,
+    paging,
     controller,
     clipStatus,
     setResolution: nextResolution => {

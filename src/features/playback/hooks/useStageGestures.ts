@@ -6,7 +6,12 @@ import {
 } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { MIN_SCALE, panViewport, zoomViewport } from '../zoomGeometry';
+import {
+  MIN_SCALE,
+  panViewport,
+  zoomViewport,
+  type Point,
+} from '../zoomGeometry';
 import type { Pager } from './usePager';
 import type { Zoom } from './useZoom';
 
@@ -22,6 +27,8 @@ const MOMENTUM_SECONDS = MOMENTUM_MS / 1000 / 3;
 interface Options {
   zoom: Zoom;
   pager: Pager;
+  /** Takes vertical swipes. Null for anything but a document. */
+  documentPager: Pager | null;
   canZoom: boolean;
   /** False while the overlay takes one-finger gestures. */
   handlesOneFinger: boolean;
@@ -31,6 +38,7 @@ interface Options {
 export function useStageGestures({
   zoom,
   pager,
+  documentPager,
   canZoom,
   handlesOneFinger,
 }: Options): ComposedGesture {
@@ -43,18 +51,25 @@ export function useStageGestures({
     setViewport,
     zoomTo,
   } = zoom;
-  const { dragPages, releasePages } = pager;
+  const pagers = { x: pager, y: documentPager };
   // Decided when a drag starts, so that reaching the picture's edge never turns it into a swipe.
-  const isPaging = useSharedValue(false);
+  const pagingAxis = useSharedValue<'x' | 'y' | null>(null);
+  const touchOrigin = useSharedValue({ x: 0, y: 0 });
 
   const reportPinchStart = (): void => store.setState({ isPinching: true });
 
+  const endPaging = (translation: Point, velocity: Point): void => {
+    'worklet';
+    const axis = pagingAxis.get();
+    if (axis) {
+      pagingAxis.set(null);
+      pagers[axis]?.releasePages(translation[axis], velocity[axis]);
+    }
+  };
+
   const cancelPaging = (): void => {
     'worklet';
-    if (isPaging.get()) {
-      isPaging.set(false);
-      releasePages(0, 0);
-    }
+    endPaging({ x: 0, y: 0 }, { x: 0, y: 0 });
   };
 
   // Never disabled: that resets the view's `touch-action`, and a browser then takes the swipes.
@@ -88,26 +103,47 @@ export function useStageGestures({
     minDistance: MIN_DRAG_DISTANCE,
     averageTouches: true,
     hitSlop: { left: -BACK_SWIPE_EDGE_WIDTH },
-    onActivate: ({ numberOfPointers }) => {
+    onBegin: ({ absoluteX, absoluteY }) => {
       'worklet';
-      isPaging.set(scale.get() === MIN_SCALE && numberOfPointers === 1);
+      // The translation restarts from 0 at activation, so it cannot tell the direction.
+      touchOrigin.set({ x: absoluteX, y: absoluteY });
     },
-    onUpdate: ({ translationX, changeX, changeY }) => {
+    onActivate: ({ numberOfPointers, absoluteX, absoluteY }) => {
       'worklet';
-      if (isPaging.get()) {
-        dragPages(translationX);
+      const { x, y } = touchOrigin.get();
+      const axis =
+        documentPager && Math.abs(absoluteY - y) > Math.abs(absoluteX - x)
+          ? 'y'
+          : 'x';
+      pagingAxis.set(
+        scale.get() === MIN_SCALE && numberOfPointers === 1 ? axis : null,
+      );
+    },
+    onUpdate: ({ translationX, translationY, changeX, changeY }) => {
+      'worklet';
+      const axis = pagingAxis.get();
+      if (axis) {
+        pagers[axis]?.dragPages(axis === 'x' ? translationX : translationY);
       } else {
         const offset = { x: changeX, y: changeY };
         setCenter(panViewport(getViewport(), offset, geometry.get()), 0);
       }
     },
-    onDeactivate: ({ translationX, velocityX, velocityY, canceled }) => {
+    onDeactivate: ({
+      translationX,
+      translationY,
+      velocityX,
+      velocityY,
+      canceled,
+    }) => {
       'worklet';
       if (canceled) {
         cancelPaging();
-      } else if (isPaging.get()) {
-        isPaging.set(false);
-        releasePages(translationX, velocityX);
+      } else if (pagingAxis.get()) {
+        endPaging(
+          { x: translationX, y: translationY },
+          { x: velocityX, y: velocityY },
+        );
       } else if (scale.get() >= SNAP_TO_FIT_SCALE) {
         const offset = {
           x: velocityX * MOMENTUM_SECONDS,

@@ -8,11 +8,11 @@ import { hasPicture, isPlayable } from '../../playback/mediaKinds';
 import { usePlayer } from '../playerContext';
 import { PagingButtons } from './PagingButtons';
 
-/** A button for each stage gesture that the transport has no room for. */
+/** A button for each stage gesture that the transport or the page strip has no room for. */
 export function GestureButtons(): ReactNode {
   const styles = useStyles();
   const { playback, version } = usePlayer();
-  if (!isPlayable(version)) {
+  if (!isPlayable(version) && !playback.paging) {
     return null;
   }
   return (
@@ -22,9 +22,11 @@ export function GestureButtons(): ReactNode {
       </View>
       {hasPicture(version) && (
         <>
-          <View style={styles.pair}>
-            <SkipButtons controller={playback.controller} />
-          </View>
+          {isPlayable(version) && (
+            <View style={styles.pair}>
+              <SkipButtons controller={playback.controller} />
+            </View>
+          )}
           <View style={styles.pair}>
             <ZoomButtons zoom={playback.zoom} />
           </View>

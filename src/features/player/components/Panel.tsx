@@ -60,7 +60,8 @@ export function Panel({
     usePlayer();
   const compare = useCompare();
   const { startComparison } = useVersionSession();
-  const hasChanges = useChanges().earlierVersions.length > 0;
+  const hasChanges =
+    useChanges().earlierVersions.length > 0 && !version?.pageCount;
   const { fontScale } = useWindowDimensions();
   const tabs = compact<PanelTab | false>([
     'comments',

@@ -6,6 +6,7 @@ import type {
   FieldPatch,
   Status,
 } from '../../../../domain/schemas/assets';
+import { canReviewMedia } from '../../../../domain/shareRules';
 import { useEnsureAuthor } from '../../../shared/api/ensureAuthor';
 import { useViewer } from '../../../shared/api/viewerContext';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
@@ -30,7 +31,8 @@ export function useReviewActions({
   isSuspended,
 }: { isSuspended?: boolean } = {}): ReviewActions {
   const { t } = useTranslation('player');
-  const { projectId, assetId, asset, version, selectNext } = usePlayer();
+  const { projectId, assetId, asset, version, isVisitor, selectNext } =
+    usePlayer();
   const { authorId } = useViewer().author;
   const decisions = useAssetDecisions(projectId, assetId);
   const permissions = usePermissions(projectId);
@@ -53,6 +55,12 @@ export function useReviewActions({
     decisions.filter(decision => decision.versionId === versionId),
     authorId,
   )?.status;
+
+  const canDecide =
+    permissions.includes('decide') &&
+    (!isVisitor ||
+      ownDecision !== undefined ||
+      canReviewMedia(version, version.storageKey !== null));
 
   const targets = [{ assetId, versionId }];
   const queuePatch = (patch: FieldPatch): Promise<boolean> =>
@@ -86,8 +94,8 @@ export function useReviewActions({
 
   return {
     ownDecision,
-    setStatus: permissions.includes('decide') ? setStatus : undefined,
-    withdrawDecision: permissions.includes('decide')
+    setStatus: canDecide ? setStatus : undefined,
+    withdrawDecision: canDecide
       ? () => enqueueEdit({ type: 'withdrawal', targets })
       : undefined,
     setRating: permissions.includes('editFields') ? setRating : undefined,

@@ -68,11 +68,12 @@ function CommentDetails({
   words: string[];
 }): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation('search');
-  const { text, name, timecodeMs, olderVersionNumber } = result;
+  const { t } = useTranslation(['search', 'playback']);
+  const { text, name, timecodeMs, page, olderVersionNumber } = result;
   const details = compact([
     formatAuthorName(result),
     timecodeMs !== null && formatClock(timecodeMs),
+    page && t('playback:pages.name', { page }),
     olderVersionNumber === null
       ? name
       : t('olderVersion', { name, number: olderVersionNumber }),

@@ -1,10 +1,11 @@
-import { compact, maxBy, uniqBy } from 'es-toolkit';
+import { compact, maxBy, range, uniqBy } from 'es-toolkit';
+import { getPageKey, PAGE_FILE_LABELS } from '../../../../domain/documentPages';
 import type { Version } from '../../../../domain/schemas/assets';
 import type { Media, Rendition } from '../../../../domain/schemas/media';
 
 export interface RequiredMedia {
   key: string;
-  /** Known only for renditions, which are nearly all of the total. */
+  /** Known only for renditions, which are nearly all of the total. Each page counts as much as the first. */
   sizeBytes: number | null;
 }
 
@@ -24,11 +25,28 @@ function selectRenditions({
   kind,
   renditions,
   processing,
+  pageCount,
 }: Media): Rendition[] {
+  // The server would render each missing page in a job of its own.
+  if (pageCount && processing) {
+    return [];
+  }
   const files = renditions.filter(({ label }) => label !== 'stream');
   return kind === 'video'
     ? compact([selectVideoRendition(files, processing)])
     : files;
+}
+
+function listPageFiles(media: Media): RequiredMedia[] {
+  const pageCount = media.processing ? 0 : (media.pageCount ?? 0);
+  return range(pageCount).flatMap(index =>
+    PAGE_FILE_LABELS.map(label => ({
+      key: getPageKey(media, index + 1, label),
+      sizeBytes:
+        media.renditions.find(rendition => rendition.label === label)
+          ?.sizeBytes ?? null,
+    })),
+  );
 }
 
 /** What the Player reads for `media`, small files first. */
@@ -49,6 +67,7 @@ export function listRequiredMedia(media: Version): RequiredMedia[] {
         key,
         sizeBytes,
       })),
+      ...listPageFiles(media),
     ],
     ({ key }) => key,
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { splitExtension } from '../../../../domain/names';
+import { canReviewMedia } from '../../../../domain/shareRules';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../theme/metrics';
 import { defineStyles } from '../../theme/theme';
 import { Button } from '../Button';
@@ -38,7 +39,9 @@ export function GalleryCard({
   const name =
     asset.kind === 'file' ? asset.name : splitExtension(asset.name).stem;
   const approvalState = getApprovalState(item);
-  const hasRoomForLabel = !(isCompact && onApprove);
+  const offersApproval =
+    onApprove !== undefined && canReviewMedia(asset, onDownload !== undefined);
+  const hasRoomForLabel = !(isCompact && offersApproval);
   const isUndecided = approvalState === 'undecided';
   return (
     <View role="group" aria-label={name} style={styles.card}>
@@ -93,7 +96,7 @@ export function GalleryCard({
             style={styles.button}
           />
         )}
-        {onApprove && (
+        {offersApproval && (
           <Button
             variant={isUndecided ? 'filled' : 'outlined'}
             icon={APPROVAL_ICONS[approvalState]}

@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { canReviewMedia } from '../../../../domain/shareRules';
 import { formatDate } from '../../format';
 import { LinkedText } from '../../links/LinkedText';
 import { useLinkViewer } from '../../links/useLinkViewer';
@@ -27,10 +28,14 @@ export function GalleryHeader({
   const [firstKind = 'file', otherKind] = uniq(
     items.map(item => item.asset.kind),
   );
-  const approvedCount = items.filter(
+  const reviewableItems = items.filter(({ asset }) =>
+    canReviewMedia(asset, onDownload !== undefined),
+  );
+  const approvedCount = reviewableItems.filter(
     item => item.verdict === 'approved',
   ).length;
-  const progressText = t('progress', { approvedCount, total: items.length });
+  const total = reviewableItems.length;
+  const progressText = t('progress', { approvedCount, total });
   return (
     <View style={styles.header}>
       <Text size={13} weight="medium" color="inkSoft">
@@ -68,10 +73,10 @@ export function GalleryHeader({
           />
         )}
       </View>
-      {onApprove && (
+      {onApprove && total > 0 && (
         <View style={styles.progress}>
           <ProgressBar
-            fraction={approvedCount / items.length}
+            fraction={approvedCount / total}
             label={progressText}
             style={styles.expanded}
           />

@@ -55,7 +55,7 @@ export function GalleryPoster({
   position,
 }: PosterProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation('versions');
+  const { t } = useTranslation(['versions', 'playback']);
   const { asset, verdict, threadCount } = item;
   const poster = choosePoster(asset.thumbnails, pixelWidth);
   const playSize = isCompact ? 36 : 56;
@@ -68,6 +68,7 @@ export function GalleryPoster({
     asset.olderVersions.length > 0 &&
       t('label', { number: asset.versionNumber }),
     asset.durationMs !== null && formatDuration(asset.durationMs),
+    asset.pageCount && t('playback:pages.count', { count: asset.pageCount }),
   ]);
   return (
     <MediaThumbnail

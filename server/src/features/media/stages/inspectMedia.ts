@@ -9,6 +9,7 @@ import { findPlainMedia } from '../../../media/plainMedia';
 import { PREVIEW_ERRORS } from '../../../media/previewErrors';
 import { assertCompleteFile } from '../../../media/truncation';
 import { getKeyMime, getOriginalAlias } from '../keys';
+import { prepareDocument } from '../pages/prepareDocument';
 import type { MediaChange } from '../publishMedia';
 import { prepareCaptions } from './prepareCaptions';
 import { prepareOriginalImage } from './prepareImage';
@@ -61,6 +62,8 @@ async function inspectFile(context: StageContext): Promise<MediaChange> {
   switch (decoder) {
     case 'sharp':
       return prepareOriginalImage(context);
+    case 'pdfium':
+      return prepareDocument(context);
     case 'ffmpeg':
       return (await detectFfmpeg()).isInstalled
         ? probeMedia(context)

@@ -1,18 +1,18 @@
-import { writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import type { Rendition } from '../../../../../domain/schemas/media';
 import { runImageProcess } from '../../../media/image/runImageProcess';
 import type { PictureFile } from '../../../media/sizes';
 import type { MediaChange } from '../publishMedia';
-import type { StageContext } from './stageContext';
+import { ensureLocalOriginal } from './localOriginal';
+import type { InputContext, StageContext } from './stageContext';
 import { storeOutput, storeThumbnails } from './storeOutputs';
 
-async function storePicture(
-  context: StageContext,
+export async function storePicture(
+  context: InputContext,
   { fileName, width, height }: PictureFile,
+  key?: string,
 ): Promise<Omit<Rendition, 'label'>> {
   return {
-    ...(await storeOutput(context, fileName)),
+    ...(await storeOutput(context, fileName, key)),
     width,
     height,
     frameExact: true,
@@ -43,16 +43,8 @@ export async function prepareImage(
   };
 }
 
-/** An image decoder reads all of a file, and only a local one. */
 export async function prepareOriginalImage(
   context: StageContext,
 ): Promise<MediaChange> {
-  const { services, row, scratchDirectory, signal } = context;
-  let path = services.storage.findLocalPath(row.storageKey);
-  if (!path) {
-    path = join(scratchDirectory, 'original');
-    const original = await services.storage.readObject(row.storageKey);
-    await writeFile(path, original, { signal });
-  }
-  return prepareImage(context, path);
+  return prepareImage(context, await ensureLocalOriginal(context));
 }

@@ -41,7 +41,7 @@ export async function storeOutput(
 }
 
 export async function storeText(
-  { services }: StageContext,
+  { services }: InputContext,
   key: string,
   text: string,
 ): Promise<string> {

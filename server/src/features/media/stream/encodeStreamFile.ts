@@ -15,14 +15,13 @@ import {
   type StreamTrack,
 } from '../../../media/plans/streamPlans';
 import { isDecodingError } from '../../../media/previewErrors';
-import { findJob } from '../../../platform/jobs';
 import { preparePictureFilters } from '../../../media/toneMapLut';
 import type { Services } from '../../../platform/services';
 import { findLiveBuild, matchBuild } from '../buildRows';
 import { promoteNextJobs } from '../jobOrder';
 import { getStreamKey, type StreamFile } from '../keys';
 import { publishUnseekable } from '../publishMedia';
-import { runWhileWanted } from '../runWhileWanted';
+import { runWhileQueued } from '../runWhileWanted';
 import {
   getPlan,
   runInStageContext,
@@ -36,7 +35,6 @@ import {
 } from './requestStreamFile';
 
 const SEGMENT_LIMITS = { timeoutMs: 2 * 60_000, niceness: 0 };
-const CANCELLATION_CHECK_INTERVAL_MS = 100;
 // How much longer a segment takes at 720p than at 360p. Tone mapping costs by output pixel.
 const RELATIVE_720P_COST = { sdr: 1.5, hdr: 2.5 };
 
@@ -154,13 +152,7 @@ export async function encodeStreamFile(
     return;
   }
   try {
-    const supervision = {
-      signal: workerSignal,
-      intervalMs: CANCELLATION_CHECK_INTERVAL_MS,
-      checkIsWanted: async () =>
-        (await findJob(services.db, getJobKey(file))) !== null,
-    };
-    await runWhileWanted(services, supervision, signal =>
+    await runWhileQueued(services, getJobKey(file), workerSignal, signal =>
       runInStageContext(
         { ...target, ...SEGMENT_LIMITS, services, signal },
         context => createStreamFile(context, file.fileName),

@@ -21,6 +21,7 @@ const HEADER = [
   'Reply to',
   'Resolved',
   'Date',
+  'Page',
 ];
 
 interface VersionNotes {
@@ -60,6 +61,7 @@ export function writeCsv(sections: VersionNotes[]): string {
           comment === root ? null : rootNumber,
           root.resolved ? 'Yes' : 'No',
           comment.createdAt,
+          comment.page ?? root.page,
         ]);
       }
     }

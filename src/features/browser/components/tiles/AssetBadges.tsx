@@ -156,6 +156,12 @@ export function AssetBadges({
           text={formatDuration(asset.durationMs)}
         />
       )}
+      {asset.pageCount !== undefined && (
+        <Badge
+          corner={corners?.bottomRight}
+          text={t('pageCount', { count: asset.pageCount })}
+        />
+      )}
     </>
   );
 }

@@ -9,8 +9,9 @@ import {
   Touchable,
   type TouchableProps,
 } from '../../../../shared/ui/Touchable';
-import { startsThread } from '../../drafts/drafts';
-import { useDraftState } from '../../drafts/useDraft';
+import type { DocumentPaging } from '../../../playback/documentPaging';
+import { marksPicture, startsThread } from '../../drafts/drafts';
+import { useDraftAccess, useDraftState } from '../../drafts/useDraft';
 import { useDraftTime } from '../hooks/useDraftTime';
 import { useFormatTime } from '../../session/useFormatTime';
 import { usePictureMarking } from '../../overlay/hooks/usePictureMarking';
@@ -68,14 +69,44 @@ function TimeToggle(): ReactNode {
   );
 }
 
-/** The chip inside the input: the time for video and audio, or a pin for an image. */
+function PageToggle({ paging }: { paging: DocumentPaging }): ReactNode {
+  const { t } = useTranslation(['comments', 'playback']);
+  const { getDraft, dispatchDraft } = useDraftAccess();
+  const hasPage = useDraftState(draft => draft.isTimed);
+  const page = useDraftState(draft => draft.page) ?? paging.page;
+  const togglePage = (): void => {
+    if (marksPicture(getDraft())) {
+      paging.selectPage(page);
+    } else if (hasPage) {
+      dispatchDraft({ type: 'removeTime' });
+    } else {
+      dispatchDraft({ type: 'setPage', page: paging.page });
+    }
+  };
+  return (
+    <AnchorChip
+      role="switch"
+      aria-checked={hasPage}
+      aria-label={t('composer.anchorToPage', { page })}
+      icon="draft-outline"
+      text={hasPage ? t('playback:pages.name', { page }) : t('composer.noPage')}
+      isActive={hasPage}
+      onPress={togglePage}
+    />
+  );
+}
+
+/** The chip inside the input: the time for video and audio, the page for a document, or a pin for an image. */
 export function AnchorToggle(): ReactNode {
   const { t } = useTranslation('comments');
-  const { playhead } = useCommentSession();
+  const { playhead, paging } = useCommentSession();
   const { version } = useCommentTarget();
   const { canMark, startAnchoring } = usePictureMarking();
   const isNewThread = useDraftState(startsThread);
   const hasAnchor = useDraftState(draft => draft.anchor !== null);
+  if (isNewThread && paging) {
+    return <PageToggle paging={paging} />;
+  }
   if (isNewThread && playhead && version.durationMs !== null) {
     return <TimeToggle />;
   }

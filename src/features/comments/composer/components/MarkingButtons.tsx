@@ -15,19 +15,21 @@ export function MarkingButtons({
   drawOnly?: boolean;
 }): ReactNode {
   const { t } = useTranslation('comments');
-  const { playhead } = useCommentSession();
+  const { playhead, paging } = useCommentSession();
   const { canMark, startAnchoring, startDrawing } = usePictureMarking();
   const isFrameShown = useIsFrameShown();
   const { addEndTime } = useDraftTime();
   const isNewThread = useDraftState(startsThread);
   const hasEndTime = useDraftState(draft => draft.endTime !== null);
   const showsTimedTools = playhead !== null && !drawOnly;
+  // An image's pin button is the chip in the input.
+  const showsPinButton = (playhead ?? paging) !== null && !drawOnly;
   if (!isNewThread) {
     return null;
   }
   return (
     <>
-      {showsTimedTools && canMark && (
+      {showsPinButton && canMark && (
         <IconButton
           icon="location-on-outline"
           label={t('composer.addPin')}

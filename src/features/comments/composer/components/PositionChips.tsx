@@ -7,6 +7,7 @@ import { isAtTime } from '../../session/commentTiming';
 import { marksPicture, startsThread } from '../../drafts/drafts';
 import { useDraftAccess, useDraftState } from '../../drafts/useDraft';
 import { useDraftTime } from '../hooks/useDraftTime';
+import { useCommentSession } from '../../session/sessionContext';
 import { useFormatTime } from '../../session/useFormatTime';
 import { usePlayheadState } from '../../session/usePlayheadState';
 import { StripGroup } from './ComposerStrip';
@@ -35,10 +36,11 @@ function RemovableChip({
   );
 }
 
-/** The draft's end time, pin and drawing, and offers to use the frame that is on screen now. */
+/** The draft's end time, pin and drawing, and offers to use the frame or page that is on screen now. */
 export function PositionChips(): ReactNode {
   const { t } = useTranslation(['comments', 'common']);
   const showToast = useShowToast();
+  const { paging } = useCommentSession();
   const formatTime = useFormatTime();
   const { dispatchDraft } = useDraftAccess();
   const { moveStartToPlayhead, moveEndToPlayhead } = useDraftTime();
@@ -57,7 +59,15 @@ export function PositionChips(): ReactNode {
   const isAfterStart = usePlayheadState(
     ({ positionMs }) => time !== null && positionMs > time.timecodeMs,
   );
-  const hasChips = pausedTime !== null || endTime || marksPicture(draft);
+  const otherPage =
+    isTimed &&
+    draft.page !== null &&
+    draft.page !== paging?.page &&
+    !marksPicture(draft)
+      ? paging?.page
+      : undefined;
+  const hasChips =
+    pausedTime !== null || otherPage || endTime || marksPicture(draft);
   if (!hasChips || !startsThread(draft)) {
     return null;
   }
@@ -75,6 +85,13 @@ export function PositionChips(): ReactNode {
 
   return (
     <StripGroup>
+      {otherPage !== undefined && (
+        <Chip
+          icon="draft-outline"
+          label={t('composer.moveToPage', { page: otherPage })}
+          onPress={() => dispatchDraft({ type: 'setPage', page: otherPage })}
+        />
+      )}
       {pausedTime !== null && !endTime && !marksPicture(draft) && (
         <Chip
           icon="schedule-outline"

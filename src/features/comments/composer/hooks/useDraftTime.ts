@@ -9,7 +9,7 @@ import {
 import { useDraftAccess } from '../../drafts/useDraft';
 
 interface DraftTimeActions {
-  /** Pauses and holds the frame on screen, unless the draft already holds one. */
+  /** Pauses and holds the frame or page on screen, unless the draft already holds one. */
   holdFrame(): Promise<void>;
   moveStartToPlayhead(): Promise<void>;
   moveEndToPlayhead(): Promise<void>;
@@ -18,7 +18,7 @@ interface DraftTimeActions {
 }
 
 export function useDraftTime(): DraftTimeActions {
-  const { playhead } = useCommentSession();
+  const { playhead, paging } = useCommentSession();
   const { version } = useCommentTarget();
   const { t } = useTranslation('comments');
   const showToast = useShowToast();
@@ -40,7 +40,9 @@ export function useDraftTime(): DraftTimeActions {
   };
 
   const holdFrame = async (): Promise<void> => {
-    if (playhead && !getDraft().time) {
+    if (paging) {
+      dispatchDraft({ type: 'holdPage', page: paging.page });
+    } else if (playhead && !getDraft().time) {
       dispatchDraft({ type: 'holdFrame', time: await playhead.pauseAtFrame() });
     }
   };

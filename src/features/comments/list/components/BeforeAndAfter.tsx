@@ -20,6 +20,7 @@ import { SvgStrokes } from '../../../annotations/components/SvgStrokes';
 import { ExactFrame } from '../../../changes/components/ExactFrame';
 import { StageTheme } from '../../../playback/components/StageTheme';
 import type { Position } from '../../../playback/engine/clip';
+import { usePagePicture } from '../../../playback/hooks/usePagePicture';
 import {
   toTimedClip,
   useTimeFormatter,
@@ -146,13 +147,19 @@ export function BeforeAndAfter({ note, origin, onPress }: Props): ReactNode {
   const { version } = useCommentTarget();
   const formatCaption = useFormatCaption();
   const [rowWidth, setRowWidth] = useState(0);
-  const after = { version, times: note };
+  const earlierPage = usePagePicture(origin.version, note.page).picture;
+  const currentPage = usePagePicture(version, note.page).picture;
+  const before = {
+    version: earlierPage ?? origin.version,
+    times: origin.times,
+  };
+  const after = { version: currentPage ?? version, times: note };
   const label = t('earlier.compare', {
-    before: formatCaption(origin),
+    before: formatCaption(before),
     after: formatCaption(after),
   });
 
-  if (!hasFrame(origin)) {
+  if (!hasFrame(before)) {
     return (
       origin.times.timecodeMs !== null && (
         <FooterItem
@@ -167,7 +174,7 @@ export function BeforeAndAfter({ note, origin, onPress }: Props): ReactNode {
   const width = (rowWidth - SPACE.xs) / 2;
   const size = {
     width,
-    height: fitPicture(origin.version, { width, height: width }).height,
+    height: fitPicture(before.version, { width, height: width }).height,
   };
   return (
     <Touchable
@@ -178,7 +185,7 @@ export function BeforeAndAfter({ note, origin, onPress }: Props): ReactNode {
     >
       {rowWidth > 0 && (
         <StageTheme>
-          <FrameCard side={origin} size={size} note={note} />
+          <FrameCard side={before} size={size} note={note} />
           {hasFrame(after) && origin.comparisonState !== 'pending' && (
             <FrameCard
               side={after}

@@ -44,11 +44,12 @@ function highlightMentions(text: string, people: Mentionable[]): ReactNode {
   return [...nodes, text.slice(offset)];
 }
 
-function useTimeLabel(comment: Comment): string | null {
+function usePositionLabel(comment: Comment): string | null {
+  const { t } = useTranslation('playback');
   const formatTime = useFormatTime();
-  const { timecodeMs, frame, endTimecodeMs, endFrame } = comment;
+  const { timecodeMs, frame, endTimecodeMs, endFrame, page } = comment;
   if (timecodeMs === null) {
-    return null;
+    return page ? t('pages.name', { page }) : null;
   }
   const start = formatTime({ timecodeMs, frame });
   if (endTimecodeMs === null) {
@@ -121,14 +122,14 @@ export function CommentBody({
 }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('comments');
-  const timeLabel = useTimeLabel(comment);
+  const positionLabel = usePositionLabel(comment);
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [comment.id]);
   const mentionedPeople = useMentionablePeople('project').filter(({ id }) =>
     comment.mentionedUserIds.includes(id),
   );
   const isLong = isLongText(comment.text);
   const isErased = !hasContent(comment);
-  if (!comment.text && !timeLabel && !comment.anchor && !isErased) {
+  if (!comment.text && !positionLabel && !comment.anchor && !isErased) {
     return null;
   }
 
@@ -139,11 +140,11 @@ export function CommentBody({
         numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
         style={styles.body}
       >
-        {timeLabel !== null && (
+        {positionLabel !== null && (
           <InlineChip
             style={styles.timeChip}
-            text={timeLabel}
-            label={t('goToTime', { time: timeLabel })}
+            text={positionLabel}
+            label={t('goToTime', { time: positionLabel })}
             onPress={onSelect}
           />
         )}

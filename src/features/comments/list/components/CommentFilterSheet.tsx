@@ -24,13 +24,20 @@ import {
 
 function SortOptions(): ReactNode {
   const { t } = useTranslation('comments');
-  const { playhead } = useCommentSession();
+  const { playhead, paging } = useCommentSession();
   const [sort, setSort] = usePreference(THREAD_SORT_PREFERENCE);
-  const sorts = THREAD_SORTS.filter(value => playhead || value !== 'timecode');
+  const sorts = THREAD_SORTS.filter(
+    value => playhead || paging || value !== 'timecode',
+  );
   return (
     <Segments
       label={t('view.sortLabel')}
-      options={sorts.map(value => ({ value, label: t(`view.sorts.${value}`) }))}
+      options={sorts.map(value => ({
+        value,
+        label: t(
+          `view.sorts.${paging && value === 'timecode' ? 'page' : value}`,
+        ),
+      }))}
       value={sorts.includes(sort) ? sort : 'oldest'}
       onChange={setSort}
     />

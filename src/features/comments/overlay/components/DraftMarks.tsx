@@ -6,21 +6,24 @@ import type { PictureGeometry } from '../../../annotations/components/TouchSurfa
 import { isAtTime } from '../../session/commentTiming';
 import { startsThread } from '../../drafts/drafts';
 import { useDraftState } from '../../drafts/useDraft';
+import { useCommentSession } from '../../session/sessionContext';
 import { usePlayheadState } from '../../session/usePlayheadState';
 import { AnchorMark } from './AnchorMark';
 
 export function DraftMarks(geometry: PictureGeometry): ReactNode {
   const { t } = useTranslation('comments');
-  const { anchor, strokes, time, isNewThread } = useDraftState(
+  const { paging } = useCommentSession();
+  const { anchor, strokes, time, page, isNewThread } = useDraftState(
     useShallow(draft => ({
       anchor: draft.anchor,
       strokes: draft.strokes,
       time: draft.time,
+      page: draft.page,
       isNewThread: startsThread(draft),
     })),
   );
   const isOnScreen = usePlayheadState(state => !time || isAtTime(state, time));
-  if (!isNewThread || !isOnScreen) {
+  if (!isNewThread || !isOnScreen || (paging && page !== paging.page)) {
     return null;
   }
   return (

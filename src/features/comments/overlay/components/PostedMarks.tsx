@@ -17,7 +17,10 @@ import { useCommentSelection } from '../../session/useCommentSelection';
 import { useDraftState } from '../../drafts/useDraft';
 import { useFilteredThreads } from '../../session/useFilteredThreads';
 import { usePlayheadState } from '../../session/usePlayheadState';
-import { useSessionState } from '../../session/sessionContext';
+import {
+  useCommentSession,
+  useSessionState,
+} from '../../session/sessionContext';
 import { flattenThreads, type ThreadEntry } from '../../session/threads';
 import { AnchorMark } from './AnchorMark';
 
@@ -46,9 +49,13 @@ export function PostedMarks(geometry: PictureGeometry): ReactNode {
   const { selectComment } = useCommentSelection();
   const selectedCommentId = useSessionState(state => state.selectedCommentId);
   const hasDraftDrawing = useDraftState(draft => draft.strokes.length > 0);
+  const { paging } = useCommentSession();
   const allEntries = flattenThreads(useFilteredThreads());
   const markedEntries = allEntries.filter(
-    entry => hasMarks(entry) && hasPictureOnScreen(entry.comment),
+    entry =>
+      hasMarks(entry) &&
+      hasPictureOnScreen(entry.comment) &&
+      (!paging || entry.comment.page === paging.page),
   );
   const isTeam = useIsTeam();
   const hasSeveralShares = countPinnedShares(markedEntries) > 1;

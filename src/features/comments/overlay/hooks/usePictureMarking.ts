@@ -1,5 +1,6 @@
 import { Keyboard } from 'react-native';
 import type { Anchor } from '../../../../../domain/schemas/comments';
+import { marksPicture } from '../../drafts/drafts';
 import type { ClipTime } from '../../session/playhead';
 import {
   useCommentSession,
@@ -20,7 +21,7 @@ interface PictureMarking {
 
 /** Enters and leaves the stage modes that add a pin, a region or a drawing to the draft. */
 export function usePictureMarking(): PictureMarking {
-  const { playhead, store, drawingEditor } = useCommentSession();
+  const { playhead, paging, store, drawingEditor } = useCommentSession();
   const { kind, renditions } = useCommentTarget().version;
   const { getDraft, dispatchDraft } = useDraftAccess();
 
@@ -33,16 +34,30 @@ export function usePictureMarking(): PictureMarking {
     return playhead && playhead.pauseAtFrame();
   };
 
+  /** Turns to `page`, or stays on the page on screen if it is null. */
+  const showPage = (page: number | null): number | undefined => {
+    if (page) {
+      paging?.selectPage(page);
+    }
+    return page ?? paging?.page;
+  };
+
+  const getDrawingPage = (): number | null =>
+    getDraft().strokes.length > 0 ? getDraft().page : null;
+
   const returnToComposer = (): void =>
     store.setState({ stageMode: 'view', isFocusRequested: true });
 
   return {
     canMark:
       renditions.length > 0 &&
-      (kind === 'image' || (kind === 'video' && playhead !== null)),
+      (kind === 'image' ||
+        paging !== null ||
+        (kind === 'video' && playhead !== null)),
     startAnchoring: async () => {
       Keyboard.dismiss();
       store.setState({ stageMode: 'anchor', selectedCommentId: null });
+      showPage(getDrawingPage());
       await pauseAt(getDraft().time);
     },
     saveAnchor: async anchor => {
@@ -51,12 +66,18 @@ export function usePictureMarking(): PictureMarking {
       const anchorTime = await pauseAt(
         strokes.length > 0 || endTime ? time : null,
       );
-      dispatchDraft({ type: 'setAnchor', anchor, time: anchorTime });
+      dispatchDraft({
+        type: 'setAnchor',
+        anchor,
+        time: anchorTime,
+        page: showPage(getDrawingPage()),
+      });
       returnToComposer();
     },
     startDrawing: async () => {
       Keyboard.dismiss();
       const drawingTime = await pauseAt(getDraft().time);
+      showPage(marksPicture(getDraft()) ? getDraft().page : null);
       drawingEditor.loadStrokes(getDraft().strokes);
       store.setState({
         stageMode: 'draw',

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AudioPage } from './AudioPage';
+import { DocumentPages } from './DocumentPages';
 import { ImagePage } from './ImagePage';
 import { NoPreviewPage } from './NoPreviewPage';
 import type { MediaPageProps } from './pageProps';
@@ -9,7 +10,7 @@ const PAGES_BY_KIND = {
   video: VideoPage,
   image: ImagePage,
   audio: AudioPage,
-  file: NoPreviewPage,
+  file: DocumentPages,
 };
 
 export function MediaPage(props: MediaPageProps & { name: string }): ReactNode {

@@ -8,23 +8,29 @@ import Animated, {
 interface Props {
   index: number;
   isCurrent: boolean;
-  pagerPosition: SharedValue<number>;
+  /** Null keeps the page at the centre. */
+  pagerPosition: SharedValue<number> | null;
   /** The distance between two pages, with their gap. */
-  pageWidth: number;
+  pageLength: number;
+  isVertical?: boolean;
   children: ReactNode;
 }
 
-/** Places one page beside the others. */
+/** Places one page beside the others, or above or below them. */
 export function StagePage({
   index,
   isCurrent,
   pagerPosition,
-  pageWidth,
+  pageLength,
+  isVertical,
   children,
 }: Props): ReactNode {
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: (index - pagerPosition.get()) * pageWidth }],
-  }));
+  const slideStyle = useAnimatedStyle(() => {
+    const offset = (index - (pagerPosition?.get() ?? index)) * pageLength;
+    return {
+      transform: [isVertical ? { translateY: offset } : { translateX: offset }],
+    };
+  });
   return (
     <Animated.View
       aria-hidden={!isCurrent}

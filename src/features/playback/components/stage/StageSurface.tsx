@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import type { Version } from '../../../../../domain/schemas/assets';
 import { SPACE } from '../../../../shared/theme/metrics';
+import { fitStagePicture, resolvePage } from '../../documentPaging';
 import { usePager } from '../../hooks/usePager';
 import type { Playback } from '../../hooks/usePlayback';
 import { useSkip } from '../../hooks/useSkip';
@@ -65,15 +66,28 @@ export function StageSurface({
   rebuildAction,
   onTap,
 }: SurfaceProps): ReactNode {
-  const { controller, zoom, version } = playback;
+  const { controller, zoom, version, paging } = playback;
   const canZoom = hasPicture(version);
   const pageWidth = size.width + PAGE_GAP;
-  const picture = fitPicture(version, size);
+  const pageHeight = size.height + PAGE_GAP;
+  const picture = fitStagePicture(playback.picture, size);
 
-  const pager = usePager({ index, pageCount, pageWidth, onIndexChange });
+  const pager = usePager({
+    index,
+    pageCount,
+    pageLength: pageWidth,
+    onIndexChange,
+  });
+  const documentPager = usePager({
+    index: (paging?.page ?? 1) - 1,
+    pageCount: paging?.pageCount ?? 1,
+    pageLength: pageHeight,
+    onIndexChange: pageIndex => paging?.selectPage(pageIndex + 1),
+  });
   const gesture = useStageGestures({
     zoom,
     pager,
+    documentPager: paging && documentPager,
     canZoom,
     handlesOneFinger: !isOverlayEditing,
   });
@@ -102,7 +116,7 @@ export function StageSurface({
                 index={page.index}
                 isCurrent={isCurrent}
                 pagerPosition={pager.position}
-                pageWidth={pageWidth}
+                pageLength={pageWidth}
               >
                 {page.version ? (
                   <MediaPage
@@ -111,6 +125,17 @@ export function StageSurface({
                     geometry={{
                       stage: size,
                       picture: fitPicture(page.version, size),
+                    }}
+                    documentView={{
+                      page:
+                        isCurrent && paging
+                          ? paging.page
+                          : resolvePage(
+                              page.version.pageCount,
+                              playback.pagesByAssetId[page.key],
+                            ),
+                      pagerPosition: isCurrent ? documentPager.position : null,
+                      pageHeight,
                     }}
                     playback={playback}
                     isCurrent={isCurrent}

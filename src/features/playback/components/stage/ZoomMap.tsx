@@ -23,7 +23,7 @@ interface Props {
 
 /** The whole picture in miniature, with a frame around the part that the stage shows. */
 export function ZoomMap({
-  playback: { zoom, controller, version },
+  playback: { zoom, controller, picture: media },
   geometry,
 }: Props): ReactNode {
   const { t } = useTranslation('playback');
@@ -56,14 +56,14 @@ export function ZoomMap({
     <View accessible role="img" aria-label={t('zoom.map')} style={styles.map}>
       <View style={mapSize}>
         <View style={styles.picture}>
-          {version?.scrubSheet ? (
+          {media?.scrubSheet ? (
             <PlayheadTile
-              sheet={version.scrubSheet}
+              sheet={media.scrubSheet}
               controller={controller}
               size={mapSize}
             />
           ) : (
-            <PictureLayer mediaKey={version?.thumbKey} />
+            <PictureLayer mediaKey={media?.thumbKey} />
           )}
         </View>
         <Animated.View style={[styles.window, windowStyle]} />

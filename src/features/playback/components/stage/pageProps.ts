@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
 import type { Version } from '../../../../../domain/schemas/assets';
 import type { Playback } from '../../hooks/usePlayback';
 import type { StageGeometry } from '../../zoomGeometry';
@@ -10,6 +11,14 @@ export interface FallbackActions {
   rebuildAction: NoticeAction | undefined;
 }
 
+interface DocumentView {
+  page: number;
+  /** Null on a neighbouring asset, whose pages stay still. */
+  pagerPosition: SharedValue<number> | null;
+  /** The distance between two pages, with their gap. */
+  pageHeight: number;
+}
+
 /** What the stage gives to the page of each kind of media. */
 export interface MediaPageProps extends FallbackActions {
   version: Version;
@@ -18,4 +27,5 @@ export interface MediaPageProps extends FallbackActions {
   playback: Playback;
   isCurrent: boolean;
   overlay: ReactNode;
+  documentView: DocumentView;
 }

@@ -33,6 +33,7 @@ import { AccessSection } from './AccessSection';
 import { AppearanceSection } from './AppearanceSection';
 import { AssetSection } from './AssetSection';
 import { DiscardGuard } from './DiscardGuard';
+import { NoPreviewWarning } from './NoPreviewWarning';
 import { PermissionSection } from './PermissionSection';
 import { SharePreview } from './SharePreview';
 
@@ -152,6 +153,7 @@ export function ShareEditor({
             hasSavedPasscode={share?.hasPasscode ?? false}
           />
           <PermissionSection control={control} />
+          <NoPreviewWarning control={control} assets={assets} />
           <AppearanceSection control={control} />
         </Animated.ScrollView>
         <View style={styles.footer}>

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import type { Media } from './schemas/media';
+
+export const PDF_MIME = 'application/pdf';
+
+/** The files of one page: a `pageSizeSchema` as JSON, then its images from small to large. */
+export const PAGE_FILE_LABELS = ['size', 'thumb', 'screen', 'zoom'] as const;
+type PageFileLabel = (typeof PAGE_FILE_LABELS)[number];
+export type PageImageLabel = Exclude<PageFileLabel, 'size'>;
+
+/** The pixels of the page's upright `zoom` image. */
+export const pageSizeSchema = z.object({ width: z.int(), height: z.int() });
+
+/** Pages count from 1. */
+export function getPageFileName(page: number, label: PageFileLabel): string {
+  return `${label}-${page}.${label === 'size' ? 'json' : 'jpg'}`;
+}
+
+/** A document's renditions show its first page, and all pages share their directory. */
+export function getPageKey(
+  { renditions }: Pick<Media, 'renditions'>,
+  page: number,
+  label: PageFileLabel,
+): string {
+  const firstPageKey = renditions[0]?.key ?? '';
+  return firstPageKey.replace(/[^/]*$/, getPageFileName(page, label));
+}

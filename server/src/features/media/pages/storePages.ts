@@ -1,0 +1,48 @@
+import { getPageFileName } from '../../../../../domain/documentPages';
+import type { Rendition } from '../../../../../domain/schemas/media';
+import type { RenderedPage } from '../../../media/document/renderDocument';
+import { runDocumentProcess } from '../../../media/document/runDocumentProcess';
+import type { PictureFile } from '../../../media/sizes';
+import { ensureLocalOriginal } from '../stages/localOriginal';
+import { storePicture } from '../stages/prepareImage';
+import type { InputContext } from '../stages/stageContext';
+import { storeText } from '../stages/storeOutputs';
+import type { BuildRef } from '../tables';
+import { getPageDirectory } from './pageKeys';
+
+/** The size file is stored last, so a page that has one is complete. */
+export async function storePage(
+  context: InputContext,
+  build: BuildRef,
+  { page, images }: RenderedPage,
+): Promise<Rendition[]> {
+  const directory = getPageDirectory(build);
+  const storeImage = (file: PictureFile): Promise<Omit<Rendition, 'label'>> =>
+    storePicture(context, file, `${directory}/${file.fileName}`);
+  const [screen, zoom] = await Promise.all([
+    storeImage(images.screen),
+    storeImage(images.zoom),
+    storeImage(images.thumb),
+  ]);
+  await storeText(
+    context,
+    `${directory}/${getPageFileName(page, 'size')}`,
+    JSON.stringify({ width: zoom.width, height: zoom.height }),
+  );
+  return [
+    { ...screen, label: 'screen' },
+    { ...zoom, label: 'zoom' },
+  ];
+}
+
+export async function renderAndStorePages(
+  context: InputContext,
+  build: BuildRef,
+  pages: number[],
+): Promise<void> {
+  const path = await ensureLocalOriginal(context);
+  const document = await runDocumentProcess(context, { path, pages });
+  await Promise.all(
+    document.pages.map(page => storePage(context, build, page)),
+  );
+}
