@@ -26,6 +26,9 @@ export function CaptionsProvider({
   const [listRequest, setListRequest] = useState<object | null>(null);
   const choices = listTrackChoices(isPlayable(version) ? version : undefined);
   const track = findPreferredTrack(choices, preference);
+  if (listRequest && !track) {
+    setListRequest(null);
+  }
   const { data, isError, refetch } = useMediaJson(
     track && (preference.isShown || listRequest) ? track.cuesKey : null,
     cuesSchema,
@@ -62,7 +65,7 @@ export function CaptionsProvider({
     hasLoadFailed: isError,
     reloadCues: () => refetch(),
     clock,
-    listRequest: track ? listRequest : null,
+    listRequest,
     openList: () => setListRequest({}),
     closeList: () => setListRequest(null),
   };

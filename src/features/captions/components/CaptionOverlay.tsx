@@ -1,9 +1,11 @@
-import { clamp, partition } from 'es-toolkit';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { clamp, mapValues, partition } from 'es-toolkit';
+import { useContext, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Cue } from '../../../../domain/schemas/captions';
+import { SPACE } from '../../../shared/theme/metrics';
 import { MEDIA_COLORS } from '../../../shared/theme/palette';
 import { Text } from '../../../shared/ui/Text';
+import { StageInsetsContext } from '../../playback/components/stage/stageInsets';
 import type { Size } from '../../playback/zoomGeometry';
 import { useCaptions, useCueClock } from '../captionsContext';
 import { isCueActive } from '../cueClock';
@@ -13,11 +15,24 @@ const MAX_DRAWN_CUES = 8;
 const FONT_SIZE_FRACTION = 0.058;
 const MIN_FONT_SIZE = 11;
 const MAX_FONT_SIZE = 26;
+const MARGIN_FRACTION = 0.1;
+
+/** Controls overlay the picture only when it is centred in the whole window. Cues stay clear of them. */
+function useMargins(pictureHeight: number): { top: number; bottom: number } {
+  const letterboxHeight = (useWindowDimensions().height - pictureHeight) / 2;
+  return mapValues(useContext(StageInsetsContext), inset =>
+    Math.max(
+      pictureHeight * MARGIN_FRACTION,
+      inset - letterboxHeight + SPACE.md,
+    ),
+  );
+}
 
 /** The cues of the frame on screen, over a picture of the given size. */
 export function CaptionOverlay({ width, height }: Size): ReactNode {
   const { cues, isShown } = useCaptions();
   const timeMs = useCueClock(boundaryMs => boundaryMs);
+  const { top, bottom } = useMargins(height);
   if (!cues || !isShown) {
     return null;
   }
@@ -43,8 +58,8 @@ export function CaptionOverlay({ width, height }: Size): ReactNode {
 
   return (
     <View testID="captions" style={styles.overlay}>
-      <View style={[styles.stack, styles.top]}>{topCues.map(renderCue)}</View>
-      <View style={[styles.stack, styles.bottom]}>
+      <View style={[styles.stack, { top }]}>{topCues.map(renderCue)}</View>
+      <View style={[styles.stack, styles.reversed, { bottom }]}>
         {bottomCues.map(renderCue)}
       </View>
     </View>
@@ -65,9 +80,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 2,
   },
-  top: { top: '10%' },
   // A cue stays in place when an overlapping one starts.
-  bottom: { bottom: '10%', flexDirection: 'column-reverse' },
+  reversed: { flexDirection: 'column-reverse' },
   cue: {
     maxWidth: '100%',
     paddingVertical: 1,

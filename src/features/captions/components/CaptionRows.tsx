@@ -26,7 +26,7 @@ function useChoiceItems(): MenuItem[] {
       description: choice.description,
       selected: isShown && choice === track,
       color: choice.file?.error ? ('rejected' as const) : undefined,
-      onSelect: () => selectTrack(choice),
+      onSelect: () => choice.cuesKey && selectTrack(choice),
     })),
   ];
 }

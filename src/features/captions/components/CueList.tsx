@@ -72,12 +72,17 @@ function MatchingCues({
   );
 }
 
-/** Takes the place of the panel's tabs. `headerAction` stands beside the search field. */
+interface Props {
+  /** Stands beside the search field. */
+  headerAction: ReactNode;
+  onHeaderHeightChange: (height: number) => void;
+}
+
+/** Takes the place of the panel's tabs. */
 export function CueList({
   headerAction,
-}: {
-  headerAction: ReactNode;
-}): ReactNode {
+  onHeaderHeightChange,
+}: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation(['captions', 'common']);
   const { track, cues, hasLoadFailed, closeList } = useCaptions();
@@ -85,7 +90,12 @@ export function CueList({
   const deferredQuery = useDeferredValue(query);
   return (
     <View role="region" aria-label={t('list.title')} style={styles.container}>
-      <View style={styles.header}>
+      <View
+        style={styles.header}
+        onLayout={event =>
+          onHeaderHeightChange(event.nativeEvent.layout.height)
+        }
+      >
         <View style={styles.search}>
           <SearchField
             label={t('list.search')}

@@ -79,11 +79,13 @@ export function Panel({
   const hasTagBar = playsAutomatically && !isShort && !compare;
   const [reviewBarHeight, setReviewBarHeight] = useState(0);
   const [tabsHeight, setTabsHeight] = useState(0);
+  const [cueHeaderHeight, setCueHeaderHeight] = useState(0);
   const [noticesHeight, setNoticesHeight] = useState(0);
   const [composerHeight, setComposerHeight] = useState(0);
 
+  const headerHeight = showsCues ? cueHeaderHeight : tabsHeight;
   const collapsedHeight =
-    (typingArea === null ? reviewBarHeight + tabsHeight : 0) +
+    (typingArea === null ? reviewBarHeight + headerHeight : 0) +
     (typingArea === 'content' ? MIN_EDITING_HEIGHT : composerHeight);
   useLayoutEffect(
     () =>
@@ -169,6 +171,7 @@ export function Panel({
         </View>
         {content === 'cues' && (
           <CueList
+            onHeaderHeightChange={setCueHeaderHeight}
             headerAction={isShort && <PanelResizeButton {...tabsProps} />}
           />
         )}
