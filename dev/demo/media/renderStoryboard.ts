@@ -1,10 +1,11 @@
 import { buffer } from 'node:stream/consumers';
-import { range } from 'es-toolkit';
+import { memoize, range } from 'es-toolkit';
 import PDFDocument from 'pdfkit';
 import { renderStill } from './renderStill';
 
 const COLUMN_COUNT = 3;
 const PANELS_PER_PAGE = 6;
+const DISTINCT_PICTURE_COUNT = 36;
 const MARGIN = 32;
 const PANEL = { width: 246, height: 166 };
 const PANEL_STEP = { x: 266, y: 232 };
@@ -32,6 +33,10 @@ function getPanelOrigin(slot: number): { x: number; y: number } {
   };
 }
 
+const renderPanel = memoize((seed: number) =>
+  renderStill(seed, { width: PANEL.width * 3, height: PANEL.height * 3 }),
+);
+
 /** A storyboard as PDF bytes, with one scene of six shots on each page. */
 export async function renderStoryboard(
   seed: number,
@@ -57,10 +62,9 @@ export async function renderStoryboard(
         );
     }
     const { x, y } = getPanelOrigin(slot);
-    const picture = await renderStill(seed + shotIndex, {
-      width: PANEL.width * 3,
-      height: PANEL.height * 3,
-    });
+    const picture = await renderPanel(
+      seed + (shotIndex % DISTINCT_PICTURE_COUNT),
+    );
     document
       .image(picture, x, y, PANEL)
       .font('Helvetica', 16)
