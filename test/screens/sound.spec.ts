@@ -12,6 +12,7 @@ test('a master with two programmes', async ({ studio, openApp }) => {
     getPlayerPath(await uploadAsset(studio, path)),
   );
   await page.locator('video + canvas[hidden]').waitFor({ state: 'attached' });
+  await captureScreen(page, 'player-programme');
   await captureSheet(page, /^Sound, /, 'player-programmes');
   await page.getByRole('button', { name: 'More', exact: true }).tap();
   await page.getByRole('button', { name: 'Use frame as thumbnail' }).tap();
