@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { EMPTY_PREVIEWS } from '../../../domain/schemas/media';
 import { seedGuestCode } from '../../support/guestSteps';
-import { createClip } from '../../support/mediaFixtures';
 import { createShare } from '../../support/shareSteps';
 import { createEmail, seedAsset, TEST_PASSWORD } from '../../support/studio';
-import { ingestFile } from '../../support/uploadSteps';
 import { seedVersion } from '../../support/versions';
 import { createName, FILE_BYTES } from './scene';
 
@@ -34,6 +33,14 @@ function targetRecord(getRecord) {
 }
 
 const targetAsset = targetRecord(scene => scene.asset);
+const targetEncodedVideo = targetRecord(scene => {
+  const previews = {
+    ...EMPTY_PREVIEWS,
+    renditions: [{ label: '360p', key: `${randomUUID()}/360p.mp4` }],
+    frameTiming: { rateNumerator: 25, rateDenominator: 1, frameCount: 25 },
+  };
+  return seedAsset(scene, { name: createName(), media: { previews } });
+});
 const targetProject = targetRecord(scene => scene.project);
 const targetWorkspace = targetRecord(scene => scene.workspace);
 const targetField = targetRecord(scene => scene.createField());
@@ -363,13 +370,7 @@ export const ROUTE_CASES = {
       targets: [{ assetId: (await scene.createItem()).id }],
     })),
   ],
-  'PUT /assets/:id/thumbnail': [
-    TEAM,
-    async scene => ({
-      id: (await ingestFile(scene, await createClip({ hasAudio: false }))).id,
-      body: { frame: 1 },
-    }),
-  ],
+  'PUT /assets/:id/thumbnail': [TEAM, targetEncodedVideo(() => ({ frame: 1 }))],
   'POST /projects/:id/field-edits/undo': [
     MEMBERS,
     targetProject(({ asset }) => ({ undoId: asset.id })),
