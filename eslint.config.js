@@ -5,7 +5,7 @@ import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 // A feature imports only from lower tiers.
 const APP_FEATURE_TIERS = [
   ['auth', 'playback', 'annotations', 'fields', 'transfers'],
-  ['changes'],
+  ['changes', 'guides'],
   ['comments', 'folders', 'versions'],
   ['compare', 'captions'],
   ['player', 'browser', 'connection'],

@@ -1,5 +1,6 @@
 import type { ProjectPermission } from './permissions';
 import type { Audience, Comment } from './schemas/comments';
+import type { Media } from './schemas/media';
 import type { WorkspaceRole } from './schemas/projects';
 
 export interface CommentActor {
@@ -54,6 +55,17 @@ export function canResolveThread(actor: CommentActor, root: Comment): boolean {
     actor.permissions.includes('comment') &&
     (actor.permissions.includes('viewTeamThreads') || isOwnComment(actor, root))
   );
+}
+
+export function canReactToComment(
+  actor: CommentActor,
+  comment: Comment,
+): boolean {
+  return actor.permissions.includes('comment') && hasContent(comment);
+}
+
+export function canHaveCrop({ kind }: Pick<Media, 'kind'>): boolean {
+  return kind === 'video' || kind === 'image';
 }
 
 /** Whether a user with `role` in the project reads threads of `audience`. */

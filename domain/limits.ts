@@ -29,6 +29,8 @@ export const MAX_COMMENT_LENGTH = 10_000;
 export const MAX_ATTACHMENTS = 5;
 export const MAX_ATTACHMENT_BYTES = 25 * MEGABYTE;
 export const MAX_DRAWING_POINTS = 20_000;
+export const MAX_COMMENT_REACTIONS = 200;
+export const MAX_COMMENT_EMOJIS = 20;
 export const MAX_EXPORTED_COMMENTS = 50_000;
 
 export const MAX_SHARE_ASSETS = 1000;

@@ -9,6 +9,7 @@ import {
 } from './annotations';
 import { authorSchema } from './assets';
 import { idSchema, timestampSchema } from './common';
+import { cropSchema } from './crops';
 import { createTolerantEnum } from './tolerance';
 
 export const AUDIENCES = ['project', 'team', 'share'] as const;
@@ -56,6 +57,16 @@ export const attachmentPreviewSchema = z.object({
 });
 export type AttachmentPreview = z.infer<typeof attachmentPreviewSchema>;
 
+const reactionSchema = authorSchema.extend({ emoji: z.string() });
+export type Reaction = z.infer<typeof reactionSchema>;
+
+const reactionChangeSchema = z.object({
+  emoji: z.string(),
+  /** False removes the caller's reaction. */
+  active: z.boolean(),
+});
+export type ReactionChange = z.infer<typeof reactionChangeSchema>;
+
 export const commentSchema = authorSchema
   .extend({
     id: idSchema,
@@ -74,11 +85,15 @@ export const commentSchema = authorSchema
     anchor: anchorSchema.nullable(),
     /** Numbers `anchor` within its version, audience and share. It never changes, and is never reused. */
     pinNumber: z.int().nullable(),
+    /** The frame guide that was on when the comment was made. */
+    crop: cropSchema.nullable(),
     attachments: z.array(attachmentSchema),
     annotationKey: z.string().nullable(),
     /** The drawing that `annotationKey` names. The record carries it, so that it shows offline. */
     annotation: postedAnnotationSchema.nullable(),
     mentionedUserIds: z.array(idSchema),
+    /** Oldest first. */
+    reactions: z.array(reactionSchema),
     resolved: z.boolean(),
     createdAt: timestampSchema,
     editedAt: timestampSchema.nullable(),
@@ -113,6 +128,7 @@ export const createCommentRequestSchema = z.object({
   endFrame: timeValueSchema,
   page: z.int32(PAGE_MESSAGE).min(1, PAGE_MESSAGE).nullish(),
   anchor: anchorSchema.nullish(),
+  crop: cropSchema.nullish(),
   annotation: annotationSchema.nullish(),
   attachments: z
     .array(
@@ -136,7 +152,8 @@ export const updateCommentRequestSchema = z.strictObject({
   /** Applies only together with `text`. */
   mentionedUserIds: z.array(idSchema).optional(),
   resolved: z.boolean().optional(),
-  /** The time of the edit; defaults to now. The latest edit of `text`, and of `resolved`, wins. */
+  reaction: reactionChangeSchema.optional(),
+  /** The time of the edit; defaults to now. The latest edit of `text`, of `resolved` and of each reaction wins. */
   updatedAt: timestampSchema.optional(),
   /** Idempotency key: a repeated request changes nothing. */
   editId: idSchema.optional(),

@@ -11,6 +11,7 @@ import { compare } from './en/compare';
 import { connection } from './en/connection';
 import { fields } from './en/fields';
 import { folders } from './en/folders';
+import { guides } from './en/guides';
 import { members } from './en/members';
 import { notifications } from './en/notifications';
 import { playback } from './en/playback';
@@ -35,6 +36,7 @@ const en = {
   connection,
   fields,
   folders,
+  guides,
   members,
   notifications,
   playback,

@@ -2,6 +2,8 @@ import {
   commentSchema,
   type Comment,
   type CreateCommentRequest,
+  type ReactionChange,
+  type UpdateCommentRequest,
 } from '../../domain/schemas/comments';
 import { emptySchema } from '../../domain/schemas/common';
 import type { ApiClient } from '../shared/api/apiClient';
@@ -26,6 +28,7 @@ export interface CreateCommentEdit {
 export type ChangeCommentEdit = { assetId: string; commentId: string } & (
   | { type: 'editComment'; text: string; mentionedUserIds: string[] }
   | { type: 'resolveComment'; resolved: boolean }
+  | { type: 'reactToComment'; reaction: ReactionChange }
   | {
       type: 'deleteComment';
       /** The comment was still in the queue, so the server may never have had it. */
@@ -44,6 +47,19 @@ export type CommentView = Comment & {
 export function listEditFiles(edit: Edit): LocalFile[] {
   const uploads = edit.type === 'createComment' ? edit.uploads : undefined;
   return uploads?.map(({ file }) => file) ?? [];
+}
+
+function buildUpdateRequest(
+  edit: Exclude<ChangeCommentEdit, { type: 'deleteComment' }>,
+): UpdateCommentRequest {
+  switch (edit.type) {
+    case 'editComment':
+      return { text: edit.text, mentionedUserIds: edit.mentionedUserIds };
+    case 'resolveComment':
+      return { resolved: edit.resolved };
+    case 'reactToComment':
+      return { reaction: edit.reaction };
+  }
 }
 
 /** Every variant is idempotent. The caller uploads a new comment's files first. */
@@ -69,11 +85,11 @@ export function sendCommentEdit(
       }
     });
   }
-  const changes =
-    edit.type === 'editComment'
-      ? { text: edit.text, mentionedUserIds: edit.mentionedUserIds }
-      : { resolved: edit.resolved };
   return api.request('PATCH', path, commentSchema, {
-    body: { ...changes, editId: edit.id, updatedAt: edit.createdAt },
+    body: {
+      ...buildUpdateRequest(edit),
+      editId: edit.id,
+      updatedAt: edit.createdAt,
+    },
   });
 }

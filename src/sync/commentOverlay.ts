@@ -2,7 +2,12 @@ import {
   ERASED_CONTENT,
   listRemovedCommentIds,
 } from '../../domain/commentRules';
-import type { Comment } from '../../domain/schemas/comments';
+import type { Author } from '../../domain/schemas/assets';
+import type {
+  Comment,
+  Reaction,
+  ReactionChange,
+} from '../../domain/schemas/comments';
 import {
   listEditFiles,
   type ChangeCommentEdit,
@@ -33,6 +38,7 @@ function createPendingComment(
     anchor: request.anchor ?? null,
     // Another device can take the next number before this comment arrives.
     pinNumber: null,
+    crop: request.crop ?? null,
     attachments: uploads.map(({ key, file }) => ({
       key,
       name: file.name,
@@ -42,6 +48,7 @@ function createPendingComment(
     annotationKey: request.annotation ? request.id : null,
     annotation: request.annotation ?? null,
     mentionedUserIds: request.mentionedUserIds ?? [],
+    reactions: [],
     resolved: false,
     createdAt,
     editedAt: null,
@@ -58,8 +65,25 @@ function applyDeletion(
   const thread = [...comments.values()].filter(
     ({ id, parentId }) => (parentId ?? id) === rootId,
   );
-  comments.set(target.id, { ...target, ...ERASED_CONTENT, isPending: true });
+  comments.set(target.id, {
+    ...target,
+    ...ERASED_CONTENT,
+    reactions: [],
+    isPending: true,
+  });
   listRemovedCommentIds(thread, target).forEach(id => comments.delete(id));
+}
+
+function applyReaction(
+  reactions: Reaction[],
+  author: Author,
+  { emoji, active }: ReactionChange,
+): Reaction[] {
+  const otherReactions = reactions.filter(
+    reaction =>
+      reaction.emoji !== emoji || reaction.authorId !== author.authorId,
+  );
+  return active ? [...otherReactions, { ...author, emoji }] : otherReactions;
 }
 
 function applyChange(
@@ -72,6 +96,16 @@ function applyChange(
   }
   if (edit.type === 'deleteComment') {
     applyDeletion(comments, comment);
+    return;
+  }
+  if (edit.type === 'reactToComment') {
+    // The comment, often someone else's, is not what is pending.
+    const reactions = applyReaction(
+      comment.reactions,
+      edit.author,
+      edit.reaction,
+    );
+    comments.set(comment.id, { ...comment, reactions });
     return;
   }
   const changes =

@@ -69,6 +69,12 @@ export const STORE_MIGRATIONS: StoreMigration[] = [
       setAsideByName: null,
       updatedAt: decision.createdAt,
     }),
-    comments: comment => ({ ...comment, pinNumber: null, page: null }),
+    comments: comment => ({
+      ...comment,
+      pinNumber: null,
+      page: null,
+      crop: null,
+      reactions: [],
+    }),
   },
 ];

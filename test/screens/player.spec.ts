@@ -99,7 +99,7 @@ test('video', async ({ studio, openApp }) => {
     await captureSheet(page, buttonName, `player-${screenName}`);
   }
 
-  await player.toggleMenuSwitch('Mute');
+  await player.toggleDisplaySwitch('Mute');
   await captureScreen(page, 'player-muted');
 
   await setScreenSize(page, 'landscape');
@@ -168,7 +168,7 @@ test('image and sound', async ({ studio, openApp }) => {
   await page.goto(getPlayerPath(sound));
   await player.tapSlider(0.4);
   await captureScreen(page, 'player-sound');
-  await player.toggleMenuSwitch('Next after rating or deciding');
+  await player.toggleDisplaySwitch('Next after rating or deciding');
   await captureScreen(page, 'player-auto-advance');
 });
 

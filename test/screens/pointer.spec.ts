@@ -76,6 +76,6 @@ test('pointer and dailies', async ({ studio, openApp }) => {
   await page.getByRole('checkbox', { name: 'aerial', checked: false }).click();
   await captureScreen(page, 'player-recent-tags', SCROLLING_TAGS);
   await page.getByRole('tab', { name: /^Comments/ }).click();
-  await player.toggleMenuSwitch('Play automatically');
+  await player.toggleDisplaySwitch('Play automatically');
   await captureScreen(page, 'player-dailies', SCROLLING_TAGS);
 });

@@ -83,3 +83,15 @@ export async function seedComments(
   );
   return ids;
 }
+
+/** Resolves for every status. */
+export function sendReaction(
+  actor: ApiActor,
+  comment: Target,
+  { emoji = '👍', active = true, ...fields } = {},
+) {
+  return actor.send('PATCH', `/comments/${comment.id}`, {
+    reaction: { emoji, active },
+    ...fields,
+  });
+}

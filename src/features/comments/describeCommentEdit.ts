@@ -17,6 +17,11 @@ export function describeCommentEdit(edit: CommentEdit): string {
       return edit.text || t('editComment');
     case 'resolveComment':
       return t(edit.resolved ? 'resolve' : 'reopen');
+    case 'reactToComment':
+      return t(
+        edit.reaction.active ? 'reactions.adding' : 'reactions.removing',
+        { emoji: edit.reaction.emoji },
+      );
     case 'deleteComment':
       return t('deleteComment');
   }

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Asset } from '../../../domain/schemas/assets';
 import { usePermissions, useProjectRole } from '../../sync/overviewHooks';
@@ -52,6 +52,7 @@ export function Player({
     selectVersion: selection.selectVersion,
   });
   const fullScreen = useFullScreen(isActive);
+  const [isDisplayOpen, setIsDisplayOpen] = useState(false);
   const exportAsset = useExportAsset();
   const rebuildAction = useRebuildAction(projectId, assetId, version);
   const { controller } = playback;
@@ -66,6 +67,8 @@ export function Player({
     isActive,
     isVisitor,
     hasFields,
+    isDisplayOpen,
+    setIsDisplayOpen,
     closePlayer: onClose,
     shareAsset: asset && onShare && (() => onShare(asset)),
     exportAction:

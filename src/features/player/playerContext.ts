@@ -13,6 +13,8 @@ export interface PlayerState extends AssetSelection, FallbackActions {
   isVisitor: boolean;
   /** Whether the viewer may see Status, Rating and the other fields. */
   hasFields: boolean;
+  isDisplayOpen: boolean;
+  setIsDisplayOpen: (isOpen: boolean) => void;
   closePlayer: () => void;
   /** Undefined when the viewer can't share the current asset. */
   shareAsset: (() => void) | undefined;

@@ -198,6 +198,14 @@ export const comments = {
     progress: 'Uploading {{percent}}%',
     waiting: 'Attachments upload when you are back online.',
   },
+  reactions: {
+    title: 'Reactions',
+    add: 'Add a reaction',
+    more: 'More emoji',
+    showPeople: 'See who reacted',
+    adding: 'React with {{emoji}}',
+    removing: 'Remove your {{emoji}}',
+  },
   emoji: {
     title: 'Emoji',
     search: 'Search emoji',

@@ -10,6 +10,12 @@ export const player = {
   autoAdvanceHint: 'Moves on by itself, so each asset takes one tap',
   autoplay: 'Play automatically',
   autoplayHint: 'Plays each clip, then moves to the next',
+  display: {
+    title: 'Display',
+    compare: 'Compare',
+    captionsAndSound: 'Captions and sound',
+    playback: 'Playback',
+  },
   lastAsset: 'That was the last asset.',
   substituteVersion: 'The version you opened is gone. This is v{{number}}.',
   filmstrip: 'Assets',

@@ -33,6 +33,8 @@ interface Props {
   items: (MenuItem | false | null | undefined)[];
   /** The items are checkboxes, and the sheet stays open until Done. */
   multiple?: boolean;
+  /** Other controls, above everything else. */
+  header?: ReactNode;
   /** Lines of icon buttons above the items. */
   shortcutLines?: (MenuItem & { icon: IconName })[][];
   onClose: () => void;
@@ -44,6 +46,7 @@ export function MenuSheet({
   title,
   items,
   multiple,
+  header,
   shortcutLines = [],
   onClose,
 }: Props): ReactNode {
@@ -93,6 +96,7 @@ export function MenuSheet({
       onClose={onClose}
       onClosed={runDeferredAction}
     >
+      {header}
       {shortcutLines.map((line, index) => (
         <View key={index} style={styles.shortcutLine}>
           {line.map(item => (

@@ -7,26 +7,16 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
-  withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
 import { RADIUS, READABLE_WIDTH, SPACE } from '../theme/metrics';
 import { defineStyles } from '../theme/theme';
-import {
-  PanelBody,
-  PanelTitle,
-  FILL_PANEL_HEIGHT,
-  type PanelProps,
-} from './PanelParts';
-import { PANEL_TRANSITION, usePanelTransition } from './usePanelTransition';
-
-const DISMISS_DISTANCE = 80;
-const DISMISS_VELOCITY = 800;
+import { PanelBody, FILL_PANEL_HEIGHT, type PanelProps } from './PanelParts';
+import { SheetHeader } from './SheetHeader';
+import { usePanelTransition } from './usePanelTransition';
 
 export function SheetPanel({
   isOpen,
@@ -43,20 +33,6 @@ export function SheetPanel({
   );
   const dragOffset = useSharedValue(0);
   const panelHeight = useSharedValue(windowHeight);
-
-  const dragGesture = usePanGesture({
-    activeOffsetY: 6,
-    onUpdate: event => dragOffset.set(Math.max(0, event.translationY)),
-    onDeactivate: event => {
-      if (
-        event.translationY > DISMISS_DISTANCE ||
-        event.velocityY > DISMISS_VELOCITY
-      ) {
-        scheduleOnRN(onClose);
-      }
-      dragOffset.set(withTiming(0, PANEL_TRANSITION));
-    },
-  });
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slideStyle = useAnimatedStyle(() => ({
@@ -91,12 +67,11 @@ export function SheetPanel({
           slideStyle,
         ]}
       >
-        <GestureDetector gesture={dragGesture}>
-          <View>
-            <View style={styles.handle} />
-            <PanelTitle {...shownProps} size={16} />
-          </View>
-        </GestureDetector>
+        <SheetHeader
+          {...shownProps}
+          dragOffset={dragOffset}
+          onClose={onClose}
+        />
         <PanelBody {...shownProps} />
         {/* A tap during the slide would land on whichever row is passing. */}
         {!hasOpened && (
@@ -120,12 +95,4 @@ const useStyles = defineStyles(colors => ({
   },
   tall: { height: FILL_PANEL_HEIGHT },
   inert: { pointerEvents: 'none' },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    marginTop: 8,
-    borderRadius: 2,
-    backgroundColor: colors.line,
-  },
 }));

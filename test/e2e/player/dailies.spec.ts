@@ -38,7 +38,7 @@ test('dailies play one after another', async ({ studio, openApp }) => {
     video.evaluate(element => {
       element.currentTime = element.duration - 1.5;
     });
-  await player.toggleMenuSwitch('Play automatically');
+  await player.toggleDisplaySwitch('Play automatically');
 
   await test.step('a tag that was added becomes a chip', async () => {
     await getButton(page, 'Tags').tap();

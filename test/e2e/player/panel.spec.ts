@@ -77,7 +77,7 @@ test('deciding and rating', async ({ studio, openApp }) => {
   });
 
   await test.step('with the option on, each asset takes one tap', async () => {
-    await player.toggleMenuSwitch('Next after rating or deciding');
+    await player.toggleDisplaySwitch('Next after rating or deciding');
     const star = page.getByRole('radio', { name: '4 stars' });
     expect((await star.boundingBox()).width).toBeGreaterThanOrEqual(44);
     await star.tap();
@@ -105,7 +105,7 @@ test('a double tap on Approve does not approve the next asset', async ({
   const nextAsset = await seedAsset(studio, { name: 'B.mp4' });
   const view = await openComments(openApp, studio.reviewer, firstAsset);
   const { page } = view;
-  await view.toggleMenuSwitch('Next after rating or deciding');
+  await view.toggleDisplaySwitch('Next after rating or deciding');
   await dropTimers(page, SETTLE_DELAY_MS);
   await view.getButton('Approve').tap();
   await expect(page.getByText('2 of 2')).toBeVisible();

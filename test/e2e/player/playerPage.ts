@@ -81,6 +81,17 @@ export async function controlPlayer(page: Page) {
     await expect(page.getByRole('dialog')).toHaveCount(0);
   };
 
+  const displaySheet = page.getByRole('dialog', { name: 'Display' });
+  const openDisplaySheet = async () => {
+    await getButton('More').tap();
+    await getButton('Display').tap();
+    await expect(page.locator('[aria-modal]')).toHaveCount(0);
+  };
+  const closeDialog = async () => {
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  };
+
   const readClockFrame = async () =>
     Number((await clock.textContent())?.match(/^F (\d+)/)?.[1]);
 
@@ -125,8 +136,14 @@ export async function controlPlayer(page: Page) {
     async toggleMenuSwitch(name: string) {
       await getButton('More').tap();
       await page.getByRole('dialog').getByRole('switch', { name }).tap();
-      await page.keyboard.press('Escape');
-      await expect(page.getByRole('dialog')).toHaveCount(0);
+      await closeDialog();
+    },
+    displaySheet,
+    openDisplaySheet,
+    async toggleDisplaySwitch(name: string) {
+      await openDisplaySheet();
+      await displaySheet.getByRole('switch', { name }).tap();
+      await closeDialog();
     },
     /** A short, fast drag. Its events carry their own timestamps, so machine load cannot slow it. */
     async flickStage(distanceX: number) {

@@ -62,7 +62,7 @@ test('speed and resolution', async ({ studio, openApp }) => {
   });
 
   await test.step('a narrow transport shows Mute while it is on', async () => {
-    await player.toggleMenuSwitch('Mute');
+    await player.toggleDisplaySwitch('Mute');
     await expect(video).toHaveJSProperty('muted', true);
     await page.getByRole('switch', { name: 'Mute' }).tap();
     await expect(video).toHaveJSProperty('muted', false);
@@ -73,7 +73,7 @@ test('speed and resolution', async ({ studio, openApp }) => {
     await expect(page.getByTestId('buffered-range')).toBeInViewport({
       ratio: 0.99,
     });
-    await player.toggleMenuSwitch('Loop');
+    await player.toggleDisplaySwitch('Loop');
     const loopPoint = video.evaluate(
       element =>
         new Promise(resolve => element.addEventListener('ended', resolve)),

@@ -56,6 +56,8 @@ export interface Comment {
   author: Person;
   version: Version;
   audience: 'project' | 'team' | Share;
+  /** In order of arrival. */
+  reactionLog: Write<{ emoji: string; active: boolean }>[];
 }
 
 export interface Notice {
@@ -124,6 +126,18 @@ export function listNewestVisibleVersions(
 
 export function canReadComment(viewer: Person, { audience }: Comment) {
   return isTeam(viewer) || audience === (viewer.share ?? 'project');
+}
+
+/** Each person's latest write of an emoji holds. A merged device's writes are its guest's. */
+export function listReactions({ people }: Model, { reactionLog }: Comment) {
+  const states = new Map<string, boolean>();
+  for (const { author, value } of reactionLog.toSorted(
+    (first, second) => first.timeMs - second.timeMs,
+  )) {
+    const person = people.includes(author) ? author : author.sameAs;
+    states.set(`${person.id} ${value.emoji}`, value.active);
+  }
+  return [...states.keys()].filter(key => states.get(key));
 }
 
 export function canSeeDecisionsOf(viewer: Person, decider: Person) {

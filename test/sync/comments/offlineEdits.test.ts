@@ -11,7 +11,10 @@ import { setUpTestServer } from '../../support/setUpTestServer';
 import { createStudio, seedAsset } from '../../support/studio';
 import { queueComment, startTestDevice } from '../support/testDevice';
 
+const CROP = { aspectRatio: 1, position: 0.25 };
 const EXPECTED_COMMENT = {
+  crop: CROP,
+  reactions: [{ emoji: '🎉' }],
   text: 'Second wording',
   editedAt: expect.any(String),
   resolved: true,
@@ -53,6 +56,7 @@ async function queueReviewOffline() {
         text: 'First',
         timecodeMs: 40,
         annotation: ARROW_DRAWING,
+        crop: CROP,
       },
     },
     {
@@ -71,6 +75,15 @@ async function queueReviewOffline() {
       text: 'Typo',
       mentionedUserIds: [],
     },
+    ...[
+      { emoji: '👍', active: true },
+      { emoji: '🎉', active: true },
+      { emoji: '👍', active: false },
+    ].map(reaction => ({
+      type: 'reactToComment',
+      commentId: rootId,
+      reaction,
+    })),
     { type: 'resolveComment', commentId: rootId, resolved: true },
     { type: 'deleteComment', commentId: replyId },
   ]) {

@@ -3,12 +3,13 @@ import { z } from 'zod';
 import type { Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
 import { defineJob, enqueueJobs } from '../../platform/jobs';
-import { comments } from '../comments/tables';
+import { comments, reactions } from '../comments/tables';
 import { decisions } from '../decisions/tables';
+import { stampReactedComments } from '../writing/stampReactedComments';
 import { writeProject } from '../writing/writeProject';
 
 function matchAuthor(
-  table: typeof comments | typeof decisions,
+  table: typeof comments | typeof decisions | typeof reactions,
   userId: string | null,
 ): SQL | undefined {
   return userId
@@ -33,7 +34,7 @@ function matchNamedUser(
   );
 }
 
-/** Devices cache the author's name in each comment and decision; a new revision resends them. */
+/** Devices cache the author's name in each comment, reaction and decision; a new revision resends them. */
 export const restampAuthoredRecordsJob = defineJob({
   name: 'restamp_authored_records',
   pool: 'general',
@@ -58,6 +59,10 @@ export const restampAuthoredRecordsJob = defineJob({
               ),
             );
         }
+        await stampReactedComments(
+          { tx, projectId, revision },
+          matchAuthor(reactions, userId),
+        );
       },
     ).catch(error => {
       // A 404 means that the project was deleted with the account's workspace.
@@ -83,6 +88,13 @@ export async function enqueueAuthorRestamps(
         .select({ projectId: decisions.projectId })
         .from(decisions)
         .where(matchNamedUser(decisions, userId)),
+    )
+    .union(
+      tx
+        .select({ projectId: comments.projectId })
+        .from(reactions)
+        .innerJoin(comments, eq(comments.id, reactions.commentId))
+        .where(matchAuthor(reactions, userId)),
     );
   await enqueueJobs(
     tx,

@@ -18,7 +18,7 @@ import {
   listCommentRecords,
   requireFound,
 } from './records';
-import { comments } from './tables';
+import { comments, reactions } from './tables';
 
 async function eraseComment(
   { tx, access, revision }: AuthorizedWrite,
@@ -38,6 +38,7 @@ async function eraseComment(
     .update(comments)
     .set({ ...ERASED_CONTENT, searchKey: '', revision })
     .where(eq(comments.id, comment.id));
+  await tx.delete(reactions).where(eq(reactions.commentId, comment.id));
   await tx
     .update(comments)
     .set({ deleted: true, revision })

@@ -1,3 +1,4 @@
+import { canHaveCrop } from '../../../../domain/commentRules';
 import { getFrameAt } from '../../../../domain/frames';
 import type { Version } from '../../../../domain/schemas/assets';
 import type {
@@ -8,7 +9,13 @@ import { createInvalidInputError } from '../../platform/http/errors';
 
 type CommentPosition = Pick<
   Comment,
-  'timecodeMs' | 'frame' | 'endTimecodeMs' | 'endFrame' | 'page' | 'anchor'
+  | 'timecodeMs'
+  | 'frame'
+  | 'endTimecodeMs'
+  | 'endFrame'
+  | 'page'
+  | 'anchor'
+  | 'crop'
 >;
 
 /** Validates a time and returns its frame. A variable-rate clip's default is left to the player. */
@@ -90,6 +97,11 @@ export function resolvePosition(
   if (markError) {
     throw createInvalidInputError(markError);
   }
+  if (request.crop && !canHaveCrop(version)) {
+    throw createInvalidInputError(
+      'Only a video or an image can have a frame guide.',
+    );
+  }
   return {
     timecodeMs:
       version.kind === 'image' || version.pageCount ? null : timecodeMs,
@@ -98,5 +110,6 @@ export function resolvePosition(
     endFrame: resolveFrame(version, endTimecodeMs, request.endFrame ?? null),
     page: resolvePage(version, request),
     anchor: request.anchor ?? null,
+    crop: request.crop ?? null,
   };
 }

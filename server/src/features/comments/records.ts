@@ -1,14 +1,32 @@
 import { and, eq, getTableColumns, not, sql, type SQL } from 'drizzle-orm';
-import type { Comment } from '../../../../domain/schemas/comments';
+import type { Comment, Reaction } from '../../../../domain/schemas/comments';
 import type { Executor } from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
 import { selectAuthor } from '../access/authors';
 import type { ProjectAccess } from '../access/projectAccess';
 import { matchLiveVersionId, matchVisibleComments } from '../access/rowFilters';
-import { comments } from './tables';
+import { comments, reactions } from './tables';
+
+const REACTION_SIZE_BYTES = 128;
+
+const REACTION_SOURCE = sql`${reactions} where ${and(eq(reactions.commentId, comments.id), reactions.active)}`;
+
+function selectReactions(): SQL<Reaction[]> {
+  const { authorId, authorName, authorIsGuest } = selectAuthor(reactions);
+  return sql`(
+    select coalesce(json_agg(json_build_object(
+      'emoji', ${reactions.emoji},
+      'authorId', ${authorId},
+      'authorName', ${authorName},
+      'authorIsGuest', ${authorIsGuest}
+    ) order by ${reactions.updatedAt}, ${reactions.id}), '[]')
+    from ${REACTION_SOURCE}
+  )`;
+}
 
 /** The stored size of the parts of a comment that can be large. */
-export const COMMENT_SIZE_BYTES = sql<number>`octet_length(${comments.text}) + coalesce(pg_column_size(${comments.annotation}), 0)`;
+export const COMMENT_SIZE_BYTES = sql<number>`octet_length(${comments.text}) + coalesce(pg_column_size(${comments.annotation}), 0)
+  + (select count(*)::integer * ${REACTION_SIZE_BYTES} from ${REACTION_SOURCE})`;
 
 interface ListOptions {
   /** Leaves `annotation` null. `annotationKey` still marks a drawing. */
@@ -32,7 +50,11 @@ async function selectVisibleRecords(
   const annotation = omitDrawings ? sql<null>`null` : comments.annotation;
   const rows = await executor
     .select({
-      row: { ...getTableColumns(comments), annotation },
+      row: {
+        ...getTableColumns(comments),
+        annotation,
+        reactions: selectReactions(),
+      },
       author: selectAuthor(comments),
     })
     .from(comments)
@@ -53,10 +75,12 @@ async function selectVisibleRecords(
     page: row.page,
     anchor: row.anchor,
     pinNumber: row.pinNumber,
+    crop: row.crop,
     attachments: row.attachments,
     annotationKey: row.annotationKey,
     annotation: row.annotation,
     mentionedUserIds: row.mentionedUserIds,
+    reactions: row.reactions,
     resolved: row.resolved,
     createdAt: row.createdAt.toISOString(),
     editedAt: row.editedAt?.toISOString() ?? null,

@@ -74,7 +74,8 @@ commentRoutes.openapi(
     ...USERS_AND_VISITORS,
     method: 'patch',
     path: '/comments/{id}',
-    summary: "Edit a comment's text, or resolve or reopen its thread",
+    summary:
+      "Edit a comment's text, react to it, or resolve or reopen its thread",
     request: {
       params: idParamsSchema,
       body: describeBody(updateCommentRequestSchema),

@@ -31,6 +31,7 @@ import {
   requireFound,
 } from './records';
 import { comments } from './tables';
+import { updateReaction } from './updateReaction';
 
 async function updateText(
   write: AuthorizedWrite,
@@ -113,7 +114,13 @@ async function updateResolved(
 async function applyUpdate(
   write: AuthorizedWrite,
   commentId: string,
-  { text, mentionedUserIds, resolved, updatedAt }: UpdateCommentRequest,
+  {
+    text,
+    mentionedUserIds,
+    resolved,
+    reaction,
+    updatedAt,
+  }: UpdateCommentRequest,
 ): Promise<void> {
   const { tx, access } = write;
   const comment = requireFound(await findLiveComment(tx, access, commentId));
@@ -128,6 +135,9 @@ async function applyUpdate(
   }
   if (resolved !== undefined) {
     await updateResolved(write, comment, resolved, editTime);
+  }
+  if (reaction) {
+    await updateReaction(write, comment, reaction, editTime);
   }
 }
 

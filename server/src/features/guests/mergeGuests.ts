@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNull, notInArray } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 import { mergeStandingDecisions } from '../../../../domain/decisions';
 import { matchAnyId } from '../../platform/database';
@@ -10,9 +10,10 @@ import {
 import { writeVerdictStatus } from '../assets/mergeEdit';
 import { versions } from '../assets/tables';
 import { attachments } from '../attachments/tables';
-import { comments } from '../comments/tables';
+import { comments, reactions } from '../comments/tables';
 import { saveDecisions } from '../decisions/storedDecisions';
 import { decisions } from '../decisions/tables';
+import { stampReactedComments } from '../writing/stampReactedComments';
 import type { AuthorizedWrite } from '../writing/writeProject';
 
 /** Status is written only where the merge changes the verdict. */
@@ -55,6 +56,29 @@ async function mergeDecisions(
   }
 }
 
+/** Where both used an emoji on one comment, the later write stays. */
+async function mergeReactions(
+  write: AuthorizedWrite,
+  visitId: string,
+  guestId: string,
+): Promise<void> {
+  const { tx } = write;
+  const isByVisit = eq(reactions.authorVisitId, visitId);
+  const isByEither = matchAnyId(reactions.authorVisitId, [visitId, guestId]);
+  await stampReactedComments(write, isByVisit);
+  const latestIds = tx
+    .selectDistinctOn([reactions.commentId, reactions.emoji], {
+      id: reactions.id,
+    })
+    .from(reactions)
+    .where(isByEither)
+    .orderBy(reactions.commentId, reactions.emoji, desc(reactions.updatedAt));
+  await tx
+    .delete(reactions)
+    .where(and(isByEither, notInArray(reactions.id, latestIds)));
+  await tx.update(reactions).set({ authorVisitId: guestId }).where(isByVisit);
+}
+
 /** Gives everything that `visitId` wrote to `guestId`, who is left with one standing decision on each version. */
 export async function mergeGuests(
   write: AuthorizedWrite,
@@ -73,6 +97,7 @@ export async function mergeGuests(
     .where(
       and(isNull(attachments.commentId), eq(attachments.uploaderId, visitId)),
     );
+  await mergeReactions(write, visitId, guestId);
   const movedDecisions = await tx
     .update(decisions)
     .set(values)

@@ -3,8 +3,9 @@ import type { Visit } from '../../../../domain/schemas/shares';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import type { VisitorViewer } from '../access/viewer';
-import { comments } from '../comments/tables';
+import { comments, reactions } from '../comments/tables';
 import { decisions } from '../decisions/tables';
+import { stampReactedComments } from '../writing/stampReactedComments';
 import { writeProject } from '../writing/writeProject';
 import { announceShareChange } from './announceShareChange';
 import { shareVisits } from './tables';
@@ -23,7 +24,7 @@ export function matchGuestVisits(guestId: string): SQL | undefined {
   );
 }
 
-/** Also renames the author of the guest's comments and decisions, which devices have cached. */
+/** Also renames the author of the guest's comments, reactions and decisions, which devices have cached. */
 export async function saveGuestName(
   services: Services,
   visitor: VisitorViewer,
@@ -46,6 +47,10 @@ export async function saveGuestName(
           .set({ revision })
           .where(eq(table.authorVisitId, guestId));
       }
+      await stampReactedComments(
+        { tx, projectId, revision },
+        eq(reactions.authorVisitId, guestId),
+      );
       await announceShareChange(tx, projectId);
     },
   );

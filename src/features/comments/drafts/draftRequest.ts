@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import type { Version } from '../../../../domain/schemas/assets';
+import type { Crop } from '../../../../domain/schemas/crops';
 import { normalizeText } from '../../../../domain/text';
 import {
   listEditFiles,
@@ -34,6 +35,7 @@ function buildCommentRequest(
   draft: Draft,
   version: Version,
   people: Mentionable[],
+  crop: Crop | null,
 ): CommentRequest {
   const { audience, shareId } = draft.replyTo ?? draft;
   const request = {
@@ -53,6 +55,7 @@ function buildCommentRequest(
     page: draft.isTimed ? draft.page : null,
     anchor: draft.anchor,
     annotation: draft.strokes.length > 0 ? { strokes: draft.strokes } : null,
+    crop,
   };
 }
 
@@ -61,11 +64,12 @@ export function buildCommentEdit(
   assetId: string,
   version: Version,
   people: Mentionable[],
+  crop: Crop | null,
 ): CreateCommentEdit {
   return {
     type: 'createComment',
     assetId,
-    request: buildCommentRequest(draft, version, people),
+    request: buildCommentRequest(draft, version, people, crop),
     uploads: draft.files.map(file => ({ key: createUuid(), file })),
   };
 }

@@ -45,7 +45,8 @@ export function CommentSessionProvider({
     store: createSessionStore(),
   }));
   if (session.versionId !== versionId) {
-    setSession({ versionId, store: createSessionStore() });
+    const { chosenCrop } = session.store.getState();
+    setSession({ versionId, store: createSessionStore(chosenCrop) });
   }
   const comments = useAssetComments(asset?.projectId ?? '', assetId ?? '');
   const { sections, earlierComments } = useEarlierNotes(

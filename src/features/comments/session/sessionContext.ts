@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
 import type { Anchor } from '../../../../domain/schemas/comments';
+import type { Crop } from '../../../../domain/schemas/crops';
 import { createRequiredContext } from '../../../shared/createRequiredContext';
 import type { DrawingEditor } from '../../annotations/drawingEditor';
 import type { DocumentPaging } from '../../playback/documentPaging';
@@ -28,6 +29,10 @@ interface SessionState {
   selectedCommentId: string | null;
   revealRequest: RevealRequest | null;
   loopingCommentId: string | null;
+  /** The user's own frame guide. It carries over to the next version's session. */
+  chosenCrop: Crop | null;
+  /** While this thread is selected, its crop shows in place of `chosenCrop`. */
+  cropThreadId: string | null;
   expandedThreadIds: string[];
   /** The thread that the user last selected. One of an earlier version shows its before and after. */
   openThreadId: string | null;
@@ -43,7 +48,9 @@ interface SessionState {
 
 export type SessionStore = StoreApi<SessionState>;
 
-export function createSessionStore(): SessionStore {
+export function createSessionStore(
+  chosenCrop: Crop | null = null,
+): SessionStore {
   return createStore<SessionState>(() => ({
     stageMode: 'view',
     drawingTime: null,
@@ -51,6 +58,8 @@ export function createSessionStore(): SessionStore {
     selectedCommentId: null,
     revealRequest: null,
     loopingCommentId: null,
+    chosenCrop,
+    cropThreadId: null,
     expandedThreadIds: [],
     openThreadId: null,
     sectionExpansion: {},

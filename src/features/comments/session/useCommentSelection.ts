@@ -42,6 +42,7 @@ export function useCommentSelection(): CommentSelection {
     store.setState(({ expandedThreadIds, filter }) => ({
       selectedCommentId: commentId,
       openThreadId: thread.root.id,
+      cropThreadId: thread.root.id,
       revealRequest: { anchor },
       filter:
         filterThreads([thread], filter, authorId).length > 0 ? filter : 'all',
@@ -52,12 +53,21 @@ export function useCommentSelection(): CommentSelection {
     }));
   };
 
-  const toggleLoop = ({ id, timecodeMs, endTimecodeMs }: Comment): void => {
+  const toggleLoop = ({
+    id,
+    parentId,
+    timecodeMs,
+    endTimecodeMs,
+  }: Comment): void => {
     if (store.getState().loopingCommentId === id) {
       selectComment(id);
     } else if (timecodeMs !== null && endTimecodeMs !== null) {
       playhead?.playRange({ startMs: timecodeMs, endMs: endTimecodeMs });
-      store.setState({ selectedCommentId: id, loopingCommentId: id });
+      store.setState({
+        selectedCommentId: id,
+        loopingCommentId: id,
+        cropThreadId: parentId ?? id,
+      });
     }
   };
 

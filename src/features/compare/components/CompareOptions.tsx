@@ -8,7 +8,7 @@ import { useChanges } from '../../changes/changesContext';
 import type { CompareSession } from '../compareContext';
 import { SIDES } from '../engine/playbackLink';
 
-/** The rows that Compare adds to the Player's menu. */
+/** The rows that Compare adds to the Display sheet. */
 export function CompareOptions({
   compare,
 }: {

@@ -25,11 +25,14 @@ const MIN_LABEL_WIDTH = 72;
 interface Props extends SurfaceContent {
   compare: CompareSession;
   name: string;
+  /** Drawn over the other version, while both show side by side. */
+  renderInactiveOverlay: SurfaceContent['renderOverlay'];
 }
 
 function MeasuredCompareStage({
   size,
   renderOverlay,
+  renderInactiveOverlay,
   ...props
 }: Props & { size: Size }): ReactNode {
   const { t } = useTranslation('compare');
@@ -78,8 +81,10 @@ function MeasuredCompareStage({
             side={side}
             view={view}
             bounds={panes[side]}
-            renderOverlay={() =>
-              side === activeSide && view !== 'wipe' && overlay
+            renderOverlay={overlayProps =>
+              side === activeSide
+                ? view !== 'wipe' && overlay
+                : view === 'both' && renderInactiveOverlay(overlayProps)
             }
             exportAction={side === activeSide ? props.exportAction : undefined}
             rebuildAction={

@@ -20,6 +20,7 @@ import { chooseLayout, getSidePanelWidth, isShortWindow } from '../layoutRules';
 import { usePlayer } from '../playerContext';
 import type { PanelTab } from '../tabLayout';
 import { Concealable } from './Concealable';
+import { DisplaySheet } from './DisplaySheet';
 import { MediaColumn } from './MediaColumn';
 import { Panel } from './Panel';
 import { PlayerHeader } from './PlayerHeader';
@@ -31,8 +32,15 @@ export function PlayerLayout({
   onDrawingChange: ((isDrawing: boolean) => void) | undefined;
 }): ReactNode {
   const styles = useStyles();
-  const { assetIds, version, fullScreen, linkedCommentId, isActive } =
-    usePlayer();
+  const {
+    assetIds,
+    version,
+    fullScreen,
+    linkedCommentId,
+    isActive,
+    isDisplayOpen,
+    setIsDisplayOpen,
+  } = usePlayer();
   const isDrawing = useStageMode() === 'draw';
   const compare = useCompare();
   useHardwareBack(isActive && compare !== null, () => compare?.endComparison());
@@ -43,7 +51,15 @@ export function PlayerLayout({
 
   const { width, height } = useWindowDimensions();
   const windowSize = { width, height: useUncoveredHeight(width, height) };
-  const layout = chooseLayout(windowSize, fullScreen.isFullScreen);
+  const hasRoomForSidePanel = width > windowSize.height;
+  // On an upright screen, the Display sheet suspends full screen, and a change of that closes it.
+  const layout = chooseLayout(
+    windowSize,
+    fullScreen.isFullScreen && (hasRoomForSidePanel || !isDisplayOpen),
+  );
+  useEffect(() => {
+    setIsDisplayOpen(false);
+  }, [fullScreen.isFullScreen, setIsDisplayOpen]);
   const isStacked = layout === 'stacked';
   const isImmersive = layout === 'immersive';
   const isShort = isShortWindow(windowSize);
@@ -52,15 +68,22 @@ export function PlayerLayout({
   const [isSidePanelOpen, setIsSidePanelOpen] = useState(
     linkedCommentId !== undefined,
   );
-  const hasRoomForSidePanel = width > windowSize.height;
   const hasPanel = version !== undefined && !isDrawing;
+  const sidePanel = {
+    isOpen: isSidePanelOpen || isDisplayOpen,
+    setIsOpen: (isOpen: boolean): void => {
+      setIsSidePanelOpen(isOpen);
+      setIsDisplayOpen(false);
+    },
+  };
   const showsPanel =
-    hasPanel && (!isImmersive || (isSidePanelOpen && hasRoomForSidePanel));
+    hasPanel && (!isImmersive || (sidePanel.isOpen && hasRoomForSidePanel));
+  const showsTabs = showsPanel && !isDisplayOpen;
   useEffect(() => {
-    if (isActive && !showsPanel) {
+    if (isActive && !showsTabs) {
       Keyboard.dismiss();
     }
-  }, [isActive, showsPanel]);
+  }, [isActive, showsTabs]);
 
   const [bodySize, setBodySize] = useState({ width: 0, height: 0 });
   const { typingArea, setFocusedArea } = useTypingArea(bodySize);
@@ -79,6 +102,7 @@ export function PlayerLayout({
     typingArea,
   });
   const showPanel = (): void => {
+    setIsDisplayOpen(false);
     panelLayout.resize.showContent();
     if (isImmersive && hasRoomForSidePanel) {
       setIsSidePanelOpen(true);
@@ -124,11 +148,7 @@ export function PlayerLayout({
             }
             showsFilmstrip={showsFilmstrip}
             retraction={panelLayout.mediaRetraction}
-            sidePanel={
-              hasRoomForSidePanel
-                ? { isOpen: isSidePanelOpen, setIsOpen: setIsSidePanelOpen }
-                : null
-            }
+            sidePanel={hasRoomForSidePanel ? sidePanel : null}
           />
         </Animated.View>
         <Animated.View
@@ -143,8 +163,8 @@ export function PlayerLayout({
           {hasPanel && (
             <Concealable
               staysMounted
-              isVisible={showsPanel}
-              style={showsPanel ? styles.panel : { width: panelWidth }}
+              isVisible={showsTabs}
+              style={showsTabs ? styles.panel : { width: panelWidth }}
             >
               <Panel
                 tab={tab}
@@ -160,6 +180,7 @@ export function PlayerLayout({
               />
             </Concealable>
           )}
+          {hasPanel && isDisplayOpen && <DisplaySheet version={version} />}
         </Animated.View>
       </View>
     </Screen>

@@ -1,19 +1,12 @@
 import { compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Asset } from '../../../../domain/schemas/assets';
 import { useDeferredAction } from '../../../shared/hooks/useDeferredAction';
-import { usePreference } from '../../../shared/preferences/preferenceStore';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Row } from '../../../shared/ui/Row';
 import { Sheet } from '../../../shared/ui/Sheet';
 import { ToggleRow } from '../../../shared/ui/Toggle';
-import { usePermissions } from '../../../sync/overviewHooks';
-import { CaptionRows } from '../../captions/components/CaptionRows';
-import { useCompare } from '../../compare/compareContext';
-import { CompareOptions } from '../../compare/components/CompareOptions';
-import { VolumeRow } from '../../playback/components/VolumeRow';
-import { isPlayable } from '../../playback/mediaKinds';
-import { LOOP_PREFERENCE, MUTE_PREFERENCE } from '../../playback/preferences';
 import {
   useKeepOffline,
   useKeepStatus,
@@ -22,68 +15,27 @@ import { getKeepAppearance } from '../../transfers/keepAppearance';
 import { useVersionCommands } from '../../versions/hooks/useVersionCommands';
 import { useThumbnailAction } from '../hooks/useThumbnailAction';
 import { usePlayer } from '../playerContext';
-import { AUTO_ADVANCE_PREFERENCE, AUTOPLAY_PREFERENCE } from '../preferences';
 import { GestureButtons } from './GestureButtons';
 
-function MenuToggles(): ReactNode {
-  const { t } = useTranslation(['player', 'playback']);
-  const { projectId, asset, version } = usePlayer();
-  const canReview = usePermissions(projectId).includes('decide');
-  const offline = useKeepOffline(asset ? [asset] : []);
+function KeepOfflineRow({ asset }: { asset: Asset }): ReactNode {
+  const { t } = useTranslation('player');
+  const offline = useKeepOffline([asset]);
   const keepStatus = useKeepStatus(asset);
-  const [isLooping, setIsLooping] = usePreference(LOOP_PREFERENCE);
-  const [isMuted, setIsMuted] = usePreference(MUTE_PREFERENCE);
-  const [autoplays, setAutoplays] = usePreference(AUTOPLAY_PREFERENCE);
-  const [advances, setAdvances] = usePreference(AUTO_ADVANCE_PREFERENCE);
   return (
-    <>
-      {offline.isAvailable && asset && asset.renditions.length > 0 && (
-        <ToggleRow
-          icon="download-for-offline-outline"
-          label={t('keepOffline')}
-          description={
-            keepStatus ? getKeepAppearance(keepStatus).label : undefined
-          }
-          checked={offline.isRequested}
-          onChange={
-            offline.isRequested ? offline.releaseItems : offline.keepItems
-          }
-        />
-      )}
-      {isPlayable(version) && (
-        <>
-          <ToggleRow
-            icon="repeat"
-            label={t('playback:loop')}
-            checked={isLooping}
-            onChange={setIsLooping}
-          />
-          <ToggleRow
-            icon="play-arrow"
-            label={t('autoplay')}
-            description={t('autoplayHint')}
-            checked={autoplays}
-            onChange={setAutoplays}
-          />
-          <ToggleRow
-            icon="volume-off-outline"
-            label={t('playback:mute')}
-            checked={isMuted}
-            onChange={setIsMuted}
-          />
-          <VolumeRow />
-        </>
-      )}
-      {canReview && (
-        <ToggleRow
-          icon="skip-next-outline"
-          label={t('autoAdvance')}
-          description={t('autoAdvanceHint')}
-          checked={advances}
-          onChange={setAdvances}
-        />
-      )}
-    </>
+    offline.isAvailable &&
+    asset.renditions.length > 0 && (
+      <ToggleRow
+        icon="download-for-offline-outline"
+        label={t('keepOffline')}
+        description={
+          keepStatus ? getKeepAppearance(keepStatus).label : undefined
+        }
+        checked={offline.isRequested}
+        onChange={
+          offline.isRequested ? offline.releaseItems : offline.keepItems
+        }
+      />
+    )
   );
 }
 
@@ -94,9 +46,9 @@ export function PlayerMenu({
   includesShare?: boolean;
 }): ReactNode {
   const { t } = useTranslation(['player', 'common']);
-  const { asset, shareAsset, exportAction } = usePlayer();
+  const { asset, version, shareAsset, exportAction, setIsDisplayOpen } =
+    usePlayer();
   const [isOpen, setIsOpen] = useState(false);
-  const compare = useCompare();
   const versionCommands = useVersionCommands();
   const thumbnailAction = useThumbnailAction();
   const { deferAction, runDeferredAction } = useDeferredAction();
@@ -120,7 +72,17 @@ export function PlayerMenu({
         onClosed={runDeferredAction}
       >
         <GestureButtons />
-        {compare && <CompareOptions compare={compare} />}
+        {version && (
+          <Row
+            chevron
+            icon="tune"
+            label={t('display.title')}
+            onPress={() => {
+              setIsOpen(false);
+              setIsDisplayOpen(true);
+            }}
+          />
+        )}
         {includesShare && shareAsset && (
           <Row
             icon="ios-share"
@@ -143,8 +105,7 @@ export function PlayerMenu({
             onPress={() => runAfterClosing(onSelect)}
           />
         ))}
-        <CaptionRows onClose={() => setIsOpen(false)} />
-        <MenuToggles />
+        {asset && <KeepOfflineRow asset={asset} />}
       </Sheet>
     </>
   );

@@ -13,6 +13,7 @@ import { StageInsetsContext } from '../../playback/components/stage/stageInsets'
 import { StageNotice } from '../../playback/components/stage/StageNotice';
 import type { OverlayProps } from '../../playback/components/stage/StageSurface';
 import { usePlayer } from '../playerContext';
+import { PlayerGuides } from './PlayerGuides';
 
 interface Props {
   isOverlayEditing: boolean;
@@ -51,6 +52,7 @@ export function PlayerStage({
 
   const renderOverlay = (overlayProps: OverlayProps): ReactNode => (
     <>
+      <PlayerGuides {...overlayProps} isMovable={!props.isOverlayEditing} />
       <ChangedRegions {...overlayProps} />
       <CaptionOverlay {...overlayProps} />
       <CommentOverlay {...overlayProps} />
@@ -65,6 +67,9 @@ export function PlayerStage({
         <CompareStage
           {...content}
           compare={compare}
+          renderInactiveOverlay={overlayProps => (
+            <PlayerGuides {...overlayProps} isMovable={false} />
+          )}
           name={player.asset?.name ?? ''}
         />
       ) : (

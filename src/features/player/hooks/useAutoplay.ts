@@ -11,8 +11,15 @@ import { AUTOPLAY_PREFERENCE } from '../preferences';
 
 /** "Play automatically": plays a clip on arrival, and selects the next asset at its end. */
 export function useAutoplay(isTyping: boolean): void {
-  const { assetId, version, playback, isActive, linkedCommentId, selectNext } =
-    usePlayer();
+  const {
+    assetId,
+    version,
+    playback,
+    isActive,
+    isDisplayOpen,
+    linkedCommentId,
+    selectNext,
+  } = usePlayer();
   const { controller } = playback;
   const { navigator } = useChanges();
   const [isEnabled] = usePreference(AUTOPLAY_PREFERENCE);
@@ -23,7 +30,7 @@ export function useAutoplay(isTyping: boolean): void {
   const isAllowed =
     isEnabled &&
     isActive &&
-    !(isTyping || isComposing || isMarking || isComparing);
+    !(isTyping || isComposing || isMarking || isComparing || isDisplayOpen);
 
   const isArrivalPendingRef = useRef(false);
   useEffect(() => {

@@ -43,7 +43,7 @@ export function usePanelLayout({
   typingArea,
   ...space
 }: Options): PanelLayout {
-  const { version } = usePlayer();
+  const { version, isDisplayOpen } = usePlayer();
   const isComparing = useCompare() !== null;
   const { width, height } = space.windowSize;
   const [advancesAutomatically] = usePreference(AUTO_ADVANCE_PREFERENCE);
@@ -72,6 +72,7 @@ export function usePanelLayout({
     isComparing && Math.min(width, height) < TABLET_MIN_WIDTH
       ? 'collapsed'
       : 'normal',
+    isDisplayOpen,
   );
 
   const { progress } = resize;

@@ -37,6 +37,7 @@ export function usePanelResize(
   travel: PanelTravel,
   isStacked: boolean,
   defaultSize: PanelSize,
+  forcesNormalSize: boolean,
 ): PanelResize {
   const [requestedSize, setSize] = useState(defaultSize);
   const [appliedDefault, setAppliedDefault] = useState(defaultSize);
@@ -45,7 +46,9 @@ export function usePanelResize(
     setSize(defaultSize);
   }
   const size =
-    requestedSize === 'collapsed' && !isStacked ? 'normal' : requestedSize;
+    forcesNormalSize || (requestedSize === 'collapsed' && !isStacked)
+      ? 'normal'
+      : requestedSize;
   const [isDragging, setIsDragging] = useState(false);
   const progress = useSharedValue(0);
 

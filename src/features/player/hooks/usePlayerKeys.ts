@@ -15,6 +15,8 @@ export function usePlayerKeys(
     playback,
     fullScreen,
     isActive,
+    isDisplayOpen,
+    setIsDisplayOpen,
     selectPrevious,
     selectNext,
   } = usePlayer();
@@ -35,6 +37,7 @@ export function usePlayerKeys(
     arrowleft: selectPrevious,
     arrowright: selectNext,
     c: canComment ? startComment : undefined,
+    escape: isDisplayOpen ? () => setIsDisplayOpen(false) : undefined,
     f: fullScreen.toggleFullScreen,
   });
 }

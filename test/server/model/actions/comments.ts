@@ -46,6 +46,7 @@ const postComment: Action = {
         author,
         version,
         audience: author.share ?? audience,
+        reactionLog: [],
       };
       model.comments.push(comment);
       for (const isMention of [false, true]) {

@@ -11,6 +11,7 @@ import {
   getStatus,
   getVerdict,
   listNewestVisibleVersions,
+  listReactions,
   listVisibleVersions,
   type Asset,
   type Model,
@@ -36,6 +37,10 @@ function getShownName(model: Model, viewer: Person, asset: Asset) {
   return viewer.share?.entries.get(newest).formerAssetName ?? asset.name;
 }
 
+function describeComment(id: string, reactions: string[]) {
+  return `comment ${id} [${reactions.toSorted()}]`;
+}
+
 function listExpectedFacts(model: Model, viewer: Person) {
   return listVisibleVersions(model, viewer).flatMap(version => {
     const decisions = model.people
@@ -49,7 +54,9 @@ function listExpectedFacts(model: Model, viewer: Person) {
         comment =>
           comment.version === version && canReadComment(viewer, comment),
       )
-      .map(({ id }) => `comment ${id}`);
+      .map(comment =>
+        describeComment(comment.id, listReactions(model, comment)),
+      );
     const status =
       listNewestVisibleVersions(model, viewer).includes(version) &&
       (viewer.share ? 'none' : getStatus(version));
@@ -87,9 +94,17 @@ function listFacts({ assets, decisions, comments }: ProjectState) {
       .map(decision =>
         labelFact(decision, `${decision.authorName} ${decision.status}`),
       ),
-    ...comments
-      .values()
-      .map(comment => labelFact(comment, `comment ${comment.id}`)),
+    ...comments.values().map(comment =>
+      labelFact(
+        comment,
+        describeComment(
+          comment.id,
+          comment.reactions.map(
+            ({ authorId, emoji }) => `${authorId} ${emoji}`,
+          ),
+        ),
+      ),
+    ),
   ];
 }
 

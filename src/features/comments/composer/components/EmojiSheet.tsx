@@ -127,7 +127,7 @@ interface Props {
   visible: boolean;
   onSelect: (emoji: string) => void;
   onClose: () => void;
-  onClosed: () => void;
+  onClosed?: () => void;
 }
 
 export function EmojiSheet({ onSelect, ...sheetProps }: Props): ReactNode {

@@ -14,6 +14,7 @@ import { restoreDraft } from '../../drafts/draftRequest';
 import { isComposerInUse } from '../../drafts/drafts';
 import { useDraftAccess } from '../../drafts/useDraft';
 import { useCommentTarget } from '../../session/sessionContext';
+import { useCrop } from '../../session/useCrop';
 
 /** The oldest comment edit on this version that the server refused, with a way to try again. */
 export function RefusalNotice(): ReactNode {
@@ -23,6 +24,7 @@ export function RefusalNotice(): ReactNode {
   const showToast = useShowToast();
   const { asset, version } = useCommentTarget();
   const { getDraft, dispatchDraft } = useDraftAccess();
+  const { setCrop } = useCrop(version);
   const edit = useSyncState(({ refusedEdits }) =>
     refusedEdits
       .filter(isCommentEdit)
@@ -41,6 +43,7 @@ export function RefusalNotice(): ReactNode {
       showToast({ message: t('composer.restoreBlocked') });
     } else if (edit.type === 'createComment') {
       dispatchDraft({ type: 'restore', draft: restoreDraft(edit) });
+      setCrop(edit.request.crop ?? null);
       sync.discardRefusedEdit(edit, { keepFiles: true });
     }
   };

@@ -18,6 +18,7 @@ import {
   useThreads,
 } from '../../session/sessionContext';
 import { useDraftAccess, useDraftState } from '../../drafts/useDraft';
+import { useCrop } from '../../session/useCrop';
 import { useDraftTime } from './useDraftTime';
 
 interface DraftSending {
@@ -34,6 +35,7 @@ export function useSendDraft(): DraftSending {
   const version = useDraftVersion();
   const enqueueEdit = useEnqueueEdit(asset.projectId);
   const threads = useThreads();
+  const { crop } = useCrop(version);
   const readers = useDraftAudience();
   const people = useMentionablePeople(readers.audience);
   const { getDraft, dispatchDraft } = useDraftAccess();
@@ -46,6 +48,7 @@ export function useSendDraft(): DraftSending {
       asset.id,
       version,
       people,
+      crop,
     );
     const { request } = edit;
     store.setState(({ filter, expandedThreadIds }) =>

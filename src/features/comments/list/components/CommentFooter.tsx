@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Comment } from '../../../../../domain/schemas/comments';
+import { formatCropName } from '../../../guides/aspectRatios';
 import { getAudienceAppearance } from '../../audience/audienceAppearance';
 import { useIsVisitor, useShareAudiences } from '../../audience/useAudience';
 import type { PlacedComment } from '../../session/threads';
@@ -67,6 +68,13 @@ export function CommentFooter({
         <FooterItem
           icon="draw-outline"
           label={t('drawing')}
+          onPress={() => selectComment(comment.id)}
+        />
+      )}
+      {comment.crop && (
+        <FooterItem
+          icon="crop"
+          label={formatCropName(comment.crop)}
           onPress={() => selectComment(comment.id)}
         />
       )}

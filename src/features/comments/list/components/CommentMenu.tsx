@@ -3,14 +3,19 @@ import { useTranslation } from 'react-i18next';
 import {
   canDeleteComment,
   canEditComment,
+  canReactToComment,
   hasContent,
 } from '../../../../../domain/commentRules';
-import type { Comment } from '../../../../../domain/schemas/comments';
+import type { Comment, Reaction } from '../../../../../domain/schemas/comments';
 import { useDevice } from '../../../../shared/device/device';
 import { formatAuthorName } from '../../../../shared/format';
 import { ConfirmSheet } from '../../../../shared/ui/ConfirmSheet';
 import { MenuSheet, type MenuItem } from '../../../../shared/ui/MenuSheet';
 import { useShowToast } from '../../../../shared/ui/Toast';
+import { EmojiSheet } from '../../composer/components/EmojiSheet';
+import { QuickReactions } from '../../reactions/QuickReactions';
+import { ReactionsSheet } from '../../reactions/ReactionsSheet';
+import { useReactions } from '../../reactions/useReactions';
 import { useBuildCommentLink } from '../commentLinkContext';
 import { useCommentActions } from '../hooks/useCommentActions';
 import { useCommentActor } from '../../session/useCommentActor';
@@ -29,6 +34,11 @@ export function CommentMenu({ comment, onClose }: Props): ReactNode {
   const buildCommentLink = useBuildCommentLink();
   const { startEdit, deleteComment } = useCommentActions();
   const [commentToDelete, setCommentToDelete] = useState<Comment | null>(null);
+  const { setReaction } = useReactions();
+  const [pickerComment, setPickerComment] = useState<Comment | null>(null);
+  const [listedReactions, setListedReactions] = useState<Reaction[] | null>(
+    null,
+  );
 
   const copyWithToast = async (
     text: string,
@@ -39,6 +49,11 @@ export function CommentMenu({ comment, onClose }: Props): ReactNode {
   };
 
   const listItems = (target: Comment): (MenuItem | false)[] => [
+    target.reactions.length > 0 && {
+      icon: 'group-outline',
+      label: t('reactions.showPeople'),
+      onSelect: () => setListedReactions(target.reactions),
+    },
     hasContent(target) &&
       canEditComment(actor, target) && {
         icon: 'edit-outline',
@@ -72,7 +87,28 @@ export function CommentMenu({ comment, onClose }: Props): ReactNode {
           comment ? t('commentBy', { name: formatAuthorName(comment) }) : ''
         }
         items={comment ? listItems(comment) : []}
+        header={
+          comment &&
+          canReactToComment(actor, comment) && (
+            <QuickReactions
+              comment={comment}
+              onClose={onClose}
+              onOpenPicker={() => setPickerComment(comment)}
+            />
+          )
+        }
         onClose={onClose}
+      />
+      <EmojiSheet
+        visible={pickerComment !== null}
+        onSelect={emoji =>
+          pickerComment && setReaction(pickerComment, { emoji, active: true })
+        }
+        onClose={() => setPickerComment(null)}
+      />
+      <ReactionsSheet
+        reactions={listedReactions}
+        onClose={() => setListedReactions(null)}
       />
       <ConfirmSheet
         destructive

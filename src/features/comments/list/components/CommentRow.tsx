@@ -5,6 +5,7 @@ import { SPACE } from '../../../../shared/theme/metrics';
 import { Avatar } from '../../../../shared/ui/Avatar';
 import type { CommentView } from '../../../../sync/commentEdits';
 import { usePerson } from '../../../../sync/overviewHooks';
+import { ReactionChips } from '../../reactions/ReactionChips';
 import { useCommentSelection } from '../../session/useCommentSelection';
 import { useSessionState } from '../../session/sessionContext';
 import type { ThreadEntry } from '../../session/threads';
@@ -69,6 +70,12 @@ export function CommentRow({
           <CommentAttachments
             comment={comment}
             onPreview={onPreviewAttachment}
+          />
+        )}
+        {comment.reactions.length > 0 && (
+          <ReactionChips
+            comment={comment}
+            onOpenMenu={() => onOpenMenu(comment)}
           />
         )}
         <CommentFooter

@@ -9,6 +9,7 @@ import { SPACE } from '../../../../shared/theme/metrics';
 import { IconButton } from '../../../../shared/ui/IconButton';
 import { Text } from '../../../../shared/ui/Text';
 import { CommentAttachments } from '../../attachments/CommentAttachments';
+import { ReactionChips } from '../../reactions/ReactionChips';
 import { describeOutcome } from '../../session/earlierNotes';
 import { useSessionState } from '../../session/sessionContext';
 import type { NoteOrigin } from '../../session/threads';
@@ -106,6 +107,12 @@ export function EarlierNoteRow({
       )}
       {isOpen && attachments.length > 0 && (
         <CommentAttachments comment={comment} onPreview={onPreviewAttachment} />
+      )}
+      {showsFooter && comment.reactions.length > 0 && (
+        <ReactionChips
+          comment={comment}
+          onOpenMenu={() => onOpenMenu(comment)}
+        />
       )}
       {showsFooter && (
         <View style={styles.footer}>
