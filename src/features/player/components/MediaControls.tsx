@@ -27,7 +27,7 @@ export function MediaControls(): ReactNode {
       <View style={styles.row}>
         <PageStrip
           key={version.versionId}
-          media={version}
+          version={version}
           paging={paging}
           commentedPages={commentedPages}
         />

@@ -4,28 +4,34 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getPageKey } from '../../../../../domain/documentPages';
-import type { Media } from '../../../../../domain/schemas/media';
+import type { Version } from '../../../../../domain/schemas/assets';
 import { VirtualList } from '../../../../shared/ui/VirtualList';
 import type { DocumentPaging } from '../../documentPaging';
+import { usePagePicture } from '../../hooks/usePagePicture';
 import { CONTROL_ROW_HEIGHT } from '../transport/transportMetrics';
 import { PageThumbnail } from './PageThumbnail';
 
 interface Props {
-  media: Media;
+  version: Version;
   paging: DocumentPaging;
   commentedPages: ReadonlySet<number>;
 }
 
 /** A thumbnail for each page. It keeps the current one in view. */
-export function PageStrip({ media, paging, commentedPages }: Props): ReactNode {
+export function PageStrip({
+  version,
+  paging,
+  commentedPages,
+}: Props): ReactNode {
   const { t } = useTranslation('playback');
   const { page: currentPage, pageCount, selectPage } = paging;
   const listRef = useRef<FlashListRef<number>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   // A request for a later thumbnail would render its page, and delay the one on the stage.
-  const renderedCount = media.processing
-    ? (media.progress ?? 0) * pageCount
+  const renderedCount = version.processing
+    ? (version.progress ?? 0) * pageCount
     : pageCount;
+  const { picture } = usePagePicture(version, currentPage);
 
   useEffect(() => {
     if (isLoaded) {
@@ -51,8 +57,8 @@ export function PageStrip({ media, paging, commentedPages }: Props): ReactNode {
           <PageThumbnail
             page={page}
             thumbKey={
-              page <= renderedCount || Math.abs(page - currentPage) <= 1
-                ? getPageKey(media, page, 'thumb')
+              page <= renderedCount || (page === currentPage && picture)
+                ? getPageKey(version, page, 'thumb')
                 : null
             }
             isCurrent={page === currentPage}
