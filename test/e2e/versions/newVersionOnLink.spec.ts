@@ -46,7 +46,8 @@ test('an upload named like a version reaches the link, and the mailbox of a gues
   });
 
   await expect(guest.getText(/^v2$/)).toBeVisible();
+  await expect(guest.getButton('Open Script_v2.txt')).toBeVisible();
   expect((await server.mailbox.takeMail(email)).text).toContain(
-    'v2 of Script_v1.txt',
+    'v2 of Script_v2.txt',
   );
 });

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { beforeEach, expect, test } from 'vitest';
+import { getVersionName, listVersions } from '../../../domain/versions';
 import { versions } from '../../../server/src/features/assets/tables';
 import { createItemClient } from '../../support/itemSteps';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
@@ -54,14 +55,37 @@ test("a notes file uses its version's name", async () => {
   expect(link.fileName).toBe('Spot final v2 notes.csv');
 });
 
-test("a visitor who may not download doesn't learn the name", async () => {
-  const guest = await openVisit(
-    server.anonymous,
-    await createShare(studio, [first]),
-  );
-  expect(JSON.stringify(await guest.get(`/assets/${first.id}`))).not.toContain(
-    'Spot final',
-  );
+async function readAsVisitor(share) {
+  return (await openVisit(server.anonymous, share)).get(`/assets/${first.id}`);
+}
+
+test('a link does not show a version under the name of one that it skipped', async () => {
+  const asset = await readAsVisitor(await createShare(studio, [first]));
+  expect(asset.name).toBe('Spot final.mp4');
+  expect(JSON.stringify(asset)).not.toContain('Spot_v1');
+});
+
+test.each([true, false])(
+  'with allowDownload %s, each version on a link has its own name',
+  async allowDownload => {
+    await studio.admin.delete(`/versions/${second.versionId}`);
+    const share = await createShare(studio, [first], { allowDownload });
+    await uploadNamedFile(studio, 'Spot_v3.mov', first);
+    await studio.admin.patch(`/shares/${share.id}`, {
+      updateToLatest: [first.id],
+    });
+    const asset = await readAsVisitor(share);
+    expect(
+      listVersions(asset).map(version => getVersionName(asset, version)),
+    ).toEqual(['Spot_v3.mov', 'Spot_v1.mov']);
+  },
+);
+
+test("under a name that fits every version, a visitor who may not download doesn't learn the upload's", async () => {
+  await items.rename(first, 'Hero.mov');
+  await uploadNamedFile(studio, 'Secret_v3.mov', first);
+  const asset = await readAsVisitor(await createShare(studio, [first]));
+  expect(JSON.stringify(asset)).not.toContain('Secret');
 });
 
 async function migrateNames() {

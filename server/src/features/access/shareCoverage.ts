@@ -1,6 +1,7 @@
 import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { chooseVersionTitle } from '../../../../domain/versionNames';
 import { matchAnyId, type Executor } from '../../platform/database';
-import { assets } from '../assets/tables';
+import { assets, versions } from '../assets/tables';
 import { shareAssets } from '../shares/tables';
 
 type IdOperand = Column | string;
@@ -23,7 +24,7 @@ export function matchCoveredAsset(shareId: IdOperand, assetId: IdOperand): SQL {
   return sql`exists (select from ${SHARE_COVERAGE} where coverage.share_id = ${shareId} and coverage.asset_id = ${assetId})`;
 }
 
-/** The name under which the share shows a version of the selected asset. */
+/** The selected asset's name, or the one that the share showed before the version was stacked. */
 export function selectSharedName(
   shareId: IdOperand,
   versionId: IdOperand,
@@ -32,6 +33,19 @@ export function selectSharedName(
     select entry.former_asset_name from ${shareAssets} as entry
     where entry.share_id = ${shareId} and entry.version_id = ${versionId}
   ), ${assets.name})`;
+}
+
+/** The name under which the share shows a version of the selected asset. */
+export function selectSharedTitle(
+  shareId: IdOperand,
+  versionId: IdOperand,
+): SQL<string> {
+  return sql`array[
+    ${selectSharedName(shareId, versionId)},
+    (select named.name from ${versions} as named where named.id = ${versionId})
+  ]`.mapWith(([assetName, versionName]: [string, string | null]) =>
+    chooseVersionTitle(assetName, versionName),
+  );
 }
 
 /** The shares that cover any of `versionIds`, or that hold it hidden, as after a late restore. */

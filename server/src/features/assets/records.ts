@@ -9,20 +9,40 @@ import type { Executor } from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
 import type { ProjectAccess } from '../access/projectAccess';
 import { matchVisibleAssets, matchVisibleVersions } from '../access/rowFilters';
-import { selectSharedName } from '../access/shareCoverage';
+import { selectSharedTitle } from '../access/shareCoverage';
 import { listCaptionTracks } from '../captions/records';
 import { selectVerdict } from '../decisions/selectVerdict';
 import { media, type MediaRow } from '../media/tables';
 import type { ShareRow } from '../shares/tables';
 import { assets, versions, type AssetRow, type VersionRow } from './tables';
 
+interface JoinedRow {
+  assets: AssetRow;
+  versions: VersionRow;
+  media: MediaRow;
+  verdict: Verdict;
+  sharedTitle: string;
+}
+
+/** A visitor's asset has the title of its `newest` shared version. Without downloads, they read only titles. */
+function getVisitorVersionName(
+  access: ProjectAccess,
+  row: JoinedRow,
+  newest: JoinedRow,
+): string | null {
+  const name =
+    (access.permissions.includes('downloadOriginal') && row.versions.name) ||
+    row.sharedTitle;
+  return name === newest.sharedTitle ? null : name;
+}
+
 // The spreads in these records come last: V8 is much slower at adding properties after one.
 function toVersionRecord(
   access: ProjectAccess,
-  version: VersionRow,
-  mediaRow: MediaRow,
-  verdict: Verdict,
+  row: JoinedRow,
+  newest: JoinedRow,
 ): Version {
+  const { versions: version, media: mediaRow, verdict } = row;
   const hasOriginal = access.permissions.includes('downloadOriginal');
   return {
     storageKey: hasOriginal ? mediaRow.storageKey : null,
@@ -38,7 +58,9 @@ function toVersionRecord(
     previewError: mediaRow.previewError,
     versionId: version.id,
     versionNumber: version.number,
-    versionName: hasOriginal || access.role !== 'visitor' ? version.name : null,
+    versionName: access.viewer.share
+      ? getVisitorVersionName(access, row, newest)
+      : version.name,
     versionCreatedAt: version.createdAt.toISOString(),
     versionUploaderId: access.permissions.includes('viewFields')
       ? version.uploaderId
@@ -112,8 +134,8 @@ export async function listAssetRecords(
       versions,
       media,
       verdict: selectVerdict(versions.id, share?.id),
-      sharedName: share
-        ? selectSharedName(share.id, versions.id)
+      sharedTitle: share
+        ? selectSharedTitle(share.id, versions.id)
         : sql<string>`''`,
     })
     .from(assets)
@@ -130,22 +152,17 @@ export async function listAssetRecords(
   return Object.values(groupBy(rows, row => row.assets.id)).flatMap(
     assetRows => {
       const [newest, ...olderVersions] = assetRows.map(row => {
-        const version = toVersionRecord(
-          access,
-          row.versions,
-          row.media,
-          row.verdict,
-        );
+        const version = toVersionRecord(access, row, assetRows[0] ?? row);
         const captionTracks = tracksByVersionId[version.versionId];
         return captionTracks ? { captionTracks, ...version } : version;
       });
       if (!assetRows[0] || !newest) {
         return [];
       }
-      const { assets: asset, sharedName } = assetRows[0];
+      const { assets: asset, sharedTitle } = assetRows[0];
       return share
         ? toVisitorAsset(
-            { id: asset.id, name: sharedName },
+            { id: asset.id, name: sharedTitle },
             newest,
             olderVersions,
             share,

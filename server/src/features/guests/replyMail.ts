@@ -7,7 +7,10 @@ import type { MailBlock } from '../../platform/mailLayout';
 import type { Services } from '../../platform/services';
 import { selectAuthor } from '../access/authors';
 import { matchLiveVersionId } from '../access/rowFilters';
-import { matchCoveredVersion, selectSharedName } from '../access/shareCoverage';
+import {
+  matchCoveredVersion,
+  selectSharedTitle,
+} from '../access/shareCoverage';
 import { assets } from '../assets/tables';
 import { comments } from '../comments/tables';
 import { sendShareUpdateMail, type ShareAddress } from '../shares/mailOptOut';
@@ -48,7 +51,7 @@ function listVisibleReplies(
       commentId: comments.id,
       assetId: comments.assetId,
       text: comments.text,
-      assetName: selectSharedName(shareId, comments.versionId),
+      assetName: selectSharedTitle(shareId, comments.versionId),
     })
     .from(comments)
     .innerJoin(assets, eq(assets.id, comments.assetId))

@@ -4,7 +4,10 @@ import { buildShareLink } from '../../../../domain/shareRules';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { defineJob } from '../../platform/jobs';
 import type { MailBlock } from '../../platform/mailLayout';
-import { matchCoveredVersion } from '../access/shareCoverage';
+import {
+  matchCoveredVersion,
+  selectSharedTitle,
+} from '../access/shareCoverage';
 import { assets, versions } from '../assets/tables';
 import { sendShareUpdateMail } from './mailOptOut';
 import { findMailRecipient } from './mailRecipients';
@@ -25,7 +28,11 @@ function listCoveredVersions(
   versionIds: string[],
 ): Promise<MailedVersion[]> {
   return executor
-    .select({ assetId: assets.id, name: assets.name, number: versions.number })
+    .select({
+      assetId: assets.id,
+      name: selectSharedTitle(shareId, versions.id),
+      number: versions.number,
+    })
     .from(versions)
     .innerJoin(assets, eq(assets.id, versions.assetId))
     .where(

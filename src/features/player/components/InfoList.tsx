@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
+import { getVersionName } from '../../../../domain/versions';
 import { formatDate, formatProcessing } from '../../../shared/format';
 import { MIN_TOUCH_SIZE, SPACE } from '../../../shared/theme/metrics';
 import { Button } from '../../../shared/ui/Button';
@@ -30,7 +31,7 @@ export function InfoList({
   ];
 
   const facts = compact([
-    { label: t('info.name'), value: asset.name },
+    { label: t('info.name'), value: getVersionName(asset, version) },
     version.processing && {
       label: t('info.preview'),
       value: formatProcessing(version.progress),

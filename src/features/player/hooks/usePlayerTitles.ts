@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { chooseVersionTitle } from '../../../../domain/versionNames';
 import { usePlayer } from '../playerContext';
 
 export function usePlayerTitles(): { title: string; subtitle: string } {
@@ -6,7 +7,10 @@ export function usePlayerTitles(): { title: string; subtitle: string } {
   const { asset, version, index, assetIds } = usePlayer();
   const values = { position: index + 1, total: assetIds.length };
   return {
-    title: asset?.name ?? t('missing.header'),
+    title:
+      asset && version
+        ? chooseVersionTitle(asset.name, version.versionName)
+        : t('missing.header'),
     subtitle:
       asset && version && asset.versionNumber > 1
         ? t('positionWithVersion', {
