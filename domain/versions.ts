@@ -23,6 +23,14 @@ export function findVersion(
     : listVersions(asset).find(version => version.versionId === versionId);
 }
 
+/** Stacking and unstacking move a version between assets. */
+export function findVersionAsset(
+  assets: readonly Asset[],
+  versionId: string,
+): Asset | undefined {
+  return assets.find(asset => findVersion(asset, versionId));
+}
+
 /** Whoever may delete the whole asset may remove a version of it, and so may the version's uploader. */
 export function canRemoveVersion(
   actor: { userId: string | null; permissions: readonly ProjectPermission[] },

@@ -70,7 +70,7 @@ export class AttachmentUploader {
     { key, file }: AttachmentUpload,
   ): Promise<void> {
     const { signal } = this.controller;
-    const path = `/assets/${edit.assetId}/attachments/${key}`;
+    const path = `/assets/${edit.assetId}/attachments/${key}?versionId=${edit.request.versionId}`;
     try {
       await putFile(this.dependencies, file, path, uploadedAttachmentSchema, {
         signal,

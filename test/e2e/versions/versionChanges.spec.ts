@@ -48,6 +48,20 @@ test('a banner leads to a draft on an older version', async ({
   await expect(view.input).toHaveValue('Too warm');
 });
 
+test('an open Player and its draft follow a version that is stacked', async ({
+  openApp,
+  studio,
+}) => {
+  const [stack, clip] = [await seedAsset(studio), await seedAsset(studio)];
+  const view = await openComments(openApp, studio.reviewer, clip);
+  await view.input.fill('Too warm');
+  await studio.admin.post(`/projects/${clip.projectId}/stacks`, {
+    assetIds: [stack.id, clip.id],
+  });
+  await expect(view.getButton('Versions, showing v2')).toBeVisible();
+  await expect(view.input).toHaveValue('Too warm');
+});
+
 test("a new version's notification opens it, although the cache has only the old one", async ({
   openApp,
   studio,

@@ -97,6 +97,16 @@ describe.each([
     ).toBe(id);
   });
 
+  test('accepts a comment whose attachment was uploaded before', async () => {
+    const attachment = await uploadAttachment(studio.reviewer, second);
+    await moveSecond();
+    const comment = await postComment(studio.reviewer, second, {
+      versionId: second.versionId,
+      attachments: [attachment],
+    });
+    expect(comment.attachments).toMatchObject([attachment]);
+  });
+
   test('accepts a decision that was queued before', async () => {
     const { id } = await moveSecond();
     await studio.reviewer.post(`/projects/${studio.project.id}/field-edits`, {

@@ -81,6 +81,17 @@ describe('sending', () => {
     ]);
   });
 
+  test('the files follow a version that was stacked meanwhile', async () => {
+    const stack = await seedAsset(studio);
+    await studio.admin.post(`/projects/${asset.projectId}/stacks`, {
+      assetIds: [stack.id, asset.id],
+    });
+    await reconnectDevice();
+    expect(await listComments(studio.admin, stack)).toMatchObject([
+      EXPECTED_COMMENT,
+    ]);
+  });
+
   test('a later comment does not overtake a failed upload', async () => {
     await queueComment(device, asset, 'Later');
     device.files.interceptSend = vi

@@ -1,7 +1,7 @@
 import type { IncomingMessage } from 'node:http';
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { MAX_ATTACHMENT_BYTES } from '../../../../domain/limits';
 import type { UploadedAttachment } from '../../../../domain/schemas/comments';
 import { HttpError } from '../../platform/http/errors';
@@ -12,6 +12,7 @@ import { getAuthorId } from '../access/authors';
 import { requireProjectAccess } from '../access/projectAccess';
 import type { Viewer } from '../access/viewer';
 import { getAssetProjectId, getAssetRecord } from '../assets/records';
+import { resolveCurrentAssetId } from '../versions/followMovedVersions';
 import { inspectAttachment } from './inspectAttachment';
 import { getAttachmentStorageKey, toUploadedAttachment } from './records';
 import { attachments, type AttachmentRow } from './tables';
@@ -25,6 +26,7 @@ export const SHARE_UPLOAD_LIMIT: RateLimit = {
 
 interface AttachmentTarget {
   assetId: string;
+  versionId?: string;
   key: string;
 }
 
@@ -41,10 +43,7 @@ async function reserveKey(
     .onConflictDoUpdate({
       target: attachments.key,
       set: { createdAt },
-      setWhere: and(
-        eq(attachments.assetId, assetId),
-        eq(attachments.uploaderId, uploaderId),
-      ),
+      setWhere: eq(attachments.uploaderId, uploaderId),
     })
     .returning();
   if (!row) {
@@ -61,14 +60,18 @@ export async function receiveAttachment(
   request: IncomingMessage,
 ): Promise<UploadedAttachment> {
   const { db, storage } = services;
-  const projectId = await getAssetProjectId(db, target.assetId);
+  const assetId = await resolveCurrentAssetId(db, target);
+  const projectId = await getAssetProjectId(db, assetId);
   const access = await requireProjectAccess(db, viewer, projectId, 'comment');
-  await getAssetRecord(db, access, target.assetId);
+  await getAssetRecord(db, access, assetId);
   if (viewer.share) {
     await consumeAttempt(db, SHARE_UPLOAD_LIMIT, viewer.share.id);
   }
 
-  const row = await reserveKey(services, getAuthorId(viewer), target);
+  const row = await reserveKey(services, getAuthorId(viewer), {
+    ...target,
+    assetId,
+  });
   const body = Readable.from(
     readLimitedBody(
       request,

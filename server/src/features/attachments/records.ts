@@ -37,14 +37,13 @@ export async function claimAttachments(
 ): Promise<Attachment[]> {
   const rows = await tx
     .update(attachments)
-    .set({ commentId: comment.id })
+    .set({ commentId: comment.id, assetId: comment.assetId })
     .where(
       and(
         matchAnyId(
           attachments.key,
           requested.map(({ key }) => key),
         ),
-        eq(attachments.assetId, comment.assetId),
         eq(attachments.uploaderId, comment.authorId),
         isNull(attachments.commentId),
       ),

@@ -35,6 +35,13 @@ attachmentRoutes.openapi(
     summary: 'Upload a file of up to 25 MB for a comment, under a new UUID',
     request: {
       params: z.object({ id: idSchema, key: idSchema }),
+      query: z.object({
+        versionId: idSchema
+          .optional()
+          .describe(
+            "The comment's version, in case it has moved to another asset",
+          ),
+      }),
       body: BINARY_BODY,
     },
     responses: describeReply(uploadedAttachmentSchema),
@@ -45,7 +52,7 @@ attachmentRoutes.openapi(
     const uploaded = await receiveAttachment(
       services,
       viewer,
-      { assetId, key },
+      { assetId, key, ...context.req.valid('query') },
       context.env.incoming,
     );
     return context.json(uploaded, 200);

@@ -18,7 +18,7 @@ import type { Viewer } from '../access/viewer';
 import { getAssetProjectId, getAssetRecord } from '../assets/records';
 import { claimAttachments } from '../attachments/records';
 import { recordActivity } from '../activity/recordActivity';
-import { followMovedVersions } from '../versions/followMovedVersions';
+import { resolveCurrentAssetId } from '../versions/followMovedVersions';
 import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import { filterMentions, resolveThreadAudience } from './audiences';
 import { resolvePosition } from './position';
@@ -148,10 +148,10 @@ export async function createComment(
   requestedAssetId: string,
   request: CreateCommentRequest,
 ): Promise<Comment> {
-  const [target] = await followMovedVersions(services.db, [
-    { assetId: requestedAssetId, versionId: request.versionId },
-  ]);
-  const assetId = target?.assetId ?? requestedAssetId;
+  const assetId = await resolveCurrentAssetId(services.db, {
+    assetId: requestedAssetId,
+    versionId: request.versionId,
+  });
   const projectId = await getAssetProjectId(services.db, assetId);
   if (viewer.share) {
     await consumeAttempt(services.db, SHARE_COMMENT_LIMIT, viewer.share.id);

@@ -39,3 +39,12 @@ export async function followMovedVersions(
     return { ...target, assetId: version.assetId };
   });
 }
+
+/** The asset that now holds the version of `target`. */
+export async function resolveCurrentAssetId(
+  executor: Executor,
+  target: EditTarget,
+): Promise<string> {
+  const [current = target] = await followMovedVersions(executor, [target]);
+  return current.assetId;
+}

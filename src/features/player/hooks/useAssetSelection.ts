@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
-import { findVersion } from '../../../../domain/versions';
+import { findVersion, findVersionAsset } from '../../../../domain/versions';
 import { useIsOnline } from '../../../shared/api/viewerContext';
 import { useAsset } from '../../../sync/recordHooks';
-import { selectComments } from '../../../sync/selectors';
+import { selectAssets, selectComments } from '../../../sync/selectors';
 import { useSyncState } from '../../../sync/syncContext';
 import { useStoredVersion } from '../../transfers/hooks/useStoredVersion';
 
@@ -59,6 +59,17 @@ export function useAssetSelection({
   });
   const { assetId, commentId, missingVersionId } = selection;
   const asset = useAsset(projectId, assetId);
+  const stackId = useSyncState(state =>
+    !asset && selection.versionId
+      ? findVersionAsset(
+          selectAssets(state, projectId).values(),
+          selection.versionId,
+        )?.id
+      : undefined,
+  );
+  if (stackId) {
+    setSelection({ ...selection, assetId: stackId });
+  }
   const linkedVersionId = useSyncState(state =>
     commentId
       ? selectComments(state, projectId).get(commentId)?.versionId

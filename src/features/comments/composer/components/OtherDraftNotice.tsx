@@ -1,12 +1,14 @@
-import { findKey } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { findVersion } from '../../../../../domain/versions';
 import { Banner } from '../../../../shared/ui/Banner';
 import { useShowToast } from '../../../../shared/ui/Toast';
+import { selectAssets } from '../../../../sync/selectors';
+import { useSyncState } from '../../../../sync/syncContext';
 import { useDraftStore } from '../../drafts/draftContext';
-import { isComposerInUse, isDraftEmpty } from '../../drafts/drafts';
+import { isComposerInUse } from '../../drafts/drafts';
+import { findOtherDraftVersionId } from '../../drafts/otherDrafts';
 import { useCommentTarget } from '../../session/sessionContext';
 
 /** Leads to a draft on another version of the asset, or takes it over if that version is gone. */
@@ -19,14 +21,11 @@ export function OtherDraftNotice({
   const showToast = useShowToast();
   const drafts = useDraftStore();
   const { asset, version } = useCommentTarget();
+  const projectAssets = useSyncState(state =>
+    selectAssets(state, asset.projectId),
+  );
   const draftVersionId = useStore(drafts.store, state =>
-    findKey(
-      state,
-      (draft, versionId) =>
-        draft.assetId === asset.id &&
-        versionId !== version.versionId &&
-        !isDraftEmpty(draft),
-    ),
+    findOtherDraftVersionId(state, { asset, version }, projectAssets),
   );
   if (!draftVersionId) {
     return null;
