@@ -12,7 +12,11 @@ import type {
 import { cacheKeys } from '../shared/api/cacheKeys';
 import { toRequestError } from '../shared/api/requestError';
 import { useApi } from '../shared/api/viewerContext';
-import { loadComparison, type VersionPair } from './comparisons';
+import {
+  describeVersionPair,
+  loadComparison,
+  type VersionPair,
+} from './comparisons';
 import { useSync } from './syncContext';
 
 const POLL_INTERVAL_MS = 2000;
@@ -42,15 +46,9 @@ export function createVersionPair(
   if (!first || !second || first.versionId === second.versionId) {
     return null;
   }
-  const [from, to] =
-    first.versionNumber < second.versionNumber
-      ? [first, second]
-      : [second, first];
-  return {
-    projectId,
-    fromVersionId: from.versionId,
-    toVersionId: to.versionId,
-  };
+  return first.versionNumber < second.versionNumber
+    ? describeVersionPair(projectId, first, second)
+    : describeVersionPair(projectId, second, first);
 }
 
 function describeComparison(comparison: Comparison): ComparisonStatus {

@@ -1,3 +1,5 @@
+import { findBaseRendition } from '../../domain/baseRendition';
+import type { Version } from '../../domain/schemas/assets';
 import {
   comparisonSchema,
   type Comparison,
@@ -13,10 +15,29 @@ export interface VersionPair {
   projectId: string;
   fromVersionId: string;
   toVersionId: string;
+  /** A rebuild changes them, and may change the result. */
+  renditionKeys: string[];
+}
+
+export function describeVersionPair(
+  projectId: string,
+  from: Version,
+  to: Version,
+): VersionPair {
+  return {
+    projectId,
+    fromVersionId: from.versionId,
+    toVersionId: to.versionId,
+    renditionKeys: [from, to].flatMap(
+      version => findBaseRendition(version)?.key ?? [],
+    ),
+  };
 }
 
 export function getPairKey(pair: VersionPair): string {
-  return `${pair.fromVersionId} ${pair.toVersionId}`;
+  return [pair.fromVersionId, pair.toVersionId, ...pair.renditionKeys].join(
+    ' ',
+  );
 }
 
 /** A ready comparison is fetched once. An unavailable one is read from the device only while offline. */

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { waitForProcessing } from '../../../dev/uploadFile';
 import { assets, versions } from '../../../server/src/features/assets/tables';
 import { comparisons } from '../../../server/src/features/comparisons/tables';
 import { deleteUnusedMedia } from '../../../server/src/features/media/sweeps';
@@ -67,6 +68,18 @@ test('a sound is matched in hundredths of a second', async () => {
   });
 });
 
+test('a stacked version is matched without a request', async () => {
+  const older = await uploadVersion(studio, await createStill());
+  const newer = await uploadVersion(studio, await createStill({ width: 320 }));
+  await studio.admin.post(`/projects/${studio.project.id}/stacks`, {
+    assetIds: [older.id, newer.id],
+  });
+  const condition = await matchComparisonsOf(newer);
+  await expect
+    .poll(() => server.db.$count(comparisons, condition), WAIT)
+    .toBe(1);
+});
+
 describe('a stored comparison', () => {
   let pair, condition;
 
@@ -85,6 +98,21 @@ describe('a stored comparison', () => {
       'failed',
     );
     server.clock.offsetMs += 11 * 60_000;
+    expect((await waitForComparison(studio.admin, ...pair)).state).toBe(
+      'ready',
+    );
+  });
+
+  test('is made again after a rebuild', async () => {
+    await server.db
+      .update(comparisons)
+      .set({ outcome: createUnavailableComparison('unrelated') })
+      .where(condition);
+    const assetId = pair[1].id;
+    await studio.admin.post(`/projects/${studio.project.id}/preview-rebuilds`, {
+      targets: [{ assetId }],
+    });
+    await waitForProcessing(studio.admin, assetId);
     expect((await waitForComparison(studio.admin, ...pair)).state).toBe(
       'ready',
     );

@@ -1,7 +1,10 @@
 import { beforeAll, expect, test } from 'vitest';
 import { renderStill } from '../../../dev/demo/media/renderStill';
 import { uploadFile, waitForProcessing } from '../../../dev/uploadFile';
-import { loadComparison } from '../../../src/sync/comparisons';
+import {
+  describeVersionPair,
+  loadComparison,
+} from '../../../src/sync/comparisons';
 import { getProjectScope } from '../../../src/sync/dependencies';
 import { markVersionViewed } from '../../../src/sync/viewedVersions';
 import { waitForComparison } from '../../support/comparisonSteps';
@@ -31,14 +34,10 @@ beforeAll(async () => {
   await waitForComparison(admin, posters[2], posters[3]);
 });
 
-function loadLatestComparison({ api, sync }) {
+function loadLatestComparison({ api, sync }, newest = posters[3]) {
   return loadComparison(
     { api, records: sync.records },
-    {
-      projectId: studio.project.id,
-      fromVersionId: posters[2].versionId,
-      toVersionId: posters[3].versionId,
-    },
+    describeVersionPair(studio.project.id, posters[2], newest),
   );
 }
 
@@ -76,4 +75,19 @@ test('signing out deletes stored comparisons', async () => {
   await loadLatestComparison(app);
   await app.sync.wipeStoredData();
   expect(await listStoredNumbers(app)).toEqual([]);
+});
+
+test('a stored comparison does not answer for rebuilt previews', async () => {
+  const { admin, project } = studio;
+  const app = await startTransferDevice(studio.reviewer, project);
+  await loadLatestComparison(app);
+  const assetId = posters[3].id;
+  await admin.post(`/projects/${project.id}/preview-rebuilds`, {
+    targets: [{ assetId }],
+  });
+  const rebuilt = await waitForProcessing(admin, assetId);
+  app.network.isOffline = true;
+  await expect(loadLatestComparison(app, rebuilt)).rejects.toMatchObject({
+    isUnreachable: true,
+  });
 });

@@ -1,23 +1,30 @@
-import { and, desc, eq, isNull, lt, or } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lt, or, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { ActivityConsumer } from '../activity/dispatchActivities';
+import type { Activity } from '../activity/events';
 import { versions } from '../assets/tables';
 import { enqueueComparisons } from './comparisonQueue';
 
-/** Queues the match of each uploaded version with the one before it. */
+/** Of several stacked versions, only the newest. */
+function matchAddedVersion(activity: Activity): SQL | undefined {
+  if (activity.type === 'version_move') {
+    return inArray(versions.id, activity.versionIds.slice(-1));
+  }
+  return activity.type === 'upload' && activity.versionNumber > 1
+    ? and(
+        eq(versions.assetId, activity.assetId),
+        eq(versions.number, activity.versionNumber),
+      )
+    : undefined;
+}
+
+/** Queues the match of each new version with the one before it. */
 export const compareNewVersions: ActivityConsumer = async (
   tx,
   _projectId,
   rows,
 ) => {
-  const conditions = rows.flatMap(({ activity }) =>
-    activity.type === 'upload' && activity.versionNumber > 1
-      ? and(
-          eq(versions.assetId, activity.assetId),
-          eq(versions.number, activity.versionNumber),
-        )
-      : [],
-  );
+  const conditions = rows.flatMap(row => matchAddedVersion(row.activity) ?? []);
   if (conditions.length === 0) {
     return;
   }

@@ -2,15 +2,16 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { inArray } from 'drizzle-orm';
-import { clamp } from 'es-toolkit';
+import { clamp, isEqual } from 'es-toolkit';
 import type { Comparison } from '../../../../domain/schemas/comparisons';
 import { compareFiles } from '../../media/matching/compareFiles';
 import { createUnavailableComparison } from '../../media/matching/outcomes';
 import type { Pair } from '../../media/matching/pair';
+import type { Executor } from '../../platform/database';
 import { defineJob, type JobDefinition } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
 import { SCRATCH_PREFIX } from '../media/stages/stageContext';
-import { media } from '../media/tables';
+import { media, type MediaRow } from '../media/tables';
 import {
   findComparedRendition,
   findUnavailableReason,
@@ -49,15 +50,25 @@ async function compareRenditions(
   }
 }
 
+async function listMediaRows(
+  executor: Executor,
+  { fromMediaId, toMediaId }: MediaPair,
+): Promise<(MediaRow | undefined)[]> {
+  const ids = [fromMediaId, toMediaId];
+  const rows = await executor
+    .select()
+    .from(media)
+    .where(inArray(media.id, ids));
+  return ids.map(id => rows.find(row => row.id === id));
+}
+
 async function compareMedia(
   services: Services,
   pair: MediaPair,
   { signal }: { signal: AbortSignal },
 ): Promise<void> {
   const { db, clock, logger } = services;
-  const ids = [pair.fromMediaId, pair.toMediaId];
-  const rows = await db.select().from(media).where(inArray(media.id, ids));
-  const [from, to] = ids.map(id => rows.find(row => row.id === id));
+  const [from, to] = await listMediaRows(db, pair);
   if (
     !from ||
     !to ||
@@ -88,7 +99,13 @@ async function compareMedia(
       return createUnavailableComparison('failed');
     },
   );
-  await storeComparison(services, pair, outcome);
+  // A rebuild may have replaced a rendition during the match.
+  const currentKeys = (await listMediaRows(db, pair)).map(
+    row => row && findComparedRendition(row)?.key,
+  );
+  await (isEqual(currentKeys, [fromRendition.key, toRendition.key])
+    ? storeComparison(services, pair, outcome)
+    : postponeComparison(db, { from, to }, MIN_WAIT_MS));
 }
 
 export const comparisonJobs: JobDefinition[] = [

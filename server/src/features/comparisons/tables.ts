@@ -3,7 +3,7 @@ import type { Comparison } from '../../../../domain/schemas/comparisons';
 import { createTimestampColumn } from '../../platform/columns';
 import { media } from '../media/tables';
 
-/** The outcome of matching two media. Only one whose reason is `failed` is ever replaced. */
+/** The outcome of matching two media, until either is rebuilt. Only one whose reason is `failed` is ever replaced. */
 export const comparisons = pgTable(
   'comparisons',
   {

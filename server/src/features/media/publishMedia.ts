@@ -1,4 +1,4 @@
-import { and, eq, lt, ne, sql } from 'drizzle-orm';
+import { and, eq, lt, ne, or, sql } from 'drizzle-orm';
 import { difference, round, sortBy, union, unionBy } from 'es-toolkit';
 import {
   EMPTY_PREVIEWS,
@@ -9,6 +9,7 @@ import {
 } from '../../../../domain/schemas/media';
 import { isEncodedInPieces } from '../../media/plans/encodePlan';
 import type { Services } from '../../platform/services';
+import { comparisons } from '../comparisons/tables';
 import { writeMedia } from './announceMedia';
 import { matchBuild, type MediaBuild } from './buildRows';
 import { listPreviewKeys } from './keys';
@@ -133,6 +134,17 @@ function updateBuild(
       .update(mediaBuilds)
       .set({ ...update.build, progressPublishedAt: now })
       .where(matchBuild(buildRef));
+    if (update.build.state === 'ended') {
+      // They describe the frames and the sound of the renditions that this build replaces.
+      await tx
+        .delete(comparisons)
+        .where(
+          or(
+            eq(comparisons.fromMediaId, mediaId),
+            eq(comparisons.toMediaId, mediaId),
+          ),
+        );
+    }
     if (update.build.state) {
       await enqueueNextStages(tx, { ...build, ...update.build });
     }

@@ -3,6 +3,7 @@ import { coalesceByKey } from '../../../../domain/coalesce';
 import type { Asset } from '../../../../domain/schemas/assets';
 import { toRequestError } from '../../../shared/api/requestError';
 import {
+  describeVersionPair,
   getPairKey,
   loadComparison,
   type VersionPair,
@@ -91,11 +92,7 @@ export class ComparisonPrefetcher {
     );
     return olderVersions
       .filter(({ versionId }) => neededIds.has(versionId))
-      .map(({ versionId }) => ({
-        projectId,
-        fromVersionId: versionId,
-        toVersionId: asset.versionId,
-      }));
+      .map(older => describeVersionPair(projectId, older, asset));
   }
 
   /** False while the server is still matching, or the request is worth repeating. */
