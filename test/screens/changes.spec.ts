@@ -135,7 +135,8 @@ test('a kept recut, offline', async ({ openApp, studio }) => {
   await captureScreen(page, 'changes-offline', options);
   await page.getByRole('tab', { name: /^Comments/ }).tap();
   await page.getByText('You · Picture changed').tap();
-  await page.getByText('Not on this device').waitFor();
+  // The Player, and the note's before and after.
+  await expect(page.locator('video[src^="blob:"]')).toHaveCount(3);
   await captureScreen(page, 'changes-offline-note', options);
 });
 

@@ -8,6 +8,7 @@ import { createPdf } from '../../support/documents';
 import { projectReviewers } from '../../../server/src/features/projects/tables';
 import { selectKeepStatus } from '../../../src/features/transfers/offline/keepStatus';
 import { DownloadError } from '../../../src/shared/device/files';
+import { postComment } from '../../support/comments';
 import { createCollection } from '../../support/createCollection';
 import { createItemClient } from '../../support/itemSteps';
 import {
@@ -147,6 +148,42 @@ test('a new version replaces the kept one', async () => {
   await expect
     .poll(() => listStoredKeys(app))
     .toEqual(new Set(listPictureKeys(newest)));
+});
+
+describe('an earlier version of a kept asset', () => {
+  async function startWithKeptRecut() {
+    const { app, asset, admin } = await startReviewer(
+      createClip({ width: 854, height: 480, seconds: 0.2 }),
+    );
+    await uploadFile(admin, asset.folderId, await createStill(), {
+      assetId: asset.id,
+    });
+    const newest = await waitForProcessing(admin, asset.id);
+    await app.sync.pullProject(asset.projectId);
+    await keepAsset(app, newest);
+    await waitForMedia(app, newest);
+    const listStoredLabels = () =>
+      asset.renditions
+        .filter(({ key }) => listStoredKeys(app).has(key))
+        .map(({ label }) => label);
+    return { app, asset, admin, listStoredLabels };
+  }
+
+  test('without notes has only its scrub sheet', async () => {
+    const { app, asset, listStoredLabels } = await startWithKeptRecut();
+    expect(listStoredKeys(app)).toContain(asset.scrubSheet.key);
+    expect(listStoredLabels()).toEqual([]);
+  });
+
+  test('with a note has its smallest rendition, also after a restart offline', async () => {
+    const { app, asset, admin, listStoredLabels } = await startWithKeptRecut();
+    await postComment(admin, asset, { versionId: asset.versionId });
+    await waitForMedia(app, { renditions: asset.renditions.slice(0, 1) });
+    app.network.isOffline = true;
+    await app.restartApp();
+    await app.sync.pullProject(asset.projectId);
+    expect(listStoredLabels()).toEqual(['360p']);
+  });
 });
 
 test('the kept version stays until the new one is complete', async () => {

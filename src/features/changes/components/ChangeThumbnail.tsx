@@ -5,6 +5,7 @@ import { getChangedRegion } from '../../../../domain/notePlacement';
 import type { Version } from '../../../../domain/schemas/assets';
 import type { ChangedRegion } from '../../../../domain/schemas/comparisons';
 import type { ScrubSheet } from '../../../../domain/schemas/media';
+import { useIsOnline } from '../../../shared/api/viewerContext';
 import { MediaThumbnail } from '../../../shared/ui/MediaThumbnail';
 import { SheetImage } from '../../playback/components/SheetImage';
 import { PictureLayer } from '../../playback/components/stage/PictureLayer';
@@ -62,10 +63,11 @@ function NearestTile({
   timeMs: number;
   size: Size;
 }): ReactNode {
-  const page = getDetailPage(sheet, getDetailPageIndex(sheet, timeMs) ?? 0) ?? {
-    sheet,
-    startMs: 0,
-  };
+  // A long video's denser images are not kept offline.
+  const detailPage =
+    useIsOnline() &&
+    getDetailPage(sheet, getDetailPageIndex(sheet, timeMs) ?? 0);
+  const page = detailPage || { sheet, startMs: 0 };
   const { column, row } = locateTile(
     page.sheet,
     timeMs - page.startMs + page.sheet.intervalMs / 2,

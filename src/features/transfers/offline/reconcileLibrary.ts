@@ -1,10 +1,11 @@
-import { difference, isEqual, union, uniq } from 'es-toolkit';
+import { difference, isEqual, union, unionBy, uniq } from 'es-toolkit';
 import { shallow } from 'zustand/shallow';
 import { groupToMap } from '../../../../domain/groupToMap';
-import type { Asset } from '../../../../domain/schemas/assets';
+import type { Asset, Version } from '../../../../domain/schemas/assets';
 import { isCurrent, isSettled } from '../../../sync/loadProgress';
 import { selectProjectState } from '../../../sync/selectors';
 import type { ProjectState, SyncState } from '../../../sync/state';
+import { listEarlierMedia, listNotedVersions } from './earlierMedia';
 import {
   isDownloaded,
   listUsedKeys,
@@ -26,7 +27,7 @@ type Membership = Pick<KeptAsset, 'sourceIds' | 'folderIds'>;
 const MAX_MISSING_MS = 45 * 24 * 3_600_000;
 
 // Lets a change to one record skip the thousands of other assets in a kept folder.
-const reconciledRecords = new WeakMap<KeptAsset, Asset>();
+const reconciledRecords = new WeakMap<KeptAsset, Version[]>();
 
 function hasLostAccess(syncState: SyncState, projectId: string): boolean {
   const { cursor, error } = selectProjectState(syncState, projectId);
@@ -68,20 +69,29 @@ function reconcileSource(
 /** Returns `previous` if nothing changed, and null if there is nothing to play. */
 function reconcileAsset(
   asset: Asset,
+  notedVersions: Version[],
   membership: Membership,
   previous: KeptAsset | undefined,
   media: MediaByKey,
 ): KeptAsset | null {
+  const records = [asset, ...notedVersions];
   if (
     previous?.supersededKeys.length === 0 &&
-    reconciledRecords.get(previous) === asset &&
+    shallow(reconciledRecords.get(previous), records) &&
     shallow(previous.sourceIds, membership.sourceIds) &&
     shallow(previous.folderIds, membership.folderIds)
   ) {
     return previous;
   }
   const renditionState = getRenditionState(asset);
-  const required = renditionState === 'none' ? [] : listRequiredMedia(asset);
+  const required =
+    renditionState === 'none'
+      ? []
+      : unionBy(
+          listRequiredMedia(asset),
+          listEarlierMedia(asset, notedVersions),
+          ({ key }) => key,
+        );
   const requiredKeys = required.map(({ key }) => key);
   const isReplaced =
     !asset.processing && isDownloaded({ renditionState, required }, media);
@@ -106,7 +116,7 @@ function reconcileAsset(
   };
   const kept =
     previous && isEqual(previous, reconciled) ? previous : reconciled;
-  reconciledRecords.set(kept, asset);
+  reconciledRecords.set(kept, records);
   return kept;
 }
 
@@ -149,6 +159,7 @@ function reconcileAssets(
       );
       return reconcileAsset(
         asset,
+        listNotedVersions(asset, project, media),
         { sourceIds, folderIds: listFolderIds(project, asset) },
         previous,
         media,
@@ -185,17 +196,8 @@ export function hasRelevantChange(
   const listInputs = (syncState: SyncState): unknown[] => {
     const project = selectProjectState(syncState, projectId);
     const { assets, folders, collections, comments } = project;
-    const readsComments = collections
-      .listByParent(projectId)
-      .some(({ filter }) => filter.hasOpenComments);
     return project.isComplete
-      ? [
-          assets,
-          folders,
-          collections,
-          readsComments && comments,
-          isSettled(project),
-        ]
+      ? [assets, folders, collections, comments, isSettled(project)]
       : [hasLostAccess(syncState, projectId)];
   };
   return !shallow(listInputs(next), listInputs(previous));
