@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import { hasContent } from '../../../../domain/commentRules';
+import type { FrameTimeline } from '../../../../domain/frames';
 import {
   createComparisonTimeline,
   createCutMapping,
@@ -14,6 +15,15 @@ import type { Viewer } from '../access/viewer';
 import { requestComparison } from '../comparisons/service';
 import { loadTimeline } from '../media/stages/storeTimeline';
 import { buildNoteThreads, formatNoteText, type Note } from './noteThreads';
+
+async function loadComparisonTimeline(
+  { storage }: Services,
+  version: Version,
+): Promise<FrameTimeline | null> {
+  const timeline =
+    version.frameTiming && (await loadTimeline(storage, version.frameTiming));
+  return createComparisonTimeline(version, timeline?.frameTimesMs);
+}
 
 /** Null if the versions cannot be matched. */
 async function requireCutMapping(
@@ -36,12 +46,10 @@ async function requireCutMapping(
   if (comparison.state === 'unavailable') {
     return null;
   }
-  const timeline =
-    to.frameTiming && (await loadTimeline(services.storage, to.frameTiming));
   return createCutMapping(
     comparison,
-    createComparisonTimeline(from),
-    createComparisonTimeline(to, timeline?.frameTimesMs),
+    await loadComparisonTimeline(services, from),
+    await loadComparisonTimeline(services, to),
   );
 }
 

@@ -10,6 +10,7 @@ import {
   createVersionPair,
   PENDING_STATUS,
   useVersionComparison,
+  useVersionComparisons,
   type ComparisonStatus,
 } from '../../../sync/comparisonHooks';
 import { useClip } from '../../playback/hooks/useClip';
@@ -48,4 +49,39 @@ export function useCutMapping(
       ? { status: PENDING_STATUS, mapping: null }
       : { status, mapping: createCutMapping(status.result, from, to) };
   }, [status, from, to]);
+}
+
+interface NoteMapping {
+  version: Version;
+  comparisonState: ComparisonStatus['state'];
+  mapping: CutMapping | null;
+}
+
+/** What places the notes of each of `earlierVersions` in `newer`, in their order. */
+export function useNoteMappings(
+  projectId: string,
+  earlierVersions: Version[],
+  newer: Version | undefined,
+): NoteMapping[] {
+  const timeline = useComparisonTimeline(newer);
+  const statuses = useVersionComparisons(
+    earlierVersions.flatMap(
+      version => createVersionPair(projectId, version, newer) ?? [],
+    ),
+  );
+  return earlierVersions.map((version, index) => {
+    const { state, result } =
+      (timeline !== undefined && statuses[index]) || PENDING_STATUS;
+    return {
+      version,
+      comparisonState: state,
+      mapping:
+        result &&
+        createCutMapping(
+          result,
+          createComparisonTimeline(version),
+          timeline ?? null,
+        ),
+    };
+  });
 }

@@ -1,17 +1,8 @@
 import { useStore } from 'zustand';
-import {
-  createComparisonTimeline,
-  createCutMapping,
-} from '../../../../domain/notePlacement';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
 import { listEarlierVersions } from '../../../../domain/versions';
 import type { CommentView } from '../../../sync/commentEdits';
-import {
-  createVersionPair,
-  PENDING_STATUS,
-  useVersionComparisons,
-} from '../../../sync/comparisonHooks';
-import { useComparisonTimeline } from '../../changes/hooks/useCutMapping';
+import { useNoteMappings } from '../../changes/hooks/useCutMapping';
 import { placeComment } from './earlierNotes';
 import type { NoteSection, SessionStore } from './sessionContext';
 import type { PlacedComment } from './threads';
@@ -24,7 +15,6 @@ export function useEarlierNotes(
   store: SessionStore,
 ): { sections: NoteSection[]; earlierComments: PlacedComment[] } {
   const sectionExpansion = useStore(store, state => state.sectionExpansion);
-  const timeline = useComparisonTimeline(version);
   const sections = (asset && version ? listEarlierVersions(asset, version) : [])
     .map(earlier => ({
       version: earlier,
@@ -42,28 +32,17 @@ export function useEarlierNotes(
     }));
   // Each pair costs the server a match, so a collapsed section asks for none.
   const expandedSections = sections.filter(({ isExpanded }) => isExpanded);
-  const statuses = useVersionComparisons(
-    expandedSections.flatMap(
-      section =>
-        createVersionPair(asset?.projectId ?? '', section.version, version) ??
-        [],
-    ),
+  const mappings = useNoteMappings(
+    asset?.projectId ?? '',
+    expandedSections.map(section => section.version),
+    version,
   );
 
   const earlierComments = sections.flatMap(section => {
-    const { state, result } =
-      (timeline !== undefined && statuses[expandedSections.indexOf(section)]) ||
-      PENDING_STATUS;
-    const source = {
+    const source = mappings[expandedSections.indexOf(section)] ?? {
       version: section.version,
-      comparisonState: state,
-      mapping:
-        result &&
-        createCutMapping(
-          result,
-          createComparisonTimeline(section.version),
-          timeline ?? null,
-        ),
+      comparisonState: 'pending',
+      mapping: null,
     };
     return section.comments.map(comment =>
       placeComment(comment, version?.durationMs ?? null, source),

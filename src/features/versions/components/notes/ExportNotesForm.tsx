@@ -5,12 +5,9 @@ import { z } from 'zod';
 import {
   buildNoteTimeline,
   listOfferedRates,
-  locateNote,
   overrideTimecode,
 } from '../../../../../domain/noteTimeline';
 import type { Asset, Version } from '../../../../../domain/schemas/assets';
-import type { Comment } from '../../../../../domain/schemas/comments';
-import type { FrameTiming } from '../../../../../domain/schemas/media';
 import {
   MAX_EDL_EVENTS,
   NOTE_FORMATS,
@@ -28,6 +25,7 @@ import { ToggleRow } from '../../../../shared/ui/Toggle';
 import { isCommentEdit } from '../../../../sync/state';
 import { useSyncState } from '../../../../sync/syncContext';
 import { usePostedNotes } from '../../hooks/useVersionNotes';
+import { EdlLimitWarning } from './EdlLimitWarning';
 import { FormatPicker } from './FormatPicker';
 import { TimelineFields, type TimelineOptions } from './TimelineFields';
 
@@ -40,11 +38,6 @@ interface Props {
   asset: Asset;
   version: Version;
   onSubmit: (options: NoteOptions) => void;
-}
-
-function countMarkers(timeline: FrameTiming, notes: Comment[]): number {
-  return new Set(notes.map(note => locateNote(timeline, note).firstFrame ?? 0))
-    .size;
 }
 
 export function ExportNotesForm({
@@ -74,8 +67,6 @@ export function ExportNotesForm({
   ];
   const timeline = buildNoteTimeline(version, timelineOptions.rate);
   const format = timeline ? preferredFormat : 'csv';
-  const edlEventCount =
-    timeline && format === 'edl' ? countMarkers(timeline, notes) : 0;
 
   const submitForm = (): void => {
     const error = timeline
@@ -127,13 +118,13 @@ export function ExportNotesForm({
           }}
         />
       )}
-      {edlEventCount > MAX_EDL_EVENTS && (
-        <Text size={13} color="needsReview">
-          {t('notes.tooManyEvents', {
-            count: edlEventCount,
-            limit: MAX_EDL_EVENTS,
-          })}
-        </Text>
+      {timeline && format === 'edl' && notes.length > MAX_EDL_EVENTS && (
+        <EdlLimitWarning
+          asset={asset}
+          version={version}
+          timeline={timeline}
+          notes={notes}
+        />
       )}
       {hasUnsentEdits && (
         <Text size={13} color="needsReview">
