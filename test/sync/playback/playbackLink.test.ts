@@ -32,6 +32,36 @@ const SPEED_UP = {
   },
 };
 
+/** A screen recording that holds frame 25 for two seconds, and its export at 25 fps. */
+const VARIABLE_RATE = {
+  olderClip: {
+    durationMs: 6000,
+    timeline: {
+      ...createConstantClip(25, 1, 101).timeline,
+      frameTimesKey: 'frames.json',
+      frameTimesMs: range(101).map(
+        frame => 40 * (frame > 25 ? frame + 49 : frame),
+      ),
+    },
+  },
+  newerClip: createConstantClip(25, 1, 150),
+  olderFrames: [...range(25), ...Array(50).fill(25), ...range(26, 101)],
+  basis: {
+    matches: [
+      { fromFrame: 0, toFrame: 0, frameCount: 26 },
+      {
+        fromFrame: 25,
+        toFrame: 26,
+        frameCount: 49,
+        fromStep: 0,
+        fromPhase: 0.5,
+      },
+      { fromFrame: 26, toFrame: 75, frameCount: 75 },
+    ],
+    changes: [],
+  },
+};
+
 const UNMATCHED = {
   olderClip: createConstantClip(25, 1, 250, 80),
   newerClip: createConstantClip(25, 1, 300),
@@ -55,7 +85,7 @@ beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
 describe.each(PLATFORMS)('on %s', platform => {
-  describe.each(Object.entries({ RECUT, CONVERSION, SPEED_UP }))(
+  describe.each(Object.entries({ RECUT, CONVERSION, SPEED_UP, VARIABLE_RATE }))(
     '%s',
     (_name, pair) => {
       test('paused, both show their exact frame', async () => {
@@ -85,6 +115,16 @@ describe.each(PLATFORMS)('on %s', platform => {
       );
     },
   );
+
+  test('playback that starts within a held frame runs to the end', async () => {
+    const { newer, getShownFrames, measureMaxDistance } =
+      await openLinkedPlayers(platform, VARIABLE_RATE);
+    await newer.showFrame(65);
+    newer.controller.play();
+    expect(await measureMaxDistance(5000)).toBeLessThanOrEqual(2);
+    await advanceTime(500);
+    expect(getShownFrames()).toEqual([100, 149]);
+  });
 
   test('a pause during playback leaves both on matching frames', async () => {
     const { newer, getShownFrames } = await openLinkedPlayers(platform);

@@ -17,6 +17,7 @@ import {
 import type { ComparisonResult } from '../../../../domain/schemas/comparisons';
 import { toTimeRange } from '../../changes/changeItems';
 import type { Clip, Position, TimeRange } from '../../playback/engine/clip';
+import { getFrameSpan, listVariableRateSegments } from './variableRateSegments';
 
 export type BySide<Value> = Record<ComparisonSide, Value>;
 
@@ -24,7 +25,10 @@ export type BySide<Value> = Record<ComparisonSide, Value>;
 export type AlignmentBasis = ComparisonResult | { offsetMs: number };
 
 /** A part that both versions play without a cut. */
-export type Segment = BySide<TimeRange>;
+export interface Segment extends BySide<TimeRange> {
+  /** The older clock minus the newer one. Set for a variable rate, whose ranges don't give it. */
+  offsetMs?: number;
+}
 
 /** The part of one version from a given time to the next cut in the match. */
 export interface Interval {
@@ -116,7 +120,12 @@ export class Alignment {
       segment => timeMs < segment[side].endMs,
     );
     if (next && next[side].startMs <= timeMs) {
-      return { segment: next, endMs: next[side].endMs, hasCounterpart: true };
+      const holdEndMs = this.findHoldEndMs(next, side, timeMs);
+      return {
+        segment: holdEndMs === null ? next : null,
+        endMs: holdEndMs ?? next[side].endMs,
+        hasCounterpart: true,
+      };
     }
     return {
       segment: null,
@@ -133,13 +142,17 @@ export class Alignment {
   getRelativeSpeed(segment: Segment, side: ComparisonSide): number {
     const lengthMs = getLengthMs(segment[side]);
     const otherLengthMs = getLengthMs(segment[OTHER_SIDES[side]]);
-    return Math.abs(otherLengthMs - lengthMs) < this.maxShiftMs
+    return segment.offsetMs !== undefined ||
+      Math.abs(otherLengthMs - lengthMs) < this.maxShiftMs
       ? 1
       : otherLengthMs / lengthMs;
   }
 
   /** What the other version's clock should read when that of `side` reads `clockMs`. */
   mapClock(segment: Segment, side: ComparisonSide, clockMs: number): number {
+    if (segment.offsetMs !== undefined) {
+      return clockMs + (side === 'to' ? 1 : -1) * segment.offsetMs;
+    }
     return (
       getMiddleMs(segment[OTHER_SIDES[side]]) +
       (clockMs - getMiddleMs(segment[side])) *
@@ -147,7 +160,38 @@ export class Alignment {
     );
   }
 
+  /**
+   * When the frame ends that only one version holds at `timeMs`, or null if neither does. A seek reaches
+   * only whole frames, so the clocks cannot start together before then.
+   */
+  private findHoldEndMs(
+    segment: Segment,
+    side: ComparisonSide,
+    timeMs: number,
+  ): number | null {
+    const otherSide = OTHER_SIDES[side];
+    const getSpanAt = (owner: ComparisonSide, ownTimeMs: number): TimeRange =>
+      getFrameSpan(
+        this.timelines[owner],
+        getFrameAt(this.timelines[owner], ownTimeMs),
+      );
+    const { position } = this.locateCounterpart(side, {
+      positionMs: timeMs,
+      frame: null,
+    });
+    const own = getSpanAt(side, timeMs);
+    const other = getSpanAt(otherSide, position.positionMs);
+    if (Math.abs(getLengthMs(own) - getLengthMs(other)) < this.maxShiftMs) {
+      return null;
+    }
+    const otherEndMs = this.mapClock(segment, otherSide, other.endMs);
+    return Math.max(own.endMs, Math.min(otherEndMs, segment[side].endMs));
+  }
+
   private joinMatches({ matches }: ComparisonResult): Segment[] {
+    if (this.timelines.from.frameTimesMs || this.timelines.to.frameTimesMs) {
+      return listVariableRateSegments(this.timelines, matches);
+    }
     const segments: Segment[] = [];
     for (const match of matches) {
       const from = toTimeRange(

@@ -206,7 +206,7 @@ export class PlaybackLink {
         : null;
     // While it has nothing to play, the follower loads the frame at which it rejoins.
     const rejoinsLater =
-      interval?.segment === null &&
+      interval?.hasCounterpart === false &&
       interval.endMs < Infinity &&
       followerSide !== this.settings.transportSide;
     const counterpart = alignment.locateCounterpart(
