@@ -8,7 +8,7 @@ import { runNodeEntry } from '../runNodeEntry';
 import type { ToolContext } from '../runTool';
 import type { Size } from '../sizes';
 import type { Timelines } from './alignment/alignment';
-import { mapPair, mapPairAsync, type Pair } from './pair';
+import { awaitBoth, mapPair, mapPairAsync, type Pair } from './pair';
 import type { VideoInputs } from './compareVideos';
 import {
   planFrameDecode,
@@ -41,7 +41,8 @@ export type FilePair =
 
 interface DecodedSounds {
   timelines: Timelines;
-  soundPaths: Pair<string | null>;
+  /** Null for a version without sound. */
+  soundPaths: Pair<{ samples: string; spectrogram: string } | null>;
 }
 
 interface DecodedPictures extends Pick<
@@ -57,6 +58,20 @@ export type MatchRequest =
   | ({ kind: 'audio' } & DecodedSounds)
   | ({ kind: 'video' } & DecodedSounds & DecodedPictures);
 
+export type SpectrogramRequest = { kind: 'spectrograms' } & Pick<
+  DecodedSounds,
+  'soundPaths'
+>;
+
+async function runMatchProcess<Reply>(
+  context: ToolContext,
+  request: MatchRequest | SpectrogramRequest,
+): Promise<Reply> {
+  const requestPath = join(context.scratchDirectory, `${request.kind}.json`);
+  await writeFile(requestPath, JSON.stringify(request));
+  return runNodeEntry(context, import.meta.url, 'matchProcess', requestPath);
+}
+
 async function decodeSounds(
   context: ToolContext,
   files: Pair<SoundFile>,
@@ -67,11 +82,14 @@ async function decodeSounds(
       if (!hasAudio) {
         return null;
       }
-      const outputPath = join(context.scratchDirectory, `${side}.pcm`);
-      await runFfmpeg(context, planSoundDecode(path, outputPath));
-      return outputPath;
+      const samples = join(context.scratchDirectory, `${side}.pcm`);
+      await runFfmpeg(context, planSoundDecode(path, samples));
+      return { samples, spectrogram: `${samples}.levels` };
     },
   );
+  if (soundPaths.from || soundPaths.to) {
+    await runMatchProcess(context, { kind: 'spectrograms', soundPaths });
+  }
   return { soundPaths, timelines: mapPair(files, file => file.timeline) };
 }
 
@@ -126,14 +144,14 @@ async function decodeFiles(
   if (pair.kind === 'image') {
     return pair;
   }
-  const sounds = await decodeSounds(context, pair.files);
-  return pair.kind === 'audio'
-    ? { kind: 'audio', ...sounds }
-    : {
-        kind: 'video',
-        ...sounds,
-        ...(await decodePictures(context, pair.files)),
-      };
+  if (pair.kind === 'audio') {
+    return { kind: 'audio', ...(await decodeSounds(context, pair.files)) };
+  }
+  const [sounds, pictures] = await awaitBoth(
+    decodeSounds(context, pair.files),
+    decodePictures(context, pair.files),
+  );
+  return { kind: 'video', ...sounds, ...pictures };
 }
 
 /** Decodes two renditions into the scratch directory, and matches them in a child process. */
@@ -141,10 +159,5 @@ export async function compareFiles(
   context: ToolContext,
   pair: FilePair,
 ): Promise<Comparison> {
-  const requestPath = join(context.scratchDirectory, 'request.json');
-  await writeFile(
-    requestPath,
-    JSON.stringify(await decodeFiles(context, pair)),
-  );
-  return runNodeEntry(context, import.meta.url, 'matchProcess', requestPath);
+  return runMatchProcess(context, await decodeFiles(context, pair));
 }

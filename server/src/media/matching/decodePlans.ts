@@ -23,8 +23,8 @@ export function planFrameDecode(
   outputPath: string,
 ): string[] {
   return [
-    // Both versions decode at once, and at this size more threads only add overhead.
-    ...toArguments({ threads: 1, filter_threads: 1 }),
+    // Both versions decode at once, which fills four cores.
+    ...toArguments({ threads: 2, filter_threads: 1 }),
     ...buildInputArguments(path),
     ...buildFrameOutputArguments(crop, size),
     outputPath,

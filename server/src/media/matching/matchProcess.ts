@@ -1,21 +1,30 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { compact } from 'es-toolkit';
 import type { Comparison } from '../../../../domain/schemas/comparisons';
 import { mapPair } from './pair';
 import { compareSounds } from './compareSounds';
 import { compareVideos } from './compareVideos';
-import type { MatchRequest } from './compareFiles';
+import type { MatchRequest, SpectrogramRequest } from './compareFiles';
 import { openFrameFile, openSampleFile } from './rawFiles';
 import { computeSpectrogram } from './sound/spectrogram';
 
-// The entry of the child process: answers the MatchRequest in the JSON file at argv[2].
+// The entry of the child process: answers the request in the JSON file at argv[2].
 
-async function answerRequest(request: MatchRequest): Promise<Comparison> {
+function writeSpectrograms({ soundPaths }: SpectrogramRequest): null {
+  for (const { samples, spectrogram } of compact(Object.values(soundPaths))) {
+    writeFileSync(spectrogram, computeSpectrogram(openSampleFile(samples)));
+  }
+  return null;
+}
+
+async function compareDecodedFiles(request: MatchRequest): Promise<Comparison> {
   if (request.kind === 'image') {
     const { compareStills } = await import('./compareStills');
     return compareStills(request.paths);
   }
-  const spectrograms = mapPair(request.soundPaths, path =>
-    path ? computeSpectrogram(openSampleFile(path)) : new Uint8Array(),
+  const spectrograms = mapPair(
+    request.soundPaths,
+    paths => new Uint8Array(paths ? readFileSync(paths.spectrogram) : []),
   );
   if (request.kind === 'audio') {
     return compareSounds(request.timelines, spectrograms);
@@ -33,7 +42,11 @@ async function answerRequest(request: MatchRequest): Promise<Comparison> {
   return compareVideos({ ...request, readers, spectrograms });
 }
 
-const request: MatchRequest = JSON.parse(
+const request: MatchRequest | SpectrogramRequest = JSON.parse(
   readFileSync(process.argv[2] ?? '', 'utf8'),
 );
-console.log(JSON.stringify(await answerRequest(request)));
+const reply =
+  request.kind === 'spectrograms'
+    ? writeSpectrograms(request)
+    : await compareDecodedFiles(request);
+console.log(JSON.stringify(reply));

@@ -9,12 +9,20 @@ export function mapPair<Input, Output>(
   return { from: transform(pair.from, 'from'), to: transform(pair.to, 'to') };
 }
 
+/** Rejects only once both have settled, so that no tool outlives the caller's scratch directory. */
+export async function awaitBoth<First, Second>(
+  first: Promise<First>,
+  second: Promise<Second>,
+): Promise<[First, Second]> {
+  await Promise.allSettled([first, second]);
+  return [await first, await second];
+}
+
 export async function mapPairAsync<Input, Output>(
   pair: Pair<Input>,
   transform: (value: Input, side: ComparisonSide) => Promise<Output>,
 ): Promise<Pair<Output>> {
   const pending = mapPair(pair, transform);
-  // If one side fails, the other must not outlive the caller's scratch directory.
-  await Promise.allSettled([pending.from, pending.to]);
-  return { from: await pending.from, to: await pending.to };
+  const [from, to] = await awaitBoth(pending.from, pending.to);
+  return { from, to };
 }
