@@ -11,12 +11,12 @@ export const comments = {
     },
     team: {
       chip: 'Team\u00a0{{number}}',
-      show: 'Show team pin {{number}}',
+      show: 'Show pin Team\u00a0{{number}}',
       label: 'Team pin {{number}}, by {{name}}',
     },
     share: {
       chip: 'Share\u00a0{{number}}',
-      show: 'Show share pin {{number}}',
+      show: 'Show pin Share\u00a0{{number}}',
       label: 'Share pin {{number}}, by {{name}}',
     },
     unnumbered: { chip: 'Pin', show: 'Show pin', label: 'Pin, by {{name}}' },
