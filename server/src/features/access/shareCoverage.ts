@@ -24,24 +24,16 @@ export function matchCoveredAsset(shareId: IdOperand, assetId: IdOperand): SQL {
   return sql`exists (select from ${SHARE_COVERAGE} where coverage.share_id = ${shareId} and coverage.asset_id = ${assetId})`;
 }
 
-/** The selected asset's name, or the one that the share showed before the version was stacked. */
-export function selectSharedName(
-  shareId: IdOperand,
-  versionId: IdOperand,
-): SQL<string> {
-  return sql`coalesce((
-    select entry.former_asset_name from ${shareAssets} as entry
-    where entry.share_id = ${shareId} and entry.version_id = ${versionId}
-  ), ${assets.name})`;
-}
-
 /** The name under which the share shows a version of the selected asset. */
 export function selectSharedTitle(
   shareId: IdOperand,
   versionId: IdOperand,
 ): SQL<string> {
   return sql`array[
-    ${selectSharedName(shareId, versionId)},
+    coalesce((
+      select entry.former_asset_name from ${shareAssets} as entry
+      where entry.share_id = ${shareId} and entry.version_id = ${versionId}
+    ), ${assets.name}),
     (select named.name from ${versions} as named where named.id = ${versionId})
   ]`.mapWith(([assetName, versionName]: [string, string | null]) =>
     chooseVersionTitle(assetName, versionName),

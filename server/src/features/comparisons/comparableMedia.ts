@@ -1,22 +1,10 @@
+import { findBaseRendition } from '../../../../domain/baseRendition';
 import type { UnavailableReason } from '../../../../domain/schemas/comparisons';
-import type {
-  Rendition,
-  RenditionLabel,
-} from '../../../../domain/schemas/media';
 import type { Pair } from '../../media/matching/pair';
 import type { MediaRow } from '../media/tables';
 
-const COMPARED_LABELS: RenditionLabel[] = ['360p', 'audio', 'screen'];
 const MAX_DURATION_MS = 4 * 3_600_000;
 const MAX_FRAME_COUNT = 450_000;
-
-export function findComparedRendition({
-  previews,
-}: MediaRow): Rendition | undefined {
-  return previews.renditions.find(({ label }) =>
-    COMPARED_LABELS.includes(label),
-  );
-}
 
 function isTooLong({ durationMs, previews }: MediaRow): boolean {
   return (
@@ -39,7 +27,7 @@ export function findUnavailableReason({
   if (rows.some(row => row.previews.pageCount)) {
     return 'documents';
   }
-  if (rows.some(row => !row.processing && !findComparedRendition(row))) {
+  if (rows.some(row => !row.processing && !findBaseRendition(row.previews))) {
     return 'no_preview';
   }
   return rows.some(isTooLong) ? 'too_long' : null;

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { inArray } from 'drizzle-orm';
 import { clamp, isEqual } from 'es-toolkit';
+import { findBaseRendition } from '../../../../domain/baseRendition';
 import type { Comparison } from '../../../../domain/schemas/comparisons';
 import { compareFiles } from '../../media/matching/compareFiles';
 import { createUnavailableComparison } from '../../media/matching/outcomes';
@@ -12,10 +13,7 @@ import { defineJob, type JobDefinition } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
 import { SCRATCH_PREFIX } from '../media/stages/stageContext';
 import { media, type MediaRow } from '../media/tables';
-import {
-  findComparedRendition,
-  findUnavailableReason,
-} from './comparableMedia';
+import { findUnavailableReason } from './comparableMedia';
 import { COMPARE_MEDIA_JOB, postponeComparison } from './comparisonQueue';
 import { prepareFilePair, type ComparedMedia } from './localFiles';
 import { findStoredComparison, storeComparison } from './storedComparisons';
@@ -77,7 +75,9 @@ async function compareMedia(
   ) {
     return;
   }
-  const [fromRendition, toRendition] = [from, to].map(findComparedRendition);
+  const [fromRendition, toRendition] = [from, to].map(row =>
+    findBaseRendition(row.previews),
+  );
   if (!fromRendition || !toRendition) {
     const elapsedMs =
       clock.now().getTime() - (toRendition ? from : to).createdAt.getTime();
@@ -101,7 +101,7 @@ async function compareMedia(
   );
   // A rebuild may have replaced a rendition during the match.
   const currentKeys = (await listMediaRows(db, pair)).map(
-    row => row && findComparedRendition(row)?.key,
+    row => row && findBaseRendition(row.previews)?.key,
   );
   await (isEqual(currentKeys, [fromRendition.key, toRendition.key])
     ? storeComparison(services, pair, outcome)

@@ -4,7 +4,7 @@ import type { Notification } from '../../../../domain/schemas/notifications';
 import { truncateCharacters } from '../../../../domain/text';
 import type { Executor } from '../../platform/database';
 import { selectAuthor } from '../access/authors';
-import { selectSharedName } from '../access/shareCoverage';
+import { selectSharedTitle } from '../access/shareCoverage';
 import { assets, versions } from '../assets/tables';
 import { comments } from '../comments/tables';
 import { selectVerdict } from '../decisions/selectVerdict';
@@ -33,10 +33,8 @@ function selectRows(
       liveAssetIds: sql<
         string[]
       >`array(${selectAssetIds(sql`not listed.deleted`)})::text[]`,
-      assetName: sql<
-        string | null
-      >`case when ${notifications.requiredPermission} is null
-        then ${selectSharedName(notifications.shareId, versions.id)} else ${assets.name} end`,
+      assetName: assets.name,
+      sharedTitle: selectSharedTitle(notifications.shareId, versions.id),
       newestVersionId: assets.versionId,
       versionDeletedAt: versions.deletedAt,
       verdict: selectVerdict(versions.id),
@@ -114,19 +112,12 @@ function toExcerpt(text: string): string {
 }
 
 function toNotificationRecord(joinedRow: JoinedRow): Notification {
-  const {
-    row,
-    author,
-    projectName,
-    liveAssetIds,
-    assetName,
-    kind,
-    thumbKey,
-    share,
-  } = joinedRow;
+  const { row, author, projectName, liveAssetIds, kind, thumbKey, share } =
+    joinedRow;
   const deletedTarget = findDeletedTarget(joinedRow);
   const comment = deletedTarget ? null : joinedRow.comment;
   const visitedShare = row.requiredPermission === null ? share : null;
+  const assetName = visitedShare ? joinedRow.sharedTitle : joinedRow.assetName;
   return {
     ...author,
     id: row.id,

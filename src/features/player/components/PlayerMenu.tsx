@@ -13,6 +13,7 @@ import {
 } from '../../transfers/hooks/useKeepOffline';
 import { getKeepAppearance } from '../../transfers/keepAppearance';
 import { useVersionCommands } from '../../versions/hooks/useVersionCommands';
+import { usePlayerTitles } from '../hooks/usePlayerTitles';
 import { useThumbnailAction } from '../hooks/useThumbnailAction';
 import { usePlayer } from '../playerContext';
 import { GestureButtons } from './GestureButtons';
@@ -48,6 +49,7 @@ export function PlayerMenu({
   const { t } = useTranslation(['player', 'common']);
   const { asset, version, shareAsset, exportAction, setIsDisplayOpen } =
     usePlayer();
+  const { title } = usePlayerTitles();
   const [isOpen, setIsOpen] = useState(false);
   const versionCommands = useVersionCommands();
   const thumbnailAction = useThumbnailAction();
@@ -67,7 +69,7 @@ export function PlayerMenu({
       <Sheet
         isMenu
         visible={isOpen}
-        title={asset?.name ?? t('missing.header')}
+        title={title}
         onClose={() => setIsOpen(false)}
         onClosed={runDeferredAction}
       >
