@@ -56,6 +56,7 @@ test("the editor sees a guest's crop, and reacts to the comment", async ({
   await test.step('a swipe changes the asset and keeps the frame', async () => {
     await guest.swipeStage('next');
     await expect(share.getHeading('B.jpg')).toBeVisible();
+    await guest.getSettledPictureBox();
     await expectFrameAt(guest, 0.55);
     await getButton('Previous asset').tap();
     await guest.getSettledPictureBox();

@@ -13,6 +13,7 @@ import type { Crop } from '../../../../domain/schemas/crops';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../../shared/theme/metrics';
 import { MEDIA_COLORS } from '../../../shared/theme/palette';
 import { Icon } from '../../../shared/ui/Icon';
+import { StageGestureContext } from '../../playback/components/stage/stageGestureContext';
 import { StageInsetsContext } from '../../playback/components/stage/stageInsets';
 import type { Zoom } from '../../playback/hooks/useZoom';
 import { buildSliderProps } from '../../playback/sliderProps';
@@ -38,16 +39,18 @@ export function CropHandle({
 }: Props): ReactNode {
   const { t } = useTranslation('guides');
   const topInset = useContext(StageInsetsContext).top;
-  const origin = useSharedValue({ position: 0, x: 0, y: 0 });
+  const stageGesture = useContext(StageGestureContext);
+  const dragStart = useSharedValue({ position: 0, x: 0, y: 0 });
   const commitPosition = (value: number): void =>
     onChange({ ...crop, position: value });
 
   const gesture = usePanGesture({
-    // Activating at once cancels the stage's pan, which a fast first move would otherwise win.
-    minDistance: 0,
+    minDistance: 1,
+    // Otherwise a fast first move activates the stage's pan, which changes the asset.
+    block: stageGesture,
     onBegin: event => {
       'worklet';
-      origin.set({
+      dragStart.set({
         position: position.get(),
         x: event.absoluteX,
         y: event.absoluteY,
@@ -55,7 +58,7 @@ export function CropHandle({
     },
     onUpdate: event => {
       'worklet';
-      const start = origin.get();
+      const start = dragStart.get();
       const distance =
         axis === 'x' ? event.absoluteX - start.x : event.absoluteY - start.y;
       position.set(

@@ -15,6 +15,7 @@ import { fitPicture, type Size } from '../../zoomGeometry';
 import { MediaPage } from './MediaPage';
 import type { FallbackActions } from './pageProps';
 import { SkipFeedback } from './SkipFeedback';
+import { StageGestureContext } from './stageGestureContext';
 import { StagePage } from './StagePage';
 import { TapLayer } from './TapLayer';
 
@@ -140,8 +141,11 @@ export function StageSurface({
                     playback={playback}
                     isCurrent={isCurrent}
                     overlay={
-                      isCurrent &&
-                      renderOverlay({ ...picture, scale: zoom.scale })
+                      isCurrent && (
+                        <StageGestureContext value={gesture}>
+                          {renderOverlay({ ...picture, scale: zoom.scale })}
+                        </StageGestureContext>
+                      )
                     }
                     exportAction={isCurrent ? exportAction : undefined}
                     rebuildAction={isCurrent ? rebuildAction : undefined}
