@@ -17,7 +17,7 @@ export async function waitAsGuest(studio: Studio, assetId: string) {
     assetId,
     ({ progress }) => progress !== null,
   );
-  return { guest, asset, streamUrl: findStream(asset)?.url ?? '' };
+  return { share, guest, asset, streamUrl: findStream(asset)?.url ?? '' };
 }
 
 export async function uploadForGuest(

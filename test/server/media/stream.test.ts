@@ -12,6 +12,7 @@ import {
   readStreamFile,
   requestStreamFile,
   uploadForGuest,
+  waitAsGuest,
 } from '../../support/streamSteps';
 import {
   createChirp,
@@ -37,6 +38,18 @@ async function listStreamFiles({ thumbKey }) {
     .filter(key => key.includes('/stream-'))
     .map(key => key.split('/')[2])
     .sort();
+}
+
+async function listSegmentJobs(streamUrl) {
+  const { rows } = await server.db.execute(sql`
+    select split_part(key, '/', 2) as "fileName" from graphile_worker.jobs
+    where key like ${`${streamUrl.split('/').at(-3)}:%.m4s`} order by key`);
+  return rows.map(row => row.fileName);
+}
+
+function seedStreamFile(streamUrl, fileName) {
+  const key = [...streamUrl.split('/').slice(-3, -1), fileName].join('/');
+  storage.objects.set(key, Buffer.from('segment'));
 }
 
 async function saveLaterSegments(streamUrl, trackName) {
@@ -77,6 +90,72 @@ describe('with a worker', () => {
     expect(
       String(await readStreamFile(streamUrl, 'index.m3u8')).match(/\w+\.m3u8/g),
     ).toEqual(['audio.m3u8', '360p.m3u8']);
+  });
+
+  test.each([
+    { rate: '1/200', duration: '200 s', expected: ['360p', '720p'] },
+    { rate: '1000', duration: '2 ms', expected: ['360p'] },
+  ])(
+    'a worker with $duration to encode a segment offers $expected',
+    async ({ rate, expected }) => {
+      const { streamUrl } = await uploadForGuest(
+        studio,
+        await createNumberedClip({
+          rate,
+          frameCount: 2,
+          size: '854x480',
+          outputArguments: '-g 1',
+        }),
+      );
+      expect(
+        String(await readStreamFile(streamUrl, 'index.m3u8')).match(/^\d+p/gm),
+      ).toEqual(expected);
+    },
+  );
+
+  test('a request for a header encodes no segment', async () => {
+    const { asset, streamUrl } = await uploadClip();
+    await readStreamFile(streamUrl, '360p-init.mp4');
+    expect(await listStreamFiles(asset)).toEqual(['360p-init.mp4']);
+  });
+
+  test("a header that is encoded alone equals a segment's", async () => {
+    const [first, second] = await Promise.all([uploadClip(), uploadClip()]);
+    await readStreamFile(second.streamUrl, '360p-9.m4s');
+    expect(await readStreamFile(first.streamUrl, '360p-init.mp4')).toEqual(
+      await readStreamFile(second.streamUrl, '360p-init.mp4'),
+    );
+  });
+
+  test('a running encode stops when its viewer leaves', async () => {
+    const { asset, streamUrl } = await uploadClip();
+    const originalKey = `${asset.thumbKey.split('/')[0]}/original`;
+    const readObject = storage.readObject.bind(storage);
+    // FFmpeg waits for its input until it is killed.
+    const readSpy = vi
+      .spyOn(storage, 'readObject')
+      .mockImplementation((key, byteRange) =>
+        key === originalKey
+          ? new Promise(() => {})
+          : readObject(key, byteRange),
+      );
+    onTestFinished(() => readSpy.mockRestore());
+    // A viewer who leaves after 5 s counts as a player's timeout.
+    const nowSpy = vi.spyOn(performance, 'now').mockReturnValue(0);
+    onTestFinished(() => nowSpy.mockRestore());
+    const controller = new AbortController();
+    requestStreamFile(streamUrl, '360p-9.m4s', controller).catch(() => {});
+    await expect
+      .poll(() => readSpy.mock.calls.map(([key]) => key))
+      .toContain(originalKey);
+
+    controller.abort();
+    const jobs = sql`select from graphile_worker.jobs where task_identifier = 'encode_stream_file'`;
+    await expect
+      .poll(async () => (await server.db.execute(jobs)).rowCount)
+      .toBe(0);
+    readSpy.mockRestore();
+    expect((await requestStreamFile(streamUrl, '360p-9.m4s')).status).toBe(200);
   });
 
   test('viewers share one encode of a segment, and the next one follows', async () => {
@@ -174,19 +253,16 @@ describe('with a worker', () => {
 });
 
 describe('with no free worker', () => {
+  let asset;
   let streamUrl;
   beforeAll(async () => {
     await holdEncodes(server);
-    ({ streamUrl } = await uploadClip());
+    ({ asset, streamUrl } = await uploadClip());
     await server.restartWorker([]);
   });
 
   const countQueuedSegments = async () =>
-    (
-      await server.db.execute(
-        sql`select from graphile_worker.jobs where key like ${`${streamUrl.split('/').at(-3)}:%.m4s`}`,
-      )
-    ).rowCount;
+    (await listSegmentJobs(streamUrl)).length;
 
   /** Leaves as many requests waiting as one viewer may. */
   async function startScrub() {
@@ -201,6 +277,17 @@ describe('with no free worker', () => {
     return controller;
   }
 
+  test('a guest whose share is revoked during the wait gets no segment', async () => {
+    const visit = await waitAsGuest(studio, asset.id);
+    const response = requestStreamFile(visit.streamUrl, 'audio-1.m4s');
+    await expect.poll(countQueuedSegments).toBe(1);
+    await studio.admin.post(`/shares/${visit.share.id}/revoke`);
+    seedStreamFile(streamUrl, 'audio-1.m4s');
+    await server.db.execute(sql`
+      select graphile_worker.remove_job(key) from graphile_worker.jobs where key like '%/audio-1.m4s'`);
+    expect((await response).status).toBe(404);
+  });
+
   test('abandoned requests leave no job', async () => {
     (await startScrub()).abort();
     await expect.poll(countQueuedSegments).toBe(0);
@@ -210,5 +297,44 @@ describe('with no free worker', () => {
     await startScrub();
     expect((await requestStreamFile(streamUrl, '360p-9.m4s')).status).toBe(503);
     expect(await countQueuedSegments()).toBe(MAX_REQUESTS_PER_VIEWER);
+  });
+});
+
+describe('the lookahead', () => {
+  let uploads;
+  beforeAll(async () => {
+    await holdEncodes(server);
+    uploads = await Promise.all(range(3).map(uploadClip));
+    await server.restartWorker([]);
+  });
+
+  function readSeededSegment(streamUrl, fileName) {
+    seedStreamFile(streamUrl, fileName);
+    return readStreamFile(streamUrl, fileName);
+  }
+
+  test('is cancelled by a seek', async () => {
+    const { streamUrl } = uploads[0];
+    await readSeededSegment(streamUrl, '360p-1.m4s');
+    await readSeededSegment(streamUrl, '360p-6.m4s');
+    expect(await listSegmentJobs(streamUrl)).toEqual(['360p-7.m4s']);
+  });
+
+  test('stays for another viewer at the same position', async () => {
+    const { asset, streamUrl } = uploads[1];
+    const otherVisit = await waitAsGuest(studio, asset.id);
+    await readSeededSegment(streamUrl, '360p-1.m4s');
+    await readSeededSegment(otherVisit.streamUrl, '360p-1.m4s');
+    await readSeededSegment(streamUrl, '360p-6.m4s');
+    expect(await listSegmentJobs(streamUrl)).toEqual([
+      '360p-2.m4s',
+      '360p-7.m4s',
+    ]);
+  });
+
+  test("leaves out a video's sound", async () => {
+    const { streamUrl } = uploads[2];
+    await readSeededSegment(streamUrl, 'audio-1.m4s');
+    expect(await listSegmentJobs(streamUrl)).toEqual([]);
   });
 });

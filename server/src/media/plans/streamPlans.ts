@@ -9,7 +9,11 @@ import {
 } from './audioPlans';
 import { isVideoPlan, type EncodePlan, type VideoPlan } from './encodePlan';
 import type { FilterFeatures } from './filters';
-import { listVideoFormats, planFragments } from './videoPlans';
+import {
+  listVideoFormats,
+  planFragments,
+  type VideoFormat,
+} from './videoPlans';
 
 export const STREAM_INDEX_FILE_NAME = getIndexFileName(0);
 
@@ -31,6 +35,18 @@ export interface StreamTrack {
   kilobitRate: number;
   outputFileName: string;
   segments: StreamSegment[];
+  /** A quicker encode that has the same header as the segments. */
+  headerSegment?: StreamSegment;
+}
+
+function planFirstFrame(plan: VideoPlan, format: VideoFormat): StreamSegment {
+  const range = { startMs: 0, endMs: 1000, frameCount: 1, seekMs: 0 };
+  const outputs = { formats: [format], trimFilters: ['trim=end_frame=1'] };
+  return {
+    durationMs: range.endMs,
+    frameCount: range.frameCount,
+    plan: features => planFragments(plan, range, 0, outputs, features),
+  };
 }
 
 function listPictureTracks(plan: VideoPlan): StreamTrack[] {
@@ -47,6 +63,7 @@ function listPictureTracks(plan: VideoPlan): StreamTrack[] {
         plan: features =>
           planFragments(plan, range, index, { formats: [format] }, features),
       })),
+      headerSegment: planFirstFrame(plan, format),
     }));
 }
 
@@ -108,11 +125,16 @@ export interface SegmentAddress {
   index: number;
 }
 
+export type StreamTarget =
+  | { type: 'playlists' }
+  | { type: 'header'; track: StreamTrack }
+  | ({ type: 'segment' } & SegmentAddress);
+
 /** What must be encoded for `fileName` to exist. Null if the stream has no such file. */
 export function parseStreamFileName(
   tracks: StreamTrack[],
   fileName: string,
-): 'playlists' | SegmentAddress | null {
+): StreamTarget | null {
   const [, name, playlistExtension, number] =
     TRACK_FILE_PATTERN.exec(fileName) ?? [];
   const track = tracks.find(candidate => candidate.name === name);
@@ -120,11 +142,13 @@ export function parseStreamFileName(
     entry => entry.fileName === fileName,
   );
   if (isIndex || (track && playlistExtension)) {
-    return 'playlists';
+    return { type: 'playlists' };
   }
-  // A track's header comes with any of its segments.
-  const index = Number(number ?? 0);
-  return track?.segments[index] ? { track, index } : null;
+  if (track && number === undefined) {
+    return { type: 'header', track };
+  }
+  const index = Number(number);
+  return track?.segments[index] ? { type: 'segment', track, index } : null;
 }
 
 export function formatTrackPlaylist(track: StreamTrack): string {

@@ -26,6 +26,10 @@ interface AwaitedJob {
 /** By job key. All requests of this process for one file share one entry, and so one poll. */
 const awaitedJobs = new Map<string, AwaitedJob>();
 
+export function isJobAwaited(key: string): boolean {
+  return awaitedJobs.has(key);
+}
+
 function listConnected(waiters: Waiter[]): Waiter[] {
   return waiters.filter(waiter => waiter.isConnected());
 }

@@ -12,6 +12,7 @@ import {
   listStreamTracks,
   parseStreamFileName,
   type SegmentAddress,
+  type StreamSegment,
   type StreamTrack,
 } from '../../../media/plans/streamPlans';
 import { isDecodingError } from '../../../media/previewErrors';
@@ -53,16 +54,20 @@ async function storeStreamFile(
   }
 }
 
-/** Resolves to the encoding time, as a fraction of the segment's duration. */
-async function encodeSegment(
-  context: StageContext,
-  address: SegmentAddress,
-): Promise<number> {
-  const { track, index } = address;
+function getSegment({ track, index }: SegmentAddress): StreamSegment {
   const segment = track.segments[index];
   if (!segment) {
     throw new Error(`Track ${track.name} has no segment ${index}`);
   }
+  return segment;
+}
+
+/** Stores the track's header. `load` is the encoding time, as a fraction of the segment's duration. */
+async function encodeFragment(
+  context: StageContext,
+  track: StreamTrack,
+  segment: StreamSegment,
+): Promise<{ body: Buffer; load: number }> {
   const features = await preparePictureFilters(
     context,
     getPlan(context).source,
@@ -77,8 +82,21 @@ async function encodeSegment(
     ),
   );
   await storeStreamFile(context, getHeaderFileName(track), header);
+  return { body, load: elapsedMs / segment.durationMs };
+}
+
+/** Resolves to the `load` of `encodeFragment`. */
+async function encodeSegment(
+  context: StageContext,
+  address: SegmentAddress,
+): Promise<number> {
+  const { body, load } = await encodeFragment(
+    context,
+    address.track,
+    getSegment(address),
+  );
   await storeStreamFile(context, getSegmentFileName(address), body);
-  return elapsedMs / segment.durationMs;
+  return load;
 }
 
 /** Encodes what every viewer starts with, and judges from its speed whether to offer 720p. */
@@ -130,11 +148,15 @@ async function createStreamFile(
   fileName: string,
 ): Promise<void> {
   const tracks = listStreamTracks(getPlan(context));
-  const address = parseStreamFileName(tracks, fileName);
-  if (address === 'playlists') {
+  const target = parseStreamFileName(tracks, fileName);
+  if (target?.type === 'playlists') {
     await openStream(context, tracks);
-  } else if (address) {
-    await Promise.all([encodeSegment(context, address), recordViewer(context)]);
+  } else if (target?.type === 'header') {
+    const { track } = target;
+    const segment = track.headerSegment ?? getSegment({ track, index: 0 });
+    await encodeFragment(context, track, segment);
+  } else if (target) {
+    await Promise.all([encodeSegment(context, target), recordViewer(context)]);
   }
 }
 

@@ -5,6 +5,7 @@ import {
   parseStreamFileName,
   STREAM_INDEX_FILE_NAME,
   type SegmentAddress,
+  type StreamTarget,
   type StreamTrack,
 } from '../../../media/plans/streamPlans';
 import type { Executor } from '../../../platform/database';
@@ -19,6 +20,7 @@ import { findCachedSize } from '../sendSignedMedia';
 import { buildRefSchema, hasWaitingStage } from '../stageQueue';
 import { mediaBuilds, type BuildRef } from '../tables';
 import { awaitJob, type Waiter } from './awaitedJobs';
+import { cancelUnusedLookahead, recordLookahead } from './lookaheadJobs';
 
 // A job may fail, or be cancelled by another process whose own viewers have left.
 const MAX_ENCODE_ATTEMPTS = 2;
@@ -78,17 +80,14 @@ export async function isStreamFileStored(
 async function waitUntilStored(
   services: Services,
   file: StreamFile,
-  target: 'playlists' | SegmentAddress,
+  target: StreamTarget,
   waiter: Waiter,
 ): Promise<void> {
   const { db } = services;
-  const payload = {
-    ...file,
-    fileName:
-      target === 'playlists'
-        ? STREAM_INDEX_FILE_NAME
-        : getSegmentFileName(target),
-  };
+  const payload =
+    target.type === 'playlists'
+      ? { ...file, fileName: STREAM_INDEX_FILE_NAME }
+      : file;
   for (
     let attempt = 1;
     !(await isStreamFileStored(services, file));
@@ -101,6 +100,29 @@ async function waitUntilStored(
       enqueueEncode(db, payload, PRIORITIES.backlog),
     );
   }
+}
+
+/** Queues the segment after `address`. Resolves to its job's key, or to null if it needs none. */
+async function enqueueLookahead(
+  services: Services,
+  buildRef: BuildRef,
+  { track, index }: SegmentAddress,
+): Promise<string | null> {
+  const fileName = getSegmentFileName({ track, index: index + 1 });
+  const file = { ...buildRef, fileName };
+  if (
+    !track.segments[index + 1] ||
+    (await isStreamFileStored(services, file))
+  ) {
+    return null;
+  }
+  await enqueueEncode(services.db, file, PRIORITIES.lookahead);
+  return getJobKey(file);
+}
+
+/** A video's sound is ready long before its picture, whose encode a lookahead would slow. */
+function hasLookahead(tracks: StreamTrack[], { size }: StreamTrack): boolean {
+  return size !== null || tracks.every(track => !track.size);
 }
 
 /**
@@ -123,20 +145,21 @@ export async function requestStreamFile(
   if (!target) {
     return;
   }
+  const address =
+    target.type === 'segment' && hasLookahead(tracks, target.track) && target;
+  const playbackId = `${waiter.viewerId} ${file.mediaId}`;
+  if (address) {
+    await cancelUnusedLookahead(services.db, playbackId, getJobKey(file));
+  }
   if ((await findCachedSize(services, loadCached, mediaKey)) === null) {
     await waitUntilStored(services, file, target, waiter);
   }
-  if (
-    target !== 'playlists' &&
-    getSegmentFileName(target) === file.fileName &&
-    target.index + 1 < target.track.segments.length
-  ) {
-    const fileName = getSegmentFileName({ ...target, index: target.index + 1 });
-    const nextFile = { ...file, fileName };
-    await loadCached(`lookahead ${mediaKey}`, async () => {
-      if (!(await isStreamFileStored(services, nextFile))) {
-        await enqueueEncode(services.db, nextFile, PRIORITIES.lookahead);
-      }
-    });
+  const lookaheadKey =
+    address &&
+    (await loadCached(`lookahead ${mediaKey}`, () =>
+      enqueueLookahead(services, file, address),
+    ));
+  if (lookaheadKey) {
+    recordLookahead(playbackId, lookaheadKey);
   }
 }
