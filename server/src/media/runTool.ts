@@ -10,8 +10,8 @@ const EXTERNAL_EXIT_CODES = [126, 127, 130, 137, 143, 255];
 // Nor does a limit on threads, or a package that is missing during an install.
 const EXTERNAL_ERROR_PATTERN =
   /Resource temporarily unavailable|MODULE_NOT_FOUND|Could not load the "sharp" module/;
-// FFmpeg may exit with 0 after this.
-const DISK_FULL_PATTERN = /No space left on device|Disk quota exceeded/;
+// FFmpeg may exit with 0 after this. Node prints it in lower case.
+const DISK_FULL_PATTERN = /No space left on device|Disk quota exceeded/i;
 
 // Runs `nice -n "$@"` under the memory limit, and kills it when stdin closes. The kernel closes
 // stdin when the worker dies, so not even a SIGKILL of the worker leaves a transcode running.

@@ -145,14 +145,31 @@ test('a deleted asset is not encoded until it is restored', async () => {
   ).toContain('360p');
 });
 
-test('a build that has used all its attempts is retried later', async () => {
-  const { asset, finishBuild } = await uploadHeld(createClip());
+async function exhaustAttempts(asset) {
   await server.db.execute(sql`
     select graphile_worker.permanently_fail_jobs(array_agg(id))
     from graphile_worker.jobs where starts_with(key, ${getMediaId(asset)})`);
   await expect
     .poll(() => retryStalledBuilds(server.services).then(() => getAsset(asset)))
     .toMatchObject({ previewError: PREVIEW_ERRORS.serverFailure });
+}
+
+test('a rebuild recovers from the loss of a stored piece', async () => {
+  const { asset, finishBuild } = await uploadHeld(
+    createNumberedClip({ rate: '2', frameCount: 80, outputArguments: '-g 4' }),
+  );
+  await server.db
+    .update(mediaBuilds)
+    .set({ storedParts: [0] })
+    .where(matchBuildOf(asset));
+  await exhaustAttempts(asset);
+  await requestRebuild([asset.id]);
+  expect(listLabels(await finishBuild())).toEqual(['360p']);
+});
+
+test('a build that has used all its attempts is retried later', async () => {
+  const { asset, finishBuild } = await uploadHeld(createClip());
+  await exhaustAttempts(asset);
 
   server.clock.offsetMs += 5 * 60_000;
   await retryStalledBuilds(server.services);

@@ -4,7 +4,10 @@ import { beforeAll, expect, test, vi } from 'vitest';
 import { uploadFile } from '../../../dev/uploadFile';
 import { insertAsset } from '../../../server/src/features/assets/insertAsset';
 import { assets } from '../../../server/src/features/assets/tables';
-import { publishProgress } from '../../../server/src/features/media/publishMedia';
+import {
+  publishMedia,
+  publishProgress,
+} from '../../../server/src/features/media/publishMedia';
 import { encodeRenditions } from '../../../server/src/features/media/stages/encodeRenditions';
 import {
   findActiveBuild,
@@ -60,6 +63,15 @@ async function uploadUnprocessed() {
   return { ...target, assetId, mediaId, storageKey, getAsset, runAttempt };
 }
 
+const createRendition = (label, key) => ({
+  label,
+  key,
+  width: 160,
+  height: 90,
+  sizeBytes: 1,
+  frameExact: true,
+});
+
 const finishStage: Stage = async () => ({});
 const failStage: Stage = () => Promise.reject(new Error('storage is down'));
 
@@ -100,6 +112,35 @@ test("an encode reports FFmpeg's progress", async () => {
     encodeRenditions({ ...context, ...inspected }, { onProgress }),
   );
   expect(onProgress).toHaveBeenLastCalledWith(1);
+});
+
+test('an original that played without FFmpeg is dropped unless the probe accepts it', async () => {
+  const { storageKey, getAsset, runAttempt } = await uploadUnprocessed();
+  await runAttempt(async () => ({
+    state: 'awaitingFfmpeg',
+    addedRenditions: [createRendition('original', `${storageKey}.mp4`)],
+  }));
+  await runAttempt(finishStage);
+  expect((await getAsset()).renditions).toEqual([]);
+});
+
+test('a rebuild that waits for FFmpeg shows no error on previews that play', async () => {
+  const { assetId, mediaId, getAsset, runAttempt } = await uploadUnprocessed();
+  await runAttempt(async () => ({
+    addedRenditions: [createRendition('360p', `${mediaId}/360p.mp4`)],
+  }));
+  await studio.member.post(`/projects/${studio.project.id}/preview-rebuilds`, {
+    targets: [{ assetId }],
+  });
+  const { build } = await findActiveBuild(server.db, mediaId);
+  await publishMedia(server.services, build, {
+    state: 'awaitingFfmpeg',
+    previewError: PREVIEW_ERRORS.noFfmpeg,
+  });
+  expect(await getAsset()).toMatchObject({
+    previewError: null,
+    renditions: [{ label: '360p' }],
+  });
 });
 
 test('a stage is announced on a copy in another project', async () => {
@@ -204,6 +245,18 @@ test('a missing package is not blamed on the file', async () => {
   expect(error.message).toContain('missing-decoder');
   expect(error).not.toHaveProperty('reason');
 });
+
+test.runIf(process.platform === 'linux')(
+  'a full disk in a Node decoder is not blamed on the file',
+  async () => {
+    const error = await runTool(TOOL_CONTEXT, process.execPath, [
+      '-e',
+      'fs.writeFileSync("/dev/full", "preview")',
+    ]).catch(cause => cause);
+    expect(error.message).toContain('ENOSPC');
+    expect(error).not.toHaveProperty('reason');
+  },
+);
 
 test.runIf(process.platform === 'linux')(
   'a decoder runs under the memory limit',

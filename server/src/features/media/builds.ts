@@ -25,30 +25,20 @@ export async function resumeBuilds(
   );
 }
 
-/** Starts a new build of each media, or resumes the one that has not ended. */
+/** Replaces any build of each media: one that has lost a stored part would fail again if resumed. */
 export async function startBuilds(
   { tx, projectId, now }: ProjectWrite,
   mediaIds: string[],
 ): Promise<void> {
-  await tx
-    .delete(mediaBuilds)
-    .where(
-      and(
-        matchAnyId(mediaBuilds.mediaId, mediaIds),
-        eq(mediaBuilds.state, 'ended'),
-      ),
-    );
-  await tx
-    .insert(mediaBuilds)
-    .values(
-      mediaIds.map(mediaId => ({
-        mediaId,
-        generation: createKeyToken(),
-        workspaceId: sql`(select ${projects.workspaceId} from ${projects} where ${projects.id} = ${projectId})`,
-        startedAt: now,
-      })),
-    )
-    .onConflictDoNothing();
+  await tx.delete(mediaBuilds).where(matchAnyId(mediaBuilds.mediaId, mediaIds));
+  await tx.insert(mediaBuilds).values(
+    mediaIds.map(mediaId => ({
+      mediaId,
+      generation: createKeyToken(),
+      workspaceId: sql`(select ${projects.workspaceId} from ${projects} where ${projects.id} = ${projectId})`,
+      startedAt: now,
+    })),
+  );
   await resumeBuilds(tx, mediaIds);
 }
 

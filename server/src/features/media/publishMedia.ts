@@ -159,6 +159,7 @@ export function publishMedia(
 ): Promise<void> {
   return updateBuild(services, buildRef, ({ row, build }) => {
     const draft = mergeFacts(build.draft, facts);
+    const keepsPreviews = state !== 'ended' && hasEncodedRendition(row);
     const getVisibleFacts = (): Partial<MediaFacts> => {
       if (state === 'ended') {
         return {
@@ -166,18 +167,21 @@ export function publishMedia(
           previews: omitRenditions(draft.previews, ['stream']),
         };
       }
-      return hasEncodedRendition(row)
-        ? {}
-        : mergeFacts({ previews: row.previews }, facts);
+      return keepsPreviews ? {} : mergeFacts({ previews: row.previews }, facts);
     };
     return {
       row: {
         ...getVisibleFacts(),
-        previewError,
+        previewError: keepsPreviews ? null : previewError,
         processing: state !== 'ended' && state !== 'awaitingFfmpeg',
         progress: state === 'encoding' ? (row.progress ?? 0) : null,
       },
-      build: { draft, ...(state && { state }), ...(plan && { plan }) },
+      build: {
+        // Only the probe can tell whether players show the original correctly.
+        draft: state === 'awaitingFfmpeg' ? null : draft,
+        ...(state && { state }),
+        ...(plan && { plan }),
+      },
     };
   });
 }
