@@ -1,12 +1,18 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
-import { LocalMediaContext, useViewer } from '../../shared/api/viewerContext';
+import { useShallow } from 'zustand/shallow';
+import {
+  LocalMediaContext,
+  useIsOnline,
+  useViewer,
+} from '../../shared/api/viewerContext';
 import { useDevice } from '../../shared/device/device';
 import { useSync } from '../../sync/syncContext';
 import { TransferReporter } from './components/TransferReporter';
 import { FileActionsProvider } from './FileActionsProvider';
 import { OfflineLibrary } from './offline/offlineLibrary';
+import { selectSupersededUris } from './offline/supersededUris';
 import { UploadQueue } from './queue/uploadQueue';
 import { TransfersContext, type Transfers } from './transfersContext';
 
@@ -35,9 +41,15 @@ export function TransfersProvider({
   });
   const { uploadQueue, offlineLibrary } = transfers;
   const media = useStore(offlineLibrary.state, state => state.media);
-  const localUris = new Map(
-    [...media.values()].map(({ key, uri }) => [key, uri]),
+  const isOnline = useIsOnline();
+  const supersededUris = useStore(
+    offlineLibrary.state,
+    useShallow(state => (isOnline ? null : selectSupersededUris(state))),
   );
+  const localUris = new Map([
+    ...[...media.values()].map(({ key, uri }) => [key, uri] as const),
+    ...(supersededUris ?? []),
+  ]);
 
   useEffect(() => {
     uploadQueue.start().catch(showBoundary);

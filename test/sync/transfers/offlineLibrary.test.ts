@@ -7,6 +7,7 @@ import { getPageKey, PAGE_FILE_LABELS } from '../../../domain/documentPages';
 import { createPdf } from '../../support/documents';
 import { projectReviewers } from '../../../server/src/features/projects/tables';
 import { selectKeepStatus } from '../../../src/features/transfers/offline/keepStatus';
+import { selectSupersededUris } from '../../../src/features/transfers/offline/supersededUris';
 import { DownloadError } from '../../../src/shared/device/files';
 import { postComment } from '../../support/comments';
 import { createCollection } from '../../support/createCollection';
@@ -206,6 +207,33 @@ test('the kept version stays if the new one has no preview', async () => {
     () => getStatus(app, asset) === 'failed',
   );
   expect(listStoredKeys(app)).toEqual(new Set(listPictureKeys(asset)));
+});
+
+test("a kept video's rendition and thumbnails stand in for rebuilt ones that are not downloaded", async () => {
+  const { app, asset, admin, project } = await startWithKeptAsset(
+    createClip({ seconds: 0.2, hasAudio: false }),
+  );
+  app.files.interceptDownload = hangUntilAborted;
+  await admin.post(`/projects/${project.id}/preview-rebuilds`, {
+    targets: [{ assetId: asset.id }],
+  });
+  const rebuilt = await waitForProcessing(admin, asset.id);
+  await waitForState(app.library.state, ({ activeDownload }) => activeDownload);
+  const state = app.library.state.getState();
+  expect(Object.fromEntries(selectSupersededUris(state))).toEqual({
+    [rebuilt.thumbKey]: state.media.get(asset.thumbKey).uri,
+    [rebuilt.renditions[0].key]: state.media.get(asset.renditions[0].key).uri,
+  });
+});
+
+test("a kept version's media does not stand in for a new version's", async () => {
+  const { app, asset, admin } = await startWithKeptAsset();
+  app.files.interceptDownload = hangUntilAborted;
+  await uploadFile(admin, asset.folderId, await createStill({ width: 320 }), {
+    assetId: asset.id,
+  });
+  await waitForState(app.library.state, ({ activeDownload }) => activeDownload);
+  expect(selectSupersededUris(app.library.state.getState()).size).toBe(0);
 });
 
 test('an asset counts as kept only once its media is stored', async () => {
