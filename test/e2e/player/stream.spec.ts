@@ -1,13 +1,22 @@
 import { once } from 'es-toolkit';
 import { uploadFile, waitForProcessing } from '../../../dev/uploadFile';
+import { publishProgress } from '../../../server/src/features/media/publishMedia';
+import { findActiveBuild } from '../../../server/src/features/media/stages/runStage';
 import { holdEncodes } from '../../support/heldEncodes';
 import { createSound } from '../../support/mediaFixtures';
 import { createNumberedClip, VARIABLE_RATE } from '../../support/numberedClips';
 import { createShare } from '../../support/shareSteps';
 import { getPointIn } from '../../support/touch';
 import { openShare } from '../shares/sharePage';
+import { openBrowser } from '../support/browserSteps';
 import { expect, test } from '../support/fixtures';
 import { sendComment } from '../support/reviewSteps';
+import {
+  getTransferRows,
+  getUploadBar,
+  holdRequests,
+  uploadFromBrowser,
+} from '../support/transferSteps';
 import { controlPlayer } from './playerPage';
 
 // Each lasts about 14 s, so its end is beyond what a player at its start has buffered.
@@ -208,4 +217,33 @@ test("a sound's stream hands its position to the rendition", async ({
   await releaseEncodes();
   await player.waitForSource(/\.m4a$/);
   await expect.poll(readSeconds).toBeCloseTo(pausedSeconds, 1);
+});
+
+test("the upload's row and a guest's gallery follow the encode's progress", async ({
+  server,
+  studio,
+  openApp,
+}) => {
+  const page = await openBrowser(openApp, studio);
+  const releaseChunks = await holdRequests(page, '**/chunks/*');
+  await uploadFromBrowser(page, await createNumberedClip());
+  await getUploadBar(page).tap();
+  const completion = page.waitForResponse('**/complete');
+  releaseChunks();
+  const { assetId } = await (await completion).json();
+  await expect(getTransferRows(page)).toContainText('Done · Processing 0%');
+  const asset = await studio.admin.get(`/assets/${assetId}`);
+  const guest = await openShare(openApp, await createShare(studio, [asset]));
+  await expect(guest.getText('Processing 0%')).toBeVisible();
+
+  const [mediaId] = asset.storageKey.split('/');
+  const { build } = await findActiveBuild(server.db, mediaId);
+  server.clock.offsetMs += 4000;
+  await publishProgress(server.services, build, 0.5);
+  await expect(getTransferRows(page)).toContainText('Processing 49%');
+  await expect(guest.getText('Processing 49%')).toBeVisible();
+
+  await releaseEncodes();
+  await expect(getTransferRows(page)).not.toContainText('Processing');
+  await expect(guest.getText('Processing')).toHaveCount(0);
 });

@@ -112,6 +112,33 @@ test('offline, a kept version plays in place of a newer one that has not downloa
   await expect(page.getByText(/^You're viewing v1/)).toBeVisible();
 });
 
+test('offline, a kept clip plays although its rebuilt preview has not downloaded', async ({
+  openApp,
+  studio,
+}) => {
+  const { id: assetId, projectId } = await uploadAsset(
+    studio,
+    await createNumberedClip(),
+    'Ridge.mp4',
+  );
+  const page = await openBrowser(openApp, studio);
+  await keepAndShowStorage(page, 'Ridge.mp4');
+  await holdRequests(page, '**/media/**');
+  await studio.admin.post(`/projects/${projectId}/preview-rebuilds`, {
+    targets: [{ assetId }],
+  });
+  await expect(page.getByText('1 still to download')).toBeVisible();
+  await page.context().setOffline(true);
+  await page.getByText("You're offline.").filter({ visible: true }).waitFor();
+
+  await getButton(page, /^Ridge\.mp4/).tap();
+  const player = await controlPlayer(page);
+  await player.waitForSource(/^blob:/);
+  await player.showFrameNumbers();
+  await page.keyboard.press('ArrowRight');
+  await player.expectFrame(1);
+});
+
 test('Remove all, and signing out, each free the space of kept media', async ({
   openApp,
   studio,
