@@ -1,10 +1,11 @@
 import { runOnce } from 'graphile-worker';
 import { expect, test } from 'vitest';
 import { EMPTY_PREVIEWS } from '../../../domain/schemas/media';
-import { promoteNextJobs } from '../../../server/src/features/media/jobOrder';
+import { PRIORITIES, promoteNextJobs } from '../../../server/src/features/media/jobOrder';
+import { mediaJobs } from '../../../server/src/features/media/jobs';
 import { enqueueStages } from '../../../server/src/features/media/stageQueue';
 import { mediaBuilds } from '../../../server/src/features/media/tables';
-import { SILENT_QUEUE_LOGGER } from '../../../server/src/platform/jobs';
+import { findJob, SILENT_QUEUE_LOGGER } from '../../../server/src/platform/jobs';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createShare } from '../../support/shareSteps';
 import { createStudio, seedAsset } from '../../support/studio';
@@ -14,7 +15,7 @@ const JOB_NAME = 'encode_part';
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
 const queuedByMediaId = new Map();
 
-async function queueEncode(studio, name, { hasViewer, ...media } = {}) {
+async function queueEncode(studio, name, { hasViewer, jobName = JOB_NAME, ...media } = {}) {
   const asset = await seedAsset(studio, { name, media });
   const [mediaId] = asset.storageKey.split('/');
   const workspaceId = studio.workspace.id;
@@ -22,12 +23,13 @@ async function queueEncode(studio, name, { hasViewer, ...media } = {}) {
     mediaId,
     workspaceId,
     hasViewer,
+    state: 'encoding',
     generation: '0',
     startedAt: new Date(),
   });
-  await enqueueStages(server.db, JOB_NAME, [{ mediaId, part: 0 }]);
+  await enqueueStages(server.db, jobName, [{ mediaId, part: 0 }]);
   queuedByMediaId.set(mediaId, { name, workspaceId });
-  return asset;
+  return { ...asset, mediaId };
 }
 
 /** Resolves to the assets' names, in the order in which one worker takes their jobs. */
@@ -90,4 +92,17 @@ test('a rebuild of what already plays goes last', async () => {
   });
   await queueEncode(studio, 'New');
   expect(await drainQueue()).toEqual(['Running', 'New', 'Old']);
+});
+
+test("a document's pages get their turn when an encode ends", async () => {
+  const video = await queueEncode(await createStudio(server), 'Spot');
+  const script = await queueEncode(await createStudio(server), 'Script', {
+    jobName: 'render_pages',
+  });
+  const attempt = { isLastAttempt: false, signal: new AbortController().signal };
+  const encodeJob = mediaJobs.find(({ name }) => name === JOB_NAME);
+  await expect(encodeJob.run(server.services, video, attempt)).rejects.toThrow('Original has');
+  expect(
+    await findJob(server.db, `${script.mediaId}:render_pages0`),
+  ).toMatchObject({ priority: PRIORITIES.firstBuild });
 });

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { z } from 'zod';
 import { defineJob, type JobDefinition } from '../../platform/jobs';
 import { REPLACE_POSTER_JOB, replacePoster } from './chosenPoster';
@@ -52,6 +53,17 @@ function defineStageJobs(
   );
 }
 
+// Only stages that are defined together are ordered against each other.
+const [pageJobs, encodeJobs] = partition(
+  defineStageJobs('transcode', TRANSCODE_NICENESS, [
+    ['encode_renditions', encodeRenditions],
+    ['encode_part', encodePart],
+    ['join_parts', joinParts],
+    ['render_pages', renderPageBatch],
+  ]),
+  job => job.name === 'render_pages',
+);
+
 /** A worker without FFmpeg leaves these in the queue. */
 export const ffmpegJobs: JobDefinition[] = [
   defineJob({
@@ -62,11 +74,7 @@ export const ffmpegJobs: JobDefinition[] = [
   ...defineStageJobs('preview', PREVIEW_NICENESS, [
     ['probe_media', inspectMedia],
   ]),
-  ...defineStageJobs('transcode', TRANSCODE_NICENESS, [
-    ['encode_renditions', encodeRenditions],
-    ['encode_part', encodePart],
-    ['join_parts', joinParts],
-  ]),
+  ...encodeJobs,
   defineJob({ ...REPLACE_POSTER_JOB, pool: 'preview', run: replacePoster }),
 ];
 
@@ -74,9 +82,7 @@ export const mediaJobs: JobDefinition[] = [
   ...defineStageJobs('preview', PREVIEW_NICENESS, [
     ['inspect_media', inspectMedia],
   ]),
-  ...defineStageJobs('transcode', TRANSCODE_NICENESS, [
-    ['render_pages', renderPageBatch],
-  ]),
+  ...pageJobs,
   defineJob({
     ...RENDER_REQUESTED_PAGE_JOB,
     pool: 'stream',
