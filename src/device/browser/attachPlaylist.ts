@@ -47,6 +47,8 @@ export async function attachPlaylist(
     maxMaxBufferLength: maxBufferMs / 1000,
     // By default, a seek to just before a buffered range jumps into it and shows a later frame.
     maxBufferHole: 0,
+    // By default, a seek during playback skips the last quarter of a second of a segment.
+    maxFragLookUpTolerance: 0,
     manifestLoadPolicy: LOAD_POLICY,
     playlistLoadPolicy: LOAD_POLICY,
     fragLoadPolicy: LOAD_POLICY,

@@ -199,6 +199,30 @@ test("a guest's review carries on from a stream whose segments are deleted", asy
   });
 });
 
+test("a seek during playback to a segment's last frames lands on them", async ({
+  studio,
+  openApp,
+}) => {
+  const player = await openStreamAsGuest(
+    { studio, openApp },
+    await createNumberedClip({
+      frameCount: 1500,
+      size: '80x44',
+      outputArguments: KEYFRAME_ARGUMENTS,
+    }),
+  );
+  await player.getButton('Play').tap();
+  await expect.poll(player.readSeconds).toBeGreaterThan(0);
+  // Of the 30 segments, hls.js looks first at the one that starts at 28 s.
+  const landedSeconds = await player.video.evaluate(async video => {
+    video.currentTime = 27.78;
+    await new Promise(resolve => video.addEventListener('seeked', resolve));
+    return video.currentTime;
+  });
+  expect(landedSeconds).toBeLessThan(28);
+  await expect.poll(player.readSeconds).toBeGreaterThan(30);
+});
+
 test("a sound's stream hands its position to the rendition", async ({
   studio,
   openApp,
