@@ -1,11 +1,17 @@
 import { runOnce } from 'graphile-worker';
 import { expect, test } from 'vitest';
 import { EMPTY_PREVIEWS } from '../../../domain/schemas/media';
-import { PRIORITIES, promoteNextJobs } from '../../../server/src/features/media/jobOrder';
+import {
+  PRIORITIES,
+  promoteNextJobs,
+} from '../../../server/src/features/media/jobOrder';
 import { mediaJobs } from '../../../server/src/features/media/jobs';
 import { enqueueStages } from '../../../server/src/features/media/stageQueue';
 import { mediaBuilds } from '../../../server/src/features/media/tables';
-import { findJob, SILENT_QUEUE_LOGGER } from '../../../server/src/platform/jobs';
+import {
+  findJob,
+  SILENT_QUEUE_LOGGER,
+} from '../../../server/src/platform/jobs';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createShare } from '../../support/shareSteps';
 import { createStudio, seedAsset } from '../../support/studio';
@@ -15,7 +21,11 @@ const JOB_NAME = 'encode_part';
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
 const queuedByMediaId = new Map();
 
-async function queueEncode(studio, name, { hasViewer, jobName = JOB_NAME, ...media } = {}) {
+async function queueEncode(
+  studio,
+  name,
+  { hasViewer, jobName = JOB_NAME, ...media } = {},
+) {
   const asset = await seedAsset(studio, { name, media });
   const [mediaId] = asset.storageKey.split('/');
   const workspaceId = studio.workspace.id;
@@ -99,9 +109,14 @@ test("a document's pages get their turn when an encode ends", async () => {
   const script = await queueEncode(await createStudio(server), 'Script', {
     jobName: 'render_pages',
   });
-  const attempt = { isLastAttempt: false, signal: new AbortController().signal };
+  const attempt = {
+    isLastAttempt: false,
+    signal: new AbortController().signal,
+  };
   const encodeJob = mediaJobs.find(({ name }) => name === JOB_NAME);
-  await expect(encodeJob.run(server.services, video, attempt)).rejects.toThrow('Original has');
+  await expect(encodeJob.run(server.services, video, attempt)).rejects.toThrow(
+    'Original has',
+  );
   expect(
     await findJob(server.db, `${script.mediaId}:render_pages0`),
   ).toMatchObject({ priority: PRIORITIES.firstBuild });
