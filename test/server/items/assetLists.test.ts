@@ -195,3 +195,21 @@ test('a timeline without clips is refused', async () => {
   const still = await seedAsset(studio, { media: { kind: 'image' } });
   await expect(exportList([still], 'premiere')).rejects.toThrow('no_clips');
 });
+
+test('equal camera files that were moved into one folder keep distinct URLs', async () => {
+  const card = await createFolder(studio, 'B cam');
+  const clips = [
+    await seedClip('C0001.mp4'),
+    await seedClip('C0001.mp4', PAL_TIMING, card.id),
+  ];
+  await studio.admin.post(`/projects/${studio.project.id}/items/move`, {
+    items: [{ type: 'asset', id: clips[1].id }],
+    folderId: studio.project.rootFolderId,
+    keepBoth: true,
+  });
+  const document = parseXml(await exportList(clips, 'fcpxml'));
+  expect(readAttributes(document, 'media-rep', ['src']).flat()).toEqual([
+    'file:///C0001.mp4/C0001.mp4',
+    'file:///C0001%20(2).mp4/C0001.mp4',
+  ]);
+});

@@ -1,9 +1,10 @@
-import { groupBy, maxBy, sumBy } from 'es-toolkit';
+import { countBy, groupBy, maxBy, sumBy } from 'es-toolkit';
 import { selectTimelineRate, type FrameRate } from '../../../../domain/frames';
 import { MAX_TIMELINE_CLIPS } from '../../../../domain/limits';
 import { buildNoteTimeline } from '../../../../domain/noteTimeline';
 import type { Asset } from '../../../../domain/schemas/assets';
 import type { FrameTiming } from '../../../../domain/schemas/media';
+import { toNameKey } from '../../../../domain/text';
 import { assertCountLimit, HttpError } from '../../platform/http/errors';
 import type { PictureSize, Sequence } from '../exports/formats/sequence';
 import type { ListedAsset } from './listedAssets';
@@ -77,6 +78,22 @@ function findReferenceClip(
     clips)[0];
 }
 
+function toPathKey({ folderNames, fileName }: ListedAsset): string {
+  return toNameKey(['', ...folderNames, fileName].join('/'));
+}
+
+/**
+ * An editing program treats equal URLs as one file. Clips from several cards can share a folder and
+ * a file name, so each of those gets its asset's unique name as a directory.
+ */
+function buildFileUrl(
+  { asset, folderNames, fileName }: ListedAsset,
+  isPathUnique: boolean,
+): string {
+  const directories = isPathUnique ? folderNames : [...folderNames, asset.name];
+  return `file:///${[...directories, fileName].map(encodeURIComponent).join('/')}`;
+}
+
 /** Lays the video and sound among `entries` end to end. */
 export function buildClipSequence(
   title: string,
@@ -91,9 +108,11 @@ export function buildClipSequence(
     );
   }
   const { timing } = reference;
+  const pathCounts = countBy(entries, toPathKey);
   const clips: Clip[] = [];
   let offset = 0;
-  for (const { asset, folderNames, fileName } of entries) {
+  for (const entry of entries) {
+    const { asset, fileName } = entry;
     const source = buildNoteTimeline(
       asset,
       asset.kind === 'audio' ? selectTimelineRate(timing) : undefined,
@@ -103,7 +122,7 @@ export function buildClipSequence(
       clips.push({
         name: asset.name,
         fileName,
-        fileUrl: `file:///${[...folderNames, fileName].map(encodeURIComponent).join('/')}`,
+        fileUrl: buildFileUrl(entry, pathCounts[toPathKey(entry)] === 1),
         source,
         pictureSize: getPictureSize(asset),
         channelCount: countChannels(asset),
