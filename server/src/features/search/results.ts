@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { uniq } from 'es-toolkit';
+import { groupToMap } from '../../../../domain/groupToMap';
 import type { SearchResult } from '../../../../domain/schemas/search';
 import {
   listMatchedValues,
@@ -149,14 +150,16 @@ export async function loadResults(
   context: SearchContext,
   candidates: ResultRef[],
 ): Promise<SearchResult[]> {
-  const resultsById = new Map<string, SearchResult>();
-  for (const type of uniq(candidates.map(candidate => candidate.type))) {
-    const ids = candidates
-      .filter(candidate => candidate.type === type)
-      .map(({ id }) => id);
-    for (const result of await RESULT_LOADERS[type](context, ids)) {
-      resultsById.set(result.id, result);
-    }
-  }
+  const resultLists = await Promise.all(
+    [...groupToMap(candidates, ({ type }) => type)].map(([type, group]) =>
+      RESULT_LOADERS[type](
+        context,
+        group.map(({ id }) => id),
+      ),
+    ),
+  );
+  const resultsById = new Map(
+    resultLists.flat().map(result => [result.id, result]),
+  );
   return candidates.flatMap(({ id }) => resultsById.get(id) ?? []);
 }
