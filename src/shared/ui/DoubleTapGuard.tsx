@@ -1,4 +1,4 @@
-import { debounce } from 'es-toolkit';
+import { clamp, debounce } from 'es-toolkit';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,12 +7,25 @@ import { createStore } from 'zustand/vanilla';
 const DOUBLE_TAP_TIMEOUT_MS = 350;
 /** How far the second tap may be from the first. */
 const DOUBLE_TAP_SLOP = 24;
+/** A touch that lasts longer is a hold or a drag. */
+const MAX_TAP_DURATION_MS = 300;
 
-type Position = { left: number; top: number } | null;
+interface Position {
+  left: number;
+  top: number;
+}
 
-const guardStore = createStore<{ lastTouch: Position; blocker: Position }>(
-  () => ({ lastTouch: null, blocker: null }),
-);
+interface GuardState {
+  lastTouch: Position | null;
+  lastTouchAtMs: number;
+  blocker: Position | 'window' | null;
+}
+
+const guardStore = createStore<GuardState>(() => ({
+  lastTouch: null,
+  lastTouchAtMs: 0,
+  blocker: null,
+}));
 
 const scheduleBlockerRemoval = debounce(
   () => guardStore.setState({ blocker: null }),
@@ -31,6 +44,18 @@ export function absorbSecondTap(): void {
   }
 }
 
+/** Call this when content is replaced without a press. A tap that was aimed at the old content is then ignored. */
+export function absorbLateTap(): void {
+  guardStore.setState({ blocker: 'window' });
+  scheduleBlockerRemoval();
+}
+
+/** How long a tap that has already started may take to end. */
+export function getRemainingTapMs(): number {
+  const elapsedMs = Date.now() - guardStore.getState().lastTouchAtMs;
+  return clamp(MAX_TAP_DURATION_MS - elapsedMs, 0, MAX_TAP_DURATION_MS);
+}
+
 /** Calls `absorbSecondTap` when the component mounts or unmounts, and when `contentKey` changes. */
 export function useAbsorbSecondTap(contentKey?: string | boolean): void {
   useLayoutEffect(() => {
@@ -42,6 +67,7 @@ export function useAbsorbSecondTap(contentKey?: string | boolean): void {
 function recordTouch({ nativeEvent }: GestureResponderEvent): boolean {
   guardStore.setState({
     lastTouch: { left: nativeEvent.pageX, top: nativeEvent.pageY },
+    lastTouchAtMs: Date.now(),
   });
   return false;
 }
@@ -60,7 +86,11 @@ export function DoubleTapGuard({
         <View
           testID="tap-blocker"
           collapsable={false}
-          style={[styles.blocker, blocker]}
+          style={
+            blocker === 'window'
+              ? StyleSheet.absoluteFill
+              : [styles.blocker, blocker]
+          }
         />
       )}
     </View>

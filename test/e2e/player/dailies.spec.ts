@@ -25,6 +25,16 @@ async function openTakes(openApp: OpenApp, studio: Studio, device = {}) {
   return controlPlayer(await openApp(studio.member, path, device));
 }
 
+/** Runs in the page. The blocker is too short-lived for a locator. */
+function recordTapBlockerWidth() {
+  new MutationObserver(() => {
+    const blocker = document.querySelector('[data-testid="tap-blocker"]');
+    if (blocker) {
+      document.body.dataset.blockerWidth = String(blocker.clientWidth);
+    }
+  }).observe(document.body, { subtree: true, childList: true });
+}
+
 test('dailies play one after another', async ({ studio, openApp }) => {
   const player = await openTakes(openApp, studio);
   const { page, video } = player;
@@ -51,8 +61,16 @@ test('dailies play one after another', async ({ studio, openApp }) => {
   await test.step('the next clip plays at the end of the last', async () => {
     await getButton(page, 'Play').tap();
     await expectPlaying('Take 1');
+    await page.evaluate(recordTapBlockerWidth);
     await playToEnd();
     await expectPlaying('Take 2');
+  });
+
+  await test.step('no control took a tap while the clip changed', async () => {
+    await expect(page.locator('body')).toHaveAttribute(
+      'data-blocker-width',
+      String(page.viewportSize()?.width),
+    );
   });
 
   await test.step('one tap adds the recent tag', async () => {

@@ -1,5 +1,9 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
+import {
+  absorbLateTap,
+  getRemainingTapMs,
+} from '../../../shared/ui/DoubleTapGuard';
 import { useIsAnySheetOpen } from '../../../shared/ui/useSheetPresence';
 import { useChanges } from '../../changes/changesContext';
 import { useIsComposing } from '../../comments/composer/hooks/useIsComposing';
@@ -51,18 +55,31 @@ export function useAutoplay(isTyping: boolean): void {
     }
   }, [assetId, canStart]);
 
+  // People rate a take as it ends, and that tap must not reach the next asset.
   const handleCompletion = useEffectEvent(() => {
-    if (isAllowed && !isSheetOpen && !navigator.store.getState().isPlaying) {
-      selectNext?.();
+    const isPlayingChanges = navigator.store.getState().isPlaying;
+    if (selectNext && isAllowed && !isSheetOpen && !isPlayingChanges) {
+      absorbLateTap();
+      selectNext();
     }
   });
-  useEffect(
-    () =>
-      controller.store.subscribe((state, previous) => {
-        if (state.completionCount !== previous.completionCount) {
-          handleCompletion();
-        }
-      }),
-    [controller],
-  );
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = controller.store.subscribe((state, previous) => {
+      if (state.completionCount === previous.completionCount) {
+        return;
+      }
+      const remainingTapMs = getRemainingTapMs();
+      if (remainingTapMs > 0) {
+        timer = setTimeout(handleCompletion, remainingTapMs);
+      } else {
+        handleCompletion();
+      }
+    });
+    // `assetId` is a dependency because the awaited tap may itself select the next asset.
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [controller, assetId]);
 }
