@@ -1,4 +1,5 @@
 import { escapeRegExp } from 'es-toolkit';
+import type { FolderPaths } from '../../../domain/folderPaths';
 import { itemNameSchema, splitExtension } from '../../../domain/names';
 import { findRenameConflicts } from '../../../domain/renameConflicts';
 import { toNameKey } from '../../../domain/text';
@@ -31,6 +32,8 @@ export interface RenameSource {
   /** Every child of the items' folders. */
   siblings: Pick<LocatedItem, 'parentId' | 'name'>[];
   tokens: RenameToken[];
+  /** Set when the items span folders, where names can repeat. */
+  folderPaths?: FolderPaths;
 }
 
 export interface PlannedRename extends LocatedItem {

@@ -36,6 +36,8 @@ export const versions = {
     title: 'Stack as versions',
     message:
       'They become one file, "{{name}}". Each keeps its comments and decisions, and links show only what they show now.',
+    messageWithPath:
+      'They become one file, "{{name}}" in {{path}}. Each keeps its comments and decisions, and links show only what they show now.',
     oldest: 'Oldest',
     moveUp: 'Make {{name}} newer',
     submit: 'Stack {{count}} files',

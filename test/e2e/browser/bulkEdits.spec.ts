@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { parseCsv } from '../../support/readNotes';
 import { seedFields } from '../../support/seedFields';
-import { seedFolder } from '../../support/seedFolder';
+import { createFolder, seedFolder } from '../../support/seedFolder';
 import {
+  closeSheet,
   expectTiles,
   getButton,
   getCheckbox,
@@ -19,12 +20,12 @@ async function tapInTurn(page, ...names) {
   }
 }
 
-test("a selection's field is set and its tag removed, as its CSV then shows", async ({
+test("a selection's field and tag edits apply unless undone, as its CSV then shows", async ({
   studio,
   openApp,
 }) => {
   await seedFields(studio);
-  await seedFolder(
+  const [, secondId] = await seedFolder(
     studio,
     ['A', 'B', 'C'].map(name => ({ name, tags: ['hero'] })),
   );
@@ -37,6 +38,17 @@ test("a selection's field is set and its tag removed, as its CSV then shows", as
   await getCheckbox(page, 'hero').tap();
   await getButton(page, 'Done').tap();
   await expect(page.getByText('Removed #hero')).toBeVisible();
+
+  await tapInTurn(page, 'Select all', 'More', 'Set field', /^Camera/);
+  await getRadio(page, 'B cam').tap();
+  await page
+    .getByRole('status')
+    .filter({ hasText: 'Set Camera to B cam' })
+    .getByRole('button', { name: 'Undo' })
+    .tap();
+  await expect
+    .poll(async () => (await studio.admin.get(`/assets/${secondId}`)).custom)
+    .toEqual({});
 
   const download = page.waitForEvent('download');
   await tapInTurn(
@@ -75,4 +87,28 @@ test('a rename by pattern previews a taken name, reports it, and is undone', asy
 
   await getButton(page, 'Undo').tap();
   await expectTiles(page, names);
+});
+
+test('previews tell equal names apart by their folders', async ({
+  studio,
+  openApp,
+}) => {
+  for (const name of ['A cam', 'B cam']) {
+    const { id } = await createFolder(studio, name);
+    await seedFolder(studio, [{ name: 'C0001.mp4' }], id);
+  }
+  const page = await openBrowser(openApp, studio);
+  await getButton(page, 'Filter').tap();
+  await page.getByRole('switch', { name: 'Include subfolders' }).tap();
+  await closeSheet(page);
+  await tapInTurn(page, 'More', 'Select', 'Select all');
+
+  await tapInTurn(page, 'More', 'Rename by pattern');
+  await expect(page.getByText('B cam · Was C0001.mp4')).toBeVisible();
+  await closeSheet(page);
+
+  await getButton(page, /^Stack/).tap();
+  await expect(page.getByText(/^Oldest · [AB] cam$/)).toBeVisible();
+  await getButton(page, 'Stack 2 files').tap();
+  await expectTiles(page, ['C0001.mp4']);
 });

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { parseCsv } from '../../support/readNotes';
 import { createFolder, seedFolder } from '../../support/seedFolder';
 import { controlPlayer } from '../player/playerPage';
 import {
@@ -9,6 +11,7 @@ import {
   openBrowser,
 } from '../support/browserSteps';
 import { expect, test } from '../support/fixtures';
+import { blockApi } from '../support/reviewSteps';
 
 test('five-star takes of several folders become a collection that a teammate swipes through', async ({
   studio,
@@ -31,6 +34,19 @@ test('five-star takes of several folders become a collection that a teammate swi
   await getButton(page, 'Save').tap();
   await expect(getHeading(page, 'Circled takes')).toBeVisible();
 
+  await test.step('its menu exports the takes in their order', async () => {
+    const download = page.waitForEvent('download');
+    for (const name of ['More', 'Export CSV or timeline', /^Spreadsheet/]) {
+      await getButton(page, name).tap();
+    }
+    const file = await download;
+    expect(file.suggestedFilename()).toBe('Circled takes.csv');
+    expect(parseCsv(await readFile(await file.path()))).toMatchObject([
+      { Name: 'Dusk', Folder: 'Day 1/A cam' },
+      { Name: 'Ridge', Folder: 'Day 1' },
+    ]);
+  });
+
   const teammate = await openBrowser(openApp, studio, { user: studio.member });
   await getButton(teammate, 'Circled takes').tap();
   await expectTiles(teammate, ['Dusk', 'Ridge']);
@@ -38,4 +54,11 @@ test('five-star takes of several folders become a collection that a teammate swi
   await getButton(teammate, 'Dusk').tap();
   await (await controlPlayer(teammate)).swipeStage('next');
   await expect(getHeading(teammate, 'Ridge')).toBeVisible();
+
+  await test.step('it opens after a restart with no network', async () => {
+    await blockApi(page);
+    await page.reload();
+    await expect(getHeading(page, 'Circled takes')).toBeVisible();
+    await expectTiles(page, ['Dusk', 'Ridge']);
+  });
 });

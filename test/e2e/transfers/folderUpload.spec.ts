@@ -29,11 +29,12 @@ test('a dropped folder keeps its tree, and picking it again sends only what is n
   expect(await listLivePaths(studio)).toEqual(SHOOT_PATHS);
 
   await writeFile(`${directory}/Sound/Wild.txt`, 'Wind');
+  await writeFile(`${directory}/B cam/C0001.txt`, 'A take of another length');
   await getButton(page, 'Add').tap();
   await chooseFiles(page, 'Upload a folder', directory);
-  await expect(
-    page.getByText('Skipped 2 files that were already uploaded'),
-  ).toBeVisible();
+  await expect(page.getByText('Day 1 / B cam · Now at v1')).toBeVisible();
+  await getButton(page, 'New version').tap();
+  await expect(page.getByText(/^Skipped 1 file /)).toBeVisible();
   expect(await listLivePaths(studio)).toEqual([
     ...SHOOT_PATHS,
     'Day 1/Sound/Wild.txt',

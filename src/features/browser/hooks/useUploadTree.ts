@@ -51,12 +51,13 @@ export function useUploadTree({
     const groups = folderIds.map((folderId, index) => ({
       folderId,
       files: folders[index]?.files ?? [],
+      folderPath: folders[index]?.path.join(' / '),
     }));
-    const matches = groups.flatMap(({ folderId, files }) =>
+    const matches = groups.flatMap(({ folderId, files, folderPath }) =>
       listChangedFiles(
         files,
         selectFolderAssets(sync.store.getState(), projectId, folderId),
-      ),
+      ).map(match => ({ ...match, folderPath })),
     );
     const chosenMatches =
       matches.length > 0 ? await askForVersions(matches) : [];

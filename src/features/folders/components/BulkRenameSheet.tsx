@@ -33,15 +33,21 @@ const INITIAL_OPTIONS: RenameOptions = {
   replacement: '',
 };
 
-function PreviewRow({ rename }: { rename: PlannedRename }): ReactNode {
+interface PreviewRowProps {
+  rename: PlannedRename;
+  folderPath: string | undefined;
+}
+
+function PreviewRow({ rename, folderPath }: PreviewRowProps): ReactNode {
   const { t } = useTranslation('folders');
   const { name, oldName, error } = rename;
+  const prefix = folderPath ? `${folderPath} · ` : '';
   if (error) {
     return (
       <Row
         label={name || oldName}
         color="rejected"
-        description={t('rename.refused', { error, oldName })}
+        description={prefix + t('rename.refused', { error, oldName })}
         trailing={<Icon name="error-outline" size={20} color="rejected" />}
       />
     );
@@ -50,7 +56,10 @@ function PreviewRow({ rename }: { rename: PlannedRename }): ReactNode {
     <Row
       label={name}
       description={
-        name === oldName ? t('rename.unchanged') : t('rename.was', { oldName })
+        prefix +
+        (name === oldName
+          ? t('rename.unchanged')
+          : t('rename.was', { oldName }))
       }
     />
   );
@@ -127,7 +136,11 @@ export function BulkRenameSheet({
         />
         <RowGroup flat title={t('rename.preview')}>
           {visibleItems.map(rename => (
-            <PreviewRow key={rename.id} rename={rename} />
+            <PreviewRow
+              key={rename.id}
+              rename={rename}
+              folderPath={input.folderPaths?.get(rename.parentId ?? '')}
+            />
           ))}
         </RowGroup>
         {moreButton}

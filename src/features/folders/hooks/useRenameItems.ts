@@ -6,9 +6,11 @@ import type { ItemRef, RenameResult } from '../../../../domain/schemas/items';
 import { useApi } from '../../../shared/api/viewerContext';
 import { useDialog } from '../../../shared/hooks/useDialog';
 import {
+  useProject,
   useProjectFields,
   useProjectPeople,
 } from '../../../sync/overviewHooks';
+import { getFolderPaths } from '../../../sync/queryRecords';
 import {
   selectAssets,
   selectChildFolders,
@@ -20,7 +22,7 @@ import { formatFieldValue } from '../../fields/formatFieldValue';
 import { requestBulkRename, requestRenameUndo } from '../api/renameApi';
 import { omitFailedItems } from '../bulkReport';
 import { BulkRenameSheet } from '../components/BulkRenameSheet';
-import { selectItems } from '../itemRecords';
+import { findCommonParentId, selectItems } from '../itemRecords';
 import {
   isApplicable,
   type PlannedRename,
@@ -42,6 +44,7 @@ export function useRenameItems(
   const { t } = useTranslation('folders');
   const api = useApi();
   const sync = useSync();
+  const rootFolderId = useProject(projectId)?.rootFolderId ?? '';
   const fields = useProjectFields(projectId);
   const people = useProjectPeople(projectId);
   const { open: askRenames, element: sheet } = useDialog(BulkRenameSheet);
@@ -81,7 +84,11 @@ export function useRenameItems(
         },
       },
     ];
-    return { items, siblings, tokens };
+    const folderPaths =
+      findCommonParentId(items) === null
+        ? getFolderPaths(folders, rootFolderId, true)
+        : undefined;
+    return { items, siblings, tokens, folderPaths };
   };
 
   const undoRenames = async (

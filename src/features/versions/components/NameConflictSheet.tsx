@@ -13,26 +13,32 @@ import { Text } from '../../../shared/ui/Text';
 import type { VersionMatch } from '../versionNames';
 import { VersionThumbnail } from './VersionThumbnail';
 
+interface NameConflict extends VersionMatch {
+  /** Where the file is in a dropped folder, whose cards repeat names. */
+  folderPath?: string;
+}
+
 /** The answer holds the matches whose files become versions. */
 export function NameConflictSheet({
   visible,
   input: matches,
   onAnswer,
-}: DialogProps<VersionMatch[], VersionMatch[]>): ReactNode {
+}: DialogProps<NameConflict[], VersionMatch[]>): ReactNode {
   const { t } = useTranslation(['versions', 'common']);
   const [chosenMatches, setChosenMatches] = useState(matches);
   const { visibleItems, moreButton } = useLimitedList(matches);
   const hasSameNames = matches.every(match => match.isSameName);
 
-  const renderMatch = (match: VersionMatch): ReactNode => {
-    const { file, asset, isSameName } = match;
+  const renderMatch = (match: NameConflict): ReactNode => {
+    const { file, asset, isSameName, folderPath } = match;
+    const detail = t(isSameName ? 'conflict.current' : 'conflict.follows', {
+      name: asset.name,
+      number: asset.versionNumber,
+    });
     const rowProps = {
       leading: <VersionThumbnail version={asset} />,
       label: isSameName ? asset.name : file.name,
-      description: t(isSameName ? 'conflict.current' : 'conflict.follows', {
-        name: asset.name,
-        number: asset.versionNumber,
-      }),
+      description: folderPath ? `${folderPath} · ${detail}` : detail,
     };
     return matches.length === 1 ? (
       <Row key={file.id} {...rowProps} />

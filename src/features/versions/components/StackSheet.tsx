@@ -1,7 +1,8 @@
-import { sortBy } from 'es-toolkit';
+import { compact, sortBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { FolderPaths } from '../../../../domain/folderPaths';
 import type { Asset } from '../../../../domain/schemas/assets';
 import { listVersions } from '../../../../domain/versions';
 import { useApi } from '../../../shared/api/viewerContext';
@@ -19,6 +20,7 @@ interface Props {
   visible: boolean;
   projectId: string;
   assets: Asset[];
+  folderPaths: FolderPaths;
   onStacked: () => void;
   onClose: () => void;
 }
@@ -28,6 +30,7 @@ export function StackSheet({
   visible,
   projectId,
   assets,
+  folderPaths,
   onStacked,
   onClose,
 }: Props): ReactNode {
@@ -43,6 +46,8 @@ export function StackSheet({
     ? sortBy(sortAsVersions(assets), [({ id }) => chosenOrder.indexOf(id)])
     : [];
   const assetIds = oldestFirst.map(asset => asset.id);
+  const { name = '', folderId = '' } = oldestFirst[0] ?? {};
+  const spansFolders = oldestFirst.some(asset => asset.folderId !== folderId);
 
   const stackAssets = async (): Promise<void> => {
     const stack = await requestStack(api, projectId, assetIds);
@@ -62,12 +67,13 @@ export function StackSheet({
     const position = isNewest
       ? t('list.newest')
       : index === 0 && t('stack.oldest');
+    const path = spansFolders && folderPaths.get(asset.folderId);
     return (
       <Row
         key={asset.id}
         leading={<VersionThumbnail version={asset} />}
         label={asset.name}
-        description={position || undefined}
+        description={compact([position, path]).join(' · ') || undefined}
         style={styles.row}
         trailing={
           !isNewest && (
@@ -89,7 +95,10 @@ export function StackSheet({
     <ConfirmSheet
       visible={visible}
       title={t('stack.title')}
-      message={t('stack.message', { name: oldestFirst[0]?.name ?? '' })}
+      message={t(spansFolders ? 'stack.messageWithPath' : 'stack.message', {
+        name,
+        path: folderPaths.get(folderId) ?? '',
+      })}
       confirmLabel={t('stack.submit', { count: assets.length })}
       confirmDisabled={assets.length < 2}
       onConfirm={stackAssets}

@@ -6,11 +6,13 @@ import { StackSheet } from '../../../versions/components/StackSheet';
 import { UnstackSheet } from '../../../versions/components/UnstackSheet';
 import { useBrowserState, useSheetProps } from '../../browserStore';
 import { listItemRefs, useItemSet } from '../../itemSets';
+import { useFolderPaths } from '../../queryScope';
 
 /** The sheets that add, stack and take out versions, and "Export notes" for items or for the open folder. */
 export function VersionSheets({ folder }: { folder: Folder }): ReactNode {
   const itemIds = useBrowserState(state => state.sheetItemIds);
   const items = useItemSet(folder, itemIds);
+  const folderPaths = useFolderPaths();
   const uploadProps = useSheetProps('newVersion');
   const notesProps = useSheetProps('notes');
   const stackProps = useSheetProps('stack');
@@ -25,6 +27,7 @@ export function VersionSheets({ folder }: { folder: Folder }): ReactNode {
         {...stackProps}
         projectId={folder.projectId}
         assets={items.assets}
+        folderPaths={folderPaths}
         onStacked={endSelection}
       />
       <SelectionNotesSheet
