@@ -44,6 +44,8 @@ test.each(
     'a byte-order mark': `\ufeff${SRT}`,
     'UTF-16LE': encodeUtf16(),
     'UTF-16BE': encodeUtf16().swap16(),
+    'UTF-16LE with no byte-order mark': encodeUtf16().subarray(2),
+    'UTF-16BE with no byte-order mark': encodeUtf16().swap16().subarray(2),
     CRLF: SRT.replaceAll('\n', '\r\n'),
     CR: SRT.replaceAll('\n', '\r'),
     'a blank line after every line': `\n\n${SRT.replaceAll('\n', '\n\n')}`,
@@ -111,7 +113,11 @@ test.each([
     SRT.replace('04,000', '01,000'),
     /line 7 ends before it starts/,
   ],
-  ['a legacy encoding', Buffer.from(SRT, 'latin1'), /^Line 3 .* UTF-8/],
+  [
+    'a legacy encoding',
+    Buffer.from(SRT, 'latin1'),
+    /^Line 3 .* Save As .* UTF-8/,
+  ],
   ['no timing line', 'Just a script', /has no captions/],
   [
     'a cue past the length limit',

@@ -15,7 +15,7 @@ export const CAPTION_ERRORS = {
   tooManyCues: `A caption file can have up to ${MAX_CUES.toLocaleString('en')} captions.`,
   noCues: `This file has no captions. Each needs times such as ${TIMING_EXAMPLE}, with its text below.`,
   encoding: (lineNumber: number): string =>
-    `Line ${lineNumber} has characters that can't be read. Save the file with the UTF-8 encoding.`,
+    `Line ${lineNumber} has characters that can't be read. Open the file in a text editor, choose Save As with the UTF-8 encoding, and upload it again.`,
   timing: (lineNumber: number, line: string): string =>
     `Line ${lineNumber} should have times such as ${TIMING_EXAMPLE}, but has “${truncateCharacters(line.slice(0, 4 * MAX_EXCERPT_LENGTH), MAX_EXCERPT_LENGTH)}”.`,
   reversedTiming: (lineNumber: number): string =>

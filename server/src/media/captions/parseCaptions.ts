@@ -15,8 +15,16 @@ const TOP_ALIGNMENT_PATTERN = /\{[^{}]{0,80}\\an[789]/;
 const MIDDLE_LINE_NUMBER = 8;
 const MIDDLE_PERCENT = 50;
 
+/** For a file with no byte-order mark. It starts with ASCII, which has one zero byte in UTF-16. */
+function inferEncoding([first, second]: Uint8Array): string {
+  if (first === 0) {
+    return 'utf-16be';
+  }
+  return second === 0 ? 'utf-16le' : 'utf-8';
+}
+
 function decodeLines(bytes: Uint8Array): string[] {
-  const lines = legacyHookDecode(bytes)
+  const lines = legacyHookDecode(bytes, inferEncoding(bytes))
     .split(/\r{0,2}\n|\r/)
     .map(line => line.replaceAll('\x1a', '').trim());
   const invalidIndex = lines.findIndex(
