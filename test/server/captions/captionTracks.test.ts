@@ -93,6 +93,16 @@ describe('joining by name', () => {
     expect(await listTracks()).toHaveLength(1);
   });
 
+  test('a file does not join by a name that the same bulk rename removes', async () => {
+    await seedVersion(studio, video);
+    const file = await ingestCaptions(studio, 'Teaser.srt');
+    await items.renameAll([
+      [video, 'Archive.mov'],
+      [file, 'Spot.srt'],
+    ]);
+    expect(await listTracks()).toEqual([]);
+  });
+
   test('a file stays with its version, also after both are moved', async () => {
     const file = await ingestCaptions(studio, 'Spot.srt');
     await seedVersion(studio, video);
@@ -221,6 +231,12 @@ test('removing a version of the file does not reveal one that was never shared',
   const visitor = await seedVisitor(studio, [video]);
   await studio.admin.delete(`/versions/${versionId}`);
   expect(await listTracks(video, visitor)).toEqual([]);
+});
+
+test('a visitor cannot read the cues of a version that the share skips', async () => {
+  const { cuesKey } = await ingestCaptions(studio, 'Spot.srt');
+  const visitor = await seedVisitor(studio, [await seedVersion(studio, video)]);
+  expect((await requestKey(visitor, cuesKey)).status).toBe(404);
 });
 
 describe('a file that joins a shared version', () => {

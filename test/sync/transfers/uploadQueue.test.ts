@@ -4,8 +4,16 @@ import { afterEach, describe, expect, test } from 'vitest';
 import { MemoryStorage } from '../../../dev/memoryStorage';
 import { CHUNK_BYTES } from '../../../domain/limits';
 import { selectQueueSummary } from '../../../src/features/transfers/queue/queueSummary';
-import { isRetryable } from '../../../src/features/transfers/queue/upload';
-import { createSound, createStill } from '../../support/mediaFixtures';
+import {
+  isAccepted,
+  isRetryable,
+} from '../../../src/features/transfers/queue/upload';
+import { formatSrt } from '../../support/captions';
+import {
+  createClip,
+  createSound,
+  createStill,
+} from '../../support/mediaFixtures';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createStudio, seedAsset } from '../../support/studio';
 import { hangUntilAborted } from '../support/memoryFiles';
@@ -48,6 +56,30 @@ describe('sending', () => {
     expect(await studio.admin.get(`/assets/${assetId}`)).toMatchObject({
       versionNumber: 3,
       sizeBytes: SMALL_FILE.length,
+    });
+  });
+
+  test('captions that are sent with a new version join that version', async () => {
+    const { studio, app } = await startUploader(server);
+    const video = await seedAsset(studio, { name: 'Spot.mp4' });
+    const { id: assetId, projectId, folderId } = video;
+    const captions = Buffer.from(formatSrt([[0, 1000, 'Hello']]));
+    const clip = await readFile(await createClip());
+    await app.queue.enqueueUploads([
+      { file: app.files.addFile('Spot.srt', captions), projectId, folderId },
+      {
+        file: app.files.addFile('Spot.mp4', clip),
+        projectId,
+        folderId,
+        assetId,
+      },
+    ]);
+    await waitForState(app.queue.state, () =>
+      app.listUploads().every(isAccepted),
+    );
+    expect(await studio.admin.get(`/assets/${assetId}`)).toMatchObject({
+      versionNumber: 2,
+      captionTracks: [{ name: 'Spot.srt' }],
     });
   });
 

@@ -39,7 +39,7 @@ function createRenamedAgainError(): HttpError {
   );
 }
 
-async function applyRenames(
+async function validateRenames(
   write: AuthorizedWrite,
   requests: RenameRequest[],
 ): Promise<BulkResult & { renamedItems: RenamedItem[] }> {
@@ -76,7 +76,19 @@ async function applyRenames(
     .filter(({ id }) => conflictIds.has(id))
     .forEach(({ id, name }) => refusals.set(id, createNameConflictError(name)));
   const renamedItems = candidates.filter(({ id }) => !conflictIds.has(id));
+  return {
+    renamedItems,
+    results: requests.map(({ id }) => ({
+      id,
+      error: refusals.get(id)?.toBody() ?? null,
+    })),
+  };
+}
 
+async function applyRenames(
+  write: AuthorizedWrite,
+  renamedItems: RenamedItem[],
+): Promise<void> {
   // The unique indexes are checked row by row, so an item first gives up a name that another takes.
   const newKeys = new Set(renamedItems.map(item => toNameKey(item.name)));
   await placeItems(
@@ -86,13 +98,6 @@ async function applyRenames(
       .map(item => ({ ...item, name: `/${item.id}` })),
   );
   await placeItems(write, renamedItems);
-  return {
-    renamedItems,
-    results: requests.map(({ id }) => ({
-      id,
-      error: refusals.get(id)?.toBody() ?? null,
-    })),
-  };
 }
 
 export function renameItems(
@@ -107,7 +112,7 @@ export function renameItems(
     { projectId, ...RENAME_WRITE },
     async write => {
       const { tx, now } = write;
-      const { renamedItems, results } = await applyRenames(
+      const { renamedItems, results } = await validateRenames(
         write,
         uniqBy(items, item => item.id),
       );
@@ -123,6 +128,8 @@ export function renameItems(
         ),
         createdAt: now,
       });
+      // The version names are cleared first, so that no caption file joins by one of them.
+      await applyRenames(write, renamedItems);
       const cutoff = new Date(now.getTime() - UNDO_RETENTION_MS);
       await tx
         .delete(bulkRenames)
@@ -162,7 +169,7 @@ export function undoRename(
       if (!rename) {
         throw createNotFoundError('rename');
       }
-      const { renamedItems, results } = await applyRenames(
+      const { renamedItems, results } = await validateRenames(
         write,
         rename.items.map(item => ({
           ...item,
@@ -170,6 +177,7 @@ export function undoRename(
           expectedName: item.name,
         })),
       );
+      await applyRenames(write, renamedItems);
       const restoredIds = new Set(renamedItems.map(item => item.id));
       await restoreVersionNames(
         write.tx,

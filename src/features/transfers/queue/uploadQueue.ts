@@ -1,4 +1,4 @@
-import { once, uniqBy } from 'es-toolkit';
+import { once } from 'es-toolkit';
 import type { UploadResult } from '../../../../domain/schemas/uploads';
 import { toRequestError } from '../../../shared/api/requestError';
 import type { LocalFile } from '../../../shared/device/files';
@@ -7,7 +7,7 @@ import { deleteUpload } from '../api/uploads';
 import type { TransferDependencies } from '../transferDependencies';
 import { findStoredCopy } from './findStoredCopy';
 import { OutcomeResolver } from './outcomeResolver';
-import { getMatchKey, planUploads } from './planUploads';
+import { planUploads } from './planUploads';
 import { ProcessingWatcher } from './processingWatcher';
 import { RateMeter } from './rateMeter';
 import { restoreUploads } from './restoreUploads';
@@ -16,7 +16,6 @@ import { sendUpload, type SendContext } from './sendUpload';
 import {
   FILE_CORRUPTED_CODE,
   isAccepted,
-  isActive,
   isClearable,
   isMissingFile,
   isRetryable,
@@ -25,6 +24,7 @@ import {
   type Upload,
   type UploadRequest,
 } from './upload';
+import { listUnblockedUploads } from './uploadOrder';
 import { UploadStore } from './uploadStore';
 
 const MAX_CONCURRENT_UPLOADS = 3;
@@ -206,14 +206,7 @@ export class UploadQueue {
     if (!this.isRunning || this.state.getState().isPaused) {
       return;
     }
-    // The server numbers versions as they complete, so those of one asset go one at a time.
-    // So do a file and its repetition, which can then be skipped.
-    const queued = uniqBy(
-      this.store.listUploads().filter(isActive),
-      upload =>
-        upload.assetId ??
-        (upload.skipsDuplicate ? getMatchKey(upload) : upload.localId),
-    ).filter(
+    const queued = listUnblockedUploads(this.store.listUploads()).filter(
       // After a quick Retry, a request of the cancelled upload may still be running.
       ({ state, localId }) =>
         state === 'queued' &&
