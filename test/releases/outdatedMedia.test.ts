@@ -64,6 +64,22 @@ describe('a video that version 1.0 encoded', () => {
   });
 });
 
+test('a failed probe of a file with no known signature keeps its previews', async () => {
+  const { server, admin, stopServer } = await upgradeRelease();
+  onTestFinished(stopServer);
+  await server.services.storage.writeObject(
+    asset.storageKey,
+    Readable.from(Buffer.alloc(asset.sizeBytes)),
+  );
+  await rebuildOutdatedMedia(server.services);
+  await server.restartWorker();
+  expect(await waitForProcessing(admin, asset.id)).toMatchObject({
+    kind: 'video',
+    previewError: null,
+    renditions: asset.renditions.map(({ key }) => ({ key })),
+  });
+});
+
 describe('a TGA that version 1.0 took for a plain file', () => {
   const key = asset.id;
   let admin;

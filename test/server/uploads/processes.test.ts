@@ -8,6 +8,7 @@ import which from 'which';
 import { getClipPath } from '../../../dev/demo/media/clips';
 import { uploadFile, waitForProcessing } from '../../../dev/uploadFile';
 import { CHUNK_BYTES } from '../../../domain/limits';
+import { ingestCaptions } from '../../support/captions';
 import {
   createClip,
   createSound,
@@ -148,6 +149,25 @@ test('without FFmpeg, images get previews, plain files play, and other jobs wait
   await expect
     .poll(() => studio.member.get(`/assets/${wave.id}`))
     .toMatchObject({ previewError: null, renditions: [{ label: 'audio' }] });
+});
+
+test('without FFmpeg, a rebuild shows no error on a sound that plays', async () => {
+  const worker = await spawnWorker();
+  const { id, projectId } = await ingestFile(studio, await createSound());
+  await worker.stop();
+  await spawnWorker({ PATH: await createPathWithoutFfmpeg() });
+  await studio.member.post(`/projects/${projectId}/preview-rebuilds`, {
+    targets: [{ assetId: id }],
+  });
+  expect(await waitForProcessing(studio.member, id)).toMatchObject({
+    previewError: null,
+    renditions: [{ label: 'audio' }],
+  });
+});
+
+test('the built worker parses captions', async () => {
+  await spawnWorker();
+  expect((await ingestCaptions(studio, 'Spot.srt')).cueCount).toBe(1);
 });
 
 test('an upload resumes after the server is killed in the middle of a chunk', async () => {

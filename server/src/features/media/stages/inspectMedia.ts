@@ -10,7 +10,7 @@ import { PREVIEW_ERRORS } from '../../../media/previewErrors';
 import { assertCompleteFile } from '../../../media/truncation';
 import { getKeyMime, getOriginalAlias } from '../keys';
 import { prepareDocument } from '../pages/prepareDocument';
-import type { MediaChange } from '../publishMedia';
+import { hasEncodedRendition, type MediaChange } from '../publishMedia';
 import { prepareCaptions } from './prepareCaptions';
 import { prepareOriginalImage } from './prepareImage';
 import { probeMedia } from './probeMedia';
@@ -22,6 +22,9 @@ async function deferProbe({
   readInput,
 }: StageContext): Promise<MediaChange> {
   const deferral: MediaChange = { state: 'awaitingFfmpeg' };
+  if (hasEncodedRendition(row)) {
+    return deferral;
+  }
   const plainMedia = await findPlainMedia(readInput, row.mime);
   if (!plainMedia) {
     return {

@@ -5,7 +5,7 @@ import { planStill, STILL_FILE_NAME } from '../../../media/plans/picturePlans';
 import { ignorePreviewError, PreviewError } from '../../../media/previewErrors';
 import { probeFile } from '../../../media/probe';
 import { hasVideo } from '../../../media/source';
-import type { MediaChange } from '../publishMedia';
+import { hasEncodedRendition, type MediaChange } from '../publishMedia';
 import { prepareAudio } from './prepareAudio';
 import { prepareImage, prepareOriginalImage } from './prepareImage';
 import { prepareVideo } from './prepareVideo';
@@ -18,8 +18,10 @@ export async function probeMedia(context: StageContext): Promise<MediaChange> {
     return prepareOriginalImage(context);
   }
   const probed = await probeFile(context, inputLocation).catch(error =>
-    // A file with no known signature is not expected to be media.
-    row.kind === 'file' ? ignorePreviewError(error) : Promise.reject(error),
+    // A file with no known signature is not expected to be media, unless an earlier build encoded it.
+    row.kind === 'file' && !hasEncodedRendition(row)
+      ? ignorePreviewError(error)
+      : Promise.reject(error),
   );
   if (!probed || (row.kind === 'file' && !probed.isFormatCertain)) {
     return {};
