@@ -1,7 +1,10 @@
+import { eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { waitForProcessing } from '../../../dev/uploadFile';
+import { versions } from '../../../server/src/features/assets/tables';
 import { createSound, generateMedia } from '../../support/mediaFixtures';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { createStudio, seedAsset } from '../../support/studio';
 import { ingestFile } from '../../support/uploadSteps';
 import { expectColor, getStoredPath, readColor } from './inspection';
 
@@ -74,6 +77,17 @@ describe('a chosen frame', () => {
     expect((await chooseFrame(asset, 12)).body.message).toBe(
       "This video's last frame is 11.",
     );
+  });
+
+  test("is refused if it would change a copy in another team's project", async () => {
+    const original = await seedAsset(studio, { name: 'Copied.mp4' });
+    const copy = await seedAsset(await createStudio(server));
+    const [mediaId] = original.storageKey.split('/');
+    await server.services.db
+      .update(versions)
+      .set({ mediaId })
+      .where(eq(versions.id, copy.versionId));
+    expect((await chooseFrame(original, 0)).status).toBe(403);
   });
 
   test('is refused for a sound', async () => {

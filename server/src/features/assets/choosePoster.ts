@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull, not } from 'drizzle-orm';
 import type { ChoosePosterRequest } from '../../../../domain/schemas/assets';
+import type { Executor } from '../../platform/database';
 import {
   createInvalidInputError,
   createNotFoundError,
@@ -7,13 +8,14 @@ import {
 } from '../../platform/http/errors';
 import { enqueueJob } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
+import { listViewerAccess } from '../access/projectAccess';
 import type { Viewer } from '../access/viewer';
 import { findPosterSource, REPLACE_POSTER_JOB } from '../media/chosenPoster';
 import { media, type MediaRow } from '../media/tables';
 import { writeProjectAs } from '../writing/writeProject';
 import { loadTargets } from './editableAssets';
 import { getAssetProjectId } from './records';
-import { versions } from './tables';
+import { assets, versions } from './tables';
 
 function assertUsableFrame(row: MediaRow, frame: number): void {
   if (row.processing) {
@@ -32,6 +34,37 @@ function assertUsableFrame(row: MediaRow, frame: number): void {
   if (frame >= timing.frameCount) {
     throw createInvalidInputError(
       `This video's last frame is ${timing.frameCount - 1}.`,
+    );
+  }
+}
+
+/** Copies share their media, so its thumbnail changes in each of their projects and shares. */
+async function assertCanEditCopies(
+  tx: Executor,
+  viewer: Viewer,
+  mediaId: string,
+): Promise<void> {
+  const rows = await tx
+    .selectDistinct({ projectId: assets.projectId })
+    .from(versions)
+    .innerJoin(assets, eq(assets.id, versions.assetId))
+    .where(
+      and(
+        eq(versions.mediaId, mediaId),
+        isNull(versions.deletedAt),
+        not(assets.deleted),
+      ),
+    );
+  const projectIds = rows.map(row => row.projectId);
+  const accessList = await listViewerAccess(tx, viewer, projectIds);
+  const editable = accessList.filter(({ permissions }) =>
+    permissions.includes('organize'),
+  );
+  if (editable.length < projectIds.length) {
+    throw new HttpError(
+      403,
+      'forbidden',
+      "This video shares its thumbnail with a copy in a project that you can't edit.",
     );
   }
 }
@@ -61,8 +94,9 @@ export async function choosePoster(
       if (!found) {
         throw createNotFoundError('asset');
       }
-      assertUsableFrame(found.row, frame);
       const mediaId = found.row.id;
+      await assertCanEditCopies(tx, viewer, mediaId);
+      assertUsableFrame(found.row, frame);
       await tx
         .update(media)
         .set({ posterFrame: frame })
