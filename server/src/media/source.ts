@@ -40,6 +40,7 @@ export interface AudioTrack {
   streamIndex: number;
   codec: string;
   sampleRate: number;
+  startMs: number;
   /** One for each channel. */
   labels: ChannelLabel[];
   title: string | null;

@@ -257,6 +257,35 @@ test('a recording whose picture size and channels change midway keeps its length
   expect(samples.length).toBeCloseTo(4000, -2.6);
 });
 
+test.each([
+  ['sound', 0, 0.4],
+  ['picture', 0.4, 0],
+])(
+  'a spliced recording whose %s starts later stays in sync',
+  async (_track, pictureOffset, soundOffset) => {
+    const segment = await readFile(
+      await generateMedia(
+        'segment.ts',
+        `-itsoffset ${pictureOffset} -f lavfi -i color=white:s=160x90:d=${2 - pictureOffset}
+       -itsoffset ${soundOffset} -f lavfi -i sine=100:r=48000:d=${2 - soundOffset}
+       -fps_mode passthrough -c:a ac3 ${H264}`,
+      ),
+    );
+    const asset = await ingestFile(studio, Buffer.concat([segment, segment]));
+    const samples = await decodeMedia(
+      getStoredPath(server, asset.renditions[0].key),
+      '-vn -af aresample=1000:async=1:first_pts=0 -ac 1 -f u8',
+    );
+    const soundStartMs = samples.findIndex(
+      sample => Math.abs(sample - 128) > 4,
+    );
+    expect(soundStartMs - asset.frameTiming.firstFrameMs).toBeCloseTo(
+      1000 * (soundOffset - pictureOffset),
+      -1.8,
+    );
+  },
+);
+
 test('renditions carry no location', async () => {
   const asset = await ingestGenerated(
     'located.mov',

@@ -9,7 +9,9 @@ import { formatChain } from './filters';
 export const SAMPLE_RATE = 48_000;
 
 export interface SoundOptions {
-  /** With `-copyts`: the source's timestamp that becomes time 0. */
+  /** Which of FFmpeg's inputs to read. The default is the first. */
+  inputIndex?: number;
+  /** The input's timestamp that becomes time 0. */
   originMs?: number;
   /** Cuts the sound to this length, or pads it with silence. */
   sampleCount?: number;
@@ -78,7 +80,7 @@ export function buildAudioChains(
   outputs: string[],
   options: SoundOptions = {},
 ): string[] {
-  const { sampleCount, endMs, meterPad } = options;
+  const { inputIndex = 0, sampleCount, endMs, meterPad } = options;
   const tracks = uniq(mix.map(({ track }) => track));
   const getTrackPad = ({ streamIndex }: AudioTrack): string =>
     `${outputs[0]}Track${streamIndex}`;
@@ -87,7 +89,7 @@ export function buildAudioChains(
   return [
     ...tracks.map(track =>
       formatChain(
-        [`0:${track.streamIndex}`],
+        [`${inputIndex}:${track.streamIndex}`],
         buildTrackFilters(source, mix, track, options),
         [getTrackPad(track)],
       ),

@@ -3,7 +3,11 @@ import { buildInputArguments, formatSeconds, toArguments } from '../ffmpeg';
 import { buildMeterBranch } from '../sound/meters';
 import type { Mix } from '../sound/mixes';
 import { isSpliceableFormat } from '../source';
-import { buildAudioChains, SAMPLE_RATE } from './audioFilters';
+import {
+  buildAudioChains,
+  SAMPLE_RATE,
+  type SoundOptions,
+} from './audioFilters';
 import { isVideoPlan, type EncodePlan } from './encodePlan';
 import type { GraphBranch } from './filters';
 import {
@@ -53,10 +57,10 @@ export function buildSoundBranch(
   plan: EncodePlan,
   mixes: Mix[],
   pads: string[],
-  originMs?: number,
+  input: Pick<SoundOptions, 'inputIndex' | 'originMs'> = {},
 ): GraphBranch {
   const encodes = mixes.map((mix, index): GraphBranch => {
-    const options = { originMs, meterPad: getMeterPad(index) };
+    const options = { ...input, meterPad: getMeterPad(index) };
     if (index === 0) {
       const chains = buildAudioChains(plan.source, mix, pads, options);
       return { chains, outputArguments: [] };
@@ -120,7 +124,9 @@ export function planSound(
   kilobitRates: number[],
 ): string[] {
   const pads = kilobitRates.map(rate => `sound${rate}`);
-  const sound = buildSoundBranch(plan, mixes, pads, plan.originMs);
+  const sound = buildSoundBranch(plan, mixes, pads, {
+    originMs: plan.originMs,
+  });
   return [
     ...['-copyts', ...buildInputArguments(plan.source.location)],
     ...['-filter_complex', sound.chains.join(';')],

@@ -4,10 +4,14 @@ import {
   isResolutionEncoded,
   type VideoResolution,
 } from '../../../../domain/renditionSizes';
-import { formatSeconds, toArguments } from '../ffmpeg';
+import { buildInputArguments, formatSeconds, toArguments } from '../ffmpeg';
 import { shrinkSize, type PictureFile, type Size } from '../sizes';
 import type { Mix } from '../sound/mixes';
-import type { VideoSource, VideoTrack } from '../source';
+import {
+  isSpliceableFormat,
+  type VideoSource,
+  type VideoTrack,
+} from '../source';
 import { buildAacArguments, buildSoundBranch } from './audioPlans';
 import type { FrameRange, VideoPlan } from './encodePlan';
 import {
@@ -81,6 +85,8 @@ interface Transcode {
   /** With these, the graph has a `tiles` pad. */
   tileFilters?: string[];
   otherBranches: GraphBranch[];
+  /** A further input, with a graph of its own. */
+  otherInputArguments?: string[];
   buildOutputArguments(format: VideoFormat): string[];
 }
 
@@ -169,6 +175,7 @@ function buildTranscodeArguments(
     // A change of picture size would restart the filters. Only the deinterlacer needs that.
     ...(video.isInterlaced ? [] : ['-reinit_filter:v', '0']),
     ...buildVideoInputArguments(source),
+    ...(transcode.otherInputArguments ?? []),
     ...['-filter_complex', chains.join(';')],
     ...formats.flatMap(format => [
       ...buildEncoderArguments(video, format),
@@ -177,6 +184,59 @@ function buildTranscodeArguments(
     ]),
     ...otherBranches.flatMap(branch => branch.outputArguments),
   ];
+}
+
+function toTicks({ video }: VideoSource, timeMs: number): number {
+  return Math.round((timeMs * video.timescale) / 1000);
+}
+
+interface SoundInput {
+  branch: GraphBranch;
+  inputArguments?: string[];
+  /** The time of the first frame, where no sound in the same input sets the origin. */
+  firstFrameMs?: number;
+}
+
+/**
+ * At a splice, FFmpeg's correction of one track's timestamps shifts the other tracks of that input,
+ * and a change of channel layout restarts the whole graph. So the sound gets its own of both.
+ */
+function planSplicedSound(
+  plan: VideoPlan,
+  mixes: Mix[],
+  pads: string[],
+): SoundInput {
+  const { location, startMs, video } = plan.source;
+  // FFmpeg starts each input at its earliest track in use.
+  const soundStartMs = Math.min(
+    ...mixes.flat().map(({ track }) => track.startMs),
+  );
+  const { chains, outputArguments } = buildSoundBranch(plan, mixes, pads, {
+    inputIndex: 1,
+    originMs: startMs - soundStartMs,
+  });
+  return {
+    branch: { chains: [], outputArguments },
+    inputArguments: [
+      ...buildInputArguments(location),
+      ...['-filter_complex', chains.join(';')],
+    ],
+    firstFrameMs: video.startMs - startMs,
+  };
+}
+
+function planSoundInput(
+  plan: VideoPlan,
+  mixes: Mix[],
+  pads: string[],
+): SoundInput {
+  const { format, audioTracks } = plan.source;
+  if (audioTracks.length === 0) {
+    return { branch: { chains: [], outputArguments: [] }, firstFrameMs: 0 };
+  }
+  return isSpliceableFormat(format) && !plan.isSeekable
+    ? planSplicedSound(plan, mixes, pads)
+    : { branch: buildSoundBranch(plan, mixes, pads) };
 }
 
 /** Every rendition and the scrub sheets, from one decode of the whole file. */
@@ -190,19 +250,24 @@ export function planRenditions(
   const sheet = planScrubSheet(plan);
   const hasAudio = source.audioTracks.length > 0;
   const soundPads = formats.map(({ label }) => `sound${label}`);
+  const { branch, inputArguments, firstFrameMs } = planSoundInput(
+    plan,
+    mixes,
+    soundPads,
+  );
+  const startArguments =
+    firstFrameMs === undefined
+      ? []
+      : ['-bsf:v', `setts=ts=PTS-STARTPTS+${toTicks(source, firstFrameMs)}`];
   const transcode: Transcode = {
     formats,
     trimFilters: [],
     tileFilters: buildTileFilters(sheet),
-    otherBranches: [
-      buildSheetBranch(sheet, 'tiles'),
-      buildSoundBranch(plan, mixes, soundPads),
-    ],
+    otherBranches: [buildSheetBranch(sheet, 'tiles'), branch],
+    otherInputArguments: inputArguments,
     buildOutputArguments: ({ label, audioKilobitRate }) => [
-      // With no sound to start at time 0, the picture must.
-      ...(hasAudio
-        ? buildAacArguments(`sound${label}`, audioKilobitRate)
-        : ['-bsf:v', 'setts=ts=PTS-STARTPTS']),
+      ...startArguments,
+      ...(hasAudio ? buildAacArguments(`sound${label}`, audioKilobitRate) : []),
       ...MP4_OUTPUT_ARGUMENTS,
     ],
   };
@@ -214,11 +279,9 @@ function buildRetimingFilter(
   { source, originMs }: VideoPlan,
   { startMs, endMs, frameCount }: FrameRange,
 ): string {
-  const toTicks = (timeMs: number): number =>
-    Math.round((timeMs * source.video.timescale) / 1000);
-  const origin = `(${toTicks(originMs)})`;
-  const start = `if(eq(N,0),${toTicks(startMs)},PTS-${origin})`;
-  const end = `if(gte(N,${frameCount - 1}),${toTicks(endMs)},NEXT_PTS-${origin})`;
+  const origin = `(${toTicks(source, originMs)})`;
+  const start = `if(eq(N,0),${toTicks(source, startMs)},PTS-${origin})`;
+  const end = `if(gte(N,${frameCount - 1}),${toTicks(source, endMs)},NEXT_PTS-${origin})`;
   return formatBitstreamFilters([
     `setts=ts=${start}:duration=max(1,${end}-${start})`,
   ]);

@@ -51,6 +51,7 @@ export function listAudioTracks(
           streamIndex: stream.index,
           codec: stream.codec_name,
           sampleRate: Number(stream.sample_rate),
+          startMs: Number(stream.start_time ?? 0) * 1000,
           labels: readLabels(stream, layouts),
           title: readTitle(stream),
           language: readLanguage(stream),
