@@ -39,6 +39,7 @@ UPDATE comments SET
   ))
 FROM versions JOIN media ON media.id = versions.media_id
 WHERE versions.id = comments.version_id
-  AND media.height IN (512, 608)
-  AND media.width < 1100
+  -- 720 stored pixels, at each pixel aspect ratio that broadcast SD uses.
+  AND (media.height = 608 AND media.width IN (720, 768, 811, 1024, 1081)
+    OR media.height = 512 AND media.width IN (640, 683, 720, 853, 910))
   AND (media.mime = 'application/mxf' OR media.previews @> '{"codec": "mpeg2video"}');

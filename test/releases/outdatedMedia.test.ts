@@ -143,7 +143,7 @@ test('a PDF that version 1.0 stored gets its pages', async () => {
 
 test('pins and drawings on IMX stay on their spot once the blanking is cropped', async () => {
   const { admin, stopServer } = await upgradeRelease(
-    `update media set height = 608, mime = 'application/mxf', previews = previews || '{"codec": "mpeg2video"}'`,
+    `update media set width = 811, height = 608, mime = 'application/mxf', previews = previews || '{"codec": "mpeg2video"}'`,
   );
   onTestFinished(stopServer);
   const notes = await listComments(admin, asset);
