@@ -34,7 +34,7 @@ await runUntilSignal(async () => {
   const settings = createDevSettings(data);
   const mailbox = new Mailbox();
 
-  console.log('Building the app. The first start takes up to a minute.');
+  console.log('Building the app. The first start takes a minute or two.');
   const pageBuilder = startPageBuilder(data.pagesDirectory);
   const services = await openServices(settings, {
     mailer: mailbox,

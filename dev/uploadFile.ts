@@ -16,6 +16,7 @@ export interface UploadOptions {
   name?: string;
   /** Uploads a new version of this asset. */
   assetId?: string;
+  captionedVersionId?: string;
 }
 
 export function computeDigest(data: Uint8Array | string): string {
@@ -39,6 +40,7 @@ export async function uploadFile(
     name,
     sizeBytes: blob.size,
     assetId: options.assetId,
+    captionedVersionId: options.captionedVersionId,
   });
 
   const digests: string[] = [];

@@ -48,9 +48,15 @@ export async function createSecondRound(
     name,
     assetId,
   });
+  const { versionId } = await editor.get<Asset>(`/assets/${assetId}`);
+  const captionFolder = await editor.post('/folders', {
+    parentId: folderId,
+    name: 'Captions',
+  });
   for (const [suffix, text] of Object.entries(CAPTION_FILES)) {
-    await uploadFile(editor, folderId, Buffer.from(text), {
+    await uploadFile(editor, captionFolder.id, Buffer.from(text), {
       name: splitExtension(name).stem + suffix,
+      captionedVersionId: versionId,
     });
   }
   await admin.patch(`/shares/${shareId}`, { updateToLatest: [assetId] });

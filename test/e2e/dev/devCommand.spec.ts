@@ -4,6 +4,7 @@ import { expect, test } from '@playwright/test';
 import { ApiActor } from '../../../dev/apiActor';
 import { DEMO_PROJECTS } from '../../../dev/demo/catalogue';
 import { DEMO_PASSWORD, DEMO_USERS } from '../../../dev/demo/demoUsers';
+import { CAPTION_FILES } from '../../../dev/demo/media/captions';
 import { storeSession, TABLET } from '../../support/chromium';
 import { findFreePort } from '../../support/productionServer';
 import {
@@ -54,7 +55,11 @@ test('a start after an interrupted load has the whole demo, once', async () => {
   expect(
     projects.map(({ name, assetCount }) => [name, assetCount]).sort(),
   ).toEqual(
-    DEMO_PROJECTS.map(({ name, assets }) => [name, assets.length]).sort(),
+    DEMO_PROJECTS.map(({ name, assets }) => [
+      name,
+      assets.length +
+        (name === 'Alpine spot' ? Object.keys(CAPTION_FILES).length : 0),
+    ]).sort(),
   );
 });
 
