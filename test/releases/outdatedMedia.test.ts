@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { Readable } from 'node:stream';
-import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { ApiActor } from '../../dev/apiActor';
 import { waitForProcessing } from '../../dev/uploadFile';
 import { rebuildOutdatedMedia } from '../../server/src/features/media/rebuildOutdatedMedia';
+import * as ffmpeg from '../../server/src/media/ffmpeg';
 import { listComments } from '../support/comments';
 import { createPdf } from '../support/documents';
 import { createStill } from '../support/mediaFixtures';
@@ -26,7 +27,15 @@ async function upgradeRelease(statements = '') {
   return { ...release, admin: new ApiActor(release.server.url, accessToken) };
 }
 
+async function rebuildWithoutFfmpeg({ services }) {
+  const detection = vi
+    .spyOn(ffmpeg, 'detectFfmpeg')
+    .mockResolvedValue({ isInstalled: false });
+  await rebuildOutdatedMedia(services).finally(() => detection.mockRestore());
+}
+
 describe('a video that version 1.0 encoded', () => {
+  let assetWithoutFfmpeg;
   let statusDuringRebuild;
   let rebuilt;
   let upgraded;
@@ -34,12 +43,18 @@ describe('a video that version 1.0 encoded', () => {
   beforeAll(async () => {
     upgraded = await upgradeRelease();
     const { server, admin, stopServer } = upgraded;
+    await rebuildWithoutFfmpeg(server);
+    assetWithoutFfmpeg = await admin.get(`/assets/${asset.id}`);
     await rebuildOutdatedMedia(server.services);
     const { renditions } = await admin.get(`/assets/${asset.id}`);
     statusDuringRebuild = (await fetch(renditions[0].url)).status;
     await server.restartWorker();
     rebuilt = await waitForProcessing(admin, asset.id);
     return stopServer;
+  });
+
+  test('is not rebuilt without FFmpeg', () => {
+    expect(assetWithoutFfmpeg.processing).toBe(false);
   });
 
   test('plays while its rebuild waits', () => {
@@ -126,7 +141,7 @@ describe('a TGA that version 1.0 took for a plain file', () => {
   });
 });
 
-test('a PDF that version 1.0 stored gets its pages', async () => {
+test('a PDF that version 1.0 stored gets its pages without FFmpeg', async () => {
   const bytes = await createPdf(1);
   const { server, admin, stopServer } = await upgradeRelease(`
     update media set kind = 'file', mime = 'application/pdf', size_bytes = ${bytes.length},
@@ -136,7 +151,7 @@ test('a PDF that version 1.0 stored gets its pages', async () => {
     asset.storageKey,
     Readable.from(bytes),
   );
-  await rebuildOutdatedMedia(server.services);
+  await rebuildWithoutFfmpeg(server);
   await server.restartWorker();
   expect((await waitForProcessing(admin, asset.id)).pageCount).toBe(1);
 });

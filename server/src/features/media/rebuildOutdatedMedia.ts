@@ -1,5 +1,6 @@
 import { and, desc, eq, isNull, not } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
+import { PDF_MIME } from '../../../../domain/documentPages';
 import { detectFfmpeg } from '../../media/ffmpeg';
 import type { Services } from '../../platform/services';
 import { assets, versions } from '../assets/tables';
@@ -12,9 +13,7 @@ const MAX_ACTIVE_BUILDS = 8;
 
 /** Starts only a few rebuilds at a time, newest first, so that a library never shows as all processing. */
 export async function rebuildOutdatedMedia(services: Services): Promise<void> {
-  if (!(await detectFfmpeg()).isInstalled) {
-    return;
-  }
+  const { isInstalled: hasFfmpeg } = await detectFfmpeg();
   const { db } = services;
   const activeBuilds = await db
     .select({ id: media.id })
@@ -30,6 +29,7 @@ export async function rebuildOutdatedMedia(services: Services): Promise<void> {
     .where(
       and(
         eq(media.isOutdated, true),
+        hasFfmpeg ? undefined : eq(media.mime, PDF_MIME),
         isNull(versions.deletedAt),
         not(assets.deleted),
       ),
