@@ -11,9 +11,11 @@ export function resolveLayout(
   return assetCount > 1 ? layout : 'reel';
 }
 
+export type PreviewFacts = Pick<Media, 'kind' | 'renditions' | 'previewError'>;
+
 /** False for a file with no preview that the viewer cannot download either. */
 export function canReviewMedia(
-  { kind, renditions, previewError }: Media,
+  { kind, renditions, previewError }: PreviewFacts,
   canDownload: boolean,
 ): boolean {
   return (

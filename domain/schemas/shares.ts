@@ -157,6 +157,8 @@ export const shareSchema = shareSettingsSchema
     hasPasscode: z.boolean(),
     thumbKey: z.string().nullable(),
     viewCount: z.int(),
+    /** The assets that visitors can see or download. `approvedCount` counts only these. */
+    reviewableCount: z.int(),
     approvedCount: z.int(),
     createdBy: idSchema.nullable(),
     createdAt: timestampSchema,

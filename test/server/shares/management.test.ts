@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 import { uploadFile } from '../../../dev/uploadFile';
+import { EMPTY_PREVIEWS } from '../../../domain/schemas/media';
 import { shareDetailsSchema } from '../../../domain/schemas/shares';
 import { shares } from '../../../server/src/features/shares/tables';
 import { subscribeToProject } from '../../support/liveClient';
@@ -96,7 +97,11 @@ test('an edit keeps the link and the fields that it omits', async () => {
     layout: 'reel',
   });
   const edit = { title: 'Round 2', assetIds: [cutDown.id, hero.id] };
-  expect(await updateShare(share, edit)).toEqual({ ...share, ...edit });
+  expect(await updateShare(share, edit)).toEqual({
+    ...share,
+    ...edit,
+    reviewableCount: 2,
+  });
 });
 
 test('a repeated id updates the share instead of creating another', async () => {
@@ -167,6 +172,27 @@ test("an asset is approved while nobody's latest decision rejects it", async () 
   await setStatus(lee, hero.id, 'approved');
   expect((await readDetails(share)).approvedCount).toBe(1);
 });
+
+test.each([
+  { allowDownload: true, reviewableCount: 2, approvedCount: 1 },
+  { allowDownload: false, reviewableCount: 1, approvedCount: 0 },
+])(
+  'a file with no preview counts towards approval only with download: $allowDownload',
+  async ({ allowDownload, ...expectedCounts }) => {
+    const archive = await seedAsset(studio, {
+      name: 'Fonts.zip',
+      media: { kind: 'file', previews: EMPTY_PREVIEWS },
+    });
+    const share = await createShare(studio, [hero, archive], {
+      allowDownload: true,
+    });
+    const rae = await openNamedVisit(server.anonymous, share, 'Rae');
+    await setStatus(rae, archive.id, 'approved');
+    expect(await updateShare(share, { allowDownload })).toMatchObject(
+      expectedCounts,
+    );
+  },
+);
 
 test('the details say who opened, commented and decided, and who has not', async () => {
   const absentEmail = createEmail();

@@ -5,7 +5,7 @@ import type {
   Share,
   ShareDetails,
 } from '../../../../domain/schemas/shares';
-import { buildShareLink } from '../../../../domain/shareRules';
+import { buildShareLink, canReviewMedia } from '../../../../domain/shareRules';
 import { resolveVerdict } from '../../../../domain/verdict';
 import { getOnlyRow, matchAnyId } from '../../platform/database';
 import type { Services } from '../../platform/services';
@@ -27,10 +27,14 @@ import {
 import { getShareRow } from './shareRows';
 import { shareVisits, type ShareRow } from './tables';
 
-function countApprovedAssets(decisions: CurrentDecision[]): number {
-  return Object.values(groupBy(decisions, decision => decision.assetId)).filter(
-    assetDecisions =>
-      resolveVerdict({ decisions: assetDecisions }) === 'approved',
+function countApprovedAssets(
+  assets: SharedVersionRow[],
+  decisions: CurrentDecision[],
+): number {
+  const decisionsByAsset = groupBy(decisions, decision => decision.assetId);
+  return assets.filter(
+    ({ id }) =>
+      resolveVerdict({ decisions: decisionsByAsset[id] ?? [] }) === 'approved',
   ).length;
 }
 
@@ -64,6 +68,9 @@ export async function buildShareRecords(
 
   return rows.map(row => {
     const sharedAssets = assetsByShare[row.id] ?? [];
+    const reviewableAssets = sharedAssets.filter(asset =>
+      canReviewMedia(asset.preview, row.allowDownload),
+    );
     return {
       ...omit(row, ['passcodeHash', 'gateVersion', 'revision', 'revokedAt']),
       url: buildShareLink(settings.PUBLIC_URL, row.token),
@@ -72,7 +79,11 @@ export async function buildShareRecords(
       assetIds: sharedAssets.map(asset => asset.id),
       thumbKey: sharedAssets.find(asset => asset.thumbKey)?.thumbKey ?? null,
       viewCount: viewCounts.get(row.id) ?? 0,
-      approvedCount: countApprovedAssets(decisionsByShare[row.id] ?? []),
+      reviewableCount: reviewableAssets.length,
+      approvedCount: countApprovedAssets(
+        reviewableAssets,
+        decisionsByShare[row.id] ?? [],
+      ),
       expiresAt: row.expiresAt?.toISOString() ?? null,
       createdAt: row.createdAt.toISOString(),
     };
@@ -87,7 +98,7 @@ export async function buildShareRecord(
 }
 
 function toAssetFacts(row: SharedVersionRow): Omit<HiddenAsset, 'reason'> {
-  return omit(row, ['shareId', 'mediaId', 'position', 'state']);
+  return omit(row, ['shareId', 'mediaId', 'position', 'preview', 'state']);
 }
 
 /** The assets of which the share holds versions, but none that visitors see. */

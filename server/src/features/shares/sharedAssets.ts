@@ -4,6 +4,7 @@ import type {
   HiddenAsset,
   SharedAsset,
 } from '../../../../domain/schemas/shares';
+import type { PreviewFacts } from '../../../../domain/shareRules';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { assets, versions } from '../assets/tables';
 import { media } from '../media/tables';
@@ -16,6 +17,7 @@ export interface SharedVersionRow extends Omit<
   shareId: string;
   mediaId: string;
   position: number;
+  preview: PreviewFacts;
   state: 'visible' | HiddenAsset['reason'];
 }
 
@@ -29,6 +31,13 @@ export function listSharedVersions(
       shareId: shareAssets.shareId,
       mediaId: media.id,
       position: shareAssets.position,
+      preview: {
+        kind: media.kind,
+        renditions: sql<
+          PreviewFacts['renditions']
+        >`${media.previews} -> 'renditions'`,
+        previewError: media.previewError,
+      },
       state: sql<SharedVersionRow['state']>`case
         when ${assets.deleted} or ${versions.deletedAt} is not null then 'trashed'
         when ${shareAssets.hidden} then 'restored'

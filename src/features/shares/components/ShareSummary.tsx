@@ -20,10 +20,9 @@ const STATE_STYLES: Record<ShareState, { icon: IconName; color: ColorName }> = {
 
 export function ShareSummary({ share }: { share: Share }): ReactNode {
   const { t } = useTranslation('shares');
-  const { state, expiresAt, approvedCount } = share;
+  const { state, expiresAt, approvedCount, reviewableCount: total } = share;
   const projectName = useProject(share.projectId)?.name;
   const { icon, color } = STATE_STYLES[state];
-  const total = share.assetIds.length;
   const date = expiresAt && formatDate(expiresAt);
   return (
     <View style={styles.summary}>
@@ -48,7 +47,7 @@ export function ShareSummary({ share }: { share: Share }): ReactNode {
           {' · '}
           {share.allowApprove && total > 0
             ? t('progress', { approvedCount, total })
-            : t('assetCount', { count: total })}
+            : t('assetCount', { count: share.assetIds.length })}
         </Text>
         <View style={styles.state}>
           <Icon name={icon} size={14} color={color} />
