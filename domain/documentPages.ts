@@ -9,11 +9,20 @@ type PageFileLabel = (typeof PAGE_FILE_LABELS)[number];
 export type PageImageLabel = Exclude<PageFileLabel, 'size'>;
 
 /** The pixels of the page's upright `zoom` image. */
-export const pageSizeSchema = z.object({ width: z.int(), height: z.int() });
+export const pageSizeSchema = z.object({
+  width: z.int(),
+  height: z.int(),
+  /** The page failed to load, and its images are blank. */
+  isDamaged: z.boolean().default(false),
+});
 
 /** Pages count from 1. */
 export function getPageFileName(page: number, label: PageFileLabel): string {
   return `${label}-${page}.${label === 'size' ? 'json' : 'jpg'}`;
+}
+
+export function isPageKey(mediaKey: string): boolean {
+  return /^[^/]+\/pages-/.test(mediaKey);
 }
 
 /** A document's renditions show its first page, and all pages share their directory. */

@@ -103,6 +103,7 @@ export const playback = {
     rangeError: 'Enter a whole number from 1 to {{pageCount}}.',
     loading: 'Loading page {{page}}',
     offline: 'Connect to see page {{page}}.',
+    damaged: 'Page {{page}} is damaged',
     failedTitle: "Page {{page}} didn't load",
     failedMessage: 'This page of the PDF may be damaged.',
   },

@@ -7,6 +7,7 @@ import { parsePageKey } from '../../../server/src/features/media/pages/pageKeys'
 import { prepareDocument } from '../../../server/src/features/media/pages/prepareDocument';
 import { PAGES_PER_BATCH } from '../../../server/src/features/media/pages/renderPageBatch';
 import { cleanUpBuild } from '../../../server/src/features/media/sweeps';
+import { listRequiredMedia } from '../../../src/features/transfers/offline/requiredMedia';
 import { createPdf } from '../../support/documents';
 import { holdEncodes } from '../../support/heldEncodes';
 import { getMediaPath } from '../../support/mediaPaths';
@@ -21,10 +22,12 @@ const WHITE = [255, 255, 255];
 const server = setUpTestServer();
 const studio = setUpStudio(server, beforeAll);
 
-function requestPage(asset, page, viewer = studio.admin.session) {
-  return fetch(
-    server.url + getMediaPath(viewer, getPageKey(asset, page, 'screen')),
-  );
+function requestMedia(key, viewer = studio.admin.session) {
+  return fetch(server.url + getMediaPath(viewer, key));
+}
+
+function requestPage(asset, page, viewer) {
+  return requestMedia(getPageKey(asset, page, 'screen'), viewer);
 }
 
 async function readPageColor(asset, page, x, y) {
@@ -129,12 +132,31 @@ test('the last of 500 pages is rendered on request, ahead of the others', async 
   expectColor(await readPageColor(asset, 500, 0.25, 0.5), GREEN);
 });
 
-test('one damaged page leaves the others readable', async () => {
-  const source = (await createPdf(3)).toString('latin1');
-  const damaged = source.replace(/(\/Kids \[\d+ 0 R )\d+/, '$199');
-  const asset = await ingestFile(studio, Buffer.from(damaged, 'latin1'));
-  expect((await requestPage(asset, 2)).status).toBe(404);
-  expect((await requestPage(asset, 3)).status).toBe(200);
+describe('a PDF with one damaged page', () => {
+  let asset;
+  beforeAll(async () => {
+    const source = (await createPdf(3)).toString('latin1');
+    const damaged = source.replace(/(\/Kids \[\d+ 0 R )\d+/, '$199');
+    asset = await ingestFile(studio, Buffer.from(damaged, 'latin1'));
+  });
+
+  test('keeps its other pages', async () => {
+    expectColor(await readPageColor(asset, 3, 0.25, 0.5), GREEN);
+  });
+
+  test.each([
+    [2, true],
+    [3, false],
+  ])('page %i has isDamaged %s', async (page, isDamaged) => {
+    const response = await requestMedia(getPageKey(asset, page, 'size'));
+    expect(await response.json()).toMatchObject({ isDamaged });
+  });
+
+  test('serves every file that Keep offline downloads', async () => {
+    for (const { key } of listRequiredMedia(asset)) {
+      expect((await requestMedia(key)).status, key).toBe(200);
+    }
+  });
 });
 
 test('a PDF that only restricts editing needs no password', async () => {

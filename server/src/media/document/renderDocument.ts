@@ -33,6 +33,7 @@ export interface RenderRequest {
 
 export interface RenderedPage {
   page: number;
+  isDamaged: boolean;
   images: Record<PageImageLabel, PictureFile>;
   thumbnails: PictureFile[];
 }
@@ -44,6 +45,12 @@ export interface RenderedDocument {
 
 /** RGB. */
 type Bitmap = Size & { data: Uint8Array };
+
+const BLANK_BITMAP: Bitmap = {
+  width: 1,
+  height: 1,
+  data: Uint8Array.of(255, 255, 255),
+};
 
 async function openDocument(path: string): Promise<PDFiumDocument> {
   const [library, bytes] = await Promise.all([
@@ -61,16 +68,16 @@ async function openDocument(path: string): Promise<PDFiumDocument> {
   });
 }
 
-/** PDFium applies the page's crop box and rotation. */
+/** PDFium applies the page's crop box and rotation. Null for a damaged page. */
 async function rasterizePage(
   document: PDFiumDocument,
   pageNumber: number,
-): Promise<Bitmap> {
+): Promise<Bitmap | null> {
   const page = document.getPage(pageNumber - 1);
   const { originalWidth, originalHeight } = page.getOriginalSize();
   // A page that fails to load has no size.
   if (!(originalWidth > 0 && originalHeight > 0)) {
-    throw new PreviewError('unreadable', `Page ${pageNumber} failed to load`);
+    return null;
   }
   const scale = LONG_SIDES.zoom / Math.max(originalWidth, originalHeight);
   const { data, width, height } = await page.render({
@@ -107,7 +114,8 @@ export async function renderDocument(
   }
   const pages: RenderedPage[] = [];
   for (const page of request.pages) {
-    const bitmap = await rasterizePage(document, page);
+    const pageBitmap = await rasterizePage(document, page);
+    const bitmap = pageBitmap ?? BLANK_BITMAP;
     const images = mapValues(LONG_SIDES, (longSide, label) => ({
       ...fitLongSide(bitmap, longSide),
       fileName: getPageFileName(page, label),
@@ -120,7 +128,7 @@ export async function renderDocument(
         writeJpeg(bitmap, file),
       ),
     );
-    pages.push({ page, images, thumbnails });
+    pages.push({ page, isDamaged: !pageBitmap, images, thumbnails });
   }
   return { pageCount, pages };
 }

@@ -8,9 +8,10 @@ import { useIsOnline } from '../../../shared/api/viewerContext';
 const RETRY_COUNT = 2;
 
 interface PagePicture {
-  /** Undefined until the page's size has loaded, and if the version has no such page. */
+  /** Undefined until the page's size has loaded, and if the version has no such page or it is damaged. */
   picture: Version | undefined;
   hasFailed: boolean;
+  isDamaged: boolean;
   reloadPage: () => void;
 }
 
@@ -63,6 +64,7 @@ export function usePagePicture(
     RETRY_COUNT,
   );
   const size = page === 1 ? version?.renditions.at(-1) : data;
+  const isDamaged = data?.isDamaged ?? false;
 
   const reloadAfterFailure = useEffectEvent(() => {
     if (isError) {
@@ -77,10 +79,11 @@ export function usePagePicture(
 
   return {
     picture:
-      target && size
+      target && size && !isDamaged
         ? describePage(target.version, target.page, size)
         : undefined,
     hasFailed: isError || (!isOnline && failureCount > 0),
+    isDamaged,
     reloadPage: () => {
       refetch();
     },

@@ -39,8 +39,11 @@ function selectRenditions({
 
 function listPageFiles(media: Media): RequiredMedia[] {
   const pageCount = media.processing ? 0 : (media.pageCount ?? 0);
+  // An earlier version is kept without its `zoom` rendition.
+  const hasZoom = media.renditions.some(({ label }) => label === 'zoom');
+  const labels = PAGE_FILE_LABELS.filter(label => hasZoom || label !== 'zoom');
   return range(pageCount).flatMap(index =>
-    PAGE_FILE_LABELS.map(label => ({
+    labels.map(label => ({
       key: getPageKey(media, index + 1, label),
       sizeBytes:
         media.renditions.find(rendition => rendition.label === label)

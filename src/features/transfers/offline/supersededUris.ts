@@ -1,3 +1,4 @@
+import { isPageKey } from '../../../../domain/documentPages';
 import { isThumbnailKey } from '../../../../domain/mediaUrl';
 import { listMissingMedia, type KeptAsset, type MediaByKey } from './keptAsset';
 import type { OfflineState } from './offlineStore';
@@ -21,7 +22,9 @@ function listSupersededUris(
     const uri = uris.get(omitBuildDirectory(key));
     const isRendition = sizeBytes !== null;
     // The record describes the layout of a scrub sheet or a frame table, so those must be its own.
-    return uri && (isRendition || isThumbnailKey(key)) ? [[key, uri]] : [];
+    return uri && (isRendition || isThumbnailKey(key) || isPageKey(key))
+      ? [[key, uri]]
+      : [];
   });
 }
 

@@ -45,6 +45,9 @@ export async function prepareDocument(
   if (!firstPage) {
     throw new Error('The document process returned no page');
   }
+  if (firstPage.isDamaged) {
+    throw new PreviewError('unreadable', 'Page 1 failed to load');
+  }
   return {
     state: pageCount > 1 ? 'encoding' : 'ended',
     addedRenditions: await storePage(context, context.build, firstPage),

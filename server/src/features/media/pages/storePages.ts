@@ -14,7 +14,7 @@ import { getPageDirectory } from './pageKeys';
 export async function storePage(
   context: InputContext,
   build: BuildRef,
-  { page, images }: RenderedPage,
+  { page, isDamaged, images }: RenderedPage,
 ): Promise<Rendition[]> {
   const directory = getPageDirectory(build);
   const storeImage = (file: PictureFile): Promise<Omit<Rendition, 'label'>> =>
@@ -27,7 +27,7 @@ export async function storePage(
   await storeText(
     context,
     `${directory}/${getPageFileName(page, 'size')}`,
-    JSON.stringify({ width: zoom.width, height: zoom.height }),
+    JSON.stringify({ width: zoom.width, height: zoom.height, isDamaged }),
   );
   return [
     { ...screen, label: 'screen' },

@@ -17,7 +17,7 @@ function DocumentPage({
 }: MediaPageProps & { page: number }): ReactNode {
   const { t } = useTranslation('playback');
   const isOnline = useIsOnline();
-  const { picture, hasFailed, reloadPage } = usePagePicture(
+  const { picture, hasFailed, isDamaged, reloadPage } = usePagePicture(
     props.version,
     page,
   );
@@ -28,6 +28,15 @@ function DocumentPage({
         {...props}
         version={picture}
         geometry={{ stage, picture: fitStagePicture(picture, stage) }}
+      />
+    );
+  }
+  if (isDamaged) {
+    return (
+      <StageNotice
+        icon="error-outline"
+        title={t('pages.damaged', { page })}
+        actions={props.isCurrent ? [props.exportAction] : []}
       />
     );
   }
