@@ -1,5 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import { getBuildNumber, getVersion } from 'react-native-device-info';
+import { getBuildNumber, getVersion, isTablet } from 'react-native-device-info';
 import type Realm from 'realm';
 import { defaultServerUrl } from '../../../app.json';
 import type { Device } from '../../shared/device/device';
@@ -16,6 +16,7 @@ import { playbackServices } from './playback';
 import { createPreferenceStorage } from './preferenceStorage';
 import { createRealmRecordStore } from './realmRecordStore';
 import { sharingServices } from './sharing';
+import { TabletMultilineInput } from './TabletMultilineInput';
 
 // It wraps the global error handler, and Android mounts the app again for each new activity.
 const crashReporter = createCrashReporter();
@@ -30,6 +31,7 @@ export function createPhoneDevice(realm: Realm): Device {
     ...notificationServices,
     ...playbackServices,
     ...sharingServices,
+    MultilineInput: isTablet() ? TabletMultilineInput : undefined,
     appVersion: `${getVersion()} (${getBuildNumber()})`,
     defaultServerUrl,
     canChangeServer: true,

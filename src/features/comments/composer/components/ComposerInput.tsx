@@ -50,7 +50,7 @@ export function ComposerInput({
   const { t } = useTranslation('comments');
   const { colors, scheme } = useTheme();
   const { playhead, store } = useCommentSession();
-  const { readEditorKey } = useDevice();
+  const { readEditorKey, MultilineInput = TextInput } = useDevice();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [isNarrow, setIsNarrow] = useState(false);
@@ -96,7 +96,7 @@ export function ComposerInput({
       ]}
     >
       <AnchorToggle />
-      <TextInput
+      <MultilineInput
         ref={inputRef}
         multiline
         aria-label={t('composer.label')}
@@ -111,6 +111,7 @@ export function ComposerInput({
           onChangeSelection(event.nativeEvent.selection)
         }
         onKeyPress={handleKeyPress}
+        onSubmitEditing={onSubmit}
         onLayout={event =>
           setIsNarrow(
             event.nativeEvent.layout.width < MIN_FULL_PLACEHOLDER_WIDTH,
