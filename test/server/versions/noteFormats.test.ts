@@ -157,7 +157,7 @@ describe('timecode', () => {
   test.each([
     ['25/1', '01:00:00', /hours, minutes, seconds and frames/],
     ['25/1', '01:00:00:25', /doesn't exist in 25 fps/],
-    ['25/1', '01:00:00;00', /only at 29.97 and 59.94/],
+    ['25/1', '01:00:00;00', /only at 29.97, 59.94 and 119.88/],
     ['30000/1001', '00:01:00;00', /doesn't exist in 30 fps drop-frame/],
   ])('at %s, refuses the start %s', async (rate, start, expectedMessage) => {
     const reply = await requestNotes(studio.admin, await seedClip(rate), {
