@@ -33,7 +33,7 @@ export interface Cut {
 }
 
 /** From 0 up to 1. */
-function hashNumbers(first: number, second: number): number {
+export function hashNumbers(first: number, second: number): number {
   let value =
     Math.imul(first + 1, 0x9e3779b1) ^ Math.imul(second + 1, 0x85ebca6b);
   value = Math.imul(value ^ (value >>> 15), 0xc2b2ae35);

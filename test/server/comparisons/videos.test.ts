@@ -9,12 +9,14 @@ import {
   convertToYuv,
 } from '../../../server/src/media/matching/picture/colorMatrices';
 import { findFraming } from '../../../server/src/media/matching/picture/framing';
+import { BAND_COUNT } from '../../../server/src/media/matching/sound/spectrogram';
 import { scoreRecut } from '../../media/scoreRecut';
 import {
   BLACK_FRAME,
   createFrameReader,
   createVideoInputs,
   CUT_SIZE,
+  hashNumbers,
   listShotFrames,
 } from '../../support/generatedCuts';
 
@@ -139,6 +141,36 @@ describe('edits', () => {
         ({ kind }) => kind,
       ),
     ).toEqual(['removed', 'added']);
+  });
+
+  describe('a nearly still shot with another sound', () => {
+    /** The middle shot's subject, at `x`, brightens by a third of a level each frame. */
+    const createTake = (x, soundIds, brightness = 0) => ({
+      frameIds: [...A, ...repeatFrame(B[0], 48), ...C],
+      soundIds: [...A, ...soundIds, ...C],
+      drawOverlay: (samples, frame) => {
+        if (isWithin(frame, 48, 96)) {
+          const subject = { x, y: 20, width: 40, height: 40 };
+          fillArea(samples, subject, level => level + (frame - 48) / 3);
+          fillArea(samples, WHOLE_PICTURE, level => level + brightness);
+        }
+      },
+    });
+
+    test('is removed and added whole if its motion differs', () => {
+      expect(
+        compareCuts(createTake(20, B), createTake(100, D)).changes,
+      ).toEqual([
+        { kind: 'removed', fromFrame: 48, frameCount: 48 },
+        { kind: 'added', toFrame: 48, frameCount: 48 },
+      ]);
+    });
+
+    test('stays matched if it is regraded', () => {
+      expect(
+        compareCuts(createTake(20, B), createTake(20, D, 10)).matches,
+      ).toEqual(WHOLE_MATCH);
+    });
   });
 
   test('clips that share only black are unrelated', () => {
@@ -365,6 +397,32 @@ describe('sound', () => {
         fromFrame: expect.toBeOneOf([62, 63, 64]),
         frameCount: 10,
       },
+    ]);
+  });
+
+  test('steady room tone at a new level places a jump cut near the start of a motionless shot', () => {
+    const trimmedIds = B.toSpliced(12, 4);
+    const createCut = ({ length }) => ({
+      frameIds: [...A, ...repeatFrame(B[0], length), ...C],
+    });
+    /** From 2 s on, every band stays within 3 dB of `level`. */
+    const writeRoomTone = (spectrogram, soundIds, level) => {
+      for (const offset of range(Math.floor((soundIds.length * 100) / 24))) {
+        const soundId = soundIds[Math.floor((offset * 24) / 100)];
+        spectrogram.set(
+          range(BAND_COUNT).map(
+            band => level - 6 + 12 * hashNumbers(soundId, band),
+          ),
+          (200 + offset) * BAND_COUNT,
+        );
+      }
+    };
+    const inputs = createVideoInputs(createCut(B), createCut(trimmedIds));
+    writeRoomTone(inputs.spectrograms.from, B, 90);
+    writeRoomTone(inputs.spectrograms.to, trimmedIds, 102);
+    expect(compareVideos(inputs).matches).toEqual([
+      { fromFrame: 0, toFrame: 0, frameCount: 60 },
+      { fromFrame: 64, toFrame: 60, frameCount: 80 },
     ]);
   });
 

@@ -1,4 +1,4 @@
-import { meanBy, range, uniqBy } from 'es-toolkit';
+import { meanBy, minBy, range, uniqBy } from 'es-toolkit';
 import { createSoundTimeline } from '../../../../domain/frameMapping';
 import {
   getFrameAt,
@@ -26,11 +26,13 @@ import { BAND_COUNT, SOUND_FRAME_MS } from './sound/spectrogram';
 
 const HASHED_MOTION_MS = 167;
 const SOUND_TIE_COST = 0.05;
-const SYNC_SOUND_COST = 0.4;
+const SYNC_SOUND_WEIGHT = 0.2;
+const NOISE_SOUND_MISMATCH = 0.1;
 const NEUTRAL_SOUND_MISMATCH = 0.7;
 const MAX_SAME_SOUND_MISMATCH = 0.25;
 const MIN_AGREEMENT = 0.4;
 const SOUND_SAMPLE_INTERVAL_FRAMES = 4;
+const SOUND_SEARCH_RADIUS_FRAMES = 16;
 
 function measureFrameMismatch(
   inputs: SoundInputs,
@@ -42,6 +44,42 @@ function measureFrameMismatch(
     alignment,
     getFrameMiddleMs(inputs.timelines.to, toFrame) - SOUND_FRAME_MS / 2,
   );
+}
+
+function measurePairMismatch(
+  inputs: SoundInputs,
+  fromFrame: number,
+  toFrame: number,
+): number {
+  const alignment = createAlignment(inputs.timelines, fromFrame, toFrame, 1);
+  return measureFrameMismatch(inputs, alignment, toFrame);
+}
+
+/** Logarithmic, since steady sound differs little between moments, yet several times more than between exports. */
+function getSyncSoundCost(mismatch: number): number {
+  return (
+    SYNC_SOUND_WEIGHT *
+    Math.log(Math.max(NOISE_SOUND_MISMATCH, mismatch) / NEUTRAL_SOUND_MISMATCH)
+  );
+}
+
+/** The frame around `nearFrame` that sounds most like `toFrame`. Hashes miss it in quiet or steady sound. */
+function findNearbySoundMatch(
+  inputs: SoundInputs,
+  toFrame: number,
+  nearFrame: number,
+): number {
+  const { frameCount } = inputs.timelines.from;
+  const measureMismatch = (fromFrame: number): number =>
+    measurePairMismatch(inputs, fromFrame, toFrame);
+  const candidates =
+    measureMismatch(nearFrame) < MAX_SAME_SOUND_MISMATCH
+      ? []
+      : range(
+          Math.max(0, nearFrame - SOUND_SEARCH_RADIUS_FRAMES),
+          Math.min(frameCount, nearFrame + SOUND_SEARCH_RADIUS_FRAMES + 1),
+        );
+  return minBy(candidates, measureMismatch) ?? nearFrame;
 }
 
 /**
@@ -89,20 +127,18 @@ function alignByPicture(
   // In a shot that hardly moves, only the sound tells one frame from the next.
   const measureFrameCost = (fromFrame: number, toFrame: number): number =>
     model.measureFrameCost(fromFrame, toFrame) +
-    SYNC_SOUND_COST *
-      (measureFrameMismatch(
-        inputs,
-        createAlignment(timelines, fromFrame, toFrame, 1),
-        toFrame,
-      ) -
-        NEUTRAL_SOUND_MISMATCH);
+    getSyncSoundCost(measurePairMismatch(inputs, fromFrame, toFrame));
   const allHashes = mapPair(hashes, (tables, side) => [
     ...tables,
     ...hashSoundByFrame(spectrograms[side], timelines[side]),
   ]);
+  const findSimilarFrames = createFrameIndex(allHashes);
   return alignVersions(
     { ...model, measureFrameCost },
-    createFrameIndex(allHashes),
+    (toFrame, nearFrame) => [
+      ...findSimilarFrames(toFrame, nearFrame),
+      findNearbySoundMatch(inputs, toFrame, nearFrame),
+    ],
     measureTieCost,
   );
 }

@@ -1,17 +1,47 @@
-import { sumBy } from 'es-toolkit';
-import type { FrameRange } from '../../../../../domain/frameMapping';
+import { range, sortBy, sumBy } from 'es-toolkit';
+import {
+  hasOverlap,
+  type FrameRange,
+} from '../../../../../domain/frameMapping';
 import {
   listFramePairs,
   type Run,
   type Timelines,
 } from '../alignment/alignment';
-import { getRangeLength, intersectRanges, listGaps } from '../frameRanges';
+import {
+  getRangeLength,
+  intersectRanges,
+  listGaps,
+  mergeRanges,
+} from '../frameRanges';
 import type { Pair } from '../pair';
 import type { Signatures } from './signatures';
-import { sharesMotion } from './similarity';
+import { isShotStart, sharesMotion } from './similarity';
 
-const MIN_CHANGED_SOUND_SHARE = 0.6;
+const MIN_COVERED_SHARE = 0.5;
 const MAX_OVERSHOOT_FRAMES = 2;
+
+function splitIntoShots(
+  signatures: Signatures,
+  ranges: FrameRange[],
+): FrameRange[] {
+  return ranges.flatMap(({ startFrame, endFrame }) => {
+    const cutFrames = range(startFrame + 1, endFrame).filter(frame =>
+      isShotStart(signatures, frame),
+    );
+    return [startFrame, ...cutFrames].map((frame, index) => ({
+      startFrame: frame,
+      endFrame: cutFrames[index] ?? endFrame,
+    }));
+  });
+}
+
+function isMostlyCovered(shot: FrameRange, ranges: FrameRange[]): boolean {
+  return (
+    sumBy(intersectRanges(ranges, [shot]), getRangeLength) >=
+    MIN_COVERED_SHARE * getRangeLength(shot)
+  );
+}
 
 /**
  * The changed ranges that are another take from the same camera position, which looks alike enough
@@ -26,26 +56,38 @@ export function findOtherTakes(
     sound,
   }: { runs: Run[]; picture: FrameRange[]; sound: FrameRange[] },
 ): FrameRange[] {
-  const gapEdges = new Set(
-    listGaps(runs, timelines.to.frameCount).flatMap(gap => [
-      gap.startFrame,
-      gap.endFrame,
-    ]),
+  const gaps = listGaps(runs, timelines.to.frameCount);
+  const gapEdges = new Set(gaps.flatMap(gap => [gap.startFrame, gap.endFrame]));
+  const overshoots = picture.filter(
+    change =>
+      getRangeLength(change) <= MAX_OVERSHOOT_FRAMES &&
+      (gapEdges.has(change.startFrame) || gapEdges.has(change.endFrame)),
   );
-  return picture.filter(range => {
-    const length = getRangeLength(range);
-    if (length <= MAX_OVERSHOOT_FRAMES) {
-      return gapEdges.has(range.startFrame) || gapEdges.has(range.endFrame);
-    }
-    return (
-      sumBy(intersectRanges(sound, [range]), getRangeLength) >=
-        MIN_CHANGED_SOUND_SHARE * length &&
+  // A cut that both versions have would count as shared motion.
+  const takes = splitIntoShots(signatures.to, picture).filter(
+    shot =>
+      isMostlyCovered(shot, sound) &&
       !sharesMotion(
         signatures,
-        intersectRanges(runs, [range]).flatMap(run =>
+        intersectRanges(runs, [shot]).flatMap(run =>
           listFramePairs(timelines, run),
         ),
-      )
-    );
-  });
+      ),
+  );
+  // Elsewhere in their shot, two takes can be still, or look the same for a moment.
+  const differing = mergeRanges(
+    sortBy([...gaps, ...picture, ...sound], ['startFrame']),
+  );
+  const containsTake = (frames: FrameRange): boolean =>
+    takes.some(take => hasOverlap(frames, take));
+  const replacedShots = splitIntoShots(
+    signatures.to,
+    differing.filter(containsTake),
+  ).filter(
+    shot => containsTake(shot) && isMostlyCovered(shot, [...takes, ...gaps]),
+  );
+  const wholeTakes = intersectRanges(runs, replacedShots).filter(
+    run => isMostlyCovered(run, picture) && isMostlyCovered(run, sound),
+  );
+  return [...overshoots, ...takes, ...wholeTakes];
 }

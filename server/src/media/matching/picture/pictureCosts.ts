@@ -5,6 +5,7 @@ import type { Signatures } from './signatures';
 import {
   isFlatFrame,
   isMostlyIdentical,
+  isShotStart,
   measureEdgeDistance,
   measureMotion,
   measureResidual,
@@ -13,7 +14,6 @@ import {
 } from './similarity';
 
 const JUMP_COST = 2;
-const MIN_CUT_EDGE_DISTANCE = 0.6;
 
 // Edges say whether two frames show the same shot.
 const FREE_EDGE_DISTANCE = 0.25;
@@ -31,13 +31,8 @@ export function createPictureCosts(
   signatures: Pair<Signatures>,
 ): CostModel {
   const shotStarts = new Set(
-    range(1, signatures.to.frameCount).filter(
-      frame =>
-        measureEdgeDistance(
-          { from: signatures.to, to: signatures.to },
-          frame - 1,
-          frame,
-        ) > MIN_CUT_EDGE_DISTANCE,
+    range(1, signatures.to.frameCount).filter(frame =>
+      isShotStart(signatures.to, frame),
     ),
   );
   return {

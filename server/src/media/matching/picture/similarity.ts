@@ -1,5 +1,5 @@
 /* eslint-disable @typescript-eslint/no-non-null-assertion -- Loop bounds keep each index in range. */
-import { clamp, range, sumBy } from 'es-toolkit';
+import { clamp, meanBy, range } from 'es-toolkit';
 import type { Pair } from '../pair';
 import { hashFrames, type HashTables } from '../alignment/frameIndex';
 import { getSignature, type Signatures } from './signatures';
@@ -12,9 +12,15 @@ const MAX_STILL_DRIFT_LEVEL = 4;
 const FLAT_EDGE_ENERGY = 0.1;
 const BRIGHTNESS_WEIGHT = 0.05;
 export const NOISE_MOTION_ENERGY = 60;
-const SHARED_MOTION_FRAMES = 3;
+const FAST_MOTION_FRAMES = 3;
+const SLOW_MOTION_FRAMES = 10;
+const NOISE_SLOW_MOTION_ENERGY = 85;
+const MAX_SLOW_MOTION_ENERGY_RATIO = 30;
+const MIN_CUT_EDGE_DISTANCE = 0.6;
 const MIN_IDENTICAL_SHARE = 0.85;
-const MIN_SHARED_MOTION = 0.3;
+const MIN_SHARED_FAST_MOTION = 0.3;
+// Higher, since a slow drift has few independent steps and often agrees in part by chance.
+const MIN_SHARED_SLOW_MOTION = 0.5;
 
 // Lookup tables, indexed by a difference plus MAX_DIFFERENCE.
 const DENOISED_LEVELS = Int16Array.from(
@@ -98,12 +104,18 @@ export function measureResidual(
   );
 }
 
+interface Motion {
+  fromEnergy: number;
+  toEnergy: number;
+  product: number;
+}
+
 /** The energies and the dot product of what moves in each version, from `before` to `after`. */
 export function measureMotion(
   signatures: Pair<Signatures>,
   before: Pair<number>,
   after: Pair<number>,
-): { fromEnergy: number; toEnergy: number; product: number } {
+): Motion {
   const fromBefore = getSignature(signatures.from, before.from);
   const fromAfter = getSignature(signatures.from, after.from);
   const toBefore = getSignature(signatures.to, before.to);
@@ -121,23 +133,58 @@ export function measureMotion(
   return { fromEnergy, toEnergy, product };
 }
 
+/** The mean motion over every `stepFrames` of `pairs`. Null if either version is still. */
+function measureMeanMotion(
+  signatures: Pair<Signatures>,
+  pairs: Pair<number>[],
+  stepFrames: number,
+): { minEnergy: number; maxEnergy: number; product: number } | null {
+  const steps = pairs
+    .slice(stepFrames)
+    .map((pair, index) => measureMotion(signatures, pairs[index]!, pair));
+  const getMean = (key: keyof Motion): number =>
+    meanBy(steps, step => step[key]);
+  const energies = [getMean('fromEnergy'), getMean('toEnergy')];
+  const minEnergy = Math.min(...energies);
+  return steps.length > 0 && minEnergy > NOISE_MOTION_ENERGY
+    ? {
+        minEnergy,
+        maxEnergy: Math.max(...energies),
+        product: getMean('product'),
+      }
+    : null;
+}
+
 /** False if things move in both versions over `pairs`, but not the same things. */
 export function sharesMotion(
   signatures: Pair<Signatures>,
   pairs: Pair<number>[],
 ): boolean {
-  const steps = pairs
-    .slice(SHARED_MOTION_FRAMES)
-    .map((pair, index) => measureMotion(signatures, pairs[index]!, pair));
-  const expectedProduct =
-    Math.min(
-      sumBy(steps, step => step.fromEnergy),
-      sumBy(steps, step => step.toEnergy),
-    ) -
-    NOISE_MOTION_ENERGY * steps.length;
+  const fast = measureMeanMotion(signatures, pairs, FAST_MOTION_FRAMES);
+  if (fast) {
+    return (
+      fast.product >=
+      MIN_SHARED_FAST_MOTION * (fast.minEnergy - NOISE_MOTION_ENERGY)
+    );
+  }
+  const slow = measureMeanMotion(signatures, pairs, SLOW_MOTION_FRAMES);
+  // Motion this faint proves nothing under a much stronger fade or animated title.
+  if (!slow || slow.maxEnergy > MAX_SLOW_MOTION_ENERGY_RATIO * slow.minEnergy) {
+    return true;
+  }
   return (
-    expectedProduct <= 0 ||
-    sumBy(steps, step => step.product) >= MIN_SHARED_MOTION * expectedProduct
+    slow.product >= MIN_SHARED_SLOW_MOTION * slow.minEnergy ||
+    slow.product >= slow.minEnergy - NOISE_SLOW_MOTION_ENERGY
+  );
+}
+
+export function isShotStart(signatures: Signatures, frame: number): boolean {
+  return (
+    measureEdgeDistance(
+      { from: signatures, to: signatures },
+      frame - 1,
+      frame,
+    ) > MIN_CUT_EDGE_DISTANCE
   );
 }
 

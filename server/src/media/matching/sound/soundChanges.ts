@@ -1,4 +1,4 @@
-import { minBy, range, sumBy } from 'es-toolkit';
+import { clamp, minBy, range, sumBy } from 'es-toolkit';
 import type { FrameRange } from '../../../../../domain/frameMapping';
 import {
   getFrameAt,
@@ -19,6 +19,7 @@ import {
 const CHANGED_DECIBELS = 2;
 const UNRELATED_DECIBELS = 4;
 const GAIN_WEIGHT = 0.05;
+const MAX_POWER_GAIN = 10 ** 1.2;
 const INAUDIBLE_POWER = 10 ** 3;
 const MASKED_POWER_RATIO = 10 ** -2.5;
 // Encoders delay sound by up to this much, and not every container says so.
@@ -33,6 +34,7 @@ const BLUR_FRAMES = 2;
 const CUT_MARGIN_FRAMES = 5;
 const MIN_CHANGE_FRAMES = 10;
 
+const BANDS = range(BAND_COUNT);
 const POWER_BY_LEVEL = Float64Array.from(
   range(256),
   level => 10 ** (level / LEVELS_PER_DECIBEL / 10),
@@ -69,29 +71,40 @@ function measurePower(
   return power / (last - first);
 }
 
-/** The root mean square difference of the audible bands at `timeMs` of `to`, in decibels. */
-function measureDistance(
+/** The power of each band at `timeMs` of `to`, and at its counterpart. */
+function measureBands(
   { timelines, spectrograms }: SoundInputs,
   { offsetMs, speed }: Alignment,
   timeMs: number,
-): { total: number; withoutGain: number } {
+): Pair<number>[] {
   // An alignment leads from the start of a frame to the middle of its counterpart.
   const fromMs =
     offsetMs + speed * timeMs - getFrameDurationMs(timelines.from) / 2;
-  const bands: Pair<number>[] = [];
+  return BANDS.map(band => ({
+    from: measurePower(spectrograms.from, fromMs / SOUND_FRAME_MS, band),
+    to: measurePower(spectrograms.to, timeMs / SOUND_FRAME_MS, band),
+  }));
+}
+
+/** The root mean square difference of the audible bands in decibels, with `from` amplified by `powerGain`. */
+function measureDistance(
+  bands: Pair<number>[],
+  powerGain = 1,
+): { total: number; withoutGain: number } {
   let floor = INAUDIBLE_POWER;
-  for (let band = 0; band < BAND_COUNT; band += 1) {
-    const from = measurePower(spectrograms.from, fromMs / SOUND_FRAME_MS, band);
-    const to = measurePower(spectrograms.to, timeMs / SOUND_FRAME_MS, band);
-    floor = Math.max(floor, MASKED_POWER_RATIO * Math.max(from, to));
-    bands.push({ from, to });
+  for (const { from, to } of bands) {
+    floor = Math.max(
+      floor,
+      MASKED_POWER_RATIO * Math.max(powerGain * from, to),
+    );
   }
   let sum = 0;
   let squares = 0;
   let totalWeight = 0;
-  for (const { from, to } of bands) {
-    const weight = (from + to) / (from + to + 2 * floor);
-    const decibels = 10 * Math.log10((to + floor) / (from + floor));
+  for (const band of bands) {
+    const from = powerGain * band.from;
+    const weight = (from + band.to) / (from + band.to + 2 * floor);
+    const decibels = 10 * Math.log10((band.to + floor) / (from + floor));
     sum += weight * decibels;
     squares += weight * decibels * decibels;
     totalWeight += weight;
@@ -109,7 +122,14 @@ export function measureSoundMismatch(
   alignment: Alignment,
   timeMs: number,
 ): number {
-  const { total, withoutGain } = measureDistance(inputs, alignment, timeMs);
+  const bands = measureBands(inputs, alignment, timeMs);
+  // Both sides share one masking floor, so unequal levels would read as unequal spectra.
+  const powerGain = clamp(
+    sumBy(bands, band => band.to) / sumBy(bands, band => band.from),
+    1 / MAX_POWER_GAIN,
+    MAX_POWER_GAIN,
+  );
+  const { total, withoutGain } = measureDistance(bands, powerGain);
   return Math.min(1, (withoutGain + GAIN_WEIGHT * total) / UNRELATED_DECIBELS);
 }
 
@@ -142,8 +162,8 @@ function findRunChanges(inputs: SoundInputs, run: Run): FrameRange[] {
   const listChangedFrames = (alignment: Alignment): number[] =>
     range(start, end).filter(
       frame =>
-        measureDistance(inputs, alignment, frame * SOUND_FRAME_MS).total >
-        CHANGED_DECIBELS,
+        measureDistance(measureBands(inputs, alignment, frame * SOUND_FRAME_MS))
+          .total > CHANGED_DECIBELS,
     );
   const getNearestFrame = (soundFrame: number): number =>
     getFrameAt(timeline, soundFrame * SOUND_FRAME_MS + frameMs / 2);
