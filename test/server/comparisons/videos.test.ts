@@ -426,6 +426,15 @@ describe('sound', () => {
     ]);
   });
 
+  test('sound finds a cut when the picture shows none', () => {
+    const createCut = cardIds => ({
+      frameIds: [...A, ...repeatFrame(B[0], cardIds.length)],
+      soundIds: [...A, ...cardIds],
+    });
+    const result = compareCuts(createCut(B), createCut(B.toSpliced(15, 10)));
+    expect(mapFrame(result, 'to', 70).frame).toBe(80);
+  });
+
   test('sound finds trims at both ends of a motionless shot', () => {
     const card = repeatFrame(B[0], 40);
     const from = {

@@ -82,12 +82,15 @@ function findNearbySoundMatch(
   return minBy(candidates, measureMismatch) ?? nearFrame;
 }
 
-/**
- * Whether the sound was cut together with the picture, yet disagrees with part of `runs`. Music that
- * runs on under a recut agrees with one alignment at most, and would mislead.
- */
-function canSoundCorrect(inputs: SoundInputs, runs: Run[]): boolean {
-  const shares = runs.map(({ alignment, startFrame, endFrame }) => ({
+interface SoundAgreement {
+  /** The run's alignment. */
+  key: number;
+  /** The share of the run's frames that sound the same in both versions. */
+  agreement: number;
+}
+
+function measureAgreements(inputs: SoundInputs, runs: Run[]): SoundAgreement[] {
+  return runs.map(({ alignment, startFrame, endFrame }) => ({
     key: getAlignmentKey(inputs.timelines, alignment),
     agreement: meanBy(
       range(startFrame, endFrame, SOUND_SAMPLE_INTERVAL_FRAMES),
@@ -98,11 +101,14 @@ function canSoundCorrect(inputs: SoundInputs, runs: Run[]): boolean {
         ),
     ),
   }));
-  const agreeing = shares.filter(({ agreement }) => agreement > MIN_AGREEMENT);
-  return (
-    uniqBy(agreeing, ({ key }) => key).length > 1 &&
-    shares.some(({ agreement }) => agreement < 1)
+}
+
+/** Sound that was cut with the picture agrees with several. Music that runs on under a recut agrees with one at most. */
+function countAgreeingAlignments(agreements: SoundAgreement[]): number {
+  const agreeing = agreements.filter(
+    ({ agreement }) => agreement > MIN_AGREEMENT,
   );
+  return uniqBy(agreeing, ({ key }) => key).length;
 }
 
 function alignByPicture(
@@ -120,7 +126,17 @@ function alignByPicture(
   const measureTieCost = (alignment: Alignment, toFrame: number): number =>
     SOUND_TIE_COST * measureFrameMismatch(inputs, alignment, toFrame);
   const runs = alignVersions(model, createFrameIndex(hashes), measureTieCost);
-  if (!hasSameRate(timelines) || !canSoundCorrect(inputs, runs)) {
+  const isRecut =
+    runs.length > 1 || timelines.from.frameCount !== timelines.to.frameCount;
+  if (!hasSameRate(timelines) || !isRecut) {
+    return runs;
+  }
+  const agreements = measureAgreements(inputs, runs);
+  const agreeingCount = countAgreeingAlignments(agreements);
+  if (
+    agreeingCount === 0 ||
+    agreements.every(({ agreement }) => agreement === 1)
+  ) {
     return runs;
   }
 
@@ -133,7 +149,7 @@ function alignByPicture(
     ...hashSoundByFrame(spectrograms[side], timelines[side]),
   ]);
   const findSimilarFrames = createFrameIndex(allHashes);
-  return alignVersions(
+  const correctedRuns = alignVersions(
     { ...model, measureFrameCost },
     (toFrame, nearFrame) => [
       ...findSimilarFrames(toFrame, nearFrame),
@@ -141,6 +157,11 @@ function alignByPicture(
     ],
     measureTieCost,
   );
+  // If the picture missed every cut, only the corrected runs show that the sound has them.
+  const isSyncSound =
+    agreeingCount > 1 ||
+    countAgreeingAlignments(measureAgreements(inputs, correctedRuns)) > 1;
+  return isSyncSound ? correctedRuns : runs;
 }
 
 /** For sound over one unchanging picture, such as a podcast. */
