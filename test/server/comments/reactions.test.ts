@@ -55,16 +55,14 @@ async function pullReactionsAfter(change) {
 }
 
 function seedReactions(emojis: string[]) {
-  return server.db
-    .insert(reactions)
-    .values(
-      emojis.map(emoji => ({
-        commentId: comment.id,
-        emoji,
-        active: true,
-        updatedAt: new Date(),
-      })),
-    );
+  return server.db.insert(reactions).values(
+    emojis.map(emoji => ({
+      commentId: comment.id,
+      emoji,
+      active: true,
+      updatedAt: new Date(),
+    })),
+  );
 }
 
 test('reacting twice counts once', async () => {

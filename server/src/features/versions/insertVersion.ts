@@ -23,15 +23,13 @@ export async function insertVersion(
     .from(versions)
     .where(eq(versions.assetId, version.assetId));
   const number = (highest?.number ?? 0) + 1;
-  await tx
-    .insert(versions)
-    .values({
-      ...version,
-      id: versionId,
-      number,
-      name: sql`nullif(${version.name}, (select name from ${assets} where id = ${version.assetId}))`,
-      createdAt: now,
-    });
+  await tx.insert(versions).values({
+    ...version,
+    id: versionId,
+    number,
+    name: sql`nullif(${version.name}, (select name from ${assets} where id = ${version.assetId}))`,
+    createdAt: now,
+  });
   await refreshNewestVersions(write, [version.assetId]);
   return number;
 }
