@@ -109,6 +109,8 @@ export class VideoElementSource {
 
   pause(): void {
     this.shouldPlay = false;
+    // Playback paints its last frame just ahead of the next seek's.
+    this.lastPaintAtMs = Infinity;
     this.video.pause();
   }
 
