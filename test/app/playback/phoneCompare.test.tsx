@@ -86,7 +86,11 @@ async function renderCompare(comparison = MATCH) {
           playback={compare.playbacks.to}
           compared={{ playback: compare.playbacks.from }}
         >
-          <CompareStage compare={compare} renderOverlay={() => null} />
+          <CompareStage
+            compare={compare}
+            renderOverlay={() => null}
+            renderInactiveOverlay={() => null}
+          />
           <CompareBar compare={compare} />
         </ChangesProvider>
       )
