@@ -242,3 +242,10 @@ test('kept media is listed after a restart, under a URI that needs no escaping, 
   await mediaStore.deleteMedia(scope, stored);
   expect(firstLaunch.disk.size).toBe(0);
 });
+
+test('kept media keeps a key that has a directory', async () => {
+  const key = 'media-1/previews-1/360p.mp4';
+  const { files, file } = await launchWithDownload();
+  await files.mediaStore.storeMedia('account', key, file);
+  expect(await files.mediaStore.listMedia('account')).toMatchObject([{ key }]);
+});

@@ -9,8 +9,14 @@ import {
   toPath,
 } from './directories';
 
-// Stands for each slash of a media key, which has no underscore of its own.
-const KEY_SEPARATOR = '_';
+/** The slash after the media id becomes one underscore, and any later slash two. */
+function toFileName(key: string): string {
+  return key.replace('/', '_').replaceAll('/', '__');
+}
+
+function toMediaKey(fileName: string): string {
+  return fileName.replace('_', '/').replaceAll('__', '/');
+}
 
 async function prepareScopePath(scope: string): Promise<string> {
   // Players parse a path as a URL, so it must need no escaping.
@@ -24,7 +30,7 @@ export const mediaStore: MediaStore = {
     const scopePath = await prepareScopePath(scope);
     const entries = await BlobUtil.fs.lstat(scopePath);
     return entries.map(({ filename, size }) => ({
-      key: filename.replaceAll(KEY_SEPARATOR, '/'),
+      key: toMediaKey(filename),
       uri: toFileUri(`${scopePath}/${filename}`),
       // Unlike `stat`, `lstat` gives the size as a string.
       sizeBytes: Number(size),
@@ -32,7 +38,7 @@ export const mediaStore: MediaStore = {
   },
 
   storeMedia: async (scope, key, file) => {
-    const path = `${await prepareScopePath(scope)}/${key.replaceAll('/', KEY_SEPARATOR)}`;
+    const path = `${await prepareScopePath(scope)}/${toFileName(key)}`;
     // On iOS `mv` fails if the target exists.
     await deletePath(path);
     await BlobUtil.fs.mv(resolvePath(file.id), path);
