@@ -53,7 +53,8 @@ export function playToEnd(page: Page, mediaUrl: string) {
 
 /** Opens each rendition in Chromium, and compares what it shows with the record. */
 export async function listBrowserProblems(page: Page, asset: AssetWithUrls) {
-  const openRendition = asset.kind === 'image' ? decodeImage : playToEnd;
+  const openRendition =
+    asset.kind === 'image' || asset.pageCount ? decodeImage : playToEnd;
   const problems: string[] = [];
   for (const { label, url, width, height } of asset.renditions) {
     const expected = JSON.stringify({

@@ -42,7 +42,7 @@ export async function checkStreams(
   const resultsById = new Map();
   for (const assetId of assetIds) {
     const { asset } = await waitAsGuest(studio, assetId);
-    if (asset.processing) {
+    if (asset.processing && ['video', 'audio'].includes(asset.kind)) {
       const error = await assertStreamPlays(page, asset).catch(String);
       resultsById.set(assetId, { error, frameTiming: asset.frameTiming });
     }
