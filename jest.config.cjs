@@ -18,6 +18,8 @@ module.exports = {
   roots: ['<rootDir>/test/app'],
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 120_000,
+  // A run in one process, as on two cores, would otherwise wait for the app's pending timers.
+  forceExit: true,
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/app/support/setUpNativeModules.ts'],
