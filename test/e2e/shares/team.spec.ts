@@ -91,6 +91,7 @@ test("a share's page extends, follows its guests live, edits and revokes", async
   const hero = await seedAsset(studio, { name: 'Hero.mp4' });
   const teaser = await seedAsset(studio, { name: 'Teaser.mp4' });
   const share = await createShare(studio, [hero, teaser], {
+    allowDownload: true,
     expiresAt: '2020-01-01T12:00:00Z',
   });
   const page = await openApp(admin, '/app/shares');
