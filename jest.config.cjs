@@ -17,7 +17,8 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/test/app'],
   testMatch: ['**/*.test.{ts,tsx}'],
-  testTimeout: 120_000,
+  // With a cold cache, an entry test first compiles the whole app, beside the browser tests.
+  testTimeout: 360_000,
   // A run in one process, as on two cores, would otherwise wait for the app's pending timers.
   forceExit: true,
   resolver: 'react-native-reanimated/jest/resolver',
