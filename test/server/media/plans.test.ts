@@ -11,10 +11,8 @@ import {
 import { createVideoPlan } from '../../../server/src/media/plans/encodePlan';
 import { selectOriginalPlayback } from '../../../server/src/media/plans/originalPlayback';
 import { planScrubSheet } from '../../../server/src/media/plans/scrubSheets';
-import {
-  listVideoFormats,
-  planRenditions,
-} from '../../../server/src/media/plans/videoPlans';
+import { listVideoFormats } from '../../../server/src/media/plans/videoFormats';
+import { planRenditions } from '../../../server/src/media/plans/videoPlans';
 import { toSource } from '../../../server/src/media/probe';
 import { listMixes } from '../../../server/src/media/sound/mixes';
 import type { VideoSource } from '../../../server/src/media/source';

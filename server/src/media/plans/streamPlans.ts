@@ -9,11 +9,8 @@ import {
 } from './audioPlans';
 import { isVideoPlan, type EncodePlan, type VideoPlan } from './encodePlan';
 import type { FilterFeatures } from './filters';
-import {
-  listVideoFormats,
-  planFragments,
-  type VideoFormat,
-} from './videoPlans';
+import { listVideoFormats, type VideoFormat } from './videoFormats';
+import { planFragments } from './videoPlans';
 
 export const STREAM_INDEX_FILE_NAME = getIndexFileName(0);
 

@@ -10,11 +10,10 @@ import {
 } from '../../../media/plans/encodePlan';
 import { TILES_FILE_NAME } from '../../../media/plans/scrubSheets';
 import {
-  hasTiles,
   listSoundRates,
   listVideoFormats,
-  planPiece,
-} from '../../../media/plans/videoPlans';
+} from '../../../media/plans/videoFormats';
+import { hasTiles, planPiece } from '../../../media/plans/videoPlans';
 import { isDecodingError } from '../../../media/previewErrors';
 import {
   runMeteredEncode,

@@ -15,7 +15,7 @@ import { planScrubSheet } from '../../../media/plans/scrubSheets';
 import {
   listVideoFormats,
   type VideoFormat,
-} from '../../../media/plans/videoPlans';
+} from '../../../media/plans/videoFormats';
 import { ignorePreviewError } from '../../../media/previewErrors';
 import type { SoundFacts } from '../../../media/sound/soundFacts';
 import { hasSoundGaps } from '../../../media/sound/soundGaps';

@@ -16,10 +16,10 @@ import {
   TILES_FILE_NAME,
 } from '../../../media/plans/scrubSheets';
 import {
-  hasTiles,
   listSoundRates,
   listVideoFormats,
-} from '../../../media/plans/videoPlans';
+} from '../../../media/plans/videoFormats';
+import { hasTiles } from '../../../media/plans/videoPlans';
 import {
   describeSound,
   SOUND_FACTS_FILE_NAME,

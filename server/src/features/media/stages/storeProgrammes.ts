@@ -6,7 +6,7 @@ import {
 } from '../../../media/plans/audioPlans';
 import type { VideoPlan } from '../../../media/plans/encodePlan';
 import { planTrackCopy } from '../../../media/plans/muxing';
-import { listVideoFormats } from '../../../media/plans/videoPlans';
+import { listVideoFormats } from '../../../media/plans/videoFormats';
 import { formatMultivariantPlaylist } from '../../../media/playlists';
 import type { SoundFacts } from '../../../media/sound/soundFacts';
 import type { StageContext } from './stageContext';
