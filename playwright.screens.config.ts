@@ -5,6 +5,7 @@ export default defineConfig({
   ...endToEndConfig,
   testDir: 'test/screens',
   globalSetup: [
+    './dev/buildProcesses.ts',
     './test/support/createTemplateDatabase.ts',
     './test/screens/support/buildScreenPages.ts',
   ],

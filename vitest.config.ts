@@ -4,7 +4,10 @@ import { WORKER_COUNT } from './test/support/workerCount.ts';
 export default defineConfig({
   test: {
     include: ['test/{domain,server,sync,build,releases}/**/*.test.ts'],
-    globalSetup: 'test/support/createTemplateDatabase.ts',
+    globalSetup: [
+      'dev/buildProcesses.ts',
+      'test/support/createTemplateDatabase.ts',
+    ],
     experimental: { fsModuleCache: true },
     maxWorkers: WORKER_COUNT,
     // Importing the server takes longer than most test files run.

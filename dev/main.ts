@@ -4,6 +4,7 @@ import { runUntilSignal } from '../server/src/platform/processLifecycle';
 import { startServer } from '../server/src/startServer';
 import { startWorker } from '../server/src/startWorker';
 import { DEMO_PASSWORD, DEMO_USERS } from './demo/demoUsers';
+import buildProcesses from './buildProcesses';
 import { loadDemo } from './demo/loadDemo';
 import { Mailbox } from './mailbox';
 import { createConsoleLogger } from './server/consoleLogger';
@@ -40,6 +41,7 @@ await runUntilSignal(async () => {
     mailer: mailbox,
     logger: createConsoleLogger(settings.LOG_LEVEL),
   });
+  await buildProcesses();
   const worker = await startWorker(services);
   if (!data.hasDemo) {
     await loadDemo(services, mailbox);

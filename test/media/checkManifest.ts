@@ -2,6 +2,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
+import buildProcesses from '../../dev/buildProcesses';
 import { uploadFile, waitForProcessing } from '../../dev/uploadFile';
 import { getLaunchOptions } from '../support/chromium';
 import { holdEncodes } from '../support/heldEncodes';
@@ -27,6 +28,8 @@ if (!mediaDirectory) {
   );
   process.exit(2);
 }
+
+await buildProcesses();
 
 const recuts = await readRecuts(mediaDirectory);
 if (recuts.length > 0) {

@@ -1,25 +1,14 @@
 import { createRequire } from 'node:module';
-import { dirname, extname, join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { runTool, type ToolContext } from './runTool';
 
-/**
- * Runs an entry in a child process, and parses the JSON on its last line of output. The entry is a
- * sibling of the module at `callerUrl`, both as TypeScript source and in the built bundle.
- */
+/** Runs the bundle of `src/processes/ENTRY_NAME.ts` as a child, and parses the JSON on its last line of output. */
 export async function runNodeEntry<Reply>(
   context: ToolContext,
-  callerUrl: string,
   entryName: string,
   argument: string,
 ): Promise<Reply> {
-  const callerPath = fileURLToPath(callerUrl);
-  const extension = extname(callerPath);
   const { stdout } = await runTool(context, process.execPath, [
-    ...(extension === '.ts'
-      ? ['--import', createRequire(callerUrl).resolve('tsx')]
-      : []),
-    join(dirname(callerPath), entryName + extension),
+    createRequire(import.meta.url).resolve(`#processes/${entryName}`),
     argument,
   ]);
   // libheif prints its warnings to stdout, before the reply.

@@ -9,11 +9,6 @@ export async function runDocumentProcess(
   request: RenderRequest,
 ): Promise<RenderedDocument> {
   return unwrapReply<RenderedDocument>(
-    await runNodeEntry(
-      context,
-      import.meta.url,
-      'documentProcess',
-      JSON.stringify(request),
-    ),
+    await runNodeEntry(context, 'document', JSON.stringify(request)),
   );
 }

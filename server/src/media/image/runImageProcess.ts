@@ -9,6 +9,6 @@ export async function runImageProcess(
   imagePath: string,
 ): Promise<RenderedImage> {
   return unwrapReply<RenderedImage>(
-    await runNodeEntry(context, import.meta.url, 'imageProcess', imagePath),
+    await runNodeEntry(context, 'image', imagePath),
   );
 }

@@ -69,7 +69,7 @@ async function runMatchProcess<Reply>(
 ): Promise<Reply> {
   const requestPath = join(context.scratchDirectory, `${request.kind}.json`);
   await writeFile(requestPath, JSON.stringify(request));
-  return runNodeEntry(context, import.meta.url, 'matchProcess', requestPath);
+  return runNodeEntry(context, 'match', requestPath);
 }
 
 async function decodeSounds(

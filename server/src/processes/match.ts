@@ -1,12 +1,15 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { compact } from 'es-toolkit';
-import type { Comparison } from '../../../../domain/schemas/comparisons';
-import { mapPair } from './pair';
-import { compareSounds } from './compareSounds';
-import { compareVideos } from './compareVideos';
-import type { MatchRequest, SpectrogramRequest } from './compareFiles';
-import { openFrameFile, openSampleFile } from './rawFiles';
-import { computeSpectrogram } from './sound/spectrogram';
+import type { Comparison } from '../../../domain/schemas/comparisons';
+import { mapPair } from '../media/matching/pair';
+import { compareSounds } from '../media/matching/compareSounds';
+import { compareVideos } from '../media/matching/compareVideos';
+import type {
+  MatchRequest,
+  SpectrogramRequest,
+} from '../media/matching/compareFiles';
+import { openFrameFile, openSampleFile } from '../media/matching/rawFiles';
+import { computeSpectrogram } from '../media/matching/sound/spectrogram';
 
 // The entry of the child process: answers the request in the JSON file at argv[2].
 
@@ -19,7 +22,7 @@ function writeSpectrograms({ soundPaths }: SpectrogramRequest): null {
 
 async function compareDecodedFiles(request: MatchRequest): Promise<Comparison> {
   if (request.kind === 'image') {
-    const { compareStills } = await import('./compareStills');
+    const { compareStills } = await import('../media/matching/compareStills');
     return compareStills(request.paths);
   }
   const spectrograms = mapPair(

@@ -1,5 +1,5 @@
-import { printReply } from '../processReply';
-import { renderDocument } from './renderDocument';
+import { printReply } from '../media/processReply';
+import { renderDocument } from '../media/document/renderDocument';
 
 // The entry of the child process: argv[2] is a RenderRequest as JSON.
 

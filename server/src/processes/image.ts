@@ -1,5 +1,5 @@
-import { printReply } from '../processReply';
-import { renderImage } from './renderImage';
+import { printReply } from '../media/processReply';
+import { renderImage } from '../media/image/renderImage';
 
 // The entry of the child process: renders the image at argv[2] into the working directory.
 
