@@ -12,11 +12,11 @@ const NEWER_CLIP = createConstantClip(25, 1, 950);
 
 async function switchToNewerAt(frame: number) {
   const { controller, getState } = await openClip('web', OLDER_CLIP);
-  controller.setClip(OLDER_CLIP, 'v1');
+  controller.transfer.setClip(OLDER_CLIP, 'v1');
   controller.showPosition({ positionMs: 0, frame });
-  controller.setClip(NEWER_CLIP, 'v2');
+  controller.transfer.setClip(NEWER_CLIP, 'v2');
   const receiveComparison = () =>
-    controller.correctTransfer('v2', origin =>
+    controller.transfer.correctPosition('v2', origin =>
       mapPosition(RECUT, 'from', origin),
     );
   return { controller, getState, receiveComparison };
@@ -41,14 +41,14 @@ test('a refreshed record does not undo the correction', async () => {
   const { controller, getState, receiveComparison } =
     await switchToNewerAt(400);
   receiveComparison();
-  controller.setClip({ ...NEWER_CLIP }, 'v2');
+  controller.transfer.setClip({ ...NEWER_CLIP }, 'v2');
   expect(getState().frame).toBe(300);
 });
 
 test('switching back restores a frame that was cut out', async () => {
   const { controller, getState, receiveComparison } = await switchToNewerAt(60);
   receiveComparison();
-  controller.setClip(OLDER_CLIP, 'v1');
+  controller.transfer.setClip(OLDER_CLIP, 'v1');
   expect(getState().frame).toBe(60);
 });
 

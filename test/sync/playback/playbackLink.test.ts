@@ -297,7 +297,7 @@ test('an updated record with the same timing stops neither player', async () => 
   const { older, newer } = await openLinkedPlayers('web');
   newer.controller.play();
   await advanceTime(500);
-  newer.controller.setClip({ ...RECUT.newerClip });
+  newer.controller.transfer.setClip({ ...RECUT.newerClip });
   expect([older.player.pauseCount, newer.player.pauseCount]).toEqual([0, 0]);
 });
 

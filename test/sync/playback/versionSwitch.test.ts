@@ -30,14 +30,14 @@ afterEach(() => vi.useRealTimers());
 test('another version keeps the frame number at the same rate', async () => {
   const { controller, getState } = await openClip('web', MINUTE_CLIP);
   controller.showPosition({ positionMs: 0, frame: 240 });
-  controller.setClip(createConstantClip(24_000, 1001, 2000, 500));
+  controller.transfer.setClip(createConstantClip(24_000, 1001, 2000, 500));
   expect(getState().frame).toBe(240);
 });
 
 test('another version keeps the time at a different rate', async () => {
   const { controller, getState } = await openClip('web', MINUTE_CLIP);
   controller.showPosition({ positionMs: 10_000, frame: null });
-  controller.setClip(createConstantClip(50, 1, 3000));
+  controller.transfer.setClip(createConstantClip(50, 1, 3000));
   expect(getState()).toMatchObject({ positionMs: 10_000, frame: 500 });
 });
 
@@ -51,7 +51,7 @@ test('switching to a shorter version during playback stops at its end', async ()
   await advanceTime();
   detachPlayer();
   const { player } = attachPlayer(controller, 'android');
-  controller.setClip(createConstantClip(24_000, 1001, 240));
+  controller.transfer.setClip(createConstantClip(24_000, 1001, 240));
   await advanceTime();
   expect(getState()).toMatchObject({ isPlaying: false, frame: 239 });
   expect(player.shownFrame).toBe(239);
@@ -60,15 +60,15 @@ test('switching to a shorter version during playback stops at its end', async ()
 test('leaving a variable-rate version keeps the time', async () => {
   const { controller, getState } = await openClip('web', createVariableClip());
   controller.skipTime(10_200);
-  controller.setClip(MINUTE_CLIP);
+  controller.transfer.setClip(MINUTE_CLIP);
   expect(getState()).toMatchObject({ positionMs: 10_200, frame: 244 });
 });
 
 test('entering a variable-rate version keeps the time while its frame times load', async () => {
   const { controller, getState } = await openClip('web', MINUTE_CLIP);
   controller.skipTime(10_200);
-  controller.setClip(createVariableClip({ hasFrameTimes: false }));
-  controller.setClip(createVariableClip());
+  controller.transfer.setClip(createVariableClip({ hasFrameTimes: false }));
+  controller.transfer.setClip(createVariableClip());
   expect(getState()).toMatchObject({ positionMs: 10_200, frame: 20 });
 });
 
@@ -78,7 +78,7 @@ test('a comment opened before the frame times load keeps its time and frame', as
     createVariableClip({ hasFrameTimes: false }),
   );
   controller.showPosition({ positionMs: 10_200, frame: 20 });
-  controller.setClip(createVariableClip());
+  controller.transfer.setClip(createVariableClip());
   expect(getState()).toMatchObject({ positionMs: 10_200, frame: 20 });
 });
 
@@ -90,8 +90,8 @@ test.each([
   async (_name, otherClip) => {
     const { controller, player, getState } = await openClip('web', MINUTE_CLIP);
     controller.skipTime(30_000);
-    controller.setClip(otherClip);
-    controller.setClip(MINUTE_CLIP);
+    controller.transfer.setClip(otherClip);
+    controller.transfer.setClip(MINUTE_CLIP);
     await advanceTime();
     expect([getState().positionMs, player.shownFrame]).toEqual([30_000, 719]);
   },
@@ -100,8 +100,8 @@ test.each([
 test('a move in the shorter version is kept on returning', async () => {
   const { controller, getState } = await openClip('web', MINUTE_CLIP);
   controller.skipTime(30_000);
-  controller.setClip(SHORT_CLIP);
+  controller.transfer.setClip(SHORT_CLIP);
   await controller.stepFrames(-1);
-  controller.setClip(MINUTE_CLIP);
+  controller.transfer.setClip(MINUTE_CLIP);
   expect(getState().frame).toBe(238);
 });

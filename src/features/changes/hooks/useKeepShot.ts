@@ -21,7 +21,7 @@ export function useKeepShot(
 
   useEffect(() => {
     if (mapping && shownId) {
-      controller.correctTransfer(shownId, origin =>
+      controller.transfer.correctPosition(shownId, origin =>
         mapPosition(mapping, side, origin),
       );
     }

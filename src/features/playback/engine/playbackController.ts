@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type {
   FrameSeekPoint,
@@ -11,37 +10,25 @@ import {
   isAtEnd,
   locateTime,
   normalizePosition,
-  transferPosition,
   type Clip,
   type Position,
   type TimeRange,
 } from './clip';
 import { createPlaybackState, type PlaybackState } from './playbackState';
+import { PositionTransfer } from './positionTransfer';
 import { SourceSession } from './sourceSession';
 
 /** A coarse scrub loads the real frame only once the finger has been still for this long. */
 export const SCRUB_DEBOUNCE_MS = 200;
 
-/** Once playback has run this far from a switch of version, a correction would be a surprising jump. */
-const MAX_CORRECTION_DRIFT_MS = 2000;
-
-/** The latest run of clip changes. */
-interface Transfer {
-  /** Where the playhead was before them. */
-  origin: PlaybackState;
-  /** Where they left it. */
-  resultMs: number;
-  correction?: { versionId: string; position: Position };
-}
-
 /** The playhead of one asset. It outlives native players, so a change of source keeps frame and pause. */
 export class PlaybackController {
   readonly store: StoreApi<PlaybackState>;
+  readonly transfer: PositionTransfer;
   /** False while a linked player decides what follows the end. */
   canLoop = true;
   private session: SourceSession | null = null;
   private settings = { speed: 1, isLooping: false };
-  private lastTransfer: Transfer | undefined;
   private speedFactor = 1;
   private pendingPause = Promise.resolve();
   private scrubTimer: ReturnType<typeof setTimeout> | undefined;
@@ -54,6 +41,10 @@ export class PlaybackController {
     this.store = createStore(() =>
       createPlaybackState(clip, normalizePosition(clip, start)),
     );
+    this.transfer = new PositionTransfer(this.store, () => {
+      this.sendSeek();
+      this.stopIfAtEnd();
+    });
   }
 
   private get state(): PlaybackState {
@@ -95,40 +86,6 @@ export class PlaybackController {
     };
   }
 
-  /** A shorter clip clamps the playhead. Unless it moves meanwhile, a longer one restores it. */
-  setClip(clip: Clip, versionId?: string): void {
-    const transfer =
-      this.lastTransfer?.resultMs === this.state.positionMs
-        ? this.lastTransfer
-        : {
-            origin: {
-              ...this.state,
-              versionId: this.state.versionId ?? versionId,
-            },
-          };
-    this.applyTransfer(clip, versionId, transfer);
-  }
-
-  /** Replaces the position that the switch to `versionId` chose, unless the user has moved since. */
-  correctTransfer(
-    versionId: string,
-    mapPosition: (origin: Position) => Position,
-  ): void {
-    const { clip, isPlaying, positionMs } = this.state;
-    if (!this.lastTransfer || versionId !== this.state.versionId) {
-      return;
-    }
-    const { origin, resultMs } = this.lastTransfer;
-    const correction = { versionId, position: mapPosition(origin) };
-    const maxDriftMs = isPlaying ? MAX_CORRECTION_DRIFT_MS : 0;
-    if (
-      Math.abs(positionMs - resultMs) <= maxDriftMs &&
-      !isEqual(correction, this.lastTransfer.correction)
-    ) {
-      this.applyTransfer(clip, versionId, { origin, correction });
-    }
-  }
-
   applySettings(settings: { speed: number; isLooping: boolean }): void {
     this.settings = settings;
     this.sendSpeed();
@@ -143,7 +100,7 @@ export class PlaybackController {
   /** Takes position and intent from a linked player. Unlike `play`, it never starts over. */
   followPosition(position: Position, isPlaying: boolean): void {
     clearTimeout(this.scrubTimer);
-    this.lastTransfer = undefined;
+    this.transfer.resetOrigin();
     this.updateIntent({
       isPlaying,
       needsExactFrame: !isPlaying,
@@ -190,7 +147,7 @@ export class PlaybackController {
 
   /** Pauses on `position`, by its frame if it has one. */
   showPosition(position: Position): void {
-    this.lastTransfer = undefined;
+    this.transfer.resetOrigin();
     this.updateIntent({
       isPlaying: false,
       loopRange: null,
@@ -270,29 +227,6 @@ export class PlaybackController {
     } else if (!wasSeeking && this.state.scrubLevel === null) {
       this.followPlayer(event);
     }
-  }
-
-  private applyTransfer(
-    clip: Clip,
-    versionId: string | undefined,
-    { origin, correction }: Omit<Transfer, 'resultMs'>,
-  ): void {
-    const position =
-      correction && correction.versionId === versionId
-        ? normalizePosition(clip, correction.position)
-        : transferPosition(origin, origin.clip, clip);
-    const hasMoved = position.positionMs !== this.state.positionMs;
-    this.store.setState({
-      clip,
-      versionId,
-      originVersionId: origin.versionId,
-      ...position,
-    });
-    if (hasMoved || !this.state.isPlaying) {
-      this.sendSeek();
-      this.stopIfAtEnd();
-    }
-    this.lastTransfer = { origin, correction, resultMs: this.state.positionMs };
   }
 
   /** Takes the position from the native player, for events that no command of ours has outdated. */

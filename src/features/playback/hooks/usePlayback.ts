@@ -124,7 +124,7 @@ export function usePlayback(
 
   const versionId = version?.versionId;
   useLayoutEffect(
-    () => controller.setClip(clip, versionId),
+    () => controller.transfer.setClip(clip, versionId),
     [controller, clip, versionId],
   );
 
