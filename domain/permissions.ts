@@ -33,6 +33,14 @@ interface ShareSwitches {
   allowComments: boolean;
   allowApprove: boolean;
   allowDownload: boolean;
+  watermark: boolean;
+}
+
+/** An original cannot be watermarked. */
+export function allowsDownload(
+  share: Pick<ShareSwitches, 'allowDownload' | 'watermark'>,
+): boolean {
+  return share.allowDownload && !share.watermark;
 }
 
 export type ProjectActor =
@@ -88,7 +96,7 @@ function buildPermissionTable(
         view: true,
         comment: actor.share.allowComments,
         decide: actor.share.allowApprove,
-        downloadOriginal: actor.share.allowDownload,
+        downloadOriginal: allowsDownload(actor.share),
       };
   }
 }

@@ -81,6 +81,8 @@ export const shareSettingsSchema = z.object({
   allowComments: z.boolean(),
   allowApprove: z.boolean(),
   allowDownload: z.boolean(),
+  /** Burns each viewer's identity and the date into the pictures. It overrides `allowDownload`. */
+  watermark: z.boolean(),
   expiresAt: timestampSchema
     .regex(/^(19|2\d)\d\d-/, 'Choose an expiry date from 1900 to 2999.')
     .nullable(),
@@ -98,6 +100,7 @@ export const DEFAULT_SHARE_SETTINGS: Omit<ShareSettings, 'assetIds' | 'title'> =
     allowComments: true,
     allowApprove: true,
     allowDownload: false,
+    watermark: false,
     expiresAt: null,
   };
 
@@ -148,6 +151,7 @@ export const shareSchema = shareSettingsSchema
     /** Omits hidden assets, so it may be empty. */
     assetIds: z.array(idSchema),
     expiresAt: timestampSchema.nullable(),
+    watermark: z.boolean().default(false),
     token: z.string(),
     url: z.string(),
     theme: createTolerantEnum(SHARE_THEMES, 'dark'),
@@ -253,6 +257,13 @@ const sharePageSchema = shareSchema
   .extend({ studioName: z.string() });
 export type SharePage = z.infer<typeof sharePageSchema>;
 
+export const watermarkIdentitySchema = z.object({
+  label: z.string(),
+  /** Whether `label` is a proven address, rather than a typed name. */
+  isVerified: z.boolean(),
+});
+export type WatermarkIdentity = z.infer<typeof watermarkIdentitySchema>;
+
 export const visitSchema = z.object({
   /** The visitor's bearer token. */
   visitToken: z.string(),
@@ -260,6 +271,10 @@ export const visitSchema = z.object({
   author: authorSchema,
   /** Set once a guest has proven an address. */
   guestMail: z.object({ email: z.string(), isEnabled: z.boolean() }).optional(),
+  /** Only for a watermarked share, which serves no picture while `identity` is null. */
+  watermark: z
+    .object({ identity: watermarkIdentitySchema.nullable() })
+    .optional(),
   page: sharePageSchema,
 });
 export type Visit = z.infer<typeof visitSchema>;

@@ -41,3 +41,8 @@ export function readSignedValue(
     ? value
     : null;
 }
+
+/** A short hex id of a JSON value, for keys and URLs. */
+export function hashValue(value: unknown): string {
+  return hashToken(JSON.stringify(value)).slice(0, 24);
+}

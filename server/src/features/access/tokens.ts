@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import {
   buildMediaUrl,
@@ -50,12 +51,13 @@ export function readVisitToken(
   return readSignedValue(services.settings.SECRET, 'visit-token', token);
 }
 
-/** Constant for a session or visit, so that media URLs are cacheable. */
+/** Constant for a session or visit, so that media URLs are cacheable. Another `cacheTag`, in hex, gives other URLs. */
 export function createMediaGrant(
   { settings }: Services,
   { kind, id }: Credential,
+  cacheTag?: string,
 ): string {
-  const credentialId = `${kind}_${id}`;
+  const credentialId = compact([kind, id, cacheTag]).join('_');
   const secret = computeSignature(
     settings.SECRET,
     'media-secret',
@@ -80,12 +82,13 @@ export function readMediaToken(
   token: string,
   mediaKey: string,
 ): Credential | null {
-  const [kind, id, expiryText] = token.split(/[_.]/);
+  const [credentialId = '', expiryText] = token.split('.');
+  const [kind, id, cacheTag] = credentialId.split('_');
   if (!id || (kind !== 'user' && kind !== 'visitor')) {
     return null;
   }
   const expirySeconds = Number(expiryText);
-  const grant = createMediaGrant(services, { kind, id });
+  const grant = createMediaGrant(services, { kind, id }, cacheTag);
   return isExpiryValid(
     mediaKey,
     expirySeconds,

@@ -34,10 +34,12 @@ export async function sendSignedMedia(
 ): Promise<Response> {
   const services = context.get('services');
   const credential = readMediaToken(services, token, mediaKey);
+  // It includes the cache tag, so a new watermark's URL never meets the cached viewer of the old one.
+  const [credentialId] = token.split('.');
   const permitted =
     credential &&
     (await checkCachedAccess(services, async loadCached => {
-      const viewer = await loadCached(`viewer ${credential.id}`, () =>
+      const viewer = await loadCached(`viewer ${credentialId}`, () =>
         findViewer(services, credential),
       );
       const file = viewer && (await findFile(viewer, loadCached));

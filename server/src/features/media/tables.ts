@@ -86,3 +86,9 @@ export const mediaBuilds = pgTable('media_builds', {
 });
 export type BuildRow = typeof mediaBuilds.$inferSelect;
 export type BuildRef = Pick<BuildRow, 'mediaId' | 'generation'>;
+
+/** The storage prefixes that hold files made for watermarked shares, so that a sweep can find them. */
+export const watermarkDirectories = pgTable('watermark_directories', {
+  prefix: text().primaryKey(),
+  writtenAt: createTimestampColumn().notNull(),
+});

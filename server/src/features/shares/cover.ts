@@ -4,6 +4,7 @@ import type { Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import { checkCachedAccess } from '../access/accessCache';
 import { getShareState } from '../access/shareState';
+import { canSeeCleanPictures } from '../access/watermark';
 import { media } from '../media/tables';
 import { listSharedAssets } from './sharedAssets';
 import { findShareByToken, getStudioName } from './shareRows';
@@ -35,7 +36,9 @@ async function findCoverContent(
   return {
     layout: resolveLayout(share.layout, sharedAssets.length),
     studioName: await getStudioName(db, share),
-    poster: choosePoster(row?.previews.thumbnails ?? [], POSTER_PIXEL_WIDTH),
+    poster: canSeeCleanPictures({ share })
+      ? choosePoster(row?.previews.thumbnails ?? [], POSTER_PIXEL_WIDTH)
+      : null,
   };
 }
 

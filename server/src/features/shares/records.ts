@@ -1,5 +1,6 @@
 import { sum } from 'drizzle-orm';
 import { differenceBy, groupBy, omit, pick, uniqBy } from 'es-toolkit';
+import { allowsDownload } from '../../../../domain/permissions';
 import type {
   HiddenAsset,
   Share,
@@ -69,7 +70,7 @@ export async function buildShareRecords(
   return rows.map(row => {
     const sharedAssets = assetsByShare[row.id] ?? [];
     const reviewableAssets = sharedAssets.filter(asset =>
-      canReviewMedia(asset.preview, row.allowDownload),
+      canReviewMedia(asset.preview, allowsDownload(row)),
     );
     return {
       ...omit(row, ['passcodeHash', 'gateVersion', 'revision', 'revokedAt']),

@@ -39,6 +39,7 @@ export const shares = pgTable(
     allowComments: boolean().notNull().default(true),
     allowApprove: boolean().notNull().default(true),
     allowDownload: boolean().notNull().default(false),
+    watermark: boolean().notNull().default(false),
     passcodeHash: text(),
     /** Incremented to end every visit, as when the passcode changes. */
     gateVersion: integer().notNull().default(1),
@@ -98,6 +99,8 @@ export const shareVisits = pgTable(
     /** Stays 0 for the project's own team. */
     viewCount: integer().notNull().default(0),
     viewedAt: createTimestampColumn().notNull().defaultNow(),
+    /** When the visitor last played a watermarked stream. */
+    streamedAt: createTimestampColumn(),
     createdAt: createTimestampColumn().notNull(),
   },
   table => [

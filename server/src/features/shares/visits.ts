@@ -7,6 +7,7 @@ import type {
 } from '../../../../domain/schemas/shares';
 import { getOnlyRow, type Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
+import { hashValue } from '../../platform/signing';
 import { getAuthorId } from '../access/authors';
 import { listProjectAccess } from '../access/projectAccess';
 import {
@@ -19,6 +20,10 @@ import {
   type UserViewer,
   type VisitorViewer,
 } from '../access/viewer';
+import {
+  canSeeCleanPictures,
+  findWatermarkIdentity,
+} from '../access/watermark';
 import { getUserRow } from '../users/records';
 import { recordActivity } from '../activity/recordActivity';
 import { announceShareChange } from './announceShareChange';
@@ -43,9 +48,18 @@ export async function describeVisit(
   const { db } = services;
   const { share, visitId, userId, guestName, guestEmail } = visitor;
   const sharedAssets = await listSharedAssets(db, [share.id]);
+  const watermark = canSeeCleanPictures(visitor)
+    ? undefined
+    : { identity: await findWatermarkIdentity(db, visitor) };
   return {
     visitToken: createVisitToken(services, visitId),
-    mediaGrant: createMediaGrant(services, getCredential(visitor)),
+    // Devices cache pictures by URL, so each watermark has its own.
+    mediaGrant: createMediaGrant(
+      services,
+      getCredential(visitor),
+      watermark && hashValue(watermark),
+    ),
+    watermark,
     author: {
       authorId: getAuthorId(visitor),
       authorName: userId
