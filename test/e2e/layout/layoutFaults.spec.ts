@@ -26,6 +26,11 @@ const FAULTY_PAGES: [title: string, html: string, expectedFault: RegExp][] = [
     /^label "00:12" .* is covered$/,
   ],
   [
+    'a label under a panel that takes no touches',
+    '<div style="pointer-events: none"><div>00:12</div><div style="position: absolute; inset: 0; background: black"></div></div>',
+    /^label "00:12" .* is covered$/,
+  ],
+  [
     'overlapping labels',
     '<div>Status</div><div style="margin-top: -10px">Rating</div>',
     /^label "Rating" .* overlaps label "Status"/,

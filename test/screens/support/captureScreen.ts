@@ -1,5 +1,5 @@
+import { mkdir, writeFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import axe from 'axe-core';
 import { closeSheet, getButton } from '../../e2e/support/browserSteps';
 import { expect } from '../../e2e/support/fixtures';
 import {
@@ -7,10 +7,12 @@ import {
   type LayoutOptions,
 } from '../../support/layout/checkLayout';
 import {
+  getDevToolsSession,
   visitScreenSizes,
   waitForIdleLayout,
   type SizeName,
 } from '../../support/layout/screenSizes';
+import { listSeriousViolations } from './auditAccessibility';
 import { selectColorSchemes, selectSizes } from './variants';
 
 // Between them, these hold both layouts and both palettes.
@@ -18,27 +20,33 @@ const AUDITED_VARIANTS = ['phone.light', 'tablet.dark'];
 // Longer than the app's transitions.
 const SETTLE_MS = 300;
 
-async function listSeriousViolations(page: Page): Promise<string[]> {
-  if (await page.evaluate(() => !globalThis.axe)) {
-    await page.evaluate(axe.source);
-  }
-  const { violations } = await page.evaluate(() =>
-    globalThis.axe.run({ resultTypes: ['violations'] }),
-  );
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(
-      ({ id, nodes }) =>
-        `${id}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`,
-    );
+/** A resize can change a thumbnail's source. A test may also hold an image's request, hence the timeout. */
+function waitForImages(page: Page) {
+  return page.evaluate(async timeoutMs => {
+    await Promise.race([
+      Promise.allSettled([...document.images].map(image => image.decode())),
+      new Promise(resolve => setTimeout(resolve, timeoutMs)),
+    ]);
+  }, SETTLE_MS);
 }
 
-async function saveScreenshots(page: Page, name: string, sizeName: SizeName) {
+/** Takes half the time of `page.screenshot`, which compresses harder and restyles the page. */
+async function saveScreenshot(page: Page, fileName: string) {
+  const session = await getDevToolsSession(page);
+  const { data } = await session.send('Page.captureScreenshot', {
+    optimizeForSpeed: true,
+  });
+  await mkdir('screenshots', { recursive: true });
+  await writeFile(`screenshots/${fileName}`, data, 'base64');
+}
+
+async function saveVariants(page: Page, name: string, sizeName: SizeName) {
   for (const colorScheme of selectColorSchemes(sizeName)) {
     const variant = `${sizeName}.${colorScheme}`;
     await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(SETTLE_MS);
-    await page.screenshot({ path: `screenshots/${name}.${variant}.png` });
+    await waitForImages(page);
+    await waitForIdleLayout(page);
+    await saveScreenshot(page, `${name}.${variant}.png`);
     if (AUDITED_VARIANTS.includes(variant)) {
       expect
         .soft(
@@ -61,7 +69,7 @@ export function captureScreen(
     selectSizes(name, options.sizes),
     async sizeName => {
       await checkCurrentLayout(page, name, sizeName, options);
-      await saveScreenshots(page, name, sizeName);
+      await saveVariants(page, name, sizeName);
     },
   );
 }
@@ -81,7 +89,7 @@ export function captureTransientState(
       await enterState();
       await waitForIdleLayout(page);
       await checkCurrentLayout(page, name, sizeName, options);
-      await saveScreenshots(page, name, sizeName);
+      await saveVariants(page, name, sizeName);
       await exitState?.();
     },
   );

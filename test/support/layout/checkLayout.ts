@@ -20,13 +20,17 @@ export interface LayoutOptions {
 }
 
 /** A fault counts once two measurements agree, since one can catch a transition. */
-export async function findLayoutFaults(page: Page, sizeName: SizeName) {
+export async function findLayoutFaults(
+  page: Page,
+  sizeName: SizeName,
+  allowedFaults?: RegExp,
+) {
   let faults: string[] = [];
   for (let count = 0; count < MAX_MEASUREMENT_COUNT; count += 1) {
     const previousFaults = faults;
     faults = listLayoutFaults(
-      await page.evaluate(measureElements, getInsets(sizeName)),
-    );
+      JSON.parse(await page.evaluate(measureElements, getInsets(sizeName))),
+    ).filter(fault => !allowedFaults?.test(fault));
     if (isEqual(faults, previousFaults)) {
       break;
     }
@@ -43,9 +47,9 @@ export async function checkCurrentLayout(
   { allowedFaults }: LayoutOptions = {},
 ) {
   const { width, height } = page.viewportSize();
-  const faults = (await findLayoutFaults(page, sizeName))
-    .filter(fault => !allowedFaults?.test(fault))
-    .map(fault => `${name} ${width}×${height}: ${fault}`);
+  const faults = (await findLayoutFaults(page, sizeName, allowedFaults)).map(
+    fault => `${name} ${width}×${height}: ${fault}`,
+  );
   expect.soft(faults, `layout of ${name}.${sizeName}`).toEqual([]);
 }
 

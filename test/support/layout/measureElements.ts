@@ -24,8 +24,18 @@ export interface MeasuredElement {
   lineCount?: number;
 }
 
-/** Runs in the page, so it can use nothing outside its body. An open sheet is measured alone. */
-export function measureElements(insets: Box): MeasuredElement[] {
+interface Clipper {
+  element: Element;
+  overflowX: string;
+  overflowY: string;
+  bounds: Box;
+}
+
+/**
+ * Runs in the page, so it can use nothing outside its body. An open sheet is measured alone.
+ * Returns the `MeasuredElement`s as JSON, which Playwright transfers much faster than objects.
+ */
+export function measureElements(insets: Box): string {
   const CONTROL =
     'button, a[href], input, textarea, [role=button], [role=link], [role=tab], [role=radio], [role=checkbox], [role=switch], [role=menuitem]';
   // Users place pins and zoom the picture, so its content may overlap or leave the stage.
@@ -44,21 +54,38 @@ export function measureElements(insets: Box): MeasuredElement[] {
 
   const isScrolling = (overflow: string) => /auto|scroll/.test(overflow);
 
-  function listAncestors({ parentElement }: Element): Element[] {
-    return parentElement
-      ? [parentElement, ...listAncestors(parentElement)]
-      : [];
+  function memoize<Result>(compute: (element: Element) => Result) {
+    const results = new Map<Element, Result>();
+    return (element: Element) => {
+      if (!results.has(element)) {
+        results.set(element, compute(element));
+      }
+      return results.get(element);
+    };
   }
 
-  function findLayer(element: Element) {
-    return (
+  /** Those of `element` and its ancestors that clip their content, innermost first. */
+  const listClippers = memoize((element): Clipper[] => {
+    if (!element) {
+      return [];
+    }
+    const { overflowX, overflowY } = getComputedStyle(element);
+    const outerClippers = listClippers(element.parentElement);
+    if (overflowX === 'visible' && overflowY === 'visible') {
+      return outerClippers;
+    }
+    const bounds = element.getBoundingClientRect();
+    return [{ element, overflowX, overflowY, bounds }, ...outerClippers];
+  });
+
+  const findLayer = memoize(
+    element =>
       element.closest('[role=status][aria-live]') ??
-      listAncestors(element).find(ancestor =>
-        isScrolling(getComputedStyle(ancestor).overflowY),
-      ) ??
-      document.body
-    );
-  }
+      listClippers(element.parentElement).find(({ overflowY }) =>
+        isScrolling(overflowY),
+      )?.element ??
+      document.body,
+  );
 
   function clipBox(element: Element, box: Box, screen: Box) {
     const [visibleBox, reachableBox] = [{ ...box }, { ...box }];
@@ -76,14 +103,14 @@ export function measureElements(insets: Box): MeasuredElement[] {
           target[end] = Math.min(target[end], bounds[end]);
         }
       };
-      for (const ancestor of listAncestors(element)) {
-        const overflow = getComputedStyle(ancestor)[property];
-        if (isScrolling(overflow)) {
+      for (const clipper of listClippers(element.parentElement)) {
+        if (isScrolling(clipper[property])) {
           canScroll = true;
-          isInUnscrolledRow ||= start === 'left' && ancestor.scrollLeft === 0;
+          isInUnscrolledRow ||=
+            start === 'left' && clipper.element.scrollLeft === 0;
         }
-        if (overflow !== 'visible') {
-          applyBounds(ancestor.getBoundingClientRect());
+        if (clipper[property] !== 'visible') {
+          applyBounds(clipper.bounds);
         }
       }
       applyBounds(screen);
@@ -91,21 +118,54 @@ export function measureElements(insets: Box): MeasuredElement[] {
     return { visibleBox, reachableBox, isInUnscrolledRow };
   }
 
+  const opaqueElements = [...document.body.querySelectorAll(':not(svg *)')]
+    .filter(
+      element =>
+        element.checkVisibility({ opacityProperty: true }) &&
+        getComputedStyle(element).backgroundColor.startsWith('rgb('),
+    )
+    .map(element => ({ element, bounds: element.getBoundingClientRect() }));
+
+  /** Topmost first. Hit testing reports that order only for elements that take pointer events. */
+  function sortByPaintOrder(candidates: Element[], x: number, y: number) {
+    const restoreSteps = candidates
+      .filter(element => getComputedStyle(element).pointerEvents === 'none')
+      .map(({ style }: HTMLElement) => {
+        const { pointerEvents } = style;
+        style.setProperty('pointer-events', 'auto', 'important');
+        return () => style.setProperty('pointer-events', pointerEvents);
+      });
+    const stack = document.elementsFromPoint(x, y);
+    restoreSteps.forEach(restore => restore());
+    return stack.filter(element => candidates.includes(element));
+  }
+
+  function isCoveredAt(element: Element, x: number, y: number) {
+    const covers = opaqueElements
+      .filter(
+        ({ element: other, bounds }) =>
+          x >= bounds.left &&
+          x <= bounds.right &&
+          y >= bounds.top &&
+          y <= bounds.bottom &&
+          !element.contains(other) &&
+          !other.contains(element) &&
+          findLayer(other) === findLayer(element),
+      )
+      .map(cover => cover.element);
+    return (
+      covers.length > 0 &&
+      sortByPaintOrder([element, ...covers], x, y).indexOf(element) > 0
+    );
+  }
+
   function isCovered(element: Element, { left, top, right, bottom }: Box) {
-    const isOpaqueCover = (other: Element) =>
-      !element.contains(other) &&
-      other.checkVisibility({ opacityProperty: true }) &&
-      getComputedStyle(other).backgroundColor.startsWith('rgb(') &&
-      findLayer(other) === findLayer(element);
     return (
       right - left > 4 &&
       bottom - top > 4 &&
-      [left + 2, right - 2].some(x => {
-        const stack = document.elementsFromPoint(x, (top + bottom) / 2);
-        return stack
-          .slice(0, Math.max(0, stack.indexOf(element)))
-          .some(isOpaqueCover);
-      })
+      [left + 2, right - 2].some(x =>
+        isCoveredAt(element, x, (top + bottom) / 2),
+      )
     );
   }
 
@@ -230,13 +290,8 @@ export function measureElements(insets: Box): MeasuredElement[] {
     }
   }
 
-  // Hit testing reports paint order only for elements that take pointer events.
-  const hitTestStyle = document.createElement('style');
-  hitTestStyle.textContent = '@layer { * { pointer-events: auto !important } }';
-  document.head.append(hitTestStyle);
   visitElement(
     [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document.body,
   );
-  hitTestStyle.remove();
-  return elements;
+  return JSON.stringify(elements);
 }

@@ -1,4 +1,5 @@
 import type { CDPSession, Page } from '@playwright/test';
+import { isEqual, partition, pick } from 'es-toolkit';
 
 /** The viewports that layouts must fit, each with the safe-area insets of a device of that size. */
 export const SCREEN_SIZES = {
@@ -48,24 +49,40 @@ export function waitForIdleLayout(page: Page) {
     });
     for (let frame = 0; frame < 30 && idleFrameCount < 4; frame += 1) {
       await new Promise(requestAnimationFrame);
-      // The safe-area provider reads new insets at the end of a CSS transition.
-      const isTransitioning = document
-        .getAnimations()
-        .some(animation => animation instanceof CSSTransition);
-      idleFrameCount = isTransitioning ? 0 : idleFrameCount + 1;
+      idleFrameCount += 1;
     }
     observer.disconnect();
   });
 }
 
-async function resizePage(page: Page, { width, height }, insets) {
+export async function getDevToolsSession(page: Page) {
   if (!sessions.has(page)) {
     sessions.set(page, await page.context().newCDPSession(page));
   }
-  await sessions
-    .get(page)
-    .send('Emulation.setSafeAreaInsetsOverride', { insets });
-  await page.setViewportSize({ width, height });
+  return sessions.get(page);
+}
+
+/** The safe-area provider animates its insets, which renders the whole app up to three times for one resize. */
+function disableTransitions() {
+  if (!document.getElementById('no-transitions')) {
+    document.head.insertAdjacentHTML(
+      'beforeend',
+      '<style id="no-transitions">* { transition: none !important }</style>',
+    );
+  }
+}
+
+async function resizePage(page: Page, { width, height }, insets) {
+  const session = await getDevToolsSession(page);
+  await Promise.all([
+    page.evaluate(disableTransitions),
+    session.send('Emulation.setSafeAreaInsetsOverride', { insets }),
+  ]);
+  if (isEqual(page.viewportSize(), { width, height })) {
+    await page.evaluate(() => dispatchEvent(new Event('resize')));
+  } else {
+    await page.setViewportSize({ width, height });
+  }
   await waitForIdleLayout(page);
 }
 
@@ -73,16 +90,25 @@ export function setScreenSize(page: Page, sizeName: SizeName) {
   return resizePage(page, SCREEN_SIZES[sizeName], getInsets(sizeName));
 }
 
-/** Calls `visitSize` with the page at each size, then restores the viewport, without insets. */
+/** Calls `visitSize` with the page at each size, and ends at the original viewport. */
 export async function visitScreenSizes(
   page: Page,
   sizeNames: SizeName[],
   visitSize: (sizeName: SizeName) => Promise<unknown>,
 ) {
   const originalViewport = page.viewportSize();
-  for (const sizeName of sizeNames) {
+  // Resizing is the main cost, so the original size comes last.
+  const [originalSizes, otherSizes] = partition(sizeNames, sizeName =>
+    isEqual(
+      pick(SCREEN_SIZES[sizeName], ['width', 'height']),
+      originalViewport,
+    ),
+  );
+  for (const sizeName of [...otherSizes, ...originalSizes]) {
     await setScreenSize(page, sizeName);
     await visitSize(sizeName);
   }
-  await resizePage(page, originalViewport, NO_INSETS);
+  if (!isEqual(page.viewportSize(), originalViewport)) {
+    await resizePage(page, originalViewport, NO_INSETS);
+  }
 }
