@@ -30,8 +30,8 @@ export function decodeFolderQuery(text: string): FolderQuery | null {
 
 interface QueryInput<Item> {
   folderPaths: FolderPaths;
-  /** The assets of each folder in `folderPaths`, in that order. */
-  assetLists: readonly (readonly Item[])[];
+  /** Folder by folder, in the order of `folderPaths`. */
+  assets: readonly Item[];
   fields: readonly FieldDefinition[];
   people: readonly NamedPerson[];
   countOpenThreads: (asset: Item) => number;
@@ -53,7 +53,7 @@ export function runFolderQuery<Item extends ArrangeableAsset>(
 ): QueryResult<Item> {
   const { folderPaths, fields, people, countOpenThreads, retainedIds } = input;
   // Sorting comes first, since it reuses the name order while its input stays the same.
-  const assets = sortAssets(input.assetLists.flat(), query, fields, people);
+  const assets = sortAssets(input.assets, query, fields, people);
   const matchingAssets = filterAssets(assets, query.filter, countOpenThreads);
   let shownAssets = matchingAssets;
   if (retainedIds && matchingAssets.length < assets.length) {

@@ -114,6 +114,20 @@ function pickItems<Item>(
   return direction === 'asc' ? picked : picked.reverse();
 }
 
+// Lists of records are immutable too.
+const nameOrders = new WeakMap<readonly NamedItem[], readonly NamedItem[]>();
+
+/** Reads no record when only the sort, grouping or filter of `assets` has changed. */
+function getNameOrder<Item extends NamedItem>(
+  assets: readonly Item[],
+): readonly Item[] {
+  const sorted =
+    nameOrders.get(assets) ??
+    pickItems(assets, sortIndicesWithCache(assets.map(getNameKey)), 'asc');
+  nameOrders.set(assets, sorted);
+  return sorted as readonly Item[];
+}
+
 export function sortByName<Item extends NamedItem>(
   items: readonly Item[],
   direction: SortDirection = 'asc',
@@ -222,10 +236,11 @@ export function sortAssets<Item extends ArrangeableAsset>(
   const getValue = field
     ? createCustomGetter(field, people)
     : createBuiltInGetter(sortField, people);
-  const nameOrder = sortIndicesWithCache(assets.map(getNameKey));
-  return getValue
-    ? sortByValue(pickItems(assets, nameOrder, 'asc'), getValue, sortDir)
-    : pickItems(assets, nameOrder, sortDir);
+  const nameOrder = getNameOrder(assets);
+  if (getValue) {
+    return sortByValue(nameOrder, getValue, sortDir);
+  }
+  return sortDir === 'asc' ? nameOrder.slice() : nameOrder.slice().reverse();
 }
 
 /** Folders have only a name and a date; under any other `sortField` they stay in name order. */

@@ -23,7 +23,7 @@ const folderPaths = buildFolderPaths(FOLDERS[0], id =>
 function runQuery(changes = {}, retainedIds = null) {
   return runFolderQuery(buildFolderQuery('shoot', changes), {
     folderPaths,
-    assetLists: [...folderPaths.keys()].map(id =>
+    assets: [...folderPaths.keys()].flatMap(id =>
       ASSETS.filter(({ folderId }) => folderId === id),
     ),
     fields: [],

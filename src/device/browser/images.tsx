@@ -1,5 +1,4 @@
 import type { CSSProperties, ReactNode } from 'react';
-import { View } from 'react-native';
 import type {
   CachedImageProps,
   ImageServices,
@@ -7,6 +6,7 @@ import type {
 
 const IMAGE_STYLE: CSSProperties = {
   position: 'absolute',
+  inset: 0,
   width: '100%',
   height: '100%',
   // Keeps the browser's image drag and long-press menu from taking over gestures.
@@ -18,26 +18,23 @@ const IMAGE_STYLE: CSSProperties = {
 function CachedImage({
   uri,
   resizeMode,
-  style,
   onLoad,
   onError,
 }: CachedImageProps): ReactNode {
   const objectFit = resizeMode === 'stretch' ? 'fill' : resizeMode;
   return (
-    <View style={style}>
-      <img
-        key={uri}
-        src={uri}
-        alt=""
-        decoding="async"
-        style={{ ...IMAGE_STYLE, objectFit }}
-        onLoad={onLoad}
-        onError={event => {
-          event.currentTarget.hidden = true;
-          onError?.();
-        }}
-      />
-    </View>
+    <img
+      key={uri}
+      src={uri}
+      alt=""
+      decoding="async"
+      style={{ ...IMAGE_STYLE, objectFit }}
+      onLoad={onLoad}
+      onError={event => {
+        event.currentTarget.hidden = true;
+        onError?.();
+      }}
+    />
   );
 }
 

@@ -1,46 +1,30 @@
 import { uniq } from 'es-toolkit';
 import type { AssetGroup } from '../../../domain/grouping';
-import type { Asset } from '../../../domain/schemas/assets';
-import type { Folder } from '../../../domain/schemas/folders';
 
-export interface ArrangedGroup extends Omit<AssetGroup, 'assets'> {
-  assetIds: string[];
+/** A record, of which only the id may be read: an arrangement can be frozen while records change. */
+export interface ArrangedItem {
+  id: string;
 }
 
-/** What a folder shows, in order. It holds only ids, so it can be frozen while records change. */
+export type ArrangedGroup = AssetGroup<ArrangedItem>;
+
+/** What a folder shows, in order. Ids are listed on demand, so that a new order is drawn sooner. */
 export interface Arrangement {
-  folderIds: string[];
+  folders: readonly ArrangedItem[];
   /** In sort order, whatever the grouping. */
-  assetIds: string[];
+  assets: readonly ArrangedItem[];
   groups: ArrangedGroup[] | null;
 }
 
-export function listIds(items: readonly { id: string }[]): string[] {
+export function listIds(items: readonly ArrangedItem[]): string[] {
   return items.map(item => item.id);
 }
 
 /** Each asset once, at its first appearance on screen. */
-export function listShownAssetIds({ assetIds, groups }: Arrangement): string[] {
-  return groups ? uniq(groups.flatMap(group => group.assetIds)) : assetIds;
+export function listShownAssetIds({ assets, groups }: Arrangement): string[] {
+  return listIds(groups ? uniq(groups.flatMap(group => group.assets)) : assets);
 }
 
 export function listShownIds(arrangement: Arrangement): string[] {
-  return [...arrangement.folderIds, ...listShownAssetIds(arrangement)];
-}
-
-export function buildArrangement(
-  folders: Folder[],
-  assets: readonly Asset[],
-  assetGroups: AssetGroup[] | null,
-): Arrangement {
-  return {
-    folderIds: listIds(folders),
-    assetIds: listIds(assets),
-    groups:
-      assetGroups?.map(group => ({
-        key: group.key,
-        value: group.value,
-        assetIds: listIds(group.assets),
-      })) ?? null,
-  };
+  return [...listIds(arrangement.folders), ...listShownAssetIds(arrangement)];
 }

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createRequiredContext } from '../../shared/createRequiredContext';
 
-type SheetName =
+export type SheetName =
   | 'view'
   | 'sort'
   | 'group'

@@ -1,3 +1,4 @@
+import type { ArrangedItem } from './arrangement';
 import { changeSelection } from './browserStore';
 import { listMatchingIds, type FilterMatches } from './filterMatches';
 import { sliceTileRange } from './rows';
@@ -9,7 +10,7 @@ export interface SelectionAnchor extends TileHit {
 }
 
 interface Options {
-  tileIds: string[];
+  tiles: ArrangedItem[];
   matches: FilterMatches;
   selectedIds: ReadonlySet<string> | null;
   anchor: SelectionAnchor | null;
@@ -17,18 +18,18 @@ interface Options {
 
 /** Without a usable anchor, a range starts at the first selected tile, or else at `tile`. */
 function resolveAnchor(
-  { tileIds, selectedIds, anchor }: Options,
+  { tiles, selectedIds, anchor }: Options,
   tile: TileHit,
 ): SelectionAnchor {
   if (
     anchor &&
     selectedIds?.has(anchor.id) &&
-    tileIds[anchor.index] === anchor.id
+    tiles[anchor.index]?.id === anchor.id
   ) {
     return anchor;
   }
-  const index = tileIds.findIndex(id => selectedIds?.has(id));
-  const id = tileIds[index];
+  const index = tiles.findIndex(({ id }) => selectedIds?.has(id));
+  const id = tiles[index]?.id;
   return { ...(id === undefined ? tile : { id, index }), rangeIds: [] };
 }
 
@@ -43,7 +44,7 @@ export function extendSelection(
     anchor.rangeIds,
     false,
   ).add(anchor.id);
-  const spannedIds = sliceTileRange(options.tileIds, anchor.index, tile.index);
+  const spannedIds = sliceTileRange(options.tiles, anchor.index, tile.index);
   const rangeIds = listMatchingIds(spannedIds, options.matches).filter(
     id => !keptIds.has(id),
   );

@@ -42,7 +42,7 @@ export function startDragSelection(
   function extendTo(index: number): void {
     if (index !== lastIndex) {
       lastIndex = index;
-      const ids = sliceTileRange(model.tileIds, originIndex, index);
+      const ids = sliceTileRange(model.tiles, originIndex, index);
       const changedIds = isAdding ? listMatchingIds(ids, matches) : ids;
       setSelection(changeSelection(baseIds, changedIds, isAdding));
     }

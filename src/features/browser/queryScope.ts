@@ -21,16 +21,21 @@ export function useQueryFolderPaths(
 }
 
 /** The assets of each folder in `folderPaths`, before any filter. */
-export function useAssetLists(
-  projectId: string,
-  folderPaths: FolderPaths,
-): Asset[][] {
+function useAssetLists(projectId: string, folderPaths: FolderPaths): Asset[][] {
   return useSyncState(
     useShallow(state => {
       const assets = selectAssets(state, projectId);
       return [...folderPaths.keys()].map(id => assets.listByParent(id));
     }),
   );
+}
+
+/** Those assets as one list, which keeps its identity until one of them changes. */
+export function useScopeAssets(
+  projectId: string,
+  folderPaths: FolderPaths,
+): Asset[] {
+  return useAssetLists(projectId, folderPaths).flat();
 }
 
 /** The number of assets that the open folder or collection would show with no criteria. */

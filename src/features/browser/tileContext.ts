@@ -6,6 +6,7 @@ import type { ProjectPermission } from '../../../domain/permissions';
 import type { FieldDefinition } from '../../../domain/schemas/fields';
 import type { Person } from '../../../domain/schemas/projects';
 import { createRequiredContext } from '../../shared/createRequiredContext';
+import type { TileLabels } from './tileLabels';
 import type { TileMetrics } from './tileMetrics';
 import type { ViewPrefs } from './viewPrefs';
 
@@ -13,6 +14,7 @@ import type { ViewPrefs } from './viewPrefs';
 export interface TileSettings {
   /** One for all tiles, since each `useTranslation` is costly to mount and to render. */
   t: TFunction<'browser'>;
+  labels: TileLabels;
   projectId: string;
   folderPaths: FolderPaths;
   /** Each asset's tile names its folder. */
@@ -23,8 +25,8 @@ export interface TileSettings {
   /** The table's horizontal scroll offset. */
   scrollX: SharedValue<number>;
   fontScale: number;
-  /** The height of a tile's fields when none is blank. Tiles reserve it, so edits never resize them. */
-  fieldLinesHeight: number;
+  /** The lines of a tile's fields when none is blank. Tiles reserve them all, so edits never resize them. */
+  fieldLineCount: number;
   fields: FieldDefinition[];
   people: Person[];
   permissions: ProjectPermission[];

@@ -18,7 +18,7 @@ export interface ListLayout {
 
 export interface TileHit {
   id: string;
-  /** In the model's `tileIds`. */
+  /** In the model's `tiles`. */
   index: number;
 }
 
@@ -40,7 +40,7 @@ export function findTileIndex(
     const row = model.rows[index];
     const layout = list.getLayout(index);
     if (!row || !layout) {
-      return model.tileIds.length - 0.5;
+      return model.tiles.length - 0.5;
     }
     if (contentY < layout.y + layout.height) {
       return getTileIndex(row, xFraction, columnCounts);
@@ -62,7 +62,7 @@ export function findTile(
   }
   const { list, model } = layout;
   const index = findTileIndex(layout, point);
-  const id = model.tileIds[index];
+  const id = model.tiles[index]?.id;
   const isOnStickyHeader =
     point.y < GROUP_HEADER_HEIGHT &&
     model.headerIndices.some(

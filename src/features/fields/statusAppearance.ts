@@ -1,4 +1,5 @@
-import type { Asset, Status } from '../../../domain/schemas/assets';
+import { memoize } from 'es-toolkit';
+import type { Asset, Status, Verdict } from '../../../domain/schemas/assets';
 import { findConflictingVerdict } from '../../../domain/verdict';
 import { i18n } from '../../i18n';
 import type { ColorName } from '../../shared/theme/palette';
@@ -18,12 +19,17 @@ const STATUS_STYLES: Record<Status, Omit<StatusAppearance, 'label'>> = {
   rejected: { icon: 'cancel', color: 'rejected' },
 };
 
-export function getStatusAppearance(status: Status): StatusAppearance {
-  return {
+/** Memoized, since every tile asks. The language is fixed at startup. */
+export const getStatusAppearance = memoize(
+  (status: Status): StatusAppearance => ({
     ...STATUS_STYLES[status],
     label: i18n.t(`statuses.${status}`, { ns: 'fields' }),
-  };
-}
+  }),
+);
+
+const describeConflict = memoize((verdict: Exclude<Verdict, 'approved'>) =>
+  i18n.t(`conflicts.${verdict}`, { ns: 'fields' }),
+);
 
 /** Like `getStatusAppearance`, with a warning where Status says Approved and the verdict does not. */
 export function getAssetStatusAppearance(
@@ -36,7 +42,7 @@ export function getAssetStatusAppearance(
         icon: 'error-outline',
         color: 'needsReview',
         label: appearance.label,
-        description: i18n.t(`conflicts.${verdict}`, { ns: 'fields' }),
+        description: describeConflict(verdict),
       }
     : { description: appearance.label, ...appearance };
 }

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { StyleProp, View, ViewStyle } from 'react-native';
+import type { View } from 'react-native';
 import { createRequiredContext } from '../createRequiredContext';
 import type { CommentServices } from './comments';
 import type { DateServices } from './dates';
@@ -14,25 +14,12 @@ import type { SharingServices } from './sharing';
 export interface CachedImageProps {
   uri: string;
   resizeMode: 'cover' | 'contain' | 'stretch';
-  style?: StyleProp<
-    Pick<
-      ViewStyle,
-      | 'position'
-      | 'top'
-      | 'right'
-      | 'bottom'
-      | 'left'
-      | 'width'
-      | 'height'
-      | 'flex'
-    >
-  >;
   onLoad?: () => void;
   onError?: () => void;
 }
 
 export interface ImageServices {
-  /** Never shows the previous `uri` while the next one loads. */
+  /** Fills its parent. Never shows the previous `uri` while the next one loads. */
   CachedImage: ComponentType<CachedImageProps>;
   clearImageCache(): Promise<void>;
 }

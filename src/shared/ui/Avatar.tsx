@@ -59,13 +59,7 @@ export function Avatar({ name, imageUrl, size = 28 }: Props): ReactNode {
       ) : (
         <Icon name="person" size={size * 0.6} fill={MEDIA_COLORS.onOverlay} />
       )}
-      {imageUrl ? (
-        <CachedImage
-          uri={imageUrl}
-          resizeMode="cover"
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {imageUrl ? <CachedImage uri={imageUrl} resizeMode="cover" /> : null}
     </View>
   );
 }

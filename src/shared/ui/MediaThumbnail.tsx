@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { MediaKind } from '../../../domain/schemas/media';
 import { useMediaUrlResolver } from '../api/viewerContext';
 import { useDevice } from '../device/device';
@@ -45,11 +45,7 @@ export function MediaThumbnail({
   return (
     <View style={[styles.frame, style]}>
       {thumbKey !== null && (
-        <CachedImage
-          uri={resolveMediaUrl(thumbKey)}
-          resizeMode={resizeMode}
-          style={StyleSheet.absoluteFill}
-        />
+        <CachedImage uri={resolveMediaUrl(thumbKey)} resizeMode={resizeMode} />
       )}
       {previewError ? (
         <PreviewErrorCover reason={previewError} lineCount={errorLineCount} />

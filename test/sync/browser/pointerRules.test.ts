@@ -12,7 +12,7 @@ describe('a Shift-click', () => {
     let state = { selectedIds: selected ? new Set(selected) : null, anchor };
     for (const id of clicked) {
       state = extendSelection(
-        { ...state, tileIds, matches },
+        { ...state, tiles: tileIds.map(tileId => ({ id: tileId })), matches },
         { id, index: tileIds.lastIndexOf(id) },
       );
     }

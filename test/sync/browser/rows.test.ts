@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest';
 import { groupAssets } from '../../../domain/grouping';
-import type { Folder } from '../../../domain/schemas/folders';
 import {
-  buildArrangement,
+  listIds,
   listShownAssetIds,
 } from '../../../src/features/browser/arrangement';
 import {
@@ -18,16 +17,18 @@ const assets = [
   buildAsset('b', { tags: ['x', 'y'] }),
   buildAsset('c', { tags: ['y'] }),
 ];
-const arrangement = buildArrangement(
-  [{ id: 'folder' } as Folder],
+const arrangement = {
+  folders: [{ id: 'folder' }],
   assets,
-  groupAssets(assets, 'tags', []),
-);
+  groups: groupAssets(assets, 'tags', []),
+};
 
 test('folders come first, then each group under its header', () => {
   const { rows, headerIndices } = buildRows(arrangement, COLUMN_COUNTS, []);
   expect(
-    rows.map(row => (row.type === 'group' ? row.group.key : row.ids)),
+    rows.map(row =>
+      row.type === 'group' ? row.group.key : listIds(row.items),
+    ),
   ).toEqual([['folder'], 'x', ['b'], 'y', ['a', 'b'], ['c']]);
   expect(headerIndices).toEqual([1, 3]);
 });
@@ -37,10 +38,8 @@ test('an asset with two tags is in the Player order once', () => {
 });
 
 test('a collapsed group keeps its header and has no tiles', () => {
-  const { tileIds, headerIndices } = buildRows(arrangement, COLUMN_COUNTS, [
-    'y',
-  ]);
-  expect(tileIds).toEqual(['folder', 'b']);
+  const { tiles, headerIndices } = buildRows(arrangement, COLUMN_COUNTS, ['y']);
+  expect(listIds(tiles)).toEqual(['folder', 'b']);
   expect(headerIndices).toEqual([1, 3]);
 });
 
@@ -53,10 +52,10 @@ test.each([
 ])(
   'a drag %s covers only the tiles it passed',
   (_title, from, to, expected) => {
-    const { rows, tileIds } = buildRows(arrangement, COLUMN_COUNTS, []);
+    const { rows, tiles } = buildRows(arrangement, COLUMN_COUNTS, []);
     const [first, second] = [from, to].map(([rowIndex, xFraction]) =>
       getTileIndex(rows[rowIndex], xFraction, COLUMN_COUNTS),
     );
-    expect(sliceTileRange(tileIds, first, second)).toEqual(expected);
+    expect(sliceTileRange(tiles, first, second)).toEqual(expected);
   },
 );

@@ -159,7 +159,7 @@ export async function listOrderedAssetIds(
   );
   const { shownAssets, groups } = runFolderQuery(query, {
     folderPaths,
-    assetLists: folderIds.map(id => assetsByFolderId.get(id) ?? []),
+    assets: folderIds.flatMap(id => assetsByFolderId.get(id) ?? []),
     fields,
     people,
     countOpenThreads: ({ id }) => Number(idsWithOpenThreads.has(id)),

@@ -39,6 +39,7 @@ import { ItemSheets } from './sheets/ItemSheets';
 import { LazySheets } from './sheets/LazySheets';
 import { QuerySheets } from './sheets/QuerySheets';
 import { SelectionMenu } from './sheets/SelectionMenu';
+import { SheetSlot } from './sheets/SheetSlot';
 import { VersionSheets } from './sheets/VersionSheets';
 import { EmptyFolder } from './states/EmptyFolder';
 
@@ -87,7 +88,7 @@ export function FolderView({
   useHardwareBack(isFocused, isSelecting ? endSelection : goUp);
 
   const canUpload = !collection && project.permissions.includes('upload');
-  const shownCount = arrangement.folderIds.length + arrangement.assetIds.length;
+  const shownCount = arrangement.folders.length + arrangement.assets.length;
   const collectionStrip =
     location.id === project.rootFolderId ? (
       <CollectionStrip projectId={projectId} onOpen={openCollection} />
@@ -198,19 +199,21 @@ export function FolderView({
           project={project}
           collection={collection}
           controls={controls}
-          matchCount={load.isComplete ? arrangement.assetIds.length : undefined}
+          matchCount={load.isComplete ? arrangement.assets.length : undefined}
           onOpenCollection={openCollection}
         />
-        <FolderMenu
-          project={project}
-          folder={folder}
-          collection={collection}
-          arrangement={arrangement}
-          isSettled={load.isSettled}
-          onRefresh={refresh.refreshFolder}
-          onExportList={actions.exportList}
-          onDeleteCollection={goUp}
-        />
+        <SheetSlot names={['folderMenu']}>
+          <FolderMenu
+            project={project}
+            folder={folder}
+            collection={collection}
+            arrangement={arrangement}
+            isSettled={load.isSettled}
+            onRefresh={refresh.refreshFolder}
+            onExportList={actions.exportList}
+            onDeleteCollection={goUp}
+          />
+        </SheetSlot>
         <ItemSheets folder={folder} actions={actions} />
         <SelectionMenu projectId={projectId} actions={actions} />
         <VersionSheets folder={folder} />

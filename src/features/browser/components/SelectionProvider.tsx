@@ -30,6 +30,12 @@ interface Props {
   children: ReactNode;
 }
 
+/** A hook of its own, so that React Compiler doesn't repeat it when the selection changes. */
+function useShownIds(arrangement: Arrangement | null): string[] {
+  'use memo';
+  return arrangement ? listShownIds(arrangement) : [];
+}
+
 /** Resolves the selection once for all bars. A change renders only the users of `useSelection`. */
 export function SelectionProvider({
   folder,
@@ -39,7 +45,7 @@ export function SelectionProvider({
   children,
 }: Props): ReactNode {
   const selectedIds = useBrowserState(state => state.selectedIds);
-  const shownIds = selectedIds ? listShownIds(arrangement) : [];
+  const shownIds = useShownIds(selectedIds && arrangement);
   const ids = shownIds.filter(id => selectedIds?.has(id));
   const items = useItemSet(folder, ids);
   const isAllSelected =

@@ -92,7 +92,7 @@ export function useListGestures(
     },
   };
 
-  const clicks = useTileClicks(model.tileIds, onOpenItem);
+  const clicks = useTileClicks(model.tiles, onOpenItem);
   const pinch = usePinchResize(viewControls);
   const selectGesture = useDragSelect(target, () => {
     hasActivatedRef.current = false;

@@ -1,5 +1,6 @@
 import { useContext, useRef } from 'react';
 import type { ItemType } from '../../../../domain/names';
+import type { ArrangedItem } from '../arrangement';
 import { useBrowserStore } from '../browserStore';
 import { extendSelection, type SelectionAnchor } from '../clickSelection';
 import { FilterMatchesContext } from '../filterMatches';
@@ -20,7 +21,7 @@ interface TileClicks {
 
 /** What a tap, a click with Shift, Cmd or Ctrl, and a right click do. */
 export function useTileClicks(
-  tileIds: string[],
+  tiles: ArrangedItem[],
   onOpenItem: (type: ItemType, id: string) => void,
 ): TileClicks {
   const store = useBrowserStore();
@@ -41,7 +42,7 @@ export function useTileClicks(
     }
     if (click?.isRange) {
       const extended = extendSelection(
-        { tileIds, matches, selectedIds, anchor: anchorRef.current },
+        { tiles, matches, selectedIds, anchor: anchorRef.current },
         click,
       );
       anchorRef.current = extended.anchor;

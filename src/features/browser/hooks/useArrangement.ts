@@ -13,10 +13,10 @@ import {
 import { useChildFolders } from '../../../sync/recordHooks';
 import { selectOpenThreadCount } from '../../../sync/selectors';
 import { useSyncState } from '../../../sync/syncContext';
-import { buildArrangement, listIds, type Arrangement } from '../arrangement';
+import { listIds, type Arrangement } from '../arrangement';
 import { useBrowserState, useIsSelecting } from '../browserStore';
 import type { FilterMatches } from '../filterMatches';
-import { useAssetLists } from '../queryScope';
+import { useScopeAssets } from '../queryScope';
 import { useFolderProgress } from './useFolderLoad';
 import { useStoreFolderOrder } from './useStoreFolderOrder';
 
@@ -25,7 +25,11 @@ interface ArrangedItems {
   matches: FilterMatches;
 }
 
-const EMPTY_ARRANGEMENT = buildArrangement([], [], null);
+const EMPTY_ARRANGEMENT: Arrangement = {
+  folders: [],
+  assets: [],
+  groups: null,
+};
 
 /** Returns `value` as it was when `freezeKey` last changed, or the current one while that is null. */
 function useFrozenValue<Value>(value: Value, freezeKey: string | null): Value {
@@ -46,7 +50,7 @@ function useLiveArrangement(
   const fields = useProjectFields(projectId);
   const people = useProjectPeople(projectId);
   const childFolders = useChildFolders(projectId, folderId);
-  const assetLists = useAssetLists(projectId, folderPaths);
+  const assets = useScopeAssets(projectId, folderPaths);
   // Only this criterion reads comments, so without it a new comment renders nothing here.
   const syncState = useSyncState(state =>
     filter.hasOpenComments ? state : null,
@@ -55,7 +59,7 @@ function useLiveArrangement(
 
   const { matchingAssets, shownAssets, groups } = runFolderQuery(query, {
     folderPaths,
-    assetLists,
+    assets,
     fields,
     people,
     retainedIds,
@@ -66,7 +70,7 @@ function useLiveArrangement(
     ? []
     : sortFolders(childFolders, query);
   return {
-    arrangement: buildArrangement(folders, shownAssets, groups),
+    arrangement: { folders, assets: shownAssets, groups },
     matches:
       countActiveCriteria(filter) > 0 ? new Set(listIds(matchingAssets)) : null,
   };

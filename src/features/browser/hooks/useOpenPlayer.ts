@@ -23,7 +23,7 @@ export function useOpenPlayer(
     assetListIdRef.current = undefined;
     if (revealId) {
       const groupKey = arrangement.groups?.find(group =>
-        group.assetIds.includes(revealId),
+        group.assets.some(({ id }) => id === revealId),
       )?.key;
       store.setState(({ collapsedKeys }) => ({
         revealId,

@@ -36,17 +36,12 @@ export function AttachmentPicture({
         style={styles.stage}
       >
         {thumbnailUri !== null && status !== 'loaded' && (
-          <CachedImage
-            uri={thumbnailUri}
-            resizeMode="contain"
-            style={StyleSheet.absoluteFill}
-          />
+          <CachedImage uri={thumbnailUri} resizeMode="contain" />
         )}
         {screenUri !== null && status !== 'failed' && (
           <CachedImage
             uri={screenUri}
             resizeMode="contain"
-            style={StyleSheet.absoluteFill}
             onLoad={() => setStatus('loaded')}
             onError={() => setStatus('failed')}
           />

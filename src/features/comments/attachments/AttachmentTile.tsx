@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useDevice } from '../../../shared/device/device';
 import { formatBytes } from '../../../shared/format';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../../shared/theme/metrics';
@@ -39,11 +39,7 @@ export function AttachmentTile({
           color="inkSoft"
         />
         {previewUri !== null && (
-          <CachedImage
-            uri={previewUri}
-            resizeMode="cover"
-            style={StyleSheet.absoluteFill}
-          />
+          <CachedImage uri={previewUri} resizeMode="cover" />
         )}
       </View>
       <View style={styles.labels}>

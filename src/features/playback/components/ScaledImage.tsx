@@ -29,11 +29,7 @@ export function ScaledImage({
   ];
   return (
     <View style={[styles.frame, { width, height, transform }]}>
-      <CachedImage
-        uri={resolveMediaUrl(mediaKey)}
-        resizeMode="stretch"
-        style={StyleSheet.absoluteFill}
-      />
+      <CachedImage uri={resolveMediaUrl(mediaKey)} resizeMode="stretch" />
     </View>
   );
 }

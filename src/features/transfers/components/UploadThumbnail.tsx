@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Asset } from '../../../../domain/schemas/assets';
 import { MEDIA_KINDS } from '../../../../domain/schemas/media';
 import { cacheKeys } from '../../../shared/api/cacheKeys';
@@ -35,11 +34,7 @@ export function UploadThumbnail({ upload, asset }: Props): ReactNode {
       style={transferStyles.thumbnail}
     >
       {previewUri && !thumbKey ? (
-        <CachedImage
-          uri={previewUri}
-          resizeMode="cover"
-          style={StyleSheet.absoluteFill}
-        />
+        <CachedImage uri={previewUri} resizeMode="cover" />
       ) : null}
     </MediaThumbnail>
   );

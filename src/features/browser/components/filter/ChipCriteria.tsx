@@ -16,7 +16,7 @@ import { KIND_ICONS } from '../../../../shared/ui/MediaThumbnail';
 import { SectionTitle } from '../../../../shared/ui/RowGroup';
 import { getStatusAppearance } from '../../../fields/statusAppearance';
 import type { FilterControls } from '../../hooks/useQueryControls';
-import { useAssetLists, useFolderPaths } from '../../queryScope';
+import { useScopeAssets, useFolderPaths } from '../../queryScope';
 
 type Props<Key extends keyof AssetFilter> = Pick<AssetFilter, Key> &
   Pick<FilterControls, 'updateFilter'>;
@@ -104,8 +104,8 @@ export function StatusChips({
 
 /** A hook of its own, so that React Compiler doesn't repeat it when the filter changes. */
 function useTagsInScope(projectId: string): string[] {
-  const assetLists = useAssetLists(projectId, useFolderPaths());
-  return listTagUsages(assetLists.flat()).map(usage => usage.name);
+  const assets = useScopeAssets(projectId, useFolderPaths());
+  return listTagUsages(assets).map(usage => usage.name);
 }
 
 export function TagChips({

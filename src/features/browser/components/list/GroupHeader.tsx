@@ -10,11 +10,12 @@ import {
   getStatusAppearance,
   type StatusAppearance,
 } from '../../../fields/statusAppearance';
-import type { ArrangedGroup } from '../../arrangement';
+import { listIds, type ArrangedGroup } from '../../arrangement';
 import {
   changeSelection,
   useBrowserState,
   useBrowserStore,
+  useIsSelecting,
 } from '../../browserStore';
 import { getFieldLabel } from '../../fieldText';
 import {
@@ -64,6 +65,46 @@ function useGroupAppearance(
   }
 }
 
+function GroupCheckbox({
+  group,
+  name,
+}: {
+  group: ArrangedGroup;
+  name: string;
+}): ReactNode {
+  const styles = useStyles();
+  const { t } = useTileSettings();
+  const store = useBrowserStore();
+  const matches = useContext(FilterMatchesContext);
+  const { canSelectAll } = useSelection();
+  const assetIds = listIds(group.assets);
+  const isSelected = useBrowserState(
+    ({ selectedIds }) =>
+      selectedIds !== null && isFullySelected(assetIds, selectedIds, matches),
+  );
+
+  const toggleSelection = (): void => {
+    const { selectedIds, setSelection } = store.getState();
+    const ids = isSelected ? assetIds : listMatchingIds(assetIds, matches);
+    setSelection(changeSelection(selectedIds, ids, !isSelected));
+  };
+
+  return (
+    <PinnedCell>
+      <Touchable
+        role="checkbox"
+        aria-label={t('group.select', { name })}
+        aria-checked={isSelected}
+        disabled={!canSelectAll && !isSelected}
+        onPress={toggleSelection}
+        style={styles.checkbox}
+      >
+        <SelectionMark isSelected={isSelected} />
+      </Touchable>
+    </PinnedCell>
+  );
+}
+
 export function GroupHeader({
   group,
   groupBy,
@@ -73,22 +114,8 @@ export function GroupHeader({
   const styles = useStyles();
   const { t } = useTileSettings();
   const { label: name, icon, color } = useGroupAppearance(group, groupBy);
-  const store = useBrowserStore();
-  const matches = useContext(FilterMatchesContext);
-  const { canSelectAll } = useSelection();
-  const { assetIds } = group;
-  const isSelected = useBrowserState(
-    ({ selectedIds }) =>
-      selectedIds && isFullySelected(assetIds, selectedIds, matches),
-  );
-  const count = assetIds.length;
-
-  const toggleSelection = (): void => {
-    const { selectedIds, setSelection } = store.getState();
-    const ids = isSelected ? assetIds : listMatchingIds(assetIds, matches);
-    setSelection(changeSelection(selectedIds, ids, !isSelected));
-  };
-
+  const isSelecting = useIsSelecting();
+  const count = group.assets.length;
   return (
     <View style={styles.header}>
       <Touchable
@@ -119,20 +146,7 @@ export function GroupHeader({
           color="inkSoft"
         />
       </Touchable>
-      {isSelected !== null && (
-        <PinnedCell>
-          <Touchable
-            role="checkbox"
-            aria-label={t('group.select', { name })}
-            aria-checked={isSelected}
-            disabled={!canSelectAll && !isSelected}
-            onPress={toggleSelection}
-            style={styles.checkbox}
-          >
-            <SelectionMark isSelected={isSelected} />
-          </Touchable>
-        </PinnedCell>
-      )}
+      {isSelecting && <GroupCheckbox group={group} name={name} />}
     </View>
   );
 }

@@ -149,11 +149,7 @@ export function RowList({
         onToggle={() => toggleGroup(row.group.key, target === 'StickyHeader')}
       />
     ) : (
-      <TileRow
-        type={row.type}
-        ids={listRowIds(getDrawnRow(row, index))}
-        targetedId={targetedId}
-      />
+      <TileRow row={getDrawnRow(row, index)} targetedId={targetedId} />
     );
 
   return (

@@ -8,13 +8,10 @@ import {
   useProjectFields,
   useProjectPeople,
 } from '../../../../sync/overviewHooks';
-import {
-  breakFieldLines,
-  FIELD_LINE_HEIGHT,
-  listLineFields,
-} from '../../fieldLines';
+import { breakFieldLines, listLineFields } from '../../fieldLines';
 import { useFolderPaths } from '../../queryScope';
 import { TileContext, type TileSettings } from '../../tileContext';
+import { createTileLabels } from '../../tileLabels';
 
 interface Props extends Pick<
   TileSettings,
@@ -33,6 +30,7 @@ export function TileProvider({
   children,
 }: Props): ReactNode {
   const { t } = useTranslation('browser');
+  const labels = createTileLabels(t);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const fields = useProjectFields(projectId);
   const people = useProjectPeople(projectId);
@@ -46,6 +44,7 @@ export function TileProvider({
   // A new sort or grouping rebuilds the metrics, which tiles memoize by identity.
   const settings = useStructuralSharing<TileSettings>({
     t,
+    labels,
     projectId,
     folderPaths,
     showsPaths,
@@ -56,7 +55,7 @@ export function TileProvider({
     metrics,
     scrollX,
     fontScale,
-    fieldLinesHeight: fieldLineCount * FIELD_LINE_HEIGHT * fontScale,
+    fieldLineCount,
     fields,
     people,
     permissions,

@@ -7,7 +7,11 @@ import type { Project } from '../../../../../domain/schemas/projects';
 import { MenuSheet, type MenuItem } from '../../../../shared/ui/MenuSheet';
 import type { ItemActions } from '../../../folders/hooks/useItemActions';
 import { useKeepOffline } from '../../../transfers/hooks/useKeepOffline';
-import { listShownAssetIds, type Arrangement } from '../../arrangement';
+import {
+  listIds,
+  listShownAssetIds,
+  type Arrangement,
+} from '../../arrangement';
 import { useBrowserState, useSheetProps } from '../../browserStore';
 import { FilterMatchesContext, listMatchingIds } from '../../filterMatches';
 import { useCollectionActions } from '../../hooks/useCollectionActions';
@@ -43,8 +47,7 @@ export function FolderMenu({
   const offline = useKeepOffline([collection ?? folder]);
   const { deleteCollection, showError } = useCollectionActions(projectId);
   const matches = useContext(FilterMatchesContext);
-  const hasItems =
-    arrangement.folderIds.length + arrangement.assetIds.length > 0;
+  const hasItems = arrangement.folders.length + arrangement.assets.length > 0;
   const canOrganize = permissions.includes('organize');
   const canManage = permissions.includes('manageProject');
 
@@ -52,7 +55,7 @@ export function FolderMenu({
     onExportList(
       [
         // A folder would add assets that the filter hides.
-        ...listMatchingIds(arrangement.folderIds, matches).map(id => ({
+        ...listMatchingIds(listIds(arrangement.folders), matches).map(id => ({
           type: 'folder' as const,
           id,
         })),

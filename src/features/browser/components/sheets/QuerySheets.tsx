@@ -5,6 +5,7 @@ import type { QueryControls } from '../../hooks/useQueryControls';
 import { CollectionNameSheets } from '../collections/CollectionNameSheets';
 import { FilterSheet } from '../filter/FilterSheet';
 import { GroupSheet } from './GroupSheet';
+import { SheetSlot } from './SheetSlot';
 import { SortSheet } from './SortSheet';
 import { ViewSheet } from './ViewSheet';
 
@@ -30,22 +31,32 @@ export function QuerySheets({
   const viewProps = { projectId, view, updateView };
   return (
     <>
-      <ViewSheet {...viewProps} applyToAllFolders={applyToAllFolders} />
-      <SortSheet {...viewProps} />
-      <GroupSheet {...viewProps} updateFilter={updateFilter} />
-      <FilterSheet
-        projectId={projectId}
-        filter={filter}
-        updateFilter={updateFilter}
-        matchCount={matchCount}
-        canSave={!collection && permissions.includes('organize')}
-      />
-      <CollectionNameSheets
-        projectId={projectId}
-        collection={collection}
-        controls={controls}
-        onCreated={onOpenCollection}
-      />
+      <SheetSlot names={['view']}>
+        <ViewSheet {...viewProps} applyToAllFolders={applyToAllFolders} />
+      </SheetSlot>
+      <SheetSlot names={['sort']}>
+        <SortSheet {...viewProps} />
+      </SheetSlot>
+      <SheetSlot names={['group']}>
+        <GroupSheet {...viewProps} updateFilter={updateFilter} />
+      </SheetSlot>
+      <SheetSlot names={['filter']}>
+        <FilterSheet
+          projectId={projectId}
+          filter={filter}
+          updateFilter={updateFilter}
+          matchCount={matchCount}
+          canSave={!collection && permissions.includes('organize')}
+        />
+      </SheetSlot>
+      <SheetSlot names={['newCollection', 'renameCollection']}>
+        <CollectionNameSheets
+          projectId={projectId}
+          collection={collection}
+          controls={controls}
+          onCreated={onOpenCollection}
+        />
+      </SheetSlot>
     </>
   );
 }

@@ -84,7 +84,7 @@ function ConflictBadge({
 }: {
   verdict: Exclude<Verdict, 'approved'>;
 }): ReactNode {
-  const { t, metrics } = useTileSettings();
+  const { labels, metrics } = useTileSettings();
   // The selection mark takes the same corner.
   const isSelecting = useIsSelecting();
   if (isSelecting || metrics.thumbSize.width < MIN_WIDTH_FOR_CONFLICT) {
@@ -94,7 +94,7 @@ function ConflictBadge({
     <Badge
       corner={styles.topRight}
       icon="error-outline"
-      text={t(`tile.conflicts.${verdict}`)}
+      text={labels.formatConflict(verdict)}
     />
   );
 }
@@ -107,7 +107,7 @@ export function AssetBadges({
   asset: Asset;
   isOnMedia?: boolean;
 }): ReactNode {
-  const { t, metrics } = useTileSettings();
+  const { t, labels, metrics } = useTileSettings();
   const count = useSyncState(state => selectOpenThreadCount(state, asset));
   const keepStatus = useKeepStatus(asset);
   const keepMark = keepStatus && getKeepAppearance(keepStatus);
@@ -116,7 +116,7 @@ export function AssetBadges({
   const corners = isOnMedia ? styles : undefined;
   const versionText =
     asset.versionNumber > 1
-      ? t('tile.version', { number: asset.versionNumber })
+      ? labels.formatVersion(asset.versionNumber)
       : undefined;
   const progressText =
     isOnMedia &&
@@ -146,7 +146,7 @@ export function AssetBadges({
         <Badge
           corner={corners?.bottomLeft}
           icon="chat-bubble"
-          label={t('tile.openComments', { count })}
+          label={labels.formatOpenComments(count)}
           text={String(count)}
         />
       )}

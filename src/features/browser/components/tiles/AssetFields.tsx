@@ -17,10 +17,24 @@ import { getTableColumnWidth } from '../../tileMetrics';
 import { FieldControl } from './FieldControl';
 import { FolderPath } from './FolderPath';
 
+/** The space that a grid tile reserves for the lines after its first `shownCount`. */
+export function BlankLines({ shownCount }: { shownCount: number }): ReactNode {
+  const { fieldLineCount, fontScale } = useTileSettings();
+  const height = (fieldLineCount - shownCount) * FIELD_LINE_HEIGHT * fontScale;
+  return <View style={[styles.blankLines, { height }]} />;
+}
+
 /** The visible fields under a name, without the blank ones. */
 export function FieldLines({ asset }: { asset: Asset }): ReactNode {
-  const { view, metrics, fontScale, fields, people, showsPaths } =
-    useTileSettings();
+  const {
+    view,
+    metrics,
+    fontScale,
+    fields,
+    people,
+    showsPaths,
+    fieldLineCount,
+  } = useTileSettings();
   const width = metrics.textWidth / fontScale;
   const height = FIELD_LINE_HEIGHT * fontScale;
   const texts = new Map(
@@ -42,7 +56,7 @@ export function FieldLines({ asset }: { asset: Asset }): ReactNode {
     { height },
   ];
 
-  return lines.map((keys, index) =>
+  const lineElements = lines.map((keys, index) =>
     keys.every(key => !texts.has(key)) ? (
       <View key={index} style={controlLineStyle}>
         {keys[0] === PATH_FIELD && <FolderPath folderId={asset.folderId} />}
@@ -62,6 +76,14 @@ export function FieldLines({ asset }: { asset: Asset }): ReactNode {
         </Text>
       </View>
     ),
+  );
+  return (
+    <>
+      {lineElements}
+      {metrics.variant === 'grid' && lines.length < fieldLineCount && (
+        <BlankLines shownCount={lines.length} />
+      )}
+    </>
   );
 }
 
@@ -89,6 +111,7 @@ const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
   spaced: { gap: SPACE.sm },
   textLine: { justifyContent: 'center', pointerEvents: 'none' },
+  blankLines: { pointerEvents: 'none' },
   controlCell: {
     flexDirection: 'row',
     alignSelf: 'stretch',

@@ -5,11 +5,11 @@ import type { Asset } from '../../../../../domain/schemas/assets';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { Text } from '../../../../shared/ui/Text';
 import { useAsset } from '../../../../sync/recordHooks';
-import { isCompactWidth } from '../../fieldLines';
+import { FIELD_LINE_HEIGHT, isCompactWidth } from '../../fieldLines';
 import { useTileSettings } from '../../tileContext';
 import { LIST_GAP } from '../../tileMetrics';
 import { AssetBadges } from './AssetBadges';
-import { FieldCells, FieldLines } from './AssetFields';
+import { BlankLines, FieldCells, FieldLines } from './AssetFields';
 import { AssetPicture, hasRoomForBadges } from './AssetPicture';
 import { FolderPath } from './FolderPath';
 import { ItemName } from './ItemName';
@@ -39,7 +39,7 @@ function TwoLineName({ name }: { name: string }): ReactNode {
 }
 
 function GridContent({ asset, name, isSkimmed }: ContentProps): ReactNode {
-  const { metrics, fieldLinesHeight } = useTileSettings();
+  const { metrics } = useTileSettings();
   return (
     <>
       <AssetPicture asset={asset} isSkimmed={isSkimmed} />
@@ -52,17 +52,15 @@ function GridContent({ asset, name, isSkimmed }: ContentProps): ReactNode {
           style={[styles.gridName, styles.menuLine]}
         />
       )}
-      <View style={[styles.gridFields, { height: fieldLinesHeight }]}>
-        {asset && <FieldLines asset={asset} />}
-      </View>
+      {asset ? <FieldLines asset={asset} /> : <BlankLines shownCount={0} />}
     </>
   );
 }
 
 function RowContent({ asset, name, isSkimmed }: ContentProps): ReactNode {
-  const { metrics, fontScale, fieldLinesHeight, showsPaths } =
-    useTileSettings();
-  const minHeight = fieldLinesHeight + ROW_NAME_HEIGHT * fontScale;
+  const { metrics, fontScale, fieldLineCount, showsPaths } = useTileSettings();
+  const minHeight =
+    (fieldLineCount * FIELD_LINE_HEIGHT + ROW_NAME_HEIGHT) * fontScale;
   const isTable = metrics.variant === 'table';
   return (
     <>
@@ -119,7 +117,6 @@ const styles = StyleSheet.create({
     marginRight: GRID_MENU_ICON_SIZE + 2,
   },
   extension: { justifyContent: 'center', pointerEvents: 'none' },
-  gridFields: { pointerEvents: 'box-none' },
   details: {
     flex: 1,
     justifyContent: 'center',

@@ -26,7 +26,7 @@ interface Props {
 /** An asset's Status or Rating. Pressing it opens the editor, for those who may change it. */
 export function FieldControl({ field, asset, isCompact }: Props): ReactNode {
   const store = useBrowserStore();
-  const { t, permissions, metrics } = useTileSettings();
+  const { labels, permissions, metrics } = useTileSettings();
   const isStatus = field === 'status';
   const { name, rating } = asset;
   const isEditable = permissions.includes(isStatus ? 'decide' : 'editFields');
@@ -46,11 +46,11 @@ export function FieldControl({ field, asset, isCompact }: Props): ReactNode {
     <Touchable
       aria-label={
         isStatus
-          ? t('tile.editStatus', {
+          ? labels.formatStatusLabel(
               name,
-              status: getAssetStatusAppearance(asset).description,
-            })
-          : t('tile.editRating', { name, count: rating })
+              getAssetStatusAppearance(asset).description,
+            )
+          : labels.formatRatingLabel(name, rating)
       }
       hitSlop={HIT_SLOP}
       onPress={() => store.getState().openSheet(field, [asset.id])}

@@ -43,7 +43,7 @@ export function TileFrame({
 }: Props): ReactNode {
   const styles = useStyles();
   const store = useBrowserStore();
-  const { t, metrics, fontScale, onPressItem } = useTileSettings();
+  const { labels, metrics, fontScale, onPressItem } = useTileSettings();
   /** Undefined outside multi-select. */
   const isSelected = useBrowserState(state => state.selectedIds?.has(id));
   const [isPressed, setIsPressed] = useState(false);
@@ -85,7 +85,7 @@ export function TileFrame({
       {!isSelecting && (
         <PinnedCell>
           <Touchable
-            aria-label={t('tile.actions', { name })}
+            aria-label={labels.formatMenuLabel(name)}
             onPress={() => store.getState().openSheet('itemMenu', [id])}
             style={
               isPicture

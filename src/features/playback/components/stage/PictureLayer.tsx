@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useMediaUrlResolver } from '../../../../shared/api/viewerContext';
 import { useDevice } from '../../../../shared/device/device';
 
@@ -19,7 +18,6 @@ export function PictureLayer({
     <CachedImage
       uri={resolveMediaUrl(mediaKey)}
       resizeMode="stretch"
-      style={StyleSheet.absoluteFill}
       onLoad={onLoad}
       onError={onError}
     />
