@@ -37,7 +37,7 @@ function sendMediaFile(
         viewerId: getAuthorId(viewer),
         isConnected: () => !context.env.outgoing.destroyed,
       };
-      await requestStreamFile(services, loadCached, mediaKey, waiter);
+      await requestStreamFile({ services, loadCached, waiter }, mediaKey);
       await requestPage(services, loadCached, mediaKey, waiter);
       return { key: toStorageKey(mediaKey), mime: getKeyMime(mediaKey) };
     },

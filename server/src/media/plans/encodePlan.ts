@@ -37,6 +37,8 @@ export interface EncodePlan<PlannedSource extends Source = Source> {
   segments: FrameRange[];
   /** Of the renditions' picture. */
   pieces: FrameRange[];
+  /** Overlays WATERMARK_FILE_NAME on the picture. Never set in a stored plan. */
+  hasWatermark?: boolean;
 }
 export type VideoPlan = EncodePlan<VideoSource>;
 

@@ -122,6 +122,14 @@ export interface SegmentAddress {
   index: number;
 }
 
+export function getSegment({ track, index }: SegmentAddress): StreamSegment {
+  const segment = track.segments[index];
+  if (!segment) {
+    throw new Error(`Track ${track.name} has no segment ${index}`);
+  }
+  return segment;
+}
+
 export type StreamTarget =
   | { type: 'playlists' }
   | { type: 'header'; track: StreamTrack }

@@ -9,6 +9,7 @@ import {
   type GraphBranch,
 } from './filters';
 import type { VideoFormat } from './videoFormats';
+import { buildWatermarkChains } from './watermarkFilters';
 
 // MP4 cannot hold two frames with one timestamp, which browsers' recorders produce.
 const DROP_REPEATED_TIMES =
@@ -20,6 +21,8 @@ export interface Transcode {
   trimFilters: string[];
   /** With these, the graph has a `tiles` pad. */
   tileFilters?: string[];
+  /** Only for a single format. */
+  hasWatermark?: boolean;
   otherBranches: GraphBranch[];
   /** A further input, with a graph of its own. */
   otherInputArguments?: string[];
@@ -32,14 +35,12 @@ export interface Transcode {
  */
 function buildPictureChains(
   video: VideoTrack,
-  { formats, trimFilters, tileFilters }: Transcode,
+  { formats, trimFilters, tileFilters, hasWatermark }: Transcode,
   features: FilterFeatures,
 ): string[] {
   const chains = formats.map((format, index) => {
-    const outputs =
-      index > 0 || tileFilters
-        ? [format.label, `copy${index}`]
-        : [format.label];
+    const pad = hasWatermark ? 'clean' : format.label;
+    const outputs = index > 0 || tileFilters ? [pad, `copy${index}`] : [pad];
     const split = `split=${outputs.length}`;
     return index < formats.length - 1
       ? formatChain(
@@ -60,6 +61,9 @@ function buildPictureChains(
   });
   return [
     ...chains.toReversed(),
+    ...formats.flatMap(({ label }) =>
+      hasWatermark ? buildWatermarkChains('clean', label) : [],
+    ),
     ...(tileFilters ? [formatChain(['copy0'], tileFilters, ['tiles'])] : []),
   ];
 }

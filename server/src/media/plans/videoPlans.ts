@@ -144,6 +144,7 @@ export function planFragments(
       ...buildFragmentArguments(index),
     ],
     ...outputs,
+    hasWatermark: plan.hasWatermark,
   };
   return [
     '-copyts',

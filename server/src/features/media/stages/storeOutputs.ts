@@ -7,6 +7,7 @@ import type {
   ScrubSheet,
   Thumbnail,
 } from '../../../../../domain/schemas/media';
+import { readFileRanges } from '../../../media/containers';
 import { runFfmpeg } from '../../../media/ffmpeg';
 import { readFragmentRanges } from '../../../media/fragments';
 import { isVideoPlan } from '../../../media/plans/encodePlan';
@@ -107,9 +108,9 @@ export async function storeFragmented(
     playlistName,
   }: Record<'directory' | 'fileName' | 'playlistName', string>,
 ): Promise<StoredRendition> {
-  const { header, entries } = await readFragmentRanges(
+  const { header, entries } = await readFileRanges(
     join(context.scratchDirectory, outputFileName),
-    fileName,
+    readBytes => readFragmentRanges(readBytes, fileName),
   );
   return {
     ...(await storeOutput(context, outputFileName, `${directory}/${fileName}`)),

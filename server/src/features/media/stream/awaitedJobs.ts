@@ -5,15 +5,25 @@ import { cancelJob, findJob, setJobPriority } from '../../../platform/jobs';
 import { PRIORITIES } from '../jobOrder';
 
 export const MAX_REQUESTS_PER_VIEWER = 6;
-const MAX_JOBS_PER_MEDIA = 16;
+const DEFAULT_LIMITS: WaitLimits = {
+  maxViewerRequests: MAX_REQUESTS_PER_VIEWER,
+  maxMediaJobs: 16,
+};
 const MAX_WAIT_MS = 20_000;
 // A player that disconnects later than this may only have timed out, and will ask again.
 const MIN_PLAYER_TIMEOUT_MS = 5000;
 const RUNNING_POLL_INTERVAL_MS = 15;
 const QUEUED_POLL_INTERVAL_MS = 80;
 
+export interface WaitLimits {
+  maxViewerRequests: number;
+  maxMediaJobs: number;
+}
+
 export interface Waiter {
   viewerId: string;
+  /** Only the waiters that share this object count against it. */
+  limits?: WaitLimits;
   isConnected(): boolean;
 }
 
@@ -34,17 +44,20 @@ function listConnected(waiters: Waiter[]): Waiter[] {
   return waiters.filter(waiter => waiter.isConnected());
 }
 
-function isOverLimit(mediaId: string, { viewerId }: Waiter): boolean {
+function isOverLimit(mediaId: string, { viewerId, limits }: Waiter): boolean {
+  const { maxViewerRequests, maxMediaJobs } = limits ?? DEFAULT_LIMITS;
+  const listCounted = ({ waiters }: AwaitedJob): Waiter[] =>
+    listConnected(waiters).filter(waiter => waiter.limits === limits);
   const jobs = [...awaitedJobs.values()];
   const viewerRequests = jobs
-    .flatMap(job => listConnected(job.waiters))
+    .flatMap(listCounted)
     .filter(waiter => waiter.viewerId === viewerId);
   const mediaJobs = jobs.filter(
-    job => job.mediaId === mediaId && listConnected(job.waiters).length > 0,
+    job => job.mediaId === mediaId && listCounted(job).length > 0,
   );
   return (
-    viewerRequests.length >= MAX_REQUESTS_PER_VIEWER ||
-    mediaJobs.length >= MAX_JOBS_PER_MEDIA
+    viewerRequests.length >= maxViewerRequests ||
+    mediaJobs.length >= maxMediaJobs
   );
 }
 

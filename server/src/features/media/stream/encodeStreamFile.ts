@@ -1,13 +1,11 @@
-import { join } from 'node:path';
-import { Readable } from 'node:stream';
 import { compact } from 'es-toolkit';
-import { runFfmpeg } from '../../../media/ffmpeg';
-import { readFragmentFile, splitFragment } from '../../../media/fragments';
+import { encodeFragment } from '../../../media/encodeFragment';
 import {
   formatStreamIndexes,
   formatTrackPlaylist,
   getHeaderFileName,
   getPlaylistFileName,
+  getSegment,
   getSegmentFileName,
   listStreamTracks,
   parseStreamFileName,
@@ -16,7 +14,6 @@ import {
   type StreamTrack,
 } from '../../../media/plans/streamPlans';
 import { isDecodingError } from '../../../media/previewErrors';
-import { preparePictureFilters } from '../../../media/toneMapLut';
 import type { Services } from '../../../platform/services';
 import { findLiveBuild, matchBuild } from '../buildRows';
 import { promoteNextJobs } from '../jobOrder';
@@ -29,60 +26,30 @@ import {
   type StageContext,
 } from '../stages/stageContext';
 import { mediaBuilds } from '../tables';
-import {
-  ENCODE_STREAM_FILE_JOB,
-  getJobKey,
-  isStreamFileStored,
-} from './requestStreamFile';
+import { isObjectStored, storeOnce } from './onDemandFiles';
+import { ENCODE_STREAM_FILE_JOB, getJobKey } from './requestStreamFile';
 
 const SEGMENT_LIMITS = { timeoutMs: 2 * 60_000, niceness: 0 };
 // How much longer a segment takes at 720p than at 360p. Tone mapping costs by output pixel.
 const RELATIVE_720P_COST = { sdr: 1.5, hdr: 2.5 };
 
-/** A stored file is never replaced, since API processes cache its size. */
-async function storeStreamFile(
+function storeStreamFile(
   { services, build }: StageContext,
   fileName: string,
   content: Buffer | string,
 ): Promise<void> {
-  const file = { ...build, fileName };
-  if (!(await isStreamFileStored(services, file))) {
-    await services.storage.writeObject(
-      getStreamKey(file),
-      Readable.from(Buffer.from(content)),
-    );
-  }
+  return storeOnce(services, getStreamKey({ ...build, fileName }), content);
 }
 
-function getSegment({ track, index }: SegmentAddress): StreamSegment {
-  const segment = track.segments[index];
-  if (!segment) {
-    throw new Error(`Track ${track.name} has no segment ${index}`);
-  }
-  return segment;
-}
-
-/** Stores the track's header. `load` is the encoding time, as a fraction of the segment's duration. */
-async function encodeFragment(
+async function encodeAndStoreHeader(
   context: StageContext,
   track: StreamTrack,
   segment: StreamSegment,
-): Promise<{ body: Buffer; load: number }> {
-  const features = await preparePictureFilters(
-    context,
-    getPlan(context).source,
-  );
-  const startMs = performance.now();
-  await runFfmpeg(context, segment.plan(features));
-  const elapsedMs = performance.now() - startMs;
-  const { header, body } = splitFragment(
-    await readFragmentFile(
-      join(context.scratchDirectory, track.outputFileName),
-      segment.frameCount,
-    ),
-  );
-  await storeStreamFile(context, getHeaderFileName(track), header);
-  return { body, load: elapsedMs / segment.durationMs };
+): ReturnType<typeof encodeFragment> {
+  const { source } = getPlan(context);
+  const fragment = await encodeFragment(context, source, track, segment);
+  await storeStreamFile(context, getHeaderFileName(track), fragment.header);
+  return fragment;
 }
 
 /** Resolves to the `load` of `encodeFragment`. */
@@ -90,7 +57,7 @@ async function encodeSegment(
   context: StageContext,
   address: SegmentAddress,
 ): Promise<number> {
-  const { body, load } = await encodeFragment(
+  const { body, load } = await encodeAndStoreHeader(
     context,
     address.track,
     getSegment(address),
@@ -154,7 +121,7 @@ async function createStreamFile(
   } else if (target?.type === 'header') {
     const { track } = target;
     const segment = track.headerSegment ?? getSegment({ track, index: 0 });
-    await encodeFragment(context, track, segment);
+    await encodeAndStoreHeader(context, track, segment);
   } else if (target) {
     await Promise.all([encodeSegment(context, target), recordViewer(context)]);
   }
@@ -169,7 +136,7 @@ export async function encodeStreamFile(
   const target = await findLiveBuild(services.db, matchBuild(file));
   if (
     !target?.build.plan?.isSeekable ||
-    (await isStreamFileStored(services, file))
+    (await isObjectStored(services, getStreamKey(file)))
   ) {
     return;
   }

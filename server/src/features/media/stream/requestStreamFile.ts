@@ -1,29 +1,21 @@
 import { z } from 'zod';
 import {
-  getSegmentFileName,
   listStreamTracks,
-  parseStreamFileName,
   STREAM_INDEX_FILE_NAME,
-  type SegmentAddress,
-  type StreamTarget,
   type StreamTrack,
 } from '../../../media/plans/streamPlans';
 import type { Executor } from '../../../platform/database';
-import { createBusyError } from '../../../platform/http/errors';
 import { enqueueJobOnce, type JobSignature } from '../../../platform/jobs';
-import type { Services } from '../../../platform/services';
-import type { LoadCached } from '../../access/accessCache';
 import { matchBuild } from '../buildRows';
 import { PRIORITIES } from '../jobOrder';
 import { getStreamKey, parseStreamKey, type StreamFile } from '../keys';
-import { findCachedSize } from '../sendSignedMedia';
 import { buildRefSchema, hasWaitingStage } from '../stageQueue';
 import { mediaBuilds, type BuildRef } from '../tables';
-import { awaitJob, type Waiter } from './awaitedJobs';
-import { cancelUnusedLookahead, recordLookahead } from './lookaheadJobs';
-
-// A job may fail, or be cancelled by another process whose own viewers have left.
-const MAX_ENCODE_ATTEMPTS = 2;
+import {
+  requestOnDemandFile,
+  type FileRequest,
+  type OnDemandStream,
+} from './onDemandFiles';
 
 export const ENCODE_STREAM_FILE_JOB: JobSignature<StreamFile> = {
   name: 'encode_stream_file',
@@ -58,7 +50,6 @@ export async function openStreamEarly(
   }
 }
 
-/** Null if the build has no stream. */
 async function findStreamTracks(
   db: Executor,
   buildRef: BuildRef,
@@ -70,96 +61,42 @@ async function findStreamTracks(
   return build?.plan?.isSeekable ? listStreamTracks(build.plan) : null;
 }
 
-export async function isStreamFileStored(
-  { storage }: Services,
-  file: StreamFile,
-): Promise<boolean> {
-  return (await storage.findObjectSize(getStreamKey(file))) !== null;
-}
-
-async function waitUntilStored(
-  services: Services,
-  file: StreamFile,
-  target: StreamTarget,
-  waiter: Waiter,
-): Promise<void> {
-  const { db } = services;
-  const payload =
-    target.type === 'playlists'
-      ? { ...file, fileName: STREAM_INDEX_FILE_NAME }
-      : file;
-  for (
-    let attempt = 1;
-    !(await isStreamFileStored(services, file));
-    attempt++
-  ) {
-    if (attempt > MAX_ENCODE_ATTEMPTS) {
-      throw createBusyError();
+/** Null if the build has no stream. */
+export async function findBuildStream(
+  { services: { db }, loadCached }: FileRequest,
+  { mediaId, generation }: BuildRef,
+): Promise<OnDemandStream | null> {
+  const buildRef = { mediaId, generation };
+  const tracks = await loadCached(`streamTracks ${mediaId} ${generation}`, () =>
+    findStreamTracks(db, buildRef),
+  );
+  return (
+    tracks && {
+      tracks,
+      describeFile: (fileName, { type }) => {
+        const payload = {
+          ...buildRef,
+          fileName: type === 'playlists' ? STREAM_INDEX_FILE_NAME : fileName,
+        };
+        return {
+          mediaId,
+          storageKey: getStreamKey({ ...buildRef, fileName }),
+          jobKey: getJobKey(payload),
+          enqueueJob: priority => enqueueEncode(db, payload, priority),
+        };
+      },
     }
-    await awaitJob(db, { ...file, key: getJobKey(payload) }, waiter, () =>
-      enqueueEncode(db, payload, PRIORITIES.backlog),
-    );
-  }
+  );
 }
 
-/** Queues the segment after `address`. Resolves to its job's key, or to null if it needs none. */
-async function enqueueLookahead(
-  services: Services,
-  buildRef: BuildRef,
-  { track, index }: SegmentAddress,
-): Promise<string | null> {
-  const fileName = getSegmentFileName({ track, index: index + 1 });
-  const file = { ...buildRef, fileName };
-  if (
-    !track.segments[index + 1] ||
-    (await isStreamFileStored(services, file))
-  ) {
-    return null;
-  }
-  await enqueueEncode(services.db, file, PRIORITIES.lookahead);
-  return getJobKey(file);
-}
-
-/** A video's sound is ready long before its picture, whose encode a lookahead would slow. */
-function hasLookahead(tracks: StreamTrack[], { size }: StreamTrack): boolean {
-  return size !== null || tracks.every(track => !track.size);
-}
-
-/**
- * If `mediaKey` is a file of a stream, has a worker encode it unless it is stored, and waits for that.
- * It then queues the segment that follows.
- */
+/** If `mediaKey` is a file of a build's stream, waits until it is stored. */
 export async function requestStreamFile(
-  services: Services,
-  loadCached: LoadCached,
+  request: FileRequest,
   mediaKey: string,
-  waiter: Waiter,
 ): Promise<void> {
   const file = parseStreamKey(mediaKey);
-  const tracks =
-    file &&
-    (await loadCached(`streamTracks ${file.mediaId} ${file.generation}`, () =>
-      findStreamTracks(services.db, file),
-    ));
-  const target = tracks && parseStreamFileName(tracks, file.fileName);
-  if (!target) {
-    return;
-  }
-  const address =
-    target.type === 'segment' && hasLookahead(tracks, target.track) && target;
-  const playbackId = `${waiter.viewerId} ${file.mediaId}`;
-  if (address) {
-    await cancelUnusedLookahead(services.db, playbackId, getJobKey(file));
-  }
-  if ((await findCachedSize(services, loadCached, mediaKey)) === null) {
-    await waitUntilStored(services, file, target, waiter);
-  }
-  const lookaheadKey =
-    address &&
-    (await loadCached(`lookahead ${mediaKey}`, () =>
-      enqueueLookahead(services, file, address),
-    ));
-  if (lookaheadKey) {
-    recordLookahead(playbackId, lookaheadKey);
+  const stream = file && (await findBuildStream(request, file));
+  if (stream) {
+    await requestOnDemandFile(request, stream, file.fileName);
   }
 }
