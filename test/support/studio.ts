@@ -131,6 +131,8 @@ interface SeedAssetOptions {
   folderId?: string;
   uploader?: TestUser;
   media?: Partial<typeof media.$inferInsert>;
+  /** An existing media record, in place of `media`. */
+  mediaId?: string;
 }
 
 /** A 60 s video asset with no stored bytes, for tests that need only the record. */
@@ -139,7 +141,7 @@ export async function seedAsset(
   options: SeedAssetOptions = {},
 ): Promise<Asset> {
   const { server, project, admin } = studio;
-  const mediaId = await seedMedia(studio, options.media);
+  const mediaId = options.mediaId ?? (await seedMedia(studio, options.media));
   const assetId = await writeProject(
     server.services,
     { projectId: project.id, event: 'asset.created' },

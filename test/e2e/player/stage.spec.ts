@@ -58,7 +58,9 @@ test('zoom and pan', async ({ studio, openApp }) => {
     2400,
   );
   const player = await controlPlayer(
-    await openApp(studio.member, getPlayerPath(middle)),
+    await openApp(studio.member, getPlayerPath(middle), {
+      reducedMotion: 'no-preference',
+    }),
   );
   const { page, touch, stage, zoomReadout } = player;
   const zoomKey = middle.renditions.find(({ label }) => label === 'zoom').key;

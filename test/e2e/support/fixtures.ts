@@ -43,6 +43,8 @@ export const test = baseTest.extend<
       const context = await browser.newContext({
         ...PHONE,
         baseURL: serverUrl,
+        // Each animated frame costs CPU time, and a tap waits until its target is still.
+        reducedMotion: 'reduce',
         ...options,
       });
       contexts.push(context);
