@@ -29,7 +29,7 @@ const SERVER_FEATURE_TIERS = [
   ['auth', 'assets', 'items', 'search'],
   ['downloads', 'uploads', 'trash', 'shares'],
   ['attachments', 'exports', 'pages', 'comparisons', 'guests', 'stacks'],
-  ['comments', 'account'],
+  ['comments', 'account', 'logos', 'engagement'],
   ['assetLists', 'notes', 'notifications'],
   ['changeFeed'],
   ['live'],

@@ -35,12 +35,16 @@ export function buildShareLink(
   serverUrl: string,
   token: string,
   target?: ShareTarget | null,
+  inviteeEmail?: string,
 ): string {
-  const assetQuery = target ? `?assetId=${target.assetId}` : '';
-  const commentQuery = target?.commentId
-    ? `&commentId=${target.commentId}`
-    : '';
-  return `${serverUrl}/s/${token}${assetQuery}${commentQuery}`;
+  const query = [
+    target && `assetId=${target.assetId}`,
+    target?.commentId && `commentId=${target.commentId}`,
+    inviteeEmail && new URLSearchParams({ email: inviteeEmail }).toString(),
+  ]
+    .filter(Boolean)
+    .join('&');
+  return `${serverUrl}/s/${token}${query && `?${query}`}`;
 }
 
 /** The smallest of the ascending `thumbnails` that fills a 16:9 frame `pixelWidth` wide. */

@@ -2,12 +2,18 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { buildShareLink, type ShareTarget } from '../domain/shareRules';
 import { DeviceShell } from '../src/app/DeviceShell';
 import { createBrowserDevice } from '../src/device/browser/createBrowserDevice';
-import { parseShareTarget } from '../src/features/share-viewer/linkContext';
+import {
+  parseInviteeEmail,
+  parseShareTarget,
+} from '../src/features/share-viewer/linkContext';
 import { SharedLink } from '../src/features/share-viewer/SharedLink';
 import { renderPage } from './renderPage';
 import './shareCover.css';
 
 const [, , token = ''] = location.pathname.split('/');
+const inviteeEmail = parseInviteeEmail(
+  new URLSearchParams(location.search).get('email'),
+);
 
 function readTarget(): ShareTarget | null {
   return parseShareTarget(
@@ -40,6 +46,7 @@ function SharePage(): ReactNode {
     <SharedLink
       serverUrl={location.origin}
       token={token}
+      inviteeEmail={inviteeEmail}
       target={target}
       onTargetChange={changeTarget}
       onOpenAccount={() => location.assign('/app/account')}

@@ -33,10 +33,21 @@
 }
 
 #cover .studio {
+  display: flex;
+  align-items: center;
+  gap: 10px;
   margin: 0;
   font-size: 13px;
   font-weight: 500;
   line-height: 18px;
+}
+
+#cover .studio img {
+  border-radius: 6px;
+}
+
+#cover .studio:has(img) {
+  margin-bottom: 10px;
 }
 
 #cover h1 {
@@ -59,6 +70,10 @@
   display: none;
 }
 
+#cover .notice {
+  height: 24px;
+}
+
 #cover .summary {
   height: 44px;
 }
@@ -67,7 +82,7 @@
   height: 32px;
 }
 
-#cover img {
+#cover main > img {
   width: 100%;
   aspect-ratio: 16 / 9;
   border-radius: 8px;
@@ -75,23 +90,23 @@
   object-fit: cover;
 }
 
-#cover img.contain {
+#cover main > img.contain {
   background: #000000;
   object-fit: contain;
 }
 
-#cover.grid img {
+#cover.grid main > img {
   width: calc((100% - 12px) / 2);
 }
 
 @media (min-width: 768px) {
-  #cover.grid img {
+  #cover.grid main > img {
     width: calc((100% - 24px) / 2);
   }
 }
 
 @media (min-width: 908px) {
-  #cover.grid img {
+  #cover.grid main > img {
     width: calc((100% - 48px) / 3);
   }
 }

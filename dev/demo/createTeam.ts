@@ -3,6 +3,7 @@ import type { WorkspaceRole } from '../../domain/schemas/projects';
 import { ApiActor } from '../apiActor';
 import type { Mailbox } from '../mailbox';
 import { DEMO_PASSWORD, DEMO_USERS } from './demoUsers';
+import { renderLogo } from './media/renderLogo';
 
 export interface Team {
   workspaceId: string;
@@ -45,6 +46,7 @@ export async function createTeam(
   await admin.actor.patch(`/workspaces/${workspaceId}`, {
     name: 'North Studio',
   });
+  await admin.actor.put(`/workspaces/${workspaceId}/logo`, await renderLogo());
   for (const role of ['member', 'reviewer'] as const) {
     await admin.actor.post(`/workspaces/${workspaceId}/members`, {
       emails: [DEMO_USERS[role].email],

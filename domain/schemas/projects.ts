@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { projectNameSchema } from '../names';
 import { PROJECT_PERMISSIONS } from '../permissions';
 import { idSchema, newIdSchema, timestampSchema } from './common';
+import { logoSchema } from './studios';
 import { createTolerantEnum, createTolerantEnumList } from './tolerance';
 
 export const WORKSPACE_ROLES = ['admin', 'member', 'reviewer'] as const;
@@ -24,6 +25,10 @@ export const workspaceSchema = z
     id: idSchema,
     name: z.string(),
     ownerId: idSchema.nullable(),
+    logo: logoSchema.nullable().default(null),
+    isLogoProcessing: z.boolean().default(false),
+    /** The last uploaded logo could not be decoded. */
+    hasLogoFailed: z.boolean().default(false),
     /** The role of the user who asked. */
     role: receivedRoleSchema,
   })

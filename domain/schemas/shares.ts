@@ -18,6 +18,7 @@ import {
   timestampSchema,
 } from './common';
 import { mediaKindSchema } from './media';
+import { logoSchema } from './studios';
 import { createTolerantEnum } from './tolerance';
 
 const MAX_TITLE_LENGTH = 120;
@@ -221,6 +222,10 @@ const recipientSchema = authorSchema.extend({
   commentCount: z.int(),
   approvedCount: z.int(),
   rejectedCount: z.int(),
+  /** Of the running time of the share's present versions. Null if none can be played. */
+  playedFraction: z.number().nullable().default(null),
+  /** The number of different files. */
+  downloadCount: z.int().default(0),
 });
 export type ShareRecipient = z.infer<typeof recipientSchema>;
 
@@ -254,7 +259,10 @@ const sharePageSchema = shareSchema
     accent: true,
     expiresAt: true,
   })
-  .extend({ studioName: z.string() });
+  .extend({
+    studioName: z.string(),
+    studioLogo: logoSchema.nullable().default(null),
+  });
 export type SharePage = z.infer<typeof sharePageSchema>;
 
 export const watermarkIdentitySchema = z.object({

@@ -21,14 +21,15 @@ export async function startSmtpServer() {
       );
     },
     async onData(stream, { envelope }, callback) {
-      const { subject = '', text = '', html } = await simpleParser(stream);
+      const {
+        subject = '',
+        text = '',
+        html,
+        attachments,
+      } = await simpleParser(stream);
+      const content = { subject, text, html: html || '', attachments };
       for (const { address } of envelope.rcptTo) {
-        await mailbox.sendMail({
-          to: address,
-          subject,
-          text,
-          html: html || '',
-        });
+        await mailbox.sendMail({ ...content, to: address });
       }
       callback();
     },

@@ -23,6 +23,8 @@ import { compareNewVersions } from './comparisons/compareNewVersions';
 import { comparisonJobs } from './comparisons/jobs';
 import { comparisonRoutes } from './comparisons/routes';
 import { downloadRoutes } from './downloads/routes';
+import { engagementRoutes } from './engagement/routes';
+import { saveDownloads } from './engagement/saveDownloads';
 import { exportRoutes } from './exports/routes';
 import { fieldJobs } from './fields/jobs';
 import { fieldRoutes } from './fields/routes';
@@ -32,6 +34,8 @@ import { queueReplyMails } from './guests/queueReplyMails';
 import { guestRoutes } from './guests/routes';
 import { healthRoutes } from './health/routes';
 import { itemRoutes } from './items/routes';
+import { logoJobs } from './logos/jobs';
+import { logoRoutes } from './logos/routes';
 import { mediaJobs } from './media/jobs';
 import { mediaRoutes } from './media/routes';
 import { memberJobs } from './members/jobs';
@@ -67,12 +71,14 @@ export const ROUTERS: Router[] = [
   commentRoutes,
   comparisonRoutes,
   downloadRoutes,
+  engagementRoutes,
   exportRoutes,
   fieldRoutes,
   folderRoutes,
   guestRoutes,
   healthRoutes,
   itemRoutes,
+  logoRoutes,
   mediaRoutes,
   memberRoutes,
   noteRoutes,
@@ -92,6 +98,7 @@ const ACTIVITY_CONSUMERS: ActivityConsumer[] = [
   notifyOfActivities,
   offerNewVersions,
   queueReplyMails,
+  saveDownloads,
 ];
 
 export const JOBS: JobDefinition[] = [
@@ -104,6 +111,7 @@ export const JOBS: JobDefinition[] = [
   ...comparisonJobs,
   ...fieldJobs,
   ...guestJobs,
+  ...logoJobs,
   ...mediaJobs,
   ...memberJobs,
   ...notificationJobs,

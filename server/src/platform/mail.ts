@@ -16,7 +16,8 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const transport = createTransport(smtpUrl);
   return {
     sendMail: async mail => {
-      await transport.sendMail({ ...mail, from });
+      // Mail programs show an attached picture, and block a data URL.
+      await transport.sendMail({ ...mail, from, attachDataUrls: true });
     },
   };
 }

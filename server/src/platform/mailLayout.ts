@@ -1,4 +1,6 @@
 import { html } from 'hono/html';
+import { fitLogo } from '../../../domain/schemas/studios';
+import type { Letterhead } from './letterhead';
 import type { Mail } from './mail';
 
 export interface MailLink {
@@ -13,13 +15,15 @@ export type MailBlock =
     }
   | ({ type: 'button' | 'link' } & MailLink);
 
+const LOGO_SIZE = 44;
+
 const BLOCK_STYLES: Record<MailBlock['type'], string> = {
   heading:
     'margin:16px 0 8px;padding-top:16px;border-top:1px solid #d9dde3;font-weight:600',
   paragraph: 'margin:0 0 16px',
   quote:
-    'margin:0 0 12px;padding:2px 12px;border-left:3px solid #d9dde3;white-space:pre-wrap',
-  code: 'margin:0 0 20px;font-size:28px;font-weight:700;letter-spacing:6px',
+    'margin:0 0 16px;padding:12px 14px;border-radius:8px;background:#f6f7f9;white-space:pre-wrap',
+  code: 'margin:0 0 20px;padding:14px;border-radius:8px;background:#f6f7f9;font-size:30px;font-weight:700;letter-spacing:8px;text-align:center',
   footnote: 'margin:16px 0 4px;font-size:12px;color:#5a636e',
   button:
     'display:inline-block;padding:12px 20px;border-radius:8px;background:#0b63ce;color:#ffffff;font-weight:600;text-decoration:none',
@@ -28,15 +32,34 @@ const BLOCK_STYLES: Record<MailBlock['type'], string> = {
 
 function renderBlock(block: MailBlock): ReturnType<typeof html> {
   const style = BLOCK_STYLES[block.type];
+  const direction = block.type === 'quote' ? 'auto' : 'ltr';
   return 'url' in block
     ? html`<p><a href="${block.url}" style="${style}">${block.label}</a></p>`
-    : html`<p style="${style}">${block.text}</p>`;
+    : html`<p dir="${direction}" style="${style}">${block.text}</p>`;
+}
+
+function renderLetterhead({ name, logo }: Letterhead): ReturnType<typeof html> {
+  if (!logo) {
+    return html`<span style="font-weight:700">${name}</span>`;
+  }
+  const { width, height } = fitLogo(logo, LOGO_SIZE);
+  return html`<img
+    src="data:image/png;base64,${logo.png.toString('base64')}"
+    alt="${name}"
+    width="${width}"
+    height="${height}"
+    style="display:block;border-radius:6px"
+  />`;
 }
 
 function renderMailPage(
   subject: string,
   content: ReturnType<typeof html>[],
+  letterhead?: Letterhead,
 ): string {
+  const credit = html`<p style="${BLOCK_STYLES.footnote};text-align:center">
+    Sent with Circletake
+  </p>`;
   const page = html`<!doctype html>
     <html lang="en">
       <head>
@@ -50,10 +73,17 @@ function renderMailPage(
         <div
           style="max-width:480px;margin:auto;padding:24px;background:#ffffff;border:1px solid #d9dde3;border-radius:12px;overflow-wrap:anywhere"
         >
-          <p style="margin:0 0 8px;color:#0b63ce;font-weight:700">Circletake</p>
-          <h1 style="margin:0 0 16px;font-size:20px">${subject}</h1>
+          <p
+            style="margin:0 0 20px;padding-bottom:16px;border-bottom:1px solid #d9dde3"
+          >
+            ${renderLetterhead(letterhead ?? { name: 'Circletake', logo: null })}
+          </p>
+          <h1 style="margin:0 0 16px;font-size:20px;line-height:1.3">
+            ${subject}
+          </h1>
           ${content}
         </div>
+        ${letterhead && credit}
       </body>
     </html>`;
   return String(page);
@@ -83,6 +113,7 @@ export function composeMail(
   to: string,
   subject: string,
   blocks: MailBlock[],
+  letterhead?: Letterhead,
 ): Mail {
   const text = blocks
     .map(block =>
@@ -93,6 +124,6 @@ export function composeMail(
     to,
     subject,
     text,
-    html: renderMailPage(subject, blocks.map(renderBlock)),
+    html: renderMailPage(subject, blocks.map(renderBlock), letterhead),
   };
 }

@@ -11,6 +11,7 @@ import {
   usePreference,
   usePreferenceStore,
 } from '../../shared/preferences/preferenceStore';
+import { saveDisplayName } from '../auth/api/authApi';
 import { ClosedGate } from './components/ClosedGate';
 import { LoadingView } from './components/LoadingView';
 import { OpenShare } from './components/OpenShare';
@@ -33,18 +34,23 @@ function LinkVisit({
   const sessionManager = useSessionManager();
   const [session] = useState(() => {
     const { serverUrl, token } = host;
+    const gateApi = new ApiClient(
+      serverUrl,
+      account
+        ? sessionManager.createCredentials(getAccountScope(account))
+        : undefined,
+    );
     return new VisitSession({
       token,
       preferences,
       records,
       clearImageCache,
       storageScope: getVisitScope(host, account),
-      gateApi: new ApiClient(
-        serverUrl,
-        account
-          ? sessionManager.createCredentials(getAccountScope(account))
-          : undefined,
-      ),
+      gateApi,
+      saveAccountName: account
+        ? async name =>
+            sessionManager.updateUser(await saveDisplayName(gateApi, name))
+        : undefined,
     });
   });
   const { visit, error, unsentCount } = useStore(session.store);
@@ -78,10 +84,7 @@ export function SharedLink(host: LinkHost): ReactNode {
   );
   const [admitsGuests, setAdmitsGuests] = useState(true);
   // An account's token goes to its own server only.
-  const isSignedIn =
-    account?.serverUrl === host.serverUrl &&
-    !isExpired &&
-    account.user.displayName !== '';
+  const isSignedIn = account?.serverUrl === host.serverUrl && !isExpired;
   // A named guest stays the author of their comments here after signing in for another link.
   const isReturningGuest = guestName !== undefined && admitsGuests;
   const visitingAccount = isSignedIn && !isReturningGuest ? account : null;

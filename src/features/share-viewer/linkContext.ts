@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { useStore } from 'zustand';
-import { idSchema } from '../../../domain/schemas/common';
+import { emailSchema, idSchema } from '../../../domain/schemas/common';
 import type { Visit } from '../../../domain/schemas/shares';
 import type { ShareTarget } from '../../../domain/shareRules';
 import { createRequiredContext } from '../../shared/createRequiredContext';
@@ -10,6 +10,8 @@ import type { VisitSession } from './visitSession';
 export interface LinkHost {
   serverUrl: string;
   token: string;
+  /** The address that the link was mailed to. Anyone can edit a link, so it proves nothing. */
+  inviteeEmail?: string;
   /** Null shows the gallery. */
   target: ShareTarget | null;
   onTargetChange: (target: ShareTarget | null) => void;
@@ -36,4 +38,8 @@ const targetSchema = z.object({
 
 export function parseShareTarget(linkParams: object): ShareTarget | null {
   return targetSchema.safeParse(linkParams).data ?? null;
+}
+
+export function parseInviteeEmail(linkParam: unknown): string | undefined {
+  return emailSchema.safeParse(linkParam).data;
 }

@@ -19,6 +19,7 @@ import {
   verifyEmailCode,
 } from './api/visitApi';
 import { VisitorClient } from './api/visitorClient';
+import { PlaybackReporter } from './playbackReporter';
 import { getVisitPreference, type StoredVisit } from './storedVisit';
 
 /** The `error.code` of a gate that the guest closed by signing out. */
@@ -36,6 +37,8 @@ interface VisitOptions {
   token: string;
   /** The signed-in account's client, or one with no credentials for a guest. */
   gateApi: ApiClient;
+  /** For a signed-in visitor. A new invitee gives their name when a guest would. */
+  saveAccountName?: (name: string) => Promise<void>;
   storageScope: string;
   preferences: PreferenceStore;
   records: RecordStore;
@@ -50,6 +53,7 @@ export class VisitSession {
     unsentCount: 0,
   }));
   readonly api: ApiClient;
+  readonly playbackReporter: PlaybackReporter;
   private readonly preference: Preference<StoredVisit>;
 
   constructor(readonly options: VisitOptions) {
@@ -60,6 +64,11 @@ export class VisitSession {
     };
     this.api = new VisitorClient(options.gateApi.serverUrl, credentials, () =>
       this.sendGuestName(),
+    );
+    this.playbackReporter = new PlaybackReporter(
+      this.api,
+      options.preferences,
+      options.storageScope,
     );
   }
 
@@ -118,6 +127,7 @@ export class VisitSession {
   async signOut(): Promise<void> {
     const { preferences, storageScope } = this.options;
     const { visitToken = '' } = this.readStored();
+    this.playbackReporter.discardRanges();
     await this.closeGate(
       new RequestError(
         401,
@@ -194,9 +204,13 @@ export class VisitSession {
     if (!guestName || isNameSent) {
       return;
     }
-    const directApi = new ApiClient(this.api.serverUrl, this.api.credentials);
+    const { gateApi, saveAccountName } = this.options;
+    const directApi = saveAccountName
+      ? gateApi
+      : new ApiClient(this.api.serverUrl, this.api.credentials);
     try {
-      await saveGuestName(directApi, guestName);
+      await (saveAccountName?.(guestName) ??
+        saveGuestName(directApi, guestName));
       // The guest may have changed the name again during the request.
       await this.updateStored({
         isNameSent: this.readStored().guestName === guestName,

@@ -36,6 +36,15 @@ export const projects = {
     members: 'Members',
     fields: 'Custom fields',
   },
+  logo: {
+    title: 'Logo',
+    none: 'No logo yet',
+    hint: 'It appears on your links, emails and PDFs. A PNG or SVG with a transparent background looks best.',
+    choosePhoto: 'Choose from photos',
+    chooseFile: 'Choose a file',
+    remove: 'Remove logo',
+    failed: "That picture couldn't be read. Choose another one.",
+  },
   settings: {
     title: 'Project settings',
     rename: 'Rename project',

@@ -23,6 +23,7 @@ export const shareViewer = {
     download: 'Download {{name}}',
     downloadAll: 'Download all',
     reviewingAs: 'Reviewing as {{name}}',
+    engagementNotice: 'The sender sees what you play and download.',
     credit: 'Shared with Circletake',
   },
   expired: {
@@ -50,13 +51,28 @@ export const shareViewer = {
   passcode: {
     title: 'Enter the passcode',
     message: 'This link is protected. The person who sent it has the passcode.',
+    studioMessage:
+      'This link from {{studio}} is protected. The person who sent it has the passcode.',
     label: 'Passcode',
     show: 'Show passcode',
     hide: 'Hide passcode',
     submit: 'Open',
   },
   signIn: {
-    message:
+    title: '{{studio}} invited you',
+    unknownStudioTitle: 'This review is private',
+    linkedEmail:
+      "This review is private. To check that it's you, we'll send a code to {{email}}.",
+    enterEmail:
+      "This review is private. Enter the address that was invited, and we'll send it a code.",
+    replacesAccount:
+      "You're signed in as {{email}}. The code switches account.",
+    codeMessage:
+      'Enter the 6-digit code for {{email}}. It works for 15 minutes.',
+    codeHelp:
+      'Nothing arrived? Look in your spam folder, or ask the sender to invite this address.',
+    usePassword: 'Sign in with a password',
+    passwordMessage:
       'This link is invite-only. Sign in to {{server}} with the address that was invited.',
     notInvitedTitle: "You're not on the list",
     notInvitedMessage:

@@ -166,6 +166,17 @@ export const shares = {
     untitled: 'Untitled share',
     inactive: 'This is a preview. Recipients can use this button.',
   },
+  engagement: {
+    played: 'Played {{percent}}%',
+    playedOf: 'Played {{percent}}% of {{duration}}',
+    playedNothing: 'Played nothing',
+    notPlayed: 'Not played',
+    downloadCount_one: 'Downloaded 1 file',
+    downloadCount_other: 'Downloaded {{count}} files',
+    downloadedOn: 'Downloaded {{date}}',
+    notDownloaded: 'Not downloaded',
+    footnote: "Parts that were skipped or scrubbed over don't count as played.",
+  },
   details: {
     title: 'Share',
     send: 'Send link',

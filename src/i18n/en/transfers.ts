@@ -5,6 +5,7 @@ export const transfers = {
     video: 'Video {{time}}',
     file: 'Untitled',
   },
+  record: { short: 'Record', save: 'Save the record' },
   pick: {
     cameraUnavailable: 'This device has no camera available.',
     unreadable:

@@ -44,6 +44,7 @@ export type EntryStackParams = {
   SharedLink: {
     token: string;
     server?: string;
+    email?: string;
     assetId?: string;
     commentId?: string;
   };

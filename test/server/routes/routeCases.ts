@@ -18,6 +18,8 @@ const NO_ONE = [];
 const FORGED_TOKEN = `${randomUUID()}.forged`;
 const getNow = () => new Date().toISOString();
 
+const buildPictureBytes = () =>
+  Uint8Array.from([0xff, 0xd8, 0xff, 0xe0, 0, 16, ...FILE_BYTES]);
 const buildEmptyRequest = () => ({});
 const buildForgedLink = () => ({ token: FORGED_TOKEN });
 const sendBody = buildBody => async (scene, caller) => ({
@@ -134,12 +136,7 @@ export const ROUTE_CASES = {
       currentPassword: TEST_PASSWORD,
     })),
   ],
-  'PUT /me/avatar': [
-    USERS,
-    sendBody(() =>
-      Uint8Array.from([0xff, 0xd8, 0xff, 0xe0, 0, 16, ...FILE_BYTES]),
-    ),
-  ],
+  'PUT /me/avatar': [USERS, sendBody(buildPictureBytes)],
   'DELETE /me/avatar': [USERS, buildEmptyRequest],
   'GET /avatars/:id/avatar.jpg': [NO_ONE, () => ({ id: randomUUID() })],
 
@@ -150,6 +147,9 @@ export const ROUTE_CASES = {
   ],
   'GET /workspaces': [USERS, buildEmptyRequest],
   'POST /workspaces': [USERS, sendBody(() => ({ name: 'Studio' }))],
+  'PUT /workspaces/:id/logo': [ADMIN, targetWorkspace(buildPictureBytes)],
+  'DELETE /workspaces/:id/logo': [ADMIN, targetWorkspace()],
+  'GET /logos/:id/logo.png': [NO_ONE, () => ({ id: randomUUID() })],
   'PATCH /workspaces/:id': [ADMIN, targetWorkspace(() => ({ name: 'Studio' }))],
   'GET /workspaces/:id/members': [ADMIN, targetWorkspace()],
   'POST /workspaces/:id/members': [
@@ -478,6 +478,20 @@ export const ROUTE_CASES = {
       const { token } = await createShare(scene, [scene.asset], gate);
       return { token, body: { ...gate, visitToken: FORGED_TOKEN } };
     },
+  ],
+  'GET /share-links/:token/studio': [
+    EVERYONE,
+    async scene => {
+      const gate = { passcode: 'alpine' };
+      return { token: (await createShare(scene, [scene.asset], gate)).token };
+    },
+  ],
+  'GET /shares/:id/engagement': [ADMIN, targetShare()],
+  'POST /visit/playback': [
+    ['visitor'],
+    sendBody(({ asset: { versionId } }) => ({
+      ranges: [{ versionId, startMs: 0, endMs: 1000 }],
+    })),
   ],
   'GET /share-links/:token/poster': [NO_ONE, buildForgedLink],
   'GET /visit': [['visitor'], buildEmptyRequest],

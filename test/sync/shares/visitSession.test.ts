@@ -17,7 +17,8 @@ const server = setUpTestServer({ environment: { WORKER: 'off' } });
 /** A device that has opened a new share once. */
 async function visitNewShare() {
   const studio = await createStudio(server);
-  const share = await createShare(studio, [await seedAsset(studio)]);
+  const asset = await seedAsset(studio);
+  const share = await createShare(studio, [asset]);
   const options = {
     token: share.token,
     gateApi: new ApiClient(server.url),
@@ -37,6 +38,9 @@ async function visitNewShare() {
     ...options,
     openSession,
     openLink,
+    versionId: asset.versionId,
+    readRecipients: async () =>
+      (await studio.admin.get(`/shares/${share.id}`)).recipients,
     revokeShare: () => studio.admin.post(`/shares/${share.id}/revoke`),
   };
 }
@@ -105,4 +109,15 @@ test('a request after signing out does not reopen the share', async () => {
   await session.signOut();
   await session.refreshVisit();
   expect(session.store.getState().visit).toBeNull();
+});
+
+test('what was played with no connection is reported after a restart', async () => {
+  const { openSession, versionId, readRecipients } = await visitNewShare();
+  const { playbackReporter } = await openSession();
+  await server.restartApi(async () => {
+    playbackReporter.addRange({ versionId, startMs: 0, endMs: 30_000 });
+    await playbackReporter.flushRanges();
+  });
+  await (await openSession()).playbackReporter.flushRanges();
+  expect(await readRecipients()).toMatchObject([{ playedFraction: 0.5 }]);
 });

@@ -1,23 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import { eq } from 'drizzle-orm';
-import {
-  AVATAR_TOO_LARGE_MESSAGE,
-  MAX_AVATAR_BYTES,
-} from '../../../../domain/schemas/account';
-import {
-  detectFileType,
-  isRenderableImage,
-  SIGNATURE_BYTES,
-} from '../../media/fileType';
-import { createInvalidInputError } from '../../platform/http/errors';
-import { readLimitedBody } from '../../platform/http/readLimitedBody';
 import { enqueueJob } from '../../platform/jobs';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
+import { readPictureBody } from '../attachments/readPictureBody';
 import { lockUserRow } from '../users/records';
 import { users } from '../users/tables';
 import { enqueueAvatarDeletion, processAvatarJob } from './avatarJobs';
@@ -30,22 +19,14 @@ const UPLOADS_PER_USER: RateLimit = {
   windowSeconds: 3600,
 };
 
-/** Reads only the file's signature; a worker decodes it. The current photo stays until then. */
+/** The current photo stays until a worker has decoded the new one. */
 export async function receiveAvatar(
   { db, storage }: Services,
   { userId }: UserViewer,
   request: IncomingMessage,
 ): Promise<void> {
   await consumeAttempt(db, UPLOADS_PER_USER, userId);
-  const bytes = await buffer(
-    readLimitedBody(request, MAX_AVATAR_BYTES, AVATAR_TOO_LARGE_MESSAGE),
-  );
-  const { mime } = await detectFileType(bytes.subarray(0, SIGNATURE_BYTES));
-  if (!isRenderableImage(mime)) {
-    throw createInvalidInputError(
-      'Choose a picture, such as a JPEG, PNG or HEIC file.',
-    );
-  }
+  const bytes = await readPictureBody(request);
   const avatarId = randomUUID();
   await storage.writeObject(
     getAvatarKeys(avatarId).sourceKey,

@@ -17,6 +17,14 @@ export type Activity =
   | ({ type: 'withdrawal'; state: 'withdrawn' | 'set_aside' } & ReviewSubject)
   | { type: 'undo'; undoId: string }
   | {
+      type: 'download';
+      versionIds: string[];
+      /** Set for a ZIP. */
+      archiveName?: string;
+      shareId?: string;
+      visitId?: string;
+    }
+  | {
       type: 'version_move';
       assetId: string;
       versionIds: string[];

@@ -1,9 +1,13 @@
-import { and, eq, gt, lt } from 'drizzle-orm';
+import { and, arrayContains, eq, gt, lt } from 'drizzle-orm';
 import { z } from 'zod';
 import { signInFollowUpSchema } from '../../../../domain/schemas/auth';
 import { defineJob } from '../../platform/jobs';
+import type { Letterhead } from '../../platform/letterhead';
 import { composeMail } from '../../platform/mailLayout';
+import type { Services } from '../../platform/services';
 import { rateLimits } from '../../platform/tables';
+import { shares } from '../shares/tables';
+import { loadProjectLetterhead } from '../workspaces/studios';
 import {
   CHALLENGE_LIFETIME_MINUTES,
   deriveCode,
@@ -12,6 +16,24 @@ import {
 import { canSignIn } from '../users/signUpRules';
 import { signInChallenges } from './tables';
 
+/** The studio of the share, if that invited `email`. An invitee knows its name, and not the app's. */
+async function findInviterLetterhead(
+  services: Services,
+  email: string,
+  shareToken = '',
+): Promise<Letterhead | undefined> {
+  const [share] = await services.db
+    .select({ projectId: shares.projectId })
+    .from(shares)
+    .where(
+      and(
+        eq(shares.token, shareToken),
+        arrayContains(shares.invitees, [email]),
+      ),
+    );
+  return share && loadProjectLetterhead(services, share.projectId);
+}
+
 export const sendSignInMailJob = defineJob({
   name: 'send_sign_in_mail',
   pool: 'mail',
@@ -19,7 +41,8 @@ export const sendSignInMailJob = defineJob({
     challengeId: z.string(),
     followUp: signInFollowUpSchema,
   }),
-  run: async ({ db, clock, mailer, settings }, { challengeId, followUp }) => {
+  run: async (services, { challengeId, followUp }) => {
+    const { db, clock, mailer, settings } = services;
     const [challenge] = await db
       .select()
       .from(signInChallenges)
@@ -36,20 +59,33 @@ export const sendSignInMailJob = defineJob({
       ...followUp,
       token: deriveLinkToken(settings.SECRET, challengeId),
     });
+    const letterhead = await findInviterLetterhead(
+      services,
+      challenge.email,
+      followUp.share,
+    );
     await mailer.sendMail(
-      composeMail(challenge.email, 'Your Circletake sign-in code', [
-        { type: 'paragraph', text: 'Enter this code in Circletake:' },
-        { type: 'code', text: deriveCode(settings.SECRET, challengeId) },
-        {
-          type: 'button',
-          label: 'Or sign in with this link',
-          url: `${settings.PUBLIC_URL}/app/verify?${query}`,
-        },
-        {
-          type: 'footnote',
-          text: `The code and the link work once, for ${CHALLENGE_LIFETIME_MINUTES} minutes. If you didn't ask for them, you can ignore this email.`,
-        },
-      ]),
+      composeMail(
+        challenge.email,
+        `Your ${letterhead?.name ?? 'Circletake'} sign-in code`,
+        [
+          {
+            type: 'paragraph',
+            text: `Enter this code ${letterhead ? 'on the review page' : 'in Circletake'}:`,
+          },
+          { type: 'code', text: deriveCode(settings.SECRET, challengeId) },
+          {
+            type: 'button',
+            label: 'Or sign in with this link',
+            url: `${settings.PUBLIC_URL}/app/verify?${query}`,
+          },
+          {
+            type: 'footnote',
+            text: `The code and the link work once, for ${CHALLENGE_LIFETIME_MINUTES} minutes. If you didn't ask for them, you can ignore this email.`,
+          },
+        ],
+        letterhead,
+      ),
     );
   },
 });

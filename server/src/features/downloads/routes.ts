@@ -12,6 +12,7 @@ import {
 } from '../../platform/http/router';
 import { OBJECT_REPLIES, sendObject } from '../../platform/storage/sendObject';
 import { NO_TOKEN, USERS_AND_VISITORS } from '../access/routeRules';
+import { recordDownload } from './recordDownload';
 import { createDownloadLink, getOriginalByToken } from './service';
 
 export const downloadRoutes = createRouter();
@@ -50,7 +51,15 @@ downloadRoutes.openapi(
   }),
   async context => {
     const { token } = context.req.valid('param');
-    const original = await getOriginalByToken(context.var.services, token);
-    return sendObject(context, { ...original, forceDownload: true });
+    const { original, download } = await getOriginalByToken(
+      context.var.services,
+      token,
+    );
+    const reply = await sendObject(context, {
+      ...original,
+      forceDownload: true,
+    });
+    await recordDownload(context, download, reply);
+    return reply;
   },
 );

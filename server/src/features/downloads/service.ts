@@ -13,10 +13,12 @@ import { assets, versions } from '../assets/tables';
 import { media } from '../media/tables';
 import { buildDownloadName, VERSION_NAME } from './downloadName';
 import { createDownloadToken, readDownloadToken } from './downloadTokens';
+import type { Download } from './recordDownload';
 
 const TOKEN_PURPOSE = 'original';
 
 interface Original extends Omit<DownloadLink, 'url'> {
+  projectId: string;
   versionId: string;
   key: string;
 }
@@ -51,6 +53,7 @@ async function getOriginal(
   }
   assertPermission(access, 'downloadOriginal');
   return {
+    projectId: access.project.id,
     versionId: row.versionId,
     key: row.media.storageKey,
     fileName: shortenFileName(
@@ -85,12 +88,17 @@ export async function createDownloadLink(
 export async function getOriginalByToken(
   services: Services,
   token: string,
-): Promise<Original> {
+): Promise<{ original: Original; download: Download }> {
   const { viewer, subject } = await readDownloadToken(
     services,
     TOKEN_PURPOSE,
     token,
   );
   const [assetId = '', versionId] = subject.split('/');
-  return getOriginal(services, viewer, assetId, versionId);
+  const original = await getOriginal(services, viewer, assetId, versionId);
+  const { projectId } = original;
+  return {
+    original,
+    download: { viewer, projectId, versionIds: [original.versionId] },
+  };
 }

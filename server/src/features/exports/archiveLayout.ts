@@ -6,6 +6,7 @@ import type { NamedItem } from '../../../../domain/schemas/items';
 export interface ArchiveItem extends NamedItem {
   parentId: string | null;
   modifiedAt: Date;
+  versionId?: string;
   /** Null for a folder. */
   object: { key: string; sizeBytes: number } | null;
 }

@@ -15,6 +15,7 @@ import {
   describeReply,
 } from '../../platform/http/router';
 import { NO_TOKEN, USERS_AND_VISITORS } from '../access/routeRules';
+import { recordDownload } from '../downloads/recordDownload';
 import { createExportLink, getArchiveByToken, ZIP_MIME } from './service';
 import { streamArchive } from './streamArchive';
 
@@ -55,12 +56,21 @@ exportRoutes.openapi(
   async context => {
     const { services } = context.var;
     const { token } = context.req.valid('param');
-    const { fileName, entries } = await getArchiveByToken(services, token);
+    const { fileName, entries, download } = await getArchiveByToken(
+      services,
+      token,
+    );
     const { body, sizeBytes } = await streamArchive(services.storage, entries);
-    return context.body(toResponseBody(body, context.env.outgoing), 200, {
-      'Content-Disposition': formatDisposition(fileName),
-      'Content-Length': String(sizeBytes),
-      'Content-Type': ZIP_MIME,
-    });
+    const reply = context.body(
+      toResponseBody(body, context.env.outgoing),
+      200,
+      {
+        'Content-Disposition': formatDisposition(fileName),
+        'Content-Length': String(sizeBytes),
+        'Content-Type': ZIP_MIME,
+      },
+    );
+    await recordDownload(context, download, reply);
+    return reply;
   },
 );

@@ -21,6 +21,7 @@ import {
   createDownloadToken,
   readDownloadToken,
 } from '../downloads/downloadTokens';
+import type { Download } from '../downloads/recordDownload';
 import { folders, type FolderRow } from '../folders/tables';
 import { matchContainedAssets, type Item } from '../items/loadItems';
 import { reviewItems } from '../items/reviewItems';
@@ -73,6 +74,7 @@ async function listArchiveItems(
       parentId: assets.folderId,
       name: VERSION_NAME,
       modifiedAt: versions.createdAt,
+      versionId: versions.id,
       fileExtension: media.fileExtension,
       object: { key: media.storageKey, sizeBytes: media.sizeBytes },
     })
@@ -131,7 +133,7 @@ export async function createExportLink(
 export async function getArchiveByToken(
   services: Services,
   token: string,
-): Promise<{ fileName: string; entries: ArchiveEntry[] }> {
+): Promise<{ fileName: string; entries: ArchiveEntry[]; download: Download }> {
   const { viewer, subject } = await readDownloadToken(
     services,
     TOKEN_PURPOSE,
@@ -144,9 +146,17 @@ export async function getArchiveByToken(
       subject,
     );
     const { access, items } = selection;
+    const fileName = buildArchiveName(selection);
+    const archiveItems = await listArchiveItems(tx, access, items);
     return {
-      fileName: buildArchiveName(selection),
-      entries: layOutArchive(await listArchiveItems(tx, access, items)),
+      fileName,
+      entries: layOutArchive(archiveItems),
+      download: {
+        viewer,
+        projectId: access.project.id,
+        versionIds: archiveItems.flatMap(item => item.versionId ?? []),
+        archiveName: fileName,
+      },
     };
   }, READ_SNAPSHOT);
 }

@@ -1,6 +1,5 @@
 import { and, eq, inArray, not } from 'drizzle-orm';
 import { z } from 'zod';
-import { buildShareLink } from '../../../../domain/shareRules';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { defineJob } from '../../platform/jobs';
 import type { MailBlock } from '../../platform/mailLayout';
@@ -13,6 +12,7 @@ import {
 } from '../access/shareCoverage';
 import { assets } from '../assets/tables';
 import { comments } from '../comments/tables';
+import { buildInviteeLink } from '../shares/inviteeLinks';
 import { sendShareUpdateMail, type ShareAddress } from '../shares/mailOptOut';
 import { findMailRecipient } from '../shares/mailRecipients';
 import { getShareRow } from '../shares/shareRows';
@@ -101,11 +101,11 @@ async function sendPendingReplies(
     {
       type: 'link',
       label: 'Open the thread',
-      url: buildShareLink(services.settings.PUBLIC_URL, share.token, reply),
+      url: buildInviteeLink(services, share, email, reply),
     },
   ]);
   const subject = `${replies.length === 1 ? 'A new reply' : 'New replies'} in ${share.title}`;
-  await sendShareUpdateMail(services, address, subject, blocks);
+  await sendShareUpdateMail(services, address, subject, blocks, tx);
 }
 
 /** If sending fails, the replies stay pending. */

@@ -5,6 +5,7 @@ import type { WorkspaceRole } from '../../../../domain/schemas/projects';
 import { defineJob } from '../../platform/jobs';
 import { composeMail } from '../../platform/mailLayout';
 import { users } from '../users/tables';
+import { loadLetterhead } from '../workspaces/studios';
 import { members, workspaces } from '../workspaces/tables';
 
 const ROLE_DESCRIPTIONS: Record<WorkspaceRole, string> = {
@@ -19,12 +20,13 @@ export const sendInvitationMailJob = defineJob({
   name: 'send_invitation_mail',
   pool: 'mail',
   payloadSchema: z.object({ memberId: z.string(), inviterId: z.string() }),
-  run: async ({ db, mailer, settings }, { memberId, inviterId }) => {
+  run: async ({ db, mailer, settings, storage }, { memberId, inviterId }) => {
     const [invitation] = await db
       .select({
         email: members.email,
         role: members.role,
         workspaceName: workspaces.name,
+        logo: workspaces.logo,
         inviterName: users.displayName,
       })
       .from(members)
@@ -34,7 +36,7 @@ export const sendInvitationMailJob = defineJob({
     if (!invitation) {
       return;
     }
-    const { email, role, workspaceName, inviterName } = invitation;
+    const { email, role, workspaceName, logo, inviterName } = invitation;
     await mailer.sendMail(
       composeMail(
         email,
@@ -58,6 +60,7 @@ export const sendInvitationMailJob = defineJob({
             text: `In the phone app, set Server to ${settings.PUBLIC_URL} first. If you weren't expecting this, you can ignore this email.`,
           },
         ],
+        await loadLetterhead(storage, { name: workspaceName, logo }),
       ),
     );
   },

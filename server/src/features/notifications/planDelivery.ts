@@ -202,6 +202,8 @@ export async function planDelivery(
   switch (activity.type) {
     case 'comment':
       return planComment(context, activity);
+    case 'download':
+      return null;
     case 'upload':
       return planUpload(context, activity);
     case 'status':

@@ -1,4 +1,10 @@
 import { html } from 'hono/html';
+import {
+  buildLogoPath,
+  fitLogo,
+  GALLERY_LOGO_SIZE,
+  type Logo,
+} from '../../../../domain/schemas/studios';
 import type { Services } from '../../platform/services';
 import { findShareCover, type ShareCover } from '../shares/cover';
 
@@ -11,25 +17,38 @@ function getPosterPath({ share }: ShareCover): string {
 }
 
 function renderHead(cover: ShareCover, publicUrl: string): string {
-  const { share, studioName, poster } = cover;
+  const { share, studio, poster } = cover;
   const posterUrl = publicUrl + getPosterPath(cover);
   return String(
     html`<title>${share.title}</title>
       <meta property="og:title" content="${share.title}" />
       <meta property="og:description" content="${share.description}" />
-      <meta property="og:site_name" content="${studioName}" />
+      <meta property="og:site_name" content="${studio.name}" />
       ${poster && html`<meta property="og:image" content="${posterUrl}" />`}`,
   );
 }
 
+function renderLogo(logo: Logo): ReturnType<typeof html> {
+  const { width, height } = fitLogo(logo, GALLERY_LOGO_SIZE);
+  return html`<img
+    src="${buildLogoPath(logo)}"
+    width="${width}"
+    height="${height}"
+    alt=""
+  />`;
+}
+
 function renderCover(cover: ShareCover): string {
-  const { share, studioName, poster } = cover;
+  const { share, studio, poster } = cover;
   return String(
     html`<div id="cover" class="${share.theme} ${cover.layout}">
       <main>
-        <p class="studio">${studioName}</p>
+        <p class="studio">
+          ${studio.logo && renderLogo(studio.logo)}${studio.name}
+        </p>
         <h1>${share.title}</h1>
         <p class="description">${share.description}</p>
+        <div class="notice"></div>
         <div class="summary"></div>
         ${share.allowApprove && html`<div class="progress"></div>`}
         ${poster && html`<img src="${getPosterPath(cover)}" class="${poster.fit}" alt="" fetchpriority="high" />`}

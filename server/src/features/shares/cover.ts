@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import type { Studio } from '../../../../domain/schemas/studios';
 import { choosePoster, resolveLayout } from '../../../../domain/shareRules';
 import type { Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
@@ -6,8 +7,9 @@ import { checkCachedAccess } from '../access/accessCache';
 import { getShareState } from '../access/shareState';
 import { canSeeCleanPictures } from '../access/watermark';
 import { media } from '../media/tables';
+import { getStudio } from '../workspaces/studios';
 import { listSharedAssets } from './sharedAssets';
-import { findShareByToken, getStudioName } from './shareRows';
+import { findShareByToken } from './shareRows';
 import type { ShareRow } from './tables';
 
 const POSTER_PIXEL_WIDTH = 640;
@@ -16,7 +18,7 @@ const POSTER_PIXEL_WIDTH = 640;
 export interface ShareCover {
   share: ShareRow;
   layout: ShareRow['layout'];
-  studioName: string;
+  studio: Studio;
   poster: ReturnType<typeof choosePoster>;
 }
 
@@ -35,7 +37,7 @@ async function findCoverContent(
     .where(eq(media.id, firstAsset.mediaId));
   return {
     layout: resolveLayout(share.layout, sharedAssets.length),
-    studioName: await getStudioName(db, share),
+    studio: await getStudio(db, share.projectId),
     poster: canSeeCleanPictures({ share })
       ? choosePoster(row?.previews.thumbnails ?? [], POSTER_PIXEL_WIDTH)
       : null,

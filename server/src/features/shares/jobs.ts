@@ -1,11 +1,11 @@
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { formatEmail } from '../../../../domain/emailDomain';
-import { buildShareLink } from '../../../../domain/shareRules';
 import { defineJob } from '../../platform/jobs';
 import { composeMail, type MailBlock } from '../../platform/mailLayout';
 import { users } from '../users/tables';
-import { getStudioName } from './shareRows';
+import { loadProjectLetterhead } from '../workspaces/studios';
+import { buildInviteeLink } from './inviteeLinks';
 import { shares, type ShareRow } from './tables';
 import { sendVersionMailJob } from './versionMail';
 
@@ -17,7 +17,7 @@ function buildInstructions(
   const sentences = [
     "It opens in your browser, so there's nothing to install.",
     share.visibility === 'invite' &&
-      `Sign in as ${formatEmail(email)} to see it.`,
+      `To check that it's you, we'll send a code to ${formatEmail(email)}.`,
     share.passcodeHash && `You'll need the passcode from ${senderName}.`,
   ];
   return sentences.filter(Boolean).join(' ');
@@ -32,7 +32,8 @@ export const sendShareMailJob = defineJob({
     email: z.string(),
     inviterId: z.string(),
   }),
-  run: async ({ db, mailer, settings }, { shareId, email, inviterId }) => {
+  run: async (services, { shareId, email, inviterId }) => {
+    const { db, mailer } = services;
     const [row] = await db
       .select({ share: shares, inviterName: users.displayName })
       .from(shares)
@@ -42,8 +43,8 @@ export const sendShareMailJob = defineJob({
       return;
     }
     const { share, inviterName } = row;
-    const studioName = await getStudioName(db, share);
-    const senderName = inviterName || studioName;
+    const letterhead = await loadProjectLetterhead(services, share.projectId);
+    const senderName = inviterName || letterhead.name;
     const subject = share.passcodeHash
       ? `${senderName} invited you to a review`
       : `${senderName} invited you to review ${share.title}`;
@@ -52,22 +53,27 @@ export const sendShareMailJob = defineJob({
         ? [{ type: 'quote', text: share.description }]
         : [];
     await mailer.sendMail(
-      composeMail(email, subject, [
-        ...introduction,
-        {
-          type: 'paragraph',
-          text: buildInstructions(share, email, senderName),
-        },
-        {
-          type: 'button',
-          label: 'Open the review',
-          url: buildShareLink(settings.PUBLIC_URL, share.token),
-        },
-        {
-          type: 'footnote',
-          text: `Sent for ${studioName}. If you weren't expecting this, you can ignore this email.`,
-        },
-      ]),
+      composeMail(
+        email,
+        subject,
+        [
+          ...introduction,
+          {
+            type: 'paragraph',
+            text: buildInstructions(share, email, senderName),
+          },
+          {
+            type: 'button',
+            label: 'Open the review',
+            url: buildInviteeLink(services, share, email),
+          },
+          {
+            type: 'footnote',
+            text: `Sent for ${letterhead.name}. If you weren't expecting this, you can ignore this email.`,
+          },
+        ],
+        letterhead,
+      ),
     );
   },
 });

@@ -4,6 +4,8 @@ import { HttpError } from '../../platform/http/errors';
 import { composeMail, type MailBlock } from '../../platform/mailLayout';
 import type { Services } from '../../platform/services';
 import { readSignedValue, signValue } from '../../platform/signing';
+import { loadProjectLetterhead } from '../workspaces/studios';
+import { getShareRow } from './shareRows';
 import { shareMailOptOuts } from './tables';
 
 const TOKEN_PURPOSE = 'share-mail-opt-out';
@@ -68,18 +70,25 @@ export function readOptOutToken(
 }
 
 /** Sends a mail about a share's activity, with the link and the RFC 8058 headers that stop such mail. */
-export function sendShareUpdateMail(
+export async function sendShareUpdateMail(
   services: Services,
   address: ShareAddress,
   subject: string,
   blocks: MailBlock[],
+  executor: Executor = services.db,
 ): Promise<void> {
+  const { projectId } = await getShareRow(executor, address.shareId);
   const url = buildOptOutUrl(services, address);
-  return services.mailer.sendMail({
-    ...composeMail(address.email, subject, [
-      ...blocks,
-      { type: 'link', label: 'Stop emails about this review', url },
-    ]),
+  await services.mailer.sendMail({
+    ...composeMail(
+      address.email,
+      subject,
+      [
+        ...blocks,
+        { type: 'link', label: 'Stop emails about this review', url },
+      ],
+      await loadProjectLetterhead(services, projectId, executor),
+    ),
     headers: {
       'List-Unsubscribe': `<${url}>`,
       'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',

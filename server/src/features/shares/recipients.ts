@@ -8,6 +8,7 @@ import { comments } from '../comments/tables';
 import { DECISION_COLUMNS } from '../decisions/records';
 import { decisions } from '../decisions/tables';
 import { users } from '../users/tables';
+import { loadEngagementTotals, VISIT_AUTHOR_ID } from './engagementTotals';
 import { VISITOR_EMAIL } from './mailRecipients';
 import type { SharedVersionRow } from './sharedAssets';
 import { shareVisits, type ShareRow } from './tables';
@@ -67,6 +68,8 @@ function describeAbsentInvitee(email: string): ShareRecipient {
     commentCount: 0,
     approvedCount: 0,
     rejectedCount: 0,
+    playedFraction: null,
+    downloadCount: 0,
   };
 }
 
@@ -74,11 +77,12 @@ function describeAbsentInvitee(email: string): ShareRecipient {
 export async function listRecipients(
   executor: Executor,
   share: ShareRow,
+  sharedAssets: SharedVersionRow[],
   currentDecisions: CurrentDecision[],
 ): Promise<ShareRecipient[]> {
   const visits = await executor
     .select({
-      authorId: sql<string>`coalesce(${shareVisits.userId}, ${shareVisits.primaryVisitId}, ${shareVisits.id})`,
+      authorId: VISIT_AUTHOR_ID,
       authorName: sql<
         string | null
       >`coalesce(${users.displayName}, ${shareVisits.guestName})`,
@@ -96,6 +100,11 @@ export async function listRecipients(
     )
     .limit(MAX_LISTED_VISITS);
   const commentCounts = await countCommentsByAuthor(executor, share.id);
+  const getEngagement = await loadEngagementTotals(
+    executor,
+    share.id,
+    sharedAssets,
+  );
   const visitsByAuthor = groupBy(visits, visit => visit.authorId);
   const decisionsByAuthor = groupBy(
     currentDecisions,
@@ -110,6 +119,7 @@ export async function listRecipients(
         ).length ?? 0;
       return {
         ...visit,
+        ...getEngagement(visit.authorId),
         email: share.invitees.find(email => email === visit.email) ?? null,
         viewedAt: visit.viewedAt.toISOString(),
         viewCount: sumBy(

@@ -99,7 +99,14 @@ export async function buildShareRecord(
 }
 
 function toAssetFacts(row: SharedVersionRow): Omit<HiddenAsset, 'reason'> {
-  return omit(row, ['shareId', 'mediaId', 'position', 'preview', 'state']);
+  return omit(row, [
+    'shareId',
+    'mediaId',
+    'durationMs',
+    'position',
+    'preview',
+    'state',
+  ]);
 }
 
 /** The assets of which the share holds versions, but none that visitors see. */
@@ -141,6 +148,6 @@ export async function readShareDetails(
       })),
     })),
     hiddenAssets: listHiddenAssets(versionRows),
-    recipients: await listRecipients(db, row, decisions),
+    recipients: await listRecipients(db, row, sharedAssets, decisions),
   };
 }

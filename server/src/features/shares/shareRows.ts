@@ -1,8 +1,6 @@
 import { eq } from 'drizzle-orm';
-import { getOnlyRow, type Executor } from '../../platform/database';
+import type { Executor } from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
-import { projects } from '../projects/tables';
-import { workspaces } from '../workspaces/tables';
 import { shares, type ShareRow } from './tables';
 
 /** It does not check access. */
@@ -30,16 +28,4 @@ export async function findShareByToken(
     .from(shares)
     .where(eq(shares.token, token.replace(/[^\w-]/g, '')));
   return share;
-}
-
-export async function getStudioName(
-  executor: Executor,
-  share: ShareRow,
-): Promise<string> {
-  const rows = await executor
-    .select({ name: workspaces.name })
-    .from(projects)
-    .innerJoin(workspaces, eq(workspaces.id, projects.workspaceId))
-    .where(eq(projects.id, share.projectId));
-  return getOnlyRow(rows).name;
 }

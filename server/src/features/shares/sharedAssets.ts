@@ -16,6 +16,7 @@ export interface SharedVersionRow extends Omit<
 > {
   shareId: string;
   mediaId: string;
+  durationMs: number | null;
   position: number;
   preview: PreviewFacts;
   state: 'visible' | HiddenAsset['reason'];
@@ -30,6 +31,7 @@ export function listSharedVersions(
     .select({
       shareId: shareAssets.shareId,
       mediaId: media.id,
+      durationMs: media.durationMs,
       position: shareAssets.position,
       preview: {
         kind: media.kind,

@@ -1,6 +1,5 @@
 import { and, eq, isNull, not } from 'drizzle-orm';
 import { z } from 'zod';
-import { buildShareLink } from '../../../../domain/shareRules';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { defineJob } from '../../platform/jobs';
 import type { MailBlock } from '../../platform/mailLayout';
@@ -9,9 +8,10 @@ import {
   selectSharedTitle,
 } from '../access/shareCoverage';
 import { assets, versions } from '../assets/tables';
+import { getStudio } from '../workspaces/studios';
+import { buildInviteeLink } from './inviteeLinks';
 import { sendShareUpdateMail } from './mailOptOut';
 import { findMailRecipient } from './mailRecipients';
-import { getStudioName } from './shareRows';
 import { shares } from './tables';
 
 const MAX_LISTED_VERSIONS = 10;
@@ -66,7 +66,7 @@ export const sendVersionMailJob = defineJob({
     versionIds: z.array(z.string()),
   }),
   run: async (services, { shareId, email, versionIds }) => {
-    const { db, clock, settings } = services;
+    const { db, clock } = services;
     const [share] = await db
       .select()
       .from(shares)
@@ -80,10 +80,11 @@ export const sendVersionMailJob = defineJob({
     const isGated = share.passcodeHash !== null && !recipient.isAdmitted;
     const addition = rows.length === 1 ? 'a new version' : 'new versions';
     const target = !isGated && rows.length === 1 ? rows[0] : null;
+    const studio = await getStudio(db, share.projectId);
     await sendShareUpdateMail(
       services,
       recipient,
-      `${await getStudioName(db, share)} added ${addition} to ${isGated ? 'your review' : share.title}`,
+      `${studio.name} added ${addition} to ${isGated ? 'your review' : share.title}`,
       [
         ...(isGated ? [] : [describeVersions(rows)]),
         {
@@ -93,7 +94,7 @@ export const sendVersionMailJob = defineJob({
         {
           type: 'button',
           label: 'Open the review',
-          url: buildShareLink(settings.PUBLIC_URL, share.token, target),
+          url: buildInviteeLink(services, share, email, target),
         },
       ],
     );

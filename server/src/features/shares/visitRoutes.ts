@@ -6,6 +6,7 @@ import {
   openVisitRequestSchema,
   visitSchema,
 } from '../../../../domain/schemas/shares';
+import { studioSchema } from '../../../../domain/schemas/studios';
 import { createNotFoundError } from '../../platform/http/errors';
 import {
   createRouter,
@@ -21,7 +22,9 @@ import {
 } from '../access/routeRules';
 import { isUserViewer } from '../access/viewer';
 import { getKeyMime, toStorageKey } from '../media/keys';
+import { getStudio } from '../workspaces/studios';
 import { findShareCover } from './cover';
+import { requireLiveShare } from './gate';
 import { saveGuestName } from './guestName';
 import { describeVisit, endVisit, openVisit } from './visits';
 
@@ -57,6 +60,23 @@ visitRoutes.openapi(
       context.req.valid('json'),
     );
     return context.json(visit, 200);
+  },
+);
+
+visitRoutes.openapi(
+  createRoute({
+    ...NO_TOKEN,
+    method: 'get',
+    path: '/share-links/{token}/studio',
+    summary: "Read the name and logo that a share's gate shows",
+    request: { params: tokenParamsSchema },
+    responses: describeReply(studioSchema),
+  }),
+  async context => {
+    const { services } = context.var;
+    const { token } = context.req.valid('param');
+    const { projectId } = await requireLiveShare(services, token);
+    return context.json(await getStudio(services.db, projectId), 200);
   },
 );
 

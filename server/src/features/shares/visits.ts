@@ -26,11 +26,11 @@ import {
 } from '../access/watermark';
 import { getUserRow } from '../users/records';
 import { recordActivity } from '../activity/recordActivity';
+import { getStudio } from '../workspaces/studios';
 import { announceShareChange } from './announceShareChange';
 import { assertInvited, assertPasscode, requireLiveShare } from './gate';
 import { isShareMailEnabled } from './mailOptOut';
 import { listSharedAssets } from './sharedAssets';
-import { getStudioName } from './shareRows';
 import {
   ENDED_GATE_VERSION,
   shareVisits,
@@ -51,6 +51,7 @@ export async function describeVisit(
   const watermark = canSeeCleanPictures(visitor)
     ? undefined
     : { identity: await findWatermarkIdentity(db, visitor) };
+  const studio = await getStudio(db, share.projectId);
   return {
     visitToken: createVisitToken(services, visitId),
     // Devices cache pictures by URL, so each watermark has its own.
@@ -63,7 +64,7 @@ export async function describeVisit(
     author: {
       authorId: getAuthorId(visitor),
       authorName: userId
-        ? (await getUserRow(db, userId)).displayName
+        ? (await getUserRow(db, userId)).displayName || null
         : guestName,
       authorIsGuest: userId === null,
     },
@@ -87,7 +88,8 @@ export async function describeVisit(
       ]),
       assetIds: sharedAssets.map(asset => asset.id),
       expiresAt: share.expiresAt?.toISOString() ?? null,
-      studioName: await getStudioName(db, share),
+      studioName: studio.name,
+      studioLogo: studio.logo,
     },
   };
 }

@@ -4,14 +4,20 @@ import { matchAnyId, type Executor } from '../../platform/database';
 import { defineJob, enqueueJobs } from '../../platform/jobs';
 import { projects } from '../projects/tables';
 import { shares } from '../shares/tables';
+import { getLogoKeys } from './studios';
 import { members, workspaces } from './tables';
 
 export const deleteWorkspaceJob = defineJob({
   name: 'delete_workspace',
   pool: 'general',
   payloadSchema: z.object({ workspaceId: z.string() }),
-  run: async ({ db }, { workspaceId }) => {
-    await db.delete(workspaces).where(eq(workspaces.id, workspaceId));
+  run: async ({ db, storage }, { workspaceId }) => {
+    const isWorkspace = eq(workspaces.id, workspaceId);
+    const [workspace] = await db.select().from(workspaces).where(isWorkspace);
+    if (workspace?.logo) {
+      await storage.deletePrefix(getLogoKeys(workspace.logo.id).prefix);
+    }
+    await db.delete(workspaces).where(isWorkspace);
   },
 });
 

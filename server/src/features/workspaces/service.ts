@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 import {
   MAX_PROJECT_NAME_LENGTH,
   MAX_WORKSPACES_PER_USER,
@@ -26,21 +27,28 @@ import { members, workspaces } from './tables';
 
 export const INITIAL_WORKSPACE_NAME = 'My workspace';
 
-export function listWorkspaces(
+function toWorkspaceRecord(
+  row: typeof workspaces.$inferSelect,
+  role: Workspace['role'],
+): Workspace {
+  return {
+    ...pick(row, ['id', 'name', 'ownerId', 'logo', 'hasLogoFailed']),
+    isLogoProcessing: row.pendingLogoId !== null,
+    role,
+  };
+}
+
+export async function listWorkspaces(
   executor: Executor,
   userId: string,
 ): Promise<Workspace[]> {
-  return executor
-    .select({
-      id: workspaces.id,
-      name: workspaces.name,
-      ownerId: workspaces.ownerId,
-      role: members.role,
-    })
+  const rows = await executor
+    .select({ workspace: workspaces, role: members.role })
     .from(members)
     .innerJoin(workspaces, eq(workspaces.id, members.workspaceId))
     .where(eq(members.userId, userId))
     .orderBy(members.invitedAt, workspaces.id);
+  return rows.map(({ workspace, role }) => toWorkspaceRecord(workspace, role));
 }
 
 export async function insertWorkspace(
@@ -50,11 +58,12 @@ export async function insertWorkspace(
   now: Date,
   id: string = randomUUID(),
 ): Promise<Workspace> {
-  const { rowCount } = await tx
+  const [row] = await tx
     .insert(workspaces)
     .values({ id, name, ownerId: owner.id, createdAt: now })
-    .onConflictDoNothing();
-  if (rowCount === 0) {
+    .onConflictDoNothing()
+    .returning();
+  if (!row) {
     throw createDuplicateIdError('workspace');
   }
   await tx.insert(members).values({
@@ -65,7 +74,7 @@ export async function insertWorkspace(
     invitedAt: now,
   });
   await announceToWorkspaces(tx, [id]);
-  return { id, name, ownerId: owner.id, role: 'admin' };
+  return toWorkspaceRecord(row, 'admin');
 }
 
 export async function createWorkspace(
@@ -102,7 +111,7 @@ export async function renameWorkspace(
   name: string,
 ): Promise<Workspace> {
   await requireWorkspaceAdmin(db, viewer, workspaceId);
-  const { ownerId } = getOnlyRow(
+  const row = getOnlyRow(
     await db
       .update(workspaces)
       .set({ name })
@@ -110,7 +119,7 @@ export async function renameWorkspace(
       .returning(),
   );
   await announceToWorkspaces(db, [workspaceId]);
-  return { id: workspaceId, name, ownerId, role: 'admin' };
+  return toWorkspaceRecord(row, 'admin');
 }
 
 /** Invitations show the workspace's name, where INITIAL_WORKSPACE_NAME would mean nothing. */

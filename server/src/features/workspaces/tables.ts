@@ -1,5 +1,14 @@
-import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { WORKSPACE_ROLES } from '../../../../domain/schemas/projects';
+import type { Logo } from '../../../../domain/schemas/studios';
 import { createIdColumn, createTimestampColumn } from '../../platform/columns';
 import { users } from '../users/tables';
 
@@ -7,6 +16,10 @@ export const workspaces = pgTable('workspaces', {
   id: createIdColumn(),
   name: text().notNull(),
   ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+  logo: jsonb().$type<Logo>(),
+  /** An uploaded logo that a worker has yet to process. */
+  pendingLogoId: uuid(),
+  hasLogoFailed: boolean().notNull().default(false),
   createdAt: createTimestampColumn().notNull(),
 });
 

@@ -19,7 +19,7 @@ const VECTOR_LONG_SIDE = 4096;
 const TRANSPARENCY_BACKGROUND = '#b8b8b8';
 
 // Cameras and editors write files with harmless faults, which sharp refuses by default.
-const INPUT_OPTIONS = {
+export const INPUT_OPTIONS = {
   failOn: 'truncated',
   limitInputPixels: false,
   autoOrient: true,
@@ -105,7 +105,7 @@ async function openConvertedImage(
   return { input, metadata, codec, hdr: false };
 }
 
-function openImage(path: string): Promise<OpenedImage> {
+export function openImage(path: string): Promise<OpenedImage> {
   return sharp(path, INPUT_OPTIONS)
     .metadata()
     .then(

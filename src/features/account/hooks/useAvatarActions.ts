@@ -1,15 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import {
-  AVATAR_TOO_LARGE_MESSAGE,
-  MAX_AVATAR_BYTES,
   profileSchema,
   type Profile,
 } from '../../../../domain/schemas/account';
-import { putFile } from '../../../shared/api/putFile';
-import {
-  getErrorMessage,
-  RequestError,
-} from '../../../shared/api/requestError';
+import { putPicture } from '../../../shared/api/putPicture';
+import { getErrorMessage } from '../../../shared/api/requestError';
 import { useApi } from '../../../shared/api/viewerContext';
 import { useDevice } from '../../../shared/device/device';
 import type { LocalFile, PickSource } from '../../../shared/device/files';
@@ -30,16 +25,10 @@ export function useAvatarActions(profile: Profile | undefined): AvatarActions {
   const pickFiles = usePickFiles();
   const storeProfile = useStoreProfile();
 
-  const uploadPhoto = async (file: LocalFile): Promise<Profile> => {
-    if (file.sizeBytes > MAX_AVATAR_BYTES) {
-      throw new RequestError(413, 'too_large', AVATAR_TOO_LARGE_MESSAGE);
-    }
-    return putFile({ api, files: device }, file, AVATAR_PATH, profileSchema);
-  };
   const { mutate, isPending, isSuccess, error } = useMutation({
     mutationFn: (file: LocalFile | null) =>
       file
-        ? uploadPhoto(file).finally(() => device.releaseFile(file))
+        ? putPicture(api, device, file, AVATAR_PATH, profileSchema)
         : removeAvatar(api),
     onSuccess: savedProfile => storeProfile(savedProfile),
   });

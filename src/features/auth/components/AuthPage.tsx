@@ -7,17 +7,19 @@ import { ScrollBody } from '../../../shared/ui/ScrollBody';
 import { Text } from '../../../shared/ui/Text';
 
 interface Props {
+  /** Replaces the app's logo. */
+  logo?: ReactNode;
   title: string;
   message: string;
   children: ReactNode;
 }
 
 /** The layout of every sign-in step. Browsers' password managers rely on its form role. */
-export function AuthPage({ title, message, children }: Props): ReactNode {
+export function AuthPage({ logo, title, message, children }: Props): ReactNode {
   return (
     <Screen>
       <ScrollBody contentContainerStyle={styles.body}>
-        <Logo size={56} />
+        {logo ?? <Logo size={56} />}
         <View style={styles.introduction}>
           <Text role="heading" size={28} weight="bold">
             {title}

@@ -11,6 +11,7 @@ import { useDevice } from '../../../shared/device/device';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
 import { createDocumentPaging, type DocumentPaging } from '../documentPaging';
 import { PlaybackController } from '../engine/playbackController';
+import { PlaybackObserverContext, watchPlayedRanges } from '../playedRanges';
 import { LOOP_PREFERENCE } from '../preferences';
 import type { Resolution } from '../renditionChoice';
 import { useClip, type ClipStatus } from './useClip';
@@ -144,6 +145,13 @@ export function usePlayback(
     });
     return () => subscription.remove();
   }, [controller, isActive]);
+
+  const observer = useContext(PlaybackObserverContext);
+  useEffect(
+    () =>
+      observer ? watchPlayedRanges(controller.store, observer) : undefined,
+    [controller, observer],
+  );
 
   // A source that failed may load with a new connection or a newly signed URL.
   useEffect(() => {

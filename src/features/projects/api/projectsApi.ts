@@ -45,6 +45,17 @@ export function renameWorkspace(
   });
 }
 
+export function getLogoPath(workspaceId: string): string {
+  return `/workspaces/${workspaceId}/logo`;
+}
+
+export async function removeLogo(
+  api: ApiClient,
+  workspaceId: string,
+): Promise<void> {
+  await api.request('DELETE', getLogoPath(workspaceId), emptySchema);
+}
+
 export async function leaveWorkspace(
   api: ApiClient,
   workspaceId: string,

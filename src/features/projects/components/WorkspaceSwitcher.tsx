@@ -19,6 +19,7 @@ import { Text } from '../../../shared/ui/Text';
 import { Touchable } from '../../../shared/ui/Touchable';
 import { useSync } from '../../../sync/syncContext';
 import { leaveWorkspace, renameWorkspace } from '../api/projectsApi';
+import { LogoSheet } from './LogoSheet';
 
 interface Props {
   workspace: Workspace;
@@ -38,7 +39,7 @@ export function WorkspaceSwitcher({
   const sync = useSync();
   const [, selectWorkspace] = usePreference(WORKSPACE_PREFERENCE);
   const [openSheet, setOpenSheet] = useState<
-    'menu' | 'rename' | 'leave' | null
+    'menu' | 'rename' | 'logo' | 'leave' | null
   >(null);
   const closeSheet = (): void => setOpenSheet(null);
   const { id: workspaceId, name } = workspace;
@@ -89,6 +90,11 @@ export function WorkspaceSwitcher({
             onSelect: () => navigation.navigate('Fields', { workspaceId }),
           },
           isAdmin && {
+            label: t('logo.title'),
+            icon: 'image-outline',
+            onSelect: () => setOpenSheet('logo'),
+          },
+          isAdmin && {
             label: t('workspace.rename'),
             icon: 'edit-outline',
             onSelect: () => setOpenSheet('rename'),
@@ -113,6 +119,12 @@ export function WorkspaceSwitcher({
           await renameWorkspace(api, workspaceId, newName);
           await sync.refreshOverview();
         }}
+        onClose={closeSheet}
+      />
+      <LogoSheet
+        visible={isAdmin && openSheet === 'logo'}
+        workspace={workspace}
+        onOpen={() => setOpenSheet('logo')}
         onClose={closeSheet}
       />
       <ConfirmSheet

@@ -1,9 +1,11 @@
 import { emptySchema } from '../../../../domain/schemas/common';
+import type { PlayedRange } from '../../../../domain/schemas/engagement';
 import {
   visitSchema,
   type OpenVisitRequest,
   type Visit,
 } from '../../../../domain/schemas/shares';
+import { studioSchema, type Studio } from '../../../../domain/schemas/studios';
 import { ApiClient } from '../../../shared/api/apiClient';
 
 export function openVisit(
@@ -17,6 +19,23 @@ export function openVisit(
     visitSchema,
     { body },
   );
+}
+
+export function fetchStudio(serverUrl: string, token: string): Promise<Studio> {
+  return new ApiClient(serverUrl).request(
+    'GET',
+    `/share-links/${encodeURIComponent(token)}/studio`,
+    studioSchema,
+  );
+}
+
+export async function reportPlayback(
+  api: ApiClient,
+  ranges: PlayedRange[],
+): Promise<void> {
+  await api.request('POST', '/visit/playback', emptySchema, {
+    body: { ranges },
+  });
 }
 
 export function fetchVisit(api: ApiClient): Promise<Visit> {

@@ -5,16 +5,18 @@ import type { RequestError } from '../../../shared/api/requestError';
 import { useSessionState } from '../../../shared/api/sessionContext';
 import { Button } from '../../../shared/ui/Button';
 import { Text } from '../../../shared/ui/Text';
-import { formatServerName } from '../../auth/serverUrl';
+import { useGateStudio } from '../hooks/useGateStudio';
 import { useLink } from '../linkContext';
 import { SIGNED_OUT_CODE } from '../visitSession';
 import { LoadingView } from './LoadingView';
 import { NoticePage } from './NoticePage';
 import { PasscodeForm } from './PasscodeForm';
 
-const SignInFlow = lazy(async () => ({
-  default: (await import('../../auth/screens/SignInFlow')).SignInFlow,
+const InviteeSignIn = lazy(async () => ({
+  default: (await import('./InviteeSignIn')).InviteeSignIn,
 }));
+
+const PASSABLE_CODES = ['sign_in_required', 'not_invited', 'passcode_required'];
 
 const ENDINGS: Record<string, 'expired' | 'revoked' | 'unknown'> = {
   share_expired: 'expired',
@@ -22,7 +24,7 @@ const ENDINGS: Record<string, 'expired' | 'revoked' | 'unknown'> = {
   share_not_found: 'unknown',
 };
 
-/** Everything before the gate. Nothing of the share is known here, not even its theme. */
+/** Everything before the gate. Only the studio is known here, not even the share's theme. */
 export function ClosedGate({
   error,
   unsentCount,
@@ -31,28 +33,34 @@ export function ClosedGate({
   unsentCount: number;
 }): ReactNode {
   const { t } = useTranslation(['shareViewer', 'common']);
-  const { session, serverUrl, token, onClose } = useLink();
+  const { session, inviteeEmail } = useLink();
   const { account } = useSessionState();
   const [isSwitchingAccount, setIsSwitchingAccount] = useState(false);
   const ending = ENDINGS[error.code];
+  const { studio, isLoading } = useGateStudio(
+    PASSABLE_CODES.includes(error.code),
+  );
+  const isForAnotherAddress =
+    inviteeEmail !== undefined && inviteeEmail !== account?.user.email;
 
-  if (error.code === 'sign_in_required' || isSwitchingAccount) {
+  if (isLoading) {
+    return <LoadingView />;
+  }
+  if (
+    error.code === 'sign_in_required' ||
+    (error.code === 'not_invited' &&
+      (isForAnotherAddress || isSwitchingAccount))
+  ) {
     return (
       <Suspense fallback={<LoadingView />}>
-        <SignInFlow
-          serverUrl={serverUrl}
-          shareToken={token}
-          message={t('signIn.message', { server: formatServerName(serverUrl) })}
-          onCancel={
-            isSwitchingAccount ? () => setIsSwitchingAccount(false) : onClose
-          }
-        />
+        <InviteeSignIn studio={studio} />
       </Suspense>
     );
   }
   if (error.code === 'not_invited') {
     return (
       <NoticePage
+        logo={studio?.logo}
         title={t('signIn.notInvitedTitle')}
         message={t('signIn.notInvitedMessage', {
           email: formatEmail(account?.user.email ?? ''),
@@ -79,8 +87,13 @@ export function ClosedGate({
     const pageName = ending ?? 'passcode';
     return (
       <NoticePage
+        logo={studio?.logo}
         title={t(`${pageName}.title`)}
-        message={t(`${pageName}.message`)}
+        message={
+          studio && !ending
+            ? t('passcode.studioMessage', { studio: studio.name })
+            : t(`${pageName}.message`)
+        }
       >
         {unsentCount > 0 && (
           <Text weight="medium" color="needsReview">

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatEmail } from '../../../../domain/emailDomain';
+import { useSessionState } from '../../../shared/api/sessionContext';
 import { useViewer } from '../../../shared/api/viewerContext';
 import { SPACE } from '../../../shared/theme/metrics';
 import { Button } from '../../../shared/ui/Button';
@@ -15,6 +17,10 @@ export function GalleryFooter({
 }): ReactNode {
   const { t } = useTranslation('shareViewer');
   const { authorName, authorIsGuest } = useViewer().author;
+  const { account } = useSessionState();
+  const accountEmail =
+    account && !authorIsGuest ? formatEmail(account.user.email) : null;
+  const shownName = authorName ?? accountEmail;
   const guestMail = useGuestMail();
   const { proveEmail, sheets } = useEmailProof();
   return (
@@ -28,7 +34,7 @@ export function GalleryFooter({
           style={styles.button}
         />
       )}
-      {authorName !== null && <VisitorMenu name={authorName} />}
+      {shownName !== null && <VisitorMenu name={shownName} />}
       {sheets}
     </>
   );

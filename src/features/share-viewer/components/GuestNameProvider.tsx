@@ -29,7 +29,7 @@ export function GuestNameProvider({
     }
     const answer = await nameDialog.open({
       currentName: null,
-      canUseEmail: !visit.guestMail,
+      canUseEmail: visit.author.authorIsGuest && !visit.guestMail,
     });
     if (answer === 'useEmail') {
       await emailProof.proveEmail();

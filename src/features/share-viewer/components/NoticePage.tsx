@@ -5,16 +5,17 @@ import { AuthPage } from '../../auth/components/AuthPage';
 import { useLink } from '../linkContext';
 
 interface Props {
+  logo?: ReactNode;
   title: string;
   message: string;
   children?: ReactNode;
 }
 
-export function NoticePage({ title, message, children }: Props): ReactNode {
+export function NoticePage({ children, ...pageProps }: Props): ReactNode {
   const { t } = useTranslation();
   const { onClose } = useLink();
   return (
-    <AuthPage title={title} message={message}>
+    <AuthPage {...pageProps}>
       {children}
       {onClose && (
         <Button variant="outlined" label={t('close')} onPress={onClose} />

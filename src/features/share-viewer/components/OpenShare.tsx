@@ -12,6 +12,7 @@ import { useProject } from '../../../sync/overviewHooks';
 import { useProjectLoad } from '../../../sync/recordHooks';
 import { useServerMessages, useSync } from '../../../sync/syncContext';
 import { ConnectionBanner } from '../../connection/components/ConnectionBanner';
+import { useDirectLinkNotice } from '../hooks/useDirectLinkNotice';
 import { useGalleryActions } from '../hooks/useGalleryActions';
 import { useGalleryItems } from '../hooks/useGalleryItems';
 import { useLink } from '../linkContext';
@@ -46,7 +47,11 @@ export function OpenShare({ page }: { page: SharePage }): ReactNode {
       session.refreshVisit();
       sync.refreshOverview();
     }
+    if (type === 'ready') {
+      session.playbackReporter.flushRanges();
+    }
   });
+  useDirectLinkNotice();
   useEffect(() => {
     if (isLoaded) {
       // A failure shows when the Player is opened.

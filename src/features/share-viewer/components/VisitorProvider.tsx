@@ -7,6 +7,7 @@ import { ViewerProvider } from '../../../sync/ViewerProvider';
 import { CommentLinkContext } from '../../comments/list/commentLinkContext';
 import { DraftProvider } from '../../comments/drafts/DraftProvider';
 import { ConnectionBanner } from '../../connection/components/ConnectionBanner';
+import { PlaybackObserverContext } from '../../playback/playedRanges';
 import { FileActionsProvider } from '../../transfers/FileActionsProvider';
 import { useLink } from '../linkContext';
 import { GuestNameProvider } from './GuestNameProvider';
@@ -34,7 +35,9 @@ export function VisitorProvider({
               }
             >
               <HeaderNoticeContext value={<ConnectionBanner />}>
-                <GuestNameProvider>{children}</GuestNameProvider>
+                <PlaybackObserverContext value={session.playbackReporter}>
+                  <GuestNameProvider>{children}</GuestNameProvider>
+                </PlaybackObserverContext>
               </HeaderNoticeContext>
             </CommentLinkContext>
           </DraftProvider>

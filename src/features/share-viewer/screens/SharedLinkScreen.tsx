@@ -8,7 +8,7 @@ import type {
 } from '../../../shared/navigation/routes';
 import { useGoBack } from '../../../shared/navigation/useGoBack';
 import { serverUrlSchema } from '../../auth/serverUrl';
-import { parseShareTarget } from '../linkContext';
+import { parseInviteeEmail, parseShareTarget } from '../linkContext';
 import { SharedLink } from '../SharedLink';
 
 function RoutedLink({
@@ -36,6 +36,7 @@ function RoutedLink({
         linkedServerUrl || defaultServerUrl || (account?.serverUrl ?? '')
       }
       token={params.token}
+      inviteeEmail={parseInviteeEmail(params.email)}
       target={target}
       isActive={isFocused}
       onTargetChange={setTarget}

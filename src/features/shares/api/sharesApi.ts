@@ -1,4 +1,12 @@
-import { createPageSchema, type Page } from '../../../../domain/schemas/common';
+import {
+  createListSchema,
+  createPageSchema,
+  type Page,
+} from '../../../../domain/schemas/common';
+import {
+  versionEngagementSchema,
+  type VersionEngagement,
+} from '../../../../domain/schemas/engagement';
 import {
   receivedShareSchema,
   shareDetailsSchema,
@@ -19,6 +27,7 @@ import {
 } from '../../../../domain/schemas/versionOffers';
 import type { ApiClient } from '../../../shared/api/apiClient';
 
+const engagementListSchema = createListSchema(versionEngagementSchema);
 const sentSharePageSchema = createPageSchema(shareSchema);
 const receivedSharePageSchema = createPageSchema(receivedShareSchema);
 
@@ -36,6 +45,20 @@ export function fetchReceivedShares(
   return api.request('GET', '/received-shares', receivedSharePageSchema, {
     params: { cursor },
   });
+}
+
+export async function fetchEngagement(
+  api: ApiClient,
+  shareId: string,
+  authorId: string | undefined,
+): Promise<VersionEngagement[]> {
+  const { items } = await api.request(
+    'GET',
+    `/shares/${shareId}/engagement`,
+    engagementListSchema,
+    { params: { authorId } },
+  );
+  return items;
 }
 
 export function fetchShareDetails(

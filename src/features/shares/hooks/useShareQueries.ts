@@ -94,12 +94,14 @@ export function useReceivedShares(): UseInfiniteQueryResult<ReceivedShare[]> {
 
 export function useShareDetails(
   shareId: string | undefined,
+  refetchInterval: number | false = false,
 ): UseQueryResult<ShareDetails> {
   const api = useApi();
   useLiveInvalidation(DETAILS_KEY, DETAILS_EVENTS);
   return useQuery({
     queryKey: [...DETAILS_KEY, shareId],
     queryFn: shareId ? () => fetchShareDetails(api, shareId) : skipToken,
+    refetchInterval,
   });
 }
 

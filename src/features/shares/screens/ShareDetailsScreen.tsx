@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toRequestError } from '../../../shared/api/requestError';
@@ -17,6 +17,7 @@ import { SharedAssetList } from '../components/details/SharedAssetList';
 import { SharedVersionList } from '../components/details/SharedVersionList';
 import { HiddenAssetList } from '../components/HiddenAssetList';
 import { ShareSummary } from '../components/ShareSummary';
+import { ENGAGEMENT_REFRESH_MS } from '../engagement';
 import { useShareDetails } from '../hooks/useShareQueries';
 import { useUpdateShare } from '../hooks/useUpdateShare';
 
@@ -26,7 +27,10 @@ export function ShareDetailsScreen({
   const { t } = useTranslation(['shares', 'common']);
   const navigation = useNavigation();
   const goBack = useGoBack();
-  const { data, error, refetch } = useShareDetails(route.params.shareId);
+  const { data, error, refetch } = useShareDetails(
+    route.params.shareId,
+    useIsFocused() && ENGAGEMENT_REFRESH_MS,
+  );
   const { mutate: saveChange } = useUpdateShare(route.params.shareId);
   const share = error && toRequestError(error).isRefusal ? undefined : data;
 
@@ -59,7 +63,7 @@ export function ShareDetailsScreen({
         <ScrollBody>
           <ShareSummary share={share} />
           {share.state !== 'revoked' && <LinkCard share={share} />}
-          <RecipientList recipients={share.recipients} />
+          <RecipientList shareId={share.id} recipients={share.recipients} />
           {share.assets.length > 0 && <SharedAssetList share={share} />}
           {share.state !== 'revoked' && (
             <>

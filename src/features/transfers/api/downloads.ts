@@ -2,6 +2,10 @@ import {
   downloadLinkSchema,
   type DownloadLink,
 } from '../../../../domain/schemas/downloads';
+import {
+  notesLinkSchema,
+  type NotesLink,
+} from '../../../../domain/schemas/notes';
 import type { ApiClient } from '../../../shared/api/apiClient';
 
 export function createDownloadLink(
@@ -14,5 +18,16 @@ export function createDownloadLink(
     `/assets/${assetId}/download-link`,
     downloadLinkSchema,
     { body: { versionId } },
+  );
+}
+
+export function requestRecordLink(
+  api: ApiClient,
+  requestId: string,
+): Promise<NotesLink> {
+  return api.request(
+    'POST',
+    `/approval-requests/${requestId}/record-link`,
+    notesLinkSchema,
   );
 }

@@ -2,13 +2,16 @@ import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GALLERY_LOGO_SIZE } from '../../../../domain/schemas/studios';
 import { canReviewMedia } from '../../../../domain/shareRules';
+import { useApi } from '../../api/viewerContext';
 import { formatDate } from '../../format';
 import { LinkedText } from '../../links/LinkedText';
 import { useLinkViewer } from '../../links/useLinkViewer';
 import { MIN_TOUCH_SIZE, SPACE } from '../../theme/metrics';
 import { Button } from '../Button';
 import { ProgressBar } from '../ProgressBar';
+import { StudioLogo } from '../StudioLogo';
 import { Text } from '../Text';
 import type { GalleryActions, GalleryItem, GalleryPage } from './galleryItem';
 
@@ -24,6 +27,7 @@ export function GalleryHeader({
   actions: { onApprove, onDownload },
 }: Props): ReactNode {
   const { t } = useTranslation('shareViewer', { keyPrefix: 'gallery' });
+  const { serverUrl } = useApi();
   const { openLink, linkSheet } = useLinkViewer();
   const [firstKind = 'file', otherKind] = uniq(
     items.map(item => item.asset.kind),
@@ -38,9 +42,18 @@ export function GalleryHeader({
   const progressText = t('progress', { approvedCount, total });
   return (
     <View style={styles.header}>
-      <Text size={13} weight="medium" color="inkSoft">
-        {page.studioName}
-      </Text>
+      <View style={[styles.studio, page.studioLogo && styles.studioWithLogo]}>
+        {page.studioLogo && (
+          <StudioLogo
+            serverUrl={serverUrl}
+            logo={page.studioLogo}
+            size={GALLERY_LOGO_SIZE}
+          />
+        )}
+        <Text size={13} weight="medium" color="inkSoft" style={styles.expanded}>
+          {page.studioName}
+        </Text>
+      </View>
       <Text role="heading" size={24} weight="bold" style={styles.line}>
         {page.title}
       </Text>
@@ -49,6 +62,9 @@ export function GalleryHeader({
           <LinkedText text={page.description} onOpenLink={openLink} />
         </Text>
       )}
+      <Text size={12} color="inkSoft" style={styles.notice}>
+        {t('engagementNotice')}
+      </Text>
       {linkSheet}
       <View style={styles.summary}>
         <Text size={13} weight="semibold" style={styles.expanded}>
@@ -91,6 +107,9 @@ export function GalleryHeader({
 
 const styles = StyleSheet.create({
   header: { paddingTop: SPACE.lg },
+  studio: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  studioWithLogo: { marginBottom: SPACE.sm },
+  notice: { marginTop: 8 },
   line: { marginTop: 4, maxWidth: 728 },
   summary: {
     minHeight: MIN_TOUCH_SIZE,

@@ -3,7 +3,7 @@ import type { SharePage } from '../../../../domain/schemas/shares';
 
 export type GalleryPage = Pick<
   SharePage,
-  'studioName' | 'title' | 'description' | 'layout' | 'expiresAt'
+  'studioName' | 'studioLogo' | 'title' | 'description' | 'layout' | 'expiresAt'
 >;
 
 export interface GalleryItem {

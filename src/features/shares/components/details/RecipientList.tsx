@@ -6,10 +6,13 @@ import type { ShareRecipient } from '../../../../../domain/schemas/shares';
 import { i18n } from '../../../../i18n';
 import { formatAge, formatAuthorName } from '../../../../shared/format';
 import { useCurrentMinute } from '../../../../shared/hooks/useCurrentMinute';
+import { useDialog } from '../../../../shared/hooks/useDialog';
 import { useLimitedList } from '../../../../shared/hooks/useLimitedList';
 import { Avatar } from '../../../../shared/ui/Avatar';
 import { Row } from '../../../../shared/ui/Row';
 import { RowGroup } from '../../../../shared/ui/RowGroup';
+import { getPlayedPercent } from '../../engagement';
+import { EngagementSheet } from './EngagementSheet';
 
 function describeActivity(recipient: ShareRecipient): string {
   const t = i18n.getFixedT(null, 'shares');
@@ -20,13 +23,20 @@ function describeActivity(recipient: ShareRecipient): string {
     commentCount,
     approvedCount,
     rejectedCount,
+    playedFraction,
+    downloadCount,
   } = recipient;
   if (!viewedAt) {
     return t('details.notOpened');
   }
   const parts = [
-    email,
+    recipient.authorName && email && formatEmail(email),
     viewCount > 0 && t('viewCount', { count: viewCount }),
+    playedFraction === 0 && t('engagement.playedNothing'),
+    playedFraction &&
+      t('engagement.played', { percent: getPlayedPercent(playedFraction) }),
+    downloadCount > 0 &&
+      t('engagement.downloadCount', { count: downloadCount }),
     commentCount > 0 && t('details.commentCount', { count: commentCount }),
     approvedCount > 0 && t('details.approvedCount', { count: approvedCount }),
     rejectedCount > 0 && t('details.rejectedCount', { count: rejectedCount }),
@@ -34,9 +44,17 @@ function describeActivity(recipient: ShareRecipient): string {
   return parts.filter(Boolean).join(' · ');
 }
 
+function formatRecipientName(person: ShareRecipient): string {
+  return !person.authorName && person.email
+    ? formatEmail(person.email)
+    : formatAuthorName(person);
+}
+
 export function RecipientList({
+  shareId,
   recipients,
 }: {
+  shareId: string;
   recipients: ShareRecipient[];
 }): ReactNode {
   const { t } = useTranslation('shares');
@@ -47,39 +65,54 @@ export function RecipientList({
   );
   const { visibleItems, moreButton } = useLimitedList(people);
   const guestViewedAt = unnamedGuests[0]?.viewedAt;
+  const guestsLabel = t('details.unnamedGuests', {
+    count: unnamedGuests.length,
+  });
+  const engagementDialog = useDialog(EngagementSheet);
+  const showEngagement = (name: string, authorId: string | null): void => {
+    engagementDialog.open({ shareId, name, authorId: authorId ?? undefined });
+  };
   return (
-    <RowGroup title={t('details.people')}>
-      {recipients.length === 0 && (
-        <Row color="inkSoft" label={t('details.nobody')} />
-      )}
-      {visibleItems.map(person => (
-        <Row
-          key={person.authorId ?? person.email}
-          leading={<Avatar name={person.authorName} size={32} />}
-          label={
-            !person.authorName && person.email
-              ? formatEmail(person.email)
-              : formatAuthorName(person)
-          }
-          description={describeActivity(person)}
-          value={
-            person.viewedAt
-              ? formatAge(person.viewedAt, 'short', now)
-              : undefined
-          }
-        />
-      ))}
-      {moreButton}
-      {guestViewedAt ? (
-        <Row
-          leading={<Avatar name={null} size={32} />}
-          label={t('details.unnamedGuests', { count: unnamedGuests.length })}
-          description={t('viewCount', {
-            count: sumBy(unnamedGuests, guest => guest.viewCount),
-          })}
-          value={formatAge(guestViewedAt, 'short', now)}
-        />
-      ) : null}
-    </RowGroup>
+    <>
+      <RowGroup title={t('details.people')}>
+        {recipients.length === 0 && (
+          <Row color="inkSoft" label={t('details.nobody')} />
+        )}
+        {visibleItems.map(person => (
+          <Row
+            key={person.authorId ?? person.email}
+            leading={<Avatar name={person.authorName} size={32} />}
+            chevron={person.authorId !== null}
+            onPress={
+              person.authorId
+                ? () =>
+                    showEngagement(formatRecipientName(person), person.authorId)
+                : undefined
+            }
+            label={formatRecipientName(person)}
+            description={describeActivity(person)}
+            value={
+              person.viewedAt
+                ? formatAge(person.viewedAt, 'short', now)
+                : undefined
+            }
+          />
+        ))}
+        {moreButton}
+        {guestViewedAt ? (
+          <Row
+            leading={<Avatar name={null} size={32} />}
+            chevron
+            onPress={() => showEngagement(guestsLabel, null)}
+            label={guestsLabel}
+            description={t('viewCount', {
+              count: sumBy(unnamedGuests, guest => guest.viewCount),
+            })}
+            value={formatAge(guestViewedAt, 'short', now)}
+          />
+        ) : null}
+      </RowGroup>
+      {engagementDialog.element}
+    </>
   );
 }

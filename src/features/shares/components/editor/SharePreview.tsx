@@ -36,14 +36,13 @@ export function SharePreview({
 }: Props): ReactNode {
   const { t } = useTranslation('shares');
   const showToast = useShowToast();
-  const studioName = useSyncState(
-    state =>
-      state.overview?.workspaces.find(({ id }) => id === workspaceId)?.name ??
-      '',
+  const workspace = useSyncState(state =>
+    state.overview?.workspaces.find(({ id }) => id === workspaceId),
   );
   const page = {
     ...values,
-    studioName,
+    studioName: workspace?.name ?? '',
+    studioLogo: workspace?.logo ?? null,
     title: values.title.trim() || t('preview.untitled'),
     description: values.description.trim(),
     accent: accentSchema

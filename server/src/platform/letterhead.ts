@@ -1,0 +1,5 @@
+/** The studio at the top of a mail or a PDF. */
+export interface Letterhead {
+  name: string;
+  logo: { png: Buffer; width: number; height: number } | null;
+}
