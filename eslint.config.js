@@ -31,7 +31,7 @@ const SERVER_FEATURE_TIERS = [
   ['attachments', 'exports', 'pages', 'comparisons', 'guests', 'stacks'],
   ['comments', 'account', 'logos', 'engagement'],
   ['assetLists', 'notes', 'notifications'],
-  ['changeFeed'],
+  ['approvals', 'changeFeed'],
   ['live'],
 ];
 

@@ -35,6 +35,12 @@ export const MAX_EXPORTED_COMMENTS = 50_000;
 
 export const MAX_SHARE_ASSETS = 1000;
 
+export const MAX_APPROVAL_ASSETS = 200;
+export const MAX_APPROVERS = 50;
+export const MAX_VERSION_REQUESTS = 10;
+export const MAX_WAITING_REQUESTS = 200;
+export const MAX_WAITING_VERSIONS = 1000;
+
 // A device holds each of these lists whole.
 export const MAX_WORKSPACES_PER_USER = 100;
 export const MAX_WORKSPACE_MEMBERS = 2000;

@@ -32,6 +32,39 @@ export const VERDICTS = ['approved', 'rejected', 'waiting'] as const;
 export const verdictSchema = createTolerantEnum(VERDICTS, 'waiting');
 export type Verdict = z.infer<typeof verdictSchema>;
 
+export const APPROVAL_RULES = ['everyone', 'anyone'] as const;
+export type ApprovalRule = (typeof APPROVAL_RULES)[number];
+export const receivedRuleSchema = createTolerantEnum(
+  APPROVAL_RULES,
+  'everyone',
+);
+
+/** The numbers of "2 of 3 approved". */
+export const approvalCountsSchema = z.object({
+  approvedCount: z.int(),
+  approverCount: z.int(),
+});
+export type ApprovalCounts = z.infer<typeof approvalCountsSchema>;
+
+/** The approval requests on one version, with only the approvers that the viewer may know of. */
+const versionApprovalSchema = approvalCountsSchema.extend({
+  /** Oldest first. Empty where the counts are those of an invite-only share's invitees. */
+  requests: z.array(
+    z.object({
+      id: idSchema,
+      rule: receivedRuleSchema,
+      dueAt: timestampSchema.nullable(),
+      timeZone: z.string(),
+      /** The same people have since been asked about a newer version. */
+      isSuperseded: z.boolean(),
+      approvers: z.array(z.object({ authorIds: z.array(idSchema) })),
+      /** For a reviewer: the verdict also depends on approvers outside the project. */
+      hasHiddenApprovers: z.boolean(),
+    }),
+  ),
+});
+export type VersionApproval = z.infer<typeof versionApprovalSchema>;
+
 /** Text, a number, a select option's id, a `YYYY-MM-DD` date or a user's id. */
 export type FieldValue = string | number;
 
@@ -44,6 +77,7 @@ const versionSchema = mediaSchema.extend({
   versionUploaderId: idSchema.nullable(),
   /** For a share's visitor, it counts only that share's people. */
   verdict: verdictSchema,
+  approval: versionApprovalSchema.optional(),
   /** Only for a video that caption files have joined. */
   captionTracks: z.array(captionTrackSchema).optional(),
 });

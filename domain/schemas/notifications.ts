@@ -10,10 +10,23 @@ export const NOTIFICATION_TYPES = [
   'mention',
   'upload',
   'status',
+  'approval_request',
+  'approval_reminder',
+  'approval_result',
   'share_view',
 ] as const;
 export const notificationTypeSchema = z.enum(NOTIFICATION_TYPES);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
+
+/** What an approver is told. `approval_due` and `approval_late` are the automatic reminders. */
+export const APPROVAL_NOTICES = [
+  'approval_requested',
+  'approval_cancelled',
+  'approval_due',
+  'approval_late',
+  'approval_reminded',
+] as const;
+export type ApprovalNotice = (typeof APPROVAL_NOTICES)[number];
 
 /** What exactly happened. For the type `status` it is the new Status, or what became of a decision. */
 export const NOTIFICATION_ACTIONS = [
@@ -26,8 +39,15 @@ export const NOTIFICATION_ACTIONS = [
   ...STATUSES,
   'withdrawn',
   'set_aside',
+  ...APPROVAL_NOTICES,
+  'signed_off',
 ] as const;
 export type NotificationAction = (typeof NOTIFICATION_ACTIONS)[number];
+
+/** True for an approval request and its reminders. */
+export function asksForDecision(action: NotificationAction): boolean {
+  return action.startsWith('approval_') && action !== 'approval_cancelled';
+}
 
 export const NOTIFICATION_CHANNELS = ['push', 'inApp', 'email'] as const;
 
@@ -62,6 +82,16 @@ export const notificationSchema = authorSchema
     thumbKey: z.string().nullable(),
     deletedTarget: createTolerantEnum(['asset', 'comment'], 'asset').nullable(),
     commentId: idSchema.nullable(),
+    /** The comments of the sitting that the item stands for, of which `commentId` is the latest. */
+    commentCount: z.int().optional(),
+    approvalRequest: z
+      .object({
+        id: idSchema,
+        dueAt: timestampSchema.nullable(),
+        timeZone: z.string(),
+      })
+      .optional(),
+    /** The start of the comment, or of the approval request's message. */
     excerpt: z.string().nullable(),
     timecodeMs: z.int().nullable(),
     page: z.int().optional(),
@@ -75,7 +105,14 @@ export const notificationSchema = authorSchema
   .meta({ id: 'Notification' });
 export type Notification = z.infer<typeof notificationSchema>;
 
-export const notificationsQuerySchema = z.object({
+export const inboxFilterSchema = z.object({
+  state: z.enum(['unread']).optional(),
+  type: notificationTypeSchema.optional(),
+  projectId: idSchema.optional(),
+});
+export type InboxFilter = z.infer<typeof inboxFilterSchema>;
+
+export const notificationsQuerySchema = inboxFilterSchema.extend({
   channel: z.enum(['inApp', 'push']).default('inApp'),
   cursor: z.coerce.number().int().min(0).optional(),
 });

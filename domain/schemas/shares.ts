@@ -8,7 +8,7 @@ import {
   storableTextSchema,
 } from '../text';
 import { displayNameSchema } from './account';
-import { authorSchema, decisionSchema } from './assets';
+import { approvalCountsSchema, authorSchema, decisionSchema } from './assets';
 import { signInCodeSchema } from './auth';
 import {
   emailSchema,
@@ -165,6 +165,8 @@ export const shareSchema = shareSettingsSchema
     /** The assets that visitors can see or download. `approvedCount` counts only these. */
     reviewableCount: z.int(),
     approvedCount: z.int(),
+    /** The `approval` of the share's only reviewable asset. */
+    approval: approvalCountsSchema.optional(),
     createdBy: idSchema.nullable(),
     createdAt: timestampSchema,
   })
@@ -199,6 +201,8 @@ const sharedAssetSchema = sharedVersionSchema.extend({
   name: z.string(),
   isLatest: z.boolean(),
   verdict: decisionSchema.shape.status.nullable(),
+  /** Counts the share's approvers or, if it has none and several invitees, those. */
+  approval: approvalCountsSchema.optional(),
   /** Newest first. A hidden one has left the Trash, and visitors do not see it. */
   versions: z.array(sharedVersionSchema.extend({ isHidden: z.boolean() })),
 });
@@ -206,7 +210,7 @@ export type SharedAsset = z.infer<typeof sharedAssetSchema>;
 
 /** An asset that the share holds and its visitors do not see. */
 const hiddenAssetSchema = sharedAssetSchema
-  .omit({ verdict: true, versions: true })
+  .omit({ verdict: true, approval: true, versions: true })
   .extend({
     /** A `restored` asset has left the Trash, and shows once it is added again. */
     reason: createTolerantEnum(['trashed', 'restored'], 'trashed'),

@@ -10,11 +10,17 @@ import type {
   Asset,
   Decision,
   FieldPatch,
-  Verdict,
   Version,
 } from '../../domain/schemas/assets';
-import { getVerdictStatus, resolveVerdict } from '../../domain/verdict';
+import type { ProjectRole } from '../../domain/schemas/projects';
+import {
+  getVerdictStatus,
+  resolveVerdict,
+  setsStatusDirectly,
+  type Review,
+} from '../../domain/verdict';
 import type { AssetEdit, VersionTarget } from './fieldEdits';
+import { applyReview, predictReview } from './predictReview';
 import type { QueuedEdit, RecordMap } from './state';
 
 export type DecisionView = Decision & { isPending?: boolean };
@@ -82,34 +88,22 @@ function editAssetDecisions(
   return [...others, ...editVersionDecisions(edited, targetEdit)];
 }
 
-/** A reviewer does not receive visitors' decisions, and can tell of them only by the verdict. */
-function predictVerdict(
-  { versionId, verdict }: Version,
-  storedDecisions: Decision[],
-  editedDecisions: Decision[],
-): Verdict {
-  const filterByVersion = (decisions: Decision[]): Decision[] =>
-    decisions.filter(decision => decision.versionId === versionId);
-  const hiddenDecisions =
-    verdict !== 'waiting' &&
-    verdict !== resolveVerdict({ decisions: filterByVersion(storedDecisions) })
-      ? [{ status: verdict, state: 'standing' as const }]
-      : [];
-  return resolveVerdict({
-    decisions: [...hiddenDecisions, ...filterByVersion(editedDecisions)],
-  });
-}
-
 function predictPatch(
   asset: Asset,
   { edit, target }: TargetEdit,
-  verdict: Verdict,
+  role: ProjectRole | undefined,
+  reviews: { before: Review; after: Review },
 ): FieldPatch {
+  const verdictPatch = {
+    status: getVerdictStatus(resolveVerdict(reviews.after)),
+  };
   if (edit.type === 'withdrawal') {
-    return { status: getVerdictStatus(verdict) };
+    return verdictPatch;
   }
   if (!target.inverse) {
-    return edit.patch;
+    return role === 'reviewer' && !setsStatusDirectly(role, reviews.before)
+      ? verdictPatch
+      : edit.patch;
   }
   const isStillInEffect = isEqual(applyFieldPatch(asset, edit.patch), asset);
   return isStillInEffect ? target.inverse : {};
@@ -119,14 +113,17 @@ function overlayAsset(
   stored: Asset,
   storedDecisions: Decision[],
   targetEdits: TargetEdit[],
+  role: ProjectRole | undefined,
 ): Asset {
   let asset = stored;
   let decisions = storedDecisions;
-  const getVerdict = (version: Version): Verdict =>
-    predictVerdict(version, storedDecisions, decisions);
+  const getReview = (version: Version): Review =>
+    predictReview(version, storedDecisions, decisions);
   for (const targetEdit of targetEdits) {
+    const before = getReview(stored);
     decisions = editAssetDecisions(decisions, targetEdit);
-    const patch = predictPatch(asset, targetEdit, getVerdict(stored));
+    const after = getReview(stored);
+    const patch = predictPatch(asset, targetEdit, role, { before, after });
     const isNewestVersion = targetEdit.target.versionId === stored.versionId;
     asset = applyFieldPatch(
       asset,
@@ -134,12 +131,10 @@ function overlayAsset(
     );
   }
   return {
-    ...asset,
-    verdict: getVerdict(stored),
-    olderVersions: stored.olderVersions.map(version => {
-      const verdict = getVerdict(version);
-      return verdict === version.verdict ? version : { ...version, verdict };
-    }),
+    ...applyReview(asset, getReview(stored)),
+    olderVersions: stored.olderVersions.map(version =>
+      applyReview(version, getReview(version)),
+    ),
   };
 }
 
@@ -147,6 +142,7 @@ export function overlayAssets(
   assets: RecordMap<Asset>,
   edits: QueuedEdit<AssetEdit>[],
   listStoredDecisions: (assetId: string) => Decision[],
+  role: ProjectRole | undefined,
 ): RecordMap<Asset> {
   const result = new Map(assets);
   groupEditsByAsset(edits).forEach((targetEdits, assetId) => {
@@ -154,7 +150,7 @@ export function overlayAssets(
     if (asset) {
       result.set(
         assetId,
-        overlayAsset(asset, listStoredDecisions(assetId), targetEdits),
+        overlayAsset(asset, listStoredDecisions(assetId), targetEdits, role),
       );
     }
   });

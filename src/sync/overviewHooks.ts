@@ -9,15 +9,8 @@ import type {
 } from '../../domain/schemas/projects';
 import { WORKSPACE_PREFERENCE } from '../shared/preferences/preferences';
 import { usePreference } from '../shared/preferences/preferenceStore';
-import type { SyncState } from './state';
+import { selectProject } from './selectors';
 import { useSyncState } from './syncContext';
-
-function selectProject(
-  state: SyncState,
-  projectId: string,
-): Project | undefined {
-  return state.overview?.projects.find(project => project.id === projectId);
-}
 
 export function useProject(projectId: string): Project | undefined {
   return useSyncState(state => selectProject(state, projectId));

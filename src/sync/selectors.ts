@@ -2,6 +2,7 @@ import { compact, uniq } from 'es-toolkit';
 import { shallow } from 'zustand/shallow';
 import type { Asset } from '../../domain/schemas/assets';
 import type { Folder } from '../../domain/schemas/folders';
+import type { Project, ProjectRole } from '../../domain/schemas/projects';
 import {
   overlayAssets,
   overlayDecisions,
@@ -48,6 +49,7 @@ interface OverlayDefinition<Item extends { id: string }, Content extends Edit> {
     items: RecordMap<Item>,
     edits: QueuedEdit<Content>[],
     project: ProjectState,
+    role: ProjectRole | undefined,
   ): RecordMap<Item>;
   /** Whatever else of the project `overlay` reads. */
   getDependency?(project: ProjectState): unknown;
@@ -100,7 +102,13 @@ function createOverlaySelector<
             uniq(edits.flatMap(listEditAssetIds)).flatMap(assetId =>
               listAssetItems(table, assetId),
             ),
-            items => overlay(items, edits, project),
+            items =>
+              overlay(
+                items,
+                edits,
+                project,
+                selectProject(state, projectId)?.role,
+              ),
           );
     cache.set(table, { queue, dependency, edits, result });
     return result;
@@ -109,6 +117,13 @@ function createOverlaySelector<
 
 function filterAssetEdits(edits: QueuedEdit[]): QueuedEdit<AssetEdit>[] {
   return edits.filter(edit => !isCommentEdit(edit));
+}
+
+export function selectProject(
+  state: SyncState,
+  projectId: string,
+): Project | undefined {
+  return state.overview?.projects.find(project => project.id === projectId);
 }
 
 export function selectProjectState(
@@ -129,8 +144,13 @@ export const selectAssets = createOverlaySelector<Asset, AssetEdit>({
   getTable: project => project.assets,
   filterEdits: filterAssetEdits,
   listAssetItems: (assets, assetId) => compact([assets.get(assetId)]),
-  overlay: (assets, edits, { decisions }) =>
-    overlayAssets(assets, edits, assetId => decisions.listByParent(assetId)),
+  overlay: (assets, edits, { decisions }, role) =>
+    overlayAssets(
+      assets,
+      edits,
+      assetId => decisions.listByParent(assetId),
+      role,
+    ),
   getDependency: project => project.decisions,
 });
 

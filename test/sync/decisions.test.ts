@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { selectAssetDecisions, selectAssets } from '../../src/sync/selectors';
+import { requestApproval } from '../support/approvalSteps';
 import { setUpStudio, setUpTestServer } from '../support/setUpTestServer';
 import { seedAsset, seedVisitor, updateProjectRow } from '../support/studio';
 import { seedVersion } from '../support/versions';
@@ -52,6 +53,30 @@ describe('offline', () => {
     const device = await startOfflineDevice(studio.reviewer);
     await queueFieldEdit(device, asset, { status: 'approved' });
     expect(getAsset(device).verdict).toBe('rejected');
+  });
+
+  test("an approver's approval shows in the count, and leaves Status to the verdict", async () => {
+    const { admin, member, reviewer } = studio;
+    await requestApproval(admin, [asset], [member, reviewer]);
+    const device = await startOfflineDevice(reviewer);
+    await queueFieldEdit(device, asset, { status: 'approved' });
+    expect(getAsset(device)).toMatchObject({
+      status: 'needs_review',
+      verdict: 'waiting',
+      approval: { approvedCount: 1, approverCount: 2 },
+    });
+  });
+
+  test("a reviewer's approval does not meet a request with outside approvers", async () => {
+    const { admin, reviewer } = studio;
+    await requestApproval(
+      admin,
+      [asset],
+      [reviewer, { email: 'rae@example.com' }],
+    );
+    const device = await startOfflineDevice(reviewer);
+    await queueFieldEdit(device, asset, { status: 'approved' });
+    expect(getAsset(device).verdict).toBe('waiting');
   });
 
   test('a decision on an older version changes only its verdict', async () => {

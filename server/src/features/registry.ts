@@ -7,6 +7,8 @@ import {
   type ActivityConsumer,
 } from './activity/dispatchActivities';
 import { appLinkRoutes } from './appLinks/routes';
+import { approvalJobs } from './approvals/jobs';
+import { approvalRoutes } from './approvals/routes';
 import { assetListRoutes } from './assetLists/routes';
 import { assetJobs } from './assets/jobs';
 import { assetRoutes } from './assets/routes';
@@ -61,6 +63,7 @@ import { workspaceRoutes } from './workspaces/routes';
 export const ROUTERS: Router[] = [
   accountRoutes,
   appLinkRoutes,
+  approvalRoutes,
   assetListRoutes,
   assetRoutes,
   attachmentRoutes,
@@ -104,6 +107,7 @@ const ACTIVITY_CONSUMERS: ActivityConsumer[] = [
 export const JOBS: JobDefinition[] = [
   defineDispatchJob(ACTIVITY_CONSUMERS),
   ...accountJobs,
+  ...approvalJobs,
   ...assetJobs,
   ...attachmentJobs,
   ...authJobs,

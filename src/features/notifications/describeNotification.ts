@@ -25,10 +25,14 @@ export function describeNotification(notification: Notification): {
   author: string;
   predicate: string;
 } {
-  const { authorName, action } = notification;
+  const { authorName, action, commentCount = 0 } = notification;
+  const target = describeTarget(notification);
   return {
     author: authorName ? formatAuthorName(notification) : t('someone'),
-    predicate: t(`actions.${action}`, { target: describeTarget(notification) }),
+    predicate:
+      commentCount > 1
+        ? t('sitting', { count: commentCount, target })
+        : t(`actions.${action}`, { target }),
   };
 }
 

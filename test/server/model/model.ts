@@ -9,6 +9,7 @@ export interface Person {
   share?: Share;
   /** The guest whose other device this is, until both prove their address. */
   sameAs?: Person;
+  hasProvenAddress?: boolean;
 }
 
 export interface UndoableEdit {
@@ -35,6 +36,18 @@ export interface Version {
   statusLog: Write<string>[];
   /** Null stands for a withdrawal or a set-aside. */
   decisionLogs: Map<Person, Write<Choice | null>[]>;
+  /** Without the cancelled ones. */
+  requests: ApprovalRequest[];
+}
+
+export interface ApprovalRequest {
+  id: string;
+  version: Version;
+  requester: Person;
+  rule: 'everyone' | 'anyone';
+  approvers: Person[];
+  /** The state after the previous step. */
+  lastState: string;
 }
 
 export interface Asset {
@@ -56,6 +69,7 @@ export interface Comment {
   author: Person;
   version: Version;
   audience: 'project' | 'team' | Share;
+  sittingId: string;
   /** In order of arrival. */
   reactionLog: Write<{ emoji: string; active: boolean }>[];
 }
@@ -67,6 +81,8 @@ export interface Notice {
   versions: Version[];
   timeMs: number;
   comment?: Comment;
+  /** Set for the result of this request. */
+  settledRequest?: ApprovalRequest;
   edit?: UndoableEdit;
   isMailPending: boolean;
 }
@@ -128,13 +144,18 @@ export function canReadComment(viewer: Person, { audience }: Comment) {
   return isTeam(viewer) || audience === (viewer.share ?? 'project');
 }
 
-/** Each person's latest write of an emoji holds. A merged device's writes are its guest's. */
-export function listReactions({ people }: Model, { reactionLog }: Comment) {
+/** A merged device's writes are its guest's. */
+export function getPresentAuthor({ people }: Model, author: Person) {
+  return people.includes(author) ? author : author.sameAs;
+}
+
+/** Each person's latest write of an emoji holds. */
+export function listReactions(model: Model, { reactionLog }: Comment) {
   const states = new Map<string, boolean>();
   for (const { author, value } of reactionLog.toSorted(
     (first, second) => first.timeMs - second.timeMs,
   )) {
-    const person = people.includes(author) ? author : author.sameAs;
+    const person = getPresentAuthor(model, author);
     states.set(`${person.id} ${value.emoji}`, value.active);
   }
   return [...states.keys()].filter(key => states.get(key));
@@ -148,15 +169,48 @@ export function getDecision(version: Version, person: Person) {
   return version.decisionLogs.get(person)?.at(-1)?.value ?? null;
 }
 
+export function listRequests({ assets }: Model) {
+  return assets
+    .flatMap(asset => asset.versions)
+    .flatMap(version => version.requests);
+}
+
+/** A guest's decision is an approver's only once they have proven the address. */
+export function getAnswer({ version }: ApprovalRequest, approver: Person) {
+  return !approver.share || approver.hasProvenAddress
+    ? getDecision(version, approver)
+    : null;
+}
+
+export function isRequestMet(request: ApprovalRequest) {
+  const hasApproved = (person: Person) =>
+    getAnswer(request, person) === 'approved';
+  return request.rule === 'everyone'
+    ? request.approvers.every(hasApproved)
+    : request.approvers.some(hasApproved);
+}
+
+export function getRequestState(request: ApprovalRequest) {
+  if (
+    request.approvers.some(person => getAnswer(request, person) === 'rejected')
+  ) {
+    return 'changes_requested';
+  }
+  return isRequestMet(request) ? 'approved' : 'open';
+}
+
 export function getVerdict(version: Version, share?: Share) {
   const choices = [...version.decisionLogs.keys()]
     .filter(person => !share || person.share === share)
     .map(person => getDecision(version, person));
-  return (
-    (['rejected', 'approved'] as const).find(choice =>
-      choices.includes(choice),
-    ) ?? 'waiting'
-  );
+  if (choices.includes('rejected')) {
+    return 'rejected';
+  }
+  const isApproved =
+    share || version.requests.length === 0
+      ? choices.includes('approved')
+      : version.requests.every(isRequestMet);
+  return isApproved ? 'approved' : 'waiting';
 }
 
 export function getStatus(version: Version) {
@@ -197,6 +251,7 @@ export function appendVersion(asset: Asset, id: string, status: string) {
     trashedAtMs: null,
     statusLog: [{ value: status, timeMs: 0 }],
     decisionLogs: new Map(),
+    requests: [],
   });
 }
 
@@ -229,6 +284,7 @@ export function findDecidedVersion({ action, versions }: Notice) {
     'rejected',
     'withdrawn',
     'set_aside',
+    'signed_off',
   ].includes(action);
   return isDecision && versions.length === 1 ? versions[0] : null;
 }

@@ -1,9 +1,12 @@
+import { settleRequests } from './requestRules';
 import {
   addNotices,
   canSeeDecisionsOf,
   getDecision,
+  getRequestState,
   getStatus,
   isNewest,
+  isTeam,
   writeStatus,
   type Choice,
   type Model,
@@ -30,7 +33,13 @@ function editVersion(version: Version, write: Write<string>) {
   const hasDecided =
     ['approved', 'rejected'].includes(write.value) &&
     writeDecision(version, write as Write<Choice>);
-  if (!write.author.share && isNewest(version)) {
+  const setsStatus =
+    isTeam(write.author) ||
+    (write.author.role === 'reviewer' &&
+      version.requests.every(
+        request => getRequestState(request) === 'approved',
+      ));
+  if (setsStatus && isNewest(version)) {
     writeStatus(version, write);
   } else if (hasDecided) {
     writeStatus(version, { ...write, value: 'verdict' });
@@ -52,6 +61,7 @@ export function applyStatusEdit(
       person => canSeeDecisionsOf(person, author),
     );
   }
+  settleRequests(model, author, edit);
 }
 
 export function applyWithdrawal(
@@ -72,4 +82,5 @@ export function applyWithdrawal(
     { author, action, versions: [version], isMailPending: true },
     person => canSeeDecisionsOf(person, decider),
   );
+  settleRequests(model, author);
 }

@@ -75,6 +75,9 @@ export async function createWorld(server: TestServer, seed: number) {
     admin: model.people[0],
     projectPath: `/projects/${studio.project.id}`,
     pickItem: <Item>(items: readonly Item[]) => pickRandomItem(random, items),
+    /** A guest's is the address that they will prove. */
+    getEmail: ({ id, role, share }: Person): string =>
+      share ? `${id}@example.com` : studio[role].email,
     /** Sends a write, and expects it to succeed only if `isAllowed`, outside the archive. Resolves to the reply, or null. */
     async sendWrite(
       person: Person,

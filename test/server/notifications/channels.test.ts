@@ -6,6 +6,7 @@ import {
   NOTIFICATION_TYPES,
 } from '../../../domain/schemas/notifications';
 import { createSmtpMailer } from '../../../server/src/platform/mail';
+import { requestApproval } from '../../support/approvalSteps';
 import { postComment } from '../../support/comments';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { startSmtpServer } from '../../support/smtpServer';
@@ -52,6 +53,19 @@ const TRIGGERS = {
   upload: uploadDocument,
   status: async (studio: Studio) =>
     setStatus(studio.member, (await seedAsset(studio)).id, 'approved'),
+  approval_request: async (studio: Studio) =>
+    requestApproval(studio.member, [await seedAsset(studio)], [studio.admin]),
+  approval_reminder: async (studio: Studio) => {
+    await studio.admin.patch('/notification-prefs/approval_request', ALL_OFF);
+    const { id } = await TRIGGERS.approval_request(studio);
+    await studio.member.post(`/approval-requests/${id}/remind`);
+  },
+  approval_result: async (studio: Studio) => {
+    const asset = await seedAsset(studio);
+    await studio.admin.patch('/notification-prefs/status', ALL_OFF);
+    await requestApproval(studio.admin, [asset], [studio.member]);
+    await setStatus(studio.member, asset.id, 'approved');
+  },
   share_view: async (studio: Studio) =>
     recordShareView(
       studio,
@@ -110,13 +124,16 @@ describe.each(NOTIFICATION_TYPES)('%s', type => {
 });
 
 describe('settings', () => {
-  test('default to in-app for all, push for all but share views, and mail for mentions and Status', async () => {
+  test('default to in-app for all, push for all but share views, and mail for mentions, Status and approvals', async () => {
     const { admin } = await createStudio(server);
     expect((await admin.get('/notification-prefs')).types).toEqual({
       comment: { push: true, inApp: true, email: false },
       mention: ALL_ON,
       upload: { push: true, inApp: true, email: false },
       status: ALL_ON,
+      approval_request: ALL_ON,
+      approval_reminder: ALL_ON,
+      approval_result: ALL_ON,
       share_view: { push: false, inApp: true, email: false },
     });
   });

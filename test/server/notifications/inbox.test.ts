@@ -26,7 +26,10 @@ const countUnread = async user =>
 test('pages list every item once, newest first', async () => {
   const texts = Array.from({ length: 32 }, (_, index) => `Note ${index}`);
   for (const text of texts) {
-    await postComment(studio.member, asset, { text });
+    await postComment(studio.member, asset, {
+      text,
+      mentionedUserIds: [studio.admin.id],
+    });
   }
   await waitForDelivery(server);
   const firstPage = await studio.admin.get('/notifications');
@@ -41,7 +44,7 @@ test('pages list every item once, newest first', async () => {
 
 test('marking one item as read leaves the others unread', async () => {
   await postDeliveredComment();
-  await postDeliveredComment();
+  await postComment(studio.reviewer, asset);
   const [newest] = await readFeed(server, studio.admin);
   await studio.admin.post(`/notifications/${newest.id}/read`);
   expect(await readFeed(server, studio.admin)).toMatchObject([

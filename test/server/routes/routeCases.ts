@@ -72,6 +72,17 @@ const targetVersion = async scene => {
   return { id: (await seedVersion(scene, asset)).versionId };
 };
 
+const targetApprovalRequest = targetRecord(async scene => {
+  const { admin, reviewer } = scene;
+  const asset = await seedAsset(scene, { name: createName() });
+  const request = await admin.post('/approval-requests', {
+    assetIds: [asset.id],
+    approvers: [reviewer.email],
+  });
+  await seedVersion(scene, asset);
+  return request;
+});
+
 const buildCaptionTrack = async scene => {
   const file = await seedAsset(scene, {
     name: `${createName()}.srt`,
@@ -523,6 +534,28 @@ export const ROUTE_CASES = {
       sendMail: true,
     })),
   ],
+
+  'POST /approval-requests': [
+    TEAM,
+    sendBody(async scene => ({
+      assetIds: [(await scene.createItem()).id],
+      approvers: [scene.reviewer.email],
+      rule: 'anyone',
+      dueAt: getNow(),
+      timeZone: 'Europe/Oslo',
+      message: 'New grade',
+    })),
+  ],
+  'GET /approval-requests/:id': [TEAM, targetApprovalRequest()],
+  'PATCH /approval-requests/:id': [
+    TEAM,
+    targetApprovalRequest(({ member }) => ({ addedApprovers: [member.email] })),
+  ],
+  'POST /approval-requests/:id/cancel': [TEAM, targetApprovalRequest()],
+  'POST /approval-requests/:id/remind': [TEAM, targetApprovalRequest()],
+  'POST /approval-requests/:id/ask-again': [TEAM, targetApprovalRequest()],
+  'GET /projects/:id/approver-candidates': [TEAM, targetProject()],
+  'GET /waiting-approvals': [USERS, buildEmptyRequest],
 
   'GET /notifications': [USERS, buildEmptyRequest],
   'GET /notifications/unread-count': [USERS, buildEmptyRequest],

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
 import type { RemovalOptions } from '../../../../domain/schemas/members';
 import { matchAnyId, type Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
+import { approvers } from '../approvals/tables';
 import { deleteUserChallenges } from '../auth/challenges';
 import { lockUserRow } from '../users/records';
 import { decisions } from '../decisions/tables';
@@ -31,10 +32,18 @@ async function lockUserWorkspaces(
 
 /** Keeps the verdicts and view counts that the user contributed to as they are. */
 async function anonymizeReviews(tx: Executor, userId: string): Promise<void> {
+  const formerAuthorId = randomUUID();
   await tx
     .update(decisions)
-    .set({ formerAuthorId: randomUUID() })
+    .set({ formerAuthorId })
     .where(eq(decisions.authorUserId, userId));
+  await tx
+    .update(approvers)
+    .set({
+      formerAuthorIds: sql`${approvers.formerAuthorIds} || ${formerAuthorId}::uuid`,
+    })
+    .from(users)
+    .where(and(eq(users.id, userId), eq(users.email, approvers.email)));
   await tx
     .update(shareVisits)
     .set({ userId: null, gateVersion: ENDED_GATE_VERSION })

@@ -25,6 +25,19 @@ export type Activity =
       visitId?: string;
     }
   | {
+      type: 'approval_request';
+      change: 'created' | 'changed' | 'cancelled';
+      requestId: string;
+      assetIds: string[];
+    }
+  | {
+      type: 'approval_settled';
+      state: 'approved' | 'changes_requested';
+      requestId: string;
+      assetIds: string[];
+      undoId?: string;
+    }
+  | {
       type: 'version_move';
       assetId: string;
       versionIds: string[];

@@ -12,6 +12,7 @@ import type { ErrorBody, ItemResult } from '../../../../domain/schemas/common';
 import { createInvalidInputError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type { Viewer } from '../access/viewer';
+import { recordSettlements } from '../decisions/recordSettlements';
 import { assertValidCustomValues } from '../fields/customValues';
 import { listFieldRows } from '../fields/records';
 import { isRepeatedEdit, resolveEditTime } from '../writing/queuedEdits';
@@ -82,6 +83,11 @@ async function applyEdit(
     }
     if (patch.status) {
       await recordStatusChange(write, acceptedEdits, patch.status, undoId);
+      await recordSettlements(
+        write,
+        acceptedEdits.map(({ after }) => after),
+        undoId,
+      );
     }
   }
   return listTargetResults(targets, outcomes);

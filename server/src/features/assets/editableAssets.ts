@@ -1,11 +1,15 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { groupBy, maxBy, xorBy } from 'es-toolkit';
+import { groupBy, maxBy, partition, xorBy } from 'es-toolkit';
 import type { AssetFields, FieldTimes } from '../../../../domain/fieldPatch';
 import type { EditTarget, Status } from '../../../../domain/schemas/assets';
 import type { ErrorBody, ItemResult } from '../../../../domain/schemas/common';
 import { getVerdictStatus, resolveVerdict } from '../../../../domain/verdict';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
+import {
+  selectRequests,
+  type CountedRequest,
+} from '../decisions/selectVerdict';
 import {
   loadDecisions,
   saveDecisions,
@@ -25,6 +29,7 @@ export interface EditableAsset extends AssetFields {
   isNewestVersion: boolean;
   /** Everyone's decisions on that version. */
   decisions: StoredDecision[];
+  requests: CountedRequest[];
   statusFollowsVerdict: boolean;
   fieldTimes: FieldTimes;
 }
@@ -45,6 +50,7 @@ export async function loadEditableAssets(
       versionId: versions.id,
       versionNumber: versions.number,
       isNewestVersion: sql<boolean>`${versions.id} = ${assets.versionId}`,
+      requests: selectRequests(versions.id),
       status: assets.status,
       statusFollowsVerdict: assets.statusFollowsVerdict,
       rating: assets.rating,
@@ -156,7 +162,11 @@ async function saveOlderStatuses(
 ): Promise<void> {
   const rows = changes
     .filter(({ after }) => !after.isNewestVersion)
-    .filter(change => listChangedDecisions(change).length > 0)
+    .filter(
+      change =>
+        listChangedDecisions(change).length > 0 ||
+        deriveStatus(change.before) !== deriveStatus(change.after),
+    )
     .map(({ after }) => ({ id: after.versionId, status: deriveStatus(after) }));
   if (rows.length > 0) {
     await tx.execute(sql`
@@ -180,4 +190,16 @@ export async function saveAssetChanges(
     changes.flatMap(({ after }) => after.decisions),
   );
   await saveOlderStatuses(write, changes);
+}
+
+/** Like `saveAssetChanges`, for `changes` that may hold several versions of one asset. */
+export async function saveVersionChanges(
+  write: AuthorizedWrite,
+  changes: AssetChange[],
+): Promise<void> {
+  // Each change carries its asset's fields, so that of the newest version is saved last.
+  const groups = partition(changes, ({ after }) => !after.isNewestVersion);
+  for (const group of groups.filter(({ length }) => length > 0)) {
+    await saveAssetChanges(write, group);
+  }
 }

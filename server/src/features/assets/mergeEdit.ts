@@ -9,6 +9,7 @@ import {
 } from '../../../../domain/fieldPatch';
 import { isDecisionStatus } from '../../../../domain/permissions';
 import type { Decision, FieldPatch } from '../../../../domain/schemas/assets';
+import { setsStatusDirectly } from '../../../../domain/verdict';
 import { getAuthorColumns, getAuthorId } from '../access/authors';
 import type { ProjectAccess } from '../access/projectAccess';
 import type { Viewer } from '../access/viewer';
@@ -94,8 +95,7 @@ export function mergeEdit(
       )
     : before.decisions;
   const after = { ...before, decisions };
-  const setsStatusDirectly = role !== 'visitor';
-  if (setsStatusDirectly) {
+  if (setsStatusDirectly(role, before)) {
     return { before, ...writeFields(after, patch, editTime, false) };
   }
   return listChangedDecisions({ before, after }).length > 0

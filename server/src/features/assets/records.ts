@@ -1,17 +1,19 @@
 import { and, desc, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
-import type {
-  Asset,
-  Verdict,
-  Version,
-} from '../../../../domain/schemas/assets';
+import type { Asset, Version } from '../../../../domain/schemas/assets';
 import type { Executor } from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
 import type { ProjectAccess } from '../access/projectAccess';
 import { matchVisibleAssets, matchVisibleVersions } from '../access/rowFilters';
 import { selectSharedTitle } from '../access/shareCoverage';
 import { listCaptionTracks } from '../captions/records';
-import { selectVerdict } from '../decisions/selectVerdict';
+import { selectReview, type StoredReview } from '../decisions/selectVerdict';
+import {
+  describeProjectReview,
+  describeShareReview,
+  loadCountedInvitees,
+  type Invitee,
+} from '../decisions/visibleReviews';
 import { media, type MediaRow } from '../media/tables';
 import type { ShareRow } from '../shares/tables';
 import { assets, versions, type AssetRow, type VersionRow } from './tables';
@@ -20,7 +22,7 @@ interface JoinedRow {
   assets: AssetRow;
   versions: VersionRow;
   media: MediaRow;
-  verdict: Verdict;
+  review: StoredReview;
   sharedTitle: string;
 }
 
@@ -41,8 +43,13 @@ function toVersionRecord(
   access: ProjectAccess,
   row: JoinedRow,
   newest: JoinedRow,
+  inviteesByShareId: Record<string, Invitee[]>,
 ): Version {
-  const { versions: version, media: mediaRow, verdict } = row;
+  const { versions: version, media: mediaRow, review } = row;
+  const { share } = access.viewer;
+  const { verdict, approval } = share
+    ? describeShareReview(review, share.id, inviteesByShareId[share.id])
+    : describeProjectReview(review, access);
   const hasOriginal = access.permissions.includes('downloadOriginal');
   return {
     storageKey: hasOriginal ? mediaRow.storageKey : null,
@@ -58,7 +65,7 @@ function toVersionRecord(
     previewError: mediaRow.previewError,
     versionId: version.id,
     versionNumber: version.number,
-    versionName: access.viewer.share
+    versionName: share
       ? getVisitorVersionName(access, row, newest)
       : version.name,
     versionCreatedAt: version.createdAt.toISOString(),
@@ -66,6 +73,7 @@ function toVersionRecord(
       ? version.uploaderId
       : null,
     verdict,
+    approval,
     ...mediaRow.previews,
     renditions: mediaRow.previews.renditions.filter(
       rendition => hasOriginal || rendition.label !== 'original',
@@ -133,7 +141,7 @@ export async function listAssetRecords(
       assets,
       versions,
       media,
-      verdict: selectVerdict(versions.id, share?.id),
+      review: selectReview(versions.id),
       sharedTitle: share
         ? selectSharedTitle(share.id, versions.id)
         : sql<string>`''`,
@@ -148,11 +156,20 @@ export async function listAssetRecords(
     access,
     rows.filter(row => row.media.kind === 'video').map(row => row.versions.id),
   );
+  const inviteesByShareId = await loadCountedInvitees(
+    executor,
+    share ? [share] : [],
+  );
 
   return Object.values(groupBy(rows, row => row.assets.id)).flatMap(
     assetRows => {
       const [newest, ...olderVersions] = assetRows.map(row => {
-        const version = toVersionRecord(access, row, assetRows[0] ?? row);
+        const version = toVersionRecord(
+          access,
+          row,
+          assetRows[0] ?? row,
+          inviteesByShareId,
+        );
         const captionTracks = tracksByVersionId[version.versionId];
         return captionTracks ? { captionTracks, ...version } : version;
       });

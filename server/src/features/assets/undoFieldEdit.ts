@@ -11,6 +11,7 @@ import type { Services } from '../../platform/services';
 import { getAuthorId } from '../access/authors';
 import type { UserViewer } from '../access/viewer';
 import { recordActivity } from '../activity/recordActivity';
+import { recordSettlements } from '../decisions/recordSettlements';
 import type { StoredDecision } from '../decisions/storedDecisions';
 import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import {
@@ -156,6 +157,7 @@ async function applyUndo(
     })),
   );
   await recordActivity(write, access.viewer, { type: 'undo', undoId });
+  await recordSettlements(write, editedAssets);
 }
 
 /** Reverts the viewer's own edit, except where a later write has replaced it. Idempotent. */

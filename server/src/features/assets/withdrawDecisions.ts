@@ -4,6 +4,7 @@ import type { ItemResult } from '../../../../domain/schemas/common';
 import type { Services } from '../../platform/services';
 import { getAuthorId } from '../access/authors';
 import type { Viewer } from '../access/viewer';
+import { recordSettlements } from '../decisions/recordSettlements';
 import { isRepeatedEdit, resolveEditTime } from '../writing/queuedEdits';
 import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import {
@@ -41,6 +42,7 @@ async function applyWithdrawal(
   if (changes.length > 0 && !(await isRepeatedEdit(write, editId))) {
     await saveAssetChanges(write, changes);
     await recordWithdrawal(write, changes, state);
+    await recordSettlements(write, targetAssets);
   }
   return listTargetResults(
     targets,

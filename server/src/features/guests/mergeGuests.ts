@@ -5,7 +5,7 @@ import { matchAnyId } from '../../platform/database';
 import {
   deriveStatus,
   loadEditableAssets,
-  saveAssetChanges,
+  saveVersionChanges,
 } from '../assets/editableAssets';
 import { writeVerdictStatus } from '../assets/mergeEdit';
 import { versions } from '../assets/tables';
@@ -41,19 +41,13 @@ async function mergeDecisions(
     otherChanges.flatMap(({ before }) => before.decisions),
     otherChanges.flatMap(({ after }) => after.decisions),
   );
-  // Each change carries its asset's fields, so that of the newest version is saved last.
-  for (const changes of partition(
-    verdictChanges,
-    ({ after }) => !after.isNewestVersion,
-  )) {
-    await saveAssetChanges(
-      write,
-      changes.map(({ before, after }) => ({
-        before,
-        ...writeVerdictStatus(after, write.now),
-      })),
-    );
-  }
+  await saveVersionChanges(
+    write,
+    verdictChanges.map(({ before, after }) => ({
+      before,
+      ...writeVerdictStatus(after, write.now),
+    })),
+  );
 }
 
 /** Where both used an emoji on one comment, the later write stays. */

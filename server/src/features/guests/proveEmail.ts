@@ -8,6 +8,9 @@ import {
   requireProjectAccess,
 } from '../access/projectAccess';
 import type { VisitorViewer } from '../access/viewer';
+import { approvalVersions } from '../approvals/tables';
+import { changeRequirements } from '../assets/changeRequirements';
+import { decisions } from '../decisions/tables';
 import { announceShareChange } from '../shares/announceShareChange';
 import { matchGuestVisits } from '../shares/guestName';
 import { shares, shareVisits, type VisitRow } from '../shares/tables';
@@ -77,6 +80,22 @@ async function findPrimaryVisit(
   return row?.visit;
 }
 
+/** The versions under an approval request that the visit decided on. Its address may be an approver's. */
+async function listRequestedVersionIds(
+  tx: Executor,
+  visitId: string,
+): Promise<string[]> {
+  const rows = await tx
+    .selectDistinct({ versionId: decisions.versionId })
+    .from(decisions)
+    .innerJoin(
+      approvalVersions,
+      eq(approvalVersions.versionId, decisions.versionId),
+    )
+    .where(eq(decisions.authorVisitId, visitId));
+  return rows.map(row => row.versionId);
+}
+
 /** Idempotent, since a client whose reply was lost sends the code again. */
 async function saveGuestEmail(
   write: AuthorizedWrite,
@@ -101,14 +120,17 @@ async function saveGuestEmail(
     guestName,
     primaryVisitId: primary?.id ?? null,
   };
-  await tx.update(shareVisits).set(identity).where(isThisVisit);
-  if (primary) {
-    await tx
-      .update(shareVisits)
-      .set({ guestName })
-      .where(matchGuestVisits(primary.id));
-    await mergeGuests(write, visitId, primary.id);
-  }
+  const versionIds = await listRequestedVersionIds(tx, visitId);
+  await changeRequirements(write, versionIds, async () => {
+    await tx.update(shareVisits).set(identity).where(isThisVisit);
+    if (primary) {
+      await tx
+        .update(shareVisits)
+        .set({ guestName })
+        .where(matchGuestVisits(primary.id));
+      await mergeGuests(write, visitId, primary.id);
+    }
+  });
   await announceShareChange(tx, projectId);
   return identity;
 }

@@ -1,11 +1,12 @@
-import { and, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import type { NotificationAction } from '../../../../domain/schemas/notifications';
 import { matchAnyId, type Executor } from '../../platform/database';
 import type { CommentRow } from '../comments/tables';
 import { announceToUsers } from '../writing/announcements';
 import { loadPreferences, selectChannels } from './preferences';
 import type { Subscriber } from './subscribers';
-import { notifications, pendingMails } from './tables';
+import { supersedeNotifications } from './supersedeNotifications';
+import { notifications } from './tables';
 
 /** Takes the comment's own notification off each channel by which a mention now arrives. */
 export async function supersedeCommentNotifications(
@@ -13,26 +14,14 @@ export async function supersedeCommentNotifications(
   comment: CommentRow,
   mentioned: Subscriber[],
 ): Promise<void> {
-  const matchSuperseded = (channel: 'inApp' | 'email'): SQL | undefined =>
-    and(
-      eq(notifications.commentId, comment.id),
-      eq(notifications.type, 'comment'),
-      matchAnyId(
-        notifications.userId,
-        mentioned.filter(entry => entry[channel]).map(({ userId }) => userId),
-      ),
-    );
-  await tx
-    .update(notifications)
-    .set({ inApp: false })
-    .where(matchSuperseded('inApp'));
-  const mailedIds = tx
-    .select({ id: notifications.id })
-    .from(notifications)
-    .where(matchSuperseded('email'));
-  await tx
-    .delete(pendingMails)
-    .where(inArray(pendingMails.notificationId, mailedIds));
+  const isOwnNotification = and(
+    eq(notifications.commentId, comment.id),
+    eq(notifications.type, 'comment'),
+  );
+  await supersedeNotifications(tx, isOwnNotification, mentioned, [
+    'inApp',
+    'email',
+  ]);
 }
 
 /** Turns the mention of each user whom the comment no longer names into a plain Inbox item. */

@@ -1,5 +1,6 @@
-import { and, count, eq, lt, not } from 'drizzle-orm';
+import { and, count, eq, lt, not, type SQL } from 'drizzle-orm';
 import type {
+  InboxFilter,
   Notification,
   NotificationPage,
   NotificationsQuery,
@@ -11,53 +12,91 @@ import type { UserViewer } from '../access/viewer';
 import { comments } from '../comments/tables';
 import { announceToUsers } from '../writing/announcements';
 import { listNotificationRecords } from './records';
+import {
+  countSittingComments,
+  matchInboxItems,
+  matchItemNotifications,
+} from './sittings';
 import { notifications } from './tables';
 import { matchReleasedNotifications } from './undoableEdits';
 import { matchVisibleNotifications } from './visibility';
 
 const PAGE_SIZE = 30;
 
-export async function listNotifications(
+function matchFilter({ state, type, projectId }: InboxFilter): SQL | undefined {
+  return and(
+    state && not(notifications.read),
+    type && eq(notifications.type, type),
+    projectId ? eq(notifications.projectId, projectId) : undefined,
+  );
+}
+
+async function matchChannel(
   { db, clock }: Services,
   { userId }: UserViewer,
-  { channel, cursor }: NotificationsQuery,
+  channel: NotificationsQuery['channel'],
+): Promise<SQL | undefined> {
+  return and(
+    await matchVisibleNotifications(db, userId, clock.now()),
+    eq(notifications[channel], true),
+  );
+}
+
+/** The push feed has each comment, and the Inbox one item for each sitting. */
+export async function listNotifications(
+  services: Services,
+  viewer: UserViewer,
+  { channel, cursor, ...filter }: NotificationsQuery,
 ): Promise<NotificationPage> {
+  const { db, clock } = services;
+  const isListed = await matchChannel(services, viewer, channel);
   const records = await listNotificationRecords(
     db,
     and(
-      await matchVisibleNotifications(db, userId, clock.now()),
-      eq(notifications[channel], true),
-      channel === 'push' ? matchReleasedNotifications(clock.now()) : undefined,
+      channel === 'push'
+        ? and(isListed, matchReleasedNotifications(clock.now()))
+        : matchInboxItems(db, isListed),
+      matchFilter(filter),
       cursor === undefined ? undefined : lt(notifications.sequence, cursor),
     ),
     PAGE_SIZE + 1,
   );
   const items = records.slice(0, PAGE_SIZE);
   const lastItem = records.length > PAGE_SIZE ? items.at(-1) : undefined;
-  return { items, nextCursor: lastItem?.sequence ?? null };
+  const commentCounts = await countSittingComments(
+    db,
+    isListed,
+    channel === 'push' ? [] : items.map(({ id }) => id),
+  );
+  return {
+    items: items.map(item => ({
+      ...item,
+      commentCount: commentCounts.get(item.id),
+    })),
+    nextCursor: lastItem?.sequence ?? null,
+  };
 }
 
 export async function countUnread(
-  { db, clock }: Services,
-  { userId }: UserViewer,
+  services: Services,
+  viewer: UserViewer,
 ): Promise<{ count: number }> {
-  const isVisible = await matchVisibleNotifications(db, userId, clock.now());
+  const { db } = services;
+  const isListed = await matchChannel(services, viewer, 'inApp');
   return getOnlyRow(
     await db
       .select({ count: count() })
       .from(notifications)
       .leftJoin(comments, eq(comments.id, notifications.commentId))
-      .where(
-        and(isVisible, eq(notifications.inApp, true), not(notifications.read)),
-      ),
+      .where(and(matchInboxItems(db, isListed), not(notifications.read))),
   );
 }
 
-/** Marks one notification as read, or all of them without `notificationId`. */
+/** Marks one Inbox item as read, or all that match the filter. */
 export async function markRead(
   { db }: Services,
   { userId }: UserViewer,
-  notificationId?: string,
+  { itemId, ...filter }: InboxFilter & { itemId?: string },
 ): Promise<void> {
   const { rowCount } = await db
     .update(notifications)
@@ -65,10 +104,8 @@ export async function markRead(
     .where(
       and(
         eq(notifications.userId, userId),
-        not(notifications.read),
-        notificationId === undefined
-          ? undefined
-          : eq(notifications.id, notificationId),
+        matchFilter({ ...filter, state: 'unread' }),
+        itemId ? matchItemNotifications(itemId) : undefined,
       ),
     );
   if (rowCount) {

@@ -12,6 +12,11 @@ export const SEND_NOTIFICATION_MAIL_JOB = {
   payloadSchema: z.object({ notificationId: z.string() }),
 };
 
+/** Whether each notification of `type` is mailed at once, and never in a digest. */
+export function isMailedAlone(type: NotificationRow['type']): boolean {
+  return type === 'mention' || type.startsWith('approval_');
+}
+
 export function getDigestTime({ updatedAt }: NotificationRow): Date {
   return new Date(updatedAt.getTime() + DIGEST_DELAY_MS);
 }
@@ -38,8 +43,8 @@ async function listRepeatedStatusUserIds(
 }
 
 /**
- * `rows` are the saved notifications of one activity. Mentions go at once, and so does the first
- * Status change after a quiet period.
+ * `rows` are the saved notifications of one activity. The first Status change after a quiet period
+ * goes at once.
  */
 export async function scheduleMails(
   tx: Executor,
@@ -57,7 +62,8 @@ export async function scheduleMails(
   const [urgentRows, digestRows] = partition(
     rows,
     ({ type, userId }) =>
-      type === 'mention' || (type === 'status' && !repeatedUserIds.has(userId)),
+      isMailedAlone(type) ||
+      (type === 'status' && !repeatedUserIds.has(userId)),
   );
   const toPayload = ({ id }: NotificationRow): { notificationId: string } => ({
     notificationId: id,

@@ -1,9 +1,11 @@
+import { formatDueDate } from '../../../../domain/dueDates';
 import { buildAssetLink } from '../../../../domain/links';
 import type { Verdict } from '../../../../domain/schemas/assets';
-import type {
-  Notification,
-  NotificationAction,
-  NotificationType,
+import {
+  asksForDecision,
+  type Notification,
+  type NotificationAction,
+  type NotificationType,
 } from '../../../../domain/schemas/notifications';
 import { buildShareLink } from '../../../../domain/shareRules';
 import { formatClock } from '../../../../domain/timeFormat';
@@ -14,7 +16,10 @@ import {
   type MailLink,
 } from '../../platform/mailLayout';
 
-const PREDICATES: Record<NotificationAction, (target: string) => string> = {
+export const PREDICATES: Record<
+  NotificationAction,
+  (target: string) => string
+> = {
   comment: target => `commented on ${target}`,
   reply: target => `replied on ${target}`,
   mention: target => `mentioned you on ${target}`,
@@ -28,6 +33,12 @@ const PREDICATES: Record<NotificationAction, (target: string) => string> = {
   rejected: target => `requested changes on ${target}`,
   withdrawn: target => `withdrew their decision on ${target}`,
   set_aside: target => `set aside a decision on ${target}`,
+  approval_requested: target => `asked you to approve ${target}`,
+  approval_cancelled: target => `no longer needs your approval of ${target}`,
+  approval_due: target => `needs your decision on ${target} soon`,
+  approval_late: target => `is still waiting for your decision on ${target}`,
+  approval_reminded: target => `reminded you to review ${target}`,
+  signed_off: target => `completed the sign-off of ${target}`,
 };
 
 const VERDICT_SENTENCES: Record<Verdict, string> = {
@@ -37,6 +48,9 @@ const VERDICT_SENTENCES: Record<Verdict, string> = {
 };
 
 const DIGEST_NOUNS: Record<NotificationType, string> = {
+  approval_request: 'approval requests',
+  approval_reminder: 'approval reminders',
+  approval_result: 'approval results',
   comment: 'new comments',
   mention: 'mentions',
   upload: 'uploads',
@@ -70,6 +84,19 @@ function buildTargetLink(
   notification: Notification,
 ): MailLink {
   const { assetId, commentId, shareId, shareToken, timecodeMs } = notification;
+  const { type, count, approvalRequest } = notification;
+  if (approvalRequest && type === 'approval_result') {
+    return {
+      label: 'See the request',
+      url: `${publicUrl}/app/approvals/${approvalRequest.id}`,
+    };
+  }
+  if (approvalRequest && count > 1) {
+    return {
+      label: 'See what is waiting',
+      url: `${publicUrl}/app/inbox?tab=waiting`,
+    };
+  }
   if (!assetId) {
     return {
       label: "See the share's activity",
@@ -94,11 +121,28 @@ function buildTargetLink(
   };
 }
 
-function listDetailBlocks({ excerpt, verdict }: Notification): MailBlock[] {
+export function describeDueDate(
+  { dueAt, timeZone }: { dueAt: Date | string | null; timeZone: string },
+  now: Date,
+): MailBlock[] {
+  if (!dueAt) {
+    return [];
+  }
+  const dueDate = new Date(dueAt);
+  const verb = dueDate < now ? 'was' : 'is';
+  const text = `Your decision ${verb} due ${formatDueDate(dueDate, timeZone)}.`;
+  return [{ type: 'paragraph', text }];
+}
+
+function listDetailBlocks(notification: Notification): MailBlock[] {
+  const { action, excerpt, verdict, approvalRequest, createdAt } = notification;
   if (verdict) {
     return [{ type: 'paragraph', text: VERDICT_SENTENCES[verdict] }];
   }
-  return excerpt ? [{ type: 'quote', text: excerpt }] : [];
+  const quotes: MailBlock[] = excerpt ? [{ type: 'quote', text: excerpt }] : [];
+  return approvalRequest && asksForDecision(action)
+    ? [...quotes, ...describeDueDate(approvalRequest, new Date(createdAt))]
+    : quotes;
 }
 
 /** One mail for notifications of the same project and type, oldest first. */

@@ -10,29 +10,40 @@ import {
   supersedeCommentNotifications,
 } from './editedMentions';
 import { followVersionMove } from './followVersionMove';
-import { planDelivery, type DeliveryPlan } from './planDelivery';
+import {
+  planDelivery,
+  type DeliveryPlan,
+  type NotificationSource,
+} from './planDelivery';
 import { saveNotifications } from './saveNotifications';
+import { supersedeStatusNotifications } from './settlements';
 import { listSubscribers } from './subscribers';
 import {
   deleteUndoneNotifications,
   schedulePushRelease,
 } from './undoableEdits';
 
-async function deliverPlan(
+export async function deliverPlan(
   tx: Executor,
-  activity: ActivityRow,
+  source: NotificationSource,
   plan: DeliveryPlan,
 ): Promise<void> {
-  const { recipients, content, editedComment } = plan;
-  const subscribers = await listSubscribers(tx, activity, recipients);
-  await saveNotifications(tx, subscribers, activity, plan);
+  const { content, editedComment } = plan;
+  const subscribers = await listSubscribers(tx, source, plan);
+  await saveNotifications(tx, subscribers, source, plan);
   if (editedComment) {
     const mentioned = subscribers.filter(({ type }) => type === 'mention');
     await supersedeCommentNotifications(tx, editedComment, mentioned);
     await downgradeRemovedMentions(tx, editedComment, content.action);
   }
+  const followers = subscribers.filter(
+    ({ type }) => type === 'approval_result',
+  );
+  if (followers.length > 0) {
+    await supersedeStatusNotifications(tx, source, content.assetIds, followers);
+  }
   if (content.undoId) {
-    await schedulePushRelease(tx, activity, content.undoId);
+    await schedulePushRelease(tx, source, content.undoId);
   }
   await announceToUsers(
     tx,

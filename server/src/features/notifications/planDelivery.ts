@@ -11,6 +11,8 @@ import type { ActivityRow } from '../activity/tables';
 import { comments, type CommentRow } from '../comments/tables';
 import { shares } from '../shares/tables';
 import { uploads } from '../uploads/tables';
+import { planSettlement } from './settlements';
+import { resolveSittingId } from './sittings';
 import type { NotificationRow } from './tables';
 import { matchShareReader } from './visibility';
 
@@ -31,14 +33,25 @@ export interface DeliveryPlan {
     Partial<
       Pick<
         NotificationRow,
-        'commentId' | 'shareId' | 'versionId' | 'versionNumber' | 'undoId'
+        | 'commentId'
+        | 'sittingId'
+        | 'approvalRequestId'
+        | 'shareId'
+        | 'versionId'
+        | 'versionNumber'
+        | 'undoId'
       >
     >;
   /** The activity merges into a notification with this key that grew after `sinceMs`. */
   batch?: { key: string; sinceMs: number };
   /** Set when the activity is an edit of this comment's mentions. */
   editedComment?: CommentRow;
+  /** For what the server sends in the author's name. */
+  includesAuthor?: boolean;
 }
+
+/** Who caused a notification, where and when. */
+export type NotificationSource = Omit<ActivityRow, 'sequence' | 'activity'>;
 
 interface PlanContext extends ActivityRow {
   tx: Executor;
@@ -109,6 +122,7 @@ async function planComment(
       assetIds: [comment.assetId],
       count: 1,
       commentId,
+      sittingId: await resolveSittingId(context.tx, comment),
       shareId: comment.shareId,
     },
     editedComment: isEdit ? comment : undefined,
@@ -210,6 +224,15 @@ export async function planDelivery(
       return planReview(context, activity, activity.status, activity.undoId);
     case 'withdrawal':
       return planReview(context, activity, activity.state);
+    case 'approval_settled':
+      return planSettlement(
+        context.tx,
+        activity,
+        listMemberRecipients(context, 'approval_result', 'viewTeamThreads'),
+      );
+    // The write itself tells the approvers.
+    case 'approval_request':
+      return null;
     case 'share_view':
       return planShareView(context, activity);
   }

@@ -16,6 +16,9 @@ const DEFAULT_SWITCHES: NotificationPrefs['types'] = {
   mention: { push: true, inApp: true, email: true },
   upload: { push: true, inApp: true, email: false },
   status: { push: true, inApp: true, email: true },
+  approval_request: { push: true, inApp: true, email: true },
+  approval_reminder: { push: true, inApp: true, email: true },
+  approval_result: { push: true, inApp: true, email: true },
   share_view: { push: false, inApp: true, email: false },
 };
 

@@ -1,10 +1,14 @@
 import { desc, eq, sql, type SQL } from 'drizzle-orm';
 import { hasContent } from '../../../../domain/commentRules';
-import type { Notification } from '../../../../domain/schemas/notifications';
+import {
+  asksForDecision,
+  type Notification,
+} from '../../../../domain/schemas/notifications';
 import { truncateCharacters } from '../../../../domain/text';
 import type { Executor } from '../../platform/database';
 import { selectAuthor } from '../access/authors';
 import { selectSharedTitle } from '../access/shareCoverage';
+import { approvalRequests } from '../approvals/tables';
 import { assets, versions } from '../assets/tables';
 import { comments } from '../comments/tables';
 import { selectVerdict } from '../decisions/selectVerdict';
@@ -49,10 +53,15 @@ function selectRows(
         deleted: comments.deleted,
       },
       share: { title: shares.title, token: shares.token },
+      request: approvalRequests,
     })
     .from(notifications)
     .innerJoin(projects, eq(projects.id, notifications.projectId))
     .leftJoin(comments, eq(comments.id, notifications.commentId))
+    .leftJoin(
+      approvalRequests,
+      eq(approvalRequests.id, notifications.approvalRequestId),
+    )
     .leftJoin(shares, eq(shares.id, notifications.shareId))
     .leftJoin(
       assets,
@@ -97,13 +106,14 @@ function findOlderVersion({
 }
 
 function findVerdict({
-  row: { versionId, count },
+  row: { type, versionId, count },
   liveAssetIds,
   versionDeletedAt,
   verdict,
 }: JoinedRow): Notification['verdict'] {
   const isLive = liveAssetIds.length > 0 && !versionDeletedAt;
-  return versionId && count === 1 && isLive ? verdict : null;
+  const isDecision = type === 'status' || type === 'approval_result';
+  return isDecision && versionId && count === 1 && isLive ? verdict : null;
 }
 
 function toExcerpt(text: string): string {
@@ -118,6 +128,8 @@ function toNotificationRecord(joinedRow: JoinedRow): Notification {
   const comment = deletedTarget ? null : joinedRow.comment;
   const visitedShare = row.requiredPermission === null ? share : null;
   const assetName = visitedShare ? joinedRow.sharedTitle : joinedRow.assetName;
+  const { request } = joinedRow;
+  const text = asksForDecision(row.action) ? request?.message : comment?.text;
   return {
     ...author,
     id: row.id,
@@ -142,7 +154,14 @@ function toNotificationRecord(joinedRow: JoinedRow): Notification {
         : thumbKey,
     deletedTarget,
     commentId: row.commentId,
-    excerpt: comment?.text ? toExcerpt(comment.text) : null,
+    approvalRequest: request
+      ? {
+          id: request.id,
+          dueAt: request.dueAt?.toISOString() ?? null,
+          timeZone: request.timeZone,
+        }
+      : undefined,
+    excerpt: text ? toExcerpt(text) : null,
     timecodeMs: comment?.timecodeMs ?? null,
     page: comment?.page ?? undefined,
     shareId: row.shareId,

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { emptySchema, idParamsSchema } from '../../../../domain/schemas/common';
 import {
   channelSwitchesSchema,
+  inboxFilterSchema,
   notificationPageSchema,
   notificationPrefsSchema,
   notificationSchema,
@@ -61,11 +62,13 @@ notificationRoutes.openapi(
     ...USERS_ONLY,
     method: 'post',
     path: '/notifications/read',
-    summary: 'Mark every notification as read',
+    summary: 'Mark every notification that matches the filter as read',
+    request: { query: inboxFilterSchema },
     responses: describeReply(emptySchema),
   }),
   async context => {
-    await markRead(context.var.services, context.var.viewer);
+    const { services, viewer } = context.var;
+    await markRead(services, viewer, context.req.valid('query'));
     return context.json({}, 200);
   },
 );
@@ -82,7 +85,7 @@ notificationRoutes.openapi(
   async context => {
     const { services, viewer } = context.var;
     const { id } = context.req.valid('param');
-    await markRead(services, viewer, id);
+    await markRead(services, viewer, { itemId: id });
     return context.json(await getNotification(services, viewer, id), 200);
   },
 );

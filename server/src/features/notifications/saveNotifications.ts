@@ -1,9 +1,12 @@
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import { compact, difference, intersectionBy, keyBy, omit } from 'es-toolkit';
 import type { Executor } from '../../platform/database';
-import type { ActivityRow } from '../activity/tables';
 import { scheduleMails } from './mailQueue';
-import type { DeliveryPlan, Recipient } from './planDelivery';
+import type {
+  DeliveryPlan,
+  NotificationSource,
+  Recipient,
+} from './planDelivery';
 import type { Subscriber } from './subscribers';
 import { notifications, type NotificationRow } from './tables';
 
@@ -12,7 +15,7 @@ const MAX_STORED_ASSET_IDS = 100;
 /** Each user's newest notification that the activity could merge into. */
 async function listOpenBatches(
   tx: Executor,
-  { projectId }: ActivityRow,
+  { projectId }: NotificationSource,
   { batch }: DeliveryPlan,
 ): Promise<NotificationRow[]> {
   if (!batch) {
@@ -34,7 +37,7 @@ async function listOpenBatches(
 async function growBatches(
   tx: Executor,
   batches: NotificationRow[],
-  { createdAt }: ActivityRow,
+  { createdAt }: NotificationSource,
   { content }: DeliveryPlan,
 ): Promise<void> {
   if (batches.length === 0) {
@@ -59,7 +62,7 @@ async function growBatches(
 async function insertNotifications(
   tx: Executor,
   subscribers: Subscriber[],
-  { projectId, authorUserId, authorVisitId, createdAt }: ActivityRow,
+  { projectId, authorUserId, authorVisitId, createdAt }: NotificationSource,
   { content, batch }: DeliveryPlan,
 ): Promise<void> {
   if (subscribers.length === 0) {
@@ -100,11 +103,11 @@ async function insertNotifications(
 export async function saveNotifications(
   tx: Executor,
   subscribers: Subscriber[],
-  activity: ActivityRow,
+  source: NotificationSource,
   plan: DeliveryPlan,
 ): Promise<void> {
   const batchesByUserId = keyBy(
-    await listOpenBatches(tx, activity, plan),
+    await listOpenBatches(tx, source, plan),
     batch => batch.userId,
   );
   const findBatch = ({
@@ -115,11 +118,11 @@ export async function saveNotifications(
     const batch = batchesByUserId[userId];
     return batch?.inApp === inApp && batch.push === push ? batch : undefined;
   };
-  await growBatches(tx, compact(subscribers.map(findBatch)), activity, plan);
+  await growBatches(tx, compact(subscribers.map(findBatch)), source, plan);
   await insertNotifications(
     tx,
     subscribers.filter(subscriber => !findBatch(subscriber)),
-    activity,
+    source,
     plan,
   );
 }

@@ -4,7 +4,11 @@ import { enqueueJob } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
 import { getUserRow } from '../users/records';
 import { acquireAdvisoryLock } from '../../platform/advisoryLock';
-import { getDigestTime, SEND_NOTIFICATION_MAIL_JOB } from './mailQueue';
+import {
+  getDigestTime,
+  isMailedAlone,
+  SEND_NOTIFICATION_MAIL_JOB,
+} from './mailQueue';
 import { composeNotificationMail } from './notificationMail';
 import { getPreferences, selectChannels } from './preferences';
 import { listNotificationRecords } from './records';
@@ -116,10 +120,9 @@ export function sendPendingMail(
     ) {
       return;
     }
-    const siblingIds =
-      notification.type === 'mention'
-        ? []
-        : await listPendingIds(tx, matchDigestSiblings(notification, now));
+    const siblingIds = isMailedAlone(notification.type)
+      ? []
+      : await listPendingIds(tx, matchDigestSiblings(notification, now));
     const notificationIds = [notificationId, ...siblingIds];
     await sendDigest(services, tx, notification, notificationIds);
     await tx

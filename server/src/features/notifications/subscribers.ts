@@ -3,8 +3,11 @@ import type {
   NotificationPrefs,
 } from '../../../../domain/schemas/notifications';
 import type { Executor } from '../../platform/database';
-import type { ActivityRow } from '../activity/tables';
-import type { Recipient } from './planDelivery';
+import type {
+  DeliveryPlan,
+  NotificationSource,
+  Recipient,
+} from './planDelivery';
 import { loadPreferences, selectChannels } from './preferences';
 
 export type Subscriber = Recipient & ChannelSwitches;
@@ -42,15 +45,15 @@ function listSubscriptions(
 /** Omits the activity's author, and those who turned every channel off. */
 export async function listSubscribers(
   tx: Executor,
-  { projectId, authorUserId }: ActivityRow,
-  recipients: Recipient[],
+  { projectId, authorUserId }: NotificationSource,
+  { recipients, includesAuthor }: DeliveryPlan,
 ): Promise<Subscriber[]> {
   const lookUpPreferences = await loadPreferences(
     tx,
     recipients.map(({ userId }) => userId),
   );
   return recipients
-    .filter(({ userId }) => userId !== authorUserId)
+    .filter(({ userId }) => includesAuthor || userId !== authorUserId)
     .flatMap(recipient =>
       listSubscriptions(
         recipient,

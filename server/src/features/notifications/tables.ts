@@ -49,6 +49,9 @@ export const notifications = pgTable(
     versionId: uuid(),
     versionNumber: integer(),
     commentId: uuid(),
+    /** Equal for one author's comments on one version with no long pause. The Inbox shows them as one item. */
+    sittingId: uuid(),
+    approvalRequestId: uuid(),
     shareId: uuid(),
     /** Set for an edit that can be undone. */
     undoId: uuid(),
@@ -70,6 +73,12 @@ export const notifications = pgTable(
     index()
       .on(table.undoId)
       .where(sql`undo_id is not null`),
+    index()
+      .on(table.sittingId, table.userId)
+      .where(sql`sitting_id is not null`),
+    index()
+      .on(table.approvalRequestId)
+      .where(sql`approval_request_id is not null`),
     uniqueIndex().on(table.commentId, table.userId, table.type),
   ],
 );

@@ -43,7 +43,7 @@ export const releasePushJob = defineJob({
 
 export function schedulePushRelease(
   tx: Executor,
-  { createdAt }: ActivityRow,
+  { createdAt }: Pick<ActivityRow, 'createdAt'>,
   undoId: string,
 ): Promise<void> {
   const runAt = new Date(getReleaseTime(createdAt).getTime() + CLOCK_SKEW_MS);

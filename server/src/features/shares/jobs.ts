@@ -9,7 +9,7 @@ import { buildInviteeLink } from './inviteeLinks';
 import { shares, type ShareRow } from './tables';
 import { sendVersionMailJob } from './versionMail';
 
-function buildInstructions(
+export function buildInstructions(
   share: ShareRow,
   email: string,
   senderName: string,

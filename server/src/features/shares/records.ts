@@ -7,17 +7,12 @@ import type {
   ShareDetails,
 } from '../../../../domain/schemas/shares';
 import { buildShareLink, canReviewMedia } from '../../../../domain/shareRules';
-import { resolveVerdict } from '../../../../domain/verdict';
 import { getOnlyRow, matchAnyId } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import { requireProjectAccess } from '../access/projectAccess';
 import { getShareState } from '../access/shareState';
 import type { UserViewer } from '../access/viewer';
-import {
-  listCurrentDecisions,
-  listRecipients,
-  type CurrentDecision,
-} from './recipients';
+import { listCurrentDecisions, listRecipients } from './recipients';
 import {
   groupLiveVersions,
   listSharedAssets,
@@ -25,26 +20,9 @@ import {
   selectNewestVersions,
   type SharedVersionRow,
 } from './sharedAssets';
+import { loadShareReviews } from './shareReviews';
 import { getShareRow } from './shareRows';
 import { shareVisits, type ShareRow } from './tables';
-
-function countApprovedAssets(
-  assets: SharedVersionRow[],
-  decisions: CurrentDecision[],
-): number {
-  const decisionsByAsset = groupBy(decisions, decision => decision.assetId);
-  return assets.filter(
-    ({ id }) =>
-      resolveVerdict({ decisions: decisionsByAsset[id] ?? [] }) === 'approved',
-  ).length;
-}
-
-function resolveSharedVerdict(
-  decisions: CurrentDecision[],
-): ShareDetails['assets'][number]['verdict'] {
-  const verdict = resolveVerdict({ decisions });
-  return verdict === 'waiting' ? null : verdict;
-}
 
 export async function buildShareRecords(
   { db, clock, settings }: Services,
@@ -53,10 +31,7 @@ export async function buildShareRecords(
   const shareIds = rows.map(row => row.id);
   const allSharedAssets = await listSharedAssets(db, shareIds);
   const assetsByShare = groupBy(allSharedAssets, asset => asset.shareId);
-  const decisionsByShare = groupBy(
-    await listCurrentDecisions(db, allSharedAssets),
-    decision => decision.shareId ?? '',
-  );
+  const lookUpReview = await loadShareReviews(db, rows, allSharedAssets);
   const viewTotals = await db
     .select({
       shareId: shareVisits.shareId,
@@ -72,6 +47,7 @@ export async function buildShareRecords(
     const reviewableAssets = sharedAssets.filter(asset =>
       canReviewMedia(asset.preview, allowsDownload(row)),
     );
+    const reviews = reviewableAssets.map(lookUpReview);
     return {
       ...omit(row, ['passcodeHash', 'gateVersion', 'revision', 'revokedAt']),
       url: buildShareLink(settings.PUBLIC_URL, row.token),
@@ -81,10 +57,9 @@ export async function buildShareRecords(
       thumbKey: sharedAssets.find(asset => asset.thumbKey)?.thumbKey ?? null,
       viewCount: viewCounts.get(row.id) ?? 0,
       reviewableCount: reviewableAssets.length,
-      approvedCount: countApprovedAssets(
-        reviewableAssets,
-        decisionsByShare[row.id] ?? [],
-      ),
+      approvedCount: reviews.filter(({ verdict }) => verdict === 'approved')
+        .length,
+      approval: reviews.length === 1 ? reviews[0]?.approval : undefined,
       expiresAt: row.expiresAt?.toISOString() ?? null,
       createdAt: row.createdAt.toISOString(),
     };
@@ -136,12 +111,12 @@ export async function readShareDetails(
   const sharedAssets = selectNewestVersions(versionRows, 'visible');
   const liveRowsByAssetId = groupLiveVersions(versionRows);
   const decisions = await listCurrentDecisions(db, sharedAssets);
-  const decisionsByAsset = groupBy(decisions, decision => decision.assetId);
+  const lookUpReview = await loadShareReviews(db, [row], sharedAssets);
   return {
     ...(await buildShareRecord(services, row)),
     assets: sharedAssets.map(asset => ({
       ...toAssetFacts(asset),
-      verdict: resolveSharedVerdict(decisionsByAsset[asset.id] ?? []),
+      ...lookUpReview(asset),
       versions: (liveRowsByAssetId[asset.id] ?? []).map(version => ({
         ...pick(version, ['versionId', 'versionNumber', 'kind', 'thumbKey']),
         isHidden: version.state === 'restored',

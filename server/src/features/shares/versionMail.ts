@@ -46,7 +46,9 @@ function listCoveredVersions(
     .orderBy(assets.name);
 }
 
-function describeVersions(rows: MailedVersion[]): MailBlock {
+export function describeVersions(
+  rows: Pick<MailedVersion, 'name' | 'number'>[],
+): MailBlock {
   const lines = rows
     .slice(0, MAX_LISTED_VERSIONS)
     .map(row => `v${row.number} of ${row.name}`);

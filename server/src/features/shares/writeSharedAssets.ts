@@ -32,7 +32,7 @@ async function deleteEntries(
 }
 
 /** Inserts each entry, or unhides the existing one. */
-async function upsertEntries(
+export async function upsertEntries(
   tx: Executor,
   shareId: string,
   entries: ShareEntry[],
@@ -44,7 +44,15 @@ async function upsertEntries(
     on conflict (share_id, version_id) do update set hidden = false where share_assets.hidden`);
 }
 
-async function mapNewestVersionIds(
+export function createMissingAssetError(): HttpError {
+  return new HttpError(
+    404,
+    'asset_not_found',
+    "One of the assets was deleted, or isn't in this project.",
+  );
+}
+
+export async function mapNewestVersionIds(
   { tx, projectId }: ProjectWrite,
   assetIds: string[],
 ): Promise<Map<string, string>> {
@@ -74,11 +82,7 @@ export async function replaceSharedAssets(
   const listVersionIds = (assetId: string): string[] => {
     const newestId = newestVersionIds.get(assetId);
     if (!newestId) {
-      throw new HttpError(
-        404,
-        'asset_not_found',
-        "One of the assets was deleted, or isn't in this project.",
-      );
+      throw createMissingAssetError();
     }
     const liveRows = liveRowsByAssetId[assetId];
     if (!liveRows) {

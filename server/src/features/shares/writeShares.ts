@@ -74,6 +74,30 @@ async function writeShare(
   return buildShareRecord(services, row);
 }
 
+export async function insertShareRow(
+  { tx, projectId, revision, now }: ProjectWrite,
+  values: Pick<ShareRow, 'title' | 'createdBy'> & Partial<ShareRow>,
+): Promise<ShareRow> {
+  const [share] = await tx
+    .insert(shares)
+    .values({
+      ...DEFAULT_SHARE_SETTINGS,
+      ...values,
+      expiresAt: values.expiresAt,
+      // Hex, because messaging apps cut a trailing "-" or "_" from a link.
+      token: randomBytes(TOKEN_BYTES).toString('hex'),
+      projectId,
+      revision,
+      createdAt: now,
+    })
+    .onConflictDoNothing()
+    .returning();
+  if (!share) {
+    throw createDuplicateIdError('share');
+  }
+  return share;
+}
+
 export async function updateShareRow(
   { tx, revision }: ProjectWrite,
   shareId: string,
@@ -111,24 +135,12 @@ async function insertShare(
   }
   const passcodeHash = passcode && (await hashSecret(passcode));
   return writeShare(services, viewer, settings.projectId, async write => {
-    const [share] = await write.tx
-      .insert(shares)
-      .values({
-        ...DEFAULT_SHARE_SETTINGS,
-        ...settings,
-        passcodeHash,
-        expiresAt: parseExpiry(expiresAt),
-        // Hex, because messaging apps cut a trailing "-" or "_" from a link.
-        token: randomBytes(TOKEN_BYTES).toString('hex'),
-        createdBy: viewer.userId,
-        revision: write.revision,
-        createdAt: write.now,
-      })
-      .onConflictDoNothing()
-      .returning();
-    if (!share) {
-      throw createDuplicateIdError('share');
-    }
+    const share = await insertShareRow(write, {
+      ...settings,
+      passcodeHash,
+      expiresAt: parseExpiry(expiresAt),
+      createdBy: viewer.userId,
+    });
     await replaceSharedAssets(write, share.id, assetIds);
     await enqueueInvitations(write, viewer, share.id, share.invitees);
     return share;

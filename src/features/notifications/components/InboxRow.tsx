@@ -41,6 +41,16 @@ function getActionBadge(action: NotificationAction): {
       return { icon: 'upload', color: 'inkSoft' };
     case 'share_view':
       return { icon: 'link', color: 'inkSoft' };
+    case 'approval_requested':
+      return { icon: 'checklist', color: 'tint' };
+    case 'approval_due':
+    case 'approval_reminded':
+      return { icon: 'schedule-outline', color: 'needsReview' };
+    case 'approval_late':
+      return { icon: 'schedule-outline', color: 'rejected' };
+    case 'signed_off':
+      return { icon: 'done-all', color: 'approved' };
+    case 'approval_cancelled':
     case 'withdrawn':
     case 'set_aside':
       return { icon: 'undo', color: 'inkSoft' };

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   addNotices,
   canReadComment,
+  getPresentAuthor,
   isLive,
   isTeam,
   listVisibleVersions,
@@ -41,8 +42,15 @@ const postComment: Action = {
     if (
       await sendWrite(author, `POST /assets/${version.asset.id}/comments`, body)
     ) {
+      // A run is shorter than the pause that ends a sitting.
+      const previous = model.comments.findLast(
+        other =>
+          other.version === version &&
+          getPresentAuthor(model, other.author) === author,
+      );
       const comment = {
         id,
+        sittingId: previous?.sittingId ?? id,
         author,
         version,
         audience: author.share ?? audience,

@@ -8,6 +8,7 @@ import {
   type Person,
   type Version,
 } from '../model';
+import { changeRequests, settleRequests } from '../requestRules';
 import type { Action } from '../world';
 
 const findSecondDevice = ({ people }: Model) =>
@@ -53,20 +54,43 @@ function mergeDecisionLogs({ nowMs }: Model, version: Version, device: Person) {
 }
 
 const proveAddress: Action = {
-  getWeight: model => (findSecondDevice(model) && !model.isArchived ? 1 : 0),
-  async run({ model, server, actors }) {
-    const device = findSecondDevice(model);
-    const guest = device.sameAs;
-    for (const person of [guest, device]) {
-      await proveEmail(server, actors.get(person), `${guest.id}@example.com`);
+  getWeight: ({ isArchived }) => (isArchived ? 0 : 4),
+  async run({ model, server, actors, pickItem, getEmail }) {
+    const guest =
+      findSecondDevice(model)?.sameAs ??
+      pickItem(model.people.filter(({ share }) => share));
+    if (guest.hasProvenAddress) {
+      return;
     }
-    model.assets
-      .flatMap(asset => asset.versions)
-      .forEach(version => mergeDecisionLogs(model, version, device));
-    model.people = without(model.people, device);
-    device.name = guest.name;
-    return `${guest.name} proves their address on both devices`;
+    await proveEmail(server, actors.get(guest), getEmail(guest));
+    const versions = model.assets.flatMap(asset => asset.versions);
+    changeRequests(
+      model,
+      versions,
+      guest,
+      () => (guest.hasProvenAddress = true),
+    );
+    return `${guest.name} proves their address`;
   },
 };
 
-export const actions = [openSecondDevice, proveAddress];
+const mergeSecondDevice: Action = {
+  getWeight: model => (findSecondDevice(model) && !model.isArchived ? 3 : 0),
+  async run({ model, server, actors, getEmail }) {
+    const device = findSecondDevice(model);
+    const guest = device.sameAs;
+    if (!guest.hasProvenAddress) {
+      return;
+    }
+    await proveEmail(server, actors.get(device), getEmail(guest));
+    model.assets
+      .flatMap(asset => asset.versions)
+      .forEach(version => mergeDecisionLogs(model, version, device));
+    settleRequests(model, guest);
+    model.people = without(model.people, device);
+    device.name = guest.name;
+    return `${guest.name} proves their address on the second device`;
+  },
+};
+
+export const actions = [openSecondDevice, proveAddress, mergeSecondDevice];

@@ -12,6 +12,7 @@ import {
 } from '../model';
 import type { Action } from '../world';
 import { toTarget } from './decisions';
+import { settleRequests } from '../requestRules';
 import { applyStatusEdit } from '../reviewRules';
 
 const editInBulk: Action = {
@@ -80,6 +81,7 @@ const undoEdit: Action = {
         dropUndoneWrites(version, edit.author, model.nowMs),
       );
       model.notices = model.notices.filter(notice => notice.edit !== edit);
+      settleRequests(model, edit.author);
     }
     return `${edit.author.name} undoes bulk edit ${model.edits.indexOf(edit) + 1}`;
   },

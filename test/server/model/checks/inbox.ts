@@ -1,6 +1,7 @@
+import { uniqBy } from 'es-toolkit';
 import { expect } from 'vitest';
 import type { ApiActor } from '../../../../dev/apiActor';
-import { findNoticeVerdict } from '../model';
+import { findNoticeVerdict, type Notice } from '../model';
 import type { World } from '../world';
 
 async function readInbox(actor: ApiActor, query = '') {
@@ -10,18 +11,23 @@ async function readInbox(actor: ApiActor, query = '') {
     : items;
 }
 
+function getItemKey(notice: Notice) {
+  return notice.action === 'comment' ? notice.comment.sittingId : notice;
+}
+
 export async function check({ model, actors }: World) {
   for (const person of model.people.filter(({ share }) => !share)) {
     const items = (await readInbox(actors.get(person))).map(
       ({ authorName, action, count, verdict }) =>
         `${authorName} ${action} ${count} ${verdict}`,
     );
-    const expected = model.notices
-      .filter(({ recipient }) => recipient === person)
-      .map(
-        notice =>
-          `${notice.author.name} ${notice.action} ${notice.versions.length} ${findNoticeVerdict(notice)}`,
-      );
+    const notices = model.notices.filter(
+      ({ recipient }) => recipient === person,
+    );
+    const expected = uniqBy(notices, getItemKey).map(
+      notice =>
+        `${notice.author.name} ${notice.action} ${notice.versions.length} ${findNoticeVerdict(notice)}`,
+    );
     expect(items.sort(), `${person.name}'s Inbox`).toEqual(expected.sort());
   }
 }

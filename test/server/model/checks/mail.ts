@@ -18,6 +18,9 @@ const PHRASES = {
   rejected: 'requested changes on %s',
   withdrawn: 'withdrew their decision on %s',
   set_aside: 'set aside a decision on %s',
+  approval_requested: 'asked you to approve %s',
+  approval_cancelled: 'no longer needs your approval of %s',
+  signed_off: 'completed the sign-off of %s',
 };
 
 const VERDICT_LINES = {
@@ -27,10 +30,12 @@ const VERDICT_LINES = {
 };
 
 function describeTarget(notice: Notice) {
-  const { versions } = notice;
-  const decided = findDecidedVersion(notice);
-  if (decided && !isNewest(decided)) {
-    return `v${decided.number} of ${decided.asset.name}`;
+  const { action, versions } = notice;
+  const named = action.startsWith('approval_')
+    ? versions[0]
+    : findDecidedVersion(notice);
+  if (named && !isNewest(named)) {
+    return `v${named.number} of ${named.asset.name}`;
   }
   return versions.length > 1
     ? `${versions.length} files`

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { expect } from 'vitest';
 import { applyPage } from '../../../../src/sync/applyPage';
 import {
@@ -7,6 +8,7 @@ import {
 import {
   canReadComment,
   canSeeDecisionsOf,
+  getAnswer,
   getDecision,
   getStatus,
   getVerdict,
@@ -16,6 +18,7 @@ import {
   type Asset,
   type Model,
   type Person,
+  type Version,
 } from '../model';
 import type { World } from '../world';
 
@@ -41,6 +44,26 @@ function describeComment(id: string, reactions: string[]) {
   return `comment ${id} [${reactions.toSorted()}]`;
 }
 
+/** The model's shares are public, so they have no approvers of their own. */
+function describeExpectedCounts({ requests }: Version, viewer: Person) {
+  if (requests.length === 0 || viewer.share) {
+    return '';
+  }
+  const approvers = uniq(requests.flatMap(request => request.approvers)).filter(
+    person => canSeeDecisionsOf(viewer, person),
+  );
+  const approved = approvers.filter(
+    person => getAnswer(requests[0], person) === 'approved',
+  );
+  return `${approved.length} of ${approvers.length}`;
+}
+
+function describeCounts({ approval }) {
+  return approval
+    ? `${approval.approvedCount} of ${approval.approverCount}`
+    : '';
+}
+
 function listExpectedFacts(model: Model, viewer: Person) {
   return listVisibleVersions(model, viewer).flatMap(version => {
     const decisions = model.people
@@ -61,7 +84,7 @@ function listExpectedFacts(model: Model, viewer: Person) {
       listNewestVisibleVersions(model, viewer).includes(version) &&
       (viewer.share ? 'none' : getStatus(version));
     return [
-      `verdict ${getVerdict(version, viewer.share)}`,
+      `verdict ${getVerdict(version, viewer.share)} ${describeExpectedCounts(version, viewer)}`,
       ...(status ? [`status ${status}`] : []),
       ...decisions,
       ...comments,
@@ -85,7 +108,10 @@ function listFacts({ assets, decisions, comments }: ProjectState) {
   };
   return [
     ...versions.map(version =>
-      labelFact(version, `verdict ${version.verdict}`),
+      labelFact(
+        version,
+        `verdict ${version.verdict} ${describeCounts(version)}`,
+      ),
     ),
     ...assets.values().map(asset => labelFact(asset, `status ${asset.status}`)),
     ...decisions

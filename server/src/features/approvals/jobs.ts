@@ -1,0 +1,4 @@
+import { sendApproverMailJob } from './approverMail';
+import { sendDueRemindersJob } from './reminders';
+
+export const approvalJobs = [sendApproverMailJob, sendDueRemindersJob];

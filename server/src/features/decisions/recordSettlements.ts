@@ -1,0 +1,45 @@
+import { eq } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
+import { matchAnyId } from '../../platform/database';
+import { recordActivity } from '../activity/recordActivity';
+import { approvalRequests } from '../approvals/tables';
+import type { AuthorizedWrite } from '../writing/writeProject';
+import type { StoredReview } from './selectVerdict';
+import { loadRequests } from './storedRequests';
+
+/** Call last in a write that changed `reviews`. Records each of their requests that it settled. */
+export async function recordSettlements(
+  write: AuthorizedWrite,
+  reviews: Pick<StoredReview, 'requests'>[],
+  undoId?: string,
+): Promise<void> {
+  const { tx, now, access } = write;
+  const requestIds = uniq(
+    reviews.flatMap(({ requests }) => requests.map(({ id }) => id)),
+  );
+  if (requestIds.length === 0) {
+    return;
+  }
+  const requests = await loadRequests(
+    tx,
+    matchAnyId(approvalRequests.id, requestIds),
+  );
+  for (const { id, state, reportedState, versions } of requests) {
+    if (state === reportedState) {
+      continue;
+    }
+    await tx
+      .update(approvalRequests)
+      .set({ reportedState: state, reportedAt: now })
+      .where(eq(approvalRequests.id, id));
+    if (state === 'approved' || state === 'changes_requested') {
+      await recordActivity(write, access.viewer, {
+        type: 'approval_settled',
+        requestId: id,
+        assetIds: uniq(versions.map(({ assetId }) => assetId)),
+        state,
+        undoId,
+      });
+    }
+  }
+}
