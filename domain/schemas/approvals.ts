@@ -1,8 +1,14 @@
-import { attempt, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { MAX_APPROVAL_ASSETS, MAX_APPROVERS } from '../limits';
 import { APPROVAL_RULES, receivedRuleSchema, verdictSchema } from './assets';
-import { emailSchema, idSchema, newIdSchema, timestampSchema } from './common';
+import {
+  emailSchema,
+  idSchema,
+  newIdSchema,
+  timestampSchema,
+  timeZoneSchema,
+} from './common';
 import { receivedRoleSchema } from './projects';
 import { sharedVersionSchema, shareSettingsSchema } from './shares';
 import { createTolerantEnum } from './tolerance';
@@ -17,11 +23,6 @@ export type ApprovalState = (typeof APPROVAL_STATES)[number];
 
 export const NO_APPROVERS_MESSAGE = 'Add at least one approver.';
 export const TOO_MANY_APPROVAL_ASSETS_MESSAGE = `A request can have up to ${MAX_APPROVAL_ASSETS} files.`;
-
-function isTimeZone(timeZone: string): boolean {
-  const [error] = attempt(() => new Intl.DateTimeFormat('en', { timeZone }));
-  return error === null;
-}
 
 const addressListSchema = z
   .array(emailSchema)
@@ -43,11 +44,7 @@ export type ApprovalSettings = z.infer<typeof approvalSettingsSchema>;
 const optionalSettingsShape = {
   ...approvalSettingsSchema.partial().shape,
   /** The IANA time zone of the reminders. Defaults to UTC. */
-  timeZone: z
-    .string()
-    .max(64)
-    .refine(isTimeZone, 'Use a time zone such as Europe/Oslo.')
-    .optional(),
+  timeZone: timeZoneSchema.optional(),
 };
 
 export const createApprovalSchema = z.strictObject({

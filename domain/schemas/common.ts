@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 import { encodeEmailDomain } from '../emailDomain';
 import { simplifyTypography } from '../text';
@@ -34,6 +35,16 @@ export const emailSchema = z
   .overwrite(encodeEmailDomain)
   .check(emailLengthCheck)
   .regex(z.regexes.html5Email, 'Enter a valid email address.');
+
+function isTimeZone(timeZone: string): boolean {
+  const [error] = attempt(() => new Intl.DateTimeFormat('en', { timeZone }));
+  return error === null;
+}
+
+export const timeZoneSchema = z
+  .string()
+  .max(64)
+  .refine(isTimeZone, 'Use a time zone such as Europe/Oslo.');
 
 export const idParamsSchema = z.object({ id: idSchema });
 

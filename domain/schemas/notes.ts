@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { TIMELINE_RATES } from '../frames';
-import { idSchema } from './common';
+import { idSchema, timeZoneSchema } from './common';
 import { downloadLinkSchema } from './downloads';
 import { createExportRequestSchema } from './items';
 
@@ -10,6 +10,7 @@ export const NOTE_FORMATS = [
   'fcpxml',
   'avid',
   'csv',
+  'pdf',
 ] as const;
 export type NoteFormat = (typeof NOTE_FORMATS)[number];
 
@@ -18,6 +19,9 @@ export type NoteScope = (typeof NOTE_SCOPES)[number];
 
 /** An EDL numbers its events with three digits. */
 export const MAX_EDL_EVENTS = 999;
+
+/** The error code of a PDF whose pictures workers are still making. Repeat the request. */
+export const PICTURES_PENDING_CODE = 'pictures_pending';
 
 const scopeSchema = z.enum(NOTE_SCOPES).default('all');
 
@@ -34,6 +38,8 @@ export const noteOptionsSchema = z.object({
   counting: z.enum(['drop', 'non-drop']).optional(),
   /** Applies only to sound (default 24) and to a variable-rate clip (default as in the Player). */
   rate: z.enum(TIMELINE_RATES).optional(),
+  /** Of the dates in a PDF. Defaults to UTC. */
+  timeZone: timeZoneSchema.optional(),
 });
 export type NoteOptions = z.infer<typeof noteOptionsSchema>;
 

@@ -119,9 +119,13 @@ test.each([
 });
 
 test('worklets call only other worklets', () => {
-  const filenames = readdirSync('src', { recursive: true, encoding: 'utf8' })
+  const filenames = ['src', 'domain']
+    .flatMap(directory =>
+      readdirSync(directory, { recursive: true, encoding: 'utf8' }).map(path =>
+        join(directory, path),
+      ),
+    )
     .filter(path => /\.tsx?$/.test(path))
-    .map(path => join('src', path))
     .filter(filename => {
       const source = readFileSync(filename, 'utf8');
       const hasWorklets =

@@ -8,6 +8,7 @@ import {
 } from './activity/dispatchActivities';
 import { appLinkRoutes } from './appLinks/routes';
 import { approvalJobs } from './approvals/jobs';
+import { recordRoutes } from './approvals/record/routes';
 import { approvalRoutes } from './approvals/routes';
 import { assetListRoutes } from './assetLists/routes';
 import { assetJobs } from './assets/jobs';
@@ -42,6 +43,7 @@ import { mediaJobs } from './media/jobs';
 import { mediaRoutes } from './media/routes';
 import { memberJobs } from './members/jobs';
 import { memberRoutes } from './members/routes';
+import { renderNotePicturesJob } from './notes/pdf/pictureJob';
 import { noteRoutes } from './notes/routes';
 import { notificationJobs } from './notifications/jobs';
 import { notifyOfActivities } from './notifications/notifyOfActivities';
@@ -87,6 +89,7 @@ export const ROUTERS: Router[] = [
   noteRoutes,
   notificationRoutes,
   projectRoutes,
+  recordRoutes,
   searchRoutes,
   shareRoutes,
   stackRoutes,
@@ -118,6 +121,7 @@ export const JOBS: JobDefinition[] = [
   ...logoJobs,
   ...mediaJobs,
   ...memberJobs,
+  renderNotePicturesJob,
   ...notificationJobs,
   ...searchJobs,
   ...shareJobs,

@@ -1,8 +1,8 @@
 import { createRequiredContext } from '../../shared/createRequiredContext';
 import type { PermissionProblem, RemoteFile } from '../../shared/device/files';
 
-/** The link's `url` is relative to the server's address. */
-export type RequestLink = () => Promise<RemoteFile>;
+/** The link's `url` is relative to the server's address. `signal` aborts when the user cancels. */
+export type RequestLink = (signal: AbortSignal) => Promise<RemoteFile>;
 
 export interface FileActions {
   /** A picker is open, or is still fetching or copying the chosen files. */

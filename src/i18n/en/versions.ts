@@ -72,6 +72,7 @@ export const versions = {
       fcpxml: { name: 'Final Cut Pro', file: 'FCPXML' },
       avid: { name: 'Avid Media Composer', file: 'Text' },
       csv: { name: 'Spreadsheet', file: 'CSV' },
+      pdf: { name: 'Document with pictures', file: 'PDF' },
     },
     scope: 'Notes to export',
     scopes: { all: 'All notes', open: 'Only open notes' },

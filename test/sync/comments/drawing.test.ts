@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { DRAWING_TOOLS } from '../../../domain/schemas/annotations';
 import { DrawingEditor } from '../../../src/features/annotations/drawingEditor';
-import { buildStrokePath } from '../../../src/features/annotations/strokePath';
+import { buildStrokePath } from '../../../domain/strokePath';
 import { ARROW_DRAWING } from '../../support/comments';
 
 const [ARROW] = ARROW_DRAWING.strokes;

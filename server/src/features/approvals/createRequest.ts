@@ -29,6 +29,7 @@ import {
 } from './earlierRequests';
 import { limitRequestMail, notifyApprovers } from './notifyApprovers';
 import { getTrackedRequest, type TrackedRequest } from './pendingAnswers';
+import { saveRequestedNames } from './record/requestHistory';
 import { hasOutdatedVersion } from './records';
 import { inviteToShare } from './requestShare';
 import { approvalRequests, approvalVersions } from './tables';
@@ -76,15 +77,13 @@ async function insertRows(
   if (!rowCount) {
     throw createDuplicateIdError('request');
   }
-  await tx
-    .insert(approvalVersions)
-    .values(
-      versionIds.map((versionId, position) => ({
-        requestId,
-        versionId,
-        position,
-      })),
-    );
+  await tx.insert(approvalVersions).values(
+    versionIds.map((versionId, position) => ({
+      requestId,
+      versionId,
+      position,
+    })),
+  );
   await insertApprovers(write, requestId, approvers);
 }
 
@@ -111,6 +110,7 @@ async function insertRequest(
     await recordRequestChange(write, request, 'created');
   });
   const request = await getTrackedRequest(tx, id, now);
+  await saveRequestedNames(tx, request);
   await notifyApprovers(write, request, request.approvers, {
     notice: 'approval_requested',
     senderId: request.requesterId,

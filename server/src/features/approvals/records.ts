@@ -16,7 +16,7 @@ import {
   requireProjectAccess,
   type ProjectAccess,
 } from '../access/projectAccess';
-import type { UserViewer } from '../access/viewer';
+import type { UserViewer, Viewer } from '../access/viewer';
 import type { StoredRequest, StoredVersion } from '../decisions/storedRequests';
 import {
   getTrackedRequest,
@@ -29,7 +29,7 @@ import { listRemindableApprovers } from './reminderRules';
 /** Requests are the team's, since they name a share's visitors. */
 export async function requireTeamAccess(
   executor: Executor,
-  viewer: UserViewer,
+  viewer: Viewer,
   projectId: string,
 ): Promise<ProjectAccess> {
   const access = await requireProjectAccess(executor, viewer, projectId);

@@ -3,18 +3,33 @@ import {
   boolean,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { APPROVAL_STATES } from '../../../../domain/schemas/approvals';
-import { APPROVAL_RULES } from '../../../../domain/schemas/assets';
+import {
+  APPROVAL_RULES,
+  type ApprovalRule,
+} from '../../../../domain/schemas/assets';
 import { createIdColumn, createTimestampColumn } from '../../platform/columns';
 import { versions } from '../assets/tables';
 import { createProjectIdColumn } from '../projects/tables';
 import { shares } from '../shares/tables';
 import { users } from '../users/tables';
+
+/** An edit of a request that can change its result. */
+export interface Amendment {
+  addedApproverCount: number;
+  removedApproverCount: number;
+  /** The removed approvers who had requested changes. */
+  removedObjectorCount: number;
+  removedFileCount: number;
+  newRule: ApprovalRule | null;
+  createdAt: string;
+}
 
 export const approvalRequests = pgTable(
   'approval_requests',
@@ -34,6 +49,7 @@ export const approvalRequests = pgTable(
     /** The state after the latest write, to detect a change and to narrow queries. Readers compute the state. */
     reportedState: text({ enum: APPROVAL_STATES }).notNull().default('open'),
     reportedAt: createTimestampColumn(),
+    amendments: jsonb().$type<Amendment[]>().notNull().default([]),
     cancelledAt: createTimestampColumn(),
     createdAt: createTimestampColumn().notNull(),
   },
@@ -62,6 +78,9 @@ export const approvalVersions = pgTable(
       .notNull()
       .references(() => versions.id, { onDelete: 'cascade' }),
     position: integer().notNull(),
+    /** The version's name and number when the request was made. */
+    requestedName: text(),
+    requestedNumber: integer(),
     /** The next request names this version too, and only that one counts for its verdict. */
     isCarriedOver: boolean().notNull().default(false),
   },

@@ -25,6 +25,7 @@ import { insertApprovers, listOutsideEmails } from './approverRows';
 import { listApproverEmails } from './earlierRequests';
 import { limitRequestMail, notifyApprovers } from './notifyApprovers';
 import { getTrackedRequest } from './pendingAnswers';
+import { logAmendment } from './record/requestHistory';
 import {
   inviteToShare,
   updateRequestShare,
@@ -159,6 +160,7 @@ export async function updateRequest(
     });
 
     const after = await getTrackedRequest(tx, requestId, now);
+    await logAmendment(write, before, after);
     const getEmail = ({ email }: { email: string }): string => email;
     const senderId = viewer.userId;
     await notifyApprovers(

@@ -41,7 +41,8 @@ export function matchReadableComments(access: ProjectAccess): SQL | undefined {
   return and(matchLiveComments(), matchVisibleComments(access));
 }
 
-async function selectVisibleRecords(
+/** Includes deleted comments, and those on files in the Trash. */
+export async function listStoredComments(
   executor: Executor,
   access: ProjectAccess,
   condition: SQL | undefined,
@@ -95,7 +96,7 @@ export function listCommentRecords(
   condition: SQL | undefined,
   options?: ListOptions,
 ): Promise<Comment[]> {
-  return selectVisibleRecords(
+  return listStoredComments(
     executor,
     access,
     and(condition, matchLiveComments()),
@@ -110,7 +111,7 @@ export async function findStoredComment(
   commentId: string,
 ): Promise<Comment | undefined> {
   const condition = eq(comments.id, commentId);
-  return (await selectVisibleRecords(executor, access, condition))[0];
+  return (await listStoredComments(executor, access, condition))[0];
 }
 
 export async function findLiveComment(

@@ -5,7 +5,8 @@ import { FILE_TYPES } from '../exports/formats/fileTypes';
 export interface NotesFile {
   fileName: string;
   mime: string;
-  content: string;
+  /** A PDF is written only once it is downloaded. */
+  content: string | (() => Promise<Buffer>);
   warning?: string;
 }
 

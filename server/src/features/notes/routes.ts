@@ -23,12 +23,18 @@ import {
 import type { NotesFile } from './notesFile';
 import { exportVersionNotes } from './versionNotes';
 
-const FILE_REPLIES = { 200: { description: 'The notes, as UTF-8 text' } };
+const FILE_REPLIES = {
+  200: { description: 'The notes, as UTF-8 text or a PDF' },
+};
 
-function sendNotesFile(context: Context, file: NotesFile): Response {
-  return context.body(file.content, 200, {
+async function sendNotesFile(
+  context: Context,
+  { content, ...file }: NotesFile,
+): Promise<Response> {
+  const isText = typeof content === 'string';
+  return context.body(isText ? content : new Uint8Array(await content()), 200, {
     'Content-Disposition': formatDisposition(file.fileName),
-    'Content-Type': `${file.mime}; charset=utf-8`,
+    'Content-Type': isText ? `${file.mime}; charset=utf-8` : file.mime,
     ...(file.warning && { 'Export-Warning': file.warning }),
   });
 }
@@ -40,7 +46,7 @@ noteRoutes.openapi(
     ...USERS_AND_VISITORS,
     method: 'get',
     path: '/assets/{id}/notes',
-    summary: "Export a version's notes as timeline markers or CSV",
+    summary: "Export a version's notes as timeline markers, CSV or PDF",
     request: { params: idParamsSchema, query: noteOptionsSchema },
     responses: FILE_REPLIES,
   }),

@@ -38,6 +38,7 @@ import { writePremiereXml } from './formats/premiere';
 import { buildMarkers } from './markers';
 import { describeNotesFile, type NotesFile } from './notesFile';
 import { buildNoteThreads, type Note } from './noteThreads';
+import { prepareNotesPdf } from './pdf/notesPdf';
 
 const MARKER_WRITERS = {
   edl: writeEdl,
@@ -70,7 +71,7 @@ function createNoTimelineError({ kind, processing }: Version): HttpError {
     'no_timeline',
     processing && kind !== 'image'
       ? 'This file is still processing. Try again in a moment.'
-      : 'This file has no timeline for markers. Export its notes as CSV.',
+      : 'This file has no timeline for markers. Export its notes as CSV or PDF.',
   );
 }
 
@@ -129,8 +130,17 @@ export async function exportVersionNotes(
   const title = stem + versionSuffix;
   const file = describeNotesFile(stem, format, versionSuffix);
 
+  const section = { filePath, versionNumber, timeline, threads };
+  if (format === 'pdf') {
+    const content = await prepareNotesPdf(
+      services,
+      access,
+      [version, ...earlierVersions],
+      { ...section, timeZone: options.timeZone ?? 'UTC' },
+    );
+    return { ...file, content };
+  }
   if (format === 'csv') {
-    const section = { filePath, versionNumber, timeline, threads };
     return { ...file, content: writeCsv([section]) };
   }
   if (!timeline) {

@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit';
+import { compact, sum } from 'es-toolkit';
 import { LineBreaker } from 'linebreak';
 import { UNITS_PER_EM, type FontWeight } from './fonts';
 import {
@@ -42,6 +42,13 @@ export function isolateText(text: string): string {
   return `\u2068${text.replace(/[\u2066-\u2069]/g, '')}\u2069`;
 }
 
+/** `Name · 3 notes`, from left to right whatever the script of each. Falsy parts are skipped. */
+export function joinDetails(
+  parts: (string | false | null | undefined)[],
+): string {
+  return compact(parts).map(isolateText).join(' · ');
+}
+
 /** Lays out `text` on one line, whatever its length. */
 export async function layOutLine(
   source: string,
@@ -77,7 +84,9 @@ function wrapLine({ text, runs }: TextLine, maxAdvance: number): string[] {
       lineStarts.push(start);
     }
   };
-  for (const { position, substring } of new LineBreaker(text)) {
+  // A file name breaks after an underscore as after a hyphen.
+  const breaker = new LineBreaker(text.replaceAll('_', '\u2010'));
+  for (const { position, substring } of breaker) {
     addPiece(position - substring.length, position, 0);
   }
   return lineStarts.map((start, index) =>

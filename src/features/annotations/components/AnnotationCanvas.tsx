@@ -10,7 +10,7 @@ import { cacheKeys } from '../../../shared/api/cacheKeys';
 import { useDevice } from '../../../shared/device/device';
 import { useShowToast } from '../../../shared/ui/Toast';
 import type { DrawingEditor } from '../drawingEditor';
-import { buildStrokePath } from '../strokePath';
+import { buildStrokePath } from '../../../../domain/strokePath';
 import { SvgStrokes, type StrokesProps } from './SvgStrokes';
 import { TouchSurface, type PictureGeometry } from './TouchSurface';
 

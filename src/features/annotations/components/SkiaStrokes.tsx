@@ -1,6 +1,6 @@
 import { Canvas, Group, Path } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
-import { buildStrokePath, getStrokeWidth } from '../strokePath';
+import { buildStrokePath, getStrokeWidth } from '../../../../domain/strokePath';
 import type { StrokesProps } from './SvgStrokes';
 
 /** Import this module only after `device.loadSkia()` has resolved. */

@@ -10,7 +10,7 @@ import {
   buildStrokePath,
   getStrokeWidth,
   type PictureSize,
-} from '../strokePath';
+} from '../../../../domain/strokePath';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 

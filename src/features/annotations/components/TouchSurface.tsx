@@ -8,7 +8,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import type { Point } from '../../../../domain/schemas/annotations';
-import type { PictureSize } from '../strokePath';
+import type { PictureSize } from '../../../../domain/strokePath';
 
 // In screen pixels. Closer samples add jitter and size, but no shape.
 const MIN_SAMPLE_DISTANCE = 2;

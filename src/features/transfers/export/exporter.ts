@@ -44,7 +44,7 @@ export class Exporter {
     const { signal } = this.run;
     this.state.setState({ phase: 'running', receivedBytes: 0 }, true);
     try {
-      const link = await requestLink();
+      const link = await requestLink(signal);
       if (!signal.aborted) {
         await this.downloadRemoteFile(
           { ...link, url: this.serverUrl + link.url },

@@ -7,12 +7,14 @@ import {
 } from '../../../../domain/schemas/items';
 import {
   notesLinkSchema,
+  PICTURES_PENDING_CODE,
   selectionNotesLinkSchema,
   type NoteOptions,
   type NotesLink,
   type SelectionNotesRequest,
 } from '../../../../domain/schemas/notes';
 import type { ApiClient } from '../../../shared/api/apiClient';
+import { toRequestError } from '../../../shared/api/requestError';
 import { requestSelectionLink } from '../../../shared/api/requestSelectionLink';
 
 export async function requestVersionRemoval(
@@ -48,14 +50,32 @@ export function requestUnstack(
   return api.request('POST', `/versions/${versionId}/unstack`, assetSchema);
 }
 
-export function requestNotesLink(
+/** Asks again while a PDF's pictures are being made. The server holds each request for some seconds. */
+export async function requestNotesLink(
   api: ApiClient,
   assetId: string,
   options: NoteOptions,
+  signal: AbortSignal,
 ): Promise<NotesLink> {
-  return api.request('POST', `/assets/${assetId}/notes-link`, notesLinkSchema, {
-    body: options,
-  });
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  try {
+    return await api.request(
+      'POST',
+      `/assets/${assetId}/notes-link`,
+      notesLinkSchema,
+      {
+        body: options.format === 'pdf' ? { ...options, timeZone } : options,
+      },
+    );
+  } catch (error) {
+    if (
+      toRequestError(error).code !== PICTURES_PENDING_CODE ||
+      signal.aborted
+    ) {
+      throw error;
+    }
+    return requestNotesLink(api, assetId, options, signal);
+  }
 }
 
 /** Sends a selection of any size, in batches that each extend the previous one. */

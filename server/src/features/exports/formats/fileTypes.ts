@@ -10,4 +10,5 @@ export const FILE_TYPES: Record<
   premiere: { extension: 'xml', mime: 'application/xml' },
   avid: { extension: 'txt', mime: 'text/plain' },
   csv: { extension: 'csv', mime: 'text/csv' },
+  pdf: { extension: 'pdf', mime: 'application/pdf' },
 };

@@ -12,6 +12,7 @@ import {
   MAX_EDL_EVENTS,
   NOTE_FORMATS,
   NOTE_SCOPES,
+  type NoteFormat,
   type NoteOptions,
   type NoteScope,
 } from '../../../../../domain/schemas/notes';
@@ -33,6 +34,8 @@ const FORMAT_PREFERENCE = {
   key: 'notes.format',
   schema: z.enum(NOTE_FORMATS).catch('edl'),
 };
+
+const UNTIMED_FORMATS: readonly NoteFormat[] = ['csv', 'pdf'];
 
 interface Props {
   asset: Asset;
@@ -66,7 +69,8 @@ export function ExportNotesForm({
     ...(includesEarlier ? earlierNotes : []),
   ];
   const timeline = buildNoteTimeline(version, timelineOptions.rate);
-  const format = timeline ? preferredFormat : 'csv';
+  const formats = timeline ? NOTE_FORMATS : UNTIMED_FORMATS;
+  const format = formats.includes(preferredFormat) ? preferredFormat : 'csv';
 
   const submitForm = (): void => {
     const error = timeline
@@ -101,11 +105,7 @@ export function ExportNotesForm({
           onChange={setIncludesEarlier}
         />
       )}
-      <FormatPicker
-        formats={timeline ? NOTE_FORMATS : ['csv']}
-        value={format}
-        onChange={setFormat}
-      />
+      <FormatPicker formats={formats} value={format} onChange={setFormat} />
       {timeline && (
         <TimelineFields
           timeline={timeline}

@@ -38,7 +38,9 @@ export function ExportNotesSheet({
         version={version}
         onSubmit={options => {
           deferAction(() =>
-            startExport(() => requestNotesLink(api, asset.id, options)),
+            startExport(signal =>
+              requestNotesLink(api, asset.id, options, signal),
+            ),
           );
           onClose();
         }}

@@ -1,4 +1,4 @@
-import type { DrawingTool, Point } from '../../../domain/schemas/annotations';
+import type { DrawingTool, Point } from './schemas/annotations';
 
 export interface PictureSize {
   width: number;
