@@ -17,8 +17,6 @@ export interface SoundOptions {
   sampleCount?: number;
   /** The same by timestamp, which a restart of the filters does not reset. */
   endMs?: number;
-  /** A further output, with the channels before their fold-down. */
-  meterPad?: string;
 }
 
 /** From one track to the channels of `mix` on a common clock, with those of other tracks silent. */
@@ -73,19 +71,17 @@ function buildStereoFilters(mix: Mix): string[] {
   ];
 }
 
-/** The one graph for all sound. It feeds each of `outputs` with `mix` as stereo that starts at time 0. */
-export function buildAudioChains(
+/** Feeds `outputPad` with the channels of `mix`, as they are before any fold-down. */
+export function buildChannelChains(
   source: Source,
   mix: Mix,
-  outputs: string[],
-  options: SoundOptions = {},
+  outputPad: string,
+  options: SoundOptions,
 ): string[] {
-  const { inputIndex = 0, sampleCount, endMs, meterPad } = options;
+  const { inputIndex = 0 } = options;
   const tracks = uniq(mix.map(({ track }) => track));
   const getTrackPad = ({ streamIndex }: AudioTrack): string =>
-    `${outputs[0]}Track${streamIndex}`;
-  const channelsPad = `${outputs[0]}Channels`;
-  const mergedPads = meterPad ? [channelsPad, meterPad] : [channelsPad];
+    `${outputPad}Track${streamIndex}`;
   return [
     ...tracks.map(track =>
       formatChain(
@@ -96,15 +92,28 @@ export function buildAudioChains(
     ),
     formatChain(
       tracks.map(getTrackPad),
+      // `amerge` and `join` would end with the shortest track.
       [
-        // `amerge` and `join` would end with the shortest track.
-        ...(tracks.length > 1
-          ? [`amix=inputs=${tracks.length}:normalize=0`]
-          : []),
-        `asplit=${mergedPads.length}`,
+        tracks.length > 1
+          ? `amix=inputs=${tracks.length}:normalize=0`
+          : 'anull',
       ],
-      mergedPads,
+      [outputPad],
     ),
+  ];
+}
+
+/** The one graph for all sound. It feeds each of `outputs` with `mix` as stereo that starts at time 0. */
+export function buildAudioChains(
+  source: Source,
+  mix: Mix,
+  outputs: string[],
+  options: SoundOptions = {},
+): string[] {
+  const { sampleCount, endMs } = options;
+  const channelsPad = `${outputs[0]}Channels`;
+  return [
+    ...buildChannelChains(source, mix, channelsPad, options),
     formatChain(
       [channelsPad],
       [

@@ -5,11 +5,12 @@ import type { Mix } from '../sound/mixes';
 import { isSpliceableFormat } from '../source';
 import {
   buildAudioChains,
+  buildChannelChains,
   SAMPLE_RATE,
   type SoundOptions,
 } from './audioFilters';
 import { isVideoPlan, type EncodePlan } from './encodePlan';
-import type { GraphBranch } from './filters';
+import { buildGraphArguments, type FilterGraph } from './filters';
 import {
   buildFragmentArguments,
   formatBitstreamFilters,
@@ -53,23 +54,22 @@ export function getMeterPad(index: number): string {
 }
 
 /** Feeds `pads` with the first of `mixes`, encodes each other one to its file, and measures all. */
-export function buildSoundBranch(
+export function buildSoundGraphs(
   plan: EncodePlan,
   mixes: Mix[],
   pads: string[],
   input: Pick<SoundOptions, 'inputIndex' | 'originMs'> = {},
-): GraphBranch {
-  const encodes = mixes.map((mix, index): GraphBranch => {
-    const options = { ...input, meterPad: getMeterPad(index) };
+): FilterGraph[] {
+  const encodes = mixes.map((mix, index): FilterGraph => {
     if (index === 0) {
-      const chains = buildAudioChains(plan.source, mix, pads, options);
+      const chains = buildAudioChains(plan.source, mix, pads, input);
       return { chains, outputArguments: [] };
     }
     const pad = `programme${index}`;
     // It plays from a playlist, where a seek past the end of the sound would hang.
     const endMs = isVideoPlan(plan) ? plan.durationMs : undefined;
     return {
-      chains: buildAudioChains(plan.source, mix, [pad], { ...options, endMs }),
+      chains: buildAudioChains(plan.source, mix, [pad], { ...input, endMs }),
       outputArguments: [
         ...buildAacArguments(pad, AUDIO_KILOBIT_RATE),
         ...MP4_OUTPUT_ARGUMENTS,
@@ -77,28 +77,29 @@ export function buildSoundBranch(
       ],
     };
   });
-  const branches = [
-    ...encodes,
-    ...mixes.map((mix, index) => buildMeterBranch(mix, getMeterPad(index))),
-  ];
-  return {
-    chains: branches.flatMap(branch => branch.chains),
-    outputArguments: branches.flatMap(branch => branch.outputArguments),
-  };
+  // A meter buffers samples. In one graph with it, FFmpeg 7.1 would lose them for the encode too.
+  const meters = mixes.map((mix, index): FilterGraph => {
+    const pad = getMeterPad(index);
+    const { chains, outputArguments } = buildMeterBranch(mix, pad);
+    return {
+      chains: [...buildChannelChains(plan.source, mix, pad, input), ...chains],
+      outputArguments,
+    };
+  });
+  return [...encodes, ...meters];
 }
 
 /** Each programme's `audio` rendition and the waveform's samples, from one decode. */
 export function planAudio(plan: EncodePlan, mixes: Mix[]): string[] {
-  const sound = buildSoundBranch(plan, mixes, ['sound', 'samples']);
+  const graphs = buildSoundGraphs(plan, mixes, ['sound', 'samples']);
   return [
     ...buildInputArguments(plan.source.location),
-    ...['-filter_complex', sound.chains.join(';')],
+    ...buildGraphArguments(graphs),
     ...buildAacArguments('sound', AUDIO_KILOBIT_RATE),
     ...MP4_OUTPUT_ARGUMENTS,
     AUDIO_FILE_NAME,
     ...toArguments({ map: '[samples]', ar: 16_000, f: 's16le' }),
     SAMPLES_FILE_NAME,
-    ...sound.outputArguments,
   ];
 }
 
@@ -124,18 +125,17 @@ export function planSound(
   kilobitRates: number[],
 ): string[] {
   const pads = kilobitRates.map(rate => `sound${rate}`);
-  const sound = buildSoundBranch(plan, mixes, pads, {
+  const graphs = buildSoundGraphs(plan, mixes, pads, {
     originMs: plan.originMs,
   });
   return [
     ...['-copyts', ...buildInputArguments(plan.source.location)],
-    ...['-filter_complex', sound.chains.join(';')],
+    ...buildGraphArguments(graphs),
     ...kilobitRates.flatMap(rate => [
       ...buildAacArguments(`sound${rate}`, rate),
       ...MP4_OUTPUT_ARGUMENTS,
       getSoundFileName(rate),
     ]),
-    ...sound.outputArguments,
   ];
 }
 

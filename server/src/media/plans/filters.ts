@@ -1,17 +1,13 @@
 import { isHdr, resolveMatrix, type ColorTags } from '../colorTags';
-import {
-  buildInputArguments,
-  toArguments,
-  type FfmpegFeatures,
-} from '../ffmpeg';
+import { buildInputArguments, type FfmpegFeatures } from '../ffmpeg';
 import type { Size } from '../sizes';
 import type { VideoSource, VideoTrack } from '../source';
 import { KNEE_LEVEL, REFERENCE_WHITE } from '../toneMapping';
 
 export type FilterFeatures = Pick<FfmpegFeatures, 'hasZscale'>;
 
-/** A branch of a filter graph, and the output files that it feeds. */
-export interface GraphBranch {
+/** A filter graph, and the output files that it feeds. */
+export interface FilterGraph {
   chains: string[];
   outputArguments: string[];
 }
@@ -33,13 +29,6 @@ const ALPHA_DECODERS: Record<string, string> = {
   vp8: 'libvpx',
   vp9: 'libvpx-vp9',
 };
-
-export const JPEG_OUTPUT_ARGUMENTS = toArguments({
-  'frames:v': 1,
-  fps_mode: 'passthrough',
-  'q:v': 4,
-  update: 1,
-});
 
 export function buildVideoInputArguments({
   location,
@@ -161,4 +150,12 @@ export function formatChain(
   const formatPads = (pads: string[]): string =>
     pads.map(pad => `[${pad}]`).join('');
   return formatPads(inputs) + filters.join(',') + formatPads(outputs);
+}
+
+/** A change of format in a track restarts only the graphs that read it, and drops what they hold. */
+export function buildGraphArguments(graphs: FilterGraph[]): string[] {
+  return [
+    ...graphs.flatMap(({ chains }) => ['-filter_complex', chains.join(';')]),
+    ...graphs.flatMap(graph => graph.outputArguments),
+  ];
 }

@@ -7,13 +7,19 @@ import {
   buildPictureFilters,
   buildVideoInputArguments,
   formatChain,
-  JPEG_OUTPUT_ARGUMENTS,
   type FilterFeatures,
 } from './filters';
 
 export const STILL_FILE_NAME = 'still.png';
 /** The poster as the input of `classifyFrame`. */
 export const SAMPLE_FILE_NAME = 'sample.rgb';
+
+const JPEG_OUTPUT_ARGUMENTS = toArguments({
+  'frames:v': 1,
+  fps_mode: 'passthrough',
+  'q:v': 4,
+  update: 1,
+});
 
 export interface PosterPosition {
   timeMs: number;

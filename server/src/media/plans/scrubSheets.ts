@@ -1,13 +1,13 @@
-import { clamp, range } from 'es-toolkit';
+import { clamp, compact, range } from 'es-toolkit';
 import type { ScrubSheet, TileGrid } from '../../../../domain/schemas/media';
 import { formatSeconds, toArguments } from '../ffmpeg';
 import { fitLongSide } from '../sizes';
 import type { FrameRange, VideoPlan } from './encodePlan';
 import {
+  buildGraphArguments,
   buildJpegFilters,
   formatChain,
-  JPEG_OUTPUT_ARGUMENTS,
-  type GraphBranch,
+  type FilterGraph,
 } from './filters';
 
 /** One JPEG after another. The files of consecutive pieces can be concatenated. */
@@ -92,45 +92,56 @@ export function buildTileFilters(
   ];
 }
 
-/** Lays the tiles of `inputPad` out as the sheet and its detail images. */
-export function buildSheetBranch(
+/**
+ * FFmpeg 7.1 holds every frame of a graph in memory until its earliest output has a new one. So a
+ * blank image, dated after any video, comes first. The real one replaces it.
+ */
+function buildGridFilters({ columnCount, rowCount }: TileGrid): string[] {
+  return [
+    `tile=${columnCount}x${rowCount}`,
+    'tpad=start=1',
+    'setpts=(N+1)*1000000/TB',
+  ];
+}
+
+/** Lays the tiles that `tileFilters` make of `inputPad` out as the sheet and its detail images. */
+export function buildSheetGraph(
   sheet: ScrubSheet,
   inputPad: string,
-): GraphBranch {
-  const { detail } = sheet;
-  const formatGrid = (grid: TileGrid): string =>
-    `tile=${grid.columnCount}x${grid.rowCount}`;
-  const sheetOutput = ['-map', '[sheet]', ...JPEG_OUTPUT_ARGUMENTS, sheet.key];
-  if (!detail) {
-    return {
-      chains: [formatChain([inputPad], [formatGrid(sheet)], ['sheet'])],
-      outputArguments: sheetOutput,
-    };
-  }
-  const stride = sheet.intervalMs / detail.intervalMs;
+  tileFilters: string[] = [],
+): FilterGraph {
+  const outputs = compact([
+    { pad: 'sheet', grid: sheet, fileArguments: ['-update', '1', sheet.key] },
+    sheet.detail && {
+      pad: 'detail',
+      grid: sheet.detail,
+      fileArguments: ['-start_number', '0', DETAIL_FILE_PATTERN],
+    },
+  ]);
   return {
     chains: [
-      formatChain([inputPad], ['split'], ['sheetTiles', 'detailTiles']),
       formatChain(
-        ['sheetTiles'],
-        [`framestep=${stride}`, formatGrid(sheet)],
-        ['sheet'],
+        [inputPad],
+        [...tileFilters, `split=${outputs.length}`],
+        outputs.map(({ pad }) => `${pad}Tiles`),
       ),
-      formatChain(['detailTiles'], [formatGrid(detail)], ['detail']),
+      ...outputs.map(({ pad, grid }) => {
+        const stride = grid.intervalMs / (sheet.detail ?? sheet).intervalMs;
+        const filters = [`framestep=${stride}`, ...buildGridFilters(grid)];
+        return formatChain([`${pad}Tiles`], filters, [pad]);
+      }),
     ],
-    outputArguments: [
-      ...sheetOutput,
-      ...toArguments({ map: '[detail]', fps_mode: 'passthrough', 'q:v': 4 }),
-      DETAIL_FILE_PATTERN,
-    ],
+    outputArguments: outputs.flatMap(({ pad, fileArguments }) => [
+      ...toArguments({ map: `[${pad}]`, fps_mode: 'passthrough', 'q:v': 4 }),
+      ...fileArguments,
+    ]),
   };
 }
 
 /** The sheets, from the concatenated tiles of all pieces. */
 export function planJoinedSheets(sheet: ScrubSheet): string[] {
-  const { chains, outputArguments } = buildSheetBranch(sheet, '0:0');
   return [
     ...['-f', 'mjpeg', '-i', TILES_FILE_NAME],
-    ...['-filter_complex', chains.join(';'), ...outputArguments],
+    ...buildGraphArguments([buildSheetGraph(sheet, '0:0')]),
   ];
 }

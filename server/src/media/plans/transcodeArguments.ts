@@ -1,12 +1,13 @@
-import { toArguments } from '../ffmpeg';
+import { buildInputArguments, toArguments } from '../ffmpeg';
 import type { VideoSource, VideoTrack } from '../source';
 import {
+  buildGraphArguments,
   buildPictureFilters,
   buildResizeFilters,
   buildVideoInputArguments,
   formatChain,
   type FilterFeatures,
-  type GraphBranch,
+  type FilterGraph,
 } from './filters';
 import type { VideoFormat } from './videoFormats';
 import { buildWatermarkChains } from './watermarkFilters';
@@ -15,17 +16,20 @@ import { buildWatermarkChains } from './watermarkFilters';
 const DROP_REPEATED_TIMES =
   "select='isnan(prev_selected_pts)+gt(pts,prev_selected_pts)'";
 
+/** A copy of the smallest picture. */
+export const TILE_INPUT_PAD = 'copy0';
+
 export interface Transcode {
   formats: VideoFormat[];
   /** Select the frames to encode. */
   trimFilters: string[];
-  /** With these, the graph has a `tiles` pad. */
-  tileFilters?: string[];
+  /** Continues the pictures' graph from TILE_INPUT_PAD. */
+  tileBranch?: FilterGraph;
   /** Only for a single format. */
   hasWatermark?: boolean;
-  otherBranches: GraphBranch[];
-  /** A further input, with a graph of its own. */
-  otherInputArguments?: string[];
+  /** FFmpeg's inputs from index 1. */
+  otherLocations?: string[];
+  otherGraphs?: FilterGraph[];
   buildOutputArguments(format: VideoFormat): string[];
 }
 
@@ -35,12 +39,12 @@ export interface Transcode {
  */
 function buildPictureChains(
   video: VideoTrack,
-  { formats, trimFilters, tileFilters, hasWatermark }: Transcode,
+  { formats, trimFilters, tileBranch, hasWatermark }: Transcode,
   features: FilterFeatures,
 ): string[] {
   const chains = formats.map((format, index) => {
     const pad = hasWatermark ? 'clean' : format.label;
-    const outputs = index > 0 || tileFilters ? [pad, `copy${index}`] : [pad];
+    const outputs = index > 0 || tileBranch ? [pad, `copy${index}`] : [pad];
     const split = `split=${outputs.length}`;
     return index < formats.length - 1
       ? formatChain(
@@ -64,7 +68,7 @@ function buildPictureChains(
     ...formats.flatMap(({ label }) =>
       hasWatermark ? buildWatermarkChains('clean', label) : [],
     ),
-    ...(tileFilters ? [formatChain(['copy0'], tileFilters, ['tiles'])] : []),
+    ...(tileBranch?.chains ?? []),
   ];
 }
 
@@ -101,11 +105,18 @@ export function buildTranscodeArguments(
   features: FilterFeatures,
 ): string[] {
   const { video } = source;
-  const { formats, otherBranches, buildOutputArguments } = transcode;
-  const chains = [
-    ...buildPictureChains(video, transcode, features),
-    ...otherBranches.flatMap(branch => branch.chains),
-  ];
+  const { formats, otherLocations = [], otherGraphs = [] } = transcode;
+  const pictureGraph = {
+    chains: buildPictureChains(video, transcode, features),
+    outputArguments: [
+      ...formats.flatMap(format => [
+        ...buildEncoderArguments(video, format),
+        ...transcode.buildOutputArguments(format),
+        format.fileName,
+      ]),
+      ...(transcode.tileBranch?.outputArguments ?? []),
+    ],
+  };
   // Deblocking is a fifth of the decoding time, and a strong reduction hides its absence.
   const canSkipDeblocking = formats.every(
     format => video.width >= 3 * format.width,
@@ -115,13 +126,7 @@ export function buildTranscodeArguments(
     // A change of picture size would restart the filters. Only the deinterlacer needs that.
     ...(video.isInterlaced ? [] : ['-reinit_filter:v', '0']),
     ...buildVideoInputArguments(source),
-    ...(transcode.otherInputArguments ?? []),
-    ...['-filter_complex', chains.join(';')],
-    ...formats.flatMap(format => [
-      ...buildEncoderArguments(video, format),
-      ...buildOutputArguments(format),
-      format.fileName,
-    ]),
-    ...otherBranches.flatMap(branch => branch.outputArguments),
+    ...otherLocations.flatMap(buildInputArguments),
+    ...buildGraphArguments([pictureGraph, ...otherGraphs]),
   ];
 }

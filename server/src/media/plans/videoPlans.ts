@@ -1,22 +1,26 @@
-import { buildInputArguments, formatSeconds, toArguments } from '../ffmpeg';
+import { formatSeconds, toArguments } from '../ffmpeg';
 import type { Mix } from '../sound/mixes';
 import { isSpliceableFormat, type VideoSource } from '../source';
-import { buildAacArguments, buildSoundBranch } from './audioPlans';
+import { buildAacArguments, buildSoundGraphs } from './audioPlans';
 import type { FrameRange, VideoPlan } from './encodePlan';
-import type { FilterFeatures, GraphBranch } from './filters';
+import { formatChain, type FilterFeatures } from './filters';
 import {
   buildFragmentArguments,
   formatBitstreamFilters,
   MP4_OUTPUT_ARGUMENTS,
 } from './muxing';
 import {
-  buildSheetBranch,
+  buildSheetGraph,
   buildTileFilters,
   getTileRange,
   planScrubSheet,
   TILES_FILE_NAME,
 } from './scrubSheets';
-import { buildTranscodeArguments, type Transcode } from './transcodeArguments';
+import {
+  buildTranscodeArguments,
+  TILE_INPUT_PAD,
+  type Transcode,
+} from './transcodeArguments';
 import { listVideoFormats } from './videoFormats';
 
 // Frame times are known to the microsecond, and a time base may be finer.
@@ -26,16 +30,14 @@ function toTicks({ video }: VideoSource, timeMs: number): number {
   return Math.round((timeMs * video.timescale) / 1000);
 }
 
-interface SoundInput {
-  branch: GraphBranch;
-  inputArguments?: string[];
+interface SoundInput extends Pick<Transcode, 'otherLocations' | 'otherGraphs'> {
   /** The time of the first frame, where no sound in the same input sets the origin. */
   firstFrameMs?: number;
 }
 
 /**
- * At a splice, FFmpeg's correction of one track's timestamps shifts the other tracks of that input,
- * and a change of channel layout restarts the whole graph. So the sound gets its own of both.
+ * At a splice, FFmpeg's correction of one track's timestamps shifts the other tracks of that input.
+ * So the sound is read from a second one.
  */
 function planSplicedSound(
   plan: VideoPlan,
@@ -47,16 +49,12 @@ function planSplicedSound(
   const soundStartMs = Math.min(
     ...mixes.flat().map(({ track }) => track.startMs),
   );
-  const { chains, outputArguments } = buildSoundBranch(plan, mixes, pads, {
-    inputIndex: 1,
-    originMs: startMs - soundStartMs,
-  });
   return {
-    branch: { chains: [], outputArguments },
-    inputArguments: [
-      ...buildInputArguments(location),
-      ...['-filter_complex', chains.join(';')],
-    ],
+    otherLocations: [location],
+    otherGraphs: buildSoundGraphs(plan, mixes, pads, {
+      inputIndex: 1,
+      originMs: startMs - soundStartMs,
+    }),
     firstFrameMs: video.startMs - startMs,
   };
 }
@@ -68,11 +66,11 @@ function planSoundInput(
 ): SoundInput {
   const { format, audioTracks } = plan.source;
   if (audioTracks.length === 0) {
-    return { branch: { chains: [], outputArguments: [] }, firstFrameMs: 0 };
+    return { firstFrameMs: 0 };
   }
   return isSpliceableFormat(format) && !plan.isSeekable
     ? planSplicedSound(plan, mixes, pads)
-    : { branch: buildSoundBranch(plan, mixes, pads) };
+    : { otherGraphs: buildSoundGraphs(plan, mixes, pads) };
 }
 
 /** Every rendition and the scrub sheets, from one decode of the whole file. */
@@ -86,7 +84,7 @@ export function planRenditions(
   const sheet = planScrubSheet(plan);
   const hasAudio = source.audioTracks.length > 0;
   const soundPads = formats.map(({ label }) => `sound${label}`);
-  const { branch, inputArguments, firstFrameMs } = planSoundInput(
+  const { firstFrameMs, ...soundInput } = planSoundInput(
     plan,
     mixes,
     soundPads,
@@ -98,9 +96,8 @@ export function planRenditions(
   const transcode: Transcode = {
     formats,
     trimFilters: [],
-    tileFilters: buildTileFilters(sheet),
-    otherBranches: [buildSheetBranch(sheet, 'tiles'), branch],
-    otherInputArguments: inputArguments,
+    tileBranch: buildSheetGraph(sheet, TILE_INPUT_PAD, buildTileFilters(sheet)),
+    ...soundInput,
     buildOutputArguments: ({ label, audioKilobitRate }) => [
       ...startArguments,
       ...(hasAudio ? buildAacArguments(`sound${label}`, audioKilobitRate) : []),
@@ -138,7 +135,6 @@ export function planFragments(
   const seekTime = formatSourceTime(range.seekMs + TIME_TOLERANCE_MS);
   const transcode: Transcode = {
     trimFilters: [`trim=start=${start}:end=${end}`],
-    otherBranches: [],
     buildOutputArguments: () => [
       ...['-bsf:v', buildRetimingFilter(plan, range)],
       ...buildFragmentArguments(index),
@@ -174,17 +170,18 @@ export function planPiece(
     'q:v': 2,
     f: 'mjpeg',
   });
+  const tileFilters = buildTileFilters(
+    sheet,
+    getTileRange(sheet, piece),
+    plan.originMs,
+  );
   const outputs = {
     formats: listVideoFormats(plan.source.video),
     ...(hasTiles(plan, piece) && {
-      tileFilters: buildTileFilters(
-        sheet,
-        getTileRange(sheet, piece),
-        plan.originMs,
-      ),
-      otherBranches: [
-        { chains: [], outputArguments: [...tileOutput, TILES_FILE_NAME] },
-      ],
+      tileBranch: {
+        chains: [formatChain([TILE_INPUT_PAD], tileFilters, ['tiles'])],
+        outputArguments: [...tileOutput, TILES_FILE_NAME],
+      },
     }),
   };
   return planFragments(plan, piece, index, outputs, features);

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { round } from 'es-toolkit';
 import type { Programme } from '../../../../domain/schemas/media';
 import { buildInputArguments, runFfmpeg } from '../ffmpeg';
-import { formatChain, type GraphBranch } from '../plans/filters';
+import { formatChain, type FilterGraph } from '../plans/filters';
 import type { ToolContext } from '../runTool';
 import type { Source } from '../source';
 import { getLoudnessGain } from './channelLabels';
@@ -34,7 +34,7 @@ function buildNullOutput(pads: string[]): string[] {
 }
 
 /** Measures the channels of `mix`, which `inputPad` has as they are before any fold-down. */
-export function buildMeterBranch(mix: Mix, inputPad: string): GraphBranch {
+export function buildMeterBranch(mix: Mix, inputPad: string): FilterGraph {
   const labels = mix.map(({ label }) => label);
   const weights = mix.map(output =>
     mix.map(input =>
