@@ -1,3 +1,4 @@
+import { deflateSync } from 'node:zlib';
 import { range, sum } from 'es-toolkit';
 
 // Single-colour files in the formats and variants that neither FFmpeg nor sharp writes.
@@ -23,7 +24,28 @@ function prefixLength(content: Buffer, byteCount = 4) {
   return Buffer.concat([encodeBigEndian(content.length, byteCount), content]);
 }
 
-/** `samples` has one 8-bit value for each channel. Each PackBits row starts with a no-op. */
+/** Each row starts with a no-op. */
+function encodePackBits(samples: number[], isPsb: boolean) {
+  const rows = samples.flatMap(sample =>
+    range(height).map(() => Buffer.from([0x80, 257 - width, sample])),
+  );
+  return Buffer.concat([
+    encodeBigEndian(1, 2),
+    ...rows.map(row => encodeBigEndian(row.length, isPsb ? 4 : 2)),
+    ...rows,
+  ]);
+}
+
+/** `channelRows` has one row for each channel, in hexadecimal. */
+export function encodeZipComposite(method: number, channelRows: string[]) {
+  const hex = channelRows.map(row => row.repeat(height)).join('');
+  return Buffer.concat([
+    encodeBigEndian(method, 2),
+    deflateSync(Buffer.from(hex, 'hex')),
+  ]);
+}
+
+/** `samples` has one 8-bit value for each channel. */
 export function createPsd(
   samples: number[],
   {
@@ -33,6 +55,9 @@ export function createPsd(
     resources = {} as Record<number, Buffer>,
     layerSection = Buffer.alloc(0) as Buffer,
     declaredSize = STILL_SIZE,
+    depth = 8,
+    /** With its compression method. It replaces `samples`. */
+    composite = encodePackBits(samples, isPsb) as Buffer,
   } = {},
 ) {
   const resourceBlocks = Object.entries(resources).flatMap(([id, content]) => [
@@ -42,9 +67,6 @@ export function createPsd(
     prefixLength(content),
     Buffer.alloc(content.length % 2),
   ]);
-  const rows = samples.flatMap(sample =>
-    range(height).map(() => Buffer.from([0x80, 257 - width, sample])),
-  );
   return Buffer.concat([
     Buffer.from('8BPS'),
     encodeBigEndian(isPsb ? 2 : 1, 2),
@@ -52,14 +74,12 @@ export function createPsd(
     encodeBigEndian(samples.length, 2),
     encodeBigEndian(declaredSize.height, 4),
     encodeBigEndian(declaredSize.width, 4),
-    encodeBigEndian(8, 2),
+    encodeBigEndian(depth, 2),
     encodeBigEndian(mode, 2),
     prefixLength(Buffer.alloc(0)),
     prefixLength(Buffer.concat(resourceBlocks)),
     prefixLength(layerSection, isPsb ? 8 : 4),
-    encodeBigEndian(1, 2),
-    ...rows.map(row => encodeBigEndian(row.length, isPsb ? 4 : 2)),
-    ...rows,
+    composite,
   ]);
 }
 

@@ -1,17 +1,12 @@
-import { randomUUID } from 'node:crypto';
-import { readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { convertImage } from '../../../server/src/media/image/convertImage';
-import { generateMedia } from '../../support/mediaFixtures';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import {
   createExr,
   createLayerSection,
   createPsd,
   createTga,
-  encodeFloats,
+  encodeZipComposite,
   PSD_MODES,
   STILL_SIZE,
 } from '../../support/stillFormats';
@@ -23,44 +18,25 @@ import {
   readColor,
   type Color,
 } from './inspection';
+import {
+  convertBytes,
+  GREEN,
+  LINEAR_GREEN,
+  nameLayer,
+  readPixel,
+} from './stillSteps';
 
-const GREEN: Color = [64, 192, 96];
 const BROWN: Color = [160, 112, 80];
-const LINEAR_GREEN = { B: 0.117, G: 0.5271, R: 0.0513 };
-const ACESCG_GREEN = { B: 0.1606, G: 0.4882, R: 0.2159 };
 const ICC_RESOURCE = 1039;
 const VERSION_INFO_RESOURCE = 1057;
 
 const server = setUpTestServer();
 const studio = setUpStudio(server, beforeAll);
 
-async function convertBytes(bytes: Buffer) {
-  const path = join(server.storageDirectory, randomUUID());
-  await writeFile(path, bytes);
-  return (await convertImage(path, null)).input;
-}
-
-/** The top left pixel, in sRGB. */
-async function readPixel(bytes: Buffer) {
-  const [red, green, blue, alpha] = await sharp(await convertBytes(bytes))
-    .autoOrient()
-    .toColourspace('srgb')
-    .ensureAlpha()
-    .raw()
-    .toBuffer();
-  return { color: [red, green, blue] as Color, alpha };
-}
-
 function createSolidImage([r, g, b]: Color) {
   return sharp({
     create: { ...STILL_SIZE, channels: 3, background: { r, g, b } },
   });
-}
-
-function nameLayer(name: string, channels: Record<string, number>) {
-  return Object.fromEntries(
-    Object.entries(channels).map(([key, value]) => [`${name}.${key}`, value]),
-  );
 }
 
 test.each([
@@ -112,6 +88,41 @@ describe('PSD', () => {
     expectColor((await readPixel(psd)).color, GREEN, 3);
   });
 
+  // Each row has 16 equal pixels, so prediction stores the first and 15 differences of 0.
+  const padDifferences = (hex: string) => hex + '0'.repeat(15 * hex.length);
+  test.each([
+    ['8 bits', 8, 2, ['40', 'c0', '60'].map(hex => hex.repeat(16))],
+    ['8 bits with prediction', 8, 3, ['40', 'c0', '60'].map(padDifferences)],
+    [
+      '16 bits with prediction',
+      16,
+      3,
+      ['4040', 'c0c0', '6060'].map(padDifferences),
+    ],
+  ])(
+    'a ZIP composite of %s is read',
+    async (_description, depth, method, rows) => {
+      const psd = createPsd(GREEN, {
+        depth,
+        composite: encodeZipComposite(method, rows),
+      });
+      expect(await readColor(await convertBytes(psd))).toEqual(GREEN);
+    },
+  );
+
+  test('a ZIP composite of 32 bits has its bytes in planes', async () => {
+    // The float 1 is 3f800000.
+    const [one, zero] = [
+      ['3f', '41', '80', '00'],
+      ['00', '00', '00', '00'],
+    ].map(planes => planes.map(padDifferences).join(''));
+    const psd = createPsd(GREEN, {
+      depth: 32,
+      composite: encodeZipComposite(3, [zero, one, zero]),
+    });
+    expect(await readColor(await convertBytes(psd))).toEqual([0, 255, 0]);
+  });
+
   test('transparency is kept', async () => {
     const psd = createPsd([255, 255, 255, 0], {
       layerSection: createLayerSection(-1),
@@ -145,60 +156,6 @@ describe('PSD', () => {
     await expect(
       convertBytes(createPsd(GREEN, { declaredSize })),
     ).rejects.toMatchObject({ reason: 'tooManyPixels' });
-  });
-});
-
-describe('EXR', () => {
-  test('light at alpha 0 shows', async () => {
-    const exr = createExr([{ A: 0, ...LINEAR_GREEN }]);
-    expect(await readPixel(exr)).toEqual({ color: GREEN, alpha: 255 });
-  });
-
-  test('shadows keep their levels', async () => {
-    const exr = createExr([{ B: 0.0027, G: 0.0018, R: 0.0009 }]);
-    expect((await readPixel(exr)).color).toEqual([3, 6, 9]);
-  });
-
-  test('half floats are read', async () => {
-    const path = await generateMedia(
-      'Half.exr',
-      '-f lavfi -i color=0x808080:s=16x8,format=gbrp -frames:v 1 -update 1 -format half -compression zip16',
-    );
-    expectColor(
-      (await readPixel(await readFile(path))).color,
-      [188, 188, 188],
-      1,
-    );
-  });
-
-  test.each([
-    ['luminance', { Y: 0.216 }],
-    ['luminance with alpha', { A: 1, Y: 0.216 }],
-  ])('%s shows as grey', async (_description, channels) => {
-    const { color } = await readPixel(createExr([channels]));
-    expect(color).toEqual([128, 128, 128]);
-  });
-
-  test.each([
-    [
-      'chromaticities',
-      'chromaticities',
-      encodeFloats([0.713, 0.293, 0.165, 0.83, 0.128, 0.044, 0.32168, 0.33767]),
-    ],
-    ['colorInteropID', 'string', Buffer.from('lin_ap1_scene')],
-  ])('ACEScg is converted by its %s', async (...attribute) => {
-    const exr = createExr([ACESCG_GREEN], [attribute]);
-    expectColor((await readPixel(exr)).color, GREEN, 1);
-  });
-
-  const occlusion = nameLayer('View.AO', { B: 1, G: 1, R: 1 });
-  const combined = nameLayer('View.Combined', LINEAR_GREEN);
-  test.each([
-    ['the default layer', [{ ...LINEAR_GREEN, ...occlusion }]],
-    ['the combined layer', [{ ...occlusion, ...combined, Z: 9 }]],
-    ['the combined part', [occlusion, { Z: 9 }, combined, occlusion]],
-  ])('%s is preferred to render passes', async (_description, parts) => {
-    expect((await readPixel(createExr(parts))).color).toEqual(GREEN);
   });
 });
 

@@ -1,6 +1,7 @@
 import { stat } from 'node:fs/promises';
 import { readFileRanges, type ReadBytes } from '../containers';
 import { PreviewError } from '../previewErrors';
+import { inflateComposite } from './inflateComposite';
 import { assertPixelLimit } from './pixelLimit';
 
 // A PSD or PSB holds a header, three sections with length fields (colour mode data, resources,
@@ -80,7 +81,10 @@ export async function readPsdComposite(path: string): Promise<Buffer> {
     }
     const lengthField = Buffer.alloc(lengthBytes);
     lengthField.writeUInt32BE(layerPrefix.length, lengthBytes - 4);
-    const composite = await readBytes(layers.end, size - layers.end);
+    const composite = inflateComposite(
+      header,
+      await readBytes(layers.end, size - layers.end),
+    );
     return Buffer.concat([preamble, lengthField, layerPrefix, composite]);
   });
 }
