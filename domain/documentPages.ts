@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import type { Media } from './schemas/media';
 
 export const PDF_MIME = 'application/pdf';
@@ -7,14 +6,6 @@ export const PDF_MIME = 'application/pdf';
 export const PAGE_FILE_LABELS = ['size', 'thumb', 'screen', 'zoom'] as const;
 type PageFileLabel = (typeof PAGE_FILE_LABELS)[number];
 export type PageImageLabel = Exclude<PageFileLabel, 'size'>;
-
-/** The pixels of the page's upright `zoom` image. */
-export const pageSizeSchema = z.object({
-  width: z.int(),
-  height: z.int(),
-  /** The page failed to load, and its images are blank. */
-  isDamaged: z.boolean().default(false),
-});
 
 /** Pages count from 1. */
 export function getPageFileName(page: number, label: PageFileLabel): string {

@@ -178,3 +178,11 @@ export const mediaSchema = mediaPreviewsSchema.extend({
   previewError: z.string().nullable(),
 });
 export type Media = z.infer<typeof mediaSchema>;
+
+/** The pixels of the page's upright `zoom` image. */
+export const pageSizeSchema = z.object({
+  width: z.int(),
+  height: z.int(),
+  /** The page failed to load, and its images are blank. */
+  isDamaged: z.boolean().default(false),
+});

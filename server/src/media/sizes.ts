@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+// Each image's child process loads this file. Importing es-toolkit would add half to its start.
 
 const THUMBNAIL_LONG_SIDES = [320, 640, 1280];
 
@@ -41,5 +41,6 @@ export function listThumbnailFiles(size: Size, step = 1): PictureFile[] {
     ...fitLongSide(size, longSide, step),
     fileName: `thumb-${longSide}.jpg`,
   }));
-  return uniqBy(files, file => `${file.width}x${file.height}`);
+  const areas = files.map(({ width, height }) => width * height);
+  return files.filter((_file, index) => areas[index] !== areas[index - 1]);
 }

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { PDFiumLibrary, type PDFiumDocument } from '@hyzyla/pdfium';
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object';
 import sharp from 'sharp';
 import {
   getPageFileName,

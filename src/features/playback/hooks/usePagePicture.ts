@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
-import { getPageKey, pageSizeSchema } from '../../../../domain/documentPages';
+import { getPageKey } from '../../../../domain/documentPages';
+import { pageSizeSchema } from '../../../../domain/schemas/media';
 import type { Version } from '../../../../domain/schemas/assets';
 import { useMediaJson } from '../../../shared/api/useMediaJson';
 import { useIsOnline } from '../../../shared/api/viewerContext';
