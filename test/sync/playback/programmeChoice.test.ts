@@ -31,6 +31,11 @@ const CONDITIONS = {
 test.each([
   ['online', {}, [3, 4]],
   ['offline', { isOnline: false }, [1, 2]],
+  [
+    'offline but kept',
+    { isOnline: false, localKeys: ['channels-3,4'] },
+    [3, 4],
+  ],
   ['after it fails', { failedKeys: ['channels-3,4'] }, [1, 2]],
 ])(
   'the channels that play for a chosen stem, %s',

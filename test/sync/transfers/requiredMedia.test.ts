@@ -23,3 +23,19 @@ describe.each(['video', 'audio'])('%s with only a stream', kind => {
     expect(getRenditionState(media)).toBe('pending');
   });
 });
+
+test.each([
+  ['audio', ['first', 'second']],
+  ['video', ['first']],
+])('of %s with two programmes, these are kept: %j', (kind, expectedKeys) => {
+  const required = listRequiredMedia({
+    ...EMPTY_PREVIEWS,
+    kind,
+    renditions: [{ key: 'first', frameExact: true }],
+    programmes: [
+      { renditions: [] },
+      { renditions: [{ key: 'second', frameExact: true }] },
+    ],
+  });
+  expect(required.map(({ key }) => key)).toEqual(expectedKeys);
+});

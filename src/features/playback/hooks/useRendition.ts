@@ -46,6 +46,7 @@ export function useRendition({
     resolution,
     isOnline,
     localKeys: renditions
+      .concat(version?.programmes?.flatMap(entry => entry.renditions) ?? [])
       .map(({ key }) => key)
       .filter(key => localUris.has(key)),
   };

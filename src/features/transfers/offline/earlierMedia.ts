@@ -35,6 +35,7 @@ export function listEarlierMedia(
       listRequiredMedia({
         ...version,
         renditions: compact([findBaseRendition(version)]),
+        programmes: [],
       }),
     ),
   ];

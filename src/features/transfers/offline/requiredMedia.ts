@@ -21,9 +21,16 @@ function selectVideoRendition(
   return maxBy(encoded, ({ height }) => height ?? 0) ?? fallback;
 }
 
+function listStoredRenditions({
+  renditions,
+}: Pick<Media, 'renditions'>): Rendition[] {
+  return renditions.filter(({ label }) => label !== 'stream');
+}
+
 function selectRenditions({
   kind,
   renditions,
+  programmes = [],
   processing,
   pageCount,
 }: Media): Rendition[] {
@@ -31,10 +38,11 @@ function selectRenditions({
   if (pageCount && processing) {
     return [];
   }
-  const files = renditions.filter(({ label }) => label !== 'stream');
+  const files = listStoredRenditions({ renditions });
+  // A video's other programmes are HLS playlists, which iOS cannot play from files.
   return kind === 'video'
     ? compact([selectVideoRendition(files, processing)])
-    : files;
+    : [...files, ...programmes.flatMap(listStoredRenditions)];
 }
 
 function listPageFiles(media: Media): RequiredMedia[] {
