@@ -18,7 +18,11 @@ export async function openServices(
   overrides: Partial<Omit<Services, 'db' | 'settings'>> = {},
 ): Promise<Services> {
   const logger = overrides.logger ?? createLogger(settings.LOG_LEVEL);
-  const db = await connectDatabase(settings.DATABASE_URL, logger);
+  const db = await connectDatabase(
+    settings.DATABASE_URL,
+    logger,
+    settings.DATABASE_POOL_SIZE,
+  );
   await migrateDatabase(db, MIGRATIONS_DIRECTORY);
   return {
     settings,

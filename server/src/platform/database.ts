@@ -14,8 +14,6 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 /** The database or a transaction. */
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
-// Each of the worker's job pools holds one connection for LISTEN.
-const POOL_SIZE = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** Transaction options for consistent reads that take no lock. */
@@ -52,10 +50,11 @@ function createDatabase(pool: pg.Pool): Database {
 export async function connectDatabase(
   databaseUrl: string,
   logger: Logger,
+  poolSize?: number,
 ): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: POOL_SIZE,
+    max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // JIT compilation adds hundreds of milliseconds to a query whose cost is overestimated.
     onConnect: client => client.query('set jit = off'),
