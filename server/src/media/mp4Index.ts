@@ -6,10 +6,14 @@ import type { VideoTrack } from './source';
 const EMPTY_EDIT = -1;
 
 /** The rows of a box that holds a version, a row count, and rows of 32-bit fields. */
-function readTable(box: Buffer, columnCount: number): number[][] {
+function readTable(
+  box: Buffer,
+  columnCount: number,
+  maxCount: number,
+): number[][] {
   const rowBytes = 4 * columnCount;
   const rowCount = box.length === 0 ? 0 : box.readUInt32BE(4);
-  if (rowCount > MAX_INDEXED_PACKETS) {
+  if (rowCount > maxCount) {
     throw new RangeError(`Table has ${rowCount} rows`);
   }
   const offsets = range(8, 8 + rowBytes, 4);
@@ -19,10 +23,10 @@ function readTable(box: Buffer, columnCount: number): number[][] {
 }
 
 /** One value a sample, from rows of a sample count and a value. */
-function expandRuns(box: Buffer): number[] {
-  const runs = readTable(box, 2);
+function expandRuns(box: Buffer, maxCount = MAX_INDEXED_PACKETS): number[] {
+  const runs = readTable(box, 2, maxCount);
   const sampleCount = sumBy(runs, ([count = 0]) => Math.abs(count));
-  if (sampleCount > MAX_INDEXED_PACKETS) {
+  if (sampleCount > maxCount) {
     throw new RangeError(`Table has ${sampleCount} samples`);
   }
   return runs.flatMap(([count = 0, value = 0]) =>
@@ -31,11 +35,11 @@ function expandRuns(box: Buffer): number[] {
 }
 
 /** From an `mvhd` or `mdhd` box. */
-function readTimescale(header: Buffer): number {
+export function readTimescale(header: Buffer): number {
   return header.readUInt32BE(header[0] === 1 ? 20 : 12);
 }
 
-/** The edits that show media. `duration` is in the movie's timescale, and `start` in the track's. */
+/** `duration` is in the movie's timescale, and `start` in the track's. */
 function listEdits(track: Buffer): { duration: number; start: number }[] {
   const box = getBox(track, 'edts/elst');
   const fieldBytes = box[0] === 1 ? 8 : 4;
@@ -43,32 +47,38 @@ function listEdits(track: Buffer): { duration: number; start: number }[] {
     fieldBytes === 8
       ? Number(box.readBigInt64BE(offset))
       : box.readInt32BE(offset);
-  return range(8, box.length, 2 * fieldBytes + 4)
-    .map(offset => ({
-      duration: readField(offset),
-      start: readField(offset + fieldBytes),
-    }))
-    .filter(edit => edit.start !== EMPTY_EDIT);
+  return range(8, box.length, 2 * fieldBytes + 4).map(offset => ({
+    duration: readField(offset),
+    start: readField(offset + fieldBytes),
+  }));
+}
+
+function listMediaEdits(track: Buffer): ReturnType<typeof listEdits> {
+  return listEdits(track).filter(edit => edit.start !== EMPTY_EDIT);
+}
+
+/** How long the track's empty edits delay it, in whole ticks of the track, as FFmpeg counts it. */
+export function getTrackDelayMs(movie: Buffer, track: Buffer): number {
+  const timescale = readTimescale(getBox(track, 'mdia/mdhd'));
+  const delaySeconds =
+    sumBy(listEdits(track), edit =>
+      edit.start === EMPTY_EDIT ? edit.duration : 0,
+    ) / readTimescale(getBox(movie, 'mvhd'));
+  return (1000 * Math.round(delaySeconds * timescale)) / timescale;
 }
 
 export function isFragmentedMovie(movie: Buffer): boolean {
   return getBox(movie, 'mvex').length > 0;
 }
 
-/** The packets of `video` as FFmpeg times them. Null if the sample tables alone do not tell. */
-export function listIndexedPackets(
+/** The packets of a track with at most one edit that shows media. The first one shown is at `startMs`. */
+export function listTrackPackets(
   movie: Buffer,
-  video: VideoTrack,
-): Packet[] | null {
-  const [track] = listTracks(movie, 'vide');
-  if (!track || isFragmentedMovie(movie)) {
-    return null;
-  }
+  track: Buffer,
+  { startMs, maxCount }: { startMs: number; maxCount: number },
+): Packet[] {
   const timescale = readTimescale(getBox(track, 'mdia/mdhd'));
-  const [edit, ...laterEdits] = listEdits(track);
-  if (laterEdits.length > 0 || timescale !== video.timescale) {
-    return null;
-  }
+  const [edit] = listMediaEdits(track);
   const movieTimescale = readTimescale(getBox(movie, 'mvhd'));
   const editStart = edit?.start ?? -Infinity;
   const editEnd =
@@ -77,13 +87,14 @@ export function listIndexedPackets(
       : Infinity;
 
   const tables = getBox(track, 'mdia/minf/stbl');
-  const compositionOffsets = expandRuns(getBox(tables, 'ctts'));
+  const compositionOffsets = expandRuns(getBox(tables, 'ctts'), maxCount);
   const syncBox = getBox(tables, 'stss');
-  const keyframeNumbers = new Set(readTable(syncBox, 1).flat());
+  const keyframeNumbers = new Set(readTable(syncBox, 1, maxCount).flat());
   const toMs = (ticks: number): number => (1000 * ticks) / timescale;
   let nextDecodeTime = 0;
   let firstTime = Infinity;
-  const packets = expandRuns(getBox(tables, 'stts')).map((duration, index) => {
+  const durations = expandRuns(getBox(tables, 'stts'), maxCount);
+  const packets = durations.map((duration, index) => {
     const decodeTime = nextDecodeTime;
     const time = decodeTime + (compositionOffsets[index] ?? 0);
     const isHidden = time < editStart || time >= editEnd;
@@ -98,15 +109,34 @@ export function listIndexedPackets(
     };
   });
   for (const packet of packets) {
-    packet.timeMs += video.startMs - toMs(firstTime);
+    packet.timeMs += startMs - toMs(firstTime);
   }
-  return Number.isFinite(firstTime) ? packets : null;
+  return Number.isFinite(firstTime) ? packets : [];
+}
+
+/** The packets of `video` as FFmpeg times them. Null if the sample tables alone do not tell. */
+export function listIndexedPackets(
+  movie: Buffer,
+  { startMs, timescale }: VideoTrack,
+): Packet[] | null {
+  const [track] = listTracks(movie, 'vide');
+  if (
+    !track ||
+    isFragmentedMovie(movie) ||
+    listMediaEdits(track).length > 1 ||
+    readTimescale(getBox(track, 'mdia/mdhd')) !== timescale
+  ) {
+    return null;
+  }
+  const maxCount = MAX_INDEXED_PACKETS;
+  const packets = listTrackPackets(movie, track, { startMs, maxCount });
+  return packets.length > 0 ? packets : null;
 }
 
 /** The start of each packet of the sound. Null if the sample tables alone do not tell. */
 export function listIndexedSoundTimesMs(movie: Buffer): number[] | null {
   const [track] = listTracks(movie, 'soun');
-  if (!track || isFragmentedMovie(movie) || listEdits(track).length > 1) {
+  if (!track || isFragmentedMovie(movie) || listMediaEdits(track).length > 1) {
     return null;
   }
   const tickMs = 1000 / readTimescale(getBox(track, 'mdia/mdhd'));

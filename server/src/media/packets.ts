@@ -5,7 +5,7 @@ import { runTool, type ToolContext } from './runTool';
 import { isSpliceableFormat, type Source, type VideoTrack } from './source';
 
 // Covers encoder padding and the undecodable frames that open a cut transport stream.
-const LENGTH_TOLERANCE_MS = 1000;
+export const LENGTH_TOLERANCE_MS = 1000;
 const SINGLE_TRACK_FORMATS = ['flac', 'ape', 'wv'];
 
 // FFmpeg's own thresholds for a discontinuity.
@@ -179,28 +179,6 @@ export async function scanSound(
 ): Promise<PacketScan> {
   const list = await readPackets(context, source.location, 'audio');
   return summarizePackets(list, { format: source.format });
-}
-
-/** Scans an output and checks its length, since FFmpeg exits with 0 after a read that ends early. */
-export async function scanOutput(
-  context: ToolContext,
-  fileName: string,
-  trackType: TrackType,
-  expectedSpanMs: number,
-): Promise<PacketScan> {
-  const scan = summarizePackets(
-    await readPackets(context, fileName, trackType),
-  );
-  if (
-    scan.timesMs.length === 0 ||
-    scan.endMs < expectedSpanMs - LENGTH_TOLERANCE_MS
-  ) {
-    throw new PreviewError(
-      'incomplete',
-      `${fileName} ends at ${scan.endMs} ms, expected ${expectedSpanMs} ms`,
-    );
-  }
-  return scan;
 }
 
 /** The header's duration, unless that is missing or an estimate. */

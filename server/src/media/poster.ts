@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import { maxBy } from 'es-toolkit';
 import { getFrameStartMs, type FrameTimeline } from '../../../domain/frames';
@@ -29,9 +29,16 @@ const FRAME_START_MARGIN_MS = 2;
 const FIRST_FRAME = { timeMs: 0, snapsToKeyframe: false };
 
 interface ExtractedFrame {
-  position: PosterPosition;
-  files: PictureFile[];
+  /** Starts the names of its thumbnails. */
+  filePrefix: string;
   content: FrameContent;
+}
+
+function listFiles({ video }: VideoSource, filePrefix = ''): PictureFile[] {
+  return listThumbnailFiles(video, 2).map(file => ({
+    ...file,
+    fileName: filePrefix + file.fileName,
+  }));
 }
 
 /** Writes the thumbnails of the frame at `position`. Resolves to null if there is none. */
@@ -40,23 +47,33 @@ async function extractFrame(
   source: VideoSource,
   position: PosterPosition,
 ): Promise<ExtractedFrame | null> {
-  const files = listThumbnailFiles(source.video, 2);
+  const filePrefix = `at${position.timeMs}-`;
+  const files = listFiles(source, filePrefix);
   const features = await preparePictureFilters(context, source);
   await runFfmpeg(context, planPoster(source, files, position, features));
   const rgb = await readFile(join(context.scratchDirectory, SAMPLE_FILE_NAME));
-  return rgb.length > 0
-    ? { position, files, content: classifyFrame(rgb) }
-    : null;
+  return rgb.length > 0 ? { filePrefix, content: classifyFrame(rgb) } : null;
 }
 
-async function requireFrame(
-  ...parameters: Parameters<typeof extractFrame>
+/** Gives the thumbnails of `frame` their final names. */
+async function renameThumbnails(
+  { scratchDirectory }: ToolContext,
+  source: VideoSource,
+  frame: ExtractedFrame | null,
 ): Promise<PictureFile[]> {
-  const frame = await extractFrame(...parameters);
   if (!frame) {
     throw new PreviewError('unreadable', 'FFmpeg decoded no frame');
   }
-  return frame.files;
+  const files = listFiles(source);
+  await Promise.all(
+    files.map(({ fileName }) =>
+      rename(
+        join(scratchDirectory, frame.filePrefix + fileName),
+        join(scratchDirectory, fileName),
+      ),
+    ),
+  );
+  return files;
 }
 
 /** A master's programme starts on a whole hour of timecode, after a leader such as from 09:58:30. */
@@ -99,7 +116,7 @@ export async function extractPoster(
       ignorePreviewError,
     );
     if (frame?.content === 'picture') {
-      return frame.files;
+      return renameThumbnails(context, source, frame);
     }
     if (frame) {
       frames.unshift(frame);
@@ -107,7 +124,11 @@ export async function extractPoster(
   }
   // Of equals, the latest is the least likely to be part of a leader.
   const best = maxBy(frames, ({ content }) => FRAME_CONTENTS.indexOf(content));
-  return requireFrame(context, source, best?.position ?? FIRST_FRAME);
+  return renameThumbnails(
+    context,
+    source,
+    best ?? (await extractFrame(context, source, FIRST_FRAME)),
+  );
 }
 
 /** Writes thumbnails of `frame` from a rendition, in which FFmpeg's seeks are exact. */
@@ -123,9 +144,11 @@ export async function extractChosenPoster(
   }
   const timeMs =
     getFrameStartMs(timeline, frame) - source.startMs - FRAME_START_MARGIN_MS;
-  return requireFrame(
+  const position =
+    frame === 0 ? FIRST_FRAME : { timeMs, snapsToKeyframe: false };
+  return renameThumbnails(
     context,
     source,
-    frame === 0 ? FIRST_FRAME : { timeMs, snapsToKeyframe: false },
+    await extractFrame(context, source, position),
   );
 }

@@ -26,6 +26,7 @@ const ESTIMATED_FORMATS = [
 ];
 // Logged for a file that is shorter than its Xing header declares.
 const TRUNCATED_MP3_WARNING = 'filesize and duration do not match';
+const BIT_RATE_WARNING = 'Estimating duration from bitrate';
 const MAX_GUESS_SCORE = 25;
 const NTSC_FILM_RATE = { rateNumerator: 24_000, rateDenominator: 1001 };
 
@@ -51,6 +52,7 @@ export function toSource(
   location: string,
   report: ProbeReport,
   channelLayouts: ChannelLayouts,
+  warnings = '',
 ): Source {
   const { streams, format } = report;
   const [formatName = ''] = format.format_name.split(',');
@@ -72,6 +74,7 @@ export function toSource(
     durationMs: durationMs > 0 ? durationMs : null,
     isDurationEstimated:
       ESTIMATED_FORMATS.includes(formatName) || isSpliceableFormat(formatName),
+    hasXingHeader: formatName === 'mp3' && !warnings.includes(BIT_RATE_WARNING),
     timecode:
       [videoStream, format, ...streams]
         .map(owner => findTag(owner?.tags, 'timecode'))
@@ -98,5 +101,5 @@ export async function probeFile(
     throw new PreviewError('incomplete', TRUNCATED_MP3_WARNING);
   }
   const { channelLayouts } = await detectFfmpeg();
-  return toSource(location, JSON.parse(stdout), channelLayouts);
+  return toSource(location, JSON.parse(stdout), channelLayouts, stderr);
 }

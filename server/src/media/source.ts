@@ -64,6 +64,8 @@ export interface Source {
   startMs: number;
   durationMs: number | null;
   isDurationEstimated: boolean;
+  /** An MP3's frame count, which omits only what was appended after encoding. */
+  hasXingHeader: boolean;
   timecode: string | null;
   /** The frames in a second of `timecode`, where the file states them. */
   timecodeBase: number | null;

@@ -1,9 +1,5 @@
 import { join } from 'node:path';
-import {
-  measureDurationMs,
-  scanOutput,
-  scanSound,
-} from '../../../media/packets';
+import { measureDurationMs, scanSound } from '../../../media/packets';
 import {
   AUDIO_FILE_NAME,
   planAudio,
@@ -11,6 +7,7 @@ import {
 } from '../../../media/plans/audioPlans';
 import { isVideoPlan } from '../../../media/plans/encodePlan';
 import { planRenditions } from '../../../media/plans/videoPlans';
+import { scanOutput } from '../../../media/scanOutput';
 import { runMeteredEncode } from '../../../media/sound/soundFacts';
 import { preparePictureFilters } from '../../../media/toneMapLut';
 import { readPeaks } from '../../../media/waveform';
@@ -36,6 +33,7 @@ const encodeAudio: Stage = async (context, { onProgress }) => {
     join(context.scratchDirectory, SAMPLES_FILE_NAME),
   );
   return {
+    durationMs,
     addedRenditions: [await storeAudioRendition(context, AUDIO_FILE_NAME)],
     previews: {
       ...(await storeAudioProgrammes(context, sound)),

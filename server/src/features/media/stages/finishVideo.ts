@@ -4,7 +4,6 @@ import type {
   Rendition,
 } from '../../../../../domain/schemas/media';
 import { runFfmpeg } from '../../../media/ffmpeg';
-import { scanOutput } from '../../../media/packets';
 import type { VideoPlan } from '../../../media/plans/encodePlan';
 import {
   planRemux,
@@ -17,11 +16,11 @@ import {
   type VideoFormat,
 } from '../../../media/plans/videoFormats';
 import { ignorePreviewError } from '../../../media/previewErrors';
+import { scanOutput } from '../../../media/scanOutput';
 import type { SoundFacts } from '../../../media/sound/soundFacts';
 import { hasSoundGaps } from '../../../media/sound/soundGaps';
 import type { MediaChange } from '../publishMedia';
 import type { StageContext } from './stageContext';
-import { storeChosenPoster } from './storeChosenPoster';
 import {
   storeOutput,
   storeScrubSheet,
@@ -88,17 +87,10 @@ export async function finishVideo(
     }),
   );
   const original = await reviseOriginal(context, plan, frameTiming);
-  const largestFormat = formats.at(-1) ?? formats[0];
-  const thumbnails = await storeChosenPoster(
-    context,
-    largestFormat.fileName,
-    frameTiming,
-  ).catch(ignorePreviewError);
   return {
     addedRenditions: compact([...renditions, original]),
     previews: {
       ...(await storeVideoProgrammes(context, plan, sound)),
-      ...(thumbnails && { thumbnails }),
       frameTiming,
       textTracks: await storeTextTracks(context, plan),
       scrubSheet: await storeScrubSheet(context, planScrubSheet(plan)),

@@ -29,7 +29,9 @@ export async function prepareAudio(
       video: source.coverArt,
       durationMs: null,
     }).catch(ignorePreviewError));
-  const declaredMs = getDeclaredDurationMs(source);
+  const declaredMs = source.hasXingHeader
+    ? source.durationMs
+    : getDeclaredDurationMs(source);
   const durationMs = declaredMs
     ? Math.max(1, Math.round(declaredMs))
     : measureDurationMs(source, await scanSound(context, source));
