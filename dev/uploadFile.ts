@@ -8,7 +8,7 @@ import type { AssetWithUrls } from '../domain/schemas/assets';
 import type { UploadOutcome } from '../domain/schemas/uploads';
 import type { ApiActor } from './apiActor';
 
-const MIN_POLL_INTERVAL_MS = 10;
+const MIN_POLL_INTERVAL_MS = 40;
 const MAX_POLL_INTERVAL_MS = 250;
 
 export interface UploadOptions {
@@ -66,7 +66,7 @@ export async function waitForProcessing(
   assetId: string,
   isReady: (asset: AssetWithUrls) => boolean = () => false,
 ): Promise<AssetWithUrls> {
-  for (let intervalMs = MIN_POLL_INTERVAL_MS; ; intervalMs *= 1.1) {
+  for (let intervalMs = MIN_POLL_INTERVAL_MS; ; intervalMs *= 1.5) {
     const asset = await actor.get<AssetWithUrls>(`/assets/${assetId}`);
     if (!asset.processing || isReady(asset)) {
       return asset;

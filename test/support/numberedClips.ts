@@ -12,7 +12,10 @@ export const VARIABLE_RATE = {
   outputArguments: '-enc_time_base 1/90000',
 };
 
-/** A clip whose every frame shows its own index as a bar code, least significant bit first. */
+/**
+ * A clip whose every frame shows its own index as a bar code, least significant bit first. The dark
+ * bars differ in level, or the search for a poster would take each frame for a slate.
+ */
 export function createNumberedClip({
   name = 'Numbered.mp4',
   rate = '25',
@@ -28,7 +31,7 @@ export function createNumberedClip({
     `-f lavfi -i color=s=${BIT_COUNT}x2:r=${rate}
      ${audioSeconds ? `-f lavfi -i sine=r=48000:d=${audioSeconds} -c:a aac -b:a 32k` : ''}
      -filter_threads 1
-     -vf trim=end_frame=${frameCount},format=gray,geq=lum='255*mod(floor(N/pow(2,X)),2)',scale=s=${size}:flags=neighbor,setsar=1,format=yuv420p,${timingFilter}
+     -vf trim=end_frame=${frameCount},format=gray,geq=lum='if(mod(floor(N/pow(2,X)),2),255,3*X)',scale=s=${size}:flags=neighbor,setsar=1,format=yuv420p,${timingFilter}
      -c:v libx264 -preset veryfast -threads 1 -fps_mode passthrough ${outputArguments}`,
   );
 }

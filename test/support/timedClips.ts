@@ -1,10 +1,11 @@
+import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { range, sum } from 'es-toolkit';
-import { decodeMedia, generateMedia } from './mediaFixtures';
+import { generateMedia } from './mediaFixtures';
 import { BIT_COUNT, createNumberedClip } from './numberedClips';
-import { runCommand } from './runCommand';
 import { readStreamFile } from './streamSteps';
 
 const SAMPLE_RATE = 48_000;
@@ -43,25 +44,26 @@ export async function createTimedClip({
   ]);
 }
 
-async function readPacketTimesMs(path: string, stream: 'v' | 'a') {
-  const csv = await runCommand('ffprobe', [
-    ...`-v error -select_streams ${stream} -show_entries packet=pts_time -of csv=p=0`.split(
-      ' ',
-    ),
-    path,
-  ]);
-  return (String(csv).match(/^[\d.-]+/gm) ?? [])
-    .map(seconds => 1000 * Number(seconds))
-    .sort((first, second) => first - second);
+/** Decodes a track whose last filter logs each frame's pts in microseconds. */
+async function decodeWithTimes(path: string, outputOptions: string) {
+  const { stdout, stderr } = await promisify(execFile)(
+    'ffmpeg',
+    ['-nostats', '-copyts', '-i', path, ...outputOptions.split(' '), '-'],
+    { encoding: 'buffer', maxBuffer: Infinity },
+  );
+  const timesMs = [...String(stderr).matchAll(/ pts: *(-?\d+) /g)].map(
+    ([, timeUs]) => Number(timeUs) / 1000,
+  );
+  return { bytes: stdout, timesMs };
 }
 
 /** The number that each frame shows, and its time in whole milliseconds. */
 export async function readFrames(path: string) {
-  const pixels = await decodeMedia(
+  const { bytes: pixels, timesMs } = await decodeWithTimes(
     path,
-    `-an -fps_mode passthrough -vf scale=${BIT_COUNT}:1:flags=area,format=gray -f rawvideo`,
+    `-an -fps_mode passthrough -vf scale=${BIT_COUNT}:1:flags=area,format=gray,settb=AVTB,showinfo=checksum=0 -f rawvideo`,
   );
-  return (await readPacketTimesMs(path, 'v')).map((timeMs, frame) => ({
+  return timesMs.map((timeMs, frame) => ({
     // No frame of the tested rates starts near this boundary.
     timeMs: Math.floor(timeMs + 0.008),
     number: sum(
@@ -74,17 +76,23 @@ export async function readFrames(path: string) {
 
 /** The largest difference between a sample and the one expected at its time. A shift of 0.1 ms makes it 0.075. */
 export async function measureSoundError(path: string) {
-  const [firstMs = 0] = await readPacketTimesMs(path, 'a');
-  const bytes = await decodeMedia(path, '-vn -af pan=mono|c0=c0 -f f32le');
-  const startSeconds = Math.max(0, firstMs) / 1000;
-  return range(EDGE_SAMPLE_COUNT, bytes.length / 4 - EDGE_SAMPLE_COUNT)
-    .map(index =>
-      Math.abs(
-        bytes.readFloatLE(4 * index) -
-          getExpectedSample(startSeconds + index / SAMPLE_RATE),
-      ),
-    )
-    .reduce((first, second) => Math.max(first, second));
+  const {
+    bytes,
+    timesMs: [startMs = 0],
+  } = await decodeWithTimes(
+    path,
+    '-vn -af pan=mono|c0=c0,asettb=AVTB,ashowinfo -f f32le',
+  );
+  const endIndex = bytes.length / 4 - EDGE_SAMPLE_COUNT;
+  let maxError = endIndex > EDGE_SAMPLE_COUNT ? 0 : Infinity;
+  for (let index = EDGE_SAMPLE_COUNT; index < endIndex; index++) {
+    const expected = getExpectedSample(startMs / 1000 + index / SAMPLE_RATE);
+    maxError = Math.max(
+      maxError,
+      Math.abs(bytes.readFloatLE(4 * index) - expected),
+    );
+  }
+  return maxError;
 }
 
 /** Saves a track's header and `segments` as one MP4 in `directory`, and returns its path. */
@@ -94,13 +102,12 @@ export async function saveSegments(
   trackName: string,
   segments: { fileName: string }[],
 ) {
-  const fileNames = segments.map(({ fileName }) => fileName);
-  const files = await Promise.all(
-    [`${trackName}-init.mp4`, ...fileNames].map(fileName =>
-      readStreamFile(streamUrl, fileName),
-    ),
+  const bodies = await Promise.all(
+    segments.map(({ fileName }) => readStreamFile(streamUrl, fileName)),
   );
+  // By now the header needs no encode of its own.
+  const header = await readStreamFile(streamUrl, `${trackName}-init.mp4`);
   const path = join(directory, `${randomUUID()}.mp4`);
-  await writeFile(path, files);
+  await writeFile(path, [header, ...bodies]);
   return path;
 }

@@ -27,6 +27,7 @@ import { readFrames } from '../../support/timedClips';
 const server = setUpTestServer();
 const studio = setUpStudio(server, beforeAll);
 
+const createShortClip = () => createClip({ seconds: 0.2 });
 const getMediaId = ({ thumbKey }) => thumbKey.split('/')[0];
 const matchBuildOf = asset => eq(mediaBuilds.mediaId, getMediaId(asset));
 const getAsset = ({ id }) => studio.member.get(`/assets/${id}`);
@@ -61,7 +62,7 @@ describe('once the renditions exist', () => {
   let streamUrl;
   let asset;
   beforeAll(async () => {
-    const upload = await uploadHeld(createClip());
+    const upload = await uploadHeld(createShortClip());
     streamUrl = upload.streamUrl;
     asset = await upload.finishBuild();
   });
@@ -88,17 +89,23 @@ describe('once the renditions exist', () => {
 });
 
 describe('a rebuild', () => {
-  test('keeps the old previews until it replaces all of them', async () => {
-    const asset = await ingestFile(studio, await createClip());
+  let asset;
+  let during;
+  let rebuilt;
+  beforeAll(async () => {
+    asset = await ingestFile(studio, await createShortClip());
     const releaseEncodes = await holdEncodes(server);
     await requestRebuild([asset.id]);
-    const during = await waitForProcessing(
+    during = await waitForProcessing(
       studio.member,
       asset.id,
       ({ progress }) => progress !== null,
     );
     await releaseEncodes();
-    const rebuilt = await waitForProcessing(studio.member, asset.id);
+    rebuilt = await waitForProcessing(studio.member, asset.id);
+  });
+
+  test('keeps the old previews until it replaces all of them', () => {
     const oldKeys = listPreviewKeys(asset);
     expect([during.processing, listPreviewKeys(during)]).toEqual([
       true,
@@ -110,12 +117,10 @@ describe('a rebuild', () => {
   });
 
   test('serves a replaced rendition until the cleanup', async () => {
-    const { id, renditions } = await ingestFile(studio, await createClip());
-    await requestRebuild([id]);
-    const rebuilt = await waitForProcessing(studio.member, id);
-    expect(await getStatus(renditions[0].url)).toBe(200);
+    const [{ url }] = asset.renditions;
+    expect(await getStatus(url)).toBe(200);
     await runCleanup(rebuilt);
-    expect(await getStatus(renditions[0].url)).toBe(404);
+    expect(await getStatus(url)).toBe(404);
     expect(await getStatus(rebuilt.renditions[0].url)).toBe(200);
   });
 
@@ -127,7 +132,7 @@ describe('a rebuild', () => {
 });
 
 test('a deleted asset is not encoded until it is restored', async () => {
-  const { asset, releaseEncodes } = await uploadHeld(createClip());
+  const { asset, releaseEncodes } = await uploadHeld(createShortClip());
   const items = createItemClient(studio);
   const { deletionIds } = await items.delete([asset]);
   await releaseEncodes();
@@ -168,7 +173,7 @@ test('a rebuild recovers from the loss of a stored piece', async () => {
 });
 
 test('a build that has used all its attempts is retried later', async () => {
-  const { asset, finishBuild } = await uploadHeld(createClip());
+  const { asset, finishBuild } = await uploadHeld(createShortClip());
   await exhaustAttempts(asset);
 
   server.clock.offsetMs += 5 * 60_000;

@@ -64,6 +64,21 @@ test('a multitrack recording with no channel layout plays', async () => {
   ]);
 });
 
+test('an MP3 with frames appended after its counted ones lasts until their end', async () => {
+  const [counted, appended] = await Promise.all(
+    ['d=10', 'd=0.4 -write_xing 0 -id3v2_version 0'].map(async options =>
+      readFile(
+        await generateMedia(
+          'Take.mp3',
+          `-f lavfi -i anullsrc=r=48000:cl=mono:${options}`,
+        ),
+      ),
+    ),
+  );
+  const asset = await ingestFile(studio, Buffer.concat([counted, appended]));
+  expect(asset.durationMs).toBeCloseTo(10_430, -2);
+});
+
 test('cover art is the thumbnail, not a video', async () => {
   const path = await generateMedia('Song.mp3', [
     ...['-i', await createSound(), '-i', await createStill()],

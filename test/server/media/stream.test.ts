@@ -1,14 +1,22 @@
 import { sql } from 'drizzle-orm';
-import { range, sumBy } from 'es-toolkit';
-import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { once, range, sumBy } from 'es-toolkit';
+import {
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
 import { MemoryStorage } from '../../../dev/memoryStorage';
+import { createKeyToken } from '../../../server/src/features/media/keys';
 import { MAX_REQUESTS_PER_VIEWER } from '../../../server/src/features/media/stream/awaitedJobs';
 import { holdEncodes } from '../../support/heldEncodes';
 import { createClip, generateMedia } from '../../support/mediaFixtures';
 import { createNumberedClip } from '../../support/numberedClips';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import {
-  listSegments,
   readStreamFile,
   requestStreamFile,
   uploadForGuest,
@@ -29,51 +37,68 @@ const server = setUpTestServer({
 });
 const studio = setUpStudio(server, beforeAll);
 
-const uploadClip = async () =>
-  uploadForGuest(studio, await createClip({ seconds: 20, rate: '5' }));
+const uploadClip = once(async () =>
+  uploadForGuest(studio, await createClip({ seconds: 20, rate: '1' })),
+);
 
-async function listStreamFiles({ thumbKey }) {
-  const keys = await storage.listKeys(thumbKey.split('/')[0]);
-  return keys
-    .filter(key => key.includes('/stream-'))
-    .map(key => key.split('/')[2])
-    .sort();
+/** A stream of which nothing is encoded. Each has a new directory, so one inspection serves all. */
+async function openNewStream() {
+  const { asset } = await uploadClip();
+  const [mediaId] = asset.thumbKey.split('/');
+  const generation = createKeyToken();
+  await server.db.execute(sql`
+    with build as (update media_builds set generation = ${generation} where media_id = ${mediaId})
+    update media set previews = regexp_replace(previews::text, 'stream-[^/]+', ${`stream-${generation}`})::jsonb
+    where id = ${mediaId}`);
+  return waitAsGuest(studio, asset.id);
+}
+
+const getStreamDirectory = streamUrl =>
+  streamUrl.split('/').slice(-3, -1).join('/');
+
+async function listStreamFiles(streamUrl) {
+  const keys = await storage.listKeys(getStreamDirectory(streamUrl));
+  return keys.map(key => key.split('/')[2]).sort();
 }
 
 async function listSegmentJobs(streamUrl) {
+  const keyPrefix = getStreamDirectory(streamUrl).replace('/stream-', ':');
   const { rows } = await server.db.execute(sql`
     select split_part(key, '/', 2) as "fileName" from graphile_worker.jobs
-    where key like ${`${streamUrl.split('/').at(-3)}:%.m4s`} order by key`);
+    where key like ${`${keyPrefix}/%.m4s`} order by key`);
   return rows.map(row => row.fileName);
 }
 
 function seedStreamFile(streamUrl, fileName) {
-  const key = [...streamUrl.split('/').slice(-3, -1), fileName].join('/');
+  const key = `${getStreamDirectory(streamUrl)}/${fileName}`;
   storage.objects.set(key, Buffer.from('segment'));
 }
 
-async function saveLaterSegments(streamUrl, trackName) {
-  const segments = (await listSegments(streamUrl, trackName)).slice(1, 3);
-  return saveSegments(server.storageDirectory, streamUrl, trackName, segments);
-}
+const saveLaterSegments = (streamUrl, trackName) =>
+  saveSegments(
+    server.storageDirectory,
+    streamUrl,
+    trackName,
+    [1, 2].map(index => ({ fileName: `${trackName}-${index}.m4s` })),
+  );
+
+beforeAll(async () => {
+  await holdEncodes(server);
+});
 
 describe('with a worker', () => {
-  beforeAll(async () => {
-    await holdEncodes(server);
-  });
-
   test('a guest without downloads gets a stream, of which nothing is encoded yet', async () => {
-    const { asset } = await uploadClip();
+    const { asset, streamUrl } = await uploadClip();
     expect(asset).toMatchObject({
       processing: true,
       progress: 0,
       renditions: [{ label: 'stream', width: 160, frameExact: true }],
     });
-    expect(await listStreamFiles(asset)).toEqual([]);
+    expect(await listStreamFiles(streamUrl)).toEqual([]);
   });
 
   test('the start of a long clip is encoded before anyone asks', async () => {
-    const { asset } = await uploadForGuest(
+    const { streamUrl } = await uploadForGuest(
       studio,
       await createNumberedClip({
         rate: '2',
@@ -81,12 +106,12 @@ describe('with a worker', () => {
         outputArguments: '-g 4',
       }),
     );
-    await expect.poll(() => listStreamFiles(asset)).toContain('index.m3u8');
-    expect(await listStreamFiles(asset)).toContain('360p-0.m4s');
+    await expect.poll(() => listStreamFiles(streamUrl)).toContain('index.m3u8');
+    expect(await listStreamFiles(streamUrl)).toContain('360p-0.m4s');
   });
 
   test('the index names the picture and the sound', async () => {
-    const { streamUrl } = await uploadClip();
+    const { streamUrl } = await openNewStream();
     expect(
       String(await readStreamFile(streamUrl, 'index.m3u8')).match(/\w+\.m3u8/g),
     ).toEqual(['audio.m3u8', '360p.m3u8']);
@@ -103,7 +128,7 @@ describe('with a worker', () => {
         await createNumberedClip({
           rate,
           frameCount: 2,
-          size: '854x480',
+          size: '400x400',
           outputArguments: '-g 1',
         }),
       );
@@ -114,21 +139,21 @@ describe('with a worker', () => {
   );
 
   test('a request for a header encodes no segment', async () => {
-    const { asset, streamUrl } = await uploadClip();
+    const { streamUrl } = await openNewStream();
     await readStreamFile(streamUrl, '360p-init.mp4');
-    expect(await listStreamFiles(asset)).toEqual(['360p-init.mp4']);
+    expect(await listStreamFiles(streamUrl)).toEqual(['360p-init.mp4']);
   });
 
   test("a header that is encoded alone equals a segment's", async () => {
-    const [first, second] = await Promise.all([uploadClip(), uploadClip()]);
-    await readStreamFile(second.streamUrl, '360p-9.m4s');
-    expect(await readStreamFile(first.streamUrl, '360p-init.mp4')).toEqual(
-      await readStreamFile(second.streamUrl, '360p-init.mp4'),
-    );
+    const first = await openNewStream();
+    const header = await readStreamFile(first.streamUrl, '360p-init.mp4');
+    const { streamUrl } = await openNewStream();
+    await readStreamFile(streamUrl, '360p-9.m4s');
+    expect(await readStreamFile(streamUrl, '360p-init.mp4')).toEqual(header);
   });
 
   test('a running encode stops when its viewer leaves', async () => {
-    const { asset, streamUrl } = await uploadClip();
+    const { asset, streamUrl } = await openNewStream();
     const originalKey = `${asset.thumbKey.split('/')[0]}/original`;
     const readObject = storage.readObject.bind(storage);
     // FFmpeg waits for its input until it is killed.
@@ -159,20 +184,20 @@ describe('with a worker', () => {
   });
 
   test('viewers share one encode of a segment, and the next one follows', async () => {
-    const { asset, streamUrl } = await uploadClip();
+    const { streamUrl } = await openNewStream();
     const writeSpy = vi.spyOn(storage, 'writeObject');
     onTestFinished(() => writeSpy.mockRestore());
     await Promise.all(
       range(20).map(() => readStreamFile(streamUrl, '360p-4.m4s')),
     );
     await expect
-      .poll(() => listStreamFiles(asset))
+      .poll(() => listStreamFiles(streamUrl))
       .toEqual(['360p-4.m4s', '360p-5.m4s', '360p-init.mp4']);
     expect(writeSpy).toHaveBeenCalledTimes(3);
   });
 
   test('a file that the stream does not have is not found', async () => {
-    const { streamUrl } = await uploadClip();
+    const { streamUrl } = await openNewStream();
     for (const fileName of ['360p-10.m4s', '360p-01.m4s', '1080p.m3u8']) {
       expect((await requestStreamFile(streamUrl, fileName)).status).toBe(404);
     }
@@ -241,7 +266,7 @@ describe('with a worker', () => {
   });
 
   test('a storage fault is answered with 503, and the stream outlives it', async () => {
-    const { streamUrl } = await uploadClip();
+    const { streamUrl } = await openNewStream();
     const readSpy = vi
       .spyOn(storage, 'readObject')
       .mockRejectedValue(new Error('storage is down'));
@@ -256,9 +281,11 @@ describe('with no free worker', () => {
   let asset;
   let streamUrl;
   beforeAll(async () => {
-    await holdEncodes(server);
-    ({ asset, streamUrl } = await uploadClip());
+    await uploadClip();
     await server.restartWorker([]);
+  });
+  beforeEach(async () => {
+    ({ asset, streamUrl } = await openNewStream());
   });
 
   const countQueuedSegments = async () =>
@@ -298,43 +325,33 @@ describe('with no free worker', () => {
     expect((await requestStreamFile(streamUrl, '360p-9.m4s')).status).toBe(503);
     expect(await countQueuedSegments()).toBe(MAX_REQUESTS_PER_VIEWER);
   });
-});
 
-describe('the lookahead', () => {
-  let uploads;
-  beforeAll(async () => {
-    await holdEncodes(server);
-    uploads = await Promise.all(range(3).map(uploadClip));
-    await server.restartWorker([]);
-  });
+  describe('the lookahead', () => {
+    function readSeededSegment(url, fileName) {
+      seedStreamFile(url, fileName);
+      return readStreamFile(url, fileName);
+    }
 
-  function readSeededSegment(streamUrl, fileName) {
-    seedStreamFile(streamUrl, fileName);
-    return readStreamFile(streamUrl, fileName);
-  }
+    test('is cancelled by a seek', async () => {
+      await readSeededSegment(streamUrl, '360p-1.m4s');
+      await readSeededSegment(streamUrl, '360p-6.m4s');
+      expect(await listSegmentJobs(streamUrl)).toEqual(['360p-7.m4s']);
+    });
 
-  test('is cancelled by a seek', async () => {
-    const { streamUrl } = uploads[0];
-    await readSeededSegment(streamUrl, '360p-1.m4s');
-    await readSeededSegment(streamUrl, '360p-6.m4s');
-    expect(await listSegmentJobs(streamUrl)).toEqual(['360p-7.m4s']);
-  });
+    test('stays for another viewer at the same position', async () => {
+      const otherVisit = await waitAsGuest(studio, asset.id);
+      await readSeededSegment(streamUrl, '360p-1.m4s');
+      await readSeededSegment(otherVisit.streamUrl, '360p-1.m4s');
+      await readSeededSegment(streamUrl, '360p-6.m4s');
+      expect(await listSegmentJobs(streamUrl)).toEqual([
+        '360p-2.m4s',
+        '360p-7.m4s',
+      ]);
+    });
 
-  test('stays for another viewer at the same position', async () => {
-    const { asset, streamUrl } = uploads[1];
-    const otherVisit = await waitAsGuest(studio, asset.id);
-    await readSeededSegment(streamUrl, '360p-1.m4s');
-    await readSeededSegment(otherVisit.streamUrl, '360p-1.m4s');
-    await readSeededSegment(streamUrl, '360p-6.m4s');
-    expect(await listSegmentJobs(streamUrl)).toEqual([
-      '360p-2.m4s',
-      '360p-7.m4s',
-    ]);
-  });
-
-  test("leaves out a video's sound", async () => {
-    const { streamUrl } = uploads[2];
-    await readSeededSegment(streamUrl, 'audio-1.m4s');
-    expect(await listSegmentJobs(streamUrl)).toEqual([]);
+    test("leaves out a video's sound", async () => {
+      await readSeededSegment(streamUrl, 'audio-1.m4s');
+      expect(await listSegmentJobs(streamUrl)).toEqual([]);
+    });
   });
 });

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { range } from 'es-toolkit';
+import { memoize, range } from 'es-toolkit';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 import type { Asset } from '../../../domain/schemas/assets';
@@ -19,6 +19,12 @@ import {
 const H264 = '-c:v libx264 -preset veryfast -pix_fmt yuv420p';
 const GREEN: Color = [48, 192, 80];
 const GREEN_INPUT = '-f lavfi -i color=0x30c050:s=160x90:d=0.12,format=rgb24';
+const ANAMORPHIC_SD = `-vf scale=80:90,setsar=2 ${H264}`;
+const RGB_WITH_SURROUND =
+  '-f lavfi -i aevalsrc=0.8*sin(2000*t):c=5.1:d=0.2 -c:a pcm_f32le -c:v qtrle';
+const TRANSPARENT_DUAL_MONO = `-f lavfi -i color=red@0:s=64x36:d=0.04,format=rgba,pad=64:72:0:36:white
+  -f lavfi -i aevalsrc=0:d=0.2 -f lavfi -i aevalsrc=0.5*sin(2000*t):d=0.2 -map 0 -map 1 -map 2
+  -c:v prores_ks -profile:v 4444 -c:a pcm_s16le -metadata location=+46.5586+007.8353/`;
 
 const server = setUpTestServer();
 let studio: Studio;
@@ -26,8 +32,11 @@ beforeAll(async () => {
   studio = await createStudio(server);
 });
 
+// Tests of one file's picture, sound and metadata share its ingest.
+const ingestOnce = memoize((path: string) => ingestFile(studio, path));
+
 async function ingestGenerated(fileName: string, args: string) {
-  const asset = await ingestFile(studio, await generateMedia(fileName, args));
+  const asset = await ingestOnce(await generateMedia(fileName, args));
   return {
     ...asset,
     renditionPath: getStoredPath(server, asset.renditions[0]?.key),
@@ -90,14 +99,14 @@ test.each([
 ])(
   'a clip with %s keeps each frame once, in order',
   async (_description, fileName, rate, options, isVariable) => {
-    const input = `-f lavfi -i color=s=64x36:r=${rate},geq=lum=20+10*N:cb=128:cr=128 -frames:v 20`;
+    const input = `-f lavfi -i color=s=64x36:r=${rate},geq=lum=60+9*N:cb=128:cr=128 -frames:v 20`;
     const asset = await ingestGenerated(fileName, `${input} ${options}`);
     const frames = await decodeMedia(
       asset.renditionPath,
       '-fps_mode passthrough -s 2x2 -f rawvideo',
     );
     const frameNumbers = range(0, frames.length, 6).map(offset =>
-      Math.abs(Math.round((frames[offset] - 20) / 10)),
+      Math.abs(Math.round((frames[offset] - 60) / 9)),
     );
     expect(frameNumbers).toEqual(range(20));
     expect(asset.frameTiming).toMatchObject({
@@ -132,7 +141,7 @@ test('a rotated phone clip is upright and portrait in the rendition and the thum
 test('an anamorphic clip is unsqueezed in the rendition and the thumbnail', async () => {
   const asset = await ingestGenerated(
     'anamorphic.mp4',
-    `${GREEN_INPUT} -vf scale=80:90,setsar=2 ${H264}`,
+    `${GREEN_INPUT} ${ANAMORPHIC_SD}`,
   );
   for (const picture of await readPreviews(asset)) {
     expect(await sharp(picture).metadata()).toMatchObject({
@@ -145,7 +154,7 @@ test('an anamorphic clip is unsqueezed in the rendition and the thumbnail', asyn
 test('each tile of the scrub sheet shows the frame at its time, also after the picture ends', async () => {
   const { scrubSheet } = await ingestGenerated(
     'steps.mov',
-    `-f lavfi -i color=s=64x36:r=2:d=4.5,geq=lum=16+21.9*N:cb=128:cr=128 -f lavfi -i sine=d=9 -c:a pcm_s16le ${H264}`,
+    `-f lavfi -i color=s=64x36:r=2:d=4.5,geq=lum=235-21.9*N:cb=128:cr=128 -f lavfi -i anullsrc=r=8000:cl=mono:d=9 -c:a pcm_s16le ${H264}`,
   );
   expect(scrubSheet).toMatchObject({
     tileCount: 9,
@@ -162,7 +171,7 @@ test('each tile of the scrub sheet shows the frame at its time, also after the p
       ),
     ),
   );
-  expect(colors.map(([red]) => Math.round(red / 25.5))).toEqual([
+  expect(colors.map(([red]) => Math.round((255 - red) / 25.5))).toEqual([
     0, 2, 4, 6, 8, 8, 8, 8, 8,
   ]);
 });
@@ -171,11 +180,11 @@ test.each([
   [
     'untagged HD',
     'hd.mp4',
-    `-vf scale=1280:544:out_color_matrix=bt709,setsar=1,setparams=colorspace=unknown ${H264}`,
+    `-vf scale=1280:64:out_color_matrix=bt709,setsar=1,setparams=colorspace=unknown ${H264}`,
   ],
-  ['untagged SD', 'sd.mp4', H264],
+  ['untagged SD', 'anamorphic.mp4', ANAMORPHIC_SD],
   ['full-range', 'full.avi', '-c:v mjpeg -pix_fmt yuvj422p -q:v 2'],
-  ['RGB', 'rgb.mov', '-c:v qtrle'],
+  ['RGB', 'rgb.mov', RGB_WITH_SURROUND],
   [
     'BT.2020',
     'wide.mkv',
@@ -192,12 +201,9 @@ test.each([
 );
 
 test('the colour under transparent pixels stays hidden', async () => {
-  const asset = await ingestGenerated(
-    'alpha.mov',
-    '-f lavfi -i color=red@0:s=160x90:d=0.12,format=rgba -c:v prores_ks -profile:v 4444',
-  );
+  const asset = await ingestGenerated('alpha.mov', TRANSPARENT_DUAL_MONO);
   expectColor(
-    await readColor(await decodeFirstFrame(asset.renditionPath)),
+    await readColor(await decodeFirstFrame(asset.renditionPath), 0.5, 0.75),
     [0, 0, 0],
   );
 });
@@ -214,10 +220,7 @@ test('a clip that opens on black gets a later frame as its poster', async () => 
 });
 
 test('two mono tracks become left and right', async () => {
-  const asset = await ingestGenerated(
-    'dual.mov',
-    `${GREEN_INPUT} -f lavfi -i aevalsrc=0:d=0.5 -f lavfi -i aevalsrc=0.5*sin(2000*t):d=0.5 -map 0 -map 1 -map 2 -c:a pcm_s16le ${H264}`,
-  );
+  const asset = await ingestGenerated('alpha.mov', TRANSPARENT_DUAL_MONO);
   expect(await readChannelPeaks(asset.renditionPath)).toEqual([
     expect.closeTo(0, 1),
     expect.closeTo(0.5, 0.7),
@@ -226,8 +229,8 @@ test('two mono tracks become left and right', async () => {
 
 test('loud 5.1 sound is mixed down without clipping', async () => {
   const asset = await ingestGenerated(
-    'surround.mov',
-    `${GREEN_INPUT} -f lavfi -i aevalsrc=0.8*sin(2000*t):c=5.1:d=0.5 -c:a pcm_f32le ${H264}`,
+    'rgb.mov',
+    `${GREEN_INPUT} ${RGB_WITH_SURROUND}`,
   );
   expect(await readChannelPeaks(asset.renditionPath)).toEqual([
     expect.closeTo(0.8, 0.5),
@@ -287,10 +290,7 @@ test.each([
 );
 
 test('renditions carry no location', async () => {
-  const asset = await ingestGenerated(
-    'located.mov',
-    `${GREEN_INPUT} ${H264} -metadata location=+46.5586+007.8353/`,
-  );
+  const asset = await ingestGenerated('alpha.mov', TRANSPARENT_DUAL_MONO);
   expect(
     (await readFile(getStoredPath(server, asset.storageKey))).includes(
       '+46.5586',
