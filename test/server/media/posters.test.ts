@@ -1,10 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
-import { waitForProcessing } from '../../../dev/uploadFile';
-import { versions } from '../../../server/src/features/assets/tables';
+import { createItemClient } from '../../support/itemSteps';
 import { createSound, generateMedia } from '../../support/mediaFixtures';
+import { runQueuedJobs } from '../../support/runQueuedJobs';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
-import { createStudio, seedAsset } from '../../support/studio';
 import { ingestFile } from '../../support/uploadSteps';
 import { expectColor, getStoredPath, readColor } from './inspection';
 
@@ -38,38 +37,78 @@ test.each([
 );
 
 describe('a chosen frame', () => {
-  // Each frame is 20 levels brighter than the one before.
-  const FRAME_COLOR = [140, 140, 140];
+  // Each frame is 20 levels darker than the one before.
+  const FRAME_COLOR = [115, 115, 115];
   const chooseFrame = (asset, frame: number) =>
     studio.member.send('PUT', `/assets/${asset.id}/thumbnail`, { frame });
+  const getAsset = ({ id }) => studio.admin.get(`/assets/${id}`);
+  const waitForNewThumbnail = previous =>
+    vi.waitUntil(
+      async () => {
+        const updated = await getAsset(previous);
+        return updated.thumbKey !== previous.thumbKey && updated;
+      },
+      { timeout: 60_000, interval: 200 },
+    );
+  let original;
+  let earlierCopy;
   let asset;
+
+  async function copyToNewProject({ id }) {
+    const { admin, workspace } = studio;
+    const project = await admin.post('/projects', {
+      workspaceId: workspace.id,
+      name: randomUUID(),
+    });
+    await createItemClient(studio).copy([{ id }], { id: project.rootFolderId });
+    return (await admin.get(`/projects/${project.id}/changes`)).assets[0];
+  }
 
   beforeAll(async () => {
     const path = await generateMedia(
       'ramp.mp4',
-      `-f lavfi -i color=s=64x36:r=24000/1001,geq=lum=16+17.176*N:cb=128:cr=128 -frames:v 12
+      `-f lavfi -i color=s=64x36:r=24000/1001,geq=lum=235-17.176*N:cb=128:cr=128 -frames:v 12
        -c:v libx264 -pix_fmt yuv420p`,
     );
-    const { id, thumbKey } = await ingestFile(studio, path);
-    await chooseFrame({ id }, 7);
-    asset = await vi.waitUntil(
-      async () => {
-        const updated = await studio.member.get(`/assets/${id}`);
-        return updated.thumbKey !== thumbKey && updated;
-      },
-      { timeout: 60_000 },
-    );
+    original = await ingestFile(studio, path);
+    earlierCopy = await copyToNewProject(original);
+    await chooseFrame(original, 7);
+    asset = await waitForNewThumbnail(original);
   });
 
   test('becomes the thumbnail', async () => {
     expectColor(await readPoster(asset), FRAME_COLOR);
   });
 
-  test('outlasts a rebuild', async () => {
+  test('is served', async () => {
+    expect((await fetch(asset.thumbUrl)).status).toBe(200);
+  });
+
+  test("is the project's picture", async () => {
+    const { projects } = await studio.member.get('/overview');
+    expect(projects).toContainEqual(
+      expect.objectContaining({
+        id: asset.projectId,
+        thumbKey: asset.thumbKey,
+      }),
+    );
+  });
+
+  test('leaves the thumbnail of a copy in another project', async () => {
+    const { thumbKey, thumbnails } = original;
+    expect(await getAsset(earlierCopy)).toMatchObject({ thumbKey, thumbnails });
+  });
+
+  test('goes with a later copy', async () => {
+    expect((await copyToNewProject(asset)).thumbKey).toBe(asset.thumbKey);
+  });
+
+  test('outlasts a rebuild and its cleanup', async () => {
     await studio.member.post(`/projects/${asset.projectId}/preview-rebuilds`, {
       targets: [{ assetId: asset.id }],
     });
-    const rebuilt = await waitForProcessing(studio.member, asset.id);
+    const rebuilt = await waitForNewThumbnail(asset);
+    await runQueuedJobs(server, 'clean_up_build');
     expectColor(await readPoster(rebuilt), FRAME_COLOR);
   });
 
@@ -77,17 +116,6 @@ describe('a chosen frame', () => {
     expect((await chooseFrame(asset, 12)).body.message).toBe(
       "This video's last frame is 11.",
     );
-  });
-
-  test("is refused if it would change a copy in another team's project", async () => {
-    const original = await seedAsset(studio, { name: 'Copied.mp4' });
-    const copy = await seedAsset(await createStudio(server));
-    const [mediaId] = original.storageKey.split('/');
-    await server.services.db
-      .update(versions)
-      .set({ mediaId })
-      .where(eq(versions.id, copy.versionId));
-    expect((await chooseFrame(original, 0)).status).toBe(403);
   });
 
   test('is refused for a sound', async () => {

@@ -1,21 +1,18 @@
-import { and, eq, isNull, not } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { ChoosePosterRequest } from '../../../../domain/schemas/assets';
-import type { Executor } from '../../platform/database';
 import {
   createInvalidInputError,
   createNotFoundError,
   HttpError,
 } from '../../platform/http/errors';
-import { enqueueJob } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
-import { listViewerAccess } from '../access/projectAccess';
 import type { Viewer } from '../access/viewer';
-import { findPosterSource, REPLACE_POSTER_JOB } from '../media/chosenPoster';
+import { enqueuePosterJob, findPosterSource } from '../media/chosenPoster';
 import { media, type MediaRow } from '../media/tables';
 import { writeProjectAs } from '../writing/writeProject';
 import { loadTargets } from './editableAssets';
 import { getAssetProjectId } from './records';
-import { assets, versions } from './tables';
+import { versions } from './tables';
 
 function assertUsableFrame(row: MediaRow, frame: number): void {
   if (row.processing) {
@@ -34,37 +31,6 @@ function assertUsableFrame(row: MediaRow, frame: number): void {
   if (frame >= timing.frameCount) {
     throw createInvalidInputError(
       `This video's last frame is ${timing.frameCount - 1}.`,
-    );
-  }
-}
-
-/** Copies share their media, so its thumbnail changes in each of their projects and shares. */
-async function assertCanEditCopies(
-  tx: Executor,
-  viewer: Viewer,
-  mediaId: string,
-): Promise<void> {
-  const rows = await tx
-    .selectDistinct({ projectId: assets.projectId })
-    .from(versions)
-    .innerJoin(assets, eq(assets.id, versions.assetId))
-    .where(
-      and(
-        eq(versions.mediaId, mediaId),
-        isNull(versions.deletedAt),
-        not(assets.deleted),
-      ),
-    );
-  const projectIds = rows.map(row => row.projectId);
-  const accessList = await listViewerAccess(tx, viewer, projectIds);
-  const editable = accessList.filter(({ permissions }) =>
-    permissions.includes('organize'),
-  );
-  if (editable.length < projectIds.length) {
-    throw new HttpError(
-      403,
-      'forbidden',
-      "This video shares its thumbnail with a copy in a project that you can't edit.",
     );
   }
 }
@@ -89,19 +55,16 @@ export async function choosePoster(
             .from(media)
             .innerJoin(versions, eq(versions.mediaId, media.id))
             .where(eq(versions.id, target.versionId))
-            .for('no key update', { of: media })
         : [];
-      if (!found) {
+      if (!target || !found) {
         throw createNotFoundError('asset');
       }
-      const mediaId = found.row.id;
-      await assertCanEditCopies(tx, viewer, mediaId);
       assertUsableFrame(found.row, frame);
       await tx
-        .update(media)
+        .update(versions)
         .set({ posterFrame: frame })
-        .where(eq(media.id, mediaId));
-      await enqueueJob(tx, REPLACE_POSTER_JOB, { mediaId });
+        .where(eq(versions.id, target.versionId));
+      await enqueuePosterJob(tx, found.row.id);
     },
   );
 }

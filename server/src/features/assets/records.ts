@@ -16,12 +16,19 @@ import {
 } from '../decisions/visibleReviews';
 import { media, type MediaRow } from '../media/tables';
 import type { ShareRow } from '../shares/tables';
-import { assets, versions, type AssetRow, type VersionRow } from './tables';
+import {
+  assets,
+  VERSION_THUMB_KEY,
+  versions,
+  type AssetRow,
+  type VersionRow,
+} from './tables';
 
 interface JoinedRow {
   assets: AssetRow;
   versions: VersionRow;
   media: MediaRow;
+  thumbKey: string | null;
   review: StoredReview;
   sharedTitle: string;
 }
@@ -59,7 +66,7 @@ function toVersionRecord(
     durationMs: mediaRow.durationMs,
     width: mediaRow.width,
     height: mediaRow.height,
-    thumbKey: mediaRow.thumbKey,
+    thumbKey: row.thumbKey,
     processing: mediaRow.processing,
     progress: mediaRow.progress,
     previewError: mediaRow.previewError,
@@ -75,6 +82,7 @@ function toVersionRecord(
     verdict,
     approval,
     ...mediaRow.previews,
+    thumbnails: version.thumbnails ?? mediaRow.previews.thumbnails,
     renditions: mediaRow.previews.renditions.filter(
       rendition => hasOriginal || rendition.label !== 'original',
     ),
@@ -141,6 +149,7 @@ export async function listAssetRecords(
       assets,
       versions,
       media,
+      thumbKey: VERSION_THUMB_KEY,
       review: selectReview(versions.id),
       sharedTitle: share
         ? selectSharedTitle(share.id, versions.id)

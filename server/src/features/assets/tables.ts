@@ -17,6 +17,7 @@ import {
   type Asset,
   type FieldPatch,
 } from '../../../../domain/schemas/assets';
+import type { Thumbnail } from '../../../../domain/schemas/media';
 import {
   createIdColumn,
   createRevisionColumn,
@@ -105,6 +106,10 @@ export const versions = pgTable(
     uploaderId: uuid(),
     /** The asset's Status when this version stopped being the newest. It applies if it is again. */
     savedStatus: text({ enum: STATUSES }).notNull().default('needs_review'),
+    /** The frame that the team chose. It is not on the media, which copies share. */
+    posterFrame: integer(),
+    /** Of `posterFrame`, once a job has made them. They replace the media's own. */
+    thumbnails: jsonb().$type<Thumbnail[]>(),
     deletedAt: createTimestampColumn(),
     createdAt: createTimestampColumn().notNull(),
   },
@@ -114,6 +119,13 @@ export const versions = pgTable(
   ],
 );
 export type VersionRow = typeof versions.$inferSelect;
+
+// For a join of `versions` and `media`.
+export const VERSION_THUMBNAILS = sql<
+  Thumbnail[]
+>`coalesce(${versions.thumbnails}, ${media.previews} -> 'thumbnails')`;
+export const VERSION_THUMB_KEY = sql<string | null>`coalesce(
+  ${versions.thumbnails} #>> '{1,key}', ${versions.thumbnails} #>> '{0,key}', ${media.thumbKey})`;
 
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Drizzle infers row types from the builders.
 export const createVersionReferenceColumns = () => ({

@@ -25,7 +25,7 @@ import {
   type ApprovalRequestRow,
   type ApproverRow,
 } from '../approvals/tables';
-import { assets, versions } from '../assets/tables';
+import { assets, VERSION_THUMB_KEY, versions } from '../assets/tables';
 import { media } from '../media/tables';
 import { projects, type ProjectRow } from '../projects/tables';
 import { shareMailOptOuts, shares, type ShareRow } from '../shares/tables';
@@ -104,7 +104,7 @@ function listVersions(executor: Executor, requestIds: string[]) {
       versionNumber: versions.number,
       mediaId: media.id,
       kind: media.kind,
-      thumbKey: media.thumbKey,
+      thumbKey: VERSION_THUMB_KEY,
       isLatest: sql<boolean>`${versions.id} = ${assets.versionId}`,
       isTrashed: sql<boolean>`${assets.deleted} or ${versions.deletedAt} is not null`,
       isShared: matchCoveredVersion(shareId, versions.id).mapWith(Boolean),

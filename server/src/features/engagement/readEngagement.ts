@@ -5,7 +5,7 @@ import type { Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import { requireProjectAccess } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
-import { assets, versions } from '../assets/tables';
+import { assets, versions, VERSION_THUMB_KEY } from '../assets/tables';
 import { media } from '../media/tables';
 import { VISIT_AUTHOR_ID } from '../shares/engagementTotals';
 import { listSharedAssets } from '../shares/sharedAssets';
@@ -30,7 +30,7 @@ async function listEngagedVersions(
     .select({
       name: assets.name,
       kind: media.kind,
-      thumbKey: media.thumbKey,
+      thumbKey: VERSION_THUMB_KEY,
       durationMs: media.durationMs,
       versionId: versions.id,
       versionNumber: versions.number,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import type { AssetFields } from '../../../../domain/fieldPatch';
 import type { Executor } from '../../platform/database';
-import { assets, versions } from '../assets/tables';
+import { assets, versions, type VersionRow } from '../assets/tables';
 import { reconcileCaptions } from '../captions/reconcileCaptions';
 import {
   buildFieldSearchKey,
@@ -15,7 +15,8 @@ import type { FolderRow } from '../folders/tables';
 import type { AuthorizedWrite } from '../writing/writeProject';
 import { matchContainedAssets, type Item } from './loadItems';
 
-export interface SourceAsset extends AssetFields {
+export interface SourceAsset
+  extends AssetFields, Pick<VersionRow, 'posterFrame' | 'thumbnails'> {
   id: string;
   folderId: string;
   name: string;
@@ -42,6 +43,8 @@ export function listSourceAssets(
       custom,
       mediaId: versions.mediaId,
       versionName: versions.name,
+      posterFrame: versions.posterFrame,
+      thumbnails: versions.thumbnails,
     })
     .from(assets)
     .innerJoin(versions, eq(versions.id, assets.versionId))
@@ -87,7 +90,8 @@ async function insertAssets(
     with copied as (
       select * from json_to_recordset(${JSON.stringify(rows)}::json) as (
         id uuid, "folderId" uuid, "versionId" uuid, "mediaId" uuid, "versionName" text, name text, "nameKey" text,
-        "searchKey" text, "fieldSearchKey" text, status text, rating int, tags jsonb, custom jsonb)
+        "searchKey" text, "fieldSearchKey" text, status text, rating int, tags jsonb, custom jsonb,
+        "posterFrame" int, thumbnails jsonb)
     ), inserted_assets as (
       insert into assets (id, folder_id, version_id, name, name_key, search_key, field_search_key,
         status, rating, tags, custom, project_id, uploader_id, revision, created_at, updated_at)
@@ -95,8 +99,8 @@ async function insertAssets(
         status, rating, tags, custom, ${projectId}, ${userId}, ${revision}, ${timestamp}, ${timestamp}
       from copied
     )
-    insert into versions (id, asset_id, media_id, name, number, uploader_id, created_at)
-    select "versionId", id, "mediaId", "versionName", 1, ${userId}, ${timestamp} from copied`);
+    insert into versions (id, asset_id, media_id, name, poster_frame, thumbnails, number, uploader_id, created_at)
+    select "versionId", id, "mediaId", "versionName", "posterFrame", thumbnails, 1, ${userId}, ${timestamp} from copied`);
 }
 
 /** Copies `items` into `destination` under their `name`s. Assets outside `items` are skipped. */

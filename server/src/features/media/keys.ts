@@ -38,11 +38,6 @@ export function createKeyToken(): string {
   return randomBytes(5).toString('hex');
 }
 
-/** A chosen poster's token is known before its files are stored, so that a cleanup can spare them. */
-export function getPosterKeyToken(posterFrame: number | null): string {
-  return `frame${posterFrame}`;
-}
-
 export function getPreviewPrefix(mediaId: string, keyToken: string): string {
   return `${mediaId}/previews-${keyToken}/`;
 }

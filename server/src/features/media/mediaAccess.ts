@@ -36,6 +36,7 @@ interface MediaUsage {
   projectId: string;
   previews: MediaPreviews;
   retiredKeys: string[];
+  chosenThumbnailKeys: string[];
   /** Every version that uses the media in this project is deleted. */
   isTrashed: boolean;
 }
@@ -50,6 +51,9 @@ function listMediaUsages(
       projectId: assets.projectId,
       previews: media.previews,
       retiredKeys: media.retiredKeys,
+      chosenThumbnailKeys: sql<
+        string[]
+      >`jsonb_path_query_array(jsonb_agg(distinct ${versions.thumbnails}), '$[*][*].key')`,
       isTrashed: sql<boolean>`bool_and(${assets.deleted} or ${versions.deletedAt} is not null)`,
     })
     .from(versions)
@@ -66,8 +70,10 @@ function canReadInProject(
   usage: MediaUsage,
   key: string,
 ): boolean {
-  const { previews, isTrashed } = usage;
-  const isThumbnail = previews.thumbnails.some(entry => entry.key === key);
+  const { previews, chosenThumbnailKeys, isTrashed } = usage;
+  const isThumbnail =
+    previews.thumbnails.some(entry => entry.key === key) ||
+    chosenThumbnailKeys.includes(key);
   if (isTrashed) {
     return isThumbnail && isTeamRole(access.role);
   }

@@ -12,6 +12,7 @@ import type { Services } from '../../platform/services';
 import { comparisons } from '../comparisons/tables';
 import { writeMedia } from './announceMedia';
 import { matchBuild, type MediaBuild } from './buildRows';
+import { enqueuePosterJob } from './chosenPoster';
 import { listPreviewKeys } from './keys';
 import { enqueueNextStages } from './stageQueue';
 import {
@@ -81,7 +82,7 @@ function mergeFacts(
 }
 
 /** The columns that follow from replacing the row's previews. */
-export function derivePreviewColumns(
+function derivePreviewColumns(
   row: MediaRow,
   previews: MediaPreviews,
 ): Partial<MediaRow> {
@@ -144,6 +145,7 @@ function updateBuild(
             eq(comparisons.toMediaId, mediaId),
           ),
         );
+      await enqueuePosterJob(tx, mediaId);
     }
     if (update.build.state) {
       await enqueueNextStages(tx, { ...build, ...update.build });

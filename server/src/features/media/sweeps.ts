@@ -5,7 +5,8 @@ import { versions } from '../assets/tables';
 import { writeMedia } from './announceMedia';
 import { matchBuild, matchLiveBuilds } from './buildRows';
 import { resumeBuilds } from './builds';
-import { getPosterKeyToken, getPreviewPrefix, listPreviewKeys } from './keys';
+import { listChosenPosterKeys } from './chosenPoster';
+import { listPreviewKeys } from './keys';
 import { publishFailure } from './publishMedia';
 import { matchPendingStage } from './stageQueue';
 import { SERVER_FAILURE } from './stages/runStage';
@@ -87,7 +88,7 @@ export async function cleanUpBuild(
     uniq(storedKeys.map(getTopLevelEntry)),
     [
       row.storageKey,
-      getPreviewPrefix(mediaId, getPosterKeyToken(row.posterFrame)),
+      ...(await listChosenPosterKeys(db, row)),
       ...listPreviewKeys(row.previews),
     ].map(getTopLevelEntry),
   );

@@ -36,8 +36,6 @@ export const media = pgTable(
     width: integer(),
     height: integer(),
     thumbKey: text(),
-    /** The frame that the team chose for the thumbnails. */
-    posterFrame: integer(),
     previews: jsonb().$type<MediaPreviews>().notNull(),
     /** Keys that `previews` held until recently. They are served while viewers move to the new ones. */
     retiredKeys: text().array().notNull().default([]),

@@ -9,7 +9,7 @@ import type { Executor } from '../../platform/database';
 import { selectAuthor } from '../access/authors';
 import { selectSharedTitle } from '../access/shareCoverage';
 import { approvalRequests } from '../approvals/tables';
-import { assets, versions } from '../assets/tables';
+import { assets, VERSION_THUMB_KEY, versions } from '../assets/tables';
 import { comments } from '../comments/tables';
 import { selectVerdict } from '../decisions/selectVerdict';
 import { media } from '../media/tables';
@@ -43,7 +43,7 @@ function selectRows(
       versionDeletedAt: versions.deletedAt,
       verdict: selectVerdict(versions.id),
       kind: media.kind,
-      thumbKey: media.thumbKey,
+      thumbKey: VERSION_THUMB_KEY,
       comment: {
         text: comments.text,
         attachments: comments.attachments,

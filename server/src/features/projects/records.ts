@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Project } from '../../../../domain/schemas/projects';
 import type { Executor } from '../../platform/database';
 import type { ProjectAccess } from '../access/projectAccess';
+import { VERSION_THUMB_KEY } from '../assets/tables';
 import type { ProjectRow } from './tables';
 
 type ProjectSummary = Pick<
@@ -27,7 +28,7 @@ async function computeSummaries(
   // One grouped pass: a lateral count scans the table once per project when one project dominates it.
   const { rows } = await executor.execute<ProjectSummary>(sql`
     select counts.*, (
-      select media.thumb_key
+      select ${VERSION_THUMB_KEY}
       from assets
       join versions on versions.id = assets.version_id
       join media on media.id = versions.media_id

@@ -10,7 +10,7 @@ import {
 import { matchAnyId, type Database } from '../../platform/database';
 import { selectAuthor } from '../access/authors';
 import type { Membership } from '../access/projectAccess';
-import { assets, versions } from '../assets/tables';
+import { assets, VERSION_THUMB_KEY, versions } from '../assets/tables';
 import { comments } from '../comments/tables';
 import { listFieldRows } from '../fields/records';
 import { selectFolderNames } from '../folders/records';
@@ -28,7 +28,7 @@ interface SearchContext {
 const ASSET_COLUMNS = {
   name: assets.name,
   kind: media.kind,
-  thumbKey: media.thumbKey,
+  thumbKey: VERSION_THUMB_KEY,
   path: selectFolderNames(sql`folders.path || folders.id`),
 };
 

@@ -6,6 +6,7 @@ import type { Services } from '../../platform/services';
 import { checkCachedAccess } from '../access/accessCache';
 import { getShareState } from '../access/shareState';
 import { canSeeCleanPictures } from '../access/watermark';
+import { VERSION_THUMBNAILS, versions } from '../assets/tables';
 import { media } from '../media/tables';
 import { getStudio } from '../workspaces/studios';
 import { listSharedAssets } from './sharedAssets';
@@ -32,14 +33,15 @@ async function findCoverContent(
     return null;
   }
   const [row] = await db
-    .select({ previews: media.previews })
-    .from(media)
-    .where(eq(media.id, firstAsset.mediaId));
+    .select({ thumbnails: VERSION_THUMBNAILS })
+    .from(versions)
+    .innerJoin(media, eq(media.id, firstAsset.mediaId))
+    .where(eq(versions.id, firstAsset.versionId));
   return {
     layout: resolveLayout(share.layout, sharedAssets.length),
     studio: await getStudio(db, share.projectId),
     poster: canSeeCleanPictures({ share })
-      ? choosePoster(row?.previews.thumbnails ?? [], POSTER_PIXEL_WIDTH)
+      ? choosePoster(row?.thumbnails ?? [], POSTER_PIXEL_WIDTH)
       : null,
   };
 }

@@ -6,7 +6,7 @@ import type {
 } from '../../../../domain/schemas/shares';
 import type { PreviewFacts } from '../../../../domain/shareRules';
 import { matchAnyId, type Executor } from '../../platform/database';
-import { assets, versions } from '../assets/tables';
+import { assets, versions, VERSION_THUMB_KEY } from '../assets/tables';
 import { media } from '../media/tables';
 import { shareAssets } from './tables';
 
@@ -47,7 +47,7 @@ export function listSharedVersions(
       id: assets.id,
       name: assets.name,
       kind: media.kind,
-      thumbKey: media.thumbKey,
+      thumbKey: VERSION_THUMB_KEY,
       versionId: versions.id,
       versionNumber: versions.number,
       isLatest: sql<boolean>`${versions.id} = ${assets.versionId}`,

@@ -13,7 +13,7 @@ import {
 } from '../access/shareCoverage';
 import { matchLiveShares } from '../access/shareState';
 import type { UserViewer } from '../access/viewer';
-import { assets, versions } from '../assets/tables';
+import { assets, versions, VERSION_THUMB_KEY } from '../assets/tables';
 import { media } from '../media/tables';
 import { listMailRecipients } from './mailRecipients';
 import { listManagedProjectIds } from './managedShares';
@@ -72,7 +72,7 @@ export async function readVersionOffer(
       versionId: versions.id,
       versionNumber: versions.number,
       kind: media.kind,
-      thumbKey: media.thumbKey,
+      thumbKey: VERSION_THUMB_KEY,
     })
     .from(versionOffers)
     .innerJoin(versions, eq(versions.id, versionOffers.versionId))

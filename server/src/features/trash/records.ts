@@ -17,7 +17,12 @@ import {
   type ProjectAccess,
 } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
-import { assets, versions, type AssetRow } from '../assets/tables';
+import {
+  assets,
+  versions,
+  type AssetRow,
+  VERSION_THUMB_KEY,
+} from '../assets/tables';
 import { comments } from '../comments/tables';
 import { folders, type FolderRow } from '../folders/tables';
 import { media } from '../media/tables';
@@ -65,7 +70,7 @@ export function listTrashRows(
       },
       version: { number: removedVersions.number, commentCount },
       kind: media.kind,
-      thumbKey: media.thumbKey,
+      thumbKey: VERSION_THUMB_KEY,
       deletedByName: users.displayName,
     })
     .from(deletions)
