@@ -6,7 +6,7 @@ import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 const APP_FEATURE_TIERS = [
   ['auth', 'playback', 'annotations', 'fields', 'transfers'],
   ['changes', 'guides'],
-  ['comments', 'folders', 'versions'],
+  ['approvals', 'comments', 'folders', 'versions'],
   ['compare', 'captions'],
   ['player', 'browser', 'connection'],
   [

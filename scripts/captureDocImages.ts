@@ -37,7 +37,8 @@ function createSession(): Promise<Session> {
 }
 
 const admin = new ApiActor(serverUrl, (await createSession()).accessToken);
-const [share] = (await admin.get<{ items: [Share] }>('/shares')).items;
+// The oldest is the public one. The others belong to approval requests.
+const share: Share = (await admin.get('/shares')).items.at(-1);
 const { assets } = await admin.get<ChangePage>(
   `/projects/${share.projectId}/changes`,
 );

@@ -2,7 +2,7 @@ import type { Session } from '../../domain/schemas/auth';
 import type { WorkspaceRole } from '../../domain/schemas/projects';
 import { ApiActor } from '../apiActor';
 import type { Mailbox } from '../mailbox';
-import { DEMO_PASSWORD, DEMO_USERS } from './demoUsers';
+import { DEMO_PASSWORD, DEMO_USERS, type DemoUser } from './demoUsers';
 import { renderLogo } from './media/renderLogo';
 
 export interface Team {
@@ -19,12 +19,11 @@ async function takeSignInToken(
   return /token=([\w.-]+)/.exec(text)?.[1] ?? takeSignInToken(mailbox, email);
 }
 
-async function signUp(
+export async function signUp(
   anonymous: ApiActor,
   mailbox: Mailbox,
-  role: WorkspaceRole,
+  { email, displayName }: DemoUser,
 ): Promise<Team['users'][WorkspaceRole]> {
-  const { email, displayName } = DEMO_USERS[role];
   await anonymous.post('/auth/email-link', { email });
   const session = await anonymous.post<Session>('/auth/verify', {
     token: await takeSignInToken(mailbox, email),
@@ -40,7 +39,7 @@ export async function createTeam(
   anonymous: ApiActor,
   mailbox: Mailbox,
 ): Promise<Team> {
-  const admin = await signUp(anonymous, mailbox, 'admin');
+  const admin = await signUp(anonymous, mailbox, DEMO_USERS.admin);
   const { workspaces } = await admin.actor.get('/overview');
   const workspaceId: string = workspaces[0].id;
   await admin.actor.patch(`/workspaces/${workspaceId}`, {
@@ -53,7 +52,7 @@ export async function createTeam(
       role,
     });
   }
-  const member = await signUp(anonymous, mailbox, 'member');
-  const reviewer = await signUp(anonymous, mailbox, 'reviewer');
+  const member = await signUp(anonymous, mailbox, DEMO_USERS.member);
+  const reviewer = await signUp(anonymous, mailbox, DEMO_USERS.reviewer);
   return { workspaceId, users: { admin, member, reviewer } };
 }

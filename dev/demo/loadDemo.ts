@@ -4,6 +4,7 @@ import { startServer } from '../../server/src/startServer';
 import { ApiActor } from '../apiActor';
 import type { Mailbox } from '../mailbox';
 import { DEMO_PROJECTS } from './catalogue';
+import { createApprovals } from './createApprovals';
 import { createCollection } from './createCollection';
 import { createComments } from './createComments';
 import { createFields } from './createFields';
@@ -54,6 +55,7 @@ export async function loadDemo(
     const anonymous = new ApiActor(`http://127.0.0.1:${server.port}`);
     const team = await createTeam(anonymous, mailbox);
     const buildFieldPatch = await createFields(team);
+    const allAssets: Asset[] = [];
     for (const project of DEMO_PROJECTS) {
       const assets = await addReviews(
         team,
@@ -62,7 +64,9 @@ export async function loadDemo(
       if (project === DEMO_PROJECTS[0]) {
         await createCollection(team, assets);
       }
+      allAssets.push(...assets);
     }
+    await createApprovals(team, mailbox, allAssets);
   } finally {
     await server.stop(0);
   }

@@ -137,7 +137,6 @@ const pendingVersionSchema = namedVersionSchema.extend({
   shareToken: z.string().nullable(),
   requesterName: z.string().nullable(),
   dueAt: timestampSchema.nullable(),
-  timeZone: z.string(),
 });
 export type PendingVersion = z.infer<typeof pendingVersionSchema>;
 

@@ -54,7 +54,6 @@ const versionApprovalSchema = approvalCountsSchema.extend({
       id: idSchema,
       rule: receivedRuleSchema,
       dueAt: timestampSchema.nullable(),
-      timeZone: z.string(),
       /** The same people have since been asked about a newer version. */
       isSuperseded: z.boolean(),
       approvers: z.array(z.object({ authorIds: z.array(idSchema) })),

@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { account } from './en/account';
 import { annotations } from './en/annotations';
+import { approvals } from './en/approvals';
 import { auth } from './en/auth';
 import { browser } from './en/browser';
 import { captions } from './en/captions';
@@ -26,6 +27,7 @@ import { versions } from './en/versions';
 const en = {
   account,
   annotations,
+  approvals,
   auth,
   browser,
   captions,

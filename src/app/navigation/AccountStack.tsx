@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { ApprovalEditorScreen } from '../../features/approvals/screens/ApprovalEditorScreen';
+import { ApprovalRequestScreen } from '../../features/approvals/screens/ApprovalRequestScreen';
 import { FieldsScreen } from '../../features/fields/screens/FieldsScreen';
 import { TrashScreen } from '../../features/folders/screens/TrashScreen';
 import { MembersScreen } from '../../features/members/screens/MembersScreen';
@@ -36,6 +38,8 @@ export function AccountStack(): ReactNode {
       />
       <Stack.Screen name="ShareEditor" component={ShareEditorScreen} />
       <Stack.Screen name="ShareDetails" component={ShareDetailsScreen} />
+      <Stack.Screen name="ApprovalEditor" component={ApprovalEditorScreen} />
+      <Stack.Screen name="ApprovalRequest" component={ApprovalRequestScreen} />
     </Stack.Navigator>
   );
 }

@@ -12,7 +12,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StatusBar } from 'react-native';
-import { isTeamRole } from '../../../domain/permissions';
+import type { Asset } from '../../../domain/schemas/assets';
 import { useSortedAssetIds } from '../../features/browser/hooks/useSortedAssetIds';
 import { PlayerPlaceholder } from '../../features/player/components/PlayerPlaceholder';
 import { Player } from '../../features/player/Player';
@@ -32,7 +32,6 @@ import { useGoBack } from '../../shared/navigation/useGoBack';
 import { BASE_COLORS } from '../../shared/theme/palette';
 import { ThemeScope } from '../../shared/theme/theme';
 import { HeaderNoticeContext } from '../../shared/ui/Header';
-import { useProjectRole } from '../../sync/overviewHooks';
 import { useAsset, useProjectLoad } from '../../sync/recordHooks';
 import { useHasPulled } from '../../sync/useHasPulled';
 
@@ -85,12 +84,18 @@ function FolderListLoader({ projectId, assetId }: PlayerParams): ReactNode {
   );
 }
 
+function buildEditorParams({ id, projectId }: Asset): {
+  projectId: string;
+  assetListId: string;
+} {
+  return { projectId, assetListId: storeAssetList([id]) };
+}
+
 function ListPlayer(params: PlayerParams): ReactNode {
   const { projectId, assetId, assetListId, commentId, versionId } = params;
   const navigation = useNavigation<PlayerNavigation>();
   const isOnScreen = useIsOnScreen();
   const goBack = useGoBack();
-  const isShareOffered = isTeamRole(useProjectRole(projectId));
   const [assetList] = useState(() => findAssetList(assetListId));
 
   // The route names the asset on screen, so that a reload or a copied address returns to it.
@@ -101,9 +106,10 @@ function ListPlayer(params: PlayerParams): ReactNode {
           assetId: shownAssetId,
           commentId: undefined,
           versionId: undefined,
+          ...assetList?.locations?.[shownAssetId],
         });
       }, PARAMS_DEBOUNCE_MS),
-    [navigation],
+    [navigation, assetList],
   );
   useEffect(() => updateParams.cancel, [updateParams]);
 
@@ -114,6 +120,7 @@ function ListPlayer(params: PlayerParams): ReactNode {
     <Player
       projectId={projectId}
       assetIds={assetList.assetIds}
+      locations={assetList.locations}
       initialAssetId={assetId}
       initialCommentId={commentId}
       initialVersionId={versionId}
@@ -126,15 +133,14 @@ function ListPlayer(params: PlayerParams): ReactNode {
         navigation.setOptions({ gestureEnabled: !isDrawing })
       }
       onClose={goBack}
-      onShare={
-        isShareOffered
-          ? asset =>
-              navigation.navigate('ShareEditor', {
-                projectId,
-                assetListId: storeAssetList([asset.id]),
-              })
-          : undefined
-      }
+      teamNavigation={{
+        shareAsset: asset =>
+          navigation.navigate('ShareEditor', buildEditorParams(asset)),
+        requestApproval: asset =>
+          navigation.navigate('ApprovalEditor', buildEditorParams(asset)),
+        openApprovalRequest: requestId =>
+          navigation.navigate('ApprovalRequest', { requestId }),
+      }}
     />
   );
 }

@@ -29,6 +29,8 @@ const accountPaths: PathConfig<AccountStackParams> = {
     ProjectSettings: 'projects/:projectId/settings',
     ShareEditor: 'projects/:projectId/share',
     ShareDetails: 'shares/:shareId',
+    ApprovalEditor: 'projects/:projectId/request-approval',
+    ApprovalRequest: 'approvals/:requestId',
     Fields: 'workspaces/:workspaceId/fields',
     Members: 'workspaces/:workspaceId/members',
     Uploads: 'uploads',

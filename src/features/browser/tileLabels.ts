@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit';
 import type { TFunction } from 'i18next';
-import type { Verdict } from '../../../domain/schemas/assets';
+import type { ApprovalCounts, Verdict } from '../../../domain/schemas/assets';
+import { formatApprovalCounts } from '../../shared/approvalCounts';
 
 /** The texts of tiles. Each is translated once: a translation costs more than rendering a view. */
 export interface TileLabels {
@@ -8,6 +9,7 @@ export interface TileLabels {
   formatStatusLabel(name: string, status: string): string;
   formatRatingLabel(name: string, rating: number): string;
   formatConflict(verdict: Exclude<Verdict, 'approved'>): string;
+  formatApprovals(counts: ApprovalCounts): string;
   formatVersion(versionNumber: number): string;
   formatOpenComments(count: number): string;
 }
@@ -25,7 +27,14 @@ export function createTileLabels(t: TFunction<'browser'>): TileLabels {
   const getRatingParts = memoize((count: number) =>
     splitAtName(name => t('tile.editRating', { name, count })),
   );
+  const getApprovalFormatter = memoize((approverCount: number) =>
+    memoize((approvedCount: number) =>
+      formatApprovalCounts({ approvedCount, approverCount }),
+    ),
+  );
   return {
+    formatApprovals: ({ approvedCount, approverCount }) =>
+      getApprovalFormatter(approverCount)(approvedCount),
     formatMenuLabel: name => menuParts.join(name),
     formatStatusLabel: (name, status) => getStatusParts(status).join(name),
     formatRatingLabel: (name, rating) => getRatingParts(rating).join(name),

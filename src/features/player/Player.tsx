@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Asset } from '../../../domain/schemas/assets';
+import { isTeamRole } from '../../../domain/permissions';
 import { usePermissions, useProjectRole } from '../../sync/overviewHooks';
 import { CaptionsProvider } from '../captions/CaptionsProvider';
 import { ChangesProvider } from '../changes/ChangesProvider';
@@ -19,13 +19,17 @@ import {
   type SelectionOptions,
 } from './hooks/useAssetSelection';
 import { useRebuildAction } from './hooks/useRebuildAction';
-import { PlayerContext, type PlayerState } from './playerContext';
+import {
+  PlayerContext,
+  type PlayerState,
+  type TeamNavigation,
+} from './playerContext';
 
 interface Props extends SelectionOptions {
   /** False while another screen covers the Player, which then pauses and ignores the keyboard. */
   isActive?: boolean;
   onClose: () => void;
-  onShare?: (asset: Asset) => void;
+  teamNavigation?: TeamNavigation;
   /** Lets a navigator turn off its back swipe, which a stroke from the edge would trigger. */
   onDrawingChange?: (isDrawing: boolean) => void;
 }
@@ -34,15 +38,17 @@ interface Props extends SelectionOptions {
 export function Player({
   isActive = true,
   onClose,
-  onShare,
+  teamNavigation,
   onDrawingChange,
   ...selectionOptions
 }: Props): ReactNode {
   const { t } = useTranslation('player');
-  const { projectId } = selectionOptions;
-  const isVisitor = useProjectRole(projectId) === 'visitor';
-  const hasFields = usePermissions(projectId).includes('viewFields');
   const selection = useAssetSelection(selectionOptions);
+  const { projectId } = selection;
+  const role = useProjectRole(projectId);
+  const isVisitor = role === 'visitor';
+  const navigation = isTeamRole(role) ? teamNavigation : undefined;
+  const hasFields = usePermissions(projectId).includes('viewFields');
   const { assetId, asset, version, linkedCommentId } = selection;
   const { playback, compare, startComparison } = useCompareSession({
     assetId,
@@ -61,7 +67,6 @@ export function Player({
 
   const state: PlayerState = {
     ...selection,
-    projectId,
     playback,
     fullScreen,
     isActive,
@@ -70,7 +75,8 @@ export function Player({
     isDisplayOpen,
     setIsDisplayOpen,
     closePlayer: onClose,
-    shareAsset: asset && onShare && (() => onShare(asset)),
+    teamNavigation: navigation,
+    shareAsset: asset && navigation && (() => navigation.shareAsset(asset)),
     exportAction:
       asset && version?.storageKey
         ? {

@@ -5,6 +5,7 @@ import { i18n } from '../../i18n';
 import type { ColorName } from '../../shared/theme/palette';
 import type { IconName } from '../../shared/ui/Icon';
 import { VERDICT_STYLES } from '../../shared/ui/verdictStyles';
+import { describeVersionApproval } from '../approvals/versionApproval';
 import { getAssetStatusAppearance } from '../fields/statusAppearance';
 import { describeDecision, listStandingDecisions } from './decisions';
 
@@ -25,12 +26,13 @@ interface SummarySubject {
   decisions: Decision[];
   viewerId: Decision['authorId'];
   showsStatus: boolean;
+  now: Date;
 }
 
 /** The verdict, where neither Status nor the names of those who decided would tell it. */
 function findVerdictEntry({
   asset,
-  version: { versionId, versionNumber, verdict },
+  version: { versionId, versionNumber, verdict, approval },
   decisions,
   showsStatus,
 }: SummarySubject): SummaryEntry | null {
@@ -51,26 +53,33 @@ function findVerdictEntry({
     const { icon, color, description } = getAssetStatusAppearance(asset);
     return { icon, color, text: description, isVerdict: true };
   }
-  return verdict === 'waiting' && decisions.length > 0 ? entry : null;
+  return verdict === 'waiting' && decisions.length > 0 && !approval
+    ? entry
+    : null;
 }
 
-/** The verdict if it needs saying, then who requested changes, then who approved. */
+/** The verdict if it needs saying, who requested changes, how many approvers have approved, then who. */
 export function listSummaryEntries(subject: SummarySubject): SummaryEntry[] {
   const standingDecisions = listStandingDecisions(subject.decisions);
-  const decisionEntries = (['rejected', 'approved'] as const).map(status => {
-    const [latest, ...others] = standingDecisions.filter(
-      decision => decision.status === status,
-    );
-    return (
-      latest && {
-        ...VERDICT_STYLES[status],
-        text: describeDecision(latest, subject.viewerId, others.length),
-        isVerdict: false,
-      }
-    );
-  });
-  return compact([findVerdictEntry(subject), ...decisionEntries]).slice(
-    0,
-    MAX_ENTRIES,
+  const [rejection, approval] = (['rejected', 'approved'] as const).map(
+    status => {
+      const [latest, ...others] = standingDecisions.filter(
+        decision => decision.status === status,
+      );
+      return (
+        latest && {
+          ...VERDICT_STYLES[status],
+          text: describeDecision(latest, subject.viewerId, others.length),
+          isVerdict: false,
+        }
+      );
+    },
   );
+  const progress = describeVersionApproval(subject.version, subject.now);
+  return compact([
+    findVerdictEntry(subject),
+    rejection,
+    progress && { ...progress, isVerdict: true },
+    approval,
+  ]).slice(0, MAX_ENTRIES);
 }

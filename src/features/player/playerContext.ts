@@ -1,12 +1,19 @@
+import type { Asset } from '../../../domain/schemas/assets';
 import { createRequiredContext } from '../../shared/createRequiredContext';
 import type { FallbackActions } from '../playback/components/stage/pageProps';
 import type { FullScreen } from '../playback/hooks/useFullScreen';
 import type { Playback } from '../playback/hooks/usePlayback';
 import type { AssetSelection } from './hooks/useAssetSelection';
 
+/** The team's screens that the Player leads to. */
+export interface TeamNavigation {
+  shareAsset: (asset: Asset) => void;
+  requestApproval: (asset: Asset) => void;
+  openApprovalRequest: (requestId: string) => void;
+}
+
 /** What the parts of one open Player share. */
 export interface PlayerState extends AssetSelection, FallbackActions {
-  projectId: string;
   playback: Playback;
   fullScreen: FullScreen;
   isActive: boolean;
@@ -16,6 +23,8 @@ export interface PlayerState extends AssetSelection, FallbackActions {
   isDisplayOpen: boolean;
   setIsDisplayOpen: (isOpen: boolean) => void;
   closePlayer: () => void;
+  /** Undefined outside the team. */
+  teamNavigation: TeamNavigation | undefined;
   /** Undefined when the viewer can't share the current asset. */
   shareAsset: (() => void) | undefined;
 }

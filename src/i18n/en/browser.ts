@@ -170,11 +170,20 @@ export const browser = {
     delete: 'Delete',
     cannotDelete: 'Only an admin or the uploader can delete this.',
     noAssets: 'There are no files inside.',
-    waitToShare:
-      'The whole project has to load first, so that the share misses no file.',
+    waitFor: {
+      ShareEditor:
+        'The whole project has to load first, so that the share misses no file.',
+      ApprovalEditor:
+        'The whole project has to load first, so that the request misses no file.',
+    },
     waitToRebuild:
       'The whole project has to load first, so that no file is missed.',
-    tooManyToShare: 'A share can hold up to {{limit, number}} assets.',
+    requestApproval: 'Request approval',
+    tooMany: {
+      ShareEditor: 'A share can hold up to {{limit, number}} assets.',
+      ApprovalEditor:
+        'A request can have up to {{limit, number}} files. Select fewer.',
+    },
   },
   states: {
     emptyProject: 'No media yet',

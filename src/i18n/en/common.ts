@@ -31,6 +31,13 @@ export const common = {
     rejected: 'Changes requested',
     waiting: 'Waiting for a decision',
   },
+  approvedCount: '{{approvedCount}} of {{total}} approved',
+  approvedFileCount: '{{approvedCount}} of {{total}} files approved',
+  unsaved: {
+    title: 'Discard your changes?',
+    message: "What you've entered here hasn't been saved.",
+    keepEditing: 'Keep editing',
+  },
   deletedUser: 'Former member',
   guestName: '{{name}} · Guest',
   shareImpact: {

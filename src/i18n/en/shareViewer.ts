@@ -11,7 +11,6 @@ export const shareViewer = {
       file_other: '{{count}} files',
     },
     openUntil: 'Open until {{date}}',
-    progress: '{{approvedCount}} of {{total}} approved',
     position: '{{number}} of {{total}}',
     open: 'Open {{name}}',
     comment: 'Comment',

@@ -11,7 +11,6 @@ export const shares = {
   viewCount_other: '{{count}} views',
   assetCount_one: '1 asset',
   assetCount_other: '{{count}} assets',
-  progress: '{{approvedCount}} of {{total}} approved',
   version: 'Version {{number}}',
   outdatedVersion: 'Version {{number}} · Not the latest',
   sent: {
@@ -35,9 +34,6 @@ export const shares = {
     create: 'Create link',
     offline: 'Sharing needs a connection.',
     invalid: 'Check the fields marked in red.',
-    discardTitle: 'Discard your changes?',
-    discardMessage: "What you've entered here hasn't been saved.",
-    keepEditing: 'Keep editing',
   },
   assets: {
     title: 'Assets',

@@ -2,6 +2,7 @@
 export const cacheKeys = {
   account: ['account'],
   annotations: ['annotations'],
+  approvals: ['approvals'],
   comments: ['comments'],
   comparisons: ['comparisons'],
   filePreviews: ['filePreviews'],

@@ -11,7 +11,7 @@ export type TabParams = {
   /** `projectId` limits the search to one project. */
   Search: { projectId?: string } | undefined;
   Shares: undefined;
-  Inbox: undefined;
+  Inbox: { tab?: 'waiting' } | undefined;
   Account: undefined;
 };
 
@@ -36,6 +36,13 @@ export type AccountStackParams = {
   /** Edits `shareId`, or starts a new share with the assets of `assetListId`. */
   ShareEditor: { projectId: string; shareId?: string; assetListId?: string };
   ShareDetails: { shareId: string };
+  /** Changes `requestId`, or starts a new request with the assets of `assetListId`. */
+  ApprovalEditor: {
+    projectId: string;
+    requestId?: string;
+    assetListId?: string;
+  };
+  ApprovalRequest: { requestId: string };
 };
 
 export type EntryStackParams = {

@@ -8,9 +8,12 @@ import { VERDICT_STYLES } from './verdictStyles';
 
 export function VerdictLabel({
   verdict,
+  text,
   size = 11,
 }: {
   verdict: Verdict;
+  /** Replaces the verdict's name. */
+  text?: string;
   size?: 11 | 13;
 }): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +27,7 @@ export function VerdictLabel({
         color={color}
         maxFontSizeMultiplier={1.2}
       >
-        {t(`verdicts.${verdict}`)}
+        {text ?? t(`verdicts.${verdict}`)}
       </Text>
     </View>
   );

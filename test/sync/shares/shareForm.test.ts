@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { DEFAULT_SHARE_SETTINGS } from '../../../domain/schemas/shares';
-import {
-  extendExpiry,
-  toExpiryDate,
-  toExpiryInstant,
-} from '../../../src/features/shares/expiry';
+import { extendExpiry } from '../../../src/features/shares/expiry';
+import { toDeadline, toDeadlineDate } from '../../../src/shared/deadlines';
 import {
   buildFormValues,
   buildShareUpdate,
@@ -66,11 +63,11 @@ test.each([
   ['2027-01-01', '2027-03-17'],
 ])('on March 10, 7 more days move %s to %s', (expiryDate, expectedDate) => {
   const expiresAt = extendExpiry(
-    toExpiryInstant(expiryDate),
+    toDeadline(expiryDate),
     7,
     new Date(2027, 2, 10, 9),
   );
-  expect(toExpiryDate(expiresAt)).toBe(expectedDate);
+  expect(toDeadlineDate(expiresAt)).toBe(expectedDate);
 });
 
 test('a share with only hidden assets can have one removed', () => {

@@ -81,7 +81,7 @@ function listPendingVersions(
   }
   return approver.pendingVersions.map(version => ({
     ...pick(version, ['assetId', 'versionId', 'versionNumber', 'kind']),
-    ...pick(request, ['projectId', 'requesterName', 'timeZone']),
+    ...pick(request, ['projectId', 'requesterName']),
     name: share ? version.sharedTitle : version.name,
     // A session's media grant does not cover a share's media.
     thumbKey: share ? null : version.thumbKey,

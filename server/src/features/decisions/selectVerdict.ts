@@ -49,7 +49,6 @@ export function selectRequests(versionId: Column): SQL<CountedRequest[]> {
       'id', request.id,
       'rule', request.rule,
       'dueAt', to_char(request.due_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
-      'timeZone', request.time_zone,
       'shareId', request.share_id,
       'isSuperseded', request.next_request_id is not null,
       'approvers', ${REQUEST_APPROVERS}

@@ -53,7 +53,6 @@ function describeApproval(
       id: request.id,
       rule: request.rule,
       dueAt: request.dueAt,
-      timeZone: request.timeZone,
       isSuperseded: request.isSuperseded,
       hasHiddenApprovers: request.hasHiddenApprovers ?? false,
       approvers: request.approvers.map(({ authorIds, knownUserId }) => ({

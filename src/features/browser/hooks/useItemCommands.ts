@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
+  MAX_APPROVAL_ASSETS,
   MAX_SHARE_ASSETS,
   MAX_STACKED_ASSETS,
 } from '../../../../domain/limits';
@@ -35,6 +36,7 @@ const COMMAND_ICONS = {
   tags: 'sell-outline',
   fields: 'tune',
   share: 'ios-share',
+  requestApproval: 'checklist',
   keep: 'download-for-offline-outline',
   release: 'offline-pin',
   export: 'download',
@@ -46,6 +48,11 @@ const COMMAND_ICONS = {
   rebuild: 'build-outline',
   delete: 'delete-outline',
 } satisfies Record<string, IconName>;
+
+const EDITOR_LIMITS = {
+  ShareEditor: MAX_SHARE_ASSETS,
+  ApprovalEditor: MAX_APPROVAL_ASSETS,
+};
 
 export type CommandName = keyof typeof COMMAND_ICONS;
 
@@ -128,16 +135,30 @@ export function useItemCommands(
       run(nestedAssets);
     }
   };
-  const shareAssets = (sharedAssets: Asset[]): void => {
-    if (sharedAssets.length > MAX_SHARE_ASSETS) {
-      const message = t('commands.tooManyToShare', { limit: MAX_SHARE_ASSETS });
-      showToast({ message });
+  const openEditor = (
+    screen: keyof typeof EDITOR_LIMITS,
+    nestedAssets: Asset[],
+  ): void => {
+    const limit = EDITOR_LIMITS[screen];
+    if (nestedAssets.length > limit) {
+      showToast({ message: t(`commands.tooMany.${screen}`, { limit }) });
     } else {
-      const assetListId = storeAssetList(listIds(sharedAssets));
-      navigation.navigate('ShareEditor', { projectId, assetListId });
+      const assetListId = storeAssetList(listIds(nestedAssets));
+      navigation.navigate(screen, { projectId, assetListId });
       finishBulkAction(listIds(itemRefs), []);
     }
   };
+  const defineEditorCommand = (
+    screen: keyof typeof EDITOR_LIMITS,
+    isOffered: boolean,
+  ): CommandRule => ({
+    isOffered,
+    onSelect: () =>
+      runOnNestedAssets(
+        nestedAssets => openEditor(screen, nestedAssets),
+        t(`commands.waitFor.${screen}`),
+      ),
+  });
   const rebuildPreviews = async (nestedAssets: Asset[]): Promise<void> => {
     const result = await actions.rebuildPreviews(nestedAssets);
     if (result) {
@@ -167,10 +188,11 @@ export function useItemCommands(
     rating: defineFieldCommand('rating'),
     tags: defineFieldCommand('tags'),
     fields: defineFieldCommand('fields', hasCustomFields),
-    share: {
-      isOffered: isTeamRole(role),
-      onSelect: () => runOnNestedAssets(shareAssets, t('commands.waitToShare')),
-    },
+    share: defineEditorCommand('ShareEditor', isTeamRole(role)),
+    requestApproval: defineEditorCommand(
+      'ApprovalEditor',
+      permissions.includes('editFields'),
+    ),
     keep: {
       isOffered: offline.isAvailable && !offline.isRequested,
       onSelect: offline.keepItems,

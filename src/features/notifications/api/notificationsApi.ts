@@ -4,6 +4,7 @@ import {
   notificationPrefsSchema,
   notificationSchema,
   unreadCountSchema,
+  type InboxFilter,
   type Notification,
   type NotificationPage,
   type NotificationPrefs,
@@ -41,8 +42,11 @@ export function markRead(
   );
 }
 
-export async function markAllRead(api: ApiClient): Promise<void> {
-  await api.request('POST', '/notifications/read', emptySchema);
+export async function markAllRead(
+  api: ApiClient,
+  params: InboxFilter,
+): Promise<void> {
+  await api.request('POST', '/notifications/read', emptySchema, { params });
 }
 
 export function fetchPreferences(api: ApiClient): Promise<NotificationPrefs> {

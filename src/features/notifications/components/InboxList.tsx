@@ -1,24 +1,28 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import type { InboxFilter } from '../../../../domain/schemas/notifications';
 import { cacheKeys } from '../../../shared/api/cacheKeys';
-import { useIsTablet } from '../../../shared/hooks/useIsTablet';
-import { LIST_WIDTH } from '../../../shared/theme/metrics';
+import { useListPadding } from '../../../shared/hooks/useListPadding';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { PagedList } from '../../../shared/ui/PagedList';
 import { SkeletonList } from '../../../shared/ui/Skeleton';
 import { useInboxPages } from '../hooks/useInboxPages';
 import { useOpenNotification } from '../hooks/useOpenNotification';
+import { isFilterSet } from '../inboxFilter';
 import { InboxRow } from './InboxRow';
 
-export function InboxList(): ReactNode {
+interface Props {
+  filter: InboxFilter;
+  onClearFilter: () => void;
+}
+
+export function InboxList({ filter, onClearFilter }: Props): ReactNode {
   const { t } = useTranslation('notifications');
   const queryClient = useQueryClient();
-  const { width } = useWindowDimensions();
-  const paddingHorizontal = useIsTablet() ? (width - LIST_WIDTH) / 2 : 0;
+  const listPadding = useListPadding();
   const { openNotification } = useOpenNotification();
-  const query = useInboxPages();
+  const query = useInboxPages(filter);
   const refresh = useMutation({
     mutationFn: () =>
       queryClient.invalidateQueries({ queryKey: cacheKeys.inbox }),
@@ -30,16 +34,24 @@ export function InboxList(): ReactNode {
       keyExtractor={notification => notification.id}
       loadingState={<SkeletonList />}
       emptyState={
-        <EmptyState
-          icon="notifications-outline"
-          title={t('emptyTitle')}
-          message={t('emptyMessage')}
-        />
+        isFilterSet(filter) ? (
+          <EmptyState
+            icon="filter-list-off"
+            title={t('filters.emptyTitle')}
+            action={{ label: t('filters.clear'), onPress: onClearFilter }}
+          />
+        ) : (
+          <EmptyState
+            icon="notifications-outline"
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+          />
+        )
       }
       renderItem={({ item }) => (
         <InboxRow notification={item} onOpen={openNotification} />
       )}
-      contentContainerStyle={{ paddingHorizontal }}
+      contentContainerStyle={listPadding}
       refreshing={refresh.isPending}
       onRefresh={() => refresh.mutate()}
     />

@@ -34,6 +34,7 @@ export function useOpenNotification(): NotificationOpener {
       commentId,
       shareId,
       shareToken,
+      approvalRequest,
     } = notification;
     const deletedMessage = describeDeletedTarget(notification);
     if (deletedMessage) {
@@ -52,6 +53,17 @@ export function useOpenNotification(): NotificationOpener {
         { screen: 'ShareDetails', params: { shareId } },
         { pop: true },
       );
+    } else if (type === 'approval_result' && approvalRequest) {
+      const params = { requestId: approvalRequest.id };
+      navigation.navigate(
+        'Home',
+        { screen: 'ApprovalRequest', params },
+        { pop: true },
+      );
+    } else if (approvalRequest && assetIds.length > 1) {
+      // Only the Waiting list knows which version of each asset is meant.
+      const params = { screen: 'Inbox', params: { tab: 'waiting' } } as const;
+      navigation.navigate('Home', { screen: 'Tabs', params }, { pop: true });
     } else if (assetId) {
       const params = {
         projectId,

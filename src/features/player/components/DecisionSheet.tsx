@@ -9,6 +9,7 @@ import { Sheet } from '../../../shared/ui/Sheet';
 import type { DecisionView } from '../../../sync/assetOverlay';
 import { useEnqueueEdit } from '../../../sync/editHooks';
 import { usePermissions } from '../../../sync/overviewHooks';
+import { AssetRequestRows } from '../../approvals/components/AssetRequestRows';
 import { describeDecision, sortNewestFirst } from '../decisions';
 import { DecisionRow, type DecisionAction } from './DecisionRow';
 
@@ -16,6 +17,8 @@ interface Props {
   visible: boolean;
   asset: Asset;
   decisions: DecisionView[];
+  /** Undefined outside the team, who alone see approval requests. */
+  onOpenRequest: ((requestId: string) => void) | undefined;
   onClose: () => void;
 }
 
@@ -24,6 +27,7 @@ export function DecisionSheet({
   visible,
   asset,
   decisions,
+  onOpenRequest,
   onClose,
 }: Props): ReactNode {
   const { t } = useTranslation('player', { keyPrefix: 'decisions' });
@@ -76,6 +80,15 @@ export function DecisionSheet({
         onClose={onClose}
         onClosed={runDeferredAction}
       >
+        {onOpenRequest && (
+          <AssetRequestRows
+            asset={asset}
+            onOpen={requestId => {
+              onClose();
+              deferAction(() => onOpenRequest(requestId));
+            }}
+          />
+        )}
         {visibleItems.map(decision => (
           <DecisionRow
             key={decision.id}

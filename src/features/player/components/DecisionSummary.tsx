@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
 import { useViewer } from '../../../shared/api/viewerContext';
+import { useCurrentMinute } from '../../../shared/hooks/useCurrentMinute';
 import { SPACE } from '../../../shared/theme/metrics';
 import { Icon } from '../../../shared/ui/Icon';
 import { Text } from '../../../shared/ui/Text';
@@ -28,7 +29,8 @@ export function DecisionSummary({
 }): ReactNode {
   const { t } = useTranslation('player', { keyPrefix: 'decisions' });
   const { author } = useViewer();
-  const { hasFields } = usePlayer();
+  const { hasFields, teamNavigation } = usePlayer();
+  const now = useCurrentMinute();
   const decisions = useAssetDecisions(asset.projectId, asset.id);
   const [isOpen, setIsOpen] = useState(false);
   const versionDecisions = decisions.filter(
@@ -40,6 +42,7 @@ export function DecisionSummary({
     decisions: versionDecisions,
     viewerId: author.authorId,
     showsStatus: hasFields,
+    now,
   });
   if (entries.length === 0) {
     return null;
@@ -71,7 +74,7 @@ export function DecisionSummary({
       )}
     </>
   );
-  if (decisions.length === 0) {
+  if (decisions.length === 0 && !(teamNavigation && version.approval)) {
     return <View style={[styles.summary, style]}>{content}</View>;
   }
 
@@ -90,6 +93,7 @@ export function DecisionSummary({
         visible={isOpen}
         asset={asset}
         decisions={decisions}
+        onOpenRequest={teamNavigation?.openApprovalRequest}
         onClose={() => setIsOpen(false)}
       />
     </>

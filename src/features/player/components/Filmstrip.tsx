@@ -7,29 +7,28 @@ import { defineStyles } from '../../../shared/theme/theme';
 import { MediaThumbnail } from '../../../shared/ui/MediaThumbnail';
 import { Touchable } from '../../../shared/ui/Touchable';
 import { VirtualList } from '../../../shared/ui/VirtualList';
-import { useAsset } from '../../../sync/recordHooks';
 import { StatusLabel } from '../../fields/components/StatusLabel';
+import { useListedAsset, type ListScope } from '../hooks/useListedAsset';
 import { FILMSTRIP_HEIGHT } from '../layoutRules';
 import { usePlayer } from '../playerContext';
 
 const THUMBNAIL_SIZE = { width: 108, height: 61 };
 
-interface ItemProps {
-  projectId: string;
+interface ItemProps extends ListScope {
   assetId: string;
   isCurrent: boolean;
   onPress: () => void;
 }
 
 function FilmstripItem({
-  projectId,
   assetId,
   isCurrent,
   onPress,
+  ...scope
 }: ItemProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('player');
-  const asset = useAsset(projectId, assetId);
+  const { asset, version } = useListedAsset(scope, assetId);
   return (
     <Touchable
       role="radio"
@@ -39,8 +38,8 @@ function FilmstripItem({
       style={[styles.item, isCurrent && styles.currentItem]}
     >
       <MediaThumbnail
-        thumbKey={asset?.thumbnails[0]?.key ?? null}
-        kind={asset?.kind ?? 'file'}
+        thumbKey={version?.thumbnails[0]?.key ?? null}
+        kind={version?.kind ?? 'file'}
         style={THUMBNAIL_SIZE}
       >
         {asset && asset.status !== 'none' && (
@@ -56,7 +55,13 @@ function FilmstripItem({
 export function Filmstrip(): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('player');
-  const { projectId, assetIds, index: currentIndex, selectIndex } = usePlayer();
+  const {
+    projectId,
+    locations,
+    assetIds,
+    index: currentIndex,
+    selectIndex,
+  } = usePlayer();
   const listRef = useRef<FlashListRef<string>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
 
@@ -83,6 +88,7 @@ export function Filmstrip(): ReactNode {
         renderItem={({ item: assetId, index }) => (
           <FilmstripItem
             projectId={projectId}
+            locations={locations}
             assetId={assetId}
             isCurrent={index === currentIndex}
             onPress={() => selectIndex(index)}

@@ -8,6 +8,7 @@ import { usePreference } from '../../../shared/preferences/preferenceStore';
 import { SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
 import { Banner } from '../../../shared/ui/Banner';
+import { AskAgainRow } from '../../approvals/components/AskAgainRow';
 import { useCaptions } from '../../captions/captionsContext';
 import { CaptionNotices } from '../../captions/components/CaptionNotices';
 import { CueList } from '../../captions/components/CueList';
@@ -120,6 +121,9 @@ export function Panel({
                   version={version}
                   isCompact={isShort}
                 />
+                {version.versionId === asset.versionId && (
+                  <AskAgainRow asset={asset} />
+                )}
               </View>
             </Retractable>
             <View

@@ -13,6 +13,7 @@ import {
 } from '../../transfers/hooks/useKeepOffline';
 import { getKeepAppearance } from '../../transfers/keepAppearance';
 import { useVersionCommands } from '../../versions/hooks/useVersionCommands';
+import { useApprovalAction } from '../hooks/useApprovalAction';
 import { usePlayerTitles } from '../hooks/usePlayerTitles';
 import { useThumbnailAction } from '../hooks/useThumbnailAction';
 import { usePlayer } from '../playerContext';
@@ -52,6 +53,7 @@ export function PlayerMenu({
   const { title } = usePlayerTitles();
   const [isOpen, setIsOpen] = useState(false);
   const versionCommands = useVersionCommands();
+  const approvalAction = useApprovalAction();
   const thumbnailAction = useThumbnailAction();
   const { deferAction, runDeferredAction } = useDeferredAction();
   const runAfterClosing = (command: () => void): void => {
@@ -92,13 +94,15 @@ export function PlayerMenu({
             onPress={() => runAfterClosing(shareAsset)}
           />
         )}
-        {compact([exportAction, thumbnailAction]).map(action => (
-          <Row
-            key={action.label}
-            {...action}
-            onPress={() => runAfterClosing(action.onPress)}
-          />
-        ))}
+        {compact([approvalAction, exportAction, thumbnailAction]).map(
+          action => (
+            <Row
+              key={action.label}
+              {...action}
+              onPress={() => runAfterClosing(action.onPress)}
+            />
+          ),
+        )}
         {versionCommands.map(({ icon, label, onSelect }) => (
           <Row
             key={label}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermissions } from '../../../sync/overviewHooks';
-import { useAsset, useProjectLoad } from '../../../sync/recordHooks';
+import { useProjectLoad } from '../../../sync/recordHooks';
 import { CaptionOverlay } from '../../captions/components/CaptionOverlay';
 import { ChangedRegions } from '../../changes/components/ChangedRegions';
 import { useChangeCaption } from '../../changes/hooks/useChangeCaption';
@@ -12,6 +12,7 @@ import { Stage } from '../../playback/components/stage/Stage';
 import { StageInsetsContext } from '../../playback/components/stage/stageInsets';
 import { StageNotice } from '../../playback/components/stage/StageNotice';
 import type { OverlayProps } from '../../playback/components/stage/StageSurface';
+import { useListedAsset } from '../hooks/useListedAsset';
 import { usePlayer } from '../playerContext';
 import { PlayerGuides } from './PlayerGuides';
 
@@ -32,18 +33,17 @@ export function PlayerStage({
   const player = usePlayer();
   const compare = useCompare();
   const { projectId, assetIds, index, exportAction, rebuildAction } = player;
-  const previousAsset = useAsset(projectId, assetIds[index - 1]);
-  const nextAsset = useAsset(projectId, assetIds[index + 1]);
-  const { isComplete } = useProjectLoad(projectId);
+  const previous = useListedAsset(player, assetIds[index - 1]);
+  const next = useListedAsset(player, assetIds[index + 1]);
+  const { isSettled, error } = useProjectLoad(projectId);
   const hasAccess = usePermissions(projectId).includes('view');
-  const isLoading = hasAccess && !isComplete;
+  const isLoading = hasAccess && !isSettled;
   const caption = useChangeCaption();
 
-  const pages = [previousAsset, player.asset, nextAsset].flatMap(
-    (asset, offset) => {
+  const pages = [previous, player, next].flatMap(
+    ({ asset, version }, offset) => {
       const pageIndex = index - 1 + offset;
       const key = assetIds[pageIndex];
-      const version = pageIndex === index ? player.version : asset;
       return key
         ? [{ key, index: pageIndex, name: asset?.name ?? '', version }]
         : [];
@@ -83,7 +83,10 @@ export function PlayerStage({
           caption={caption}
           missingContent={
             isLoading ? (
-              <StageNotice title={t('common:loading')} />
+              <StageNotice
+                title={t(error ? 'common:errors.loadFailed' : 'common:loading')}
+                message={error?.message}
+              />
             ) : (
               <StageNotice
                 icon="hide-image-outline"

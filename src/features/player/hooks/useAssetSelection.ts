@@ -2,8 +2,14 @@ import { useState } from 'react';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
 import { findVersion, findVersionAsset } from '../../../../domain/versions';
 import { useIsOnline } from '../../../shared/api/viewerContext';
+import type { AssetLocations } from '../../../shared/navigation/assetLists';
+import { isSettled } from '../../../sync/loadProgress';
 import { useAsset } from '../../../sync/recordHooks';
-import { selectAssets, selectComments } from '../../../sync/selectors';
+import {
+  selectAssets,
+  selectComments,
+  selectProjectState,
+} from '../../../sync/selectors';
 import { useSyncState } from '../../../sync/syncContext';
 import { useStoredVersion } from '../../transfers/hooks/useStoredVersion';
 
@@ -11,6 +17,8 @@ export interface SelectionOptions {
   projectId: string;
   /** The assets to page through, in order. */
   assetIds: string[];
+  /** Overrides `projectId`, and the version that each of these assets opens on. */
+  locations?: AssetLocations;
   initialAssetId: string;
   /** A comment on the initial asset. The Player opens on its version. */
   initialCommentId?: string;
@@ -20,7 +28,10 @@ export interface SelectionOptions {
 }
 
 export interface AssetSelection {
+  /** That of the current asset. */
+  projectId: string;
   assetIds: string[];
+  locations: AssetLocations | undefined;
   assetId: string;
   index: number;
   /** Both are undefined once the asset is deleted. */
@@ -45,8 +56,9 @@ interface Selection {
 }
 
 export function useAssetSelection({
-  projectId,
+  projectId: defaultProjectId,
   assetIds: listedAssetIds,
+  locations,
   initialAssetId,
   initialCommentId,
   initialVersionId,
@@ -58,7 +70,18 @@ export function useAssetSelection({
     commentId: initialCommentId,
   });
   const { assetId, commentId, missingVersionId } = selection;
-  const asset = useAsset(projectId, assetId);
+  const location = locations?.[assetId];
+  const projectId = location?.projectId ?? defaultProjectId;
+  const cachedAsset = useAsset(projectId, assetId);
+  // A cache that predates the listed version must not open the Player on an earlier one.
+  const isCacheOutdated = useSyncState(
+    state =>
+      location !== undefined &&
+      cachedAsset !== undefined &&
+      !findVersion(cachedAsset, selection.versionId) &&
+      !isSettled(selectProjectState(state, projectId)),
+  );
+  const asset = isCacheOutdated ? undefined : cachedAsset;
   const stackId = useSyncState(state =>
     !asset && selection.versionId
       ? findVersionAsset(
@@ -101,14 +124,21 @@ export function useAssetSelection({
     const nextAssetId = assetIds[nextIndex];
     if (nextAssetId !== undefined) {
       setSelection(current =>
-        current.assetId === nextAssetId ? current : { assetId: nextAssetId },
+        current.assetId === nextAssetId
+          ? current
+          : {
+              assetId: nextAssetId,
+              versionId: locations?.[nextAssetId]?.versionId,
+            },
       );
       onAssetChange?.(nextAssetId);
     }
   };
 
   return {
+    projectId,
     assetIds,
+    locations,
     assetId,
     index,
     asset,

@@ -25,10 +25,12 @@ export function useGalleryItems({
       const decisions = selectAssetDecisions(state, projectId, asset.id).filter(
         ({ versionId }) => versionId === asset.versionId,
       );
+      const { verdict, approval } = storedAssets.get(asset.id) ?? asset;
       return {
         asset,
         threadCount: selectOpenThreadCount(state, asset),
-        verdict: (storedAssets.get(asset.id) ?? asset).verdict,
+        verdict,
+        approval,
         isApprovedByViewer:
           findStandingDecision(decisions, authorId)?.status === 'approved',
         isPending: decisions.some(({ isPending }) => isPending),

@@ -5,7 +5,7 @@ import { useLimitedList } from '../../../shared/hooks/useLimitedList';
 import { Icon } from '../../../shared/ui/Icon';
 import { MenuSheet } from '../../../shared/ui/MenuSheet';
 import { RowGroup } from '../../../shared/ui/RowGroup';
-import { AssetRow } from './AssetRow';
+import { AssetRow } from '../../../shared/ui/AssetRow';
 
 interface Props {
   assets: HiddenAsset[];

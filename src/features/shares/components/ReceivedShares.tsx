@@ -7,7 +7,7 @@ import { useCurrentMinute } from '../../../shared/hooks/useCurrentMinute';
 import { Avatar } from '../../../shared/ui/Avatar';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Row } from '../../../shared/ui/Row';
-import { useOpenShareLink } from '../hooks/useOpenShareLink';
+import { useOpenShareLink } from '../../../shared/navigation/useOpenShareLink';
 import { ShareList } from './ShareList';
 
 export function ReceivedShares({

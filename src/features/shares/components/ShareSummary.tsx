@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Share, ShareState } from '../../../../domain/schemas/shares';
+import { i18n } from '../../../i18n';
+import { formatApprovalCounts } from '../../../shared/approvalCounts';
 import { formatDate } from '../../../shared/format';
 import type { ColorName } from '../../../shared/theme/palette';
 import { Icon, type IconName } from '../../../shared/ui/Icon';
@@ -18,9 +20,21 @@ const STATE_STYLES: Record<ShareState, { icon: IconName; color: ColorName }> = {
   revoked: { icon: 'link-off', color: 'inkSoft' },
 };
 
+/** Where several people are invited, a count of files says so, lest it be read as people. */
+function describeProgress(share: Share): string {
+  const { approval, approvedCount, reviewableCount: total, invitees } = share;
+  if (approval) {
+    return formatApprovalCounts(approval);
+  }
+  return i18n.t(invitees.length > 1 ? 'approvedFileCount' : 'approvedCount', {
+    approvedCount,
+    total,
+  });
+}
+
 export function ShareSummary({ share }: { share: Share }): ReactNode {
   const { t } = useTranslation('shares');
-  const { state, expiresAt, approvedCount, reviewableCount: total } = share;
+  const { state, expiresAt } = share;
   const projectName = useProject(share.projectId)?.name;
   const { icon, color } = STATE_STYLES[state];
   const date = expiresAt && formatDate(expiresAt);
@@ -45,8 +59,8 @@ export function ShareSummary({ share }: { share: Share }): ReactNode {
         <Text size={12} weight="medium" color="inkSoft">
           {t('viewCount', { count: share.viewCount })}
           {' · '}
-          {share.allowApprove && total > 0
-            ? t('progress', { approvedCount, total })
+          {share.allowApprove && share.reviewableCount > 0
+            ? describeProgress(share)
             : t('assetCount', { count: share.assetIds.length })}
         </Text>
         <View style={styles.state}>

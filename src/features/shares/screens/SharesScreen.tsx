@@ -11,7 +11,7 @@ import { MenuSheet } from '../../../shared/ui/MenuSheet';
 import { Screen } from '../../../shared/ui/Screen';
 import { TabStrip } from '../../../shared/ui/TabStrip';
 import { useProjectsByName } from '../../../sync/useProjectsByName';
-import { ASSET_THUMBNAIL_SIZE } from '../components/AssetRow';
+import { ASSET_THUMBNAIL_SIZE } from '../../../shared/ui/AssetRow';
 import { ReceivedShares } from '../components/ReceivedShares';
 import { ShareList } from '../components/ShareList';
 import { ShareSummary } from '../components/ShareSummary';

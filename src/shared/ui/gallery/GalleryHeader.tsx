@@ -14,6 +14,7 @@ import { ProgressBar } from '../ProgressBar';
 import { StudioLogo } from '../StudioLogo';
 import { Text } from '../Text';
 import type { GalleryActions, GalleryItem, GalleryPage } from './galleryItem';
+import { describeProgress } from './galleryProgress';
 
 interface Props {
   page: GalleryPage;
@@ -35,11 +36,7 @@ export function GalleryHeader({
   const reviewableItems = items.filter(({ asset }) =>
     canReviewMedia(asset, onDownload !== undefined),
   );
-  const approvedCount = reviewableItems.filter(
-    item => item.verdict === 'approved',
-  ).length;
-  const total = reviewableItems.length;
-  const progressText = t('progress', { approvedCount, total });
+  const { fraction, text: progressText } = describeProgress(reviewableItems);
   return (
     <View style={styles.header}>
       <View style={[styles.studio, page.studioLogo && styles.studioWithLogo]}>
@@ -89,10 +86,10 @@ export function GalleryHeader({
           />
         )}
       </View>
-      {onApprove && total > 0 && (
+      {onApprove && reviewableItems.length > 0 && (
         <View style={styles.progress}>
           <ProgressBar
-            fraction={approvedCount / total}
+            fraction={fraction}
             label={progressText}
             style={styles.expanded}
           />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { choosePoster } from '../../../../domain/shareRules';
 import { formatDuration } from '../../../../domain/timeFormat';
+import { formatApprovalCounts } from '../../approvalCounts';
 import { formatProcessing } from '../../format';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { MEDIA_COLORS } from '../../theme/palette';
@@ -56,12 +57,17 @@ export function GalleryPoster({
 }: PosterProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation(['versions', 'playback']);
-  const { asset, verdict, threadCount } = item;
+  const { asset, verdict, approval, threadCount } = item;
+  const isPartlyApproved =
+    approval !== undefined &&
+    verdict !== 'rejected' &&
+    approval.approvedCount > 0 &&
+    approval.approvedCount < approval.approverCount;
+  const hasVerdict = verdict !== 'waiting' || isPartlyApproved;
   const poster = choosePoster(asset.thumbnails, pixelWidth);
   const playSize = isCompact ? 36 : 56;
   // A compact poster has no room for both its progress and a verdict.
-  const showsProgress =
-    asset.processing && !(isCompact && verdict !== 'waiting');
+  const showsProgress = asset.processing && !(isCompact && hasVerdict);
   const caption = showsProgress ? formatProcessing(asset.progress) : position;
   const isAwaitingPreview = asset.processing && asset.renditions.length === 0;
   const details = compact([
@@ -94,9 +100,12 @@ export function GalleryPoster({
       {caption !== undefined && (
         <Badge corner={styles.topLeft} text={caption} />
       )}
-      {verdict !== 'waiting' && (
+      {hasVerdict && (
         <View style={[styles.badge, styles.verdict]}>
-          <VerdictLabel verdict={verdict} />
+          <VerdictLabel
+            verdict={verdict}
+            text={isPartlyApproved ? formatApprovalCounts(approval) : undefined}
+          />
         </View>
       )}
       {threadCount > 0 && (

@@ -1,4 +1,8 @@
-import type { Asset, Verdict } from '../../../../domain/schemas/assets';
+import type {
+  ApprovalCounts,
+  Asset,
+  Verdict,
+} from '../../../../domain/schemas/assets';
 import type { SharePage } from '../../../../domain/schemas/shares';
 
 export type GalleryPage = Pick<
@@ -11,6 +15,7 @@ export interface GalleryItem {
   threadCount: number;
   /** Of all the share's recipients together. */
   verdict: Verdict;
+  approval?: ApprovalCounts;
   isApprovedByViewer: boolean;
   /** The server has yet to receive the viewer's latest decision. */
   isPending: boolean;

@@ -20,6 +20,7 @@ export const TOOLBAR_COMMANDS: CommandName[] = [
   'share',
   'keep',
   'release',
+  'requestApproval',
   'fields',
   'renameAll',
   'exportNotes',

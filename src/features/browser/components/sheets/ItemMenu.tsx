@@ -18,6 +18,7 @@ const SHORTCUT_GROUPS: CommandName[][] = [
 ];
 const ROW_GROUPS: CommandName[][] = [
   [
+    'requestApproval',
     'newVersion',
     'rebuild',
     'keep',

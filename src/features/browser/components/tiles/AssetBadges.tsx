@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type TextProps, type ViewStyle } from 'react-native';
-import type { Asset, Verdict } from '../../../../../domain/schemas/assets';
+import type {
+  ApprovalCounts,
+  Asset,
+  Verdict,
+} from '../../../../../domain/schemas/assets';
 import { formatDuration } from '../../../../../domain/timeFormat';
 import { findConflictingVerdict } from '../../../../../domain/verdict';
+import { findApprovalCounts } from '../../../../shared/approvalCounts';
 import {
   formatProcessing,
   formatProgressPercent,
@@ -16,6 +21,7 @@ import { useKeepStatus } from '../../../transfers/hooks/useKeepOffline';
 import { getKeepAppearance } from '../../../transfers/keepAppearance';
 import { useIsSelecting } from '../../browserStore';
 import { useTileSettings } from '../../tileContext';
+import type { TileLabels } from '../../tileLabels';
 
 interface BadgeProps {
   /** The badge's corner of the picture. Without one, it is plain inline text. */
@@ -79,6 +85,32 @@ const MIN_WIDTH_FOR_FAILURE = 130;
 /** In a narrower picture, a percentage stands without "Processing". */
 const MIN_WIDTH_FOR_PROGRESS_LABEL = 145;
 
+/** In a narrower picture, "2 of 3 approved" would reach the selection mark, and becomes "2/3". */
+const MIN_WIDTH_FOR_APPROVALS = 155;
+
+/** The version, then how many of its approvers have approved. */
+function describeVersion(
+  { versionNumber }: Asset,
+  counts: ApprovalCounts | undefined,
+  labels: TileLabels,
+  isNarrow: boolean,
+): Omit<BadgeProps, 'corner'> {
+  const version =
+    versionNumber > 1 ? labels.formatVersion(versionNumber) : undefined;
+  if (!counts) {
+    return { text: version };
+  }
+  const prefix = version ? `${version} · ` : '';
+  const text = prefix + labels.formatApprovals(counts);
+  return isNarrow
+    ? {
+        icon: 'checklist',
+        label: text,
+        text: `${prefix}${counts.approvedCount}/${counts.approverCount}`,
+      }
+    : { text };
+}
+
 function ConflictBadge({
   verdict,
 }: {
@@ -99,7 +131,7 @@ function ConflictBadge({
   );
 }
 
-/** Processing state or version, a verdict that contradicts Status, open comments and duration. */
+/** Processing state or version and approvals, a verdict that contradicts Status, open comments and duration. */
 export function AssetBadges({
   asset,
   isOnMedia,
@@ -111,32 +143,38 @@ export function AssetBadges({
   const count = useSyncState(state => selectOpenThreadCount(state, asset));
   const keepStatus = useKeepStatus(asset);
   const keepMark = keepStatus && getKeepAppearance(keepStatus);
-  const conflictingVerdict = findConflictingVerdict(asset);
+  const conflict = findConflictingVerdict(asset);
+  // The top edge has room for one of the two, and the counts also tell that the verdict is waiting.
+  const counts =
+    conflict === 'rejected' ? undefined : findApprovalCounts(asset);
+  const conflictingVerdict = counts ? null : conflict;
   const isCoveredByError = isOnMedia && asset.previewError !== null;
   const corners = isOnMedia ? styles : undefined;
-  const versionText =
-    asset.versionNumber > 1
-      ? labels.formatVersion(asset.versionNumber)
-      : undefined;
+  const versionBadge = describeVersion(
+    asset,
+    counts,
+    labels,
+    metrics.thumbSize.width < MIN_WIDTH_FOR_APPROVALS,
+  );
   const progressText =
     isOnMedia &&
     asset.progress !== null &&
     metrics.thumbSize.width < MIN_WIDTH_FOR_PROGRESS_LABEL
       ? formatProgressPercent(asset.progress)
       : asset.processing && formatProcessing(asset.progress);
-  const stateText = progressText || versionText;
+  const stateBadge = progressText ? { text: progressText } : versionBadge;
   const showsFailure =
     keepStatus === 'failed' &&
     !conflictingVerdict &&
     metrics.thumbSize.width >= MIN_WIDTH_FOR_FAILURE;
   return (
     <>
-      {(keepMark !== null || stateText !== undefined) && (
+      {(keepMark !== null || stateBadge.text !== undefined) && (
         <Badge
           corner={corners?.topLeft}
-          icon={keepMark?.icon}
-          label={keepMark?.label}
-          text={showsFailure ? keepMark?.label : stateText}
+          icon={keepMark?.icon ?? stateBadge.icon}
+          label={keepMark?.label ?? stateBadge.label}
+          text={showsFailure ? keepMark?.label : stateBadge.text}
         />
       )}
       {conflictingVerdict && !asset.processing && (

@@ -18,7 +18,7 @@ import { Sheet } from '../../../../shared/ui/Sheet';
 import { Spinner } from '../../../../shared/ui/Skeleton';
 import { fetchEngagement } from '../../api/sharesApi';
 import { ENGAGEMENT_REFRESH_MS, getPlayedPercent } from '../../engagement';
-import { AssetRow } from '../AssetRow';
+import { AssetRow } from '../../../../shared/ui/AssetRow';
 
 function EngagementRow({ item }: { item: VersionEngagement }): ReactNode {
   const styles = useStyles();

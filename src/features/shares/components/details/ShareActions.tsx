@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Share } from '../../../../../domain/schemas/shares';
 import { useApi } from '../../../../shared/api/viewerContext';
+import { toDeadline, toDeadlineDate } from '../../../../shared/deadlines';
 import { useDevice } from '../../../../shared/device/device';
 import { formatDate } from '../../../../shared/format';
 import { ConfirmSheet } from '../../../../shared/ui/ConfirmSheet';
@@ -9,8 +10,8 @@ import { MenuSheet, type MenuItem } from '../../../../shared/ui/MenuSheet';
 import { Row } from '../../../../shared/ui/Row';
 import { RowGroup } from '../../../../shared/ui/RowGroup';
 import { revokeShare } from '../../api/sharesApi';
-import { extendExpiry, toExpiryDate, toExpiryInstant } from '../../expiry';
-import { useOpenShareLink } from '../../hooks/useOpenShareLink';
+import { extendExpiry } from '../../expiry';
+import { useOpenShareLink } from '../../../../shared/navigation/useOpenShareLink';
 import { useRefreshShares } from '../../hooks/useShareQueries';
 import { useUpdateShare } from '../../hooks/useUpdateShare';
 
@@ -90,8 +91,8 @@ export function ShareActions({ share }: { share: Share }): ReactNode {
       <DatePicker
         visible={openSheet === 'date'}
         title={t('extendTitle')}
-        value={toExpiryDate(share.expiresAt)}
-        onSelect={date => saveExpiry(toExpiryInstant(date))}
+        value={toDeadlineDate(share.expiresAt)}
+        onSelect={date => saveExpiry(toDeadline(date))}
         onClose={closeSheet}
       />
       <ConfirmSheet

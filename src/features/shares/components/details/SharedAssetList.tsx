@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ShareDetails } from '../../../../../domain/schemas/shares';
+import { formatApprovalCounts } from '../../../../shared/approvalCounts';
 import { useLimitedList } from '../../../../shared/hooks/useLimitedList';
 import { storeAssetList } from '../../../../shared/navigation/assetLists';
 import { VerdictLabel } from '../../../../shared/ui/VerdictLabel';
 import { RowGroup } from '../../../../shared/ui/RowGroup';
 import { useProjectLoad } from '../../../../sync/recordHooks';
-import { AssetRow } from '../AssetRow';
+import { AssetRow } from '../../../../shared/ui/AssetRow';
 
 export function SharedAssetList({
   share: { projectId, assets, assetIds },
@@ -26,6 +27,7 @@ export function SharedAssetList({
           key={asset.id}
           chevron
           asset={asset}
+          description={asset.approval && formatApprovalCounts(asset.approval)}
           trailing={asset.verdict && <VerdictLabel verdict={asset.verdict} />}
           onPress={() =>
             navigation.navigate('Player', {

@@ -12,7 +12,7 @@ import { MenuSheet, type MenuItem } from '../../../../shared/ui/MenuSheet';
 import { Row } from '../../../../shared/ui/Row';
 import { RowGroup } from '../../../../shared/ui/RowGroup';
 import { useUpdateShare } from '../../hooks/useUpdateShare';
-import { ASSET_THUMBNAIL_SIZE } from '../AssetRow';
+import { ASSET_THUMBNAIL_SIZE } from '../../../../shared/ui/AssetRow';
 
 type SharedVersion = SharedAsset['versions'][number];
 

@@ -1,53 +1,36 @@
 import { isPast } from 'date-fns/isPast';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SHARE_VISIBILITIES } from '../../../../../domain/schemas/shares';
-import { useDevice } from '../../../../shared/device/device';
 import { formatDate } from '../../../../shared/format';
 import { SPACE } from '../../../../shared/theme/metrics';
+import { DeadlineRow } from '../../../../shared/ui/DeadlineRow';
 import { FormField } from '../../../../shared/ui/FormField';
-import { IconButton } from '../../../../shared/ui/IconButton';
-import { Row } from '../../../../shared/ui/Row';
 import { RowGroup } from '../../../../shared/ui/RowGroup';
 import { Segments } from '../../../../shared/ui/Segments';
 import { Text } from '../../../../shared/ui/Text';
 import { ToggleRow } from '../../../../shared/ui/Toggle';
-import { toExpiryDate, toExpiryInstant } from '../../expiry';
 import type { ShareFormControl } from '../../shareForm';
 
 function ExpiryField({ control }: { control: ShareFormControl }): ReactNode {
   const { t } = useTranslation('shares', { keyPrefix: 'access' });
-  const { DatePicker } = useDevice();
   const { field, fieldState } = useController({ control, name: 'expiresAt' });
-  const [isPicking, setIsPicking] = useState(false);
   const expiresAt = field.value;
   const warning =
     fieldState.error?.message ??
     (expiresAt && isPast(expiresAt) ? t('pastExpiry') : null);
   return (
     <>
-      <View style={styles.expiry}>
-        <Row
-          icon="calendar-today-outline"
-          label={t('expiry')}
-          value={expiresAt ? formatDate(expiresAt) : t('noExpiry')}
-          chevron={expiresAt === null}
-          onPress={() => setIsPicking(true)}
-          style={styles.expiryRow}
-        />
-        {expiresAt !== null && (
-          <IconButton
-            icon="close"
-            iconSize={18}
-            color="inkSoft"
-            label={t('clearExpiry')}
-            onPress={() => field.onChange(null)}
-            style={styles.clear}
-          />
-        )}
-      </View>
+      <DeadlineRow
+        icon="calendar-today-outline"
+        label={t('expiry')}
+        value={expiresAt ? formatDate(expiresAt) : t('noExpiry')}
+        deadline={expiresAt}
+        clearLabel={t('clearExpiry')}
+        onChange={field.onChange}
+      />
       {expiresAt !== null && (
         <Text
           size={12}
@@ -57,13 +40,6 @@ function ExpiryField({ control }: { control: ShareFormControl }): ReactNode {
           {warning ?? t('expiryHint')}
         </Text>
       )}
-      <DatePicker
-        visible={isPicking}
-        title={t('expiry')}
-        value={toExpiryDate(expiresAt)}
-        onSelect={date => field.onChange(toExpiryInstant(date))}
-        onClose={() => setIsPicking(false)}
-      />
     </>
   );
 }
@@ -139,7 +115,4 @@ export function AccessSection({
 const styles = StyleSheet.create({
   visibility: { paddingVertical: 12, gap: SPACE.sm },
   detail: { paddingBottom: 12 },
-  expiry: { flexDirection: 'row', alignItems: 'center' },
-  expiryRow: { flex: 1 },
-  clear: { marginRight: -12 },
 });

@@ -26,7 +26,7 @@ import {
 } from '../../../../sync/recordHooks';
 import { selectAssets } from '../../../../sync/selectors';
 import { useSyncState } from '../../../../sync/syncContext';
-import { ASSET_THUMBNAIL_SIZE, AssetRow } from '../AssetRow';
+import { ASSET_THUMBNAIL_SIZE, AssetRow } from '../../../../shared/ui/AssetRow';
 
 interface Props {
   visible: boolean;

@@ -19,7 +19,7 @@ import { RowGroup, SectionTitle } from '../../../../shared/ui/RowGroup';
 import { SortableCard, SortableList } from '../../../../shared/ui/SortableList';
 import type { DraftAsset } from '../../hooks/useDraftAssets';
 import type { ShareFormControl } from '../../shareForm';
-import { AssetRow } from '../AssetRow';
+import { AssetRow } from '../../../../shared/ui/AssetRow';
 import { HiddenAssetList } from '../HiddenAssetList';
 import { AssetPicker } from './AssetPicker';
 

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { v4 as createUuid } from 'uuid';
 import type { Project } from '../../../../../domain/schemas/projects';
@@ -10,10 +10,10 @@ import type { ShareDetails } from '../../../../../domain/schemas/shares';
 import { useApi, useIsOnline } from '../../../../shared/api/viewerContext';
 import { useSubmittedForm } from '../../../../shared/hooks/useSubmittedForm';
 import { READABLE_WIDTH, SPACE } from '../../../../shared/theme/metrics';
-import { defineStyles } from '../../../../shared/theme/theme';
 import { Button } from '../../../../shared/ui/Button';
+import { DiscardGuard } from '../../../../shared/ui/DiscardGuard';
 import { FormField } from '../../../../shared/ui/FormField';
-import { InlineError } from '../../../../shared/ui/InlineError';
+import { FormFooter } from '../../../../shared/ui/FormFooter';
 import { LayeredScreens } from '../../../../shared/ui/LayeredScreens';
 import { Screen } from '../../../../shared/ui/Screen';
 import { selectProjectState } from '../../../../sync/selectors';
@@ -32,7 +32,6 @@ import {
 import { AccessSection } from './AccessSection';
 import { AppearanceSection } from './AppearanceSection';
 import { AssetSection } from './AssetSection';
-import { DiscardGuard } from './DiscardGuard';
 import { NoPreviewWarning } from './NoPreviewWarning';
 import { PermissionSection } from './PermissionSection';
 import { SharePreview } from './SharePreview';
@@ -51,7 +50,6 @@ export function ShareEditor({
   currentShare,
   initialAssetIds,
 }: Props): ReactNode {
-  const styles = useStyles();
   const { t } = useTranslation(['shares', 'common']);
   const navigation = useNavigation();
   const api = useApi();
@@ -156,43 +154,40 @@ export function ShareEditor({
           <NoPreviewWarning control={control} assets={assets} />
           <AppearanceSection control={control} />
         </Animated.ScrollView>
-        <View style={styles.footer}>
-          <View style={[styles.column, styles.footerColumn]}>
-            <InlineError
-              message={
-                Object.keys(formState.errors).length > 0
-                  ? t('editor.invalid')
-                  : requestError
-              }
+        <FormFooter
+          error={
+            Object.keys(formState.errors).length > 0
+              ? t('editor.invalid')
+              : requestError
+          }
+        >
+          <View style={styles.buttons}>
+            <Button
+              variant="outlined"
+              icon="visibility-outline"
+              label={t('editor.preview')}
+              disabled={assets.length === 0}
+              onPress={() => {
+                Keyboard.dismiss();
+                setPreviewValues(form.getValues());
+              }}
+              style={styles.button}
             />
-            <View style={styles.buttons}>
-              <Button
-                variant="outlined"
-                icon="visibility-outline"
-                label={t('editor.preview')}
-                disabled={assets.length === 0}
-                onPress={() => {
-                  Keyboard.dismiss();
-                  setPreviewValues(form.getValues());
-                }}
-                style={styles.button}
-              />
-              <Button
-                label={t(share ? 'common:save' : 'editor.create')}
-                busy={isSubmitting}
-                onPress={submitForm}
-                style={styles.button}
-              />
-            </View>
+            <Button
+              label={t(share ? 'common:save' : 'editor.create')}
+              busy={isSubmitting}
+              onPress={submitForm}
+              style={styles.button}
+            />
           </View>
-        </View>
+        </FormFooter>
         {savedShareId === null && <DiscardGuard control={control} />}
       </Screen>
     </LayeredScreens>
   );
 }
 
-const useStyles = defineStyles(colors => ({
+const styles = StyleSheet.create({
   column: {
     width: '100%',
     maxWidth: READABLE_WIDTH,
@@ -200,8 +195,6 @@ const useStyles = defineStyles(colors => ({
     padding: SPACE.md,
     gap: SPACE.md,
   },
-  footer: { borderTopWidth: 1, borderColor: colors.line },
-  footerColumn: { paddingVertical: SPACE.sm, gap: SPACE.xs },
   buttons: { flexDirection: 'row', gap: SPACE.sm },
   button: { flex: 1 },
-}));
+});

@@ -18,7 +18,7 @@ import { ToggleRow } from '../../../../shared/ui/Toggle';
 import { useSheetSubmission } from '../../../../shared/ui/useSheetSubmission';
 import { answerVersionOffer } from '../../api/sharesApi';
 import { useRefreshShares } from '../../hooks/useShareQueries';
-import { AssetRow } from '../AssetRow';
+import { AssetRow } from '../../../../shared/ui/AssetRow';
 import { describeOffer } from './describeOffer';
 
 /** Dismissing it leaves the offer open. */

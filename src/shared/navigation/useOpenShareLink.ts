@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useApi } from '../../../shared/api/viewerContext';
-import { useDevice } from '../../../shared/device/device';
+import { useApi } from '../api/viewerContext';
+import { useDevice } from '../device/device';
 
 /** The function opens a share of the account's server as its recipients see it. */
-export function useOpenShareLink(): (share: { token: string }) => void {
+export function useOpenShareLink(): (
+  share: { token: string },
+  assetId?: string,
+) => void {
   const navigation = useNavigation();
   const { serverUrl } = useApi();
   const { canChangeServer } = useDevice();
-  return ({ token }) =>
+  return ({ token }, assetId) =>
     navigation.navigate('SharedLink', {
       token,
+      ...(assetId && { assetId }),
       ...(canChangeServer && { server: serverUrl }),
     });
 }

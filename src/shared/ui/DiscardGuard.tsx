@@ -4,18 +4,17 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../../../shared/ui/ConfirmSheet';
-import type { ShareFormControl } from '../../shareForm';
+import { ConfirmSheet } from './ConfirmSheet';
 
 /** Asks before any way of leaving the screen drops unsaved changes. */
-export function DiscardGuard({
+export function DiscardGuard<Values extends FieldValues, Output>({
   control,
 }: {
-  control: ShareFormControl;
+  control: Control<Values, unknown, Output>;
 }): ReactNode {
-  const { t } = useTranslation(['shares', 'common']);
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control });
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
@@ -26,10 +25,10 @@ export function DiscardGuard({
     <ConfirmSheet
       destructive
       visible={blockedAction !== null}
-      title={t('editor.discardTitle')}
-      message={t('editor.discardMessage')}
-      confirmLabel={t('common:discard')}
-      cancelLabel={t('editor.keepEditing')}
+      title={t('unsaved.title')}
+      message={t('unsaved.message')}
+      confirmLabel={t('discard')}
+      cancelLabel={t('unsaved.keepEditing')}
       onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />

@@ -1,9 +1,9 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SharedAsset } from '../../../../domain/schemas/shares';
-import { MediaThumbnail } from '../../../shared/ui/MediaThumbnail';
-import { Row, type RowProps } from '../../../shared/ui/Row';
+import type { SharedAsset } from '../../../domain/schemas/shares';
+import { MediaThumbnail } from './MediaThumbnail';
+import { Row, type RowProps } from './Row';
 
 export const ASSET_THUMBNAIL_SIZE = {
   width: 64,
