@@ -81,6 +81,8 @@ export const playbackServices: PlaybackServices = {
   MediaPlayer,
   frameSeekPoint: 'middle',
   readsSegmentIndex: navigator.userAgent.includes('Chrome/'),
+  // WebKit allows sound for each element separately.
+  canAutoplay: /Chrome\/|Firefox\//.test(navigator.userAgent),
   enterFullScreen,
   watchKeys,
   watchWheel,

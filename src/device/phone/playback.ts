@@ -7,6 +7,7 @@ export const playbackServices: PlaybackServices = {
   // ExoPlayer shows the first frame stamped at or after the target; AVPlayer, the one that contains it.
   frameSeekPoint: Platform.OS === 'android' ? 'start' : 'middle',
   readsSegmentIndex: Platform.OS === 'android',
+  canAutoplay: true,
   enterFullScreen: () => {
     const entry = StatusBar.pushStackEntry({ hidden: true, animated: true });
     return () => StatusBar.popStackEntry(entry);

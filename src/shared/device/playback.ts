@@ -63,6 +63,8 @@ export interface PlaybackServices {
   frameSeekPoint: FrameSeekPoint;
   /** False if the player ignores a fragmented MP4's `sidx`, and reads every fragment header first. */
   readsSegmentIndex: boolean;
+  /** Whether a new player may start with sound and no tap, once the user has started another. */
+  canAutoplay: boolean;
   /** Hides the system's bars. `onExit` is called if the user leaves through the system. */
   enterFullScreen(onExit: () => void): () => void;
   /** Keys pressed outside text fields and sheets. `listener` returns whether it used the key. */

@@ -211,11 +211,9 @@ export function attachPlayer(
     controller.store.getState().clip,
     event => controller.handleEvent(event),
   );
-  const detachSource = controller.attachSource(
-    player,
-    sourceKey,
-    sourceKey === STREAM_KEY,
-  );
+  const detachSource = controller.attachSource(player, sourceKey, {
+    isStream: sourceKey === STREAM_KEY,
+  });
   const detachPlayer = () => {
     player.close();
     detachSource();

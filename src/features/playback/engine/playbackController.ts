@@ -70,15 +70,23 @@ export class PlaybackController {
     );
   }
 
-  /** Connects a native player that has begun to load `sourceKey`. Returns the detach function. */
+  /**
+   * Connects a native player that has begun to load `sourceKey`, or that `isPreloaded` at the playhead.
+   * Returns the detach function.
+   */
   attachSource(
     handle: MediaHandle,
     sourceKey: string,
-    isStream = false,
+    { isStream = false, isPreloaded = false } = {},
   ): () => void {
     const session = new SourceSession(this.store, sourceKey, handle, isStream);
     this.session = session;
-    this.sendSeek();
+    if (isPreloaded) {
+      session.driver.markLoaded();
+      session.publishStatus();
+    } else {
+      this.sendSeek();
+    }
     this.sendSpeed();
     return () => {
       this.session = null;

@@ -25,7 +25,7 @@ export class PlayerDriver {
   constructor(
     private readonly handle: MediaHandle,
     private readonly seekTimeoutMs: number,
-    private readonly onSeekTimeout: () => void,
+    private readonly onSeekTimeout?: () => void,
   ) {}
 
   get isSeeking(): boolean {
@@ -39,6 +39,13 @@ export class PlayerDriver {
       !this.isSeeking &&
       (!needsPicture || (this.hasPicture && !this.isBuffering))
     );
+  }
+
+  /** For a player that another driver has loaded and moved. */
+  markLoaded(): void {
+    this.isLoaded = true;
+    this.hasPicture = true;
+    this.pausedTargetMs = null;
   }
 
   requestSeek(targetMs: number): void {
@@ -134,7 +141,7 @@ export class PlayerDriver {
     this.pausedTargetMs = this.appliedSpeed === null ? targetMs : null;
     this.seekTimer = setTimeout(() => {
       this.finishSeek();
-      this.onSeekTimeout();
+      this.onSeekTimeout?.();
     }, this.seekTimeoutMs);
     this.handle.seek(targetMs);
   }

@@ -1,63 +1,73 @@
-import { useContext, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { compact } from 'es-toolkit';
+import { useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import {
-  LocalMediaContext,
-  useMediaUrlResolver,
-} from '../../../../shared/api/viewerContext';
 import { useDevice } from '../../../../shared/device/device';
 import type { MediaHandle } from '../../../../shared/device/playback';
 import { usePreference } from '../../../../shared/preferences/preferenceStore';
+import { SourcePreload } from '../../engine/sourcePreload';
 import { useBandwidthProbe } from '../../hooks/useBandwidthProbe';
 import type { Playback } from '../../hooks/usePlayback';
-import { useRendition } from '../../hooks/useRendition';
+import {
+  usePlayerSources,
+  type PlayerSource,
+} from '../../hooks/usePlayerSources';
 import { MUTE_PREFERENCE, VOLUME_PREFERENCE } from '../../preferences';
 
 /** Three segments. The server encodes each one that is requested, watched or not. */
 const STREAM_BUFFER_MS = 6000;
 
-/** A native player, bound to the controller. `cover` hides it while a source loads. */
-export function MediaSurface({
-  playback,
-  cover,
-}: {
+interface Props {
   playback: Playback;
+  /** Hides the player while a source loads. */
   cover: ReactNode;
-}): ReactNode {
-  const {
-    controller,
-    clipStatus,
-    isSilenced = false,
-    skipsAudioFocus,
-  } = playback;
-  const { MediaPlayer, readsSegmentIndex } = useDevice();
-  const localUris = useContext(LocalMediaContext);
-  const isPlaying = useStore(controller.store, state => state.isPlaying);
-  const resolveMediaUrl = useMediaUrlResolver({ isPlaying });
+}
+
+interface BoundPlayerProps extends Props {
+  source: PlayerSource;
+  isActive: boolean;
+  onTargetReached: () => void;
+}
+
+function BoundPlayer({
+  playback: { controller, isSilenced = false, skipsAudioFocus },
+  source: { sourceKey, uri, isStream, isPreloaded },
+  cover,
+  isActive,
+  onTargetReached,
+}: BoundPlayerProps): ReactNode {
+  const { MediaPlayer } = useDevice();
   const [isMuted] = usePreference(MUTE_PREFERENCE);
   const [volumePercent] = usePreference(VOLUME_PREFERENCE);
-  const { rendition } = useRendition(playback);
   const handleRef = useRef<MediaHandle>(null);
-  useBandwidthProbe(playback);
-
-  const sourceKey = clipStatus === 'success' ? rendition?.key : undefined;
-  const isStream = rendition?.label === 'stream';
-  const playlistKey =
-    rendition && !readsSegmentIndex && !localUris.has(rendition.key)
-      ? rendition.playlistKey
-      : undefined;
-  const uri = sourceKey && resolveMediaUrl(playlistKey ?? sourceKey);
+  const preloadRef = useRef<SourcePreload>(null);
+  const handleTargetReached = useEffectEvent(onTargetReached);
   const isReady = useStore(
     controller.store,
     state => state.isSourceReady && state.sourceKey === sourceKey,
   );
 
   useLayoutEffect(() => {
-    if (handleRef.current && sourceKey && uri) {
-      return controller.attachSource(handleRef.current, sourceKey, isStream);
+    const handle = handleRef.current;
+    if (!handle) {
+      return;
     }
-  }, [controller, sourceKey, isStream, uri]);
+    if (isActive) {
+      return controller.attachSource(handle, sourceKey, {
+        isStream,
+        isPreloaded,
+      });
+    }
+    const preload = new SourcePreload(controller, handle, sourceKey, () =>
+      handleTargetReached(),
+    );
+    preloadRef.current = preload;
+    return () => {
+      preloadRef.current = null;
+      preload.close();
+    };
+  }, [controller, sourceKey, uri, isStream, isPreloaded, isActive]);
 
-  return uri ? (
+  return (
     <MediaPlayer
       ref={handleRef}
       uri={uri}
@@ -65,8 +75,23 @@ export function MediaSurface({
       muted={isMuted || isSilenced}
       volume={volumePercent / 100}
       skipsAudioFocus={skipsAudioFocus}
-      cover={isReady ? null : cover}
-      onEvent={event => controller.handleEvent(event)}
+      cover={isReady || isPreloaded ? null : cover}
+      onEvent={event => (preloadRef.current ?? controller).handleEvent(event)}
     />
-  ) : null;
+  );
+}
+
+/** The native player that is bound to the controller, and under it the one that is to take over. */
+export function MediaSurface(props: Props): ReactNode {
+  const { active, next, activateNext } = usePlayerSources(props.playback);
+  useBandwidthProbe(props.playback);
+  return compact([next, active]).map(source => (
+    <BoundPlayer
+      key={source.playerIndex}
+      {...props}
+      source={source}
+      isActive={source === active}
+      onTargetReached={activateNext}
+    />
+  ));
 }
