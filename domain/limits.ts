@@ -53,3 +53,5 @@ export const MAX_PROJECT_COLLECTIONS = 100;
 /** The longest that the app offers Undo. A field edit's mail and push wait that long. */
 export const MAX_UNDO_OFFER_MS = 20_000;
 export const MAX_STACKED_ASSETS = 50;
+
+export const WATERMARK_RETENTION_DAYS = 3;

@@ -1,6 +1,9 @@
 export const VIDEO_RESOLUTIONS = ['360p', '720p', '1080p'] as const;
 export type VideoResolution = (typeof VIDEO_RESOLUTIONS)[number];
 
+/** A watermarked share encodes these for each viewer. A worker has no time for 1080p. */
+export const WATERMARKED_RESOLUTIONS: readonly string[] = ['360p', '720p'];
+
 const SHORT_SIDES: Record<VideoResolution, number> = {
   '360p': 360,
   '720p': 720,

@@ -32,6 +32,8 @@ export const renditionSchema = z.object({
   sizeBytes: z.int(),
   /** Whether a seek by `frameTiming` always shows the requested frame. */
   frameExact: z.boolean(),
+  /** On a watermarked share, a video's `key` is an HLS playlist that is encoded for each viewer. */
+  isWatermarked: z.boolean().optional(),
 });
 export type Rendition = z.infer<typeof renditionSchema>;
 

@@ -21,7 +21,7 @@ export interface PlaylistEntry extends PlaylistFile {
   durationMs: number;
 }
 
-interface Variant {
+export interface Variant {
   uri: string;
   kilobitRate: number;
 }

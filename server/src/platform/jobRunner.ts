@@ -22,6 +22,7 @@ const POOL_CONCURRENCY: Record<JobPool, number> = {
   mail: 2,
   // A viewer waits for a segment of picture and one of sound at once.
   stream: 2 * TRANSCODE_CONCURRENCY,
+  watermark: 2 * TRANSCODE_CONCURRENCY,
   preview: TRANSCODE_CONCURRENCY,
   transcode: Math.min(CORE_COUNT, TRANSCODE_CONCURRENCY),
   comparison: 1,

@@ -15,6 +15,7 @@ import {
   type Invitee,
 } from '../decisions/visibleReviews';
 import { media, type MediaRow } from '../media/tables';
+import { getOfferedPreviews } from '../media/watermark/markedPreviews';
 import type { ShareRow } from '../shares/tables';
 import {
   assets,
@@ -58,6 +59,7 @@ function toVersionRecord(
     ? describeShareReview(review, share.id, inviteesByShareId[share.id])
     : describeProjectReview(review, access);
   const hasOriginal = access.permissions.includes('downloadOriginal');
+  const previews = getOfferedPreviews(access.viewer, mediaRow.previews);
   return {
     storageKey: hasOriginal ? mediaRow.storageKey : null,
     kind: mediaRow.kind,
@@ -81,9 +83,9 @@ function toVersionRecord(
       : null,
     verdict,
     approval,
-    ...mediaRow.previews,
-    thumbnails: version.thumbnails ?? mediaRow.previews.thumbnails,
-    renditions: mediaRow.previews.renditions.filter(
+    ...previews,
+    thumbnails: version.thumbnails ?? previews.thumbnails,
+    renditions: previews.renditions.filter(
       rendition => hasOriginal || rendition.label !== 'original',
     ),
   };

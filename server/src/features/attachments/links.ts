@@ -6,22 +6,26 @@ import type {
   AttachmentPreview,
 } from '../../../../domain/schemas/comments';
 import type { DownloadLink } from '../../../../domain/schemas/downloads';
-import { createNotFoundError } from '../../platform/http/errors';
+import { createNotFoundError, HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type {
   SendObjectOptions,
   StoredFile,
 } from '../../platform/storage/sendObject';
+import { getAuthorId, selectAuthor } from '../access/authors';
 import { listProjectAccess } from '../access/projectAccess';
 import { matchLiveVersionId, matchVisibleComments } from '../access/rowFilters';
 import { buildMediaPath } from '../access/tokens';
 import type { Viewer } from '../access/viewer';
+import { canSeeCleanPictures } from '../access/watermark';
 import { comments } from '../comments/tables';
 import {
   createDownloadToken,
   readDownloadToken,
 } from '../downloads/downloadTokens';
 import { getKeyMime } from '../media/keys';
+import type { FileRequest } from '../media/stream/onDemandFiles';
+import { requestMarkedPreview } from '../media/watermark/requestMarkedFile';
 import { getAttachmentStorageKey } from './records';
 import { attachments, type AttachmentRow, type PreviewFiles } from './tables';
 
@@ -32,12 +36,13 @@ async function getReadableAttachment(
   { db }: Services,
   viewer: Viewer,
   key: string,
-): Promise<{ row: AttachmentRow; attachment: Attachment }> {
+): Promise<{ row: AttachmentRow; attachment: Attachment; authorId: string | null }> {
   const [found] = await db
     .select({
       row: attachments,
       commentId: comments.id,
       projectId: comments.projectId,
+      authorId: selectAuthor(comments).authorId,
     })
     .from(attachments)
     .innerJoin(comments, eq(comments.id, attachments.commentId))
@@ -62,7 +67,20 @@ async function getReadableAttachment(
   if (!attachment) {
     throw createNotFoundError('attachment');
   }
-  return { row: found.row, attachment };
+  return { row: found.row, attachment, authorId: found.authorId };
+}
+
+/** Any file may hold a clean picture, so a watermarked share returns only a visitor's own. */
+async function getDownloadableAttachment(
+  services: Services,
+  viewer: Viewer,
+  key: string,
+): Promise<Attachment> {
+  const { attachment, authorId } = await getReadableAttachment(services, viewer, key);
+  if (!canSeeCleanPictures(viewer) && authorId !== getAuthorId(viewer)) {
+    throw new HttpError(403, 'forbidden', "Files can't be downloaded from a watermarked link.");
+  }
+  return attachment;
 }
 
 export async function createAttachmentLink(
@@ -70,7 +88,7 @@ export async function createAttachmentLink(
   viewer: Viewer,
   key: string,
 ): Promise<DownloadLink> {
-  const { attachment } = await getReadableAttachment(services, viewer, key);
+  const attachment = await getDownloadableAttachment(services, viewer, key);
   return {
     url: `/attachment-files/${createDownloadToken(services, viewer, TOKEN_PURPOSE, key)}`,
     fileName: shortenFileName(attachment.name),
@@ -97,20 +115,20 @@ export async function getAttachmentPreview(
 }
 
 export async function resolvePreviewFile(
-  services: Services,
+  request: FileRequest,
   viewer: Viewer,
   key: string,
   size: keyof PreviewFiles,
-): Promise<StoredFile> {
-  const { row } = await getReadableAttachment(services, viewer, key);
+): Promise<StoredFile | null> {
+  const { row } = await getReadableAttachment(request.services, viewer, key);
   const fileName = row.previewFiles?.[size];
   if (!fileName) {
     throw createNotFoundError('attachment');
   }
-  return {
-    key: getAttachmentStorageKey(key, fileName),
-    mime: getKeyMime(fileName),
-  };
+  const storageKey = getAttachmentStorageKey(key, fileName);
+  return canSeeCleanPictures(viewer)
+    ? { key: storageKey, mime: getKeyMime(fileName) }
+    : requestMarkedPreview(request, viewer, storageKey);
 }
 
 /** Checks the viewer's access again, so a link ends with it. */
@@ -123,7 +141,7 @@ export async function resolveFileToken(
     TOKEN_PURPOSE,
     token,
   );
-  const { attachment } = await getReadableAttachment(services, viewer, key);
+  const attachment = await getDownloadableAttachment(services, viewer, key);
   return {
     key: getAttachmentStorageKey(key),
     mime: attachment.mime,

@@ -128,8 +128,8 @@ attachmentRoutes.openapi(
     return sendSignedMedia(context, {
       token,
       mediaKey: getAttachmentPreviewKey(key, size),
-      findFile: viewer =>
-        resolvePreviewFile(context.var.services, viewer, key, size),
+      findFile: (viewer, request) =>
+        resolvePreviewFile(request, viewer, key, size),
     });
   },
 );

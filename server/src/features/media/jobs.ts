@@ -21,6 +21,10 @@ import type { Stage } from './stages/stageContext';
 import { encodeStreamFile } from './stream/encodeStreamFile';
 import { ENCODE_STREAM_FILE_JOB } from './stream/requestStreamFile';
 import { cleanUpBuild, deleteUnusedMedia, retryStalledBuilds } from './sweeps';
+import { encodeMarkedFile } from './watermark/encodeMarkedFile';
+import { deleteMarkedCopies } from './watermark/markedCopies';
+import { markPictureJob } from './watermark/markedPictures';
+import { ENCODE_MARKED_FILE_JOB } from './watermark/markedStreams';
 
 // A viewer's segments are encoded at niceness 0.
 const PREVIEW_NICENESS = 2;
@@ -71,6 +75,7 @@ export const ffmpegJobs: JobDefinition[] = [
     pool: 'stream',
     run: encodeStreamFile,
   }),
+  defineJob({ ...ENCODE_MARKED_FILE_JOB, pool: 'watermark', run: encodeMarkedFile }),
   ...defineStageJobs('preview', PREVIEW_NICENESS, [
     ['probe_media', inspectMedia],
   ]),
@@ -88,6 +93,7 @@ export const mediaJobs: JobDefinition[] = [
     pool: 'stream',
     run: renderRequestedPage,
   }),
+  markPictureJob,
   ...ffmpegJobs,
   defineJob({ ...CLEAN_UP_BUILD_JOB, pool: 'general', run: cleanUpBuild }),
   defineJob({
@@ -111,4 +117,5 @@ export const mediaJobs: JobDefinition[] = [
     payloadSchema: z.unknown(),
     run: deleteUnusedMedia,
   }),
+  defineJob({ name: 'delete_marked_copies', pool: 'general', schedule: '52 * * * *', payloadSchema: z.unknown(), run: deleteMarkedCopies }),
 ];

@@ -11,6 +11,7 @@ import type { Viewer } from '../access/viewer';
 import { assets, versions } from '../assets/tables';
 import { listSupportKeys } from './keys';
 import { media } from './tables';
+import { getOfferedPreviews } from './watermark/markedPreviews';
 
 function isPlaybackKey(
   access: ProjectAccess,
@@ -80,14 +81,14 @@ function canReadInProject(
   return isThumbnail || isPlaybackKey(access, usage, key);
 }
 
-/** Copies share their media, so access through any one asset is enough. */
-export async function canReadMediaKey(
+/** Null unless `viewer` may read `key`. Copies share their media, so access through any one asset is enough. */
+export async function findReadablePreviews(
   executor: Executor,
   loadCached: LoadCached,
   viewer: Viewer,
   mediaId: string,
   key: string,
-): Promise<boolean> {
+): Promise<MediaPreviews | null> {
   // All visitors of a share may read the same media.
   const audienceId = viewer.share?.id ?? viewer.userId;
   const usages = await loadCached(`mediaUsages ${audienceId} ${mediaId}`, () =>
@@ -99,8 +100,11 @@ export async function canReadMediaKey(
     `projectAccess ${audienceId} ${projectIds.join()}`,
     () => listViewerAccess(executor, viewer, projectIds),
   );
-  return accessList.some(access => {
+  for (const access of accessList) {
     const usage = usagesByProjectId[access.project.id];
-    return usage !== undefined && canReadInProject(access, usage, key);
-  });
+    if (usage && canReadInProject(access, { ...usage, previews: getOfferedPreviews(viewer, usage.previews) }, key)) {
+      return usage.previews;
+    }
+  }
+  return null;
 }

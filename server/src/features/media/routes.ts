@@ -5,13 +5,14 @@ import { z } from 'zod';
 import { idSchema } from '../../../../domain/schemas/common';
 import { createRouter, type HttpEnvironment } from '../../platform/http/router';
 import { OBJECT_REPLIES } from '../../platform/storage/sendObject';
-import { getAuthorId } from '../access/authors';
 import { NO_TOKEN } from '../access/routeRules';
+import { canSeeCleanPictures } from '../access/watermark';
 import { getKeyMime, toStorageKey } from './keys';
-import { canReadMediaKey } from './mediaAccess';
+import { findReadablePreviews } from './mediaAccess';
 import { requestPage } from './pages/requestPage';
 import { sendSignedMedia } from './sendSignedMedia';
 import { requestStreamFile } from './stream/requestStreamFile';
+import { requestMarkedFile } from './watermark/requestMarkedFile';
 
 const fileParamsSchema = z.object({
   token: z.string(),
@@ -23,22 +24,20 @@ function sendMediaFile(
   context: Context<HttpEnvironment>,
   { token, mediaId, file }: z.infer<typeof fileParamsSchema>,
 ): Promise<Response> {
-  const services = context.get('services');
-  const { db } = services;
   const mediaKey = `${mediaId}/${file}`;
   return sendSignedMedia(context, {
     token,
     mediaKey,
-    findFile: async (viewer, loadCached) => {
-      if (!(await canReadMediaKey(db, loadCached, viewer, mediaId, mediaKey))) {
+    findFile: async (viewer, request) => {
+      const previews = await findReadablePreviews(request.services.db, request.loadCached, viewer, mediaId, mediaKey);
+      if (!previews) {
         return null;
       }
-      const waiter = {
-        viewerId: getAuthorId(viewer),
-        isConnected: () => !context.env.outgoing.destroyed,
-      };
-      await requestStreamFile({ services, loadCached, waiter }, mediaKey);
-      await requestPage(services, loadCached, mediaKey, waiter);
+      if (!canSeeCleanPictures(viewer)) {
+        return requestMarkedFile(request, { viewer, previews, mediaKey });
+      }
+      await requestStreamFile(request, mediaKey);
+      await requestPage(request, mediaKey);
       return { key: toStorageKey(mediaKey), mime: getKeyMime(mediaKey) };
     },
   });

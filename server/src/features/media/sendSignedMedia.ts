@@ -5,8 +5,10 @@ import type { HttpEnvironment } from '../../platform/http/router';
 import type { Services } from '../../platform/services';
 import { sendObject, type StoredFile } from '../../platform/storage/sendObject';
 import { checkCachedAccess, type LoadCached } from '../access/accessCache';
+import { getAuthorId } from '../access/authors';
 import { findViewer, readMediaToken } from '../access/tokens';
 import type { Viewer } from '../access/viewer';
+import type { FileRequest } from './stream/onDemandFiles';
 
 // A user's cached thumbnails serve offline browsing. All else must not outlast the access by much.
 const USER_THUMBNAIL_MAX_AGE_SECONDS = 365 * 24 * 3600;
@@ -16,7 +18,7 @@ interface SignedMediaRequest {
   token: string;
   mediaKey: string;
   /** Resolves to null if `viewer` may not read `mediaKey`. */
-  findFile(viewer: Viewer, loadCached: LoadCached): Promise<StoredFile | null>;
+  findFile(viewer: Viewer, request: FileRequest): Promise<StoredFile | null>;
 }
 
 export function findCachedSize(
@@ -42,7 +44,16 @@ export async function sendSignedMedia(
       const viewer = await loadCached(`viewer ${credentialId}`, () =>
         findViewer(services, credential),
       );
-      const file = viewer && (await findFile(viewer, loadCached));
+      const file =
+        viewer &&
+        (await findFile(viewer, {
+          services,
+          loadCached,
+          waiter: {
+            viewerId: getAuthorId(viewer),
+            isConnected: () => !context.env.outgoing.destroyed,
+          },
+        }));
       if (!file) {
         return null;
       }

@@ -129,7 +129,8 @@ visitRoutes.openapi(
   async context => {
     const { services, viewer } = context.var;
     const { guestName } = context.req.valid('json');
-    return context.json(await saveGuestName(services, viewer, guestName), 200);
+    const visit = await saveGuestName(services, viewer, guestName, getClientAddress(context));
+    return context.json(visit, 200);
   },
 );
 

@@ -1,4 +1,4 @@
-import { formatMediaPlaylist, formatMultivariantPlaylist } from '../playlists';
+import { formatMediaPlaylist, formatMultivariantPlaylist, type Variant } from '../playlists';
 import type { Size } from '../sizes';
 import { listMixes } from '../sound/mixes';
 import {
@@ -166,14 +166,18 @@ export function formatTrackPlaylist(track: StreamTrack): string {
   );
 }
 
-export function formatStreamIndexes(
-  tracks: StreamTrack[],
-): { fileName: string; playlist: string }[] {
-  const pictures = tracks.flatMap(track =>
+export function listPictureVariants(tracks: StreamTrack[]): (Variant & Size)[] {
+  return tracks.flatMap(track =>
     track.size
       ? { ...track, ...track.size, uri: getPlaylistFileName(track) }
       : [],
   );
+}
+
+export function formatStreamIndexes(
+  tracks: StreamTrack[],
+): { fileName: string; playlist: string }[] {
+  const pictures = listPictureVariants(tracks);
   return listIndexes(tracks).map(({ fileName, sound }) => ({
     fileName,
     playlist: formatMultivariantPlaylist(

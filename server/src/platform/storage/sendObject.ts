@@ -21,6 +21,8 @@ export const OBJECT_REPLIES = {
 export interface StoredFile {
   key: string;
   mime: string;
+  /** Tells apart the files that one URL may answer with. */
+  variant?: string;
 }
 
 export interface SendObjectOptions extends StoredFile {
@@ -77,7 +79,7 @@ export async function sendObject<Environment extends HttpEnvironment>(
   if (sizeBytes === null) {
     throw createNotFoundError('file');
   }
-  const entityTag = `"${sizeBytes}"`;
+  const entityTag = `"${options.variant ?? ''}${sizeBytes}"`;
   const cacheHeaders = {
     'Cache-Control': maxAgeSeconds
       ? `private, max-age=${maxAgeSeconds}, immutable`

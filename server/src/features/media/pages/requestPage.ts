@@ -1,12 +1,11 @@
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { enqueueJobOnce, type JobSignature } from '../../../platform/jobs';
-import type { Services } from '../../../platform/services';
-import type { LoadCached } from '../../access/accessCache';
 import { PRIORITIES } from '../jobOrder';
 import { findCachedSize } from '../sendSignedMedia';
 import { buildRefSchema } from '../stageQueue';
-import { awaitJob, type Waiter } from '../stream/awaitedJobs';
+import { awaitJob } from '../stream/awaitedJobs';
+import type { FileRequest } from '../stream/onDemandFiles';
 import { media } from '../tables';
 import { parsePageKey, type PageRef } from './pageKeys';
 
@@ -21,10 +20,8 @@ export function getPageJobKey({ mediaId, generation, page }: PageRef): string {
 
 /** If `mediaKey` is a file of a document's page that is not stored, waits for a worker to render it. */
 export async function requestPage(
-  services: Services,
-  loadCached: LoadCached,
+  { services, loadCached, waiter }: FileRequest,
   mediaKey: string,
-  waiter: Waiter,
 ): Promise<void> {
   const { db, storage } = services;
   const pageRef = parsePageKey(mediaKey);

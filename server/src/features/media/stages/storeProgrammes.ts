@@ -52,6 +52,14 @@ export function storeAudioProgrammes(
   ]);
 }
 
+export function getTrackFileNames(
+  inputFileName: string,
+  type: 'video' | 'audio',
+): { fileName: string; playlistName: string } {
+  const fileName = `${type}-${inputFileName}`;
+  return { fileName, playlistName: `${fileName}.m3u8` };
+}
+
 /**
  * Chromium cannot choose among the tracks of an MP4. So the other programmes share one silent copy of
  * each picture, and each of their renditions is an HLS playlist that pairs the two.
@@ -69,8 +77,7 @@ export async function storeVideoProgrammes(
     inputFileName: string,
     type: 'video' | 'audio',
   ): Promise<{ uri: string; sizeBytes: number }> => {
-    const fileName = `${type}-${inputFileName}`;
-    const playlistName = `${fileName}.m3u8`;
+    const { fileName, playlistName } = getTrackFileNames(inputFileName, type);
     await runFfmpeg(
       context,
       planTrackCopy(inputFileName, fileName, { durationMs, type }),
