@@ -11,6 +11,7 @@ import { createFields } from './createFields';
 import { createProject } from './createProject';
 import { createShare } from './createShare';
 import { createTeam, type Team } from './createTeam';
+import { createWatermarkedShare } from './createWatermarkedShare';
 
 /**
  * Comments on each asset, and shares those tagged "hero". The first of these gets its second cut
@@ -63,6 +64,8 @@ export async function loadDemo(
       );
       if (project === DEMO_PROJECTS[0]) {
         await createCollection(team, assets);
+      } else if (project === DEMO_PROJECTS[1]) {
+        await createWatermarkedShare(team, assets);
       }
       allAssets.push(...assets);
     }

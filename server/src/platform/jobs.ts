@@ -9,7 +9,13 @@ export const SILENT_QUEUE_LOGGER = new QueueLogger(() => () => {});
 
 /** Each pool has its own concurrency, so long transcodes never delay mail or posters. */
 export type JobPool =
-  'general' | 'mail' | 'stream' | 'watermark' | 'preview' | 'transcode' | 'comparison';
+  | 'general'
+  | 'mail'
+  | 'stream'
+  | 'watermark'
+  | 'preview'
+  | 'transcode'
+  | 'comparison';
 
 export interface JobDefinition<Payload = unknown> {
   name: string;

@@ -2,6 +2,7 @@ import { maxBy, sortBy, takeWhile } from 'es-toolkit';
 import {
   isResolutionEncoded,
   VIDEO_RESOLUTIONS,
+  WATERMARKED_RESOLUTIONS,
 } from '../../../domain/renditionSizes';
 import type { Media, Rendition } from '../../../domain/schemas/media';
 
@@ -39,6 +40,7 @@ type UnavailableReason =
   | 'processing'
   | 'sourceTooSmall'
   | 'noPermission'
+  | 'watermarked'
   | 'unplayableFormat';
 
 function getWidth(rendition: Rendition): number {
@@ -168,6 +170,12 @@ export function findUnavailableReason(
   const rendition = renditions.find(({ label }) => label === resolution);
   if (rendition) {
     return findObstacle(rendition, conditions);
+  }
+  if (
+    renditions.some(({ isWatermarked }) => isWatermarked) &&
+    !WATERMARKED_RESOLUTIONS.includes(resolution)
+  ) {
+    return 'watermarked';
   }
   if (resolution === 'original') {
     if (media.storageKey === null) {

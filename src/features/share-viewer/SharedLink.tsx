@@ -16,6 +16,7 @@ import { ClosedGate } from './components/ClosedGate';
 import { LoadingView } from './components/LoadingView';
 import { OpenShare } from './components/OpenShare';
 import { VisitorProvider } from './components/VisitorProvider';
+import { WatermarkGate } from './components/WatermarkGate';
 import { LinkContext, type LinkHost } from './linkContext';
 import { getVisitPreference, getVisitScope } from './storedVisit';
 import { VisitSession } from './visitSession';
@@ -67,7 +68,9 @@ function LinkVisit({
     <LinkContext value={{ ...host, session }}>
       {visit && (
         <VisitorProvider visit={visit}>
-          <OpenShare page={visit.page} />
+          <WatermarkGate visit={visit}>
+            <OpenShare page={visit.page} />
+          </WatermarkGate>
         </VisitorProvider>
       )}
       {error && <ClosedGate error={error} unsentCount={unsentCount} />}

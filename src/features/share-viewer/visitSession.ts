@@ -100,8 +100,17 @@ export class VisitSession {
     }
   });
 
-  /** Works offline: the name reaches the server ahead of the next request. */
+  /**
+   * Works offline: the name reaches the server ahead of the next request. On a watermarked share it
+   * is sent at once, and may be refused.
+   */
   async setGuestName(guestName: string): Promise<void> {
+    if (
+      this.store.getState().visit?.watermark &&
+      !this.options.saveAccountName
+    ) {
+      return this.adoptIdentity(await saveGuestName(this.api, guestName));
+    }
     await this.updateStored({ guestName, isNameSent: false });
     const { visit } = this.store.getState();
     if (visit) {
@@ -111,12 +120,7 @@ export class VisitSession {
 
   /** Adopts the name and author id that the address already has on another device. */
   async proveEmail(code: string): Promise<void> {
-    const visit = await verifyEmailCode(this.api, code);
-    await this.updateStored({
-      guestName: visit.author.authorName ?? undefined,
-      isNameSent: true,
-    });
-    await this.publishVisit(visit);
+    await this.adoptIdentity(await verifyEmailCode(this.api, code));
   }
 
   async setMailEnabled(isEnabled: boolean): Promise<void> {
@@ -190,12 +194,23 @@ export class VisitSession {
     this.store.setState({ unsentCount: queuedEdits.length });
   }
 
+  private async adoptIdentity(visit: Visit): Promise<void> {
+    await this.updateStored({
+      guestName: visit.author.authorName ?? undefined,
+      isNameSent: true,
+    });
+    await this.publishVisit(visit);
+  }
+
   private async publishVisit(received: Visit): Promise<void> {
-    const { guestName, isNameSent } = this.readStored();
+    const { guestName, isNameSent, lastVisit } = this.readStored();
     const authorName =
       guestName && !isNameSent ? guestName : received.author.authorName;
     const visit = { ...received, author: { ...received.author, authorName } };
     this.store.setState({ visit, error: null });
+    if (lastVisit && !lastVisit.watermark && visit.watermark) {
+      await this.options.clearImageCache();
+    }
     await this.updateStored({ visitToken: visit.visitToken, lastVisit: visit });
   }
 

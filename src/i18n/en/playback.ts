@@ -67,6 +67,7 @@ export const playback = {
       processing: 'Still being prepared',
       sourceTooSmall: 'Larger than the source',
       noPermission: 'Needs permission to download',
+      watermarked: 'Not available with a watermark',
       unplayableFormat: "This format doesn't play here. Export it instead",
     },
   },
@@ -110,6 +111,9 @@ export const playback = {
   states: {
     processingTitle: 'Preparing a preview',
     processingMessage: 'It will appear here as soon as it is ready.',
+    busyTitle: 'Please wait a moment',
+    busyMessage:
+      'Many people are watching. Your copy loads here as soon as there is room.',
     noPreviewTitle: 'No preview',
     captionFile_one: '1 caption\nOpen its video to read it.',
     captionFile_other:

@@ -98,6 +98,11 @@ export const shareViewer = {
     submit: 'Continue',
     useEmail: 'Been here before? Use your email',
   },
+  watermark: {
+    gate: '{{studioName}} shared "{{title}}" in confidence. Your name and the date will show on everything you see.',
+    useEmail: 'Use your email instead',
+    footer: 'Watermarked for {{label}}',
+  },
   email: {
     start: 'Get updates by email',
     stop: 'Stop emails',

@@ -131,6 +131,8 @@ export const shares = {
     visibilities: { public: 'Public link', invite: 'Invite-only' },
     publicHint:
       'Anyone with the link. They give a name when they first comment or approve.',
+    watermarkedPublicHint:
+      'Anyone with the link. They give a name before they see anything.',
     invitees: 'Email addresses',
     inviteesHint:
       'Separate them with commas or new lines. Each new invitee gets the link by email, and signs in to open it.',
@@ -147,11 +149,30 @@ export const shares = {
     expiryHint: 'The link works until the end of that day.',
     pastExpiry: "That date has passed, so the link won't open.",
   },
+  watermark: {
+    label: 'Watermark',
+    description:
+      "Burns each viewer's name or confirmed email, and the date, into the picture.",
+    caveats: {
+      seenBefore:
+        'This link has been opened already. What people saw or saved then has no watermark.',
+      typedName:
+        'A typed name proves nothing: a guest can enter any. Make the link invite-only to know who is watching.',
+      sound: "Sound isn't marked.",
+      quality:
+        'Nothing can be downloaded, not even files that you attach to replies. Video plays at up to 720p.',
+    },
+    noPreview_one:
+      "{{name}} has no preview, so recipients can't see or approve it. Send it in a link with no watermark.",
+    noPreview_other:
+      "{{count}} files, such as {{name}}, have no preview, so recipients can't see or approve them. Send them in a link with no watermark.",
+  },
   permissions: {
     title: 'What they can do',
     allowComments: 'Allow comments',
     allowApprove: 'Allow approval',
     allowDownload: 'Allow download',
+    noDownloadWithWatermark: 'Off while the link has a watermark',
     noPreview_one:
       "{{name}} has no preview, so recipients can't see or approve it. Allow download, or remove it.",
     noPreview_other:

@@ -13,6 +13,7 @@ export const cacheKeys = {
   search: ['search'],
   sharedLink: ['sharedLink'],
   shares: ['shares'],
+  streamAdmission: ['streamAdmission'],
   trash: ['trash'],
   viewedVersions: ['viewedVersions'],
 } as const;

@@ -2,6 +2,7 @@ import { createContext, useContext, useState } from 'react';
 import { useStore } from 'zustand';
 import { buildMediaUrl, SIGNING_PERIOD_MS } from '../../../domain/mediaUrl';
 import type { Author } from '../../../domain/schemas/assets';
+import type { Visit } from '../../../domain/schemas/shares';
 import { createRequiredContext } from '../createRequiredContext';
 import type { ApiClient } from './apiClient';
 
@@ -10,6 +11,7 @@ export interface Viewer {
   api: ApiClient;
   author: Author;
   mediaGrant: string;
+  watermark?: Visit['watermark'];
   /** The prefix of this viewer's scopes in the record store. */
   storageScope: string;
 }

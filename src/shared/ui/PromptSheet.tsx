@@ -39,7 +39,7 @@ function describeError(error: Error): string | undefined {
     : getErrorMessage(error);
 }
 
-function PromptForm({
+export function PromptForm({
   label,
   submitLabel,
   initialText = '',

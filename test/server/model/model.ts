@@ -62,6 +62,8 @@ export interface Share {
   id: string;
   /** Every version that it has shown, until that is withdrawn. */
   entries: Map<Version, { isHidden: boolean; formerAssetName?: string }>;
+  allowsDownload?: boolean;
+  hasWatermark?: boolean;
 }
 
 export interface Comment {

@@ -2,8 +2,9 @@ import { expect } from 'vitest';
 import type { ApiActor } from '../../../dev/apiActor';
 import { createSeededRandom, pickRandomItem } from '../../support/seededRandom';
 import { createShare, openNamedVisit } from '../../support/shareSteps';
-import { createStudio, seedAsset } from '../../support/studio';
+import { createStudio } from '../../support/studio';
 import type { TestServer } from '../../support/testServer';
+import { seedStoredAsset } from '../../support/watermarkSteps';
 import { appendVersion, type Model, type Person } from './model';
 
 const ASSET_NAMES = ['Hero.mp4', 'Teaser.mp4'];
@@ -44,7 +45,7 @@ export async function createWorld(server: TestServer, seed: number) {
     addPerson({ id, role, name: session.user.displayName }, studio[role]);
   }
   for (const name of ASSET_NAMES) {
-    const { id, versionId } = await seedAsset(studio, { name });
+    const { id, versionId } = await seedStoredAsset(studio, name);
     const asset = { id, name, versions: [], deletion: null };
     appendVersion(asset, versionId, 'none');
     model.assets.push(asset);

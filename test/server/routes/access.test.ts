@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { createApi } from '../../../server/src/createApi';
 import { setUpTestServer } from '../../support/setUpTestServer';
@@ -25,9 +25,12 @@ test.each(Object.entries(ROUTE_CASES))(
   async (route, [allowedNames, buildRequest]) => {
     const scene = await createScene(server);
 
-    for (const name of EVERYONE.filter(
-      candidate => !allowedNames.includes(candidate),
-    )) {
+    const refusedNames = difference(EVERYONE, allowedNames);
+    // A watermark takes back all that "Allow download" gives.
+    if (refusedNames.includes('visitor')) {
+      refusedNames.push('markedVisitor');
+    }
+    for (const name of refusedNames) {
       const request = await buildRequest(scene, scene.callers[name]);
       const fingerprint = await readDatabaseFingerprint(server);
       const { status } = await callRoute(scene.callers[name], route, request);

@@ -40,6 +40,10 @@ export async function createScene(server) {
       member,
       reviewer,
       visitor,
+      markedVisitor: await seedVisitor(studio, [asset], {
+        watermark: true,
+        allowDownload: true,
+      }),
       outsider,
       nobody: server.anonymous,
     },

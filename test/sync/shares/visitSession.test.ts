@@ -41,6 +41,8 @@ async function visitNewShare() {
     versionId: asset.versionId,
     readRecipients: async () =>
       (await studio.admin.get(`/shares/${share.id}`)).recipients,
+    enableWatermark: () =>
+      studio.admin.patch(`/shares/${share.id}`, { watermark: true }),
     revokeShare: () => studio.admin.post(`/shares/${share.id}/revoke`),
   };
 }
@@ -120,4 +122,22 @@ test('what was played with no connection is reported after a restart', async () 
   });
   await (await openSession()).playbackReporter.flushRanges();
   expect(await readRecipients()).toMatchObject([{ playedFraction: 0.5 }]);
+});
+
+test('a new watermark clears the image cache once', async () => {
+  const { openLink, enableWatermark, clearImageCache } = await visitNewShare();
+  await enableWatermark();
+  await openLink();
+  await openLink();
+  expect(clearImageCache).toHaveBeenCalledOnce();
+});
+
+test('a name that a watermarked share did not receive is not kept', async () => {
+  const { openSession, openLink, enableWatermark } = await visitNewShare();
+  await enableWatermark();
+  const session = await openSession();
+  await server.restartApi(() =>
+    expect(session.setGuestName('Rae')).rejects.toThrow(),
+  );
+  expect((await openLink()).visit.author.authorName).toBeNull();
 });

@@ -36,7 +36,11 @@ async function getReadableAttachment(
   { db }: Services,
   viewer: Viewer,
   key: string,
-): Promise<{ row: AttachmentRow; attachment: Attachment; authorId: string | null }> {
+): Promise<{
+  row: AttachmentRow;
+  attachment: Attachment;
+  authorId: string | null;
+}> {
   const [found] = await db
     .select({
       row: attachments,
@@ -76,9 +80,17 @@ async function getDownloadableAttachment(
   viewer: Viewer,
   key: string,
 ): Promise<Attachment> {
-  const { attachment, authorId } = await getReadableAttachment(services, viewer, key);
+  const { attachment, authorId } = await getReadableAttachment(
+    services,
+    viewer,
+    key,
+  );
   if (!canSeeCleanPictures(viewer) && authorId !== getAuthorId(viewer)) {
-    throw new HttpError(403, 'forbidden', "Files can't be downloaded from a watermarked link.");
+    throw new HttpError(
+      403,
+      'forbidden',
+      "Files can't be downloaded from a watermarked link.",
+    );
   }
   return attachment;
 }

@@ -75,7 +75,11 @@ export const ffmpegJobs: JobDefinition[] = [
     pool: 'stream',
     run: encodeStreamFile,
   }),
-  defineJob({ ...ENCODE_MARKED_FILE_JOB, pool: 'watermark', run: encodeMarkedFile }),
+  defineJob({
+    ...ENCODE_MARKED_FILE_JOB,
+    pool: 'watermark',
+    run: encodeMarkedFile,
+  }),
   ...defineStageJobs('preview', PREVIEW_NICENESS, [
     ['probe_media', inspectMedia],
   ]),
@@ -117,5 +121,11 @@ export const mediaJobs: JobDefinition[] = [
     payloadSchema: z.unknown(),
     run: deleteUnusedMedia,
   }),
-  defineJob({ name: 'delete_marked_copies', pool: 'general', schedule: '52 * * * *', payloadSchema: z.unknown(), run: deleteMarkedCopies }),
+  defineJob({
+    name: 'delete_marked_copies',
+    pool: 'general',
+    schedule: '52 * * * *',
+    payloadSchema: z.unknown(),
+    run: deleteMarkedCopies,
+  }),
 ];

@@ -102,7 +102,14 @@ export async function findReadablePreviews(
   );
   for (const access of accessList) {
     const usage = usagesByProjectId[access.project.id];
-    if (usage && canReadInProject(access, { ...usage, previews: getOfferedPreviews(viewer, usage.previews) }, key)) {
+    if (
+      usage &&
+      canReadInProject(
+        access,
+        { ...usage, previews: getOfferedPreviews(viewer, usage.previews) },
+        key,
+      )
+    ) {
       return usage.previews;
     }
   }

@@ -29,7 +29,13 @@ function sendMediaFile(
     token,
     mediaKey,
     findFile: async (viewer, request) => {
-      const previews = await findReadablePreviews(request.services.db, request.loadCached, viewer, mediaId, mediaKey);
+      const previews = await findReadablePreviews(
+        request.services.db,
+        request.loadCached,
+        viewer,
+        mediaId,
+        mediaKey,
+      );
       if (!previews) {
         return null;
       }

@@ -49,7 +49,11 @@ export async function saveGuestName(
   await consumeAttempt(services.db, NAME_CHANGES_PER_VISIT, guestId);
   if (!canSeeCleanPictures(visitor) && guestName !== visitor.guestName) {
     await consumeAttempt(services.db, MARKED_NAMES_PER_GUEST, guestId);
-    await consumeAttempt(services.db, MARKED_NAMES_PER_CLIENT, `${visitor.share.id} ${clientAddress}`);
+    await consumeAttempt(
+      services.db,
+      MARKED_NAMES_PER_CLIENT,
+      `${visitor.share.id} ${clientAddress}`,
+    );
   }
   await writeProject(
     services,

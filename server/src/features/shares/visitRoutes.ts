@@ -129,7 +129,12 @@ visitRoutes.openapi(
   async context => {
     const { services, viewer } = context.var;
     const { guestName } = context.req.valid('json');
-    const visit = await saveGuestName(services, viewer, guestName, getClientAddress(context));
+    const visit = await saveGuestName(
+      services,
+      viewer,
+      guestName,
+      getClientAddress(context),
+    );
     return context.json(visit, 200);
   },
 );

@@ -1,4 +1,8 @@
-import { formatMediaPlaylist, formatMultivariantPlaylist, type Variant } from '../playlists';
+import {
+  formatMediaPlaylist,
+  formatMultivariantPlaylist,
+  type Variant,
+} from '../playlists';
 import type { Size } from '../sizes';
 import { listMixes } from '../sound/mixes';
 import {

@@ -81,7 +81,9 @@ export async function countSegmentFrames(
 export function listRenditionTracks(plan: RenditionPlan): StreamTrack[] {
   const { source } = plan;
   return compact([
-    listStreamTracks({ ...plan, source: { ...source, audioTracks: [] } }).at(-1),
+    listStreamTracks({ ...plan, source: { ...source, audioTracks: [] } }).at(
+      -1,
+    ),
     ...listStreamTracks({ ...plan, source: { ...source, video: null } }),
   ]);
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Attachment } from '../../../../domain/schemas/comments';
+import { useViewer } from '../../../shared/api/viewerContext';
 import { formatBytes } from '../../../shared/format';
 import { useDeferredAction } from '../../../shared/hooks/useDeferredAction';
 import { Button } from '../../../shared/ui/Button';
@@ -19,6 +20,7 @@ export function AttachmentPreviewSheet({
   onClose,
 }: Props): ReactNode {
   const { t } = useTranslation(['comments', 'common']);
+  const { watermark } = useViewer();
   const downloadAttachment = useDownloadAttachment();
   const { deferAction, runDeferredAction } = useDeferredAction();
 
@@ -31,16 +33,18 @@ export function AttachmentPreviewSheet({
         <Button variant="plain" label={t('common:done')} onPress={onClose} />
       }
       footer={
-        <Button
-          icon="download"
-          label={t('attachments.download', {
-            size: formatBytes(attachment?.size ?? 0),
-          })}
-          onPress={() => {
-            deferAction(() => attachment && downloadAttachment(attachment));
-            onClose();
-          }}
-        />
+        !watermark && (
+          <Button
+            icon="download"
+            label={t('attachments.download', {
+              size: formatBytes(attachment?.size ?? 0),
+            })}
+            onPress={() => {
+              deferAction(() => attachment && downloadAttachment(attachment));
+              onClose();
+            }}
+          />
+        )
       }
       onClose={onClose}
       onClosed={runDeferredAction}

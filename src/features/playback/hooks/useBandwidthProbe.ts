@@ -15,7 +15,11 @@ export function useBandwidthProbe(playback: Playback): void {
     playback.version?.renditions ?? [],
     conditions,
   );
-  const url = target && resolveMediaUrl(target.key);
+  // A watermarked video has no stored file, and a segment's time would include its encode.
+  const probeKey = target?.isWatermarked
+    ? playback.version?.scrubSheet?.key
+    : target?.key;
+  const url = probeKey && resolveMediaUrl(probeKey);
   const stallCount = conditions.stalledKeys.length;
 
   useEffect(() => {

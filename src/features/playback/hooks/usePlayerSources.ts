@@ -8,6 +8,7 @@ import { useDevice } from '../../../shared/device/device';
 import type { PlaybackState } from '../engine/playbackState';
 import type { Playback } from './usePlayback';
 import { useRendition } from './useRendition';
+import { useStreamAdmission } from './useStreamAdmission';
 
 interface Source {
   sourceKey: string;
@@ -31,14 +32,15 @@ function useChosenSource(playback: Playback): Source | undefined {
   );
   const resolveMediaUrl = useMediaUrlResolver({ isPlaying });
   const { rendition } = useRendition(playback);
-  if (!rendition || playback.clipStatus !== 'success') {
+  const isAdmitted = useStreamAdmission(rendition) === 'admitted';
+  if (!rendition || !isAdmitted || playback.clipStatus !== 'success') {
     return undefined;
   }
-  const { key, label, playlistKey } = rendition;
+  const { key, label, playlistKey, isWatermarked = false } = rendition;
   const needsPlaylist = !readsSegmentIndex && !localUris.has(key);
   const uri = resolveMediaUrl((needsPlaylist && playlistKey) || key);
   return uri
-    ? { sourceKey: key, uri, isStream: label === 'stream' }
+    ? { sourceKey: key, uri, isStream: label === 'stream' || isWatermarked }
     : undefined;
 }
 

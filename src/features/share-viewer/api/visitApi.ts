@@ -45,8 +45,8 @@ export function fetchVisit(api: ApiClient): Promise<Visit> {
 export async function saveGuestName(
   api: ApiClient,
   guestName: string,
-): Promise<void> {
-  await api.request('PATCH', '/visit', visitSchema, { body: { guestName } });
+): Promise<Visit> {
+  return api.request('PATCH', '/visit', visitSchema, { body: { guestName } });
 }
 
 export async function requestEmailCode(

@@ -6,6 +6,7 @@ import { useSessionState } from '../../../shared/api/sessionContext';
 import { useViewer } from '../../../shared/api/viewerContext';
 import { SPACE } from '../../../shared/theme/metrics';
 import { Button } from '../../../shared/ui/Button';
+import { Text } from '../../../shared/ui/Text';
 import { useEmailProof } from '../hooks/useEmailProof';
 import { useGuestMail } from '../linkContext';
 import { VisitorMenu } from './VisitorMenu';
@@ -16,7 +17,8 @@ export function GalleryFooter({
   isArchived: boolean;
 }): ReactNode {
   const { t } = useTranslation('shareViewer');
-  const { authorName, authorIsGuest } = useViewer().author;
+  const { author, watermark } = useViewer();
+  const { authorName, authorIsGuest } = author;
   const { account } = useSessionState();
   const accountEmail =
     account && !authorIsGuest ? formatEmail(account.user.email) : null;
@@ -35,6 +37,11 @@ export function GalleryFooter({
         />
       )}
       {shownName !== null && <VisitorMenu name={shownName} />}
+      {watermark?.identity && (
+        <Text size={12} color="inkSoft" centered style={styles.note}>
+          {t('watermark.footer', { label: watermark.identity.label })}
+        </Text>
+      )}
       {sheets}
     </>
   );
@@ -42,4 +49,5 @@ export function GalleryFooter({
 
 const styles = StyleSheet.create({
   button: { alignSelf: 'center', marginVertical: SPACE.xs },
+  note: { marginBottom: SPACE.xs, paddingHorizontal: SPACE.md },
 });

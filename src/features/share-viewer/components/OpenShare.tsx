@@ -1,7 +1,6 @@
 import { lazy, Suspense, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SharePage } from '../../../../domain/schemas/shares';
-import type { ServerMessage } from '../../../../domain/schemas/sync';
 import { Banner } from '../../../shared/ui/Banner';
 import { Gallery } from '../../../shared/ui/gallery/Gallery';
 import { Header } from '../../../shared/ui/Header';
@@ -10,11 +9,12 @@ import { LoadFailure } from '../../../shared/ui/LoadFailure';
 import { Screen } from '../../../shared/ui/Screen';
 import { useProject } from '../../../sync/overviewHooks';
 import { useProjectLoad } from '../../../sync/recordHooks';
-import { useServerMessages, useSync } from '../../../sync/syncContext';
+import { useSync } from '../../../sync/syncContext';
 import { ConnectionBanner } from '../../connection/components/ConnectionBanner';
 import { useDirectLinkNotice } from '../hooks/useDirectLinkNotice';
 import { useGalleryActions } from '../hooks/useGalleryActions';
 import { useGalleryItems } from '../hooks/useGalleryItems';
+import { useShareRefresh } from '../hooks/useShareRefresh';
 import { useLink } from '../linkContext';
 import { GalleryFooter } from './GalleryFooter';
 import { LoadingView } from './LoadingView';
@@ -24,17 +24,10 @@ const importPlayer = (): Promise<typeof import('../../player/Player')> =>
   import('../../player/Player');
 const Player = lazy(async () => ({ default: (await importPlayer()).Player }));
 
-// An edit of the share arrives as `project.updated`; a restored asset or version rejoins `assetIds`.
-const PAGE_EVENTS: ServerMessage['type'][] = [
-  'ready',
-  'project.updated',
-  'item.restored',
-];
-
 export function OpenShare({ page }: { page: SharePage }): ReactNode {
   const { t } = useTranslation('shareViewer');
   const { projectId } = page;
-  const { session, target, isActive, onTargetChange, onClose } = useLink();
+  const { target, isActive, onTargetChange, onClose } = useLink();
   const sync = useSync();
   const { isComplete, error } = useProjectLoad(projectId);
   const project = useProject(projectId);
@@ -42,15 +35,7 @@ export function OpenShare({ page }: { page: SharePage }): ReactNode {
   const items = useGalleryItems(page);
   const actions = useGalleryActions(projectId);
 
-  useServerMessages(({ type }) => {
-    if (PAGE_EVENTS.includes(type)) {
-      session.refreshVisit();
-      sync.refreshOverview();
-    }
-    if (type === 'ready') {
-      session.playbackReporter.flushRanges();
-    }
-  });
+  useShareRefresh();
   useDirectLinkNotice();
   useEffect(() => {
     if (isLoaded) {

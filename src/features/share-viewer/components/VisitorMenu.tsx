@@ -29,8 +29,12 @@ export function VisitorMenu({ name }: { name: string }): ReactNode {
   const changeName = async (): Promise<void> => {
     const answer = await nameDialog.open({ currentName: name });
     if (answer && answer !== 'useEmail') {
-      await session.setGuestName(answer.name);
-      await session.refreshVisit();
+      try {
+        await session.setGuestName(answer.name);
+        await session.refreshVisit();
+      } catch (error) {
+        showToast({ message: getErrorMessage(error) });
+      }
     }
   };
   const setMailEnabled = async (isEnabled: boolean): Promise<void> => {

@@ -14,7 +14,7 @@ import { GuestNameProvider } from './GuestNameProvider';
 
 /** Everything that lives as long as the gate is open. */
 export function VisitorProvider({
-  visit: { page, author, mediaGrant },
+  visit: { page, author, mediaGrant, watermark },
   children,
 }: {
   visit: Visit;
@@ -25,7 +25,13 @@ export function VisitorProvider({
   return (
     <GalleryTheme page={page}>
       <ViewerProvider
-        viewer={{ api: session.api, storageScope, author, mediaGrant }}
+        viewer={{
+          api: session.api,
+          storageScope,
+          author,
+          mediaGrant,
+          watermark,
+        }}
       >
         <FileActionsProvider>
           <DraftProvider>

@@ -54,6 +54,7 @@ export function ShareSummary({ share }: { share: Share }): ReactNode {
             projectName,
             share.visibility === 'invite' && t('access.visibilities.invite'),
             share.hasPasscode && t('access.passcode'),
+            share.watermark && t('watermark.label'),
           ]).join(' · ')}
         </Text>
         <Text size={12} weight="medium" color="inkSoft">

@@ -26,7 +26,8 @@ async function areWorkersBusy(services: Services): Promise<boolean> {
   if (rowCount === MIN_BACKLOG_JOB_COUNT) {
     lastBacklogTimesMs.set(services, nowMs);
   }
-  const sinceBacklogMs = nowMs - (lastBacklogTimesMs.get(services) ?? -Infinity);
+  const sinceBacklogMs =
+    nowMs - (lastBacklogTimesMs.get(services) ?? -Infinity);
   return sinceBacklogMs >= 0 && sinceBacklogMs < BUSY_HOLD_MS;
 }
 

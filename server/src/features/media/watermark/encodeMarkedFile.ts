@@ -135,9 +135,17 @@ async function encodeFromRendition(
     (target.type === 'header' && track.size && track.headerSegment) ||
       getSegment(address),
   );
-  await storeSweptFile(services, `${directory}/${getHeaderFileName(track)}`, header);
+  await storeSweptFile(
+    services,
+    `${directory}/${getHeaderFileName(track)}`,
+    header,
+  );
   if (!track.size) {
-    await storeSweptFile(services, `${directory}/${getSegmentFileName(address)}`, body);
+    await storeSweptFile(
+      services,
+      `${directory}/${getSegmentFileName(address)}`,
+      body,
+    );
   }
 }
 

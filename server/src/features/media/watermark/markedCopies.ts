@@ -17,7 +17,9 @@ export async function findWatermark(
   viewer: Viewer,
 ): Promise<Watermark | null> {
   const identity = await findWatermarkIdentity(db, viewer);
-  return identity && { ...identity, date: clock.now().toISOString().slice(0, 10) };
+  return (
+    identity && { ...identity, date: clock.now().toISOString().slice(0, 10) }
+  );
 }
 
 /** A copy lies under the prefix of its media or attachment, and so is deleted with that. */

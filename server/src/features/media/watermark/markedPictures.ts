@@ -21,11 +21,16 @@ const MAX_URGENT_BYTES = 200 * 1024;
 export const markPictureJob = defineJob({
   name: 'mark_picture',
   pool: 'watermark',
-  payloadSchema: z.object({ sourceKey: z.string(), watermark: watermarkSchema }),
+  payloadSchema: z.object({
+    sourceKey: z.string(),
+    watermark: watermarkSchema,
+  }),
   run: async (services, { sourceKey, watermark }) => {
     try {
       const { renderMarkedPicture } = await importWatermarkRenderer();
-      const preview = await buffer(await services.storage.readObject(sourceKey));
+      const preview = await buffer(
+        await services.storage.readObject(sourceKey),
+      );
       await storeSweptFile(
         services,
         getMarkedKey(sourceKey, watermark),

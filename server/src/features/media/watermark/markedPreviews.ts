@@ -33,10 +33,13 @@ export function findStreamSource(
 }
 
 /** The previews of `viewer`'s records. On a watermarked share, a video plays only from streams. */
-export function getOfferedPreviews(viewer: Viewer, previews: MediaPreviews): MediaPreviews {
+export function getOfferedPreviews(
+  viewer: Viewer,
+  previews: MediaPreviews,
+): MediaPreviews {
   if (canSeeCleanPictures(viewer)) {
- return previews;
- }
+    return previews;
+  }
   const sources = listStreamSources(previews);
   const mapRenditions = (
     renditions: Rendition[],

@@ -35,7 +35,10 @@ export const ENCODE_MARKED_FILE_JOB: JobSignature<MarkedStreamFile> = {
 };
 
 /** It is the key of the file's job too. */
-export function getStorageKey({ mediaKey, watermark }: MarkedStreamFile): string {
+export function getStorageKey({
+  mediaKey,
+  watermark,
+}: MarkedStreamFile): string {
   return watermark ? getMarkedKey(mediaKey, watermark) : mediaKey;
 }
 

@@ -1,5 +1,6 @@
 import { basename, dirname } from 'node:path/posix';
 import type { MediaPreviews } from '../../../../../domain/schemas/media';
+import { STREAM_INDEX_FILE_NAME } from '../../../media/plans/streamPlans';
 import type { Watermark } from '../../../media/watermark/watermark';
 import { hashValue } from '../../../platform/signing';
 import type { StoredFile } from '../../../platform/storage/sendObject';
@@ -51,11 +52,15 @@ async function requestMarkedStreamFile(
   const track = stream.tracks.find(({ size }) => size);
   if (track) {
     const visitId = getCredential(viewer).id;
+    const enqueueStart = (): Promise<void> =>
+      enqueueLookahead(request, stream, { track, index: 0 });
     await loadCached(`admission ${visitId}`, () =>
-      admitViewer(services, visitId, () =>
-        enqueueLookahead(request, stream, { track, index: 0 }),
-      ),
+      admitViewer(services, visitId, enqueueStart),
     );
+    // The encode runs while the player fetches the playlists and headers.
+    if (basename(mediaKey) === STREAM_INDEX_FILE_NAME) {
+      await enqueueStart();
+    }
   }
   return requestOnDemandFile(request, stream, basename(mediaKey));
 }

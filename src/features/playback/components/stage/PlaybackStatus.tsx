@@ -2,8 +2,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import type { Rendition } from '../../../../../domain/schemas/media';
 import { MEDIA_COLORS } from '../../../../shared/theme/palette';
 import { useRendition } from '../../hooks/useRendition';
+import { useStreamAdmission } from '../../hooks/useStreamAdmission';
 import { LoadFailureNotice } from './LoadFailureNotice';
 import type { FallbackActions, MediaPageProps } from './pageProps';
 import { ProcessingNotice } from './ProcessingNotice';
@@ -11,6 +13,8 @@ import { StageNotice } from './StageNotice';
 
 // Most loads and seeks end sooner, and a spinner would only flicker.
 const WAIT_INDICATOR_DELAY_MS = 500;
+// Workers that keep up have encoded a watermarked segment by then.
+const BUSY_NOTICE_DELAY_MS = 6000;
 
 function OfflineNotice(): ReactNode {
   const { t } = useTranslation('playback');
@@ -23,16 +27,42 @@ function OfflineNotice(): ReactNode {
   );
 }
 
-function WaitIndicator({ isReachable }: { isReachable: boolean }): ReactNode {
-  const { t } = useTranslation();
-  const [isVisible, setIsVisible] = useState(false);
+function BusyNotice(): ReactNode {
+  const { t } = useTranslation('playback');
+  return (
+    <StageNotice
+      title={t('states.busyTitle')}
+      message={t('states.busyMessage')}
+    />
+  );
+}
+
+function useHasElapsed(delayMs: number): boolean {
+  const [hasElapsed, setHasElapsed] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), WAIT_INDICATOR_DELAY_MS);
+    const timer = setTimeout(() => setHasElapsed(true), delayMs);
     return () => clearTimeout(timer);
-  }, []);
+  }, [delayMs]);
+  return hasElapsed;
+}
+
+function WaitIndicator({
+  rendition,
+  isReachable,
+}: {
+  rendition: Rendition;
+  isReachable: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const isVisible = useHasElapsed(WAIT_INDICATOR_DELAY_MS);
+  const isOverdue = useHasElapsed(BUSY_NOTICE_DELAY_MS);
+  const isRefused = useStreamAdmission(rendition) === 'refused';
 
   if (!isVisible) {
     return null;
+  }
+  if (isReachable && rendition.isWatermarked && (isRefused || isOverdue)) {
+    return <BusyNotice />;
   }
   return isReachable ? (
     <View style={styles.spinner}>
@@ -64,6 +94,7 @@ export function PlaybackStatus({
     return (
       isWaiting && (
         <WaitIndicator
+          rendition={rendition}
           isReachable={isOnline || localKeys.includes(rendition.key)}
         />
       )

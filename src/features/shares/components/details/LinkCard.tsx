@@ -24,6 +24,7 @@ export function LinkCard({ share }: { share: Share }): ReactNode {
         <Text weight="semibold">
           {t(`access.visibilities.${share.visibility}`)}
           {share.hasPasscode && ` · ${t('access.passcode')}`}
+          {share.watermark && ` · ${t('watermark.label')}`}
         </Text>
         <Text selectable size={13} color="inkSoft" numberOfLines={1}>
           {url}

@@ -1,6 +1,6 @@
 import { isPast } from 'date-fns/isPast';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SHARE_VISIBILITIES } from '../../../../../domain/schemas/shares';
@@ -53,6 +53,7 @@ export function AccessSection({
 }): ReactNode {
   const { t } = useTranslation('shares', { keyPrefix: 'access' });
   const { field: visibility } = useController({ control, name: 'visibility' });
+  const watermark = useWatch({ control, name: 'watermark' });
   const { field: requiresPasscode } = useController({
     control,
     name: 'requiresPasscode',
@@ -82,7 +83,7 @@ export function AccessSection({
           />
         ) : (
           <Text size={12} color="inkSoft">
-            {t('publicHint')}
+            {t(watermark ? 'watermarkedPublicHint' : 'publicHint')}
           </Text>
         )}
       </View>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { allowsDownload } from '../../../../../domain/permissions';
 import type { Asset } from '../../../../../domain/schemas/assets';
 import { canReviewMedia } from '../../../../../domain/shareRules';
 import { RADIUS } from '../../../../shared/theme/metrics';
@@ -17,19 +18,26 @@ export function NoPreviewWarning({
   assets: Asset[];
 }): ReactNode {
   const { t } = useTranslation('shares');
-  const allowDownload = useWatch({ control, name: 'allowDownload' });
+  const [allowDownload, watermark] = useWatch({
+    control,
+    name: ['allowDownload', 'watermark'],
+  });
+  const canDownload = allowsDownload({ allowDownload, watermark });
   const names = assets
-    .filter(asset => !asset.processing && !canReviewMedia(asset, allowDownload))
+    .filter(asset => !asset.processing && !canReviewMedia(asset, canDownload))
     .map(({ name }) => name);
   return (
     names.length > 0 && (
       <View style={styles.frame}>
         <Banner
           icon="hide-image-outline"
-          message={t('permissions.noPreview', {
-            count: names.length,
-            name: names[0] ?? '',
-          })}
+          message={t(
+            watermark ? 'watermark.noPreview' : 'permissions.noPreview',
+            {
+              count: names.length,
+              name: names[0] ?? '',
+            },
+          )}
         />
       </View>
     )

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../../shared/ui/RowGroup';
 import { ToggleRow } from '../../../../shared/ui/Toggle';
@@ -17,6 +17,12 @@ export function PermissionSection({
   control: ShareFormControl;
 }): ReactNode {
   const { t } = useTranslation('shares', { keyPrefix: 'permissions' });
+  const watermark = useWatch({ control, name: 'watermark' });
+  const overriddenProps = {
+    checked: false,
+    disabled: true,
+    description: t('noDownloadWithWatermark'),
+  };
   return (
     <RowGroup title={t('title')}>
       {SWITCHES.map(([name, icon]) => (
@@ -30,6 +36,7 @@ export function PermissionSection({
               label={t(name)}
               checked={field.value}
               onChange={field.onChange}
+              {...(watermark && name === 'allowDownload' && overriddenProps)}
             />
           )}
         />

@@ -35,6 +35,7 @@ import { AssetSection } from './AssetSection';
 import { NoPreviewWarning } from './NoPreviewWarning';
 import { PermissionSection } from './PermissionSection';
 import { SharePreview } from './SharePreview';
+import { WatermarkSection } from './WatermarkSection';
 
 interface Props {
   header: ReactNode;
@@ -149,6 +150,10 @@ export function ShareEditor({
           <AccessSection
             control={control}
             hasSavedPasscode={share?.hasPasscode ?? false}
+          />
+          <WatermarkSection
+            control={control}
+            hasCleanViews={share?.watermark === false && share.viewCount > 0}
           />
           <PermissionSection control={control} />
           <NoPreviewWarning control={control} assets={assets} />

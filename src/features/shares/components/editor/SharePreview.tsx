@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { allowsDownload } from '../../../../../domain/permissions';
 import type { Asset } from '../../../../../domain/schemas/assets';
 import {
   accentSchema,
@@ -66,7 +67,7 @@ export function SharePreview({
             onOpen: explainPreview,
             onComment: values.allowComments ? explainPreview : undefined,
             onApprove: values.allowApprove ? explainPreview : undefined,
-            onDownload: values.allowDownload ? explainPreview : undefined,
+            onDownload: allowsDownload(values) ? explainPreview : undefined,
           }}
         />
       </Screen>
