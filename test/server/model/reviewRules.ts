@@ -30,15 +30,16 @@ function writeDecision(version: Version, write: Write<Choice>) {
 /** Returns whether anything changed that others hear of. */
 function editVersion(version: Version, write: Write<string>) {
   const previousStatus = getStatus(version);
-  const hasDecided =
-    ['approved', 'rejected'].includes(write.value) &&
-    writeDecision(version, write as Write<Choice>);
+  // The decision that completes a request is still made while it is open.
   const setsStatus =
     isTeam(write.author) ||
     (write.author.role === 'reviewer' &&
       version.requests.every(
         request => getRequestState(request) === 'approved',
       ));
+  const hasDecided =
+    ['approved', 'rejected'].includes(write.value) &&
+    writeDecision(version, write as Write<Choice>);
   if (setsStatus && isNewest(version)) {
     writeStatus(version, write);
   } else if (hasDecided) {

@@ -11,7 +11,7 @@ const STREAM_FILE_PATTERNS = {
 };
 const STORED_FILE_PATTERNS = {
   clean: /\.(json|m4a)$/,
-  marked: /\.(jpg|gif|webp)$/,
+  marked: /^(thumb|screen|zoom)[\w-]*\.(jpg|gif|webp)$/,
 };
 
 export function isOnDemandKey(mediaKey: string): boolean {
