@@ -19,17 +19,17 @@ export function createFlatImage(background = '#808080', size = FLAT_SIZE) {
     .toBuffer();
 }
 
-/** An asset whose thumbnail and only rendition are stored as one flat JPEG, with no encode. */
-export async function seedStoredAsset(studio: Studio, name = 'Clip.mp4') {
+/** A video with a flat thumbnail, and `bytes` as its only rendition. It costs no FFmpeg run. */
+export async function seedStoredAsset(
+  studio: Studio,
+  name = 'Clip.mp4',
+  bytes = Buffer.from('rendition'),
+) {
+  const { storage } = studio.server.services;
   const id = randomUUID();
   const [thumbKey, key] = [`${id}/thumb-320.jpg`, `${id}/360p.mp4`];
-  const bytes = await createFlatImage();
-  for (const storageKey of [thumbKey, key]) {
-    await studio.server.services.storage.writeObject(
-      storageKey,
-      Readable.from(bytes),
-    );
-  }
+  await storage.writeObject(thumbKey, Readable.from(await createFlatImage()));
+  await storage.writeObject(key, Readable.from(bytes));
   const previews = {
     ...EMPTY_PREVIEWS,
     thumbnails: [{ ...FLAT_SIZE, key: thumbKey }],

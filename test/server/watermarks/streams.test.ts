@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { intersection } from 'es-toolkit';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { MemoryStorage } from '../../../dev/memoryStorage';
@@ -95,13 +96,11 @@ describe('a flat clip', () => {
   let asset;
 
   beforeAll(async () => {
-    asset = await ingestFile(
-      studio,
-      await generateMedia(
-        'Flat.mp4',
-        '-f lavfi -i color=gray:s=320x180:r=1:d=5 -pix_fmt yuv420p',
-      ),
+    const path = await generateMedia(
+      'Flat.mp4',
+      '-f lavfi -i color=gray:s=320x180:r=1:d=5 -pix_fmt yuv420p',
     );
+    asset = await seedStoredAsset(studio, 'Flat.mp4', await readFile(path));
   });
 
   test('the mark has moved after 3 s', async () => {
@@ -113,7 +112,7 @@ describe('a flat clip', () => {
       await listSegments(streamUrl, '360p'),
     );
     const [first, , , fourth] = listMarkedPixels(
-      await decodeMedia(path, '-pix_fmt gray -f rawvideo'),
+      await decodeMedia(path, '-frames:v 4 -pix_fmt gray -f rawvideo'),
       FLAT_SIZE.width * FLAT_SIZE.height,
     );
     expect(intersection(first, fourth).length).toBeLessThan(
