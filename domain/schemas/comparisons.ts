@@ -56,6 +56,10 @@ const changeSchema = z.union([
 ]);
 export type VersionChange = z.infer<typeof changeSchema>;
 
+/** The width and height of the picture of `from`, as fractions of that of `to`. They share a centre. */
+const pictureScaleSchema = z.object({ x: z.number(), y: z.number() });
+export type PictureScale = z.infer<typeof pictureScaleSchema>;
+
 export const COMPARISON_STATES = ['pending', 'ready', 'unavailable'] as const;
 
 export const UNAVAILABLE_REASONS = [
@@ -79,8 +83,13 @@ export const comparisonSchema = z
     matches: z.array(matchSchema),
     /** In the order in which `to` plays them. Changes of different kinds may overlap. */
     changes: createTolerantList(changeSchema, { kind: CHANGE_KINDS }),
+    /** Only between videos of different shapes. */
+    pictureScale: pictureScaleSchema.optional(),
   })
   .meta({ id: 'Comparison' });
 export type Comparison = z.infer<typeof comparisonSchema>;
 
-export type ComparisonResult = Pick<Comparison, 'matches' | 'changes'>;
+export type ComparisonResult = Pick<
+  Comparison,
+  'matches' | 'changes' | 'pictureScale'
+>;

@@ -1,9 +1,13 @@
+import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
 import type { ApiActor } from '../../dev/apiActor';
 import { uploadFile } from '../../dev/uploadFile';
+import { createSoundTimeline } from '../../domain/frameMapping';
 import type { Asset } from '../../domain/schemas/assets';
 import type { Comparison } from '../../domain/schemas/comparisons';
-import type { Studio } from './studio';
+import { EMPTY_PREVIEWS } from '../../domain/schemas/media';
+import { seedAsset, type Studio } from './studio';
 
 const POLL_INTERVAL_MS = 100;
 
@@ -23,6 +27,44 @@ export async function uploadVersion(
     assetId: asset?.id,
   });
   return admin.get(`/assets/${assetId}`);
+}
+
+const BASE_LABELS = { video: '360p', audio: 'audio', image: 'screen' } as const;
+
+interface RenditionFacts {
+  kind: keyof typeof BASE_LABELS;
+  width?: number;
+  height?: number;
+  durationMs?: number;
+  /** Frames a second, for a video. */
+  rate?: number;
+  hasAudio?: boolean;
+}
+
+/** An asset whose only rendition, the one that comparisons read, is the file at `path`. */
+export async function seedRendition(
+  studio: Studio,
+  path: string,
+  { rate, hasAudio = false, ...facts }: RenditionFacts,
+): Promise<Asset> {
+  const { kind, width = null, height = null, durationMs = 0 } = facts;
+  const id = randomUUID();
+  const label = BASE_LABELS[kind];
+  const key = `${id}/${label}`;
+  await studio.server.services.storage.writeObject(key, createReadStream(path));
+  const previews = {
+    ...EMPTY_PREVIEWS,
+    hasAudio,
+    frameTiming: rate
+      ? {
+          ...createSoundTimeline(0),
+          rateNumerator: rate,
+          frameCount: Math.round((durationMs * rate) / 1000),
+        }
+      : null,
+    renditions: [{ label, key, width, height, sizeBytes: 0, frameExact: true }],
+  };
+  return seedAsset(studio, { media: { ...facts, id, previews } });
 }
 
 export async function waitForComparison(

@@ -42,21 +42,19 @@ export function hashNumbers(first: number, second: number): number {
 }
 
 /** Overlaid grids of random greys, with noise that differs by `exportSeed`. */
-const getTexture = memoize((exportSeed: number) =>
-  new Uint8Array(TEXTURE_SIDE ** 2).map((_, index) => {
-    const getTile = (side: number): number =>
-      hashNumbers(
-        Math.floor((index % TEXTURE_SIDE) / side),
-        Math.floor(index / TEXTURE_SIDE / side),
-      );
-    return (
+const getTexture = memoize((exportSeed: number) => {
+  const texture = new Uint8Array(TEXTURE_SIDE ** 2);
+  for (let index = 0; index < texture.length; index += 1) {
+    const x = index % TEXTURE_SIDE;
+    const y = index / TEXTURE_SIDE;
+    texture[index] =
       40 +
-      90 * getTile(23) +
-      50 * getTile(7) +
-      3 * hashNumbers(index, exportSeed)
-    );
-  }),
-);
+      90 * hashNumbers(Math.floor(x / 23), Math.floor(y / 23)) +
+      50 * hashNumbers(Math.floor(x / 7), Math.floor(y / 7)) +
+      3 * hashNumbers(index, exportSeed);
+  }
+  return texture;
+});
 
 export function listShotFrames(
   shot: number,

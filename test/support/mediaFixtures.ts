@@ -9,35 +9,38 @@ const CACHE_DIRECTORY = fileURLToPath(
   new URL('../../node_modules/.cache/media-fixtures', import.meta.url),
 );
 
-/**
- * Runs `ffmpeg ARGS fileName` once per distinct call, and returns the cached file's path.
- * A string is split at white space.
- */
-export async function generateMedia(
+/** Calls `writeMedia` once per distinct `key`, and returns the cached file's path. */
+export async function cacheMedia(
   fileName: string,
-  args: string | string[],
+  key: string,
+  writeMedia: (path: string) => Promise<unknown>,
 ): Promise<string> {
-  const argumentList =
-    typeof args === 'string' ? args.trim().split(/\s+/) : args;
-  const hash = createHash('sha256')
-    .update(argumentList.join('\0'))
-    .digest('hex');
+  const hash = createHash('sha256').update(key).digest('hex');
   const directory = join(CACHE_DIRECTORY, hash.slice(0, 16));
   const path = join(directory, fileName);
   if (!existsSync(path)) {
     await mkdir(directory, { recursive: true });
     // Test files run in parallel, and must never read a partial fixture.
     const temporaryPath = join(directory, `${randomUUID()}-${fileName}`);
-    await runCommand('ffmpeg', [
-      '-nostdin',
-      '-v',
-      'error',
-      ...argumentList,
-      temporaryPath,
-    ]);
+    await writeMedia(temporaryPath);
     await rename(temporaryPath, path);
   }
   return path;
+}
+
+/**
+ * Runs `ffmpeg ARGS fileName` once per distinct call, and returns the cached file's path.
+ * A string is split at white space.
+ */
+export function generateMedia(
+  fileName: string,
+  args: string | string[],
+): Promise<string> {
+  const argumentList =
+    typeof args === 'string' ? args.trim().split(/\s+/) : args;
+  return cacheMedia(fileName, argumentList.join('\0'), path =>
+    runCommand('ffmpeg', ['-nostdin', '-v', 'error', ...argumentList, path]),
+  );
 }
 
 /** An H.264/AAC MP4 of a moving test pattern. */

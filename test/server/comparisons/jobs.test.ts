@@ -6,7 +6,7 @@ import { comparisons } from '../../../server/src/features/comparisons/tables';
 import { deleteUnusedMedia } from '../../../server/src/features/media/sweeps';
 import { createUnavailableComparison } from '../../../server/src/media/matching/outcomes';
 import {
-  getChangesPath,
+  seedRendition,
   uploadVersion,
   waitForComparison,
 } from '../../support/comparisonSteps';
@@ -18,18 +18,34 @@ const studio = setUpStudio(server, beforeAll);
 const PICTURE =
   'mandelbrot=s=320x180:r=24:maxiter=40:end_pts=60,trim=end_frame=36';
 const SOUND = 'anoisesrc=d=3:r=16000:c=pink:seed=1';
+const STILL_SIZE = { width: 160, height: 120 };
 const WAIT = { timeout: 30_000 };
 
-function generateClip(filters) {
-  return generateMedia(
+async function seedClip(filters, height, frameCount) {
+  const path = await generateMedia(
     'Cut.mp4',
     `-f lavfi -i ${filters} -preset veryfast -crf 18 -pix_fmt yuv420p`,
   );
+  const durationMs = Math.round((1000 * frameCount) / 24);
+  return seedRendition(studio, path, {
+    kind: 'video',
+    width: 320,
+    height,
+    rate: 24,
+    durationMs,
+  });
 }
 
-async function uploadPair(olderPath, newerPath) {
-  const older = await uploadVersion(studio, await olderPath);
-  return [older, await uploadVersion(studio, await newerPath, older)];
+async function seedSound(name, filters, durationMs) {
+  const path = await generateMedia(name, `-f lavfi -i ${filters}`);
+  return seedRendition(studio, path, { kind: 'audio', durationMs });
+}
+
+async function seedStill() {
+  return seedRendition(studio, await createStill(STILL_SIZE), {
+    kind: 'image',
+    ...STILL_SIZE,
+  });
 }
 
 async function matchComparisonsOf({ versionId }) {
@@ -40,28 +56,27 @@ async function matchComparisonsOf({ versionId }) {
   return eq(comparisons.toMediaId, mediaId);
 }
 
-test('a trimmed and letterboxed version is matched without a request', async () => {
-  const [older, newer] = await uploadPair(
-    generateClip(PICTURE),
-    generateClip(
-      `${PICTURE},trim=start_frame=7,setpts=PTS-STARTPTS,pad=320:240:0:30`,
-    ),
+test('a trimmed and letterboxed version is matched', async () => {
+  const older = await seedClip(PICTURE, 180, 36);
+  const newer = await seedClip(
+    `${PICTURE},trim=start_frame=7,setpts=PTS-STARTPTS,pad=320:240:0:30`,
+    240,
+    29,
   );
-  const condition = await matchComparisonsOf(newer);
-  await vi.waitUntil(() => server.db.$count(comparisons, condition), WAIT);
-  expect(await studio.reviewer.get(getChangesPath(older, newer))).toEqual({
+  expect(await waitForComparison(studio.admin, older, newer)).toEqual({
     state: 'ready',
     reason: null,
     matches: [{ fromFrame: 7, toFrame: 0, frameCount: 29 }],
     changes: [{ kind: 'removed', fromFrame: 0, frameCount: 7 }],
+    pictureScale: { x: 1, y: 0.75 },
   });
 });
 
 test('a sound is matched in hundredths of a second', async () => {
-  const pair = await uploadPair(
-    generateMedia('Mix.wav', `-f lavfi -i ${SOUND}`),
-    generateMedia('Mix.flac', `-f lavfi -i ${SOUND},atrim=start=1`),
-  );
+  const pair = [
+    await seedSound('Mix.wav', SOUND, 3000),
+    await seedSound('Mix.flac', `${SOUND},atrim=start=1`, 2000),
+  ];
   expect(await waitForComparison(studio.admin, ...pair)).toMatchObject({
     matches: [{ fromFrame: 100, toFrame: 0, frameCount: 200 }],
     changes: [{ kind: 'removed', fromFrame: 0, frameCount: 100 }],
@@ -69,8 +84,8 @@ test('a sound is matched in hundredths of a second', async () => {
 });
 
 test('a stacked version is matched without a request', async () => {
-  const older = await uploadVersion(studio, await createStill());
-  const newer = await uploadVersion(studio, await createStill({ width: 320 }));
+  const older = await seedStill();
+  const newer = await seedStill();
   await studio.admin.post(`/projects/${studio.project.id}/stacks`, {
     assetIds: [older.id, newer.id],
   });
@@ -84,9 +99,17 @@ describe('a stored comparison', () => {
   let pair, condition;
 
   beforeAll(async () => {
-    pair = await uploadPair(createStill(), createStill({ name: 'Still.png' }));
-    await waitForComparison(studio.admin, ...pair);
+    const older = await seedStill();
+    const path = await createStill({ ...STILL_SIZE, name: 'Still.png' });
+    pair = [older, await uploadVersion(studio, path, older)];
     condition = await matchComparisonsOf(pair[1]);
+  });
+
+  test('is made for a new version without a request', async () => {
+    await vi.waitUntil(() => server.db.$count(comparisons, condition), WAIT);
+    expect((await waitForComparison(studio.reviewer, ...pair)).state).toBe(
+      'ready',
+    );
   });
 
   test('that failed is tried again after ten minutes', async () => {

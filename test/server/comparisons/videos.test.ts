@@ -1,7 +1,9 @@
-import { range } from 'es-toolkit';
+import { memoize, range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { mapFrame } from '../../../domain/frameMapping';
+import { joinFragments } from '../../../server/src/media/matching/alignment/refineOffset';
 import { compareVideos } from '../../../server/src/media/matching/compareVideos';
+import { mapPair } from '../../../server/src/media/matching/pair';
 import {
   BT601,
   BT709,
@@ -9,6 +11,8 @@ import {
   convertToYuv,
 } from '../../../server/src/media/matching/picture/colorMatrices';
 import { findFraming } from '../../../server/src/media/matching/picture/framing';
+import { createPictureCosts } from '../../../server/src/media/matching/picture/pictureCosts';
+import { computeSignatures } from '../../../server/src/media/matching/picture/signatures';
 import { BAND_COUNT } from '../../../server/src/media/matching/sound/spectrogram';
 import { scoreRecut } from '../../media/scoreRecut';
 import {
@@ -25,16 +29,26 @@ const ORIGINAL = { frameIds: [...A, ...B, ...C] };
 const WHOLE_PICTURE = { x: 0, y: 0, ...CUT_SIZE };
 const WHOLE_MATCH = [{ fromFrame: 0, toFrame: 0, frameCount: 144 }];
 
-const compareCuts = (from, to) => compareVideos(createVideoInputs(from, to));
+/** Draws each frame once, although the matcher reads it several times. */
+function compareCuts(from, to) {
+  const inputs = createVideoInputs(from, to);
+  const readers = mapPair(inputs.readers, reader => ({
+    ...reader,
+    readFrame: memoize(frame => reader.readFrame(frame).slice()),
+  }));
+  return compareVideos({ ...inputs, readers });
+}
+
 const compareIds = (fromIds, toIds) =>
   compareCuts({ frameIds: fromIds.flat() }, { frameIds: toIds.flat() });
 const repeatFrame = (frameId, count) => Array(count).fill(frameId);
 const isWithin = (frame, start, end) => frame >= start && frame < end;
 
 function fillArea(samples, { x, y, width, height }, getLevel) {
-  for (const row of range(y, y + height)) {
-    for (const column of range(x, x + width)) {
-      const index = row * CUT_SIZE.width + column;
+  for (let row = y; row < y + height; row += 1) {
+    const rowStart = row * CUT_SIZE.width;
+    for (let column = x; column < x + width; column += 1) {
+      const index = rowStart + column;
       samples[index] = getLevel(samples[index], column - x, row - y);
     }
   }
@@ -144,14 +158,18 @@ describe('edits', () => {
   });
 
   describe('a nearly still shot with another sound', () => {
-    /** The middle shot's subject, at `x`, brightens by a third of a level each frame. */
-    const createTake = (x, soundIds, brightness = 0) => ({
+    /** The middle shot's subject, at `x`, brightens by `drift` levels each frame. */
+    const createTake = (
+      x,
+      soundIds,
+      { brightness = 0, drift = 1 / 3 } = {},
+    ) => ({
       frameIds: [...A, ...repeatFrame(B[0], 48), ...C],
       soundIds: [...A, ...soundIds, ...C],
       drawOverlay: (samples, frame) => {
         if (isWithin(frame, 48, 96)) {
           const subject = { x, y: 20, width: 40, height: 40 };
-          fillArea(samples, subject, level => level + (frame - 48) / 3);
+          fillArea(samples, subject, level => level + (frame - 48) * drift);
           fillArea(samples, WHOLE_PICTURE, level => level + brightness);
         }
       },
@@ -166,9 +184,18 @@ describe('edits', () => {
       ]);
     });
 
+    test('is removed and added if its drift shows only over a second', () => {
+      const { changes } = compareCuts(
+        createTake(20, B, { drift: 0.11 }),
+        createTake(100, D),
+      );
+      expect(changes.map(({ kind }) => kind)).toEqual(['removed', 'added']);
+    });
+
     test('stays matched if it is regraded', () => {
       expect(
-        compareCuts(createTake(20, B), createTake(20, D, 10)).matches,
+        compareCuts(createTake(20, B), createTake(20, D, { brightness: 10 }))
+          .matches,
       ).toEqual(WHOLE_MATCH);
     });
   });
@@ -279,12 +306,38 @@ describe('picture', () => {
         ),
       );
     const inputs = createVideoInputs(
-      { frameIds: A, drawOverlay: drawColor },
-      { frameIds: A, drawOverlay },
+      { frameIds: A.slice(0, 8), drawOverlay: drawColor },
+      { frameIds: A.slice(0, 8), drawOverlay },
     );
     expect(
       compareVideos({ ...inputs, highDefinitionSide: 'from' }).changes,
     ).toEqual([]);
+    expect(compareVideos(inputs).changes).toHaveLength(1);
+  });
+
+  test('a shift of half a pixel is no change only after bars were cropped', () => {
+    const drawBox = samples =>
+      fillArea(
+        samples,
+        { x: 40, y: 30, width: 80, height: 20 },
+        (level, _, row) => level + 160 * Math.sin((Math.PI * row) / 20) ** 2,
+      );
+    const drawOverlay = samples => {
+      const { width, height } = CUT_SIZE;
+      drawBox(samples);
+      for (let index = width * height - 1; index >= 0; index -= 1) {
+        samples[index] += Math.round(
+          ((samples[index - width] ?? 16) - samples[index]) / 2,
+        );
+      }
+    };
+    const frameIds = repeatFrame(BLACK_FRAME, 16);
+    const inputs = createVideoInputs(
+      { frameIds, drawOverlay: drawBox },
+      { frameIds, drawOverlay },
+    );
+    const pictureScale = { x: 1, y: 0.75 };
+    expect(compareVideos({ ...inputs, pictureScale }).changes).toEqual([]);
     expect(compareVideos(inputs).changes).toHaveLength(1);
   });
 
@@ -297,6 +350,7 @@ describe('picture', () => {
     expect(findFraming(sizes, { from: samples, to: samples })).toEqual({
       crops: { from: { width: 288, height: 360 }, to: sizes.to },
       isReframed: true,
+      pictureScale: { x: 640 / 288, y: 1 },
     });
   });
 });
@@ -320,6 +374,26 @@ describe('frame rates', () => {
       ]);
     },
   );
+
+  test('fragments of one conversion are joined under one offset', () => {
+    const frameIds = range(100).map(
+      frame => from.frameIds[Math.floor(((frame + 0.3) * 24) / 30)],
+    );
+    const { timelines, readers } = createVideoInputs(from, {
+      frameIds,
+      rate: 30,
+      soundIds: [],
+    });
+    const model = createPictureCosts(
+      timelines,
+      mapPair(readers, reader => computeSignatures(reader, [])),
+    );
+    const runs = joinFragments(model, [
+      { startFrame: 0, endFrame: 60, alignment: { offsetMs: 2, speed: 1 } },
+      { startFrame: 60, endFrame: 100, alignment: { offsetMs: 10, speed: 1 } },
+    ]);
+    expect(runs).toMatchObject([{ startFrame: 0, endFrame: 100 }]);
+  });
 
   test('a speed-up from 24 to 25 fps keeps every frame', () => {
     expect(compareCuts(from, { ...from, rate: 25 })).toMatchObject({
@@ -382,7 +456,7 @@ describe('sound', () => {
     ).toEqual([]);
   });
 
-  test('sound places a cut in a motionless shot to within a frame', () => {
+  test('sound places a cut in a motionless shot on its frame', () => {
     const createCut = cardIds => ({
       frameIds: [...A, ...repeatFrame(B[0], cardIds.length), ...C],
       soundIds: [...A, ...cardIds, ...C],
@@ -394,7 +468,7 @@ describe('sound', () => {
     expect(changes).toEqual([
       {
         kind: 'removed',
-        fromFrame: expect.toBeOneOf([62, 63, 64]),
+        fromFrame: 63,
         frameCount: 10,
       },
     ]);

@@ -38,11 +38,13 @@ function measureFrameMismatch(
   inputs: SoundInputs,
   alignment: Alignment,
   toFrame: number,
+  reach?: number,
 ): number {
   return measureSoundMismatch(
     inputs,
     alignment,
     getFrameMiddleMs(inputs.timelines.to, toFrame) - SOUND_FRAME_MS / 2,
+    reach,
   );
 }
 
@@ -155,7 +157,8 @@ function alignByPicture(
       ...findSimilarFrames(toFrame, nearFrame),
       findNearbySoundMatch(inputs, toFrame, nearFrame),
     ],
-    measureTieCost,
+    // Unsmoothed, so that a loud frame after the cut does not claim the quiet one before it.
+    (alignment, toFrame) => measureFrameMismatch(inputs, alignment, toFrame, 0),
   );
   // If the picture missed every cut, only the corrected runs show that the sound has them.
   const isSyncSound =

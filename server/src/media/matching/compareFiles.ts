@@ -47,7 +47,7 @@ interface DecodedSounds {
 
 interface DecodedPictures extends Pick<
   VideoInputs,
-  'isReframed' | 'highDefinitionSide'
+  'isReframed' | 'pictureScale' | 'highDefinitionSide'
 > {
   size: Size;
   framePaths: Pair<string>;
@@ -117,7 +117,7 @@ async function decodePictures(
   context: ToolContext,
   files: Pair<VideoFile>,
 ): Promise<DecodedPictures> {
-  const { crops, isReframed } = await detectFraming(context, files);
+  const { crops, ...framing } = await detectFraming(context, files);
   const size = selectAnalysisSize(crops.to);
   const framePaths = await mapPairAsync(files, async ({ path }, side) => {
     const outputPath = join(context.scratchDirectory, `${side}.yuv`);
@@ -132,7 +132,7 @@ async function decodePictures(
   return {
     size,
     framePaths,
-    isReframed,
+    ...framing,
     highDefinitionSide: from === to ? null : largerSide,
   };
 }

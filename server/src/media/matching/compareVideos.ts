@@ -1,5 +1,8 @@
 import { getTimebase } from '../../../../domain/frames';
-import type { Comparison } from '../../../../domain/schemas/comparisons';
+import type {
+  Comparison,
+  PictureScale,
+} from '../../../../domain/schemas/comparisons';
 import { getRateRatio } from './alignment/alignment';
 import { describeRuns } from './alignment/describeRuns';
 import { alignVideos } from './alignVideos';
@@ -16,13 +19,14 @@ import { findTimecodeAreas } from './picture/timecodeAreas';
 import { findSoundChanges, type SoundInputs } from './sound/soundChanges';
 
 export interface VideoInputs
-  extends SoundInputs, Omit<PictureInputs, 'ignoredSamples'> {
+  extends SoundInputs, Omit<PictureInputs, 'ignoredSamples' | 'isCropped'> {
   /** Whether one version shows picture beyond the area that `readers` hold. */
   isReframed: boolean;
+  pictureScale?: PictureScale;
 }
 
 export function compareVideos(inputs: VideoInputs): Comparison {
-  const { timelines, readers } = inputs;
+  const { timelines, readers, pictureScale } = inputs;
   const timecodeAreas = mapPair(readers, (reader, side) =>
     findTimecodeAreas(reader, getTimebase(timelines[side])),
   );
@@ -34,7 +38,10 @@ export function compareVideos(inputs: VideoInputs): Comparison {
   );
   const { runs, isFrameExact } = alignVideos(inputs, signatures);
 
-  const picture = findPictureChanges({ ...inputs, ignoredSamples }, runs);
+  const picture = findPictureChanges(
+    { ...inputs, ignoredSamples, isCropped: pictureScale !== undefined },
+    runs,
+  );
   const sound = findSoundChanges(inputs, runs);
   const otherTakes = findOtherTakes(timelines, signatures, {
     runs,
@@ -48,7 +55,7 @@ export function compareVideos(inputs: VideoInputs): Comparison {
   const keptRanges = mergeRanges(keptRuns);
 
   const ratio = getRateRatio(timelines);
-  return describeRuns(timelines, {
+  const comparison = describeRuns(timelines, {
     runs: keptRuns,
     picture: inputs.isReframed
       ? keptRanges
@@ -58,4 +65,5 @@ export function compareVideos(inputs: VideoInputs): Comparison {
       ? { from: 0, to: 0 }
       : { from: Math.ceil(ratio), to: Math.ceil(1 / ratio) },
   });
+  return { ...comparison, pictureScale };
 }

@@ -1,8 +1,11 @@
+import { availableParallelism } from 'node:os';
 import { buildInputArguments, toArguments } from '../ffmpeg';
 import type { Size } from '../sizes';
 import { SAMPLE_RATE } from './sound/spectrogram';
 
 const SAMPLED_SECONDS = 60;
+// Both versions decode at once. Threads beyond the cores only add switching.
+const DECODER_THREADS = availableParallelism() < 4 ? 1 : 2;
 
 function buildFrameOutputArguments(crop: Size, size: Size): string[] {
   return toArguments({
@@ -23,8 +26,7 @@ export function planFrameDecode(
   outputPath: string,
 ): string[] {
   return [
-    // Both versions decode at once, which fills four cores.
-    ...toArguments({ threads: 2, filter_threads: 1 }),
+    ...toArguments({ threads: DECODER_THREADS, filter_threads: 1 }),
     ...buildInputArguments(path),
     ...buildFrameOutputArguments(crop, size),
     outputPath,

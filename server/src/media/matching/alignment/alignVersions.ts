@@ -3,6 +3,9 @@ import {
   createAlignment,
   hasSameRate,
   listSpeeds,
+  projectFrame,
+  UNMATCHED_COST,
+  type Alignment,
   type CostModel,
   type Run,
 } from './alignment';
@@ -11,7 +14,7 @@ import { claimFrames } from './claimFrames';
 import { fillGaps } from './fillGaps';
 import type { FindSimilarFrames } from './frameIndex';
 import { placeCuts, type MeasureTieCost } from './placeCuts';
-import { refineOffset } from './refineOffset';
+import { joinFragments, refineOffset } from './refineOffset';
 import { listMovedRuns } from './runOrder';
 
 const HYSTERESIS_COST = 0.005;
@@ -20,6 +23,7 @@ const DISCOVERY_JUMP_FACTOR = 0.2;
 // While frames match at less than this cost, the index is consulted only at intervals.
 const GOOD_MATCH_COST = 0.15;
 const LOOKUP_INTERVAL_FRAMES = 7;
+const RESELECTION_INTERVAL_FRAMES = 32;
 const NEARBY_RUN_COUNT = 6;
 
 /** The first pass tries the alignments that the index suggests, and those next to the best paths. */
@@ -56,20 +60,50 @@ function discoverRuns(
   );
 }
 
+function isPlausibleMatch(
+  model: CostModel,
+  alignment: Alignment,
+  toFrame: number,
+): boolean {
+  const fromFrame = projectFrame(model.timelines, alignment, toFrame);
+  return (
+    fromFrame !== null &&
+    model.measureFrameCost(fromFrame, toFrame) < UNMATCHED_COST
+  );
+}
+
 /** An alignment may be discovered late, so this pass offers each one to the runs around it. */
 function reselectRuns(model: CostModel, runs: Run[]): Run[] {
   const alignments = runs.map(run => run.alignment);
   let runIndex = 0;
+  let plausibleAlignments: Alignment[] = [];
+  let nextLookupFrame = 0;
   return findCheapestPath(model, {
     hysteresisCost: 0,
-    proposeAlignments: toFrame => {
+    proposeAlignments: (toFrame, { leader }) => {
       if (toFrame === runs[runIndex]?.endFrame) {
         runIndex += 1;
       }
-      return alignments.slice(
+      const nearbyAlignments = alignments.slice(
         Math.max(0, runIndex - NEARBY_RUN_COUNT),
         runIndex + NEARBY_RUN_COUNT + 1,
       );
+      if (leader.lastFrameCost >= GOOD_MATCH_COST) {
+        nextLookupFrame = 0;
+        return nearbyAlignments;
+      }
+      // Within a shot that matches well, an alignment that shows another shot keeps doing so.
+      if (
+        toFrame >= nextLookupFrame ||
+        toFrame === runs[runIndex]?.startFrame ||
+        model.isShotStart(toFrame)
+      ) {
+        nextLookupFrame = toFrame + RESELECTION_INTERVAL_FRAMES;
+        plausibleAlignments = nearbyAlignments.filter(alignment =>
+          isPlausibleMatch(model, alignment, toFrame),
+        );
+      }
+      return plausibleAlignments;
     },
   });
 }
@@ -104,7 +138,7 @@ export function alignVersions(
   // The first refinement joins a run's fragments, and the second fits one offset to all of it.
   const selected = isSameRate
     ? reselectRuns(model, discovered)
-    : refineRuns(model, refineRuns(model, discovered));
+    : joinFragments(model, refineRuns(model, refineRuns(model, discovered)));
   const placed = measureTieCost
     ? placeCuts(model, selected, measureTieCost)
     : selected;

@@ -22,14 +22,42 @@ function getPseudoRandomSign(index: number): number {
 /** The Walsh-Hadamard transform, in place. It spreads each value over all of the outputs. */
 function applyHadamardTransform(values: Float32Array): void {
   for (let span = 1; span < values.length; span *= 2) {
-    for (let index = 0; index < values.length; index += 1) {
-      if ((index & span) === 0) {
-        const other = values[index + span]!;
-        values[index + span] = values[index]! - other;
-        values[index]! += other;
+    for (let start = 0; start < values.length; start += 2 * span) {
+      for (let index = start; index < start + span; index += 1) {
+        const first = values[index]!;
+        const second = values[index + span]!;
+        values[index] = first + second;
+        values[index + span] = first - second;
       }
     }
   }
+}
+
+function projectVector(
+  vector: Float32Array,
+  signs: Float32Array,
+  projections: Float32Array,
+): void {
+  for (let output = 0; output < projections.length; output += 1) {
+    let sum = 0;
+    for (
+      let index = output;
+      index < vector.length;
+      index += projections.length
+    ) {
+      sum += signs[index]! * vector[index]!;
+    }
+    projections[output] = sum;
+  }
+  applyHadamardTransform(projections);
+}
+
+function packSigns(values: Float32Array, start: number): number {
+  let hash = 0;
+  for (let index = start; index < start + HASH_BITS; index += 1) {
+    hash = (hash << 1) | (values[index]! > 0 ? 1 : 0);
+  }
+  return hash;
 }
 
 /** Hashes the direction of each frame's vector, by the signs of random projections. */
@@ -46,15 +74,10 @@ export function hashFrames(
   const projections = new Float32Array(PROJECTION_COUNT);
   for (let frame = 0; frame < frameCount; frame += 1) {
     writeVector(frame, vector);
-    projections.fill(0);
-    for (let index = 0; index < vectorLength; index += 1) {
-      projections[index % PROJECTION_COUNT]! += signs[index]! * vector[index]!;
-    }
-    applyHadamardTransform(projections);
-    for (let index = 0; index < PROJECTION_COUNT; index += 1) {
-      const table = tables[Math.floor(index / HASH_BITS)]!;
-      table[frame] = (table[frame]! << 1) | Number(projections[index]! > 0);
-    }
+    projectVector(vector, signs, projections);
+    tables.forEach((table, index) => {
+      table[frame] = packSigns(projections, index * HASH_BITS);
+    });
   }
   return tables;
 }

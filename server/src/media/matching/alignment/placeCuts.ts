@@ -7,6 +7,8 @@ import {
 
 // A cut skips one step, so at full weight it would settle on the noisiest step near it.
 const STEP_WEIGHT = 0.05;
+// Sound is blurred across a cut, so one frame's worth of it must not move a cut off a shot's start.
+const SHOT_START_BONUS = 0.06;
 
 /** Evidence that may move a cut, but must not cause one. */
 export type MeasureTieCost = (alignment: Alignment, toFrame: number) => number;
@@ -38,7 +40,10 @@ function findCutFrame(
           measureTieCost(run.alignment, toFrame);
   };
 
-  let best = { frame: next.startFrame, cost: 0 };
+  const getBonus = (frame: number): number =>
+    model.isShotStart(frame) ? SHOT_START_BONUS : 0;
+
+  let best = { frame: next.startFrame, cost: -getBonus(next.startFrame) };
   for (const direction of [1, -1]) {
     let cost = 0;
     let frame = next.startFrame + direction;
@@ -52,8 +57,8 @@ function findCutFrame(
         direction *
         (measureCost(previous, crossedFrame, crossedFrame) -
           measureCost(next, crossedFrame, crossedFrame + 1));
-      if (cost < best.cost) {
-        best = { frame, cost };
+      if (cost - getBonus(frame) < best.cost) {
+        best = { frame, cost: cost - getBonus(frame) };
       }
       frame += direction;
     }

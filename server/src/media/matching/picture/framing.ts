@@ -1,5 +1,6 @@
 import { minBy, range } from 'es-toolkit';
 import type { ComparisonSide } from '../../../../../domain/frameMapping';
+import type { PictureScale } from '../../../../../domain/schemas/comparisons';
 import type { Size } from '../../sizes';
 import { mapPair, type Pair } from '../pair';
 import { BLACK_LEVEL } from './colorMatrices';
@@ -22,6 +23,8 @@ export interface Framing {
   crops: Pair<Size>;
   /** Whether a crop removes picture, not only black bars. */
   isReframed: boolean;
+  /** Undefined for versions of one shape. */
+  pictureScale?: PictureScale;
 }
 
 function measureShapeDistance(first: Size, second: Size): number {
@@ -89,5 +92,15 @@ export function findFraming(
       ? measureShapeDistance(sizes[side], MASTER_SHAPE)
       : -blackShares[side],
   );
-  return { crops: { ...sizes, [croppedSide]: crops[croppedSide] }, isReframed };
+  const { from, to }: Pair<Size> = {
+    ...sizes,
+    [croppedSide]: crops[croppedSide],
+  };
+  const getScale = (side: keyof Size): number =>
+    to[side] / sizes.to[side] / (from[side] / sizes.from[side]);
+  return {
+    crops: { from, to },
+    isReframed,
+    pictureScale: { x: getScale('width'), y: getScale('height') },
+  };
 }

@@ -16,7 +16,7 @@ import {
 } from '../frameRanges';
 import type { Pair } from '../pair';
 import type { Signatures } from './signatures';
-import { isShotStart, sharesMotion } from './similarity';
+import { hasUnrelatedDrift, isShotStart, sharesMotion } from './similarity';
 
 const MIN_COVERED_SHARE = 0.5;
 const MAX_OVERSHOOT_FRAMES = 2;
@@ -63,16 +63,17 @@ export function findOtherTakes(
       getRangeLength(change) <= MAX_OVERSHOOT_FRAMES &&
       (gapEdges.has(change.startFrame) || gapEdges.has(change.endFrame)),
   );
+  const hasOtherMotion = (shot: FrameRange): boolean => {
+    const pairs = intersectRanges(runs, [shot]).flatMap(run =>
+      listFramePairs(timelines, run),
+    );
+    return (
+      !sharesMotion(signatures, pairs) || hasUnrelatedDrift(signatures, pairs)
+    );
+  };
   // A cut that both versions have would count as shared motion.
   const takes = splitIntoShots(signatures.to, picture).filter(
-    shot =>
-      isMostlyCovered(shot, sound) &&
-      !sharesMotion(
-        signatures,
-        intersectRanges(runs, [shot]).flatMap(run =>
-          listFramePairs(timelines, run),
-        ),
-      ),
+    shot => isMostlyCovered(shot, sound) && hasOtherMotion(shot),
   );
   // Elsewhere in their shot, two takes can be still, or look the same for a moment.
   const differing = mergeRanges(

@@ -1,5 +1,4 @@
 /* eslint-disable @typescript-eslint/no-non-null-assertion -- Loop bounds keep each index in range. */
-/* eslint-disable no-bitwise -- Frames are summed four samples at a time. */
 import { clamp, range } from 'es-toolkit';
 import type {
   ComparisonSide,
@@ -16,7 +15,9 @@ import { mapPair, type Pair } from '../pair';
 import { groupFrames, mergeRanges } from '../frameRanges';
 import { listChangedSamples, type PicturePair } from './changedSamples';
 import { BT601, BT709, convertToRgb, convertToYuv } from './colorMatrices';
+import { createFrameAverager } from './frameAverager';
 import { countSamples, type FrameReader } from './planes';
+import { registerPictures } from './registration';
 
 // Frames are averaged over a window, in which codec noise cancels and a real change does not.
 const WINDOWS_PER_SECOND = 3;
@@ -28,51 +29,50 @@ export interface PictureInputs {
   timelines: Timelines;
   readers: Pair<FrameReader>;
   ignoredSamples: number[];
+  /** Whether one version was cropped to the other's shape. */
+  isCropped: boolean;
   /** The HD version, if the other is SD. Without colour tags, those are read with different matrices. */
   highDefinitionSide: ComparisonSide | null;
 }
 
-function averageFrames(reader: FrameReader, frames: number[]): Float32Array {
-  const mean = new Float32Array(countSamples(reader.size));
-  const wordCount = mean.length / 4;
-  const evenSums = new Int32Array(wordCount);
-  const oddSums = new Int32Array(wordCount);
-  for (const frame of frames) {
-    const { buffer, byteOffset } = reader.readFrame(frame);
-    const words = new Int32Array(buffer, byteOffset, wordCount);
-    for (let index = 0; index < wordCount; index += 1) {
-      evenSums[index]! += words[index]! & 0x00ff00ff;
-      oddSums[index]! += (words[index]! >> 8) & 0x00ff00ff;
-    }
+/** A rate conversion may blend frames, which shifts a window's mean by up to one frame's motion. */
+function writeBlendSlack(
+  reader: FrameReader,
+  window: Pair<number>[],
+  slack: Float32Array,
+): void {
+  const first = reader.readFrame(Math.max(0, window[0]!.from - 1)).slice();
+  const last = reader.readFrame(
+    Math.min(reader.frameCount - 1, window.at(-1)!.from + 1),
+  );
+  for (let index = 0; index < slack.length; index += 1) {
+    slack[index] = Math.abs(last[index]! - first[index]!) / window.length;
   }
-  const even = new Uint16Array(evenSums.buffer);
-  const odd = new Uint16Array(oddSums.buffer);
-  const weight = 1 / frames.length;
-  for (let index = 0; index < even.length; index += 1) {
-    mean[2 * index] = weight * even[index]!;
-    mean[2 * index + 1] = weight * odd[index]!;
-  }
-  return mean;
 }
 
-/** A rate conversion may blend frames, which shifts a window's mean by up to one frame's motion. */
-function measureSlack(
-  inputs: PictureInputs,
-  window: Pair<number>[],
-): Float32Array {
-  const reader = inputs.readers.from;
-  const slack = new Float32Array(countSamples(reader.size));
-  if (!hasSameRate(inputs.timelines)) {
-    const first = reader.readFrame(Math.max(0, window[0]!.from - 1)).slice();
-    const last = reader.readFrame(
-      Math.min(reader.frameCount - 1, window.at(-1)!.from + 1),
-    );
-    for (let index = 0; index < slack.length; index += 1) {
-      slack[index] = Math.abs(last[index]! - first[index]!) / window.length;
+/** The result of the returned function is valid until its next call. */
+function createWindowAverager({
+  timelines,
+  readers,
+  ignoredSamples,
+  isCropped,
+}: PictureInputs): (window: Pair<number>[]) => PicturePair {
+  const { size } = readers.to;
+  const averagers = mapPair(readers, createFrameAverager);
+  const slack = new Float32Array(countSamples(size));
+  return window => {
+    if (!hasSameRate(timelines)) {
+      writeBlendSlack(readers.from, window, slack);
     }
-  }
-  inputs.ignoredSamples.forEach(index => (slack[index] = Infinity));
-  return slack;
+    ignoredSamples.forEach(index => (slack[index] = Infinity));
+    const means = mapPair(averagers, (averageFrames, side) =>
+      averageFrames(window.map(pair => pair[side])),
+    );
+    if (isCropped) {
+      registerPictures(size, means);
+    }
+    return { ...means, size, slack };
+  };
 }
 
 function differsOnlyByMatrix(
@@ -88,22 +88,12 @@ function differsOnlyByMatrix(
   return listChangedSamples({ ...pictures, [side]: converted }).length === 0;
 }
 
-/** Measures how strongly a pair of frames shows the difference of `window`. Null if there is none. */
+/** Measures how strongly a pair of frames shows the difference of `pictures`. Null if there is none. */
 function findPattern(
   inputs: PictureInputs,
-  window: Pair<number>[],
+  pictures: PicturePair,
 ): ((pair: Pair<number>) => number) | null {
   const { readers, highDefinitionSide } = inputs;
-  const pictures: PicturePair = {
-    ...mapPair(readers, (reader, side) =>
-      averageFrames(
-        reader,
-        window.map(pair => pair[side]),
-      ),
-    ),
-    size: readers.to.size,
-    slack: measureSlack(inputs, window),
-  };
   const changed = listChangedSamples(pictures);
   if (
     changed.length === 0 ||
@@ -149,6 +139,7 @@ export function findPictureChanges(
     1,
     MAX_WINDOW_FRAMES,
   );
+  const averageWindow = createWindowAverager(inputs);
   const changedFrames = new Set<number>();
   for (const run of runs) {
     const windows = splitIntoWindows(
@@ -156,7 +147,7 @@ export function findPictureChanges(
       windowLength,
     );
     windows.forEach((window, index) => {
-      const measureStrength = findPattern(inputs, window);
+      const measureStrength = findPattern(inputs, averageWindow(window));
       if (!measureStrength) {
         return;
       }

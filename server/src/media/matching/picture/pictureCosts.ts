@@ -14,6 +14,7 @@ import {
 } from './similarity';
 
 const JUMP_COST = 2;
+const CACHED_COSTS_PER_FRAME = 13;
 
 // Edges say whether two frames show the same shot.
 const FREE_EDGE_DISTANCE = 0.25;
@@ -25,6 +26,26 @@ const RESIDUAL_WEIGHT = 0.05;
 // Under a dissolve or an overlay, footage keeps some of its edges and some of its motion.
 const MAX_ALTERED_EDGE_DISTANCE = 0.7;
 const MAX_FLASH_FRAMES = 3;
+
+/** Every pass tries the same few frames of `from` for a frame of `to`, so their costs are kept. */
+function cacheFrameCosts(
+  frameCount: number,
+  measureFrameCost: CostModel['measureFrameCost'],
+): CostModel['measureFrameCost'] {
+  const fromFrames = new Int32Array(frameCount * CACHED_COSTS_PER_FRAME).fill(
+    -1,
+  );
+  const costs = new Float64Array(fromFrames.length);
+  return (fromFrame, toFrame) => {
+    const slot =
+      toFrame * CACHED_COSTS_PER_FRAME + (fromFrame % CACHED_COSTS_PER_FRAME);
+    if (fromFrames[slot] !== fromFrame) {
+      fromFrames[slot] = fromFrame;
+      costs[slot] = measureFrameCost(fromFrame, toFrame);
+    }
+    return costs[slot] ?? 0;
+  };
+}
 
 export function createPictureCosts(
   timelines: Timelines,
@@ -39,14 +60,21 @@ export function createPictureCosts(
     timelines,
     jumpCost: JUMP_COST,
     isShotStart: toFrame => shotStarts.has(toFrame),
-    measureFrameCost: (fromFrame, toFrame) => {
-      const edgeDistance = measureEdgeDistance(signatures, fromFrame, toFrame);
-      const residual = measureResidual(signatures, fromFrame, toFrame);
-      return (
-        EDGE_WEIGHT * Math.max(0, edgeDistance - FREE_EDGE_DISTANCE) +
-        RESIDUAL_WEIGHT * Math.log(Math.max(1, residual / NOISE_RESIDUAL))
-      );
-    },
+    measureFrameCost: cacheFrameCosts(
+      signatures.to.frameCount,
+      (fromFrame, toFrame) => {
+        const edgeDistance = measureEdgeDistance(
+          signatures,
+          fromFrame,
+          toFrame,
+        );
+        const residual = measureResidual(signatures, fromFrame, toFrame);
+        return (
+          EDGE_WEIGHT * Math.max(0, edgeDistance - FREE_EDGE_DISTANCE) +
+          RESIDUAL_WEIGHT * Math.log(Math.max(1, residual / NOISE_RESIDUAL))
+        );
+      },
+    ),
     measureStepCost: (previousFromFrame, fromFrame, toFrame) => {
       const { fromEnergy, toEnergy, product } = measureMotion(
         signatures,

@@ -1,4 +1,5 @@
 /* eslint-disable @typescript-eslint/no-non-null-assertion -- Loop bounds keep each index in range. */
+/* eslint-disable no-bitwise -- Cells are summed four samples at a time. */
 import { uniq } from 'es-toolkit';
 import type { FrameReader } from './planes';
 
@@ -13,21 +14,25 @@ export interface Signatures {
   cells: Uint8Array;
 }
 
-function sumCells(luma: Uint8Array, width: number, sums: Uint16Array): void {
-  const columnCount = width / CELL_SIDE;
-  sums.fill(0);
-  let index = 0;
-  for (let rowStart = 0; rowStart < sums.length; rowStart += columnCount) {
-    for (let line = 0; line < CELL_SIDE; line += 1) {
-      for (let cell = rowStart; cell < rowStart + columnCount; cell += 1) {
-        sums[cell]! +=
-          luma[index]! +
-          luma[index + 1]! +
-          luma[index + 2]! +
-          luma[index + 3]! +
-          luma[index + 4]!;
-        index += CELL_SIDE;
+function averageCells(
+  luma: Uint8Array,
+  width: number,
+  cells: Uint8Array,
+): void {
+  const view = new DataView(luma.buffer, luma.byteOffset);
+  const side = CELL_SIDE;
+  let cell = 0;
+  for (let top = 0; cell < cells.length; top += side * width) {
+    for (let left = top; left < top + width; left += side) {
+      // Two 16-bit sums, of a line's first four samples as one word, and of its fifth.
+      let sums = 0;
+      for (let index = left; index < left + side * width; index += width) {
+        const word = view.getInt32(index, true);
+        sums +=
+          (word & 0x00ff00ff) + ((word >> 8) & 0x00ff00ff) + luma[index + 4]!;
       }
+      cells[cell] = ((sums & 0xffff) + (sums >> 16)) / (side * side) + 0.5;
+      cell += 1;
     }
   }
 }
@@ -48,15 +53,13 @@ export function computeSignatures(
     .sort((first, second) => first - second);
 
   const cells = new Uint8Array(frameCount * cellCount);
-  const sums = new Uint16Array(cellCount);
+  const signatures = { frameCount, columnCount, cellCount, cells };
   for (let frame = 0; frame < frameCount; frame += 1) {
-    sumCells(reader.readFrame(frame), size.width, sums);
-    ignoredCells.forEach(cell => (sums[cell] = sums.at(cell - 1)!));
-    for (let cell = 0; cell < cellCount; cell += 1) {
-      cells[frame * cellCount + cell] = sums[cell]! / CELL_SIDE ** 2 + 0.5;
-    }
+    const signature = getSignature(signatures, frame);
+    averageCells(reader.readFrame(frame), size.width, signature);
+    ignoredCells.forEach(cell => (signature[cell] = signature.at(cell - 1)!));
   }
-  return { frameCount, columnCount, cellCount, cells };
+  return signatures;
 }
 
 export function getSignature(

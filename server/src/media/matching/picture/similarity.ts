@@ -21,6 +21,9 @@ const MIN_IDENTICAL_SHARE = 0.85;
 const MIN_SHARED_FAST_MOTION = 0.3;
 // Higher, since a slow drift has few independent steps and often agrees in part by chance.
 const MIN_SHARED_SLOW_MOTION = 0.5;
+const DRIFT_FRAMES = 24;
+const MIN_DRIFT_ENERGY = 4 * NOISE_SLOW_MOTION_ENERGY;
+const MIN_SHARED_DRIFT = 0.15;
 
 // Lookup tables, indexed by a difference plus MAX_DIFFERENCE.
 const DENOISED_LEVELS = Int16Array.from(
@@ -175,6 +178,20 @@ export function sharesMotion(
   return (
     slow.product >= MIN_SHARED_SLOW_MOTION * slow.minEnergy ||
     slow.product >= slow.minEnergy - NOISE_SLOW_MOTION_ENERGY
+  );
+}
+
+/** Whether a nearly motionless subject drifts in both versions, over a second, in unrelated ways. */
+export function hasUnrelatedDrift(
+  signatures: Pair<Signatures>,
+  pairs: Pair<number>[],
+): boolean {
+  const drift = measureMeanMotion(signatures, pairs, DRIFT_FRAMES);
+  return (
+    drift !== null &&
+    drift.maxEnergy > MIN_DRIFT_ENERGY &&
+    drift.maxEnergy <= MAX_SLOW_MOTION_ENERGY_RATIO * drift.minEnergy &&
+    drift.product < MIN_SHARED_DRIFT * drift.minEnergy
   );
 }
 

@@ -58,9 +58,10 @@ function measurePower(
   spectrogram: Spectrogram,
   position: number,
   band: number,
+  reach: number,
 ): number {
-  const first = Math.floor(position) - SMOOTHING_REACH;
-  const last = first + 2 * SMOOTHING_REACH + 1;
+  const first = Math.floor(position) - reach;
+  const last = first + 2 * reach + 1;
   const fraction = position - Math.floor(position);
   let power =
     (1 - fraction) * getPower(spectrogram, first, band) +
@@ -76,13 +77,14 @@ function measureBands(
   { timelines, spectrograms }: SoundInputs,
   { offsetMs, speed }: Alignment,
   timeMs: number,
+  reach = SMOOTHING_REACH,
 ): Pair<number>[] {
   // An alignment leads from the start of a frame to the middle of its counterpart.
   const fromMs =
     offsetMs + speed * timeMs - getFrameDurationMs(timelines.from) / 2;
   return BANDS.map(band => ({
-    from: measurePower(spectrograms.from, fromMs / SOUND_FRAME_MS, band),
-    to: measurePower(spectrograms.to, timeMs / SOUND_FRAME_MS, band),
+    from: measurePower(spectrograms.from, fromMs / SOUND_FRAME_MS, band, reach),
+    to: measurePower(spectrograms.to, timeMs / SOUND_FRAME_MS, band, reach),
   }));
 }
 
@@ -116,13 +118,14 @@ function measureDistance(
   };
 }
 
-/** From 0 for the same sound at `timeMs` of `to`, to 1 for another sound. */
+/** From 0 for the same sound at `timeMs` of `to`, to 1 for another, over `reach` sound frames each way. */
 export function measureSoundMismatch(
   inputs: SoundInputs,
   alignment: Alignment,
   timeMs: number,
+  reach = SMOOTHING_REACH,
 ): number {
-  const bands = measureBands(inputs, alignment, timeMs);
+  const bands = measureBands(inputs, alignment, timeMs, reach);
   // Both sides share one masking floor, so unequal levels would read as unequal spectra.
   const powerGain = clamp(
     sumBy(bands, band => band.to) / sumBy(bands, band => band.from),
