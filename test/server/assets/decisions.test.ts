@@ -186,3 +186,24 @@ describe('an older version', () => {
     expect((await readAsset()).status).toBe('rejected');
   });
 });
+
+describe('on a file with no preview', () => {
+  beforeEach(async () => {
+    asset = await seedAsset(studio, {
+      name: 'Budget.xlsx',
+      media: { kind: 'file' },
+    });
+  });
+
+  test("a visitor's decision is refused", async () => {
+    const visitor = await seedVisitor(studio, [asset]);
+    expect((await sendEdit(visitor, { status: 'approved' })).status).toBe(400);
+    expect(await listDecisions()).toEqual([]);
+  });
+
+  test('a visitor who may download it decides', async () => {
+    const visitor = await seedVisitor(studio, [asset], { allowDownload: true });
+    await setStatus(visitor, asset.id, 'approved');
+    expect((await readAsset()).verdict).toBe('approved');
+  });
+});

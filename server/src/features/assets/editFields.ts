@@ -26,10 +26,16 @@ import {
 import { mergeEdit } from './mergeEdit';
 import { recordStatusChange } from './reviewActivities';
 import { insertUndoEntries } from './undoFieldEdit';
+import { listUnviewableVersionIds } from './unviewableVersions';
 
 const OLDER_VERSION_REFUSAL: ErrorBody = {
   code: 'older_version',
   message: 'This file has a newer version. Set the Status on that one.',
+};
+
+const NO_PREVIEW_REFUSAL: ErrorBody = {
+  code: 'no_preview',
+  message: "This file can't be viewed on this link, so it takes no decision.",
 };
 
 function getRequiredPermission({
@@ -45,7 +51,11 @@ function getRequiredPermission({
 function findRefusal(
   edited: EditableAsset,
   { status }: FieldPatch,
+  unviewableIds: string[],
 ): ErrorBody | null {
+  if (unviewableIds.includes(edited.versionId)) {
+    return NO_PREVIEW_REFUSAL;
+  }
   if (status && !isDecisionStatus(status) && !edited.isNewestVersion) {
     return OLDER_VERSION_REFUSAL;
   }
@@ -65,8 +75,15 @@ async function applyEdit(
   const edits = (await loadTargets(write, targets)).map(asset =>
     mergeEdit(asset, access, patch, editTime),
   );
+  const unviewableIds = await listUnviewableVersionIds(
+    write,
+    edits.map(({ after }) => after.versionId),
+  );
   const outcomes = new Map(
-    edits.map(({ after }) => [after.assetId, findRefusal(after, patch)]),
+    edits.map(({ after }) => [
+      after.assetId,
+      findRefusal(after, patch, unviewableIds),
+    ]),
   );
   const acceptedEdits = edits.filter(
     ({ after }) => !outcomes.get(after.assetId),
