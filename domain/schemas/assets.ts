@@ -72,6 +72,8 @@ const versionSchema = mediaSchema.extend({
   versionNumber: z.int(),
   /** The name that it downloads under, where that is not the asset's. */
   versionName: z.string().nullable(),
+  /** Only once stacking has moved it: the assets that it has left, which old links still name. */
+  formerAssetIds: z.array(idSchema).optional(),
   versionCreatedAt: timestampSchema,
   versionUploaderId: idSchema.nullable(),
   /** For a share's visitor, it counts only that share's people. */

@@ -1,6 +1,7 @@
 import { filterAssets } from '../../domain/filtering';
 import { buildFolderPaths, type FolderPaths } from '../../domain/folderPaths';
 import type { Asset } from '../../domain/schemas/assets';
+import { findVersion } from '../../domain/versions';
 import type { ProjectRecords } from './state';
 
 export function getFolderPaths(
@@ -13,7 +14,7 @@ export function getFolderPaths(
   );
 }
 
-/** The unresolved threads on the asset's newest version. */
+/** The unresolved threads on all of the asset's versions, since the Player lists earlier ones too. */
 export function countOpenThreads(
   comments: ProjectRecords['comments'],
   asset: Asset,
@@ -22,9 +23,9 @@ export function countOpenThreads(
     .listByParent(asset.id)
     .filter(
       comment =>
-        comment.versionId === asset.versionId &&
         !comment.parentId &&
-        !comment.resolved,
+        !comment.resolved &&
+        findVersion(asset, comment.versionId),
     ).length;
 }
 

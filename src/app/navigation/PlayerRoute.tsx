@@ -12,6 +12,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StatusBar } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 import type { Asset } from '../../../domain/schemas/assets';
 import { useSortedAssetIds } from '../../features/browser/hooks/useSortedAssetIds';
 import { PlayerPlaceholder } from '../../features/player/components/PlayerPlaceholder';
@@ -32,7 +33,9 @@ import { useGoBack } from '../../shared/navigation/useGoBack';
 import { BASE_COLORS } from '../../shared/theme/palette';
 import { ThemeScope } from '../../shared/theme/theme';
 import { HeaderNoticeContext } from '../../shared/ui/Header';
+import { selectLinkedAsset } from '../../sync/linkedAsset';
 import { useAsset, useProjectLoad } from '../../sync/recordHooks';
+import { useSyncState } from '../../sync/syncContext';
 import { useHasPulled } from '../../sync/useHasPulled';
 
 // Browsers limit how often a page may change its address.
@@ -54,7 +57,10 @@ function useIsOnScreen(): boolean {
 }
 
 /** For an asset opened without a list: stores its folder's saved order as the route's list. */
-function FolderListLoader({ projectId, assetId }: PlayerParams): ReactNode {
+function FolderListLoader({ projectId, ...link }: PlayerParams): ReactNode {
+  const { assetId, versionId } = useSyncState(
+    useShallow(state => selectLinkedAsset(state, projectId, link)),
+  );
   const navigation = useNavigation<PlayerNavigation>();
   const goBack = useGoBack();
   const { isComplete, error } = useProjectLoad(projectId);
@@ -70,9 +76,10 @@ function FolderListLoader({ projectId, assetId }: PlayerParams): ReactNode {
 
   useEffect(() => {
     if (isListFinal) {
-      navigation.setParams({ assetListId: storeAssetList(assetIds) });
+      const assetListId = storeAssetList(assetIds);
+      navigation.setParams({ assetId, versionId, assetListId });
     }
-  }, [isListFinal, assetIds, navigation]);
+  }, [isListFinal, assetId, versionId, assetIds, navigation]);
 
   return (
     <PlayerPlaceholder

@@ -30,6 +30,8 @@ export interface CompareSession {
   flipSides: () => void;
   setAudibleSide: (side: ComparisonSide) => void;
   setOffsetFrames: (offsetFrames: number | null) => void;
+  /** Shows these two pages of a document together. The pages after them follow. */
+  pairPages: (pages: BySide<number>) => void;
   replaceOlderVersion: (version: Version) => void;
   endComparison: () => void;
 }

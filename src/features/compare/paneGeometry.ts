@@ -54,3 +54,12 @@ export function getWipeOffset(
   'worklet';
   return (wipePosition - 0.5) * getWipeTrackWidth(scale, geometry);
 }
+
+/** The fraction of the stage's height that the picture fills, so that the wipe's line ends with it. */
+export function getWipeLineScale(
+  scale: number,
+  { stage, picture }: StageGeometry,
+): number {
+  'worklet';
+  return Math.min(1, (picture.height * scale) / Math.max(1, stage.height));
+}

@@ -8,23 +8,45 @@ const PAGE_MARGIN = 6;
 export interface DocumentPaging {
   page: number;
   pageCount: number;
+  /** The page that was asked for, which this version may lack. */
+  requestedPage: number;
   /** A page outside the document selects the nearest one. */
   selectPage: (page: number) => void;
 }
 
-/** Null without `pageCount`. `requestedPage` may come from a longer version of the document. */
+/** From each listed page on, a compared version shows the page that is this many further. */
+export type PageOffsets = Readonly<Record<number, number>>;
+
+/** Null without `pageCount`. `sharedPage` may come from a longer version of the document. */
 export function createDocumentPaging(
   pageCount: number | undefined,
-  requestedPage: number | undefined,
-  onSelect: (page: number) => void,
+  sharedPage: number,
+  onSelect: (sharedPage: number) => void,
+  pageOffsets: PageOffsets = {},
 ): DocumentPaging | null {
+  const offset =
+    Object.entries(pageOffsets)
+      .filter(([firstPage]) => Number(firstPage) <= Math.max(1, sharedPage))
+      .at(-1)?.[1] ?? 0;
+  const requestedPage = sharedPage + offset;
   return pageCount
     ? {
         page: resolvePage(pageCount, requestedPage),
         pageCount,
-        selectPage: page => onSelect(resolvePage(pageCount, page)),
+        requestedPage,
+        selectPage: page => onSelect(resolvePage(pageCount, page) - offset),
       }
     : null;
+}
+
+/** Whether `paging` has no page to pair with the one that `other` shows. */
+export function lacksPairedPage(
+  paging: DocumentPaging,
+  other: DocumentPaging,
+): boolean {
+  const measureOverrun = ({ page, requestedPage }: DocumentPaging): number =>
+    Math.abs(requestedPage - page);
+  return measureOverrun(paging) > measureOverrun(other);
 }
 
 export function resolvePage(pageCount = 1, requestedPage = 1): number {

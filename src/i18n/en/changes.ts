@@ -40,6 +40,8 @@ export const changes = {
   },
   noneHint:
     'A new size or format is not counted, and a very small change can be missed.',
+  firstSoundHint:
+    'Only the first sound track was compared. The others may have changed.',
   pendingHint: 'You can keep reviewing meanwhile.',
   unavailable: {
     different_kinds: 'These versions are different kinds of file.',

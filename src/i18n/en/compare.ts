@@ -9,9 +9,15 @@ export const compare = {
     added: 'Not in v{{number}}',
     removed: 'Cut from v{{number}}',
     outside: 'Nothing in v{{number}} at this time',
-    page: 'No page {{page}} in v{{number}}',
+    page: 'No such page in v{{number}}',
   },
-  pageByPage: 'Both versions turn pages together',
+  pages: {
+    paired: 'With page {{page}} of v{{number}}',
+    unpaired: 'With no page of v{{number}}',
+    hint: 'The arrows pair another page',
+    previous: 'Pair with the previous page of v{{number}}',
+    next: 'Pair with the next page of v{{number}}',
+  },
   steps: {
     previous: 'Previous change',
     next: 'Next change',

@@ -144,3 +144,27 @@ test('no sequence of steps shows text or strokes to readers that they were not m
     { seed: 1, numRuns: 500 },
   );
 });
+
+const SQUARE_CROP = { aspectRatio: 1, position: 0 };
+const WIDE_CROP = { aspectRatio: 2.39, position: 0 };
+
+test.each([
+  [
+    'keeps the frame guide that it began with',
+    { type: 'holdCrop', crop: WIDE_CROP },
+    SQUARE_CROP,
+  ],
+  [
+    'takes a frame guide that is chosen later',
+    { type: 'setCrop', crop: WIDE_CROP },
+    WIDE_CROP,
+  ],
+  ['releases its frame guide once it is empty', changeText(''), null],
+])('a draft %s', (_name, action, expected) => {
+  const draft = applyActions(
+    changeText('a'),
+    { type: 'holdCrop', crop: SQUARE_CROP },
+    action,
+  );
+  expect(draft.crop).toBe(expected);
+});

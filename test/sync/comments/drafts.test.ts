@@ -25,6 +25,7 @@ const DRAFT = {
   text: 'Softer',
   time: { timecodeMs: 4000, frame: 100 },
   endTime: { timecodeMs: 6000, frame: 150 },
+  crop: { aspectRatio: 1, position: 0.25 },
   anchor: { x: 0.2, y: 0.4 },
   strokes: ARROW_DRAWING.strokes,
 };

@@ -59,3 +59,14 @@ test.each([
   const rows = buildListRows(threads, [{ version, isExpanded }], []);
   expect(rows.map(({ key }) => key)).toEqual(expectedKeys);
 });
+
+test('a pin allows for added bars, and its "before" does not', () => {
+  const anchor = { x: 0.5, y: 0 };
+  const result = { ...RECUT.result, pictureScale: { x: 1, y: 0.5 } };
+  const note = placeComment({ ...createNote(150), anchor }, 38_000, {
+    version,
+    comparisonState: 'ready',
+    mapping: { ...RECUT, result },
+  });
+  expect([note.anchor.y, note.origin.marks.anchor.y]).toEqual([0.25, 0]);
+});

@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
-import { splitStage } from '../../../src/features/compare/paneGeometry';
+import {
+  getWipeLineScale,
+  splitStage,
+} from '../../../src/features/compare/paneGeometry';
 
 const STAGE = { width: 390, height: 402 };
 const WIDESCREEN = { width: 1920, height: 1080 };
@@ -19,3 +22,14 @@ test.each([
 ])('splits the stage for %s', (_name, media, isWideWindow, expectedBounds) => {
   expect(splitStage(STAGE, media, isWideWindow).to).toEqual(expectedBounds);
 });
+
+test.each([
+  [1, 0.5],
+  [4, 1],
+])(
+  "at a zoom of %i, the wipe's line covers %f of the stage",
+  (scale, expected) => {
+    const picture = { width: 390, height: 201 };
+    expect(getWipeLineScale(scale, { stage: STAGE, picture })).toBe(expected);
+  },
+);

@@ -77,6 +77,8 @@ function toVersionRecord(
     versionName: share
       ? getVisitorVersionName(access, row, newest)
       : version.name,
+    formerAssetIds:
+      version.formerAssetIds.length > 0 ? version.formerAssetIds : undefined,
     versionCreatedAt: version.createdAt.toISOString(),
     versionUploaderId: access.permissions.includes('viewFields')
       ? version.uploaderId

@@ -92,11 +92,13 @@ async function listAssetIdsWithOpenThreads(
   const rows = await executor
     .selectDistinct({ id: assets.id })
     .from(assets)
-    .innerJoin(comments, eq(comments.versionId, assets.versionId))
+    .innerJoin(versions, eq(versions.assetId, assets.id))
+    .innerJoin(comments, eq(comments.versionId, versions.id))
     .where(
       and(
         matchAnyId(assets.folderId, folderIds),
         matchVisibleComments(access),
+        isNull(versions.deletedAt),
         isNull(comments.parentId),
         not(comments.resolved),
         not(comments.deleted),

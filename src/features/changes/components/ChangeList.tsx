@@ -35,6 +35,22 @@ function EmptyListHint(): ReactNode {
   );
 }
 
+function FirstSoundHint(): ReactNode {
+  const { t } = useTranslation('changes');
+  const { status, baseline, playback } = useChanges();
+  const hasOtherSounds = [baseline, playback.version].some(
+    version => (version?.programmes?.length ?? 0) > 1,
+  );
+  return (
+    status.result &&
+    hasOtherSounds && (
+      <Text size={12} color="inkSoft" style={styles.hint}>
+        {t('firstSoundHint')}
+      </Text>
+    )
+  );
+}
+
 /** Returns the ref of a list that scrolls to each change as "Play changes" reaches it. */
 function useFollowingList(): Ref<FlashListRef<ChangeItem>> {
   const { items, navigator } = useChanges();
@@ -94,6 +110,7 @@ export function ChangeList({ asset, version, onCompare }: Props): ReactNode {
           />
         }
         ListEmptyComponent={EmptyListHint}
+        ListFooterComponent={FirstSoundHint}
         renderItem={({ item }) => (
           <ChangeRow
             item={item}

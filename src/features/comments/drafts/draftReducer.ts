@@ -1,5 +1,6 @@
 import { without } from 'es-toolkit';
 import type { Anchor, Comment } from '../../../../domain/schemas/comments';
+import type { Crop } from '../../../../domain/schemas/crops';
 import type { LocalFile } from '../../../shared/device/files';
 import type { ClipTime } from '../session/playhead';
 import {
@@ -38,6 +39,8 @@ export type DraftAction =
   /** An omitted end of the range stays as it is. */
   | { type: 'setRange'; time?: ClipTime; endTime?: ClipTime | null }
   | { type: 'removeTime' }
+  /** `holdCrop` is ignored once the draft holds a frame guide. */
+  | { type: 'holdCrop' | 'setCrop'; crop: Crop | null }
   | {
       type: 'setAnchor';
       anchor: Anchor | null;
@@ -111,6 +114,10 @@ function applyAction(draft: Draft, action: DraftAction): Draft {
     }
     case 'removeTime':
       return { ...draft, isTimed: false, endTime: null };
+    case 'holdCrop':
+      return { ...draft, crop: draft.crop ?? action.crop };
+    case 'setCrop':
+      return { ...draft, crop: action.crop };
     case 'setAnchor':
       return {
         ...draft,
@@ -149,10 +156,12 @@ function applyAction(draft: Draft, action: DraftAction): Draft {
   }
 }
 
-/** Every change to a draft. An empty draft holds no frame or page. */
+/** Every change to a draft. An empty draft holds no frame, page or frame guide. */
 export function reduceDraft(draft: Draft, action: DraftAction): Draft {
   const next = applyAction(draft, action);
-  return isDraftEmpty(next) ? { ...next, time: null, page: null } : next;
+  return isDraftEmpty(next)
+    ? { ...next, time: null, page: null, crop: null }
+    : next;
 }
 
 /** What moves to another version. The time, the marks and the thread belong to the old one. */

@@ -1,6 +1,5 @@
 import { v4 as createUuid } from 'uuid';
 import type { Version } from '../../../../domain/schemas/assets';
-import type { Crop } from '../../../../domain/schemas/crops';
 import { normalizeText } from '../../../../domain/text';
 import {
   listEditFiles,
@@ -35,7 +34,6 @@ function buildCommentRequest(
   draft: Draft,
   version: Version,
   people: Mentionable[],
-  crop: Crop | null,
 ): CommentRequest {
   const { audience, shareId } = draft.replyTo ?? draft;
   const request = {
@@ -55,7 +53,7 @@ function buildCommentRequest(
     page: draft.isTimed ? draft.page : null,
     anchor: draft.anchor,
     annotation: draft.strokes.length > 0 ? { strokes: draft.strokes } : null,
-    crop,
+    crop: draft.crop,
   };
 }
 
@@ -64,12 +62,11 @@ export function buildCommentEdit(
   assetId: string,
   version: Version,
   people: Mentionable[],
-  crop: Crop | null,
 ): CreateCommentEdit {
   return {
     type: 'createComment',
     assetId,
-    request: buildCommentRequest(draft, version, people, crop),
+    request: buildCommentRequest(draft, version, people),
     uploads: draft.files.map(file => ({ key: createUuid(), file })),
   };
 }
@@ -96,6 +93,7 @@ export function restoreDraft(edit: CreateCommentEdit): Draft {
     page: request.page ?? null,
     time,
     endTime: toClipTime(request.endTimecodeMs, request.endFrame),
+    crop: request.crop ?? null,
     anchor: request.anchor ?? null,
     strokes: request.annotation?.strokes ?? [],
   };

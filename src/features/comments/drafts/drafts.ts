@@ -1,5 +1,6 @@
 import type { Stroke } from '../../../../domain/schemas/annotations';
 import type { Anchor, Comment } from '../../../../domain/schemas/comments';
+import type { Crop } from '../../../../domain/schemas/crops';
 import type { LocalFile } from '../../../shared/device/files';
 import type { ClipTime } from '../session/playhead';
 
@@ -28,6 +29,8 @@ export interface Draft extends ThreadAudience, InputText {
   endTime: ClipTime | null;
   /** The held page of a document. Null while the draft is empty. */
   page: number | null;
+  /** The held frame guide. Null while the draft is empty. */
+  crop: Crop | null;
   anchor: Anchor | null;
   strokes: Stroke[];
   /** A reply sends only text and attachments; the other fields wait for the next new thread. */
@@ -46,6 +49,7 @@ export const EMPTY_DRAFT: Draft = {
   time: null,
   endTime: null,
   page: null,
+  crop: null,
   anchor: null,
   strokes: [],
   replyTo: null,

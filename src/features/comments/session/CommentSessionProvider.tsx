@@ -69,7 +69,10 @@ export function CommentSessionProvider({
       >
         <ThreadsContext value={threads}>
           <NoteSectionsContext value={sections}>{children}</NoteSectionsContext>
-          <SessionEffects initialCommentId={initialCommentId} />
+          <SessionEffects
+            version={version}
+            initialCommentId={initialCommentId}
+          />
         </ThreadsContext>
       </CommentTargetContext>
     </CommentSessionContext>

@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { Stroke } from '../../../../domain/schemas/annotations';
+import type { Version } from '../../../../domain/schemas/assets';
 import { findCurrentThread } from './commentTiming';
-import { useDraftAccess } from '../drafts/useDraft';
+import { isDraftEmpty } from '../drafts/drafts';
+import { useDraftAccess, useDraftState } from '../drafts/useDraft';
 import { hasKnownPlace } from './earlierNotes';
 import {
   useCommentSession,
@@ -9,6 +11,7 @@ import {
   useThreads,
 } from './sessionContext';
 import { useCommentSelection } from './useCommentSelection';
+import { useCrop } from './useCrop';
 import { flattenThreads, sortThreads } from './threads';
 
 /** Selects the current comment during playback. It renders nothing until that comment changes. */
@@ -115,14 +118,35 @@ function useSaveStrokes(): void {
   );
 }
 
+/** A draft takes the frame guide that shows when it is begun. */
+function useHoldCrop(version: Version | undefined): void {
+  const { crop } = useCrop(version);
+  const { dispatchDraft } = useDraftAccess();
+  const isEmpty = useDraftState(isDraftEmpty);
+  const holdCrop = useEffectEvent(() => {
+    if (crop) {
+      dispatchDraft({ type: 'holdCrop', crop });
+    }
+  });
+  const versionId = version?.versionId;
+  useEffect(() => {
+    if (!isEmpty) {
+      holdCrop();
+    }
+  }, [isEmpty, versionId]);
+}
+
 export function SessionEffects({
+  version,
   initialCommentId,
 }: {
+  version: Version | undefined;
   initialCommentId: string | undefined;
 }): null {
   useFollowPlayhead();
   useInitialSelection(initialCommentId);
   useFollowPlacement();
   useSaveStrokes();
+  useHoldCrop(version);
   return null;
 }

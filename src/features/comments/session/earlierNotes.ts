@@ -1,3 +1,4 @@
+import { scaleMarks } from '../../../../domain/markPlacement';
 import {
   keepNoteTimes,
   type CutMapping,
@@ -20,10 +21,12 @@ export function placeComment(
   },
 ): PlacedComment {
   const placement = mapping && getNotePlacement(mapping, comment);
+  const pictureScale = mapping?.result.pictureScale;
   return {
     ...comment,
     ...(placement?.times ?? keepNoteTimes(comment, durationMs)),
-    origin: { ...source, times: comment, placement },
+    ...(pictureScale && scaleMarks(comment, pictureScale)),
+    origin: { ...source, times: comment, marks: comment, placement },
   };
 }
 

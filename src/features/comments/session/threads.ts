@@ -1,5 +1,6 @@
 import { groupBy, orderBy, partition, sortBy } from 'es-toolkit';
 import { isOwnComment } from '../../../../domain/commentRules';
+import type { NoteMarks } from '../../../../domain/markPlacement';
 import type {
   NotePlacement,
   NoteTimes,
@@ -24,12 +25,13 @@ export type ThreadFilter = (typeof THREAD_FILTERS)[number];
 export interface NoteOrigin {
   version: Version;
   times: NoteTimes;
+  marks: NoteMarks;
   comparisonState: Comparison['state'];
   /** Null until the comparison is ready, and for a comment about the whole asset. */
   placement: NotePlacement | null;
 }
 
-/** Its times are those of the version on screen. Only a comment of an earlier version has `origin`. */
+/** Its times and marks are those of the version on screen. Only a comment of an earlier version has `origin`. */
 export type PlacedComment = CommentView & { origin?: NoteOrigin };
 
 export interface Thread {

@@ -6,7 +6,7 @@ import { filterThreads, flattenThreads } from './threads';
 
 interface CommentSelection {
   /** Goes to the comment's frame or page and shows its marks. A plain reply uses those of its thread. */
-  selectComment(commentId: string): void;
+  selectComment(commentId: string, options?: { keepsPage?: boolean }): void;
   toggleLoop(comment: Comment): void;
   toggleReplies(threadId: string): void;
   setSectionExpanded(versionId: string, isExpanded: boolean): void;
@@ -17,7 +17,10 @@ export function useCommentSelection(): CommentSelection {
   const threads = useThreads();
   const { authorId } = useViewer().author;
 
-  const selectComment = (commentId: string): void => {
+  const selectComment = (
+    commentId: string,
+    { keepsPage = false } = {},
+  ): void => {
     const entry = flattenThreads(threads).find(
       ({ comment }) => comment.id === commentId,
     );
@@ -36,7 +39,7 @@ export function useCommentSelection(): CommentSelection {
     if (timecodeMs !== null) {
       playhead?.seekTo({ timecodeMs, frame });
     }
-    if (page) {
+    if (page && !keepsPage) {
       paging?.selectPage(page);
     }
     store.setState(({ expandedThreadIds, filter }) => ({

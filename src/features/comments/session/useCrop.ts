@@ -1,6 +1,7 @@
 import { canHaveCrop } from '../../../../domain/commentRules';
 import type { Version } from '../../../../domain/schemas/assets';
 import type { Crop } from '../../../../domain/schemas/crops';
+import { useDraftAccess, useDraftState } from '../drafts/useDraft';
 import {
   useCommentSession,
   useSessionState,
@@ -13,13 +14,23 @@ interface CropControl {
   setCrop: (crop: Crop | null) => void;
 }
 
-/** The frame guide that shows on `version`, and that a new comment remembers. */
+/** The frame guide that shows on `version`. An unsent draft brings its own back. */
 export function useCrop(version: Version | undefined): CropControl {
   const { store } = useCommentSession();
   const threads = useThreads();
-  const crop = useSessionState(state => findShownCrop(threads, state));
+  const { dispatchDraft } = useDraftAccess();
+  const draftCrop = useDraftState(draft => draft.crop);
+  const crop = useSessionState(state =>
+    findShownCrop(threads, {
+      ...state,
+      chosenCrop: draftCrop ?? state.chosenCrop,
+    }),
+  );
   return {
     crop: version && canHaveCrop(version) ? crop : null,
-    setCrop: chosenCrop => store.setState({ chosenCrop, cropThreadId: null }),
+    setCrop: chosenCrop => {
+      store.setState({ chosenCrop, cropThreadId: null });
+      dispatchDraft({ type: 'setCrop', crop: chosenCrop });
+    },
   };
 }

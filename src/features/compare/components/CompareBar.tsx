@@ -8,6 +8,7 @@ import type { CompareSession } from '../compareContext';
 import { BarCaption } from './BarCaption';
 import { ChangeStepper } from './ChangeStepper';
 import { OffsetStepper } from './OffsetStepper';
+import { PagePairStepper } from './PagePairStepper';
 
 export const COMPARE_BAR_HEIGHT = MIN_TOUCH_SIZE;
 
@@ -15,8 +16,10 @@ function BarContent({ compare }: { compare: CompareSession }): ReactNode {
   const { t } = useTranslation(['compare', 'changes']);
   const { status, items } = useChanges();
   const { isLinked, offsetFrames, setOffsetFrames } = compare;
-  if (compare.playbacks.from.paging && compare.playbacks.to.paging) {
-    return <BarCaption title={t('pageByPage')} />;
+  const { from, to } = compare.playbacks;
+  if (from.paging && to.paging) {
+    const pagings = { from: from.paging, to: to.paging };
+    return <PagePairStepper compare={compare} pagings={pagings} />;
   }
   if (offsetFrames !== null) {
     return <OffsetStepper compare={compare} offsetFrames={offsetFrames} />;
@@ -46,7 +49,7 @@ function BarContent({ compare }: { compare: CompareSession }): ReactNode {
   );
 }
 
-/** Steps from change to change, sets the manual offset, or says that there is no match to follow. */
+/** Steps from change to change, sets the manual offset, pairs pages, or says that there is no match to follow. */
 export function CompareBar({
   compare,
 }: {

@@ -28,6 +28,15 @@ const TEXT_PROPS = {
   maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
 };
 
+/** The two versions of a document may show pages with different numbers. */
+function isOnShownPage(
+  { playbacks: { from, to } }: CompareSession,
+  note: PlacedComment,
+): boolean {
+  const { paging } = note.versionId === from.version.versionId ? from : to;
+  return note.page === paging?.requestedPage;
+}
+
 /** A note on the page or the change on screen, or else the comment at the playhead. */
 function useRelevantNote(compare: CompareSession): PlacedComment | undefined {
   const item = useComparedChange(compare);
@@ -35,9 +44,8 @@ function useRelevantNote(compare: CompareSession): PlacedComment | undefined {
   const changeThreads = threads.filter(
     ({ root }) => item && root.origin?.placement?.changes.includes(item.change),
   );
-  const { controller, paging } = compare.playbacks[compare.activeSide];
-  const pageThread =
-    paging && threads.find(({ root }) => root.page === paging.page);
+  const { controller } = compare.playbacks[compare.activeSide];
+  const pageThread = threads.find(({ root }) => isOnShownPage(compare, root));
   return useStore(
     controller.store,
     ({ positionMs }) =>
@@ -90,7 +98,9 @@ export function CompareNoteRow({
   const { selectComment } = useCommentSelection();
   const count = useThreads().length;
   const note = useRelevantNote(compare);
-  const openNote = note ? () => selectComment(note.id) : onExpand;
+  const openNote = note
+    ? () => selectComment(note.id, { keepsPage: true })
+    : onExpand;
   return (
     <View style={styles.row}>
       <Touchable

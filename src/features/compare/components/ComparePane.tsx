@@ -20,6 +20,7 @@ import {
   StageSurface,
   type SurfaceContent,
 } from '../../playback/components/stage/StageSurface';
+import { lacksPairedPage } from '../../playback/documentPaging';
 import type { CompareSession, CompareView } from '../compareContext';
 import { getWipeOffset, type PaneBounds } from '../paneGeometry';
 
@@ -41,8 +42,10 @@ function GapNotice({ compare, side, view }: PaneProps): ReactNode {
   const { t } = useTranslation('compare');
   const { playbacks, missingSideStore, offsetFrames } = compare;
   const followsMatch = useChanges().mapping !== null && offsetFrames === null;
-  const page = playbacks[OTHER_SIDES[side]].paging?.page ?? 0;
-  const lacksPage = page > (playbacks[side].paging?.pageCount ?? Infinity);
+  const { paging } = playbacks[side];
+  const otherPaging = playbacks[OTHER_SIDES[side]].paging;
+  const lacksPage =
+    paging && otherPaging && lacksPairedPage(paging, otherPaging);
   if (useStore(missingSideStore) !== side && !lacksPage) {
     return null;
   }
@@ -56,7 +59,6 @@ function GapNotice({ compare, side, view }: PaneProps): ReactNode {
         <Icon name={icon} color={color} />
         <Text weight="semibold" centered>
           {t(`gaps.${kind}`, {
-            page,
             number: playbacks[side].version.versionNumber,
           })}
         </Text>

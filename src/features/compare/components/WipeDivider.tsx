@@ -14,7 +14,11 @@ import { MEDIA_COLORS } from '../../../shared/theme/palette';
 import { Icon } from '../../../shared/ui/Icon';
 import { buildSliderProps } from '../../playback/sliderProps';
 import type { CompareSession } from '../compareContext';
-import { getWipeOffset, getWipeTrackWidth } from '../paneGeometry';
+import {
+  getWipeLineScale,
+  getWipeOffset,
+  getWipeTrackWidth,
+} from '../paneGeometry';
 
 const KNOB_SIZE = 32;
 const LINE_WIDTH = 2;
@@ -65,13 +69,16 @@ export function WipeDivider({
       },
     ],
   }));
+  const lineStyle = useAnimatedStyle(() => ({
+    transform: [{ scaleY: getWipeLineScale(scale.get(), geometry.get()) }],
+  }));
 
   return (
     <Animated.View
       pointerEvents="box-none"
       style={[styles.divider, slideStyle]}
     >
-      <View style={styles.line} />
+      <Animated.View pointerEvents="none" style={[styles.line, lineStyle]} />
       <GestureDetector gesture={dragGesture}>
         <View
           {...buildSliderProps({
@@ -109,7 +116,6 @@ const styles = StyleSheet.create({
     bottom: 0,
     width: LINE_WIDTH,
     backgroundColor: MEDIA_COLORS.onOverlay,
-    pointerEvents: 'none',
   },
   handle: {
     width: MIN_TOUCH_SIZE,

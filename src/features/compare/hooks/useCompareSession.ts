@@ -12,6 +12,7 @@ import {
   createVersionPair,
   useVersionComparison,
 } from '../../../sync/comparisonHooks';
+import type { PageOffsets } from '../../playback/documentPaging';
 import type { Playback } from '../../playback/hooks/usePlayback';
 import { hasPicture, isPlayable } from '../../playback/mediaKinds';
 import type { CompareSession, CompareView } from '../compareContext';
@@ -23,12 +24,14 @@ interface Choices {
   /** Null plays the sound of the Player's version. */
   audibleSide: ComparisonSide | null;
   offsetFrames: number | null;
+  pageOffsets: PageOffsets;
 }
 
 const INITIAL_CHOICES: Choices = {
   view: 'both',
   audibleSide: null,
   offsetFrames: null,
+  pageOffsets: {},
 };
 
 /** The Player's playback, and the comparison that it is part of, if any. */
@@ -41,8 +44,11 @@ export function useCompareSession({
   startComparison: (otherVersion: Version) => void;
 } {
   const { asset, version } = target;
-  const { activePlayback, pair, openPair, closePair } = usePlaybackPair(target);
   const [choices, setChoices] = useState(INITIAL_CHOICES);
+  const { activePlayback, pair, openPair, closePair } = usePlaybackPair(
+    target,
+    choices.pageOffsets,
+  );
   const wipePosition = useSharedValue(0.5);
   const updateChoices = (change: Partial<Choices>): void =>
     setChoices(current => ({ ...current, ...change }));
@@ -128,7 +134,24 @@ export function useCompareSession({
       setAudibleSide: side => updateChoices({ audibleSide: side }),
       setOffsetFrames: frames => updateChoices({ offsetFrames: frames }),
       replaceOlderVersion: other => compareVersions(to.version, other),
-      endComparison: closePair,
+      pairPages: pages =>
+        updateChoices({
+          pageOffsets: {
+            ...choices.pageOffsets,
+            [Math.max(1, pages.to)]: pages.from - pages.to,
+          },
+        }),
+      endComparison: () => {
+        // The Player's version stays on its page, without the offset.
+        const { paging, pagesByAssetId, setPagesByAssetId } = activePlayback;
+        if (paging) {
+          setPagesByAssetId({
+            ...pagesByAssetId,
+            [target.assetId]: paging.page,
+          });
+        }
+        closePair();
+      },
     },
   };
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { ComparisonSide } from '../../../../domain/frameMapping';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
 import { listVersions } from '../../../../domain/versions';
+import type { PageOffsets } from '../../playback/documentPaging';
 import { usePlayback, type Playback } from '../../playback/hooks/usePlayback';
 import type { ComparedPlayback } from '../compareContext';
 import type { BySide } from '../engine/alignment';
@@ -39,12 +40,10 @@ interface PairedPlayback {
  * The Player's two playbacks, of which one is idle outside Compare. Selecting the other version of a
  * pair reloads neither. The pair closes when the Player leaves both versions, or one is removed.
  */
-export function usePlaybackPair({
-  assetId,
-  asset,
-  version,
-  isActive,
-}: PlayerTarget): PairedPlayback {
+export function usePlaybackPair(
+  { assetId, asset, version, isActive }: PlayerTarget,
+  olderPageOffsets: PageOffsets,
+): PairedPlayback {
   const [slots, setSlots] = useState<Slots>({
     versionIds: null,
     activeIndex: 0,
@@ -66,16 +65,19 @@ export function usePlaybackPair({
   const otherVersion = isPaired
     ? [older, newer].find(paired => getSlotIndex(paired) !== activeIndex)
     : undefined;
+  const getPageOffsets = (index: number): PageOffsets | undefined =>
+    isPaired && getSlotIndex(older) === index ? olderPageOffsets : undefined;
   const first = usePlayback(
     assetId,
     activeIndex === 0 ? version : otherVersion,
     isActive,
+    { pageOffsets: getPageOffsets(0) },
   );
   const second = usePlayback(
     assetId,
     activeIndex === 1 ? version : otherVersion,
     isActive,
-    first,
+    { primary: first, pageOffsets: getPageOffsets(1) },
   );
   const getPlayback = (paired: Version): ComparedPlayback => ({
     ...(getSlotIndex(paired) === 0 ? first : second),

@@ -9,7 +9,11 @@ import {
 } from '../../../shared/api/viewerContext';
 import { useDevice } from '../../../shared/device/device';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
-import { createDocumentPaging, type DocumentPaging } from '../documentPaging';
+import {
+  createDocumentPaging,
+  type DocumentPaging,
+  type PageOffsets,
+} from '../documentPaging';
 import { PlaybackController } from '../engine/playbackController';
 import { PlaybackObserverContext, watchPlayedRanges } from '../playedRanges';
 import { LOOP_PREFERENCE } from '../preferences';
@@ -87,7 +91,10 @@ export function usePlayback(
   assetId: string,
   version: Version | undefined,
   isActive: boolean,
-  primary?: Playback,
+  {
+    primary,
+    pageOffsets,
+  }: { primary?: Playback; pageOffsets?: PageOffsets } = {},
 ): Playback {
   const { frameSeekPoint } = useDevice();
   const isOnline = useIsOnline();
@@ -101,8 +108,9 @@ export function usePlayback(
   const findResumePoint = useFindResumePoint();
   const paging = createDocumentPaging(
     version?.pageCount,
-    pagesByAssetId[assetId],
+    pagesByAssetId[assetId] ?? 1,
     page => setPagesByAssetId({ ...pagesByAssetId, [assetId]: page }),
+    pageOffsets,
   );
   const { picture } = usePagePicture(version, paging?.page);
 

@@ -1,5 +1,6 @@
 import { lazy, Suspense, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/shallow';
 import type { SharePage } from '../../../../domain/schemas/shares';
 import { Banner } from '../../../shared/ui/Banner';
 import { Gallery } from '../../../shared/ui/gallery/Gallery';
@@ -7,9 +8,10 @@ import { Header } from '../../../shared/ui/Header';
 import { LayeredScreens } from '../../../shared/ui/LayeredScreens';
 import { LoadFailure } from '../../../shared/ui/LoadFailure';
 import { Screen } from '../../../shared/ui/Screen';
+import { selectLinkedAsset } from '../../../sync/linkedAsset';
 import { useProject } from '../../../sync/overviewHooks';
 import { useProjectLoad } from '../../../sync/recordHooks';
-import { useSync } from '../../../sync/syncContext';
+import { useSync, useSyncState } from '../../../sync/syncContext';
 import { ConnectionBanner } from '../../connection/components/ConnectionBanner';
 import { useDirectLinkNotice } from '../hooks/useDirectLinkNotice';
 import { useGalleryActions } from '../hooks/useGalleryActions';
@@ -32,6 +34,9 @@ export function OpenShare({ page }: { page: SharePage }): ReactNode {
   const { isComplete, error } = useProjectLoad(projectId);
   const project = useProject(projectId);
   const isLoaded = project !== undefined && isComplete;
+  const linked = useSyncState(
+    useShallow(state => target && selectLinkedAsset(state, projectId, target)),
+  );
   const items = useGalleryItems(page);
   const actions = useGalleryActions(projectId);
 
@@ -67,7 +72,7 @@ export function OpenShare({ page }: { page: SharePage }): ReactNode {
 
   const assetIds = items.map(item => item.asset.id);
   const closePlayer = (): void => onTargetChange(null);
-  const player = target && assetIds.includes(target.assetId) && (
+  const player = linked && assetIds.includes(linked.assetId) && (
     <Suspense
       fallback={
         <Screen>
@@ -78,8 +83,9 @@ export function OpenShare({ page }: { page: SharePage }): ReactNode {
       <Player
         projectId={projectId}
         assetIds={assetIds}
-        initialAssetId={target.assetId}
-        initialCommentId={target.commentId}
+        initialAssetId={linked.assetId}
+        initialVersionId={linked.versionId}
+        initialCommentId={linked.commentId}
         isActive={isActive}
         onAssetChange={assetId => onTargetChange({ assetId })}
         onClose={closePlayer}

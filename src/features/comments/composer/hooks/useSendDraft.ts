@@ -18,7 +18,6 @@ import {
   useThreads,
 } from '../../session/sessionContext';
 import { useDraftAccess, useDraftState } from '../../drafts/useDraft';
-import { useCrop } from '../../session/useCrop';
 import { useDraftTime } from './useDraftTime';
 
 interface DraftSending {
@@ -35,7 +34,6 @@ export function useSendDraft(): DraftSending {
   const version = useDraftVersion();
   const enqueueEdit = useEnqueueEdit(asset.projectId);
   const threads = useThreads();
-  const { crop } = useCrop(version);
   const readers = useDraftAudience();
   const people = useMentionablePeople(readers.audience);
   const { getDraft, dispatchDraft } = useDraftAccess();
@@ -48,7 +46,6 @@ export function useSendDraft(): DraftSending {
       asset.id,
       version,
       people,
-      crop,
     );
     const { request } = edit;
     store.setState(({ filter, expandedThreadIds }) =>

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import type { NoteMarks } from '../../../../../domain/markPlacement';
 import type { NoteTimes } from '../../../../../domain/notePlacement';
 import type { Version } from '../../../../../domain/schemas/assets';
 import type { Comment } from '../../../../../domain/schemas/comments';
@@ -62,11 +63,11 @@ function useFormatCaption(): (side: Side) => string {
 }
 
 /** The note's drawing, and its pin as a dot or an outline. */
-function NoteMarks({
-  note: { anchor, annotation },
+function MarkLayer({
+  marks: { anchor, annotation },
   size,
 }: {
-  note: Comment;
+  marks: NoteMarks;
   size: Size;
 }): ReactNode {
   const scale = useSharedValue(1);
@@ -97,12 +98,12 @@ function NoteMarks({
 function FrameCard({
   side,
   size,
-  note,
+  marks,
   isCutOut,
 }: {
   side: Side;
   size: Size;
-  note?: Comment;
+  marks?: NoteMarks;
   isCutOut?: boolean;
 }): ReactNode {
   const { t } = useTranslation('changes');
@@ -124,7 +125,7 @@ function FrameCard({
             position={getPosition(side.times)}
             width={pictureSize.width}
           />
-          {note && <NoteMarks note={note} size={pictureSize} />}
+          {marks && <MarkLayer marks={marks} size={pictureSize} />}
         </View>
       )}
       <Text size={11} weight="semibold" tabular style={styles.caption}>
@@ -185,7 +186,7 @@ export function BeforeAndAfter({ note, origin, onPress }: Props): ReactNode {
     >
       {rowWidth > 0 && (
         <StageTheme>
-          <FrameCard side={before} size={size} note={note} />
+          <FrameCard side={before} size={size} marks={origin.marks} />
           {hasFrame(after) && origin.comparisonState !== 'pending' && (
             <FrameCard
               side={after}
