@@ -43,11 +43,11 @@ test('every Android resource that is referenced exists', () => {
   expect(missingReferences.map(([reference]) => reference)).toEqual([]);
 });
 
-test('the Xcode project compiles every Swift file, and names no missing file', () => {
+test('the Xcode project compiles every source file, and names no missing file', () => {
   const project = readText('ios/Circletake.xcodeproj/project.pbxproj');
   for (const fileName of readdirSync('ios/Circletake')) {
     expect(project).toContain(
-      fileName.endsWith('.swift')
+      /\.(swift|m)$/.test(fileName)
         ? `/* ${fileName} in Sources */,`
         : `path = Circletake/${fileName};`,
     );
@@ -55,6 +55,14 @@ test('the Xcode project compiles every Swift file, and names no missing file', (
   for (const [, path] of project.matchAll(/[=] (Circletake\/[\w.]+);/g)) {
     expect(existsSync(`ios/${path}`), path).toBe(true);
   }
+});
+
+test.each([
+  'src/device/phone/hardwareKeys.ts',
+  'ios/Circletake/HardwareKeys.swift',
+  'android/app/src/main/java/com/circletake/app/HardwareKeysModule.kt',
+])('%s uses the shared name of the key event', path => {
+  expect(readText(path)).toMatch(/['"]hardwareKeyPress['"]/);
 });
 
 test.each(readdirSync('patches'))('%s fits the installed package', fileName => {

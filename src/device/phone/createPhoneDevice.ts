@@ -7,6 +7,7 @@ import { commentServices } from './comments';
 import { createCrashReporter } from './crashReporter';
 import { dateServices } from './dates';
 import { fileServices } from './files';
+import { watchKeys } from './hardwareKeys';
 import { imageServices } from './images';
 import { inputServices } from './input';
 import { createKeychainTokenStore } from './keychainTokenStore';
@@ -40,6 +41,7 @@ export function createPhoneDevice(realm: Realm): Device {
     records: createRealmRecordStore(realm),
     crashReporter,
     copyText: async text => Clipboard.setString(text),
+    watchKeys,
     watchNetwork,
   };
 }

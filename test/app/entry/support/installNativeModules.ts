@@ -52,6 +52,7 @@ export function installNativeModules() {
   blobUtil.fetchBlob.mockImplementation(createFileSender(blobUtil.disk));
   Object.assign(NativeModules, {
     FastImageViewModule: createFastImageModule(),
+    HardwareKeys: { addListener: jest.fn(), removeListeners: jest.fn() },
     ImagePicker: { launchImageLibrary: jest.fn() },
     ReactNativeBlobUtil: blobUtil,
     ReactNativeKCKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
