@@ -1,5 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
+import { PointerType, State } from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import { renderBrowser } from './renderBrowser';
 
 const SCRUB_SHEET = {
@@ -11,6 +16,9 @@ const SCRUB_SHEET = {
   tileCount: 10,
   intervalMs: 1000,
 };
+// In FlashList's mock, the list is 400 points wide and each row 100 high.
+const LAST_COLUMN_X = 370;
+const SECOND_ROW_Y = 130;
 // React Native's mock of View lacks this method of the real one.
 View.prototype.getBoundingClientRect = () => ({
   x: 0,
@@ -21,8 +29,8 @@ View.prototype.getBoundingClientRect = () => ({
 
 const getFirstTile = () => screen.getByRole('button', { name: 'Take 1' });
 
-function emitPointerEvent(name: string, values: object) {
-  fireEvent(getFirstTile(), name, {
+function emitPointerEvent(name: string, values: object, tile = getFirstTile()) {
+  fireEvent(tile, name, {
     nativeEvent: { pointerType: 'mouse', clientX: 30, clientY: 30, ...values },
   });
 }
@@ -32,6 +40,42 @@ test('a click with Cmd selects a tile', async () => {
   emitPointerEvent('pointerDown', { button: 0, metaKey: true });
   fireEvent.press(getFirstTile());
   expect(screen.getByRole('checkbox', { name: 'Take 1' })).toBeChecked();
+});
+
+test('a click with Shift selects the range from the last click', async () => {
+  await renderBrowser(['Take 1', 'Take 2', 'Take 3']);
+  emitPointerEvent('pointerDown', { button: 0, metaKey: true });
+  fireEvent.press(getFirstTile());
+  const lastTile = screen.getByRole('checkbox', { name: 'Take 3' });
+  emitPointerEvent(
+    'pointerDown',
+    { button: 0, shiftKey: true, clientX: LAST_COLUMN_X },
+    lastTile,
+  );
+  fireEvent.press(lastTile);
+  expect(screen.getByText('3 selected')).toBeOnTheScreen();
+});
+
+test('a mouse drag onto a folder moves the asset', async () => {
+  const api = await renderBrowser(['Take 1'], {
+    permissions: ['view', 'organize'],
+    params: { folderId: 'root' },
+    valuesByName: { 'Take 1': { folderId: 'root' } },
+  });
+  api.checkProtocol = async () => {};
+  api.request = jest.fn(() => new Promise(() => {}));
+  emitPointerEvent('pointerMove', { buttons: 0 });
+  const origin = { pointerType: PointerType.MOUSE, x: 30, y: SECOND_ROW_Y };
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('drag-move'), [
+      { ...origin, state: State.BEGAN },
+      { ...origin, state: State.ACTIVE, y: 30 },
+      { ...origin, state: State.END, y: 30 },
+    ]),
+  );
+  expect(api.request.mock.calls.map(([, path]) => path)).toContainEqual(
+    expect.stringContaining('/move'),
+  );
 });
 
 test('a right click opens the menu, and its release does nothing', async () => {

@@ -101,3 +101,16 @@ test.each([
   emitNativeEvent('onVideoError', nativeEvent);
   expect(controller.store.getState().failedKeys).toEqual(['720p.mp4']);
 });
+
+test("the volume slider's level reaches the native player", () => {
+  render(
+    <MediaPlayer
+      uri="https://review.example.com/media/grant/720p.mp4"
+      muted={false}
+      volume={0.35}
+      cover={null}
+      onEvent={jest.fn()}
+    />,
+  );
+  expect(getNativeView().props.volume).toBe(0.35);
+});

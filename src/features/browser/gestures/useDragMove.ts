@@ -136,6 +136,7 @@ export function useDragMove(
   };
 
   const gesture = usePanGesture({
+    testID: 'drag-move',
     enabled: isEnabled,
     minDistance: MIN_DRAG_DISTANCE,
     maxPointers: 1,
