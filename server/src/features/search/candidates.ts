@@ -22,6 +22,8 @@ import { folders } from '../folders/tables';
 /** Ranking every match of a common word would take seconds, so each type ranks at most this many. */
 export const MAX_CANDIDATES = 500;
 const MAX_PREFIX_CANDIDATES = 50;
+const MAX_SCANNED_PROJECTS = 10;
+const MAX_SCANNED_COMMENTS = 20_000;
 
 function escapeLikePattern(text: string): string {
   return text.replace(/[\\%_]/g, '\\$&');
@@ -107,18 +109,43 @@ export async function listAssetCandidates(
   return rows.map(row => ({ type: 'asset', ...row }));
 }
 
+/**
+ * The trigram index lists a word's matches in every project on the server. For a common word, that
+ * takes longer than reading all comments of a few projects.
+ */
+async function hasFewComments(
+  db: Database,
+  memberships: Membership[],
+): Promise<boolean> {
+  if (memberships.length > MAX_SCANNED_PROJECTS) {
+    return false;
+  }
+  const projectIds = memberships.map(({ project }) => project.id);
+  const excessRows = await db
+    .select({ projectId: comments.projectId })
+    .from(comments)
+    .where(matchAnyId(comments.projectId, projectIds))
+    .offset(MAX_SCANNED_COMMENTS)
+    .limit(1);
+  return excessRows.length === 0;
+}
+
 /** Newest first. */
 export async function listCommentCandidates(
   db: Database,
   memberships: Membership[],
   words: string[],
 ): Promise<ResultRef[]> {
+  // The concatenation hides the column from its index.
+  const searchKey = (await hasFewComments(db, memberships))
+    ? sql`(${comments.searchKey} || '')`
+    : comments.searchKey;
   const rows = await db
     .select({ id: comments.id, createdAt: comments.createdAt })
     .from(comments)
     .where(
       and(
-        matchAllWords(comments.searchKey, words),
+        matchAllWords(searchKey, words),
         matchMembershipComments(memberships),
         not(comments.deleted),
         matchLiveVersionId(comments.versionId),

@@ -7,7 +7,11 @@ import {
   listMatchedValues,
   listSearchableValues,
 } from '../../../../domain/search';
-import { matchAnyId, type Database } from '../../platform/database';
+import {
+  definePreparedQuery,
+  matchAnyId,
+  type Database,
+} from '../../platform/database';
 import { selectAuthor } from '../access/authors';
 import type { Membership } from '../access/projectAccess';
 import { assets, VERSION_THUMB_KEY, versions } from '../assets/tables';
@@ -106,12 +110,9 @@ async function loadAssetResults(
   }));
 }
 
-async function loadCommentResults(
-  { db }: SearchContext,
-  ids: string[],
-): Promise<SearchResult[]> {
+const getCommentResultsQuery = definePreparedQuery(executor => {
   const threads = alias(comments, 'threads');
-  const rows = await db
+  return executor
     .select({
       id: comments.id,
       projectId: comments.projectId,
@@ -134,7 +135,15 @@ async function loadCommentResults(
     .innerJoin(folders, eq(folders.id, assets.folderId))
     .innerJoin(versions, eq(versions.id, comments.versionId))
     .innerJoin(media, eq(media.id, versions.mediaId))
-    .where(matchAnyId(comments.id, ids));
+    .where(matchAnyId(comments.id, sql.placeholder('ids')))
+    .prepare('load_comment_results');
+});
+
+async function loadCommentResults(
+  { db }: SearchContext,
+  ids: string[],
+): Promise<SearchResult[]> {
+  const rows = await getCommentResultsQuery(db).execute({ ids });
   return rows.map(row => ({ ...row, type: 'comment', matchedValues: [] }));
 }
 
