@@ -5,7 +5,7 @@ import { STATUSES, type Asset, type Status } from './schemas/assets';
 import type { FieldDefinition } from './schemas/fields';
 import { MEDIA_KINDS, type MediaKind } from './schemas/media';
 import type { ArrangeableAsset } from './sorting';
-import { listTagUsages } from './tagUsage';
+import { partitionByTag } from './tagUsage';
 
 export const BUILT_IN_GROUP_FIELDS = [
   'status',
@@ -74,12 +74,12 @@ function groupByFolder<Item extends ArrangeableAsset>(
 function groupByTag<Item extends ArrangeableAsset>(
   assets: readonly Item[],
 ): AssetGroup<Item>[] {
-  const groups = listTagUsages(assets).map((usage): AssetGroup<Item> => ({
+  const { usages, untagged } = partitionByTag(assets);
+  const groups = usages.map((usage): AssetGroup<Item> => ({
     key: usage.id,
     value: { type: 'tag', name: usage.name },
     assets: usage.assets,
   }));
-  const untagged = assets.filter(asset => asset.tags.length === 0);
   return [...groups, createBlankGroup(untagged)];
 }
 

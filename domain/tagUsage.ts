@@ -11,10 +11,11 @@ interface TagUsage<Item> {
   assets: Item[];
 }
 
-/** Each distinct tag of `assets`, ignoring case, in natural order. */
-export function listTagUsages<Item extends Tagged>(
+/** Each distinct tag of `assets`, ignoring case, in natural order, and the assets with none. */
+export function partitionByTag<Item extends Tagged>(
   assets: Iterable<Item>,
-): TagUsage<Item>[] {
+): { usages: TagUsage<Item>[]; untagged: Item[] } {
+  const untagged: Item[] = [];
   const usages = new Map<string, TagUsage<Item>>();
   const usagesBySpelling = new Map<string, TagUsage<Item>>();
   const addSpelling = (name: string): TagUsage<Item> => {
@@ -25,9 +26,19 @@ export function listTagUsages<Item extends Tagged>(
     return usage;
   };
   for (const asset of assets) {
-    asset.tags.forEach(name =>
+    const { tags } = asset;
+    if (tags.length === 0) {
+      untagged.push(asset);
+    }
+    tags.forEach(name =>
       (usagesBySpelling.get(name) ?? addSpelling(name)).assets.push(asset),
     );
   }
-  return sortByName([...usages.values()]);
+  return { usages: sortByName([...usages.values()]), untagged };
+}
+
+export function listTagUsages<Item extends Tagged>(
+  assets: Iterable<Item>,
+): TagUsage<Item>[] {
+  return partitionByTag(assets).usages;
 }
