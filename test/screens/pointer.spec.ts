@@ -17,7 +17,7 @@ import {
 } from '../support/seedFolder';
 import { captureScreen, captureTransientState } from './support/captureScreen';
 
-const TABLETS = { sizes: ['small-tablet', 'tablet'] };
+const TABLETS = { sizes: ['small-tablet', 'upright-tablet', 'tablet'] };
 // A partly shown chip is the sign that its row scrolls.
 const SCROLLING_TAGS = {
   allowedFaults:

@@ -35,9 +35,9 @@ test('search', async ({ studio, openApp }) => {
   await searchFor(page, 'alpine');
   await page.keyboard.press('Enter');
   await expect(page.getByText('Lake wide.jpg').first()).toBeVisible();
-  // Long names and comments end after two lines.
+  // Long comments end after two lines.
   await captureScreen(page, 'search-results', {
-    allowedFaults: /ridge at sunrise|Can we get|glow on the water/,
+    allowedFaults: /Can we get|glow on the water/,
   });
   await searchFor(page, '');
   await captureScreen(page, 'search-recent');

@@ -1,6 +1,6 @@
 export const search = {
   title: 'Search',
-  placeholder: 'Names, tags, fields and comments',
+  placeholder: 'Names, tags, comments',
   clearText: 'Clear search',
   inProject: 'In {{name}}',
   types: {

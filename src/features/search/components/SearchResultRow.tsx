@@ -39,7 +39,8 @@ function ItemDetails({ result, words }: Omit<Props, 'onOpen'>): ReactNode {
   const { name, matchedValues } = result;
   return (
     <>
-      <Text weight="semibold" numberOfLines={2}>
+      {/* The whole name, since the match may be at its end. */}
+      <Text weight="semibold">
         <HighlightedText text={name} words={words} />
       </Text>
       <ResultLocation result={result} />

@@ -16,6 +16,8 @@ import { ItemName } from './ItemName';
 import { GRID_MENU_ICON_SIZE, TileFrame } from './TileFrame';
 
 const ROW_NAME_HEIGHT = 20;
+/** Badges beside a name wrap rather than leave it less. */
+const MIN_ROW_NAME_WIDTH = 108;
 
 interface ContentProps {
   /** Undefined once the asset has left the folder; the tile keeps its size. */
@@ -70,7 +72,14 @@ function RowContent({ asset, name, isSkimmed }: ContentProps): ReactNode {
           <View style={styles.rowName}>
             <ItemName name={name} size={14} />
             {asset && !hasRoomForBadges(metrics) && (
-              <AssetBadges asset={asset} />
+              <View
+                style={[
+                  styles.rowBadges,
+                  { maxWidth: metrics.textWidth - MIN_ROW_NAME_WIDTH },
+                ]}
+              >
+                <AssetBadges asset={asset} />
+              </View>
             )}
           </View>
           {isTable && showsPaths && asset && (
@@ -125,5 +134,6 @@ const styles = StyleSheet.create({
   },
   nameCell: { marginRight: SPACE.md },
   inert: { pointerEvents: 'none' },
+  rowBadges: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs },
   rowName: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 });
