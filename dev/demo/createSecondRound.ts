@@ -27,7 +27,7 @@ const GUEST_NOTES = [
 export async function createSecondRound(
   { admin, editor, guest }: Record<'admin' | 'editor' | 'guest', ApiActor>,
   shareId: string,
-  { id: assetId, folderId, name }: Asset,
+  { id: assetId, folderId, name, versionId: firstVersionId }: Asset,
 ): Promise<void> {
   const commentsPath = `/assets/${assetId}/comments`;
   for (const { reply, isResolved, ...note } of GUEST_NOTES) {
@@ -60,4 +60,7 @@ export async function createSecondRound(
     });
   }
   await admin.patch(`/shares/${shareId}`, { updateToLatest: [assetId] });
+  await guest.post('/visit/playback', {
+    ranges: [{ versionId: firstVersionId, startMs: 0, endMs: 27_000 }],
+  });
 }

@@ -34,3 +34,8 @@ export function fitLogo(
     height: Math.max(1, Math.round(height * scale)),
   };
 }
+
+/** A wide logo spells the studio's name, which then need not stand beside it. */
+export function isWordmark(logo: Omit<Logo, 'id'> | null): boolean {
+  return logo !== null && logo.width > 2 * logo.height;
+}

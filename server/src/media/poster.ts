@@ -1,7 +1,8 @@
 import { readFile, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import { maxBy } from 'es-toolkit';
-import { getFrameStartMs, type FrameTimeline } from '../../../domain/frames';
+import type { FrameTimeline } from '../../../domain/frames';
+import { getFrameSeekMs, probeRendition } from './exactFrames';
 import { runFfmpeg } from './ffmpeg';
 import {
   classifyFrame,
@@ -14,18 +15,15 @@ import {
   type PosterPosition,
 } from './plans/picturePlans';
 import { ignorePreviewError, PreviewError } from './previewErrors';
-import { probeFile } from './probe';
 import type { ToolContext } from './runTool';
 import { listThumbnailFiles, type PictureFile } from './sizes';
-import { hasVideo, type VideoSource } from './source';
+import type { VideoSource } from './source';
 import { preparePictureFilters } from './toneMapLut';
 
 const MAX_FIRST_POSITION_MS = 30_000;
 // A spot may be a quarter as long as the bars and slate before it.
 const LATER_FRACTIONS = [0.5, 0.75, 0.9];
 const MAX_LEADER_MS = 3 * 60_000;
-// A frame may start a millisecond before its nominal time.
-const FRAME_START_MARGIN_MS = 2;
 const FIRST_FRAME = { timeMs: 0, snapsToKeyframe: false };
 
 interface ExtractedFrame {
@@ -138,14 +136,9 @@ export async function extractChosenPoster(
   timeline: FrameTimeline,
   frame: number,
 ): Promise<PictureFile[]> {
-  const source = await probeFile(context, renditionLocation);
-  if (!hasVideo(source)) {
-    throw new PreviewError('unreadable', 'The rendition has no video track');
-  }
-  const timeMs =
-    getFrameStartMs(timeline, frame) - source.startMs - FRAME_START_MARGIN_MS;
-  const position =
-    frame === 0 ? FIRST_FRAME : { timeMs, snapsToKeyframe: false };
+  const source = await probeRendition(context, renditionLocation);
+  const timeMs = getFrameSeekMs(source, timeline, frame);
+  const position = { timeMs, snapsToKeyframe: false };
   return renameThumbnails(
     context,
     source,

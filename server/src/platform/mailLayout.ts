@@ -1,5 +1,5 @@
 import { html } from 'hono/html';
-import { fitLogo } from '../../../domain/schemas/studios';
+import { fitLogo, isWordmark } from '../../../domain/schemas/studios';
 import type { Letterhead } from './letterhead';
 import type { Mail } from './mail';
 
@@ -39,17 +39,18 @@ function renderBlock(block: MailBlock): ReturnType<typeof html> {
 }
 
 function renderLetterhead({ name, logo }: Letterhead): ReturnType<typeof html> {
+  const nameText = html`<b style="vertical-align:middle">${name}</b>`;
   if (!logo) {
-    return html`<span style="font-weight:700">${name}</span>`;
+    return nameText;
   }
   const { width, height } = fitLogo(logo, LOGO_SIZE);
   return html`<img
-    src="data:image/png;base64,${logo.png.toString('base64')}"
-    alt="${name}"
-    width="${width}"
-    height="${height}"
-    style="display:block;border-radius:6px"
-  />`;
+      src="data:image/png;base64,${logo.png.toString('base64')}"
+      alt="${name}"
+      width="${width}"
+      height="${height}"
+      style="margin-right:10px;border-radius:6px;vertical-align:middle"
+    />${!isWordmark(logo) && nameText}`;
 }
 
 function renderMailPage(

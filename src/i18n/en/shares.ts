@@ -186,12 +186,11 @@ export const shares = {
   engagement: {
     played: 'Played {{percent}}%',
     playedOf: 'Played {{percent}}% of {{duration}}',
-    playedNothing: 'Played nothing',
-    notPlayed: 'Not played',
+    notPlayed: 'No plays recorded',
     downloadCount_one: 'Downloaded 1 file',
     downloadCount_other: 'Downloaded {{count}} files',
     downloadedOn: 'Downloaded {{date}}',
-    notDownloaded: 'Not downloaded',
+    notDownloaded: 'No download recorded',
     footnote: "Parts that were skipped or scrubbed over don't count as played.",
   },
   details: {

@@ -17,6 +17,8 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
   color?: ColorName;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Shown below the label and description. */
+  footer?: ReactNode;
   chevron?: boolean;
 }
 
@@ -30,6 +32,7 @@ export function Row({
   color,
   leading,
   trailing,
+  footer,
   chevron,
   style,
   ...touchableProps
@@ -47,6 +50,7 @@ export function Row({
             {description}
           </Text>
         )}
+        {footer}
       </View>
       {Boolean(value) && (
         <Text color="inkSoft" numberOfLines={1} style={styles.value}>

@@ -12,14 +12,21 @@ interface Props {
   serverUrl: string;
   logo: Logo;
   size: number;
+  /** Omit it where the studio's name is written nearby. */
+  label?: string;
 }
 
-/** Decorative: the studio's name stands beside it. */
-export function StudioLogo({ serverUrl, logo, size }: Props): ReactNode {
+export function StudioLogo({ serverUrl, logo, size, label }: Props): ReactNode {
   const { CachedImage } = useDevice();
   const box = fitLogo(logo, size);
   return (
-    <View aria-hidden testID="studio-logo" style={[styles.logo, box]}>
+    <View
+      role="img"
+      aria-label={label}
+      aria-hidden={!label}
+      testID="studio-logo"
+      style={[styles.logo, box]}
+    >
       <CachedImage uri={serverUrl + buildLogoPath(logo)} resizeMode="stretch" />
     </View>
   );

@@ -181,6 +181,21 @@ export function definePhoneTests(platform: 'ios' | 'android') {
     });
   });
 
+  test("an invitee's link takes one tap and the mailed code", async () => {
+    await openLink(
+      's/:inviteToken?server=:server&email=rae%2Bads%40client.example',
+      { isSignedIn: false },
+    );
+    await waitForText('North Studio invited you');
+    const mail = once(serverProcess, 'message');
+    fireEvent.press(getButton('Email me a code'));
+    await waitForText('Check your email');
+    const [{ code }] = await mail;
+    fireEvent.changeText(screen.getByLabelText('Code'), code);
+
+    expect(await waitForText('Legal review')).toBeOnTheScreen();
+  });
+
   test('a file from the library is uploaded, and passes the checksum', async () => {
     const { ImagePicker, ReactNativeBlobUtil } = NativeModules;
     ReactNativeBlobUtil.disk.set('/tmp/picked', Buffer.alloc(CHUNK_BYTES + 1));

@@ -1,7 +1,7 @@
 import { createClip } from '../../support/mediaFixtures';
+import { seedProcessedAsset } from '../../support/processedMedia';
 import { createShare } from '../../support/shareSteps';
 import { createEmail } from '../../support/studio';
-import { uploadAsset } from '../player/playerPage';
 import { expect, test } from '../support/fixtures';
 import { signInAsInvitee } from '../support/inviteeSteps';
 import { controlShare } from './sharePage';
@@ -12,7 +12,7 @@ test('an invitee enters with one tap and the code, and the sender sees what they
   openApp,
 }) => {
   const email = createEmail().replace('@example.com', '+ad@client.example');
-  const asset = await uploadAsset(studio, await createClip());
+  const asset = await seedProcessedAsset(studio, await createClip());
   const share = await createShare(studio, [asset], {
     visibility: 'invite',
     invitees: [email],

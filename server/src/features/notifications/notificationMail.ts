@@ -9,6 +9,7 @@ import {
 } from '../../../../domain/schemas/notifications';
 import { buildShareLink } from '../../../../domain/shareRules';
 import { formatClock } from '../../../../domain/timeFormat';
+import type { Letterhead } from '../../platform/letterhead';
 import type { Mail } from '../../platform/mail';
 import {
   composeMail,
@@ -81,6 +82,7 @@ function describeNotification(notification: Notification): string {
 
 function buildTargetLink(
   publicUrl: string,
+  to: string,
   notification: Notification,
 ): MailLink {
   const { assetId, commentId, shareId, shareToken, timecodeMs } = notification;
@@ -109,10 +111,15 @@ function buildTargetLink(
         ? 'Open in Circletake'
         : `Open at ${formatClock(timecodeMs)}`,
     url: shareToken
-      ? buildShareLink(publicUrl, shareToken, {
-          assetId,
-          commentId: commentId ?? undefined,
-        })
+      ? buildShareLink(
+          publicUrl,
+          shareToken,
+          {
+            assetId,
+            commentId: commentId ?? undefined,
+          },
+          to,
+        )
       : buildAssetLink(publicUrl, {
           ...notification,
           assetId,
@@ -150,6 +157,7 @@ export function composeNotificationMail(
   publicUrl: string,
   to: string,
   notifications: [Notification, ...Notification[]],
+  letterhead: Letterhead,
 ): Mail {
   const [first] = notifications;
   const footer: MailBlock[] = [
@@ -164,12 +172,17 @@ export function composeNotificationMail(
     },
   ];
   if (notifications.length === 1) {
-    return composeMail(to, describeNotification(first), [
-      { type: 'paragraph', text: `In ${first.projectName}` },
-      ...listDetailBlocks(first),
-      { type: 'button', ...buildTargetLink(publicUrl, first) },
-      ...footer,
-    ]);
+    return composeMail(
+      to,
+      describeNotification(first),
+      [
+        { type: 'paragraph', text: `In ${first.projectName}` },
+        ...listDetailBlocks(first),
+        { type: 'button', ...buildTargetLink(publicUrl, to, first) },
+        ...footer,
+      ],
+      letterhead,
+    );
   }
   return composeMail(
     to,
@@ -178,9 +191,10 @@ export function composeNotificationMail(
       ...notifications.flatMap((notification): MailBlock[] => [
         { type: 'heading', text: describeNotification(notification) },
         ...listDetailBlocks(notification),
-        { type: 'link', ...buildTargetLink(publicUrl, notification) },
+        { type: 'link', ...buildTargetLink(publicUrl, to, notification) },
       ]),
       ...footer,
     ],
+    letterhead,
   );
 }

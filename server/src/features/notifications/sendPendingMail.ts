@@ -3,6 +3,7 @@ import { matchAnyId, type Executor } from '../../platform/database';
 import { enqueueJob } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
 import { getUserRow } from '../users/records';
+import { getStudio, loadLetterhead } from '../workspaces/studios';
 import { acquireAdvisoryLock } from '../../platform/advisoryLock';
 import {
   getDigestTime,
@@ -57,7 +58,7 @@ async function listPendingIds(
 
 /** Checks preferences, access and deletions again, since they may have changed during the delay. */
 async function sendDigest(
-  { clock, mailer, settings }: Services,
+  { clock, mailer, settings, storage }: Services,
   tx: Executor,
   { userId, type, projectId }: NotificationRow,
   notificationIds: string[],
@@ -81,7 +82,12 @@ async function sendDigest(
   if (first) {
     const { email } = await getUserRow(tx, userId);
     await mailer.sendMail(
-      composeNotificationMail(settings.PUBLIC_URL, email, [first, ...rest]),
+      composeNotificationMail(
+        settings.PUBLIC_URL,
+        email,
+        [first, ...rest],
+        await loadLetterhead(storage, await getStudio(tx, projectId)),
+      ),
     );
   }
 }

@@ -3,6 +3,7 @@ import {
   buildLogoPath,
   fitLogo,
   GALLERY_LOGO_SIZE,
+  isWordmark,
   type Logo,
 } from '../../../../domain/schemas/studios';
 import type { Services } from '../../platform/services';
@@ -44,7 +45,7 @@ function renderCover(cover: ShareCover): string {
     html`<div id="cover" class="${share.theme} ${cover.layout}">
       <main>
         <p class="studio">
-          ${studio.logo && renderLogo(studio.logo)}${studio.name}
+          ${studio.logo && renderLogo(studio.logo)}${!isWordmark(studio.logo) && studio.name}
         </p>
         <h1>${share.title}</h1>
         <p class="description">${share.description}</p>

@@ -14,7 +14,7 @@ export const STILL_FILE_NAME = 'still.png';
 /** The poster as the input of `classifyFrame`. */
 export const SAMPLE_FILE_NAME = 'sample.rgb';
 
-const JPEG_OUTPUT_ARGUMENTS = toArguments({
+export const JPEG_OUTPUT_ARGUMENTS = toArguments({
   'frames:v': 1,
   fps_mode: 'passthrough',
   'q:v': 4,

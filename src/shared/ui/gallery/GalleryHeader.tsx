@@ -2,7 +2,10 @@ import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GALLERY_LOGO_SIZE } from '../../../../domain/schemas/studios';
+import {
+  GALLERY_LOGO_SIZE,
+  isWordmark,
+} from '../../../../domain/schemas/studios';
 import { canReviewMedia } from '../../../../domain/shareRules';
 import { useApi } from '../../api/viewerContext';
 import { formatDate } from '../../format';
@@ -45,10 +48,11 @@ export function GalleryHeader({
             serverUrl={serverUrl}
             logo={page.studioLogo}
             size={GALLERY_LOGO_SIZE}
+            label={page.studioName}
           />
         )}
         <Text size={13} weight="medium" color="inkSoft" style={styles.expanded}>
-          {page.studioName}
+          {!isWordmark(page.studioLogo) && page.studioName}
         </Text>
       </View>
       <Text role="heading" size={24} weight="bold" style={styles.line}>

@@ -6,6 +6,7 @@ import { renderStill } from '../../../../dev/demo/media/renderStill';
 import { uploadFile, waitForProcessing } from '../../../../dev/uploadFile';
 import { createClip } from '../../../support/mediaFixtures';
 import { createStudio, TEST_PASSWORD } from '../../../support/studio';
+import { takeSignInMail } from '../../../support/teamSteps';
 import { startTestServer } from '../../../support/testServer';
 
 await buildProcesses();
@@ -44,6 +45,16 @@ await admin.post(`/assets/${imageId}/comments`, {
   shareId: share.id,
 });
 
+const INVITEE_EMAIL = 'rae+ads@client.example';
+const inviteShare = await admin.post('/shares', {
+  projectId: project.id,
+  assetIds: [imageId],
+  title: 'Legal review',
+  visibility: 'invite',
+  invitees: [INVITEE_EMAIL],
+});
+takeSignInMail(server.mailbox, INVITEE_EMAIL).then(mail => process.send(mail));
+
 process.send({
   url: server.url,
   email: admin.email,
@@ -58,5 +69,6 @@ process.send({
     audio: audioId,
     share: share.id,
     shareToken: share.token,
+    inviteToken: inviteShare.token,
   },
 });

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { getPageKey } from '../../../../../domain/documentPages';
 import { idSchema } from '../../../../../domain/schemas/common';
 import type { Media, Rendition } from '../../../../../domain/schemas/media';
-import { extractChosenPoster } from '../../../media/poster';
+import { extractFrames, getFrameFileName } from '../../../media/exactFrames';
 import { defineJob } from '../../../platform/jobs';
 import type { Services } from '../../../platform/services';
 import type { Storage } from '../../../platform/storage/storage';
@@ -43,9 +43,10 @@ export function findPictureSource({
   );
 }
 
-/** Beside its source, so that a rebuild of the previews discards it too. */
+/** Named after its source's directory, so that rebuilt previews get new pictures. No media address opens it. */
 export function getPictureKey(source: Rendition, index: number): string {
-  return source.key.replace(/[^/]*$/, `note-${index}.jpg`);
+  const [mediaId, directory] = source.key.split('/');
+  return `${mediaId}/notes-${directory}/${index}.jpg`;
 }
 
 export async function filterUnstoredIndexes(
@@ -57,23 +58,6 @@ export async function filterUnstoredIndexes(
     indexes.map(index => storage.findObjectSize(getKey(index))),
   );
   return indexes.filter((_index, position) => sizes[position] === null);
-}
-
-async function storeNotePicture(
-  storage: Storage,
-  key: string,
-  jpeg: Buffer,
-): Promise<void> {
-  // An API process never loads the decoder.
-  const { default: sharp } = await import('sharp');
-  const picture = await sharp(jpeg)
-    .resize(PICTURE_LONG_SIDE, PICTURE_LONG_SIDE, {
-      fit: 'inside',
-      withoutEnlargement: true,
-    })
-    .jpeg()
-    .toBuffer();
-  await storage.writeObject(key, Readable.from(picture));
 }
 
 const renderFrames: PictureRenderer = async (input, source, frames) => {
@@ -89,18 +73,19 @@ const renderFrames: PictureRenderer = async (input, source, frames) => {
     { ...RENDER_LIMITS, ...input, row },
     async context => {
       const { inputLocation, scratchDirectory } = context;
+      await extractFrames(context, {
+        renditionLocation: inputLocation,
+        timeline,
+        frames,
+        longSide: PICTURE_LONG_SIDE,
+      });
       for (const frame of frames) {
-        const files = await extractChosenPoster(
-          context,
-          inputLocation,
-          timeline,
-          frame,
+        const jpeg = await readFile(
+          join(scratchDirectory, getFrameFileName(frame)),
         );
-        const fileName = files.at(-1)?.fileName ?? '';
-        await storeNotePicture(
-          storage,
+        await storage.writeObject(
           getPictureKey(source, frame),
-          await readFile(join(scratchDirectory, fileName)),
+          Readable.from(jpeg),
         );
       }
     },
@@ -119,13 +104,14 @@ const renderPages: PictureRenderer = async (input, source, pages) => {
       renderAndStorePages(context, build, unrenderedPages),
     );
   }
+  // An API process never loads the decoder.
+  const { default: sharp } = await import('sharp');
   for (const page of pages) {
     const body = await storage.readObject(getPageKey(previews, page, 'screen'));
-    await storeNotePicture(
-      storage,
-      getPictureKey(source, page),
-      await buffer(body),
-    );
+    const jpeg = await sharp(await buffer(body))
+      .resize(PICTURE_LONG_SIDE, PICTURE_LONG_SIDE, { fit: 'inside' })
+      .toBuffer();
+    await storage.writeObject(getPictureKey(source, page), Readable.from(jpeg));
   }
 };
 

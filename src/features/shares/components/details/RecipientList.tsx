@@ -32,7 +32,7 @@ function describeActivity(recipient: ShareRecipient): string {
   const parts = [
     recipient.authorName && email && formatEmail(email),
     viewCount > 0 && t('viewCount', { count: viewCount }),
-    playedFraction === 0 && t('engagement.playedNothing'),
+    playedFraction === 0 && t('engagement.notPlayed'),
     playedFraction &&
       t('engagement.played', { percent: getPlayedPercent(playedFraction) }),
     downloadCount > 0 &&

@@ -28,7 +28,7 @@ export function SharedAssetList({
           chevron
           asset={asset}
           description={asset.approval && formatApprovalCounts(asset.approval)}
-          trailing={asset.verdict && <VerdictLabel verdict={asset.verdict} />}
+          footer={asset.verdict && <VerdictLabel verdict={asset.verdict} />}
           onPress={() =>
             navigation.navigate('Player', {
               projectId,
