@@ -1,8 +1,12 @@
 import { renderLogo } from '../../dev/demo/media/renderLogo';
+import { getPlayerPath } from '../e2e/player/playerPage';
 import { controlShare, openShare } from '../e2e/shares/sharePage';
 import { test } from '../e2e/support/fixtures';
 import { chooseFiles } from '../e2e/support/transferSteps';
+import { ARROW_DRAWING, postComment } from '../support/comments';
 import { uploadLogo } from '../support/logoSteps';
+import { createStill } from '../support/mediaFixtures';
+import { seedProcessedAsset } from '../support/processedMedia';
 import { openNamedVisit } from '../support/shareSteps';
 import { downloadOriginal } from '../support/uploadSteps';
 import { captureScreen } from './support/captureScreen';
@@ -62,4 +66,22 @@ test("an invitee's way in, and what the sender sees", async ({
   await sender.getButton(/^Lee Park/).tap();
   await sender.getText(/^Played \d+% of/).waitFor();
   await captureScreen(sender.page, 'engagement-person');
+});
+
+test("exporting a still's notes as a PDF", async ({ studio, openApp }) => {
+  const still = await seedProcessedAsset(studio, await createStill());
+  await postComment(studio.admin, still, { annotation: ARROW_DRAWING });
+  const { page, getButton } = controlShare(
+    await openApp(studio.admin, getPlayerPath(still)),
+  );
+  await getButton(/^More/).first().tap();
+  await getButton('Export notes').tap();
+  await page.getByRole('radio', { name: /PDF/ }).tap();
+  await captureScreen(page, 'notes-pdf');
+  await Promise.all([
+    page.waitForEvent('download', file =>
+      file.suggestedFilename().endsWith('.pdf'),
+    ),
+    getButton('Export 1 note').tap(),
+  ]);
 });
