@@ -102,7 +102,7 @@ export function FolderView({
       canSelectAll={load.isSettled}
     >
       {isSelecting ? (
-        <SelectionHeader arrangement={arrangement} />
+        <SelectionHeader />
       ) : (
         <FolderHeader
           project={project}

@@ -13,6 +13,8 @@ import { useItemSet, type ItemSet } from '../itemSets';
 interface Selection {
   /** The records of the selected items, in the order shown. */
   items: ItemSet;
+  /** Every item that could be selected, in the order shown. Empty outside multi-select. */
+  shownIds: string[];
   isAllSelected: boolean;
   /** False while the folder is partly loaded, when "all" would miss items. */
   canSelectAll: boolean;
@@ -51,7 +53,7 @@ export function SelectionProvider({
   const isAllSelected =
     selectedIds !== null && isFullySelected(shownIds, selectedIds, matches);
   return (
-    <SelectionContext value={{ items, isAllSelected, canSelectAll }}>
+    <SelectionContext value={{ items, shownIds, isAllSelected, canSelectAll }}>
       <FilterMatchesContext value={matches}>{children}</FilterMatchesContext>
     </SelectionContext>
   );

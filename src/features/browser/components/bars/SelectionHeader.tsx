@@ -2,20 +2,15 @@ import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../shared/ui/Button';
 import { Header } from '../../../../shared/ui/Header';
-import { listShownIds, type Arrangement } from '../../arrangement';
 import { useBrowserState } from '../../browserStore';
 import { FilterMatchesContext, listMatchingIds } from '../../filterMatches';
 import { useSelection } from '../SelectionProvider';
 
-export function SelectionHeader({
-  arrangement,
-}: {
-  arrangement: Arrangement;
-}): ReactNode {
+export function SelectionHeader(): ReactNode {
   const { t } = useTranslation(['browser', 'common']);
   const setSelection = useBrowserState(state => state.setSelection);
   const endSelection = useBrowserState(state => state.endSelection);
-  const { items, isAllSelected, canSelectAll } = useSelection();
+  const { items, shownIds, isAllSelected, canSelectAll } = useSelection();
   const matches = useContext(FilterMatchesContext);
   const { folders, assets } = items;
   return (
@@ -38,9 +33,7 @@ export function SelectionHeader({
           )}
           onPress={() =>
             setSelection(
-              isAllSelected
-                ? []
-                : listMatchingIds(listShownIds(arrangement), matches),
+              isAllSelected ? [] : listMatchingIds(shownIds, matches),
             )
           }
         />
