@@ -3,7 +3,7 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { format } from 'date-fns/format';
 import { addApprovers } from '../e2e/approvals/approvalSteps';
 import { getPlayerPath } from '../e2e/player/playerPage';
-import { getButton, getHeading } from '../e2e/support/browserSteps';
+import { changeView, getButton, getHeading } from '../e2e/support/browserSteps';
 import { expect, test } from '../e2e/support/fixtures';
 import { chooseItemAction } from '../e2e/support/folderSteps';
 import { openRequestShare, requestApproval } from '../support/approvalSteps';
@@ -75,6 +75,8 @@ test('approval requests', async ({ server, studio, openApp }) => {
   const { lee, late, spot, dusk } = await seedRequests(studio);
   const page = await openApp(admin, '/app/inbox');
   await expect(getButton(page, /left 3 comments/)).toBeVisible();
+  await getButton(page, 'Mark all read').tap();
+  await expect(getButton(page, /^Unread/)).toHaveCount(0);
   await captureScreen(page, 'approvals-activity');
   await page.getByRole('checkbox', { name: 'Mentions' }).tap();
   await expect(getButton(page, 'Show everything')).toBeVisible();
@@ -86,6 +88,9 @@ test('approval requests', async ({ server, studio, openApp }) => {
   await expect(getButton(page, 'Edit')).toBeVisible();
   await captureScreen(page, 'approvals-request');
   await captureSheet(page, 'Cancel request', 'approvals-cancel');
+  await getButton(page, "The guests' link").tap();
+  await expect(page.getByText('1 view · 1 of 2 approved')).toBeVisible();
+  await captureScreen(page, 'approvals-share-details');
 
   await page.goto(getPlayerPath(spot));
   await expect(getButton(page, /^Decisions/)).toBeVisible();
@@ -99,6 +104,8 @@ test('approval requests', async ({ server, studio, openApp }) => {
   await page.goto(`/app/projects/${project.id}`);
   await expect(page.getByText('v2 · 2 of 3 approved')).toBeVisible();
   await captureScreen(page, 'approvals-tiles');
+  await changeView(page, 'List');
+  await captureScreen(page, 'approvals-list');
   await chooseItemAction(page, 'Alpine spot.jpg', 'Request approval');
   await captureSheet(page, /^Add a person/, 'approvals-picker');
   await addApprovers(page, ['Alex Lund', 'Rae Silva', 'Lee Park'], []);
@@ -127,7 +134,7 @@ test('approval requests', async ({ server, studio, openApp }) => {
       ).html,
     );
     await captureScreen(guestPage, `mail-approval-${name}`, {
-      sizes: ['narrow', 'phone'],
+      sizes: ['phone'],
     });
   }
 });

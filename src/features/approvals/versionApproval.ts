@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import type { Version } from '../../../domain/schemas/assets';
+import type { Asset, Version } from '../../../domain/schemas/assets';
 import { i18n } from '../../i18n';
 import {
   findApprovalCounts,
@@ -30,4 +30,14 @@ export function describeVersionApproval(
   return verdict === 'rejected'
     ? { icon: 'checklist', color: 'inkSoft', text }
     : { ...VERDICT_STYLES[verdict], text };
+}
+
+/** The latest request on an earlier version, while the newest has neither a request nor a verdict. */
+export function findRequestToRepeat(asset: Asset): { id: string; versionNumber: number } | undefined {
+  if (asset.approval || asset.verdict !== 'waiting') {
+    return undefined;
+  }
+  return asset.olderVersions.flatMap(({ versionNumber, approval }) =>
+    (approval?.requests ?? []).filter(({ isSuperseded }) => !isSuperseded).map(({ id }) => ({ id, versionNumber })),
+  )[0];
 }

@@ -48,7 +48,8 @@ export function describeVerdict({
   verdict,
   action,
 }: Notification): string | null {
-  return verdict && verdict !== action ? t(`verdicts.${verdict}`) : null;
+  const suggestedVerdict = action === 'signed_off' ? 'approved' : action;
+  return verdict && verdict !== suggestedVerdict ? t(`verdicts.${verdict}`) : null;
 }
 
 export function toNotificationContent(

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { eq, inArray } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
+import { deleteEmptyRequestsJob } from '../../../server/src/features/approvals/jobs';
+import { approvalRequests } from '../../../server/src/features/approvals/tables';
+import { assets } from '../../../server/src/features/assets/tables';
 import {
   openRequestShare,
   readRequest,
@@ -7,9 +11,11 @@ import {
   takeQueuedMails,
   takeQueuedSubjects,
 } from '../../support/approvalSteps';
+import { runQueuedJobs } from '../../support/runQueuedJobs';
+import { createShare } from '../../support/shareSteps';
 import { createEmail, seedAsset, updateProjectRow } from '../../support/studio';
 import { getMemberId, setStatus } from '../../support/teamSteps';
-import { seedVersion } from '../../support/versions';
+import { seedVersion, uploadNamedFile } from '../../support/versions';
 import { setUpApprovalScene } from './scene';
 
 const { server, studio, asset, outsiders } = setUpApprovalScene();
@@ -152,6 +158,13 @@ describe('cancelling', () => {
     ]);
   });
 
+  test('after one of two approvals does not set Status to Approved', async () => {
+    const request = await askPeople([studio.member, studio.reviewer]);
+    await setStatus(studio.reviewer, asset.id, 'approved');
+    await cancelRequest(request);
+    expect((await studio.admin.get(`/assets/${asset.id}`)).status).toBe('needs_review');
+  });
+
   test('tells an approver who has not answered', async () => {
     const request = await askPeople([outsiders.rae]);
     await takeQueuedMails(server, outsiders.rae);
@@ -182,6 +195,14 @@ describe('asking again', () => {
     expect(await takeQueuedSubjects(server, outsiders.rae)).toEqual([
       'Jo Ortiz asked you to approve v2 of Hero.mp4',
     ]);
+  });
+
+  test("replaces the offer to put the version on the request's share", async () => {
+    await askPeople([outsiders.rae]);
+    const { id } = await createShare(studio, [asset]);
+    await uploadNamedFile(studio, asset.name, asset);
+    await runQueuedJobs(server, 'deliver_activities');
+    expect((await studio.admin.get('/version-offer')).shares).toMatchObject([{ id }]);
   });
 
   test('twice makes one request', async () => {
@@ -233,4 +254,13 @@ describe('asking again', () => {
       shareId,
     });
   });
+});
+
+test('a request is deleted once its files are deleted for good', async () => {
+  const purged = await askPeople([studio.reviewer]);
+  const kept = await requestApproval(studio.admin, [await seedAsset(studio)], [studio.reviewer]);
+  await server.db.delete(assets).where(eq(assets.id, asset.id));
+  await deleteEmptyRequestsJob.run(server.services, {});
+  const rows = await server.db.select().from(approvalRequests).where(inArray(approvalRequests.id, [purged.id, kept.id]));
+  expect(rows).toMatchObject([{ id: kept.id }]);
 });

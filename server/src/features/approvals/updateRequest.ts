@@ -15,6 +15,7 @@ import type { Services } from '../../platform/services';
 import { assertPermission } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
 import { changeRequirements } from '../assets/changeRequirements';
+import { assets } from '../assets/tables';
 import {
   getStoredRequest,
   loadRequests,
@@ -203,7 +204,7 @@ async function withdrawCancelledRequest(
   );
 }
 
-/** Idempotent. The decisions stay. */
+/** Idempotent. The decisions and Status stay. */
 export function cancelRequest(
   services: Services,
   viewer: UserViewer,
@@ -218,6 +219,11 @@ export function cancelRequest(
         .update(approvalRequests)
         .set({ cancelledAt: write.now })
         .where(eq(approvalRequests.id, requestId));
+      // With no request, one approval makes the verdict. That must not turn Status to Approved.
+      await write.tx
+        .update(assets)
+        .set({ statusFollowsVerdict: false })
+        .where(matchAnyId(assets.id, request.versions.filter(({ isLatest }) => isLatest).map(({ assetId }) => assetId)));
       await recordRequestChange(write, request, 'cancelled');
     });
     if (request.shareId) {

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, exists, not, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, exists, not, sql, type SQL } from 'drizzle-orm';
 import { countBy } from 'es-toolkit';
 import {
   MAX_OFFERED_SHARES,
@@ -19,6 +19,14 @@ import { listMailRecipients } from './mailRecipients';
 import { listManagedProjectIds } from './managedShares';
 import { shares, versionOffers, type ShareRow } from './tables';
 
+// Ask again updates such a share. An offer would put the version there with no request on it.
+const IS_ASSET_REQUESTED = sql`exists (
+  select from approval_requests as request
+  join approval_versions as named on named.request_id = request.id
+  join versions as requested on requested.id = named.version_id
+  where request.share_id = ${shares.id} and requested.asset_id = ${assets.id}
+    and request.cancelled_at is null and request.next_request_id is null)`;
+
 /** Joins `shares` and `assets` where a live share has the asset, but not its newest version. */
 export function matchOutdatedShares(now: Date): SQL | undefined {
   return and(
@@ -27,6 +35,7 @@ export function matchOutdatedShares(now: Date): SQL | undefined {
     matchLiveShares(now),
     matchCoveredAsset(shares.id, assets.id),
     not(matchCoveredVersion(shares.id, assets.versionId)),
+    not(IS_ASSET_REQUESTED),
   );
 }
 

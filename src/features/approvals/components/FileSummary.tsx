@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type {
   ApprovalRequest,
   PendingVersion,
@@ -14,7 +14,8 @@ import {
 } from '../describeRequest';
 import { StatusText } from './StatusText';
 
-const THUMBNAIL_SIZE = { width: 88, height: 50 };
+/** On a narrower screen, a full thumbnail and a button would leave the text no room. */
+const MIN_WIDTH_FOR_FULL_THUMBNAIL = 360;
 
 interface Props {
   version: Pick<PendingVersion, 'kind' | 'thumbKey'> | undefined;
@@ -29,12 +30,13 @@ export function FileSummary({
   details,
   status,
 }: Props): ReactNode {
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_THUMBNAIL;
   return (
     <View style={styles.summary}>
       <MediaThumbnail
         thumbKey={version?.thumbKey ?? null}
         kind={version?.kind ?? 'file'}
-        style={THUMBNAIL_SIZE}
+        style={isNarrow ? styles.smallThumbnail : styles.thumbnail}
       />
       <View style={styles.lines}>
         <Text size={15} weight="semibold" numberOfLines={2}>
@@ -68,5 +70,7 @@ export function RequestSummary({
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  thumbnail: { width: 88, height: 50 },
+  smallThumbnail: { width: 52, height: 40 },
   lines: { flex: 1, gap: 1 },
 });

@@ -57,8 +57,7 @@ export function Panel({
 }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('player');
-  const { asset, version, hasFields, isSubstituteVersion, selectVersion } =
-    usePlayer();
+  const { asset, version, hasFields, isSubstituteVersion, selectVersion, teamNavigation } = usePlayer();
   const compare = useCompare();
   const { startComparison } = useVersionSession();
   const hasChanges =
@@ -121,8 +120,7 @@ export function Panel({
                   version={version}
                   isCompact={isShort}
                 />
-                {version.versionId === asset.versionId && (
-                  <AskAgainRow asset={asset} />
+                {teamNavigation && version.versionId === asset.versionId && (<AskAgainRow asset={asset} onOpenRequest={teamNavigation.openApprovalRequest} />
                 )}
               </View>
             </Retractable>

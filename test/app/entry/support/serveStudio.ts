@@ -4,6 +4,7 @@ import buildProcesses from '../../../../dev/buildProcesses';
 import { renderSound } from '../../../../dev/demo/media/renderSound';
 import { renderStill } from '../../../../dev/demo/media/renderStill';
 import { uploadFile, waitForProcessing } from '../../../../dev/uploadFile';
+import { requestApproval } from '../../../support/approvalSteps';
 import { createClip } from '../../../support/mediaFixtures';
 import { createStudio, TEST_PASSWORD } from '../../../support/studio';
 import { takeSignInMail } from '../../../support/teamSteps';
@@ -44,6 +45,7 @@ await admin.post(`/assets/${imageId}/comments`, {
   text: 'Does this crop work?',
   shareId: share.id,
 });
+const request = await requestApproval(member, [{ id: audioId }], [admin], { dueAt: new Date() });
 
 const INVITEE_EMAIL = 'rae+ads@client.example';
 const inviteShare = await admin.post('/shares', {
@@ -67,6 +69,7 @@ process.send({
     video: videoId,
     image: imageId,
     audio: audioId,
+    request: request.id,
     share: share.id,
     shareToken: share.token,
     inviteToken: inviteShare.token,

@@ -1,6 +1,8 @@
 import { without, xor } from 'es-toolkit';
 import {
   getNewestVersion,
+  getStatus,
+  isNewest,
   isTeam,
   listRequests,
   type ApprovalRequest,
@@ -123,6 +125,10 @@ const cancelRequest: Action = {
       )
     ) {
       notifyApprovers(model, request, approvers, author, 'approval_cancelled');
+      if (isNewest(version)) {
+        const value = getStatus(version);
+        version.statusLog.push({ ...version.statusLog.pop(), value });
+      }
       changeRequests(
         model,
         [version],

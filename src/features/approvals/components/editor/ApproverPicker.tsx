@@ -116,6 +116,7 @@ export function ApproverPicker({
           const isChosen = emails.includes(person.email);
           return (
             <PersonRow
+              showsAddress
               person={person}
               role="checkbox"
               aria-checked={isChosen}
