@@ -48,6 +48,7 @@ export const notifications = {
   deleted: {
     asset_one: 'This file was deleted.',
     asset_other: 'These files were deleted.',
+    version: 'This version was removed.',
     comment: 'This comment was deleted.',
   },
   emptyTitle: "You're all caught up",

@@ -65,6 +65,13 @@ describe('creating', () => {
     ]);
   });
 
+  test('mails nothing about a version that is removed first', async () => {
+    const { versionId } = await seedVersion(studio, asset);
+    await askPeople([studio.reviewer]);
+    await studio.admin.delete(`/versions/${versionId}`);
+    expect(await takeQueuedMails(server, studio.reviewer)).toEqual([]);
+  });
+
   test('does not reveal that an outside address has an account', async () => {
     const { approvers } = await askPeople([
       outsiders.rae,

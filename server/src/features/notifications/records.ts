@@ -91,6 +91,9 @@ function findDeletedTarget({
   if (row.assetIds.length > 0 && liveAssetIds.length === 0) {
     return 'asset';
   }
+  if (row.versionId && row.count === 1 && versionDeletedAt) {
+    return 'version';
+  }
   const isCommentLive =
     comment && hasContent(comment) && !comment.deleted && !versionDeletedAt;
   return row.commentId && !isCommentLive ? 'comment' : null;
