@@ -80,7 +80,10 @@ export const notificationSchema = authorSchema
     verdict: verdictSchema.nullable(),
     kind: mediaKindSchema.nullable(),
     thumbKey: z.string().nullable(),
-    deletedTarget: createTolerantEnum(['asset', 'version', 'comment'], 'asset').nullable(),
+    deletedTarget: createTolerantEnum(
+      ['asset', 'version', 'comment'],
+      'asset',
+    ).nullable(),
     commentId: idSchema.nullable(),
     /** The comments of the sitting that the item stands for, of which `commentId` is the latest. */
     commentCount: z.int().optional(),

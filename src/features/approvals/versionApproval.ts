@@ -33,11 +33,15 @@ export function describeVersionApproval(
 }
 
 /** The latest request on an earlier version, while the newest has neither a request nor a verdict. */
-export function findRequestToRepeat(asset: Asset): { id: string; versionNumber: number } | undefined {
+export function findRequestToRepeat(
+  asset: Asset,
+): { id: string; versionNumber: number } | undefined {
   if (asset.approval || asset.verdict !== 'waiting') {
     return undefined;
   }
   return asset.olderVersions.flatMap(({ versionNumber, approval }) =>
-    (approval?.requests ?? []).filter(({ isSuperseded }) => !isSuperseded).map(({ id }) => ({ id, versionNumber })),
+    (approval?.requests ?? [])
+      .filter(({ isSuperseded }) => !isSuperseded)
+      .map(({ id }) => ({ id, versionNumber })),
   )[0];
 }

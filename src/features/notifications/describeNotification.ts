@@ -49,7 +49,9 @@ export function describeVerdict({
   action,
 }: Notification): string | null {
   const suggestedVerdict = action === 'signed_off' ? 'approved' : action;
-  return verdict && verdict !== suggestedVerdict ? t(`verdicts.${verdict}`) : null;
+  return verdict && verdict !== suggestedVerdict
+    ? t(`verdicts.${verdict}`)
+    : null;
 }
 
 export function toNotificationContent(

@@ -3,14 +3,10 @@ import { sendDueRemindersJob } from '../../../server/src/features/approvals/remi
 import { startSession } from '../../../server/src/features/auth/sessions';
 import { getUserRow } from '../../../server/src/features/users/records';
 import { openServices } from '../../../server/src/openServices';
-import {
-  openRequestShare,
-  requestApproval,
-  takeQueuedMails,
-  takeQueuedSubjects,
-} from '../../support/approvalSteps';
+import { openRequestShare, requestApproval } from '../../support/approvalSteps';
 import { updateProjectRow } from '../../support/studio';
 import { deleteAsset, setStatus } from '../../support/teamSteps';
+import { takeQueuedMails, takeQueuedSubjects } from './queuedMail';
 import { setUpApprovalScene } from './scene';
 
 const { server, studio, asset, outsiders } = setUpApprovalScene();

@@ -8,14 +8,13 @@ import {
   openRequestShare,
   readRequest,
   requestApproval,
-  takeQueuedMails,
-  takeQueuedSubjects,
 } from '../../support/approvalSteps';
 import { runQueuedJobs } from '../../support/runQueuedJobs';
 import { createShare } from '../../support/shareSteps';
 import { createEmail, seedAsset, updateProjectRow } from '../../support/studio';
 import { getMemberId, setStatus } from '../../support/teamSteps';
 import { seedVersion, uploadNamedFile } from '../../support/versions';
+import { takeQueuedMails, takeQueuedSubjects } from './queuedMail';
 import { setUpApprovalScene } from './scene';
 
 const { server, studio, asset, outsiders } = setUpApprovalScene();
@@ -169,7 +168,9 @@ describe('cancelling', () => {
     const request = await askPeople([studio.member, studio.reviewer]);
     await setStatus(studio.reviewer, asset.id, 'approved');
     await cancelRequest(request);
-    expect((await studio.admin.get(`/assets/${asset.id}`)).status).toBe('needs_review');
+    expect((await studio.admin.get(`/assets/${asset.id}`)).status).toBe(
+      'needs_review',
+    );
   });
 
   test('tells an approver who has not answered', async () => {
@@ -209,7 +210,9 @@ describe('asking again', () => {
     const { id } = await createShare(studio, [asset]);
     await uploadNamedFile(studio, asset.name, asset);
     await runQueuedJobs(server, 'deliver_activities');
-    expect((await studio.admin.get('/version-offer')).shares).toMatchObject([{ id }]);
+    expect((await studio.admin.get('/version-offer')).shares).toMatchObject([
+      { id },
+    ]);
   });
 
   test('twice makes one request', async () => {
@@ -265,9 +268,16 @@ describe('asking again', () => {
 
 test('a request is deleted once its files are deleted for good', async () => {
   const purged = await askPeople([studio.reviewer]);
-  const kept = await requestApproval(studio.admin, [await seedAsset(studio)], [studio.reviewer]);
+  const kept = await requestApproval(
+    studio.admin,
+    [await seedAsset(studio)],
+    [studio.reviewer],
+  );
   await server.db.delete(assets).where(eq(assets.id, asset.id));
   await deleteEmptyRequestsJob.run(server.services, {});
-  const rows = await server.db.select().from(approvalRequests).where(inArray(approvalRequests.id, [purged.id, kept.id]));
+  const rows = await server.db
+    .select()
+    .from(approvalRequests)
+    .where(inArray(approvalRequests.id, [purged.id, kept.id]));
   expect(rows).toMatchObject([{ id: kept.id }]);
 });

@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { mapValues } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
-import {
-  requestApproval,
-  takeQueuedSubjects,
-} from '../../support/approvalSteps';
+import { requestApproval } from '../../support/approvalSteps';
 import { seedAsset } from '../../support/studio';
 import { deleteAsset, getMemberId, setStatus } from '../../support/teamSteps';
 import { seedVersion } from '../../support/versions';
+import { takeQueuedSubjects } from './queuedMail';
 import { setUpApprovalScene } from './scene';
 
 const { server, studio, asset, outsiders } = setUpApprovalScene();

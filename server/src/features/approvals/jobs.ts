@@ -12,9 +12,16 @@ export const deleteEmptyRequestsJob = defineJob({
   payloadSchema: z.object({}),
   schedule: '53 3 * * *',
   run: async ({ db }) => {
-    const namedVersions = db.select().from(approvalVersions).where(eq(approvalVersions.requestId, approvalRequests.id));
+    const namedVersions = db
+      .select()
+      .from(approvalVersions)
+      .where(eq(approvalVersions.requestId, approvalRequests.id));
     await db.delete(approvalRequests).where(notExists(namedVersions));
   },
 });
 
-export const approvalJobs = [deleteEmptyRequestsJob, sendApproverMailJob, sendDueRemindersJob];
+export const approvalJobs = [
+  deleteEmptyRequestsJob,
+  sendApproverMailJob,
+  sendDueRemindersJob,
+];

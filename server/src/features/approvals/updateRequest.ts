@@ -223,7 +223,14 @@ export function cancelRequest(
       await write.tx
         .update(assets)
         .set({ statusFollowsVerdict: false })
-        .where(matchAnyId(assets.id, request.versions.filter(({ isLatest }) => isLatest).map(({ assetId }) => assetId)));
+        .where(
+          matchAnyId(
+            assets.id,
+            request.versions
+              .filter(({ isLatest }) => isLatest)
+              .map(({ assetId }) => assetId),
+          ),
+        );
       await recordRequestChange(write, request, 'cancelled');
     });
     if (request.shareId) {

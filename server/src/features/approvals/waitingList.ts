@@ -95,8 +95,11 @@ function toSummaries(request: TrackedRequest, now: Date): ApprovalRequest[] {
   const version = request.versions.find(({ isTrashed }) => !isTrashed);
   const isOnHold = request.project.archived && request.state !== 'approved';
   // Deleting its last unapproved file for good meets a request, but nobody signed it off then.
-  const isLapsed = request.state === 'approved' && request.reportedState !== 'approved';
-  return version && !isOnHold && !isLapsed ? [toRequestRecord(request, now, [version])] : [];
+  const isLapsed =
+    request.state === 'approved' && request.reportedState !== 'approved';
+  return version && !isOnHold && !isLapsed
+    ? [toRequestRecord(request, now, [version])]
+    : [];
 }
 
 export async function readWaitingList(

@@ -25,7 +25,13 @@ export function AskAgainRow({ asset, onOpenRequest }: Props): ReactNode {
   }
   return (
     <View style={styles.row}>
-      <RequestActionButton key={earlier.id} compact variant="tonal" action="ask-again" requestId={earlier.id} />
+      <RequestActionButton
+        key={earlier.id}
+        compact
+        variant="tonal"
+        action="ask-again"
+        requestId={earlier.id}
+      />
       <Touchable onPress={() => onOpenRequest(earlier.id)} style={styles.link}>
         <Text size={12} color="inkSoft" style={styles.hint}>
           {t('askAgainHint', { number: earlier.versionNumber })}
@@ -38,6 +44,11 @@ export function AskAgainRow({ asset, onOpenRequest }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  link: { flexShrink: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
+  link: {
+    flexShrink: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   hint: { flexShrink: 1 },
 });

@@ -57,7 +57,14 @@ export function Panel({
 }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('player');
-  const { asset, version, hasFields, isSubstituteVersion, selectVersion, teamNavigation } = usePlayer();
+  const {
+    asset,
+    version,
+    hasFields,
+    isSubstituteVersion,
+    selectVersion,
+    teamNavigation,
+  } = usePlayer();
   const compare = useCompare();
   const { startComparison } = useVersionSession();
   const hasChanges =
@@ -120,7 +127,11 @@ export function Panel({
                   version={version}
                   isCompact={isShort}
                 />
-                {teamNavigation && version.versionId === asset.versionId && (<AskAgainRow asset={asset} onOpenRequest={teamNavigation.openApprovalRequest} />
+                {teamNavigation && version.versionId === asset.versionId && (
+                  <AskAgainRow
+                    asset={asset}
+                    onOpenRequest={teamNavigation.openApprovalRequest}
+                  />
                 )}
               </View>
             </Retractable>

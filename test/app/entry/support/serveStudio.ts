@@ -45,7 +45,9 @@ await admin.post(`/assets/${imageId}/comments`, {
   text: 'Does this crop work?',
   shareId: share.id,
 });
-const request = await requestApproval(member, [{ id: audioId }], [admin], { dueAt: new Date() });
+const request = await requestApproval(member, [{ id: audioId }], [admin], {
+  dueAt: new Date(),
+});
 
 const INVITEE_EMAIL = 'rae+ads@client.example';
 const inviteShare = await admin.post('/shares', {

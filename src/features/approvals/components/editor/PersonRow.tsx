@@ -13,7 +13,11 @@ interface Props extends Omit<RowProps, 'label'> {
   showsAddress?: boolean;
 }
 
-export function PersonRow({ person, showsAddress, ...rowProps }: Props): ReactNode {
+export function PersonRow({
+  person,
+  showsAddress,
+  ...rowProps
+}: Props): ReactNode {
   const { t } = useTranslation(['approvals', 'members']);
   const { name, email, role, canDecide } = person;
   const details = compact([
@@ -25,8 +29,10 @@ export function PersonRow({ person, showsAddress, ...rowProps }: Props): ReactNo
       {...rowProps}
       leading={<Avatar name={name} size={32} />}
       label={formatPersonName(person)}
-      description={canDecide ? details || t('editor.outside') : t('picker.cannotDecide')}
- maxDescriptionLines={canDecide ? 1 : undefined}
+      description={
+        canDecide ? details || t('editor.outside') : t('picker.cannotDecide')
+      }
+      maxDescriptionLines={canDecide ? 1 : undefined}
     />
   );
 }
