@@ -20,7 +20,13 @@ function migrateFormat1Overview(stored: StoredObject): StoredObject {
       ? [...project.permissions, 'upload']
       : project.permissions,
   }));
-  return { ...stored, overview: { ...overview, projects } };
+  const workspaces = overview.workspaces.map(workspace => ({
+    ...workspace,
+    logo: null,
+    isLogoProcessing: false,
+    hasLogoFailed: false,
+  }));
+  return { ...stored, overview: { ...overview, projects, workspaces } };
 }
 
 function migrateFormat1Asset(stored: StoredObject): StoredObject {
