@@ -1,3 +1,4 @@
+import type { MiddlewareHandler } from 'hono';
 import { createMiddleware } from 'hono/factory';
 import { HttpError } from '../../platform/http/errors';
 import type { HttpEnvironment } from '../../platform/http/router';
@@ -25,59 +26,43 @@ export async function authenticateRequest(
   return viewer;
 }
 
-const requireViewer = createMiddleware<EnvironmentWith<Viewer>>(
-  async (context, next) => {
-    const header = context.req.header('Authorization');
-    context.set(
-      'viewer',
-      await authenticateRequest(context.var.services, header),
-    );
-    await next();
-  },
-);
+interface BearerRule<Caller> {
+  security: { bearer: string[] }[];
+  middleware: [MiddlewareHandler<EnvironmentWith<Caller>>];
+}
 
-const requireUser = createMiddleware<EnvironmentWith<UserViewer>>(
-  async (context, next) => {
-    const header = context.req.header('Authorization');
-    const viewer = await authenticateRequest(context.var.services, header);
-    if (viewer.kind !== 'user') {
-      throw new HttpError(403, 'forbidden', "A share link doesn't allow this.");
-    }
-    context.set('viewer', viewer);
-    await next();
-  },
-);
-
-const requireVisitor = createMiddleware<EnvironmentWith<VisitorViewer>>(
-  async (context, next) => {
-    const header = context.req.header('Authorization');
-    const viewer = await authenticateRequest(context.var.services, header);
-    if (viewer.kind !== 'visitor') {
-      throw new HttpError(403, 'forbidden', 'Open a share link first.');
-    }
-    context.set('viewer', viewer);
-    await next();
-  },
-);
-
-const BEARER_SECURITY = [{ bearer: [] }];
+/** Authenticates the caller. With `restriction`, a viewer of another kind gets its `refusal`. */
+function defineBearerRule<Caller extends Viewer>(restriction?: {
+  kind: Caller['kind'];
+  refusal: string;
+}): BearerRule<Caller> {
+  const requireViewer = createMiddleware<EnvironmentWith<Caller>>(
+    async (context, next) => {
+      const header = context.req.header('Authorization');
+      const viewer = await authenticateRequest(context.get('services'), header);
+      if (restriction && viewer.kind !== restriction.kind) {
+        throw new HttpError(403, 'forbidden', restriction.refusal);
+      }
+      context.set('viewer', viewer as Caller);
+      await next();
+    },
+  );
+  return { security: [{ bearer: [] }], middleware: [requireViewer] };
+}
 
 // Every route spreads exactly one of these into its definition.
 
-export const USERS_ONLY = {
-  security: BEARER_SECURITY,
-  middleware: [requireUser] as [typeof requireUser],
-};
+export const USERS_ONLY = defineBearerRule<UserViewer>({
+  kind: 'user',
+  refusal: "A share link doesn't allow this.",
+});
 
-export const VISITORS_ONLY = {
-  security: BEARER_SECURITY,
-  middleware: [requireVisitor] as [typeof requireVisitor],
-};
+export const VISITORS_ONLY = defineBearerRule<VisitorViewer>({
+  kind: 'visitor',
+  refusal: 'Open a share link first.',
+});
 
-export const USERS_AND_VISITORS = {
-  security: BEARER_SECURITY,
-  middleware: [requireViewer] as [typeof requireViewer],
-};
+export const USERS_AND_VISITORS = defineBearerRule<Viewer>();
 
 /** No bearer token: the route is public, or its URL or body carries the credential. */
 export const NO_TOKEN = { security: [] };
