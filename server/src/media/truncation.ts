@@ -1,10 +1,18 @@
 import { listTopLevelBoxes, type ReadBytes } from './containers';
+import { readCafSize } from './declaredSizes/caf';
+import { UNKNOWN_SIZE, type ReadDeclaredSize } from './declaredSizes/fileTail';
+import { readMatroskaSize } from './declaredSizes/matroska';
+import {
+  PACK_START_CODE,
+  readProgramStreamSize,
+  readTransportStreamSize,
+} from './declaredSizes/mpeg';
+import { OGG_SIGNATURE, readOggSize } from './declaredSizes/ogg';
 import { readMxfPartition } from './mxfPartitions';
 import { PreviewError } from './previewErrors';
 
 // FFmpeg reads most truncated files without an error, as shorter ones. Their containers tell.
 
-const UNKNOWN_SIZE = 0;
 const MEDIA_BOX_TYPES = ['mdat', 'moov', 'moof'];
 const INDEX_BOX_TYPES = ['moov', 'meta'];
 // A writer that cannot seek leaves a size near 2 or 4 GiB in the header.
@@ -33,7 +41,7 @@ function getChunkEnd(position: number, chunkSize: number): number {
 /** WAV, WebP and AVI. An AVI continues in another RIFF chunk after each gibibyte. */
 async function readRiffSize(
   readBytes: ReadBytes,
-  position = 0,
+  position: number,
 ): Promise<number> {
   const chunkSize = (await readBytes(position + 4, 4)).readUInt32LE();
   const nextPosition = position + 8 + chunkSize;
@@ -51,46 +59,35 @@ async function readAiffSize(readBytes: ReadBytes): Promise<number> {
   return getChunkEnd(0, (await readBytes(4, 4)).readUInt32BE());
 }
 
-/** For an element with a 4-byte id. A size with every bit set is unknown, as in a live recording. */
-async function readEbmlElementEnd(
-  readBytes: ReadBytes,
-  position: number,
-): Promise<number> {
-  const field = await readBytes(position + 4, 8);
-  const length = Math.min(8, Math.clz32(field.readUInt8()) - 23);
-  const lengthMarker = 2n ** BigInt(7 * length);
-  const size = BigInt(`0x${field.toString('hex', 0, length)}`) % lengthMarker;
-  return size === lengthMarker - 1n || size > Number.MAX_SAFE_INTEGER / 2
-    ? UNKNOWN_SIZE
-    : position + 4 + length + Number(size);
-}
-
-/** The EBML header is followed by one Segment, which holds everything else. */
-async function readMatroskaSize(readBytes: ReadBytes): Promise<number> {
-  return readEbmlElementEnd(readBytes, await readEbmlElementEnd(readBytes, 0));
-}
-
 async function readMxfSize(readBytes: ReadBytes): Promise<number> {
   return (await readMxfPartition(readBytes, 0)).footerPosition;
 }
 
 /** By the signature's offset, and its bytes in Latin-1. */
-const SIZE_READERS = [
+const SIZE_READERS: [number, string, ReadDeclaredSize][] = [
   [4, 'ftyp', readMp4Size],
-  [0, 'RIFF', readRiffSize],
+  [0, 'RIFF', readBytes => readRiffSize(readBytes, 0)],
   [0, 'RF64', readRf64Size],
   [0, 'FORM', readAiffSize],
   [0, '\x1a\x45\xdf\xa3', readMatroskaSize],
   [0, '\x06\x0e\x2b\x34\x02\x05\x01\x01', readMxfSize],
-] as const;
+  [0, 'caff', readCafSize],
+  [0, OGG_SIGNATURE, readOggSize],
+  [0, PACK_START_CODE, readProgramStreamSize],
+  [0, 'G', readTransportStreamSize],
+  [4, 'G', readTransportStreamSize],
+];
 
-async function readDeclaredSize(readBytes: ReadBytes): Promise<number> {
+async function readDeclaredSize(
+  readBytes: ReadBytes,
+  sizeBytes: number,
+): Promise<number> {
   const header = (await readBytes(0, 8)).toString('latin1');
   const [, , readSize] =
     SIZE_READERS.find(([offset, signature]) =>
       header.startsWith(signature, offset),
     ) ?? [];
-  return readSize ? readSize(readBytes) : UNKNOWN_SIZE;
+  return readSize ? readSize(readBytes, sizeBytes) : UNKNOWN_SIZE;
 }
 
 /** Throws if the file is shorter than its container declares. */
@@ -98,7 +95,7 @@ export async function assertCompleteFile(
   readBytes: ReadBytes,
   sizeBytes: number,
 ): Promise<void> {
-  const declaredSize = await readDeclaredSize(readBytes);
+  const declaredSize = await readDeclaredSize(readBytes, sizeBytes);
   if (sizeBytes < declaredSize) {
     throw new PreviewError(
       'incomplete',

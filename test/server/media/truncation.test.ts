@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { PREVIEW_ERRORS } from '../../../server/src/media/previewErrors';
+import { assertCompleteFile } from '../../../server/src/media/truncation';
 import { generateMedia } from '../../support/mediaFixtures';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createStudio, type Studio } from '../../support/studio';
@@ -58,4 +59,91 @@ test("an MP4 with a vendor's trailer is complete", async () => {
     Buffer.concat([bytes, Buffer.from('Image_UTC_Data SEFT')]),
   );
   expect(asset.previewError).toBeNull();
+});
+
+describe('a format with no length in its header', () => {
+  const OPUS = `${SOUND} -c:a libopus`;
+  const INCOMPLETE = { reason: 'incomplete' };
+  // As Chrome records: a segment and a cluster of unknown size, a timestamp and one block.
+  const RECORDING = Buffer.from(
+    '1a45dfa3844286810118538067ff1f43b675ffe78100a386810000800102',
+    'hex',
+  );
+
+  const generateBytes = async (fileName: string, args: string) =>
+    readFile(await generateMedia(fileName, args));
+  const checkBytes = (bytes: Buffer) =>
+    assertCompleteFile(
+      async (position, length) =>
+        Buffer.concat([bytes.subarray(position)], length),
+      bytes.length,
+    );
+  const removeLastPage = (bytes: Buffer) =>
+    bytes.subarray(0, bytes.lastIndexOf('OggS'));
+
+  describe.each([
+    ['transport.ts', VIDEO],
+    ['camcorder.m2ts', VIDEO],
+    ['program.mpg', VIDEO],
+    ['dvd.vob', VIDEO],
+    ['live.mkv', `${VIDEO} -live 1`],
+    ['stereo.opus', `${OPUS} -ac 2`],
+    ['voice.opus', OPUS],
+    ['pcm.caf', SOUND],
+    ['lossless.caf', `${SOUND} -c:a alac`],
+  ])('%s', (fileName, args) => {
+    test('is complete as written', async () => {
+      await expect(
+        checkBytes(await generateBytes(fileName, args)),
+      ).resolves.toBeUndefined();
+    });
+
+    test.each([1, 1001])(
+      'is incomplete without its last %d bytes',
+      async count => {
+        const bytes = await generateBytes(fileName, args);
+        await expect(
+          checkBytes(bytes.subarray(0, -count)),
+        ).rejects.toMatchObject(INCOMPLETE);
+      },
+    );
+  });
+
+  test('an Ogg file with no end-of-stream flag is incomplete', async () => {
+    const bytes = await generateBytes('stereo.opus', `${OPUS} -ac 2`);
+    await expect(checkBytes(removeLastPage(bytes))).rejects.toMatchObject(
+      INCOMPLETE,
+    );
+  });
+
+  test('a voice message with no end-of-stream flag is complete', async () => {
+    const bytes = await generateBytes('voice.opus', OPUS);
+    await expect(checkBytes(removeLastPage(bytes))).resolves.toBeUndefined();
+  });
+
+  test('an Ogg file with an ID3 tag at its end is complete', async () => {
+    const bytes = await generateBytes('stereo.opus', `${OPUS} -ac 2`);
+    await expect(
+      checkBytes(Buffer.concat([bytes, Buffer.from('TAG'.padEnd(128))])),
+    ).resolves.toBeUndefined();
+  });
+
+  test('a compressed CAF with no packet table is incomplete', async () => {
+    const bytes = await generateBytes('lossless.caf', `${SOUND} -c:a alac`);
+    await expect(
+      checkBytes(bytes.subarray(0, bytes.lastIndexOf('pakt'))),
+    ).rejects.toMatchObject(INCOMPLETE);
+  });
+
+  test('a browser recording that ends inside a block is incomplete', async () => {
+    await expect(checkBytes(RECORDING.subarray(0, -1))).rejects.toMatchObject(
+      INCOMPLETE,
+    );
+  });
+
+  test("a browser recording that ends with the next block's id is complete", async () => {
+    await expect(
+      checkBytes(Buffer.concat([RECORDING, Buffer.of(0xa3)])),
+    ).resolves.toBeUndefined();
+  });
 });
