@@ -1,4 +1,5 @@
 import { and, eq, not } from 'drizzle-orm';
+import type { Context } from 'hono';
 import { shortenFileName } from '../../../../domain/fileNames';
 import { getAttachmentPreviewKey } from '../../../../domain/mediaUrl';
 import type {
@@ -7,11 +8,10 @@ import type {
 } from '../../../../domain/schemas/comments';
 import type { DownloadLink } from '../../../../domain/schemas/downloads';
 import { createNotFoundError, HttpError } from '../../platform/http/errors';
+import type { HttpEnvironment } from '../../platform/http/router';
 import type { Services } from '../../platform/services';
-import type {
-  SendObjectOptions,
-  StoredFile,
-} from '../../platform/storage/sendObject';
+import { sendObject, type StoredFile } from '../../platform/storage/sendObject';
+import { abortOnAccessLoss } from '../access/abortOnAccessLoss';
 import { getAuthorId, selectAuthor } from '../access/authors';
 import { listProjectAccess } from '../access/projectAccess';
 import { matchLiveVersionId, matchVisibleComments } from '../access/rowFilters';
@@ -144,20 +144,24 @@ export async function resolvePreviewFile(
 }
 
 /** Checks the viewer's access again, so a link ends with it. */
-export async function resolveFileToken(
-  services: Services,
+export async function sendAttachment(
+  context: Context<HttpEnvironment>,
   token: string,
-): Promise<SendObjectOptions> {
+): Promise<Response> {
+  const { services } = context.var;
   const { viewer, subject: key } = await readDownloadToken(
     services,
     TOKEN_PURPOSE,
     token,
   );
   const attachment = await getDownloadableAttachment(services, viewer, key);
-  return {
+  abortOnAccessLoss(context, viewer, currentViewer =>
+    getDownloadableAttachment(services, currentViewer, key),
+  );
+  return sendObject(context, {
     key: getAttachmentStorageKey(key),
     mime: attachment.mime,
     fileName: shortenFileName(attachment.name),
     forceDownload: true,
-  };
+  });
 }

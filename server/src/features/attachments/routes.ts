@@ -12,14 +12,14 @@ import {
   createRouter,
   describeReply,
 } from '../../platform/http/router';
-import { OBJECT_REPLIES, sendObject } from '../../platform/storage/sendObject';
+import { OBJECT_REPLIES } from '../../platform/storage/sendObject';
 import { NO_TOKEN, USERS_AND_VISITORS } from '../access/routeRules';
 import { sendSignedMedia } from '../media/sendSignedMedia';
 import {
   createAttachmentLink,
   getAttachmentPreview,
-  resolveFileToken,
   resolvePreviewFile,
+  sendAttachment,
 } from './links';
 import { receiveAttachment } from './receiveAttachment';
 
@@ -100,13 +100,7 @@ attachmentRoutes.openapi(
     request: { params: z.object({ token: z.string() }) },
     responses: OBJECT_REPLIES,
   }),
-  async context => {
-    const { token } = context.req.valid('param');
-    return sendObject(
-      context,
-      await resolveFileToken(context.var.services, token),
-    );
-  },
+  context => sendAttachment(context, context.req.valid('param').token),
 );
 
 attachmentRoutes.openapi(

@@ -12,6 +12,7 @@ import {
 } from '../../platform/http/router';
 import { OBJECT_REPLIES, sendObject } from '../../platform/storage/sendObject';
 import { NO_TOKEN, USERS_AND_VISITORS } from '../access/routeRules';
+import { guardDownload } from './guardDownload';
 import { recordDownload } from './recordDownload';
 import { createDownloadLink, getOriginalByToken } from './service';
 
@@ -59,6 +60,7 @@ downloadRoutes.openapi(
       ...original,
       forceDownload: true,
     });
+    guardDownload(context, download);
     await recordDownload(context, download, reply);
     return reply;
   },

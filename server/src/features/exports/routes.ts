@@ -15,6 +15,7 @@ import {
   describeReply,
 } from '../../platform/http/router';
 import { NO_TOKEN, USERS_AND_VISITORS } from '../access/routeRules';
+import { guardDownload } from '../downloads/guardDownload';
 import { recordDownload } from '../downloads/recordDownload';
 import { createExportLink, getArchiveByToken, ZIP_MIME } from './service';
 import { streamArchive } from './streamArchive';
@@ -70,6 +71,7 @@ exportRoutes.openapi(
         'Content-Type': ZIP_MIME,
       },
     );
+    guardDownload(context, download);
     await recordDownload(context, download, reply);
     return reply;
   },

@@ -4,6 +4,7 @@ import { createNotFoundError } from '../../platform/http/errors';
 import type { HttpEnvironment } from '../../platform/http/router';
 import type { Services } from '../../platform/services';
 import { sendObject, type StoredFile } from '../../platform/storage/sendObject';
+import { abortOnAccessLoss } from '../access/abortOnAccessLoss';
 import { checkCachedAccess, type LoadCached } from '../access/accessCache';
 import { getAuthorId } from '../access/authors';
 import { findViewer, readMediaToken } from '../access/tokens';
@@ -38,22 +39,25 @@ export async function sendSignedMedia(
   const credential = readMediaToken(services, token, mediaKey);
   // It includes the cache tag, so a new watermark's URL never meets the cached viewer of the old one.
   const [credentialId] = token.split('.');
+  const findViewerFile = (
+    viewer: Viewer,
+    loadCached: LoadCached,
+  ): Promise<StoredFile | null> =>
+    findFile(viewer, {
+      services,
+      loadCached,
+      waiter: {
+        viewerId: getAuthorId(viewer),
+        isConnected: () => !context.env.outgoing.destroyed,
+      },
+    });
   const permitted =
     credential &&
     (await checkCachedAccess(services, async loadCached => {
       const viewer = await loadCached(`viewer ${credentialId}`, () =>
         findViewer(services, credential),
       );
-      const file =
-        viewer &&
-        (await findFile(viewer, {
-          services,
-          loadCached,
-          waiter: {
-            viewerId: getAuthorId(viewer),
-            isConnected: () => !context.env.outgoing.destroyed,
-          },
-        }));
+      const file = viewer && (await findViewerFile(viewer, loadCached));
       if (!file) {
         return null;
       }
@@ -64,6 +68,13 @@ export async function sendSignedMedia(
     throw createNotFoundError('file');
   }
   const { viewer, file, sizeBytes } = permitted;
+  // A watermark that is added meanwhile changes the file.
+  abortOnAccessLoss(
+    context,
+    viewer,
+    async (currentViewer, loadCached) =>
+      (await findViewerFile(currentViewer, loadCached))?.key === file.key,
+  );
   return sendObject(context, {
     ...file,
     sizeBytes,
