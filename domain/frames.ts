@@ -103,14 +103,17 @@ function normalizeRate({
     : { rateNumerator, rateDenominator };
 }
 
-/** `rate` if a timeline can have it. A recording at any other rate comes from a 30 or 60 fps device. */
-export function selectTimelineRate(rate: FrameRate): TimelineRate {
+/** The name of `rate`, if a timeline can have it. */
+export function findTimelineRate(rate: FrameRate): TimelineRate | undefined {
   const framesPerSecond = rate.rateNumerator / rate.rateDenominator;
-  return (
-    TIMELINE_RATES.find(
-      name => Math.abs(Number(name) - framesPerSecond) < NTSC_RATE_TOLERANCE,
-    ) ?? (framesPerSecond < 30 ? '30' : '60')
+  return TIMELINE_RATES.find(
+    name => Math.abs(Number(name) - framesPerSecond) < NTSC_RATE_TOLERANCE,
   );
+}
+
+/** A recording at a rate that no timeline has comes from a 30 or 60 fps device. */
+export function selectTimelineRate(rate: FrameRate): TimelineRate {
+  return findTimelineRate(rate) ?? (getTimebase(rate) <= 30 ? '30' : '60');
 }
 
 export function parseTimelineRate(name: TimelineRate): FrameRate {
@@ -148,17 +151,18 @@ export function hasConstantRate(timing: FrameTiming | null): boolean {
 
 /**
  * The constant-rate timeline that an editing program lays a clip on, and that timecode counts.
- * `rate` applies only to a clip that has no constant rate.
+ * `rate` applies only to a clip that has no constant rate, and defaults to its nominal one.
  */
 export function conformTiming(
   timing: FrameTiming,
   durationMs: number,
   rate?: TimelineRate,
 ): FrameTiming {
+  const normalized = { ...timing, ...normalizeRate(timing) };
   if (hasConstantRate(timing)) {
-    return { ...timing, ...normalizeRate(timing) };
+    return normalized;
   }
-  const conformed = changeRate(timing, rate ?? selectTimelineRate(timing));
+  const conformed = rate ? changeRate(timing, rate) : normalized;
   return {
     ...conformed,
     frameCount: Math.ceil(durationMs / getFrameDurationMs(conformed)),

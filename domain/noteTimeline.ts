@@ -1,9 +1,9 @@
 import {
   conformFrame,
   conformTiming,
+  findTimelineRate,
   getTimebase,
   hasConstantRate,
-  selectTimelineRate,
   supportsDropFrame,
   TIMELINE_RATES,
   type TimelineRate,
@@ -37,7 +37,7 @@ export function listOfferedRates(media: Media): TimelineRate[] {
   if (!timeline || hasConstantRate(media.frameTiming)) {
     return [];
   }
-  const defaultRate = selectTimelineRate(timeline);
+  const defaultRate = findTimelineRate(timeline);
   return TIMELINE_RATES.filter(
     rate => rate === defaultRate || !RARE_RATES.includes(rate),
   );

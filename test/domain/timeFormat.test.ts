@@ -87,8 +87,8 @@ test.each([
   [30, 3250, 43, '00:00:03:07'],
   [30, 4000, 49, '00:00:03:29'],
   [25, 3900, 48, '00:00:03:22'],
-  [17, 3900, 48, '00:00:03:27'],
-  [43, 3900, 48, '00:00:03:54'],
+  [20, 3395, 33, '00:00:03:07'],
+  [43, 3900, 48, '00:00:03:38'],
 ])(
   'at a variable rate of about %d, %d ms reads the same on the clock and in an export',
   (rateNumerator, positionMs, frame, expected) => {

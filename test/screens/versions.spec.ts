@@ -113,7 +113,7 @@ test('notes of a variable-rate clip', async ({ openApp, studio }) => {
   await controlPlayer(page);
   await getButton(page, 'More').tap();
   await getButton(page, 'Export notes').tap();
-  await expect(getRadio(page, '30')).toBeChecked();
+  await expect(getRadio(page, 'As in the Player (17)')).toBeChecked();
   await captureScreen(page, 'versions-export-rate');
 });
 

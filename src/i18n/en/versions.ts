@@ -78,6 +78,7 @@ export const versions = {
     scopes: { all: 'All notes', open: 'Only open notes' },
     countedScopes: { all: 'All ({{count}})', open: 'Only open ({{count}})' },
     rate: 'Timeline frame rate',
+    ownRate: 'As in the Player ({{rate}})',
     start: 'Start timecode',
     startHint: 'Match your timeline. Many begin at 01:00:00:00.',
     dropFrame: 'Drop-frame timecode',

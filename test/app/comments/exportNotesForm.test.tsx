@@ -49,7 +49,7 @@ async function renderForm(asset, queue = []) {
 }
 
 test.each([
-  [17, '30'],
+  [17, 'As in the Player (17)'],
   [120, '120'],
 ])('a variable rate of about %d preselects %s', async (rate, expected) => {
   await renderForm(createClip(rate, 'frames.json'));

@@ -176,12 +176,13 @@ describe('timecode', () => {
     expect((await readCsvRows(clip))[0]['Timecode in']).toBe('00:00:10:00');
   });
 
-  test('lays a variable-rate clip of about 17 fps on a 30 fps timeline', async () => {
-    const clip = await seedClip('17/1', { frameTimesKey: 'frames.json' });
+  test('counts a variable-rate clip at its nominal rate by default', async () => {
+    const clip = await seedClip('20/1', { frameTimesKey: 'frames.json' });
+    await postComment(studio.admin, clip, { timecodeMs: 3395, frame: 33 });
 
-    const { premiere } = await readAllFormats(clip);
+    const [row] = await readCsvRows(clip);
 
-    expect(readText(premiere, 'timebase')).toBe('30');
+    expect(row['Timecode in']).toBe('00:00:03:07');
   });
 
   test('places the notes of a variable-rate clip at the requested rate', async () => {

@@ -62,12 +62,21 @@ function countFramesAt(rate: FrameRate, source: FrameTiming): number {
   );
 }
 
+/** Editing programs import only standard rates. Sound takes `sequenceRate`. */
+function buildClipTiming(
+  asset: ListedAsset['asset'],
+  sequenceRate?: FrameRate,
+): FrameTiming | null {
+  const rate = asset.frameTiming ?? sequenceRate;
+  return buildNoteTimeline(asset, rate && selectTimelineRate(rate));
+}
+
 /** The first video of the most common frame rate or, without video, the first sound. */
 function findReferenceClip(
   entries: ListedAsset[],
 ): { timing: FrameTiming; pictureSize: PictureSize | null } | undefined {
   const clips = entries.flatMap(({ asset }) => {
-    const timing = buildNoteTimeline(asset);
+    const timing = buildClipTiming(asset);
     return timing ? { timing, pictureSize: getPictureSize(asset) } : [];
   });
   const videosByRate = groupBy(
@@ -113,10 +122,7 @@ export function buildClipSequence(
   let offset = 0;
   for (const entry of entries) {
     const { asset, fileName } = entry;
-    const source = buildNoteTimeline(
-      asset,
-      asset.kind === 'audio' ? selectTimelineRate(timing) : undefined,
-    );
+    const source = buildClipTiming(asset, timing);
     if (source) {
       const frameCount = countFramesAt(timing, source);
       clips.push({

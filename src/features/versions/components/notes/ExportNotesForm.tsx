@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import {
   buildNoteTimeline,
-  listOfferedRates,
   overrideTimecode,
 } from '../../../../../domain/noteTimeline';
 import type { Asset, Version } from '../../../../../domain/schemas/assets';
@@ -109,7 +108,7 @@ export function ExportNotesForm({
       {timeline && (
         <TimelineFields
           timeline={timeline}
-          rates={listOfferedRates(version)}
+          media={version}
           options={timelineOptions}
           startError={startError}
           onChange={options => {

@@ -1,13 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  selectTimelineRate,
-  supportsDropFrame,
-  type TimelineRate,
-} from '../../../../../domain/frames';
+import { supportsDropFrame } from '../../../../../domain/frames';
 import { isDropFrame } from '../../../../../domain/noteTimeline';
-import type { FrameTiming } from '../../../../../domain/schemas/media';
+import type { FrameTiming, Media } from '../../../../../domain/schemas/media';
 import type { NoteOptions } from '../../../../../domain/schemas/notes';
 import { formatSmpte } from '../../../../../domain/timeFormat';
 import { TextField } from '../../../../shared/ui/TextField';
@@ -19,8 +15,7 @@ export type TimelineOptions = Pick<NoteOptions, 'start' | 'counting' | 'rate'>;
 interface Props {
   /** The file's own timeline, which `options` override. */
   timeline: FrameTiming;
-  /** Empty when the file has a rate of its own. */
-  rates: readonly TimelineRate[];
+  media: Media;
   options: TimelineOptions;
   startError: string | undefined;
   onChange: (options: TimelineOptions) => void;
@@ -28,7 +23,7 @@ interface Props {
 
 export function TimelineFields({
   timeline,
-  rates,
+  media,
   options,
   startError,
   onChange,
@@ -37,14 +32,12 @@ export function TimelineFields({
   const startText = options.start ?? formatSmpte(timeline, 0);
   return (
     <>
-      {rates.length > 0 && (
-        <RatePicker
-          rates={rates}
-          value={selectTimelineRate(timeline)}
-          // The new rate may have no drop-frame counting, so that choice is reset.
-          onChange={rate => onChange({ rate, start: options.start })}
-        />
-      )}
+      <RatePicker
+        media={media}
+        value={options.rate}
+        // The new rate may have no drop-frame counting, so that choice is reset.
+        onChange={rate => onChange({ rate, start: options.start })}
+      />
       <View>
         <TextField
           label={t('notes.start')}
