@@ -17,6 +17,9 @@ const STAGE_HEIGHTS = { compact: 108, min: 72 };
 const PANEL_CONTENT_HEIGHTS = { compact: 112, min: 90 };
 /** The collapsed panel on a short screen, with its line of decisions. */
 const TALLEST_COLLAPSED_PANEL_HEIGHT = 196;
+const RESTING_COMPOSER_HEIGHT = 80;
+/** In a lower window, a four-line input leaves no room for the panel's content. */
+const MIN_FULL_INPUT_WINDOW_HEIGHT = 600;
 /** The panel's parts are designed for the narrowest phone. */
 const MIN_PANEL_WIDTH = 320;
 const MIN_TALL_WINDOW_HEIGHT = 750;
@@ -50,6 +53,10 @@ export function isShortWindow({ height }: Size): boolean {
   return height < MIN_TALL_WINDOW_HEIGHT;
 }
 
+export function hasRoomForFullInput({ height }: Size): boolean {
+  return height >= MIN_FULL_INPUT_WINDOW_HEIGHT;
+}
+
 function getControlsHeight(media: Media | undefined): number {
   return isPlayable(media) ? TRANSPORT_HEIGHT : CONTROL_ROW_HEIGHT;
 }
@@ -80,6 +87,8 @@ export interface PanelHeights {
   collapsed: number;
   reviewBar: number;
   notices: number;
+  /** The composer while it holds a draft or a refused comment, and otherwise 0. */
+  draft: number;
 }
 
 interface StackedSpace {
@@ -90,6 +99,26 @@ interface StackedSpace {
   panelHeights: PanelHeights;
   isFixed: boolean;
   showsFilmstrip: boolean;
+  hidesReviewBar: boolean;
+}
+
+/** Whether a draft leaves too little of `maxPanelHeight` for the panel's content and the review bar together. */
+export function displacesReviewBar(
+  { collapsed, notices, draft }: PanelHeights,
+  maxPanelHeight: number,
+): boolean {
+  return (
+    draft > 0 &&
+    maxPanelHeight - collapsed - notices < PANEL_CONTENT_HEIGHTS.min
+  );
+}
+
+/** The panel's height under the smallest stage. */
+export function getMaxLowerPanelHeight(
+  bodyHeight: number,
+  media: Media | undefined,
+): number {
+  return bodyHeight - STAGE_HEIGHTS.min - getControlsHeight(media);
 }
 
 /** The media's height above a normal and an enlarged panel. On a short screen, the stage yields to the panel. */
@@ -100,13 +129,17 @@ export function divideStackedHeight({
   panelHeights,
   isFixed,
   showsFilmstrip,
+  hidesReviewBar,
 }: StackedSpace): { mediaHeight: number; enlargedMediaHeight: number } {
   const preferredHeight =
     getStackedMediaHeight(windowSize, media, isFixed) +
     (showsFilmstrip ? FILMSTRIP_HEIGHT : 0);
-  const panelHeight = isFixed
-    ? TALLEST_COLLAPSED_PANEL_HEIGHT
-    : panelHeights.collapsed + panelHeights.notices;
+  const { collapsed, notices, draft, reviewBar } = panelHeights;
+  const fullPanelHeight = isFixed
+    ? TALLEST_COLLAPSED_PANEL_HEIGHT +
+      Math.max(0, draft - RESTING_COMPOSER_HEIGHT)
+    : collapsed + notices;
+  const panelHeight = fullPanelHeight - (hidesReviewBar ? reviewBar : 0);
   const controlsHeight = getControlsHeight(media);
   const flexibleHeight = bodyHeight - panelHeight - controlsHeight;
   const maxStageHeight = Math.max(

@@ -15,6 +15,8 @@ import { CueList } from '../../captions/components/CueList';
 import { useChanges } from '../../changes/changesContext';
 import { ChangeList } from '../../changes/components/ChangeList';
 import { CommentComposer } from '../../comments/composer/components/CommentComposer';
+import { useIsComposing } from '../../comments/composer/hooks/useIsComposing';
+import { useRefusedEdit } from '../../comments/composer/hooks/useRefusedEdit';
 import { CommentList } from '../../comments/list/components/CommentList';
 import { OtherDraftNotice } from '../../comments/composer/components/OtherDraftNotice';
 import { useCompare } from '../../compare/compareContext';
@@ -39,7 +41,8 @@ const MIN_EDITING_HEIGHT = 190;
 
 interface Props extends Omit<PanelTabsProps, 'tabs' | 'layout'> {
   width: number;
-  enlargement: DerivedValue<number>;
+  reviewBarRetraction: DerivedValue<number>;
+  hasCompactInput: boolean;
   typingArea: PanelArea | null;
   onFocusChange: (area: PanelArea | null) => void;
   onHeightsChange: (heights: PanelHeights) => void;
@@ -49,7 +52,8 @@ interface Props extends Omit<PanelTabsProps, 'tabs' | 'layout'> {
 export function Panel({
   tab: requestedTab,
   width,
-  enlargement,
+  reviewBarRetraction,
+  hasCompactInput,
   typingArea,
   onFocusChange,
   onHeightsChange,
@@ -94,14 +98,24 @@ export function Panel({
   const collapsedHeight =
     (typingArea === null ? reviewBarHeight + headerHeight : 0) +
     (typingArea === 'content' ? MIN_EDITING_HEIGHT : composerHeight);
+  const isComposing = useIsComposing();
+  const refusedEdit = useRefusedEdit();
+  const draftHeight = isComposing || refusedEdit ? composerHeight : 0;
   useLayoutEffect(
     () =>
       onHeightsChange({
         collapsed: collapsedHeight,
         reviewBar: reviewBarHeight,
         notices: noticesHeight,
+        draft: draftHeight,
       }),
-    [collapsedHeight, reviewBarHeight, noticesHeight, onHeightsChange],
+    [
+      collapsedHeight,
+      reviewBarHeight,
+      noticesHeight,
+      draftHeight,
+      onHeightsChange,
+    ],
   );
 
   if (!asset || !version) {
@@ -113,7 +127,7 @@ export function Panel({
         <GestureDetector gesture={resize.gesture}>
           <View collapsable={false}>
             <Retractable
-              fraction={enlargement}
+              fraction={reviewBarRetraction}
               onHeightChange={setReviewBarHeight}
             >
               <View style={styles.reviewBar}>
@@ -222,6 +236,7 @@ export function Panel({
         >
           <CommentComposer
             versionNumber={compare ? version.versionNumber : undefined}
+            hasCompactInput={hasCompactInput}
           />
         </View>
       )}

@@ -16,7 +16,12 @@ import { usePanelLayout } from '../hooks/usePanelLayout';
 import { usePlayerKeys } from '../hooks/usePlayerKeys';
 import { useTypingArea } from '../hooks/useTypingArea';
 import { useUncoveredHeight } from '../hooks/useUncoveredHeight';
-import { chooseLayout, getSidePanelWidth, isShortWindow } from '../layoutRules';
+import {
+  chooseLayout,
+  getSidePanelWidth,
+  hasRoomForFullInput,
+  isShortWindow,
+} from '../layoutRules';
 import { usePlayer } from '../playerContext';
 import type { PanelTab } from '../tabLayout';
 import { Concealable } from './Concealable';
@@ -169,7 +174,10 @@ export function PlayerLayout({
               <Panel
                 tab={tab}
                 resize={panelLayout.resize}
-                enlargement={panelLayout.enlargement}
+                reviewBarRetraction={panelLayout.reviewBarRetraction}
+                hasCompactInput={
+                  typingArea === null && !hasRoomForFullInput(windowSize)
+                }
                 width={panelWidth}
                 isShort={isShort}
                 isCollapsible={isStacked}

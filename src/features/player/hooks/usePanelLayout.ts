@@ -10,7 +10,12 @@ import { usePreference } from '../../../shared/preferences/preferenceStore';
 import { TABLET_MIN_WIDTH } from '../../../shared/theme/metrics';
 import { useCompare } from '../../compare/compareContext';
 import type { Size } from '../../playback/zoomGeometry';
-import { divideStackedHeight, type PanelHeights } from '../layoutRules';
+import {
+  displacesReviewBar,
+  divideStackedHeight,
+  getMaxLowerPanelHeight,
+  type PanelHeights,
+} from '../layoutRules';
 import { usePlayer } from '../playerContext';
 import { AUTO_ADVANCE_PREFERENCE } from '../preferences';
 import { usePanelResize, type PanelResize } from './usePanelResize';
@@ -27,9 +32,9 @@ interface Options {
 
 interface PanelLayout {
   resize: PanelResize;
-  /** From 0 to 1, as the panel grows past its normal size. */
-  enlargement: DerivedValue<number>;
-  /** The same, but 0 unless the panel is under the media. */
+  /** From 0 to 1, as the panel grows past its normal size or a draft needs the room. */
+  reviewBarRetraction: DerivedValue<number>;
+  /** From 0 to 1, as a panel under the media grows past its normal size. */
   mediaRetraction: DerivedValue<number>;
   mediaStyle: AnimatedStyle<ViewStyle>;
   panelStyle: AnimatedStyle<ViewStyle>;
@@ -51,21 +56,30 @@ export function usePanelLayout({
     collapsed: 0,
     reviewBar: 0,
     notices: 0,
+    draft: 0,
   });
+  const hidesReviewBar =
+    typingArea === null &&
+    displacesReviewBar(
+      panelHeights,
+      isStacked
+        ? getMaxLowerPanelHeight(space.bodyHeight, version)
+        : space.bodyHeight,
+    );
+  const collapsedHeight =
+    panelHeights.collapsed - (hidesReviewBar ? panelHeights.reviewBar : 0);
   const { mediaHeight, enlargedMediaHeight } = divideStackedHeight({
     ...space,
     media: version,
     panelHeights,
+    hidesReviewBar,
     isFixed: advancesAutomatically || isComparing,
   });
   const retractableHeight = mediaHeight - enlargedMediaHeight;
   const resize = usePanelResize(
     {
       up: retractableHeight + panelHeights.reviewBar,
-      down: Math.max(
-        1,
-        space.bodyHeight - mediaHeight - panelHeights.collapsed,
-      ),
+      down: Math.max(1, space.bodyHeight - mediaHeight - collapsedHeight),
     },
     isStacked,
     // A phone has room for two pictures only above a collapsed panel.
@@ -78,6 +92,9 @@ export function usePanelLayout({
   const { progress } = resize;
   const sharesSpace = isStacked && showsPanel && typingArea !== 'composer';
   const enlargement = useDerivedValue(() => Math.max(0, -progress.get()));
+  const reviewBarRetraction = useDerivedValue(() =>
+    hidesReviewBar ? 1 : enlargement.get(),
+  );
   const mediaRetraction = useDerivedValue(() =>
     sharesSpace ? enlargement.get() : 0,
   );
@@ -88,13 +105,13 @@ export function usePanelLayout({
     flexGrow: sharesSpace ? Math.max(0, progress.get()) : 1,
   }));
   const panelStyle = useAnimatedStyle(() => ({
-    flexBasis: isStacked && showsPanel ? panelHeights.collapsed : 'auto',
+    flexBasis: isStacked && showsPanel ? collapsedHeight : 'auto',
     flexGrow: sharesSpace ? 1 - Math.max(0, progress.get()) : 0,
   }));
 
   return {
     resize,
-    enlargement,
+    reviewBarRetraction,
     mediaRetraction,
     mediaStyle,
     panelStyle,

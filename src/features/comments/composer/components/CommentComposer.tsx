@@ -33,10 +33,15 @@ import { SendButton } from './SendButton';
 interface Props {
   /** Set while two versions are on screen, to say which one takes the comment. */
   versionNumber?: number;
+  /** The input scrolls after two lines instead of four. */
+  hasCompactInput?: boolean;
 }
 
 /** One line at rest. It gains a toolbar and Send once the user starts a comment. */
-function DraftEditor({ versionNumber }: Props): ReactNode {
+function DraftEditor({
+  versionNumber,
+  hasCompactInput = false,
+}: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('comments');
   const { store } = useCommentSession();
@@ -75,6 +80,7 @@ function DraftEditor({ versionNumber }: Props): ReactNode {
       <View style={styles.inputRow}>
         <ComposerInput
           versionNumber={versionNumber}
+          isCompact={hasCompactInput}
           text={composerText.text}
           selection={composerText.caretRequest}
           isInvalid={draftError !== undefined}

@@ -31,6 +31,7 @@ interface Props {
   /** Undefined leaves the caret to the input. */
   selection: TextSelection | undefined;
   isInvalid: boolean;
+  isCompact: boolean;
   versionNumber: number | undefined;
   onChangeText: (text: string) => void;
   onChangeSelection: (selection: TextSelection) => void;
@@ -41,6 +42,7 @@ export function ComposerInput({
   text,
   selection,
   isInvalid,
+  isCompact,
   versionNumber,
   onChangeText,
   onChangeSelection,
@@ -119,7 +121,11 @@ export function ComposerInput({
         }
         onFocus={handleFocus}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, AUTO_GROW_STYLE]}
+        style={[
+          styles.input,
+          isCompact && styles.compactInput,
+          AUTO_GROW_STYLE,
+        ]}
       />
     </View>
   );
@@ -151,4 +157,5 @@ const useStyles = defineStyles(colors => ({
     lineHeight: 20,
     color: colors.ink,
   },
+  compactInput: { maxHeight: 62 },
 }));

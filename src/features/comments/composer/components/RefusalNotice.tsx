@@ -7,33 +7,25 @@ import { Button } from '../../../../shared/ui/Button';
 import { InlineError } from '../../../../shared/ui/InlineError';
 import { Text } from '../../../../shared/ui/Text';
 import { useShowToast } from '../../../../shared/ui/Toast';
-import { isCommentEdit } from '../../../../sync/state';
-import { useSync, useSyncState } from '../../../../sync/syncContext';
+import { useSync } from '../../../../sync/syncContext';
 import { describeCommentEdit } from '../../describeCommentEdit';
 import { restoreDraft } from '../../drafts/draftRequest';
 import { isComposerInUse } from '../../drafts/drafts';
 import { useDraftAccess } from '../../drafts/useDraft';
 import { useCommentTarget } from '../../session/sessionContext';
 import { useCrop } from '../../session/useCrop';
+import { useRefusedEdit } from '../hooks/useRefusedEdit';
 
-/** The oldest comment edit on this version that the server refused, with a way to try again. */
+/** A comment edit that the server refused, with a way to try again. */
 export function RefusalNotice(): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation(['comments', 'common']);
   const sync = useSync();
   const showToast = useShowToast();
-  const { asset, version } = useCommentTarget();
+  const { version } = useCommentTarget();
   const { getDraft, dispatchDraft } = useDraftAccess();
   const { setCrop } = useCrop(version);
-  const edit = useSyncState(({ refusedEdits }) =>
-    refusedEdits
-      .filter(isCommentEdit)
-      .find(candidate =>
-        candidate.type === 'createComment' && !candidate.request.parentId
-          ? candidate.request.versionId === version.versionId
-          : candidate.assetId === asset.id,
-      ),
-  );
+  const edit = useRefusedEdit();
   if (!edit) {
     return null;
   }
