@@ -4,6 +4,8 @@
   position: fixed;
   inset: 0;
   z-index: -1;
+  padding: env(safe-area-inset-top) env(safe-area-inset-right) 0
+    env(safe-area-inset-left);
   color: light-dark(#5a636e, #9da3ac);
   background: light-dark(#f6f7f9, #101113);
   overflow-wrap: anywhere;

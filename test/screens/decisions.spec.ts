@@ -7,9 +7,6 @@ import { setStatus, withdrawDecision } from '../support/teamSteps';
 import { seedVersion } from '../support/versions';
 import { captureScreen, captureSheet } from './support/captureScreen';
 
-// The Inbox's count is a badge on its icon.
-const BADGE_OPTIONS = { allowedFaults: /icon "Inbox, \d+ unread"/ };
-
 test('a Status of Approved that the verdict contradicts', async ({
   studio,
   openApp,
@@ -31,10 +28,10 @@ test('a Status of Approved that the verdict contradicts', async ({
   await reviewerPage.close();
 
   const page = await openBrowser(openApp, studio);
-  await captureScreen(page, 'verdict-tile', BADGE_OPTIONS);
+  await captureScreen(page, 'verdict-tile');
   await page.goto('/app/inbox');
   await page.getByText(/set aside a decision/).waitFor();
-  await captureScreen(page, 'verdict-inbox', BADGE_OPTIONS);
+  await captureScreen(page, 'verdict-inbox');
 
   await page.goto(getPlayerPath(asset));
   await captureSheet(page, /^Decisions/, 'verdict-history');

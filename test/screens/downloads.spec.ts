@@ -75,10 +75,7 @@ test('export and offline storage', async ({ openApp, studio }) => {
     await getButton(offlinePage, 'Keep offline').tap();
     await waitForSheetToClose(offlinePage);
   }
-  // A folder's mark and the Inbox's count are badges on their icons.
-  await captureScreen(offlinePage, 'offline-marks', {
-    allowedFaults: /icon "(Kept offline|Inbox, \d+ unread)"/,
-  });
+  await captureScreen(offlinePage, 'offline-marks');
   await offlinePage.getByRole('tab', { name: 'Account' }).tap();
   await getButton(offlinePage, /^Offline storage/).tap();
   await expect(getTransferRows(offlinePage)).toHaveCount(6);

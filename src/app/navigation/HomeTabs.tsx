@@ -2,8 +2,10 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
@@ -19,6 +21,11 @@ import type {
   TabParams,
 } from '../../shared/navigation/routes';
 import { TabBar } from './TabBar';
+
+// In a browser, the navigator only covers the other tabs, so their controls stay in the tab order.
+const INACTIVE_STYLE = Platform.select<object>({
+  web: { visibility: 'hidden' },
+});
 
 const Tabs = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<ProjectsStackParams>();
@@ -38,11 +45,14 @@ function ProjectsStack(): ReactNode {
 }
 
 /** The tab bar already covers the bottom safe area. */
-function AboveTabBar({ children }: { children: ReactNode }): ReactNode {
+function TabContent({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   return (
     <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
-      {children}
+      <View style={[styles.content, !isFocused && INACTIVE_STYLE]}>
+        {children}
+      </View>
     </SafeAreaInsetsContext>
   );
 }
@@ -55,7 +65,7 @@ const renderScreenLayout = ({
   children,
 }: {
   children: ReactNode;
-}): ReactElement => <AboveTabBar>{children}</AboveTabBar>;
+}): ReactElement => <TabContent>{children}</TabContent>;
 
 export function HomeTabs(): ReactNode {
   return (
@@ -72,3 +82,5 @@ export function HomeTabs(): ReactNode {
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -69,7 +69,7 @@ function TabButton({
         {label}
       </Text>
       {badgeCount > 0 && (
-        <View style={styles.badge}>
+        <View testID="icon-badge" style={styles.badge}>
           <Text
             size={11}
             weight="bold"

@@ -62,16 +62,18 @@ export function SkeletonList({
   const styles = useStyles();
   return (
     <View style={[styles.list, !fullWidth && styles.column]}>
-      {range(rowCount).map(index => (
-        <View key={index} style={styles.row}>
-          {range(columnCount).map(column => (
-            <Fragment key={column}>
-              <SkeletonBlock style={thumbnailSize} />
-              <SkeletonLines />
-            </Fragment>
-          ))}
-        </View>
-      ))}
+      <View style={styles.rows}>
+        {range(rowCount).map(index => (
+          <View key={index} style={styles.row}>
+            {range(columnCount).map(column => (
+              <Fragment key={column}>
+                <SkeletonBlock style={thumbnailSize} />
+                <SkeletonLines />
+              </Fragment>
+            ))}
+          </View>
+        ))}
+      </View>
       <Spinner />
     </View>
   );
@@ -81,6 +83,7 @@ const useStyles = defineStyles(colors => ({
   block: { borderRadius: RADIUS.sm, backgroundColor: colors.well },
   spinner: { margin: SPACE.md },
   list: { flex: 1, overflow: 'hidden' },
+  rows: { flexShrink: 1, overflow: 'hidden' },
   column: LIST_COLUMN,
   row: {
     flexDirection: 'row',

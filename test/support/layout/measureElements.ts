@@ -13,7 +13,7 @@ export interface MeasuredElement {
   visibleBox: Box;
   /** The part of `box` that scrolling can bring on screen, inside the safe area. */
   reachableBox: Box;
-  /** Layers pass over each other by design: a list, a toast, and the screen that holds them. */
+  /** Layers pass over each other by design: a list, a toast, an icon's badge, and the screen that holds them. */
   layerIndex: number;
   /** It is in a row that scrolls sideways and has not been scrolled. */
   isInUnscrolledRow: boolean;
@@ -48,6 +48,10 @@ export function measureElements(insets: Box): string {
     right: innerWidth - insets.right,
     bottom: innerHeight - insets.bottom,
   };
+  // As in a mail. The app's pages scroll only inside their lists.
+  const isDocumentScrollable =
+    getComputedStyle(document.body).overflowY === 'visible' &&
+    document.documentElement.scrollHeight > innerHeight;
   const textMeasurer = document.createElement('canvas').getContext('2d');
   const elements: MeasuredElement[] = [];
   const layers: Element[] = [];
@@ -80,7 +84,7 @@ export function measureElements(insets: Box): string {
 
   const findLayer = memoize(
     element =>
-      element.closest('[role=status][aria-live]') ??
+      element.closest('[role=status][aria-live], [data-testid=icon-badge]') ??
       listClippers(element.parentElement).find(({ overflowY }) =>
         isScrolling(overflowY),
       )?.element ??
@@ -113,6 +117,7 @@ export function measureElements(insets: Box): string {
           applyBounds(clipper.bounds);
         }
       }
+      canScroll ||= start === 'top' && isDocumentScrollable;
       applyBounds(screen);
     }
     return { visibleBox, reachableBox, isInUnscrolledRow };

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import type { Invitation } from '../../../../domain/schemas/members';
 import { useApi } from '../../../shared/api/viewerContext';
 import { SPACE } from '../../../shared/theme/metrics';
@@ -8,6 +8,9 @@ import { ConfirmSheet } from '../../../shared/ui/ConfirmSheet';
 import { useSync } from '../../../sync/syncContext';
 import { declineInvitation } from '../api/projectsApi';
 import { InvitationCard } from './InvitationCard';
+
+/** The header, the tabs above the projects and the tab bar. */
+const BARS_HEIGHT = 140;
 
 /** The invitations that await the user's answer. */
 export function InvitationList({
@@ -18,6 +21,8 @@ export function InvitationList({
   const { t } = useTranslation('members');
   const api = useApi();
   const sync = useSync();
+  // The projects keep half of the room.
+  const maxHeight = (useWindowDimensions().height - BARS_HEIGHT) / 2;
   // Kept after closing, so that the sheet keeps its text while it slides out.
   const [invitationToDecline, setInvitationToDecline] = useState<Invitation>();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -28,7 +33,7 @@ export function InvitationList({
         <ScrollView
           scrollsToTop={false}
           alwaysBounceVertical={false}
-          style={styles.list}
+          style={[styles.list, { maxHeight }]}
           contentContainerStyle={styles.content}
         >
           {invitations.map(invitation => (
@@ -65,7 +70,7 @@ export function InvitationList({
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, flexShrink: 0, maxHeight: '42%' },
+  list: { flexGrow: 0, flexShrink: 0 },
   content: {
     gap: SPACE.sm,
     paddingHorizontal: SPACE.md,

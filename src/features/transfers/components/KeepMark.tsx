@@ -21,7 +21,13 @@ export function KeepMark({
   }
   const { icon, color, label } = getKeepAppearance(status);
   return (
-    <View accessible role="img" aria-label={label} style={styles.mark}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      testID="icon-badge"
+      style={styles.mark}
+    >
       <Icon name={icon} size={MARK_SIZE} color={color} />
     </View>
   );

@@ -83,11 +83,13 @@ export function PostedMarks(geometry: PictureGeometry): ReactNode {
     const name = formatAuthorName(comment);
     const seriesIcon =
       series === 'project' ? undefined : AUDIENCE_ICONS[series];
-    const label = t(`pins.${textKey}.label`, { number: pinNumber ?? '', name });
     const versionName =
       origin && t('earlier.version', { number: origin.version.versionNumber });
     const shareName =
       hasSeveralShares && shareId && (formatShareName(shareId, shares) ?? name);
+    // Voice control needs the label to contain all of the pin's text, in order.
+    const pinText = compact([pinNumber, versionName, shareName]).join(', ');
+    const label = t(`pins.${textKey}.label`, { number: pinText, name });
     return (
       anchor && (
         <AnchorMark
@@ -98,7 +100,7 @@ export function PostedMarks(geometry: PictureGeometry): ReactNode {
           number={pinNumber}
           icon={pinNumber === null ? 'schedule-outline' : seriesIcon}
           caption={compact([versionName, shareName]).join(' · ') || undefined}
-          label={compact([label, versionName]).join(', ')}
+          label={label}
           isSelected={id === selectedId}
           onPress={() => selectComment(id)}
         />
