@@ -109,7 +109,7 @@ function QueueStatus(): ReactNode {
           size={13}
           color="inkSoft"
           tabular
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.detail}
         >
           {detail}
