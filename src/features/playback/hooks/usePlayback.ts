@@ -98,7 +98,7 @@ export function usePlayback(
 ): Playback {
   const { frameSeekPoint } = useDevice();
   const isOnline = useIsOnline();
-  const { api, mediaGrant } = useViewer();
+  const { api, mediaGrant, watermark } = useViewer();
   const signingPeriodStartMs = useContext(SigningPeriodContext);
   const [isLooping] = usePreference(LOOP_PREFERENCE);
   const ownSettings = useViewSettings(assetId);
@@ -121,7 +121,8 @@ export function usePlayback(
       findResumePoint(version?.versionId),
     );
     controller.store.setState({
-      bitsPerSecond: api.bandwidth.getBitsPerSecond(),
+      // A watermarked video starts at the size that is quickest to encode, and steps up once buffered.
+      bitsPerSecond: watermark ? 0 : api.bandwidth.getBitsPerSecond(),
     });
     return { assetId, controller };
   };
