@@ -108,16 +108,15 @@ export async function enqueueJobOnce<Payload>(
     ) where not exists (select from graphile_worker.jobs where key = ${key})`);
 }
 
+type QueuedJob = { id: string; isRunning: boolean; priority: number };
+
 /** Null once the job has left the queue. */
 export async function findJob(
   executor: Executor,
   key: string,
-): Promise<{ isRunning: boolean; priority: number } | null> {
-  const { rows } = await executor.execute<{
-    isRunning: boolean;
-    priority: number;
-  }>(
-    sql`select locked_at is not null as "isRunning", priority from graphile_worker.jobs where key = ${key}`,
+): Promise<QueuedJob | null> {
+  const { rows } = await executor.execute<QueuedJob>(
+    sql`select id, locked_at is not null as "isRunning", priority from graphile_worker.jobs where key = ${key}`,
   );
   return rows[0] ?? null;
 }

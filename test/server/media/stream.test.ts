@@ -61,12 +61,12 @@ async function listStreamFiles(streamUrl) {
   return keys.map(key => key.split('/')[2]).sort();
 }
 
-async function listSegmentJobs(streamUrl) {
+async function listSegmentJobs(streamUrl, column = 'fileName') {
   const keyPrefix = getStreamDirectory(streamUrl).replace('/stream-', ':');
   const { rows } = await server.db.execute(sql`
-    select split_part(key, '/', 2) as "fileName" from graphile_worker.jobs
+    select id, split_part(key, '/', 2) as "fileName" from graphile_worker.jobs
     where key like ${`${keyPrefix}/%.m4s`} order by key`);
-  return rows.map(row => row.fileName);
+  return rows.map(row => row[column]);
 }
 
 function seedStreamFile(streamUrl, fileName) {
@@ -291,6 +291,12 @@ describe('with no free worker', () => {
   const countQueuedSegments = async () =>
     (await listSegmentJobs(streamUrl)).length;
 
+  async function completeJob(fileName) {
+    seedStreamFile(streamUrl, fileName);
+    await server.db.execute(sql`
+      select graphile_worker.remove_job(key) from graphile_worker.jobs where key like ${`%/${fileName}`}`);
+  }
+
   /** Leaves as many requests waiting as one viewer may. */
   async function startScrub() {
     const controller = new AbortController();
@@ -309,15 +315,21 @@ describe('with no free worker', () => {
     const response = requestStreamFile(visit.streamUrl, 'audio-1.m4s');
     await expect.poll(countQueuedSegments).toBe(1);
     await studio.admin.post(`/shares/${visit.share.id}/revoke`);
-    seedStreamFile(streamUrl, 'audio-1.m4s');
-    await server.db.execute(sql`
-      select graphile_worker.remove_job(key) from graphile_worker.jobs where key like '%/audio-1.m4s'`);
+    await completeJob('audio-1.m4s');
     expect((await response).status).toBe(404);
   });
 
   test('abandoned requests leave no job', async () => {
     (await startScrub()).abort();
     await expect.poll(countQueuedSegments).toBe(0);
+  });
+
+  test('a request that is aborted and repeated gets its segment', async () => {
+    (await startScrub()).abort();
+    const response = requestStreamFile(streamUrl, '360p-5.m4s');
+    await expect.poll(() => listSegmentJobs(streamUrl)).toEqual(['360p-5.m4s']);
+    await completeJob('360p-5.m4s');
+    expect((await response).status).toBe(200);
   });
 
   test("a request past the viewer's limit is refused, and queues nothing", async () => {
@@ -336,6 +348,13 @@ describe('with no free worker', () => {
       await readSeededSegment(streamUrl, '360p-1.m4s');
       await readSeededSegment(streamUrl, '360p-6.m4s');
       expect(await listSegmentJobs(streamUrl)).toEqual(['360p-7.m4s']);
+    });
+
+    test('is not queued anew by a repeated request', async () => {
+      await readSeededSegment(streamUrl, '360p-1.m4s');
+      const [jobId] = await listSegmentJobs(streamUrl, 'id');
+      await readSeededSegment(streamUrl, '360p-1.m4s');
+      expect(await listSegmentJobs(streamUrl, 'id')).toEqual([jobId]);
     });
 
     test('stays for another viewer at the same position', async () => {

@@ -50,16 +50,20 @@ export async function runWhileWanted(
 }
 
 /** Runs the task of a job that viewers await, until `cancelJob` removes `jobKey`. */
-export function runWhileQueued(
+export async function runWhileQueued(
   services: Services,
   jobKey: string,
   signal: AbortSignal,
   task: (signal: AbortSignal) => Promise<void>,
 ): Promise<void> {
+  const findJobId = async (): Promise<string | undefined> =>
+    (await findJob(services.db, jobKey))?.id;
+  // After a cancellation, a new job may take the key before the next check.
+  const jobId = await findJobId();
   const supervision = {
     signal,
     intervalMs: CANCELLATION_CHECK_INTERVAL_MS,
-    checkIsWanted: async () => (await findJob(services.db, jobKey)) !== null,
+    checkIsWanted: async () => jobId !== undefined && (await findJobId()) === jobId,
   };
   return runWhileWanted(services, supervision, task);
 }

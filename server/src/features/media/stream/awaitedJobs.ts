@@ -12,8 +12,9 @@ const DEFAULT_LIMITS: WaitLimits = {
 const MAX_WAIT_MS = 20_000;
 // A player that disconnects later than this may only have timed out, and will ask again.
 const MIN_PLAYER_TIMEOUT_MS = 5000;
-const RUNNING_POLL_INTERVAL_MS = 15;
-const QUEUED_POLL_INTERVAL_MS = 80;
+const POLL_INTERVAL_MS = 50;
+// At every seek, a pause included, hls.js aborts its request and may repeat it at once.
+const MAX_POLLS_WITHOUT_WAITER = 3;
 
 export interface WaitLimits {
   maxViewerRequests: number;
@@ -30,14 +31,14 @@ export interface Waiter {
 interface AwaitedJob {
   mediaId: string;
   waiters: Waiter[];
-  completion: Promise<void>;
+  outcome: Promise<'ended' | 'abandoned'>;
 }
 
 /** By job key. All requests of this process for one file share one entry, and so one poll. */
 const awaitedJobs = new Map<string, AwaitedJob>();
 
 export function isJobAwaited(key: string): boolean {
-  return awaitedJobs.has(key);
+  return listConnected(awaitedJobs.get(key)?.waiters ?? []).length > 0;
 }
 
 function listConnected(waiters: Waiter[]): Waiter[] {
@@ -65,15 +66,17 @@ async function pollJob(
   db: Executor,
   key: string,
   waiters: Waiter[],
-): Promise<void> {
+): AwaitedJob['outcome'] {
   const startMs = performance.now();
+  let pollsWithoutWaiter = 0;
   for (let job = await findJob(db, key); job; job = await findJob(db, key)) {
     const waitedMs = performance.now() - startMs;
-    if (listConnected(waiters).length === 0) {
+    pollsWithoutWaiter = listConnected(waiters).length > 0 ? 0 : pollsWithoutWaiter + 1;
+    if (pollsWithoutWaiter > MAX_POLLS_WITHOUT_WAITER) {
       if (!job.isRunning || waitedMs < MIN_PLAYER_TIMEOUT_MS) {
         await cancelJob(db, key);
       }
-      throw createBusyError();
+      return 'abandoned';
     }
     if (waitedMs > MAX_WAIT_MS) {
       throw createBusyError();
@@ -81,34 +84,40 @@ async function pollJob(
     if (!job.isRunning && job.priority === PRIORITIES.lookahead) {
       await setJobPriority(db, key, PRIORITIES.backlog);
     }
-    await setTimeout(
-      job.isRunning ? RUNNING_POLL_INTERVAL_MS : QUEUED_POLL_INTERVAL_MS,
-    );
+    await setTimeout(POLL_INTERVAL_MS);
   }
+  return 'ended';
 }
 
 /**
  * Runs `enqueue`, and resolves once the job with `key` has left the queue. The job is cancelled if all
  * its waiters disconnect. Rejects with a 503 past a limit.
  */
-export function awaitJob(
+export async function awaitJob(
   db: Executor,
   { mediaId, key }: { mediaId: string; key: string },
   waiter: Waiter,
   enqueue: () => Promise<void>,
 ): Promise<void> {
-  const awaitedJob = awaitedJobs.get(key);
-  if (awaitedJob) {
-    awaitedJob.waiters.push(waiter);
-    return awaitedJob.completion;
+  let awaitedJob = awaitedJobs.get(key);
+  if (!awaitedJob) {
+    if (isOverLimit(mediaId, waiter)) {
+      throw createBusyError();
+    }
+    const waiters: Waiter[] = [];
+    const polling = enqueue()
+      .then(() => pollJob(db, key, waiters))
+      .finally(() => awaitedJobs.delete(key));
+    awaitedJob = { mediaId, waiters, outcome: polling };
+    awaitedJobs.set(key, awaitedJob);
   }
-  if (isOverLimit(mediaId, waiter)) {
-    return Promise.reject(createBusyError());
+  awaitedJob.waiters.push(waiter);
+  const outcome = await awaitedJob.outcome;
+  if (!waiter.isConnected()) {
+    throw createBusyError();
   }
-  const waiters = [waiter];
-  const completion = enqueue()
-    .then(() => pollJob(db, key, waiters))
-    .finally(() => awaitedJobs.delete(key));
-  awaitedJobs.set(key, { mediaId, waiters, completion });
-  return completion;
+  // The waiter arrived during the cancellation.
+  if (outcome === 'abandoned') {
+    await awaitJob(db, { mediaId, key }, waiter, enqueue);
+  }
 }

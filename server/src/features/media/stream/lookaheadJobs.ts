@@ -22,13 +22,14 @@ export function recordLookahead(playbackId: string, key: string): void {
 export async function cancelUnusedLookahead(
   db: Executor,
   playbackId: string,
-  requestedKey: string,
+  wantedKeys: (string | undefined)[],
 ): Promise<void> {
   const key = lookaheadJobs.get(playbackId)?.key;
+  if (!key || wantedKeys.includes(key)) {
+    return;
+  }
   deleteEntry(playbackId);
   if (
-    key &&
-    key !== requestedKey &&
     !isJobAwaited(key) &&
     ![...lookaheadJobs.values()].some(job => job.key === key)
   ) {

@@ -84,19 +84,24 @@ function getPlaybackId({ viewerId }: Waiter, file: OnDemandFile): string {
   return `${viewerId} ${file.mediaId}`;
 }
 
+/** Undefined past the end of the track. */
+function describeSegment(stream: OnDemandStream, address: SegmentAddress): OnDemandFile | undefined {
+  return (
+    address.track.segments[address.index] &&
+    stream.describeFile(getSegmentFileName(address), { ...address, type: 'segment' })
+  );
+}
+
 /** Queues the segment at `address`, which the viewer will probably ask for next. */
 export async function enqueueLookahead(
   { services, loadCached, waiter }: FileRequest,
   stream: OnDemandStream,
   address: SegmentAddress,
 ): Promise<void> {
-  if (!address.track.segments[address.index]) {
+  const file = describeSegment(stream, address);
+  if (!file) {
     return;
   }
-  const file = stream.describeFile(getSegmentFileName(address), {
-    ...address,
-    type: 'segment',
-  });
   const isQueued = await loadCached(
     `lookahead ${file.storageKey}`,
     async () => {
@@ -132,19 +137,18 @@ export async function requestOnDemandFile(
     return null;
   }
   const file = stream.describeFile(fileName, target);
-  const address =
-    target.type === 'segment' && hasLookahead(tracks, target.track) && target;
-  if (address) {
+  const next = target.type === 'segment' &&
+    hasLookahead(tracks, target.track) && { ...target, index: target.index + 1 };
+  if (next) {
     await cancelUnusedLookahead(
       request.services.db,
       getPlaybackId(request.waiter, file),
-      file.jobKey,
+      [file.jobKey, describeSegment(stream, next)?.jobKey],
     );
   }
   await waitUntilStored(request, file);
-  if (address) {
-    const { track, index } = address;
-    await enqueueLookahead(request, stream, { track, index: index + 1 });
+  if (next) {
+    await enqueueLookahead(request, stream, next);
   }
   return file.storageKey;
 }
