@@ -1,5 +1,7 @@
+import { availableParallelism } from 'node:os';
 import { execa } from 'execa';
 import { PreviewError } from './previewErrors';
+import { ToolScheduler } from './toolScheduler';
 
 const MEMORY_LIMIT_KIB = 8 * 1024 * 1024;
 const MAX_OUTPUT_BYTES = 256 * 1024 * 1024;
@@ -15,15 +17,18 @@ const DISK_FULL_PATTERN = /No space left on device|Disk quota exceeded/i;
 
 // Runs `nice -n "$@"` under the memory limit, and kills it when stdin closes. The kernel closes
 // stdin when the worker dies, so not even a SIGKILL of the worker leaves a transcode running.
+// Each line of stdin names a signal for it.
 const SUPERVISOR_SCRIPT = `
 ulimit -d ${MEMORY_LIMIT_KIB} 2>/dev/null
 exec 3<&0
 nice -n "$@" & tool=$!
 exec 2>/dev/null
-{ read -r line <&3; kill -KILL $tool; } & watcher=$!
+{ while read -r name <&3; do kill -$name $tool; done; kill -KILL $tool; } & watcher=$!
 wait $tool; status=$?
 kill -KILL $watcher; wait
 exit $status`;
+
+const scheduler = new ToolScheduler(availableParallelism());
 
 export interface ToolContext {
   /** The tool's working directory, which receives its outputs. */
@@ -62,6 +67,10 @@ export async function runTool(
   const killTool = (): void => {
     subprocess.stdin.end();
   };
+  const unregisterTool = scheduler.registerTool({
+    niceness,
+    sendSignal: name => subprocess.stdin.writable && subprocess.stdin.write(`${name}\n`),
+  });
   let hasTimedOut = false;
   const timer = setTimeout(() => {
     hasTimedOut = true;
@@ -71,6 +80,7 @@ export async function runTool(
   const { exitCode, stdout, stderr = '' } = await subprocess;
   signal.removeEventListener('abort', killTool);
   clearTimeout(timer);
+  unregisterTool();
 
   signal.throwIfAborted();
   if (hasTimedOut) {
