@@ -8,6 +8,12 @@ export default defineConfig({
       'dev/buildProcesses.ts',
       'test/support/createTemplateDatabase.ts',
     ],
+    tags: [
+      {
+        name: 'ffmpeg',
+        description: "One test for each command or output that differs between FFmpeg's versions.",
+      },
+    ],
     experimental: { fsModuleCache: true },
     maxWorkers: WORKER_COUNT,
     // Importing the server takes longer than most test files run.

@@ -100,10 +100,11 @@ export async function checkTones(
 }
 
 function sumProducts(first: Float32Array, second: Float32Array) {
-  return first.reduce(
-    (total, sample, index) => total + sample * (second[index] ?? 0),
-    0,
-  );
+  let total = 0;
+  for (let index = 0; index < first.length; index++) {
+    total += first[index] * (second[index] ?? 0);
+  }
+  return total;
 }
 
 function measureEnergy(channels: Float32Array[]) {

@@ -1,6 +1,5 @@
 import { beforeAll, describe, expect, test } from 'vitest';
-import { waitForProcessing } from '../../../dev/uploadFile';
-import { holdEncodes } from '../../support/heldEncodes';
+import { holdEncodes, runHeldEncodes } from '../../support/heldEncodes';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import { listSegments, uploadForGuest } from '../../support/streamSteps';
 import { getStoredPath } from './inspection';
@@ -15,20 +14,25 @@ const MAX_SOUND_ERROR = 0.03;
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
 const studio = setUpStudio(server, beforeAll);
+beforeAll(async () => {
+  await holdEncodes(server);
+});
 
 // Each picture lasts 31 s, which is long enough for two pieces.
 const CLIPS = [
-  ['23.976 fps', { rate: '24000/1001', frameCount: 743 }],
+  ['23.976 fps', { rate: '24000/1001', frameCount: 743,
+      // This sound crosses the join of the pieces.
+      seconds: 23.5,
+      soundSegmentIndexes: [9, 10],
+ }],
   [
     '25 fps, a late picture and 44.1 kHz',
     {
       rate: '25',
       frameCount: 765,
       pictureDelaySeconds: 0.4,
-      // This sound crosses the join of the pieces.
-      seconds: 23.5,
-      soundSegmentIndexes: [9, 10],
       audioArguments: '-c:a pcm_s16le -ar 44100',
+      tags: 'ffmpeg',
     },
   ],
   [
@@ -50,34 +54,21 @@ const CLIPS = [
   ],
 ];
 
-let uploads;
-beforeAll(async () => {
-  const releaseEncodes = await holdEncodes(server);
-  uploads = await Promise.all(
-    CLIPS.map(async ([, options]) => {
-      const path = await createTimedClip({ seconds: 4.5, ...options });
-      return { ...(await uploadForGuest(studio, path)), options, path };
-    }),
-  );
-  await releaseEncodes();
-});
-
-describe.each(CLIPS)('a clip with %s', (_description, options) => {
-  const { soundSegmentIndexes = [0, 1] } = options;
+for (const [description, { tags = [], soundSegmentIndexes = [0, 1], ...options }] of CLIPS) {
+describe(`a clip with ${description}`, { tags }, () => {
   let sourceFrames;
   let streamed;
   let streamUrl;
   let finished;
 
   beforeAll(async () => {
-    const upload = uploads.find(entry => entry.options === options);
-    ({ asset: streamed, streamUrl } = upload);
+    const path = await createTimedClip({ seconds: 4.5, ...options });
     // The first frame shows from time 0.
-    sourceFrames = (await readFrames(upload.path)).with(0, {
-      number: 0,
-      timeMs: 0,
-    });
-    finished = await waitForProcessing(upload.guest, streamed.id);
+    sourceFrames = (await readFrames(path)).with(0, { number: 0, timeMs: 0 });
+    const upload = await uploadForGuest(studio, path);
+    ({ asset: streamed, streamUrl } = upload);
+    await runHeldEncodes(server);
+    finished = await upload.guest.get(`/assets/${streamed.id}`);
   });
 
   const saveTrack = (trackName, indexes) =>
@@ -128,3 +119,4 @@ describe.each(CLIPS)('a clip with %s', (_description, options) => {
     expect(finished.frameTiming).toEqual(streamed.frameTiming);
   });
 });
+}

@@ -7,7 +7,7 @@ import { GREEN, LINEAR_GREEN, nameLayer, readPixel } from './stillSteps';
 
 const ACESCG_GREEN = { B: 0.1606, G: 0.4882, R: 0.2159 };
 
-test('light at alpha 0 shows', async () => {
+test('light at alpha 0 shows', { tags: 'ffmpeg' }, async () => {
   const exr = createExr([{ A: 0, ...LINEAR_GREEN }]);
   expect(await readPixel(exr)).toEqual({ color: GREEN, alpha: 255 });
 });
@@ -17,7 +17,7 @@ test('shadows keep their levels', async () => {
   expect((await readPixel(exr)).color).toEqual([3, 6, 9]);
 });
 
-test('half floats are read', async () => {
+test('half floats are read', { tags: 'ffmpeg' }, async () => {
   const path = await generateMedia(
     'Half.exr',
     '-f lavfi -i color=0x808080:s=16x8,format=gbrp -frames:v 1 -update 1 -format half -compression zip16',
@@ -32,7 +32,7 @@ test('half floats are read', async () => {
 test.each([
   ['luminance', { Y: 0.216 }],
   ['luminance with alpha', { A: 1, Y: 0.216 }],
-])('%s shows as grey', async (_description, channels) => {
+])('%s shows as grey', { tags: 'ffmpeg' }, async (_description, channels) => {
   const { color } = await readPixel(createExr([channels]));
   expect(color).toEqual([128, 128, 128]);
 });
@@ -55,6 +55,6 @@ test.each([
   ['the default layer', [{ ...LINEAR_GREEN, ...occlusion }]],
   ['the combined layer', [{ ...occlusion, ...combined, Z: 9 }]],
   ['the combined part', [occlusion, { Z: 9 }, combined, occlusion]],
-])('%s is preferred to render passes', async (_description, parts) => {
+])('%s is preferred to render passes', { tags: 'ffmpeg' }, async (_description, parts) => {
   expect((await readPixel(createExr(parts))).color).toEqual(GREEN);
 });

@@ -40,7 +40,7 @@ test.each([
   ['smpte2084', PQ_GREEN],
   ['arib-std-b67', HLG_GREEN],
 ])(
-  'ProRes tagged %s only in `colr` is tone-mapped',
+  'ProRes tagged %s only in `colr` is tone-mapped', { tags: 'ffmpeg' },
   async (transfer, samples) => {
     const asset = await ingestFile(
       studio,
@@ -56,7 +56,7 @@ test.each([
   },
 );
 
-test('DV in AVI is deinterlaced', async () => {
+test('DV in AVI is deinterlaced', { tags: 'ffmpeg' }, async () => {
   const path = await generateMedia(
     'tape.avi',
     `-f lavfi -i color=white:s=80x480:r=60000/1001:d=0.2,pad=1440:480:600,crop=720:480:30*n:0,interlace=scan=bff:lowpass=0
@@ -77,7 +77,7 @@ test('IMX is shown without its blanking lines', async () => {
   expect(listFailures(await checkBlanking({ asset }))).toEqual([]);
 });
 
-test('Dolby Vision profile 5 says that it cannot be shown', async () => {
+test('Dolby Vision profile 5 says that it cannot be shown', { tags: 'ffmpeg' }, async () => {
   const bytes = await readFile(await createClip());
   const boxOffset = bytes.indexOf('pasp');
   bytes.write('dvcC', boxOffset);
@@ -93,7 +93,7 @@ test('Dolby Vision profile 5 says that it cannot be shown', async () => {
 test('a browser recording lasts until its sound ends', async () => {
   const path = await generateMedia(
     'recording.webm',
-    '-f lavfi -i color=gray:s=64x36:d=0.4 -f lavfi -i sine=r=48000:d=2 -c:v libvpx -c:a libopus -live 1',
+    '-f lavfi -i color=gray:s=64x36:d=0.4 -f lavfi -i anullsrc=r=48000:cl=mono:d=2 -c:v libvpx -c:a libopus -live 1',
   );
   expect((await ingestFile(studio, path)).durationMs).toBeCloseTo(2000, -2);
 });

@@ -16,7 +16,7 @@ async function ingestOriginal(fileName: string, args: string) {
   return getStoredPath(server, key);
 }
 
-test('an untagged original that players would guess differently is tagged as its renditions were read', async () => {
+test('an untagged original that players would guess differently is tagged as its renditions were read', { tags: 'ffmpeg' }, async () => {
   const path = await ingestOriginal(
     'scope.mp4',
     `-f lavfi -i color=gray:s=1280x64:d=0.12 ${H264}`,

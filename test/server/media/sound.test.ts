@@ -47,7 +47,7 @@ async function ingestInSteps(path: Promise<string>) {
   return [asset, await waitForProcessing(guest, asset.id)];
 }
 
-describe('a master with 5.1 and Lt/Rt on mono tracks', () => {
+describe('a master with 5.1 and Lt/Rt on mono tracks', { tags: 'ffmpeg' }, () => {
   let streamed;
   let finished;
   beforeAll(async () => {
@@ -150,7 +150,7 @@ test('the true peak includes what lies between samples', async () => {
   expect((await ingestFile(studio, path)).programmes[0].truePeakDb).toBe(-6);
 });
 
-test('loud sustained sound is not distorted in any rendition', async () => {
+test('loud sustained sound is not distorted in any rendition', { tags: 'ffmpeg' }, async () => {
   const originalPath = await generateMedia(
     'loud.mov',
     `-f lavfi -i color=gray:s=400x400:r=1:d=1 -f lavfi -i aevalsrc=0.85*sin(2*PI*1000*t):c=stereo:s=48000:d=1

@@ -15,7 +15,7 @@ const createFile = async (fileName: string, args: string) =>
 const createBroadcastWav = (startSeconds: number) =>
   createFile(
     'mix.wav',
-    `-f lavfi -i sine=r=48000:d=0.6 -write_bext 1 -metadata time_reference=${Math.round(48_000 * startSeconds)}`,
+    `-f lavfi -i anullsrc=r=48000:cl=mono:d=0.6 -write_bext 1 -metadata time_reference=${Math.round(48_000 * startSeconds)}`,
   );
 
 /** Its frame count is that of 10:00:00:20 at 25 fps. */
@@ -56,7 +56,7 @@ test("a Broadcast WAV counts at the recorder's own rate", async () => {
   expect(await exportMarker(bytes, 520)).toBe('01:00:00:15');
 });
 
-test('a half-rate QuickTime timecode track is counted in full frames', async () => {
+test('a half-rate QuickTime timecode track is counted in full frames', { tags: 'ffmpeg' }, async () => {
   const bytes = await create50pClip('half.mov');
   const frameDurationOffset = bytes.lastIndexOf('tmcd') + 24;
   bytes.writeUInt32BE(

@@ -63,7 +63,7 @@ async function readChannelPeaks(path: string) {
   return [readPeak(0), readPeak(1)];
 }
 
-test('a 1080p clip gets every rendition, three thumbnails and its original', async () => {
+test('a 1080p clip gets every rendition, three thumbnails and its original', { tags: 'ffmpeg' }, async () => {
   const asset = await ingestFile(
     studio,
     await createClip({ width: 1920, height: 1080, seconds: 0.12 }),
@@ -97,7 +97,7 @@ test.each([
     true,
   ],
 ])(
-  'a clip with %s keeps each frame once, in order',
+  'a clip with %s keeps each frame once, in order', { tags: 'ffmpeg' },
   async (_description, fileName, rate, options, isVariable) => {
     const input = `-f lavfi -i color=s=64x36:r=${rate},geq=lum=60+9*N:cb=128:cr=128 -frames:v 20`;
     const asset = await ingestGenerated(fileName, `${input} ${options}`);
@@ -117,7 +117,7 @@ test.each([
   },
 );
 
-test('a rotated phone clip is upright and portrait in the rendition and the thumbnail', async () => {
+test('a rotated phone clip is upright and portrait in the rendition and the thumbnail', { tags: 'ffmpeg' }, async () => {
   const landscapePath = await generateMedia(
     'landscape.mp4',
     `${GREEN_INPUT} -vf crop=80:90,pad=160:90 ${H264}`,
@@ -151,7 +151,7 @@ test('an anamorphic clip is unsqueezed in the rendition and the thumbnail', asyn
   }
 });
 
-test('each tile of the scrub sheet shows the frame at its time, also after the picture ends', async () => {
+test('each tile of the scrub sheet shows the frame at its time, also after the picture ends', { tags: 'ffmpeg' }, async () => {
   const { scrubSheet } = await ingestGenerated(
     'steps.mov',
     `-f lavfi -i color=s=64x36:r=2:d=4.5,geq=lum=235-21.9*N:cb=128:cr=128 -f lavfi -i anullsrc=r=8000:cl=mono:d=9 -c:a pcm_s16le ${H264}`,
@@ -200,7 +200,7 @@ test.each([
   },
 );
 
-test('the colour under transparent pixels stays hidden', async () => {
+test('the colour under transparent pixels stays hidden', { tags: 'ffmpeg' }, async () => {
   const asset = await ingestGenerated('alpha.mov', TRANSPARENT_DUAL_MONO);
   expectColor(
     await readColor(await decodeFirstFrame(asset.renditionPath), 0.5, 0.75),
@@ -238,7 +238,7 @@ test('loud 5.1 sound is mixed down without clipping', async () => {
   ]);
 });
 
-test('a recording whose picture size and channels change midway keeps its length', async () => {
+test('a recording whose picture size and channels change midway keeps its length', { tags: 'ffmpeg' }, async () => {
   const createSegment = async (color: string, size: string, layout: string) =>
     readFile(
       await generateMedia(
