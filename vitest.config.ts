@@ -11,7 +11,8 @@ export default defineConfig({
     tags: [
       {
         name: 'ffmpeg',
-        description: "One test for each command or output that differs between FFmpeg's versions.",
+        description:
+          "One test for each command or output that differs between FFmpeg's versions.",
       },
     ],
     experimental: { fsModuleCache: true },

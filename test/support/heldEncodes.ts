@@ -10,5 +10,10 @@ export async function holdEncodes(server: TestServer) {
 
 /** Encodes the held videos and sounds, with no restart of the worker. Later uploads are held again. */
 export function runHeldEncodes(server: TestServer) {
-  return runQueuedJobs(server, 'encode_part', 'join_parts', 'encode_renditions');
+  return runQueuedJobs(
+    server,
+    'encode_part',
+    'join_parts',
+    'encode_renditions',
+  );
 }

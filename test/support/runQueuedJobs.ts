@@ -13,7 +13,10 @@ export async function runQueuedJobs(
       where task_id = (select id from graphile_worker._private_tasks where identifier = ${name})
       returning payload`);
     for (const { payload } of rows) {
-      await JOBS.find(job => job.name === name).run(services, payload, { isLastAttempt: false, signal: new AbortController().signal });
+      await JOBS.find(job => job.name === name).run(services, payload, {
+        isLastAttempt: false,
+        signal: new AbortController().signal,
+      });
     }
   }
 }

@@ -69,7 +69,8 @@ export async function runTool(
   };
   const unregisterTool = scheduler.registerTool({
     niceness,
-    sendSignal: name => subprocess.stdin.writable && subprocess.stdin.write(`${name}\n`),
+    sendSignal: name =>
+      subprocess.stdin.writable && subprocess.stdin.write(`${name}\n`),
   });
   let hasTimedOut = false;
   const timer = setTimeout(() => {

@@ -37,10 +37,14 @@ export class ToolScheduler {
       ({ niceness }) => niceness <= MAX_FOREGROUND_NICENESS,
     );
     const wasSaturated = this.isSaturated;
-    this.isSaturated = foreground.length * CORES_PER_FOREGROUND_TOOL >= this.coreCount;
+    this.isSaturated =
+      foreground.length * CORES_PER_FOREGROUND_TOOL >= this.coreCount;
     if (this.isSaturated && !wasSaturated) {
       this.isSuspended = true;
-      this.resumeTimer = setTimeout(() => this.resumeBackground(), MAX_SUSPENSION_MS);
+      this.resumeTimer = setTimeout(
+        () => this.resumeBackground(),
+        MAX_SUSPENSION_MS,
+      );
     }
     if (!this.isSaturated) {
       this.resumeBackground();

@@ -20,11 +20,16 @@ beforeAll(async () => {
 
 // Each picture lasts 31 s, which is long enough for two pieces.
 const CLIPS = [
-  ['23.976 fps', { rate: '24000/1001', frameCount: 743,
+  [
+    '23.976 fps',
+    {
+      rate: '24000/1001',
+      frameCount: 743,
       // This sound crosses the join of the pieces.
       seconds: 23.5,
       soundSegmentIndexes: [9, 10],
- }],
+    },
+  ],
   [
     '25 fps, a late picture and 44.1 kHz',
     {
@@ -54,69 +59,72 @@ const CLIPS = [
   ],
 ];
 
-for (const [description, { tags = [], soundSegmentIndexes = [0, 1], ...options }] of CLIPS) {
-describe(`a clip with ${description}`, { tags }, () => {
-  let sourceFrames;
-  let streamed;
-  let streamUrl;
-  let finished;
+for (const [
+  description,
+  { tags = [], soundSegmentIndexes = [0, 1], ...options },
+] of CLIPS) {
+  describe(`a clip with ${description}`, { tags }, () => {
+    let sourceFrames;
+    let streamed;
+    let streamUrl;
+    let finished;
 
-  beforeAll(async () => {
-    const path = await createTimedClip({ seconds: 4.5, ...options });
-    // The first frame shows from time 0.
-    sourceFrames = (await readFrames(path)).with(0, { number: 0, timeMs: 0 });
-    const upload = await uploadForGuest(studio, path);
-    ({ asset: streamed, streamUrl } = upload);
-    await runHeldEncodes(server);
-    finished = await upload.guest.get(`/assets/${streamed.id}`);
+    beforeAll(async () => {
+      const path = await createTimedClip({ seconds: 4.5, ...options });
+      // The first frame shows from time 0.
+      sourceFrames = (await readFrames(path)).with(0, { number: 0, timeMs: 0 });
+      const upload = await uploadForGuest(studio, path);
+      ({ asset: streamed, streamUrl } = upload);
+      await runHeldEncodes(server);
+      finished = await upload.guest.get(`/assets/${streamed.id}`);
+    });
+
+    const saveTrack = (trackName, indexes) =>
+      saveSegments(
+        server.storageDirectory,
+        streamUrl,
+        trackName,
+        indexes.map(index => ({ fileName: `${trackName}-${index}.m4s` })),
+      );
+    const getRenditionPath = () =>
+      getStoredPath(server, finished.renditions[0].key);
+
+    test('each segment of the stream has the frames of its place in the playlist', async () => {
+      const segments = await listSegments(streamUrl, '360p');
+      const indexes = [0, 1, segments.length - 2, segments.length - 1];
+      const isInSegments = ({ timeMs }) =>
+        indexes.includes(segments.findIndex(({ endMs }) => timeMs + 2 < endMs));
+      expect(await readFrames(await saveTrack('360p', indexes))).toEqual(
+        sourceFrames.filter(isInSegments),
+      );
+    });
+
+    test("the stream's sound is in sync, with no click between segments", async () => {
+      expect(
+        await measureSoundError(await saveTrack('audio', soundSegmentIndexes)),
+      ).toBeLessThan(MAX_SOUND_ERROR);
+    });
+
+    test('the rendition is joined from pieces', async () => {
+      const [mediaId] = finished.thumbKey.split('/');
+      expect(await server.services.storage.listKeys(mediaId)).toContainEqual(
+        expect.stringContaining('part1-360p.mp4'),
+      );
+    });
+
+    test('the rendition has every frame at its time', async () => {
+      expect(await readFrames(getRenditionPath())).toEqual(sourceFrames);
+    });
+
+    test("the rendition's sound is in sync, with no click", async () => {
+      expect(await measureSoundError(getRenditionPath())).toBeLessThan(
+        MAX_SOUND_ERROR,
+      );
+    });
+
+    test('the frame timing is the same before and after the renditions', () => {
+      expect(streamed.frameTiming.frameCount).toBe(sourceFrames.length);
+      expect(finished.frameTiming).toEqual(streamed.frameTiming);
+    });
   });
-
-  const saveTrack = (trackName, indexes) =>
-    saveSegments(
-      server.storageDirectory,
-      streamUrl,
-      trackName,
-      indexes.map(index => ({ fileName: `${trackName}-${index}.m4s` })),
-    );
-  const getRenditionPath = () =>
-    getStoredPath(server, finished.renditions[0].key);
-
-  test('each segment of the stream has the frames of its place in the playlist', async () => {
-    const segments = await listSegments(streamUrl, '360p');
-    const indexes = [0, 1, segments.length - 2, segments.length - 1];
-    const isInSegments = ({ timeMs }) =>
-      indexes.includes(segments.findIndex(({ endMs }) => timeMs + 2 < endMs));
-    expect(await readFrames(await saveTrack('360p', indexes))).toEqual(
-      sourceFrames.filter(isInSegments),
-    );
-  });
-
-  test("the stream's sound is in sync, with no click between segments", async () => {
-    expect(
-      await measureSoundError(await saveTrack('audio', soundSegmentIndexes)),
-    ).toBeLessThan(MAX_SOUND_ERROR);
-  });
-
-  test('the rendition is joined from pieces', async () => {
-    const [mediaId] = finished.thumbKey.split('/');
-    expect(await server.services.storage.listKeys(mediaId)).toContainEqual(
-      expect.stringContaining('part1-360p.mp4'),
-    );
-  });
-
-  test('the rendition has every frame at its time', async () => {
-    expect(await readFrames(getRenditionPath())).toEqual(sourceFrames);
-  });
-
-  test("the rendition's sound is in sync, with no click", async () => {
-    expect(await measureSoundError(getRenditionPath())).toBeLessThan(
-      MAX_SOUND_ERROR,
-    );
-  });
-
-  test('the frame timing is the same before and after the renditions', () => {
-    expect(streamed.frameTiming.frameCount).toBe(sourceFrames.length);
-    expect(finished.frameTiming).toEqual(streamed.frameTiming);
-  });
-});
 }

@@ -55,6 +55,10 @@ test.each([
   ['the default layer', [{ ...LINEAR_GREEN, ...occlusion }]],
   ['the combined layer', [{ ...occlusion, ...combined, Z: 9 }]],
   ['the combined part', [occlusion, { Z: 9 }, combined, occlusion]],
-])('%s is preferred to render passes', { tags: 'ffmpeg' }, async (_description, parts) => {
-  expect((await readPixel(createExr(parts))).color).toEqual(GREEN);
-});
+])(
+  '%s is preferred to render passes',
+  { tags: 'ffmpeg' },
+  async (_description, parts) => {
+    expect((await readPixel(createExr(parts))).color).toEqual(GREEN);
+  },
+);

@@ -40,7 +40,8 @@ test.each([
   ['smpte2084', PQ_GREEN],
   ['arib-std-b67', HLG_GREEN],
 ])(
-  'ProRes tagged %s only in `colr` is tone-mapped', { tags: 'ffmpeg' },
+  'ProRes tagged %s only in `colr` is tone-mapped',
+  { tags: 'ffmpeg' },
   async (transfer, samples) => {
     const asset = await ingestFile(
       studio,
@@ -77,18 +78,22 @@ test('IMX is shown without its blanking lines', async () => {
   expect(listFailures(await checkBlanking({ asset }))).toEqual([]);
 });
 
-test('Dolby Vision profile 5 says that it cannot be shown', { tags: 'ffmpeg' }, async () => {
-  const bytes = await readFile(await createClip());
-  const boxOffset = bytes.indexOf('pasp');
-  bytes.write('dvcC', boxOffset);
-  // Version 1.0, profile 5 with a base layer and its metadata, and compatibility 0.
-  bytes.write('01000a0d00', boxOffset + 4, 'hex');
-  expect(await ingestFile(studio, bytes)).toMatchObject({
-    previewError: PREVIEW_ERRORS.dolbyVision,
-    thumbKey: null,
-    renditions: [],
-  });
-});
+test(
+  'Dolby Vision profile 5 says that it cannot be shown',
+  { tags: 'ffmpeg' },
+  async () => {
+    const bytes = await readFile(await createClip());
+    const boxOffset = bytes.indexOf('pasp');
+    bytes.write('dvcC', boxOffset);
+    // Version 1.0, profile 5 with a base layer and its metadata, and compatibility 0.
+    bytes.write('01000a0d00', boxOffset + 4, 'hex');
+    expect(await ingestFile(studio, bytes)).toMatchObject({
+      previewError: PREVIEW_ERRORS.dolbyVision,
+      thumbKey: null,
+      renditions: [],
+    });
+  },
+);
 
 test('a browser recording lasts until its sound ends', async () => {
   const path = await generateMedia(

@@ -16,17 +16,21 @@ async function ingestOriginal(fileName: string, args: string) {
   return getStoredPath(server, key);
 }
 
-test('an untagged original that players would guess differently is tagged as its renditions were read', { tags: 'ffmpeg' }, async () => {
-  const path = await ingestOriginal(
-    'scope.mp4',
-    `-f lavfi -i color=gray:s=1280x64:d=0.12 ${H264}`,
-  );
-  const tags = await runCommand('ffprobe', [
-    ...['-v', 'error', '-of', 'csv=p=0', path, '-show_entries'],
-    'stream=color_space,color_transfer,color_primaries',
-  ]);
-  expect(String(tags).trim()).toBe('bt709,bt709,bt709');
-});
+test(
+  'an untagged original that players would guess differently is tagged as its renditions were read',
+  { tags: 'ffmpeg' },
+  async () => {
+    const path = await ingestOriginal(
+      'scope.mp4',
+      `-f lavfi -i color=gray:s=1280x64:d=0.12 ${H264}`,
+    );
+    const tags = await runCommand('ffprobe', [
+      ...['-v', 'error', '-of', 'csv=p=0', path, '-show_entries'],
+      'stream=color_space,color_transfer,color_primaries',
+    ]);
+    expect(String(tags).trim()).toBe('bt709,bt709,bt709');
+  },
+);
 
 test.each(['gap.mp4', 'gap.mkv'])(
   'the original of %s has silence where its sound had a gap',

@@ -47,38 +47,42 @@ async function ingestInSteps(path: Promise<string>) {
   return [asset, await waitForProcessing(guest, asset.id)];
 }
 
-describe('a master with 5.1 and Lt/Rt on mono tracks', { tags: 'ffmpeg' }, () => {
-  let streamed;
-  let finished;
-  beforeAll(async () => {
-    [streamed, finished] = await ingestInSteps(createSurroundMaster());
-  });
-
-  test('plays its stereo mix', async () => {
-    expect(await listTones(streamed)).toEqual([[1700], [1900]]);
-    expect(await listTones(finished)).toEqual([[1700], [1900]]);
-  });
-
-  test('offers the 5.1 with its centre on both sides', async () => {
-    expect(await listTones(streamed.programmes[1])).toEqual(FOLD_DOWN);
-    expect(await listTones(finished.programmes[1])).toEqual(FOLD_DOWN);
-  });
-
-  test('has the levels of its own channels, not of the fold-down', () => {
-    // By BS.1770: three fronts and two surrounds at +1.5 dB, K-weighted, without the LFE.
-    expect(finished.programmes[1]).toMatchObject({
-      layout: '5.1',
-      loudnessLufs: expect.closeTo(-17.9, 0.4),
-      truePeakDb: expect.closeTo(-23, 0.4),
+describe(
+  'a master with 5.1 and Lt/Rt on mono tracks',
+  { tags: 'ffmpeg' },
+  () => {
+    let streamed;
+    let finished;
+    beforeAll(async () => {
+      [streamed, finished] = await ingestInSteps(createSurroundMaster());
     });
-  });
 
-  test('names its tracks', () => {
-    expect(finished.soundTracks.map(({ layout }) => layout).join(' ')).toBe(
-      'L R C LFE Ls Rs Lt Rt',
-    );
-  });
-});
+    test('plays its stereo mix', async () => {
+      expect(await listTones(streamed)).toEqual([[1700], [1900]]);
+      expect(await listTones(finished)).toEqual([[1700], [1900]]);
+    });
+
+    test('offers the 5.1 with its centre on both sides', async () => {
+      expect(await listTones(streamed.programmes[1])).toEqual(FOLD_DOWN);
+      expect(await listTones(finished.programmes[1])).toEqual(FOLD_DOWN);
+    });
+
+    test('has the levels of its own channels, not of the fold-down', () => {
+      // By BS.1770: three fronts and two surrounds at +1.5 dB, K-weighted, without the LFE.
+      expect(finished.programmes[1]).toMatchObject({
+        layout: '5.1',
+        loudnessLufs: expect.closeTo(-17.9, 0.4),
+        truePeakDb: expect.closeTo(-23, 0.4),
+      });
+    });
+
+    test('names its tracks', () => {
+      expect(finished.soundTracks.map(({ layout }) => layout).join(' ')).toBe(
+        'L R C LFE Ls Rs Lt Rt',
+      );
+    });
+  },
+);
 
 describe('an MXF with sound only on tracks 7 and 8', () => {
   let streamed;
@@ -150,15 +154,19 @@ test('the true peak includes what lies between samples', async () => {
   expect((await ingestFile(studio, path)).programmes[0].truePeakDb).toBe(-6);
 });
 
-test('loud sustained sound is not distorted in any rendition', { tags: 'ffmpeg' }, async () => {
-  const originalPath = await generateMedia(
-    'loud.mov',
-    `-f lavfi -i color=gray:s=400x400:r=1:d=1 -f lavfi -i aevalsrc=0.85*sin(2*PI*1000*t):c=stereo:s=48000:d=1
+test(
+  'loud sustained sound is not distorted in any rendition',
+  { tags: 'ffmpeg' },
+  async () => {
+    const originalPath = await generateMedia(
+      'loud.mov',
+      `-f lavfi -i color=gray:s=400x400:r=1:d=1 -f lavfi -i aevalsrc=0.85*sin(2*PI*1000*t):c=stereo:s=48000:d=1
      -c:v mjpeg -c:a pcm_s16le`,
-  );
-  const asset = await ingestFile(studio, originalPath);
-  expect(await checkFidelity({ asset, originalPath })).toEqual([
-    expect.objectContaining({ passed: true }),
-    expect.objectContaining({ passed: true }),
-  ]);
-});
+    );
+    const asset = await ingestFile(studio, originalPath);
+    expect(await checkFidelity({ asset, originalPath })).toEqual([
+      expect.objectContaining({ passed: true }),
+      expect.objectContaining({ passed: true }),
+    ]);
+  },
+);

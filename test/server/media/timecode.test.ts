@@ -56,16 +56,20 @@ test("a Broadcast WAV counts at the recorder's own rate", async () => {
   expect(await exportMarker(bytes, 520)).toBe('01:00:00:15');
 });
 
-test('a half-rate QuickTime timecode track is counted in full frames', { tags: 'ffmpeg' }, async () => {
-  const bytes = await create50pClip('half.mov');
-  const frameDurationOffset = bytes.lastIndexOf('tmcd') + 24;
-  bytes.writeUInt32BE(
-    2 * bytes.readUInt32BE(frameDurationOffset),
-    frameDurationOffset,
-  );
-  bytes.writeUInt8(25, frameDurationOffset + 4);
-  expect(await exportMarker(bytes, 300)).toBe('10:00:01:05');
-});
+test(
+  'a half-rate QuickTime timecode track is counted in full frames',
+  { tags: 'ffmpeg' },
+  async () => {
+    const bytes = await create50pClip('half.mov');
+    const frameDurationOffset = bytes.lastIndexOf('tmcd') + 24;
+    bytes.writeUInt32BE(
+      2 * bytes.readUInt32BE(frameDurationOffset),
+      frameDurationOffset,
+    );
+    bytes.writeUInt8(25, frameDurationOffset + 4);
+    expect(await exportMarker(bytes, 300)).toBe('10:00:01:05');
+  },
+);
 
 test('a half-rate MXF timecode track is counted in full frames', async () => {
   const hex = (await create50pClip('half.mxf')).toString('hex');

@@ -1,15 +1,25 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { MAX_SUSPENSION_MS, ToolScheduler } from '../../../server/src/media/toolScheduler';
+import {
+  MAX_SUSPENSION_MS,
+  ToolScheduler,
+} from '../../../server/src/media/toolScheduler';
 
 function startTool(scheduler: ToolScheduler, niceness: number) {
   const signals = [];
-  const exitTool = scheduler.registerTool({ niceness, sendSignal: signal => signals.push(signal) });
+  const exitTool = scheduler.registerTool({
+    niceness,
+    sendSignal: signal => signals.push(signal),
+  });
   return { signals, exitTool };
 }
 
 function startPieceAndSegment(coreCount = 2) {
   const scheduler = new ToolScheduler(coreCount);
-  return { scheduler, piece: startTool(scheduler, 12), segment: startTool(scheduler, 0) };
+  return {
+    scheduler,
+    piece: startTool(scheduler, 12),
+    segment: startTool(scheduler, 0),
+  };
 }
 
 beforeEach(() => vi.useFakeTimers());

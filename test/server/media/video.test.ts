@@ -63,27 +63,35 @@ async function readChannelPeaks(path: string) {
   return [readPeak(0), readPeak(1)];
 }
 
-test('a 1080p clip gets every rendition, three thumbnails and its original', { tags: 'ffmpeg' }, async () => {
-  const asset = await ingestFile(
-    studio,
-    await createClip({ width: 1920, height: 1080, seconds: 0.12 }),
-  );
-  expect(asset).toMatchObject({
-    kind: 'video',
-    mime: 'video/mp4',
-    codec: 'h264',
-    hasAudio: true,
-    previewError: null,
-    thumbKey: asset.thumbnails[1].key,
-    thumbnails: [{ width: 320 }, { width: 640 }, { width: 1280, height: 720 }],
-    renditions: [
-      { label: '360p', width: 640, height: 360, frameExact: true },
-      { label: '720p', width: 1280, height: 720, frameExact: true },
-      { label: '1080p', width: 1920, height: 1080, frameExact: true },
-      { label: 'original', frameExact: true },
-    ],
-  });
-});
+test(
+  'a 1080p clip gets every rendition, three thumbnails and its original',
+  { tags: 'ffmpeg' },
+  async () => {
+    const asset = await ingestFile(
+      studio,
+      await createClip({ width: 1920, height: 1080, seconds: 0.12 }),
+    );
+    expect(asset).toMatchObject({
+      kind: 'video',
+      mime: 'video/mp4',
+      codec: 'h264',
+      hasAudio: true,
+      previewError: null,
+      thumbKey: asset.thumbnails[1].key,
+      thumbnails: [
+        { width: 320 },
+        { width: 640 },
+        { width: 1280, height: 720 },
+      ],
+      renditions: [
+        { label: '360p', width: 640, height: 360, frameExact: true },
+        { label: '720p', width: 1280, height: 720, frameExact: true },
+        { label: '1080p', width: 1920, height: 1080, frameExact: true },
+        { label: 'original', frameExact: true },
+      ],
+    });
+  },
+);
 
 test.each([
   ['23.976 fps', 'film.mp4', '24000/1001', H264, false],
@@ -97,7 +105,8 @@ test.each([
     true,
   ],
 ])(
-  'a clip with %s keeps each frame once, in order', { tags: 'ffmpeg' },
+  'a clip with %s keeps each frame once, in order',
+  { tags: 'ffmpeg' },
   async (_description, fileName, rate, options, isVariable) => {
     const input = `-f lavfi -i color=s=64x36:r=${rate},geq=lum=60+9*N:cb=128:cr=128 -frames:v 20`;
     const asset = await ingestGenerated(fileName, `${input} ${options}`);
@@ -117,26 +126,30 @@ test.each([
   },
 );
 
-test('a rotated phone clip is upright and portrait in the rendition and the thumbnail', { tags: 'ffmpeg' }, async () => {
-  const landscapePath = await generateMedia(
-    'landscape.mp4',
-    `${GREEN_INPUT} -vf crop=80:90,pad=160:90 ${H264}`,
-  );
-  // FFmpeg's option for this differs by version, so the track's matrix is set to 90° clockwise here.
-  const bytes = await readFile(landscapePath);
-  const matrixOffset = bytes.indexOf('tkhd') + 44;
-  [0, 1, 0, -1, 0].forEach((value, index) =>
-    bytes.writeInt32BE(value * 0x10000, matrixOffset + 4 * index),
-  );
-  const asset = await ingestFile(studio, bytes);
-  for (const picture of await readPreviews(asset)) {
-    expect(await sharp(picture).metadata()).toMatchObject({
-      width: 90,
-      height: 160,
-    });
-    expectColor(await readColor(picture, 0.75, 0.25), GREEN);
-  }
-});
+test(
+  'a rotated phone clip is upright and portrait in the rendition and the thumbnail',
+  { tags: 'ffmpeg' },
+  async () => {
+    const landscapePath = await generateMedia(
+      'landscape.mp4',
+      `${GREEN_INPUT} -vf crop=80:90,pad=160:90 ${H264}`,
+    );
+    // FFmpeg's option for this differs by version, so the track's matrix is set to 90° clockwise here.
+    const bytes = await readFile(landscapePath);
+    const matrixOffset = bytes.indexOf('tkhd') + 44;
+    [0, 1, 0, -1, 0].forEach((value, index) =>
+      bytes.writeInt32BE(value * 0x10000, matrixOffset + 4 * index),
+    );
+    const asset = await ingestFile(studio, bytes);
+    for (const picture of await readPreviews(asset)) {
+      expect(await sharp(picture).metadata()).toMatchObject({
+        width: 90,
+        height: 160,
+      });
+      expectColor(await readColor(picture, 0.75, 0.25), GREEN);
+    }
+  },
+);
 
 test('an anamorphic clip is unsqueezed in the rendition and the thumbnail', async () => {
   const asset = await ingestGenerated(
@@ -151,30 +164,34 @@ test('an anamorphic clip is unsqueezed in the rendition and the thumbnail', asyn
   }
 });
 
-test('each tile of the scrub sheet shows the frame at its time, also after the picture ends', { tags: 'ffmpeg' }, async () => {
-  const { scrubSheet } = await ingestGenerated(
-    'steps.mov',
-    `-f lavfi -i color=s=64x36:r=2:d=4.5,geq=lum=235-21.9*N:cb=128:cr=128 -f lavfi -i anullsrc=r=8000:cl=mono:d=9 -c:a pcm_s16le ${H264}`,
-  );
-  expect(scrubSheet).toMatchObject({
-    tileCount: 9,
-    columnCount: 3,
-    rowCount: 3,
-    intervalMs: 1000,
-  });
-  const colors = await Promise.all(
-    range(9).map(tile =>
-      readColor(
-        getStoredPath(server, scrubSheet?.key),
-        ((tile % 3) + 0.5) / 3,
-        (Math.floor(tile / 3) + 0.5) / 3,
+test(
+  'each tile of the scrub sheet shows the frame at its time, also after the picture ends',
+  { tags: 'ffmpeg' },
+  async () => {
+    const { scrubSheet } = await ingestGenerated(
+      'steps.mov',
+      `-f lavfi -i color=s=64x36:r=2:d=4.5,geq=lum=235-21.9*N:cb=128:cr=128 -f lavfi -i anullsrc=r=8000:cl=mono:d=9 -c:a pcm_s16le ${H264}`,
+    );
+    expect(scrubSheet).toMatchObject({
+      tileCount: 9,
+      columnCount: 3,
+      rowCount: 3,
+      intervalMs: 1000,
+    });
+    const colors = await Promise.all(
+      range(9).map(tile =>
+        readColor(
+          getStoredPath(server, scrubSheet?.key),
+          ((tile % 3) + 0.5) / 3,
+          (Math.floor(tile / 3) + 0.5) / 3,
+        ),
       ),
-    ),
-  );
-  expect(colors.map(([red]) => Math.round((255 - red) / 25.5))).toEqual([
-    0, 2, 4, 6, 8, 8, 8, 8, 8,
-  ]);
-});
+    );
+    expect(colors.map(([red]) => Math.round((255 - red) / 25.5))).toEqual([
+      0, 2, 4, 6, 8, 8, 8, 8, 8,
+    ]);
+  },
+);
 
 test.each([
   [
@@ -200,13 +217,17 @@ test.each([
   },
 );
 
-test('the colour under transparent pixels stays hidden', { tags: 'ffmpeg' }, async () => {
-  const asset = await ingestGenerated('alpha.mov', TRANSPARENT_DUAL_MONO);
-  expectColor(
-    await readColor(await decodeFirstFrame(asset.renditionPath), 0.5, 0.75),
-    [0, 0, 0],
-  );
-});
+test(
+  'the colour under transparent pixels stays hidden',
+  { tags: 'ffmpeg' },
+  async () => {
+    const asset = await ingestGenerated('alpha.mov', TRANSPARENT_DUAL_MONO);
+    expectColor(
+      await readColor(await decodeFirstFrame(asset.renditionPath), 0.5, 0.75),
+      [0, 0, 0],
+    );
+  },
+);
 
 test('a clip that opens on black gets a later frame as its poster', async () => {
   const asset = await ingestGenerated(
@@ -238,27 +259,31 @@ test('loud 5.1 sound is mixed down without clipping', async () => {
   ]);
 });
 
-test('a recording whose picture size and channels change midway keeps its length', { tags: 'ffmpeg' }, async () => {
-  const createSegment = async (color: string, size: string, layout: string) =>
-    readFile(
-      await generateMedia(
-        'segment.ts',
-        `-f lavfi -i color=${color}:s=${size}:d=2 -f lavfi -i aevalsrc=0.5*sin(2000*t):c=${layout}:s=48000:d=2 -c:a ac3 ${H264}`,
-      ),
+test(
+  'a recording whose picture size and channels change midway keeps its length',
+  { tags: 'ffmpeg' },
+  async () => {
+    const createSegment = async (color: string, size: string, layout: string) =>
+      readFile(
+        await generateMedia(
+          'segment.ts',
+          `-f lavfi -i color=${color}:s=${size}:d=2 -f lavfi -i aevalsrc=0.5*sin(2000*t):c=${layout}:s=48000:d=2 -c:a ac3 ${H264}`,
+        ),
+      );
+    const segments = [
+      await createSegment('white', '160x90', '5.1'),
+      await createSegment('blue', '320x180', 'stereo'),
+    ];
+    const asset = await ingestFile(studio, Buffer.concat(segments));
+    const samples = await decodeMedia(
+      getStoredPath(server, asset.renditions[0].key),
+      '-vn -ac 1 -ar 1000 -f u8',
     );
-  const segments = [
-    await createSegment('white', '160x90', '5.1'),
-    await createSegment('blue', '320x180', 'stereo'),
-  ];
-  const asset = await ingestFile(studio, Buffer.concat(segments));
-  const samples = await decodeMedia(
-    getStoredPath(server, asset.renditions[0].key),
-    '-vn -ac 1 -ar 1000 -f u8',
-  );
-  expect(asset.frameTiming?.frameCount).toBe(100);
-  expect(asset.durationMs).toBeCloseTo(4000, -2.6);
-  expect(samples.length).toBeCloseTo(4000, -2.6);
-});
+    expect(asset.frameTiming?.frameCount).toBe(100);
+    expect(asset.durationMs).toBeCloseTo(4000, -2.6);
+    expect(samples.length).toBeCloseTo(4000, -2.6);
+  },
+);
 
 test.each([
   ['sound', 0, 0.4],

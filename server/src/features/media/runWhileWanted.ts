@@ -63,7 +63,8 @@ export async function runWhileQueued(
   const supervision = {
     signal,
     intervalMs: CANCELLATION_CHECK_INTERVAL_MS,
-    checkIsWanted: async () => jobId !== undefined && (await findJobId()) === jobId,
+    checkIsWanted: async () =>
+      jobId !== undefined && (await findJobId()) === jobId,
   };
   return runWhileWanted(services, supervision, task);
 }

@@ -71,7 +71,8 @@ async function pollJob(
   let pollsWithoutWaiter = 0;
   for (let job = await findJob(db, key); job; job = await findJob(db, key)) {
     const waitedMs = performance.now() - startMs;
-    pollsWithoutWaiter = listConnected(waiters).length > 0 ? 0 : pollsWithoutWaiter + 1;
+    pollsWithoutWaiter =
+      listConnected(waiters).length > 0 ? 0 : pollsWithoutWaiter + 1;
     if (pollsWithoutWaiter > MAX_POLLS_WITHOUT_WAITER) {
       if (!job.isRunning || waitedMs < MIN_PLAYER_TIMEOUT_MS) {
         await cancelJob(db, key);

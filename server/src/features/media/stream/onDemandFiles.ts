@@ -85,10 +85,16 @@ function getPlaybackId({ viewerId }: Waiter, file: OnDemandFile): string {
 }
 
 /** Undefined past the end of the track. */
-function describeSegment(stream: OnDemandStream, address: SegmentAddress): OnDemandFile | undefined {
+function describeSegment(
+  stream: OnDemandStream,
+  address: SegmentAddress,
+): OnDemandFile | undefined {
   return (
     address.track.segments[address.index] &&
-    stream.describeFile(getSegmentFileName(address), { ...address, type: 'segment' })
+    stream.describeFile(getSegmentFileName(address), {
+      ...address,
+      type: 'segment',
+    })
   );
 }
 
@@ -138,7 +144,10 @@ export async function requestOnDemandFile(
   }
   const file = stream.describeFile(fileName, target);
   const next = target.type === 'segment' &&
-    hasLookahead(tracks, target.track) && { ...target, index: target.index + 1 };
+    hasLookahead(tracks, target.track) && {
+      ...target,
+      index: target.index + 1,
+    };
   if (next) {
     await cancelUnusedLookahead(
       request.services.db,
