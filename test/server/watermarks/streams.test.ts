@@ -26,6 +26,7 @@ import {
   FLAT_SIZE,
   listMarkedPixels,
   openMarkedVisit,
+  seedStoredAsset,
 } from '../../support/watermarkSteps';
 
 const MAX_SOUND_ERROR = 0.04;
