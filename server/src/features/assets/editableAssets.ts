@@ -7,7 +7,7 @@ import { getVerdictStatus, resolveVerdict } from '../../../../domain/verdict';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
 import {
-  selectRequests,
+  loadCountedRequests,
   type CountedRequest,
 } from '../decisions/selectVerdict';
 import {
@@ -50,7 +50,6 @@ export async function loadEditableAssets(
       versionId: versions.id,
       versionNumber: versions.number,
       isNewestVersion: sql<boolean>`${versions.id} = ${assets.versionId}`,
-      requests: selectRequests(versions.id),
       status: assets.status,
       statusFollowsVerdict: assets.statusFollowsVerdict,
       rating: assets.rating,
@@ -61,15 +60,15 @@ export async function loadEditableAssets(
     .from(assets)
     .innerJoin(versions, eq(versions.assetId, assets.id))
     .where(condition);
+  const versionIds = rows.map(row => row.versionId);
+  const requestsByVersionId = await loadCountedRequests(executor, versionIds);
   const decisionsByVersionId = groupBy(
-    await loadDecisions(
-      executor,
-      rows.map(row => row.versionId),
-    ),
+    await loadDecisions(executor, versionIds),
     decision => decision.versionId,
   );
   return rows.map(row => ({
     decisions: decisionsByVersionId[row.versionId] ?? [],
+    requests: requestsByVersionId[row.versionId] ?? [],
     ...row,
   }));
 }

@@ -1,13 +1,15 @@
 import { sql, type Column, type SQL } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
 import type {
   Decision,
   Verdict,
   VersionApproval,
 } from '../../../../domain/schemas/assets';
 import { resolveVerdict } from '../../../../domain/verdict';
+import type { Executor } from '../../platform/database';
 import { selectAuthorIds, selectVisitorId } from './addressOwners';
 
-// These select expressions are for a query with a join.
+// The select expressions are for a query with a join.
 
 export interface CountedPerson {
   email: string;
@@ -43,18 +45,40 @@ const REQUEST_APPROVERS = sql`(
   ) order by approver.position)
   from approvers as approver where approver.request_id = request.id)`;
 
-export function selectRequests(versionId: Column): SQL<CountedRequest[]> {
+const COUNTED_REQUEST = sql`json_build_object(
+  'id', request.id,
+  'rule', request.rule,
+  'dueAt', to_char(request.due_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+  'shareId', request.share_id,
+  'isSuperseded', request.next_request_id is not null,
+  'approvers', ${REQUEST_APPROVERS})`;
+
+const REQUESTED_VERSIONS = sql`
+  approval_versions as named join approval_requests as request
+  on request.id = named.request_id and not named.is_carried_over and request.cancelled_at is null`;
+
+function selectRequests(versionId: Column): SQL<CountedRequest[]> {
   return sql`(
-    select coalesce(json_agg(json_build_object(
-      'id', request.id,
-      'rule', request.rule,
-      'dueAt', to_char(request.due_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
-      'shareId', request.share_id,
-      'isSuperseded', request.next_request_id is not null,
-      'approvers', ${REQUEST_APPROVERS}
-    ) order by request.created_at), '[]')
-    from approval_versions as named join approval_requests as request on request.id = named.request_id
-    where named.version_id = ${versionId} and not named.is_carried_over and request.cancelled_at is null)`;
+    select coalesce(json_agg(${COUNTED_REQUEST} order by request.created_at), '[]')
+    from ${REQUESTED_VERSIONS} where named.version_id = ${versionId})`;
+}
+
+/** By version id. Unlike `selectReview`, it resolves a request's approvers once for all its versions. */
+export async function loadCountedRequests(
+  executor: Executor,
+  versionIds: string[],
+): Promise<Record<string, CountedRequest[]>> {
+  const { rows } = await executor.execute<{
+    counted: CountedRequest;
+    namedIds: string[];
+  }>(sql`
+    select ${COUNTED_REQUEST} as counted, array_agg(named.version_id::text) as "namedIds"
+    from ${REQUESTED_VERSIONS} where named.version_id = any(${sql.param(versionIds)}::uuid[])
+    group by request.id`);
+  const entries = rows.flatMap(({ counted, namedIds }) =>
+    namedIds.map(versionId => ({ ...counted, versionId })),
+  );
+  return groupBy(entries, ({ versionId }) => versionId);
 }
 
 export function selectReview(versionId: Column): SQL<StoredReview> {
