@@ -138,6 +138,12 @@ test('a kept recut, offline', async ({ openApp, studio }) => {
   // The Player, and the note's before and after.
   await expect(page.locator('video[src^="blob:"]')).toHaveCount(3);
   await captureScreen(page, 'changes-offline-note', options);
+  await getButton(page, 'Versions, showing v3').tap();
+  await getButton(page, 'Compare with v1').tap();
+  await page.getByTestId('pane-from').locator('video[src^="blob:"]').waitFor();
+  await getButton(page, 'Play').tap();
+  await getButton(page, 'Replay').waitFor();
+  await captureScreen(page, 'compare-offline', options);
 });
 
 test('a trimmed sound', async ({ openApp, studio }) => {

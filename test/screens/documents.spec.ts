@@ -48,6 +48,13 @@ test('a storyboard', async ({ openApp, studio }) => {
   await getButton(page, 'More').tap();
   await getButton(page, 'Compare with v1').tap();
   await waitForSheetToClose(page);
+  await getButton(page, 'Pair with the next page of v1').tap();
+  await page.getByText('With page 3 of v1').waitFor();
+  await page
+    .getByTestId('pane-from')
+    .getByTestId('picture')
+    .locator('img[src$="screen-3.jpg"]')
+    .waitFor();
   await captureScreen(page, 'document-compare');
 });
 
