@@ -65,8 +65,9 @@ test('two stacked streams, one letterboxed, under a frame guide', async ({
   await captureScreen(page, 'compare-streams');
 
   await releaseEncodes();
-  await page.getByText('No change found', { exact: true }).waitFor({ timeout: 90_000 });
-  await page.keyboard.press('Home');
+  await page
+    .getByText('No change found', { exact: true })
+    .waitFor({ timeout: 90_000 });
   await getRadio(page, 'Wipe').tap();
   await captureScreen(page, 'compare-letterboxed');
 });
