@@ -113,7 +113,10 @@ describe('a flat clip', () => {
       await listSegments(streamUrl, '360p'),
     );
     const [first, , , fourth] = listMarkedPixels(
-      await decodeMedia(path, '-frames:v 4 -pix_fmt gray -f rawvideo'),
+      await decodeMedia(
+        path,
+        '-fps_mode passthrough -pix_fmt gray -f rawvideo',
+      ),
       FLAT_SIZE.width * FLAT_SIZE.height,
     );
     expect(intersection(first, fourth).length).toBeLessThan(
