@@ -12,7 +12,7 @@ import { StoredVersionNotice } from './StoredVersionNotice';
 /** A banner is a live region, so a screen reader announces every step. */
 const PERCENT_STEP = 5;
 
-/** The Player covers the upload bar, so it reports its own asset's upload. */
+/** The Player covers the upload bar, so it reports its own asset's upload. A small phone has room for one banner. */
 function UploadNotice({ assetId }: { assetId: string }): ReactNode {
   const { t } = useTranslation('versions');
   const { uploadQueue } = useTransfers();
@@ -23,7 +23,7 @@ function UploadNotice({ assetId }: { assetId: string }): ReactNode {
       .at(-1),
   );
   if (!upload || !isUnfinished(upload)) {
-    return null;
+    return <NewerVersionNotice />;
   }
   if (upload.state === 'failed') {
     const canRetry = isRetryable(upload);
@@ -83,8 +83,11 @@ export function VersionNotices(): ReactNode {
   const { asset, canUpload } = useVersionSession();
   return (
     <>
-      {asset && canUpload && <UploadNotice assetId={asset.id} />}
-      <NewerVersionNotice />
+      {asset && canUpload ? (
+        <UploadNotice assetId={asset.id} />
+      ) : (
+        <NewerVersionNotice />
+      )}
       <StoredVersionNotice />
     </>
   );
