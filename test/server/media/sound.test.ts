@@ -132,18 +132,25 @@ describe('a poly WAV', () => {
   });
 });
 
-test('a film that is encoded in pieces keeps its second language', async () => {
-  const asset = await ingestFile(
-    studio,
-    await generateMedia(
-      'dubbed.mkv',
-      `-f lavfi -i color=gray:s=64x36:r=2:d=31 -f lavfi -i sine=500:d=1 -f lavfi -i sine=700:d=1
-       -map 0 -map 1 -map 2 -c:v mjpeg -c:a pcm_s16le -metadata:s:a:0 language=eng -metadata:s:a:1 language=ger`,
-    ),
-  );
-  expect(asset.programmes[1].language).toBe('German');
-  expect(await listTones(asset.programmes[1])).toEqual([[700], [700]]);
-});
+test(
+  'a broadcast that is encoded in pieces keeps its second language',
+  { tags: 'ffmpeg' },
+  async () => {
+    const asset = await ingestFile(
+      studio,
+      await generateMedia(
+        'dubbed.ts',
+        `-f lavfi -i color=gray:s=64x36:r=2:d=31 -f lavfi -i sine=500:d=1 -f lavfi -i sine=700:d=1
+       -map 0 -map 1 -map 2 -c:v libx264 -g 1 -pix_fmt yuv420p -c:a ac3 -metadata:s:a:0 language=eng -metadata:s:a:1 language=ger`,
+      ),
+    );
+    expect(asset.programmes[1]).toMatchObject({
+      language: 'German',
+      truePeakDb: expect.closeTo(-18, -0.3),
+    });
+    expect(await listTones(asset.programmes[1])).toEqual([[700], [700]]);
+  },
+);
 
 test('the true peak includes what lies between samples', async () => {
   // A quarter of the sample rate, at 45°: every sample is 3 dB below the crest.

@@ -53,13 +53,36 @@ export function getMeterPad(index: number): string {
   return `meter${index}`;
 }
 
+export interface SoundGraphs {
+  /** The inputs that follow the one that the encodes read. */
+  otherLocations: string[];
+  graphs: FilterGraph[];
+}
+
+function mergeGraphs(graphs: FilterGraph[]): FilterGraph {
+  return {
+    chains: graphs.flatMap(graph => graph.chains),
+    outputArguments: graphs.flatMap(graph => graph.outputArguments),
+  };
+}
+
+function buildSoundArguments(
+  { source }: EncodePlan,
+  { otherLocations, graphs }: SoundGraphs,
+): string[] {
+  return [
+    ...[source.location, ...otherLocations].flatMap(buildInputArguments),
+    ...buildGraphArguments(graphs),
+  ];
+}
+
 /** Feeds `pads` with the first of `mixes`, encodes each other one to its file, and measures all. */
 export function buildSoundGraphs(
   plan: EncodePlan,
   mixes: Mix[],
   pads: string[],
   input: Pick<SoundOptions, 'inputIndex' | 'originMs'> = {},
-): FilterGraph[] {
+): SoundGraphs {
   const encodes = mixes.map((mix, index): FilterGraph => {
     if (index === 0) {
       const chains = buildAudioChains(plan.source, mix, pads, input);
@@ -77,24 +100,34 @@ export function buildSoundGraphs(
       ],
     };
   });
-  // A meter buffers samples. In one graph with it, FFmpeg 7.1 would lose them for the encode too.
+  // At a change of layout, FFmpeg 7.1 drops the samples that a meter has buffered from its whole graph.
+  // FFmpeg 9.0 deadlocks if one track feeds two graphs, so the meters then need their own input too.
+  const canChangeLayout = isSpliceableFormat(plan.source.format);
+  const inputIndex = (input.inputIndex ?? 0) + Number(canChangeLayout);
   const meters = mixes.map((mix, index): FilterGraph => {
     const pad = getMeterPad(index);
     const { chains, outputArguments } = buildMeterBranch(mix, pad);
     return {
-      chains: [...buildChannelChains(plan.source, mix, pad, input), ...chains],
+      chains: [
+        ...buildChannelChains(plan.source, mix, pad, { ...input, inputIndex }),
+        ...chains,
+      ],
       outputArguments,
     };
   });
-  return [...encodes, ...meters];
+  return canChangeLayout
+    ? {
+        otherLocations: [plan.source.location],
+        graphs: [encodes, meters].map(mergeGraphs),
+      }
+    : { otherLocations: [], graphs: [mergeGraphs([...encodes, ...meters])] };
 }
 
 /** Each programme's `audio` rendition and the waveform's samples, from one decode. */
 export function planAudio(plan: EncodePlan, mixes: Mix[]): string[] {
-  const graphs = buildSoundGraphs(plan, mixes, ['sound', 'samples']);
+  const sound = buildSoundGraphs(plan, mixes, ['sound', 'samples']);
   return [
-    ...buildInputArguments(plan.source.location),
-    ...buildGraphArguments(graphs),
+    ...buildSoundArguments(plan, sound),
     ...buildAacArguments('sound', AUDIO_KILOBIT_RATE),
     ...MP4_OUTPUT_ARGUMENTS,
     AUDIO_FILE_NAME,
@@ -125,12 +158,11 @@ export function planSound(
   kilobitRates: number[],
 ): string[] {
   const pads = kilobitRates.map(rate => `sound${rate}`);
-  const graphs = buildSoundGraphs(plan, mixes, pads, {
+  const sound = buildSoundGraphs(plan, mixes, pads, {
     originMs: plan.originMs,
   });
   return [
-    ...['-copyts', ...buildInputArguments(plan.source.location)],
-    ...buildGraphArguments(graphs),
+    ...['-copyts', ...buildSoundArguments(plan, sound)],
     ...kilobitRates.flatMap(rate => [
       ...buildAacArguments(`sound${rate}`, rate),
       ...MP4_OUTPUT_ARGUMENTS,

@@ -1,7 +1,11 @@
 import { formatSeconds, toArguments } from '../ffmpeg';
 import type { Mix } from '../sound/mixes';
 import { isSpliceableFormat, type VideoSource } from '../source';
-import { buildAacArguments, buildSoundGraphs } from './audioPlans';
+import {
+  buildAacArguments,
+  buildSoundGraphs,
+  type SoundGraphs,
+} from './audioPlans';
 import type { FrameRange, VideoPlan } from './encodePlan';
 import { formatChain, type FilterFeatures } from './filters';
 import {
@@ -30,7 +34,7 @@ function toTicks({ video }: VideoSource, timeMs: number): number {
   return Math.round((timeMs * video.timescale) / 1000);
 }
 
-interface SoundInput extends Pick<Transcode, 'otherLocations' | 'otherGraphs'> {
+interface SoundInput extends SoundGraphs {
   /** The time of the first frame, where no sound in the same input sets the origin. */
   firstFrameMs?: number;
 }
@@ -49,12 +53,13 @@ function planSplicedSound(
   const soundStartMs = Math.min(
     ...mixes.flat().map(({ track }) => track.startMs),
   );
+  const { otherLocations, graphs } = buildSoundGraphs(plan, mixes, pads, {
+    inputIndex: 1,
+    originMs: startMs - soundStartMs,
+  });
   return {
-    otherLocations: [location],
-    otherGraphs: buildSoundGraphs(plan, mixes, pads, {
-      inputIndex: 1,
-      originMs: startMs - soundStartMs,
-    }),
+    otherLocations: [location, ...otherLocations],
+    graphs,
     firstFrameMs: video.startMs - startMs,
   };
 }
@@ -66,11 +71,11 @@ function planSoundInput(
 ): SoundInput {
   const { format, audioTracks } = plan.source;
   if (audioTracks.length === 0) {
-    return { firstFrameMs: 0 };
+    return { otherLocations: [], graphs: [], firstFrameMs: 0 };
   }
   return isSpliceableFormat(format) && !plan.isSeekable
     ? planSplicedSound(plan, mixes, pads)
-    : { otherGraphs: buildSoundGraphs(plan, mixes, pads) };
+    : buildSoundGraphs(plan, mixes, pads);
 }
 
 /** Every rendition and the scrub sheets, from one decode of the whole file. */
@@ -84,7 +89,7 @@ export function planRenditions(
   const sheet = planScrubSheet(plan);
   const hasAudio = source.audioTracks.length > 0;
   const soundPads = formats.map(({ label }) => `sound${label}`);
-  const { firstFrameMs, ...soundInput } = planSoundInput(
+  const { otherLocations, graphs, firstFrameMs } = planSoundInput(
     plan,
     mixes,
     soundPads,
@@ -97,7 +102,8 @@ export function planRenditions(
     formats,
     trimFilters: [],
     tileBranch: buildSheetGraph(sheet, TILE_INPUT_PAD, buildTileFilters(sheet)),
-    ...soundInput,
+    otherLocations,
+    otherGraphs: graphs,
     buildOutputArguments: ({ label, audioKilobitRate }) => [
       ...startArguments,
       ...(hasAudio ? buildAacArguments(`sound${label}`, audioKilobitRate) : []),
