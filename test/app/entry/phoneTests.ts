@@ -1,9 +1,9 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { format } from 'node:util';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import { CHUNK_BYTES } from '../../../domain/limits';
+import { failOnConsoleErrors } from './support/failOnConsoleErrors';
 import {
   launchApp,
   loadEntry,
@@ -44,14 +44,10 @@ const TABLET_SCREENS = [
   ['app/projects/:project/assets/:video', /A note on Clip/],
 ];
 
-// Replies of the real server arrive whenever they do.
-const ACT_WARNING = /act\(\.\.\.\)/;
-
 /** The real entry, adapters and server, on Hermes's globals, with only native code replaced. */
 export function definePhoneTests(platform: 'ios' | 'android') {
   let serverProcess;
   let studio;
-  let consoleError;
 
   const getButton = name => screen.getByRole('button', { name });
 
@@ -85,8 +81,6 @@ export function definePhoneTests(platform: 'ios' | 'android') {
     });
     const ready = once(serverProcess, 'message');
     expect(Platform.OS).toBe(platform);
-    // Libraries warn about each other's deprecated calls.
-    jest.spyOn(console, 'warn').mockImplementation(() => {});
     loadEntry();
     [studio] = await ready;
   }, 600_000);
@@ -96,15 +90,7 @@ export function definePhoneTests(platform: 'ios' | 'android') {
     await once(serverProcess, 'exit');
   });
 
-  beforeEach(() => {
-    consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  });
-
-  afterEach(() => {
-    const messages = consoleError.mock.calls.map(call => format(...call));
-    consoleError.mockRestore();
-    expect(messages.filter(text => !ACT_WARNING.test(text))).toEqual([]);
-  });
+  failOnConsoleErrors();
 
   test.each(SCREENS)('%s opens on a phone', async (path, text) => {
     await openLink(path);

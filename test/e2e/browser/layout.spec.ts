@@ -8,12 +8,11 @@ import {
   getButton,
   getCheckbox,
   getList,
+  getRadio,
   groupBy,
   openBrowser,
   selectTiles,
   showFields,
-  sortBy,
-  WIDE_TABLE_LAYOUT,
 } from '../support/browserSteps';
 import { expect, test } from '../support/fixtures';
 
@@ -25,9 +24,16 @@ const ASSET_NAMES = [
   'Ridge sunrise, second unit, graded v12.mov',
 ];
 
-async function openShoot(openApp, studio, folderNames = FOLDER_NAMES) {
-  for (const name of folderNames) {
-    await createFolder(studio, name);
+/** Opens a folder at depth 12, which also fills the path and the tablet's tree. */
+async function openShoot(openApp, studio) {
+  let folderId = studio.project.rootFolderId;
+  for (let depth = 1; depth <= 12; depth += 1) {
+    folderId = (
+      await createFolder(studio, FOLDER_NAMES[(depth + 1) % 2], folderId)
+    ).id;
+  }
+  for (const name of FOLDER_NAMES) {
+    await createFolder(studio, name, folderId);
   }
   const [assetId] = await seedFolder(
     studio,
@@ -37,75 +43,78 @@ async function openShoot(openApp, studio, folderNames = FOLDER_NAMES) {
       rating: 5,
       versionNumber: 12,
     })),
+    folderId,
   );
   await postComment(studio.admin, { id: assetId });
-  return openBrowser(openApp, studio);
+  return openBrowser(openApp, studio, { folderId });
 }
 
-// Widths decide what fits, and these views span them. `npm run screens` measures all 18.
-const VIEWS_BY_LAYOUT = {
-  Grid: ['1:1 S', '16:9 S', '16:9 M', '9:16 M', '16:9 L'],
-  List: ['16:9 S', '9:16 M', '16:9 L'],
-};
-
-for (const [layout, views] of Object.entries(VIEWS_BY_LAYOUT)) {
-  test(`the ${layout} layout fits every screen`, async ({
-    studio,
-    openApp,
-  }) => {
-    const page = await openShoot(openApp, studio);
-    for (const view of views) {
-      await changeView(page, layout, ...view.split(' '));
-      await checkLayout(page, `${layout} ${view}`);
-    }
-  });
-}
-
-test('a grid on the narrowest phone shows extensions', async ({
-  studio,
-  openApp,
-}) => {
-  const page = await openShoot(openApp, studio, []);
-  await setScreenSize(page, 'narrow');
-  await expect(getList(page).getByText('.mp4')).toBeVisible();
-  await changeView(page, 'S', '1:1');
-  await expect(getList(page).getByText('.mp4')).toBeVisible();
-});
-
-test('the bars fit every screen with a sort, groups, a filter and a selection', async ({
+// The default views are measured at all sizes, and the others at the tightest. `npm run screens` measures the rest.
+test('the grid, the path, the tree and the View sheet fit every screen', async ({
   studio,
   openApp,
 }) => {
   const page = await openShoot(openApp, studio);
+  await expect(
+    page
+      .getByRole('navigation', { name: 'Folder path' })
+      .getByText(FOLDER_NAMES[1])
+      .last(),
+  ).toBeInViewport();
+  await checkLayout(page, 'Grid 16:9 M');
+
+  await setScreenSize(page, 'narrow');
+  await expect(getList(page).getByText('.mp4')).toBeVisible();
+  await getButton(page, 'View').tap();
+  await getRadio(page, 'S').tap();
+  await getRadio(page, '1:1').tap();
+  await checkLayout(page, 'View sheet', {
+    sizes: ['narrow', 'narrow-landscape'],
+  });
+  await closeSheet(page);
+  await expect(getList(page).getByText('.mp4')).toBeVisible();
+  await checkLayout(page, 'Grid 1:1 S', { sizes: ['narrow', 'small-tablet'] });
+});
+
+test('the list and its bars fit every screen', async ({ studio, openApp }) => {
+  const page = await openShoot(openApp, studio);
   await changeView(page, 'List');
-  await showFields(page, ['Tags', 'Date added', 'Uploaded by']);
-  await sortBy(page, 'Date added');
+  await checkLayout(page, 'List 16:9 M');
+
+  await showFields(page, ['Tags', 'Date added', 'File size', 'Uploaded by']);
   await groupBy(page, 'Status');
   await getButton(page, 'Filter').tap();
   await getCheckbox(page, 'Needs review').tap();
   await closeSheet(page);
-  await checkLayout(page, 'chips', WIDE_TABLE_LAYOUT);
+  await checkLayout(page, 'chips', { sizes: ['narrow', 'phone'] });
 
-  await selectTiles(page, ASSET_NAMES[0]);
+  await test.step('a table that scrolls sideways keeps the row menu and the checkbox in view', async () => {
+    await setScreenSize(page, 'tablet');
+    const lastColumn = page.getByRole('button', { name: /^Sort by/ }).last();
+    const menuButton = getButton(page, `Actions for ${ASSET_NAMES[0]}`);
+    await expect(lastColumn).not.toBeInViewport();
+    await expect(menuButton).toBeInViewport({ ratio: 0.9 });
+
+    await lastColumn.scrollIntoViewIfNeeded();
+    await expect(menuButton).toBeInViewport({ ratio: 0.9 });
+    await expect
+      .poll(async () => (await menuButton.boundingBox()).x)
+      .toBeGreaterThan((await lastColumn.boundingBox()).x);
+
+    await getButton(page, /^Sorted by Name/).evaluate(header =>
+      header.scrollIntoView({ inline: 'end' }),
+    );
+    await selectTiles(page, ASSET_NAMES[0]);
+    await expect(
+      getCheckbox(page, ASSET_NAMES[0]).locator('svg'),
+    ).toBeInViewport();
+    await expect(
+      page.getByRole('checkbox', { name: /^Select all in/ }).first(),
+    ).toBeInViewport();
+  });
+
   await getButton(page, 'Select all').tap();
-  await checkLayout(page, 'selection', WIDE_TABLE_LAYOUT);
-});
-
-test('the View sheet fits every screen', async ({ studio, openApp }) => {
-  const page = await openBrowser(openApp, studio);
-  await getButton(page, 'View').tap();
-  await checkLayout(page, 'View sheet');
-});
-
-test('the header, the path and the tree fit every screen at depth 12', async ({
-  studio,
-  openApp,
-}) => {
-  let folderId = studio.project.rootFolderId;
-  for (let depth = 1; depth <= 12; depth += 1) {
-    folderId = (
-      await createFolder(studio, FOLDER_NAMES[(depth + 1) % 2], folderId)
-    ).id;
-  }
-  await checkLayout(await openBrowser(openApp, studio, { folderId }), 'tree');
+  await checkLayout(page, 'selection', {
+    sizes: ['narrow', 'narrow-landscape'],
+  });
 });

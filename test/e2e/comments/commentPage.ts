@@ -1,25 +1,12 @@
 import { writeFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 import { listComments } from '../../support/comments';
-import { createNumberedClip } from '../../support/numberedClips';
 import { getPointIn } from '../../support/touch';
-import {
-  controlPlayer,
-  getPlayerPath,
-  uploadAsset,
-} from '../player/playerPage';
+import { controlPlayer, getPlayerPath } from '../player/playerPage';
 
-/** About 20 seconds of numbered frames. */
-export async function uploadNumberedClip(studio, rate = '25') {
-  return uploadAsset(
-    studio,
-    await createNumberedClip({ rate, frameCount: 500 }),
-  );
-}
-
-export async function createTextFile(name: string, sizeBytes = 10) {
+export async function createTextFile(name: string) {
   const path = test.info().outputPath(name);
-  await writeFile(path, Buffer.alloc(sizeBytes, 'n'));
+  await writeFile(path, 'Some notes');
   return path;
 }
 

@@ -1,8 +1,8 @@
 import { MAX_REVOCATION_DELAY_MS } from '../../support/mediaPaths';
-import { createNumberedClip } from '../../support/numberedClips';
 import { getButton } from '../support/browserSteps';
 import { expect, test } from '../support/fixtures';
-import { controlPlayer, createCommentLink, uploadAsset } from './playerPage';
+import { seedShortClip } from '../support/sharedMedia';
+import { controlPlayer, createCommentLink } from './playerPage';
 
 const DAY_MS = 24 * 3_600_000;
 
@@ -11,20 +11,17 @@ test('media follows the clock of the server, and ends at sign-out', async ({
   studio,
   openApp,
 }) => {
-  const clip = await uploadAsset(
-    studio,
-    await createNumberedClip({ frameCount: 30 }),
-  );
+  const clip = await seedShortClip(studio);
   const path = await createCommentLink(studio, clip, {
     timecodeMs: 0,
-    frame: 12,
+    frame: 482,
   });
   server.clock.offsetMs = 3 * DAY_MS;
   const page = await openApp(studio.member, path);
   const player = await controlPlayer(page);
 
   await test.step('a device whose clock is three days behind', () =>
-    player.expectFrame(12));
+    player.expectFrame(482));
 
   await test.step('a pause that outlasts the URL', async () => {
     const expiredUrl = await player.video.getAttribute('src');
@@ -34,9 +31,9 @@ test('media follows the clock of the server, and ends at sign-out', async ({
     );
     await expect(player.video).not.toHaveAttribute('src', expiredUrl);
     await player.waitForSource(/\.mp4$/);
-    await player.expectFrame(12);
+    await player.expectFrame(482);
     await player.getButton('Play').tap();
-    await player.expectFrame(29);
+    await player.expectFrame(499);
   });
 
   await test.step("the browser's cache after signing out", async () => {

@@ -133,12 +133,6 @@ export async function controlPlayer(page: Page) {
       await expect(video).toHaveAttribute('src', expectedUri);
       await expect(page.locator('video + canvas[hidden]')).toBeAttached();
     },
-    async toggleMenuSwitch(name: string) {
-      await getButton('More').tap();
-      await page.getByRole('dialog').getByRole('switch', { name }).tap();
-      await closeDialog();
-    },
-    displaySheet,
     openDisplaySheet,
     async toggleDisplaySwitch(name: string) {
       await openDisplaySheet();

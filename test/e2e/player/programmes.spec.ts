@@ -28,9 +28,7 @@ test('a guest chooses another language and stays on the frame', async ({
         -metadata:s:a:0 language=eng -metadata:s:a:1 language=ger`.split(/\s+/),
   ]);
   const share = await createShare(studio, [await uploadAsset(studio, path)]);
-  const { page, getButton } = await openShare(openApp, share, null, {
-    reducedMotion: 'reduce',
-  });
+  const { page, getButton } = await openShare(openApp, share);
   await getButton(/^Open /).tap();
   const player = await controlPlayer(page);
   await player.showFrameNumbers();

@@ -21,10 +21,6 @@ export function controlShare(page: Page) {
       page.getByRole('heading', { name, exact: true }),
     getText: (text: string | RegExp) =>
       page.getByText(text).filter({ visible: true }),
-    getCardButton: (cardName: string, name: string) =>
-      page
-        .getByRole('group', { name: cardName })
-        .getByRole('button', { name, exact: true }),
     async enterName(name: string) {
       await getField('Your name').fill(name);
       await tapInDialog('Continue');

@@ -24,6 +24,23 @@ test('a dropped folder keeps its tree, and picking it again sends only what is n
 }, testInfo) => {
   const directory = await writeShootDay(testInfo.outputPath('Day 1'));
   const page = await openBrowser(openApp, studio);
+
+  await test.step('the Add menu opens a picker for the camera, and waits until it is cancelled', async () => {
+    for (const [label, expectedTypes] of [
+      ['Take a photo', 'image/*'],
+      ['Record a video', 'video/*'],
+    ]) {
+      const chooserEvent = page.waitForEvent('filechooser');
+      await getButton(page, 'Add').tap();
+      await getButton(page, label).tap();
+      const input = (await chooserEvent).element();
+      expect(await input.getAttribute('accept')).toBe(expectedTypes);
+      await expect(page.getByText('Waiting for your files')).toBeVisible();
+      await input.dispatchEvent('cancel');
+      await expect(page.getByText('Waiting for your files')).toBeHidden();
+    }
+  });
+
   await dropPaths(page, [directory]);
   await expect(getUploadBar(page)).toContainText('2 files uploaded');
   expect(await listLivePaths(studio)).toEqual(SHOOT_PATHS);

@@ -17,7 +17,6 @@ test('acceptance: a guest goes through two rounds on one link', async ({
   openApp,
   studio,
 }) => {
-  test.slow();
   const { admin, member, project } = studio;
   const first = await uploadAsset(studio, await createFirstCut(), 'Spot.mp4');
   const share = await admin.post('/shares', {

@@ -6,6 +6,7 @@ import {
   sendComment,
   uploadAttachment,
 } from '../../support/comments';
+import { subscribeToProject } from '../../support/liveClient';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import {
   addMember,
@@ -22,6 +23,20 @@ let visitor;
 beforeEach(async () => {
   asset = await seedAsset(studio);
   visitor = await seedVisitor(studio, [asset], { createdBy: studio.admin.id });
+});
+
+test("a reviewer's socket carries only project threads", async () => {
+  const { socket, messages } = await subscribeToProject(
+    studio.reviewer,
+    studio.project.id,
+  );
+  for (const fields of [{ audience: 'team' }, { shareId: visitor.shareId }]) {
+    await postComment(studio.member, asset, { text: 'Private', ...fields });
+  }
+  await postComment(studio.member, asset, { text: 'For all' });
+  await expect.poll(() => JSON.stringify(messages)).toContain('For all');
+  socket.close();
+  expect(JSON.stringify(messages)).not.toContain('Private');
 });
 
 describe.each(['reviewer', 'visitor'])('a team-only thread and a %s', role => {

@@ -192,6 +192,21 @@ describe.each(PLATFORMS)('on %s', platform => {
     expect(player.shownFrame).toBe(getState().frame);
   });
 
+  test.each([
+    [0.9, 2],
+    [0.5, 1],
+    [0.1, 0],
+  ])(
+    'a scrub to %d of a three-frame clip shows frame %i',
+    async (fraction, expectedFrame) => {
+      const clip = createConstantClip(25, 1, 3);
+      const { controller, player } = await openClip(platform, clip);
+      controller.updateScrub(fraction * clip.durationMs, 0);
+      await advanceTime(SCRUB_DEBOUNCE_MS + player.seekDurationMs);
+      expect(player.shownFrame).toBe(expectedFrame);
+    },
+  );
+
   test('stops at the end, and then plays from the start', async () => {
     const { controller, getState } = await openClip(platform, MINUTE_CLIP);
     controller.skipTime(59_000);

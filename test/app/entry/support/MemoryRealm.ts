@@ -7,8 +7,10 @@ const QUERIES = {
 export class MemoryRealm {
   static Object = class {};
   static UpdateMode = { Modified: 'modified' };
+  /** What a new instance opens. Replace it for a new installation. */
+  static storedRecords = new Map();
 
-  private readonly records = new Map();
+  private readonly records = MemoryRealm.storedRecords;
 
   write(transaction) {
     return transaction();

@@ -10,7 +10,7 @@ import {
 } from '../../support/nativeModules';
 import { MemoryRealm } from './MemoryRealm';
 import {
-  createFileSender,
+  createFileTransfer,
   networkingModule,
   webSocketModule,
 } from './networkModules';
@@ -49,7 +49,7 @@ export function installNativeModules() {
     removeWebSocketHandler: jest.fn(),
   });
   const blobUtil = createBlobUtilModule();
-  blobUtil.fetchBlob.mockImplementation(createFileSender(blobUtil.disk));
+  blobUtil.fetchBlob.mockImplementation(createFileTransfer(blobUtil.disk));
   Object.assign(NativeModules, {
     FastImageViewModule: createFastImageModule(),
     HardwareKeys: { addListener: jest.fn(), removeListeners: jest.fn() },
@@ -63,12 +63,15 @@ export function installNativeModules() {
     RNCNetInfo: createNetInfoModule(),
     RNCTimePicker: {},
     RNCWebViewModule: {},
-    RNDocumentPicker: {},
+    RNDocumentPicker: { pick: jest.fn(), keepLocalCopy: jest.fn() },
     RNGetRandomValues: {
       getRandomBase64: byteCount => randomBytes(byteCount).toString('base64'),
     },
     RNKeychainManager: createKeychainModule(),
-    RNShare: { getConstants: () => ({}) },
+    RNShare: {
+      getConstants: () => ({}),
+      open: jest.fn(async () => ({ success: true, message: '' })),
+    },
     VideoManager: {
       seekCmd: jest.fn(),
       setPlayerPauseStateCmd: jest.fn(),

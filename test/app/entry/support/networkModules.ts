@@ -1,8 +1,8 @@
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-// The native modules under XMLHttpRequest, WebSocket and blob-util's uploads, on the host's network.
+// The native modules under XMLHttpRequest, WebSocket and blob-util's transfers, on the host's network.
 
-const { fetch, WebSocket } = global.hostNetwork;
+const { hostNetwork } = global;
 const emitEvent = (name, payload) => DeviceEventEmitter.emit(name, payload);
 
 async function performRequest(
@@ -10,7 +10,11 @@ async function performRequest(
   { method, url, headers, data, responseType },
 ) {
   try {
-    const response = await fetch(url, { method, headers, body: data?.string });
+    const response = await hostNetwork.fetch(url, {
+      method,
+      headers,
+      body: data?.string,
+    });
     const text = Buffer.from(await response.arrayBuffer()).toString(
       responseType === 'base64' ? 'base64' : 'utf8',
     );
@@ -42,16 +46,25 @@ export const networkingModule = {
   }),
 };
 
-/** blob-util's `fetchBlob`, for a request whose body is a file on `disk`. */
-export function createFileSender(disk) {
-  return async (_options, _taskId, method, url, headers, body, callback) => {
-    const path = body.replace('ReactNativeBlobUtil-file://', '');
-    const response = await fetch(url, {
-      method,
-      headers,
-      body: disk.get(path),
-    });
-    callback(null, 'utf8', await response.text(), { status: response.status });
+/** blob-util's `fetchBlob`, which sends a file from `disk` or downloads one to it. */
+export function createFileTransfer(disk) {
+  return async (options, _taskId, method, url, headers, body, callback) => {
+    try {
+      const response = await hostNetwork.fetch(url, {
+        method,
+        headers,
+        body: disk.get(body?.replace('ReactNativeBlobUtil-file://', '')),
+      });
+      const bytes = Buffer.from(await response.arrayBuffer());
+      if (options.path) {
+        disk.set(options.path, bytes);
+      }
+      callback(null, 'utf8', options.path ?? String(bytes), {
+        status: response.status,
+      });
+    } catch (error) {
+      callback(error.message);
+    }
   };
 }
 
@@ -59,7 +72,7 @@ const sockets = new Map();
 
 export const webSocketModule = {
   connect(url, _protocols, _options, id) {
-    const socket = new WebSocket(url)
+    const socket = new hostNetwork.WebSocket(url)
       .on('open', () => emitEvent('websocketOpen', { id, protocol: '' }))
       .on('message', data =>
         emitEvent('websocketMessage', { id, type: 'text', data: String(data) }),
