@@ -30,9 +30,12 @@ export function useTrashSelection(projectId: string): TrashSelection {
     setRestoringIds(current => current.concat(ids));
     const { failedIds } = await restoreItems(ids, subject);
     setRestoringIds(current => difference(current, ids));
-    setSelectedIds(current =>
-      current && failedIds.length > 0 ? failedIds : null,
-    );
+    // A selection that began while one row was restored must stay.
+    if (selectedIds) {
+      setSelectedIds(current =>
+        current && failedIds.length > 0 ? failedIds : null,
+      );
+    }
   };
 
   return {
