@@ -13,11 +13,19 @@ interface Props {
   icon: IconName;
   title: string;
   message?: string;
+  /** Scrolls with the rest, at full width. */
+  header?: ReactNode;
   /** The next step. */
   action?: { label: string; icon?: IconName; onPress: () => void };
 }
 
-export function EmptyState({ icon, title, message, action }: Props): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  header,
+  action,
+}: Props): ReactNode {
   const styles = useStyles();
   const [isShort, setIsShort] = useState(false);
   return (
@@ -33,6 +41,7 @@ export function EmptyState({ icon, title, message, action }: Props): ReactNode {
         }
       }}
     >
+      {header && <View style={styles.header}>{header}</View>}
       {!isShort && (
         <View style={styles.iconDisc}>
           <Icon name={icon} size={28} color="tint" />
@@ -67,6 +76,11 @@ const useStyles = defineStyles(colors => ({
     gap: SPACE.xs,
   },
   short: { paddingVertical: SPACE.xs },
+  header: {
+    alignSelf: 'stretch',
+    marginHorizontal: -SPACE.lg,
+    marginBottom: SPACE.md,
+  },
   iconDisc: {
     width: 56,
     height: 56,

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Project } from '../../../../domain/schemas/projects';
 import { VirtualList } from '../../../shared/ui/VirtualList';
@@ -9,10 +9,11 @@ import { CARD_PADDING, ProjectItem } from './ProjectItem';
 
 interface Props {
   projects: Project[];
+  header: ReactElement | null;
   onOpen: (project: Project) => void;
 }
 
-export function ProjectList({ projects, onOpen }: Props): ReactNode {
+export function ProjectList({ projects, header, onOpen }: Props): ReactNode {
   const sync = useSync();
   const columnCount = useColumnCount();
   const isGrid = columnCount > 1;
@@ -21,6 +22,7 @@ export function ProjectList({ projects, onOpen }: Props): ReactNode {
     <VirtualList
       key={columnCount}
       data={projects}
+      ListHeaderComponent={header}
       numColumns={columnCount}
       keyExtractor={project => project.id}
       renderItem={({ item }) => (

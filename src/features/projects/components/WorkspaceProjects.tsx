@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Project } from '../../../../domain/schemas/projects';
 import { buildBrowserTarget } from '../../../shared/navigation/routes';
@@ -11,6 +11,7 @@ export type ProjectFilter = 'active' | 'archived';
 
 interface Props {
   projects: Project[];
+  header: ReactElement | null;
   filter: ProjectFilter;
   onFilterChange: (filter: ProjectFilter) => void;
   /** Absent for a role that cannot create projects. */
@@ -19,6 +20,7 @@ interface Props {
 
 export function WorkspaceProjects({
   projects,
+  header,
   filter,
   onFilterChange,
   onCreateProject,
@@ -34,6 +36,7 @@ export function WorkspaceProjects({
   if (projects.length === 0) {
     return (
       <EmptyState
+        header={header}
         icon="movie-outline"
         title={t(createAction ? 'empty.firstTitle' : 'empty.waitingTitle')}
         message={t(
@@ -61,6 +64,7 @@ export function WorkspaceProjects({
       {visibleProjects.length > 0 ? (
         <ProjectList
           key={filter}
+          header={header}
           projects={visibleProjects}
           onOpen={({ id }) =>
             navigation.navigate('Tabs', buildBrowserTarget({ projectId: id }), {
@@ -70,6 +74,7 @@ export function WorkspaceProjects({
         />
       ) : (
         <EmptyState
+          header={header}
           icon="archive-outline"
           title={t(
             showsArchived ? 'empty.archivedTitle' : 'empty.noActiveTitle',

@@ -12,7 +12,6 @@ import { useCurrentWorkspace } from '../../../sync/overviewHooks';
 import { useSync, useSyncState } from '../../../sync/syncContext';
 import { createProject } from '../api/projectsApi';
 import { CreationSheet } from '../components/CreationSheet';
-import { InvitationList } from '../components/InvitationList';
 import { NewWorkspaceSheet } from '../components/NewWorkspaceSheet';
 import { OverviewPlaceholder } from '../components/OverviewPlaceholder';
 import { ProjectListSkeleton } from '../components/ProjectListSkeleton';
@@ -21,6 +20,7 @@ import {
   type ProjectFilter,
 } from '../components/WorkspaceProjects';
 import { WorkspaceSwitcher } from '../components/WorkspaceSwitcher';
+import { useInvitationList } from '../hooks/useInvitationList';
 import { useProjectNameWarning } from '../hooks/useProjectNameWarning';
 import { useSharesLanding } from '../hooks/useSharesLanding';
 
@@ -34,6 +34,9 @@ export function ProjectsScreen(): ReactNode {
   const [filter, setFilter] = useState<ProjectFilter>('active');
   const [openSheet, setOpenSheet] = useState<'project' | 'workspace' | null>(
     null,
+  );
+  const { cards, declineSheet } = useInvitationList(
+    overview?.invitations ?? [],
   );
   useSharesLanding(overview);
 
@@ -49,6 +52,7 @@ export function ProjectsScreen(): ReactNode {
     if (!workspace && overview.canCreateWorkspace) {
       return (
         <EmptyState
+          header={cards}
           icon="group-outline"
           title={t('empty.noWorkspaceTitle')}
           message={t('empty.noWorkspaceMessage')}
@@ -63,6 +67,7 @@ export function ProjectsScreen(): ReactNode {
     return (
       <WorkspaceProjects
         key={workspace?.id}
+        header={cards}
         projects={overview.projects.filter(
           project => project.workspaceId === workspace?.id,
         )}
@@ -103,8 +108,8 @@ export function ProjectsScreen(): ReactNode {
           )
         }
       />
-      {overview && <InvitationList invitations={overview.invitations} />}
       {renderBody()}
+      {declineSheet}
       {workspace && (
         <CreationSheet
           visible={openSheet === 'project'}
