@@ -61,7 +61,8 @@ export async function controlPlayer(page: Page) {
   const picture = page.getByTestId('picture');
   const slider = page.getByRole('slider', { name: 'Position' });
   const clock = page.getByTestId('clock');
-  const video = page.locator('video');
+  // One that is being preloaded lies under it.
+  const video = page.locator('video').last();
   const getButton = (name: string | RegExp) =>
     page.getByRole('button', { name, exact: true });
   await stage.locator(GESTURE_VIEW).first().waitFor();

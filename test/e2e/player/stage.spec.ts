@@ -148,7 +148,7 @@ test('swiping', async ({ studio, openApp }) => {
   await test.step("it follows the folder's sort, with one video player", async () => {
     await player.swipeStage('next');
     await expect(title).toHaveText('Shot 2.mp4');
-    await expect(player.video).toHaveCount(1);
+    await expect(player.video.page().locator('video')).toHaveCount(1);
   });
 
   await test.step("a drag from the left edge is left to the system's back swipe", async () => {

@@ -20,7 +20,7 @@ function reversePrediction(row: Buffer, depth: number): void {
   }
 }
 
-/** ImageMagick reads only a raw or PackBits composite of a PSD, and shows any other as black. */
+/** ImageMagick reads only a raw or PackBits composite of a PSD. */
 export function inflateComposite(header: Buffer, composite: Buffer): Buffer {
   const compression = composite.readUInt16BE(0);
   if (compression !== ZIP && compression !== ZIP_WITH_PREDICTION) {
