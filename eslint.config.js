@@ -30,7 +30,7 @@ const SERVER_FEATURE_TIERS = [
   ['downloads', 'uploads', 'trash', 'shares'],
   ['attachments', 'exports', 'pages', 'comparisons', 'guests', 'stacks'],
   ['comments', 'account', 'logos', 'engagement'],
-  ['assetLists', 'notes', 'notifications'],
+  ['assetLists', 'notes', 'notifications', 'activityLog', 'retention', 'usage'],
   ['approvals', 'changeFeed'],
   ['live'],
 ];

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import { sumBy } from 'es-toolkit';
 import {
   StorageFullError,
   type ByteRange,
@@ -44,6 +45,13 @@ export class MemoryStorage implements Storage {
 
   async listKeys(prefix: string): Promise<string[]> {
     return [...this.objects.keys()].filter(key => key.startsWith(`${prefix}/`));
+  }
+
+  async measurePrefix(prefix: string): Promise<number> {
+    return sumBy(
+      await this.listKeys(prefix),
+      key => this.objects.get(key)?.length ?? 0,
+    );
   }
 
   async deleteObject(key: string): Promise<void> {

@@ -118,6 +118,14 @@ export function isTeamRole(role: ProjectRole | undefined): boolean {
   return role === 'admin' || role === 'member';
 }
 
+/** Whether `role` sees the project without being added to it. */
+export function hasAccessByRole(
+  role: WorkspaceRole,
+  project: { isPrivate: boolean },
+): boolean {
+  return role === 'admin' || (role === 'member' && !project.isPrivate);
+}
+
 export function isDecisionStatus(
   status: Status | undefined,
 ): status is 'approved' | 'rejected' {

@@ -17,7 +17,7 @@ export const memberSchema = z
     userId: idSchema.nullable(),
     displayName: z.string().nullable(),
     avatarUrl: z.string().nullable(),
-    /** A reviewer's projects. Empty for the team, who see all. */
+    /** A reviewer's projects, or a member's private ones. Empty for admins, who see all. */
     projectIds: z.array(idSchema),
   })
   .meta({ id: 'Member' });
@@ -72,6 +72,11 @@ export type RemovalOptions = z.infer<typeof removalQuerySchema>;
 export const liveSharesQuerySchema = z.object({
   /** Without it, all the user's workspaces count. */
   workspaceId: idSchema.optional(),
+});
+
+export const memberSharesQuerySchema = z.object({
+  /** Without it, all the workspace's projects count. */
+  projectId: idSchema.optional(),
 });
 
 /** The live shares that one user created. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_WORKSPACE_MEMBERS } from '../limits';
 import { projectNameSchema } from '../names';
 import { PROJECT_PERMISSIONS } from '../permissions';
 import { idSchema, newIdSchema, timestampSchema } from './common';
@@ -50,6 +51,8 @@ export const projectSchema = projectSettingsSchema
     workspaceId: idSchema,
     name: z.string(),
     rootFolderId: idSchema,
+    /** Only admins and the people who were added see it. */
+    isPrivate: z.boolean().default(false),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
     assetCount: z.int(),
@@ -73,7 +76,7 @@ export const personSchema = z
     email: z.string().optional(),
     avatarUrl: z.string().nullable(),
     role: receivedRoleSchema,
-    /** A reviewer's projects among those the viewer sees. Empty for the team, who see all. */
+    /** The projects that they were added to, among those the viewer sees. */
     projectIds: z.array(idSchema),
   })
   .meta({ id: 'Person' });
@@ -94,10 +97,20 @@ export const createProjectRequestSchema = z.object({
   id: newIdSchema,
   workspaceId: idSchema,
   name: projectNameSchema,
+  isPrivate: z.boolean().optional(),
 });
 export type CreateProjectRequest = z.infer<typeof createProjectRequestSchema>;
 
 export const updateProjectRequestSchema = projectSettingsSchema
-  .extend({ name: projectNameSchema })
+  .extend({
+    name: projectNameSchema,
+    isPrivate: z.boolean(),
+    /** Members or reviewers to add in the same step, so that they never lose access. */
+    addedMemberIds: z.array(idSchema).max(MAX_WORKSPACE_MEMBERS),
+    /** Revokes the project's shares. Defaults to true when archiving. */
+    revokeShares: z.boolean(),
+    /** When unarchiving, restores the shares that archiving revoked. */
+    restoreShares: z.boolean(),
+  })
   .partial();
 export type UpdateProjectRequest = z.infer<typeof updateProjectRequestSchema>;

@@ -13,6 +13,7 @@ function migrateFormat1Overview(stored: StoredObject): StoredObject {
   const overview = stored.overview as Overview;
   const projects = overview.projects.map(project => ({
     ...project,
+    isPrivate: false,
     role:
       overview.workspaces.find(({ id }) => id === project.workspaceId)?.role ??
       'visitor',

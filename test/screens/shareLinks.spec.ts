@@ -94,7 +94,10 @@ test("a guest's menu in an archived project", async ({ studio, openApp }) => {
   await getButton('Approve').tap();
   await enterName('Maximiliane von Hohenberg-Lichtenstein');
   await getText('1 of 1 approved').waitFor();
-  await studio.admin.patch(`/projects/${share.projectId}`, { archived: true });
+  await studio.admin.patch(`/projects/${share.projectId}`, {
+    archived: true,
+    revokeShares: false,
+  });
   await getText('This review is closed').waitFor();
   await captureScreen(page, 'link-archived');
   await getButton(/^Reviewing as/).tap();

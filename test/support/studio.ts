@@ -16,7 +16,7 @@ import { insertAsset } from '../../server/src/features/assets/insertAsset';
 import { startSession } from '../../server/src/features/auth/sessions';
 import { media } from '../../server/src/features/media/tables';
 import {
-  projectReviewers,
+  projectMembers,
   projects,
 } from '../../server/src/features/projects/tables';
 import {
@@ -88,7 +88,7 @@ export async function addMember(
   );
   if (role === 'reviewer') {
     await db
-      .insert(projectReviewers)
+      .insert(projectMembers)
       .values({ projectId: project.id, memberId: member.id });
   }
   return user;

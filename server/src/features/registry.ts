@@ -6,6 +6,8 @@ import {
   defineDispatchJob,
   type ActivityConsumer,
 } from './activity/dispatchActivities';
+import { activityLogRoutes } from './activityLog/routes';
+import { saveLogEntries } from './activityLog/saveLogEntries';
 import { appLinkRoutes } from './appLinks/routes';
 import { approvalJobs } from './approvals/jobs';
 import { recordRoutes } from './approvals/record/routes';
@@ -49,6 +51,8 @@ import { notificationJobs } from './notifications/jobs';
 import { notifyOfActivities } from './notifications/notifyOfActivities';
 import { notificationRoutes } from './notifications/routes';
 import { projectRoutes } from './projects/routes';
+import { purgeProjectsJob } from './retention/jobs';
+import { retentionRoutes } from './retention/routes';
 import { searchJobs } from './search/jobs';
 import { searchRoutes } from './search/routes';
 import { shareJobs } from './shares/jobs';
@@ -59,11 +63,13 @@ import { trashJobs } from './trash/jobs';
 import { trashRoutes } from './trash/routes';
 import { uploadJobs } from './uploads/jobs';
 import { uploadRoutes } from './uploads/routes';
+import { usageRoutes } from './usage/routes';
 import { versionRoutes } from './trash/versionRoutes';
 import { workspaceRoutes } from './workspaces/routes';
 
 export const ROUTERS: Router[] = [
   accountRoutes,
+  activityLogRoutes,
   appLinkRoutes,
   approvalRoutes,
   assetListRoutes,
@@ -90,11 +96,13 @@ export const ROUTERS: Router[] = [
   notificationRoutes,
   projectRoutes,
   recordRoutes,
+  retentionRoutes,
   searchRoutes,
   shareRoutes,
   stackRoutes,
   trashRoutes,
   uploadRoutes,
+  usageRoutes,
   versionRoutes,
   workspaceRoutes,
 ];
@@ -105,6 +113,7 @@ const ACTIVITY_CONSUMERS: ActivityConsumer[] = [
   offerNewVersions,
   queueReplyMails,
   saveDownloads,
+  saveLogEntries,
 ];
 
 export const JOBS: JobDefinition[] = [
@@ -123,6 +132,7 @@ export const JOBS: JobDefinition[] = [
   ...memberJobs,
   renderNotePicturesJob,
   ...notificationJobs,
+  purgeProjectsJob,
   ...searchJobs,
   ...shareJobs,
   ...trashJobs,

@@ -146,6 +146,8 @@ describe('no reminder goes once', () => {
     'the file is in the Trash': () => deleteAsset(studio, asset.id),
     'the project is archived': () =>
       updateProjectRow(studio, { archived: true }),
+    'the project is deleted': () =>
+      studio.admin.delete(`/projects/${studio.project.id}`),
     'the link is revoked': ({ shareId }) =>
       studio.admin.post(`/shares/${shareId}/revoke`),
     "the guest has used their mail's stop link": ({ mail }) =>

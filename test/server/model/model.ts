@@ -92,6 +92,10 @@ export interface Notice {
 export interface Model {
   nowMs: number;
   isArchived: boolean;
+  /** The members of a private project. Null while it is open. */
+  chosenMembers: Person[] | null;
+  /** The deletions and changes of access that the Activity page lists, oldest first. */
+  loggedActions: string[];
   people: Person[];
   assets: Asset[];
   shares: Share[];
@@ -105,6 +109,14 @@ export const UNDO_WINDOW_MS = 30_000;
 
 export function isTeam({ role }: Person) {
   return role === 'admin' || role === 'member';
+}
+
+export function canSeeProject({ chosenMembers }: Model, person: Person) {
+  return person.role !== 'member' || (chosenMembers?.includes(person) ?? true);
+}
+
+export function listAdmittedPeople(model: Model) {
+  return model.people.filter(person => canSeeProject(model, person));
 }
 
 export function isLive(version: Version) {
@@ -263,7 +275,7 @@ export function addNotices(
   notice: Omit<Notice, 'recipient' | 'timeMs'>,
   mayKnow: (person: Person) => boolean,
 ) {
-  const recipients = model.people.filter(
+  const recipients = listAdmittedPeople(model).filter(
     person => !person.share && person !== notice.author && mayKnow(person),
   );
   model.notices.push(

@@ -5,7 +5,7 @@ import { createShare, openNamedVisit } from '../../support/shareSteps';
 import { createStudio } from '../../support/studio';
 import type { TestServer } from '../../support/testServer';
 import { seedStoredAsset } from '../../support/watermarkSteps';
-import { appendVersion, type Model, type Person } from './model';
+import { appendVersion, canSeeProject, type Model, type Person } from './model';
 
 const ASSET_NAMES = ['Hero.mp4', 'Teaser.mp4'];
 const GUEST_NAMES_BY_SHARE = [['Rae Silva', 'Lee Park'], ['Noor Haddad']];
@@ -24,6 +24,8 @@ export async function createWorld(server: TestServer, seed: number) {
   const model: Model = {
     nowMs: Date.now(),
     isArchived: false,
+    chosenMembers: null,
+    loggedActions: [],
     people: [],
     assets: [],
     shares: [],
@@ -79,7 +81,7 @@ export async function createWorld(server: TestServer, seed: number) {
     /** A guest's is the address that they will prove. */
     getEmail: ({ id, role, share }: Person): string =>
       share ? `${id}@example.com` : studio[role].email,
-    /** Sends a write, and expects it to succeed only if `isAllowed`, outside the archive. Resolves to the reply, or null. */
+    /** Sends a write, and expects it to succeed only if `isAllowed`, in a project that is visible and not archived. Resolves to the reply, or null. */
     async sendWrite(
       person: Person,
       route: string,
@@ -94,7 +96,7 @@ export async function createWorld(server: TestServer, seed: number) {
       expect(
         isAccepted,
         `${person.name}: ${route} returned ${JSON.stringify(reply.body)}`,
-      ).toBe(isAllowed && !model.isArchived);
+      ).toBe(isAllowed && !model.isArchived && canSeeProject(model, person));
       return isAccepted ? reply.body : null;
     },
   };

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EMPTY_PREVIEWS } from '../../../domain/schemas/media';
 import { seedGuestCode } from '../../support/guestSteps';
+import { createOtherProject, deleteProject } from '../../support/projectSteps';
 import { createShare } from '../../support/shareSteps';
 import { createEmail, seedAsset, TEST_PASSWORD } from '../../support/studio';
 import { seedVersion } from '../../support/versions';
@@ -44,6 +45,14 @@ const targetEncodedVideo = targetRecord(scene => {
   return seedAsset(scene, { name: createName(), media: { previews } });
 });
 const targetProject = targetRecord(scene => scene.project);
+const targetDeletedProject = targetRecord(async scene => {
+  const other = await createOtherProject(scene);
+  await deleteProject(other);
+  return other.project;
+});
+const targetDeletion = targetProject(async scene => ({
+  deletionIds: (await scene.createDeletion()).deletionIds,
+}));
 const targetWorkspace = targetRecord(scene => scene.workspace);
 const targetField = targetRecord(scene => scene.createField());
 const targetCollection = targetRecord(scene => scene.createCollection());
@@ -211,6 +220,28 @@ export const ROUTE_CASES = {
     ADMIN,
     targetProject(() => ({ name: 'Spot B', membersCanShare: false })),
   ],
+  'DELETE /projects/:id': [ADMIN, targetProject()],
+  'POST /projects/:id/restore': [
+    ADMIN,
+    targetDeletedProject(() => ({ restoreShares: true })),
+  ],
+  'POST /projects/:id/purge': [ADMIN, targetDeletedProject()],
+  'GET /projects/:id/purge-preview': [ADMIN, targetProject()],
+  'GET /projects/:id/share-counts': [ADMIN, targetProject()],
+  'GET /workspaces/:id/storage': [ADMIN, targetWorkspace()],
+  'GET /projects/:id/activity': [
+    ADMIN,
+    ({ project }) => ({
+      id: project.id,
+      query: { category: 'access', cursor: 1000 },
+    }),
+  ],
+  'GET /projects/:id/activity.csv': [ADMIN, targetProject()],
+  'POST /projects/:id/activity-link': [
+    ADMIN,
+    targetProject(() => ({ category: 'upload' })),
+  ],
+  'GET /activity-exports/:token': [NO_ONE, buildForgedLink],
   'GET /projects/:id/changes': [
     VIEWERS,
     ({ project }) => ({ id: project.id, query: { limit: 10, cursor: '' } }),
@@ -278,12 +309,9 @@ export const ROUTE_CASES = {
     TEAM,
     ({ project }) => ({ id: project.id, query: { limit: 10 } }),
   ],
-  'POST /projects/:id/trash/restore': [
-    TEAM,
-    targetProject(async scene => ({
-      deletionIds: (await scene.createDeletion()).deletionIds,
-    })),
-  ],
+  'POST /projects/:id/trash/restore': [TEAM, targetDeletion],
+  'POST /projects/:id/trash/purge-preview': [ADMIN, targetDeletion],
+  'POST /projects/:id/trash/purge': [ADMIN, targetDeletion],
   'POST /projects/:id/exports': [TEAM, targetProject(buildItemList)],
   'GET /exports/:token': [NO_ONE, buildForgedLink],
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { computeDigest } from '../../../dev/uploadFile';
 import { notifications } from '../../../server/src/features/notifications/tables';
+import { makePrivate } from '../../support/projectSteps';
 import {
   addMember,
   createEmail,
@@ -15,12 +16,13 @@ export const FILE_BYTES = new TextEncoder().encode('Voice-over script');
 
 export const createName = () => randomUUID().slice(0, 8);
 
-/** A studio with a caller of every kind, and factories for the things that routes act on. */
+/** A private project with a caller of every kind, and factories for the things that routes act on. */
 export async function createScene(server) {
   const studio = await createStudio(server);
   const { admin, member, reviewer, project, workspace } = studio;
   // The last admin can neither leave nor delete their account.
   await addMember(server, project, 'admin');
+  await makePrivate(studio, [member]);
   const outsider = await createUser(server);
   await outsider.post('/workspaces', { name: 'Other studio' });
   const asset = await seedAsset(studio);
@@ -44,6 +46,7 @@ export async function createScene(server) {
         watermark: true,
         allowDownload: true,
       }),
+      excludedMember: await addMember(server, project, 'member'),
       outsider,
       nobody: server.anonymous,
     },

@@ -92,6 +92,19 @@ function defineContractTests(getStorage: () => Storage) {
     expect((await storage.listKeys(prefix)).sort()).toEqual(keys);
   });
 
+  test('measures the objects under a prefix', async () => {
+    const storage = getStorage();
+    const prefix = randomUUID();
+    for (const key of [
+      `${prefix}/a`,
+      `${prefix}/nested/b`,
+      `${prefix}-other/c`,
+    ]) {
+      await storage.writeObject(key, toStream('xyz'));
+    }
+    expect(await storage.measurePrefix(prefix)).toBe(6);
+  });
+
   test('deletes an object, also twice', async () => {
     const key = createKey();
     await getStorage().writeObject(key, toStream('x'));

@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { uploadFile, waitForProcessing } from '../../../dev/uploadFile';
 import { getPageKey, PAGE_FILE_LABELS } from '../../../domain/documentPages';
 import { createPdf } from '../../support/documents';
-import { projectReviewers } from '../../../server/src/features/projects/tables';
+import { projectMembers } from '../../../server/src/features/projects/tables';
 import { selectKeepStatus } from '../../../src/features/transfers/offline/keepStatus';
 import { selectSupersededUris } from '../../../src/features/transfers/offline/supersededUris';
 import { DownloadError } from '../../../src/shared/device/files';
@@ -370,8 +370,8 @@ test('deleting the asset drops its media', async () => {
 test('access lost while the app was closed drops the media at the next start', async () => {
   const { app, project } = await startWithKeptAsset();
   await server.db
-    .delete(projectReviewers)
-    .where(eq(projectReviewers.projectId, project.id));
+    .delete(projectMembers)
+    .where(eq(projectMembers.projectId, project.id));
   await app.restartApp();
   await expect.poll(() => listStoredKeys(app).size).toBe(0);
 });

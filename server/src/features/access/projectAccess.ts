@@ -1,4 +1,4 @@
-import { and, eq, exists, ne, or, type SQL } from 'drizzle-orm';
+import { and, eq, exists, isNull, or, sql, type SQL } from 'drizzle-orm';
 import {
   listPermissions,
   type ProjectPermission,
@@ -10,11 +10,7 @@ import type {
 } from '../../../../domain/schemas/projects';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { createNotFoundError, HttpError } from '../../platform/http/errors';
-import {
-  projectReviewers,
-  projects,
-  type ProjectRow,
-} from '../projects/tables';
+import { projectMembers, projects, type ProjectRow } from '../projects/tables';
 import { members } from '../workspaces/tables';
 import type { UserViewer, Viewer } from './viewer';
 
@@ -32,27 +28,35 @@ export interface Membership {
   permissions: ProjectPermission[];
 }
 
+/** `hasAccessByRole`, for a join of `projects` and `members`. */
+export const HAS_ACCESS_BY_ROLE = sql`(${members.role} = 'admin' or (${members.role} = 'member' and not ${projects.isPrivate}))`;
+
+/** The one definition of who sees a project. The query must join `projects` and their workspace's `members`. */
+export function matchMemberships(executor: Executor): SQL | undefined {
+  const isAdded = exists(
+    executor
+      .select()
+      .from(projectMembers)
+      .where(
+        and(
+          eq(projectMembers.projectId, projects.id),
+          eq(projectMembers.memberId, members.id),
+        ),
+      ),
+  );
+  return and(isNull(projects.deletedAt), or(HAS_ACCESS_BY_ROLE, isAdded));
+}
+
 /** Every pair of a user and a project they can see, narrowed by a `projects`/`members` condition. */
 export async function listMemberships(
   executor: Executor,
   condition: SQL | undefined,
 ): Promise<Membership[]> {
-  const isAddedReviewer = exists(
-    executor
-      .select()
-      .from(projectReviewers)
-      .where(
-        and(
-          eq(projectReviewers.projectId, projects.id),
-          eq(projectReviewers.memberId, members.id),
-        ),
-      ),
-  );
   const rows = await executor
     .select({ project: projects, userId: members.userId, role: members.role })
     .from(projects)
     .innerJoin(members, eq(members.workspaceId, projects.workspaceId))
-    .where(and(condition, or(ne(members.role, 'reviewer'), isAddedReviewer)));
+    .where(and(condition, matchMemberships(executor)));
   return rows.flatMap(({ project, userId, role }) =>
     userId
       ? {
@@ -107,7 +111,7 @@ export async function listProjectAccess(
     )[0];
   return viewers.flatMap(viewer => {
     const actor = findActor(viewer);
-    return project && actor
+    return project && !project.deletedAt && actor
       ? {
           viewer,
           project,

@@ -78,16 +78,22 @@ async function leaveOrDeleteWorkspaces(
  */
 export function deleteAccount(
   { db, clock }: Services,
-  { userId }: UserViewer,
+  viewer: UserViewer,
   { revokeShares }: RemovalOptions,
 ): Promise<void> {
+  const { userId } = viewer;
   return db.transaction(async tx => {
     await deleteUserChallenges(tx, userId);
     // Workspaces are locked first: a transaction that holds one may need the user's row to make them its owner.
     await lockUserWorkspaces(tx, userId);
     const user = await lockUserRow(tx, userId);
     if (revokeShares) {
-      await revokeMemberShares(tx, eq(members.userId, userId), clock.now());
+      await revokeMemberShares(
+        tx,
+        viewer,
+        eq(members.userId, userId),
+        clock.now(),
+      );
     }
     await leaveOrDeleteWorkspaces(tx, userId, clock.now());
     await anonymizeReviews(tx, userId);

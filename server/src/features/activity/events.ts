@@ -1,4 +1,32 @@
 import type { Status } from '../../../../domain/schemas/assets';
+import type {
+  ProjectSettings,
+  WorkspaceRole,
+} from '../../../../domain/schemas/projects';
+import type { ShareRow } from '../shares/tables';
+
+/** It has its name, because the item may be gone when a consumer runs. */
+export interface ActivityItem {
+  type: 'asset' | 'folder' | 'version';
+  id: string;
+  name: string;
+  versionNumber?: number;
+}
+
+/** The settings of a share that say who may open it, and what they may do. */
+export type ShareAccessSettings = Pick<
+  ShareRow,
+  | 'visibility'
+  | 'allowComments'
+  | 'allowApprove'
+  | 'allowDownload'
+  | 'watermark'
+> & { hasPasscode: boolean; expiresAt: string | null };
+
+export type ProjectFlags = ProjectSettings & {
+  isPrivate: boolean;
+  isDeleted: boolean;
+};
 
 export interface ReviewSubject {
   assetIds: string[];
@@ -43,6 +71,37 @@ export type Activity =
       versionIds: string[];
       emptiedAssetIds: string[];
     }
+  | {
+      type: 'share';
+      change: 'created' | 'changed';
+      shareId: string;
+      /** All of a new share's, and otherwise those that changed. */
+      settings: Partial<ShareAccessSettings>;
+      addedVersionIds: string[];
+      removedVersionIds: string[];
+      addedInvitees: string[];
+      removedInvitees: string[];
+    }
+  | { type: 'share_state'; change: 'revoked' | 'restored'; shareIds: string[] }
+  | {
+      type: 'trash';
+      change: 'deleted' | 'restored' | 'purged';
+      items: ActivityItem[];
+    }
+  | {
+      /** Recorded in both projects. */
+      type: 'copy';
+      sourceProjectId: string;
+      destinationProjectId: string;
+      items: ActivityItem[];
+    }
+  | {
+      type: 'access';
+      /** Null if they lost access. */
+      role: WorkspaceRole | null;
+      people: { userId: string | null; email: string }[];
+    }
+  | { type: 'project'; changes: Partial<ProjectFlags> }
   | { type: 'share_view'; shareId: string };
 
 export type ActivityOf<Type> = Extract<Activity, { type: Type }>;

@@ -1,5 +1,6 @@
+import { chunk } from 'es-toolkit';
 import { z } from 'zod';
-import { enqueueJob } from '../../platform/jobs';
+import { enqueueJobs } from '../../platform/jobs';
 import { getActorColumns } from '../access/authors';
 import type { Viewer } from '../access/viewer';
 import type { ProjectWrite } from '../writing/writeProject';
@@ -11,17 +12,40 @@ export const DISPATCH_ACTIVITIES_JOB = {
   payloadSchema: z.object({ projectId: z.string() }),
 };
 
+// A statement can have 65,535 parameters.
+const ROWS_PER_INSERT = 5000;
+
+/** Like `recordActivity`, for a change that spans projects. */
+export async function recordActivities(
+  { tx, now }: Pick<ProjectWrite, 'tx' | 'now'>,
+  actor: Viewer,
+  entries: { projectId: string; activity: Activity }[],
+): Promise<void> {
+  for (const batch of chunk(entries, ROWS_PER_INSERT)) {
+    await tx
+      .insert(activities)
+      .values(
+        batch.map(entry => ({
+          ...entry,
+          ...getActorColumns(actor),
+          createdAt: now,
+        })),
+      );
+    await enqueueJobs(
+      tx,
+      DISPATCH_ACTIVITIES_JOB,
+      batch.map(({ projectId }) => ({ projectId })),
+    );
+  }
+}
+
 /** Call inside the transaction that made the change. A job hands it to the consumers afterwards. */
-export async function recordActivity(
-  { tx, projectId, now }: Pick<ProjectWrite, 'tx' | 'projectId' | 'now'>,
+export function recordActivity(
+  write: Pick<ProjectWrite, 'tx' | 'projectId' | 'now'>,
   actor: Viewer,
   activity: Activity,
 ): Promise<void> {
-  await tx.insert(activities).values({
-    projectId,
-    ...getActorColumns(actor),
-    activity,
-    createdAt: now,
-  });
-  await enqueueJob(tx, DISPATCH_ACTIVITIES_JOB, { projectId });
+  return recordActivities(write, actor, [
+    { projectId: write.projectId, activity },
+  ]);
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { difference, union } from 'es-toolkit';
 import { formatEmail } from '../../../../domain/emailDomain';
@@ -7,6 +8,7 @@ import { assertCountLimit, HttpError } from '../../platform/http/errors';
 import { getShareState } from '../access/shareState';
 import type { StoredRequest } from '../decisions/storedRequests';
 import { announceShareChange } from '../shares/announceShareChange';
+import { trackShareChange } from '../shares/shareActivities';
 import { getShareRow } from '../shares/shareRows';
 import type { ShareRow } from '../shares/tables';
 import { applyAssetChanges, upsertEntries } from '../shares/writeSharedAssets';
@@ -80,36 +82,40 @@ export async function inviteToShare(
       `${formatEmail(firstEmail)} isn't in this project, and only people who can share may ask outsiders.`,
     );
   }
-  const share =
-    request.share ??
-    earlierShare ??
-    (await insertShareRow(write, {
-      title: buildShareTitle(request),
-      visibility: 'invite',
-      createdBy: access.viewer.userId,
-    }));
-  if (getShareState(share, now) !== 'live') {
-    throw new HttpError(
-      409,
-      'share_ended',
-      "This request's link has expired or was turned off.",
-    );
-  }
-  if (!request.share) {
-    await attachShare(write, request, share);
-  }
-  const invitees = union(share.invitees, emails);
-  assertCountLimit(invitees.length, MAX_INVITEES, 'A share', 'invitees');
-  await updateRequestShare(write, share, {
-    invitees,
-    watermark,
-    description: request.share ? undefined : request.message,
+  const existingShare = request.share ?? earlierShare;
+  const shareId = existingShare?.id ?? randomUUID();
+  await trackShareChange(write, shareId, async () => {
+    const share =
+      existingShare ??
+      (await insertShareRow(write, {
+        id: shareId,
+        title: buildShareTitle(request),
+        visibility: 'invite',
+        createdBy: access.viewer.userId,
+      }));
+    if (getShareState(share, now) !== 'live') {
+      throw new HttpError(
+        409,
+        'share_ended',
+        "This request's link has expired or was turned off.",
+      );
+    }
+    if (!request.share) {
+      await attachShare(write, request, share);
+    }
+    const invitees = union(share.invitees, emails);
+    assertCountLimit(invitees.length, MAX_INVITEES, 'A share', 'invitees');
+    await updateRequestShare(write, share, {
+      invitees,
+      watermark,
+      description: request.share ? undefined : request.message,
+    });
   });
 }
 
 /** Takes `emails` and `versionIds` off the share, and revokes it if no invitee is left. */
 export async function withdrawFromShare(
-  write: ProjectWrite,
+  write: AuthorizedWrite,
   shareId: string | null,
   emails: string[],
   versionIds: string[],
@@ -119,14 +125,16 @@ export async function withdrawFromShare(
   }
   const share = await getShareRow(write.tx, shareId);
   const invitees = difference(share.invitees, emails);
-  if (invitees.length === 0) {
-    await updateRequestShare(write, share, {
-      revokedAt: share.revokedAt ?? write.now,
-    });
-  } else {
-    await applyAssetChanges(write, shareId, {
-      withdrawnVersionIds: versionIds,
-    });
-    await updateRequestShare(write, share, { invitees });
-  }
+  await trackShareChange(write, shareId, async () => {
+    if (invitees.length === 0) {
+      await updateRequestShare(write, share, {
+        revokedAt: share.revokedAt ?? write.now,
+      });
+    } else {
+      await applyAssetChanges(write, shareId, {
+        withdrawnVersionIds: versionIds,
+      });
+      await updateRequestShare(write, share, { invitees });
+    }
+  });
 }

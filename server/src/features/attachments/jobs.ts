@@ -35,6 +35,14 @@ export async function deleteUnusedAttachments({
   }
 }
 
+export const deleteUnusedAttachmentsJob = defineJob({
+  name: 'delete_unused_attachments',
+  pool: 'general',
+  schedule: '37 * * * *',
+  payloadSchema: z.unknown(),
+  run: deleteUnusedAttachments,
+});
+
 export const attachmentJobs: JobDefinition[] = [
   previewAttachmentJob,
   defineJob({
@@ -43,11 +51,5 @@ export const attachmentJobs: JobDefinition[] = [
     payloadSchema: previewAttachmentJob.payloadSchema,
     run: reinspectAttachment,
   }),
-  defineJob({
-    name: 'delete_unused_attachments',
-    pool: 'general',
-    schedule: '37 * * * *',
-    payloadSchema: z.unknown(),
-    run: deleteUnusedAttachments,
-  }),
+  deleteUnusedAttachmentsJob,
 ];

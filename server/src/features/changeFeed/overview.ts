@@ -65,6 +65,7 @@ async function readVisitorOverview(
     needsReviewCount: 0,
     thumbKey: null,
     archived,
+    isPrivate: false,
     membersCanShare: false,
     reviewersCanApprove: false,
     reviewersCanComment: false,

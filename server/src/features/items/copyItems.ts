@@ -1,16 +1,23 @@
+import { uniq } from 'es-toolkit';
 import { assignAvailableNames } from '../../../../domain/names';
 import type { BulkResult } from '../../../../domain/schemas/common';
 import type {
   ItemRef,
   PlaceItemsRequest,
 } from '../../../../domain/schemas/items';
-import { READ_SNAPSHOT, type Executor } from '../../platform/database';
-import { createInvalidInputError } from '../../platform/http/errors';
+import {
+  matchAnyId,
+  READ_SNAPSHOT,
+  type Executor,
+} from '../../platform/database';
+import { createInvalidInputError, HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { requireProjectAccess } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
+import { recordActivities } from '../activity/recordActivity';
 import { getLiveFolderRow } from '../folders/records';
 import { listTakenNameKeys } from '../folders/siblingNames';
+import { media } from '../media/tables';
 import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import {
   insertCopies,
@@ -27,6 +34,7 @@ import {
 } from './reviewItems';
 
 interface CopySource {
+  projectId: string;
   workspaceId: string;
   items: Item[];
   assets: SourceAsset[];
@@ -42,10 +50,52 @@ async function readSource(
   const items = await loadItems(tx, access, refs);
   assertExpandedLimit(items, 'A copy');
   return {
+    projectId,
     workspaceId: access.project.workspaceId,
     items,
     assets: await listSourceAssets(tx, items),
   };
+}
+
+/** The source may have been purged since it was read. The lock stops `deleteUnusedMedia` from following. */
+async function lockSourceMedia(
+  tx: Executor,
+  source: CopySource,
+): Promise<void> {
+  const mediaIds = uniq(source.assets.map(asset => asset.mediaId));
+  const lockedRows = await tx
+    .select({ id: media.id })
+    .from(media)
+    .where(matchAnyId(media.id, mediaIds))
+    .for('key share');
+  if (lockedRows.length < mediaIds.length) {
+    throw new HttpError(
+      409,
+      'source_purged',
+      'Some of these files were just deleted for good, so nothing was copied.',
+    );
+  }
+}
+
+async function recordCopy(
+  write: AuthorizedWrite,
+  sourceProjectId: string,
+  items: Item[],
+): Promise<void> {
+  const activity = {
+    type: 'copy' as const,
+    sourceProjectId,
+    destinationProjectId: write.projectId,
+    items: items.map(({ type, id, name }) => ({ type, id, name })),
+  };
+  await recordActivities(
+    write,
+    write.access.viewer,
+    uniq([sourceProjectId, write.projectId]).map(projectId => ({
+      projectId,
+      activity,
+    })),
+  );
 }
 
 async function applyCopy(
@@ -65,12 +115,16 @@ async function applyCopy(
     createNestingRule(destination),
     ...(keepBoth ? [] : [createUniqueNameRule(takenKeys)]),
   ]);
+  await lockSourceMedia(write.tx, source);
   await insertCopies(
     write,
     destination,
     assignAvailableNames(acceptedItems, takenKeys),
     source.assets,
   );
+  if (acceptedItems.length > 0) {
+    await recordCopy(write, source.projectId, acceptedItems);
+  }
   return { results };
 }
 

@@ -1,6 +1,7 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../platform/database';
 import { assets, versions } from '../assets/tables';
+import { projects } from '../projects/tables';
 import {
   media,
   mediaBuilds,
@@ -21,10 +22,11 @@ export function matchBuild({ mediaId, generation }: BuildRef): SQL | undefined {
   );
 }
 
-/** Whether a version outside the Trash uses the build's media, in an asset that meets `condition`. */
+/** Whether an undeleted version uses the build's media, in an undeleted project and an asset that meets `condition`. */
 export function matchLiveBuilds(condition: SQL = sql`true`): SQL {
   return sql`exists (
     select from ${versions} join ${assets} on ${assets.id} = ${versions.assetId}
+    join ${projects} on ${projects.id} = ${assets.projectId} and ${projects.deletedAt} is null
     where ${versions.mediaId} = ${mediaBuilds.mediaId}
       and ${versions.deletedAt} is null and not ${assets.deleted} and ${condition}
   )`;

@@ -1,4 +1,4 @@
-import { and, eq, ne, not, sql } from 'drizzle-orm';
+import { and, eq, ne, not, sql, type SQL } from 'drizzle-orm';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { assets } from '../assets/tables';
 import { projects } from '../projects/tables';
@@ -61,20 +61,16 @@ export async function rebuildMedia(
   return idleIds;
 }
 
-/** Resumes the builds that deletion stopped, for the assets that `write` has stamped. */
-export async function resumeRestoredBuilds({
-  tx,
-  projectId,
-  revision,
-}: ProjectWrite): Promise<void> {
-  const isStamped = and(
-    eq(assets.projectId, projectId),
-    eq(assets.revision, revision),
-  );
+/** Resumes the builds that deletion stopped, by default for the assets that the write has stamped. */
+export async function resumeRestoredBuilds(
+  { tx, projectId, revision }: ProjectWrite,
+  assetCondition: SQL = eq(assets.revision, revision),
+): Promise<void> {
+  const isRestored = and(eq(assets.projectId, projectId), assetCondition);
   const rows = await tx
     .select({ mediaId: mediaBuilds.mediaId })
     .from(mediaBuilds)
-    .where(and(ne(mediaBuilds.state, 'ended'), matchLiveBuilds(isStamped)));
+    .where(and(ne(mediaBuilds.state, 'ended'), matchLiveBuilds(isRestored)));
   if (rows.length > 0) {
     await resumeBuilds(
       tx,

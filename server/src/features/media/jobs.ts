@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { defineJob, type JobDefinition } from '../../platform/jobs';
 import { REPLACE_POSTER_JOB, replacePoster } from './chosenPoster';
 import { promoteNextJobs } from './jobOrder';
+import { measurePreviewsJob } from './measurePreviews';
 import { rebuildOutdatedMedia } from './rebuildOutdatedMedia';
 import { renderPageBatch } from './pages/renderPageBatch';
 import { renderRequestedPage } from './pages/renderRequestedPage';
@@ -20,7 +21,12 @@ import { findActiveBuild, runStage } from './stages/runStage';
 import type { Stage } from './stages/stageContext';
 import { encodeStreamFile } from './stream/encodeStreamFile';
 import { ENCODE_STREAM_FILE_JOB } from './stream/requestStreamFile';
-import { cleanUpBuild, deleteUnusedMedia, retryStalledBuilds } from './sweeps';
+import {
+  cleanUpBuild,
+  deleteMediaFilesJob,
+  deleteUnusedMediaJob,
+  retryStalledBuilds,
+} from './sweeps';
 import { encodeMarkedFile } from './watermark/encodeMarkedFile';
 import { deleteMarkedCopies } from './watermark/markedCopies';
 import { markPictureJob } from './watermark/markedPictures';
@@ -114,13 +120,9 @@ export const mediaJobs: JobDefinition[] = [
     payloadSchema: z.unknown(),
     run: rebuildOutdatedMedia,
   }),
-  defineJob({
-    name: 'delete_unused_media',
-    pool: 'general',
-    schedule: '47 * * * *',
-    payloadSchema: z.unknown(),
-    run: deleteUnusedMedia,
-  }),
+  deleteUnusedMediaJob,
+  deleteMediaFilesJob,
+  measurePreviewsJob,
   defineJob({
     name: 'delete_marked_copies',
     pool: 'general',

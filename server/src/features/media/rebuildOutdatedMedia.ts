@@ -4,6 +4,7 @@ import { PDF_MIME } from '../../../../domain/documentPages';
 import { detectFfmpeg } from '../../media/ffmpeg';
 import type { Services } from '../../platform/services';
 import { assets, versions } from '../assets/tables';
+import { projects } from '../projects/tables';
 import { writeMedia } from './announceMedia';
 import { matchLiveBuilds } from './buildRows';
 import { rebuildMedia } from './builds';
@@ -26,12 +27,14 @@ export async function rebuildOutdatedMedia(services: Services): Promise<void> {
     .from(media)
     .innerJoin(versions, eq(versions.mediaId, media.id))
     .innerJoin(assets, eq(assets.id, versions.assetId))
+    .innerJoin(projects, eq(projects.id, assets.projectId))
     .where(
       and(
         eq(media.isOutdated, true),
         hasFfmpeg ? undefined : eq(media.mime, PDF_MIME),
         isNull(versions.deletedAt),
         not(assets.deleted),
+        isNull(projects.deletedAt),
       ),
     )
     .orderBy(desc(media.createdAt))

@@ -1,5 +1,8 @@
 import { and, eq, ne, not, notExists } from 'drizzle-orm';
 import { difference, uniq } from 'es-toolkit';
+import { z } from 'zod';
+import { matchAnyId, type Executor } from '../../platform/database';
+import { defineJob, enqueueJob } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
 import { versions } from '../assets/tables';
 import { writeMedia } from './announceMedia';
@@ -7,6 +10,7 @@ import { matchBuild, matchLiveBuilds } from './buildRows';
 import { resumeBuilds } from './builds';
 import { listChosenPosterKeys } from './chosenPoster';
 import { listPreviewKeys } from './keys';
+import { measurePreviews } from './measurePreviews';
 import { publishFailure } from './publishMedia';
 import { matchPendingStage } from './stageQueue';
 import { SERVER_FAILURE } from './stages/runStage';
@@ -14,6 +18,8 @@ import { media, mediaBuilds, type BuildRef } from './tables';
 
 const MIN_RETRY_DELAY_MS = 5 * 60_000;
 const MAX_RETRY_DELAY_MS = 6 * 3_600_000;
+const DELETION_BATCH_SIZE = 200;
+const SECOND_DELETION_DELAY_MS = 5 * 60_000;
 
 /** Resumes the builds whose jobs have used all their attempts. It never gives up, but backs off. */
 export async function retryStalledBuilds(services: Services): Promise<void> {
@@ -97,23 +103,75 @@ export async function cleanUpBuild(
       ? storage.deletePrefix(entry.slice(0, -1))
       : storage.deleteObject(entry));
   }
+  await measurePreviews({ db, storage }, row);
 }
 
-/** Deletes the rows and stored files of media that no version refers to. */
-export async function deleteUnusedMedia({
-  db,
-  storage,
-}: Services): Promise<void> {
-  const rows = await db
-    .select({ id: media.id })
-    .from(media)
-    .where(
-      notExists(
-        db.select().from(versions).where(eq(versions.mediaId, media.id)),
-      ),
-    );
-  for (const { id } of rows) {
-    await storage.deletePrefix(id);
-    await db.delete(media).where(eq(media.id, id));
+export const deleteMediaFilesJob = defineJob({
+  name: 'delete_media_files',
+  pool: 'general',
+  payloadSchema: z.object({ mediaIds: z.array(z.guid()) }),
+  run: (services, { mediaIds }) => deleteMediaFiles(services, mediaIds),
+});
+
+async function deleteMediaFiles(
+  { storage }: Services,
+  mediaIds: string[],
+): Promise<void> {
+  for (const mediaId of mediaIds) {
+    await storage.deletePrefix(mediaId);
   }
 }
+
+/** Skips the media that an uncommitted copy has locked. Resolves to the deleted ids. */
+async function deleteUnusedRows(tx: Executor): Promise<string[]> {
+  const isUnused = notExists(
+    tx.select().from(versions).where(eq(versions.mediaId, media.id)),
+  );
+  const lockedRows = await tx
+    .select({ id: media.id })
+    .from(media)
+    .where(isUnused)
+    .limit(DELETION_BATCH_SIZE)
+    .for('update', { skipLocked: true });
+  // Checked again, since a copy may have committed between that query's snapshot and its lock.
+  const deletedRows = await tx
+    .delete(media)
+    .where(
+      and(
+        matchAnyId(
+          media.id,
+          lockedRows.map(({ id }) => id),
+        ),
+        isUnused,
+      ),
+    )
+    .returning({ id: media.id });
+  const mediaIds = deletedRows.map(({ id }) => id);
+  if (mediaIds.length > 0) {
+    // Covers a crash before the files are deleted, and whatever a running encode writes afterwards.
+    await enqueueJob(
+      tx,
+      deleteMediaFilesJob,
+      { mediaIds },
+      { runAt: new Date(Date.now() + SECOND_DELETION_DELAY_MS) },
+    );
+  }
+  return mediaIds;
+}
+
+/** Deletes the media that no version refers to. Rows go before files, so no copy can refer to deleted files. */
+export async function deleteUnusedMedia(services: Services): Promise<void> {
+  let mediaIds: string[];
+  do {
+    mediaIds = await services.db.transaction(deleteUnusedRows);
+    await deleteMediaFiles(services, mediaIds);
+  } while (mediaIds.length > 0);
+}
+
+export const deleteUnusedMediaJob = defineJob({
+  name: 'delete_unused_media',
+  pool: 'general',
+  schedule: '47 * * * *',
+  payloadSchema: z.unknown(),
+  run: deleteUnusedMedia,
+});

@@ -24,6 +24,8 @@ export const media = pgTable(
     id: createIdColumn(),
     storageKey: text().notNull(),
     sizeBytes: bigint({ mode: 'number' }).notNull(),
+    /** The size of all stored files but the original. Null until `measure_previews` runs. */
+    previewBytes: bigint({ mode: 'number' }),
     /** As `POST /uploads/:id/complete` takes it. Null for media of version 1.0 until `store_checksum` runs, and empty if that found no intact original. */
     checksum: text(),
     /** The file's name when it was uploaded. For media of version 1.0, the oldest name still known. */
@@ -48,6 +50,9 @@ export const media = pgTable(
   },
   table => [
     index().on(table.uploadedName),
+    index('media_unmeasured_index')
+      .on(table.createdAt)
+      .where(sql`preview_bytes is null`),
     index()
       .on(table.createdAt)
       .where(sql`${table.isOutdated}`),

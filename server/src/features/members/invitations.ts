@@ -16,7 +16,7 @@ import { announceToAddresses } from '../writing/announcements';
 import { members } from '../workspaces/tables';
 import { sendInvitationMailJob } from './jobs';
 import { getMemberRow, listMemberRecords } from './records';
-import { addReviewersToProjects } from './reviewerProjects';
+import { addMembersToProjects } from '../workspaces/projectMembers';
 import { writeMembers } from './writeMembers';
 
 const INVITE_REQUESTS_PER_USER: RateLimit = {
@@ -39,45 +39,51 @@ export async function inviteMembers(
 ): Promise<InviteReply> {
   const { db, clock } = services;
   await consumeAttempt(db, INVITE_REQUESTS_PER_USER, viewer.userId);
-  const newMembers = await writeMembers(db, workspaceId, async tx => {
-    await requireWorkspaceAdmin(tx, viewer, workspaceId);
-    const rows = await tx
-      .insert(members)
-      .values(
-        emails.map(email => ({
-          workspaceId,
-          email,
-          role,
-          invitedAt: clock.now(),
-        })),
-      )
-      .onConflictDoNothing()
-      .returning();
-    assertCountLimit(
-      await tx.$count(members, eq(members.workspaceId, workspaceId)),
-      MAX_WORKSPACE_MEMBERS,
-      'A workspace',
-      'members',
-    );
-    if (role === 'reviewer') {
-      await addReviewersToProjects(
-        tx,
-        workspaceId,
-        inArray(members.email, emails),
-        projectIds,
+  const memberCondition = inArray(members.email, emails);
+  const newMembers = await writeMembers(
+    services,
+    viewer,
+    { workspaceId, memberCondition },
+    async tx => {
+      await requireWorkspaceAdmin(tx, viewer, workspaceId);
+      const rows = await tx
+        .insert(members)
+        .values(
+          emails.map(email => ({
+            workspaceId,
+            email,
+            role,
+            invitedAt: clock.now(),
+          })),
+        )
+        .onConflictDoNothing()
+        .returning();
+      assertCountLimit(
+        await tx.$count(members, eq(members.workspaceId, workspaceId)),
+        MAX_WORKSPACE_MEMBERS,
+        'A workspace',
+        'members',
       );
-    }
-    await announceToAddresses(
-      tx,
-      rows.map(({ email }) => email),
-    );
-    await enqueueJobs(
-      tx,
-      sendInvitationMailJob,
-      rows.map(({ id }) => ({ memberId: id, inviterId: viewer.userId })),
-    );
-    return rows;
-  });
+      if (role === 'reviewer') {
+        await addMembersToProjects(
+          tx,
+          workspaceId,
+          memberCondition,
+          projectIds,
+        );
+      }
+      await announceToAddresses(
+        tx,
+        rows.map(({ email }) => email),
+      );
+      await enqueueJobs(
+        tx,
+        sendInvitationMailJob,
+        rows.map(({ id }) => ({ memberId: id, inviterId: viewer.userId })),
+      );
+      return rows;
+    },
+  );
   return {
     items: await listMemberRecords(
       services,

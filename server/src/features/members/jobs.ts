@@ -10,7 +10,8 @@ import { members, workspaces } from '../workspaces/tables';
 
 const ROLE_DESCRIPTIONS: Record<WorkspaceRole, string> = {
   admin: 'As an admin, you can manage its projects, members and shares.',
-  member: 'As a member, you can upload, organise and review in every project.',
+  member:
+    "As a member, you can upload, organise and review in every project that isn't private.",
   reviewer:
     "As a reviewer, you can view and review the projects you're added to.",
 };

@@ -1,9 +1,11 @@
-import { and, desc, eq, exists, type SQL } from 'drizzle-orm';
-import { uniq } from 'es-toolkit';
+import { and, desc, eq, exists, isNotNull, or, type SQL } from 'drizzle-orm';
+import { groupBy, uniq } from 'es-toolkit';
 import type { LiveShareSummary } from '../../../../domain/schemas/members';
 import type { Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import { matchLiveShares } from '../access/shareState';
+import type { Viewer } from '../access/viewer';
+import { recordActivities } from '../activity/recordActivity';
 import { projects } from '../projects/tables';
 import { shares } from '../shares/tables';
 import { members } from '../workspaces/tables';
@@ -11,12 +13,11 @@ import { announceToAddresses } from '../writing/announcements';
 
 const MAX_SUMMARY_TITLES = 3;
 
-/** The live shares that the members who match `memberCondition` created in their workspace. */
+/** The shares that the members who match `memberCondition` created in their workspace. */
 function matchMemberShares(
   executor: Executor,
   memberCondition: SQL | undefined,
-  now: Date,
-): SQL | undefined {
+): SQL {
   const creators = executor
     .select()
     .from(members)
@@ -28,14 +29,17 @@ function matchMemberShares(
         eq(projects.id, shares.projectId),
       ),
     );
-  return and(matchLiveShares(now), exists(creators));
+  return exists(creators);
 }
 
 export async function summarizeMemberShares(
   { db, clock }: Services,
   memberCondition: SQL | undefined,
 ): Promise<LiveShareSummary> {
-  const condition = matchMemberShares(db, memberCondition, clock.now());
+  const condition = and(
+    matchLiveShares(clock.now()),
+    matchMemberShares(db, memberCondition),
+  );
   const newestShares = await db
     .select({ title: shares.title })
     .from(shares)
@@ -48,19 +52,39 @@ export async function summarizeMemberShares(
   };
 }
 
-/** Call before the members' rows are deleted. */
+/** Call before the members' rows are deleted. Reopening a project will not restore these shares. */
 export async function revokeMemberShares(
   tx: Executor,
-  memberCondition: SQL,
+  actor: Viewer,
+  memberCondition: SQL | undefined,
   now: Date,
 ): Promise<void> {
   const revokedShares = await tx
     .update(shares)
-    .set({ revokedAt: now })
-    .where(matchMemberShares(tx, memberCondition, now))
-    .returning({ invitees: shares.invitees });
+    .set({ revokedAt: now, revokedWith: null })
+    .where(
+      and(
+        or(matchLiveShares(now), isNotNull(shares.revokedWith)),
+        matchMemberShares(tx, memberCondition),
+      ),
+    )
+    .returning();
   await announceToAddresses(
     tx,
     uniq(revokedShares.flatMap(share => share.invitees)),
+  );
+  await recordActivities(
+    { tx, now },
+    actor,
+    Object.entries(groupBy(revokedShares, share => share.projectId)).map(
+      ([projectId, rows]) => ({
+        projectId,
+        activity: {
+          type: 'share_state',
+          change: 'revoked',
+          shareIds: rows.map(({ id }) => id),
+        },
+      }),
+    ),
   );
 }

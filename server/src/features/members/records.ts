@@ -4,7 +4,7 @@ import type { Executor } from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { buildAvatarUrl } from '../users/avatarKeys';
-import { projectReviewers } from '../projects/tables';
+import { projectMembers } from '../projects/tables';
 import { users } from '../users/tables';
 import { members } from '../workspaces/tables';
 
@@ -31,8 +31,8 @@ export async function listMemberRecords(
       displayName: users.displayName,
       avatarId: users.avatarId,
       projectIds: sql<string[]>`array(
-        select ${projectReviewers.projectId}::text from ${projectReviewers}
-        where ${projectReviewers.memberId} = ${members.id})`,
+        select ${projectMembers.projectId}::text from ${projectMembers}
+        where ${projectMembers.memberId} = ${members.id})`,
     })
     .from(members)
     .leftJoin(users, eq(users.id, members.userId))

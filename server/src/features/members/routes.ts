@@ -11,6 +11,7 @@ import {
   liveSharesQuerySchema,
   liveShareSummarySchema,
   memberSchema,
+  memberSharesQuerySchema,
   removalQuerySchema,
   updateMemberRequestSchema,
 } from '../../../../domain/schemas/members';
@@ -23,14 +24,14 @@ import { USERS_ONLY } from '../access/routeRules';
 import { inviteMembers, resendInvitation } from './invitations';
 import { acceptInvitation, declineInvitation } from './receivedInvitations';
 import {
-  addProjectReviewer,
+  addProjectMember,
   changeMemberRole,
   getMemberShareSummary,
   getOwnShareSummary,
   leaveWorkspace,
   listMembers,
   removeMember,
-  removeProjectReviewer,
+  removeProjectMember,
 } from './service';
 
 const reviewerParamsSchema = idParamsSchema.extend({ memberId: idSchema });
@@ -142,13 +143,17 @@ memberRoutes.openapi(
     method: 'get',
     path: '/members/{id}/live-shares',
     summary: 'Count the live shares that a member created',
-    request: { params: idParamsSchema },
+    request: { params: idParamsSchema, query: memberSharesQuerySchema },
     responses: describeReply(liveShareSummarySchema),
   }),
   async context => {
     const { services, viewer } = context.var;
     const { id } = context.req.valid('param');
-    return context.json(await getMemberShareSummary(services, viewer, id), 200);
+    const { projectId } = context.req.valid('query');
+    return context.json(
+      await getMemberShareSummary(services, viewer, id, projectId),
+      200,
+    );
   },
 );
 
@@ -192,14 +197,14 @@ memberRoutes.openapi(
     ...USERS_ONLY,
     method: 'put',
     path: '/projects/{id}/reviewers/{memberId}',
-    summary: 'Add a reviewer to a project',
+    summary: 'Add a reviewer to a project, or a member to a private one',
     request: { params: reviewerParamsSchema },
     responses: describeReply(emptySchema),
   }),
   async context => {
     const { services, viewer } = context.var;
     const { id, memberId } = context.req.valid('param');
-    await addProjectReviewer(services, viewer, id, memberId);
+    await addProjectMember(services, viewer, id, memberId);
     return context.json({}, 200);
   },
 );
@@ -209,14 +214,19 @@ memberRoutes.openapi(
     ...USERS_ONLY,
     method: 'delete',
     path: '/projects/{id}/reviewers/{memberId}',
-    summary: 'Remove a reviewer from a project',
-    request: { params: reviewerParamsSchema },
+    summary: 'Remove a reviewer from a project, or a member from a private one',
+    request: { params: reviewerParamsSchema, query: removalQuerySchema },
     responses: describeReply(emptySchema),
   }),
   async context => {
     const { services, viewer } = context.var;
     const { id, memberId } = context.req.valid('param');
-    await removeProjectReviewer(services, viewer, id, memberId);
+    await removeProjectMember(
+      services,
+      viewer,
+      { projectId: id, memberId },
+      context.req.valid('query'),
+    );
     return context.json({}, 200);
   },
 );

@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+import { hasAccessByRole } from '../../../../domain/permissions';
 import type {
   LiveShareSummary,
   Member,
@@ -8,14 +9,21 @@ import type {
 import { getOnlyRow, type Executor } from '../../platform/database';
 import { createInvalidInputError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
-import { requireWorkspaceAdmin } from '../access/projectAccess';
+import {
+  matchMemberships,
+  requireProjectAccess,
+  requireWorkspaceAdmin,
+} from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
-import { projectReviewers } from '../projects/tables';
+import { projectMembers, projects } from '../projects/tables';
 import { announceToAddresses } from '../writing/announcements';
+import {
+  addMembersToProjects,
+  deleteRedundantProjectMembers,
+} from '../workspaces/projectMembers';
 import { members } from '../workspaces/tables';
 import { revokeMemberShares, summarizeMemberShares } from './memberShares';
 import { getMemberRow, listMemberRecords, type MemberRow } from './records';
-import { addReviewersToProjects } from './reviewerProjects';
 import { writeMembers } from './writeMembers';
 
 export async function listMembers(
@@ -31,11 +39,15 @@ export async function getMemberShareSummary(
   services: Services,
   viewer: UserViewer,
   memberId: string,
+  projectId: string | undefined,
 ): Promise<LiveShareSummary> {
   const isMember = eq(members.id, memberId);
   const { workspaceId } = await getMemberRow(services.db, isMember);
   await requireWorkspaceAdmin(services.db, viewer, workspaceId);
-  return summarizeMemberShares(services, isMember);
+  return summarizeMemberShares(
+    services,
+    and(isMember, projectId ? eq(projects.id, projectId) : undefined),
+  );
 }
 
 export function getOwnShareSummary(
@@ -47,23 +59,30 @@ export function getOwnShareSummary(
     services,
     and(
       eq(members.userId, userId),
+      matchMemberships(services.db),
       workspaceId ? eq(members.workspaceId, workspaceId) : undefined,
     ),
   );
 }
 
 async function writeMemberAsAdmin(
-  { db }: Services,
+  services: Services,
   viewer: UserViewer,
   memberId: string,
   write: (tx: Executor, member: MemberRow) => Promise<unknown>,
 ): Promise<void> {
-  const { workspaceId } = await getMemberRow(db, eq(members.id, memberId));
-  await writeMembers(db, workspaceId, async tx => {
-    await requireWorkspaceAdmin(tx, viewer, workspaceId);
-    // Read again, since the row may have changed before the lock was granted.
-    await write(tx, await getMemberRow(tx, eq(members.id, memberId)));
-  });
+  const memberCondition = eq(members.id, memberId);
+  const { workspaceId } = await getMemberRow(services.db, memberCondition);
+  await writeMembers(
+    services,
+    viewer,
+    { workspaceId, memberCondition },
+    async tx => {
+      await requireWorkspaceAdmin(tx, viewer, workspaceId);
+      // Read again, since the row may have changed before the lock was granted.
+      await write(tx, await getMemberRow(tx, memberCondition));
+    },
+  );
 }
 
 export async function changeMemberRole(
@@ -77,6 +96,7 @@ export async function changeMemberRole(
     if (revokeShares) {
       await revokeMemberShares(
         tx,
+        viewer,
         eq(members.id, memberId),
         services.clock.now(),
       );
@@ -84,30 +104,30 @@ export async function changeMemberRole(
     if (!member.userId) {
       await announceToAddresses(tx, [member.email]);
     }
-    if (role !== 'reviewer') {
-      await tx
-        .delete(projectReviewers)
-        .where(eq(projectReviewers.memberId, memberId));
-    }
+    await deleteRedundantProjectMembers(
+      tx,
+      eq(projectMembers.memberId, memberId),
+    );
   });
   return getOnlyRow(
     await listMemberRecords(services, eq(members.id, memberId)),
   );
 }
 
-export function addProjectReviewer(
+export function addProjectMember(
   services: Services,
   viewer: UserViewer,
   projectId: string,
   memberId: string,
 ): Promise<void> {
   return writeMemberAsAdmin(services, viewer, memberId, async (tx, member) => {
-    if (member.role !== 'reviewer') {
+    const { project } = await requireProjectAccess(tx, viewer, projectId);
+    if (hasAccessByRole(member.role, project)) {
       throw createInvalidInputError(
-        'Admins and members already see every project.',
+        'Their role already gives them this project.',
       );
     }
-    await addReviewersToProjects(
+    await addMembersToProjects(
       tx,
       member.workspaceId,
       eq(members.id, memberId),
@@ -116,33 +136,43 @@ export function addProjectReviewer(
   });
 }
 
-export function removeProjectReviewer(
+export function removeProjectMember(
   services: Services,
   viewer: UserViewer,
-  projectId: string,
-  memberId: string,
+  { projectId, memberId }: { projectId: string; memberId: string },
+  { revokeShares }: RemovalOptions,
 ): Promise<void> {
-  return writeMemberAsAdmin(services, viewer, memberId, tx =>
-    tx
-      .delete(projectReviewers)
+  return writeMemberAsAdmin(services, viewer, memberId, async tx => {
+    await requireProjectAccess(tx, viewer, projectId);
+    if (revokeShares) {
+      await revokeMemberShares(
+        tx,
+        viewer,
+        and(eq(members.id, memberId), eq(projects.id, projectId)),
+        services.clock.now(),
+      );
+    }
+    await tx
+      .delete(projectMembers)
       .where(
         and(
-          eq(projectReviewers.projectId, projectId),
-          eq(projectReviewers.memberId, memberId),
+          eq(projectMembers.projectId, projectId),
+          eq(projectMembers.memberId, memberId),
         ),
-      ),
-  );
+      );
+  });
 }
 
 async function deleteMember(
   tx: Executor,
+  viewer: UserViewer,
   member: MemberRow,
   { revokeShares }: RemovalOptions,
   now: Date,
 ): Promise<void> {
   const isMember = eq(members.id, member.id);
   if (revokeShares) {
-    await revokeMemberShares(tx, isMember, now);
+    await revokeMemberShares(tx, viewer, isMember, now);
   }
   await tx.delete(members).where(isMember);
   // The workspace's own announcement reaches only its active members.
@@ -156,21 +186,27 @@ export function removeMember(
   options: RemovalOptions,
 ): Promise<void> {
   return writeMemberAsAdmin(services, viewer, memberId, (tx, member) =>
-    deleteMember(tx, member, options, services.clock.now()),
+    deleteMember(tx, viewer, member, options, services.clock.now()),
   );
 }
 
 export function leaveWorkspace(
-  { db, clock }: Services,
-  { userId }: UserViewer,
+  services: Services,
+  viewer: UserViewer,
   workspaceId: string,
   options: RemovalOptions,
 ): Promise<void> {
-  return writeMembers(db, workspaceId, async tx => {
-    const member = await getMemberRow(
-      tx,
-      and(eq(members.workspaceId, workspaceId), eq(members.userId, userId)),
-    );
-    await deleteMember(tx, member, options, clock.now());
-  });
+  const memberCondition = eq(members.userId, viewer.userId);
+  return writeMembers(
+    services,
+    viewer,
+    { workspaceId, memberCondition },
+    async tx => {
+      const member = await getMemberRow(
+        tx,
+        and(eq(members.workspaceId, workspaceId), memberCondition),
+      );
+      await deleteMember(tx, viewer, member, options, services.clock.now());
+    },
+  );
 }

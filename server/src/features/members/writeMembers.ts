@@ -1,6 +1,9 @@
-import { and, eq, isNotNull, notExists, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, notExists, sql, type SQL } from 'drizzle-orm';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
+import type { Services } from '../../platform/services';
+import type { UserViewer } from '../access/viewer';
+import { trackAccessChanges } from '../activity/trackAccessChanges';
 import { announceToWorkspaces } from '../writing/announcements';
 import { lockWorkspaces } from '../workspaces/lockWorkspaces';
 import { members, workspaces } from '../workspaces/tables';
@@ -42,15 +45,24 @@ export async function ensureAdminsRemain(
   }
 }
 
-/** Runs a change of a workspace's members. It rolls back one that leaves no admin. */
+/** Runs a change of the members who match `memberCondition`. It rolls back one that leaves no admin. */
 export function writeMembers<Result>(
-  executor: Executor,
-  workspaceId: string,
+  { db, clock }: Services,
+  viewer: UserViewer,
+  {
+    workspaceId,
+    memberCondition,
+  }: { workspaceId: string; memberCondition: SQL },
   write: (tx: Executor) => Promise<Result>,
 ): Promise<Result> {
-  return executor.transaction(async tx => {
+  return db.transaction(async tx => {
     await lockWorkspaces(tx, [workspaceId]);
-    const result = await write(tx);
+    const result = await trackAccessChanges(
+      { tx, now: clock.now() },
+      viewer,
+      and(eq(members.workspaceId, workspaceId), memberCondition),
+      () => write(tx),
+    );
     await ensureAdminsRemain(tx, [workspaceId]);
     await announceToWorkspaces(tx, [workspaceId]);
     return result;

@@ -216,7 +216,13 @@ export async function planDelivery(
   switch (activity.type) {
     case 'comment':
       return planComment(context, activity);
+    case 'access':
+    case 'copy':
     case 'download':
+    case 'project':
+    case 'share':
+    case 'share_state':
+    case 'trash':
       return null;
     case 'upload':
       return planUpload(context, activity);

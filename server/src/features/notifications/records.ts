@@ -40,7 +40,8 @@ function selectRows(
       assetName: assets.name,
       sharedTitle: selectSharedTitle(notifications.shareId, versions.id),
       newestVersionId: assets.versionId,
-      versionDeletedAt: versions.deletedAt,
+      // A purged version has no row.
+      isVersionDeleted: sql<boolean>`${versions.id} is null or ${versions.deletedAt} is not null`,
       verdict: selectVerdict(versions.id),
       kind: media.kind,
       thumbKey: VERSION_THUMB_KEY,
@@ -85,17 +86,17 @@ type JoinedRow = Awaited<ReturnType<typeof selectRows>>[number];
 function findDeletedTarget({
   row,
   liveAssetIds,
-  versionDeletedAt,
+  isVersionDeleted,
   comment,
 }: JoinedRow): Notification['deletedTarget'] {
   if (row.assetIds.length > 0 && liveAssetIds.length === 0) {
     return 'asset';
   }
-  if (row.versionId && row.count === 1 && versionDeletedAt) {
+  if (row.versionId && row.count === 1 && isVersionDeleted) {
     return 'version';
   }
   const isCommentLive =
-    comment && hasContent(comment) && !comment.deleted && !versionDeletedAt;
+    comment && hasContent(comment) && !comment.deleted && !isVersionDeleted;
   return row.commentId && !isCommentLive ? 'comment' : null;
 }
 
@@ -111,10 +112,10 @@ function findOlderVersion({
 function findVerdict({
   row: { type, versionId, count },
   liveAssetIds,
-  versionDeletedAt,
+  isVersionDeleted,
   verdict,
 }: JoinedRow): Notification['verdict'] {
-  const isLive = liveAssetIds.length > 0 && !versionDeletedAt;
+  const isLive = liveAssetIds.length > 0 && !isVersionDeleted;
   const isDecision = type === 'status' || type === 'approval_result';
   return isDecision && versionId && count === 1 && isLive ? verdict : null;
 }
@@ -152,7 +153,7 @@ function toNotificationRecord(joinedRow: JoinedRow): Notification {
     kind,
     // A session's media grant does not cover a share's media.
     thumbKey:
-      deletedTarget || joinedRow.versionDeletedAt || visitedShare
+      deletedTarget || joinedRow.isVersionDeleted || visitedShare
         ? null
         : thumbKey,
     deletedTarget,

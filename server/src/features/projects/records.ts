@@ -91,6 +91,7 @@ export async function listProjectRecords(
       name: project.name,
       rootFolderId: project.rootFolderId,
       archived: project.archived,
+      isPrivate: project.isPrivate,
       membersCanShare: project.membersCanShare,
       reviewersCanApprove: project.reviewersCanApprove,
       reviewersCanComment: project.reviewersCanComment,

@@ -21,8 +21,8 @@ import {
 import type { UserViewer } from '../access/viewer';
 import { buildNameColumns } from '../folders/siblingNames';
 import { folders } from '../folders/tables';
-import { shares } from '../shares/tables';
 import { beginRevision, writeProjectAs } from '../writing/writeProject';
+import { applyProjectUpdate } from './applyProjectUpdate';
 import { listProjectRecords } from './records';
 import { projects } from './tables';
 
@@ -45,7 +45,12 @@ export async function getProject(
 export async function createProject(
   services: Services,
   viewer: UserViewer,
-  { id: projectId = randomUUID(), workspaceId, name }: CreateProjectRequest,
+  {
+    id: projectId = randomUUID(),
+    workspaceId,
+    name,
+    isPrivate,
+  }: CreateProjectRequest,
 ): Promise<Project> {
   await requireWorkspaceAdmin(services.db, viewer, workspaceId);
   const isRetry =
@@ -54,7 +59,7 @@ export async function createProject(
       and(eq(projects.id, projectId), eq(projects.workspaceId, workspaceId)),
     )) > 0;
   if (isRetry) {
-    return updateProject(services, viewer, projectId, { name });
+    return updateProject(services, viewer, projectId, { name, isPrivate });
   }
   const projectCount = await services.db.$count(
     projects,
@@ -76,6 +81,7 @@ export async function createProject(
         id: projectId,
         workspaceId,
         name,
+        isPrivate,
         searchKey: toSearchKey(name),
         rootFolderId,
         revision: 0,
@@ -114,26 +120,7 @@ export async function updateProject(
     services,
     viewer,
     { projectId, permission: 'manageProject', event: 'project.updated' },
-    async ({ tx, revision, access: { project } }) => {
-      const name = request.name ?? project.name;
-      await tx
-        .update(projects)
-        .set({ ...request, searchKey: toSearchKey(name) })
-        .where(eq(projects.id, projectId));
-      if (request.archived === !project.archived) {
-        // This changes what visitors may do, so their open pages must reload.
-        await tx
-          .update(shares)
-          .set({ revision })
-          .where(eq(shares.projectId, projectId));
-      }
-      if (name !== project.name) {
-        await tx
-          .update(folders)
-          .set({ ...buildNameColumns(name), revision })
-          .where(eq(folders.id, project.rootFolderId));
-      }
-    },
+    write => applyProjectUpdate(write, request),
   );
   return getProject(services, viewer, projectId);
 }

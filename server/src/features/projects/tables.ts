@@ -24,6 +24,7 @@ export const projects = pgTable(
     searchKey: text().notNull(),
     rootFolderId: uuid().notNull(),
     archived: boolean().notNull().default(false),
+    isPrivate: boolean().notNull().default(false),
     membersCanShare: boolean().notNull().default(false),
     reviewersCanApprove: boolean().notNull().default(true),
     reviewersCanComment: boolean().notNull().default(true),
@@ -31,12 +32,16 @@ export const projects = pgTable(
     revision: createRevisionColumn(),
     createdAt: createTimestampColumn().notNull(),
     updatedAt: createTimestampColumn().notNull(),
+    deletedAt: createTimestampColumn(),
+    /** Set with `deletedAt`. The project can be restored until then. */
+    purgeAt: createTimestampColumn(),
   },
   table => [index().on(table.workspaceId)],
 );
 export type ProjectRow = typeof projects.$inferSelect;
 
-export const projectReviewers = pgTable(
+/** A project's reviewers and, if it is private, its chosen members. */
+export const projectMembers = pgTable(
   'project_reviewers',
   {
     projectId: uuid()

@@ -12,6 +12,7 @@ import { writeProjectAs, type ProjectWrite } from '../writing/writeProject';
 import { announceShareChange } from './announceShareChange';
 import { listMailRecipients } from './mailRecipients';
 import { listManagedProjectIds } from './managedShares';
+import { trackShareChange } from './shareActivities';
 import { shares, versionOffers } from './tables';
 import { sendVersionMailJob } from './versionMail';
 import {
@@ -86,7 +87,10 @@ export async function answerVersionOffer(
         permission: 'manageShares',
         event: 'share.updated',
       },
-      write => addOfferedVersions(write, share.id, answer),
+      write =>
+        trackShareChange(write, share.id, () =>
+          addOfferedVersions(write, share.id, answer),
+        ),
     );
   }
   await db

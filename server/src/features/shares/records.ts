@@ -49,7 +49,13 @@ export async function buildShareRecords(
     );
     const reviews = reviewableAssets.map(lookUpReview);
     return {
-      ...omit(row, ['passcodeHash', 'gateVersion', 'revision', 'revokedAt']),
+      ...omit(row, [
+        'passcodeHash',
+        'gateVersion',
+        'revision',
+        'revokedAt',
+        'revokedWith',
+      ]),
       url: buildShareLink(settings.PUBLIC_URL, row.token),
       state: getShareState(row, clock.now()),
       hasPasscode: row.passcodeHash !== null,

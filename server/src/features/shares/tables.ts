@@ -45,6 +45,8 @@ export const shares = pgTable(
     gateVersion: integer().notNull().default(1),
     expiresAt: createTimestampColumn(),
     revokedAt: createTimestampColumn(),
+    /** Set if closing the project revoked it, in which case reopening the project may restore it. */
+    revokedWith: text({ enum: ['archive', 'deletion'] }),
     createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** Visitors reload the share when this changes. */
     revision: createRevisionColumn(),

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import { difference, pick, union } from 'es-toolkit';
 import {
@@ -27,6 +27,7 @@ import { writeProjectAs, type ProjectWrite } from '../writing/writeProject';
 import { announceShareChange } from './announceShareChange';
 import { sendShareMailJob } from './jobs';
 import { buildShareRecord } from './records';
+import { trackShareChange } from './shareActivities';
 import { getShareRow } from './shareRows';
 import { shares, type ShareRow } from './tables';
 import { applyAssetChanges, replaceSharedAssets } from './writeSharedAssets';
@@ -54,7 +55,7 @@ function parseExpiry(
 async function writeShare(
   services: Services,
   viewer: UserViewer,
-  projectId: string,
+  { id, projectId }: Pick<ShareRow, 'id' | 'projectId'>,
   changeShare: (write: ProjectWrite) => Promise<ShareRow>,
 ): Promise<Share> {
   const row = await writeProjectAs(
@@ -62,7 +63,7 @@ async function writeShare(
     viewer,
     { projectId, permission: 'manageShares', event: 'share.updated' },
     async write => {
-      const share = await changeShare(write);
+      const share = await trackShareChange(write, id, () => changeShare(write));
       if (share.visibility === 'invite' && share.invitees.length === 0) {
         throw createInvalidInputError(NO_INVITEES_MESSAGE);
       }
@@ -134,9 +135,11 @@ async function insertShare(
     await consumeAttempt(services.db, INVITE_REQUESTS_PER_USER, viewer.userId);
   }
   const passcodeHash = passcode && (await hashSecret(passcode));
-  return writeShare(services, viewer, settings.projectId, async write => {
+  const { id = randomUUID(), projectId } = settings;
+  return writeShare(services, viewer, { id, projectId }, async write => {
     const share = await insertShareRow(write, {
       ...settings,
+      id,
       passcodeHash,
       expiresAt: parseExpiry(expiresAt),
       createdBy: viewer.userId,
@@ -167,12 +170,12 @@ export async function updateShare(
   request: UpdateShareRequest,
 ): Promise<Share> {
   const { passcode, expiresAt } = request;
-  const { projectId } = await getShareRow(services.db, shareId);
+  const target = await getShareRow(services.db, shareId);
   if (request.invitees?.length || request.addedInvitees?.length) {
     await consumeAttempt(services.db, INVITE_REQUESTS_PER_USER, viewer.userId);
   }
   const passcodeHash = passcode && (await hashSecret(passcode));
-  return writeShare(services, viewer, projectId, async write => {
+  return writeShare(services, viewer, target, async write => {
     const previous = await getShareRow(write.tx, shareId);
     if (previous.revokedAt) {
       throw new HttpError(
@@ -226,8 +229,11 @@ export async function revokeShare(
   viewer: UserViewer,
   shareId: string,
 ): Promise<Share> {
-  const { projectId, revokedAt } = await getShareRow(services.db, shareId);
-  return writeShare(services, viewer, projectId, write =>
-    updateShareRow(write, shareId, { revokedAt: revokedAt ?? write.now }),
+  const target = await getShareRow(services.db, shareId);
+  return writeShare(services, viewer, target, write =>
+    updateShareRow(write, shareId, {
+      revokedAt: target.revokedAt ?? write.now,
+      revokedWith: null,
+    }),
   );
 }

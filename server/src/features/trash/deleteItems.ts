@@ -16,6 +16,7 @@ import { countFolderLevels, loadItems, type Item } from '../items/loadItems';
 import { refuseRoot, reviewItems, type ItemRule } from '../items/reviewItems';
 import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import { stampDiscussions } from '../writing/stampDiscussions';
+import { recordDeletions } from './recordTrashChange';
 import { measureShareImpact } from './shareImpact';
 
 type DeletedItem = Item & { deletionId: string };
@@ -99,6 +100,7 @@ async function applyDelete(
   await stampDiscussions(write);
   await reconcileCaptions(write);
   const deletionIds = items.map(item => item.deletionId);
+  await recordDeletions(write, deletionIds);
   const shareImpact = await measureShareImpact(write, deletionIds);
   return { results, deletionIds, shareImpact };
 }

@@ -10,26 +10,21 @@ import {
 } from '../writing/writeProject';
 import { purgeVersions } from './purgeVersions';
 import { TRASH_RETENTION_MS } from './records';
-import { deletions } from './tables';
+import { deletions, type DeletionRow } from './tables';
 
 /** Deletions per transaction, so that other writers get the project's lock in between. */
-const BATCH_SIZE = 1000;
+export const PURGE_BATCH_SIZE = 1000;
 
-/** Oldest first: a deleted folder can still hold the rows of earlier deletions. */
-async function purgeBatch(write: ProjectWrite, cutoff: Date): Promise<number> {
-  const { tx, projectId } = write;
-  const expired = await tx
-    .select()
-    .from(deletions)
-    .where(
-      and(eq(deletions.projectId, projectId), lt(deletions.createdAt, cutoff)),
-    )
-    .orderBy(deletions.sequence)
-    .limit(BATCH_SIZE);
-  const deletionIds = expired.map(deletion => deletion.id);
+/** A folder must not precede the earlier deletions from it, whose rows it still holds. */
+export async function purgeDeletions(
+  write: ProjectWrite,
+  rows: DeletionRow[],
+): Promise<void> {
+  const { tx } = write;
+  const deletionIds = rows.map(deletion => deletion.id);
   await purgeVersions(
     write,
-    expired
+    rows
       .filter(deletion => deletion.itemType === 'version')
       .map(deletion => deletion.itemId),
   );
@@ -43,8 +38,21 @@ async function purgeBatch(write: ProjectWrite, cutoff: Date): Promise<number> {
   await tx.delete(deletions).where(matchAnyId(deletions.id, deletionIds));
   await invalidateCursorsBefore(
     write,
-    Math.max(0, ...expired.map(deletion => deletion.revision)),
+    Math.max(0, ...rows.map(deletion => deletion.revision)),
   );
+}
+
+async function purgeBatch(write: ProjectWrite, cutoff: Date): Promise<number> {
+  const { tx, projectId } = write;
+  const expired = await tx
+    .select()
+    .from(deletions)
+    .where(
+      and(eq(deletions.projectId, projectId), lt(deletions.createdAt, cutoff)),
+    )
+    .orderBy(deletions.sequence)
+    .limit(PURGE_BATCH_SIZE);
+  await purgeDeletions(write, expired);
   return expired.length;
 }
 
@@ -63,6 +71,6 @@ export async function purgeTrash(services: Services): Promise<void> {
         { projectId, event: 'trash.purged' },
         write => purgeBatch(write, cutoff),
       );
-    } while (purgedCount === BATCH_SIZE);
+    } while (purgedCount === PURGE_BATCH_SIZE);
   }
 }

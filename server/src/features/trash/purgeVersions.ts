@@ -1,6 +1,7 @@
-import { max } from 'drizzle-orm';
+import { and, eq, max } from 'drizzle-orm';
 import { matchAnyId } from '../../platform/database';
 import { versions } from '../assets/tables';
+import { attachments } from '../attachments/tables';
 import { comments } from '../comments/tables';
 import { decisions } from '../decisions/tables';
 import {
@@ -22,5 +23,16 @@ export async function purgeVersions(
       .where(matchAnyId(table.versionId, versionIds));
     await invalidateCursorsBefore(write, latest?.revision ?? 0);
   }
+  // With an asset, they would pass for uploads that a comment has yet to claim.
+  await tx
+    .update(attachments)
+    .set({ assetId: null })
+    .from(comments)
+    .where(
+      and(
+        eq(comments.id, attachments.commentId),
+        matchAnyId(comments.versionId, versionIds),
+      ),
+    );
   await tx.delete(versions).where(matchAnyId(versions.id, versionIds));
 }

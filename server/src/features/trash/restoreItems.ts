@@ -16,6 +16,7 @@ import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import { hideTrashedShareAssets } from './hideTrashedShareAssets';
 import { listAdjustments, planPlacements } from './planPlacements';
 import { canRestore, listTrashRows, type TrashRow } from './records';
+import { recordTrashChange } from './recordTrashChange';
 import { measureShareImpact } from './shareImpact';
 import { deletions } from './tables';
 
@@ -87,6 +88,7 @@ export async function restoreRows(
   await stampDiscussions(write);
   await resumeRestoredBuilds(write);
   await write.tx.delete(deletions).where(matchAnyId(deletions.id, deletionIds));
+  await recordTrashChange(write, 'restored', rows);
 
   const adjustments = await listAdjustments(write, itemRows, placements);
   return { adjustments, shareImpact, hiddenInShares };

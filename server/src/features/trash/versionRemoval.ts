@@ -13,6 +13,7 @@ import { countLiveVersions, writeVersion } from '../versions/writeVersion';
 import { stampDiscussions } from '../writing/stampDiscussions';
 import type { AuthorizedWrite } from '../writing/writeProject';
 import { listTrashRows } from './records';
+import { recordDeletions } from './recordTrashChange';
 import { restoreRows } from './restoreItems';
 import { measureShareImpact } from './shareImpact';
 import { deletions } from './tables';
@@ -52,6 +53,7 @@ async function applyRemoval(
     .where(eq(versions.id, version.id));
   await refreshNewestVersions(write, [version.assetId]);
   await stampDiscussions(write);
+  await recordDeletions(write, [deletionId]);
   return measureShareImpact(write, [deletionId]);
 }
 

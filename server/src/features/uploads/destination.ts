@@ -11,7 +11,9 @@ interface Destination {
   assetId?: string | null;
 }
 
-function createDestinationGoneError({ assetId }: Destination): HttpError {
+export function createDestinationGoneError({
+  assetId,
+}: Destination): HttpError {
   const noun = assetId ? 'asset' : 'folder';
   return new HttpError(
     404,

@@ -5,6 +5,7 @@ import { countChunks, getChunkLength } from '../../../../domain/chunks';
 import { createBusyError, HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
+import { assertProjectVisible } from './assertProjectVisible';
 import { withChunkBuffer } from './chunkBuffers';
 import { discardUpload } from './discardUpload';
 import { createUploadGoneError, getLiveUpload, getMultipart } from './records';
@@ -144,6 +145,7 @@ export async function receiveChunk(
   request: IncomingMessage,
 ): Promise<void> {
   const upload = await getLiveUpload(services.db, viewer, uploadId);
+  await assertProjectVisible(services.db, viewer, upload);
   const chunkCount = countChunks(upload.sizeBytes);
   if (chunkIndex >= chunkCount) {
     throw createInvalidChunkError(

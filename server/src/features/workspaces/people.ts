@@ -5,7 +5,7 @@ import { toNameKey } from '../../../../domain/text';
 import { matchAnyId } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import { buildAvatarUrl } from '../users/avatarKeys';
-import { projectReviewers } from '../projects/tables';
+import { projectMembers } from '../projects/tables';
 import { users } from '../users/tables';
 import { members } from './tables';
 
@@ -31,15 +31,15 @@ export async function listVisiblePeople(
       role: members.role,
       projectIds: sql<
         string[]
-      >`array_remove(array_agg(${projectReviewers.projectId}::text), null)`,
+      >`array_remove(array_agg(${projectMembers.projectId}::text), null)`,
     })
     .from(members)
     .innerJoin(users, eq(users.id, members.userId))
     .leftJoin(
-      projectReviewers,
+      projectMembers,
       and(
-        eq(projectReviewers.memberId, members.id),
-        matchAnyId(projectReviewers.projectId, visibleProjectIds),
+        eq(projectMembers.memberId, members.id),
+        matchAnyId(projectMembers.projectId, visibleProjectIds),
       ),
     )
     .where(

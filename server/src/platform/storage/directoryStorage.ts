@@ -110,6 +110,14 @@ export class DirectoryStorage implements Storage {
       );
   }
 
+  async measurePrefix(prefix: string): Promise<number> {
+    let totalBytes = 0;
+    for (const key of await this.listKeys(prefix)) {
+      totalBytes += (await this.findObjectSize(key)) ?? 0;
+    }
+    return totalBytes;
+  }
+
   async deleteObject(key: string): Promise<void> {
     await rm(this.findLocalPath(key), { force: true });
   }

@@ -4,7 +4,7 @@ import {
   S3,
   type S3ServiceException,
 } from '@aws-sdk/client-s3';
-import { chunk } from 'es-toolkit';
+import { chunk, sumBy } from 'es-toolkit';
 import { CHUNK_BYTES } from '../../../../domain/limits';
 import {
   StorageFullError,
@@ -131,19 +131,32 @@ export class S3Storage implements Storage {
     return null;
   }
 
-  async listKeys(prefix: string): Promise<string[]> {
+  private async listObjects(
+    prefix: string,
+  ): Promise<{ key: string; sizeBytes: number }[]> {
     const { Bucket, Key: Prefix } = this.locateObject(`${prefix}/`);
     const pages = paginateListObjectsV2(
       { client: this.client },
       { Bucket, Prefix },
     );
-    const keys: string[] = [];
+    const objects = [];
     for await (const { Contents = [] } of pages) {
-      keys.push(
-        ...Contents.map(({ Key = '' }) => Key.slice(this.keyPrefix.length)),
+      objects.push(
+        ...Contents.map(({ Key = '', Size = 0 }) => ({
+          key: Key.slice(this.keyPrefix.length),
+          sizeBytes: Size,
+        })),
       );
     }
-    return keys;
+    return objects;
+  }
+
+  async listKeys(prefix: string): Promise<string[]> {
+    return (await this.listObjects(prefix)).map(({ key }) => key);
+  }
+
+  async measurePrefix(prefix: string): Promise<number> {
+    return sumBy(await this.listObjects(prefix), ({ sizeBytes }) => sizeBytes);
   }
 
   async deleteObject(key: string): Promise<void> {

@@ -23,6 +23,8 @@ export interface Storage {
   findLocalPath(key: string): string | null;
   /** The keys that start with `prefix` and a slash, in any order. */
   listKeys(prefix: string): Promise<string[]>;
+  /** The total size of the objects that `listKeys` lists. */
+  measurePrefix(prefix: string): Promise<number>;
   /** Idempotent. */
   deleteObject(key: string): Promise<void>;
   /** Deletes every object whose key starts with `prefix` and a slash. */

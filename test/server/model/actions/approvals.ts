@@ -4,6 +4,7 @@ import {
   getStatus,
   isNewest,
   isTeam,
+  listAdmittedPeople,
   listRequests,
   type ApprovalRequest,
   type Person,
@@ -27,7 +28,7 @@ const requestApproval: Action = {
     const requester = pickItem([admin, admin, pickItem(model.people)]);
     const asset = pickItem(model.assets);
     const version = getNewestVersion(asset);
-    const approvers = model.people.filter(
+    const approvers = listAdmittedPeople(model).filter(
       person => !person.sameAs && random() < (person.share ? 0.2 : 0.5),
     );
     const rule = pickItem(['everyone', 'anyone'] as const);
@@ -74,7 +75,9 @@ const toggleApprover: Action = {
     const request = pickItem(listRequests(model));
     const { id, version, approvers } = request;
     const author = pickItem(model.people.filter(isTeam));
-    const person = pickItem(model.people.filter(({ sameAs }) => !sameAs));
+    const person = pickItem(
+      listAdmittedPeople(model).filter(({ sameAs }) => !sameAs),
+    );
     const isRemoval = approvers.includes(person);
     const reply = await sendWrite(
       author,

@@ -5,12 +5,13 @@ import {
   getPresentAuthor,
   isLive,
   isTeam,
+  listAdmittedPeople,
   listVisibleVersions,
 } from '../model';
 import type { Action, World } from '../world';
 
 function pickMentions({ model, random }: World) {
-  const mentioned = model.people.filter(
+  const mentioned = listAdmittedPeople(model).filter(
     person => !person.share && random() < 0.4,
   );
   return { mentioned, mentionedUserIds: mentioned.map(({ id }) => id) };

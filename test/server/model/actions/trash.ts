@@ -1,3 +1,6 @@
+import { eq } from 'drizzle-orm';
+import { without } from 'es-toolkit';
+import { deletions } from '../../../../server/src/features/trash/tables';
 import { changeVersions, isLive, UNDO_WINDOW_MS, type Model } from '../model';
 import type { Action } from '../world';
 
@@ -22,6 +25,7 @@ const trashAsset: Action = {
     });
     if (reply) {
       asset.deletion = { id: reply.deletionIds[0], timeMs: model.nowMs };
+      model.loggedActions.push('deleted');
     }
     return `${asset.name} is deleted`;
   },
@@ -37,6 +41,7 @@ const restoreAsset: Action = {
       })
     ) {
       hideTrashedEntries(model);
+      model.loggedActions.push('restored');
       asset.deletion = null;
       // A version that was taken out meanwhile may have its name.
       asset.name = (await studio.admin.get(`/assets/${asset.id}`)).name;
@@ -56,6 +61,7 @@ const trashVersion: Action = {
     const version = pickItem(liveVersions);
     if (await sendWrite(admin, `DELETE /versions/${version.id}`)) {
       changeVersions(model, asset, () => (version.trashedAtMs = model.nowMs));
+      model.loggedActions.push('deleted');
     }
     return `v${version.number} of ${asset.name} is removed`;
   },
@@ -80,10 +86,44 @@ const restoreVersion: Action = {
       )
     ) {
       hideTrashedEntries(model);
+      model.loggedActions.push('restored');
       changeVersions(model, asset, () => (version.trashedAtMs = null));
     }
     return `v${version.number} of ${asset.name} is restored`;
   },
 };
 
-export const actions = [trashAsset, restoreAsset, trashVersion, restoreVersion];
+/** Also in the archive. */
+const purgeVersion: Action = {
+  getWeight: () => 3,
+  async run({ model, studio, projectPath, pickItem }) {
+    const version = pickItem(
+      model.assets
+        .flatMap(asset => asset.versions)
+        .filter(({ trashedAtMs }) => trashedAtMs),
+    );
+    if (!version) {
+      return;
+    }
+    const { asset, number } = version;
+    const [deletion] = await studio.server.services.db
+      .select()
+      .from(deletions)
+      .where(eq(deletions.itemId, version.id));
+    await studio.admin.post(`${projectPath}/trash/purge`, {
+      deletionIds: [deletion.id],
+    });
+    asset.versions = without(asset.versions, version);
+    model.shares.forEach(share => share.entries.delete(version));
+    model.loggedActions.push('purged');
+    return `v${number} of ${asset.name} is deleted for good`;
+  },
+};
+
+export const actions = [
+  purgeVersion,
+  trashAsset,
+  restoreAsset,
+  trashVersion,
+  restoreVersion,
+];

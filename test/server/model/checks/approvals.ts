@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { expect } from 'vitest';
 import {
+  canSeeProject,
   getAnswer,
   getRequestState,
   isLive,
@@ -26,7 +27,9 @@ export async function check({ model, studio, actors }: World) {
     const expectedIds = waitingRequests
       .filter(
         request =>
-          request.approvers.includes(person) && !getAnswer(request, person),
+          canSeeProject(model, person) &&
+          request.approvers.includes(person) &&
+          !getAnswer(request, person),
       )
       .map(({ version }) => version.id);
     expect(

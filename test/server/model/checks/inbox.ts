@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 import { expect } from 'vitest';
 import type { ApiActor } from '../../../../dev/apiActor';
-import { findNoticeVerdict, type Notice } from '../model';
+import { canSeeProject, findNoticeVerdict, type Notice } from '../model';
 import type { World } from '../world';
 
 async function readInbox(actor: ApiActor, query = '') {
@@ -22,7 +22,7 @@ export async function check({ model, actors }: World) {
         `${authorName} ${action} ${count} ${verdict}`,
     );
     const notices = model.notices.filter(
-      ({ recipient }) => recipient === person,
+      ({ recipient }) => recipient === person && canSeeProject(model, person),
     );
     const expected = uniqBy(notices, getItemKey).map(
       notice =>

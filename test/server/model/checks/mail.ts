@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import { expect } from 'vitest';
 import {
+  canSeeProject,
   findDecidedVersion,
   findNoticeVerdict,
   isLive,
@@ -70,7 +71,9 @@ export async function check({ model, server, studio }: World) {
     const expected = dueNotices
       .filter(
         ({ recipient, versions }) =>
-          recipient === person && versions.some(isLive),
+          recipient === person &&
+          canSeeProject(model, person) &&
+          versions.some(isLive),
       )
       .flatMap(listExpectedLines);
     expect(lines.sort(), `${person.name}'s mail`).toEqual(expected.sort());

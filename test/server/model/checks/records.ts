@@ -8,6 +8,7 @@ import {
 import {
   canReadComment,
   canSeeDecisionsOf,
+  canSeeProject,
   getAnswer,
   getDecision,
   getStatus,
@@ -137,6 +138,11 @@ function listFacts({ assets, decisions, comments }: ProjectState) {
 export async function check(world: World) {
   const { model } = world;
   for (const viewer of model.people) {
+    if (!canSeeProject(model, viewer)) {
+      await expect(pullRecords(world, viewer)).rejects.toThrow('404');
+      replicas.delete(viewer);
+      continue;
+    }
     const records = await pullRecords(world, viewer);
     expect(listFacts(records).sort(), `${viewer.name}'s records`).toEqual(
       listExpectedFacts(model, viewer).sort(),

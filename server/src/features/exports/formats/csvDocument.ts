@@ -2,10 +2,13 @@ import { stringify } from 'csv-stringify/sync';
 
 export type Cell = string | number | null;
 
-/** RFC 4180 with a byte-order mark. No text cell runs as a formula. */
-export function writeCsvDocument(rows: Cell[][]): string {
+/** RFC 4180 with a byte-order mark, unless it continues a document. No text cell runs as a formula. */
+export function writeCsvDocument(
+  rows: Cell[][],
+  { isContinuation = false } = {},
+): string {
   return stringify(rows, {
-    bom: true,
+    bom: !isContinuation,
     record_delimiter: 'windows',
     escape_formulas: true,
     // A negative number stays a number.
