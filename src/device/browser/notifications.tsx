@@ -48,7 +48,13 @@ function NotificationBanner(): ReactNode {
   };
   return (
     <View
-      style={[styles.anchor, { top: insets.top + HEADER_HEIGHT + SPACE.xs }]}
+      style={[
+        styles.anchor,
+        {
+          top: insets.top + HEADER_HEIGHT + SPACE.xs,
+          marginRight: insets.right,
+        },
+      ]}
     >
       <View role="log" aria-label={t('banner.label')} style={styles.banner}>
         <Touchable onPress={openNotification} style={styles.content}>
