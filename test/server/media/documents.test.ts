@@ -1,3 +1,6 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { uploadFile, waitForProcessing } from '../../../dev/uploadFile';
@@ -5,8 +8,9 @@ import { getPageKey } from '../../../domain/documentPages';
 import { MAX_DOCUMENT_BYTES, MAX_DOCUMENT_PAGES } from '../../../domain/limits';
 import { parsePageKey } from '../../../server/src/features/media/pages/pageKeys';
 import { prepareDocument } from '../../../server/src/features/media/pages/prepareDocument';
-import { PAGES_PER_BATCH } from '../../../server/src/features/media/pages/renderPageBatch';
+import { MIN_BATCH_PAGES } from '../../../server/src/features/media/pages/renderPageBatch';
 import { cleanUpBuild } from '../../../server/src/features/media/sweeps';
+import { runDocumentProcess } from '../../../server/src/media/document/runDocumentProcess';
 import { listRequiredMedia } from '../../../src/features/transfers/offline/requiredMedia';
 import { createPdf } from '../../support/documents';
 import { holdEncodes } from '../../support/heldEncodes';
@@ -112,9 +116,23 @@ describe('a PDF with mixed and rotated pages', () => {
 });
 
 test('pages past the first batch are rendered', async () => {
-  const pageCount = PAGES_PER_BATCH + 1;
+  const pageCount = MIN_BATCH_PAGES + 1;
   const asset = await ingestFile(studio, await createPdf(pageCount));
   expect(await readStoredSize(asset, pageCount, 'thumb')).toEqual([320, 16]);
+});
+
+test('rendering ends with the page that exceeds the time budget', async ({
+  signal,
+}) => {
+  const scratchDirectory = await mkdtemp(join(tmpdir(), 'pages-'));
+  onTestFinished(() => rm(scratchDirectory, { recursive: true }));
+  const path = join(scratchDirectory, 'original');
+  await writeFile(path, await createPdf(3));
+  const { pages } = await runDocumentProcess(
+    { scratchDirectory, signal, timeoutMs: 60_000, niceness: 0 },
+    { path, pages: [2, 3], timeBudgetMs: 0 },
+  );
+  expect(pages).toMatchObject([{ page: 2 }]);
 });
 
 test('the last of 500 pages is rendered on request, ahead of the others', async () => {

@@ -22,6 +22,8 @@ const LONG_SIDES: Record<PageImageLabel, number> = {
 };
 // Subsampled chroma would blur coloured text.
 const JPEG_OPTIONS = { quality: 80, chromaSubsampling: '4:4:4' };
+// Optimised Huffman tables make the encoding of a `zoom` image four times slower.
+const MAX_OPTIMISED_LONG_SIDE = LONG_SIDES.screen;
 
 export interface RenderRequest {
   path: string;
@@ -29,6 +31,8 @@ export interface RenderRequest {
   pages: number[];
   /** Also writes an asset's thumbnails. Only for a request of one page. */
   includesThumbnails?: boolean;
+  /** The page that exceeds this is the last one rendered. */
+  timeBudgetMs?: number;
 }
 
 export interface RenderedPage {
@@ -97,9 +101,11 @@ async function writeJpeg(
   { data, width, height }: Bitmap,
   file: PictureFile,
 ): Promise<void> {
+  const optimiseCoding =
+    Math.max(file.width, file.height) <= MAX_OPTIMISED_LONG_SIDE;
   await sharp(data, { raw: { width, height, channels: 3 } })
     .resize(file.width, file.height, { fit: 'fill' })
-    .jpeg(JPEG_OPTIONS)
+    .jpeg({ ...JPEG_OPTIONS, optimiseCoding })
     .toFile(file.fileName);
 }
 
@@ -112,6 +118,7 @@ export async function renderDocument(
   if (pageCount > MAX_DOCUMENT_PAGES) {
     throw new PreviewError('tooManyPages', `Document has ${pageCount} pages`);
   }
+  const deadlineMs = performance.now() + (request.timeBudgetMs ?? Infinity);
   const pages: RenderedPage[] = [];
   for (const page of request.pages) {
     const pageBitmap = await rasterizePage(document, page);
@@ -129,6 +136,9 @@ export async function renderDocument(
       ),
     );
     pages.push({ page, isDamaged: !pageBitmap, images, thumbnails });
+    if (performance.now() >= deadlineMs) {
+      break;
+    }
   }
   return { pageCount, pages };
 }

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 import { getPageFileName } from '../../../../../domain/documentPages';
 import { isDecodingError } from '../../../media/previewErrors';
 import { publishProgress } from '../publishMedia';
@@ -7,45 +7,68 @@ import type { Stage, StageContext } from '../stages/stageContext';
 import { getPageDirectory } from './pageKeys';
 import { renderAndStorePages } from './storePages';
 
-// Bounds a job's time and disk space, and lets other uploads take turns with a long document.
-export const PAGES_PER_BATCH = 12;
+// Each batch starts a process and reads the whole PDF, so batches double in size. The first are
+// small, because pages are stored when their batch ends, and viewers read from the start.
+export const MIN_BATCH_PAGES = 12;
+const MAX_BATCH_PAGES = 48;
+// Keeps slow pages from timing a batch out, and lets other uploads take turns with a long document.
+const BATCH_TIME_BUDGET_MS = 20_000;
 
 async function listMissingPages(
   { services, build }: StageContext,
   pages: number[],
 ): Promise<number[]> {
   const directory = getPageDirectory(build);
-  const storedKeys = new Set(await services.storage.listKeys(directory));
-  return pages.filter(
-    page => !storedKeys.has(`${directory}/${getPageFileName(page, 'size')}`),
+  const sizes = await Promise.all(
+    pages.map(page =>
+      services.storage.findObjectSize(
+        `${directory}/${getPageFileName(page, 'size')}`,
+      ),
+    ),
   );
+  return pages.filter((_page, index) => sizes[index] === null);
 }
 
-/** Renders the batch with the index `part`, and queues the next. The last one ends the build. */
-export const renderPageBatch: Stage = async (context, { part = 0 }) => {
+/** Resolves to the pages that are left for the next batch. */
+async function renderMissingPages(
+  context: StageContext,
+  batchPages: number[],
+): Promise<number[]> {
   const { services, build } = context;
-  const { mediaId } = build;
-  const pageCount = build.draft?.previews.pageCount ?? 0;
-  const lastPage = Math.min(pageCount, (part + 1) * PAGES_PER_BATCH);
-  const pages = await listMissingPages(
-    context,
-    range(part * PAGES_PER_BATCH + 1, lastPage + 1),
-  );
-  if (pages.length > 0) {
-    await renderAndStorePages(context, build, pages).catch(err => {
+  const pages = await listMissingPages(context, batchPages);
+  if (pages.length === 0) {
+    return [];
+  }
+  return renderAndStorePages(context, build, pages, BATCH_TIME_BUDGET_MS).catch(
+    err => {
       if (!isDecodingError(err)) {
         throw err;
       }
       // The batch's intact pages are rendered on request, one by one.
-      services.logger.warn({ err, mediaId, part }, 'pages were not rendered');
-    });
-  }
-  if (lastPage === pageCount) {
+      const { mediaId } = build;
+      services.logger.warn({ err, mediaId, pages }, 'pages were not rendered');
+      return [];
+    },
+  );
+}
+
+/** Renders the batch after the first `part` pages, and queues the next. The last one ends the build. */
+export const renderPageBatch: Stage = async (context, { part = 0 }) => {
+  const { services, build } = context;
+  const pageCount = build.draft?.previews.pageCount ?? 0;
+  const batchSize = clamp(part, MIN_BATCH_PAGES, MAX_BATCH_PAGES);
+  const endPage = Math.min(pageCount, part + batchSize) + 1;
+  const [nextPage = endPage] = await renderMissingPages(
+    context,
+    range(part + 1, endPage),
+  );
+  if (nextPage > pageCount) {
     return {};
   }
-  await publishProgress(services, build, lastPage / pageCount);
+  const finishedCount = nextPage - 1;
+  await publishProgress(services, build, finishedCount / pageCount);
   await enqueueStages(services.db, 'render_pages', [
-    { mediaId, part: part + 1 },
+    { mediaId: build.mediaId, part: finishedCount },
   ]);
   return null;
 };

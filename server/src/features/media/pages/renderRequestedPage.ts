@@ -27,10 +27,12 @@ export async function renderRequestedPage(
       services,
       getPageJobKey(pageRef),
       workerSignal,
-      signal =>
-        runInStageContext({ ...PAGE_LIMITS, row, services, signal }, context =>
-          renderAndStorePages(context, pageRef, [pageRef.page]),
-        ),
+      async signal => {
+        await runInStageContext(
+          { ...PAGE_LIMITS, row, services, signal },
+          context => renderAndStorePages(context, pageRef, [pageRef.page]),
+        );
+      },
     );
   } catch (err) {
     services.logger.warn({ err, ...pageRef }, 'page was not rendered');

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import { getPageFileName } from '../../../../../domain/documentPages';
 import type { Rendition } from '../../../../../domain/schemas/media';
 import type { RenderedPage } from '../../../media/document/renderDocument';
@@ -9,6 +10,8 @@ import type { InputContext } from '../stages/stageContext';
 import { storeText } from '../stages/storeOutputs';
 import type { BuildRef } from '../tables';
 import { getPageDirectory } from './pageKeys';
+
+const CONCURRENT_PAGE_WRITES = 12;
 
 /** The size file is stored last, so a page that has one is complete. */
 export async function storePage(
@@ -35,14 +38,21 @@ export async function storePage(
   ];
 }
 
+/** Resolves to the pages that did not fit in `timeBudgetMs`. */
 export async function renderAndStorePages(
   context: InputContext,
   build: BuildRef,
   pages: number[],
-): Promise<void> {
+  timeBudgetMs?: number,
+): Promise<number[]> {
   const path = await ensureLocalOriginal(context);
-  const document = await runDocumentProcess(context, { path, pages });
-  await Promise.all(
-    document.pages.map(page => storePage(context, build, page)),
-  );
+  const document = await runDocumentProcess(context, {
+    path,
+    pages,
+    timeBudgetMs,
+  });
+  for (const group of chunk(document.pages, CONCURRENT_PAGE_WRITES)) {
+    await Promise.all(group.map(page => storePage(context, build, page)));
+  }
+  return pages.slice(document.pages.length);
 }
