@@ -9,8 +9,9 @@ import {
   getRadio,
   waitForSheetToClose,
 } from '../e2e/support/browserSteps';
-import { test } from '../e2e/support/fixtures';
+import { expect, test } from '../e2e/support/fixtures';
 import { serveComparison } from '../e2e/versions/serveComparison';
+import { createFirstCut, createUprightCut } from '../support/recutClips';
 import { createShare, openNamedVisit } from '../support/shareSteps';
 import { captureScreen, captureSheet } from './support/captureScreen';
 
@@ -55,6 +56,26 @@ test('two cuts', async ({ openApp, studio }) => {
   await startCompare(client);
   await getButton(client, 'Next change').tap();
   await captureScreen(client, 'compare-client');
+});
+
+test('a cut and its upright crop', async ({ openApp, studio }) => {
+  const spot = await uploadAsset(studio, await createFirstCut());
+  await uploadAsset(studio, await createUprightCut(), spot.name, spot.id);
+  const page = await openApp(studio.admin, getPlayerPath(spot));
+  await startCompare(page);
+  await getButton(page, 'Next change').waitFor(MATCH_TIMEOUT);
+  await getRadio(page, 'Wipe').tap();
+  const readHeight = async side =>
+    (
+      await page
+        .getByTestId(`pane-${side}`)
+        .getByTestId('picture')
+        .boundingBox()
+    ).height;
+  await expect
+    .poll(async () => (await readHeight('from')) - (await readHeight('to')))
+    .toBeCloseTo(0, 0);
+  await captureScreen(page, 'compare-cropped');
 });
 
 test('two stills', async ({ openApp, studio }) => {

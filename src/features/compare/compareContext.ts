@@ -3,6 +3,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import type { StoreApi } from 'zustand/vanilla';
 import type { ComparisonSide } from '../../../domain/frameMapping';
 import type { Version } from '../../../domain/schemas/assets';
+import type { PictureScale } from '../../../domain/schemas/comparisons';
 import type { Playback } from '../playback/hooks/usePlayback';
 import type { BySide } from './engine/alignment';
 
@@ -22,6 +23,8 @@ export interface CompareSession {
   missingSideStore: StoreApi<ComparisonSide | null>;
   /** In frames of the newer version, by which the older one runs ahead. Null follows the match. */
   offsetFrames: number | null;
+  /** Undefined unless the match has found bars or a crop. */
+  pictureScale: PictureScale | undefined;
   views: CompareView[];
   view: CompareView;
   /** From 0 to 1, across the visible part of the picture. */

@@ -1,6 +1,9 @@
+import type { ComparisonSide } from '../../../domain/frameMapping';
+import type { PictureScale } from '../../../domain/schemas/comparisons';
 import type { Media } from '../../../domain/schemas/media';
 import {
   fitPicture,
+  type PictureGeometry,
   type Size,
   type StageGeometry,
 } from '../playback/zoomGeometry';
@@ -33,6 +36,23 @@ export function splitStage(
       left: stage.width - size.width,
       top: stage.height - size.height,
     },
+  };
+}
+
+/** Sizes the picture of `side` so that its content lies on that of the other side, which is fitted. */
+export function alignPicture(
+  side: ComparisonSide,
+  { stage, picture }: StageGeometry,
+  { x, y }: PictureScale,
+): PictureGeometry {
+  const { width, height } = picture;
+  return {
+    stage,
+    referencePicture: picture,
+    picture:
+      side === 'from'
+        ? { width: width * x, height: height * y }
+        : { width: width / x, height: height / y },
   };
 }
 

@@ -11,6 +11,11 @@ export interface StageGeometry {
   picture: Size;
 }
 
+export interface PictureGeometry extends StageGeometry {
+  /** The fitted picture that the viewport refers to, if `picture` is another one with the same centre. */
+  referencePicture?: Size;
+}
+
 /**
  * `x` and `y` name the point of the picture, from 0 to 1, that lies at the stage's centre.
  * So a viewport keeps its meaning through a resize, a rotation or a change of version.
@@ -49,6 +54,20 @@ export function clampViewport(
     scale,
     x: clampValue(x, marginX, 1 - marginX),
     y: clampValue(y, marginY, 1 - marginY),
+  };
+}
+
+/** How far the picture's centre lies from the stage's, in points. */
+export function getPictureOffset(
+  viewport: Viewport,
+  { stage, picture, referencePicture }: PictureGeometry,
+): Point {
+  'worklet';
+  const size = referencePicture ?? picture;
+  const { scale, x, y } = clampViewport(viewport, { stage, picture: size });
+  return {
+    x: (0.5 - x) * size.width * scale,
+    y: (0.5 - y) * size.height * scale,
   };
 }
 

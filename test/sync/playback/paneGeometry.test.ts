@@ -1,8 +1,10 @@
 import { expect, test } from 'vitest';
 import {
+  alignPicture,
   getWipeLineScale,
   splitStage,
 } from '../../../src/features/compare/paneGeometry';
+import { getPictureOffset } from '../../../src/features/playback/zoomGeometry';
 
 const STAGE = { width: 390, height: 402 };
 const WIDESCREEN = { width: 1920, height: 1080 };
@@ -33,3 +35,38 @@ test.each([
     expect(getWipeLineScale(scale, { stage: STAGE, picture })).toBe(expected);
   },
 );
+
+const SQUARE_GEOMETRY = { stage: STAGE, picture: { width: 390, height: 390 } };
+
+test.each([
+  [
+    'an older version inside the bars of the newer',
+    'from',
+    { x: 1, y: 0.5 },
+    { width: 390, height: 195 },
+  ],
+  [
+    'an older version around its crop',
+    'from',
+    { x: 2, y: 1 },
+    { width: 780, height: 390 },
+  ],
+  [
+    'a newer crop inside the older version',
+    'to',
+    { x: 2, y: 1 },
+    { width: 195, height: 390 },
+  ],
+])('aligns %s', (_name, side, pictureScale, expectedSize) => {
+  expect(alignPicture(side, SQUARE_GEOMETRY, pictureScale).picture).toEqual(
+    expectedSize,
+  );
+});
+
+test('an aligned picture pans exactly as far as the fitted one', () => {
+  const aligned = alignPicture('from', SQUARE_GEOMETRY, { x: 1, y: 0.5 });
+  const viewport = { scale: 2, x: 0.4, y: 1 };
+  expect(getPictureOffset(viewport, aligned)).toEqual(
+    getPictureOffset(viewport, SQUARE_GEOMETRY),
+  );
+});

@@ -21,6 +21,7 @@ import {
   type SurfaceContent,
 } from '../../playback/components/stage/StageSurface';
 import { lacksPairedPage } from '../../playback/documentPaging';
+import type { PictureGeometry } from '../../playback/zoomGeometry';
 import type { CompareSession, CompareView } from '../compareContext';
 import { getWipeOffset, type PaneBounds } from '../paneGeometry';
 
@@ -70,6 +71,8 @@ function GapNotice({ compare, side, view }: PaneProps): ReactNode {
 interface Props extends PaneProps, SurfaceContent {
   name: string;
   bounds: PaneBounds;
+  /** Undefined fits the picture into `bounds`. */
+  alignedGeometry: PictureGeometry | undefined;
 }
 
 /** One version's part of the stage. Views differ only in its styles, so changing the view reloads nothing. */
@@ -79,6 +82,7 @@ export function ComparePane({
   view,
   name,
   bounds,
+  alignedGeometry,
   ...content
 }: Props): ReactNode {
   const { playbacks, activeSide, wipePosition } = compare;
@@ -119,6 +123,7 @@ export function ComparePane({
         <StageSurface
           {...content}
           size={{ width, height }}
+          geometry={alignedGeometry}
           playback={playback}
           pages={[{ key: side, index: 0, name, version: playback.version }]}
           index={0}

@@ -14,7 +14,7 @@ import { useStageGeometry } from '../../playback/hooks/useStageGeometry';
 import type { Size } from '../../playback/zoomGeometry';
 import type { CompareSession } from '../compareContext';
 import { SIDES } from '../engine/playbackLink';
-import { splitStage } from '../paneGeometry';
+import { alignPicture, splitStage } from '../paneGeometry';
 import { ComparePane } from './ComparePane';
 import { PaneLabel } from './PaneLabel';
 import { WipeDivider } from './WipeDivider';
@@ -37,7 +37,7 @@ function MeasuredCompareStage({
 }: Props & { size: Size }): ReactNode {
   const { t } = useTranslation('compare');
   const { compare, isOverlayEditing } = props;
-  const { playbacks, activeSide } = compare;
+  const { playbacks, activeSide, pictureScale } = compare;
   const playback = playbacks[activeSide];
   const insets = useContext(StageInsetsContext);
   const windowSize = useWindowDimensions();
@@ -81,6 +81,11 @@ function MeasuredCompareStage({
             side={side}
             view={view}
             bounds={panes[side]}
+            alignedGeometry={
+              view === 'wipe' && side !== activeSide && pictureScale
+                ? alignPicture(side, geometry, pictureScale)
+                : undefined
+            }
             renderOverlay={overlayProps =>
               side === activeSide
                 ? view !== 'wipe' && overlay

@@ -120,6 +120,7 @@ export function useCompareSession({
       isLinked,
       missingSideStore,
       offsetFrames,
+      pictureScale: result?.pictureScale,
       views,
       view: choices.view,
       wipePosition,

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { Zoom } from '../../hooks/useZoom';
 import {
-  clampViewport,
   FITTED_VIEWPORT,
-  type StageGeometry,
+  getPictureOffset,
+  type PictureGeometry,
 } from '../../zoomGeometry';
 
 interface Props {
-  geometry: StageGeometry;
+  geometry: PictureGeometry;
   zoom: Zoom;
   /** False on a neighbouring page, which stays at 100%. */
   isCurrent: boolean;
@@ -27,16 +27,13 @@ export function PictureFrame({
 }: Props): ReactNode {
   const zoomStyle = useAnimatedStyle(() => {
     const viewport = isCurrent
-      ? clampViewport(
-          { scale: scale.get(), x: centerX.get(), y: centerY.get() },
-          geometry,
-        )
+      ? { scale: scale.get(), x: centerX.get(), y: centerY.get() }
       : FITTED_VIEWPORT;
-    const { width, height } = geometry.picture;
+    const offset = getPictureOffset(viewport, geometry);
     return {
       transform: [
-        { translateX: (0.5 - viewport.x) * width * viewport.scale },
-        { translateY: (0.5 - viewport.y) * height * viewport.scale },
+        { translateX: offset.x },
+        { translateY: offset.y },
         { scale: viewport.scale },
       ],
     };

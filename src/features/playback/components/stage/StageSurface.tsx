@@ -11,7 +11,11 @@ import { useSkip } from '../../hooks/useSkip';
 import { useStageGestures } from '../../hooks/useStageGestures';
 import { useWheelZoom } from '../../hooks/useWheelZoom';
 import { hasPicture, isPlayable } from '../../mediaKinds';
-import { fitPicture, type Size } from '../../zoomGeometry';
+import {
+  fitPicture,
+  type PictureGeometry,
+  type Size,
+} from '../../zoomGeometry';
 import { MediaPage } from './MediaPage';
 import type { FallbackActions } from './pageProps';
 import { SkipFeedback } from './SkipFeedback';
@@ -43,6 +47,8 @@ export interface SurfaceContent extends FallbackActions {
 
 export interface SurfaceProps extends SurfaceContent {
   size: Size;
+  /** Without it, each picture is fitted into `size`. */
+  geometry?: PictureGeometry;
   playback: Playback;
   /** The current page and its neighbours. */
   pages: PageContent[];
@@ -55,6 +61,7 @@ export interface SurfaceProps extends SurfaceContent {
 /** The pages of media, and the gestures on them. */
 export function StageSurface({
   size,
+  geometry,
   playback,
   pages,
   index,
@@ -71,7 +78,7 @@ export function StageSurface({
   const canZoom = hasPicture(version);
   const pageWidth = size.width + PAGE_GAP;
   const pageHeight = size.height + PAGE_GAP;
-  const picture = fitStagePicture(playback.picture, size);
+  const picture = geometry?.picture ?? fitStagePicture(playback.picture, size);
 
   const pager = usePager({
     index,
@@ -123,10 +130,12 @@ export function StageSurface({
                   <MediaPage
                     name={page.name}
                     version={page.version}
-                    geometry={{
-                      stage: size,
-                      picture: fitPicture(page.version, size),
-                    }}
+                    geometry={
+                      geometry ?? {
+                        stage: size,
+                        picture: fitPicture(page.version, size),
+                      }
+                    }
                     documentView={{
                       page:
                         isCurrent && paging
