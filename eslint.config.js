@@ -13,6 +13,7 @@ const APP_FEATURE_TIERS = [
     'shares',
     'share-viewer',
     'projects',
+    'scripting',
     'search',
     'notifications',
     'members',
@@ -26,13 +27,13 @@ const SERVER_FEATURE_TIERS = [
   ['activity', 'captions'],
   ['workspaces', 'folders', 'media', 'versions', 'decisions'],
   ['members', 'fields', 'projects', 'collections'],
-  ['auth', 'assets', 'items', 'search'],
+  ['auth', 'apiKeys', 'assets', 'items', 'search'],
   ['downloads', 'uploads', 'trash', 'shares'],
   ['attachments', 'exports', 'pages', 'comparisons', 'guests', 'stacks'],
   ['comments', 'account', 'logos', 'engagement'],
   ['assetLists', 'notes', 'notifications', 'activityLog', 'retention', 'usage'],
   ['approvals', 'changeFeed'],
-  ['live'],
+  ['live', 'webhooks'],
 ];
 
 /** Every feature may also import `sharedFile` from any other. */

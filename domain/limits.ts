@@ -50,6 +50,13 @@ export const MAX_WORKSPACE_PROJECTS = 10_000;
 export const MAX_ASSET_VERSIONS = 1000;
 export const MAX_PROJECT_COLLECTIONS = 100;
 
+export const MAX_WORKSPACE_API_KEYS = 100;
+export const MAX_API_KEY_NAME_LENGTH = 80;
+export const MAX_WORKSPACE_WEBHOOKS = 20;
+export const MAX_WEBHOOK_URL_LENGTH = 2000;
+export const MAX_LISTED_DELIVERIES = 100;
+export const DELIVERY_RETENTION_DAYS = 30;
+
 /** The longest that the app offers Undo. A field edit's mail and push wait that long. */
 export const MAX_UNDO_OFFER_MS = 20_000;
 export const MAX_STACKED_ASSETS = 50;

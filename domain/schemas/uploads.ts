@@ -16,7 +16,7 @@ export type CreateUploadRequest = z.infer<typeof createUploadRequestSchema>;
 
 export const createdUploadSchema = z.object({ id: idSchema });
 
-const uploadResultSchema = z.object({
+export const uploadResultSchema = z.object({
   assetId: idSchema,
   /** Null if the version has been deleted for good since. */
   versionId: idSchema.nullable(),
@@ -41,6 +41,23 @@ export const chunkParamsSchema = z.object({
   id: idSchema,
   n: z.coerce.number().int().min(0),
 });
+
+export const fileParamsSchema = z.object({ id: idSchema, path: z.string() });
+
+// Strict, so that a misspelt `sha256` does not pass as verified.
+export const fileQuerySchema = z.strictObject({
+  /** Hex SHA-256 of the whole file. */
+  sha256: z
+    .string()
+    .toLowerCase()
+    .regex(/^[\da-f]{64}$/, 'sha256 must have 64 hexadecimal digits.')
+    .optional(),
+  /** Makes the file a new version of the asset at its path, if there is one. */
+  newVersion: z.stringbool().optional(),
+  /** Makes the file a new version of this asset of the project. */
+  assetId: idSchema.optional(),
+});
+export type FileQuery = z.infer<typeof fileQuerySchema>;
 
 export const completeUploadRequestSchema = z.object({
   /** Hex SHA-256 of the chunks' lower-case hex SHA-256 digests, joined in order. */

@@ -5,6 +5,7 @@ import { getRequestListener } from '@hono/node-server';
 import type { Hono } from 'hono';
 import { createApi } from './createApi';
 import { startLiveServer } from './features/live/liveServer';
+import { startBodyDeadline } from './platform/http/bodyDeadline';
 import type { HttpEnvironment } from './platform/http/router';
 import type { Services } from './platform/services';
 import { ConfigurationError } from './platform/settings';
@@ -13,6 +14,7 @@ const DEFAULT_DRAIN_TIMEOUT_MS = 10_000;
 const IDLE_SWEEP_INTERVAL_MS = 50;
 // Longer than the usual 60 s of reverse proxies, so that they close idle connections first.
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+const HEADERS_TIMEOUT_MS = 60_000;
 
 interface RunningServer {
   port: number;
@@ -26,10 +28,15 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { HOST, PORT } = services.settings;
   const httpServer = createServer(
-    // A chunk on a slow link has no overall deadline.
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: 30 * 60_000 },
+    {
+      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+      headersTimeout: HEADERS_TIMEOUT_MS,
+      // `startBodyDeadline` replaces it.
+      requestTimeout: 0,
+    },
     getRequestListener(createApi(services, pages).fetch),
   );
+  httpServer.on('request', startBodyDeadline);
   const stopLiveServer = await startLiveServer(services, httpServer);
   try {
     await once(httpServer.listen(PORT, HOST), 'listening');

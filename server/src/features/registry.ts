@@ -8,6 +8,7 @@ import {
 } from './activity/dispatchActivities';
 import { activityLogRoutes } from './activityLog/routes';
 import { saveLogEntries } from './activityLog/saveLogEntries';
+import { apiKeyRoutes } from './apiKeys/routes';
 import { appLinkRoutes } from './appLinks/routes';
 import { approvalJobs } from './approvals/jobs';
 import { recordRoutes } from './approvals/record/routes';
@@ -61,15 +62,20 @@ import { shareRoutes } from './shares/routes';
 import { stackRoutes } from './stacks/routes';
 import { trashJobs } from './trash/jobs';
 import { trashRoutes } from './trash/routes';
+import { fileRoutes } from './uploads/fileRoutes';
 import { uploadJobs } from './uploads/jobs';
 import { uploadRoutes } from './uploads/routes';
 import { usageRoutes } from './usage/routes';
 import { versionRoutes } from './trash/versionRoutes';
+import { webhookJobs } from './webhooks/jobs';
+import { queueWebhookDeliveries } from './webhooks/queueDeliveries';
+import { webhookRoutes } from './webhooks/routes';
 import { workspaceRoutes } from './workspaces/routes';
 
 export const ROUTERS: Router[] = [
   accountRoutes,
   activityLogRoutes,
+  apiKeyRoutes,
   appLinkRoutes,
   approvalRoutes,
   assetListRoutes,
@@ -85,6 +91,7 @@ export const ROUTERS: Router[] = [
   engagementRoutes,
   exportRoutes,
   fieldRoutes,
+  fileRoutes,
   folderRoutes,
   guestRoutes,
   healthRoutes,
@@ -104,6 +111,7 @@ export const ROUTERS: Router[] = [
   uploadRoutes,
   usageRoutes,
   versionRoutes,
+  webhookRoutes,
   workspaceRoutes,
 ];
 
@@ -112,6 +120,7 @@ const ACTIVITY_CONSUMERS: ActivityConsumer[] = [
   notifyOfActivities,
   offerNewVersions,
   queueReplyMails,
+  queueWebhookDeliveries,
   saveDownloads,
   saveLogEntries,
 ];
@@ -137,4 +146,5 @@ export const JOBS: JobDefinition[] = [
   ...shareJobs,
   ...trashJobs,
   ...uploadJobs,
+  ...webhookJobs,
 ];

@@ -26,6 +26,7 @@ const POOL_CONCURRENCY: Record<JobPool, number> = {
   preview: TRANSCODE_CONCURRENCY,
   transcode: Math.min(CORE_COUNT, TRANSCODE_CONCURRENCY),
   comparison: 1,
+  webhook: 4,
 };
 
 const RESTART_DELAY_MS = 1000;

@@ -15,7 +15,8 @@ export type JobPool =
   | 'watermark'
   | 'preview'
   | 'transcode'
-  | 'comparison';
+  | 'comparison'
+  | 'webhook';
 
 export interface JobDefinition<Payload = unknown> {
   name: string;
@@ -48,6 +49,8 @@ interface EnqueueOptions {
   runAt?: Date;
   /** Within a pool, lower values run first. Defaults to 0. */
   priority?: number;
+  /** Jobs with the same name run one at a time. */
+  queueName?: string;
 }
 
 /** Adds one job per payload. Pass the surrounding transaction, so the jobs exist exactly when their data does. */
@@ -70,6 +73,7 @@ export async function enqueueJobs<Payload>(
     max_attempts: job.maxAttempts,
     job_key: options.getKey?.(payload),
     priority: options.priority,
+    queue_name: options.queueName,
   }));
   await executor.execute(sql`
     select from graphile_worker.add_jobs(

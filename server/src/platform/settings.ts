@@ -74,6 +74,14 @@ const settingsSchema = z.object({
       'must list proxy addresses, subnets, "loopback" or "uniquelocal"',
     )
     .default([]),
+  WEBHOOK_ALLOW: z
+    .string()
+    .transform(splitList)
+    .refine(
+      hosts => hosts.every(host => /^[\w.:[\]-]+$/.test(host)),
+      'must list host names or IP addresses, with no scheme, path or wildcard',
+    )
+    .default([]),
   WORKER: z.enum(['on', 'off'], 'must be on or off').default('on'),
   MAX_FILE_GB: z.coerce.number('must be a number').positive().default(64),
   LOG_LEVEL: z

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { EMPTY_PREVIEWS } from '../../../domain/schemas/media';
 import { seedGuestCode } from '../../support/guestSteps';
 import { createOtherProject, deleteProject } from '../../support/projectSteps';
+import { createKey, createWebhook } from '../../support/scriptingSteps';
 import { createShare } from '../../support/shareSteps';
 import { createEmail, seedAsset, TEST_PASSWORD } from '../../support/studio';
 import { seedVersion } from '../../support/versions';
@@ -73,6 +74,15 @@ const targetReviewer = async scene => ({
   id: scene.project.id,
   memberId: (await scene.createInvitation()).id,
 });
+
+/** The test server's own address, so that a test delivery reaches nothing else. */
+function allowOwnUrl({ server }) {
+  server.services.settings.WEBHOOK_ALLOW = [new URL(server.url).host];
+  return `${server.url}/health`;
+}
+const targetWebhook = targetRecord(scene =>
+  createWebhook(scene, allowOwnUrl(scene)),
+);
 
 const targetVersion = async scene => {
   const asset = await scene.admin.get(
@@ -187,6 +197,43 @@ export const ROUTE_CASES = {
   'POST /members/:id/resend': [ADMIN, targetInvitation()],
   'POST /invitations/:id/accept': [ADMIN, targetInvitationForAdmin()],
   'POST /invitations/:id/decline': [ADMIN, targetInvitationForAdmin()],
+
+  'GET /workspaces/:id/api-keys': [ADMIN, targetWorkspace()],
+  'POST /api-keys': [
+    ADMIN,
+    sendBody(({ workspace, project }) => ({
+      workspaceId: workspace.id,
+      projectId: project.id,
+      name: 'Render farm',
+      readOnly: true,
+    })),
+  ],
+  'DELETE /api-keys/:id': [ADMIN, targetRecord(scene => createKey(scene))()],
+  'GET /workspaces/:id/webhooks': [ADMIN, targetWorkspace()],
+  'POST /webhooks': [
+    ADMIN,
+    sendBody(scene => ({
+      workspaceId: scene.workspace.id,
+      url: allowOwnUrl(scene),
+      events: ['comment.created'],
+    })),
+  ],
+  'PATCH /webhooks/:id': [
+    ADMIN,
+    targetWebhook(() => ({ format: 'text', enabled: true })),
+  ],
+  'DELETE /webhooks/:id': [ADMIN, targetWebhook()],
+  'GET /webhooks/:id/deliveries': [ADMIN, targetWebhook()],
+  'POST /webhooks/:id/test': [ADMIN, targetWebhook()],
+  'PUT /projects/:id/files/:path{.+}': [
+    TEAM,
+    ({ project }) => ({
+      id: project.id,
+      path: 'Scripts/Script.txt',
+      query: { newVersion: true },
+      body: FILE_BYTES,
+    }),
+  ],
 
   'POST /fields': [
     ADMIN,

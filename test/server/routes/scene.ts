@@ -162,7 +162,7 @@ export async function createScene(server) {
 export function buildRoutePath(route: string, { query, ...parameters }) {
   const path = route
     .split(' ')[1]
-    .replace(/:(\w+)/g, (_, name) =>
+    .replace(/:(\w+)(?:\{.+\})?/g, (_, name) =>
       encodeURIComponent(String(parameters[name]).toWellFormed()),
     );
   return query ? `${path}?${new URLSearchParams(query)}` : path;

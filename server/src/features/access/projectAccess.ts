@@ -12,6 +12,7 @@ import { matchAnyId, type Executor } from '../../platform/database';
 import { createNotFoundError, HttpError } from '../../platform/http/errors';
 import { projectMembers, projects, type ProjectRow } from '../projects/tables';
 import { members } from '../workspaces/tables';
+import { isWorkspaceInScope, narrowToScope } from './apiKeyScope';
 import type { UserViewer, Viewer } from './viewer';
 
 export interface ProjectAccess {
@@ -69,11 +70,15 @@ export async function listMemberships(
   );
 }
 
-export function listUserMemberships(
+export async function listUserMemberships(
   executor: Executor,
-  userId: string,
+  user: Pick<UserViewer, 'userId' | 'apiKey'>,
 ): Promise<Membership[]> {
-  return listMemberships(executor, eq(members.userId, userId));
+  const memberships = await listMemberships(
+    executor,
+    eq(members.userId, user.userId),
+  );
+  return memberships.flatMap(membership => narrowToScope(user, membership));
 }
 
 /** The access of each of `viewers` to one project, omitting those who have none. */
@@ -111,14 +116,12 @@ export async function listProjectAccess(
     )[0];
   return viewers.flatMap(viewer => {
     const actor = findActor(viewer);
-    return project && !project.deletedAt && actor
-      ? {
-          viewer,
-          project,
-          role: actor.role,
-          permissions: listPermissions(actor, project),
-        }
-      : [];
+    if (!project || project.deletedAt || !actor) {
+      return [];
+    }
+    const permissions = listPermissions(actor, project);
+    const access = { viewer, project, role: actor.role, permissions };
+    return viewer.kind === 'user' ? narrowToScope(viewer, access) : [access];
   });
 }
 
@@ -138,12 +141,9 @@ export async function listViewerAccess(
     executor,
     and(matchAnyId(projects.id, projectIds), eq(members.userId, viewer.userId)),
   );
-  return memberships.map(({ project, role, permissions }) => ({
-    viewer,
-    project,
-    role,
-    permissions,
-  }));
+  return memberships.flatMap(({ project, role, permissions }) =>
+    narrowToScope(viewer, { viewer, project, role, permissions }),
+  );
 }
 
 const REFUSAL_MESSAGES: Record<ProjectPermission, string> = {
@@ -209,8 +209,11 @@ async function requireWorkspaceRole(
         eq(members.userId, viewer.userId),
       ),
     );
-  if (!member) {
+  if (!member || !isWorkspaceInScope(viewer, workspaceId)) {
     throw createNotFoundError('workspace');
+  }
+  if (viewer.apiKey?.projectId) {
+    throw new HttpError(403, 'forbidden', 'This API key is for one project.');
   }
   return member.role;
 }

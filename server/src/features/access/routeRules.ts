@@ -1,8 +1,10 @@
-import type { MiddlewareHandler } from 'hono';
+import type { Context, MiddlewareHandler } from 'hono';
 import { createMiddleware } from 'hono/factory';
+import { routePath } from 'hono/route';
 import { HttpError } from '../../platform/http/errors';
 import type { HttpEnvironment } from '../../platform/http/router';
 import type { Services } from '../../platform/services';
+import { assertRouteAllowsKey } from './apiKeyRoutes';
 import { findViewerByToken } from './tokens';
 import type { UserViewer, Viewer, VisitorViewer } from './viewer';
 
@@ -14,14 +16,19 @@ export function createSessionEndedError(): HttpError {
   return new HttpError(401, 'unauthorized', 'Sign in to continue.');
 }
 
-export async function authenticateRequest(
-  services: Services,
-  authorization: string | undefined,
+/** Throws 401 for an invalid token, and 403 for an API key that may not call the route. */
+export async function authenticateRequest<Environment extends HttpEnvironment>(
+  context: Context<Environment>,
 ): Promise<Viewer> {
+  const services: Services = context.get('services');
+  const authorization = context.req.header('Authorization');
   const token = /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1];
   const viewer = token && (await findViewerByToken(services, token));
   if (!viewer) {
     throw createSessionEndedError();
+  }
+  if (viewer.kind === 'user' && viewer.apiKey) {
+    assertRouteAllowsKey(viewer.apiKey, context.req.method, routePath(context));
   }
   return viewer;
 }
@@ -38,8 +45,7 @@ function defineBearerRule<Caller extends Viewer>(restriction?: {
 }): BearerRule<Caller> {
   const requireViewer = createMiddleware<EnvironmentWith<Caller>>(
     async (context, next) => {
-      const header = context.req.header('Authorization');
-      const viewer = await authenticateRequest(context.get('services'), header);
+      const viewer = await authenticateRequest(context);
       if (restriction && viewer.kind !== restriction.kind) {
         throw new HttpError(403, 'forbidden', restriction.refusal);
       }

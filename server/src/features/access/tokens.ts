@@ -13,6 +13,7 @@ import {
   readSignedValue,
   signValue,
 } from '../../platform/signing';
+import { isApiKeyToken, redeemApiKeyToken } from './apiKeyTokens';
 import {
   findViewers,
   getCredential,
@@ -84,7 +85,7 @@ export function readMediaToken(
 ): Credential | null {
   const [credentialId = '', expiryText] = token.split('.');
   const [kind, id, cacheTag] = credentialId.split('_');
-  if (!id || (kind !== 'user' && kind !== 'visitor')) {
+  if (!id || (kind !== 'user' && kind !== 'visitor' && kind !== 'key')) {
     return null;
   }
   const expirySeconds = Number(expiryText);
@@ -102,6 +103,10 @@ async function readBearerToken(
   services: Services,
   token: string,
 ): Promise<Credential | null> {
+  if (isApiKeyToken(token)) {
+    const keyId = await redeemApiKeyToken(services, token);
+    return keyId ? { kind: 'key', id: keyId } : null;
+  }
   const visitId = readVisitToken(services, token);
   if (visitId) {
     return { kind: 'visitor', id: visitId };

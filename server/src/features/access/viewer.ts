@@ -13,15 +13,21 @@ import {
   matchAnyId,
   type Executor,
 } from '../../platform/database';
+import { apiKeys } from '../apiKeys/tables';
 import { sessions } from '../auth/tables';
 import { shares, shareVisits, type ShareRow } from '../shares/tables';
 import { users } from '../users/tables';
+import { members } from '../workspaces/tables';
+import type { ApiKeyScope } from './apiKeyScope';
 import { matchLiveShares } from './shareState';
 
 export interface UserViewer {
   kind: 'user';
   userId: string;
+  /** For an API key, the key's id, which matches no session. */
   sessionId: string;
+  /** Set when the user acts through an API key. */
+  apiKey?: ApiKeyScope;
   share: null;
 }
 
@@ -36,12 +42,12 @@ export interface VisitorViewer {
   share: ShareRow;
 }
 
-/** Who is asking: a signed-in user, or the recipient of one share. */
+/** Who is asking: a signed-in user or their API key, or the recipient of one share. */
 export type Viewer = UserViewer | VisitorViewer;
 
-/** What a token or media URL names: a session or a share visit. */
+/** What a token or media URL names: a session, a share visit or an API key. */
 export interface Credential {
-  kind: Viewer['kind'];
+  kind: Viewer['kind'] | 'key';
   id: string;
 }
 
@@ -50,6 +56,9 @@ export function isUserViewer(viewer: Viewer): viewer is UserViewer {
 }
 
 export function getCredential(viewer: Viewer): Credential {
+  if (viewer.kind === 'user' && viewer.apiKey) {
+    return { kind: 'key', id: viewer.apiKey.id };
+  }
   const id = viewer.kind === 'user' ? viewer.sessionId : viewer.visitId;
   return { kind: viewer.kind, id };
 }
@@ -70,6 +79,27 @@ async function findUserViewers(
     return [];
   }
   const rows = await getSessionsQuery(executor).execute({ sessionIds });
+  return rows.map(row => ({ kind: 'user', share: null, ...row }));
+}
+
+async function findKeyViewers(
+  executor: Executor,
+  keyIds: string[],
+): Promise<UserViewer[]> {
+  if (keyIds.length === 0) {
+    return [];
+  }
+  const { id, projectId, readOnly } = apiKeys;
+  const rows = await executor
+    .select({
+      userId: users.id,
+      sessionId: id,
+      apiKey: { id, projectId, readOnly, workspaceId: members.workspaceId },
+    })
+    .from(apiKeys)
+    .innerJoin(members, eq(members.id, apiKeys.memberId))
+    .innerJoin(users, eq(users.id, members.userId))
+    .where(matchAnyId(id, keyIds));
   return rows.map(row => ({ kind: 'user', share: null, ...row }));
 }
 
@@ -120,7 +150,7 @@ async function findVisitorViewers(
   return rows.map(row => ({ kind: 'visitor', ...row }));
 }
 
-/** Resolves credentials to viewers, omitting ended sessions and visits. */
+/** Resolves credentials to viewers, omitting ended sessions, visits and keys. */
 export async function findViewers(
   executor: Executor,
   credentials: Credential[],
@@ -130,6 +160,7 @@ export async function findViewers(
     credentials.filter(entry => entry.kind === kind).map(entry => entry.id);
   return [
     ...(await findUserViewers(executor, listIds('user'))),
+    ...(await findKeyViewers(executor, listIds('key'))),
     ...(await findVisitorViewers(executor, listIds('visitor'), now)),
   ];
 }

@@ -33,6 +33,8 @@ export interface ReviewSubject {
   /** As in the `notifications` table. */
   versionId?: string;
   versionNumber?: number;
+  /** The version of each of `assetIds`. */
+  versionIds?: string[];
   /** Set for the decision of a share's visitor, of which no reviewer may learn. */
   shareId?: string;
 }

@@ -33,6 +33,7 @@ function listSubjects(
     )?.asset;
     return {
       assetIds: group.map(({ asset }) => asset.assetId),
+      versionIds: group.map(({ asset }) => asset.versionId),
       versionId: namedAsset?.versionId,
       versionNumber: namedAsset?.versionNumber,
       shareId: group[0]?.shareId,

@@ -17,7 +17,7 @@ import { listVisibleFields } from '../fields/records';
 import { listInvitations } from '../members/receivedInvitations';
 import { listProjectRecords } from '../projects/records';
 import { listVisiblePeople } from '../workspaces/people';
-import { listWorkspaces } from '../workspaces/service';
+import { listViewerWorkspaces } from '../workspaces/service';
 
 type OverviewContent = Omit<Overview, 'serverTime'>;
 
@@ -27,12 +27,14 @@ async function readUserOverview(
 ): Promise<OverviewContent> {
   const { db, settings } = services;
   const user = await getUserRow(db, viewer.userId);
-  const invitations = await listInvitations(db, user.email);
-  const workspaces = await listWorkspaces(db, user.id);
-  const memberships = await listUserMemberships(db, user.id);
+  const invitations = viewer.apiKey
+    ? []
+    : await listInvitations(db, user.email);
+  const workspaces = await listViewerWorkspaces(db, viewer);
+  const memberships = await listUserMemberships(db, viewer);
   const projectIds = memberships.map(({ project }) => project.id);
   return {
-    canCreateWorkspace: isSignUpAllowed(settings, user.email),
+    canCreateWorkspace: !viewer.apiKey && isSignUpAllowed(settings, user.email),
     workspaces,
     invitations,
     projects: await listProjectRecords(db, memberships),

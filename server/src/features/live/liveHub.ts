@@ -187,7 +187,10 @@ export class LiveHub {
   private sendToUsers(userIds: string[], type: UserEvent): number {
     const recipientIds = new Set(userIds);
     const recipients = [...this.connections.values()].filter(
-      ({ viewer }) => isUserViewer(viewer) && recipientIds.has(viewer.userId),
+      ({ viewer }) =>
+        isUserViewer(viewer) &&
+        !viewer.apiKey &&
+        recipientIds.has(viewer.userId),
     );
     recipients.forEach(({ socket }) => sendMessage(socket, { type }));
     return recipients.length;

@@ -7,7 +7,7 @@ import type { Executor } from '../../platform/database';
 import type { LoadCached } from '../access/accessCache';
 import { listViewerAccess, type ProjectAccess } from '../access/projectAccess';
 import { matchPlayableVersions } from '../access/rowFilters';
-import type { Viewer } from '../access/viewer';
+import { getCredential, type Viewer } from '../access/viewer';
 import { assets, versions } from '../assets/tables';
 import { listSupportKeys } from './keys';
 import { media } from './tables';
@@ -89,8 +89,8 @@ export async function findReadablePreviews(
   mediaId: string,
   key: string,
 ): Promise<MediaPreviews | null> {
-  // All visitors of a share may read the same media.
-  const audienceId = viewer.share?.id ?? viewer.userId;
+  // All visitors of a share may read the same media. A user's API keys may read less than the user.
+  const audienceId = viewer.share?.id ?? getCredential(viewer).id;
   const usages = await loadCached(`mediaUsages ${audienceId} ${mediaId}`, () =>
     listMediaUsages(executor, viewer, mediaId),
   );

@@ -24,7 +24,7 @@ export async function matchVisibleNotifications(
   userId: string,
   now: Date,
 ): Promise<SQL | undefined> {
-  const memberships = await listUserMemberships(executor, userId);
+  const memberships = await listUserMemberships(executor, { userId });
   const membershipConditions = REQUIRED_PERMISSIONS.map(permission => {
     const projectIds = memberships
       .filter(({ permissions }) => permissions.includes(permission))

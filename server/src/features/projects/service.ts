@@ -13,6 +13,7 @@ import {
   createDuplicateIdError,
 } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
+import { createKeyRefusalError } from '../access/apiKeyRoutes';
 import {
   listUserMemberships,
   requireProjectAccess,
@@ -30,7 +31,7 @@ export async function listProjects(
   { db }: Services,
   viewer: UserViewer,
 ): Promise<Project[]> {
-  return listProjectRecords(db, await listUserMemberships(db, viewer.userId));
+  return listProjectRecords(db, await listUserMemberships(db, viewer));
 }
 
 export async function getProject(
@@ -120,7 +121,15 @@ export async function updateProject(
     services,
     viewer,
     { projectId, permission: 'manageProject', event: 'project.updated' },
-    write => applyProjectUpdate(write, request),
+    write => {
+      const changesAccess =
+        request.isPrivate === !write.access.project.isPrivate ||
+        request.addedMemberIds !== undefined;
+      if (viewer.apiKey && changesAccess) {
+        throw createKeyRefusalError();
+      }
+      return applyProjectUpdate(write, request);
+    },
   );
   return getProject(services, viewer, projectId);
 }

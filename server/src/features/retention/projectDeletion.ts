@@ -50,7 +50,7 @@ async function requireManagedProject(
   const isAdmin = (await listWorkspaces(executor, viewer.userId)).some(
     ({ id, role }) => id === project.workspaceId && role === 'admin',
   );
-  if (!isAdmin || project.purgeAt <= now) {
+  if (!isAdmin || viewer.apiKey || project.purgeAt <= now) {
     throw createNotFoundError('item');
   }
   return project;

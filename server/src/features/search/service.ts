@@ -28,7 +28,7 @@ export async function searchItems(
   { q, type, projectId, offset }: SearchQuery,
 ): Promise<SearchPage> {
   const words = splitSearchWords(q);
-  const memberships = (await listUserMemberships(db, viewer.userId)).filter(
+  const memberships = (await listUserMemberships(db, viewer)).filter(
     ({ project }) => projectId === undefined || project.id === projectId,
   );
   const projects = memberships.map(membership => membership.project);

@@ -43,7 +43,7 @@ export async function listManagedProjectIds(
   executor: Executor,
   viewer: UserViewer,
 ): Promise<string[]> {
-  const memberships = await listUserMemberships(executor, viewer.userId);
+  const memberships = await listUserMemberships(executor, viewer);
   return memberships
     .filter(({ permissions }) => permissions.includes('manageShares'))
     .map(({ project }) => project.id);

@@ -47,9 +47,7 @@ visitRoutes.openapi(
   async context => {
     const { services } = context.var;
     const authorization = context.req.header('Authorization');
-    const viewer = authorization
-      ? await authenticateRequest(services, authorization)
-      : null;
+    const viewer = authorization ? await authenticateRequest(context) : null;
     const visit = await openVisit(
       services,
       context.req.valid('param').token,

@@ -101,7 +101,7 @@ async function hasStalledWriter(
   return (await db.$count(uploadChunks, isStalled)) > 0;
 }
 
-async function storeChunk(
+export async function storeChunk(
   services: Services,
   viewer: UserViewer,
   upload: UploadRow,

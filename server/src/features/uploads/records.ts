@@ -33,7 +33,11 @@ export function matchOwnUpload(
   viewer: UserViewer,
   uploadId: string,
 ): SQL | undefined {
-  return and(eq(uploads.id, uploadId), eq(uploads.userId, viewer.userId));
+  return and(
+    eq(uploads.id, uploadId),
+    eq(uploads.userId, viewer.userId),
+    viewer.apiKey && eq(uploads.apiKeyId, viewer.apiKey.id),
+  );
 }
 
 export async function findOwnUpload(

@@ -6,6 +6,7 @@ import type {
   CreateUploadRequest,
   UploadProgress,
 } from '../../../../domain/schemas/uploads';
+import type { Executor } from '../../platform/database';
 import { assertCountLimit, HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
@@ -35,6 +36,17 @@ function assertAcceptableSize(sizeBytes: number, maxFileGb: number): void {
   }
 }
 
+export async function assertVersionFits(
+  executor: Executor,
+  assetId: string,
+): Promise<void> {
+  const versionCount = await executor.$count(
+    versions,
+    and(eq(versions.assetId, assetId), isNull(versions.deletedAt)),
+  );
+  assertCountLimit(versionCount + 1, MAX_ASSET_VERSIONS, 'A file', 'versions');
+}
+
 /** Returns the upload's id. */
 export async function createUpload(
   { db, storage, settings, clock }: Services,
@@ -44,16 +56,7 @@ export async function createUpload(
   await assertCanUpload(db, viewer, request);
   assertAcceptableSize(request.sizeBytes, settings.MAX_FILE_GB);
   if (request.assetId) {
-    const versionCount = await db.$count(
-      versions,
-      and(eq(versions.assetId, request.assetId), isNull(versions.deletedAt)),
-    );
-    assertCountLimit(
-      versionCount + 1,
-      MAX_ASSET_VERSIONS,
-      'A file',
-      'versions',
-    );
+    await assertVersionFits(db, request.assetId);
   }
 
   const [id, mediaId] = [randomUUID(), randomUUID()];
@@ -68,6 +71,7 @@ export async function createUpload(
     multipartId,
     name: sanitizeUploadName(request.name),
     userId: viewer.userId,
+    apiKeyId: viewer.apiKey?.id,
     createdAt: clock.now(),
   });
   return id;

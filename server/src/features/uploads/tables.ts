@@ -20,6 +20,8 @@ export const uploads = pgTable(
     /** The asset that receives a new version; once `done`, the asset that holds the file. */
     assetId: uuid(),
     captionedVersionId: uuid(),
+    /** The API key that opened it. A key can use no other upload of its owner. */
+    apiKeyId: uuid(),
     name: text().notNull(),
     sizeBytes: bigint({ mode: 'number' }).notNull(),
     /** The id of the media row that completion creates. */

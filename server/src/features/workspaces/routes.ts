@@ -14,7 +14,11 @@ import {
   describeReply,
 } from '../../platform/http/router';
 import { USERS_ONLY } from '../access/routeRules';
-import { createWorkspace, listWorkspaces, renameWorkspace } from './service';
+import {
+  createWorkspace,
+  listViewerWorkspaces,
+  renameWorkspace,
+} from './service';
 
 export const workspaceRoutes = createRouter();
 
@@ -28,7 +32,7 @@ workspaceRoutes.openapi(
   }),
   async context => {
     const { services, viewer } = context.var;
-    const items = await listWorkspaces(services.db, viewer.userId);
+    const items = await listViewerWorkspaces(services.db, viewer);
     return context.json({ items }, 200);
   },
 );

@@ -17,6 +17,7 @@ import {
   HttpError,
 } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
+import { isWorkspaceInScope } from '../access/apiKeyScope';
 import { requireWorkspaceAdmin } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
 import { isSignUpAllowed } from '../users/signUpRules';
@@ -49,6 +50,14 @@ export async function listWorkspaces(
     .where(eq(members.userId, userId))
     .orderBy(members.invitedAt, workspaces.id);
   return rows.map(({ workspace, role }) => toWorkspaceRecord(workspace, role));
+}
+
+export async function listViewerWorkspaces(
+  executor: Executor,
+  viewer: UserViewer,
+): Promise<Workspace[]> {
+  const userWorkspaces = await listWorkspaces(executor, viewer.userId);
+  return userWorkspaces.filter(({ id }) => isWorkspaceInScope(viewer, id));
 }
 
 export async function insertWorkspace(

@@ -6,6 +6,7 @@ import {
 } from '@aws-sdk/client-s3';
 import { chunk, sumBy } from 'es-toolkit';
 import { CHUNK_BYTES } from '../../../../domain/limits';
+import { splitIntoParts } from './splitIntoParts';
 import {
   StorageFullError,
   type ByteRange,
@@ -31,23 +32,6 @@ function translateWriteError(error: unknown): never {
   throw hasStatus(error, 507) || (error as Error).name === 'QuotaExceeded'
     ? new StorageFullError('The bucket is full', { cause: error })
     : error;
-}
-
-/** Yields parts of exactly CHUNK_BYTES, then the rest, which is empty only for an empty `body`. */
-async function* splitIntoParts(body: Readable): AsyncGenerator<Buffer> {
-  let buffers: Uint8Array[] = [];
-  let bufferedBytes = 0;
-  for await (const buffer of body as AsyncIterable<Uint8Array>) {
-    buffers.push(buffer);
-    bufferedBytes += buffer.length;
-    while (bufferedBytes > CHUNK_BYTES) {
-      const joined = Buffer.concat(buffers);
-      yield joined.subarray(0, CHUNK_BYTES);
-      buffers = [joined.subarray(CHUNK_BYTES)];
-      bufferedBytes -= CHUNK_BYTES;
-    }
-  }
-  yield Buffer.concat(buffers);
 }
 
 export class S3Storage implements Storage {

@@ -1,0 +1,219 @@
+import { createHash } from 'node:crypto';
+import type { IncomingMessage } from 'node:http';
+import { and, eq, not } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
+import { GIGABYTE, MAX_FOLDER_DEPTH } from '../../../../domain/limits';
+import type {
+  FileQuery,
+  UploadResult,
+} from '../../../../domain/schemas/uploads';
+import { toNameKey } from '../../../../domain/text';
+import type { Executor } from '../../platform/database';
+import { extendBodyDeadline } from '../../platform/http/bodyDeadline';
+import {
+  createInvalidInputError,
+  createNotFoundError,
+  HttpError,
+} from '../../platform/http/errors';
+import { readLimitedBody } from '../../platform/http/readLimitedBody';
+import type { Services } from '../../platform/services';
+import { splitIntoParts } from '../../platform/storage/splitIntoParts';
+import { requireProjectAccess } from '../access/projectAccess';
+import { createSessionEndedError } from '../access/routeRules';
+import { findViewer } from '../access/tokens';
+import { getCredential, type UserViewer } from '../access/viewer';
+import { assets } from '../assets/tables';
+import { createTooDeepError } from '../folders/createFolder';
+import { createFolderTree } from '../folders/createFolderTree';
+import { combineChunkDigests } from '../media/checksum';
+import { completeUpload } from './completeUpload';
+import { assertCanUpload, getDestinationProjectId } from './destination';
+import { discardUpload } from './discardUpload';
+import { storeChunk } from './receiveChunk';
+import { getLiveUpload } from './records';
+import { assertVersionFits, createUpload } from './service';
+import { uploads, type UploadRow } from './tables';
+
+// Stands in until a body with no Content-Length has ended.
+const PROVISIONAL_SIZE_BYTES = 1;
+
+interface FileTarget extends FileQuery {
+  projectId: string;
+  /** Folder names and the file's name, separated by slashes. */
+  path: string;
+}
+
+function parseFilePath({ path, assetId }: FileTarget): {
+  folderNames: string[];
+  name: string;
+} {
+  const segments = path.split('/');
+  const name = segments.pop();
+  const folderNames = compact(segments);
+  if (!name) {
+    throw createInvalidInputError("End the path with the file's name.");
+  }
+  if (assetId && folderNames.length > 0) {
+    throw createInvalidInputError(
+      "With assetId, the path is only the file's name.",
+    );
+  }
+  if (folderNames.length > MAX_FOLDER_DEPTH) {
+    throw createTooDeepError();
+  }
+  return { folderNames, name };
+}
+
+/** The request can last for hours, and access can end meanwhile. */
+async function assertStillAuthorized(
+  services: Services,
+  viewer: UserViewer,
+  upload: UploadRow,
+): Promise<void> {
+  if (!(await findViewer(services, getCredential(viewer)))) {
+    throw createSessionEndedError();
+  }
+  await assertCanUpload(services.db, viewer, upload);
+}
+
+/** Stores the body as the upload's chunks. Throws unless it matches `expectedSha256`, if given. */
+async function storeBody(
+  services: Services,
+  viewer: UserViewer,
+  upload: UploadRow,
+  request: IncomingMessage,
+  expectedSha256: string | undefined,
+): Promise<{ sizeBytes: number; checksum: string }> {
+  const { MAX_FILE_GB } = services.settings;
+  const body = readLimitedBody(
+    request,
+    MAX_FILE_GB * GIGABYTE,
+    `A file can be up to ${MAX_FILE_GB} GB.`,
+  );
+  const fileHash = expectedSha256 ? createHash('sha256') : undefined;
+  const digests: string[] = [];
+  let sizeBytes = 0;
+  for await (const bytes of splitIntoParts(body)) {
+    extendBodyDeadline(request);
+    await assertStillAuthorized(services, viewer, upload);
+    fileHash?.update(bytes);
+    const digest = createHash('sha256').update(bytes).digest('hex');
+    const chunkIndex = digests.length;
+    await storeChunk(services, viewer, upload, { chunkIndex, bytes, digest });
+    digests.push(digest);
+    sizeBytes += bytes.length;
+  }
+  const actualSha256 = fileHash?.digest('hex');
+  if (actualSha256 !== expectedSha256) {
+    throw new HttpError(
+      400,
+      'checksum_mismatch',
+      `The file arrived with the SHA-256 ${actualSha256}, and was not kept.`,
+    );
+  }
+  return { sizeBytes, checksum: combineChunkDigests(digests) };
+}
+
+async function findAssetIdByName(
+  executor: Executor,
+  folderId: string,
+  name: string,
+): Promise<string | undefined> {
+  const [asset] = await executor
+    .select({ id: assets.id })
+    .from(assets)
+    .where(
+      and(
+        eq(assets.folderId, folderId),
+        eq(assets.nameKey, toNameKey(name)),
+        not(assets.deleted),
+      ),
+    );
+  return asset?.id;
+}
+
+/** Creates missing folders, so it runs only once the whole file has arrived. */
+async function resolveDestination(
+  services: Services,
+  viewer: UserViewer,
+  { folderId: parentId, name }: UploadRow,
+  target: FileTarget,
+): Promise<{ folderId: string; assetId: string | undefined }> {
+  const { folderNames } = parseFilePath(target);
+  const [folderId = parentId] =
+    folderNames.length > 0
+      ? await createFolderTree(services, viewer, {
+          parentId,
+          paths: [folderNames],
+        })
+      : [];
+  const assetId =
+    target.newVersion && !target.assetId
+      ? await findAssetIdByName(services.db, folderId, name)
+      : target.assetId;
+  if (assetId) {
+    await assertVersionFits(services.db, assetId);
+  }
+  return { folderId, assetId };
+}
+
+/** Makes every check that needs no body. */
+async function openFileUpload(
+  services: Services,
+  viewer: UserViewer,
+  target: FileTarget,
+  { headers }: IncomingMessage,
+): Promise<UploadRow> {
+  const { db } = services;
+  const { projectId, assetId } = target;
+  const access = await requireProjectAccess(db, viewer, projectId, 'upload');
+  const destination = { folderId: access.project.rootFolderId, assetId };
+  if ((await getDestinationProjectId(db, destination)) !== projectId) {
+    throw createNotFoundError('asset');
+  }
+  const uploadId = await createUpload(services, viewer, {
+    ...destination,
+    name: parseFilePath(target).name,
+    sizeBytes: Number(headers['content-length'] ?? PROVISIONAL_SIZE_BYTES),
+  });
+  return getLiveUpload(db, viewer, uploadId);
+}
+
+/** Uploads the body of `request` as one file. A failure keeps none of its bytes. */
+export async function receiveFile(
+  services: Services,
+  viewer: UserViewer,
+  target: FileTarget,
+  request: IncomingMessage,
+): Promise<UploadResult> {
+  const upload = await openFileUpload(services, viewer, target, request);
+  try {
+    const { sizeBytes, checksum } = await storeBody(
+      services,
+      viewer,
+      upload,
+      request,
+      target.sha256,
+    );
+    const destination = await resolveDestination(
+      services,
+      viewer,
+      upload,
+      target,
+    );
+    await services.db
+      .update(uploads)
+      .set({ ...destination, sizeBytes })
+      .where(eq(uploads.id, upload.id));
+    const outcome = await completeUpload(services, viewer, upload.id, checksum);
+    if (outcome.state === 'failed') {
+      throw new Error(
+        `Storage does not hold the ${sizeBytes} bytes of upload ${upload.id}`,
+      );
+    }
+    return { assetId: outcome.assetId, versionId: outcome.versionId };
+  } catch (error) {
+    await discardUpload(services, upload.id);
+    throw error;
+  }
+}
