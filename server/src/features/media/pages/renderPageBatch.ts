@@ -1,6 +1,7 @@
 import { clamp, range } from 'es-toolkit';
 import { getPageFileName } from '../../../../../domain/documentPages';
 import { isDecodingError } from '../../../media/previewErrors';
+import { filterUnstoredIndexes } from '../../../platform/storage/filterUnstoredIndexes';
 import { publishProgress } from '../publishMedia';
 import { enqueueStages } from '../stageQueue';
 import type { Stage, StageContext } from '../stages/stageContext';
@@ -14,28 +15,17 @@ const MAX_BATCH_PAGES = 48;
 // Keeps slow pages from timing a batch out, and lets other uploads take turns with a long document.
 const BATCH_TIME_BUDGET_MS = 20_000;
 
-async function listMissingPages(
-  { services, build }: StageContext,
-  pages: number[],
-): Promise<number[]> {
-  const directory = getPageDirectory(build);
-  const sizes = await Promise.all(
-    pages.map(page =>
-      services.storage.findObjectSize(
-        `${directory}/${getPageFileName(page, 'size')}`,
-      ),
-    ),
-  );
-  return pages.filter((_page, index) => sizes[index] === null);
-}
-
 /** Resolves to the pages that are left for the next batch. */
 async function renderMissingPages(
   context: StageContext,
   batchPages: number[],
 ): Promise<number[]> {
   const { services, build } = context;
-  const pages = await listMissingPages(context, batchPages);
+  const pages = await filterUnstoredIndexes(
+    services.storage,
+    batchPages,
+    page => `${getPageDirectory(build)}/${getPageFileName(page, 'size')}`,
+  );
   if (pages.length === 0) {
     return [];
   }

@@ -10,7 +10,7 @@ import type { Media, Rendition } from '../../../../../domain/schemas/media';
 import { extractFrames, getFrameFileName } from '../../../media/exactFrames';
 import { defineJob } from '../../../platform/jobs';
 import type { Services } from '../../../platform/services';
-import type { Storage } from '../../../platform/storage/storage';
+import { filterUnstoredIndexes } from '../../../platform/storage/filterUnstoredIndexes';
 import { parsePageKey } from '../../media/pages/pageKeys';
 import { renderAndStorePages } from '../../media/pages/storePages';
 import { runInStageContext } from '../../media/stages/stageContext';
@@ -47,17 +47,6 @@ export function findPictureSource({
 export function getPictureKey(source: Rendition, index: number): string {
   const [mediaId, directory] = source.key.split('/');
   return `${mediaId}/notes-${directory}/${index}.jpg`;
-}
-
-export async function filterUnstoredIndexes(
-  storage: Storage,
-  indexes: number[],
-  getKey: (index: number) => string,
-): Promise<number[]> {
-  const sizes = await Promise.all(
-    indexes.map(index => storage.findObjectSize(getKey(index))),
-  );
-  return indexes.filter((_index, position) => sizes[position] === null);
 }
 
 const renderFrames: PictureRenderer = async (input, source, frames) => {

@@ -8,10 +8,10 @@ import { PICTURES_PENDING_CODE } from '../../../../../domain/schemas/notes';
 import { HttpError } from '../../../platform/http/errors';
 import { enqueueJobOnce, findJob } from '../../../platform/jobs';
 import type { Services } from '../../../platform/services';
+import { filterUnstoredIndexes } from '../../../platform/storage/filterUnstoredIndexes';
 import { PRIORITIES } from '../../media/jobOrder';
 import { loadTimeline } from '../../media/stages/storeTimeline';
 import {
-  filterUnstoredIndexes,
   findPictureSource,
   getPictureKey,
   renderNotePicturesJob,
