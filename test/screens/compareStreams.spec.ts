@@ -57,9 +57,11 @@ test('two stacked streams, one letterboxed, under a frame guide', async ({
   await getButton(page, 'Replay').waitFor();
   await expect
     .poll(() =>
-      player.video.evaluateAll(videos =>
-        videos.map(video => Math.floor(video.currentTime * 24)),
-      ),
+      player.page
+        .locator('video')
+        .evaluateAll(videos =>
+          videos.map(video => Math.floor(video.currentTime * 24)),
+        ),
     )
     .toEqual([71, 71]);
   await captureScreen(page, 'compare-streams');

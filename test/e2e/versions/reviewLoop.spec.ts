@@ -121,9 +121,9 @@ test('acceptance: a guest goes through two rounds on one link', async ({
     await expect(client.getByText('You · This part was cut out')).toBeVisible();
     await client.getByText('You · Picture changed').tap();
     const listShownFrames = async () => {
-      const times = await clientPlayer.video.evaluateAll(videos =>
-        videos.map(video => video.currentTime),
-      );
+      const times = await client
+        .locator('video')
+        .evaluateAll(videos => videos.map(video => video.currentTime));
       return times.map(seconds => Math.floor(seconds * FRAME_RATE));
     };
     const newFrame = notedFrame - CUT_FRAME_COUNT;
