@@ -7,7 +7,8 @@ import { getVerdictStatus, resolveVerdict } from '../../../../domain/verdict';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
 import {
-  loadCountedRequests,
+  loadReviewResolver,
+  selectRequestIds,
   type CountedRequest,
 } from '../decisions/selectVerdict';
 import {
@@ -56,21 +57,24 @@ export async function loadEditableAssets(
       tags: assets.tags,
       custom: assets.custom,
       fieldTimes: assets.fieldTimes,
+      requestIds: selectRequestIds(versions.id),
     })
     .from(assets)
     .innerJoin(versions, eq(versions.assetId, assets.id))
     .where(condition);
   const versionIds = rows.map(row => row.versionId);
-  const requestsByVersionId = await loadCountedRequests(executor, versionIds);
+  const resolveReview = await loadReviewResolver(executor, rows);
   const decisionsByVersionId = groupBy(
     await loadDecisions(executor, versionIds),
     decision => decision.versionId,
   );
-  return rows.map(row => ({
-    decisions: decisionsByVersionId[row.versionId] ?? [],
-    requests: requestsByVersionId[row.versionId] ?? [],
-    ...row,
-  }));
+  return rows.map(({ requestIds, ...row }) => {
+    const { decisions, requests } = resolveReview({
+      requestIds,
+      decisions: decisionsByVersionId[row.versionId] ?? [],
+    });
+    return { decisions, requests, ...row };
+  });
 }
 
 export async function loadTargets(

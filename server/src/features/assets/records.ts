@@ -7,7 +7,7 @@ import type { ProjectAccess } from '../access/projectAccess';
 import { matchVisibleAssets, matchVisibleVersions } from '../access/rowFilters';
 import { selectSharedTitle } from '../access/shareCoverage';
 import { listCaptionTracks } from '../captions/records';
-import { selectReview, type StoredReview } from '../decisions/selectVerdict';
+import { loadReviewResolver, selectReview, type StoredReview } from '../decisions/selectVerdict';
 import {
   describeProjectReview,
   describeShareReview,
@@ -30,7 +30,6 @@ interface JoinedRow {
   versions: VersionRow;
   media: MediaRow;
   thumbKey: string | null;
-  review: StoredReview;
   sharedTitle: string;
 }
 
@@ -51,9 +50,10 @@ function toVersionRecord(
   access: ProjectAccess,
   row: JoinedRow,
   newest: JoinedRow,
+  review: StoredReview,
   inviteesByShareId: Record<string, Invitee[]>,
 ): Version {
-  const { versions: version, media: mediaRow, review } = row;
+  const { versions: version, media: mediaRow } = row;
   const { share } = access.viewer;
   const { verdict, approval } = share
     ? describeShareReview(review, share.id, inviteesByShareId[share.id])
@@ -169,6 +169,10 @@ export async function listAssetRecords(
     access,
     rows.filter(row => row.media.kind === 'video').map(row => row.versions.id),
   );
+  const resolveReview = await loadReviewResolver(
+    executor,
+    rows.map(row => row.review),
+  );
   const inviteesByShareId = await loadCountedInvitees(
     executor,
     share ? [share] : [],
@@ -181,6 +185,7 @@ export async function listAssetRecords(
           access,
           row,
           assetRows[0] ?? row,
+          resolveReview(row.review),
           inviteesByShareId,
         );
         const captionTracks = tracksByVersionId[version.versionId];

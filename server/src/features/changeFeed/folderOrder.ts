@@ -18,7 +18,7 @@ import {
   type FolderQuery,
 } from '../../../../domain/folderQuery';
 import { groupToMap } from '../../../../domain/groupToMap';
-import type { Verdict } from '../../../../domain/schemas/assets';
+import { resolveVerdict } from '../../../../domain/verdict';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { listMemberships, type ProjectAccess } from '../access/projectAccess';
 import {
@@ -28,7 +28,7 @@ import {
 } from '../access/rowFilters';
 import { assets, versions } from '../assets/tables';
 import { comments } from '../comments/tables';
-import { selectVerdict } from '../decisions/selectVerdict';
+import { loadReviewResolver, selectReview } from '../decisions/selectVerdict';
 import { listFieldRows, toFieldRecord } from '../fields/records';
 import { folders } from '../folders/tables';
 import { media } from '../media/tables';
@@ -122,10 +122,10 @@ export async function listOrderedAssetIds(
       folderId: assets.folderId,
       status: assets.status,
       // The subquery runs for each row, and only this criterion reads its result.
-      verdict:
+      review:
         query.filter.verdicts.length > 0
-          ? selectVerdict(versions.id)
-          : sql<Verdict>`'waiting'`,
+          ? selectReview(versions.id)
+          : sql<null>`null`,
       rating: assets.rating,
       tags: assets.tags,
       custom: assets.custom,
@@ -154,9 +154,17 @@ export async function listOrderedAssetIds(
       ? await listAssetIdsWithOpenThreads(executor, access, folderIds)
       : [],
   );
+  const resolveReview = await loadReviewResolver(
+    executor,
+    rows.flatMap(row => row.review ?? []),
+  );
 
   const assetsByFolderId = groupToMap(
-    rows.map(row => ({ ...row, createdAt: row.createdAt.toISOString() })),
+    rows.map(row => ({
+      verdict: row.review ? resolveVerdict(resolveReview(row.review)) : 'waiting',
+      ...row,
+      createdAt: row.createdAt.toISOString(),
+    })),
     asset => asset.folderId,
   );
   const { shownAssets, groups } = runFolderQuery(query, {

@@ -1,11 +1,9 @@
-import { sql, type Column, type SQL } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
 import type {
   Decision,
-  Verdict,
   VersionApproval,
 } from '../../../../domain/schemas/assets';
-import { resolveVerdict } from '../../../../domain/verdict';
 import type { Executor } from '../../platform/database';
 import { selectAuthorIds, selectVisitorId } from './addressOwners';
 
@@ -32,6 +30,16 @@ export interface StoredReview {
   requests: CountedRequest[];
 }
 
+export interface SelectedReview<Decisions = StoredReview['decisions']> {
+  decisions: Decisions;
+  requestIds: string[];
+}
+
+type ReviewResolver = <Decisions>(review: SelectedReview<Decisions>) => {
+  decisions: Decisions;
+  requests: CountedRequest[];
+};
+
 const APPROVER_EMAIL = sql`approver.email`;
 
 const REQUEST_APPROVERS = sql`(
@@ -53,36 +61,15 @@ const COUNTED_REQUEST = sql`json_build_object(
   'isSuperseded', request.next_request_id is not null,
   'approvers', ${REQUEST_APPROVERS})`;
 
-const REQUESTED_VERSIONS = sql`
-  approval_versions as named join approval_requests as request
-  on request.id = named.request_id and not named.is_carried_over and request.cancelled_at is null`;
-
-function selectRequests(versionId: Column): SQL<CountedRequest[]> {
-  return sql`(
-    select coalesce(json_agg(${COUNTED_REQUEST} order by request.created_at), '[]')
-    from ${REQUESTED_VERSIONS} where named.version_id = ${versionId})`;
+/** Includes cancelled requests: a join here would be planned as a scan of all requests for each row. */
+export function selectRequestIds(versionId: SQLWrapper): SQL<string[]> {
+  return sql`array(
+    select named.request_id::text from approval_versions as named
+    where named.version_id = ${versionId} and not named.is_carried_over)`;
 }
 
-/** By version id. Unlike `selectReview`, it resolves a request's approvers once for all its versions. */
-export async function loadCountedRequests(
-  executor: Executor,
-  versionIds: string[],
-): Promise<Record<string, CountedRequest[]>> {
-  const { rows } = await executor.execute<{
-    counted: CountedRequest;
-    namedIds: string[];
-  }>(sql`
-    select ${COUNTED_REQUEST} as counted, array_agg(named.version_id::text) as "namedIds"
-    from ${REQUESTED_VERSIONS} where named.version_id = any(${sql.param(versionIds)}::uuid[])
-    group by request.id`);
-  const entries = rows.flatMap(({ counted, namedIds }) =>
-    namedIds.map(versionId => ({ ...counted, versionId })),
-  );
-  return groupBy(entries, ({ versionId }) => versionId);
-}
-
-export function selectReview(versionId: Column): SQL<StoredReview> {
-  return sql`json_build_object('requests', ${selectRequests(versionId)}, 'decisions', (
+export function selectReview(versionId: SQLWrapper): SQL<SelectedReview> {
+  return sql`json_build_object('requestIds', ${selectRequestIds(versionId)}, 'decisions', (
     select coalesce(json_agg(json_build_object(
       'authorId', coalesce(counted.author_user_id, counted.author_visit_id, counted.former_author_id),
       'shareId', counted.share_id, 'status', counted.status, 'state', counted.state)), '[]')
@@ -90,6 +77,36 @@ export function selectReview(versionId: Column): SQL<StoredReview> {
     where counted.version_id = ${versionId} and counted.state = 'standing'))`;
 }
 
-export function selectVerdict(versionId: Column): SQL<Verdict> {
-  return selectReview(versionId).mapWith(resolveVerdict);
+/** Oldest first, without the cancelled ones. */
+async function loadCountedRequests(
+  executor: Executor,
+  requestIds: string[],
+): Promise<CountedRequest[]> {
+  if (requestIds.length === 0) {
+    return [];
+  }
+  const { rows } = await executor.execute<{ counted: CountedRequest }>(sql`
+    select ${COUNTED_REQUEST} as counted from approval_requests as request
+    where request.id = any(${sql.param(requestIds)}::uuid[]) and request.cancelled_at is null
+    order by request.created_at, request.id`);
+  return rows.map(row => row.counted);
+}
+
+/** The function gives one of `reviews` its requests. Each is loaded once for all its versions. */
+export async function loadReviewResolver(
+  executor: Executor,
+  reviews: Pick<SelectedReview, 'requestIds'>[],
+): Promise<ReviewResolver> {
+  const requests = await loadCountedRequests(
+    executor,
+    uniq(reviews.flatMap(({ requestIds }) => requestIds)),
+  );
+  const indexesById = new Map(requests.map(({ id }, index) => [id, index]));
+  return ({ decisions, requestIds }) => ({
+    decisions,
+    requests: requestIds
+      .flatMap(id => indexesById.get(id) ?? [])
+      .sort((left, right) => left - right)
+      .flatMap(index => requests[index] ?? []),
+  });
 }

@@ -5,13 +5,14 @@ import {
   type Notification,
 } from '../../../../domain/schemas/notifications';
 import { truncateCharacters } from '../../../../domain/text';
+import { resolveVerdict } from '../../../../domain/verdict';
 import type { Executor } from '../../platform/database';
 import { selectAuthor } from '../access/authors';
 import { selectSharedTitle } from '../access/shareCoverage';
 import { approvalRequests } from '../approvals/tables';
 import { assets, VERSION_THUMB_KEY, versions } from '../assets/tables';
 import { comments } from '../comments/tables';
-import { selectVerdict } from '../decisions/selectVerdict';
+import { loadReviewResolver, selectReview, type StoredReview } from '../decisions/selectVerdict';
 import { media } from '../media/tables';
 import { projects } from '../projects/tables';
 import { shares } from '../shares/tables';
@@ -29,6 +30,14 @@ function selectRows(
     select listed.id from assets as listed
     where listed.id = any(${notifications.assetIds}) and ${filter}
     order by listed.deleted, array_position(${notifications.assetIds}, listed.id)`;
+  // Limits first, so that the joins run for one page whatever the plan.
+  const pageIds = executor
+    .select({ id: notifications.id })
+    .from(notifications)
+    .leftJoin(comments, eq(comments.id, notifications.commentId))
+    .where(condition)
+    .orderBy(desc(notifications.sequence))
+    .limit(limit);
   return executor
     .select({
       row: notifications,
@@ -42,7 +51,7 @@ function selectRows(
       newestVersionId: assets.versionId,
       // A purged version has no row.
       isVersionDeleted: sql<boolean>`${versions.id} is null or ${versions.deletedAt} is not null`,
-      verdict: selectVerdict(versions.id),
+      review: selectReview(notifications.versionId),
       kind: media.kind,
       thumbKey: VERSION_THUMB_KEY,
       comment: {
@@ -76,9 +85,8 @@ function selectRows(
       ),
     )
     .leftJoin(media, eq(media.id, versions.mediaId))
-    .where(condition)
-    .orderBy(desc(notifications.sequence))
-    .limit(limit);
+    .where(sql`${notifications.id} = any(array${pageIds})`)
+    .orderBy(desc(notifications.sequence));
 }
 
 type JoinedRow = Awaited<ReturnType<typeof selectRows>>[number];
@@ -113,11 +121,10 @@ function findVerdict({
   row: { type, versionId, count },
   liveAssetIds,
   isVersionDeleted,
-  verdict,
-}: JoinedRow): Notification['verdict'] {
+}: JoinedRow, review: StoredReview): Notification['verdict'] {
   const isLive = liveAssetIds.length > 0 && !isVersionDeleted;
   const isDecision = type === 'status' || type === 'approval_result';
-  return isDecision && versionId && count === 1 && isLive ? verdict : null;
+  return isDecision && versionId && count === 1 && isLive ? resolveVerdict(review) : null;
 }
 
 function toExcerpt(text: string): string {
@@ -125,7 +132,7 @@ function toExcerpt(text: string): string {
   return excerpt === text ? text : `${excerpt}…`;
 }
 
-function toNotificationRecord(joinedRow: JoinedRow): Notification {
+function toNotificationRecord(joinedRow: JoinedRow, review: StoredReview): Notification {
   const { row, author, projectName, liveAssetIds, kind, thumbKey, share } =
     joinedRow;
   const deletedTarget = findDeletedTarget(joinedRow);
@@ -149,7 +156,7 @@ function toNotificationRecord(joinedRow: JoinedRow): Notification {
     assetIds: liveAssetIds,
     targetName: row.type === 'share_view' ? (share?.title ?? null) : assetName,
     olderVersion: findOlderVersion(joinedRow),
-    verdict: findVerdict(joinedRow),
+    verdict: findVerdict(joinedRow, review),
     kind,
     // A session's media grant does not cover a share's media.
     thumbKey:
@@ -181,7 +188,10 @@ export async function listNotificationRecords(
   condition: SQL | undefined,
   limit: number,
 ): Promise<Notification[]> {
-  return (await selectRows(executor, condition, limit)).map(
-    toNotificationRecord,
+  const rows = await selectRows(executor, condition, limit);
+  const resolveReview = await loadReviewResolver(
+    executor,
+    rows.map(row => row.review),
   );
+  return rows.map(row => toNotificationRecord(row, resolveReview(row.review)));
 }

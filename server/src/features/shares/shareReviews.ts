@@ -3,7 +3,7 @@ import { pick } from 'es-toolkit';
 import type { SharedAsset } from '../../../../domain/schemas/shares';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { assets, versions } from '../assets/tables';
-import { selectReview } from '../decisions/selectVerdict';
+import { loadReviewResolver, selectReview } from '../decisions/selectVerdict';
 import {
   describeShareReview,
   loadCountedInvitees,
@@ -32,10 +32,11 @@ export async function loadShareReviews(
       ),
     );
   const reviews = new Map(rows.map(({ id, review }) => [id, review]));
+  const resolveReview = await loadReviewResolver(executor, [...reviews.values()]);
   const inviteesByShareId = await loadCountedInvitees(executor, shareRows);
   return ({ shareId, versionId }) => {
     const { verdict, approval } = describeShareReview(
-      reviews.get(versionId) ?? { decisions: [], requests: [] },
+      resolveReview(reviews.get(versionId) ?? { decisions: [], requestIds: [] }),
       shareId,
       inviteesByShareId[shareId],
     );
