@@ -178,7 +178,17 @@ describe('cancelling', () => {
     await takeQueuedMails(server, outsiders.rae);
     await cancelRequest(request);
     expect(await takeQueuedSubjects(server, outsiders.rae)).toEqual([
-      'Jo Ortiz no longer needs your approval of Hero',
+      'Jo Ortiz no longer needs your approval of Hero.mp4',
+    ]);
+  });
+
+  test('counts the unanswered files in its mail', async () => {
+    const files = [asset, await seedAsset(studio)];
+    await cancelRequest(
+      await requestApproval(studio.admin, files, [outsiders.rae]),
+    );
+    expect(await takeQueuedSubjects(server, outsiders.rae)).toEqual([
+      'Jo Ortiz no longer needs your approval of 2 files',
     ]);
   });
 
@@ -213,6 +223,39 @@ describe('asking again', () => {
     expect((await studio.admin.get('/version-offer')).shares).toMatchObject([
       { id },
     ]);
+  });
+
+  test.each([
+    ['is public', () => ({ visibility: 'public' })],
+    [
+      'has another invitee',
+      () => ({ invitees: [outsiders.rae.email, outsiders.lee.email] }),
+    ],
+  ])('keeps the new version off a share that now %s', async (_, buildUpdate) => {
+    const first = await askPeople([outsiders.rae], { watermark: true });
+    await studio.admin.patch(`/shares/${first.shareId}`, buildUpdate());
+    const { versionId } = await seedVersion(studio, asset);
+    const second = await askAgain(first);
+    expect([await readShare(first), await readShare(second)]).toMatchObject([
+      { assets: [{ versionId: asset.versionId }] },
+      { assets: [{ versionId }], visibility: 'invite', invitees: [outsiders.rae.email], watermark: true },
+    ]);
+  });
+
+  test('is refused when only an older version is left', async () => {
+    const { versionId } = await seedVersion(studio, asset);
+    const first = await askPeople([outsiders.rae]);
+    await studio.admin.delete(`/versions/${versionId}`);
+    await expect(askAgain(first)).rejects.toThrow('no_new_version');
+  });
+
+  test('does not share the older version of a file whose requested one was removed', async () => {
+    const other = await seedAsset(studio);
+    const { versionId } = await seedVersion(studio, asset);
+    const first = await requestApproval(studio.admin, [asset, other], [outsiders.rae]);
+    await studio.admin.delete(`/versions/${versionId}`);
+    await seedVersion(studio, other);
+    expect((await readShare(await askAgain(first))).assetIds).toEqual([other.id]);
   });
 
   test('twice makes one request', async () => {

@@ -23,7 +23,10 @@ const payloadSchema = z.object({
   requestId: z.string(),
   shareId: z.string(),
   email: z.string(),
-  versionIds: z.array(z.string()),
+  /** As the share named them, since a cancellation takes them off it. */
+  versions: z.array(
+    z.object({ id: z.string(), name: z.string(), number: z.int() }),
+  ),
   notice: z.enum(APPROVAL_NOTICES),
   senderId: z.string().nullable(),
 });
@@ -35,18 +38,30 @@ interface MailContext extends z.infer<typeof payloadSchema> {
   studioName: string;
 }
 
+/** It names nothing to someone who has yet to enter the share's passcode. */
+function buildSubject(
+  { senderName, notice }: MailContext,
+  versions: MailContext['versions'],
+  isGated: boolean,
+): string {
+  const [firstName] = versions.map(({ name, number }) =>
+    number > 1 ? `v${number} of ${name}` : name,
+  );
+  const target = versions.length > 1 ? `${versions.length} files` : firstName;
+  return `${senderName} ${PREDICATES[notice](isGated || !target ? 'some work' : target)}`;
+}
+
 /** The link may already be off, so this mail has none. */
 async function sendCancellation(
   services: Services,
   context: MailContext,
 ): Promise<void> {
-  const { share, senderName, studioName } = context;
+  const { share, versions, studioName } = context;
   if (await isShareMailEnabled(services.db, context)) {
-    const target = share.passcodeHash ? 'a review' : share.title;
     await sendShareUpdateMail(
       services,
       context,
-      `${senderName} ${PREDICATES.approval_cancelled(target)}`,
+      buildSubject(context, versions, share.passcodeHash !== null),
       [
         { type: 'paragraph', text: 'There is nothing more for you to do.' },
         { type: 'footnote', text: `Sent for ${studioName}.` },
@@ -61,20 +76,16 @@ async function sendRequestOrReminder(
   context: MailContext,
 ): Promise<void> {
   const { db, clock } = services;
-  const { request, share, email, versionIds, notice, senderName } = context;
+  const { request, share, email, senderName } = context;
   const recipient = await findMailRecipient(db, share, email, clock.now());
-  const versions = request.versions
-    .filter(({ versionId }) => versionIds.includes(versionId))
+  const coveredIds = request.versions
     .filter(({ isShared, isTrashed }) => isShared && !isTrashed)
-    .map(row => ({ name: row.sharedTitle, number: row.versionNumber }));
-  const [first] = versions;
-  if (!recipient || !first || request.cancelledAt) {
+    .map(({ versionId }) => versionId);
+  const versions = context.versions.filter(({ id }) => coveredIds.includes(id));
+  if (!recipient || versions.length === 0 || request.cancelledAt) {
     return;
   }
   const isGated = share.passcodeHash !== null && !recipient.isAdmitted;
-  const firstName =
-    first.number > 1 ? `v${first.number} of ${first.name}` : first.name;
-  const target = versions.length > 1 ? `${versions.length} files` : firstName;
   const details: (MailBlock | false)[] = [
     request.message !== '' && { type: 'quote', text: request.message },
     versions.length > 1 && describeVersions(versions),
@@ -82,7 +93,7 @@ async function sendRequestOrReminder(
   await sendShareUpdateMail(
     services,
     recipient,
-    `${senderName} ${PREDICATES[notice](isGated ? 'a review' : target)}`,
+    buildSubject(context, versions, isGated),
     [
       ...(isGated ? [] : compact(details)),
       ...describeDueDate(request, clock.now()),

@@ -22,6 +22,7 @@ import { insertApprovers, listOutsideEmails } from './approverRows';
 import {
   assertRequestLimit,
   findEarlierShare,
+  isLimitedTo,
   listApproverEmails,
   listLiveAssetIds,
   loadEarlierRequests,
@@ -165,7 +166,7 @@ function assertCanAskAgain(request: TrackedRequest): void {
   }
 }
 
-/** Asks the same people about the newest versions, on the same share. Idempotent. */
+/** Asks the same people about the newest versions, on the same share if it admits nobody else. Idempotent. */
 export async function askAgain(
   services: Services,
   viewer: UserViewer,
@@ -184,7 +185,8 @@ export async function askAgain(
       dueAt: dueAt && dueAt > write.now ? dueAt.toISOString() : null,
       rule,
       timeZone,
+      watermark: share?.watermark,
     };
-    return insertRequest(write, approval, share);
+    return insertRequest(write, approval, isLimitedTo(share, approval.approvers) ? share : null);
   });
 }

@@ -12,8 +12,9 @@ import { hasOutdatedVersion } from './records';
 import { approvalRequests, approvalVersions } from './tables';
 import { listVersionIds } from './writeRequest';
 
+/** The assets of a next round. One that has fallen back to an older version is left out. */
 export function listLiveAssetIds(request: StoredRequest): string[] {
-  const liveVersions = request.versions.filter(row => !row.isAssetTrashed);
+  const liveVersions = request.versions.filter(row => row.canRepeat);
   return [...new Set(liveVersions.map(({ assetId }) => assetId))];
 }
 
@@ -69,6 +70,11 @@ function isNextRound(request: StoredRequest, earlier: StoredRequest): boolean {
   );
 }
 
+/** False once the share's editor has opened it to anyone but `emails`. */
+export function isLimitedTo(share: ShareRow | null, emails: string[]): boolean {
+  return share?.visibility === 'invite' && isSubset(emails, share.invitees);
+}
+
 /** An earlier round's share, if it admits exactly the outside approvers and serves no other request. */
 export function findEarlierShare(
   request: StoredRequest,
@@ -84,8 +90,7 @@ export function findEarlierShare(
     earlier =>
       isNextRound(request, earlier) &&
       !busyShareIds.includes(earlier.shareId) &&
-      earlier.share?.visibility === 'invite' &&
-      earlier.share.invitees.length === emails.length &&
+      isLimitedTo(earlier.share, emails) &&
       emails.every(email => canDecideInShare(earlier, email, now)),
   );
   // Reusing it would take the mark off the earlier versions too.

@@ -101,10 +101,15 @@ export async function notifyApprovers(
   await enqueueJobs(
     tx,
     sendApproverMailJob,
-    entries.flatMap(({ route, email, versionIds }) =>
-      route === 'share' && shareId
-        ? { requestId, shareId, email, versionIds, notice, senderId }
-        : [],
-    ),
+    entries.flatMap(({ route, email, ...entry }) => {
+      const versions = entry.versions.map(version => ({
+        id: version.versionId,
+        name: version.sharedTitle,
+        number: version.versionNumber,
+      }));
+      return route === 'share' && shareId
+        ? { requestId, shareId, email, versions, notice, senderId }
+        : [];
+    }),
   );
 }

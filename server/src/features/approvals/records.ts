@@ -44,7 +44,7 @@ export async function requireTeamAccess(
 }
 
 export function hasOutdatedVersion({ versions }: StoredRequest): boolean {
-  return versions.some(version => !version.isLatest && !version.isAssetTrashed);
+  return versions.some(version => !version.isLatest && version.canRepeat);
 }
 
 function findLatestTime(decisions: StoredVersion['decisions']): string | null {

@@ -45,7 +45,8 @@ export interface StoredApprover extends ApproverRow {
 
 export interface StoredVersion extends Omit<RequestedVersion, 'approvedCount'> {
   mediaId: string;
-  isAssetTrashed: boolean;
+  /** Its asset is live, and the newest version is this or a later one. */
+  canRepeat: boolean;
   /** Whether the request's share shows it, and under which name. */
   isShared: boolean;
   sharedTitle: string;
@@ -109,7 +110,8 @@ function listVersions(executor: Executor, requestIds: string[]) {
       isTrashed: sql<boolean>`${assets.deleted} or ${versions.deletedAt} is not null`,
       isShared: matchCoveredVersion(shareId, versions.id).mapWith(Boolean),
       sharedTitle: selectSharedTitle(shareId, versions.id),
-      isAssetTrashed: assets.deleted,
+      canRepeat: sql<boolean>`not ${assets.deleted} and ${versions.number} <= (
+        select newest.number from ${versions} as newest where newest.id = ${assets.versionId})`,
     })
     .from(approvalVersions)
     .innerJoin(
