@@ -28,6 +28,13 @@ beforeEach(async () => {
 const readRecord = async ({ id } = request) =>
   readPdfText(await studio.member.get(`/approval-requests/${id}/record`));
 
+async function purgeAsset({ id }) {
+  await deleteAsset(studio, id);
+  server.clock.offsetMs = 31 * 24 * 3_600_000;
+  await purgeTrash(server.services);
+  server.clock.offsetMs = 0;
+}
+
 describe('the record of an outside approver', () => {
   let client, visitor;
   beforeEach(async () => {
@@ -114,11 +121,15 @@ describe('the record of an outside approver', () => {
   });
 
   test('ends once the file is deleted for good', async () => {
-    await deleteAsset(studio, asset.id);
-    server.clock.offsetMs = 31 * 24 * 3_600_000;
-    await purgeTrash(server.services);
-    server.clock.offsetMs = 0;
+    await purgeAsset(asset);
     await expect(readRecord()).rejects.toThrow('404');
+  });
+
+  test('says that one of its files was deleted for good', async () => {
+    const files = [asset, await seedAsset(studio)];
+    const pair = await requestApproval(studio.admin, files, [client]);
+    await purgeAsset(files[1]);
+    expect(await readRecord(pair)).toContain('1 file deleted for good.');
   });
 
   test('says that an objector was removed, without naming them', async () => {

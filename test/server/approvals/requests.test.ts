@@ -231,16 +231,24 @@ describe('asking again', () => {
       'has another invitee',
       () => ({ invitees: [outsiders.rae.email, outsiders.lee.email] }),
     ],
-  ])('keeps the new version off a share that now %s', async (_, buildUpdate) => {
-    const first = await askPeople([outsiders.rae], { watermark: true });
-    await studio.admin.patch(`/shares/${first.shareId}`, buildUpdate());
-    const { versionId } = await seedVersion(studio, asset);
-    const second = await askAgain(first);
-    expect([await readShare(first), await readShare(second)]).toMatchObject([
-      { assets: [{ versionId: asset.versionId }] },
-      { assets: [{ versionId }], visibility: 'invite', invitees: [outsiders.rae.email], watermark: true },
-    ]);
-  });
+  ])(
+    'keeps the new version off a share that now %s',
+    async (_, buildUpdate) => {
+      const first = await askPeople([outsiders.rae], { watermark: true });
+      await studio.admin.patch(`/shares/${first.shareId}`, buildUpdate());
+      const { versionId } = await seedVersion(studio, asset);
+      const second = await askAgain(first);
+      expect([await readShare(first), await readShare(second)]).toMatchObject([
+        { assets: [{ versionId: asset.versionId }] },
+        {
+          assets: [{ versionId }],
+          visibility: 'invite',
+          invitees: [outsiders.rae.email],
+          watermark: true,
+        },
+      ]);
+    },
+  );
 
   test('is refused when only an older version is left', async () => {
     const { versionId } = await seedVersion(studio, asset);
@@ -252,10 +260,16 @@ describe('asking again', () => {
   test('does not share the older version of a file whose requested one was removed', async () => {
     const other = await seedAsset(studio);
     const { versionId } = await seedVersion(studio, asset);
-    const first = await requestApproval(studio.admin, [asset, other], [outsiders.rae]);
+    const first = await requestApproval(
+      studio.admin,
+      [asset, other],
+      [outsiders.rae],
+    );
     await studio.admin.delete(`/versions/${versionId}`);
     await seedVersion(studio, other);
-    expect((await readShare(await askAgain(first))).assetIds).toEqual([other.id]);
+    expect((await readShare(await askAgain(first))).assetIds).toEqual([
+      other.id,
+    ]);
   });
 
   test('twice makes one request', async () => {

@@ -187,6 +187,10 @@ export async function askAgain(
       timeZone,
       watermark: share?.watermark,
     };
-    return insertRequest(write, approval, isLimitedTo(share, approval.approvers) ? share : null);
+    return insertRequest(
+      write,
+      approval,
+      isLimitedTo(share, approval.approvers) ? share : null,
+    );
   });
 }

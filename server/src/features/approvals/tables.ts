@@ -20,14 +20,16 @@ import { createProjectIdColumn } from '../projects/tables';
 import { shares } from '../shares/tables';
 import { users } from '../users/tables';
 
-/** An edit of a request that can change its result. */
+/** A change to a request that can change its result. */
 export interface Amendment {
-  addedApproverCount: number;
-  removedApproverCount: number;
+  addedApproverCount?: number;
+  removedApproverCount?: number;
   /** The removed approvers who had requested changes. */
-  removedObjectorCount: number;
-  removedFileCount: number;
-  newRule: ApprovalRule | null;
+  removedObjectorCount?: number;
+  removedFileCount?: number;
+  /** The files that were deleted for good. */
+  purgedFileCount?: number;
+  newRule?: ApprovalRule | null;
   createdAt: string;
 }
 

@@ -7,7 +7,11 @@ import type { ProjectAccess } from '../access/projectAccess';
 import { matchVisibleAssets, matchVisibleVersions } from '../access/rowFilters';
 import { selectSharedTitle } from '../access/shareCoverage';
 import { listCaptionTracks } from '../captions/records';
-import { loadReviewResolver, selectReview, type StoredReview } from '../decisions/selectVerdict';
+import {
+  loadReviewResolver,
+  selectReview,
+  type StoredReview,
+} from '../decisions/selectVerdict';
 import {
   describeProjectReview,
   describeShareReview,

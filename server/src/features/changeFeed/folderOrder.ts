@@ -161,7 +161,9 @@ export async function listOrderedAssetIds(
 
   const assetsByFolderId = groupToMap(
     rows.map(row => ({
-      verdict: row.review ? resolveVerdict(resolveReview(row.review)) : 'waiting',
+      verdict: row.review
+        ? resolveVerdict(resolveReview(row.review))
+        : 'waiting',
       ...row,
       createdAt: row.createdAt.toISOString(),
     })),

@@ -12,7 +12,11 @@ import { selectSharedTitle } from '../access/shareCoverage';
 import { approvalRequests } from '../approvals/tables';
 import { assets, VERSION_THUMB_KEY, versions } from '../assets/tables';
 import { comments } from '../comments/tables';
-import { loadReviewResolver, selectReview, type StoredReview } from '../decisions/selectVerdict';
+import {
+  loadReviewResolver,
+  selectReview,
+  type StoredReview,
+} from '../decisions/selectVerdict';
 import { media } from '../media/tables';
 import { projects } from '../projects/tables';
 import { shares } from '../shares/tables';
@@ -117,14 +121,19 @@ function findOlderVersion({
     : null;
 }
 
-function findVerdict({
-  row: { type, versionId, count },
-  liveAssetIds,
-  isVersionDeleted,
-}: JoinedRow, review: StoredReview): Notification['verdict'] {
+function findVerdict(
+  {
+    row: { type, versionId, count },
+    liveAssetIds,
+    isVersionDeleted,
+  }: JoinedRow,
+  review: StoredReview,
+): Notification['verdict'] {
   const isLive = liveAssetIds.length > 0 && !isVersionDeleted;
   const isDecision = type === 'status' || type === 'approval_result';
-  return isDecision && versionId && count === 1 && isLive ? resolveVerdict(review) : null;
+  return isDecision && versionId && count === 1 && isLive
+    ? resolveVerdict(review)
+    : null;
 }
 
 function toExcerpt(text: string): string {
@@ -132,7 +141,10 @@ function toExcerpt(text: string): string {
   return excerpt === text ? text : `${excerpt}…`;
 }
 
-function toNotificationRecord(joinedRow: JoinedRow, review: StoredReview): Notification {
+function toNotificationRecord(
+  joinedRow: JoinedRow,
+  review: StoredReview,
+): Notification {
   const { row, author, projectName, liveAssetIds, kind, thumbKey, share } =
     joinedRow;
   const deletedTarget = findDeletedTarget(joinedRow);

@@ -32,11 +32,15 @@ export async function loadShareReviews(
       ),
     );
   const reviews = new Map(rows.map(({ id, review }) => [id, review]));
-  const resolveReview = await loadReviewResolver(executor, [...reviews.values()]);
+  const resolveReview = await loadReviewResolver(executor, [
+    ...reviews.values(),
+  ]);
   const inviteesByShareId = await loadCountedInvitees(executor, shareRows);
   return ({ shareId, versionId }) => {
     const { verdict, approval } = describeShareReview(
-      resolveReview(reviews.get(versionId) ?? { decisions: [], requestIds: [] }),
+      resolveReview(
+        reviews.get(versionId) ?? { decisions: [], requestIds: [] },
+      ),
       shareId,
       inviteesByShareId[shareId],
     );

@@ -8,6 +8,7 @@ import {
   writeProject,
   type ProjectWrite,
 } from '../writing/writeProject';
+import { logPurgedFiles } from './logPurgedFiles';
 import { purgeVersions } from './purgeVersions';
 import { TRASH_RETENTION_MS } from './records';
 import { deletions, type DeletionRow } from './tables';
@@ -22,12 +23,11 @@ export async function purgeDeletions(
 ): Promise<void> {
   const { tx } = write;
   const deletionIds = rows.map(deletion => deletion.id);
-  await purgeVersions(
-    write,
-    rows
-      .filter(deletion => deletion.itemType === 'version')
-      .map(deletion => deletion.itemId),
-  );
+  const versionIds = rows
+    .filter(deletion => deletion.itemType === 'version')
+    .map(deletion => deletion.itemId);
+  await logPurgedFiles(write, deletionIds, versionIds);
+  await purgeVersions(write, versionIds);
   for (const table of [assets, folders]) {
     await tx
       .delete(table)

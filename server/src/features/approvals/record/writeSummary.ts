@@ -104,7 +104,7 @@ function writeFacts(writer: PdfWriter, request: StoredRequest): Promise<void> {
 /** It names nobody, since a removed approver is no part of the record. */
 function describeAmendment(amendment: Amendment): string {
   const { addedApproverCount, removedApproverCount, newRule } = amendment;
-  const { removedObjectorCount, removedFileCount } = amendment;
+  const { removedObjectorCount, removedFileCount, purgedFileCount } = amendment;
   return compact([
     addedApproverCount &&
       `${formatCount(addedApproverCount, 'approver')} added.`,
@@ -113,6 +113,8 @@ function describeAmendment(amendment: Amendment): string {
     removedObjectorCount &&
       `${formatCount(removedObjectorCount, 'removed approver')} had requested changes.`,
     removedFileCount && `${formatCount(removedFileCount, 'file')} removed.`,
+    purgedFileCount &&
+      `${formatCount(purgedFileCount, 'file')} deleted for good.`,
     newRule && `Who must approve became "${RULE_NAMES[newRule]}".`,
   ]).join(' ');
 }
