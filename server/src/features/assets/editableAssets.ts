@@ -10,7 +10,7 @@ import {
   loadReviewResolver,
   selectRequestIds,
   type CountedRequest,
-} from '../decisions/selectVerdict';
+} from '../decisions/selectReview';
 import {
   loadDecisions,
   saveDecisions,

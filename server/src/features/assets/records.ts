@@ -11,7 +11,7 @@ import {
   loadReviewResolver,
   selectReview,
   type StoredReview,
-} from '../decisions/selectVerdict';
+} from '../decisions/selectReview';
 import {
   describeProjectReview,
   describeShareReview,

@@ -28,7 +28,7 @@ import {
 } from '../access/rowFilters';
 import { assets, versions } from '../assets/tables';
 import { comments } from '../comments/tables';
-import { loadReviewResolver, selectReview } from '../decisions/selectVerdict';
+import { loadReviewResolver, selectReview } from '../decisions/selectReview';
 import { listFieldRows, toFieldRecord } from '../fields/records';
 import { folders } from '../folders/tables';
 import { media } from '../media/tables';

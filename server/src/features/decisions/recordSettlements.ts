@@ -4,7 +4,7 @@ import { matchAnyId } from '../../platform/database';
 import { recordActivity } from '../activity/recordActivity';
 import { approvalRequests } from '../approvals/tables';
 import type { AuthorizedWrite } from '../writing/writeProject';
-import type { StoredReview } from './selectVerdict';
+import type { StoredReview } from './selectReview';
 import { loadRequests } from './storedRequests';
 
 /** Call last in a write that changed `reviews`. Records each of their requests that it settled. */

@@ -10,7 +10,7 @@ import type {
   CountedPerson,
   CountedRequest,
   StoredReview,
-} from './selectVerdict';
+} from './selectReview';
 
 export type VisibleReview = Pick<Version, 'verdict' | 'approval'>;
 export type Invitee = Pick<CountedPerson, 'authorIds'>;

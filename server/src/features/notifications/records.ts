@@ -16,7 +16,7 @@ import {
   loadReviewResolver,
   selectReview,
   type StoredReview,
-} from '../decisions/selectVerdict';
+} from '../decisions/selectReview';
 import { media } from '../media/tables';
 import { projects } from '../projects/tables';
 import { shares } from '../shares/tables';

@@ -3,7 +3,7 @@ import { pick } from 'es-toolkit';
 import type { SharedAsset } from '../../../../domain/schemas/shares';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { assets, versions } from '../assets/tables';
-import { loadReviewResolver, selectReview } from '../decisions/selectVerdict';
+import { loadReviewResolver, selectReview } from '../decisions/selectReview';
 import {
   describeShareReview,
   loadCountedInvitees,
