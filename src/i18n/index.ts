@@ -18,6 +18,7 @@ import { notifications } from './en/notifications';
 import { playback } from './en/playback';
 import { player } from './en/player';
 import { projects } from './en/projects';
+import { scripting } from './en/scripting';
 import { search } from './en/search';
 import { shareViewer } from './en/shareViewer';
 import { shares } from './en/shares';
@@ -44,6 +45,7 @@ const en = {
   playback,
   player,
   projects,
+  scripting,
   search,
   shareViewer,
   shares,

@@ -7,6 +7,9 @@ import { TrashScreen } from '../../features/folders/screens/TrashScreen';
 import { MembersScreen } from '../../features/members/screens/MembersScreen';
 import { NotificationSettingsScreen } from '../../features/notifications/screens/NotificationSettingsScreen';
 import { ProjectSettingsScreen } from '../../features/projects/screens/ProjectSettingsScreen';
+import { ApiKeysScreen } from '../../features/scripting/screens/ApiKeysScreen';
+import { WebhookScreen } from '../../features/scripting/screens/WebhookScreen';
+import { WebhooksScreen } from '../../features/scripting/screens/WebhooksScreen';
 import { ShareDetailsScreen } from '../../features/shares/screens/ShareDetailsScreen';
 import { ShareEditorScreen } from '../../features/shares/screens/ShareEditorScreen';
 import { OfflineStorageScreen } from '../../features/transfers/screens/OfflineStorageScreen';
@@ -36,6 +39,9 @@ export function AccountStack(): ReactNode {
         name="NotificationSettings"
         component={NotificationSettingsScreen}
       />
+      <Stack.Screen name="ApiKeys" component={ApiKeysScreen} />
+      <Stack.Screen name="Webhooks" component={WebhooksScreen} />
+      <Stack.Screen name="Webhook" component={WebhookScreen} />
       <Stack.Screen name="ShareEditor" component={ShareEditorScreen} />
       <Stack.Screen name="ShareDetails" component={ShareDetailsScreen} />
       <Stack.Screen name="ApprovalEditor" component={ApprovalEditorScreen} />

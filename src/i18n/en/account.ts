@@ -2,6 +2,8 @@ export const account = {
   title: 'Account',
   changeName: 'Change name',
   notifications: 'Notifications',
+  apiKeys: 'API keys',
+  webhooks: 'Webhooks',
   members: 'Members',
   fields: 'Custom fields',
   device: 'This device',

@@ -2,6 +2,7 @@
 export const cacheKeys = {
   account: ['account'],
   annotations: ['annotations'],
+  apiKeys: ['apiKeys'],
   approvals: ['approvals'],
   comments: ['comments'],
   comparisons: ['comparisons'],
@@ -16,4 +17,5 @@ export const cacheKeys = {
   streamAdmission: ['streamAdmission'],
   trash: ['trash'],
   viewedVersions: ['viewedVersions'],
+  webhooks: ['webhooks'],
 } as const;

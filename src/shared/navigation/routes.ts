@@ -30,6 +30,9 @@ export type AccountStackParams = {
   Trash: { projectId: string };
   ProjectSettings: { projectId: string };
   Fields: { workspaceId: string };
+  ApiKeys: { workspaceId: string };
+  Webhooks: { workspaceId: string };
+  Webhook: { workspaceId: string; webhookId: string };
   /** `inviteToProjectId` opens the invitation form for reviewers of that project. */
   Members: { workspaceId: string; inviteToProjectId?: string };
   NotificationSettings: undefined;

@@ -39,6 +39,18 @@ function WorkspaceLinks(): ReactNode {
         label={t('fields')}
         onPress={() => navigation.navigate('Fields', params)}
       />
+      <Row
+        chevron
+        icon="code"
+        label={t('apiKeys')}
+        onPress={() => navigation.navigate('ApiKeys', params)}
+      />
+      <Row
+        chevron
+        icon="webhook"
+        label={t('webhooks')}
+        onPress={() => navigation.navigate('Webhooks', params)}
+      />
     </RowGroup>
   );
 }
