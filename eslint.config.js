@@ -23,8 +23,9 @@ const APP_FEATURE_TIERS = [
 
 const SERVER_FEATURE_TIERS = [
   ['access', 'users'],
+  ['activity'],
   ['writing', 'health', 'appLinks'],
-  ['activity', 'captions'],
+  ['captions'],
   ['workspaces', 'folders', 'media', 'versions', 'decisions'],
   ['members', 'fields', 'projects', 'collections'],
   ['auth', 'apiKeys', 'assets', 'items', 'search'],

@@ -36,6 +36,9 @@ export const MAX_PDF_COMMENTS = 500;
 export const MAX_PDF_TEXT_LENGTH = 200_000;
 
 export const MAX_SHARE_ASSETS = 1000;
+export const MAX_RECEIVED_FILES = 1000;
+export const DEFAULT_UPLOAD_LIMIT_BYTES = 10 * GIGABYTE;
+export const MAX_UPLOAD_LIMIT_BYTES = 1000 * GIGABYTE;
 
 export const MAX_APPROVAL_ASSETS = 200;
 export const MAX_APPROVERS = 50;

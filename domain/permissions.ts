@@ -24,7 +24,7 @@ export const PROJECT_PERMISSIONS = [
  * - `viewFields`: Rating, tags, custom fields, paths and uploaders.
  * - `decide`: approve, request changes, and withdraw one's own decision.
  * - `editFields`: any Status, Rating, tags and custom fields, and setting a decision aside.
- * - `upload`: add files and new versions.
+ * - `upload`: add files and new versions. A visitor adds only files, to the share's upload folder.
  * - `organize`: new folder, rename, move, copy, and delete own items.
  */
 export type ProjectPermission = (typeof PROJECT_PERMISSIONS)[number];
@@ -34,6 +34,7 @@ interface ShareSwitches {
   allowApprove: boolean;
   allowDownload: boolean;
   watermark: boolean;
+  uploadFolderId: string | null;
 }
 
 /** An original cannot be watermarked. */
@@ -97,6 +98,7 @@ function buildPermissionTable(
         comment: actor.share.allowComments,
         decide: actor.share.allowApprove,
         downloadOriginal: allowsDownload(actor.share),
+        upload: actor.share.uploadFolderId !== null,
       };
   }
 }

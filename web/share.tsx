@@ -21,11 +21,19 @@ function readTarget(): ShareTarget | null {
   );
 }
 
-/** Keeps the open asset in the address, so that Back returns to the gallery and a reload to the asset. */
+function readFolderId(): string | null {
+  return history.state?.folderId ?? null;
+}
+
+/** Keeps the open asset in the address and the open folder in the history, for Back and reloads. */
 function SharePage(): ReactNode {
   const [target, setTarget] = useState(readTarget);
+  const [folderId, setFolderId] = useState(readFolderId);
   useEffect(() => {
-    const restoreTarget = (): void => setTarget(readTarget());
+    const restoreTarget = (): void => {
+      setTarget(readTarget());
+      setFolderId(readFolderId());
+    };
     addEventListener('popstate', restoreTarget);
     return () => removeEventListener('popstate', restoreTarget);
   }, []);
@@ -33,13 +41,18 @@ function SharePage(): ReactNode {
   const changeTarget = (nextTarget: ShareTarget | null): void => {
     const url = buildShareLink(location.origin, token, nextTarget);
     if (nextTarget && !target) {
-      history.pushState({ followsGallery: true }, '', url);
+      history.pushState({ followsGallery: true, folderId }, '', url);
     } else if (!nextTarget && history.state?.followsGallery) {
       history.back();
     } else {
       history.replaceState(history.state, '', url);
     }
     setTarget(nextTarget);
+  };
+
+  const changeFolder = (nextFolderId: string | null): void => {
+    history.pushState({ folderId: nextFolderId }, '');
+    setFolderId(nextFolderId);
   };
 
   return (
@@ -49,6 +62,8 @@ function SharePage(): ReactNode {
       inviteeEmail={inviteeEmail}
       target={target}
       onTargetChange={changeTarget}
+      folderId={folderId}
+      onFolderChange={changeFolder}
       onOpenAccount={() => location.assign('/app/account')}
     />
   );

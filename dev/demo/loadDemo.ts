@@ -8,6 +8,7 @@ import { createApprovals } from './createApprovals';
 import { createCollection } from './createCollection';
 import { createComments } from './createComments';
 import { createFields } from './createFields';
+import { createFolderShare } from './createFolderShare';
 import { createProject } from './createProject';
 import { createShare } from './createShare';
 import { createTeam, type Team } from './createTeam';
@@ -64,6 +65,7 @@ export async function loadDemo(
       );
       if (project === DEMO_PROJECTS[0]) {
         await createCollection(team, assets);
+        await createFolderShare(team, assets[0]?.projectId);
       } else if (project === DEMO_PROJECTS[1]) {
         await createWatermarkedShare(team, assets);
       }

@@ -1,6 +1,10 @@
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
-import { MAX_SHARE_ASSETS } from '../limits';
+import {
+  DEFAULT_UPLOAD_LIMIT_BYTES,
+  MAX_SHARE_ASSETS,
+  MAX_UPLOAD_LIMIT_BYTES,
+} from '../limits';
 import {
   countCharacters,
   createLabelSchema,
@@ -18,6 +22,7 @@ import {
   timestampSchema,
 } from './common';
 import { mediaKindSchema } from './media';
+import { receivedFileSchema } from './receivedFiles';
 import { logoSchema } from './studios';
 import { createTolerantEnum } from './tolerance';
 
@@ -57,13 +62,24 @@ export const passcodeSchema = passcodeAttemptSchema.min(
   `Use at least ${MIN_PASSCODE_LENGTH} characters.`,
 );
 
+const NO_ASSETS_MESSAGE = 'Add at least one asset.';
+
+const assetIdsSchema = z
+  .array(idSchema)
+  .max(MAX_SHARE_ASSETS, 'A share can hold up to 1,000 assets.')
+  .overwrite(uniq);
+
 export const shareSettingsSchema = z.object({
   /** In display order. */
-  assetIds: z
-    .array(idSchema)
-    .min(1, 'Add at least one asset.')
-    .max(MAX_SHARE_ASSETS, 'A share can hold up to 1,000 assets.')
-    .overwrite(uniq),
+  assetIds: assetIdsSchema.min(1, NO_ASSETS_MESSAGE),
+  /** The folder to follow, in place of `assetIds`. Null keeps the assets that the share has. */
+  folderId: idSchema.nullable(),
+  /** A followed folder's new versions show at once, if whoever adds them may share. */
+  autoUpdate: z.boolean(),
+  /** Where visitors' uploads go. Null allows none. */
+  uploadFolderId: idSchema.nullable(),
+  /** Of all visitors' files together. */
+  uploadLimitBytes: z.int().min(1).max(MAX_UPLOAD_LIMIT_BYTES),
   title: createLabelSchema(MAX_TITLE_LENGTH, 'Enter a title.'),
   description: storableTextSchema
     .overwrite(normalizeText)
@@ -92,6 +108,10 @@ export type ShareSettings = z.infer<typeof shareSettingsSchema>;
 
 export const DEFAULT_SHARE_SETTINGS: Omit<ShareSettings, 'assetIds' | 'title'> =
   {
+    folderId: null,
+    autoUpdate: false,
+    uploadFolderId: null,
+    uploadLimitBytes: DEFAULT_UPLOAD_LIMIT_BYTES,
     description: '',
     theme: 'dark',
     layout: 'grid',
@@ -114,13 +134,19 @@ const optionalSettingsShape = {
   passcode: passcodeSchema.nullish(),
 };
 
-export const createShareRequestSchema = z.strictObject({
-  ...optionalSettingsShape,
-  id: newIdSchema,
-  projectId: idSchema,
-  assetIds: shareSettingsSchema.shape.assetIds,
-  title: shareSettingsSchema.shape.title,
-});
+export const createShareRequestSchema = z
+  .strictObject({
+    ...optionalSettingsShape,
+    id: newIdSchema,
+    projectId: idSchema,
+    assetIds: assetIdsSchema.default([]),
+    title: shareSettingsSchema.shape.title,
+  })
+  .refine(
+    ({ assetIds, folderId, uploadFolderId }) =>
+      assetIds.length > 0 || folderId || uploadFolderId,
+    { path: ['assetIds'], error: NO_ASSETS_MESSAGE },
+  );
 export type CreateShareRequest = z.infer<typeof createShareRequestSchema>;
 
 const idListSchema = z.array(idSchema).max(MAX_SHARE_ASSETS).optional();
@@ -153,6 +179,12 @@ export const shareSchema = shareSettingsSchema
     assetIds: z.array(idSchema),
     expiresAt: timestampSchema.nullable(),
     watermark: z.boolean().default(false),
+    folderId: idSchema.nullable().default(null),
+    autoUpdate: z.boolean().default(false),
+    /** The followed folder's assets that wait for someone who may share. */
+    waitingCount: z.int().default(0),
+    uploadFolderId: idSchema.nullable().default(null),
+    uploadLimitBytes: z.int().default(DEFAULT_UPLOAD_LIMIT_BYTES),
     token: z.string(),
     url: z.string(),
     theme: createTolerantEnum(SHARE_THEMES, 'dark'),
@@ -208,12 +240,18 @@ const sharedAssetSchema = sharedVersionSchema.extend({
 });
 export type SharedAsset = z.infer<typeof sharedAssetSchema>;
 
-/** An asset that the share holds and its visitors do not see. */
+/** An asset that the share or its followed folder holds, and its visitors do not see. */
 const hiddenAssetSchema = sharedAssetSchema
   .omit({ verdict: true, approval: true, versions: true })
   .extend({
-    /** A `restored` asset has left the Trash, and shows once it is added again. */
-    reason: createTolerantEnum(['trashed', 'restored'], 'trashed'),
+    /**
+     * Any but a `trashed` asset shows once it is added. In a followed folder it is `waiting` for
+     * consent, was `excluded` by the team, or was `received` from a visitor.
+     */
+    reason: createTolerantEnum(
+      ['trashed', 'restored', 'waiting', 'excluded', 'received'],
+      'trashed',
+    ),
   });
 export type HiddenAsset = z.infer<typeof hiddenAssetSchema>;
 
@@ -238,6 +276,8 @@ export const shareDetailsSchema = z.object({
   assets: z.array(sharedAssetSchema),
   hiddenAssets: z.array(hiddenAssetSchema),
   recipients: z.array(recipientSchema),
+  /** Newest first. */
+  receivedFiles: z.array(receivedFileSchema).default([]),
 });
 export type ShareDetails = z.infer<typeof shareDetailsSchema>;
 
@@ -250,6 +290,28 @@ export const receivedShareSchema = z.object({
   createdAt: timestampSchema,
 });
 export type ReceivedShare = z.infer<typeof receivedShareSchema>;
+
+/** A live share that follows a folder, as the project's team knows it. */
+export const followedFolderSchema = shareSchema
+  .pick({
+    projectId: true,
+    title: true,
+    visibility: true,
+    autoUpdate: true,
+    waitingCount: true,
+  })
+  .extend({ shareId: idSchema, folderId: idSchema, inviteeCount: z.int() });
+export type FollowedFolder = z.infer<typeof followedFolderSchema>;
+
+/** A folder below the followed one that has a shown asset at some depth. */
+const shareFolderSchema = z.object({
+  id: idSchema,
+  /** Null directly below the followed folder. */
+  parentId: idSchema.nullable(),
+  name: z.string(),
+  assetIds: z.array(idSchema),
+});
+export type ShareFolder = z.infer<typeof shareFolderSchema>;
 
 /** The allow-list of what a visitor learns of the share itself. */
 const sharePageSchema = shareSchema
@@ -266,6 +328,9 @@ const sharePageSchema = shareSchema
   .extend({
     studioName: z.string(),
     studioLogo: logoSchema.nullable().default(null),
+    followsFolder: z.boolean().default(false),
+    /** By name. An asset that none of them lists is at the top. */
+    folders: z.array(shareFolderSchema).default([]),
   });
 export type SharePage = z.infer<typeof sharePageSchema>;
 

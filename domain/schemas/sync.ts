@@ -8,6 +8,7 @@ import { FIELD_TYPES, fieldDefinitionSchema } from './fields';
 import { folderSchema } from './folders';
 import { invitationSchema } from './members';
 import { personSchema, projectSchema, workspaceSchema } from './projects';
+import { followedFolderSchema } from './shares';
 import { createTolerantEnum, createTolerantList } from './tolerance';
 
 /** Everything a viewer knows outside the contents of projects. */
@@ -19,6 +20,8 @@ export const overviewSchema = z.object({
   projects: z.array(projectSchema),
   fields: createTolerantList(fieldDefinitionSchema, { type: FIELD_TYPES }),
   people: z.array(personSchema),
+  /** Of the projects in whose team the viewer is. */
+  followedFolders: z.array(followedFolderSchema).optional(),
 });
 export type Overview = z.infer<typeof overviewSchema>;
 

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { uploadFile } from '../../dev/uploadFile';
 import type { Asset } from '../../domain/schemas/assets';
 import { versions } from '../../server/src/features/assets/tables';
+import { reconcileFollowedFolders } from '../../server/src/features/writing/followedFolders/reconcileFollowedFolders';
 import { writeProject } from '../../server/src/features/writing/writeProject';
 import { insertVersion } from '../../server/src/features/versions/insertVersion';
 import { getOnlyRow } from '../../server/src/platform/database';
@@ -28,6 +29,13 @@ export async function seedVersion(
         name: asset.name,
         mediaId,
         uploaderId: uploader.id,
+      });
+      await reconcileFollowedFolders(write, {
+        event: 'version.created',
+        sharer:
+          uploader === admin
+            ? { kind: 'user', userId: admin.id, sessionId: '', share: null }
+            : null,
       });
     },
   );

@@ -19,14 +19,13 @@ export function createFlatImage(background = '#808080', size = FLAT_SIZE) {
     .toBuffer();
 }
 
-/** A video with a flat thumbnail, and `bytes` as its only rendition. It costs no FFmpeg run. */
-export async function seedStoredAsset(
+/** Stores a flat thumbnail, and `bytes` as the only rendition. Returns the media's columns. */
+export async function storeFlatPreviews(
   studio: Studio,
-  name = 'Clip.mp4',
+  id: string,
   bytes = Buffer.from('rendition'),
 ) {
   const { storage } = studio.server.services;
-  const id = randomUUID();
   const [thumbKey, key] = [`${id}/thumb-320.jpg`, `${id}/360p.mp4`];
   await storage.writeObject(thumbKey, Readable.from(await createFlatImage()));
   await storage.writeObject(key, Readable.from(bytes));
@@ -43,7 +42,17 @@ export async function seedStoredAsset(
       },
     ],
   };
-  return seedAsset(studio, { name, media: { id, thumbKey, previews } });
+  return { id, thumbKey, previews };
+}
+
+/** A video with `storeFlatPreviews`. It costs no FFmpeg run. */
+export async function seedStoredAsset(
+  studio: Studio,
+  name = 'Clip.mp4',
+  bytes?: Buffer<ArrayBuffer>,
+) {
+  const media = await storeFlatPreviews(studio, randomUUID(), bytes);
+  return seedAsset(studio, { name, media });
 }
 
 /** A named guest of a new watermarked share of `assets`. */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUnreadCount } from '../../features/notifications/hooks/useUnreadCount';
 import { VersionOfferBanner } from '../../features/shares/components/offer/VersionOfferBanner';
+import { WaitingFilesBanner } from '../../features/shares/components/WaitingFilesBanner';
 import { UploadBar } from '../../features/transfers/components/UploadBar';
 import type { TabParams } from '../../shared/navigation/routes';
 import { useIsTabBarHidden } from '../../shared/navigation/tabBarVisibility';
@@ -126,6 +127,7 @@ export function TabBar({
         <>
           <UploadBar />
           <VersionOfferBanner />
+          <WaitingFilesBanner />
           <View style={styles.divider} />
           <View role="tablist" style={styles.tabs}>
             {state.routes.map((route, index) => (

@@ -8,6 +8,8 @@ import type { PlaceAction } from './api/itemApi';
 const MAX_LEVEL_INDENT = 18;
 const MAX_TOTAL_INDENT = 72;
 
+export type PickerAction = PlaceAction | 'choose';
+
 export type Destination = Pick<Folder, 'id' | 'projectId' | 'name'>;
 
 export interface PickerNode extends Destination {
@@ -22,7 +24,7 @@ export interface PickerNode extends Destination {
 export function listDestinationProjects(
   state: SyncState,
   projectId: string,
-  action: PlaceAction,
+  action: PickerAction,
 ): Project[] {
   const projects = state.overview?.projects ?? [];
   const source = projects.find(project => project.id === projectId);
@@ -35,7 +37,7 @@ export function listDestinationProjects(
       project.workspaceId === source.workspaceId &&
       project.permissions.includes('organize'),
   );
-  return action === 'move' ? [source] : [source, ...sortByName(otherProjects)];
+  return action === 'copy' ? [source, ...sortByName(otherProjects)] : [source];
 }
 
 /** The visible rows of the projects' folder trees, depth first. */

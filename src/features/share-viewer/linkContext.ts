@@ -15,6 +15,9 @@ export interface LinkHost {
   /** Null shows the gallery. */
   target: ShareTarget | null;
   onTargetChange: (target: ShareTarget | null) => void;
+  /** The subfolder that the gallery shows. Null is the top. */
+  folderId: string | null;
+  onFolderChange: (folderId: string | null) => void;
   /** False while another screen of the app covers the share. */
   isActive?: boolean;
   /** Opens the Account tab, where a signed-in visitor changes their name or signs out. */

@@ -24,7 +24,12 @@ import type { ProjectState } from '../../sync/state';
 
 const SETTING_NAMES = shareSettingsSchema.keyof().options;
 
+export const SHARE_CONTENTS = ['assets', 'folder', 'none'] as const;
+
 export interface ShareFormValues extends Omit<ShareSettings, 'invitees'> {
+  /** With `none`, the link only takes files. */
+  content: (typeof SHARE_CONTENTS)[number];
+  allowUpload: boolean;
   /** As typed or pasted. */
   invitees: string;
   requiresPasscode: boolean;
@@ -44,11 +49,15 @@ export interface ShareDraft {
 
 export type ShareFormControl = Control<ShareFormValues, unknown, ShareDraft>;
 
-/** `invitees` is undefined while the form hides it. `passcode` is as in `ShareDraft`. */
+const chosenFolderSchema = z.string('Choose a folder.').optional();
+
+/** `assetIds`, `invitees` and the folders are undefined while the form hides them. `passcode` is as in `ShareDraft`. */
 const activeFieldsSchema = shareSettingsSchema.extend({
   invitees: emailListSchema
     .pipe(shareSettingsSchema.shape.invitees.min(1, NO_INVITEES_MESSAGE))
     .optional(),
+  folderId: chosenFolderSchema,
+  uploadFolderId: chosenFolderSchema,
   passcode: passcodeSchema.nullish(),
   updateToLatest: z.array(z.string()),
   removedHiddenIds: z.array(z.string()),
@@ -58,34 +67,42 @@ const activeFieldsSchema = shareSettingsSchema.extend({
 export function createShareFormSchema(
   share: Share | undefined,
 ): z.ZodType<ShareDraft, ShareFormValues> {
-  const selectActiveFields = (
-    values: ShareFormValues,
-  ): z.input<typeof activeFieldsSchema> => {
+  // A share whose assets are all hidden can be saved without adding one.
+  const assetIdsSchema =
+    share?.assetIds.length === 0
+      ? shareSchema.shape.assetIds
+      : shareSettingsSchema.shape.assetIds;
+  const fieldsSchema = activeFieldsSchema.extend({
+    assetIds: assetIdsSchema.optional(),
+  });
+  const selectActiveFields = (values: ShareFormValues): unknown => {
+    const { content } = values;
     const keepsPasscode = share?.hasPasscode && values.passcode === '';
     const passcode = keepsPasscode ? undefined : values.passcode;
     return {
       ...pick(values, [...SETTING_NAMES, 'updateToLatest', 'removedHiddenIds']),
+      assetIds: content === 'assets' ? values.assetIds : undefined,
+      folderId: content === 'folder' ? values.folderId : undefined,
+      uploadFolderId: takesUploads(values) ? values.uploadFolderId : undefined,
       invitees: values.visibility === 'invite' ? values.invitees : undefined,
       passcode: values.requiresPasscode ? passcode : null,
     };
   };
-  // A share whose assets are all hidden can be saved without adding one.
-  const assetIds =
-    share?.assetIds.length === 0
-      ? shareSchema.shape.assetIds
-      : shareSettingsSchema.shape.assetIds;
   return z
     .transform(selectActiveFields)
-    .pipe(activeFieldsSchema.extend({ assetIds }))
+    .pipe(fieldsSchema)
     .transform(
       ({
-        invitees,
+        assetIds = [],
+        folderId = null,
+        uploadFolderId = null,
+        invitees = share?.invitees ?? [],
         passcode,
         updateToLatest,
         removedHiddenIds,
         ...settings
       }) => ({
-        settings: { ...settings, invitees: invitees ?? share?.invitees ?? [] },
+        settings: { ...settings, assetIds, folderId, uploadFolderId, invitees },
         passcode,
         updateToLatest,
         removedHiddenIds,
@@ -93,15 +110,37 @@ export function createShareFormSchema(
     );
 }
 
+export function takesUploads({
+  content,
+  allowUpload,
+}: Pick<ShareFormValues, 'content' | 'allowUpload'>): boolean {
+  return allowUpload || content === 'none';
+}
+
+function getInitialContent(
+  { assetIds, folderId, uploadFolderId }: ShareSettings,
+  isNew: boolean,
+): ShareFormValues['content'] {
+  const hasAssets = assetIds.length > 0;
+  if (folderId && !(isNew && hasAssets)) {
+    return 'folder';
+  }
+  return uploadFolderId && !hasAssets ? 'none' : 'assets';
+}
+
+/** A new share starts with `assetIds`, or else follows `folderId`. */
 export function buildFormValues(
   share: Share | undefined,
   assetIds: string[],
+  folderId: string | null = null,
 ): ShareFormValues {
   const settings = share
     ? pick(share, SETTING_NAMES)
-    : { ...DEFAULT_SHARE_SETTINGS, title: '', assetIds };
+    : { ...DEFAULT_SHARE_SETTINGS, title: '', assetIds, folderId };
   return {
     ...settings,
+    content: getInitialContent(settings, !share),
+    allowUpload: settings.uploadFolderId !== null,
     invitees: settings.invitees.map(formatEmail).join('\n'),
     requiresPasscode: share?.hasPasscode ?? false,
     passcode: '',
@@ -126,7 +165,9 @@ export function buildShareUpdate(
   share: Share,
   { settings, passcode, updateToLatest, removedHiddenIds }: ShareDraft,
 ): UpdateShareRequest {
-  const { assetIds, invitees, ...otherSettings } = settings;
+  const { assetIds: chosenIds, invitees, ...otherSettings } = settings;
+  // The server keeps a followed folder's list.
+  const assetIds = settings.folderId ? share.assetIds : chosenIds;
   const defaultOrder = union(intersection(share.assetIds, assetIds), assetIds);
   const listChanges = {
     addedAssetIds: difference(assetIds, share.assetIds),

@@ -8,13 +8,13 @@ import {
   useViewer,
 } from '../../shared/api/viewerContext';
 import { useDevice } from '../../shared/device/device';
-import { useSync } from '../../sync/syncContext';
 import { TransferReporter } from './components/TransferReporter';
 import { FileActionsProvider } from './FileActionsProvider';
+import { useRunningUploadQueue } from './hooks/useRunningUploadQueue';
+import { useTransferDependencies } from './hooks/useTransferDependencies';
 import { OfflineLibrary } from './offline/offlineLibrary';
 import { selectSupersededUris } from './offline/supersededUris';
-import { UploadQueue } from './queue/uploadQueue';
-import { TransfersContext, type Transfers } from './transfersContext';
+import { OfflineLibraryContext, UploadQueueContext } from './transfersContext';
 
 /** Runs the signed-in account's upload queue and offline library. */
 export function TransfersProvider({
@@ -23,23 +23,11 @@ export function TransfersProvider({
   children: ReactNode;
 }): ReactNode {
   const device = useDevice();
-  const sync = useSync();
-  const { api, storageScope, mediaGrant } = useViewer();
+  const dependencies = useTransferDependencies();
+  const { mediaGrant } = useViewer();
   const { showBoundary } = useErrorBoundary();
-  const [transfers] = useState((): Transfers => {
-    const dependencies = {
-      api,
-      sync,
-      storageScope,
-      files: device,
-      records: device.records,
-    };
-    return {
-      uploadQueue: new UploadQueue(dependencies),
-      offlineLibrary: new OfflineLibrary(dependencies),
-    };
-  });
-  const { uploadQueue, offlineLibrary } = transfers;
+  const uploadQueue = useRunningUploadQueue();
+  const [offlineLibrary] = useState(() => new OfflineLibrary(dependencies));
   const media = useStore(offlineLibrary.state, state => state.media);
   const isOnline = useIsOnline();
   const supersededUris = useStore(
@@ -51,20 +39,14 @@ export function TransfersProvider({
     ...(supersededUris ?? []),
   ]);
 
-  useEffect(() => {
-    uploadQueue.start().catch(showBoundary);
-    return () => uploadQueue.stop();
-  }, [uploadQueue, showBoundary]);
-
   useEffect(
     () =>
       device.watchSuspension?.(isSuspended => {
-        uploadQueue.setSuspended(isSuspended);
         if (!isSuspended) {
           offlineLibrary.retryDownloads();
         }
       }),
-    [device, uploadQueue, offlineLibrary],
+    [device, offlineLibrary],
   );
 
   useEffect(() => {
@@ -73,11 +55,13 @@ export function TransfersProvider({
   }, [offlineLibrary, mediaGrant, showBoundary]);
 
   return (
-    <TransfersContext value={transfers}>
-      <LocalMediaContext value={localUris}>
-        <TransferReporter />
-        <FileActionsProvider>{children}</FileActionsProvider>
-      </LocalMediaContext>
-    </TransfersContext>
+    <UploadQueueContext value={uploadQueue}>
+      <OfflineLibraryContext value={offlineLibrary}>
+        <LocalMediaContext value={localUris}>
+          <TransferReporter />
+          <FileActionsProvider>{children}</FileActionsProvider>
+        </LocalMediaContext>
+      </OfflineLibraryContext>
+    </UploadQueueContext>
   );
 }

@@ -5,22 +5,20 @@ import type { OfflineState } from './offline/offlineStore';
 import type { UploadQueue } from './queue/uploadQueue';
 import type { UploadQueueState } from './queue/uploadStore';
 
-export interface Transfers {
-  uploadQueue: UploadQueue;
-  offlineLibrary: OfflineLibrary;
-}
+export const [UploadQueueContext, useUploadQueue] =
+  createRequiredContext<UploadQueue>('UploadQueueContext');
 
-export const [TransfersContext, useTransfers] =
-  createRequiredContext<Transfers>('TransfersContext');
+export const [OfflineLibraryContext, useOfflineLibrary] =
+  createRequiredContext<OfflineLibrary>('OfflineLibraryContext');
 
 export function useUploadQueueState<Value>(
   selector: (state: UploadQueueState) => Value,
 ): Value {
-  return useStore(useTransfers().uploadQueue.state, selector);
+  return useStore(useUploadQueue().state, selector);
 }
 
 export function useOfflineState<Value>(
   selector: (state: OfflineState) => Value,
 ): Value {
-  return useStore(useTransfers().offlineLibrary.state, selector);
+  return useStore(useOfflineLibrary().state, selector);
 }

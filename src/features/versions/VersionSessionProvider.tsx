@@ -17,7 +17,8 @@ export function VersionSessionProvider({
   ...target
 }: VersionTarget & { children: ReactNode }): ReactNode {
   const { asset, version } = target;
-  const canUpload = usePermissions(asset?.projectId ?? '').includes('upload');
+  // A visitor's `upload` permission adds no versions.
+  const canUpload = usePermissions(asset?.projectId ?? '').includes('organize');
   const [sheet, setSheet] = useState<VersionSheetName | null>(null);
   if (sheet && !asset) {
     setSheet(null);

@@ -24,6 +24,9 @@ export const browser = {
     folder: 'Folder',
   },
   menu: {
+    shareFolder: 'Share this folder',
+    shareCollection: 'Share these files',
+    shareCollectionDescription: 'The link gets what the collection holds now',
     select: 'Select',
     trash: 'Trash',
     projectSettings: 'Project settings',
@@ -42,6 +45,7 @@ export const browser = {
   },
   tree: 'Folders',
   tile: {
+    followed: 'Shared',
     conflicts: { rejected: 'Changes requested', waiting: 'No approval' },
     actions: 'Actions for {{name}}',
     editStatus: 'Status of {{name}}: {{status}}',

@@ -40,8 +40,16 @@ export const folders = {
   items_one: '{{count, number}} item',
   items_other: '{{count, number}} items',
   picker: {
-    title: { move: 'Move {{subject}}', copy: 'Copy {{subject}}' },
-    confirm: { move: 'Move here', copy: 'Copy here' },
+    title: {
+      move: 'Move {{subject}}',
+      copy: 'Copy {{subject}}',
+      choose: 'Choose a folder',
+    },
+    confirm: {
+      move: 'Move here',
+      copy: 'Copy here',
+      choose: 'Use this folder',
+    },
     alreadyHere: 'Already in {{folderName}}. Choose another folder.',
     destination: 'To {{folderName}}',
     noDestination: 'Choose a folder.',

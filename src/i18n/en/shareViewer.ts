@@ -13,6 +13,9 @@ export const shareViewer = {
     openUntil: 'Open until {{date}}',
     position: '{{number}} of {{total}}',
     open: 'Open {{name}}',
+    openFolder: 'Open the folder {{name}}',
+    top: 'All files',
+    path: 'Folder path',
     comment: 'Comment',
     approval: {
       undecided: 'Approve',
@@ -43,6 +46,30 @@ export const shareViewer = {
     title: "There's nothing here any more",
     message:
       'Everything in this link was removed. Ask the person who sent it for an update.',
+  },
+  emptyFolder: {
+    title: 'Nothing here yet',
+    message:
+      'Files appear in "{{title}}" as {{studioName}} adds them. Keep this link.',
+  },
+  closed: {
+    title: 'This link is closed',
+    message: 'Ask the person who sent it if you still need it.',
+  },
+  uploads: {
+    title: 'Send files',
+    heading: 'Send files to {{studioName}}',
+    privacy: "Other people with this link won't see them.",
+    chooseFiles: 'Choose files',
+    chooseMedia: 'Photos and videos',
+    room: 'Room for {{size}}',
+    full: "This link can't take more files",
+    fullMessage: 'Ask {{studioName}} if you have more to send.',
+    listTitle: 'Your files',
+    keepOpen: 'Keep this link open until they are sent.',
+    sent: 'Sent {{date}} · {{size}}',
+    loadFailed: "Couldn't load what you sent earlier.",
+    sendingAs: 'Sending as {{name}}',
   },
   unsent_one: "1 of your changes wasn't sent. It's kept on this device.",
   unsent_other:

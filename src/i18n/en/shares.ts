@@ -48,6 +48,65 @@ export const shares = {
     outdatedCount_one: '1 asset has a newer version',
     outdatedCount_other: '{{count}} assets have newer versions',
   },
+  content: {
+    title: 'What it shows',
+    labels: { assets: 'Assets', folder: 'A folder', none: 'Upload only' },
+    hints: {
+      folder:
+        'The link follows the folder and its subfolders. New files appear by themselves, and what leaves disappears.',
+      none: 'Visitors send you files, and see nothing of the project.',
+    },
+  },
+  folder: {
+    label: 'Folder',
+    title: 'Follows a folder',
+    choose: 'Choose',
+    trashed: 'A folder in the Trash',
+    autoUpdate: 'Show new versions at once',
+    autoUpdateHint: 'Otherwise they wait for "Update to latest".',
+    showsFiles: 'New files appear by themselves. New versions wait for you.',
+    showsVersions: 'New files and new versions appear by themselves.',
+    hide: 'Hide {{name}} from the link',
+  },
+  audience: {
+    mark: 'Shared folder',
+    links_zero: 'the link "{{title}}"',
+    links_one: '"{{title}}" or 1 other link',
+    links_other: '"{{title}}" or {{count}} other links',
+    visitors: 'Anyone who opens {{links}} sees what you add here.',
+    invitees_one: 'The person invited to "{{title}}" sees what you add here.',
+    invitees_other:
+      'The {{count}} people invited to "{{title}}" see what you add here.',
+    waits:
+      'Anyone who opens {{links}} sees what you add here, once an admin allows it.',
+    confirmTitle: 'Add to a shared folder?',
+    confirm: 'Add',
+  },
+  waiting: {
+    title: 'Waiting for you · {{count, number}}',
+    summary: '{{count, number}} waiting',
+    banner_one: '1 file is waiting to go on "{{title}}"',
+    banner_other: '{{count, number}} files are waiting to go on "{{title}}"',
+    footnote:
+      "These were added by someone who can't share, restored or unstacked. Recipients don't see them yet.",
+    full: 'A link shows up to {{limit, number}} files. Move some out of the folder to make room for the rest.',
+    show: 'Show on the link',
+    showAll_one: 'Show 1 file on the link',
+    showAll_other: 'Show {{count, number}} files on the link',
+    decline: 'Keep off the link',
+    declineAll: 'Keep them off the link',
+  },
+  uploads: {
+    label: 'Let visitors send files',
+    summary: 'Takes files',
+    folder: 'Files go to',
+    limit: 'Size limit',
+    footnote:
+      'The limit is for all visitors together. Each sees only what they sent, and the team is notified.',
+    received: 'Sent by visitors · {{count, number}}',
+    usage: '{{used}} of {{limit}} used',
+    deleted: 'Deleted',
+  },
   versions: {
     title: 'Versions on this link',
     footnote:
@@ -89,8 +148,13 @@ export const shares = {
   hidden: {
     title: 'Hidden from recipients · {{count}}',
     footnote:
-      'A file that is restored from the Trash stays hidden until you show it again.',
-    reasons: { trashed: 'In the Trash', restored: 'Restored' },
+      'These stay hidden until you show them, also after a restore from the Trash.',
+    reasons: {
+      trashed: 'In the Trash',
+      restored: 'Restored',
+      excluded: 'Kept off the link',
+      received: 'Sent by a visitor',
+    },
     show: 'Show again',
   },
   forbidden: {

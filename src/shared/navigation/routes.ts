@@ -36,8 +36,13 @@ export type AccountStackParams = {
   /** `inviteToProjectId` opens the invitation form for reviewers of that project. */
   Members: { workspaceId: string; inviteToProjectId?: string };
   NotificationSettings: undefined;
-  /** Edits `shareId`, or starts a new share with the assets of `assetListId`. */
-  ShareEditor: { projectId: string; shareId?: string; assetListId?: string };
+  /** Edits `shareId`, or starts a new share with the assets of `assetListId`, or else following `folderId`. */
+  ShareEditor: {
+    projectId: string;
+    shareId?: string;
+    assetListId?: string;
+    folderId?: string;
+  };
   ShareDetails: { shareId: string };
   /** Changes `requestId`, or starts a new request with the assets of `assetListId`. */
   ApprovalEditor: {

@@ -10,6 +10,7 @@ export interface Person {
   /** The guest whose other device this is, until both prove their address. */
   sameAs?: Person;
   hasProvenAddress?: boolean;
+  hasSentFile?: boolean;
 }
 
 export interface UndoableEdit {
@@ -38,6 +39,8 @@ export interface Version {
   decisionLogs: Map<Person, Write<Choice | null>[]>;
   /** Without the cancelled ones. */
   requests: ApprovalRequest[];
+  /** The guest who uploaded its media. */
+  sender?: Person;
 }
 
 export interface ApprovalRequest {
@@ -56,6 +59,7 @@ export interface Asset {
   /** Oldest first. */
   versions: Version[];
   deletion: { id: string; timeMs: number } | null;
+  isInFollowedFolder: boolean;
 }
 
 export interface Share {
@@ -64,6 +68,9 @@ export interface Share {
   entries: Map<Version, { isHidden: boolean; formerAssetName?: string }>;
   allowsDownload?: boolean;
   hasWatermark?: boolean;
+  /** For the share that follows the folder: the versions that are in it. */
+  folderVersions?: Map<Version, { isExcluded: boolean }>;
+  autoUpdate?: boolean;
 }
 
 export interface Comment {

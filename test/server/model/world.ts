@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 import type { ApiActor } from '../../../dev/apiActor';
+import { createItemClient } from '../../support/itemSteps';
 import { createSeededRandom, pickRandomItem } from '../../support/seededRandom';
 import { createShare, openNamedVisit } from '../../support/shareSteps';
 import { createStudio } from '../../support/studio';
@@ -19,7 +20,7 @@ export interface Action {
   run(world: World): Promise<string | undefined>;
 }
 
-/** A project with two assets in two shares, on the server and in a model. It takes over the server's clock. */
+/** A project with two assets in two shares, of which the second follows their folder, on the server and in a model. It takes over the server's clock. */
 export async function createWorld(server: TestServer, seed: number) {
   const model: Model = {
     nowMs: Date.now(),
@@ -48,16 +49,34 @@ export async function createWorld(server: TestServer, seed: number) {
   }
   for (const name of ASSET_NAMES) {
     const { id, versionId } = await seedStoredAsset(studio, name);
-    const asset = { id, name, versions: [], deletion: null };
+    const asset = {
+      id,
+      name,
+      versions: [],
+      deletion: null,
+      isInFollowedFolder: true,
+    };
     appendVersion(asset, versionId, 'none');
     model.assets.push(asset);
   }
+  const itemClient = createItemClient(studio);
+  const followedFolder = await itemClient.createFolder('Dailies');
+  await itemClient.move(model.assets, followedFolder);
   for (const names of GUEST_NAMES_BY_SHARE) {
-    const record = await createShare(studio, model.assets);
+    const isFollowing = model.shares.length > 0;
+    const record = await createShare(studio, isFollowing ? [] : model.assets, {
+      folderId: isFollowing ? followedFolder.id : null,
+      uploadFolderId: followedFolder.id,
+    });
     const entries = new Map(
       model.assets.map(asset => [asset.versions[0], { isHidden: false }]),
     );
-    const share = { id: record.id, entries };
+    const folderVersions = isFollowing
+      ? new Map(
+          [...entries.keys()].map(version => [version, { isExcluded: false }]),
+        )
+      : undefined;
+    const share = { id: record.id, entries, folderVersions };
     model.shares.push(share);
     for (const name of names) {
       const guest = await openNamedVisit(server.anonymous, record, name);
@@ -75,6 +94,7 @@ export async function createWorld(server: TestServer, seed: number) {
     model,
     actors,
     random,
+    followedFolder,
     admin: model.people[0],
     projectPath: `/projects/${studio.project.id}`,
     pickItem: <Item>(items: readonly Item[]) => pickRandomItem(random, items),

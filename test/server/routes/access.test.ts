@@ -73,9 +73,11 @@ test.each(Object.entries(ROUTE_CASES))(
     const scene = await createScene(server);
 
     const refusedNames = difference(EVERYONE, allowedNames);
-    // A watermark takes back all that "Allow download" gives.
+    // A watermark takes back all that "Allow download" gives, and uploads give nothing else.
     if (refusedNames.includes('visitor')) {
-      refusedNames.push('markedVisitor');
+      refusedNames.push(
+        ...difference(['markedVisitor', 'sender'], allowedNames),
+      );
     }
     if (isProjectRoute(route, allowedNames)) {
       refusedNames.push('excludedMember');

@@ -12,6 +12,8 @@ const ADMIN = ['admin'];
 const TEAM = [...ADMIN, 'member'];
 const MEMBERS = [...TEAM, 'reviewer'];
 const VIEWERS = [...MEMBERS, 'visitor'];
+/** A `sender` is the visitor of a link that takes files. */
+const UPLOADERS = [...TEAM, 'sender'];
 const USERS = [...MEMBERS, 'outsider'];
 export const EVERYONE = [...USERS, 'visitor', 'nobody'];
 /** The credential is in the request itself: with a forged one, no bearer token helps. */
@@ -396,9 +398,9 @@ export const ROUTE_CASES = {
   ],
 
   'POST /uploads': [
-    TEAM,
-    sendBody(({ project }) => ({
-      folderId: project.rootFolderId,
+    UPLOADERS,
+    sendBody(({ project }, caller) => ({
+      folderId: caller.shareId ?? project.rootFolderId,
       name: 'Cut.mov',
       sizeBytes: 10,
     })),
@@ -411,18 +413,18 @@ export const ROUTE_CASES = {
       sizeBytes: 10,
     })),
   ],
-  'GET /uploads/:id': [TEAM, targetUpload()],
+  'GET /uploads/:id': [UPLOADERS, targetUpload()],
   'PATCH /uploads/:id': [
-    TEAM,
+    UPLOADERS,
     async (scene, caller) => ({
       id: (await scene.createUpload(caller)).id,
       body: { paused: true },
     }),
   ],
   // Cancelling is idempotent, so another user's upload answers like one that is already gone.
-  'DELETE /uploads/:id': [USERS, targetUpload()],
+  'DELETE /uploads/:id': [[...USERS, 'visitor', 'sender'], targetUpload()],
   'PUT /uploads/:id/chunks/:n': [
-    TEAM,
+    UPLOADERS,
     async (scene, caller) => ({
       id: (await scene.createUpload(caller)).id,
       n: 0,
@@ -430,7 +432,7 @@ export const ROUTE_CASES = {
     }),
   ],
   'POST /uploads/:id/complete': [
-    TEAM,
+    UPLOADERS,
     async (scene, caller) => {
       const { id, checksum } = await scene.createUpload(caller);
       return { id, body: { checksum } };
@@ -581,6 +583,7 @@ export const ROUTE_CASES = {
   ],
   'GET /share-links/:token/poster': [NO_ONE, buildForgedLink],
   'GET /visit': [['visitor'], buildEmptyRequest],
+  'GET /visit/files': [['visitor', 'sender'], buildEmptyRequest],
   'DELETE /visit': [['visitor'], buildEmptyRequest],
   'PATCH /visit': [['visitor'], sendBody(() => ({ guestName: 'Rae' }))],
   'POST /visit/email-code': [

@@ -27,10 +27,14 @@ export async function createScene(server) {
   await outsider.post('/workspaces', { name: 'Other studio' });
   const asset = await seedAsset(studio);
   const visitor = await seedVisitor(studio, [asset]);
+  const sender = await seedVisitor(studio, [asset], {
+    uploadFolderId: project.rootFolderId,
+  });
   const assetPath = `/assets/${asset.id}`;
 
   // A caller who cannot create the thing is tried against the admin's.
-  const getUploader = caller => (caller === member ? member : admin);
+  const getUploader = caller =>
+    [member, sender].includes(caller) ? caller : admin;
   const getCommenter = caller =>
     [member, reviewer, visitor].includes(caller) ? caller : admin;
 
@@ -42,6 +46,7 @@ export async function createScene(server) {
       member,
       reviewer,
       visitor,
+      sender,
       markedVisitor: await seedVisitor(studio, [asset], {
         watermark: true,
         allowDownload: true,
@@ -147,7 +152,7 @@ export async function createScene(server) {
     async createUpload(caller) {
       const uploader = getUploader(caller);
       const { id } = await uploader.post('/uploads', {
-        folderId: project.rootFolderId,
+        folderId: uploader.shareId ?? project.rootFolderId,
         name: 'Script.txt',
         sizeBytes: FILE_BYTES.length,
       });

@@ -87,3 +87,29 @@ test.each([
     expect(omitDeletedAssetIds(['added'], project, SHARE)).toEqual(expected);
   },
 );
+
+test('following a folder sends no change of assets', () => {
+  const folderId = randomUUID();
+  expect(buildUpdate({ content: 'folder', folderId })).toEqual({ folderId });
+});
+
+test('a link for sending only loses its assets', () => {
+  const uploadFolderId = randomUUID();
+  expect(buildUpdate({ content: 'none', uploadFolderId })).toEqual({
+    uploadFolderId,
+    removedAssetIds: SHARE.assetIds,
+  });
+});
+
+test('folders that the form hides are not saved', () => {
+  expect(
+    buildUpdate({ folderId: randomUUID(), uploadFolderId: randomUUID() }),
+  ).toEqual({});
+});
+
+test.each([{ content: 'folder' }, { content: 'none' }, { allowUpload: true }])(
+  '%j needs a folder',
+  values => {
+    expect(() => buildUpdate(values)).toThrow('Choose a folder.');
+  },
+);

@@ -4,7 +4,7 @@ import { matchAnyId, type Executor } from '../../platform/database';
 import { assets, versions } from '../assets/tables';
 import { shareAssets } from '../shares/tables';
 
-type IdOperand = Column | string;
+type IdOperand = Column | SQL | string;
 
 export type ShareEntryState = 'covered' | 'hidden';
 

@@ -21,7 +21,13 @@ export type ShareAccessSettings = Pick<
   | 'allowApprove'
   | 'allowDownload'
   | 'watermark'
-> & { hasPasscode: boolean; expiresAt: string | null };
+  | 'autoUpdate'
+> & {
+  hasPasscode: boolean;
+  followsFolder: boolean;
+  allowUpload: boolean;
+  expiresAt: string | null;
+};
 
 export type ProjectFlags = ProjectSettings & {
   isPrivate: boolean;
@@ -42,7 +48,13 @@ export interface ReviewSubject {
 /** Something that a viewer did. The outbox stores this shape, so a released variant must stay readable. */
 export type Activity =
   | { type: 'comment'; commentId: string }
-  | { type: 'upload'; assetId: string; versionNumber: number }
+  | {
+      type: 'upload';
+      assetId: string;
+      versionNumber: number;
+      /** Set for the upload of a share's visitor. */
+      shareId?: string;
+    }
   | ({ type: 'status'; status: Status; undoId?: string } & ReviewSubject)
   | ({ type: 'withdrawal'; state: 'withdrawn' | 'set_aside' } & ReviewSubject)
   | { type: 'undo'; undoId: string }

@@ -6,8 +6,7 @@ import { matchMemberships } from '../access/projectAccess';
 import type { Viewer } from '../access/viewer';
 import { projects } from '../projects/tables';
 import { members } from '../workspaces/tables';
-import type { ProjectWrite } from '../writing/writeProject';
-import { recordActivities } from './recordActivity';
+import { recordActivities, type ActivityContext } from './recordActivity';
 
 interface Grant {
   projectId: string;
@@ -39,7 +38,7 @@ function getGrantKey({ projectId, email }: Grant): string {
  * `condition` selects the `projects` and `members` that it may affect.
  */
 export async function trackAccessChanges<Result>(
-  write: Pick<ProjectWrite, 'tx' | 'now'>,
+  write: ActivityContext,
   actor: Viewer,
   condition: SQL | undefined,
   applyChange: () => Promise<Result>,

@@ -115,6 +115,7 @@ export async function planEntries(
             [activity.assetId],
             activity.versionNumber,
           ),
+          detail: await describeLink(tx, activity.shareId),
         },
       ];
     case 'copy':

@@ -16,6 +16,9 @@ const SWITCH_LABELS = [
   ['allowDownload', 'Downloads'],
   ['allowComments', 'Comments'],
   ['allowApprove', 'Approving'],
+  ['allowUpload', 'Uploads'],
+  ['followsFolder', 'Following a folder'],
+  ['autoUpdate', 'Automatic new versions'],
 ] as const;
 
 const VISIBILITY_LABELS = {
@@ -27,7 +30,12 @@ const VISIBILITY_LABELS = {
 function describeSettings({ change, settings }: ActivityOf<'share'>): string[] {
   const { visibility, expiresAt } = settings;
   const isNew = change === 'created';
-  const defaults = { ...DEFAULT_SHARE_SETTINGS, hasPasscode: false };
+  const defaults = {
+    ...DEFAULT_SHARE_SETTINGS,
+    hasPasscode: false,
+    followsFolder: false,
+    allowUpload: false,
+  };
   return compact([
     visibility && VISIBILITY_LABELS[visibility],
     ...SWITCH_LABELS.map(

@@ -1,5 +1,5 @@
 import { and, desc, eq } from 'drizzle-orm';
-import { chunk, isEqual, pick } from 'es-toolkit';
+import { chunk, isEqual, pick, takeWhile } from 'es-toolkit';
 import { getOnlyRow, type Executor } from '../../platform/database';
 import type { ActivityRow } from '../activity/tables';
 import { shareVisits } from '../shares/tables';
@@ -16,6 +16,7 @@ const MERGE_KEYS = [
   'guestName',
   'guestEmail',
 ] as const;
+const MAX_INTERLEAVED_ENTRIES = 20;
 const SUBJECTS_PER_INSERT = 5000;
 
 type Actor = Pick<
@@ -48,25 +49,33 @@ async function loadActor(
   };
 }
 
+/** Each upload into a followed folder is both uploaded and shared, once for each link. */
+function isInterleaved({ action }: Pick<LogEntryRow, 'action'>): boolean {
+  return action === 'uploaded' || action === 'shared';
+}
+
 /** Extends the actor's latest entry if `entry` continues it. Resolves to the id of the saved entry. */
 async function mergeOrInsertEntry(
   tx: Executor,
   entry: NewEntry,
 ): Promise<number> {
   const { projectId, actorId, subjectCount, updatedAt } = entry;
-  const [latest] = await tx
+  const recentEntries = await tx
     .select()
     .from(logEntries)
     .where(
       and(eq(logEntries.projectId, projectId), eq(logEntries.actorId, actorId)),
     )
     .orderBy(desc(logEntries.id))
-    .limit(1);
+    .limit(isInterleaved(entry) ? MAX_INTERLEAVED_ENTRIES : 1);
+  const latest = takeWhile(
+    recentEntries,
+    other => isInterleaved(other) === isInterleaved(entry),
+  ).find(other => isEqual(pick(other, MERGE_KEYS), pick(entry, MERGE_KEYS)));
   if (
     latest &&
     subjectCount > 0 &&
     !latest.isUndone &&
-    isEqual(pick(latest, MERGE_KEYS), pick(entry, MERGE_KEYS)) &&
     updatedAt.getTime() - latest.updatedAt.getTime() < MAX_MERGE_GAP_MS
   ) {
     await tx

@@ -12,7 +12,8 @@ interface NewAsset {
   folderId: string;
   name: string;
   mediaId: string;
-  uploaderId: string;
+  /** Null for a share's visitor. */
+  uploaderId: string | null;
 }
 
 /** Creates an asset with its first version, suffixing `name` if it is taken. Returns its id. */

@@ -2,6 +2,7 @@ import { and, eq, inArray, isNull, not, notExists, sql } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import { CAPTION_EXTENSIONS } from '../../../../domain/captionFiles';
 import { matchAnyId } from '../../platform/database';
+import { matchReceivedVersion } from '../access/followedAssets';
 import { matchCoveredVersion } from '../access/shareCoverage';
 import { assets, versions } from '../assets/tables';
 import { media } from '../media/tables';
@@ -69,6 +70,7 @@ export async function refreshCaptionedVideos(
         isVideoLink,
         eq(captionLinks.state, 'pending'),
         notExists(coveringShares),
+        not(matchReceivedVersion(captionLinks.fileVersionId)),
       ),
     );
 

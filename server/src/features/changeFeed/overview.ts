@@ -16,6 +16,7 @@ import { getUserRow } from '../users/records';
 import { listVisibleFields } from '../fields/records';
 import { listInvitations } from '../members/receivedInvitations';
 import { listProjectRecords } from '../projects/records';
+import { listFollowedFolders } from '../shares/followedFolders';
 import { listVisiblePeople } from '../workspaces/people';
 import { listViewerWorkspaces } from '../workspaces/service';
 
@@ -40,6 +41,7 @@ async function readUserOverview(
     projects: await listProjectRecords(db, memberships),
     fields: await listVisibleFields(db, workspaces, projectIds),
     people: await listVisiblePeople(services, workspaces, projectIds),
+    followedFolders: await listFollowedFolders(services, memberships),
   };
 }
 

@@ -13,6 +13,7 @@ import { attachments } from '../attachments/tables';
 import { comments, reactions } from '../comments/tables';
 import { saveDecisions } from '../decisions/storedDecisions';
 import { decisions } from '../decisions/tables';
+import { receivedFiles } from '../shares/tables';
 import { stampReactedComments } from '../writing/stampReactedComments';
 import type { AuthorizedWrite } from '../writing/writeProject';
 
@@ -91,6 +92,10 @@ export async function mergeGuests(
     .where(
       and(isNull(attachments.commentId), eq(attachments.uploaderId, visitId)),
     );
+  await tx
+    .update(receivedFiles)
+    .set({ authorVisitId: guestId })
+    .where(eq(receivedFiles.authorVisitId, visitId));
   await mergeReactions(write, visitId, guestId);
   const movedDecisions = await tx
     .update(decisions)

@@ -132,7 +132,7 @@ async function planComment(
 /** The gap is measured to the upload's start, so slow transfers of one queue stay one batch. */
 async function planUpload(
   context: PlanContext,
-  { assetId, versionNumber }: ActivityOf<'upload'>,
+  { assetId, versionNumber, shareId }: ActivityOf<'upload'>,
 ): Promise<DeliveryPlan> {
   const [upload] = await context.tx
     .select({ startedAt: max(uploads.createdAt) })
@@ -141,10 +141,18 @@ async function planUpload(
   const startedAt = upload?.startedAt ?? context.createdAt;
   const action = versionNumber > 1 ? 'version' : 'upload';
   return {
-    recipients: listMemberRecipients(context, 'upload', 'view'),
+    recipients: listMemberRecipients(
+      context,
+      'upload',
+      shareId ? 'viewTeamThreads' : 'view',
+    ),
     content: { action, assetIds: [assetId], count: 1 },
     batch: {
-      key: `${action} ${context.authorUserId}`,
+      key: compact([
+        action,
+        context.authorUserId ?? context.authorVisitId,
+        shareId,
+      ]).join(' '),
       sinceMs: startedAt.getTime() - UPLOAD_BATCH_GAP_MS,
     },
   };

@@ -40,7 +40,9 @@ function renderLogo(logo: Logo): ReturnType<typeof html> {
 }
 
 function renderCover(cover: ShareCover): string {
-  const { share, studio, poster } = cover;
+  const { share, studio } = cover;
+  // Subfolders or the upload button would displace the poster once the gallery shows.
+  const poster = share.folderId || share.uploadFolderId ? null : cover.poster;
   return String(
     html`<div id="cover" class="${share.theme} ${cover.layout}">
       <main>

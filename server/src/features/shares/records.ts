@@ -1,5 +1,5 @@
 import { sum } from 'drizzle-orm';
-import { differenceBy, groupBy, omit, pick, uniqBy } from 'es-toolkit';
+import { differenceBy, groupBy, omit, pick, unionBy, uniqBy } from 'es-toolkit';
 import { allowsDownload } from '../../../../domain/permissions';
 import type {
   HiddenAsset,
@@ -12,6 +12,8 @@ import type { Services } from '../../platform/services';
 import { requireProjectAccess } from '../access/projectAccess';
 import { getShareState } from '../access/shareState';
 import type { UserViewer } from '../access/viewer';
+import { listUnshownAssets } from './followedFolders';
+import { listReceivedFiles } from './receivedFiles';
 import { listCurrentDecisions, listRecipients } from './recipients';
 import {
   groupLiveVersions,
@@ -82,6 +84,7 @@ export async function buildShareRecord(
 function toAssetFacts(row: SharedVersionRow): Omit<HiddenAsset, 'reason'> {
   return omit(row, [
     'shareId',
+    'folderId',
     'mediaId',
     'durationMs',
     'position',
@@ -128,7 +131,12 @@ export async function readShareDetails(
         isHidden: version.state === 'restored',
       })),
     })),
-    hiddenAssets: listHiddenAssets(versionRows),
+    hiddenAssets: unionBy(
+      await listUnshownAssets(db, row),
+      listHiddenAssets(versionRows),
+      asset => asset.id,
+    ),
+    receivedFiles: await listReceivedFiles(db, row),
     recipients: await listRecipients(db, row, sharedAssets, decisions),
   };
 }

@@ -21,7 +21,10 @@ function getAccessSettings(share: ShareRow): ShareAccessSettings {
       'allowApprove',
       'allowDownload',
       'watermark',
+      'autoUpdate',
     ]),
+    followsFolder: share.folderId !== null,
+    allowUpload: share.uploadFolderId !== null,
     hasPasscode: Boolean(share.passcodeHash),
     expiresAt: share.expiresAt?.toISOString() ?? null,
   };

@@ -1,26 +1,36 @@
 import { desc, eq, sql } from 'drizzle-orm';
 import { groupBy, sortBy, uniqBy } from 'es-toolkit';
-import type {
-  HiddenAsset,
-  SharedAsset,
-} from '../../../../domain/schemas/shares';
+import type { SharedAsset } from '../../../../domain/schemas/shares';
 import type { PreviewFacts } from '../../../../domain/shareRules';
+import { sortByName } from '../../../../domain/sorting';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { assets, versions, VERSION_THUMB_KEY } from '../assets/tables';
 import { media } from '../media/tables';
-import { shareAssets } from './tables';
+import { shareAssets, shares } from './tables';
 
 export interface SharedVersionRow extends Omit<
   SharedAsset,
   'verdict' | 'versions'
 > {
   shareId: string;
+  folderId: string;
   mediaId: string;
   durationMs: number | null;
   position: number;
   preview: PreviewFacts;
-  state: 'visible' | HiddenAsset['reason'];
+  state: 'visible' | 'trashed' | 'restored';
 }
+
+/** For a join of `assets`, `versions` and `media`. */
+export const ASSET_FACT_COLUMNS = {
+  id: assets.id,
+  name: assets.name,
+  kind: media.kind,
+  thumbKey: VERSION_THUMB_KEY,
+  versionId: versions.id,
+  versionNumber: versions.number,
+  isLatest: sql<boolean>`${versions.id} = ${assets.versionId}`,
+};
 
 /** Every version that the shares hold, by descending version number. */
 export function listSharedVersions(
@@ -30,9 +40,11 @@ export function listSharedVersions(
   return executor
     .select({
       shareId: shareAssets.shareId,
+      folderId: assets.folderId,
       mediaId: media.id,
       durationMs: media.durationMs,
-      position: shareAssets.position,
+      // A followed folder is ordered by name alone.
+      position: sql<number>`case when ${shares.folderId} is null then ${shareAssets.position} else 0 end`,
       preview: {
         kind: media.kind,
         renditions: sql<
@@ -44,15 +56,10 @@ export function listSharedVersions(
         when ${assets.deleted} or ${versions.deletedAt} is not null then 'trashed'
         when ${shareAssets.hidden} then 'restored'
         else 'visible' end`,
-      id: assets.id,
-      name: assets.name,
-      kind: media.kind,
-      thumbKey: VERSION_THUMB_KEY,
-      versionId: versions.id,
-      versionNumber: versions.number,
-      isLatest: sql<boolean>`${versions.id} = ${assets.versionId}`,
+      ...ASSET_FACT_COLUMNS,
     })
     .from(shareAssets)
+    .innerJoin(shares, eq(shares.id, shareAssets.shareId))
     .innerJoin(assets, eq(assets.id, shareAssets.assetId))
     .innerJoin(versions, eq(versions.id, shareAssets.versionId))
     .innerJoin(media, eq(media.id, versions.mediaId))
@@ -69,7 +76,7 @@ export function selectNewestVersions(
     rows.filter(row => row.state === state),
     row => `${row.shareId} ${row.id}`,
   );
-  return sortBy(newestRows, ['position', 'id']);
+  return sortBy(sortByName(newestRows), ['position']);
 }
 
 /** The version at which visitors open each asset, in display order. */

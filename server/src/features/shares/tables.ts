@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   index,
   integer,
@@ -8,6 +9,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { DEFAULT_UPLOAD_LIMIT_BYTES } from '../../../../domain/limits';
 import {
   SHARE_LAYOUTS,
   SHARE_THEMES,
@@ -20,8 +22,13 @@ import {
 } from '../../platform/columns';
 import { createVersionReferenceColumns, versions } from '../assets/tables';
 import { sessions } from '../auth/tables';
+import { folders } from '../folders/tables';
+import { media } from '../media/tables';
 import { createProjectIdColumn } from '../projects/tables';
 import { users } from '../users/tables';
+
+const createFolderIdColumn = () =>
+  uuid().references(() => folders.id, { onDelete: 'set null' });
 
 export const shares = pgTable(
   'shares',
@@ -40,6 +47,16 @@ export const shares = pgTable(
     allowApprove: boolean().notNull().default(true),
     allowDownload: boolean().notNull().default(false),
     watermark: boolean().notNull().default(false),
+    /** The folder that the share follows. */
+    folderId: createFolderIdColumn(),
+    autoUpdate: boolean().notNull().default(false),
+    /** The followed folder's assets that await consent. `countWaitingAssets` derives it. */
+    waitingCount: integer().notNull().default(0),
+    /** Null unless visitors may upload. */
+    uploadFolderId: createFolderIdColumn(),
+    uploadLimitBytes: bigint({ mode: 'number' })
+      .notNull()
+      .default(DEFAULT_UPLOAD_LIMIT_BYTES),
     passcodeHash: text(),
     /** Incremented to end every visit, as when the passcode changes. */
     gateVersion: integer().notNull().default(1),
@@ -52,7 +69,16 @@ export const shares = pgTable(
     revision: createRevisionColumn(),
     createdAt: createTimestampColumn().notNull(),
   },
-  table => [index().on(table.projectId), index().using('gin', table.invitees)],
+  table => [
+    index().on(table.projectId),
+    index().using('gin', table.invitees),
+    index()
+      .on(table.folderId)
+      .where(sql`folder_id is not null`),
+    index()
+      .on(table.uploadFolderId)
+      .where(sql`upload_folder_id is not null`),
+  ],
 );
 export type ShareRow = typeof shares.$inferSelect;
 
@@ -76,6 +102,21 @@ export const shareAssets = pgTable(
   table => [
     primaryKey({ columns: [table.shareId, table.versionId] }),
     index().on(table.assetId),
+    index().on(table.versionId),
+  ],
+);
+
+/** Every version in a share's followed folder, shown or not. A version with no row has just arrived. */
+export const followedVersions = pgTable(
+  'followed_versions',
+  {
+    shareId: createShareIdColumn(),
+    versionId: createVersionReferenceColumns().versionId,
+    /** The team took it off the share, or declined it. */
+    excluded: boolean().notNull().default(false),
+  },
+  table => [
+    primaryKey({ columns: [table.shareId, table.versionId] }),
     index().on(table.versionId),
   ],
 );
@@ -150,3 +191,21 @@ export const createAuthorColumns = () => ({
     onDelete: 'set null',
   }),
 });
+
+/** A file that a visitor uploaded. It is keyed by media, so copies and stacked versions keep their origin. */
+export const receivedFiles = pgTable(
+  'received_files',
+  {
+    mediaId: uuid()
+      .primaryKey()
+      .references(() => media.id, { onDelete: 'cascade' }),
+    /** Null once only copies in other projects remain. */
+    shareId: uuid().references(() => shares.id, { onDelete: 'set null' }),
+    ...createAuthorColumns(),
+  },
+  table => [
+    index().on(table.shareId),
+    index().on(table.authorUserId),
+    index().on(table.authorVisitId),
+  ],
+);

@@ -28,6 +28,7 @@ import { getUserRow } from '../users/records';
 import { recordActivity } from '../activity/recordActivity';
 import { getStudio } from '../workspaces/studios';
 import { announceShareChange } from './announceShareChange';
+import { listShareFolders } from './followedFolders';
 import { assertInvited, assertPasscode, requireLiveShare } from './gate';
 import { isShareMailEnabled } from './mailOptOut';
 import { listSharedAssets } from './sharedAssets';
@@ -90,6 +91,8 @@ export async function describeVisit(
       expiresAt: share.expiresAt?.toISOString() ?? null,
       studioName: studio.name,
       studioLogo: studio.logo,
+      followsFolder: share.folderId !== null,
+      folders: await listShareFolders(db, share, sharedAssets),
     },
   };
 }

@@ -70,7 +70,7 @@ export async function mapNewestVersionIds(
 }
 
 /** An asset that the share already holds keeps its versions, and an added one gets its newest. */
-export async function replaceSharedAssets(
+async function replaceSharedAssets(
   write: ProjectWrite,
   shareId: string,
   assetIds: string[],

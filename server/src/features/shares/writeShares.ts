@@ -23,14 +23,22 @@ import { hashSecret } from '../../platform/secretHash';
 import type { Services } from '../../platform/services';
 import type { UserViewer } from '../access/viewer';
 import { announceToAddresses } from '../writing/announcements';
-import { writeProjectAs, type ProjectWrite } from '../writing/writeProject';
+import {
+  writeProjectAs,
+  type AuthorizedWrite,
+  type ProjectWrite,
+} from '../writing/writeProject';
 import { announceShareChange } from './announceShareChange';
 import { sendShareMailJob } from './jobs';
 import { buildShareRecord } from './records';
 import { trackShareChange } from './shareActivities';
 import { getShareRow } from './shareRows';
 import { shares, type ShareRow } from './tables';
-import { applyAssetChanges, replaceSharedAssets } from './writeSharedAssets';
+import {
+  announceFollowedFolders,
+  applyContentChanges,
+  assertFoldersExist,
+} from './writeShareContent';
 
 const TOKEN_BYTES = 16;
 
@@ -56,7 +64,7 @@ async function writeShare(
   services: Services,
   viewer: UserViewer,
   { id, projectId }: Pick<ShareRow, 'id' | 'projectId'>,
-  changeShare: (write: ProjectWrite) => Promise<ShareRow>,
+  changeShare: (write: AuthorizedWrite) => Promise<ShareRow>,
 ): Promise<Share> {
   const row = await writeProjectAs(
     services,
@@ -69,6 +77,9 @@ async function writeShare(
       }
       await announceShareChange(write.tx, projectId);
       await announceToAddresses(write.tx, share.invitees);
+      if (share.folderId) {
+        await announceFollowedFolders(write);
+      }
       return share;
     },
   );
@@ -137,6 +148,7 @@ async function insertShare(
   const passcodeHash = passcode && (await hashSecret(passcode));
   const { id = randomUUID(), projectId } = settings;
   return writeShare(services, viewer, { id, projectId }, async write => {
+    await assertFoldersExist(write, settings);
     const share = await insertShareRow(write, {
       ...settings,
       id,
@@ -144,7 +156,7 @@ async function insertShare(
       expiresAt: parseExpiry(expiresAt),
       createdBy: viewer.userId,
     });
-    await replaceSharedAssets(write, share.id, assetIds);
+    await applyContentChanges(write, share, null, { assetIds });
     await enqueueInvitations(write, viewer, share.id, share.invitees);
     return share;
   });
@@ -184,7 +196,7 @@ export async function updateShare(
         "A revoked share can't be changed.",
       );
     }
-    await applyAssetChanges(write, shareId, request);
+    await assertFoldersExist(write, request, previous);
     const invitees = applyInviteeChanges(previous.invitees, request);
     const addedEmails = difference(invitees, previous.invitees);
     await enqueueInvitations(write, viewer, shareId, addedEmails);
@@ -192,13 +204,20 @@ export async function updateShare(
       write.tx,
       difference(previous.invitees, invitees),
     );
-    return updateShareRow(write, shareId, {
+    const share = await updateShareRow(write, shareId, {
       ...pick(request, PLAIN_SETTING_NAMES),
       invitees,
       passcodeHash,
       expiresAt: parseExpiry(expiresAt),
       gateVersion: previous.gateVersion + (passcodeHash ? 1 : 0),
     });
+    const waitingCount = await applyContentChanges(
+      write,
+      share,
+      previous.folderId,
+      request,
+    );
+    return updateShareRow(write, shareId, { waitingCount });
   });
 }
 

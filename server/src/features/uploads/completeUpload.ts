@@ -7,7 +7,8 @@ import {
 import { getOnlyRow, type Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
-import type { UserViewer } from '../access/viewer';
+import { getAuthorColumns } from '../access/authors';
+import { isUserViewer, type Viewer } from '../access/viewer';
 import { insertAsset } from '../assets/insertAsset';
 import { reconcileCaptions } from '../captions/reconcileCaptions';
 import { linkCaptionFile } from '../captions/service';
@@ -18,6 +19,7 @@ import {
   type NewMedia,
 } from '../media/insertMedia';
 import { recordActivity } from '../activity/recordActivity';
+import { receivedFiles } from '../shares/tables';
 import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import { insertVersion } from '../versions/insertVersion';
 import { getDestinationProjectId } from './destination';
@@ -30,6 +32,7 @@ import {
   listStoredChunks,
 } from './records';
 import { uploads, type UploadRow } from './tables';
+import { requireUploadFolderId } from './visitorUploads';
 
 async function lockUpload(tx: Executor, uploadId: string): Promise<UploadRow> {
   return getOnlyRow(
@@ -83,13 +86,26 @@ async function assembleOriginal(
   return (await storage.findObjectSize(multipart.key)) === upload.sizeBytes;
 }
 
+/** Checks again under the lock: the destination may have been deleted meanwhile, or the share changed. */
+async function resolveFolderId(
+  { tx, now, access: { viewer } }: AuthorizedWrite,
+  upload: UploadRow,
+): Promise<string> {
+  if (!isUserViewer(viewer)) {
+    return requireUploadFolderId(tx, viewer, now);
+  }
+  await getDestinationProjectId(tx, upload);
+  return upload.folderId;
+}
+
 /** Turns a verified upload into an asset or a version, once. Returns the asset's id. */
 async function attachOriginal(
   write: AuthorizedWrite,
   uploadId: string,
   newMedia: NewMedia,
 ): Promise<string> {
-  const { tx, access } = write;
+  const { tx } = write;
+  const { viewer } = write.access;
   const upload = await lockUpload(tx, uploadId);
   if (upload.state === 'done' && upload.assetId) {
     return upload.assetId;
@@ -104,11 +120,16 @@ async function attachOriginal(
       'This upload was stopped. Retry to finish it.',
     );
   }
-  // Check again under the lock: the destination may have been deleted meanwhile.
-  await getDestinationProjectId(tx, upload);
+  const folderId = await resolveFolderId(write, upload);
 
   await insertMedia(write, newMedia);
-  const { folderId, name, mediaId, userId: uploaderId } = upload;
+  const shareId = viewer.share?.id;
+  if (shareId) {
+    await tx
+      .insert(receivedFiles)
+      .values({ mediaId: newMedia.id, shareId, ...getAuthorColumns(viewer) });
+  }
+  const { name, mediaId, userId: uploaderId } = upload;
   const assetId =
     upload.assetId ??
     (await insertAsset(write, { folderId, name, mediaId, uploaderId }));
@@ -123,10 +144,11 @@ async function attachOriginal(
     .update(uploads)
     .set({ state: 'done', assetId })
     .where(eq(uploads.id, uploadId));
-  await recordActivity(write, access.viewer, {
+  await recordActivity(write, viewer, {
     type: 'upload',
     assetId,
     versionNumber,
+    shareId,
   });
   return assetId;
 }
@@ -134,7 +156,7 @@ async function attachOriginal(
 /** Each step is idempotent, so the request can be repeated after a crash or a lost reply. */
 export async function completeUpload(
   services: Services,
-  viewer: UserViewer,
+  viewer: Viewer,
   uploadId: string,
   checksum: string,
 ): Promise<UploadOutcome> {
@@ -162,7 +184,9 @@ export async function completeUpload(
     services,
     viewer,
     {
-      projectId: await getDestinationProjectId(services.db, upload),
+      projectId:
+        viewer.share?.projectId ??
+        (await getDestinationProjectId(services.db, upload)),
       permission: 'upload',
       event: upload.assetId ? 'version.created' : 'asset.created',
     },

@@ -4,12 +4,13 @@ import { and, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import { countChunks, getChunkLength } from '../../../../domain/chunks';
 import { createBusyError, HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
-import type { UserViewer } from '../access/viewer';
+import { isUserViewer, type Viewer } from '../access/viewer';
 import { assertProjectVisible } from './assertProjectVisible';
 import { withChunkBuffer } from './chunkBuffers';
 import { discardUpload } from './discardUpload';
 import { createUploadGoneError, getLiveUpload, getMultipart } from './records';
 import { uploadChunks, type UploadRow } from './tables';
+import { requireUploadFolderId } from './visitorUploads';
 
 /** Far longer than a write to storage takes, so an older claim's writer is stalled or dead. */
 export const CLAIM_TIMEOUT_MS = 5 * 60_000;
@@ -103,7 +104,7 @@ async function hasStalledWriter(
 
 export async function storeChunk(
   services: Services,
-  viewer: UserViewer,
+  viewer: Viewer,
   upload: UploadRow,
   {
     chunkIndex,
@@ -140,12 +141,16 @@ export async function storeChunk(
 
 export async function receiveChunk(
   services: Services,
-  viewer: UserViewer,
+  viewer: Viewer,
   { uploadId, chunkIndex }: { uploadId: string; chunkIndex: number },
   request: IncomingMessage,
 ): Promise<void> {
   const upload = await getLiveUpload(services.db, viewer, uploadId);
-  await assertProjectVisible(services.db, viewer, upload);
+  if (isUserViewer(viewer)) {
+    await assertProjectVisible(services.db, viewer, upload);
+  } else {
+    await requireUploadFolderId(services.db, viewer, services.clock.now());
+  }
   const chunkCount = countChunks(upload.sizeBytes);
   if (chunkIndex >= chunkCount) {
     throw createInvalidChunkError(

@@ -3,7 +3,7 @@ import type { UploadResult } from '../../../../domain/schemas/uploads';
 import type { Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
 import type { Multipart } from '../../platform/storage/storage';
-import type { UserViewer } from '../access/viewer';
+import { isUserViewer, type Viewer } from '../access/viewer';
 import { versions } from '../assets/tables';
 import { getOriginalKey } from '../media/keys';
 import { uploadChunks, uploads, type UploadRow } from './tables';
@@ -22,7 +22,9 @@ export function createUploadGoneError(): HttpError {
   );
 }
 
-export function getMultipart(upload: UploadRow): Multipart {
+export function getMultipart(
+  upload: Pick<UploadRow, 'mediaId' | 'multipartId'>,
+): Multipart {
   return {
     key: getOriginalKey(upload.mediaId),
     multipartId: upload.multipartId,
@@ -30,9 +32,12 @@ export function getMultipart(upload: UploadRow): Multipart {
 }
 
 export function matchOwnUpload(
-  viewer: UserViewer,
+  viewer: Viewer,
   uploadId: string,
 ): SQL | undefined {
+  if (!isUserViewer(viewer)) {
+    return and(eq(uploads.id, uploadId), eq(uploads.visitId, viewer.visitId));
+  }
   return and(
     eq(uploads.id, uploadId),
     eq(uploads.userId, viewer.userId),
@@ -42,7 +47,7 @@ export function matchOwnUpload(
 
 export async function findOwnUpload(
   executor: Executor,
-  viewer: UserViewer,
+  viewer: Viewer,
   uploadId: string,
 ): Promise<UploadRow | undefined> {
   const [upload] = await executor
@@ -52,10 +57,10 @@ export async function findOwnUpload(
   return upload;
 }
 
-/** Throws 404 for an upload that is missing, discarded or another user's. */
+/** Throws 404 for an upload that is missing, discarded or another viewer's. */
 export async function getLiveUpload(
   executor: Executor,
-  viewer: UserViewer,
+  viewer: Viewer,
   uploadId: string,
 ): Promise<UploadRow> {
   const upload = await findOwnUpload(executor, viewer, uploadId);

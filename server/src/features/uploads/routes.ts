@@ -1,5 +1,6 @@
 import { createRoute } from '@hono/zod-openapi';
 import { emptySchema, idParamsSchema } from '../../../../domain/schemas/common';
+import { sentFilesSchema } from '../../../../domain/schemas/receivedFiles';
 import {
   chunkParamsSchema,
   completeUploadRequestSchema,
@@ -17,7 +18,11 @@ import {
   describeBody,
   describeReply,
 } from '../../platform/http/router';
-import { USERS_ONLY } from '../access/routeRules';
+import {
+  USERS_AND_VISITORS,
+  USERS_ONLY,
+  VISITORS_ONLY,
+} from '../access/routeRules';
 import { completeUpload } from './completeUpload';
 import { listPossibleCopies } from './possibleCopies';
 import { receiveChunk } from './receiveChunk';
@@ -27,12 +32,13 @@ import {
   getUploadProgress,
   setUploadPaused,
 } from './service';
+import { listSentFiles } from './visitorUploads';
 
 export const uploadRoutes = createRouter();
 
 uploadRoutes.openapi(
   createRoute({
-    ...USERS_ONLY,
+    ...USERS_AND_VISITORS,
     method: 'post',
     path: '/uploads',
     summary: 'Open an upload of a new asset or a new version',
@@ -48,7 +54,7 @@ uploadRoutes.openapi(
 
 uploadRoutes.openapi(
   createRoute({
-    ...USERS_ONLY,
+    ...USERS_AND_VISITORS,
     method: 'get',
     path: '/uploads/{id}',
     summary: 'List the chunks that the server holds',
@@ -64,7 +70,7 @@ uploadRoutes.openapi(
 
 uploadRoutes.openapi(
   createRoute({
-    ...USERS_ONLY,
+    ...USERS_AND_VISITORS,
     method: 'patch',
     path: '/uploads/{id}',
     summary: 'Pause or resume an upload, which keeps its chunks',
@@ -87,7 +93,7 @@ uploadRoutes.openapi(
 
 uploadRoutes.openapi(
   createRoute({
-    ...USERS_ONLY,
+    ...USERS_AND_VISITORS,
     method: 'put',
     path: '/uploads/{id}/chunks/{n}',
     summary: 'Send chunk n, counted from 0: 8 MiB, or the rest of the file',
@@ -112,7 +118,7 @@ uploadRoutes.openapi(
 
 uploadRoutes.openapi(
   createRoute({
-    ...USERS_ONLY,
+    ...USERS_AND_VISITORS,
     method: 'post',
     path: '/uploads/{id}/complete',
     summary: 'Verify size and checksum, and create the asset',
@@ -135,7 +141,7 @@ uploadRoutes.openapi(
 
 uploadRoutes.openapi(
   createRoute({
-    ...USERS_ONLY,
+    ...USERS_AND_VISITORS,
     method: 'delete',
     path: '/uploads/{id}',
     summary: 'Cancel an unfinished upload and delete its chunks',
@@ -163,5 +169,19 @@ uploadRoutes.openapi(
     const request = context.req.valid('json');
     const items = await listPossibleCopies(services, viewer, request);
     return context.json({ items }, 200);
+  },
+);
+
+uploadRoutes.openapi(
+  createRoute({
+    ...VISITORS_ONLY,
+    method: 'get',
+    path: '/visit/files',
+    summary: 'List the files that the visitor has sent, and the room left',
+    responses: describeReply(sentFilesSchema),
+  }),
+  async context => {
+    const { services, viewer } = context.var;
+    return context.json(await listSentFiles(services, viewer), 200);
   },
 );

@@ -1,17 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import { and, eq, isNull } from 'drizzle-orm';
-import { GIGABYTE, MAX_ASSET_VERSIONS } from '../../../../domain/limits';
-import { sanitizeUploadName } from '../../../../domain/names';
+import { MAX_ASSET_VERSIONS } from '../../../../domain/limits';
 import type {
   CreateUploadRequest,
   UploadProgress,
 } from '../../../../domain/schemas/uploads';
 import type { Executor } from '../../platform/database';
-import { assertCountLimit, HttpError } from '../../platform/http/errors';
+import { assertCountLimit } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
-import type { UserViewer } from '../access/viewer';
+import { isUserViewer, type Viewer } from '../access/viewer';
 import { versions } from '../assets/tables';
-import { getOriginalKey } from '../media/keys';
+import { beginUpload } from './beginUpload';
 import { assertCanUpload } from './destination';
 import { discardUpload } from './discardUpload';
 import {
@@ -22,19 +20,7 @@ import {
   matchOwnUpload,
 } from './records';
 import { uploads } from './tables';
-
-function assertAcceptableSize(sizeBytes: number, maxFileGb: number): void {
-  if (sizeBytes === 0) {
-    throw new HttpError(400, 'empty_file', 'This file is empty.');
-  }
-  if (sizeBytes > maxFileGb * GIGABYTE) {
-    throw new HttpError(
-      413,
-      'too_large',
-      `A file can be up to ${maxFileGb} GB.`,
-    );
-  }
-}
+import { createVisitorUpload } from './visitorUploads';
 
 export async function assertVersionFits(
   executor: Executor,
@@ -49,37 +35,29 @@ export async function assertVersionFits(
 
 /** Returns the upload's id. */
 export async function createUpload(
-  { db, storage, settings, clock }: Services,
-  viewer: UserViewer,
+  services: Services,
+  viewer: Viewer,
   request: CreateUploadRequest,
 ): Promise<string> {
+  if (!isUserViewer(viewer)) {
+    return createVisitorUpload(services, viewer, request);
+  }
+  const { db } = services;
   await assertCanUpload(db, viewer, request);
-  assertAcceptableSize(request.sizeBytes, settings.MAX_FILE_GB);
   if (request.assetId) {
     await assertVersionFits(db, request.assetId);
   }
 
-  const [id, mediaId] = [randomUUID(), randomUUID()];
-  const multipartId = await storage.beginMultipart(
-    getOriginalKey(mediaId),
-    request.sizeBytes,
-  );
-  await db.insert(uploads).values({
-    ...request,
-    id,
-    mediaId,
-    multipartId,
-    name: sanitizeUploadName(request.name),
-    userId: viewer.userId,
-    apiKeyId: viewer.apiKey?.id,
-    createdAt: clock.now(),
-  });
-  return id;
+  const upload = await beginUpload(services, request);
+  await db
+    .insert(uploads)
+    .values({ ...upload, userId: viewer.userId, apiKeyId: viewer.apiKey?.id });
+  return upload.id;
 }
 
 export async function getUploadProgress(
   { db }: Services,
-  viewer: UserViewer,
+  viewer: Viewer,
   uploadId: string,
 ): Promise<UploadProgress> {
   const { id, state, assetId, mediaId } = await getLiveUpload(
@@ -101,7 +79,7 @@ export async function getUploadProgress(
 /** The update waits for a completion that holds the row's lock, so the reply's `result` is final. */
 export async function setUploadPaused(
   services: Services,
-  viewer: UserViewer,
+  viewer: Viewer,
   uploadId: string,
   paused: boolean,
 ): Promise<UploadProgress> {
@@ -114,7 +92,7 @@ export async function setUploadPaused(
 
 export async function cancelUpload(
   services: Services,
-  viewer: UserViewer,
+  viewer: Viewer,
   uploadId: string,
 ): Promise<void> {
   if (await findOwnUpload(services.db, viewer, uploadId)) {

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -15,7 +16,10 @@ export const uploads = pgTable(
   'uploads',
   {
     id: createIdColumn(),
-    userId: uuid().notNull(),
+    /** Null for a visitor's upload, which has `visitId` and `shareId`. */
+    userId: uuid(),
+    visitId: uuid(),
+    shareId: uuid(),
     folderId: uuid().notNull(),
     /** The asset that receives a new version; once `done`, the asset that holds the file. */
     assetId: uuid(),
@@ -35,7 +39,12 @@ export const uploads = pgTable(
     paused: boolean().notNull().default(false),
     createdAt: createTimestampColumn().notNull(),
   },
-  table => [index().on(table.createdAt)],
+  table => [
+    index().on(table.createdAt),
+    index()
+      .on(table.shareId)
+      .where(sql`share_id is not null`),
+  ],
 );
 export type UploadRow = typeof uploads.$inferSelect;
 

@@ -7,7 +7,7 @@ import { refreshNewestVersions } from './refreshNewestVersions';
 interface NewVersion {
   assetId: string;
   mediaId: string;
-  uploaderId: string;
+  uploaderId: string | null;
   name: string;
 }
 

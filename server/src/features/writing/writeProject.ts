@@ -14,6 +14,7 @@ import {
 } from '../access/projectAccess';
 import type { Viewer } from '../access/viewer';
 import { changesOverview, LIVE_CHANNEL } from './announcements';
+import { reconcileFollowedFolders } from './followedFolders/reconcileFollowedFolders';
 import { revisions } from './tables';
 
 const LOCK_TIMEOUT_MS = 10_000;
@@ -94,7 +95,7 @@ export function writeProject<Result>(
   });
 }
 
-/** Like `writeProject`, after checking `permission` under the lock. */
+/** Like `writeProject`, after checking `permission` under the lock. Followed folders are then reconciled with the viewer's rights. */
 export function writeProjectAs<Result>(
   services: Services,
   viewer: Viewer,
@@ -108,7 +109,12 @@ export function writeProjectAs<Result>(
       options.projectId,
       options.permission,
     );
-    return write({ ...projectWrite, access });
+    const result = await write({ ...projectWrite, access });
+    await reconcileFollowedFolders(projectWrite, {
+      event: options.event,
+      sharer: access.permissions.includes('manageShares') ? viewer : null,
+    });
+    return result;
   });
 }
 

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import type { Folder } from '../../../../domain/schemas/folders';
 import type { PickSource } from '../../../shared/device/files';
 import { SPACE, TABLET_MIN_WIDTH } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
@@ -9,6 +10,7 @@ import type { IconName } from '../../../shared/ui/Icon';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { MenuSheet } from '../../../shared/ui/MenuSheet';
 import { useRaiseToasts } from '../../../shared/ui/toastClearance';
+import { AudienceNotice } from '../../../sync/AudienceNotice';
 import { useBrowserState, useSheetProps } from '../browserStore';
 
 const BUTTON_SIZE = 56;
@@ -23,14 +25,14 @@ const SOURCES: { source: PickSource; icon: IconName }[] = [
 ];
 
 interface Props {
-  folderName: string;
+  folder: Folder;
   onUpload: (source: PickSource) => void;
   onUploadFolder: (() => void) | undefined;
   onCreateFolder: () => void;
 }
 
 export function AddButton({
-  folderName,
+  folder,
   onUpload,
   onUploadFolder,
   onCreateFolder,
@@ -56,7 +58,8 @@ export function AddButton({
       />
       <MenuSheet
         {...sheetProps}
-        title={t('add.title', { name: folderName })}
+        title={t('add.title', { name: folder.name })}
+        header={<AudienceNotice folder={folder} />}
         items={[
           ...SOURCES.map(({ source, icon }) => ({
             icon,

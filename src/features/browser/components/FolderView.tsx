@@ -25,6 +25,7 @@ import { AddButton } from './AddButton';
 import { BulkBar } from './bars/BulkBar';
 import { FolderBar } from './bars/FolderBar';
 import { FolderHeader } from './bars/FolderHeader';
+import { FollowedFolderBanner } from './bars/FollowedFolderBanner';
 import { SelectionHeader } from './bars/SelectionHeader';
 import { SelectionToolbar } from './bars/SelectionToolbar';
 import { ViewToolbar } from './bars/ViewToolbar';
@@ -143,6 +144,7 @@ export function FolderView({
               onPress={refresh.refreshFolder}
             />
           )}
+          {!collection && <FollowedFolderBanner folder={folder} />}
           <FolderCaptionQuestion projectId={projectId} folderId={folderId} />
           <DeletedCriteriaBanner
             projectId={projectId}
@@ -183,7 +185,7 @@ export function FolderView({
           </FileDropZone>
           {canUpload && !isSelecting && (
             <AddButton
-              folderName={folder.name}
+              folder={folder}
               onUpload={uploader.pickAndUpload}
               onUploadFolder={uploader.pickAndUploadFolder}
               onCreateFolder={() => actions.createFolder(folderId)}

@@ -144,7 +144,12 @@ export function useItemCommands(
       showToast({ message: t(`commands.tooMany.${screen}`, { limit }) });
     } else {
       const assetListId = storeAssetList(listIds(nestedAssets));
-      navigation.navigate(screen, { projectId, assetListId });
+      const folderId = itemRefs.length === 1 && items.folders[0]?.id;
+      navigation.navigate(screen, {
+        projectId,
+        assetListId,
+        ...(screen === 'ShareEditor' && folderId && { folderId }),
+      });
       finishBulkAction(listIds(itemRefs), []);
     }
   };

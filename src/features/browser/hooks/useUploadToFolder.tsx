@@ -39,6 +39,7 @@ export function useUploadToFolder(folder: Folder): FolderUploader {
     conflictSheet: (
       <>
         {fileUploader.conflictSheet}
+        {treeUploader.audienceSheet}
         {treeUploader.sheet}
       </>
     ),

@@ -10,6 +10,7 @@ import { useShowToast } from '../../../shared/ui/Toast';
 import { selectFolderAssets } from '../../../sync/selectors';
 import { useSync } from '../../../sync/syncContext';
 import { requestFolderTree } from '../../folders/api/itemApi';
+import { useAudienceCheck } from '../../folders/hooks/useAudienceCheck';
 import { useFileActions } from '../../transfers/fileActionsContext';
 import { useEnqueueUploads } from '../../transfers/hooks/useEnqueueUploads';
 import { PROBLEM_TOAST_MS } from '../../transfers/hooks/usePickFiles';
@@ -20,6 +21,7 @@ import { listChangedFiles } from '../listChangedFiles';
 interface TreeUploader {
   uploadTree: (folders: LocalFolder[]) => Promise<void>;
   sheet: ReactNode;
+  audienceSheet: ReactNode;
 }
 
 /** Recreates picked folders inside `parent`, and queues their files. */
@@ -35,6 +37,7 @@ export function useUploadTree({
   const enqueueUploads = useEnqueueUploads();
   const showToast = useShowToast();
   const { open: askForVersions, element: sheet } = useDialog(NameConflictSheet);
+  const { confirmAudience, sheet: audienceSheet } = useAudienceCheck(projectId);
 
   /** Null if the user cancels. */
   const planRequests = async (
@@ -48,6 +51,10 @@ export function useUploadTree({
       ),
     );
     await trackPick(sync.pullProject(projectId));
+    // A picked folder merges into an existing one of its name, which a share may follow.
+    if (!(await confirmAudience(folderIds, [parentId]))) {
+      return null;
+    }
     const groups = folderIds.map((folderId, index) => ({
       folderId,
       files: folders[index]?.files ?? [],
@@ -94,5 +101,5 @@ export function useUploadTree({
     }
   };
 
-  return { uploadTree, sheet };
+  return { uploadTree, sheet, audienceSheet };
 }

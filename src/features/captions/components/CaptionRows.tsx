@@ -42,7 +42,7 @@ function VideoCaptionRows({
   const { removeTrack, setTracksShared } = useTrackCommands(asset.projectId);
   const choiceItems = useChoiceItems();
   const [openSheet, setOpenSheet] = useState<'tracks' | 'add' | null>(null);
-  const canEdit = permissions.includes('upload');
+  const canEdit = permissions.includes('organize');
   const canAdd = canEdit && versionId === asset.versionId;
   if (choices.length === 0 && !canAdd) {
     return null;

@@ -7,6 +7,7 @@ import { Icon } from '../../../shared/ui/Icon';
 import { Sheet } from '../../../shared/ui/Sheet';
 import { Text } from '../../../shared/ui/Text';
 import { VirtualList } from '../../../shared/ui/VirtualList';
+import { AudienceNotice } from '../../../sync/AudienceNotice';
 import { useSync } from '../../../sync/syncContext';
 import { requestNewFolder } from '../api/itemApi';
 import { formatSubject } from '../bulkReport';
@@ -69,8 +70,11 @@ export function FolderPicker({
     return node.id === currentFolderId ? t('picker.current') : null;
   };
 
-  const footer = (
+  const destinationNotes = (
     <>
+      {selectedNode && !isAlreadyThere && (
+        <AudienceNotice folder={selectedNode} />
+      )}
       <Text size={13} color="inkSoft" numberOfLines={2} centered>
         {selectedNode
           ? t(isAlreadyThere ? 'picker.alreadyHere' : 'picker.destination', {
@@ -78,6 +82,11 @@ export function FolderPicker({
             })
           : t('picker.noDestination')}
       </Text>
+    </>
+  );
+  const footer = (
+    <>
+      {action !== 'choose' && destinationNotes}
       <Button
         label={t(`picker.confirm.${action}`)}
         disabled={!selectedNode || isAlreadyThere}

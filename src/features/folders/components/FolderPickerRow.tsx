@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
-import { Icon } from '../../../shared/ui/Icon';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Text } from '../../../shared/ui/Text';
 import { Touchable } from '../../../shared/ui/Touchable';
 import type { PickerNode } from '../pickerTree';
+import { FolderIcon } from './FolderIcon';
 
 interface Props {
   node: PickerNode;
@@ -54,7 +54,8 @@ export function FolderPickerRow({
         onPress={() => onSelect(node)}
         style={styles.choice}
       >
-        <Icon
+        <FolderIcon
+          folderId={node.id}
           name={depth === 0 ? 'movie-outline' : 'folder'}
           color={isDisabled ? 'inkSoft' : 'tint'}
         />

@@ -2,19 +2,21 @@ import { compact, uniq, without } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { selectFolders } from '../../../sync/selectors';
 import { useSync, useSyncState } from '../../../sync/syncContext';
-import type { PlaceAction } from '../api/itemApi';
 import { findCommonParentId, type LocatedItem } from '../itemRecords';
 import {
   listDestinationProjects,
   listPickerNodes,
   type Destination,
+  type PickerAction,
   type PickerNode,
 } from '../pickerTree';
 
 export interface PickerInput {
   projectId: string;
-  action: PlaceAction;
+  action: PickerAction;
+  /** Empty for `choose`, which starts at `initialFolderId`. */
   items: LocatedItem[];
+  initialFolderId?: string;
 }
 
 interface FolderTree {
@@ -33,16 +35,21 @@ export function useFolderTree({
   projectId,
   action,
   items,
+  initialFolderId,
 }: PickerInput): FolderTree {
   const sync = useSync();
   const state = useSyncState(current => current);
-  const parentIds = compact(uniq(items.map(item => item.parentId)));
+  const parentIds = compact(
+    uniq([initialFolderId, ...items.map(item => item.parentId)]),
+  );
   const currentFolderId = findCommonParentId(items);
   const sourceIds = items
     .filter(item => item.type === 'folder')
     .map(item => item.id);
 
-  const [selectedId, setSelectedId] = useState(currentFolderId);
+  const [selectedId, setSelectedId] = useState(
+    initialFolderId ?? currentFolderId,
+  );
   const [expandedIds, setExpandedIds] = useState(() => {
     const folders = selectFolders(state, projectId);
     return [

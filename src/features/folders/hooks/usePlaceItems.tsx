@@ -15,6 +15,7 @@ import { ConflictSheet } from '../components/ConflictSheet';
 import { FolderPicker } from '../components/FolderPicker';
 import { selectItems, type LocatedItem } from '../itemRecords';
 import type { Destination } from '../pickerTree';
+import { useAudienceCheck } from './useAudienceCheck';
 import type { BulkFeedback, BulkOutcome } from './useBulkFeedback';
 
 interface PlaceItems {
@@ -37,6 +38,7 @@ export function usePlaceItems(
   const { open: pickFolder, element: pickerSheet } = useDialog(FolderPicker);
   const { open: askKeepBoth, element: conflictSheet } =
     useDialog(ConflictSheet);
+  const { confirmAudience, sheet: audienceSheet } = useAudienceCheck(projectId);
 
   /** Null if every name was taken and the user cancelled. */
   const sendItems = async (
@@ -84,6 +86,13 @@ export function usePlaceItems(
     if (items.length === 0 || !checkConnection(action)) {
       return null;
     }
+    const parentIds = items.flatMap(item => item.parentId ?? []);
+    if (
+      givenDestination &&
+      !(await confirmAudience([givenDestination.id], parentIds))
+    ) {
+      return null;
+    }
     const destination =
       givenDestination ?? (await pickFolder({ projectId, action, items }));
     if (!destination) {
@@ -100,6 +109,7 @@ export function usePlaceItems(
   const sheets = (
     <>
       {pickerSheet}
+      {audienceSheet}
       {conflictSheet}
     </>
   );

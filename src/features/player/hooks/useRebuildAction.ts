@@ -18,7 +18,7 @@ export function useRebuildAction(
   const { t } = useTranslation('playback');
   const api = useApi();
   const showToast = useShowToast();
-  const canUpload = usePermissions(projectId).includes('upload');
+  const canOrganize = usePermissions(projectId).includes('organize');
   const { mutate: rebuildPreview } = useMutation({
     mutationFn: (versionId: string) =>
       requestPreviewRebuild(api, projectId, [{ assetId, versionId }]),
@@ -30,7 +30,7 @@ export function useRebuildAction(
   });
   // Processing with a `previewError` is a wait for the server's next attempt.
   const isEncoding = version?.processing && !version.previewError;
-  return canUpload && version && expectsPreview(version) && !isEncoding
+  return canOrganize && version && expectsPreview(version) && !isEncoding
     ? {
         icon: 'build-outline',
         label: t('rebuild.action'),

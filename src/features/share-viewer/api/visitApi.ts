@@ -1,6 +1,10 @@
 import { emptySchema } from '../../../../domain/schemas/common';
 import type { PlayedRange } from '../../../../domain/schemas/engagement';
 import {
+  sentFilesSchema,
+  type SentFiles,
+} from '../../../../domain/schemas/receivedFiles';
+import {
   visitSchema,
   type OpenVisitRequest,
   type Visit,
@@ -40,6 +44,10 @@ export async function reportPlayback(
 
 export function fetchVisit(api: ApiClient): Promise<Visit> {
   return api.request('GET', '/visit', visitSchema);
+}
+
+export function fetchSentFiles(api: ApiClient): Promise<SentFiles> {
+  return api.request('GET', '/visit/files', sentFilesSchema);
 }
 
 export async function saveGuestName(

@@ -1,9 +1,12 @@
-import { lazy, Suspense, useEffect, type ReactNode } from 'react';
+import { lazy, Suspense, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/shallow';
 import type { SharePage } from '../../../../domain/schemas/shares';
+import { mapAssetFolderIds } from '../../../../domain/shareFolders';
+import { useHardwareBack } from '../../../shared/hooks/useHardwareBack';
 import { Banner } from '../../../shared/ui/Banner';
 import { Gallery } from '../../../shared/ui/gallery/Gallery';
+import { SendFilesCard } from '../../../shared/ui/gallery/SendFilesCard';
 import { Header } from '../../../shared/ui/Header';
 import { LayeredScreens } from '../../../shared/ui/LayeredScreens';
 import { LoadFailure } from '../../../shared/ui/LoadFailure';
@@ -18,9 +21,11 @@ import { useGalleryActions } from '../hooks/useGalleryActions';
 import { useGalleryItems } from '../hooks/useGalleryItems';
 import { useShareRefresh } from '../hooks/useShareRefresh';
 import { useLink } from '../linkContext';
+import { SendFilesScreen } from '../uploads/SendFilesScreen';
+import { useVisitUploads } from '../uploads/VisitUploadsProvider';
+import { EmptyShare } from './EmptyShare';
 import { GalleryFooter } from './GalleryFooter';
 import { LoadingView } from './LoadingView';
-import { NoticePage } from './NoticePage';
 
 const importPlayer = (): Promise<typeof import('../../player/Player')> =>
   import('../../player/Player');
@@ -29,7 +34,14 @@ const Player = lazy(async () => ({ default: (await importPlayer()).Player }));
 export function OpenShare({ page }: { page: SharePage }): ReactNode {
   const { t } = useTranslation('shareViewer');
   const { projectId } = page;
-  const { target, isActive, onTargetChange, onClose } = useLink();
+  const {
+    target,
+    folderId,
+    isActive = true,
+    onTargetChange,
+    onFolderChange,
+    onClose,
+  } = useLink();
   const sync = useSync();
   const { isComplete, error } = useProjectLoad(projectId);
   const project = useProject(projectId);
@@ -39,7 +51,15 @@ export function OpenShare({ page }: { page: SharePage }): ReactNode {
   );
   const items = useGalleryItems(page);
   const actions = useGalleryActions(projectId);
+  const uploadStatus = useVisitUploads().status;
+  const [isSending, setIsSending] = useState(false);
+  const openFolder = page.folders.find(folder => folder.id === folderId);
+  const goUp = (): void => onFolderChange(openFolder?.parentId ?? null);
 
+  useHardwareBack(
+    isActive && Boolean(openFolder) && !target && !isSending,
+    goUp,
+  );
   useShareRefresh();
   useDirectLinkNotice();
   useEffect(() => {
@@ -50,7 +70,7 @@ export function OpenShare({ page }: { page: SharePage }): ReactNode {
   }, [isLoaded]);
 
   const header = onClose ? (
-    <Header title={null} onBack={onClose} />
+    <Header title={null} onBack={openFolder ? goUp : onClose} />
   ) : (
     <ConnectionBanner />
   );
@@ -65,12 +85,14 @@ export function OpenShare({ page }: { page: SharePage }): ReactNode {
     );
   }
   if (items.length === 0) {
-    return (
-      <NoticePage title={t('emptied.title')} message={t('emptied.message')} />
-    );
+    return <EmptyShare page={page} project={project} header={header} />;
   }
 
-  const assetIds = items.map(item => item.asset.id);
+  // The Player moves through the folder of its asset.
+  const folderIds = mapAssetFolderIds(page.folders);
+  const assetIds = items
+    .map(item => item.asset.id)
+    .filter(id => folderIds.get(id) === folderIds.get(linked?.assetId ?? ''));
   const closePlayer = (): void => onTargetChange(null);
   const player = linked && assetIds.includes(linked.assetId) && (
     <Suspense
@@ -92,8 +114,20 @@ export function OpenShare({ page }: { page: SharePage }): ReactNode {
       />
     </Suspense>
   );
+  const closeSender = (): void => setIsSending(false);
+  const sender = isSending && (
+    <SendFilesScreen
+      page={page}
+      bar={<Header title={t('uploads.title')} onBack={closeSender} />}
+    />
+  );
+  const offersUploads =
+    project.permissions.includes('upload') || Boolean(uploadStatus);
   return (
-    <LayeredScreens overlay={player} onCloseOverlay={closePlayer}>
+    <LayeredScreens
+      overlay={player || sender}
+      onCloseOverlay={player ? closePlayer : closeSender}
+    >
       <Screen>
         {header}
         {project.archived && (
@@ -103,6 +137,16 @@ export function OpenShare({ page }: { page: SharePage }): ReactNode {
           page={page}
           items={items}
           actions={actions}
+          folderId={folderId}
+          onOpenFolder={onFolderChange}
+          intro={
+            offersUploads && (
+              <SendFilesCard
+                status={uploadStatus}
+                onPress={() => setIsSending(true)}
+              />
+            )
+          }
           footer={<GalleryFooter isArchived={project.archived} />}
         />
       </Screen>

@@ -16,7 +16,13 @@ import { GuestNameSheet } from './GuestNameSheet';
 import { GuestSignOutSheet } from './GuestSignOutSheet';
 
 /** Says who is reviewing, and lets them change their name, stop their mail or sign out. */
-export function VisitorMenu({ name }: { name: string }): ReactNode {
+export function VisitorMenu({
+  name,
+  isSending,
+}: {
+  name: string;
+  isSending?: boolean;
+}): ReactNode {
   const { t } = useTranslation(['shareViewer', 'account']);
   const { session, onOpenAccount } = useLink();
   const { author } = useViewer();
@@ -80,7 +86,7 @@ export function VisitorMenu({ name }: { name: string }): ReactNode {
           numberOfLines={1}
           style={styles.label}
         >
-          {t('gallery.reviewingAs', { name })}
+          {t(isSending ? 'uploads.sendingAs' : 'gallery.reviewingAs', { name })}
         </Text>
         <Icon name="keyboard-arrow-down" size={18} color="tint" />
       </Touchable>

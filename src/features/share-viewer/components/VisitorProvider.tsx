@@ -10,6 +10,7 @@ import { ConnectionBanner } from '../../connection/components/ConnectionBanner';
 import { PlaybackObserverContext } from '../../playback/playedRanges';
 import { FileActionsProvider } from '../../transfers/FileActionsProvider';
 import { useLink } from '../linkContext';
+import { VisitUploadsProvider } from '../uploads/VisitUploadsProvider';
 import { GuestNameProvider } from './GuestNameProvider';
 
 /** Everything that lives as long as the gate is open. */
@@ -42,7 +43,9 @@ export function VisitorProvider({
             >
               <HeaderNoticeContext value={<ConnectionBanner />}>
                 <PlaybackObserverContext value={session.playbackReporter}>
-                  <GuestNameProvider>{children}</GuestNameProvider>
+                  <GuestNameProvider>
+                    <VisitUploadsProvider>{children}</VisitUploadsProvider>
+                  </GuestNameProvider>
                 </PlaybackObserverContext>
               </HeaderNoticeContext>
             </CommentLinkContext>

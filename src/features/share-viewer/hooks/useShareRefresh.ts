@@ -2,10 +2,13 @@ import type { ServerMessage } from '../../../../domain/schemas/sync';
 import { useServerMessages, useSync } from '../../../sync/syncContext';
 import { useLink } from '../linkContext';
 
-// An edit of the share arrives as `project.updated`; a restored asset or version rejoins `assetIds`.
+// An edit of the share arrives as `project.updated`; the others can change `assetIds` or `folders`.
 const PAGE_EVENTS: ServerMessage['type'][] = [
   'ready',
   'project.updated',
+  'asset.created',
+  'item.moved',
+  'item.renamed',
   'item.restored',
 ];
 

@@ -24,11 +24,12 @@ function RoutedLink({
   const linkedServerUrl =
     canChangeServer && serverUrlSchema.safeParse(params.server).data;
   const [target, setTarget] = useState(() => parseShareTarget(params));
+  const [folderId, setFolderId] = useState<string | null>(null);
 
-  // In the Player, the back swipe would leave the whole share.
+  // In the Player or a subfolder, the back swipe would leave the whole share.
   useEffect(() => {
-    navigation.setOptions({ gestureEnabled: target === null });
-  }, [navigation, target]);
+    navigation.setOptions({ gestureEnabled: !target && !folderId });
+  }, [navigation, target, folderId]);
 
   return (
     <SharedLink
@@ -40,6 +41,8 @@ function RoutedLink({
       target={target}
       isActive={isFocused}
       onTargetChange={setTarget}
+      folderId={folderId}
+      onFolderChange={setFolderId}
       onOpenAccount={() =>
         navigation.navigate('Tabs', { screen: 'Account' }, { pop: true })
       }

@@ -37,12 +37,16 @@ export function ShareSummary({ share }: { share: Share }): ReactNode {
   const { state, expiresAt } = share;
   const projectName = useProject(share.projectId)?.name;
   const { icon, color } = STATE_STYLES[state];
+  const isUploadOnly =
+    share.uploadFolderId !== null &&
+    !share.folderId &&
+    share.assetIds.length === 0;
   const date = expiresAt && formatDate(expiresAt);
   return (
     <View style={styles.summary}>
       <MediaThumbnail
         thumbKey={share.thumbKey}
-        kind="video"
+        kind={share.folderId || isUploadOnly ? 'folder' : 'video'}
         style={[SHARE_THUMBNAIL_SIZE, state !== 'live' && styles.ended]}
       />
       <View style={styles.lines}>
@@ -58,11 +62,15 @@ export function ShareSummary({ share }: { share: Share }): ReactNode {
           ]).join(' · ')}
         </Text>
         <Text size={12} weight="medium" color="inkSoft">
-          {t('viewCount', { count: share.viewCount })}
-          {' · '}
-          {share.allowApprove && share.reviewableCount > 0
-            ? describeProgress(share)
-            : t('assetCount', { count: share.assetIds.length })}
+          {compact([
+            share.folderId && t('folder.label'),
+            t('viewCount', { count: share.viewCount }),
+            !isUploadOnly &&
+              (share.allowApprove && share.reviewableCount > 0
+                ? describeProgress(share)
+                : t('assetCount', { count: share.assetIds.length })),
+            share.uploadFolderId && t('uploads.summary'),
+          ]).join(' · ')}
         </Text>
         <View style={styles.state}>
           <Icon name={icon} size={14} color={color} />
@@ -71,6 +79,11 @@ export function ShareSummary({ share }: { share: Share }): ReactNode {
               ? t('expired', { date })
               : t(`states.${state}`)}
           </Text>
+          {state === 'live' && share.waitingCount > 0 && (
+            <Text size={12} weight="semibold" color="needsReview">
+              · {t('waiting.summary', { count: share.waitingCount })}
+            </Text>
+          )}
           {state === 'live' && date !== null && (
             <Text size={12} weight="medium" color="inkSoft">
               · {t('expires', { date })}

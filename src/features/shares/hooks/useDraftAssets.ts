@@ -1,7 +1,10 @@
 import { useWatch } from 'react-hook-form';
 import type { Asset } from '../../../../domain/schemas/assets';
 import type { ShareDetails } from '../../../../domain/schemas/shares';
+import { sortByName } from '../../../../domain/sorting';
 import { findVersion } from '../../../../domain/versions';
+import { listNestedAssets } from '../../../sync/nestedAssets';
+import { useFolders } from '../../../sync/recordHooks';
 import { selectAssets } from '../../../sync/selectors';
 import { useSyncState } from '../../../sync/syncContext';
 import type { ShareFormControl } from '../shareForm';
@@ -15,7 +18,20 @@ export function useDraftAssets(
   control: ShareFormControl,
 ): DraftAsset[] {
   const assets = useSyncState(state => selectAssets(state, projectId));
-  const assetIds = useWatch({ control, name: 'assetIds' });
+  const folders = useFolders(projectId);
+  const [content, chosenIds, folderId] = useWatch({
+    control,
+    name: ['content', 'assetIds', 'folderId'],
+  });
+  const listFollowedIds = (id: string): string[] =>
+    id === share?.folderId
+      ? share.assetIds
+      : listNestedAssets({ folders, assets }, id, sortByName).map(
+          asset => asset.id,
+        );
+  const followedIds =
+    content === 'folder' && folderId ? listFollowedIds(folderId) : [];
+  const assetIds = content === 'assets' ? chosenIds : followedIds;
   const updatedIds = useWatch({ control, name: 'updateToLatest' });
   const heldAssets = share ? [...share.assets, ...share.hiddenAssets] : [];
   const heldVersionIds = new Map(

@@ -10,7 +10,9 @@ import { LoadFailure } from '../../../shared/ui/LoadFailure';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScrollBody } from '../../../shared/ui/ScrollBody';
 import { SettingsSkeleton } from '../../../shared/ui/SettingsSkeleton';
+import { FollowedFolderSection } from '../components/details/FollowedFolderSection';
 import { LinkCard } from '../components/details/LinkCard';
+import { ReceivedFileList } from '../components/details/ReceivedFileList';
 import { RecipientList } from '../components/details/RecipientList';
 import { ShareActions } from '../components/details/ShareActions';
 import { SharedAssetList } from '../components/details/SharedAssetList';
@@ -63,13 +65,22 @@ export function ShareDetailsScreen({
         <ScrollBody>
           <ShareSummary share={share} />
           {share.state !== 'revoked' && <LinkCard share={share} />}
+          {share.folderId !== null && share.state !== 'revoked' && (
+            <FollowedFolderSection share={share} />
+          )}
+          {(share.uploadFolderId !== null ||
+            share.receivedFiles.length > 0) && (
+            <ReceivedFileList share={share} />
+          )}
           <RecipientList shareId={share.id} recipients={share.recipients} />
           {share.assets.length > 0 && <SharedAssetList share={share} />}
           {share.state !== 'revoked' && (
             <>
               <SharedVersionList share={share} />
               <HiddenAssetList
-                assets={share.hiddenAssets}
+                assets={share.hiddenAssets.filter(
+                  asset => asset.reason !== 'waiting',
+                )}
                 onShow={id => saveChange({ addedAssetIds: [id] })}
                 onRemove={id => saveChange({ removedAssetIds: [id] })}
               />

@@ -19,7 +19,7 @@ export function ShareEditorScreen({
   route,
 }: ScreenProps<'ShareEditor'>): ReactNode {
   const { t } = useTranslation('shares');
-  const { projectId, shareId, assetListId } = route.params;
+  const { projectId, shareId, assetListId, folderId } = route.params;
   const goBack = useGoBack();
   const sync = useSync();
   const project = useProject(projectId);
@@ -51,11 +51,12 @@ export function ShareEditorScreen({
   if (project && projectLoad.hasRecords && (!shareId || (share && hasPulled))) {
     return (
       <ShareEditor
-        key={`${shareId} ${assetListId}`}
+        key={`${shareId} ${assetListId} ${folderId}`}
         header={header}
         project={project}
         currentShare={share}
         initialAssetIds={findAssetList(assetListId)?.assetIds ?? []}
+        initialFolderId={folderId}
       />
     );
   }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/ui/Button';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { useShowToast } from '../../../shared/ui/Toast';
-import { useOfflineState, useTransfers } from '../transfersContext';
+import { useOfflineState, useOfflineLibrary } from '../transfersContext';
 
 interface Props {
   /** Of a source, or of an asset that only its folder keeps, which has no Remove button. */
@@ -15,7 +15,7 @@ interface Props {
 export function KeptRowActions({ id, name, canRetry }: Props): ReactNode {
   const { t } = useTranslation(['transfers', 'common']);
   const showToast = useShowToast();
-  const { offlineLibrary } = useTransfers();
+  const offlineLibrary = useOfflineLibrary();
   const isSource = useOfflineState(({ sources }) => sources.has(id));
   const releaseSource = (): Promise<void> =>
     offlineLibrary.releaseSources([id]).then(

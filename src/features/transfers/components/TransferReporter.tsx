@@ -1,28 +1,18 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../../shared/device/device';
 import { useShowToast } from '../../../shared/ui/Toast';
-import { formatQueueHeadline } from '../formatUploads';
 import { useKeepScreenAwake } from '../hooks/useKeepScreenAwake';
 import { useQueueSummary } from '../hooks/useQueueSummary';
 import { useOfflineState } from '../transfersContext';
 
-/** Tells the device of running transfers, and the user of a failed download or skipped files, on every screen. */
+/** Tells the device of a running download, and the user of a failed download or skipped files, on every screen. */
 export function TransferReporter(): ReactNode {
   const { t } = useTranslation('transfers');
-  const { setUploadActivity } = useDevice();
   const showToast = useShowToast();
   const summary = useQueueSummary();
   const downloadError = useOfflineState(
     state => Object.values(state.errors)[0],
   );
-  const { isPaused, percent } = summary;
-  const title = summary.activeCount > 0 ? formatQueueHeadline(summary) : null;
-
-  useEffect(() => {
-    setUploadActivity(title === null ? null : { title, percent, isPaused });
-  }, [setUploadActivity, title, percent, isPaused]);
-  useEffect(() => () => setUploadActivity(null), [setUploadActivity]);
 
   useKeepScreenAwake(useOfflineState(state => state.activeDownload !== null));
 

@@ -25,7 +25,7 @@ import {
   isUnfinished,
   type Upload,
 } from '../queue/upload';
-import { useTransfers, useUploadQueueState } from '../transfersContext';
+import { useUploadQueue, useUploadQueueState } from '../transfersContext';
 import { TransferRow } from './TransferRow';
 import { UploadThumbnail } from './UploadThumbnail';
 
@@ -34,7 +34,7 @@ interface Props {
   onCancel: (upload: Upload) => void;
   onClear: (upload: Upload) => void;
   onChooseFiles: () => void;
-  onOpen: (asset: Asset) => void;
+  onOpen?: (asset: Asset) => void;
 }
 
 /** `Footage / Day 2`: the folder and its parent. */
@@ -65,7 +65,7 @@ export function UploadRow({
 }: Props): ReactNode {
   const { t } = useTranslation(['transfers', 'common']);
   const { colors } = useTheme();
-  const { uploadQueue } = useTransfers();
+  const uploadQueue = useUploadQueue();
   const { localId, state, bytesSent, file, projectId, resultAssetId } = upload;
   const { name } = file;
   const asset = useAsset(projectId, resultAssetId);
@@ -104,7 +104,7 @@ export function UploadRow({
       onOpen={
         canRedirect
           ? () => uploadQueue.redirectUpload(upload, project.rootFolderId)
-          : asset && (() => onOpen(asset))
+          : asset && onOpen && (() => onOpen(asset))
       }
     >
       {isRetryable(upload) && (

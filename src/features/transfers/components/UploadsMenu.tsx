@@ -9,7 +9,7 @@ import {
   listLocalIds,
   type Upload,
 } from '../queue/upload';
-import { useTransfers } from '../transfersContext';
+import { useUploadQueue } from '../transfersContext';
 
 interface Props {
   visible: boolean;
@@ -25,7 +25,7 @@ export function UploadsMenu({
   onClose,
 }: Props): ReactNode {
   const { t } = useTranslation('transfers');
-  const { uploadQueue } = useTransfers();
+  const uploadQueue = useUploadQueue();
   const [idsToCancel, setIdsToCancel] = useState<string[]>([]);
   const count = idsToCancel.length;
   const unfinished = uploads.filter(isUnfinished);

@@ -1,8 +1,9 @@
 import { selectUsedBytes } from '../offline/keepStatus';
 import { holdsOnlyCopy, isUnfinished } from '../queue/upload';
 import {
+  useOfflineLibrary,
   useOfflineState,
-  useTransfers,
+  useUploadQueue,
   useUploadQueueState,
 } from '../transfersContext';
 
@@ -15,7 +16,8 @@ interface AccountTransfers {
 }
 
 export function useAccountTransfers(): AccountTransfers {
-  const { uploadQueue, offlineLibrary } = useTransfers();
+  const uploadQueue = useUploadQueue();
+  const offlineLibrary = useOfflineLibrary();
   const unfinishedUploadCount = useUploadQueueState(
     ({ uploads }) =>
       [...uploads.values()].filter(

@@ -10,7 +10,7 @@ import {
 import { toSourceRef, type KeepableItem } from '../offline/keptSource';
 import type { OfflineState } from '../offline/offlineStore';
 import { getRenditionState } from '../offline/requiredMedia';
-import { TransfersContext } from '../transfersContext';
+import { OfflineLibraryContext } from '../transfersContext';
 
 interface KeepOffline {
   /** False in a share, which has no account to keep media for. */
@@ -28,7 +28,7 @@ const subscribeToNothing = (): (() => void) => noop;
 function useOptionalOfflineState<Value>(
   selector: (state: OfflineState) => Value,
 ): Value | undefined {
-  const store = useContext(TransfersContext)?.offlineLibrary.state;
+  const store = useContext(OfflineLibraryContext)?.state;
   return useSyncExternalStore(
     store?.subscribe ?? subscribeToNothing,
     () => store && selector(store.getState()),
@@ -56,7 +56,7 @@ export function useKeepStatus(
 export function useKeepOffline(items: KeepableItem[]): KeepOffline {
   const { t } = useTranslation(['transfers', 'common']);
   const showToast = useShowToast();
-  const library = useContext(TransfersContext)?.offlineLibrary;
+  const library = useContext(OfflineLibraryContext);
   const isRequested = useOptionalOfflineState(
     state =>
       items.every(item => hasSource(state, item) || !canKeep(item)) &&
@@ -66,7 +66,7 @@ export function useKeepOffline(items: KeepableItem[]): KeepOffline {
     showToast({ message: t('common:errors.storeFailed') });
 
   return {
-    isAvailable: library !== undefined,
+    isAvailable: library !== null,
     isRequested: isRequested ?? false,
     keepItems: () => {
       const refs = items.filter(canKeep).map(toSourceRef);

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../shared/device/device';
 import { useShowToast } from '../../../shared/ui/Toast';
-import { useTransfers } from '../transfersContext';
+import { useUploadQueue } from '../transfersContext';
 import { usePickFiles } from './usePickFiles';
 
 /** The function asks for the files that the queue has lost, and resumes their uploads. */
 export function useReattachFiles(): () => Promise<void> {
   const { t } = useTranslation('transfers');
   const { releaseFile } = useDevice();
-  const { uploadQueue } = useTransfers();
+  const uploadQueue = useUploadQueue();
   const pickFiles = usePickFiles();
   const showToast = useShowToast();
   return async () => {

@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 import { isCaptionFileName } from '../../../../domain/captionFiles';
 import { getMatchKey } from './planUploads';
-import { isActive, type Upload } from './upload';
+import { isActive, type Upload, type UploadState } from './upload';
 
 /** The active uploads that need not wait for another one, in order. */
 export function listUnblockedUploads(uploads: Upload[]): Upload[] {
@@ -24,5 +24,24 @@ export function listUnblockedUploads(uploads: Upload[]): Upload[] {
       !versionFolderIds.has(folderId) ||
       !isCaptionFileName(file.name) ||
       captionedVersionId,
+  );
+}
+
+// Failures come before the queued rows, which can number thousands.
+const STATE_ORDER: UploadState[] = [
+  'uploading',
+  'failed',
+  'queued',
+  'processing',
+  'done',
+  'cancelled',
+];
+
+export function sortByState(
+  uploadsById: ReadonlyMap<string, Upload>,
+): Upload[] {
+  const uploads = [...uploadsById.values()];
+  return STATE_ORDER.flatMap(state =>
+    uploads.filter(upload => upload.state === state),
   );
 }

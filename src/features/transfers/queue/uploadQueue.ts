@@ -30,7 +30,7 @@ import { UploadStore } from './uploadStore';
 const MAX_CONCURRENT_UPLOADS = 3;
 const NO_SERVER_UPLOAD = { uploadId: undefined, isOutcomeUnknown: false };
 
-/** One account's stored queue of uploads. It runs between `start` and `stop`. */
+/** One account's or visit's stored queue of uploads. It runs between `start` and `stop`. */
 export class UploadQueue {
   readonly state: UploadStore['state'];
   private readonly store: UploadStore;

@@ -16,13 +16,13 @@ import { NoTransfers } from '../components/NoTransfers';
 import { OfflineUsage } from '../components/OfflineUsage';
 import { selectUsedBytes } from '../offline/keepStatus';
 import type { KeptAsset } from '../offline/keptAsset';
-import { useOfflineState, useTransfers } from '../transfersContext';
+import { useOfflineState, useOfflineLibrary } from '../transfersContext';
 
 export function OfflineStorageScreen(): ReactNode {
   const { t } = useTranslation('transfers');
   const navigation = useNavigation();
   const goBack = useGoBack();
-  const { offlineLibrary } = useTransfers();
+  const offlineLibrary = useOfflineLibrary();
   const isLoaded = useOfflineState(state => state.isLoaded);
   const usedBytes = useOfflineState(selectUsedBytes);
   const keptById = useOfflineState(state => state.keptAssets);

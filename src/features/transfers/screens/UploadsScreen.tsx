@@ -18,38 +18,17 @@ import { UploadsMenu } from '../components/UploadsMenu';
 import { formatQueueCounts } from '../formatUploads';
 import { useQueueSummary } from '../hooks/useQueueSummary';
 import { useReattachFiles } from '../hooks/useReattachFiles';
-import {
-  holdsOnlyCopy,
-  listLocalIds,
-  type Upload,
-  type UploadState,
-} from '../queue/upload';
-import { useTransfers, useUploadQueueState } from '../transfersContext';
-
-// Failures come before the queued rows, which can number thousands.
-const STATE_ORDER: UploadState[] = [
-  'uploading',
-  'failed',
-  'queued',
-  'processing',
-  'done',
-  'cancelled',
-];
+import { holdsOnlyCopy, listLocalIds, type Upload } from '../queue/upload';
+import { sortByState } from '../queue/uploadOrder';
+import { useUploadQueue, useUploadQueueState } from '../transfersContext';
 
 // Otherwise the list would scroll after a row that moves down on finishing.
 const FIXED_SCROLL_POSITION = { disabled: true };
 
-function sortByState(uploadsById: ReadonlyMap<string, Upload>): Upload[] {
-  const uploads = [...uploadsById.values()];
-  return STATE_ORDER.flatMap(state =>
-    uploads.filter(upload => upload.state === state),
-  );
-}
-
 /** Finished rows show their asset and folder, which a restarted app has not loaded yet. */
 function useLoadDestinations(isLoaded: boolean): void {
   const sync = useSync();
-  const { uploadQueue } = useTransfers();
+  const uploadQueue = useUploadQueue();
   useEffect(() => {
     const uploads = [...uploadQueue.state.getState().uploads.values()];
     const projectIds = uniq(uploads.map(({ projectId }) => projectId));
@@ -62,7 +41,7 @@ export function UploadsScreen(): ReactNode {
   const { t } = useTranslation(['transfers', 'common']);
   const navigation = useNavigation();
   const goBack = useGoBack();
-  const { uploadQueue } = useTransfers();
+  const uploadQueue = useUploadQueue();
   const reattachFiles = useReattachFiles();
   const isLoaded = useUploadQueueState(state => state.isLoaded);
   const uploads = sortByState(useUploadQueueState(state => state.uploads));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Asset } from '../../../../domain/schemas/assets';
 import type { PickSource } from '../../../shared/device/files';
 import { MenuSheet } from '../../../shared/ui/MenuSheet';
+import { AudienceNotice } from '../../../sync/AudienceNotice';
 import { useEnqueueUploads } from '../../transfers/hooks/useEnqueueUploads';
 import { usePickFiles } from '../../transfers/hooks/usePickFiles';
 
@@ -30,6 +31,12 @@ export function NewVersionSheet({ visible, asset, onClose }: Props): ReactNode {
     <MenuSheet
       visible={visible}
       title={t('upload.title', { name: asset.name })}
+      header={
+        <AudienceNotice
+          isNewVersion
+          folder={{ id: asset.folderId, projectId: asset.projectId }}
+        />
+      }
       onClose={onClose}
       items={[
         {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../shared/ui/Banner';
 import { isRetryable, isUnfinished } from '../../transfers/queue/upload';
 import {
-  useTransfers,
+  useUploadQueue,
   useUploadQueueState,
 } from '../../transfers/transfersContext';
 import { useVersionSession } from '../sessionContext';
@@ -15,7 +15,7 @@ const PERCENT_STEP = 5;
 /** The Player covers the upload bar, so it reports its own asset's upload. A small phone has room for one banner. */
 function UploadNotice({ assetId }: { assetId: string }): ReactNode {
   const { t } = useTranslation('versions');
-  const { uploadQueue } = useTransfers();
+  const uploadQueue = useUploadQueue();
   const isPaused = useUploadQueueState(state => state.isPaused);
   const upload = useUploadQueueState(state =>
     [...state.uploads.values()]

@@ -8,8 +8,12 @@ import { Logo } from '../Logo';
 import { Text } from '../Text';
 import { VirtualList } from '../VirtualList';
 import { GalleryCard } from './GalleryCard';
+import { resolveGalleryFolder } from './galleryFolders';
 import { GalleryHeader } from './GalleryHeader';
 import type { GalleryActions, GalleryItem, GalleryPage } from './galleryItem';
+import { GalleryPath } from './GalleryPath';
+import { GallerySubfolders } from './GallerySubfolders';
+import { GallerySummary } from './GallerySummary';
 
 // web/shareCover.css repeats these measures.
 const MAX_WIDTHS = { reel: 760, grid: 1120 };
@@ -21,14 +25,32 @@ interface Props {
   page: GalleryPage;
   items: GalleryItem[];
   actions: GalleryActions;
+  /** Null for the top. */
+  folderId: string | null;
+  onOpenFolder: (folderId: string | null) => void;
+  /** Shown below the title. */
+  intro?: ReactNode;
   /** Shown between the last card and the credit. */
   footer?: ReactNode;
 }
 
 /** A share as its recipients see it. The editor's preview draws it too. */
-export function Gallery({ page, items, actions, footer }: Props): ReactNode {
+export function Gallery({
+  page,
+  items,
+  actions,
+  folderId,
+  onOpenFolder,
+  intro,
+  footer,
+}: Props): ReactNode {
   const { t } = useTranslation('shareViewer');
   const { width, scale } = useWindowDimensions();
+  const { chain, subfolders, directItems, nestedItems } = resolveGalleryFolder(
+    page.folders,
+    items,
+    folderId,
+  );
   const layout = resolveLayout(page.layout, items.length);
   const columnGap = COLUMN_GAPS[width >= TABLET_MIN_WIDTH ? 'tablet' : 'phone'];
   const cellStyle = { paddingHorizontal: columnGap / 2 };
@@ -42,16 +64,37 @@ export function Gallery({ page, items, actions, footer }: Props): ReactNode {
 
   return (
     <VirtualList
-      key={columnCount}
-      data={items}
+      key={`${columnCount} ${chain.at(-1)?.id}`}
+      data={directItems}
       numColumns={columnCount}
       keyExtractor={item => item.asset.id}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: (width - contentWidth) / 2 }}
       ListHeaderComponent={
-        <View style={cellStyle}>
-          <GalleryHeader page={page} items={items} actions={actions} />
-        </View>
+        <>
+          <View style={cellStyle}>
+            <GalleryHeader page={page} hasItems={items.length > 0} />
+            {intro}
+            {chain.length > 0 && (
+              <GalleryPath chain={chain} onOpenFolder={onOpenFolder} />
+            )}
+            {items.length > 0 && (
+              <GallerySummary
+                page={page}
+                items={nestedItems}
+                actions={actions}
+              />
+            )}
+          </View>
+          {subfolders.length > 0 && (
+            <GallerySubfolders
+              subfolders={subfolders}
+              contentWidth={contentWidth}
+              columnGap={columnGap}
+              onOpenFolder={onOpenFolder}
+            />
+          )}
+        </>
       }
       renderItem={({ item, index }) => (
         <View style={cellStyle}>

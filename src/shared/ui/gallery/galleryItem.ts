@@ -7,7 +7,13 @@ import type { SharePage } from '../../../../domain/schemas/shares';
 
 export type GalleryPage = Pick<
   SharePage,
-  'studioName' | 'studioLogo' | 'title' | 'description' | 'layout' | 'expiresAt'
+  | 'studioName'
+  | 'studioLogo'
+  | 'title'
+  | 'description'
+  | 'layout'
+  | 'expiresAt'
+  | 'folders'
 >;
 
 export interface GalleryItem {

@@ -1,3 +1,4 @@
+import { setExcluded } from '../folderRules';
 import {
   getNewestVersion,
   isLive,
@@ -45,10 +46,14 @@ const editShare: Action = {
           'removedAssetIds',
         ])
       : 'addedAssetIds';
-    await sendWrite(admin, `PATCH /shares/${share.id}`, {
-      [change]: [asset.id],
-    });
-    CHANGES[change](share, asset);
+    const isAllowed = !share.folderVersions || asset.isInFollowedFolder;
+    const body = { [change]: [asset.id] };
+    if (await sendWrite(admin, `PATCH /shares/${share.id}`, body, isAllowed)) {
+      CHANGES[change](share, asset);
+      if (change !== 'updateToLatest') {
+        setExcluded(share, asset.versions, change === 'removedAssetIds');
+      }
+    }
     return `Share ${model.shares.indexOf(share) + 1}: ${change} ${asset.name}`;
   },
 };
@@ -70,6 +75,7 @@ const editSharedVersion: Action = {
       share.entries.get(version).isHidden = false;
     } else {
       share.entries.delete(version);
+      setExcluded(share, [version], true);
     }
     return `Share ${model.shares.indexOf(share) + 1}: ${change} v${version.number} of ${version.asset.name}`;
   },

@@ -1,4 +1,5 @@
 import { without } from 'es-toolkit';
+import { followFolder } from '../folderRules';
 import {
   changeVersions,
   getNextNumber,
@@ -48,6 +49,7 @@ const stackAssets: Action = {
         added.versions.forEach(version => moveVersion(model, version, stack)),
       );
       model.assets = without(model.assets, added);
+      followFolder(model, admin);
     }
     return `${added.name} is stacked on ${stack.name}`;
   },
@@ -73,6 +75,7 @@ const unstackVersion: Action = {
         name: reply.name,
         versions: [],
         deletion: null,
+        isInFollowedFolder: stack.isInFollowedFolder,
       };
       changeVersions(model, stack, () => moveVersion(model, version, asset));
       model.assets.push(asset);

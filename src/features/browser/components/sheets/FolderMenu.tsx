@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_SHARE_ASSETS } from '../../../../../domain/limits';
 import type { Collection } from '../../../../../domain/schemas/collections';
 import type { Folder } from '../../../../../domain/schemas/folders';
 import type { Project } from '../../../../../domain/schemas/projects';
+import { storeAssetList } from '../../../../shared/navigation/assetLists';
 import { MenuSheet, type MenuItem } from '../../../../shared/ui/MenuSheet';
+import { useShowToast } from '../../../../shared/ui/Toast';
 import type { ItemActions } from '../../../folders/hooks/useItemActions';
 import { useKeepOffline } from '../../../transfers/hooks/useKeepOffline';
 import {
@@ -41,6 +44,7 @@ export function FolderMenu({
 }: Props): ReactNode {
   const { t } = useTranslation('browser');
   const navigation = useNavigation();
+  const showToast = useShowToast();
   const sheetProps = useSheetProps('folderMenu');
   const setSelection = useBrowserState(state => state.setSelection);
   const openSheet = useBrowserState(state => state.openSheet);
@@ -66,6 +70,32 @@ export function FolderMenu({
       ],
       (collection ?? folder).name,
     );
+
+  const shareCollection = (): void => {
+    const assetIds = listShownAssetIds(arrangement);
+    if (assetIds.length > MAX_SHARE_ASSETS) {
+      const limit = MAX_SHARE_ASSETS;
+      showToast({ message: t('commands.tooMany.ShareEditor', { limit }) });
+    } else {
+      const assetListId = storeAssetList(assetIds);
+      navigation.navigate('ShareEditor', { projectId, assetListId });
+    }
+  };
+  const shareItem: MenuItem = collection
+    ? {
+        label: t('menu.shareCollection'),
+        description: t('menu.shareCollectionDescription'),
+        disabled: !hasItems || !isSettled,
+        onSelect: shareCollection,
+      }
+    : {
+        label: t('menu.shareFolder'),
+        onSelect: () =>
+          navigation.navigate('ShareEditor', {
+            projectId,
+            folderId: folder.id,
+          }),
+      };
 
   const projectItems: (MenuItem | false)[] = [
     canOrganize && {
@@ -112,6 +142,10 @@ export function FolderMenu({
           onSelect: () => setSelection([]),
         },
         { icon: 'refresh', label: t('refresh'), onSelect: onRefresh },
+        permissions.includes('manageShares') && {
+          ...shareItem,
+          icon: 'ios-share',
+        },
         offline.isRequested
           ? {
               icon: 'offline-pin',

@@ -2,11 +2,14 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS } from '../../../../shared/theme/metrics';
 import { defineStyles } from '../../../../shared/theme/theme';
-import { Icon } from '../../../../shared/ui/Icon';
 import { Text } from '../../../../shared/ui/Text';
 import { isLoaded } from '../../../../sync/loadProgress';
 import { selectFolders, selectProjectState } from '../../../../sync/selectors';
 import { useSyncState } from '../../../../sync/syncContext';
+import {
+  FolderIcon,
+  useIsFollowed,
+} from '../../../folders/components/FolderIcon';
 import { KeepMark } from '../../../transfers/components/KeepMark';
 import { selectChildCount } from '../../itemSets';
 import { useTileSettings } from '../../tileContext';
@@ -33,13 +36,14 @@ export const FolderTile = memo(function FolderTileContent({
       ? selectChildCount(state, projectId, id)
       : null,
   );
+  const isFollowed = useIsFollowed(id);
 
   const isRemoved = !folder || !folderPaths.has(folder.parentId ?? '');
   const name = isRemoved ? t('tile.removed') : folder.name;
   const isGrid = metrics.variant === 'grid';
   const icon = (
     <View style={styles.icon}>
-      <Icon name="folder" size={24} color="tint" />
+      <FolderIcon folderId={id} size={24} color="tint" />
       <KeepMark item={folder} />
     </View>
   );
@@ -54,6 +58,12 @@ export const FolderTile = memo(function FolderTileContent({
       <View style={styles.labels}>
         <ItemName name={name} size={isGrid ? 13 : 14} />
         <Text size={12} color="inkSoft" numberOfLines={1}>
+          {isFollowed && (
+            <Text size={12} weight="semibold" color="tint">
+              {t('tile.followed')}
+              {' · '}
+            </Text>
+          )}
           {count === null ? '…' : t('itemCount', { count })}
         </Text>
       </View>

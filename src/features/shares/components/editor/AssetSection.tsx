@@ -14,16 +14,16 @@ import { Button } from '../../../../shared/ui/Button';
 import { IconButton } from '../../../../shared/ui/IconButton';
 import { InlineError } from '../../../../shared/ui/InlineError';
 import { MenuSheet, type MenuItem } from '../../../../shared/ui/MenuSheet';
-import { Row } from '../../../../shared/ui/Row';
-import { RowGroup, SectionTitle } from '../../../../shared/ui/RowGroup';
+import { SectionTitle } from '../../../../shared/ui/RowGroup';
 import { SortableCard, SortableList } from '../../../../shared/ui/SortableList';
 import type { DraftAsset } from '../../hooks/useDraftAssets';
 import type { ShareFormControl } from '../../shareForm';
 import { AssetRow } from '../../../../shared/ui/AssetRow';
 import { HiddenAssetList } from '../HiddenAssetList';
 import { AssetPicker } from './AssetPicker';
+import { OutdatedRow } from './OutdatedRow';
 
-interface Props {
+export interface AssetSectionProps {
   project: Project;
   assets: DraftAsset[];
   hiddenAssets: HiddenAsset[];
@@ -37,7 +37,7 @@ export function AssetSection({
   hiddenAssets,
   control,
   scrollRef,
-}: Props): ReactNode {
+}: AssetSectionProps): ReactNode {
   const { t } = useTranslation('shares', { keyPrefix: 'assets' });
   const { field: orderField, fieldState } = useController({
     control,
@@ -55,9 +55,6 @@ export function AssetSection({
   const [isPicking, setIsPicking] = useState(false);
   const [menuAsset, setMenuAsset] = useState<DraftAsset | null>(null);
   const assetIds = assets.map(({ id }) => id);
-  const outdatedIds = assets
-    .filter(asset => !asset.isLatest)
-    .map(({ id }) => id);
 
   const updateToLatest = (ids: string[]): void =>
     updateField.onChange(union(updateField.value, ids));
@@ -133,17 +130,7 @@ export function AssetSection({
           ? t('titleWithCount', { count: assets.length })
           : t('title')}
       </SectionTitle>
-      {outdatedIds.length > 0 && (
-        <RowGroup>
-          <Row
-            icon="history"
-            color="tint"
-            label={t('updateToLatest')}
-            description={t('outdatedCount', { count: outdatedIds.length })}
-            onPress={() => updateToLatest(outdatedIds)}
-          />
-        </RowGroup>
-      )}
+      <OutdatedRow assets={assets} control={control} />
       {assets.length > 0 && (
         <SortableList
           items={visibleItems}

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -31,10 +31,11 @@ import {
 } from '../../shareForm';
 import { AccessSection } from './AccessSection';
 import { AppearanceSection } from './AppearanceSection';
-import { AssetSection } from './AssetSection';
+import { ContentSection } from './ContentSection';
 import { NoPreviewWarning } from './NoPreviewWarning';
 import { PermissionSection } from './PermissionSection';
 import { SharePreview } from './SharePreview';
+import { UploadSection } from './UploadSection';
 import { WatermarkSection } from './WatermarkSection';
 
 interface Props {
@@ -43,6 +44,7 @@ interface Props {
   /** Undefined for a new share. The form starts from its first value. */
   currentShare: ShareDetails | undefined;
   initialAssetIds: string[];
+  initialFolderId: string | undefined;
 }
 
 export function ShareEditor({
@@ -50,6 +52,7 @@ export function ShareEditor({
   project,
   currentShare,
   initialAssetIds,
+  initialFolderId,
 }: Props): ReactNode {
   const { t } = useTranslation(['shares', 'common']);
   const navigation = useNavigation();
@@ -89,12 +92,14 @@ export function ShareEditor({
   };
   const { form, submitForm, isSubmitting, submitError } = useSubmittedForm(
     createShareFormSchema(share),
-    buildFormValues(share, initialAssetIds),
+    buildFormValues(share, initialAssetIds, initialFolderId),
     saveDraft,
   );
   const { control } = form;
   const formState = useFormState({ control });
   const assets = useDraftAssets(project.id, share, control);
+  const showsAssets = useWatch({ control, name: 'content' }) !== 'none';
+  const uploadSection = <UploadSection project={project} control={control} />;
 
   // Runs after DiscardGuard has unmounted.
   useEffect(() => {
@@ -112,7 +117,7 @@ export function ShareEditor({
   const closePreview = (): void => setPreviewValues(null);
   const preview = previewValues && (
     <SharePreview
-      workspaceId={project.workspaceId}
+      project={project}
       values={previewValues}
       assets={assets}
       onClose={closePreview}
@@ -140,23 +145,31 @@ export function ShareEditor({
             label={t('editor.description')}
             placeholder={t('editor.descriptionPlaceholder')}
           />
-          <AssetSection
+          <ContentSection
             project={project}
             assets={assets}
             hiddenAssets={currentShare?.hiddenAssets ?? []}
             control={control}
             scrollRef={scrollRef}
           />
+          {!showsAssets && uploadSection}
           <AccessSection
             control={control}
             hasSavedPasscode={share?.hasPasscode ?? false}
           />
-          <WatermarkSection
-            control={control}
-            hasCleanViews={share?.watermark === false && share.viewCount > 0}
-          />
-          <PermissionSection control={control} />
-          <NoPreviewWarning control={control} assets={assets} />
+          {showsAssets && (
+            <>
+              <WatermarkSection
+                control={control}
+                hasCleanViews={
+                  share?.watermark === false && share.viewCount > 0
+                }
+              />
+              <PermissionSection control={control} />
+              <NoPreviewWarning control={control} assets={assets} />
+              {uploadSection}
+            </>
+          )}
           <AppearanceSection control={control} />
         </Animated.ScrollView>
         <FormFooter

@@ -1,16 +1,20 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { allowsDownload } from '../../../../../domain/permissions';
 import type { Asset } from '../../../../../domain/schemas/assets';
+import type { Project } from '../../../../../domain/schemas/projects';
 import {
   accentSchema,
   DEFAULT_SHARE_SETTINGS,
 } from '../../../../../domain/schemas/shares';
+import { buildShareFolders } from '../../../../../domain/shareFolders';
 import { Gallery } from '../../../../shared/ui/gallery/Gallery';
 import { GalleryTheme } from '../../../../shared/ui/gallery/GalleryTheme';
+import { SendFilesCard } from '../../../../shared/ui/gallery/SendFilesCard';
 import { Header } from '../../../../shared/ui/Header';
 import { Screen } from '../../../../shared/ui/Screen';
 import { useShowToast } from '../../../../shared/ui/Toast';
+import { useFolders } from '../../../../sync/recordHooks';
 import { useSyncState } from '../../../../sync/syncContext';
 import type { ShareFormValues } from '../../shareForm';
 
@@ -22,7 +26,7 @@ const UNREVIEWED = {
 };
 
 interface Props {
-  workspaceId: string;
+  project: Project;
   values: ShareFormValues;
   assets: Asset[];
   onClose: () => void;
@@ -30,7 +34,7 @@ interface Props {
 
 /** The recipients' gallery, drawn from the unsaved form. */
 export function SharePreview({
-  workspaceId,
+  project: { id: projectId, workspaceId },
   values,
   assets,
   onClose,
@@ -40,8 +44,14 @@ export function SharePreview({
   const workspace = useSyncState(state =>
     state.overview?.workspaces.find(({ id }) => id === workspaceId),
   );
+  const folders = useFolders(projectId);
+  const [folderId, setFolderId] = useState<string | null>(null);
   const page = {
     ...values,
+    folders:
+      values.content === 'folder' && values.folderId
+        ? buildShareFolders(values.folderId, folders, assets)
+        : [],
     studioName: workspace?.name ?? '',
     studioLogo: workspace?.logo ?? null,
     title: values.title.trim() || t('preview.untitled'),
@@ -63,6 +73,11 @@ export function SharePreview({
         <Gallery
           page={page}
           items={assets.map(asset => ({ ...UNREVIEWED, asset }))}
+          folderId={folderId}
+          onOpenFolder={setFolderId}
+          intro={
+            values.allowUpload && <SendFilesCard onPress={explainPreview} />
+          }
           actions={{
             onOpen: explainPreview,
             onComment: values.allowComments ? explainPreview : undefined,
