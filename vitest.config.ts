@@ -1,5 +1,4 @@
 import { defineConfig } from 'vitest/config';
-import { WORKER_COUNT } from './test/support/workerCount.ts';
 
 export default defineConfig({
   test: {
@@ -16,7 +15,8 @@ export default defineConfig({
       },
     ],
     experimental: { fsModuleCache: true },
-    maxWorkers: WORKER_COUNT,
+    // Each worker holds a connection pool. PostgreSQL's default limit admits four, and Playwright takes two.
+    maxWorkers: 2,
     // Importing the server takes longer than most test files run.
     isolate: false,
     unstubEnvs: true,

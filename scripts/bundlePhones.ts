@@ -1,7 +1,7 @@
 // Everything of a release phone build that needs no SDK. Output goes to dist/phones.
 import { readFileSync, rmSync, statSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import { join, relative, sep } from 'node:path';
+import { join, relative, resolve, sep } from 'node:path';
 import prettyBytes from 'pretty-bytes';
 import { checkNativeModules } from './checkNativeModules';
 import {
@@ -44,6 +44,7 @@ async function buildBundle(platform: Platform): Promise<void> {
   const bytecodePath = join(directory, 'index.hbc');
   await runReactNative('bundle', {
     platform,
+    config: resolve('scripts/metro/bundle.config.cjs'),
     dev: 'false',
     // Gradle and Xcode also leave minification to hermesc.
     minify: 'false',
@@ -67,4 +68,6 @@ async function buildBundle(platform: Platform): Promise<void> {
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 await checkNativeModules(OUTPUT_DIRECTORY);
-await Promise.all(PLATFORMS.map(buildBundle));
+for (const platform of PLATFORMS) {
+  await buildBundle(platform);
+}

@@ -1,0 +1,5 @@
+// Metro's configuration for `npm run bundle`, which builds both platforms in turn.
+module.exports = {
+  ...require('../../metro.config.cjs'),
+  transformerPath: require.resolve('./sharedTransformer.cjs'),
+};
