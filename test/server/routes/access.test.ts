@@ -3,8 +3,9 @@ import { expect, test } from 'vitest';
 import { createApi } from '../../../server/src/createApi';
 import { deleteProject } from '../../support/projectSteps';
 import { setUpTestServer } from '../../support/setUpTestServer';
+import { readDatabaseFingerprint } from './databaseFingerprint';
 import { EVERYONE, ROUTE_CASES } from './routeCases';
-import { callRoute, createScene, readDatabaseFingerprint } from './scene';
+import { callRoute, createScene } from './scene';
 
 const server = setUpTestServer({
   environment: {

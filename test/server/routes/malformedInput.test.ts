@@ -4,13 +4,9 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { MAX_JSON_BODY_BYTES } from '../../../domain/limits';
 import { setUpTestServer } from '../../support/setUpTestServer';
+import { readDatabaseFingerprint } from './databaseFingerprint';
 import { ROUTE_CASES } from './routeCases';
-import {
-  buildRoutePath,
-  callRoute,
-  createScene,
-  readDatabaseFingerprint,
-} from './scene';
+import { buildRoutePath, callRoute, createScene } from './scene';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
 const RUNS_PER_ROUTE = Number(process.env.FUZZ_RUNS ?? 15);
@@ -86,8 +82,8 @@ describe.each(casesWithInput)('%s', (route, [, buildRequest]) => {
     );
 
     if (isPlainObject(validRequest.body)) {
+      const fingerprint = await readDatabaseFingerprint(server);
       for (const text of MALFORMED_BODIES) {
-        const fingerprint = await readDatabaseFingerprint(server);
         const reply = await scene.admin.send(
           route.split(' ')[0],
           buildRoutePath(route, validRequest),

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'drizzle-orm';
 import { computeDigest } from '../../../dev/uploadFile';
 import { notifications } from '../../../server/src/features/notifications/tables';
 import { makePrivate } from '../../support/projectSteps';
@@ -179,17 +178,4 @@ export function callRoute(caller, route: string, request) {
     buildRoutePath(route, request),
     request.body,
   );
-}
-
-/** Changes whenever a row is inserted, updated or deleted. Counting failed attempts is not a change. */
-export async function readDatabaseFingerprint({ db }) {
-  const { rows: tables } = await db.execute(sql`
-    select tablename from pg_tables
-    where schemaname = 'public' and tablename not in ('rate_limits', 'sign_in_challenges')`);
-  const summaries = tables.map(
-    ({ tablename }) =>
-      sql`select concat_ws(' ', ${tablename}::text, count(*), max(xmin::text::bigint)) as summary from ${sql.identifier(tablename)}`,
-  );
-  const { rows } = await db.execute(sql.join(summaries, sql` union all `));
-  return rows.map(row => row.summary).sort();
 }
