@@ -25,10 +25,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/app/support/setUpNativeModules.ts'],
   transform: {
-    '^.+\\.(js|ts|tsx)$': [
-      'babel-jest',
-      { plugins: ['./test/app/support/dynamicImportPlugin.cjs'] },
-    ],
+    '^.+\\.(js|ts|tsx)$': '<rootDir>/test/app/support/transformer.cjs',
   },
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,

@@ -1,96 +1,19 @@
-import { createHash, randomUUID } from 'node:crypto';
-import {
-  existsSync,
-  mkdirSync,
-  readFileSync,
-  renameSync,
-  writeFileSync,
-} from 'node:fs';
-import { join, relative } from 'node:path';
-import { transformAsync, type PluginItem } from '@babel/core';
 import type { Plugin } from 'vite';
-import packageJson from '../package.json' with { type: 'json' };
+import { compileModule, OWN_SOURCE } from './compileModule.ts';
 
-const CACHE_DIRECTORY = 'node_modules/.cache/web-babel';
-const OWN_SOURCE = /^(?!.*\/node_modules\/).*\.tsx?$/;
 // These libraries ship worklets uncompiled; without the plugin their gestures fail silently.
 // Reanimated's own worklets need no compiling in a browser, where they run as plain functions.
 const WORKLET_LIBRARY =
   /node_modules\/(react-native-(gesture-handler|sortables)|@shopify\/react-native-skia\/.*\/reanimated)\/.*\.js$/;
 
-// Babel is most of a cold build, so each plugin runs only on files that it could change.
-const HOOK_OR_JSX = /\buse[A-Z(]|\/>|<\//;
-const WORKLET_TRIGGER =
-  /['"]worklet['"]|\b(useAnimated\w+|useDerivedValue|useFrameCallback|use\w+Gesture|with(Timing|Spring|Decay|Repeat|Callback)|(run|schedule|execute)On(UI|Runtime)\w*)[(<]|\bGesture\./;
-
-const TOOL_VERSIONS = [
-  packageJson.devDependencies['babel-plugin-react-compiler'],
-  packageJson.dependencies['react-native-worklets'],
-].join();
-
-function selectPlugins(code: string, filename: string): PluginItem[] {
-  const plugins: PluginItem[] = [];
-  if (OWN_SOURCE.test(filename) && HOOK_OR_JSX.test(code)) {
-    plugins.push('babel-plugin-react-compiler');
-  }
-  if (WORKLET_TRIGGER.test(code)) {
-    plugins.push([
-      'react-native-worklets/plugin',
-      { omitNativeOnlyData: true, substituteWebPlatformChecks: true },
-    ]);
-  }
-  return plugins;
-}
-
-async function compileModule(
-  code: string,
-  filename: string,
-  plugins: PluginItem[],
-): Promise<string> {
-  const result = await transformAsync(code, {
-    filename,
-    babelrc: false,
-    configFile: false,
-    browserslistConfigFile: false,
-    sourceMaps: true,
-    parserOpts: { plugins: filename.endsWith('.ts') ? [] : ['jsx'] },
-    presets: OWN_SOURCE.test(filename) ? ['@babel/preset-typescript'] : [],
-    plugins,
-  });
-  return JSON.stringify({ code: result?.code, map: result?.map });
-}
-
-/** Runs React Compiler and the worklets plugin, as Metro does, with a cache on disk. */
+/** Runs React Compiler and the worklets plugin, as Metro does. */
 export function createBabelPlugin(): Plugin {
-  mkdirSync(CACHE_DIRECTORY, { recursive: true });
   return {
     name: 'circletake-babel',
     enforce: 'pre',
     transform: {
       filter: { id: [OWN_SOURCE, WORKLET_LIBRARY] },
-      async handler(code, id) {
-        const plugins = selectPlugins(code, id);
-        if (plugins.length === 0) {
-          return null;
-        }
-        const cacheKey = [
-          TOOL_VERSIONS,
-          process.env.NODE_ENV,
-          relative('.', id),
-          code,
-        ].join('\0');
-        const cachePath = join(
-          CACHE_DIRECTORY,
-          createHash('sha1').update(cacheKey).digest('hex'),
-        );
-        if (!existsSync(cachePath)) {
-          // The rename keeps a concurrent build from reading a partial file.
-          const temporaryPath = `${cachePath}.${randomUUID()}`;
-          writeFileSync(temporaryPath, await compileModule(code, id, plugins));
-          renameSync(temporaryPath, cachePath);
-        }
-        return JSON.parse(readFileSync(cachePath, 'utf8'));
-      },
+      handler: compileModule,
     },
   };
 }

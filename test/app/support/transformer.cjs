@@ -1,0 +1,39 @@
+// babel-jest, reading React Compiler's output from the web build's cache where it is the same.
+const { Buffer } = require('node:buffer');
+const { relative } = require('node:path');
+const { createTransformer } = require('babel-jest');
+const tsx = require('tsx/cjs/api');
+
+const { compileModule, WORKLET_TRIGGER } = tsx.require(
+  '../../../scripts/compileModule.ts',
+  module.filename,
+);
+
+const APP_SOURCE = /^(src|domain)\//;
+const plugins = [require.resolve('./dynamicImportPlugin.cjs')];
+const sourceTransformer = createTransformer({ plugins });
+const compiledTransformer = createTransformer({
+  plugins: [...plugins, ['babel-plugin-react-compiler', false]],
+});
+
+function processModule(code, filename, options) {
+  // The web build compiles worklets without their native data.
+  if (!APP_SOURCE.test(relative('.', filename)) || WORKLET_TRIGGER.test(code)) {
+    return sourceTransformer.process(code, filename, options);
+  }
+  const compiled = compileModule(code, filename);
+  if (!compiled) {
+    return compiledTransformer.process(code, filename, options);
+  }
+  const map = Buffer.from(JSON.stringify(compiled.map)).toString('base64');
+  return compiledTransformer.process(
+    `${compiled.code}\n//# sourceMappingURL=data:application/json;base64,${map}`,
+    filename,
+    options,
+  );
+}
+
+module.exports = {
+  getCacheKey: sourceTransformer.getCacheKey,
+  process: processModule,
+};
