@@ -5,7 +5,7 @@ import { WORKER_COUNT } from './test/support/workerCount';
 export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: [
-    './dev/buildProcesses.ts',
+    './scripts/bundleServer.ts',
     './test/support/createTemplateDatabase.ts',
     './test/e2e/support/buildPages.ts',
   ],

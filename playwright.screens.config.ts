@@ -5,7 +5,7 @@ export default defineConfig({
   ...endToEndConfig,
   testDir: 'test/screens',
   globalSetup: [
-    './dev/buildProcesses.ts',
+    './scripts/bundleServer.ts',
     './test/support/createTemplateDatabase.ts',
     './test/screens/support/buildScreenPages.ts',
   ],

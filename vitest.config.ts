@@ -4,7 +4,7 @@ export default defineConfig({
   test: {
     include: ['test/{domain,server,sync,build,releases}/**/*.test.ts'],
     globalSetup: [
-      'dev/buildProcesses.ts',
+      'scripts/bundleServer.ts',
       'test/support/createTemplateDatabase.ts',
     ],
     tags: [

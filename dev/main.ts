@@ -4,7 +4,7 @@ import { runUntilSignal } from '../server/src/platform/processLifecycle';
 import { startServer } from '../server/src/startServer';
 import { startWorker } from '../server/src/startWorker';
 import { DEMO_PASSWORD, DEMO_USERS } from './demo/demoUsers';
-import buildProcesses from './buildProcesses';
+import bundleServer from '../scripts/bundleServer';
 import { loadDemo } from './demo/loadDemo';
 import { Mailbox } from './mailbox';
 import { createConsoleLogger } from './server/consoleLogger';
@@ -41,7 +41,7 @@ await runUntilSignal(async () => {
     mailer: mailbox,
     logger: createConsoleLogger(settings.LOG_LEVEL),
   });
-  await buildProcesses();
+  await bundleServer();
   const worker = await startWorker(services);
   if (!data.hasDemo) {
     await loadDemo(services, mailbox);

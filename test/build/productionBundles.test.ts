@@ -1,12 +1,10 @@
-import { execFile } from 'node:child_process';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join, relative } from 'node:path';
-import { promisify } from 'node:util';
+import { relative } from 'node:path';
 import type { Metafile } from 'esbuild';
 import { build, type Plugin } from 'vite';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { writeServerBundles } from '../../scripts/bundleServer';
 import { dependencies } from '../../server/package.json';
+import { listFontPackages } from '../../server/src/platform/text/fonts';
 
 // `npm run bundle` makes the same check on the phone bundles.
 const DEVELOPMENT_PATH = /^(dev|test|bench)\//;
@@ -35,29 +33,22 @@ describe('the server build', () => {
   let metafile: Metafile;
 
   beforeAll(async () => {
-    const directory = await mkdtemp(join(tmpdir(), 'circletake-build-'));
-    const metafilePath = join(directory, 'meta.json');
-    await promisify(execFile)('npm', [
-      ...['run', 'build', '--workspace', 'server', '--'],
-      ...[`--outdir=${directory}`, `--metafile=${metafilePath}`],
-    ]);
-    metafile = JSON.parse(await readFile(metafilePath, 'utf8'));
-    return () => rm(directory, { recursive: true });
+    metafile = await writeServerBundles();
   });
 
   test('holds nothing from dev/ or test/', () => {
-    const paths = Object.keys(metafile.inputs).map(path =>
-      join('server', path),
-    );
+    const paths = Object.keys(metafile.inputs);
     expect(paths).toContain('server/src/server.ts');
     expect(paths.filter(path => DEVELOPMENT_PATH.test(path))).toEqual([]);
   });
 
-  test("imports exactly the server's dependencies", () => {
+  test("uses exactly the server's dependencies", () => {
     const packageNames = Object.values(metafile.outputs)
       .flatMap(output => output.imports)
       .filter(({ external, path }) => external && !path.startsWith('node:'))
       .map(({ path }) => /^(@[^/]+\/)?[^/]+/.exec(path)[0]);
-    expect(new Set(packageNames)).toEqual(new Set(Object.keys(dependencies)));
+    expect(new Set([...packageNames, ...listFontPackages('')])).toEqual(
+      new Set(Object.keys(dependencies)),
+    );
   });
 });

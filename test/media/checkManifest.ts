@@ -2,7 +2,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
-import buildProcesses from '../../dev/buildProcesses';
+import bundleServer from '../../scripts/bundleServer';
 import { uploadFile, waitForProcessing } from '../../dev/uploadFile';
 import { getLaunchOptions } from '../support/chromium';
 import { holdEncodes } from '../support/heldEncodes';
@@ -29,7 +29,7 @@ if (!mediaDirectory) {
   process.exit(2);
 }
 
-await buildProcesses();
+await bundleServer();
 
 const recuts = await readRecuts(mediaDirectory);
 if (recuts.length > 0) {

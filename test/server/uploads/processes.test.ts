@@ -30,7 +30,6 @@ let server: Awaited<ReturnType<typeof startProductionServer>>;
 let studio: Studio;
 
 beforeAll(async () => {
-  await runCommand('npm', ['run', 'build', '--workspace', 'server']);
   server = await startProductionServer({ WORKER: 'off' });
   studio = await createStudio(server);
   return server.stop;

@@ -1,6 +1,6 @@
 // A child process of the phone tests: the real server, with one small asset of each kind.
 import { randomUUID } from 'node:crypto';
-import buildProcesses from '../../../../dev/buildProcesses';
+import bundleServer from '../../../../scripts/bundleServer';
 import { renderSound } from '../../../../dev/demo/media/renderSound';
 import { renderStill } from '../../../../dev/demo/media/renderStill';
 import { uploadFile, waitForProcessing } from '../../../../dev/uploadFile';
@@ -10,7 +10,7 @@ import { createStudio, TEST_PASSWORD } from '../../../support/studio';
 import { takeSignInMail } from '../../../support/teamSteps';
 import { startTestServer } from '../../../support/testServer';
 
-await buildProcesses();
+await bundleServer();
 const server = await startTestServer();
 process.on('disconnect', () => server.stop().then(() => process.exit()));
 const { admin, member, project, workspace } = await createStudio(server);

@@ -1,7 +1,7 @@
 // The child process of `remoteServer.ts`: the real server, and the test helpers that need its code.
 import { omit } from 'es-toolkit';
 import { ApiActor } from '../../../../dev/apiActor';
-import buildProcesses from '../../../../dev/buildProcesses';
+import bundleServer from '../../../../scripts/bundleServer';
 import { publishProgress } from '../../../../server/src/features/media/publishMedia';
 import { findActiveBuild } from '../../../../server/src/features/media/stages/runStage';
 import * as comments from '../../../support/comments';
@@ -20,7 +20,7 @@ import * as uploadSteps from '../../../support/uploadSteps';
 import * as versions from '../../../support/versions';
 import { mapActors } from './mapActors';
 
-await buildProcesses();
+await bundleServer();
 const server = await startTestServer();
 
 const HELPERS = {
