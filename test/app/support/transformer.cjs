@@ -12,9 +12,10 @@ const { compileModule, WORKLET_TRIGGER } = tsx.require(
 const APP_SOURCE = /^(src|domain)\//;
 const plugins = [require.resolve('./dynamicImportPlugin.cjs')];
 const sourceTransformer = createTransformer({ plugins });
-const compiledTransformer = createTransformer({
-  plugins: [...plugins, ['babel-plugin-react-compiler', false]],
-});
+const pluginsWithoutCompiler = [
+  ...plugins,
+  ['babel-plugin-react-compiler', false],
+];
 
 function processModule(code, filename, options) {
   // The web build compiles worklets without their native data.
@@ -22,15 +23,10 @@ function processModule(code, filename, options) {
     return sourceTransformer.process(code, filename, options);
   }
   const compiled = compileModule(code, filename);
-  if (!compiled) {
-    return compiledTransformer.process(code, filename, options);
-  }
-  const map = Buffer.from(JSON.stringify(compiled.map)).toString('base64');
-  return compiledTransformer.process(
-    `${compiled.code}\n//# sourceMappingURL=data:application/json;base64,${map}`,
-    filename,
-    options,
-  );
+  return createTransformer({
+    plugins: pluginsWithoutCompiler,
+    inputSourceMap: compiled?.map,
+  }).process(compiled?.code ?? code, filename, options);
 }
 
 module.exports = {
