@@ -1,5 +1,4 @@
 // babel-jest, reading React Compiler's output from the web build's cache where it is the same.
-const { Buffer } = require('node:buffer');
 const { relative } = require('node:path');
 const { createTransformer } = require('babel-jest');
 const tsx = require('tsx/cjs/api');
