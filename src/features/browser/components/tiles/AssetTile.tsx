@@ -113,7 +113,13 @@ export const AssetTile = memo(function AssetTileContent({
   const name = asset?.name ?? t('tile.removed');
   const Content = metrics.variant === 'grid' ? GridContent : RowContent;
   return (
-    <TileFrame type="asset" id={id} name={name} isRemoved={!asset}>
+    <TileFrame
+      type="asset"
+      id={id}
+      name={name}
+      isRemoved={!asset}
+      isSkimmed={isTargeted}
+    >
       <Content asset={asset} name={name} isSkimmed={isTargeted} />
     </TileFrame>
   );

@@ -29,6 +29,8 @@ interface Props {
   name: string;
   /** The item left the folder during multi-select, and only holds its position. */
   isRemoved: boolean;
+  /** The finger that skims a tile also presses it, which must not dim its frames. */
+  isSkimmed?: boolean;
   /** Drawn above the tile's own button, so all but controls need `pointerEvents: 'none'`. */
   children: ReactNode;
 }
@@ -39,6 +41,7 @@ export function TileFrame({
   id,
   name,
   isRemoved,
+  isSkimmed,
   children,
 }: Props): ReactNode {
   const styles = useStyles();
@@ -70,7 +73,7 @@ export function TileFrame({
         isPicture && { width },
         isGrid && !isPicture && [styles.card, { width: metrics.folderWidth }],
         isSelected && !isPicture && styles.selected,
-        isPressed && !isSelected && styles.pressed,
+        isPressed && !isSelected && !isSkimmed && styles.pressed,
         isRemoved && styles.removed,
       ]}
     >
