@@ -33,6 +33,8 @@ interface DemoAsset {
 export interface DemoProject {
   name: string;
   hasReviewer: boolean;
+  /** Only the admin sees it. */
+  isPrivate?: boolean;
   assets: DemoAsset[];
 }
 
@@ -141,6 +143,15 @@ export const DEMO_PROJECTS: DemoProject[] = [
       defineClip('Story oasis.mp4', ['lake-portrait'], { status: 'approved', rating: 5, tags: ['social'] }),
       defineStill('Feed night.jpg', 18, SQUARE, { status: 'in_progress', tags: ['social'] }),
       defineStill('Feed noon.jpg', 43, SQUARE, { status: 'needs_review', rating: 3, tags: ['social'] }),
+    ],
+  },
+  {
+    name: 'Unannounced trailer',
+    hasReviewer: false,
+    isPrivate: true,
+    assets: [
+      defineStill('Teaser poster.jpg', 48, POSTER, { status: 'in_progress', tags: ['print'], owner: 'admin' }),
+      defineStill('Opening frame.jpg', 62, PHOTO, { status: 'needs_review', rating: 4 }),
     ],
   },
 ];

@@ -40,14 +40,15 @@ async function addReviewer(team: Team, projectId: string): Promise<void> {
 /** Creates the project and its folders, and yields each asset once it is uploaded. */
 export async function* createProject(
   team: Team,
-  { name, hasReviewer, assets }: DemoProject,
+  { name, hasReviewer, isPrivate, assets }: DemoProject,
   buildFieldPatch: BuildFieldPatch,
 ): AsyncGenerator<Asset> {
   const admin = team.users.admin.actor;
-  const member = team.users.member.actor;
+  const uploader = isPrivate ? admin : team.users.member.actor;
   const project = await admin.post<Project>('/projects', {
     workspaceId: team.workspaceId,
     name,
+    isPrivate,
   });
   if (hasReviewer) {
     await addReviewer(team, project.id);
@@ -57,7 +58,7 @@ export async function* createProject(
     if (path === '.') {
       return project.rootFolderId;
     }
-    const folder = await member.post('/folders', {
+    const folder = await uploader.post('/folders', {
       parentId: await ensureFolder(posix.dirname(path)),
       name: posix.basename(path),
     });
@@ -68,10 +69,15 @@ export async function* createProject(
     const folderId = await ensureFolder(posix.dirname(path));
     let assetId: string | undefined;
     for (const source of versions) {
-      assetId = await uploadFile(member, folderId, await renderSource(source), {
-        name: posix.basename(path),
-        assetId,
-      });
+      assetId = await uploadFile(
+        uploader,
+        folderId,
+        await renderSource(source),
+        {
+          name: posix.basename(path),
+          assetId,
+        },
+      );
     }
     yield await admin.patch(`/assets/${assetId}`, {
       ...buildFieldPatch(fields),

@@ -7,16 +7,9 @@ import { ApiClient } from '../shared/api/apiClient';
 import { useSessionManager } from '../shared/api/sessionContext';
 import { getAccountScope, type Account } from '../shared/api/sessionManager';
 import type { Viewer } from '../shared/api/viewerContext';
-import { useDevice } from '../shared/device/device';
 import { HeaderNoticeContext } from '../shared/ui/Header';
-import { useAccessLoss } from '../sync/useAccessLoss';
 import { ViewerProvider } from '../sync/ViewerProvider';
-
-/** The image cache has no index by project, so losing one project clears all of it. */
-function ImageCacheInvalidator(): null {
-  useAccessLoss(useDevice().clearImageCache);
-  return null;
-}
+import { AccessLossCleaner } from './AccessLossCleaner';
 
 /** Everything that lives as long as one account is signed in. */
 export function AccountProvider({
@@ -47,7 +40,7 @@ export function AccountProvider({
       <TransfersProvider>
         <DraftProvider>
           <NotificationListener />
-          <ImageCacheInvalidator />
+          <AccessLossCleaner />
           <HeaderNoticeContext value={<ConnectionBanner />}>
             {children}
           </HeaderNoticeContext>

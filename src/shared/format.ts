@@ -1,3 +1,4 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
@@ -40,6 +41,12 @@ export function formatAge(
   return isSameDay(date, subDays(now, 1))
     ? i18n.t('time.yesterday')
     : formatDate(isoValue, now);
+}
+
+/** The time until something deleted can no longer be restored. */
+export function formatDaysLeft(purgeAt: string): string {
+  const dayCount = Math.ceil(differenceInHours(purgeAt, Date.now()) / 24);
+  return i18n.t('folders:trash.daysLeft', { count: Math.max(1, dayCount) });
 }
 
 export function formatBytes(sizeBytes: number): string {

@@ -9,7 +9,7 @@ import type {
 } from '../../domain/schemas/projects';
 import { WORKSPACE_PREFERENCE } from '../shared/preferences/preferences';
 import { usePreference } from '../shared/preferences/preferenceStore';
-import { selectProject } from './selectors';
+import { selectProject, selectProjectPeople } from './selectors';
 import { useSyncState } from './syncContext';
 
 export function useProject(projectId: string): Project | undefined {
@@ -52,14 +52,7 @@ export function useProjectFields(projectId: string): FieldDefinition[] {
 /** Everyone who can see the project. */
 export function useProjectPeople(projectId: string): Person[] {
   return useSyncState(
-    useShallow(state => {
-      const workspaceId = selectProject(state, projectId)?.workspaceId;
-      return (state.overview?.people ?? []).filter(
-        person =>
-          person.workspaceId === workspaceId &&
-          (person.role !== 'reviewer' || person.projectIds.includes(projectId)),
-      );
-    }),
+    useShallow(state => selectProjectPeople(state, projectId)),
   );
 }
 

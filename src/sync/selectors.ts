@@ -1,8 +1,13 @@
 import { compact, uniq } from 'es-toolkit';
 import { shallow } from 'zustand/shallow';
+import { hasAccessByRole } from '../../domain/permissions';
 import type { Asset } from '../../domain/schemas/assets';
 import type { Folder } from '../../domain/schemas/folders';
-import type { Project, ProjectRole } from '../../domain/schemas/projects';
+import type {
+  Person,
+  Project,
+  ProjectRole,
+} from '../../domain/schemas/projects';
 import {
   overlayAssets,
   overlayDecisions,
@@ -218,4 +223,17 @@ export function selectUnsentEditCount({
   acceptedEditIds,
 }: SyncState): number {
   return queue.length - acceptedEditIds.size;
+}
+
+export function selectProjectPeople(
+  state: SyncState,
+  projectId: string,
+): Person[] {
+  const project = selectProject(state, projectId);
+  return (state.overview?.people ?? []).filter(
+    person =>
+      person.workspaceId === project?.workspaceId &&
+      (hasAccessByRole(person.role, project) ||
+        person.projectIds.includes(projectId)),
+  );
 }

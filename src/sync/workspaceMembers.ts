@@ -4,13 +4,18 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { createListSchema, emptySchema } from '../../domain/schemas/common';
-import { memberSchema, type Member } from '../../domain/schemas/members';
+import {
+  memberSchema,
+  type Member,
+  type RemovalOptions,
+} from '../../domain/schemas/members';
+import type { ApiClient } from '../shared/api/apiClient';
 import { cacheKeys } from '../shared/api/cacheKeys';
 import { useApi } from '../shared/api/viewerContext';
 import { usePendingChanges } from '../shared/hooks/usePendingChanges';
 import { useLiveInvalidation } from './useLiveInvalidation';
 
-// Members and Project settings both show a workspace's members and change reviewers' projects.
+// Members and Project settings both show a workspace's members and change their projects.
 
 const memberListSchema = createListSchema(memberSchema);
 const MEMBER_MESSAGE_TYPES = ['overview.changed'] as const;
@@ -45,38 +50,45 @@ interface AccessChange {
   hasAccess: boolean;
 }
 
-interface ReviewerAccess {
+export async function sendAccessChange(
+  api: ApiClient,
+  { memberId, projectId, hasAccess }: AccessChange,
+  params?: RemovalOptions,
+): Promise<void> {
+  await api.request(
+    hasAccess ? 'PUT' : 'DELETE',
+    `/projects/${projectId}/reviewers/${memberId}`,
+    emptySchema,
+    { params },
+  );
+}
+
+interface MemberAccess {
   /** Includes the changes that are still being saved. */
-  hasProjectAccess: (reviewer: Member, projectId: string) => boolean;
+  hasProjectAccess: (member: Member, projectId: string) => boolean;
   setProjectAccess: (change: AccessChange) => void;
 }
 
-export function useReviewerAccess(
+export function useMemberAccess(
   onFailure: (failure: { message: string }) => void,
-): ReviewerAccess {
+): MemberAccess {
   const api = useApi();
   const refreshMembers = useRefreshMembers();
   const { pendingChanges, submitChange } = usePendingChanges(
-    async ({ memberId, projectId, hasAccess }: AccessChange) => {
-      await api.request(
-        hasAccess ? 'PUT' : 'DELETE',
-        `/projects/${projectId}/reviewers/${memberId}`,
-        emptySchema,
-      );
+    async (change: AccessChange) => {
+      await sendAccessChange(api, change);
       await refreshMembers();
     },
     onFailure,
   );
 
   return {
-    hasProjectAccess: (reviewer, projectId) => {
+    hasProjectAccess: (member, projectId) => {
       const changes = pendingChanges.filter(
         change =>
-          change.memberId === reviewer.id && change.projectId === projectId,
+          change.memberId === member.id && change.projectId === projectId,
       );
-      return (
-        changes.at(-1)?.hasAccess ?? reviewer.projectIds.includes(projectId)
-      );
+      return changes.at(-1)?.hasAccess ?? member.projectIds.includes(projectId);
     },
     setProjectAccess: submitChange,
   };

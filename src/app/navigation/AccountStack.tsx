@@ -6,7 +6,9 @@ import { FieldsScreen } from '../../features/fields/screens/FieldsScreen';
 import { TrashScreen } from '../../features/folders/screens/TrashScreen';
 import { MembersScreen } from '../../features/members/screens/MembersScreen';
 import { NotificationSettingsScreen } from '../../features/notifications/screens/NotificationSettingsScreen';
+import { ProjectActivityScreen } from '../../features/projects/screens/ProjectActivityScreen';
 import { ProjectSettingsScreen } from '../../features/projects/screens/ProjectSettingsScreen';
+import { StorageScreen } from '../../features/projects/screens/StorageScreen';
 import { ApiKeysScreen } from '../../features/scripting/screens/ApiKeysScreen';
 import { WebhookScreen } from '../../features/scripting/screens/WebhookScreen';
 import { WebhooksScreen } from '../../features/scripting/screens/WebhooksScreen';
@@ -33,6 +35,8 @@ export function AccountStack(): ReactNode {
       <Stack.Screen name="OfflineStorage" component={OfflineStorageScreen} />
       <Stack.Screen name="Trash" component={TrashScreen} />
       <Stack.Screen name="ProjectSettings" component={ProjectSettingsScreen} />
+      <Stack.Screen name="ProjectActivity" component={ProjectActivityScreen} />
+      <Stack.Screen name="Storage" component={StorageScreen} />
       <Stack.Screen name="Fields" component={FieldsScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />
       <Stack.Screen

@@ -27,6 +27,8 @@ const accountPaths: PathConfig<AccountStackParams> = {
     Player: 'projects/:projectId/assets/:assetId',
     Trash: 'projects/:projectId/trash',
     ProjectSettings: 'projects/:projectId/settings',
+    ProjectActivity: 'projects/:projectId/activity',
+    Storage: 'workspaces/:workspaceId/storage',
     ShareEditor: 'projects/:projectId/share',
     ShareDetails: 'shares/:shareId',
     ApprovalEditor: 'projects/:projectId/request-approval',

@@ -6,7 +6,7 @@ export const members = {
     admin:
       'Manages projects, members, fields and shares, and can delete anything.',
     member:
-      'Sees every project. Uploads, organises, comments and edits fields.',
+      'Sees all but private projects. Uploads, organises, comments and edits fields.',
     reviewer: 'Sees only the projects you choose. Comments and approves.',
   },
   groups: { team: 'Team', reviewers: 'Reviewers', invited: 'Invited' },
@@ -18,6 +18,9 @@ export const members = {
   projectCount_one: '1 project',
   projectCount_other: '{{count, number}} projects',
   projects: 'Projects',
+  privateProjects: 'Private projects',
+  hasProjectLinks:
+    "They have live links in that project. Remove them in the project's settings, where you can revoke the links too.",
   noProjects:
     'There are no projects yet. You can add reviewers to a project in its settings.',
   adminsOnlyTitle: 'Only admins can manage members',

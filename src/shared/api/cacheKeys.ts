@@ -1,6 +1,7 @@
 /** The root of each React Query key. A query appends its parameters: `[...cacheKeys.trash, id]`. */
 export const cacheKeys = {
   account: ['account'],
+  activity: ['activity'],
   annotations: ['annotations'],
   apiKeys: ['apiKeys'],
   approvals: ['approvals'],
@@ -11,9 +12,11 @@ export const cacheKeys = {
   mediaJson: ['mediaJson'],
   members: ['members'],
   notificationPreferences: ['notificationPreferences'],
+  purgeImpact: ['purgeImpact'],
   search: ['search'],
   sharedLink: ['sharedLink'],
   shares: ['shares'],
+  storage: ['storage'],
   streamAdmission: ['streamAdmission'],
   trash: ['trash'],
   viewedVersions: ['viewedVersions'],

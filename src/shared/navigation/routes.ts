@@ -29,6 +29,8 @@ export type AccountStackParams = {
   OfflineStorage: undefined;
   Trash: { projectId: string };
   ProjectSettings: { projectId: string };
+  ProjectActivity: { projectId: string };
+  Storage: { workspaceId: string };
   Fields: { workspaceId: string };
   ApiKeys: { workspaceId: string };
   Webhooks: { workspaceId: string };

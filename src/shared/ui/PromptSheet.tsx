@@ -17,6 +17,8 @@ interface FormProps {
   inputProps?: Partial<TextFieldProps>;
   /** Its result shows while typing, and does not prevent submitting. */
   getWarning?: (text: string) => string | undefined;
+  /** Shown between the field and the button. */
+  options?: ReactNode;
 }
 
 interface Props<Value> extends FormProps {
@@ -45,6 +47,7 @@ export function PromptForm({
   initialText = '',
   inputProps,
   getWarning,
+  options,
   submission,
 }: FormProps & {
   submission: UseMutationResult<unknown, Error, string>;
@@ -76,6 +79,7 @@ export function PromptForm({
           {warning}
         </Text>
       )}
+      {options}
       <Button
         label={submitLabel}
         busy={submission.isPending}

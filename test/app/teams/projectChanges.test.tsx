@@ -75,7 +75,7 @@ beforeEach(async () => {
   device = createTestDevice({
     setUploadActivity: jest.fn(),
     mediaStore: { listMedia: async () => [] },
-    notifier: { onPress: () => () => {} },
+    notifier: { onPress: () => () => {}, clearNotifications: jest.fn() },
   });
   await renderInShell(
     <NavigationContainer>

@@ -17,8 +17,9 @@ import {
 import { runQueuedJobs } from '../../support/runQueuedJobs';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import { seedAsset } from '../../support/studio';
+import { setStatus } from '../../support/teamSteps';
 import { downloadOriginal } from '../../support/uploadSteps';
-import { uploadNamedFile } from '../../support/versions';
+import { seedVersion, uploadNamedFile } from '../../support/versions';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
 const studio = setUpStudio(server);
@@ -46,6 +47,12 @@ const listTrashNames = async () =>
   (await createItemClient(studio).listTrash()).items.map(({ name }) => name);
 const postToTrash = (action: string, body: object) =>
   studio.admin.post(`/projects/${studio.project.id}/trash/${action}`, body);
+
+async function purgeVersion({ versionId }: { versionId: string }) {
+  await studio.admin.delete(`/versions/${versionId}`);
+  const { items } = await createItemClient(studio).listTrash();
+  await postToTrash('purge', { deletionIds: [items[0].id] });
+}
 
 describe('deleting for good', () => {
   test('frees the space, in an archived project too', async () => {
@@ -83,13 +90,21 @@ describe('deleting for good', () => {
     const attachment = await uploadAttachment(studio.admin, first);
     await postComment(studio.admin, first, { attachments: [attachment] });
     await uploadNamedFile(studio, 'Hero 2.bin', first);
-    await studio.admin.delete(`/versions/${first.versionId}`);
-    const { items } = await createItemClient(studio).listTrash();
-    await postToTrash('purge', { throughDeletionId: items[0].id });
+    await purgeVersion(first);
     await runPurgeJobs(studio);
     expect(
       await server.db.$count(attachments, eq(attachments.key, attachment.key)),
     ).toBe(0);
+  });
+
+  test('a version stays deleted in the Inbox', async () => {
+    const asset = await seedAsset(studio);
+    await setStatus(studio.member, asset.id, 'approved');
+    await runQueuedJobs(server, 'deliver_activities');
+    await seedVersion(studio, asset);
+    await purgeVersion(asset);
+    const { items } = await studio.admin.get('/notifications');
+    expect(items).toMatchObject([{ deletedTarget: 'version', verdict: null }]);
   });
 
   test('a folder takes what was deleted from it earlier, as its preview says', async () => {

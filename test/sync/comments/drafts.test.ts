@@ -84,6 +84,29 @@ test('a refused reply restores with the audience of its thread', () => {
   expect(restoreDraft(edit)).toMatchObject({ audience: 'team', replyTo: null });
 });
 
+test("a lost project's drafts and their files are discarded, and no others", async () => {
+  const records = createMemoryRecordStore();
+  const earlierRun = new DraftStore(records, 'jo');
+  for (const projectId of ['lost', 'kept']) {
+    earlierRun.saveDraft(projectId, {
+      ...DRAFT,
+      projectId,
+      files: [{ name: projectId }],
+    });
+  }
+  const releasedFiles = [];
+  await new DraftStore(records, 'jo').discardProjectDrafts(
+    ['lost'],
+    async file => {
+      releasedFiles.push(file);
+    },
+  );
+  expect(await records.readScope('jo/commentDrafts')).toMatchObject([
+    { key: 'kept' },
+  ]);
+  expect(releasedFiles).toEqual([{ name: 'lost' }]);
+});
+
 test('an edit stored in format 1 keeps its picked people', async () => {
   const records = createMemoryRecordStore();
   const stored = { pickedUserIds: ['sam'], edit: { text: '@Sam' } };

@@ -1,6 +1,7 @@
 import { isEqual, omit } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { coalesceByKey } from '../../../../domain/coalesce';
+import type { LocalFile } from '../../../shared/device/files';
 import type { RecordStore } from '../../../shared/device/recordStore';
 import {
   defineStoredFormat,
@@ -58,11 +59,27 @@ export class DraftStore {
     this.saveDraft(fromVersionId, EMPTY_DRAFT);
   }
 
+  async discardProjectDrafts(
+    projectIds: string[],
+    releaseFile: (file: LocalFile) => Promise<void>,
+  ): Promise<void> {
+    await this.loadDrafts();
+    const entries = Object.entries(this.store.getState()).filter(
+      ([, { projectId }]) => projectId && projectIds.includes(projectId),
+    );
+    entries.forEach(([versionId]) => this.saveDraft(versionId, EMPTY_DRAFT));
+    await Promise.all(
+      entries
+        .flatMap(([, draft]) => draft.files)
+        .map(file => releaseFile(file)),
+    );
+  }
+
   private readonly persistDraft = coalesceByKey((versionId: string) => {
     const draft = this.getDraft(versionId);
     return this.records.writeBatch(
       this.scope,
-      isEqual(omit(draft, ['assetId']), EMPTY_DRAFT)
+      isEqual(omit(draft, ['assetId', 'projectId']), EMPTY_DRAFT)
         ? { remove: [versionId] }
         : {
             put: [

@@ -21,6 +21,8 @@ export type ReplyTarget = ThreadAudience & {
 export interface Draft extends ThreadAudience, InputText {
   /** Finds the draft when its version is not on screen, or is gone. */
   assetId?: string;
+  /** Finds the draft when the viewer loses the project. */
+  projectId?: string;
   files: LocalFile[];
   /** The anchor toggle of video, audio and documents. */
   isTimed: boolean;

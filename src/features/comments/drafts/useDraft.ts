@@ -19,7 +19,7 @@ interface DraftAccess {
 
 /** Reads and writes the draft without rendering when it changes. */
 export function useDraftAccess(): DraftAccess {
-  const { assetId, versionId = '' } = useCommentSession();
+  const { projectId, assetId, versionId = '' } = useCommentSession();
   const drafts = useDraftStore();
   return {
     getDraft: () => drafts.getDraft(versionId),
@@ -27,6 +27,7 @@ export function useDraftAccess(): DraftAccess {
       drafts.saveDraft(versionId, {
         ...reduceDraft(drafts.getDraft(versionId), action),
         assetId,
+        projectId,
       }),
   };
 }

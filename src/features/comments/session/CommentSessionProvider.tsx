@@ -37,6 +37,7 @@ export function CommentSessionProvider({
   initialCommentId,
   children,
 }: Props): ReactNode {
+  const projectId = asset?.projectId;
   const assetId = asset?.id;
   const versionId = version?.versionId;
   const [drawingEditor] = useState(() => new DrawingEditor());
@@ -48,7 +49,7 @@ export function CommentSessionProvider({
     const { chosenCrop } = session.store.getState();
     setSession({ versionId, store: createSessionStore(chosenCrop) });
   }
-  const comments = useAssetComments(asset?.projectId ?? '', assetId ?? '');
+  const comments = useAssetComments(projectId ?? '', assetId ?? '');
   const { sections, earlierComments } = useEarlierNotes(
     asset,
     version,
@@ -62,7 +63,14 @@ export function CommentSessionProvider({
 
   return (
     <CommentSessionContext
-      value={{ ...session, assetId, playhead, paging, drawingEditor }}
+      value={{
+        ...session,
+        projectId,
+        assetId,
+        playhead,
+        paging,
+        drawingEditor,
+      }}
     >
       <CommentTargetContext
         value={asset && version ? { asset, version } : null}

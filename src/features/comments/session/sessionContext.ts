@@ -71,6 +71,7 @@ export function createSessionStore(
 }
 
 interface CommentSession {
+  projectId: string | undefined;
   assetId: string | undefined;
   versionId: string | undefined;
   playhead: Playhead | null;

@@ -10,11 +10,18 @@ interface RecentTags {
   rememberTags: (tags: readonly string[]) => void;
 }
 
+export function getRecentTagsKey(
+  storageScope: string,
+  projectId: string,
+): string {
+  return `${storageScope}/recentTags/${projectId}`;
+}
+
 /** The tags that the viewer last added in a project on this device, newest first. */
 export function useRecentTags(projectId: string): RecentTags {
   const { storageScope } = useViewer();
   const [recentTags, setRecentTags] = usePreference({
-    key: `${storageScope}/recentTags/${projectId}`,
+    key: getRecentTagsKey(storageScope, projectId),
     schema: recentTagsSchema,
   });
   return {

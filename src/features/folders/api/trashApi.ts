@@ -11,6 +11,13 @@ import {
   type ShareImpact,
   type TrashPage,
 } from '../../../../domain/schemas/items';
+import {
+  purgeImpactSchema,
+  purgeResultSchema,
+  type PurgeImpact,
+  type PurgeRequest,
+  type PurgeResult,
+} from '../../../../domain/schemas/storage';
 import type { ApiClient } from '../../../shared/api/apiClient';
 import { toRefs } from './itemApi';
 import { sendInBatches } from './sendInBatches';
@@ -98,4 +105,30 @@ export async function fetchRestorableDeletions(
     cursor = page.nextCursor;
   } while (cursor !== null);
   return pages.flatMap(page => page.items).filter(item => item.canRestore);
+}
+
+export function fetchPurgeImpact(
+  api: ApiClient,
+  projectId: string,
+  body: PurgeRequest,
+): Promise<PurgeImpact> {
+  return api.request(
+    'POST',
+    `/projects/${projectId}/trash/purge-preview`,
+    purgeImpactSchema,
+    { body },
+  );
+}
+
+export function requestPurge(
+  api: ApiClient,
+  projectId: string,
+  body: PurgeRequest,
+): Promise<PurgeResult> {
+  return api.request(
+    'POST',
+    `/projects/${projectId}/trash/purge`,
+    purgeResultSchema,
+    { body },
+  );
 }

@@ -8,6 +8,7 @@ import { Sheet } from '../../../shared/ui/Sheet';
 import { Text } from '../../../shared/ui/Text';
 import { VirtualList } from '../../../shared/ui/VirtualList';
 import { AudienceNotice } from '../../../sync/AudienceNotice';
+import { useProject } from '../../../sync/overviewHooks';
 import { useSync } from '../../../sync/syncContext';
 import { requestNewFolder } from '../api/itemApi';
 import { formatSubject } from '../bulkReport';
@@ -43,6 +44,8 @@ export function FolderPicker({
   const { action, items } = input;
   const isAlreadyThere =
     action === 'move' && selectedNode?.id === currentFolderId;
+  const source = useProject(input.projectId);
+  const destination = useProject(selectedNode?.projectId ?? input.projectId);
   const firstRowIndex =
     nodes.findIndex(node => node === selectedNode) - LEADING_ROW_COUNT;
 
@@ -82,6 +85,17 @@ export function FolderPicker({
             })
           : t('picker.noDestination')}
       </Text>
+      {source?.isPrivate && destination && destination !== source && (
+        <Text
+          role="alert"
+          size={13}
+          weight="medium"
+          color="needsReview"
+          centered
+        >
+          {t('picker.leavesPrivate', { name: destination.name })}
+        </Text>
+      )}
     </>
   );
   const footer = (

@@ -15,9 +15,10 @@ import { TRASH_THUMBNAIL_SIZE, TrashRow } from './TrashRow';
 interface Props {
   query: UseInfiniteQueryResult<Deletion[]>;
   selection: TrashSelection;
+  canPurge: boolean;
 }
 
-export function TrashList({ query, selection }: Props): ReactNode {
+export function TrashList({ query, selection, canPurge }: Props): ReactNode {
   const { t } = useTranslation('folders');
   const goBack = useGoBack();
   return (
@@ -36,6 +37,7 @@ export function TrashList({ query, selection }: Props): ReactNode {
       renderItem={({ item }) => (
         <TrashRow
           deletion={item}
+          canPurge={canPurge}
           isSelected={selection.selectedIds?.includes(item.id)}
           isRestoring={selection.restoringIds.includes(item.id)}
           onToggle={() => selection.toggleDeletion(item.id)}

@@ -1,9 +1,9 @@
 import { compact } from 'es-toolkit';
-import { differenceInHours } from 'date-fns/differenceInHours';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { Deletion } from '../../../../domain/schemas/items';
+import { formatDaysLeft } from '../../../shared/format';
 import { SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
 import { Button } from '../../../shared/ui/Button';
@@ -19,18 +19,16 @@ interface Props {
   /** Undefined outside multi-select. */
   isSelected: boolean | undefined;
   isRestoring: boolean;
+  canPurge: boolean;
   onToggle: () => void;
   onRestore: () => void;
-}
-
-function countDaysUntil(timestamp: string): number {
-  return Math.max(1, Math.ceil(differenceInHours(timestamp, Date.now()) / 24));
 }
 
 export function TrashRow({
   deletion,
   isSelected,
   isRestoring,
+  canPurge,
   onToggle,
   onRestore,
 }: Props): ReactNode {
@@ -38,17 +36,15 @@ export function TrashRow({
   const { t } = useTranslation('folders');
   const { kind, version, canRestore } = deletion;
   const name = formatDeletionName(deletion);
-  const isCheckbox = isSelected !== undefined && canRestore;
+  const canSelect = canRestore || canPurge;
+  const isCheckbox = isSelected !== undefined && canSelect;
   const detailLines: (string | false | null)[][] = [
     [
       kind === 'folder' && t('items', { count: deletion.descendantCount }),
       version && t('trash.comments', { count: version.commentCount }),
       t('trash.origin', { folderName: deletion.parentName }),
     ],
-    [
-      deletion.deletedByName,
-      t('trash.daysLeft', { count: countDaysUntil(deletion.purgeAt) }),
-    ],
+    [deletion.deletedByName, formatDaysLeft(deletion.purgeAt)],
   ];
   return (
     <View style={[styles.row, isSelected && styles.selected]}>
@@ -56,7 +52,7 @@ export function TrashRow({
         role={isCheckbox ? 'checkbox' : undefined}
         aria-label={isCheckbox ? name : undefined}
         aria-checked={isCheckbox ? isSelected : undefined}
-        disabled={!canRestore}
+        disabled={!canSelect}
         onPress={isCheckbox ? onToggle : undefined}
         onLongPress={onToggle}
         style={styles.entry}

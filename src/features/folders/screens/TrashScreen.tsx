@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { PurgeRequest } from '../../../../domain/schemas/storage';
+import { useDialog } from '../../../shared/hooks/useDialog';
 import { useHardwareBack } from '../../../shared/hooks/useHardwareBack';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useGoBack } from '../../../shared/navigation/useGoBack';
@@ -11,8 +13,10 @@ import { useAbsorbSecondTap } from '../../../shared/ui/DoubleTapGuard';
 import { Header } from '../../../shared/ui/Header';
 import { Screen } from '../../../shared/ui/Screen';
 import { useProject } from '../../../sync/overviewHooks';
+import { formatDeletionName, formatSubject } from '../bulkReport';
 import { RestoreAllButton } from '../components/RestoreAllButton';
 import { TrashList } from '../components/TrashList';
+import { TrashPurgeSheet } from '../components/TrashPurgeSheet';
 import { useTrash } from '../hooks/useTrash';
 import { useTrashSelection } from '../hooks/useTrashSelection';
 
@@ -33,6 +37,31 @@ export function TrashScreen({ route }: ScreenProps<'Trash'>): ReactNode {
   useHardwareBack(isSelecting, () => setSelectedIds(null));
   useAbsorbSecondTap(isSelecting);
 
+  const purgeDialog = useDialog(TrashPurgeSheet);
+  const [newestDeletion] = deletions;
+  const canPurge =
+    newestDeletion !== undefined &&
+    Boolean(project?.permissions.includes('manageProject'));
+  const confirmPurge = (title: string, request: PurgeRequest): void => {
+    purgeDialog.open({
+      projectId,
+      title,
+      request,
+      onPurged: () => {
+        setSelectedIds(null);
+        return query.refetch();
+      },
+    });
+  };
+  const purgeSelection = (): void => {
+    const subject = formatSubject(
+      selected.map(deletion => ({ name: formatDeletionName(deletion) })),
+    );
+    confirmPurge(t('purge.title', { subject }), {
+      deletionIds: selected.map(({ id }) => id),
+    });
+  };
+
   return (
     <Screen>
       {isSelecting ? (
@@ -52,7 +81,7 @@ export function TrashScreen({ route }: ScreenProps<'Trash'>): ReactNode {
           subtitle={project?.name}
           onBack={goBack}
           trailing={
-            canRestoreSome && (
+            (canRestoreSome || canPurge) && (
               <Button
                 variant="plain"
                 label={t('trash.select')}
@@ -63,27 +92,54 @@ export function TrashScreen({ route }: ScreenProps<'Trash'>): ReactNode {
         />
       )}
       <View style={styles.column}>
-        <TrashList query={query} selection={selection} />
+        <TrashList query={query} selection={selection} canPurge={canPurge} />
       </View>
-      {canRestoreSome && (
+      {(canRestoreSome || canPurge) && (
         <View style={styles.footer}>
           <View style={styles.footerContent}>
-            {isSelecting ? (
-              <Button
-                label={t('trash.restore')}
-                disabled={selected.length === 0}
-                busy={selection.restoringIds.length > 0}
-                onPress={() => restoreDeletions(selected)}
-              />
-            ) : (
-              <RestoreAllButton
-                projectId={projectId}
-                onRestore={restoreDeletions}
-              />
+            {canPurge && (
+              <View style={styles.action}>
+                {isSelecting ? (
+                  <Button
+                    variant="outlined"
+                    label={t('purge.action')}
+                    disabled={selected.length === 0}
+                    onPress={purgeSelection}
+                  />
+                ) : (
+                  <Button
+                    variant="outlined"
+                    label={t('purge.empty')}
+                    onPress={() =>
+                      confirmPurge(t('purge.emptyTitle'), {
+                        throughDeletionId: newestDeletion.id,
+                      })
+                    }
+                  />
+                )}
+              </View>
+            )}
+            {canRestoreSome && (
+              <View style={styles.action}>
+                {isSelecting ? (
+                  <Button
+                    label={t('trash.restore')}
+                    disabled={selected.length === 0}
+                    busy={selection.restoringIds.length > 0}
+                    onPress={() => restoreDeletions(selected)}
+                  />
+                ) : (
+                  <RestoreAllButton
+                    projectId={projectId}
+                    onRestore={restoreDeletions}
+                  />
+                )}
+              </View>
             )}
           </View>
         </View>
       )}
+      {purgeDialog.element}
     </Screen>
   );
 }
@@ -99,5 +155,8 @@ const useStyles = defineStyles(colors => ({
     ...LIST_COLUMN,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
+    flexDirection: 'row',
+    gap: SPACE.sm,
   },
+  action: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -12,7 +12,10 @@ import { toRequestError } from '../../../shared/api/requestError';
 import { useViewer } from '../../../shared/api/viewerContext';
 import { useDevice } from '../../../shared/device/device';
 import { usePendingChanges } from '../../../shared/hooks/usePendingChanges';
-import { fetchLiveShareSummary } from '../../../shared/liveShares/liveSharesApi';
+import {
+  fetchLiveShareSummary,
+  hasLiveShares,
+} from '../../../shared/liveShares/liveSharesApi';
 import { SPACE } from '../../../shared/theme/metrics';
 import { InlineError } from '../../../shared/ui/InlineError';
 import { Row } from '../../../shared/ui/Row';
@@ -21,7 +24,7 @@ import { Text } from '../../../shared/ui/Text';
 import { useShowToast } from '../../../shared/ui/Toast';
 import {
   useRefreshMembers,
-  useReviewerAccess,
+  useMemberAccess,
 } from '../../../sync/workspaceMembers';
 import { changeMemberRole, resendInvitation } from '../api/membersApi';
 import { ProjectSwitches } from './ProjectSwitches';
@@ -52,7 +55,7 @@ export function MemberDetails({
   const showToast = useShowToast();
   const refreshMembers = useRefreshMembers();
   const [failure, setFailure] = useState<{ message: string } | null>(null);
-  const { hasProjectAccess, setProjectAccess } = useReviewerAccess(setFailure);
+  const { hasProjectAccess, setProjectAccess } = useMemberAccess(setFailure);
   const needsShareQuestion = async (
     newRole: WorkspaceRole,
   ): Promise<boolean> => {
@@ -83,9 +86,17 @@ export function MemberDetails({
       roleChanges.submitChange(newRole);
     }
   };
-  const selectProject = (projectId: string, hasAccess: boolean): void => {
+  const selectProject = async (
+    projectId: string,
+    hasAccess: boolean,
+  ): Promise<void> => {
     setFailure(null);
-    setProjectAccess({ memberId: member.id, projectId, hasAccess });
+    // Project settings asks what should happen to the links.
+    if (!hasAccess && (await hasLiveShares(api, member, projectId))) {
+      setFailure({ message: t('hasProjectLinks') });
+    } else {
+      setProjectAccess({ memberId: member.id, projectId, hasAccess });
+    }
   };
   const closeWithToast = (message: string): void => {
     onClose();
@@ -116,11 +127,16 @@ export function MemberDetails({
       )}
       <InlineError message={failure?.message} />
       <RolePicker value={role} onChange={selectRole} />
-      {role === 'reviewer' && (
+      {role !== 'admin' && (
         <ProjectSwitches
+          privateOnly={role === 'member'}
           workspaceId={member.workspaceId}
           isSelected={projectId => hasProjectAccess(member, projectId)}
-          onChange={selectProject}
+          onChange={(projectId, hasAccess) =>
+            selectProject(projectId, hasAccess).catch(error =>
+              setFailure(toRequestError(error)),
+            )
+          }
         />
       )}
       <RowGroup>

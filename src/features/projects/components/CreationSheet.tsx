@@ -10,6 +10,7 @@ interface Props {
   title: string;
   label: string;
   getWarning?: NameWarningLookup;
+  options?: ReactNode;
   /** `id` stays the same until the sheet closes, so a retry after a lost reply creates nothing twice. */
   onCreate: (record: { id: string; name: string }) => Promise<void>;
   onClose: () => void;

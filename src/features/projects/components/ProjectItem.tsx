@@ -40,8 +40,16 @@ export function ProjectItem({ project, layout, onOpen }: Props): ReactNode {
           {t('assetCount', { count: project.assetCount })} ·{' '}
           {formatAge(project.updatedAt, 'long', now)}
         </Text>
+        {project.isPrivate && (
+          <View style={styles.iconLine}>
+            <Icon name="lock-outline" size={14} color="inkSoft" />
+            <Text size={12} weight="semibold" color="inkSoft">
+              {t('private')}
+            </Text>
+          </View>
+        )}
         {project.needsReviewCount > 0 && !project.archived && (
-          <View style={styles.needsReview}>
+          <View style={styles.iconLine}>
             <Icon name="visibility" size={14} color="needsReview" />
             <Text size={12} weight="semibold" color="needsReview">
               {t('needsReviewCount', { count: project.needsReviewCount })}
@@ -68,5 +76,5 @@ const useStyles = defineStyles(colors => ({
   cardThumbnail: { aspectRatio: 16 / 9, borderRadius: RADIUS.md },
   details: { gap: 2 },
   rowDetails: { flex: 1 },
-  needsReview: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  iconLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 }));

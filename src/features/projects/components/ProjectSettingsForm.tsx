@@ -2,24 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { projectNameSchema } from '../../../../domain/names';
-import type {
-  Project,
-  UpdateProjectRequest,
-} from '../../../../domain/schemas/projects';
-import { useApi } from '../../../shared/api/viewerContext';
+import type { Project } from '../../../../domain/schemas/projects';
+import { useDialog } from '../../../shared/hooks/useDialog';
 import { usePendingChanges } from '../../../shared/hooks/usePendingChanges';
 import { Banner } from '../../../shared/ui/Banner';
-import { ConfirmSheet } from '../../../shared/ui/ConfirmSheet';
 import { PromptSheet } from '../../../shared/ui/PromptSheet';
 import { Row } from '../../../shared/ui/Row';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { ScrollBody } from '../../../shared/ui/ScrollBody';
 import { useShowToast } from '../../../shared/ui/Toast';
 import { ToggleRow } from '../../../shared/ui/Toggle';
-import { useSync } from '../../../sync/syncContext';
-import { updateProject } from '../api/projectsApi';
 import { useProjectNameWarning } from '../hooks/useProjectNameWarning';
-import { ProjectReviewers } from './ProjectReviewers';
+import { useSaveProject } from '../hooks/useSaveProject';
+import { ArchiveSheet } from './settings/ArchiveSheet';
+import { DeleteProjectSheet } from './settings/DeleteProjectSheet';
+import { PrivacySheet } from './settings/PrivacySheet';
+import { ProjectPeople } from './settings/ProjectPeople';
 
 const SWITCH_NAMES = [
   'membersCanShare',
@@ -34,17 +32,14 @@ export function ProjectSettingsForm({
   savedProject: Project;
 }): ReactNode {
   const { t } = useTranslation(['projects', 'common']);
-  const api = useApi();
-  const sync = useSync();
   const navigation = useNavigation();
   const getNameWarning = useProjectNameWarning(savedProject.workspaceId);
-  const [openSheet, setOpenSheet] = useState<'rename' | 'archive' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [isRenaming, setIsRenaming] = useState(false);
+  const privacyDialog = useDialog(PrivacySheet);
+  const archiveDialog = useDialog(ArchiveSheet);
+  const deletionDialog = useDialog(DeleteProjectSheet);
 
-  const saveChange = async (change: UpdateProjectRequest): Promise<void> => {
-    await updateProject(api, savedProject.id, change);
-    await sync.refreshOverview();
-  };
+  const saveChange = useSaveProject(savedProject.id);
   const { pendingChanges, submitChange } = usePendingChanges(
     saveChange,
     useShowToast(),
@@ -67,7 +62,16 @@ export function ProjectSettingsForm({
             icon="edit-outline"
             label={t('common:name')}
             value={project.name}
-            onPress={() => setOpenSheet('rename')}
+            onPress={() => setIsRenaming(true)}
+          />
+          <Row
+            chevron
+            icon="history"
+            label={t('activity.title')}
+            description={t('activity.description')}
+            onPress={() =>
+              navigation.navigate('ProjectActivity', { projectId: project.id })
+            }
           />
           <Row
             chevron
@@ -79,6 +83,18 @@ export function ProjectSettingsForm({
             }
           />
         </RowGroup>
+        <RowGroup>
+          <ToggleRow
+            icon="lock-outline"
+            label={t('privacy.label')}
+            description={t('privacy.description')}
+            checked={project.isPrivate}
+            onChange={() => privacyDialog.open(project)}
+          />
+        </RowGroup>
+        {project.isPrivate && (
+          <ProjectPeople project={savedProject} memberRole="member" />
+        )}
         <RowGroup title={t('settings.permissions')}>
           {SWITCH_NAMES.map(name => (
             <ToggleRow
@@ -90,26 +106,32 @@ export function ProjectSettingsForm({
             />
           ))}
         </RowGroup>
-        <ProjectReviewers project={savedProject} />
+        <ProjectPeople project={savedProject} memberRole="reviewer" />
         <RowGroup>
           {project.archived ? (
             <Row
               icon="unarchive-outline"
               color="tint"
               label={t('settings.restore')}
-              onPress={() => submitChange({ archived: false })}
+              onPress={() => archiveDialog.open(project)}
             />
           ) : (
             <Row
               icon="archive-outline"
               label={t('settings.archive')}
-              onPress={() => setOpenSheet('archive')}
+              onPress={() => archiveDialog.open(project)}
             />
           )}
+          <Row
+            icon="delete-outline"
+            color="rejected"
+            label={t('deletion.action')}
+            onPress={() => deletionDialog.open(project)}
+          />
         </RowGroup>
       </ScrollBody>
       <PromptSheet
-        visible={openSheet === 'rename'}
+        visible={isRenaming}
         title={t('settings.rename')}
         label={t('projectName')}
         submitLabel={t('common:save')}
@@ -117,16 +139,11 @@ export function ProjectSettingsForm({
         schema={projectNameSchema}
         getWarning={name => getNameWarning({ id: project.id, name })}
         onSubmit={name => saveChange({ name })}
-        onClose={closeSheet}
+        onClose={() => setIsRenaming(false)}
       />
-      <ConfirmSheet
-        visible={openSheet === 'archive'}
-        title={t('settings.archiveTitle', { name: project.name })}
-        message={t('settings.archiveMessage')}
-        confirmLabel={t('settings.archive')}
-        onConfirm={() => saveChange({ archived: true })}
-        onClose={closeSheet}
-      />
+      {privacyDialog.element}
+      {archiveDialog.element}
+      {deletionDialog.element}
     </>
   );
 }

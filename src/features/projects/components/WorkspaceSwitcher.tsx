@@ -90,6 +90,12 @@ export function WorkspaceSwitcher({
             onSelect: () => navigation.navigate('Fields', { workspaceId }),
           },
           isAdmin && {
+            label: t('storage.title'),
+            description: t('storage.description'),
+            icon: 'dns-outline',
+            onSelect: () => navigation.navigate('Storage', { workspaceId }),
+          },
+          isAdmin && {
             label: t('logo.title'),
             icon: 'image-outline',
             onSelect: () => setOpenSheet('logo'),

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useGoBack } from '../../../shared/navigation/useGoBack';
-import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Header } from '../../../shared/ui/Header';
 import { Screen } from '../../../shared/ui/Screen';
 import { SettingsSkeleton } from '../../../shared/ui/SettingsSkeleton';
 import { useProject } from '../../../sync/overviewHooks';
 import { useSyncState } from '../../../sync/syncContext';
+import { AdminsOnly } from '../components/AdminsOnly';
 import { OverviewPlaceholder } from '../components/OverviewPlaceholder';
 import { ProjectSettingsForm } from '../components/ProjectSettingsForm';
 
@@ -24,13 +24,7 @@ export function ProjectSettingsScreen({
       return <OverviewPlaceholder skeleton={<SettingsSkeleton />} />;
     }
     if (!project?.permissions.includes('manageProject')) {
-      return (
-        <EmptyState
-          icon="lock-outline"
-          title={t('settings.unavailableTitle')}
-          message={t('settings.unavailableMessage')}
-        />
-      );
+      return <AdminsOnly title={t('settings.unavailableTitle')} />;
     }
     return <ProjectSettingsForm savedProject={project} />;
   };

@@ -8,6 +8,7 @@ import { Header } from '../../../shared/ui/Header';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Logo } from '../../../shared/ui/Logo';
 import { Screen } from '../../../shared/ui/Screen';
+import { ToggleRow } from '../../../shared/ui/Toggle';
 import { useCurrentWorkspace } from '../../../sync/overviewHooks';
 import { useSync, useSyncState } from '../../../sync/syncContext';
 import { createProject } from '../api/projectsApi';
@@ -38,10 +39,14 @@ export function ProjectsScreen(): ReactNode {
   const { cards, declineSheet } = useInvitationList(
     overview?.invitations ?? [],
   );
+  const [isPrivate, setIsPrivate] = useState(false);
   useSharesLanding(overview);
 
   const isAdmin = workspace?.role === 'admin';
-  const openNewProject = (): void => setOpenSheet('project');
+  const openNewProject = (): void => {
+    setIsPrivate(false);
+    setOpenSheet('project');
+  };
   const openNewWorkspace = (): void => setOpenSheet('workspace');
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -116,8 +121,21 @@ export function ProjectsScreen(): ReactNode {
           title={t('newProject')}
           label={t('projectName')}
           getWarning={getNameWarning}
+          options={
+            <ToggleRow
+              icon="lock-outline"
+              label={t('privacy.label')}
+              description={t('privacy.description')}
+              checked={isPrivate}
+              onChange={setIsPrivate}
+            />
+          }
           onCreate={async record => {
-            await createProject(api, { ...record, workspaceId: workspace.id });
+            await createProject(api, {
+              ...record,
+              isPrivate,
+              workspaceId: workspace.id,
+            });
             await sync.refreshOverview();
             setFilter('active');
           }}

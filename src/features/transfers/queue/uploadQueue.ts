@@ -165,6 +165,18 @@ export class UploadQueue {
     );
   }
 
+  /** For projects that the viewer has lost. Other uploads stay, since they may hold a file's only copy. */
+  async clearAcceptedUploads(projectIds: string[]): Promise<void> {
+    await this.loadStore();
+    await this.discardUploads(
+      this.store
+        .listUploads()
+        .filter(
+          upload => isAccepted(upload) && projectIds.includes(upload.projectId),
+        ),
+    );
+  }
+
   private async addUploads(uploads: Upload[]): Promise<void> {
     const { files } = this.dependencies;
     await this.store.writeUploads(uploads);

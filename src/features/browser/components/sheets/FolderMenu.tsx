@@ -98,7 +98,7 @@ export function FolderMenu({
       };
 
   const projectItems: (MenuItem | false)[] = [
-    canOrganize && {
+    (canOrganize || canManage) && {
       icon: 'delete-outline',
       label: t('menu.trash'),
       onSelect: () => navigation.navigate('Trash', { projectId }),
