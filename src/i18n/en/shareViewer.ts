@@ -13,7 +13,6 @@ export const shareViewer = {
     openUntil: 'Open until {{date}}',
     position: '{{number}} of {{total}}',
     open: 'Open {{name}}',
-    openFolder: 'Open the folder {{name}}',
     top: 'All files',
     path: 'Folder path',
     comment: 'Comment',
@@ -59,7 +58,7 @@ export const shareViewer = {
   uploads: {
     title: 'Send files',
     heading: 'Send files to {{studioName}}',
-    privacy: "Other people with this link won't see them.",
+    privacy: 'Only the team receives them.',
     chooseFiles: 'Choose files',
     chooseMedia: 'Photos and videos',
     room: 'Room for {{size}}',

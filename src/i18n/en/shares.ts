@@ -66,7 +66,8 @@ export const shares = {
     autoUpdateHint: 'Otherwise they wait for "Update to latest".',
     showsFiles: 'New files appear by themselves. New versions wait for you.',
     showsVersions: 'New files and new versions appear by themselves.',
-    hide: 'Hide {{name}} from the link',
+    hide: 'Hide',
+    hideAsset: 'Hide {{name}} from the link',
   },
   audience: {
     mark: 'Shared folder',
@@ -88,7 +89,7 @@ export const shares = {
     banner_one: '1 file is waiting to go on "{{title}}"',
     banner_other: '{{count, number}} files are waiting to go on "{{title}}"',
     footnote:
-      "These were added by someone who can't share, restored or unstacked. Recipients don't see them yet.",
+      "Recipients don't see these yet. They were restored, unstacked, or added by someone who can't share.",
     full: 'A link shows up to {{limit, number}} files. Move some out of the folder to make room for the rest.',
     show: 'Show on the link',
     showAll_one: 'Show 1 file on the link',
@@ -98,7 +99,6 @@ export const shares = {
   },
   uploads: {
     label: 'Let visitors send files',
-    summary: 'Takes files',
     folder: 'Files go to',
     limit: 'Size limit',
     footnote:
@@ -195,6 +195,8 @@ export const shares = {
     visibilities: { public: 'Public link', invite: 'Invite-only' },
     publicHint:
       'Anyone with the link. They give a name when they first comment or approve.',
+    uploadPublicHint:
+      'Anyone with the link. They give a name before they send anything.',
     watermarkedPublicHint:
       'Anyone with the link. They give a name before they see anything.',
     invitees: 'Email addresses',

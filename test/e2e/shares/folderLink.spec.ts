@@ -33,7 +33,7 @@ test("a link follows a folder, and takes a guest's file", async ({
   const take = await sendNamedFile(studio.member, day, 'Take.txt');
   await expect(guest.getButton('Open Call sheet.txt')).toBeVisible();
   await team.getButton('Show 1 file on the link').tap();
-  await guest.getButton('Open the folder Day 1').tap();
+  await guest.getButton(/^Day 1/).tap();
   await sendNamedFile(studio.admin, day, 'Wide.txt');
   await expect(guest.getButton('Open Wide.txt')).toBeVisible();
   await createItemClient(studio).move([take], {

@@ -213,6 +213,25 @@ describe('versions', () => {
     expect(await listShownPaths(guest)).toEqual(['Hero.mp4 v2']);
   });
 
+  test('a hidden file returns with the versions that it had', async () => {
+    await updateShare({ removedAssetIds: [hero.id] });
+    await sendVersion(studio.member);
+    await updateShare({ addedAssetIds: [hero.id] });
+    expect(await listShownPaths(guest)).toEqual(UNCHANGED);
+  });
+
+  test("a member's version is offered to the admin once the link's creator may not share", async () => {
+    await studio.admin.post(`/shares/${share.id}/revoke`);
+    await updateProjectRow(studio, { membersCanShare: true });
+    await createShare({ ...studio, admin: studio.member }, [], {
+      folderId: dailies.id,
+    });
+    await updateProjectRow(studio, { membersCanShare: false });
+    await sendVersion(studio.member);
+    await runQueuedJobs(server, DISPATCH_ACTIVITIES_JOB.name);
+    expect((await studio.admin.get('/version-offer')).versions).toHaveLength(1);
+  });
+
   test('a skipped version waits when it is unstacked', async () => {
     const { versionId } = await stack(hero, await seedAsset(studio));
     await studio.admin.post(`/versions/${versionId}/unstack`);

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { intersection } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import type { Executor } from '../../platform/database';
 import type { ActivityRow } from '../activity/tables';
 import { assets } from '../assets/tables';
@@ -8,7 +8,7 @@ import { listShareManagerIds } from './announceShareChange';
 import { shares, versionOffers } from './tables';
 import { matchOutdatedShares } from './versionOffers';
 
-/** The offer goes to whoever added the version or, if they may not share, to the shares' creators. */
+/** The offer goes to whoever added the version or, if they may not share, to the shares' creators. A followed folder that has lost its creator asks all who may share. */
 async function offerNewestVersion(
   tx: Executor,
   { projectId, authorUserId, createdAt }: ActivityRow,
@@ -18,6 +18,7 @@ async function offerNewestVersion(
     .selectDistinct({
       versionId: assets.versionId,
       creatorId: shares.createdBy,
+      folderId: shares.folderId,
     })
     .from(assets)
     .innerJoin(shares, matchOutdatedShares(createdAt))
@@ -27,13 +28,17 @@ async function offerNewestVersion(
     return;
   }
   const managerIds = await listShareManagerIds(tx, projectId);
+  const listOwnerIds = ({
+    creatorId,
+    folderId,
+  }: (typeof rows)[number]): string[] => {
+    const creatorIds = managerIds.filter(id => id === creatorId);
+    return folderId && creatorIds.length === 0 ? managerIds : creatorIds;
+  };
   const userIds =
     authorUserId && managerIds.includes(authorUserId)
       ? [authorUserId]
-      : intersection(
-          managerIds,
-          rows.flatMap(row => row.creatorId ?? []),
-        );
+      : uniq(rows.flatMap(listOwnerIds));
   if (userIds.length > 0) {
     await tx
       .insert(versionOffers)

@@ -1,5 +1,5 @@
 import { and, eq, exists, inArray, not, or, type SQL } from 'drizzle-orm';
-import { compact, partition } from 'es-toolkit';
+import { compact, difference, partition } from 'es-toolkit';
 import { MAX_SHARE_ASSETS } from '../../../../domain/limits';
 import type { UpdateShareRequest } from '../../../../domain/schemas/shares';
 import { matchAnyId, type Executor } from '../../platform/database';
@@ -110,6 +110,31 @@ async function assertWithinFolder(
   }
 }
 
+/** A live asset keeps its entries, so that showing it again returns exactly its versions. Returns the ids of the others. */
+async function hideLiveAssets(
+  tx: Executor,
+  shareId: string,
+  assetIds: string[] = [],
+): Promise<string[]> {
+  const rows = await tx
+    .update(shareAssets)
+    .set({ hidden: true })
+    .from(assets)
+    .where(
+      and(
+        eq(shareAssets.shareId, shareId),
+        eq(assets.id, shareAssets.assetId),
+        matchAnyId(assets.id, assetIds),
+        not(assets.deleted),
+      ),
+    )
+    .returning({ id: shareAssets.assetId });
+  return difference(
+    assetIds,
+    rows.map(row => row.id),
+  );
+}
+
 /** What the team takes off the share stays off, and does not count as waiting. */
 async function saveExclusions(
   tx: Executor,
@@ -174,7 +199,15 @@ export async function applyContentChanges(
   if (hasOtherFolder) {
     await startFollowing(write, share);
   }
-  await applyAssetChanges(write, share.id, { ...request, assetIds: undefined });
+  await applyAssetChanges(write, share.id, {
+    ...request,
+    assetIds: undefined,
+    removedAssetIds: await hideLiveAssets(
+      tx,
+      share.id,
+      request.removedAssetIds,
+    ),
+  });
   await saveExclusions(tx, share.id, request);
   return countWaitingAssets(tx, share);
 }

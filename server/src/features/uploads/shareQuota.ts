@@ -63,7 +63,7 @@ export function assertFits(sizeBytes: number, freeBytes: number): void {
     throw new HttpError(
       413,
       'upload_limit',
-      'This link has no room for this file. Ask the person who sent it.',
+      'This link has no room for this file.',
     );
   }
 }

@@ -49,7 +49,7 @@ export async function requireUploadFolderId(
     throw new HttpError(
       403,
       'uploads_closed',
-      "This link isn't taking files. Ask the person who sent it.",
+      "This link isn't taking files now.",
     );
   }
   return folderId;

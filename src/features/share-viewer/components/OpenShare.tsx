@@ -140,7 +140,8 @@ export function OpenShare({ page }: { page: SharePage }): ReactNode {
           folderId={folderId}
           onOpenFolder={onFolderChange}
           intro={
-            offersUploads && (
+            offersUploads &&
+            !openFolder && (
               <SendFilesCard
                 status={uploadStatus}
                 onPress={() => setIsSending(true)}

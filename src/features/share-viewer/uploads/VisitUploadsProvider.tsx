@@ -1,15 +1,13 @@
 import { lazy, Suspense, useState, type ReactNode } from 'react';
-import { z } from 'zod';
 import { createRequiredContext } from '../../../shared/createRequiredContext';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
 import type { UploadQueue } from '../../transfers/queue/uploadQueue';
+import { getQueuePreference } from '../../transfers/visitQueues';
 import { useLink } from '../linkContext';
 
 const QueueRunner = lazy(async () => ({
   default: (await import('./QueueRunner')).QueueRunner,
 }));
-
-const hasQueueSchema = z.boolean().catch(false);
 
 export interface QueueReport {
   queue: UploadQueue;
@@ -28,10 +26,9 @@ export function VisitUploadsProvider({
 }: {
   children: ReactNode;
 }): ReactNode {
-  const [hasQueue, setHasQueue] = usePreference({
-    key: `${useLink().session.options.storageScope}/hasUploadQueue`,
-    schema: hasQueueSchema,
-  });
+  const [hasQueue, setHasQueue] = usePreference(
+    getQueuePreference(useLink().session.options.storageScope),
+  );
   const [report, setReport] = useState<QueueReport>();
   return (
     <VisitUploadsContext

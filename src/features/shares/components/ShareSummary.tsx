@@ -41,6 +41,10 @@ export function ShareSummary({ share }: { share: Share }): ReactNode {
     share.uploadFolderId !== null &&
     !share.folderId &&
     share.assetIds.length === 0;
+  const assetSummary =
+    share.allowApprove && share.reviewableCount > 0
+      ? describeProgress(share)
+      : t('assetCount', { count: share.assetIds.length });
   const date = expiresAt && formatDate(expiresAt);
   return (
     <View style={styles.summary}>
@@ -59,18 +63,13 @@ export function ShareSummary({ share }: { share: Share }): ReactNode {
             share.visibility === 'invite' && t('access.visibilities.invite'),
             share.hasPasscode && t('access.passcode'),
             share.watermark && t('watermark.label'),
+            share.folderId && t('folder.label'),
           ]).join(' · ')}
         </Text>
         <Text size={12} weight="medium" color="inkSoft">
-          {compact([
-            share.folderId && t('folder.label'),
-            t('viewCount', { count: share.viewCount }),
-            !isUploadOnly &&
-              (share.allowApprove && share.reviewableCount > 0
-                ? describeProgress(share)
-                : t('assetCount', { count: share.assetIds.length })),
-            share.uploadFolderId && t('uploads.summary'),
-          ]).join(' · ')}
+          {t('viewCount', { count: share.viewCount })}
+          {' · '}
+          {isUploadOnly ? t('content.labels.none') : assetSummary}
         </Text>
         <View style={styles.state}>
           <Icon name={icon} size={14} color={color} />

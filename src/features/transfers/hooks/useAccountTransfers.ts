@@ -1,11 +1,15 @@
+import { usePreferenceStore } from '../../../shared/preferences/preferenceStore';
 import { selectUsedBytes } from '../offline/keepStatus';
 import { holdsOnlyCopy, isUnfinished } from '../queue/upload';
+import { UploadQueue } from '../queue/uploadQueue';
 import {
   useOfflineLibrary,
   useOfflineState,
   useUploadQueue,
   useUploadQueueState,
 } from '../transfersContext';
+import { listVisitQueueScopes } from '../visitQueues';
+import { useTransferDependencies } from './useTransferDependencies';
 
 interface AccountTransfers {
   /** The uploads that would be lost by signing out. */
@@ -18,6 +22,8 @@ interface AccountTransfers {
 export function useAccountTransfers(): AccountTransfers {
   const uploadQueue = useUploadQueue();
   const offlineLibrary = useOfflineLibrary();
+  const dependencies = useTransferDependencies();
+  const preferences = usePreferenceStore();
   const unfinishedUploadCount = useUploadQueueState(
     ({ uploads }) =>
       [...uploads.values()].filter(
@@ -29,8 +35,12 @@ export function useAccountTransfers(): AccountTransfers {
     unfinishedUploadCount,
     offlineBytes,
     wipeTransfers: async () => {
+      const visitQueues = listVisitQueueScopes(
+        preferences,
+        dependencies.storageScope,
+      ).map(storageScope => new UploadQueue({ ...dependencies, storageScope }));
       await Promise.all([
-        uploadQueue.wipeUploads(),
+        ...[uploadQueue, ...visitQueues].map(queue => queue.wipeUploads()),
         offlineLibrary.wipeMedia(),
       ]);
     },

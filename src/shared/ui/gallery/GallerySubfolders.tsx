@@ -39,11 +39,7 @@ export function GallerySubfolders({
       <View style={styles.grid}>
         {visibleItems.map(({ folder: { id, name }, items }) => (
           <View key={id} style={cellStyle}>
-            <Touchable
-              aria-label={t('openFolder', { name })}
-              onPress={() => onOpenFolder(id)}
-              style={styles.card}
-            >
+            <Touchable onPress={() => onOpenFolder(id)} style={styles.card}>
               <MediaThumbnail
                 kind="folder"
                 thumbKey={

@@ -18,8 +18,14 @@ const CHANGES = {
       entries.set(version, { ...entries.get(version), isHidden: false });
     }
   },
-  removedAssetIds({ entries }: Share, asset: Asset) {
-    asset.versions.forEach(version => entries.delete(version));
+  removedAssetIds({ entries, folderVersions }: Share, asset: Asset) {
+    for (const version of asset.versions.filter(held => entries.has(held))) {
+      if (folderVersions) {
+        entries.get(version).isHidden = true;
+      } else {
+        entries.delete(version);
+      }
+    }
   },
   updateToLatest({ entries }: Share, asset: Asset) {
     const version = getNewestVersion(asset);

@@ -57,15 +57,15 @@ export const FolderTile = memo(function FolderTileContent({
       )}
       <View style={styles.labels}>
         <ItemName name={name} size={isGrid ? 13 : 14} />
-        <Text size={12} color="inkSoft" numberOfLines={1}>
-          {isFollowed && (
-            <Text size={12} weight="semibold" color="tint">
-              {t('tile.followed')}
-              {' · '}
-            </Text>
-          )}
-          {count === null ? '…' : t('itemCount', { count })}
-        </Text>
+        {isFollowed ? (
+          <Text size={12} weight="semibold" color="tint" numberOfLines={1}>
+            {t('tile.followed')}
+          </Text>
+        ) : (
+          <Text size={12} color="inkSoft" numberOfLines={1}>
+            {count === null ? '…' : t('itemCount', { count })}
+          </Text>
+        )}
       </View>
     </TileFrame>
   );

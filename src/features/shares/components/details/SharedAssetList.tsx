@@ -6,7 +6,7 @@ import type { ShareDetails } from '../../../../../domain/schemas/shares';
 import { formatApprovalCounts } from '../../../../shared/approvalCounts';
 import { useLimitedList } from '../../../../shared/hooks/useLimitedList';
 import { storeAssetList } from '../../../../shared/navigation/assetLists';
-import { IconButton } from '../../../../shared/ui/IconButton';
+import { Button } from '../../../../shared/ui/Button';
 import { VerdictLabel } from '../../../../shared/ui/VerdictLabel';
 import { RowGroup } from '../../../../shared/ui/RowGroup';
 import { useProjectLoad } from '../../../../sync/recordHooks';
@@ -46,10 +46,10 @@ export function SharedAssetList({
             }
           />
           {canHide && (
-            <IconButton
-              icon="visibility-off-outline"
-              color="inkSoft"
-              label={t('folder.hide', { name: asset.name })}
+            <Button
+              variant="plain"
+              label={t('folder.hide')}
+              aria-label={t('folder.hideAsset', { name: asset.name })}
               onPress={() => saveChange({ removedAssetIds: [asset.id] })}
               style={styles.hide}
             />

@@ -54,6 +54,8 @@ export function AccessSection({
   const { t } = useTranslation('shares', { keyPrefix: 'access' });
   const { field: visibility } = useController({ control, name: 'visibility' });
   const watermark = useWatch({ control, name: 'watermark' });
+  const isUploadOnly = useWatch({ control, name: 'content' }) === 'none';
+  const viewerHint = watermark ? 'watermarkedPublicHint' : 'publicHint';
   const { field: requiresPasscode } = useController({
     control,
     name: 'requiresPasscode',
@@ -83,7 +85,7 @@ export function AccessSection({
           />
         ) : (
           <Text size={12} color="inkSoft">
-            {t(watermark ? 'watermarkedPublicHint' : 'publicHint')}
+            {t(isUploadOnly ? 'uploadPublicHint' : viewerHint)}
           </Text>
         )}
       </View>

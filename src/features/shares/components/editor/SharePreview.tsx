@@ -76,7 +76,8 @@ export function SharePreview({
           folderId={folderId}
           onOpenFolder={setFolderId}
           intro={
-            values.allowUpload && <SendFilesCard onPress={explainPreview} />
+            values.allowUpload &&
+            !folderId && <SendFilesCard onPress={explainPreview} />
           }
           actions={{
             onOpen: explainPreview,
