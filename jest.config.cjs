@@ -19,7 +19,9 @@ module.exports = {
   testMatch: ['**/*.test.{ts,tsx}'],
   // With a cold cache, an entry test first compiles the whole app, beside the browser tests.
   testTimeout: 360_000,
-  // A run in one process, as on two cores, would otherwise wait for the app's pending timers.
+  // Each further worker would compile the app again, and start another server.
+  maxWorkers: 1,
+  // A run in one process would otherwise wait for the app's pending timers.
   forceExit: true,
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],

@@ -1,6 +1,5 @@
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './test/support/chromium';
-import { WORKER_COUNT } from './test/support/workerCount';
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -9,7 +8,7 @@ export default defineConfig({
     './test/support/createTemplateDatabase.ts',
     './test/e2e/support/buildPages.ts',
   ],
-  workers: WORKER_COUNT,
+  workers: 1,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),

@@ -9,5 +9,6 @@ export default defineConfig({
     './test/support/createTemplateDatabase.ts',
     './test/screens/support/buildScreenPages.ts',
   ],
+  workers: 2,
   timeout: 600_000,
 });
