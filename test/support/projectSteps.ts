@@ -50,5 +50,6 @@ export function runPurgeJobs({ server }: Studio) {
     'purge_projects',
     'delete_unused_media',
     'delete_unused_attachments',
+    'discard_orphaned_uploads',
   );
 }

@@ -52,6 +52,7 @@ import { notificationJobs } from './notifications/jobs';
 import { notifyOfActivities } from './notifications/notifyOfActivities';
 import { notificationRoutes } from './notifications/routes';
 import { projectRoutes } from './projects/routes';
+import { discardOrphanedUploadsJob } from './retention/discardOrphanedUploads';
 import { purgeProjectsJob } from './retention/jobs';
 import { retentionRoutes } from './retention/routes';
 import { searchJobs } from './search/jobs';
@@ -141,6 +142,7 @@ export const JOBS: JobDefinition[] = [
   ...memberJobs,
   renderNotePicturesJob,
   ...notificationJobs,
+  discardOrphanedUploadsJob,
   purgeProjectsJob,
   ...searchJobs,
   ...shareJobs,

@@ -5,6 +5,7 @@ import { insertAsset } from '../../../server/src/features/assets/insertAsset';
 import { versions } from '../../../server/src/features/assets/tables';
 import { attachments } from '../../../server/src/features/attachments/tables';
 import { measurePreviewsJob } from '../../../server/src/features/media/measurePreviews';
+import { uploads } from '../../../server/src/features/uploads/tables';
 import { writeProject } from '../../../server/src/features/writing/writeProject';
 import { postComment, uploadAttachment } from '../../support/comments';
 import { createItemClient, listLivePaths } from '../../support/itemSteps';
@@ -18,7 +19,7 @@ import { runQueuedJobs } from '../../support/runQueuedJobs';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import { seedAsset } from '../../support/studio';
 import { setStatus } from '../../support/teamSteps';
-import { downloadOriginal } from '../../support/uploadSteps';
+import { downloadOriginal, openUpload } from '../../support/uploadSteps';
 import { seedVersion, uploadNamedFile } from '../../support/versions';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
@@ -65,6 +66,32 @@ describe('deleting for good', () => {
     await purgeDeletions(studio, deletion);
     await runPurgeJobs(studio);
     expect(await server.services.storage.listKeys(mediaId)).toEqual([]);
+  });
+
+  test('discards only the unfinished uploads whose destination it removes', async () => {
+    const { admin, project } = studio;
+    const items = createItemClient(studio);
+    const purgedFolder = await items.createFolder('Purged');
+    const trashedFolder = await items.createFolder('Trashed');
+    const asset = await seedAsset(studio);
+    const bytes = Buffer.from('Rush');
+    await openUpload(admin, purgedFolder.id, bytes, { name: 'Orphan 1' });
+    await openUpload(admin, project.rootFolderId, bytes, {
+      name: 'Orphan 2',
+      assetId: asset.id,
+    });
+    await openUpload(admin, trashedFolder.id, bytes, { name: 'Restorable' });
+    await trashItem(trashedFolder);
+    await purgeItem(purgedFolder);
+    await purgeItem(asset);
+    await runPurgeJobs(studio);
+    expect(
+      await server.db
+        .select({ name: uploads.name })
+        .from(uploads)
+        .where(eq(uploads.state, 'discarded'))
+        .orderBy(uploads.name),
+    ).toEqual([{ name: 'Orphan 1' }, { name: 'Orphan 2' }]);
   });
 
   test('a project frees all but what a copy uses', async () => {
