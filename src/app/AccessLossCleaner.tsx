@@ -1,6 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useDraftStore } from '../features/comments/drafts/draftContext';
-import { getRecentTagsKey } from '../features/fields/hooks/useRecentTags';
 import { useRecentSearches } from '../features/search/hooks/useRecentSearches';
 import { useUploadQueue } from '../features/transfers/transfersContext';
 import { cacheKeys } from '../shared/api/cacheKeys';
@@ -8,6 +7,7 @@ import { useViewer } from '../shared/api/viewerContext';
 import { useDevice } from '../shared/device/device';
 import { usePreferenceStore } from '../shared/preferences/preferenceStore';
 import { useAccessLoss } from '../sync/useAccessLoss';
+import { clearLostProjects } from './clearLostProjects';
 
 /** Deletes what else the device holds of a lost project. Records, kept media and the Inbox drop it themselves. */
 export function AccessLossCleaner(): null {
@@ -30,15 +30,10 @@ export function AccessLossCleaner(): null {
       return;
     }
     recentSearches.clearQueries();
-    // One store's failure must not stop the others.
-    Promise.allSettled([
-      device.notifier.clearNotifications(),
-      drafts.discardProjectDrafts(projectIds, file => device.releaseFile(file)),
-      uploadQueue.clearAcceptedUploads(projectIds),
-      ...projectIds.map(id =>
-        preferences.writeValue(getRecentTagsKey(storageScope, id), null),
-      ),
-    ]);
+    clearLostProjects(
+      { device, storageScope, preferences, drafts, uploadQueue },
+      projectIds,
+    );
   });
   return null;
 }
