@@ -152,23 +152,30 @@ export type CreateShareRequest = z.infer<typeof createShareRequestSchema>;
 const idListSchema = z.array(idSchema).max(MAX_SHARE_ASSETS).optional();
 
 /** `assetIds` and `invitees` replace their list. The other lists keep what someone else changed meanwhile. */
-export const updateShareRequestSchema = z.strictObject({
-  ...optionalSettingsShape,
-  /** Appended. This also shows a hidden asset again. */
-  addedAssetIds: idListSchema,
-  /** Also removes hidden assets, which `assetIds` leaves in the share. */
-  removedAssetIds: idListSchema,
-  /** Adds and removes nothing. Assets that are left out follow these. */
-  assetOrder: idListSchema,
-  /** The ids of the assets whose newest version to add. The share keeps those that it has shown. */
-  updateToLatest: idListSchema,
-  /** Takes versions off the share, with their threads. An asset leaves with its last version. */
-  withdrawnVersionIds: idListSchema,
-  /** Shows versions again that the share holds hidden. */
-  unhiddenVersionIds: idListSchema,
-  addedInvitees: optionalSettingsShape.invitees,
-  removedInvitees: optionalSettingsShape.invitees,
-});
+export const updateShareRequestSchema = z
+  .strictObject({
+    ...optionalSettingsShape,
+    /** May be empty only with `uploadFolderId`. */
+    assetIds: assetIdsSchema.optional(),
+    /** Appended. This also shows a hidden asset again. */
+    addedAssetIds: idListSchema,
+    /** Also removes hidden assets, which `assetIds` leaves in the share. */
+    removedAssetIds: idListSchema,
+    /** Adds and removes nothing. Assets that are left out follow these. */
+    assetOrder: idListSchema,
+    /** The ids of the assets whose newest version to add. The share keeps those that it has shown. */
+    updateToLatest: idListSchema,
+    /** Takes versions off the share, with their threads. An asset leaves with its last version. */
+    withdrawnVersionIds: idListSchema,
+    /** Shows versions again that the share holds hidden. */
+    unhiddenVersionIds: idListSchema,
+    addedInvitees: optionalSettingsShape.invitees,
+    removedInvitees: optionalSettingsShape.invitees,
+  })
+  .refine(
+    ({ assetIds, uploadFolderId }) => assetIds?.length !== 0 || uploadFolderId,
+    { path: ['assetIds'], error: NO_ASSETS_MESSAGE },
+  );
 export type UpdateShareRequest = z.infer<typeof updateShareRequestSchema>;
 
 export const shareSchema = shareSettingsSchema

@@ -32,10 +32,13 @@ export async function seedVersion(
       });
       await reconcileFollowedFolders(write, {
         event: 'version.created',
-        sharer:
-          uploader === admin
-            ? { kind: 'user', userId: admin.id, sessionId: '', share: null }
-            : null,
+        writer: {
+          kind: 'user',
+          userId: uploader.id,
+          sessionId: '',
+          share: null,
+        },
+        canShare: uploader === admin,
       });
     },
   );

@@ -160,6 +160,14 @@ export function omitDeletedAssetIds(
   );
 }
 
+function isUploadOnly({
+  assetIds,
+  folderId,
+  uploadFolderId,
+}: ShareSettings): boolean {
+  return uploadFolderId !== null && !folderId && assetIds.length === 0;
+}
+
 /** Holds only what differs from `share`, which the form started from, so that a teammate's edit stays. */
 export function buildShareUpdate(
   share: Share,
@@ -183,6 +191,12 @@ export function buildShareUpdate(
   return {
     ...pickBy(otherSettings, (value, name) => value !== share[name]),
     ...pickBy(listChanges, list => list.length > 0),
+    // This also removes the assets that joined while the form was open.
+    ...(isUploadOnly(settings) &&
+      !isUploadOnly(share) && {
+        assetIds: [],
+        uploadFolderId: settings.uploadFolderId,
+      }),
     passcode: passcode === null && !share.hasPasscode ? undefined : passcode,
   };
 }

@@ -58,7 +58,7 @@ export const shareViewer = {
   uploads: {
     title: 'Send files',
     heading: 'Send files to {{studioName}}',
-    privacy: 'Only the team receives them.',
+    privacy: 'Only people in the project get them.',
     chooseFiles: 'Choose files',
     chooseMedia: 'Photos and videos',
     room: 'Room for {{size}}',

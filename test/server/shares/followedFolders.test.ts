@@ -146,6 +146,16 @@ describe('leaving', () => {
     ).toMatchObject({ reset: true, assets: [] });
   });
 
+  test('the Activity page lists a file that a member moves out', async () => {
+    await createItemClient(studio, studio.member).move([hero], parent);
+    await runQueuedJobs(server, DISPATCH_ACTIVITIES_JOB.name);
+    const page = await studio.admin.get(`${getProjectPath()}/activity`);
+    expect(page.items[0]).toMatchObject({
+      actorName: 'Mika Kim',
+      description: 'stopped sharing Hero.mp4 (v1)',
+    });
+  });
+
   test('a folder that is moved out takes its files', async () => {
     const day = await seedDay();
     await items.move([day], dailies);
@@ -298,6 +308,24 @@ describe('editing', () => {
     await updateShare({ folderId: null });
     await sendNamedFile(studio.admin, dailies, 'Take.mp4');
     expect(await listShownPaths(guest)).toEqual(UNCHANGED);
+  });
+
+  test('a declined file stays off when the share follows the folder above', async () => {
+    const take = await sendNamedFile(studio.member, dailies, 'Take.mp4');
+    await updateShare({ removedAssetIds: [take.id] });
+    await updateShare({ folderId: parent.id });
+    expect(await listHidden()).toEqual(['Take.mp4 excluded']);
+  });
+
+  test('a share that becomes upload-only loses a file that its editor had not seen', async () => {
+    await sendNamedFile(studio.admin, dailies, 'Take.mp4');
+    await updateShare({
+      folderId: null,
+      uploadFolderId: parent.id,
+      assetIds: [],
+      removedAssetIds: [hero.id],
+    });
+    expect(await listShownPaths(guest)).toEqual([]);
   });
 
   test('a file from outside is refused', async () => {

@@ -97,6 +97,7 @@ test('a link for sending only loses its assets', () => {
   const uploadFolderId = randomUUID();
   expect(buildUpdate({ content: 'none', uploadFolderId })).toEqual({
     uploadFolderId,
+    assetIds: [],
     removedAssetIds: SHARE.assetIds,
   });
 });

@@ -69,12 +69,21 @@ async function startFollowing(
         eq(shareAssets.assetId, assets.id),
       ),
     );
+  const exclusions = tx
+    .select()
+    .from(followedVersions)
+    .where(
+      and(
+        eq(followedVersions.shareId, share.id),
+        eq(followedVersions.versionId, versions.id),
+      ),
+    );
   const [insideRows, outsideRows] = partition(
     await listFolderVersions(
       tx,
       and(
         eq(assets.projectId, share.projectId),
-        or(matchFollowedAssets(share), exists(entries)),
+        or(matchFollowedAssets(share), exists(entries), exists(exclusions)),
       ),
     ),
     row => row.folderIds.includes(share.folderId),
@@ -186,9 +195,15 @@ export async function applyContentChanges(
   const { tx } = write;
   const hasOtherFolder = share.folderId !== previousFolderId;
   if (previousFolderId && hasOtherFolder) {
+    // Exclusions stay, since the next folder may hold the same assets.
     await tx
       .delete(followedVersions)
-      .where(eq(followedVersions.shareId, share.id));
+      .where(
+        and(
+          eq(followedVersions.shareId, share.id),
+          not(followedVersions.excluded),
+        ),
+      );
     await announceFollowedFolders(write);
   }
   if (!isFollowingShare(share)) {

@@ -112,7 +112,8 @@ export function writeProjectAs<Result>(
     const result = await write({ ...projectWrite, access });
     await reconcileFollowedFolders(projectWrite, {
       event: options.event,
-      sharer: access.permissions.includes('manageShares') ? viewer : null,
+      writer: viewer,
+      canShare: access.permissions.includes('manageShares'),
     });
     return result;
   });

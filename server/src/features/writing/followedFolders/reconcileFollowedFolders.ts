@@ -31,8 +31,14 @@ const FOLDER_EVENTS: ProjectEvent[] = [
 
 interface FolderChange {
   event: ProjectEvent;
-  /** The writer, if they have `manageShares`. */
-  sharer: Viewer | null;
+  writer: Viewer;
+  canShare: boolean;
+}
+
+interface Departures {
+  hasDepartures: boolean;
+  /** Those that the share had not hidden. */
+  removedVersionIds: string[];
 }
 
 export function countWaitingAssets(
@@ -48,26 +54,32 @@ export function countWaitingAssets(
   );
 }
 
-/** Takes versions that lie outside the followed folder off the share. Returns whether any had been inside. */
+/** Takes versions that lie outside the followed folder off the share. */
 export async function removeDepartures(
   tx: Executor,
   shareId: string,
   rows: FolderVersion[],
-): Promise<boolean> {
-  const versionIds = rows.map(row => row.versionId);
-  let hasDepartures = false;
-  for (const table of rows.length > 0 ? [followedVersions, shareAssets] : []) {
-    const { rowCount } = await tx
-      .delete(table)
-      .where(
-        and(
-          eq(table.shareId, shareId),
-          matchAnyId(table.versionId, versionIds),
-        ),
-      );
-    hasDepartures ||= Boolean(rowCount);
+): Promise<Departures> {
+  if (rows.length === 0) {
+    return { hasDepartures: false, removedVersionIds: [] };
   }
-  return hasDepartures;
+  const versionIds = rows.map(row => row.versionId);
+  const matchDepartures = (
+    table: typeof followedVersions | typeof shareAssets,
+  ) => and(eq(table.shareId, shareId), matchAnyId(table.versionId, versionIds));
+  const { rowCount } = await tx
+    .delete(followedVersions)
+    .where(matchDepartures(followedVersions));
+  const entries = await tx
+    .delete(shareAssets)
+    .where(matchDepartures(shareAssets))
+    .returning();
+  return {
+    hasDepartures: Boolean(rowCount) || entries.length > 0,
+    removedVersionIds: entries
+      .filter(entry => !entry.hidden)
+      .map(entry => entry.versionId),
+  };
 }
 
 async function reconcileShare(
@@ -81,24 +93,27 @@ async function reconcileShare(
   const [insideRows, outsideRows] = partition(changedRows, row =>
     row.folderIds.includes(share.folderId),
   );
-  const hasDepartures =
-    !isCreation && (await removeDepartures(tx, share.id, outsideRows));
+  const { hasDepartures, removedVersionIds } = await removeDepartures(
+    tx,
+    share.id,
+    isCreation ? [] : outsideRows,
+  );
   const isRestructured = hasDepartures || change.hasChangedSubfolder;
   if (insideRows.length === 0 && !isRestructured) {
     return;
   }
   const arrivedIds = await recordArrivals(tx, share.id, insideRows);
-  const addedVersionIds = change.sharer
+  const addedVersionIds = change.canShare
     ? await admitVersions(write, share, insideRows, arrivedIds)
     : [];
-  if (change.sharer && addedVersionIds.length > 0) {
-    await recordActivity(write, change.sharer, {
+  if (addedVersionIds.length + removedVersionIds.length > 0) {
+    await recordActivity(write, change.writer, {
       type: 'share',
       change: 'changed',
       shareId: share.id,
       settings: {},
       addedVersionIds,
-      removedVersionIds: [],
+      removedVersionIds,
       addedInvitees: [],
       removedInvitees: [],
     });
