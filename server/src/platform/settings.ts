@@ -108,6 +108,19 @@ export type Settings = z.infer<typeof settingsSchema>;
 /** A startup failure that the operator can fix; it is printed without a stack trace. */
 export class ConfigurationError extends Error {}
 
+function listConflicts(settings: Settings): string[] {
+  const conflicts: string[] = [];
+  if (
+    settings.PUBLIC_URL.startsWith('https:') &&
+    settings.TRUST_PROXY.length === 0
+  ) {
+    conflicts.push(
+      'TRUST_PROXY must name the TLS proxy when PUBLIC_URL is https, such as "loopback" for one on this machine',
+    );
+  }
+  return conflicts;
+}
+
 export function parseSettings(
   environment: Record<string, string | undefined>,
 ): Settings {
@@ -115,10 +128,12 @@ export function parseSettings(
     ([, value]) => value,
   );
   const result = settingsSchema.safeParse(Object.fromEntries(nonEmptyEntries));
-  if (!result.success) {
-    const problems = result.error.issues.map(
-      issue => `${issue.path.join('.')} ${issue.message}`,
-    );
+  const problems = result.success
+    ? listConflicts(result.data)
+    : result.error.issues.map(
+        issue => `${issue.path.join('.')} ${issue.message}`,
+      );
+  if (!result.success || problems.length > 0) {
     throw new ConfigurationError(`Invalid settings: ${problems.join('; ')}.`);
   }
   return result.data;

@@ -38,8 +38,16 @@ describe('settings', () => {
     const settings = parseSettings({
       ...server.variables,
       PUBLIC_URL: 'https://review.example.com/',
+      TRUST_PROXY: 'loopback',
     });
     expect(settings.PUBLIC_URL).toBe('https://review.example.com');
+  });
+
+  test('an https PUBLIC_URL requires TRUST_PROXY', () => {
+    const PUBLIC_URL = 'https://review.example.com';
+    expect(() => parseSettings({ ...server.variables, PUBLIC_URL })).toThrow(
+      'TRUST_PROXY must name the TLS proxy',
+    );
   });
 
   test('an unreachable database gives one line that says what to set', async () => {
