@@ -100,6 +100,20 @@ function waitForIdleAfterFailedClaim(events: WorkerEvents): Promise<void> {
   );
 }
 
+/** graphile-worker caches a failed lookup of its task ids, after which every claim of the pool fails. */
+function waitForFailedFirstClaim(events: WorkerEvents): Promise<void> {
+  let hasClaimed = false;
+  events.once('job:start', () => (hasClaimed = true));
+  events.once('worker:getJob:empty', () => (hasClaimed = true));
+  return new Promise(resolve =>
+    events.once('worker:getJob:error', () => {
+      if (!hasClaimed) {
+        resolve();
+      }
+    }),
+  );
+}
+
 /**
  * Runs one graphile-worker pool until `signal` aborts or a lost connection leaves it with locked
  * jobs that it will never release. Its id then leaves `livePoolIds`, which frees those jobs.
@@ -119,8 +133,14 @@ async function runPool(
   events.on('pool:fatalError', ({ error: err }) =>
     services.logger.warn({ err, pool }, 'job outcome was not saved'),
   );
-  // A claim whose reply was lost may have locked a job.
-  const failedClaim = waitForIdleAfterFailedClaim(events);
+  events.once('worker:getJob:error', ({ error: err }) =>
+    services.logger.warn({ err, pool }, 'job claim failed'),
+  );
+  const failedClaim = Promise.race([
+    waitForFailedFirstClaim(events),
+    // A claim whose reply was lost may have locked a job.
+    waitForIdleAfterFailedClaim(events),
+  ]);
 
   const runner = await startPool(services, pool, jobs, events);
   // `stop` rejects if the runner has already stopped.
