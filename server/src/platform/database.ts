@@ -7,6 +7,7 @@ import {
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from './logging';
+import { getSocket, ReplyTimeoutError, setReplyTimeout } from './replyTimeout';
 import { ConfigurationError } from './settings';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -15,6 +16,11 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEPALIVE_DELAY_MS = 30_000;
+// Far above any query's duration. Heartbeats detect an outage of all connections sooner.
+const QUERY_TIMEOUT_MS = 5 * 60_000;
+
+const clientsByPool = new WeakMap<pg.Pool, Set<pg.ClientBase>>();
 
 /** Transaction options for consistent reads that take no lock. */
 export const READ_SNAPSHOT = {
@@ -24,6 +30,9 @@ export const READ_SNAPSHOT = {
 
 export function describeUnreachableDatabase(error: unknown): string {
   const { code, message } = error as NodeJS.ErrnoException;
+  if (/CERT|UNABLE_TO_VERIFY/.test(code ?? '')) {
+    return `Cannot verify PostgreSQL's certificate (${code}). In DATABASE_URL, sslmode=require checks it as verify-full does. Add sslrootcert=/path/to/ca.pem with your provider's CA, or use sslmode=no-verify to encrypt without checking.`;
+  }
   return `Cannot connect to PostgreSQL (${message || code}). Set DATABASE_URL to a running server, such as postgres://user:password@localhost:5432/circletake.`;
 }
 
@@ -47,18 +56,53 @@ function createDatabase(pool: pg.Pool): Database {
   return db;
 }
 
+export function buildClientConfig(databaseUrl: string): pg.ClientConfig {
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
+  };
+}
+
+/**
+ * Destroys the connected `client` and every connection of `db` once a query of `client` times out.
+ * After a failover, all connections that were open are as dead as that one.
+ */
+export function setHeartbeatTimeout(
+  db: Database,
+  client: pg.Client,
+  timeoutMs: number,
+): void {
+  setReplyTimeout(client, timeoutMs);
+  client.on('error', error => {
+    if (error instanceof ReplyTimeoutError) {
+      for (const poolClient of clientsByPool.get(db.$client) ?? []) {
+        getSocket(poolClient).destroy(new ReplyTimeoutError());
+      }
+    }
+  });
+}
+
 export async function connectDatabase(
   databaseUrl: string,
   logger: Logger,
   poolSize?: number,
+  queryTimeoutMs = QUERY_TIMEOUT_MS,
 ): Promise<Database> {
+  const clients = new Set<pg.ClientBase>();
   const pool = new pg.Pool({
-    connectionString: databaseUrl,
+    ...buildClientConfig(databaseUrl),
     max: poolSize,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // JIT compilation adds hundreds of milliseconds to a query whose cost is overestimated.
-    onConnect: client => client.query('set jit = off'),
+    onConnect: client => {
+      clients.add(client);
+      client.on('end', () => clients.delete(client));
+      setReplyTimeout(client, queryTimeoutMs);
+      // JIT compilation adds hundreds of milliseconds to a query whose cost is overestimated.
+      return client.query('set jit = off');
+    },
   });
+  clientsByPool.set(pool, clients);
   // Without these listeners a dropped connection would terminate the process.
   const logConnectionError = (err: Error): void =>
     logger.warn({ err }, 'database connection lost');

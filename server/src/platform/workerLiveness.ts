@@ -1,6 +1,8 @@
 import { setTimeout } from 'node:timers/promises';
 import { isEqual } from 'es-toolkit';
 import pg from 'pg';
+import { buildClientConfig, setHeartbeatTimeout } from './database';
+import { HEARTBEAT_TIMEOUT_MS } from './replyTimeout';
 import type { Services } from './services';
 
 // graphile-worker keeps a killed worker's jobs locked for four hours. Each worker therefore holds
@@ -45,7 +47,6 @@ async function monitorWorkers(
   livePoolIds: ReadonlySet<string>,
   signal: AbortSignal,
 ): Promise<never> {
-  await client.connect();
   await client.query(KEEPALIVE_SETTINGS);
   let ownPoolIds: string[] = [];
   let missingSinceMs = new Map<string, number>();
@@ -72,21 +73,19 @@ async function monitorWorkers(
 
 /** Marks the current `livePoolIds` as alive and releases the jobs of dead workers. Returns its stop function. */
 export function startLivenessMonitor(
-  { settings, logger }: Services,
+  { db, settings, logger }: Services,
   livePoolIds: ReadonlySet<string>,
 ): () => Promise<void> {
   const controller = new AbortController();
   const { signal } = controller;
   const monitorUntilStopped = async (): Promise<void> => {
     while (!signal.aborted) {
-      const client = new pg.Client({
-        connectionString: settings.DATABASE_URL,
-        connectionTimeoutMillis: 10_000,
-        query_timeout: 10_000,
-      });
+      const client = new pg.Client(buildClientConfig(settings.DATABASE_URL));
       // The next query reports a lost connection.
       client.on('error', () => {});
       try {
+        await client.connect();
+        setHeartbeatTimeout(db, client, HEARTBEAT_TIMEOUT_MS);
         await monitorWorkers(client, livePoolIds, signal);
       } catch (err) {
         if (!signal.aborted) {

@@ -1,8 +1,15 @@
+import { noop } from 'es-toolkit';
 import pg from 'pg';
+import {
+  buildClientConfig,
+  setHeartbeatTimeout,
+} from '../../platform/database';
+import { HEARTBEAT_TIMEOUT_MS } from '../../platform/replyTimeout';
 import type { Services } from '../../platform/services';
 import { LIVE_CHANNEL, type Announcement } from '../writing/announcements';
 
 const RECONNECT_DELAY_MS = 1000;
+const PINGS_PER_TIMEOUT = 4;
 
 interface AnnouncementHandlers {
   onAnnouncement(announcement: Announcement): void;
@@ -10,10 +17,19 @@ interface AnnouncementHandlers {
   onReconnect(): void;
 }
 
-/** Holds a LISTEN connection, reconnecting when it drops. Resolves to a function that ends it. */
+function pingUntilEnd(client: pg.Client, intervalMs: number): void {
+  const timer = setTimeout(() => {
+    // The client's `error` event reports a failure.
+    client.query('select 1').then(() => timer.refresh(), noop);
+  }, intervalMs).unref();
+  client.on('end', () => clearTimeout(timer));
+}
+
+/** Holds a LISTEN connection, reconnecting when it drops or stalls. Resolves to a function that ends it. */
 export async function listenForAnnouncements(
-  { settings, logger }: Services,
+  { db, settings, logger }: Services,
   handlers: AnnouncementHandlers,
+  heartbeatTimeoutMs = HEARTBEAT_TIMEOUT_MS,
 ): Promise<() => Promise<void>> {
   let client: pg.Client;
   let reconnectTimer: NodeJS.Timeout | undefined;
@@ -29,10 +45,7 @@ export async function listenForAnnouncements(
   };
 
   const connectClient = async (): Promise<void> => {
-    client = new pg.Client({
-      connectionString: settings.DATABASE_URL,
-      keepAlive: true,
-    });
+    client = new pg.Client(buildClientConfig(settings.DATABASE_URL));
     client.on('error', err => logger.warn({ err }, 'LISTEN connection lost'));
     client.on('end', scheduleReconnect);
     client.on('notification', ({ payload }) => {
@@ -41,7 +54,9 @@ export async function listenForAnnouncements(
       }
     });
     await client.connect();
+    setHeartbeatTimeout(db, client, heartbeatTimeoutMs);
     await client.query(`listen ${LIVE_CHANNEL}`);
+    pingUntilEnd(client, heartbeatTimeoutMs / PINGS_PER_TIMEOUT);
   };
 
   await connectClient();

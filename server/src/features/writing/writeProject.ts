@@ -18,6 +18,8 @@ import { reconcileFollowedFolders } from './followedFolders/reconcileFollowedFol
 import { revisions } from './tables';
 
 const LOCK_TIMEOUT_MS = 10_000;
+// PostgreSQL then releases the project's lock of a writer whose connection was lost unnoticed.
+const IDLE_WRITER_TIMEOUT_MS = 60_000;
 
 /** An open transaction that holds one project's lock. Do no file or network work in it. */
 export interface ProjectWrite {
@@ -57,7 +59,8 @@ export async function beginRevision(
   // The join with `timeout` sets it for the transaction before the update waits for the lock.
   const { rows } = await tx.execute<{ revision: string }>(sql`
     with timeout as (
-      select set_config('lock_timeout', ${String(LOCK_TIMEOUT_MS)}, true)
+      select set_config('lock_timeout', ${String(LOCK_TIMEOUT_MS)}, true),
+        set_config('idle_in_transaction_session_timeout', ${String(IDLE_WRITER_TIMEOUT_MS)}, true)
     ), project as (
       update projects
       set revision = revision + 1,

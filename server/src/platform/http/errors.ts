@@ -84,7 +84,7 @@ function isTransientError(error: unknown): boolean {
   }
   const code = 'code' in error ? String(error.code) : '';
   return (
-    /^(55P03|40P01|40001|53300|57P0\d|08\w{3}|ECONNRESET|ECONNREFUSED|EPIPE)$/.test(
+    /^(55P03|40P01|40001|53300|57P0\d|08\w{3}|ECONNRESET|ECONNREFUSED|EPIPE|ETIMEDOUT)$/.test(
       code,
     ) ||
     /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/.test(
