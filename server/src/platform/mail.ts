@@ -1,5 +1,8 @@
 import { createTransport } from 'nodemailer';
 
+/** The job priority of a mailed code. A person is waiting for it, so it precedes all other mail. */
+export const CODE_MAIL_PRIORITY = -1;
+
 export interface Mail {
   to: string;
   subject: string;
@@ -12,8 +15,20 @@ export interface Mailer {
   sendMail(mail: Mail): Promise<void>;
 }
 
-export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
-  const transport = createTransport(smtpUrl);
+// By default a hung session holds one of the mail pool's slots for 10 minutes.
+const SMTP_TIMEOUT_MS = 30_000;
+
+export function createSmtpMailer(
+  smtpUrl: string,
+  from: string,
+  timeoutMs = SMTP_TIMEOUT_MS,
+): Mailer {
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
+  });
   return {
     sendMail: async mail => {
       // Mail programs show an attached picture, and block a data URL.

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { getOnlyRow } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
 import { defineJob, enqueueJob } from '../../platform/jobs';
+import { CODE_MAIL_PRIORITY } from '../../platform/mail';
 import { composeMail } from '../../platform/mailLayout';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
@@ -84,9 +85,14 @@ export async function createGuestChallenge(
       .insert(guestChallenges)
       .values({ visitId, email, expiresAt })
       .returning();
-    await enqueueJob(tx, sendGuestCodeJob, {
-      challengeId: getOnlyRow(rows).id,
-    });
+    await enqueueJob(
+      tx,
+      sendGuestCodeJob,
+      {
+        challengeId: getOnlyRow(rows).id,
+      },
+      { priority: CODE_MAIL_PRIORITY },
+    );
   });
 }
 
