@@ -93,6 +93,7 @@ export async function startSeaweedServer() {
   const secret = encodeURIComponent(CREDENTIALS.secretAccessKey);
   return {
     storageUrl: `s3://${CREDENTIALS.accessKeyId}:${secret}@${BUCKET}/studio?endpoint=${endpoint}`,
+    client,
     stop,
   };
 }

@@ -1,6 +1,10 @@
 import proxyAddress from 'proxy-addr';
 import { z } from 'zod';
 import { encodeEmailDomain } from '../../../domain/emailDomain';
+import { CHUNK_BYTES, GIGABYTE } from '../../../domain/limits';
+
+const MAX_S3_PARTS = 10_000;
+const MAX_S3_FILE_GB = Math.floor((MAX_S3_PARTS * CHUNK_BYTES) / GIGABYTE);
 
 function splitList(value: string): string[] {
   return value
@@ -117,6 +121,12 @@ function listConflicts(settings: Settings): string[] {
     conflicts.push(
       'TRUST_PROXY must name the TLS proxy when PUBLIC_URL is https, such as "loopback" for one on this machine',
     );
+  }
+  if (
+    settings.STORAGE_URL.startsWith('s3:') &&
+    settings.MAX_FILE_GB > MAX_S3_FILE_GB
+  ) {
+    conflicts.push(`MAX_FILE_GB must be at most ${MAX_S3_FILE_GB} on S3`);
   }
   return conflicts;
 }

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pathToFileURL } from 'node:url';
+import type { S3 } from '@aws-sdk/client-s3';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import which from 'which';
 import { MemoryStorage } from '../../../dev/memoryStorage';
@@ -164,16 +165,39 @@ describe('directory', () => {
 
 describe.skipIf(!which.sync('weed', { nothrow: true }))('S3', () => {
   let storageUrl: string;
+  let client: S3;
   let storage: Storage;
   beforeAll(async () => {
     const seaweed = await startSeaweedServer();
-    storageUrl = seaweed.storageUrl;
+    ({ storageUrl, client } = seaweed);
     return seaweed.stop;
   });
   beforeAll(async () => {
     storage = await openStorage(storageUrl);
   });
   defineContractTests(() => storage);
+
+  test('deletes all versions of one key in a versioned bucket', async () => {
+    const Bucket = 'versioned';
+    await client.createBucket({ Bucket });
+    await client.putBucketVersioning({
+      Bucket,
+      VersioningConfiguration: { Status: 'Enabled' },
+    });
+    const versioned = await openStorage(
+      storageUrl.replace('@circletake', `@${Bucket}`),
+    );
+    for (const key of ['media/file', 'media/file', 'media/file2']) {
+      await versioned.writeObject(key, toStream('bytes'));
+    }
+    await versioned.deleteObject('media/file');
+    const { Versions, DeleteMarkers = [] } = await client.listObjectVersions({
+      Bucket,
+    });
+    expect([...Versions, ...DeleteMarkers].map(({ Key }) => Key)).toEqual([
+      'studio/media/file2',
+    ]);
+  });
 
   test('names the setting when the bucket is missing', async () => {
     await expect(

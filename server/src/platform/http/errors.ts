@@ -4,7 +4,10 @@ import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { z } from 'zod';
 import type { ErrorBody } from '../../../../domain/schemas/common';
 import type { Logger } from '../logging';
-import { isStorageFullError } from '../storage/storage';
+import {
+  isStorageFullError,
+  isStorageUnavailableError,
+} from '../storage/storage';
 
 /** A refusal whose `message` is shown to the user. */
 export class HttpError extends Error {
@@ -107,6 +110,15 @@ function toHttpError(error: Error, logger: Logger): HttpError {
       507,
       'storage_full',
       "The server's storage is full. Ask an admin to free some space.",
+    );
+  }
+  if (isStorageUnavailableError(error)) {
+    logger.warn({ err: error }, 'storage is unavailable');
+    return new HttpError(
+      503,
+      'storage_unavailable',
+      "The server's storage isn't answering. Try again in a moment.",
+      { 'Retry-After': '5' },
     );
   }
   if (isTransientError(error)) {

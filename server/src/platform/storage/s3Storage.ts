@@ -1,20 +1,24 @@
+import type { IncomingMessage } from 'node:http';
 import type { Readable } from 'node:stream';
 import {
   paginateListObjectsV2,
-  S3,
+  type S3,
   type S3ServiceException,
 } from '@aws-sdk/client-s3';
 import { chunk, sumBy } from 'es-toolkit';
 import { CHUNK_BYTES } from '../../../../domain/limits';
+import { createS3Client, setReadTimeout } from './s3Client';
 import { splitIntoParts } from './splitIntoParts';
 import {
   StorageFullError,
+  StorageUnavailableError,
   type ByteRange,
   type Multipart,
   type Storage,
 } from './storage';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+// For each of the SDK's three attempts.
+const INACTIVITY_TIMEOUT_MS = 30_000;
 const DELETE_CONCURRENCY = 50;
 
 function hasStatus(error: unknown, status: number): boolean {
@@ -37,37 +41,32 @@ function translateWriteError(error: unknown): never {
 export class S3Storage implements Storage {
   private constructor(
     private readonly client: S3,
+    private readonly readClient: S3,
     private readonly bucket: string,
     private readonly keyPrefix: string,
+    private readonly timeoutMs: number,
   ) {}
 
   /** `url` is `s3://[KEY:SECRET@]BUCKET[/PREFIX][?region=…&endpoint=…]`. */
-  static async open(url: URL): Promise<S3Storage> {
-    const endpoint = url.searchParams.get('endpoint') ?? undefined;
-    const client = new S3({
-      endpoint,
-      forcePathStyle: endpoint !== undefined,
-      region:
-        url.searchParams.get('region') ?? process.env.AWS_REGION ?? 'us-east-1',
-      credentials: url.username
-        ? {
-            accessKeyId: decodeURIComponent(url.username),
-            secretAccessKey: decodeURIComponent(url.password),
-          }
-        : undefined,
-      // Many S3-compatible services reject the SDK's default CRC checksums.
-      requestChecksumCalculation: 'WHEN_REQUIRED',
-      responseChecksumValidation: 'WHEN_REQUIRED',
-      // A paused player holds its socket, so the default cap of 50 would stall other requests.
-      requestHandler: {
-        connectionTimeout: CONNECTION_TIMEOUT_MS,
-        httpAgent: { maxSockets: Infinity },
-        httpsAgent: { maxSockets: Infinity },
-      },
+  static async open(
+    url: URL,
+    timeoutMs = INACTIVITY_TIMEOUT_MS,
+  ): Promise<S3Storage> {
+    const client = createS3Client(url, { socketTimeout: timeoutMs });
+    // A paused player leaves its socket inactive for any time.
+    const readClient = createS3Client(url, {
+      socketTimeout: 0,
+      requestTimeout: timeoutMs,
     });
     await client.headBucket({ Bucket: url.hostname });
     const path = decodeURIComponent(url.pathname).replace(/^\/|\/$/g, '');
-    return new S3Storage(client, url.hostname, path && `${path}/`);
+    return new S3Storage(
+      client,
+      readClient,
+      url.hostname,
+      path && `${path}/`,
+      timeoutMs,
+    );
   }
 
   async writeObject(key: string, body: Readable): Promise<void> {
@@ -97,11 +96,13 @@ export class S3Storage implements Storage {
   }
 
   async readObject(key: string, range?: ByteRange): Promise<Readable> {
-    const { Body } = await this.client.getObject({
+    const { Body } = await this.readClient.getObject({
       ...this.locateObject(key),
       Range: range && `bytes=${range.start}-${range.end}`,
     });
-    return Body as Readable;
+    const body = Body as IncomingMessage;
+    setReadTimeout(body, this.timeoutMs);
+    return body;
   }
 
   async findObjectSize(key: string): Promise<number | null> {
@@ -144,7 +145,30 @@ export class S3Storage implements Storage {
   }
 
   async deleteObject(key: string): Promise<void> {
-    await this.client.deleteObject(this.locateObject(key));
+    const { DeleteMarker } = await this.client.deleteObject(
+      this.locateObject(key),
+    );
+    if (DeleteMarker) {
+      await this.deleteVersions(key).catch(error => {
+        // An operator keeps old versions by withholding the permission, or with Object Lock.
+        if (!hasStatus(error, 403)) {
+          throw error;
+        }
+      });
+    }
+  }
+
+  /** In a versioned bucket, a plain deletion only hides the object behind a marker. */
+  private async deleteVersions(key: string): Promise<void> {
+    const { Bucket, Key } = this.locateObject(key);
+    const { Versions = [], DeleteMarkers = [] } =
+      await this.client.listObjectVersions({ Bucket, Prefix: Key });
+    for (const version of [...Versions, ...DeleteMarkers]) {
+      if (version.Key === Key) {
+        const { VersionId } = version;
+        await this.client.deleteObject({ Bucket, Key, VersionId });
+      }
+    }
   }
 
   async deletePrefix(prefix: string): Promise<void> {
@@ -180,8 +204,8 @@ export class S3Storage implements Storage {
     { key, multipartId }: Multipart,
     partTags: string[],
   ): Promise<void> {
-    // The 404 is NoSuchUpload, which an earlier call that succeeded leaves behind.
-    await this.client
+    // The 404 is NoSuchUpload, which follows an earlier call, even one that is still running.
+    const reply = await this.client
       .completeMultipartUpload({
         ...this.locateObject(key),
         UploadId: multipartId,
@@ -193,6 +217,11 @@ export class S3Storage implements Storage {
         },
       })
       .catch(ignoreNotFound);
+    if (!reply && (await this.findObjectSize(key)) === null) {
+      throw new StorageUnavailableError(
+        'The multipart upload has ended, but its object does not exist yet',
+      );
+    }
   }
 
   async abortMultipart({ key, multipartId }: Multipart): Promise<void> {

@@ -52,3 +52,11 @@ export function isStorageFullError(error: unknown): boolean {
   const { code } = error as NodeJS.ErrnoException;
   return code === 'ENOSPC' || code === 'EDQUOT';
 }
+
+/** The same call can succeed later. */
+export class StorageUnavailableError extends Error {}
+
+export function isStorageUnavailableError(error: Error): boolean {
+  const isS3Timeout = error.name === 'TimeoutError' && '$metadata' in error;
+  return isS3Timeout || error instanceof StorageUnavailableError;
+}
