@@ -1,7 +1,7 @@
 import AsyncLock from 'async-lock';
-import { getTableName } from 'drizzle-orm';
+import { getTableName, sql } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import type { Database } from './database';
+import { getOnlyRow, type Database, type Executor } from './database';
 import { HttpError } from './http/errors';
 import { hashToken } from './signing';
 import { rateLimits } from './tables';
@@ -42,19 +42,46 @@ function createRateLimitError({ msBeforeNext }: RateLimiterRes): HttpError {
   );
 }
 
-/** Counts one attempt for `subject`, atomically across processes. Throws 429 past the limit. */
+/** Counts `attemptCount` attempts for `subject`, atomically across processes. Throws 429 past the limit. */
 export async function consumeAttempt(
   db: Database,
   limit: RateLimit,
   subject: string,
+  attemptCount = 1,
 ): Promise<void> {
   try {
-    await createLimiter(db, limit).consume(hashToken(subject));
+    await createLimiter(db, limit).consume(hashToken(subject), attemptCount);
   } catch (rejection) {
     throw rejection instanceof RateLimiterRes
       ? createRateLimitError(rejection)
       : rejection;
   }
+}
+
+/** Counts one attempt as part of a transaction, and resolves to whether it is within the limit. */
+export async function tryConsumeAttempt(
+  tx: Executor,
+  limit: RateLimit,
+  subject: string,
+  now: Date,
+): Promise<boolean> {
+  const isExpired = sql`${rateLimits.expire} <= ${now.getTime()}`;
+  const rows = await tx
+    .insert(rateLimits)
+    .values({
+      key: `${limit.name}:${hashToken(subject)}`,
+      points: 1,
+      expire: now.getTime() + 1000 * limit.windowSeconds,
+    })
+    .onConflictDoUpdate({
+      target: rateLimits.key,
+      set: {
+        points: sql`case when ${isExpired} then 1 else ${rateLimits.points} + 1 end`,
+        expire: sql`case when ${isExpired} then excluded.expire else ${rateLimits.expire} end`,
+      },
+    })
+    .returning();
+  return getOnlyRow(rows).points <= limit.maxAttempts;
 }
 
 async function assertAttemptsRemain(

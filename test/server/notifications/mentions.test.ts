@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { postComment } from '../../support/comments';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
-import { seedAsset } from '../../support/studio';
+import { seedAsset, seedVisitor } from '../../support/studio';
 import { readFeed, readMails, waitForDelivery } from './deliverySteps';
 
 const server = setUpTestServer();
@@ -83,4 +83,26 @@ test('with only push for Mentions off, nothing is pushed', async () => {
   await setSwitches('mention', { push: false });
   await writeComment(true);
   expect(await listActions('push')).toEqual([]);
+});
+
+test("a guest's mentions after the first three are mailed as one digest", async () => {
+  const asset = await seedAsset(studio);
+  const guest = await seedVisitor(studio, [asset], {
+    createdBy: studio.admin.id,
+  });
+  await postComment(studio.admin, asset, {
+    audience: 'share',
+    shareId: guest.shareId,
+  });
+  const mention = { mentionedUserIds: [studio.admin.id] };
+  for (let index = 0; index < 7; index += 1) {
+    await postComment(guest, asset, mention);
+    if (index < 3) {
+      await server.mailbox.takeMail(studio.admin.email);
+    }
+  }
+  const mails = await readMails(server, studio.admin);
+  expect(mails.map(({ subject }) => subject)).toContain(
+    `4 mentions in ${studio.project.name}`,
+  );
 });

@@ -1,4 +1,5 @@
 import { createRoute } from '@hono/zod-openapi';
+import { MAX_SHARE_ASSETS } from '../../../../domain/limits';
 import {
   assetWithUrlsSchema,
   choosePosterRequestSchema,
@@ -19,6 +20,7 @@ import {
   describeReply,
 } from '../../platform/http/router';
 import { USERS_AND_VISITORS, USERS_ONLY } from '../access/routeRules';
+import { consumeVisitorQuota } from '../access/visitorLimits';
 import { followMovedVersions } from '../versions/followMovedVersions';
 import { choosePoster } from './choosePoster';
 import { editFields } from './editFields';
@@ -61,6 +63,7 @@ assetRoutes.openapi(
     const { services, viewer } = context.var;
     const { id } = context.req.valid('param');
     const request = context.req.valid('json');
+    await consumeVisitorQuota(context, viewer, 'decisions');
     return context.json(await patchAsset(services, viewer, id, request), 200);
   },
 );
@@ -82,6 +85,8 @@ assetRoutes.openapi(
     const { id } = context.req.valid('param');
     const request = context.req.valid('json');
     const targets = await followMovedVersions(services.db, request.targets);
+    const decisionCount = Math.min(targets.length, MAX_SHARE_ASSETS);
+    await consumeVisitorQuota(context, viewer, 'decisions', decisionCount);
     const results = await editFields(services, viewer, id, {
       ...request,
       targets,

@@ -4,7 +4,9 @@ import {
   type ServerMessage,
 } from '../../../../domain/schemas/sync';
 import type { Services } from '../../platform/services';
+import { getAuthorId } from '../access/authors';
 import { findViewers, getCredential, type Viewer } from '../access/viewer';
+import { VISITOR_SOCKET_LIMITS } from '../access/visitorLimits';
 
 // A client this far behind is dropped; it reconnects and catches up from its cursor.
 const MAX_BUFFERED_BYTES = 4 * 1024 * 1024;
@@ -13,10 +15,35 @@ const MAX_BUFFERED_BYTES = 4 * 1024 * 1024;
 export interface LiveConnection {
   socket: WebSocket;
   viewer: Viewer;
+  clientAddress: string;
   /** The last cursor delivered, by subscribed project id. */
   cursors: Map<string, string>;
   /** The subscribed projects that await a delivery. */
   pendingProjectIds: Set<string>;
+}
+
+/** Whether a visitor's new connection would exceed a limit, given the `openConnections`. */
+export function exceedsSocketLimit(
+  { viewer, clientAddress }: LiveConnection,
+  openConnections: Iterable<LiveConnection>,
+): boolean {
+  const { share } = viewer;
+  if (!share) {
+    return false;
+  }
+  const onShare = [...openConnections].filter(
+    other => other.viewer.share?.id === share.id,
+  );
+  const ofVisitor = onShare.filter(
+    other => getAuthorId(other.viewer) === getAuthorId(viewer),
+  );
+  const ofClient = onShare.filter(
+    other => other.clientAddress === clientAddress,
+  );
+  return (
+    ofVisitor.length >= VISITOR_SOCKET_LIMITS.perVisitor ||
+    ofClient.length >= VISITOR_SOCKET_LIMITS.perClient
+  );
 }
 
 export function sendSerialized(socket: WebSocket, json: string): void {

@@ -12,6 +12,7 @@ import { findViewerByToken } from '../access/tokens';
 import { isUserViewer } from '../access/viewer';
 import { changesOverview, type Announcement } from '../writing/announcements';
 import {
+  exceedsSocketLimit,
   revalidateConnections,
   sendMessage,
   type LiveConnection,
@@ -44,7 +45,7 @@ export class LiveHub {
 
   constructor(private readonly services: Services) {}
 
-  acceptSocket(socket: WebSocket): void {
+  acceptSocket(socket: WebSocket, clientAddress: string): void {
     const terminate = (): void => socket.terminate();
     let deadline = setTimeout(terminate, AUTHENTICATION_TIMEOUT_MS);
     // Messages are handled in order, so a subscription can directly follow authentication.
@@ -53,7 +54,11 @@ export class LiveHub {
     socket.on('message', data => {
       previousMessage = previousMessage
         .then(async () => {
-          await this.handleMessage(socket, parseClientMessage(data));
+          await this.handleMessage(
+            socket,
+            clientAddress,
+            parseClientMessage(data),
+          );
           if (this.connections.has(socket)) {
             clearTimeout(deadline);
             deadline = setTimeout(terminate, HEARTBEAT_TIMEOUT_MS);
@@ -94,13 +99,14 @@ export class LiveHub {
 
   private async handleMessage(
     socket: WebSocket,
+    clientAddress: string,
     message: ClientMessage | null,
   ): Promise<void> {
     const connection = this.connections.get(socket);
     if (!message) {
       socket.close(INVALID_MESSAGE_CLOSE_CODE);
     } else if (message.type === 'authenticate') {
-      await this.authenticateSocket(socket, message.token);
+      await this.authenticateSocket(socket, clientAddress, message.token);
     } else if (!connection) {
       socket.close(UNAUTHORIZED_CLOSE_CODE);
     } else if (message.type === 'subscribe') {
@@ -115,18 +121,25 @@ export class LiveHub {
 
   private async authenticateSocket(
     socket: WebSocket,
+    clientAddress: string,
     token: string,
   ): Promise<void> {
     const viewer = await findViewerByToken(this.services, token);
     if (!viewer) {
       socket.close(UNAUTHORIZED_CLOSE_CODE);
+      return;
+    }
+    const connection: LiveConnection = {
+      socket,
+      viewer,
+      clientAddress,
+      cursors: new Map(),
+      pendingProjectIds: new Set(),
+    };
+    if (exceedsSocketLimit(connection, this.connections.values())) {
+      socket.close(TRY_AGAIN_CLOSE_CODE);
     } else if (socket.readyState === socket.OPEN) {
-      this.connections.set(socket, {
-        socket,
-        viewer,
-        cursors: new Map(),
-        pendingProjectIds: new Set(),
-      });
+      this.connections.set(socket, connection);
       sendMessage(socket, { type: 'ready' });
     }
   }

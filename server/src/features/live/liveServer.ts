@@ -1,4 +1,5 @@
 import type { Server } from 'node:http';
+import proxyAddress from 'proxy-addr';
 import { WebSocketServer } from 'ws';
 import type { Services } from '../../platform/services';
 import { listenForAnnouncements } from './announcementListener';
@@ -20,7 +21,10 @@ export async function startLiveServer(
   });
   httpServer.on('upgrade', (request, stream, head) =>
     socketServer.handleUpgrade(request, stream, head, socket =>
-      hub.acceptSocket(socket),
+      hub.acceptSocket(
+        socket,
+        proxyAddress(request, services.settings.TRUST_PROXY),
+      ),
     ),
   );
 

@@ -3,18 +3,50 @@ import { partition } from 'es-toolkit';
 import { z } from 'zod';
 import type { Executor } from '../../platform/database';
 import { enqueueJobs } from '../../platform/jobs';
+import { tryConsumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import { notifications, pendingMails, type NotificationRow } from './tables';
 
 const DIGEST_DELAY_MS = 5 * 60_000;
+
+// The mentions that are mailed to one user at once. Further ones go in a digest.
+const MENTIONS_PER_GUEST: RateLimit = {
+  name: 'guest-mentions',
+  maxAttempts: 3,
+  windowSeconds: 15 * 60,
+};
+// A guest can open further visits.
+const GUEST_MENTIONS_PER_PROJECT: RateLimit = {
+  ...MENTIONS_PER_GUEST,
+  name: 'project-guest-mentions',
+  maxAttempts: 10,
+};
 
 export const SEND_NOTIFICATION_MAIL_JOB = {
   name: 'send_notification_mail',
   payloadSchema: z.object({ notificationId: z.string() }),
 };
 
-/** Whether each notification of `type` is mailed at once, and never in a digest. */
-export function isMailedAlone(type: NotificationRow['type']): boolean {
-  return type === 'mention' || type.startsWith('approval_');
+function isGuestMention({ type, authorVisitId }: NotificationRow): boolean {
+  return type === 'mention' && authorVisitId !== null;
+}
+
+/** Whether the notification is always mailed at once, and never starts a digest. */
+export function isMailedAlone(row: NotificationRow): boolean {
+  return row.type === 'mention'
+    ? !isGuestMention(row)
+    : row.type.startsWith('approval_');
+}
+
+async function tryConsumeGuestMention(
+  tx: Executor,
+  { userId, projectId, authorVisitId, updatedAt }: NotificationRow,
+): Promise<boolean> {
+  const tryConsume = (limit: RateLimit, id: string | null): Promise<boolean> =>
+    tryConsumeAttempt(tx, limit, `${userId} ${id}`, updatedAt);
+  return (
+    (await tryConsume(MENTIONS_PER_GUEST, authorVisitId)) &&
+    tryConsume(GUEST_MENTIONS_PER_PROJECT, projectId)
+  );
 }
 
 export function getDigestTime({ updatedAt }: NotificationRow): Date {
@@ -59,11 +91,18 @@ export async function scheduleMails(
       ? await listRepeatedStatusUserIds(tx, firstRow)
       : [],
   );
+  const urgentMentions = new Set<NotificationRow>();
+  for (const row of rows.filter(isGuestMention)) {
+    if (await tryConsumeGuestMention(tx, row)) {
+      urgentMentions.add(row);
+    }
+  }
   const [urgentRows, digestRows] = partition(
     rows,
-    ({ type, userId }) =>
-      isMailedAlone(type) ||
-      (type === 'status' && !repeatedUserIds.has(userId)),
+    row =>
+      isMailedAlone(row) ||
+      urgentMentions.has(row) ||
+      (row.type === 'status' && !repeatedUserIds.has(row.userId)),
   );
   const toPayload = ({ id }: NotificationRow): { notificationId: string } => ({
     notificationId: id,

@@ -126,7 +126,7 @@ export function sendPendingMail(
     ) {
       return;
     }
-    const siblingIds = isMailedAlone(notification.type)
+    const siblingIds = isMailedAlone(notification)
       ? []
       : await listPendingIds(tx, matchDigestSiblings(notification, now));
     const notificationIds = [notificationId, ...siblingIds];
