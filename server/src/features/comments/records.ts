@@ -31,6 +31,8 @@ export const COMMENT_SIZE_BYTES = sql<number>`octet_length(${comments.text}) + c
 interface ListOptions {
   /** Leaves `annotation` null. `annotationKey` still marks a drawing. */
   omitDrawings?: boolean;
+  /** Leaves `text` empty. */
+  omitText?: boolean;
 }
 
 function matchLiveComments(): SQL | undefined {
@@ -46,7 +48,7 @@ export async function listStoredComments(
   executor: Executor,
   access: ProjectAccess,
   condition: SQL | undefined,
-  { omitDrawings }: ListOptions = {},
+  { omitDrawings, omitText }: ListOptions = {},
 ): Promise<Comment[]> {
   const annotation = omitDrawings ? sql<null>`null` : comments.annotation;
   const rows = await executor
@@ -54,6 +56,7 @@ export async function listStoredComments(
       row: {
         ...getTableColumns(comments),
         annotation,
+        text: omitText ? sql<string>`''` : comments.text,
         reactions: selectReactions(),
       },
       author: selectAuthor(comments),

@@ -1,5 +1,4 @@
 import { compact } from 'es-toolkit';
-import { hasContent } from '../../../../domain/commentRules';
 import type { FrameTimeline } from '../../../../domain/frames';
 import {
   createComparisonTimeline,
@@ -14,7 +13,7 @@ import type { Services } from '../../platform/services';
 import type { Viewer } from '../access/viewer';
 import { requestComparison } from '../comparisons/service';
 import { loadTimeline } from '../media/stages/storeTimeline';
-import { buildNoteThreads, formatNoteText, type Note } from './noteThreads';
+import { buildNoteThreads, type Note } from './noteThreads';
 
 async function loadComparisonTimeline(
   { storage }: Services,
@@ -53,7 +52,7 @@ async function requireCutMapping(
   );
 }
 
-/** Gives `note` its times in `to`. A thread's text then starts by saying where it is from. */
+/** Gives `note` its times in `to`, and a thread its `origin`. */
 function moveNote(
   note: Note,
   from: Version,
@@ -70,8 +69,7 @@ function moveNote(
     placement && !placement.hasCounterpart && 'cut out',
     !placement && note.timecodeMs !== null && 'place unknown',
   ]).join(', ');
-  const text = hasContent(note) ? note.text : formatNoteText(note);
-  return { ...note, ...times, text: `(${origin}) ${text}`.trimEnd() };
+  return { ...note, ...times, origin };
 }
 
 /** The open threads among `notes` that are on `from`, as notes of the later version `to`. */

@@ -98,6 +98,6 @@ export async function getNotesByToken(
       { viewer, permission: 'view' },
       subject.selectionId,
     );
-    return exportSelectionNotes(tx, selection, subject.scope);
+    return exportSelectionNotes(services.db, tx, selection, subject.scope);
   }, READ_SNAPSHOT);
 }

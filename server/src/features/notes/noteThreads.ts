@@ -9,7 +9,11 @@ const PIN_SERIES_NAMES: Record<Audience, string> = {
   share: 'share pin',
 };
 
-export type Note = Comment & { shareName?: string };
+export type Note = Comment & {
+  shareName?: string;
+  /** Set for a thread that was carried over from an earlier version. */
+  origin?: string;
+};
 
 export interface NoteThread {
   root: Note;

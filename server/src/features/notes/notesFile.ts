@@ -5,8 +5,8 @@ import { FILE_TYPES } from '../exports/formats/fileTypes';
 export interface NotesFile {
   fileName: string;
   mime: string;
-  /** A PDF is written only once it is downloaded. */
-  content: string | (() => Promise<Buffer>);
+  /** A CSV or a PDF is written only once it is downloaded. */
+  content: string | AsyncIterable<Buffer> | (() => Promise<Buffer>);
   warning?: string;
 }
 

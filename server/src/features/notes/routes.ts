@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { createRoute } from '@hono/zod-openapi';
 import type { Context } from 'hono';
 import { z } from 'zod';
@@ -8,11 +9,15 @@ import {
   selectionNotesLinkSchema,
   selectionNotesRequestSchema,
 } from '../../../../domain/schemas/notes';
-import { formatDisposition } from '../../platform/http/fileReplies';
+import {
+  formatDisposition,
+  toResponseBody,
+} from '../../platform/http/fileReplies';
 import {
   createRouter,
   describeBody,
   describeReply,
+  type HttpEnvironment,
 } from '../../platform/http/router';
 import { NO_TOKEN, USERS_AND_VISITORS, USERS_ONLY } from '../access/routeRules';
 import {
@@ -27,16 +32,29 @@ const FILE_REPLIES = {
   200: { description: 'The notes, as UTF-8 text or a PDF' },
 };
 
-async function sendNotesFile(
-  context: Context,
+async function sendNotesFile<Environment extends HttpEnvironment>(
+  context: Context<Environment>,
   { content, ...file }: NotesFile,
 ): Promise<Response> {
-  const isText = typeof content === 'string';
-  return context.body(isText ? content : new Uint8Array(await content()), 200, {
+  const isText = typeof content !== 'function';
+  const headers = {
     'Content-Disposition': formatDisposition(file.fileName),
     'Content-Type': isText ? `${file.mime}; charset=utf-8` : file.mime,
     ...(file.warning && { 'Export-Warning': file.warning }),
-  });
+  };
+  if (typeof content === 'object') {
+    const body = Readable.from(content, { objectMode: false });
+    return context.body(
+      toResponseBody(body, context.env.outgoing),
+      200,
+      headers,
+    );
+  }
+  return context.body(
+    isText ? content : new Uint8Array(await content()),
+    200,
+    headers,
+  );
 }
 
 export const noteRoutes = createRouter();

@@ -3,14 +3,18 @@ import { groupBy, uniq } from 'es-toolkit';
 import { buildNoteTimeline } from '../../../../domain/noteTimeline';
 import type { NoteScope } from '../../../../domain/schemas/notes';
 import { getVersionName, listVersions } from '../../../../domain/versions';
-import { matchAnyId, type Executor } from '../../platform/database';
+import {
+  matchAnyId,
+  type Database,
+  type Executor,
+} from '../../platform/database';
 import { listAssetRecords } from '../assets/records';
 import { assets } from '../assets/tables';
 import { comments } from '../comments/tables';
 import { getSelectionName, type Selection } from '../exports/selections';
 import { matchContainedAssets, type Item } from '../items/loadItems';
 import { listExportedComments } from './exportedComments';
-import { writeCsv } from './formats/csv';
+import { streamCsv } from './formats/csv';
 import { describeNotesFile, type NotesFile } from './notesFile';
 import { buildNoteThreads } from './noteThreads';
 
@@ -35,8 +39,9 @@ export function matchSelectedComments(executor: Executor, items: Item[]): SQL {
   );
 }
 
-/** One CSV of the readable threads on every version of every asset in the selection. */
+/** One CSV of the readable threads on every version of every asset in the selection. Its content reads from `db`. */
 export async function exportSelectionNotes(
+  db: Database,
   executor: Executor,
   selection: Selection,
   scope: NoteScope,
@@ -77,6 +82,6 @@ export async function exportSelectionNotes(
     );
   return {
     ...describeNotesFile(getSelectionName(selection), 'csv'),
-    content: writeCsv(sections),
+    content: streamCsv(db, access, sections),
   };
 }

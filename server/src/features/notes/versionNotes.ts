@@ -29,9 +29,13 @@ import type { Viewer } from '../access/viewer';
 import { getAssetProjectId, getAssetRecord } from '../assets/records';
 import { comments } from '../comments/tables';
 import { carryOverNotes } from './earlierNotes';
-import { listExportedComments } from './exportedComments';
+import {
+  assertTextLimit,
+  listExportedComments,
+  loadNoteTexts,
+} from './exportedComments';
 import { writeAvidText } from './formats/avid';
-import { writeCsv } from './formats/csv';
+import { streamCsv } from './formats/csv';
 import { writeEdl } from './formats/edl';
 import { writeFcpxml } from './formats/fcpxml';
 import { writePremiereXml } from './formats/premiere';
@@ -120,7 +124,7 @@ export async function exportVersionNotes(
   const timeline = resolveTimeline(version, options);
   const earlierVersions =
     options.earlier === 'open' ? listEarlierVersions(asset, version) : [];
-  const threads = buildNoteThreads(
+  const textlessThreads = buildNoteThreads(
     await listNotes(services, access, version, earlierVersions),
     scope,
   );
@@ -130,18 +134,28 @@ export async function exportVersionNotes(
   const title = stem + versionSuffix;
   const file = describeNotesFile(stem, format, versionSuffix);
 
-  const section = { filePath, versionNumber, timeline, threads };
+  const section = { filePath, versionNumber, timeline };
+  if (format === 'csv') {
+    const sections = [{ ...section, threads: textlessThreads }];
+    return { ...file, content: streamCsv(db, access, sections) };
+  }
+  const notes = textlessThreads.flatMap(({ root, replies }) => [
+    root,
+    ...replies,
+  ]);
+  await assertTextLimit(db, notes);
+  const threads = buildNoteThreads(
+    await loadNoteTexts(db, access, notes),
+    scope,
+  );
   if (format === 'pdf') {
     const content = await prepareNotesPdf(
       services,
       access,
       [version, ...earlierVersions],
-      { ...section, timeZone: options.timeZone ?? 'UTC' },
+      { ...section, threads, timeZone: options.timeZone ?? 'UTC' },
     );
     return { ...file, content };
-  }
-  if (format === 'csv') {
-    return { ...file, content: writeCsv([section]) };
   }
   if (!timeline) {
     throw createNoTimelineError(version);

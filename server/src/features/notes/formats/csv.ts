@@ -1,13 +1,20 @@
+import { chunk, zipWith } from 'es-toolkit';
 import { locateNote } from '../../../../../domain/noteTimeline';
 import type { Comment } from '../../../../../domain/schemas/comments';
 import type { FrameTiming } from '../../../../../domain/schemas/media';
 import { formatSmpte } from '../../../../../domain/timeFormat';
+import type { Executor } from '../../../platform/database';
+import type { ProjectAccess } from '../../access/projectAccess';
 import { writeCsvDocument, type Cell } from '../../exports/formats/csvDocument';
+import { loadNoteTexts } from '../exportedComments';
 import {
   formatNoteAuthor,
   formatNoteText,
+  type Note,
   type NoteThread,
 } from '../noteThreads';
+
+const BATCH_SIZE = 500;
 
 const HEADER = [
   'Note',
@@ -41,30 +48,63 @@ function buildTimeCells(timeline: FrameTiming | null, note: Comment): Cell[] {
   return [formatFrame(firstFrame), formatFrame(lastFrame), firstFrame];
 }
 
-/** One row per comment. "Reply to" holds the "Note" number of the thread's first row. */
-export function writeCsv(sections: VersionNotes[]): string {
-  const rows: Cell[][] = [];
-  for (const { filePath, versionNumber, timeline, threads } of sections) {
-    for (const { root, replies } of threads) {
+interface NoteRow {
+  section: VersionNotes;
+  note: Note;
+  noteNumber: number;
+  root: Note;
+  rootNumber: number;
+}
+
+function listRows(sections: VersionNotes[]): NoteRow[] {
+  const rows: NoteRow[] = [];
+  for (const section of sections) {
+    for (const { root, replies } of section.threads) {
       const rootNumber = rows.length + 1;
-      for (const comment of [root, ...replies]) {
-        rows.push([
-          rows.length + 1,
-          filePath,
-          ...buildTimeCells(
-            timeline,
-            comment.timecodeMs === null ? root : comment,
-          ),
-          versionNumber,
-          formatNoteAuthor(comment),
-          formatNoteText(comment),
-          comment === root ? null : rootNumber,
-          root.resolved ? 'Yes' : 'No',
-          comment.createdAt,
-          comment.page ?? root.page,
-        ]);
+      for (const note of [root, ...replies]) {
+        const noteNumber = rows.length + 1;
+        rows.push({ section, note, noteNumber, root, rootNumber });
       }
     }
   }
-  return writeCsvDocument([HEADER, ...rows]);
+  return rows;
+}
+
+function buildCells(
+  { section, noteNumber, root, rootNumber }: NoteRow,
+  note: Note,
+): Cell[] {
+  return [
+    noteNumber,
+    section.filePath,
+    ...buildTimeCells(section.timeline, note.timecodeMs === null ? root : note),
+    section.versionNumber,
+    formatNoteAuthor(note),
+    formatNoteText(note),
+    noteNumber === rootNumber ? null : rootNumber,
+    root.resolved ? 'Yes' : 'No',
+    note.createdAt,
+    note.page ?? root.page,
+  ];
+}
+
+/**
+ * One row per comment. "Reply to" holds the "Note" number of the thread's first row. Texts are
+ * loaded one batch at a time, as the client reads.
+ */
+export async function* streamCsv(
+  executor: Executor,
+  access: ProjectAccess,
+  sections: VersionNotes[],
+): AsyncGenerator<Buffer> {
+  yield Buffer.from(writeCsvDocument([HEADER]));
+  for (const rows of chunk(listRows(sections), BATCH_SIZE)) {
+    const notes = await loadNoteTexts(
+      executor,
+      access,
+      rows.map(({ note }) => note),
+    );
+    const cells = zipWith(rows, notes, buildCells);
+    yield Buffer.from(writeCsvDocument(cells, { isContinuation: true }));
+  }
 }
