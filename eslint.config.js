@@ -34,7 +34,7 @@ const SERVER_FEATURE_TIERS = [
   ['comments', 'account', 'logos', 'engagement'],
   ['assetLists', 'notes', 'notifications', 'activityLog', 'retention', 'usage'],
   ['approvals', 'changeFeed'],
-  ['live', 'webhooks'],
+  ['live', 'webhooks', 'restore'],
 ];
 
 /** Every feature may also import `sharedFile` from any other. */

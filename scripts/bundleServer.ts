@@ -12,9 +12,13 @@ export default async function bundleServer(): Promise<void> {
 
 export async function writeServerBundles(): Promise<Metafile> {
   const { outputFiles, metafile } = await build({
-    entryPoints: ['server.ts', 'worker.ts', 'processes/*.ts'].map(
-      name => `server/src/${name}`,
-    ),
+    entryPoints: [
+      'server.ts',
+      'worker.ts',
+      'pauseDeletions.ts',
+      'revokeAccess.ts',
+      'processes/*.ts',
+    ].map(name => `server/src/${name}`),
     outdir: OUTPUT_DIRECTORY,
     bundle: true,
     splitting: true,

@@ -9,7 +9,13 @@ import {
   type Task,
   type WorkerEvents,
 } from 'graphile-worker';
-import { SILENT_QUEUE_LOGGER, type JobDefinition, type JobPool } from './jobs';
+import { isBackupRunning } from './backupLock';
+import {
+  enqueueJob,
+  SILENT_QUEUE_LOGGER,
+  type JobDefinition,
+  type JobPool,
+} from './jobs';
 import type { Services } from './services';
 import { startLivenessMonitor } from './workerLiveness';
 
@@ -30,6 +36,7 @@ const POOL_CONCURRENCY: Record<JobPool, number> = {
 };
 
 const RESTART_DELAY_MS = 1000;
+const BACKUP_POSTPONEMENT_MS = 5 * 60_000;
 
 export interface JobRunner {
   stop(): Promise<void>;
@@ -44,6 +51,11 @@ interface RunnerContext {
 function createTask(services: Services, job: JobDefinition): Task {
   return async (payload, helpers) => {
     try {
+      if (job.deletesFiles && (await isBackupRunning(services.db))) {
+        const runAt = new Date(Date.now() + BACKUP_POSTPONEMENT_MS);
+        await enqueueJob(services.db, job, payload, { runAt });
+        return;
+      }
       await job.run(services, job.payloadSchema.parse(payload), {
         isLastAttempt: helpers.job.attempts >= helpers.job.max_attempts,
         signal: helpers.abortSignal,

@@ -26,6 +26,8 @@ export interface JobDefinition<Payload = unknown> {
   maxAttempts?: number;
   /** A crontab time pattern, for a periodic job with an empty payload. */
   schedule?: string;
+  /** Postpones the job during a backup, whose dump may still name the stored files that it deletes. */
+  deletesFiles?: boolean;
   run(
     services: Services,
     payload: Payload,

@@ -66,6 +66,15 @@ const settingsSchema = z.object({
         entries.every(entry => entry === '*' || entry.includes('@')),
       SIGNUP_ALLOW_MESSAGE,
     ),
+  /** If set, nobody else can start a session. For the review after a restore. */
+  SIGNIN_ONLY: z
+    .string()
+    .transform(value => splitList(value).map(encodeEmailDomain))
+    .refine(
+      emails => emails.length > 0 && emails.every(email => /.@./.test(email)),
+      'must list email addresses',
+    )
+    .optional(),
   STORAGE_URL: z.url({
     protocol: /^(file|s3)$/,
     error: 'must be a file:/// or s3:// address',

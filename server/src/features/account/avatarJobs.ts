@@ -16,6 +16,7 @@ const RENDER_FAILURE_MESSAGE =
 export const deleteAvatarFilesJob = defineJob({
   name: 'delete_avatar_files',
   pool: 'general',
+  deletesFiles: true,
   payloadSchema: z.object({ prefix: z.string() }),
   run: ({ storage }, { prefix }) => storage.deletePrefix(prefix),
 });

@@ -38,6 +38,7 @@ export async function deleteUnusedAttachments({
 export const deleteUnusedAttachmentsJob = defineJob({
   name: 'delete_unused_attachments',
   pool: 'general',
+  deletesFiles: true,
   schedule: '37 * * * *',
   payloadSchema: z.unknown(),
   run: deleteUnusedAttachments,

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { eq, or } from 'drizzle-orm';
 import type { Session } from '../../../../domain/schemas/auth';
 import { getOnlyRow, type Executor } from '../../platform/database';
+import { HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { computeSignature, hashToken } from '../../platform/signing';
 import { createSessionEndedError } from '../access/routeRules';
@@ -32,6 +33,14 @@ export async function startSession(
   user: UserRow,
   method: SessionRow['method'],
 ): Promise<Session> {
+  const { SIGNIN_ONLY } = services.settings;
+  if (SIGNIN_ONLY && !SIGNIN_ONLY.includes(user.email)) {
+    throw new HttpError(
+      403,
+      'sign_in_paused',
+      'Sign-in is paused while an admin checks this server. Try again later.',
+    );
+  }
   const refreshToken = randomBytes(32).toString('base64url');
   const rows = await executor
     .insert(sessions)

@@ -22,6 +22,7 @@ type LogoState = Pick<
 const deleteLogoJob = defineJob({
   name: 'delete_logo',
   pool: 'general',
+  deletesFiles: true,
   payloadSchema: z.object({ logoId: z.string() }),
   run: ({ storage }, { logoId }) =>
     storage.deletePrefix(getLogoKeys(logoId).prefix),

@@ -105,7 +105,12 @@ export const mediaJobs: JobDefinition[] = [
   }),
   markPictureJob,
   ...ffmpegJobs,
-  defineJob({ ...CLEAN_UP_BUILD_JOB, pool: 'general', run: cleanUpBuild }),
+  defineJob({
+    ...CLEAN_UP_BUILD_JOB,
+    pool: 'general',
+    deletesFiles: true,
+    run: cleanUpBuild,
+  }),
   defineJob({
     name: 'retry_stalled_builds',
     pool: 'general',
@@ -128,6 +133,7 @@ export const mediaJobs: JobDefinition[] = [
     pool: 'general',
     schedule: '52 * * * *',
     payloadSchema: z.unknown(),
+    deletesFiles: true,
     run: deleteMarkedCopies,
   }),
 ];

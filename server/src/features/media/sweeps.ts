@@ -109,6 +109,7 @@ export async function cleanUpBuild(
 export const deleteMediaFilesJob = defineJob({
   name: 'delete_media_files',
   pool: 'general',
+  deletesFiles: true,
   payloadSchema: z.object({ mediaIds: z.array(z.guid()) }),
   run: (services, { mediaIds }) => deleteMediaFiles(services, mediaIds),
 });
@@ -171,6 +172,7 @@ export async function deleteUnusedMedia(services: Services): Promise<void> {
 export const deleteUnusedMediaJob = defineJob({
   name: 'delete_unused_media',
   pool: 'general',
+  deletesFiles: true,
   schedule: '47 * * * *',
   payloadSchema: z.unknown(),
   run: deleteUnusedMedia,

@@ -36,6 +36,7 @@ export const uploadJobs: JobDefinition[] = [
   defineJob({
     name: 'delete_idle_uploads',
     pool: 'general',
+    deletesFiles: true,
     schedule: '17 * * * *',
     payloadSchema: z.unknown(),
     run: deleteIdleUploads,

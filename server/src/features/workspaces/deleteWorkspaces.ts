@@ -10,6 +10,7 @@ import { members, workspaces } from './tables';
 export const deleteWorkspaceJob = defineJob({
   name: 'delete_workspace',
   pool: 'general',
+  deletesFiles: true,
   payloadSchema: z.object({ workspaceId: z.string() }),
   run: async ({ db, storage }, { workspaceId }) => {
     const isWorkspace = eq(workspaces.id, workspaceId);

@@ -1,0 +1,139 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { z } from 'zod';
+import { ApiActor } from '../../../dev/apiActor';
+import { webhooks } from '../../../server/src/features/webhooks/tables';
+import {
+  isBackupRunning,
+  runWithDeletionsPaused,
+} from '../../../server/src/platform/backupLock';
+import { startJobRunner } from '../../../server/src/platform/jobRunner';
+import { defineJob, enqueueJob } from '../../../server/src/platform/jobs';
+import { createKey, createWebhook } from '../../support/scriptingSteps';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { createShare, openVisit, requestVisit } from '../../support/shareSteps';
+import { seedAsset, TEST_PASSWORD } from '../../support/studio';
+
+const server = setUpTestServer({
+  environment: { WORKER: 'off', WEBHOOK_ALLOW: '127.0.0.1' },
+});
+
+function runEntry(name: string, ...args: string[]) {
+  return promisify(execFile)(
+    process.execPath,
+    [`server/dist/${name}.js`, ...args],
+    { env: { ...process.env, ...server.variables } },
+  );
+}
+
+const countRows = async (query: string) =>
+  (await server.db.execute(query)).rowCount;
+
+describe('pause-deletions', () => {
+  function startDeletionWorker(name: string, run: () => Promise<void>) {
+    const job = defineJob({
+      name,
+      pool: 'general',
+      deletesFiles: true,
+      payloadSchema: z.unknown(),
+      run,
+    });
+    onTestFinished(startJobRunner(server.services, [job]).stop);
+    return job;
+  }
+
+  test('postpones a deletion that becomes due during the backup', async () => {
+    const job = startDeletionWorker('due', vi.fn());
+    await runWithDeletionsPaused(server.db, [job], async () => {
+      await enqueueJob(server.db, job, {});
+      await expect
+        .poll(() =>
+          countRows(
+            "select from graphile_worker.jobs where task_identifier = 'due' and run_at > now() and attempts = 0",
+          ),
+        )
+        .toBe(1);
+    });
+    expect(job.run).not.toHaveBeenCalled();
+  });
+
+  test('waits for a running deletion', async () => {
+    const steps = [];
+    const job = startDeletionWorker('running', async () => {
+      steps.push('deletion started');
+      await vi.waitUntil(() => isBackupRunning(server.db), 60_000);
+      await server.db.execute('select pg_sleep(0.2)');
+      steps.push('deletion ended');
+    });
+    await enqueueJob(server.db, job, {});
+    await expect.poll(() => steps).toHaveLength(1);
+    // Until the worker holds its liveness lock.
+    await expect
+      .poll(() =>
+        countRows(
+          'select from graphile_worker.jobs where not pg_try_advisory_xact_lock_shared(hashtextextended(locked_by, 0))',
+        ),
+      )
+      .toBe(1);
+    await runWithDeletionsPaused(server.db, [job], async () => {
+      steps.push('backup');
+    });
+    expect(steps).toEqual(['deletion started', 'deletion ended', 'backup']);
+  });
+
+  test('fails when its command fails', async () => {
+    await expect(
+      runEntry('pauseDeletions', 'sh', '-c', 'exit 3'),
+    ).rejects.toThrow('sh exited with 3.');
+  });
+});
+
+describe('revoke-access', () => {
+  const studio = setUpStudio(server, beforeAll);
+  const actors = {};
+  let share;
+
+  const signIn = ({ email }) =>
+    server.anonymous.send('POST', '/auth/login', {
+      email,
+      password: TEST_PASSWORD,
+    });
+
+  beforeAll(async () => {
+    share = await createShare(studio, [await seedAsset(studio)]);
+    Object.assign(actors, {
+      session: studio.member,
+      key: await createKey(studio),
+      visit: await openVisit(server.anonymous, share),
+    });
+    await createWebhook(studio, `${server.url}/hook`);
+    const { stdout } = await runEntry('revokeAccess');
+    server.services.settings.SIGNIN_ONLY = /^SIGNIN_ONLY=(.+)$/m
+      .exec(stdout)[1]
+      .split(',');
+  });
+
+  test.each(['session', 'key', 'visit'])('ends a %s', async name => {
+    const path = `/projects/${studio.project.id}/changes`;
+    expect((await actors[name].send('GET', path)).status).toBe(401);
+  });
+
+  test('turns webhooks off', async () => {
+    expect(await server.db.select().from(webhooks)).toMatchObject([
+      { enabled: false },
+    ]);
+  });
+
+  test('prints a setting that keeps a member from signing in', async () => {
+    expect((await signIn(studio.member)).body.code).toBe('sign_in_paused');
+  });
+
+  test('closes a link until an admin changes its expiry', async () => {
+    expect((await requestVisit(server.anonymous, share)).status).not.toBe(200);
+    const { body } = await signIn(studio.admin);
+    const admin = new ApiActor(server.url, body.accessToken);
+    await admin.patch(`/shares/${share.id}`, { expiresAt: null });
+    expect((await requestVisit(server.anonymous, share)).status).toBe(200);
+  });
+});
