@@ -1,5 +1,7 @@
 // babel-jest, reading React Compiler's output from the web build's cache where it is the same.
 const { relative } = require('node:path');
+const createCacheKeyFunction =
+  require('@jest/create-cache-key-function').default;
 const { createTransformer } = require('babel-jest');
 const tsx = require('tsx/cjs/api');
 
@@ -29,6 +31,12 @@ function processModule(code, filename, options) {
 }
 
 module.exports = {
-  getCacheKey: sourceTransformer.getCacheKey,
+  // babel-jest's own key loads Babel's configuration again for each module.
+  getCacheKey: createCacheKeyFunction([
+    module.filename,
+    ...plugins,
+    'babel.config.cjs',
+    'package-lock.json',
+  ]),
   process: processModule,
 };

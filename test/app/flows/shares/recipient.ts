@@ -81,7 +81,10 @@ describe("a share's recipient", () => {
   test("the gallery follows the project's archiving and restoring", async () => {
     await openGallery();
     const setArchived = archived =>
-      studio.admin.patch(`/projects/${studio.project.id}`, { archived });
+      studio.admin.patch(`/projects/${studio.project.id}`, {
+        archived,
+        revokeShares: false,
+      });
     await setArchived(true);
     await expectText('This review is closed');
     await expectNoText('0 of 1 approved');
