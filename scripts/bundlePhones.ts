@@ -56,7 +56,8 @@ async function buildBundle(platform: Platform): Promise<void> {
   });
   checkSources(`${bundlePath}.map`);
   await runProgram(HERMESC_PATH, [
-    '-O',
+    // The optimizer rejects no source, and takes nine tenths of the time.
+    '-O0',
     '-w',
     '-emit-binary',
     '-out',
