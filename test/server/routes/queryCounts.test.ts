@@ -32,9 +32,10 @@ beforeEach(async () => {
 async function countQueries(task: () => Promise<unknown>) {
   const querySpy = vi.spyOn(pg.Client.prototype, 'query');
   await task();
-  const queryCount = querySpy.mock.calls.length;
+  // The LISTEN connection's ping can occur during any task.
+  const queries = querySpy.mock.calls.filter(([query]) => query !== 'select 1');
   querySpy.mockRestore();
-  return queryCount;
+  return queries.length;
 }
 
 /** A new user with an invitation to each of `workspaceCount` new workspaces. */
