@@ -1,5 +1,6 @@
 import type { Socket } from 'node:net';
 import type pg from 'pg';
+import { confirmSocketTimeout } from './confirmSocketTimeout';
 
 /** For the trivial queries of a dedicated connection, which stand for the health of all others. */
 export const HEARTBEAT_TIMEOUT_MS = 20_000;
@@ -27,7 +28,9 @@ export function setReplyTimeout(
   client.on('drain', () => (answeredBytes = socket.bytesWritten));
   socket.setTimeout(timeoutMs).on('timeout', () => {
     if (socket.bytesWritten > answeredBytes) {
-      socket.destroy(new ReplyTimeoutError());
+      confirmSocketTimeout(socket, () => {
+        socket.destroy(new ReplyTimeoutError());
+      });
     }
   });
 }

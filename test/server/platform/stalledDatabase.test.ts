@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { TLSSocket } from 'node:tls';
 import { noop } from 'es-toolkit';
 import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
@@ -11,6 +12,8 @@ import { writeProject } from '../../../server/src/features/writing/writeProject'
 import { createApi } from '../../../server/src/createApi';
 import { connectDatabase } from '../../../server/src/platform/database';
 import { migrateDatabase } from '../../../server/src/platform/migrate';
+import { setReplyTimeout } from '../../../server/src/platform/replyTimeout';
+import { blockEventLoop } from '../../support/blockEventLoop';
 import { startDatabaseProxy } from '../../support/databaseProxy';
 import { runCommand } from '../../support/runCommand';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
@@ -84,6 +87,19 @@ test('neither an idle connection nor a migration has a timeout', async () => {
   });
   await expect(migration).resolves.toBeUndefined();
   expect((await idleClient.query('select 1')).rowCount).toBe(1);
+});
+
+test('a reply that arrives while the event loop is blocked is no timeout', async () => {
+  // The proxy would be blocked too.
+  const { logger, settings } = server.services;
+  const db = await connectDatabase(settings.DATABASE_URL, logger);
+  onTestFinished(() => db.$client.end());
+  const client = await db.$client.connect();
+  setReplyTimeout(client, TIMEOUT_MS);
+  await setImmediate();
+  const result = client.query('select 1').finally(() => client.release());
+  blockEventLoop(TIMEOUT_MS + 200);
+  expect((await result).rowCount).toBe(1);
 });
 
 test("PostgreSQL ends a writer that holds a project's lock and sends nothing", async () => {

@@ -2,10 +2,12 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { parseSettings } from '../../../server/src/platform/settings';
 import { S3Storage } from '../../../server/src/platform/storage/s3Storage';
 import { isStorageUnavailableError } from '../../../server/src/platform/storage/storage';
+import { blockEventLoop } from '../../support/blockEventLoop';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createStudio } from '../../support/studio';
 import { downloadOriginal, openUpload } from '../../support/uploadSteps';
@@ -62,6 +64,19 @@ test('a paused reader does not time out', async () => {
   const body = await storage.readObject('file');
   await once(body, 'timeout');
   expect(await buffer(body)).toHaveLength(bytes.length);
+});
+
+test('a body that arrives while the event loop is blocked does not time out', async () => {
+  let endResponse: () => void;
+  const storage = await openFaultyStorage((_request, response) => {
+    response.writeHead(200, { 'Content-Length': 10 }).write('12345');
+    endResponse = () => response.end('67890');
+  }, TIMEOUT_MS);
+  const bytes = buffer(await storage.readObject('file'));
+  await setImmediate();
+  endResponse();
+  blockEventLoop(TIMEOUT_MS + 100);
+  expect(String(await bytes)).toBe('1234567890');
 });
 
 test('a completion that is repeated while S3 assembles the file keeps the upload', async () => {

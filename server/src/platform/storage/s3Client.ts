@@ -1,5 +1,6 @@
 import type { IncomingMessage } from 'node:http';
 import { S3 } from '@aws-sdk/client-s3';
+import { confirmSocketTimeout } from '../confirmSocketTimeout';
 import { StorageUnavailableError } from './storage';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -41,9 +42,11 @@ export function setReadTimeout(body: IncomingMessage, timeoutMs: number): void {
     if (body.complete || body.readableLength > 0) {
       body.setTimeout(timeoutMs);
     } else {
-      body.destroy(
-        new StorageUnavailableError(`S3 sent no bytes for ${timeoutMs} ms`),
-      );
+      confirmSocketTimeout(body.socket, () => {
+        body.destroy(
+          new StorageUnavailableError(`S3 sent no bytes for ${timeoutMs} ms`),
+        );
+      });
     }
   });
 }
