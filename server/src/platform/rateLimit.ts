@@ -58,6 +58,26 @@ export async function consumeAttempt(
   }
 }
 
+/** Like `consumeAttempt` for each counter in order. One counter's refusal costs the others nothing. */
+export async function consumeCounters(
+  db: Database,
+  counters: AttemptCounter[],
+  attemptCount: number,
+): Promise<void> {
+  const consumedCounters: AttemptCounter[] = [];
+  try {
+    for (const [limit, subject] of counters) {
+      await consumeAttempt(db, limit, subject, attemptCount);
+      consumedCounters.push([limit, subject]);
+    }
+  } catch (error) {
+    for (const [limit, subject] of consumedCounters) {
+      await createLimiter(db, limit).reward(hashToken(subject), attemptCount);
+    }
+    throw error;
+  }
+}
+
 /** Counts one attempt as part of a transaction, and resolves to whether it is within the limit. */
 export async function tryConsumeAttempt(
   tx: Executor,

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { like } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { SHARE_UPLOAD_LIMIT } from '../../../server/src/features/attachments/receiveAttachment';
-import { SHARE_COMMENT_LIMIT } from '../../../server/src/features/comments/createComment';
+import { HOURLY_VISITOR_LIMITS } from '../../../server/src/features/access/visitorLimits';
 import { rateLimits } from '../../../server/src/platform/tables';
 import { sendComment } from '../../support/comments';
 import { setUpTestServer } from '../../support/setUpTestServer';
@@ -17,11 +16,11 @@ function sendAttachment(actor, asset) {
 }
 
 test.each([
-  ['comments', SHARE_COMMENT_LIMIT, sendComment],
-  ['attachments', SHARE_UPLOAD_LIMIT, sendAttachment],
+  ['comments', sendComment],
+  ['attachments', sendAttachment],
 ])(
   "the hourly limit on %s covers all of one share's visitors, and nobody else",
-  async (_name, limit, sendRequest) => {
+  async (resource, sendRequest) => {
     const studio = await createStudio(server);
     const asset = await seedAsset(studio);
     const share = await createShare(studio, [asset]);
@@ -31,8 +30,8 @@ test.each([
     await sendRequest(firstGuest, asset);
     await server.db
       .update(rateLimits)
-      .set({ points: limit.maxAttempts - 1 })
-      .where(like(rateLimits.key, `${limit.name}%`));
+      .set({ points: HOURLY_VISITOR_LIMITS[resource].perShare - 1 })
+      .where(like(rateLimits.key, `per-share-${resource}%`));
 
     const statuses = [];
     for (const actor of [

@@ -70,6 +70,18 @@ describe.each([
   });
 });
 
+test("a comment that the share's limit refuses counts for no other limit", async () => {
+  const { perVisitor, perClient, perShare } = HOURLY_VISITOR_LIMITS.comments;
+  const { asset, guest } = await openTwoVisits();
+  await sendComment(guest, asset);
+  await setUsage('per-visitor-comments', perVisitor - 1);
+  await setUsage('per-client-comments', perClient - 1);
+  await setUsage('per-share-comments', perShare);
+  expect((await sendComment(guest, asset)).status).toBe(429);
+  await setUsage('per-share-comments', 0);
+  expect((await sendComment(guest, asset)).status).toBe(200);
+});
+
 test('a bulk decision counts once for each file', async () => {
   const { asset, guest } = await openTwoVisits();
   await sendDecision(guest, asset);

@@ -3,19 +3,27 @@ import {
   getClientAddress,
   type HttpEnvironment,
 } from '../../platform/http/router';
-import { consumeAttempt } from '../../platform/rateLimit';
+import { consumeCounters, type AttemptCounter } from '../../platform/rateLimit';
 import { getAuthorId } from './authors';
 import type { Viewer } from './viewer';
 
 const WINDOW_SECONDS = 3600;
 
+type VisitorResource = 'comments' | 'attachments' | 'decisions';
+
+interface VisitorLimits {
+  perVisitor: number;
+  perClient: number;
+  perShare?: number;
+}
+
 /**
  * For each share. Anyone can open further visits, so the client's address has a limit too. Both
- * are below the share's own limits, so that one visitor cannot exhaust those.
+ * are below `perShare`, so that one visitor cannot exhaust that.
  */
-export const HOURLY_VISITOR_LIMITS = {
-  comments: { perVisitor: 500, perClient: 750 },
-  attachments: { perVisitor: 50, perClient: 75 },
+export const HOURLY_VISITOR_LIMITS: Record<VisitorResource, VisitorLimits> = {
+  comments: { perVisitor: 500, perClient: 750, perShare: 1000 },
+  attachments: { perVisitor: 50, perClient: 75, perShare: 100 },
   decisions: { perVisitor: 2000, perClient: 6000 },
 };
 
@@ -26,27 +34,24 @@ export const VISITOR_SOCKET_LIMITS = { perVisitor: 20, perClient: 500 };
 export async function consumeVisitorQuota<Environment extends HttpEnvironment>(
   context: Context<Environment>,
   viewer: Viewer,
-  resource: keyof typeof HOURLY_VISITOR_LIMITS,
+  resource: VisitorResource,
   count = 1,
 ): Promise<void> {
   if (!viewer.share) {
     return;
   }
-  const { perVisitor, perClient } = HOURLY_VISITOR_LIMITS[resource];
-  // In this order, a visitor's refused requests cost the others at their address nothing.
+  const { perVisitor, perClient, perShare } = HOURLY_VISITOR_LIMITS[resource];
+  const counters: AttemptCounter[] = [];
   for (const [scope, maxAttempts, subject] of [
     ['visitor', perVisitor, getAuthorId(viewer)],
     ['client', perClient, getClientAddress(context)],
+    ['share', perShare, 'all'],
   ] as const) {
-    await consumeAttempt(
-      context.get('services').db,
-      {
-        name: `per-${scope}-${resource}`,
-        maxAttempts,
-        windowSeconds: WINDOW_SECONDS,
-      },
-      `${viewer.share.id} ${subject}`,
-      count,
-    );
+    if (maxAttempts !== undefined) {
+      const name = `per-${scope}-${resource}`;
+      const limit = { name, maxAttempts, windowSeconds: WINDOW_SECONDS };
+      counters.push([limit, `${viewer.share.id} ${subject}`]);
+    }
   }
+  await consumeCounters(context.get('services').db, counters, count);
 }

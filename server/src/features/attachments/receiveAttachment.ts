@@ -6,7 +6,6 @@ import { MAX_ATTACHMENT_BYTES } from '../../../../domain/limits';
 import type { UploadedAttachment } from '../../../../domain/schemas/comments';
 import { HttpError } from '../../platform/http/errors';
 import { readLimitedBody } from '../../platform/http/readLimitedBody';
-import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import { getAuthorId } from '../access/authors';
 import { requireProjectAccess } from '../access/projectAccess';
@@ -16,13 +15,6 @@ import { resolveCurrentAssetId } from '../versions/followMovedVersions';
 import { inspectAttachment } from './inspectAttachment';
 import { getAttachmentStorageKey, toUploadedAttachment } from './records';
 import { attachments, type AttachmentRow } from './tables';
-
-// Anyone can open a public share, so its visitors together get a bounded amount of storage.
-export const SHARE_UPLOAD_LIMIT: RateLimit = {
-  name: 'share-attachments',
-  maxAttempts: 100,
-  windowSeconds: 3600,
-};
 
 interface AttachmentTarget {
   assetId: string;
@@ -64,9 +56,6 @@ export async function receiveAttachment(
   const projectId = await getAssetProjectId(db, assetId);
   const access = await requireProjectAccess(db, viewer, projectId, 'comment');
   await getAssetRecord(db, access, assetId);
-  if (viewer.share) {
-    await consumeAttempt(db, SHARE_UPLOAD_LIMIT, viewer.share.id);
-  }
 
   const row = await reserveKey(services, getAuthorId(viewer), {
     ...target,

@@ -11,7 +11,6 @@ import {
   createNotFoundError,
   HttpError,
 } from '../../platform/http/errors';
-import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import { getAuthorColumns, getAuthorId } from '../access/authors';
 import type { Viewer } from '../access/viewer';
@@ -24,12 +23,6 @@ import { filterMentions, resolveThreadAudience } from './audiences';
 import { resolvePosition } from './position';
 import { findLiveComment, findStoredComment, requireFound } from './records';
 import { comments } from './tables';
-
-export const SHARE_COMMENT_LIMIT: RateLimit = {
-  name: 'share-comments',
-  maxAttempts: 1000,
-  windowSeconds: 3600,
-};
 
 export function createEmptyCommentError(): HttpError {
   return createInvalidInputError(
@@ -153,9 +146,6 @@ export async function createComment(
     versionId: request.versionId,
   });
   const projectId = await getAssetProjectId(services.db, assetId);
-  if (viewer.share) {
-    await consumeAttempt(services.db, SHARE_COMMENT_LIMIT, viewer.share.id);
-  }
   return writeProjectAs(
     services,
     viewer,
