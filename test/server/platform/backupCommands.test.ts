@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { z } from 'zod';
 import { ApiActor } from '../../../dev/apiActor';
+import { renderLogo } from '../../../dev/demo/media/renderLogo';
 import { webhooks } from '../../../server/src/features/webhooks/tables';
 import {
   isBackupRunning,
@@ -10,10 +11,11 @@ import {
 } from '../../../server/src/platform/backupLock';
 import { startJobRunner } from '../../../server/src/platform/jobRunner';
 import { defineJob, enqueueJob } from '../../../server/src/platform/jobs';
+import { runQueuedJobs } from '../../support/runQueuedJobs';
 import { createKey, createWebhook } from '../../support/scriptingSteps';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import { createShare, openVisit, requestVisit } from '../../support/shareSteps';
-import { seedAsset, TEST_PASSWORD } from '../../support/studio';
+import { createStudio, seedAsset, TEST_PASSWORD } from '../../support/studio';
 
 const server = setUpTestServer({
   environment: { WORKER: 'off', WEBHOOK_ALLOW: '127.0.0.1' },
@@ -80,6 +82,17 @@ describe('pause-deletions', () => {
       steps.push('backup');
     });
     expect(steps).toEqual(['deletion started', 'deletion ended', 'backup']);
+  });
+
+  test("covers the deletion of a processed logo's source", async () => {
+    const { admin, workspace } = await createStudio(server);
+    const { storage } = server.services;
+    await admin.put(`/workspaces/${workspace.id}/logo`, await renderLogo());
+    const [sourceKey] = await storage.listKeys('logos');
+    await runQueuedJobs(server, 'process_logo');
+    expect(await storage.listKeys('logos')).toContain(sourceKey);
+    await runQueuedJobs(server, 'delete_logo_source');
+    expect(await storage.listKeys('logos')).not.toContain(sourceKey);
   });
 
   test('fails when its command fails', async () => {

@@ -7,7 +7,7 @@ import { unwrapReply } from '../../media/processReply';
 import { runNodeEntry } from '../../media/runNodeEntry';
 import type { PictureFile } from '../../media/sizes';
 import type { Executor } from '../../platform/database';
-import { defineJob, enqueueJobs } from '../../platform/jobs';
+import { defineJob, enqueueJob, enqueueJobs } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
 import { processStoredFile } from '../attachments/renderStoredImage';
 import { getLogoKeys } from '../workspaces/studios';
@@ -26,6 +26,15 @@ const deleteLogoJob = defineJob({
   payloadSchema: z.object({ logoId: z.string() }),
   run: ({ storage }, { logoId }) =>
     storage.deletePrefix(getLogoKeys(logoId).prefix),
+});
+
+const deleteLogoSourceJob = defineJob({
+  name: 'delete_logo_source',
+  pool: 'general',
+  deletesFiles: true,
+  payloadSchema: z.object({ logoId: z.string() }),
+  run: ({ storage }, { logoId }) =>
+    storage.deleteObject(getLogoKeys(logoId).sourceKey),
 });
 
 /** Saves the result of `computeState`, and deletes the files of the former logo and of `renderedId` unless it shows them. */
@@ -99,11 +108,11 @@ export const processLogoJob = defineJob({
             hasLogoFailed: logo === null,
           }
         : state;
-    await services.db.transaction(tx =>
-      updateLogoState(tx, workspaceId, publishResult, logoId),
-    );
-    await services.storage.deleteObject(getLogoKeys(logoId).sourceKey);
+    await services.db.transaction(async tx => {
+      await updateLogoState(tx, workspaceId, publishResult, logoId);
+      await enqueueJob(tx, deleteLogoSourceJob, { logoId });
+    });
   },
 });
 
-export const logoJobs = [processLogoJob, deleteLogoJob];
+export const logoJobs = [processLogoJob, deleteLogoJob, deleteLogoSourceJob];
