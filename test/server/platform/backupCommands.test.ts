@@ -1,6 +1,8 @@
 import { execFile } from 'node:child_process';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import which from 'which';
 import { z } from 'zod';
 import { ApiActor } from '../../../dev/apiActor';
 import { renderLogo } from '../../../dev/demo/media/renderLogo';
@@ -101,6 +103,24 @@ describe('pause-deletions', () => {
     ).rejects.toThrow('sh exited with 3.');
   });
 });
+
+test.skipIf(!which.sync('pg_dump', { nothrow: true }))(
+  'the documented backup keeps the previous dump when the copy fails',
+  async () => {
+    const root = server.storageDirectory;
+    const dumpPath = `${root}/backup/circletake.dump`;
+    await mkdir(`${root}/backup`);
+    await writeFile(dumpPath, 'previous');
+    const page = await readFile('docs/server/running.md', 'utf8');
+    const [example] = /npm run pause-deletions[^`]+/.exec(page);
+    // Moves every absolute path under `root`, where the storage is missing.
+    const script = example.replaceAll(/(?<=[ =])\//g, `${root}/`);
+    const env = { ...process.env, ...server.variables };
+    const backup = promisify(execFile)('sh', ['-c', script], { env });
+    await expect(backup).rejects.toThrow('rsync:');
+    expect(await readFile(dumpPath, 'utf8')).toBe('previous');
+  },
+);
 
 describe('revoke-access', () => {
   const studio = setUpStudio(server, beforeAll);
