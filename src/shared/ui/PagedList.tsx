@@ -1,6 +1,6 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { LoadFailure } from './LoadFailure';
@@ -41,6 +41,15 @@ export function PagedList<Item>({
     fetchNextPage,
     refetch,
   } = query;
+  // The list reports its end once, and a refetch may then be running, or cancel the page's request.
+  const [reachedLength, setReachedLength] = useState<number | null>(null);
+  const needsNextPage =
+    reachedLength === data?.length && hasNextPage && !isFetching && !error;
+  useEffect(() => {
+    if (needsNextPage) {
+      fetchNextPage();
+    }
+  }, [needsNextPage, fetchNextPage]);
 
   if (!data) {
     return error ? (
@@ -67,7 +76,7 @@ export function PagedList<Item>({
       {...listProps}
       data={data}
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
+      onEndReached={() => setReachedLength(data.length)}
       ListFooterComponent={hasNextPage ? nextPageControl : footer}
     />
   );

@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { waitForScreen } from '../../entry/support/launchApp';
 import {
   getAccessibleName,
@@ -120,21 +121,30 @@ export function expectEventually(readValue: () => unknown, expected: object) {
   );
 }
 
+/** FlashList gives the container of its cells their total height. */
+function getContentHeight(list) {
+  const heights = listNativeViews(isHidden, list)
+    .map(({ props }) => StyleSheet.flatten(props.style)?.height)
+    .filter(Number.isFinite);
+  return Math.max(SCROLL_STEP, ...heights);
+}
+
 /** Scrolls the screen's list down until it has rendered `text`. */
 export function scrollToText(text: Name) {
   let y = 0;
   return waitForScreen(() => {
-    y += SCROLL_STEP;
-    const { props } = listReachableViews().findLast(
+    const list = listReachableViews().findLast(
       view => view.type === 'RCTScrollView' && !view.props.horizontal,
     );
+    // FlashList ignores an offset past its end, so it would not render a page that arrives later.
+    y = Math.min(y + SCROLL_STEP, getContentHeight(list) - SCROLL_STEP);
     const size = { width: 400, height: SCROLL_STEP };
     const nativeEvent = {
       contentOffset: { x: 0, y },
       contentSize: size,
       layoutMeasurement: size,
     };
-    act(() => props.onScroll({ nativeEvent }));
+    act(() => list.props.onScroll({ nativeEvent }));
     expect(readScreen()).toMatch(text);
   });
 }
