@@ -64,15 +64,14 @@ function Excerpt({ notification }: { notification: Notification }): ReactNode {
   const { excerpt, timecodeMs, page } = notification;
   const pageName = page ? t('pages.name', { page }) : null;
   const position = timecodeMs === null ? pageName : formatClock(timecodeMs);
-  const text =
-    describeDeletedTarget(notification) ??
-    describeVerdict(notification) ??
-    excerpt?.replace(/\s+/g, ' ');
+  const notice =
+    describeDeletedTarget(notification) ?? describeVerdict(notification);
+  const text = notice ?? excerpt?.replace(/\s+/g, ' ');
   if (!text && position === null) {
     return null;
   }
   return (
-    <Text size={13} color="inkSoft" numberOfLines={2}>
+    <Text size={13} color="inkSoft" numberOfLines={notice ? undefined : 2}>
       {position !== null && (
         <Text size={13} weight="semibold" color="tint" tabular>
           {position}{' '}

@@ -54,24 +54,27 @@ export function LoadingFolder({
     return <SkeletonList fullWidth thumbnailSize={thumbSize} />;
   }
   return (
-    <View style={styles.grid}>
-      {range(SKELETON_ROW_COUNT).map(row => (
-        <View key={row} style={[styles.row, { columnGap }]}>
-          {range(columnCounts.asset).map(column => (
-            <View key={column} style={styles.tile}>
-              <SkeletonBlock style={{ height: thumbSize.height }} />
-              <SkeletonBlock style={styles.name} />
-            </View>
-          ))}
-        </View>
-      ))}
+    <View style={styles.screen}>
+      <View style={styles.grid}>
+        {range(SKELETON_ROW_COUNT).map(row => (
+          <View key={row} style={[styles.row, { columnGap }]}>
+            {range(columnCounts.asset).map(column => (
+              <View key={column} style={styles.tile}>
+                <SkeletonBlock style={{ height: thumbSize.height }} />
+                <SkeletonBlock style={styles.name} />
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
       <Spinner />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flex: 1, padding: SPACE.md, gap: SPACE.lg, overflow: 'hidden' },
+  screen: { flex: 1 },
+  grid: { flexShrink: 1, padding: SPACE.md, gap: SPACE.lg, overflow: 'hidden' },
   row: { flexDirection: 'row' },
   tile: { flex: 1 },
   name: { width: '65%', height: 12, marginTop: SPACE.sm },
