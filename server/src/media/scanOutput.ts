@@ -45,9 +45,7 @@ function countOptionalBytes(
   box: Buffer,
   flags: Record<string, number>,
 ): number {
-  return sumBy(Object.values(flags), flag =>
-    hasFlag(box, flag) ? 4 : 0,
-  );
+  return sumBy(Object.values(flags), flag => (hasFlag(box, flag) ? 4 : 0));
 }
 
 /** In ticks, from a `traf` box in which FFmpeg has written a default duration and no base offset. */

@@ -235,15 +235,13 @@ describe('the CSV', () => {
   test('has one row for each item, however many queries that takes', async () => {
     const [, entry] = await seedEntries(3);
     const names = range(CSV_ROWS_PER_QUERY + 1).map(index => `Take ${index}`);
-    await server.db
-      .insert(logSubjects)
-      .values(
-        names.map(name => ({
-          entryId: entry.id,
-          name,
-          createdAt: entry.createdAt,
-        })),
-      );
+    await server.db.insert(logSubjects).values(
+      names.map(name => ({
+        entryId: entry.id,
+        name,
+        createdAt: entry.createdAt,
+      })),
+    );
     expect((await readCsv()).map(row => row.Item)).toEqual(['', ...names, '']);
   });
 });
