@@ -2,8 +2,9 @@ import { beforeAll, expect, test } from 'vitest';
 import { apiKeys } from '../../../server/src/features/apiKeys/tables';
 import { createKey } from '../../support/scriptingSteps';
 import { setUpTestServer } from '../../support/setUpTestServer';
+import { readDatabaseFingerprint } from './databaseFingerprint';
 import { ROUTE_CASES } from './routeCases';
-import { callRoute, createScene, readDatabaseFingerprint } from './scene';
+import { callRoute, createScene } from './scene';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
 
