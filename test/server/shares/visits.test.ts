@@ -55,12 +55,15 @@ test.each([true, false])(
   'an open page is told when archived becomes %s',
   async archived => {
     const projectPath = `/projects/${studio.project.id}`;
-    await studio.admin.patch(projectPath, { archived: !archived });
+    await studio.admin.patch(projectPath, {
+      archived: !archived,
+      revokeShares: false,
+    });
     const { socket, waitForMessage } = await subscribeToProject(
       guest,
       studio.project.id,
     );
-    await studio.admin.patch(projectPath, { archived });
+    await studio.admin.patch(projectPath, { archived, revokeShares: false });
     await waitForMessage('project.updated');
     socket.close();
     const [project] = (await guest.get('/overview')).projects;
