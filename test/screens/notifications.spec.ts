@@ -42,7 +42,7 @@ test('inbox', async ({ server, studio, openApp }) => {
   // The banner floats over the Inbox's tabs and filters for a few seconds.
   await captureScreen(page, 'inbox-banner', {
     allowedFaults:
-      /: \w+ "(Activity\d*|\d|Waiting|Unread|Mentions|All projects)"/,
+      /^\w+ "(Activity\d*|\d|Waiting|Unread|Mentions|All projects)"/,
   });
   await expect(page.getByRole('log')).toBeHidden();
   await captureScreen(page, 'inbox');

@@ -126,7 +126,8 @@ test('a removed version and a failed upload', async ({ openApp, studio }) => {
     page,
     'versions-removed',
     async () => {
-      await getButton(page, /^Versions/).tap();
+      await getButton(page, 'More').tap();
+      await getButton(page, 'Versions').tap();
       await getButton(page, 'Remove v1').tap();
       await expect(getButton(page, 'Undo')).toBeVisible();
     },
