@@ -1,39 +1,24 @@
-import { addAbortListener, EventEmitter } from 'node:events';
-import { availableParallelism } from 'node:os';
+import {
+  addAbortListener,
+  EventEmitter,
+  once,
+  setMaxListeners,
+} from 'node:events';
 import { setTimeout } from 'node:timers/promises';
-import { clamp, noop, uniq } from 'es-toolkit';
+import { noop, sumBy, uniq } from 'es-toolkit';
 import {
   parseCronItems,
   run,
+  type JobHelpers,
   type Runner,
   type Task,
   type WorkerEvents,
 } from 'graphile-worker';
 import { isBackupRunning } from './backupLock';
-import {
-  enqueueJob,
-  SILENT_QUEUE_LOGGER,
-  type JobDefinition,
-  type JobPool,
-} from './jobs';
+import { POOL_CONCURRENCY, PoolLimiter } from './jobPools';
+import { enqueueJob, SILENT_QUEUE_LOGGER, type JobDefinition } from './jobs';
 import type { Services } from './services';
 import { startLivenessMonitor } from './workerLiveness';
-
-const CORE_COUNT = availableParallelism();
-// Two transcodes keep about four cores busy.
-const TRANSCODE_CONCURRENCY = 2 * clamp(Math.floor(CORE_COUNT / 4), 1, 4);
-
-const POOL_CONCURRENCY: Record<JobPool, number> = {
-  general: 2,
-  mail: 2,
-  // A viewer waits for a segment of picture and one of sound at once.
-  stream: 2 * TRANSCODE_CONCURRENCY,
-  watermark: 2 * TRANSCODE_CONCURRENCY,
-  preview: TRANSCODE_CONCURRENCY,
-  transcode: Math.min(CORE_COUNT, TRANSCODE_CONCURRENCY),
-  comparison: 1,
-  webhook: 4,
-};
 
 const RESTART_DELAY_MS = 1000;
 const BACKUP_POSTPONEMENT_MS = 5 * 60_000;
@@ -44,24 +29,45 @@ export interface JobRunner {
 
 interface RunnerContext {
   services: Services;
+  jobs: JobDefinition[];
+  limiter: PoolLimiter;
+  /** The ids under which this process's runners lock their jobs. */
   livePoolIds: Set<string>;
   signal: AbortSignal;
 }
 
-function createTask(services: Services, job: JobDefinition): Task {
+/** For a job that a migration or an earlier release queued without its flag. */
+async function requeueWithFlag(helpers: JobHelpers): Promise<void> {
+  const { job } = helpers;
+  await helpers.addJob(job.task_identifier, job.payload, {
+    flags: [job.task_identifier],
+    jobKey: job.key ?? undefined,
+    maxAttempts: job.max_attempts,
+    priority: job.priority,
+    queueName: (await helpers.getQueueName()) ?? undefined,
+    runAt: job.run_at,
+  });
+}
+
+function createTask(
+  { services, limiter, signal }: RunnerContext,
+  job: JobDefinition,
+): Task {
   return async (payload, helpers) => {
     try {
-      if (job.deletesFiles && (await isBackupRunning(services.db))) {
+      if (limiter.countFreeSlots(job.pool) < 0) {
+        await requeueWithFlag(helpers);
+      } else if (job.deletesFiles && (await isBackupRunning(services.db))) {
         const runAt = new Date(Date.now() + BACKUP_POSTPONEMENT_MS);
         await enqueueJob(services.db, job, payload, { runAt });
-        return;
+      } else {
+        await job.run(services, job.payloadSchema.parse(payload), {
+          isLastAttempt: helpers.job.attempts >= helpers.job.max_attempts,
+          signal,
+        });
       }
-      await job.run(services, job.payloadSchema.parse(payload), {
-        isLastAttempt: helpers.job.attempts >= helpers.job.max_attempts,
-        signal: helpers.abortSignal,
-      });
     } catch (err) {
-      if (!helpers.abortSignal.aborted) {
+      if (!signal.aborted) {
         services.logger.error({ err, job: job.name }, 'job failed');
       }
       // The queue stores the thrown message, and the original may hold user data.
@@ -70,23 +76,26 @@ function createTask(services: Services, job: JobDefinition): Task {
   };
 }
 
-function startPool(
-  services: Services,
-  pool: JobPool,
-  jobs: JobDefinition[],
+function startQueue(
+  context: RunnerContext,
   events: WorkerEvents,
 ): Promise<Runner> {
+  const { services, jobs, limiter } = context;
+  limiter.trackRunner(events);
+  // The worker that a new job woke may have claimed an older one of another pool.
+  events.on('job:start', ({ worker }) => worker.workerPool.nudge(1));
+  const pools = uniq(jobs.map(job => job.pool));
   return run({
     pgPool: services.db.$client,
-    concurrency: POOL_CONCURRENCY[pool],
+    concurrency: sumBy(pools, pool => POOL_CONCURRENCY[pool]),
+    forbiddenFlags: () => limiter.beginClaim(),
     noHandleSignals: true,
-    gracefulShutdownAbortTimeout: 0,
     // Only with batching does `stop` wait until the last outcomes are saved.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     events,
     logger: SILENT_QUEUE_LOGGER,
     taskList: Object.fromEntries(
-      jobs.map(job => [job.name, createTask(services, job)]),
+      jobs.map(job => [job.name, createTask(context, job)]),
     ),
     parsedCronItems: parseCronItems(
       jobs.flatMap(job =>
@@ -96,86 +105,67 @@ function startPool(
   });
 }
 
-/** Resolves once a request for a job has failed, and the pool is connected and idle again. */
-function waitForIdleAfterFailedClaim(events: WorkerEvents): Promise<void> {
-  let activeJobCount = 0;
-  events.on('job:start', () => (activeJobCount += 1));
-  events.on('job:complete', () => (activeJobCount -= 1));
-  return new Promise(resolve =>
-    events.once('worker:getJob:error', () =>
-      events.on('worker:getJob:empty', () => {
-        if (activeJobCount === 0) {
-          resolve();
-        }
-      }),
-    ),
-  );
-}
-
-/** graphile-worker caches a failed lookup of its task ids, after which every claim of the pool fails. */
-function waitForFailedFirstClaim(events: WorkerEvents): Promise<void> {
-  let hasClaimed = false;
-  events.once('job:start', () => (hasClaimed = true));
-  events.once('worker:getJob:empty', () => (hasClaimed = true));
-  return new Promise(resolve =>
-    events.once('worker:getJob:error', () => {
-      if (!hasClaimed) {
-        resolve();
-      }
-    }),
-  );
-}
-
 /**
- * Runs one graphile-worker pool until `signal` aborts or a lost connection leaves it with locked
- * jobs that it will never release. Its id then leaves `livePoolIds`, which frees those jobs.
+ * Claims jobs until `signal` aborts or a lost connection may have left locked jobs that the runner
+ * will never release. Once its running jobs have ended, its id leaves `livePoolIds`, which frees
+ * those jobs, and `drained` resolves.
  */
-async function runPool(
-  { services, livePoolIds, signal }: RunnerContext,
-  pool: JobPool,
-  jobs: JobDefinition[],
-): Promise<void> {
+async function claimJobs(
+  context: RunnerContext,
+): Promise<{ drained: Promise<void> }> {
+  const { services, livePoolIds, signal } = context;
   const events = new EventEmitter() as WorkerEvents;
+  const jobController = new AbortController();
+  setMaxListeners(Infinity, jobController.signal);
   let poolId = '';
   events.on('pool:create', ({ workerPool }) => {
     poolId = workerPool.id;
     livePoolIds.add(poolId);
   });
-  // graphile-worker ends the pool itself after this event.
-  events.on('pool:fatalError', ({ error: err }) =>
-    services.logger.warn({ err, pool }, 'job outcome was not saved'),
-  );
-  events.once('worker:getJob:error', ({ error: err }) =>
-    services.logger.warn({ err, pool }, 'job claim failed'),
-  );
-  const failedClaim = Promise.race([
-    waitForFailedFirstClaim(events),
-    // A claim whose reply was lost may have locked a job.
-    waitForIdleAfterFailedClaim(events),
-  ]);
+  // graphile-worker ends the runner itself after this event.
+  events.on('pool:fatalError', ({ error: err }) => {
+    services.logger.warn({ err }, 'job outcome was not saved');
+    jobController.abort();
+  });
+  const claimFailed = once(events, 'worker:getJob:error');
+  const claimsEnded = once(events, 'pool:gracefulShutdown');
 
-  const runner = await startPool(services, pool, jobs, events);
+  const runner = await startQueue(
+    { ...context, signal: jobController.signal },
+    events,
+  );
   // `stop` rejects if the runner has already stopped.
   const stopRunner = (): Promise<void> => runner.stop().catch(noop);
-  failedClaim.then(stopRunner);
-  const abortListener = addAbortListener(signal, stopRunner);
-  await runner.promise;
-  abortListener[Symbol.dispose]();
-  livePoolIds.delete(poolId);
+  // A claim whose reply was lost may have locked a job. graphile-worker also caches a failed
+  // lookup of its task ids, after which every claim fails.
+  claimFailed.then(([{ error: err }]) => {
+    services.logger.warn({ err }, 'job claim failed');
+    stopRunner();
+  });
+  const abortListener = addAbortListener(signal, () => {
+    stopRunner();
+    jobController.abort();
+  });
+  const drained = runner.promise.then(() => {
+    abortListener[Symbol.dispose]();
+    livePoolIds.delete(poolId);
+  });
+  await claimsEnded;
+  return { drained };
 }
 
-async function supervisePool(
-  context: RunnerContext,
-  pool: JobPool,
-  jobs: JobDefinition[],
-): Promise<void> {
+async function superviseRunners(context: RunnerContext): Promise<void> {
   const { services, signal } = context;
+  const drains: Promise<void>[] = [];
   while (!signal.aborted) {
-    await runPool(context, pool, jobs).catch(err =>
-      services.logger.error({ err, pool }, 'job pool failed to start'),
-    );
+    try {
+      drains.push((await claimJobs(context)).drained);
+    } catch (err) {
+      services.logger.error({ err }, 'job runner failed to start');
+    }
     await setTimeout(RESTART_DELAY_MS, null, { signal }).catch(noop);
   }
+  await Promise.all(drains);
 }
 
 export function startJobRunner(
@@ -187,19 +177,18 @@ export function startJobRunner(
 
   const controller = new AbortController();
   const livePoolIds = new Set<string>();
-  const context = { services, livePoolIds, signal: controller.signal };
-  const supervisors = uniq(jobs.map(job => job.pool)).map(pool =>
-    supervisePool(
-      context,
-      pool,
-      jobs.filter(job => job.pool === pool),
-    ),
-  );
+  const stopped = superviseRunners({
+    services,
+    jobs,
+    limiter: new PoolLimiter(jobs),
+    livePoolIds,
+    signal: controller.signal,
+  });
   const stopLivenessMonitor = startLivenessMonitor(services, livePoolIds);
   return {
     stop: async () => {
       controller.abort();
-      await Promise.all(supervisors);
+      await stopped;
       await stopLivenessMonitor();
     },
   };

@@ -11,6 +11,7 @@ export const SILENT_QUEUE_LOGGER = new QueueLogger(() => () => {});
 export type JobPool =
   | 'general'
   | 'mail'
+  | 'codeMail'
   | 'stream'
   | 'watermark'
   | 'preview'
@@ -76,6 +77,7 @@ export async function enqueueJobs<Payload>(
     job_key: options.getKey?.(payload),
     priority: options.priority,
     queue_name: options.queueName,
+    flags: [job.name],
   }));
   await executor.execute(sql`
     select from graphile_worker.add_jobs(
@@ -110,6 +112,7 @@ export async function enqueueJobOnce<Payload>(
       payload => ${JSON.stringify(payload)}::json,
       job_key => ${key},
       priority => ${priority}::int,
+      flags => array[${job.name}::text],
       job_key_mode => 'unsafe_dedupe'
     ) where not exists (select from graphile_worker.jobs where key = ${key})`);
 }

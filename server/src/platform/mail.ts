@@ -1,8 +1,5 @@
 import { createTransport } from 'nodemailer';
 
-/** The job priority of a mailed code. A person is waiting for it, so it precedes all other mail. */
-export const CODE_MAIL_PRIORITY = -1;
-
 export interface Mail {
   to: string;
   subject: string;

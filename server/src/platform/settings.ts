@@ -28,12 +28,12 @@ const settingsSchema = z.object({
   DATABASE_URL: z
     .string('must be a postgres:// address')
     .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
-  // Each of a worker's job pools holds one connection for LISTEN.
+  // A worker holds one of these connections for LISTEN.
   DATABASE_POOL_SIZE: z.coerce
     .number('must be a number')
     .int('must be a whole number')
-    .min(10, 'must be at least 10')
-    .default(20),
+    .min(4, 'must be at least 4')
+    .default(10),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce
     .number('must be a port number')

@@ -1,13 +1,13 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { noop, range } from 'es-toolkit';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createSmtpMailer } from '../../../server/src/platform/mail';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createShare } from '../../support/shareSteps';
 import { createStudio, seedAsset } from '../../support/studio';
 
-const server = setUpTestServer({ environment: { WORKER: 'off' } });
+const server = setUpTestServer();
 
 test('an SMTP session that hangs after the greeting times out', async () => {
   const listener = createServer(socket =>
@@ -24,17 +24,25 @@ test('an SMTP session that hangs after the greeting times out', async () => {
   ).rejects.toMatchObject({ code: 'ETIMEDOUT' });
 });
 
-test('a sign-in mail is queued ahead of earlier invitations', async () => {
+test('a sign-in code is sent while invitations hang', async () => {
   const studio = await createStudio(server);
+  const codeEvents = new EventEmitter();
+  const codeSent = once(codeEvents, 'sent');
+  const sendMail = vi
+    .spyOn(server.services.mailer, 'sendMail')
+    .mockImplementation(async ({ to, subject }) => {
+      if (to === studio.admin.email) {
+        codeEvents.emit('sent', subject);
+      }
+      await codeSent;
+    });
+  onTestFinished(() => sendMail.mockRestore());
   await createShare(studio, [await seedAsset(studio)], {
     invitees: range(3).map(index => `client${index}@example.com`),
   });
+  await expect.poll(() => sendMail).toHaveBeenCalledTimes(2);
   await server.anonymous.post('/auth/email-link', {
     email: studio.admin.email,
   });
-  const { rows } = await server.db.execute(
-    "select task_identifier from graphile_worker.jobs where task_identifier like 'send%' order by priority, run_at",
-  );
-  expect(rows).toHaveLength(4);
-  expect(rows[0]).toEqual({ task_identifier: 'send_sign_in_mail' });
+  expect(await codeSent).toEqual(['Your Circletake sign-in code']);
 });

@@ -70,7 +70,7 @@ describe("a video's notes", () => {
   test('are requested again by the app while the workers are busy', async () => {
     const clip = await seedClip();
     await postAtFrame(studio.admin, clip, 30);
-    await server.restartWorker(JOBS.filter(job => job.pool === 'mail'));
+    await server.restartWorker(JOBS.filter(job => job.pool === 'codeMail'));
     const api = new ApiClient(server.url, {
       getToken: () => studio.admin.token,
       renewToken: async () => {},

@@ -6,7 +6,6 @@ import type {
 import { getOnlyRow, type Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
 import { enqueueJob } from '../../platform/jobs';
-import { CODE_MAIL_PRIORITY } from '../../platform/mail';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import { acceptAllInvitations } from '../members/receivedInvitations';
@@ -55,15 +54,10 @@ export async function requestSignInMail(
       .insert(signInChallenges)
       .values({ email, expiresAt })
       .returning();
-    await enqueueJob(
-      tx,
-      sendSignInMailJob,
-      {
-        challengeId: getOnlyRow(rows).id,
-        followUp,
-      },
-      { priority: CODE_MAIL_PRIORITY },
-    );
+    await enqueueJob(tx, sendSignInMailJob, {
+      challengeId: getOnlyRow(rows).id,
+      followUp,
+    });
   });
 }
 

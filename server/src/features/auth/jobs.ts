@@ -36,7 +36,7 @@ async function findInviterLetterhead(
 
 export const sendSignInMailJob = defineJob({
   name: 'send_sign_in_mail',
-  pool: 'mail',
+  pool: 'codeMail',
   payloadSchema: z.object({
     challengeId: z.string(),
     followUp: signInFollowUpSchema,

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { getOnlyRow } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
 import { defineJob, enqueueJob } from '../../platform/jobs';
-import { CODE_MAIL_PRIORITY } from '../../platform/mail';
 import { composeMail } from '../../platform/mailLayout';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
@@ -40,7 +39,7 @@ const DAILY_CODES_PER_MAILBOX: RateLimit = {
 /** The mail holds no text that the requester chose, and nothing of the share. */
 export const sendGuestCodeJob = defineJob({
   name: 'send_guest_code',
-  pool: 'mail',
+  pool: 'codeMail',
   payloadSchema: z.object({ challengeId: z.string() }),
   run: async ({ db, clock, mailer, settings }, { challengeId }) => {
     const [challenge] = await db
@@ -85,14 +84,9 @@ export async function createGuestChallenge(
       .insert(guestChallenges)
       .values({ visitId, email, expiresAt })
       .returning();
-    await enqueueJob(
-      tx,
-      sendGuestCodeJob,
-      {
-        challengeId: getOnlyRow(rows).id,
-      },
-      { priority: CODE_MAIL_PRIORITY },
-    );
+    await enqueueJob(tx, sendGuestCodeJob, {
+      challengeId: getOnlyRow(rows).id,
+    });
   });
 }
 
