@@ -16,6 +16,8 @@ export const searchQuerySchema = z.object({
     `A search can have up to ${MAX_QUERY_LENGTH} characters.`,
   ),
   type: z.enum(SEARCH_TYPES).optional(),
+  /** Without `type`, lists matching comments after the names. */
+  includeComments: z.stringbool().optional(),
   projectId: idSchema.optional(),
   offset: z.coerce.number().int().min(0).default(0),
 });

@@ -65,7 +65,7 @@ describe('for a member who is left out', () => {
     const paths = [
       '/overview',
       '/projects',
-      '/search?q=alpine',
+      '/search?q=alpine&includeComments=true',
       '/search?q=clip',
       '/shares',
       '/me/live-shares',

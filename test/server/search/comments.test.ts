@@ -20,10 +20,10 @@ test('finds a comment by its words in any order, case and accents', async () => 
   expect(await searchTexts('logo cafe')).toEqual(['The café LOGO is late']);
 });
 
-test('without a type, comments follow the names', async () => {
+test('with includeComments, comments follow the names', async () => {
   const asset = await seedAsset(studio, { name: 'End logo.mov' });
   await postComment(studio.admin, asset, { text: 'logo' });
-  expect(await search({ q: 'logo' })).toMatchObject([
+  expect(await search({ q: 'logo', includeComments: true })).toMatchObject([
     { type: 'asset' },
     { type: 'comment' },
   ]);
@@ -34,7 +34,7 @@ test("a reply on an older version has that version and its thread's time", async
   const root = await postComment(studio.admin, asset, { timecodeMs: 12_000 });
   await postComment(studio.member, asset, { text: 'Fixed', parentId: root.id });
   await seedVersion(studio, asset);
-  expect(await search({ q: 'fixed' })).toMatchObject([
+  expect(await search({ q: 'fixed', type: 'comment' })).toMatchObject([
     {
       assetId: asset.id,
       versionId: asset.versionId,

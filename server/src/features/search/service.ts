@@ -25,7 +25,7 @@ const PAGE_SIZE = 40;
 export async function searchItems(
   { db }: Services,
   viewer: UserViewer,
-  { q, type, projectId, offset }: SearchQuery,
+  { q, type, includeComments = false, projectId, offset }: SearchQuery,
 ): Promise<SearchPage> {
   const words = splitSearchWords(q);
   const memberships = (await listUserMemberships(db, viewer)).filter(
@@ -34,7 +34,10 @@ export async function searchItems(
   const projects = memberships.map(membership => membership.project);
   const projectIds = projects.map(project => project.id);
   const includesType = (candidateType: SearchType): boolean =>
-    words.length > 0 && (type === undefined || type === candidateType);
+    words.length > 0 &&
+    (type
+      ? type === candidateType
+      : candidateType !== 'comment' || includeComments);
 
   const projectCandidates = projects
     .filter(

@@ -11,7 +11,7 @@ export function fetchSearchPage(
   signal: AbortSignal,
 ): Promise<SearchPage> {
   return api.request('GET', '/search', searchPageSchema, {
-    params: query,
+    params: { ...query, includeComments: true },
     signal,
   });
 }
