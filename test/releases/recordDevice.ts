@@ -4,6 +4,7 @@ import { DraftStore } from '../../src/features/comments/drafts/draftStore';
 import { OfflineLibrary } from '../../src/features/transfers/offline/offlineLibrary';
 import { UploadQueue } from '../../src/features/transfers/queue/uploadQueue';
 import { ApiClient } from '../../src/shared/api/apiClient';
+import type { Edit } from '../../src/sync/state';
 import { Sync } from '../../src/sync/sync';
 import { ARROW_DRAWING } from '../support/comments';
 import { createMemoryRecordStore } from '../support/memoryStores';
@@ -116,6 +117,52 @@ const encodeFiles = (bytesByKey: Map<string, Buffer>) =>
     [...bytesByKey].map(([key, bytes]) => [key, bytes.toString('base64')]),
   );
 
+function readDeviceStore({ writtenScopes, records }) {
+  return Promise.all(
+    [...writtenScopes].map(async scope => ({
+      scope: scope.slice(STORAGE_SCOPE.length + 1),
+      records: await records.readScope(scope),
+    })),
+  );
+}
+
+/** The store of a device with an unsent edit of each type. */
+export async function recordEditQueue(
+  user,
+  { id: assetId, projectId, versionId },
+  { fieldId, editedId, deletedId },
+) {
+  const device = createDevice(user);
+  await device.sync.refreshOverview();
+  await device.sync.pullProject(projectId);
+  device.network.isOffline = true;
+  const target = { assetId, commentId: editedId };
+  const reply = { versionId, parentId: editedId, text: 'Unsent reply' };
+  const edits: Edit[] = [
+    {
+      type: 'fields',
+      targets: [{ assetId, versionId }],
+      patch: {
+        addTags: ['final'],
+        removeTags: ['draft'],
+        custom: { [fieldId]: 'Valley' },
+      },
+    },
+    {
+      type: 'createComment',
+      assetId,
+      request: { id: crypto.randomUUID(), ...reply },
+    },
+    { type: 'editComment', ...target, text: 'Edited', mentionedUserIds: [] },
+    { type: 'resolveComment', ...target, resolved: true },
+    { type: 'deleteComment', assetId, commentId: deletedId },
+  ];
+  for (const edit of edits) {
+    await device.sync.enqueueEdit(projectId, edit);
+  }
+  return readDeviceStore(device);
+}
+
 /** A device with a cached project, kept media, an unfinished upload, a draft and unsent edits. */
 export async function recordDevice(user, asset) {
   const device = createDevice(user);
@@ -127,12 +174,7 @@ export async function recordDevice(user, asset) {
   saveDraft(device, asset);
   await queueEdits(device, asset);
   return {
-    deviceStore: await Promise.all(
-      [...device.writtenScopes].map(async scope => ({
-        scope: scope.slice(STORAGE_SCOPE.length + 1),
-        records: await device.records.readScope(scope),
-      })),
-    ),
+    deviceStore: await readDeviceStore(device),
     deviceFiles: encodeFiles(device.files.bytesById),
     keptMedia: encodeFiles(device.files.mediaBytesByKey),
   };

@@ -1,7 +1,7 @@
 // Records what this version stores, as a fixture that every later version must open:
 //   npx tsx test/releases/recordRelease.ts
 import { randomUUID } from 'node:crypto';
-import { cp, mkdir, rm, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { ApiActor } from '../../dev/apiActor';
 import { uploadFile, waitForProcessing } from '../../dev/uploadFile';
 import packageJson from '../../package.json';
@@ -9,6 +9,8 @@ import { createClip } from '../support/mediaFixtures';
 import { runCommand } from '../support/runCommand';
 import { createStudio } from '../support/studio';
 import { startTestServer } from '../support/testServer';
+import { dumpServer } from './dumpServer';
+import { recordBusyServer } from './recordBusyServer';
 import { recordDevice } from './recordDevice';
 
 const commit = await runCommand('git', ['rev-parse', '--short', 'HEAD']);
@@ -94,24 +96,7 @@ try {
     records: { folders, assets, comments, decisions },
     ...(await recordDevice(studio.admin, asset)),
   };
-  const dump = await runCommand('pg_dump', [
-    '--inserts',
-    '--no-owner',
-    '--no-comments',
-    '--exclude-schema=graphile_worker',
-    server.variables.DATABASE_URL,
-  ]);
-
-  await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
-  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  await cp(server.storageDirectory, `${OUTPUT_DIRECTORY}/storage`, {
-    recursive: true,
-  });
-  // Without comments and psql's own commands, the dump runs as one query.
-  await writeFile(
-    `${OUTPUT_DIRECTORY}/database.sql`,
-    String(dump).replace(/^(--.*|\\.*)?\n/gm, ''),
-  );
+  await dumpServer(server, OUTPUT_DIRECTORY);
   await writeFile(
     `${OUTPUT_DIRECTORY}/release.json`,
     `${JSON.stringify(release, null, 2)}\n`,
@@ -119,3 +104,4 @@ try {
 } finally {
   await server.stop();
 }
+await recordBusyServer(`${OUTPUT_DIRECTORY}/busy`);

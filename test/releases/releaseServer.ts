@@ -7,7 +7,11 @@ import { createTestEnvironment, startTestServer } from '../support/testServer';
 export const FIXTURES_DIRECTORY = 'test/releases/fixtures';
 
 /** Migrates and serves what `version` stored. `extraSql` runs first, on that version's schema. */
-export async function startReleaseServer(version: string, extraSql = '') {
+export async function startReleaseServer(
+  version: string,
+  extraSql = '',
+  variables: Record<string, string> = {},
+) {
   const directory = `${FIXTURES_DIRECTORY}/${version}`;
   const environment = await createTestEnvironment({ isEmpty: true });
   cpSync(`${directory}/storage`, environment.storageDirectory, {
@@ -25,7 +29,7 @@ export async function startReleaseServer(version: string, extraSql = '') {
   await client.end();
 
   const server = await startTestServer({
-    environment: { ...environment.variables, WORKER: 'off' },
+    environment: { ...environment.variables, WORKER: 'off', ...variables },
   });
   const stopServer = async () => {
     await server.stop();
