@@ -10,6 +10,7 @@ async function transform(config, projectRoot, filename, data, options) {
     options.type === 'asset' || data.includes('Platform');
   const key = stableHash([
     filename,
+    String(data),
     { ...options, platform: isPlatformSpecific ? options.platform : null },
   ]);
   let result = await store.get(key);
