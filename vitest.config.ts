@@ -15,7 +15,6 @@ export default defineConfig({
       },
     ],
     experimental: { fsModuleCache: true },
-    // PostgreSQL's default limit admits four servers. Another suite runs one, and some tests start a second.
     maxWorkers: 2,
     // Importing the server takes longer than most test files run.
     isolate: false,

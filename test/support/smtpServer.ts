@@ -1,11 +1,11 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { Mailbox } from '../../dev/mailbox';
 
 /** A real SMTP server on a loopback port. While `isDown`, it refuses every connection. */
-export async function startSmtpServer() {
+export async function startSmtpServer(options: SMTPServerOptions = {}) {
   const mailbox = new Mailbox();
   const state = { isDown: false };
   const smtpServer = new SMTPServer({
@@ -33,7 +33,10 @@ export async function startSmtpServer() {
       }
       callback();
     },
+    ...options,
   });
+  // A client that refuses the certificate causes one.
+  smtpServer.on('error', () => {});
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   return Object.assign(state, {

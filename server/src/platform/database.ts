@@ -6,6 +6,7 @@ import {
 } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
+import { isCertificateError } from './isCertificateError';
 import type { Logger } from './logging';
 import { getSocket, ReplyTimeoutError, setReplyTimeout } from './replyTimeout';
 import { ConfigurationError } from './settings';
@@ -30,7 +31,7 @@ export const READ_SNAPSHOT = {
 
 export function describeUnreachableDatabase(error: unknown): string {
   const { code, message } = error as NodeJS.ErrnoException;
-  if (/CERT|UNABLE_TO_VERIFY/.test(code ?? '')) {
+  if (isCertificateError(code)) {
     return `Cannot verify PostgreSQL's certificate (${code}). In DATABASE_URL, sslmode=require checks it as verify-full does. Add sslrootcert=/path/to/ca.pem with your provider's CA, or use sslmode=no-verify to encrypt without checking.`;
   }
   return `Cannot connect to PostgreSQL (${message || code}). Set DATABASE_URL to a running server, such as postgres://user:password@localhost:5432/circletake.`;

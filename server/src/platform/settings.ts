@@ -22,6 +22,11 @@ function isProxyList(addresses: string[]): boolean {
   }
 }
 
+// A "/", "?" or "#" before the "@" ends the host early, so the user name would be taken for it.
+const UNENCODED_PASSWORD_PATTERN = /^\w+:\/\/[^/?#]*[/?#][^=]*@/;
+
+const SMTP_URL_MESSAGE =
+  'must be an smtp(s):// address, with its user name and password percent-encoded';
 const SIGNUP_ALLOW_MESSAGE = 'must list addresses and @domains, or be *';
 
 const settingsSchema = z.object({
@@ -50,10 +55,9 @@ const settingsSchema = z.object({
     .refine(url => new URL(url).pathname === '/', 'must have no path')
     .transform(url => new URL(url).origin),
   SECRET: z.string('is required').min(32, 'must have at least 32 characters'),
-  SMTP_URL: z.url({
-    protocol: /^smtps?$/,
-    error: 'must be an smtp(s):// address',
-  }),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: SMTP_URL_MESSAGE, abort: true })
+    .refine(url => !UNENCODED_PASSWORD_PATTERN.test(url), SMTP_URL_MESSAGE),
   MAIL_FROM: z
     .string('is required')
     .includes('@', 'must hold an email address'),

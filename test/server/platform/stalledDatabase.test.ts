@@ -1,12 +1,9 @@
 import { once } from 'node:events';
-import { readFile } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
-import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import { TLSSocket } from 'node:tls';
 import { noop } from 'es-toolkit';
 import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
-import which from 'which';
 import { listenForAnnouncements } from '../../../server/src/features/live/announcementListener';
 import { writeProject } from '../../../server/src/features/writing/writeProject';
 import { createApi } from '../../../server/src/createApi';
@@ -15,7 +12,10 @@ import { migrateDatabase } from '../../../server/src/platform/migrate';
 import { setReplyTimeout } from '../../../server/src/platform/replyTimeout';
 import { blockEventLoop } from '../../support/blockEventLoop';
 import { startDatabaseProxy } from '../../support/databaseProxy';
-import { runCommand } from '../../support/runCommand';
+import {
+  createSelfSignedCertificate,
+  HAS_OPENSSL,
+} from '../../support/selfSignedCertificate';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 
 const TIMEOUT_MS = 1500;
@@ -109,20 +109,17 @@ test("PostgreSQL ends a writer that holds a project's lock and sends nothing", a
   ]);
 });
 
-test.skipIf(!which.sync('openssl', { nothrow: true }))(
+test.skipIf(!HAS_OPENSSL)(
   'an unverifiable certificate gives an error that names the remedies',
   async () => {
-    const path = join(server.storageDirectory, 'selfSigned.pem');
-    await runCommand('openssl', [
-      ...'req -x509 -newkey ed25519 -nodes -subj /CN=localhost'.split(' '),
-      ...['-keyout', path, '-out', path],
-    ]);
-    const pem = await readFile(path);
+    const certificate = await createSelfSignedCertificate(
+      server.storageDirectory,
+    );
     const listener = createServer(socket =>
       socket.once('data', () => {
         // PostgreSQL's acceptance of an SSLRequest.
         socket.write('S');
-        const options = { isServer: true, key: pem, cert: pem };
+        const options = { isServer: true, ...certificate };
         new TLSSocket(socket, options).on('error', noop);
       }),
     );

@@ -86,6 +86,7 @@ export const sendSignInMailJob = defineJob({
         ],
         letterhead,
       ),
+      { isCode: true },
     );
   },
 });
