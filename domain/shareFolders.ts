@@ -1,6 +1,6 @@
 import type { Asset } from './schemas/assets';
 import type { Folder } from './schemas/folders';
-import type { ShareFolder } from './schemas/shares';
+import type { ShareFolder } from './schemas/visits';
 import { sortByName } from './sorting';
 
 type TreeFolder = Pick<Folder, 'id' | 'parentId' | 'name'>;

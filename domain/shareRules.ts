@@ -1,5 +1,5 @@
 import type { Media, Thumbnail } from './schemas/media';
-import type { SharePage } from './schemas/shares';
+import type { SharePage } from './schemas/visits';
 
 const MIN_CROPPED_ASPECT_RATIO = 1.3;
 

@@ -14,3 +14,9 @@ export const downloadLinkSchema = z.object({
   mime: z.string(),
 });
 export type DownloadLink = z.infer<typeof downloadLinkSchema>;
+
+/** The file is written when it is downloaded, so its size is unknown. */
+export const generatedFileLinkSchema = downloadLinkSchema.extend({
+  sizeBytes: z.null(),
+});
+export type GeneratedFileLink = z.infer<typeof generatedFileLinkSchema>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { TIMELINE_RATES } from '../frames';
 import { idSchema, timeZoneSchema } from './common';
-import { downloadLinkSchema } from './downloads';
+import { generatedFileLinkSchema } from './downloads';
 import { createExportRequestSchema } from './items';
 
 export const NOTE_FORMATS = [
@@ -48,13 +48,7 @@ export const selectionNotesRequestSchema = createExportRequestSchema.extend({
 });
 export type SelectionNotesRequest = z.infer<typeof selectionNotesRequestSchema>;
 
-export const notesLinkSchema = downloadLinkSchema.extend({
-  /** Unknown, since comments may change until the download starts. */
-  sizeBytes: z.null(),
-});
-export type NotesLink = z.infer<typeof notesLinkSchema>;
-
-export const selectionNotesLinkSchema = notesLinkSchema.extend({
+export const selectionNotesLinkSchema = generatedFileLinkSchema.extend({
   /** The `baseExportId` for the next batch of a large selection. */
   id: idSchema,
 });

@@ -1,6 +1,6 @@
 import type { ApiActor } from '../../dev/apiActor';
 import { uploadFile, type UploadOptions } from '../../dev/uploadFile';
-import type { Visit } from '../../domain/schemas/shares';
+import type { Visit } from '../../domain/schemas/visits';
 import { listFolderChain, mapAssetFolderIds } from '../../domain/shareFolders';
 
 /** Uploads a file that holds its own name. A visitor's `destination` is their share. */

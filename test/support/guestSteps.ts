@@ -1,6 +1,6 @@
 import type { ApiActor } from '../../dev/apiActor';
 import type { Mailbox } from '../../dev/mailbox';
-import type { Visit } from '../../domain/schemas/shares';
+import type { Visit } from '../../domain/schemas/visits';
 import { readVisitToken } from '../../server/src/features/access/tokens';
 import { deriveCode } from '../../server/src/features/auth/challenges';
 import { guestChallenges } from '../../server/src/features/guests/tables';

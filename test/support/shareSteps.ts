@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ApiActor } from '../../dev/apiActor';
-import type { Share, Visit } from '../../domain/schemas/shares';
+import type { Share } from '../../domain/schemas/shares';
+import type { Visit } from '../../domain/schemas/visits';
 import { shares } from '../../server/src/features/shares/tables';
 import type { Studio } from './studio';
 

@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 import sharp from 'sharp';
 import { ApiActor } from '../../dev/apiActor';
 import { EMPTY_PREVIEWS } from '../../domain/schemas/media';
-import type { Visit } from '../../domain/schemas/shares';
+import type { Visit } from '../../domain/schemas/visits';
 import { getMediaPath } from './mediaPaths';
 import { createShare, openVisit } from './shareSteps';
 import { seedAsset, type Studio } from './studio';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { useStore } from 'zustand';
 import { emailSchema, idSchema } from '../../../domain/schemas/common';
-import type { Visit } from '../../../domain/schemas/shares';
+import type { Visit } from '../../../domain/schemas/visits';
 import type { ShareTarget } from '../../../domain/shareRules';
 import { createRequiredContext } from '../../shared/createRequiredContext';
 import type { VisitSession } from './visitSession';

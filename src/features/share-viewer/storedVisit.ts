@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { visitSchema } from '../../../domain/schemas/shares';
+import { visitSchema } from '../../../domain/schemas/visits';
 import { getAccountScope, type Account } from '../../shared/api/sessionManager';
 import type { Preference } from '../../shared/preferences/preferenceStore';
 

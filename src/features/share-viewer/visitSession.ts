@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { coalesceByKey } from '../../../domain/coalesce';
-import type { Visit } from '../../../domain/schemas/shares';
+import type { Visit } from '../../../domain/schemas/visits';
 import { i18n } from '../../i18n';
 import { ApiClient, type Credentials } from '../../shared/api/apiClient';
 import { RequestError, toRequestError } from '../../shared/api/requestError';

@@ -2,7 +2,7 @@ import { createContext, useContext, useState } from 'react';
 import { useStore } from 'zustand';
 import { buildMediaUrl, SIGNING_PERIOD_MS } from '../../../domain/mediaUrl';
 import type { Author } from '../../../domain/schemas/assets';
-import type { Visit } from '../../../domain/schemas/shares';
+import type { Visit } from '../../../domain/schemas/visits';
 import { createRequiredContext } from '../createRequiredContext';
 import type { ApiClient } from './apiClient';
 

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { formatEmail } from '../../../../domain/emailDomain';
-import type { WatermarkIdentity } from '../../../../domain/schemas/shares';
+import type { WatermarkIdentity } from '../../../../domain/schemas/visits';
 import type { Executor } from '../../platform/database';
 import type { ShareRow } from '../shares/tables';
 import { users } from '../users/tables';

@@ -1,10 +1,13 @@
-import { Readable } from 'node:stream';
 import { and, eq, gte, sql } from 'drizzle-orm';
 import { upperFirst } from 'es-toolkit';
 import { joinFileName, toPortableName } from '../../../../domain/fileNames';
 import type { ActivityFilter } from '../../../../domain/schemas/activityLog';
-import type { NotesLink } from '../../../../domain/schemas/notes';
+import type { GeneratedFileLink } from '../../../../domain/schemas/downloads';
 import type { Executor } from '../../platform/database';
+import type {
+  FileDescription,
+  GeneratedFile,
+} from '../../platform/http/fileReplies';
 import type { Services } from '../../platform/services';
 import { requireProjectAccess } from '../access/projectAccess';
 import type { Viewer } from '../access/viewer';
@@ -38,12 +41,6 @@ const HEADER = [
   'Details',
   'Undone',
 ];
-
-export interface LogFile {
-  fileName: string;
-  mime: string;
-  body: Readable;
-}
 
 interface SubjectRow extends EntryRow {
   subjectId: number | null;
@@ -118,7 +115,7 @@ async function describeLogFile(
   { db }: Services,
   viewer: Viewer,
   projectId: string,
-): Promise<Omit<LogFile, 'body'>> {
+): Promise<FileDescription> {
   const { project } = await requireProjectAccess(
     db,
     viewer,
@@ -136,12 +133,10 @@ export async function exportLog(
   viewer: Viewer,
   projectId: string,
   filter: ActivityFilter,
-): Promise<LogFile> {
+): Promise<GeneratedFile> {
   return {
     ...(await describeLogFile(services, viewer, projectId)),
-    body: Readable.from(generateCsv(services.db, projectId, filter), {
-      objectMode: false,
-    }),
+    content: generateCsv(services.db, projectId, filter),
   };
 }
 
@@ -150,7 +145,7 @@ export async function createLogLink(
   viewer: Viewer,
   projectId: string,
   filter: ActivityFilter,
-): Promise<NotesLink> {
+): Promise<GeneratedFileLink> {
   const file = await describeLogFile(services, viewer, projectId);
   const token = createDownloadToken(
     services,
@@ -165,7 +160,7 @@ export async function createLogLink(
 export async function getLogByToken(
   services: Services,
   token: string,
-): Promise<LogFile> {
+): Promise<GeneratedFile> {
   const { viewer, subject } = await readDownloadToken(
     services,
     TOKEN_PURPOSE,

@@ -1,5 +1,4 @@
 import { createRoute } from '@hono/zod-openapi';
-import type { Context } from 'hono';
 import { z } from 'zod';
 import {
   activityFilterSchema,
@@ -7,37 +6,18 @@ import {
   activityQuerySchema,
 } from '../../../../domain/schemas/activityLog';
 import { idParamsSchema } from '../../../../domain/schemas/common';
-import { notesLinkSchema } from '../../../../domain/schemas/notes';
-import {
-  formatDisposition,
-  toResponseBody,
-} from '../../platform/http/fileReplies';
+import { generatedFileLinkSchema } from '../../../../domain/schemas/downloads';
+import { sendGeneratedFile } from '../../platform/http/fileReplies';
 import {
   createRouter,
   describeBody,
   describeReply,
-  type HttpEnvironment,
 } from '../../platform/http/router';
 import { NO_TOKEN, USERS_ONLY } from '../access/routeRules';
-import {
-  createLogLink,
-  exportLog,
-  getLogByToken,
-  type LogFile,
-} from './exportLog';
+import { createLogLink, exportLog, getLogByToken } from './exportLog';
 import { readLogPage } from './readLog';
 
 const CSV_REPLIES = { 200: { description: 'The activity, as CSV' } };
-
-function sendLogFile<Environment extends HttpEnvironment>(
-  context: Context<Environment>,
-  file: LogFile,
-): Response {
-  return context.body(toResponseBody(file.body, context.env.outgoing), 200, {
-    'Content-Disposition': formatDisposition(file.fileName),
-    'Content-Type': `${file.mime}; charset=utf-8`,
-  });
-}
 
 export const activityLogRoutes = createRouter();
 
@@ -70,7 +50,7 @@ activityLogRoutes.openapi(
       params: idParamsSchema,
       body: describeBody(activityFilterSchema),
     },
-    responses: describeReply(notesLinkSchema),
+    responses: describeReply(generatedFileLinkSchema),
   }),
   async context => {
     const { services, viewer } = context.var;
@@ -95,7 +75,10 @@ activityLogRoutes.openapi(
     const { services, viewer } = context.var;
     const { id } = context.req.valid('param');
     const filter = context.req.valid('query');
-    return sendLogFile(context, await exportLog(services, viewer, id, filter));
+    return sendGeneratedFile(
+      context,
+      await exportLog(services, viewer, id, filter),
+    );
   },
 );
 
@@ -110,7 +93,7 @@ activityLogRoutes.openapi(
   }),
   async context => {
     const { token } = context.req.valid('param');
-    return sendLogFile(
+    return sendGeneratedFile(
       context,
       await getLogByToken(context.var.services, token),
     );

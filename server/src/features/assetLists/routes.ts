@@ -5,7 +5,7 @@ import {
   assetListRequestSchema,
 } from '../../../../domain/schemas/assetLists';
 import { idParamsSchema } from '../../../../domain/schemas/common';
-import { formatDisposition } from '../../platform/http/fileReplies';
+import { sendGeneratedFile } from '../../platform/http/fileReplies';
 import {
   createRouter,
   describeBody,
@@ -51,13 +51,9 @@ assetListRoutes.openapi(
   }),
   async context => {
     const { token } = context.req.valid('param');
-    const { fileName, mime, content } = await getAssetListByToken(
-      context.var.services,
-      token,
+    return sendGeneratedFile(
+      context,
+      await getAssetListByToken(context.var.services, token),
     );
-    return context.body(content, 200, {
-      'Content-Disposition': formatDisposition(fileName),
-      'Content-Type': `${mime}; charset=utf-8`,
-    });
   },
 );

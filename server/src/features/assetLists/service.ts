@@ -5,6 +5,10 @@ import type {
   ListFormat,
 } from '../../../../domain/schemas/assetLists';
 import { READ_SNAPSHOT, type Executor } from '../../platform/database';
+import type {
+  FileDescription,
+  GeneratedFile,
+} from '../../platform/http/fileReplies';
 import type { Services } from '../../platform/services';
 import type { Viewer } from '../access/viewer';
 import {
@@ -34,11 +38,6 @@ interface LinkSubject {
   selectionId: string;
   format: ListFormat;
   title: string;
-}
-
-interface FileDescription {
-  fileName: string;
-  mime: string;
 }
 
 function describeListFile({ title, format }: LinkSubject): FileDescription {
@@ -95,7 +94,7 @@ export async function createAssetListLink(
 export async function getAssetListByToken(
   services: Services,
   token: string,
-): Promise<FileDescription & { content: string }> {
+): Promise<GeneratedFile> {
   const claims = await readDownloadToken(services, TOKEN_PURPOSE, token);
   const subject: LinkSubject = JSON.parse(claims.subject);
   const { selectionId, format, title } = subject;

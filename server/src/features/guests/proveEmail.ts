@@ -1,5 +1,5 @@
 import { and, eq, isNull } from 'drizzle-orm';
-import type { Visit } from '../../../../domain/schemas/shares';
+import type { Visit } from '../../../../domain/schemas/visits';
 import { getOnlyRow, type Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';

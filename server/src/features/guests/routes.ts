@@ -5,7 +5,7 @@ import {
   guestMailRequestSchema,
   guestProofRequestSchema,
   visitSchema,
-} from '../../../../domain/schemas/shares';
+} from '../../../../domain/schemas/visits';
 import { HttpError } from '../../platform/http/errors';
 import {
   createRouter,

@@ -1,11 +1,15 @@
+import type { GeneratedFileLink } from '../../../../domain/schemas/downloads';
 import type {
   NoteOptions,
   NoteScope,
-  NotesLink,
   SelectionNotesLink,
   SelectionNotesRequest,
 } from '../../../../domain/schemas/notes';
 import { READ_SNAPSHOT } from '../../platform/database';
+import type {
+  FileDescription,
+  GeneratedFile,
+} from '../../platform/http/fileReplies';
 import type { Services } from '../../platform/services';
 import type { Viewer } from '../access/viewer';
 import {
@@ -18,7 +22,7 @@ import {
   storeSelection,
 } from '../exports/selections';
 import { assertExportLimit } from './exportedComments';
-import { describeNotesFile, type NotesFile } from './notesFile';
+import { describeNotesFile } from './notesFile';
 import { exportSelectionNotes, matchSelectedComments } from './selectionNotes';
 import { exportVersionNotes } from './versionNotes';
 
@@ -32,8 +36,8 @@ function buildLink(
   services: Services,
   viewer: Viewer,
   subject: LinkSubject,
-  { fileName, mime }: Pick<NotesFile, 'fileName' | 'mime'>,
-): NotesLink {
+  { fileName, mime }: FileDescription,
+): GeneratedFileLink {
   const token = createDownloadToken(
     services,
     viewer,
@@ -48,7 +52,7 @@ export async function createVersionNotesLink(
   viewer: Viewer,
   assetId: string,
   options: NoteOptions,
-): Promise<NotesLink> {
+): Promise<GeneratedFileLink> {
   // A trial export refuses bad options now: a browser's download cannot show an error.
   const file = await exportVersionNotes(services, viewer, assetId, options);
   return buildLink(services, viewer, { assetId, options }, file);
@@ -80,7 +84,7 @@ export async function createSelectionNotesLink(
 export async function getNotesByToken(
   services: Services,
   token: string,
-): Promise<NotesFile> {
+): Promise<GeneratedFile> {
   const claims = await readDownloadToken(services, TOKEN_PURPOSE, token);
   const { viewer } = claims;
   const subject: LinkSubject = JSON.parse(claims.subject);

@@ -1,23 +1,17 @@
-import { Readable } from 'node:stream';
 import { createRoute } from '@hono/zod-openapi';
-import type { Context } from 'hono';
 import { z } from 'zod';
 import { idParamsSchema } from '../../../../domain/schemas/common';
+import { generatedFileLinkSchema } from '../../../../domain/schemas/downloads';
 import {
   noteOptionsSchema,
-  notesLinkSchema,
   selectionNotesLinkSchema,
   selectionNotesRequestSchema,
 } from '../../../../domain/schemas/notes';
-import {
-  formatDisposition,
-  toResponseBody,
-} from '../../platform/http/fileReplies';
+import { sendGeneratedFile } from '../../platform/http/fileReplies';
 import {
   createRouter,
   describeBody,
   describeReply,
-  type HttpEnvironment,
 } from '../../platform/http/router';
 import { NO_TOKEN, USERS_AND_VISITORS, USERS_ONLY } from '../access/routeRules';
 import {
@@ -25,37 +19,11 @@ import {
   createVersionNotesLink,
   getNotesByToken,
 } from './links';
-import type { NotesFile } from './notesFile';
 import { exportVersionNotes } from './versionNotes';
 
 const FILE_REPLIES = {
   200: { description: 'The notes, as UTF-8 text or a PDF' },
 };
-
-async function sendNotesFile<Environment extends HttpEnvironment>(
-  context: Context<Environment>,
-  { content, ...file }: NotesFile,
-): Promise<Response> {
-  const isText = typeof content !== 'function';
-  const headers = {
-    'Content-Disposition': formatDisposition(file.fileName),
-    'Content-Type': isText ? `${file.mime}; charset=utf-8` : file.mime,
-    ...(file.warning && { 'Export-Warning': file.warning }),
-  };
-  if (typeof content === 'object') {
-    const body = Readable.from(content, { objectMode: false });
-    return context.body(
-      toResponseBody(body, context.env.outgoing),
-      200,
-      headers,
-    );
-  }
-  return context.body(
-    isText ? content : new Uint8Array(await content()),
-    200,
-    headers,
-  );
-}
 
 export const noteRoutes = createRouter();
 
@@ -72,7 +40,7 @@ noteRoutes.openapi(
     const { services, viewer } = context.var;
     const { id } = context.req.valid('param');
     const options = context.req.valid('query');
-    return sendNotesFile(
+    return sendGeneratedFile(
       context,
       await exportVersionNotes(services, viewer, id, options),
     );
@@ -86,7 +54,7 @@ noteRoutes.openapi(
     path: '/assets/{id}/notes-link',
     summary: "Create a link to a version's notes, valid for 6 hours",
     request: { params: idParamsSchema, body: describeBody(noteOptionsSchema) },
-    responses: describeReply(notesLinkSchema),
+    responses: describeReply(generatedFileLinkSchema),
   }),
   async context => {
     const { services, viewer } = context.var;
@@ -134,7 +102,7 @@ noteRoutes.openapi(
   }),
   async context => {
     const { token } = context.req.valid('param');
-    return sendNotesFile(
+    return sendGeneratedFile(
       context,
       await getNotesByToken(context.var.services, token),
     );

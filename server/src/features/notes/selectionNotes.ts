@@ -8,6 +8,7 @@ import {
   type Database,
   type Executor,
 } from '../../platform/database';
+import type { GeneratedFile } from '../../platform/http/fileReplies';
 import { listAssetRecords } from '../assets/records';
 import { assets } from '../assets/tables';
 import { comments } from '../comments/tables';
@@ -15,7 +16,7 @@ import { getSelectionName, type Selection } from '../exports/selections';
 import { matchContainedAssets, type Item } from '../items/loadItems';
 import { listExportedComments } from './exportedComments';
 import { streamCsv } from './formats/csv';
-import { describeNotesFile, type NotesFile } from './notesFile';
+import { describeNotesFile } from './notesFile';
 import { buildNoteThreads } from './noteThreads';
 
 const PATH_COLLATOR = new Intl.Collator('en', { numeric: true });
@@ -45,7 +46,7 @@ export async function exportSelectionNotes(
   executor: Executor,
   selection: Selection,
   scope: NoteScope,
-): Promise<NotesFile> {
+): Promise<GeneratedFile> {
   const { access, items } = selection;
   const commentRecords = await listExportedComments(
     executor,

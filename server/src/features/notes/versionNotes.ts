@@ -20,6 +20,7 @@ import {
   createNotFoundError,
   HttpError,
 } from '../../platform/http/errors';
+import type { GeneratedFile } from '../../platform/http/fileReplies';
 import type { Services } from '../../platform/services';
 import {
   requireProjectAccess,
@@ -40,7 +41,7 @@ import { writeEdl } from './formats/edl';
 import { writeFcpxml } from './formats/fcpxml';
 import { writePremiereXml } from './formats/premiere';
 import { buildMarkers } from './markers';
-import { describeNotesFile, type NotesFile } from './notesFile';
+import { describeNotesFile } from './notesFile';
 import { buildNoteThreads, type Note } from './noteThreads';
 import { prepareNotesPdf } from './pdf/notesPdf';
 
@@ -110,7 +111,7 @@ export async function exportVersionNotes(
   viewer: Viewer,
   assetId: string,
   options: NoteOptions,
-): Promise<NotesFile> {
+): Promise<GeneratedFile> {
   const { db } = services;
   const projectId = await getAssetProjectId(db, assetId);
   const access = await requireProjectAccess(db, viewer, projectId);

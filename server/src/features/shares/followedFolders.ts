@@ -5,8 +5,8 @@ import { isTeamRole } from '../../../../domain/permissions';
 import type {
   FollowedFolder,
   HiddenAsset,
-  ShareFolder,
 } from '../../../../domain/schemas/shares';
+import type { ShareFolder } from '../../../../domain/schemas/visits';
 import { buildShareFolders } from '../../../../domain/shareFolders';
 import { sortByName } from '../../../../domain/sorting';
 import { matchAnyId, type Executor } from '../../platform/database';

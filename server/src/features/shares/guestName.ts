@@ -1,5 +1,5 @@
 import { eq, or, type SQL } from 'drizzle-orm';
-import type { Visit } from '../../../../domain/schemas/shares';
+import type { Visit } from '../../../../domain/schemas/visits';
 import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import type { VisitorViewer } from '../access/viewer';

@@ -5,7 +5,7 @@ import {
   guestNameRequestSchema,
   openVisitRequestSchema,
   visitSchema,
-} from '../../../../domain/schemas/shares';
+} from '../../../../domain/schemas/visits';
 import { studioSchema } from '../../../../domain/schemas/studios';
 import { createNotFoundError } from '../../platform/http/errors';
 import {

@@ -4,7 +4,7 @@ import { isTeamRole } from '../../../../domain/permissions';
 import type {
   OpenVisitRequest,
   Visit,
-} from '../../../../domain/schemas/shares';
+} from '../../../../domain/schemas/visits';
 import { getOnlyRow, type Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import { hashValue } from '../../platform/signing';

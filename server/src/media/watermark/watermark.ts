@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { watermarkIdentitySchema } from '../../../../domain/schemas/shares';
+import { watermarkIdentitySchema } from '../../../../domain/schemas/visits';
 
 export const watermarkSchema = watermarkIdentitySchema.extend({
   /** In UTC. */

@@ -6,9 +6,9 @@ import {
 } from '../../../../domain/schemas/activityLog';
 import { emptySchema } from '../../../../domain/schemas/common';
 import {
-  notesLinkSchema,
-  type NotesLink,
-} from '../../../../domain/schemas/notes';
+  generatedFileLinkSchema,
+  type GeneratedFileLink,
+} from '../../../../domain/schemas/downloads';
 import {
   projectSchema,
   type Project,
@@ -98,11 +98,11 @@ export function requestActivityLink(
   api: ApiClient,
   projectId: string,
   body: ActivityFilter,
-): Promise<NotesLink> {
+): Promise<GeneratedFileLink> {
   return api.request(
     'POST',
     `/projects/${projectId}/activity-link`,
-    notesLinkSchema,
+    generatedFileLinkSchema,
     { body },
   );
 }

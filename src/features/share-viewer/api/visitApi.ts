@@ -8,7 +8,7 @@ import {
   visitSchema,
   type OpenVisitRequest,
   type Visit,
-} from '../../../../domain/schemas/shares';
+} from '../../../../domain/schemas/visits';
 import { studioSchema, type Studio } from '../../../../domain/schemas/studios';
 import { ApiClient } from '../../../shared/api/apiClient';
 

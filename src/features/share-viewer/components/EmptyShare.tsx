@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Project } from '../../../../domain/schemas/projects';
-import type { SharePage } from '../../../../domain/schemas/shares';
+import type { SharePage } from '../../../../domain/schemas/visits';
 import { useViewer } from '../../../shared/api/viewerContext';
 import { GalleryHeader } from '../../../shared/ui/gallery/GalleryHeader';
 import { SendFilesScreen } from '../uploads/SendFilesScreen';

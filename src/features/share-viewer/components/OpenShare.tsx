@@ -1,7 +1,7 @@
 import { lazy, Suspense, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/shallow';
-import type { SharePage } from '../../../../domain/schemas/shares';
+import type { SharePage } from '../../../../domain/schemas/visits';
 import { mapAssetFolderIds } from '../../../../domain/shareFolders';
 import { useHardwareBack } from '../../../shared/hooks/useHardwareBack';
 import { Banner } from '../../../shared/ui/Banner';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Visit } from '../../../../domain/schemas/shares';
+import type { Visit } from '../../../../domain/schemas/visits';
 import { buildShareLink } from '../../../../domain/shareRules';
 import { GalleryTheme } from '../../../shared/ui/gallery/GalleryTheme';
 import { HeaderNoticeContext } from '../../../shared/ui/Header';

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { displayNameSchema } from '../../../../domain/schemas/account';
-import type { Visit } from '../../../../domain/schemas/shares';
+import type { Visit } from '../../../../domain/schemas/visits';
 import { Button } from '../../../shared/ui/Button';
 import { PromptForm } from '../../../shared/ui/PromptSheet';
 import { useProject } from '../../../sync/overviewHooks';

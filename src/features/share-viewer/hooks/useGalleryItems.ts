@@ -1,5 +1,5 @@
 import { findStandingDecision } from '../../../../domain/decisions';
-import type { SharePage } from '../../../../domain/schemas/shares';
+import type { SharePage } from '../../../../domain/schemas/visits';
 import { useViewer } from '../../../shared/api/viewerContext';
 import type { GalleryItem } from '../../../shared/ui/gallery/galleryItem';
 import {

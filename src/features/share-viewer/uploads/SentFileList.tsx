@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SentFile } from '../../../../domain/schemas/receivedFiles';
-import type { SharePage } from '../../../../domain/schemas/shares';
+import type { SharePage } from '../../../../domain/schemas/visits';
 import { useEnsureAuthor } from '../../../shared/api/ensureAuthor';
 import { useDevice } from '../../../shared/device/device';
 import type { LocalFile, LocalFolder } from '../../../shared/device/files';

@@ -1,11 +1,9 @@
 import {
   downloadLinkSchema,
+  generatedFileLinkSchema,
   type DownloadLink,
+  type GeneratedFileLink,
 } from '../../../../domain/schemas/downloads';
-import {
-  notesLinkSchema,
-  type NotesLink,
-} from '../../../../domain/schemas/notes';
 import type { ApiClient } from '../../../shared/api/apiClient';
 
 export function createDownloadLink(
@@ -24,10 +22,10 @@ export function createDownloadLink(
 export function requestRecordLink(
   api: ApiClient,
   requestId: string,
-): Promise<NotesLink> {
+): Promise<GeneratedFileLink> {
   return api.request(
     'POST',
     `/approval-requests/${requestId}/record-link`,
-    notesLinkSchema,
+    generatedFileLinkSchema,
   );
 }

@@ -6,11 +6,13 @@ import {
   type VersionRestoreResult,
 } from '../../../../domain/schemas/items';
 import {
-  notesLinkSchema,
+  generatedFileLinkSchema,
+  type GeneratedFileLink,
+} from '../../../../domain/schemas/downloads';
+import {
   PICTURES_PENDING_CODE,
   selectionNotesLinkSchema,
   type NoteOptions,
-  type NotesLink,
   type SelectionNotesRequest,
 } from '../../../../domain/schemas/notes';
 import type { ApiClient } from '../../../shared/api/apiClient';
@@ -56,13 +58,13 @@ export async function requestNotesLink(
   assetId: string,
   options: NoteOptions,
   signal: AbortSignal,
-): Promise<NotesLink> {
+): Promise<GeneratedFileLink> {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   try {
     return await api.request(
       'POST',
       `/assets/${assetId}/notes-link`,
-      notesLinkSchema,
+      generatedFileLinkSchema,
       {
         body: options.format === 'pdf' ? { ...options, timeZone } : options,
       },
@@ -83,7 +85,7 @@ export function requestSelectionNotesLink(
   api: ApiClient,
   projectId: string,
   request: SelectionNotesRequest,
-): Promise<NotesLink> {
+): Promise<GeneratedFileLink> {
   return requestSelectionLink(
     api,
     `/projects/${projectId}/notes-link`,

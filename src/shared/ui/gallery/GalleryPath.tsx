@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ShareFolder } from '../../../../domain/schemas/shares';
+import type { ShareFolder } from '../../../../domain/schemas/visits';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { Icon } from '../Icon';
 import { Text } from '../Text';

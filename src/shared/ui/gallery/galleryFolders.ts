@@ -1,5 +1,5 @@
 import { groupToMap } from '../../../../domain/groupToMap';
-import type { ShareFolder } from '../../../../domain/schemas/shares';
+import type { ShareFolder } from '../../../../domain/schemas/visits';
 import {
   listFolderChain,
   mapAssetFolderIds,

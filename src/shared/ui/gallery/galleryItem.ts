@@ -3,7 +3,7 @@ import type {
   Asset,
   Verdict,
 } from '../../../../domain/schemas/assets';
-import type { SharePage } from '../../../../domain/schemas/shares';
+import type { SharePage } from '../../../../domain/schemas/visits';
 
 export type GalleryPage = Pick<
   SharePage,

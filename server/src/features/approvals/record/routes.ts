@@ -1,26 +1,13 @@
 import { createRoute } from '@hono/zod-openapi';
-import type { Context } from 'hono';
 import { z } from 'zod';
 import { idParamsSchema } from '../../../../../domain/schemas/common';
-import { notesLinkSchema } from '../../../../../domain/schemas/notes';
-import { formatDisposition } from '../../../platform/http/fileReplies';
+import { generatedFileLinkSchema } from '../../../../../domain/schemas/downloads';
+import { sendGeneratedFile } from '../../../platform/http/fileReplies';
 import { createRouter, describeReply } from '../../../platform/http/router';
 import { NO_TOKEN, USERS_ONLY } from '../../access/routeRules';
-import {
-  createRecordLink,
-  exportRecord,
-  getRecordByToken,
-  type RecordFile,
-} from './service';
+import { createRecordLink, exportRecord, getRecordByToken } from './service';
 
 const PDF_REPLIES = { 200: { description: 'The record, as a PDF' } };
-
-function sendRecord(context: Context, file: RecordFile): Response {
-  return context.body(new Uint8Array(file.content), 200, {
-    'Content-Disposition': formatDisposition(file.fileName),
-    'Content-Type': file.mime,
-  });
-}
 
 export const recordRoutes = createRouter();
 
@@ -36,7 +23,7 @@ recordRoutes.openapi(
   async context => {
     const { services, viewer } = context.var;
     const { id } = context.req.valid('param');
-    return sendRecord(context, await exportRecord(services, viewer, id));
+    return sendGeneratedFile(context, await exportRecord(services, viewer, id));
   },
 );
 
@@ -47,7 +34,7 @@ recordRoutes.openapi(
     path: '/approval-requests/{id}/record-link',
     summary: 'Create a link to the sign-off record, valid for 6 hours',
     request: { params: idParamsSchema },
-    responses: describeReply(notesLinkSchema),
+    responses: describeReply(generatedFileLinkSchema),
   }),
   async context => {
     const { services, viewer } = context.var;
@@ -67,7 +54,7 @@ recordRoutes.openapi(
   }),
   async context => {
     const { token } = context.req.valid('param');
-    return sendRecord(
+    return sendGeneratedFile(
       context,
       await getRecordByToken(context.var.services, token),
     );

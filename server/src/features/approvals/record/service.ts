@@ -1,7 +1,11 @@
 import { compact } from 'es-toolkit';
 import { joinFileName, toPortableName } from '../../../../../domain/fileNames';
-import type { NotesLink } from '../../../../../domain/schemas/notes';
+import type { GeneratedFileLink } from '../../../../../domain/schemas/downloads';
 import { READ_SNAPSHOT } from '../../../platform/database';
+import type {
+  FileDescription,
+  GeneratedFile,
+} from '../../../platform/http/fileReplies';
 import { formatCount, TEXT_STYLES } from '../../../platform/pdf/pdfTheme';
 import { PdfWriter } from '../../../platform/pdf/pdfWriter';
 import { createFigureLoader } from '../../../platform/pdf/storedPictures';
@@ -25,16 +29,10 @@ import { writeSummary } from './writeSummary';
 
 const TOKEN_PURPOSE = 'record';
 
-export interface RecordFile {
-  fileName: string;
-  mime: string;
-  content: Buffer;
-}
-
 function describeRecordFile({
   project,
   createdAt,
-}: StoredRequest): Omit<RecordFile, 'content'> {
+}: StoredRequest): FileDescription {
   const day = createdAt.toISOString().slice(0, 10);
   const fileName = joinFileName(project.name, ` sign-off ${day}.pdf`);
   return { fileName: toPortableName(fileName), mime: FILE_TYPES.pdf.mime };
@@ -80,7 +78,7 @@ export async function exportRecord(
   services: Services,
   viewer: Viewer,
   requestId: string,
-): Promise<RecordFile> {
+): Promise<GeneratedFile> {
   const record = await services.db.transaction(async tx => {
     const request = await getStoredRequest(tx, requestId);
     const access = await requireTeamAccess(tx, viewer, request.projectId);
@@ -88,7 +86,7 @@ export async function exportRecord(
   }, READ_SNAPSHOT);
   return {
     ...describeRecordFile(record.request),
-    content: await writeRecord(services, record),
+    content: () => writeRecord(services, record),
   };
 }
 
@@ -96,7 +94,7 @@ export async function createRecordLink(
   services: Services,
   viewer: Viewer,
   requestId: string,
-): Promise<NotesLink> {
+): Promise<GeneratedFileLink> {
   const request = await getStoredRequest(services.db, requestId);
   await requireTeamAccess(services.db, viewer, request.projectId);
   const token = createDownloadToken(services, viewer, TOKEN_PURPOSE, requestId);
@@ -111,7 +109,7 @@ export async function createRecordLink(
 export async function getRecordByToken(
   services: Services,
   token: string,
-): Promise<RecordFile> {
+): Promise<GeneratedFile> {
   const claims = await readDownloadToken(services, TOKEN_PURPOSE, token);
   return exportRecord(services, claims.viewer, claims.subject);
 }
