@@ -32,7 +32,6 @@ export const MAX_DRAWING_POINTS = 20_000;
 export const MAX_COMMENT_REACTIONS = 200;
 export const MAX_COMMENT_EMOJIS = 20;
 export const MAX_EXPORTED_COMMENTS = 50_000;
-export const MAX_MARKER_TEXT_LENGTH = 10_000_000;
 export const MAX_PDF_COMMENTS = 500;
 export const MAX_PDF_TEXT_LENGTH = 200_000;
 

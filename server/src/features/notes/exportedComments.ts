@@ -1,21 +1,18 @@
-import { and, sql, sum, type SQL } from 'drizzle-orm';
+import { and, type SQL } from 'drizzle-orm';
+import { chunk, zipWith } from 'es-toolkit';
 import { hasContent } from '../../../../domain/commentRules';
-import {
-  MAX_EXPORTED_COMMENTS,
-  MAX_MARKER_TEXT_LENGTH,
-} from '../../../../domain/limits';
+import { MAX_EXPORTED_COMMENTS } from '../../../../domain/limits';
 import { isTeamRole } from '../../../../domain/permissions';
 import { matchAnyId, type Executor } from '../../platform/database';
-import {
-  assertCountLimit,
-  createInvalidInputError,
-} from '../../platform/http/errors';
+import { assertCountLimit } from '../../platform/http/errors';
 import type { ProjectAccess } from '../access/projectAccess';
 import { matchVisibleComments } from '../access/rowFilters';
 import { listCommentRecords, matchReadableComments } from '../comments/records';
 import { comments } from '../comments/tables';
 import { formatNoteText, type Note } from './noteThreads';
 import { addShareNames } from './shareNames';
+
+export const NOTES_PER_QUERY = 500;
 
 /** An export is sorted in memory, so the comments that match `condition` are limited. */
 export async function assertExportLimit(
@@ -57,40 +54,34 @@ function prependOrigin(note: Note): Note {
   return { ...note, text: `(${note.origin}) ${text}`.trimEnd() };
 }
 
-function matchNotes(notes: Note[]): SQL {
-  return matchAnyId(
-    comments.id,
-    notes.map(({ id }) => id),
-  );
-}
-
 export async function loadNoteTexts(
   executor: Executor,
   access: ProjectAccess,
   notes: Note[],
 ): Promise<Note[]> {
+  const ids = notes.map(({ id }) => id);
   const rows = await executor
     .select({ id: comments.id, text: comments.text })
     .from(comments)
-    .where(and(matchNotes(notes), matchVisibleComments(access)));
+    .where(and(matchAnyId(comments.id, ids), matchVisibleComments(access)));
   const textsById = new Map(rows.map(({ id, text }) => [id, text]));
   return notes.map(note =>
     prependOrigin({ ...note, text: textsById.get(note.id) ?? '' }),
   );
 }
 
-/** For the formats that are built in memory. */
-export async function assertTextLimit(
+/** Yields `entries` one batch at a time, with their notes' texts, so that memory holds only one. */
+export async function* loadTextsInBatches<Entry extends { note: Note }>(
   executor: Executor,
-  notes: Note[],
-): Promise<void> {
-  const [total] = await executor
-    .select({ length: sum(sql`length(${comments.text})`).mapWith(Number) })
-    .from(comments)
-    .where(matchNotes(notes));
-  if ((total?.length ?? 0) > MAX_MARKER_TEXT_LENGTH) {
-    throw createInvalidInputError(
-      'These notes are too long for this format. Export them as CSV.',
+  access: ProjectAccess,
+  entries: Entry[],
+): AsyncGenerator<Entry[]> {
+  for (const batch of chunk(entries, NOTES_PER_QUERY)) {
+    const notes = await loadNoteTexts(
+      executor,
+      access,
+      batch.map(({ note }) => note),
     );
+    yield zipWith(batch, notes, (entry, note) => ({ ...entry, note }));
   }
 }

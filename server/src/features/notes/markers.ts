@@ -2,11 +2,7 @@ import { groupBy, sortBy, uniq } from 'es-toolkit';
 import { locateNote } from '../../../../domain/noteTimeline';
 import type { FrameTiming } from '../../../../domain/schemas/media';
 import type { Sequence } from '../exports/formats/sequence';
-import {
-  formatNoteAuthor,
-  formatNoteText,
-  type NoteThread,
-} from './noteThreads';
+import { formatNoteAuthor, type NoteThread } from './noteThreads';
 
 export interface Marker {
   /** Counted from the timeline's first frame. */
@@ -14,7 +10,8 @@ export interface Marker {
   /** 1 for a point. A range includes its last frame. */
   frameCount: number;
   name: string;
-  text: string;
+  /** The notes have no text until the file is streamed. */
+  threads: NoteThread[];
   isResolved: boolean;
 }
 
@@ -22,23 +19,16 @@ export interface MarkerSequence extends Sequence {
   markers: Marker[];
 }
 
+export interface MarkerFormat {
+  /** The whole file, with `textPlaceholder` in place of each marker's text. */
+  writeTemplate(sequence: MarkerSequence, textPlaceholder: string): string;
+  /** Encodes one note's part of a marker's text. Each part but the first starts with a line break. */
+  encodeText(part: string, isFirstPart: boolean): string;
+}
+
 /** Replaces tabs, line breaks and other control characters with spaces. */
 export function toSingleLine(text: string): string {
   return text.replace(/[\p{Cc}\p{Zl}\p{Zp}]+/gu, ' ');
-}
-
-function formatThread(
-  { root, replies }: NoteThread,
-  namesAuthor: boolean,
-): string {
-  const scopePrefix = root.timecodeMs === null ? '(general) ' : '';
-  const authorPrefix = namesAuthor ? `${formatNoteAuthor(root)}: ` : '';
-  return [
-    authorPrefix + scopePrefix + formatNoteText(root),
-    ...replies.map(
-      reply => `> ${formatNoteAuthor(reply)}: ${formatNoteText(reply)}`,
-    ),
-  ].join('\n');
 }
 
 /** One marker per frame, since editing programs keep only one. Untimed threads go on frame 0. */
@@ -62,9 +52,7 @@ export function buildMarkers(
         frame,
         frameCount: lastFrame - frame + 1,
         name: uniq(group.map(({ root }) => formatNoteAuthor(root))).join(', '),
-        text: group
-          .map(thread => formatThread(thread, group.length > 1))
-          .join('\n'),
+        threads: group,
         isResolved: group.every(({ root }) => root.resolved),
       };
     },

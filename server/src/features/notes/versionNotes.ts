@@ -30,26 +30,23 @@ import type { Viewer } from '../access/viewer';
 import { getAssetProjectId, getAssetRecord } from '../assets/records';
 import { comments } from '../comments/tables';
 import { carryOverNotes } from './earlierNotes';
-import {
-  assertTextLimit,
-  listExportedComments,
-  loadNoteTexts,
-} from './exportedComments';
-import { writeAvidText } from './formats/avid';
+import { listExportedComments } from './exportedComments';
+import { AVID_FORMAT } from './formats/avid';
 import { streamCsv } from './formats/csv';
-import { writeEdl } from './formats/edl';
-import { writeFcpxml } from './formats/fcpxml';
-import { writePremiereXml } from './formats/premiere';
+import { EDL_FORMAT } from './formats/edl';
+import { FCPXML_FORMAT } from './formats/fcpxml';
+import { PREMIERE_FORMAT } from './formats/premiere';
 import { buildMarkers } from './markers';
 import { describeNotesFile } from './notesFile';
 import { buildNoteThreads, type Note } from './noteThreads';
 import { prepareNotesPdf } from './pdf/notesPdf';
+import { streamMarkers } from './streamMarkers';
 
-const MARKER_WRITERS = {
-  edl: writeEdl,
-  premiere: writePremiereXml,
-  fcpxml: writeFcpxml,
-  avid: writeAvidText,
+const MARKER_FORMATS = {
+  edl: EDL_FORMAT,
+  premiere: PREMIERE_FORMAT,
+  fcpxml: FCPXML_FORMAT,
+  avid: AVID_FORMAT,
 };
 
 /** A sequence needs a picture size, even for sound. */
@@ -125,7 +122,7 @@ export async function exportVersionNotes(
   const timeline = resolveTimeline(version, options);
   const earlierVersions =
     options.earlier === 'open' ? listEarlierVersions(asset, version) : [];
-  const textlessThreads = buildNoteThreads(
+  const threads = buildNoteThreads(
     await listNotes(services, access, version, earlierVersions),
     scope,
   );
@@ -135,26 +132,16 @@ export async function exportVersionNotes(
   const title = stem + versionSuffix;
   const file = describeNotesFile(stem, format, versionSuffix);
 
-  const section = { filePath, versionNumber, timeline };
+  const section = { filePath, versionNumber, timeline, threads };
   if (format === 'csv') {
-    const sections = [{ ...section, threads: textlessThreads }];
-    return { ...file, content: streamCsv(db, access, sections) };
+    return { ...file, content: streamCsv(db, access, [section]) };
   }
-  const notes = textlessThreads.flatMap(({ root, replies }) => [
-    root,
-    ...replies,
-  ]);
-  await assertTextLimit(db, notes);
-  const threads = buildNoteThreads(
-    await loadNoteTexts(db, access, notes),
-    scope,
-  );
   if (format === 'pdf') {
     const content = await prepareNotesPdf(
       services,
       access,
       [version, ...earlierVersions],
-      { ...section, threads, timeZone: options.timeZone ?? 'UTC' },
+      { ...section, timeZone: options.timeZone ?? 'UTC' },
     );
     return { ...file, content };
   }
@@ -166,7 +153,12 @@ export async function exportVersionNotes(
     width && height ? { width, height } : DEFAULT_PICTURE_SIZE;
   return {
     ...file,
-    content: MARKER_WRITERS[format]({ title, timeline, pictureSize, markers }),
+    content: streamMarkers(db, access, MARKER_FORMATS[format], {
+      title,
+      timeline,
+      pictureSize,
+      markers,
+    }),
     warning:
       format === 'edl' && markers.length > MAX_EDL_EVENTS
         ? `This EDL has ${markers.length} events. Some programs read only ${MAX_EDL_EVENTS}.`

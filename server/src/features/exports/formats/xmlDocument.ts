@@ -6,10 +6,14 @@ const FORBIDDEN_CHARACTERS =
   /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 
 /** The builder's own escaping leaves tabs and line breaks, which parsers read as spaces in attributes. */
-function escapeValue(_name: string, value: unknown): string {
-  return escape(String(value))
+export function escapeXmlText(text: string): string {
+  return escape(text)
     .replace(FORBIDDEN_CHARACTERS, ' ')
     .replace(/[\t\n\r]/g, character => `&#${character.charCodeAt(0)};`);
+}
+
+function escapeValue(_name: string, value: unknown): string {
+  return escapeXmlText(String(value));
 }
 
 const builder = new XMLBuilder({

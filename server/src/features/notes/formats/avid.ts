@@ -1,8 +1,15 @@
 import { formatSmpte } from '../../../../../domain/timeFormat';
-import { toSingleLine, type MarkerSequence } from '../markers';
+import {
+  toSingleLine,
+  type MarkerFormat,
+  type MarkerSequence,
+} from '../markers';
 
 /** An Avid Media Composer marker list: tab-separated, with no header. */
-export function writeAvidText({ timeline, markers }: MarkerSequence): string {
+function writeTemplate(
+  { timeline, markers }: MarkerSequence,
+  textPlaceholder: string,
+): string {
   return markers
     .map(marker => {
       const columns = [
@@ -10,10 +17,15 @@ export function writeAvidText({ timeline, markers }: MarkerSequence): string {
         formatSmpte(timeline, marker.frame),
         'V1',
         marker.isResolved ? 'green' : 'blue',
-        toSingleLine(marker.text),
+        textPlaceholder,
         marker.frameCount,
       ];
       return `${columns.join('\t')}\r\n`;
     })
     .join('');
 }
+
+export const AVID_FORMAT: MarkerFormat = {
+  writeTemplate,
+  encodeText: toSingleLine,
+};

@@ -1,4 +1,3 @@
-import { chunk, zipWith } from 'es-toolkit';
 import { locateNote } from '../../../../../domain/noteTimeline';
 import type { Comment } from '../../../../../domain/schemas/comments';
 import type { FrameTiming } from '../../../../../domain/schemas/media';
@@ -6,15 +5,13 @@ import { formatSmpte } from '../../../../../domain/timeFormat';
 import type { Executor } from '../../../platform/database';
 import type { ProjectAccess } from '../../access/projectAccess';
 import { writeCsvDocument, type Cell } from '../../exports/formats/csvDocument';
-import { loadNoteTexts } from '../exportedComments';
+import { loadTextsInBatches } from '../exportedComments';
 import {
   formatNoteAuthor,
   formatNoteText,
   type Note,
   type NoteThread,
 } from '../noteThreads';
-
-const BATCH_SIZE = 500;
 
 const HEADER = [
   'Note',
@@ -70,10 +67,13 @@ function listRows(sections: VersionNotes[]): NoteRow[] {
   return rows;
 }
 
-function buildCells(
-  { section, noteNumber, root, rootNumber }: NoteRow,
-  note: Note,
-): Cell[] {
+function buildCells({
+  section,
+  note,
+  noteNumber,
+  root,
+  rootNumber,
+}: NoteRow): Cell[] {
   return [
     noteNumber,
     section.filePath,
@@ -88,23 +88,19 @@ function buildCells(
   ];
 }
 
-/**
- * One row per comment. "Reply to" holds the "Note" number of the thread's first row. Texts are
- * loaded one batch at a time, as the client reads.
- */
+/** One row per comment. "Reply to" holds the "Note" number of the thread's first row. */
 export async function* streamCsv(
   executor: Executor,
   access: ProjectAccess,
   sections: VersionNotes[],
 ): AsyncGenerator<Buffer> {
   yield Buffer.from(writeCsvDocument([HEADER]));
-  for (const rows of chunk(listRows(sections), BATCH_SIZE)) {
-    const notes = await loadNoteTexts(
-      executor,
-      access,
-      rows.map(({ note }) => note),
-    );
-    const cells = zipWith(rows, notes, buildCells);
+  for await (const rows of loadTextsInBatches(
+    executor,
+    access,
+    listRows(sections),
+  )) {
+    const cells = rows.map(buildCells);
     yield Buffer.from(writeCsvDocument(cells, { isContinuation: true }));
   }
 }

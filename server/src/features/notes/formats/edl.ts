@@ -1,5 +1,9 @@
 import { formatSmpte } from '../../../../../domain/timeFormat';
-import { toSingleLine, type MarkerSequence } from '../markers';
+import {
+  toSingleLine,
+  type MarkerFormat,
+  type MarkerSequence,
+} from '../markers';
 
 /** A line that starts like this is read as an event, a comment or a statement. */
 const STATEMENT_PATTERN = /^(?:[\d*>]|(?:TITLE|FCM|SPLIT|AUD|M2)\b)/;
@@ -12,13 +16,20 @@ function toEdlText(text: string): string {
     .trim();
 }
 
-function formatNoteLine(text: string): string {
-  const line = toEdlText(text);
-  return STATEMENT_PATTERN.test(line) ? `Note: ${line}` : line;
+function encodeText(part: string, isFirstPart: boolean): string {
+  const text = toEdlText(part);
+  if (!isFirstPart) {
+    return ` ${text}`;
+  }
+  // After an empty text, a reply's ">" would start the line.
+  return !text || STATEMENT_PATTERN.test(text) ? `Note: ${text}` : text;
 }
 
 /** A DaVinci Resolve marker EDL. */
-export function writeEdl({ title, timeline, markers }: MarkerSequence): string {
+function writeTemplate(
+  { title, timeline, markers }: MarkerSequence,
+  textPlaceholder: string,
+): string {
   // The FCM line states drop-frame; the timecodes keep their colons.
   const formatFrame = (frame: number): string =>
     formatSmpte(timeline, frame).replace(';', ':');
@@ -29,7 +40,7 @@ export function writeEdl({ title, timeline, markers }: MarkerSequence): string {
     const color = marker.isResolved ? 'Green' : 'Blue';
     return [
       `${eventNumber}  001      V     C        ${span} ${span}  `,
-      `${formatNoteLine(marker.text)} |C:ResolveColor${color} |M:${toEdlText(marker.name)} |D:${marker.frameCount}`,
+      `${textPlaceholder} |C:ResolveColor${color} |M:${toEdlText(marker.name)} |D:${marker.frameCount}`,
       '',
     ];
   });
@@ -41,3 +52,5 @@ export function writeEdl({ title, timeline, markers }: MarkerSequence): string {
     '',
   ].join('\r\n');
 }
+
+export const EDL_FORMAT: MarkerFormat = { writeTemplate, encodeText };

@@ -3,10 +3,14 @@ import {
   formatFcpxmlTime,
   writeFcpxmlDocument,
 } from '../../exports/formats/fcpxmlDocument';
-import type { MarkerSequence } from '../markers';
+import { escapeXmlText } from '../../exports/formats/xmlDocument';
+import type { MarkerFormat, MarkerSequence } from '../markers';
 
 /** A Final Cut Pro project whose one gap clip carries the markers as to-do items. */
-export function writeFcpxml(sequence: MarkerSequence): string {
+function writeTemplate(
+  sequence: MarkerSequence,
+  textPlaceholder: string,
+): string {
   const { timeline, markers } = sequence;
   const formatFrames = (frameCount: number): string =>
     formatFcpxmlTime(timeline, frameCount);
@@ -22,10 +26,15 @@ export function writeFcpxml(sequence: MarkerSequence): string {
     marker: markers.map(marker => ({
       $start: formatFrames(startFrame + marker.frame),
       $duration: formatFrames(marker.frameCount),
-      $value: marker.text,
+      $value: textPlaceholder,
       $note: marker.name,
       $completed: marker.isResolved ? '1' : '0',
     })),
   };
   return writeFcpxmlDocument(sequence, { spine: { gap } });
 }
+
+export const FCPXML_FORMAT: MarkerFormat = {
+  writeTemplate,
+  encodeText: escapeXmlText,
+};

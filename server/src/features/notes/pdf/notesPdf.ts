@@ -16,17 +16,17 @@ import { canSeeCleanPictures } from '../../access/watermark';
 import { COMMENT_SIZE_BYTES, listCommentRecords } from '../../comments/records';
 import { comments } from '../../comments/tables';
 import { loadProjectLetterhead } from '../../workspaces/studios';
-import type { Note } from '../noteThreads';
+import { loadNoteTexts } from '../exportedComments';
+import { buildNoteThreads, type Note } from '../noteThreads';
 import { requestPictures, type NotePicture } from './requestPictures';
 import { writeNotesPdf, type NotesContent } from './writeNotesPdf';
 
 const MAX_STORED_MEGABYTES = 4;
 
-async function assertPdfLimits(
+async function assertSizeLimits(
   executor: Executor,
   notes: Note[],
 ): Promise<void> {
-  assertCountLimit(notes.length, MAX_PDF_COMMENTS, 'A PDF', 'comments');
   const textLength = sumBy(notes, note => note.text.length);
   assertCountLimit(textLength, MAX_PDF_TEXT_LENGTH, 'A PDF', 'characters');
   const [total] = await executor
@@ -82,7 +82,7 @@ async function loadPictures(
   return pictures;
 }
 
-/** Checks the limits and waits for the pictures. The returned function writes the file. */
+/** Checks the limits, loads the texts and waits for the pictures. The returned function writes the file. */
 export async function prepareNotesPdf(
   services: Services,
   access: ProjectAccess,
@@ -90,17 +90,20 @@ export async function prepareNotesPdf(
   content: NotesContent,
 ): Promise<() => Promise<Buffer>> {
   const { viewer, project } = access;
-  const notes = content.threads.flatMap(({ root, replies }) => [
+  const textlessNotes = content.threads.flatMap(({ root, replies }) => [
     root,
     ...replies,
   ]);
-  await assertPdfLimits(services.db, notes);
+  assertCountLimit(textlessNotes.length, MAX_PDF_COMMENTS, 'A PDF', 'comments');
+  const notes = await loadNoteTexts(services.db, access, textlessNotes);
+  await assertSizeLimits(services.db, notes);
   const pictures = canSeeCleanPictures(viewer)
     ? await loadPictures(services, access, versions, notes)
     : null;
   return async () =>
     writeNotesPdf(services, {
       ...content,
+      threads: buildNoteThreads(notes, 'all'),
       pictures,
       letterhead: await loadProjectLetterhead(services, project.id),
       // A visitor never learns the project's name.
