@@ -1,22 +1,32 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { JOBS } from '../../server/src/features/registry';
 import type { TestServer } from './testServer';
 
-/** For a server with no worker: runs the queued jobs of each name in turn, delayed ones too. */
-export async function runQueuedJobs(
+async function runMatchingJobs(
   { db, services }: TestServer,
-  ...names: string[]
+  name: string,
+  condition: SQL,
 ) {
-  for (const name of names) {
-    const { rows } = await db.execute(sql`
-      delete from graphile_worker._private_jobs
-      where task_id = (select id from graphile_worker._private_tasks where identifier = ${name})
-      returning payload`);
-    for (const { payload } of rows) {
-      await JOBS.find(job => job.name === name).run(services, payload, {
-        isLastAttempt: false,
-        signal: new AbortController().signal,
-      });
-    }
+  const { rows } = await db.execute(sql`
+    delete from graphile_worker._private_jobs
+    where task_id = (select id from graphile_worker._private_tasks where identifier = ${name}) and ${condition}
+    returning payload`);
+  for (const { payload } of rows) {
+    await JOBS.find(job => job.name === name).run(services, payload, {
+      isLastAttempt: false,
+      signal: new AbortController().signal,
+    });
   }
+}
+
+/** For a server with no worker: runs the queued jobs of each name in turn, delayed ones too. */
+export async function runQueuedJobs(server: TestServer, ...names: string[]) {
+  for (const name of names) {
+    await runMatchingJobs(server, name, sql`true`);
+  }
+}
+
+/** Like `runQueuedJobs`, but leaves delayed jobs in the queue. */
+export function runDueJobs(server: TestServer, name: string) {
+  return runMatchingJobs(server, name, sql`run_at <= now()`);
 }

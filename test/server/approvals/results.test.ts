@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mapValues } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { requestApproval } from '../../support/approvalSteps';
+import { runDueJobs, runQueuedJobs } from '../../support/runQueuedJobs';
 import { seedAsset } from '../../support/studio';
 import { deleteAsset, getMemberId, setStatus } from '../../support/teamSteps';
 import { seedVersion } from '../../support/versions';
@@ -67,6 +68,19 @@ describe('the requester', () => {
       subjects: [],
       actions: ['signed_off'],
     });
+  });
+
+  test('gets only the first and the last result of an approver who keeps changing their decision', async () => {
+    await askReviewer();
+    for (const status of ['approved', 'rejected', 'approved', 'rejected']) {
+      await setStatus(studio.reviewer, asset.id, status);
+      await runQueuedJobs(server, 'deliver_activities');
+      await runDueJobs(server, 'send_notification_mail');
+    }
+    expect((await readDeliveries()).subjects).toEqual([
+      'Alex Lund completed the sign-off of Hero.mp4',
+      'Alex Lund requested changes on Hero.mp4',
+    ]);
   });
 
   test('hears of the result after someone else asked again', async () => {

@@ -30,7 +30,11 @@ function isGuestMention({ type, authorVisitId }: NotificationRow): boolean {
   return type === 'mention' && authorVisitId !== null;
 }
 
-/** Whether the notification is always mailed at once, and never starts a digest. */
+function isDecision({ type }: NotificationRow): boolean {
+  return type === 'status' || type === 'approval_result';
+}
+
+/** Whether the notification never starts a digest. */
 export function isMailedAlone(row: NotificationRow): boolean {
   return row.type === 'mention'
     ? !isGuestMention(row)
@@ -53,10 +57,10 @@ export function getDigestTime({ updatedAt }: NotificationRow): Date {
   return new Date(updatedAt.getTime() + DIGEST_DELAY_MS);
 }
 
-/** The users who got more than one Status notification of the project within the digest delay. */
-async function listRepeatedStatusUserIds(
+/** The users who got more than one such notification, of the project or request, within the digest delay. */
+async function listRepeatedUserIds(
   tx: Executor,
-  { projectId, updatedAt }: NotificationRow,
+  { projectId, type, approvalRequestId, updatedAt }: NotificationRow,
 ): Promise<string[]> {
   const quietSince = new Date(updatedAt.getTime() - DIGEST_DELAY_MS);
   const rows = await tx
@@ -65,7 +69,10 @@ async function listRepeatedStatusUserIds(
     .where(
       and(
         eq(notifications.projectId, projectId),
-        eq(notifications.type, 'status'),
+        eq(notifications.type, type),
+        approvalRequestId
+          ? eq(notifications.approvalRequestId, approvalRequestId)
+          : undefined,
         gt(notifications.updatedAt, quietSince),
       ),
     )
@@ -75,8 +82,8 @@ async function listRepeatedStatusUserIds(
 }
 
 /**
- * `rows` are the saved notifications of one activity. The first Status change after a quiet period
- * goes at once.
+ * `rows` are the saved notifications of one activity. The first Status change or result after a quiet
+ * period goes at once.
  */
 export async function scheduleMails(
   tx: Executor,
@@ -87,9 +94,7 @@ export async function scheduleMails(
     return;
   }
   const repeatedUserIds = new Set(
-    firstRow.type === 'status'
-      ? await listRepeatedStatusUserIds(tx, firstRow)
-      : [],
+    isDecision(firstRow) ? await listRepeatedUserIds(tx, firstRow) : [],
   );
   const urgentMentions = new Set<NotificationRow>();
   for (const row of rows.filter(isGuestMention)) {
@@ -97,12 +102,10 @@ export async function scheduleMails(
       urgentMentions.add(row);
     }
   }
-  const [urgentRows, digestRows] = partition(
-    rows,
-    row =>
-      isMailedAlone(row) ||
-      urgentMentions.has(row) ||
-      (row.type === 'status' && !repeatedUserIds.has(row.userId)),
+  const [urgentRows, digestRows] = partition(rows, row =>
+    isDecision(row)
+      ? !repeatedUserIds.has(row.userId)
+      : isMailedAlone(row) || urgentMentions.has(row),
   );
   const toPayload = ({ id }: NotificationRow): { notificationId: string } => ({
     notificationId: id,

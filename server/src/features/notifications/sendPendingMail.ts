@@ -1,4 +1,4 @@
-import { and, eq, ne, type SQL } from 'drizzle-orm';
+import { and, eq, gt, ne, type SQL } from 'drizzle-orm';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { enqueueJob } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
@@ -54,6 +54,27 @@ async function listPendingIds(
     .orderBy(notifications.sequence)
     .limit(MAX_DIGEST_SIZE - 1);
   return rows.map(({ id }) => id);
+}
+
+/** Whether the request has a later result that can no longer be undone. */
+async function isOutdatedResult(
+  tx: Executor,
+  notification: NotificationRow,
+  now: Date,
+): Promise<boolean> {
+  const { type, approvalRequestId, sequence } = notification;
+  if (type !== 'approval_result' || !approvalRequestId) {
+    return false;
+  }
+  const laterCount = await tx.$count(
+    notifications,
+    and(
+      matchDigestSiblings(notification, now),
+      eq(notifications.approvalRequestId, approvalRequestId),
+      gt(notifications.sequence, sequence),
+    ),
+  );
+  return laterCount > 0;
 }
 
 /** Checks preferences, access and deletions again, since they may have changed during the delay. */
@@ -130,7 +151,9 @@ export function sendPendingMail(
       ? []
       : await listPendingIds(tx, matchDigestSiblings(notification, now));
     const notificationIds = [notificationId, ...siblingIds];
-    await sendDigest(services, tx, notification, notificationIds);
+    if (!(await isOutdatedResult(tx, notification, now))) {
+      await sendDigest(services, tx, notification, notificationIds);
+    }
     await tx
       .delete(pendingMails)
       .where(matchAnyId(pendingMails.notificationId, notificationIds));
