@@ -78,7 +78,7 @@ export class AttachmentUploader {
       });
     } catch (cause) {
       const error = toRequestError(cause);
-      if (signal.aborted || error.status === 401) {
+      if (signal.aborted || error.isDeferral) {
         throw error;
       }
       if (!error.isRefusal) {

@@ -42,6 +42,10 @@ function createRateLimitError({ msBeforeNext }: RateLimiterRes): HttpError {
   );
 }
 
+export function isRateLimitError(error: unknown): boolean {
+  return error instanceof HttpError && error.status === 429;
+}
+
 /** Counts `attemptCount` attempts for `subject`, atomically across processes. Throws 429 past the limit. */
 export async function consumeAttempt(
   db: Database,
@@ -58,21 +62,23 @@ export async function consumeAttempt(
   }
 }
 
-/** Like `consumeAttempt` for each counter in order. One counter's refusal costs the others nothing. */
+/** Like `consumeAttempt` for each counter in order, except that a refused attempt counts for none. */
 export async function consumeCounters(
   db: Database,
   counters: AttemptCounter[],
-  attemptCount: number,
+  attemptCount = 1,
 ): Promise<void> {
   const consumedCounters: AttemptCounter[] = [];
   try {
     for (const [limit, subject] of counters) {
-      await consumeAttempt(db, limit, subject, attemptCount);
       consumedCounters.push([limit, subject]);
+      await consumeAttempt(db, limit, subject, attemptCount);
     }
   } catch (error) {
-    for (const [limit, subject] of consumedCounters) {
-      await createLimiter(db, limit).reward(hashToken(subject), attemptCount);
+    if (isRateLimitError(error)) {
+      for (const [limit, subject] of consumedCounters) {
+        await createLimiter(db, limit).reward(hashToken(subject), attemptCount);
+      }
     }
     throw error;
   }

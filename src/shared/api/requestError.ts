@@ -33,6 +33,13 @@ export class RequestError extends Error {
     return this.status === PROTOCOL_MISMATCH_STATUS;
   }
 
+  /** The request waits for a sign-in, an update or a rate limit, so it counts as no failed attempt. */
+  get isDeferral(): boolean {
+    return (
+      this.status === 401 || this.status === 429 || this.isProtocolMismatch
+    );
+  }
+
   get isUnreachable(): boolean {
     return this.code === 'unreachable' || this.code === 'timeout';
   }

@@ -153,6 +153,17 @@ describe('sending', () => {
     expect(await listPostedComments()).toMatchObject([EXPECTED_COMMENT]);
   });
 
+  test('a rate limit costs no attempt', async () => {
+    device.files.interceptSend = () => ({
+      status: 429,
+      body: JSON.stringify({ code: 'rate_limited', message: 'Try later.' }),
+    });
+    await reconnectDevice(MAX_UPLOAD_ATTEMPTS);
+    device.files.interceptSend = vi.fn();
+    await flushQueue();
+    expect(await listPostedComments()).toMatchObject([EXPECTED_COMMENT]);
+  });
+
   test('another account never uploads the files', async () => {
     await device.sessionManager.startSession(server.url, studio.admin.session);
     device.files.interceptSend = vi.fn();

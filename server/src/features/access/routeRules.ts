@@ -7,6 +7,7 @@ import type { Services } from '../../platform/services';
 import { assertRouteAllowsKey } from './apiKeyRoutes';
 import { findViewerByToken } from './tokens';
 import type { UserViewer, Viewer, VisitorViewer } from './viewer';
+import { consumeRouteQuota } from './visitorLimits';
 
 type EnvironmentWith<Caller> = HttpEnvironment & {
   Variables: { viewer: Caller };
@@ -49,6 +50,7 @@ function defineBearerRule<Caller extends Viewer>(restriction?: {
       if (restriction && viewer.kind !== restriction.kind) {
         throw new HttpError(403, 'forbidden', restriction.refusal);
       }
+      await consumeRouteQuota(context, viewer);
       context.set('viewer', viewer as Caller);
       await next();
     },

@@ -63,7 +63,6 @@ assetRoutes.openapi(
     const { services, viewer } = context.var;
     const { id } = context.req.valid('param');
     const request = context.req.valid('json');
-    await consumeVisitorQuota(context, viewer, 'decisions');
     return context.json(await patchAsset(services, viewer, id, request), 200);
   },
 );
@@ -86,7 +85,8 @@ assetRoutes.openapi(
     const request = context.req.valid('json');
     const targets = await followMovedVersions(services.db, request.targets);
     const decisionCount = Math.min(targets.length, MAX_SHARE_ASSETS);
-    await consumeVisitorQuota(context, viewer, 'decisions', decisionCount);
+    // The route's rule has counted the first.
+    await consumeVisitorQuota(context, viewer, 'decisions', decisionCount - 1);
     const results = await editFields(services, viewer, id, {
       ...request,
       targets,

@@ -14,7 +14,6 @@ import {
 } from '../../platform/http/router';
 import { OBJECT_REPLIES } from '../../platform/storage/sendObject';
 import { NO_TOKEN, USERS_AND_VISITORS } from '../access/routeRules';
-import { consumeVisitorQuota } from '../access/visitorLimits';
 import { sendSignedMedia } from '../media/sendSignedMedia';
 import {
   createAttachmentLink,
@@ -50,7 +49,6 @@ attachmentRoutes.openapi(
   async context => {
     const { services, viewer } = context.var;
     const { id: assetId, key } = context.req.valid('param');
-    await consumeVisitorQuota(context, viewer, 'attachments');
     const uploaded = await receiveAttachment(
       services,
       viewer,

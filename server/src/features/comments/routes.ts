@@ -21,7 +21,6 @@ import {
   describeReply,
 } from '../../platform/http/router';
 import { USERS_AND_VISITORS, USERS_ONLY } from '../access/routeRules';
-import { consumeVisitorQuota } from '../access/visitorLimits';
 import { listShareAudiences } from './audiences';
 import { createComment } from './createComment';
 import { deleteComment } from './deleteComment';
@@ -63,7 +62,6 @@ commentRoutes.openapi(
     const { services, viewer } = context.var;
     const { id } = context.req.valid('param');
     const request = context.req.valid('json');
-    await consumeVisitorQuota(context, viewer, 'comments');
     return context.json(
       await createComment(services, viewer, id, request),
       200,

@@ -2,6 +2,7 @@ import type { Context } from 'hono';
 import type { HttpEnvironment } from '../../platform/http/router';
 import type { Services } from '../../platform/services';
 import type { Viewer } from '../access/viewer';
+import { consumeVisitorQuota } from '../access/visitorLimits';
 import { recordActivity } from '../activity/recordActivity';
 
 export interface Download {
@@ -25,6 +26,7 @@ export async function recordDownload<Environment extends HttpEnvironment>(
   ) {
     return;
   }
+  await consumeVisitorQuota(context, viewer, 'writes');
   const { db, clock }: Services = context.get('services');
   await db.transaction(tx =>
     recordActivity({ tx, projectId, now: clock.now() }, viewer, {

@@ -4,7 +4,7 @@ import { getOnlyRow } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
 import { defineJob, enqueueJob } from '../../platform/jobs';
 import { composeMail } from '../../platform/mailLayout';
-import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
+import { consumeCounters, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import { areSecretsEqual } from '../../platform/signing';
 import type { VisitorViewer } from '../access/viewer';
@@ -15,6 +15,11 @@ import {
 } from '../auth/challenges';
 import { guestChallenges } from './tables';
 
+const CODES_PER_VISIT: RateLimit = {
+  name: 'guest-code-visit',
+  maxAttempts: 10,
+  windowSeconds: 3600,
+};
 const CODES_PER_CLIENT: RateLimit = {
   name: 'guest-code-client',
   maxAttempts: 60,
@@ -70,10 +75,13 @@ export async function createGuestChallenge(
   clientAddress: string,
 ): Promise<void> {
   const mailbox = email.replace(/\+[^@]*/, '');
-  await consumeAttempt(db, CODES_PER_CLIENT, clientAddress);
-  await consumeAttempt(db, CODES_PER_SHARE, share.id);
-  await consumeAttempt(db, CODES_PER_MAILBOX, mailbox);
-  await consumeAttempt(db, DAILY_CODES_PER_MAILBOX, mailbox);
+  await consumeCounters(db, [
+    [CODES_PER_VISIT, visitId],
+    [CODES_PER_MAILBOX, mailbox],
+    [DAILY_CODES_PER_MAILBOX, mailbox],
+    [CODES_PER_CLIENT, clientAddress],
+    [CODES_PER_SHARE, share.id],
+  ]);
   const now = clock.now();
   const expiresAt = new Date(
     now.getTime() + CHALLENGE_LIFETIME_MINUTES * 60_000,

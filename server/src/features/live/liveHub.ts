@@ -23,6 +23,7 @@ import {
   listAnnouncedUserIds,
   listProjectUserIds,
 } from './overviewAudience';
+import { UnauthenticatedSockets } from './unauthenticatedSockets';
 
 const AUTHENTICATION_TIMEOUT_MS = 15_000;
 const HEARTBEAT_TIMEOUT_MS = 150_000;
@@ -42,10 +43,12 @@ function parseClientMessage(data: unknown): ClientMessage | null {
 /** The sockets of one server process, and the routing of announcements to them. */
 export class LiveHub {
   private readonly connections = new Map<WebSocket, LiveConnection>();
+  private readonly unauthenticated = new UnauthenticatedSockets();
 
   constructor(private readonly services: Services) {}
 
   acceptSocket(socket: WebSocket, clientAddress: string): void {
+    this.unauthenticated.addSocket(socket, clientAddress);
     const terminate = (): void => socket.terminate();
     let deadline = setTimeout(terminate, AUTHENTICATION_TIMEOUT_MS);
     // Messages are handled in order, so a subscription can directly follow authentication.
@@ -70,6 +73,7 @@ export class LiveHub {
     socket.on('close', () => {
       clearTimeout(deadline);
       this.connections.delete(socket);
+      this.unauthenticated.removeSocket(socket, clientAddress);
     });
   }
 
@@ -102,6 +106,10 @@ export class LiveHub {
     clientAddress: string,
     message: ClientMessage | null,
   ): Promise<void> {
+    // A refused socket's remaining messages would each cost a query.
+    if (socket.readyState !== socket.OPEN) {
+      return;
+    }
     const connection = this.connections.get(socket);
     if (!message) {
       socket.close(INVALID_MESSAGE_CLOSE_CODE);
@@ -140,6 +148,7 @@ export class LiveHub {
       socket.close(TRY_AGAIN_CLOSE_CODE);
     } else if (socket.readyState === socket.OPEN) {
       this.connections.set(socket, connection);
+      this.unauthenticated.removeSocket(socket, clientAddress);
       sendMessage(socket, { type: 'ready' });
     }
   }

@@ -6,6 +6,7 @@ import type {
   Visit,
 } from '../../../../domain/schemas/visits';
 import { getOnlyRow, type Executor } from '../../platform/database';
+import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import { hashValue } from '../../platform/signing';
 import { getAuthorId } from '../access/authors';
@@ -41,6 +42,12 @@ import {
 
 /** Opening the link again within this time, as a reload does, is the same view. */
 const VIEW_INTERVAL_MS = 30 * 60_000;
+
+export const NEW_VISITS_PER_CLIENT: RateLimit = {
+  name: 'visit-client',
+  maxAttempts: 2000,
+  windowSeconds: 3600,
+};
 
 export async function describeVisit(
   services: Services,
@@ -175,6 +182,10 @@ export async function openVisit(
   const previous = await findPreviousVisit(services, share, user, visitToken);
   if (previous?.gateVersion !== gateVersion) {
     await assertPasscode(db, share, passcode, clientAddress);
+  }
+  if (!previous) {
+    const subject = `${share.id} ${user?.userId ?? clientAddress}`;
+    await consumeAttempt(db, NEW_VISITS_PER_CLIENT, subject);
   }
 
   const isView = !(user && (await isTeamMember(db, user, share.projectId)));

@@ -8,8 +8,6 @@ import type { Upload } from './upload';
 
 const RETRY_DELAYS_MS = [2000, 4000, 8000];
 
-/** These mean "not now", and cost no attempt. */
-const WAIT_STATUSES: (number | null)[] = [401, 429];
 /** These cost an attempt only while the server otherwise answers. */
 const GATEWAY_STATUSES: (number | null)[] = [502, 503, 504];
 const WAIT_DELAY_MS = 5000;
@@ -93,10 +91,7 @@ export async function runWithRetries<Result>(
     if (wasPaused) {
       return;
     }
-    const mustWait =
-      isOutage ||
-      error.isProtocolMismatch ||
-      WAIT_STATUSES.includes(error.status);
+    const mustWait = isOutage || error.isDeferral;
     const delayMs = mustWait ? WAIT_DELAY_MS : RETRY_DELAYS_MS[attempts++];
     if (delayMs === undefined) {
       throw describeRepeatedFailure(error);
