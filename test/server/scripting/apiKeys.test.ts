@@ -10,10 +10,11 @@ import {
   getMediaPath,
   MAX_REVOCATION_DELAY_MS,
 } from '../../support/mediaPaths';
-import { createOtherProject } from '../../support/projectSteps';
+import { createOtherProject, makePrivate } from '../../support/projectSteps';
 import { createKey } from '../../support/scriptingSteps';
+import { createFolder } from '../../support/seedFolder';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
-import { createShare } from '../../support/shareSteps';
+import { createShare, openVisit } from '../../support/shareSteps';
 import { addMember, seedAsset } from '../../support/studio';
 import { getMemberId } from '../../support/teamSteps';
 
@@ -130,6 +131,31 @@ test('a project key cannot copy into another project', async () => {
   ).rejects.toThrow('404');
 });
 
+const sendFile = key =>
+  key.send(
+    'PUT',
+    `/projects/${studio.project.id}/files/Dailies/a.txt`,
+    Buffer.from('Script'),
+  );
+
+test('a key cannot upload to an archived project', async () => {
+  const key = await createKey(studio);
+  await studio.admin.patch(`/projects/${studio.project.id}`, {
+    archived: true,
+  });
+  expect((await sendFile(key)).status).toBe(403);
+});
+
+test("a key's upload shows on a link that follows its folder", async () => {
+  const folder = await createFolder(studio, 'Dailies');
+  const share = await createShare(studio, [], { folderId: folder.id });
+  await sendFile(await createKey(studio, { projectId: studio.project.id }));
+  const { page } = await (
+    await openVisit(server.anonymous, share)
+  ).get('/visit');
+  expect(page.assetIds).toHaveLength(1);
+});
+
 describe("a key follows its owner's access", () => {
   async function setUpSecondAdmin() {
     return {
@@ -145,6 +171,23 @@ describe("a key follows its owner's access", () => {
     await expect(
       key.patch(`/projects/${studio.project.id}`, { name: 'Renamed' }),
     ).rejects.toThrow('Only admins can change this project.');
+  });
+
+  test('it loses a private project with a demoted owner', async () => {
+    const { key, secondAdmin, ownerPath } = await setUpSecondAdmin();
+    await secondAdmin.patch(ownerPath, { role: 'member' });
+    await makePrivate({ ...studio, admin: secondAdmin });
+    expect((await sendFile(key)).status).toBe(404);
+  });
+
+  test('it reads no team-only comment once the owner is a reviewer', async () => {
+    const { key, secondAdmin, ownerPath } = await setUpSecondAdmin();
+    const asset = await seedAsset(studio);
+    await postComment(studio.member, asset, { audience: 'team' });
+    const { id } = await secondAdmin.patch(ownerPath, { role: 'reviewer' });
+    await secondAdmin.put(`/projects/${studio.project.id}/reviewers/${id}`);
+    expect((await key.get(`/assets/${asset.id}/comments`)).items).toEqual([]);
+    expect((await sendFile(key)).status).toBe(403);
   });
 
   test('it ends when the owner is removed', async () => {

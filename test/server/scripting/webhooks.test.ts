@@ -6,7 +6,7 @@ import { media } from '../../../server/src/features/media/tables';
 import { webhooks } from '../../../server/src/features/webhooks/tables';
 import { requestApproval } from '../../support/approvalSteps';
 import { postComment } from '../../support/comments';
-import { makePrivate } from '../../support/projectSteps';
+import { deleteProject, makePrivate } from '../../support/projectSteps';
 import { runQueuedJobs } from '../../support/runQueuedJobs';
 import { createWebhook, startReceiver } from '../../support/scriptingSteps';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
@@ -167,6 +167,26 @@ describe('nothing is sent for', () => {
     await subscribe();
     const { id } = await postComment(studio.member, asset);
     await studio.member.delete(`/comments/${id}`);
+    expect(await deliverEvents()).toEqual([]);
+  });
+
+  test('an edit that adds a mention', async () => {
+    const { id } = await postComment(studio.member, asset);
+    await deliverEvents();
+    await subscribe();
+    await studio.member.patch(`/comments/${id}`, {
+      text: '@Jo Ortiz look',
+      mentionedUserIds: [studio.admin.id],
+      updatedAt: new Date(),
+    });
+    expect(await deliverEvents()).toEqual([]);
+  });
+
+  test('a project that was deleted meanwhile', async () => {
+    await subscribe();
+    await postComment(studio.member, asset);
+    await runQueuedJobs(server, 'deliver_activities');
+    await deleteProject(studio);
     expect(await deliverEvents()).toEqual([]);
   });
 

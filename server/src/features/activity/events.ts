@@ -47,7 +47,12 @@ export interface ReviewSubject {
 
 /** Something that a viewer did. The outbox stores this shape, so a released variant must stay readable. */
 export type Activity =
-  | { type: 'comment'; commentId: string }
+  | {
+      type: 'comment';
+      commentId: string;
+      /** Set when an edit changed the comment's mentions. */
+      isEdit?: boolean;
+    }
   | {
       type: 'upload';
       assetId: string;

@@ -75,6 +75,7 @@ async function updateText(
     await recordActivity(write, write.access.viewer, {
       type: 'comment',
       commentId: comment.id,
+      isEdit: true,
     });
   }
 }

@@ -68,7 +68,7 @@ async function planEvents(
     case 'upload':
       return planUploadEvents(tx, activity);
     case 'comment':
-      return planCommentEvents(tx, activity);
+      return activity.isEdit ? [] : planCommentEvents(tx, activity);
     case 'approval_settled':
       return planSettlementEvents(tx, activity);
     case 'status': {
