@@ -168,6 +168,8 @@ export const updateShareRequestSchema = z
     unhiddenVersionIds: idListSchema,
     addedInvitees: optionalSettingsShape.invitees,
     removedInvitees: optionalSettingsShape.invitees,
+    /** Resumes a share that a restore has paused. */
+    paused: z.literal(false).optional(),
   })
   .refine(
     ({ assetIds, uploadFolderId }) => assetIds?.length !== 0 || uploadFolderId,
@@ -195,6 +197,8 @@ export const shareSchema = shareSettingsSchema
     layout: createTolerantEnum(SHARE_LAYOUTS, 'grid'),
     visibility: createTolerantEnum(SHARE_VISIBILITIES, 'invite'),
     state: createTolerantEnum(SHARE_STATES, 'revoked'),
+    /** After a restore. Its `state` is `expired` until it is resumed. */
+    paused: z.boolean().default(false),
     hasPasscode: z.boolean(),
     thumbKey: z.string().nullable(),
     viewCount: z.int(),

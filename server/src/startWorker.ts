@@ -7,9 +7,13 @@ import type { Services } from './platform/services';
 
 export async function startWorker(
   services: Services,
-  jobs = JOBS,
+  allJobs = JOBS,
 ): Promise<JobRunner> {
   await deleteStaleScratchDirectories();
+  // During the review after a restore, mail stays queued. Each job checks its recipient when it runs.
+  const jobs = services.settings.SIGNIN_ONLY
+    ? allJobs.filter(job => job.pool !== 'mail')
+    : allJobs;
   if ((await detectFfmpeg()).isInstalled) {
     return startJobRunner(services, jobs);
   }

@@ -1,4 +1,6 @@
+import { eq } from 'drizzle-orm';
 import { renderStill } from '../../dev/demo/media/renderStill';
+import { shares } from '../../server/src/features/shares/tables';
 import { uploadAsset } from '../e2e/player/playerPage';
 import { controlShare } from '../e2e/shares/sharePage';
 import { test } from '../e2e/support/fixtures';
@@ -149,4 +151,18 @@ test('hidden assets and a member who may not share', async ({
   const member = controlShare(await openApp(studio.member, '/app/shares'));
   await member.getButton('New share').tap();
   await captureScreen(member.page, 'share-forbidden');
+});
+
+test('a paused link', async ({ server, studio, openApp }) => {
+  const { id, url } = await createShare(studio, [await seedAsset(studio)]);
+  await server.db.update(shares).set({ paused: true }).where(eq(shares.id, id));
+  const page = await openApp(studio.admin, new URL(url).pathname);
+  const { getButton, getHeading } = controlShare(page);
+  await getHeading('This link is paused').waitFor();
+  await captureScreen(page, 'link-paused');
+  await page.goto(`/app/shares/${id}`);
+  await getButton('Resume link').waitFor();
+  await captureScreen(page, 'share-details-paused');
+  await getButton('Resume link').tap();
+  await page.getByText('Open link').waitFor();
 });

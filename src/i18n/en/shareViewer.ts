@@ -27,6 +27,11 @@ export const shareViewer = {
     engagementNotice: 'The sender sees what you play and download.',
     credit: 'Shared with Circletake',
   },
+  paused: {
+    title: 'This link is paused',
+    message:
+      'Ask the person who sent it to resume it. The same link will then work again.',
+  },
   expired: {
     title: 'This link has expired',
     message:

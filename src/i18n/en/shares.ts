@@ -3,7 +3,12 @@ export const shares = {
   newShare: 'New share',
   chooseProject: 'Share from which project?',
   tabs: { sent: 'Sent', received: 'Shared with me' },
-  states: { live: 'Live', expired: 'Expired', revoked: 'Revoked' },
+  states: {
+    live: 'Live',
+    paused: 'Paused',
+    expired: 'Expired',
+    revoked: 'Revoked',
+  },
   expires: 'Expires {{date}}',
   expired: 'Expired {{date}}',
   viewCount_zero: 'No views',
@@ -266,6 +271,9 @@ export const shares = {
     copied: 'Link copied',
     open: 'Open link',
     extend: 'Extend',
+    pausedMessage:
+      'This link came back from a backup. Check who it is for and what it shows, then resume or revoke it.',
+    resume: 'Resume link',
     extendTitle: 'Keep the link open',
     extendByDays_one: '1 more day',
     extendByDays_other: '{{count}} more days',

@@ -13,11 +13,14 @@ import {
 } from '../../../server/src/platform/backupLock';
 import { startJobRunner } from '../../../server/src/platform/jobRunner';
 import { defineJob, enqueueJob } from '../../../server/src/platform/jobs';
+import { startWorker } from '../../../server/src/startWorker';
 import { runQueuedJobs } from '../../support/runQueuedJobs';
 import { createKey, createWebhook } from '../../support/scriptingSteps';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import { createShare, openVisit, requestVisit } from '../../support/shareSteps';
 import { createStudio, seedAsset, TEST_PASSWORD } from '../../support/studio';
+import { getMemberId, setStatus } from '../../support/teamSteps';
+import { takeQueuedSubjects } from '../approvals/queuedMail';
 
 const server = setUpTestServer({
   environment: { WORKER: 'off', WEBHOOK_ALLOW: '127.0.0.1' },
@@ -134,7 +137,12 @@ describe('revoke-access', () => {
     });
 
   beforeAll(async () => {
-    share = await createShare(studio, [await seedAsset(studio)]);
+    const asset = await seedAsset(studio);
+    share = await createShare(studio, [asset], {
+      expiresAt: '2999-01-01T00:00:00.000Z',
+    });
+    await setStatus(studio.admin, asset.id, 'approved');
+    await runQueuedJobs(server, 'deliver_activities');
     Object.assign(actors, {
       session: studio.member,
       key: await createKey(studio),
@@ -162,11 +170,40 @@ describe('revoke-access', () => {
     expect((await signIn(studio.member)).body.code).toBe('sign_in_paused');
   });
 
-  test('closes a link until an admin changes its expiry', async () => {
-    expect((await requestVisit(server.anonymous, share)).status).not.toBe(200);
+  async function signInAdmin() {
     const { body } = await signIn(studio.admin);
-    const admin = new ApiActor(server.url, body.accessToken);
-    await admin.patch(`/shares/${share.id}`, { expiresAt: null });
+    return new ApiActor(server.url, body.accessToken);
+  }
+
+  test('pauses a link until an admin resumes it, with its expiry unchanged', async () => {
+    expect((await requestVisit(server.anonymous, share)).body.code).toBe(
+      'share_paused',
+    );
+    const admin = await signInAdmin();
+    expect(
+      await admin.patch(`/shares/${share.id}`, { paused: false }),
+    ).toMatchObject({ state: 'live', expiresAt: share.expiresAt });
     expect((await requestVisit(server.anonymous, share)).status).toBe(200);
+  });
+
+  test('holds mail until the review has ended, and sends none to a removed member', async () => {
+    const { admin, member, reviewer } = studio;
+    const { mails } = server.mailbox;
+    mails.length = 0;
+    const worker = await startWorker(server.services);
+    await server.anonymous.post('/auth/email-link', { email: admin.email });
+    await vi
+      .waitUntil(() => mails.length > 0, { timeout: 20_000 })
+      .finally(() => worker.stop());
+    expect(mails.map(({ to }) => to)).toEqual([admin.email]);
+
+    const reviewingAdmin = await signInAdmin();
+    const memberId = await getMemberId(
+      { ...studio, admin: reviewingAdmin },
+      member,
+    );
+    await reviewingAdmin.delete(`/members/${memberId}`);
+    expect(await takeQueuedSubjects(server, reviewer)).toHaveLength(1);
+    expect(await takeQueuedSubjects(server, member)).toEqual([]);
   });
 });

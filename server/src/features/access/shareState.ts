@@ -1,4 +1,12 @@
-import { and, gt, isNull, or, type Placeholder, type SQL } from 'drizzle-orm';
+import {
+  and,
+  gt,
+  isNull,
+  not,
+  or,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import type { ShareState } from '../../../../domain/schemas/shares';
 import { shares, type ShareRow } from '../shares/tables';
 
@@ -6,12 +14,14 @@ export function getShareState(share: ShareRow, now: Date): ShareState {
   if (share.revokedAt) {
     return 'revoked';
   }
-  return share.expiresAt && share.expiresAt <= now ? 'expired' : 'live';
+  const hasExpired = share.expiresAt !== null && share.expiresAt <= now;
+  return hasExpired || share.paused ? 'expired' : 'live';
 }
 
 export function matchLiveShares(now: Date | Placeholder): SQL | undefined {
   return and(
     isNull(shares.revokedAt),
+    not(shares.paused),
     or(isNull(shares.expiresAt), gt(shares.expiresAt, now)),
   );
 }

@@ -57,7 +57,7 @@ async function sendCancellation(
   context: MailContext,
 ): Promise<void> {
   const { share, versions, studioName } = context;
-  if (await isShareMailEnabled(services.db, context)) {
+  if (!share.paused && (await isShareMailEnabled(services.db, context))) {
     await sendShareUpdateMail(
       services,
       context,

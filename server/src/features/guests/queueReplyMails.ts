@@ -18,8 +18,7 @@ async function queueReplyMail(
     .select()
     .from(comments)
     .where(eq(comments.id, commentId));
-  // An edit of a comment's mentions records it again.
-  if (!reply?.parentId || !reply.shareId || recordedAt > reply.createdAt) {
+  if (!reply?.parentId || !reply.shareId) {
     return;
   }
   const { parentId, shareId } = reply;
@@ -52,7 +51,7 @@ export async function queueReplyMails(
   rows: ActivityRow[],
 ): Promise<void> {
   for (const { activity, createdAt } of rows) {
-    if (activity.type === 'comment') {
+    if (activity.type === 'comment' && !activity.isEdit) {
       await queueReplyMail(tx, activity.commentId, createdAt);
     }
   }

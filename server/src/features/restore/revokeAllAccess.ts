@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, gt, sql } from 'drizzle-orm';
 import type { Services } from '../../platform/services';
 import { apiKeys } from '../apiKeys/tables';
 import { sessions, signInChallenges } from '../auth/tables';
@@ -8,8 +8,8 @@ import { webhooks } from '../webhooks/tables';
 import { members } from '../workspaces/tables';
 
 /**
- * Ends whatever a restored dump may have revived. Shares expire, which unlike a revocation an admin
- * can reverse. Resolves to the admins' addresses.
+ * Ends whatever a restored dump may have revived. Unexpired shares are paused, which unlike a
+ * revocation an admin can reverse. Resolves to the admins' addresses.
  */
 export function revokeAllAccess({ db, clock }: Services): Promise<string[]> {
   return db.transaction(async tx => {
@@ -18,7 +18,7 @@ export function revokeAllAccess({ db, clock }: Services): Promise<string[]> {
     await tx.delete(apiKeys);
     await tx.update(webhooks).set({ enabled: false });
     await tx.update(shares).set({
-      expiresAt: sql`least(${shares.expiresAt}, ${clock.now().toISOString()}::timestamptz)`,
+      paused: sql`coalesce(${gt(shares.expiresAt, clock.now())}, true)`,
       gateVersion: sql`${shares.gateVersion} + 1`,
     });
     const admins = await tx

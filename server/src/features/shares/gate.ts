@@ -33,7 +33,9 @@ export async function requireLiveShare(
     case 'revoked':
       throw new HttpError(410, 'share_revoked', 'This link was turned off');
     case 'expired':
-      throw new HttpError(410, 'share_expired', 'This link has expired');
+      throw share.paused
+        ? new HttpError(410, 'share_paused', 'This link is paused')
+        : new HttpError(410, 'share_expired', 'This link has expired');
     case 'live':
       return share;
   }

@@ -39,7 +39,12 @@ export const sendShareMailJob = defineJob({
       .from(shares)
       .leftJoin(users, eq(users.id, inviterId))
       .where(eq(shares.id, shareId));
-    if (!row || row.share.revokedAt || !row.share.invitees.includes(email)) {
+    if (
+      !row ||
+      row.share.revokedAt ||
+      row.share.paused ||
+      !row.share.invitees.includes(email)
+    ) {
       return;
     }
     const { share, inviterName } = row;

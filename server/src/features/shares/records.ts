@@ -60,6 +60,7 @@ export async function buildShareRecords(
       ]),
       url: buildShareLink(settings.PUBLIC_URL, row.token),
       state: getShareState(row, clock.now()),
+      paused: row.paused && !row.revokedAt,
       hasPasscode: row.passcodeHash !== null,
       assetIds: sharedAssets.map(asset => asset.id),
       thumbKey: sharedAssets.find(asset => asset.thumbKey)?.thumbKey ?? null,

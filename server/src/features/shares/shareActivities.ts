@@ -11,6 +11,7 @@ interface ShareSnapshot {
   invitees: string[];
   versionIds: string[];
   isRevoked: boolean;
+  isPaused: boolean;
 }
 
 function getAccessSettings(share: ShareRow): ShareAccessSettings {
@@ -48,6 +49,7 @@ async function findSnapshot(
     invitees: share.invitees,
     versionIds: entries.map(entry => entry.versionId),
     isRevoked: share.revokedAt !== null,
+    isPaused: share.paused,
   };
 }
 
@@ -82,10 +84,11 @@ export async function trackShareChange<Result>(
       ...changes,
     });
   }
-  if (after.isRevoked && !before?.isRevoked) {
+  const isResumed = before?.isPaused && !after.isPaused;
+  if (isResumed || (after.isRevoked && !before?.isRevoked)) {
     await recordActivity(write, access.viewer, {
       type: 'share_state',
-      change: 'revoked',
+      change: isResumed ? 'restored' : 'revoked',
       shareIds: [shareId],
     });
   }

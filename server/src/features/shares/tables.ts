@@ -61,6 +61,8 @@ export const shares = pgTable(
     /** Incremented to end every visit, as when the passcode changes. */
     gateVersion: integer().notNull().default(1),
     expiresAt: createTimestampColumn(),
+    /** Set after a restore, until someone has reviewed the share. */
+    paused: boolean().notNull().default(false),
     revokedAt: createTimestampColumn(),
     /** Set if closing the project revoked it, in which case reopening the project may restore it. */
     revokedWith: text({ enum: ['archive', 'deletion'] }),

@@ -209,6 +209,7 @@ export async function updateShare(
       invitees,
       passcodeHash,
       expiresAt: parseExpiry(expiresAt),
+      paused: request.paused,
       gateVersion: previous.gateVersion + (passcodeHash ? 1 : 0),
     });
     const waitingCount = await applyContentChanges(

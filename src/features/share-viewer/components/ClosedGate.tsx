@@ -18,7 +18,8 @@ const InviteeSignIn = lazy(async () => ({
 
 const PASSABLE_CODES = ['sign_in_required', 'not_invited', 'passcode_required'];
 
-const ENDINGS: Record<string, 'expired' | 'revoked' | 'unknown'> = {
+const ENDINGS: Record<string, 'paused' | 'expired' | 'revoked' | 'unknown'> = {
+  share_paused: 'paused',
   share_expired: 'expired',
   share_revoked: 'revoked',
   share_not_found: 'unknown',

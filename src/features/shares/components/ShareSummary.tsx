@@ -14,8 +14,12 @@ import { useProject } from '../../../sync/overviewHooks';
 
 export const SHARE_THUMBNAIL_SIZE = { width: 112, height: 76 };
 
-const STATE_STYLES: Record<ShareState, { icon: IconName; color: ColorName }> = {
+const STATE_STYLES: Record<
+  ShareState | 'paused',
+  { icon: IconName; color: ColorName }
+> = {
   live: { icon: 'link', color: 'approved' },
+  paused: { icon: 'pause', color: 'needsReview' },
   expired: { icon: 'schedule-outline', color: 'needsReview' },
   revoked: { icon: 'link-off', color: 'inkSoft' },
 };
@@ -34,7 +38,8 @@ function describeProgress(share: Share): string {
 
 export function ShareSummary({ share }: { share: Share }): ReactNode {
   const { t } = useTranslation('shares');
-  const { state, expiresAt } = share;
+  const { expiresAt } = share;
+  const state = share.paused ? 'paused' : share.state;
   const projectName = useProject(share.projectId)?.name;
   const { icon, color } = STATE_STYLES[state];
   const isUploadOnly =

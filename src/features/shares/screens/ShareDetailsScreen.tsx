@@ -10,6 +10,7 @@ import { LoadFailure } from '../../../shared/ui/LoadFailure';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScrollBody } from '../../../shared/ui/ScrollBody';
 import { SettingsSkeleton } from '../../../shared/ui/SettingsSkeleton';
+import { Text } from '../../../shared/ui/Text';
 import { FollowedFolderSection } from '../components/details/FollowedFolderSection';
 import { LinkCard } from '../components/details/LinkCard';
 import { ReceivedFileList } from '../components/details/ReceivedFileList';
@@ -64,6 +65,15 @@ export function ShareDetailsScreen({
       {share && (
         <ScrollBody>
           <ShareSummary share={share} />
+          {share.paused && (
+            <>
+              <Text color="inkSoft">{t('details.pausedMessage')}</Text>
+              <Button
+                label={t('details.resume')}
+                onPress={() => saveChange({ paused: false })}
+              />
+            </>
+          )}
           {share.state !== 'revoked' && <LinkCard share={share} />}
           {share.folderId !== null && share.state !== 'revoked' && (
             <FollowedFolderSection share={share} />

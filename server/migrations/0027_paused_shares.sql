@@ -1,0 +1,1 @@
+ALTER TABLE "shares" ADD COLUMN "paused" boolean DEFAULT false NOT NULL;
