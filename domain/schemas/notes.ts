@@ -24,12 +24,15 @@ export const MAX_EDL_EVENTS = 999;
 export const PICTURES_PENDING_CODE = 'pictures_pending';
 
 const scopeSchema = z.enum(NOTE_SCOPES).default('all');
+/** `numbered` ends a pinned note's text with its pin's number, as a PDF always does. */
+const pinsSchema = z.enum(['none', 'numbered']).optional();
 
 export const noteOptionsSchema = z.object({
   format: z.enum(NOTE_FORMATS),
   /** Defaults to the newest version that the viewer sees. */
   versionId: idSchema.optional(),
   scope: scopeSchema,
+  pins: pinsSchema,
   /** `open` adds the open notes of earlier versions, at their places in this one. */
   earlier: z.enum(['none', 'open']).optional(),
   /** The timecode of the first frame; defaults to the file's. */
@@ -42,9 +45,11 @@ export const noteOptionsSchema = z.object({
   timeZone: timeZoneSchema.optional(),
 });
 export type NoteOptions = z.infer<typeof noteOptionsSchema>;
+export type SelectionNoteOptions = Pick<NoteOptions, 'scope' | 'pins'>;
 
 export const selectionNotesRequestSchema = createExportRequestSchema.extend({
   scope: scopeSchema,
+  pins: pinsSchema,
 });
 export type SelectionNotesRequest = z.infer<typeof selectionNotesRequestSchema>;
 

@@ -4,6 +4,7 @@ import { escapeLiteral } from 'pg';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { ApiActor } from '../../dev/apiActor';
 import { getVisitPreference } from '../../src/features/share-viewer/storedVisit';
+import { parseCsv } from '../support/readNotes';
 import { runQueuedJobs } from '../support/runQueuedJobs';
 import { downloadOriginal } from '../support/uploadSteps';
 import { startTestDevice } from '../sync/support/testDevice';
@@ -101,6 +102,12 @@ describe('straight after the upgrade', () => {
       expect(removeAnnouncedAdditions(reply)).toMatchObject(expected);
     },
   );
+
+  test('a CSV of notes keeps its cells', async () => {
+    expect(parseCsv(await server.anonymous.get(links.notes))).toMatchObject(
+      parseCsv(recording.notesCsv),
+    );
+  });
 
   test.each(Object.keys(links))('the %s link opens', async name => {
     const { pathname } = new URL(links[name], server.url);

@@ -60,7 +60,9 @@ test('concurrent pins get distinct numbers', async () => {
 });
 
 async function listExportedTexts(actor) {
-  const csv = await actor.get(`/assets/${asset.id}/notes?format=csv`);
+  const csv = await actor.get(
+    `/assets/${asset.id}/notes?format=csv&pins=numbered`,
+  );
   return parseCsv(String(csv)).map(row => row.Text);
 }
 
@@ -72,6 +74,20 @@ test('an export names each pin with its series', async () => {
     'A note (pin 1)',
     'A note (team pin 1)',
     'A note (share pin 1 in "Agency")',
+  ]);
+});
+
+test.each([
+  ['numbered', 'A note (pin 1)'],
+  [undefined, 'A note'],
+])("with pins %s, a selection's export reads %s", async (pins, expected) => {
+  await postPin(studio.member);
+  const { url } = await studio.member.post(
+    `/projects/${studio.project.id}/notes-link`,
+    { items: [{ type: 'asset', id: asset.id }], pins },
+  );
+  expect(parseCsv(await server.anonymous.get(url))).toMatchObject([
+    { Text: expected },
   ]);
 });
 

@@ -3,6 +3,7 @@ import { chunk, zipWith } from 'es-toolkit';
 import { hasContent } from '../../../../domain/commentRules';
 import { MAX_EXPORTED_COMMENTS } from '../../../../domain/limits';
 import { isTeamRole } from '../../../../domain/permissions';
+import type { NoteOptions } from '../../../../domain/schemas/notes';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { assertCountLimit } from '../../platform/http/errors';
 import type { ProjectAccess } from '../access/projectAccess';
@@ -36,12 +37,16 @@ export async function listExportedComments(
   executor: Executor,
   access: ProjectAccess,
   condition: SQL,
+  pins: NoteOptions['pins'],
 ): Promise<Note[]> {
   await assertExportLimit(executor, access, condition);
   const records = await listCommentRecords(executor, access, condition, {
     omitDrawings: true,
     omitText: true,
   });
+  if (pins !== 'numbered') {
+    return records.map(record => ({ ...record, pinNumber: null }));
+  }
   // Only the team reads the pins of several shares.
   return isTeamRole(access.role) ? addShareNames(executor, records) : records;
 }

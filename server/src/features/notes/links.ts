@@ -1,7 +1,7 @@
 import type { GeneratedFileLink } from '../../../../domain/schemas/downloads';
 import type {
   NoteOptions,
-  NoteScope,
+  SelectionNoteOptions,
   SelectionNotesLink,
   SelectionNotesRequest,
 } from '../../../../domain/schemas/notes';
@@ -30,7 +30,7 @@ const TOKEN_PURPOSE = 'notes';
 
 type LinkSubject =
   | { assetId: string; options: NoteOptions }
-  | { selectionId: string; scope: NoteScope };
+  | ({ selectionId: string } & SelectionNoteOptions);
 
 function buildLink(
   services: Services,
@@ -62,7 +62,7 @@ export async function createSelectionNotesLink(
   services: Services,
   viewer: Viewer,
   projectId: string,
-  { scope, ...request }: SelectionNotesRequest,
+  { scope, pins, ...request }: SelectionNotesRequest,
 ): Promise<SelectionNotesLink> {
   const selection = await storeSelection(
     services,
@@ -76,7 +76,7 @@ export async function createSelectionNotesLink(
   const file = describeNotesFile(getSelectionName(selection), 'csv');
   return {
     id,
-    ...buildLink(services, viewer, { selectionId: id, scope }, file),
+    ...buildLink(services, viewer, { selectionId: id, scope, pins }, file),
   };
 }
 
@@ -102,6 +102,6 @@ export async function getNotesByToken(
       { viewer, permission: 'view' },
       subject.selectionId,
     );
-    return exportSelectionNotes(services.db, tx, selection, subject.scope);
+    return exportSelectionNotes(services.db, tx, selection, subject);
   }, READ_SNAPSHOT);
 }

@@ -1,7 +1,7 @@
 import { inArray, type SQL } from 'drizzle-orm';
 import { groupBy, uniq } from 'es-toolkit';
 import { buildNoteTimeline } from '../../../../domain/noteTimeline';
-import type { NoteScope } from '../../../../domain/schemas/notes';
+import type { SelectionNoteOptions } from '../../../../domain/schemas/notes';
 import { getVersionName, listVersions } from '../../../../domain/versions';
 import {
   matchAnyId,
@@ -45,13 +45,14 @@ export async function exportSelectionNotes(
   db: Database,
   executor: Executor,
   selection: Selection,
-  scope: NoteScope,
+  { scope, pins }: SelectionNoteOptions,
 ): Promise<GeneratedFile> {
   const { access, items } = selection;
   const commentRecords = await listExportedComments(
     executor,
     access,
     matchSelectedComments(executor, items),
+    pins,
   );
   const assetRecords = await listAssetRecords(
     executor,

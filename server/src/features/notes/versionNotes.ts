@@ -82,6 +82,7 @@ async function listNotes(
   access: ProjectAccess,
   version: Version,
   earlierVersions: Version[],
+  { format, pins }: NoteOptions,
 ): Promise<Note[]> {
   const versionIds = [version, ...earlierVersions].map(
     ({ versionId }) => versionId,
@@ -90,6 +91,7 @@ async function listNotes(
     services.db,
     access,
     matchAnyId(comments.versionId, versionIds),
+    format === 'pdf' ? 'numbered' : pins,
   );
   const carriedNotes = await Promise.all(
     earlierVersions.map(from =>
@@ -123,7 +125,7 @@ export async function exportVersionNotes(
   const earlierVersions =
     options.earlier === 'open' ? listEarlierVersions(asset, version) : [];
   const threads = buildNoteThreads(
-    await listNotes(services, access, version, earlierVersions),
+    await listNotes(services, access, version, earlierVersions, options),
     scope,
   );
   const filePath = getVersionName(asset, version);

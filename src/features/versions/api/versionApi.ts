@@ -66,7 +66,10 @@ export async function requestNotesLink(
       `/assets/${assetId}/notes-link`,
       generatedFileLinkSchema,
       {
-        body: options.format === 'pdf' ? { ...options, timeZone } : options,
+        body:
+          options.format === 'pdf'
+            ? { ...options, timeZone }
+            : { ...options, pins: 'numbered' },
       },
     );
   } catch (error) {
@@ -86,10 +89,11 @@ export function requestSelectionNotesLink(
   projectId: string,
   request: SelectionNotesRequest,
 ): Promise<GeneratedFileLink> {
+  const body: SelectionNotesRequest = { ...request, pins: 'numbered' };
   return requestSelectionLink(
     api,
     `/projects/${projectId}/notes-link`,
     selectionNotesLinkSchema,
-    request,
+    body,
   );
 }
