@@ -1,26 +1,51 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pathToFileURL } from 'node:url';
-import type { S3 } from '@aws-sdk/client-s3';
-import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { S3 } from '@aws-sdk/client-s3';
+import { eq } from 'drizzle-orm';
+import { once } from 'es-toolkit';
+import {
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
 import which from 'which';
 import { MemoryStorage } from '../../../dev/memoryStorage';
-import { uploadFile, waitForProcessing } from '../../../dev/uploadFile';
+import { waitForProcessing } from '../../../dev/uploadFile';
 import { CHUNK_BYTES } from '../../../domain/limits';
+import { getMultipart } from '../../../server/src/features/uploads/records';
+import { uploads } from '../../../server/src/features/uploads/tables';
 import { openStorage } from '../../../server/src/platform/storage/openStorage';
 import {
   StorageFullError,
   type Storage,
 } from '../../../server/src/platform/storage/storage';
-import { createClip } from '../../support/mediaFixtures';
+import { holdEncodes } from '../../support/heldEncodes';
+import { decodeMedia, generateMedia } from '../../support/mediaFixtures';
 import { startSeaweedServer } from '../../support/seaweedServer';
-import { createStudio } from '../../support/studio';
-import { startTestServer } from '../../support/testServer';
-import { downloadOriginal } from '../../support/uploadSteps';
+import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { listSegments, uploadForGuest } from '../../support/streamSteps';
+import { saveSegments } from '../../support/timedClips';
+import { downloadOriginal, openUpload } from '../../support/uploadSteps';
+import {
+  countMarkedPixels,
+  FLAT_SIZE,
+  listMarkedPixels,
+  openMarkedVisit,
+  requestMedia,
+} from '../../support/watermarkSteps';
+import {
+  expectIdenticalDownload,
+  startInterruptedUpload,
+} from '../../sync/transfers/uploaderSteps';
 
 const createKey = () => `${randomUUID()}/file`;
 const toStream = (content: string | Buffer) =>
@@ -177,26 +202,60 @@ describe.skipIf(!which.sync('weed', { nothrow: true }))('S3', () => {
   });
   defineContractTests(() => storage);
 
-  test('deletes all versions of one key in a versioned bucket', async () => {
+  describe('a versioned bucket', () => {
     const Bucket = 'versioned';
-    await client.createBucket({ Bucket });
-    await client.putBucketVersioning({
-      Bucket,
-      VersioningConfiguration: { Status: 'Enabled' },
+    let versioned: Storage;
+    let prefix: string;
+
+    beforeAll(async () => {
+      await client.createBucket({ Bucket });
+      await client.putBucketVersioning({
+        Bucket,
+        VersioningConfiguration: { Status: 'Enabled' },
+      });
+      versioned = await openStorage(
+        storageUrl.replace('@circletake', `@${Bucket}`),
+      );
     });
-    const versioned = await openStorage(
-      storageUrl.replace('@circletake', `@${Bucket}`),
-    );
-    for (const key of ['media/file', 'media/file', 'media/file2']) {
-      await versioned.writeObject(key, toStream('bytes'));
+    beforeEach(async () => {
+      prefix = randomUUID();
+      for (const name of ['file', 'file', 'file2']) {
+        await versioned.writeObject(`${prefix}/${name}`, toStream('bytes'));
+      }
+    });
+
+    async function listVersionNames() {
+      const { Versions = [], DeleteMarkers = [] } =
+        await client.listObjectVersions({
+          Bucket,
+          Prefix: `studio/${prefix}/`,
+        });
+      return [...Versions, ...DeleteMarkers].map(({ Key }) => basename(Key));
     }
-    await versioned.deleteObject('media/file');
-    const { Versions, DeleteMarkers = [] } = await client.listObjectVersions({
-      Bucket,
+
+    test('deletes all versions of one key', async () => {
+      await versioned.deleteObject(`${prefix}/file`);
+      expect(await listVersionNames()).toEqual(['file2']);
     });
-    expect([...Versions, ...DeleteMarkers].map(({ Key }) => Key)).toEqual([
-      'studio/media/file2',
-    ]);
+
+    test('deletes the versions under a prefix, also behind a delete marker', async () => {
+      await client.deleteObject({ Bucket, Key: `studio/${prefix}/file` });
+      await versioned.deletePrefix(prefix);
+      expect(await listVersionNames()).toEqual([]);
+    });
+
+    test('still lists a key after the deletion of a version failed', async () => {
+      const { deleteObject } = S3.prototype;
+      const deleteSpy = vi
+        .spyOn(S3.prototype, 'deleteObject')
+        .mockImplementationOnce(deleteObject)
+        .mockRejectedValueOnce(new Error('socket hang up'));
+      onTestFinished(() => deleteSpy.mockRestore());
+      await expect(versioned.deleteObject(`${prefix}/file`)).rejects.toThrow(
+        'hang up',
+      );
+      expect(await versioned.listKeys(prefix)).toContain(`${prefix}/file`);
+    });
   });
 
   test('names the setting when the bucket is missing', async () => {
@@ -205,23 +264,101 @@ describe.skipIf(!which.sync('weed', { nothrow: true }))('S3', () => {
     ).rejects.toThrow('Set STORAGE_URL');
   });
 
-  test('carries a clip from upload through the pipeline to download', async () => {
-    const server = await startTestServer({
-      environment: { STORAGE_URL: storageUrl },
+  describe('a server', () => {
+    const environment = { STORAGE_URL: '' };
+    beforeAll(() => {
+      environment.STORAGE_URL = storageUrl;
     });
-    onTestFinished(server.stop);
-    const { member, project } = await createStudio(server);
-    const path = await createClip();
-    const asset = await waitForProcessing(
-      member,
-      await uploadFile(member, project.rootFolderId, path),
-    );
-    expect(asset.renditions.map(({ label }) => label)).toEqual([
-      '360p',
-      'original',
-    ]);
-    expect(
-      (await downloadOriginal(member, asset.id)).equals(await readFile(path)),
-    ).toBe(true);
+    const server = setUpTestServer({ environment });
+    const studio = setUpStudio(server, beforeAll);
+
+    /** What a bucket's lifecycle rule does. */
+    async function abortInBucket(uploadId: string) {
+      const isUpload = eq(uploads.id, uploadId);
+      const [upload] = await server.db.select().from(uploads).where(isUpload);
+      await storage.abortMultipart(getMultipart(upload));
+    }
+
+    test("resumes the app's upload after a restart", async () => {
+      const uploader = await startInterruptedUpload(server);
+      await uploader.app.restartApp();
+      await expectIdenticalDownload(uploader);
+      expect(uploader.app.files.sentChunks).toEqual([0, 1, 1, 2]);
+    });
+
+    test('has the app start again once the bucket has aborted its upload', async () => {
+      const uploader = await startInterruptedUpload(server);
+      await abortInBucket(uploader.app.listUploads()[0].uploadId);
+      await uploader.app.restartApp();
+      await expectIdenticalDownload(uploader);
+      expect(uploader.app.files.sentChunks).toEqual([0, 1, 1, 0, 1, 2]);
+    });
+
+    test('reports at completion that an aborted upload is gone', async () => {
+      const { member, project } = studio;
+      const upload = await openUpload(
+        member,
+        project.rootFolderId,
+        randomBytes(5),
+      );
+      await upload.sendChunk(0);
+      await abortInBucket(basename(upload.path));
+      expect((await upload.complete()).body.code).toBe('upload_not_found');
+    });
+
+    describe('with a flat clip', () => {
+      let path: string;
+      let assetId: string;
+      let streamUrl: string;
+
+      beforeAll(async () => {
+        path = await generateMedia(
+          'Flat.mp4',
+          '-f lavfi -i color=gray:s=320x180:r=1:d=2 -pix_fmt yuv420p',
+        );
+        await holdEncodes(server);
+        const shared = await uploadForGuest(studio, path);
+        [assetId, streamUrl] = [shared.asset.id, shared.streamUrl];
+      });
+
+      const finishEncodes = once(async () => {
+        await server.restartWorker();
+        return waitForProcessing(studio.member, assetId);
+      });
+
+      async function listMarkedFrames(url: string) {
+        const segments = await listSegments(url, '360p');
+        const pixels = await decodeMedia(
+          await saveSegments(server.storageDirectory, url, '360p', segments),
+          '-fps_mode passthrough -pix_fmt gray -f rawvideo',
+        );
+        return listMarkedPixels(pixels, FLAT_SIZE.width * FLAT_SIZE.height).map(
+          indexes => indexes.length > 0,
+        );
+      }
+
+      test('streams it before any rendition exists', async () => {
+        expect(await listMarkedFrames(streamUrl)).toEqual([false, false]);
+      });
+
+      test('carries it through the pipeline to download', async () => {
+        const { renditions } = await finishEncodes();
+        expect(renditions.map(({ label }) => label)).toEqual([
+          '360p',
+          'original',
+        ]);
+        expect(await downloadOriginal(studio.member, assetId)).toEqual(
+          await readFile(path),
+        );
+      });
+
+      test('watermarks its stream and its thumbnail', async () => {
+        const guest = await openMarkedVisit(studio, [await finishEncodes()]);
+        const { renditions, thumbKey } = await guest.get(`/assets/${assetId}`);
+        expect(await listMarkedFrames(renditions[0].url)).toEqual([true, true]);
+        const { body } = await requestMedia(guest, thumbKey);
+        expect((await countMarkedPixels(body))[0]).toBeGreaterThan(0);
+      });
+    });
   });
 });

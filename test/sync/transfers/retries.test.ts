@@ -65,10 +65,14 @@ test('the last retry can still succeed', async () => {
   expect(app.files.sentChunks).toHaveLength(4);
 });
 
-test.each([426, 429])('status %i costs no attempt', async status => {
+test.each([
+  [426, 'internal'],
+  [429, 'internal'],
+  [503, 'storage_unavailable'],
+])('status %i with code %s costs no attempt', async (status, code) => {
   const { app, listDelaysMs } = await startOnFakeClock(() => ({
-    ...SERVER_ERROR,
     status,
+    body: JSON.stringify({ code, message: 'Something went wrong.' }),
   }));
   await vi.advanceTimersByTimeAsync(30_000);
   expect(listDelaysMs()).toHaveLength(6);

@@ -63,6 +63,7 @@ export const sendGuestCodeJob = defineJob({
           text: `It works for ${CHALLENGE_LIFETIME_MINUTES} minutes. If you didn't ask for it, you can ignore this email.`,
         },
       ]),
+      { isCode: true },
     );
   },
 });

@@ -9,11 +9,9 @@ export async function withChunkBuffer(
   task: (buffer: Buffer) => Promise<void>,
 ): Promise<void> {
   const buffer = idleBuffers.pop() ?? Buffer.alloc(CHUNK_BYTES);
-  try {
-    await task(buffer);
-  } finally {
-    if (idleBuffers.length < MAX_IDLE_BUFFER_COUNT) {
-      idleBuffers.push(buffer);
-    }
+  // A failure drops the buffer, since a write that timed out may still read it.
+  await task(buffer);
+  if (idleBuffers.length < MAX_IDLE_BUFFER_COUNT) {
+    idleBuffers.push(buffer);
   }
 }

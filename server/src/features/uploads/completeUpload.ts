@@ -1,10 +1,8 @@
 import { eq } from 'drizzle-orm';
-import { countChunks } from '../../../../domain/chunks';
 import {
   FILE_CORRUPTED_MESSAGE,
   type UploadOutcome,
 } from '../../../../domain/schemas/uploads';
-import { getOnlyRow, type Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { getAuthorColumns } from '../access/authors';
@@ -12,7 +10,6 @@ import { isUserViewer, type Viewer } from '../access/viewer';
 import { insertAsset } from '../assets/insertAsset';
 import { reconcileCaptions } from '../captions/reconcileCaptions';
 import { linkCaptionFile } from '../captions/service';
-import { combineChunkDigests } from '../media/checksum';
 import {
   describeOriginal,
   insertMedia,
@@ -22,69 +19,17 @@ import { recordActivity } from '../activity/recordActivity';
 import { receivedFiles } from '../shares/tables';
 import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import { insertVersion } from '../versions/insertVersion';
+import { assembleOriginal } from './assembleOriginal';
 import { getDestinationProjectId } from './destination';
 import { discardUpload } from './discardUpload';
 import {
   createUploadGoneError,
   findOwnUpload,
-  getMultipart,
   getUploadResult,
-  listStoredChunks,
+  lockUpload,
 } from './records';
 import { uploads, type UploadRow } from './tables';
 import { requireUploadFolderId } from './visitorUploads';
-
-async function lockUpload(tx: Executor, uploadId: string): Promise<UploadRow> {
-  return getOnlyRow(
-    await tx
-      .select()
-      .from(uploads)
-      .where(eq(uploads.id, uploadId))
-      .for('update'),
-  );
-}
-
-/** Closes the upload to further chunks if they match `checksum`. Returns their part tags, or null. */
-async function verifyChunks(
-  tx: Executor,
-  uploadId: string,
-  checksum: string,
-): Promise<string[] | null> {
-  const upload = await lockUpload(tx, uploadId);
-  const chunks = await listStoredChunks(tx, uploadId);
-  const actualChecksum = combineChunkDigests(chunks.map(chunk => chunk.digest));
-  if (
-    upload.state === 'discarded' ||
-    chunks.length !== countChunks(upload.sizeBytes) ||
-    actualChecksum !== checksum
-  ) {
-    return null;
-  }
-  if (upload.state === 'open') {
-    await tx
-      .update(uploads)
-      .set({ state: 'verified' })
-      .where(eq(uploads.id, uploadId));
-  }
-  return chunks.map(chunk => chunk.partTag);
-}
-
-/** Resolves to whether storage now holds the whole file that `checksum` describes. */
-async function assembleOriginal(
-  { db, storage }: Services,
-  upload: UploadRow,
-  checksum: string,
-): Promise<boolean> {
-  const partTags = await db.transaction(tx =>
-    verifyChunks(tx, upload.id, checksum),
-  );
-  if (!partTags) {
-    return false;
-  }
-  const multipart = getMultipart(upload);
-  await storage.finishMultipart(multipart, partTags);
-  return (await storage.findObjectSize(multipart.key)) === upload.sizeBytes;
-}
 
 /** Checks again under the lock: the destination may have been deleted meanwhile, or the share changed. */
 async function resolveFolderId(

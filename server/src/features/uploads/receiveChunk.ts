@@ -4,6 +4,10 @@ import { and, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import { countChunks, getChunkLength } from '../../../../domain/chunks';
 import { createBusyError, HttpError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
+import {
+  isStorageUnavailableError,
+  MultipartNotFoundError,
+} from '../../platform/storage/storage';
 import { isUserViewer, type Viewer } from '../access/viewer';
 import { assertProjectVisible } from './assertProjectVisible';
 import { withChunkBuffer } from './chunkBuffers';
@@ -127,16 +131,25 @@ export async function storeChunk(
     throw createUploadGoneError();
   }
 
-  let partTag: string | null = null;
+  let partTag: string;
   try {
     partTag = await storage.writePart(getMultipart(upload), chunkIndex, bytes);
   } catch (error) {
+    // A write that timed out may still take effect, so it keeps its claim.
+    if (!isStorageUnavailableError(error)) {
+      await releaseChunk(services, uploadId, chunkIndex, null);
+    }
     // Answers 404 if the write failed because the upload was cancelled meanwhile.
-    await getLiveUpload(db, viewer, uploadId);
+    if ((await getLiveUpload(db, viewer, uploadId)).state !== 'open') {
+      return;
+    }
+    if (error instanceof MultipartNotFoundError) {
+      await discardUpload(services, uploadId);
+      throw createUploadGoneError();
+    }
     throw error;
-  } finally {
-    await releaseChunk(services, uploadId, chunkIndex, partTag);
   }
+  await releaseChunk(services, uploadId, chunkIndex, partTag);
 }
 
 export async function receiveChunk(

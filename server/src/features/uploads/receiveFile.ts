@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import { and, eq, not } from 'drizzle-orm';
-import { compact } from 'es-toolkit';
+import { compact, retry } from 'es-toolkit';
 import { GIGABYTE, MAX_FOLDER_DEPTH } from '../../../../domain/limits';
 import type {
   FileQuery,
+  UploadOutcome,
   UploadResult,
 } from '../../../../domain/schemas/uploads';
 import { toNameKey } from '../../../../domain/text';
@@ -18,6 +19,7 @@ import {
 import { readLimitedBody } from '../../platform/http/readLimitedBody';
 import type { Services } from '../../platform/services';
 import { splitIntoParts } from '../../platform/storage/splitIntoParts';
+import { isStorageUnavailableError } from '../../platform/storage/storage';
 import { requireProjectAccess } from '../access/projectAccess';
 import { createSessionEndedError } from '../access/routeRules';
 import { findViewer } from '../access/tokens';
@@ -26,6 +28,7 @@ import { assets } from '../assets/tables';
 import { createTooDeepError } from '../folders/createFolder';
 import { createFolderTree } from '../folders/createFolderTree';
 import { combineChunkDigests } from '../media/checksum';
+import { ASSEMBLY_TIMEOUT_MS } from './assembleOriginal';
 import { completeUpload } from './completeUpload';
 import { assertCanUpload, getDestinationProjectId } from './destination';
 import { discardUpload } from './discardUpload';
@@ -36,6 +39,7 @@ import { uploads, type UploadRow } from './tables';
 
 // Stands in until a body with no Content-Length has ended.
 const PROVISIONAL_SIZE_BYTES = 1;
+const RETRY_DELAY_STEP_MS = 250;
 
 interface FileTarget extends FileQuery {
   projectId: string;
@@ -179,6 +183,28 @@ async function openFileUpload(
   return getLiveUpload(db, viewer, uploadId);
 }
 
+/** The client cannot repeat the completion, so the server does while storage may be assembling the file. */
+function completeWithRetries(
+  services: Services,
+  viewer: UserViewer,
+  upload: UploadRow,
+  checksum: string,
+): Promise<UploadOutcome> {
+  const { clock } = services;
+  const deadlineMs = clock.now().getTime() + ASSEMBLY_TIMEOUT_MS;
+  return retry(
+    async () => {
+      await assertStillAuthorized(services, viewer, upload);
+      return completeUpload(services, viewer, upload.id, checksum);
+    },
+    {
+      delay: attemptIndex => attemptIndex * RETRY_DELAY_STEP_MS,
+      shouldRetry: error =>
+        isStorageUnavailableError(error) && clock.now().getTime() < deadlineMs,
+    },
+  );
+}
+
 /** Uploads the body of `request` as one file. A failure keeps none of its bytes. */
 export async function receiveFile(
   services: Services,
@@ -205,7 +231,12 @@ export async function receiveFile(
       .update(uploads)
       .set({ ...destination, sizeBytes })
       .where(eq(uploads.id, upload.id));
-    const outcome = await completeUpload(services, viewer, upload.id, checksum);
+    const outcome = await completeWithRetries(
+      services,
+      viewer,
+      upload,
+      checksum,
+    );
     if (outcome.state === 'failed') {
       throw new Error(
         `Storage does not hold the ${sizeBytes} bytes of upload ${upload.id}`,

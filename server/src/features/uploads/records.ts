@@ -1,6 +1,6 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { UploadResult } from '../../../../domain/schemas/uploads';
-import type { Executor } from '../../platform/database';
+import { getOnlyRow, type Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
 import type { Multipart } from '../../platform/storage/storage';
 import { isUserViewer, type Viewer } from '../access/viewer';
@@ -93,5 +93,18 @@ export async function listStoredChunks(
     .orderBy(uploadChunks.chunkIndex);
   return rows.flatMap(({ chunkIndex, digest, partTag }) =>
     partTag === null ? [] : { chunkIndex, digest, partTag },
+  );
+}
+
+export async function lockUpload(
+  tx: Executor,
+  uploadId: string,
+): Promise<UploadRow> {
+  return getOnlyRow(
+    await tx
+      .select()
+      .from(uploads)
+      .where(eq(uploads.id, uploadId))
+      .for('update'),
   );
 }

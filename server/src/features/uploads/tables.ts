@@ -37,6 +37,8 @@ export const uploads = pgTable(
       .default('open'),
     /** A paused upload keeps its chunks, and cannot become `done`. */
     paused: boolean().notNull().default(false),
+    /** When storage last may have begun to join the parts. */
+    assemblyStartedAt: createTimestampColumn(),
     createdAt: createTimestampColumn().notNull(),
   },
   table => [

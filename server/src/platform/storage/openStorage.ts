@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { ConfigurationError } from '../settings';
 import { DirectoryStorage } from './directoryStorage';
-import type { Storage } from './storage';
+import { StorageUnavailableError, type Storage } from './storage';
 
 export async function openStorage(storageUrl: string): Promise<Storage> {
   const url = new URL(storageUrl);
@@ -13,9 +13,10 @@ export async function openStorage(storageUrl: string): Promise<Storage> {
     const { S3Storage } = await import('./s3Storage');
     return await S3Storage.open(url);
   } catch (error) {
-    const { code, name } = error as NodeJS.ErrnoException;
+    const { code, name, message } = error as NodeJS.ErrnoException;
+    const reason = error instanceof StorageUnavailableError ? message : name;
     throw new ConfigurationError(
-      `Cannot open the storage (${code ?? name}). Set STORAGE_URL to a writable directory or an existing bucket.`,
+      `Cannot open the storage (${code ?? reason}). Set STORAGE_URL to a writable directory or an existing bucket.`,
     );
   }
 }

@@ -37,7 +37,7 @@ export function createS3Client(
 }
 
 /** Destroys `body` once its reader has waited `timeoutMs` for bytes. A paused reader is not waiting. */
-export function setReadTimeout(body: IncomingMessage, timeoutMs: number): void {
+function setReadTimeout(body: IncomingMessage, timeoutMs: number): void {
   body.setTimeout(timeoutMs, () => {
     if (body.complete || body.readableLength > 0) {
       body.setTimeout(timeoutMs);
@@ -49,4 +49,23 @@ export function setReadTimeout(body: IncomingMessage, timeoutMs: number): void {
       });
     }
   });
+}
+
+/** A client for objects' bodies, whose socket a paused player leaves inactive for any time. */
+export function createS3ReadClient(url: URL, timeoutMs: number): S3 {
+  const client = createS3Client(url, {
+    socketTimeout: 0,
+    requestTimeout: timeoutMs,
+  });
+  // It sees the response before the deserializer, which reads the body of an error.
+  client.middlewareStack.add(
+    next => async args => {
+      const result = await next(args);
+      const { body } = result.response as { body: IncomingMessage };
+      setReadTimeout(body, timeoutMs);
+      return result;
+    },
+    { step: 'deserialize', priority: 'low' },
+  );
+  return client;
 }

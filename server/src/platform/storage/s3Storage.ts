@@ -1,4 +1,3 @@
-import type { IncomingMessage } from 'node:http';
 import type { Readable } from 'node:stream';
 import {
   paginateListObjectsV2,
@@ -7,9 +6,12 @@ import {
 } from '@aws-sdk/client-s3';
 import { chunk, sumBy } from 'es-toolkit';
 import { CHUNK_BYTES } from '../../../../domain/limits';
-import { createS3Client, setReadTimeout } from './s3Client';
+import { createS3Client, createS3ReadClient } from './s3Client';
+import { deleteVersions, listVersionsByKey } from './s3Versions';
 import { splitIntoParts } from './splitIntoParts';
 import {
+  MultipartNotFoundError,
+  STORAGE_TIMEOUT_MS,
   StorageFullError,
   StorageUnavailableError,
   type ByteRange,
@@ -17,8 +19,6 @@ import {
   type Storage,
 } from './storage';
 
-// For each of the SDK's three attempts.
-const INACTIVITY_TIMEOUT_MS = 30_000;
 const DELETE_CONCURRENCY = 50;
 
 function hasStatus(error: unknown, status: number): boolean {
@@ -32,7 +32,23 @@ function ignoreNotFound(error: unknown): null {
   throw error;
 }
 
+function isMultipartMissing(error: unknown): boolean {
+  return (error as Error).name === 'NoSuchUpload';
+}
+
+async function deleteInBatches<Item>(
+  items: Item[],
+  deleteItem: (item: Item) => Promise<unknown>,
+): Promise<void> {
+  for (const batch of chunk(items, DELETE_CONCURRENCY)) {
+    await Promise.all(batch.map(deleteItem));
+  }
+}
+
 function translateWriteError(error: unknown): never {
+  if (isMultipartMissing(error)) {
+    throw new MultipartNotFoundError('S3 no longer has the multipart upload');
+  }
   throw hasStatus(error, 507) || (error as Error).name === 'QuotaExceeded'
     ? new StorageFullError('The bucket is full', { cause: error })
     : error;
@@ -44,29 +60,18 @@ export class S3Storage implements Storage {
     private readonly readClient: S3,
     private readonly bucket: string,
     private readonly keyPrefix: string,
-    private readonly timeoutMs: number,
   ) {}
 
   /** `url` is `s3://[KEY:SECRET@]BUCKET[/PREFIX][?region=…&endpoint=…]`. */
   static async open(
     url: URL,
-    timeoutMs = INACTIVITY_TIMEOUT_MS,
+    timeoutMs = STORAGE_TIMEOUT_MS,
   ): Promise<S3Storage> {
     const client = createS3Client(url, { socketTimeout: timeoutMs });
-    // A paused player leaves its socket inactive for any time.
-    const readClient = createS3Client(url, {
-      socketTimeout: 0,
-      requestTimeout: timeoutMs,
-    });
+    const readClient = createS3ReadClient(url, timeoutMs);
     await client.headBucket({ Bucket: url.hostname });
     const path = decodeURIComponent(url.pathname).replace(/^\/|\/$/g, '');
-    return new S3Storage(
-      client,
-      readClient,
-      url.hostname,
-      path && `${path}/`,
-      timeoutMs,
-    );
+    return new S3Storage(client, readClient, url.hostname, path && `${path}/`);
   }
 
   async writeObject(key: string, body: Readable): Promise<void> {
@@ -100,9 +105,7 @@ export class S3Storage implements Storage {
       ...this.locateObject(key),
       Range: range && `bytes=${range.start}-${range.end}`,
     });
-    const body = Body as IncomingMessage;
-    setReadTimeout(body, this.timeoutMs);
-    return body;
+    return Body as Readable;
   }
 
   async findObjectSize(key: string): Promise<number | null> {
@@ -144,37 +147,27 @@ export class S3Storage implements Storage {
     return sumBy(await this.listObjects(prefix), ({ sizeBytes }) => sizeBytes);
   }
 
+  /** Versions go first: a plain deletion would hide them from the listing that leads to a retry. */
   async deleteObject(key: string): Promise<void> {
-    const { DeleteMarker } = await this.client.deleteObject(
-      this.locateObject(key),
-    );
-    if (DeleteMarker) {
-      await this.deleteVersions(key).catch(error => {
-        // An operator keeps old versions by withholding the permission, or with Object Lock.
-        if (!hasStatus(error, 403)) {
-          throw error;
-        }
-      });
-    }
-  }
-
-  /** In a versioned bucket, a plain deletion only hides the object behind a marker. */
-  private async deleteVersions(key: string): Promise<void> {
-    const { Bucket, Key } = this.locateObject(key);
-    const { Versions = [], DeleteMarkers = [] } =
-      await this.client.listObjectVersions({ Bucket, Prefix: Key });
-    for (const version of [...Versions, ...DeleteMarkers]) {
-      if (version.Key === Key) {
-        const { VersionId } = version;
-        await this.client.deleteObject({ Bucket, Key, VersionId });
-      }
+    const { client, bucket } = this;
+    const location = this.locateObject(key);
+    const versionsByKey = await listVersionsByKey(client, location);
+    await deleteVersions(client, bucket, versionsByKey[location.Key] ?? []);
+    if ((await this.findObjectSize(key)) !== null) {
+      await client.deleteObject(location);
     }
   }
 
   async deletePrefix(prefix: string): Promise<void> {
-    for (const keys of chunk(await this.listKeys(prefix), DELETE_CONCURRENCY)) {
-      await Promise.all(keys.map(key => this.deleteObject(key)));
-    }
+    const { client, bucket } = this;
+    const location = this.locateObject(`${prefix}/`);
+    await deleteInBatches(
+      Object.values(await listVersionsByKey(client, location)),
+      versions => deleteVersions(client, bucket, versions),
+    );
+    await deleteInBatches(await this.listKeys(prefix), key =>
+      client.deleteObject(this.locateObject(key)),
+    );
   }
 
   async beginMultipart(key: string): Promise<string> {
@@ -204,9 +197,8 @@ export class S3Storage implements Storage {
     { key, multipartId }: Multipart,
     partTags: string[],
   ): Promise<void> {
-    // The 404 is NoSuchUpload, which follows an earlier call, even one that is still running.
-    const reply = await this.client
-      .completeMultipartUpload({
+    try {
+      await this.client.completeMultipartUpload({
         ...this.locateObject(key),
         UploadId: multipartId,
         MultipartUpload: {
@@ -215,12 +207,20 @@ export class S3Storage implements Storage {
             PartNumber: index + 1,
           })),
         },
-      })
-      .catch(ignoreNotFound);
-    if (!reply && (await this.findObjectSize(key)) === null) {
-      throw new StorageUnavailableError(
-        'The multipart upload has ended, but its object does not exist yet',
-      );
+      });
+    } catch (error) {
+      // S3 also answers NoSuchUpload after an earlier completion, even one that is still running.
+      if (isMultipartMissing(error)) {
+        if ((await this.findObjectSize(key)) !== null) {
+          return;
+        }
+        if ((error as S3ServiceException).$metadata.attempts !== 1) {
+          throw new StorageUnavailableError(
+            'An unanswered attempt may still be completing the multipart upload',
+          );
+        }
+      }
+      translateWriteError(error);
     }
   }
 

@@ -1,4 +1,8 @@
 import type { Readable } from 'node:stream';
+import type { S3ServiceException } from '@aws-sdk/client-s3';
+
+/** How long one call to the file system or to S3 may be silent. */
+export const STORAGE_TIMEOUT_MS = 30_000;
 
 /** Inclusive byte offsets. */
 export interface ByteRange {
@@ -32,7 +36,7 @@ export interface Storage {
 
   /** Resolves to the `multipartId`. */
   beginMultipart(key: string, sizeBytes: number): Promise<string>;
-  /** Resolves to the tag that `finishMultipart` needs. The caller may then reuse `bytes`. */
+  /** Resolves to the tag that `finishMultipart` needs. Only then may the caller reuse `bytes`. */
   writePart(
     multipart: Multipart,
     partIndex: number,
@@ -53,10 +57,19 @@ export function isStorageFullError(error: unknown): boolean {
   return code === 'ENOSPC' || code === 'EDQUOT';
 }
 
-/** The same call can succeed later. */
+/** The same call can succeed later. This one may still take effect. */
 export class StorageUnavailableError extends Error {}
 
-export function isStorageUnavailableError(error: Error): boolean {
-  const isS3Timeout = error.name === 'TimeoutError' && '$metadata' in error;
-  return isS3Timeout || error instanceof StorageUnavailableError;
+/** The call had no effect: the store has aborted the multipart, or an earlier call is finishing it. */
+export class MultipartNotFoundError extends StorageUnavailableError {}
+
+const S3_OUTAGE_STATUSES = [undefined, 500, 502, 503, 504];
+
+export function isStorageUnavailableError(error: unknown): boolean {
+  const { name, $metadata } = error as Partial<S3ServiceException>;
+  const isS3Outage =
+    $metadata !== undefined &&
+    (name === 'TimeoutError' ||
+      S3_OUTAGE_STATUSES.includes($metadata.httpStatusCode));
+  return isS3Outage || error instanceof StorageUnavailableError;
 }

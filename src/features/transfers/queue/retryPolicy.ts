@@ -87,7 +87,9 @@ export async function runWithRetries<Result>(
     }
     const mayBeOutage =
       error.isUnreachable || GATEWAY_STATUSES.includes(error.status);
-    const isOutage = mayBeOutage && !wasPaused && !(await probeServer(api));
+    const isOutage =
+      error.code === 'storage_unavailable' ||
+      (mayBeOutage && !wasPaused && !(await probeServer(api)));
     if (wasPaused) {
       return;
     }

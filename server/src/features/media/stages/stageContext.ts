@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { ReadBytes } from '../../../media/containers';
 import type { EncodePlan } from '../../../media/plans/encodePlan';
+import { PreviewError } from '../../../media/previewErrors';
 import type { ToolContext } from '../../../media/runTool';
 import type { Services } from '../../../platform/services';
 import {
@@ -55,6 +56,17 @@ function createInputReader({ services, row }: StageInput): ReadBytes {
   };
 }
 
+/** A storage fault must lead to a retry, not to a verdict on the file. */
+async function assertOriginalStored({
+  services,
+  row: { storageKey, sizeBytes },
+}: StageInput): Promise<void> {
+  const storedBytes = await services.storage.findObjectSize(storageKey);
+  if (storedBytes !== sizeBytes) {
+    throw new Error(`Original has ${storedBytes} bytes, expected ${sizeBytes}`);
+  }
+}
+
 /** Runs `task` with the original open, in a scratch directory that is deleted afterwards. */
 export async function runInStageContext<Input extends StageInput, Result>(
   input: Input,
@@ -62,11 +74,7 @@ export async function runInStageContext<Input extends StageInput, Result>(
 ): Promise<Result> {
   const { storage } = input.services;
   const { storageKey: key, sizeBytes } = input.row;
-  // A storage fault must lead to a retry, not to a verdict on the file.
-  const storedBytes = await storage.findObjectSize(key);
-  if (storedBytes !== sizeBytes) {
-    throw new Error(`Original has ${storedBytes} bytes, expected ${sizeBytes}`);
-  }
+  await assertOriginalStored(input);
   const controller = new AbortController();
   const abortTools = (reason?: unknown): void => controller.abort(reason);
   const scratchDirectory = await mkdtemp(join(tmpdir(), SCRATCH_PREFIX));
@@ -88,6 +96,12 @@ export async function runInStageContext<Input extends StageInput, Result>(
       readInput: createInputReader(input),
       keyToken: createKeyToken(),
     });
+  } catch (error) {
+    // A decoder also times out or fails when the directory's mount does.
+    if (error instanceof PreviewError) {
+      await assertOriginalStored(input);
+    }
+    throw error;
   } finally {
     abortListener[Symbol.dispose]();
     abortTools();

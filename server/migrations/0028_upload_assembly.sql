@@ -1,0 +1,1 @@
+ALTER TABLE "uploads" ADD COLUMN "assembly_started_at" timestamp (3) with time zone;
