@@ -143,6 +143,11 @@ export default [
           message:
             'Import date-fns/NAME: Metro would bundle the whole library.',
         },
+        {
+          name: 'react-native',
+          importNames: ['StatusBar'],
+          message: 'It has no effect on iOS. Use src/shared/ui/statusBar.ts.',
+        },
       ],
       'no-restricted-globals': [
         'error',

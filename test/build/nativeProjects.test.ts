@@ -1,8 +1,17 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
-import { expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import packageJson from '../../package.json';
 
 // No compiler reads these files in CI, so these tests catch what a first build would stop on.
@@ -19,6 +28,8 @@ const xmlPaths = nativePaths.filter(path =>
 function readText(path: string) {
   return readFileSync(path, 'utf8');
 }
+
+const project = readText('ios/Circletake.xcodeproj/project.pbxproj');
 
 test('every XML file of the native projects is well formed', () => {
   const parser = new DOMParser({ onError: onWarningStopParsing });
@@ -44,7 +55,6 @@ test('every Android resource that is referenced exists', () => {
 });
 
 test('the Xcode project compiles every source file, and names no missing file', () => {
-  const project = readText('ios/Circletake.xcodeproj/project.pbxproj');
   for (const fileName of readdirSync('ios/Circletake')) {
     expect(project).toContain(
       /\.(swift|m)$/.test(fileName)
@@ -55,6 +65,18 @@ test('the Xcode project compiles every source file, and names no missing file', 
   for (const [, path] of project.matchAll(/[=] (Circletake\/[\w.]+);/g)) {
     expect(existsSync(`ios/${path}`), path).toBe(true);
   }
+});
+
+test('the Xcode project defines each of its object ids exactly once', () => {
+  const definedIds = project.match(/(?<=^\t\t)[\dA-F]{24}\b/gm);
+  const usedIds = new Set(project.match(/\b[\dA-F]{24}\b/g));
+  expect([...definedIds].sort()).toEqual([...usedIds].sort());
+});
+
+test("Info.plist lets native-stack's screens control the status bar", () => {
+  expect(readText('ios/Circletake/Info.plist')).toMatch(
+    /UIViewControllerBasedStatusBarAppearance<\/key>\s*<true\/>/,
+  );
 });
 
 test.each([
@@ -74,4 +96,45 @@ test.each(readdirSync('patches'))('%s fits the installed package', fileName => {
   expect(packageJson.dependencies[name]).toBe(version);
   // After `npm run ios` or `npm run android` the patch is already in place.
   expect(canApply() || canApply('--reverse')).toBe(true);
+});
+
+describe("Xcode's patch check", () => {
+  const patchPaths = readdirSync('patches').map(name => `patches/${name}`);
+  const [, quotedScript] = project.match(
+    /name = "Check patches";[^}]*shellScript = (".*");/,
+  );
+
+  /** Runs the build phase on a copy of the patched files, inside another repository. */
+  function runBuildPhase(appliedPaths: string[]) {
+    const repository = mkdtempSync(join(tmpdir(), 'patches-'));
+    onTestFinished(() => rmSync(repository, { recursive: true }));
+    const cwd = join(repository, 'my app');
+    const sourcePaths = patchPaths
+      .flatMap(path => readText(path).match(/(?<=^\+\+\+ b\/).*/gm))
+      .filter(existsSync);
+    for (const path of [...patchPaths, ...sourcePaths]) {
+      cpSync(path, join(cwd, path));
+    }
+    mkdirSync(join(cwd, 'ios'));
+    // After `npm run ios` or `npm run android` the copied files are already patched.
+    spawnSync('git', ['apply', '--reverse', ...patchPaths], { cwd });
+    spawnSync('git', ['apply', ...appliedPaths], { cwd });
+    spawnSync('git', ['init', repository]);
+    return spawnSync('sh', ['-c', JSON.parse(quotedScript)], {
+      env: { ...process.env, SRCROOT: join(cwd, 'ios') },
+      encoding: 'utf8',
+    });
+  }
+
+  test('passes when every patch is applied', () => {
+    expect(runBuildPhase(patchPaths).status).toBe(0);
+  });
+
+  test.each(patchPaths)('stops the build without %s', missingPath => {
+    const { status, stderr } = runBuildPhase(
+      patchPaths.filter(path => path !== missingPath),
+    );
+    expect(status).toBe(1);
+    expect(stderr).toMatch(/^error: .*`npx patch-package`/m);
+  });
 });

@@ -5,11 +5,11 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { StatusBar } from 'react-native';
 import { VerifyLinkScreen } from '../../features/auth/screens/VerifyLinkScreen';
 import { SharedLinkScreen } from '../../features/share-viewer/screens/SharedLinkScreen';
 import type { EntryStackParams } from '../../shared/navigation/routes';
 import { useTheme, type Theme } from '../../shared/theme/theme';
+import { useStatusBarOptions } from '../../shared/ui/statusBar';
 import { HomeRoute } from './HomeRoute';
 import { linking } from './linking';
 
@@ -30,6 +30,20 @@ function toNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
   };
 }
 
+/** A nested stack's status bar options would override these, so none sets any. */
+function EntryNavigator(): ReactNode {
+  const statusBarOptions = useStatusBarOptions(useTheme().scheme);
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, ...statusBarOptions }}
+    >
+      <Stack.Screen name="Home" component={HomeRoute} />
+      <Stack.Screen name="VerifyLink" component={VerifyLinkScreen} />
+      <Stack.Screen name="SharedLink" component={SharedLinkScreen} />
+    </Stack.Navigator>
+  );
+}
+
 /** The top level: the account's screens, and the two kinds of link that open without an account. */
 export function EntryStack(): ReactNode {
   const theme = useTheme();
@@ -39,14 +53,7 @@ export function EntryStack(): ReactNode {
       theme={toNavigationTheme(theme)}
       documentTitle={{ enabled: false }}
     >
-      <StatusBar
-        barStyle={theme.scheme === 'dark' ? 'light-content' : 'dark-content'}
-      />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Home" component={HomeRoute} />
-        <Stack.Screen name="VerifyLink" component={VerifyLinkScreen} />
-        <Stack.Screen name="SharedLink" component={SharedLinkScreen} />
-      </Stack.Navigator>
+      <EntryNavigator />
     </NavigationContainer>
   );
 }

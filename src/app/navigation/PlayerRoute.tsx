@@ -11,7 +11,6 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { StatusBar } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 import type { Asset } from '../../../domain/schemas/assets';
 import { useSortedAssetIds } from '../../features/browser/hooks/useSortedAssetIds';
@@ -33,6 +32,7 @@ import { useGoBack } from '../../shared/navigation/useGoBack';
 import { BASE_COLORS } from '../../shared/theme/palette';
 import { ThemeScope } from '../../shared/theme/theme';
 import { HeaderNoticeContext } from '../../shared/ui/Header';
+import { StatusBarScheme } from '../../shared/ui/statusBar';
 import { selectLinkedAsset } from '../../sync/linkedAsset';
 import { useAsset, useProjectLoad } from '../../sync/recordHooks';
 import { useSyncState } from '../../sync/syncContext';
@@ -157,7 +157,7 @@ export function PlayerRoute({ route }: ScreenProps<'Player'>): ReactNode {
   const accountNotice = useContext(HeaderNoticeContext);
   return (
     <ThemeScope scheme="dark">
-      {isOnScreen && <StatusBar barStyle="light-content" />}
+      {isOnScreen && <StatusBarScheme scheme="dark" />}
       <HeaderNoticeContext
         value={
           <>

@@ -1,5 +1,6 @@
-import { Platform, StatusBar } from 'react-native';
+import { Platform } from 'react-native';
 import type { PlaybackServices } from '../../shared/device/playback';
+import { requestStatusBar } from '../../shared/ui/statusBar';
 import { MediaPlayer } from './MediaPlayer';
 
 export const playbackServices: PlaybackServices = {
@@ -8,8 +9,5 @@ export const playbackServices: PlaybackServices = {
   frameSeekPoint: Platform.OS === 'android' ? 'start' : 'middle',
   readsSegmentIndex: Platform.OS === 'android',
   canAutoplay: true,
-  enterFullScreen: () => {
-    const entry = StatusBar.pushStackEntry({ hidden: true, animated: true });
-    return () => StatusBar.popStackEntry(entry);
-  },
+  enterFullScreen: () => requestStatusBar({ isHidden: true }),
 };

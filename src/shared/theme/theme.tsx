@@ -33,6 +33,10 @@ function getTheme(scheme: ColorScheme, tintColors: TintColors): Theme {
 
 const ThemeContext = createContext(getTheme('dark', TINTS.blue.dark));
 
+function useSystemScheme(): ColorScheme {
+  return useColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
 interface Props {
   /** Defaults to the user's appearance setting. */
   scheme?: ColorScheme;
@@ -44,13 +48,24 @@ interface Props {
 export function ThemeScope({ scheme, tintColors, children }: Props): ReactNode {
   const [appearance] = usePreference(APPEARANCE_PREFERENCE);
   const [tintName] = usePreference(TINT_PREFERENCE);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemScheme = useSystemScheme();
   const activeScheme =
     scheme ?? (appearance === 'system' ? systemScheme : appearance);
   const theme = getTheme(
     activeScheme,
     tintColors ?? TINTS[tintName][activeScheme],
   );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+/** For a screen that must render without the user's preferences. */
+export function SystemThemeScope({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  const scheme = useSystemScheme();
+  const theme = getTheme(scheme, TINTS.blue[scheme]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { Keyboard, StatusBar, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useHardwareBack } from '../../../shared/hooks/useHardwareBack';
 import { TABLET_MIN_WIDTH } from '../../../shared/theme/metrics';
 import { MEDIA_COLORS } from '../../../shared/theme/palette';
 import { defineStyles } from '../../../shared/theme/theme';
 import { Screen } from '../../../shared/ui/Screen';
+import { StatusBarScheme } from '../../../shared/ui/statusBar';
 import { useCaptions } from '../../captions/captionsContext';
 import { DrawingHeader } from '../../comments/overlay/components/DrawingHeader';
 import { useStageMode } from '../../comments/session/useStageMode';
@@ -133,7 +134,7 @@ export function PlayerLayout({
 
   return (
     <Screen backgroundColor={isImmersive ? MEDIA_COLORS.stage : undefined}>
-      {isImmersive && isActive && <StatusBar barStyle="light-content" />}
+      {isImmersive && isActive && <StatusBarScheme scheme="dark" />}
       <Concealable isVisible={isDrawing || !isImmersive}>
         {isDrawing ? <DrawingHeader /> : <PlayerHeader />}
       </Concealable>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StatusBar } from 'react-native';
 import type { SharePage } from '../../../../domain/schemas/shares';
 import { ThemeScope } from '../../theme/theme';
+import { StatusBarScheme } from '../statusBar';
 import { deriveAccentColors } from './accentColors';
 
 interface Props {
@@ -15,9 +15,7 @@ export function GalleryTheme({
 }: Props): ReactNode {
   return (
     <ThemeScope scheme={theme} tintColors={deriveAccentColors(accent, theme)}>
-      <StatusBar
-        barStyle={theme === 'dark' ? 'light-content' : 'dark-content'}
-      />
+      <StatusBarScheme scheme={theme} />
       {children}
     </ThemeScope>
   );
