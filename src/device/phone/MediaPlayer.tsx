@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 import {
+  useEffect,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -14,6 +15,7 @@ import Video, {
   type VideoRef,
 } from 'react-native-video';
 import type { MediaPlayerProps } from '../../shared/device/playback';
+import { keepScreenAwake } from './keepScreenAwake';
 
 const PROGRESS_INTERVAL_MS = 50;
 // The app draws captions itself. iOS would add those of an original, by the system's settings.
@@ -89,6 +91,9 @@ function SourcePlayer({
     [],
   );
 
+  const isPlaying = !isReplaced && !isPaused;
+  useEffect(() => (isPlaying ? keepScreenAwake() : undefined), [isPlaying]);
+
   const requestPause = (): void =>
     onEvent({ type: 'systemRequest', shouldPlay: false });
 
@@ -96,7 +101,9 @@ function SourcePlayer({
     <Video
       ref={videoRef}
       source={source}
-      paused={isReplaced || isPaused}
+      paused={!isPlaying}
+      // Android applies this after every load and seek, also while paused.
+      preventsDisplaySleepDuringVideoPlayback={false}
       rate={rate}
       muted={muted}
       // On Android, a change of `volume` overrides `muted`.

@@ -4,7 +4,6 @@ import { saveFile, shareFile } from './files/fileExports';
 import { pickFiles } from './files/filePicker';
 import { downloadFile, sendFile } from './files/fileTransfers';
 import { pickFolder } from './files/folderPicker';
-import { keepScreenAwake } from './files/keepScreenAwake';
 import {
   getPreviewUri,
   hasFile,
@@ -16,6 +15,7 @@ import {
 } from './files/localFiles';
 import { mediaStore } from './files/mediaStore';
 import { setUploadActivity, watchSuspension } from './files/uploadActivity';
+import { keepScreenAwake } from './keepScreenAwake';
 
 // Before this level, writing to Downloads needs a storage permission; the share sheet needs none.
 const SCOPED_STORAGE_API_LEVEL = 29;

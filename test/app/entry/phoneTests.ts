@@ -1,8 +1,11 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { NativeModules, Platform } from 'react-native';
 import { CHUNK_BYTES } from '../../../domain/limits';
+import { press } from '../flows/support/screenSteps';
+import { defineBackTests } from './backTests';
+import { defineNotificationTests } from './notificationTests';
 import { failOnConsoleErrors } from './support/failOnConsoleErrors';
 import {
   launchApp,
@@ -65,17 +68,20 @@ export function definePhoneTests(platform: 'ios' | 'android') {
     });
   }
 
-  async function requestAsMember(method, path, body) {
+  async function requestAs(token, method, path, body) {
     const response = await global.hostNetwork.fetch(studio.url + path, {
       method,
       headers: {
-        Authorization: `Bearer ${studio.memberToken}`,
+        Authorization: `Bearer ${token}`,
         'Content-Type': 'application/json',
       },
       body: JSON.stringify(body),
     });
     return response.json();
   }
+
+  const requestAsMember = (...request) =>
+    requestAs(studio.memberToken, ...request);
 
   beforeAll(async () => {
     serverProcess = fork(require.resolve('./support/serveStudio.ts'), {
@@ -211,32 +217,43 @@ export function definePhoneTests(platform: 'ios' | 'android') {
     ).toBeOnTheScreen();
   });
 
+  defineNotificationTests({
+    launchSignedIn: () =>
+      launchApp({ account: { ...studio.session, serverUrl: studio.url } }),
+    findNotification: assetName =>
+      waitFor(
+        async () => {
+          const { items } = await requestAs(
+            studio.adminToken,
+            'GET',
+            '/notifications',
+          );
+          const notification = items.findLast(
+            ({ assetId }) => assetId === studio.ids[assetName],
+          );
+          expect(notification).toBeDefined();
+          return notification;
+        },
+        { timeout: 30_000 },
+      ),
+  });
+
   if (platform === 'android') {
-    test('Back closes a sheet, then leaves multi-select, then goes up', async () => {
-      const pressBack = () =>
-        act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-      await openLink('app/projects/:project');
-      await waitForText(/^Still/);
-      fireEvent.press(getButton('More'));
-      fireEvent.press(await waitForText('Select'));
-      await waitForText('Select items');
-      fireEvent.press(await waitForText(/^Still/));
-      fireEvent.press(await waitForScreen(() => getButton('Status')));
+    defineBackTests(openLink);
 
-      // While a modal shows, Android gives Back to its dialog.
-      fireEvent(await waitForText('Needs review'), 'requestClose');
-      await waitForScreen(() =>
-        expect(screen.queryByText('Needs review')).not.toBeOnTheScreen(),
-      );
-      expect(screen.getByText('1 selected')).toBeOnTheScreen();
-
-      pressBack();
-      expect(screen.queryByText('1 selected')).not.toBeOnTheScreen();
-      expect(screen.getByLabelText(/^Still/)).toBeOnTheScreen();
-
-      pressBack();
-      expect(screen.queryByLabelText(/^Still/)).not.toBeOnTheScreen();
-      expect(await waitForText('North Studio')).toBeOnTheScreen();
+    test("the date dialog's local instant is saved as that day", async () => {
+      NativeModules.RNCDatePicker.open.mockResolvedValueOnce({
+        action: 'dateSetAction',
+        timestamp: new Date(2031, 11, 31).getTime(),
+        utcOffset: -new Date(2031, 11, 31).getTimezoneOffset(),
+      });
+      await openLink('app/projects/:project/assets/:audio');
+      await press('Fields', 'Due None');
+      await waitForScreen(async () => {
+        const path = `/assets/${studio.ids.audio}`;
+        const { custom } = await requestAsMember('GET', path);
+        expect(Object.values(custom)).toEqual(['2031-12-31']);
+      });
     });
   }
 }

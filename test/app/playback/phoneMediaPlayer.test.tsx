@@ -1,10 +1,11 @@
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { PlaybackController } from '../../../src/features/playback/engine/playbackController';
 import {
   commands,
   emitNativeEvent,
   getNativeView,
+  nativeWindow,
 } from '../support/nativeVideo';
 
 // The library reads its native module when it is imported.
@@ -113,4 +114,54 @@ test("the volume slider's level reaches the native player", () => {
     />,
   );
   expect(getNativeView().props.volume).toBe(0.35);
+});
+
+describe('the screen', () => {
+  /** After each load and seek, Android's view takes the prop's value, which defaults to true. */
+  const isScreenKeptOn = () =>
+    nativeWindow.keepsScreenOn ||
+    getNativeView().props.preventsDisplaySleepDuringVideoPlayback !== false;
+
+  test('may sleep while a loaded clip has not played', () => {
+    renderLoadedPlayer();
+    expect(isScreenKeptOn()).toBe(false);
+  });
+
+  test('stays on during playback, and may sleep after a pause', async () => {
+    const controller = renderLoadedPlayer();
+    act(() => controller.play());
+    expect(isScreenKeptOn()).toBe(true);
+    await act(() => controller.pause());
+    expect(isScreenKeptOn()).toBe(false);
+  });
+
+  test('may sleep once the clip has ended', () => {
+    const controller = renderLoadedPlayer();
+    act(() => controller.play());
+    emitNativeEvent('onVideoEnd');
+    expect(isScreenKeptOn()).toBe(false);
+  });
+
+  test('may sleep once a playing player has unmounted', () => {
+    const controller = renderLoadedPlayer();
+    act(() => controller.play());
+    screen.unmount();
+    expect(nativeWindow.keepsScreenOn).toBe(false);
+  });
+
+  test('stays on until both of two players have paused', () => {
+    const refs = [createRef(), createRef()];
+    render(
+      <>
+        {refs.map((ref, index) => (
+          <MediaPlayer key={index} ref={ref} uri={`file:///${index}.mp4`} />
+        ))}
+      </>,
+    );
+    act(() => refs.forEach(ref => ref.current.play(1)));
+    act(() => refs[0].current.pause());
+    expect(isScreenKeptOn()).toBe(true);
+    act(() => refs[1].current.pause());
+    expect(isScreenKeptOn()).toBe(false);
+  });
 });

@@ -63,3 +63,18 @@ export function createFastImageModule() {
     clearDiskCache: jest.fn(async () => {}),
   };
 }
+
+export function createNotifeeModule() {
+  return {
+    ANDROID_API_LEVEL: 36,
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
+    createChannel: jest.fn(async () => {}),
+    displayNotification: jest.fn(async () => {}),
+    cancelDisplayedNotifications: async () => {},
+    getInitialNotification: jest.fn(async () => null),
+    getNotificationSettings: async () => ({ authorizationStatus: 1 }),
+    requestPermission: jest.fn(async () => ({ authorizationStatus: 1 })),
+    stopForegroundService: jest.fn(async () => {}),
+  };
+}

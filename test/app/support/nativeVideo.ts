@@ -14,6 +14,11 @@ ReactNative.NativeModules.VideoManager = {
     return Math.fround(3600.04);
   },
 };
+export const nativeWindow = { keepsScreenOn: false };
+ReactNative.NativeModules.ReactNativeKCKeepAwake = {
+  activate: () => (nativeWindow.keepsScreenOn = true),
+  deactivate: () => (nativeWindow.keepsScreenOn = false),
+};
 jest
   .spyOn(ReactNative, 'findNodeHandle', 'get')
   .mockReturnValue(() => VIEW_TAG);

@@ -1,4 +1,5 @@
 // Notifee's own JavaScript and validators run here; only its native module is replaced.
+import { createNotifeeModule } from '../support/nativeModules';
 
 const CONTENT = {
   id: 'notification-1',
@@ -22,15 +23,8 @@ function loadNotifier(platform: 'android' | 'ios', initialNotification = null) {
     Platform,
   } = require('react-native');
   Platform.OS = platform;
-  const nativeModule = {
-    ANDROID_API_LEVEL: 36,
-    addListener: jest.fn(),
-    removeListeners: jest.fn(),
-    createChannel: jest.fn(async () => {}),
-    displayNotification: jest.fn(async () => {}),
-    getInitialNotification: async () => initialNotification,
-    requestPermission: jest.fn(),
-  };
+  const nativeModule = createNotifeeModule();
+  nativeModule.getInitialNotification.mockResolvedValue(initialNotification);
   NativeModules.NotifeeApiModule = nativeModule;
   const headlessTasks = {};
   jest

@@ -1,4 +1,5 @@
 import { createBlobUtilModule } from '../support/blobUtilModule';
+import { createNotifeeModule } from '../support/nativeModules';
 
 /** A new launch of the phone's file adapters, over the libraries' real JavaScript and replayed native modules. */
 export function launchFileServices({
@@ -32,13 +33,8 @@ export function launchFileServices({
       open: jest.fn(async () => ({ success: true, message: '' })),
     },
     ReactNativeKCKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
-    NotifeeApiModule: {
-      addListener: jest.fn(),
-      removeListeners: jest.fn(),
-      createChannel: jest.fn(async () => {}),
-      displayNotification: jest.fn(async () => {}),
-      stopForegroundService: jest.fn(async () => {}),
-    },
+    NotifeeApiModule: createNotifeeModule(),
+    UploadWakeLock: { acquireLock: jest.fn(), releaseLock: jest.fn() },
   };
   Object.assign(NativeModules, native);
   const files = require('../../../src/device/phone/files').fileServices;

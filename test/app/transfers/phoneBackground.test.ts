@@ -41,6 +41,30 @@ describe('on Android', () => {
     expect(notifee.stopForegroundService).toHaveBeenCalledTimes(1);
   });
 
+  test('a wake lock is held from the start of the service to its end', async () => {
+    const { setActivity, native } = launchInForeground('android');
+    const { acquireLock, releaseLock } = native.UploadWakeLock;
+    await setActivity(ACTIVITY);
+    expect(acquireLock).toHaveBeenLastCalledWith(5.5 * HOUR_MS);
+    expect(releaseLock).not.toHaveBeenCalled();
+    await setActivity(null);
+    expect(releaseLock).toHaveBeenCalledTimes(1);
+  });
+
+  test('the wake lock of paused uploads has a timeout of ten minutes', async () => {
+    const { setActivity, native } = launchInForeground('android');
+    await setActivity(ACTIVITY);
+    await setActivity({ ...ACTIVITY, isPaused: true });
+    expect(native.UploadWakeLock.acquireLock).toHaveBeenLastCalledWith(600_000);
+  });
+
+  test('no wake lock is held if the system refuses the service', async () => {
+    const { setActivity, notifee, native } = launchInForeground('android');
+    notifee.displayNotification.mockRejectedValue(new Error('not allowed'));
+    await setActivity(ACTIVITY);
+    expect(native.UploadWakeLock.acquireLock).not.toHaveBeenCalled();
+  });
+
   test('the app is not suspended in the background while the service runs', async () => {
     const { setActivity, setAppState, onSuspensionChange } =
       launchInForeground('android');

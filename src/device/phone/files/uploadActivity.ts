@@ -3,17 +3,25 @@ import notifee, {
   AndroidImportance,
 } from '@notifee/react-native';
 import { throttle } from 'es-toolkit';
-import { AppState, Platform } from 'react-native';
+import { AppState, NativeModules, Platform } from 'react-native';
 import { coalesceByKey } from '../../../../domain/coalesce';
 import { i18n } from '../../../i18n';
 import type { UploadActivity } from '../../../shared/device/files';
-import { keepScreenAwake } from './keepScreenAwake';
+import { keepScreenAwake } from '../keepScreenAwake';
 
 const NOTIFICATION_ID = 'uploads';
 // Android drops notification updates that come faster.
 const UPDATE_INTERVAL_MS = 1000;
 // Android 15 crashes an app whose dataSync service runs for six hours after it left the screen.
 const BACKGROUND_TIMEOUT_MS = 5.5 * 3_600_000;
+// Paused uploads need timers to reconnect, but a long outage must not drain the battery.
+const PAUSED_WAKE_LOCK_TIMEOUT_MS = 10 * 60_000;
+
+/** `UploadWakeLockModule.kt`, on Android only. */
+const wakeLock: {
+  acquireLock(timeoutMs: number): void;
+  releaseLock(): void;
+} = NativeModules.UploadWakeLock;
 
 let currentActivity: UploadActivity | null = null;
 let isServiceRunning = false;
@@ -64,9 +72,12 @@ const updateService = coalesceByKey<void>(async () => {
   if (activity && (isServiceRunning || AppState.currentState === 'active')) {
     await displayServiceNotification(activity);
     isServiceRunning = true;
+    wakeLock.acquireLock(
+      activity.isPaused ? PAUSED_WAKE_LOCK_TIMEOUT_MS : BACKGROUND_TIMEOUT_MS,
+    );
   } else if (!activity && isServiceRunning) {
     isServiceRunning = false;
-    await notifee.stopForegroundService();
+    await notifee.stopForegroundService().finally(() => wakeLock.releaseLock());
     finishServiceTask?.();
   }
 });

@@ -7,6 +7,7 @@ import {
   createFastImageModule,
   createKeychainModule,
   createNetInfoModule,
+  createNotifeeModule,
 } from '../../support/nativeModules';
 import { MemoryRealm } from './MemoryRealm';
 import {
@@ -19,10 +20,8 @@ import {
 function mockNativePackages() {
   jest.doMock('realm', () => MemoryRealm);
   for (const [name, mockPath] of Object.entries({
-    '@notifee/react-native': 'jest-mock',
     '@react-native-clipboard/clipboard': 'jest/clipboard-mock',
     'react-native-device-info': 'jest/react-native-device-info-mock',
-    'react-native-permissions': 'mock',
   })) {
     jest.doMock(name, () => require(`${name}/${mockPath}`));
   }
@@ -54,10 +53,11 @@ export function installNativeModules() {
     FastImageViewModule: createFastImageModule(),
     HardwareKeys: { addListener: jest.fn(), removeListeners: jest.fn() },
     ImagePicker: { launchImageLibrary: jest.fn() },
+    NotifeeApiModule: createNotifeeModule(),
     ReactNativeBlobUtil: blobUtil,
     ReactNativeKCKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
     RNAsyncStorage: createAsyncStorageModule(),
-    RNCDatePicker: { dismiss: async () => true },
+    RNCDatePicker: { open: jest.fn(), dismiss: async () => true },
     RNCMaterialDatePicker: {},
     RNCMaterialTimePicker: {},
     RNCNetInfo: createNetInfoModule(),
@@ -68,10 +68,12 @@ export function installNativeModules() {
       getRandomBase64: byteCount => randomBytes(byteCount).toString('base64'),
     },
     RNKeychainManager: createKeychainModule(),
+    RNPermissions: { request: jest.fn(async () => 'granted') },
     RNShare: {
       getConstants: () => ({}),
       open: jest.fn(async () => ({ success: true, message: '' })),
     },
+    UploadWakeLock: { acquireLock: jest.fn(), releaseLock: jest.fn() },
     VideoManager: {
       seekCmd: jest.fn(),
       setPlayerPauseStateCmd: jest.fn(),

@@ -6,14 +6,20 @@ import { renderStill } from '../../../../dev/demo/media/renderStill';
 import { uploadFile, waitForProcessing } from '../../../../dev/uploadFile';
 import { requestApproval } from '../../../support/approvalSteps';
 import { createClip } from '../../../support/mediaFixtures';
-import { createStudio, TEST_PASSWORD } from '../../../support/studio';
+import {
+  createStudio,
+  seedAsset,
+  TEST_PASSWORD,
+} from '../../../support/studio';
 import { takeSignInMail } from '../../../support/teamSteps';
 import { startTestServer } from '../../../support/testServer';
+import { seedVersion } from '../../../support/versions';
 
 await bundleServer();
 const server = await startTestServer();
 process.on('disconnect', () => server.stop().then(() => process.exit()));
-const { admin, member, project, workspace } = await createStudio(server);
+const studio = await createStudio(server);
+const { admin, member, project, workspace } = studio;
 
 async function createAsset(name: string, source: string | Uint8Array) {
   const id = await uploadFile(admin, project.rootFolderId, source, { name });
@@ -30,6 +36,14 @@ const [videoId, imageId, audioId] = await Promise.all([
   createAsset('Still.jpg', await renderStill(1, { width: 320, height: 180 })),
   createAsset('Sound.wav', renderSound(1, 2)),
 ]);
+const { storageKey } = await admin.get(`/assets/${videoId}`);
+const recut = await seedVersion(
+  studio,
+  await seedAsset(studio, {
+    name: 'Trailer.mp4',
+    mediaId: storageKey.split('/')[0],
+  }),
+);
 await admin.post('/fields', {
   workspaceId: workspace.id,
   name: 'Due',
@@ -64,6 +78,7 @@ process.send({
   email: admin.email,
   password: TEST_PASSWORD,
   session: admin.session,
+  adminToken: admin.token,
   memberToken: member.token,
   ids: {
     workspace: workspace.id,
@@ -71,6 +86,7 @@ process.send({
     video: videoId,
     image: imageId,
     audio: audioId,
+    recut: recut.id,
     request: request.id,
     share: share.id,
     shareToken: share.token,

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { waitForScreen } from '../../entry/support/launchApp';
 import { listNativeViews } from '../../entry/support/nativeViews';
-import { openPlayer } from '../support/appSteps';
+import { openPlayer, seedClip } from '../support/appSteps';
 import { pickFiles } from '../support/fileSteps';
 import { setOnline } from '../support/networkSteps';
 import { server } from '../support/remoteServer';
@@ -14,13 +14,6 @@ import {
   press,
 } from '../support/screenSteps';
 import { studio } from '../support/setUpFlows';
-
-async function seedClip() {
-  return server.seedProcessedAsset(
-    studio,
-    await server.createClip({ seconds: 4 }),
-  );
-}
 
 function findVideo() {
   return waitForScreen(() => {

@@ -1,7 +1,7 @@
 import {
   openPlayer,
   readAsset,
-  restartApp,
+  killAndRestartApp,
   sendComment,
   signIn,
 } from '../support/appSteps';
@@ -65,7 +65,7 @@ describe('a comment made offline', () => {
     await press('Approve');
     await expectText('2 changes will sync');
 
-    restartApp('/app');
+    killAndRestartApp('/app');
     await expectText("You're offline. 2 changes will sync.");
     await press(/^Alpine spot/, 'Clip.mp4');
     await expectText('Pending');

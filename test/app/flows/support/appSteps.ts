@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { launchApp, relaunchApp } from '../../entry/support/launchApp';
+import { MemoryRealm } from '../../entry/support/MemoryRealm';
 import {
   getLabel,
   isHidden,
@@ -30,6 +31,12 @@ export function openApp(user, path = '/app', size = undefined) {
 
 export function restartApp(path: string) {
   relaunchApp(toLink(path));
+}
+
+/** A killed process runs no cleanup, so whatever the app stores while it unmounts is lost. */
+export function killAndRestartApp(path: string) {
+  MemoryRealm.storedRecords = new Map(MemoryRealm.storedRecords);
+  restartApp(path);
 }
 
 /** Opens the studio's project, and waits until all its records have arrived. */
@@ -98,6 +105,13 @@ export function readAsset(assetId: string) {
 /** Seeds `Take 1` to `Take COUNT`, and returns their ids. */
 export async function seedTakes(count: number, folderId?: string) {
   return server.seedFolder(studio, await server.buildTakes(count), folderId);
+}
+
+export async function seedClip() {
+  return server.seedProcessedAsset(
+    studio,
+    await server.createClip({ seconds: 4 }),
+  );
 }
 
 export async function signIn({ email }, password?: string) {

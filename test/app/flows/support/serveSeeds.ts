@@ -4,7 +4,9 @@ import { ApiActor } from '../../../../dev/apiActor';
 import bundleServer from '../../../../scripts/bundleServer';
 import { publishProgress } from '../../../../server/src/features/media/publishMedia';
 import { findActiveBuild } from '../../../../server/src/features/media/stages/runStage';
+import { ingestCaptions } from '../../../support/captions';
 import * as comments from '../../../support/comments';
+import { createPdf } from '../../../support/documents';
 import { takeGuestCode } from '../../../support/guestSteps';
 import { holdEncodes } from '../../../support/heldEncodes';
 import * as itemSteps from '../../../support/itemSteps';
@@ -34,6 +36,8 @@ const HELPERS = {
   ...teamSteps,
   ...uploadSteps,
   ...versions,
+  createPdf,
+  ingestCaptions,
   seedFields,
   callActor: (actor, method, ...values) => actor[method](...values),
   createStudio: async () =>

@@ -1,10 +1,15 @@
+import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { Linking, NativeModules } from 'react-native';
+import { CHUNK_BYTES } from '../../../../domain/limits';
+import { waitForScreen } from '../../entry/support/launchApp';
 import {
   expectTiles,
   getSharePath,
   goOffline,
+  killAndRestartApp,
   openBrowser,
   openShare,
   restartApp,
@@ -35,7 +40,47 @@ async function listVersions() {
   return assets.map(asset => `${asset.name} v${asset.versionNumber}`).sort();
 }
 
+describe('a denied permission', () => {
+  test('for the camera is explained, and leads to Settings', async () => {
+    NativeModules.RNPermissions.request.mockResolvedValueOnce('blocked');
+    await openBrowser();
+    await press('Add', /photo$/i);
+    await expectText('Allow camera access');
+    await press('Open Settings');
+    await waitForScreen(() => expect(Linking.openSettings).toHaveBeenCalled());
+  });
+
+  test('for the library is explained', async () => {
+    NativeModules.ImagePicker.launchImageLibrary.mockImplementationOnce(
+      (_options, callback) => callback({ errorCode: 'permission' }),
+    );
+    await openBrowser();
+    await press('Add', /^Upload media/);
+    await expectText('Allow photo access');
+  });
+});
+
 describe('the upload queue', () => {
+  test('after the app is killed, an upload resumes at its first unsent chunk', async () => {
+    const { fetchBlob } = NativeModules.ReactNativeBlobUtil;
+    const listSentChunks = () =>
+      fetchBlob.mock.calls.map(([, , , url]) => url.split('/chunks/')[1]);
+    const bytes = randomBytes(CHUNK_BYTES + 1);
+    await openBrowser();
+    fetchBlob.mockClear();
+    const endStall = interceptRequests(
+      /\/chunks\/1$/,
+      () => new Promise(() => {}),
+    );
+    await uploadFiles(['Take.bin'], { 'Take.bin': bytes });
+    await expectEventually(listSentChunks, ['0', '1']);
+
+    endStall();
+    killAndRestartApp('/app');
+    await expectEventually(listVersions, ['Take.bin v1']);
+    expect(listSentChunks()).toEqual(['0', '1', '1']);
+  });
+
   test('files wait while offline, and can be cancelled and cleared', async () => {
     await openBrowser();
     await goOffline();

@@ -4,7 +4,7 @@ import {
 } from '@sayem314/react-native-keep-awake';
 import { once } from 'es-toolkit';
 
-// The library has one flag, and an upload can overlap a download.
+// The library has one flag, and transfers and players can overlap.
 let holderCount = 0;
 
 export function keepScreenAwake(): () => void {
