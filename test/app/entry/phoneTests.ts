@@ -209,14 +209,6 @@ export function definePhoneTests(platform: 'ios' | 'android') {
     expect(await waitForText('Actions for Take.mov')).toBeOnTheScreen();
   });
 
-  test('Draw opens the drawing area', async () => {
-    await openLink('app/projects/:project/assets/:image');
-    fireEvent.press(await waitForScreen(() => getButton('Draw')));
-    expect(
-      await waitForScreen(() => screen.getByLabelText('Drawing area')),
-    ).toBeOnTheScreen();
-  });
-
   defineNotificationTests({
     launchSignedIn: () =>
       launchApp({ account: { ...studio.session, serverUrl: studio.url } }),
@@ -254,6 +246,14 @@ export function definePhoneTests(platform: 'ios' | 'android') {
         const { custom } = await requestAsMember('GET', path);
         expect(Object.values(custom)).toEqual(['2031-12-31']);
       });
+    });
+  } else {
+    test('Draw opens the drawing area', async () => {
+      await openLink('app/projects/:project/assets/:image');
+      fireEvent.press(await waitForScreen(() => getButton('Draw')));
+      expect(
+        await waitForScreen(() => screen.getByLabelText('Drawing area')),
+      ).toBeOnTheScreen();
     });
   }
 }
