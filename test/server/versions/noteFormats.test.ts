@@ -346,6 +346,12 @@ describe("users' text", () => {
     ]);
   });
 
+  test('a word that only starts like an EDL statement is prefixed too', async () => {
+    const { edl } = await exportText('M25 shot');
+
+    expect(edl[4]).toMatch(/^Note: M25 shot /);
+  });
+
   test.each(['+1', '-2 dB', '@Jo look'])('%s is no formula', async text => {
     const { csv } = await exportText(text);
 

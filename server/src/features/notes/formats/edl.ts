@@ -6,7 +6,7 @@ import {
 } from '../markers';
 
 /** A line that starts like this is read as an event, a comment or a statement. */
-const STATEMENT_PATTERN = /^(?:[\d*>]|(?:TITLE|FCM|SPLIT|AUD|M2)\b)/;
+const STATEMENT_PATTERN = /^(?:[\d*>]|TITLE|FCM|SPLIT|AUD|M2)/;
 
 /** An EDL has no escapes: `|` starts a field, and Resolve rejects characters above U+FFFF. */
 function toEdlText(text: string): string {
