@@ -74,7 +74,9 @@ export function ShareDetailsScreen({
               />
             </>
           )}
-          {share.state !== 'revoked' && <LinkCard share={share} />}
+          {share.state !== 'revoked' && !share.paused && (
+            <LinkCard share={share} />
+          )}
           {share.folderId !== null && share.state !== 'revoked' && (
             <FollowedFolderSection share={share} />
           )}
