@@ -310,5 +310,3 @@ export const followedFolderSchema = shareSchema
   })
   .extend({ shareId: idSchema, folderId: idSchema, inviteeCount: z.int() });
 export type FollowedFolder = z.infer<typeof followedFolderSchema>;
-
-export type { SharePage } from './visits';

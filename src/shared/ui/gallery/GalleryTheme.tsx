@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { SharePage } from '../../../../domain/schemas/shares';
+import type { SharePage } from '../../../../domain/schemas/visits';
 import { ThemeScope } from '../../theme/theme';
 import { StatusBarScheme } from '../statusBar';
 import { deriveAccentColors } from './accentColors';
