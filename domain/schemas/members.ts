@@ -43,7 +43,7 @@ export const inviteRequestSchema = z.object({
       `You can invite up to ${MAX_INVITATIONS_PER_REQUEST} people at a time.`,
     ),
   role: workspaceRoleSchema,
-  /** Applies to reviewers only. */
+  /** A reviewer is added to each, and a member to the private ones. */
   projectIds: z.array(idSchema).default([]),
 });
 export type InviteRequest = z.infer<typeof inviteRequestSchema>;

@@ -6,7 +6,7 @@ export const members = {
     admin:
       'Manages projects, members, fields and shares, and can delete anything.',
     member:
-      'Sees all but private projects. Uploads, organises, comments and edits fields.',
+      'Sees open projects, and the private ones you choose. Uploads, organises, comments and edits fields.',
     reviewer: 'Sees only the projects you choose. Comments and approves.',
   },
   groups: { team: 'Team', reviewers: 'Reviewers', invited: 'Invited' },

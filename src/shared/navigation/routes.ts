@@ -35,8 +35,12 @@ export type AccountStackParams = {
   ApiKeys: { workspaceId: string };
   Webhooks: { workspaceId: string };
   Webhook: { workspaceId: string; webhookId: string };
-  /** `inviteToProjectId` opens the invitation form for reviewers of that project. */
-  Members: { workspaceId: string; inviteToProjectId?: string };
+  /** `inviteToProjectId` opens the invitation form with that project and `inviteRole` chosen. */
+  Members: {
+    workspaceId: string;
+    inviteToProjectId?: string;
+    inviteRole?: 'member' | 'reviewer';
+  };
   NotificationSettings: undefined;
   /** Edits `shareId`, or starts a new share with the assets of `assetListId`, or else following `folderId`. */
   ShareEditor: {

@@ -25,10 +25,11 @@ const sendInvitation = request =>
   });
 const listProjectNames = async user =>
   (await user.get('/overview')).projects.map(project => project.name).sort();
-const createSecondProject = () =>
+const createSecondProject = (settings = {}) =>
   studio.admin.post('/projects', {
     workspaceId: studio.workspace.id,
     name: 'Desert run',
+    ...settings,
   });
 
 describe('invitations', () => {
@@ -82,6 +83,23 @@ describe('invitations', () => {
       'Alpine spot',
       'Desert run',
     ]);
+  });
+
+  test('a member gets the chosen private project', async () => {
+    const email = createEmail();
+    const project = await createSecondProject({ isPrivate: true });
+    await sendInvitation({ emails: [email], projectIds: [project.id] });
+    const editor = await signInByMail(server.url, server.mailbox, email);
+    expect(await listProjectNames(editor)).toContain('Desert run');
+  });
+
+  test('an invitation of members gives an existing reviewer no open project', async () => {
+    const project = await createSecondProject();
+    await sendInvitation({
+      emails: [studio.reviewer.email],
+      projectIds: [project.id],
+    });
+    expect(await listProjectNames(studio.reviewer)).toEqual(['Alpine spot']);
   });
 
   test("another workspace's project is refused, and nobody is invited", async () => {

@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { difference, uniq } from 'es-toolkit';
 import { MAX_WORKSPACE_MEMBERS } from '../../../../domain/limits';
 import type {
@@ -12,6 +12,7 @@ import { consumeAttempt, type RateLimit } from '../../platform/rateLimit';
 import type { Services } from '../../platform/services';
 import { requireWorkspaceAdmin } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
+import { projects } from '../projects/tables';
 import { announceToAddresses } from '../writing/announcements';
 import { members } from '../workspaces/tables';
 import { sendInvitationMailJob } from './jobs';
@@ -30,7 +31,7 @@ const RESENDS_PER_MEMBER: RateLimit = {
   windowSeconds: 3600,
 };
 
-/** An address that is already in the workspace keeps its role; a reviewer gains `projectIds`. */
+/** An address that is already in the workspace keeps its role; it gains `projectIds`. */
 export async function inviteMembers(
   services: Services,
   viewer: UserViewer,
@@ -64,11 +65,13 @@ export async function inviteMembers(
         'A workspace',
         'members',
       );
-      if (role === 'reviewer') {
+      if (role !== 'admin') {
         await addMembersToProjects(
           tx,
           workspaceId,
-          memberCondition,
+          role === 'member'
+            ? sql`${memberCondition} and ${projects.isPrivate}`
+            : memberCondition,
           projectIds,
         );
       }

@@ -11,7 +11,7 @@ import { members, workspaces } from '../workspaces/tables';
 const ROLE_DESCRIPTIONS: Record<WorkspaceRole, string> = {
   admin: 'As an admin, you can manage its projects, members and shares.',
   member:
-    "As a member, you can upload, organise and review in every project that isn't private.",
+    "As a member, you can upload, organise and review in its open projects, and in private ones you're added to.",
   reviewer:
     "As a reviewer, you can view and review the projects you're added to.",
 };

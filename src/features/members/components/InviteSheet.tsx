@@ -7,6 +7,7 @@ import {
   inviteRequestSchema,
   type InviteReply,
 } from '../../../../domain/schemas/members';
+import type { WorkspaceRole } from '../../../../domain/schemas/projects';
 import { i18n } from '../../../i18n';
 import { useApi } from '../../../shared/api/viewerContext';
 import { useSubmittedForm } from '../../../shared/hooks/useSubmittedForm';
@@ -41,7 +42,7 @@ function describeOutcome({ items, existingEmails }: InviteReply): string {
 interface Props {
   visible: boolean;
   workspaceId: string;
-  /** Starts the form as an invitation of reviewers to this project. */
+  initialRole?: WorkspaceRole;
   initialProjectId?: string;
   onClose: () => void;
 }
@@ -50,6 +51,7 @@ interface Props {
 export function InviteSheet({
   visible,
   workspaceId,
+  initialRole = 'member',
   initialProjectId,
   onClose,
 }: Props): ReactNode {
@@ -61,7 +63,7 @@ export function InviteSheet({
     inviteFormSchema,
     {
       emails: '',
-      role: initialProjectId ? 'reviewer' : 'member',
+      role: initialRole,
       projectIds: initialProjectId ? [initialProjectId] : [],
     },
     async (request): Promise<void> => {
@@ -117,8 +119,9 @@ export function InviteSheet({
           value={role}
           onChange={value => form.setValue('role', value)}
         />
-        {role === 'reviewer' && (
+        {role !== 'admin' && (
           <ProjectSwitches
+            privateOnly={role === 'member'}
             workspaceId={workspaceId}
             isSelected={projectId => projectIds.includes(projectId)}
             onChange={selectProject}

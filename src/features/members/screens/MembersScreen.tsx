@@ -20,7 +20,7 @@ import { MemberSheets } from '../components/MemberSheets';
 export function MembersScreen({ route }: ScreenProps<'Members'>): ReactNode {
   const { t } = useTranslation('members');
   const goBack = useGoBack();
-  const { workspaceId, inviteToProjectId } = route.params;
+  const { workspaceId, inviteToProjectId, inviteRole } = route.params;
   const workspaceName = useSyncState(
     state =>
       state.overview?.workspaces.find(({ id }) => id === workspaceId)?.name ??
@@ -69,6 +69,7 @@ export function MembersScreen({ route }: ScreenProps<'Members'>): ReactNode {
       <InviteSheet
         visible={isInviting}
         workspaceId={workspaceId}
+        initialRole={inviteRole}
         initialProjectId={inviteToProjectId}
         onClose={() => setIsInviting(false)}
       />

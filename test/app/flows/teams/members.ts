@@ -29,6 +29,31 @@ describe('members', () => {
     await expectNoText('North Studio');
   });
 
+  test("a private project's settings invite a member to it", async () => {
+    const { admin, project, workspace } = studio;
+    await admin.patch(`/projects/${project.id}`, { isPrivate: true });
+    await openProjectSettings();
+    await press('Invite members');
+    await expectState(/^Alpine spot/, 'checked');
+    await fillField('Email addresses', 'editor@example.org');
+    await press('Send invitations');
+    await expectText('Invitation sent.');
+    const { items } = await admin.get(`/workspaces/${workspace.id}/members`);
+    expect(items.find(({ status }) => status === 'invited')).toMatchObject({
+      role: 'member',
+      projectIds: [project.id],
+    });
+  });
+
+  test('a member with no project is told what they are waiting for', async () => {
+    await studio.admin.patch(`/projects/${studio.project.id}`, {
+      isPrivate: true,
+    });
+    await openApp(studio.member);
+    await expectText('Projects appear here once an admin gives you access.');
+    await expectNoText('Shared with me');
+  });
+
   test('a demotion asks about live links', async () => {
     const sender = await server.addMember(
       studio.project,

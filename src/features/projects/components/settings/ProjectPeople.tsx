@@ -77,8 +77,8 @@ export function ProjectPeople({ project, memberRole }: Props): ReactNode {
           onPress={() =>
             navigation.navigate('Members', {
               workspaceId,
-              inviteToProjectId:
-                memberRole === 'reviewer' ? projectId : undefined,
+              inviteToProjectId: projectId,
+              inviteRole: memberRole,
             })
           }
         />
