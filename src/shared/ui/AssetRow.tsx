@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SharedAsset } from '../../../domain/schemas/shares';
-import { MediaThumbnail } from './MediaThumbnail';
+import { getIconKind, MediaThumbnail } from './MediaThumbnail';
 import { Row, type RowProps } from './Row';
 
 export const ASSET_THUMBNAIL_SIZE = {
@@ -23,7 +23,7 @@ export function AssetRow({
   ...rowProps
 }: Props): ReactNode {
   const { t } = useTranslation('shares');
-  const { name, kind, thumbKey, versionNumber, isLatest = true } = asset;
+  const { name, thumbKey, versionNumber, isLatest = true } = asset;
   const hasOneVersion = isLatest && versionNumber === 1;
   const details = compact([
     description,
@@ -38,7 +38,7 @@ export function AssetRow({
       leading={
         <MediaThumbnail
           thumbKey={thumbKey}
-          kind={kind}
+          kind={getIconKind(asset)}
           style={ASSET_THUMBNAIL_SIZE}
         />
       }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { isCaptionFileName } from '../../../domain/captionFiles';
 import type { MediaKind } from '../../../domain/schemas/media';
 import { useMediaUrlResolver } from '../api/viewerContext';
 import { useDevice } from '../device/device';
@@ -13,9 +14,20 @@ export const KIND_ICONS = {
   image: 'image-outline',
   audio: 'graphic-eq',
   file: 'draft-outline',
+  captions: 'closed-caption-outline',
   folder: 'folder',
   collection: 'bookmark-outline',
-} satisfies Record<MediaKind | 'folder' | 'collection', IconName>;
+} satisfies Record<MediaKind | 'captions' | 'folder' | 'collection', IconName>;
+
+export function getIconKind({
+  kind,
+  name,
+}: {
+  kind: MediaKind;
+  name: string;
+}): keyof typeof KIND_ICONS {
+  return kind === 'file' && isCaptionFileName(name) ? 'captions' : kind;
+}
 
 interface Props {
   thumbKey: string | null;

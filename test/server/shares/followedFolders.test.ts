@@ -261,6 +261,25 @@ test.each([
   });
 });
 
+test.each([false, true])(
+  'a caption file is listed only for download (allowDownload %s)',
+  async allowDownload => {
+    const captions = await sendNamedFile(studio.admin, dailies, 'Hero.srt');
+    await updateShare({ allowDownload });
+    const { page } = await guest.get('/visit');
+    expect(page.assetIds.includes(captions.id)).toBe(allowDownload);
+  },
+);
+
+test("a caption file's new version needs no review of its own", async () => {
+  const { id } = await sendNamedFile(studio.admin, dailies, 'Hero.srt');
+  await sendNamedFile(studio.admin, dailies, 'Hero.srt', { assetId: id });
+  expect(await studio.admin.get(`/assets/${id}`)).toMatchObject({
+    versionNumber: 2,
+    status: 'none',
+  });
+});
+
 test('a visitor learns only of subfolders that lead to a shown file', async () => {
   await items.move([await seedDay()], dailies);
   const drafts = await createFolder(studio, 'Drafts', dailies.id);

@@ -9,7 +9,7 @@ import { canSeeCleanPictures } from '../access/watermark';
 import { VERSION_THUMBNAILS, versions } from '../assets/tables';
 import { media } from '../media/tables';
 import { getStudio } from '../workspaces/studios';
-import { listSharedAssets } from './sharedAssets';
+import { listGalleryAssets } from './sharedAssets';
 import { findShareByToken } from './shareRows';
 import type { ShareRow } from './tables';
 
@@ -27,7 +27,7 @@ async function findCoverContent(
   db: Executor,
   share: ShareRow,
 ): Promise<Omit<ShareCover, 'share'> | null> {
-  const sharedAssets = await listSharedAssets(db, [share.id]);
+  const sharedAssets = await listGalleryAssets(db, share);
   const [firstAsset] = sharedAssets;
   if (!firstAsset) {
     return null;

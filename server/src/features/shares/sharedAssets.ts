@@ -1,12 +1,14 @@
 import { desc, eq, sql } from 'drizzle-orm';
 import { groupBy, sortBy, uniqBy } from 'es-toolkit';
+import { isListedInGallery } from '../../../../domain/captionFiles';
+import { allowsDownload } from '../../../../domain/permissions';
 import type { SharedAsset } from '../../../../domain/schemas/shares';
 import type { PreviewFacts } from '../../../../domain/shareRules';
 import { sortByName } from '../../../../domain/sorting';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { assets, versions, VERSION_THUMB_KEY } from '../assets/tables';
 import { media } from '../media/tables';
-import { shareAssets, shares } from './tables';
+import { shareAssets, shares, type ShareRow } from './tables';
 
 export interface SharedVersionRow extends Omit<
   SharedAsset,
@@ -87,6 +89,17 @@ export async function listSharedAssets(
   return selectNewestVersions(
     await listSharedVersions(executor, shareIds),
     'visible',
+  );
+}
+
+/** The shared assets that the share's page lists. */
+export async function listGalleryAssets(
+  executor: Executor,
+  share: ShareRow,
+): Promise<SharedVersionRow[]> {
+  const rows = await listSharedAssets(executor, [share.id]);
+  return rows.filter(({ name, preview }) =>
+    isListedInGallery({ name, ...preview }, allowsDownload(share)),
   );
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, isNull, not } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { defineJob } from '../../platform/jobs';
@@ -12,7 +12,8 @@ import { getStudio } from '../workspaces/studios';
 import { buildInviteeLink } from './inviteeLinks';
 import { sendShareUpdateMail } from './mailOptOut';
 import { findMailRecipient } from './mailRecipients';
-import { shares } from './tables';
+import { listGalleryAssets } from './sharedAssets';
+import { shares, type ShareRow } from './tables';
 
 const MAX_LISTED_VERSIONS = 10;
 
@@ -22,15 +23,16 @@ interface MailedVersion {
   number: number;
 }
 
-function listCoveredVersions(
+async function listShownVersions(
   executor: Executor,
-  shareId: string,
+  share: ShareRow,
   versionIds: string[],
 ): Promise<MailedVersion[]> {
+  const galleryAssets = await listGalleryAssets(executor, share);
   return executor
     .select({
       assetId: assets.id,
-      name: selectSharedTitle(shareId, versions.id),
+      name: selectSharedTitle(share.id, versions.id),
       number: versions.number,
     })
     .from(versions)
@@ -38,8 +40,11 @@ function listCoveredVersions(
     .where(
       and(
         matchAnyId(versions.id, versionIds),
-        matchCoveredVersion(shareId, versions.id),
-        not(assets.deleted),
+        matchCoveredVersion(share.id, versions.id),
+        matchAnyId(
+          assets.id,
+          galleryAssets.map(({ id }) => id),
+        ),
         isNull(versions.deletedAt),
       ),
     )
@@ -75,8 +80,11 @@ export const sendVersionMailJob = defineJob({
       .where(eq(shares.id, shareId));
     const recipient =
       share && (await findMailRecipient(db, share, email, clock.now()));
-    const rows = await listCoveredVersions(db, shareId, versionIds);
-    if (!recipient || rows.length === 0) {
+    if (!recipient) {
+      return;
+    }
+    const rows = await listShownVersions(db, share, versionIds);
+    if (rows.length === 0) {
       return;
     }
     const isGated = share.passcodeHash !== null && !recipient.isAdmitted;

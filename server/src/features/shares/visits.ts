@@ -32,7 +32,7 @@ import { announceShareChange } from './announceShareChange';
 import { listShareFolders } from './followedFolders';
 import { assertInvited, assertPasscode, requireLiveShare } from './gate';
 import { isShareMailEnabled } from './mailOptOut';
-import { listSharedAssets } from './sharedAssets';
+import { listGalleryAssets } from './sharedAssets';
 import {
   ENDED_GATE_VERSION,
   shareVisits,
@@ -55,7 +55,7 @@ export async function describeVisit(
 ): Promise<Visit> {
   const { db } = services;
   const { share, visitId, userId, guestName, guestEmail } = visitor;
-  const sharedAssets = await listSharedAssets(db, [share.id]);
+  const sharedAssets = await listGalleryAssets(db, share);
   const watermark = canSeeCleanPictures(visitor)
     ? undefined
     : { identity: await findWatermarkIdentity(db, visitor) };

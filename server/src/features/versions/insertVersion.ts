@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq, max, sql } from 'drizzle-orm';
+import { isCaptionFileName } from '../../../../domain/captionFiles';
 import { assets, versions } from '../assets/tables';
 import type { ProjectWrite } from '../writing/writeProject';
 import { refreshNewestVersions } from './refreshNewestVersions';
@@ -11,7 +12,7 @@ interface NewVersion {
   name: string;
 }
 
-/** Adds the asset's newest version, which needs a review of its own. Returns its number. */
+/** Adds the asset's newest version, and returns its number. Only a caption file needs no review of its own. */
 export async function insertVersion(
   write: ProjectWrite,
   version: NewVersion,
@@ -28,6 +29,7 @@ export async function insertVersion(
     id: versionId,
     number,
     name: sql`nullif(${version.name}, (select name from ${assets} where id = ${version.assetId}))`,
+    savedStatus: isCaptionFileName(version.name) ? 'none' : 'needs_review',
     createdAt: now,
   });
   await refreshNewestVersions(write, [version.assetId]);

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/shallow';
+import { omitJoinedCaptionFiles } from '../../../../domain/captionFiles';
 import { findAssetList } from '../../../shared/navigation/assetLists';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useGoBack } from '../../../shared/navigation/useGoBack';
@@ -29,7 +30,9 @@ export function ApprovalEditorScreen({
   const [assetIds] = useState(() => findAssetList(assetListId)?.assetIds ?? []);
   const assets = useSyncState(
     useShallow(state =>
-      assetIds.flatMap(id => selectAssets(state, projectId).get(id) ?? []),
+      omitJoinedCaptionFiles(
+        assetIds.flatMap(id => selectAssets(state, projectId).get(id) ?? []),
+      ),
     ),
   );
 

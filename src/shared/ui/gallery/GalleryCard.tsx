@@ -78,7 +78,8 @@ export function GalleryCard({
         )}
       </View>
       <View style={styles.buttons}>
-        {onComment && !hasRoomForLabel && (
+        {/* A decision's label needs the whole row, and opens the Player too. */}
+        {onComment && !hasRoomForLabel && isUndecided && (
           <IconButton
             icon="chat-bubble-outline"
             iconSize={18}

@@ -10,7 +10,7 @@ import { RADIUS, SPACE } from '../../theme/metrics';
 import { MEDIA_COLORS } from '../../theme/palette';
 import { defineStyles } from '../../theme/theme';
 import { Icon, type IconName } from '../Icon';
-import { MediaThumbnail } from '../MediaThumbnail';
+import { getIconKind, MediaThumbnail } from '../MediaThumbnail';
 import { Text } from '../Text';
 import type { GalleryItem } from './galleryItem';
 import { VerdictLabel } from '../VerdictLabel';
@@ -79,7 +79,7 @@ export function GalleryPoster({
   return (
     <MediaThumbnail
       thumbKey={poster?.key ?? null}
-      kind={asset.kind}
+      kind={getIconKind(asset)}
       resizeMode={poster?.fit}
       previewError={asset.previewError}
       errorLineCount={2}

@@ -126,7 +126,7 @@ export function FilterSheet({
           )}
           <Button
             label={
-              matchCount === undefined
+              matchCount === undefined || (matchCount === 0 && !isActive)
                 ? t('common:done')
                 : t('filter.show', { count: matchCount })
             }

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { Asset } from '../../../../../domain/schemas/assets';
-import { MediaThumbnail } from '../../../../shared/ui/MediaThumbnail';
+import {
+  getIconKind,
+  MediaThumbnail,
+} from '../../../../shared/ui/MediaThumbnail';
 import { SkeletonBlock } from '../../../../shared/ui/Skeleton';
 import { useTileSettings } from '../../tileContext';
 import { chooseThumbnail, type TileMetrics } from '../../tileMetrics';
@@ -53,7 +56,7 @@ export function AssetPicture({
   return (
     <MediaThumbnail
       thumbKey={thumbnail?.key ?? null}
-      kind={asset?.kind ?? 'file'}
+      kind={asset ? getIconKind(asset) : 'file'}
       resizeMode={view.thumbScaling === 'fill' ? 'cover' : 'contain'}
       previewError={asset?.previewError}
       errorLineCount={

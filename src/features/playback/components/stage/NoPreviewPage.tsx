@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatBytes } from '../../../../shared/format';
-import { KIND_ICONS } from '../../../../shared/ui/MediaThumbnail';
+import { getIconKind, KIND_ICONS } from '../../../../shared/ui/MediaThumbnail';
 import type { MediaPageProps } from './pageProps';
 import { PictureLayer } from './PictureLayer';
 import { ProcessingNotice } from './ProcessingNotice';
@@ -31,7 +31,11 @@ export function NoPreviewPage({
         <ProcessingNotice progress={version.progress} />
       ) : (
         <StageNotice
-          icon={previewError ? 'error-outline' : KIND_ICONS[kind]}
+          icon={
+            previewError
+              ? 'error-outline'
+              : KIND_ICONS[getIconKind({ kind, name })]
+          }
           title={name}
           message={previewError ? `${details}\n${previewError}` : details}
           actions={[previewError ? rebuildAction : undefined, exportAction]}

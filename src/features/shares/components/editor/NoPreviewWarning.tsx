@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { omitJoinedCaptionFiles } from '../../../../../domain/captionFiles';
 import { allowsDownload } from '../../../../../domain/permissions';
 import type { Asset } from '../../../../../domain/schemas/assets';
 import { canReviewMedia } from '../../../../../domain/shareRules';
@@ -23,7 +24,7 @@ export function NoPreviewWarning({
     name: ['allowDownload', 'watermark'],
   });
   const canDownload = allowsDownload({ allowDownload, watermark });
-  const names = assets
+  const names = omitJoinedCaptionFiles(assets)
     .filter(asset => !asset.processing && !canReviewMedia(asset, canDownload))
     .map(({ name }) => name);
   return (

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isListedInGallery } from '../../../../../domain/captionFiles';
 import { allowsDownload } from '../../../../../domain/permissions';
 import type { Asset } from '../../../../../domain/schemas/assets';
 import type { Project } from '../../../../../domain/schemas/projects';
@@ -72,7 +73,9 @@ export function SharePreview({
         />
         <Gallery
           page={page}
-          items={assets.map(asset => ({ ...UNREVIEWED, asset }))}
+          items={assets
+            .filter(asset => isListedInGallery(asset, allowsDownload(values)))
+            .map(asset => ({ ...UNREVIEWED, asset }))}
           folderId={folderId}
           onOpenFolder={setFolderId}
           intro={
