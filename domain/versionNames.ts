@@ -76,3 +76,12 @@ export function chooseVersionTitle(
     ? versionName
     : assetName;
 }
+
+export function hasVersionNumber(name: string, number: number): boolean {
+  return parseVersionName(name).number === number;
+}
+
+/** "v2 of Spot.mov", or "Spot_v2.mov" alone. For mail. */
+export function formatVersionTitle(title: string, number: number): string {
+  return hasVersionNumber(title, number) ? title : `v${number} of ${title}`;
+}

@@ -69,9 +69,9 @@ test('stacking versions and putting them on a link', async ({
   await waitForSheetToClose(page);
 
   await page.goto(`/app/shares/${share.id}`);
-  await getButton(page, 'Versions of Key art_v1.jpg').scrollIntoViewIfNeeded();
+  await getButton(page, 'Versions of Key art_v2.jpg').scrollIntoViewIfNeeded();
   await captureScreen(page, 'withdraw-list');
-  await getButton(page, 'Versions of Key art_v1.jpg').tap();
+  await getButton(page, 'Versions of Key art_v2.jpg').tap();
   await captureScreen(page, 'withdraw-menu');
   await getButton(page, 'Withdraw v2').tap();
   await getButton(page, 'Withdraw').waitFor();

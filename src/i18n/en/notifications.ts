@@ -43,7 +43,7 @@ export const notifications = {
   verdicts: {
     approved: 'This version is approved.',
     rejected: 'Changes are requested on this version.',
-    waiting: 'This version is waiting for a decision.',
+    waiting: "This version isn't signed off yet.",
   },
   deleted: {
     asset_one: 'This file was deleted.',

@@ -2,9 +2,12 @@ import { readFileSync } from 'node:fs';
 import { beforeEach, expect, test } from 'vitest';
 import { getVersionName, listVersions } from '../../../domain/versions';
 import { versions } from '../../../server/src/features/assets/tables';
+import { requestApproval } from '../../support/approvalSteps';
 import { createItemClient } from '../../support/itemSteps';
+import { runQueuedJobs } from '../../support/runQueuedJobs';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import { createShare, openVisit } from '../../support/shareSteps';
+import { setStatus } from '../../support/teamSteps';
 import { uploadNamedFile } from '../../support/versions';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
@@ -53,6 +56,43 @@ test("a notes file uses its version's name", async () => {
     format: 'csv',
   });
   expect(link.fileName).toBe('Spot final v2 notes.csv');
+});
+
+test('a notes file does not repeat the version number in its name', async () => {
+  const link = await studio.admin.post(`/assets/${first.id}/notes-link`, {
+    format: 'csv',
+    versionId: first.versionId,
+  });
+  expect(link.fileName).toBe('Spot_v1 notes.csv');
+});
+
+test('the Inbox names the version that was approved', async () => {
+  await setStatus(studio.reviewer, first.id, 'approved');
+  await runQueuedJobs(server, 'deliver_activities');
+  expect((await studio.admin.get('/notifications')).items).toContainEqual(
+    expect.objectContaining({
+      action: 'approved',
+      targetName: 'Spot final.mp4',
+    }),
+  );
+});
+
+test('Activity names the requested version after a newer one has arrived', async () => {
+  await requestApproval(studio.admin, [first], [studio.reviewer]);
+  await uploadNamedFile(studio, 'Spot_v3.mov', first);
+  await runQueuedJobs(server, 'deliver_activities');
+  const log = await studio.admin.get(`/projects/${studio.project.id}/activity`);
+  expect(log.items.slice(0, 2).map(item => item.description)).toEqual([
+    'uploaded Spot_v3.mov',
+    'requested approval of Spot final.mp4',
+  ]);
+});
+
+test("a share's page names the version that its visitors see", async () => {
+  const { id } = await createShare(studio, [first]);
+  expect((await studio.admin.get(`/shares/${id}`)).assets).toMatchObject([
+    { name: 'Spot final.mp4' },
+  ]);
 });
 
 async function readAsVisitor(share) {

@@ -1,7 +1,6 @@
 import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
-import { chooseVersionTitle } from '../../../../domain/versionNames';
 import { matchAnyId, type Executor } from '../../platform/database';
-import { assets, versions } from '../assets/tables';
+import { assets, selectVersionTitle, versions } from '../assets/tables';
 import { shareAssets } from '../shares/tables';
 
 type IdOperand = Column | SQL | string;
@@ -29,14 +28,12 @@ export function selectSharedTitle(
   shareId: IdOperand,
   versionId: IdOperand,
 ): SQL<string> {
-  return sql`array[
-    coalesce((
+  return selectVersionTitle(
+    sql`coalesce((
       select entry.former_asset_name from ${shareAssets} as entry
       where entry.share_id = ${shareId} and entry.version_id = ${versionId}
-    ), ${assets.name}),
-    (select named.name from ${versions} as named where named.id = ${versionId})
-  ]`.mapWith(([assetName, versionName]: [string, string | null]) =>
-    chooseVersionTitle(assetName, versionName),
+    ), ${assets.name})`,
+    sql`(select named.name from ${versions} as named where named.id = ${versionId})`,
   );
 }
 

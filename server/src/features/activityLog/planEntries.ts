@@ -5,6 +5,7 @@ import { isDecisionStatus } from '../../../../domain/permissions';
 import type { Executor } from '../../platform/database';
 import type { ActivityOf, ReviewSubject } from '../activity/events';
 import type { ActivityRow } from '../activity/tables';
+import { approvalVersions } from '../approvals/tables';
 import { projects } from '../projects/tables';
 import type { LogAction } from './actions';
 import { planShareEntries } from './planShareEntries';
@@ -84,6 +85,7 @@ async function planDecisionEntry(
   {
     assetIds,
     versionNumber,
+    versionIds,
     shareId,
     undoId,
   }: ReviewSubject & { undoId?: string },
@@ -95,10 +97,24 @@ async function planDecisionEntry(
       tx,
       assetIds,
       assetIds.length === 1 ? versionNumber : undefined,
+      versionIds,
     ),
     detail: await describeLink(tx, shareId),
     undoId,
   };
+}
+
+async function planRequestEntry(
+  tx: Executor,
+  action: LogAction,
+  activity: ActivityOf<'approval_request' | 'approval_settled'>,
+): Promise<PlannedEntry> {
+  const rows = await tx
+    .select({ versionId: approvalVersions.versionId })
+    .from(approvalVersions)
+    .where(eq(approvalVersions.requestId, activity.requestId));
+  const versionIds = rows.map(row => row.versionId);
+  return planDecisionEntry(tx, action, { ...activity, versionIds });
 }
 
 export async function planEntries(
@@ -148,11 +164,11 @@ export async function planEntries(
       return [await planDecisionEntry(tx, activity.state, activity)];
     case 'approval_request':
       return [
-        await planDecisionEntry(tx, `request_${activity.change}`, activity),
+        await planRequestEntry(tx, `request_${activity.change}`, activity),
       ];
     case 'approval_settled':
       return activity.state === 'approved'
-        ? [await planDecisionEntry(tx, 'signed_off', activity)]
+        ? [await planRequestEntry(tx, 'signed_off', activity)]
         : [];
     case 'trash':
       return [

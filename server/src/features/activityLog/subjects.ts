@@ -1,8 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { keyBy } from 'es-toolkit';
+import { hasVersionNumber } from '../../../../domain/versionNames';
 import { matchAnyId, type Executor } from '../../platform/database';
 import type { ActivityItem } from '../activity/events';
-import { assets, versions } from '../assets/tables';
+import { assets, versions, VERSION_TITLE } from '../assets/tables';
 import { shares } from '../shares/tables';
 import type { LogAction } from './actions';
 
@@ -24,7 +25,12 @@ export function toItemSubject({
   name,
   versionNumber,
 }: Pick<ActivityItem, 'name' | 'versionNumber'>): Subject {
-  return { name: versionNumber ? `${name} (v${versionNumber})` : name };
+  return {
+    name:
+      versionNumber && !hasVersionNumber(name, versionNumber)
+        ? `${name} (v${versionNumber})`
+        : name,
+  };
 }
 
 function orderSubjects(
@@ -42,7 +48,7 @@ export async function listVersionSubjects(
   const rows = await tx
     .select({
       id: versions.id,
-      name: assets.name,
+      name: VERSION_TITLE,
       versionNumber: versions.number,
     })
     .from(versions)
@@ -51,14 +57,25 @@ export async function listVersionSubjects(
   return orderSubjects(versionIds, rows);
 }
 
+/** Each asset has the title of its version `versionNumber`, or else of that in `versionIds`. */
 export async function listAssetSubjects(
   tx: Executor,
   assetIds: string[],
   versionNumber?: number,
+  versionIds: string[] = [],
 ): Promise<Subject[]> {
   const rows = await tx
-    .select({ id: assets.id, name: assets.name })
+    .select({ id: assets.id, name: VERSION_TITLE })
     .from(assets)
+    .leftJoin(
+      versions,
+      and(
+        eq(versions.assetId, assets.id),
+        versionNumber
+          ? eq(versions.number, versionNumber)
+          : matchAnyId(versions.id, versionIds),
+      ),
+    )
     .where(matchAnyId(assets.id, assetIds));
   return orderSubjects(
     assetIds,

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import { APPROVAL_NOTICES } from '../../../../domain/schemas/notifications';
+import { formatVersionTitle } from '../../../../domain/versionNames';
 import { matchAnyId } from '../../platform/database';
 import { defineJob } from '../../platform/jobs';
 import type { MailBlock } from '../../platform/mailLayout';
@@ -45,7 +46,7 @@ function buildSubject(
   isGated: boolean,
 ): string {
   const [firstName] = versions.map(({ name, number }) =>
-    number > 1 ? `v${number} of ${name}` : name,
+    number > 1 ? formatVersionTitle(name, number) : name,
   );
   const target = versions.length > 1 ? `${versions.length} files` : firstName;
   return `${senderName} ${PREDICATES[notice](isGated || !target ? 'some work' : target)}`;

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -18,6 +18,7 @@ import {
   type FieldPatch,
 } from '../../../../domain/schemas/assets';
 import type { Thumbnail } from '../../../../domain/schemas/media';
+import { chooseVersionTitle } from '../../../../domain/versionNames';
 import {
   createIdColumn,
   createRevisionColumn,
@@ -119,6 +120,17 @@ export const versions = pgTable(
   ],
 );
 export type VersionRow = typeof versions.$inferSelect;
+
+export function selectVersionTitle(
+  assetName: SQLWrapper,
+  versionName: SQLWrapper,
+): SQL<string> {
+  return sql`array[${assetName}, ${versionName}]`.mapWith(
+    (names: [string, string | null]) => chooseVersionTitle(...names),
+  );
+}
+/** For a join of `assets` and `versions`. */
+export const VERSION_TITLE = selectVersionTitle(assets.name, versions.name);
 
 // For a join of `versions` and `media`.
 export const VERSION_THUMBNAILS = sql<

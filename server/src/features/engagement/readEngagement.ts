@@ -5,7 +5,12 @@ import type { Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import { requireProjectAccess } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
-import { assets, versions, VERSION_THUMB_KEY } from '../assets/tables';
+import {
+  assets,
+  versions,
+  VERSION_THUMB_KEY,
+  VERSION_TITLE,
+} from '../assets/tables';
 import { media } from '../media/tables';
 import { VISIT_AUTHOR_ID } from '../shares/engagementTotals';
 import { listSharedAssets } from '../shares/sharedAssets';
@@ -28,7 +33,7 @@ async function listEngagedVersions(
 ): Promise<VersionEngagement[]> {
   const rows = await executor
     .select({
-      name: assets.name,
+      name: VERSION_TITLE,
       kind: media.kind,
       thumbKey: VERSION_THUMB_KEY,
       durationMs: media.durationMs,

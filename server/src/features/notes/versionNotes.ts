@@ -14,6 +14,7 @@ import {
   getVersionName,
   listEarlierVersions,
 } from '../../../../domain/versions';
+import { hasVersionNumber } from '../../../../domain/versionNames';
 import { matchAnyId } from '../../platform/database';
 import {
   createInvalidInputError,
@@ -130,7 +131,9 @@ export async function exportVersionNotes(
   );
   const filePath = getVersionName(asset, version);
   const { stem } = splitExtension(filePath);
-  const versionSuffix = ` v${versionNumber}`;
+  const versionSuffix = hasVersionNumber(filePath, versionNumber)
+    ? ''
+    : ` v${versionNumber}`;
   const title = stem + versionSuffix;
   const file = describeNotesFile(stem, format, versionSuffix);
 

@@ -9,6 +9,7 @@ import {
 } from '../../../../domain/schemas/notifications';
 import { buildShareLink } from '../../../../domain/shareRules';
 import { formatClock } from '../../../../domain/timeFormat';
+import { formatVersionTitle } from '../../../../domain/versionNames';
 import type { Letterhead } from '../../platform/letterhead';
 import type { Mail } from '../../platform/mail';
 import {
@@ -45,7 +46,7 @@ export const PREDICATES: Record<
 const VERDICT_SENTENCES: Record<Verdict, string> = {
   approved: 'This version is approved.',
   rejected: 'Changes are requested on this version.',
-  waiting: 'This version is waiting for a decision.',
+  waiting: "This version isn't signed off yet.",
 };
 
 const DIGEST_NOUNS: Record<NotificationType, string> = {
@@ -70,7 +71,9 @@ function describeTarget({
     return olderVersion ? `older versions of ${files}` : files;
   }
   const name = targetName ?? 'a file';
-  return olderVersion ? `v${olderVersion.versionNumber} of ${name}` : name;
+  return olderVersion
+    ? formatVersionTitle(name, olderVersion.versionNumber)
+    : name;
 }
 
 function describeNotification(notification: Notification): string {

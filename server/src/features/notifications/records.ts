@@ -10,7 +10,12 @@ import type { Executor } from '../../platform/database';
 import { selectAuthor } from '../access/authors';
 import { selectSharedTitle } from '../access/shareCoverage';
 import { approvalRequests } from '../approvals/tables';
-import { assets, VERSION_THUMB_KEY, versions } from '../assets/tables';
+import {
+  assets,
+  VERSION_THUMB_KEY,
+  versions,
+  VERSION_TITLE,
+} from '../assets/tables';
 import { comments } from '../comments/tables';
 import {
   loadReviewResolver,
@@ -51,6 +56,7 @@ function selectRows(
         string[]
       >`array(${selectAssetIds(sql`not listed.deleted`)})::text[]`,
       assetName: assets.name,
+      versionTitle: VERSION_TITLE,
       sharedTitle: selectSharedTitle(notifications.shareId, versions.id),
       newestVersionId: assets.versionId,
       // A purged version has no row.
@@ -150,7 +156,10 @@ function toNotificationRecord(
   const deletedTarget = findDeletedTarget(joinedRow);
   const comment = deletedTarget ? null : joinedRow.comment;
   const visitedShare = row.requiredPermission === null ? share : null;
-  const assetName = visitedShare ? joinedRow.sharedTitle : joinedRow.assetName;
+  // An upload reads "a new version of" its asset.
+  const projectTitle =
+    row.type === 'upload' ? joinedRow.assetName : joinedRow.versionTitle;
+  const assetName = visitedShare ? joinedRow.sharedTitle : projectTitle;
   const { request } = joinedRow;
   const text = asksForDecision(row.action) ? request?.message : comment?.text;
   return {

@@ -6,7 +6,12 @@ import type { SharedAsset } from '../../../../domain/schemas/shares';
 import type { PreviewFacts } from '../../../../domain/shareRules';
 import { sortByName } from '../../../../domain/sorting';
 import { matchAnyId, type Executor } from '../../platform/database';
-import { assets, versions, VERSION_THUMB_KEY } from '../assets/tables';
+import {
+  assets,
+  versions,
+  VERSION_THUMB_KEY,
+  VERSION_TITLE,
+} from '../assets/tables';
 import { media } from '../media/tables';
 import { shareAssets, shares, type ShareRow } from './tables';
 
@@ -26,7 +31,7 @@ export interface SharedVersionRow extends Omit<
 /** For a join of `assets`, `versions` and `media`. */
 export const ASSET_FACT_COLUMNS = {
   id: assets.id,
-  name: assets.name,
+  name: VERSION_TITLE,
   kind: media.kind,
   thumbKey: VERSION_THUMB_KEY,
   versionId: versions.id,

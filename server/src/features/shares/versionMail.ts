@@ -1,5 +1,6 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
+import { formatVersionTitle } from '../../../../domain/versionNames';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { defineJob } from '../../platform/jobs';
 import type { MailBlock } from '../../platform/mailLayout';
@@ -56,7 +57,7 @@ export function describeVersions(
 ): MailBlock {
   const lines = rows
     .slice(0, MAX_LISTED_VERSIONS)
-    .map(row => `v${row.number} of ${row.name}`);
+    .map(row => formatVersionTitle(row.name, row.number));
   if (rows.length > MAX_LISTED_VERSIONS) {
     lines.push(`and ${rows.length - MAX_LISTED_VERSIONS} more`);
   }

@@ -13,7 +13,12 @@ import {
 } from '../access/shareCoverage';
 import { matchLiveShares } from '../access/shareState';
 import type { UserViewer } from '../access/viewer';
-import { assets, versions, VERSION_THUMB_KEY } from '../assets/tables';
+import {
+  assets,
+  versions,
+  VERSION_THUMB_KEY,
+  VERSION_TITLE,
+} from '../assets/tables';
 import { media } from '../media/tables';
 import { listMailRecipients } from './mailRecipients';
 import { listManagedProjectIds } from './managedShares';
@@ -77,7 +82,7 @@ export async function readVersionOffer(
   const offeredVersions = await db
     .select({
       assetId: assets.id,
-      name: assets.name,
+      name: VERSION_TITLE,
       versionId: versions.id,
       versionNumber: versions.number,
       kind: media.kind,

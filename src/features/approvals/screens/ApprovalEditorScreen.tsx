@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/shallow';
 import { omitJoinedCaptionFiles } from '../../../../domain/captionFiles';
+import { chooseVersionTitle } from '../../../../domain/versionNames';
 import { findAssetList } from '../../../shared/navigation/assetLists';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useGoBack } from '../../../shared/navigation/useGoBack';
@@ -37,7 +38,12 @@ export function ApprovalEditorScreen({
   );
 
   const request = requestQuery.data;
-  const files = request?.versions ?? assets;
+  const files =
+    request?.versions ??
+    assets.map(({ name, versionName, versionNumber }) => ({
+      name: chooseVersionTitle(name, versionName),
+      versionNumber,
+    }));
   const [firstFile] = files;
   const subtitle =
     files.length > 1

@@ -27,7 +27,7 @@ const PHRASES = {
 const VERDICT_LINES = {
   approved: 'This version is approved.',
   rejected: 'Changes are requested on this version.',
-  waiting: 'This version is waiting for a decision.',
+  waiting: "This version isn't signed off yet.",
 };
 
 function describeTarget(notice: Notice) {
