@@ -149,7 +149,7 @@ export const waitingListSchema = z.object({
 });
 export type WaitingList = z.infer<typeof waitingListSchema>;
 
-export const approverCandidateSchema = z.object({
+const approverCandidateSchema = z.object({
   email: z.string(),
   name: z.string().nullable(),
   /** Null for someone outside the project. */
@@ -157,3 +157,10 @@ export const approverCandidateSchema = z.object({
   canDecide: z.boolean(),
 });
 export type ApproverCandidate = z.infer<typeof approverCandidateSchema>;
+
+export const candidateListSchema = z.object({
+  items: z.array(approverCandidateSchema),
+  /** Whether a live link of the project is watermarked. False for a viewer who may not share. */
+  hasWatermarkedLink: z.boolean(),
+});
+export type CandidateList = z.infer<typeof candidateListSchema>;

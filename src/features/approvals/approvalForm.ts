@@ -15,12 +15,11 @@ export type ApprovalFormControl = Control<
   ApprovalSettings
 >;
 
-const DEFAULT_VALUES: ApprovalSettings = {
+const DEFAULT_VALUES: Omit<ApprovalSettings, 'watermark'> = {
   approvers: [],
   rule: 'everyone',
   dueAt: null,
   message: '',
-  watermark: false,
 };
 
 export function getDeviceTimeZone(): string {
@@ -29,13 +28,14 @@ export function getDeviceTimeZone(): string {
 
 export function buildFormValues(
   request: ApprovalRequest | undefined,
+  hasWatermarkedLink = false,
 ): ApprovalSettings {
   return request
     ? {
         ...pick(request, ['rule', 'dueAt', 'message', 'watermark']),
         approvers: request.approvers.map(({ email }) => email),
       }
-    : DEFAULT_VALUES;
+    : { ...DEFAULT_VALUES, watermark: hasWatermarkedLink };
 }
 
 /** Holds only what the form changed, so that it keeps what someone else changed meanwhile. */

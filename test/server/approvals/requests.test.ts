@@ -9,8 +9,9 @@ import {
   readRequest,
   requestApproval,
 } from '../../support/approvalSteps';
+import { proveEmail } from '../../support/guestSteps';
 import { runQueuedJobs } from '../../support/runQueuedJobs';
-import { createShare } from '../../support/shareSteps';
+import { createShare, openNamedVisit } from '../../support/shareSteps';
 import { createEmail, seedAsset, updateProjectRow } from '../../support/studio';
 import { getMemberId, setStatus } from '../../support/teamSteps';
 import { seedVersion, uploadNamedFile } from '../../support/versions';
@@ -28,6 +29,20 @@ const cancelRequest = ({ id }) =>
   studio.admin.post(`/approval-requests/${id}/cancel`);
 const askAgain = ({ id }, actor = studio.admin) =>
   actor.post(`/approval-requests/${id}/ask-again`);
+
+test('a guest who confirmed an address is offered as an approver', async () => {
+  const email = createEmail();
+  const guest = await openNamedVisit(
+    server.anonymous,
+    await createShare(studio, [asset]),
+    'Rae Silva',
+  );
+  await proveEmail(server, guest, email);
+  const { items } = await studio.admin.get(
+    `/projects/${studio.project.id}/approver-candidates`,
+  );
+  expect(items).toContainEqual(expect.objectContaining({ email, role: null }));
+});
 
 describe('creating', () => {
   test('invites only the outside approvers to an invite-only share', async () => {

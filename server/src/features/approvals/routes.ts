@@ -1,15 +1,12 @@
 import { createRoute } from '@hono/zod-openapi';
 import {
   approvalRequestSchema,
-  approverCandidateSchema,
+  candidateListSchema,
   createApprovalSchema,
   updateApprovalSchema,
   waitingListSchema,
 } from '../../../../domain/schemas/approvals';
-import {
-  createListSchema,
-  idParamsSchema,
-} from '../../../../domain/schemas/common';
+import { idParamsSchema } from '../../../../domain/schemas/common';
 import {
   createRouter,
   describeBody,
@@ -126,14 +123,13 @@ approvalRoutes.openapi(
     method: 'get',
     path: '/projects/{id}/approver-candidates',
     summary:
-      "List the project's people and earlier invitees, with their addresses",
+      "List the project's people, invitees and confirmed guests, with their addresses",
     request: { params: idParamsSchema },
-    responses: describeReply(createListSchema(approverCandidateSchema)),
+    responses: describeReply(candidateListSchema),
   }),
   async context => {
     const { services, viewer } = context.var;
     const { id } = context.req.valid('param');
-    const items = await listCandidates(services, viewer, id);
-    return context.json({ items }, 200);
+    return context.json(await listCandidates(services, viewer, id), 200);
   },
 );

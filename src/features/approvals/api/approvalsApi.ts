@@ -1,18 +1,15 @@
 import { queryOptions } from '@tanstack/react-query';
 import {
   approvalRequestSchema,
-  approverCandidateSchema,
+  candidateListSchema,
   waitingListSchema,
   type ApprovalRequest,
   type ApprovalUpdate,
-  type ApproverCandidate,
+  type CandidateList,
   type NewApproval,
 } from '../../../../domain/schemas/approvals';
-import { createListSchema } from '../../../../domain/schemas/common';
 import type { ApiClient } from '../../../shared/api/apiClient';
 import { cacheKeys } from '../../../shared/api/cacheKeys';
-
-const candidateListSchema = createListSchema(approverCandidateSchema);
 
 export type RequestAction = 'cancel' | 'remind' | 'ask-again';
 
@@ -62,12 +59,12 @@ export function runRequestAction(
   );
 }
 
-export async function fetchCandidates(
+export function fetchCandidates(
   api: ApiClient,
   projectId: string,
-): Promise<ApproverCandidate[]> {
+): Promise<CandidateList> {
   const path = `/projects/${projectId}/approver-candidates`;
-  return (await api.request('GET', path, candidateListSchema)).items;
+  return api.request('GET', path, candidateListSchema);
 }
 
 /** Its key is under the Inbox's, which keeps it live. */

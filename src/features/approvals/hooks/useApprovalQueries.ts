@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 import type {
   ApprovalRequest,
-  ApproverCandidate,
+  CandidateList,
 } from '../../../../domain/schemas/approvals';
 import { cacheKeys } from '../../../shared/api/cacheKeys';
 import { useApi } from '../../../shared/api/viewerContext';
@@ -44,11 +44,13 @@ export function useApprovalRequest(
 
 export function useCandidates(
   projectId: string,
-): UseQueryResult<ApproverCandidate[]> {
+): UseQueryResult<CandidateList> {
   const api = useApi();
   return useQuery({
     queryKey: [...cacheKeys.approvals, 'candidates', projectId],
     queryFn: () => fetchCandidates(api, projectId),
+    // The form reads its defaults once, so it must not start from a stale reply.
+    gcTime: 0,
   });
 }
 

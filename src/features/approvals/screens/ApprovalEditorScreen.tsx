@@ -57,7 +57,8 @@ export function ApprovalEditorScreen({
         <ApprovalEditor
           request={request}
           assets={assets}
-          candidates={candidateQuery.data}
+          candidates={candidateQuery.data.items}
+          hasWatermarkedLink={candidateQuery.data.hasWatermarkedLink}
           canShare={canShare}
         />
       );

@@ -1,7 +1,12 @@
-import { openApp } from '../support/appSteps';
+import { openApp, openPlayer } from '../support/appSteps';
 import { exportFile } from '../support/fileSteps';
 import { server } from '../support/remoteServer';
-import { expectEventually, press } from '../support/screenSteps';
+import {
+  expectEventually,
+  expectState,
+  fillField,
+  press,
+} from '../support/screenSteps';
 import { studio } from '../support/setUpFlows';
 
 async function requestApproval() {
@@ -21,6 +26,16 @@ describe('approval requests', () => {
     await expectEventually(() => studio.admin.get(requestPath), {
       state: 'approved',
     });
+  });
+
+  test('a request starts watermarked if a link of the project is', async () => {
+    const asset = await server.seedAsset(studio);
+    await server.createShare(studio, [asset], { watermark: true });
+    await openPlayer(studio.admin, asset);
+    await press('More', 'Request approval', 'Add a person or an email address');
+    await fillField('Name or email address', 'rae@example.org');
+    await press('Done');
+    await expectState(/^Watermark/, 'checked');
   });
 
   test("the record reaches the system's share sheet as a PDF", async () => {

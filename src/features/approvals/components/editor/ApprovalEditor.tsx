@@ -42,6 +42,7 @@ interface Props {
   /** The assets of a new request. */
   assets: Asset[];
   candidates: ApproverCandidate[];
+  hasWatermarkedLink: boolean;
   canShare: boolean;
 }
 
@@ -49,6 +50,7 @@ export function ApprovalEditor({
   request,
   assets,
   candidates,
+  hasWatermarkedLink,
   canShare,
 }: Props): ReactNode {
   const { t } = useTranslation(['approvals', 'common']);
@@ -57,7 +59,9 @@ export function ApprovalEditor({
   const showToast = useShowToast();
   const storeRequest = useStoreRequest();
   const [newRequestId] = useState(() => createUuid());
-  const [initialValues] = useState(() => buildFormValues(request));
+  const [initialValues] = useState(() =>
+    buildFormValues(request, hasWatermarkedLink),
+  );
   const [isSaved, setIsSaved] = useState(false);
 
   const saveRequest = async (settings: ApprovalSettings): Promise<void> => {

@@ -27,7 +27,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** Picks from the project's people and earlier invitees, and takes typed or pasted addresses. */
+/** Picks from the project's people and those of its links, and takes typed or pasted addresses. */
 export function ApproverPicker({
   visible,
   candidates,

@@ -50,6 +50,7 @@ export function EarlierNoteRow({
   const showsFooter = isOpen || showsReplies;
   const details = compact([
     isOwnComment(actor, comment) ? t('earlier.you') : formatAuthorName(comment),
+    !showsFooter && comment.audience === 'team' && t('audience.team'),
     describeOutcome(comment, origin),
     !isOpen &&
       attachments.length > 0 &&
