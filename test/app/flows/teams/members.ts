@@ -114,7 +114,7 @@ describe('workspaces and projects', () => {
     await fillField('Project name', 'Alpine final');
     await press('Save', 'Archive project', 'Archive project');
     await expectText('Restore project');
-    await press('Back', 'Archived');
-    await expectText('Alpine final');
+    await press('Back', 'Archived', /^Alpine final/);
+    await expectText('Archived · 0 items');
   });
 });

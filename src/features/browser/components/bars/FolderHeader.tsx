@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Collection } from '../../../../../domain/schemas/collections';
@@ -28,7 +29,7 @@ export function FolderHeader({
   isLoading,
   onBack,
 }: Props): ReactNode {
-  const { t } = useTranslation(['browser', 'common']);
+  const { t } = useTranslation(['browser', 'common', 'projects']);
   const navigation = useNavigation();
   const openSheet = useBrowserState(state => state.openSheet);
   const { id: projectId } = project;
@@ -54,7 +55,10 @@ export function FolderHeader({
   return (
     <Header
       title={location.name}
-      subtitle={isLoading ? t('common:loading') : formatCount()}
+      subtitle={compact([
+        project.archived && t('projects:archived'),
+        isLoading ? t('common:loading') : formatCount(),
+      ]).join(' · ')}
       onBack={onBack}
       trailing={
         <>
