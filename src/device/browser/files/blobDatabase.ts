@@ -1,20 +1,39 @@
-import { once } from 'es-toolkit';
-import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import type { DBSchema } from 'idb';
+import { ReconnectingDatabase } from '../reconnectingDatabase';
+
+type StoredBlob = Blob | { bytes: ArrayBuffer; type: string };
 
 interface BlobDatabase extends DBSchema {
   /** By `LocalFile.id`. */
-  files: { key: string; value: Blob };
+  files: { key: string; value: StoredBlob };
   media: {
     key: [scope: string, key: string];
-    value: { key: string; blob: Blob };
+    value: { key: string; blob: StoredBlob };
   };
 }
 
-export const openBlobDatabase = once((): Promise<IDBPDatabase<BlobDatabase>> =>
-  openDB<BlobDatabase>('circletake-files', 1, {
-    upgrade: database => {
-      database.createObjectStore('files');
-      database.createObjectStore('media');
-    },
-  }),
+export const blobDatabase = new ReconnectingDatabase<BlobDatabase>(
+  'circletake-files',
+  ['files', 'media'],
 );
+
+/** A stored Blob is backed by the disk. WebKit's private sessions have none, and accept only its bytes. */
+export async function writeBlob(
+  blob: Blob,
+  putValue: (value: StoredBlob) => Promise<void>,
+): Promise<void> {
+  try {
+    await putValue(blob);
+  } catch (error) {
+    if (error instanceof DOMException && error.name === 'QuotaExceededError') {
+      throw error;
+    }
+    await putValue({ bytes: await blob.arrayBuffer(), type: blob.type });
+  }
+}
+
+export function restoreBlob(value: StoredBlob): Blob {
+  return value instanceof Blob
+    ? value
+    : new Blob([value.bytes], { type: value.type });
+}

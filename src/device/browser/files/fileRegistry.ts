@@ -1,7 +1,7 @@
 import { sha256 } from 'hash-wasm';
 import { v4 as createUuid } from 'uuid';
 import { DEFAULT_MIME, type LocalFile } from '../../../shared/device/files';
-import { openBlobDatabase } from './blobDatabase';
+import { blobDatabase, restoreBlob, writeBlob } from './blobDatabase';
 
 const DURABLE_PREFIX = 'durable/';
 
@@ -24,14 +24,18 @@ export async function registerDurableFile(file: File): Promise<LocalFile> {
   const id = DURABLE_PREFIX + createUuid();
   const mime = file.type || DEFAULT_MIME;
   const copy = new Blob([await file.arrayBuffer()], { type: mime });
-  await (await openBlobDatabase()).put('files', copy, id);
+  await writeBlob(copy, value =>
+    blobDatabase.runWrite('files', store => store.put(value, id)),
+  );
   return { id, name: file.name, sizeBytes: copy.size, mime };
 }
 
 async function findBlob({ id }: LocalFile): Promise<Blob | undefined> {
-  return id.startsWith(DURABLE_PREFIX)
-    ? (await openBlobDatabase()).get('files', id)
-    : pageBlobs.get(id);
+  if (!id.startsWith(DURABLE_PREFIX)) {
+    return pageBlobs.get(id);
+  }
+  const value = await blobDatabase.runRead('files', store => store.get(id));
+  return value && restoreBlob(value);
 }
 
 export async function getBlob(file: LocalFile): Promise<Blob> {
@@ -49,8 +53,8 @@ export async function hasFile(file: LocalFile): Promise<boolean> {
 export async function releaseFile({ id }: LocalFile): Promise<void> {
   pageBlobs.delete(id);
   if (id.startsWith(DURABLE_PREFIX)) {
-    await openBlobDatabase()
-      .then(database => database.delete('files', id))
+    await blobDatabase
+      .runWrite('files', store => store.delete(id))
       .catch(() => {});
   }
 }

@@ -1,15 +1,19 @@
 import type { MediaStore, StoredMedia } from '../../../shared/device/files';
-import { openBlobDatabase } from './blobDatabase';
+import { blobDatabase, restoreBlob, writeBlob } from './blobDatabase';
 import { getBlob } from './fileRegistry';
 
-/** A blob read from IndexedDB is backed by the disk, so its URL holds no memory. */
 async function readMedia(range: IDBKeyRange): Promise<StoredMedia[]> {
-  const entries = await (await openBlobDatabase()).getAll('media', range);
-  return entries.map(({ key, blob }) => ({
-    key,
-    uri: URL.createObjectURL(blob),
-    sizeBytes: blob.size,
-  }));
+  const entries = await blobDatabase.runRead('media', store =>
+    store.getAll(range),
+  );
+  return entries.map(entry => {
+    const blob = restoreBlob(entry.blob);
+    return {
+      key: entry.key,
+      uri: URL.createObjectURL(blob),
+      sizeBytes: blob.size,
+    };
+  });
 }
 
 export const mediaStore: MediaStore = {
@@ -17,8 +21,11 @@ export const mediaStore: MediaStore = {
     readMedia(IDBKeyRange.bound([scope, ''], [scope, '\uffff'])),
 
   storeMedia: async (scope, key, file) => {
-    const blob = await getBlob(file);
-    await (await openBlobDatabase()).put('media', { key, blob }, [scope, key]);
+    await writeBlob(await getBlob(file), blob =>
+      blobDatabase.runWrite('media', store =>
+        store.put({ key, blob }, [scope, key]),
+      ),
+    );
     const [media] = await readMedia(IDBKeyRange.only([scope, key]));
     if (!media) {
       throw new Error(`Media ${key} is missing after it was stored`);
@@ -27,7 +34,7 @@ export const mediaStore: MediaStore = {
   },
 
   deleteMedia: async (scope, { key, uri }) => {
-    await (await openBlobDatabase()).delete('media', [scope, key]);
+    await blobDatabase.runWrite('media', store => store.delete([scope, key]));
     URL.revokeObjectURL(uri);
   },
 };
