@@ -43,7 +43,7 @@ export class EditQueue {
     });
   }
 
-  /** Shows `edit` at once, and resolves when it is stored. Rejects, undoing it, if it cannot be. */
+  /** Shows `edit` at once, and resolves when it is stored, or else sent. Rejects, undoing it, if both fail. */
   async addEdit(
     edit: QueuedEdit,
     onOutcome?: (outcome: EditOutcome) => void,
@@ -159,8 +159,16 @@ export class EditQueue {
     try {
       await records.writeBatch(QUEUE_SCOPE, { put: [serializeEdit(edit)] });
     } catch (error) {
-      this.removeFromMemory([edit.id]);
-      throw error;
+      // Storage can be full, or in Safari lost until a reload. An accepted edit needs none.
+      await this.flushQueue();
+      const { queue, acceptedEditIds } = store.getState();
+      if (
+        queue.some(({ id }) => id === edit.id) &&
+        !acceptedEditIds.has(edit.id)
+      ) {
+        this.removeFromMemory([edit.id]);
+        throw error;
+      }
     }
   }
 
@@ -177,7 +185,9 @@ export class EditQueue {
     if (nextEdit && obsoleteEdits.includes(nextEdit)) {
       this.sender.uploader.abortUpload();
     }
-    await this.deleteEdits(obsoleteEdits);
+    if (obsoleteEdits.length > 0) {
+      await this.deleteEdits(obsoleteEdits);
+    }
   }
 
   private async deleteEdits(edits: QueuedEdit[]): Promise<void> {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { sendCommentEdit } from '../../../src/sync/commentEdits';
 import { selectAssetComments } from '../../../src/sync/selectors';
 import {
@@ -9,7 +9,11 @@ import {
 } from '../../support/comments';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createStudio, seedAsset } from '../../support/studio';
-import { queueComment, startTestDevice } from '../support/testDevice';
+import {
+  queueComment,
+  queueFieldEdit,
+  startTestDevice,
+} from '../support/testDevice';
 
 const CROP = { aspectRatio: 1, position: 0.25 };
 const EXPECTED_COMMENT = {
@@ -171,4 +175,44 @@ test('a queued pin has no number until the server gives it one', async () => {
   device.network.isOffline = false;
   await restartDevice();
   await expect.poll(getPinNumber).toBe(2);
+});
+
+describe('with storage that refuses every write', () => {
+  beforeEach(() => {
+    device.records.writeBatch = () => Promise.reject(new Error('Storage lost'));
+  });
+
+  test('a comment reaches the server, and leaves the queue', async () => {
+    await queueComment(device, asset, 'Warmer');
+    expect(await listComments(studio.admin, asset)).toMatchObject([
+      { text: 'Warmer' },
+    ]);
+    expect(listShownComments()).toMatchObject([{ text: 'Warmer' }]);
+    expect(device.getState().queue).toEqual([]);
+  });
+
+  test('an approval reaches the server', async () => {
+    await queueFieldEdit(device, asset, { status: 'approved' });
+    expect(await studio.admin.get(`/assets/${asset.id}`)).toMatchObject({
+      status: 'approved',
+    });
+  });
+
+  test('a deletion reaches the server', async () => {
+    const commentId = await queueComment(device, asset, 'Warmer');
+    await device.sync.enqueueEdit(asset.projectId, {
+      type: 'deleteComment',
+      assetId: asset.id,
+      commentId,
+    });
+    expect(await listComments(studio.admin, asset)).toEqual([]);
+  });
+
+  test('an offline comment is rejected and undone', async () => {
+    device.network.isOffline = true;
+    await expect(queueComment(device, asset, 'Warmer')).rejects.toThrow(
+      'Storage lost',
+    );
+    expect(listShownComments()).toEqual([]);
+  });
 });
