@@ -1,4 +1,4 @@
-import type { FileServices, UploadActivity } from '../../shared/device/files';
+import type { FileServices } from '../../shared/device/files';
 import { watchFileDrops } from './files/fileDrops';
 import { pickFiles, pickFolder } from './files/filePicker';
 import { getPreviewUri } from './files/filePreviews';
@@ -15,19 +15,9 @@ import {
   saveFile,
   sendFile,
 } from './files/fileTransfers';
+import { keepScreenAwake } from './files/keepScreenAwake';
 import { mediaStore } from './files/mediaStore';
-
-function confirmUnload(event: BeforeUnloadEvent): void {
-  event.preventDefault();
-}
-
-function setUploadActivity(activity: UploadActivity | null): void {
-  if (activity) {
-    addEventListener('beforeunload', confirmUnload);
-  } else {
-    removeEventListener('beforeunload', confirmUnload);
-  }
-}
+import { setUploadActivity } from './files/uploadActivity';
 
 export const fileServices: FileServices = {
   pickFiles,
@@ -47,4 +37,5 @@ export const fileServices: FileServices = {
   saveFile,
   mediaStore,
   setUploadActivity,
+  keepScreenAwake,
 };

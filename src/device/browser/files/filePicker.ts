@@ -9,6 +9,7 @@ import type {
 } from '../../../shared/device/files';
 import { isSystemName } from '../../../shared/device/folderTree';
 import { registerBlob, registerDurableFile } from './fileRegistry';
+import { keepScreenAwake } from './keepScreenAwake';
 
 const ACCEPTED_TYPES: Record<PickSource, string> = {
   library: 'image/*,video/*',
@@ -20,13 +21,18 @@ const ACCEPTED_TYPES: Record<PickSource, string> = {
 function openFileDialog(input: HTMLInputElement): Promise<File[]> {
   input.type = 'file';
   input.hidden = true;
+  // Safari grants a page's first wake lock only after a recent tap, which the upload may not have.
+  const releaseScreen = keepScreenAwake();
   return new Promise<File[]>(resolve => {
     input.addEventListener('change', () => resolve([...(input.files ?? [])]));
     input.addEventListener('cancel', () => resolve([]));
     // Safari sends no events to a detached input.
     document.body.append(input);
     input.click();
-  }).finally(() => input.remove());
+  }).finally(() => {
+    input.remove();
+    releaseScreen();
+  });
 }
 
 export async function pickFiles(
