@@ -15,6 +15,11 @@ html {
   -webkit-font-smoothing: antialiased;
 }
 
+/* Sheets have fixed positions, and must end above the keyboard as the body does. */
+body {
+  contain: layout;
+}
+
 #root {
   display: flex;
   flex-direction: column;

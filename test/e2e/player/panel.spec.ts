@@ -8,6 +8,20 @@ import { controlPlayer, getPlayerPath, uploadAsset } from './playerPage';
 
 const LANDSCAPE = { width: 844, height: 390 };
 
+/** Runs in the page. */
+function overrideVisualViewportHeight(height: number) {
+  Object.defineProperty(visualViewport, 'height', {
+    value: height,
+    configurable: true,
+  });
+  visualViewport.dispatchEvent(new Event('resize'));
+}
+
+async function getBottom(locator) {
+  const { y, height } = await locator.boundingBox();
+  return y + height;
+}
+
 test('the panel and the picture share the screen, with one video element', async ({
   studio,
   openApp,
@@ -98,6 +112,27 @@ test('the panel and the picture share the screen, with one video element', async
     await expect(page.getByRole('textbox')).toBeInViewport({ ratio: 1 });
     await expect.poll(getPictureHeight).toBeGreaterThan(150);
     await expect(player.picture).toBeInViewport({ ratio: 0.99 });
+  });
+
+  await test.step("so it does when Safari's keyboard shrinks only the visual viewport", async () => {
+    await page.setViewportSize(PHONE.viewport);
+    await expect(page.getByRole('tablist')).toBeVisible();
+    await page.evaluate(overrideVisualViewportHeight, 460);
+    await expect(page.getByRole('tablist')).toBeHidden();
+    await expect
+      .poll(() => getBottom(page.getByRole('textbox')))
+      .toBeLessThanOrEqual(460);
+    await expect.poll(getPictureHeight).toBeGreaterThan(150);
+    await expect(player.picture).toBeInViewport({ ratio: 0.99 });
+  });
+
+  await test.step("a sheet ends above Safari's keyboard", async () => {
+    await getButton('Attach').tap();
+    await expect
+      .poll(() => getBottom(getButton('Files')))
+      .toBeLessThanOrEqual(460);
+    await closeSheet(page);
+    await page.evaluate(() => delete visualViewport.height);
   });
 
   await test.step('on its side, a phone gives the picture the whole screen', async () => {
