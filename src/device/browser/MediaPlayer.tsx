@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import type { MediaPlayerProps } from '../../shared/device/playback';
+import { acquireVideoElement } from './videoElementPool';
 import { VideoElementSource } from './videoElementSource';
 
 const FILL_STYLE: CSSProperties = {
@@ -40,11 +41,20 @@ export function MediaPlayer({
   cover,
   onEvent,
 }: MediaPlayerProps): ReactNode {
+  const containerRef = useRef<HTMLDivElement>(null);
   const videoRef = useRef<HTMLVideoElement>(null);
   const lastFrameRef = useRef<HTMLCanvasElement>(null);
   const sourceRef = useRef<VideoElementSource>(null);
   const emitEvent = useEffectEvent(onEvent);
   const isCovered = Boolean(cover);
+
+  useLayoutEffect(() => {
+    const video = acquireVideoElement();
+    Object.assign(video.style, FILL_STYLE);
+    containerRef.current?.prepend(video);
+    videoRef.current = video;
+    return () => video.remove();
+  }, []);
 
   useLayoutEffect(() => {
     const video = videoRef.current;
@@ -71,13 +81,15 @@ export function MediaPlayer({
   useLayoutEffect(() => {
     if (videoRef.current) {
       videoRef.current.volume = volume;
+      videoRef.current.muted = muted;
     }
-  }, [volume]);
+  }, [volume, muted]);
 
   useImperativeHandle(
     ref,
     () => ({
       play: speed => sourceRef.current?.play(speed),
+      requestPlayPermission: () => sourceRef.current?.requestPlayPermission(),
       pause: () => sourceRef.current?.pause(),
       seek: targetMs => sourceRef.current?.seek(targetMs),
       readPositionMs: async () => (videoRef.current?.currentTime ?? 0) * 1000,
@@ -86,18 +98,10 @@ export function MediaPlayer({
   );
 
   return (
-    <>
-      <video
-        ref={videoRef}
-        muted={muted}
-        playsInline
-        disablePictureInPicture
-        preload="auto"
-        style={FILL_STYLE}
-      />
+    <div ref={containerRef} style={FILL_STYLE}>
       {cover}
       {/* The previous source's frame stays on screen during a change of resolution. */}
       <canvas ref={lastFrameRef} hidden={!isCovered} style={FILL_STYLE} />
-    </>
+    </div>
   );
 }

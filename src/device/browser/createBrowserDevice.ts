@@ -12,6 +12,7 @@ import { playbackServices } from './playback';
 import { sharingServices } from './sharing';
 import { sitePreferenceStorage, siteTokenStore } from './siteStorage';
 import { blockTouchScroll } from './touchScroll';
+import { fillVideoPoolOnGesture } from './videoElementPool';
 
 function watchNetwork(listener: (isConnected: boolean) => void): () => void {
   const subscription = new AbortController();
@@ -22,6 +23,7 @@ function watchNetwork(listener: (isConnected: boolean) => void): () => void {
 }
 
 export function createBrowserDevice(): Device {
+  fillVideoPoolOnGesture();
   return {
     ...commentServices,
     ...dateServices,

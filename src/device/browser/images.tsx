@@ -12,6 +12,7 @@ const IMAGE_STYLE: CSSProperties = {
   // Keeps the browser's image drag and long-press menu from taking over gestures.
   pointerEvents: 'none',
   userSelect: 'none',
+  WebkitUserSelect: 'none',
 };
 
 // A plain <img> paints a cached picture in its first frame; react-native-web's Image does not.

@@ -3,12 +3,20 @@ import type {
   MediaPlayerProps,
 } from '../../shared/device/playback';
 import { attachPlaylist } from './attachPlaylist';
+import { isPooledElement } from './videoElementPool';
 
 // `timeupdate` fires only about four times a second.
 const PROGRESS_INTERVAL_MS = 50;
 const REPAINT_DELAY_MS = 250;
 // Chromium skips a seek to the current time. Targets are mid-frame, so this stays on the frame.
 const REPAINT_OFFSET_SECONDS = 0.0001;
+
+function isWebKitGtk(): boolean {
+  return (
+    navigator.vendor.startsWith('Apple') &&
+    navigator.userAgent.includes('Linux')
+  );
+}
 
 /** The end of the buffered range that holds the playhead. */
 function getBufferedSeconds({
@@ -50,12 +58,20 @@ export class VideoElementSource {
     { uri, maxBufferMs }: Pick<MediaPlayerProps, 'uri' | 'maxBufferMs'>,
     private readonly emitEvent: (event: MediaEvent) => void,
   ) {
-    const listeners = {
-      loadedmetadata: () => {
+    // Native HLS has no buffer limit, so it is only for Safari on an iPhone, which lacks MediaSource.
+    this.usesMediaSource = uri.endsWith('.m3u8') && 'MediaSource' in window;
+    const { signal } = this.subscription;
+    video.addEventListener(
+      // WebKitGTK fails a MediaSource that seeks before its first frame is decoded.
+      this.usesMediaSource && isWebKitGtk() ? 'loadeddata' : 'loadedmetadata',
+      () => {
         // The first frame is yet to be painted, just ahead of the first seek's.
         this.lastPaintAtMs = Infinity;
         emitEvent({ type: 'loaded' });
       },
+      { signal },
+    );
+    const listeners = {
       loadeddata: () => emitEvent({ type: 'pictureReady' }),
       progress: () => this.emitProgress(),
       seeking: () =>
@@ -72,12 +88,9 @@ export class VideoElementSource {
       ended: () => emitEvent({ type: 'ended' }),
       error: () => emitEvent({ type: 'failed' }),
     };
-    const { signal } = this.subscription;
     for (const [eventName, listener] of Object.entries(listeners)) {
       video.addEventListener(eventName, listener, { signal });
     }
-    // Native HLS has no buffer limit, so it is only for Safari on an iPhone, which lacks MediaSource.
-    this.usesMediaSource = uri.endsWith('.m3u8') && 'MediaSource' in window;
     if (this.usesMediaSource) {
       const onFailure = (): void => {
         if (!signal.aborted) {
@@ -102,9 +115,19 @@ export class VideoElementSource {
     // The other rejections follow a `pause()` call or an `error` event.
     this.video.play().catch((error: DOMException) => {
       if (error.name === 'NotAllowedError') {
-        this.emitEvent({ type: 'systemRequest', shouldPlay: false });
+        this.emitEvent({ type: 'playRefused' });
       }
     });
+  }
+
+  /** For an element that predates the page's first gesture, as when a link opens the Player. */
+  requestPlayPermission(): void {
+    const { video } = this;
+    // `play()` would rewind an element that has ended.
+    if (video.paused && !video.ended && !isPooledElement(video)) {
+      video.play().catch(() => {});
+      video.pause();
+    }
   }
 
   pause(): void {

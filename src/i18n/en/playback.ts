@@ -2,6 +2,7 @@ export const playback = {
   play: 'Play',
   pause: 'Pause',
   replay: 'Replay',
+  playRefused: 'Your browser blocked playback. Press Play to start.',
   previousFrame: 'Previous frame',
   nextFrame: 'Next frame',
   skipBack: 'Back 10 seconds',

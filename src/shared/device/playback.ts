@@ -4,6 +4,8 @@ import type { View } from 'react-native';
 /** Commands reach the native player in the order of the calls. */
 export interface MediaHandle {
   play(speed: number): void;
+  /** Called inside the user's gesture, since `play` may follow only after a load or a seek. */
+  requestPlayPermission?(): void;
   pause(): void;
   seek(targetMs: number): void;
   /** May reject, or never settle. */
@@ -23,6 +25,8 @@ export type MediaEvent =
   | { type: 'systemRequest'; shouldPlay: boolean }
   /** The system's media controls have moved the playhead. */
   | { type: 'systemSeek'; positionMs: number }
+  /** The browser requires a user gesture for this `play`. */
+  | { type: 'playRefused' }
   | { type: 'failed' };
 
 export interface MediaPlayerProps {

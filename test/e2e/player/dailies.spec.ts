@@ -20,6 +20,25 @@ function recordTapBlockerWidth() {
   }).observe(document.body, { subtree: true, childList: true });
 }
 
+/** Runs in the page. As Safari does, it allows playback only of an element that a user gesture has loaded or played. */
+function requireGestureForEachElement() {
+  const { prototype } = HTMLMediaElement;
+  const { load, play } = prototype;
+  const recordGesture = video => {
+    video.hasGesture ||= window.event instanceof UIEvent;
+  };
+  prototype.load = function () {
+    recordGesture(this);
+    load.call(this);
+  };
+  prototype.play = function () {
+    recordGesture(this);
+    return this.hasGesture && !globalThis.refusesPlayback
+      ? play.call(this)
+      : Promise.reject(new DOMException('No user gesture', 'NotAllowedError'));
+  };
+}
+
 test('dailies play one after another', async ({ studio, openApp }) => {
   const takes = [];
   for (const { name } of buildTakes(3)) {
@@ -39,6 +58,7 @@ test('dailies play one after another', async ({ studio, openApp }) => {
     video.evaluate(element => {
       element.currentTime = element.duration - 1.5;
     });
+  await page.evaluate(requireGestureForEachElement);
   await player.toggleDisplaySwitch('Play automatically');
 
   await test.step('a tag that was added becomes a chip', async () => {
@@ -103,5 +123,14 @@ test('dailies play one after another', async ({ studio, openApp }) => {
     await expect(video).toHaveJSProperty('paused', true);
     await closeSheet(page);
     await expectPlaying('Take 3');
+  });
+
+  await test.step('a refusal to play asks for Play', async () => {
+    await page.evaluate(() => (globalThis.refusesPlayback = true));
+    await getButton(page, 'More').tap();
+    await getButton(page, 'Previous asset').tap();
+    await closeSheet(page);
+    await expect(page.getByText(/Press Play to start/)).toBeVisible();
+    await expect(getButton(page, 'Pause')).toBeHidden();
   });
 });

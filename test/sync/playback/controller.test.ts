@@ -336,3 +336,25 @@ test('rewinding ends when something else moves the playhead', async () => {
   await advanceTime(1000);
   expect(getState().positionMs).toBe(20_000);
 });
+
+describe('where playback needs a user gesture', () => {
+  test('Play requests permission at once, while the source still loads', async () => {
+    const { controller, detachPlayer } = await openClip('web', MINUTE_CLIP);
+    detachPlayer();
+    const { player } = attachPlayer(controller, 'web');
+    player.requestPlayPermission = vi.fn();
+    controller.play();
+    expect(player.speed).toBeNull();
+    expect(player.requestPlayPermission).toHaveBeenCalledOnce();
+  });
+
+  test('after a refusal, one press of Play starts the player at once', async () => {
+    const { controller, player } = await openClip('web', MINUTE_CLIP);
+    controller.play();
+    player.speed = null;
+    player.emitEvent({ type: 'playRefused' });
+    await advanceTime();
+    controller.togglePlayback();
+    expect(player.speed).toBe(1);
+  });
+});

@@ -416,3 +416,12 @@ test('"Play changes" skips both from a change that ends at a cut', async () => {
   await advanceTime(8000);
   expect([older.player.speed, getShownFrames()]).toEqual([null, [249, 171]]);
 });
+
+test('"Play changes" requests permission for both players before their seeks end', async () => {
+  const { older, newer } = await openLinkedPlayers('web');
+  older.player.requestPlayPermission = vi.fn();
+  newer.player.requestPlayPermission = vi.fn();
+  playChanges(newer.controller, [{ startMs: 2000, endMs: 3000 }], vi.fn());
+  expect(older.player.requestPlayPermission).toHaveBeenCalled();
+  expect(newer.player.requestPlayPermission).toHaveBeenCalled();
+});

@@ -230,6 +230,8 @@ export class PlaybackController {
       if (event.shouldPlay !== this.state.isPlaying) {
         this.togglePlayback();
       }
+    } else if (event.type === 'playRefused') {
+      this.pause();
     } else if (event.type === 'systemSeek') {
       this.seekToTime(event.positionMs);
     } else if (!wasSeeking && this.state.scrubLevel === null) {
@@ -295,8 +297,12 @@ export class PlaybackController {
   }
 
   private updateIntent(change: Partial<PlaybackState>): void {
+    const startsPlayback = change.isPlaying && !this.state.isPlaying;
     this.store.setState(change);
     this.sendSpeed();
+    if (startsPlayback) {
+      this.session?.driver.requestPlayPermission();
+    }
     this.session?.publishStatus();
   }
 

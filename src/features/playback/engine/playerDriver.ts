@@ -53,6 +53,10 @@ export class PlayerDriver {
     this.sendPendingSeek();
   }
 
+  requestPlayPermission(): void {
+    this.handle.requestPlayPermission?.();
+  }
+
   /** Null pauses. */
   requestSpeed(speed: number | null): void {
     this.requestedSpeed = speed;

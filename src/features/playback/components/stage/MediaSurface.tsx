@@ -1,9 +1,14 @@
 import { compact } from 'es-toolkit';
 import { useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useDevice } from '../../../../shared/device/device';
-import type { MediaHandle } from '../../../../shared/device/playback';
+import type {
+  MediaEvent,
+  MediaHandle,
+} from '../../../../shared/device/playback';
 import { usePreference } from '../../../../shared/preferences/preferenceStore';
+import { useShowToast } from '../../../../shared/ui/Toast';
 import { SourcePreload } from '../../engine/sourcePreload';
 import { useBandwidthProbe } from '../../hooks/useBandwidthProbe';
 import type { Playback } from '../../hooks/usePlayback';
@@ -36,6 +41,8 @@ function BoundPlayer({
   onTargetReached,
 }: BoundPlayerProps): ReactNode {
   const { MediaPlayer } = useDevice();
+  const { t } = useTranslation('playback');
+  const showToast = useShowToast();
   const [isMuted] = usePreference(MUTE_PREFERENCE);
   const [volumePercent] = usePreference(VOLUME_PREFERENCE);
   const handleRef = useRef<MediaHandle>(null);
@@ -67,6 +74,13 @@ function BoundPlayer({
     };
   }, [controller, sourceKey, uri, isStream, isPreloaded, isActive]);
 
+  const handleEvent = (event: MediaEvent): void => {
+    if (event.type === 'playRefused') {
+      showToast({ message: t('playRefused') });
+    }
+    (preloadRef.current ?? controller).handleEvent(event);
+  };
+
   return (
     <MediaPlayer
       ref={handleRef}
@@ -76,7 +90,7 @@ function BoundPlayer({
       volume={volumePercent / 100}
       skipsAudioFocus={skipsAudioFocus}
       cover={isReady || isPreloaded ? null : cover}
-      onEvent={event => (preloadRef.current ?? controller).handleEvent(event)}
+      onEvent={handleEvent}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { useLayoutEffect, type ReactNode } from 'react';
-import { PixelRatio } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useCanPrefetch } from '../../hooks/useCanPrefetch';
 import { MIN_SCALE } from '../../zoomGeometry';
@@ -88,6 +88,10 @@ export function VideoPage({
   rebuildAction,
 }: MediaPageProps): ReactNode {
   const canPrefetch = useCanPrefetch(playback);
+  const showsVideo = useStore(
+    playback.controller.store,
+    state => isCurrent && state.isSourceReady,
+  );
   return (
     <>
       <PictureFrame
@@ -96,7 +100,10 @@ export function VideoPage({
         isCurrent={isCurrent}
         overlay={overlay}
       >
-        <Poster version={version} canPrefetch={canPrefetch} />
+        {/* Under a video it would show along the edges. It stays mounted for the next swipe. */}
+        <View style={[StyleSheet.absoluteFill, showsVideo && styles.hidden]}>
+          <Poster version={version} canPrefetch={canPrefetch} />
+        </View>
         {isCurrent && (
           <CurrentVideo
             version={version}
@@ -116,3 +123,7 @@ export function VideoPage({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
+});
