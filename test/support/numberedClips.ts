@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { range, sum } from 'es-toolkit';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { generateMedia } from './mediaFixtures';
 import { getPointIn } from './touch';
 
@@ -43,7 +43,12 @@ export async function readFrameNumber(picture: Locator): Promise<number> {
   const screenshot = await picture.page().screenshot({
     clip: { ...leftEdge, width: rightEdge.x - leftEdge.x, height: 1 },
   });
-  const { data, info } = await sharp(screenshot)
+  return decodeFrameNumber(sharp(screenshot));
+}
+
+/** `pixelRow` spans the picture's width. */
+export async function decodeFrameNumber(pixelRow: Sharp): Promise<number> {
+  const { data, info } = await pixelRow
     .greyscale()
     .raw()
     .toBuffer({ resolveWithObject: true });
