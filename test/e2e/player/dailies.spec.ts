@@ -8,6 +8,7 @@ import {
 } from '../support/browserSteps';
 import { expect, test } from '../support/fixtures';
 import { seedLongClip } from '../support/sharedMedia';
+import { recordToasts } from '../support/transientTexts';
 import { controlPlayer, getPlayerPath } from './playerPage';
 
 /** Runs in the page. The blocker is too short-lived for a locator. */
@@ -127,10 +128,12 @@ test('dailies play one after another', async ({ studio, openApp }) => {
 
   await test.step('a refusal to play asks for Play', async () => {
     await page.evaluate(() => (globalThis.refusesPlayback = true));
-    await getButton(page, 'More').tap();
-    await getButton(page, 'Previous asset').tap();
-    await closeSheet(page);
-    await expect(page.getByText(/Press Play to start/)).toBeVisible();
+    await getButton(page, 'Pause').tap();
+    const listToasts = await recordToasts(page);
+    await getButton(page, 'Play').tap();
+    await expect
+      .poll(listToasts)
+      .toContain('Your browser blocked playback. Press Play to start.');
     await expect(getButton(page, 'Pause')).toBeHidden();
   });
 });

@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { afterEach, expect, test, vi } from 'vitest';
 import { VideoElementSource } from '../../../src/device/browser/videoElementSource';
 
@@ -11,7 +12,8 @@ test.each([
   async (_name, expectedEvent, userAgent) => {
     vi.stubGlobal('window', { MediaSource: class {} });
     vi.stubGlobal('navigator', { vendor: 'Apple Computer, Inc.', userAgent });
-    const video = Object.assign(new EventTarget(), {
+    const video = Object.assign(new EventEmitter(), {
+      addEventListener: EventEmitter.prototype.on,
       removeAttribute: vi.fn(),
       load: vi.fn(),
     });
@@ -22,7 +24,7 @@ test.each([
       ({ type }) => eventTypes.push(type),
     );
     const loadingEvent = ['loadedmetadata', 'loadeddata'].find(name => {
-      video.dispatchEvent(new Event(name));
+      video.emit(name);
       return eventTypes.includes('loaded');
     });
     source.close();
