@@ -1,8 +1,7 @@
 import { writeFile } from 'node:fs/promises';
-import { test as baseTest, expect } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { withTimeout } from 'es-toolkit';
-import { createStudio } from '../support/studio';
-import { startTestServer } from '../support/testServer';
+import { createServerTest } from '../e2e/support/serverFixtures';
 import { runWithDriver, TEARDOWN_TIMEOUT_MS } from './drivers';
 import { controlPage } from './enginePage';
 import { PAGES_DIRECTORY } from './preparePages';
@@ -10,19 +9,8 @@ import { PAGES_DIRECTORY } from './preparePages';
 // Firefox's minimum width.
 const WINDOW_SIZE = { width: 500, height: 900 };
 
-export const test = baseTest.extend({
+export const test = createServerTest(PAGES_DIRECTORY).extend({
   engineName: ['WebKit', { option: true }],
-
-  server: [
-    async ({}, provide) => {
-      const server = await startTestServer({ pagesDirectory: PAGES_DIRECTORY });
-      await provide(server);
-      await server.stop();
-    },
-    { scope: 'worker' },
-  ],
-
-  studio: async ({ server }, provide) => provide(await createStudio(server)),
 
   guest: ({ engineName }, provide, testInfo) =>
     runWithDriver(engineName, async driver => {

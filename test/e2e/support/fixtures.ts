@@ -1,14 +1,13 @@
 import {
-  test as baseTest,
   expect,
   type BrowserContext,
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
 import { PHONE, storeSession } from '../../support/chromium';
-import { createStudio, type Studio, type TestUser } from '../../support/studio';
-import { startTestServer, type TestServer } from '../../support/testServer';
+import type { TestUser } from '../../support/studio';
 import { PAGES_DIRECTORY } from './buildPages';
+import { createServerTest } from './serverFixtures';
 
 /** Opens `path` in a new touch-enabled, phone-sized browser profile, signed in as `user` if given. */
 export type OpenApp = (
@@ -20,21 +19,9 @@ export type OpenApp = (
 // Chromium itself logs these for refusals and for a cut network, which tests cause on purpose.
 const NETWORK_MESSAGE = /^(Failed to load resource|WebSocket connection to)/;
 
-export const test = baseTest.extend<
-  { studio: Studio; openApp: OpenApp },
-  { server: TestServer }
->({
-  server: [
-    async ({}, provide) => {
-      const server = await startTestServer({ pagesDirectory: PAGES_DIRECTORY });
-      await provide(server);
-      await server.stop();
-    },
-    { scope: 'worker' },
-  ],
-
-  studio: async ({ server }, provide) => provide(await createStudio(server)),
-
+export const test = createServerTest(PAGES_DIRECTORY).extend<{
+  openApp: OpenApp;
+}>({
   openApp: async ({ browser, server }, provide) => {
     const contexts: BrowserContext[] = [];
     const pageErrors: string[] = [];
