@@ -1,7 +1,8 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEndReached } from '../hooks/useEndReached';
 import { Button } from './Button';
 import { LoadFailure } from './LoadFailure';
 import { Spinner } from './Skeleton';
@@ -41,15 +42,7 @@ export function PagedList<Item>({
     fetchNextPage,
     refetch,
   } = query;
-  // The list reports its end once, and a refetch may then be running, or cancel the page's request.
-  const [reachedLength, setReachedLength] = useState<number | null>(null);
-  const needsNextPage =
-    reachedLength === data?.length && hasNextPage && !isFetching && !error;
-  useEffect(() => {
-    if (needsNextPage) {
-      fetchNextPage();
-    }
-  }, [needsNextPage, fetchNextPage]);
+  const handleEndReached = useEndReached(query, data?.length);
 
   if (!data) {
     return error ? (
@@ -76,7 +69,7 @@ export function PagedList<Item>({
       {...listProps}
       data={data}
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() => setReachedLength(data.length)}
+      onEndReached={handleEndReached}
       ListFooterComponent={hasNextPage ? nextPageControl : footer}
     />
   );

@@ -1,4 +1,8 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import {
+  hashKey,
+  keepPreviousData,
+  useInfiniteQuery,
+} from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
 import type {
   SearchFilter,
@@ -7,6 +11,7 @@ import type {
 import { cacheKeys } from '../../../shared/api/cacheKeys';
 import { useApi, useIsOnline } from '../../../shared/api/viewerContext';
 import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
+import { useEndReached } from '../../../shared/hooks/useEndReached';
 import { useLiveInvalidation } from '../../../sync/useLiveInvalidation';
 import { fetchSearchPage } from '../api/search';
 import { searchCachedItems } from '../searchCachedItems';
@@ -52,6 +57,10 @@ export function useSearch(filter: SearchFilter, isVisible: boolean): Search {
     placeholderData: keepPreviousData,
     enabled: isVisible && isOnline,
   });
+  const loadMore = useEndReached(
+    { hasNextPage: isOnline && hasNextPage, isFetching, error, fetchNextPage },
+    hashKey([filter, isPlaceholderData, data?.pages.length]),
+  );
 
   const isSlow = useDebouncedValue(isFetching, SLOW_REPLY_MS) && isFetching;
   const items = uniqBy(
@@ -69,11 +78,7 @@ export function useSearch(filter: SearchFilter, isVisible: boolean): Search {
     isTruncated:
       isOnline && !hasNextPage && (data?.pages[0]?.isTruncated ?? false),
     isLoadingMore: isOnline && (isFetchingNextPage || isSlow),
-    loadMore: () => {
-      if (isOnline && hasNextPage && !isFetching) {
-        fetchNextPage();
-      }
-    },
+    loadMore,
     retry: () => refetch(),
   };
 }
