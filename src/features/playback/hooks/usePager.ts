@@ -8,7 +8,10 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-const PAGE_TRANSITION = { duration: 220, easing: Easing.out(Easing.exp) };
+const SLIDE_EASING = Easing.out(Easing.exp);
+/** Points per millisecond. A page shorter than a phone's width takes less time, and so is no slower. */
+const MIN_SLIDE_SPEED = 1.85;
+const MAX_SLIDE_MS = 220;
 /** A swipe pages once its distance, plus this much of its velocity, passes the threshold. */
 const PROJECTION_SECONDS = 0.15;
 const MAX_PAGING_THRESHOLD = 110;
@@ -95,7 +98,10 @@ export function usePager({
       targetIndex.set(neighborIndex);
       hasUnreportedSwipe.set(true);
     }
-    position.set(withTiming(targetIndex.get(), PAGE_TRANSITION));
+    const duration = Math.min(pageLength / MIN_SLIDE_SPEED, MAX_SLIDE_MS);
+    position.set(
+      withTiming(targetIndex.get(), { duration, easing: SLIDE_EASING }),
+    );
   };
 
   return { position, dragPages, releasePages };
