@@ -57,7 +57,11 @@ export async function pickFiles(
   );
 }
 
-/** The input omits empty folders. `showDirectoryPicker` has them, but Chromium's silently omits files with some characters. */
+/**
+ * The input omits empty folders, and its `webkitEntries` is filled only by a drop.
+ * `showDirectoryPicker` has them, but Chromium silently omits each file or folder whose name Windows
+ * would refuse, on any system: "Why?.mov", "16:9 master.mov" or "AUX.wav".
+ */
 export async function pickFolder(): Promise<PickResult> {
   const input = document.createElement('input');
   input.webkitdirectory = true;
