@@ -29,18 +29,17 @@ export function resolveItemSet(
   folderPaths: FolderPaths,
   ids: readonly string[],
 ): ItemSet {
-  return {
-    folders: ids
-      .map(id => folders.get(id))
-      .filter((folder): folder is Folder =>
-        folderPaths.has(folder?.parentId ?? ''),
-      ),
-    assets: ids
-      .map(id => assets.get(id))
-      .filter((asset): asset is Asset =>
-        folderPaths.has(asset?.folderId ?? ''),
-      ),
-  };
+  const items: ItemSet = { folders: [], assets: [] };
+  ids.forEach(id => {
+    const asset = assets.get(id);
+    const folder = asset ? undefined : folders.get(id);
+    if (asset && folderPaths.has(asset.folderId)) {
+      items.assets.push(asset);
+    } else if (folder && folderPaths.has(folder.parentId ?? '')) {
+      items.folders.push(folder);
+    }
+  });
+  return items;
 }
 
 export function useItemSet(
@@ -50,6 +49,10 @@ export function useItemSet(
   const folders = useFolders(projectId);
   const assets = useSyncState(state => selectAssets(state, projectId));
   return resolveItemSet({ folders, assets }, useFolderPaths(), ids);
+}
+
+export function countItems({ folders, assets }: ItemSet): number {
+  return folders.length + assets.length;
 }
 
 export function listItemRefs({ folders, assets }: ItemSet): ItemRef[] {

@@ -217,7 +217,9 @@ export function FolderView({
           />
         </SheetSlot>
         <ItemSheets folder={folder} actions={actions} />
-        <SelectionMenu projectId={projectId} actions={actions} />
+        <SheetSlot names={['selectionMenu']}>
+          <SelectionMenu projectId={projectId} actions={actions} />
+        </SheetSlot>
         <VersionSheets folder={folder} />
       </LazySheets>
       {actions.sheets}

@@ -7,6 +7,7 @@ import {
 } from '../../../../domain/limits';
 import { isTeamRole } from '../../../../domain/permissions';
 import type { Asset } from '../../../../domain/schemas/assets';
+import type { ItemRef } from '../../../../domain/schemas/items';
 import { TOO_MANY_STACKED_MESSAGE } from '../../../../domain/schemas/stacks';
 import { sortByName } from '../../../../domain/sorting';
 import { storeAssetList } from '../../../shared/navigation/assetLists';
@@ -24,7 +25,12 @@ import { useKeepOffline } from '../../transfers/hooks/useKeepOffline';
 import { useRemovableVersions } from '../../versions/hooks/useRemovableVersions';
 import { listIds } from '../arrangement';
 import { useBrowserState } from '../browserStore';
-import { listAssetsWithin, listItemRefs, type ItemSet } from '../itemSets';
+import {
+  countItems,
+  listAssetsWithin,
+  listItemRefs,
+  type ItemSet,
+} from '../itemSets';
 
 const COMMAND_ICONS = {
   rename: 'edit-outline',
@@ -88,17 +94,22 @@ export function useItemCommands(
   const openSheet = useBrowserState(state => state.openSheet);
   const finishBulkAction = useBrowserState(state => state.finishBulkAction);
 
-  const { assets } = items;
-  const itemRefs = listItemRefs(items);
+  const { folders, assets } = items;
+  const itemCount = countItems(items);
+  // Listed only when a command runs, since a selection can hold every asset of a project.
+  const listRefs = (): ItemRef[] => listItemRefs(items);
   const canOrganize = permissions.includes('organize');
+  const canDeleteAny =
+    folders.some(({ id }) => actions.canDelete({ type: 'folder', id })) ||
+    assets.some(({ id }) => actions.canDelete({ type: 'asset', id }));
   const removableVersions = useRemovableVersions(assets[0]);
 
   const defineBulkCommand = (run: ItemActions['moveItems']): CommandRule => ({
     isOffered: canOrganize,
     onSelect: async () => {
-      const result = await run(itemRefs);
+      const result = await run(listRefs());
       if (result) {
-        finishBulkAction(listIds(itemRefs), result.failedIds);
+        finishBulkAction(listIds(listRefs()), result.failedIds);
       }
     },
   });
@@ -121,7 +132,7 @@ export function useItemCommands(
       isMet: isCurrent,
       message: waitMessage,
     };
-    if (items.folders.length > 0 && !(await actions.waitForLoad(requirement))) {
+    if (folders.length > 0 && !(await actions.waitForLoad(requirement))) {
       return;
     }
     const nestedAssets = listAssetsWithin(
@@ -144,13 +155,13 @@ export function useItemCommands(
       showToast({ message: t(`commands.tooMany.${screen}`, { limit }) });
     } else {
       const assetListId = storeAssetList(listIds(nestedAssets));
-      const folderId = itemRefs.length === 1 && items.folders[0]?.id;
+      const folderId = itemCount === 1 && folders[0]?.id;
       navigation.navigate(screen, {
         projectId,
         assetListId,
         ...(screen === 'ShareEditor' && folderId && { folderId }),
       });
-      finishBulkAction(listIds(itemRefs), []);
+      finishBulkAction(listIds(listRefs()), []);
     }
   };
   const defineEditorCommand = (
@@ -167,14 +178,14 @@ export function useItemCommands(
   const rebuildPreviews = async (nestedAssets: Asset[]): Promise<void> => {
     const result = await actions.rebuildPreviews(nestedAssets);
     if (result) {
-      finishBulkAction(listIds(itemRefs), result.failedIds);
+      finishBulkAction(listIds(listRefs()), result.failedIds);
     }
   };
 
   const stackAssets = (): void => {
     if (assets.length > MAX_STACKED_ASSETS) {
       showToast({ message: TOO_MANY_STACKED_MESSAGE });
-    } else if (itemRefs.every(item => actions.canDelete(item))) {
+    } else if (listRefs().every(item => actions.canDelete(item))) {
       openSheet('stack', listIds(assets));
     } else {
       showToast({ message: t('commands.cannotStack') });
@@ -184,7 +195,10 @@ export function useItemCommands(
   const rules: Record<CommandName, CommandRule> = {
     rename: {
       isOffered: canOrganize,
-      onSelect: () => itemRefs[0] && actions.renameItem(itemRefs[0]),
+      onSelect: () => {
+        const [item] = listRefs();
+        return item && actions.renameItem(item);
+      },
     },
     renameAll: defineBulkCommand(actions.renameItems),
     move: defineBulkCommand(actions.moveItems),
@@ -208,7 +222,7 @@ export function useItemCommands(
     },
     export: {
       isOffered: permissions.includes('downloadOriginal'),
-      onSelect: () => actions.exportItems(itemRefs),
+      onSelect: () => actions.exportItems(listRefs()),
     },
     newVersion: {
       isOffered: permissions.includes('upload'),
@@ -216,27 +230,27 @@ export function useItemCommands(
       onSelect: () => openSheet('newVersion', listIds(assets)),
     },
     stack: {
-      isOffered: canOrganize && assets.length > 1 && items.folders.length === 0,
+      isOffered: canOrganize && assets.length > 1 && folders.length === 0,
       onSelect: stackAssets,
     },
     unstack: {
-      isOffered: itemRefs.length === 1 && removableVersions.length > 0,
+      isOffered: itemCount === 1 && removableVersions.length > 0,
       onSelect: () => openSheet('unstack', listIds(assets)),
     },
     exportNotes: {
       isOffered: true,
-      onSelect: () => openSheet('notes', listIds(itemRefs)),
+      onSelect: () => openSheet('notes', listIds(listRefs())),
     },
     exportList: {
       isOffered: true,
-      onSelect: () => actions.exportList(itemRefs),
+      onSelect: () => actions.exportList(listRefs()),
     },
     rebuild: {
       isOffered: permissions.includes('upload'),
       onSelect: () =>
         runOnNestedAssets(rebuildPreviews, t('commands.waitToRebuild')),
     },
-    delete: itemRefs.some(item => actions.canDelete(item))
+    delete: canDeleteAny
       ? defineBulkCommand(actions.deleteItems)
       : {
           isOffered: canOrganize,
@@ -251,7 +265,7 @@ export function useItemCommands(
       label: t(`commands.${name}`),
       icon: COMMAND_ICONS[name],
       color: name === 'delete' ? 'rejected' : undefined,
-      disabled: itemRefs.length === 0 || rules[name].disabled,
+      disabled: itemCount === 0 || rules[name].disabled,
       onSelect: rules[name].onSelect,
     }));
 }

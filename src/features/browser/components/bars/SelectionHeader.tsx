@@ -4,6 +4,7 @@ import { Button } from '../../../../shared/ui/Button';
 import { Header } from '../../../../shared/ui/Header';
 import { useBrowserState } from '../../browserStore';
 import { FilterMatchesContext, listMatchingIds } from '../../filterMatches';
+import { countItems } from '../../itemSets';
 import { useSelection } from '../SelectionProvider';
 
 export function SelectionHeader(): ReactNode {
@@ -12,10 +13,9 @@ export function SelectionHeader(): ReactNode {
   const endSelection = useBrowserState(state => state.endSelection);
   const { items, shownIds, isAllSelected, canSelectAll } = useSelection();
   const matches = useContext(FilterMatchesContext);
-  const { folders, assets } = items;
   return (
     <Header
-      title={t('selection.count', { count: folders.length + assets.length })}
+      title={t('selection.count', { count: countItems(items) })}
       subtitle={canSelectAll ? undefined : t('common:loadGuard.loading')}
       leading={
         <Button

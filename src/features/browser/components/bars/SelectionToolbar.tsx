@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { Asset } from '../../../../../domain/schemas/assets';
 import { formatBytes } from '../../../../shared/format';
 import { Chip } from '../../../../shared/ui/Chip';
 import { MenuSheet } from '../../../../shared/ui/MenuSheet';
@@ -11,7 +12,7 @@ import type { ItemActions } from '../../../folders/hooks/useItemActions';
 import { countIconOnlyChips } from '../../chipLayout';
 import { useFolderBarLayout } from '../../hooks/useFolderBarLayout';
 import { useItemCommands, type CommandName } from '../../hooks/useItemCommands';
-import { listAssetsWithin } from '../../itemSets';
+import { countItems, listAssetsWithin, type ItemSet } from '../../itemSets';
 import { useSelection } from '../SelectionProvider';
 
 export const TOOLBAR_COMMANDS: CommandName[] = [
@@ -36,13 +37,23 @@ interface Props {
   actions: ItemActions;
 }
 
+function sumBytes(assets: Asset[]): number {
+  return sumBy(assets, asset => asset.sizeBytes);
+}
+
+function useTotalBytes({ folders, assets }: ItemSet): number {
+  // A selector runs on each change of the store, so it sums only the contents of `folders`.
+  const nestedBytes = useSyncState(state =>
+    sumBytes(listAssetsWithin(state, { folders, assets: [] })),
+  );
+  return nestedBytes + sumBytes(assets);
+}
+
 export function SelectionToolbar({ projectId, actions }: Props): ReactNode {
   const { t } = useTranslation(['browser', 'common']);
   const { items } = useSelection();
   const commands = useItemCommands(projectId, TOOLBAR_COMMANDS, items, actions);
-  const sizeBytes = useSyncState(state =>
-    sumBy(listAssetsWithin(state, items), asset => asset.sizeBytes),
-  );
+  const sizeBytes = useTotalBytes(items);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const menuChip = {
     name: 'more',
@@ -81,9 +92,7 @@ export function SelectionToolbar({ projectId, actions }: Props): ReactNode {
       ))}
       <MenuSheet
         visible={isMenuOpen}
-        title={t('selection.count', {
-          count: items.folders.length + items.assets.length,
-        })}
+        title={t('selection.count', { count: countItems(items) })}
         items={commands.slice(MAX_CHIP_COUNT - 1)}
         onClose={() => setIsMenuOpen(false)}
       />

@@ -5,6 +5,7 @@ import { MenuSheet } from '../../../../shared/ui/MenuSheet';
 import type { ItemActions } from '../../../folders/hooks/useItemActions';
 import { useSheetProps } from '../../browserStore';
 import { useItemCommands } from '../../hooks/useItemCommands';
+import { countItems } from '../../itemSets';
 import { BULK_BAR_COMMANDS } from '../bars/BulkBar';
 import { TOOLBAR_COMMANDS } from '../bars/SelectionToolbar';
 import { useSelection } from '../SelectionProvider';
@@ -30,9 +31,7 @@ export function SelectionMenu({ projectId, actions }: Props): ReactNode {
   return (
     <MenuSheet
       {...sheetProps}
-      title={t('selection.count', {
-        count: items.folders.length + items.assets.length,
-      })}
+      title={t('selection.count', { count: countItems(items) })}
       items={sortBy(menuItems, ['startsGroup'])}
     />
   );
