@@ -19,6 +19,8 @@ export const BUILT_IN_TILE_FIELDS = [
 ] as const;
 
 export type ViewPrefs = Collection['view'];
+/** How tiles look, apart from their order. */
+export type TileView = Omit<ViewPrefs, 'sortField' | 'sortDir' | 'groupBy'>;
 
 export const DEFAULT_VIEW: ViewPrefs = viewSchema.parse({});
 

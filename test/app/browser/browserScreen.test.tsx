@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { BackHandler, Modal, Platform, RefreshControl } from 'react-native';
 import { renderBrowser } from './renderBrowser';
 
@@ -14,6 +15,23 @@ test('pulling the list fetches new assets', async () => {
     await screen.findByRole('button', { name: 'Take 2' }),
   ).toBeOnTheScreen();
   expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
+});
+
+test('rows below the viewport are drawn once the Filter sheet closes', async () => {
+  await renderBrowser(range(1, 37).map(number => `Take ${number}`));
+  const countTiles = () =>
+    screen.getAllByTestId('asset-tile', { includeHiddenElements: true }).length;
+  await waitFor(() => expect(countTiles()).toBe(36));
+
+  fireEvent.press(screen.getByText('Filter'));
+  fireEvent.changeText(
+    await screen.findByLabelText('Words in the name'),
+    'Take',
+  );
+  await waitFor(() => expect(countTiles()).toBeLessThan(36));
+
+  fireEvent.press(screen.getByText(/^Show 36/));
+  await waitFor(() => expect(countTiles()).toBe(36));
 });
 
 test("Android's Back closes a sheet, then leaves multi-select, then goes up", async () => {

@@ -15,7 +15,7 @@ import {
   selectItems,
   type LocatedItem,
 } from '../../folders/itemRecords';
-import { listIds, listShownIds, type Arrangement } from '../arrangement';
+import { listIds, listShownIds } from '../arrangement';
 import { useBrowserStore } from '../browserStore';
 import { startEdgeScrolling } from '../edgeScrolling';
 import { listItemRefs, resolveItemSet } from '../itemSets';
@@ -40,14 +40,13 @@ interface Drag {
 
 interface Options {
   isEnabled: boolean;
-  arrangement: Arrangement;
   moveItems: ItemActions['moveItems'];
 }
 
 /** Dragging a tile, or the selection that holds it, onto a folder with a mouse. */
 export function useDragMove(
-  { projectId, getLayout, markActivation }: GestureTarget,
-  { isEnabled, arrangement, moveItems }: Options,
+  { projectId, getContents, getLayout, markActivation }: GestureTarget,
+  { isEnabled, moveItems }: Options,
 ): { gesture: PanGesture; updateDrag: (point: DragPoint) => void } {
   const sync = useSync();
   const browserStore = useBrowserStore();
@@ -61,7 +60,9 @@ export function useDragMove(
     const state = sync.store.getState();
     const { selectedIds } = browserStore.getState();
     const ids = selectedIds?.has(originId)
-      ? listShownIds(arrangement).filter(id => selectedIds.has(id))
+      ? listShownIds(getContents().arrangement).filter(id =>
+          selectedIds.has(id),
+        )
       : [originId];
     const tables = {
       folders: selectFolders(state, projectId),

@@ -1,19 +1,17 @@
-import { useContext, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { useBrowserStore } from '../browserStore';
 import { startDragSelection, type DragSelection } from '../dragSelection';
-import { FilterMatchesContext } from '../filterMatches';
 import type { GestureTarget } from './gestureTarget';
 
 const LONG_PRESS_MS = 350;
 
 /** Long press and drag. It is always enabled, so `onPressStart` reports every press in the list. */
 export function useDragSelect(
-  { getLayout, markActivation }: GestureTarget,
+  { getContents, getLayout, markActivation }: GestureTarget,
   onPressStart: () => void,
 ): PanGesture {
   const store = useBrowserStore();
-  const matches = useContext(FilterMatchesContext);
   const dragRef = useRef<DragSelection | null>(null);
 
   useEffect(() => () => dragRef.current?.stop(), []);
@@ -25,6 +23,7 @@ export function useDragSelect(
     onBegin: onPressStart,
     onActivate: ({ x, y }) => {
       const layout = getLayout();
+      const { matches } = getContents();
       markActivation();
       dragRef.current =
         layout && startDragSelection({ ...layout, store, matches }, { x, y });

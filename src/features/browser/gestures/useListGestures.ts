@@ -18,11 +18,11 @@ import { useLatestCallback } from '../../../shared/hooks/useLatestCallback';
 import { useSecondaryClick } from '../../../shared/ui/useSecondaryClick';
 import { usePermissions } from '../../../sync/overviewHooks';
 import type { ItemActions } from '../../folders/hooks/useItemActions';
-import type { Arrangement } from '../arrangement';
 import type { ViewControls } from '../hooks/useViewPrefs';
-import type { BrowserRow, RowModel } from '../rows';
+import type { BrowserRow } from '../rows';
 import { findTile } from '../tileHitTest';
 import type { TileMetrics } from '../tileMetrics';
+import type { TileView } from '../viewPrefs';
 import type { GestureTarget } from './gestureTarget';
 import { useDragMove } from './useDragMove';
 import { useDragSelect } from './useDragSelect';
@@ -30,12 +30,12 @@ import { usePinchResize } from './usePinchResize';
 import { useSkim } from './useSkim';
 import { useTileClicks } from './useTileClicks';
 
-interface Options {
+export interface ListGestureOptions {
   projectId: string;
-  arrangement: Arrangement;
-  model: RowModel;
+  view: TileView;
   metrics: TileMetrics;
-  viewControls: ViewControls;
+  getContents: GestureTarget['getContents'];
+  updateView: ViewControls['updateView'];
   moveItems: ItemActions['moveItems'];
   onOpenItem: (type: ItemType, id: string) => void;
 }
@@ -54,13 +54,13 @@ export function useListGestures(
   listRef: RefObject<FlashListRef<BrowserRow> | null>,
   {
     projectId,
-    arrangement,
-    model,
+    view,
     metrics,
-    viewControls,
+    getContents,
+    updateView,
     moveItems,
     onOpenItem,
-  }: Options,
+  }: ListGestureOptions,
 ): ListGestures {
   const device = useDevice();
   const canOrganize = usePermissions(projectId).includes('organize');
@@ -80,20 +80,21 @@ export function useListGestures(
     () =>
       listRef.current && {
         list: listRef.current,
-        model,
+        model: getContents().model,
         columnCounts: metrics.columnCounts,
       },
   );
   const target: GestureTarget = {
     projectId,
+    getContents,
     getLayout,
     markActivation: () => {
       hasActivatedRef.current = true;
     },
   };
 
-  const clicks = useTileClicks(model.tiles, onOpenItem);
-  const pinch = usePinchResize(viewControls);
+  const clicks = useTileClicks(getContents, onOpenItem);
+  const pinch = usePinchResize(view, updateView);
   const selectGesture = useDragSelect(target, () => {
     hasActivatedRef.current = false;
   });
@@ -101,7 +102,6 @@ export function useListGestures(
   const skim = useSkim(target, metrics, !isMouse && metrics.maxScrollX === 0);
   const dragMove = useDragMove(target, {
     isEnabled: isMouse && canOrganize,
-    arrangement,
     moveItems,
   });
   const gesture = useCompetingGestures(

@@ -11,6 +11,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import { THUMB_SIZES } from '../../../../domain/schemas/collections';
 import type { ViewControls } from '../hooks/useViewPrefs';
+import type { TileView } from '../viewPrefs';
 
 /** The pinch scales at which the size changes by one step, and by two. */
 const STEP_SCALES = [1.2, 2.6];
@@ -18,7 +19,10 @@ const PREVIEW_DAMPING = 0.25;
 const SETTLE_MS = 150;
 
 /** A pinch of the grid, which changes its size on release. `previewScale` follows the fingers. */
-export function usePinchResize({ view, updateView }: ViewControls): {
+export function usePinchResize(
+  view: TileView,
+  updateView: ViewControls['updateView'],
+): {
   gesture: PinchGesture;
   previewScale: SharedValue<number>;
 } {

@@ -1,10 +1,9 @@
-import { useContext, useRef } from 'react';
+import { useRef } from 'react';
 import type { ItemType } from '../../../../domain/names';
-import type { ArrangedItem } from '../arrangement';
 import { useBrowserStore } from '../browserStore';
 import { extendSelection, type SelectionAnchor } from '../clickSelection';
-import { FilterMatchesContext } from '../filterMatches';
 import type { TileHit } from '../tileHitTest';
+import type { ListContents } from './gestureTarget';
 
 interface Modifiers {
   shiftKey: boolean;
@@ -21,11 +20,10 @@ interface TileClicks {
 
 /** What a tap, a click with Shift, Cmd or Ctrl, and a right click do. */
 export function useTileClicks(
-  tiles: ArrangedItem[],
+  getContents: () => ListContents,
   onOpenItem: (type: ItemType, id: string) => void,
 ): TileClicks {
   const store = useBrowserStore();
-  const matches = useContext(FilterMatchesContext);
   const pointerDownRef = useRef<
     TileHit & { isRange: boolean; isToggle: boolean }
   >(null);
@@ -41,8 +39,9 @@ export function useTileClicks(
       return;
     }
     if (click?.isRange) {
+      const { model, matches } = getContents();
       const extended = extendSelection(
-        { tiles, matches, selectedIds, anchor: anchorRef.current },
+        { tiles: model.tiles, matches, selectedIds, anchor: anchorRef.current },
         click,
       );
       anchorRef.current = extended.anchor;

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsTablet } from '../../../shared/hooks/useIsTablet';
+import { useStructuralSharing } from '../../../shared/hooks/useStructuralSharing';
 import { measureTiles, type TileMetrics } from '../tileMetrics';
 import type { ViewPrefs } from '../viewPrefs';
 
@@ -14,6 +15,9 @@ export function useListWidth(): number {
   return width - left - right - treeWidth;
 }
 
+/** A new sort or grouping keeps their identity, by which tiles and gestures are memoized. */
 export function useTileMetrics(view: ViewPrefs): TileMetrics {
-  return measureTiles(view, useListWidth(), useIsTablet());
+  return useStructuralSharing(
+    measureTiles(view, useListWidth(), useIsTablet()),
+  );
 }

@@ -7,12 +7,13 @@ import {
   type RefObject,
 } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
+import { createRequiredContext } from '../../../../shared/createRequiredContext';
 import { SPACE } from '../../../../shared/theme/metrics';
 import { useTheme } from '../../../../shared/theme/theme';
 import { VirtualList } from '../../../../shared/ui/VirtualList';
 import { useBrowserState, useBrowserStore } from '../../browserStore';
 import type { FolderRefresh } from '../../hooks/useFolderRefresh';
-import { usePaintedValue } from '../../hooks/usePaintedValue';
+import { OverscanContext, useOverscan } from '../../hooks/useOverscan';
 import type { ScrollAnchor } from '../../hooks/useScrollAnchor';
 import { usePointerState } from '../../pointerStore';
 import {
@@ -30,11 +31,16 @@ import { TileRow } from './TileRow';
 /** FlashList's default on phones. In a browser it would render twice as far ahead. */
 const DRAW_DISTANCE = 250;
 
+/** A context, so that new rows don't render `ListViewport`. */
+const [RowsContext, useRows] = createRequiredContext<{
+  model: RowModel;
+  groupBy: string | null;
+}>('RowsContext');
+export { RowsContext };
+
 interface Props {
   listRef: RefObject<FlashListRef<BrowserRow> | null>;
   header: ReactElement | null;
-  model: RowModel;
-  groupBy: string | null;
   refresh: FolderRefresh;
   /** The list mounts at its item, and updates it while scrolling. */
   anchor: ScrollAnchor;
@@ -63,19 +69,19 @@ function isRowInView(
 export function RowList({
   listRef,
   header,
-  model: { rows, headerIndices },
-  groupBy,
   refresh,
   anchor,
 }: Props): ReactNode {
   const { colors } = useTheme();
+  const { model, groupBy } = useRows();
+  const { rows, headerIndices } = model;
   const { variant } = useTileSettings().metrics;
   const store = useBrowserStore();
   const revealId = useBrowserState(state => state.revealId);
   const targetedId = usePointerState(
     state => state.dropFolderId ?? state.skim?.assetId,
   );
-  const paintedRows = usePaintedValue(rows);
+  const { overscan, handleLayout, handleScroll } = useOverscan(listRef, rows);
   const [hasPainted, setHasPainted] = useState(false);
   const stickyHeight = headerIndices.length > 0 ? GROUP_HEADER_HEIGHT : 0;
   const [initialIndex] = useState(() => {
@@ -124,17 +130,8 @@ export function RowList({
     }
   };
 
-  // Rows below the viewport keep their tiles for one frame, so that a new order is painted sooner.
-  const getDrawnRow = (row: BrowserRow, index: number): BrowserRow => {
-    const list = listRef.current;
-    const paintedRow = paintedRows[index];
-    return list &&
-      paintedRow !== row &&
-      paintedRow?.type === row.type &&
-      index > list.computeVisibleIndices().endIndex
-      ? paintedRow
-      : row;
-  };
+  const isBelowViewport = (index: number): boolean =>
+    index > (listRef.current?.computeVisibleIndices().endIndex ?? index);
 
   const renderRow: ListRenderItem<BrowserRow> = ({
     item: row,
@@ -149,38 +146,50 @@ export function RowList({
         onToggle={() => toggleGroup(row.group.key, target === 'StickyHeader')}
       />
     ) : (
-      <TileRow row={getDrawnRow(row, index)} targetedId={targetedId} />
+      <TileRow
+        row={row}
+        index={index}
+        isBelowViewport={isBelowViewport(index)}
+        layoutHeight={listRef.current?.getLayout(index)?.height}
+        targetedId={targetedId}
+      />
     );
 
   return (
-    <VirtualList
-      ref={listRef}
-      testID="browser-list"
-      data={rows}
-      ListHeaderComponent={header}
-      // The first paint doesn't wait for rows outside the viewport.
-      drawDistance={hasPainted ? DRAW_DISTANCE : 0}
-      onLoad={() => setHasPainted(true)}
-      renderItem={renderRow}
-      getItemType={getRowType}
-      keyExtractor={getRowKey}
-      stickyHeaderIndices={headerIndices}
-      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-      initialScrollIndexParams={{ viewOffset: -stickyHeight }}
-      onScroll={reportTopRow}
-      refreshControl={
-        <RefreshControl
-          refreshing={refresh.isRefreshing}
-          onRefresh={refresh.refreshFolder}
-          tintColor={colors.inkSoft}
-          colors={[colors.tint]}
-          progressBackgroundColor={colors.panel}
-        />
-      }
-      contentContainerStyle={
-        variant === 'grid' ? styles.gridContent : styles.listContent
-      }
-    />
+    <OverscanContext value={overscan}>
+      <VirtualList
+        ref={listRef}
+        testID="browser-list"
+        data={rows}
+        ListHeaderComponent={header}
+        // The first paint doesn't wait for rows outside the viewport.
+        drawDistance={hasPainted ? DRAW_DISTANCE : 0}
+        onLoad={() => setHasPainted(true)}
+        onCommitLayoutEffect={handleLayout}
+        renderItem={renderRow}
+        getItemType={getRowType}
+        keyExtractor={getRowKey}
+        stickyHeaderIndices={headerIndices}
+        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+        initialScrollIndexParams={{ viewOffset: -stickyHeight }}
+        onScroll={() => {
+          handleScroll();
+          reportTopRow();
+        }}
+        refreshControl={
+          <RefreshControl
+            refreshing={refresh.isRefreshing}
+            onRefresh={refresh.refreshFolder}
+            tintColor={colors.inkSoft}
+            colors={[colors.tint]}
+            progressBackgroundColor={colors.panel}
+          />
+        }
+        contentContainerStyle={
+          variant === 'grid' ? styles.gridContent : styles.listContent
+        }
+      />
+    </OverscanContext>
   );
 }
 

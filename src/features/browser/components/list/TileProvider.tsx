@@ -41,7 +41,7 @@ export function TileProvider({
     listLineFields(view.visibleFields, showsPaths),
     metrics.textWidth / fontScale,
   ).length;
-  // A new sort or grouping rebuilds the metrics, which tiles memoize by identity.
+  // A new identity would render every tile.
   const settings = useStructuralSharing<TileSettings>({
     t,
     labels,
