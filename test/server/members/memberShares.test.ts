@@ -76,6 +76,41 @@ test("removal keeps the member's shares in another workspace", async () => {
   expect(await isLive(otherShare)).toBe(true);
 });
 
+describe('a share that a restore has paused', () => {
+  let pausedShare;
+
+  beforeEach(async () => {
+    [pausedShare] = await seedShares(studio, [
+      {
+        createdBy: studio.member.id,
+        folderId: studio.project.rootFolderId,
+        paused: true,
+      },
+    ]);
+  });
+
+  test("is in the summary of the member's shares", async () => {
+    const summary = await studio.admin.get(`/members/${memberId}/live-shares`);
+    expect(summary.count).toBe(2);
+  });
+
+  test('is revoked with the member', async () => {
+    await studio.admin.delete(`/members/${memberId}?revokeShares=true`);
+    const { state } = await studio.admin.get(`/shares/${pausedShare.id}`);
+    expect(state).toBe('revoked');
+  });
+
+  test('counts among those that closing the project revokes', async () => {
+    const path = `/projects/${studio.project.id}/share-counts`;
+    expect((await studio.admin.get(path)).liveCount).toBe(3);
+  });
+
+  test('still marks the folder that it follows', async () => {
+    const { followedFolders } = await studio.member.get('/overview');
+    expect(followedFolders).toMatchObject([{ shareId: pausedShare.id }]);
+  });
+});
+
 test('a refused departure revokes nothing', async () => {
   await expect(
     studio.admin.post(

@@ -18,10 +18,16 @@ export function getShareState(share: ShareRow, now: Date): ShareState {
   return hasExpired || share.paused ? 'expired' : 'live';
 }
 
-export function matchLiveShares(now: Date | Placeholder): SQL | undefined {
+/** For revoking and for warnings, since a paused share resumes with all that it has. */
+export function matchLiveOrPausedShares(
+  now: Date | Placeholder,
+): SQL | undefined {
   return and(
     isNull(shares.revokedAt),
-    not(shares.paused),
     or(isNull(shares.expiresAt), gt(shares.expiresAt, now)),
   );
+}
+
+export function matchLiveShares(now: Date | Placeholder): SQL | undefined {
+  return and(matchLiveOrPausedShares(now), not(shares.paused));
 }

@@ -3,7 +3,7 @@ import { groupBy, uniq } from 'es-toolkit';
 import type { LiveShareSummary } from '../../../../domain/schemas/members';
 import type { Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
-import { matchLiveShares } from '../access/shareState';
+import { matchLiveOrPausedShares } from '../access/shareState';
 import type { Viewer } from '../access/viewer';
 import { recordActivities } from '../activity/recordActivity';
 import { projects } from '../projects/tables';
@@ -37,7 +37,7 @@ export async function summarizeMemberShares(
   memberCondition: SQL | undefined,
 ): Promise<LiveShareSummary> {
   const condition = and(
-    matchLiveShares(clock.now()),
+    matchLiveOrPausedShares(clock.now()),
     matchMemberShares(db, memberCondition),
   );
   const newestShares = await db
@@ -64,7 +64,7 @@ export async function revokeMemberShares(
     .set({ revokedAt: now, revokedWith: null })
     .where(
       and(
-        or(matchLiveShares(now), isNotNull(shares.revokedWith)),
+        or(matchLiveOrPausedShares(now), isNotNull(shares.revokedWith)),
         matchMemberShares(tx, memberCondition),
       ),
     )

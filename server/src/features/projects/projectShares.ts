@@ -2,7 +2,7 @@ import { and, eq, gt, isNull, or, type SQL } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import type { ShareCounts } from '../../../../domain/schemas/storage';
 import type { Services } from '../../platform/services';
-import { matchLiveShares } from '../access/shareState';
+import { matchLiveOrPausedShares } from '../access/shareState';
 import type { Viewer } from '../access/viewer';
 import { recordActivity } from '../activity/recordActivity';
 import { shares, type ShareRow } from '../shares/tables';
@@ -74,7 +74,10 @@ export async function countProjectShares(
   const now = clock.now();
   const isInProject = eq(shares.projectId, project.id);
   return {
-    liveCount: await db.$count(shares, and(isInProject, matchLiveShares(now))),
+    liveCount: await db.$count(
+      shares,
+      and(isInProject, matchLiveOrPausedShares(now)),
+    ),
     restorableCount: await db.$count(
       shares,
       and(

@@ -18,7 +18,7 @@ import {
   selectUnshownReason,
 } from '../access/followedAssets';
 import type { Membership } from '../access/projectAccess';
-import { matchLiveShares } from '../access/shareState';
+import { matchLiveOrPausedShares } from '../access/shareState';
 import { assets, versions } from '../assets/tables';
 import { folders } from '../folders/tables';
 import { media } from '../media/tables';
@@ -40,7 +40,7 @@ export async function listFollowedFolders(
       and(
         matchAnyId(shares.projectId, projectIds),
         isNotNull(shares.folderId),
-        matchLiveShares(clock.now()),
+        matchLiveOrPausedShares(clock.now()),
       ),
     )
     .orderBy(shares.createdAt);
