@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mapValues } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { requestApproval } from '../../support/approvalSteps';
+import { purgeDeletions } from '../../support/projectSteps';
 import { runDueJobs, runQueuedJobs } from '../../support/runQueuedJobs';
 import { seedAsset } from '../../support/studio';
 import { deleteAsset, getMemberId, setStatus } from '../../support/teamSteps';
@@ -13,6 +14,13 @@ const { server, studio, asset, outsiders } = setUpApprovalScene();
 
 const askReviewer = () =>
   requestApproval(studio.admin, [asset], [studio.reviewer]);
+
+async function purgeUnapprovedFile() {
+  const other = await seedAsset(studio);
+  await requestApproval(studio.admin, [asset, other], [studio.reviewer]);
+  await setStatus(studio.reviewer, asset.id, 'approved');
+  await purgeDeletions(studio, await deleteAsset(studio, other.id));
+}
 
 describe('the requester', () => {
   async function readDeliveries(user = studio.admin) {
@@ -81,6 +89,12 @@ describe('the requester', () => {
       'Alex Lund completed the sign-off of Hero.mp4',
       'Alex Lund requested changes on Hero.mp4',
     ]);
+  });
+
+  test('does not hear of an objection as a sign-off once the unapproved file is purged', async () => {
+    await purgeUnapprovedFile();
+    await setStatus(studio.member, asset.id, 'rejected');
+    expect((await readDeliveries()).actions).toEqual(['rejected', 'approved']);
   });
 
   test('hears of the result after someone else asked again', async () => {
@@ -160,6 +174,11 @@ describe('the Waiting list', () => {
       await countRows(studio.admin),
       await countRows(studio.reviewer),
     ]).toEqual([EMPTY, EMPTY]);
+  });
+
+  test('has no sign-off once the unapproved file is purged', async () => {
+    await purgeUnapprovedFile();
+    expect(await countRows(studio.admin)).toEqual(EMPTY);
   });
 
   test('is empty for a removed member', async () => {

@@ -50,6 +50,7 @@ export const approvalRequests = pgTable(
     nextRequestId: uuid(),
     /** The state after the latest write, to detect a change and to narrow queries. Readers compute the state. */
     reportedState: text({ enum: APPROVAL_STATES }).notNull().default('open'),
+    /** Null if a purge, and no decision, gave the request that state. */
     reportedAt: createTimestampColumn(),
     amendments: jsonb().$type<Amendment[]>().notNull().default([]),
     cancelledAt: createTimestampColumn(),

@@ -94,12 +94,7 @@ function listPendingVersions(
 function toSummaries(request: TrackedRequest, now: Date): ApprovalRequest[] {
   const version = request.versions.find(({ isTrashed }) => !isTrashed);
   const isOnHold = request.project.archived && request.state !== 'approved';
-  // Deleting its last unapproved file for good meets a request, but nobody signed it off then.
-  const isLapsed =
-    request.state === 'approved' && request.reportedState !== 'approved';
-  return version && !isOnHold && !isLapsed
-    ? [toRequestRecord(request, now, [version])]
-    : [];
+  return version && !isOnHold ? [toRequestRecord(request, now, [version])] : [];
 }
 
 export async function readWaitingList(

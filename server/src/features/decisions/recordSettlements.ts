@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit';
 import { matchAnyId } from '../../platform/database';
 import { recordActivity } from '../activity/recordActivity';
 import { approvalRequests } from '../approvals/tables';
-import type { AuthorizedWrite } from '../writing/writeProject';
+import type { AuthorizedWrite, ProjectWrite } from '../writing/writeProject';
 import type { StoredReview } from './selectReview';
 import { loadRequests } from './storedRequests';
 
@@ -41,5 +41,27 @@ export async function recordSettlements(
         undoId,
       });
     }
+  }
+}
+
+/**
+ * Call after requests have lost files to a purge. Nobody decided their new states, so those are
+ * saved with no activity or time, and the next write does not report them as its result.
+ */
+export async function saveLapsedStates(
+  { tx }: ProjectWrite,
+  requestIds: string[],
+): Promise<void> {
+  const requests = await loadRequests(
+    tx,
+    matchAnyId(approvalRequests.id, requestIds),
+  );
+  for (const { id, state } of requests.filter(
+    request => request.state !== request.reportedState,
+  )) {
+    await tx
+      .update(approvalRequests)
+      .set({ reportedState: state, reportedAt: null })
+      .where(eq(approvalRequests.id, id));
   }
 }

@@ -4,12 +4,15 @@ import { approvalRequests, approvalVersions } from '../approvals/tables';
 import { assets, versions } from '../assets/tables';
 import type { ProjectWrite } from '../writing/writeProject';
 
-/** Call before the purge. It amends each request that loses a file, so that its record cannot hide an objection to that file. */
+/**
+ * Call before the purge. It amends each request that loses a file, so that its record cannot hide
+ * an objection to that file. Returns their ids.
+ */
 export async function logPurgedFiles(
   { tx, now }: ProjectWrite,
   deletionIds: string[],
   versionIds: string[],
-): Promise<void> {
+): Promise<string[]> {
   const purged = tx
     .select({
       requestId: approvalVersions.requestId,
@@ -29,12 +32,14 @@ export async function logPurgedFiles(
     )
     .groupBy(approvalVersions.requestId)
     .as('purged');
-  await tx
+  const rows = await tx
     .update(approvalRequests)
     .set({
       amendments: sql`${approvalRequests.amendments} || jsonb_build_object(
         'purgedFileCount', ${purged.fileCount}, 'createdAt', ${now.toISOString()}::text)`,
     })
     .from(purged)
-    .where(eq(approvalRequests.id, purged.requestId));
+    .where(eq(approvalRequests.id, purged.requestId))
+    .returning({ id: approvalRequests.id });
+  return rows.map(row => row.id);
 }

@@ -2,6 +2,7 @@ import { and, eq, lt } from 'drizzle-orm';
 import { matchAnyId } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import { assets } from '../assets/tables';
+import { saveLapsedStates } from '../decisions/recordSettlements';
 import { folders } from '../folders/tables';
 import {
   invalidateCursorsBefore,
@@ -26,7 +27,7 @@ export async function purgeDeletions(
   const versionIds = rows
     .filter(deletion => deletion.itemType === 'version')
     .map(deletion => deletion.itemId);
-  await logPurgedFiles(write, deletionIds, versionIds);
+  const requestIds = await logPurgedFiles(write, deletionIds, versionIds);
   await purgeVersions(write, versionIds);
   for (const table of [assets, folders]) {
     await tx
@@ -35,6 +36,7 @@ export async function purgeDeletions(
         and(eq(table.deleted, true), matchAnyId(table.deletionId, deletionIds)),
       );
   }
+  await saveLapsedStates(write, requestIds);
   await tx.delete(deletions).where(matchAnyId(deletions.id, deletionIds));
   await invalidateCursorsBefore(
     write,
