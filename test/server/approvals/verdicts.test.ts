@@ -157,6 +157,30 @@ describe('while a request is open', () => {
   });
 });
 
+describe('one of two approvals does not set Status to Approved', () => {
+  test('when the file is removed from the request', async () => {
+    const { id } = await requestApproval(
+      studio.admin,
+      [asset, await seedAsset(studio)],
+      [studio.member, studio.reviewer],
+    );
+    await approveAsset(studio.reviewer);
+    await studio.admin.patch(`/approval-requests/${id}`, {
+      removedVersionIds: [asset.versionId],
+    });
+    expect((await readAsset()).status).toBe('needs_review');
+  });
+
+  test('when the version is the newest again after its request was cancelled', async () => {
+    const { id } = await askInsiders();
+    await approveAsset(studio.reviewer);
+    const { versionId } = await seedVersion(studio, asset);
+    await studio.admin.post(`/approval-requests/${id}/cancel`);
+    await studio.admin.delete(`/versions/${versionId}`);
+    expect((await readAsset()).status).toBe('needs_review');
+  });
+});
+
 describe('after a reviewer and one of two outside approvers approve', () => {
   async function approveTwoOfThree() {
     const { rae, lee } = outsiders;

@@ -127,6 +127,19 @@ test('asking an outsider for approval counts as sharing', async () => {
   ]);
 });
 
+test("taking the watermark off in a request's editor is listed", async () => {
+  const { id } = await requestApproval(
+    studio.admin,
+    [await seedAsset(studio)],
+    [{ email: 'rae@example.com' }],
+    { watermark: true },
+  );
+  await studio.admin.patch(`/approval-requests/${id}`, { watermark: false });
+  expect((await readLines('?category=share')).at(-1)).toBe(
+    'Jo Ortiz changed a link | Link "Clip" · Watermark off',
+  );
+});
+
 test('a change of role is listed in each project that it affects', async () => {
   const secret = await createOtherProject(studio, 'Secret', {
     isPrivate: true,

@@ -5,6 +5,7 @@ import { EMPTY_PREVIEWS } from '../../../domain/schemas/media';
 import { toStorageKey } from '../../../server/src/features/media/keys';
 import { insertVersion } from '../../../server/src/features/versions/insertVersion';
 import { writeProject } from '../../../server/src/features/writing/writeProject';
+import { requestApproval } from '../../support/approvalSteps';
 import {
   getMediaPath,
   MAX_REVOCATION_DELAY_MS,
@@ -181,5 +182,58 @@ test("the share's verdict counts every decision on its newest version", async ()
   expect(await studio.admin.get(`/shares/${share.id}`)).toMatchObject({
     approvedCount: 0,
     assets: [{ verdict: 'rejected' }],
+  });
+});
+
+describe("an approval request's share that was changed in its editor", () => {
+  const approver = { email: 'rae@example.com' };
+  let other, requestPath;
+
+  beforeEach(async () => {
+    other = await seedAsset(studio, { name: 'Other.mp4' });
+    const { id, shareId } = await requestApproval(
+      studio.admin,
+      [first, other],
+      [approver],
+      { message: 'First cut' },
+    );
+    share = { id: shareId };
+    requestPath = `/approval-requests/${id}`;
+  });
+
+  async function askAgain() {
+    await addVersion();
+    const { shareId } = await studio.admin.post(`${requestPath}/ask-again`);
+    return studio.admin.get(`/shares/${shareId}`);
+  }
+
+  test.each(['invite', 'public'])(
+    'does not get a removed file back from Ask again, with visibility %s',
+    async visibility => {
+      await updateShare({ removedAssetIds: [other.id], visibility });
+      expect((await askAgain()).assetIds).toEqual([first.id]);
+    },
+  );
+
+  test.each([
+    ['Watch with sound', 'Watch with sound'],
+    ['First cut', ''],
+  ])(
+    'with the description "%s" has "%s" after Ask again',
+    async (description, expected) => {
+      await updateShare({ description });
+      expect((await askAgain()).description).toBe(expected);
+    },
+  );
+
+  test('stays live without invitees when a file is removed from the request', async () => {
+    await updateShare({ visibility: 'public', invitees: [] });
+    await studio.admin.patch(requestPath, {
+      removedVersionIds: [other.versionId],
+    });
+    expect(await studio.admin.get(`/shares/${share.id}`)).toMatchObject({
+      state: 'live',
+      assetIds: [first.id],
+    });
   });
 });

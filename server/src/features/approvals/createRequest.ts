@@ -12,7 +12,6 @@ import type { UserViewer } from '../access/viewer';
 import { changeRequirements } from '../assets/changeRequirements';
 import { getAssetProjectId } from '../assets/records';
 import { getStoredRequest } from '../decisions/storedRequests';
-import type { ShareRow } from '../shares/tables';
 import {
   createMissingAssetError,
   mapNewestVersionIds,
@@ -32,7 +31,7 @@ import { limitRequestMail, notifyApprovers } from './notifyApprovers';
 import { getTrackedRequest, type TrackedRequest } from './pendingAnswers';
 import { saveRequestedNames } from './record/requestHistory';
 import { hasOutdatedVersion } from './records';
-import { inviteToShare } from './requestShare';
+import { inviteToShare, type ShareChoice } from './requestShare';
 import { approvalRequests, approvalVersions } from './tables';
 import { updateRequest } from './updateRequest';
 import {
@@ -91,7 +90,7 @@ async function insertRows(
 async function insertRequest(
   write: AuthorizedWrite,
   approval: NewApproval,
-  previousShare: ShareRow | null,
+  { earlierShare, withheldVersionIds }: Omit<ShareChoice, 'watermark'> = {},
 ): Promise<string> {
   const { tx, now } = write;
   const { id = randomUUID(), assetIds } = approval;
@@ -104,8 +103,9 @@ async function insertRequest(
     await supersedeEarlierRounds(tx, request, earlierRequests);
     await inviteToShare(write, request, listOutsideEmails(request.approvers), {
       watermark: approval.watermark,
+      withheldVersionIds,
       earlierShare:
-        previousShare ??
+        earlierShare ??
         findEarlierShare(request, earlierRequests, approval, now),
     });
     await recordRequestChange(write, request, 'created');
@@ -142,7 +142,7 @@ export async function createRequest(
   await limitRequestMail(db, viewer);
   const projectId = await getAssetProjectId(db, assetIds[0] ?? '');
   return writeRequests(services, viewer, projectId, write =>
-    insertRequest(write, approval, null),
+    insertRequest(write, approval),
   );
 }
 
@@ -187,10 +187,12 @@ export async function askAgain(
       timeZone,
       watermark: share?.watermark,
     };
-    return insertRequest(
-      write,
-      approval,
-      isLimitedTo(share, approval.approvers) ? share : null,
-    );
+    return insertRequest(write, approval, {
+      earlierShare: isLimitedTo(share, approval.approvers) ? share : null,
+      // What the team took off the share does not return.
+      withheldVersionIds: previous.versions
+        .filter(({ isShared }) => share && !isShared)
+        .map(({ versionId }) => versionId),
+    });
   });
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { difference, union } from 'es-toolkit';
 import { formatEmail } from '../../../../domain/emailDomain';
 import { splitExtension } from '../../../../domain/names';
@@ -41,9 +41,13 @@ async function attachShare(
   { tx }: ProjectWrite,
   { id, versions }: StoredRequest,
   share: ShareRow,
+  withheldVersionIds: string[],
 ): Promise<void> {
   const entries = versions
-    .filter(({ isTrashed }) => !isTrashed)
+    .filter(
+      ({ isTrashed, versionId }) =>
+        !isTrashed && !withheldVersionIds.includes(versionId),
+    )
     .map(({ assetId, versionId }, position) => ({
       assetId,
       versionId,
@@ -56,11 +60,27 @@ async function attachShare(
     .where(eq(approvalRequests.id, id));
 }
 
-interface ShareChoice {
+/** Whether the description was written in the share's own editor, and is no request's message. */
+async function hasOwnDescription(
+  { tx }: ProjectWrite,
+  { id, description }: ShareRow,
+): Promise<boolean> {
+  const isSource = and(
+    eq(approvalRequests.shareId, id),
+    eq(approvalRequests.message, description),
+  );
+  return (
+    description !== '' && (await tx.$count(approvalRequests, isSource)) === 0
+  );
+}
+
+export interface ShareChoice {
   /** The share of an earlier request, to use if the request has none. */
   earlierShare?: ShareRow | null;
   /** Undefined leaves the share's setting. */
   watermark?: boolean;
+  /** Versions of the request that stay off the share. */
+  withheldVersionIds?: string[];
 }
 
 /** Admits `emails` to the request's invite-only share, which is created if need be. */
@@ -68,7 +88,7 @@ export async function inviteToShare(
   write: AuthorizedWrite,
   request: StoredRequest,
   emails: string[],
-  { earlierShare, watermark }: ShareChoice,
+  { earlierShare, watermark, withheldVersionIds = [] }: ShareChoice,
 ): Promise<void> {
   const { access, now } = write;
   const [firstEmail] = emails;
@@ -100,20 +120,22 @@ export async function inviteToShare(
         "This request's link has expired or was turned off.",
       );
     }
+    const keepsDescription =
+      request.share !== null || (await hasOwnDescription(write, share));
     if (!request.share) {
-      await attachShare(write, request, share);
+      await attachShare(write, request, share, withheldVersionIds);
     }
     const invitees = union(share.invitees, emails);
     assertCountLimit(invitees.length, MAX_INVITEES, 'A share', 'invitees');
     await updateRequestShare(write, share, {
       invitees,
       watermark,
-      description: request.share ? undefined : request.message,
+      description: keepsDescription ? undefined : request.message,
     });
   });
 }
 
-/** Takes `emails` and `versionIds` off the share, and revokes it if no invitee is left. */
+/** Takes `emails` and `versionIds` off the share, and revokes it if it loses its last invitee. */
 export async function withdrawFromShare(
   write: AuthorizedWrite,
   shareId: string | null,
@@ -126,7 +148,7 @@ export async function withdrawFromShare(
   const share = await getShareRow(write.tx, shareId);
   const invitees = difference(share.invitees, emails);
   await trackShareChange(write, shareId, async () => {
-    if (invitees.length === 0) {
+    if (invitees.length === 0 && share.invitees.length > 0) {
       await updateRequestShare(write, share, {
         revokedAt: share.revokedAt ?? write.now,
       });

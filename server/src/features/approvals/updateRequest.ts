@@ -15,12 +15,12 @@ import type { Services } from '../../platform/services';
 import { assertPermission } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
 import { changeRequirements } from '../assets/changeRequirements';
-import { assets } from '../assets/tables';
 import {
   getStoredRequest,
   loadRequests,
   type StoredRequest,
 } from '../decisions/storedRequests';
+import { trackShareChange } from '../shares/shareActivities';
 import type { AuthorizedWrite } from '../writing/writeProject';
 import { insertApprovers, listOutsideEmails } from './approverRows';
 import { listApproverEmails } from './earlierRequests';
@@ -64,7 +64,9 @@ async function saveSettings(
   }
   if (share && watermark !== undefined && watermark !== share.watermark) {
     assertPermission(write.access, 'manageShares');
-    await updateRequestShare(write, share, { watermark });
+    await trackShareChange(write, share.id, () =>
+      updateRequestShare(write, share, { watermark }),
+    );
   }
 }
 
@@ -219,18 +221,6 @@ export function cancelRequest(
         .update(approvalRequests)
         .set({ cancelledAt: write.now })
         .where(eq(approvalRequests.id, requestId));
-      // With no request, one approval makes the verdict. That must not turn Status to Approved.
-      await write.tx
-        .update(assets)
-        .set({ statusFollowsVerdict: false })
-        .where(
-          matchAnyId(
-            assets.id,
-            request.versions
-              .filter(({ isLatest }) => isLatest)
-              .map(({ assetId }) => assetId),
-          ),
-        );
       await recordRequestChange(write, request, 'cancelled');
     });
     if (request.shareId) {

@@ -2,8 +2,20 @@ import { keyBy } from 'es-toolkit';
 import { matchAnyId } from '../../platform/database';
 import { recordSettlements } from '../decisions/recordSettlements';
 import type { AuthorizedWrite } from '../writing/writeProject';
-import { loadEditableAssets, saveVersionChanges } from './editableAssets';
+import {
+  loadEditableAssets,
+  saveVersionChanges,
+  type AssetChange,
+  type EditableAsset,
+} from './editableAssets';
 import { versions } from './tables';
+
+/** With no request, one approval makes the verdict. Losing a request must not turn Status to Approved. */
+function keepStatus(asset: EditableAsset): AssetChange {
+  const statusFollowsVerdict =
+    asset.statusFollowsVerdict && !asset.isNewestVersion;
+  return { before: asset, after: { ...asset, statusFollowsVerdict } };
+}
 
 /**
  * Runs `applyChange`, which changes the approval requests on `versionIds` or who their approvers
@@ -25,7 +37,9 @@ export async function changeRequirements(
     write,
     changedAssets.map(after => {
       const { requests } = previousAssets[after.versionId] ?? after;
-      return { before: { ...after, requests }, after };
+      return after.requests.length < requests.length
+        ? keepStatus(after)
+        : { before: { ...after, requests }, after };
     }),
   );
   await recordSettlements(write, changedAssets);

@@ -2,14 +2,17 @@ import { without, xor } from 'es-toolkit';
 import {
   getNewestVersion,
   getStatus,
-  isNewest,
   isTeam,
   listAdmittedPeople,
   listRequests,
   type ApprovalRequest,
   type Person,
 } from '../model';
-import { changeRequests, notifyApprovers } from '../requestRules';
+import {
+  changeRequests,
+  notifyApprovers,
+  settleRequests,
+} from '../requestRules';
 import type { Action } from '../world';
 
 const MAX_REQUESTS = 3;
@@ -128,16 +131,10 @@ const cancelRequest: Action = {
       )
     ) {
       notifyApprovers(model, request, approvers, author, 'approval_cancelled');
-      if (isNewest(version)) {
-        const value = getStatus(version);
-        version.statusLog.push({ ...version.statusLog.pop(), value });
-      }
-      changeRequests(
-        model,
-        [version],
-        author,
-        () => (version.requests = without(version.requests, request)),
-      );
+      const value = getStatus(version);
+      version.statusLog.push({ ...version.statusLog.pop(), value });
+      version.requests = without(version.requests, request);
+      settleRequests(model, author);
     }
     return `${author.name} cancels a request on v${version.number} of ${version.asset.name}`;
   },
