@@ -83,7 +83,7 @@ export const comparisonSchema = z
     matches: z.array(matchSchema),
     /** In the order in which `to` plays them. Changes of different kinds may overlap. */
     changes: createTolerantList(changeSchema, { kind: CHANGE_KINDS }),
-    /** Only between videos of different shapes. */
+    /** Only between pictures of different shapes. */
     pictureScale: pictureScaleSchema.optional(),
   })
   .meta({ id: 'Comparison' });

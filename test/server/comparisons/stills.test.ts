@@ -47,6 +47,16 @@ test('a crop is one region over the whole picture', async () => {
   ]);
 });
 
+test.each([
+  ['white borders', 'pad=800:800:0:100:white', { x: 1, y: 0.75 }],
+  ['a centre crop', 'crop=400:600', { x: 2, y: 1 }],
+  ['a crop off the centre', 'crop=800:540:0:0', undefined],
+])('the scale that places pins after %s', async (_, filter, pictureScale) => {
+  expect((await compareWith(`${SOURCE},${filter}`)).pictureScale).toEqual(
+    pictureScale,
+  );
+});
+
 test('another picture is unrelated', async () => {
   expect((await compareWith('testsrc2=s=800x600')).reason).toBe('unrelated');
 });

@@ -10,9 +10,10 @@ import {
   convertToRgb,
   convertToYuv,
 } from '../../../server/src/media/matching/picture/colorMatrices';
+import { placeCropBetweenBars } from '../../../server/src/media/matching/picture/cropPosition';
 import { findFraming } from '../../../server/src/media/matching/picture/framing';
 import { createPictureCosts } from '../../../server/src/media/matching/picture/pictureCosts';
-import { computeSignatures } from '../../../server/src/media/matching/picture/signatures';
+import { computeShotSignatures } from '../../../server/src/media/matching/picture/shots';
 import { BAND_COUNT } from '../../../server/src/media/matching/sound/spectrogram';
 import { scoreRecut } from '../../media/scoreRecut';
 import {
@@ -192,6 +193,35 @@ describe('edits', () => {
       expect(changes.map(({ kind }) => kind)).toEqual(['removed', 'added']);
     });
 
+    /** A few pixels of the middle shot, at `x`, change by less than a changed picture's tolerance. */
+    const createFaintTake = (x, soundIds) => ({
+      ...createTake(x, soundIds),
+      drawOverlay: (samples, frame) =>
+        isWithin(frame, 48, 96) &&
+        fillArea(
+          samples,
+          { x, y: 20, width: 40, height: 40 },
+          (level, column, row) =>
+            level + ((-1) ** (column + row) * (frame - 72)) / 5,
+        ),
+    });
+
+    test('is removed and added if only motion too faint for one frame differs', () => {
+      const { changes } = compareCuts(
+        createFaintTake(20, B),
+        createFaintTake(100, D),
+      );
+      expect(changes.map(({ kind }) => kind)).toEqual(['removed', 'added']);
+    });
+
+    test('is only a change of sound if its faint motion is the same', () => {
+      const { changes } = compareCuts(
+        createFaintTake(20, B),
+        createFaintTake(20, D),
+      );
+      expect(changes.map(({ kind }) => kind)).toEqual(['sound']);
+    });
+
     test('stays matched if it is regraded', () => {
       expect(
         compareCuts(createTake(20, B), createTake(20, D, { brightness: 10 }))
@@ -270,6 +300,23 @@ describe('picture', () => {
     });
   });
 
+  test('a short dissolve whose two halves cancel in a mean is found', () => {
+    const stills = [A[0], C[0]];
+    const handles = createFrameReader({ frameIds: stills.toReversed() });
+    const cut = {
+      frameIds: [...repeatFrame(A[0], 20), ...repeatFrame(C[0], 4), ...C],
+    };
+    const drawOverlay = (samples, frame) =>
+      isWithin(frame, 16, 24) &&
+      handles.readFrame(Number(frame >= 20)).forEach((level, index) => {
+        const weight = 0.5 - Math.abs(frame - 19.5) / 9;
+        samples[index] += weight * (level - samples[index]);
+      });
+    expect(compareCuts(cut, { ...cut, drawOverlay }).changes).toMatchObject([
+      { kind: 'picture' },
+    ]);
+  });
+
   test('a burnt-in timecode that a trim shifts is no change', () => {
     const trimmed = {
       frameIds: ORIGINAL.frameIds.slice(7),
@@ -341,6 +388,17 @@ describe('picture', () => {
     expect(compareVideos(inputs).changes).toHaveLength(1);
   });
 
+  test('a crop follows bars that are a pixel off the centre', () => {
+    const picture = { x: 0, y: 14, width: 160, height: 60 };
+    const samples = createFrameReader({
+      frameIds: [BLACK_FRAME],
+      drawOverlay: frame => fillArea(frame, picture, () => 60),
+    });
+    expect(
+      placeCropBetweenBars(samples, CUT_SIZE, { width: 160, height: 60 }),
+    ).toEqual(picture);
+  });
+
   test('a portrait version without bars is a reframed centre of the master', () => {
     const samples = createFrameReader({ frameIds: A });
     const sizes = {
@@ -375,6 +433,40 @@ describe('frame rates', () => {
     },
   );
 
+  describe('a motionless shot', () => {
+    const freezeShot = ids => ids.map(id => (B.includes(id) ? B[0] : id));
+    const convertTo30 = (ids, phase) =>
+      range(Math.floor((ids.length - phase) / 0.8)).map(
+        frame => ids[Math.floor(phase + 0.8 * frame)],
+      );
+
+    function compareConverted(shownIds, fromSoundIds, toSoundIds) {
+      const inputs = createVideoInputs(
+        { frameIds: freezeShot(ORIGINAL.frameIds), soundIds: fromSoundIds },
+        { frameIds: freezeShot(shownIds), soundIds: toSoundIds },
+      );
+      inputs.timelines.to.rateNumerator = 30;
+      return listShownIds(
+        compareVideos(inputs),
+        ORIGINAL.frameIds,
+        shownIds.length,
+      );
+    }
+
+    test('that is moved repeats frames in step with the moving shots', () => {
+      const shownIds = convertTo30([...B, ...A.slice(9), ...C], 0.7);
+      expect(compareConverted(shownIds, [], [])).toEqual(shownIds);
+    });
+
+    test('that is trimmed at both ends is placed by its sound', () => {
+      const keptIds = [...A, ...B.slice(7, 39), ...C];
+      const shownIds = convertTo30(keptIds, 0.3);
+      expect(compareConverted(shownIds, ORIGINAL.frameIds, keptIds)).toEqual(
+        shownIds,
+      );
+    });
+  });
+
   test('fragments of one conversion are joined under one offset', () => {
     const frameIds = range(100).map(
       frame => from.frameIds[Math.floor(((frame + 0.3) * 24) / 30)],
@@ -386,7 +478,7 @@ describe('frame rates', () => {
     });
     const model = createPictureCosts(
       timelines,
-      mapPair(readers, reader => computeSignatures(reader, [])),
+      mapPair(readers, reader => computeShotSignatures(reader, [])),
     );
     const runs = joinFragments(model, [
       { startFrame: 0, endFrame: 60, alignment: { offsetMs: 2, speed: 1 } },
@@ -524,6 +616,22 @@ describe('sound', () => {
       toFrame: 48,
       frameCount: 28,
     });
+  });
+
+  test('music that runs on under a trim does not shift a motionless end card at another rate', () => {
+    const frameIds = [...A, ...C, ...repeatFrame(B[0], 48)];
+    const soundIds = listShotFrames(9, 0, 144);
+    const inputs = createVideoInputs(
+      { frameIds, soundIds },
+      {
+        frameIds: frameIds
+          .toSpliced(48, 10)
+          .filter((_, frame) => frame % 2 === 0),
+        soundIds,
+      },
+    );
+    inputs.timelines.to.rateNumerator = 12;
+    expect(mapFrame(compareVideos(inputs), 'to', 60).frame).toBe(130);
   });
 
   test('music that runs on under a trim does not shift a motionless end card', () => {

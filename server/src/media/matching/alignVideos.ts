@@ -1,28 +1,27 @@
 import { meanBy, minBy, range, uniqBy } from 'es-toolkit';
-import { createSoundTimeline } from '../../../../domain/frameMapping';
-import {
-  getFrameAt,
-  getFrameDurationMs,
-  getFrameMiddleMs,
-} from '../../../../domain/frames';
+import { getFrameDurationMs } from '../../../../domain/frames';
 import {
   createAlignment,
   getAlignmentKey,
   hasSameRate,
-  listFramePairs,
   type Alignment,
   type Run,
 } from './alignment/alignment';
-import { alignVersions } from './alignment/alignVersions';
+import { alignVersions, finishRuns } from './alignment/alignVersions';
+import { cacheFrameCosts } from './alignment/cacheFrameCosts';
 import { createFrameIndex } from './alignment/frameIndex';
-import { groupFrames, intersectRanges } from './frameRanges';
+import { correctConvertedRuns } from './correctConvertedRuns';
 import { mapPair, type Pair } from './pair';
 import { createPictureCosts } from './picture/pictureCosts';
-import type { Signatures } from './picture/signatures';
+import type { ShotSignatures } from './picture/shots';
 import { hashSignatures, isMotionless } from './picture/similarity';
-import { alignSounds, hashSoundByFrame } from './sound/alignSounds';
-import { measureSoundMismatch, type SoundInputs } from './sound/soundChanges';
-import { BAND_COUNT, SOUND_FRAME_MS } from './sound/spectrogram';
+import { hashSoundByFrame } from './sound/alignSounds';
+import type { SoundInputs } from './sound/soundChanges';
+import {
+  alignBySound,
+  measureCutTieCost,
+  measureFrameMismatch,
+} from './sound/soundRuns';
 
 const HASHED_MOTION_MS = 167;
 const SOUND_TIE_COST = 0.05;
@@ -32,21 +31,8 @@ const NEUTRAL_SOUND_MISMATCH = 0.7;
 const MAX_SAME_SOUND_MISMATCH = 0.25;
 const MIN_AGREEMENT = 0.4;
 const SOUND_SAMPLE_INTERVAL_FRAMES = 4;
+const CACHED_SYNC_COSTS = 5;
 const SOUND_SEARCH_RADIUS_FRAMES = 16;
-
-function measureFrameMismatch(
-  inputs: SoundInputs,
-  alignment: Alignment,
-  toFrame: number,
-  reach?: number,
-): number {
-  return measureSoundMismatch(
-    inputs,
-    alignment,
-    getFrameMiddleMs(inputs.timelines.to, toFrame) - SOUND_FRAME_MS / 2,
-    reach,
-  );
-}
 
 function measurePairMismatch(
   inputs: SoundInputs,
@@ -115,7 +101,7 @@ function countAgreeingAlignments(agreements: SoundAgreement[]): number {
 
 function alignByPicture(
   inputs: SoundInputs,
-  signatures: Pair<Signatures>,
+  signatures: Pair<ShotSignatures>,
 ): Run[] {
   const { timelines, spectrograms } = inputs;
   const model = createPictureCosts(timelines, signatures);
@@ -128,9 +114,12 @@ function alignByPicture(
   const measureTieCost = (alignment: Alignment, toFrame: number): number =>
     SOUND_TIE_COST * measureFrameMismatch(inputs, alignment, toFrame);
   const runs = alignVersions(model, createFrameIndex(hashes), measureTieCost);
+  if (!hasSameRate(timelines)) {
+    return correctConvertedRuns(inputs, model, runs);
+  }
   const isRecut =
     runs.length > 1 || timelines.from.frameCount !== timelines.to.frameCount;
-  if (!hasSameRate(timelines) || !isRecut) {
+  if (!isRecut) {
     return runs;
   }
   const agreements = measureAgreements(inputs, runs);
@@ -143,9 +132,13 @@ function alignByPicture(
   }
 
   // In a shot that hardly moves, only the sound tells one frame from the next.
-  const measureFrameCost = (fromFrame: number, toFrame: number): number =>
-    model.measureFrameCost(fromFrame, toFrame) +
-    getSyncSoundCost(measurePairMismatch(inputs, fromFrame, toFrame));
+  const measureFrameCost = cacheFrameCosts(
+    timelines.to.frameCount,
+    CACHED_SYNC_COSTS,
+    (fromFrame, toFrame) =>
+      model.measureFrameCost(fromFrame, toFrame) +
+      getSyncSoundCost(measurePairMismatch(inputs, fromFrame, toFrame)),
+  );
   const allHashes = mapPair(hashes, (tables, side) => [
     ...tables,
     ...hashSoundByFrame(spectrograms[side], timelines[side]),
@@ -164,38 +157,19 @@ function alignByPicture(
   const isSyncSound =
     agreeingCount > 1 ||
     countAgreeingAlignments(measureAgreements(inputs, correctedRuns)) > 1;
-  return isSyncSound ? correctedRuns : runs;
-}
-
-/** For sound over one unchanging picture, such as a podcast. */
-function alignBySound({ timelines, spectrograms }: SoundInputs): Run[] {
-  const soundTimelines = mapPair(spectrograms, ({ length }) =>
-    createSoundTimeline((length / BAND_COUNT) * SOUND_FRAME_MS),
-  );
-  const countFramesBefore = (soundFrame: number): number => {
-    const timeMs = soundFrame * SOUND_FRAME_MS;
-    const frame = getFrameAt(timelines.to, timeMs);
-    return getFrameMiddleMs(timelines.to, frame) < timeMs ? frame + 1 : frame;
-  };
-  const shiftMs = (getFrameDurationMs(timelines.from) - SOUND_FRAME_MS) / 2;
-  return alignSounds(soundTimelines, spectrograms)
-    .map(({ startFrame, endFrame, alignment }) => ({
-      startFrame: countFramesBefore(startFrame),
-      endFrame: countFramesBefore(endFrame),
-      alignment: { offsetMs: alignment.offsetMs + shiftMs, speed: 1 },
-    }))
-    .flatMap(run =>
-      intersectRanges(
-        [run],
-        groupFrames(listFramePairs(timelines, run).map(pair => pair.to)),
-      ),
-    );
+  // Where the picture shows the frame of a cut, it outweighs the sound, which is blurred across it.
+  return isSyncSound
+    ? finishRuns(model, correctedRuns, (alignment, toFrame) =>
+        measureCutTieCost(inputs, alignment, toFrame),
+      )
+    : runs;
 }
 
 export function alignVideos(
   inputs: SoundInputs,
-  signatures: Pair<Signatures>,
+  signatures: Pair<ShotSignatures>,
 ): { runs: Run[]; isFrameExact: boolean } {
+  // Sound over one unchanging picture, such as a podcast.
   const soundRuns =
     isMotionless(signatures.from) && isMotionless(signatures.to)
       ? alignBySound(inputs)

@@ -16,11 +16,18 @@ import {
   planSoundDecode,
 } from './decodePlans';
 import {
+  centerCrop,
+  placeCropBetweenBars,
+  selectBarSampleSize,
+} from './picture/cropPosition';
+import {
+  cropOneSide,
   findFraming,
   hasSameShape,
   selectAnalysisSize,
   type Framing,
 } from './picture/framing';
+import type { Rectangle } from './picture/planes';
 import { loadFrameFile } from './rawFiles';
 
 export interface SoundFile {
@@ -96,21 +103,31 @@ async function decodeSounds(
 async function detectFraming(
   context: ToolContext,
   files: Pair<VideoFile>,
-): Promise<Framing> {
+): Promise<Omit<Framing, 'crops'> & { crops: Pair<Rectangle> }> {
   const sizes = mapPair(files, file => file.size);
+  const wholePictures = mapPair(sizes, size => ({ ...size, x: 0, y: 0 }));
   if (hasSameShape(sizes)) {
-    return { crops: sizes, isReframed: false };
+    return { crops: wholePictures, isReframed: false };
   }
   const samples = await mapPairAsync(files, async ({ path, size }, side) => {
     const outputPath = join(context.scratchDirectory, `${side}-keyframes.yuv`);
-    const sampleSize = selectAnalysisSize(size);
+    const sampleSize = selectBarSampleSize(
+      size,
+      cropOneSide(sizes, side).crops[side],
+    );
     await runFfmpeg(
       context,
-      planKeyframeDecode(path, size, sampleSize, outputPath),
+      planKeyframeDecode(path, wholePictures[side], sampleSize, outputPath),
     );
     return loadFrameFile(outputPath, sampleSize);
   });
-  return findFraming(sizes, samples);
+  const framing = findFraming(sizes, samples);
+  const crops = mapPair(framing.crops, (crop, side) =>
+    framing.isReframed
+      ? centerCrop(sizes[side], crop)
+      : placeCropBetweenBars(samples[side], sizes[side], crop),
+  );
+  return { ...framing, crops };
 }
 
 async function decodePictures(

@@ -1,16 +1,18 @@
-import { clamp, sortBy, uniq } from 'es-toolkit';
+import { clamp, minBy, sortBy, uniq } from 'es-toolkit';
 import sharp from 'sharp';
 import type {
   ChangedRegion,
   Comparison,
+  PictureScale,
 } from '../../../../domain/schemas/comparisons';
 import { fitLongSide, type Size } from '../sizes';
-import { mapPair, type Pair } from './pair';
+import { mapPair, mapPairAsync, type Pair } from './pair';
 import { createReadyComparison, createUnavailableComparison } from './outcomes';
 import { listChangedSamples } from './picture/changedSamples';
 import { listClusterBounds } from './picture/clusters';
 import { BT709, convertToYuv } from './picture/colorMatrices';
-import { hasSameShape } from './picture/framing';
+import { centerCrop } from './picture/cropPosition';
+import { cropOneSide, hasSameShape } from './picture/framing';
 import { BLOCK_SIDE, countSamples, listPlanes } from './picture/planes';
 import { computeSignatures } from './picture/signatures';
 import { measureEdgeDistance } from './picture/similarity';
@@ -19,11 +21,21 @@ const MAX_ANALYSIS_LONG_SIDE = 800;
 const MIN_ANALYSIS_LONG_SIDE = 160;
 const OVERVIEW_SIZE: Size = { width: 120, height: 120 };
 const UNRELATED_EDGE_DISTANCE = 0.8;
+const SAME_FRAMING_EDGE_DISTANCE = 0.3;
 const MAX_REGION_COUNT = 20;
 const WHOLE_PICTURE: ChangedRegion = { x: 0, y: 0, width: 1, height: 1 };
 
-async function readSamples(path: string, size: Size): Promise<Float32Array> {
-  const rgb = await sharp(path)
+/** The centred `crop` of an image file of `size`. */
+interface Still {
+  path: string;
+  size: Size;
+  crop: Size;
+}
+
+async function readSamples(still: Still, size: Size): Promise<Float32Array> {
+  const { x, y, width, height } = centerCrop(still.size, still.crop);
+  const rgb = await sharp(still.path)
+    .extract({ left: x, top: y, width, height })
     .flatten({ background: 'grey' })
     .resize({
       ...size,
@@ -38,18 +50,18 @@ async function readSamples(path: string, size: Size): Promise<Float32Array> {
 }
 
 async function readSamplePair(
-  paths: Pair<string>,
+  stills: Pair<Still>,
   size: Size,
 ): Promise<Pair<Float32Array>> {
   return {
-    from: await readSamples(paths.from, size),
-    to: await readSamples(paths.to, size),
+    from: await readSamples(stills.from, size),
+    to: await readSamples(stills.to, size),
   };
 }
 
-async function areUnrelated(paths: Pair<string>): Promise<boolean> {
+async function measureDistance(stills: Pair<Still>): Promise<number> {
   const signatures = mapPair(
-    await readSamplePair(paths, OVERVIEW_SIZE),
+    await readSamplePair(stills, OVERVIEW_SIZE),
     samples =>
       computeSignatures(
         {
@@ -60,7 +72,32 @@ async function areUnrelated(paths: Pair<string>): Promise<boolean> {
         [],
       ),
   );
-  return measureEdgeDistance(signatures, 0, 0) > UNRELATED_EDGE_DISTANCE;
+  return measureEdgeDistance(signatures, 0, 0);
+}
+
+/** Defined if one still is the other with added borders, which makes the other its centre crop. */
+async function findPictureScale(
+  stills: Pair<Still>,
+): Promise<PictureScale | undefined> {
+  const sizes = mapPair(stills, still => still.size);
+  if (hasSameShape(sizes)) {
+    return undefined;
+  }
+  const candidates = await mapPairAsync(sizes, async (_, croppedSide) => {
+    const { crops, pictureScale } = cropOneSide(sizes, croppedSide);
+    const cropped = mapPair(stills, (still, side) => ({
+      ...still,
+      crop: crops[side],
+    }));
+    return { pictureScale, distance: await measureDistance(cropped) };
+  });
+  const best = minBy(
+    [candidates.from, candidates.to],
+    ({ distance }) => distance,
+  );
+  return best.distance < SAME_FRAMING_EDGE_DISTANCE
+    ? best.pictureScale
+    : undefined;
 }
 
 function outlineSamples(size: Size, sampleIndexes: number[]): ChangedRegion[] {
@@ -93,12 +130,9 @@ function outlineSamples(size: Size, sampleIndexes: number[]): ChangedRegion[] {
 }
 
 async function findChangedRegions(
-  paths: Pair<string>,
+  stills: Pair<Still>,
 ): Promise<ChangedRegion[]> {
-  const sizes = {
-    from: await sharp(paths.from).metadata(),
-    to: await sharp(paths.to).metadata(),
-  };
+  const sizes = mapPair(stills, still => still.size);
   if (!hasSameShape(sizes)) {
     return [WHOLE_PICTURE];
   }
@@ -113,7 +147,7 @@ async function findChangedRegions(
   );
   const size = fitLongSide(sizes.to, longSide, BLOCK_SIDE);
   const pictures = {
-    ...(await readSamplePair(paths, size)),
+    ...(await readSamplePair(stills, size)),
     size,
     slack: new Float32Array(countSamples(size)),
   };
@@ -121,10 +155,18 @@ async function findChangedRegions(
 }
 
 export async function compareStills(paths: Pair<string>): Promise<Comparison> {
-  if (await areUnrelated(paths)) {
+  const stills = await mapPairAsync(paths, async path => {
+    const size = await sharp(path).metadata();
+    return { path, size, crop: size };
+  });
+  const pictureScale = await findPictureScale(stills);
+  if (
+    !pictureScale &&
+    (await measureDistance(stills)) > UNRELATED_EDGE_DISTANCE
+  ) {
     return createUnavailableComparison('unrelated');
   }
-  const regions = await findChangedRegions(paths);
+  const regions = await findChangedRegions(stills);
   return createReadyComparison({
     matches: [{ fromFrame: 0, toFrame: 0, frameCount: 1 }],
     changes: regions.map(region => ({
@@ -133,5 +175,6 @@ export async function compareStills(paths: Pair<string>): Promise<Comparison> {
       frameCount: 1,
       region,
     })),
+    pictureScale,
   });
 }

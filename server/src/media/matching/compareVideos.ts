@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { getTimebase } from '../../../../domain/frames';
 import type {
   Comparison,
@@ -8,13 +9,13 @@ import { describeRuns } from './alignment/describeRuns';
 import { alignVideos } from './alignVideos';
 import { intersectRanges, listGaps, mergeRanges } from './frameRanges';
 import { mapPair } from './pair';
-import { findOtherTakes } from './picture/otherTakes';
+import { findOtherTakes, findSubtleTakes } from './picture/otherTakes';
 import {
   findPictureChanges,
   type PictureInputs,
 } from './picture/pictureChanges';
 import { listSampleIndexes } from './picture/planes';
-import { computeSignatures } from './picture/signatures';
+import { computeShotSignatures } from './picture/shots';
 import { findTimecodeAreas } from './picture/timecodeAreas';
 import { findSoundChanges, type SoundInputs } from './sound/soundChanges';
 
@@ -34,19 +35,31 @@ export function compareVideos(inputs: VideoInputs): Comparison {
     area => listSampleIndexes(readers.to.size, area),
   );
   const signatures = mapPair(readers, reader =>
-    computeSignatures(reader, ignoredSamples),
+    computeShotSignatures(reader, ignoredSamples),
   );
   const { runs, isFrameExact } = alignVideos(inputs, signatures);
 
-  const picture = findPictureChanges(
-    { ...inputs, ignoredSamples, isCropped: pictureScale !== undefined },
-    runs,
-  );
+  const pictureInputs = {
+    ...inputs,
+    ignoredSamples,
+    isCropped: pictureScale !== undefined,
+  };
   const sound = findSoundChanges(inputs, runs);
+  const subtleTakes = findSubtleTakes(pictureInputs, signatures, {
+    runs,
+    sound,
+  });
+  const picture = mergeRanges(
+    sortBy(
+      [...findPictureChanges(pictureInputs, signatures, runs), ...subtleTakes],
+      ['startFrame'],
+    ),
+  );
   const otherTakes = findOtherTakes(timelines, signatures, {
     runs,
     picture,
     sound,
+    subtleTakes,
   });
   const keptRuns = intersectRanges(
     runs,

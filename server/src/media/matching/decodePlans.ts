@@ -1,16 +1,17 @@
 import { availableParallelism } from 'node:os';
 import { buildInputArguments, toArguments } from '../ffmpeg';
 import type { Size } from '../sizes';
+import type { Rectangle } from './picture/planes';
 import { SAMPLE_RATE } from './sound/spectrogram';
 
 const SAMPLED_SECONDS = 60;
 // Both versions decode at once. Threads beyond the cores only add switching.
 const DECODER_THREADS = availableParallelism() < 4 ? 1 : 2;
 
-function buildFrameOutputArguments(crop: Size, size: Size): string[] {
+function buildFrameOutputArguments(crop: Rectangle, size: Size): string[] {
   return toArguments({
     map: '0:v:0',
-    vf: `crop=${crop.width}:${crop.height}:exact=1,scale=${size.width}:${size.height}:flags=area`,
+    vf: `crop=${crop.width}:${crop.height}:${crop.x}:${crop.y}:exact=1,scale=${size.width}:${size.height}:flags=area`,
     pix_fmt: 'yuv420p',
     fps_mode: 'passthrough',
     threads: 1,
@@ -18,10 +19,10 @@ function buildFrameOutputArguments(crop: Size, size: Size): string[] {
   });
 }
 
-/** Every frame's centred `crop`, reduced to `size`. */
+/** Every frame's `crop`, reduced to `size`. */
 export function planFrameDecode(
   path: string,
-  crop: Size,
+  crop: Rectangle,
   size: Size,
   outputPath: string,
 ): string[] {

@@ -14,6 +14,7 @@ import { claimFrames } from './claimFrames';
 import { fillGaps } from './fillGaps';
 import type { FindSimilarFrames } from './frameIndex';
 import { placeCuts, type MeasureTieCost } from './placeCuts';
+import { sharePhase, shareSpeed } from './rateConversion';
 import { joinFragments, refineOffset } from './refineOffset';
 import { listMovedRuns } from './runOrder';
 
@@ -73,7 +74,7 @@ function isPlausibleMatch(
 }
 
 /** An alignment may be discovered late, so this pass offers each one to the runs around it. */
-function reselectRuns(model: CostModel, runs: Run[]): Run[] {
+export function reselectRuns(model: CostModel, runs: Run[]): Run[] {
   const alignments = runs.map(run => run.alignment);
   let runIndex = 0;
   let plausibleAlignments: Alignment[] = [];
@@ -108,11 +109,17 @@ function reselectRuns(model: CostModel, runs: Run[]): Run[] {
   });
 }
 
-function refineRuns(model: CostModel, runs: Run[]): Run[] {
-  return reselectRuns(
+/** Each selection joins fragments, which gives the next fit longer runs. */
+function selectConvertedRuns(model: CostModel, discovered: Run[]): Run[] {
+  const refined = reselectRuns(
     model,
-    runs.map(run => refineOffset(model, run)),
+    discovered.map(run => refineOffset(model, run)),
   );
+  const joined = joinFragments(
+    model,
+    reselectRuns(model, shareSpeed(model, refined)),
+  );
+  return reselectRuns(model, sharePhase(model, joined));
 }
 
 /** Black or silence is no evidence of a move, nor that two versions are related. */
@@ -127,24 +134,31 @@ function removeBlankRuns(model: CostModel, runs: Run[]): Run[] {
     : difference(runs, listMovedRuns(model.timelines, runs).filter(isBlankRun));
 }
 
-/** The runs of `to` that show frames of `from`, ascending. Empty for unrelated versions. */
-export function alignVersions(
+/** Settles the edges of the `selected` runs, and the frames that two of them share. */
+export function finishRuns(
   model: CostModel,
-  findSimilarFrames: FindSimilarFrames,
+  selected: Run[],
   measureTieCost?: MeasureTieCost,
 ): Run[] {
-  const isSameRate = hasSameRate(model.timelines);
-  const discovered = discoverRuns(model, findSimilarFrames);
-  // The first refinement joins a run's fragments, and the second fits one offset to all of it.
-  const selected = isSameRate
-    ? reselectRuns(model, discovered)
-    : joinFragments(model, refineRuns(model, refineRuns(model, discovered)));
   const placed = measureTieCost
     ? placeCuts(model, selected, measureTieCost)
     : selected;
   const claimed = claimFrames(model, placed);
   return removeBlankRuns(
     model,
-    isSameRate ? fillGaps(model, claimed) : claimed,
+    hasSameRate(model.timelines) ? fillGaps(model, claimed) : claimed,
   );
+}
+
+/** The runs of `to` that show frames of `from`, ascending. Empty for unrelated versions. */
+export function alignVersions(
+  model: CostModel,
+  findSimilarFrames: FindSimilarFrames,
+  measureTieCost?: MeasureTieCost,
+): Run[] {
+  const discovered = discoverRuns(model, findSimilarFrames);
+  const selected = hasSameRate(model.timelines)
+    ? reselectRuns(model, discovered)
+    : selectConvertedRuns(model, discovered);
+  return finishRuns(model, selected, measureTieCost);
 }

@@ -3,6 +3,7 @@ import {
   getFrameAt,
   getFrameDurationMs,
   getFrameStartMs,
+  POSITION_TOLERANCE_MS,
   type FrameTimeline,
 } from '../../../../../domain/frames';
 import type { Pair } from '../pair';
@@ -81,6 +82,11 @@ export function createAlignment(
   return { offsetMs: fromMs - speed * getFrameStartMs(to, toFrame), speed };
 }
 
+export function shiftRun(run: Run, shiftMs: number): Run {
+  const { offsetMs, speed } = run.alignment;
+  return { ...run, alignment: { offsetMs: offsetMs + shiftMs, speed } };
+}
+
 /** Equal for alignments that differ only by rounding. */
 export function getAlignmentKey(
   { from }: Timelines,
@@ -101,7 +107,7 @@ export function projectFrame(
   const timeMs = offsetMs + speed * getFrameStartMs(to, toFrame);
   const endMs =
     getFrameStartMs(from, from.frameCount - 1) + getFrameDurationMs(from);
-  return timeMs < from.firstFrameMs || timeMs >= endMs
+  return timeMs + POSITION_TOLERANCE_MS < from.firstFrameMs || timeMs >= endMs
     ? null
     : getFrameAt(from, timeMs);
 }

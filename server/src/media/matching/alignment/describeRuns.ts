@@ -77,7 +77,7 @@ function listMatches(timelines: Timelines, run: Run): Match[] {
   return matches;
 }
 
-function describeChanges(
+export function describeChanges(
   kind: ChangeKind,
   ranges: FrameRange[],
 ): VersionChange[] {

@@ -1,55 +1,58 @@
-import { range, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import { getFrameDurationMs } from '../../../../../domain/frames';
 import {
   listFramePairs,
   projectFrame,
+  shiftRun,
   UNMATCHED_COST,
   type CostModel,
   type Run,
 } from './alignment';
+import { findCheapestShiftMs } from './offsetCosts';
 
-const STEPS_PER_FRAME = 100;
-// What noise may add to the cost of joined runs, as a fraction of a jump's cost.
-const JOIN_TOLERANCE = 0.2;
+// What noise may add to the cost of a run, as a fraction of a jump's cost.
+const RUN_NOISE_TOLERANCE = 0.2;
+const FRAME_NOISE_COST = 0.015;
 
 /** Finds the offset within a frame, which decides the frames that a rate conversion repeats or drops. */
 export function refineOffset(model: CostModel, run: Run): Run {
-  const { offsetMs, speed } = run.alignment;
-  const stepMs = getFrameDurationMs(model.timelines.from) / STEPS_PER_FRAME;
-  const candidates = range(-STEPS_PER_FRAME, STEPS_PER_FRAME + 1).map(step => ({
-    alignment: { offsetMs: offsetMs + step * stepMs, speed },
-    cost: 0,
-  }));
-  for (let toFrame = run.startFrame; toFrame < run.endFrame; toFrame += 1) {
-    let measuredFrame: number | null = null;
-    let frameCost = UNMATCHED_COST;
-    for (const candidate of candidates) {
-      const fromFrame = projectFrame(
-        model.timelines,
-        candidate.alignment,
-        toFrame,
-      );
-      if (fromFrame !== measuredFrame) {
-        measuredFrame = fromFrame;
-        frameCost =
-          fromFrame === null
-            ? UNMATCHED_COST
-            : model.measureFrameCost(fromFrame, toFrame);
-      }
-      candidate.cost += frameCost;
-    }
-  }
-  const lowestCost = Math.min(...candidates.map(({ cost }) => cost));
-  const cheapest = candidates.filter(({ cost }) => cost === lowestCost);
-  const { alignment } = cheapest[Math.floor(cheapest.length / 2)] ?? run;
-  return { ...run, alignment };
+  const frameMs = getFrameDurationMs(model.timelines.from);
+  return shiftRun(run, findCheapestShiftMs(model, [run], frameMs));
 }
 
-function measureRunCost(model: CostModel, run: Run): number {
+/** As `refineOffset`, for an offset that other evidence gave. It changes only if frames match clearly better. */
+export function correctOffset(model: CostModel, run: Run): Run {
+  const biasedModel: CostModel = {
+    ...model,
+    measureFrameCost: (fromFrame, toFrame) =>
+      model.measureFrameCost(fromFrame, toFrame) +
+      (fromFrame === projectFrame(model.timelines, run.alignment, toFrame)
+        ? 0
+        : FRAME_NOISE_COST),
+  };
+  const refined = refineOffset(biasedModel, run);
+  return measureRunCost(biasedModel, refined) < measureRunCost(model, run)
+    ? refined
+    : run;
+}
+
+export function measureRunCost(model: CostModel, run: Run): number {
   return sumBy(
     listFramePairs(model.timelines, run),
     ({ from, to }) => model.measureFrameCost(from, to) - UNMATCHED_COST,
   );
+}
+
+/** Whether `replacement` explains the frames of `runs` about as well as they do. */
+export function isWithinNoise(
+  model: CostModel,
+  replacement: Run,
+  runs: Run[],
+): boolean {
+  const addedCost =
+    measureRunCost(model, replacement) -
+    sumBy(runs, run => measureRunCost(model, run));
+  return addedCost <= RUN_NOISE_TOLERANCE * model.jumpCost;
 }
 
 /** Groups the adjoining runs whose offsets differ by less than half a frame. */
@@ -84,9 +87,6 @@ export function joinFragments(model: CostModel, runs: Run[]): Run[] {
       return first;
     }
     const joined = refineOffset(model, { ...first, endFrame: last.endFrame });
-    const addedCost =
-      measureRunCost(model, joined) -
-      sumBy(group, run => measureRunCost(model, run));
-    return addedCost <= JOIN_TOLERANCE * model.jumpCost ? joined : group;
+    return isWithinNoise(model, joined, group) ? joined : group;
   });
 }

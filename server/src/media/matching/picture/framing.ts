@@ -1,5 +1,8 @@
 import { minBy, range } from 'es-toolkit';
-import type { ComparisonSide } from '../../../../../domain/frameMapping';
+import {
+  OTHER_SIDES,
+  type ComparisonSide,
+} from '../../../../../domain/frameMapping';
 import type { PictureScale } from '../../../../../domain/schemas/comparisons';
 import type { Size } from '../../sizes';
 import { mapPair, type Pair } from '../pair';
@@ -44,8 +47,28 @@ export function selectAnalysisSize(shape: Size): Size {
 function cropToShape(size: Size, shape: Size): Size {
   const scale = Math.min(size.width / shape.width, size.height / shape.height);
   return {
-    width: Math.round(scale * shape.width),
-    height: Math.round(scale * shape.height),
+    width: Math.max(1, Math.round(scale * shape.width)),
+    height: Math.max(1, Math.round(scale * shape.height)),
+  };
+}
+
+/** Crops the centre of `croppedSide` to the shape of the other version. */
+export function cropOneSide(
+  sizes: Pair<Size>,
+  croppedSide: ComparisonSide,
+): { crops: Pair<Size>; pictureScale: PictureScale } {
+  const crops: Pair<Size> = {
+    ...sizes,
+    [croppedSide]: cropToShape(
+      sizes[croppedSide],
+      sizes[OTHER_SIDES[croppedSide]],
+    ),
+  };
+  const getScale = (side: keyof Size): number =>
+    crops.to[side] / sizes.to[side] / (crops.from[side] / sizes.from[side]);
+  return {
+    crops,
+    pictureScale: { x: getScale('width'), y: getScale('height') },
   };
 }
 
@@ -78,12 +101,12 @@ export function findFraming(
   sizes: Pair<Size>,
   samples: Pair<FrameReader>,
 ): Framing {
-  const crops = {
-    from: cropToShape(sizes.from, sizes.to),
-    to: cropToShape(sizes.to, sizes.from),
-  };
   const blackShares = mapPair(samples, (reader, side) =>
-    measureBlackShare(reader, sizes[side], crops[side]),
+    measureBlackShare(
+      reader,
+      sizes[side],
+      cropOneSide(sizes, side).crops[side],
+    ),
   );
   const isReframed =
     Math.max(blackShares.from, blackShares.to) < MIN_BLACK_SHARE;
@@ -92,15 +115,5 @@ export function findFraming(
       ? measureShapeDistance(sizes[side], MASTER_SHAPE)
       : -blackShares[side],
   );
-  const { from, to }: Pair<Size> = {
-    ...sizes,
-    [croppedSide]: crops[croppedSide],
-  };
-  const getScale = (side: keyof Size): number =>
-    to[side] / sizes.to[side] / (from[side] / sizes.from[side]);
-  return {
-    crops: { from, to },
-    isReframed,
-    pictureScale: { x: getScale('width'), y: getScale('height') },
-  };
+  return { ...cropOneSide(sizes, croppedSide), isReframed };
 }

@@ -1,12 +1,12 @@
-import { range, sortBy, sumBy } from 'es-toolkit';
+import { sortBy, sumBy } from 'es-toolkit';
 import {
   hasOverlap,
   type FrameRange,
 } from '../../../../../domain/frameMapping';
 import {
   listFramePairs,
-  type Run,
   type Timelines,
+  type Run,
 } from '../alignment/alignment';
 import {
   getRangeLength,
@@ -14,26 +14,26 @@ import {
   listGaps,
   mergeRanges,
 } from '../frameRanges';
-import type { Pair } from '../pair';
-import type { Signatures } from './signatures';
-import { hasUnrelatedDrift, isShotStart, sharesMotion } from './similarity';
+import { mapPair, type Pair } from '../pair';
+import { hasUnrelatedFineMotion } from './fineMotion';
+import type { PictureInputs } from './pictureChanges';
+import { splitIntoShots, type ShotSignatures } from './shots';
+import {
+  hasUnrelatedDrift,
+  sharesLargeMotion,
+  sharesMotion,
+} from './similarity';
 
 const MIN_COVERED_SHARE = 0.5;
-const MAX_OVERSHOOT_FRAMES = 2;
+const MAX_OVERSHOOT_FRAMES = 3;
+const MAX_CHANCE_MATCH_FRAMES = 12;
 
-function splitIntoShots(
-  signatures: Signatures,
-  ranges: FrameRange[],
-): FrameRange[] {
-  return ranges.flatMap(({ startFrame, endFrame }) => {
-    const cutFrames = range(startFrame + 1, endFrame).filter(frame =>
-      isShotStart(signatures, frame),
-    );
-    return [startFrame, ...cutFrames].map((frame, index) => ({
-      startFrame: frame,
-      endFrame: cutFrames[index] ?? endFrame,
-    }));
-  });
+interface Findings {
+  runs: Run[];
+  picture: FrameRange[];
+  sound: FrameRange[];
+  /** The result of `findSubtleTakes`. */
+  subtleTakes: FrameRange[];
 }
 
 function isMostlyCovered(shot: FrameRange, ranges: FrameRange[]): boolean {
@@ -43,19 +43,78 @@ function isMostlyCovered(shot: FrameRange, ranges: FrameRange[]): boolean {
   );
 }
 
+function listShotPairs(
+  timelines: Timelines,
+  runs: Run[],
+  shot: FrameRange,
+): Pair<number>[] {
+  return intersectRanges(runs, [shot]).flatMap(run =>
+    listFramePairs(timelines, run),
+  );
+}
+
+/** The matched shots with another sound whose motion differs too, even if no frame by itself shows that. */
+export function findSubtleTakes(
+  inputs: PictureInputs,
+  signatures: Pair<ShotSignatures>,
+  { runs, sound }: Pick<Findings, 'runs' | 'sound'>,
+): FrameRange[] {
+  return splitIntoShots(mergeRanges(runs), frame =>
+    signatures.to.shotStarts.has(frame),
+  )
+    .filter(shot => isMostlyCovered(shot, sound))
+    .filter(shot => {
+      const pairs = listShotPairs(inputs.timelines, runs, shot);
+      return (
+        !sharesLargeMotion(signatures, pairs) &&
+        hasUnrelatedFineMotion(inputs, pairs)
+      );
+    });
+}
+
+/** Whether `pairs` reach from cut to cut in both versions, so that no other offset could explain them. */
+function spansWholeShots(
+  signatures: Pair<ShotSignatures>,
+  pairs: Pair<number>[],
+): boolean {
+  const { from, to } = mapPair(signatures, ({ shotStarts, frameCount }, side) =>
+    [pairs[0]?.[side] ?? 0, (pairs.at(-1)?.[side] ?? 0) + 1].every(
+      frame => frame === 0 || frame === frameCount || shotStarts.has(frame),
+    ),
+  );
+  return from && to;
+}
+
+/** The brief matches in otherwise new `shots`, where a subject passes through a pose that it had before. */
+function findChanceMatches(
+  shots: FrameRange[],
+  matched: FrameRange[],
+  picture: FrameRange[],
+): FrameRange[] {
+  return intersectRanges(
+    matched,
+    shots.filter(shot => !isMostlyCovered(shot, matched)),
+  ).filter(
+    match =>
+      getRangeLength(match) <=
+      (isMostlyCovered(match, picture)
+        ? MAX_CHANCE_MATCH_FRAMES
+        : MAX_OVERSHOOT_FRAMES),
+  );
+}
+
 /**
  * The changed ranges that are another take from the same camera position, which looks alike enough
  * to align: both its motion and its sound differ, or a run has only overshot into it.
  */
 export function findOtherTakes(
   timelines: Timelines,
-  signatures: Pair<Signatures>,
-  {
-    runs,
-    picture,
-    sound,
-  }: { runs: Run[]; picture: FrameRange[]; sound: FrameRange[] },
+  signatures: Pair<ShotSignatures>,
+  findings: Findings,
 ): FrameRange[] {
+  const { runs, picture, sound, subtleTakes } = findings;
+  const isShotStart = (frame: number): boolean =>
+    signatures.to.shotStarts.has(frame);
   const gaps = listGaps(runs, timelines.to.frameCount);
   const gapEdges = new Set(gaps.flatMap(gap => [gap.startFrame, gap.endFrame]));
   const overshoots = picture.filter(
@@ -64,15 +123,13 @@ export function findOtherTakes(
       (gapEdges.has(change.startFrame) || gapEdges.has(change.endFrame)),
   );
   const hasOtherMotion = (shot: FrameRange): boolean => {
-    const pairs = intersectRanges(runs, [shot]).flatMap(run =>
-      listFramePairs(timelines, run),
-    );
+    const pairs = listShotPairs(timelines, runs, shot);
     return (
       !sharesMotion(signatures, pairs) || hasUnrelatedDrift(signatures, pairs)
     );
   };
   // A cut that both versions have would count as shared motion.
-  const takes = splitIntoShots(signatures.to, picture).filter(
+  const takes = splitIntoShots(picture, isShotStart).filter(
     shot => isMostlyCovered(shot, sound) && hasOtherMotion(shot),
   );
   // Elsewhere in their shot, two takes can be still, or look the same for a moment.
@@ -82,13 +139,26 @@ export function findOtherTakes(
   const containsTake = (frames: FrameRange): boolean =>
     takes.some(take => hasOverlap(frames, take));
   const replacedShots = splitIntoShots(
-    signatures.to,
     differing.filter(containsTake),
+    isShotStart,
   ).filter(
     shot => containsTake(shot) && isMostlyCovered(shot, [...takes, ...gaps]),
   );
   const wholeTakes = intersectRanges(runs, replacedShots).filter(
     run => isMostlyCovered(run, picture) && isMostlyCovered(run, sound),
   );
-  return [...overshoots, ...takes, ...wholeTakes];
+  const shots = splitIntoShots(
+    [{ startFrame: 0, endFrame: timelines.to.frameCount }],
+    isShotStart,
+  );
+  const newRanges = [
+    ...overshoots,
+    ...takes,
+    ...wholeTakes,
+    ...subtleTakes.filter(shot =>
+      spansWholeShots(signatures, listShotPairs(timelines, runs, shot)),
+    ),
+  ];
+  const matched = listGaps([...gaps, ...newRanges], timelines.to.frameCount);
+  return [...newRanges, ...findChanceMatches(shots, matched, picture)];
 }

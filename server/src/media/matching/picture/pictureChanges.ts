@@ -8,6 +8,7 @@ import { getTimebase } from '../../../../../domain/frames';
 import {
   hasSameRate,
   listFramePairs,
+  projectFrame,
   type Run,
   type Timelines,
 } from '../alignment/alignment';
@@ -18,6 +19,7 @@ import { BT601, BT709, convertToRgb, convertToYuv } from './colorMatrices';
 import { createFrameAverager } from './frameAverager';
 import { countSamples, type FrameReader } from './planes';
 import { registerPictures } from './registration';
+import { splitIntoShots, type ShotSignatures } from './shots';
 
 // Frames are averaged over a window, in which codec noise cancels and a real change does not.
 const WINDOWS_PER_SECOND = 3;
@@ -131,6 +133,7 @@ function splitIntoWindows(
 /** The frames of `to`, within `runs`, that look different from the frames that they match. */
 export function findPictureChanges(
   inputs: PictureInputs,
+  signatures: Pair<ShotSignatures>,
   runs: Run[],
 ): FrameRange[] {
   const { timelines } = inputs;
@@ -141,10 +144,19 @@ export function findPictureChanges(
   );
   const averageWindow = createWindowAverager(inputs);
   const changedFrames = new Set<number>();
+  // In a window across a cut, the two halves of a dissolve that replaces it would cancel.
+  const isCutInOneVersion = (toFrame: number, { alignment }: Run): boolean =>
+    signatures.to.shotStarts.has(toFrame) !==
+    signatures.from.shotStarts.has(
+      projectFrame(timelines, alignment, toFrame) ?? -1,
+    );
   for (const run of runs) {
-    const windows = splitIntoWindows(
-      listFramePairs(timelines, run),
+    const windows = splitIntoShots(
+      [run],
+      isCutInOneVersion,
       windowLength,
+    ).flatMap(shot =>
+      splitIntoWindows(listFramePairs(timelines, shot), windowLength),
     );
     windows.forEach((window, index) => {
       const measureStrength = findPattern(inputs, averageWindow(window));

@@ -1,11 +1,11 @@
-import { range, takeWhile } from 'es-toolkit';
+import { takeWhile } from 'es-toolkit';
 import type { CostModel, Timelines } from '../alignment/alignment';
+import { cacheFrameCosts } from '../alignment/cacheFrameCosts';
 import type { Pair } from '../pair';
-import type { Signatures } from './signatures';
+import type { ShotSignatures } from './shots';
 import {
   isFlatFrame,
   isMostlyIdentical,
-  isShotStart,
   measureEdgeDistance,
   measureMotion,
   measureResidual,
@@ -14,7 +14,8 @@ import {
 } from './similarity';
 
 const JUMP_COST = 2;
-const CACHED_COSTS_PER_FRAME = 13;
+const CACHED_FRAME_COSTS = 13;
+const CACHED_STEP_COSTS = 5;
 
 // Edges say whether two frames show the same shot.
 const FREE_EDGE_DISTANCE = 0.25;
@@ -27,41 +28,39 @@ const RESIDUAL_WEIGHT = 0.05;
 const MAX_ALTERED_EDGE_DISTANCE = 0.7;
 const MAX_FLASH_FRAMES = 3;
 
-/** Every pass tries the same few frames of `from` for a frame of `to`, so their costs are kept. */
-function cacheFrameCosts(
-  frameCount: number,
-  measureFrameCost: CostModel['measureFrameCost'],
-): CostModel['measureFrameCost'] {
-  const fromFrames = new Int32Array(frameCount * CACHED_COSTS_PER_FRAME).fill(
-    -1,
+function measureMotionCost(
+  signatures: Pair<ShotSignatures>,
+  previousFromFrame: number,
+  fromFrame: number,
+  toFrame: number,
+): number {
+  const { fromEnergy, toEnergy, product } = measureMotion(
+    signatures,
+    { from: previousFromFrame, to: toFrame - 1 },
+    { from: fromFrame, to: toFrame },
   );
-  const costs = new Float64Array(fromFrames.length);
-  return (fromFrame, toFrame) => {
-    const slot =
-      toFrame * CACHED_COSTS_PER_FRAME + (fromFrame % CACHED_COSTS_PER_FRAME);
-    if (fromFrames[slot] !== fromFrame) {
-      fromFrames[slot] = fromFrame;
-      costs[slot] = measureFrameCost(fromFrame, toFrame);
-    }
-    return costs[slot] ?? 0;
-  };
+  const energy = fromEnergy + toEnergy;
+  return (energy - 2 * product) / (energy + NOISE_MOTION_ENERGY);
 }
 
 export function createPictureCosts(
   timelines: Timelines,
-  signatures: Pair<Signatures>,
+  signatures: Pair<ShotSignatures>,
 ): CostModel {
-  const shotStarts = new Set(
-    range(1, signatures.to.frameCount).filter(frame =>
-      isShotStart(signatures.to, frame),
-    ),
+  const { frameCount } = signatures.to;
+  const measureSingleStepCost = cacheFrameCosts(
+    frameCount,
+    CACHED_STEP_COSTS,
+    (fromFrame, toFrame) =>
+      measureMotionCost(signatures, fromFrame - 1, fromFrame, toFrame),
   );
   return {
     timelines,
     jumpCost: JUMP_COST,
-    isShotStart: toFrame => shotStarts.has(toFrame),
+    isShotStart: toFrame => signatures.to.shotStarts.has(toFrame),
     measureFrameCost: cacheFrameCosts(
-      signatures.to.frameCount,
+      frameCount,
+      CACHED_FRAME_COSTS,
       (fromFrame, toFrame) => {
         const edgeDistance = measureEdgeDistance(
           signatures,
@@ -75,15 +74,10 @@ export function createPictureCosts(
         );
       },
     ),
-    measureStepCost: (previousFromFrame, fromFrame, toFrame) => {
-      const { fromEnergy, toEnergy, product } = measureMotion(
-        signatures,
-        { from: previousFromFrame, to: toFrame - 1 },
-        { from: fromFrame, to: toFrame },
-      );
-      const energy = fromEnergy + toEnergy;
-      return (energy - 2 * product) / (energy + NOISE_MOTION_ENERGY);
-    },
+    measureStepCost: (previousFromFrame, fromFrame, toFrame) =>
+      previousFromFrame === fromFrame - 1
+        ? measureSingleStepCost(fromFrame, toFrame)
+        : measureMotionCost(signatures, previousFromFrame, fromFrame, toFrame),
     countAlteredPairs: (pairs, fillsGap) => {
       const similarPairs = takeWhile(
         pairs,

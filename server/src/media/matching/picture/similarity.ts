@@ -24,6 +24,7 @@ const MIN_SHARED_SLOW_MOTION = 0.5;
 const DRIFT_FRAMES = 24;
 const MIN_DRIFT_ENERGY = 4 * NOISE_SLOW_MOTION_ENERGY;
 const MIN_SHARED_DRIFT = 0.15;
+const MIN_SHARED_LARGE_MOTION = 0.9;
 
 // Lookup tables, indexed by a difference plus MAX_DIFFERENCE.
 const DENOISED_LEVELS = Int16Array.from(
@@ -53,6 +54,14 @@ function getMotion(
   return DENOISED_LEVELS[after[index]! - before[index]! + MAX_DIFFERENCE]!;
 }
 
+function getEdgeDistance(
+  energy: number,
+  product: number,
+  cellCount: number,
+): number {
+  return (energy - 2 * product) / (energy + FLAT_EDGE_ENERGY * cellCount);
+}
+
 /** From 0 for frames with the same edges, whatever their grade, to about 1 for unrelated frames. */
 export function measureEdgeDistance(
   signatures: Pair<Signatures>,
@@ -70,7 +79,7 @@ export function measureEdgeDistance(
     product += fromEdge * toEdge;
     energy += fromEdge * fromEdge + toEdge * toEdge;
   }
-  return (energy - 2 * product) / (energy + FLAT_EDGE_ENERGY * cellCount);
+  return getEdgeDistance(energy, product, cellCount);
 }
 
 /** The mean squared difference of two frames, without that of contrast and most of brightness. */
@@ -181,6 +190,19 @@ export function sharesMotion(
   );
 }
 
+/** A quick proof of the same footage: much moves between the ends of `pairs`, alike in both versions. */
+export function sharesLargeMotion(
+  signatures: Pair<Signatures>,
+  pairs: Pair<number>[],
+): boolean {
+  const motion = measureMeanMotion(signatures, pairs, pairs.length - 1);
+  return (
+    motion !== null &&
+    motion.minEnergy > MIN_DRIFT_ENERGY &&
+    motion.product >= MIN_SHARED_LARGE_MOTION * motion.maxEnergy
+  );
+}
+
 /** Whether a nearly motionless subject drifts in both versions, over a second, in unrelated ways. */
 export function hasUnrelatedDrift(
   signatures: Pair<Signatures>,
@@ -195,14 +217,33 @@ export function hasUnrelatedDrift(
   );
 }
 
-export function isShotStart(signatures: Signatures, frame: number): boolean {
-  return (
-    measureEdgeDistance(
-      { from: signatures, to: signatures },
-      frame - 1,
-      frame,
-    ) > MIN_CUT_EDGE_DISTANCE
-  );
+/** The frames whose edges are unlike those of the frame before. */
+export function findShotStarts(signatures: Signatures): Set<number> {
+  const { frameCount, columnCount, cellCount } = signatures;
+  const shotStarts = new Set<number>();
+  const previousEdges = new Int8Array(cellCount);
+  let previousEnergy = 0;
+  for (let frame = 0; frame < frameCount; frame += 1) {
+    const cells = getSignature(signatures, frame);
+    let product = 0;
+    let energy = 0;
+    for (let index = columnCount; index < cellCount; index += 1) {
+      const edge = getEdge(cells, index, columnCount);
+      product += edge * previousEdges[index]!;
+      energy += edge * edge;
+      previousEdges[index] = edge;
+    }
+    const distance = getEdgeDistance(
+      previousEnergy + energy,
+      product,
+      cellCount,
+    );
+    if (frame > 0 && distance > MIN_CUT_EDGE_DISTANCE) {
+      shotStarts.add(frame);
+    }
+    previousEnergy = energy;
+  }
+  return shotStarts;
 }
 
 /** Whether two frames differ only in a small part, as when a title is laid over black. */

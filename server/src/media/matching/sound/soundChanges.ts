@@ -23,7 +23,7 @@ const MAX_POWER_GAIN = 10 ** 1.2;
 const INAUDIBLE_POWER = 10 ** 3;
 const MASKED_POWER_RATIO = 10 ** -2.5;
 // Encoders delay sound by up to this much, and not every container says so.
-const MAX_LAG_MS = 60;
+export const MAX_LAG_MS = 60;
 const LAG_STEP_MS = 4;
 const LAG_SAMPLE_COUNT = 40;
 const MAX_PAUSE_MS = 750;
