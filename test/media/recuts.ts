@@ -6,7 +6,7 @@ import type { ComparisonResult } from '../../domain/schemas/comparisons';
 import { uploadVersion, waitForComparison } from '../support/comparisonSteps';
 import { createStudio } from '../support/studio';
 import { startTestServer } from '../support/testServer';
-import { scoreRecut } from './scoreRecut';
+import { formatScore, scoreRecut } from './scoreRecut';
 
 /** Two files, with the true result of comparing them. */
 interface Recut extends ComparisonResult {
@@ -40,16 +40,9 @@ export async function checkRecuts(
         await uploadOnce(recut.older),
         await uploadOnce(recut.newer),
       );
-      const { exactFrameCount, survivingFrameCount, faults } = scoreRecut(
-        recut,
-        comparison,
-      );
-      passCount += faults.length === 0 ? 1 : 0;
-      console.log(
-        faults.length > 0
-          ? `FAIL ${recut.newer}: ${faults.join('; ')}`
-          : `ok   ${recut.newer}: ${exactFrameCount} of ${survivingFrameCount} frames map exactly`,
-      );
+      const score = scoreRecut(recut, comparison);
+      passCount += score.faults.length === 0 ? 1 : 0;
+      console.log(formatScore(recut.newer, score));
     }
   } finally {
     await server.stop();

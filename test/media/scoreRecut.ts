@@ -1,5 +1,9 @@
 import { range } from 'es-toolkit';
-import { getChangeRange, mapFrame } from '../../domain/frameMapping';
+import {
+  getChangeRange,
+  hasOverlap,
+  mapFrame,
+} from '../../domain/frameMapping';
 import type {
   ComparisonResult,
   VersionChange,
@@ -25,26 +29,52 @@ function isSameChange(first: VersionChange, second: VersionChange): boolean {
   );
 }
 
-function describeUnpaired(
-  label: string,
-  changes: VersionChange[],
+function listOverlapping(
+  change: VersionChange,
   others: VersionChange[],
-): string[] {
-  return changes
-    .filter(change => !others.some(other => isSameChange(change, other)))
-    .map(change => `${label} ${JSON.stringify(change)}`);
+): VersionChange[] {
+  return others.filter(
+    other =>
+      isSameChange(change, other) ||
+      (other.kind === change.kind &&
+        hasOverlap(getChangeRange(change), getChangeRange(other))),
+  );
 }
 
-/** Scores a result against the known edit. */
+function listChangeFaults(
+  expected: VersionChange[],
+  actual: VersionChange[],
+): string[] {
+  return [
+    ...expected.flatMap(change => {
+      const found = listOverlapping(change, actual);
+      if (found.length === 0) {
+        return `missed ${JSON.stringify(change)}`;
+      }
+      return found.every(other => isSameChange(change, other))
+        ? []
+        : `inexact ${JSON.stringify(change)}, found as ${JSON.stringify(found)}`;
+    }),
+    ...actual
+      .filter(change => listOverlapping(change, expected).length === 0)
+      .map(change => `invented ${JSON.stringify(change)}`),
+  ];
+}
+
+/** Scores a result against the known edit. Frames of `from` that a rate conversion repeated share an id. */
 export function scoreRecut(
   expected: ComparisonResult,
   actual: ComparisonResult,
+  getFrameId = (fromFrame: number) => fromFrame,
 ): RecutScore {
   const outcomes = expected.matches.flatMap(
     ({ fromFrame, toFrame, frameCount }) =>
       range(frameCount).map(offset => {
         const mapped = mapFrame(actual, 'to', toFrame + offset);
-        return mapped.hasCounterpart && mapped.frame === fromFrame + offset;
+        return (
+          mapped.hasCounterpart &&
+          getFrameId(mapped.frame) === getFrameId(fromFrame + offset)
+        );
       }),
   );
   const exactFrameCount = outcomes.filter(Boolean).length;
@@ -55,8 +85,16 @@ export function scoreRecut(
       ...(exactFrameCount < MIN_EXACT_SHARE * outcomes.length
         ? [`only ${exactFrameCount} of ${outcomes.length} frames map exactly`]
         : []),
-      ...describeUnpaired('missed', expected.changes, actual.changes),
-      ...describeUnpaired('invented', actual.changes, expected.changes),
+      ...listChangeFaults(expected.changes, actual.changes),
     ],
   };
+}
+
+export function formatScore(
+  name: string,
+  { exactFrameCount, survivingFrameCount, faults }: RecutScore,
+): string {
+  return faults.length > 0
+    ? `FAIL ${name}: ${faults.join('; ')}`
+    : `ok   ${name}: ${exactFrameCount} of ${survivingFrameCount} frames map exactly`;
 }

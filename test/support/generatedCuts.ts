@@ -67,6 +67,13 @@ export function listShotFrames(
   );
 }
 
+export function parseFrameId(frameId: number): { shot: number; frame: number } {
+  return {
+    shot: Math.floor(frameId / IDS_PER_SHOT),
+    frame: frameId % IDS_PER_SHOT,
+  };
+}
+
 /** Odd shots pan. Even shots are locked off, and only their subject moves. */
 function drawFrame(
   samples: Uint8Array,
@@ -74,8 +81,7 @@ function drawFrame(
   frameId: number,
 ): void {
   const { width, height } = CUT_SIZE;
-  const shot = Math.floor(frameId / IDS_PER_SHOT);
-  const frame = frameId % IDS_PER_SHOT;
+  const { shot, frame } = parseFrameId(frameId);
   const copyArea = (
     area: typeof SUBJECT,
     seed: number,
