@@ -6,6 +6,8 @@ export function createPlayhead(controller: PlaybackController): Playhead {
   return {
     store: controller.store,
     pauseAtFrame: async () => {
+      // A comparison that arrives later must not move the playhead off a comment's frame.
+      controller.transfer.resetOrigin();
       const { positionMs, frame } = await controller.pauseAtExactFrame();
       return { timecodeMs: positionMs, frame };
     },

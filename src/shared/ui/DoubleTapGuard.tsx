@@ -50,6 +50,11 @@ export function absorbLateTap(): void {
   scheduleBlockerRemoval();
 }
 
+/** Whether an input at this moment was aimed at the content that `absorbLateTap` was called for. */
+export function isLateInput(): boolean {
+  return guardStore.getState().blocker === 'window';
+}
+
 /** How long a tap that has already started may take to end. */
 export function getRemainingTapMs(): number {
   const elapsedMs = Date.now() - guardStore.getState().lastTouchAtMs;

@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { mapPosition } from '../../../src/features/changes/mapPosition';
+import { createPlayhead } from '../../../src/features/player/createPlayhead';
 import { RECUT } from '../../support/recut';
 import {
   advanceTime,
@@ -58,6 +59,14 @@ test('a late comparison leaves a playhead that the user has moved', async () => 
   controller.skipTime(1000);
   receiveComparison();
   expect(getState().frame).toBe(425);
+});
+
+test('a late comparison leaves the frame that a comment has taken', async () => {
+  const { controller, getState, receiveComparison } =
+    await switchToNewerAt(400);
+  await createPlayhead(controller).pauseAtFrame();
+  receiveComparison();
+  expect(getState().frame).toBe(400);
 });
 
 test('a late comparison does not interrupt playback', async () => {

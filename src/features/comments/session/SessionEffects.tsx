@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import type { Stroke } from '../../../../domain/schemas/annotations';
 import type { Version } from '../../../../domain/schemas/assets';
 import { findCurrentThread } from './commentTiming';
-import { isDraftEmpty } from '../drafts/drafts';
+import { isDraftEmpty, startsThread } from '../drafts/drafts';
 import { useDraftAccess, useDraftState } from '../drafts/useDraft';
 import { hasKnownPlace } from './earlierNotes';
 import {
@@ -67,9 +67,13 @@ function useInitialSelection(commentId: string | undefined): void {
   }, [isReady, commentId]);
 }
 
-/** A note that is opened before it has been placed takes the playhead along, unless that has moved. */
+/** A note that is opened before it has been placed takes the playhead along, unless that has moved or is on a new comment's frame. */
 function useFollowPlacement(): void {
   const { playhead } = useCommentSession();
+  const isMarking = useSessionState(state => state.stageMode !== 'view');
+  const isFrameHeld = useDraftState(
+    draft => isMarking || (startsThread(draft) && draft.time !== null),
+  );
   const openThreadId = useSessionState(state => state.openThreadId);
   const note = useThreads().find(({ root }) => root.id === openThreadId)?.root;
   const previousRef = useRef(note);
@@ -84,11 +88,12 @@ function useFollowPlacement(): void {
       previous?.id === note.id &&
       !hasKnownPlace(previous) &&
       state?.positionMs === previous.timecodeMs &&
-      !state.isPlaying
+      !state.isPlaying &&
+      !isFrameHeld
     ) {
       playhead?.seekTo({ timecodeMs: note.timecodeMs, frame: note.frame });
     }
-  }, [note, playhead]);
+  }, [note, playhead, isFrameHeld]);
 }
 
 /** The draft follows the canvas, so that strokes survive a restart or a browser's Back. */

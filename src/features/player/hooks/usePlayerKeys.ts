@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { MAX_RATING } from '../../../../domain/limits';
+import { isLateInput } from '../../../shared/ui/DoubleTapGuard';
 import { usePermissions } from '../../../sync/overviewHooks';
 import { useCommentSession } from '../../comments/session/sessionContext';
 import { useKeyBindings } from '../../playback/hooks/useKeyBindings';
@@ -28,7 +29,10 @@ export function usePlayerKeys(
     store.setState({ isFocusRequested: true });
   };
   const ratingBindings = Object.fromEntries(
-    range(MAX_RATING + 1).map(rating => [rating, () => setRating?.(rating)]),
+    range(MAX_RATING + 1).map(rating => [
+      rating,
+      () => isLateInput() || setRating?.(rating),
+    ]),
   );
   useKeyBindings(playback, isEnabled && isActive, {
     ...ratingBindings,

@@ -27,11 +27,13 @@ export function usePictureMarking(): PictureMarking {
 
   /** Pauses at `time`, or at the frame on screen if `time` is null. */
   const pauseAt = async (time: ClipTime | null): Promise<ClipTime | null> => {
-    if (playhead && time) {
-      playhead.seekTo(time);
-      return time;
+    if (!playhead) {
+      return null;
     }
-    return playhead && playhead.pauseAtFrame();
+    const markedTime = time ?? (await playhead.pauseAtFrame());
+    // In Compare, a seek makes this version lead, so that a late match moves only the other.
+    playhead.seekTo(markedTime);
+    return markedTime;
   };
 
   /** Turns to `page`, or stays on the page on screen if it is null. */
