@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { countActiveCriteria } from '../../../../domain/filtering';
 import type { FolderPaths } from '../../../../domain/folderPaths';
 import {
@@ -6,6 +5,7 @@ import {
   type FolderQuery,
 } from '../../../../domain/folderQuery';
 import { sortFolders } from '../../../../domain/sorting';
+import { useFrozenValue } from '../../../shared/hooks/useFrozenValue';
 import {
   useProjectFields,
   useProjectPeople,
@@ -30,15 +30,6 @@ const EMPTY_ARRANGEMENT: Arrangement = {
   assets: [],
   groups: null,
 };
-
-/** Returns `value` as it was when `freezeKey` last changed, or the current one while that is null. */
-function useFrozenValue<Value>(value: Value, freezeKey: string | null): Value {
-  const [frozen, setFrozen] = useState({ freezeKey, value });
-  if (frozen.freezeKey !== freezeKey) {
-    setFrozen({ freezeKey, value });
-  }
-  return freezeKey === null ? value : frozen.value;
-}
 
 /** A hook of its own, so that React Compiler memoizes the query apart from the selection. */
 function useLiveArrangement(

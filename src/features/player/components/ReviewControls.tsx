@@ -21,7 +21,7 @@ export function ReviewControls({
   showsRecentTags?: boolean;
   ignoresPresses?: boolean;
 }): ReactNode {
-  const { hasFields, version } = usePlayer();
+  const { hasFields, version, isSubstituteVersion } = usePlayer();
   const permissions = usePermissions(asset.projectId);
   const versionId = version?.versionId;
   const hasSettled =
@@ -30,7 +30,11 @@ export function ReviewControls({
   const canEditFields = permissions.includes('editFields');
   const canOnlyDecide = permissions.includes('decide') && !canEditFields;
   return (
-    <View style={!hasSettled && styles.blocked}>
+    <View
+      // Closes a sheet that was opened to decide on the removed version.
+      key={isSubstituteVersion ? versionId : undefined}
+      style={!hasSettled && styles.blocked}
+    >
       {hasStatus && !canOnlyDecide ? (
         <TeamReviewBar asset={asset} ignoresPresses={ignoresPresses} />
       ) : (

@@ -32,6 +32,20 @@ describe('bulk edits', () => {
     await expectText('2 selected');
   });
 
+  test('a version that arrives under the Status sheet takes no approval', async () => {
+    const asset = await server.seedAsset(studio);
+    await openBrowser();
+    await selectTiles('Clip.mp4');
+    await press('Status');
+    await server.seedVersion(studio, asset);
+    await expectText(/^v2$/m);
+    await press('Approved');
+    await expectEventually(() => readAsset(asset.id), {
+      verdict: 'waiting',
+      olderVersions: [{ verdict: 'approved' }],
+    });
+  });
+
   test('Undo of a custom field restores the value of each asset', async () => {
     const { camera } = await server.seedFields(studio);
     const custom = { [camera.id]: camera.optionIds[2] };

@@ -64,6 +64,19 @@ describe('decisions', () => {
     await expectText('Status: Needs review');
   });
 
+  test("a removed version's Status sheet closes, and decides nothing on its substitute", async () => {
+    const recut = await server.seedVersion(
+      studio,
+      await server.seedAsset(studio),
+    );
+    await openPlayer(studio.member, recut);
+    await press('Status: Needs review');
+    await expectText('In progress');
+    await studio.admin.delete(`/versions/${recut.versionId}`);
+    await expectText('The version you opened is gone.');
+    await expectNoText('In progress');
+  });
+
   test('with "Next after rating or deciding", each asset takes one press', async () => {
     const assetIds = await openWithAutoAdvance(studio.member);
     await press('4 stars');

@@ -1,9 +1,10 @@
-import { openApp, openPlayer } from '../support/appSteps';
+import { openApp, openPlayer, readAsset } from '../support/appSteps';
 import { exportFile } from '../support/fileSteps';
 import { server } from '../support/remoteServer';
 import {
   expectEventually,
   expectState,
+  expectText,
   fillField,
   press,
 } from '../support/screenSteps';
@@ -36,6 +37,23 @@ describe('approval requests', () => {
     await fillField('Name or email address', 'rae@example.org');
     await press('Done');
     await expectState(/^Watermark/, 'checked');
+  });
+
+  test('a version that arrives under the form is sent only by a second press', async () => {
+    const asset = await server.seedAsset(studio);
+    await openPlayer(studio.admin, asset);
+    await press('More', 'Request approval', 'Add a person or an email address');
+    await fillField('Name or email address', 'rae@example.org');
+    await press('Done');
+    await server.seedVersion(studio, asset);
+    await press('Send to 1 person');
+    await expectText('Clip.mp4 is now at v2.');
+    expect((await readAsset(asset.id)).approval).toBeFalsy();
+
+    await press('Send to 1 person');
+    await expectEventually(() => readAsset(asset.id), {
+      approval: { approverCount: 1 },
+    });
   });
 
   test("the record reaches the system's share sheet as a PDF", async () => {

@@ -33,6 +33,7 @@ import {
 } from '../../approvalForm';
 import { formatNames } from '../../describeRequest';
 import { useStoreRequest } from '../../hooks/useApprovalQueries';
+import { useVersionCheck } from '../../hooks/useVersionCheck';
 import { ApproverSection } from './ApproverSection';
 import { RequestSection } from './RequestSection';
 
@@ -58,6 +59,7 @@ export function ApprovalEditor({
   const isOnline = useIsOnline();
   const showToast = useShowToast();
   const storeRequest = useStoreRequest();
+  const checkVersions = useVersionCheck(assets);
   const [newRequestId] = useState(() => createUuid());
   const [initialValues] = useState(() =>
     buildFormValues(request, hasWatermarkedLink),
@@ -65,6 +67,9 @@ export function ApprovalEditor({
   const [isSaved, setIsSaved] = useState(false);
 
   const saveRequest = async (settings: ApprovalSettings): Promise<void> => {
+    if (!request) {
+      await checkVersions();
+    }
     const saved = await (request
       ? updateRequest(
           api,

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import type { FieldPatch } from '../../../../../domain/schemas/assets';
 import type { Folder } from '../../../../../domain/schemas/folders';
+import { isDecisionStatus } from '../../../../../domain/permissions';
+import { useFrozenValue } from '../../../../shared/hooks/useFrozenValue';
 import { usePermissions } from '../../../../sync/overviewHooks';
 import { RatingSheet } from '../../../fields/components/RatingSheet';
 import { SetFieldSheet } from '../../../fields/components/SetFieldSheet';
@@ -43,17 +45,23 @@ export function ItemSheets({ folder, actions }: Props): ReactNode {
   const tagProps = useSheetProps('tags');
 
   const { assets } = items;
+  // A version that arrives while the sheet is open must not take a decision.
+  const decidedAssets = useFrozenValue(
+    assets,
+    statusProps.visible ? 'status' : null,
+  );
 
   const applyPatch = async (patch: FieldPatch): Promise<void> => {
     // Someone else may have deleted the assets while the sheet was open.
     if (assets.length === 0) {
       return;
     }
+    const targets = isDecisionStatus(patch.status) ? decidedAssets : assets;
     if (!isSelecting) {
-      await editFields(assets, patch);
+      await editFields(targets, patch);
       return;
     }
-    const result = await actions.editItemFields(assets, patch);
+    const result = await actions.editItemFields(targets, patch);
     if (result && result.failedIds.length > 0) {
       finishBulkAction(itemIds, result.failedIds);
     } else {
