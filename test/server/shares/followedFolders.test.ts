@@ -264,7 +264,7 @@ test.each([
 test.each([false, true])(
   'a caption file is listed only for download (allowDownload %s)',
   async allowDownload => {
-    const captions = await sendNamedFile(studio.admin, dailies, 'Hero.srt');
+    const captions = await sendNamedFile(studio.admin, dailies, 'Take.srt');
     await updateShare({ allowDownload });
     const { page } = await guest.get('/visit');
     expect(page.assetIds.includes(captions.id)).toBe(allowDownload);
@@ -279,6 +279,20 @@ test("a caption file's new version needs no review of its own", async () => {
     status: 'none',
   });
 });
+
+test.each([
+  ['by name', 'Hero.srt', false],
+  ['from the Player', 'Export.srt', true],
+])(
+  'a caption file that joins a shown video %s waits, as its captions do',
+  async (_way, name, isTargeted) => {
+    await sendNamedFile(studio.admin, dailies, name, {
+      captionedVersionId: isTargeted ? hero.versionId : undefined,
+    });
+    expect(await listShownPaths(guest)).toEqual(UNCHANGED);
+    expect(await listHidden()).toEqual([`${name} waiting`]);
+  },
+);
 
 test('a visitor learns only of subfolders that lead to a shown file', async () => {
   await items.move([await seedDay()], dailies);

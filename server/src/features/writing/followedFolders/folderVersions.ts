@@ -2,6 +2,7 @@ import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../../platform/database';
 import { matchReceivedVersion } from '../../access/followedAssets';
 import { assets, versions } from '../../assets/tables';
+import { captionLinks } from '../../captions/tables';
 import { folders } from '../../folders/tables';
 
 export interface FolderVersion {
@@ -11,7 +12,7 @@ export interface FolderVersion {
   versionId: string;
   /** The asset's folder and all its ancestors. */
   folderIds: string[];
-  /** The newest version of a live asset, unless a visitor uploaded it. */
+  /** The newest version of a live asset, unless a visitor uploaded it or its captions are kept off shares. */
   isAdmissible: boolean;
 }
 
@@ -27,7 +28,11 @@ export function listFolderVersions(
       versionId: versions.id,
       folderIds: sql<string[]>`to_json(${folders.path} || ${folders.id})`,
       isAdmissible: sql<boolean>`${versions.id} = ${assets.versionId} and not ${assets.deleted}
-        and not ${matchReceivedVersion(versions.id)}`,
+        and not ${matchReceivedVersion(versions.id)}
+        and not exists (
+          select from ${captionLinks}
+          where ${captionLinks.fileVersionId} = ${versions.id} and ${captionLinks.state} in ('pending', 'withheld')
+        )`,
     })
     .from(assets)
     .innerJoin(folders, eq(folders.id, assets.folderId))
