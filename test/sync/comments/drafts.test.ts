@@ -107,6 +107,14 @@ test("a lost project's drafts and their files are discarded, and no others", asy
   expect(releasedFiles).toEqual([{ name: 'lost' }]);
 });
 
+test('a draft that was moved to another version is discarded with its project', async () => {
+  const drafts = new DraftStore(createMemoryRecordStore(), 'jo');
+  drafts.saveDraft('v2', { ...DRAFT, projectId: 'lost' });
+  drafts.moveDraft('v2', 'v1');
+  await drafts.discardProjectDrafts(['lost'], async () => {});
+  expect(drafts.getDraft('v1').text).toBe('');
+});
+
 test('an edit stored in format 1 keeps its picked people', async () => {
   const records = createMemoryRecordStore();
   const stored = { pickedUserIds: ['sam'], edit: { text: '@Sam' } };

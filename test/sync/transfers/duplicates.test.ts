@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { media } from '../../../server/src/features/media/tables';
+import { planUploads } from '../../../src/features/transfers/queue/planUploads';
 import { selectQueueSummary } from '../../../src/features/transfers/queue/queueSummary';
 import { createItemClient, listLivePaths } from '../../support/itemSteps';
 import { createFolder } from '../../support/seedFolder';
@@ -76,4 +77,20 @@ test('a lost file is not reattached if two folders wait for its name and size', 
   await app.restartApp();
   const file = app.files.addFile('Take 1.bin', SMALL_FILE);
   expect(await app.queue.reattachFiles([file])).toEqual([file]);
+});
+
+test('captions picked for another video do not resume the upload for the first', () => {
+  const request = { file: { name: 'Export.srt', sizeBytes: 9 }, folderId: 'f' };
+  const cancelled = {
+    ...request,
+    captionedVersionId: 'first',
+    state: 'cancelled',
+    uploadId: 'opened',
+  };
+  const { uploads } = planUploads(
+    [{ ...request, captionedVersionId: 'second' }],
+    [cancelled],
+    () => 1,
+  );
+  expect(uploads[0].uploadId).toBeUndefined();
 });

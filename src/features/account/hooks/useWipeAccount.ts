@@ -5,6 +5,8 @@ import { WORKSPACE_PREFERENCE } from '../../../shared/preferences/preferences';
 import { usePreferenceStore } from '../../../shared/preferences/preferenceStore';
 import { useSync } from '../../../sync/syncContext';
 import { SERVER_PREFERENCE } from '../../auth/serverUrl';
+import { FILTER_KEY_PREFIX } from '../../browser/hooks/useQueryControls';
+import { CAPTION_PREFERENCE } from '../../captions/trackChoices';
 import { useAccountDrafts } from '../../comments/drafts/useAccountDrafts';
 import { useAccountTransfers } from '../../transfers/hooks/useAccountTransfers';
 
@@ -26,6 +28,8 @@ export function useWipeAccount(): () => Promise<void> {
     await Promise.all([
       sync.wipeStoredData(),
       preferences.removeByPrefix(storageScope),
+      preferences.removeByPrefix(FILTER_KEY_PREFIX),
+      preferences.writeValue(CAPTION_PREFERENCE.key, null),
       preferences.writeValue(WORKSPACE_PREFERENCE.key, null),
       preferences.writeValue(SERVER_PREFERENCE.key, api.serverUrl),
       device.clearImageCache(),

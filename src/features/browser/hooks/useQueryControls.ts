@@ -14,6 +14,8 @@ import { useProjectFields } from '../../../sync/overviewHooks';
 import { resolveViewPrefs, type ViewPrefs } from '../viewPrefs';
 import { useViewPrefs, type ViewControls } from './useViewPrefs';
 
+/** A filter holds words and tags of its project, so signing out removes these preferences. */
+export const FILTER_KEY_PREFIX = 'view/filter/';
 const storedFilterSchema = assetFilterSchema.catch(EMPTY_FILTER);
 
 export interface FilterControls {
@@ -38,7 +40,7 @@ export interface QueryControls extends Controls {
 function useFolderControls(projectId: string, folderId: string): Controls {
   // Stored apart from the view, since "Use for all folders" must not hide assets elsewhere.
   const [filter, setFilter] = usePreference({
-    key: `view/filter/${folderId}`,
+    key: FILTER_KEY_PREFIX + folderId,
     schema: storedFilterSchema,
   });
   return {

@@ -166,8 +166,8 @@ export function reduceDraft(draft: Draft, action: DraftAction): Draft {
 
 /** What moves to another version. The time, the marks and the thread belong to the old one. */
 export function detachFromVersion(draft: Draft): Draft {
-  const { assetId, text, pickedUserIds, files, audience, shareId } =
+  const { assetId, projectId, text, pickedUserIds, files, audience, shareId } =
     cancelReply(draft);
   const message = { text, pickedUserIds, files, audience, shareId };
-  return { ...EMPTY_DRAFT, ...message, assetId, isTimed: false };
+  return { ...EMPTY_DRAFT, ...message, assetId, projectId, isTimed: false };
 }

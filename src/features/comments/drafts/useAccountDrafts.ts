@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 import { useDevice } from '../../../shared/device/device';
 import { useDraftStore } from './draftContext';
-import { isDraftEmpty } from './drafts';
+import { isComposerInUse } from './drafts';
 
 interface AccountDrafts {
-  /** Drafts that hold text, marks or files. */
+  /** Drafts that hold text, marks, files or an edit. */
   draftCount: number;
   /** Deletes the device's copies of the drafts' files. */
   releaseFiles(): Promise<void>;
@@ -17,8 +17,7 @@ export function useAccountDrafts(): AccountDrafts {
   return {
     draftCount: useStore(
       store,
-      state =>
-        Object.values(state).filter(draft => !isDraftEmpty(draft)).length,
+      state => Object.values(state).filter(isComposerInUse).length,
     ),
     releaseFiles: async () => {
       const files = Object.values(store.getState()).flatMap(

@@ -16,9 +16,10 @@ interface UploadPlan {
 export function getMatchKey({
   file,
   assetId,
+  captionedVersionId,
   folderId,
 }: UploadRequest): string {
-  return `${assetId ?? folderId}/${file.sizeBytes}/${file.name}`;
+  return `${assetId ?? captionedVersionId ?? folderId}/${file.sizeBytes}/${file.name}`;
 }
 
 function canReplaceFile(upload: Upload): boolean {

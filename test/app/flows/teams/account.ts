@@ -1,5 +1,12 @@
 import { MemoryRealm } from '../../entry/support/MemoryRealm';
-import { openApp, restartApp, signIn } from '../support/appSteps';
+import {
+  expectTiles,
+  openApp,
+  openBrowser,
+  openPlayer,
+  restartApp,
+  signIn,
+} from '../support/appSteps';
 import { setOnline } from '../support/networkSteps';
 import { server } from '../support/remoteServer';
 import {
@@ -73,6 +80,30 @@ describe('the account', () => {
     expect(JSON.stringify([...MemoryRealm.storedRecords])).not.toContain(
       member.id,
     );
+  });
+
+  test("Sign out removes the words in a folder's filter", async () => {
+    await server.seedAsset(studio);
+    await openBrowser();
+    await press('Filter');
+    await fillField('Words in the name', 'Secret');
+    restartApp('/app/account');
+    await press('Sign out', 'Sign out');
+    await expectText('Review, mark up and approve');
+    restartApp(`/app/projects/${studio.project.id}`);
+    await signIn(studio.reviewer);
+    await expectTiles(['Clip.mp4']);
+  });
+
+  test('Sign out warns of an unsaved edit to a comment', async () => {
+    const asset = await server.seedAsset(studio);
+    await server.postComment(studio.admin, asset);
+    await openPlayer(studio.admin, asset);
+    await press('Comment actions', 'Edit comment');
+    await fillField('Comment', 'Too bright');
+    restartApp('/app/account');
+    await press('Sign out');
+    await expectText("1 comment or change hasn't been sent");
   });
 
   test('deleting the account needs its address', async () => {
