@@ -1,10 +1,13 @@
 import { Readable } from 'node:stream';
 import { eq, sql } from 'drizzle-orm';
 import { describe, expect, test, vi } from 'vitest';
+import { findViewerByToken } from '../../../server/src/features/access/tokens';
 import { insertAsset } from '../../../server/src/features/assets/insertAsset';
 import { versions } from '../../../server/src/features/assets/tables';
 import { attachments } from '../../../server/src/features/attachments/tables';
 import { measurePreviewsJob } from '../../../server/src/features/media/measurePreviews';
+import { purgeItems } from '../../../server/src/features/retention/purgeItems';
+import { restoreItems } from '../../../server/src/features/trash/restoreItems';
 import { uploads } from '../../../server/src/features/uploads/tables';
 import { writeProject } from '../../../server/src/features/writing/writeProject';
 import { postComment, uploadAttachment } from '../../support/comments';
@@ -182,6 +185,35 @@ describe('deleting for good', () => {
     const other = await createOtherProject(studio);
     const deletion = await trashItem(await seedAsset(other), other);
     expect(await purgeDeletions(studio, deletion)).toEqual({ purgedCount: 0 });
+  });
+});
+
+describe('a purge in batches of one', () => {
+  async function trashFolderAfterItsFiles() {
+    const { admin, project } = studio;
+    const folder = await createItemClient(studio).createFolder('Day 1');
+    for (const name of ['A', 'B']) {
+      await trashItem(await seedAsset(studio, { name, folderId: folder.id }));
+    }
+    const { deletionIds } = await trashItem(folder);
+    const viewer = await findViewerByToken(server.services, admin.token);
+    const args = [server.services, viewer, project.id];
+    return {
+      purgeFolder: () => purgeItems(...args, { deletionIds }, 1),
+      restoreFolder: () => restoreItems(...args, deletionIds),
+    };
+  }
+
+  test('takes every entry', async () => {
+    const { purgeFolder } = await trashFolderAfterItsFiles();
+    expect(await purgeFolder()).toEqual({ purgedCount: 3 });
+    expect(await listTrashNames()).toEqual([]);
+  });
+
+  test('spares the rest of a folder that is restored between two batches', async () => {
+    const { purgeFolder, restoreFolder } = await trashFolderAfterItsFiles();
+    await Promise.all([purgeFolder(), restoreFolder()]);
+    expect(await listTrashNames()).toEqual(['B']);
   });
 });
 

@@ -51,26 +51,34 @@ export async function previewItemPurge(
   return measurePurgeImpact(db, buildScope(projectId, request));
 }
 
-/** Oldest first. The scope is read under the lock, so whatever has been restored meanwhile is spared. */
-async function purgeNextBatch(
-  write: AuthorizedWrite,
+/** Oldest first. */
+async function listScopeDeletionIds(
+  { tx, projectId }: AuthorizedWrite,
   request: PurgeRequest,
-): Promise<number> {
-  const { tx, projectId } = write;
-  const { rows: batch } = await tx.execute<{ id: string }>(sql`
+): Promise<string[]> {
+  const { rows } = await tx.execute<{ id: string }>(sql`
     ${buildScope(projectId, request)}
     select id from deletions
     where project_id = ${projectId} and item_id in (
       select id from purged_folders
       union all select id from purged_assets
       union all select id from purged_versions)
-    order by sequence
-    limit ${PURGE_BATCH_SIZE}`);
-  const isInBatch = matchAnyId(
-    deletions.id,
-    batch.map(({ id }) => id),
+    order by sequence`);
+  return rows.map(({ id }) => id);
+}
+
+async function purgeBatch(
+  write: AuthorizedWrite,
+  deletionIds: string[],
+): Promise<number> {
+  const { tx, projectId } = write;
+  const isInBatch = matchAnyId(deletions.id, deletionIds);
+  const rows = await listTrashRows(
+    tx,
+    projectId,
+    isInBatch,
+    deletionIds.length,
   );
-  const rows = await listTrashRows(tx, projectId, isInBatch, batch.length);
   await recordTrashChange(write, 'purged', rows);
   await purgeDeletions(
     write,
@@ -86,17 +94,26 @@ export async function purgeItems(
   viewer: UserViewer,
   projectId: string,
   request: PurgeRequest,
+  batchSize = PURGE_BATCH_SIZE,
 ): Promise<PurgeResult> {
   let purgedCount = 0;
-  let batchSize: number;
+  let remainingIds: string[] = [];
+  let previousRevision: number | undefined;
+  const purgeNextBatch = async (write: AuthorizedWrite): Promise<number> => {
+    // The scope is read under the lock, and again after any other write, which may have restored items.
+    if (previousRevision !== write.revision - 1) {
+      remainingIds = await listScopeDeletionIds(write, request);
+    }
+    previousRevision = write.revision;
+    return purgeBatch(write, remainingIds.splice(0, batchSize));
+  };
   do {
-    batchSize = await writeProjectAs(
+    purgedCount += await writeProjectAs(
       services,
       viewer,
       { projectId, permission: 'manageProject', event: 'trash.purged' },
-      write => purgeNextBatch(write, request),
+      purgeNextBatch,
     );
-    purgedCount += batchSize;
-  } while (batchSize === PURGE_BATCH_SIZE);
+  } while (remainingIds.length > 0);
   return { purgedCount };
 }
