@@ -12,6 +12,8 @@ import { hasVideo, type VideoSource } from './source';
 
 // A frame may start a millisecond before its nominal time.
 const FRAME_START_MARGIN_MS = 2;
+// Decoding this many frames costs about as much as a seek in another input.
+const MAX_DECODED_GAP_FRAMES = 10;
 
 interface FramesRequest {
   renditionLocation: string;
@@ -46,6 +48,20 @@ export function getFrameFileName(frame: number): string {
   return `frame-${frame}.jpg`;
 }
 
+/** In ascending order. */
+function groupNearFrames(frames: number[]): number[][] {
+  const groups: number[][] = [];
+  let previousFrame = -Infinity;
+  for (const frame of frames.toSorted((left, right) => left - right)) {
+    if (frame - previousFrame > MAX_DECODED_GAP_FRAMES) {
+      groups.push([]);
+    }
+    groups.at(-1)?.push(frame);
+    previousFrame = frame;
+  }
+  return groups;
+}
+
 /** Writes a JPEG of each frame. One process does all, since starting FFmpeg costs more than a frame. */
 export async function extractFrames(
   context: ToolContext,
@@ -53,18 +69,26 @@ export async function extractFrames(
 ): Promise<void> {
   const source = await probeRendition(context, renditionLocation);
   const filters = buildJpegFilters(fitLongSide(source.video, longSide, 2));
+  const groups = groupNearFrames(frames);
   await runFfmpeg(context, [
-    ...frames.flatMap(frame => {
-      const seekMs = getFrameSeekMs(source, timeline, frame);
+    ...['-filter_threads', '1'],
+    ...groups.flatMap(([firstFrame = 0]) => {
+      const seekMs = getFrameSeekMs(source, timeline, firstFrame);
       return [
         ...(seekMs > 0 ? ['-ss', formatSeconds(seekMs)] : []),
         ...['-threads', '1', ...buildVideoInputArguments(source)],
       ];
     }),
-    ...frames.flatMap((frame, index) => [
-      ...['-map', `${index}:${source.video.streamIndex}`],
-      ...['-vf', filters.join(','), ...JPEG_OUTPUT_ARGUMENTS],
-      getFrameFileName(frame),
-    ]),
+    ...groups.flatMap((group, inputIndex) =>
+      group.flatMap(frame => [
+        ...['-map', `${inputIndex}:${source.video.streamIndex}`],
+        ...[
+          '-vf',
+          [`trim=start_frame=${frame - (group[0] ?? 0)}`, ...filters].join(','),
+        ],
+        ...['-threads', '1', ...JPEG_OUTPUT_ARGUMENTS],
+        getFrameFileName(frame),
+      ]),
+    ),
   ]);
 }

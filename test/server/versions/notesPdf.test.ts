@@ -51,6 +51,16 @@ describe("a video's notes", () => {
     expect(await Promise.all(jpegs.map(readFrameNumber))).toEqual([0, 17, 49]);
   });
 
+  test('notes a few frames apart each show their exact frame', async () => {
+    const clip = await seedClip();
+    const frames = [1, 2, 9, 24, 26, 33];
+    for (const frame of frames) {
+      await postAtFrame(studio.admin, clip, frame);
+    }
+    const jpegs = listPdfJpegs(await exportPdf(studio.admin, clip));
+    expect(await Promise.all(jpegs.map(readFrameNumber))).toEqual(frames);
+  });
+
   test('have no pictures on a watermarked link', async () => {
     const clip = await seedClip();
     const visitor = await seedVisitor(studio, [clip], { watermark: true });

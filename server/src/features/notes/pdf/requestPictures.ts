@@ -101,7 +101,10 @@ export async function requestPictures(
         : page;
     return index === null ? [] : { note, index };
   });
-  const indexes = uniq(positions.map(({ index }) => index));
+  // Sorted, so that near frames share a job.
+  const indexes = uniq(positions.map(({ index }) => index)).sort(
+    (left, right) => left - right,
+  );
   await awaitPictures(services, source, indexes, startedAt);
   return positions.map(({ note, index }) => ({
     note,
