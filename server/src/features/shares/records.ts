@@ -22,18 +22,18 @@ import {
   selectNewestVersions,
   type SharedVersionRow,
 } from './sharedAssets';
-import { loadShareReviews } from './shareReviews';
+import { loadShareReviews, type ReviewLookup } from './shareReviews';
 import { getShareRow } from './shareRows';
 import { shareVisits, type ShareRow } from './tables';
 
-export async function buildShareRecords(
+async function describeShares(
   { db, clock, settings }: Services,
   rows: ShareRow[],
+  allSharedAssets: SharedVersionRow[],
+  lookUpReview: ReviewLookup,
 ): Promise<Share[]> {
   const shareIds = rows.map(row => row.id);
-  const allSharedAssets = await listSharedAssets(db, shareIds);
   const assetsByShare = groupBy(allSharedAssets, asset => asset.shareId);
-  const lookUpReview = await loadShareReviews(db, rows, allSharedAssets);
   const viewTotals = await db
     .select({
       shareId: shareVisits.shareId,
@@ -73,6 +73,18 @@ export async function buildShareRecords(
       createdAt: row.createdAt.toISOString(),
     };
   });
+}
+
+export async function buildShareRecords(
+  services: Services,
+  rows: ShareRow[],
+): Promise<Share[]> {
+  const sharedAssets = await listSharedAssets(
+    services.db,
+    rows.map(row => row.id),
+  );
+  const lookUpReview = await loadShareReviews(services.db, rows, sharedAssets);
+  return describeShares(services, rows, sharedAssets, lookUpReview);
 }
 
 export async function buildShareRecord(
@@ -123,7 +135,9 @@ export async function readShareDetails(
   const decisions = await listCurrentDecisions(db, sharedAssets);
   const lookUpReview = await loadShareReviews(db, [row], sharedAssets);
   return {
-    ...(await buildShareRecord(services, row)),
+    ...getOnlyRow(
+      await describeShares(services, [row], sharedAssets, lookUpReview),
+    ),
     assets: sharedAssets.map(asset => ({
       ...toAssetFacts(asset),
       ...lookUpReview(asset),
