@@ -134,6 +134,9 @@ export function definePreparedQuery<Query>(
   };
 }
 
+/** As a prepared query's name, has PostgreSQL plan each run for its values. For lists of any length. */
+export const UNNAMED_STATEMENT = '';
+
 /** `column IN ids` with one bind parameter, however many ids there are. */
 export function matchAnyId(
   column: Column,

@@ -1,4 +1,13 @@
-import { and, eq, exists, isNull, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  exists,
+  isNotNull,
+  isNull,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import {
   listPermissions,
   type ProjectPermission,
@@ -8,7 +17,11 @@ import type {
   ProjectRole,
   WorkspaceRole,
 } from '../../../../domain/schemas/projects';
-import { matchAnyId, type Executor } from '../../platform/database';
+import {
+  definePreparedQuery,
+  matchAnyId,
+  type Executor,
+} from '../../platform/database';
 import { createNotFoundError, HttpError } from '../../platform/http/errors';
 import { projectMembers, projects, type ProjectRow } from '../projects/tables';
 import { members } from '../workspaces/tables';
@@ -48,16 +61,57 @@ export function matchMemberships(executor: Executor): SQL | undefined {
   return and(isNull(projects.deletedAt), or(HAS_ACCESS_BY_ROLE, isAdded));
 }
 
-/** Every pair of a user and a project they can see, narrowed by a `projects`/`members` condition. */
-export async function listMemberships(
-  executor: Executor,
-  condition: SQL | undefined,
-): Promise<Membership[]> {
-  const rows = await executor
+function selectMemberships(executor: Executor, condition: SQL | undefined) {
+  return executor
     .select({ project: projects, userId: members.userId, role: members.role })
     .from(projects)
     .innerJoin(members, eq(members.workspaceId, projects.workspaceId))
     .where(and(condition, matchMemberships(executor)));
+}
+
+const IS_REQUESTED_PROJECT = eq(projects.id, sql.placeholder('projectId'));
+
+const getProjectRolesQuery = definePreparedQuery(executor =>
+  executor
+    .select({
+      project: projects,
+      role: members.role,
+      userIds: sql<string[]>`json_agg(${members.userId})`,
+    })
+    .from(projects)
+    .innerJoin(members, eq(members.workspaceId, projects.workspaceId))
+    .where(
+      and(
+        IS_REQUESTED_PROJECT,
+        isNotNull(members.userId),
+        matchMemberships(executor),
+      ),
+    )
+    .groupBy(projects.id, members.role)
+    .prepare('list_project_roles'),
+);
+
+const getViewerMembershipsQuery = definePreparedQuery(executor =>
+  selectMemberships(
+    executor,
+    and(
+      IS_REQUESTED_PROJECT,
+      matchAnyId(members.userId, sql.placeholder('userIds')),
+    ),
+  ).prepare('list_viewer_memberships'),
+);
+
+const getProjectQuery = definePreparedQuery(executor =>
+  executor
+    .select()
+    .from(projects)
+    .where(IS_REQUESTED_PROJECT)
+    .prepare('find_project'),
+);
+
+function toMemberships(
+  rows: Awaited<ReturnType<typeof selectMemberships>>,
+): Membership[] {
   return rows.flatMap(({ project, userId, role }) =>
     userId
       ? {
@@ -68,6 +122,26 @@ export async function listMemberships(
         }
       : [],
   );
+}
+
+/** Every pair of a user and a project they can see, narrowed by a `projects`/`members` condition. */
+export async function listMemberships(
+  executor: Executor,
+  condition: SQL | undefined,
+): Promise<Membership[]> {
+  return toMemberships(await selectMemberships(executor, condition));
+}
+
+/** `listMemberships` for one project, whose row it reads once instead of for each member. */
+export async function listProjectMemberships(
+  executor: Executor,
+  projectId: string,
+): Promise<Membership[]> {
+  const rows = await getProjectRolesQuery(executor).execute({ projectId });
+  return rows.flatMap(({ project, role, userIds }) => {
+    const permissions = listPermissions({ role }, project);
+    return userIds.map(userId => ({ project, userId, role, permissions }));
+  });
 }
 
 export async function listUserMemberships(
@@ -92,9 +166,11 @@ export async function listProjectAccess(
   );
   const memberships =
     userIds.length > 0
-      ? await listMemberships(
-          executor,
-          and(eq(projects.id, projectId), matchAnyId(members.userId, userIds)),
+      ? toMemberships(
+          await getViewerMembershipsQuery(executor).execute({
+            projectId,
+            userIds,
+          }),
         )
       : [];
   const rolesByUserId = new Map(
@@ -111,9 +187,7 @@ export async function listProjectAccess(
 
   const project =
     memberships[0]?.project ??
-    (
-      await executor.select().from(projects).where(eq(projects.id, projectId))
-    )[0];
+    (await getProjectQuery(executor).execute({ projectId }))[0];
   return viewers.flatMap(viewer => {
     const actor = findActor(viewer);
     if (!project || project.deletedAt || !actor) {

@@ -9,7 +9,8 @@ import { comments } from '../comments/tables';
 import { decisions } from '../decisions/tables';
 import { folders } from '../folders/tables';
 import { media } from '../media/tables';
-import type { Membership, ProjectAccess } from './projectAccess';
+import type { Membership } from './projectAccess';
+import type { RowScope } from './scopedQuery';
 import { matchCoveredAsset, matchCoveredVersion } from './shareCoverage';
 
 // Conditions for the rows that an access may see. They include deleted rows, for tombstones.
@@ -17,19 +18,19 @@ import { matchCoveredAsset, matchCoveredVersion } from './shareCoverage';
 type Condition = SQL | undefined;
 
 function matchVisibleVersionId(
-  { viewer: { share } }: Pick<ProjectAccess, 'viewer'>,
+  { viewer: { share } }: Pick<RowScope, 'viewer'>,
   versionId: Column,
 ): Condition {
   return share ? matchCoveredVersion(share.id, versionId) : undefined;
 }
 
-export function matchVisibleFolders(access: ProjectAccess): Condition {
+export function matchVisibleFolders(access: RowScope): Condition {
   return access.role === 'visitor'
     ? sql`false`
     : eq(folders.projectId, access.project.id);
 }
 
-export function matchVisibleCollections(access: ProjectAccess): Condition {
+export function matchVisibleCollections(access: RowScope): Condition {
   return isTeamRole(access.role)
     ? eq(collections.projectId, access.project.id)
     : sql`false`;
@@ -38,7 +39,7 @@ export function matchVisibleCollections(access: ProjectAccess): Condition {
 export function matchVisibleAssets({
   viewer: { share },
   project,
-}: ProjectAccess): Condition {
+}: RowScope): Condition {
   return and(
     eq(assets.projectId, project.id),
     share ? matchCoveredAsset(share.id, assets.id) : undefined,
@@ -47,7 +48,7 @@ export function matchVisibleAssets({
 
 /** Narrows the versions of assets that are already known to be visible. */
 export function matchVisibleVersions(
-  access: Pick<ProjectAccess, 'viewer'>,
+  access: Pick<RowScope, 'viewer'>,
 ): Condition {
   return matchVisibleVersionId(access, versions.id);
 }
@@ -55,7 +56,7 @@ export function matchVisibleVersions(
 /** For a join of `versions` and `media`: the visible versions and, for a visitor, the parsed caption files that are shared with them. */
 export function matchPlayableVersions({
   viewer: { share },
-}: Pick<ProjectAccess, 'viewer'>): Condition {
+}: Pick<RowScope, 'viewer'>): Condition {
   if (!share) {
     return undefined;
   }
@@ -74,7 +75,7 @@ export function matchPlayableVersions({
 function matchReadableAudience({
   viewer: { share },
   permissions,
-}: ProjectAccess): Condition {
+}: RowScope): Condition {
   if (share) {
     return eq(comments.shareId, share.id);
   }
@@ -83,7 +84,7 @@ function matchReadableAudience({
     : eq(comments.audience, 'project');
 }
 
-export function matchVisibleComments(access: ProjectAccess): Condition {
+export function matchVisibleComments(access: RowScope): Condition {
   return and(
     eq(comments.projectId, access.project.id),
     matchReadableAudience(access),
@@ -111,7 +112,7 @@ export function matchMembershipComments(memberships: Membership[]): Condition {
 function matchReadableDecisions({
   viewer: { share },
   permissions,
-}: ProjectAccess): Condition {
+}: RowScope): Condition {
   if (share) {
     return eq(decisions.shareId, share.id);
   }
@@ -120,7 +121,7 @@ function matchReadableDecisions({
     : isNull(decisions.shareId);
 }
 
-export function matchVisibleDecisions(access: ProjectAccess): Condition {
+export function matchVisibleDecisions(access: RowScope): Condition {
   return and(
     eq(decisions.projectId, access.project.id),
     matchReadableDecisions(access),

@@ -1,9 +1,16 @@
-import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  sql,
+  type Column,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { assets, selectVersionTitle, versions } from '../assets/tables';
 import { shareAssets } from '../shares/tables';
 
-type IdOperand = Column | SQL | string;
+type IdOperand = Column | Placeholder | SQL | string;
 
 export type ShareEntryState = 'covered' | 'hidden';
 

@@ -1,6 +1,10 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { acquireAdvisoryLock } from '../../platform/advisoryLock';
-import type { Executor } from '../../platform/database';
+import {
+  definePreparedQuery,
+  UNNAMED_STATEMENT,
+  type Executor,
+} from '../../platform/database';
 import { defineJob, type JobDefinition } from '../../platform/jobs';
 import { DISPATCH_ACTIVITIES_JOB } from './recordActivity';
 import { activities, type ActivityRow } from './tables';
@@ -15,6 +19,23 @@ export type ActivityConsumer = (
   rows: ActivityRow[],
 ) => Promise<void>;
 
+const getListQuery = definePreparedQuery(executor =>
+  executor
+    .select()
+    .from(activities)
+    .where(eq(activities.projectId, sql.placeholder('projectId')))
+    .orderBy(activities.sequence)
+    .limit(MAX_ACTIVITIES_PER_JOB)
+    .prepare('list_activities'),
+);
+
+const getDeleteQuery = definePreparedQuery(executor =>
+  executor
+    .delete(activities)
+    .where(sql`${activities.sequence} = any(${sql.placeholder('sequences')})`)
+    .prepare(UNNAMED_STATEMENT),
+);
+
 async function dispatchActivities(
   tx: Executor,
   projectId: string,
@@ -22,24 +43,16 @@ async function dispatchActivities(
 ): Promise<void> {
   // Serializes the consumers of one project. Writers do not wait for it.
   await acquireAdvisoryLock(tx, `activities ${projectId}`);
-  const rows = await tx
-    .select()
-    .from(activities)
-    .where(eq(activities.projectId, projectId))
-    .orderBy(activities.sequence)
-    .limit(MAX_ACTIVITIES_PER_JOB);
+  const rows = await getListQuery(tx).execute({ projectId });
   if (rows.length === 0) {
     return;
   }
   for (const consumeActivities of consumers) {
     await consumeActivities(tx, projectId, rows);
   }
-  await tx.delete(activities).where(
-    inArray(
-      activities.sequence,
-      rows.map(row => row.sequence),
-    ),
-  );
+  await getDeleteQuery(tx).execute({
+    sequences: rows.map(row => row.sequence),
+  });
 }
 
 export function defineDispatchJob(

@@ -3,7 +3,7 @@ import { groupBy, keyBy, uniq } from 'es-toolkit';
 import { isTeamRole } from '../../../../domain/permissions';
 import type { Asset } from '../../../../domain/schemas/assets';
 import { getVersionName } from '../../../../domain/versions';
-import { matchAnyId, type Executor } from '../../platform/database';
+import type { Executor } from '../../platform/database';
 import { listAssetRecords } from '../assets/records';
 import { assets, versions } from '../assets/tables';
 import { buildDownloadName } from '../downloads/downloadName';
@@ -53,10 +53,7 @@ export async function listSelectedAssets(
     await listAssetRecords(
       executor,
       access,
-      matchAnyId(
-        assets.id,
-        rows.map(row => row.id),
-      ),
+      rows.map(row => row.id),
     ),
     asset => asset.id,
   );

@@ -1,10 +1,15 @@
 import { and, desc, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import type { Asset, Version } from '../../../../domain/schemas/assets';
-import type { Executor } from '../../platform/database';
+import {
+  definePreparedQuery,
+  matchAnyId,
+  type Executor,
+} from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
 import type { ProjectAccess } from '../access/projectAccess';
 import { matchVisibleAssets, matchVisibleVersions } from '../access/rowFilters';
+import { defineScopedQuery, type RowScope } from '../access/scopedQuery';
 import { selectSharedTitle } from '../access/shareCoverage';
 import { listCaptionTracks } from '../captions/records';
 import {
@@ -145,29 +150,38 @@ function toVisitorAsset(
   };
 }
 
-/** The live assets that match `condition`, as `access` may see them. */
-export async function listAssetRecords(
-  executor: Executor,
-  access: ProjectAccess,
-  condition: SQL,
-): Promise<Asset[]> {
-  const { share } = access.viewer;
-  const rows = await executor
+const listVersionRows = defineScopedQuery((executor, scope) =>
+  executor
     .select({
       assets,
       versions,
       media,
       thumbKey: VERSION_THUMB_KEY,
       review: selectReview(versions.id),
-      sharedTitle: share
-        ? selectSharedTitle(share.id, versions.id)
+      sharedTitle: scope.viewer.share
+        ? selectSharedTitle(scope.viewer.share.id, versions.id)
         : sql<string>`''`,
     })
     .from(assets)
     .innerJoin(versions, eq(versions.assetId, assets.id))
     .innerJoin(media, eq(media.id, versions.mediaId))
-    .where(and(condition, matchLiveVisibleVersions(access)))
-    .orderBy(desc(versions.number));
+    .where(
+      and(
+        matchAnyId(assets.id, sql.placeholder('assetIds')),
+        matchLiveVisibleVersions(scope),
+      ),
+    )
+    .orderBy(desc(versions.number)),
+);
+
+/** The live assets among `assetIds`, as `access` may see them. */
+export async function listAssetRecords(
+  executor: Executor,
+  access: ProjectAccess,
+  assetIds: string[],
+): Promise<Asset[]> {
+  const { share } = access.viewer;
+  const rows = await listVersionRows(executor, access, { assetIds });
   const tracksByVersionId = await listCaptionTracks(
     executor,
     access,
@@ -212,9 +226,7 @@ export async function listAssetRecords(
 }
 
 /** For a join of `assets` and `versions`. */
-export function matchLiveVisibleVersions(
-  access: ProjectAccess,
-): SQL | undefined {
+export function matchLiveVisibleVersions(access: RowScope): SQL | undefined {
   return and(
     matchVisibleAssets(access),
     matchVisibleVersions(access),
@@ -228,26 +240,27 @@ export async function getAssetRecord(
   access: ProjectAccess,
   assetId: string,
 ): Promise<Asset> {
-  const [asset] = await listAssetRecords(
-    executor,
-    access,
-    eq(assets.id, assetId),
-  );
+  const [asset] = await listAssetRecords(executor, access, [assetId]);
   if (!asset) {
     throw createNotFoundError('item');
   }
   return asset;
 }
 
+const getProjectIdQuery = definePreparedQuery(executor =>
+  executor
+    .select({ projectId: assets.projectId })
+    .from(assets)
+    .where(eq(assets.id, sql.placeholder('assetId')))
+    .prepare('find_asset_project'),
+);
+
 /** Finds the project to lock or check. It does not check access. */
 export async function getAssetProjectId(
   executor: Executor,
   assetId: string,
 ): Promise<string> {
-  const [row] = await executor
-    .select({ projectId: assets.projectId })
-    .from(assets)
-    .where(eq(assets.id, assetId));
+  const [row] = await getProjectIdQuery(executor).execute({ assetId });
   if (!row) {
     throw createNotFoundError('item');
   }

@@ -1,21 +1,16 @@
-import { and, desc, eq, isNull, not } from 'drizzle-orm';
+import { and, desc, eq, isNull, not, sql } from 'drizzle-orm';
 import { groupBy, mapValues, uniqBy } from 'es-toolkit';
 import type { CaptionTrack } from '../../../../domain/schemas/captions';
 import { matchAnyId, type Executor } from '../../platform/database';
 import type { ProjectAccess } from '../access/projectAccess';
+import { defineScopedQuery } from '../access/scopedQuery';
 import { assets, versions } from '../assets/tables';
 import { media } from '../media/tables';
 import { parseCaptionName } from './captionNames';
 import { captionLinks } from './tables';
 
-/** By video version: of each live caption file, the newest linked version that `access` may see. */
-export async function listCaptionTracks(
-  executor: Executor,
-  access: ProjectAccess,
-  videoVersionIds: string[],
-): Promise<Record<string, CaptionTrack[]>> {
-  const isVisitor = access.role === 'visitor';
-  const rows = await executor
+const listLinkRows = defineScopedQuery((executor, { role }) =>
+  executor
     .select({
       link: captionLinks,
       assetId: assets.id,
@@ -29,14 +24,29 @@ export async function listCaptionTracks(
     .innerJoin(media, eq(media.id, versions.mediaId))
     .where(
       and(
-        matchAnyId(captionLinks.videoVersionId, videoVersionIds),
-        isVisitor ? eq(captionLinks.state, 'shared') : undefined,
+        matchAnyId(
+          captionLinks.videoVersionId,
+          sql.placeholder('videoVersionIds'),
+        ),
+        role === 'visitor' ? eq(captionLinks.state, 'shared') : undefined,
         isNull(versions.deletedAt),
         not(assets.deleted),
       ),
     )
-    .orderBy(assets.createdAt, assets.nameKey, desc(versions.number));
+    .orderBy(assets.createdAt, assets.nameKey, desc(versions.number)),
+);
 
+/** By video version: of each live caption file, the newest linked version that `access` may see. */
+export async function listCaptionTracks(
+  executor: Executor,
+  access: ProjectAccess,
+  videoVersionIds: string[],
+): Promise<Record<string, CaptionTrack[]>> {
+  if (videoVersionIds.length === 0) {
+    return {};
+  }
+  const isVisitor = access.role === 'visitor';
+  const rows = await listLinkRows(executor, access, { videoVersionIds });
   const entries = uniqBy(
     rows,
     row => row.link.videoVersionId + row.assetId,

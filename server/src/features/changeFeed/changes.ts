@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { decodeFolderQuery } from '../../../../domain/folderQuery';
 import {
   FOLDER_PREFIX_LENGTH,
@@ -6,7 +6,7 @@ import {
   type ChangesQuery,
   type RecordType,
 } from '../../../../domain/schemas/sync';
-import type { Executor } from '../../platform/database';
+import { definePreparedQuery, type Executor } from '../../platform/database';
 import type { ProjectAccess } from '../access/projectAccess';
 import { revisions } from '../writing/tables';
 import { listChangedRows } from './changedRows';
@@ -22,6 +22,22 @@ import {
 import { findFolderPrefix } from './folderPrefix';
 import { loadRecords } from './recordSources';
 
+const getNoncesQuery = definePreparedQuery(executor =>
+  executor
+    .select({ revision: revisions.revision, nonce: revisions.nonce })
+    .from(revisions)
+    .where(
+      and(
+        eq(revisions.projectId, sql.placeholder('projectId')),
+        inArray(revisions.revision, [
+          sql.placeholder('headRevision'),
+          sql.placeholder('baseRevision'),
+        ]),
+      ),
+    )
+    .prepare('list_revision_nonces'),
+);
+
 /** `head` is the cursor of a device that has everything; `resumed` is null if unusable. */
 async function resolveCursors(
   executor: Executor,
@@ -29,15 +45,11 @@ async function resolveCursors(
   requested: Cursor | null,
 ): Promise<{ head: Cursor; resumed: Cursor | null }> {
   const { id, revision } = access.project;
-  const rows = await executor
-    .select({ revision: revisions.revision, nonce: revisions.nonce })
-    .from(revisions)
-    .where(
-      and(
-        eq(revisions.projectId, id),
-        inArray(revisions.revision, [revision, requested?.baseRevision ?? 0]),
-      ),
-    );
+  const rows = await getNoncesQuery(executor).execute({
+    projectId: id,
+    headRevision: revision,
+    baseRevision: requested?.baseRevision ?? 0,
+  });
   const nonces = new Map(rows.map(row => [row.revision, row.nonce]));
   const headNonce = nonces.get(revision);
   if (!headNonce) {

@@ -1,4 +1,4 @@
-import { and, eq, not, or, sql } from 'drizzle-orm';
+import { and, not, or, sql } from 'drizzle-orm';
 import type { FolderQuery } from '../../../../domain/folderQuery';
 import {
   MAX_CHANGE_PAGE_SIZE,
@@ -29,11 +29,7 @@ export async function findFolderPrefix(
   query: FolderQuery,
   limit: number,
 ): Promise<{ refs: RecordRef[]; isComplete: boolean } | null> {
-  const [folder] = await listFolderRecords(
-    executor,
-    access,
-    eq(folders.id, query.folderId),
-  );
+  const [folder] = await listFolderRecords(executor, access, [query.folderId]);
   if (!folder) {
     return null;
   }

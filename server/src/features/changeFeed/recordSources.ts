@@ -5,7 +5,7 @@ import {
   type ChangePage,
   type RecordType,
 } from '../../../../domain/schemas/sync';
-import { matchAnyId, type Executor } from '../../platform/database';
+import type { Executor } from '../../platform/database';
 import type { ProjectAccess } from '../access/projectAccess';
 import {
   matchVisibleAssets,
@@ -14,6 +14,7 @@ import {
   matchVisibleDecisions,
   matchVisibleFolders,
 } from '../access/rowFilters';
+import type { RowScope } from '../access/scopedQuery';
 import { listAssetRecords } from '../assets/records';
 import { assets } from '../assets/tables';
 import {
@@ -21,7 +22,7 @@ import {
   listCollectionRecords,
 } from '../collections/records';
 import { collections } from '../collections/tables';
-import { COMMENT_SIZE_BYTES, listCommentRecords } from '../comments/records';
+import { COMMENT_SIZE_BYTES, listCommentsById } from '../comments/records';
 import { comments } from '../comments/tables';
 import { listDecisionRecords } from '../decisions/records';
 import { decisions } from '../decisions/tables';
@@ -36,12 +37,12 @@ export interface RecordRef {
 interface RecordSource<Items> {
   table: PgTable & { id: Column; revision: Column; assetId?: Column };
   /** Includes deleted rows, for tombstones. */
-  matchVisibleRows(access: ProjectAccess): SQL | undefined;
-  /** The live, visible records that match `condition`. */
+  matchVisibleRows(scope: RowScope): SQL | undefined;
+  /** The live, visible records among `ids`. */
   listRecords(
     executor: Executor,
     access: ProjectAccess,
-    condition: SQL,
+    ids: string[],
   ): Promise<Items>;
   /** Needed only where a record's size varies widely. */
   sizeBytes?: SQL;
@@ -69,7 +70,7 @@ export const RECORD_SOURCES: {
   comments: {
     table: comments,
     matchVisibleRows: matchVisibleComments,
-    listRecords: listCommentRecords,
+    listRecords: listCommentsById,
     sizeBytes: COMMENT_SIZE_BYTES,
   },
   decisions: {
@@ -87,13 +88,11 @@ export async function loadRecords(
 ): Promise<Pick<ChangePage, RecordType>> {
   const entries = [];
   for (const type of RECORD_TYPES) {
-    const { table, listRecords } = RECORD_SOURCES[type];
+    const { listRecords } = RECORD_SOURCES[type];
     const ids = refs.filter(ref => ref.type === type).map(ref => ref.id);
     entries.push([
       type,
-      ids.length > 0
-        ? await listRecords(executor, access, matchAnyId(table.id, ids))
-        : [],
+      ids.length > 0 ? await listRecords(executor, access, ids) : [],
     ]);
   }
   return Object.fromEntries(entries);

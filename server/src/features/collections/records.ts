@@ -1,6 +1,6 @@
-import { and, not, sql, type SQL } from 'drizzle-orm';
+import { and, not, sql } from 'drizzle-orm';
 import type { Collection } from '../../../../domain/schemas/collections';
-import type { Executor } from '../../platform/database';
+import { matchAnyId, type Executor } from '../../platform/database';
 import type { ProjectAccess } from '../access/projectAccess';
 import { matchVisibleCollections } from '../access/rowFilters';
 import { collections, type CollectionRow } from './tables';
@@ -22,13 +22,17 @@ export function toCollectionRecord(row: CollectionRow): Collection {
 export async function listCollectionRecords(
   executor: Executor,
   access: ProjectAccess,
-  condition: SQL,
+  ids: string[],
 ): Promise<Collection[]> {
   const rows = await executor
     .select()
     .from(collections)
     .where(
-      and(condition, matchVisibleCollections(access), not(collections.deleted)),
+      and(
+        matchAnyId(collections.id, ids),
+        matchVisibleCollections(access),
+        not(collections.deleted),
+      ),
     );
   return rows.map(toCollectionRecord);
 }

@@ -5,7 +5,6 @@ import type {
   CreateCommentRequest,
 } from '../../../../domain/schemas/comments';
 import { toSearchKey } from '../../../../domain/text';
-import { findVersion } from '../../../../domain/versions';
 import {
   createInvalidInputError,
   createNotFoundError,
@@ -14,12 +13,13 @@ import {
 import type { Services } from '../../platform/services';
 import { getAuthorColumns, getAuthorId } from '../access/authors';
 import type { Viewer } from '../access/viewer';
-import { getAssetProjectId, getAssetRecord } from '../assets/records';
+import { getAssetProjectId } from '../assets/records';
 import { claimAttachments } from '../attachments/records';
 import { recordActivity } from '../activity/recordActivity';
 import { resolveCurrentAssetId } from '../versions/followMovedVersions';
 import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import { filterMentions, resolveThreadAudience } from './audiences';
+import { listCommentableVersions } from './commentableVersions';
 import { resolvePosition } from './position';
 import { findLiveComment, findStoredComment, requireFound } from './records';
 import { comments } from './tables';
@@ -75,9 +75,12 @@ async function insertComment(
   request: CreateCommentRequest,
 ): Promise<void> {
   const { tx, access, projectId, revision, now } = write;
-  const asset = await getAssetRecord(tx, access, assetId);
+  const versions = await listCommentableVersions(tx, access, assetId);
   const parent = await findParent(write, assetId, request);
-  const version = findVersion(asset, parent?.versionId ?? request.versionId);
+  const versionId = parent?.versionId ?? request.versionId;
+  const version = versionId
+    ? versions.find(candidate => candidate.versionId === versionId)
+    : versions[0];
   if (!version) {
     throw createNotFoundError('version');
   }

@@ -1,11 +1,11 @@
 import { canHaveCrop } from '../../../../domain/commentRules';
 import { getFrameAt } from '../../../../domain/frames';
-import type { Version } from '../../../../domain/schemas/assets';
 import type {
   Comment,
   CreateCommentRequest,
 } from '../../../../domain/schemas/comments';
 import { createInvalidInputError } from '../../platform/http/errors';
+import type { CommentableVersion } from './commentableVersions';
 
 type CommentPosition = Pick<
   Comment,
@@ -20,7 +20,7 @@ type CommentPosition = Pick<
 
 /** Validates a time and returns its frame. A variable-rate clip's default is left to the player. */
 function resolveFrame(
-  { durationMs, frameTiming }: Version,
+  { durationMs, frameTiming }: CommentableVersion,
   timecodeMs: number | null,
   frame: number | null,
 ): number | null {
@@ -48,7 +48,7 @@ function resolveFrame(
 }
 
 function resolvePage(
-  { pageCount }: Version,
+  { pageCount }: CommentableVersion,
   { page }: CreateCommentRequest,
 ): number | null {
   if (page && page > (pageCount ?? 0)) {
@@ -63,7 +63,7 @@ function resolvePage(
 
 /** Why `request` cannot have a pin or a drawing, or null if it can. */
 function findMarkError(
-  { kind, pageCount }: Version,
+  { kind, pageCount }: CommentableVersion,
   { page, timecodeMs = null }: CreateCommentRequest,
 ): string | null {
   if (pageCount) {
@@ -81,7 +81,7 @@ function findMarkError(
 
 /** Validates where `request` places a comment in the time, pages and picture of `version`. */
 export function resolvePosition(
-  version: Version,
+  version: CommentableVersion,
   request: CreateCommentRequest,
 ): CommentPosition {
   const timecodeMs = request.timecodeMs ?? null;

@@ -2,7 +2,6 @@ import { and, eq } from 'drizzle-orm';
 import type { Annotation } from '../../../../domain/schemas/annotations';
 import type { Comment } from '../../../../domain/schemas/comments';
 import type { Page } from '../../../../domain/schemas/common';
-import { matchAnyId } from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
 import {
   countPageRows,
@@ -20,7 +19,7 @@ import {
   COMMENT_SIZE_BYTES,
   findCommentProjectId,
   findLiveComment,
-  listCommentRecords,
+  listCommentsById,
   matchReadableComments,
 } from './records';
 import { comments } from './tables';
@@ -53,11 +52,8 @@ export async function listComments(
     candidates,
     countPageRows(candidates, COMMENT_PAGE_SIZE),
   );
-  const isOnPage = matchAnyId(
-    comments.id,
-    items.map(({ id }) => id),
-  );
-  return { items: await listCommentRecords(db, access, isOnPage), nextCursor };
+  const ids = items.map(({ id }) => id);
+  return { items: await listCommentsById(db, access, ids), nextCursor };
 }
 
 async function findReadableComment(

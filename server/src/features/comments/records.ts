@@ -1,10 +1,11 @@
 import { and, eq, getTableColumns, not, sql, type SQL } from 'drizzle-orm';
 import type { Comment, Reaction } from '../../../../domain/schemas/comments';
-import type { Executor } from '../../platform/database';
+import { matchAnyId, type Executor } from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
 import { selectAuthor } from '../access/authors';
 import type { ProjectAccess } from '../access/projectAccess';
 import { matchLiveVersionId, matchVisibleComments } from '../access/rowFilters';
+import { defineScopedQuery, type RowScope } from '../access/scopedQuery';
 import { comments, reactions } from './tables';
 
 const REACTION_SIZE_BYTES = 128;
@@ -43,15 +44,14 @@ export function matchReadableComments(access: ProjectAccess): SQL | undefined {
   return and(matchLiveComments(), matchVisibleComments(access));
 }
 
-/** Includes deleted comments, and those on files in the Trash. */
-export async function listStoredComments(
+function selectComments(
   executor: Executor,
-  access: ProjectAccess,
+  access: RowScope,
   condition: SQL | undefined,
   { omitDrawings, omitText }: ListOptions = {},
-): Promise<Comment[]> {
+) {
   const annotation = omitDrawings ? sql<null>`null` : comments.annotation;
-  const rows = await executor
+  return executor
     .select({
       row: {
         ...getTableColumns(comments),
@@ -64,6 +64,11 @@ export async function listStoredComments(
     .from(comments)
     .where(and(condition, matchVisibleComments(access)))
     .orderBy(comments.createdAt, comments.id);
+}
+
+function toCommentRecords(
+  rows: Awaited<ReturnType<typeof selectComments>>,
+): Comment[] {
   return rows.map(({ row, author }) => ({
     id: row.id,
     assetId: row.assetId,
@@ -92,6 +97,48 @@ export async function listStoredComments(
   }));
 }
 
+const listStoredRows = defineScopedQuery(
+  (executor, scope) =>
+    selectComments(
+      executor,
+      scope,
+      eq(comments.id, sql.placeholder('commentId')),
+    ),
+  'find_stored_comment',
+);
+
+const listLiveRows = defineScopedQuery((executor, scope) =>
+  selectComments(
+    executor,
+    scope,
+    and(
+      matchAnyId(comments.id, sql.placeholder('commentIds')),
+      matchLiveComments(),
+    ),
+  ),
+);
+
+/** Includes deleted comments, and those on files in the Trash. */
+export async function listStoredComments(
+  executor: Executor,
+  access: ProjectAccess,
+  condition: SQL | undefined,
+  options?: ListOptions,
+): Promise<Comment[]> {
+  return toCommentRecords(
+    await selectComments(executor, access, condition, options),
+  );
+}
+
+/** `listCommentRecords` for a list of ids. */
+export async function listCommentsById(
+  executor: Executor,
+  access: ProjectAccess,
+  commentIds: string[],
+): Promise<Comment[]> {
+  return toCommentRecords(await listLiveRows(executor, access, { commentIds }));
+}
+
 /** The live comments that match `condition` and that `access` may read, oldest first. */
 export function listCommentRecords(
   executor: Executor,
@@ -113,8 +160,9 @@ export async function findStoredComment(
   access: ProjectAccess,
   commentId: string,
 ): Promise<Comment | undefined> {
-  const condition = eq(comments.id, commentId);
-  return (await listStoredComments(executor, access, condition))[0];
+  return toCommentRecords(
+    await listStoredRows(executor, access, { commentId }),
+  )[0];
 }
 
 export async function findLiveComment(
@@ -122,8 +170,7 @@ export async function findLiveComment(
   access: ProjectAccess,
   commentId: string,
 ): Promise<Comment | undefined> {
-  const condition = eq(comments.id, commentId);
-  return (await listCommentRecords(executor, access, condition))[0];
+  return (await listCommentsById(executor, access, [commentId]))[0];
 }
 
 /** Finds the project to lock or check. It does not check access. */

@@ -1,6 +1,6 @@
 import { and, eq, ne, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Decision } from '../../../../domain/schemas/assets';
-import type { Executor } from '../../platform/database';
+import { matchAnyId, type Executor } from '../../platform/database';
 import { selectAuthor } from '../access/authors';
 import type { ProjectAccess } from '../access/projectAccess';
 import {
@@ -33,7 +33,7 @@ function selectIsoTime(column: Column): SQL<string> {
 export function listDecisionRecords(
   executor: Executor,
   access: ProjectAccess,
-  condition: SQL,
+  ids: string[],
 ): Promise<Decision[]> {
   return executor
     .select({
@@ -45,7 +45,7 @@ export function listDecisionRecords(
     .leftJoin(users, eq(users.id, decisions.setAsideByUserId))
     .where(
       and(
-        condition,
+        matchAnyId(decisions.id, ids),
         matchVisibleDecisions(access),
         ne(decisions.state, 'undone'),
         matchLiveVersionId(decisions.versionId),

@@ -1,6 +1,6 @@
 import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { Folder } from '../../../../domain/schemas/folders';
-import type { Executor } from '../../platform/database';
+import { matchAnyId, type Executor } from '../../platform/database';
 import { createNotFoundError } from '../../platform/http/errors';
 import type { ProjectAccess } from '../access/projectAccess';
 import { matchVisibleFolders } from '../access/rowFilters';
@@ -21,12 +21,18 @@ export function toFolderRecord(row: FolderRow): Folder {
 export async function listFolderRecords(
   executor: Executor,
   access: ProjectAccess,
-  condition: SQL,
+  ids: string[],
 ): Promise<Folder[]> {
   const rows = await executor
     .select()
     .from(folders)
-    .where(and(condition, matchVisibleFolders(access), not(folders.deleted)));
+    .where(
+      and(
+        matchAnyId(folders.id, ids),
+        matchVisibleFolders(access),
+        not(folders.deleted),
+      ),
+    );
   return rows.map(toFolderRecord);
 }
 

@@ -1,5 +1,5 @@
-import { eq, or } from 'drizzle-orm';
-import type { Executor } from '../../platform/database';
+import { eq, or, sql } from 'drizzle-orm';
+import { definePreparedQuery, type Executor } from '../../platform/database';
 import { enqueueJob } from '../../platform/jobs';
 import type { ActivityRow } from '../activity/tables';
 import { comments } from '../comments/tables';
@@ -9,15 +9,24 @@ import { pendingReplyMails } from './tables';
 
 const DIGEST_DELAY_MS = 5 * 60_000;
 
+const getReplyQuery = definePreparedQuery(executor =>
+  executor
+    .select({
+      parentId: comments.parentId,
+      shareId: comments.shareId,
+      authorVisitId: comments.authorVisitId,
+    })
+    .from(comments)
+    .where(eq(comments.id, sql.placeholder('commentId')))
+    .prepare('find_mailed_reply'),
+);
+
 async function queueReplyMail(
   tx: Executor,
   commentId: string,
   recordedAt: Date,
 ): Promise<void> {
-  const [reply] = await tx
-    .select()
-    .from(comments)
-    .where(eq(comments.id, commentId));
+  const [reply] = await getReplyQuery(tx).execute({ commentId });
   if (!reply?.parentId || !reply.shareId) {
     return;
   }

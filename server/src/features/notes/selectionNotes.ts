@@ -3,11 +3,7 @@ import { groupBy, uniq } from 'es-toolkit';
 import { buildNoteTimeline } from '../../../../domain/noteTimeline';
 import type { SelectionNoteOptions } from '../../../../domain/schemas/notes';
 import { getVersionName, listVersions } from '../../../../domain/versions';
-import {
-  matchAnyId,
-  type Database,
-  type Executor,
-} from '../../platform/database';
+import { type Database, type Executor } from '../../platform/database';
 import type { GeneratedFile } from '../../platform/http/fileReplies';
 import { listAssetRecords } from '../assets/records';
 import { assets } from '../assets/tables';
@@ -57,7 +53,7 @@ export async function exportSelectionNotes(
   const assetRecords = await listAssetRecords(
     executor,
     access,
-    matchAnyId(assets.id, uniq(commentRecords.map(({ assetId }) => assetId))),
+    uniq(commentRecords.map(({ assetId }) => assetId)),
   );
 
   const folderPaths = mapFolderPaths(items);

@@ -1,9 +1,7 @@
-import { eq } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import type { Executor } from '../../platform/database';
-import { listMemberships } from '../access/projectAccess';
+import { listProjectMemberships } from '../access/projectAccess';
 import type { ActivityRow } from '../activity/tables';
-import { projects } from '../projects/tables';
 import { announceToUsers } from '../writing/announcements';
 import {
   downgradeRemovedMentions,
@@ -58,7 +56,7 @@ export async function notifyOfActivities(
   projectId: string,
   rows: ActivityRow[],
 ): Promise<void> {
-  const memberships = await listMemberships(tx, eq(projects.id, projectId));
+  const memberships = await listProjectMemberships(tx, projectId);
   for (const row of rows) {
     const { activity } = row;
     if (activity.type === 'undo') {

@@ -1,10 +1,10 @@
-import { and, eq, max, not, or } from 'drizzle-orm';
+import { and, eq, max, not, or, sql } from 'drizzle-orm';
 import { compact, uniqBy } from 'es-toolkit';
 import type {
   NotificationAction,
   NotificationType,
 } from '../../../../domain/schemas/notifications';
-import type { Executor } from '../../platform/database';
+import { definePreparedQuery, type Executor } from '../../platform/database';
 import type { Membership } from '../access/projectAccess';
 import type { Activity, ActivityOf, ReviewSubject } from '../activity/events';
 import type { ActivityRow } from '../activity/tables';
@@ -90,14 +90,21 @@ async function listVisitorRecipients(
   );
 }
 
+const getCommentQuery = definePreparedQuery(executor =>
+  executor
+    .select()
+    .from(comments)
+    .where(
+      and(eq(comments.id, sql.placeholder('commentId')), not(comments.deleted)),
+    )
+    .prepare('find_notified_comment'),
+);
+
 async function planComment(
   context: PlanContext,
   { commentId }: ActivityOf<'comment'>,
 ): Promise<DeliveryPlan | null> {
-  const [comment] = await context.tx
-    .select()
-    .from(comments)
-    .where(and(eq(comments.id, commentId), not(comments.deleted)));
+  const [comment] = await getCommentQuery(context.tx).execute({ commentId });
   if (!comment) {
     return null;
   }

@@ -1,11 +1,15 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import type {
   ChannelSwitches,
   NotificationPrefs,
   NotificationType,
 } from '../../../../domain/schemas/notifications';
-import { matchAnyId, type Executor } from '../../platform/database';
+import {
+  definePreparedQuery,
+  matchAnyId,
+  type Executor,
+} from '../../platform/database';
 import type { Services } from '../../platform/services';
 import { requireProjectAccess } from '../access/projectAccess';
 import type { UserViewer } from '../access/viewer';
@@ -24,18 +28,28 @@ const DEFAULT_SWITCHES: NotificationPrefs['types'] = {
 
 type PreferenceLookup = (userId: string) => NotificationPrefs;
 
+const getSwitchesQuery = definePreparedQuery(executor =>
+  executor
+    .select()
+    .from(notificationPrefs)
+    .where(matchAnyId(notificationPrefs.userId, sql.placeholder('userIds')))
+    .prepare('list_notification_switches'),
+);
+
+const getMutesQuery = definePreparedQuery(executor =>
+  executor
+    .select()
+    .from(mutedProjects)
+    .where(matchAnyId(mutedProjects.userId, sql.placeholder('userIds')))
+    .prepare('list_muted_projects'),
+);
+
 export async function loadPreferences(
   executor: Executor,
   userIds: string[],
 ): Promise<PreferenceLookup> {
-  const switchRows = await executor
-    .select()
-    .from(notificationPrefs)
-    .where(matchAnyId(notificationPrefs.userId, userIds));
-  const muteRows = await executor
-    .select()
-    .from(mutedProjects)
-    .where(matchAnyId(mutedProjects.userId, userIds));
+  const switchRows = await getSwitchesQuery(executor).execute({ userIds });
+  const muteRows = await getMutesQuery(executor).execute({ userIds });
   const switchesByUserId = groupBy(switchRows, row => row.userId);
   const mutesByUserId = groupBy(muteRows, row => row.userId);
   return userId => {

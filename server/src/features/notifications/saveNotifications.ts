@@ -1,12 +1,8 @@
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
-import { compact, difference, intersectionBy, keyBy, omit } from 'es-toolkit';
-import type { Executor } from '../../platform/database';
+import { compact, difference, intersectionBy, keyBy, pick } from 'es-toolkit';
+import { matchAnyId, type Executor } from '../../platform/database';
 import { scheduleMails } from './mailQueue';
-import type {
-  DeliveryPlan,
-  NotificationSource,
-  Recipient,
-} from './planDelivery';
+import type { DeliveryPlan, NotificationSource } from './planDelivery';
 import type { Subscriber } from './subscribers';
 import { notifications, type NotificationRow } from './tables';
 
@@ -62,41 +58,58 @@ async function growBatches(
 async function insertNotifications(
   tx: Executor,
   subscribers: Subscriber[],
-  { projectId, authorUserId, authorVisitId, createdAt }: NotificationSource,
+  source: NotificationSource,
   { content, batch }: DeliveryPlan,
 ): Promise<void> {
   if (subscribers.length === 0) {
     return;
   }
-  const rows = await tx
-    .insert(notifications)
-    .values(
-      subscribers.map(subscriber => ({
-        ...omit(subscriber, ['email']),
-        ...content,
-        action:
-          subscriber.type === 'mention' ? subscriber.type : content.action,
-        assetIds: content.assetIds.slice(0, MAX_STORED_ASSET_IDS),
-        batchKey: batch?.key,
-        projectId,
-        authorUserId,
-        authorVisitId,
-        createdAt,
-        updatedAt: createdAt,
-      })),
-    )
-    // An edited comment is recorded again, for the sake of its new mentions.
-    .onConflictDoNothing()
-    .returning();
-  const getKey = ({ userId, type }: Recipient): string => `${userId} ${type}`;
-  await scheduleMails(
-    tx,
-    intersectionBy(
-      rows,
-      subscribers.filter(({ email }) => email),
-      getKey,
-    ),
-  );
+  const recipients = subscribers.map(subscriber => ({
+    action: subscriber.type === 'mention' ? subscriber.type : content.action,
+    ...subscriber,
+  }));
+  const common = {
+    ...content,
+    ...pick(source, [
+      'projectId',
+      'authorUserId',
+      'authorVisitId',
+      'createdAt',
+    ]),
+    assetIds: content.assetIds.slice(0, MAX_STORED_ASSET_IDS),
+    batchKey: batch?.key,
+  };
+  // An edited comment is recorded again, for the sake of its new mentions, and so can conflict.
+  const { rows } = await tx.execute<
+    Pick<NotificationRow, 'id' | 'userId' | 'type'>
+  >(sql`
+    insert into notifications (user_id, type, action, required_permission, in_app, push,
+      project_id, author_user_id, author_visit_id, asset_ids, version_id, version_number,
+      comment_id, sitting_id, approval_request_id, share_id, undo_id, batch_key, count,
+      created_at, updated_at)
+    select recipient.*, common.*, common."createdAt"
+    from json_to_recordset(${JSON.stringify(recipients)}::json) as recipient(
+        "userId" uuid, type text, action text, "requiredPermission" text, "inApp" boolean, push boolean),
+      json_to_record(${JSON.stringify(common)}::json) as common(
+        "projectId" uuid, "authorUserId" uuid, "authorVisitId" uuid, "assetIds" uuid[], "versionId" uuid,
+        "versionNumber" int, "commentId" uuid, "sittingId" uuid, "approvalRequestId" uuid,
+        "shareId" uuid, "undoId" uuid, "batchKey" text, count int, "createdAt" timestamptz)
+    on conflict do nothing
+    returning id, user_id as "userId", type`);
+  const mailedIds = intersectionBy(
+    rows,
+    subscribers.filter(({ email }) => email),
+    ({ userId, type }) => `${userId} ${type}`,
+  ).map(({ id }) => id);
+  if (mailedIds.length > 0) {
+    await scheduleMails(
+      tx,
+      await tx
+        .select()
+        .from(notifications)
+        .where(matchAnyId(notifications.id, mailedIds)),
+    );
+  }
 }
 
 /** Merges the activity into each subscriber's open batch, or gives them a new notification. */

@@ -8,7 +8,12 @@ import {
   sql,
   type SQL,
 } from 'drizzle-orm';
-import { matchAnyId, type Executor } from '../../platform/database';
+import {
+  definePreparedQuery,
+  matchAnyId,
+  UNNAMED_STATEMENT,
+  type Executor,
+} from '../../platform/database';
 import { selectAuthor } from '../access/authors';
 import { comments, type CommentRow } from '../comments/tables';
 import { notifications } from './tables';
@@ -21,29 +26,36 @@ const MAX_PAUSE_MS = 30 * 60_000;
 const IS_COMMENT_LIVE = sql<boolean>`coalesce(not ${comments.deleted}
   and (${comments.text} <> '' or ${comments.attachments} <> '[]' or ${comments.annotationKey} is not null), false)`;
 
+const getLatestSittingQuery = definePreparedQuery(executor =>
+  executor
+    .select({ sittingId: notifications.sittingId })
+    .from(notifications)
+    .innerJoin(comments, eq(comments.id, notifications.commentId))
+    .where(
+      and(
+        eq(notifications.projectId, sql.placeholder('projectId')),
+        gt(notifications.updatedAt, sql.placeholder('since')),
+        eq(comments.versionId, sql.placeholder('versionId')),
+        eq(selectAuthor(comments).authorId, sql.placeholder('authorId')),
+      ),
+    )
+    .orderBy(desc(notifications.updatedAt))
+    .limit(1)
+    .prepare(UNNAMED_STATEMENT),
+);
+
 /** The sitting that `comment` continues, or else its own id. */
 export async function resolveSittingId(
   tx: Executor,
   comment: CommentRow,
 ): Promise<string> {
   const since = new Date(comment.createdAt.getTime() - MAX_PAUSE_MS);
-  const [previous] = await tx
-    .select({ sittingId: notifications.sittingId })
-    .from(notifications)
-    .innerJoin(comments, eq(comments.id, notifications.commentId))
-    .where(
-      and(
-        eq(notifications.projectId, comment.projectId),
-        gt(notifications.updatedAt, since),
-        eq(comments.versionId, comment.versionId),
-        eq(
-          selectAuthor(comments).authorId,
-          comment.authorUserId ?? comment.authorVisitId,
-        ),
-      ),
-    )
-    .orderBy(desc(notifications.updatedAt))
-    .limit(1);
+  const [previous] = await getLatestSittingQuery(tx).execute({
+    projectId: comment.projectId,
+    versionId: comment.versionId,
+    authorId: comment.authorUserId ?? comment.authorVisitId,
+    since,
+  });
   return previous?.sittingId ?? comment.id;
 }
 

@@ -1,7 +1,25 @@
 import { and, sql } from 'drizzle-orm';
 import type { EditTarget } from '../../../../domain/schemas/assets';
-import { matchAnyId, type Executor } from '../../platform/database';
+import {
+  definePreparedQuery,
+  matchAnyId,
+  UNNAMED_STATEMENT,
+  type Executor,
+} from '../../platform/database';
 import { versions, type VersionRow } from '../assets/tables';
+
+const getMovedVersionsQuery = definePreparedQuery(executor =>
+  executor
+    .select()
+    .from(versions)
+    .where(
+      and(
+        matchAnyId(versions.id, sql.placeholder('versionIds')),
+        sql`cardinality(${versions.formerAssetIds}) > 0`,
+      ),
+    )
+    .prepare(UNNAMED_STATEMENT),
+);
 
 /**
  * Redirects targets that were queued before their version moved to another asset. An edit has one
@@ -11,18 +29,11 @@ export async function followMovedVersions(
   executor: Executor,
   targets: EditTarget[],
 ): Promise<EditTarget[]> {
-  const rows = await executor
-    .select()
-    .from(versions)
-    .where(
-      and(
-        matchAnyId(
-          versions.id,
-          targets.flatMap(target => target.versionId ?? []),
-        ),
-        sql`cardinality(${versions.formerAssetIds}) > 0`,
-      ),
-    );
+  const versionIds = targets.flatMap(target => target.versionId ?? []);
+  if (versionIds.length === 0) {
+    return targets;
+  }
+  const rows = await getMovedVersionsQuery(executor).execute({ versionIds });
   const movedVersions = new Map<string | undefined, VersionRow>(
     rows.map(row => [row.id, row]),
   );

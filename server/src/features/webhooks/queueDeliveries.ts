@@ -7,10 +7,9 @@ import { approvalVersions } from '../approvals/tables';
 import { versions } from '../assets/tables';
 import { comments } from '../comments/tables';
 import { getReleaseTime } from '../notifications/undoableEdits';
-import { projects } from '../projects/tables';
-import { coversProject, listActiveWebhooks } from './records';
+import { listProjectWebhooks } from './records';
 import { scheduleSending } from './sendDeliveries';
-import { webhookDeliveries, webhooks, type WebhookEvent } from './tables';
+import { webhookDeliveries, type WebhookEvent } from './tables';
 
 type PlannedEvent = WebhookEvent & { awaitedMediaId?: string };
 type PlannedDelivery = Omit<typeof webhookDeliveries.$inferInsert, 'webhookId'>;
@@ -145,16 +144,7 @@ export async function queueWebhookDeliveries(
   projectId: string,
   rows: ActivityRow[],
 ): Promise<void> {
-  const [project] = await tx
-    .select()
-    .from(projects)
-    .where(eq(projects.id, projectId));
-  if (!project) {
-    return;
-  }
-  const subscribers = (
-    await listActiveWebhooks(tx, eq(webhooks.workspaceId, project.workspaceId))
-  ).filter(webhook => coversProject(webhook, project));
+  const subscribers = await listProjectWebhooks(tx, projectId);
   if (subscribers.length === 0) {
     return;
   }

@@ -1,8 +1,8 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { Delivery, Webhook } from '../../../../domain/schemas/webhooks';
-import type { Executor } from '../../platform/database';
-import type { ProjectRow } from '../projects/tables';
+import { definePreparedQuery, type Executor } from '../../platform/database';
+import { projects, type ProjectRow } from '../projects/tables';
 import { members } from '../workspaces/tables';
 import { webhooks, type DeliveryRow, type WebhookRow } from './tables';
 
@@ -11,19 +11,40 @@ const IS_OWNING_ADMIN = and(
   eq(members.id, webhooks.ownerMemberId),
   eq(members.role, 'admin'),
 );
+const IS_ACTIVE = and(IS_OWNING_ADMIN, webhooks.enabled);
 
-/** The webhooks that match `condition` and may send. Their rows cannot be deleted until the transaction ends. */
-export async function listActiveWebhooks(
+const getProjectWebhooksQuery = definePreparedQuery(executor =>
+  executor
+    .select({ webhook: webhooks, project: projects })
+    .from(webhooks)
+    .innerJoin(members, IS_ACTIVE)
+    .innerJoin(projects, eq(projects.workspaceId, webhooks.workspaceId))
+    .where(eq(projects.id, sql.placeholder('projectId')))
+    .for('key share', { of: webhooks })
+    .prepare('list_project_webhooks'),
+);
+
+/** The webhooks that may send a project's events. Their rows cannot be deleted until the transaction ends. */
+export async function listProjectWebhooks(
   executor: Executor,
-  condition: SQL,
+  projectId: string,
 ): Promise<WebhookRow[]> {
-  const rows = await executor
+  const rows = await getProjectWebhooksQuery(executor).execute({ projectId });
+  return rows
+    .filter(({ webhook, project }) => coversProject(webhook, project))
+    .map(row => row.webhook);
+}
+
+export async function findActiveWebhook(
+  executor: Executor,
+  webhookId: string,
+): Promise<WebhookRow | undefined> {
+  const [row] = await executor
     .select({ webhook: webhooks })
     .from(webhooks)
-    .innerJoin(members, IS_OWNING_ADMIN)
-    .where(and(condition, webhooks.enabled))
-    .for('key share', { of: webhooks });
-  return rows.map(row => row.webhook);
+    .innerJoin(members, IS_ACTIVE)
+    .where(eq(webhooks.id, webhookId));
+  return row?.webhook;
 }
 
 export function coversProject(

@@ -5,7 +5,7 @@ import { enqueueJob } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
 import { loadPayload } from './payload';
 import { postMessage } from './postMessage';
-import { listActiveWebhooks } from './records';
+import { findActiveWebhook } from './records';
 import {
   webhookDeliveries,
   webhooks,
@@ -144,7 +144,7 @@ export async function sendDueDeliveries(
   const { db } = services;
   const deadlineMs = performance.now() + JOB_TIME_SLICE_MS;
   while (performance.now() < deadlineMs && !signal.aborted) {
-    const [webhook] = await listActiveWebhooks(db, eq(webhooks.id, webhookId));
+    const webhook = await findActiveWebhook(db, webhookId);
     if (!webhook) {
       await db
         .update(webhookDeliveries)
