@@ -1,8 +1,6 @@
 const { runInContext, runInNewContext } = require('node:vm');
-const { testEnvironment } = require('@react-native/jest-preset');
 const NodeWebSocket = require('ws');
-
-const ReactNativeEnvironment = require(testEnvironment);
+const AppEnvironment = require('../../support/appEnvironment.cjs');
 
 const MISSING_BUILT_INS = [
   'Array.prototype.toSorted',
@@ -27,7 +25,7 @@ const KEPT_GLOBALS = [
 ];
 
 /** The globals of Hermes before React Native adds its own. */
-module.exports = class HermesEnvironment extends ReactNativeEnvironment {
+module.exports = class HermesEnvironment extends AppEnvironment {
   constructor(config, context) {
     super(config, context);
     const languageGlobals = runInNewContext(
@@ -42,8 +40,5 @@ module.exports = class HermesEnvironment extends ReactNativeEnvironment {
       runInContext(`delete ${path}`, this.context);
     }
     this.global.hostNetwork = { fetch, WebSocket: NodeWebSocket };
-    // React Query's cache timers run for minutes, and must not keep Jest from exiting.
-    this.global.setTimeout = (...timerArguments) =>
-      setTimeout(...timerArguments).unref();
   }
 };

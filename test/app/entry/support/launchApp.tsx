@@ -1,20 +1,37 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { once } from 'es-toolkit';
 import { AppRegistry, Dimensions, Linking, NativeModules } from 'react-native';
 import { installNativeModules } from './installNativeModules';
 import { MemoryRealm } from './MemoryRealm';
-import { listNativeViews } from './nativeViews';
+import { listNativeViews, shareViewTree } from './nativeViews';
 
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1180, height: 820 };
 
+// Some waits cover FFmpeg, whose niceness gives it little CPU beside another suite.
+const WAIT_TIMEOUT_MS = 90_000;
+const STACK_FRAME_LIMIT = 2;
+const CALL_SITE_FRAME_LIMIT = 20;
+
 let Root;
 let calledLayoutHandlers: WeakSet<object>;
+
+/** Each read of an export of React Native calls `require`, which is slow in Jest. */
+function memoizeReactNativeExports() {
+  const reactNative = require('react-native');
+  const descriptors = Object.getOwnPropertyDescriptors(reactNative);
+  for (const [name, { get }] of Object.entries(descriptors)) {
+    if (get) {
+      Object.defineProperty(reactNative, name, { get: once(get) });
+    }
+  }
+}
 
 /** Runs index.js, and keeps the component that it registers. */
 export function loadEntry() {
   // For each element, React's development build captures a stack and reads the clock.
   // Jest's defaults are 100 frames, and a clock that records its calls.
-  Error.stackTraceLimit = 10;
+  Error.stackTraceLimit = STACK_FRAME_LIMIT;
   performance.now = Date.now;
   // Libraries warn about each other's deprecated calls.
   jest.spyOn(console, 'warn').mockImplementation(() => {});
@@ -24,6 +41,7 @@ export function loadEntry() {
   const [name, getRoot] = registerComponent.mock.lastCall;
   expect(name).toBe('Circletake');
   Root = getRoot();
+  memoizeReactNativeExports();
 }
 
 function renderRoot(link) {
@@ -52,7 +70,7 @@ export function relaunchApp(link: string) {
   renderRoot(link);
 }
 
-/** Stands in for native layout, which some views wait for before they show their content. */
+/** Stands in for native layout, which some views wait for before they show their content. False if no view is new. */
 function measureNewViews() {
   const { width } = Dimensions.get('window');
   const layout = { x: 0, y: 0, width, height: 300 };
@@ -65,6 +83,7 @@ function measureNewViews() {
       onLayout({ nativeEvent: { layout }, persist() {} });
     }
   });
+  return handlers.length > 0;
 }
 
 /** A browser shows text outside a `Text`, and a phone does not. */
@@ -75,21 +94,45 @@ function listBareText() {
     .filter(child => typeof child === 'string');
 }
 
+function captureCallSite() {
+  Error.stackTraceLimit = CALL_SITE_FRAME_LIMIT;
+  const callSite = new Error(`Timed out after ${WAIT_TIMEOUT_MS} ms`);
+  Error.stackTraceLimit = STACK_FRAME_LIMIT;
+  return callSite;
+}
+
 export async function waitForScreen(query) {
+  const callSite = captureCallSite();
+  let bareTexts;
+  const runQuery = () => {
+    const result = query();
+    bareTexts = listBareText();
+    return result;
+  };
   const result = await waitFor(
-    () => {
-      measureNewViews();
-      return query();
+    () =>
+      shareViewTree(() =>
+        measureNewViews() ? shareViewTree(runQuery) : runQuery(),
+      ),
+    {
+      timeout: WAIT_TIMEOUT_MS,
+      onTimeout: error =>
+        Object.assign(error, { stack: `${error.message}\n${callSite.stack}` }),
     },
-    { timeout: 30_000 },
   );
-  expect(listBareText()).toEqual([]);
+  expect(bareTexts).toEqual([]);
   return result;
 }
 
 /** Finds `text` as a screen reader would: as text, or as a control's label. */
 export function waitForText(text) {
-  return waitForScreen(
-    () => screen.queryAllByLabelText(text)[0] ?? screen.getAllByText(text)[0],
-  );
+  return waitForScreen(() => {
+    // Not getAllByText, which formats the whole tree for each failed poll.
+    const element =
+      screen.queryAllByLabelText(text)[0] ?? screen.queryAllByText(text)[0];
+    if (!element) {
+      throw new Error(`No text or label matches ${text}`);
+    }
+    return element;
+  });
 }

@@ -3,10 +3,22 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
+let sharedTree;
+
+/** Serializes the screen once for all the synchronous queries in `readViews`. */
+export function shareViewTree(readViews) {
+  sharedTree = screen.toJSON();
+  try {
+    return readViews();
+  } finally {
+    sharedTree = undefined;
+  }
+}
+
 /** The native views under `root` in tree order, without the subtrees that `isExcluded` matches. */
 export function listNativeViews(
   isExcluded = _view => false,
-  root = screen.toJSON(),
+  root = sharedTree ?? screen.toJSON(),
 ) {
   const views = [];
   const visitNode = node => {

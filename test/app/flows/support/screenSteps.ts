@@ -14,6 +14,7 @@ type Name = string | RegExp;
 const SCROLL_STEP = 900;
 
 const isControl = ({ props }) => Boolean(props.onClick);
+const isField = ({ type }) => type === 'TextInput';
 const isEnabled = ({ props: { accessibilityState: state } }) =>
   !state?.disabled && !state?.busy;
 
@@ -33,22 +34,39 @@ function listReachableViews() {
 }
 
 /** Of several matches, the last is on top. */
-function findView(name: Name, isCandidate) {
+function queryView(name: Name, isCandidate) {
   const hasName = view =>
     typeof name === 'string'
       ? getAccessibleName(view) === name
       : name.test(getAccessibleName(view));
+  return listReachableViews().filter(isCandidate).findLast(hasName);
+}
+
+function findView(name: Name, isCandidate) {
   return waitForScreen(() => {
-    const view = listReachableViews().filter(isCandidate).findLast(hasName);
+    const view = queryView(name, isCandidate);
     if (!view) {
-      throw new Error(`No usable view is named ${name} in:\n${readScreen()}`);
+      throw new Error(`No usable view is named ${name}`);
     }
     return view;
+  }).catch(error => {
+    error.stack = `The screen shows:\n${readScreen()}\n\n${error.stack}`;
+    throw error;
   });
 }
 
+/** A render can follow the wait, so the view is queried again in the task that calls its handler. */
+async function actOnView(name: Name, isCandidate, callHandler) {
+  let view;
+  while (!view) {
+    await findView(name, isCandidate);
+    view = queryView(name, isCandidate);
+  }
+  await act(async () => callHandler(view.props));
+}
+
 export function findField(label: Name) {
-  return findView(label, ({ type }) => type === 'TextInput');
+  return findView(label, isField);
 }
 
 export function listNames(role: string) {
@@ -60,23 +78,21 @@ export function listNames(role: string) {
 /** Presses each control in turn, once it is enabled. */
 export async function press(...names: Name[]) {
   for (const name of names) {
-    const { props } = await findView(
+    await actOnView(
       name,
       view => isControl(view) && isEnabled(view),
+      props => props.onClick({ nativeEvent: {} }),
     );
-    await act(async () => props.onClick({ nativeEvent: {} }));
   }
 }
 
 export async function fillField(label: Name, text: string) {
-  const { props } = await findField(label);
-  await act(async () => props.onChangeText(text));
+  await actOnView(label, isField, props => props.onChangeText(text));
 }
 
 export async function submitField(label: Name, text: string) {
   await fillField(label, text);
-  const { props } = await findField(label);
-  await act(async () => {
+  await actOnView(label, isField, props => {
     props.onSubmitEditing({ nativeEvent: { text } });
   });
 }
