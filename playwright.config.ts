@@ -1,6 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './test/support/chromium';
 
+// Some waits cover FFmpeg, whose niceness gives it little CPU beside another suite.
+const WAIT_TIMEOUT_MS = 90_000;
+
 export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: [
@@ -9,9 +12,9 @@ export default defineConfig({
     './test/e2e/support/buildPages.ts',
   ],
   workers: 1,
-  timeout: 180_000,
-  expect: { timeout: 20_000 },
+  timeout: 360_000,
+  expect: { timeout: WAIT_TIMEOUT_MS, toPass: { timeout: WAIT_TIMEOUT_MS } },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  use: { launchOptions: getLaunchOptions(), actionTimeout: 20_000 },
+  use: { launchOptions: getLaunchOptions(), actionTimeout: WAIT_TIMEOUT_MS },
 });

@@ -1,8 +1,8 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 import { range, sum } from 'es-toolkit';
 import sharp, { type Sharp } from 'sharp';
 import { generateMedia } from './mediaFixtures';
-import { getPointIn } from './touch';
+import { getBox } from './touch';
 
 export const BIT_COUNT = 20;
 
@@ -38,10 +38,9 @@ export function createNumberedClip({
 
 /** Reads the bar code from a screenshot, so that a poster or cover counts as what the user sees. */
 export async function readFrameNumber(picture: Locator): Promise<number> {
-  const leftEdge = await getPointIn(picture, 0, 0.35);
-  const rightEdge = await getPointIn(picture, 1);
+  const { x, y, width, height } = await getBox(picture);
   const screenshot = await picture.page().screenshot({
-    clip: { ...leftEdge, width: rightEdge.x - leftEdge.x, height: 1 },
+    clip: { x, y: y + 0.35 * height, width, height: 1 },
   });
   return decodeFrameNumber(sharp(screenshot));
 }
@@ -59,38 +58,4 @@ export async function decodeFrameNumber(pixelRow: Sharp): Promise<number> {
         : 0,
     ),
   );
-}
-
-/** Reads every video's bar code at each animation frame. The returned function gives the distinct readings. */
-export async function recordFrameNumbers(page: Page) {
-  const recording = await page.evaluateHandle(bitCount => {
-    const context = new OffscreenCanvas(bitCount, 1).getContext('2d', {
-      willReadFrequently: true,
-    })!;
-    context.imageSmoothingEnabled = false;
-    const readVideo = (video: HTMLVideoElement) => {
-      context.drawImage(video, 0, 0, bitCount, 1);
-      const { data } = context.getImageData(0, 0, bitCount, 1);
-      return data
-        .filter((_value, index) => index % 4 === 0)
-        .reduce((total, value, bit) => total + (value > 127 ? 2 ** bit : 0), 0);
-    };
-    const state = { samples: [] as number[][], isRunning: true };
-    const takeSample = () => {
-      const sample = [...document.querySelectorAll('video')].map(readVideo);
-      if (String(sample) !== String(state.samples.at(-1))) {
-        state.samples.push(sample);
-      }
-      if (state.isRunning) {
-        requestAnimationFrame(takeSample);
-      }
-    };
-    takeSample();
-    return state;
-  }, BIT_COUNT);
-  return (): Promise<number[][]> =>
-    recording.evaluate(state => {
-      state.isRunning = false;
-      return state.samples;
-    });
 }

@@ -5,16 +5,24 @@ export interface Point {
   y: number;
 }
 
+/** Waits for a box with an area. `boundingBox` alone returns null for an element that is being replaced. */
+export async function getBox(locator: Locator) {
+  for (;;) {
+    const box = await locator.boundingBox();
+    if (box && box.width > 0 && box.height > 0) {
+      return box;
+    }
+    await locator.waitFor();
+  }
+}
+
 /** The point at the given fractions of the element's width and height. */
 export async function getPointIn(
   locator: Locator,
   xFraction = 0.5,
   yFraction = 0.5,
 ): Promise<Point> {
-  const box = await locator.boundingBox();
-  if (!box) {
-    throw new Error(`${locator} has no bounding box`);
-  }
+  const box = await getBox(locator);
   return {
     x: box.x + box.width * xFraction,
     y: box.y + box.height * yFraction,

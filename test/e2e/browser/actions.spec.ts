@@ -1,5 +1,5 @@
 import { buildTakes, createFolder, seedFolder } from '../../support/seedFolder';
-import { doubleTapControl } from '../../support/touch';
+import { doubleTapControl, getBox, getPointIn } from '../../support/touch';
 import {
   expectTiles,
   getButton,
@@ -55,14 +55,14 @@ test('acceptance 9: Undo restores a bulk delete', async ({
   await getButton(page, 'Select all').tap();
   await getButton(page, 'Delete').tap();
   await expect(getHeading(page, 'No media yet')).toBeVisible();
-  const toast = await page
-    .getByRole('status')
-    .filter({ hasText: 'Deleted' })
-    .boundingBox();
-  const addButton = await getButton(page, 'Add').boundingBox();
-  expect(toast.y + toast.height, "the toast's lower edge").toBeLessThan(
-    addButton.y,
-  );
+  const toast = page.getByRole('status').filter({ hasText: 'Deleted' });
+  const addButton = await getBox(getButton(page, 'Add'));
+  await expect
+    .poll(
+      async () => (await getPointIn(toast, 0.5, 1)).y,
+      "the toast's lower edge",
+    )
+    .toBeLessThan(addButton.y);
 
   await getButton(page, 'Undo').tap();
   await expectTiles(page, ['Take 1', 'Take 2', 'Take 3']);

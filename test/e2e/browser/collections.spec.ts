@@ -10,7 +10,7 @@ import {
   openBrowser,
 } from '../support/browserSteps';
 import { expect, test } from '../support/fixtures';
-import { blockApi } from '../support/reviewSteps';
+import { blockApi, restartApp } from '../support/reviewSteps';
 
 test('five-star takes of several folders become a collection', async ({
   studio,
@@ -48,7 +48,7 @@ test('five-star takes of several folders become a collection', async ({
 
   await test.step('it opens after a restart with no network', async () => {
     await blockApi(page);
-    await page.reload();
+    await restartApp(page);
     await expect(getHeading(page, 'Circled takes')).toBeVisible();
     await expectTiles(page, ['Dusk', 'Ridge']);
     await expect(getList(page).getByText('Day 1 / A cam')).toBeVisible();

@@ -2,6 +2,7 @@ import { postComment } from '../../support/comments';
 import { checkLayout } from '../../support/layout/checkLayout';
 import { setScreenSize } from '../../support/layout/screenSizes';
 import { createFolder, seedFolder } from '../../support/seedFolder';
+import { getBox } from '../../support/touch';
 import {
   changeView,
   closeSheet,
@@ -98,8 +99,8 @@ test('the list and its bars fit every screen', async ({ studio, openApp }) => {
     await lastColumn.scrollIntoViewIfNeeded();
     await expect(menuButton).toBeInViewport({ ratio: 0.9 });
     await expect
-      .poll(async () => (await menuButton.boundingBox()).x)
-      .toBeGreaterThan((await lastColumn.boundingBox()).x);
+      .poll(async () => (await getBox(menuButton)).x)
+      .toBeGreaterThan((await getBox(lastColumn)).x);
 
     await getButton(page, /^Sorted by Name/).evaluate(header =>
       header.scrollIntoView({ inline: 'end' }),

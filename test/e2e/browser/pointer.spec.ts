@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 import { DESKTOP } from '../../support/chromium';
 import { buildTakes, createFolder, seedFolder } from '../../support/seedFolder';
-import { getPointIn } from '../../support/touch';
+import { getBox, getPointIn } from '../../support/touch';
 import {
   dragWithMouse,
   expectTiles,
@@ -34,7 +34,7 @@ test('organizing with a mouse', async ({ studio, openApp }) => {
     const { y } = await getPointIn(button, 0, 1);
     await button.click();
     await expect
-      .poll(async () => (await popover.boundingBox()).y)
+      .poll(async () => (await getBox(popover)).y)
       .toBeCloseTo(y + 4, 0);
     await closeMenu();
   });
@@ -43,9 +43,7 @@ test('organizing with a mouse', async ({ studio, openApp }) => {
     const { x, y } = await getPointIn(getButton(page, 'Take 2'), 0.5, 0.1);
     await page.mouse.click(x, y, { button: 'right' });
     await expect(getHeading(page, 'Take 2')).toBeVisible();
-    await expect
-      .poll(async () => (await popover.boundingBox()).x)
-      .toBeCloseTo(x, -1);
+    await expect.poll(async () => (await getBox(popover)).x).toBeCloseTo(x, -1);
     await closeMenu();
   });
 

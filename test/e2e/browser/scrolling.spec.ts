@@ -1,4 +1,5 @@
 import { buildTakes, createFolder, seedFolder } from '../../support/seedFolder';
+import { getBox } from '../../support/touch';
 import { controlPlayer } from '../player/playerPage';
 import {
   getButton,
@@ -32,7 +33,7 @@ test('a long list keeps its place', async ({ studio, openApp }) => {
       tile.parentElement.parentElement.scrollIntoView(),
     );
     await getButton(page, 'View').tap();
-    const listTop = (await getList(page).boundingBox()).y;
+    const listTop = (await getBox(getList(page))).y;
     for (const label of ['L', '9:16', 'List', 'S', 'Grid']) {
       await getRadio(page, label).tap();
       await expect

@@ -1,5 +1,4 @@
 import { postComment } from '../../support/comments';
-import { readFrameNumber } from '../../support/numberedClips';
 import { getPointIn } from '../../support/touch';
 import { expect, test } from '../support/fixtures';
 import { seedShortClip } from '../support/sharedMedia';
@@ -56,9 +55,10 @@ test('a range starts on the frame where typing began, outlasts a seek and a pin,
   await view.input.fill('Music swells');
   await expect(view.video, 'typing pauses').toHaveJSProperty('paused', true);
   await view.expectClockFrameOnScreen();
-  const heldFrame = await readFrameNumber(view.picture);
+  const heldFrame = await view.readClockFrame();
 
   await view.getButton('Add an end time').tap();
+  await view.getSettledPictureBox();
   const handle = await getPointIn(
     view.page.getByRole('slider', { name: 'Range end' }),
   );

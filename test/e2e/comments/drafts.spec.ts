@@ -4,6 +4,7 @@ import { createStill } from '../../support/mediaFixtures';
 import { seedAsset } from '../../support/studio';
 import { doubleTapControl } from '../../support/touch';
 import { expect, test } from '../support/fixtures';
+import { restartApp } from '../support/reviewSteps';
 import { seedStill } from '../support/sharedMedia';
 import { createTextFile, openComments } from './commentPage';
 
@@ -37,7 +38,7 @@ test('a comment with a drawing and attachments made offline survives a restart a
   await expect(view.rows).toHaveText([
     /Pending.*Like this.*Still\.jpg.*notes\.txt.*Drawing/,
   ]);
-  await page.reload();
+  await restartApp(page);
   await expect(view.rows).toHaveText([/Pending.*Like this.*back online/]);
 
   await page.unroute(isApiUrl);

@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { TABLET } from '../../support/chromium';
 import { readFrameNumber } from '../../support/numberedClips';
 import { expect, test } from '../support/fixtures';
+import { restartApp } from '../support/reviewSteps';
 import { seedShortClip, seedStill } from '../support/sharedMedia';
 import { openComments } from './commentPage';
 
@@ -105,9 +106,13 @@ test('a drawing made on a phone lands on the same pixels and frame on a tablet',
   await tablet.tapInRow('Alex Lund', 'Drawing');
   await tablet.expectFrame(drawnFrame);
   expect(drawnFrame).toBeGreaterThan(300);
-  expect(
-    getLargestOffset(await measureStrokes(tablet), drawnBounds),
-  ).toBeLessThan(1.5);
+  const expectSameStrokes = () =>
+    expect
+      .poll(async () =>
+        getLargestOffset(await measureStrokes(tablet), drawnBounds),
+      )
+      .toBeLessThan(1.5);
+  await expectSameStrokes();
   const resources = await tablet.page.evaluate(() =>
     performance.getEntriesByType('resource').map(({ name }) => name),
   );
@@ -115,11 +120,7 @@ test('a drawing made on a phone lands on the same pixels and frame on a tablet',
 
   await tablet.getButton('Full screen').tap();
   await expect(tablet.input).toBeHidden();
-  await expect
-    .poll(async () =>
-      getLargestOffset(await measureStrokes(tablet), drawnBounds),
-    )
-    .toBeLessThan(1.5);
+  await expectSameStrokes();
 
   await tablet.getButton('Next frame').tap();
   await expect(tablet.page.getByTestId('svg-strokes')).toBeHidden();
@@ -157,7 +158,7 @@ test('strokes on a zoomed canvas outlast Undo, a restart and a discarded change'
 
   await view.getButton('Cancel').tap();
   await view.getButton('Keep drawing').tap();
-  await view.page.reload();
+  await restartApp(view.page);
   await expect(view.getButton('Remove Drawing')).toBeVisible();
   await view.getButton('Draw').tap();
   await view.getButton('Clear').tap();

@@ -1,4 +1,4 @@
-import { getPointIn } from '../../support/touch';
+import { getBox, getPointIn } from '../../support/touch';
 import { expect, test } from '../support/fixtures';
 import { seedStill } from '../support/sharedMedia';
 import { openComments } from './commentPage';
@@ -30,7 +30,7 @@ test('a pin placed while zoomed follows the picture and selects its comment', as
   const measurePin = async () => {
     await view.getSettledPictureBox();
     const anchor = await getPointIn(view.picture, 0.45, 0.55);
-    const { x, y, width, height } = await pin.locator('> div').boundingBox();
+    const { x, y, width, height } = await getBox(pin.locator('> div'));
     return {
       width: Math.round(width),
       isTipOnAnchor: Math.hypot(x - anchor.x, y + height - anchor.y) < 1.5,

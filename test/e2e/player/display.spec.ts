@@ -2,7 +2,7 @@ import { listComments } from '../../support/comments';
 import { createStill } from '../../support/mediaFixtures';
 import { seedProcessedAsset } from '../../support/processedMedia';
 import { createShare } from '../../support/shareSteps';
-import { getPointIn } from '../../support/touch';
+import { getBox, getPointIn } from '../../support/touch';
 import { openComments } from '../comments/commentPage';
 import { openShare } from '../shares/sharePage';
 import { getRadio } from '../support/browserSteps';
@@ -16,8 +16,8 @@ const FRAME_WIDTH = 81 / 256;
 async function expectGuide({ page, picture }, testId, left, width) {
   await expect
     .poll(async () => {
-      const outer = await picture.boundingBox();
-      const inner = await page.getByTestId(testId).boundingBox();
+      const outer = await getBox(picture);
+      const inner = await getBox(page.getByTestId(testId));
       return [(inner.x - outer.x) / outer.width, inner.width / outer.width];
     })
     .toEqual([expect.closeTo(left), expect.closeTo(width)]);

@@ -35,8 +35,9 @@ test('captions, frame guides and pages work on kept media, offline', async ({
     await getButton(page, 'Keep offline').tap();
     await waitForSheetToClose(page);
   }
-  await page.goto('/app/account');
+  await page.getByRole('tab', { name: 'Account' }).tap();
   await getButton(page, /^Offline storage/).tap();
+  await page.getByText('used by 2 assets').waitFor();
   await page.getByText('Ready to review offline').waitFor();
   await page.context().setOffline(true);
 
@@ -72,5 +73,7 @@ test('captions, frame guides and pages work on kept media, offline', async ({
   expect(await listComments(admin, video)).toMatchObject([
     { crop: { aspectRatio: 1 } },
   ]);
-  expect((await admin.get(`/assets/${deck.id}`)).verdict).toBe('rejected');
+  await expect
+    .poll(() => admin.get(`/assets/${deck.id}`))
+    .toMatchObject({ verdict: 'rejected' });
 });

@@ -41,6 +41,7 @@ async function seedReview(studio: Studio) {
 
 async function checkPlayerLayouts(page) {
   const player = await controlPlayer(page);
+  await player.waitForSource(/mp4/);
   await player.clock.tap();
   await checkLayout(page, 'player');
 

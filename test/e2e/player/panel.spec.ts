@@ -1,7 +1,7 @@
 import { PHONE, TABLET } from '../../support/chromium';
 import { waitForIdleLayout } from '../../support/layout/screenSizes';
 import { createClip } from '../../support/mediaFixtures';
-import { getPointIn } from '../../support/touch';
+import { getBox, getPointIn } from '../../support/touch';
 import { closeSheet } from '../support/browserSteps';
 import { expect, test } from '../support/fixtures';
 import { controlPlayer, getPlayerPath, uploadAsset } from './playerPage';
@@ -18,7 +18,7 @@ function overrideVisualViewportHeight(height: number) {
 }
 
 async function getBottom(locator) {
-  const { y, height } = await locator.boundingBox();
+  const { y, height } = await getBox(locator);
   return y + height;
 }
 
@@ -34,11 +34,10 @@ test('the panel and the picture share the screen, with one video element', async
     await openApp(studio.member, getPlayerPath(clip)),
   );
   const { page, touch, getButton, video } = player;
-  const getPictureHeight = async () =>
-    (await player.picture.boundingBox()).height;
+  const getPictureHeight = async () => (await getBox(player.picture)).height;
   await player.waitForSource(/360p/);
   const firstVideo = await video.elementHandle();
-  const startHeight = await getPictureHeight();
+  const startHeight = (await player.getSettledPictureBox()).height;
 
   await test.step('dragging the panel by Approve with a mouse does not approve', async () => {
     const { x, y } = await player.getGesturePoint(getButton('Approve'));
@@ -73,7 +72,7 @@ test('the panel and the picture share the screen, with one video element', async
 
   await test.step('on the smallest phone, an empty list shows its next step, and can be enlarged', async () => {
     const getListHeight = async () =>
-      (await page.getByRole('tabpanel').boundingBox()).height;
+      (await getBox(page.getByRole('tabpanel'))).height;
     await page.getByRole('tab', { name: 'Comments' }).tap();
     await page.setViewportSize({ width: 320, height: 568 });
     await expect(page.getByText(/^Pause on a moment/)).toBeInViewport({

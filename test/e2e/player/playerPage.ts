@@ -3,13 +3,16 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { uploadFile, waitForProcessing } from '../../../dev/uploadFile';
 import { readFrameNumber } from '../../support/numberedClips';
 import type { Studio } from '../../support/studio';
-import { createTouchscreen, getPointIn } from '../../support/touch';
+import { createTouchscreen, getBox, getPointIn } from '../../support/touch';
+import { dropTimers } from '../support/transientTexts';
 
 // Gesture Handler sets this style when it attaches an enabled gesture to a view.
 const GESTURE_VIEW = '[style*="touch-action: none"]';
 
 // A layout change reaches the picture through several frames in which it does not move.
 const SETTLED_FRAME_COUNT = 10;
+// The longest gap between two taps on the stage, and Gesture Handler's longest tap.
+const DOUBLE_TAP_TIMEOUTS_MS = [280, 500];
 
 /** Runs in the page. */
 async function waitForStableRectangle(element: Element, frameCount: number) {
@@ -67,9 +70,17 @@ export async function controlPlayer(page: Page) {
     page.getByRole('button', { name, exact: true });
   await stage.locator(GESTURE_VIEW).first().waitFor();
 
+  // Unlike a locator's tap, a touch at a point does not wait until its target is uncovered.
+  const waitForTapBlockerRemoval = () =>
+    page.getByTestId('tap-blocker').first().waitFor({ state: 'detached' });
+  const getStagePoint = async (xFraction = 0.5, yFraction = 0.5) => {
+    await waitForTapBlockerRemoval();
+    return getPointIn(stage, xFraction, yFraction);
+  };
   /** A point in `locator`, once a gesture listens there. */
   const getGesturePoint = async (locator: Locator, xFraction = 0.5) => {
     await page.locator(GESTURE_VIEW, { has: locator }).waitFor();
+    await waitForTapBlockerRemoval();
     return getPointIn(locator, xFraction);
   };
 
@@ -142,7 +153,7 @@ export async function controlPlayer(page: Page) {
     },
     /** A short, fast drag. Its events carry their own timestamps, so machine load cannot slow it. */
     async flickStage(distanceX: number) {
-      const { x, y } = await getPointIn(stage);
+      const { x, y } = await getStagePoint();
       const session = await page.context().newCDPSession(page);
       const startSeconds = Date.now() / 1000;
       const types = ['touchStart', ...Array(10).fill('touchMove'), 'touchEnd'];
@@ -160,17 +171,17 @@ export async function controlPlayer(page: Page) {
       await touch.touchUp();
     },
     async doubleTapStage(xFraction: number, yFraction = 0.5) {
-      await touch.doubleTap(await getPointIn(stage, xFraction, yFraction));
+      const point = await getStagePoint(xFraction, yFraction);
+      const restoreTimers = await dropTimers(page, ...DOUBLE_TAP_TIMEOUTS_MS);
+      await touch.doubleTap(point);
+      await restoreTimers();
     },
     async pinchStage(startGap: number, endGap: number) {
-      await touch.pinch(await getPointIn(stage), startGap, endGap);
+      await touch.pinch(await getStagePoint(), startGap, endGap);
     },
     async swipeStage(direction: 'next' | 'previous') {
       const [from, to] = direction === 'next' ? [0.85, 0.15] : [0.15, 0.85];
-      await touch.drag(
-        await getPointIn(stage, from),
-        await getPointIn(stage, to),
-      );
+      await touch.drag(await getStagePoint(from), await getPointIn(stage, to));
     },
     /** Waits until the picture is drawn at `scale`, and returns its rectangle. */
     async waitForScale(scale: number) {
@@ -178,13 +189,13 @@ export async function controlPlayer(page: Page) {
         'transform',
         new RegExp(`^matrix\\(${scale},`),
       );
-      return picture.first().boundingBox();
+      return getBox(picture.first());
     },
 
     /** The picture's rectangle, once no animation moves it. */
     async getSettledPictureBox() {
       await picture.evaluate(waitForStableRectangle, SETTLED_FRAME_COUNT);
-      return picture.boundingBox();
+      return getBox(picture);
     },
   };
 }

@@ -41,8 +41,15 @@ test('a guest chooses another language and stays on the frame', async ({
   await player.expectFrame(frame);
   await expect(player.getButton(/^Sound, German/)).toBeVisible();
 
+  // The sound must not end before the analyser has started.
+  const setLoop = isLooping =>
+    player.video.evaluate((video, loop) => {
+      video.loop = loop;
+    }, isLooping);
+  await setLoop(true);
   await player.getButton('Play').tap();
   await expect.poll(() => player.video.evaluate(readTone)).toBe(2000);
+  await setLoop(false);
 
   // Both its picture and its sound end before the file does.
   await player.tapSlider(0.95);

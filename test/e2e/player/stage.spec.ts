@@ -1,7 +1,7 @@
 import { createStill, generateMedia } from '../../support/mediaFixtures';
 import { seedProcessedAsset } from '../../support/processedMedia';
 import { seedAsset } from '../../support/studio';
-import { getPointIn } from '../../support/touch';
+import { getBox, getPointIn } from '../../support/touch';
 import { expect, test } from '../support/fixtures';
 import { seedLongClip, seedShortClip, seedStill } from '../support/sharedMedia';
 import { controlPlayer, createCommentLink, getPlayerPath } from './playerPage';
@@ -28,7 +28,7 @@ test('acceptance 4: zoom stops at 400%, and swiping does not change the asset', 
   const player = await controlPlayer(
     await openApp(studio.member, getPlayerPath(middle)),
   );
-  const stageBox = await player.stage.boundingBox();
+  const stageBox = await getBox(player.stage);
 
   await player.pinchStage(20, 340);
   await expect(player.zoomReadout).toHaveText('400%');
@@ -42,7 +42,7 @@ test('acceptance 4: zoom stops at 400%, and swiping does not change the asset', 
   }
   await expect
     .poll(async () => {
-      const { x, width } = await player.picture.boundingBox();
+      const { x, width } = await getBox(player.picture);
       return x + width;
     }, "the picture's right edge")
     .toBeCloseTo(stageBox.width, 0);
@@ -64,22 +64,22 @@ test('zoom and pan', async ({ studio, openApp }) => {
   await test.step('a pinch zooms around the fingers, and loads sharper pixels', async () => {
     const focalPoint = await getPointIn(stage, 0.3);
     await touch.pinch(focalPoint, 40, 170);
-    const scale = parseInt(await zoomReadout.textContent(), 10) / 100;
-    expect(scale).toBeGreaterThan(1.5);
-    await expect
-      .poll(async () => (await player.picture.boundingBox()).width / 390)
-      .toBeCloseTo(scale, 1);
-    const { x, width } = await player.picture.boundingBox();
-    expect(Math.abs((focalPoint.x - x) / width - 0.3)).toBeLessThan(0.02);
+    await expect(async () => {
+      const scale = parseInt(await zoomReadout.textContent(), 10) / 100;
+      const { x, width } = await getBox(player.picture);
+      expect(scale).toBeGreaterThan(1.5);
+      expect(width / 390).toBeCloseTo(scale, 1);
+      expect(Math.abs((focalPoint.x - x) / width - 0.3)).toBeLessThan(0.02);
+    }).toPass();
     await expect(sharperImage).toHaveJSProperty('naturalWidth', 2400);
     await expect(page.getByLabel('Visible part of the picture')).toBeVisible();
   });
 
   await test.step('a flick carries on after the finger lifts', async () => {
-    const startBox = await player.picture.boundingBox();
+    const startBox = await player.getSettledPictureBox();
     await player.flickStage(-60);
     await expect
-      .poll(async () => startBox.x - (await player.picture.boundingBox()).x)
+      .poll(async () => startBox.x - (await getBox(player.picture)).x)
       .toBeGreaterThan(90);
   });
 

@@ -123,8 +123,14 @@ test("a guest's review carries on from a stream whose segments are deleted", asy
   studio,
   openApp,
 }) => {
+  const openWithClock = async (user, path) => {
+    const page = await openApp(user, '/health');
+    await page.clock.install();
+    await page.goto(path);
+    return page;
+  };
   const player = await openStreamAsGuest(
-    { studio, openApp },
+    { studio, openApp: openWithClock },
     await createNumberedClip({
       frameCount: 1500,
       size: '80x44',
@@ -161,9 +167,13 @@ test("a guest's review carries on from a stream whose segments are deleted", asy
     await expect.poll(player.readClockFrame).toBeGreaterThan(commentFrame);
     // Of the 30 segments, hls.js looks first at the one that starts at 28 s.
     const landedSeconds = await video.evaluate(async element => {
+      // At a rate of 0 the element still counts as playing, and stays where the seek lands.
+      element.playbackRate = 0;
       element.currentTime = 27.78;
       await new Promise(resolve => element.addEventListener('seeked', resolve));
-      return element.currentTime;
+      const { currentTime } = element;
+      element.playbackRate = 1;
+      return currentTime;
     });
     expect(landedSeconds).toBeLessThan(28);
     await expect.poll(player.readSeconds).toBeGreaterThan(28.2);
@@ -177,9 +187,15 @@ test("a guest's review carries on from a stream whose segments are deleted", asy
     await page.route(/\.m4s$/, route => route.fulfill({ status: 404 }));
     await getButton('Play').tap();
     // hls.js retries a segment for about 15 s.
-    await expect(page.getByText('Preparing a preview')).toBeVisible({
-      timeout: 40_000,
-    });
+    await expect
+      .poll(
+        async () => {
+          await page.clock.fastForward(2000);
+          return page.getByText('Preparing a preview').isVisible();
+        },
+        { intervals: [200] },
+      )
+      .toBe(true);
   });
 
   await test.step('the rendition resumes at the same speed and zoom', async () => {
@@ -213,6 +229,7 @@ test("a sound's stream hands its position to the rendition", async ({
   await player.getButton('Play').tap();
   await expect.poll(readSeconds).toBeGreaterThan(15.2);
   await player.getButton('Pause').tap();
+  await expect(player.video).toHaveJSProperty('paused', true);
   const pausedSeconds = await readSeconds();
   await releaseEncodes();
   await player.waitForSource(/\.m4a$/);

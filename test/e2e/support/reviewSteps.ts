@@ -18,6 +18,22 @@ export async function searchFor(page: Page, text: string) {
   await page.getByRole('searchbox').fill(text);
 }
 
+/** Reloads once the pending writes to the record store have committed, since a navigation aborts them. */
+export async function restartApp(page: Page) {
+  await page.evaluate(async () => {
+    const getResult = request =>
+      new Promise<any>(resolve =>
+        request.addEventListener('success', () => resolve(request.result)),
+      );
+    const database = await getResult(indexedDB.open('circletake'));
+    // A read waits for every earlier write to its store.
+    await getResult(
+      database.transaction('records').objectStore('records').count(),
+    );
+  });
+  await page.reload();
+}
+
 /** Fails every request but those for the page's own files, which a phone has built in. */
 export async function blockApi(page: Page) {
   let isBlocked = true;

@@ -1,5 +1,6 @@
 import type { FileChooser, Page } from '@playwright/test';
 import { mkdir, writeFile } from 'node:fs/promises';
+import { getBox } from '../../support/touch';
 import { getButton } from './browserSteps';
 
 type ChosenFiles = Parameters<FileChooser['setFiles']>[0];
@@ -45,7 +46,7 @@ export async function holdRequests(page: Page, urlPattern: string) {
 
 /** Drops files and directories of this machine on the open folder. */
 export async function dropPaths(page: Page, files: string[]) {
-  const { x, y } = await page.getByTestId('file-drop-zone').boundingBox();
+  const { x, y } = await getBox(page.getByTestId('file-drop-zone'));
   const session = await page.context().newCDPSession(page);
   for (const type of ['dragEnter', 'dragOver', 'drop'] as const) {
     await session.send('Input.dispatchDragEvent', {

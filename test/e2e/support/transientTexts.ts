@@ -25,13 +25,23 @@ export function recordToasts(page: Page) {
   return recordTexts(page, '[role=status]');
 }
 
-/** Timers of `durationMs` that the page starts from now on never fire, so the state that they end stays. */
-export async function dropTimers(page: Page, durationMs: number) {
-  await page.evaluate(droppedDelayMs => {
+/**
+ * Timers with one of `durationsMs` that the page starts from now on never fire, so the state that
+ * they end stays. Returns the function that lets later timers fire again.
+ */
+export async function dropTimers(page: Page, ...durationsMs: number[]) {
+  const original = await page.evaluateHandle(droppedDelaysMs => {
     const startTimer = window.setTimeout;
     Object.assign(window, {
       setTimeout: (callback, delayMs, ...args) =>
-        delayMs === droppedDelayMs ? 0 : startTimer(callback, delayMs, ...args),
+        droppedDelaysMs.includes(delayMs)
+          ? 0
+          : startTimer(callback, delayMs, ...args),
     });
-  }, durationMs);
+    return startTimer;
+  }, durationsMs);
+  return () =>
+    original.evaluate(startTimer => {
+      window.setTimeout = startTimer;
+    });
 }

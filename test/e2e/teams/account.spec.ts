@@ -54,9 +54,9 @@ test("signing out warns of an unsent change, then wipes the account's data", asy
   await getButton(page, 'Discard and sign out').tap();
 
   await expect(getButton(page, 'Sign in')).toBeVisible();
-  expect(await readSiteData(page)).not.toMatch(
-    new RegExp(`Clip.mp4|${admin.id}`),
-  );
+  await expect
+    .poll(() => readSiteData(page))
+    .not.toMatch(new RegExp(`Clip.mp4|${admin.id}`));
   await expect
     .poll(async () => (await admin.send('GET', '/me')).status)
     .toBe(401);

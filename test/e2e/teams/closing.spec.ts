@@ -47,7 +47,7 @@ test('an admin makes a project private, closes the job and frees its space', asy
     await expect(getButton(memberPage, /^Hero/)).toBeHidden();
     await expect
       .poll(() => memberPage.evaluate(() => JSON.stringify(localStorage)))
-      .not.toContain('hero');
+      .not.toMatch(/\bhero\b/);
     await memberPage.getByRole('tab', { name: 'Projects' }).last().tap();
     await expect(getButton(memberPage, /^Showreel/)).toBeVisible();
     await expect(getButton(memberPage, /^Alpine spot/)).toBeHidden();

@@ -40,9 +40,9 @@ test("an admin invites, promotes and removes someone, and that person's projects
   await getButton(page, new RegExp(`^${otherEmail} Invited`)).tap();
   await getButton(page, 'Copy invitation').tap();
   await waitForSheetToClose(page);
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
-    `${server.url}/app, enter ${otherEmail}`,
-  );
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toContain(`${server.url}/app, enter ${otherEmail}`);
 
   await getButton(page, /^Noor Haddad/).tap();
   await getRadio(page, 'Member').tap();

@@ -52,8 +52,7 @@ test('a dropped folder keeps its tree, and picking it again sends only what is n
   await expect(page.getByText('Day 1 / B cam · Now at v1')).toBeVisible();
   await getButton(page, 'New version').tap();
   await expect(page.getByText(/^Skipped 1 file /)).toBeVisible();
-  expect(await listLivePaths(studio)).toEqual([
-    ...SHOOT_PATHS,
-    'Day 1/Sound/Wild.txt',
-  ]);
+  await expect
+    .poll(() => listLivePaths(studio))
+    .toEqual([...SHOOT_PATHS, 'Day 1/Sound/Wild.txt']);
 });

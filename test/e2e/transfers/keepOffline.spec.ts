@@ -9,6 +9,7 @@ import {
   waitForSheetToClose,
 } from '../support/browserSteps';
 import { expect, test } from '../support/fixtures';
+import { restartApp } from '../support/reviewSteps';
 
 async function keepAndShowStorage(page: Page, assetName: string) {
   await getButton(page, `Actions for ${assetName}`).tap();
@@ -50,7 +51,7 @@ test('a kept clip is reviewed to the frame after a restart, with the network cut
       protocol === 'http:' && !pathname.startsWith('/app'),
     route => route.abort(),
   );
-  await page.reload();
+  await restartApp(page);
   await getButton(page, /^Ridge\.mp4/).waitFor();
   await page.context().setOffline(true);
   await getButton(page, /^Ridge\.mp4/).tap();

@@ -9,6 +9,7 @@ import { startTestServer } from '../../support/testServer';
 import { getButton, getHeading, openBrowser } from '../support/browserSteps';
 import { PAGES_DIRECTORY } from '../support/buildPages';
 import { expect, test } from '../support/fixtures';
+import { restartApp } from '../support/reviewSteps';
 import {
   chooseFiles,
   getTransferRows,
@@ -101,7 +102,7 @@ test('after a reload, the queue asks for the file again and sends only the missi
     dialogTypes.push(dialog.type());
     dialog.accept();
   });
-  await page.reload();
+  await restartApp(page);
   expect(dialogTypes).toEqual(['beforeunload']);
   releaseLastChunk();
   const chunkUrls = [];
