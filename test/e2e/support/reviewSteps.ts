@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { TEST_PASSWORD } from '../../support/studio';
 import { getButton } from './browserSteps';
+import { countStoredEntries } from './storageSteps';
 
 export async function signInWithPassword(page: Page, email: string) {
   await page.getByLabel('Email', { exact: true }).fill(email);
@@ -20,16 +21,9 @@ export async function searchFor(page: Page, text: string) {
 
 /** Reloads once the pending writes to the record store have committed, since a navigation aborts them. */
 export async function restartApp(page: Page) {
-  await page.evaluate(async () => {
-    const getResult = request =>
-      new Promise<any>(resolve =>
-        request.addEventListener('success', () => resolve(request.result)),
-      );
-    const database = await getResult(indexedDB.open('circletake'));
-    // A read waits for every earlier write to its store.
-    await getResult(
-      database.transaction('records').objectStore('records').count(),
-    );
+  await countStoredEntries(page, {
+    databaseName: 'circletake',
+    storeName: 'records',
   });
   await page.reload();
 }

@@ -10,6 +10,7 @@ import {
 } from '../support/browserSteps';
 import { expect, test } from '../support/fixtures';
 import { restartApp } from '../support/reviewSteps';
+import { countStoredEntries } from '../support/storageSteps';
 
 async function keepAndShowStorage(page: Page, assetName: string) {
   await getButton(page, `Actions for ${assetName}`).tap();
@@ -21,15 +22,9 @@ async function keepAndShowStorage(page: Page, assetName: string) {
 }
 
 function countStoredMedia(page: Page) {
-  return page.evaluate(async () => {
-    const getResult = request =>
-      new Promise<any>(resolve =>
-        request.addEventListener('success', () => resolve(request.result)),
-      );
-    const database = await getResult(indexedDB.open('circletake-files'));
-    return getResult(
-      database.transaction('media').objectStore('media').count(),
-    );
+  return countStoredEntries(page, {
+    databaseName: 'circletake-files',
+    storeName: 'media',
   });
 }
 
