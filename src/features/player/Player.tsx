@@ -18,6 +18,7 @@ import {
   useAssetSelection,
   type SelectionOptions,
 } from './hooks/useAssetSelection';
+import { useFolderLabel } from './hooks/useFolderLabel';
 import { useRebuildAction } from './hooks/useRebuildAction';
 import {
   PlayerContext,
@@ -57,6 +58,7 @@ export function Player({
     isActive,
     selectVersion: selection.selectVersion,
   });
+  const folderLabel = useFolderLabel(selection);
   const fullScreen = useFullScreen(isActive);
   const [isDisplayOpen, setIsDisplayOpen] = useState(false);
   const exportAsset = useExportAsset();
@@ -67,6 +69,7 @@ export function Player({
 
   const state: PlayerState = {
     ...selection,
+    folderLabel,
     playback,
     fullScreen,
     isActive,

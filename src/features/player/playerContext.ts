@@ -14,6 +14,8 @@ export interface TeamNavigation {
 
 /** What the parts of one open Player share. */
 export interface PlayerState extends AssetSelection, FallbackActions {
+  /** Tells equal names apart in a list across folders. */
+  folderLabel: string | undefined;
   playback: Playback;
   fullScreen: FullScreen;
   isActive: boolean;

@@ -70,6 +70,16 @@ describe("the Browser's view", () => {
     await expectTiles([...'ABCDEF']);
   });
 
+  test('in a view across folders, the Player names the folder', async () => {
+    for (const name of ['A', 'B']) {
+      const { id } = await server.createFolder(studio, `${name} cam`);
+      await server.seedFolder(studio, [{ name: `${name}001` }], id);
+    }
+    await openBrowser();
+    await press('Filter', /^Include subfolders/, 'Close', 'B001');
+    await expectText(/^\d of 2 · B cam$/m);
+  });
+
   test('under a filter, the count and Select all leave out folders', async () => {
     await openFilteredFolder();
     await expectText('2 of 3 match');
