@@ -49,6 +49,8 @@ export const visitSchema = z.object({
   visitToken: z.string(),
   mediaGrant: z.string(),
   author: authorSchema,
+  /** For an account with no name: the one that its address has as a guest of this project. */
+  suggestedName: z.string().optional(),
   /** Set once a guest has proven an address. */
   guestMail: z.object({ email: z.string(), isEnabled: z.boolean() }).optional(),
   /** Only for a watermarked share, which serves no picture while `identity` is null. */

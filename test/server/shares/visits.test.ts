@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { listComments, postComment } from '../../support/comments';
+import { proveEmail } from '../../support/guestSteps';
 import { subscribeToProject } from '../../support/liveClient';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import {
@@ -7,7 +8,7 @@ import {
   openNamedVisit,
   openVisit,
 } from '../../support/shareSteps';
-import { seedAsset } from '../../support/studio';
+import { createStudio, createUser, seedAsset } from '../../support/studio';
 import { setStatus } from '../../support/teamSteps';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
@@ -71,3 +72,23 @@ test.each([true, false])(
     expect(project.permissions.includes('comment')).toBe(!archived);
   },
 );
+
+async function createNamelessUserForGuest() {
+  const user = await createUser(server, '');
+  await proveEmail(server, guest, user.email);
+  return user;
+}
+
+test("an account with no name is offered the name of the project's guest with its address", async () => {
+  const user = await createNamelessUserForGuest();
+  const visit = await openVisit(user, await createShare(studio, [asset]));
+  expect(visit.suggestedName).toBe('Rea');
+  expect(visit.author.authorName).toBeNull();
+});
+
+test("a guest's name is not offered in another project", async () => {
+  const user = await createNamelessUserForGuest();
+  const other = await createStudio(server);
+  const otherShare = await createShare(other, [await seedAsset(other)]);
+  expect((await openVisit(user, otherShare)).suggestedName).toBeUndefined();
+});

@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Visit } from '../../../../domain/schemas/visits';
 import { getOnlyRow, type Executor } from '../../platform/database';
 import { HttpError } from '../../platform/http/errors';
@@ -13,7 +13,8 @@ import { changeRequirements } from '../assets/changeRequirements';
 import { decisions } from '../decisions/tables';
 import { announceShareChange } from '../shares/announceShareChange';
 import { matchGuestVisits } from '../shares/guestName';
-import { shares, shareVisits, type VisitRow } from '../shares/tables';
+import { findPrimaryVisit } from '../shares/primaryVisit';
+import { shareVisits, type VisitRow } from '../shares/tables';
 import { describeVisit } from '../shares/visits';
 import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import { createGuestChallenge, verifyGuestCode } from './challenges';
@@ -62,24 +63,6 @@ export async function requestGuestCode(
   await createGuestChallenge(services, visitor, email, clientAddress);
 }
 
-async function findPrimaryVisit(
-  { tx, projectId }: AuthorizedWrite,
-  email: string,
-): Promise<VisitRow | undefined> {
-  const [row] = await tx
-    .select({ visit: shareVisits })
-    .from(shareVisits)
-    .innerJoin(shares, eq(shares.id, shareVisits.shareId))
-    .where(
-      and(
-        eq(shareVisits.guestEmail, email),
-        isNull(shareVisits.primaryVisitId),
-        eq(shares.projectId, projectId),
-      ),
-    );
-  return row?.visit;
-}
-
 /** The versions under an approval request that the visit decided on. Its address may be an approver's. */
 async function listRequestedVersionIds(
   tx: Executor,
@@ -113,7 +96,7 @@ async function saveGuestEmail(
   if (visit.guestEmail) {
     throw createEmailKnownError();
   }
-  const primary = await findPrimaryVisit(write, guestEmail);
+  const primary = await findPrimaryVisit(tx, projectId, guestEmail);
   const guestName = primary?.guestName ?? visit.guestName;
   const identity = {
     guestEmail,

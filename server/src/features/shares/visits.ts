@@ -32,6 +32,7 @@ import { announceShareChange } from './announceShareChange';
 import { listShareFolders } from './followedFolders';
 import { assertInvited, assertPasscode, requireLiveShare } from './gate';
 import { isShareMailEnabled } from './mailOptOut';
+import { findPrimaryVisit } from './primaryVisit';
 import { listGalleryAssets } from './sharedAssets';
 import {
   ENDED_GATE_VERSION,
@@ -60,6 +61,12 @@ export async function describeVisit(
     ? undefined
     : { identity: await findWatermarkIdentity(db, visitor) };
   const studio = await getStudio(db, share.projectId);
+  const user = userId ? await getUserRow(db, userId) : undefined;
+  // Other studios can see an account's name, so this one is offered and not copied.
+  const guestVisit =
+    user?.displayName === ''
+      ? await findPrimaryVisit(db, share.projectId, user.email)
+      : undefined;
   return {
     visitToken: createVisitToken(services, visitId),
     // Devices cache pictures by URL, so each watermark has its own.
@@ -71,11 +78,10 @@ export async function describeVisit(
     watermark,
     author: {
       authorId: getAuthorId(visitor),
-      authorName: userId
-        ? (await getUserRow(db, userId)).displayName || null
-        : guestName,
+      authorName: user ? user.displayName || null : guestName,
       authorIsGuest: userId === null,
     },
+    suggestedName: guestVisit?.guestName ?? undefined,
     guestMail: guestEmail
       ? {
           email: guestEmail,

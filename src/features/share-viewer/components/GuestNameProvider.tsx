@@ -29,6 +29,7 @@ export function GuestNameProvider({
     }
     const answer = await nameDialog.open({
       currentName: null,
+      suggestedName: visit.suggestedName,
       canUseEmail: visit.author.authorIsGuest && !visit.guestMail,
     });
     if (answer === 'useEmail') {

@@ -7,13 +7,14 @@ import { PromptSheet } from '../../../shared/ui/PromptSheet';
 
 interface NameQuestion {
   currentName: string | null;
+  suggestedName?: string;
   /** Offers a returning guest their address instead, which answers `useEmail`. */
   canUseEmail?: boolean;
 }
 
 export function GuestNameSheet({
   visible,
-  input: { currentName, canUseEmail },
+  input: { currentName, suggestedName, canUseEmail },
   onAnswer,
 }: DialogProps<NameQuestion, { name: string } | 'useEmail'>): ReactNode {
   const { t } = useTranslation(['shareViewer', 'common']);
@@ -23,7 +24,7 @@ export function GuestNameSheet({
       title={t(currentName ? 'identity.changeName' : 'name.title')}
       label={t('name.label')}
       submitLabel={t(currentName ? 'common:save' : 'name.submit')}
-      initialText={currentName ?? ''}
+      initialText={currentName ?? suggestedName ?? ''}
       schema={displayNameSchema}
       inputProps={{
         hint: t('name.hint'),
