@@ -6,7 +6,11 @@ import {
   type FieldCriterion,
   type Range,
 } from './schemas/filters';
-import { matchesAllWords, splitSearchWords } from './search';
+import {
+  listAlternateTitles,
+  matchesAllWords,
+  splitSearchWords,
+} from './search';
 import type { ArrangeableAsset } from './sorting';
 import { toNameKey } from './text';
 import { getShownSeconds } from './timeFormat';
@@ -73,7 +77,12 @@ function listPredicates<Item extends ArrangeableAsset>(
     ...Object.entries(filter.custom).map(([fieldId, criterion]) =>
       createFieldPredicate(fieldId, criterion),
     ),
-    nameWords.length > 0 && (asset => matchesAllWords([asset.name], nameWords)),
+    nameWords.length > 0 &&
+      (asset =>
+        matchesAllWords(
+          [asset.name, ...listAlternateTitles(asset)],
+          nameWords,
+        )),
     filter.hasOpenComments && (asset => countOpenThreads(asset) > 0),
   ]);
 }

@@ -4,6 +4,7 @@ import type { Asset } from './schemas/assets';
 import type { FieldDefinition } from './schemas/fields';
 import { SEARCH_TYPES, type SearchType } from './schemas/search';
 import { toSearchKey, truncateCharacters } from './text';
+import { chooseVersionTitle } from './versionNames';
 
 const NAME_COLLATOR = new Intl.Collator('en', { numeric: true });
 
@@ -13,6 +14,15 @@ export function splitSearchWords(query: string): string[] {
     .split(/\s+/)
     .map(word => word.replace(/^["#]|[",]+$/g, '') || word);
   return uniq(words.filter(Boolean));
+}
+
+/** The title of an asset's newest version, unless that is the asset's name. */
+export function listAlternateTitles({
+  name,
+  versionName,
+}: Pick<Asset, 'name' | 'versionName'>): string[] {
+  const title = chooseVersionTitle(name, versionName);
+  return title === name ? [] : [title];
 }
 
 /** An asset's tags and the values of its text fields. */

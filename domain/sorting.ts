@@ -32,6 +32,7 @@ export type ArrangeableAsset = Pick<
   Asset,
   | 'id'
   | 'name'
+  | 'versionName'
   | 'kind'
   | 'createdAt'
   | 'status'

@@ -33,7 +33,7 @@ const itemResultSchema = z.object({
   path: z.array(z.string()),
   kind: mediaKindSchema.nullable(),
   thumbKey: z.string().nullable(),
-  /** The tags and text values that hold a word which the name lacks. */
+  /** The newest version's title, the tags and the text values, where they hold a word which the name lacks. */
   matchedValues: z.array(z.string()),
 });
 

@@ -87,6 +87,16 @@ test.each<[Partial<AssetFilter>, string[]]>([
   expect(listNames(matches)).toEqual(expected);
 });
 
+test("the name filter matches the title of an asset's newest version", () => {
+  const assets = ['Harbour_v1.mp4', 'Hero.mp4'].map(name =>
+    buildAsset(name, { versionName: 'Harbour_v2.mp4' }),
+  );
+  const filter = { ...EMPTY_FILTER, nameText: 'harbour_v2' };
+  expect(listNames(filterAssets(assets, filter, () => 0))).toEqual([
+    'Harbour_v1.mp4',
+  ]);
+});
+
 test('a list of values counts as one criterion', () => {
   expect(countActiveCriteria(EMPTY_FILTER)).toBe(0);
   expect(

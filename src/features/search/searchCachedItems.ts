@@ -4,6 +4,7 @@ import type {
   SearchResult,
 } from '../../../domain/schemas/search';
 import {
+  listAlternateTitles,
   listMatchedValues,
   listSearchableValues,
   matchesAllWords,
@@ -48,7 +49,10 @@ function searchProject(
   }
   for (const asset of selectAssets(state, project.id).values()) {
     const { id, name, kind, thumbKey, folderId } = asset;
-    const values = listSearchableValues(asset, state.overview?.fields ?? []);
+    const values = [
+      ...listAlternateTitles(asset),
+      ...listSearchableValues(asset, state.overview?.fields ?? []),
+    ];
     if (matchesAllWords([name, ...values], words)) {
       results.push({
         ...defaults,

@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { beforeEach, expect, test } from 'vitest';
 import { getVersionName, listVersions } from '../../../domain/versions';
-import { versions } from '../../../server/src/features/assets/tables';
+import { assets, versions } from '../../../server/src/features/assets/tables';
 import { requestApproval } from '../../support/approvalSteps';
 import { createItemClient } from '../../support/itemSteps';
 import { runQueuedJobs } from '../../support/runQueuedJobs';
@@ -128,13 +128,59 @@ test("under a name that fits every version, a visitor who may not download doesn
   expect(JSON.stringify(asset)).not.toContain('Secret');
 });
 
-async function migrateNames() {
-  await server.db.update(versions).set({ name: null });
+const searchAssets = async (q = 'spot final') =>
+  (await studio.admin.get(`/search?q=${q}`)).items;
+
+test("search finds an asset by its newest version's title", async () => {
+  expect(await searchAssets()).toMatchObject([
+    { id: first.id, name: 'Spot_v1.mov', matchedValues: ['Spot final.mp4'] },
+  ]);
+});
+
+test('search ignores a version name that the Player does not show', async () => {
+  await items.rename(first, 'Hero.mov');
+  await uploadNamedFile(studio, 'Secret_v3.mov', first);
+  expect(await searchAssets('secret')).toEqual([]);
+});
+
+test('search ignores the title of a removed version', async () => {
+  await studio.admin.delete(`/versions/${second.versionId}`);
+  expect(await searchAssets()).toEqual([]);
+});
+
+test('search follows a rename and its Undo', async () => {
+  const rename = await items.renameAll([[first, 'Hero_v1.mov']]);
+  expect(await searchAssets()).toEqual([]);
+  await items.undoRename(rename);
+  expect(await searchAssets()).toHaveLength(1);
+});
+
+test("search finds a copy by its version's title", async () => {
+  await items.copy([first], await items.createFolder('Selects'));
+  expect(await searchAssets()).toHaveLength(2);
+});
+
+async function runLastStatement(migrationSuffix) {
+  const fileName = readdirSync('server/migrations').find(name =>
+    name.endsWith(migrationSuffix),
+  );
   const statements = readFileSync(
-    'server/migrations/0010_kept_versions.sql',
+    `server/migrations/${fileName}`,
     'utf8',
   ).split('--> statement-breakpoint');
   await server.db.execute(statements.at(-1));
+}
+
+test('the upgrade indexes stored titles', async () => {
+  await server.db.update(assets).set({ titleSearchKey: '' });
+  await runLastStatement('_title_search.sql');
+  await runQueuedJobs(server, 'index_version_titles');
+  expect(await searchAssets()).toHaveLength(1);
+});
+
+async function migrateNames() {
+  await server.db.update(versions).set({ name: null });
+  await runLastStatement('_kept_versions.sql');
 }
 
 test('the upgrade recovers the name of a recent upload', async () => {

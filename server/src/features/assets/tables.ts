@@ -43,6 +43,8 @@ export const assets = pgTable(
     name: text().notNull(),
     nameKey: text().notNull(),
     searchKey: text().notNull(),
+    /** The search key of the newest version's title. Empty if that is the name. */
+    titleSearchKey: text().notNull().default(''),
     /** The search key of the tags and text fields. */
     fieldSearchKey: text().notNull().default(''),
     status: text({ enum: STATUSES }).notNull().default('none'),
@@ -83,7 +85,7 @@ export const assets = pgTable(
       .where(sql`not deleted`),
     index('assets_search_index').using(
       'gin',
-      sql`(search_key || ' ' || field_search_key) gin_trgm_ops`,
+      sql`(search_key || ' ' || title_search_key || ' ' || field_search_key) gin_trgm_ops`,
     ),
   ],
 );

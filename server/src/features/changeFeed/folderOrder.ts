@@ -119,6 +119,7 @@ export async function listOrderedAssetIds(
     .select({
       id: assets.id,
       name: assets.name,
+      versionName: versions.name,
       folderId: assets.folderId,
       status: assets.status,
       // The subquery runs for each row, and only this criterion reads its result.

@@ -12,6 +12,7 @@ import {
 import { listFieldRows } from '../fields/records';
 import { buildNameColumns } from '../folders/siblingNames';
 import type { FolderRow } from '../folders/tables';
+import { refreshTitleSearchKeys } from '../versions/refreshTitleSearchKeys';
 import type { AuthorizedWrite } from '../writing/writeProject';
 import { matchContainedAssets, type Item } from './loadItems';
 
@@ -101,6 +102,10 @@ async function insertAssets(
     )
     insert into versions (id, asset_id, media_id, name, poster_frame, thumbnails, number, uploader_id, created_at)
     select "versionId", id, "mediaId", "versionName", "posterFrame", thumbnails, 1, ${userId}, ${timestamp} from copied`);
+  await refreshTitleSearchKeys(
+    tx,
+    copies.flatMap(({ id, versionName }) => (versionName ? id : [])),
+  );
 }
 
 /** Copies `items` into `destination` under their `name`s. Assets outside `items` are skipped. */

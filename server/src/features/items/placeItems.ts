@@ -3,6 +3,7 @@ import { partition } from 'es-toolkit';
 import type { NamedItem } from '../../../../domain/schemas/items';
 import { reconcileCaptions } from '../captions/reconcileCaptions';
 import { buildNameColumns } from '../folders/siblingNames';
+import { refreshTitleSearchKeys } from '../versions/refreshTitleSearchKeys';
 import type { AuthorizedWrite } from '../writing/writeProject';
 
 export interface Placement extends NamedItem {
@@ -54,6 +55,10 @@ export async function placeItems(
       update assets
       set folder_id = placed."parentId", updated_at = ${now.toISOString()}, ${commonAssignments}
       from ${toRecordset(placedAssets)} where assets.id = placed.id`);
+    await refreshTitleSearchKeys(
+      tx,
+      placedAssets.map(({ id }) => id),
+    );
     await reconcileCaptions(write);
   }
   if (placedFolders.length > 0) {

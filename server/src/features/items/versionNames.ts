@@ -2,6 +2,7 @@ import { and, isNotNull, sql } from 'drizzle-orm';
 import { matchAnyId, type Executor } from '../../platform/database';
 import { versions } from '../assets/tables';
 import { shareAssets } from '../shares/tables';
+import { refreshTitleSearchKeys } from '../versions/refreshTitleSearchKeys';
 import type { VersionName } from './tables';
 
 /** A new name also holds for an asset's existing versions, in downloads and shares. Returns their former names. */
@@ -42,6 +43,7 @@ export async function clearVersionNames(
     .update(shareAssets)
     .set({ formerAssetName: null })
     .where(hasSharedName);
+  await refreshTitleSearchKeys(tx, assetIds);
   return names;
 }
 
@@ -57,4 +59,8 @@ export async function restoreVersionNames(
   await tx.execute(sql`
     update share_assets set former_asset_name = saved.name from ${saved}
     where version_id = saved."versionId" and share_id = saved."shareId"`);
+  await refreshTitleSearchKeys(
+    tx,
+    names.map(({ assetId }) => assetId),
+  );
 }

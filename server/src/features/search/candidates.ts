@@ -104,7 +104,7 @@ export async function listAssetCandidates(
       matchAnyId(assets.projectId, projectIds),
       not(assets.deleted),
     ),
-    searchText: sql`(${assets.searchKey} || ' ' || ${assets.fieldSearchKey})`,
+    searchText: sql`(${assets.searchKey} || ' ' || ${assets.titleSearchKey} || ' ' || ${assets.fieldSearchKey})`,
   });
   return rows.map(row => ({ type: 'asset', ...row }));
 }

@@ -5,6 +5,7 @@ import { toSearchKey } from '../../../../domain/text';
 import { defineJob, enqueueJob, type JobDefinition } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
 import { comments } from '../comments/tables';
+import { refreshTitleSearchKeys } from '../versions/refreshTitleSearchKeys';
 
 const BATCH_SIZE = 2000;
 
@@ -42,4 +43,10 @@ async function indexComments(
 
 export const searchJobs: JobDefinition[] = [
   defineJob({ ...INDEX_COMMENTS, pool: 'general', run: indexComments }),
+  defineJob({
+    name: 'index_version_titles',
+    pool: 'general',
+    payloadSchema: z.object({}),
+    run: ({ db }) => refreshTitleSearchKeys(db),
+  }),
 ];

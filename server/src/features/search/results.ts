@@ -4,6 +4,7 @@ import { uniq } from 'es-toolkit';
 import { groupToMap } from '../../../../domain/groupToMap';
 import type { SearchResult } from '../../../../domain/schemas/search';
 import {
+  listAlternateTitles,
   listMatchedValues,
   listSearchableValues,
 } from '../../../../domain/search';
@@ -90,6 +91,7 @@ async function loadAssetResults(
     .select({
       id: assets.id,
       projectId: assets.projectId,
+      versionName: versions.name,
       tags: assets.tags,
       custom: assets.custom,
       ...ASSET_COLUMNS,
@@ -99,12 +101,15 @@ async function loadAssetResults(
     .innerJoin(versions, eq(versions.id, assets.versionId))
     .innerJoin(media, eq(media.id, versions.mediaId))
     .where(matchAnyId(assets.id, ids));
-  return rows.map(({ tags, custom, ...row }) => ({
+  return rows.map(({ versionName, tags, custom, ...row }) => ({
     ...row,
     type: 'asset',
     matchedValues: listMatchedValues(
       row.name,
-      listSearchableValues({ tags, custom }, fields),
+      [
+        ...listAlternateTitles({ name: row.name, versionName }),
+        ...listSearchableValues({ tags, custom }, fields),
+      ],
       words,
     ),
   }));

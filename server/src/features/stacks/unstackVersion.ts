@@ -77,7 +77,7 @@ async function applyUnstack(
   const assetId = await createTargetAsset(write, version, stack);
   const versionIds = [version.id];
   await moveVersions(write, versionIds, assetId);
-  await refreshNewestVersions(write, [stack.id]);
+  await refreshNewestVersions(write, [stack.id, assetId]);
   await recordActivity(write, access.viewer, {
     type: 'version_move',
     assetId,

@@ -4,6 +4,7 @@ import { matchAnyId } from '../../platform/database';
 import { assets, versions } from '../assets/tables';
 import { reconcileCaptions } from '../captions/reconcileCaptions';
 import type { ProjectWrite } from '../writing/writeProject';
+import { refreshTitleSearchKeys } from './refreshTitleSearchKeys';
 
 /**
  * Points each asset at its newest live version, and stamps it. Status describes the newest version,
@@ -50,5 +51,6 @@ export async function refreshNewestVersions(
     .update(assets)
     .set({ revision })
     .where(matchAnyId(assets.id, assetIds));
+  await refreshTitleSearchKeys(tx, assetIds);
   await reconcileCaptions(write);
 }
