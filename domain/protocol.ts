@@ -6,7 +6,7 @@ export const PROTOCOL_HEADER = 'Circletake-Protocol';
 
 export const PROTOCOL_MISMATCH_STATUS = 426;
 
-export type ProtocolMismatch = 'app_outdated' | 'server_outdated';
+type ProtocolMismatch = 'app_outdated' | 'server_outdated';
 
 export function findProtocolMismatch(
   appProtocol: number,

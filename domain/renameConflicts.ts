@@ -1,6 +1,6 @@
 import { toNameKey } from './text';
 
-export interface Rename {
+interface Rename {
   id: string;
   parentId: string | null;
   oldName: string;

@@ -102,7 +102,7 @@ export function sortByRelevance<Candidate extends SearchCandidate>(
     .map(({ candidate }) => candidate);
 }
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

@@ -13,12 +13,12 @@ import type { ProjectRole } from './schemas/projects';
 type Decisions = readonly Pick<Decision, 'authorId' | 'status' | 'state'>[];
 
 /** An address, as the authors who have proven it. */
-export interface ApproverIdentity {
+interface ApproverIdentity {
   authorIds: readonly string[];
 }
 
 /** What an approval request needs of each version that it names. */
-export interface Requirement {
+interface Requirement {
   rule: ApprovalRule;
   approvers: readonly ApproverIdentity[];
 }

@@ -22,7 +22,7 @@ export const APPROVAL_STATES = [
 export type ApprovalState = (typeof APPROVAL_STATES)[number];
 
 export const NO_APPROVERS_MESSAGE = 'Add at least one approver.';
-export const TOO_MANY_APPROVAL_ASSETS_MESSAGE = `A request can have up to ${MAX_APPROVAL_ASSETS} files.`;
+const TOO_MANY_APPROVAL_ASSETS_MESSAGE = `A request can have up to ${MAX_APPROVAL_ASSETS} files.`;
 
 const addressListSchema = z
   .array(emailSchema)

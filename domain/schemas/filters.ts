@@ -9,7 +9,7 @@ import { statusSchema, VERDICTS } from './assets';
 import { idSchema, timestampSchema } from './common';
 import { MEDIA_KINDS } from './media';
 
-export const MAX_FILTER_TEXT_LENGTH = 200;
+const MAX_FILTER_TEXT_LENGTH = 200;
 /** Enough to choose every person. */
 const MAX_FILTER_VALUES = MAX_WORKSPACE_MEMBERS;
 

@@ -32,7 +32,7 @@ export interface FieldUndo {
   targets: (VersionTarget & { inverse: FieldPatch })[];
 }
 
-export interface Withdrawal {
+interface Withdrawal {
   type: 'withdrawal';
   targets: VersionTarget[];
   /** The person whose decision is set aside. Without it, the viewer withdraws their own. */

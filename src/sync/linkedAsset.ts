@@ -2,7 +2,7 @@ import { findVersionAsset, listVersions } from '../../domain/versions';
 import { selectAssets, selectComments } from './selectors';
 import type { SyncState } from './state';
 
-export interface AssetLink {
+interface AssetLink {
   assetId: string;
   versionId?: string;
   commentId?: string;

@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { range } from 'es-toolkit';
 import PDFDocument from 'pdfkit';
 
-export interface PageOptions {
+interface PageOptions {
   /** In points. The default is narrow, so that it renders quickly. */
   size?: [number, number];
   rotation?: number;

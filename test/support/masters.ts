@@ -1,7 +1,7 @@
 import { generateMedia } from './mediaFixtures';
 
 /** A frequency in hertz for each channel, where 0 is silence. The level is -23 dBFS. */
-export interface ToneTrack {
+interface ToneTrack {
   tones: number[];
   layout?: string;
 }

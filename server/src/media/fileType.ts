@@ -3,7 +3,7 @@ import { PDF_MIME } from '../../../domain/documentPages';
 import type { MediaKind } from '../../../domain/schemas/media';
 
 export const SIGNATURE_BYTES = 64 * 1024;
-export const SVG_MIME = 'image/svg+xml';
+const SVG_MIME = 'image/svg+xml';
 
 const UNKNOWN_MIME = 'application/octet-stream';
 const EXR_MIME = 'image/x-exr';

@@ -14,7 +14,7 @@ import type { Size } from './sizes';
 // Profiles above High have more than 8 bits or more than 4:2:0.
 const H264_HIGH_PROFILE = 100;
 
-export interface PlainMedia {
+interface PlainMedia {
   kind: 'video' | 'audio';
   extension: string;
   hasAudio: boolean;

@@ -1,7 +1,7 @@
 import { PreviewError, type PreviewErrorReason } from './previewErrors';
 
 /** Carries a result or a PreviewError from a child process to the worker. */
-export type ProcessReply<Result> =
+type ProcessReply<Result> =
   { result: Result } | { reason: PreviewErrorReason; message: string };
 
 export async function printReply<Result>(task: Promise<Result>): Promise<void> {

@@ -39,7 +39,7 @@ export interface ToolContext {
   signal: AbortSignal;
 }
 
-export interface ToolOutput {
+interface ToolOutput {
   stdout: string;
   stderr: string;
 }

@@ -4,7 +4,7 @@ import type { Mailer } from './mail';
 import type { Settings } from './settings';
 import type { Storage } from './storage/storage';
 
-export interface Clock {
+interface Clock {
   now(): Date;
 }
 

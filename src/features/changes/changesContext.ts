@@ -16,8 +16,7 @@ export interface ChangesTarget {
 }
 
 /** What changed between `baseline` and the version on screen. */
-export interface ChangesSession
-  extends ChangesTarget, BaselineChoice, VersionChanges {
+interface ChangesSession extends ChangesTarget, BaselineChoice, VersionChanges {
   navigator: ChangeNavigator;
 }
 

@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit';
 import type { ColorName } from '../../shared/theme/palette';
 import type { TimeRange } from './engine/clip';
 
-export interface Marker {
+interface Marker {
   id: string;
   startMs: number;
   endMs: number | null;

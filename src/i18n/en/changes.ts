@@ -28,7 +28,6 @@ export const changes = {
     middle: { left: 'Left', center: 'Centre', right: 'Right' },
     bottom: { left: 'Bottom left', center: 'Bottom', right: 'Bottom right' },
   },
-  outline: 'Changed area: {{area}}',
   summary: {
     changed: '{{length}} of {{total}} changed',
     removed: '{{length}} cut out',

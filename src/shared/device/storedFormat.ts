@@ -3,7 +3,7 @@ export type StoredObject = Record<string, unknown>;
 
 export type Migration = (stored: StoredObject) => StoredObject;
 
-export interface StoredFormat<Value> {
+interface StoredFormat<Value> {
   serializeValue(value: Value): string;
   deserializeValue(text: string): Value;
 }

@@ -17,7 +17,7 @@ const BOTTOM_OFFSET = 108;
 const MAX_VISIBLE_TOASTS = 3;
 export const UNDO_DURATION_MS = 8000;
 
-export interface Toast {
+interface Toast {
   message: string;
   /** Smaller lines under the message. Null ones are skipped. */
   details?: (string | null)[];

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { basename, dirname } from 'node:path';
 
-export const DOCUMENT_DIRECTORY = '/container/Documents';
+const DOCUMENT_DIRECTORY = '/container/Documents';
 export const CACHE_DIRECTORY = '/container/Caches';
 
 /**

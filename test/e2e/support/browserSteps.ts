@@ -44,7 +44,7 @@ export function getList(page: Page) {
 }
 
 /** The names on the rendered tiles, in reading order. Recycling scrambles their DOM order. */
-export function listTileNames(page: Page) {
+function listTileNames(page: Page) {
   return getList(page)
     .getByTestId(/-tile$/)
     .evaluateAll(tiles =>

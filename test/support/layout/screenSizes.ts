@@ -2,7 +2,7 @@ import type { CDPSession, Page } from '@playwright/test';
 import { isEqual, partition, pick } from 'es-toolkit';
 
 /** The viewports that layouts must fit, each with the safe-area insets of a device of that size. */
-export const SCREEN_SIZES = {
+const SCREEN_SIZES = {
   narrow: { width: 320, height: 568, insets: { top: 20 } },
   small: { width: 360, height: 640, insets: { top: 24, bottom: 24 } },
   phone: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },

@@ -29,7 +29,7 @@ export type ShareAccessSettings = Pick<
   expiresAt: string | null;
 };
 
-export type ProjectFlags = ProjectSettings & {
+type ProjectFlags = ProjectSettings & {
   isPrivate: boolean;
   isDeleted: boolean;
 };

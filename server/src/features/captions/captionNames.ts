@@ -14,7 +14,7 @@ const VARIANT_NAMES = new Map([
   ['forced', 'forced'],
 ]);
 
-export interface CaptionName {
+interface CaptionName {
   /** The name keys that the file's video may have, with or without its extension. The best is first. */
   videoKeys: string[];
   language: string | null;

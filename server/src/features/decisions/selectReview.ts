@@ -30,7 +30,7 @@ export interface StoredReview {
   requests: CountedRequest[];
 }
 
-export interface SelectedReview<Decisions = StoredReview['decisions']> {
+interface SelectedReview<Decisions = StoredReview['decisions']> {
   decisions: Decisions;
   requestIds: string[];
 }

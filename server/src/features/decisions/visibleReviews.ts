@@ -12,7 +12,7 @@ import type {
   StoredReview,
 } from './selectReview';
 
-export type VisibleReview = Pick<Version, 'verdict' | 'approval'>;
+type VisibleReview = Pick<Version, 'verdict' | 'approval'>;
 export type Invitee = Pick<CountedPerson, 'authorIds'>;
 
 /** By share id, the invitees of each invite-only share on which several people may approve. */

@@ -35,7 +35,7 @@ const stagePayloadSchema = z.object({
   mediaId: idSchema,
   part: z.int().optional(),
 });
-export type StagePayload = z.infer<typeof stagePayloadSchema>;
+type StagePayload = z.infer<typeof stagePayloadSchema>;
 
 export const buildRefSchema = z.object({
   mediaId: idSchema,

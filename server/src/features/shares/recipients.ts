@@ -16,7 +16,7 @@ import { shareVisits, type ShareRow } from './tables';
 // Every browser that opens a public link adds a visit. Guests with no name are omitted first.
 export const MAX_LISTED_VISITS = 5000;
 
-export type CurrentDecision = Pick<
+type CurrentDecision = Pick<
   Decision,
   'shareId' | 'assetId' | 'authorId' | 'status' | 'state'
 >;

@@ -11,7 +11,7 @@ import type { WebhookRow } from './tables';
 
 const RESPONSE_TIMEOUT_MS = 10_000;
 
-export interface AttemptOutcome {
+interface AttemptOutcome {
   /** Null if no response arrived. */
   status: number | null;
   /** Null on success. */

@@ -8,7 +8,7 @@ export type ReadDeclaredSize = (
   sizeBytes: number,
 ) => Promise<number>;
 
-export interface FileTail {
+interface FileTail {
   position: number;
   bytes: Buffer;
 }

@@ -1,6 +1,6 @@
 export type Vector = [number, number, number];
 /** By rows. */
-export type Matrix = [Vector, Vector, Vector];
+type Matrix = [Vector, Vector, Vector];
 
 /** CIE x and y of red, green, blue and white, in that order. */
 export type Chromaticities = readonly number[];

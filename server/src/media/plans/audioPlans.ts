@@ -31,7 +31,7 @@ const OVERLAP_FRAME_COUNT = 10;
 // A transport stream may store sound this far from its picture, by which FFmpeg seeks.
 const MAX_INTERLEAVE_MS = 2000;
 
-export interface SoundSegment {
+interface SoundSegment {
   /** In AAC frames. */
   frameCount: number;
   durationMs: number;

@@ -68,7 +68,7 @@ function buildFragmentedArguments(
 }
 
 /** The muxer's options for a rendition that is made by stream copy. */
-export function buildRenditionMuxArguments(
+function buildRenditionMuxArguments(
   durationMs: number,
   hasVideo = true,
 ): string[] {

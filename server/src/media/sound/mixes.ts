@@ -8,7 +8,7 @@ const MAX_MIX_COUNT = 16;
 const FULL_MIX_TITLE_PATTERN =
   /^(stereo|l[to]|r[to]|2\.0|full|final|main|down|mix|\W)*$/i;
 
-export interface Channel {
+interface Channel {
   track: AudioTrack;
   /** Within its track. */
   index: number;

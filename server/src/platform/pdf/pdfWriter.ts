@@ -29,7 +29,7 @@ export interface Figure {
   draw(top: number): unknown;
 }
 
-export interface Column {
+interface Column {
   /** From the left margin. */
   indent?: number;
   /** By default, up to the right margin. */

@@ -25,7 +25,7 @@ export interface StoredFile {
   variant?: string;
 }
 
-export interface SendObjectOptions extends StoredFile {
+interface SendObjectOptions extends StoredFile {
   /** Saves a lookup in the storage. */
   sizeBytes?: number;
   /** The name that the file is saved under. */

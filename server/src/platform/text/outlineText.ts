@@ -1,7 +1,7 @@
 import { UNITS_PER_EM } from './fonts';
 import { layOutLine, type TextStyle } from './layOutText';
 
-export interface TextOutline {
+interface TextOutline {
   /** An SVG group of paths, which inherits its fill. The baseline starts at the origin. */
   svg: string;
   width: number;

@@ -16,7 +16,7 @@ import {
 import { useClip } from '../../playback/hooks/useClip';
 
 /** Undefined while a variable-rate video's frame times load. If they fail, its stated rate applies. */
-export function useComparisonTimeline(
+function useComparisonTimeline(
   version: Version | undefined,
 ): FrameTimeline | null | undefined {
   const { clip, clipStatus } = useClip(version);

@@ -9,7 +9,7 @@ import { CLOCK_CHECK_INTERVAL_MS, DriftCorrector } from './driftCorrector';
 /** At 1×. A larger gap takes too long to close by speed, and is more than any player needs to start. */
 const MAX_CORRECTABLE_DRIFT_MS = 400;
 
-export interface Roles {
+interface Roles {
   /** The version whose position rules. */
   leadSide: ComparisonSide;
   audibleSide: ComparisonSide;

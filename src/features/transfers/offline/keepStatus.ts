@@ -5,7 +5,7 @@ import type { OfflineState } from './offlineStore';
 
 /** Only `kept` means that everything plays without a connection. */
 export type KeepStatus = 'kept' | 'downloading' | 'failed';
-export type StatusCounts = Record<KeepStatus, number>;
+type StatusCounts = Record<KeepStatus, number>;
 
 const NO_COUNTS: StatusCounts = { kept: 0, downloading: 0, failed: 0 };
 const LIBRARY_ID = '';

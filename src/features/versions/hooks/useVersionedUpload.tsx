@@ -17,7 +17,7 @@ import {
   type VersionMatch,
 } from '../versionNames';
 
-export interface VersionedUpload {
+interface VersionedUpload {
   /** Asks once for the whole batch if any file is named like a version of an asset in the folder. */
   uploadFiles: (files: LocalFile[]) => Promise<void>;
   /** Render this once, in the screen that calls `uploadFiles`. */

@@ -28,7 +28,7 @@ import type { StoredRequest } from '../../decisions/storedRequests';
 import { buildNoteThreads, type NoteThread } from '../../notes/noteThreads';
 import { projects } from '../../projects/tables';
 
-export interface OpenNotes {
+interface OpenNotes {
   threads: NoteThread[];
   /** The comments past a PDF's limits. */
   omittedCount: number;

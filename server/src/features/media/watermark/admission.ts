@@ -7,7 +7,7 @@ import { IS_JOB_WAITING } from '../jobOrder';
 import { ENCODE_MARKED_FILE_JOB } from './markedStreams';
 
 /** A viewer who pauses to write notes keeps their place. */
-export const ADMISSION_LIFETIME_MS = 30 * 60_000;
+const ADMISSION_LIFETIME_MS = 30 * 60_000;
 /** The queue of saturated workers is empty now and then, which is no room for another viewer. */
 export const BUSY_HOLD_MS = 6000;
 // One job may wait only because a worker has yet to take it.

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../../shared/ui/IconButton';
 import { Row } from '../../../../shared/ui/Row';
 
-export interface EditorSheetProps {
+interface EditorSheetProps {
   visible: boolean;
   title: string;
   onClose: () => void;
