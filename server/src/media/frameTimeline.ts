@@ -1,6 +1,7 @@
 import { mean, median, minBy, round } from 'es-toolkit';
 import {
   getFrameAt,
+  getFrameDurationMs,
   getFrameStartMs,
   getTimebase,
   rescaleTimecode,
@@ -24,15 +25,11 @@ const MAX_UNDECODABLE_FRACTION = 0.1;
 // ffprobe prints times to the microsecond.
 const PRINT_PRECISION_MS = 0.002;
 
-function getIntervalMs(rate: FrameRate): number {
-  return (1000 * rate.rateDenominator) / rate.rateNumerator;
-}
-
 /** Players seek in whole milliseconds, so a frame may be off only within the predicted one. */
 function predictsEveryFrame(rate: FrameRate, timesMs: number[]): boolean {
   const [firstMs = 0] = timesMs;
   return timesMs.every((timeMs, frame) => {
-    const expectedMs = firstMs + frame * getIntervalMs(rate);
+    const expectedMs = firstMs + frame * getFrameDurationMs(rate);
     return (
       timeMs >= Math.floor(expectedMs) - PRINT_PRECISION_MS &&
       timeMs < expectedMs + 1
@@ -57,14 +54,14 @@ function estimateNominalRate(
       ),
     ) || medianMs;
   const getError = (rate: FrameRate): number =>
-    Math.abs(getIntervalMs(rate) / typicalMs - 1);
+    Math.abs(getFrameDurationMs(rate) / typicalMs - 1);
   const closeRates = STANDARD_RATES.filter(
     rate => getError(rate) < NOMINAL_RATE_TOLERANCE,
   );
-  const declaredIntervalsMs = declaredRates.map(getIntervalMs);
+  const declaredIntervalsMs = declaredRates.map(getFrameDurationMs);
   return (
     closeRates.find(rate =>
-      declaredIntervalsMs.includes(getIntervalMs(rate)),
+      declaredIntervalsMs.includes(getFrameDurationMs(rate)),
     ) ??
     minBy(closeRates, getError) ?? {
       rateNumerator: Math.max(1, Math.round(1000 / typicalMs)),

@@ -1,5 +1,5 @@
 import { and, eq, isNull, max, sql } from 'drizzle-orm';
-import { differenceBy, sortBy } from 'es-toolkit';
+import { differenceBy, pick, sortBy } from 'es-toolkit';
 import type { VersionEngagement } from '../../../../domain/schemas/engagement';
 import type { Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
@@ -77,23 +77,17 @@ export async function readEngagement(
   const engaged = await listEngagedVersions(db, shareId, authorId);
   const engagedByVersionId = new Map(engaged.map(row => [row.versionId, row]));
   const present = (await listSharedAssets(db, [shareId])).map(
-    ({
-      name,
-      kind,
-      thumbKey,
-      durationMs,
-      versionId,
-      versionNumber,
-      isLatest,
-    }) =>
-      engagedByVersionId.get(versionId) ?? {
-        name,
-        kind,
-        thumbKey,
-        durationMs,
-        versionId,
-        versionNumber,
-        isLatest,
+    asset =>
+      engagedByVersionId.get(asset.versionId) ?? {
+        ...pick(asset, [
+          'name',
+          'kind',
+          'thumbKey',
+          'durationMs',
+          'versionId',
+          'versionNumber',
+          'isLatest',
+        ]),
         playedRanges: [],
         downloadedAt: null,
       },

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/ui/Button';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { useShowToast } from '../../../shared/ui/Toast';
 import { useOfflineState, useOfflineLibrary } from '../transfersContext';
+import { RetryTransferButton } from './RetryTransferButton';
 
 interface Props {
   /** Of a source, or of an asset that only its folder keeps, which has no Remove button. */
@@ -25,12 +25,8 @@ export function KeptRowActions({ id, name, canRetry }: Props): ReactNode {
   return (
     <>
       {canRetry && (
-        <Button
-          compact
-          variant="outlined"
-          icon="refresh"
-          label={t('common:retry')}
-          aria-label={t('uploads.retryFile', { name })}
+        <RetryTransferButton
+          name={name}
           onPress={() => offlineLibrary.retryDownloads()}
         />
       )}

@@ -26,6 +26,7 @@ import {
   type Upload,
 } from '../queue/upload';
 import { useUploadQueue, useUploadQueueState } from '../transfersContext';
+import { RetryTransferButton } from './RetryTransferButton';
 import { TransferRow } from './TransferRow';
 import { UploadThumbnail } from './UploadThumbnail';
 
@@ -108,12 +109,8 @@ export function UploadRow({
       }
     >
       {isRetryable(upload) && (
-        <Button
-          compact
-          variant="outlined"
-          icon="refresh"
-          label={t('common:retry')}
-          aria-label={t('uploads.retryFile', { name })}
+        <RetryTransferButton
+          name={name}
           onPress={() => uploadQueue.retryUploads([localId])}
         />
       )}

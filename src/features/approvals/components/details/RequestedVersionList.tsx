@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
@@ -11,7 +10,6 @@ import { getErrorMessage } from '../../../../shared/api/requestError';
 import { useApi } from '../../../../shared/api/viewerContext';
 import { formatApprovalCounts } from '../../../../shared/approvalCounts';
 import { useLimitedList } from '../../../../shared/hooks/useLimitedList';
-import { storeAssetList } from '../../../../shared/navigation/assetLists';
 import { AssetRow } from '../../../../shared/ui/AssetRow';
 import { Button } from '../../../../shared/ui/Button';
 import { RowGroup } from '../../../../shared/ui/RowGroup';
@@ -19,6 +17,7 @@ import { useShowToast } from '../../../../shared/ui/Toast';
 import { useProjectLoad } from '../../../../sync/recordHooks';
 import { updateRequest } from '../../api/approvalsApi';
 import { useStoreRequest } from '../../hooks/useApprovalQueries';
+import { useOpenVersion } from '../../hooks/useOpenVersion';
 
 interface Props {
   request: ApprovalRequest;
@@ -31,7 +30,7 @@ export function RequestedVersionList({
 }: Props): ReactNode {
   const { t } = useTranslation(['approvals', 'common']);
   const api = useApi();
-  const navigation = useNavigation();
+  const openInPlayer = useOpenVersion();
   const showToast = useShowToast();
   const storeRequest = useStoreRequest();
   const { visibleItems, moreButton } = useLimitedList(versions);
@@ -54,13 +53,7 @@ export function RequestedVersionList({
           { projectId, versionId: version.versionId },
         ]),
     );
-    const assetListId = storeAssetList(Object.keys(locations), locations);
-    navigation.navigate('Player', {
-      projectId,
-      assetId,
-      versionId,
-      assetListId,
-    });
+    openInPlayer({ projectId, assetId, versionId }, locations);
   };
   const describeVersion = ({
     isTrashed,

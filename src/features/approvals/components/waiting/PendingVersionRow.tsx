@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PendingVersion } from '../../../../../domain/schemas/approvals';
-import { storeAssetList } from '../../../../shared/navigation/assetLists';
 import { useOpenShareLink } from '../../../../shared/navigation/useOpenShareLink';
 import { describeDueDate } from '../../describeRequest';
+import { useOpenVersion } from '../../hooks/useOpenVersion';
 import { locateVersions } from '../../waitingRows';
 import { FileSummary } from '../FileSummary';
 import { WaitingRow } from './WaitingRow';
@@ -23,24 +22,16 @@ export function PendingVersionRow({
   now,
 }: Props): ReactNode {
   const { t } = useTranslation('approvals');
-  const navigation = useNavigation();
+  const openInPlayer = useOpenVersion();
   const openShareLink = useOpenShareLink();
-  const { projectId, assetId, versionId, shareToken, requesterName, dueAt } =
-    version;
+  const { assetId, shareToken, requesterName, dueAt } = version;
 
   const openVersion = (): void => {
     if (shareToken) {
       openShareLink({ token: shareToken }, assetId);
-      return;
+    } else {
+      openInPlayer(version, locateVersions(allVersions, version));
     }
-    const locations = locateVersions(allVersions, version);
-    const assetListId = storeAssetList(Object.keys(locations), locations);
-    navigation.navigate('Player', {
-      projectId,
-      assetId,
-      versionId,
-      assetListId,
-    });
   };
   const details = compact([
     version.projectName,
