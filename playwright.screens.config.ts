@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import endToEndConfig from './playwright.config';
+import { getLaunchOptions } from './test/support/chromium';
 
 export default defineConfig({
   ...endToEndConfig,
@@ -11,4 +12,6 @@ export default defineConfig({
   ],
   workers: 2,
   timeout: 600_000,
+  // axe runs long enough to need V8's optimizing compilers.
+  use: { ...endToEndConfig.use, launchOptions: getLaunchOptions() },
 });
