@@ -3,7 +3,7 @@ import { once } from 'es-toolkit';
 import { AppRegistry, Dimensions, Linking, NativeModules } from 'react-native';
 import { installNativeModules } from './installNativeModules';
 import { MemoryRealm } from './MemoryRealm';
-import { listNativeViews, shareViewTree } from './nativeViews';
+import { discardViewTree, listNativeViews, shareViewTree } from './nativeViews';
 
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1180, height: 820 };
@@ -101,7 +101,8 @@ function captureCallSite() {
   return callSite;
 }
 
-export async function waitForScreen(query) {
+/** For a `query` that causes no render, and so can read one snapshot of the views in each poll. */
+export async function waitForViews(query) {
   const callSite = captureCallSite();
   let bareTexts;
   const runQuery = () => {
@@ -124,9 +125,16 @@ export async function waitForScreen(query) {
   return result;
 }
 
+export function waitForScreen(query) {
+  return waitForViews(() => {
+    discardViewTree();
+    return query();
+  });
+}
+
 /** Finds `text` as a screen reader would: as text, or as a control's label. */
 export function waitForText(text) {
-  return waitForScreen(() => {
+  return waitForViews(() => {
     // Not getAllByText, which formats the whole tree for each failed poll.
     const element =
       screen.queryAllByLabelText(text)[0] ?? screen.queryAllByText(text)[0];

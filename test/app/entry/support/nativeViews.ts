@@ -5,13 +5,17 @@ import { StyleSheet } from 'react-native';
 
 let sharedTree;
 
+export function discardViewTree() {
+  sharedTree = undefined;
+}
+
 /** Serializes the screen once for all the synchronous queries in `readViews`. */
 export function shareViewTree(readViews) {
   sharedTree = screen.toJSON();
   try {
     return readViews();
   } finally {
-    sharedTree = undefined;
+    discardViewTree();
   }
 }
 

@@ -10,7 +10,11 @@ import {
   restartApp,
   seedClip,
 } from '../support/appSteps';
-import { interceptRequests, replyWith } from '../support/networkSteps';
+import {
+  holdRequests,
+  interceptRequests,
+  replyWith,
+} from '../support/networkSteps';
 import { server } from '../support/remoteServer';
 import {
   expectEventually,
@@ -51,6 +55,8 @@ describe('native players', () => {
   const listPositions = () => listPlayers().map(player => player.positionMs);
 
   test('Compare plays both, and pauses both in the middle of one frame', async () => {
+    // A match that arrived during playback would stop both players to align them.
+    holdRequests(/changes\?from=/);
     const recut = await server.seedVersion(studio, await seedClip());
     await openPlayer(studio.admin, recut);
     await press('Versions, showing v2', 'Compare with v1');

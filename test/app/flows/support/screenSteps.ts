@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import { waitForScreen } from '../../entry/support/launchApp';
+import { waitForScreen, waitForViews } from '../../entry/support/launchApp';
 import {
   getAccessibleName,
   getLabel,
@@ -43,7 +43,7 @@ function queryView(name: Name, isCandidate) {
 }
 
 function findView(name: Name, isCandidate) {
-  return waitForScreen(() => {
+  return waitForViews(() => {
     const view = queryView(name, isCandidate);
     if (!view) {
       throw new Error(`No usable view is named ${name}`);
@@ -99,15 +99,15 @@ export async function submitField(label: Name, text: string) {
 
 /** A string matches any part of a line. Anchor a pattern to a line with the `m` flag. */
 export function expectText(text: Name) {
-  return waitForScreen(() => expect(readScreen()).toMatch(text));
+  return waitForViews(() => expect(readScreen()).toMatch(text));
 }
 
 export function expectNoText(text: Name) {
-  return waitForScreen(() => expect(readScreen()).not.toMatch(text));
+  return waitForViews(() => expect(readScreen()).not.toMatch(text));
 }
 
 export function expectFieldValue(label: string, expectedValue: string) {
-  return waitForScreen(() =>
+  return waitForViews(() =>
     expect(
       listReachableViews()
         .filter(view => view.type === 'TextInput' && getLabel(view) === label)
