@@ -60,9 +60,9 @@ export type VersionChange = z.infer<typeof changeSchema>;
 const pictureScaleSchema = z.object({ x: z.number(), y: z.number() });
 export type PictureScale = z.infer<typeof pictureScaleSchema>;
 
-export const COMPARISON_STATES = ['pending', 'ready', 'unavailable'] as const;
+const COMPARISON_STATES = ['pending', 'ready', 'unavailable'] as const;
 
-export const UNAVAILABLE_REASONS = [
+const UNAVAILABLE_REASONS = [
   'different_kinds',
   'no_preview',
   'documents',

@@ -1,13 +1,6 @@
 import type { Page } from '@playwright/test';
-import { TEST_PASSWORD } from '../../support/studio';
 import { getButton } from './browserSteps';
 import { countStoredEntries } from './storageSteps';
-
-export async function signInWithPassword(page: Page, email: string) {
-  await page.getByLabel('Email', { exact: true }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
-  await getButton(page, 'Sign in').tap();
-}
 
 export async function sendComment(page: Page, text: string) {
   await page.getByRole('textbox', { name: 'Comment' }).fill(text);
@@ -41,16 +34,4 @@ export async function blockApi(page: Page) {
   return () => {
     isBlocked = false;
   };
-}
-
-/** The next matching request reaches the server, but its reply does not reach the page. */
-export async function loseNextReply(page: Page, urlPattern: string) {
-  await page.route(
-    urlPattern,
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
 }

@@ -73,7 +73,7 @@ export interface Share {
   autoUpdate?: boolean;
 }
 
-export interface Comment {
+interface Comment {
   id: string;
   author: Person;
   version: Version;

@@ -30,7 +30,7 @@ import {
 import type { Rectangle } from './picture/planes';
 import { loadFrameFile } from './rawFiles';
 
-export interface SoundFile {
+interface SoundFile {
   path: string;
   timeline: FrameTimeline;
   hasAudio: boolean;

@@ -3,7 +3,7 @@ import type { Size } from '../../sizes';
 import { countSamples, listPlanes } from './planes';
 
 /** The weights of red and blue in luma. */
-export interface ColorMatrix {
+interface ColorMatrix {
   red: number;
   blue: number;
 }

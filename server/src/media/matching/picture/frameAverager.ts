@@ -3,7 +3,7 @@
 import { countSamples, type FrameReader } from './planes';
 
 /** The mean of up to 128 frames. The result is valid until the next call. */
-export type AverageFrames = (frames: number[]) => Float32Array;
+type AverageFrames = (frames: number[]) => Float32Array;
 
 function addWords(
   words: Int32Array,
