@@ -1,5 +1,6 @@
 import type { ApiActor } from '../../dev/apiActor';
 import { uploadFile, type UploadOptions } from '../../dev/uploadFile';
+import type { Asset } from '../../domain/schemas/assets';
 import type { Visit } from '../../domain/schemas/visits';
 import { listFolderChain, mapAssetFolderIds } from '../../domain/shareFolders';
 
@@ -23,8 +24,11 @@ export async function listShownPaths(visitor: ApiActor) {
   const foldersById = new Map(page.folders.map(folder => [folder.id, folder]));
   const folderIds = mapAssetFolderIds(page.folders);
   return assets
-    .map(asset => {
-      const chain = listFolderChain(foldersById, folderIds.get(asset.id));
+    .map((asset: Asset) => {
+      const chain = listFolderChain(
+        foldersById,
+        folderIds.get(asset.id) ?? null,
+      );
       const path = [...chain, asset].map(({ name }) => name).join('/');
       return `${path} v${asset.versionNumber}`;
     })

@@ -38,7 +38,7 @@ export async function listMembers({
 }
 
 export async function getMemberId(studio: Studio, user: TestUser) {
-  return (await listMembers(studio)).find(member => member.userId === user.id)
+  return (await listMembers(studio)).find(member => member.userId === user.id)!
     .id;
 }
 
@@ -47,7 +47,10 @@ export async function takeSignInMail(mailbox: Mailbox, email: string) {
   for (;;) {
     const { subject, text } = await mailbox.takeMail(email);
     if (subject.includes('sign-in code')) {
-      return { code: /^\d{6}$/m.exec(text)[0], link: /http\S+/.exec(text)[0] };
+      return {
+        code: /^\d{6}$/m.exec(text)![0],
+        link: /http\S+/.exec(text)![0],
+      };
     }
   }
 }

@@ -33,7 +33,11 @@ export async function dropTimers(page: Page, ...durationsMs: number[]) {
   const original = await page.evaluateHandle(droppedDelaysMs => {
     const startTimer = window.setTimeout;
     Object.assign(window, {
-      setTimeout: (callback, delayMs, ...args) =>
+      setTimeout: (
+        callback: TimerHandler,
+        delayMs: number,
+        ...args: unknown[]
+      ) =>
         droppedDelaysMs.includes(delayMs)
           ? 0
           : startTimer(callback, delayMs, ...args),
