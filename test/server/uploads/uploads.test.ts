@@ -9,6 +9,7 @@ import { folders } from '../../../server/src/features/folders/tables';
 import { deleteIdleUploads } from '../../../server/src/features/uploads/jobs';
 import { CLAIM_TIMEOUT_MS } from '../../../server/src/features/uploads/receiveChunk';
 import { uploadChunks } from '../../../server/src/features/uploads/tables';
+import { StorageUnavailableError } from '../../../server/src/platform/storage/storage';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import { createUser } from '../../support/studio';
 import { downloadOriginal, openUpload } from '../../support/uploadSteps';
@@ -90,6 +91,25 @@ test('chunks that arrive out of order and twice give the same bytes', async () =
       TWO_CHUNK_FILE,
     ),
   ).toBe(true);
+});
+
+test("a write that times out after completion never gets another upload's bytes", async () => {
+  const upload = await openUpload(studio.member, folderId, SMALL_FILE);
+  let pendingBytes, rejectWrite;
+  vi.spyOn(storage, 'writePart').mockImplementationOnce(
+    (_multipart, _partIndex, bytes) => {
+      pendingBytes = bytes;
+      return new Promise((_resolve, reject) => (rejectWrite = reject));
+    },
+  );
+  const stalledReply = upload.sendChunk(0);
+  await vi.waitUntil(() => rejectWrite, { timeout: 20_000 });
+  await upload.sendChunk(0);
+  await upload.complete();
+  rejectWrite(new StorageUnavailableError('Timed out'));
+  await stalledReply;
+  await (await openUpload(studio.member, folderId, DAMAGED_FILE)).sendChunk(0);
+  expect(pendingBytes).toEqual(SMALL_FILE);
 });
 
 test('lists the chunks that it holds', async () => {

@@ -140,7 +140,12 @@ export async function storeChunk(
       await releaseChunk(services, uploadId, chunkIndex, null);
     }
     // Answers 404 if the write failed because the upload was cancelled meanwhile.
-    if ((await getLiveUpload(db, viewer, uploadId)).state !== 'open') {
+    const { state } = await getLiveUpload(db, viewer, uploadId);
+    // Only a rejection keeps the caller from reusing `bytes`.
+    const mayStillReadBytes =
+      isStorageUnavailableError(error) &&
+      !(error instanceof MultipartNotFoundError);
+    if (state !== 'open' && !mayStillReadBytes) {
       return;
     }
     if (error instanceof MultipartNotFoundError) {
