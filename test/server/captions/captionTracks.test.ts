@@ -9,6 +9,7 @@ import {
   MAX_REVOCATION_DELAY_MS,
 } from '../../support/mediaPaths';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
+import { createShare, openVisit } from '../../support/shareSteps';
 import { createStudio, seedAsset, seedVisitor } from '../../support/studio';
 import { ingestFile, openUpload } from '../../support/uploadSteps';
 import { seedVersion } from '../../support/versions';
@@ -266,5 +267,32 @@ describe('a file that joins a shared version', () => {
 
   test('cannot be shared by a member who may not share', async () => {
     expect((await sendAnswer(studio.member, true)).status).toBe(403);
+  });
+});
+
+describe('a caption file that is hidden on a following link', () => {
+  let file, share, guest;
+  beforeEach(async () => {
+    file = await ingestCaptions(studio, 'Spot.srt');
+    share = await createShare(studio, [], { folderId: video.folderId });
+    await studio.admin.patch(`/shares/${share.id}`, {
+      removedAssetIds: [file.id],
+    });
+    guest = await openVisit(server.anonymous, share);
+  });
+
+  test('leaves its video on that link only', async () => {
+    expect(await listTracks(video, guest)).toEqual([]);
+    expect((await requestKey(guest, file.cuesKey)).status).toBe(404);
+    expect(
+      await listTracks(video, await seedVisitor(studio, [video])),
+    ).toHaveLength(1);
+  });
+
+  test('returns to its video once it is shown', async () => {
+    await studio.admin.patch(`/shares/${share.id}`, {
+      addedAssetIds: [file.id],
+    });
+    expect(await listTracks(video, guest)).toHaveLength(1);
   });
 });

@@ -1,4 +1,13 @@
-import { and, eq, isNull, or, sql, type Column, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  isNull,
+  or,
+  sql,
+  type Column,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 import { isTeamRole } from '../../../../domain/permissions';
 import { matchAnyId } from '../../platform/database';
@@ -53,6 +62,20 @@ export function matchVisibleVersions(
   return matchVisibleVersionId(access, versions.id);
 }
 
+/** The caption links that a share's visitors may read: not those of a file that the team has hidden in its followed folder. */
+export function matchSharedCaptionLinks(
+  shareId: string | Placeholder,
+): Condition {
+  const isFileHidden = sql`exists (
+    select from versions as linked
+    join versions as held on held.asset_id = linked.asset_id
+    join followed_versions on followed_versions.version_id = held.id
+    where linked.id = ${captionLinks.fileVersionId}
+      and followed_versions.share_id = ${shareId} and followed_versions.excluded
+      and not ${matchCoveredAsset(shareId, sql`linked.asset_id`)})`;
+  return and(eq(captionLinks.state, 'shared'), sql`not ${isFileHidden}`);
+}
+
 /** For a join of `versions` and `media`: the visible versions and, for a visitor, the parsed caption files that are shared with them. */
 export function matchPlayableVersions({
   viewer: { share },
@@ -62,7 +85,7 @@ export function matchPlayableVersions({
   }
   const isSharedLink = and(
     eq(captionLinks.fileVersionId, versions.id),
-    eq(captionLinks.state, 'shared'),
+    matchSharedCaptionLinks(share.id),
     matchCoveredVersion(share.id, captionLinks.videoVersionId),
     matchLiveVersionId(captionLinks.videoVersionId),
   );

@@ -3,13 +3,14 @@ import { groupBy, mapValues, uniqBy } from 'es-toolkit';
 import type { CaptionTrack } from '../../../../domain/schemas/captions';
 import { matchAnyId, type Executor } from '../../platform/database';
 import type { ProjectAccess } from '../access/projectAccess';
+import { matchSharedCaptionLinks } from '../access/rowFilters';
 import { defineScopedQuery } from '../access/scopedQuery';
 import { assets, versions } from '../assets/tables';
 import { media } from '../media/tables';
 import { parseCaptionName } from './captionNames';
 import { captionLinks } from './tables';
 
-const listLinkRows = defineScopedQuery((executor, { role }) =>
+const listLinkRows = defineScopedQuery((executor, { viewer: { share } }) =>
   executor
     .select({
       link: captionLinks,
@@ -28,7 +29,7 @@ const listLinkRows = defineScopedQuery((executor, { role }) =>
           captionLinks.videoVersionId,
           sql.placeholder('videoVersionIds'),
         ),
-        role === 'visitor' ? eq(captionLinks.state, 'shared') : undefined,
+        share ? matchSharedCaptionLinks(share.id) : undefined,
         isNull(versions.deletedAt),
         not(assets.deleted),
       ),
