@@ -75,6 +75,13 @@ describe.each(Object.entries(ARRIVALS))('%s', (name, addTake) => {
   });
 });
 
+test('a file that arrives while the link is expired waits after its extension', async () => {
+  await updateShare({ expiresAt: new Date(0) });
+  await sendNamedFile(studio.admin, dailies, 'Take.mp4');
+  await updateShare({ expiresAt: null });
+  expect(await listHidden()).toEqual(['Take.mp4 waiting']);
+});
+
 test('a member shows files where members can share', async () => {
   await updateProjectRow(studio, { membersCanShare: true });
   await sendNamedFile(studio.member, dailies, 'Take.mp4');

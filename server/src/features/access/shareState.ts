@@ -10,12 +10,15 @@ import {
 import type { ShareState } from '../../../../domain/schemas/shares';
 import { shares, type ShareRow } from '../shares/tables';
 
+export function hasExpired({ expiresAt }: ShareRow, now: Date): boolean {
+  return expiresAt !== null && expiresAt <= now;
+}
+
 export function getShareState(share: ShareRow, now: Date): ShareState {
   if (share.revokedAt) {
     return 'revoked';
   }
-  const hasExpired = share.expiresAt !== null && share.expiresAt <= now;
-  return hasExpired || share.paused ? 'expired' : 'live';
+  return hasExpired(share, now) || share.paused ? 'expired' : 'live';
 }
 
 /** For revoking and for warnings, since a paused share resumes with all that it has. */

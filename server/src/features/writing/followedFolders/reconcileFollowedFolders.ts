@@ -8,6 +8,7 @@ import {
   selectUnshownReason,
   type FollowingShare,
 } from '../../access/followedAssets';
+import { hasExpired } from '../../access/shareState';
 import type { Viewer } from '../../access/viewer';
 import { recordActivity } from '../../activity/recordActivity';
 import { assets } from '../../assets/tables';
@@ -103,9 +104,11 @@ async function reconcileShare(
     return;
   }
   const arrivedIds = await recordArrivals(tx, share.id, insideRows);
-  const addedVersionIds = change.canShare
-    ? await admitVersions(write, share, insideRows, arrivedIds)
-    : [];
+  // No writer is warned of an expired share, so its extension must not show what they add.
+  const addedVersionIds =
+    change.canShare && !hasExpired(share, write.now)
+      ? await admitVersions(write, share, insideRows, arrivedIds)
+      : [];
   if (addedVersionIds.length + removedVersionIds.length > 0) {
     await recordActivity(write, change.writer, {
       type: 'share',
