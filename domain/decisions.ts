@@ -82,13 +82,13 @@ export function endDecision<Item extends DecisionFacts>(
   );
 }
 
-/** For an author who was two people until now: their latest standing decision replaces the others, as in `addDecision`. */
+/** For one person who has decided under several `authorIds`: their latest standing decision replaces the others, as in `addDecision`. */
 export function mergeStandingDecisions<Item extends DecisionFacts>(
   decisions: readonly Item[],
-  authorId: Decision['authorId'],
+  authorIds: readonly Decision['authorId'][],
 ): Item[] {
   const standingDecisions = decisions.filter(
-    own => own.authorId === authorId && own.state === 'standing',
+    own => authorIds.includes(own.authorId) && own.state === 'standing',
   );
   const latest = maxBy(standingDecisions, own => Date.parse(own.updatedAt));
   return decisions.map(decision => {

@@ -59,15 +59,20 @@ function uploadScript() {
   return studio.member.put(path, Buffer.from('Script'));
 }
 
-async function approveUndoably() {
+async function decideUndoably(status: string) {
   const undoId = randomUUID();
   await studio.reviewer.post(`/projects/${studio.project.id}/field-edits`, {
     undoId,
     updatedAt: new Date().toISOString(),
     targets: [{ assetId: asset.id }],
-    patch: { status: 'approved' },
+    patch: { status },
   });
   return undoId;
+}
+
+function undoDecision(undoId: string) {
+  const path = `/projects/${studio.project.id}/field-edits/undo`;
+  return studio.reviewer.post(path, { undoId });
 }
 
 describe('events', () => {
@@ -115,7 +120,7 @@ describe('events', () => {
       [studio.reviewer],
     );
     await subscribe();
-    await approveUndoably();
+    await decideUndoably('approved');
     expect(await deliverEvents()).toEqual([]);
     await withdrawDecision(studio.reviewer, asset);
     expect(await deliverEvents()).toEqual([]);
@@ -146,14 +151,61 @@ describe('events', () => {
   });
 });
 
+describe('undoing an objection', () => {
+  beforeEach(() => subscribe({ events: ['approval.settled'] }));
+
+  const listSentStates = async () =>
+    (await deliverEvents(2 * UNDO_EXPIRED_MS)).map(
+      ({ data }) => data.request.state,
+    );
+
+  async function objectAfterSignOff() {
+    await requestApproval(studio.admin, [asset], [studio.reviewer]);
+    await setStatus(studio.reviewer, asset.id, 'approved');
+    return decideUndoably('rejected');
+  }
+
+  test('neither sends nor logs the earlier sign-off again', async () => {
+    await undoDecision(await objectAfterSignOff());
+    expect(await listSentStates()).toEqual(['approved']);
+    const { items } = await studio.admin.get(
+      `/projects/${studio.project.id}/activity`,
+    );
+    expect(items.filter(({ action }) => action === 'signed_off')).toHaveLength(
+      1,
+    );
+  });
+
+  test('sends the sign-off again once the objection has been sent', async () => {
+    const undoId = await objectAfterSignOff();
+    await deliverEvents(UNDO_EXPIRED_MS);
+    server.clock.offsetMs = UNDO_EXPIRED_MS;
+    await undoDecision(undoId);
+    expect(await listSentStates()).toEqual([
+      'approved',
+      'changes_requested',
+      'approved',
+    ]);
+  });
+
+  test('sends a sign-off that the objection had blocked', async () => {
+    const { admin, member, reviewer } = studio;
+    await requestApproval(admin, [asset], [member, reviewer]);
+    await setStatus(reviewer, asset.id, 'approved');
+    const undoId = await decideUndoably('rejected');
+    await setStatus(member, asset.id, 'approved');
+    await undoDecision(undoId);
+    expect(await listSentStates()).toEqual(['approved']);
+  });
+});
+
 describe('nothing is sent for', () => {
   test('an undone decision and its settlement', async () => {
-    const { admin, reviewer, project } = studio;
-    await requestApproval(admin, [asset], [reviewer]);
+    await requestApproval(studio.admin, [asset], [studio.reviewer]);
     await subscribe();
-    const undoId = await approveUndoably();
+    const undoId = await decideUndoably('approved');
     await deliverEvents();
-    await reviewer.post(`/projects/${project.id}/field-edits/undo`, { undoId });
+    await undoDecision(undoId);
     expect(await deliverEvents(UNDO_EXPIRED_MS)).toEqual([]);
   });
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { listComments, postComment } from '../../support/comments';
 import { proveEmail, takeGuestCode } from '../../support/guestSteps';
@@ -9,7 +10,7 @@ import {
   openVisit,
 } from '../../support/shareSteps';
 import { createEmail, seedAsset } from '../../support/studio';
-import { setStatus } from '../../support/teamSteps';
+import { setStatus, withdrawDecision } from '../../support/teamSteps';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
 const studio = setUpStudio(server);
@@ -153,6 +154,70 @@ describe('two devices that prove one address', () => {
     expect(
       await other.get(`/projects/${asset.projectId}/changes`),
     ).toMatchObject({ comments: [], decisions: [] });
+  });
+});
+
+describe('an account and a guest who proves its address', () => {
+  const proveAddress = () => proveEmail(server, phone, studio.reviewer.email);
+  const readVerdict = async () =>
+    (await studio.admin.get(`/assets/${asset.id}`)).verdict;
+
+  async function objectAsGuest() {
+    await proveAddress();
+    await setStatus(phone, asset.id, 'rejected');
+  }
+
+  test("the account's approval replaces the guest's objection", async () => {
+    await objectAsGuest();
+    await setStatus(
+      await openVisit(studio.reviewer, share),
+      asset.id,
+      'approved',
+    );
+    expect(await readVerdict()).toBe('approved');
+  });
+
+  test("the guest's approval replaces the account's objection", async () => {
+    await proveAddress();
+    await setStatus(studio.reviewer, asset.id, 'rejected');
+    await setStatus(phone, asset.id, 'approved');
+    expect(await readVerdict()).toBe('approved');
+  });
+
+  test('the proof leaves only the later decision', async () => {
+    await setStatus(phone, asset.id, 'rejected');
+    await setStatus(studio.reviewer, asset.id, 'approved');
+    await proveAddress();
+    expect(await readVerdict()).toBe('approved');
+  });
+
+  test("the account withdraws the guest's decision", async () => {
+    await objectAsGuest();
+    await withdrawDecision(studio.reviewer, asset);
+    expect(await readVerdict()).toBe('waiting');
+  });
+
+  test("an older offline approval does not replace the guest's objection", async () => {
+    await objectAsGuest();
+    await studio.reviewer.patch(`/assets/${asset.id}`, {
+      status: 'approved',
+      updatedAt: new Date(Date.now() - 60_000),
+    });
+    expect(await readVerdict()).toBe('rejected');
+  });
+
+  test("Undo restores the guest's objection", async () => {
+    await objectAsGuest();
+    const path = `/projects/${asset.projectId}/field-edits`;
+    const undoId = randomUUID();
+    await studio.reviewer.post(path, {
+      targets: [{ assetId: asset.id }],
+      patch: { status: 'approved' },
+      updatedAt: new Date(),
+      undoId,
+    });
+    await studio.reviewer.post(`${path}/undo`, { undoId });
+    expect(await readVerdict()).toBe('rejected');
   });
 });
 

@@ -83,6 +83,8 @@ export type Activity =
       requestId: string;
       assetIds: string[];
       undoId?: string;
+      /** Set if an Undo only restored the result that the edit of this time had changed. */
+      undoneEditAt?: string;
     }
   | {
       type: 'version_move';

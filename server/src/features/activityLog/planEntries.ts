@@ -167,7 +167,7 @@ export async function planEntries(
         await planRequestEntry(tx, `request_${activity.change}`, activity),
       ];
     case 'approval_settled':
-      return activity.state === 'approved'
+      return activity.state === 'approved' && !activity.undoneEditAt
         ? [await planRequestEntry(tx, 'signed_off', activity)]
         : [];
     case 'trash':

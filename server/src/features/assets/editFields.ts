@@ -11,7 +11,9 @@ import {
 import type { ErrorBody, ItemResult } from '../../../../domain/schemas/common';
 import { createInvalidInputError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
+import { getAuthorId } from '../access/authors';
 import type { Viewer } from '../access/viewer';
+import { listPersonAuthorIds } from '../decisions/addressOwners';
 import { recordSettlements } from '../decisions/recordSettlements';
 import { assertValidCustomValues } from '../fields/customValues';
 import { listFieldRows } from '../fields/records';
@@ -72,8 +74,12 @@ async function applyEdit(
   const fields = await listFieldRows(tx, [access.project.workspaceId]);
   await assertValidCustomValues(write, fields, patch.custom);
   const editTime = resolveEditTime(write, updatedAt);
+  const ownAuthorIds = await listPersonAuthorIds(
+    tx,
+    getAuthorId(access.viewer),
+  );
   const edits = (await loadTargets(write, targets)).map(asset =>
-    mergeEdit(asset, access, patch, editTime),
+    mergeEdit(asset, access, patch, editTime, ownAuthorIds),
   );
   const unviewableIds = await listUnviewableVersionIds(
     write,
@@ -96,6 +102,7 @@ async function applyEdit(
         undoId,
         patch,
         editTime,
+        ownAuthorIds,
       });
     }
     if (patch.status) {
@@ -103,7 +110,7 @@ async function applyEdit(
       await recordSettlements(
         write,
         acceptedEdits.map(({ after }) => after),
-        undoId,
+        { undoId },
       );
     }
   }

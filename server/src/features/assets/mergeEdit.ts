@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { mapValues } from 'es-toolkit';
-import { addDecision } from '../../../../domain/decisions';
+import {
+  addDecision,
+  mergeStandingDecisions,
+} from '../../../../domain/decisions';
 import {
   applyFieldPatch,
   resolveFieldConflicts,
@@ -81,17 +84,21 @@ function buildDecision(
   };
 }
 
-/** Applies `patch` and the decision that its Status implies. */
+/** Applies `patch` and the decision that its Status implies. `ownAuthorIds` are all the viewer's ids. */
 export function mergeEdit(
   before: EditableAsset,
   { viewer, role }: ProjectAccess,
   patch: FieldPatch,
   editTime: Date,
+  ownAuthorIds: string[],
 ): MergedEdit {
   const decisions = isDecisionStatus(patch.status)
-    ? addDecision(
-        before.decisions,
-        buildDecision(before, viewer, patch.status, editTime),
+    ? mergeStandingDecisions(
+        addDecision(
+          before.decisions,
+          buildDecision(before, viewer, patch.status, editTime),
+        ),
+        ownAuthorIds,
       )
     : before.decisions;
   const after = { ...before, decisions };

@@ -12,6 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import type { DecisionFacts } from '../../../../domain/decisions';
 import type { FieldTimes } from '../../../../domain/fieldPatch';
+import type { ApprovalState } from '../../../../domain/schemas/approvals';
 import {
   STATUSES,
   type Asset,
@@ -158,6 +159,8 @@ export interface EditInverse {
     statusFollowsVerdict: boolean;
     /** The state and time of the editor's decisions on the version, by id. */
     decisions: Record<string, Pick<DecisionFacts, 'state' | 'updatedAt'>>;
+    /** The reported state of each request on the version, by id. */
+    requestStates?: Record<string, ApprovalState>;
   } | null;
   patch: FieldPatch;
   fieldTimes: FieldTimes;

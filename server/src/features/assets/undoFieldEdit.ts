@@ -31,16 +31,21 @@ import {
 function buildInverse(
   { before, replacedTimes }: MergedEdit,
   patch: FieldPatch,
-  authorId: string,
+  ownAuthorIds: StoredDecision['authorId'][],
 ): EditInverse {
   const decisions = Object.fromEntries(
     before.decisions
-      .filter(decision => decision.authorId === authorId)
+      .filter(decision => ownAuthorIds.includes(decision.authorId))
       .map(({ id, state, updatedAt }) => [id, { state, updatedAt }]),
+  );
+  const requestStates = Object.fromEntries(
+    before.requests.map(({ id, reportedState }) => [id, reportedState]),
   );
   const { statusFollowsVerdict } = before;
   return {
-    review: patch.status ? { statusFollowsVerdict, decisions } : null,
+    review: patch.status
+      ? { statusFollowsVerdict, decisions, requestStates }
+      : null,
     patch: invertFieldPatch(before, patch),
     fieldTimes: replacedTimes,
   };
@@ -53,13 +58,19 @@ export async function insertUndoEntries(
     undoId,
     patch,
     editTime,
-  }: { undoId: string; patch: FieldPatch; editTime: Date },
+    ownAuthorIds,
+  }: {
+    undoId: string;
+    patch: FieldPatch;
+    editTime: Date;
+    ownAuthorIds: string[];
+  },
 ): Promise<void> {
   const authorId = getAuthorId(access.viewer);
   const rows = edits.map(edit => ({
     assetId: edit.before.assetId,
     versionId: edit.before.versionId,
-    inverse: buildInverse(edit, patch, authorId),
+    inverse: buildInverse(edit, patch, ownAuthorIds),
   }));
   await tx.execute(sql`
     insert into undo_entries (asset_id, version_id, inverse, undo_id, author_id, edited_at, created_at)
@@ -75,7 +86,16 @@ function revertDecisions(
   { authorId, editedAt, inverse: { review } }: UndoEntryRow,
 ): StoredDecision[] {
   const editTime = editedAt.toISOString();
-  const ownDecisions = decisions.filter(own => own.authorId === authorId);
+  // The edit may have replaced a decision that the editor gave as a guest.
+  const ownAuthorIds = [
+    authorId,
+    ...decisions
+      .filter(({ id }) => review?.decisions[id])
+      .map(own => own.authorId),
+  ];
+  const ownDecisions = decisions.filter(own =>
+    ownAuthorIds.includes(own.authorId),
+  );
   if (!review || ownDecisions.some(({ updatedAt }) => updatedAt > editTime)) {
     return decisions;
   }
@@ -126,7 +146,11 @@ async function applyUndo(
         eq(assets.projectId, projectId),
       ),
     )
-    .returning({ versionId: undoEntries.versionId });
+    .returning({
+      versionId: undoEntries.versionId,
+      inverse: undoEntries.inverse,
+      createdAt: undoEntries.createdAt,
+    });
   if (rows.length === 0) {
     return;
   }
@@ -157,7 +181,7 @@ async function applyUndo(
     })),
   );
   await recordActivity(write, access.viewer, { type: 'undo', undoId });
-  await recordSettlements(write, editedAssets);
+  await recordSettlements(write, editedAssets, { undoneEntries: rows });
 }
 
 /** Reverts the viewer's own edit, except where a later write has replaced it. Idempotent. */

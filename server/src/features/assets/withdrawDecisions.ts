@@ -4,6 +4,7 @@ import type { ItemResult } from '../../../../domain/schemas/common';
 import type { Services } from '../../platform/services';
 import { getAuthorId } from '../access/authors';
 import type { Viewer } from '../access/viewer';
+import { listPersonAuthorIds } from '../decisions/addressOwners';
 import { recordSettlements } from '../decisions/recordSettlements';
 import { isRepeatedEdit, resolveEditTime } from '../writing/queuedEdits';
 import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
@@ -28,10 +29,14 @@ async function applyWithdrawal(
     updatedAt: editTime.toISOString(),
     setAsideByUserId: state === 'set_aside' ? write.access.viewer.userId : null,
   };
+  const authorIds = await listPersonAuthorIds(write.tx, authorId);
   const targetAssets = await loadTargets(write, targets);
   const changes = targetAssets
     .map(before => {
-      const decisions = endDecision(before.decisions, authorId, ending);
+      const decisions = authorIds.reduce(
+        (current, id) => endDecision(current, id, ending),
+        before.decisions,
+      );
       return {
         before,
         ...writeVerdictStatus({ ...before, decisions }, editTime),

@@ -1,4 +1,6 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { union } from 'es-toolkit';
+import { getOnlyRow, type Executor } from '../../platform/database';
 
 /** The ids under which the owner of `email` writes: their account's, and their first visit's as a guest of each project. */
 export function selectAuthorIds(email: SQLWrapper): SQL<string[]> {
@@ -6,6 +8,20 @@ export function selectAuthorIds(email: SQLWrapper): SQL<string[]> {
     select account.id from users as account where account.email = ${email}
     union all
     select proof.id from share_visits as proof where proof.guest_email = ${email} and proof.primary_visit_id is null)`;
+}
+
+/** `authorId`, and the other ids of the address that this account or guest has proven. */
+export async function listPersonAuthorIds(
+  executor: Executor,
+  authorId: string,
+): Promise<string[]> {
+  const email = sql`coalesce(
+    (select email from users where id = ${authorId}),
+    (select guest_email from share_visits where id = ${authorId}))`;
+  const { rows } = await executor.execute<{ ids: string[] }>(
+    sql`select ${selectAuthorIds(email)}::text[] as ids`,
+  );
+  return union([authorId], getOnlyRow(rows).ids);
 }
 
 /** The account of `email`, once it has opened the share. Until then nothing may reveal that it exists. */

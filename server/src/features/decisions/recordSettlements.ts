@@ -3,15 +3,23 @@ import { uniq } from 'es-toolkit';
 import { matchAnyId } from '../../platform/database';
 import { recordActivity } from '../activity/recordActivity';
 import { approvalRequests } from '../approvals/tables';
+import type { UndoEntryRow } from '../assets/tables';
 import type { AuthorizedWrite, ProjectWrite } from '../writing/writeProject';
 import type { StoredReview } from './selectReview';
 import { loadRequests } from './storedRequests';
+
+interface SettlementCause {
+  /** Set for an edit that can be undone. */
+  undoId?: string;
+  /** Set for an Undo. */
+  undoneEntries?: Pick<UndoEntryRow, 'inverse' | 'createdAt'>[];
+}
 
 /** Call last in a write that changed `reviews`. Records each of their requests that it settled. */
 export async function recordSettlements(
   write: AuthorizedWrite,
   reviews: Pick<StoredReview, 'requests'>[],
-  undoId?: string,
+  { undoId, undoneEntries = [] }: SettlementCause = {},
 ): Promise<void> {
   const { tx, now, access } = write;
   const requestIds = uniq(
@@ -24,7 +32,7 @@ export async function recordSettlements(
     tx,
     matchAnyId(approvalRequests.id, requestIds),
   );
-  for (const { id, state, reportedState, versions } of requests) {
+  for (const { id, state, reportedState, reportedAt, versions } of requests) {
     if (state === reportedState) {
       continue;
     }
@@ -33,12 +41,18 @@ export async function recordSettlements(
       .set({ reportedState: state, reportedAt: now })
       .where(eq(approvalRequests.id, id));
     if (state === 'approved' || state === 'changes_requested') {
+      const reversedEntry = undoneEntries.find(
+        ({ inverse, createdAt }) =>
+          createdAt.getTime() === reportedAt?.getTime() &&
+          inverse.review?.requestStates?.[id] === state,
+      );
       await recordActivity(write, access.viewer, {
         type: 'approval_settled',
         requestId: id,
         assetIds: uniq(versions.map(({ assetId }) => assetId)),
         state,
         undoId,
+        undoneEditAt: reversedEntry?.createdAt.toISOString(),
       });
     }
   }

@@ -1,5 +1,6 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
+import type { ApprovalState } from '../../../../domain/schemas/approvals';
 import type {
   Decision,
   VersionApproval,
@@ -21,6 +22,7 @@ export interface CountedRequest extends Omit<
   'approvers' | 'hasHiddenApprovers'
 > {
   shareId: string | null;
+  reportedState: ApprovalState;
   approvers: (CountedPerson & { isOutside: boolean })[];
 }
 
@@ -58,6 +60,7 @@ const COUNTED_REQUEST = sql`json_build_object(
   'rule', request.rule,
   'dueAt', to_char(request.due_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
   'shareId', request.share_id,
+  'reportedState', request.reported_state,
   'isSuperseded', request.next_request_id is not null,
   'approvers', ${REQUEST_APPROVERS})`;
 

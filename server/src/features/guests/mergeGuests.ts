@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull, notInArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, notInArray } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 import { mergeStandingDecisions } from '../../../../domain/decisions';
 import { matchAnyId } from '../../platform/database';
@@ -11,28 +11,36 @@ import { writeVerdictStatus } from '../assets/mergeEdit';
 import { versions } from '../assets/tables';
 import { attachments } from '../attachments/tables';
 import { comments, reactions } from '../comments/tables';
+import { listPersonAuthorIds } from '../decisions/addressOwners';
 import { saveDecisions } from '../decisions/storedDecisions';
 import { decisions } from '../decisions/tables';
 import { receivedFiles } from '../shares/tables';
 import { stampReactedComments } from '../writing/stampReactedComments';
 import type { AuthorizedWrite } from '../writing/writeProject';
 
-/** Status is written only where the merge changes the verdict. */
-async function mergeDecisions(
+/**
+ * Leaves a proven guest and the account of their address with one standing decision on each version.
+ * Status is written only where that changes the verdict.
+ */
+export async function mergeDecisions(
   write: AuthorizedWrite,
-  versionIds: string[],
   guestId: string,
 ): Promise<void> {
+  const authorIds = await listPersonAuthorIds(write.tx, guestId);
+  const versionIds = write.tx
+    .select({ id: decisions.versionId })
+    .from(decisions)
+    .where(eq(decisions.authorVisitId, guestId));
   const targets = await loadEditableAssets(
     write.tx,
-    matchAnyId(versions.id, versionIds),
+    inArray(versions.id, versionIds),
   );
   const [verdictChanges, otherChanges] = partition(
     targets.map(before => ({
       before,
       after: {
         ...before,
-        decisions: mergeStandingDecisions(before.decisions, guestId),
+        decisions: mergeStandingDecisions(before.decisions, authorIds),
       },
     })),
     ({ before, after }) => deriveStatus(before) !== deriveStatus(after),
@@ -74,7 +82,7 @@ async function mergeReactions(
   await tx.update(reactions).set({ authorVisitId: guestId }).where(isByVisit);
 }
 
-/** Gives everything that `visitId` wrote to `guestId`, who is left with one standing decision on each version. */
+/** Gives everything that `visitId` wrote to `guestId`. Call `mergeDecisions` afterwards. */
 export async function mergeGuests(
   write: AuthorizedWrite,
   visitId: string,
@@ -97,14 +105,8 @@ export async function mergeGuests(
     .set({ authorVisitId: guestId })
     .where(eq(receivedFiles.authorVisitId, visitId));
   await mergeReactions(write, visitId, guestId);
-  const movedDecisions = await tx
+  await tx
     .update(decisions)
     .set(values)
-    .where(eq(decisions.authorVisitId, visitId))
-    .returning({ versionId: decisions.versionId });
-  await mergeDecisions(
-    write,
-    movedDecisions.map(row => row.versionId),
-    guestId,
-  );
+    .where(eq(decisions.authorVisitId, visitId));
 }

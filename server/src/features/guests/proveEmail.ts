@@ -18,7 +18,7 @@ import { shareVisits, type VisitRow } from '../shares/tables';
 import { describeVisit } from '../shares/visits';
 import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import { createGuestChallenge, verifyGuestCode } from './challenges';
-import { mergeGuests } from './mergeGuests';
+import { mergeDecisions, mergeGuests } from './mergeGuests';
 
 type GuestIdentity = Pick<
   VisitRow,
@@ -113,6 +113,7 @@ async function saveGuestEmail(
         .where(matchGuestVisits(primary.id));
       await mergeGuests(write, visitId, primary.id);
     }
+    await mergeDecisions(write, primary?.id ?? visitId);
   });
   await announceShareChange(tx, projectId);
   return identity;

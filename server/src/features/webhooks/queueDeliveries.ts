@@ -1,7 +1,7 @@
 import { and, eq, max } from 'drizzle-orm';
 import { isDecisionStatus } from '../../../../domain/permissions';
 import type { Executor } from '../../platform/database';
-import type { Activity, ActivityOf } from '../activity/events';
+import type { ActivityOf } from '../activity/events';
 import type { ActivityRow } from '../activity/tables';
 import { approvalVersions } from '../approvals/tables';
 import { versions } from '../assets/tables';
@@ -47,8 +47,18 @@ async function planCommentEvents(
 
 async function planSettlementEvents(
   tx: Executor,
-  { requestId: id, state, undoId }: ActivityOf<'approval_settled'>,
+  {
+    requestId: id,
+    state,
+    undoId,
+    undoneEditAt,
+  }: ActivityOf<'approval_settled'>,
+  createdAt: Date,
 ): Promise<PlannedEvent[]> {
+  // The undone edit was never sent, so the receiver still has this result.
+  if (undoneEditAt && createdAt < getReleaseTime(new Date(undoneEditAt))) {
+    return [];
+  }
   const rows = await tx
     .select({ versionId: approvalVersions.versionId })
     .from(approvalVersions)
@@ -61,7 +71,7 @@ async function planSettlementEvents(
 
 async function planEvents(
   tx: Executor,
-  activity: Activity,
+  { activity, createdAt }: ActivityRow,
 ): Promise<PlannedEvent[]> {
   switch (activity.type) {
     case 'upload':
@@ -69,7 +79,7 @@ async function planEvents(
     case 'comment':
       return activity.isEdit ? [] : planCommentEvents(tx, activity);
     case 'approval_settled':
-      return planSettlementEvents(tx, activity);
+      return planSettlementEvents(tx, activity, createdAt);
     case 'status': {
       const { status, versionIds = [], undoId } = activity;
       return isDecisionStatus(status)
@@ -119,7 +129,7 @@ async function planDeliveries(
   let releaseMs = await findLatestReleaseMs(tx, projectId);
   for (const row of rows) {
     const { authorUserId, authorVisitId, createdAt } = row;
-    const events = await planEvents(tx, row.activity);
+    const events = await planEvents(tx, row);
     for (const { awaitedMediaId, ...event } of events) {
       const earliestAt = event.undoId ? getReleaseTime(createdAt) : createdAt;
       releaseMs = Math.max(releaseMs, earliestAt.getTime());
