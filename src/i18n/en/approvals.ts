@@ -61,10 +61,6 @@ export const approvals = {
     watermarkHint: "Each guest's address, in the picture",
     message: 'Message',
     messagePlaceholder: 'What should they look at?',
-    versionChanged_one:
-      '{{name}} is now at v{{number}}. Send again to ask about that version.',
-    versionChanged_other:
-      '{{count}} files now have another version, such as v{{number}} of {{name}}. Send again to ask about those.',
     send_zero: 'Send',
     send_one: 'Send to 1 person',
     send_other: 'Send to {{count}} people',

@@ -87,6 +87,10 @@ export const common = {
     signedOut: 'Sign in to continue.',
     storeFailed:
       "That couldn't be saved on this device. Free some space and try again.",
+    versionChanged_one:
+      '{{name}} is now at v{{number}}. Try again to send that version.',
+    versionChanged_other:
+      '{{count}} files now have another version, such as v{{number}} of {{name}}. Try again to send those.',
     crashTitle: 'Something went wrong',
     crashMessage: 'Your comments and edits are safe on this device.',
   },

@@ -10,7 +10,11 @@ import { useSyncState } from '../../../sync/syncContext';
 import type { ShareFormControl } from '../shareForm';
 
 /** An asset with the media fields of the version that the share will show. */
-export type DraftAsset = Asset & { isLatest: boolean };
+export type DraftAsset = Asset & {
+  isLatest: boolean;
+  /** Saving puts the asset's newest version on the share, whichever that is by then. */
+  addsNewestVersion: boolean;
+};
 
 export function useDraftAssets(
   projectId: string,
@@ -43,6 +47,11 @@ export function useDraftAssets(
     .flatMap(assetId => assets.get(assetId) ?? [])
     .map(asset => {
       const version = findVersion(asset, heldVersionIds.get(asset.id)) ?? asset;
-      return { ...asset, ...version, isLatest: version === asset };
+      return {
+        ...asset,
+        ...version,
+        isLatest: version === asset,
+        addsNewestVersion: !heldVersionIds.has(asset.id),
+      };
     });
 }

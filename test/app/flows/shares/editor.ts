@@ -30,12 +30,11 @@ function expectEditorAssets(names: string[]) {
 }
 
 async function startShareInPlayer() {
-  await openPlayer(
-    studio.admin,
-    await server.seedAsset(studio, { name: 'Hero.mp4' }),
-  );
+  const asset = await server.seedAsset(studio, { name: 'Hero.mp4' });
+  await openPlayer(studio.admin, asset);
   await press('Share');
   await fillField('Title', 'Round 1');
+  return asset;
 }
 
 describe('the share editor', () => {
@@ -56,6 +55,26 @@ describe('the share editor', () => {
     await press('Create link');
     await expectText('Copy link');
     expect((await studio.admin.get('/shares')).items).toHaveLength(1);
+  });
+
+  test('a version that arrives under the form is shared only by a second press', async () => {
+    await server.seedVersion(studio, await startShareInPlayer());
+    await press('Create link');
+    await expectText('Hero.mp4 is now at v2.');
+    expect((await studio.admin.get('/shares')).items).toEqual([]);
+    await press('Create link');
+    await expectText('Copy link');
+  });
+
+  test('a version that arrives after Update to latest stops the first Save', async () => {
+    const asset = await server.seedAsset(studio);
+    const share = await server.createShare(studio, [asset]);
+    await server.seedVersion(studio, asset);
+    await openApp(studio.admin, `/app/shares/${share.id}`);
+    await press('Edit', /^Update to latest/);
+    await server.seedVersion(studio, asset);
+    await press('Save');
+    await expectText('Clip.mp4 is now at v3.');
   });
 
   test('an invitee list names the entry that is no address', async () => {

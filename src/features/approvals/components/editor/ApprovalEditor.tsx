@@ -24,6 +24,7 @@ import { SectionTitle } from '../../../../shared/ui/RowGroup';
 import { ScrollBody } from '../../../../shared/ui/ScrollBody';
 import { Text } from '../../../../shared/ui/Text';
 import { useShowToast } from '../../../../shared/ui/Toast';
+import { useVersionCheck } from '../../../../sync/useVersionCheck';
 import { createRequest, updateRequest } from '../../api/approvalsApi';
 import {
   buildApprovalUpdate,
@@ -33,7 +34,6 @@ import {
 } from '../../approvalForm';
 import { formatNames } from '../../describeRequest';
 import { useStoreRequest } from '../../hooks/useApprovalQueries';
-import { useVersionCheck } from '../../hooks/useVersionCheck';
 import { ApproverSection } from './ApproverSection';
 import { RequestSection } from './RequestSection';
 
@@ -67,9 +67,7 @@ export function ApprovalEditor({
   const [isSaved, setIsSaved] = useState(false);
 
   const saveRequest = async (settings: ApprovalSettings): Promise<void> => {
-    if (!request) {
-      await checkVersions();
-    }
+    await checkVersions();
     const saved = await (request
       ? updateRequest(
           api,

@@ -18,6 +18,7 @@ import { LayeredScreens } from '../../../../shared/ui/LayeredScreens';
 import { Screen } from '../../../../shared/ui/Screen';
 import { selectProjectState } from '../../../../sync/selectors';
 import { useSync } from '../../../../sync/syncContext';
+import { useVersionCheck } from '../../../../sync/useVersionCheck';
 import { createShare, updateShare } from '../../api/sharesApi';
 import { useDraftAssets } from '../../hooks/useDraftAssets';
 import { useRefreshShares } from '../../hooks/useShareQueries';
@@ -69,6 +70,7 @@ export function ShareEditor({
   const [savedShareId, setSavedShareId] = useState<string | null>(null);
 
   const saveDraft = async (draft: ShareDraft): Promise<void> => {
+    await checkVersions();
     const assetIds = omitDeletedAssetIds(
       draft.settings.assetIds,
       selectProjectState(sync.store.getState(), project.id),
@@ -98,6 +100,9 @@ export function ShareEditor({
   const { control } = form;
   const formState = useFormState({ control });
   const assets = useDraftAssets(project.id, share, control);
+  const checkVersions = useVersionCheck(
+    assets.filter(asset => asset.addsNewestVersion),
+  );
   const showsAssets = useWatch({ control, name: 'content' }) !== 'none';
   const uploadSection = <UploadSection project={project} control={control} />;
 
