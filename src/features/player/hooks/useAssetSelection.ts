@@ -50,6 +50,8 @@ export interface AssetSelection {
 
 interface Selection {
   assetId: string;
+  /** The entry of `locations` whose version has been stacked onto `assetId`. It keeps its place. */
+  listedId?: string;
   versionId?: string;
   commentId?: string;
   missingVersionId?: string;
@@ -70,7 +72,8 @@ export function useAssetSelection({
     commentId: initialCommentId,
   });
   const { assetId, commentId, missingVersionId } = selection;
-  const location = locations?.[assetId];
+  const listedId = selection.listedId ?? assetId;
+  const location = locations?.[listedId];
   const projectId = location?.projectId ?? defaultProjectId;
   const cachedAsset = useAsset(projectId, assetId);
   // A cache that predates the listed version must not open the Player on an earlier one.
@@ -91,7 +94,11 @@ export function useAssetSelection({
       : undefined,
   );
   if (stackId) {
-    setSelection({ ...selection, assetId: stackId });
+    setSelection({
+      ...selection,
+      assetId: stackId,
+      listedId: location && listedId,
+    });
   }
   const linkedVersionId = useSyncState(state =>
     commentId
@@ -115,16 +122,16 @@ export function useAssetSelection({
     });
   }
 
-  const assetIds = listedAssetIds.includes(assetId)
+  const assetIds = listedAssetIds.includes(listedId)
     ? listedAssetIds
-    : [assetId, ...listedAssetIds];
-  const index = assetIds.indexOf(assetId);
+    : [listedId, ...listedAssetIds];
+  const index = assetIds.indexOf(listedId);
 
   const selectIndex = (nextIndex: number): void => {
     const nextAssetId = assetIds[nextIndex];
     if (nextAssetId !== undefined) {
       setSelection(current =>
-        current.assetId === nextAssetId
+        (current.listedId ?? current.assetId) === nextAssetId
           ? current
           : {
               assetId: nextAssetId,
@@ -148,7 +155,8 @@ export function useAssetSelection({
     ),
     linkedCommentId: commentId,
     selectIndex,
-    selectVersion: versionId => setSelection({ assetId, versionId }),
+    selectVersion: versionId =>
+      setSelection({ assetId, listedId: selection.listedId, versionId }),
     selectPrevious: index > 0 ? () => selectIndex(index - 1) : undefined,
     selectNext:
       index < assetIds.length - 1 ? () => selectIndex(index + 1) : undefined,

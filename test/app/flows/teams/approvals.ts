@@ -1,4 +1,4 @@
-import { openApp, openPlayer, readAsset } from '../support/appSteps';
+import { openApp, openPlayer, readAsset, seedTakes } from '../support/appSteps';
 import { exportFile } from '../support/fileSteps';
 import { server } from '../support/remoteServer';
 import {
@@ -27,6 +27,25 @@ describe('approval requests', () => {
     await expectEventually(() => studio.admin.get(requestPath), {
       state: 'approved',
     });
+  });
+
+  test('the Player pages past a waiting version that has been stacked', async () => {
+    const assetIds = await seedTakes(3);
+    await studio.admin.post('/approval-requests', {
+      assetIds,
+      approvers: [studio.reviewer.email],
+    });
+    await openApp(studio.reviewer);
+    await press(/Inbox/, /^Waiting/, /Take 1/);
+    await expectText(/^Approve$/m);
+    await studio.admin.post(`/projects/${studio.project.id}/stacks`, {
+      assetIds: assetIds.slice(0, 2),
+    });
+    await expectText('Open v2');
+    await press('Next asset');
+    await expectText('Versions, showing v2');
+    await press('Next asset');
+    await expectText('3 of 3');
   });
 
   test('a request starts watermarked if a link of the project is', async () => {
