@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createDefaultRange } from '../../../src/features/comments/drafts/defaultRange';
+import { reduceDraft } from '../../../src/features/comments/drafts/draftReducer';
 import {
   buildCommentEdit,
   restoreDraft,
@@ -153,4 +154,20 @@ test.each([
   const version = { ...VERSION, frameTiming: { frameCount: 250 } };
   const draft = { ...DRAFT, ...createDefaultRange(time, version) };
   expect(buildEdit(draft).request).toMatchObject({ timecodeMs, endTimecodeMs });
+});
+
+test('a comment that could not be sent returns ahead of what was written since', () => {
+  const laterDraft = { ...EMPTY_DRAFT, text: 'Warmer', files: [{ id: 'a' }] };
+  expect(reduceDraft(laterDraft, { type: 'restore', draft: DRAFT })).toEqual({
+    ...DRAFT,
+    text: 'Softer\nWarmer',
+    files: [{ id: 'a' }],
+  });
+});
+
+test('a comment that returns does not widen the audience of what was written since', () => {
+  const laterDraft = { ...EMPTY_DRAFT, text: 'Over budget', audience: 'team' };
+  expect(
+    reduceDraft(laterDraft, { type: 'restore', draft: DRAFT }).audience,
+  ).toBe('team');
 });

@@ -1,4 +1,4 @@
-import { without } from 'es-toolkit';
+import { compact, union, without } from 'es-toolkit';
 import type { Anchor, Comment } from '../../../../domain/schemas/comments';
 import type { Crop } from '../../../../domain/schemas/crops';
 import type { LocalFile } from '../../../shared/device/files';
@@ -9,6 +9,7 @@ import {
   isDraftEmpty,
   isSameAudience,
   marksPicture,
+  widensAudience,
   type Draft,
   type InputText,
   type ReplyTarget,
@@ -87,6 +88,23 @@ function removeSentParts(draft: Draft): Draft {
     : { ...EMPTY_DRAFT, audience: draft.audience, shareId: draft.shareId };
 }
 
+/** Sending can fail as late as a request's timeout, when `draft` may already hold the next message. */
+function mergeUnsentDraft(draft: Draft, unsent: Draft): Draft {
+  if (unsent.edit) {
+    return { ...draft, edit: draft.edit ?? unsent.edit };
+  }
+  const merged = {
+    ...unsent,
+    text: compact([unsent.text, draft.text]).join('\n'),
+    pickedUserIds: union(unsent.pickedUserIds, draft.pickedUserIds),
+    files: [...unsent.files, ...draft.files],
+    edit: draft.edit,
+  };
+  return widensAudience(draft, unsent.replyTo ?? unsent)
+    ? { ...merged, replyTo: null, audience: 'team', shareId: null }
+    : merged;
+}
+
 function applyAction(draft: Draft, action: DraftAction): Draft {
   switch (action.type) {
     case 'changeText':
@@ -152,7 +170,7 @@ function applyAction(draft: Draft, action: DraftAction): Draft {
     case 'markSent':
       return removeSentParts(draft);
     case 'restore':
-      return action.draft;
+      return mergeUnsentDraft(draft, action.draft);
   }
 }
 
