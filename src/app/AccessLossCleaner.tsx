@@ -23,6 +23,8 @@ export function AccessLossCleaner(): null {
     // These caches have no index by project, so they are cleared whole.
     device.clearImageCache();
     queryClient.resetQueries({ queryKey: cacheKeys.search });
+    // A tab that is not on screen keeps its data, and does not refetch.
+    queryClient.resetQueries({ queryKey: cacheKeys.shares, type: 'inactive' });
     queryClient.removeQueries({
       predicate: query => query.getObserversCount() === 0,
     });

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { SHARE_PAGE_SIZE } from '../../../../domain/schemas/shares';
 import { openApp } from '../support/appSteps';
-import { interceptRequests } from '../support/networkSteps';
+import { interceptRequests, setOnline } from '../support/networkSteps';
 import { server } from '../support/remoteServer';
 import {
   expectEventually,
@@ -79,6 +79,23 @@ describe("a share's details", () => {
     await expectNoText('Copy link');
     await press('Back');
     await expectText(/Round 1.*Revoked/);
+  });
+
+  test("a lost project's shares leave a Shares tab that is not on screen", async () => {
+    const { admin, project } = studio;
+    const { workspaceId } = project;
+    await admin.post('/projects', { workspaceId, name: 'Other job' });
+    await server.createShare(studio, [await server.seedAsset(studio)]);
+    await openApp(admin, '/app/shares');
+    await expectText('Round 1');
+    await press(/^Projects/);
+    await expectText('Other job');
+    await admin.delete(`/projects/${project.id}`);
+    await expectNoText('Alpine spot');
+    setOnline(false);
+    await press(/^Shares/);
+    await expectText('Shared with me');
+    await expectNoText('Round 1');
   });
 
   test('the Shares tab loads its second page on request', async () => {
