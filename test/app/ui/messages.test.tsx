@@ -8,6 +8,8 @@ import {
   AccessibilityInfo,
   DeviceEventEmitter,
   KeyboardAvoidingView,
+  Platform,
+  StatusBar,
 } from 'react-native';
 import { formatAge } from '../../../src/shared/format';
 import { useCurrentMinute } from '../../../src/shared/hooks/useCurrentMinute';
@@ -56,4 +58,18 @@ test('an age on screen follows the clock', () => {
   );
   act(() => jest.advanceTimersByTime(5 * 60_000));
   expect(result.current).toBe('5 min ago');
+});
+
+test('the light crash screen gets dark status icons on Android', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const logError = jest.spyOn(console, 'error').mockImplementation();
+  const setBarStyle = jest.spyOn(StatusBar, 'setBarStyle').mockImplementation();
+  jest.spyOn(StatusBar, 'setHidden').mockImplementation();
+  const BrokenScreen = () => {
+    throw new Error('Render failed');
+  };
+  await renderInShell(<BrokenScreen />);
+  platform.restore();
+  logError.mockRestore();
+  expect(setBarStyle).toHaveBeenCalledWith('dark-content');
 });
