@@ -166,3 +166,16 @@ test('a paused link', async ({ server, studio, openApp }) => {
   await getButton('Resume link').tap();
   await page.getByText('Open link').waitFor();
 });
+
+test('a revoked link with a draft', async ({ studio, openApp }) => {
+  const share = await createShare(studio, [await seedAsset(studio)]);
+  const page = await openApp(null, `/s/${share.token}`);
+  const { getButton, getField } = controlShare(page);
+  await getButton(/^Open Clip/).tap();
+  await getField('Comment').fill(
+    'The logo comes in a beat late, and the last shot is warmer than the rest.',
+  );
+  await studio.admin.post(`/shares/${share.id}/revoke`);
+  await getButton('Copy text').waitFor();
+  await captureScreen(page, 'link-revoked-unsent');
+});

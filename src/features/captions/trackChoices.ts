@@ -3,9 +3,10 @@ import { z } from 'zod';
 import type { Version } from '../../../domain/schemas/assets';
 import type { CaptionTrack } from '../../../domain/schemas/captions';
 import { i18n } from '../../i18n';
+import { CAPTION_KEY } from '../../shared/preferences/preferences';
 
 export const CAPTION_PREFERENCE = {
-  key: 'player.captions',
+  key: CAPTION_KEY,
   schema: z
     .object({
       isShown: z.boolean(),

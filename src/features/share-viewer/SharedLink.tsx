@@ -54,7 +54,7 @@ function LinkVisit({
         : undefined,
     });
   });
-  const { visit, error, unsentCount } = useStore(session.store);
+  const { visit, error } = useStore(session.store);
   useEffect(() => {
     session.openLink();
   }, [session]);
@@ -73,7 +73,7 @@ function LinkVisit({
           </WatermarkGate>
         </VisitorProvider>
       )}
-      {error && <ClosedGate error={error} unsentCount={unsentCount} />}
+      {error && <ClosedGate error={error} />}
       {!visit && !error && <LoadingView />}
     </LinkContext>
   );

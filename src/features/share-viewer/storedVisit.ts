@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { visitSchema } from '../../../domain/schemas/visits';
 import { getAccountScope, type Account } from '../../shared/api/sessionManager';
+import { VISIT_KEY_SUFFIX } from '../../shared/preferences/preferences';
 import type { Preference } from '../../shared/preferences/preferenceStore';
 
 const storedVisitSchema = z
@@ -30,5 +31,5 @@ export function getVisitScope(
 export function getVisitPreference(
   storageScope: string,
 ): Preference<StoredVisit> {
-  return { key: `${storageScope}/visit`, schema: storedVisitSchema };
+  return { key: storageScope + VISIT_KEY_SUFFIX, schema: storedVisitSchema };
 }

@@ -9,7 +9,8 @@ import type {
   Preference,
   PreferenceStore,
 } from '../../shared/preferences/preferenceStore';
-import { CACHE_PREFIX, QUEUE_SCOPE } from '../../sync/dependencies';
+import { CACHE_PREFIX } from '../../sync/dependencies';
+import { readUnsentItems, type UnsentItem } from '../connection/unsentItems';
 import {
   endVisit,
   fetchVisit,
@@ -29,8 +30,8 @@ export const SIGNED_OUT_CODE = 'signed_out';
 interface VisitState {
   visit: Visit | null;
   error: RequestError | null;
-  /** The edits that wait on this device behind a closed gate. */
-  unsentCount: number;
+  /** The edits and drafts that wait on this device behind a closed gate. */
+  unsentItems: UnsentItem[];
 }
 
 interface VisitOptions {
@@ -50,7 +51,7 @@ export class VisitSession {
   readonly store = createStore<VisitState>(() => ({
     visit: null,
     error: null,
-    unsentCount: 0,
+    unsentItems: [],
   }));
   readonly api: ApiClient;
   readonly playbackReporter: PlaybackReporter;
@@ -188,10 +189,9 @@ export class VisitSession {
     }
     await this.updateStored({ lastVisit: undefined });
     await records.clearScopes(`${storageScope}/${CACHE_PREFIX}`);
-    const queuedEdits = await records.readScope(
-      `${storageScope}/${QUEUE_SCOPE}`,
-    );
-    this.store.setState({ unsentCount: queuedEdits.length });
+    this.store.setState({
+      unsentItems: await readUnsentItems(records, storageScope),
+    });
   }
 
   private async adoptIdentity(visit: Visit): Promise<void> {

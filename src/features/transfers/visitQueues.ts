@@ -17,7 +17,5 @@ export function listVisitQueueScopes(
   preferences: PreferenceStore,
   accountScope: string,
 ): string[] {
-  return Object.keys(preferences.store.getState())
-    .filter(key => key.startsWith(accountScope) && key.endsWith(KEY_SUFFIX))
-    .map(key => key.slice(0, -KEY_SUFFIX.length));
+  return preferences.listScopes(accountScope, KEY_SUFFIX);
 }

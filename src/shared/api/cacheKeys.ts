@@ -20,5 +20,6 @@ export const cacheKeys = {
   streamAdmission: ['streamAdmission'],
   trash: ['trash'],
   viewedVersions: ['viewedVersions'],
+  visitItems: ['visitItems'],
   webhooks: ['webhooks'],
 } as const;

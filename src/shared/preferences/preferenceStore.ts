@@ -32,6 +32,13 @@ export class PreferenceStore {
     return this.storage.writeValue(key, json);
   }
 
+  /** The storage scopes under `parentScope` that have a preference whose key ends in `keySuffix`. */
+  listScopes(parentScope: string, keySuffix: string): string[] {
+    return Object.keys(this.store.getState())
+      .filter(key => key.startsWith(parentScope) && key.endsWith(keySuffix))
+      .map(key => key.slice(0, -keySuffix.length));
+  }
+
   async removeByPrefix(prefix: string): Promise<void> {
     const keys = Object.keys(this.store.getState()).filter(key =>
       key.startsWith(prefix),

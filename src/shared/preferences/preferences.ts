@@ -23,3 +23,7 @@ export const WORKSPACE_PREFERENCE = {
   key: 'workspaceId',
   schema: z.string().nullable().catch(null),
 };
+
+export const FILTER_KEY_PREFIX = 'view/filter/';
+export const CAPTION_KEY = 'player.captions';
+export const VISIT_KEY_SUFFIX = '/visit';

@@ -1,5 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { cacheKeys } from '../../../shared/api/cacheKeys';
 import type { Account } from '../../../shared/api/sessionManager';
 import { useApi } from '../../../shared/api/viewerContext';
 import { ConfirmSheet } from '../../../shared/ui/ConfirmSheet';
@@ -7,6 +9,7 @@ import { revokeSession } from '../../auth/api/authApi';
 import { useUnsentCount } from '../../connection/useUnsentCount';
 import { useAccountTransfers } from '../../transfers/hooks/useAccountTransfers';
 import { endAllSessions } from '../api/accountApi';
+import { useReadVisitItems } from '../hooks/useReadVisitItems';
 import { useWipeAccount } from '../hooks/useWipeAccount';
 
 interface Props {
@@ -26,7 +29,12 @@ export function SignOutSheet({
   const api = useApi();
   const wipeAccount = useWipeAccount();
   const { unfinishedUploadCount } = useAccountTransfers();
-  const unsentCount = useUnsentCount();
+  const visitItems = useQuery({
+    queryKey: cacheKeys.visitItems,
+    queryFn: useReadVisitItems(),
+    enabled: visible,
+  });
+  const unsentCount = useUnsentCount() + (visitItems.data?.length ?? 0);
   const warnings = [
     unsentCount > 0 && t('unsentChanges', { count: unsentCount }),
     unfinishedUploadCount > 0 &&
@@ -51,6 +59,7 @@ export function SignOutSheet({
       message={[...warnings, t(`${scope}Message`)].join('\n\n')}
       confirmLabel={t(warnings.length > 0 ? 'discard' : scope)}
       destructive={warnings.length > 0}
+      confirmDisabled={visitItems.isFetching}
       onConfirm={signOut}
       onClose={onClose}
     />

@@ -1,14 +1,13 @@
 import { useSessionManager } from '../../../shared/api/sessionContext';
 import { useViewer } from '../../../shared/api/viewerContext';
 import { useDevice } from '../../../shared/device/device';
-import { WORKSPACE_PREFERENCE } from '../../../shared/preferences/preferences';
 import { usePreferenceStore } from '../../../shared/preferences/preferenceStore';
 import { useSync } from '../../../sync/syncContext';
+import { useClearUnscopedData } from '../../auth/hooks/useClearUnscopedData';
 import { SERVER_PREFERENCE } from '../../auth/serverUrl';
-import { FILTER_KEY_PREFIX } from '../../browser/hooks/useQueryControls';
-import { CAPTION_PREFERENCE } from '../../captions/trackChoices';
 import { useAccountDrafts } from '../../comments/drafts/useAccountDrafts';
 import { useAccountTransfers } from '../../transfers/hooks/useAccountTransfers';
+import { useReadVisitItems } from './useReadVisitItems';
 
 /**
  * The returned function deletes everything of the account from this device. The session goes
@@ -22,18 +21,22 @@ export function useWipeAccount(): () => Promise<void> {
   const device = useDevice();
   const { wipeTransfers } = useAccountTransfers();
   const { releaseFiles } = useAccountDrafts();
+  const readVisitItems = useReadVisitItems();
+  const clearUnscopedData = useClearUnscopedData();
 
   return async () => {
-    await Promise.all([wipeTransfers(), releaseFiles()]);
+    const visitFiles = (await readVisitItems()).flatMap(item => item.files);
+    await Promise.all([
+      wipeTransfers(),
+      releaseFiles(),
+      ...visitFiles.map(file => device.releaseFile(file)),
+    ]);
     await Promise.all([
       sync.wipeStoredData(),
       preferences.removeByPrefix(storageScope),
-      preferences.removeByPrefix(FILTER_KEY_PREFIX),
-      preferences.writeValue(CAPTION_PREFERENCE.key, null),
-      preferences.writeValue(WORKSPACE_PREFERENCE.key, null),
       preferences.writeValue(SERVER_PREFERENCE.key, api.serverUrl),
       device.clearImageCache(),
-      device.notifier.clearNotifications(),
+      clearUnscopedData(),
     ]);
     await sessionManager.clearSession();
   };

@@ -9,13 +9,12 @@ import {
 } from '../../../../domain/schemas/filters';
 import { useLatestCallback } from '../../../shared/hooks/useLatestCallback';
 import { useStructuralSharing } from '../../../shared/hooks/useStructuralSharing';
+import { FILTER_KEY_PREFIX } from '../../../shared/preferences/preferences';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
 import { useProjectFields } from '../../../sync/overviewHooks';
 import { resolveViewPrefs, type ViewPrefs } from '../viewPrefs';
 import { useViewPrefs, type ViewControls } from './useViewPrefs';
 
-/** A filter holds words and tags of its project, so signing out removes these preferences. */
-export const FILTER_KEY_PREFIX = 'view/filter/';
 const storedFilterSchema = assetFilterSchema.catch(EMPTY_FILTER);
 
 export interface FilterControls {

@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDevice } from '../../../shared/device/device';
 import { formatAge } from '../../../shared/format';
 import { SPACE } from '../../../shared/theme/metrics';
 import { defineStyles } from '../../../shared/theme/theme';
@@ -19,6 +18,7 @@ import { listEditAssetIds, type QueuedEdit } from '../../../sync/state';
 import { useSync } from '../../../sync/syncContext';
 import { LocalFileTile } from '../../comments/attachments/LocalFileTile';
 import { describeEdit, describeSubject } from '../describeEdit';
+import { CopyTextButton } from './CopyTextButton';
 
 const MAX_LINE_COUNT = 8;
 
@@ -26,7 +26,6 @@ export function RefusedEditRow({ edit }: { edit: QueuedEdit }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation(['connection', 'common']);
   const sync = useSync();
-  const { copyText } = useDevice();
   const { projectId } = edit;
   const asset = useAsset(projectId, listEditAssetIds(edit)[0]);
   const description = describeEdit(
@@ -35,7 +34,6 @@ export function RefusedEditRow({ edit }: { edit: QueuedEdit }): ReactNode {
     useProjectPeople(projectId),
   );
   const files = listEditFiles(edit);
-  const [isCopied, setIsCopied] = useState(false);
   const retry = useMutation({ mutationFn: () => sync.retryRefusedEdit(edit) });
 
   // The asset's name is in a project that may not have been opened since the app started.
@@ -84,13 +82,7 @@ export function RefusedEditRow({ edit }: { edit: QueuedEdit }): ReactNode {
           busy={retry.isPending}
           onPress={() => retry.mutate()}
         />
-        <Button
-          compact
-          variant="outlined"
-          icon={isCopied ? 'check' : 'content-copy-outline'}
-          label={t(isCopied ? 'notSent.copied' : 'notSent.copyText')}
-          onPress={() => copyText(description).then(() => setIsCopied(true))}
-        />
+        <CopyTextButton compact text={description} />
         <Button
           compact
           variant="quiet"

@@ -4,13 +4,13 @@ import { formatEmail } from '../../../../domain/emailDomain';
 import type { RequestError } from '../../../shared/api/requestError';
 import { useSessionState } from '../../../shared/api/sessionContext';
 import { Button } from '../../../shared/ui/Button';
-import { Text } from '../../../shared/ui/Text';
 import { useGateStudio } from '../hooks/useGateStudio';
 import { useLink } from '../linkContext';
 import { SIGNED_OUT_CODE } from '../visitSession';
 import { LoadingView } from './LoadingView';
 import { NoticePage } from './NoticePage';
 import { PasscodeForm } from './PasscodeForm';
+import { UnsentWork } from './UnsentWork';
 
 const InviteeSignIn = lazy(async () => ({
   default: (await import('./InviteeSignIn')).InviteeSignIn,
@@ -26,13 +26,7 @@ const ENDINGS: Record<string, 'paused' | 'expired' | 'revoked' | 'unknown'> = {
 };
 
 /** Everything before the gate. Only the studio is known here, not even the share's theme. */
-export function ClosedGate({
-  error,
-  unsentCount,
-}: {
-  error: RequestError;
-  unsentCount: number;
-}): ReactNode {
+export function ClosedGate({ error }: { error: RequestError }): ReactNode {
   const { t } = useTranslation(['shareViewer', 'common']);
   const { session, inviteeEmail } = useLink();
   const { account } = useSessionState();
@@ -71,6 +65,7 @@ export function ClosedGate({
           label={t('signIn.switchAccount')}
           onPress={() => setIsSwitchingAccount(true)}
         />
+        <UnsentWork />
       </NoticePage>
     );
   }
@@ -96,12 +91,8 @@ export function ClosedGate({
             : t(`${pageName}.message`)
         }
       >
-        {unsentCount > 0 && (
-          <Text weight="medium" color="needsReview">
-            {t('unsent', { count: unsentCount })}
-          </Text>
-        )}
         {!ending && <PasscodeForm />}
+        <UnsentWork />
       </NoticePage>
     );
   }

@@ -3,6 +3,7 @@ import {
   openApp,
   openShare,
   restartApp,
+  sendComment,
   signIn,
 } from '../support/appSteps';
 import { exportFile } from '../support/fileSteps';
@@ -171,6 +172,32 @@ describe("a share's recipient", () => {
     await expectText('Shared with me');
     await press(/Round 1/);
     await expectText('Reviewing as Sam');
+  });
+
+  test('a revoked link shows the comment and the draft that were not sent', async () => {
+    const { share } = await openGallery();
+    await approveAs('Rae');
+    await press('Open Poster');
+    await findField('Comment');
+    setOnline(false);
+    await sendComment('Crop tighter');
+    await fillField('Comment', 'And the logo');
+    await studio.admin.post(`/shares/${share.id}/revoke`);
+    setOnline(true);
+    await expectText(/turned off.*Crop tighter.*And the logo.*Copy text/s);
+  });
+
+  test("the account's Sign out warns of a comment that waits in a link", async () => {
+    const { reviewer } = studio;
+    const poster = await seedStill('Poster.jpg');
+    await openShare(await createInviteShare(poster, reviewer.email), reviewer);
+    await press('Open Poster');
+    await findField('Comment');
+    setOnline(false);
+    await sendComment('Crop tighter');
+    restartApp('/app/account');
+    await press('Sign out');
+    await expectText("1 comment or change hasn't been sent");
   });
 
   test('work done offline survives a restart and a changed passcode', async () => {

@@ -95,6 +95,19 @@ describe('the account', () => {
     await expectTiles(['Clip.mp4']);
   });
 
+  test("an account that replaces an expired one does not get its folder's filter", async () => {
+    await server.seedAsset(studio);
+    await openBrowser({ user: studio.member });
+    await press('Filter');
+    await fillField('Words in the name', 'Secret');
+    await studio.member.post('/auth/logout');
+    restartApp('/app');
+    await signIn(studio.reviewer);
+    await expectNoText('Forgot password');
+    await press(/^Alpine spot/);
+    await expectTiles(['Clip.mp4']);
+  });
+
   test('Sign out warns of an unsaved edit to a comment', async () => {
     const asset = await server.seedAsset(studio);
     await server.postComment(studio.admin, asset);
