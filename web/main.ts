@@ -1,3 +1,4 @@
+import './loadFont';
 import { createBrowserDevice } from '../src/device/browser/createBrowserDevice';
 import { renderApp } from './renderApp';
 

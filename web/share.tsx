@@ -1,13 +1,16 @@
+import './loadFont';
 import { useEffect, useState, type ReactNode } from 'react';
 import { buildShareLink, type ShareTarget } from '../domain/shareRules';
-import { DeviceShell } from '../src/app/DeviceShell';
+import { DeviceProviders } from '../src/app/DeviceProviders';
 import { createBrowserDevice } from '../src/device/browser/createBrowserDevice';
 import {
   parseInviteeEmail,
   parseShareTarget,
 } from '../src/features/share-viewer/linkContext';
 import { SharedLink } from '../src/features/share-viewer/SharedLink';
+import { DeferredSheetProvider } from './DeferredSheetProvider';
 import { renderPage } from './renderPage';
+import { reuseCoverPoster } from './reuseCoverPoster';
 import './shareCover.css';
 
 const [, , token = ''] = location.pathname.split('/');
@@ -70,7 +73,9 @@ function SharePage(): ReactNode {
 }
 
 renderPage(
-  <DeviceShell device={createBrowserDevice()}>
-    <SharePage />
-  </DeviceShell>,
+  <DeferredSheetProvider>
+    <DeviceProviders device={reuseCoverPoster(createBrowserDevice())}>
+      <SharePage />
+    </DeviceProviders>
+  </DeferredSheetProvider>,
 );

@@ -11,6 +11,12 @@
   overflow-wrap: anywhere;
 }
 
+/* Using the app's font here would download it in competition with the script. */
+#cover,
+#cover * {
+  font-family: system-ui, sans-serif !important;
+}
+
 /* Every screen of the app has a heading, and its loading state has none. */
 #root:has([role='heading']) + #cover {
   display: none;

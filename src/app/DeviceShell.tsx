@@ -1,66 +1,11 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
-import { useErrorBoundary } from 'react-error-boundary';
-import { I18nextProvider } from 'react-i18next';
+import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import {
-  initialWindowMetrics,
-  SafeAreaProvider,
-} from 'react-native-safe-area-context';
-import { i18n } from '../i18n';
-import { createQueryClient } from '../shared/api/createQueryClient';
-import { SessionContext } from '../shared/api/sessionContext';
-import { SessionManager } from '../shared/api/sessionManager';
-import { DeviceContext, useDevice, type Device } from '../shared/device/device';
-import {
-  PreferenceContext,
-  PreferenceStore,
-} from '../shared/preferences/preferenceStore';
-import { ThemeScope } from '../shared/theme/theme';
-import { DoubleTapGuard } from '../shared/ui/DoubleTapGuard';
-import { ToastProvider } from '../shared/ui/Toast';
-import { CrashBoundary } from './CrashBoundary';
+import type { Device } from '../shared/device/device';
+import { AdaptivePanel } from '../shared/ui/AdaptivePanel';
+import { SheetPanelContext } from '../shared/ui/Sheet';
+import { DeviceProviders } from './DeviceProviders';
 
-function StoredStateProvider({ children }: { children: ReactNode }): ReactNode {
-  const device = useDevice();
-  const { showBoundary } = useErrorBoundary();
-  const [preferences] = useState(() => new PreferenceStore(device.preferences));
-  const [sessionManager] = useState(() => new SessionManager(device.tokens));
-  const [isLoaded, setIsLoaded] = useState(false);
-
-  useEffect(() => {
-    // A locked keychain is an error with Retry, not a signed-out user.
-    Promise.all([
-      preferences.loadValues(),
-      sessionManager.restoreSession(),
-    ]).then(() => setIsLoaded(true), showBoundary);
-  }, [preferences, sessionManager, showBoundary]);
-
-  // Signing out clears the cache itself. This covers a session that ends elsewhere, or is replaced.
-  useEffect(
-    () =>
-      sessionManager.store.subscribe(({ account, isExpired }, previous) => {
-        const isReplaced =
-          account &&
-          previous.account &&
-          account.mediaGrant !== previous.account.mediaGrant;
-        if (isExpired || isReplaced) {
-          device.clearImageCache();
-        }
-      }),
-    [device, sessionManager],
-  );
-
-  return (
-    <PreferenceContext value={preferences}>
-      <SessionContext value={sessionManager}>
-        {isLoaded && children}
-      </SessionContext>
-    </PreferenceContext>
-  );
-}
-
-/** The providers that need no account and no navigation. The share page uses them too. */
+/** Adds gestures and the sheets' panel, which the share page loads after its first script. */
 export function DeviceShell({
   device,
   children,
@@ -68,26 +13,11 @@ export function DeviceShell({
   device: Device;
   children: ReactNode;
 }): ReactNode {
-  const [queryClient] = useState(createQueryClient);
   return (
-    <DeviceContext value={device}>
-      <I18nextProvider i18n={i18n}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <CrashBoundary>
-              <StoredStateProvider>
-                <QueryClientProvider client={queryClient}>
-                  <ThemeScope>
-                    <DoubleTapGuard>
-                      <ToastProvider>{children}</ToastProvider>
-                    </DoubleTapGuard>
-                  </ThemeScope>
-                </QueryClientProvider>
-              </StoredStateProvider>
-            </CrashBoundary>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
-      </I18nextProvider>
-    </DeviceContext>
+    <GestureHandlerRootView>
+      <SheetPanelContext value={{ Panel: AdaptivePanel }}>
+        <DeviceProviders device={device}>{children}</DeviceProviders>
+      </SheetPanelContext>
+    </GestureHandlerRootView>
   );
 }

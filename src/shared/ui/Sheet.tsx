@@ -1,19 +1,20 @@
-import { useState, type ReactNode } from 'react';
-import { Modal, StyleSheet, useWindowDimensions } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useState, type ComponentType, type ReactNode } from 'react';
+import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { useIsTablet } from '../hooks/useIsTablet';
-import { TABLET_MIN_WIDTH } from '../theme/metrics';
-import { DoubleTapGuard } from './DoubleTapGuard';
-import { MenuAnchor, MenuAnchorContext, useMenuAnchor } from './menuAnchor';
+import { createRequiredContext } from '../createRequiredContext';
+import type { AdaptivePanelProps } from './AdaptivePanel';
 import type { PanelProps } from './PanelParts';
-import { PopoverPanel } from './PopoverPanel';
-import { SheetPanel } from './SheetPanel';
 import {
   createSheetLock,
   SheetLockContext,
   useSheetPresence,
 } from './useSheetPresence';
+
+// Importing the panel here would put Reanimated and Gesture Handler in the share page's first script.
+const [SheetPanelContext, useSheetPanel] = createRequiredContext<{
+  Panel: ComponentType<AdaptivePanelProps>;
+}>('SheetPanelContext');
+export { SheetPanelContext };
 
 interface SheetProps extends PanelProps {
   visible: boolean;
@@ -23,32 +24,13 @@ interface SheetProps extends PanelProps {
   onClosed?: () => void;
 }
 
-function AdaptivePanel({
-  isMenu,
-  ...panelProps
-}: PanelProps & { isMenu?: boolean; isOpen: boolean }): ReactNode {
-  const anchor = useMenuAnchor();
-  const [nestedAnchor] = useState(() => new MenuAnchor());
-  // A browser's keyboard shortens the window, which must not remount the field being typed in.
-  const [hasOpenedOnTablet] = useState(useIsTablet());
-  const isWide = useWindowDimensions().width >= TABLET_MIN_WIDTH;
-  return (
-    <MenuAnchorContext value={nestedAnchor}>
-      {isMenu && hasOpenedOnTablet && isWide ? (
-        <PopoverPanel {...panelProps} anchor={anchor} />
-      ) : (
-        <SheetPanel {...panelProps} />
-      )}
-    </MenuAnchorContext>
-  );
-}
-
 /** A bottom sheet. Keep it mounted and toggle `visible`; its children mount only while it shows. */
 export function Sheet({
   visible,
   onClosed,
   ...panelProps
 }: SheetProps): ReactNode {
+  const { Panel } = useSheetPanel();
   const { phase, handleNativeDismiss } = useSheetPresence(visible, onClosed);
   const [nestedSheetLock] = useState(createSheetLock);
   if (phase === 'closed') {
@@ -65,20 +47,12 @@ export function Sheet({
       onRequestClose={panelProps.onClose}
       onDismiss={handleNativeDismiss}
     >
-      {/* A modal is its own native window, with its own insets and gesture root. */}
+      {/* A modal is its own native window, with its own insets. */}
       <SafeAreaProvider>
-        <GestureHandlerRootView style={styles.root}>
-          <SheetLockContext value={nestedSheetLock}>
-            <DoubleTapGuard>
-              <AdaptivePanel {...panelProps} isOpen={phase === 'open'} />
-            </DoubleTapGuard>
-          </SheetLockContext>
-        </GestureHandlerRootView>
+        <SheetLockContext value={nestedSheetLock}>
+          <Panel {...panelProps} isOpen={phase === 'open'} />
+        </SheetLockContext>
       </SafeAreaProvider>
     </Modal>
   );
 }
-
-const styles = StyleSheet.create({
-  root: { flex: 1 },
-});

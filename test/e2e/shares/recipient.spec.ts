@@ -1,7 +1,9 @@
+import { renderStill } from '../../../dev/demo/media/renderStill';
 import { createShare } from '../../support/shareSteps';
 import { seedAsset } from '../../support/studio';
+import { uploadAsset } from '../player/playerPage';
 import { expect, test } from '../support/fixtures';
-import { openShare } from './sharePage';
+import { controlShare, openShare } from './sharePage';
 
 test('acceptance 10: a share that expired in the past says so', async ({
   studio,
@@ -13,4 +15,45 @@ test('acceptance 10: a share that expired in the past says so', async ({
   const guest = await openShare(openApp, share);
   await expect(guest.getHeading('This link has expired')).toBeVisible();
   expect(await guest.page.content()).not.toContain(share.title);
+});
+
+/** Delays the requests that match `url` until the returned function is called. */
+async function holdRequests(page, url) {
+  let releaseRequests;
+  const release = new Promise(resolve => (releaseRequests = resolve));
+  await page.route(url, route => release.then(() => route.fallback()));
+  return releaseRequests;
+}
+
+test("the gallery shows the cover's poster until its own has loaded", async ({
+  studio,
+  openApp,
+}) => {
+  const share = await createShare(studio, [
+    await uploadAsset(studio, await renderStill(0), 'Key art.jpg'),
+  ]);
+  const page = await openApp(null, 'about:blank');
+  const releaseMedia = await holdRequests(page, '**/media/**');
+  await page.goto(`/s/${share.token}`, { waitUntil: 'commit' });
+  const placeholder = page.locator('#root img[src$="/poster"]');
+  await expect(placeholder).toBeVisible();
+  releaseMedia();
+  await expect(placeholder).toHaveCount(0);
+});
+
+test('a sheet that is opened before its script has arrived shows afterwards', async ({
+  studio,
+  openApp,
+}) => {
+  const share = await createShare(studio, [await seedAsset(studio)]);
+  const guest = controlShare(await openApp(null, 'about:blank'));
+  const releaseScript = await holdRequests(guest.page, '**/AdaptivePanel-*.js');
+  await guest.page.goto(`/s/${share.token}`, { waitUntil: 'commit' });
+  await guest
+    .getButton(/^Approve/)
+    .first()
+    .tap();
+  await expect(guest.dialog.getByRole('progressbar')).toBeVisible();
+  releaseScript();
+  await expect(guest.getField('Your name')).toBeVisible();
 });

@@ -54,7 +54,7 @@ function renderCover(cover: ShareCover): string {
         <div class="notice"></div>
         <div class="summary"></div>
         ${share.allowApprove && html`<div class="progress"></div>`}
-        ${poster && html`<img src="${getPosterPath(cover)}" class="${poster.fit}" alt="" fetchpriority="high" />`}
+        ${poster && html`<img src="${getPosterPath(cover)}" class="${poster.fit}" data-keys="${cover.thumbnailKeys.join(' ')}" alt="" fetchpriority="high" />`}
       </main>
     </div>`,
   );

@@ -21,6 +21,8 @@ export interface ShareCover {
   layout: ShareRow['layout'];
   studio: Studio;
   poster: ReturnType<typeof choosePoster>;
+  /** The key of each size of the first asset's picture. */
+  thumbnailKeys: string[];
 }
 
 async function findCoverContent(
@@ -37,12 +39,14 @@ async function findCoverContent(
     .from(versions)
     .innerJoin(media, eq(media.id, firstAsset.mediaId))
     .where(eq(versions.id, firstAsset.versionId));
+  const thumbnails = row?.thumbnails ?? [];
   return {
     layout: resolveLayout(share.layout, sharedAssets.length),
     studio: await getStudio(db, share.projectId),
     poster: canSeeCleanPictures({ share })
-      ? choosePoster(row?.thumbnails ?? [], POSTER_PIXEL_WIDTH)
+      ? choosePoster(thumbnails, POSTER_PIXEL_WIDTH)
       : null,
+    thumbnailKeys: thumbnails.map(({ key }) => key),
   };
 }
 

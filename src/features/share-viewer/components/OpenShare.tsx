@@ -27,9 +27,11 @@ import { EmptyShare } from './EmptyShare';
 import { GalleryFooter } from './GalleryFooter';
 import { LoadingView } from './LoadingView';
 
-const importPlayer = (): Promise<typeof import('../../player/Player')> =>
-  import('../../player/Player');
-const Player = lazy(async () => ({ default: (await importPlayer()).Player }));
+const importPlayer = (): Promise<typeof import('./VisitorPlayer')> =>
+  import('./VisitorPlayer');
+const Player = lazy(async () => ({
+  default: (await importPlayer()).VisitorPlayer,
+}));
 
 export function OpenShare({ page }: { page: SharePage }): ReactNode {
   const { t } = useTranslation('shareViewer');
