@@ -83,6 +83,9 @@ export const playbackServices: PlaybackServices = {
   readsSegmentIndex: navigator.userAgent.includes('Chrome/'),
   // WebKit allows sound for each element separately.
   canAutoplay: /Chrome\/|Firefox\//.test(navigator.userAgent),
+  isVolumeLocked:
+    CSS.supports('selector(:volume-locked)') &&
+    document.createElement('video').matches(':volume-locked'),
   enterFullScreen,
   watchKeys,
   watchWheel,

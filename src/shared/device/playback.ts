@@ -69,6 +69,8 @@ export interface PlaybackServices {
   readsSegmentIndex: boolean;
   /** Whether a new player may start with sound and no tap, once the user has started another. */
   canAutoplay: boolean;
+  /** The player ignores `volume`, as in the browsers of iOS. */
+  isVolumeLocked?: boolean;
   /** Hides the system's bars. `onExit` is called if the user leaves through the system. */
   enterFullScreen(onExit: () => void): () => void;
   /** Keys pressed outside text fields and sheets. `listener` returns whether it used the key. */

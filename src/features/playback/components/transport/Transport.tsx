@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useDevice } from '../../../../shared/device/device';
 import { useIsTablet } from '../../../../shared/hooks/useIsTablet';
 import { usePreference } from '../../../../shared/preferences/preferenceStore';
 import { MIN_TOUCH_SIZE } from '../../../../shared/theme/metrics';
@@ -103,6 +104,7 @@ export function Transport({
   const [isMuted] = usePreference(MUTE_PREFERENCE);
   const [width, setWidth] = useState(MIN_WIDTH_FOR_TWO_SETTINGS);
   const isTablet = useIsTablet();
+  const { isVolumeLocked } = useDevice();
   const isVideo = version?.kind === 'video';
   const isWide = width >= MIN_WIDTH_FOR_TOGGLES;
   // Mute is stored, so while it is on, a narrow transport shows why there is no sound.
@@ -136,7 +138,9 @@ export function Transport({
         )}
         <Clock controller={controller} />
         {showsMute && <PlaybackToggles showsLoop={isWide} />}
-        {isTablet && width >= MIN_WIDTH_FOR_VOLUME && <VolumeSlider />}
+        {isTablet && !isVolumeLocked && width >= MIN_WIDTH_FOR_VOLUME && (
+          <VolumeSlider />
+        )}
         {width >= MIN_WIDTH_FOR_ONE_SETTING && (
           <ChoiceButtons
             choices={compact([speedChoice, resolutionChoice])}
