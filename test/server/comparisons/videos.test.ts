@@ -1,6 +1,8 @@
 import { memoize, range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { mapFrame } from '../../../domain/frameMapping';
+import { createAlignment } from '../../../server/src/media/matching/alignment/alignment';
+import { reselectRuns } from '../../../server/src/media/matching/alignment/alignVersions';
 import { joinFragments } from '../../../server/src/media/matching/alignment/refineOffset';
 import { compareVideos } from '../../../server/src/media/matching/compareVideos';
 import { mapPair } from '../../../server/src/media/matching/pair';
@@ -12,6 +14,7 @@ import {
 } from '../../../server/src/media/matching/picture/colorMatrices';
 import { placeCropBetweenBars } from '../../../server/src/media/matching/picture/cropPosition';
 import { findFraming } from '../../../server/src/media/matching/picture/framing';
+import { findOtherTakes } from '../../../server/src/media/matching/picture/otherTakes';
 import { createPictureCosts } from '../../../server/src/media/matching/picture/pictureCosts';
 import { computeShotSignatures } from '../../../server/src/media/matching/picture/shots';
 import { BAND_COUNT } from '../../../server/src/media/matching/sound/spectrogram';
@@ -68,6 +71,28 @@ function drawTimecode(samples, frame) {
   );
 }
 
+/** A checkerboard averages to nothing in a signature. */
+function addCheckerboard(samples, area, amplitude) {
+  fillArea(
+    samples,
+    area,
+    (level, column, row) => level + (-1) ** (column + row) * amplitude,
+  );
+}
+
+function analyzeCuts(from, to) {
+  const { timelines, readers } = createVideoInputs(from, to);
+  return {
+    timelines,
+    signatures: mapPair(readers, reader => computeShotSignatures(reader, [])),
+    createRun: (fromFrame, startFrame, endFrame) => ({
+      startFrame,
+      endFrame,
+      alignment: createAlignment(timelines, fromFrame, startFrame, 1),
+    }),
+  };
+}
+
 function listShownIds(result, fromIds, frameCount) {
   return range(frameCount).map(
     frame => fromIds[mapFrame(result, 'to', frame).frame],
@@ -88,6 +113,19 @@ describe('edits', () => {
     expect(
       compareIds([A, B, C], [A, B.slice(0, 20), B.slice(25), C]).changes,
     ).toEqual([{ kind: 'removed', fromFrame: 68, frameCount: 5 }]);
+  });
+
+  test('a jump that was discovered a frame late is moved to its frame', () => {
+    const { timelines, signatures, createRun } = analyzeCuts(ORIGINAL, {
+      frameIds: [...A, ...C],
+    });
+    const model = {
+      ...createPictureCosts(timelines, signatures),
+      isShotStart: () => false,
+    };
+    expect(
+      reselectRuns(model, [createRun(0, 0, 48), createRun(97, 49, 96)]),
+    ).toMatchObject([{ endFrame: 48 }, { startFrame: 48 }]);
   });
 
   test('a trim of one frame is found', () => {
@@ -158,6 +196,68 @@ describe('edits', () => {
     ).toEqual(['removed', 'added']);
   });
 
+  describe('runs of one shot that differ in picture and sound', () => {
+    /** Each of `fragments` has the arguments of `createRun`. */
+    function findTakes(to, fragments) {
+      const { timelines, signatures, createRun } = analyzeCuts(
+        { frameIds: B },
+        to,
+      );
+      const runs = fragments.map(([fromFrame, start, end]) =>
+        createRun(fromFrame, start, end),
+      );
+      return findOtherTakes(timelines, signatures, {
+        runs,
+        picture: runs,
+        sound: runs,
+        subtleTakes: [],
+      });
+    }
+    const findJumpCutTakes = drawOverlay =>
+      findTakes({ frameIds: B.toSpliced(20, 8), drawOverlay }, [
+        [0, 0, 20],
+        [28, 20, 40],
+      ]);
+
+    test('are another take if each is brief, even where they adjoin', () => {
+      const frameIds = [
+        ...listShotFrames(2, 200, 234),
+        ...B.slice(10, 17),
+        ...B.slice(30, 37),
+      ];
+      expect(
+        findTakes({ frameIds }, [
+          [10, 34, 41],
+          [30, 41, 48],
+        ]),
+      ).toMatchObject([
+        { startFrame: 34, endFrame: 41 },
+        { startFrame: 41, endFrame: 48 },
+      ]);
+    });
+
+    test('are another take if they share only most of their motion', () => {
+      const invertSubjectTop = samples =>
+        fillArea(
+          samples,
+          { x: 60, y: 30, width: 30, height: 5 },
+          level => 255 - level,
+        );
+      expect(findJumpCutTakes(invertSubjectTop)).toMatchObject([
+        { startFrame: 0, endFrame: 20 },
+        { startFrame: 20, endFrame: 40 },
+      ]);
+    });
+
+    test('stay matched if they are regraded', () => {
+      expect(
+        findJumpCutTakes(samples =>
+          fillArea(samples, WHOLE_PICTURE, level => level * 1.2),
+        ),
+      ).toEqual([]);
+    });
+  });
+
   describe('a nearly still shot with another sound', () => {
     /** The middle shot's subject, at `x`, brightens by `drift` levels each frame. */
     const createTake = (
@@ -194,15 +294,14 @@ describe('edits', () => {
     });
 
     /** A few pixels of the middle shot, at `x`, change by less than a changed picture's tolerance. */
-    const createFaintTake = (x, soundIds) => ({
+    const createFaintTake = (x, soundIds, side = 40) => ({
       ...createTake(x, soundIds),
       drawOverlay: (samples, frame) =>
         isWithin(frame, 48, 96) &&
-        fillArea(
+        addCheckerboard(
           samples,
-          { x, y: 20, width: 40, height: 40 },
-          (level, column, row) =>
-            level + ((-1) ** (column + row) * (frame - 72)) / 5,
+          { x, y: 20, width: side, height: side },
+          (frame - 72) / 5,
         ),
     });
 
@@ -212,6 +311,80 @@ describe('edits', () => {
         createFaintTake(100, D),
       );
       expect(changes.map(({ kind }) => kind)).toEqual(['removed', 'added']);
+    });
+
+    test('is removed and added if the faint motion is that of a small subject', () => {
+      const { changes } = compareCuts(
+        createFaintTake(20, B, 9),
+        createFaintTake(100, D, 9),
+      );
+      expect(changes.map(({ kind }) => kind)).toEqual(['removed', 'added']);
+    });
+
+    test('leaves the sound of a brief shot before the next such take unchanged', () => {
+      const createCut = (x, firstSoundIds, lastSoundIds) => ({
+        frameIds: [
+          ...repeatFrame(B[0], 48),
+          ...C.slice(0, 12),
+          ...repeatFrame(D[0], 48),
+        ],
+        soundIds: [...firstSoundIds, ...C.slice(0, 12), ...lastSoundIds],
+        drawOverlay: (samples, frame) =>
+          !isWithin(frame, 48, 60) &&
+          addCheckerboard(
+            samples,
+            { x, y: 20, width: 40, height: 40 },
+            ((frame % 60) - 24) / 5,
+          ),
+      });
+      const { changes } = compareCuts(
+        createCut(20, B, D),
+        createCut(100, A, E),
+      );
+      expect(changes.map(({ kind }) => kind)).toEqual([
+        'removed',
+        'added',
+        'removed',
+        'added',
+      ]);
+    });
+
+    /** Each pixel of `area` drifts faintly, at a speed between -1 and 1. */
+    const createDriftingTake = (soundIds, area, getSpeed) => ({
+      ...createTake(0, soundIds),
+      drawOverlay: (samples, frame) =>
+        isWithin(frame, 48, 96) &&
+        fillArea(
+          samples,
+          area,
+          (level, column, row) =>
+            level + (getSpeed(column, row) * (frame - 72)) / 5,
+        ),
+    });
+
+    test('is removed and added if its subject moves alike only in part', () => {
+      const subject = { x: 20, y: 20, width: 40, height: 40 };
+      const { changes } = compareCuts(
+        createDriftingTake(B, subject, column => (-1) ** column),
+        createDriftingTake(
+          D,
+          subject,
+          (column, row) => (-1) ** column * (row % 5 ? 1 : -1),
+        ),
+      );
+      expect(changes.map(({ kind }) => kind)).toEqual(['removed', 'added']);
+    });
+
+    test('stays matched if only codec noise over the whole picture differs', () => {
+      const [from, to] = [B, D].map((soundIds, seed) =>
+        createDriftingTake(
+          soundIds,
+          WHOLE_PICTURE,
+          (column, row) =>
+            1.4 * (hashNumbers(row * CUT_SIZE.width + column, seed + 5) - 0.5),
+        ),
+      );
+      expect(compareCuts(from, to).matches).toEqual(WHOLE_MATCH);
     });
 
     test('is only a change of sound if its faint motion is the same', () => {
@@ -440,10 +613,22 @@ describe('frame rates', () => {
         frame => ids[Math.floor(phase + 0.8 * frame)],
       );
 
-    function compareConverted(shownIds, fromSoundIds, toSoundIds) {
+    /** The shot's fine detail changes by `drift` levels each frame. */
+    function compareConverted(shownIds, fromSoundIds, toSoundIds, drift = 0) {
+      const createCut = (ids, soundIds) => ({
+        frameIds: freezeShot(ids),
+        soundIds,
+        drawOverlay: (samples, frame) =>
+          B.includes(ids[frame]) &&
+          addCheckerboard(
+            samples,
+            { x: 20, y: 20, width: 40, height: 40 },
+            drift * (ids[frame] - B[24]),
+          ),
+      });
       const inputs = createVideoInputs(
-        { frameIds: freezeShot(ORIGINAL.frameIds), soundIds: fromSoundIds },
-        { frameIds: freezeShot(shownIds), soundIds: toSoundIds },
+        createCut(ORIGINAL.frameIds, fromSoundIds),
+        createCut(shownIds, toSoundIds),
       );
       inputs.timelines.to.rateNumerator = 30;
       return listShownIds(
@@ -456,6 +641,18 @@ describe('frame rates', () => {
     test('that is moved repeats frames in step with the moving shots', () => {
       const shownIds = convertTo30([...B, ...A.slice(9), ...C], 0.7);
       expect(compareConverted(shownIds, [], [])).toEqual(shownIds);
+    });
+
+    test.each([
+      ['head', 0],
+      ['middle', 15],
+      ['tail', 38],
+    ])('that lost its %s is placed by its fine detail', (_, start) => {
+      const shownIds = convertTo30(
+        [...A, ...B.toSpliced(start, 10), ...C],
+        0.3,
+      );
+      expect(compareConverted(shownIds, [], [], 0.5)).toEqual(shownIds);
     });
 
     test('that is trimmed at both ends is placed by its sound', () => {
@@ -471,15 +668,12 @@ describe('frame rates', () => {
     const frameIds = range(100).map(
       frame => from.frameIds[Math.floor(((frame + 0.3) * 24) / 30)],
     );
-    const { timelines, readers } = createVideoInputs(from, {
+    const { timelines, signatures } = analyzeCuts(from, {
       frameIds,
       rate: 30,
       soundIds: [],
     });
-    const model = createPictureCosts(
-      timelines,
-      mapPair(readers, reader => computeShotSignatures(reader, [])),
-    );
+    const model = createPictureCosts(timelines, signatures);
     const runs = joinFragments(model, [
       { startFrame: 0, endFrame: 60, alignment: { offsetMs: 2, speed: 1 } },
       { startFrame: 60, endFrame: 100, alignment: { offsetMs: 10, speed: 1 } },

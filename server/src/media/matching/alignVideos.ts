@@ -12,6 +12,7 @@ import { cacheFrameCosts } from './alignment/cacheFrameCosts';
 import { createFrameIndex } from './alignment/frameIndex';
 import { correctConvertedRuns } from './correctConvertedRuns';
 import { mapPair, type Pair } from './pair';
+import type { PictureInputs } from './picture/pictureChanges';
 import { createPictureCosts } from './picture/pictureCosts';
 import type { ShotSignatures } from './picture/shots';
 import { hashSignatures, isMotionless } from './picture/similarity';
@@ -100,7 +101,7 @@ function countAgreeingAlignments(agreements: SoundAgreement[]): number {
 }
 
 function alignByPicture(
-  inputs: SoundInputs,
+  inputs: SoundInputs & PictureInputs,
   signatures: Pair<ShotSignatures>,
 ): Run[] {
   const { timelines, spectrograms } = inputs;
@@ -115,7 +116,12 @@ function alignByPicture(
     SOUND_TIE_COST * measureFrameMismatch(inputs, alignment, toFrame);
   const runs = alignVersions(model, createFrameIndex(hashes), measureTieCost);
   if (!hasSameRate(timelines)) {
-    return correctConvertedRuns(inputs, model, runs);
+    return correctConvertedRuns(
+      inputs,
+      model,
+      signatures.from.shotStarts,
+      runs,
+    );
   }
   const isRecut =
     runs.length > 1 || timelines.from.frameCount !== timelines.to.frameCount;
@@ -166,7 +172,7 @@ function alignByPicture(
 }
 
 export function alignVideos(
-  inputs: SoundInputs,
+  inputs: SoundInputs & PictureInputs,
   signatures: Pair<ShotSignatures>,
 ): { runs: Run[]; isFrameExact: boolean } {
   // Sound over one unchanging picture, such as a podcast.

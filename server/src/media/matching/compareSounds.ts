@@ -3,7 +3,7 @@ import type { Timelines } from './alignment/alignment';
 import type { Pair } from './pair';
 import { describeRuns } from './alignment/describeRuns';
 import { alignSounds } from './sound/alignSounds';
-import { findSoundChanges } from './sound/soundChanges';
+import { findSoundChanges, joinAcrossPauses } from './sound/soundChanges';
 import type { Spectrogram } from './sound/spectrogram';
 
 // Encoders pad the start and the end of a sound.
@@ -17,7 +17,10 @@ export function compareSounds(
   return describeRuns(timelines, {
     runs,
     picture: [],
-    sound: findSoundChanges({ timelines, spectrograms }, runs),
+    sound: joinAcrossPauses(
+      timelines,
+      findSoundChanges({ timelines, spectrograms }, runs),
+    ),
     maxIgnoredGap: { from: MAX_PADDING_FRAMES, to: MAX_PADDING_FRAMES },
   });
 }

@@ -17,7 +17,11 @@ import {
 import { listSampleIndexes } from './picture/planes';
 import { computeShotSignatures } from './picture/shots';
 import { findTimecodeAreas } from './picture/timecodeAreas';
-import { findSoundChanges, type SoundInputs } from './sound/soundChanges';
+import {
+  findSoundChanges,
+  joinAcrossPauses,
+  type SoundInputs,
+} from './sound/soundChanges';
 
 export interface VideoInputs
   extends SoundInputs, Omit<PictureInputs, 'ignoredSamples' | 'isCropped'> {
@@ -37,14 +41,15 @@ export function compareVideos(inputs: VideoInputs): Comparison {
   const signatures = mapPair(readers, reader =>
     computeShotSignatures(reader, ignoredSamples),
   );
-  const { runs, isFrameExact } = alignVideos(inputs, signatures);
-
   const pictureInputs = {
     ...inputs,
     ignoredSamples,
     isCropped: pictureScale !== undefined,
   };
-  const sound = findSoundChanges(inputs, runs);
+  const { runs, isFrameExact } = alignVideos(pictureInputs, signatures);
+
+  const soundChanges = findSoundChanges(inputs, runs);
+  const sound = joinAcrossPauses(timelines, soundChanges);
   const subtleTakes = findSubtleTakes(pictureInputs, signatures, {
     runs,
     sound,
@@ -73,7 +78,10 @@ export function compareVideos(inputs: VideoInputs): Comparison {
     picture: inputs.isReframed
       ? keptRanges
       : intersectRanges(picture, keptRanges),
-    sound: intersectRanges(sound, keptRanges),
+    sound: intersectRanges(
+      joinAcrossPauses(timelines, intersectRanges(soundChanges, keptRanges)),
+      keptRanges,
+    ),
     maxIgnoredGap: isFrameExact
       ? { from: 0, to: 0 }
       : { from: Math.ceil(ratio), to: Math.ceil(1 / ratio) },

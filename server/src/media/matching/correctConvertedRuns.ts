@@ -1,5 +1,8 @@
-import { mean, sortBy } from 'es-toolkit';
-import { getFrameDurationMs } from '../../../../domain/frames';
+import { mean, sortBy, sumBy } from 'es-toolkit';
+import {
+  getFrameDurationMs,
+  POSITION_TOLERANCE_MS,
+} from '../../../../domain/frames';
 import {
   listFramePairs,
   shiftRun,
@@ -9,8 +12,12 @@ import {
 } from './alignment/alignment';
 import { finishRuns, reselectRuns } from './alignment/alignVersions';
 import { findCheapestShiftMs } from './alignment/offsetCosts';
-import { correctOffset } from './alignment/refineOffset';
+import { findEditPeriodMs } from './alignment/rateConversion';
+import { correctOffset, measureRunCost } from './alignment/refineOffset';
 import { getRangeLength, intersectRanges, listGaps } from './frameRanges';
+import { addDetailCosts } from './picture/detailCosts';
+import type { PictureInputs } from './picture/pictureChanges';
+import { placeTrims } from './placeTrims';
 import { MAX_LAG_MS, type SoundInputs } from './sound/soundChanges';
 import {
   alignBySound,
@@ -23,6 +30,8 @@ const CUT_MARGIN_FRAMES = 2;
 const MIN_SOUND_RUN_FRAMES = 4;
 const MAX_MEAN_ADDED_COST = 0.015;
 const SYNC_SOUND_BONUS = 0.3;
+const NOISE_LAG_COST = 0.03;
+const MAX_PHASE_SHIFT_FRAMES = 0.2;
 
 function listSoundRuns(inputs: SoundInputs): Run[] {
   return alignBySound(inputs)
@@ -71,32 +80,54 @@ function selectSyncRuns(
   });
 }
 
-/**
- * Between frame rates, the picture of a slow shot doesn't show which frames were dropped or repeated.
- * The sound gives each run's offset but for one lag, which the shots that move then give.
- */
-export function correctConvertedRuns(
+/** Prefers the lag under which a frame shows what plays at its start, since pictures leave a range of lags. */
+function findLagMs(detailModel: CostModel, soundRuns: Run[]): number {
+  const halfFrameMs = getFrameDurationMs(detailModel.timelines.from) / 2;
+  const usualLagMs = -halfFrameMs - POSITION_TOLERANCE_MS;
+  const fittedLagMs = findCheapestShiftMs(
+    detailModel,
+    soundRuns,
+    MAX_LAG_MS + halfFrameMs,
+  );
+  const measureLagCost = (lagMs: number): number =>
+    sumBy(soundRuns, run => measureRunCost(detailModel, shiftRun(run, lagMs)));
+  return measureLagCost(usualLagMs) <
+    measureLagCost(fittedLagMs) + NOISE_LAG_COST
+    ? usualLagMs
+    : fittedLagMs;
+}
+
+interface SyncSound {
+  syncRuns: Run[];
+  /** What was added to the sound's offsets to fit the picture. */
+  lagMs: number;
+}
+
+/** The sound gives each run's offset but for one lag, which the shots that move then give. */
+function findSyncSound(
   inputs: SoundInputs,
   model: CostModel,
+  detailModel: CostModel,
   pictureRuns: Run[],
-): Run[] {
-  if (!pictureRuns.some(run => run.alignment.speed === 1)) {
-    return pictureRuns;
-  }
-  const soundRuns = listSoundRuns(inputs);
-  const lagMs = findCheapestShiftMs(
-    model,
-    soundRuns,
-    MAX_LAG_MS + getFrameDurationMs(model.timelines.from) / 2,
-  );
+): SyncSound {
+  const soundRuns = pictureRuns.some(run => run.alignment.speed === 1)
+    ? listSoundRuns(inputs)
+    : [];
+  const lagMs = findLagMs(detailModel, soundRuns);
   const syncRuns = selectSyncRuns(
     model,
     soundRuns.map(run => correctOffset(model, shiftRun(run, lagMs))),
     pictureRuns,
   );
-  if (syncRuns.length === 0) {
-    return pictureRuns;
-  }
+  return { syncRuns, lagMs };
+}
+
+function applySyncSound(
+  inputs: SoundInputs,
+  model: CostModel,
+  { syncRuns, lagMs }: SyncSound,
+  pictureRuns: Run[],
+): Run[] {
   const counterparts = indexCounterparts(model, syncRuns);
   const measureFrameCost = (fromFrame: number, toFrame: number): number =>
     model.measureFrameCost(fromFrame, toFrame) -
@@ -113,5 +144,42 @@ export function correctConvertedRuns(
     ),
     ({ offsetMs, speed }, toFrame) =>
       measureCutTieCost(inputs, { offsetMs: offsetMs - lagMs, speed }, toFrame),
+  );
+}
+
+/** Shots that move leave a range of phases, which slow shots narrow. */
+function refinePhase(detailModel: CostModel, runs: Run[]): Run[] {
+  const shiftMs = findCheapestShiftMs(
+    detailModel,
+    runs,
+    MAX_PHASE_SHIFT_FRAMES * getFrameDurationMs(detailModel.timelines.from),
+  );
+  return runs.map(run => shiftRun(run, shiftMs));
+}
+
+/**
+ * Between frame rates, the signatures of a slow shot don't show which frames were dropped, repeated
+ * or trimmed. Sound that was cut with the picture does, and else the picture's detail.
+ */
+export function correctConvertedRuns(
+  inputs: SoundInputs & PictureInputs,
+  model: CostModel,
+  fromShotStarts: ReadonlySet<number>,
+  pictureRuns: Run[],
+): Run[] {
+  const detailModel = addDetailCosts(inputs, model);
+  const sound = findSyncSound(inputs, model, detailModel, pictureRuns);
+  const runs =
+    sound.syncRuns.length > 0
+      ? applySyncSound(inputs, model, sound, pictureRuns)
+      : refinePhase(detailModel, pictureRuns);
+  const periodMs = findEditPeriodMs(model, runs);
+  return finishRuns(
+    model,
+    placeTrims(
+      { model: detailModel, fromShotStarts, periodMs },
+      runs,
+      sound.syncRuns,
+    ),
   );
 }

@@ -84,6 +84,8 @@ export function reselectRuns(model: CostModel, runs: Run[]): Run[] {
     proposeAlignments: (toFrame, { leader }) => {
       if (toFrame === runs[runIndex]?.endFrame) {
         runIndex += 1;
+        // The next run may start here, since it is discovered only after a frame has failed to match.
+        nextLookupFrame = 0;
       }
       const nearbyAlignments = alignments.slice(
         Math.max(0, runIndex - NEARBY_RUN_COUNT),

@@ -60,7 +60,7 @@ export function measureShiftCosts(
 
 /** The middle one of the indexes that have the lowest cost. */
 export function findCheapestIndex(costs: number[]): number {
-  const lowestCost = Math.min(...costs);
+  const lowestCost = costs.reduce((lowest, cost) => Math.min(lowest, cost));
   const indexes = range(costs.length).filter(
     index => costs[index]! <= lowestCost + ROUNDING_COST,
   );

@@ -3,6 +3,7 @@ import {
   getFrameDurationMs,
   getFrameStartMs,
 } from '../../../../../domain/frames';
+import { mapPair } from '../pair';
 import { listSpeeds, shiftRun, type CostModel, type Run } from './alignment';
 import {
   findCheapestIndex,
@@ -24,6 +25,7 @@ const SEARCHED_PERIODS = [0, -1, 1];
 interface Fit {
   runs: Run[];
   cost: number;
+  periodMs: number;
 }
 
 /** Keeps the counterpart of the run's middle frame. */
@@ -60,7 +62,7 @@ function fitPhase(model: CostModel, runs: Run[], periodMs: number): Fit {
     costs: measureShiftCosts(model, [run], reach),
   }));
   const applyPhase = (phaseStep: number): Fit => {
-    const fit: Fit = { runs: [], cost: 0 };
+    const fit: Fit = { runs: [], cost: 0, periodMs };
     for (const { run, costs } of curves) {
       const periods =
         phaseStep / STEPS_PER_FRAME - run.alignment.offsetMs / periodMs;
@@ -82,14 +84,22 @@ function fitPhase(model: CostModel, runs: Run[], periodMs: number): Fit {
   );
 }
 
+function fitPeriod(model: CostModel, runs: Run[]): Fit {
+  const { from, to } = mapPair(model.timelines, timeline =>
+    fitPhase(model, runs, getFrameDurationMs(timeline)),
+  );
+  return to.cost < from.cost ? to : from;
+}
+
+/** The frame duration of the version that was edited. */
+export function findEditPeriodMs(model: CostModel, runs: Run[]): number {
+  return fitPeriod(model, runs).periodMs;
+}
+
 /** A cut moves footage by whole frames of the version that was edited, so all runs have one phase. */
 export function sharePhase(model: CostModel, runs: Run[]): Run[] {
   if (runs.length < 2) {
     return runs;
   }
-  const fits = Object.values(model.timelines).map(timeline =>
-    fitPhase(model, runs, getFrameDurationMs(timeline)),
-  );
-  const best = minBy(fits, fit => fit.cost)?.runs ?? runs;
-  return best.map(run => correctOffset(model, run));
+  return fitPeriod(model, runs).runs.map(run => correctOffset(model, run));
 }

@@ -1,4 +1,4 @@
-import { sortBy, sumBy } from 'es-toolkit';
+import { difference, groupBy, sortBy, sumBy } from 'es-toolkit';
 import {
   hasOverlap,
   type FrameRange,
@@ -20,6 +20,7 @@ import type { PictureInputs } from './pictureChanges';
 import { splitIntoShots, type ShotSignatures } from './shots';
 import {
   hasUnrelatedDrift,
+  measureSharedMotion,
   sharesLargeMotion,
   sharesMotion,
 } from './similarity';
@@ -27,6 +28,7 @@ import {
 const MIN_COVERED_SHARE = 0.5;
 const MAX_OVERSHOOT_FRAMES = 3;
 const MAX_CHANCE_MATCH_FRAMES = 12;
+const MIN_FRAGMENT_SHARED_MOTION = 0.85;
 
 interface Findings {
   runs: Run[];
@@ -85,10 +87,51 @@ function spansWholeShots(
   return from && to;
 }
 
-/** The brief matches in otherwise new `shots`, where a subject passes through a pose that it had before. */
+/**
+ * The runs in `shot`, if they only follow its subject from one similar pose to the next. They were
+ * selected for their similar motion, so only nearly equal motion shows the same footage.
+ */
+function findTakeFragments(
+  timelines: Timelines,
+  signatures: Pair<ShotSignatures>,
+  { runs, picture, sound }: Findings,
+  shot: FrameRange,
+): Run[] {
+  const shotRuns = intersectRanges(runs, [shot]);
+  const matchedCount = sumBy(shotRuns, getRangeLength);
+  const isFragmented =
+    shotRuns.length > 1 ||
+    matchedCount < getRangeLength(shot) - MAX_OVERSHOOT_FRAMES;
+  const isMostlyChanged = [picture, sound].every(
+    changes =>
+      sumBy(intersectRanges(changes, shotRuns), getRangeLength) >=
+      MIN_COVERED_SHARE * matchedCount,
+  );
+  if (!isFragmented || !isMostlyChanged) {
+    return [];
+  }
+  const { same = [], other = [] } = groupBy(shotRuns, run => {
+    const share = measureSharedMotion(
+      signatures,
+      listFramePairs(timelines, run),
+    );
+    if (share === null) {
+      return 'unknown';
+    }
+    return share < MIN_FRAGMENT_SHARED_MOTION ? 'other' : 'same';
+  });
+  return other.length > 0
+    ? difference(
+        shotRuns,
+        same.filter(run => getRangeLength(run) > MAX_CHANCE_MATCH_FRAMES),
+      )
+    : [];
+}
+
+/** The brief runs in otherwise new `shots`, where a subject passes through a pose that it had before. */
 function findChanceMatches(
   shots: FrameRange[],
-  matched: FrameRange[],
+  matched: Run[],
   picture: FrameRange[],
 ): FrameRange[] {
   return intersectRanges(
@@ -155,10 +198,16 @@ export function findOtherTakes(
     ...overshoots,
     ...takes,
     ...wholeTakes,
+    ...shots.flatMap(shot =>
+      findTakeFragments(timelines, signatures, findings, shot),
+    ),
     ...subtleTakes.filter(shot =>
       spansWholeShots(signatures, listShotPairs(timelines, runs, shot)),
     ),
   ];
-  const matched = listGaps([...gaps, ...newRanges], timelines.to.frameCount);
+  const matched = intersectRanges(
+    runs,
+    listGaps(newRanges, timelines.to.frameCount),
+  );
   return [...newRanges, ...findChanceMatches(shots, matched, picture)];
 }

@@ -3,6 +3,7 @@ import type { CostModel, Timelines } from '../alignment/alignment';
 import { cacheFrameCosts } from '../alignment/cacheFrameCosts';
 import type { Pair } from '../pair';
 import type { ShotSignatures } from './shots';
+import { getSignature } from './signatures';
 import {
   isFlatFrame,
   isMostlyIdentical,
@@ -67,7 +68,10 @@ export function createPictureCosts(
           fromFrame,
           toFrame,
         );
-        const residual = measureResidual(signatures, fromFrame, toFrame);
+        const residual = measureResidual(
+          getSignature(signatures.from, fromFrame),
+          getSignature(signatures.to, toFrame),
+        );
         return (
           EDGE_WEIGHT * Math.max(0, edgeDistance - FREE_EDGE_DISTANCE) +
           RESIDUAL_WEIGHT * Math.log(Math.max(1, residual / NOISE_RESIDUAL))

@@ -12,6 +12,7 @@ const MAX_STILL_DRIFT_LEVEL = 4;
 const FLAT_EDGE_ENERGY = 0.1;
 const BRIGHTNESS_WEIGHT = 0.05;
 export const NOISE_MOTION_ENERGY = 60;
+const MIN_CLEAR_MOTION_ENERGY = 2 * NOISE_MOTION_ENERGY;
 const FAST_MOTION_FRAMES = 3;
 const SLOW_MOTION_FRAMES = 10;
 const NOISE_SLOW_MOTION_ENERGY = 85;
@@ -83,13 +84,7 @@ export function measureEdgeDistance(
 }
 
 /** The mean squared difference of two frames, without that of contrast and most of brightness. */
-export function measureResidual(
-  signatures: Pair<Signatures>,
-  fromFrame: number,
-  toFrame: number,
-): number {
-  const from = getSignature(signatures.from, fromFrame);
-  const to = getSignature(signatures.to, toFrame);
+export function measureResidual(from: Uint8Array, to: Uint8Array): number {
   let fromSum = 0;
   let toSum = 0;
   let fromSquares = 0;
@@ -188,6 +183,18 @@ export function sharesMotion(
     slow.product >= MIN_SHARED_SLOW_MOTION * slow.minEnergy ||
     slow.product >= slow.minEnergy - NOISE_SLOW_MOTION_ENERGY
   );
+}
+
+/** About 1 for the same footage over `pairs`, whatever its grade, and 0 for unrelated motion. Null if too little moves. */
+export function measureSharedMotion(
+  signatures: Pair<Signatures>,
+  pairs: Pair<number>[],
+): number | null {
+  const motion = measureMeanMotion(signatures, pairs, FAST_MOTION_FRAMES);
+  return motion && motion.minEnergy > MIN_CLEAR_MOTION_ENERGY
+    ? motion.product /
+        (Math.sqrt(motion.minEnergy * motion.maxEnergy) - NOISE_MOTION_ENERGY)
+    : null;
 }
 
 /** A quick proof of the same footage: much moves between the ends of `pairs`, alike in both versions. */

@@ -198,8 +198,13 @@ export function findSoundChanges(
   inputs: SoundInputs,
   runs: Run[],
 ): FrameRange[] {
-  return mergeRanges(
-    runs.flatMap(run => findRunChanges(inputs, run)),
-    MAX_PAUSE_MS / getFrameDurationMs(inputs.timelines.to),
-  );
+  return runs.flatMap(run => findRunChanges(inputs, run));
+}
+
+/** Joins the `changes` that only a pause may separate, since any two sounds are alike in it. */
+export function joinAcrossPauses(
+  { to }: Timelines,
+  changes: FrameRange[],
+): FrameRange[] {
+  return mergeRanges(changes, MAX_PAUSE_MS / getFrameDurationMs(to));
 }
