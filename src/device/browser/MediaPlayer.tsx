@@ -12,6 +12,8 @@ import { VideoElementSource } from './videoElementSource';
 
 const FILL_STYLE: CSSProperties = {
   position: 'absolute',
+  // Without an inset, a button's centred text alignment offsets the inline <video>.
+  inset: 0,
   width: '100%',
   height: '100%',
   objectFit: 'fill',

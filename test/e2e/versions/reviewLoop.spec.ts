@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { createFirstCut, createSecondCut } from '../../support/recutClips';
+import { getBox } from '../../support/touch';
 import {
   controlPlayer,
   getPlayerPath,
@@ -130,6 +131,12 @@ test('acceptance: a guest goes through two rounds on one link', async ({
     await expect
       .poll(listShownFrames)
       .toEqual([newFrame, notedFrame, newFrame]);
+  });
+
+  await test.step('the earlier frame starts at the edge of its card', async () => {
+    const frames = getButton(client, /^v1 · /);
+    const videoBox = await getBox(frames.locator('video').first());
+    expect(videoBox.x).toBeCloseTo((await getBox(frames)).x, 0);
   });
 
   await test.step('the client reopens the note', async () => {
