@@ -127,10 +127,13 @@ export class EditQueue {
     const rewordings = listRewordings(store.getState(), edit);
     const rewordingIds = rewordings.map(({ id }) => id);
     const refusedEdit = applyRewording(edit, rewordings.at(-1));
-    await records.writeBatch(QUEUE_SCOPE, {
-      put: [serializeEdit(refusedEdit)],
-      remove: rewordingIds,
-    });
+    // A failed write must not block the queue. The stored edit is then refused again after a restart.
+    await records
+      .writeBatch(QUEUE_SCOPE, {
+        put: [serializeEdit(refusedEdit)],
+        remove: rewordingIds,
+      })
+      .catch(() => {});
     store.setState(({ refusedEdits }) => ({
       refusedEdits: [...refusedEdits, refusedEdit],
     }));

@@ -208,6 +208,20 @@ describe('with storage that refuses every write', () => {
     expect(await listComments(studio.admin, asset)).toEqual([]);
   });
 
+  test('a refused comment is listed with its reason, and does not block the next', async () => {
+    await queueComment(device, { ...asset, id: randomUUID() }, 'Cooler');
+    await queueComment(device, asset, 'Warmer');
+    expect(device.getState()).toMatchObject({
+      queue: [],
+      refusedEdits: [
+        { request: { text: 'Cooler' }, refusal: expect.any(String) },
+      ],
+    });
+    expect(await listComments(studio.admin, asset)).toMatchObject([
+      { text: 'Warmer' },
+    ]);
+  });
+
   test('an offline comment is rejected and undone', async () => {
     device.network.isOffline = true;
     await expect(queueComment(device, asset, 'Warmer')).rejects.toThrow(
