@@ -45,10 +45,13 @@ export function resolveAnswer(
   approver: ApproverIdentity,
   decisions: Decisions,
 ): Verdict {
-  return resolveVerdict({
-    decisions: filterByApprovers(decisions, [approver]),
-    requests: [],
-  });
+  // This runs for each pair of approver and version, so it builds no set.
+  const ownDecisions = decisions.filter(({ authorId }) =>
+    approver.authorIds.some(id => id === authorId),
+  );
+  return ownDecisions.length > 0
+    ? resolveVerdict({ decisions: ownDecisions, requests: [] })
+    : 'waiting';
 }
 
 export function countApprovals(
