@@ -83,7 +83,14 @@ function listRowsAfter(
     })
     .from(logEntries)
     .leftJoin(users, eq(users.id, logEntries.actorId))
-    .leftJoin(logSubjects, eq(logSubjects.entryId, logEntries.id))
+    .leftJoin(
+      logSubjects,
+      and(
+        eq(logSubjects.entryId, logEntries.id),
+        // Without this bound, a merge join reads the subjects of all earlier pages again.
+        gte(logSubjects.entryId, entryId),
+      ),
+    )
     .where(
       and(
         matchLogEntries(projectId, filter),
