@@ -32,7 +32,10 @@ const LIST_THUMB_HEIGHTS: SizeTable = {
 
 export const GROUP_HEADER_HEIGHT = MIN_TOUCH_SIZE;
 export const LIST_GAP = 12;
-const MIN_NAME_COLUMN_WIDTH = 240;
+/** A list becomes a table once the default columns leave names this much. */
+const PREFERRED_NAME_COLUMN_WIDTH = 240;
+/** Added columns narrow the names to this before the table scrolls. */
+const MIN_NAME_COLUMN_WIDTH = 200;
 const TABLE_COLUMN_WIDTHS: Record<string, number> = {
   rating: 96,
   size: 96,
@@ -123,10 +126,10 @@ function measureList(
   const thumbHeight = LIST_THUMB_HEIGHTS[view.aspect][view.thumbSize];
   const thumbWidth = Math.round(thumbHeight * ASPECT_RATIOS[view.aspect]);
   const fixedWidth = SPACE.md + thumbWidth + LIST_GAP + MIN_TOUCH_SIZE;
+  const defaultNameWidth =
+    width - fixedWidth - sumBy(DEFAULT_VIEW.visibleFields, getTableColumnWidth);
+  const isTable = isTablet && defaultNameWidth >= PREFERRED_NAME_COLUMN_WIDTH;
   const fieldsWidth = width - fixedWidth - MIN_NAME_COLUMN_WIDTH;
-  const isTable =
-    isTablet &&
-    measureHiddenColumns(DEFAULT_VIEW.visibleFields, fieldsWidth) === 0;
   // The name column takes the remainder, so that the screen's edge cuts no column.
   const contentWidth =
     width +

@@ -39,6 +39,19 @@ test('a table grows past the screen only when its columns need it', () => {
   expect(measureTable([...'abcdefgh']).contentWidth).toBeGreaterThan(940);
 });
 
+test('a table narrows its names before it hides a column', () => {
+  const view = {
+    ...DEFAULT_VIEW,
+    layout: 'list' as const,
+    thumbSize: 'L' as const,
+    visibleFields: ['status', 'rating', 'scene', 'due'],
+  };
+  expect(measureTiles(view, 908, true)).toMatchObject({
+    variant: 'table',
+    maxScrollX: 0,
+  });
+});
+
 test.each([
   [{ width: 104, height: 58 }, 'fill', 320],
   [{ width: 174, height: 98 }, 'fill', 640],
