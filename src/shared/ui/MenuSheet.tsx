@@ -17,7 +17,14 @@ const MAX_PLAIN_MENU_ITEMS = 20;
 
 export interface MenuItem extends Pick<
   RowProps,
-  'label' | 'description' | 'value' | 'icon' | 'leading' | 'color' | 'disabled'
+  | 'label'
+  | 'description'
+  | 'value'
+  | 'icon'
+  | 'leading'
+  | 'color'
+  | 'chevron'
+  | 'disabled'
 > {
   /** Set it, true or false, on the options of a choice. */
   selected?: boolean;
@@ -26,11 +33,21 @@ export interface MenuItem extends Pick<
   onSelect: () => void;
 }
 
+/** A falsy entry is skipped, so a menu can be written as `[canRename && {…}]`. */
+type OptionalMenuItem = MenuItem | false | null | undefined;
+
+/** Separates `items` from those above with a hairline, unless all are skipped. */
+export function groupMenuItems(items: OptionalMenuItem[]): MenuItem[] {
+  return compact(items).map((item, index) => ({
+    ...item,
+    startsGroup: index === 0,
+  }));
+}
+
 interface Props {
   visible: boolean;
   title: string;
-  /** Falsy entries are skipped, so a menu can be written as `[canRename && {…}]`. */
-  items: (MenuItem | false | null | undefined)[];
+  items: OptionalMenuItem[];
   /** The items are checkboxes, and the sheet stays open until Done. */
   multiple?: boolean;
   /** Other controls, above everything else. */
@@ -75,6 +92,7 @@ export function MenuSheet({
         icon={item.icon}
         leading={item.leading}
         color={item.color}
+        chevron={item.chevron}
         disabled={item.disabled}
         role={item.selected === undefined ? 'button' : choiceRole}
         aria-checked={item.selected}

@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { isCaptionFileName } from '../../../../domain/captionFiles';
 import type { Asset } from '../../../../domain/schemas/assets';
 import { useDevice } from '../../../shared/device/device';
-import { MenuSheet, type MenuItem } from '../../../shared/ui/MenuSheet';
+import {
+  groupMenuItems,
+  MenuSheet,
+  type MenuItem,
+} from '../../../shared/ui/MenuSheet';
 import { useShowToast } from '../../../shared/ui/Toast';
 import { useFolderAssets } from '../../../sync/recordHooks';
 import { useEnqueueUploads } from '../../transfers/hooks/useEnqueueUploads';
@@ -61,15 +65,16 @@ export function AddCaptionsSheet({
       description: t('formats'),
       onSelect: uploadCaptionFile,
     },
-    ...sortBy(storedFiles, ['name']).map((file, index): MenuItem => ({
-      icon: 'closed-caption-outline',
-      label: file.name,
-      startsGroup: index === 0,
-      onSelect: () => {
-        onFileChosen();
-        addTrack(versionId, file.id);
-      },
-    })),
+    ...groupMenuItems(
+      sortBy(storedFiles, ['name']).map(file => ({
+        icon: 'closed-caption-outline',
+        label: file.name,
+        onSelect: () => {
+          onFileChosen();
+          addTrack(versionId, file.id);
+        },
+      })),
+    ),
   ];
   return <MenuSheet {...sheetProps} title={t('title')} items={items} />;
 }

@@ -3,7 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Asset, FieldPatch } from '../../../../domain/schemas/assets';
 import type { FieldDefinition } from '../../../../domain/schemas/fields';
-import { MenuSheet, type MenuItem } from '../../../shared/ui/MenuSheet';
+import {
+  groupMenuItems,
+  MenuSheet,
+  type MenuItem,
+} from '../../../shared/ui/MenuSheet';
 import {
   useProjectFields,
   useProjectPeople,
@@ -43,35 +47,42 @@ export function SetFieldSheet({
   const [isEditing, setIsEditing] = useState(false);
   const editedField = fields.find(({ id }) => id === editedFieldId);
 
-  const listFieldItems = (field: FieldDefinition): (MenuItem | false)[] => {
+  const createEditItem = (field: FieldDefinition): MenuItem => {
     const { value, isMixed } = summarizeValues(assets, field);
-    return [
-      {
-        label: field.name,
-        value: isMixed
-          ? t('mixed')
-          : formatFieldValue(field, value, people) || t('noValue'),
-        onSelect: () => {
-          setEditedFieldId(field.id);
-          setIsEditing(true);
-        },
+    return {
+      chevron: true,
+      label: field.name,
+      value: isMixed
+        ? t('mixed')
+        : formatFieldValue(field, value, people) || t('noValue'),
+      onSelect: () => {
+        setEditedFieldId(field.id);
+        setIsEditing(true);
       },
-      // The system's date pickers cannot return "no date".
-      field.type === 'date' &&
-        (isMixed || value !== undefined) && {
-          label: t('clearValue', { name: field.name }),
-          color: 'inkSoft',
-          onSelect: () => onChange({ custom: { [field.id]: null } }),
-        },
-    ];
+    };
   };
+  // The system's date pickers cannot return "no date".
+  const createClearItem = ({
+    id,
+    name,
+    type,
+  }: FieldDefinition): MenuItem | false =>
+    type === 'date' &&
+    assets.some(asset => asset.custom[id] !== undefined) && {
+      icon: 'close',
+      label: t('clearValue', { name }),
+      onSelect: () => onChange({ custom: { [id]: null } }),
+    };
 
   return (
     <>
       <MenuSheet
         visible={visible}
         title={t('setField')}
-        items={fields.flatMap(listFieldItems)}
+        items={[
+          ...fields.map(createEditItem),
+          ...groupMenuItems(fields.map(createClearItem)),
+        ]}
         onClose={onClose}
       />
       {editedField && (

@@ -6,7 +6,11 @@ import type { Collection } from '../../../../../domain/schemas/collections';
 import type { Folder } from '../../../../../domain/schemas/folders';
 import type { Project } from '../../../../../domain/schemas/projects';
 import { storeAssetList } from '../../../../shared/navigation/assetLists';
-import { MenuSheet, type MenuItem } from '../../../../shared/ui/MenuSheet';
+import {
+  groupMenuItems,
+  MenuSheet,
+  type MenuItem,
+} from '../../../../shared/ui/MenuSheet';
 import { useShowToast } from '../../../../shared/ui/Toast';
 import type { ItemActions } from '../../../folders/hooks/useItemActions';
 import { useKeepOffline } from '../../../transfers/hooks/useKeepOffline';
@@ -158,6 +162,7 @@ export function FolderMenu({
               onSelect: offline.keepItems,
             },
         {
+          startsGroup: true,
           icon: 'export-notes-outline',
           label: t('commands.exportNotes'),
           disabled: collection && !(hasItems && isSettled),
@@ -178,7 +183,9 @@ export function FolderMenu({
           label: t(collection ? 'collection.duplicate' : 'collection.create'),
           onSelect: () => openSheet('newCollection'),
         },
-        ...(collection ? listCollectionItems(collection) : projectItems),
+        ...groupMenuItems(
+          collection ? listCollectionItems(collection) : projectItems,
+        ),
       ]}
     />
   );
