@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
+import { READABLE_WIDTH } from '../theme/metrics';
+import { defineStyles } from '../theme/theme';
 import { Button } from './Button';
 import { useAbsorbSecondTap } from './DoubleTapGuard';
 import { PanelBody, type PanelProps } from './PanelParts';
@@ -13,6 +15,7 @@ import { usePanelTransition } from './usePanelTransition';
 
 /** A sheet that fills its parent and is not modal: the rest of the screen stays undimmed and usable. */
 export function DockedSheet(props: Omit<PanelProps, 'action'>): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { title, onClose } = props;
   const { progress } = usePanelTransition(true, props);
@@ -43,7 +46,13 @@ export function DockedSheet(props: Omit<PanelProps, 'action'>): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  dock: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  sheet: { flex: 1 },
-});
+const useStyles = defineStyles(colors => ({
+  dock: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.panel,
+  },
+  sheet: { flex: 1, width: '100%', maxWidth: READABLE_WIDTH },
+}));

@@ -1,10 +1,14 @@
-import { compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Asset } from '../../../../domain/schemas/assets';
 import type { CaptionTrack } from '../../../../domain/schemas/captions';
-import { MenuSheet, type MenuItem } from '../../../shared/ui/MenuSheet';
+import {
+  groupMenuItems,
+  MenuSheet,
+  type MenuItem,
+} from '../../../shared/ui/MenuSheet';
 import { Row } from '../../../shared/ui/Row';
+import { RowGroup } from '../../../shared/ui/RowGroup';
 import { usePermissions } from '../../../sync/overviewHooks';
 import { isPlayable } from '../../playback/mediaKinds';
 import { useCaptions } from '../captionsContext';
@@ -73,7 +77,7 @@ function VideoCaptionRows({
   const removableFiles = choices.flatMap(({ file }) =>
     canEdit && file && (file === shownFile || file.error) ? file : [],
   );
-  const actionItems = compact<MenuItem | false | undefined>([
+  const actionItems = groupMenuItems([
     canAdd && {
       icon: 'add',
       label: t('add.title'),
@@ -83,28 +87,31 @@ function VideoCaptionRows({
       shownFile &&
       createSharingItem(shownFile),
     ...removableFiles.map(createRemovalItem),
-  ]).map((item, index) => ({ ...item, startsGroup: index === 0 }));
+  ]);
   const hasChoices = choices.length > 0;
 
   return (
     <>
-      <Row
-        chevron
-        icon="closed-caption-outline"
-        label={t('title')}
-        value={isShown ? track?.label : t(hasChoices ? 'off' : 'none')}
-        onPress={() => setOpenSheet(hasChoices ? 'tracks' : 'add')}
-      />
-      {track && (
+      <RowGroup flat>
         <Row
-          icon="list"
-          label={t('list.title')}
-          onPress={() => {
-            onClose();
-            openList();
-          }}
+          chevron
+          icon="closed-caption-outline"
+          label={t('title')}
+          value={isShown ? track?.label : t(hasChoices ? 'off' : 'none')}
+          onPress={() => setOpenSheet(hasChoices ? 'tracks' : 'add')}
         />
-      )}
+        {track && (
+          <Row
+            chevron
+            icon="list"
+            label={t('list.title')}
+            onPress={() => {
+              onClose();
+              openList();
+            }}
+          />
+        )}
+      </RowGroup>
       <MenuSheet
         visible={openSheet === 'tracks'}
         title={t('title')}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../../shared/ui/Row';
+import { RowGroup } from '../../../shared/ui/RowGroup';
 import { Segments } from '../../../shared/ui/Segments';
 import { ToggleRow } from '../../../shared/ui/Toggle';
 import { useChanges } from '../../changes/changesContext';
@@ -18,7 +19,7 @@ export function CompareOptions({
   const { status } = useChanges();
   return (
     compare.isLinked && (
-      <>
+      <RowGroup flat>
         <Row
           icon="volume-up-outline"
           label={t('sound.label')}
@@ -50,7 +51,7 @@ export function CompareOptions({
             compare.setOffsetFrames(followsMatch ? null : 0)
           }
         />
-      </>
+      </RowGroup>
     )
   );
 }

@@ -144,5 +144,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     justifyContent: 'center',
   },
-  buttons: { flexDirection: 'row' },
+  buttons: { flexDirection: 'row', marginRight: -SPACE.sm },
 });

@@ -15,10 +15,10 @@ import { useCompare } from '../../compare/compareContext';
 import { CompareOptions } from '../../compare/components/CompareOptions';
 import { GuideRows } from '../../guides/components/GuideRows';
 import { ProgrammeRow } from '../../playback/components/ProgrammeRow';
-import { VolumeRow } from '../../playback/components/VolumeRow';
+import { VolumeRows } from '../../playback/components/VolumeRows';
 import { useProgrammeChoice } from '../../playback/hooks/useProgrammeChoice';
 import { isPlayable } from '../../playback/mediaKinds';
-import { LOOP_PREFERENCE, MUTE_PREFERENCE } from '../../playback/preferences';
+import { LOOP_PREFERENCE } from '../../playback/preferences';
 import { usePlayer } from '../playerContext';
 import { AUTO_ADVANCE_PREFERENCE, AUTOPLAY_PREFERENCE } from '../preferences';
 
@@ -53,14 +53,7 @@ function SoundSection({ version }: Props): ReactNode {
       {programmeChoice && (
         <ProgrammeRow playback={playback} choice={programmeChoice} />
       )}
-      <>
-        <PreferenceRow
-          icon="volume-off-outline"
-          label={t('playback:mute')}
-          preference={MUTE_PREFERENCE}
-        />
-        <VolumeRow />
-      </>
+      <VolumeRows />
     </RowGroup>
   );
 }
