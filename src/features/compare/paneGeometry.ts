@@ -10,6 +10,10 @@ import {
 import type { BySide } from './engine/alignment';
 
 const PANE_GAP = 2;
+/** A label lies beside its picture where there is this much room. */
+const MIN_LABEL_WIDTH = 72;
+/** A page's label holds no time. The size includes its margins. */
+const PAGE_LABEL_SIZE = { width: 44, height: 32 };
 
 export interface PaneBounds extends Size {
   left: number;
@@ -37,6 +41,21 @@ export function splitStage(
       top: stage.height - size.height,
     },
   };
+}
+
+/** A version label's offset from the corner of its pane. A page has text in its corner, so its label also moves above it. */
+export function placeLabel(
+  pane: Size,
+  picture: Size,
+  isPage: boolean,
+): { x: number; y: number } {
+  const x = (pane.width - picture.width) / 2;
+  const y = (pane.height - picture.height) / 2;
+  if (x >= (isPage ? PAGE_LABEL_SIZE.width : MIN_LABEL_WIDTH)) {
+    return { x: 0, y };
+  }
+  const isAbove = isPage && y >= PAGE_LABEL_SIZE.height;
+  return { x, y: isAbove ? y - PAGE_LABEL_SIZE.height : y };
 }
 
 /** Sizes the picture of `side` so that its content lies on that of the other side, which is fitted. */

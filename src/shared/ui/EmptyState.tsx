@@ -51,16 +51,22 @@ export function EmptyState({
         {title}
       </Text>
       {Boolean(message) && (
-        <Text color="inkSoft" centered style={styles.message}>
+        <Text
+          size={isShort ? 12 : 14}
+          color="inkSoft"
+          centered
+          style={styles.message}
+        >
           {message}
         </Text>
       )}
       {action && (
         <Button
+          compact={isShort}
           label={action.label}
           icon={action.icon}
           onPress={() => action.onPress()}
-          style={styles.action}
+          style={!isShort && styles.action}
         />
       )}
     </ScrollView>
@@ -75,7 +81,7 @@ const useStyles = defineStyles(colors => ({
     padding: SPACE.lg,
     gap: SPACE.xs,
   },
-  short: { paddingVertical: SPACE.xs },
+  short: { paddingVertical: SPACE.xs, gap: 4 },
   header: {
     alignSelf: 'stretch',
     marginHorizontal: -SPACE.lg,

@@ -11,6 +11,7 @@ import { OffsetStepper } from './OffsetStepper';
 import { PagePairStepper } from './PagePairStepper';
 
 export const COMPARE_BAR_HEIGHT = MIN_TOUCH_SIZE;
+const BAR_PADDING = 4;
 
 function BarContent({ compare }: { compare: CompareSession }): ReactNode {
   const { t } = useTranslation(['compare', 'changes']);
@@ -67,7 +68,7 @@ const styles = StyleSheet.create({
     height: COMPARE_BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: 4,
+    paddingHorizontal: BAR_PADDING,
   },
-  offsetButton: { marginRight: SPACE.sm },
+  offsetButton: { marginRight: SPACE.md - BAR_PADDING },
 });

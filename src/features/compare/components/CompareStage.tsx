@@ -14,13 +14,10 @@ import { useStageGeometry } from '../../playback/hooks/useStageGeometry';
 import type { Size } from '../../playback/zoomGeometry';
 import type { CompareSession } from '../compareContext';
 import { SIDES } from '../engine/playbackLink';
-import { alignPicture, splitStage } from '../paneGeometry';
+import { alignPicture, placeLabel, splitStage } from '../paneGeometry';
 import { ComparePane } from './ComparePane';
 import { PaneLabel } from './PaneLabel';
 import { WipeDivider } from './WipeDivider';
-
-/** A label lies beside its picture where there is this much room. */
-const MIN_LABEL_WIDTH = 72;
 
 interface Props extends SurfaceContent {
   compare: CompareSession;
@@ -61,11 +58,13 @@ function MeasuredCompareStage({
     !isActiveCovered &&
     renderOverlay({ ...geometry.picture, scale: playback.zoom.scale });
 
-  const pillarboxWidth = (width - geometry.picture.width) / 2;
-  const labelMargin = pillarboxWidth < MIN_LABEL_WIDTH ? pillarboxWidth : 0;
-  const letterboxHeight = (height - geometry.picture.height) / 2;
+  const labelOffset = placeLabel(
+    { width, height },
+    geometry.picture,
+    Boolean(playback.paging),
+  );
   const getLabelTop = (paneTop: number): number =>
-    Math.max(insets.top, paneTop + letterboxHeight);
+    Math.max(insets.top, paneTop + labelOffset.y);
   const hasRoomAboveLabels = getLabelTop(0) - insets.top >= 2 * MIN_TOUCH_SIZE;
   const indicatorTop = hasRoomAboveLabels
     ? insets.top
@@ -120,8 +119,8 @@ function MeasuredCompareStage({
           style={[
             { top: getLabelTop(panes[side].top) },
             view === 'wipe' && side === 'to'
-              ? { right: labelMargin }
-              : { left: panes[side].left + labelMargin },
+              ? { right: labelOffset.x }
+              : { left: panes[side].left + labelOffset.x },
           ]}
         />
       ))}

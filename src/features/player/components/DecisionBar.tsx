@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { HEADER_HEIGHT, SPACE } from '../../../shared/theme/metrics';
 import { Button } from '../../../shared/ui/Button';
 import { useDecisionButtons } from '../hooks/useDecisionButtons';
+
+/** Half of a narrower bar would wrap the longest label. */
+const MIN_WIDTH_FOR_EQUAL_BUTTONS = 340;
 
 // Once the viewer has decided, only the button of that decision is filled.
 const APPROVE_VARIANTS = {
@@ -23,29 +26,39 @@ export function DecisionBar({
   const { t } = useTranslation('player', { keyPrefix: 'review' });
   const { ownDecision, pressDecision, approveLabel, menu } =
     useDecisionButtons(ignoresPresses);
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(MIN_WIDTH_FOR_EQUAL_BUTTONS);
   if (!pressDecision) {
     return null;
   }
   const hasApproved = ownDecision === 'approved';
   const hasRejected = ownDecision === 'rejected';
+  const isWide = width >= MIN_WIDTH_FOR_EQUAL_BUTTONS * fontScale;
+  const showsIcons = isWide || !leading;
+  const rejectIcon = hasRejected ? 'cancel' : 'edit-outline';
+  const approveIcon = hasApproved ? 'check-circle' : 'check';
+  const buttonStyle = [styles.button, isWide && styles.equalWidth];
   return (
-    <View style={styles.row}>
+    <View
+      style={styles.row}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
       {leading}
       <Button
         compact
         variant={hasRejected ? 'destructive' : 'outlined'}
-        icon={hasRejected ? 'cancel' : 'edit-outline'}
+        icon={showsIcons ? rejectIcon : undefined}
         label={t(hasRejected ? 'changesRequested' : 'requestChanges')}
         onPress={() => pressDecision('rejected')}
-        style={styles.button}
+        style={buttonStyle}
       />
       <Button
         compact
         variant={APPROVE_VARIANTS[ownDecision ?? 'undecided']}
-        icon={hasApproved ? 'check-circle' : 'check'}
+        icon={showsIcons ? approveIcon : undefined}
         label={approveLabel}
         onPress={() => pressDecision('approved')}
-        style={styles.button}
+        style={buttonStyle}
       />
       {menu}
     </View>
@@ -60,4 +73,5 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
   },
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 2, gap: 4 },
+  equalWidth: { flexBasis: 0 },
 });

@@ -133,7 +133,10 @@ export function PlayerLayout({
   useAutoplay(typingArea !== null);
 
   return (
-    <Screen backgroundColor={isImmersive ? MEDIA_COLORS.stage : undefined}>
+    <Screen
+      backgroundColor={isImmersive ? MEDIA_COLORS.stage : undefined}
+      hasBottomBar={isStacked && version !== undefined}
+    >
       {isImmersive && isActive && <StatusBarScheme scheme="dark" />}
       <Concealable isVisible={isDrawing || !isImmersive}>
         {isDrawing ? <DrawingHeader /> : <PlayerHeader />}

@@ -73,7 +73,7 @@ export function TeamReviewBar({
         asset={asset}
         iconOnly={hidesLabels || width < MIN_STATUS_LABEL_WIDTH}
       />
-      <View style={styles.rating}>
+      <View style={[styles.rating, isWide && styles.besideStatus]}>
         <RatingPicker
           rating={asset.rating}
           isInline={isWide || hidesLabels}
@@ -100,6 +100,7 @@ const useStyles = defineStyles(colors => ({
     flexDirection: 'row',
     justifyContent: 'center',
   },
+  besideStatus: { justifyContent: 'flex-start' },
   approve: { minWidth: 100, paddingHorizontal: 6, gap: 4 },
   approveIcon: { height: 34, borderRadius: RADIUS.md },
   filled: { backgroundColor: colors.approved },

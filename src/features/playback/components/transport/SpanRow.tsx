@@ -7,9 +7,9 @@ import type { Span } from '../../markers';
 import type { ScrubTrack } from '../../hooks/useScrubGesture';
 import { RAIL_CENTER_Y } from './transportMetrics';
 
-const CENTER_Y = RAIL_CENTER_Y + 7;
+const CENTER_Y = RAIL_CENTER_Y + 8;
 const BAR_HEIGHT = 4;
-const TICK_HEIGHT = 10;
+const TICK_HEIGHT = 8;
 const MIN_WIDTH = 3;
 
 /** Coloured bars under the rail. An empty span is a tick. */

@@ -1,6 +1,6 @@
 import { MIN_TOUCH_SIZE } from '../../../../shared/theme/metrics';
 
-export const RAIL_CENTER_Y = 18;
+export const RAIL_CENTER_Y = 14;
 /** The rail and the row of markers beneath it. All of it takes a scrub. */
 export const SCRUB_BAR_HEIGHT = 48;
 export const CONTROL_ROW_HEIGHT = MIN_TOUCH_SIZE;
