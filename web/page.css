@@ -28,6 +28,8 @@ body {
 /* react-native-web sets a system font stack on every text element. */
 body * {
   font-family: 'Inter Variable', system-ui, sans-serif !important;
+  /* Inter would draw "->" and "-->" as arrows, and the x of "16x9" as a multiplication sign. */
+  font-variant-ligatures: no-contextual !important;
   /* Some Linux system fonts hold monochrome emoji, which would otherwise win. */
   font-variant-emoji: unicode !important;
 }
