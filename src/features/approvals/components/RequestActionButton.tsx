@@ -76,6 +76,7 @@ export function RemindButton({
         action="remind"
         requestId={id}
         compact={compact}
+        variant={compact ? 'outlined' : 'tonal'}
         disabled={!canRemind}
       />
     )

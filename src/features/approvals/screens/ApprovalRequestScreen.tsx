@@ -13,7 +13,6 @@ import { ScrollBody } from '../../../shared/ui/ScrollBody';
 import { SettingsSkeleton } from '../../../shared/ui/SettingsSkeleton';
 import { Text } from '../../../shared/ui/Text';
 import { useProject } from '../../../sync/overviewHooks';
-import { RecordButton } from '../../transfers/components/RecordButton';
 import { ApproverList } from '../components/details/ApproverList';
 import { RequestActions } from '../components/details/RequestActions';
 import { RequestedVersionList } from '../components/details/RequestedVersionList';
@@ -89,7 +88,6 @@ export function ApprovalRequestScreen({
         <ApproverList request={request} now={now} />
         {canChange && <RemindButton request={request} />}
         <RequestedVersionList request={request} canChange={canChange} />
-        <RecordButton requestId={requestId} />
         <RequestActions request={request} />
       </ScrollBody>
     </Screen>

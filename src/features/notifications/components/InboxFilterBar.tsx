@@ -66,7 +66,7 @@ const useStyles = defineStyles(colors => ({
     flexDirection: 'row',
     gap: SPACE.xs,
     paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.xs,
+    paddingVertical: SPACE.sm,
     borderBottomWidth: 1,
     borderColor: colors.line,
   },

@@ -3,11 +3,13 @@ import { compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApprovalRequest } from '../../../../../domain/schemas/approvals';
+import { i18n } from '../../../../i18n';
 import { useApi } from '../../../../shared/api/viewerContext';
 import { ConfirmSheet } from '../../../../shared/ui/ConfirmSheet';
 import { Row, type RowProps } from '../../../../shared/ui/Row';
 import { RowGroup } from '../../../../shared/ui/RowGroup';
 import { usePermissions } from '../../../../sync/overviewHooks';
+import { useRecordExport } from '../../../transfers/hooks/useRecordExport';
 import { runRequestAction } from '../../api/approvalsApi';
 import { useStoreRequest } from '../../hooks/useApprovalQueries';
 
@@ -21,9 +23,15 @@ export function RequestActions({
   const navigation = useNavigation();
   const permissions = usePermissions(projectId);
   const storeRequest = useStoreRequest();
+  const exportRecord = useRecordExport(id);
   const [isConfirming, setIsConfirming] = useState(false);
 
   const rows = compact<RowProps | false>([
+    {
+      icon: 'download',
+      label: i18n.t('record.save', { ns: 'transfers' }),
+      onPress: exportRecord,
+    },
     nextRequestId !== null && {
       chevron: true,
       icon: 'layers-outline',
@@ -50,13 +58,11 @@ export function RequestActions({
   ]);
   return (
     <>
-      {rows.length > 0 && (
-        <RowGroup>
-          {rows.map(row => (
-            <Row key={row.label} {...row} />
-          ))}
-        </RowGroup>
-      )}
+      <RowGroup>
+        {rows.map(row => (
+          <Row key={row.label} {...row} />
+        ))}
+      </RowGroup>
       <ConfirmSheet
         destructive
         visible={isConfirming}

@@ -79,7 +79,7 @@ export function ApproverPicker({
       }
       onClose={onClose}
     >
-      <View style={styles.inset}>
+      <View style={[styles.inset, styles.search]}>
         <SearchField
           label={t('picker.search')}
           inputMode="email"
@@ -136,4 +136,5 @@ export function ApproverPicker({
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: SPACE.md },
+  search: { paddingBottom: SPACE.xs },
 });

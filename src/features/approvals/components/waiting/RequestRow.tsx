@@ -10,7 +10,7 @@ import { WaitingRow } from './WaitingRow';
 function renderAction(request: ApprovalRequest): ReactNode {
   const { id, state, canAskAgain } = request;
   if (state === 'approved') {
-    return <RecordButton key={id} compact requestId={id} />;
+    return <RecordButton key={id} requestId={id} />;
   }
   if (canAskAgain) {
     return (

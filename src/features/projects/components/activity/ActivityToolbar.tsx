@@ -69,7 +69,7 @@ const useStyles = defineStyles(colors => ({
     justifyContent: 'space-between',
     gap: SPACE.xs,
     paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.xs,
+    paddingVertical: SPACE.sm,
   },
   chip: { flexShrink: 1 },
 }));

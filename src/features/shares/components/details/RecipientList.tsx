@@ -11,13 +11,13 @@ import { useLimitedList } from '../../../../shared/hooks/useLimitedList';
 import { Avatar } from '../../../../shared/ui/Avatar';
 import { Row } from '../../../../shared/ui/Row';
 import { RowGroup } from '../../../../shared/ui/RowGroup';
+import { Text } from '../../../../shared/ui/Text';
 import { getPlayedPercent } from '../../engagement';
 import { EngagementSheet } from './EngagementSheet';
 
 function describeActivity(recipient: ShareRecipient): string {
   const t = i18n.getFixedT(null, 'shares');
   const {
-    email,
     viewedAt,
     viewCount,
     commentCount,
@@ -30,7 +30,6 @@ function describeActivity(recipient: ShareRecipient): string {
     return t('details.notOpened');
   }
   const parts = [
-    recipient.authorName && email && formatEmail(email),
     viewCount > 0 && t('viewCount', { count: viewCount }),
     playedFraction === 0 && t('engagement.notPlayed'),
     playedFraction &&
@@ -90,7 +89,17 @@ export function RecipientList({
                 : undefined
             }
             label={formatRecipientName(person)}
-            description={describeActivity(person)}
+            description={
+              person.authorName && person.email
+                ? formatEmail(person.email)
+                : undefined
+            }
+            maxDescriptionLines={1}
+            footer={
+              <Text size={12} color="inkSoft">
+                {describeActivity(person)}
+              </Text>
+            }
             value={
               person.viewedAt
                 ? formatAge(person.viewedAt, 'short', now)
