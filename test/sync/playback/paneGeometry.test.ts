@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import {
   alignPicture,
   getWipeLineScale,
+  placeLabel,
   splitStage,
 } from '../../../src/features/compare/paneGeometry';
 import { getPictureOffset } from '../../../src/features/playback/zoomGeometry';
@@ -69,4 +70,18 @@ test('an aligned picture pans exactly as far as the fitted one', () => {
   expect(getPictureOffset(viewport, aligned)).toEqual(
     getPictureOffset(viewport, SQUARE_GEOMETRY),
   );
+});
+
+test.each([
+  ['on a picture', { width: 390, height: 220 }, false, { x: 0, y: 91 }],
+  ['above a wide page', { width: 390, height: 220 }, true, { x: 0, y: 59 }],
+  ['beside a tall page', { width: 290, height: 402 }, true, { x: 0, y: 0 }],
+  [
+    'on a page without margins',
+    { width: 378, height: 390 },
+    true,
+    { x: 6, y: 6 },
+  ],
+])('places the label %s', (_name, picture, isPage, expectedOffset) => {
+  expect(placeLabel(STAGE, picture, isPage)).toEqual(expectedOffset);
 });
