@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   MAX_QUERY_LENGTH,
   type SearchResult,
@@ -13,7 +13,11 @@ import {
   buildBrowserTarget,
   type TabParams,
 } from '../../../shared/navigation/routes';
-import { LIST_COLUMN, SPACE } from '../../../shared/theme/metrics';
+import {
+  LIST_COLUMN,
+  READABLE_WIDTH,
+  SPACE,
+} from '../../../shared/theme/metrics';
 import { Banner } from '../../../shared/ui/Banner';
 import { Chip } from '../../../shared/ui/Chip';
 import { Header, HeaderNoticeContext } from '../../../shared/ui/Header';
@@ -36,6 +40,7 @@ export function SearchScreen({
   const { t } = useTranslation('search');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isWide = useWindowDimensions().width >= READABLE_WIDTH;
   const connectionNotice = useContext(HeaderNoticeContext);
   const { rememberQuery } = useRecentSearches();
   const project = useProject(route.params?.projectId ?? '');
@@ -82,34 +87,36 @@ export function SearchScreen({
         <Header title={t('title')} />
       </HeaderNoticeContext>
       <View style={styles.column}>
-        <View style={styles.form}>
-          <SearchField
-            label={t('title')}
-            role="searchbox"
-            placeholder={t('placeholder')}
-            value={text}
-            maxLength={MAX_QUERY_LENGTH}
-            onChangeText={setText}
-            onSubmitEditing={() => rememberQuery(text)}
-            trailing={
-              text !== '' && (
-                <IconButton
-                  icon="cancel"
-                  iconSize={18}
-                  color="inkSoft"
-                  label={t('clearText')}
-                  onPress={() => setText('')}
-                />
-              )
-            }
-          />
+        <View style={[styles.form, isWide && styles.wideForm]}>
+          <View style={isWide && styles.wideField}>
+            <SearchField
+              label={t('title')}
+              role="searchbox"
+              placeholder={t('placeholder')}
+              value={text}
+              maxLength={MAX_QUERY_LENGTH}
+              onChangeText={setText}
+              onSubmitEditing={() => rememberQuery(text)}
+              trailing={
+                text !== '' && (
+                  <IconButton
+                    icon="cancel"
+                    iconSize={18}
+                    color="inkSoft"
+                    label={t('clearText')}
+                    onPress={() => setText('')}
+                  />
+                )
+              }
+            />
+          </View>
           {project && (
             <Chip
               active
               label={t('inProject', { name: project.name })}
               trailingIcon="close"
               onPress={clearProject}
-              style={styles.scope}
+              style={isWide ? styles.wideScope : styles.scope}
             />
           )}
         </View>
@@ -144,4 +151,7 @@ const styles = StyleSheet.create({
   column: { ...LIST_COLUMN, flex: 1 },
   form: { paddingHorizontal: SPACE.md, paddingTop: 12, gap: SPACE.sm },
   scope: { alignSelf: 'flex-start' },
+  wideForm: { flexDirection: 'row', alignItems: 'center' },
+  wideField: { flex: 1 },
+  wideScope: { maxWidth: '40%' },
 });
