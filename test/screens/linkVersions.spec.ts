@@ -69,9 +69,10 @@ test('stacking versions and putting them on a link', async ({
   await waitForSheetToClose(page);
 
   await page.goto(`/app/shares/${share.id}`);
-  await getButton(page, 'Versions of Key art_v2.jpg').scrollIntoViewIfNeeded();
+  const versionsRow = getButton(page, 'Key art_v2.jpg v2 · v1');
+  await versionsRow.scrollIntoViewIfNeeded();
   await captureScreen(page, 'withdraw-list');
-  await getButton(page, 'Versions of Key art_v2.jpg').tap();
+  await versionsRow.tap();
   await captureScreen(page, 'withdraw-menu');
   await getButton(page, 'Withdraw v2').tap();
   await getButton(page, 'Withdraw').waitFor();

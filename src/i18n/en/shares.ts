@@ -118,7 +118,6 @@ export const shares = {
       'Recipients can switch between these. Withdraw one that was shown by mistake.',
     label: 'v{{number}}',
     hiddenLabel: 'v{{number}} (hidden)',
-    actions: 'Versions of {{name}}',
     show: 'Show v{{number}} again',
     withdraw: 'Withdraw v{{number}}',
     confirmTitle: 'Withdraw v{{number}} from this link?',

@@ -74,7 +74,6 @@ export function SharedVersionList({
               key={asset.id}
               icon="layers-outline"
               label={asset.name}
-              aria-label={t('actions', { name: asset.name })}
               description={asset.versions.map(describeVersion).join(' · ')}
               trailing={<Icon name="more-horiz" color="inkSoft" />}
               onPress={() => setMenuAsset(asset)}
