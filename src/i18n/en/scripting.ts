@@ -22,7 +22,7 @@ export const scripting = {
     secretTitle: 'Your new key',
     secretMessage:
       "Copy it now, and keep it like a password. It won't be shown again.",
-    suffix: 'Ends in {{suffix}}',
+    suffix: 'Key …{{suffix}}',
     lastUsed: 'Last used: {{age}}',
     neverUsed: 'Never used',
     revoke: 'Revoke',
