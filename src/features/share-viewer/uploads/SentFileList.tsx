@@ -127,7 +127,7 @@ export function SentFileList({
               <SectionTitle>{t('uploads.listTitle')}</SectionTitle>
             )}
             {uploads.some(isActive) && (
-              <Text size={12} color="inkSoft">
+              <Text size={12} color="inkSoft" style={styles.hint}>
                 {t('uploads.keepOpen')}
               </Text>
             )}
@@ -149,6 +149,7 @@ export function SentFileList({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACE.md },
+  hint: { marginTop: SPACE.xs },
   footer: { paddingVertical: SPACE.md },
   outcome: { width: MIN_TOUCH_SIZE, alignItems: 'center' },
 });

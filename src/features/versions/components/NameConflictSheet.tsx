@@ -84,7 +84,9 @@ export function NameConflictSheet({
       }
     >
       <View style={styles.content}>
-        <Text color="inkSoft">{t('conflict.message')}</Text>
+        <Text color="inkSoft" style={styles.message}>
+          {t('conflict.message')}
+        </Text>
         {visibleItems.map(renderMatch)}
         {moreButton}
       </View>
@@ -94,6 +96,7 @@ export function NameConflictSheet({
 
 const styles = StyleSheet.create({
   content: { gap: SPACE.xs },
+  message: { marginBottom: SPACE.xs },
   buttons: { flexDirection: 'row', gap: SPACE.sm },
   button: { flex: 1 },
 });

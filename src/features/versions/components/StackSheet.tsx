@@ -7,6 +7,7 @@ import type { Asset } from '../../../../domain/schemas/assets';
 import { listVersions } from '../../../../domain/versions';
 import { useApi } from '../../../shared/api/viewerContext';
 import { moveItem } from '../../../shared/moveItem';
+import { SPACE } from '../../../shared/theme/metrics';
 import { ConfirmSheet } from '../../../shared/ui/ConfirmSheet';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Row } from '../../../shared/ui/Row';
@@ -84,6 +85,7 @@ export function StackSheet({
               onPress={() =>
                 setChosenOrder(moveItem(assetIds, asset.id, index + 1))
               }
+              style={styles.moveButton}
             />
           )
         }
@@ -111,4 +113,5 @@ export function StackSheet({
 
 const styles = StyleSheet.create({
   row: { minHeight: 56 },
+  moveButton: { marginRight: -SPACE.sm },
 });

@@ -43,6 +43,8 @@ export function GalleryCard({
     onApprove !== undefined && canReviewMedia(asset, onDownload !== undefined);
   const hasRoomForLabel = !(isCompact && offersApproval);
   const isUndecided = approvalState === 'undecided';
+  // A decision's label needs the whole row, and opens the Player too.
+  const hasCommentIcon = onComment && !hasRoomForLabel && isUndecided;
   return (
     <View role="group" aria-label={name} style={styles.card}>
       <View>
@@ -78,8 +80,7 @@ export function GalleryCard({
         )}
       </View>
       <View style={styles.buttons}>
-        {/* A decision's label needs the whole row, and opens the Player too. */}
-        {onComment && !hasRoomForLabel && isUndecided && (
+        {hasCommentIcon && (
           <IconButton
             icon="chat-bubble-outline"
             iconSize={18}
@@ -100,7 +101,7 @@ export function GalleryCard({
         {offersApproval && (
           <Button
             variant={isUndecided ? 'filled' : 'outlined'}
-            icon={APPROVAL_ICONS[approvalState]}
+            icon={hasCommentIcon ? undefined : APPROVAL_ICONS[approvalState]}
             label={t(`approval.${approvalState}`)}
             // A decision is changed in the Player.
             onPress={() => (isUndecided ? onApprove(asset) : onOpen(asset))}

@@ -61,7 +61,8 @@ export function ChoiceButtons({
     title: t('settings'),
     items: choices.map(({ title, text }) => ({
       label: title,
-      description: text,
+      value: text,
+      chevron: true,
       onSelect: () => setOpenTitle(title),
     })),
   };
