@@ -37,6 +37,8 @@ export function Row({
   style,
   ...touchableProps
 }: RowProps): ReactNode {
+  // A disabled row is dimmed, and its description often gives the reason.
+  const descriptionColor = touchableProps.disabled ? 'ink' : 'inkSoft';
   const content = (
     <>
       {icon && <Icon name={icon} color={color ?? 'inkSoft'} />}
@@ -46,7 +48,11 @@ export function Row({
           {label}
         </Text>
         {Boolean(description) && (
-          <Text size={12} color="inkSoft" numberOfLines={maxDescriptionLines}>
+          <Text
+            size={12}
+            color={descriptionColor}
+            numberOfLines={maxDescriptionLines}
+          >
             {description}
           </Text>
         )}
