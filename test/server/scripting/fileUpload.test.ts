@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { request as createRequest } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { eq } from 'drizzle-orm';
-import { noop } from 'es-toolkit';
+import { noop, range, uniqBy } from 'es-toolkit';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { CHUNK_BYTES } from '../../../domain/limits';
 import { listStoredChunks } from '../../../server/src/features/uploads/records';
@@ -35,8 +35,8 @@ const putFile = (path: string, bytes = SMALL_FILE) =>
   key.put(getFilePath(path), bytes);
 
 /** A request that has no Content-Length unless `headers` gives one. */
-function openRequest(headers = {}) {
-  const request = createRequest(server.url + getFilePath('Renders/cut.bin'), {
+function openRequest(headers = {}, path = 'Renders/cut.bin') {
+  const request = createRequest(server.url + getFilePath(path), {
     method: 'PUT',
     headers: { Authorization: `Bearer ${key.token}`, ...headers },
   }).on('error', noop);
@@ -56,8 +56,8 @@ async function findUploadRow() {
   return (await server.db.select().from(uploads).where(isOwn))[0];
 }
 
-async function sendFirstChunk() {
-  const request = openRequest();
+async function sendFirstChunk(path?: string) {
+  const request = openRequest({}, path);
   request.write(TWO_CHUNK_FILE);
   await expect
     .poll(async () => listStoredChunks(server.db, (await findUploadRow()).id))
@@ -109,6 +109,25 @@ test('newVersion creates the asset, and then adds versions to it', async () => {
   expect(versionId).not.toBe(first.versionId);
   expect(await key.get(`/assets/${first.assetId}`)).toMatchObject({
     versionId,
+  });
+});
+
+test('concurrent first uploads with newVersion give one asset', async () => {
+  const results = await Promise.all(
+    range(3).map(() => putFile('a.txt?newVersion=true')),
+  );
+  expect(uniqBy(results, ({ assetId }) => assetId)).toHaveLength(1);
+});
+
+test('a version goes to the stack that its asset joins during the request', async () => {
+  const stack = await seedAsset(studio, { name: 'a_v1.mp4' });
+  const { id: assetId } = await seedAsset(studio, { name: 'a_v2.mp4' });
+  const request = await sendFirstChunk(`a_v3.txt?assetId=${assetId}`);
+  await studio.admin.post(`/projects/${studio.project.id}/stacks`, {
+    assetIds: [stack.id, assetId],
+  });
+  expect(await readReply(request.end())).toMatchObject({
+    assetId: stack.id,
   });
 });
 

@@ -10,6 +10,7 @@ import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import { createShare, openNamedVisit } from '../../support/shareSteps';
 import { seedAsset } from '../../support/studio';
 import { setStatus } from '../../support/teamSteps';
+import { openUpload } from '../../support/uploadSteps';
 import { purgeTrash } from '../../../server/src/features/trash/purgeTrash';
 import { TRASH_RETENTION_MS } from '../../../server/src/features/trash/records';
 
@@ -167,6 +168,30 @@ test("a member can't stack someone else's file", async () => {
   await expect(stackAssets([first, second], studio.member)).rejects.toThrow(
     'forbidden',
   );
+});
+
+describe.each([
+  ['a stack', () => stackAssets()],
+  ['an asset taken out again', () => stackAssets().then(unstackVersion)],
+])('%s', (_name, moveSecond) => {
+  const openVersionUpload = () =>
+    openUpload(studio.member, second.folderId, Buffer.from('next cut'), {
+      assetId: second.id,
+    });
+
+  test('receives a version whose upload was opened before', async () => {
+    const upload = await openVersionUpload();
+    const { id } = await moveSecond();
+    await upload.sendChunk(0);
+    expect((await upload.complete()).body.assetId).toBe(id);
+  });
+
+  test('receives a version that was queued before', async () => {
+    const { id } = await moveSecond();
+    const upload = await openVersionUpload();
+    await upload.sendChunk(0);
+    expect((await upload.complete()).body.assetId).toBe(id);
+  });
 });
 
 test("a member can't take out someone else's version", async () => {

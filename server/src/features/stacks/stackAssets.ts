@@ -83,12 +83,17 @@ async function retireAssets(
     .update(assets)
     .set({ deleted: true, folderId: access.project.rootFolderId, revision })
     .where(matchAnyId(assets.id, assetIds));
-  for (const table of [uploads, attachments]) {
-    await tx
-      .update(table)
-      .set({ assetId: stackId })
-      .where(matchAnyId(table.assetId, assetIds));
-  }
+  await tx
+    .update(attachments)
+    .set({ assetId: stackId })
+    .where(matchAnyId(attachments.assetId, assetIds));
+  // An unfinished upload finds its asset on completion, since the stacking may be undone by then.
+  await tx
+    .update(uploads)
+    .set({ assetId: stackId })
+    .where(
+      and(matchAnyId(uploads.assetId, assetIds), eq(uploads.state, 'done')),
+    );
 }
 
 async function applyStack(

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import {
   FILE_CORRUPTED_MESSAGE,
+  type FileQuery,
   type UploadOutcome,
 } from '../../../../domain/schemas/uploads';
 import { HttpError } from '../../platform/http/errors';
@@ -20,7 +21,11 @@ import { receivedFiles } from '../shares/tables';
 import { writeProjectAs, type AuthorizedWrite } from '../writing/writeProject';
 import { insertVersion } from '../versions/insertVersion';
 import { assembleOriginal } from './assembleOriginal';
-import { getDestinationProjectId } from './destination';
+import {
+  findAssetIdByName,
+  getDestinationAsset,
+  getDestinationProjectId,
+} from './destination';
 import { discardUpload } from './discardUpload';
 import {
   createUploadGoneError,
@@ -30,6 +35,8 @@ import {
 } from './records';
 import { uploads, type UploadRow } from './tables';
 import { requireUploadFolderId } from './visitorUploads';
+
+type CompletionOptions = Partial<Pick<FileQuery, 'newVersion'>>;
 
 /** Checks again under the lock: the destination may have been deleted meanwhile, or the share changed. */
 async function resolveFolderId(
@@ -43,11 +50,24 @@ async function resolveFolderId(
   return upload.folderId;
 }
 
+/** The asset that gets `upload` as a version, if any. Valid only under the project's lock. */
+async function findVersionedAssetId(
+  { tx }: AuthorizedWrite,
+  { assetId, folderId, name }: UploadRow,
+  { newVersion }: CompletionOptions,
+): Promise<string | undefined> {
+  if (assetId) {
+    return (await getDestinationAsset(tx, assetId)).id;
+  }
+  return newVersion ? findAssetIdByName(tx, folderId, name) : undefined;
+}
+
 /** Turns a verified upload into an asset or a version, once. Returns the asset's id. */
 async function attachOriginal(
   write: AuthorizedWrite,
   uploadId: string,
   newMedia: NewMedia,
+  options: CompletionOptions,
 ): Promise<string> {
   const { tx } = write;
   const { viewer } = write.access;
@@ -75,10 +95,11 @@ async function attachOriginal(
       .values({ mediaId: newMedia.id, shareId, ...getAuthorColumns(viewer) });
   }
   const { name, mediaId, userId: uploaderId } = upload;
+  const versionedAssetId = await findVersionedAssetId(write, upload, options);
   const assetId =
-    upload.assetId ??
+    versionedAssetId ??
     (await insertAsset(write, { folderId, name, mediaId, uploaderId }));
-  const versionNumber = upload.assetId
+  const versionNumber = versionedAssetId
     ? await insertVersion(write, { assetId, name, mediaId, uploaderId })
     : 1;
   if (upload.captionedVersionId) {
@@ -104,6 +125,7 @@ export async function completeUpload(
   viewer: Viewer,
   uploadId: string,
   checksum: string,
+  options: CompletionOptions = {},
 ): Promise<UploadOutcome> {
   const upload = await findOwnUpload(services.db, viewer, uploadId);
   if (!upload) {
@@ -135,7 +157,7 @@ export async function completeUpload(
       permission: 'upload',
       event: upload.assetId ? 'version.created' : 'asset.created',
     },
-    write => attachOriginal(write, uploadId, newMedia),
+    write => attachOriginal(write, uploadId, newMedia, options),
   );
   return describeSuccess(assetId);
 }

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
-import { and, eq, not } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { compact, retry } from 'es-toolkit';
 import { GIGABYTE, MAX_FOLDER_DEPTH } from '../../../../domain/limits';
 import type {
@@ -8,8 +8,6 @@ import type {
   UploadOutcome,
   UploadResult,
 } from '../../../../domain/schemas/uploads';
-import { toNameKey } from '../../../../domain/text';
-import type { Executor } from '../../platform/database';
 import { extendBodyDeadline } from '../../platform/http/bodyDeadline';
 import {
   createInvalidInputError,
@@ -24,13 +22,16 @@ import { requireProjectAccess } from '../access/projectAccess';
 import { createSessionEndedError } from '../access/routeRules';
 import { findViewer } from '../access/tokens';
 import { getCredential, type UserViewer } from '../access/viewer';
-import { assets } from '../assets/tables';
 import { createTooDeepError } from '../folders/createFolder';
 import { createFolderTree } from '../folders/createFolderTree';
 import { combineChunkDigests } from '../media/checksum';
 import { ASSEMBLY_TIMEOUT_MS } from './assembleOriginal';
 import { completeUpload } from './completeUpload';
-import { assertCanUpload, getDestinationProjectId } from './destination';
+import {
+  assertCanUpload,
+  findAssetIdByName,
+  getDestinationProjectId,
+} from './destination';
 import { discardUpload } from './discardUpload';
 import { storeChunk } from './receiveChunk';
 import { getLiveUpload } from './records';
@@ -118,24 +119,6 @@ async function storeBody(
   return { sizeBytes, checksum: combineChunkDigests(digests) };
 }
 
-async function findAssetIdByName(
-  executor: Executor,
-  folderId: string,
-  name: string,
-): Promise<string | undefined> {
-  const [asset] = await executor
-    .select({ id: assets.id })
-    .from(assets)
-    .where(
-      and(
-        eq(assets.folderId, folderId),
-        eq(assets.nameKey, toNameKey(name)),
-        not(assets.deleted),
-      ),
-    );
-  return asset?.id;
-}
-
 /** Creates missing folders, so it runs only once the whole file has arrived. */
 async function resolveDestination(
   services: Services,
@@ -189,13 +172,16 @@ function completeWithRetries(
   viewer: UserViewer,
   upload: UploadRow,
   checksum: string,
+  { newVersion }: FileTarget,
 ): Promise<UploadOutcome> {
   const { clock } = services;
   const deadlineMs = clock.now().getTime() + ASSEMBLY_TIMEOUT_MS;
   return retry(
     async () => {
       await assertStillAuthorized(services, viewer, upload);
-      return completeUpload(services, viewer, upload.id, checksum);
+      return completeUpload(services, viewer, upload.id, checksum, {
+        newVersion,
+      });
     },
     {
       delay: attemptIndex => attemptIndex * RETRY_DELAY_STEP_MS,
@@ -236,6 +222,7 @@ export async function receiveFile(
       viewer,
       upload,
       checksum,
+      target,
     );
     if (outcome.state === 'failed') {
       throw new Error(

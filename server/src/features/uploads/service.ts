@@ -10,7 +10,7 @@ import type { Services } from '../../platform/services';
 import { isUserViewer, type Viewer } from '../access/viewer';
 import { versions } from '../assets/tables';
 import { beginUpload } from './beginUpload';
-import { assertCanUpload } from './destination';
+import { assertCanUpload, getDestinationAsset } from './destination';
 import { discardUpload } from './discardUpload';
 import {
   findOwnUpload,
@@ -26,9 +26,10 @@ export async function assertVersionFits(
   executor: Executor,
   assetId: string,
 ): Promise<void> {
+  const { id } = await getDestinationAsset(executor, assetId);
   const versionCount = await executor.$count(
     versions,
-    and(eq(versions.assetId, assetId), isNull(versions.deletedAt)),
+    and(eq(versions.assetId, id), isNull(versions.deletedAt)),
   );
   assertCountLimit(versionCount + 1, MAX_ASSET_VERSIONS, 'A file', 'versions');
 }
