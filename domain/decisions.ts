@@ -29,24 +29,28 @@ function getAuthorTime(decision: DecisionFacts): string {
 }
 
 /**
- * Makes `incoming` its author's standing decision, unless they have acted since. A share counts
- * only the decisions made in it, so the same decision given in two shares stands in each.
+ * Makes `incoming` its author's standing decision, unless they have acted since under any of
+ * `authorIds`. A share counts only the decisions made in it, so the same decision given in two
+ * shares stands in each.
  */
 export function addDecision<Item extends DecisionFacts>(
   decisions: readonly Item[],
   incoming: Item,
+  authorIds: readonly Decision['authorId'][] = [incoming.authorId],
 ): Item[] {
   const { authorId, shareId, status, updatedAt } = incoming;
-  const ownDecisions = decisions.filter(own => own.authorId === authorId);
-  const standingDecisions = ownDecisions.filter(
-    own => own.state === 'standing',
+  const standingDecisions = decisions.filter(
+    own => own.authorId === authorId && own.state === 'standing',
   );
   const isRepeated = standingDecisions.some(
     own => own.status === status && own.shareId === shareId,
   );
   const added = isRepeated ? [] : [incoming];
 
-  if (ownDecisions.some(own => getAuthorTime(own) > updatedAt)) {
+  const isOutdated = decisions.some(
+    own => authorIds.includes(own.authorId) && getAuthorTime(own) > updatedAt,
+  );
+  if (isOutdated) {
     return [
       ...decisions,
       ...added.map(decision => ({ ...decision, state: 'replaced' })),

@@ -206,6 +206,16 @@ describe('an account and a guest who proves its address', () => {
     expect(await readVerdict()).toBe('rejected');
   });
 
+  test("an offline approval from before the guest's withdrawal does not stand", async () => {
+    await objectAsGuest();
+    await withdrawDecision(phone, asset);
+    await studio.reviewer.patch(`/assets/${asset.id}`, {
+      status: 'approved',
+      updatedAt: new Date(Date.now() - 60_000),
+    });
+    expect(await readVerdict()).toBe('waiting');
+  });
+
   test("Undo restores the guest's objection", async () => {
     await objectAsGuest();
     const path = `/projects/${asset.projectId}/field-edits`;

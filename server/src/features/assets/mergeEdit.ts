@@ -97,6 +97,7 @@ export function mergeEdit(
         addDecision(
           before.decisions,
           buildDecision(before, viewer, patch.status, editTime),
+          ownAuthorIds,
         ),
         ownAuthorIds,
       )
