@@ -160,7 +160,7 @@ export type ApproverCandidate = z.infer<typeof approverCandidateSchema>;
 
 export const candidateListSchema = z.object({
   items: z.array(approverCandidateSchema),
-  /** Whether a live link of the project is watermarked. False for a viewer who may not share. */
+  /** Whether a live or paused link of the project is watermarked. False for a viewer who may not share. */
   hasWatermarkedLink: z.boolean(),
 });
 export type CandidateList = z.infer<typeof candidateListSchema>;

@@ -1,21 +1,23 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { uploadFile } from '../../../dev/uploadFile';
+import { createItemClient } from '../../support/itemSteps';
 import { setUpStudio, setUpTestServer } from '../../support/setUpTestServer';
 import { requestVisit, seedShares } from '../../support/shareSteps';
-import { createStudio } from '../../support/studio';
+import { createEmail, createStudio } from '../../support/studio';
 import { getMemberId } from '../../support/teamSteps';
 
 const server = setUpTestServer({ environment: { WORKER: 'off' } });
 const studio = setUpStudio(server);
-let memberId, memberShare, adminShare;
+let memberId, memberShare, adminShare, expiredShare;
 
 beforeEach(async () => {
   const createdBy = studio.member.id;
   memberId = await getMemberId(studio, studio.member);
-  [memberShare, adminShare] = await seedShares(studio, [
+  [memberShare, adminShare, expiredShare] = await seedShares(studio, [
     { createdBy },
     { createdBy: studio.admin.id },
-    { createdBy, revokedAt: new Date() },
     { createdBy, expiresAt: new Date(0) },
+    { createdBy, revokedAt: new Date() },
   ]);
 });
 
@@ -68,6 +70,12 @@ describe.each([
   });
 });
 
+test("removal also revokes the member's expired shares", async () => {
+  await studio.admin.delete(`/members/${memberId}?revokeShares=true`);
+  const { state } = await studio.admin.get(`/shares/${expiredShare.id}`);
+  expect(state).toBe('revoked');
+});
+
 test("removal keeps the member's shares in another workspace", async () => {
   const [otherShare] = await seedShares(await createStudio(server), [
     { createdBy: studio.member.id },
@@ -84,6 +92,7 @@ describe('a share that a restore has paused', () => {
       {
         createdBy: studio.member.id,
         folderId: studio.project.rootFolderId,
+        watermark: true,
         paused: true,
       },
     ]);
@@ -108,6 +117,41 @@ describe('a share that a restore has paused', () => {
   test('still marks the folder that it follows', async () => {
     const { followedFolders } = await studio.member.get('/overview');
     expect(followedFolders).toMatchObject([{ shareId: pausedShare.id }]);
+  });
+
+  test('is named when one of its files is deleted', async () => {
+    const id = await uploadFile(
+      studio.admin,
+      studio.project.rootFolderId,
+      Buffer.from('script'),
+      { name: 'Script.txt' },
+    );
+    const { shareImpact } = await createItemClient(studio).delete([
+      await studio.admin.get(`/assets/${id}`),
+    ]);
+    expect(shareImpact.shares).toMatchObject([{ id: pausedShare.id }]);
+  });
+
+  test('still suggests its watermark to an approval request', async () => {
+    const path = `/projects/${studio.project.id}/approver-candidates`;
+    expect((await studio.admin.get(path)).hasWatermarkedLink).toBe(true);
+  });
+
+  test('refuses a new invitee, who would get no mail', async () => {
+    await expect(
+      studio.admin.patch(`/shares/${pausedShare.id}`, {
+        addedInvitees: [createEmail()],
+      }),
+    ).rejects.toThrow('share_paused');
+  });
+
+  test('accepts an invitee in the request that resumes it', async () => {
+    const addedInvitees = [createEmail()];
+    const { invitees } = await studio.admin.patch(`/shares/${pausedShare.id}`, {
+      addedInvitees,
+      paused: false,
+    });
+    expect(invitees).toEqual(addedInvitees);
   });
 });
 

@@ -6,7 +6,7 @@ import type {
 } from '../../../../domain/schemas/approvals';
 import type { Executor } from '../../platform/database';
 import type { Services } from '../../platform/services';
-import { matchLiveShares } from '../access/shareState';
+import { matchLiveOrPausedShares } from '../access/shareState';
 import type { UserViewer } from '../access/viewer';
 import { selectKnownName } from '../decisions/addressOwners';
 import { shares } from '../shares/tables';
@@ -53,7 +53,7 @@ export async function listCandidates(
     and(
       eq(shares.projectId, projectId),
       shares.watermark,
-      matchLiveShares(clock.now()),
+      matchLiveOrPausedShares(clock.now()),
     ),
   );
   return {

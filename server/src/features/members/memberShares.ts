@@ -1,4 +1,13 @@
-import { and, desc, eq, exists, isNotNull, or, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  exists,
+  isNotNull,
+  isNull,
+  or,
+  type SQL,
+} from 'drizzle-orm';
 import { groupBy, uniq } from 'es-toolkit';
 import type { LiveShareSummary } from '../../../../domain/schemas/members';
 import type { Executor } from '../../platform/database';
@@ -52,7 +61,10 @@ export async function summarizeMemberShares(
   };
 }
 
-/** Call before the members' rows are deleted. Reopening a project will not restore these shares. */
+/**
+ * Call before the members' rows are deleted. Includes the expired shares, whose date could be
+ * extended. Reopening a project will not restore these shares.
+ */
 export async function revokeMemberShares(
   tx: Executor,
   actor: Viewer,
@@ -64,7 +76,7 @@ export async function revokeMemberShares(
     .set({ revokedAt: now, revokedWith: null })
     .where(
       and(
-        or(matchLiveOrPausedShares(now), isNotNull(shares.revokedWith)),
+        or(isNull(shares.revokedAt), isNotNull(shares.revokedWith)),
         matchMemberShares(tx, memberCondition),
       ),
     )

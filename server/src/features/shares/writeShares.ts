@@ -199,6 +199,14 @@ export async function updateShare(
     await assertFoldersExist(write, request, previous);
     const invitees = applyInviteeChanges(previous.invitees, request);
     const addedEmails = difference(invitees, previous.invitees);
+    if (addedEmails.length > 0 && (request.paused ?? previous.paused)) {
+      // A paused share sends no mail.
+      throw new HttpError(
+        409,
+        'share_paused',
+        'This link is paused. Resume it before you invite anyone.',
+      );
+    }
     await enqueueInvitations(write, viewer, shareId, addedEmails);
     await announceToAddresses(
       write.tx,

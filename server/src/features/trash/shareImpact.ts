@@ -6,7 +6,7 @@ import {
   listShareEntries,
   type ShareEntryState,
 } from '../access/shareCoverage';
-import { matchLiveShares } from '../access/shareState';
+import { matchLiveOrPausedShares } from '../access/shareState';
 import { assets, versions } from '../assets/tables';
 import { shares } from '../shares/tables';
 import type { ProjectWrite } from '../writing/writeProject';
@@ -41,7 +41,7 @@ async function listTrashedVersionIds(
   return rows.map(row => row.id);
 }
 
-/** The live shares that hold anything of `deletionIds`, which must still be in the Trash. */
+/** The live or paused shares that hold anything of `deletionIds`, which must still be in the Trash. */
 export async function measureShareImpact(
   { tx, now }: ProjectWrite,
   deletionIds: string[],
@@ -54,7 +54,7 @@ export async function measureShareImpact(
   const liveShares = await tx
     .select({ id: shares.id, title: shares.title })
     .from(shares)
-    .where(and(matchAnyId(shares.id, shareIds), matchLiveShares(now)))
+    .where(and(matchAnyId(shares.id, shareIds), matchLiveOrPausedShares(now)))
     .orderBy(shares.createdAt);
   const liveIds = new Set(liveShares.map(share => share.id));
   const assetIds = entries
