@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../../shared/device/device';
 import { useIsTablet } from '../../../shared/hooks/useIsTablet';
 import { PreferenceRow } from '../../../shared/preferences/PreferenceRow';
 import { usePreference } from '../../../shared/preferences/preferenceStore';
@@ -11,6 +12,7 @@ import { VolumeSlider } from './transport/VolumeSlider';
 /** A phone has volume buttons, so a narrow window shows the slider only to undo a lowered volume. */
 export function VolumeRows(): ReactNode {
   const { t } = useTranslation('playback');
+  const { isVolumeLocked } = useDevice();
   const isTablet = useIsTablet();
   const [percent] = usePreference(VOLUME_PREFERENCE);
   const [wasLowered] = useState(percent < 100);
@@ -21,7 +23,7 @@ export function VolumeRows(): ReactNode {
         label={t('mute')}
         preference={MUTE_PREFERENCE}
       />
-      {(isTablet || wasLowered) && (
+      {!isVolumeLocked && (isTablet || wasLowered) && (
         <Row
           icon="volume-up-outline"
           label={t('volume')}
