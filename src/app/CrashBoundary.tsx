@@ -45,11 +45,12 @@ export function CrashBoundary({
 }: {
   children: ReactNode;
 }): ReactNode {
-  const { crashReporter } = useDevice();
+  const { crashReporter, recoverFailedScripts } = useDevice();
   return (
     <ErrorBoundary
       FallbackComponent={CrashScreen}
       onError={error => crashReporter?.reportError(error)}
+      onReset={recoverFailedScripts}
     >
       {children}
     </ErrorBoundary>

@@ -9,6 +9,7 @@ import { createIndexedDbRecordStore } from './indexedDbRecordStore';
 import { createInputServices } from './input';
 import { notificationServices } from './notifications';
 import { playbackServices } from './playback';
+import { createScriptRecovery } from './scriptFailures';
 import { sharingServices } from './sharing';
 import { sitePreferenceStorage, siteTokenStore } from './siteStorage';
 import { blockTouchScroll } from './touchScroll';
@@ -42,6 +43,7 @@ export function createBrowserDevice(): Device {
     // Unlike navigator.clipboard, react-native-web's Clipboard also works over plain HTTP.
     copyText: async text => Clipboard.setString(text),
     reloadPage: () => location.reload(),
+    recoverFailedScripts: createScriptRecovery(),
     watchNetwork,
     blockTouchScroll,
   };

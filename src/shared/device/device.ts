@@ -51,6 +51,8 @@ export interface Device
   blockTouchScroll?(view: View, isBlocked: () => boolean): () => void;
   /** Loads the server's current build. Absent where the app is installed. */
   reloadPage?(): void;
+  /** Reloads the page if one of its scripts failed to load. Absent where the app is installed. */
+  recoverFailedScripts?(): void;
   copyText(text: string): Promise<void>;
   /** Reports changes of the network link, not of the server. Returns the unsubscribe function. */
   watchNetwork(listener: (isConnected: boolean) => void): () => void;

@@ -57,3 +57,20 @@ test('a sheet that is opened before its script has arrived shows afterwards', as
   releaseScript();
   await expect(guest.getField('Your name')).toBeVisible();
 });
+
+// Not `openApp`, which fails on the error that React logs for the boundary.
+test('Retry recovers from a script that failed to load', async ({
+  server,
+  studio,
+  page,
+}) => {
+  const share = await createShare(studio, [await seedAsset(studio)]);
+  const guest = controlShare(page);
+  await page.route('**/VisitorPlayer-*.js', route => route.abort());
+  await page.goto(`${server.url}/s/${share.token}`);
+  await guest.getButton(/^Open Clip/).click();
+  await expect(guest.getHeading('Something went wrong')).toBeVisible();
+  await page.unrouteAll();
+  await guest.getButton('Retry').click();
+  await expect(guest.getField('Comment')).toBeVisible();
+});
