@@ -7,15 +7,17 @@ import { useSync } from './syncContext';
 
 const CONFLICT_STATUS = 409;
 
+type AssetVersion = Pick<Asset, 'id' | 'name' | 'versionId' | 'versionNumber'>;
+
 /**
- * For a form that sends the newest versions of `assets`. The returned function rejects if one of those
- * has changed since its asset joined `assets`, or since the function's previous call.
+ * The returned function throws if one of `currentAssets` has changed its version since it joined
+ * `assets`, or since the call that last reported it.
  */
-export function useVersionCheck(assets: Asset[]): () => Promise<void> {
+export function useAssertSeenVersions(
+  assets: AssetVersion[],
+): (currentAssets: AssetVersion[]) => void {
   const { t } = useTranslation();
-  const sync = useSync();
   const seenVersionIdsRef = useRef(new Map<string, string>());
-  const projectId = assets[0]?.projectId;
 
   useEffect(() => {
     const previousIds = seenVersionIdsRef.current;
@@ -24,16 +26,11 @@ export function useVersionCheck(assets: Asset[]): () => Promise<void> {
     );
   }, [assets]);
 
-  return async () => {
-    if (!projectId) {
-      return;
-    }
-    await sync.pullProject(projectId);
-    const records = selectAssets(sync.store.getState(), projectId);
+  return currentAssets => {
     const seenVersionIds = seenVersionIdsRef.current;
-    const changedAssets = [...seenVersionIds.keys()]
-      .flatMap(id => records.get(id) ?? [])
-      .filter(({ id, versionId }) => versionId !== seenVersionIds.get(id));
+    const changedAssets = currentAssets.filter(
+      ({ id, versionId }) => versionId !== seenVersionIds.get(id),
+    );
     changedAssets.forEach(({ id, versionId }) =>
       seenVersionIds.set(id, versionId),
     );
@@ -49,5 +46,21 @@ export function useVersionCheck(assets: Asset[]): () => Promise<void> {
         }),
       );
     }
+  };
+}
+
+/** For a control that sends the newest versions of `assets`. The returned function rejects if one is unseen. */
+export function useVersionCheck(assets: Asset[]): () => Promise<void> {
+  const sync = useSync();
+  const assertSeenVersions = useAssertSeenVersions(assets);
+  const projectId = assets[0]?.projectId;
+
+  return async () => {
+    if (!projectId) {
+      return;
+    }
+    await sync.pullProject(projectId);
+    const records = selectAssets(sync.store.getState(), projectId);
+    assertSeenVersions(assets.flatMap(({ id }) => records.get(id) ?? []));
   };
 }

@@ -31,6 +31,7 @@ export function AskAgainRow({ asset, onOpenRequest }: Props): ReactNode {
         variant="tonal"
         action="ask-again"
         requestId={earlier.id}
+        shownAssets={[asset]}
       />
       <Touchable onPress={() => onOpenRequest(earlier.id)} style={styles.link}>
         <Text size={12} color="inkSoft" style={styles.hint}>

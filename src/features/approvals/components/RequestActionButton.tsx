@@ -2,10 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApprovalRequest } from '../../../../domain/schemas/approvals';
+import type { Asset } from '../../../../domain/schemas/assets';
 import { getErrorMessage } from '../../../shared/api/requestError';
 import { useApi } from '../../../shared/api/viewerContext';
 import { Button } from '../../../shared/ui/Button';
 import { useShowToast } from '../../../shared/ui/Toast';
+import { useVersionCheck } from '../../../sync/useVersionCheck';
 import { runRequestAction, type RequestAction } from '../api/approvalsApi';
 import { formatNames } from '../describeRequest';
 import { useStoreRequest } from '../hooks/useApprovalQueries';
@@ -16,6 +18,8 @@ interface Props extends Pick<
 > {
   requestId: string;
   action: Exclude<RequestAction, 'cancel'>;
+  /** The assets whose newest versions are on screen. A newer one stops the first press. */
+  shownAssets?: Asset[];
   onDone?: (request: ApprovalRequest) => void;
 }
 
@@ -23,6 +27,7 @@ interface Props extends Pick<
 export function RequestActionButton({
   requestId,
   action,
+  shownAssets = [],
   onDone,
   ...buttonProps
 }: Props): ReactNode {
@@ -30,9 +35,13 @@ export function RequestActionButton({
   const api = useApi();
   const showToast = useShowToast();
   const storeRequest = useStoreRequest();
+  const checkVersions = useVersionCheck(shownAssets);
   const isReminder = action === 'remind';
   const { mutate, isPending } = useMutation({
-    mutationFn: () => runRequestAction(api, requestId, action),
+    mutationFn: async () => {
+      await checkVersions();
+      return runRequestAction(api, requestId, action);
+    },
     onSuccess: async request => {
       const names = formatNames(request.approvers);
       showToast({

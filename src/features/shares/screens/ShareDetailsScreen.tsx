@@ -34,7 +34,10 @@ export function ShareDetailsScreen({
     route.params.shareId,
     useIsFocused() && ENGAGEMENT_REFRESH_MS,
   );
-  const { mutate: saveChange } = useUpdateShare(route.params.shareId);
+  const { mutate: saveChange } = useUpdateShare(
+    route.params.shareId,
+    data?.hiddenAssets,
+  );
   const share = error && toRequestError(error).isRefusal ? undefined : data;
 
   const editButton = share && share.state !== 'revoked' && (

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { SHARE_PAGE_SIZE } from '../../../../domain/schemas/shares';
-import { openApp } from '../support/appSteps';
+import { openApp, readAsset } from '../support/appSteps';
 import { interceptRequests, setOnline } from '../support/networkSteps';
 import { server } from '../support/remoteServer';
 import {
@@ -70,6 +70,25 @@ describe("a share's details", () => {
     await expectText('Actions for Teaser');
     await press('Save');
     await expectText('0 of 2 approved');
+  });
+
+  test("a waiting file's new version is shown only by a second press", async () => {
+    const folder = await server.createFolder(studio, 'Dailies');
+    const share = await server.createShare(studio, [], { folderId: folder.id });
+    const { id } = await server.sendNamedFile(
+      studio.member,
+      folder,
+      'Take.txt',
+    );
+    const readShare = () => studio.admin.get(`/shares/${share.id}`);
+    await openApp(studio.admin, `/app/shares/${share.id}`);
+    await expectText('Show 1 file on the link');
+    await server.seedVersion(studio, await readAsset(id), studio.member);
+    await press('Show 1 file on the link');
+    await expectText('is now at v2.');
+    expect((await readShare()).assets).toEqual([]);
+    await press('Show 1 file on the link');
+    await expectEventually(readShare, { assets: [{ versionNumber: 2 }] });
   });
 
   test('a revoked share offers no link', async () => {

@@ -7,6 +7,7 @@ import { findActiveBuild } from '../../../../server/src/features/media/stages/ru
 import { ingestCaptions } from '../../../support/captions';
 import * as comments from '../../../support/comments';
 import { createPdf } from '../../../support/documents';
+import { sendNamedFile } from '../../../support/folderLinkSteps';
 import { takeGuestCode } from '../../../support/guestSteps';
 import { holdEncodes } from '../../../support/heldEncodes';
 import * as itemSteps from '../../../support/itemSteps';
@@ -39,6 +40,7 @@ const HELPERS = {
   createPdf,
   ingestCaptions,
   seedFields,
+  sendNamedFile,
   callActor: (actor, method, ...values) => actor[method](...values),
   createStudio: async () =>
     omit(await studioSeeds.createStudio(server), ['server']),

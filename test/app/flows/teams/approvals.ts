@@ -1,5 +1,6 @@
 import { openApp, openPlayer, readAsset, seedTakes } from '../support/appSteps';
 import { exportFile } from '../support/fileSteps';
+import { holdRequests } from '../support/networkSteps';
 import { server } from '../support/remoteServer';
 import {
   expectEventually,
@@ -73,6 +74,19 @@ describe('approval requests', () => {
     await expectEventually(() => readAsset(asset.id), {
       approval: { approverCount: 1 },
     });
+  });
+
+  test("the Player's Ask again sends no version newer than the one on screen", async () => {
+    const { asset } = await requestApproval();
+    await server.seedVersion(studio, asset);
+    await openPlayer(studio.admin, asset);
+    await expectText('Ask again');
+    const releaseRequests = holdRequests(/\/changes\?|\/ask-again/);
+    await press('Ask again');
+    await server.seedVersion(studio, asset);
+    releaseRequests();
+    await expectText('Clip.mp4 is now at v3.');
+    expect((await readAsset(asset.id)).approval).toBeFalsy();
   });
 
   test("the record reaches the system's share sheet as a PDF", async () => {

@@ -16,7 +16,10 @@ export function FollowedFolderSection({
 }): ReactNode {
   const { t } = useTranslation('shares');
   const folderName = useFolderName(share.projectId, share.folderId);
-  const { mutate: saveChange, isPending } = useUpdateShare(share.id);
+  const { mutate: saveChange, isPending } = useUpdateShare(
+    share.id,
+    share.hiddenAssets,
+  );
   const waitingAssets = share.hiddenAssets.filter(
     asset => asset.reason === 'waiting',
   );
