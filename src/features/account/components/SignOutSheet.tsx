@@ -28,17 +28,22 @@ export function SignOutSheet({
   const { t } = useTranslation('account', { keyPrefix: 'signOut' });
   const api = useApi();
   const wipeAccount = useWipeAccount();
-  const { unfinishedUploadCount } = useAccountTransfers();
-  const visitItems = useQuery({
+  const { unfinishedUploadCount, countVisitUploads } = useAccountTransfers();
+  const readVisitItems = useReadVisitItems();
+  const visitWork = useQuery({
     queryKey: cacheKeys.visitItems,
-    queryFn: useReadVisitItems(),
+    queryFn: async () => ({
+      itemCount: (await readVisitItems()).length,
+      uploadCount: await countVisitUploads(),
+    }),
     enabled: visible,
   });
-  const unsentCount = useUnsentCount() + (visitItems.data?.length ?? 0);
+  const unsentCount = useUnsentCount() + (visitWork.data?.itemCount ?? 0);
+  const uploadCount =
+    unfinishedUploadCount + (visitWork.data?.uploadCount ?? 0);
   const warnings = [
     unsentCount > 0 && t('unsentChanges', { count: unsentCount }),
-    unfinishedUploadCount > 0 &&
-      t('unfinishedUploads', { count: unfinishedUploadCount }),
+    uploadCount > 0 && t('unfinishedUploads', { count: uploadCount }),
   ].filter(Boolean);
 
   // Signing out here also works offline; everywhere needs the server's confirmation.
@@ -59,7 +64,7 @@ export function SignOutSheet({
       message={[...warnings, t(`${scope}Message`)].join('\n\n')}
       confirmLabel={t(warnings.length > 0 ? 'discard' : scope)}
       destructive={warnings.length > 0}
-      confirmDisabled={visitItems.isFetching}
+      confirmDisabled={visitWork.isFetching}
       onConfirm={signOut}
       onClose={onClose}
     />

@@ -6,6 +6,7 @@ import { useSync } from '../../../sync/syncContext';
 import { useAccountDrafts } from '../../comments/drafts/useAccountDrafts';
 import { useUnsentCount } from '../../connection/useUnsentCount';
 import { useGuestMail, useLink } from '../linkContext';
+import { useVisitUploads } from '../uploads/VisitUploadsProvider';
 
 interface Props {
   visible: boolean;
@@ -18,8 +19,9 @@ export function GuestSignOutSheet({ visible, onClose }: Props): ReactNode {
   const sync = useSync();
   const { releaseFiles } = useAccountDrafts();
   const unsentCount = useUnsentCount();
+  const { unsentUploadCount = 0 } = useVisitUploads();
   const hasEmail = useGuestMail() !== undefined;
-  const hasUnsentWork = unsentCount > 0;
+  const hasUnsentWork = unsentCount + unsentUploadCount > 0;
 
   const signOut = async (): Promise<void> => {
     await releaseFiles();
@@ -32,8 +34,10 @@ export function GuestSignOutSheet({ visible, onClose }: Props): ReactNode {
       visible={visible}
       title={t('account:signOut.hereTitle')}
       message={compact([
-        hasUnsentWork &&
+        unsentCount > 0 &&
           t('account:signOut.unsentChanges', { count: unsentCount }),
+        unsentUploadCount > 0 &&
+          t('account:signOut.unfinishedUploads', { count: unsentUploadCount }),
         t(hasEmail ? 'email.signOutMessage' : 'identity.signOutMessage'),
       ]).join('\n\n')}
       confirmLabel={t(`account:signOut.${hasUnsentWork ? 'discard' : 'here'}`)}

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { formatQueueHeadline } from '../../transfers/formatUploads';
 import { useRunningUploadQueue } from '../../transfers/hooks/useRunningUploadQueue';
 import { selectQueueSummary } from '../../transfers/queue/queueSummary';
+import { countUnsentUploads } from '../../transfers/queue/upload';
 import type { UploadQueueState } from '../../transfers/queue/uploadStore';
 import { useLink } from '../linkContext';
 import { SIGNED_OUT_CODE } from '../visitSession';
@@ -27,7 +28,13 @@ export function QueueRunner({
   const { session } = useLink();
   const queue = useRunningUploadQueue();
   const status = useStore(queue.state, selectStatus);
-  useEffect(() => onReport({ queue, status }), [onReport, queue, status]);
+  const unsentUploadCount = useStore(queue.state, ({ uploads }) =>
+    countUnsentUploads(uploads.values()),
+  );
+  useEffect(
+    () => onReport({ queue, status, unsentUploadCount }),
+    [onReport, queue, status, unsentUploadCount],
+  );
   useEffect(
     () =>
       session.store.subscribe(({ error }, previous) => {

@@ -13,6 +13,7 @@ export interface QueueReport {
   queue: UploadQueue;
   /** Null unless an upload is active or has failed. */
   status: string | null;
+  unsentUploadCount: number;
 }
 
 const [VisitUploadsContext, useVisitUploads] = createRequiredContext<

@@ -1,6 +1,6 @@
 import { usePreferenceStore } from '../../../shared/preferences/preferenceStore';
 import { selectUsedBytes } from '../offline/keepStatus';
-import { holdsOnlyCopy, isUnfinished } from '../queue/upload';
+import { countUnsentUploads } from '../queue/upload';
 import { UploadQueue } from '../queue/uploadQueue';
 import {
   useOfflineLibrary,
@@ -15,6 +15,8 @@ interface AccountTransfers {
   /** The uploads that would be lost by signing out. */
   unfinishedUploadCount: number;
   offlineBytes: number;
+  /** `unfinishedUploadCount` for share links, each of which has its own queue. */
+  countVisitUploads(): Promise<number>;
   /** For sign-out: stops all transfers for good, and deletes the account's files from the device. */
   wipeTransfers(): Promise<void>;
 }
@@ -24,23 +26,28 @@ export function useAccountTransfers(): AccountTransfers {
   const offlineLibrary = useOfflineLibrary();
   const dependencies = useTransferDependencies();
   const preferences = usePreferenceStore();
-  const unfinishedUploadCount = useUploadQueueState(
-    ({ uploads }) =>
-      [...uploads.values()].filter(
-        upload => isUnfinished(upload) || holdsOnlyCopy(upload),
-      ).length,
+  const unfinishedUploadCount = useUploadQueueState(({ uploads }) =>
+    countUnsentUploads(uploads.values()),
   );
   const offlineBytes = useOfflineState(selectUsedBytes);
+  const createVisitQueues = (): UploadQueue[] =>
+    listVisitQueueScopes(preferences, dependencies.storageScope).map(
+      storageScope => new UploadQueue({ ...dependencies, storageScope }),
+    );
   return {
     unfinishedUploadCount,
     offlineBytes,
+    countVisitUploads: async () => {
+      const uploadLists = await Promise.all(
+        createVisitQueues().map(queue => queue.readStoredUploads()),
+      );
+      return countUnsentUploads(uploadLists.flat());
+    },
     wipeTransfers: async () => {
-      const visitQueues = listVisitQueueScopes(
-        preferences,
-        dependencies.storageScope,
-      ).map(storageScope => new UploadQueue({ ...dependencies, storageScope }));
       await Promise.all([
-        ...[uploadQueue, ...visitQueues].map(queue => queue.wipeUploads()),
+        ...[uploadQueue, ...createVisitQueues()].map(queue =>
+          queue.wipeUploads(),
+        ),
         offlineLibrary.wipeMedia(),
       ]);
     },

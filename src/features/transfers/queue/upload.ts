@@ -79,6 +79,13 @@ export function holdsOnlyCopy(upload: Upload): boolean {
   return Boolean(upload.file.isOnlyCopy) && !isAccepted(upload);
 }
 
+/** The uploads that signing out would lose. */
+export function countUnsentUploads(uploads: Iterable<Upload>): number {
+  return [...uploads].filter(
+    upload => isUnfinished(upload) || holdsOnlyCopy(upload),
+  ).length;
+}
+
 export function isCancelling({
   state,
   isOutcomeUnknown = false,

@@ -86,6 +86,11 @@ export class UploadQueue {
     this.lifetime.abort();
   }
 
+  /** Needs no `start`, and changes nothing. */
+  readStoredUploads(): Promise<Upload[]> {
+    return this.store.readStoredUploads();
+  }
+
   setSuspended(isSuspended: boolean): void {
     this.isSuspended = isSuspended;
     this.updatePause();
