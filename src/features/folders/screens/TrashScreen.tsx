@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PurgeRequest } from '../../../../domain/schemas/storage';
+import { toRequestError } from '../../../shared/api/requestError';
 import { useDialog } from '../../../shared/hooks/useDialog';
 import { useHardwareBack } from '../../../shared/hooks/useHardwareBack';
 import type { ScreenProps } from '../../../shared/navigation/routes';
@@ -11,6 +12,7 @@ import { defineStyles } from '../../../shared/theme/theme';
 import { Button } from '../../../shared/ui/Button';
 import { useAbsorbSecondTap } from '../../../shared/ui/DoubleTapGuard';
 import { Header } from '../../../shared/ui/Header';
+import { LoadFailure } from '../../../shared/ui/LoadFailure';
 import { Screen } from '../../../shared/ui/Screen';
 import { useProject } from '../../../sync/overviewHooks';
 import { formatDeletionName, formatSubject } from '../bulkReport';
@@ -31,7 +33,8 @@ export function TrashScreen({ route }: ScreenProps<'Trash'>): ReactNode {
   const { selectedIds, setSelectedIds, restoreDeletions } = selection;
 
   const isSelecting = selectedIds !== null;
-  const deletions = query.data ?? [];
+  const isRefused = query.error && toRequestError(query.error).isRefusal;
+  const deletions = isRefused ? [] : (query.data ?? []);
   const selected = deletions.filter(({ id }) => selectedIds?.includes(id));
   const canRestoreSome = deletions.some(deletion => deletion.canRestore);
   useHardwareBack(isSelecting, () => setSelectedIds(null));
@@ -92,7 +95,11 @@ export function TrashScreen({ route }: ScreenProps<'Trash'>): ReactNode {
         />
       )}
       <View style={styles.column}>
-        <TrashList query={query} selection={selection} canPurge={canPurge} />
+        {isRefused ? (
+          <LoadFailure error={query.error} onRetry={query.refetch} />
+        ) : (
+          <TrashList query={query} selection={selection} canPurge={canPurge} />
+        )}
       </View>
       {(canRestoreSome || canPurge) && (
         <View style={styles.footer}>

@@ -7,6 +7,7 @@ import {
 } from '../support/appSteps';
 import { server } from '../support/remoteServer';
 import {
+  expectNoText,
   expectState,
   expectText,
   press,
@@ -105,6 +106,18 @@ describe('organizing', () => {
 
     await press('Restore all', 'Restore', 'Back to project');
     await expectTiles(['Day 1', 'Take 1', 'Take 2', 'Take 3', 'Take 4']);
+  });
+
+  test('an open Trash drops its rows when the project is lost', async () => {
+    await server.deleteItems(studio, [
+      await server.createFolder(studio, 'Day 1'),
+    ]);
+    await openBrowser({ user: studio.member });
+    await press('More', 'Trash');
+    await expectText('Day 1');
+    await studio.admin.delete(`/projects/${studio.project.id}`);
+    await expectText(/^Retry$/m);
+    await expectNoText('Day 1');
   });
 
   test('a selection moves into a folder that is created in the picker', async () => {
