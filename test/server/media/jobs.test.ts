@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { eq, sql } from 'drizzle-orm';
 import { beforeAll, expect, test, vi } from 'vitest';
@@ -9,11 +10,13 @@ import {
   publishProgress,
 } from '../../../server/src/features/media/publishMedia';
 import { encodeRenditions } from '../../../server/src/features/media/stages/encodeRenditions';
+import { probeMedia } from '../../../server/src/features/media/stages/probeMedia';
 import {
   findActiveBuild,
   runStage,
 } from '../../../server/src/features/media/stages/runStage';
 import type { Stage } from '../../../server/src/features/media/stages/stageContext';
+import { storeTextTracks } from '../../../server/src/features/media/stages/storeTextTracks';
 import {
   deleteUnusedMedia,
   retryStalledBuilds,
@@ -178,6 +181,35 @@ test('a stage that finishes does not undelete its asset', async () => {
   expect((await studio.member.send('GET', `/assets/${assetId}`)).status).toBe(
     404,
   );
+});
+
+test.each([
+  [
+    'probing a file with no known signature',
+    context =>
+      probeMedia({ ...context, row: { ...context.row, kind: 'file' } }),
+  ],
+  [
+    'extracting text tracks',
+    async context => {
+      const source = {
+        location: context.inputLocation,
+        textTracks: [{ streamIndex: 2 }],
+      };
+      return {
+        previews: { textTracks: await storeTextTracks(context, { source }) },
+      };
+    },
+  ],
+])('a storage fault while %s is retried', async (_name, stage) => {
+  const { getAsset, runAttempt } = await uploadUnprocessed();
+  await expect(
+    runAttempt(async context => {
+      await rm(context.inputLocation);
+      return stage(context);
+    }),
+  ).rejects.toThrow('Original has null bytes');
+  expect((await getAsset()).processing).toBe(true);
 });
 
 test('a fault of the server ends processing only at the last attempt', async () => {

@@ -11,7 +11,11 @@ import {
 import { publishFailure, publishMedia, publishProgress } from '../publishMedia';
 import { runWhileWanted } from '../runWhileWanted';
 import { media, mediaBuilds, type MediaRow } from '../tables';
-import { runInStageContext, type Stage } from './stageContext';
+import {
+  assertOriginalStored,
+  runInStageContext,
+  type Stage,
+} from './stageContext';
 
 const BASE_TIMEOUT_MS = 5 * 60_000;
 const MAX_TIMEOUT_MS = 24 * 3_600_000;
@@ -77,6 +81,8 @@ function superviseStage(
       context => stage(context, { part, onProgress }),
     );
     if (change) {
+      // A stage ignores a decoder's failure on an optional output, which a storage fault also causes.
+      await assertOriginalStored({ services, row });
       await publishMedia(services, build, { state: 'ended', ...change });
     }
   });

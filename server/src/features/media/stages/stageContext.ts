@@ -57,10 +57,10 @@ function createInputReader({ services, row }: StageInput): ReadBytes {
 }
 
 /** A storage fault must lead to a retry, not to a verdict on the file. */
-async function assertOriginalStored({
+export async function assertOriginalStored({
   services,
   row: { storageKey, sizeBytes },
-}: StageInput): Promise<void> {
+}: Pick<StageInput, 'services' | 'row'>): Promise<void> {
   const storedBytes = await services.storage.findObjectSize(storageKey);
   if (storedBytes !== sizeBytes) {
     throw new Error(`Original has ${storedBytes} bytes, expected ${sizeBytes}`);
