@@ -124,6 +124,29 @@ test('only the team gets the name that a renamed file was uploaded with', async 
   expect(await readFileName(studio.reviewer)).toBe('Script.txt');
 });
 
+test('a copy has its uploaded name only for those who see the source project', async () => {
+  const asset = await uploadNamedFile(studio, 'Client.txt');
+  const project = await studio.admin.post('/projects', {
+    workspaceId: studio.workspace.id,
+    name: 'Showreel',
+  });
+  await createItemClient(studio).rename(asset, 'Script.txt');
+  await createItemClient(studio).copy([asset], { id: project.rootFolderId });
+  await studio.admin.patch(`/projects/${studio.project.id}`, {
+    isPrivate: true,
+  });
+  const { assets } = await studio.admin.get(`/projects/${project.id}/changes`);
+  const readFileName = async actor => {
+    const { url } = await createItemClient(
+      { ...studio, project },
+      actor,
+    ).exportList(assets, { format: 'csv' });
+    return parseCsv(await server.anonymous.get(url))[0].File;
+  };
+  expect(await readFileName(studio.admin)).toBe('Client.txt');
+  expect(await readFileName(studio.member)).toBe('Script.txt');
+});
+
 test('FCPXML names the camera files and their timecode, end to end', async () => {
   const document = await exportTimeline('fcpxml');
   expect(readAttributes(document, 'media-rep', ['src']).flat()).toEqual([

@@ -3,7 +3,9 @@ import { groupBy, keyBy, uniq } from 'es-toolkit';
 import { isTeamRole } from '../../../../domain/permissions';
 import type { Asset } from '../../../../domain/schemas/assets';
 import { getVersionName } from '../../../../domain/versions';
-import type { Executor } from '../../platform/database';
+import { matchAnyId, type Executor } from '../../platform/database';
+import { listViewerAccess } from '../access/projectAccess';
+import type { Viewer } from '../access/viewer';
 import { listAssetRecords } from '../assets/records';
 import { assets, versions } from '../assets/tables';
 import { buildDownloadName } from '../downloads/downloadName';
@@ -32,6 +34,39 @@ function compareByPath(first: ListedAsset, second: ListedAsset): number {
   );
 }
 
+/**
+ * The `mediaIds` whose oldest version is in a project where `viewer` is on the team. A rename may
+ * keep the uploaded name from reviewers, or from those who see only a copy of a private file.
+ */
+async function filterTeamMediaIds(
+  executor: Executor,
+  viewer: Viewer,
+  mediaIds: string[],
+): Promise<Set<string>> {
+  const origins = await executor
+    .selectDistinctOn([versions.mediaId], {
+      mediaId: versions.mediaId,
+      projectId: assets.projectId,
+    })
+    .from(versions)
+    .innerJoin(assets, eq(assets.id, versions.assetId))
+    .where(matchAnyId(versions.mediaId, uniq(mediaIds)))
+    .orderBy(versions.mediaId, versions.createdAt);
+  const accessList = await listViewerAccess(
+    executor,
+    viewer,
+    uniq(origins.map(({ projectId }) => projectId)),
+  );
+  const teamProjectIds = accessList
+    .filter(({ role }) => isTeamRole(role))
+    .map(({ project }) => project.id);
+  return new Set(
+    origins
+      .filter(({ projectId }) => teamProjectIds.includes(projectId))
+      .map(({ mediaId }) => mediaId),
+  );
+}
+
 /** Each asset once, in the order of the selection. */
 export async function listSelectedAssets(
   executor: Executor,
@@ -41,6 +76,7 @@ export async function listSelectedAssets(
     .select({
       id: assets.id,
       path: selectFolderNames(sql`folders.path || folders.id`),
+      mediaId: media.id,
       uploadedName: media.uploadedName,
       fileExtension: media.fileExtension,
     })
@@ -57,15 +93,19 @@ export async function listSelectedAssets(
     ),
     asset => asset.id,
   );
+  const teamMediaIds = await filterTeamMediaIds(
+    executor,
+    access.viewer,
+    rows.map(row => row.mediaId),
+  );
   const entries = rows.flatMap(
-    ({ id, path, uploadedName, fileExtension }): ListedAsset[] => {
+    ({ id, path, mediaId, uploadedName, fileExtension }): ListedAsset[] => {
       const asset = recordsById[id];
       if (!asset) {
         return [];
       }
-      // The team may have renamed a file to keep its first name from reviewers.
       const name =
-        (isTeamRole(access.role) && uploadedName) ||
+        (teamMediaIds.has(mediaId) && uploadedName) ||
         getVersionName(asset, asset);
       return [
         {
