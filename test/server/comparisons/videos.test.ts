@@ -655,8 +655,11 @@ describe('frame rates', () => {
       expect(compareConverted(shownIds, [], [], 0.5)).toEqual(shownIds);
     });
 
-    test('that is trimmed at both ends is placed by its sound', () => {
-      const keptIds = [...A, ...B.slice(7, 39), ...C];
+    test.each([
+      ['is trimmed at both ends', B.slice(7, 39)],
+      ['has a jump cut soon after a trim', B.slice(4).toSpliced(8, 12)],
+    ])('that %s is placed by its sound', (_, shotIds) => {
+      const keptIds = [...A, ...shotIds, ...C];
       const shownIds = convertTo30(keptIds, 0.3);
       expect(compareConverted(shownIds, ORIGINAL.frameIds, keptIds)).toEqual(
         shownIds,

@@ -1,4 +1,4 @@
-import { mean, sortBy, sumBy } from 'es-toolkit';
+import { mean, range, sortBy, sumBy } from 'es-toolkit';
 import {
   getFrameDurationMs,
   POSITION_TOLERANCE_MS,
@@ -122,6 +122,14 @@ function findSyncSound(
   return { syncRuns, lagMs };
 }
 
+/** The frames of `to` where the sound cuts, with no shot start within `CUT_MARGIN_FRAMES`. */
+function listSoundOnlyCuts(model: CostModel, syncRuns: Run[]): number[] {
+  const offsets = range(-CUT_MARGIN_FRAMES, CUT_MARGIN_FRAMES + 1);
+  return syncRuns
+    .map(run => run.startFrame - CUT_MARGIN_FRAMES)
+    .filter(cut => !offsets.some(offset => model.isShotStart(cut + offset)));
+}
+
 function applySyncSound(
   inputs: SoundInputs,
   model: CostModel,
@@ -132,6 +140,10 @@ function applySyncSound(
   const measureFrameCost = (fromFrame: number, toFrame: number): number =>
     model.measureFrameCost(fromFrame, toFrame) -
     (counterparts.get(toFrame) === fromFrame ? SYNC_SOUND_BONUS : 0);
+  // A cut of the sound counts as a visible one, since a short run's bonus is less than a full jump's cost.
+  const soundCutFrames = new Set(listSoundOnlyCuts(model, syncRuns));
+  const isShotStart = (toFrame: number): boolean =>
+    model.isShotStart(toFrame) || soundCutFrames.has(toFrame);
   const otherRuns = intersectRanges(
     pictureRuns,
     listGaps(syncRuns, model.timelines.to.frameCount),
@@ -139,7 +151,7 @@ function applySyncSound(
   return finishRuns(
     model,
     reselectRuns(
-      { ...model, measureFrameCost },
+      { ...model, measureFrameCost, isShotStart },
       sortBy([...syncRuns, ...otherRuns], ['startFrame']),
     ),
     ({ offsetMs, speed }, toFrame) =>
