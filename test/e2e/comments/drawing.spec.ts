@@ -41,6 +41,9 @@ const STROKES = [
   },
 ];
 
+// In full screen, the blue scrub bar lies over the picture's lower edge.
+const MEASURED_HEIGHT_FRACTION = 0.96;
+
 /** The 0–1 bounds of each stroke on screen. The clip is grey, so a dominant channel marks a stroke. */
 async function measureStrokes(view) {
   const clip = await view.getSettledPictureBox();
@@ -48,9 +51,10 @@ async function measureStrokes(view) {
     .removeAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
+  const rowCount = Math.floor(info.height * MEASURED_HEIGHT_FRACTION);
   return STROKES.flatMap(({ channel }) => {
     let [left, top, right, bottom] = [1, 1, 0, 0];
-    for (let index = 0; index < info.width * info.height; index += 1) {
+    for (let index = 0; index < info.width * rowCount; index += 1) {
       const readChannel = shift => data[index * 3 + ((channel + shift) % 3)];
       if (readChannel(0) - Math.max(readChannel(1), readChannel(2)) > 40) {
         const x = ((index % info.width) + 0.5) / info.width;
